@@ -1,0 +1,8 @@
+name: {fr: feuilles d’amarante, en: amaranth leaves}
+aliases: [amarante, amaranth, mchicha, biteku-teku, lenga-lenga, efo tete]
+unit: g
+grams: {bunch: 250}
+edible: 0.85
+families: [leafy_green]
+substitutes: [spinach, chard]
+nutrients: {source: usda-sr:11003, kcal: 23, protein: 2.46, fat: 0.33, carbohydrate: 4.02}

@@ -1,0 +1,7 @@
+name: {fr: pomme, en: apple}
+plural: {fr: pommes, en: apples}
+unit: piece
+grams: {piece: 180}
+edible: 0.9
+substitutes: [pear]
+nutrients: {source: usda-sr:09003, kcal: 52, protein: 0.26, fat: 0.17, carbohydrate: 13.81}

@@ -1,0 +1,8 @@
+name: {fr: feuilles d’ugu, en: fluted pumpkin leaves}
+aliases: [ugu, ugwu, ugu leaves]
+unit: g
+grams: {bunch: 250}
+edible: 0.8
+families: [leafy_green]
+substitutes: [kale, spinach, pumpkin_leaves]
+nutrients: {source: usda-sr:11418, kcal: 19, protein: 3.15, fat: 0.4, carbohydrate: 2.33, estimate: true}

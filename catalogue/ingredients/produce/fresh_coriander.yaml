@@ -1,0 +1,7 @@
+name: {fr: coriandre fraîche, en: fresh coriander}
+aliases: [coriandre, coriander, cilantro, dhania, cotomili]
+unit: bunch
+grams: {bunch: 50, sprig: 2.2, tbsp: 3}
+families: [coriander]
+substitutes: [parsley]
+nutrients: {source: usda-sr:11165, kcal: 23, protein: 2.13, fat: 0.52, carbohydrate: 3.67}

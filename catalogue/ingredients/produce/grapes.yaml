@@ -1,0 +1,7 @@
+name: {fr: raisin frais, en: grapes}
+aliases: [raisins frais]
+unit: g
+grams: {bunch: 400, piece: 5}
+edible: 0.96
+substitutes: [pomegranate, raisins]
+nutrients: {source: usda-sr:09132, kcal: 69, protein: 0.72, fat: 0.16, carbohydrate: 18.1}

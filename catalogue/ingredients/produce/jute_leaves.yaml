@@ -1,0 +1,8 @@
+name: {fr: feuilles de corète, en: jute leaves}
+aliases: [corète, corète potagère, jute mallow, ewedu, ayoyo, adémè, kplala, crincrin]
+unit: g
+grams: {bunch: 200}
+edible: 0.85
+families: [leafy_green]
+substitutes: [dried_jute_leaves, okra, spinach]
+nutrients: {source: usda-sr:11231, kcal: 34, protein: 4.65, fat: 0.25, carbohydrate: 5.8}

@@ -1,0 +1,9 @@
+name: {fr: mangue, en: mango}
+plural: {fr: mangues, en: mangoes}
+aliases: [embe]
+unit: piece
+grams: {piece: 400}
+edible: 0.7
+families: [mango]
+substitutes: [papaya, pineapple]
+nutrients: {source: usda-sr:09176, kcal: 60, protein: 0.82, fat: 0.38, carbohydrate: 14.98}

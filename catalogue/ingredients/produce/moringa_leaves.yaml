@@ -1,0 +1,8 @@
+name: {fr: feuilles de moringa, en: moringa leaves}
+aliases: [moringa, nébéday, zogale, brèdes mouroum]
+unit: g
+grams: {bunch: 150}
+edible: 0.9
+families: [leafy_green]
+substitutes: [spinach, kale]
+nutrients: {source: usda-sr:11222, kcal: 64, protein: 9.4, fat: 1.4, carbohydrate: 8.28}

@@ -1,0 +1,9 @@
+name: {fr: feuilles de morelle africaine, en: African nightshade leaves}
+aliases: [morelle, nightshade, managu, njama njama]
+unit: g
+grams: {bunch: 250}
+edible: 0.8
+families: [leafy_green]
+min_cook_minutes: 10
+substitutes: [amaranth_leaves, spinach]
+nutrients: {source: usda-sr:11003, kcal: 23, protein: 2.46, fat: 0.33, carbohydrate: 4.02, estimate: true}

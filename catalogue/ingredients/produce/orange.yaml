@@ -1,0 +1,8 @@
+name: {fr: orange, en: orange}
+plural: {fr: oranges, en: oranges}
+aliases: [chungwa]
+unit: piece
+grams: {piece: 190, slice: 25}
+edible: 0.7
+substitutes: [pineapple, mango]
+nutrients: {source: usda-sr:09200, kcal: 47, protein: 0.94, fat: 0.12, carbohydrate: 11.75}

@@ -1,0 +1,7 @@
+name: {fr: poire, en: pear}
+plural: {fr: poires, en: pears}
+unit: piece
+grams: {piece: 180}
+edible: 0.9
+substitutes: [apple, quince]
+nutrients: {source: usda-sr:09252, kcal: 57, protein: 0.36, fat: 0.14, carbohydrate: 15.23}

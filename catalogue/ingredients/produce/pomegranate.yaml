@@ -1,0 +1,7 @@
+name: {fr: grenade, en: pomegranate}
+plural: {fr: grenades, en: pomegranates}
+unit: piece
+grams: {piece: 280}
+edible: 0.56
+substitutes: [grapes, orange]
+nutrients: {source: usda-sr:09286, kcal: 83, protein: 1.67, fat: 1.17, carbohydrate: 18.7}

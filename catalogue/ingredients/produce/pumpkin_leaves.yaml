@@ -1,0 +1,8 @@
+name: {fr: feuilles de courge, en: pumpkin leaves}
+aliases: [feuilles de citrouille, chibwabwa, muboora]
+unit: g
+grams: {bunch: 250}
+edible: 0.8
+families: [leafy_green]
+substitutes: [chard, spinach]
+nutrients: {source: usda-sr:11418, kcal: 19, protein: 3.15, fat: 0.4, carbohydrate: 2.33}

@@ -1,0 +1,8 @@
+name: {fr: pourpier, en: purslane}
+aliases: [rejla, rijla]
+unit: g
+grams: {bunch: 250}
+edible: 0.85
+families: [leafy_green]
+substitutes: [spinach, watercress]
+nutrients: {source: usda-sr:11427, kcal: 20, protein: 2.03, fat: 0.36, carbohydrate: 3.39}

@@ -1,0 +1,8 @@
+name: {fr: feuilles d’oseille, en: sorrel leaves}
+aliases: [oseille, feuilles d’oseille de Guinée, feuilles de bissap, roselle leaves, yakuwa]
+unit: g
+grams: {bunch: 150}
+edible: 0.9
+families: [leafy_green]
+substitutes: [spinach, chard]
+nutrients: {source: usda-sr:11616, kcal: 22, protein: 2, fat: 0.7, carbohydrate: 3.2, estimate: true}

@@ -1,0 +1,8 @@
+name: {fr: corossol, en: soursop}
+plural: {fr: corossols, en: soursops}
+aliases: [graviola]
+unit: piece
+grams: {piece: 930}
+edible: 0.67
+substitutes: [guava, pineapple]
+nutrients: {source: usda-sr:09315, kcal: 66, protein: 1, fat: 0.3, carbohydrate: 16.84}

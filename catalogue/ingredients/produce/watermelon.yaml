@@ -1,0 +1,7 @@
+name: {fr: pastèque, en: watermelon}
+aliases: [melon d’eau, tikiti maji]
+unit: g
+grams: {piece: 4000, slice: 400}
+edible: 0.55
+substitutes: [melon]
+nutrients: {source: usda-sr:09326, kcal: 30, protein: 0.61, fat: 0.15, carbohydrate: 7.55}
