@@ -1,0 +1,9 @@
+name: {fr: aubergine africaine, en: African aubergine}
+plural: {fr: aubergines africaines, en: African aubergines}
+aliases: [diakhatou, jaxatu, jakatu, aubergine amère, garden egg, bitter tomato, African eggplant, nyanya chungu]
+unit: piece
+grams: {piece: 70}
+edible: 0.95
+families: [aubergine]
+substitutes: [aubergine, courgette]
+nutrients: {source: usda-sr:11209, kcal: 25, protein: 0.98, fat: 0.18, carbohydrate: 5.88, estimate: true}

@@ -1,0 +1,9 @@
+name: {fr: piment oiseau, en: bird’s eye chilli}
+plural: {fr: piments oiseaux, en: bird’s eye chillies}
+aliases: [pili-pili, piri-piri, malagueta, bird chilli]
+unit: piece
+grams: {piece: 2}
+edible: 0.95
+families: [chilli]
+substitutes: [red_chilli, dried_chilli, chilli_powder]
+nutrients: {source: usda-sr:11819, kcal: 40, protein: 1.87, fat: 0.44, carbohydrate: 8.81, estimate: true}

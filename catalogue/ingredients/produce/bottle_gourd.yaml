@@ -1,0 +1,8 @@
+name: {fr: courge calebasse, en: bottle gourd}
+aliases: [calebasse, slaoui, dudhi, lauki]
+unit: g
+grams: {piece: 700}
+edible: 0.75
+families: [squash]
+substitutes: [courgette, chayote]
+nutrients: {source: usda-sr:11218, kcal: 14, protein: 0.62, fat: 0.02, carbohydrate: 3.39}

@@ -1,0 +1,8 @@
+name: {fr: courge butternut, en: butternut squash}
+aliases: [butternut, doubeurre]
+unit: g
+grams: {piece: 1000}
+edible: 0.84
+families: [squash]
+substitutes: [pumpkin, sweet_potato]
+nutrients: {source: usda-sr:11485, kcal: 45, protein: 1, fat: 0.1, carbohydrate: 11.69}

@@ -1,0 +1,8 @@
+name: {fr: carotte, en: carrot}
+plural: {fr: carottes, en: carrots}
+aliases: [khizzou, karoti]
+unit: piece
+grams: {piece: 100}
+edible: 0.89
+substitutes: [butternut, turnip]
+nutrients: {source: usda-sr:11124, kcal: 41, protein: 0.93, fat: 0.24, carbohydrate: 9.58}

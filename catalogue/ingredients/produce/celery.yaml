@@ -1,0 +1,8 @@
+name: {fr: céleri, en: celery}
+aliases: [céleri branche, céleri feuille, celery stick, krafes]
+unit: g
+grams: {piece: 50, sprig: 15, bunch: 200}
+edible: 0.9
+families: [celery]
+substitutes: [parsley, fennel]
+nutrients: {source: usda-sr:11143, kcal: 16, protein: 0.69, fat: 0.17, carbohydrate: 2.97}

@@ -1,0 +1,8 @@
+name: {fr: ail, en: garlic}
+aliases: [laaj, thoum, kitunguu saumu]
+unit: clove
+grams: {clove: 4, tsp: 5}
+edible: 0.87
+families: [garlic]
+substitutes: [garlic_powder, shallot]
+nutrients: {source: usda-sr:11215, kcal: 149, protein: 6.36, fat: 0.5, carbohydrate: 33.06}

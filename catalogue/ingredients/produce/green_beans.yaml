@@ -1,0 +1,7 @@
+name: {fr: haricots verts, en: green beans}
+aliases: [French beans, string beans]
+unit: g
+edible: 0.9
+families: [bean]
+substitutes: [peas, courgette]
+nutrients: {source: usda-sr:11052, kcal: 31, protein: 1.83, fat: 0.22, carbohydrate: 6.97}

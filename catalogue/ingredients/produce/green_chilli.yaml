@@ -1,0 +1,9 @@
+name: {fr: piment vert, en: green chilli}
+plural: {fr: piments verts, en: green chillies}
+aliases: [green chili]
+unit: piece
+grams: {piece: 12}
+edible: 0.9
+families: [chilli]
+substitutes: [red_chilli, bird_chilli]
+nutrients: {source: usda-sr:11670, kcal: 40, protein: 2, fat: 0.2, carbohydrate: 9.46}

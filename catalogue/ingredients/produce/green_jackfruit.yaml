@@ -1,0 +1,6 @@
+name: {fr: jacque vert, en: green jackfruit}
+aliases: [ti-jacque, jeune jacque, young jackfruit]
+unit: g
+edible: 0.6
+substitutes: [palm_heart, artichoke]
+nutrients: {source: usda-sr:09144, kcal: 95, protein: 1.72, fat: 0.64, carbohydrate: 23.25, estimate: true}

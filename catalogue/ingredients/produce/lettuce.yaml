@@ -1,0 +1,8 @@
+name: {fr: laitue, en: lettuce}
+plural: {fr: laitues, en: lettuces}
+aliases: [salade verte, batavia]
+unit: piece
+grams: {piece: 300}
+edible: 0.8
+substitutes: [watercress, rocket]
+nutrients: {source: usda-sr:11253, kcal: 15, protein: 1.36, fat: 0.15, carbohydrate: 2.87}

@@ -1,0 +1,9 @@
+name: {fr: champignon, en: mushroom}
+plural: {fr: champignons, en: mushrooms}
+aliases: [champignon de Paris, button mushroom]
+unit: g
+grams: {piece: 20}
+edible: 0.97
+families: [mushroom]
+substitutes: [dried_mushrooms, aubergine]
+nutrients: {source: usda-sr:11260, kcal: 22, protein: 3.09, fat: 0.34, carbohydrate: 3.26}

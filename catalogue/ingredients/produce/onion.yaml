@@ -1,0 +1,9 @@
+name: {fr: oignon, en: onion}
+plural: {fr: oignons, en: onions}
+aliases: [soble, basla, kitunguu, oignon jaune, brown onion]
+unit: piece
+grams: {piece: 120}
+edible: 0.9
+families: [onion]
+substitutes: [red_onion, shallot, leek]
+nutrients: {source: usda-sr:11282, kcal: 40, protein: 1.1, fat: 0.1, carbohydrate: 9.34}

@@ -1,0 +1,9 @@
+name: {fr: pomme de terre, en: potato}
+plural: {fr: pommes de terre, en: potatoes}
+aliases: [Irish potato, pombiteer]
+unit: g
+grams: {piece: 150}
+edible: 0.85
+starch: true
+substitutes: [sweet_potato, yam]
+nutrients: {source: usda-sr:11352, kcal: 77, protein: 2.02, fat: 0.09, carbohydrate: 17.47}

@@ -1,0 +1,8 @@
+name: {fr: potiron, en: pumpkin}
+aliases: [courge, citrouille, giraumon, naajo]
+unit: g
+grams: {slice: 250}
+edible: 0.75
+families: [squash]
+substitutes: [butternut, sweet_potato]
+nutrients: {source: usda-sr:11422, kcal: 26, protein: 1, fat: 0.1, carbohydrate: 6.5}

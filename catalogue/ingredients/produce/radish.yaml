@@ -1,0 +1,7 @@
+name: {fr: radis, en: radish}
+plural: {fr: radis, en: radishes}
+unit: g
+grams: {piece: 12, bunch: 220}
+edible: 0.9
+substitutes: [turnip, cucumber]
+nutrients: {source: usda-sr:11429, kcal: 16, protein: 0.68, fat: 0.1, carbohydrate: 3.4}

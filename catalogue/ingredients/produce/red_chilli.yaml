@@ -1,0 +1,9 @@
+name: {fr: piment rouge, en: red chilli}
+plural: {fr: piments rouges, en: red chillies}
+aliases: [red chili]
+unit: piece
+grams: {piece: 12}
+edible: 0.9
+families: [chilli]
+substitutes: [green_chilli, bird_chilli, chilli_powder]
+nutrients: {source: usda-sr:11819, kcal: 40, protein: 1.87, fat: 0.44, carbohydrate: 8.81}

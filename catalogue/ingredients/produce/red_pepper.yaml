@@ -1,0 +1,9 @@
+name: {fr: poivron rouge, en: red pepper}
+plural: {fr: poivrons rouges, en: red peppers}
+aliases: [red bell pepper, tatashe]
+unit: piece
+grams: {piece: 160}
+edible: 0.82
+families: [sweet_pepper]
+substitutes: [green_pepper]
+nutrients: {source: usda-sr:11821, kcal: 31, protein: 0.99, fat: 0.3, carbohydrate: 6.03}

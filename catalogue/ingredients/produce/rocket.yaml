@@ -1,0 +1,8 @@
+name: {fr: roquette, en: rocket}
+aliases: [arugula, gargir]
+unit: g
+grams: {bunch: 100}
+edible: 0.9
+families: [leafy_green]
+substitutes: [watercress, lettuce]
+nutrients: {source: usda-sr:11959, kcal: 25, protein: 2.58, fat: 0.66, carbohydrate: 3.65}

@@ -1,0 +1,8 @@
+name: {fr: échalote, en: shallot}
+plural: {fr: échalotes, en: shallots}
+unit: piece
+grams: {piece: 30}
+edible: 0.88
+families: [onion]
+substitutes: [red_onion, onion]
+nutrients: {source: usda-sr:11677, kcal: 72, protein: 2.5, fat: 0.1, carbohydrate: 16.8}

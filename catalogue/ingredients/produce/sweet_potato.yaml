@@ -1,0 +1,9 @@
+name: {fr: patate douce, en: sweet potato}
+plural: {fr: patates douces, en: sweet potatoes}
+aliases: [pataas, viazi vitamu, batata-doce]
+unit: g
+grams: {piece: 250}
+edible: 0.85
+starch: true
+substitutes: [potato, butternut]
+nutrients: {source: usda-sr:11507, kcal: 86, protein: 1.57, fat: 0.05, carbohydrate: 20.12}

@@ -1,0 +1,9 @@
+name: {fr: igname ailée, en: water yam}
+aliases: [bètè-bètè, igname d’eau, isu ewura]
+unit: g
+grams: {piece: 1200}
+edible: 0.86
+families: [yam]
+starch: true
+substitutes: [yam, cocoyam]
+nutrients: {source: usda-sr:11601, kcal: 118, protein: 1.53, fat: 0.17, carbohydrate: 27.88, estimate: true}
