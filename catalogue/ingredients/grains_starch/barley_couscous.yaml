@@ -1,0 +1,8 @@
+name: {fr: couscous d’orge, en: barley couscous}
+aliases: [belboula, malthouth]
+unit: g
+grams: {ml: 0.73}
+contains: [gluten]
+starch: true
+substitutes: [couscous, millet_couscous]
+nutrients: {source: usda-sr:20005, kcal: 352, protein: 9.91, fat: 1.16, carbohydrate: 77.72, estimate: true}

@@ -1,0 +1,10 @@
+name: {fr: petit pain, en: bread roll}
+plural: {fr: petits pains, en: bread rolls}
+aliases: [papo seco, crusty roll]
+unit: piece
+grams: {piece: 70}
+contains: [gluten]
+families: [bread]
+starch: true
+substitutes: [baguette, round_bread]
+nutrients: {source: usda-sr:18353, kcal: 293, protein: 9.9, fat: 4.3, carbohydrate: 52.7}

@@ -1,0 +1,8 @@
+name: {fr: chapelure, en: breadcrumbs}
+aliases: [bread crumbs]
+unit: g
+grams: {ml: 0.46}
+contains: [gluten]
+families: [bread]
+substitutes: [maize_grits, gari]
+nutrients: {source: usda-sr:18079, kcal: 395, protein: 13.35, fat: 5.3, carbohydrate: 71.98}

@@ -1,0 +1,9 @@
+name: {fr: feuille de brick, en: brick pastry sheet}
+plural: {fr: feuilles de brick, en: brick pastry sheets}
+aliases: [warka, ouarka, malsouka, dioul, brik pastry]
+unit: piece
+grams: {piece: 17}
+contains: [gluten]
+starch: true
+substitutes: [filo_pastry]
+nutrients: {source: usda-sr:18338, kcal: 299, protein: 7.1, fat: 6, carbohydrate: 52.6, estimate: true}

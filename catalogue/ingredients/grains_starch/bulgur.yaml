@@ -1,0 +1,8 @@
+name: {fr: boulgour, en: bulgur}
+aliases: [borghol, burghul, bulgur wheat]
+unit: g
+grams: {ml: 0.59}
+contains: [gluten]
+starch: true
+substitutes: [couscous, millet_grits]
+nutrients: {source: usda-sr:20012, kcal: 342, protein: 12.29, fat: 1.33, carbohydrate: 75.87}

@@ -1,0 +1,8 @@
+name: {fr: pâte de manioc fermentée, en: fermented cassava dough}
+aliases: [pâte de placali, agbelima, water fufu, cassava dough, pâte de manioc]
+unit: g
+grams: {ml: 1.05}
+families: [cassava]
+starch: true
+substitutes: [cassava_flour, gari]
+nutrients: {source: usda-sr:11134, kcal: 160, protein: 1.36, fat: 0.28, carbohydrate: 38.06, estimate: true}

@@ -1,0 +1,10 @@
+name: {fr: bâton de manioc, en: cassava stick}
+plural: {fr: bâtons de manioc, en: cassava sticks}
+aliases: [bobolo, chikwangue, kwanga, miondo]
+unit: piece
+grams: {piece: 200}
+edible: 0.92
+families: [cassava]
+starch: true
+substitutes: [cassava, attieke]
+nutrients: {source: usda-sr:11134, kcal: 160, protein: 1.36, fat: 0.28, carbohydrate: 38.06, estimate: true}

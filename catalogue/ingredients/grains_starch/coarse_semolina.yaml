@@ -1,0 +1,8 @@
+name: {fr: semoule grosse, en: coarse semolina}
+aliases: [semoule moyenne, medium semolina]
+unit: g
+grams: {ml: 0.7}
+contains: [gluten]
+starch: true
+substitutes: [fine_semolina, maize_grits]
+nutrients: {source: usda-sr:20466, kcal: 360, protein: 12.68, fat: 1.05, carbohydrate: 72.83}

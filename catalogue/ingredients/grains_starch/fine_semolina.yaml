@@ -1,0 +1,8 @@
+name: {fr: semoule fine, en: fine semolina}
+aliases: [semoule, semolina, smida]
+unit: g
+grams: {ml: 0.7}
+contains: [gluten]
+starch: true
+substitutes: [coarse_semolina, maize_flour]
+nutrients: {source: usda-sr:20466, kcal: 360, protein: 12.68, fat: 1.05, carbohydrate: 72.83}

@@ -1,0 +1,10 @@
+name: {fr: injera, en: injera}
+plural: {fr: injeras, en: injeras}
+aliases: [enjera, taita]
+unit: piece
+grams: {piece: 200}
+contains: [gluten]
+families: [bread]
+starch: true
+substitutes: [chapati, teff_flour]
+nutrients: {source: usda-sr:20143, kcal: 101, protein: 3.87, fat: 0.65, carbohydrate: 19.86, estimate: true}

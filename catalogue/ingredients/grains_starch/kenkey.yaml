@@ -1,0 +1,8 @@
+name: {fr: kenkey, en: kenkey}
+aliases: [dokono, komi]
+unit: piece
+grams: {piece: 300}
+families: [maize]
+starch: true
+substitutes: [fermented_maize_dough, maize_flour]
+nutrients: {source: usda-sr:20092, kcal: 126, protein: 2.63, fat: 0.73, carbohydrate: 27.91, estimate: true}

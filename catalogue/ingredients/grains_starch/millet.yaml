@@ -1,0 +1,8 @@
+name: {fr: mil en grains, en: millet grain}
+aliases: [petit mil, pearl millet, souna]
+unit: g
+grams: {ml: 0.84}
+families: [millet]
+starch: true
+substitutes: [sorghum, fonio]
+nutrients: {source: usda-sr:20031, kcal: 378, protein: 11.02, fat: 4.22, carbohydrate: 72.85}

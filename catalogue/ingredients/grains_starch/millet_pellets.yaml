@@ -1,0 +1,8 @@
+name: {fr: granulés de mil, en: millet pellets}
+aliases: [araw, arraw]
+unit: g
+grams: {ml: 0.7}
+families: [millet]
+starch: true
+substitutes: [millet_couscous, millet_grits]
+nutrients: {source: usda-sr:20647, kcal: 373, protein: 10.75, fat: 4.25, carbohydrate: 73.05, estimate: true}

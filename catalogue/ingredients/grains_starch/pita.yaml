@@ -1,0 +1,10 @@
+name: {fr: pain pita, en: pitta}
+plural: {fr: pains pita, en: pittas}
+aliases: [pita, pitta bread, aish baladi]
+unit: piece
+grams: {piece: 70}
+contains: [gluten]
+families: [bread]
+starch: true
+substitutes: [round_bread, chapati]
+nutrients: {source: usda-sr:18413, kcal: 275, protein: 9.1, fat: 1.2, carbohydrate: 55.7}

@@ -1,0 +1,8 @@
+name: {fr: riz rond, en: short-grain rice}
+aliases: [pudding rice, riz égyptien, egyptian rice]
+unit: g
+grams: {ml: 0.84}
+families: [rice]
+starch: true
+substitutes: [broken_rice, rice]
+nutrients: {source: usda-sr:20452, kcal: 358, protein: 6.5, fat: 0.52, carbohydrate: 79.15}

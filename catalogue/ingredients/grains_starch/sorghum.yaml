@@ -1,0 +1,8 @@
+name: {fr: sorgho en grains, en: sorghum grain}
+aliases: [gros mil, guinea corn]
+unit: g
+grams: {ml: 0.81}
+families: [sorghum]
+starch: true
+substitutes: [millet, dried_maize]
+nutrients: {source: usda-sr:20067, kcal: 339, protein: 11.3, fat: 3.3, carbohydrate: 74.63}
