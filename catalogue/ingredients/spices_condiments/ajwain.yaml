@@ -1,0 +1,6 @@
+name: {fr: ajowan, en: ajwain}
+aliases: [nech azmud, carom seeds]
+unit: g
+grams: {tsp: 2.1}
+substitutes: [thyme, caraway]
+nutrients: {source: usda-sr:02005, kcal: 333, protein: 19.77, fat: 14.59, carbohydrate: 49.9, estimate: true}

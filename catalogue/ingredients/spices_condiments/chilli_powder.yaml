@@ -1,0 +1,8 @@
+name: {fr: piment en poudre, en: chilli powder}
+aliases: [piment moulu, piment de Cayenne, cayenne, ground chilli, chili powder]
+unit: g
+grams: {tsp: 1.8}
+families: [chilli]
+staple: true
+substitutes: [dried_chilli, chilli_paste, paprika]
+nutrients: {source: usda-sr:02031, kcal: 318, protein: 12.01, fat: 17.27, carbohydrate: 56.63}

@@ -1,0 +1,8 @@
+name: {fr: cannelle moulue, en: ground cinnamon}
+aliases: [cannelle, cinnamon, karfa, mdalasini]
+unit: g
+grams: {tsp: 2.6}
+families: [cinnamon]
+staple: true
+substitutes: [cinnamon_stick, allspice]
+nutrients: {source: usda-sr:02010, kcal: 247, protein: 3.99, fat: 1.24, carbohydrate: 80.59}

@@ -1,0 +1,8 @@
+name: {fr: cumin, en: cumin}
+aliases: [kamoun, jeera]
+unit: g
+grams: {tsp: 2.1}
+families: [cumin]
+staple: true
+substitutes: [caraway, ground_coriander]
+nutrients: {source: usda-sr:02014, kcal: 375, protein: 17.81, fat: 22.27, carbohydrate: 44.24}

@@ -1,0 +1,8 @@
+name: {fr: curry en poudre, en: curry powder}
+aliases: [curry, poudre de curry]
+unit: g
+grams: {tsp: 2}
+families: [chilli, cumin, coriander, mustard]
+staple: true
+substitutes: [garam_masala, turmeric]
+nutrients: {source: usda-sr:02015, kcal: 325, protein: 14.29, fat: 14.01, carbohydrate: 55.83}

@@ -1,0 +1,8 @@
+name: {fr: coriandre moulue, en: ground coriander}
+aliases: [graines de coriandre, coriander seeds]
+unit: g
+grams: {tsp: 1.8}
+families: [coriander]
+staple: true
+substitutes: [cumin, caraway]
+nutrients: {source: usda-sr:02013, kcal: 298, protein: 12.37, fat: 17.77, carbohydrate: 54.99}

@@ -1,0 +1,8 @@
+name: {fr: poudre de crevettes, en: ground crayfish}
+aliases: [crayfish, crevettes en poudre, écrevisses moulues, shrimp powder]
+unit: g
+grams: {tbsp: 7}
+contains: [shellfish, fish]
+families: [prawn]
+substitutes: [dried_shrimp, smoked_fish, soumbala]
+nutrients: {source: usda-sr:15018, kcal: 290, protein: 62.82, fat: 2.37, carbohydrate: 0, estimate: true}

@@ -1,0 +1,8 @@
+name: {fr: gingembre moulu, en: ground ginger}
+aliases: [gingembre en poudre, skinjbir]
+unit: g
+grams: {tsp: 1.8}
+families: [ginger]
+staple: true
+substitutes: [ginger]
+nutrients: {source: usda-sr:02021, kcal: 335, protein: 8.98, fat: 4.24, carbohydrate: 71.62}

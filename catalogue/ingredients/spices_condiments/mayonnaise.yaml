@@ -1,0 +1,8 @@
+name: {fr: mayonnaise, en: mayonnaise}
+aliases: [mayo]
+unit: g
+grams: {tbsp: 14}
+contains: [egg]
+families: [mustard]
+substitutes: [yoghurt, avocado]
+nutrients: {source: usda-sr:04025, kcal: 680, protein: 0.96, fat: 74.85, carbohydrate: 0.57}

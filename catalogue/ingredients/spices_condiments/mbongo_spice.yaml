@@ -1,0 +1,5 @@
+name: {fr: épices à mbongo, en: mbongo spice}
+unit: g
+grams: {tsp: 2.3}
+substitutes: [grains_of_paradise, pepper_soup_spice]
+nutrients: {source: usda-sr:02030, kcal: 251, protein: 10.39, fat: 3.26, carbohydrate: 63.95, estimate: true}

@@ -1,0 +1,6 @@
+name: {fr: nigelle, en: nigella}
+aliases: [sanouj, sinouj, tikur azmud, kalonji]
+unit: g
+grams: {tsp: 2.5}
+substitutes: [cumin, caraway]
+nutrients: {source: usda-sr:02014, kcal: 375, protein: 17.81, fat: 22.27, carbohydrate: 44.24, estimate: true}

@@ -1,0 +1,7 @@
+name: {fr: akpi, en: njangsa}
+aliases: [djansang, njansang, ndjansang, essessang]
+unit: g
+grams: {piece: 0.5, tbsp: 10}
+contains: [tree_nut]
+substitutes: [pumpkin_seeds, egusi]
+nutrients: {source: usda-sr:12174, kcal: 557, protein: 28.33, fat: 47.37, carbohydrate: 15.31, estimate: true}

@@ -1,0 +1,6 @@
+name: {fr: eau de fleur d’oranger, en: orange blossom water}
+aliases: [fleur d’oranger, ma zhar, orange flower water]
+unit: ml
+grams: {ml: 1}
+substitutes: [rose_water, vanilla_extract]
+nutrients: {source: usda-sr:14411, kcal: 0, protein: 0, fat: 0, carbohydrate: 0, estimate: true}

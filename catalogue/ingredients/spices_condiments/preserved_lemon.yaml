@@ -1,0 +1,8 @@
+name: {fr: citron confit, en: preserved lemon}
+plural: {fr: citrons confits, en: preserved lemons}
+aliases: [hamed msir, msayer]
+unit: piece
+grams: {piece: 60}
+families: [lemon]
+substitutes: [lemon]
+nutrients: {source: usda-sr:09156, kcal: 47, protein: 1.5, fat: 0.3, carbohydrate: 16, estimate: true}

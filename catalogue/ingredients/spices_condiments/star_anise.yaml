@@ -1,0 +1,7 @@
+name: {fr: badiane, en: star anise}
+aliases: [anis étoilé]
+unit: g
+grams: {piece: 1, tsp: 2.1}
+edible: 0.1
+substitutes: [aniseed, fennel_seeds]
+nutrients: {source: usda-sr:02002, kcal: 337, protein: 17.6, fat: 15.9, carbohydrate: 50.02, estimate: true}

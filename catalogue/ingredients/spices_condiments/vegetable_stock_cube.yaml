@@ -1,0 +1,10 @@
+name: {fr: cube de bouillon de légumes, en: vegetable stock cube}
+plural: {fr: cubes de bouillon de légumes, en: vegetable stock cubes}
+aliases: [vegetable bouillon]
+unit: piece
+grams: {piece: 10}
+contains: [gluten]
+families: [stock_cube, celery, soy, onion]
+staple: true
+substitutes: [soumbala, salt]
+nutrients: {source: usda-sr:06080, kcal: 267, protein: 16.66, fat: 13.88, carbohydrate: 18.01, estimate: true}

@@ -1,0 +1,8 @@
+name: {fr: sauce Worcestershire, en: Worcestershire sauce}
+aliases: [Worcester sauce]
+unit: ml
+grams: {tbsp: 17}
+contains: [fish, gluten]
+families: [onion, garlic]
+substitutes: [tamarind, soy_sauce]
+nutrients: {source: usda-sr:06971, kcal: 78, protein: 0, fat: 0, carbohydrate: 19.46}
