@@ -1,0 +1,7 @@
+name: {fr: lait fermenté, en: buttermilk}
+aliases: [lben, leben, babeurre, lait ribot]
+unit: ml
+grams: {ml: 1.03}
+contains: [milk]
+substitutes: [soured_milk, yoghurt, coconut_milk]
+nutrients: {source: usda-sr:01088, kcal: 40, protein: 3.31, fat: 0.88, carbohydrate: 4.79}

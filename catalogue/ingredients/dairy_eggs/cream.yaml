@@ -1,0 +1,7 @@
+name: {fr: crème liquide, en: cream}
+aliases: [crème, crème fraîche, whipping cream]
+unit: ml
+grams: {ml: 1}
+contains: [milk]
+substitutes: [coconut_milk, evaporated_milk]
+nutrients: {source: usda-sr:01052, kcal: 292, protein: 2.17, fat: 30.91, carbohydrate: 2.96}

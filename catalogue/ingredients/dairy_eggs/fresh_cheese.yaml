@@ -1,0 +1,8 @@
+name: {fr: fromage frais, en: fresh cheese}
+aliases: [jben, ayib, cottage cheese, curd cheese, ricotta]
+unit: g
+grams: {tbsp: 15}
+contains: [milk]
+families: [cheese]
+substitutes: [feta, tofu]
+nutrients: {source: usda-sr:01037, kcal: 138, protein: 11.39, fat: 7.91, carbohydrate: 5.14, estimate: true}

@@ -1,0 +1,7 @@
+name: {fr: lait en poudre, en: milk powder}
+aliases: [powdered milk, dried milk]
+unit: g
+grams: {tbsp: 8}
+contains: [milk]
+substitutes: [evaporated_milk, coconut_milk]
+nutrients: {source: usda-sr:01212, kcal: 496, protein: 26.32, fat: 26.71, carbohydrate: 38.42}

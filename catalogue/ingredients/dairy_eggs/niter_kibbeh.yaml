@@ -1,0 +1,8 @@
+name: {fr: niter kibbeh, en: niter kibbeh}
+aliases: [beurre épicé, spiced butter, nitir qibe, kibe, tesmi]
+unit: g
+grams: {tbsp: 12.8}
+contains: [milk]
+families: [garlic, ginger]
+substitutes: [ghee, butter, vegetable_oil]
+nutrients: {source: usda-sr:01003, kcal: 876, protein: 0.28, fat: 99.48, carbohydrate: 0, estimate: true}

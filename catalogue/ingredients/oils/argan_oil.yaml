@@ -1,0 +1,7 @@
+name: {fr: huile d’argan, en: argan oil}
+aliases: [huile d’argane]
+unit: ml
+grams: {ml: 0.92}
+contains: [tree_nut]
+substitutes: [olive_oil, sesame_oil]
+nutrients: {source: usda-sr:04529, kcal: 884, protein: 0, fat: 100, carbohydrate: 0, estimate: true}

@@ -1,0 +1,7 @@
+name: {fr: saindoux, en: lard}
+aliases: [banha]
+unit: g
+grams: {tbsp: 12.8}
+contains: [meat, pork]
+substitutes: [vegetable_oil, butter]
+nutrients: {source: usda-sr:04002, kcal: 902, protein: 0, fat: 100, carbohydrate: 0}

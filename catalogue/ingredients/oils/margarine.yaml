@@ -1,0 +1,6 @@
+name: {fr: margarine, en: margarine}
+unit: g
+grams: {tbsp: 14}
+contains: [milk]
+substitutes: [butter, vegetable_oil]
+nutrients: {source: usda-sr:04610, kcal: 717, protein: 0.16, fat: 80.71, carbohydrate: 0.7}

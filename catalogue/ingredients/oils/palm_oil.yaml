@@ -1,0 +1,7 @@
+name: {fr: huile de palme, en: palm oil}
+aliases: [huile rouge, red palm oil, diwtir]
+unit: ml
+grams: {ml: 0.92}
+families: [palm]
+substitutes: [vegetable_oil]
+nutrients: {source: usda-sr:04055, kcal: 884, protein: 0, fat: 100, carbohydrate: 0}

@@ -1,0 +1,7 @@
+name: {fr: huile d’arachide, en: peanut oil}
+aliases: [groundnut oil]
+unit: ml
+grams: {ml: 0.91}
+contains: [peanut]
+substitutes: [vegetable_oil]
+nutrients: {source: usda-sr:04042, kcal: 884, protein: 0, fat: 100, carbohydrate: 0}

@@ -1,0 +1,7 @@
+name: {fr: beurre de karité, en: shea butter}
+aliases: [karité, shea oil, moo yaa]
+unit: g
+grams: {tbsp: 13.6}
+contains: [tree_nut]
+substitutes: [vegetable_oil, coconut_oil]
+nutrients: {source: usda-sr:04536, kcal: 884, protein: 0, fat: 100, carbohydrate: 0}

@@ -1,0 +1,7 @@
+name: {fr: bicarbonate de soude, en: bicarbonate of soda}
+aliases: [bicarbonate, baking soda]
+unit: g
+grams: {tsp: 4.6}
+staple: true
+substitutes: [baking_powder]
+nutrients: {source: usda-sr:18372, kcal: 0, protein: 0, fat: 0, carbohydrate: 0}

@@ -1,0 +1,6 @@
+name: {fr: levure boulangère sèche, en: dried yeast}
+aliases: [levure boulangère, levure de boulanger, yeast, instant yeast, hamira]
+unit: g
+grams: {tsp: 3.2, sachet: 7}
+substitutes: [baking_powder]
+nutrients: {source: usda-sr:18375, kcal: 325, protein: 40.44, fat: 7.61, carbohydrate: 41.22}

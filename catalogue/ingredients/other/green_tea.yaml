@@ -1,0 +1,7 @@
+name: {fr: thé vert, en: green tea}
+aliases: [thé gunpowder, gunpowder tea]
+unit: g
+grams: {tsp: 3, sachet: 2}
+edible: 0.01
+substitutes: [black_tea]
+nutrients: {source: usda-sr:14355, kcal: 1, protein: 0, fat: 0, carbohydrate: 0.3, estimate: true}

@@ -1,0 +1,7 @@
+name: {fr: rhum, en: rum}
+aliases: [grogue]
+unit: ml
+grams: {ml: 0.94}
+contains: [alcohol]
+substitutes: [brandy, orange]
+nutrients: {source: usda-sr:14050, kcal: 231, protein: 0, fat: 0, carbohydrate: 0}

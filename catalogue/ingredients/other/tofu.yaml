@@ -1,0 +1,7 @@
+name: {fr: tofu ferme, en: firm tofu}
+aliases: [tofu, fromage de soja, bean curd]
+unit: g
+grams: {slice: 40}
+families: [soy]
+substitutes: [wagashi, mushroom]
+nutrients: {source: usda-sr:16426, kcal: 145, protein: 15.78, fat: 8.72, carbohydrate: 4.27}

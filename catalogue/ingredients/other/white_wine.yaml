@@ -1,0 +1,6 @@
+name: {fr: vin blanc, en: white wine}
+unit: ml
+grams: {ml: 0.99}
+contains: [alcohol]
+substitutes: [water, vinegar]
+nutrients: {source: usda-sr:14106, kcal: 82, protein: 0.07, fat: 0, carbohydrate: 2.6}
