@@ -1,0 +1,8 @@
+name: {fr: haricots à la sauce tomate, en: baked beans}
+aliases: [haricots blancs à la tomate]
+unit: tin
+grams: {tin: 410}
+families: [bean, pulse, tomato]
+starch: true
+substitutes: [tinned_white_beans]
+nutrients: {source: usda-sr:16006, kcal: 94, protein: 4.75, fat: 0.37, carbohydrate: 21.14}

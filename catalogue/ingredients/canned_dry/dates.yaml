@@ -1,0 +1,8 @@
+name: {fr: datte, en: date}
+plural: {fr: dattes, en: dates}
+aliases: [deglet nour, tmar]
+unit: g
+grams: {piece: 8}
+edible: 0.9
+substitutes: [dried_figs, raisins]
+nutrients: {source: usda-sr:09087, kcal: 282, protein: 2.45, fat: 0.39, carbohydrate: 75.03}

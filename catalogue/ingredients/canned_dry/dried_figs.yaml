@@ -1,0 +1,6 @@
+name: {fr: figue sèche, en: dried fig}
+plural: {fr: figues sèches, en: dried figs}
+unit: g
+grams: {piece: 18}
+substitutes: [dates, prunes]
+nutrients: {source: usda-sr:09094, kcal: 249, protein: 3.3, fat: 0.93, carbohydrate: 63.87}

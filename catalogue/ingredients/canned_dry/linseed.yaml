@@ -1,0 +1,6 @@
+name: {fr: graines de lin, en: linseed}
+aliases: [flaxseed, flax seeds]
+unit: g
+grams: {tbsp: 10}
+substitutes: [sunflower_seeds]
+nutrients: {source: usda-sr:12220, kcal: 534, protein: 18.29, fat: 42.16, carbohydrate: 28.88}

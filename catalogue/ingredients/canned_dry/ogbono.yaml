@@ -1,0 +1,6 @@
+name: {fr: ogbono, en: ogbono}
+aliases: [graines de mangue sauvage, bush mango seeds, odika, dika, apon]
+unit: g
+grams: {tbsp: 8}
+substitutes: [dried_okra, okra]
+nutrients: {source: usda-sr:12147, kcal: 673, protein: 13.69, fat: 68.37, carbohydrate: 13.08, estimate: true}

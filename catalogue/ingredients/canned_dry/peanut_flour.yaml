@@ -1,0 +1,7 @@
+name: {fr: poudre d’arachide, en: ground peanuts}
+aliases: [farine d’arachide, peanut flour, groundnut flour, groundnut powder, noflaye]
+unit: g
+grams: {tbsp: 8}
+contains: [peanut]
+substitutes: [peanut_paste, raw_peanuts, sunflower_seeds]
+nutrients: {source: usda-sr:16087, kcal: 567, protein: 25.8, fat: 49.24, carbohydrate: 16.13}

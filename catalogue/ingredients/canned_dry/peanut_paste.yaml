@@ -1,0 +1,7 @@
+name: {fr: pâte d’arachide, en: peanut butter}
+aliases: [beurre de cacahuète, peanut paste, groundnut paste, tigadèguè, dakwa]
+unit: g
+grams: {tbsp: 16}
+contains: [peanut]
+substitutes: [tahini, sunflower_seeds]
+nutrients: {source: usda-sr:16398, kcal: 588, protein: 25.09, fat: 50.39, carbohydrate: 19.56}

@@ -1,0 +1,9 @@
+name: {fr: pois d’Angole, en: pigeon peas}
+aliases: [ambrevades, mbaazi, gungo peas]
+unit: g
+grams: {ml: 0.85}
+families: [pulse]
+starch: true
+min_cook_minutes: 30
+substitutes: [black_eyed_peas, lentils]
+nutrients: {source: usda-sr:16101, kcal: 343, protein: 21.7, fat: 1.49, carbohydrate: 62.78}

@@ -1,0 +1,8 @@
+name: {fr: pistache, en: pistachio}
+plural: {fr: pistaches, en: pistachios}
+aliases: [pistachio nuts]
+unit: g
+grams: {tbsp: 8, piece: 0.6}
+contains: [tree_nut]
+substitutes: [almonds, pumpkin_seeds]
+nutrients: {source: usda-sr:12151, kcal: 562, protein: 20.27, fat: 45.39, carbohydrate: 27.51}

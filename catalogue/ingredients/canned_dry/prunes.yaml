@@ -1,0 +1,7 @@
+name: {fr: pruneau, en: prune}
+plural: {fr: pruneaux, en: prunes}
+aliases: [dried plums]
+unit: g
+grams: {piece: 10}
+substitutes: [dried_apricots, dates]
+nutrients: {source: usda-sr:09291, kcal: 240, protein: 2.18, fat: 0.38, carbohydrate: 63.88}

@@ -1,0 +1,7 @@
+name: {fr: arachides crues, en: raw peanuts}
+aliases: [cacahuètes crues, raw groundnuts]
+unit: g
+grams: {tbsp: 9}
+contains: [peanut]
+substitutes: [roasted_peanuts, sunflower_seeds]
+nutrients: {source: usda-sr:16087, kcal: 567, protein: 25.8, fat: 49.24, carbohydrate: 16.13}

@@ -1,0 +1,7 @@
+name: {fr: arachides grillées, en: roasted peanuts}
+aliases: [cacahuètes grillées, roasted groundnuts]
+unit: g
+grams: {tbsp: 9}
+contains: [peanut]
+substitutes: [cashews, sunflower_seeds]
+nutrients: {source: usda-sr:16390, kcal: 585, protein: 23.68, fat: 49.66, carbohydrate: 21.51}

@@ -1,0 +1,8 @@
+name: {fr: sardines à l’huile, en: tinned sardines}
+aliases: [sardines en boîte, sardines en conserve, canned sardines, pilchards]
+unit: tin
+grams: {tin: 125}
+edible: 0.72
+contains: [fish]
+substitutes: [tinned_tuna, egg]
+nutrients: {source: usda-sr:15088, kcal: 208, protein: 24.62, fat: 11.45, carbohydrate: 0}

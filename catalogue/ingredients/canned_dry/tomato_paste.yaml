@@ -1,0 +1,7 @@
+name: {fr: concentré de tomate, en: tomato purée}
+aliases: [tomato paste, tomate concentrée, double concentré de tomate]
+unit: g
+grams: {tbsp: 16, tin: 70, sachet: 70}
+families: [tomato]
+substitutes: [tinned_tomatoes, tomato]
+nutrients: {source: usda-sr:11546, kcal: 82, protein: 4.32, fat: 0.47, carbohydrate: 18.91}
