@@ -1,0 +1,8 @@
+name: {fr: lard fumé, en: bacon}
+aliases: [lardons, poitrine fumée]
+unit: g
+grams: {slice: 25}
+contains: [meat, pork]
+families: [red_meat]
+substitutes: [smoked_chicken, smoked_beef, mushroom]
+nutrients: {source: usda-sr:10123, kcal: 417, protein: 12.62, fat: 39.69, carbohydrate: 1.28}

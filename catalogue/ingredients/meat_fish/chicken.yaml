@@ -1,0 +1,9 @@
+name: {fr: poulet, en: chicken}
+aliases: [poulet entier, whole chicken, djaj, kuku, ginaar]
+unit: g
+grams: {piece: 1400}
+edible: 0.68
+contains: [meat]
+families: [chicken, poultry]
+substitutes: [chicken_thigh, guinea_fowl, tinned_chickpeas]
+nutrients: {source: usda-sr:05006, kcal: 215, protein: 18.6, fat: 15.06, carbohydrate: 0}

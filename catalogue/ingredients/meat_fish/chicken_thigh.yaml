@@ -1,0 +1,10 @@
+name: {fr: cuisse de poulet, en: chicken thigh}
+plural: {fr: cuisses de poulet, en: chicken thighs}
+aliases: [haut de cuisse de poulet, chicken leg]
+unit: g
+grams: {piece: 180}
+edible: 0.75
+contains: [meat]
+families: [chicken, poultry]
+substitutes: [chicken, turkey, tinned_chickpeas]
+nutrients: {source: usda-sr:05091, kcal: 221, protein: 16.52, fat: 16.61, carbohydrate: 0.25}

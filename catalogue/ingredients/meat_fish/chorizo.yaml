@@ -1,0 +1,8 @@
+name: {fr: chorizo, en: chorizo}
+aliases: [chouriço]
+unit: g
+grams: {piece: 200, slice: 5}
+contains: [meat, pork, milk]
+families: [red_meat, garlic, chilli]
+substitutes: [merguez, smoked_beef]
+nutrients: {source: usda-sr:07019, kcal: 455, protein: 24.1, fat: 38.27, carbohydrate: 1.86}

@@ -1,0 +1,8 @@
+name: {fr: thon frais, en: fresh tuna}
+aliases: [steak de thon, tuna steak]
+unit: g
+grams: {slice: 160}
+edible: 0.95
+contains: [fish]
+substitutes: [kingfish, mackerel, chicken_breast]
+nutrients: {source: usda-sr:15127, kcal: 109, protein: 24.4, fat: 0.49, carbohydrate: 0}

@@ -1,0 +1,8 @@
+name: {fr: viande de chèvre, en: goat}
+aliases: [cabri, chevreau, goat meat, mbuzi]
+unit: g
+edible: 0.75
+contains: [meat]
+families: [goat, red_meat]
+substitutes: [lamb, beef_on_bone, mushroom]
+nutrients: {source: usda-sr:17168, kcal: 109, protein: 20.6, fat: 2.31, carbohydrate: 0}

@@ -1,0 +1,9 @@
+name: {fr: pintade, en: guinea fowl}
+aliases: [guinea hen]
+unit: g
+grams: {piece: 1200}
+edible: 0.72
+contains: [meat]
+families: [poultry]
+substitutes: [chicken, turkey]
+nutrients: {source: usda-sr:05151, kcal: 158, protein: 23.4, fat: 6.45, carbohydrate: 0}

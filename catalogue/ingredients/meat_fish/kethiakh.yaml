@@ -1,0 +1,9 @@
+name: {fr: kéthiakh, en: kethiakh}
+aliases: [kétiakh, keccax]
+unit: g
+grams: {piece: 80}
+edible: 0.7
+contains: [fish]
+families: [cured_fish]
+substitutes: [smoked_fish, dried_fish, soumbala]
+nutrients: {source: usda-sr:15018, kcal: 290, protein: 62.82, fat: 2.37, carbohydrate: 0, estimate: true}

@@ -1,0 +1,8 @@
+name: {fr: thazard, en: kingfish}
+aliases: [king mackerel, nguru]
+unit: g
+grams: {slice: 180}
+edible: 0.85
+contains: [fish]
+substitutes: [fresh_tuna, mackerel, chicken_breast]
+nutrients: {source: usda-sr:15049, kcal: 105, protein: 20.28, fat: 2, carbohydrate: 0}

@@ -1,0 +1,9 @@
+name: {fr: mulet, en: grey mullet}
+plural: {fr: mulets, en: grey mullet}
+aliases: [muge, mullet]
+unit: g
+grams: {piece: 600}
+edible: 0.55
+contains: [fish]
+substitutes: [sea_bream, mackerel, chicken_thigh]
+nutrients: {source: usda-sr:15055, kcal: 117, protein: 19.35, fat: 3.79, carbohydrate: 0}

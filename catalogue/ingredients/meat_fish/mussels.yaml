@@ -1,0 +1,9 @@
+name: {fr: moule, en: mussel}
+plural: {fr: moules, en: mussels}
+aliases: [bouzroug]
+unit: g
+grams: {piece: 20}
+edible: 0.3
+contains: [shellfish]
+substitutes: [clams, white_fish_fillet]
+nutrients: {source: usda-sr:15164, kcal: 86, protein: 11.9, fat: 2.24, carbohydrate: 3.69}

@@ -1,0 +1,10 @@
+name: {fr: pigeon, en: pigeon}
+plural: {fr: pigeons, en: pigeons}
+aliases: [pigeonneau, squab]
+unit: g
+grams: {piece: 350}
+edible: 0.65
+contains: [meat]
+families: [poultry]
+substitutes: [guinea_fowl, chicken_thigh]
+nutrients: {source: usda-sr:05160, kcal: 294, protein: 18.47, fat: 23.8, carbohydrate: 0}

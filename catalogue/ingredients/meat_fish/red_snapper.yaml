@@ -1,0 +1,9 @@
+name: {fr: vivaneau, en: red snapper}
+plural: {fr: vivaneaux, en: red snapper}
+aliases: [snapper, carpe rouge, bourzwa]
+unit: g
+grams: {piece: 700}
+edible: 0.55
+contains: [fish]
+substitutes: [sea_bream, grouper, chicken_thigh]
+nutrients: {source: usda-sr:15101, kcal: 100, protein: 20.51, fat: 1.34, carbohydrate: 0}

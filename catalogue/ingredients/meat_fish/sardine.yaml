@@ -1,0 +1,9 @@
+name: {fr: sardine fraîche, en: fresh sardine}
+plural: {fr: sardines fraîches, en: fresh sardines}
+aliases: [sardine]
+unit: g
+grams: {piece: 60}
+edible: 0.6
+contains: [fish]
+substitutes: [mackerel, whitebait]
+nutrients: {source: usda-sr:15039, kcal: 158, protein: 17.96, fat: 9.04, carbohydrate: 0, estimate: true}

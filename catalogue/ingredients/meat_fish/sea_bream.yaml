@@ -1,0 +1,9 @@
+name: {fr: dorade, en: sea bream}
+plural: {fr: dorades, en: sea bream}
+aliases: [daurade, pageot, bream]
+unit: g
+grams: {piece: 450}
+edible: 0.55
+contains: [fish]
+substitutes: [red_snapper, tilapia, chicken_thigh]
+nutrients: {source: usda-sr:15090, kcal: 105, protein: 18.88, fat: 2.73, carbohydrate: 0, estimate: true}

@@ -1,0 +1,9 @@
+name: {fr: silure fumé, en: smoked catfish}
+aliases: [poisson-chat fumé, mâchoiron fumé, kong fumé]
+unit: g
+grams: {piece: 200}
+edible: 0.65
+contains: [fish]
+families: [cured_fish]
+substitutes: [smoked_fish, smoked_chicken, dried_mushrooms]
+nutrients: {source: usda-sr:15106, kcal: 173, protein: 31.2, fat: 4.4, carbohydrate: 0, estimate: true}

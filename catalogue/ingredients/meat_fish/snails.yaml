@@ -1,0 +1,8 @@
+name: {fr: escargot, en: snail}
+plural: {fr: escargots, en: snails}
+aliases: [achatines, giant African snails]
+unit: g
+edible: 0.4
+contains: [meat, shellfish]
+substitutes: [mushroom, chicken_gizzard, squid]
+nutrients: {source: usda-sr:90560, kcal: 90, protein: 16.1, fat: 1.4, carbohydrate: 2}

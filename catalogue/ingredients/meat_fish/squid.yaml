@@ -1,0 +1,9 @@
+name: {fr: calamar, en: squid}
+plural: {fr: calamars, en: squid}
+aliases: [calmar, encornet, calamari, seiche, cuttlefish]
+unit: g
+grams: {piece: 150}
+edible: 0.8
+contains: [shellfish]
+substitutes: [octopus, white_fish_fillet]
+nutrients: {source: usda-sr:15175, kcal: 92, protein: 15.58, fat: 1.38, carbohydrate: 3.08}

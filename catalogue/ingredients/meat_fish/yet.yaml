@@ -1,0 +1,7 @@
+name: {fr: yet, en: yet}
+aliases: [yète, yeet, cymbium]
+unit: g
+grams: {piece: 30}
+contains: [shellfish]
+substitutes: [guedj, dried_shrimp, soumbala]
+nutrients: {source: usda-sr:15177, kcal: 137, protein: 23.84, fat: 0.4, carbohydrate: 7.76, estimate: true}
