@@ -1,0 +1,28 @@
+title: {fr: Foie sauté du matin, en: Breakfast liver}
+aliases: [beer iyo basal]
+summary:
+  fr: Foie émincé aux oignons et au cumin, mangé tôt avec de la baguette dans les gargotes.
+  en: Sliced liver with onions and cumin, eaten early with baguette at street eateries.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 20
+art: {vessel: enamel, plating: beside, base: baguette, sauce: onion brown, toppings: [meat dark_brown, lime]}
+ingredients:
+  - 400 g lamb_liver
+  - 2 onion | émincés | sliced
+  - 1 green_pepper | émincé | sliced
+  - 2 tbsp vegetable_oil
+  - 1 tsp cumin
+  - 1 lime
+  - 1 baguette
+  - salt
+steps:
+  - fr: Retirez la membrane du foie et taillez-le en lamelles.
+    en: Pull the membrane off the liver and cut it into slivers.
+  - fr: Faites colorer les oignons et le poivron vert 6 min dans l’huile.
+    en: Colour the onions and green pepper in the oil for 6 min.
+  - fr: Montez le feu, ajoutez le foie et le cumin, et sautez 5 min, jusqu’à ce qu’il ne saigne plus.
+    en: Raise the heat, add the liver and cumin, and toss for 5 min, until no blood shows.
+  - fr: Salez seulement alors, pressez le citron vert et servez avec la baguette.
+    en: Only then add salt, squeeze in the lime and serve with the baguette.

@@ -1,0 +1,30 @@
+title: {fr: Alicha de légumes, en: Vegetable alicha}
+aliases: [alicha, alitcha ahmilti]
+summary:
+  fr: Pommes de terre, haricots verts et courgettes au curry doux, pour reposer le palais des sauces rouges.
+  en: Potatoes, green beans and courgettes in mild curry, a rest for the palate from red sauces.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: basket, plating: beside, base: flatbread, sauce: chunky gold, toppings: [potato, green_beans, courgette]}
+ingredients:
+  - 1 onion | émincé | sliced
+  - 3 tbsp vegetable_oil
+  - 2 tsp curry_powder
+  - 3 potato | en bâtons | in thick sticks
+  - 250 g green_beans
+  - 200 ml water
+  - 2 courgette | en bâtons | in thick sticks
+  - 3 clove garlic | émincé | sliced
+  - 4 injera
+  - salt
+steps:
+  - fr: Attendrissez l’oignon dans l’huile 4 min et saupoudrez du curry.
+    en: Soften the onion in the oil for 4 min and sprinkle in the curry powder.
+  - fr: Ajoutez les pommes de terre, les haricots verts, l’eau et du sel, puis couvrez 15 min à feu moyen.
+    en: Add the potatoes, green beans, water and salt, then cover over medium heat for 15 min.
+  - fr: Glissez-y les courgettes et l’ail pour 10 min ; tout doit être tendre sans se défaire.
+    en: Slip in the courgettes and garlic for 10 min; everything should be tender but intact.
+  - fr: Faites évaporer le dernier jus et garnissez-en les injeras.
+    en: Boil off the last of the liquid and top the injera with it.

@@ -1,0 +1,27 @@
+title: {fr: Bamya au berbéré, en: Bamya with berbere}
+aliases: [tsebhi bamya, bamia]
+summary:
+  fr: Gombos mijotés à la tomate, un plat de semaine venu des plaines de l’Ouest.
+  en: Okra stewed in tomato, a weekday dish from the western plains.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: flatbread, sauce: okra rust, toppings: [okra]}
+ingredients:
+  - 500 g okra | en tronçons | thickly sliced
+  - 3 tbsp vegetable_oil
+  - 1 onion | haché | chopped
+  - 3 tomato | râpées | grated
+  - 2 tsp berbere
+  - 3 clove garlic | pilé | crushed
+  - 150 ml water
+  - 4 injera
+  - salt
+steps:
+  - fr: Saisissez les gombos et l’oignon dans l’huile 7 min à feu vif, jusqu’à ce qu’ils cessent de filer.
+    en: Sear the okra and onion in the oil over high heat for 7 min, until no longer stringy.
+  - fr: Ajoutez les tomates, le berbéré, l’ail, l’eau et du sel.
+    en: Add the tomatoes, berbere, garlic, water and salt.
+  - fr: Laissez compoter 14 min à feu doux en remuant le moins possible, puis répartissez sur les injeras.
+    en: Stew over low heat for 14 min, stirring as little as possible, then divide over the injera.

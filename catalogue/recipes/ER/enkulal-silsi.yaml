@@ -1,0 +1,26 @@
+title: {fr: Œufs au silsi, en: Eggs in silsi}
+aliases: [silsi, egg silsi]
+summary:
+  fr: Œufs brouillés dans la sauce tomate au berbéré, pour le matin ou un dîner vite fait.
+  en: Eggs scrambled into tomato and berbere sauce, for the morning or a quick supper.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 25
+art: {vessel: skillet, plating: pool, sauce: minced red, toppings: [egg, bun]}
+ingredients:
+  - 2 red_onion | hachés | chopped
+  - 2 tbsp vegetable_oil
+  - 1 tbsp berbere
+  - 3 tbsp tomato_paste
+  - 200 ml water
+  - 7 egg
+  - 4 bread_roll
+  - salt
+steps:
+  - fr: Laissez confire les oignons dans l’huile 8 min à feu moyen.
+    en: Let the onions cook down in the oil over medium heat for 8 min.
+  - fr: Délayez-y le berbéré et le concentré de tomate avec l’eau, salez et réduisez 8 min en sauce sombre.
+    en: Stir in the berbere, tomato paste and water, season and reduce for 8 min to a dark sauce.
+  - fr: Cassez les œufs dedans, attendez 1 min, puis brouillez-les 3 min en gros morceaux. Servez avec les petits pains.
+    en: Crack in the eggs, wait 1 min, then scramble into large curds for 3 min. Serve with the bread rolls.

@@ -1,0 +1,29 @@
+title: {fr: Asa tibs, en: Asa tibs}
+aliases: [assa tibs]
+summary:
+  fr: Tilapia entier frit jusqu’à craquer, mangé avec une pâte de piment au marché aux poissons d’Hawassa.
+  en: Whole tilapia fried until it crackles, eaten with chilli paste at the Hawassa fish market.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: enamel, plating: pile, sauce: smooth green, toppings: [fish, lime, bun]}
+ingredients:
+  - 1.4 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
+  - 2 lime
+  - 4 green_chilli
+  - 2 clove garlic
+  - 10 g ginger
+  - 3 tbsp wheat_flour
+  - 600 ml vegetable_oil for_frying
+  - 4 bread_roll
+  - salt
+steps:
+  - fr: Striez les tilapias d’entailles serrées jusqu’à l’arête. Salez et arrosez de la moitié du jus des citrons verts.
+    en: Score the tilapia closely, down to the bone. Salt and sprinkle with half the lime juice.
+  - fr: Pilez les piments verts, l’ail et le gingembre avec du sel et le reste du jus.
+    en: Pound the green chillies, garlic and ginger with salt and the remaining juice.
+  - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face, jusqu’à ce que les nageoires cassent.
+    en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side, until the fins snap.
+  - fr: Détachez la chair avec les doigts et mangez-la avec la pâte de piment et les petits pains.
+    en: Pull off the flesh with your fingers and eat it with the pounded chillies and bread rolls.

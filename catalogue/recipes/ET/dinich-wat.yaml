@@ -1,0 +1,29 @@
+title: {fr: Dinich wat, en: Dinich wat}
+aliases: [yedinich wot]
+summary:
+  fr: Pommes de terre en sauce rouge piquante, le ragoût économique des fins de mois.
+  en: Potatoes in a hot red sauce, the thrifty stew for the end of the month.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: basket, plating: beside, base: flatbread, sauce: smooth red, toppings: [potato orange]}
+ingredients:
+  - 2 red_onion | hachés | chopped
+  - 2 tbsp vegetable_oil
+  - 1.5 tbsp berbere
+  - 1 tbsp tomato_paste
+  - 3 clove garlic | pilé | crushed
+  - 600 g potato | en cubes | cubed
+  - 450 ml water
+  - 4 injera
+  - salt
+steps:
+  - fr: Laissez roussir les oignons dans l’huile, 10 min à feu moyen.
+    en: Let the onions turn russet in the oil, 10 min over medium heat.
+  - fr: Ajoutez le berbéré, le concentré de tomate et l’ail, puis tournez-y les pommes de terre 3 min.
+    en: Add the berbere, tomato paste and garlic, then turn the potatoes in it for 3 min.
+  - fr: Couvrez de l’eau, salez et faites mijoter 22 min, jusqu’à ce que les angles des cubes s’arrondissent.
+    en: Cover with the water, season and simmer for 22 min, until the corners of the cubes wear away.
+  - fr: Écrasez-en quelques-uns pour lier la sauce avant de la verser sur les injeras.
+    en: Crush a few to thicken the sauce before ladling it onto the injera.

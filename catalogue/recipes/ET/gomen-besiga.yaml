@@ -1,0 +1,30 @@
+title: {fr: Gomen besiga, en: Gomen besiga}
+aliases: [gomen be siga]
+summary:
+  fr: Bœuf braisé sous une montagne de feuilles de chou, plat des fêtes dans le Sud.
+  en: Beef braised under a mountain of greens, a holiday dish in the south.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+art: {vessel: clay, plating: beside, base: flatbread, sauce: leafy dark_green gold, toppings: [meat, chilli green]}
+ingredients:
+  - 700 g beef_on_bone | plat de côtes, en morceaux | short ribs, chopped
+  - 2 onion | émincés | sliced
+  - 400 ml water
+  - 600 g kale | haché | chopped
+  - 3 tbsp niter_kibbeh
+  - 4 clove garlic | haché | chopped
+  - 0.5 tsp cardamom | moulue | ground
+  - 2 green_chilli
+  - 4 injera
+  - salt
+steps:
+  - fr: Faites dorer le bœuf dans sa propre graisse avec les oignons, 10 min. Versez l’eau et couvrez 45 min à feu doux.
+    en: Brown the beef in its own fat with the onions for 10 min. Add the water and cover over low heat for 45 min.
+  - fr: Tassez le chou kale sur la viande, salez et poursuivez 25 min.
+    en: Pack the kale over the meat, season and carry on for 25 min.
+  - fr: Découvrez, ajoutez le niter kibbeh, l’ail, la cardamome et les piments verts fendus, puis faites évaporer 8 min.
+    en: Uncover, add the niter kibbeh, garlic, cardamom and slit green chillies, then boil dry for 8 min.
+  - fr: Quand les feuilles luisent, portez à table avec les injeras.
+    en: When the leaves glisten, take it to the table with the injera.

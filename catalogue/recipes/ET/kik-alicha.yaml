@@ -1,0 +1,30 @@
+title: {fr: Kik alicha, en: Kik alicha}
+aliases: [ater kik alicha, yekik alicha]
+summary:
+  fr: Pois cassés jaunes au curcuma et au gingembre, la sauce douce des repas de carême.
+  en: Yellow split peas with turmeric and ginger, the mild stew of Lenten meals.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 70
+art: {vessel: basket, plating: beside, base: flatbread, sauce: beans yellow, toppings: [chilli green]}
+ingredients:
+  - 200 g split_peas | jaunes | yellow
+  - 900 ml water
+  - 1 onion | haché | chopped
+  - 2 tbsp vegetable_oil
+  - 4 clove garlic | haché | chopped
+  - 15 g ginger | râpé | grated
+  - 0.5 tsp turmeric
+  - 1 green_chilli
+  - 4 injera
+  - salt
+steps:
+  - fr: Lavez les pois cassés et faites-les bouillir dans l’eau 35 min en écumant.
+    en: Wash the split peas and boil them in the water for 35 min, skimming off the foam.
+  - fr: Pendant ce temps, attendrissez l’oignon dans l’huile 8 min à feu doux, sans le colorer, puis ajoutez l’ail, le gingembre et le curcuma.
+    en: Meanwhile, soften the onion in the oil over low heat for 8 min without browning, then add the garlic, ginger and turmeric.
+  - fr: Versez-y les pois et leur eau. Poursuivez 25 min à petit feu, jusqu’à ce que la moitié soit en purée.
+    en: Tip in the peas and their water. Cook gently for 25 min more, until half of them have turned to purée.
+  - fr: Salez, parfumez du piment vert épépiné en lanières et mangez avec les injeras.
+    en: Season, scent with strips of deseeded green chilli and eat with the injera.

@@ -1,0 +1,29 @@
+title: {fr: Misir wat, en: Misir wat}
+aliases: [mesir wot, yemisir wot]
+summary:
+  fr: Lentilles corail fondues dans une sauce au berbéré, au menu des mercredis et vendredis sans viande.
+  en: Red lentils melted into a berbere sauce, eaten on meatless Wednesdays and Fridays.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: plate, plating: beside, base: flatbread, sauce: minced rust red, toppings: [chilli green]}
+ingredients:
+  - 2 red_onion | hachés | chopped
+  - 3 tbsp vegetable_oil
+  - 2 tbsp berbere
+  - 4 clove garlic | pilé | crushed
+  - 10 g ginger | râpé | grated
+  - 200 g red_lentils
+  - 700 ml water
+  - 4 injera
+  - salt
+steps:
+  - fr: Cuisez les oignons dans l’huile 10 min à feu moyen, jusqu’à ce qu’ils s’écrasent sous la cuillère.
+    en: Cook the onions in the oil over medium heat for 10 min, until they squash under the spoon.
+  - fr: Ajoutez le berbéré, l’ail, le gingembre et un trait d’eau ; remuez 5 min, la pâte doit foncer sans brûler.
+    en: Add the berbere, garlic, ginger and a dash of water; stir for 5 min so the paste darkens without burning.
+  - fr: Rincez les lentilles corail, enrobez-les d’épices et versez la moitié de l’eau.
+    en: Rinse the red lentils, coat them in the spices and pour in half the water.
+  - fr: Mijotez 25 min en ajoutant le reste de l’eau peu à peu, jusqu’à ce qu’elles se défassent. Salez et dressez en tas sur les injeras.
+    en: Simmer for 25 min, adding the remaining water little by little, until they collapse. Season and mound on the injera.

@@ -1,0 +1,31 @@
+title: {fr: Yebeg alicha, en: Yebeg alicha}
+aliases: [alicha wat, ye’beg alicha]
+summary:
+  fr: Mouton à l’os en sauce jaune sans berbéré, servi les jours de fête à côté des plats rouges.
+  en: Lamb on the bone in a yellow sauce without berbere, served on holidays beside the red stews.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+festive: true
+art: {vessel: enamel, plating: beside, base: flatbread, sauce: onion yellow, toppings: [chop, chilli green]}
+ingredients:
+  - 3 onion | hachés | chopped
+  - 2 tbsp niter_kibbeh
+  - 750 g lamb | en petits morceaux | in small pieces
+  - 5 clove garlic | pilé | crushed
+  - 20 g ginger | râpé | grated
+  - 1 tsp turmeric
+  - 500 ml water
+  - 3 green_chilli
+  - 4 injera
+  - salt
+steps:
+  - fr: Laissez fondre les oignons à couvert dans le niter kibbeh 12 min ; ils doivent rester pâles.
+    en: Let the onions melt in the niter kibbeh, covered, for 12 min; they must stay pale.
+  - fr: Raidissez-y l’agneau 10 min avec l’ail, le gingembre et le curcuma.
+    en: Firm up the lamb in them for 10 min with the garlic, ginger and turmeric.
+  - fr: Mouillez avec l’eau, salez et cuisez 55 min à feu doux, jusqu’à ce que la chair se rétracte sur l’os.
+    en: Add the water, season and cook over low heat for 55 min, until the meat shrinks from the bone.
+  - fr: Ajoutez les piments verts entiers pour les 5 min finales et servez avec les injeras.
+    en: Add the whole green chillies for the last 5 min and serve with the injera.
