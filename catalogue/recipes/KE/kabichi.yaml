@@ -1,0 +1,28 @@
+title: {fr: Chou sauté et riz, en: Fried cabbage and rice}
+aliases: [kabichi, kabeji]
+summary:
+  fr: Chou et carotte râpée à peine tombés à la poêle, le repas le plus rapide du marchand de légumes.
+  en: Cabbage and grated carrot barely wilted in the pan, the quickest meal from the vegetable stall.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy light_green, toppings: [cabbage, carrot]}
+ingredients:
+  - 320 g rice
+  - 1 red_onion | émincé | sliced
+  - 3 tbsp vegetable_oil
+  - 1 tomato | en dés | diced
+  - 700 g cabbage | en fins filaments | finely shredded
+  - 2 carrot | râpées | grated
+  - 3 tbsp fresh_coriander
+  - salt
+steps:
+  - fr: Versez le riz dans le double de son volume d’eau bouillante salée et oubliez-le 16 min à couvert, sur feu doux.
+    en: Tip the rice into double its volume of boiling salted water and forget it for 16 min, covered, on low heat.
+  - fr: Pendant ce temps, brunissez les bords de l’oignon dans l’huile, 4 min, puis ajoutez la tomate.
+    en: Meanwhile, brown the edges of the onion in the oil for 4 min, then add the tomato.
+  - fr: Faites-y sauter le chou et les carottes 6 min à feu vif, sans couvercle, pour qu’ils croquent encore.
+    en: Toss the cabbage and carrots in it over high heat for 6 min, with no lid, so they keep some crunch.
+  - fr: Salez à la fin, ajoutez la coriandre et servez à côté du riz.
+    en: Salt at the end, add the coriander and serve next to the rice.

@@ -1,0 +1,30 @@
+title: {fr: Matumbo, en: Matumbo}
+aliases: [matumbo fry]
+summary:
+  fr: Tripes bouillies puis frites au gingembre, le plat de viande des petits budgets.
+  en: Tripe boiled, then fried with ginger, the meat dish for a small budget.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 150
+art: {vessel: clay, plating: beside, base: ball, sauce: chunky orange, toppings: [meat beige, pepper green]}
+ingredients:
+  - 700 g tripe | nettoyées | cleaned
+  - 2 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 20 g ginger | râpé | grated
+  - 3 tomato | hachées | chopped
+  - 1 green_pepper | en dés | diced
+  - 1 tsp curry_powder
+  - 800 ml water
+  - 320 g maize_flour
+  - salt
+steps:
+  - fr: Blanchissez les tripes 5 min, jetez l’eau, coupez-les en carrés et recuisez-les 1 h 45 à l’eau salée, jusqu’à ce qu’elles soient souples.
+    en: Blanch the tripe for 5 min, discard the water, cut into squares and boil again in salted water for 1 h 45, until supple.
+  - fr: Égouttez et faites-les dorer 8 min dans l’huile avec les oignons et le gingembre.
+    en: Drain and brown in the oil for 8 min with the onions and ginger.
+  - fr: Ajoutez les tomates, le poivron vert et le curry, et couvrez 15 min.
+    en: Add the tomatoes, green pepper and curry powder, and cover for 15 min.
+  - fr: Pendant ce temps, épaississez l’eau bouillante avec la farine de maïs et pétrissez à la spatule 12 min. Servez cet ugali avec les tripes brûlantes.
+    en: Meanwhile, thicken the boiling water with the maize flour and knead with a paddle for 12 min. Serve this ugali with the tripe piping hot.

@@ -1,0 +1,28 @@
+title: {fr: Mbaazi za nazi, en: Mbaazi za nazi}
+aliases: [mbaazi wa nazi, bharazi]
+summary:
+  fr: Pois d’Angole fondants au lait de coco, vendus à l’aube dans les ruelles de la côte.
+  en: Soft pigeon peas in coconut milk, sold at dawn in the lanes of the coast.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 85
+advance:
+  hours: 8
+  fr: Couvrez largement les pois d’Angole d’eau froide pour la nuit.
+  en: Cover the pigeon peas generously with cold water for the night.
+art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [beans tan, chilli green]}
+ingredients:
+  - 250 g pigeon_peas
+  - 300 ml coconut_milk
+  - 1 onion | haché | chopped
+  - 2 green_chilli
+  - 1 pinch turmeric
+  - salt
+steps:
+  - fr: Dans une eau neuve, donnez aux pois d’Angole 10 min de forte ébullition, puis 45 min de frémissement. Égouttez.
+    en: In fresh water, give the pigeon peas 10 min at a hard boil, then 45 min at a simmer. Drain.
+  - fr: Ajoutez l’oignon, les piments verts entiers, le curcuma, du sel et la moitié du lait de coco coupée d’autant d’eau. Cuisez 15 min, presque à sec.
+    en: Add the onion, whole green chillies, turmeric, salt and half the coconut milk thinned with as much water. Cook for 15 min, until nearly dry.
+  - fr: Versez le reste du lait de coco et laissez-le napper les pois 5 min, sans bouillir.
+    en: Pour in the remaining coconut milk and let it coat the peas for 5 min, without boiling.

@@ -1,0 +1,28 @@
+title: {fr: Mrenda, en: Mrenda}
+aliases: [murere, apoth, murenda]
+summary:
+  fr: Feuilles de corète filantes cuites au lait, mangées avec un ugali brun dans l’Ouest.
+  en: Slippery jute leaves cooked with milk, eaten with brown ugali in the west.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: enamel, plating: beside, base: ball brown, sauce: okra dark_green}
+ingredients:
+  - 400 g jute_leaves | hachées | chopped
+  - 1.1 l water
+  - 1 pinch bicarbonate
+  - 150 ml milk
+  - 1 tbsp ghee
+  - 200 g finger_millet_flour
+  - 140 g sorghum_flour
+  - salt
+steps:
+  - fr: Jetez les feuilles de corète dans le quart de l’eau, bouillante, avec le bicarbonate. Cuisez 10 min à découvert en surveillant la mousse.
+    en: Drop the jute leaves into a quarter of the water, boiling, with the bicarbonate. Cook uncovered for 10 min, watching the froth.
+  - fr: Ajoutez le lait, le ghee et du sel, et gardez 8 min à feu très doux.
+    en: Add the milk, ghee and salt, and keep over very low heat for 8 min.
+  - fr: Pendant ce temps, versez la farine d’éleusine et la farine de sorgho dans le reste de l’eau bouillante et malaxez 12 min, en pâte sombre et élastique.
+    en: Meanwhile, pour the finger millet flour and sorghum flour into the remaining boiling water and work for 12 min, until dark and elastic.
+  - fr: Creusez chaque bouchée avec le pouce pour retenir les feuilles glissantes.
+    en: Dent each mouthful with your thumb to hold the slippery leaves.

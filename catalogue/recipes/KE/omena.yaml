@@ -1,0 +1,27 @@
+title: {fr: Omena, en: Omena}
+summary:
+  fr: Petits poissons séchés du lac Victoria, frits puis adoucis de lait, le dîner courant des Luo.
+  en: Tiny dried fish from Lake Victoria, fried then mellowed with milk, an everyday Luo supper.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: clay, plating: beside, base: ball, sauce: creamy orange, toppings: [small_fish]}
+ingredients:
+  - 160 g dried_small_fish
+  - 3 tbsp vegetable_oil
+  - 1 onion | haché | chopped
+  - 3 tomato | hachées | chopped
+  - 150 ml milk
+  - 850 ml water
+  - 340 g maize_flour
+  - salt
+steps:
+  - fr: Faites tremper les petits poissons séchés 10 min à l’eau très chaude, rincez le sable et épongez-les.
+    en: Soak the small dried fish in very hot water for 10 min, rinse away the grit and pat dry.
+  - fr: Rendez-les croustillants dans l’huile, 6 min, puis ajoutez l’oignon et les tomates pour 7 min.
+    en: Crisp them in the oil for 6 min, then add the onion and tomatoes for 7 min.
+  - fr: Versez le lait, salez peu et laissez frémir 10 min à feu très doux.
+    en: Pour in the milk, salt lightly and simmer over very low heat for 10 min.
+  - fr: Pendant ce temps, tournez la farine de maïs dans l’eau bouillante 12 min, en un ugali compact qui servira à pincer les poissons.
+    en: Meanwhile, turn the maize flour in the boiling water for 12 min, to a compact ugali for pinching up the fish.
