@@ -1,0 +1,31 @@
+title: {fr: Escargots sautés, en: Sautéed giant snails}
+aliases: [escargots à l’ivoirienne]
+summary:
+  fr: Gros escargots de forêt, fermes sous la dent, sautés au piment dans les maquis à la saison des pluies.
+  en: Big forest snails, firm to the bite, sautéed with chilli in maquis restaurants in the rainy season.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 75
+festive: true
+art: {vessel: skillet, plating: beside, base: couscous cream, sauce: onion red, toppings: [snail, pepper green, onion]}
+ingredients:
+  - 600 g snails | décoquillés et vidés | shelled and cleaned
+  - 2 lime
+  - 2 onion | émincés | sliced
+  - 3 tomato | en dés | diced
+  - 1 green_pepper | en lanières | in strips
+  - 3 clove garlic | hachées | chopped
+  - 1 scotch_bonnet | haché | chopped
+  - 3 tbsp vegetable_oil
+  - 550 g attieke
+  - salt
+steps:
+  - fr: Frottez les escargots de sel et de jus de citron vert et rincez-les, jusqu’à ce qu’ils ne glissent plus. Lavez-vous bien les mains.
+    en: Rub the snails with salt and lime juice and rinse, until no slime is left. Wash your hands well.
+  - fr: Faites-les bouillir 40 min à grande eau pour les cuire à cœur, puis coupez-les en deux.
+    en: Boil them in plenty of water for 40 min to cook them right through, then halve them.
+  - fr: Saisissez-les 5 min dans l’huile avec l’ail. Ajoutez oignons, poivron, tomates et piment et faites sauter 10 min à feu vif.
+    en: Sear them in the oil with the garlic for 5 min. Add the onions, green pepper, tomatoes and scotch bonnet and toss over high heat for 10 min.
+  - fr: Salez quand la sauce accroche aux escargots et servez sur l’attiéké passé à la vapeur.
+    en: Season once the sauce clings to the snails and serve on the steamed attiéké.

@@ -1,0 +1,30 @@
+title: {fr: Fonio du Denguélé, en: Denguélé fonio with mutton}
+summary:
+  fr: Fonio vapeur adouci au gombo et sauce de mouton, offert aux visiteurs dans la région d’Odienné.
+  en: Steamed fonio softened with okra, with a mutton sauce, offered to visitors around Odienné.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+festive: true
+art: {vessel: calabash, plating: beside, base: couscous beige, sauce: chunky red, toppings: [chop, aubergine cream, okra]}
+ingredients:
+  - 320 g fonio
+  - 700 g lamb | en morceaux | in pieces
+  - 2 onion | hachés | chopped
+  - 4 tomato | écrasées | crushed
+  - 4 african_aubergine
+  - 4 okra
+  - 1 tbsp soumbala
+  - 2 tbsp vegetable_oil
+  - 800 ml water
+  - salt
+steps:
+  - fr: Faites roussir le mouton et les oignons 10 min dans l’huile. Ajoutez tomates, soumbala, eau et sel et couvrez 35 min.
+    en: Brown the lamb and onions in the oil for 10 min. Add the tomatoes, locust beans, water and salt and cover for 35 min.
+  - fr: Joignez les aubergines et les gombos entiers et mijotez encore 30 min.
+    en: Put in the whole aubergines and okra and simmer for a further 30 min.
+  - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il n’y ait plus de sable et cuisez-le 20 min à la vapeur dans un linge, en l’aspergeant à mi-cuisson.
+    en: Meanwhile, wash the fonio until free of sand and steam it in a cloth for 20 min, sprinkling it halfway.
+  - fr: Repêchez les gombos, écrasez-les et frottez-les dans le fonio pour le rendre moelleux. Servez avec la sauce.
+    en: Fish out the okra, mash it and rub it through the fonio to make it moist. Serve with the sauce.

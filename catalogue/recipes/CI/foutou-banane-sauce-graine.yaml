@@ -1,0 +1,36 @@
+title: {fr: Foutou banane sauce graine, en: Plantain foutou with palm nut sauce}
+aliases: [sauce graine, foutou sauce graine]
+summary:
+  fr: Plantain et manioc pilés, servis le dimanche avec une sauce de noix de palme au bœuf et au crabe.
+  en: Pounded plantain and cassava, served on Sundays with a palm nut sauce of beef and crab.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 120
+festive: true
+art: {vessel: clay, plating: beside, base: ball yellow, sauce: smooth rust red, toppings: [crab, meat, chilli]}
+ingredients:
+  - 600 g palm_nut_pulp
+  - 600 g beef | en morceaux | in chunks
+  - 2 crab | nettoyés et coupés en deux | cleaned and halved
+  - 150 g smoked_fish | sans arêtes | boned
+  - 1 onion | haché | chopped
+  - 2 tomato | concassées | chopped
+  - 2 scotch_bonnet
+  - 1.5 l water
+  - 5 ripe_plantain | jaunes et encore fermes | yellow and still firm
+  - 600 g cassava
+  - salt
+steps:
+  - fr: Faites suer le bœuf salé avec l’oignon et les tomates 10 min dans une marmite couverte.
+    en: Sweat the salted beef with the onion and tomatoes for 10 min in a covered pot.
+  - fr: Délayez la pulpe de noix de palme dans l’eau, versez sur la viande et laissez bouillir 50 min à feu moyen, à découvert.
+    en: Loosen the palm nut pulp with the water, pour it over the meat and boil uncovered over medium heat for 50 min.
+  - fr: Ajoutez les crabes, le poisson fumé et les piments entiers. Mijotez 30 min, jusqu’à ce qu’une nappe rouge monte.
+    en: Add the crabs, smoked fish and whole scotch bonnets. Simmer for 30 min, until a red layer rises.
+  - fr: Pendant ce temps, pelez le manioc, ôtez sa fibre centrale et faites-le bouillir 30 min ; joignez les plantains pelés à mi-cuisson.
+    en: Meanwhile, peel and core the cassava and boil it for 30 min, adding the peeled plantains halfway through.
+  - fr: Égouttez, pilez séparément manioc et plantains, puis ensemble 10 min en mouillant le pilon, jusqu’à une pâte lisse et élastique.
+    en: Drain, pound the cassava and plantains separately, then together for 10 min with a wet pestle, until smooth and stretchy.
+  - fr: Façonnez des pains ovales avec les mains humides et présentez la sauce à part.
+    en: Shape into ovals with damp hands and bring the sauce in its own dish.

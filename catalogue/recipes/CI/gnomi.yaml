@@ -1,0 +1,28 @@
+title: {fr: Gnomi au lait caillé, en: Gnomi with soured milk}
+aliases: [gnonmi, womi, galettes de mil]
+summary:
+  fr: Petites galettes levées de mil et de banane, trempées dans du lait caillé au petit-déjeuner.
+  en: Small risen cakes of millet and banana, dipped in soured milk at breakfast.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 130
+art: {vessel: enamel, plating: pile, sauce: creamy white, toppings: [round_pancake brown], finish: sugar}
+ingredients:
+  - 220 g millet_flour
+  - 60 g rice_flour
+  - 1 banana | très mûre | very ripe
+  - 1 tsp dried_yeast
+  - 60 g sugar
+  - 400 ml water
+  - 4 tbsp vegetable_oil
+  - 400 ml soured_milk
+steps:
+  - fr: Cuisez la farine de riz 4 min dans la moitié de l’eau pour faire une colle épaisse. Refroidissez-la avec le reste de l’eau.
+    en: Cook the rice flour in half the water for 4 min to make a thick paste. Cool it with the remaining water.
+  - fr: Battez-y la farine de mil, la banane écrasée, la levure et la moitié du sucre. Couvrez et laissez buller 1 h 30.
+    en: Beat in the millet flour, mashed banana, yeast and half the sugar. Cover and leave to bubble for 1 h 30.
+  - fr: Versez un peu d’huile dans chaque creux d’une poêle à alvéoles, remplissez de pâte et cuisez 3 min par face à feu moyen.
+    en: Put a little oil in each hollow of a dimpled pan, fill with batter and cook for 3 min a side over medium heat.
+  - fr: Fouettez le lait caillé avec le sucre restant et trempez-y les gnomis chauds.
+    en: Whisk the soured milk with the rest of the sugar and dip in the hot cakes.

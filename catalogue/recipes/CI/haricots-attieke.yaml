@@ -1,0 +1,28 @@
+title: {fr: Haricots à l’attiéké, en: Stewed beans with attiéké}
+aliases: [attiéké haricot]
+summary:
+  fr: Niébé fondant et oignons frits sur de l’attiéké, le déjeuner bon marché des chantiers et des écoles.
+  en: Soft beans and fried onions on attiéké, the cheap lunch of building sites and schools.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 80
+art: {vessel: enamel, plating: beside, base: couscous cream, sauce: beans brown, toppings: [onion caramel, chilli]}
+ingredients:
+  - 260 g black_eyed_peas
+  - 350 g attieke
+  - 2 onion | émincés | sliced
+  - 2 tomato | hachées | chopped
+  - 1 tsp chilli_powder
+  - 3 tbsp vegetable_oil
+  - 1.2 l water
+  - salt
+steps:
+  - fr: Triez le niébé, faites-le bouillir 10 min à gros bouillons dans l’eau, puis 50 min à feu doux, jusqu’à ce qu’il s’écrase entre les doigts.
+    en: Pick over the beans, boil them hard in the water for 10 min, then gently for 50 min, until they squash between your fingers.
+  - fr: Pendant ce temps, brunissez les oignons 12 min dans l’huile. Prélevez-en la moitié et faites fondre les tomates et le piment dans le reste.
+    en: Meanwhile, brown the onions in the oil for 12 min. Take out half and melt the tomatoes and chilli powder into the rest.
+  - fr: Versez cette friture dans les haricots, salez et laissez épaissir 10 min.
+    en: Scrape the pan into the beans, season and let them thicken for 10 min.
+  - fr: Servez à la louche sur l’attiéké égrené, avec les oignons réservés.
+    en: Ladle over the loosened attiéké and finish with the reserved onions.

@@ -1,0 +1,29 @@
+title: {fr: Kabato sauce dah, en: Kabato with sorrel sauce}
+aliases: [cabato, sauce dah, sauce da]
+summary:
+  fr: Pâte de maïs du Nord et sauce d’arachide acidulée par les feuilles de dah, le dîner de Korhogo et d’Odienné.
+  en: Northern maize paste with a peanut sauce sharpened by dah leaves, dinner in Korhogo and Odienné.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 65
+art: {vessel: calabash, plating: beside, base: ball cream, sauce: leafy khaki orange, toppings: [smoked_fish, chilli]}
+ingredients:
+  - 350 g maize_flour
+  - 200 g sorrel_leaves | feuilles de dah | dah leaves
+  - 100 g peanut_paste
+  - 200 g smoked_fish | sans arêtes | boned
+  - 1 onion | haché | chopped
+  - 2 tomato | écrasées | crushed
+  - 1 tsp chilli_powder
+  - 2.1 l water
+  - salt
+steps:
+  - fr: Délayez la pâte d’arachide dans un tiers de l’eau et faites-la bouillir 20 min avec l’oignon, les tomates et le piment.
+    en: Stir the peanut paste into a third of the water and boil for 20 min with the onion, tomatoes and chilli powder.
+  - fr: Ébouillantez l’oseille 3 min à part et pressez-la. Ajoutez-la à la sauce avec le poisson fumé et du sel ; mijotez 25 min.
+    en: Scald the sorrel separately for 3 min and squeeze it. Add it to the sauce with the smoked fish and salt; simmer for 25 min.
+  - fr: Pendant ce temps, mélangez un tiers de la farine de maïs au reste d’eau froide et portez à ébullition en fouettant.
+    en: Meanwhile, mix a third of the maize flour into the remaining cold water and whisk it to the boil.
+  - fr: Pendant que la sauce finit, battez-y le reste de farine, 12 min à feu doux. Moulez le kabato à la louche et servez-le avec la sauce.
+    en: While the sauce finishes, beat in the rest of the flour for 12 min on low. Shape the kabato with a ladle and serve with the sauce.

@@ -1,0 +1,29 @@
+title: {fr: Nems d’Abidjan, en: Abidjan nems}
+summary:
+  fr: Rouleaux frits au bœuf et aux vermicelles, hérités des familles vietnamiennes et présents à toutes les réceptions.
+  en: Fried beef and noodle rolls, inherited from Vietnamese families and found at every reception.
+type: starter
+servings: 6
+minutes: 60
+art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
+ingredients:
+  - 12 brick_pastry
+  - 300 g minced_beef
+  - 60 g vermicelli
+  - 10 g dried_mushrooms
+  - 1 carrot | râpée | grated
+  - 1 onion | haché | chopped
+  - 1 egg
+  - 1 tbsp soy_sauce
+  - 600 ml vegetable_oil for_frying
+  - 0.5 lettuce
+  - 6 sprig mint
+steps:
+  - fr: Faites tremper les champignons et les vermicelles 10 min dans de l’eau bouillante, puis hachez-les.
+    en: Soak the mushrooms and vermicelli in boiling water for 10 min, then chop them.
+  - fr: Cuisez le bœuf haché 8 min à la poêle avec l’oignon, la carotte et les champignons. Laissez tiédir et ajoutez vermicelles, sauce soja et presque tout l’œuf battu.
+    en: Cook the minced beef in a pan for 8 min with the onion, carrot and mushrooms. Cool a little and add the vermicelli, soy sauce and most of the beaten egg.
+  - fr: Roulez la farce serrée dans les feuilles de brick, côtés rabattus, et collez avec le reste d’œuf.
+    en: Roll the filling tightly in the brick pastry, sides tucked in, and seal with the remaining egg.
+  - fr: Faites frire 5 min dans l’huile à 175 °C. Mangez chaque rouleau dans une feuille de laitue avec de la menthe.
+    en: Fry in the oil at 175 °C for 5 min. Eat each roll in a lettuce leaf with mint.

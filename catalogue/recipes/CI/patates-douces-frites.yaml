@@ -1,0 +1,21 @@
+title: {fr: Patates douces frites, en: Fried sweet potato wedges}
+summary:
+  fr: Quartiers de patate blanche frits et poudrés de piment, voisins de l’alloco sur l’étal du goûter.
+  en: Wedges of white sweet potato fried and dusted with chilli, next to the alloco on the afternoon stall.
+type: snack
+servings: 4
+minutes: 35
+art: {vessel: enamel, plating: pile, toppings: [roots gold, onion], finish: spice}
+ingredients:
+  - 800 g sweet_potato
+  - 600 ml vegetable_oil for_frying
+  - 0.5 tsp chilli_powder
+  - 0.5 onion
+  - 0.5 tsp salt
+steps:
+  - fr: Pelez les patates douces et coupez-les en quartiers dans une bassine d’eau, pour qu’elles ne noircissent pas.
+    en: Peel the sweet potatoes and cut into wedges over a bowl of water, dropping them in so that they do not blacken.
+  - fr: Essuyez-les et faites-les frire 10 min par fournée dans l’huile à 165 °C, jusqu’à ce que leur surface cloque.
+    en: Wipe dry and fry in the oil at 165 °C for 10 min a batch, until their surface blisters.
+  - fr: Secouez-les avec le sel et le piment et parsemez d’oignon cru émincé.
+    en: Shake with the salt and chilli powder and strew with sliced raw onion.

@@ -1,0 +1,33 @@
+title: {fr: Placali sauce kopè, en: Placali with kopè okra sauce}
+aliases: [placali sauce gombo, sauce kopê, plakali]
+summary:
+  fr: Pâte de manioc acidulée et sauce de gombo frais très filante au kplo, vendue dès le matin.
+  en: Tangy cassava paste and a very stretchy fresh okra sauce with cow skin, sold from early morning.
+type: main
+meals: [breakfast, lunch, dinner]
+servings: 4
+minutes: 80
+art: {vessel: clay, plating: beside, base: ball cream, sauce: okra green red, toppings: [crab, smoked_fish, chilli]}
+ingredients:
+  - 700 g cassava_dough
+  - 400 g okra
+  - 200 g cow_skin | nettoyée, en carrés | cleaned and cut into squares
+  - 1 crab | nettoyé et coupé en quatre | cleaned and quartered
+  - 150 g smoked_fish | sans arêtes | boned
+  - 1 onion | haché | chopped
+  - 1 scotch_bonnet
+  - 1 pinch potash
+  - 3 tbsp palm_oil
+  - 1.6 l water
+  - salt
+steps:
+  - fr: Cuisez la peau de bœuf et l’oignon 40 min à couvert dans la moitié de l’eau salée. Ajoutez le crabe et le poisson fumé pour 15 min.
+    en: Cook the cow skin and onion, covered, in half the water with salt for 40 min. Add the crab and smoked fish for 15 min.
+  - fr: Pendant ce temps, faites bouillir les gombos tranchés, le piment et la potasse 10 min dans un fond de bouillon, puis écrasez-les grossièrement.
+    en: Meanwhile, boil the sliced okra, scotch bonnet and potash in a little of the broth for 10 min, then crush roughly.
+  - fr: Versez les gombos et l’huile de palme dans la marmite. Laissez frémir 5 min sans couvercle pour que la sauce file.
+    en: Tip the okra and palm oil into the pot. Simmer for 5 min with no lid so that the sauce stays stretchy.
+  - fr: Délayez la pâte de manioc dans le reste d’eau et filtrez. Tournez-la 15 min à feu moyen, jusqu’à ce qu’elle soit épaisse et translucide.
+    en: Mix the cassava dough with the remaining water and strain. Stir over medium heat for 15 min, until thick and translucent.
+  - fr: Roulez le placali en boules dans un bol mouillé et nappez de sauce.
+    en: Roll the placali into balls in a wet bowl and ladle the sauce over.

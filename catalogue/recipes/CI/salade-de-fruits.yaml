@@ -1,0 +1,22 @@
+title: {fr: Salade de fruits à la passion, en: Fruit salad with passion fruit}
+summary:
+  fr: Ananas de Bonoua, papaye et mangue du Nord, le dessert habituel des repas de fête.
+  en: Bonoua pineapple, papaya and northern mango, the usual end to a celebration meal.
+type: dessert
+servings: 6
+minutes: 45
+art: {vessel: bowl, plating: pile, toppings: [fruit_cubes yellow, fruit_cubes orange, lime]}
+ingredients:
+  - 0.5 pineapple
+  - 0.5 papaya
+  - 2 mango
+  - 4 passion_fruit
+  - 1 lime
+  - 1 sachet vanilla_sugar
+steps:
+  - fr: Pelez l’ananas, la papaye et les mangues et coupez-les en cubes au-dessus du saladier pour garder le jus.
+    en: Peel the pineapple, papaya and mangoes and cube them over the bowl to catch the juice.
+  - fr: Battez la pulpe des fruits de la passion avec le jus de citron vert et le sucre vanillé.
+    en: Beat the passion fruit pulp with the lime juice and vanilla sugar.
+  - fr: Versez sur les fruits, retournez-les délicatement et réfrigérez 30 min.
+    en: Pour over the fruit, turn gently and refrigerate for 30 min.

@@ -1,0 +1,31 @@
+title: {fr: Salade composée du soir, en: Abidjan evening salad}
+aliases: [salade ivoirienne]
+summary:
+  fr: Laitue, pommes de terre, œufs et avocat, la grande salade que les vendeuses de quartier composent à la nuit tombée.
+  en: Lettuce, potatoes, eggs and avocado, the big salad that neighbourhood sellers put together after dark.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: pool, base: salad, toppings: [egg, avocado, tomato, potato]}
+ingredients:
+  - 1 lettuce
+  - 500 g potato
+  - 4 egg
+  - 1 avocado
+  - 2 tomato
+  - 1 cucumber
+  - 1 onion
+  - 2 tbsp mayonnaise
+  - 2 tbsp vinegar
+  - 1 baguette
+  - salt
+steps:
+  - fr: Cuisez ensemble les pommes de terre pelées, en dés, et les œufs lavés, 12 min à l’eau bouillante. Refroidissez-les à l’eau froide.
+    en: Boil the peeled, diced potatoes and the washed eggs together for 12 min. Cool them in cold water.
+  - fr: Pendant ce temps, lavez la laitue feuille à feuille et tranchez les tomates, le concombre, l’oignon et l’avocat.
+    en: Meanwhile, wash the lettuce leaf by leaf and slice the tomatoes, cucumber, onion and avocado.
+  - fr: Détendez la mayonnaise avec le vinaigre, un peu d’eau et du sel.
+    en: Let the mayonnaise down with the vinegar, a little water and salt.
+  - fr: Montez la salade par couches, finissez par les œufs en quartiers et la sauce, et rompez la baguette à côté.
+    en: Build the salad in layers, end with the quartered eggs and the dressing, and break the baguette alongside.

@@ -1,0 +1,33 @@
+title: {fr: Sauce gouagouassou, en: Gouagouassou sauce}
+aliases: [gouagouassou, gwagwassou]
+summary:
+  fr: Aubergines et gombos écrasés dans un même ragoût de viande et de poisson fumé, pour les repas de famille baoulé.
+  en: Garden eggs and okra crushed into one stew of meat and smoked fish, for Baoulé family meals.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 90
+art: {vessel: clay, plating: beside, base: rice, sauce: okra khaki red, toppings: [meat, aubergine, okra]}
+ingredients:
+  - 450 g beef | en cubes | cubed
+  - 120 g smoked_fish | sans arêtes | boned
+  - 6 african_aubergine
+  - 200 g okra
+  - 2 tomato
+  - 1 onion | haché | chopped
+  - 1 scotch_bonnet
+  - 3 tbsp palm_oil
+  - 1 l water
+  - 320 g rice
+  - salt
+steps:
+  - fr: Saisissez le bœuf et l’oignon 8 min dans l’huile de palme. Ajoutez l’eau, salez et cuisez 35 min à couvert.
+    en: Sear the beef and onion in the palm oil for 8 min. Add the water, season and cook for 35 min with the lid on.
+  - fr: Posez dessus les aubergines pelées, les gombos équeutés, les tomates et le piment ; laissez-les s’attendrir 15 min.
+    en: Lay the peeled aubergines, trimmed okra, tomatoes and scotch bonnet on top and let them soften for 15 min.
+  - fr: Sortez les légumes. Réduisez-les en purée fine, sauf les gombos, à écraser grossièrement à part.
+    en: Take out the vegetables. Purée them finely, except the okra, which you crush roughly on its own.
+  - fr: Remettez les deux purées dans la marmite avec le poisson fumé et mijotez 20 min à découvert.
+    en: Return both purées to the pot with the smoked fish and simmer uncovered for 20 min.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min et égouttez-le bien, car la sauce est déjà généreuse.
+    en: Meanwhile, boil the rice for 15 min and drain it well, since there is plenty of sauce.

@@ -1,0 +1,30 @@
+title: {fr: Sauce kplala, en: Kplala sauce}
+aliases: [kplala, kwlala, placali kplala]
+summary:
+  fr: Feuilles de corète glissantes cuites dans un jus de graine, compagnes habituelles du placali.
+  en: Slippery jute leaves cooked in palm nut juice, the usual partner of placali.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green red, toppings: [smoked_fish, mushroom, chilli]}
+ingredients:
+  - 350 g jute_leaves
+  - 250 g palm_nut_pulp
+  - 250 g smoked_fish | sans arêtes | boned
+  - 15 g dried_mushrooms
+  - 1 onion | haché | chopped
+  - 1 scotch_bonnet
+  - 1 pinch potash
+  - 700 g cassava_dough
+  - 1.5 l water
+  - salt
+steps:
+  - fr: Diluez la pulpe de noix de palme dans la moitié de l’eau. Faites bouillir 30 min avec l’oignon, le poisson fumé, les champignons bien rincés et du sel.
+    en: Thin the palm nut pulp with half the water. Boil for 30 min with the onion, smoked fish, well-rinsed mushrooms and salt.
+  - fr: Pendant ce temps, cuisez la corète et le piment 10 min dans un fond d’eau avec la potasse, puis pilez-les légèrement.
+    en: Meanwhile, cook the jute leaves and scotch bonnet with the potash in a splash of water for 10 min, then pound lightly.
+  - fr: Incorporez les feuilles à la sauce et laissez-la frémir 8 min, marmite ouverte.
+    en: Fold the leaves into the sauce and let it bubble gently for 8 min in the open pot.
+  - fr: "Tamisez la pâte de manioc avec l’eau restante, puis travaillez-la 15 min sur feu moyen : le placali est cuit quand il n’a plus de trace blanche."
+    en: "Sieve the cassava dough with the rest of the water, then work it over medium heat for 15 min: the placali is done when no white streak remains."

@@ -1,0 +1,29 @@
+title: {fr: Sauce kplé, en: Kplé wild mango seed sauce}
+aliases: [kplé, sioko]
+summary:
+  fr: Sauce filante aux amandes de mangue sauvage, servie sur le riz dans l’Ouest forestier.
+  en: A stretchy sauce of wild mango kernels, served over rice in the forested west.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 70
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth brown, toppings: [meat dark_brown, smoked_fish, chilli]}
+ingredients:
+  - 60 g ogbono | moulu | ground
+  - 300 g smoked_beef | en morceaux | in pieces
+  - 120 g smoked_catfish | sans arêtes | boned
+  - 1 onion
+  - 4 bird_chilli
+  - 1 tbsp palm_oil
+  - 1.1 l water
+  - 320 g rice
+  - salt
+steps:
+  - fr: Rincez le bœuf fumé et attendrissez-le 40 min à couvert dans l’eau, avec l’oignon et les piments pilés.
+    en: Rinse the smoked beef and simmer it, covered, in the water for 40 min with the pounded onion and chillies.
+  - fr: Travaillez l’ogbono avec l’huile de palme tiède pour défaire tous les grumeaux.
+    en: Work the ogbono into the lukewarm palm oil until no lumps are left.
+  - fr: Fouettez cette pâte dans le bouillon et ajoutez le silure fumé. Cuisez 20 min sans couvercle, jusqu’à ce que la sauce tire de longs fils. Salez.
+    en: Whisk this paste into the broth and add the smoked catfish. Cook for 20 min without a lid, until the sauce draws long threads. Season.
+  - fr: "Pendant ce temps, cuisez le riz 20 min dans deux fois son volume d’eau : on l’aime tendre sous le kplé."
+    en: "Meanwhile, cook the rice for 20 min in twice its volume of water: it is liked soft under kplé."

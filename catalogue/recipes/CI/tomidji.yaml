@@ -1,0 +1,23 @@
+title: {fr: Tomidji, en: Tomidji}
+aliases: [jus de tomi, jus de tamarin]
+summary:
+  fr: Boisson brune au tamarin et au sucre caramélisé, servie dans le Nord pour rompre le jeûne.
+  en: A brown drink of tamarind and caramelised sugar, served in the north to break the fast.
+type: drink
+servings: 6
+minutes: 120
+art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
+ingredients:
+  - 160 g tamarind
+  - 1.5 l water
+  - 130 g sugar
+  - 15 g ginger
+steps:
+  - fr: Faites frémir le tamarin et le gingembre écrasé 10 min dans l’eau, puis laissez tiédir 30 min.
+    en: Simmer the tamarind and bruised ginger in the water for 10 min, then cool for 30 min.
+  - fr: Malaxez pour détacher la pulpe des noyaux et passez au tamis.
+    en: Squeeze to free the pulp from the stones and pass through a sieve.
+  - fr: Caramélisez le sucre à sec 5 min dans une grande casserole. Hors du feu, versez le jus petit à petit, en prenant garde aux projections.
+    en: Caramelise the sugar in a large dry pan for 5 min. Off the heat, add the juice little by little, minding the splashes.
+  - fr: Remuez jusqu’à dissolution et mettez 1 h au frais.
+    en: Stir until dissolved and chill for 1 h.
