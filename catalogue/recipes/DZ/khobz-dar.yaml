@@ -1,0 +1,28 @@
+title: {fr: Khobz dar, en: Khobz dar}
+aliases: [khobz eddar, khobz koucha]
+summary:
+  fr: Pain de maison à la semoule, doré à l’œuf et piqué de nigelle, cuit pour le matin de l’Aïd.
+  en: Home-baked semolina bread, glazed with egg and flecked with nigella, made for the morning of Eid.
+type: breakfast
+meals: [breakfast]
+servings: 8
+minutes: 140
+art: {vessel: basket, plating: pool, base: loaf caramel, toppings: [], finish: sesame}
+ingredients:
+  - 500 g fine_semolina
+  - 350 ml milk | tiède | warm
+  - 4 tbsp vegetable_oil
+  - 2 egg
+  - 1 sachet dried_yeast
+  - 2 tsp nigella
+  - 1 tbsp sesame_seeds
+  - 1.5 tsp salt
+steps:
+  - fr: Mêlez la semoule à l’huile, puis ajoutez sel, levure, nigelle et la moitié des œufs.
+    en: Mix the semolina with the oil, then add the salt, yeast, nigella and half the eggs.
+  - fr: Faites absorber le lait en pétrissant 15 min du poing ; la pâte reste un peu collante. Couvrez 45 min.
+    en: Knuckle in the milk over 15 min; the dough stays a little tacky. Cover for 45 min.
+  - fr: Étalez-la sur 2 cm dans un moule rond chemisé et laissez monter 40 min.
+    en: Press it 2 cm thick into a lined round tin and let it rise for 40 min.
+  - fr: Lustrez avec le reste d’œuf, dessinez une rosace au couteau, parsemez de sésame et cuisez 28 min à 190 °C.
+    en: Gloss with the remaining egg, score a rosette, scatter with the sesame and bake for 28 min at 190 °C.

@@ -1,0 +1,28 @@
+title: {fr: Méchoui des hauts plateaux, en: High plains mechoui}
+aliases: [méchoui de Djelfa]
+summary:
+  fr: Agneau de la steppe rôti à découvert, arrosé seulement de beurre et d’eau salée, pour honorer les hôtes.
+  en: Steppe lamb roasted uncovered and basted only with butter and brine, to honour guests.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 220
+festive: true
+art: {vessel: board, plating: beside, base: loaf, toppings: [chop brown, onion, mint]}
+ingredients:
+  - 1.6 kg lamb_shoulder
+  - 40 g butter
+  - 3 clove garlic | écrasées | crushed
+  - 300 ml water
+  - 2 tsp salt
+  - 1 bunch spring_onion
+  - 2 round_bread
+steps:
+  - fr: Chauffez l’eau avec le sel, l’ail et le beurre. Badigeonnez-en l’épaule d’agneau, posée sur une grille au-dessus d’un plat.
+    en: Heat the water with the salt, garlic and butter. Brush it over the lamb shoulder, set on a rack above a tin.
+  - fr: Rôtissez 3 h à 150 °C, en la retournant et en la mouillant souvent, jusqu’à ce que l’os tourne tout seul.
+    en: Roast at 150 °C for 3 h, turning and basting often, until the bone twists freely.
+  - fr: Poussez le four à 240 °C pendant 12 min pour faire craquer la peau.
+    en: Push the oven to 240 °C for 12 min to crackle the skin.
+  - fr: Après 15 min de repos, détachez la viande avec les doigts et mangez-la avec le pain et les oignons verts.
+    en: After a 15 min rest, pull off the meat with your fingers and eat it with the bread and spring onions.

@@ -1,0 +1,31 @@
+title: {fr: Sardines bel dersa, en: Sardines bel dersa}
+aliases: [serdine bel dersa]
+summary:
+  fr: Sardines ouvertes, frottées d’ail et de piment puis frites, comme à la Pêcherie d’Alger à midi.
+  en: Butterflied sardines rubbed with garlic and chilli, then fried as at Algiers fish market at noon.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: pile, toppings: [small_fish gold, lime yellow, onion]}
+ingredients:
+  - 800 g sardine | vidées, ouvertes, sans arête | gutted, butterflied and boned
+  - 5 clove garlic
+  - 2 tsp cumin
+  - 2 tsp paprika
+  - 0.5 tsp chilli_powder
+  - 1 tbsp vinegar
+  - 60 g wheat_flour
+  - 300 ml vegetable_oil for_frying
+  - 1 lemon
+  - 300 g baguette
+  - salt
+steps:
+  - fr: Écrasez l’ail avec le cumin, le paprika, le piment, le vinaigre et du sel.
+    en: Crush the garlic with the cumin, paprika, chilli, vinegar and salt.
+  - fr: Tartinez-en la chair des sardines et laissez-les s’imprégner 10 min.
+    en: Spread this on the flesh of the sardines and let it sink in for 10 min.
+  - fr: Passez-les dans la farine, tapotez-les et faites-les frire par fournées dans l’huile bien chaude, 2 min de chaque côté.
+    en: Dip them in the flour, tap off the excess and fry in batches in the hot oil, 2 min on each side.
+  - fr: Mangez-les croustillantes, avec le citron et la baguette.
+    en: Eat them while crisp, with the lemon and baguette.

@@ -1,0 +1,31 @@
+title: {fr: Tajine sferdjel, en: Tajine sferdjel}
+aliases: [marqat sfardjel, tajine de coings]
+summary:
+  fr: Coings confits au sucre et à la cannelle avec un peu d’agneau, le plat doux des fêtes d’automne à Constantine.
+  en: Quinces candied with sugar and cinnamon beside a little lamb, the sweet course of autumn feasts in Constantine.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 115
+festive: true
+art: {vessel: tagine, plating: pool, sauce: clear caramel, toppings: [fruit_cubes gold, meat, cinnamon], finish: syrup}
+ingredients:
+  - 600 g lamb_shoulder | en morceaux | in pieces
+  - 3 quince
+  - 100 g sugar
+  - 20 g butter
+  - 1 cinnamon_stick
+  - 1 pinch saffron
+  - 2 tbsp rose_water
+  - 800 ml water
+  - 1 pinch salt
+  - 200 g round_bread
+steps:
+  - fr: Tournez l’agneau 6 min dans le beurre avec la cannelle, le safran et le sel. Ajoutez l’eau et cuisez 55 min à couvert.
+    en: Turn the lamb in the butter for 6 min with the cinnamon, saffron and salt. Add the water and cook, covered, for 55 min.
+  - fr: Pelez les coings, coupez-les en gros quartiers sans le cœur et pochez-les 20 min dans ce bouillon.
+    en: Peel the quinces, cut into thick cored wedges and poach in this broth for 20 min.
+  - fr: Versez le sucre et laissez réduire 25 min sans couvercle, en arrosant les fruits jusqu’à ce qu’ils soient ambrés.
+    en: Pour in the sugar and reduce without a lid for 25 min, basting the fruit until amber.
+  - fr: Aspergez d’eau de rose et servez tiède avec le pain.
+    en: Sprinkle with the rose water and serve warm with the bread.
