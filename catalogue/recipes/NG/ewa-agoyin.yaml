@@ -1,0 +1,28 @@
+title: {fr: Ewa agoyin, en: Ewa agoyin}
+aliases: [ewa aganyin]
+summary:
+  fr: Niébé fondant sous une sauce presque noire d’oignon et de piment, vendu avec du pain dans les rues de Lagos.
+  en: Meltingly soft beans under a near-black onion and chilli sauce, hawked with bread on Lagos streets.
+type: main
+meals: [breakfast, lunch, dinner]
+servings: 4
+minutes: 105
+art: {vessel: enamel, plating: beside, base: mash tan, sauce: minced dark_brown red, toppings: [bread_slice]}
+ingredients:
+  - 320 g black_eyed_peas | brun (oloyin) de préférence | preferably brown (oloyin)
+  - 3 red_onion
+  - 10 dried_chilli
+  - 1 red_pepper
+  - 10 g ginger
+  - 6 tbsp palm_oil
+  - 8 slice sliced_bread
+  - salt
+steps:
+  - fr: Donnez au niébé 10 min de forte ébullition dans beaucoup d’eau, puis 1 h 20 à couvert, à feu doux, jusqu’à ce qu’il soit très mou et presque sec.
+    en: Give the black-eyed beans 10 min at a hard boil in plenty of water, then 1 h 20 covered over low heat, until very soft and nearly dry.
+  - fr: Pendant ce temps, ramollissez les piments séchés 20 min dans l’eau chaude et broyez-les avec le poivron, le gingembre et un tiers des oignons.
+    en: Meanwhile, soften the dried chillies in hot water for 20 min and grind them with the red pepper, ginger and a third of the onions.
+  - fr: Pendant ce temps, brunissez les autres oignons, émincés, 15 min dans l’huile de palme. Ajoutez la pâte pimentée, salez et remuez souvent 30 min à feu doux, jusqu’à une sauce sombre et granuleuse.
+    en: Meanwhile, slice the other onions and brown them in the palm oil for 15 min. Add the ground mixture, season and stir often over low heat for 30 min, until dark and gritty.
+  - fr: Salez le niébé, écrasez-le, creusez un puits pour la sauce et mangez avec le pain de mie.
+    en: Salt and mash the beans, make a well for the sauce and eat with the bread.
