@@ -1,0 +1,26 @@
+title: {fr: Accras de macabo, en: Cocoyam fritters}
+aliases: [beignets de macabo, accra coco]
+summary:
+  fr: Beignets salés de macabo râpé, hérissés et croustillants, pour l’apéritif ou le goûter.
+  en: Spiky, crisp fritters of grated cocoyam, for drinks or an afternoon snack.
+type: snack
+servings: 4
+minutes: 45
+art: {vessel: enamel, plating: pile, toppings: [fritter tan, chilli], finish: herbs}
+ingredients:
+  - 600 g cocoyam
+  - 0.5 onion
+  - 2 clove garlic
+  - 0.5 scotch_bonnet
+  - 6 sprig parsley
+  - 600 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Protégez vos mains, pelez le macabo et râpez-le sur la face fine de la râpe.
+    en: Protect your hands, peel the cocoyam and grate it on the fine side of the grater.
+  - fr: Ajoutez l’oignon, l’ail, le piment et le persil hachés, salez et battez pour aérer.
+    en: Add the chopped onion, garlic, Scotch bonnet and parsley, season and beat to lighten.
+  - fr: Pochez de petites cuillerées aplaties dans l’huile à 140 °C pendant 17 min, pour les cuire à cœur sans les colorer.
+    en: Cook small flattened spoonfuls in the oil at 140 °C for 17 min, so they cook through without colouring.
+  - fr: Sortez-les, montez à 185 °C et replongez-les 3 min pour les rendre croustillants.
+    en: Lift them out, raise the heat to 185 °C and return them for 3 min to crisp.

@@ -1,0 +1,30 @@
+title: {fr: Beignets de riz du Nord, en: Northern rice cakes}
+aliases: [wayna, massa]
+summary:
+  fr: Galettes de riz levées, moelleuses et un peu aigres, cuites à l’aube dans les rues de Garoua.
+  en: Soft, slightly sour raised rice cakes, cooked at dawn in the streets of Garoua.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 130
+advance:
+  hours: 6
+  fr: Mettez le riz à tremper dans de l’eau froide.
+  en: Put the rice to soak in cold water.
+art: {vessel: basket, plating: pile, toppings: [patty cream], finish: sugar}
+ingredients:
+  - 350 g short_grain_rice
+  - 80 ml soured_milk
+  - 1 tsp dried_yeast
+  - 50 g sugar
+  - 200 ml water
+  - 4 tbsp vegetable_oil
+steps:
+  - fr: Prélevez une poignée de riz et cuisez-la 15 min à l’eau, jusqu’à ce qu’elle soit très molle.
+    en: Take a handful of the rice and boil it for 15 min, until very soft.
+  - fr: Mixez finement le riz cru égoutté avec l’eau mesurée et le lait caillé. Ajoutez le riz cuit tiédi, la levure et presque tout le sucre.
+    en: Blend the drained raw rice finely with the measured water and soured milk. Add the cooled cooked rice, the yeast and most of the sugar.
+  - fr: Laissez buller 1 h 30 dans un endroit chaud.
+    en: Leave to bubble for 1 h 30 somewhere warm.
+  - fr: Versez un peu d’huile puis une louche de pâte dans une poêle à alvéoles et cuisez 3 min de chaque côté à feu moyen. Poudrez du reste de sucre.
+    en: Pour a little oil and then a ladle of batter into a dimpled pan and cook for 3 min on each side over medium heat. Dust with the remaining sugar.

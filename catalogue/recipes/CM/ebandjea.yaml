@@ -1,0 +1,29 @@
+title: {fr: Ebandjéa, en: Ebandjea}
+aliases: [ebandja, ébandjéa de poisson]
+summary:
+  fr: Poisson frais cuit en quelques minutes au citron et au piment, sans huile, à la façon des pêcheurs batanga de Kribi.
+  en: Fresh fish cooked in minutes with lemon and chilli and no oil, as the Batanga fishermen of Kribi do it.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: enamel, plating: beside, base: sticks, sauce: clear gold, toppings: [fish_steak, lime yellow, chilli]}
+ingredients:
+  - 1 kg sea_bream | écaillée et vidée | scaled and gutted
+  - 2 lemon
+  - 1 scotch_bonnet
+  - 1 onion
+  - 2 tomato
+  - 6 sprig scent_leaf
+  - 350 ml water
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Tronçonnez la dorade, salez-la et arrosez-la du jus des citrons. Laissez-la 5 min.
+    en: Cut the sea bream into thick pieces, salt it and pour over the juice of the lemons. Leave for 5 min.
+  - fr: Tapissez une marmite de l’oignon et des tomates en tranches, posez le poisson dessus avec son jus, le piment écrasé et le basilic.
+    en: Line a pot with the sliced onion and tomatoes and set the fish on top with its juice, the crushed Scotch bonnet and scent leaf.
+  - fr: Versez l’eau, couvrez et cuisez 15 min à feu vif, sans remuer. Le bouillon doit rester clair et bien acide.
+    en: Pour in the water, cover and cook for 15 min over high heat without stirring. The broth should stay clear and sharp.
+  - fr: Servez en assiettes creuses et trempez-y les bâtons de manioc.
+    en: Serve in soup plates and dunk the cassava sticks in it.

@@ -1,0 +1,21 @@
+title: {fr: Jus d’ananas au gingembre, en: Pineapple and ginger juice}
+aliases: [jus naturel, ananas-djindja]
+summary:
+  fr: Le « jus naturel » des réceptions, fait d’ananas de Bafia bien mûr et d’une pointe de djindja.
+  en: The “natural juice” of receptions, made from ripe Bafia pineapple and a kick of ginger.
+type: drink
+servings: 4
+minutes: 15
+art: {vessel: glass, plating: pool, sauce: frothy yellow, toppings: [ice]}
+ingredients:
+  - 1 pineapple
+  - 30 g ginger
+  - 400 ml water
+  - 8 ice
+steps:
+  - fr: Épluchez l’ananas et le gingembre et coupez-les en morceaux.
+    en: Peel the pineapple and ginger and cut them into pieces.
+  - fr: Mixez-les 2 min avec l’eau, puis pressez la pulpe dans une passoire fine.
+    en: Blend with the water for 2 min, then press the pulp through a fine sieve.
+  - fr: Écumez et versez sur les glaçons.
+    en: Skim off the foam and pour over the ice.

@@ -1,0 +1,32 @@
+title: {fr: Kati-kati, en: Kati-kati}
+aliases: [khati khati, fufu corn and kati kati]
+summary:
+  fr: Poulet flambé puis étuvé à l’huile rouge, offert aux hôtes d’honneur chez les Kom et les Nso avec le couscous de maïs.
+  en: Flame-charred chicken stewed in red oil, offered to honoured guests by the Kom and Nso with corn fufu.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 65
+festive: true
+art: {vessel: calabash, plating: beside, base: ball cream, sauce: chunky orange red, toppings: [drumstick brown, chilli]}
+ingredients:
+  - 1.2 kg chicken | ouvert à plat | spatchcocked
+  - 2 tomato
+  - 1 onion
+  - 1 scotch_bonnet
+  - 3 tbsp palm_oil
+  - 1 stock_cube
+  - 350 g maize_flour
+  - 1.2 l water
+  - salt
+steps:
+  - fr: Salez le poulet et grillez-le 15 min sur un feu vif, jusqu’à ce que la peau soit tachée de noir. Découpez-le en petits morceaux.
+    en: Salt the chicken and grill it over a fierce fire for 15 min, until the skin is flecked with black. Chop it into small pieces.
+  - fr: Mettez-les dans une marmite avec les tomates et l’oignon hachés, le piment, le cube, l’huile de palme et un fond d’eau.
+    en: Put them in a pot with the chopped tomatoes and onion, the Scotch bonnet, stock cube, palm oil and a splash of water.
+  - fr: Couvrez et étuvez 30 min à feu doux. Le jus doit sortir clair près de l’os et la sauce juste enrober la viande.
+    en: Cover and stew for 30 min over low heat. The juices should run clear at the bone and the sauce just coat the meat.
+  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans l’eau et portez à ébullition. Ajoutez le reste en tournant fort, puis cuisez 20 min à couvert en remuant souvent.
+    en: Meanwhile, whisk a third of the maize flour into the water and bring to the boil. Beat in the rest, then cook covered for 20 min, turning often.
+  - fr: Roulez la pâte en boules dans un bol mouillé et servez avec le poulet.
+    en: Roll the fufu into balls in a wet bowl and serve with the chicken.

@@ -1,0 +1,32 @@
+title: {fr: Kwacoco et mbanga soup, en: Kwacoco and mbanga soup}
+aliases: [mbanga soup, kwakoko]
+summary:
+  fr: Rouleaux de macabo râpé trempés dans une soupe de noix de palme, le repas traditionnel des Bakweri de Buea.
+  en: Rolls of grated cocoyam dipped in palm nut soup, the traditional meal of the Bakweri of Buea.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+art: {vessel: clay, plating: beside, base: sticks beige, sauce: smooth orange red, toppings: [smoked_fish]}
+ingredients:
+  - 1.1 kg cocoyam
+  - 3 banana_leaf
+  - 400 g palm_nut_pulp
+  - 300 g smoked_fish
+  - 2 tbsp ground_crayfish
+  - 2 country_onion
+  - 0.5 tsp ashanti_pepper
+  - 1 scotch_bonnet
+  - 800 ml water
+  - salt
+steps:
+  - fr: Réduisez le macabo épluché en purée à la râpe fine, salez et battez un instant.
+    en: Reduce the peeled cocoyam to a pulp on a fine grater, salt it and beat briefly.
+  - fr: Enveloppez cette pâte en boudins dans des rectangles de feuille de bananier assouplie, repliez les bouts et cuisez 1 h à la vapeur.
+    en: Wrap the paste as logs in rectangles of softened banana leaf, fold the ends under and steam for 1 h.
+  - fr: Pendant ce temps, faites bouillir la pulpe de noix de palme avec l’eau 20 min, sans couvercle.
+    en: Meanwhile, boil the palm nut pulp with the water for 20 min, uncovered.
+  - fr: Pilez les rondelles, le poivre des Ashantis et le piment. Ajoutez-les à la soupe avec le poisson fumé, la poudre de crevettes et du sel, et laissez réduire 15 min, jusqu’à ce qu’elle nappe la cuillère.
+    en: Pound the country onion, Ashanti pepper and Scotch bonnet. Add to the soup with the smoked fish, ground crayfish and salt, and reduce for 15 min, until it coats a spoon.
+  - fr: Déballez les kwacocos, devenus fermes, et arrosez-les de soupe.
+    en: Unwrap the kwacoco, now firm, and ladle the soup over.

@@ -1,0 +1,27 @@
+title: {fr: Kwem sans sel, en: Kwem}
+aliases: [kpwem, kpem]
+summary:
+  fr: Jeunes feuilles de manioc au jus de noix de palme, cuites sans sel à la manière beti et mangées avec du macabo.
+  en: Young cassava leaves in palm nut juice, cooked without salt the Beti way and eaten with cocoyam.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: calabash, plating: beside, base: tubers cream, sauce: leafy khaki orange, toppings: [aubergine light_green]}
+ingredients:
+  - 500 g cassava_leaves | pilées | pounded
+  - 300 g palm_nut_pulp
+  - 4 african_aubergine
+  - 1 l water
+  - 1 kg cocoyam
+steps:
+  - fr: Faites bouillir les feuilles de manioc dans l’eau 30 min, marmite ouverte, pour en chasser les composés toxiques.
+    en: Boil the cassava leaves in the water for 30 min with the pot open, to drive off their toxic compounds.
+  - fr: Ajoutez la pulpe de noix de palme et les aubergines africaines coupées en quartiers.
+    en: Stir in the palm nut pulp and the quartered African aubergines.
+  - fr: Poursuivez 40 min à feu moyen en remuant de temps en temps. Le kwem vire au vert olive et reste un peu coulant.
+    en: Carry on for 40 min over medium heat, stirring from time to time. The kwem turns olive green and stays a little runny.
+  - fr: Pendant ce temps, pelez le macabo et cuisez-le 35 min à l’eau, jusqu’à ce qu’un couteau le traverse sans effort.
+    en: Meanwhile, peel the cocoyam and boil it for 35 min, until a knife slides through.
+  - fr: Écrasez les aubergines dans la sauce et servez en assiettes creuses avec le macabo.
+    en: Crush the aubergines into the sauce and serve in deep plates with the cocoyam.

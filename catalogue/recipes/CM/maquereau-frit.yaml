@@ -1,0 +1,29 @@
+title: {fr: Maquereau frit et miondo, en: Fried mackerel with miondo}
+aliases: [poisson frit, oya oya]
+summary:
+  fr: Tronçons de maquereau croustillants sous une friture d’oignons, le dîner pressé du Littoral.
+  en: Crisp chunks of mackerel under fried onions, the hurried dinner of the Littoral.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: enamel, plating: beside, base: sticks, sauce: onion red, toppings: [fish_steak brown]}
+ingredients:
+  - 3 mackerel | vidés | gutted
+  - 3 clove garlic
+  - 0.5 tsp white_pepper
+  - 2 onion
+  - 2 tomato
+  - 0.5 scotch_bonnet
+  - 4 tbsp vegetable_oil
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Coupez les maquereaux en tronçons, séchez-les et frottez-les d’ail écrasé, de poivre blanc et de sel.
+    en: Cut the mackerel into chunks, dry them and rub with the crushed garlic, white pepper and salt.
+  - fr: Poêlez-les 10 min dans l’huile bien chaude, en ne les retournant que lorsque la peau se détache seule.
+    en: Pan-fry for 10 min in the hot oil, turning only when the skin lets go by itself.
+  - fr: Retirez le poisson et faites sauter à sa place les oignons, les tomates et le piment émincés 5 min.
+    en: Remove the fish and fry the sliced onions, tomatoes and Scotch bonnet in its place for 5 min.
+  - fr: Versez sur le poisson et apportez les bâtons de manioc déficelés.
+    en: Spoon over the fish and bring the untied cassava sticks to the table.

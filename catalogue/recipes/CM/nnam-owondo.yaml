@@ -1,0 +1,30 @@
+title: {fr: Mets d’arachide, en: Groundnut pudding}
+aliases: [nnam owondo, nam wondo]
+summary:
+  fr: Paquets d’arachide grillée aux crevettes séchées, provision de voyage des Beti avec le bâton de manioc.
+  en: Parcels of roasted peanut and dried shrimp, the Beti traveller’s provision with a cassava stick.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 110
+art: {vessel: leaf, plating: beside, base: sticks, toppings: [parcel, square brown]}
+ingredients:
+  - 250 g roasted_peanuts | sans sel | unsalted
+  - 40 g dried_shrimp
+  - 120 g smoked_fish
+  - 1 scotch_bonnet
+  - 300 ml water | chaude | hot
+  - 3 banana_leaf
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Broyez les arachides avec le piment jusqu’à ce qu’elles forment une pâte grasse.
+    en: Grind the peanuts with the Scotch bonnet until they form an oily paste.
+  - fr: Détendez-la avec l’eau chaude, salez et mêlez-y les crevettes séchées rincées et le poisson fumé en miettes.
+    en: Loosen with the hot water, season and mix in the rinsed dried shrimp and crumbled smoked fish.
+  - fr: Répartissez dans des carrés doublés de feuille de bananier passée au feu, pliez en paquets plats et liez-les.
+    en: Divide among doubled squares of heat-softened banana leaf, fold into flat parcels and tie.
+  - fr: Étuvez 1 h 15 sur un lit de chutes de feuilles, avec un fond d’eau. Le mets doit être pris et brun.
+    en: Steam for 1 h 15 on a bed of leaf trimmings over a little water. The pudding should be set and brown.
+  - fr: Mangez tiède, en y piquant des morceaux de bâton de manioc.
+    en: Eat warm, digging in with pieces of cassava stick.

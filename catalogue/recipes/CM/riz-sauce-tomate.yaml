@@ -1,0 +1,30 @@
+title: {fr: Riz sauce tomate au djansang, en: Rice with njangsa tomato stew}
+aliases: [sauce djansang, njangsa sauce, njansang stew]
+summary:
+  fr: Sauce tomate épaissie au djansang où poche le poisson, un dîner de semaine dans les foyers de Douala.
+  en: Tomato sauce thickened with njangsa, with fish poached in it, a weeknight dinner in Douala homes.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak], finish: herbs}
+ingredients:
+  - 500 g white_fish_fillet
+  - 5 tomato
+  - 30 g njangsa
+  - 1 onion
+  - 2 clove garlic
+  - 4 sprig basil
+  - 2 tbsp vegetable_oil
+  - 200 ml water
+  - 280 g rice
+  - salt
+steps:
+  - fr: Mixez les tomates, l’akpi, l’oignon et l’ail jusqu’à ne plus sentir de grains.
+    en: Blend the tomatoes, njangsa, onion and garlic until no grit is left.
+  - fr: Versez dans l’huile chaude et faites frire 14 min à feu assez vif, jusqu’à ce que la sauce fonce.
+    en: Pour into the hot oil and fry for 14 min over fairly high heat, until the sauce darkens.
+  - fr: Pendant ce temps, mettez le riz à gonfler 17 min dans le double de son volume d’eau salée, à couvert.
+    en: Meanwhile, let the rice swell for 17 min, covered, in double its volume of salted water.
+  - fr: Allongez la sauce avec l’eau, salez, déposez-y le poisson en gros morceaux et le basilic, et laissez frémir 8 min avant de servir sur le riz.
+    en: Thin the sauce with the water, season, add the fish in large pieces and the basil, and simmer for 8 min before serving on the rice.

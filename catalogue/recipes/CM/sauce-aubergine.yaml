@@ -1,0 +1,28 @@
+title: {fr: Sauce d’aubergines et plantain, en: Garden egg sauce with plantain}
+aliases: [njakatu sauce]
+summary:
+  fr: Petites aubergines écrasées dans une friture de tomate, un repas léger et un peu amer des Grassfields.
+  en: Garden eggs crushed into fried tomato, a light, faintly bitter meal from the Grassfields.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: tubers yellow, sauce: chunky rust, toppings: [aubergine cream]}
+ingredients:
+  - 10 african_aubergine
+  - 3 tomato
+  - 1 onion
+  - 2 country_onion
+  - 10 g ginger
+  - 3 tbsp palm_oil
+  - 5 green_plantain
+  - salt
+steps:
+  - fr: Mettez les plantains pelés dans une marmite d’eau salée, posez les aubergines entières dessus et faites bouillir 20 min.
+    en: Put the peeled plantains in a pot of salted water, set the whole aubergines on top and boil for 20 min.
+  - fr: Retirez les aubergines en laissant cuire les plantains. Pelez-les et écrasez-les à la fourchette.
+    en: Take out the aubergines, leaving the plantains to cook on. Skin them and mash with a fork.
+  - fr: Faites frire l’oignon et les tomates hachés 7 min dans l’huile de palme avec le gingembre et les rondelles râpés.
+    en: Fry the chopped onion and tomatoes for 7 min in the palm oil with the grated ginger and country onion.
+  - fr: Ajoutez la purée d’aubergines et une louche d’eau de cuisson, salez et laissez mijoter 8 min. Égouttez les plantains et servez.
+    en: Add the mashed aubergines and a ladle of cooking water, season and simmer for 8 min. Drain the plantains and serve.

@@ -1,0 +1,29 @@
+title: {fr: Champignons en sauce pistache, en: Mushrooms in egusi sauce}
+aliases: [sauce de champignons]
+summary:
+  fr: Les champignons des premières pluies remplacent la viande dans cette sauce de forêt mangée avec le bobolo.
+  en: Mushrooms from the first rains stand in for meat in this forest sauce, eaten with bobolo.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: sticks, sauce: creamy beige, toppings: [mushroom], finish: herbs}
+ingredients:
+  - 600 g mushroom | charnus | fleshy
+  - 80 g egusi | moulues | ground
+  - 1 onion
+  - 2 tomato
+  - 4 sprig scent_leaf
+  - 1 tbsp palm_oil
+  - 300 ml water
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Déchirez les champignons en lanières et faites-leur rendre leur eau 6 min à feu vif dans l’huile de palme, avec l’oignon émincé.
+    en: Tear the mushrooms into strips and cook off their water for 6 min over high heat in the palm oil, with the sliced onion.
+  - fr: Mixez les tomates avec l’égousi et l’eau, et versez dans la marmite.
+    en: Blend the tomatoes with the egusi and water, and pour into the pot.
+  - fr: Salez, couvrez et laissez épaissir 15 min à feu moyen.
+    en: Season, cover and leave to thicken for 15 min over medium heat.
+  - fr: Parfumez de basilic froissé et servez avec les bâtons de manioc en tranches.
+    en: Scent with the bruised scent leaf and serve with the sliced cassava sticks.

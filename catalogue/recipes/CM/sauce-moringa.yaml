@@ -1,0 +1,29 @@
+title: {fr: Sauce de moringa au niébé, en: Moringa and bean sauce}
+aliases: [guiligandja, haako giliganja]
+summary:
+  fr: Feuilles de moringa, niébé et arachide cuits presque à sec, un repas sans viande de la région de Maroua.
+  en: Moringa leaves, black-eyed beans and peanut cooked almost dry, a meatless meal from around Maroua.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy green, toppings: [beans cream]}
+ingredients:
+  - 300 g moringa_leaves
+  - 120 g black_eyed_peas
+  - 80 g peanut_paste
+  - 1 onion
+  - 2 tomato
+  - 300 g sorghum_flour
+  - salt
+steps:
+  - fr: Faites bouillir le niébé 10 min à feu vif, puis 30 min plus doucement, jusqu’à ce qu’il soit presque tendre. Ne gardez d’eau qu’à hauteur.
+    en: Boil the black-eyed beans hard for 10 min, then more gently for 30 min, until nearly tender. Keep only enough water to cover.
+  - fr: Détachez les feuilles de moringa de toutes leurs tiges et ajoutez-les avec l’oignon et les tomates hachés. Cuisez 10 min.
+    en: Strip the moringa leaves from every stalk and add them with the chopped onion and tomatoes. Cook for 10 min.
+  - fr: Incorporez la pâte d’arachide, salez et laissez le liquide s’absorber 20 min à petit feu.
+    en: Stir in the peanut butter, season and let the liquid be absorbed for 20 min over a low flame.
+  - fr: Pendant ce temps, faites une bouillie claire avec un peu de farine de sorgho et de l’eau bouillante, puis épaississez-la avec le reste en tournant 15 min.
+    en: Meanwhile, make a thin gruel from a little of the sorghum flour and boiling water, then stiffen it with the rest, stirring for 15 min.
+  - fr: Moulez la boule dans une calebasse humide et présentez la sauce à part.
+    en: Mould the ball in a damp calabash and bring the sauce separately.
