@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Cuisez les crabes 12 min à l’eau bouillante salée. Décortiquez corps et pinces et lavez les carapaces.
-    en: Boil the crabs in salted water for 12 min. Pick the meat from bodies and claws and wash the top shells.
+    en: Boil the crabs in salted water for 12 min. Pick the flesh from bodies and claws and wash the top shells.
   - fr: Faites fondre l’oignon, l’ail, le piment et la tomate 7 min dans le beurre.
     en: Soften the onion, garlic, chilli and tomato in the butter for 7 min.
   - fr: Hors du feu, ajoutez la chair, le persil ciselé, le jus de citron vert et la moitié de la chapelure.

@@ -1,0 +1,29 @@
+title: {fr: Gonré, en: Gonré}
+aliases: [gaonré]
+summary:
+  fr: Pains de niébé cuits à la vapeur dans des feuilles, mangés à l’huile et au piment les jours de marché.
+  en: Bean cakes steamed in leaves, eaten with oil and chilli on market days.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 65
+art: {vessel: leaf, plating: pile, sauce: onion red, toppings: [patty beige, parcel, onion]}
+ingredients:
+  - 350 g cowpea_flour
+  - 450 ml water | tiède | lukewarm
+  - 2 pinch potash
+  - 2 banana_leaf
+  - 2 onion | émincés | sliced
+  - 2 tomato | en dés | diced
+  - 4 tbsp vegetable_oil
+  - 0.5 tsp chilli_powder
+  - salt
+steps:
+  - fr: Dissolvez la potasse dans l’eau, versez sur la farine de niébé et battez 10 min, jusqu’à ce que la pâte blanchisse et mousse.
+    en: Dissolve the potash in the water, pour onto the bean flour and beat for 10 min, until pale and foamy.
+  - fr: Pliez des morceaux de feuille de bananier ébouillantés en cornets, remplissez-les aux deux tiers et fermez.
+    en: Fold scalded pieces of banana leaf into cones, fill two thirds full and close.
+  - fr: Cuisez 40 min à la vapeur ; une lame doit ressortir propre.
+    en: Steam for 40 min; a blade should come out clean.
+  - fr: Pendant ce temps, faites revenir oignons et tomates 8 min dans l’huile avec le piment et du sel. Versez sur le gonré déballé et tranché.
+    en: Meanwhile, fry the onions and tomatoes in the oil for 8 min with the chilli powder and salt. Pour over the unwrapped, sliced gonré.

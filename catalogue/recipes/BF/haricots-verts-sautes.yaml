@@ -1,0 +1,27 @@
+title: {fr: Haricots verts sautés, en: Sautéed green beans and potatoes}
+summary:
+  fr: Les haricots du lac Bam, fondus à la tomate, un plat à part entière pendant la saison fraîche.
+  en: Beans from Lake Bam softened with tomato, a meal in their own right during the cool season.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: beside, base: baguette, sauce: onion rust, toppings: [green_beans, potato, carrot]}
+ingredients:
+  - 700 g green_beans | équeutés | trimmed
+  - 400 g potato
+  - 2 onion | émincés | sliced
+  - 3 tomato | concassées | chopped
+  - 3 clove garlic | hachées | chopped
+  - 3 tbsp vegetable_oil
+  - 1 baguette
+  - salt
+steps:
+  - fr: Cassez les haricots verts en deux et faites-les bouillir 10 min avec les pommes de terre pelées, en bâtonnets.
+    en: Snap the green beans in half and boil for 10 min with the potatoes, peeled and cut into batons.
+  - fr: Pendant ce temps, faites compoter oignons, ail et tomates dans l’huile, à feu moyen.
+    en: Meanwhile, stew the onions, garlic and tomatoes in the oil over medium heat.
+  - fr: Ajoutez les légumes égouttés, salez et faites sauter 8 min, jusqu’à ce qu’ils soient souples et bien enrobés.
+    en: Add the drained vegetables, season and sauté for 8 min, until supple and well coated.
+  - fr: Mangez à même le plat, avec la baguette.
+    en: Eat straight from the dish, with the baguette.

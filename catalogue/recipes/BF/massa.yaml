@@ -1,0 +1,29 @@
+title: {fr: Massa de petit mil, en: Pearl millet massa}
+aliases: [misdou, galettes de mil]
+summary:
+  fr: Galettes aigrelettes cuites au karité dans une poêle à trous, vendues à l’aube et offertes le vendredi.
+  en: Sourish little cakes cooked in shea butter in a dimpled pan, sold at dawn and given away on Fridays.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 30
+advance:
+  hours: 10
+  fr: Cuisez une poignée de farine de mil en bouillie avec la moitié de l’eau. Une fois tiède, ajoutez le reste de farine et d’eau et laissez fermenter à couvert.
+  en: Cook a handful of the millet flour to a gruel with half the water. Once lukewarm, add the remaining flour and water and leave covered to ferment.
+art: {vessel: skillet, plating: pile, toppings: [round_pancake tan], finish: sugar}
+ingredients:
+  - 330 g millet_flour
+  - 520 ml water
+  - 55 g shea_butter | alimentaire | food grade
+  - 40 g sugar
+  - 1 pinch salt
+steps:
+  - fr: Battez la pâte, qui doit être bulleuse, avec le sel et la moitié du sucre.
+    en: Beat the batter, which should be bubbly, with the salt and half the sugar.
+  - fr: Faites grésiller un peu de beurre de karité dans les trous de la poêle, sur feu moyen, et remplissez-les aux trois quarts.
+    en: Get a little shea butter sizzling in the hollows of the pan over medium heat and fill them three quarters full.
+  - fr: Au bout de 3 min, quand le dessus est criblé, retournez à la pique et laissez encore 2 min.
+    en: After 3 min, when the tops are pitted, flip with a skewer and leave for 2 min more.
+  - fr: Empilez les galettes sous un linge et saupoudrez du sucre restant.
+    en: Stack the cakes under a cloth and sprinkle with the remaining sugar.

@@ -1,0 +1,29 @@
+title: {fr: Poulet télévisé, en: “Televised” roast chicken}
+summary:
+  fr: Le poulet qui tourne derrière la vitre des rôtissoires de rue, rapporté à la maison les jours de paie.
+  en: The chicken that turns behind the glass of street rotisseries, taken home on payday.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 90
+festive: true
+art: {vessel: plate, plating: pile, toppings: [whole_chicken, potato, onion]}
+ingredients:
+  - 1.3 kg chicken | entier | whole
+  - 900 g potato
+  - 2 onion
+  - 4 clove garlic
+  - 0.5 bunch parsley
+  - 1 tbsp mustard
+  - 1 tbsp vinegar
+  - 2 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Hachez l’ail, le persil et la moitié des oignons, salez et bourrez-en le poulet. Ficelez-le serré.
+    en: Chop the garlic, parsley and half the onions, season and stuff into the chicken. Truss it tightly.
+  - fr: Enduisez la peau de moutarde battue avec le vinaigre et l’huile.
+    en: Coat the skin with the mustard beaten with the vinegar and oil.
+  - fr: Mettez-le à la broche ou sur une grille, au-dessus des pommes de terre et des autres oignons en quartiers.
+    en: Put it on a spit or a rack, above the potatoes and remaining onions cut into wedges.
+  - fr: Rôtissez 1 h 10 à 190 °C en l’arrosant, jusqu’à ce que la cuisse piquée rende un jus clair. Découpez et mêlez la farce aux légumes.
+    en: Roast at 190 °C for 1 h 10, basting, until a pierced thigh runs clear. Carve and stir the stuffing into the vegetables.

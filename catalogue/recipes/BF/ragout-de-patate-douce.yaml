@@ -1,0 +1,28 @@
+title: {fr: Ragoût de patate douce, en: Sweet potato ragout}
+summary:
+  fr: Les patates de la Sissili mijotées à la tomate, un dîner d’après récolte.
+  en: Sweet potatoes from Sissili simmered with tomato, a dinner for after the harvest.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: pot, plating: pool, sauce: chunky rust, toppings: [roots cream, cabbage, chilli green]}
+ingredients:
+  - 1.3 kg sweet_potato | pelées, en cubes | peeled and cubed
+  - 2 onion | émincés | sliced
+  - 3 tomato | concassées | chopped
+  - 150 g cabbage | émincé | shredded
+  - 1 tbsp soumbala
+  - 2 green_chilli
+  - 3 tbsp vegetable_oil
+  - 500 ml water
+  - salt
+steps:
+  - fr: Saisissez les oignons et les tomates 5 min dans l’huile avec le soumbala écrasé.
+    en: Fry the onions and tomatoes briskly in the oil for 5 min with the crushed locust beans.
+  - fr: Ajoutez les patates douces, l’eau et du sel, puis le chou et les piments entiers par-dessus.
+    en: Add the sweet potatoes, water and salt, then the cabbage and whole chillies on top.
+  - fr: Couvrez et cuisez 15 min à feu moyen, sans remuer, pour garder les cubes entiers.
+    en: Cover and cook over medium heat for 15 min, without stirring, to keep the cubes whole.
+  - fr: Découvrez et faites réduire 3 min en secouant la marmite.
+    en: Uncover and reduce for 3 min, shaking the pot.

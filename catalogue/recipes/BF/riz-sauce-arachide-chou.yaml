@@ -1,0 +1,28 @@
+title: {fr: Riz sauce arachide au chou, en: Rice with peanut and cabbage sauce}
+summary:
+  fr: Le riz-sauce des gargotes de midi, où le chou et l’aubergine locale remplacent la viande.
+  en: The rice and sauce of lunchtime eateries, where cabbage and garden eggs replace the meat.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy caramel, toppings: [cabbage, aubergine cream]}
+ingredients:
+  - 130 g peanut_paste
+  - 450 g cabbage | en quartiers | in wedges
+  - 4 african_aubergine
+  - 1 onion | haché | chopped
+  - 2 tbsp tomato_paste
+  - 1 tbsp soumbala
+  - 1 l water
+  - 300 g rice
+  - salt
+steps:
+  - fr: Fouettez la pâte d’arachide et le concentré de tomate dans l’eau. Ajoutez l’oignon et le soumbala et faites bouillir 15 min, jusqu’à ce que l’écume tombe.
+    en: Whisk the peanut paste and tomato purée into the water. Add the onion and locust beans and boil for 15 min, until the foam subsides.
+  - fr: Plongez-y le chou et les aubergines incisées en croix. Salez et cuisez 25 min à feu doux.
+    en: Lower in the cabbage and the aubergines, each cut with a cross. Season and cook on low for 25 min.
+  - fr: Pendant ce temps, étuvez le riz 20 min avec une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice under a tight lid for 20 min with one and a half times its volume of water.
+  - fr: Donnez à chacun du chou et une aubergine sur son riz, puis la sauce.
+    en: Give everyone some cabbage and an aubergine on their rice, then the sauce.

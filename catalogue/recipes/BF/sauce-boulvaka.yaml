@@ -1,0 +1,29 @@
+title: {fr: Tô sauce boulvaka, en: Tô with boulvaka sauce}
+aliases: [bulvaka, boulvanka]
+summary:
+  fr: Sauce verte de corète sauvage, sans huile ni viande, prête le temps de tourner le tô.
+  en: A green sauce of wild jute leaves, with no oil or meat, ready in the time it takes to stir the tô.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [chilli]}
+ingredients:
+  - 300 g jute_leaves | hachées | chopped
+  - 3 tbsp soumbala | pilé | pounded
+  - 1 tomato | écrasée | crushed
+  - 1 onion | râpé | grated
+  - 1 pinch potash
+  - 0.5 tsp chilli_powder
+  - 360 g maize_flour
+  - 1.9 l water
+  - salt
+steps:
+  - fr: Mettez à bouillir un quart de l’eau avec le soumbala, la tomate et l’oignon, et le reste dans une marmite à part.
+    en: Put a quarter of the water on to boil with the locust beans, tomato and onion, and the rest in a separate pot.
+  - fr: Jetez la corète et la potasse dans le bouillon et cuisez 18 min sans couvrir.
+    en: Throw the jute leaves and potash into the broth and cook for 18 min with no lid.
+  - fr: Pendant ce temps, versez dans la marmite un peu de farine de maïs délayée, puis le reste à sec, et battez 15 min à feu doux.
+    en: Meanwhile, pour a little slaked maize flour into the pot, then the rest dry, and beat for 15 min on low.
+  - fr: Assaisonnez la sauce de sel et de piment, fouettez-la jusqu’à ce qu’elle file et servez-la sur le tô.
+    en: Season the sauce with salt and chilli powder, whisk until it draws threads and serve over the tô.

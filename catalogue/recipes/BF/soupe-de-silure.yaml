@@ -1,0 +1,30 @@
+title: {fr: Soupe de silure, en: Catfish soup with soumbala}
+aliases: [soupe de poisson]
+summary:
+  fr: Silure du Mouhoun en bouillon poivré au soumbala, que l’on prend tard le soir ou tôt le matin.
+  en: Mouhoun river catfish in a peppery soumbala broth, taken late at night or early in the morning.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [fish_steak grey, bread_slice], finish: herbs}
+ingredients:
+  - 900 g catfish | en tronçons | in thick slices
+  - 2 tbsp soumbala
+  - 3 tomato
+  - 1 onion
+  - 3 clove garlic
+  - 1 tsp black_pepper
+  - 0.5 bunch parsley
+  - 900 ml water
+  - 300 g baguette
+  - salt
+steps:
+  - fr: Mixez soumbala, tomates, oignon, ail et poivre avec l’eau. Salez et faites bouillir 10 min à feu vif.
+    en: Blend the locust beans, tomatoes, onion, garlic and black pepper with the water. Season and boil hard for 10 min.
+  - fr: Pendant ce temps, arrosez le silure d’eau très chaude et grattez le voile blanc de sa peau.
+    en: Meanwhile, douse the catfish with very hot water and scrape the white film from its skin.
+  - fr: Pochez-le 12 min dans le bouillon, à feu réduit, jusqu’à ce que l’arête se dégage.
+    en: Poach it in the broth for 12 min over reduced heat, until the bone comes free.
+  - fr: Jetez le persil haché dans la soupe et servez avec la baguette.
+    en: Throw the chopped parsley into the soup and serve with the baguette.

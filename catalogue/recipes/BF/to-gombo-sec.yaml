@@ -1,0 +1,27 @@
+title: {fr: Tô sauce gombo sec, en: Tô with dried okra sauce}
+summary:
+  fr: La sauce de saison sèche, faite uniquement de réserves, gombo pilé, petits poissons et soumbala.
+  en: The dry-season sauce, made wholly from stores of pounded okra, small fish and soumbala.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: calabash, plating: beside, base: ball cream, sauce: smooth khaki, toppings: [small_fish]}
+ingredients:
+  - 40 g dried_okra | en poudre | ground
+  - 50 g dried_small_fish
+  - 2 tbsp soumbala
+  - 2 dried_chilli
+  - 360 g maize_flour
+  - 0.5 lemon
+  - 2.1 l water
+  - salt
+steps:
+  - fr: Pilez les petits poissons séchés avec le soumbala et les piments. Faites bouillir 5 min dans un tiers de l’eau.
+    en: Pound the small dried fish with the locust beans and dried chillies. Boil for 5 min in a third of the water.
+  - fr: Saupoudrez le gombo séché en battant, salez peu et laissez mijoter 18 min.
+    en: Sprinkle in the dried okra as you beat, salt lightly and simmer for 18 min.
+  - fr: Pendant ce temps, acidulez le reste d’eau avec le citron, chauffez-la et incorporez la farine de maïs au fouet, puis à la spatule, 15 min.
+    en: Meanwhile, sour the remaining water with the lemon, heat it and work in the maize flour with a whisk, then a paddle, for 15 min.
+  - fr: Creusez chaque portion de tô et remplissez-la de sauce.
+    en: Make a hollow in each portion of tô and fill it with sauce.

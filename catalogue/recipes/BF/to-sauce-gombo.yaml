@@ -1,0 +1,30 @@
+title: {fr: Tô de maïs sauce gombo, en: Maize tô with okra sauce}
+aliases: [saghbo, sagbo, tô]
+summary:
+  fr: Le plat national, une pâte de maïs acidulée au tamarin que l’on trempe chaque soir dans une sauce gluante.
+  en: The national dish, a maize paste soured with tamarind and dipped each evening in a slippery sauce.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: calabash, plating: beside, base: ball white, sauce: okra green, toppings: [smoked_fish, okra]}
+ingredients:
+  - 360 g maize_flour
+  - 20 g tamarind
+  - 350 g okra | en fines rondelles | thinly sliced
+  - 120 g smoked_fish | émietté | flaked
+  - 1 onion | haché | chopped
+  - 1 tomato | hachée | chopped
+  - 2 tbsp soumbala
+  - 1 pinch potash
+  - 2 l water
+  - salt
+steps:
+  - fr: Frottez le tamarin dans les trois quarts de l’eau et filtrez. Délayez-y un tiers de la farine de maïs et faites bouillir 10 min en tournant.
+    en: Rub the tamarind in three quarters of the water and strain. Mix in a third of the maize flour and boil for 10 min, stirring.
+  - fr: Ajoutez le reste de farine par poignées, en battant fort 12 min à feu doux. Versez dans un plat mouillé et laissez prendre.
+    en: Add the remaining flour by the handful, beating hard for 12 min on low. Pour into a wet dish and leave to set.
+  - fr: Faites bouillir le reste d’eau 10 min avec l’oignon, la tomate, le soumbala pilé, le poisson fumé et du sel.
+    en: Boil the rest of the water for 10 min with the onion, tomato, pounded locust beans, smoked fish and salt.
+  - fr: Ajoutez les gombos et la potasse, cuisez 10 min à découvert et fouettez pour faire filer. Servez avec le tô coupé en parts.
+    en: Add the okra and potash, cook uncovered for 10 min and whisk until stretchy. Serve with the tô cut into portions.

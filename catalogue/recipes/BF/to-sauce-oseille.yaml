@@ -1,0 +1,28 @@
+title: {fr: Tô sauce oseille, en: Sorghum tô with sorrel sauce}
+aliases: [sauce oseille]
+summary:
+  fr: Tô de sorgho et sauce aigrelette d’oseille à l’arachide, le dîner d’hivernage du plateau mossi.
+  en: Sorghum tô and a tart sorrel and peanut sauce, the rainy-season dinner of the Mossi plateau.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: ball tan, sauce: leafy khaki, toppings: [leaves, chilli]}
+ingredients:
+  - 320 g sorghum_flour
+  - 300 g sorrel_leaves
+  - 100 g peanut_flour
+  - 1 onion | haché | chopped
+  - 1 tbsp soumbala
+  - 1 pinch potash
+  - 1.9 l water
+  - salt
+steps:
+  - fr: Blanchissez l’oseille hachée 5 min et jetez cette première eau, trop acide.
+    en: Blanch the chopped sorrel for 5 min and throw away that first, over-sour water.
+  - fr: Dans un tiers de l’eau, cuisez 30 min à feu doux la poudre d’arachide, l’oignon, le soumbala et les feuilles. Adoucissez avec la potasse et salez.
+    en: In a third of the water, simmer the ground peanuts, onion, locust beans and leaves for 30 min. Mellow with the potash and season.
+  - fr: Pendant ce temps, faites une bouillie claire avec le reste d’eau et un tiers de la farine de sorgho. Dès qu’elle bout, travaillez-y le reste de farine 15 min.
+    en: Meanwhile, make a thin gruel with the remaining water and a third of the sorghum flour. Once it boils, work in the rest of the flour for 15 min.
+  - fr: Quand le tô ne colle plus au doigt mouillé, dressez-le à la louche et entourez-le de sauce.
+    en: When the tô no longer sticks to a wet finger, ladle it out and surround it with sauce.
