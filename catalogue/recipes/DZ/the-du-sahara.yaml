@@ -13,7 +13,7 @@ ingredients:
   - 50 g sugar
   - 0.5 bunch mint
 steps:
-  - fr: Rincez le thé vert d’un trait d’eau bouillante, puis laissez-le frémir 15 min avec l’eau dans une théière en métal.
+  - fr: Rincez le thé vert gunpowder d’un trait d’eau bouillante, puis laissez-le frémir 15 min avec l’eau dans une théière en métal.
     en: Rinse the green tea with a dash of boiling water, then simmer it with the water in a metal teapot for 15 min.
   - fr: Transvasez-le sur la menthe et le sucre dans un second récipient.
     en: Decant it onto the mint and sugar in a second pot.

@@ -1,0 +1,32 @@
+title: {fr: Canard de Damiette, en: Damietta duck}
+aliases: [batt bel marta]
+summary:
+  fr: Canard farci d’oignons aux raisins secs, que Damiette rôtit pour le premier soir du ramadan.
+  en: Duck stuffed with onions and raisins, which Damietta roasts for the first night of Ramadan.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 145
+festive: true
+art: {vessel: clay, plating: crown, base: rice tan, toppings: [whole_chicken brown, raisin, onion gold]}
+ingredients:
+  - 2 kg duck
+  - 6 onion | hachés | chopped
+  - 80 g raisins
+  - 2 tsp cumin
+  - 1 tsp cinnamon
+  - 1 tsp black_pepper
+  - 1 tbsp ghee
+  - 420 g short_grain_rice
+  - salt
+steps:
+  - fr: Frottez les oignons avec cumin, cannelle, poivre et sel, ajoutez les raisins secs et remplissez le canard de la moitié. Cousez-le.
+    en: Rub the onions with the cumin, cinnamon, pepper and salt, add the raisins and fill the duck with half. Sew it shut.
+  - fr: Pochez-le 1 h 30 dans de l’eau salée, jusqu’à ce que la cuisse soit tendre et son jus clair.
+    en: Poach it in salted water for 1 h 30, until the leg is tender and its juices clear.
+  - fr: Égouttez-le et faites-le rôtir 30 min à 220 °C.
+    en: Drain it and roast at 220 °C for 30 min.
+  - fr: Pendant ce temps, faites confire le reste de farce 25 min dans le ghee et cuisez le riz à couvert dans du bouillon dégraissé le dépassant d’un doigt.
+    en: Meanwhile, stew the remaining stuffing in the ghee for 25 min and cook the rice, covered, in degreased broth standing a finger above it.
+  - fr: Découpez le canard sur le riz et couvrez de tous les oignons.
+    en: Carve the duck over the rice and cover with all the onions.

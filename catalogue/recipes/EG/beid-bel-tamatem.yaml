@@ -1,0 +1,27 @@
+title: {fr: Beid bel tamatem, en: Beid bel tamatem}
+aliases: [shakshouka égyptienne, œufs brouillés à la tomate]
+summary:
+  fr: Œufs brouillés dans la tomate et le poivron, garniture des sandwichs du matin chez le marchand de foul.
+  en: Eggs scrambled into tomato and pepper, a morning sandwich filling at the ful shop.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 20
+art: {vessel: skillet, plating: beside, base: chapati tan, sauce: minced orange, toppings: [tomato, pepper green]}
+ingredients:
+  - 6 egg
+  - 4 tomato | en dés | diced
+  - 1 green_pepper | en dés | diced
+  - 1 tbsp ghee
+  - 1 tsp cumin
+  - 4 pita
+  - salt
+steps:
+  - fr: Faites sauter le poivron 3 min dans le ghee.
+    en: Toss the pepper in the hot ghee for 3 min.
+  - fr: Ajoutez tomates, cumin et sel et cuisez 7 min à feu vif, jusqu’à ce que la poêle recommence à grésiller.
+    en: Add the tomatoes, cumin and salt and cook over high heat for 7 min, until the pan starts sizzling again.
+  - fr: Baissez le feu, versez les œufs à peine battus et poussez-les 3 min en gros plis.
+    en: Lower the heat, pour in the barely beaten eggs and push them into large folds for 3 min.
+  - fr: Répartissez dans les demi-pains pita.
+    en: Share between the halved pittas.

@@ -1,0 +1,29 @@
+title: {fr: Besella bel gazar, en: Besella bel gazar}
+aliases: [bisilla, petits pois à l’égyptienne]
+summary:
+  fr: Petits pois et carottes à la tomate sur du riz aux vermicelles, dans leur version maigre des jours ordinaires.
+  en: Peas and carrots in tomato over vermicelli rice, in the meatless version for ordinary days.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: clay, plating: beside, base: rice cream, sauce: chunky red, toppings: [peas, carrot]}
+ingredients:
+  - 450 g peas
+  - 2 carrot | en petits dés | finely diced
+  - 1 onion | haché | chopped
+  - 1 tin tinned_tomatoes | mixées | blended
+  - 1 tsp baharat
+  - 3 tbsp vegetable_oil
+  - 30 g vermicelli
+  - 250 g short_grain_rice
+  - salt
+steps:
+  - fr: Faites suer oignon et carottes 6 min dans les deux tiers de l’huile.
+    en: Sweat the onion and carrots in two thirds of the oil for 6 min.
+  - fr: Ajoutez tomates, petits pois, baharat, sel et de l’eau à fleur. Cuisez 25 min, jusqu’à une sauce foncée.
+    en: Add the tomatoes, peas, baharat, salt and water to barely cover. Cook for 25 min, until the sauce darkens.
+  - fr: Pendant ce temps, brunissez les vermicelles dans le reste d’huile, ajoutez le riz et une fois et demie son volume d’eau salée, et couvrez 18 min.
+    en: Meanwhile, brown the vermicelli in the remaining oil, add the rice and one and a half times its volume of salted water, and cover for 18 min.
+  - fr: Versez une grande louche de ragoût sur chaque part de riz.
+    en: Pour a big ladleful of stew over each helping of rice.

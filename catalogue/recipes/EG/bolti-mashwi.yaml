@@ -1,0 +1,30 @@
+title: {fr: Bolti machwi bel radda, en: Bolti mashwi bel radda}
+aliases: [samak mashwi, tilapia grillé au son]
+summary:
+  fr: Tilapia noirci dans une croûte de son puis trempé dans une eau citronnée, le déjeuner du marché aux poissons.
+  en: Tilapia blackened in a bran crust, then dipped in lime water, lunch from the fish market.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: enamel, plating: pile, toppings: [fish dark_brown, lime, leaves]}
+ingredients:
+  - 1.4 kg tilapia | vidés, non écaillés | gutted, scales on
+  - 8 clove garlic
+  - 1 tbsp cumin
+  - 1 green_chilli
+  - 4 lime
+  - 60 g wholemeal_flour | riche en son | as branny as possible
+  - 200 ml water | chaude | hot
+  - 1 bunch rocket
+  - 4 pita
+  - salt
+steps:
+  - fr: Pilez ail, cumin, piment et sel. Garnissez le ventre des tilapias des deux tiers et roulez-les dans la farine complète.
+    en: Pound the garlic, cumin, chilli and salt. Fill the tilapia bellies with two thirds of it and roll them in the wholemeal flour.
+  - fr: Posez-les sur une plaque en fonte brûlante, 10 min par face, jusqu’à ce que la croûte soit noire.
+    en: Lay them on a scorching iron griddle for 10 min a side, until the crust is black.
+  - fr: Délayez le reste d’ail dans l’eau avec le jus des citrons verts. Retournez-y les poissons et couvrez 5 min.
+    en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and cover for 5 min.
+  - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette et le pain pita.
+    en: Lift off and discard the burnt skin; serve the flesh with the rocket and pitta.

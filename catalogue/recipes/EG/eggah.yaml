@@ -1,0 +1,30 @@
+title: {fr: Egga, en: Eggah}
+aliases: [egga masreya, omelette égyptienne]
+summary:
+  fr: Omelette épaisse, verte d’herbes et liée de farine, coupée en parts le matin ou le soir.
+  en: A thick omelette, green with herbs and bound with flour, cut into wedges morning or evening.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 25
+art: {vessel: skillet, plating: pool, base: omelette khaki, toppings: [tomato], finish: herbs}
+ingredients:
+  - 6 egg
+  - 1 onion | haché | chopped
+  - 1 bunch parsley | haché | chopped
+  - 0.5 bunch dill | haché | chopped
+  - 1 tomato | en dés | diced
+  - 2 tbsp wheat_flour
+  - 1 tsp cumin
+  - 1.5 tbsp ghee
+  - 4 pita
+  - salt
+steps:
+  - fr: Rendez l’oignon translucide dans le ghee, 4 min, dans une poêle allant au four.
+    en: Cook the onion in the ghee in an ovenproof pan for 4 min, until translucent.
+  - fr: Battez les œufs avec la farine, le cumin et du sel, puis chargez-les de persil, d’aneth et de tomate.
+    en: Beat the eggs with the flour, cumin and salt, then load them with the parsley, dill and tomato.
+  - fr: Versez sur l’oignon, couvrez 7 min à feu doux et finissez 4 min sous le gril.
+    en: Pour over the onion, cover for 7 min on low heat and finish under the grill for 4 min.
+  - fr: Quand le centre résiste au doigt, découpez et servez dans le pain pita.
+    en: When the centre springs back, cut it up and serve in the pitta.

@@ -1,0 +1,28 @@
+title: {fr: Fattet ads, en: Fattet ads}
+summary:
+  fr: Pain sec trempé d’une purée de lentilles brûlante, à l’ail et au vinaigre, le souper d’hiver du Saïd.
+  en: Dry bread soaked in scalding lentil purée with garlic and vinegar, a winter supper in Upper Egypt.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 35
+art: {vessel: clay, plating: pool, base: mash gold, toppings: [chips tan, onion]}
+ingredients:
+  - 230 g red_lentils
+  - 1 tomato
+  - 5 pita | rassis | stale
+  - 6 clove garlic | pilées | crushed
+  - 2 tbsp ghee
+  - 1 tbsp vinegar
+  - 1 tsp cumin
+  - 1.2 l water
+  - salt
+steps:
+  - fr: Laissez lentilles et tomate se défaire 20 min dans l’eau bouillante, puis fouettez avec le cumin et du sel.
+    en: Let the lentils and tomato collapse in the boiling water for 20 min, then whisk with the cumin and salt.
+  - fr: Pendant ce temps, séchez le pain pita 8 min au four à 200 °C et cassez-le dans un plat creux.
+    en: Meanwhile, dry the pitta in the oven at 200 °C for 8 min and snap it into a deep dish.
+  - fr: Inondez-le de lentilles et couvrez 5 min.
+    en: Flood it with the lentils and cover for 5 min.
+  - fr: Dorez l’ail dans le ghee, ajoutez le vinaigre et répandez sur le dessus.
+    en: Brown the garlic in the ghee, add the vinegar and spill it over the top.

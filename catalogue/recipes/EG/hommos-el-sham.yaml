@@ -1,0 +1,30 @@
+title: {fr: Hommos el-Cham, en: Hommos el-Sham}
+aliases: [halabessa]
+summary:
+  fr: Un verre de pois chiches dans un bouillon de tomate brûlant, bu la nuit sur les ponts du Nil.
+  en: A glass of chickpeas in scalding tomato broth, sipped at night on the Nile bridges.
+type: snack
+servings: 6
+minutes: 90
+advance:
+  hours: 10
+  fr: Réhydratez les pois chiches dans beaucoup d’eau.
+  en: Rehydrate the chickpeas in plenty of water.
+art: {vessel: cup, plating: pool, sauce: clear red, toppings: [chickpeas, lime]}
+ingredients:
+  - 240 g chickpeas
+  - 3 tomato
+  - 1 onion
+  - 5 clove garlic
+  - 2 tsp cumin
+  - 1 tsp chilli_powder
+  - 3 lime
+  - 2 l water
+  - salt
+steps:
+  - fr: Cuisez les pois chiches égouttés 50 min dans l’eau, d’abord à gros bouillons.
+    en: Cook the drained chickpeas in the water for 50 min, at a hard boil to begin with.
+  - fr: Mixez tomates, oignon et ail, passez ce jus dans la marmite, salez et poursuivez 30 min.
+    en: Blend the tomatoes, onion and garlic, strain this juice into the pot, season and go on for 30 min.
+  - fr: Servez dans des verres épais avec une cuillère, chacun dosant cumin, piment et citron vert.
+    en: Serve in thick glasses with a spoon, everyone adding cumin, chilli and lime to taste.

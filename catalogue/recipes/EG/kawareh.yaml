@@ -1,0 +1,31 @@
+title: {fr: Kaware, en: Kawareh}
+aliases: [shorbet kaware, fattet kaware]
+summary:
+  fr: Pieds de bœuf gélatineux sur du pain trempé de leur bouillon, le souper des abords de la mosquée Al-Hussein.
+  en: Gelatinous cow’s feet on bread soaked in their broth, supper around the Al-Hussein mosque.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 250
+festive: true
+art: {vessel: bowl, plating: pool, sauce: clear cream, toppings: [meat beige, chips tan, lime]}
+ingredients:
+  - 1.4 kg cow_foot | nettoyé, en tronçons | cleaned, in sections
+  - 2 onion
+  - 6 cardamom
+  - 3 mastic
+  - 8 clove garlic | pilées | crushed
+  - 3 tbsp vinegar
+  - 2 tbsp ghee
+  - 6 pita | grillés | toasted
+  - 2.5 l water
+  - salt
+steps:
+  - fr: Ébouillantez le pied de bœuf 10 min et jetez cette première eau.
+    en: Boil the cow foot for 10 min and throw away this first water.
+  - fr: Remettez-le dans l’eau propre avec oignons, cardamome et mastic pour 3 h 45 à petit feu, jusqu’à ce que les os se détachent. Salez et désossez.
+    en: Return it to the clean water with the onions, cardamom and mastic for 3 h 45 on low heat, until the bones fall out. Season and bone it.
+  - fr: Faites mousser l’ail 2 min dans le ghee, ajoutez le vinaigre et versez dans le bouillon filtré.
+    en: Foam the garlic in the ghee for 2 min, add the vinegar and pour into the strained broth.
+  - fr: Cassez le pain pita dans des bols, couvrez de viande et noyez de bouillon.
+    en: Break the pitta into bowls, cover with the meat and drown in broth.

@@ -1,0 +1,29 @@
+title: {fr: Kechk almaz, en: Keshk almaz}
+aliases: [kishk bel firakh]
+summary:
+  fr: Velouté épais de yaourt et de bouillon de poulet, couvert d’oignons frits, servi tiède au déjeuner.
+  en: A thick savoury pudding of yoghurt and chicken broth under fried onions, served warm at lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [onion brown, meat beige]}
+ingredients:
+  - 400 g chicken_breast
+  - 300 g yoghurt
+  - 80 g wheat_flour
+  - 3 onion | émincés | sliced
+  - 3 tbsp vegetable_oil
+  - 3 cardamom
+  - 750 ml water
+  - 3 pita
+  - salt
+steps:
+  - fr: Lissez le yaourt avec la farine et laissez reposer 30 min.
+    en: Beat the yoghurt smooth with the flour and let it stand for 30 min.
+  - fr: Pendant ce temps, pochez le poulet 20 min dans l’eau salée avec la cardamome, jusqu’à ce qu’il soit cuit à cœur, et faites frire les oignons dans l’huile jusqu’au brun.
+    en: Meanwhile, poach the chicken in the salted water with the cardamom for 20 min, until cooked through, and fry the onions brown in the oil.
+  - fr: Fouettez le yaourt dans le bouillon filtré et tournez 10 min à feu doux, jusqu’à une consistance de bouillie.
+    en: Whisk the yoghurt into the strained broth and stir over low heat for 10 min, until thick enough to hold a trail.
+  - fr: Incorporez le poulet effiloché et la moitié des oignons, semez les autres dessus et servez avec le pain pita.
+    en: Fold in the shredded chicken and half the onions, strew the rest on top and serve with the pitta.

@@ -1,0 +1,23 @@
+title: {fr: Khochaf, en: Khoshaf}
+summary:
+  fr: Fruits secs gonflés dans une eau parfumée, la première cuillerée qui rompt le jeûne.
+  en: Dried fruit swollen in scented water, the first spoonful that breaks the fast.
+type: dessert
+servings: 6
+minutes: 190
+art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [date, fruit_cubes orange, raisin]}
+ingredients:
+  - 120 g dates
+  - 100 g dried_apricots
+  - 80 g dried_figs
+  - 50 g raisins
+  - 2 tbsp sugar
+  - 800 ml water | bouillante | boiling
+  - 2 tsp rose_water
+steps:
+  - fr: Dénoyautez les dattes et coupez-les en deux, ainsi que les abricots et les figues.
+    en: Stone and halve the dates, and halve the apricots and figs.
+  - fr: Ajoutez raisins secs et sucre, versez l’eau et couvrez 1 h.
+    en: Add the raisins and sugar, pour on the water and cover for 1 h.
+  - fr: Parfumez d’eau de rose et rafraîchissez 2 h, jusqu’à ce que le jus soit ambré.
+    en: Scent with the rose water and chill for 2 h, until the juice is amber.

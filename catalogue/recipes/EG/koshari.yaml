@@ -1,0 +1,34 @@
+title: {fr: Kochari, en: Koshari}
+aliases: [koshary, kushari]
+summary:
+  fr: Riz, lentilles et pâtes sous une sauce tomate vinaigrée et des oignons frits, le déjeuner de tout Le Caire.
+  en: Rice, lentils and pasta under vinegary tomato sauce and fried onions, lunch for the whole of Cairo.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 70
+art: {vessel: bowl, plating: crown, base: macaroni tan, toppings: [onion brown, chickpeas, tomato]}
+ingredients:
+  - 200 g lentils | brunes | brown
+  - 250 g short_grain_rice
+  - 200 g macaroni | courts | short
+  - 4 onion | en fines lamelles | thinly sliced
+  - 1 tin tinned_chickpeas
+  - 2 tin tinned_tomatoes | mixées | blended
+  - 6 clove garlic | hachées | chopped
+  - 3 tbsp vinegar
+  - 1 tbsp cumin
+  - 1 tsp chilli_powder
+  - 120 ml vegetable_oil
+  - salt
+steps:
+  - fr: Faites brunir les oignons 20 min dans l’huile à feu moyen-vif. Étalez-les sur du papier pour qu’ils croustillent et gardez l’huile.
+    en: Brown the onions in the oil over medium-high heat for 20 min. Spread on paper to crisp and keep the oil.
+  - fr: Pendant ce temps, cuisez les lentilles 15 min à l’eau ; égouttez-les encore fermes.
+    en: Meanwhile, boil the lentils for 15 min; drain while still firm.
+  - fr: Réunissez lentilles, riz rincé, sel et la moitié du cumin et de l’huile gardée. Couvrez d’eau d’un doigt et cuisez 20 min à feu doux, couvercle fermé.
+    en: Combine the lentils, rinsed rice, salt and half the cumin and reserved oil. Cover with water by a finger and cook over low heat for 20 min, lid on.
+  - fr: Pendant ce temps, blondissez l’ail dans le reste d’huile, déglacez au vinaigre et ajoutez tomates, piment, sel et reste de cumin pour 15 min. Faites bouillir les macaronis 10 min à côté.
+    en: Meanwhile, colour the garlic in the remaining oil, splash in the vinegar and add the tomatoes, chilli, salt and remaining cumin for 15 min. Boil the macaroni alongside for 10 min.
+  - fr: Superposez dans les bols macaronis, riz aux lentilles, sauce, pois chiches réchauffés et oignons.
+    en: Layer the bowls with macaroni, lentil rice, sauce, warmed chickpeas and onions.

@@ -1,0 +1,23 @@
+title: {fr: Chaareya bel laban, en: Shaareya bel laban}
+aliases: [vermicelles au lait égyptiens]
+summary:
+  fr: Vermicelles roussis au ghee puis baignés de lait sucré, le petit-déjeuner réconfortant des enfants.
+  en: Vermicelli browned in ghee and bathed in sweet milk, a comforting breakfast for children.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 15
+art: {vessel: bowl, plating: pool, base: noodles tan, sauce: creamy white, toppings: []}
+ingredients:
+  - 180 g vermicelli
+  - 1 tbsp ghee
+  - 300 ml water
+  - 650 ml milk
+  - 4 tbsp sugar
+steps:
+  - fr: Remuez les vermicelles 3 min dans le ghee, jusqu’à ce qu’ils soient fauves.
+    en: Stir the vermicelli in the ghee for 3 min, until tawny.
+  - fr: Ajoutez l’eau avec précaution et laissez-la disparaître en 4 min.
+    en: Add the water carefully and let it vanish over 4 min.
+  - fr: Versez lait et sucre, faites frémir 4 min et servez encore bien liquide.
+    en: Pour in the milk and sugar, simmer for 4 min and serve while still runny.

@@ -1,0 +1,31 @@
+title: {fr: Chorbet ads, en: Shorbet ads}
+aliases: [soupe de lentilles égyptienne]
+summary:
+  fr: Velouté jaune de lentilles au cumin et au pain grillé, que l’on prépare dès la première nuit froide.
+  en: Smooth yellow lentil soup with cumin and toasted bread, made on the first cold night of the year.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: bowl, plating: pool, sauce: smooth gold, toppings: [chips tan, lime], finish: spice}
+ingredients:
+  - 280 g red_lentils
+  - 1 onion | en dés | diced
+  - 2 carrot | râpées | grated
+  - 1 tomato | en quartiers | quartered
+  - 4 clove garlic | hachées | chopped
+  - 2 tsp cumin
+  - 2 tbsp ghee
+  - 1.4 l water | bouillante | boiling
+  - 3 pita
+  - 1 lime
+  - salt
+steps:
+  - fr: Faites bouillir dans l’eau les lentilles lavées, l’oignon, les carottes et la tomate 18 min, jusqu’à ce que tout se défasse.
+    en: Boil the washed lentils, onion, carrots and tomato in the water for 18 min, until everything falls apart.
+  - fr: Pendant ce temps, grillez le pain pita en morceaux 5 min dans une poêle sèche. Retirez-le et faites-y dorer l’ail et le cumin dans le ghee.
+    en: Meanwhile, toast the torn pitta in a dry pan for 5 min. Remove it and fry the garlic and cumin in the ghee until golden.
+  - fr: Mixez la soupe avec cet ail et du sel, puis redonnez un bouillon.
+    en: Blend the soup with this garlic and salt, then bring it back to the boil.
+  - fr: Servez avec les croûtons et des quartiers de citron vert.
+    en: Serve with the croutons and wedges of lime.

@@ -1,0 +1,38 @@
+title: {fr: Taameya, en: Taameya}
+aliases: [ta’meya, falafel égyptien]
+summary:
+  fr: Le falafel égyptien, fait de fèves et tout vert d’herbes, écrasé dans du pain dès le matin.
+  en: Egypt’s falafel, made from fava beans and green with herbs, squashed into bread first thing in the morning.
+type: breakfast
+meals: [breakfast, lunch, dinner]
+servings: 4
+minutes: 40
+advance:
+  hours: 12
+  fr: Couvrez les fèves d’eau froide et laissez-les tremper, sans les cuire.
+  en: Cover the broad beans with cold water and leave to soak, without cooking them.
+art: {vessel: basket, plating: pile, toppings: [patty brown, tomato, leaves], finish: sesame}
+ingredients:
+  - 250 g dried_broad_beans | décortiquées | skinned and split
+  - 0.5 leek
+  - 1 bunch fresh_coriander
+  - 0.5 bunch parsley
+  - 4 clove garlic
+  - 2 tsp cumin
+  - 0.5 tsp bicarbonate
+  - 2 tbsp sesame_seeds
+  - 500 ml vegetable_oil for_frying
+  - 4 pita
+  - 2 tomato | en tranches | sliced
+  - salt
+steps:
+  - fr: Mixez les fèves bien égouttées avec poireau, coriandre, persil, ail, cumin et sel, jusqu’à une pâte fine.
+    en: Process the well-drained broad beans with the leek, coriander, parsley, garlic, cumin and salt to a fine paste.
+  - fr: Ajoutez le bicarbonate et battez 3 min pour la rendre mousseuse.
+    en: Add the bicarbonate and beat for 3 min until fluffy.
+  - fr: Formez des palets de 1 cm d’épaisseur avec les doigts mouillés et tamponnez-les de sésame.
+    en: Shape patties 1 cm thick with wet fingers and dab them with the sesame.
+  - fr: Faites-les frire 6 min dans l’huile à 170 °C en les retournant, jusqu’à un brun franc.
+    en: Fry in the oil at 170 °C for 6 min, turning, until properly brown.
+  - fr: Fourrez-en les pains pita avec la tomate.
+    en: Stuff them into the pittas with the tomato.
