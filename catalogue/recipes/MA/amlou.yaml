@@ -1,0 +1,23 @@
+title: {fr: Amlou, en: Amlou}
+aliases: [amlu, pâte d’amandes à l’argan]
+summary:
+  fr: Pâte coulante d’amandes grillées, d’huile d’argan et de miel, où le Souss trempe son pain du matin.
+  en: A runny paste of roasted almonds, argan oil and honey, into which the Souss dips its morning bread.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 35
+art: {vessel: clay, plating: beside, base: loaf, sauce: smooth caramel gold, toppings: [almond]}
+ingredients:
+  - 180 g almonds | avec leur peau | skin on
+  - 4 tbsp argan_oil | alimentaire | culinary
+  - 3 tbsp honey
+  - 1 pinch salt
+  - 420 g round_bread
+steps:
+  - fr: Torréfiez les amandes 14 min à 170 °C, jusqu’à ce qu’elles soient blondes à cœur. Laissez-les tiédir 10 min.
+    en: Roast the almonds at 170 °C for 14 min, until golden inside. Let them cool for 10 min.
+  - fr: Broyez-les 6 min au robot avec le sel, en raclant les parois, jusqu’à une pâte luisante.
+    en: Grind them with the salt in a processor for 6 min, scraping the sides, to a glossy paste.
+  - fr: Incorporez à la cuillère l’huile d’argan, puis le miel. Servez dans une coupelle, avec le pain.
+    en: Spoon in the argan oil, then the honey. Serve in a saucer with the bread.

@@ -1,0 +1,29 @@
+title: {fr: Bissara de pois cassés, en: Split pea bissara}
+aliases: [bissara d jelbana, talkhcha]
+summary:
+  fr: La bissara verte et douce, servie épaisse avec de l’oignon cru pour un déjeuner d’hiver.
+  en: The sweet green bissara, served thick with raw onion for a winter lunch.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 65
+art: {vessel: clay, plating: beside, base: loaf, sauce: creamy light_green gold, toppings: [onion], finish: spice}
+ingredients:
+  - 280 g split_peas
+  - 2 onion
+  - 3 clove garlic
+  - 1 tsp oregano
+  - 1.5 tsp cumin
+  - 3 tbsp olive_oil
+  - 1.1 l water
+  - 250 g round_bread
+  - salt
+steps:
+  - fr: Lavez les pois cassés jusqu’à ce que l’eau soit claire, puis faites-les bouillir fort 10 min dans l’eau mesurée en ôtant la mousse.
+    en: Wash the split peas until the water runs clear, then boil them hard in the measured water for 10 min, lifting off the froth.
+  - fr: Ajoutez l’ail, l’origan et la moitié des oignons en morceaux. Laissez fondre 45 min à petit feu.
+    en: Add the garlic, oregano and half the onions in chunks. Let them break down over low heat for 45 min.
+  - fr: Salez et battez au fouet ou passez au moulin pour obtenir une purée souple.
+    en: Season and beat with a whisk or pass through a mill to a soft purée.
+  - fr: Étalez dans un plat, creusez un sillon pour l’huile et le cumin, et servez avec le pain et l’oignon restant en quartiers.
+    en: Spread in a dish, draw a furrow for the oil and cumin, and serve with the bread and the remaining onion in wedges.

@@ -1,0 +1,30 @@
+title: {fr: Brochettes de thon à la tangéroise, en: Tangier tuna skewers}
+aliases: [pinchitos de poisson, qotban del hout]
+summary:
+  fr: Cubes de thon au persil et au paprika, vite grillés les soirs d’été le long du détroit.
+  en: Cubes of tuna with parsley and paprika, quickly grilled on summer evenings along the Strait.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: pile, toppings: [skewer tan, pepper green, lime yellow], finish: herbs}
+ingredients:
+  - 600 g fresh_tuna | en gros cubes | in large cubes
+  - 2 green_pepper | en carrés | in squares
+  - 0.5 bunch parsley
+  - 3 clove garlic
+  - 2 tsp paprika
+  - 1 tsp cumin
+  - 1 lemon
+  - 3 tbsp olive_oil
+  - 350 g round_bread
+  - salt
+steps:
+  - fr: Hachez ensemble le persil et l’ail, puis détendez avec l’huile, le jus du citron, le paprika, le cumin et du sel. Mettez-en un tiers de côté.
+    en: Chop the parsley and garlic together, then loosen with the oil, lemon juice, paprika, cumin and salt. Put a third of it aside.
+  - fr: Laissez le thon 12 min dans le reste, puis embrochez-le en alternant avec le poivron.
+    en: Leave the tuna in the rest for 12 min, then skewer it alternately with the green pepper.
+  - fr: "Grillez 6 min en tout sur une grille brûlante : trop cuit, il devient sec."
+    en: Grill for 6 min in all on a scorching rack; any longer and it dries out.
+  - fr: Arrosez de la marinade réservée et servez sur le pain.
+    en: Spoon over the reserved marinade and serve on the bread.

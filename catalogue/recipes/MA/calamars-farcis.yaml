@@ -1,0 +1,31 @@
+title: {fr: Calamars farcis de Tétouan, en: Tetouan stuffed squid}
+aliases: [kalamar maamar]
+summary:
+  fr: Calamars remplis de riz à la chermoula et mijotés dans la tomate, un déjeuner d’été en Méditerranée.
+  en: Squid filled with chermoula rice and simmered in tomato, a summer lunch on the Mediterranean.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 80
+art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [roll cream, olive, lime yellow], finish: herbs}
+ingredients:
+  - 800 g squid | nettoyés, avec leurs tentacules | cleaned, with their tentacles
+  - 260 g rice
+  - 5 tomato | râpées | grated
+  - 1 bunch fresh_coriander | hachée | chopped
+  - 4 clove garlic | haché | chopped
+  - 2 tsp paprika
+  - 1 tsp cumin
+  - 0.5 preserved_lemon | haché | chopped
+  - 3 tbsp olive_oil
+  - 200 ml water
+  - salt
+steps:
+  - fr: Blanchissez le riz 10 min. Hachez les tentacules et faites-les sauter 3 min dans un tiers de l’huile avec la moitié de l’ail.
+    en: Parboil the rice for 10 min. Chop the tentacles and fry them for 3 min in a third of the oil with half the garlic.
+  - fr: Réunissez-les avec la coriandre, le cumin et le citron confit. Remplissez les calamars aux deux tiers et fermez-les d’une pique.
+    en: Combine them with the coriander, cumin and preserved lemon. Fill the squid two thirds full and close each with a cocktail stick.
+  - fr: Portez à ébullition les tomates, l’eau, le paprika, du sel et le reste d’ail et d’huile. Déposez-y les calamars et couvrez 35 min à feu doux.
+    en: Bring the tomatoes, water, paprika, salt and the remaining garlic and oil to the boil. Add the squid and cover for 35 min over low heat.
+  - fr: Quand une pointe les perce facilement, ajoutez la farce restante dans la sauce et laissez-la cuire 8 min.
+    en: When a knife tip pierces them easily, add the leftover stuffing to the sauce and let it cook for 8 min.

@@ -1,0 +1,40 @@
+title: {fr: Couscous au gueddid, en: Couscous with gueddid}
+aliases: [couscous d’Achoura, seksou bel gueddid]
+summary:
+  fr: Le couscous de l’Achoura, dont le bouillon tire sa force de la viande séchée gardée depuis l’Aïd.
+  en: The Ashura couscous, whose broth draws its strength from dried meat kept since Eid.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 140
+festive: true
+advance:
+  hours: 12
+  fr: Dessalez le bœuf séché au frais dans de l’eau changée deux fois. Faites tremper les pois chiches à part.
+  en: Soak the dried beef in the fridge, changing the water twice. Soak the chickpeas separately.
+art: {vessel: clay, plating: crown, base: couscous, toppings: [meat dark_brown, chickpeas, pumpkin, carrot]}
+ingredients:
+  - 550 g couscous
+  - 350 g dried_beef | gueddid | gueddid
+  - 120 g chickpeas
+  - 2 onion | émincés | sliced
+  - 4 carrot | fendues | split
+  - 3 turnip | en quartiers | quartered
+  - 500 g pumpkin | en morceaux | in pieces
+  - 2 dried_chilli
+  - 2 tsp ground_coriander
+  - 1 tsp turmeric
+  - 3 tbsp olive_oil
+  - 1 tbsp smen
+  - 2.5 l water
+steps:
+  - fr: Faites revenir la viande égouttée 5 min dans l’huile avec les oignons, la coriandre et le curcuma. Ne salez pas.
+    en: Fry the drained meat in the oil for 5 min with the onions, coriander and turmeric. It needs no seasoning.
+  - fr: Ajoutez l’eau et les pois chiches, faites bouillir fort 10 min, puis laissez cuire 50 min à couvert.
+    en: Add the water and chickpeas, boil hard for 10 min, then cook, covered, for 50 min.
+  - fr: Joignez carottes, navets et piments. Faites passer le couscous humecté 25 min à la vapeur de la marmite.
+    en: Put in the carrots, turnips and chillies. Steam the dampened couscous over the pot for 25 min.
+  - fr: Aérez la graine en l’arrosant d’eau froide, laissez-la boire 10 min, puis remettez-la 25 min après avoir ajouté le potiron au bouillon.
+    en: Air the grains while sprinkling with cold water, let them drink for 10 min, then steam for 25 min more after adding the pumpkin to the broth.
+  - fr: Parfumez le couscous de smen, versez le bouillon et répartissez viande et légumes au sommet.
+    en: Flavour the couscous with the smen, pour on the broth and share the meat and vegetables over the top.

@@ -1,0 +1,30 @@
+title: {fr: Foies de volaille mchermel, en: Chicken livers in chermoula}
+aliases: [kbida mchermla, kebda d djaj]
+summary:
+  fr: Foies de poulet en sauce courte à l’ail et au citron confit, un dîner bon marché prêt en un instant.
+  en: Chicken livers in a short garlic and preserved lemon sauce, a cheap supper ready in no time.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: skillet, plating: pool, sauce: chunky rust, toppings: [meat dark_brown, lime yellow], finish: herbs}
+ingredients:
+  - 550 g chicken_liver
+  - 2 tomato | râpées | grated
+  - 4 clove garlic | écrasé | crushed
+  - 0.5 bunch fresh_coriander | hachée | chopped
+  - 0.5 preserved_lemon | haché | chopped
+  - 2 tsp paprika
+  - 1.5 tsp cumin
+  - 2 tbsp olive_oil
+  - 350 g round_bread
+  - salt
+steps:
+  - fr: Dénervez les foies, séparez les lobes et épongez-les.
+    en: Trim the livers, separate the lobes and pat them dry.
+  - fr: Saisissez-les 4 min dans l’huile très chaude, sans trop les bouger.
+    en: Sear them in the very hot oil for 4 min, moving them little.
+  - fr: Ajoutez tomates, ail, paprika, cumin et citron confit. Laissez mijoter 10 min, jusqu’à ce que les foies soient cuits à cœur.
+    en: Add the tomatoes, garlic, paprika, cumin and preserved lemon. Simmer for 10 min, until the livers are cooked through.
+  - fr: Goûtez, salez au besoin, couvrez de coriandre et saucez la poêle avec le pain.
+    en: Taste before adding salt, cover with the coriander and wipe the pan clean with the bread.

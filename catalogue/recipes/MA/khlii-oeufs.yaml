@@ -1,0 +1,22 @@
+title: {fr: Œufs au khlii, en: Eggs with khlii}
+aliases: [bid bel khlii, khlea and eggs]
+summary:
+  fr: Œufs cuits dans la graisse de la viande confite, le petit-déjeuner du dimanche dans les cafés de Fès.
+  en: Eggs cooked in the fat of preserved beef, Sunday breakfast in the cafés of Fez.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 12
+art: {vessel: tagine, plating: pool, base: omelette cream, toppings: [poached_egg, meat dark_brown], finish: spice}
+ingredients:
+  - 140 g khlii
+  - 6 egg
+  - 1 tsp cumin
+  - 320 g round_bread
+steps:
+  - fr: Effilochez le khlii et chauffez-le 3 min à feu doux, juste pour fondre sa graisse sans le durcir.
+    en: Shred the khlii and warm it over low heat for 3 min, just to melt its fat without toughening it.
+  - fr: Cassez les œufs par-dessus, couvrez et laissez 4 min, jusqu’à ce que les blancs soient opaques.
+    en: Break the eggs over it, cover and leave for 4 min, until the whites are opaque.
+  - fr: Saupoudrez de cumin et apportez le plat avec le pain chaud.
+    en: Sprinkle with the cumin and bring the dish over with the warm bread.

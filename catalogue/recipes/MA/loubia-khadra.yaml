@@ -1,0 +1,31 @@
+title: {fr: Loubia khadra, en: Green beans in tomato}
+aliases: [haricots verts à la marocaine]
+summary:
+  fr: Haricots verts longuement fondus dans la tomate et l’ail, un plat d’été que l’on mange au pain.
+  en: Green beans cooked soft in tomato and garlic, a summer dish eaten with bread.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red, toppings: [green_beans]}
+ingredients:
+  - 800 g green_beans
+  - 5 tomato | râpées | grated
+  - 1 onion | haché | chopped
+  - 4 clove garlic | émincé | sliced
+  - 2 tsp paprika
+  - 1 tsp cumin
+  - 0.5 preserved_lemon | en dés | diced
+  - 4 tbsp olive_oil
+  - 150 ml water
+  - 400 g round_bread
+  - salt
+steps:
+  - fr: Effilez les haricots verts et cassez-les en deux.
+    en: String the green beans and snap them in half.
+  - fr: Faites-les revenir 6 min dans l’huile avec l’oignon et l’ail, jusqu’à ce qu’ils soient vert vif.
+    en: Fry them in the oil with the onion and garlic for 6 min, until bright green.
+  - fr: "Ajoutez les tomates, le paprika, l’eau et un peu de sel, et laissez 28 min à couvert : ils doivent plier sans croquer."
+    en: Add the tomatoes, paprika, water and a little salt, and cover for 28 min; they should bend with no crunch.
+  - fr: Relevez de cumin et de citron confit, faites réduire 4 min et servez avec le pain.
+    en: Liven up with the cumin and preserved lemon, reduce for 4 min and serve with the bread.

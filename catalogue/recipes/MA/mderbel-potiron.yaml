@@ -1,0 +1,32 @@
+title: {fr: Mderbel au potiron, en: Lamb with sweet pumpkin mderbel}
+aliases: [lham mderbel, graa mderbla]
+summary:
+  fr: Agneau au safran coiffé d’une purée de potiron caramélisée, une vieille recette citadine des repas d’automne.
+  en: Saffron lamb topped with caramelised pumpkin purée, an old city recipe for autumn meals.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 120
+art: {vessel: tagine, plating: pool, sauce: smooth orange, toppings: [meat, pumpkin], finish: sesame}
+ingredients:
+  - 750 g lamb
+  - 1.2 kg pumpkin | pelé, en cubes | peeled and cubed
+  - 2 onion | râpés | grated
+  - 1 tsp ground_ginger
+  - 1 pinch saffron
+  - 1 tsp cinnamon
+  - 3 tbsp honey
+  - 3 tbsp vegetable_oil
+  - 2 tsp sesame_seeds
+  - 450 ml water
+  - 320 g round_bread
+  - salt
+steps:
+  - fr: Mettez l’agneau en cocotte avec les oignons, le gingembre, le safran, un tiers de l’huile, l’eau et du sel. Laissez-le s’attendrir 1 h 30 à feu doux.
+    en: Put the lamb in a pot with the onions, ginger, saffron, a third of the oil, the water and salt. Let it grow tender over low heat for 1 h 30.
+  - fr: Pendant ce temps, cuisez le potiron 25 min à la vapeur, écrasez-le et faites-le sécher 20 min à la poêle dans le reste d’huile.
+    en: Meanwhile, steam the pumpkin for 25 min, mash it and dry it out for 20 min in a frying pan with the remaining oil.
+  - fr: Ajoutez le miel et la cannelle à la purée et tournez 10 min, jusqu’à une teinte cuivrée. Faites réduire la sauce de la viande en même temps.
+    en: Add the honey and cinnamon to the purée and stir for 10 min until copper-coloured. Reduce the meat sauce at the same time.
+  - fr: Déposez la purée en dômes sur l’agneau, semez le sésame et servez avec le pain.
+    en: Spoon the purée in mounds over the lamb, scatter on the sesame and serve with the bread.

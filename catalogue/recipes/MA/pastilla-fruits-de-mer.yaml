@@ -1,0 +1,38 @@
+title: {fr: Pastilla aux fruits de mer, en: Seafood pastilla}
+aliases: [pastilla au poisson, bastila del hout]
+summary:
+  fr: La pastilla salée et relevée des mariages, garnie de crevettes, de calamars, de poisson et de vermicelles.
+  en: The savoury, spicy wedding pastilla, filled with prawns, squid, fish and vermicelli.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 100
+festive: true
+art: {vessel: plate, plating: pool, base: pie gold, toppings: [prawn, lime yellow], finish: herbs}
+ingredients:
+  - 12 brick_pastry
+  - 500 g prawns | à décortiquer | to be peeled
+  - 400 g squid | en petits anneaux | in small rings
+  - 400 g white_fish_fillet
+  - 150 g vermicelli | très fins, de riz de préférence | very fine, preferably rice
+  - 15 g dried_mushrooms | noirs | black
+  - 1 bunch fresh_coriander | hachée | chopped
+  - 4 clove garlic | écrasé | crushed
+  - 2 tsp paprika
+  - 2 tsp cumin
+  - 2 tsp harissa
+  - 1 lemon
+  - 80 g butter | fondu | melted
+  - 50 g hard_cheese | râpé | grated
+  - salt
+steps:
+  - fr: Faites tremper les champignons 20 min dans l’eau chaude et émincez-les. Ébouillantez les vermicelles 2 min et coupez-les aux ciseaux.
+    en: Soak the mushrooms in hot water for 20 min and shred them. Scald the vermicelli for 2 min and snip with scissors.
+  - fr: Mêlez coriandre, ail, paprika, cumin, harissa, jus de citron et sel. Avec la moitié de ce mélange et un peu de beurre, poêlez les calamars 5 min, puis le poisson et les crevettes 3 min. Égouttez en gardant le jus.
+    en: Mix the coriander, garlic, paprika, cumin, harissa, lemon juice and salt. With half of this and a little butter, fry the squid for 5 min, then the fish and prawns for 3 min. Drain, keeping the juices.
+  - fr: Cuisez champignons et vermicelles 5 min dans ce jus avec le reste du mélange, jusqu’à absorption. Réunissez le tout et laissez refroidir.
+    en: Cook the mushrooms and vermicelli in those juices with the remaining mixture for 5 min, until dry. Combine everything and cool.
+  - fr: Chemisez un moule de feuilles de brick beurrées qui se chevauchent, garnissez, repliez et fermez avec les dernières feuilles.
+    en: Line a tin with overlapping buttered brick pastry sheets, fill, fold over and close with the last sheets.
+  - fr: Enfournez 25 min à 190 °C, parsemez de fromage et laissez-le fondre encore 5 min.
+    en: Bake at 190 °C for 25 min, scatter with the cheese and let it melt for 5 min more.

@@ -1,0 +1,29 @@
+title: {fr: Sandwich d’aubergines frites, en: Fried aubergine sandwich}
+aliases: [denjal mqli]
+summary:
+  fr: Aubergines et poivrons frits arrosés d’ail et de vinaigre, le sandwich le moins cher des friteurs de la médina.
+  en: Fried aubergines and peppers doused in garlic and vinegar, the cheapest sandwich at medina fry stalls.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: board, plating: beside, base: loaf, toppings: [aubergine, pepper green, tomato]}
+ingredients:
+  - 2 aubergine | en rondelles | sliced
+  - 3 green_pepper | fendus et épépinés | split and seeded
+  - 2 tomato | en rondelles | sliced
+  - 2 clove garlic | écrasé | crushed
+  - 1 tbsp vinegar
+  - 1 tsp cumin
+  - 400 ml vegetable_oil for_frying
+  - 450 g round_bread
+  - salt
+steps:
+  - fr: Salez les aubergines et laissez-les perler 8 min, puis pressez-les dans un torchon.
+    en: Salt the aubergines and let them bead for 8 min, then press them in a tea towel.
+  - fr: Pendant ce temps, faites cloquer les poivrons 4 min dans l’huile à 180 °C.
+    en: Meanwhile, blister the green peppers in the oil at 180 °C for 4 min.
+  - fr: Faites frire les aubergines 3 min par face, jusqu’à ce qu’elles soient brunes et molles. Égouttez et aspergez du vinaigre mêlé à l’ail et au cumin.
+    en: Fry the aubergines for 3 min a side, until brown and limp. Drain and sprinkle with the vinegar mixed with the garlic and cumin.
+  - fr: Superposez aubergines, poivrons et tomates dans le pain fendu.
+    en: Layer the aubergines, green peppers and tomatoes in the split bread.

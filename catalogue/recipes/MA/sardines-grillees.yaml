@@ -1,0 +1,27 @@
+title: {fr: Sardines grillées d’Essaouira, en: Essaouira grilled sardines}
+aliases: [sardine mechoui]
+summary:
+  fr: Sardines au gros sel sur la braise, avec oignon cru et citron, telles qu’on les mange sur le port.
+  en: Salted sardines over embers with raw onion and lemon, just as they are eaten on the quay.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: plate, plating: pile, toppings: [small_fish grey, onion purple, lime yellow, tomato]}
+ingredients:
+  - 1 kg sardine | vidées | gutted
+  - 2 red_onion
+  - 2 tomato
+  - 2 lemon
+  - 1 tsp cumin
+  - 350 g round_bread
+  - salt
+steps:
+  - fr: Laissez leurs écailles aux sardines, salez-les généreusement et serrez-les tête-bêche dans une grille double.
+    en: Leave the scales on the sardines, salt them generously and clamp them head to tail in a grilling basket.
+  - fr: Tranchez les oignons et les tomates, poudrez-les de cumin et pressez dessus la moitié des citrons.
+    en: Slice the onions and tomatoes, dust with the cumin and squeeze half the lemons over them.
+  - fr: Grillez les poissons 3 min de chaque côté à chaleur très vive, jusqu’à ce que l’œil blanchisse et que la peau cloque.
+    en: Grill the fish for 3 min on each side over fierce heat, until the eyes whiten and the skin blisters.
+  - fr: Ôtez la peau avec les doigts, citronnez et mangez avec le pain et la salade.
+    en: Peel off the skin with your fingers, add lemon and eat with the bread and salad.

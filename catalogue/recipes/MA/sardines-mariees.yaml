@@ -1,0 +1,30 @@
+title: {fr: Sardines mariées, en: Married sardines}
+aliases: [sardine mzawej, sardines farcies à la chermoula]
+summary:
+  fr: Des sardines unies deux à deux par de la chermoula puis frites, le déjeuner de rue des médinas.
+  en: Sardines joined in pairs with chermoula and fried, the street lunch of the medinas.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: enamel, plating: pile, toppings: [small_fish gold, lime yellow, bread_slice]}
+ingredients:
+  - 900 g sardine
+  - 1 bunch fresh_coriander | hachée fin | finely chopped
+  - 4 clove garlic | écrasé | crushed
+  - 1 tbsp paprika
+  - 2 tsp cumin
+  - 2 lemon
+  - 80 g wheat_flour
+  - 400 ml vegetable_oil for_frying
+  - 350 g round_bread
+  - salt
+steps:
+  - fr: Écaillez et étêtez les sardines, ouvrez-les par le ventre et tirez l’arête en gardant les filets attachés. Rincez et séchez.
+    en: Scale and behead the sardines, open them along the belly and pull out the bone, keeping the fillets joined. Rinse and dry.
+  - fr: Faites une pâte épaisse de coriandre, d’ail, de paprika, de cumin, de sel et du jus de la moitié des citrons.
+    en: Make a thick paste of the coriander, garlic, paprika, cumin, salt and the juice of half the lemons.
+  - fr: Tartinez-en la chair, collez les sardines par paires, peau dehors, et passez-les dans la farine.
+    en: Spread it on the flesh, press the sardines together in pairs, skin out, and dip them in the flour.
+  - fr: Faites-les frire 3 min par face dans l’huile à 180 °C. Mangez-les croustillantes, dans le pain, avec le reste des citrons.
+    en: Fry in the oil at 180 °C for 3 min a side. Eat them crisp, in the bread, with the remaining lemons.

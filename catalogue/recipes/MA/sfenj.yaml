@@ -1,0 +1,26 @@
+title: {fr: Sfenj, en: Sfenj}
+aliases: [chfenj, beignets marocains]
+summary:
+  fr: Anneaux de pâte très aérée, frits à l’aube et emportés enfilés sur un brin de palmier.
+  en: Rings of very airy dough, fried at dawn and carried home threaded on a strip of palm.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 190
+art: {vessel: enamel, plating: pile, toppings: [ring gold], finish: sugar}
+ingredients:
+  - 420 g wheat_flour
+  - 2 tsp dried_yeast
+  - 1 tsp salt
+  - 340 ml water | tiède | warm
+  - 1 l vegetable_oil for_frying
+  - 50 g sugar
+steps:
+  - fr: "Battez à la main la farine, la levure, le sel et l’eau pendant 10 min : la pâte doit rester collante et filer."
+    en: Beat the flour, yeast, salt and water by hand for 10 min; the dough should stay sticky and stringy.
+  - fr: Laissez-la tripler de volume, environ 2 h 30, dans un endroit tiède.
+    en: Leave it somewhere warm to triple in size, about 2 h 30.
+  - fr: Les mains mouillées, prélevez une boule, percez-la et élargissez le trou. Secouez l’eau de vos doigts et déposez l’anneau dans l’huile à 185 °C.
+    en: With damp hands, pinch off a ball, pierce it and widen the hole. Shake the water from your fingers and lower the ring into the oil at 185 °C.
+  - fr: Faites frire 2 min par face, égouttez et trempez dans le sucre.
+    en: Fry for 2 min a side, drain and dip in the sugar.

@@ -1,0 +1,33 @@
+title: {fr: Tajine de veau aux carottes, en: Veal and carrot tagine}
+aliases: [lham bel khizou, tajine khizou zitoun]
+summary:
+  fr: Veau, carottes fondantes et olives citronnées, un tajine économique de tous les jours.
+  en: Veal, soft carrots and lemony olives, a thrifty everyday tagine.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, meat, olive], finish: herbs}
+ingredients:
+  - 450 g veal | en morceaux | in pieces
+  - 8 carrot
+  - 1 onion | haché | chopped
+  - 2 clove garlic | haché | chopped
+  - 60 g green_olives
+  - 0.5 lemon
+  - 0.5 bunch parsley | haché | chopped
+  - 1 tsp ground_ginger
+  - 1 tsp paprika
+  - 2 tbsp olive_oil
+  - 450 ml water
+  - 280 g round_bread
+  - salt
+steps:
+  - fr: Démarrez le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et couvrez 35 min.
+    en: Start the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cover for 35 min.
+  - fr: Fendez les carottes en long et ôtez leur cœur s’il est dur.
+    en: Split the carrots lengthways and cut out the cores if they are woody.
+  - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min.
+    en: Lay them in a star over the meat, sprinkle with the paprika and parsley and simmer for 35 min.
+  - fr: Terminez par les olives et le jus de citron, 8 min à découvert, et mangez avec le pain.
+    en: Finish with the olives and lemon juice for 8 min, uncovered, and eat with the bread.

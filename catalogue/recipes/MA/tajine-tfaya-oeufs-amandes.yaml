@@ -1,0 +1,33 @@
+title: {fr: Tajine aux œufs durs et amandes, en: Lamb tagine with eggs and almonds}
+aliases: [tajine tfaya, tfaya de Tétouan]
+summary:
+  fr: La tfaya salée de Fès et de Tétouan, un agneau au safran garni d’œufs et d’amandes pour les noces.
+  en: The savoury tfaya of Fez and Tetouan, saffron lamb garnished with eggs and almonds for weddings.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 130
+festive: true
+art: {vessel: plate, plating: pool, sauce: onion gold, toppings: [meat, egg, almond]}
+ingredients:
+  - 1.2 kg lamb
+  - 6 egg
+  - 100 g almonds | mondées | blanched
+  - 4 onion | hachés | chopped
+  - 0.5 bunch fresh_coriander | ficelée | tied
+  - 2 tsp ground_ginger
+  - 2 pinch saffron
+  - 2 tsp smen
+  - 2 tbsp vegetable_oil
+  - 600 ml water
+  - 500 g round_bread
+  - salt
+steps:
+  - fr: Faites dorer les amandes 4 min dans l’huile, au fond de la cocotte, et retirez-les.
+    en: Fry the almonds in the oil in the bottom of the pot for 4 min until golden, and lift them out.
+  - fr: À leur place, tournez l’agneau 10 min avec le smen, les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et la coriandre et couvrez 1 h 30.
+    en: In their place, turn the lamb for 10 min with the smen, onions, ginger, saffron and salt. Add the water and coriander and cover for 1 h 30.
+  - fr: Pendant ce temps, faites durcir les œufs 10 min, écalez-les et coupez-les en deux.
+    en: Meanwhile, hard-boil the eggs for 10 min, shell and halve them.
+  - fr: Ôtez le bouquet et réduisez la sauce 12 min, jusqu’à ce qu’elle soit onctueuse. Entourez la viande d’œufs, couvrez d’amandes et servez avec le pain.
+    en: Remove the herbs and reduce the sauce for 12 min until velvety. Ring the meat with eggs, cover with almonds and serve with the bread.

@@ -1,0 +1,29 @@
+title: {fr: Tortilla tangéroise, en: Tangier potato omelette}
+aliases: [tortia, maakouda bel bid]
+summary:
+  fr: L’omelette épaisse aux pommes de terre du Nord, verte de persil, que l’on dîne chaude ou froide.
+  en: The thick potato omelette of the north, green with parsley, eaten hot or cold for supper.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: pool, base: omelette gold, toppings: [potato], finish: herbs}
+ingredients:
+  - 550 g potato | en très petits dés | very finely diced
+  - 6 egg
+  - 1 onion | haché | chopped
+  - 0.5 bunch parsley | haché | chopped
+  - 0.5 tsp cumin
+  - 2 pinch turmeric
+  - 2.5 tbsp olive_oil
+  - 250 g round_bread
+  - salt
+steps:
+  - fr: Cuisez les pommes de terre et l’oignon 12 min dans l’huile, à couvert, dans une poêle antiadhésive.
+    en: Cook the potatoes and onion in the oil for 12 min, covered, in a non-stick pan.
+  - fr: Battez les œufs avec le persil, le cumin, le curcuma et du sel, et versez-les sur les légumes tendres.
+    en: Beat the eggs with the parsley, cumin, turmeric and salt, and pour over the tender vegetables.
+  - fr: Laissez prendre 6 min à feu doux, retournez à l’aide d’une assiette et dorez l’autre face 3 min.
+    en: Let it set for 6 min over low heat, flip with the help of a plate and brown the other side for 3 min.
+  - fr: Découpez en triangles et servez avec le pain.
+    en: Cut into triangles and serve with the bread.
