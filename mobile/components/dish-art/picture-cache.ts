@@ -2,7 +2,7 @@ import QuickLRU from 'quick-lru';
 import { type DrawableDish, drawDish, type Picture } from './drawing/draw-dish';
 import type { Detail } from './drawing/layers';
 
-// QuickLRU holds up to twice `maxSize` entries: about 4 MB of thumbs and 1 MB of full pictures.
+// QuickLRU holds up to twice `maxSize` entries: about 3 MB of path data in total.
 const caches: Record<Detail, QuickLRU<string, Picture>> = {
   thumb: new QuickLRU({ maxSize: 120 }),
   full: new QuickLRU({ maxSize: 8 }),

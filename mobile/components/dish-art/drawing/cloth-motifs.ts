@@ -72,7 +72,7 @@ export const createShweshweMotif = (): Motif => ({
 
 export const createTibebMotif = (): Motif => ({
   lines: joinShapes(createDiamond(16), 'M-26 -19L26 -19M-26 19L26 19M19 0L33 0M26 -8L26 8'),
-  solids: joinShapes(repeatAround('M0 0L7 -4L11 0L7 4Z', 4, 0), 'M-26 23L26 23L26 29L-26 29Z'),
+  solids: joinShapes(repeatAround('M0 0L7 -4L11 0L7 4Z', 4, 0), 'M-26 22L26 22L26 26L-26 26Z'),
   dots: moveShape(repeatAround(DOT, 4, 8, 0.5), 26, 0),
 });
 

@@ -42,7 +42,7 @@ const CELADON: Dye = ['#BFD3C6', '#2A6B66', '#2A6B66'];
 const NAVY: Dye = ['#22335A', '#D5DFF2', '#B9C8E8'];
 const PLUM: Dye = ['#6B2A3C', '#F4C9B0', '#F0B040'];
 const BRICK: Dye = ['#7A3324', '#F7E0CD', '#F7E0CD'];
-const COTTON: Dye = ['#EADDC2', '#1F5A36', '#B3261A'];
+const COTTON: Dye = ['#EBDDBE', '#6E0E06', '#9A6200'];
 
 const CLOTHS: Record<ClothName, Cloth> = {
   wax: {
@@ -52,7 +52,7 @@ const CLOTHS: Record<ClothName, Cloth> = {
     isStaggered: true,
   },
   bogolan: { createMotif: createBogolanMotif, tileSize: 56, dyes: [UMBER, OCHRE, NAVY] },
-  kente: { createMotif: createKenteMotif, tileSize: 56, dyes: [FOREST, SAFFRON, INDIGO] },
+  kente: { createMotif: createKenteMotif, tileSize: 56, dyes: [FOREST, SAFFRON, PLUM] },
   zellige: { createMotif: createZelligeMotif, tileSize: 52, dyes: [JADE, COBALT, CELADON] },
   ndop: { createMotif: createNdopMotif, tileSize: 48, dyes: [NAVY, COBALT] },
   kanga: {
@@ -67,7 +67,7 @@ const CLOTHS: Record<ClothName, Cloth> = {
     dyes: [NAVY, BRICK, JADE],
     isStaggered: true,
   },
-  tibeb: { createMotif: createTibebMotif, tileSize: 52, dyes: [COTTON, FOREST] },
+  tibeb: { createMotif: createTibebMotif, tileSize: 52, dyes: [COTTON, FOREST, SAFFRON] },
   netsela: { createMotif: createNetselaMotif, tileSize: 48, dyes: [COTTON, COBALT] },
 };
 
@@ -93,8 +93,8 @@ const MAX_HEIGHT_RATIO = 4 / 3;
 /** Every vessel hides the cloth within this radius. */
 const HIDDEN_RADIUS = 80;
 /** Thumbs use larger tiles, hence fewer of them. */
-const TILE_SCALE: Record<Detail, number> = { thumb: 1.25, full: 1 };
-const MIN_DYE_DISTANCE = 80;
+const TILE_SCALE: Record<Detail, number> = { thumb: 1.4, full: 1 };
+const MIN_DYE_DISTANCE = 85;
 
 const listVisibleTiles = ({ tileSize, isStaggered }: Cloth, detail: Detail): Transform[] => {
   const scale = TILE_SCALE[detail];
@@ -127,10 +127,11 @@ const getTiledMotif = memoise((name: ClothName, detail: Detail): Motif => {
   };
 });
 
-/** Picks among the dyes unlike `foodColour`. The most distant dye is always a candidate. */
-export const pickDye = (random: RandomRange, country: CountryCode, foodColour: string): Dye => {
+/** Picks among the dyes unlike all `dishColours`. The most distant dye is always a candidate. */
+export const pickDye = (random: RandomRange, country: CountryCode, dishColours: string[]): Dye => {
   const { dyes } = CLOTHS[CLOTH_BY_COUNTRY[country]];
-  const getDistance = ([ground]: Dye): number => getColourDistance(ground, foodColour);
+  const getDistance = ([ground]: Dye): number =>
+    Math.min(...dishColours.map((colour) => getColourDistance(ground, colour)));
   const [farthest = dyes[0], ...others] = [...dyes].sort(
     (first, second) => getDistance(second) - getDistance(first),
   );

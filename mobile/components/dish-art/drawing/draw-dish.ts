@@ -2,7 +2,7 @@ import type { CountryCode, DishArt } from '@calebasse/core';
 import { type Dye, drawCloth, pickDye, VIEW_RADIUS } from './cloths';
 import { FINISHES } from './finishes';
 import type { Detail } from './layers';
-import { getLuma, WHITE } from './palette';
+import { isDark, WHITE } from './palette';
 import { drawBeside } from './platings/beside';
 import { drawCrown } from './platings/crown';
 import { drawPile } from './platings/pile';
@@ -11,7 +11,7 @@ import type { PlatedFood, Scene } from './platings/scene';
 import { createRandomRange } from './random';
 import { type ResolvedArt, resolveArt } from './resolve-art';
 import { type PicturePath, RESOLUTION, serialiseLayers } from './serialise';
-import { drawVessel, getFoodScale } from './vessels';
+import { BANANA_LEAF_COLOUR, drawVessel, getFoodScale, isFlatVessel } from './vessels';
 
 export type DrawableDish = { id: string; country: CountryCode; art: DishArt };
 
@@ -36,20 +36,24 @@ const PLATINGS: Record<DishArt['plating'], (scene: Scene) => PlatedFood> = {
 const resolveDish = ({ id, country, art }: DrawableDish): ResolvedArt & { dye: Dye } => {
   const random = createRandomRange(`${id}/colours`);
   const food = resolveArt(random, art);
-  const dominantFood = art.plating === 'pile' ? food.toppings[0] : (food.sauce ?? food.base);
-  return { ...food, dye: pickDye(random, country, dominantFood?.colour ?? WHITE) };
+  const dishColours = [
+    (food.sauce ?? food.base)?.colour,
+    art.plating === 'pile' ? food.toppings[0]?.colour : undefined,
+    art.vessel === 'leaf' ? BANANA_LEAF_COLOUR : undefined,
+  ].filter((colour) => colour !== undefined);
+  return { ...food, dye: pickDye(random, country, dishColours) };
 };
 
 /** Whether a status bar over the dish's cloth needs light content. */
-export const hasDarkCloth = (dish: DrawableDish): boolean =>
-  getLuma(resolveDish(dish).dye[0]) < 0.55;
+export const hasDarkCloth = (dish: DrawableDish): boolean => isDark(resolveDish(dish).dye[0]);
 
 /** Draws a dish from above. The id seeds every choice, and `detail` changes only the textures. */
 export const drawDish = (dish: DrawableDish, detail: Detail): Picture => {
   const { id, country, art } = dish;
   const { dye, ...food } = resolveDish(dish);
   const random = createRandomRange(`${id}/layout`);
-  const vesselLayers = drawVessel(random, art.vessel);
+  const bottomFood = food.base ?? food.toppings[0] ?? food.sauce;
+  const vesselLayers = drawVessel(random, art.vessel, bottomFood?.colour ?? WHITE);
   const rotation = random(-0.3, 1.9);
   const { layers, finishZone } = PLATINGS[art.plating]({
     ...food,
@@ -57,6 +61,7 @@ export const drawDish = (dish: DrawableDish, detail: Detail): Picture => {
     detail,
     random,
     rotation,
+    isVesselFlat: isFlatVessel(art.vessel),
     occupiedZones: [],
   });
   const finish = art.finish && FINISHES[art.finish];

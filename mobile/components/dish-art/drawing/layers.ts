@@ -27,6 +27,8 @@ export type Layer = {
   /** The layer keeps its orientation when its piece is rotated. */
   isUpright?: boolean;
   isFullOnly?: boolean;
+  /** A gradient costs four more SVG elements, so a thumb uses its inner colour unless this is set. */
+  keepsGradientOnThumb?: boolean;
 };
 
 /** What every food-drawing function receives. */
@@ -100,8 +102,8 @@ export const drawSlab = (
   colour: string,
   edgeShade: number = 0.26,
 ): Layer[] => [
-  drawShadow(source),
-  fillShape(source, darkenColour(colour, edgeShade)),
+  omitOnThumb(drawShadow(source, 2.2)),
+  liftLayer(fillShape(source, darkenColour(colour, edgeShade + 0.06)), -0.5),
   liftLayer(fillShape(scaleShape(source, 0.92, 0.85), colour), 0.7),
 ];
 

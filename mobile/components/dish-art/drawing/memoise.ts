@@ -1,5 +1,5 @@
 /** Caches `compute` by its arguments, without eviction: use it only for a small, fixed key set. */
-export const memoise = <Arguments extends (string | number)[], Result>(
+export const memoise = <Arguments extends (string | number | boolean)[], Result>(
   compute: (...parameters: Arguments) => Result,
 ): ((...parameters: Arguments) => Result) => {
   const results = new Map<string, Result>();

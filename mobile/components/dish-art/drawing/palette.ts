@@ -10,13 +10,13 @@ const NAMED_COLOURS: Record<ArtColour, string> = {
   white: '#FAF3E2',
   cream: '#F4E3BA',
   beige: '#DEC49A',
-  grey: '#B3A492',
-  yellow: '#F0C53F',
-  gold: '#E2A332',
+  grey: '#BEAD94',
+  yellow: '#F3C441',
+  gold: '#E5A033',
   orange: '#E67E22',
   rust: '#CB5320',
   red: '#C7341B',
-  crimson: '#88152B',
+  crimson: '#8A1822',
   pink: '#EC8F92',
   purple: '#6A2F4C',
   tan: '#CB9655',
@@ -24,7 +24,7 @@ const NAMED_COLOURS: Record<ArtColour, string> = {
   brown: '#8C4A22',
   dark_brown: '#542A17',
   black: '#2F211D',
-  khaki: '#8F8A3B',
+  khaki: '#9A8B44',
   light_green: '#A9C45C',
   green: '#5C862B',
   dark_green: '#39551E',
@@ -49,7 +49,7 @@ const formatColour = (red: number, green: number, blue: number): string =>
 export const darkenColour = (colour: string, amount: number): string => {
   const [red, green, blue] = parseColour(colour);
   return formatColour(
-    red * (1 - amount * 0.8),
+    red * (1 - amount * 0.72),
     green * (1 - amount * 1.1),
     blue * (1 - amount * 1.45),
   );
@@ -71,6 +71,13 @@ export const getLuma = (colour: string): number => {
   return (red * 0.299 + green * 0.587 + blue * 0.114) / 255;
 };
 
+export const isDark = (colour: string): boolean => getLuma(colour) < 0.56;
+
+export const isGreen = (colour: string): boolean => {
+  const [red, green] = parseColour(colour);
+  return green > red;
+};
+
 export const getColourDistance = (first: string, second: string): number => {
   const [red, green, blue] = parseColour(first);
   const [otherRed, otherGreen, otherBlue] = parseColour(second);
@@ -83,6 +90,6 @@ export const resolveColour = (random: RandomRange, name: ArtColour): string => {
   // Pale colours get a smaller range: a slight shift already turns white rice pink or green.
   const range = Math.min(0.09, (1 - getLuma(NAMED_COLOURS[name])) * 0.18);
   const brightness = 1 + random(-range, range);
-  const greenFactor = 1 + random(-range, range) * 0.7;
+  const greenFactor = 1 + random(-range, range) * 0.55;
   return formatColour(red * brightness, green * brightness * greenFactor, blue * brightness);
 };

@@ -161,11 +161,11 @@ export const drawSauce = (options: SauceOptions): Layer[] => {
     zone.radius >= WALL_RADIUS ? createCircle(WALL_RADIUS - 1) : createOutline(random, zone, 0.08);
   const edgeShade = getLuma(colour) > 0.8 ? 0.1 : 0.2;
   return [
-    strokeShape(outline, oilColour ?? darkenColour(colour, edgeShade), 4.5, 0.8),
     fillShape(
       outline,
       createDomeGradient(zone, lightenColour(colour, 0.04), darkenColour(colour, edgeShade)),
     ),
+    strokeShape(outline, oilColour ?? darkenColour(colour, edgeShade), 4, 0.75),
     ...TEXTURES[kind](options),
     omitOnThumb(strokeShape(createTexture(options, 'M-1.6 0Q0 -1 1.6 0', 20, 7), GLOSS, 0.9, 0.5)),
   ];

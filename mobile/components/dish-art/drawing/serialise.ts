@@ -34,14 +34,16 @@ const formatRelativeData = ({ commands, coordinates }: Shape, resolution: number
   let subpathX = x;
   let subpathY = y;
   let index = 2;
-  let data = '';
+  // Joining once avoids a rope of thousands of nodes for the garbage collector to trace.
+  const segments: string[] = [];
   for (const command of commands.slice(1).toLowerCase()) {
     if (command === 'z') {
-      data += command;
+      segments.push(command);
       x = subpathX;
       y = subpathY;
       continue;
     }
+    let segment = command;
     let deltaX = 0;
     let deltaY = 0;
     const pointCount = POINT_COUNTS[command] ?? 0;
@@ -50,9 +52,10 @@ const formatRelativeData = ({ commands, coordinates }: Shape, resolution: number
       deltaY = getCoordinate(index++) - y;
       // Renderers disagree on whether a zero-length line has caps.
       if (command === 'l' && deltaX === 0 && deltaY === 0) deltaX = 1;
-      data += pointIndex === 0 ? command + deltaX : formatWithSeparator(deltaX);
-      data += formatWithSeparator(deltaY);
+      segment += pointIndex === 0 ? deltaX : formatWithSeparator(deltaX);
+      segment += formatWithSeparator(deltaY);
     }
+    segments.push(segment);
     x += deltaX;
     y += deltaY;
     if (command === 'm') {
@@ -60,11 +63,17 @@ const formatRelativeData = ({ commands, coordinates }: Shape, resolution: number
       subpathY = y;
     }
   }
-  return data;
+  return segments.join('');
 };
 
+const selectPaint = ({ paint, keepsGradientOnThumb }: Layer, detail: Detail): string | Gradient =>
+  typeof paint === 'string' || detail === 'full' || keepsGradientOnThumb
+    ? paint
+    : paint.innerColour;
+
 const serialiseLayer = (layer: Layer, detail: Detail): PicturePath => {
-  const { shape, paint, opacity, offset, strokeWidth = 0 } = layer;
+  const { shape, opacity, offset, strokeWidth = 0 } = layer;
+  const paint = selectPaint(layer, detail);
   const resolution = RESOLUTION[detail];
   const cache = relativeDataCaches[detail];
   const relativeData = cache.get(shape) ?? formatRelativeData(shape, resolution);

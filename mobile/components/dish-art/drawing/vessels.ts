@@ -9,13 +9,20 @@ import {
 } from './geometry';
 import { drawShadow, fillShape, type Layer, omitOnThumb, stampLayers, strokeShape } from './layers';
 import { memoise } from './memoise';
-import { darkenColour, GLOSS, SHADOW, WHITE } from './palette';
+import { darkenColour, GLOSS, isDark, SHADOW, WHITE } from './palette';
 import { pickItem, type RandomRange } from './random';
 import { createArc, createCircle, createRoundedBox, DOT } from './shapes';
 import { WALL_RADIUS } from './zones';
 
 type VesselName = DishArt['vessel'];
-type Vessel = { foodRadius: number; draw: (trimColour: string) => Layer[] };
+type VesselOptions = {
+  trimColour: string;
+  /** Brown vessels take a pale surface under dark food, and a dark one under pale food. */
+  isFoodDark: boolean;
+};
+type Vessel = { foodRadius: number; draw: (options: VesselOptions) => Layer[]; isFlat?: boolean };
+
+export const BANANA_LEAF_COLOUR = '#4A873A';
 
 const TRIM_COLOURS = ['#24477F', '#A62B20', '#24664F'] as const;
 
@@ -34,7 +41,7 @@ const drawWell = (radius: number, colour: string, shade: number): Layer[] => [
 const drawRimGlint = (radius: number): Layer =>
   omitOnThumb(strokeShape(createArc(radius, 3.4, 4.3), GLOSS, 1.1, 0.35));
 
-const drawEnamel = (trimColour: string): Layer[] => [
+const drawEnamel = ({ trimColour }: VesselOptions): Layer[] => [
   ...drawBody(88, '#FBF5E6'),
   ...drawWell(75, '#F4ECDA', 0.1),
   strokeShape(createCircle(87), trimColour, 2.6),
@@ -51,14 +58,14 @@ const drawPlate = (): Layer[] => [
   omitOnThumb(strokeShape(repeatAround(DOT, 60, 83), '#B98A58', 1, 0.6)),
 ];
 
-const drawClay = (): Layer[] => [
+const drawClay = ({ isFoodDark }: VesselOptions): Layer[] => [
   ...drawBody(88, '#3D2C26'),
-  ...drawWell(79, '#33241F', 0.45),
+  ...drawWell(79, isFoodDark ? '#6F5343' : '#33241F', 0.45),
   strokeShape(repeatAround('M-1.6 -1L1.6 1', 40, 83.5), '#B08A66', 0.9, 0.6),
   drawRimGlint(86.5),
 ];
 
-const drawBowl = (trimColour: string): Layer[] => [
+const drawBowl = ({ trimColour }: VesselOptions): Layer[] => [
   ...drawBody(86, '#FCF6E9'),
   ...drawWell(82, '#F7EEDC', 0.12),
   strokeShape(createCircle(84.5), trimColour, 3),
@@ -66,9 +73,9 @@ const drawBowl = (trimColour: string): Layer[] => [
   omitOnThumb(strokeShape(repeatAround(DOT, 24, 75, 0.5), trimColour, 1.8)),
 ];
 
-const drawCalabash = (): Layer[] => [
+const drawCalabash = ({ isFoodDark }: VesselOptions): Layer[] => [
   ...drawBody(88, '#C98A3A'),
-  ...drawWell(77, '#DDB070', 0.28),
+  ...drawWell(77, isFoodDark ? '#DDB070' : '#A9692F', 0.28),
   strokeShape(createCircle(77.5), '#F6DDA6', 1.6),
   fillShape(repeatAround('M0 -5L6.5 0L0 5Z', 30, 80), '#5A2A10', 0.85),
   omitOnThumb(strokeShape(repeatAround(DOT, 30, 84.5, 0.5), '#5A2A10', 1.6)),
@@ -99,12 +106,12 @@ const drawPot = (): Layer[] => [
   strokeShape(repeatAround('M0 -17L17 -13L17 13L0 17', 2, 81, 0.75), '#9A948B', 6),
   ...drawBody(87, '#CFCAC0'),
   ...drawWell(80, '#8F8A83', 0.3),
-  strokeShape(createCircle(84), '#F1EDE4', 1.4, 0.8),
+  omitOnThumb(strokeShape(createCircle(84), '#F1EDE4', 1.4, 0.8)),
 ];
 
-const drawBasket = (trimColour: string): Layer[] => [
+const drawBasket = ({ trimColour, isFoodDark }: VesselOptions): Layer[] => [
   ...drawBody(90, '#DDB46C'),
-  fillShape(createCircle(78), '#C79A55'),
+  fillShape(createCircle(78), isFoodDark ? '#DDB46C' : '#8A5729'),
   fillShape(repeatAround('M0 -11L12 0L0 11Z', 20, 77.5), trimColour),
   strokeShape(
     joinShapes(...createList(9, (index) => createCircle(89.5 - index * 8))),
@@ -126,7 +133,7 @@ const drawLeaf = (): Layer[] => {
   return stampLayers(
     [
       drawShadow(LEAF_OUTLINE, 3.5),
-      fillShape(LEAF_OUTLINE, '#4A873A'),
+      fillShape(LEAF_OUTLINE, BANANA_LEAF_COLOUR),
       strokeShape(
         joinShapes(LEAF_OUTLINE, stampShape('M12 -80Q10 -22 0 0Q10 22 12 80', veins)),
         '#B3D67C',
@@ -139,12 +146,12 @@ const drawLeaf = (): Layer[] => {
   );
 };
 
-const drawBoard = (): Layer[] => {
+const drawBoard = ({ isFoodDark }: VesselOptions): Layer[] => {
   const outline = createRoundedBox(86, 81, 26);
   return stampLayers(
     [
       drawShadow(outline, 4),
-      fillShape(outline, '#9C6436'),
+      fillShape(outline, isFoodDark ? '#DDB784' : '#7D4B29'),
       strokeShape(repeatAlong('M-76 0Q-40 -5 0 0Q40 4 76 -1', 11, 0, 12.5), '#6B3C1A', 0.9, 0.4),
       strokeShape(createRoundedBox(80, 75, 22), '#6B3C1A', 2.2, 0.6),
       strokeShape(outline, '#D3A06A', 1.6),
@@ -172,9 +179,10 @@ const drawGlass = (): Layer[] => [
   strokeShape(joinShapes(createArc(62, 3.3, 4.3), createArc(62, 0.5, 0.9)), WHITE, 3.4),
 ];
 
-const drawCup = (trimColour: string): Layer[] => [
-  ...drawBody(85, trimColour),
-  strokeShape(joinShapes(createCircle(81), repeatAround('M0 -6Q8 0 0 6', 24, 72)), '#F3D795', 1.2),
+const drawCup = ({ trimColour }: VesselOptions): Layer[] => [
+  ...drawBody(87, '#FCF6E9'),
+  fillShape(createCircle(83), trimColour),
+  strokeShape(joinShapes(createCircle(79), repeatAround('M0 -6Q8 0 0 6', 24, 72)), '#F3D795', 1.2),
   fillShape(createCircle(62, 6, 8), SHADOW, 0.35),
   strokeShape('M52 26L79 40', '#FCF6E9', 15),
   fillShape(createCircle(62), '#FCF6E9'),
@@ -184,25 +192,28 @@ const drawCup = (trimColour: string): Layer[] => [
 
 const VESSELS: Record<VesselName, Vessel> = {
   enamel: { foodRadius: 72, draw: drawEnamel },
-  plate: { foodRadius: 75, draw: drawPlate },
+  plate: { foodRadius: 75, draw: drawPlate, isFlat: true },
   clay: { foodRadius: 75, draw: drawClay },
   bowl: { foodRadius: 70, draw: drawBowl },
   calabash: { foodRadius: 71, draw: drawCalabash },
   tagine: { foodRadius: 71, draw: drawTagine },
   skillet: { foodRadius: 76, draw: drawSkillet },
   pot: { foodRadius: 73, draw: drawPot },
-  basket: { foodRadius: 77, draw: drawBasket },
-  leaf: { foodRadius: 73, draw: drawLeaf },
-  board: { foodRadius: 73, draw: drawBoard },
+  basket: { foodRadius: 77, draw: drawBasket, isFlat: true },
+  leaf: { foodRadius: 73, draw: drawLeaf, isFlat: true },
+  board: { foodRadius: 73, draw: drawBoard, isFlat: true },
   glass: { foodRadius: 56, draw: drawGlass },
   cup: { foodRadius: 52, draw: drawCup },
 };
 
-const getVesselLayers = memoise((name: VesselName, trimColour: string): Layer[] =>
-  VESSELS[name].draw(trimColour),
+const getVesselLayers = memoise(
+  (name: VesselName, trimColour: string, isFoodDark: boolean): Layer[] =>
+    VESSELS[name].draw({ trimColour, isFoodDark }),
 );
 
-export const drawVessel = (random: RandomRange, name: VesselName): Layer[] =>
-  getVesselLayers(name, pickItem(random, TRIM_COLOURS));
+export const drawVessel = (random: RandomRange, name: VesselName, foodColour: string): Layer[] =>
+  getVesselLayers(name, pickItem(random, TRIM_COLOURS), isDark(foodColour));
+
+export const isFlatVessel = (name: VesselName): boolean => VESSELS[name].isFlat ?? false;
 
 export const getFoodScale = (name: VesselName): number => VESSELS[name].foodRadius / WALL_RADIUS;

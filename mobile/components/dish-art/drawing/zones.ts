@@ -18,7 +18,7 @@ export type Zone = Point & { radius: number };
 export const WALL_RADIUS = 72;
 export const WHOLE_VESSEL: Zone = { x: 0, y: 0, radius: WALL_RADIUS };
 
-const GOLDEN_ANGLE = 2.39996;
+export const GOLDEN_ANGLE = 2.39996;
 
 export const createZone = (angle: number, distance: number, radius: number): Zone => {
   const { x, y } = getPolarPoint(angle, distance);

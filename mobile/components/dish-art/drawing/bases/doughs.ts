@@ -1,6 +1,7 @@
 import {
   createList,
   getPolarPoint,
+  moveShape,
   RIGHT_ANGLE,
   repeatAlong,
   repeatAround,
@@ -54,13 +55,20 @@ const layInRow = (
 };
 
 const drawDome = ({ random, zone, colour }: BaseOptions, tint: number, shade: number): Layer[] => {
-  const outline = createOutline(random, zone, 0.025, 12);
+  const outline = moveShape(
+    createBlob(random, zone.radius, zone.radius, 0.025, 12),
+    zone.x,
+    zone.y,
+  );
   return [
     drawShadow(outline, 3.5),
-    fillShape(
-      outline,
-      createDomeGradient(zone, lightenColour(colour, tint), darkenColour(colour, shade)),
-    ),
+    {
+      ...fillShape(
+        outline,
+        createDomeGradient(zone, lightenColour(colour, tint), darkenColour(colour, shade)),
+      ),
+      keepsGradientOnThumb: true,
+    },
   ];
 };
 

@@ -13,7 +13,7 @@ import {
   strokeShape,
 } from '../layers';
 import { memoise } from '../memoise';
-import { darkenColour, GLOSS, getLuma, lightenColour, WHITE } from '../palette';
+import { darkenColour, GLOSS, getLuma, isGreen, lightenColour, WHITE } from '../palette';
 import { createRandomRange } from '../random';
 import { createArc, createBlob, createChunk, DOT } from '../shapes';
 import { createCoarseTexture, createTexture } from '../textures';
@@ -66,7 +66,7 @@ const drawMound = (
   const gradient = createDomeGradient(
     zone,
     darkenColour(colour, shade),
-    darkenColour(colour, shade + 0.14),
+    darkenColour(colour, shade + 0.11),
   );
   return [drawShadow(outline, 1.6), fillShape(outline, gradient)];
 };
@@ -109,14 +109,17 @@ const drawPorridge = (options: BaseOptions): Layer[] => [
 ];
 
 const drawMash = (options: BaseOptions): Layer[] => {
-  const ridges = joinShapes(
-    createSpoonMarks(options),
-    createCoarseTexture(options, 'M-4 0Q0 -4 4 0', 20, 10),
+  const scoops = createCoarseTexture(
+    options,
+    'M-11 0C-11 -12 12 -11 12 0C12 9 -11 10 -11 0Z',
+    18,
+    14,
   );
   return [
-    ...drawMound(options, 0, 0.08),
-    liftLayer(strokeShape(ridges, darkenColour(options.colour, 0.22), 4, 0.6), -2),
-    strokeShape(ridges, lightenColour(options.colour, 0.22), 3.6),
+    ...drawMound(options, 0, 0.1),
+    liftLayer(fillShape(scoops, darkenColour(options.colour, 0.22), 0.45), -2.2),
+    fillShape(scoops, lightenColour(options.colour, 0.12)),
+    strokeShape(createTexture(options, DOT, 110, 7), darkenColour(options.colour, 0.25), 1.6, 0.45),
   ];
 };
 
@@ -132,7 +135,7 @@ const drawNoodles = (options: BaseOptions): Layer[] => {
     ...drawMound(options, 0.14),
     ...[0, 0.3].flatMap((tint) =>
       drawStrands(
-        createCoarseTexture(options, skein, 22, 13),
+        createCoarseTexture(options, skein, 30, 15),
         lightenColour(options.colour, tint),
         2.1,
       ),
@@ -169,7 +172,17 @@ const drawFries = (options: BaseOptions): Layer[] =>
       ),
   );
 
-const drawSalad = (options: BaseOptions): Layer[] => {
+const drawChoppedSalad = (options: BaseOptions): Layer[] => [
+  ...drawMound(options, 0.12, 0.08),
+  ...[0, 0.3].flatMap((tint) =>
+    drawSmallPiece(
+      createCoarseTexture(options, 'M-6 -3L5 -4L6 3L-5 4Z', 60, 7),
+      lightenColour(options.colour, tint),
+    ),
+  ),
+];
+
+const drawLeafSalad = (options: BaseOptions): Layer[] => {
   const { random, zone, colour } = options;
   const leaf = createBlob(random, 16, 11, 0.3, 10);
   const drawLeaves = (leafColour: string, count: number): Layer[] =>
@@ -189,6 +202,9 @@ const drawSalad = (options: BaseOptions): Layer[] => {
     ...drawLeaves(lightenColour(colour, 0.26), 11),
   ];
 };
+
+const drawSalad = (options: BaseOptions): Layer[] =>
+  isGreen(options.colour) ? drawLeafSalad(options) : drawChoppedSalad(options);
 
 const drawTubers = ({ random, zone, colour }: BaseOptions): Layer[] => {
   const chunk = [

@@ -3,10 +3,11 @@ import type { Layer } from '../layers';
 import type { Topping } from '../toppings/topping';
 import { drawCluster, drawPiled, drawScattered } from './arrangements';
 import { isLong, placeInRow } from './placement';
-import { drawBaseInSauce, drawPool } from './pool';
+import { drawBallInSauce, drawBreadOnRim, drawPool } from './pool';
 import {
   drawPieces,
   drawSceneBase,
+  drawSceneDip,
   drawSceneSauce,
   locateZone,
   type PlatedFood,
@@ -65,7 +66,7 @@ const drawStewBesideBase = (scene: Scene): PlatedFood => {
   const stewZone = locateZone(scene, 0, 26, 54);
   return {
     layers: [
-      ...drawSceneBase(scene, locateZone(scene, Math.PI, 9, 63)),
+      ...drawSceneBase(scene, locateZone(scene, Math.PI, 5, 67)),
       ...drawSceneSauce(scene, stewZone),
       ...drawScattered(scene, stewed, locateZone(scene, 0, 23, 50), 1.05),
       ...drawClusters(scene, sides),
@@ -78,8 +79,8 @@ const drawGrillBesideBase = (scene: Scene, main: Topping, others: Topping[]): Pl
   const isCompact = scene.base?.form === 'ball' || scene.base?.form === 'bread';
   const baseZone = isCompact
     ? locateZone(scene, Math.PI, 35, 36)
-    : locateZone(scene, Math.PI, 18, 54);
-  const mainZone = locateZone(scene, 0, 30, isLong(main) ? 48 : 40);
+    : locateZone(scene, Math.PI, 14, 58);
+  const mainZone = locateZone(scene, 0, 28, isLong(main) ? 50 : 42);
   const [fanned, ...remaining] = others;
   const isFanned = !scene.base && fanned !== undefined;
   const mainLayers = drawPiled(scene, main, mainZone, 1);
@@ -93,17 +94,35 @@ const drawGrillBesideBase = (scene: Scene, main: Topping, others: Topping[]): Pl
   };
 };
 
+const drawBreadBesideSauce = (scene: Scene): PlatedFood => {
+  if (!scene.isVesselFlat) return drawBreadOnRim(scene);
+  const hasToppings = scene.toppings.length > 0;
+  const sauceZone = hasToppings ? locateZone(scene, 0, 23, 52) : locateZone(scene, 0, 38, 36);
+  const breadZone = hasToppings
+    ? locateZone(scene, Math.PI, 40, 36)
+    : locateZone(scene, Math.PI, 24, 50);
+  const toppingZone = { ...sauceZone, radius: sauceZone.radius - 6 };
+  return {
+    layers: [
+      ...drawSceneBase(scene, breadZone),
+      ...drawSceneDip(scene, sauceZone),
+      ...drawScattered(scene, scene.toppings, toppingZone, 1),
+    ],
+    finishZone: toppingZone,
+  };
+};
+
 /** The starch on one side, the stew or the grill on the other. */
 export const drawBeside = (scene: Scene): PlatedFood => {
   const { base, sauce } = scene;
   const [main, ...others] = scene.toppings;
   if (base?.form === 'sheet') return drawPool(scene);
-  if (!sauce)
+  if (!sauce) {
     return main && main.role !== 'garnish'
       ? drawGrillBesideBase(scene, main, others)
       : drawPool(scene);
+  }
   if (!base) return drawStewBesideTopping(scene);
-  return base.form === 'ball' || base.form === 'bread'
-    ? drawBaseInSauce(scene)
-    : drawStewBesideBase(scene);
+  if (base.form === 'ball') return drawBallInSauce(scene);
+  return base.form === 'bread' ? drawBreadBesideSauce(scene) : drawStewBesideBase(scene);
 };

@@ -1,7 +1,8 @@
-import { createList, getPolarPoint, RIGHT_ANGLE, TAU } from '../geometry';
-import type { Layer } from '../layers';
+import { createList, getPolarPoint, joinShapes, RIGHT_ANGLE, TAU } from '../geometry';
+import { fillShape, type Layer } from '../layers';
+import { darkenColour } from '../palette';
 import type { Topping } from '../toppings/topping';
-import { createCentralZone, createZone, WHOLE_VESSEL } from '../zones';
+import { createCentralZone, createOutline, createZone, WHOLE_VESSEL, type Zone } from '../zones';
 import { drawPiled } from './arrangements';
 import { getMeanRadius, isLong, placeInHeap, placeInRow } from './placement';
 import { drawPool } from './pool';
@@ -15,9 +16,9 @@ import {
 } from './scene';
 
 const RING_RADIUS = 50;
-const MAX_RING_PIECE_RADIUS = 21;
+const MAX_RING_PIECE_RADIUS = 23;
 /** Pieces under this radius fill a ring position with a small heap. */
-const MAX_HEAPED_RADIUS = 7.5;
+const MAX_HEAPED_RADIUS = 9.4;
 
 /** Around a long centrepiece, the ring splits into two arcs, one along each of its sides. */
 const listRingAngles = (count: number, isSplit: boolean): number[] => {
@@ -29,25 +30,41 @@ const listRingAngles = (count: number, isSplit: boolean): number[] => {
   });
 };
 
+const placeAtRingPosition = (
+  scene: Scene,
+  topping: Topping,
+  direction: number,
+  isSplit: boolean,
+): Placement[] => {
+  const scale = Math.min(1.1, MAX_RING_PIECE_RADIUS / topping.radii[0], 15 / topping.radii[1]);
+  const meanRadius = getMeanRadius(topping);
+  if (meanRadius < MAX_HEAPED_RADIUS && topping.role !== 'garnish') {
+    const zone = createZone(direction, RING_RADIUS, 16);
+    const count = Math.max(3, Math.min(9, Math.round(140 / meanRadius ** 2)));
+    return placeInHeap(scene, { topping, zone, count, scale: 1 });
+  }
+  const angle = direction - (isSplit ? RIGHT_ANGLE : 2.3) + scene.random(-0.2, 0.2);
+  return [{ ...getPolarPoint(direction, RING_RADIUS), angle, scale }];
+};
+
+/** On a flatbread, each topping is a stew of its own, so it lies on a spoonful of sauce. */
+const drawSpoonfuls = (scene: Scene, topping: Topping, zones: Zone[]): Layer[] => {
+  if (scene.base?.form !== 'sheet' || topping.role) return [];
+  const outlines = zones.map((zone) => createOutline(scene.random, zone, 0.1, 9));
+  return [fillShape(joinShapes(...outlines), darkenColour(topping.colour, 0.18))];
+};
+
 const drawRing = (scene: Scene, toppings: Topping[], isSplit: boolean): Layer[] => {
-  const positionCount = isSplit ? 6 : toppings.length * Math.round(8 / toppings.length);
-  const angles = listRingAngles(positionCount, isSplit);
+  const positionCount = isSplit ? 6 : toppings.length * Math.round(7.4 / toppings.length);
+  const directions = listRingAngles(positionCount, isSplit).map((angle) => scene.rotation + angle);
   return toppings.flatMap((topping, toppingIndex) => {
-    const scale = Math.min(1, MAX_RING_PIECE_RADIUS / topping.radii[0], 15 / topping.radii[1]);
-    const ownAngles = angles.filter((_, index) => index % toppings.length === toppingIndex);
-    const step = topping.role === 'garnish' && ownAngles.length > 3 ? 2 : 1;
-    const placements = ownAngles
-      .filter((_, index) => index % step === 0)
-      .flatMap((relativeAngle): Placement[] => {
-        const direction = scene.rotation + relativeAngle;
-        if (getMeanRadius(topping) < MAX_HEAPED_RADIUS) {
-          const zone = createZone(direction, RING_RADIUS, 14);
-          return placeInHeap(scene, { topping, zone, count: topping.count / 3, scale });
-        }
-        const angle = direction - (isSplit ? RIGHT_ANGLE : 2.5) + scene.random(-0.2, 0.2);
-        return [{ ...getPolarPoint(direction, RING_RADIUS), angle, scale }];
-      });
-    return drawPieces(scene, topping, placements);
+    const step = toppings.length * (topping.role === 'garnish' && toppings.length < 3 ? 2 : 1);
+    const ownDirections = directions.filter((_, index) => index % step === toppingIndex);
+    const zones = ownDirections.map((direction) => createZone(direction, RING_RADIUS, 20));
+    const placements = ownDirections.flatMap((direction) =>
+      placeAtRingPosition(scene, topping, direction, isSplit),
+    );
+    return [...drawSpoonfuls(scene, topping, zones), ...drawPieces(scene, topping, placements)];
   });
 };
 
@@ -63,8 +80,12 @@ const drawCentrepiece = (scene: Scene, topping: Topping, isAlone: boolean): Laye
     });
     return drawPieces(scene, topping, placements, stewColour);
   }
-  const radius = Math.min(isAlone ? 42 : 33, getMeanRadius(topping) * 6);
-  return drawPiled(scene, topping, createCentralZone(radius), 1.1, stewColour);
+  // Small pieces cook in the same pot as the base, so they are stewed even without a sauce.
+  const zone = createCentralZone(Math.min(isAlone ? 44 : 34, getMeanRadius(topping) * 7));
+  return [
+    ...drawSpoonfuls(scene, topping, [zone]),
+    ...drawPiled(scene, topping, zone, 1.1, stewColour ?? scene.base?.colour),
+  ];
 };
 
 /** The shared platter: the base everywhere, the first topping in the middle, the rest in a ring. */

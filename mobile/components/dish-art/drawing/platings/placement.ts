@@ -1,6 +1,6 @@
 import { createList, getPolarPoint, RIGHT_ANGLE, TAU } from '../geometry';
 import type { Topping } from '../toppings/topping';
-import { spreadOverZone, WALL_RADIUS, type Zone } from '../zones';
+import { GOLDEN_ANGLE, WALL_RADIUS, type Zone } from '../zones';
 import type { Placement, Scene } from './scene';
 
 const CANDIDATE_COUNT = 20;
@@ -107,13 +107,19 @@ export const placeInRing = (
   });
 };
 
-/** Packs pieces into the zone without testing for overlap, which suits many small ones. */
+/** Packs pieces on a Fermat spiral, which spaces many small ones evenly without overlap tests. */
 export const placeInHeap = (
   scene: Scene,
   { topping, zone, count, scale }: PlacementRequest,
 ): Placement[] => {
   scene.occupiedZones.push(zone);
-  return spreadOverZone(scene.random, zone, count, getMeanRadius(topping) * scale * 0.8).map(
-    ({ x = 0, y = 0, angle = 0 }) => ({ x, y, angle, scale }),
-  );
+  const startAngle = scene.random(0, TAU);
+  const maxDistance = zone.radius - getMeanRadius(topping) * scale * 0.6;
+  return createList(count, (index) => {
+    const { x, y } = getPolarPoint(
+      startAngle + index * GOLDEN_ANGLE,
+      maxDistance * Math.sqrt((index + 0.5) / count),
+    );
+    return { x: zone.x + x, y: zone.y + y, angle: scene.random(0, TAU), scale };
+  });
 };

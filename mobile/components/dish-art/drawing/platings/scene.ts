@@ -13,6 +13,8 @@ export type Scene = ResolvedArt & {
   random: RandomRange;
   /** The direction from the starch to the sauce, in radians. */
   rotation: number;
+  /** A flat vessel cannot be filled with sauce up to its rim. */
+  isVesselFlat: boolean;
   /** The footprints of the pieces placed so far. */
   occupiedZones: Zone[];
 };

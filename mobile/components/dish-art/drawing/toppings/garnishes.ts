@@ -12,7 +12,7 @@ import {
   stampLayers,
   strokeShape,
 } from '../layers';
-import { darkenColour, GLOSS, lightenColour, WHITE } from '../palette';
+import { darkenColour, GLOSS, isGreen, lightenColour, WHITE } from '../palette';
 import {
   createBlob,
   createChunk,
@@ -26,9 +26,9 @@ import type { PieceOptions, Topping } from './topping';
 
 /** A small round or oval piece as a stroke, which needs far less path data than an outline. */
 const drawBead = (axis: ShapeSource, colour: string, width: number): Layer[] => [
-  liftLayer(strokeShape(axis, darkenColour(colour, 0.45), width + 0.7, 0.85), -0.7),
-  strokeShape(axis, colour, width),
-  omitOnThumb(liftLayer(strokeShape(axis, GLOSS, width * 0.22, 0.5), width * 0.2)),
+  liftLayer(strokeShape(axis, darkenColour(colour, 0.42), width + 0.8), -0.5),
+  strokeShape(axis, colour, width - 0.6),
+  liftLayer(strokeShape(axis, GLOSS, width * 0.24, 0.45), width * 0.18),
 ];
 
 const drawBean = ({ colour }: PieceOptions): Layer[] =>
@@ -62,7 +62,7 @@ const drawLime = ({ colour }: PieceOptions): Layer[] => {
   ];
 };
 
-const drawChilli = ({ colour }: PieceOptions): Layer[] => {
+const drawScotchBonnet = ({ colour }: PieceOptions): Layer[] => {
   const lobes = scaleShape(repeatAround('M0 0L4.6 0', 5, 0), 1.1, 0.9);
   return [
     liftLayer(strokeShape(lobes, darkenColour(colour, 0.5), 10.6, 0.85), -0.9),
@@ -74,6 +74,15 @@ const drawChilli = ({ colour }: PieceOptions): Layer[] => {
     drawGlint(6, 0.85),
   ];
 };
+
+const drawLongChilli = ({ colour }: PieceOptions): Layer[] => [
+  ...drawSlab('M-11 -6C0 -9 4 3 17 -3C10 11 -6 7 -12 3Q-15 -2 -11 -6Z', colour, 0.45),
+  strokeShape('M-8 -2Q-3 -3 3 1', GLOSS, 1.2, 0.55),
+  strokeShape('M-12 -4L-13 2M-13 -1Q-18 -2 -18 -7', '#2C4F17', 2.4),
+];
+
+const drawChilli = (options: PieceOptions): Layer[] =>
+  isGreen(options.colour) ? drawLongChilli(options) : drawScotchBonnet(options);
 
 const drawMint = ({ colour }: PieceOptions): Layer[] =>
   stampLayers(

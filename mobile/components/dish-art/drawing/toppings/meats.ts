@@ -67,10 +67,10 @@ const drawWholeChicken = (options: PieceOptions): Layer[] => {
   );
   return [
     drawShadow(limbs, 3),
-    ...drawSolid('M-38 0C-38 -34 18 -32 33 0C18 32 -38 34 -38 0Z', colour, 0.4),
+    ...drawSolid('M-38 0C-38 -34 18 -32 33 0C18 32 -38 34 -38 0Z', colour, 0.55),
     strokeShape(stampShape('M32 12L42 7L44 9M42 7L42 4', bothSides), BONE, 4.5),
     fillShape(limbs, lightenColour(colour, 0.08)),
-    strokeShape(joinShapes(limbs, 'M-28 0L20 0'), darkenColour(colour, 0.42), 1.6, 0.85),
+    strokeShape(joinShapes(limbs, 'M-28 0L20 0'), darkenColour(colour, 0.55), 1.8),
     drawFlecks(options, { count: 50, radii: [30, 24], size: 1.8, opacity: 0.35 }),
     drawGlint(17),
   ];
@@ -112,7 +112,7 @@ const drawSkewer = (options: PieceOptions): Layer[] => {
   const { random, colour } = options;
   const cubes = createList(6, (index) => ({ x: index * 15.5 - 44, angle: random(-0.3, 0.3) }));
   return [
-    strokeShape('M-62 0L66 0', '#D8AE68', 2.4),
+    strokeShape('M-62 0L66 0', '#BC8A45', 2.4),
     ...stampLayers(drawSolid(createBlob(random, 9.5, 13, 0.14, 6), colour, 0.58), cubes),
     drawFlecks(options, { count: 20, radii: [42, 8], size: 3, opacity: 0.6 }),
     omitOnThumb(drawSpeckles(options, { count: 70, radii: [42, 9], size: 1.1, colour: '#EDA548' })),

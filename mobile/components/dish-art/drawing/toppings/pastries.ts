@@ -81,7 +81,7 @@ const drawPatty = (options: PieceOptions): Layer[] => [
 
 const drawGriddled = (outline: ShapeSource, options: PieceOptions): Layer[] => [
   drawShadow(outline, 2.4),
-  fillShape(outline, darkenColour(options.colour, 0.18)),
+  fillShape(outline, darkenColour(options.colour, 0.26)),
   liftLayer(fillShape(scaleShape(outline, 0.95), lightenColour(options.colour, 0.12)), 0.8),
   drawFlecks(options, {
     count: 26,
@@ -94,7 +94,7 @@ const drawGriddled = (outline: ShapeSource, options: PieceOptions): Layer[] => [
 
 const drawPancake = (options: PieceOptions): Layer[] => [
   ...drawGriddled(createChunk(options.random, 44, 44), options),
-  drawFlecks(options, { count: 30, radii: [28, 28], size: 2.9, colour: '#8C4312', opacity: 0.7 }),
+  drawFlecks(options, { count: 44, radii: [28, 28], size: 2.9, colour: '#8C4312', opacity: 0.7 }),
   omitOnThumb(
     strokeShape(
       'M-13 -28Q-9 0 -14 28M14 -28Q18 0 13 28',
@@ -173,8 +173,8 @@ const drawBreadSlice = (options: PieceOptions): Layer[] => {
   const outline = 'M-17 18L-17 -5C-28 -24 28 -24 17 -5L17 18Z';
   return [
     drawShadow(outline, 3),
-    fillShape(outline, lightenColour(options.colour, 0.25)),
-    strokeShape(outline, darkenColour(options.colour, 0.38), 2.8),
+    fillShape(outline, darkenColour(options.colour, 0.38)),
+    fillShape(scaleShape(outline, 0.86), lightenColour(options.colour, 0.25)),
     drawSpeckles(options, {
       count: 24,
       radii: [13, 14],
@@ -251,7 +251,7 @@ export const PASTRY_TOPPINGS = {
   bread_slice: { draw: drawBreadSlice, colour: '#EBC888', radii: [20, 20], count: 2, role: 'side' },
   biscuit: { draw: drawBiscuit, colour: '#E6B666', radii: [17, 17], count: 3, role: 'side' },
   diamond: { draw: drawDiamond, colour: '#DC9A3A', radii: [22, 14], count: 4 },
-  square: { draw: drawSquare, colour: '#D49A50', radii: [17, 17], count: 4 },
+  square: { draw: drawSquare, colour: '#D49A50', radii: [19, 18], count: 4 },
   chips: { draw: drawChip, colour: '#EFBB48', radii: [13, 10], count: 7, role: 'side' },
   parcel: { draw: drawParcel, colour: '#6B8434', radii: [27, 18], count: 2, role: 'side' },
 } satisfies Record<string, Topping>;

@@ -1,4 +1,4 @@
-import { joinShapes, moveShape, scaleShape, stampShape } from '../geometry';
+import { joinShapes, moveShape, repeatAlong, scaleShape, stampShape } from '../geometry';
 import {
   drawFlecks,
   drawShadow,
@@ -51,24 +51,15 @@ const drawFish = (options: PieceOptions): Layer[] => {
   ];
 };
 
-const drawFishSteak = (options: PieceOptions): Layer[] => {
-  const { colour } = options;
-  const outline = 'M-24 0C-24 -22 16 -22 25 -7Q24 -2 14 -4Q7 0 14 4Q24 2 25 7C16 22 -24 22 -24 0Z';
-  const flakes =
-    'M-21 0L8 0M-15 -3Q-14 -12 -3 -12M-8 -4Q-3 -10 8 -9M-15 3Q-14 12 -3 12M-8 4Q-3 10 8 9';
-  return [
-    drawShadow(outline, 2.6),
-    fillShape(outline, lightenColour(colour, 0.22)),
-    strokeShape(outline, darkenColour(colour, 0.6), 2.6),
-    drawFlecks(options, {
-      count: 20,
-      radii: [18, 13],
-      size: 2.6,
-      colour: darkenColour(colour, 0.3),
-    }),
-    strokeShape(joinShapes(flakes, createCircle(1.5, -1, 0)), '#FBE9C2', 1.6, 0.9),
-  ];
-};
+const drawFishSteak = (options: PieceOptions): Layer[] => [
+  ...drawSolid(
+    'M-22 -12Q-21 -18 -14 -18Q6 -18 19 -12Q25 0 19 12Q6 18 -14 18Q-21 18 -22 12Q-19 0 -22 -12Z',
+    options.colour,
+    0.5,
+  ),
+  drawFlecks(options, { count: 20, radii: [17, 13], size: 2.2 }),
+  strokeShape(repeatAlong('M-3 -10L2 -4L-1 0L2 4L-3 10', 4, 7.5), '#F8E0B0', 1.5, 0.9),
+];
 
 const drawSmallFish = ({ colour }: PieceOptions): Layer[] => [
   ...drawSlab('M-22 0C-14 -9 6 -7 14 -2L22 -7L20 0L22 7L14 2C6 7 -14 9 -22 0Z', colour, 0.45),
@@ -76,23 +67,15 @@ const drawSmallFish = ({ colour }: PieceOptions): Layer[] => [
   strokeShape('M-16 -1L-15.5 -1M-12 -4Q-10 0 -12 4', CHARRED, 1.4),
 ];
 
-/** Smoked fish is sold curled into a ring, its tail near its mouth. */
-const drawSmokedFish = ({ colour }: PieceOptions): Layer[] => {
-  const outline =
-    'M19 -9C8 -25 -20 -20 -20 1C-20 14 -7 21 6 16L15 22L13 14L20 8L6 11C-3 13 -9 7 -8 1C-6 -6 8 0 19 -9Z';
-  return [
-    drawShadow(outline),
-    fillShape(outline, darkenColour(colour, 0.3)),
-    strokeShape('M3 -11C-14 -14 -21 10 -2 14', lightenColour(colour, 0.28), 5.5, 0.8),
-    strokeShape(
-      'M6 -16Q2 -10 6 -4M-6 -16L-3 -5M-15 -9L-8 -3M-19 2L-9 2M-14 13L-7 8',
-      CHARRED,
-      1.1,
-      0.8,
-    ),
-    strokeShape('M11 -11L11 -11', '#F0D29A', 2.4),
-  ];
-};
+const drawSmokedFish = ({ colour }: PieceOptions): Layer[] => [
+  ...drawSlab(
+    'M-28 0Q-20 -11 -8 -11L0 -16L7 -8L15 -3L28 -12L24 0L28 12L15 3C4 13 -18 16 -28 0Z',
+    colour,
+    0.6,
+  ),
+  fillShape('M-11 0Q1 -3 14 0Q2 10 -12 8Z', '#DDA04A', 0.85),
+  strokeShape(joinShapes('M-14 -7Q-10 0 -15 7', createCircle(1.7, -19, -1.5)), '#F6DFAE', 1.4),
+];
 
 const drawPrawn = ({ colour }: PieceOptions): Layer[] => {
   const outline =
@@ -125,8 +108,8 @@ const drawMussel = ({ colour }: PieceOptions): Layer[] => {
   const shell = 'M-15 0C-8 -10 15 -13 15 0C15 10 -6 9 -15 0Z';
   return [
     drawShadow(shell),
-    fillShape(shell, colour),
-    fillShape(scaleShape(shell, 0.78, 0.68), '#C4C6CC'),
+    fillShape(shell, darkenColour(colour, 0.3)),
+    fillShape(scaleShape(shell, 0.78, 0.68), '#EFE6D8'),
     fillShape(moveShape(createEllipse(7, 4), 2, 0), '#F09336'),
   ];
 };
@@ -153,9 +136,9 @@ const drawSnail = ({ random, colour }: PieceOptions): Layer[] => [
 
 export const SEAFOOD_TOPPINGS = {
   fish: { draw: drawFish, colour: '#C27C30', radii: [55, 23], count: 1 },
-  fish_steak: { draw: drawFishSteak, colour: '#BC7A38', radii: [25, 17], count: 2 },
+  fish_steak: { draw: drawFishSteak, colour: '#BC7A38', radii: [23, 19], count: 2 },
   small_fish: { draw: drawSmallFish, colour: '#B99A6A', radii: [22, 6.5], count: 6 },
-  smoked_fish: { draw: drawSmokedFish, colour: '#84481E', radii: [20, 19], count: 2 },
+  smoked_fish: { draw: drawSmokedFish, colour: '#84481E', radii: [27, 12], count: 2 },
   prawn: { draw: drawPrawn, colour: '#EE7C48', radii: [13, 12], count: 5 },
   crab: { draw: drawCrab, colour: '#DD4F26', radii: [26, 21], count: 1 },
   mussel: { draw: drawMussel, colour: '#272636', radii: [15, 9], count: 6 },

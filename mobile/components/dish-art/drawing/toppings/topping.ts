@@ -13,6 +13,6 @@ export type Topping = {
   radii: [x: number, y: number];
   /** Pieces in one serving, before a plating reduces it to fit. */
   count: number;
-  /** A `side` stays out of the sauce where there is room. A `garnish` is never multiplied. */
+  /** A `side` stays out of the sauce where there is room. A `garnish` is used sparingly. */
   role?: 'side' | 'garnish';
 };

@@ -4,6 +4,7 @@ import {
   drawGlint,
   drawShadow,
   drawSlab,
+  drawSmallPiece,
   drawSolid,
   drawSpeckles,
   fillShape,
@@ -115,14 +116,10 @@ const drawOkra = ({ colour }: PieceOptions): Layer[] => [
   strokeShape('M-11 -2Q3 -3 14 1M-11 2L6 2M-14 -4L-14 4', '#C9DD86', 1),
 ];
 
-const drawPepper = ({ colour }: PieceOptions): Layer[] => {
-  const strip = 'M-12 5Q-14 -3 -5 -3Q0 -4 5 -3Q14 -3 12 5';
-  return [
-    liftLayer(strokeShape(strip, darkenColour(colour, 0.45), 5.6), -0.6),
-    strokeShape(strip, colour, 4.4),
-    omitOnThumb(liftLayer(strokeShape(strip, lightenColour(colour, 0.5), 1, 0.7), 0.8)),
-  ];
-};
+const drawPepper = ({ colour }: PieceOptions): Layer[] => [
+  ...drawSmallPiece('M-14 0Q0 -11 14 -1L11 6Q0 1 -11 6Z', colour),
+  strokeShape('M-8 -1Q0 -5 7 -2', lightenColour(colour, 0.45), 1.3, 0.8),
+];
 
 const drawStuffedVegetable = (options: PieceOptions): Layer[] => [
   ...drawSlab(createBlob(options.random, 22, 21, 0.08, 12), options.colour, 0.4),
@@ -192,7 +189,7 @@ export const VEGETABLE_TOPPINGS = {
   cauliflower: { draw: drawCauliflower, colour: '#FAEFD2', radii: [13, 11], count: 4 },
   aubergine: { draw: drawAubergine, colour: '#562843', radii: [21, 11], count: 2 },
   okra: { draw: drawOkra, colour: '#5E9A30', radii: [20, 6], count: 4 },
-  pepper: { draw: drawPepper, colour: '#D8381E', radii: [14, 6], count: 5 },
+  pepper: { draw: drawPepper, colour: '#D8381E', radii: [14, 6.5], count: 5 },
   stuffed_vegetable: { draw: drawStuffedVegetable, colour: '#D1401F', radii: [21, 20], count: 4 },
   mushroom: { draw: drawMushroom, colour: '#96633A', radii: [11, 9.5], count: 5 },
   leaves: { draw: drawLeaves, colour: '#356624', radii: [12, 7], count: 7 },
