@@ -1,0 +1,24 @@
+title: {fr: Aklui, en: Aklui}
+aliases: [aklui koko, akloui]
+summary:
+  fr: Bouillie acidulée à petits grains de maïs fermenté, que les vendeuses crient dans les rues à l’aube.
+  en: A tangy porridge with little pearls of fermented maize, cried through the streets at dawn.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 35
+art: {vessel: calabash, plating: pool, base: porridge white, finish: sugar}
+ingredients:
+  - 380 g fermented_maize_dough | mawè, bien essoré | mawè, well drained
+  - 1.5 l water
+  - 2 lemongrass
+  - 4 tbsp sugar
+steps:
+  - fr: Émiettez les trois quarts de la pâte de maïs fermentée dans une bassine et faites-la tourner sous vos doigts pour former de toutes petites billes.
+    en: Crumble three-quarters of the fermented maize dough into a basin and swirl it under your fingers to form tiny beads.
+  - fr: Faites bouillir l’eau 5 min avec la citronnelle, puis retirez les tiges.
+    en: Boil the water with the lemongrass for 5 min, then remove the stalks.
+  - fr: Semez-y les billes et attendez 2 min avant de remuer. Laissez-les cuire 10 min.
+    en: Scatter in the beads and wait 2 min before stirring. Let them cook for 10 min.
+  - fr: Liez avec le reste de pâte délayé, donnez 5 min d’ébullition douce et ajoutez le sucre.
+    en: Thicken with the rest of the dough, thinned with water, boil gently for 5 min and add the sugar.

@@ -1,0 +1,29 @@
+title: {fr: Monyo et akassa, en: Monyo with akassa}
+aliases: [moyo, akassa, guï]
+summary:
+  fr: Poisson grillé sous une sauce de tomate et d’oignon à peine chauffée, avec la pâte acidulée des midis de Cotonou.
+  en: Grilled fish under barely warmed tomato and onion, with the tangy maize paste of Cotonou lunchtimes.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+art: {vessel: clay, plating: beside, base: ball white, sauce: chunky red, toppings: [fish, onion, chilli green]}
+ingredients:
+  - 450 g fermented_maize_starch
+  - 1.1 l water
+  - 900 g sea_bream | écaillées et vidées | scaled and gutted
+  - 5 tomato
+  - 2 red_onion
+  - 2 green_chilli
+  - 1 lime
+  - 2 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Diluez l’amidon de maïs fermenté dans l’eau et cuisez-le 15 min en battant à la spatule, jusqu’à ce qu’il soit épais et nacré. Versez dans des bols mouillés et laissez figer 35 min.
+    en: Thin the fermented maize starch with the water and cook for 15 min, beating with a paddle, until thick and pearly. Pour into wet bowls and leave to set for 35 min.
+  - fr: Pendant ce temps, incisez les dorades, salez-les, badigeonnez-les de la moitié de l’huile et grillez-les 8 min par face.
+    en: Meanwhile, score the sea bream, salt them, brush with half the oil and grill for 8 min a side.
+  - fr: Coupez les tomates en dés, les oignons et les piments en fines lamelles. Tiédissez-les 3 min dans le reste d’huile, salez et pressez-y le citron vert.
+    en: Dice the tomatoes and finely slice the onions and chillies. Warm them in the remaining oil for 3 min, season and squeeze in the lime.
+  - fr: Couvrez le poisson de ce monyo et servez avec l’akassa démoulé.
+    en: Cover the fish with this monyo and serve with the unmoulded akassa.
