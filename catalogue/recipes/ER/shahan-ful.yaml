@@ -14,7 +14,7 @@ ingredients:
   - 2 tomato
   - 3 spring_onion
   - 1 green_chilli
-  - 125 g yoghurt
+  - 120 g yoghurt
   - 1.5 tbsp olive_oil
   - 1 tsp berbere
   - 4 bread_roll

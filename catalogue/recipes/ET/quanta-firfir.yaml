@@ -24,7 +24,7 @@ steps:
     en: Snap the dried beef into shards, crisp it in the niter kibbeh for 2 min and lift it out.
   - fr: Dans le même gras, cuisez les oignons 8 min, puis le berbéré, l’ail et les tomates 5 min.
     en: In the same fat, cook the onions for 8 min, then the berbere, garlic and tomatoes for 5 min.
-  - fr: Remettez la viande avec l’eau et laissez-la s’assouplir 15 min à petits bouillons. Goûtez avant de saler.
+  - fr: Remettez la viande avec l’eau et laissez-la s’assouplir 15 min à petits bouillons. Goûtez et salez si besoin.
     en: Return the meat with the water and let it soften at a simmer for 15 min. Taste before adding salt.
   - fr: Pendant ce temps, cuisez les œufs 10 min à l’eau bouillante.
     en: Meanwhile, cook the eggs in boiling water for 10 min.

@@ -17,7 +17,7 @@ ingredients:
   - 400 g beef | en petits dés | finely diced
   - 750 ml water
   - 320 g barley_flour
-  - 125 g yoghurt
+  - 120 g yoghurt
   - salt
 steps:
   - fr: Brunissez les oignons 12 min dans le niter kibbeh, puis ajoutez le berbéré, les tomates et le bœuf.

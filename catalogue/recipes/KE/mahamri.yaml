@@ -9,7 +9,7 @@ servings: 6
 minutes: 130
 art: {vessel: basket, plating: pile, toppings: [triangle caramel]}
 ingredients:
-  - 375 g wheat_flour
+  - 380 g wheat_flour
   - 70 g sugar
   - 1.5 tsp dried_yeast
   - 1 tsp cardamom | pilée | crushed

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky brown, toppings: [meat dark_brown, pepper green]}
 ingredients:
   - 300 g rice

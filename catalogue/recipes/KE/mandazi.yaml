@@ -9,7 +9,7 @@ servings: 6
 minutes: 55
 art: {vessel: enamel, plating: pile, toppings: [square gold]}
 ingredients:
-  - 375 g wheat_flour
+  - 380 g wheat_flour
   - 60 g sugar
   - 2.5 tsp baking_powder
   - 0.5 lemon | le zeste | zest only

@@ -1,0 +1,28 @@
+title: {fr: Bamia na nyanya chungu, en: Bamia na nyanya chungu}
+aliases: [mchuzi wa bamia, ngogwe]
+summary:
+  fr: Gombos entiers et aubergines amères en sauce, le plat de légumes des jours sans viande.
+  en: Whole okra and bitter aubergines in sauce, the vegetable dish for days without meat.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: ball, sauce: smooth orange, toppings: [okra, aubergine cream]}
+ingredients:
+  - 1 onion | haché | chopped
+  - 1 tbsp vegetable_oil
+  - 3 tomato | râpées | grated
+  - 0.5 tsp turmeric
+  - 6 african_aubergine | en moitiés | halved
+  - 250 g okra | équeutés | topped
+  - 200 ml coconut_milk
+  - 320 g maize_flour
+  - 800 ml water
+  - salt
+steps:
+  - fr: Faites fondre l’oignon, puis les tomates et le curcuma, dans l’huile pendant 6 min.
+    en: Melt the onion, then the tomatoes and turmeric, in the oil for 6 min.
+  - fr: Ajoutez les aubergines africaines, les gombos, le lait de coco et du sel. Couvrez 17 min, jusqu’à ce que la peau des aubergines se ride.
+    en: Add the African aubergines, okra, coconut milk and salt. Cover for 17 min, until the aubergine skins wrinkle.
+  - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et pressez-la contre la marmite 12 min, jusqu’à ce que l’ugali ne colle plus au doigt.
+    en: Meanwhile, feed the maize flour into the boiling water and press it against the pot for 12 min, until the ugali no longer sticks to a finger.

@@ -1,0 +1,28 @@
+title: {fr: Mchicha wa karanga, en: Mchicha wa karanga}
+aliases: [mchicha]
+summary:
+  fr: Amarante à l’arachide pilée et au coco, un dîner doux et vite prêt.
+  en: Amaranth greens with pounded peanuts and coconut, a mild dinner that is soon ready.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy green cream, toppings: [peanut]}
+ingredients:
+  - 300 g rice
+  - 1 onion | haché | chopped
+  - 2 tomato | hachées | chopped
+  - 1 tbsp vegetable_oil
+  - 650 g amaranth_leaves | ciselées | shredded
+  - 60 g peanut_flour
+  - 200 ml coconut_milk
+  - salt
+steps:
+  - fr: Lavez le riz et laissez-le gonfler 17 min à petit feu dans deux fois son volume d’eau, sans soulever le couvercle.
+    en: Wash the rice and let it swell over low heat for 17 min in twice its volume of water, without lifting the lid.
+  - fr: Pendant ce temps, cuisez l’oignon et les tomates 6 min dans l’huile, puis faites-y tomber les feuilles d’amarante.
+    en: Meanwhile, cook the onion and tomatoes in the oil for 6 min, then wilt the amaranth leaves in them.
+  - fr: Délayez la poudre d’arachide dans le lait de coco, versez, salez et remuez 8 min, jusqu’à ce que le goût cru disparaisse.
+    en: Mix the ground peanuts into the coconut milk, pour in, season and stir for 8 min, until the raw taste has gone.
+  - fr: Servez ces feuilles onctueuses contre le riz.
+    en: Serve these silky greens up against the rice.

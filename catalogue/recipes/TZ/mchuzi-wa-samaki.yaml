@@ -1,0 +1,28 @@
+title: {fr: Mchuzi wa samaki, en: Mchuzi wa samaki}
+summary:
+  fr: Darnes de thazard dans un curry acidulé à la mangue verte, le déjeuner des villes côtières.
+  en: Kingfish steaks in a curry soured with green mango, lunch in the coastal towns.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak, chilli]}
+ingredients:
+  - 280 g rice
+  - 1 onion | haché | chopped
+  - 1 tbsp vegetable_oil
+  - 3 tomato | mixées | blended
+  - 2 tsp curry_powder
+  - 0.5 green_mango | pelée, en lamelles | peeled and sliced
+  - 200 ml coconut_milk
+  - 600 g kingfish | en darnes | in steaks
+  - salt
+steps:
+  - fr: Mettez d’abord le riz sur le feu avec le double de son volume d’eau ; il lui faut 17 min, couvert.
+    en: First put the rice on with double its volume of water; it needs 17 min, covered.
+  - fr: Pendant ce temps, faites suer l’oignon dans l’huile, ajoutez les tomates, le curry et la mangue verte, et laissez réduire 10 min.
+    en: Meanwhile, sweat the onion in the oil, add the tomatoes, curry powder and green mango, and reduce for 10 min.
+  - fr: Allongez du lait de coco, salez et déposez le thazard. Pochez 9 min sans remuer, jusqu’à ce que l’arête centrale se détache.
+    en: Thin with the coconut milk, season and lay in the kingfish. Poach for 9 min without stirring, until the centre bone lifts out.
+  - fr: Servez une darne par assiette, la sauce versée sur le riz.
+    en: Serve a steak on each plate, with the sauce poured over the rice.

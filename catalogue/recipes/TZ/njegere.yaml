@@ -1,0 +1,27 @@
+title: {fr: Njegere za nazi, en: Njegere za nazi}
+aliases: [wali njegere]
+summary:
+  fr: Petits pois en sauce coco sur du riz de Mbeya, un déjeuner familial de saison.
+  en: Peas in coconut sauce over Mbeya rice, a family lunch when they are in season.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: calabash, plating: beside, base: rice, sauce: creamy gold, toppings: [peas, carrot]}
+ingredients:
+  - 280 g rice
+  - 1 onion | haché | chopped
+  - 1 carrot | en dés | diced
+  - 0.5 green_pepper | en dés | diced
+  - 1 tbsp vegetable_oil
+  - 2 tomato | râpées | grated
+  - 450 g peas
+  - 220 ml coconut_milk
+  - salt
+steps:
+  - fr: Jetez le riz dans deux fois son volume d’eau en ébullition, couvrez et baissez la flamme pour 16 min.
+    en: Throw the rice into twice its volume of boiling water, cover and lower the flame for 16 min.
+  - fr: Pendant ce temps, faites suer l’oignon, la carotte et le poivron vert dans l’huile 5 min, puis les tomates 5 min.
+    en: Meanwhile, sweat the onion, carrot and green pepper in the oil for 5 min, then the tomatoes for 5 min.
+  - fr: Ajoutez les petits pois et le lait de coco, salez et tournez 10 min à feu doux pour que la sauce ne tranche pas. Versez sur le riz.
+    en: Add the peas and coconut milk, season and stir over low heat for 10 min so the sauce does not split. Pour over the rice.

@@ -1,0 +1,27 @@
+title: {fr: Supu ya kuku, en: Supu ya kuku}
+aliases: [supu na chapati]
+summary:
+  fr: Soupe claire de poulet au citron vert, prise dès le matin avec un chapati.
+  en: Clear chicken soup with lime, taken first thing with a chapati.
+type: soup
+meals: [breakfast, dinner]
+servings: 4
+minutes: 70
+art: {vessel: bowl, plating: pool, sauce: clear yellow, toppings: [drumstick, lime, chilli]}
+ingredients:
+  - 800 g chicken | fermier, en morceaux | free-range, in pieces
+  - 20 g ginger | pilé | crushed
+  - 2 clove garlic | pilé | crushed
+  - 1.4 l water
+  - 1 onion | émincé | sliced
+  - 2 lime
+  - 1 red_chilli
+  - 4 chapati
+  - salt
+steps:
+  - fr: Faites suer le poulet à couvert 10 min avec le gingembre, l’ail et du sel, sans matière grasse.
+    en: Sweat the chicken, covered, for 10 min with the ginger, garlic and salt, using no fat.
+  - fr: Ajoutez l’eau et l’oignon et laissez frémir 50 min, jusqu’à ce que la chair se décolle et rende un jus clair.
+    en: Add the water and onion and simmer for 50 min, until the meat loosens and its juices run clear.
+  - fr: Servez avec les citrons verts et le piment rouge, que chacun écrase dans son bol, et les chapatis chauds.
+    en: Serve with the limes and red chilli, for each person to crush into the bowl, and the hot chapatis.

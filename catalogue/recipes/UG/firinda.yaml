@@ -1,0 +1,30 @@
+title: {fr: Firinda, en: Firinda}
+summary:
+  fr: Haricots pelés un à un et fondus au ghee, la sauce d’honneur du Tooro et du Bunyoro.
+  en: Beans skinned one by one and melted with ghee, the sauce of honour in Tooro and Bunyoro.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 110
+advance:
+  hours: 12
+  fr: Faites tremper les haricots rouges jusqu’à ce que leur peau plisse et se décolle.
+  en: Soak the kidney beans until their skins wrinkle and lift.
+art: {vessel: basket, plating: beside, base: ball brown, sauce: smooth cream gold}
+ingredients:
+  - 240 g kidney_beans
+  - 1.8 l water
+  - 1 onion | haché | chopped
+  - 2 african_aubergine | pelées | peeled
+  - 2 tbsp ghee
+  - 290 g finger_millet_flour
+  - salt
+steps:
+  - fr: Pincez les haricots pour les sortir de leur peau ; comptez 25 min.
+    en: Pinch the beans out of their skins; allow 25 min.
+  - fr: Faites-les bouillir fort 10 min dans un peu plus de la moitié de l’eau, puis 50 min à feu doux avec l’oignon et les aubergines africaines.
+    en: Boil them hard for 10 min in just over half the water, then gently for 50 min with the onion and African aubergines.
+  - fr: Écrasez en velouté avec le ghee et du sel, et tenez au chaud.
+    en: Mash until velvety with the ghee and salt, and keep warm.
+  - fr: Tournez la farine d’éleusine 12 min dans l’eau restante, bouillante, et servez ce kalo à tremper dans la sauce.
+    en: Turn the finger millet flour in the remaining water, boiling, for 12 min, and serve this kalo to dip in the sauce.

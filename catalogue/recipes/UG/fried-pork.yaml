@@ -1,0 +1,29 @@
+title: {fr: Porc frit au manioc, en: Fried pork with cassava}
+aliases: [pork joint, embizzi]
+summary:
+  fr: Porc rissolé dans sa graisse, servi sur un plateau commun dans les gargotes du vendredi soir.
+  en: Pork fried in its own fat, served on a shared tray at Friday-night pork joints.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+festive: true
+art: {vessel: enamel, plating: beside, base: tubers, toppings: [meat caramel, cabbage, tomato]}
+ingredients:
+  - 750 g pork | entrelardé, en cubes | marbled, cubed
+  - 200 ml water
+  - 800 g cassava
+  - 2 onion | émincés | sliced
+  - 15 g ginger | râpé | grated
+  - 3 tomato | en quartiers | in wedges
+  - 150 g cabbage | émincé | shredded
+  - salt
+steps:
+  - fr: Mettez le porc, l’eau et du sel dans un wok couvert pour 25 min, puis laissez-le frire à découvert 12 min dans la graisse rendue.
+    en: Put the pork, water and salt in a covered wok for 25 min, then let it fry uncovered in the rendered fat for 12 min.
+  - fr: Pendant ce temps, faites bouillir 30 min le manioc pelé et débarrassé de son cœur, jusqu’à ce qu’il s’ouvre. Égouttez-le.
+    en: Meanwhile, boil the peeled and cored cassava for 30 min, until it splits open. Drain it.
+  - fr: Ajoutez à la viande les oignons, le gingembre et les tomates, et faites sauter 7 min.
+    en: Add the onions, ginger and tomatoes to the meat and toss for 7 min.
+  - fr: Versez sur un plateau, entre le manioc et le chou cru.
+    en: Tip onto a tray, between the cassava and the raw cabbage.

@@ -1,0 +1,25 @@
+title: {fr: Malakwang, en: Malakwang}
+summary:
+  fr: Feuilles acides liées à la pâte d’arachide et de sésame, le plat acholi que l’on mange avec des patates douces.
+  en: Sour leaves bound with peanut and sesame paste, the Acholi dish eaten with sweet potatoes.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy khaki}
+ingredients:
+  - 1.1 kg sweet_potato
+  - 350 g sorrel_leaves
+  - 4 tbsp peanut_paste
+  - 2 tbsp tahini
+  - 400 ml water | chaude | hot
+  - salt
+steps:
+  - fr: Épluchez les patates douces et cuisez-les entières 30 min à l’eau.
+    en: Peel the sweet potatoes and boil them whole for 30 min.
+  - fr: Pendant ce temps, faites bouillir les feuilles d’oseille 15 min et égouttez-les ; rincez-les si elles sont trop acides à votre goût.
+    en: Meanwhile, boil the sorrel leaves for 15 min and drain; rinse them if they are too sour for you.
+  - fr: Lissez la pâte d’arachide et le tahini avec l’eau, ajoutez les feuilles et du sel, et chauffez 3 min sans bouillir.
+    en: Smooth the peanut butter and tahini with the water, add the leaves and salt, and warm for 3 min without boiling.
+  - fr: Servez tiède, en y trempant des morceaux de patate douce.
+    en: Serve warm, dipping in pieces of sweet potato.

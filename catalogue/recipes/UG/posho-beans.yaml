@@ -1,0 +1,32 @@
+title: {fr: Posho et haricots, en: Posho and beans}
+aliases: [kawunga, posho]
+summary:
+  fr: Bloc de maïs blanc et haricots en sauce claire, le déjeuner de tous les internats du pays.
+  en: A block of white maize meal with beans in thin gravy, lunch at every boarding school in the land.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+advance:
+  hours: 8
+  fr: Écartez les haricots rouges abîmés et faites tremper les autres.
+  en: Pick out any damaged kidney beans and soak the rest.
+art: {vessel: clay, plating: beside, base: ball, sauce: beans brown, toppings: [aubergine cream]}
+ingredients:
+  - 220 g kidney_beans
+  - 1 onion | haché | chopped
+  - 1.5 tbsp vegetable_oil
+  - 2 tomato | hachées | chopped
+  - 2 african_aubergine | en dés | diced
+  - 750 ml water
+  - 290 g maize_flour
+  - salt
+steps:
+  - fr: Couvrez largement d’eau fraîche les haricots égouttés. Comptez 10 min à gros bouillons, puis 55 min à feu doux.
+    en: Cover the drained beans well with fresh water. Allow 10 min at a hard boil, then 55 min over low heat.
+  - fr: Faites roussir l’oignon dans l’huile, ajoutez les tomates et les aubergines africaines, puis les haricots et leur jus. Salez et laissez 20 min.
+    en: Brown the onion in the oil, add the tomatoes and African aubergines, then the beans and their liquid. Season and leave for 20 min.
+  - fr: Pendant ce temps, versez d’un coup la farine de maïs dans l’eau bouillante et malaxez 15 min, jusqu’à un posho très ferme.
+    en: Meanwhile, tip the maize flour all at once into the boiling water and work it for 15 min, to a very firm posho.
+  - fr: Découpez-le en blocs avec le bord d’une assiette et inondez de haricots.
+    en: Cut it into blocks with the edge of a plate and flood with beans.
