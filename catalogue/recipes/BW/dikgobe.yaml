@@ -1,0 +1,26 @@
+title: {fr: Dikgobe, en: Dikgobe}
+summary:
+  fr: Maïs concassé et niébé cuits jusqu’à se confondre, servis à tous les grands rassemblements.
+  en: Samp and cowpeas cooked until they merge, served at every large gathering.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 115
+advance:
+  hours: 8
+  fr: Recouvrez le maïs concassé d’eau et laissez-le jusqu’au matin.
+  en: Cover the samp with water and leave it until morning.
+art: {vessel: pot, plating: crown, base: beans beige, toppings: [beans brown]}
+ingredients:
+  - 270 g samp
+  - 1.8 l water
+  - 190 g black_eyed_peas
+  - 2 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Égouttez le maïs concassé et donnez-lui 40 min d’avance dans l’eau frémissante.
+    en: Drain the samp and give it a 40 min head start in the simmering water.
+  - fr: Ajoutez le niébé, faites bouillir fort 10 min, puis mijotez 50 min.
+    en: Add the black-eyed beans, boil hard for 10 min, then simmer for 50 min.
+  - fr: Versez l’huile, salez et remuez 8 min, jusqu’à ce que l’amidon lie le tout.
+    en: Pour in the oil, season and stir for 8 min, until the starch binds it all.

@@ -1,0 +1,27 @@
+title: {fr: Omagungu, en: Omagungu}
+summary:
+  fr: Chenilles de mopane en sauce tomate, un mets recherché que l’on mange avec la pâte de mil.
+  en: Mopane caterpillars in tomato sauce, a sought-after dish eaten with stiff millet.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+art: {vessel: basket, plating: beside, base: ball grey, sauce: chunky rust, toppings: [roll dark_brown]}
+ingredients:
+  - 160 g dried_caterpillars
+  - 2 tbsp vegetable_oil
+  - 1 onion | émincé | sliced
+  - 3 tomato | hachées | chopped
+  - 1 green_chilli | haché | chopped
+  - 300 g millet_flour
+  - 900 ml water
+  - salt
+steps:
+  - fr: Lavez les chenilles séchées et faites-les regonfler 30 min dans une eau salée en ébullition.
+    en: Wash the dried caterpillars and swell them in boiling salted water for 30 min.
+  - fr: Égouttez-les et raffermissez-les 6 min dans l’huile avec l’oignon.
+    en: Drain and firm them up in the oil with the onion for 6 min.
+  - fr: Ajoutez les tomates et le piment vert, et laissez la sauce les enrober 14 min.
+    en: Add the tomatoes and green chilli, and let the sauce coat them for 14 min.
+  - fr: Pendant ce temps, travaillez la farine de mil 12 min dans l’eau bouillante, pour l’oshifima qui les accompagne.
+    en: Meanwhile, work the millet flour in the boiling water for 12 min, for the oshifima that goes with them.

@@ -1,0 +1,28 @@
+title: {fr: Tilapia grillé de la Kafue, en: Grilled Kafue bream}
+aliases: [pale]
+summary:
+  fr: Tilapia ouvert et grillé au charbon, avec nshima et feuilles de colza, le déjeuner des bords de rivière.
+  en: Tilapia split and grilled over charcoal, with nshima and rape greens, the riverside lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: board, plating: beside, base: ball, toppings: [fish caramel, leaves, lime yellow]}
+ingredients:
+  - 1.3 kg tilapia | écaillés et vidés | scaled and gutted
+  - 1 lemon
+  - 320 g maize_flour
+  - 1.1 l water
+  - 2 tbsp vegetable_oil
+  - 300 g kale | ciselé | shredded
+  - 1 tomato | hachée | chopped
+  - salt
+steps:
+  - fr: Fendez les tilapias par le dos, frottez-les de sel et de citron et laissez-les sécher 20 min au frais.
+    en: Split the tilapia down the back, rub with salt and lemon and let them dry in the fridge for 20 min.
+  - fr: Pendant ce temps, épaississez par étapes l’eau chaude avec la farine de maïs, en battant 20 min, et tenez ce nshima couvert.
+    en: Meanwhile, thicken the hot water with the maize flour in stages, beating for 20 min, and keep this nshima covered.
+  - fr: Badigeonnez les poissons de la moitié de l’huile et grillez-les 9 min côté peau, puis 5 min côté chair, jusqu’à ce qu’elle soit opaque.
+    en: Brush the fish with half the oil and grill for 9 min skin side down, then 5 min on the flesh, until opaque.
+  - fr: Faites sauter le chou kale et la tomate 5 min dans le reste de l’huile et servez le tout ensemble.
+    en: Toss the kale and tomato in the remaining oil for 5 min and serve everything together.

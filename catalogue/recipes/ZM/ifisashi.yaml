@@ -1,0 +1,27 @@
+title: {fr: Ifisashi, en: Ifisashi}
+aliases: [visashi, nshima na ifisashi]
+summary:
+  fr: Feuilles vertes cuites sous une couche d’arachides crues pilées, le grand plat sans viande servi avec le nshima.
+  en: Greens cooked under a layer of pounded raw peanuts, the great meatless relish served with nshima.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: ball, sauce: leafy light_green cream, toppings: [peanut]}
+ingredients:
+  - 130 g raw_peanuts
+  - 500 g chard | ciselées | shredded
+  - 2 tomato | hachées | chopped
+  - 1 onion | haché | chopped
+  - 1.4 l water
+  - 300 g maize_flour
+  - salt
+steps:
+  - fr: Pilez les arachides et tamisez-les, en repilant ce qui reste, pour obtenir une poudre fine.
+    en: Pound the peanuts and sift them, pounding again what is left, to get a fine meal.
+  - fr: Superposez les blettes, les tomates, l’oignon et cette poudre avec du sel et le quart de l’eau. Faites bouillir 10 min sans remuer.
+    en: Layer the chard, tomatoes, onion and this meal with salt and a quarter of the water. Boil for 10 min without stirring.
+  - fr: Mélangez alors et laissez 20 min à feu doux, jusqu’à ce que la sauce soit épaisse et douce.
+    en: Now mix, and leave over low heat for 20 min, until the sauce is thick and sweet.
+  - fr: Pendant ce temps, semez un peu de farine de maïs sur le reste de l’eau chaude, laissez bouillir 10 min, puis ajoutez le reste en battant 8 min. Détachez le nshima en ovales.
+    en: Meanwhile, sprinkle a little maize flour on the rest of the water, hot, boil for 10 min, then paddle in the remainder for 8 min. Scoop the nshima into oval lumps.
