@@ -1,0 +1,34 @@
+title: {fr: Liboke ya mbisi, en: Liboke ya mbisi}
+aliases: [liboké de poisson, liboke ya ngolo]
+summary:
+  fr: Poisson-chat du fleuve cuit sur la braise dans un paquet de feuilles, comme au port de Kinkole.
+  en: River catfish cooked on the embers in a leaf parcel, as at the fishing port of Kinkole.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+festive: true
+art: {vessel: leaf, plating: beside, base: sticks, sauce: clear orange, toppings: [fish_steak, tomato, chilli]}
+ingredients:
+  - 900 g catfish | en tronçons | in chunks
+  - 3 tomato
+  - 1 onion
+  - 4 spring_onion
+  - 3 clove garlic
+  - 2 sprig celery
+  - 1 scotch_bonnet
+  - 1 lemon
+  - 4 banana_leaf
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Lavez le poisson-chat avec le jus du citron, rincez-le et salez-le.
+    en: Wash the catfish with the lemon juice, rinse and salt it.
+  - fr: Pilez l’ail, le céleri, les oignons verts et le piment. Mélangez au poisson avec les tomates et l’oignon en dés.
+    en: Pound the garlic, celery, spring onions and Scotch bonnet. Toss with the fish and the diced tomatoes and onion.
+  - fr: Superposez plusieurs épaisseurs de feuille de bananier flétrie au feu, garnissez, ajoutez un trait d’eau et nouez en baluchons.
+    en: Stack several layers of fire-wilted banana leaf, fill, add a dash of water and knot into bundles.
+  - fr: Posez-les 35 min sur une grille au-dessus de braises douces, ou au four à 200 °C. La feuille extérieure noircit et le jus chante à l’intérieur.
+    en: Set them for 35 min on a rack over gentle embers, or in the oven at 200 °C. The outer leaf blackens and the juices sing inside.
+  - fr: Coupez le lien et mangez à même la feuille, avec les bâtons de manioc.
+    en: Cut the tie and eat straight from the leaf, with the cassava sticks.

@@ -1,0 +1,28 @@
+title: {fr: Matembele, en: Congolese matembele}
+aliases: [matembele bangi, feuilles de patate douce]
+summary:
+  fr: Feuilles de patate douce cueillies dans la parcelle et sautées à l’huile rouge, le repas des fins de mois.
+  en: Sweet potato leaves picked in the yard and fried in red oil, the meal for the end of the month.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy dark_green orange, toppings: [tomato]}
+ingredients:
+  - 700 g sweet_potato_leaves
+  - 2 tomato
+  - 1 onion
+  - 3 clove garlic
+  - 1 pinch nutmeg
+  - 3 tbsp palm_oil
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Effeuillez les tiges, lavez les feuilles de patate douce à grande eau et coupez-les grossièrement.
+    en: Strip the sweet potato leaves from their stems, wash in plenty of water and cut roughly.
+  - fr: Faites blondir l’oignon et l’ail 3 min dans l’huile de palme, puis écrasez-y les tomates pendant 4 min.
+    en: Lightly colour the onion and garlic in the palm oil for 3 min, then crush in the tomatoes for 4 min.
+  - fr: Entassez les feuilles par-dessus, ajoutez la muscade et du sel, et retournez-les 8 min à découvert, jusqu’à ce qu’elles soient soyeuses.
+    en: Heap the leaves on top, add the nutmeg and salt, and turn them uncovered for 8 min, until silky.
+  - fr: Partagez les bâtons de manioc et servez avec le jus de cuisson.
+    en: Share out the cassava sticks and serve with the cooking juices.

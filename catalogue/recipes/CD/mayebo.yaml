@@ -1,0 +1,29 @@
+title: {fr: Mayebo, en: Mayebo}
+aliases: [champignons à la congolaise, buyoga]
+summary:
+  fr: Champignons de forêt séchés, mijotés à la tomate et à la muscade, pour un déjeuner sans viande.
+  en: Dried forest mushrooms stewed with tomato and nutmeg, for a lunch without meat.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: plate, plating: beside, base: rice, sauce: chunky brown, toppings: [mushroom brown, pepper]}
+ingredients:
+  - 100 g dried_mushrooms
+  - 3 tomato
+  - 2 onion
+  - 1 green_pepper
+  - 2 clove garlic
+  - 1 pinch nutmeg
+  - 3 tbsp palm_oil
+  - 300 g rice
+  - salt
+steps:
+  - fr: Laissez les champignons séchés gonfler 30 min dans de l’eau chaude, puis lavez-les jusqu’à ce qu’il n’y ait plus de sable.
+    en: Let the dried mushrooms swell in hot water for 30 min, then wash until no sand is left.
+  - fr: Faites-les bouillir 15 min, égouttez-les et recoupez les plus gros.
+    en: Boil them for 15 min, drain and cut up the largest.
+  - fr: Rissolez-les 7 min dans l’huile de palme avec les oignons, le poivron et l’ail. Ajoutez les tomates écrasées, la muscade, du sel et de l’eau à mi-hauteur, et laissez mijoter 22 min.
+    en: Fry them for 7 min in the palm oil with the onions, green pepper and garlic. Add the crushed tomatoes, nutmeg, salt and water to halfway, and simmer for 22 min.
+  - fr: Pendant ce temps, préparez le riz à l’eau, 18 min à feu doux, pour recevoir la sauce.
+    en: Meanwhile, cook the rice in water for 18 min over low heat, ready for the sauce.

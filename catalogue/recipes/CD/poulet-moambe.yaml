@@ -1,0 +1,36 @@
+title: {fr: Poulet à la moambe, en: Moambe chicken}
+aliases: [moambe, soso ya mosaka, mwambe]
+summary:
+  fr: Poulet mijoté dans la crème de noix de palme, le plat national que l’on sert le dimanche avec riz et plantain.
+  en: Chicken simmered in palm nut cream, the national dish, served on Sundays with rice and plantain.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 85
+festive: true
+art: {vessel: plate, plating: beside, base: rice, sauce: smooth rust orange, toppings: [drumstick, plantain, chilli]}
+ingredients:
+  - 1.5 kg chicken | découpé | jointed
+  - 400 g palm_nut_pulp
+  - 2 onion
+  - 2 tomato
+  - 4 clove garlic
+  - 2 bay_leaf
+  - 0.5 tsp nutmeg
+  - 1 scotch_bonnet
+  - 1 tbsp vegetable_oil
+  - 600 ml water
+  - 380 g rice
+  - 2 ripe_plantain
+  - salt
+steps:
+  - fr: Frottez le poulet de sel, de muscade et d’ail pilé, puis faites-le dorer 12 min dans l’huile, peau dessous pour commencer.
+    en: Rub the chicken with salt, the nutmeg and pounded garlic, then brown it in the oil for 12 min, starting skin down.
+  - fr: Ajoutez les oignons et les tomates hachés et laissez-les fondre 6 min.
+    en: Add the chopped onions and tomatoes and let them melt for 6 min.
+  - fr: Versez la pulpe de noix de palme et l’eau, avec le laurier et le piment entier. Mijotez 50 min à demi couvert, jusqu’à ce qu’un cercle rouge borde la sauce et que le jus du poulet soit clair.
+    en: Pour in the palm nut pulp and water, with the bay leaves and whole Scotch bonnet. Simmer half covered for 50 min, until a red ring edges the sauce and the chicken juices run clear.
+  - fr: Pendant ce temps, cuisez le riz 18 min à l’eau salée et, à part, les plantains pelés en tronçons.
+    en: Meanwhile, boil the rice for 18 min in salted water and, separately, the peeled plantains in chunks.
+  - fr: Dégraissez un peu la moambe et servez-la entre le riz et les plantains.
+    en: Skim a little fat from the moambe and serve it between the rice and plantains.

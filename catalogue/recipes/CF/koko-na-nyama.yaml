@@ -1,0 +1,28 @@
+title: {fr: Koko à la viande, en: Koko with beef}
+aliases: [koko na nyama]
+summary:
+  fr: Bœuf en sauce où l’on jette au dernier moment des feuilles de koko croquantes, le favori des gargotes.
+  en: Stewed beef with crunchy koko leaves thrown in at the last moment, the favourite of Bangui’s canteens.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+art: {vessel: enamel, plating: beside, base: ball beige, sauce: leafy green gold, toppings: [meat]}
+ingredients:
+  - 550 g beef | en morceaux | in pieces
+  - 150 g eru_leaves | en fins rubans | in fine ribbons
+  - 2 onion
+  - 2 tomato
+  - 3 clove garlic
+  - 1 stock_cube
+  - 3 tbsp vegetable_oil
+  - 320 g cassava_flour
+steps:
+  - fr: Faites bien brunir le bœuf dans l’huile, 10 min, puis ajoutez les oignons, l’ail et les tomates hachés.
+    en: Brown the beef thoroughly in the oil for 10 min, then add the chopped onions, garlic and tomatoes.
+  - fr: Couvrez d’eau, émiettez le cube et laissez mijoter 1 h, jusqu’à ce que la sauce ait réduit de moitié.
+    en: Cover with water, crumble in the stock cube and simmer for 1 h, until the sauce has halved.
+  - fr: Faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante.
+    en: Make the gozo by turning the cassava flour vigorously for 8 min in one and a half times its volume of boiling water.
+  - fr: Mêlez les feuilles de koko à la viande, donnez-leur 7 min et servez sans tarder avec la boule.
+    en: Stir the eru leaves into the meat, give them 7 min and serve promptly with the gozo.

@@ -1,0 +1,29 @@
+title: {fr: Nkumu, en: Nkumu}
+aliases: [nkumu ofula, nkoumou]
+summary:
+  fr: Feuilles de gnetum en cheveux, à peine cuites avec sardines fumées et crevettes, le plat du Haut-Ogooué.
+  en: Hair-fine gnetum leaves briefly cooked with smoked fish and shrimp, the dish of Haut-Ogooué.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: calabash, plating: beside, base: sticks, sauce: leafy green orange, toppings: [smoked_fish, prawn]}
+ingredients:
+  - 220 g eru_leaves | coupées en cheveux | cut hair-fine
+  - 250 g smoked_fish
+  - 30 g dried_shrimp
+  - 1 scotch_bonnet
+  - 1 pinch potash
+  - 3 tbsp palm_oil
+  - 450 ml water
+  - 4 cassava_stick
+  - salt
+steps:
+  - fr: Levez la chair du poisson fumé et faites-la bouillir 8 min dans l’eau avec les crevettes séchées et le piment.
+    en: Lift the flesh off the smoked fish and boil it for 8 min in the water with the dried shrimp and Scotch bonnet.
+  - fr: Ajoutez la potasse et l’huile de palme et remuez jusqu’à ce que le bouillon jaunisse.
+    en: Add the potash and palm oil and stir until the broth turns yellow.
+  - fr: Plongez-y les feuilles de gnetum rincées, salez et cuisez 10 min. Elles doivent rester vertes.
+    en: Plunge in the rinsed eru leaves, season and cook for 10 min. They should stay green.
+  - fr: Servez avec le fond de bouillon et les bâtons de manioc.
+    en: Serve with what broth remains and the cassava sticks.

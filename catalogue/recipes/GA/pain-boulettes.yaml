@@ -1,0 +1,28 @@
+title: {fr: Pain-boulettes, en: Meatball baguette}
+summary:
+  fr: Ragoût de petites boulettes et de petits pois servi dans du pain, le déjeuner debout des employés de Libreville.
+  en: A stew of small meatballs and peas served in bread, the stand-up lunch of Libreville office workers.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: board, plating: beside, base: baguette, sauce: smooth red, toppings: [meatball, peas]}
+ingredients:
+  - 400 g minced_beef
+  - 1 onion
+  - 2 clove garlic
+  - 8 sprig parsley
+  - 1 tin tinned_tomatoes
+  - 120 g peas
+  - 1 tbsp vegetable_oil
+  - 1.5 baguette
+  - salt
+steps:
+  - fr: Ouvrez la baguette et prélevez un peu de mie. Malaxez-la avec le bœuf haché, l’ail, le persil et du sel, et roulez de petites boulettes.
+    en: Open the baguette and pull out a little crumb. Knead it with the minced beef, garlic, parsley and salt, and roll small meatballs.
+  - fr: Faites-les rouler 5 min dans l’huile chaude avec l’oignon émincé.
+    en: Roll them around in the hot oil for 5 min with the sliced onion.
+  - fr: Ajoutez les tomates et les petits pois et laissez réduire 14 min, jusqu’à ce que la viande ne soit plus rose.
+    en: Add the tomatoes and peas and reduce for 14 min, until the meat is no longer pink.
+  - fr: Logez boulettes et sauce dans le creux du pain.
+    en: Lodge the meatballs and sauce in the hollow of the bread.
