@@ -1,4 +1,4 @@
-title: {fr: Makemba na nguba, en: Makemba na nguba}
+title: {fr: Makemba aux arachides, en: Makemba with peanuts}
 aliases: [plantains bouillis aux arachides]
 summary:
   fr: Plantains mûrs bouillis et arachides grillées à l’eau salée, un petit déjeuner qui tient jusqu’au soir.

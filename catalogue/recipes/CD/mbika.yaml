@@ -1,5 +1,5 @@
 title: {fr: Liboke ya mbika, en: Liboke ya mbika}
-aliases: [mbika, mbika na ngombe]
+aliases: [mbika]
 summary:
   fr: Graines de courge moulues et bœuf mijoté, pris ensemble dans un paquet de feuilles, un plat d’accueil du Bandundu.
   en: Ground egusi and stewed beef set together in a leaf parcel, a dish of welcome in Bandundu.

@@ -1,5 +1,5 @@
 title: {fr: Mbinzo, en: Mbinzo}
-aliases: [chenilles à la tomate, mbinzo na mwamba]
+aliases: [chenilles à la tomate]
 summary:
   fr: Chenilles fumées de l’Équateur mijotées à la tomate et à l’arachide, un mets de saison très recherché.
   en: Smoked caterpillars from Équateur simmered with tomato and peanut, a sought-after seasonal dish.

@@ -1,5 +1,4 @@
 title: {fr: Omelette kinoise, en: Kinshasa omelette}
-aliases: [mapa na maki]
 summary:
   fr: Omelette à la ciboule et aux sardines dans un petit pain, cuite le matin sur les braseros de Kinshasa.
   en: A spring onion and sardine omelette in a roll, cooked in the morning on Kinshasa’s braziers.

@@ -1,5 +1,4 @@
 title: {fr: Koko à la viande, en: Koko with beef}
-aliases: [koko na nyama]
 summary:
   fr: Bœuf en sauce où l’on jette au dernier moment des feuilles de koko croquantes, le favori des gargotes.
   en: Stewed beef with crunchy koko leaves thrown in at the last moment, the favourite of Bangui’s canteens.

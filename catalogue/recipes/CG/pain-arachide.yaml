@@ -1,5 +1,4 @@
 title: {fr: Pain à la pâte d’arachide, en: Bread with fresh peanut paste}
-aliases: [pain mwamba]
 summary:
   fr: Baguette tartinée d’arachides tout juste moulues, le petit déjeuner des écoliers de Brazzaville.
   en: Baguette spread with freshly ground peanuts, the breakfast of Brazzaville schoolchildren.

@@ -1,5 +1,5 @@
 title: {fr: Sauce de moringa au niébé, en: Moringa and bean sauce}
-aliases: [guiligandja, haako giliganja]
+aliases: [guiligandja]
 summary:
   fr: Feuilles de moringa, niébé et arachide cuits presque à sec, un repas sans viande de la région de Maroua.
   en: Moringa leaves, black-eyed beans and peanut cooked almost dry, a meatless meal from around Maroua.

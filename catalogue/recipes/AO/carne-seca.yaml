@@ -1,0 +1,31 @@
+title: {fr: Carne seca com pirão, en: Carne seca com pirão}
+aliases: [calulu de carne seca]
+summary:
+  fr: Bœuf séché revenu à la tomate et au gombo avec la pâte de maïs des hauts plateaux, un déjeuner de Huíla.
+  en: Dried beef stewed with tomato and okra beside the maize porridge of the highlands, a Huíla lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 90
+advance:
+  hours: 10
+  fr: Faites tremper le bœuf séché au réfrigérateur pour le dessaler, en changeant l’eau une fois.
+  en: Soak the dried beef in the fridge to freshen it, changing the water once.
+art: {vessel: clay, plating: beside, base: ball yellow, sauce: onion rust, toppings: [meat dark_brown, okra]}
+ingredients:
+  - 280 g dried_beef
+  - 2 onion
+  - 4 tomato
+  - 8 okra
+  - 1 bay_leaf
+  - 3 tbsp vegetable_oil
+  - 340 g maize_flour
+steps:
+  - fr: Cuisez le bœuf 50 min dans une eau neuve avec le laurier, puis coupez-le en lanières.
+    en: Cook the beef for 50 min in fresh water with the bay leaf, then cut it into strips.
+  - fr: Faites-le rissoler 8 min dans l’huile avec les oignons.
+    en: Fry it in the oil for 8 min with the onions.
+  - fr: Ajoutez les tomates, les gombos en tronçons et une louche de bouillon, et laissez fondre 20 min.
+    en: Add the tomatoes, the okra in chunks and a ladle of broth, and cook down for 20 min.
+  - fr: Pendant ce temps, montez le pirão en ajoutant la farine de maïs, poignée après poignée, à deux fois son volume d’eau bouillante. Battez 18 min avant de servir.
+    en: Meanwhile, build the pirão by adding the maize flour, handful after handful, to twice its volume of boiling water. Beat for 18 min before serving.

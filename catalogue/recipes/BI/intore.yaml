@@ -1,0 +1,28 @@
+title: {fr: Intore à l’arachide, en: Intore in peanut sauce}
+aliases: [aubergines à la burundaise]
+summary:
+  fr: Petites aubergines blanches dont la farine d’arachide adoucit l’amertume, servies à midi sur le riz de l’Imbo.
+  en: Small white aubergines, their bitterness softened by ground peanuts, served at midday on Imbo rice.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 35
+art: {vessel: plate, plating: beside, base: rice, sauce: creamy tan, toppings: [aubergine cream]}
+ingredients:
+  - 9 african_aubergine
+  - 70 g peanut_flour
+  - 2 tomato
+  - 1 leek
+  - 1 tbsp vegetable_oil
+  - 450 ml water
+  - 290 g rice
+  - salt
+steps:
+  - fr: Équeutez les aubergines, coupez-les en quatre et faites-les sauter 6 min dans l’huile avec le poireau et les tomates.
+    en: Stem and quarter the aubergines and fry them for 6 min in the oil with the leek and tomatoes.
+  - fr: Ajoutez la poudre d’arachide battue avec l’eau, salez et cuisez 20 min à feu doux.
+    en: Add the ground peanuts whisked with the water, season and cook for 20 min over low heat.
+  - fr: Pendant ce temps, faites cuire le riz 18 min dans une casserole fermée, avec le double de son volume d’eau.
+    en: Meanwhile, cook the rice for 18 min in a closed pan with double its volume of water.
+  - fr: Servez dès que les aubergines sont translucides et la sauce nappante.
+    en: Serve as soon as the aubergines are translucent and the sauce coats them.

@@ -1,0 +1,29 @@
+title: {fr: Mukeke grillé, en: Grilled mukeke}
+aliases: [umukeke, mukeke aux oignons]
+summary:
+  fr: Le poisson fin du lac Tanganyika, grillé et couvert d’oignons, pour les sorties du dimanche à Bujumbura.
+  en: Lake Tanganyika’s finest fish, grilled and covered with onions, for Sunday outings in Bujumbura.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+festive: true
+art: {vessel: plate, plating: beside, base: sticks, sauce: onion gold, toppings: [fish, lime yellow]}
+ingredients:
+  - 4 mackerel | vidés, à défaut de mukeke | gutted, in place of mukeke
+  - 2 lemon
+  - 3 onion
+  - 1 tomato
+  - 1 green_chilli
+  - 2 tbsp vegetable_oil
+  - 4 cassava_stick | uburobe | uburobe
+  - salt
+steps:
+  - fr: Striez les maquereaux, salez-les et laissez-les 10 min dans le jus de la moitié des citrons.
+    en: Score the mackerel, salt them and leave for 10 min in the juice of half the lemons.
+  - fr: Serrez-les dans une grille double et cuisez 14 min sur la braise, en les retournant à mi-cuisson.
+    en: Clamp them in a hinged rack and cook over the coals for 14 min, turning halfway.
+  - fr: Pendant ce temps, faites fondre les oignons en anneaux 10 min dans l’huile avec la tomate et le piment, puis ajoutez le reste du jus de citron.
+    en: Meanwhile, soften the onion rings in the oil for 10 min with the tomato and chilli, then add the remaining lemon juice.
+  - fr: Recouvrez-en les poissons et servez avec les bâtons de manioc.
+    en: Blanket the fish with them and serve with the cassava sticks.

@@ -1,0 +1,31 @@
+title: {fr: Dobrada com feijão, en: Dobrada com feijão}
+aliases: [dobrada moçambicana]
+summary:
+  fr: Tripes aux haricots et aux carottes relevées de piri-piri, le déjeuner copieux des baraques de marché.
+  en: Tripe with beans and carrots, sharpened with piri-piri, the filling lunch of market stalls.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 145
+art: {vessel: enamel, plating: beside, base: rice, sauce: beans orange, toppings: [meat beige, carrot]}
+ingredients:
+  - 850 g tripe
+  - 1 lemon
+  - 2 tin tinned_white_beans
+  - 3 carrot
+  - 4 tomato
+  - 2 onion
+  - 1 tsp curry_powder
+  - 2 bird_chilli
+  - 3 tbsp vegetable_oil
+  - 420 g rice
+  - salt
+steps:
+  - fr: Frottez les tripes avec le citron, rincez-les et faites-les cuire 1 h 35 à l’eau. Coupez-les en carrés.
+    en: Scrub the tripe with the lemon, rinse and boil for 1 h 35. Cut it into squares.
+  - fr: Faites revenir les oignons, les tomates, les piments et le curry 10 min dans l’huile.
+    en: Fry the onions, tomatoes, chillies and curry powder in the oil for 10 min.
+  - fr: Ajoutez les tripes, les carottes en rondelles, les haricots égouttés, du sel et de l’eau à niveau. Mijotez 28 min.
+    en: Add the tripe, sliced carrots, drained beans, salt and water to the same level. Simmer for 28 min.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert, puis servez une louche de chaque.
+    en: Meanwhile, cook the rice in a covered pan of water for 18 min, then serve a ladle of each.

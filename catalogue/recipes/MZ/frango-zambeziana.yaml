@@ -1,0 +1,32 @@
+title: {fr: Frango à zambeziana, en: Frango à zambeziana}
+aliases: [galinha à zambeziana, Zambezi chicken]
+summary:
+  fr: Poulet grillé arrosé sans cesse de lait de coco, la fierté de Quelimane pour les repas de fête.
+  en: Chicken grilled under a constant basting of coconut milk, Quelimane’s pride at festive meals.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+festive: true
+advance:
+  hours: 4
+  fr: Faites mariner au frais le poulet ouvert à plat avec l’ail pilé, le laurier, le jus du citron, du sel et un tiers du lait de coco.
+  en: Marinate the spatchcocked chicken in the fridge with the pounded garlic, bay leaf, lemon juice, salt and a third of the coconut milk.
+art: {vessel: board, plating: beside, base: rice, toppings: [whole_chicken gold, lime yellow, coconut]}
+ingredients:
+  - 1.2 kg chicken
+  - 1 tin coconut_milk
+  - 7 clove garlic
+  - 1 bay_leaf
+  - 1 lemon
+  - 280 g rice
+  - salt
+steps:
+  - fr: Égouttez le poulet. Faites bouillir sa marinade 5 min avec le reste du lait de coco, et gardez-en la moitié pour la table.
+    en: Drain the chicken. Boil its marinade for 5 min with the remaining coconut milk, and keep half for the table.
+  - fr: Grillez le poulet 45 min sur des braises douces, en le retournant et en le badigeonnant très souvent.
+    en: Grill the chicken for 45 min over gentle coals, turning and basting very often.
+  - fr: Pendant ce temps, faites cuire le riz 18 min dans de l’eau légèrement salée.
+    en: Meanwhile, cook the rice for 18 min in lightly salted water.
+  - fr: Quand la peau est ambrée et que le jus de la cuisse sort clair, découpez et nappez de la sauce réservée.
+    en: When the skin is amber and the thigh juices run clear, carve and coat with the reserved sauce.

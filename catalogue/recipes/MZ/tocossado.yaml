@@ -1,0 +1,29 @@
+title: {fr: Tocossado de peixe, en: Tocossado de peixe}
+aliases: [tocoçado]
+summary:
+  fr: Poisson poché dans un bouillon acidulé de mangue verte, le repas léger des côtes de Nampula.
+  en: Fish poached in a sour green mango broth, the light meal of the Nampula coast.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: bowl, plating: beside, base: rice, sauce: clear orange, toppings: [fish_steak, fruit_cubes light_green]}
+ingredients:
+  - 700 g kingfish | en darnes | in steaks
+  - 1 green_mango
+  - 3 tomato
+  - 1 onion
+  - 2 bird_chilli
+  - 1 tbsp vegetable_oil
+  - 450 ml water
+  - 280 g rice
+  - salt
+steps:
+  - fr: Pelez la mangue verte et taillez-la en lamelles.
+    en: Peel the green mango and cut it into slivers.
+  - fr: Faites-la bouillir 10 min dans l’eau avec les tomates, l’oignon, les piments, l’huile et du sel. Ajoutez le thazard et pochez-le 10 min.
+    en: Boil it for 10 min in the water with the tomatoes, onion, chillies, oil and salt. Add the kingfish and poach for 10 min.
+  - fr: Pendant ce temps, laissez le riz cuire 17 min à l’eau dans une autre casserole.
+    en: Meanwhile, let the rice cook in water for 17 min in another pan.
+  - fr: Écrasez un peu la mangue pour aciduler le bouillon, et mouillez-en le riz.
+    en: Crush the mango a little to sour the broth, and wet the rice with it.

@@ -1,0 +1,31 @@
+title: {fr: Molho de peixe salgado, en: Molho de peixe salgado}
+summary:
+  fr: Poisson salé effiloché dans une compotée de poivron et de persil, un repas de semaine avec du fruit à pain bouilli.
+  en: Shredded salt fish in stewed pepper and parsley, a weekday meal with boiled breadfruit.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+advance:
+  hours: 14
+  fr: Faites dessaler la morue au froid depuis la veille, dans plusieurs eaux successives.
+  en: Soak the salt cod in the cold from the day before, in one water after another.
+art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: minced orange, toppings: [pepper], finish: herbs}
+ingredients:
+  - 320 g salt_cod
+  - 2 green_pepper
+  - 4 tomato
+  - 1 onion
+  - 1 bird_chilli
+  - 0.5 bunch parsley
+  - 4 tbsp vegetable_oil
+  - 1 kg breadfruit
+steps:
+  - fr: Pelez le fruit à pain, ôtez le cœur et faites cuire les quartiers 25 min à l’eau bouillante.
+    en: Peel and core the breadfruit and cook the wedges in boiling water for 25 min.
+  - fr: Pendant ce temps, échaudez la morue 5 min et effilochez-la, puis faites fondre les poivrons, l’oignon, les tomates et le piment 12 min dans l’huile.
+    en: Meanwhile, scald the salt cod for 5 min and shred it, then soften the green peppers, onion, tomatoes and chilli in the oil for 12 min.
+  - fr: Mélangez le poisson aux légumes et cuisez 12 min à feu assez vif.
+    en: Mix the fish into the vegetables and cook for 12 min over fairly high heat.
+  - fr: Ajoutez le persil et versez sur le fruit à pain.
+    en: Add the parsley and pour over the breadfruit.

@@ -1,0 +1,24 @@
+title: {fr: Omelette au micocó, en: Micocó omelette}
+aliases: [omelete de micocó]
+summary:
+  fr: Omelette verte de micocó, le basilic sauvage des îles, servie au petit déjeuner dans les roças.
+  en: An omelette green with micocó, the islands’ wild basil, served at breakfast on the old plantations.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 15
+art: {vessel: plate, plating: crown, base: omelette, toppings: [leaves, bun], finish: herbs}
+ingredients:
+  - 7 egg
+  - 0.5 bunch scent_leaf
+  - 1 shallot
+  - 1 tbsp vegetable_oil
+  - 4 bread_roll
+  - salt
+steps:
+  - fr: Ciselez le basilic et l’échalote et battez-les avec les œufs et du sel.
+    en: Finely cut the scent leaf and shallot and beat them with the eggs and salt.
+  - fr: Versez dans l’huile chaude et ramenez les bords vers le centre pendant 4 min, jusqu’à ce que plus rien ne coule.
+    en: Pour into the hot oil and draw the edges to the centre for 4 min, until nothing runs.
+  - fr: Roulez l’omelette, tranchez-la et servez avec les petits pains.
+    en: Roll the omelette up, slice it and serve with the bread rolls.

@@ -1,0 +1,30 @@
+title: {fr: Mouton grillé à la tchadienne, en: Chadian grilled mutton}
+aliases: [chaya, tchélé]
+summary:
+  fr: Mouton grillé au sel seul puis trempé dans des épices sèches, la halte obligée sur les routes du Tchad.
+  en: Mutton grilled with nothing but salt and dipped in dry spices, the obligatory stop on Chad’s roads.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+festive: true
+art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, lime], finish: spice}
+ingredients:
+  - 800 g lamb_chops
+  - 1 tsp chilli_powder
+  - 1 tsp ground_coriander
+  - 0.5 tsp ground_ginger
+  - 1 onion
+  - 60 g rocket
+  - 2 lime
+  - 1 baguette
+  - salt
+steps:
+  - fr: Salez les côtelettes d’agneau et posez-les 4 min sur leur tranche de gras, au-dessus des braises.
+    en: Salt the lamb chops and stand them on their fat edge over the coals for 4 min.
+  - fr: Couchez-les et grillez-les 6 min par face, car on les aime bien cuites.
+    en: Lay them flat and grill for 6 min a side, as they are liked well done.
+  - fr: Mélangez le piment, la coriandre et le gingembre en un petit tas au bord du plateau.
+    en: Mix the chilli, coriander and ginger in a small heap at the edge of the tray.
+  - fr: Servez la viande sur la roquette et l’oignon émincé, avec les citrons verts et la baguette.
+    en: Serve the meat on the rocket and sliced onion, with the limes and baguette.

@@ -1,0 +1,28 @@
+title: {fr: Foie sauté tchadien, en: Chadian fried liver}
+aliases: [kibda]
+summary:
+  fr: Foie saisi avec beaucoup d’oignons et du piment vert, le petit déjeuner solide des commerçants d’Abéché.
+  en: Liver flash-fried with plenty of onions and green chilli, the hearty breakfast of Abéché traders.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 20
+art: {vessel: skillet, plating: beside, base: baguette, sauce: onion caramel, toppings: [meat dark_brown, chilli green]}
+ingredients:
+  - 450 g beef_liver
+  - 3 onion
+  - 1 green_chilli
+  - 0.5 tsp black_pepper
+  - 3 tbsp vegetable_oil
+  - 1 lime
+  - 1 baguette
+  - salt
+steps:
+  - fr: Retirez la fine peau du foie et coupez-le en petits cubes.
+    en: Pull the thin skin off the liver and cut it into small cubes.
+  - fr: Faites dorer les oignons et le piment émincés 7 min dans l’huile.
+    en: Brown the sliced onions and chilli in the oil for 7 min.
+  - fr: Poussez-les sur le côté et saisissez le foie 5 min à feu vif, jusqu’à ce qu’il ne saigne plus.
+    en: Push them aside and sear the liver for 5 min over high heat, until it no longer bleeds.
+  - fr: Ajoutez seulement alors le sel, le poivre et le jus du citron vert, et servez avec la baguette.
+    en: Only now add the salt, black pepper and lime juice, and serve with the baguette.
