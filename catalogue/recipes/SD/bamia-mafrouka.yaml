@@ -1,0 +1,30 @@
+title: {fr: Bamia mafrouka, en: Bamia mafrouka}
+aliases: [mafrouka]
+summary:
+  fr: Gombos frais battus au bâton dans un jus d’agneau, la sauce verte des déjeuners de Khartoum.
+  en: Fresh okra twirled with a stick into lamb broth, the green stew of Khartoum lunches.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 90
+art: {vessel: enamel, plating: beside, base: chapati beige, sauce: okra green, toppings: [meat]}
+ingredients:
+  - 450 g lamb | en morceaux | in pieces
+  - 2 onion | hachés | chopped
+  - 2 tbsp vegetable_oil
+  - 500 g okra | hachés | chopped
+  - 4 clove garlic | pilées | crushed
+  - 0.5 bunch dill
+  - 800 ml water
+  - 240 g sorghum_flour
+  - 60 g wheat_flour
+  - salt
+steps:
+  - fr: Faites blondir les oignons et l’agneau 10 min dans l’huile, ajoutez l’eau et du sel, et cuisez 50 min.
+    en: Lightly colour the onions and lamb in the oil for 10 min, add the water and salt, and cook for 50 min.
+  - fr: Pendant ce temps, délayez farine de sorgho et farine de blé en une pâte très fluide. Raclez-la en feuilles fines sur une poêle chaude, 1 min d’un seul côté.
+    en: Meanwhile, thin the sorghum flour and wheat flour with water to a very runny batter. Scrape it into thin sheets on a hot pan, 1 min on one side only.
+  - fr: Sortez la viande et faites bouillir gombos et aneth 15 min dans le jus, sans couvercle.
+    en: Take out the meat and boil the okra and dill in the broth for 15 min, with no lid.
+  - fr: Ajoutez l’ail et roulez un fouet entre vos paumes jusqu’à une sauce lisse. Remettez l’agneau et versez sur les feuilles pliées.
+    en: Add the garlic and spin a whisk between your palms until smooth. Return the lamb and pour over the folded sheets.

@@ -1,0 +1,30 @@
+title: {fr: Gima, en: Gima}
+aliases: [geema, qeema soudanaise]
+summary:
+  fr: Dés de pommes de terre frits mêlés de viande hachée, un plat des plateaux de mariage et des dîners rapides.
+  en: Fried potato dice tossed with mince, a dish for wedding trays and quick dinners.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: plate, plating: pool, sauce: minced brown, toppings: [fruit_cubes gold], finish: herbs}
+ingredients:
+  - 800 g potato | en dés de 1 cm | in 1 cm dice
+  - 350 g minced_beef
+  - 1 onion | haché | chopped
+  - 3 clove garlic | pilées | crushed
+  - 1 tbsp tomato_paste
+  - 0.5 tsp cinnamon
+  - 150 ml water
+  - 500 ml vegetable_oil for_frying
+  - 2 pita
+  - salt
+steps:
+  - fr: Faites revenir bœuf haché et oignon 8 min, puis ajoutez concentré de tomate, cannelle, sel et eau pour 10 min de mijotage.
+    en: Fry the minced beef and onion for 8 min, then add the tomato purée, cinnamon, salt and water and simmer for 10 min.
+  - fr: Pendant ce temps, dorez les pommes de terre 9 min dans l’huile à 180 °C.
+    en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min.
+  - fr: Versez-les sur la viande avec l’ail et faites sauter 2 min.
+    en: Tip them onto the meat with the garlic and toss for 2 min.
+  - fr: Servez avec le pain pita avant qu’elles ne ramollissent.
+    en: Serve with the pitta before they soften.

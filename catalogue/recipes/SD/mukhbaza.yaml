@@ -1,0 +1,26 @@
+title: {fr: Moukhbaza, en: Mukhbaza}
+aliases: [mokhbaza]
+summary:
+  fr: Galette chaude pétrie avec des bananes mûres, le petit-déjeuner de Port-Soudan et de Kassala.
+  en: Hot flatbread kneaded with ripe bananas, breakfast in Port Sudan and Kassala.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 35
+art: {vessel: clay, plating: pool, base: mash cream, toppings: [banana], finish: syrup}
+ingredients:
+  - 180 g wheat_flour
+  - 110 ml water
+  - 4 banana | très mûres | very ripe
+  - 2 tbsp ghee
+  - 2 tbsp honey
+  - 1 pinch salt
+steps:
+  - fr: Pétrissez farine, eau et sel, et laissez la boule se reposer 15 min.
+    en: Knead the flour, water and salt, and let the ball rest for 15 min.
+  - fr: Étalez des galettes fines et faites-les cloquer 2 min par face sur une poêle brûlante.
+    en: Roll thin rounds and blister them in a scorching pan for 2 min a side.
+  - fr: Hachez-les aussitôt et écrasez-les avec les bananes.
+    en: Chop them at once and mash with the bananas.
+  - fr: Lissez dans un plat et arrosez de ghee chaud et de miel.
+    en: Smooth into a dish and pour on the hot ghee and the honey.

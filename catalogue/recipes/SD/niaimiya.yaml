@@ -1,0 +1,30 @@
+title: {fr: Niaïmiya, en: Ni’aimiya}
+aliases: [naeamia, nuaimiah]
+summary:
+  fr: Sauce orangée du Nord où la viande à la tomate rencontre le yaourt et l’arachide, servie sur l’assida en ramadan.
+  en: An orange northern sauce in which tomato mince meets yoghurt and peanut, served on aseeda in Ramadan.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: clay, plating: beside, base: ball cream, sauce: creamy orange, toppings: [chilli green]}
+ingredients:
+  - 200 g minced_beef
+  - 2 onion | hachés | chopped
+  - 2 tbsp vegetable_oil
+  - 3 tbsp tomato_paste
+  - 400 g yoghurt
+  - 2 tbsp peanut_paste
+  - 2 tsp dried_okra | en poudre | powdered
+  - 2 clove garlic | pilées | crushed
+  - 300 g sorghum_flour
+  - salt
+steps:
+  - fr: Dorez les oignons 10 min dans l’huile. Ajoutez bœuf haché, concentré de tomate et sel, couvrez d’eau et cuisez 20 min.
+    en: Brown the onions in the oil for 10 min. Add the minced beef, tomato purée and salt, cover with water and cook for 20 min.
+  - fr: Pendant ce temps, faites épaissir la farine de sorgho dans le double de son volume d’eau, 20 min à la spatule, et laissez-la prendre dans un saladier.
+    en: Meanwhile, thicken the sorghum flour in double its volume of water, working it with a paddle for 20 min, and let it set in a basin.
+  - fr: Lissez le yaourt avec la pâte d’arachide et l’ail, incorporez à la viande et tournez 10 min à petit feu.
+    en: Smooth the yoghurt with the peanut butter and garlic, add to the meat and stir on a low flame for 10 min.
+  - fr: Liez avec le gombo séché 3 min et versez sur l’assida démoulée.
+    en: Bind with the dried okra for 3 min and pour over the unmoulded aseeda.

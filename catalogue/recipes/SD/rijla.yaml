@@ -1,0 +1,30 @@
+title: {fr: Moulah rijla, en: Mullah rijla}
+aliases: [rigla]
+summary:
+  fr: Pourpier acidulé fondu avec des lentilles corail et un peu de bœuf, un ragoût de tous les jours.
+  en: Tangy purslane melted with red lentils and a little beef, an everyday stew.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: bowl, plating: pool, sauce: leafy khaki red, toppings: [meat]}
+ingredients:
+  - 2 bunch purslane | haché | chopped
+  - 100 g red_lentils
+  - 250 g beef | en dés | diced
+  - 2 onion | hachés | chopped
+  - 2 tbsp tomato_paste
+  - 3 clove garlic | pilées | crushed
+  - 2 tbsp vegetable_oil
+  - 800 ml water
+  - 4 pita
+  - salt
+steps:
+  - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez bœuf, concentré de tomate et eau, et couvrez 40 min.
+    en: Let the onions brown in the oil for 8 min, add the beef, tomato purée and water, and cover for 40 min.
+  - fr: Entassez le pourpier dans la marmite et semez les lentilles dessus, sans mélanger.
+    en: Heap the purslane into the pot and scatter the lentils on top, without mixing.
+  - fr: Cuisez 25 min à feu doux, en remuant à mi-temps, jusqu’à ce que les lentilles se délitent.
+    en: Cook over low heat for 25 min, stirring halfway, until the lentils disintegrate.
+  - fr: Terminez par l’ail et le sel, et servez avec le pain pita.
+    en: End with the garlic and salt, and serve with the pitta.

@@ -1,0 +1,31 @@
+title: {fr: Chaya, en: Shaiya}
+aliases: [shayya, sheya]
+summary:
+  fr: Mouton rissolé dans sa propre graisse et trempé dans du piment au citron, le premier plat de l’Aïd.
+  en: Lamb browned in its own fat and dipped in chilli and lime, the first dish of Eid.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+festive: true
+art: {vessel: skillet, plating: pile, sauce: minced green, toppings: [chop brown, onion, lime, leaves]}
+ingredients:
+  - 1 kg lamb | en petits morceaux | in small pieces
+  - 200 ml water
+  - 1 tsp black_pepper
+  - 1 tsp ground_coriander
+  - 3 green_chilli
+  - 2 clove garlic
+  - 3 lime
+  - 1 onion | en quartiers | in wedges
+  - 4 pita
+  - salt
+steps:
+  - fr: Mettez l’agneau salé et l’eau dans une grande poêle, couvrez et cuisez 30 min à feu moyen.
+    en: Put the salted lamb and the water in a large pan, cover and cook over medium heat for 30 min.
+  - fr: Découvrez et laissez-le frire 18 min dans le gras rendu, jusqu’à ce que les bords croustillent. Ajoutez poivre et coriandre.
+    en: Uncover and let it fry in the rendered fat for 18 min, until the edges crisp. Add the pepper and coriander.
+  - fr: Pendant ce temps, pilez piments et ail et noyez-les dans le jus des citrons verts.
+    en: Meanwhile, pound the chillies and garlic and drown them in the lime juice.
+  - fr: Servez sur un plateau avec cette sauce, l’oignon cru et le pain pita.
+    en: Serve on a tray with this dip, the raw onion and the pitta.

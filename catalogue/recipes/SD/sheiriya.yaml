@@ -1,0 +1,27 @@
+title: {fr: Cheïriya, en: Sheiriya}
+aliases: [shaaria, vermicelles sucrés soudanais]
+summary:
+  fr: Vermicelles grillés et sucrés, servis secs au milieu des plats salés du repas du matin.
+  en: Toasted sweet vermicelli, served dry among the savoury dishes of the morning meal.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 20
+art: {vessel: enamel, plating: crown, base: noodles caramel, toppings: [raisin, coconut]}
+ingredients:
+  - 200 g vermicelli
+  - 2 tbsp vegetable_oil
+  - 380 ml water | chaude | hot
+  - 3 cardamom
+  - 70 g sugar
+  - 2 tbsp raisins
+  - 1 tbsp desiccated_coconut
+steps:
+  - fr: Écrasez les vermicelles dans l’huile chaude et faites-les brunir 4 min.
+    en: Crush the vermicelli into the hot oil and brown it for 4 min.
+  - fr: Ajoutez l’eau et la cardamome, et couvrez 6 min.
+    en: Add the water and cardamom, and cover for 6 min.
+  - fr: Quand ils sont souples, mêlez-y sucre et raisins secs et laissez sécher 5 min à feu doux.
+    en: Once it is supple, fork in the sugar and raisins and let it dry over low heat for 5 min.
+  - fr: Étalez sur une assiette et blanchissez de noix de coco.
+    en: Spread on a plate and whiten with the coconut.

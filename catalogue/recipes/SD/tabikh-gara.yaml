@@ -1,0 +1,30 @@
+title: {fr: Tabikh gara, en: Tabeekh gara}
+aliases: [ragoût de potiron soudanais]
+summary:
+  fr: Potiron fondu avec de l’agneau et de la cannelle, un ragoût doux du déjeuner.
+  en: Pumpkin cooked down with lamb and cinnamon, a mild lunchtime stew.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: clay, plating: pool, sauce: chunky orange, toppings: [pumpkin, meat]}
+ingredients:
+  - 900 g pumpkin | en cubes | cubed
+  - 400 g lamb | en morceaux | in pieces
+  - 2 onion | hachés | chopped
+  - 2 tbsp tomato_paste
+  - 1 cinnamon_stick
+  - 3 clove garlic | pilées | crushed
+  - 2 tbsp vegetable_oil
+  - 500 ml water
+  - 4 pita
+  - salt
+steps:
+  - fr: Amenez les oignons au blond dans l’huile, 8 min, et saisissez-y l’agneau.
+    en: Take the onions to gold in the oil over 8 min and sear the lamb with them.
+  - fr: Ajoutez eau, cannelle et sel ; couvrez pour 40 min.
+    en: Add the water, cinnamon and salt; cover for 40 min.
+  - fr: Incorporez potiron et concentré de tomate et cuisez 25 min, jusqu’à ce que la moitié des cubes soit en purée.
+    en: Stir in the pumpkin and tomato purée and cook for 25 min, until half the cubes have collapsed.
+  - fr: Mêlez l’ail cru hors du feu et servez avec le pain pita.
+    en: Mix in the raw garlic off the heat and serve with the pitta.

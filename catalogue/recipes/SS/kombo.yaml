@@ -1,0 +1,29 @@
+title: {fr: Kombo, en: Kombo}
+aliases: [combo]
+summary:
+  fr: Épinards, bœuf et tomate épaissis à la pâte d’arachide, le ragoût le plus courant des tables de Djouba.
+  en: Spinach, beef and tomato thickened with peanut butter, the commonest stew on Juba tables.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy khaki orange, toppings: [meat]}
+ingredients:
+  - 350 g beef | en cubes | cubed
+  - 2 onion | hachés | chopped
+  - 3 tomato | concassées | chopped
+  - 500 g spinach | émincés | shredded
+  - 100 g peanut_paste
+  - 1 tbsp vegetable_oil
+  - 600 ml water
+  - 280 g rice
+  - salt
+steps:
+  - fr: Faites attacher légèrement bœuf et oignons dans l’huile, 8 min. Ajoutez tomates, eau et sel et couvrez 55 min.
+    en: Let the beef and onions catch slightly in the oil for 8 min. Add the tomatoes, water and salt and cover for 55 min.
+  - fr: Pendant ce temps, cuisez le riz 15 min dans le double de son volume d’eau et gardez-le couvert.
+    en: Meanwhile, cook the rice for 15 min in double its volume of water and keep it covered.
+  - fr: Enfoncez les épinards dans le ragoût et laissez-les réduire 4 min.
+    en: Push the spinach into the stew and let it shrink for 4 min.
+  - fr: Incorporez la pâte d’arachide et remuez 10 min, jusqu’à ce que des gouttes d’huile perlent. Servez sur le riz.
+    en: Work in the peanut butter and stir for 10 min, until beads of oil show. Serve on the rice.

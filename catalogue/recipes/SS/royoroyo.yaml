@@ -1,0 +1,27 @@
+title: {fr: Royoroyo, en: Royoroyo}
+summary:
+  fr: Pois d’Angole grillés puis mijotés à l’arachide et au sésame, que l’on prépare à Yei pour un hôte de marque.
+  en: Pigeon peas roasted, then stewed with peanut and sesame, cooked in Yei for an honoured guest.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 140
+festive: true
+art: {vessel: clay, plating: beside, base: ball brown, sauce: beans tan, toppings: [], finish: sesame}
+ingredients:
+  - 220 g pigeon_peas
+  - 1 pinch bicarbonate
+  - 3 tbsp peanut_paste
+  - 3 tbsp tahini
+  - 1.5 l water
+  - 280 g sorghum_flour
+  - salt
+steps:
+  - fr: Grillez les pois d’Angole 10 min dans une marmite sèche, concassez-les et soufflez les peaux.
+    en: Roast the pigeon peas in a dry pot for 10 min, crack them and blow away the skins.
+  - fr: Ajoutez l’eau et le bicarbonate, faites bouillir fort 10 min, puis laissez cuire 1 h 30, jusqu’à ce qu’ils s’écrasent.
+    en: Add the water and bicarbonate, boil hard for 10 min, then cook for 1 h 30, until they crush easily.
+  - fr: Battez-y la pâte d’arachide, le tahini et du sel, et gardez 15 min à tout petit feu.
+    en: Beat in the peanut butter, tahini and salt, and keep on the lowest heat for 15 min.
+  - fr: Pendant ce temps, préparez l’assida en remuant la farine de sorgho 15 min dans deux volumes d’eau bouillante. Servez ensemble.
+    en: Meanwhile, make the asida by stirring the sorghum flour into two volumes of boiling water for 15 min. Serve together.
