@@ -1,0 +1,29 @@
+title: {fr: Bajiye, en: Bajiye}
+aliases: [bajiya]
+summary:
+  fr: Beignets de niébé au piment vert et à la coriandre, vendus l’après-midi au coin des rues.
+  en: Black-eyed bean fritters with green chilli and coriander, sold on street corners in the afternoon.
+type: snack
+servings: 6
+minutes: 35
+advance:
+  hours: 8
+  fr: Laissez tremper le niébé, puis frottez-le pour enlever le plus gros des peaux.
+  en: Soak the black-eyed beans, then rub off most of the skins.
+art: {vessel: basket, plating: pile, toppings: [patty caramel, chilli green]}
+ingredients:
+  - 260 g black_eyed_peas
+  - 1 onion
+  - 3 clove garlic
+  - 2 green_chilli
+  - 0.5 bunch fresh_coriander
+  - 0.5 tsp turmeric
+  - 500 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Broyez le niébé égoutté avec l’ail et les piments, sans eau, en gardant du grain.
+    en: Grind the drained beans with the garlic and chillies, without water, keeping some texture.
+  - fr: Ajoutez oignon et coriandre hachés, curcuma et sel, et façonnez des galets de 4 cm.
+    en: Add the chopped onion and coriander, the turmeric and salt, and shape flat 4 cm pebbles.
+  - fr: Laissez-les frire 6 min dans l’huile à 170 °C, jusqu’à ce qu’ils soient roux et secs au centre.
+    en: Let them fry in the oil at 170 °C for 6 min, until russet and dry in the centre.

@@ -1,0 +1,25 @@
+title: {fr: Doolshe, en: Doolshe}
+aliases: [doolsho]
+summary:
+  fr: Gâteau léger à la cardamome, au nom venu de l’italien, coupé pour le thé de l’Aïd.
+  en: A light cardamom sponge, its name borrowed from Italian, cut for tea at Eid.
+type: dessert
+servings: 8
+minutes: 55
+art: {vessel: plate, plating: pool, base: cake yellow, toppings: []}
+ingredients:
+  - 5 egg
+  - 150 g sugar
+  - 170 g wheat_flour
+  - 1 tsp baking_powder
+  - 1 tsp cardamom | moulue | ground
+  - 40 g butter | fondu | melted
+steps:
+  - fr: Fouettez œufs et sucre 8 min, jusqu’à ce qu’ils aient triplé.
+    en: Whisk the eggs and sugar for 8 min, until trebled.
+  - fr: Incorporez à la spatule farine, levure chimique et cardamome, puis le beurre.
+    en: Fold in the flour, baking powder and cardamom, then the butter.
+  - fr: "Cuisez 30 min à 175 °C dans un moule chemisé : le dessus doit rebondir sous le doigt."
+    en: "Bake in a lined tin at 175 °C for 30 min: the top should bounce under a finger."
+  - fr: Laissez refroidir à l’envers sur une grille.
+    en: Cool upside down on a rack.

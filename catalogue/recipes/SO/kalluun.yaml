@@ -1,0 +1,30 @@
+title: {fr: Maraq kalluun, en: Maraq kalluun}
+aliases: [maraq malaay]
+summary:
+  fr: Thazard poché dans une sauce tomate au tamarin, avec du riz, le dîner de la côte du Benadir.
+  en: Kingfish poached in a tamarind tomato sauce, with rice, supper on the Benadir coast.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [fish_steak, chilli green]}
+ingredients:
+  - 600 g kingfish | en darnes | in steaks
+  - 280 g basmati_rice
+  - 1 onion | haché | chopped
+  - 3 clove garlic | hachées | chopped
+  - 4 tomato | mixées | blended
+  - 2 tsp xawaash
+  - 20 g tamarind | sans graines | seedless
+  - 2 tbsp vegetable_oil
+  - 200 ml water
+  - salt
+steps:
+  - fr: Faites revenir oignon, ail et xawaash 4 min dans l’huile.
+    en: Fry the onion, garlic and xawaash in the oil for 4 min.
+  - fr: Ajoutez les tomates et le tamarin dissous dans l’eau, salez et faites bouillir 10 min.
+    en: Add the tomatoes and the tamarind dissolved in the water, season and boil for 10 min.
+  - fr: Pendant ce temps, ébouillantez le riz 10 min, égouttez-le et couvrez-le.
+    en: Meanwhile, boil the rice for 10 min, drain and cover it.
+  - fr: Couchez le thazard dans la sauce, 4 min par face, jusqu’à ce qu’il soit opaque, et servez sur le riz.
+    en: Lay the kingfish in the sauce for 4 min a side, until opaque, and serve on the rice.

@@ -1,0 +1,32 @@
+title: {fr: Maraq, en: Maraq}
+aliases: [fuud, maraq hilib ari]
+summary:
+  fr: Bouillon de chèvre aux légumes et à la coriandre, relevé de citron vert, qui ouvre ou fait le repas.
+  en: Goat and vegetable broth with coriander and lime, which either opens the meal or is the meal.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 115
+art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [meat, cabbage, carrot, lime]}
+ingredients:
+  - 700 g goat | avec os | on the bone
+  - 1 onion | haché | chopped
+  - 2 carrot | en tronçons | in chunks
+  - 2 potato | en cubes | cubed
+  - 250 g cabbage | en lanières | shredded
+  - 2 tsp xawaash
+  - 4 clove garlic
+  - 0.5 bunch fresh_coriander
+  - 2 lime
+  - 1.8 l water
+  - 3 bread_roll
+  - salt
+steps:
+  - fr: Démarrez la chèvre dans l’eau froide, ôtez l’écume, ajoutez oignon et sel et laissez frémir 1 h 15.
+    en: Start the goat in the cold water, remove the scum, add the onion and salt and simmer for 1 h 15.
+  - fr: Mettez carottes, pommes de terre, chou et xawaash et cuisez encore 25 min.
+    en: Put in the carrots, potatoes, cabbage and xawaash and cook for a further 25 min.
+  - fr: Broyez l’ail et la coriandre et laissez-les infuser 3 min dans la soupe.
+    en: Crush the garlic and coriander and let them infuse in the soup for 3 min.
+  - fr: Acidulez chaque bol de citron vert et donnez les petits pains à part.
+    en: Sour each bowl with lime and hand round the bread rolls.

@@ -1,0 +1,24 @@
+title: {fr: Mushaari, en: Mushaari}
+aliases: [boorash]
+summary:
+  fr: Bouillie d’avoine fluide à la cardamome et au ghee, bue le matin ou avant l’aube en ramadan.
+  en: A runny oat porridge with cardamom and ghee, sipped in the morning or before dawn in Ramadan.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 20
+art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [butter]}
+ingredients:
+  - 160 g oats
+  - 600 ml water
+  - 500 ml milk
+  - 4 cardamom | fendues | split
+  - 3 tbsp sugar
+  - 1 tbsp ghee
+steps:
+  - fr: Faites bouillir l’avoine et la cardamome 10 min dans l’eau, en écrasant les flocons contre la paroi.
+    en: Boil the oats and cardamom in the water for 10 min, crushing the flakes against the side.
+  - fr: Allongez de lait, ajoutez le sucre et laissez reprendre 5 min.
+    en: Thin with the milk, add the sugar and simmer again for 5 min.
+  - fr: Ôtez les gousses et faites briller chaque bol d’un peu de ghee.
+    en: Pick out the pods and gloss each bowl with a little ghee.

@@ -1,0 +1,30 @@
+title: {fr: Suqaar, en: Suqaar}
+aliases: [suqaar hilib]
+summary:
+  fr: Tout petits dés de bœuf sautés avec poivron et carotte, servis à toute heure avec du pain plat.
+  en: Tiny cubes of beef sautéed with pepper and carrot, served at any hour with flatbread.
+type: main
+meals: [breakfast, lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: skillet, plating: beside, base: chapati, sauce: chunky brown, toppings: [meat, pepper green, carrot]}
+ingredients:
+  - 450 g beef_steak | en dés de 1 cm | in 1 cm dice
+  - 1 onion | émincé | sliced
+  - 2 carrot | en fines rondelles | thinly sliced
+  - 1 green_pepper | en dés | diced
+  - 2 tsp xawaash
+  - 2 tbsp vegetable_oil
+  - 100 ml water
+  - 0.5 bunch fresh_coriander
+  - 4 chapati
+  - salt
+steps:
+  - fr: Faites sauter le bœuf et l’oignon 7 min dans l’huile à feu vif.
+    en: Sauté the beef and onion in the oil over high heat for 7 min.
+  - fr: Ajoutez carottes, xawaash, sel et eau ; couvrez 8 min.
+    en: Add the carrots, xawaash, salt and water; cover for 8 min.
+  - fr: Jetez-y le poivron et laissez le jus se réduire à un glaçage, 4 min.
+    en: Throw in the pepper and let the juices shrink to a glaze for 4 min.
+  - fr: Couvrez de coriandre et servez avec les chapatis réchauffés.
+    en: Cover with the coriander and serve with the warmed chapatis.
