@@ -1,0 +1,24 @@
+title: {fr: Gâteaux arouille, en: Taro fritters}
+aliases: [gato arouy]
+summary:
+  fr: Boules hérissées de taro râpé au gingembre, un en-cas sino-mauricien de l’après-midi.
+  en: Spiky balls of grated taro with ginger, a Sino-Mauritian afternoon snack.
+type: snack
+servings: 6
+minutes: 50
+art: {vessel: leaf, plating: pile, toppings: [fritter tan, chilli]}
+ingredients:
+  - 550 g taro
+  - 20 g ginger | râpé | grated
+  - 2 spring_onion | ciselés | chopped
+  - 50 g cornflour
+  - 2 tsp sugar
+  - 500 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Mains gantées, épluchez et râpez le taro. Malaxez-le avec gingembre, oignons verts, fécule, sucre et sel.
+    en: With gloved hands, peel and grate the taro. Work it with the ginger, spring onions, cornflour, sugar and salt.
+  - fr: Formez des boules lâches de 3 cm et cuisez-les 15 min à la vapeur, car le taro ne doit pas rester cru. Laissez-les sécher 10 min.
+    en: Form loose 3 cm balls and steam for 15 min, as taro must not stay raw. Let them dry for 10 min.
+  - fr: Faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce que les pointes soient cassantes.
+    en: Fry in the oil at 175 °C for 5 min, until the spikes are brittle.

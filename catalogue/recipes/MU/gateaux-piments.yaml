@@ -1,0 +1,33 @@
+title: {fr: Gâteaux piments, en: Gâteaux piments}
+aliases: [gato pima, chilli cakes]
+summary:
+  fr: Boulettes croquantes de pois cassés au piment, écrasées dans un pain beurré au petit-déjeuner.
+  en: Crunchy split pea and chilli balls, crushed into buttered bread for breakfast.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 30
+advance:
+  hours: 8
+  fr: Faites tremper les pois cassés la veille au soir.
+  en: Put the split peas to soak the evening before.
+art: {vessel: basket, plating: pile, toppings: [fritter gold, bun, chilli green]}
+ingredients:
+  - 200 g split_peas | jaunes | yellow
+  - 3 spring_onion | ciselés | chopped
+  - 2 green_chilli | hachés | chopped
+  - 8 sprig fresh_coriander | ciselée | chopped
+  - 0.5 tsp cumin
+  - 500 ml vegetable_oil for_frying
+  - 4 bread_roll
+  - 20 g butter
+  - salt
+steps:
+  - fr: Séchez les pois cassés dans un torchon et broyez-les en une pâte granuleuse qui se tient.
+    en: Dry the split peas in a towel and grind to a gritty paste that holds together.
+  - fr: Mêlez-y oignons verts, piments, coriandre, cumin et sel, et formez sans serrer des boulettes de 3 cm.
+    en: Mix in the spring onions, chillies, coriander, cumin and salt, and loosely form 3 cm balls.
+  - fr: Faites-les frire 5 min dans l’huile à 170 °C, jusqu’à ce qu’elles sonnent sous l’écumoire.
+    en: Fry in the oil at 170 °C for 5 min, until they rattle in the skimmer.
+  - fr: Tartinez les petits pains de beurre et refermez-les sur les gâteaux chauds.
+    en: Spread the bread rolls with the butter and close them on the hot fritters.

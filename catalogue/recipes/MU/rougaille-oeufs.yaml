@@ -1,0 +1,30 @@
+title: {fr: Rougaille d’œufs, en: Egg rougaille}
+aliases: [rougay dizef]
+summary:
+  fr: Œufs cassés dans une rougaille au gingembre, le dîner des soirs où l’on rentre tard.
+  en: Eggs broken into a gingery rougaille, dinner on nights when one gets home late.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 25
+art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [poached_egg, chilli green], finish: herbs}
+ingredients:
+  - 6 egg
+  - 6 tomato | en dés | diced
+  - 1 onion | haché | chopped
+  - 15 g ginger | râpé | grated
+  - 1 green_chilli | émincé | sliced
+  - 3 sprig thyme
+  - 8 sprig fresh_coriander
+  - 2 tbsp vegetable_oil
+  - 4 bread_roll
+  - salt
+steps:
+  - fr: Faites grésiller oignon, gingembre, piment et thym 3 min dans l’huile.
+    en: Sizzle the onion, ginger, chilli and thyme in the oil for 3 min.
+  - fr: Ajoutez les tomates salées et couvrez 10 min, jusqu’à ce qu’elles soient défaites.
+    en: Add the salted tomatoes and cover for 10 min, until broken down.
+  - fr: Faites glisser les œufs dans la sauce et laissez-les prendre 5 min sous le couvercle.
+    en: Slide the eggs into the sauce and let them set under the lid for 5 min.
+  - fr: Ajoutez la coriandre et servez avec les petits pains.
+    en: Add the coriander and serve with the bread rolls.

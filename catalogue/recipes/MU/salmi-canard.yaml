@@ -1,0 +1,32 @@
+title: {fr: Salmi de canard, en: Duck salmi}
+aliases: [salmi kanar]
+summary:
+  fr: Canard mijoté au vin rouge, à la cannelle et au girofle, le plat créole du Nouvel An.
+  en: Duck stewed in red wine with cinnamon and cloves, the Creole dish for New Year.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 115
+festive: true
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth dark_brown, toppings: [drumstick brown, cinnamon]}
+ingredients:
+  - 1.6 kg duck | en morceaux | in pieces
+  - 2 onion | hachés | chopped
+  - 5 clove garlic | écrasées | crushed
+  - 20 g ginger | écrasé | crushed
+  - 3 tomato | concassées | chopped
+  - 350 ml red_wine
+  - 1 cinnamon_stick
+  - 5 cloves
+  - 5 sprig thyme
+  - 420 g rice
+  - salt
+steps:
+  - fr: Faites fondre la peau du canard salé 15 min dans une cocotte sèche et videz presque toute la graisse.
+    en: Render the skin of the salted duck in a dry pot for 15 min and pour off nearly all the fat.
+  - fr: Ajoutez oignons, ail, gingembre, cannelle, girofle et thym pour 5 min.
+    en: Add the onions, garlic, ginger, cinnamon, cloves and thyme for 5 min.
+  - fr: Mouillez du vin rouge, ajoutez les tomates et couvrez 1 h 20, jusqu’à ce que la chair soit cuite et quitte l’os.
+    en: Pour in the red wine, add the tomatoes and cover for 1 h 20, until the meat is cooked through and leaves the bone.
+  - fr: Pendant ce temps, cuisez le riz à la créole, 13 min à grande eau. Dégraissez la sauce avant de l’en napper.
+    en: Meanwhile, cook the rice Creole-style, for 13 min in plenty of water. Skim the sauce before spooning it over.
