@@ -1,0 +1,34 @@
+title: {fr: Chebakia, en: Chebakia}
+aliases: [mkharqa, chebbakia, shebakia]
+summary:
+  fr: Fleurs de pâte au sésame, frites et gorgées de miel, compagnes de la harira pendant le ramadan.
+  en: Flowers of sesame dough, fried and steeped in honey, harira’s companion through Ramadan.
+type: dessert
+servings: 12
+minutes: 140
+festive: true
+art: {vessel: plate, plating: pile, toppings: [twist caramel], finish: sesame}
+ingredients:
+  - 400 g wheat_flour
+  - 130 g sesame_seeds | grillé | toasted
+  - 2 tsp aniseed
+  - 1 tsp cinnamon
+  - 2 pinch saffron
+  - 1 tsp dried_yeast
+  - 60 g butter | fondu | melted
+  - 2 tbsp vinegar
+  - 4 tbsp orange_blossom_water
+  - 120 ml water
+  - 500 g honey
+  - 1 l vegetable_oil for_frying
+steps:
+  - fr: Broyez les trois quarts du sésame avec l’anis et le safran. Ajoutez farine, cannelle, levure, beurre, vinaigre, fleur d’oranger et eau, et pétrissez 10 min en pâte ferme. Laissez reposer 20 min.
+    en: Grind three quarters of the sesame with the aniseed and saffron. Add the flour, cinnamon, yeast, butter, vinegar, orange blossom water and water, and knead for 10 min to a stiff dough. Rest for 20 min.
+  - fr: Abaissez très finement et découpez à la roulette des rectangles grands comme la paume, fendus de quatre entailles parallèles.
+    en: Roll very thinly and use a pastry wheel to cut palm-sized rectangles, each with four parallel slits.
+  - fr: Passez un doigt dans une bande sur deux, pincez deux coins ensemble et retournez la pâte par le centre pour former une fleur.
+    en: Thread a finger through alternate strips, pinch two corners together and push them through the centre to form a flower.
+  - fr: Faites frire par fournées 6 min dans l’huile à 165 °C, jusqu’à un brun ambré.
+    en: Fry in batches in the oil at 165 °C for 6 min, until amber brown.
+  - fr: Immergez aussitôt 5 min dans le miel tiédi, égouttez et parsemez du sésame restant.
+    en: Sink at once in the warmed honey for 5 min, drain and sprinkle with the remaining sesame.

@@ -1,0 +1,30 @@
+title: {fr: Tajine de chameau aux dattes, en: Camel tagine with dates}
+aliases: [tajine lham jmel]
+summary:
+  fr: Viande de dromadaire très longuement mijotée avec des dattes, plat d’accueil des oasis de Guelmim et du Drâa.
+  en: Dromedary meat simmered for hours with dates, a dish of welcome in the oases of Guelmim and the Draa.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 200
+art: {vessel: tagine, plating: pool, sauce: onion brown, toppings: [meat dark_brown, date]}
+ingredients:
+  - 650 g camel | en gros cubes | in large cubes
+  - 3 onion | émincés | sliced
+  - 3 clove garlic | écrasé | crushed
+  - 16 dates
+  - 2 tsp ras_el_hanout
+  - 1 tsp cumin
+  - 4 tbsp olive_oil
+  - 700 ml water
+  - 400 g round_bread
+  - salt
+steps:
+  - fr: Brunissez la viande de chameau 10 min dans l’huile, en plusieurs fois.
+    en: Brown the camel meat in the oil for 10 min, in batches.
+  - fr: Ajoutez oignons, ail, ras el-hanout, cumin et sel, et laissez suer 10 min.
+    en: Add the onions, garlic, ras el hanout, cumin and salt, and sweat for 10 min.
+  - fr: Versez l’eau et maintenez un léger frémissement 2 h 40 à couvert, jusqu’à ce que les fibres se séparent.
+    en: Pour in the water and keep at a bare simmer, covered, for 2 h 40, until the fibres part.
+  - fr: Déposez les dattes dans la sauce pour 12 min, sans les écraser, et servez avec le pain.
+    en: Rest the dates in the sauce for 12 min without crushing them, and serve with the bread.

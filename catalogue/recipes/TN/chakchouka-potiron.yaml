@@ -1,0 +1,28 @@
+title: {fr: Chakchouka au potiron, en: Pumpkin chakchouka}
+aliases: [chakchouka qraa, tbikhet qraa]
+summary:
+  fr: Potiron fondu avec oignons et pois chiches, doux et piquant à la fois, pour un soir d’automne.
+  en: Pumpkin melted with onions and chickpeas, sweet and hot at once, for an autumn evening.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: loaf, sauce: chunky orange, toppings: [pumpkin, chickpeas]}
+ingredients:
+  - 900 g pumpkin | en petits cubes | in small cubes
+  - 2 onion | émincés | sliced
+  - 1 tin tinned_chickpeas | égouttés | drained
+  - 1 tbsp tomato_paste
+  - 2 tsp harissa
+  - 2 tsp tabil
+  - 3 tbsp olive_oil
+  - 250 ml water
+  - 300 g round_bread
+  - salt
+steps:
+  - fr: Faites revenir les oignons 5 min dans l’huile, puis colorez-les du concentré de tomate, de la harissa et du tabil.
+    en: Fry the onions in the oil for 5 min, then stain them with the tomato paste, harissa and tabil.
+  - fr: Ajoutez potiron, pois chiches, eau et sel. Couvrez 16 min à feu moyen.
+    en: Add the pumpkin, chickpeas, water and salt. Cover for 16 min over medium heat.
+  - fr: Écrasez la moitié des cubes du dos de la cuillère pour épaissir et servez avec le pain.
+    en: Crush half the cubes with the back of the spoon to thicken, and serve with the bread.

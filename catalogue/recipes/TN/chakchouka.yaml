@@ -1,0 +1,31 @@
+title: {fr: Chakchouka aux pommes de terre, en: Tunisian chakchouka}
+aliases: [shakshuka, chakchouka batata]
+summary:
+  fr: Oignons, poivrons et pommes de terre fondus dans la tomate avec des œufs, le déjeuner d’été des familles.
+  en: Onions, peppers and potatoes softened in tomato with eggs, the family lunch of summer.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: pool, sauce: chunky red, toppings: [poached_egg, potato, pepper green]}
+ingredients:
+  - 3 onion | émincés | sliced
+  - 3 potato | en cubes | cubed
+  - 3 green_pepper | en morceaux | in pieces
+  - 4 tomato | concassées | chopped
+  - 4 egg
+  - 2 tsp tabil
+  - 2 tsp paprika
+  - 3 tbsp olive_oil
+  - 250 ml water
+  - 1 baguette
+  - salt
+steps:
+  - fr: Faites fondre les oignons 8 min dans l’huile, puis ajoutez les tomates, le tabil, le paprika et du sel.
+    en: Melt the onions in the oil for 8 min, then add the tomatoes, tabil, paprika and salt.
+  - fr: Mettez les pommes de terre et l’eau et couvrez 12 min.
+    en: Put in the potatoes and water and cover for 12 min.
+  - fr: Ajoutez les poivrons et laissez 10 min à découvert, jusqu’à ce que tout soit tendre et la sauce épaisse.
+    en: Add the green peppers and leave uncovered for 10 min, until all is tender and the sauce thick.
+  - fr: Nichez les œufs entre les légumes, faites-les prendre 5 min sous couvercle et servez avec la baguette.
+    en: Nestle the eggs among the vegetables, set them under a lid for 5 min and serve with the baguette.

@@ -1,0 +1,32 @@
+title: {fr: Chorba langues d’oiseau, en: Tunisian orzo soup}
+aliases: [chorba lsan asfour]
+summary:
+  fr: Soupe rouge au poulet, au céleri et aux petites pâtes, servie avant la brik pendant le ramadan.
+  en: A red soup of chicken, celery and tiny pasta, served before the brik in Ramadan.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: bowl, plating: pool, sauce: beans red, toppings: [lime yellow], finish: herbs}
+ingredients:
+  - 350 g chicken_breast | en morceaux | in pieces
+  - 140 g orzo
+  - 1 onion | haché | chopped
+  - 4 sprig celery | avec les feuilles, ciselé | with leaves, shredded
+  - 3 tbsp tomato_paste
+  - 2 tsp tabil
+  - 1 tsp paprika
+  - 3 tbsp olive_oil
+  - 1.6 l water
+  - 1 lemon
+  - 200 g baguette
+  - salt
+steps:
+  - fr: Faites blanchir le poulet 5 min dans l’huile avec l’oignon, le céleri et le tabil.
+    en: Turn the chicken in the oil for 5 min with the onion, celery and tabil, until white.
+  - fr: Incorporez le concentré de tomate et le paprika, remuez 3 min, puis ajoutez l’eau et du sel. Laissez bouillir 18 min, jusqu’à ce que la viande soit cuite à cœur.
+    en: Stir in the tomato paste and paprika for 3 min, then add the water and salt. Boil for 18 min, until the meat is cooked through.
+  - fr: Versez les langues d’oiseau et cuisez 10 min en raclant le fond.
+    en: Pour in the orzo and cook for 10 min, scraping the bottom.
+  - fr: Pressez le citron dans les bols et servez avec la baguette.
+    en: Squeeze the lemon into the bowls and serve with the baguette.

@@ -1,0 +1,31 @@
+title: {fr: Kamounia, en: Kamounia}
+aliases: [kammounia, kamouniya]
+summary:
+  fr: Ragoût de bœuf et de foie où le cumin, ajouté à la fin, domine tout, pour un déjeuner d’hiver.
+  en: A beef and liver stew ruled by cumin added at the end, for a winter lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+art: {vessel: enamel, plating: beside, base: baguette, sauce: smooth rust orange, toppings: [meat dark_brown], finish: herbs}
+ingredients:
+  - 350 g beef | en petits cubes | in small cubes
+  - 250 g beef_liver | en cubes | cubed
+  - 5 clove garlic | pilé | pounded
+  - 3 tbsp tomato_paste
+  - 2 tsp harissa
+  - 4 tsp cumin
+  - 4 tbsp olive_oil
+  - 650 ml water
+  - 0.5 bunch parsley | haché | chopped
+  - 1.5 baguette
+  - salt
+steps:
+  - fr: Saisissez le bœuf 6 min dans l’huile. Ajoutez le concentré de tomate, la harissa et la moitié de l’ail, et laissez foncer 4 min.
+    en: Sear the beef in the oil for 6 min. Add the tomato paste, harissa and half the garlic, and let it darken for 4 min.
+  - fr: Couvrez de l’eau, salez et faites mijoter 1 h.
+    en: Cover with the water, season and simmer for 1 h.
+  - fr: Ajoutez le foie pour 12 min, puis le cumin et le reste d’ail pour 5 min, jusqu’à ce que la sauce soit courte.
+    en: Add the liver for 12 min, then the cumin and remaining garlic for 5 min, until the sauce is thick.
+  - fr: Jetez le persil dessus et servez avec la baguette.
+    en: Throw the parsley over it and serve with the baguette.

@@ -1,0 +1,31 @@
+title: {fr: Marqa sfaxienne, en: Sfax fish broth}
+aliases: [marka sfaxia, market sbares]
+summary:
+  fr: Bouillon rouge de petits poissons au cumin, versé sur du pain presque chaque jour à Sfax.
+  en: A red broth of small fish and cumin, poured over bread almost daily in Sfax.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: bowl, plating: pool, sauce: clear red orange, toppings: [fish, chilli green]}
+ingredients:
+  - 900 g sea_bream | très petites, vidées et écaillées | very small, gutted and scaled
+  - 1 onion | râpé | grated
+  - 4 clove garlic
+  - 1 tbsp cumin
+  - 3 tbsp tomato_paste
+  - 2 tsp paprika
+  - 2 green_chilli
+  - 3 tbsp olive_oil
+  - 1.2 l water
+  - 340 g round_bread | d’orge de préférence | preferably barley
+  - salt
+steps:
+  - fr: Pilez l’ail avec le cumin et du sel et frottez-en les dorades.
+    en: Pound the garlic with the cumin and salt and rub it into the sea bream.
+  - fr: Faites revenir l’oignon, le concentré de tomate et le paprika 6 min dans l’huile. Ajoutez l’eau et les piments, et faites bouillir 18 min.
+    en: Fry the onion, tomato paste and paprika in the oil for 6 min. Add the water and chillies, and boil for 18 min.
+  - fr: Baissez le feu, pochez les poissons 9 min et sortez-les entiers sur un plat.
+    en: Lower the heat, poach the fish for 9 min and lift them whole on to a dish.
+  - fr: Passez le bouillon sur le pain en morceaux et mangez le poisson à côté.
+    en: Strain the broth over the torn bread and eat the fish on the side.

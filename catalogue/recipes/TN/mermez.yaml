@@ -1,0 +1,30 @@
+title: {fr: Mermez tunisien, en: Tunisian mermez}
+aliases: [mirmiz]
+summary:
+  fr: Mouton, pois chiches et beaucoup d’oignons en sauce rouge, un ragoût familial de Tunis.
+  en: Mutton, chickpeas and plenty of onions in a red sauce, a family stew from Tunis.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+art: {vessel: plate, plating: beside, base: baguette, sauce: onion red, toppings: [meat, chickpeas, chilli green]}
+ingredients:
+  - 600 g lamb
+  - 5 onion | en lamelles | in thick slices
+  - 1 tin tinned_chickpeas | égouttés | drained
+  - 2 tomato | en quartiers | quartered
+  - 3 green_chilli | doux | mild
+  - 2 tbsp tomato_paste
+  - 2 tsp paprika
+  - 2 tsp tabil
+  - 2 tbsp olive_oil
+  - 650 ml water
+  - 1 baguette
+  - salt
+steps:
+  - fr: Dorez l’agneau 8 min dans l’huile avec le tabil et du sel. Ajoutez le concentré, le paprika et l’eau, et couvrez 50 min.
+    en: Brown the lamb in the oil for 8 min with the tabil and salt. Add the tomato paste, paprika and water, and cover for 50 min.
+  - fr: Versez les oignons et les pois chiches et laissez 20 min à feu doux ; les oignons doivent s’attendrir sans disparaître.
+    en: Tip in the onions and chickpeas and leave over low heat for 20 min; the onions should soften without vanishing.
+  - fr: Posez tomates et piments à la surface pour 12 min, à découvert, puis servez avec la baguette.
+    en: Rest the tomatoes and chillies on the surface for 12 min, uncovered, then serve with the baguette.
