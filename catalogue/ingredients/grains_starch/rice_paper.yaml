@@ -1,0 +1,8 @@
+name: {fr: galette de riz, en: rice paper}
+plural: {fr: galettes de riz, en: rice papers}
+aliases: [feuille de riz]
+unit: piece
+grams: {piece: 8}
+families: [rice]
+substitutes: [brick_pastry]
+nutrients: {source: usda-sr:20133, kcal: 364, protein: 5.95, fat: 0.56, carbohydrate: 80.18, estimate: true}

@@ -1,0 +1,27 @@
+title: {fr: Beignets de crevettes, en: Prawn fritters}
+summary:
+  fr: Crevettes en pâte gonflée, tenues par la queue, qui circulent sur les plateaux des mariages.
+  en: Prawns in puffed batter, held by the tail, passed round on trays at weddings.
+type: starter
+servings: 4
+minutes: 35
+art: {vessel: plate, plating: pile, toppings: [fritter gold, prawn, lime]}
+ingredients:
+  - 400 g prawns
+  - 2 clove garlic | râpé | grated
+  - 1 lime
+  - 130 g wheat_flour
+  - 1 tsp baking_powder
+  - 1 egg
+  - 120 ml water | très froide | very cold
+  - 600 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Épluchez les crevettes sauf la queue et parfumez-les 10 min avec l’ail, du sel et le zeste du citron vert.
+    en: Peel the prawns except for the tails and leave them for 10 min with the garlic, salt and lime zest.
+  - fr: Battez la farine, la levure chimique, l’œuf et l’eau en une pâte qui nappe le doigt.
+    en: Beat the flour, baking powder, egg and water to a batter that coats a finger.
+  - fr: Trempez-y chaque crevette et lâchez-la dans l’huile à 180 °C pour 3 min, jusqu’à ce qu’elle gonfle et blondisse.
+    en: Dip each prawn and lower it into the oil at 180 °C for 3 min, until puffed and pale gold.
+  - fr: Épongez et servez avec le citron vert coupé.
+    en: Blot and serve with the cut lime.

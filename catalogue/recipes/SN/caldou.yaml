@@ -1,0 +1,34 @@
+title: {fr: Caldou, en: Caldou}
+aliases: [kaldou, kaldu]
+summary:
+  fr: Poisson poché dans un bouillon citronné de Casamance, déjeuner léger servi avec une purée d’oseille.
+  en: Fish poached in a lemony Casamance broth, a light lunch served with sorrel purée.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: rice, sauce: clear yellow, toppings: [fish, okra, tomato, lime]}
+ingredients:
+  - 900 g tilapia | vidé, coupé en deux | gutted and halved
+  - 2 lemon
+  - 2 clove garlic | écrasé | crushed
+  - 1 tbsp palm_oil
+  - 2 onion | en rondelles | in rings
+  - 2 tomato | en quartiers | quartered
+  - 1 carrot | en rondelles | sliced
+  - 1 scotch_bonnet
+  - 120 g okra
+  - 120 g sorrel_leaves
+  - 300 g broken_rice
+  - salt
+steps:
+  - fr: Frottez le tilapia d’ail, de sel et de la moitié du jus des citrons.
+    en: Rub the tilapia with the garlic, salt and half the lemon juice.
+  - fr: Faites suer les oignons 4 min dans l’huile de palme sans les colorer. Ajoutez les tomates, la carotte, le piment entier et de l’eau à hauteur ; laissez bouillir 12 min.
+    en: Sweat the onions in the palm oil for 4 min without colouring. Add the tomatoes, carrot, whole Scotch bonnet and water to cover; boil for 12 min.
+  - fr: Posez le poisson dans le bouillon et pochez-le 15 min à couvert, à feu doux. Finissez avec le reste de citron.
+    en: Lay the fish in the broth, cover and poach on low heat for 15 min. Finish with the remaining lemon.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau. À part, faites bouillir les gombos et l’oseille 10 min, égouttez-les et battez-les en purée.
+    en: Meanwhile, cook the rice under a lid for 18 min in one and a half times its volume of water. Separately, boil the okra and sorrel for 10 min, drain and beat to a purée.
+  - fr: Arrosez le riz de bouillon et servez avec le poisson et la purée verte.
+    en: Moisten the rice with broth and serve with the fish and the green purée.

@@ -1,0 +1,29 @@
+title: {fr: Dibi haoussa, en: Dibi haoussa}
+aliases: [brochettes au kankan]
+summary:
+  fr: Minuscules brochettes roulées dans le kankan, poudre d’arachide pimentée, vendues la nuit à Sandaga.
+  en: Tiny skewers rolled in kankan, a hot peanut powder, sold at night around Sandaga market.
+type: main
+meals: [dinner]
+servings: 4
+minutes: 30
+art: {vessel: board, plating: pile, toppings: [skewer, onion, bread_slice], finish: spice}
+ingredients:
+  - 500 g beef_steak
+  - 60 g roasted_peanuts
+  - 1 tsp chilli_powder
+  - 1 tsp ground_ginger
+  - 1 stock_cube
+  - 1 tbsp vegetable_oil
+  - 2 onion | émincés | sliced
+  - 1 tbsp mustard
+  - 1 baguette
+steps:
+  - fr: Broyez par à-coups les arachides grillées avec le piment, le gingembre et le cube, sans aller jusqu’à la pâte.
+    en: Pulse the roasted peanuts with the chilli, ginger and stock cube, stopping short of a paste.
+  - fr: Coupez le bœuf en lamelles de la taille d’un pouce, embrochez-les, huilez-les et pressez-les dans les deux tiers de la poudre.
+    en: Cut the steak into thumb-sized slivers, skewer them, brush with the oil and press into two thirds of the powder.
+  - fr: Grillez 7 min sur feu vif en retournant les brochettes par poignées.
+    en: Grill over high heat for 7 min, turning the skewers by the handful.
+  - fr: Servez avec les oignons crus mêlés de moutarde, la baguette et le reste de poudre, qui n’a pas touché la viande crue.
+    en: Serve with the raw onions tossed in mustard, the baguette and the remaining powder, which has not touched raw meat.

@@ -1,0 +1,32 @@
+title: {fr: Firire, en: Firire}
+aliases: [firir, poisson frit sauce oignon]
+summary:
+  fr: Poisson frit, sauce aux oignons et salade, le dîner que l’on sauce au pain dans toutes les maisons de Dakar.
+  en: Fried fish, onion sauce and lettuce, the dinner mopped up with bread in every Dakar home.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: enamel, plating: beside, base: baguette, sauce: onion caramel, toppings: [fish, leaves light_green, tomato]}
+ingredients:
+  - 1 kg sea_bream | petites, écaillées et vidées | small, scaled and gutted
+  - 3 clove garlic
+  - 1 tsp black_pepper
+  - 2 tbsp wheat_flour
+  - 6 tbsp vegetable_oil
+  - 4 onion | émincés | sliced
+  - 1 tbsp mustard
+  - 2 tbsp vinegar
+  - 0.5 lettuce
+  - 2 tomato
+  - 1.5 baguette
+  - salt
+steps:
+  - fr: Pilez l’ail avec le poivre et du sel. Incisez les dorades, frottez-les de ce mélange, séchez-les et passez-les dans la farine.
+    en: Pound the garlic with the pepper and salt. Score the bream, rub the mixture in, pat dry and dust with the flour.
+  - fr: Cuisez les oignons 15 min à feu moyen dans un tiers de l’huile, à couvert, avec la moutarde et le vinaigre.
+    en: Cook the onions, covered, in a third of the oil with the mustard and vinegar for 15 min over medium heat.
+  - fr: Pendant ce temps, saisissez le poisson à la poêle dans le reste d’huile bien chaude, 6 min par face, sans le bouger pour garder la peau croustillante.
+    en: Meanwhile, pan-fry the fish in the rest of the oil, very hot, for 6 min a side, leaving it still so the skin crisps.
+  - fr: Tapissez un plat de laitue et de rondelles de tomate, posez le poisson et les oignons dessus et rompez la baguette.
+    en: Line a platter with lettuce and tomato slices, set the fish and onions on it and break the baguette.

@@ -1,0 +1,32 @@
+title: {fr: Gniri bouna, en: Gniri bouna}
+aliases: [ñiiri bunaa, niiri bouna]
+summary:
+  fr: Semoule de maïs cuite avec du poisson séché et de l’arachide, le déjeuner des familles du Fouta.
+  en: Maize grits cooked with dried fish and peanuts, the family lunch of the Fouta.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: calabash, plating: crown, base: couscous gold, toppings: [smoked_fish, beans cream, chilli]}
+ingredients:
+  - 100 g black_eyed_peas
+  - 1.6 l water
+  - 100 g dried_fish
+  - 1 onion | haché | chopped
+  - 1 tbsp soumbala
+  - 1 scotch_bonnet
+  - 80 g peanut_flour
+  - 300 g maize_grits
+  - 1 tbsp ghee
+  - salt
+steps:
+  - fr: Donnez au niébé 10 min de gros bouillons dans l’eau, puis 20 min à feu moyen.
+    en: Give the black-eyed beans 10 min at a hard boil in the water, then 20 min over medium heat.
+  - fr: Pendant ce temps, ramollissez le poisson séché 15 min à l’eau chaude, ôtez ses arêtes et pilez-le avec l’oignon et le soumbala.
+    en: Meanwhile, soften the dried fish in hot water for 15 min, bone it and pound it with the onion and locust beans.
+  - fr: Ajoutez cette pâte, la poudre d’arachide et le piment entier dans la marmite ; cuisez 15 min.
+    en: Add this paste, the ground peanuts and the whole Scotch bonnet to the pot; cook for 15 min.
+  - fr: Sortez le piment, salez et versez la semoule de maïs en tournant. Couvrez 30 min à feu très doux en remuant parfois, jusqu’à ce qu’elle soit tendre et se tienne.
+    en: Take out the chilli, season and stir in the maize grits. Cover for 30 min on very low heat, stirring at times, until tender and holding together.
+  - fr: Arrosez de ghee fondu dans le plat.
+    en: Drizzle with melted ghee in the dish.

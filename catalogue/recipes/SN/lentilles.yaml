@@ -1,0 +1,30 @@
+title: {fr: Lentilles à la dakaroise, en: Dakar lentils}
+summary:
+  fr: Lentilles aux oignons moutardés, un dîner simple que l’on ramasse avec du pain.
+  en: Lentils with mustardy onions, a simple dinner scooped up with bread.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: enamel, plating: beside, base: baguette, sauce: beans brown, toppings: [carrot, onion]}
+ingredients:
+  - 250 g lentils
+  - 2 carrot | en dés | diced
+  - 2 bay_leaf
+  - 2 tbsp vegetable_oil
+  - 3 onion | hachés | chopped
+  - 3 clove garlic | pilé | pounded
+  - 1 tbsp tomato_paste
+  - 1 tbsp mustard
+  - 0.5 tsp black_pepper
+  - 1 baguette
+  - salt
+steps:
+  - fr: Cuisez les lentilles, les carottes et le laurier 25 min dans trois fois leur volume d’eau frémissante.
+    en: Simmer the lentils, carrots and bay leaves for 25 min in three times their volume of water.
+  - fr: Pendant ce temps, dorez les oignons 12 min dans l’huile ; ajoutez l’ail, le concentré de tomate, la moutarde et le poivre pour 2 min.
+    en: Meanwhile, brown the onions in the oil for 12 min; add the garlic, tomato paste, mustard and pepper for 2 min.
+  - fr: Réunissez le tout, salez et laissez épaissir 10 min à feu doux.
+    en: Combine the two, season and let it thicken on low heat for 10 min.
+  - fr: Servez dans un plat creux, la baguette à portée de main.
+    en: Serve in a deep dish, with the baguette within reach.

@@ -1,0 +1,32 @@
+title: {fr: Mafé de légumes, en: Vegetable mafé}
+summary:
+  fr: La sauce d’arachide des jours sans viande, où tubercules et chou cuisent en gros morceaux.
+  en: Peanut sauce for meatless days, with roots and cabbage cooked in large pieces.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: calabash, plating: beside, base: rice, sauce: smooth caramel, toppings: [pumpkin, cabbage, okra, carrot]}
+ingredients:
+  - 120 g peanut_paste
+  - 2 tbsp tomato_paste
+  - 900 ml water | pour la sauce | for the sauce
+  - 1 onion | râpé | grated
+  - 1 tbsp soumbala
+  - 1 turnip
+  - 2 carrot
+  - 250 g cabbage
+  - 300 g pumpkin
+  - 4 okra
+  - 1 scotch_bonnet
+  - 300 g broken_rice
+  - salt
+steps:
+  - fr: Fouettez à froid la pâte d’arachide, le concentré de tomate et l’eau. Ajoutez l’oignon, le soumbala et du sel et amenez à ébullition en remuant.
+    en: Whisk the peanut paste, tomato paste and water together cold. Add the onion, locust beans and salt and stir to the boil.
+  - fr: Plongez-y le navet, les carottes et le chou en gros quartiers et cuisez 20 min à feu moyen.
+    en: Drop in the turnip, carrots and cabbage in big wedges and cook over medium heat for 20 min.
+  - fr: Ajoutez le potiron en cubes, les gombos et le piment entiers. Poursuivez 20 min à feu doux, jusqu’à ce que la sauce luise.
+    en: Add the cubed pumpkin and the whole okra and Scotch bonnet. Go on for 20 min on low heat, until the sauce glistens.
+  - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min dans une fois et demie son volume d’eau ; servez-le sous les légumes.
+    en: Meanwhile, cook the rice tightly covered for 18 min in one and a half times its volume of water; serve it under the vegetables.

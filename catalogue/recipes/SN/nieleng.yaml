@@ -1,0 +1,31 @@
+title: {fr: Niéleng, en: Nieleng}
+aliases: [ñeleng, gneleng]
+summary:
+  fr: Brisures de mil cuites comme un riz avec légumes et arachide, un vieux déjeuner paysan, ici sans poisson.
+  en: Millet grits cooked like rice with vegetables and peanuts, an old farmers’ lunch, here without fish.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+art: {vessel: calabash, plating: crown, base: couscous khaki, toppings: [pumpkin, carrot, okra]}
+ingredients:
+  - 320 g millet_grits
+  - 2 tbsp peanut_oil
+  - 2 onion | hachés | chopped
+  - 3 tomato | écrasées | crushed
+  - 1 tbsp soumbala
+  - 850 ml water
+  - 300 g pumpkin | en morceaux | in pieces
+  - 2 carrot | fendues | split
+  - 4 okra
+  - 60 g peanut_flour
+  - salt
+steps:
+  - fr: Faites revenir les oignons et les tomates 8 min dans l’huile d’arachide. Ajoutez l’eau, le soumbala, le potiron, les carottes, les gombos et du sel, et cuisez 20 min.
+    en: Fry the onions and tomatoes in the peanut oil for 8 min. Add the water, locust beans, pumpkin, carrots, okra and salt, and cook for 20 min.
+  - fr: Pendant ce temps, lavez les brisures de mil et précuisez-les 15 min à la vapeur, au-dessus de la marmite.
+    en: Meanwhile, wash the millet grits and steam them over the pot for 15 min.
+  - fr: Retirez les légumes. Mêlez la poudre d’arachide au bouillon, puis le mil, et laissez gonfler 20 min à couvert sur feu très doux.
+    en: Remove the vegetables. Stir the ground peanuts into the broth, then the millet, and let it swell, covered, on very low heat for 20 min.
+  - fr: Aérez les grains à la fourchette et remettez les légumes dessus.
+    en: Loosen the grains with a fork and put the vegetables back on top.

@@ -1,0 +1,28 @@
+title: {fr: Œufs au plat sauce oignon, en: Fried eggs in onion sauce}
+aliases: [nen ak soble]
+summary:
+  fr: Des œufs cassés sur des oignons vinaigrés, le dîner de dépannage quand il ne reste rien de midi.
+  en: Eggs cracked over vinegared onions, the fallback dinner when nothing is left from lunch.
+type: main
+meals: [breakfast, dinner]
+servings: 4
+minutes: 25
+art: {vessel: skillet, plating: pool, sauce: onion gold, toppings: [poached_egg, bread_slice], finish: spice}
+ingredients:
+  - 4 onion | émincés fin | thinly sliced
+  - 1.5 tbsp vegetable_oil
+  - 2 tsp mustard
+  - 1 tbsp vinegar
+  - 6 egg
+  - 2 pinch chilli_powder
+  - 1 baguette
+  - salt
+steps:
+  - fr: Faites tomber les oignons salés 10 min dans l’huile, à couvert, sur feu moyen.
+    en: Cook down the salted onions in the oil, covered, over medium heat for 10 min.
+  - fr: Ajoutez la moutarde, le vinaigre et un trait d’eau, et laissez dorer 4 min sans couvercle.
+    en: Add the mustard, vinegar and a dash of water, and let them colour uncovered for 4 min.
+  - fr: Ménagez des creux, cassez-y les œufs et couvrez 5 min, jusqu’à ce que les blancs soient pris.
+    en: Make hollows, crack in the eggs and cover for 5 min, until the whites are set.
+  - fr: Poudrez de piment et apportez la poêle à table avec la baguette.
+    en: Dust with the chilli and bring the pan to the table with the baguette.

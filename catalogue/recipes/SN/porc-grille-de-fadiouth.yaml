@@ -1,0 +1,35 @@
+title: {fr: Porc grillé de Fadiouth, en: Fadiouth grilled pork}
+aliases: [mbaam]
+summary:
+  fr: Travers marinés au vinaigre et grillés, le plat des fêtes paroissiales dans l’île aux coquillages.
+  en: Vinegar-marinated ribs off the grill, the dish of parish feasts on the island of shells.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 70
+festive: true
+advance:
+  hours: 6
+  fr: Laissez les travers de porc au frais avec le vinaigre, l’ail écrasé, le poivre, le laurier et du sel.
+  en: Leave the pork ribs in the fridge with the vinegar, crushed garlic, pepper, bay leaves and salt.
+art: {vessel: board, plating: beside, base: baguette, sauce: onion gold, toppings: [chop caramel, chilli]}
+ingredients:
+  - 900 g pork_ribs
+  - 4 tbsp vinegar
+  - 5 clove garlic
+  - 1 tsp black_pepper
+  - 2 bay_leaf
+  - 3 onion | émincés | sliced
+  - 1 tbsp mustard
+  - 2 bird_chilli | hachés | chopped
+  - 1 baguette
+  - salt
+steps:
+  - fr: Mettez le porc et sa marinade dans une cocotte avec un fond d’eau et étuvez 35 min à couvert.
+    en: Put the pork and its marinade in a casserole with a little water and cook, covered, for 35 min.
+  - fr: Égouttez les travers et grillez-les 18 min sur des braises moyennes, jusqu’à ce qu’ils soient croustillants.
+    en: Drain the ribs and grill them over medium embers for 18 min, until crisp.
+  - fr: Pendant ce temps, cuisez les oignons 12 min dans le jus de la cocotte avec la moutarde et les piments.
+    en: Meanwhile, cook the onions in the casserole juices with the mustard and chillies for 12 min.
+  - fr: Tranchez entre les os et servez avec les oignons et la baguette.
+    en: Cut between the bones and serve with the onions and baguette.

@@ -1,0 +1,29 @@
+title: {fr: Riz aux coques du Saloum, en: Saloum cockle rice}
+aliases: [thiébou pagne, ceebu paañ]
+summary:
+  fr: Riz cuit dans le jus des pagnes, les coquillages que les femmes des îles ramassent à marée basse.
+  en: Rice cooked in the liquor of pagne, the clams that island women gather at low tide.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: enamel, plating: crown, base: rice orange, toppings: [mussel beige, pepper green, lime]}
+ingredients:
+  - 1.5 kg clams | dégorgées | purged of sand
+  - 3 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 1 green_pepper | en dés | diced
+  - 3 clove garlic | pilé | pounded
+  - 3 tomato | râpées | grated
+  - 1 scotch_bonnet
+  - 320 g broken_rice
+  - 1 lime
+steps:
+  - fr: Ouvrez les palourdes 6 min à feu vif, à couvert, dans un fond d’eau. Jetez celles qui restent fermées, décoquillez les autres et filtrez le jus dans un linge.
+    en: Steam the clams open in a little water over high heat for 6 min. Discard any that stay shut, shell the rest and strain the liquor through a cloth.
+  - fr: Faites revenir les oignons, le poivron, l’ail et les tomates 10 min dans l’huile.
+    en: Fry the onions, green pepper, garlic and tomatoes in the oil for 10 min.
+  - fr: Allongez le jus d’eau pour obtenir une fois et demie le volume du riz. Versez-le avec le riz et le piment entier, couvrez et cuisez 18 min à feu doux.
+    en: Top up the liquor with water to one and a half times the volume of the rice. Add it with the rice and whole Scotch bonnet, cover and cook on low heat for 18 min.
+  - fr: Enfouissez les coquillages dans le riz 3 min pour les réchauffer et servez avec le citron vert.
+    en: Bury the clams in the rice for 3 min to heat through and serve with the lime.

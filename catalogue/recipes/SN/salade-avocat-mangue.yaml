@@ -1,0 +1,24 @@
+title: {fr: Salade d’avocat et de mangue, en: Avocado and mango salad}
+aliases: [saladu awooka ak mango]
+summary:
+  fr: Une entrée fraîche du début de l’hivernage, quand les mangues de Casamance envahissent les marchés.
+  en: A cool starter for the start of the rains, when Casamance mangoes flood the markets.
+type: starter
+servings: 4
+minutes: 20
+art: {vessel: bowl, plating: pool, base: salad, toppings: [avocado, fruit_cubes orange, orange], finish: herbs}
+ingredients:
+  - 1 mango
+  - 2 avocado
+  - 1 orange
+  - 2 lime
+  - 0.5 green_chilli | haché | chopped
+  - 2 tbsp parsley | ciselé | chopped
+  - salt
+steps:
+  - fr: Pelez l’orange à vif au-dessus d’un saladier et détachez ses quartiers.
+    en: Pare the orange over a bowl and cut out its segments.
+  - fr: Ajoutez au jus recueilli celui des citrons verts, le piment, le persil et du sel.
+    en: To the juice in the bowl add that of the limes, the chilli, parsley and salt.
+  - fr: Tournez-y la mangue et les avocats en gros cubes, avec l’orange, et rafraîchissez 10 min.
+    en: Turn the mango and avocados in it, in large cubes, with the orange, and chill for 10 min.

@@ -1,0 +1,25 @@
+title: {fr: Soow, en: Soow}
+aliases: [sow, lait caillé sucré]
+summary:
+  fr: Lait caillé maison, battu avec du sucre et de la muscade, à boire frais en fin de journée.
+  en: Home-set soured milk, whisked with sugar and nutmeg, to drink cold at the end of the day.
+type: drink
+servings: 6
+minutes: 70
+advance:
+  hours: 10
+  fr: Faites bouillir le lait, laissez-le redescendre à 43 °C, mêlez-y le yaourt et gardez-le couvert au tiède jusqu’à ce qu’il prenne.
+  en: Boil the milk, let it fall to 43 °C, stir in the yoghurt and keep it covered somewhere warm until set.
+art: {vessel: calabash, plating: pool, sauce: frothy white, toppings: [], finish: spice}
+ingredients:
+  - 1 l milk
+  - 1 yoghurt
+  - 80 g sugar
+  - 1 pinch nutmeg
+steps:
+  - fr: Vérifiez que le lait est pris et sent bon l’acidulé, puis mettez-le 1 h au réfrigérateur.
+    en: Check that the milk has set and smells cleanly sour, then refrigerate it for 1 h.
+  - fr: Battez-le 2 min au fouet avec le sucre, jusqu’à ce qu’il soit lisse et buvable.
+    en: Whisk it with the sugar for 2 min, until smooth and drinkable.
+  - fr: Râpez la muscade dessus et servez dans la journée.
+    en: Grate the nutmeg over it and serve the same day.

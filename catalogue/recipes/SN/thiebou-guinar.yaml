@@ -1,0 +1,37 @@
+title: {fr: Thiébou guinar, en: Thiebou guinar}
+aliases: [ceebu ginaar, riz au poulet, thiep poulet]
+summary:
+  fr: Riz cuit dans le bouillon d’un poulet piqué d’ail et de persil, pour le déjeuner du dimanche.
+  en: Rice cooked in the stock of a chicken studded with garlic and parsley, for Sunday lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+festive: true
+art: {vessel: enamel, plating: crown, base: rice gold, toppings: [drumstick, carrot, peas, pepper]}
+ingredients:
+  - 900 g chicken | en morceaux | in pieces
+  - 4 clove garlic
+  - 0.5 bunch parsley
+  - 1 tsp black_pepper
+  - 1 tbsp mustard
+  - 1 tbsp vinegar
+  - 3 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 2 carrot | en dés | diced
+  - 1 red_pepper | en lanières | in strips
+  - 100 g peas
+  - 2 bay_leaf
+  - 350 g broken_rice
+  - salt
+steps:
+  - fr: Écrasez l’ail avec le persil, le poivre et du sel. Piquez-en le poulet, puis frottez-le de moutarde et de vinaigre.
+    en: Crush the garlic with the parsley, black pepper and salt. Push it into cuts in the chicken, then rub on the mustard and vinegar.
+  - fr: Colorez les morceaux 12 min dans l’huile à feu vif ; ajoutez les oignons et laissez-les brunir 6 min.
+    en: Colour the pieces in the oil over high heat for 12 min; add the onions and let them brown for 6 min.
+  - fr: Couvrez d’eau, ajoutez le laurier et les carottes et mijotez 25 min. Sortez le poulet quand son jus est clair.
+    en: Cover with water, add the bay leaves and carrots and simmer for 25 min. Take out the chicken once its juices run clear.
+  - fr: Gardez en bouillon une fois et demie le volume du riz. Versez-y le riz lavé, les petits pois et le poivron, couvrez et laissez 25 min à feu doux.
+    en: Keep one and a half times the rice’s volume in stock. Add the washed rice, peas and red pepper, cover and leave on low heat for 25 min.
+  - fr: Repassez le poulet 5 min sous le gril pour sécher la peau et posez-le sur le riz.
+    en: Crisp the chicken skin under the grill for 5 min and set the pieces on the rice.

@@ -1,0 +1,23 @@
+title: {fr: Thiéré au lait, en: Millet couscous with milk}
+aliases: [cere meew, thiéré mew]
+summary:
+  fr: Couscous de mil arrosé de lait frais, pris le matin à la campagne et pour clore le repas de Tamkharit.
+  en: Millet couscous with fresh milk, eaten on country mornings and to end the Tamkharit meal.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 20
+art: {vessel: calabash, plating: pool, base: couscous beige, toppings: [], finish: sugar}
+ingredients:
+  - 220 g millet_couscous
+  - 250 ml water
+  - 700 ml milk
+  - 2 tbsp sugar
+  - 1 pinch salt
+steps:
+  - fr: Arrosez le couscous de mil de l’eau bouillante salée et couvrez 10 min.
+    en: Pour the boiling salted water over the millet couscous and cover for 10 min.
+  - fr: Défaites les mottes du bout des doigts et répartissez dans des bols.
+    en: Break up the clumps with your fingertips and share among bowls.
+  - fr: Tiédissez le lait 3 min avec le sucre, versez-le dessus et mangez tant que le grain résiste encore un peu.
+    en: Warm the milk with the sugar for 3 min, pour it on and eat while the grain still has a little bite.

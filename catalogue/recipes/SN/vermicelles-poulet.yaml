@@ -1,0 +1,33 @@
+title: {fr: Vermicelles au poulet, en: Steamed vermicelli with chicken}
+aliases: [vermicelle guinar]
+summary:
+  fr: Vermicelles à la vapeur, raisins secs et poulet aux oignons, un classique de la Korité et des réceptions.
+  en: Steamed vermicelli with raisins and chicken in onions, a classic for Korité and receptions.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 80
+festive: true
+art: {vessel: enamel, plating: crown, base: noodles gold, toppings: [drumstick, onion, raisin, olive]}
+ingredients:
+  - 1.4 kg chicken | découpé | jointed
+  - 4 clove garlic | pilé | pounded
+  - 1 tsp black_pepper
+  - 2 tbsp mustard
+  - 2 tbsp vinegar
+  - 4 tbsp vegetable_oil
+  - 7 onion | en dés | diced
+  - 60 g green_olives
+  - 500 g vermicelli
+  - 60 g raisins
+  - 20 g butter
+  - salt
+steps:
+  - fr: Enrobez le poulet d’ail, de poivre, de sel et de la moitié de la moutarde. Dorez-le 15 min à feu vif dans la moitié de l’huile.
+    en: Coat the chicken in the garlic, pepper, salt and half the mustard. Brown it in half the oil over high heat for 15 min.
+  - fr: Ajoutez les oignons, le vinaigre, les olives, le reste de moutarde et un fond d’eau. Mijotez 45 min à couvert, jusqu’à ce que la sauce soit brune et le jus du poulet clair.
+    en: Add the onions, vinegar, olives, remaining mustard and a splash of water. Cover and simmer for 45 min, until the sauce is brown and the chicken juices run clear.
+  - fr: Pendant ce temps, frottez les vermicelles avec le reste d’huile et cuisez-les 15 min à la vapeur. Arrosez-les de la moitié de leur volume d’eau salée, ajoutez les raisins secs et remettez 20 min à la vapeur, en les mouillant encore s’ils restent fermes.
+    en: Meanwhile, rub the vermicelli with the remaining oil and steam for 15 min. Sprinkle with half their volume of salted water, add the raisins and steam for another 20 min, wetting them again if they stay firm.
+  - fr: Démêlez-les à la fourchette avec le beurre et dressez le poulet et ses oignons au sommet.
+    en: Tease them apart with a fork and the butter, and pile the chicken and its onions on top.

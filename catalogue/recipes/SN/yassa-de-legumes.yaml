@@ -1,0 +1,31 @@
+title: {fr: Yassa de légumes, en: Vegetable yassa}
+aliases: [riz sauce oignon]
+summary:
+  fr: Oignons citronnés, carottes et haricots verts sur du riz, l’assiette sans viande des cantines dakaroises.
+  en: Lemony onions, carrots and green beans over rice, the meat-free plate of Dakar canteens.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [carrot, green_beans, olive]}
+ingredients:
+  - 6 onion | en demi-lunes | in half-moons
+  - 3 tbsp vegetable_oil
+  - 3 carrot | en bâtonnets | in batons
+  - 200 g green_beans
+  - 3 clove garlic | haché | chopped
+  - 1 bay_leaf
+  - 1.5 tbsp mustard
+  - 2 lemon
+  - 40 g green_olives
+  - 290 g broken_rice
+  - salt
+steps:
+  - fr: "Laissez les oignons accrocher légèrement dans l’huile, 10 min à feu vif, pour leur donner un goût de grillé."
+    en: Let the onions catch lightly in the oil, 10 min over high heat, to give them a charred note.
+  - fr: Ajoutez les carottes, les haricots verts, l’ail, le laurier, du sel et de l’eau au tiers de la hauteur. Couvrez 18 min à feu doux.
+    en: Add the carrots, green beans, garlic, bay leaf, salt and water to come a third of the way up. Cover for 18 min on low heat.
+  - fr: Pendant ce temps, comptez 18 min pour le riz, à couvert, dans une fois et demie son volume d’eau.
+    en: Meanwhile, allow 18 min for the rice, covered, in one and a half times its volume of water.
+  - fr: Liez les légumes avec la moutarde et le jus des citrons, ajoutez les olives et faites bouillir 3 min avant d’en couvrir le riz.
+    en: Bind the vegetables with the mustard and lemon juice, add the olives and boil for 3 min before spooning over the rice.

@@ -1,0 +1,28 @@
+title: {fr: Huîtres de palétuvier en yassa, en: Mangrove oyster yassa}
+aliases: [yassa yokhoss, yoxos]
+summary:
+  fr: Huîtres rissolées aux oignons et au citron, repas rapide des bolongs de Casamance en saison sèche.
+  en: Oysters fried with onions and lemon, a quick dry-season meal in the creeks of Casamance.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: calabash, plating: beside, base: rice, sauce: onion gold, toppings: [mussel grey, lime yellow]}
+ingredients:
+  - 32 oysters | décoquillées | shucked
+  - 3 tbsp vegetable_oil
+  - 4 onion | émincés fin | thinly sliced
+  - 2 clove garlic | haché | chopped
+  - 2 bird_chilli
+  - 0.5 tsp black_pepper
+  - 2 lemon
+  - 300 g rice
+steps:
+  - fr: Égouttez et séchez les huîtres. Raidissez-les 3 min dans l’huile chaude, puis sortez-les.
+    en: Drain and dry the oysters. Firm them up in the hot oil for 3 min, then take them out.
+  - fr: Mettez à leur place les oignons, l’ail, les piments fendus et le poivre. Cuisez 15 min à feu moyen, avec un peu d’eau, jusqu’à ce que tout soit fondant.
+    en: Put in the onions, garlic, split chillies and pepper. Cook over medium heat with a little water for 15 min, until meltingly soft.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau et égouttez-le.
+    en: Meanwhile, boil the rice in a large pan of water for 12 min and drain it.
+  - fr: Remettez les huîtres avec le jus des citrons, laissez bouillonner 4 min et versez sur le riz.
+    en: Return the oysters with the lemon juice, let them bubble for 4 min and pour over the rice.

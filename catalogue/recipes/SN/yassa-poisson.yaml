@@ -1,0 +1,30 @@
+title: {fr: Yassa au poisson, en: Fish yassa}
+aliases: [yassa jën, yassa dieune]
+summary:
+  fr: Poisson grillé puis couché dans des oignons au citron vert, le yassa des jours ordinaires.
+  en: Grilled fish laid in lime-sharp onions, the everyday yassa.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [fish, lime, chilli]}
+ingredients:
+  - 800 g sea_bream | petites, vidées | small, gutted
+  - 3 lime
+  - 3 clove garlic | écrasé | crushed
+  - 0.5 tsp black_pepper
+  - 5 onion | émincés | sliced
+  - 1 tbsp mustard
+  - 2 tbsp vegetable_oil
+  - 1 scotch_bonnet
+  - 300 g broken_rice
+  - salt
+steps:
+  - fr: Entaillez les dorades et frottez-les d’ail, de poivre, de sel et d’un tiers du jus des citrons verts. Malaxez les oignons avec le reste du jus et la moutarde. Attendez 15 min.
+    en: Slash the bream and rub with the garlic, pepper, salt and a third of the lime juice. Work the remaining juice and the mustard into the onions. Leave for 15 min.
+  - fr: Faites compoter les oignons 20 min dans l’huile à feu moyen avec le piment entier, en mouillant d’un peu d’eau dès qu’ils attachent.
+    en: Stew the onions in the oil with the whole Scotch bonnet over medium heat for 20 min, adding a little water whenever they catch.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, et grillez le poisson 6 min par face.
+    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, and grill the fish for 6 min a side.
+  - fr: Enfouissez le poisson sous les oignons, couvrez 5 min à feu doux et servez sur le riz.
+    en: Bury the fish under the onions, cover for 5 min on low heat and serve on the rice.
