@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 210
 festive: true
-art: {vessel: clay, plating: crown, base: couscous rust, toppings: [meatball tan, chickpeas, chilli green]}
+art: {vessel: clay, plating: crown, base: couscous rust, toppings: [meatball tan]}
 ingredients:
   - 800 g tripe | panse de mouton nettoyée | cleaned sheep’s stomach
   - 300 g lamb_liver | en petits dés | finely diced

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 190
 festive: true
-art: {vessel: plate, plating: crown, base: macaroni orange, toppings: [drumstick, chickpeas, egg]}
+art: {vessel: plate, plating: crown, base: macaroni orange, toppings: [drumstick, chickpeas]}
 ingredients:
   - 320 g fine_semolina
   - 800 g chicken | en morceaux | in pieces

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 95
-art: {vessel: clay, plating: crown, base: rice khaki, toppings: [meat, leaves, chickpeas, carrot]}
+art: {vessel: clay, plating: crown, base: rice khaki, toppings: [meat, leaves, peas, carrot]}
 ingredients:
   - 450 g parboiled_rice
   - 300 g boneless_lamb | en petits dés | finely diced

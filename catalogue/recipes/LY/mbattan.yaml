@@ -1,0 +1,31 @@
+title: {fr: Mbattan, en: Mbattan}
+aliases: [batata mubattana, mubatan]
+summary:
+  fr: Tranches de pomme de terre ouvertes en portefeuille, farcies de viande aux herbes et frites pour les fêtes.
+  en: Potato slices opened like a wallet, stuffed with herby mince and fried for celebrations.
+type: starter
+servings: 6
+minutes: 75
+festive: true
+art: {vessel: plate, plating: pile, toppings: [turnover gold, lime yellow], finish: herbs}
+ingredients:
+  - 900 g potato | grosses | large
+  - 350 g minced_beef
+  - 2 bunch parsley | haché | chopped
+  - 4 spring_onion | hachés | chopped
+  - 2 tsp baharat
+  - 3 egg
+  - 40 g breadcrumbs
+  - 50 g wheat_flour
+  - 1 tbsp tomato_paste
+  - 750 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Coupez les pommes de terre en tranches épaisses d’un doigt et fendez chacune sans aller au bout. Laissez-les s’assouplir 20 min dans de l’eau salée.
+    en: Cut the potatoes into finger-thick slices and split each without going right through. Let them soften in salted water for 20 min.
+  - fr: Mélangez bœuf haché, persil, oignons nouveaux, baharat, chapelure et un tiers des œufs. Bourrez-en les tranches séchées et lissez le bord.
+    en: Mix the minced beef, parsley, spring onions, baharat, breadcrumbs and a third of the eggs. Pack into the dried slices and smooth the edge.
+  - fr: Passez dans la farine, puis dans le reste des œufs battus avec le concentré de tomate. Faites frire 8 min dans l’huile à 165 °C.
+    en: Dip in the flour, then in the remaining eggs beaten with the tomato paste. Fry in the oil at 165 °C for 8 min.
+  - fr: Finissez 12 min au four à 180 °C, à couvert, pour cuire le cœur.
+    en: Finish, covered, in the oven at 180 °C for 12 min to cook the centres.

@@ -1,0 +1,26 @@
+title: {fr: Chakchouka au gueddid, en: Shakshuka with dried meat}
+aliases: [shakshouka bil gideed]
+summary:
+  fr: Œufs pochés dans la tomate avec de la viande séchée, le petit-déjeuner libyen du vendredi.
+  en: Eggs poached in tomato with dried meat, the Libyan Friday breakfast.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 30
+art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [poached_egg, meat dark_brown, chilli green]}
+ingredients:
+  - 100 g dried_beef | en petits morceaux | in small pieces
+  - 5 tomato | en dés | diced
+  - 2 green_chilli | émincés | sliced
+  - 1 onion | haché | chopped
+  - 4 egg
+  - 0.5 tsp turmeric
+  - 2 tbsp olive_oil
+  - 320 g round_bread
+steps:
+  - fr: Rincez le bœuf séché à l’eau bouillante, puis faites-le revenir 4 min dans l’huile avec l’oignon.
+    en: Rinse the dried beef with boiling water, then fry it in the oil with the onion for 4 min.
+  - fr: "Ajoutez tomates, piments et curcuma et couvrez 14 min : la viande s’assouplit et assaisonne la sauce."
+    en: Add the tomatoes, chillies and turmeric and cover for 14 min; the meat softens and flavours the sauce.
+  - fr: Déposez les œufs à la surface, recouvrez 4 min et servez avec le pain quand un voile blanc couvre les jaunes.
+    en: Drop the eggs on the surface, cover again for 4 min and serve with the bread once a white film covers the yolks.

@@ -1,0 +1,30 @@
+title: {fr: Tbeikha au potiron, en: Pumpkin tbeikha}
+aliases: [tbeikhet gara, tabikha]
+summary:
+  fr: Ragoût d’agneau doux et piquant au potiron et aux raisins secs, pour les déjeuners d’automne.
+  en: A sweet and hot lamb stew with pumpkin and raisins, for autumn lunches.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+art: {vessel: clay, plating: pool, sauce: onion rust, toppings: [pumpkin, meat, raisin]}
+ingredients:
+  - 550 g lamb
+  - 800 g pumpkin | en gros cubes | in large cubes
+  - 2 onion | émincés | sliced
+  - 60 g raisins
+  - 2 tbsp tomato_paste
+  - 2 tsp baharat
+  - 1 tsp ground_ginger
+  - 0.5 tsp chilli_powder
+  - 2 tbsp olive_oil
+  - 650 ml water
+  - 350 g round_bread
+  - salt
+steps:
+  - fr: Faites roussir les oignons et l’agneau 10 min dans l’huile. Poudrez de baharat, de gingembre et de piment.
+    en: Brown the onions and lamb well in the oil for 10 min. Dust with the baharat, ginger and chilli powder.
+  - fr: Ajoutez le concentré de tomate, l’eau et du sel, et laissez la viande s’attendrir 50 min sous couvercle.
+    en: Add the tomato paste, water and salt, and let the meat soften under a lid for 50 min.
+  - fr: Posez le potiron et les raisins secs dessus et cuisez 22 min sans remuer, jusqu’à ce que la sauce soit épaisse. Servez avec le pain.
+    en: Set the pumpkin and raisins on top and cook for 22 min without stirring, until the sauce is thick. Serve with the bread.

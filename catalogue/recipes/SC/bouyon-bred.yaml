@@ -1,0 +1,28 @@
+title: {fr: Bouyon bred, en: Bouyon bred}
+aliases: [bouillon brèdes, bouyon bred mouroum]
+summary:
+  fr: Bouillon clair de feuilles de moringa et de poisson frit, dont on arrose le riz du soir.
+  en: A clear broth of moringa leaves and fried fish, ladled over the evening rice.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: clear green, toppings: [leaves, fish_steak]}
+ingredients:
+  - 200 g moringa_leaves
+  - 350 g kingfish | en petites darnes | in small steaks
+  - 1 onion | émincé | sliced
+  - 1 tomato | en quartiers | quartered
+  - 2 clove garlic | pilé | pounded
+  - 15 g ginger | pilé | pounded
+  - 2 tbsp vegetable_oil
+  - 1 l water | bouillante | boiling
+  - 300 g rice
+  - salt
+steps:
+  - fr: Lancez le riz pour 18 min, à couvert, dans deux fois son volume d’eau.
+    en: Start the rice for 18 min, covered, in twice its volume of water.
+  - fr: Pendant ce temps, salez le thazard et faites-le bien dorer 6 min dans l’huile. Ajoutez oignon, ail, gingembre et tomate, puis l’eau mesurée, et laissez bouillir 7 min.
+    en: Meanwhile, salt the kingfish and brown it well in the oil for 6 min. Add the onion, garlic, ginger and tomato, then the measured water, and boil for 7 min.
+  - fr: Jetez-y les feuilles de moringa sans leurs tiges et cuisez 5 min à découvert pour qu’elles restent vertes. Servez sur le riz.
+    en: Throw in the moringa leaves without their stalks and cook, uncovered, for 5 min so that they stay green. Serve over the rice.

@@ -1,0 +1,31 @@
+title: {fr: Marqa zitoun, en: Tunisian olive stew}
+aliases: [market zitoun]
+summary:
+  fr: Boulettes à la menthe séchée et olives vertes en sauce tomate, un plat des dîners de ramadan.
+  en: Meatballs with dried mint and green olives in tomato sauce, a dish for Ramadan dinners.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: plate, plating: pool, sauce: smooth red, toppings: [olive, meatball], finish: herbs}
+ingredients:
+  - 400 g minced_beef
+  - 200 g green_olives | dénoyautées | pitted
+  - 1 onion | haché fin | finely chopped
+  - 0.5 bunch parsley | haché | chopped
+  - 2 tsp dried_mint
+  - 2 tsp tabil
+  - 3 tbsp tomato_paste
+  - 1 tsp harissa
+  - 2 tbsp olive_oil
+  - 550 ml water
+  - 1.5 baguette
+steps:
+  - fr: Blanchissez les olives 5 min et jetez leur eau.
+    en: Blanch the olives for 5 min and throw away their water.
+  - fr: Pétrissez le bœuf haché avec le persil, la menthe séchée, le tabil et la moitié de l’oignon. Faites des boulettes à peine plus grosses que les olives.
+    en: Knead the minced beef with the parsley, dried mint, tabil and half the onion. Make balls barely bigger than the olives.
+  - fr: Faites revenir le reste d’oignon dans l’huile, ajoutez le concentré de tomate, la harissa et l’eau, et cuisez 10 min.
+    en: Fry the remaining onion in the oil, add the tomato paste, harissa and water, and cook for 10 min.
+  - fr: Laissez-y mijoter boulettes et olives 22 min, jusqu’à ce que la sauce soit nappante. Servez avec la baguette.
+    en: Simmer the meatballs and olives in it for 22 min, until the sauce coats them. Serve with the baguette.

@@ -1,0 +1,33 @@
+title: {fr: Tbikha aux blettes, en: Chard and chickpea tbikha}
+aliases: [tbikhet khodra, marqa khodra]
+summary:
+  fr: Potée rouge de verdure, de navets et de pois chiches, le plat sans viande des midis d’hiver.
+  en: A red pot of greens, turnips and chickpeas, the meatless dish of winter lunchtimes.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: clay, plating: pool, sauce: leafy dark_green red, toppings: [chickpeas, carrot, roots]}
+ingredients:
+  - 600 g chard
+  - 1 bunch parsley
+  - 2 turnip | en cubes | cubed
+  - 2 carrot | en rondelles | sliced
+  - 1 tin tinned_chickpeas | égouttés | drained
+  - 1 onion | haché | chopped
+  - 2 tbsp tomato_paste
+  - 2 tsp harissa
+  - 2 tsp tabil
+  - 3.5 tbsp olive_oil
+  - 500 ml water
+  - 280 g round_bread
+  - salt
+steps:
+  - fr: Coupez les côtes des blettes en dés ; ciselez leur vert avec le persil.
+    en: Dice the chard stalks; shred the leaves with the parsley.
+  - fr: Faites revenir les côtes et l’oignon 6 min dans l’huile, puis ajoutez concentré de tomate, harissa et tabil.
+    en: Fry the stalks and onion in the oil for 6 min, then add the tomato paste, harissa and tabil.
+  - fr: Versez navets, carottes, pois chiches et eau, salez et entassez la verdure dessus. Couvrez 25 min.
+    en: Tip in the turnips, carrots, chickpeas and water, season and heap the greens on top. Cover for 25 min.
+  - fr: Mélangez et laissez réduire 10 min, jusqu’à ce que la sauce ne coule plus du pain qu’on y trempe.
+    en: Stir and reduce for 10 min, until the sauce no longer drips from the bread you dip in it.
