@@ -1,5 +1,4 @@
 title: {fr: Foie grillé de la Tabaski, en: Tabaski grilled liver}
-aliases: [res]
 summary:
   fr: Le foie du mouton, premier morceau grillé le matin de la fête et mangé dans du pain.
   en: The sheep’s liver, the first cut grilled on the morning of the feast, eaten in bread.

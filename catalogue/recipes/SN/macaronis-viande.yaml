@@ -1,5 +1,4 @@
 title: {fr: Macaronis à la viande, en: Macaroni with beef and onions}
-aliases: [makaroni yapp]
 summary:
   fr: Pâtes finies dans une sauce brune au bœuf et aux oignons, un dîner de semaine que réclament les enfants.
   en: Pasta finished in a brown beef and onion sauce, a weeknight dinner that children ask for.

@@ -1,5 +1,4 @@
 title: {fr: Nougat d’arachide, en: Kaolack peanut brittle}
-aliases: [guerté nougat]
 summary:
   fr: Plaques cassantes de caramel et d’arachides, tendues aux fenêtres des cars sur la route de Kaolack.
   en: Snappy slabs of caramel and peanuts, held up to bus windows on the Kaolack road.

@@ -1,5 +1,4 @@
 title: {fr: Œufs au plat sauce oignon, en: Fried eggs in onion sauce}
-aliases: [nen ak soble]
 summary:
   fr: Des œufs cassés sur des oignons vinaigrés, le dîner de dépannage quand il ne reste rien de midi.
   en: Eggs cracked over vinegared onions, the fallback dinner when nothing is left from lunch.

@@ -1,5 +1,4 @@
 title: {fr: Pain au chocolat d’arachide, en: Peanut chocolate baguette}
-aliases: [mburu sokola]
 summary:
   fr: La pâte à tartiner d’arachide et de cacao que le boutiquier étale sur le pain des écoliers, faite à la maison.
   en: The peanut and cocoa spread that shopkeepers put on schoolchildren’s bread, made at home.

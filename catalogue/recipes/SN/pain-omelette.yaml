@@ -1,5 +1,4 @@
 title: {fr: Pain omelette, en: Tangana omelette baguette}
-aliases: [mburu nen]
 summary:
   fr: Omelette aux oignons et aux dés de pomme de terre pliée dans le pain, servie dès l’aube dans les tanganas.
   en: An onion and diced potato omelette folded into bread, served from dawn at tangana stalls.

@@ -1,5 +1,4 @@
 title: {fr: Pain thon, en: Spicy tuna baguette}
-aliases: [mburu ton]
 summary:
   fr: Pâte de thon rouge et piquante tartinée dans la baguette, le sandwich de la récréation.
   en: A red, fiery tuna spread in a baguette, the sandwich of the school break.

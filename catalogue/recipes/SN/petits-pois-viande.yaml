@@ -1,5 +1,4 @@
 title: {fr: Petits pois à la viande, en: Peas with lamb}
-aliases: [petit pois yapp]
 summary:
   fr: Petits pois mijotés avec du mouton et beaucoup d’oignons, un dîner courant du ramadan.
   en: Peas simmered with lamb and plenty of onions, a common Ramadan dinner.

@@ -1,5 +1,5 @@
 title: {fr: Poulet rôti de la Korité, en: Korité roast chicken}
-aliases: [guinar rôti, poulet rôti sénégalais]
+aliases: [poulet rôti sénégalais]
 summary:
   fr: Poulet farci de persillade sous la peau et rôti sur des pommes de terre, pour la fin du ramadan et le réveillon.
   en: Chicken with parsley paste under its skin, roasted over potatoes for the end of Ramadan and New Year’s Eve.

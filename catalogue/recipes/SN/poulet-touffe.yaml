@@ -1,5 +1,5 @@
 title: {fr: Poulet touffé, en: Smothered chicken (touffé)}
-aliases: [toufé, tufe ginaar]
+aliases: [toufé]
 summary:
   fr: Poulet cuit à l’étouffée dans le seul jus de ses oignons, sans friture, pour un dîner facile à digérer.
   en: Chicken smothered in nothing but its onions’ juice, with no frying, for an easily digested dinner.

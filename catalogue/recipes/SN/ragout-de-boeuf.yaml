@@ -1,5 +1,5 @@
 title: {fr: Ragoût de bœuf dakarois, en: Dakar beef ragout}
-aliases: [ragou, ragoût yapp]
+aliases: [ragou]
 summary:
   fr: Bœuf et pommes de terre dans une sauce brune moutardée, mangés au pain les soirs frais.
   en: Beef and potatoes in a brown mustard gravy, eaten with bread on cool evenings.

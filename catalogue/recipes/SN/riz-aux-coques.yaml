@@ -1,5 +1,5 @@
 title: {fr: Riz aux coques du Saloum, en: Saloum cockle rice}
-aliases: [thiébou pagne, ceebu paañ]
+aliases: [thiébou pagne]
 summary:
   fr: Riz cuit dans le jus des pagnes, les coquillages que les femmes des îles ramassent à marée basse.
   en: Rice cooked in the liquor of pagne, the clams that island women gather at low tide.

@@ -1,5 +1,4 @@
 title: {fr: Vermicelles au poulet, en: Steamed vermicelli with chicken}
-aliases: [vermicelle guinar]
 summary:
   fr: Vermicelles à la vapeur, raisins secs et poulet aux oignons, un classique de la Korité et des réceptions.
   en: Steamed vermicelli with raisins and chicken in onions, a classic for Korité and receptions.
