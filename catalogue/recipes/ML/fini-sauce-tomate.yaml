@@ -1,0 +1,26 @@
+title: {fr: Fini à la sauce tomate, en: Fonio with tomato sauce}
+aliases: [foyo, fonio malien]
+summary:
+  fr: Fonio rendu moelleux par un peu de gombo, sous une sauce de tomates fraîches, un dîner qui ne pèse pas.
+  en: Fonio softened with a little okra, under a fresh tomato sauce, a dinner that sits lightly.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: couscous cream, sauce: chunky red, toppings: [okra]}
+ingredients:
+  - 6 tomato | concassées | chopped
+  - 5 shallot | émincées | sliced
+  - 3 tbsp vegetable_oil
+  - 1 tbsp soumbala
+  - 1 sprig celery | haché | chopped
+  - 320 g fonio | précuit | precooked
+  - 4 okra | en fines rondelles | thinly sliced
+  - salt
+steps:
+  - fr: Attendrissez les échalotes 3 min dans l’huile. Ajoutez les tomates, le soumbala écrasé, le céleri et du sel et laissez bouillonner 17 min.
+    en: Soften the shallots in the oil for 3 min. Add the tomatoes, crushed locust beans, celery and salt and let it bubble for 17 min.
+  - fr: Pendant ce temps, faites bouillir les gombos 5 min dans deux fois le volume du fonio en eau. Versez-y le fonio, couvrez, et laissez 2 min sur le feu puis 6 min à côté.
+    en: Meanwhile, boil the okra for 5 min in twice the fonio’s volume of water. Stir in the fonio, cover, and leave for 2 min on the heat and 6 min off it.
+  - fr: Aérez le fonio en y écrasant les gombos et servez avec la sauce.
+    en: Fluff the fonio, crushing the okra through it, and serve with the sauce.

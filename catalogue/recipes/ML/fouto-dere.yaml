@@ -1,0 +1,28 @@
+title: {fr: Fouto et déré, en: Futo with dere}
+aliases: [futo, déré, couscous soninké]
+summary:
+  fr: Couscous soninké et sa sauce de feuilles de niébé à l’arachide, chaque soir dans la région de Kayes.
+  en: Soninke couscous with its sauce of cowpea leaves and peanuts, eaten nightly around Kayes.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 60
+art: {vessel: calabash, plating: beside, base: couscous beige, sauce: leafy green, toppings: [peanut]}
+ingredients:
+  - 350 g cowpea_leaves
+  - 120 g raw_peanuts
+  - 1 onion
+  - 1 dried_chilli
+  - 900 ml water | pour la sauce | for the sauce
+  - 300 g millet_couscous
+  - 2 tsp dried_okra | en poudre | ground
+  - salt
+steps:
+  - fr: Hachez les feuilles de niébé aussi fin que possible et faites-les bouillir 15 min dans l’eau.
+    en: Chop the cowpea leaves as finely as you can and boil them in the water for 15 min.
+  - fr: Pilez les arachides crues en farine, puis l’oignon et le piment. Versez sur les feuilles, salez et cuisez 30 min à feu doux, jusqu’à une sauce vert pâle et onctueuse.
+    en: Pound the raw peanuts to a meal, then the onion and chilli. Tip onto the leaves, season and cook on low heat for 30 min, to a pale green, velvety sauce.
+  - fr: Pendant ce temps, réhydratez le couscous de mil avec son volume d’eau, chauffez-le 12 min à la vapeur et poudrez-le de gombo séché.
+    en: Meanwhile, rehydrate the millet couscous with its own volume of water, steam it for 12 min and dust it with the dried okra.
+  - fr: Versez le déré dessus et mélangez à la main, chacun de son côté du plat.
+    en: Pour the dere over and mix by hand, each on their own side of the dish.

@@ -1,0 +1,24 @@
+title: {fr: Moni, en: Moni}
+aliases: [mɔni, bouillie de mil malienne]
+summary:
+  fr: Bouillie acidulée aux perles de mil roulées à la main, bue à la louche de calebasse chaque matin.
+  en: A tangy porridge of hand-rolled millet pearls, sipped from a gourd ladle every morning.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 35
+art: {vessel: calabash, plating: pool, base: porridge grey, toppings: []}
+ingredients:
+  - 240 g millet_flour
+  - 1.5 l water
+  - 30 g tamarind
+  - 70 g sugar
+steps:
+  - fr: Faites tremper le tamarin dans un peu de l’eau, chaude. Mettez de côté une poignée de farine de mil.
+    en: Soak the tamarind in a little of the water, hot. Set aside a handful of the millet flour.
+  - fr: Humectez le reste goutte à goutte en le roulant sous les doigts, jusqu’à obtenir des perles grosses comme des grains de poivre.
+    en: Dampen the rest drop by drop, rolling it under your fingers, until you have pearls the size of peppercorns.
+  - fr: Semez-les dans l’eau bouillante et cuisez 12 min à feu moyen ; elles remontent quand elles sont prêtes.
+    en: Scatter them into the boiling water and cook over medium heat for 12 min; they rise when ready.
+  - fr: Délayez la farine réservée dans le jus de tamarin filtré, versez, faites bouillir 5 min et ajoutez le sucre.
+    en: Slake the reserved flour in the strained tamarind juice, pour it in, boil for 5 min and add the sugar.

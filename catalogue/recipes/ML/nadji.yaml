@@ -1,0 +1,31 @@
+title: {fr: Nadji, en: Nadji}
+aliases: [naji, sauce claire malienne]
+summary:
+  fr: Sauce claire de bœuf et de légumes, le déjeuner léger qui repose de la sauce arachide.
+  en: A thin beef and vegetable sauce, the light lunch that gives a rest from peanut sauce.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+art: {vessel: clay, plating: beside, base: rice, sauce: clear rust, toppings: [meat, pumpkin, okra]}
+ingredients:
+  - 500 g beef_on_bone
+  - 1 tbsp vegetable_oil
+  - 4 tomato | écrasées | crushed
+  - 5 shallot | pilées | pounded
+  - 1.2 l water | pour la sauce | for the sauce
+  - 1 tbsp soumbala
+  - 250 g pumpkin | en morceaux | in pieces
+  - 6 okra
+  - 1 sprig celery
+  - 300 g rice
+  - salt
+steps:
+  - fr: Faites à peine colorer le bœuf 5 min dans l’huile, puis laissez-y fondre les tomates et les échalotes 5 min.
+    en: Barely colour the beef in the oil for 5 min, then let the tomatoes and shallots melt with it for 5 min.
+  - fr: Versez l’eau, salez et laissez frémir 50 min avec le soumbala.
+    en: Pour in the water, season and simmer with the locust beans for 50 min.
+  - fr: "Ajoutez le potiron, les gombos entiers et le céleri pour 22 min. Ne faites pas réduire : la sauce reste un bouillon."
+    en: Add the pumpkin, whole okra and celery for 22 min. Do not reduce it; the sauce stays a broth.
+  - fr: Pendant ce temps, cuisez le riz 18 min sous couvercle dans le double de son volume d’eau, puis arrosez-le copieusement.
+    en: Meanwhile, cook the rice under a lid for 18 min in double its volume of water, then douse it generously.

@@ -1,0 +1,28 @@
+title: {fr: Ngomi, en: Ngomi}
+aliases: [froufrou, furufuru, gnomi, maasa]
+summary:
+  fr: Galettes levées de mil et de riz, dorées dans une plaque à alvéoles à l’aube et pendant le ramadan.
+  en: Risen millet and rice cakes, browned in a dimpled pan at dawn and during Ramadan.
+type: breakfast
+meals: [breakfast]
+servings: 6
+minutes: 35
+advance:
+  hours: 8
+  fr: Cuisez un tiers de la farine de riz en bouillie avec la moitié de l’eau. Une fois tiède, battez-y le reste, la farine de mil, l’eau restante et la levure ; couvrez pour la nuit.
+  en: Cook a third of the rice flour to a gruel with half the water. Once lukewarm, beat in the rest, the millet flour, remaining water and yeast; cover overnight.
+art: {vessel: enamel, plating: pile, toppings: [round_pancake tan], finish: sugar}
+ingredients:
+  - 250 g millet_flour
+  - 120 g rice_flour
+  - 500 ml water
+  - 0.5 tsp dried_yeast
+  - 60 g sugar
+  - 5 tbsp shea_butter
+steps:
+  - fr: Ajoutez les deux tiers du sucre à la pâte, qui doit être bulleuse et couler en ruban.
+    en: Stir two thirds of the sugar into the batter, which should be bubbly and fall in a ribbon.
+  - fr: Faites fondre un peu de beurre de karité dans chaque creux d’une poêle à alvéoles, sur feu moyen, et remplissez-les aux trois quarts.
+    en: Melt a little shea butter in each hollow of a dimpled pan over medium heat and fill them three quarters full.
+  - fr: Quand le dessus est criblé de trous, après 3 min, retournez les galettes pour 2 min. Poudrez du reste de sucre.
+    en: When the tops are riddled with holes, after 3 min, turn the cakes for 2 min. Dust with the remaining sugar.

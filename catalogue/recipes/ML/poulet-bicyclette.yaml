@@ -1,0 +1,31 @@
+title: {fr: Poulet bicyclette aux petits pois, en: Village chicken with peas}
+aliases: [shè]
+summary:
+  fr: Poulet fermier poché puis rissolé, servi sur des petits pois pour le réveillon du 31 décembre à Bamako.
+  en: Free-range chicken poached and then browned, served on peas for New Year’s Eve in Bamako.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+festive: true
+art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion]}
+ingredients:
+  - 1.1 kg chicken | fermier, en quarts | free-range, quartered
+  - 4 clove garlic | pilé | pounded
+  - 2 sprig celery
+  - 1 tbsp mustard
+  - 1 tsp black_pepper
+  - 3 tbsp vegetable_oil
+  - 3 onion | en rondelles | in rings
+  - 500 g peas
+  - 1 baguette
+  - salt
+steps:
+  - fr: Pochez le poulet 35 min à couvert dans peu d’eau salée, avec le céleri et la moitié de l’ail, jusqu’à ce que son jus soit clair.
+    en: Poach the chicken, covered, in a little salted water with the celery and half the garlic for 35 min, until its juices run clear.
+  - fr: Séchez-le, enduisez-le de moutarde, de poivre et du reste d’ail, et rissolez-le 12 min dans l’huile.
+    en: Dry it, coat with the mustard, pepper and remaining garlic, and brown it in the oil for 12 min.
+  - fr: Remplacez-le par les oignons, 6 min, puis ajoutez les petits pois et du bouillon à mi-hauteur pour 12 min.
+    en: Swap it for the onions, 6 min, then add the peas and enough stock to half cover for 12 min.
+  - fr: Reposez le poulet dessus et servez avec la baguette.
+    en: Put the chicken back on top and serve with the baguette.

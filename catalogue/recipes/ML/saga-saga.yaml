@@ -1,0 +1,31 @@
+title: {fr: Saga saga, en: Saga saga}
+aliases: [saka saka malien, sauce feuilles de patate]
+summary:
+  fr: Feuilles de patate douce fondues avec du bœuf et du poisson fumé, un déjeuner d’hivernage à Bamako et Sikasso.
+  en: Sweet potato leaves cooked down with beef and smoked fish, a rainy-season lunch in Bamako and Sikasso.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 95
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green gold, toppings: [meat, aubergine light_green]}
+ingredients:
+  - 400 g beef | en cubes | cubed
+  - 3 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 2 tomato | concassées | chopped
+  - 500 g sweet_potato_leaves
+  - 80 g smoked_catfish | émietté | flaked
+  - 2 african_aubergine | en moitiés | halved
+  - 1 tbsp soumbala
+  - 2 tbsp peanut_paste
+  - 320 g rice
+  - salt
+steps:
+  - fr: Saisissez le bœuf dans l’huile avec les oignons et les tomates, 10 min à feu vif. Recouvrez d’eau et cuisez 30 min.
+    en: Sear the beef in the oil with the onions and tomatoes, 10 min over high heat. Cover with water and cook for 30 min.
+  - fr: Pendant ce temps, lavez les feuilles de patate douce, serrez-les en bottes et coupez-les en rubans.
+    en: Meanwhile, wash the sweet potato leaves, bunch them tightly and cut into ribbons.
+  - fr: Ajoutez-les avec le silure fumé, les aubergines, le soumbala, la pâte d’arachide et du sel. Laissez réduire 40 min à découvert, jusqu’à entendre la sauce grésiller.
+    en: Add them with the smoked catfish, aubergines, locust beans, peanut paste and salt. Reduce uncovered for 40 min, until you hear the sauce sizzle.
+  - fr: Pendant ce temps, laissez le riz boire le double de son volume d’eau, 18 min à feu doux. Servez-le sous les feuilles.
+    en: Meanwhile, let the rice drink double its volume of water, 18 min on low heat. Serve it under the greens.

@@ -1,0 +1,30 @@
+title: {fr: Salade du soir bamakoise, en: Bamako evening salad}
+aliases: [salati]
+summary:
+  fr: Laitue des berges du Niger, betterave et plantain tiède, que les vendeuses composent à la nuit tombée.
+  en: Lettuce from the banks of the Niger with beetroot and warm plantain, put together by sellers after dark.
+type: main
+meals: [dinner]
+servings: 4
+minutes: 25
+art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, roots crimson, cucumber, onion]}
+ingredients:
+  - 2 ripe_plantain
+  - 4 tbsp vegetable_oil
+  - 1 lettuce
+  - 1 beetroot | cuite | cooked
+  - 1 cucumber
+  - 1 onion
+  - 1 clove garlic | écrasé | crushed
+  - 2 tbsp vinegar
+  - 1 baguette
+  - salt
+steps:
+  - fr: Poêlez les plantains en dés 8 min dans la moitié de l’huile, jusqu’à ce qu’ils caramélisent.
+    en: Pan-fry the diced plantains in half the oil for 8 min, until they caramelise.
+  - fr: Lavez la laitue feuille à feuille et émincez la betterave, le concombre et l’oignon.
+    en: Wash the lettuce leaf by leaf and slice the beetroot, cucumber and onion.
+  - fr: Brassez les crudités à la main avec l’ail, le vinaigre, du sel et le reste d’huile.
+    en: Toss the salad by hand with the garlic, vinegar, salt and remaining oil.
+  - fr: Jetez le plantain tiède dessus et mangez aussitôt, avec la baguette.
+    en: Throw the warm plantain on top and eat straight away, with the baguette.

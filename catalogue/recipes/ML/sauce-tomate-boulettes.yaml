@@ -1,0 +1,31 @@
+title: {fr: Riz sauce tomate aux boulettes, en: Rice with meatballs in tomato sauce}
+aliases: [tamati na]
+summary:
+  fr: Boulettes de bœuf pilé au céleri, pochées dans une sauce rouge, un déjeuner de famille à Bamako.
+  en: Balls of beef pounded with celery and poached in a red sauce, a family lunch in Bamako.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball, pepper green]}
+ingredients:
+  - 400 g minced_beef
+  - 2 sprig celery
+  - 3 clove garlic
+  - 0.5 tsp black_pepper
+  - 2 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 6 tomato | mixées | puréed
+  - 1 tbsp tomato_paste
+  - 1 green_pepper | en quartiers | quartered
+  - 320 g rice
+  - salt
+steps:
+  - fr: Pilez le céleri, l’ail, le poivre et du sel, puis le bœuf haché avec eux jusqu’à ce qu’il colle. Façonnez de petites boulettes.
+    en: Pound the celery, garlic, black pepper and salt, then the minced beef with them until sticky. Shape into small balls.
+  - fr: Cuisez les oignons, les tomates et le concentré 15 min dans l’huile, jusqu’à un rouge foncé. Allongez d’autant d’eau.
+    en: Cook the onions, tomatoes and tomato paste in the oil for 15 min, to a deep red. Thin with as much water again.
+  - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez 25 min, sans remuer au début.
+    en: Lower the meatballs and green pepper into the simmering sauce and leave for 25 min, without stirring at first.
+  - fr: Pendant ce temps, donnez au riz 18 min à couvert dans deux fois son volume d’eau, puis répartissez les boulettes dessus.
+    en: Meanwhile, give the rice 18 min under a lid in twice its volume of water, then share the meatballs over it.

@@ -1,0 +1,23 @@
+title: {fr: Séri, en: Seri}
+aliases: [malo seri, bouillie de riz malienne]
+summary:
+  fr: Bouillie de riz en grains, cuite à l’eau et blanchie de lait caillé, pour le matin ou un soir léger.
+  en: A grainy rice porridge cooked in water and whitened with soured milk, for the morning or a light evening.
+type: breakfast
+meals: [breakfast]
+servings: 4
+minutes: 35
+art: {vessel: calabash, plating: pool, base: porridge white, toppings: [], finish: sugar}
+ingredients:
+  - 200 g broken_rice
+  - 1.3 l water
+  - 50 g sugar
+  - 400 ml soured_milk
+  - 1 pinch salt
+steps:
+  - fr: Mettez le riz à peine rincé dans l’eau salée et faites-le bouillir 25 min à découvert.
+    en: Put the barely rinsed rice in the salted water and boil it uncovered for 25 min.
+  - fr: Tournez un fouet entre vos paumes dans la marmite pour briser une partie des grains et lier le liquide.
+    en: Spin a whisk between your palms in the pot to break some of the grains and thicken the liquid.
+  - fr: Ajoutez le sucre, laissez tiédir 5 min et versez le lait caillé dans les bols.
+    en: Add the sugar, cool for 5 min and pour the soured milk into the bowls.

@@ -1,0 +1,35 @@
+title: {fr: Toukassou, en: Toukassou}
+aliases: [tukasu, toucassou]
+summary:
+  fr: Grosses boules de pâte levée cuites à même un ragoût de mouton aux dattes, le plat d’honneur de Tombouctou.
+  en: Large yeast dumplings cooked right in a mutton and date stew, Timbuktu’s dish of honour.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 150
+festive: true
+art: {vessel: pot, plating: pool, sauce: smooth brown, toppings: [bun tan, meat, date]}
+ingredients:
+  - 300 g wheat_flour
+  - 200 g wholemeal_flour
+  - 1 sachet dried_yeast
+  - 310 ml water | pour la pâte | for the dough
+  - 1 kg lamb | en morceaux | in pieces
+  - 2 tbsp ghee
+  - 4 onion | hachés | chopped
+  - 70 g tomato_paste
+  - 8 dates | écrasées | mashed
+  - 2 tsp cumin
+  - 1 tsp aniseed
+  - 1 tsp cinnamon
+  - 1 tsp black_pepper
+  - salt
+steps:
+  - fr: Faites une pâte ferme avec la farine de blé, la farine complète, la levure, l’eau et du sel. Divisez-la en boules grosses comme le poing et laissez lever 1 h 15.
+    en: Make a firm dough of the wheat flour, wholemeal flour, yeast, water and salt. Divide into fist-sized balls and leave to rise for 1 h 15.
+  - fr: Pendant ce temps, faites roussir le mouton et les oignons 15 min dans le ghee, dans une large marmite. Ajoutez le concentré de tomate, les dattes, le cumin, l’anis, la cannelle, le poivre et du sel, couvrez d’eau de trois doigts et cuisez 50 min.
+    en: Meanwhile, brown the lamb and onions in the ghee in a wide pot for 15 min. Add the tomato paste, dates, cumin, aniseed, cinnamon, pepper and salt, cover with water by three fingers and cook for 50 min.
+  - fr: Posez les boules sur la viande, à demi immergées. Fermez bien et laissez frémir 25 min.
+    en: Sit the dumplings on the meat, half submerged. Close tightly and simmer for 25 min.
+  - fr: Retournez-les et poursuivez 15 min, jusqu’à ce que la mie soit cuite au centre. Fendez-les et arrosez-les de sauce.
+    en: Turn them and go on for 15 min, until the crumb is cooked in the centre. Split them and soak with sauce.
