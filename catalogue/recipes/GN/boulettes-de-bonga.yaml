@@ -1,0 +1,30 @@
+title: {fr: Boulettes de bonga, en: Bonga fish balls}
+aliases: [sauce boulettes]
+summary:
+  fr: Le poisson le moins cher du port, pilé avec un peu d’arachide, frit et mis en sauce pour le déjeuner.
+  en: The cheapest fish in the harbour, pounded with a little peanut, fried and sauced for lunch.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 70
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [meatball brown, aubergine]}
+ingredients:
+  - 900 g bonga
+  - 4 spring_onion
+  - 2 bird_chilli
+  - 1.5 tbsp peanut_paste
+  - 5 tbsp vegetable_oil
+  - 2 onion | pilés | pounded
+  - 4 tomato | pilées | pounded
+  - 1 aubergine | en cubes | cubed
+  - 320 g parboiled_rice
+  - salt
+steps:
+  - fr: Ouvrez les ethmaloses et raclez la chair à la cuillère, en laissant les arêtes. Pilez-la longuement avec les oignons verts, les piments, la pâte d’arachide et du sel.
+    en: Open the bonga and scrape off the flesh with a spoon, leaving the bones. Pound it at length with the spring onions, chillies, peanut paste and salt.
+  - fr: Formez des boulettes un peu ovales et brunissez-les 8 min dans l’huile. Sortez-les.
+    en: Shape slightly oval balls and brown them in the oil for 8 min. Take them out.
+  - fr: Faites frire les oignons, les tomates et l’aubergine 8 min, couvrez d’eau, remettez les boulettes et mijotez 22 min.
+    en: Fry the onions, tomatoes and aubergine for 8 min, cover with water, return the balls and simmer for 22 min.
+  - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à feu doux dans deux fois son volume d’eau."
+    en: Meanwhile, make the rice to go with them, 22 min on low heat in twice its volume of water.

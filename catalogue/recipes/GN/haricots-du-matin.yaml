@@ -1,0 +1,25 @@
+title: {fr: Haricots-mayonnaise du matin, en: Morning beans with mayonnaise}
+summary:
+  fr: Une assiette de haricots blancs, d’oignon cru et de mayonnaise, que les chauffeurs de taxi-moto saucent au pain.
+  en: A plate of white beans, raw onion and mayonnaise, which motorbike taxi riders mop up with bread.
+type: breakfast
+meals: [breakfast, dinner]
+servings: 4
+minutes: 20
+art: {vessel: enamel, plating: beside, base: baguette, sauce: beans orange, toppings: [onion]}
+ingredients:
+  - 2 tin tinned_white_beans | rincés | rinsed
+  - 1 onion | émincé | sliced
+  - 1 tbsp vegetable_oil
+  - 2 tomato | râpées | grated
+  - 2 pinch black_pepper
+  - 2 tbsp mayonnaise
+  - 1 baguette
+  - salt
+steps:
+  - fr: Faites frire la moitié de l’oignon et les tomates 5 min dans l’huile.
+    en: Fry half the onion and the tomatoes in the oil for 5 min.
+  - fr: Ajoutez les haricots blancs, le poivre, du sel et un fond d’eau, et laissez-les s’imprégner 8 min à feu doux.
+    en: Add the white beans, pepper, salt and a splash of water, and let them take up the flavour on low heat for 8 min.
+  - fr: Servez avec le reste d’oignon cru, une cuillerée de mayonnaise et un morceau de baguette.
+    en: Serve with the remaining raw onion, a blob of mayonnaise and a piece of baguette.

@@ -1,0 +1,30 @@
+title: {fr: Kansiyé, en: Kansiye}
+summary:
+  fr: Ragoût soussou de bœuf à l’arachide, court et parfumé de thym et de girofle, servi au déjeuner sur la côte.
+  en: A thick Susu beef and peanut stew scented with thyme and clove, served for lunch on the coast.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 90
+art: {vessel: calabash, plating: beside, base: rice, sauce: smooth brown, toppings: [meat], finish: herbs}
+ingredients:
+  - 500 g beef | en petits cubes | in small cubes
+  - 2 tbsp vegetable_oil
+  - 2 onion | hachés | chopped
+  - 3 clove garlic | haché | chopped
+  - 3 sprig thyme
+  - 2 cloves | pilés | pounded
+  - 4 tomato | mixées | puréed
+  - 70 g peanut_paste
+  - 2 tbsp parsley | haché | chopped
+  - 320 g rice
+  - salt
+steps:
+  - fr: Donnez une croûte au bœuf, 8 min dans l’huile très chaude. Ajoutez les oignons, l’ail, le thym et le girofle pour 5 min.
+    en: Give the beef a crust, 8 min in the very hot oil. Add the onions, garlic, thyme and cloves for 5 min.
+  - fr: Versez les tomates et autant d’eau, salez et braisez 45 min à couvert.
+    en: Add the tomatoes and as much water again, season and braise under a lid for 45 min.
+  - fr: Liez avec la pâte d’arachide allongée d’eau chaude et laissez 20 min à feu doux, jusqu’à ce que la sauce enrobe la viande.
+    en: Thicken with the peanut paste, let down with hot water, and leave on low heat for 20 min, until the sauce clings to the meat.
+  - fr: Pendant ce temps, faites cuire le riz 12 min à gros bouillons et égouttez-le. Ajoutez le persil au ragoût en servant.
+    en: Meanwhile, fast-boil the rice for 12 min and drain it. Add the parsley to the stew as you serve.

@@ -1,0 +1,28 @@
+title: {fr: Latchiri et kossan, en: Latchiri and kossan}
+aliases: [lacciri e kosan, latchiri kosan]
+summary:
+  fr: Couscous fin de maïs au lait caillé, sans lequel il n’y a ni mariage ni baptême au Fouta-Djalon.
+  en: Fine maize couscous with soured milk, without which there is no wedding or naming day in Fouta Djallon.
+type: main
+meals: [breakfast, lunch, dinner]
+servings: 4
+minutes: 70
+festive: true
+art: {vessel: calabash, plating: beside, base: couscous yellow, sauce: creamy white, toppings: []}
+ingredients:
+  - 300 g maize_flour
+  - 350 ml water
+  - 1 tsp dried_okra | en poudre | ground
+  - 1 tbsp ghee
+  - 800 ml soured_milk
+  - 40 g sugar
+  - 2 pinch salt
+steps:
+  - fr: Frottez la farine de maïs avec la moitié de l’eau, ajoutée peu à peu, et passez-la au gros tamis pour obtenir une semoule humide.
+    en: Rub the maize flour with half the water, added gradually, and push it through a coarse sieve to make damp granules.
+  - fr: Cuisez-la 18 min à la vapeur dans un linge. Renversez, écrasez les mottes et faites-lui boire le reste de l’eau, salée.
+    en: Steam it in a cloth for 18 min. Turn out, crush the lumps and let it drink the remaining water, salted.
+  - fr: Remettez 22 min à la vapeur, jusqu’à ce que le grain soit doux, puis incorporez le gombo séché et le ghee.
+    en: Steam again for 22 min, until the grain is soft, then work in the dried okra and ghee.
+  - fr: Servez tiède ; chacun ajoute son lait caillé et son sucre.
+    en: Serve warm, each person adding their own soured milk and sugar.

@@ -1,0 +1,29 @@
+title: {fr: Mafé tiga, en: Mafe tiga}
+aliases: [maafe tiga, sauce arachide guinéenne]
+summary:
+  fr: Sauce d’arachide peule, lisse et assez liquide, où le poulet cuit sans être rissolé, pour le riz de midi.
+  en: The smooth, fairly thin Fula peanut sauce, in which chicken cooks without browning, for midday rice.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 80
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange red, toppings: [drumstick tan, chilli]}
+ingredients:
+  - 130 g peanut_paste
+  - 1.2 l water | pour la sauce | for the sauce
+  - 800 g chicken | en morceaux | in pieces
+  - 3 tomato
+  - 1 onion
+  - 3 spring_onion
+  - 1 scotch_bonnet
+  - 1 stock_cube
+  - 320 g parboiled_rice
+steps:
+  - fr: Délayez la pâte d’arachide dans l’eau et portez à ébullition. Plongez-y le poulet, le cube et les tomates entières pour 20 min.
+    en: Dissolve the peanut paste in the water and bring to the boil. Put in the chicken, stock cube and whole tomatoes for 20 min.
+  - fr: Repêchez les tomates, pelez-les et pilez-les avec l’oignon et les oignons verts. Reversez avec le piment entier.
+    en: Retrieve the tomatoes, skin them and pound with the onion and spring onions. Return to the pot with the whole Scotch bonnet.
+  - fr: Laissez bouillonner 45 min à découvert, jusqu’à ce que l’écume cède la place à l’huile et que le jus du poulet soit clair.
+    en: Let it bubble uncovered for 45 min, until the foam gives way to oil and the chicken juices run clear.
+  - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau et cuisez-le 22 min. Servez la sauce dans un bol à part.
+    en: Meanwhile, cover the rice with twice its volume of water and cook for 22 min. Serve the sauce in its own bowl.

@@ -1,0 +1,28 @@
+title: {fr: Poisson braisé des îles de Loos, en: Loos Islands grilled fish}
+summary:
+  fr: Darnes grillées au gingembre avec des plantains rôtis dans leur peau, le déjeuner du dimanche à Kassa et Roume.
+  en: Ginger-grilled fish steaks with plantains roasted in their skins, Sunday lunch on Kassa and Roume.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: leaf, plating: pile, toppings: [fish_steak, whole_plantain, lime, onion]}
+ingredients:
+  - 720 g kingfish | en darnes | in steaks
+  - 20 g ginger
+  - 3 clove garlic
+  - 2 lime
+  - 2 tbsp vegetable_oil
+  - 4 ripe_plantain
+  - 1 red_onion | émincé | sliced
+  - 1 bird_chilli | haché | chopped
+  - salt
+steps:
+  - fr: Râpez le gingembre et l’ail dans l’huile, salez et badigeonnez-en le thazard.
+    en: Grate the ginger and garlic into the oil, season and brush it over the kingfish.
+  - fr: Fendez la peau des plantains et rôtissez-les 22 min sur le gril, jusqu’à ce qu’elle soit noire.
+    en: Slit the plantains’ skins and roast them on the grill for 22 min, until black.
+  - fr: Pendant ce temps, faites rosir l’oignon rouge dans le jus des citrons verts avec le piment, puis grillez les darnes 4 min par face.
+    en: Meanwhile, let the red onion turn pink in the lime juice with the chilli, then grill the fish for 4 min a side.
+  - fr: Versez l’oignon sur le poisson et ouvrez les plantains à côté.
+    en: Tip the onion over the fish and open the plantains alongside.

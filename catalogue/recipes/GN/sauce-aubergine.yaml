@@ -1,0 +1,27 @@
+title: {fr: Sauce aubergine au poisson, en: Aubergine sauce with flaked fish}
+summary:
+  fr: Aubergines violettes fondues avec du poisson émietté, une sauce douce pour le riz de tous les jours.
+  en: Purple aubergines melted with flaked fish, a mild sauce for everyday rice.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [aubergine, chilli]}
+ingredients:
+  - 500 g mullet | écaillé et vidé | scaled and gutted
+  - 3 tbsp vegetable_oil
+  - 2 aubergine | pelées, en petits dés | peeled, finely diced
+  - 2 onion | hachés | chopped
+  - 3 tomato | concassées | chopped
+  - 2 bird_chilli | pilés | pounded
+  - 280 g rice
+  - salt
+steps:
+  - fr: Poêlez le mulet en tronçons 10 min dans l’huile, puis effeuillez-le hors du feu.
+    en: Cut up the mullet and pan-fry it in the oil for 10 min, then flake it off the heat.
+  - fr: Dans cette huile, faites revenir les aubergines et les oignons 10 min à feu moyen.
+    en: In the same oil, fry the aubergines and onions over medium heat for 10 min.
+  - fr: Ajoutez les tomates, les piments, le poisson, du sel et un peu d’eau. Couvrez 20 min, en écrasant de temps en temps à la louche.
+    en: Add the tomatoes, chillies, fish, salt and a little water. Cover for 20 min, mashing with the ladle from time to time.
+  - fr: Pendant ce temps, laissez gonfler le riz 18 min à feu doux dans deux fois son volume d’eau, et servez-le nappé.
+    en: Meanwhile, let the rice swell on low heat for 18 min in twice its volume of water, and serve it smothered.

@@ -1,0 +1,30 @@
+title: {fr: Sauce gombo à l’huile rouge, en: Okra sauce with red oil}
+aliases: [mafé takou, maffi gombo, soulegni]
+summary:
+  fr: Gombos en rondelles, bœuf et peau fondante, une sauce de midi servie sur le riz du pays.
+  en: Sliced okra with beef and meltingly soft cow skin, a midday sauce served over local rice.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+art: {vessel: calabash, plating: beside, base: rice, sauce: okra green red, toppings: [meat, okra]}
+ingredients:
+  - 350 g beef | en cubes | cubed
+  - 150 g cow_skin | grattée, en carrés | scraped, in squares
+  - 1 onion | haché | chopped
+  - 400 g okra | en rondelles | sliced
+  - 2 african_aubergine | en dés | diced
+  - 1 tbsp soumbala
+  - 1 scotch_bonnet
+  - 3 tbsp palm_oil
+  - 320 g parboiled_rice
+  - salt
+steps:
+  - fr: Attendrissez le bœuf et la peau de bœuf 1 h dans de l’eau salée frémissante, avec l’oignon. Il doit rester du bouillon à hauteur.
+    en: Simmer the beef and cow skin in salted water with the onion for 1 h. Enough broth should remain to cover them.
+  - fr: Ajoutez les aubergines, le soumbala, le piment entier et l’huile de palme et cuisez 15 min.
+    en: Add the aubergines, locust beans, whole Scotch bonnet and palm oil and cook for 15 min.
+  - fr: Pendant ce temps, démarrez le riz, qui demande 22 min à couvert dans deux fois son volume d’eau.
+    en: Meanwhile, start the rice, which needs 22 min covered in twice its volume of water.
+  - fr: Jetez les gombos dans la sauce pour 10 min seulement, afin qu’ils restent verts, et servez sur le riz.
+    en: Throw the okra into the sauce for just 10 min, so it stays green, and serve over the rice.

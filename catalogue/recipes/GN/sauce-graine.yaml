@@ -1,0 +1,29 @@
+title: {fr: Sauce graine de la Forêt, en: Forest Guinea palm nut sauce}
+summary:
+  fr: Jus de noix de palme fraîches réduit avec de la viande fumée, le plat du dimanche à Nzérékoré.
+  en: Fresh palm nut juice reduced with smoked meat, the Sunday dish in Nzérékoré.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 135
+festive: true
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust red, toppings: [meat dark_brown, mushroom, chilli]}
+ingredients:
+  - 1.3 kg palm_nuts
+  - 1.5 l water | pour le jus | for the juice
+  - 450 g smoked_beef | rincé, en morceaux | rinsed, in pieces
+  - 200 g mushroom
+  - 1 onion | pilé | pounded
+  - 4 bird_chilli | pilés | pounded
+  - 0.5 tsp ashanti_pepper | moulu | ground
+  - 500 g parboiled_rice
+  - salt
+steps:
+  - fr: Faites bouillir les noix de palme 35 min, égouttez-les et pilez-les pour détacher la pulpe sans casser les noyaux.
+    en: Boil the palm nuts for 35 min, drain and pound them to loosen the pulp without cracking the kernels.
+  - fr: Malaxez dans l’eau tiède, pressez les fibres et filtrez le jus dans une marmite.
+    en: Knead in the warm water, wring out the fibres and strain the juice into a pot.
+  - fr: Ajoutez le bœuf fumé, l’oignon et les piments et faites réduire 50 min à découvert. Joignez les champignons et le poivre ashanti pour 22 min, puis salez.
+    en: Add the smoked beef, onion and chillies and reduce uncovered for 50 min. Put in the mushrooms and Ashanti pepper for 22 min, then season.
+  - fr: Pendant ce temps, cuisez le riz à couvert 22 min dans le double de son volume d’eau. Écrémez un peu de gras rouge avant de servir.
+    en: Meanwhile, cook the rice under a lid for 22 min in double its volume of water. Skim off some of the red fat before serving.

@@ -1,0 +1,32 @@
+title: {fr: Sauce haricots, en: Guinean bean sauce}
+aliases: [mafé niébé]
+summary:
+  fr: Haricots rouges et aubergine en sauce épaisse sur du riz, le déjeuner des jours sans viande.
+  en: Red beans and aubergine in a thick sauce over rice, lunch on days without meat.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 100
+advance:
+  hours: 10
+  fr: Laissez les haricots rouges tremper toute la nuit.
+  en: Leave the kidney beans to soak overnight.
+art: {vessel: clay, plating: beside, base: rice, sauce: beans red, toppings: [aubergine]}
+ingredients:
+  - 160 g kidney_beans
+  - 2 tbsp palm_oil
+  - 2 onion | hachés | chopped
+  - 1 aubergine | en dés | diced
+  - 2 tbsp tomato_paste
+  - 1 vegetable_stock_cube
+  - 1 scotch_bonnet
+  - 280 g parboiled_rice
+steps:
+  - fr: Rincez les haricots. Dans une eau propre, faites-les bouillir à gros bouillons 10 min, puis mijoter 50 min.
+    en: Rinse the beans. In clean water, boil them hard for 10 min, then simmer for 50 min.
+  - fr: Faites revenir les oignons, l’aubergine et le concentré de tomate 8 min dans l’huile de palme.
+    en: Fry the onions, aubergine and tomato paste in the palm oil for 8 min.
+  - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez lier 22 min.
+    en: Add the beans, one ladleful mashed, with the stock cube, whole Scotch bonnet and water to cover. Let it thicken for 22 min.
+  - fr: Pendant ce temps, faites le riz dans deux fois son volume d’eau, 22 min à couvert, puis servez les haricots dessus.
+    en: Meanwhile, do the rice in twice its volume of water, 22 min covered, then serve the beans over it.

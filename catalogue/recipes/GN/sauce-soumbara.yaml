@@ -1,0 +1,28 @@
+title: {fr: Sauce soumbara, en: Soumbara broth with rice}
+summary:
+  fr: Sauce claire et sans huile au néré et au poisson fumé, que l’on réclame en Haute-Guinée quand on est fatigué.
+  en: A thin, oil-free sauce of locust beans and smoked fish, which people in Upper Guinea ask for when run down.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 40
+art: {vessel: clay, plating: beside, base: rice, sauce: clear dark_brown, toppings: [smoked_fish, aubergine light_green, lime]}
+ingredients:
+  - 40 g soumbala
+  - 1 onion
+  - 2 bird_chilli
+  - 900 ml water | pour la sauce | for the sauce
+  - 250 g smoked_fish | en gros morceaux, sans arêtes | in large boneless pieces
+  - 4 african_aubergine | fendues | split
+  - 320 g parboiled_rice
+  - 1 lime
+  - salt
+steps:
+  - fr: Réveillez le soumbala 2 min dans une marmite sèche, puis pilez-le avec l’oignon et les piments.
+    en: Wake up the locust beans in a dry pot for 2 min, then pound them with the onion and chillies.
+  - fr: Délayez dans l’eau, ajoutez le poisson fumé et les aubergines et faites bouillir 25 min à feu moyen.
+    en: Stir into the water, add the smoked fish and aubergines and boil over medium heat for 25 min.
+  - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min dans deux fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice on the soft side, 25 min in two and a half times its volume of water.
+  - fr: Salez le bouillon, pressez-y le citron vert et versez-le brûlant sur le riz.
+    en: Season the broth, squeeze in the lime and pour it scalding over the rice.

@@ -1,0 +1,28 @@
+title: {fr: Tori sauce gombo, en: Tori with okra sauce}
+aliases: [tô de manioc, toori]
+summary:
+  fr: Pâte élastique de farine de manioc et sauce gluante au poisson sec, le dîner de la Haute-Guinée.
+  en: A stretchy cassava flour paste with a slippery dried fish sauce, the dinner of Upper Guinea.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: ball beige, sauce: okra green, toppings: [smoked_fish]}
+ingredients:
+  - 80 g dried_fish | désarêté | boned
+  - 1 onion
+  - 2 tbsp soumbala
+  - 2 bird_chilli
+  - 1.7 l water
+  - 300 g okra | pilés | pounded
+  - 380 g cassava_flour
+  - salt
+steps:
+  - fr: Pilez le poisson séché, l’oignon, le soumbala et les piments. Faites-en un bouillon avec un tiers de l’eau, 15 min à feu moyen.
+    en: Pound the dried fish, onion, locust beans and chillies. Make a broth of them with a third of the water, 15 min over medium heat.
+  - fr: Ajoutez les gombos, salez et cuisez 12 min sans couvrir.
+    en: Add the okra, season and cook uncovered for 12 min.
+  - fr: Pendant ce temps, faites bouillir le reste de l’eau et versez-y la farine de manioc en tournant vite. Travaillez 20 min à feu doux, jusqu’à une pâte translucide.
+    en: Meanwhile, boil the rest of the water and pour in the cassava flour, stirring fast. Work it on low heat for 20 min, to a translucent paste.
+  - fr: Roulez-la en boules dans un bol mouillé et entourez-les de sauce.
+    en: Roll it into balls in a wet bowl and surround them with sauce.
