@@ -1,0 +1,25 @@
+title: {fr: Panketo, en: Panketo}
+aliases: [panket, Gambian pancakes]
+summary:
+  fr: Les « pancakes » gambiens sont des boules frites et moelleuses, distribuées en aumône le vendredi et aux baptêmes.
+  en: Gambian “pancakes” are soft fried balls, given out as charity on Fridays and at naming ceremonies.
+type: snack
+meals: [breakfast]
+servings: 6
+minutes: 45
+art: {vessel: enamel, plating: pile, toppings: [fritter gold], finish: sugar}
+ingredients:
+  - 2 egg
+  - 90 g sugar
+  - 220 ml soured_milk
+  - 300 g wheat_flour
+  - 2 tsp baking_powder
+  - 2 pinch nutmeg
+  - 650 ml vegetable_oil for_frying
+steps:
+  - fr: Battez à la main les œufs, le sucre et le lait caillé, puis la farine, la levure chimique et la muscade, jusqu’à une pâte collante qui s’étire.
+    en: Beat the eggs, sugar and soured milk by hand, then the flour, baking powder and nutmeg, to a sticky batter that stretches.
+  - fr: Après 15 min de repos, prenez-en une poignée et faites sortir des boules entre le pouce et l’index, au ras de l’huile à 170 °C.
+    en: After a 15 min rest, take a handful and squeeze balls out between thumb and forefinger, close above the oil at 170 °C.
+  - fr: Laissez-les se retourner seules et dorer 5 min, puis égouttez dans une passoire.
+    en: Let them roll over by themselves and brown for 5 min, then drain in a colander.
