@@ -1,0 +1,28 @@
+title: {fr: Caldo branco, en: Caldo branco}
+aliases: [caldo blufo, kaldu branku]
+summary:
+  fr: Mulet poché avec oignon et citron, sans tomate ni huile rouge, le repas rapide de tous les jours.
+  en: Mullet poached with onion and lemon, with no tomato or red oil, the quick everyday meal.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: clear cream, toppings: [fish_steak, onion, lime yellow]}
+ingredients:
+  - 800 g mullet | en tronçons | in thick pieces
+  - 3 clove garlic
+  - 2 bird_chilli
+  - 2 lemon
+  - 2 onion | en fines rondelles | in thin rings
+  - 1 tbsp vegetable_oil
+  - 300 g rice
+  - salt
+steps:
+  - fr: Pilez l’ail et les piments avec du sel, mouillez du jus des citrons et roulez-y le mulet.
+    en: Pound the garlic and chillies with salt, wet with the lemon juice and roll the mullet in it.
+  - fr: Rangez les oignons puis le poisson dans une casserole, avec l’huile et de l’eau à mi-hauteur. Couvrez et laissez frémir 18 min.
+    en: Layer the onions and then the fish in a pan, with the oil and water to half cover. Put on the lid and simmer for 18 min.
+  - fr: Pendant ce temps, cuisez le riz 18 min sur le feu voisin, dans deux fois son volume d’eau.
+    en: Meanwhile, cook the rice on the next ring for 18 min, in twice its volume of water.
+  - fr: Trempez-le de ce bouillon acide et posez le poisson dessus.
+    en: Soak it with the sharp broth and set the fish on top.
