@@ -1,0 +1,32 @@
+title: {fr: Abenkwan et kokonte, en: Abenkwan with kokonte}
+aliases: [palm nut soup, konkonte, face the wall]
+summary:
+  fr: Soupe de noix de palme parfumée au prekese, avec une pâte brune de manioc séché.
+  en: Palm nut soup scented with prekese, with a brown dumpling of dried cassava.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 75
+art: {vessel: clay, plating: beside, base: ball brown, sauce: smooth orange red, toppings: [smoked_fish, crab, okra]}
+ingredients:
+  - 400 g palm_nut_pulp
+  - 250 g smoked_fish | sans arêtes | boned
+  - 2 crab | nettoyés | cleaned
+  - 0.5 aidan_fruit | prekese | prekese
+  - 2 tomato
+  - 1 onion
+  - 15 g ginger
+  - 1 scotch_bonnet
+  - 4 okra
+  - 320 g cassava_flour
+  - 2 l water
+  - salt
+steps:
+  - fr: Portez à ébullition la pulpe de noix de palme et un peu plus de la moitié de l’eau. Ajoutez tomates, oignon, gingembre et piment mixés et cuisez 25 min.
+    en: Bring the palm nut pulp and just over half the water to the boil. Add the blended tomatoes, onion, ginger and scotch bonnet and cook for 25 min.
+  - fr: Passez le prekese sur une flamme et mettez-le dans la soupe avec les crabes, le poisson fumé, les gombos et du sel. Mijotez 35 min.
+    en: Toast the prekese over a flame and put it in the soup with the crabs, smoked fish, okra and salt. Simmer for 35 min.
+  - fr: Pendant ce temps, jetez la farine de manioc dans le reste d’eau bouillante et pétrissez-la 20 min à feu doux, jusqu’à ce qu’elle soit foncée et luisante.
+    en: Meanwhile, tip the cassava flour into the remaining water, boiling, and knead it on low for 20 min, until dark and glossy.
+  - fr: Moulez le kokonte dans les bols, retirez la gousse et versez la soupe.
+    en: Mould the kokonte into bowls, remove the pod and pour on the soup.

@@ -1,0 +1,21 @@
+title: {fr: Taro frit, en: Fried taro}
+aliases: [kooko, brobbey]
+summary:
+  fr: Tranches de taro croustillantes au cœur fondant, vendues l’après-midi avec une cuillerée de shito.
+  en: Crisp slices of taro with a melting centre, sold in the afternoon with a spoonful of shito.
+type: snack
+servings: 4
+minutes: 50
+art: {vessel: basket, plating: pile, sauce: smooth dark_brown, toppings: [roots beige]}
+ingredients:
+  - 800 g taro
+  - 600 ml vegetable_oil for_frying
+  - 2 tbsp shito
+  - salt
+steps:
+  - fr: Pelez le taro avec des gants, car il démange, et faites-le bouillir entier 20 min à l’eau salée.
+    en: Peel the taro in gloves, as it itches, and boil it whole in salted water for 20 min.
+  - fr: Laissez-le sécher 10 min, puis coupez-le en tranches d’un doigt.
+    en: Let it dry for 10 min, then cut into finger-thick slices.
+  - fr: Faites-les frire 7 min dans l’huile à 180 °C et servez avec le shito.
+    en: Fry in the oil at 180 °C for 7 min and serve with the shito.

@@ -1,0 +1,23 @@
+title: {fr: Gari soakings, en: Gari soakings}
+aliases: [soakings]
+summary:
+  fr: Gari, eau glacée, lait et arachides, le secours sans cuisson de tous les pensionnaires.
+  en: Gari, iced water, milk and peanuts, every boarder’s no-cook standby.
+type: snack
+meals: [breakfast]
+servings: 4
+minutes: 5
+art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [peanut, ice]}
+ingredients:
+  - 180 g gari
+  - 700 ml water | glacée | ice-cold
+  - 40 g milk_powder
+  - 40 g sugar
+  - 50 g roasted_peanuts
+steps:
+  - fr: Mélangez à sec le gari, le lait en poudre et le sucre dans les bols.
+    en: Mix the gari, milk powder and sugar dry in the bowls.
+  - fr: Noyez sous l’eau glacée et remuez.
+    en: Drown in the iced water and stir.
+  - fr: Ajoutez les arachides et mangez tout de suite, avant que le gari ne gonfle.
+    en: Add the peanuts and eat at once, before the gari swells.

@@ -1,0 +1,32 @@
+title: {fr: Ragoût de kontomire, en: Kontomire stew}
+aliases: [palava sauce, palaver sauce]
+summary:
+  fr: Feuilles de taro, graines d’agushi et poisson fumé à l’huile rouge, avec de l’igname bouillie.
+  en: Cocoyam leaves, agushi seeds and smoked fish in red oil, with boiled yam.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 55
+art: {vessel: enamel, plating: beside, base: tubers cream, sauce: leafy dark_green red, toppings: [smoked_fish]}
+ingredients:
+  - 400 g taro_leaves | en lanières | shredded
+  - 80 g egusi | moulues | ground
+  - 180 g smoked_fish | effeuillé | flaked
+  - 15 g guedj | momoni | momoni
+  - 3 tomato | écrasées | crushed
+  - 1 onion | émincé | sliced
+  - 1 scotch_bonnet | écrasé | crushed
+  - 4 tbsp palm_oil
+  - 1 kg yam
+  - salt
+steps:
+  - fr: Cuisez les feuilles de taro 20 min à l’eau bouillante, pour qu’elles ne grattent plus, et égouttez-les.
+    en: Cook the taro leaves in boiling water for 20 min, so that they no longer itch, and drain.
+  - fr: Pendant ce temps, faites bouillir l’igname pelée, en tranches, 20 min, et gardez-la dans son eau.
+    en: Meanwhile, boil the peeled, sliced yam for 20 min and keep it in its water.
+  - fr: Faites grésiller l’oignon et le momoni dans l’huile de palme, puis ajoutez tomates, piment et poisson fumé pour 8 min.
+    en: Sizzle the onion and momoni in the palm oil, then add the tomatoes, scotch bonnet and smoked fish for 8 min.
+  - fr: Mouillez l’égousi en pâte, versez-le dessus et couvrez 8 min sans remuer, le temps qu’il caille.
+    en: Wet the egusi to a paste, pour it on top and cover for 8 min without stirring, while it sets in curds.
+  - fr: Incorporez les feuilles, salez, laissez 7 min à feu doux et servez avec l’igname.
+    en: Fold in the leaves, season, leave on low for 7 min and serve with the yam.

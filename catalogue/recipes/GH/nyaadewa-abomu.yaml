@@ -1,0 +1,31 @@
+title: {fr: Abomu d’aubergines au koobi, en: Garden egg abomu with koobi}
+aliases: [nyaadewa abom]
+summary:
+  fr: Aubergines écrasées à la pâte d’arachide et tilapia salé, partagés autour d’un même mortier avec du macabo.
+  en: Garden eggs mashed with peanut paste, with salted tilapia, shared from one mortar with cocoyam.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+advance:
+  hours: 4
+  fr: Dessalez le poisson séché dans de l’eau froide, au réfrigérateur.
+  en: Soak the dried fish in cold water in the fridge to draw out its brine.
+art: {vessel: clay, plating: beside, base: tubers pink, sauce: chunky khaki red, toppings: [smoked_fish grey, onion]}
+ingredients:
+  - 1 kg cocoyam
+  - 7 african_aubergine
+  - 120 g dried_fish | koobi | koobi
+  - 2 tbsp peanut_paste
+  - 3 green_chilli
+  - 1 onion
+  - 3 tbsp palm_oil
+steps:
+  - fr: Épluchez les macabos et laissez-les bouillir 28 min, jusqu’à ce qu’ils soient farineux.
+    en: Peel the cocoyams and let them boil for 28 min, until floury.
+  - fr: Pendant ce temps, cuisez les aubergines et le poisson égoutté 15 min dans une autre casserole.
+    en: Meanwhile, cook the garden eggs and drained fish in another pan for 15 min.
+  - fr: Broyez les piments et la moitié de l’oignon, puis les aubergines pelées et la pâte d’arachide.
+    en: Grind the chillies and half the onion, then the skinned garden eggs and peanut paste.
+  - fr: Rissolez le poisson et le reste d’oignon 4 min dans l’huile de palme, renversez sur la purée et entourez de macabo.
+    en: Fry the fish and remaining onion in the palm oil for 4 min, tip onto the mash and ring with the cocoyam.

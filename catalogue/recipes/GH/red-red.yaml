@@ -1,0 +1,29 @@
+title: {fr: Red red, en: Red red}
+aliases: [red-red, beans and plantain]
+summary:
+  fr: Ragoût de niébé à l’huile rouge et plantain mûr frit, le déjeuner préféré des écoliers comme des employés.
+  en: A bean stew in red oil with fried ripe plantain, the favourite lunch of schoolchildren and office workers alike.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 85
+art: {vessel: plate, plating: beside, sauce: beans rust red, toppings: [plantain gold, onion]}
+ingredients:
+  - 280 g black_eyed_peas
+  - 4 tbsp palm_oil
+  - 2 onion | émincés | sliced
+  - 4 tomato
+  - 20 g ginger
+  - 1 scotch_bonnet
+  - 3 ripe_plantain
+  - 400 ml vegetable_oil for_frying
+  - salt
+steps:
+  - fr: Couvrez largement le niébé d’eau, faites-le bouillir fort 10 min, puis laissez-le s’attendrir 45 min.
+    en: Cover the beans generously with water, boil hard for 10 min, then let them soften for 45 min.
+  - fr: Pendant ce temps, dorez les oignons dans l’huile de palme. Ajoutez les tomates mixées avec le gingembre et le piment et cuisez 15 min.
+    en: Meanwhile, brown the onions in the palm oil. Add the tomatoes blended with the ginger and scotch bonnet and cook for 15 min.
+  - fr: Versez-y les haricots avec une louche de leur eau, salez et mijotez 15 min.
+    en: Tip in the beans with a ladle of their water, season and simmer for 15 min.
+  - fr: Pendant ce temps, tranchez les plantains en biais et faites-les frire 5 min dans l’huile végétale à 175 °C. Rangez-les contre le ragoût.
+    en: Meanwhile, slice the plantains diagonally and fry in the vegetable oil at 175 °C for 5 min. Lean them against the stew.
