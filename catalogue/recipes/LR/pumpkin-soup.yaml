@@ -1,0 +1,27 @@
+title: {fr: Courge frite et riz, en: Liberian fried pumpkin}
+summary:
+  fr: Dés de courge revenus au piment jusqu’à former leur propre sauce, un dîner de fin de récolte.
+  en: Diced pumpkin fried with hot pepper until it makes its own sauce, an end-of-harvest dinner.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: rice, sauce: chunky orange, toppings: [pumpkin, chilli]}
+ingredients:
+  - 900 g pumpkin | pelée, en petits dés | peeled and finely diced
+  - 2 onion | hachés | chopped
+  - 1 scotch_bonnet | haché | chopped
+  - 0.5 tsp black_pepper
+  - 4 tbsp vegetable_oil
+  - 120 ml water
+  - 320 g rice
+  - salt
+steps:
+  - fr: Faites sauter la courge et les oignons 7 min dans l’huile, jusqu’à ce que les angles brunissent.
+    en: Fry the pumpkin and onions in the oil for 7 min, until the corners brown.
+  - fr: Ajoutez le piment, le poivre, l’eau et du sel et couvrez 15 min à feu moyen.
+    en: Add the scotch bonnet, black pepper, water and salt and cover for 15 min over medium heat.
+  - fr: Pendant ce temps, préparez le riz, bouilli 15 min puis égoutté.
+    en: Meanwhile, get the rice ready, boiled for 15 min and drained.
+  - fr: Remuez la courge pour qu’elle se défasse à moitié et servez-la sur le riz.
+    en: Stir the pumpkin so that it half collapses and serve on the rice.

@@ -1,0 +1,29 @@
+title: {fr: Torborgee, en: Torborgee}
+aliases: [torbogee]
+summary:
+  fr: Ragoût amer et très pimenté des Loma du Lofa, où la soude fait mousser aubergines et huile rouge.
+  en: The bitter, very hot stew of the Lorma of Lofa, in which soda makes bitterballs and red oil foam.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 70
+art: {vessel: calabash, plating: beside, base: rice, sauce: chunky khaki orange, toppings: [meat dark_brown, chilli]}
+ingredients:
+  - 500 g african_aubergine
+  - 250 g smoked_beef | en morceaux | in pieces
+  - 60 g dried_fish | lavé, sans arêtes | washed and boned
+  - 1 onion | haché | chopped
+  - 2 scotch_bonnet
+  - 0.5 tsp bicarbonate
+  - 5 tbsp palm_oil | fermentée si possible | fermented torborgee oil if possible
+  - 800 ml water
+  - 320 g rice
+steps:
+  - fr: Cuisez ensemble dans l’eau, 40 min, le bœuf fumé, le poisson séché, l’oignon, les piments et les aubergines équeutées.
+    en: Cook the smoked beef, dried fish, onion, scotch bonnets and stalked garden eggs together in the water for 40 min.
+  - fr: Écrasez les légumes dans la marmite, puis ajoutez le bicarbonate et laissez la mousse retomber.
+    en: Mash the vegetables in the pot, then add the bicarbonate and let the foam die down.
+  - fr: Versez l’huile de palme et mijotez 20 min, jusqu’à ce qu’elle se fonde en une sauce jaune-vert.
+    en: Pour in the palm oil and simmer for 20 min, until it merges into a yellow-green sauce.
+  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau. Servez-en beaucoup pour peu de sauce.
+    en: Meanwhile, boil the rice for 16 min. Serve a lot of it to a little stew.

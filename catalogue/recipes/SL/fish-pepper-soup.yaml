@@ -1,0 +1,28 @@
+title: {fr: Pepe soup de poisson, en: Salone fish pepper soup}
+summary:
+  fr: Bouillon clair et ardent au vivaneau et au patmenji, le basilic local, servi le soir avec du pain.
+  en: A clear, fiery broth of snapper and patmenji, the local basil, served in the evening with bread.
+type: soup
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [fish_steak, potato, lime, chilli], finish: herbs}
+ingredients:
+  - 900 g red_snapper | en tronçons | cut into pieces
+  - 400 g potato | pelées, en dés | peeled and diced
+  - 2 onion
+  - 2 scotch_bonnet
+  - 5 sprig basil
+  - 2 lime
+  - 1.1 l water
+  - 4 bread_roll
+  - salt
+steps:
+  - fr: Pilez les oignons et les piments et faites-les bouillir 12 min dans l’eau salée avec les pommes de terre.
+    en: Pound the onions and scotch bonnets and boil in the salted water with the potatoes for 12 min.
+  - fr: Pendant ce temps, frottez le vivaneau avec la moitié des citrons verts.
+    en: Meanwhile, rub the snapper with half the limes.
+  - fr: Ajoutez-le au bouillon avec le basilic et pochez 10 min, jusqu’à ce que la chair s’écarte.
+    en: Add it to the broth with the basil and poach for 10 min, until the flesh parts.
+  - fr: Pressez les citrons restants dans la marmite et servez avec les petits pains.
+    en: Squeeze the remaining lime into the pot and serve with the bread rolls.

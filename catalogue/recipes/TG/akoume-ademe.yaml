@@ -1,0 +1,31 @@
+title: {fr: Akoumé et sauce adémè, en: Akoumé with adémè sauce}
+aliases: [adémè dessi, akumé]
+summary:
+  fr: La pâte de maïs quotidienne du Sud et sa sauce de corète au poisson fumé et au gingembre.
+  en: The daily maize paste of the south and its jute leaf sauce with smoked fish and ginger.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green orange, toppings: [smoked_fish, prawn, chilli green]}
+ingredients:
+  - 340 g maize_flour
+  - 350 g jute_leaves
+  - 180 g smoked_fish | sans arêtes | boned
+  - 20 g dried_shrimp
+  - 10 g guedj | lanhouin | lanhouin
+  - 15 g ginger | écrasé | crushed
+  - 3 green_chilli
+  - 1 pinch potash
+  - 1 tbsp palm_oil
+  - 1.6 l water
+  - salt
+steps:
+  - fr: Dans un quart de l’eau bouillant avec la potasse, battez la corète 6 min, jusqu’à ce qu’elle devienne gluante.
+    en: In a quarter of the water, boiling with the potash, beat the jute leaves for 6 min, until they turn slippery.
+  - fr: Ajoutez le lanhouin, le gingembre, les crevettes séchées, le poisson fumé et les piments. Cuisez 10 min à découvert, salez et finissez par l’huile de palme.
+    en: Add the lanhouin, ginger, dried shrimp, smoked fish and chillies. Cook uncovered for 10 min, season and finish with the palm oil.
+  - fr: Avec le reste de l’eau et un quart de la farine de maïs, faites bouillir une crème légère. Ajoutez l’autre part et ramenez la pâte vers vous à la spatule pendant 12 min.
+    en: With the remaining water and a quarter of the maize flour, boil a thin gruel. Add the rest and pull the paste towards you with a paddle for 12 min.
+  - fr: Moulez l’akoumé dans des bols rincés et retournez-les près de la sauce.
+    en: Mould the akoumé in rinsed bowls and turn out beside the sauce.

@@ -1,0 +1,25 @@
+title: {fr: Botokoin, en: Botokoin}
+aliases: [botoquin]
+summary:
+  fr: Beignets de pâte pétrie, découpés en coussinets, pour accompagner la bouillie du matin.
+  en: Doughnuts of kneaded dough cut into little cushions, to go with the morning porridge.
+type: snack
+meals: [breakfast]
+servings: 6
+minutes: 115
+art: {vessel: enamel, plating: pile, toppings: [square caramel], finish: sugar}
+ingredients:
+  - 350 g wheat_flour
+  - 70 g sugar
+  - 1.5 tsp dried_yeast
+  - 1 pinch nutmeg
+  - 210 ml water | tiède | lukewarm
+  - 0.5 tsp salt
+  - 700 ml vegetable_oil for_frying
+steps:
+  - fr: Faites une pâte souple avec la farine, le sucre, la levure, la muscade, le sel et l’eau, et pétrissez-la 6 min.
+    en: Make a soft dough of the flour, sugar, yeast, nutmeg, salt and water, and knead for 6 min.
+  - fr: Après 1 h 15 de levée, roulez-la en boudins et coupez des tronçons de deux doigts. Laissez-les regonfler 15 min.
+    en: After 1 h 15 of rising, roll into ropes and cut lengths two fingers wide. Let them swell again for 15 min.
+  - fr: Faites-les frire 5 min dans l’huile à 170 °C, en les retournant dès qu’ils flottent.
+    en: Fry in the oil at 170 °C for 5 min, turning as soon as they float.

@@ -1,0 +1,29 @@
+title: {fr: Égoussi dessi, en: Égoussi dessi}
+aliases: [sauce goussi]
+summary:
+  fr: Boulettes de graines de courge pochées dans la tomate, une sauce assez riche pour se passer de viande.
+  en: Melon seed dumplings poached in tomato, a sauce rich enough to do without meat.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 50
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball cream, leaves]}
+ingredients:
+  - 180 g egusi | moulues | ground
+  - 2 onion
+  - 5 tomato | mixées | blended
+  - 150 g gboma_leaves | ciselées | shredded
+  - 1 scotch_bonnet
+  - 2 tbsp palm_oil
+  - 400 ml water
+  - 280 g rice
+  - salt
+steps:
+  - fr: Pétrissez l’égousi avec la moitié des oignons, râpés, du sel et juste assez d’eau pour former des boulettes.
+    en: Knead the egusi with half the onions, grated, some salt and just enough water to form small balls.
+  - fr: Cuisez les autres oignons, hachés, et les tomates 10 min dans l’huile de palme, puis allongez avec l’eau.
+    en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water.
+  - fr: Déposez les boulettes, le piment et le gboma, couvrez et laissez pocher 22 min sans remuer, jusqu’à ce qu’elles soient fermes.
+    en: Lay in the balls, scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
+  - fr: Pendant ce temps, donnez au riz 15 min d’ébullition, égouttez-le et répartissez les boulettes dessus.
+    en: Meanwhile, boil the rice for 15 min, drain and share the dumplings over it.

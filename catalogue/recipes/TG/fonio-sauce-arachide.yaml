@@ -1,0 +1,29 @@
+title: {fr: Fonio et pintade à l’arachide, en: Fonio with guinea fowl and peanut}
+summary:
+  fr: Le repas de la fête Ovazu, qui célèbre la récolte du fonio sur les plateaux akposso.
+  en: The meal of the Ovazu festival, which celebrates the fonio harvest on the Akposso plateau.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 80
+festive: true
+art: {vessel: calabash, plating: beside, base: couscous beige, sauce: creamy caramel, toppings: [drumstick, chilli green]}
+ingredients:
+  - 1 kg guinea_fowl | en morceaux | in pieces
+  - 300 g fonio | précuit | precooked
+  - 100 g peanut_paste
+  - 3 tomato
+  - 1 onion
+  - 20 g ginger
+  - 3 green_chilli
+  - 900 ml water
+  - salt
+steps:
+  - fr: Colorez la pintade côté peau, 10 min, dans une cocotte sèche.
+    en: Colour the guinea fowl skin side down in a dry pot for 10 min.
+  - fr: Mixez la pâte d’arachide, les tomates, l’oignon et le gingembre avec l’eau et versez sur la volaille.
+    en: Blend the peanut paste, tomatoes, onion and ginger with the water and pour over the bird.
+  - fr: Ajoutez les piments, salez et cuisez 55 min à feu doux, jusqu’à ce que les cuisses soient tendres et bien cuites.
+    en: Add the chillies, season and cook on low for 55 min, until the legs are tender and cooked through.
+  - fr: Couvrez le fonio de deux fois son volume d’eau bouillante, laissez-le 7 min sous un couvercle et égrenez-le avant de le saucer.
+    en: Cover the fonio with twice its volume of boiling water, leave under a lid for 7 min and fluff before adding the sauce.
