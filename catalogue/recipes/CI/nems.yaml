@@ -7,9 +7,9 @@ servings: 6
 minutes: 60
 art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
 ingredients:
-  - 12 brick_pastry
+  - 18 rice_paper
   - 300 g minced_beef
-  - 60 g vermicelli
+  - 60 g rice_vermicelli
   - 10 g dried_mushrooms
   - 1 carrot | râpée | grated
   - 1 onion | haché | chopped
@@ -21,9 +21,9 @@ ingredients:
 steps:
   - fr: Faites tremper les champignons et les vermicelles 10 min dans de l’eau bouillante, puis hachez-les.
     en: Soak the mushrooms and vermicelli in boiling water for 10 min, then chop them.
-  - fr: Cuisez le bœuf haché 8 min à la poêle avec l’oignon, la carotte et les champignons. Laissez tiédir et ajoutez vermicelles, sauce soja et presque tout l’œuf battu.
-    en: Cook the minced beef in a pan for 8 min with the onion, carrot and mushrooms. Cool a little and add the vermicelli, soy sauce and most of the beaten egg.
-  - fr: Roulez la farce serrée dans les feuilles de brick, côtés rabattus, et collez avec le reste d’œuf.
-    en: Roll the filling tightly in the brick pastry, sides tucked in, and seal with the remaining egg.
+  - fr: Cuisez le bœuf haché 8 min à la poêle avec l’oignon, la carotte et les champignons. Laissez tiédir et ajoutez vermicelles, sauce soja et œuf battu.
+    en: Cook the minced beef in a pan for 8 min with the onion, carrot and mushrooms. Cool a little and add the vermicelli, soy sauce and beaten egg.
+  - fr: Humectez les galettes de riz une à une et roulez-y la farce bien serré, côtés rabattus.
+    en: Dampen the rice paper a sheet at a time and roll the filling up tightly, sides tucked in.
   - fr: Faites frire 5 min dans l’huile à 175 °C. Mangez chaque rouleau dans une feuille de laitue avec de la menthe.
     en: Fry in the oil at 175 °C for 5 min. Eat each roll in a lettuce leaf with mint.
