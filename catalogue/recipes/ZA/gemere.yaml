@@ -1,0 +1,27 @@
+title: {fr: Gemere, en: Home-made ginger beer}
+aliases: [gemmerbier, gemmer]
+summary:
+  fr: Boisson au gingembre où flottent des raisins secs, préparée au seau pour Noël et les noces, ici sans fermentation.
+  en: A ginger drink with bobbing raisins, made by the bucket for Christmas and weddings, here unfermented.
+type: drink
+servings: 8
+minutes: 10
+advance:
+  hours: 24
+  fr: Faites bouillir l’eau 15 min avec le gingembre et le sucre. Ajoutez les raisins secs et l’ananas, laissez refroidir et mettez au réfrigérateur.
+  en: Boil the water for 15 min with the ginger and sugar. Add the raisins and pineapple, leave to cool and refrigerate.
+art: {vessel: glass, plating: pool, sauce: clear tan, toppings: [raisin, ice]}
+ingredients:
+  - 2.2 l water
+  - 4 tbsp ground_ginger
+  - 200 g sugar
+  - 40 g raisins
+  - 1 slice pineapple | en dés | diced
+  - 2 lemon
+steps:
+  - fr: Recueillez les raisins gonflés et passez le liquide à travers un linge.
+    en: Scoop out the swollen raisins and pass the liquid through a cloth.
+  - fr: Ajoutez le jus des citrons et goûtez ; la boisson doit piquer la gorge.
+    en: Add the juice of the lemons and taste; the drink should catch the throat.
+  - fr: Servez très froid, avec quelques raisins dans chaque verre.
+    en: Serve very cold, with a few raisins in each glass.

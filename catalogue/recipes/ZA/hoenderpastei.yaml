@@ -1,0 +1,34 @@
+title: {fr: Tourte au poulet du Cap, en: Old Cape chicken pie}
+aliases: [hoenderpastei]
+summary:
+  fr: Poulet effiloché au girofle, lié de perles de tapioca sous un feuilletage, pour les déjeuners de fête afrikaners.
+  en: Clove-scented shredded chicken thickened with sago under puff pastry, for Afrikaner celebration lunches.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 150
+festive: true
+art: {vessel: clay, plating: pool, base: pie gold}
+ingredients:
+  - 1.4 kg chicken
+  - 2 onion
+  - 4 cloves
+  - 5 allspice
+  - 30 g tapioca
+  - 0.5 lemon
+  - 3 egg
+  - 300 g puff_pastry
+  - 360 g rice
+  - 700 ml water | pour le poulet | for the chicken
+  - salt
+steps:
+  - fr: Pochez le poulet 1 h dans l’eau salée avec les oignons hachés, les clous de girofle et le piment de la Jamaïque, jusqu’à ce que son jus soit clair. Effilochez-le et ôtez les épices.
+    en: Poach the chicken for 1 h in the salted water with the chopped onions, cloves and allspice, until its juices run clear. Shred it and remove the spices.
+  - fr: Cuisez le tapioca 15 min dans le bouillon, puis remettez la chair avec le jus du citron. Versez dans une tourtière et laissez tiédir 20 min.
+    en: Cook the tapioca in the broth for 15 min, then return the meat with the lemon juice. Pour into a pie dish and cool for 20 min.
+  - fr: Pendant ce temps, durcissez les deux tiers des œufs et disposez-les en rondelles sur la garniture.
+    en: Meanwhile, hard-boil two-thirds of the eggs and arrange them in slices on the filling.
+  - fr: Couvrez de pâte feuilletée, percez une cheminée, dorez à l’œuf restant et cuisez 30 min à 200 °C.
+    en: Cover with the puff pastry, cut a vent, glaze with the remaining egg and bake at 200 °C for 30 min.
+  - fr: Pendant ce temps, faites bouillir 15 min le riz qui accompagne la tourte.
+    en: Meanwhile, boil the rice that goes with the pie for 15 min.

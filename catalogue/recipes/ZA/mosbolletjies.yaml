@@ -1,0 +1,27 @@
+title: {fr: Mosbolletjies, en: Mosbolletjies}
+summary:
+  fr: Brioche à l’anis et au jus de raisin, qui s’effile en plumes, des matins de vendanges autour de Stellenbosch.
+  en: A feathery pull-apart loaf of aniseed and grape juice, for harvest mornings around Stellenbosch.
+type: breakfast
+meals: [breakfast]
+servings: 8
+minutes: 190
+art: {vessel: basket, plating: pile, toppings: [bun caramel, butter], finish: syrup}
+ingredients:
+  - 500 g wheat_flour
+  - 320 g grapes | blancs | white
+  - 120 ml milk
+  - 60 g butter
+  - 70 g sugar
+  - 1 sachet dried_yeast
+  - 1 tbsp aniseed
+  - 1 tsp salt
+steps:
+  - fr: Mixez le raisin et filtrez son jus. Tiédissez-le avec le lait, le beurre et presque tout le sucre.
+    en: Blend the grapes and strain their juice. Warm it with the milk, butter and nearly all the sugar.
+  - fr: Pétrissez 12 min avec la farine, la levure, l’anis et le sel, puis laissez lever 1 h 20.
+    en: Knead for 12 min with the flour, yeast, aniseed and salt, then leave to rise for 1 h 20.
+  - fr: Façonnez des boules bien tendues, serrez-les debout dans un moule à pain et laissez-les monter 45 min.
+    en: Shape taut balls, pack them upright in a loaf tin and let them rise for 45 min.
+  - fr: Cuisez 35 min à 180 °C et lustrez avec le reste du sucre fondu dans un peu d’eau. Rompez au lieu de trancher.
+    en: Bake at 180 °C for 35 min and glaze with the remaining sugar melted in a little water. Tear rather than slice.

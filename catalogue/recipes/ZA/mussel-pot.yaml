@@ -1,0 +1,28 @@
+title: {fr: Marmite de moules de la côte ouest, en: West Coast mussel pot}
+aliases: [mosselpot]
+summary:
+  fr: Moules de Saldanha à l’ail, au vin et à la crème, ouvertes sur la plage au coucher du soleil.
+  en: Saldanha mussels with garlic, wine and cream, steamed open on the beach at sunset.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: pot, plating: pool, sauce: creamy cream, toppings: [mussel, bread_slice], finish: herbs}
+ingredients:
+  - 1.6 kg mussels
+  - 1 onion
+  - 4 clove garlic
+  - 20 g butter
+  - 200 ml white_wine
+  - 150 ml cream
+  - 0.5 bunch parsley
+  - 350 g round_bread
+steps:
+  - fr: Grattez et ébarbez les moules ; jetez celles qui sont cassées ou ne se referment pas.
+    en: Scrub and debeard the mussels; discard any that are cracked or will not close.
+  - fr: Faites suer l’oignon et l’ail hachés 4 min dans le beurre, versez le vin blanc et portez à ébullition.
+    en: Sweat the chopped onion and garlic in the butter for 4 min, pour in the white wine and bring to the boil.
+  - fr: Ajoutez les moules et couvrez 6 min à feu vif. Écartez celles qui restent fermées.
+    en: Add the mussels and cover for 6 min over high heat. Remove any that stay shut.
+  - fr: Mêlez la crème et le persil au jus, chauffez 2 min et servez avec le pain en grosses tranches.
+    en: Stir the cream and parsley into the liquor, heat for 2 min and serve with thick slices of the bread.

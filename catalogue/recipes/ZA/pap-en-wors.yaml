@@ -1,0 +1,28 @@
+title: {fr: Pap en wors, en: Pap and wors}
+aliases: [pap and sheba, boerewors and pap]
+summary:
+  fr: Spirale de saucisse à la coriandre, pâte de maïs et sauce tomate-oignon, le socle de tout braai.
+  en: A coil of coriander sausage with stiff pap and tomato-onion gravy, the bedrock of any braai.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: mash white, sauce: onion red, toppings: [sausage]}
+ingredients:
+  - 550 g boerewors
+  - 300 g maize_flour
+  - 900 ml water | bouillante | boiling
+  - 1 tin tinned_tomatoes
+  - 2 onion
+  - 1 tsp sugar
+  - 1 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Fouettez la farine de maïs dans l’eau salée, couvrez et laissez 25 min sur le plus petit feu, en remuant deux ou trois fois.
+    en: Whisk the maize flour into the salted water, cover and leave on the lowest heat for 25 min, stirring now and then.
+  - fr: Pendant ce temps, attendrissez les oignons émincés dans l’huile, ajoutez les tomates et le sucre et laissez épaissir 15 min.
+    en: Meanwhile, soften the sliced onions in the oil, add the tomatoes and sugar and let it thicken for 15 min.
+  - fr: Pendant ce temps, grillez la boerewors enroulée 7 min par face, sans la piquer, jusqu’à ce qu’elle soit cuite mais juteuse.
+    en: Meanwhile, grill the coiled boerewors for 7 min a side, without pricking it, until cooked through but juicy.
+  - fr: Coupez-la en tronçons et servez avec le pap nappé de sauce.
+    en: Cut it into lengths and serve with the pap under its gravy.

@@ -1,0 +1,34 @@
+title: {fr: Poisson mariné du Cap, en: Cape pickled fish}
+aliases: [ingelegde vis, kerrievis]
+summary:
+  fr: Poisson froid dans des oignons au curry et au vinaigre, préparé d’avance pour le week-end de Pâques.
+  en: Cold fish in curried, vinegared onions, made ahead for the Easter weekend.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 20
+festive: true
+advance:
+  hours: 24
+  fr: Salez le poisson et poêlez-le 4 min par face dans l’huile. Faites bouillir 8 min les oignons avec le vinaigre, l’eau, le sucre, le curry, le curcuma et le laurier. Versez sur le poisson dans un plat en verre et réfrigérez.
+  en: Salt the fish and fry it in the oil for 4 min a side. Boil the onions for 8 min with the vinegar, water, sugar, curry powder, turmeric and bay leaves. Pour over the fish in a glass dish and refrigerate.
+art: {vessel: plate, plating: pool, sauce: onion yellow, toppings: [fish_steak gold, onion yellow, bread_slice]}
+ingredients:
+  - 900 g white_fish_fillet | ferme, en portions | firm, in portions
+  - 4 onion | en anneaux | in rings
+  - 300 ml vinegar
+  - 150 ml water
+  - 90 g sugar
+  - 1.5 tbsp curry_powder
+  - 1 tsp turmeric
+  - 5 bay_leaf
+  - 3 tbsp vegetable_oil
+  - 12 slice sliced_bread
+  - salt
+steps:
+  - fr: Sortez le plat du réfrigérateur 15 min avant le repas ; la chair doit être jaune jusqu’au centre.
+    en: Take the dish from the fridge 15 min before the meal; the flesh should be yellow to the centre.
+  - fr: Soulevez les morceaux de poisson à la spatule et recouvrez-les d’oignons, en écartant le laurier.
+    en: Lift out the pieces of fish with a spatula and heap the onions on them, leaving the bay behind.
+  - fr: Servez froid, avec le pain de mie pour éponger la marinade.
+    en: Serve cold, with the bread to mop up the pickle.

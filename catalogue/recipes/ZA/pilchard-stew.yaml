@@ -1,0 +1,26 @@
+title: {fr: Pilchards à la tomate et pap, en: Tinned fish with pap}
+aliases: [pilchard stew, tin fish]
+summary:
+  fr: Une boîte de poisson, un oignon et du curry, le dîner qui nourrit le pays avant la paie.
+  en: A tin of fish, an onion and some curry powder, the supper that feeds the country before payday.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 28
+art: {vessel: clay, plating: beside, base: ball white, sauce: onion rust, toppings: [small_fish, pepper green]}
+ingredients:
+  - 3 tin tinned_sardines | ou pilchards | or pilchards
+  - 1 onion
+  - 3 tomato
+  - 0.5 green_pepper
+  - 2 tsp curry_powder
+  - 1 tbsp vegetable_oil
+  - 300 g maize_flour
+  - salt
+steps:
+  - fr: Remuez la farine de maïs dans le double de son volume d’eau bouillante salée et laissez le pap 22 min sous son couvercle.
+    en: Stir the maize flour into double its volume of boiling salted water and leave the pap under its lid for 22 min.
+  - fr: Pendant ce temps, faites revenir l’oignon, le poivron et le curry 4 min dans l’huile, puis les tomates râpées 8 min.
+    en: Meanwhile, fry the onion, green pepper and curry powder in the oil for 4 min, then the grated tomatoes for 8 min.
+  - fr: Ouvrez les sardines pour ôter l’arête et réchauffez-les 4 min dans la sauce, sans les émietter. Servez avec le pap.
+    en: Open the sardines to remove the backbone and heat them in the sauce for 4 min, without breaking them up. Serve with the pap.
