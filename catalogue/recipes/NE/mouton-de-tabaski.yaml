@@ -1,0 +1,29 @@
+title: {fr: Mouton grillé de la Tabaski, en: Tabaski roast mutton}
+aliases: [méchoui nigérien]
+summary:
+  fr: Le mouton que tout Niamey rôtit en croix autour de grands feux, ramené à une épaule et à un four.
+  en: The mutton that all Niamey roasts on crossed poles round great fires, scaled down to a shoulder and an oven.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 205
+festive: true
+art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion purple], finish: spice}
+ingredients:
+  - 1.6 kg lamb_shoulder
+  - 5 clove garlic
+  - 2 tsp ground_ginger
+  - 2 tbsp peanut_oil
+  - 3 tbsp suya_spice | yaji | yaji
+  - 2 red_onion
+  - 2 baguette
+  - salt
+steps:
+  - fr: Entaillez profondément l’épaule de mouton et faites-y pénétrer l’ail pilé, le gingembre et du sel.
+    en: Slash the lamb shoulder deeply and work in the pounded garlic, ginger and salt.
+  - fr: Posez-la sur une grille au-dessus d’un plat et rôtissez-la 2 h 45 à 150 °C, en la retournant et en l’enduisant d’huile de temps à autre.
+    en: Set it on a rack over a tin and roast at 150 °C for 2 h 45, turning and brushing with the oil now and then.
+  - fr: Montez à 230 °C pendant 12 min, pour une surface sèche et craquante, puis laissez reposer 10 min.
+    en: Go up to 230 °C for 12 min, for a dry, crackling surface, then rest for 10 min.
+  - fr: Détachez la viande et servez-la avec les épices à suya, les oignons crus en anneaux et les baguettes.
+    en: Pull off the meat and serve with the suya spice, raw onion rings and baguettes.

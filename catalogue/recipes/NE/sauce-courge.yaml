@@ -1,0 +1,28 @@
+title: {fr: Touwo de sorgho sauce courge, en: Sorghum tuwo with pumpkin sauce}
+aliases: [miyar kabewa]
+summary:
+  fr: Sauce douce de potiron des jardins du fleuve, versée sur la pâte de sorgho pendant la saison froide.
+  en: A mild sauce of pumpkin from the riverside gardens, poured over sorghum tuwo in the cold season.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 45
+art: {vessel: clay, plating: beside, base: ball brown, sauce: chunky orange, toppings: [pumpkin, chilli]}
+ingredients:
+  - 800 g pumpkin
+  - 2 onion
+  - 2 tomato
+  - 1 red_chilli
+  - 1 tbsp soumbala
+  - 3 tbsp vegetable_oil
+  - 330 g sorghum_flour
+  - salt
+steps:
+  - fr: Émincez les oignons et les tomates et laissez-les s’affaisser 6 min dans l’huile.
+    en: Slice the onions and tomatoes and let them slump in the oil for 6 min.
+  - fr: Ajoutez le potiron pelé, en cubes, le soumbala, le piment entier, du sel et de l’eau à mi-hauteur. Couvrez 25 min.
+    en: Add the peeled, cubed pumpkin, locust beans, whole chilli, salt and water to come halfway. Cover for 25 min.
+  - fr: Pendant ce temps, faites épaissir la farine de sorgho dans le double de son volume d’eau, 20 min à feu doux, en la battant jusqu’à ce qu’elle soit compacte.
+    en: Meanwhile, thicken the sorghum flour in double its volume of water over low heat for 20 min, beating until compact.
+  - fr: Ôtez le piment, écrasez le potiron à moitié et servez sur le touwo.
+    en: Take out the chilli, half-mash the pumpkin and serve over the tuwo.
