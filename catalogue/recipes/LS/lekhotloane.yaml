@@ -1,0 +1,28 @@
+title: {fr: Lekhotloane, en: Lekhotloane}
+aliases: [Basotho pounded meat]
+summary:
+  fr: Mouton bouilli puis pilé dans son jus, servi aux anciens lors des fêtes, avec du chou et de la papa.
+  en: Mutton boiled and pounded in its juices, served to elders at feasts with cabbage and papa.
+type: main
+meals: [lunch, dinner]
+servings: 6
+minutes: 180
+festive: true
+art: {vessel: clay, plating: beside, base: ball white, sauce: minced brown, toppings: [cabbage]}
+ingredients:
+  - 1.3 kg lamb
+  - 1 onion
+  - 600 g cabbage
+  - 1 tbsp vegetable_oil
+  - 500 g maize_flour
+  - black_pepper
+  - salt
+steps:
+  - fr: Mettez le mouton et l’oignon dans une marmite en fonte, couvrez d’eau, salez et oubliez-les 2 h 30 à feu doux.
+    en: Put the lamb and onion in an iron pot, cover with water, season and forget them over low heat for 2 h 30.
+  - fr: Pendant ce temps, tournez la farine de maïs dans une fois et demie son volume d’eau bouillante et couvrez 30 min. Faites tomber le chou émincé 12 min dans l’huile.
+    en: Meanwhile, stir the maize flour into one and a half times its volume of boiling water and cover for 30 min. Wilt the shredded cabbage in the oil for 12 min.
+  - fr: Retirez tous les os et pilez la viande dans la marmite avec le bout d’un rouleau.
+    en: Remove every bone and pound the meat in the pot with the end of a rolling pin.
+  - fr: Ajoutez du poivre et laissez-la reprendre son jus 10 min sur le feu. Servez avec la papa et le chou.
+    en: Add black pepper and let it take up its juices over the heat for 10 min. Serve with the papa and cabbage.

@@ -1,0 +1,26 @@
+title: {fr: Papa le moroho, en: Papa le moroho}
+aliases: [papa ka moroho]
+summary:
+  fr: Pâte de maïs ferme et feuilles coupées très fin, le repas quotidien des Basotho.
+  en: Stiff maize porridge with very finely cut greens, the daily meal of the Basotho.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green}
+ingredients:
+  - 360 g maize_flour
+  - 950 ml water
+  - 600 g kale | ou feuilles de colza | or rape leaves
+  - 1 onion
+  - 3 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Versez la farine de maïs dans l’eau bouillante en tournant au bâton. Couvrez et laissez 22 min à petit feu, en la retournant de temps en temps.
+    en: Pour the maize flour into the boiling water, turning it with a stick. Cover and leave on a low flame for 22 min, folding it from time to time.
+  - fr: Pendant ce temps, serrez le chou kale en botte et rasez-le en fils. Hachez l’oignon.
+    en: Meanwhile, grip the kale in a tight bundle and shave it into threads. Chop the onion.
+  - fr: Pendant ce temps, cuisez-les 12 min à couvert avec l’huile, du sel et un fond d’eau, puis découvrez pour que le jus s’évapore.
+    en: Meanwhile, cook them covered for 12 min with the oil, salt and a splash of water, then uncover so the liquid boils off.
+  - fr: Servez la papa en gros blocs, dont on pince des bouchées pour saisir le moroho.
+    en: Serve the papa in big wedges, pinching off pieces to pick up the moroho.
