@@ -1,0 +1,28 @@
+title: {fr: Œufs en sauce à la malgache, en: Malagasy eggs in sauce}
+aliases: [atody saosy]
+summary:
+  fr: Œufs durs rissolés puis roulés dans la tomate, quand il n’y a pas eu le temps d’aller au marché.
+  en: Boiled eggs blistered and rolled in tomato, for when there was no time to go to market.
+type: main
+meals: [lunch, dinner]
+servings: 4
+minutes: 30
+art: {vessel: enamel, plating: beside, base: rice, sauce: onion red, toppings: [egg]}
+ingredients:
+  - 6 egg
+  - 4 tomato
+  - 2 onion
+  - 2 clove garlic
+  - 0.5 tsp curry_powder
+  - 2 tbsp vegetable_oil
+  - 300 g rice
+  - salt
+steps:
+  - fr: Faites durcir les œufs 9 min et écalez-les sous le robinet.
+    en: Hard-boil the eggs for 9 min and shell them under the tap.
+  - fr: Pendant ce temps, démarrez le riz dans une fois et demie son volume d’eau ; il lui faut 15 min à feu doux.
+    en: Meanwhile, start the rice in one and a half times its volume of water; it needs 15 min over low heat.
+  - fr: Faites cloquer les œufs essuyés 2 min dans l’huile avec le curry et sortez-les. Mettez-y les oignons, l’ail et les tomates hachés pour 8 min.
+    en: Blister the dried eggs in the oil with the curry powder for 2 min and take them out. Put in the chopped onions, garlic and tomatoes for 8 min.
+  - fr: Salez, couchez les œufs fendus dans la sauce et portez à table avec le riz.
+    en: Season, nestle the halved eggs in the sauce and bring to the table with the rice.

@@ -1,0 +1,25 @@
+title: {fr: Lasary de légumes, en: Vegetable lasary}
+aliases: [lasary karaoty, achards malgaches]
+summary:
+  fr: Julienne croquante au curry et au vinaigre, de tous les buffets de mariage et des pique-niques.
+  en: Crunchy shredded vegetables in curry and vinegar, at every wedding buffet and picnic.
+type: side
+servings: 6
+minutes: 60
+art: {vessel: plate, plating: pool, base: salad yellow, toppings: [carrot, green_beans, cabbage]}
+ingredients:
+  - 3 carrot
+  - 200 g green_beans
+  - 250 g cabbage
+  - 1 onion
+  - 2 tsp curry_powder
+  - 3 tbsp vinegar
+  - 3 tbsp vegetable_oil
+  - salt
+steps:
+  - fr: Fendez les haricots verts en fins biseaux, taillez les carottes en allumettes et le chou en cheveux.
+    en: Sliver the green beans on the slant, cut the carrots into matchsticks and the cabbage hair-thin.
+  - fr: Chauffez l’oignon émincé et le curry 2 min dans l’huile. Ajoutez les haricots pour 5 min, puis les autres légumes pour 2 min.
+    en: Heat the sliced onion and curry powder in the oil for 2 min. Add the beans for 5 min, then the other vegetables for 2 min.
+  - fr: Hors du feu, salez, versez le vinaigre et laissez refroidir 30 min dans un plat large.
+    en: Off the heat, season, pour in the vinegar and cool in a wide dish for 30 min.
