@@ -1,0 +1,71 @@
+import * as z from 'zod/mini';
+import type { DietConflict } from './diet';
+import { documentIdSchema, localeSchema } from './schemas/common';
+import {
+  type Plan,
+  type Slot,
+  type SlotPosition,
+  slotPositionSchema,
+  weekStartSchema,
+} from './schemas/plan';
+
+export const FUNCTIONS_REGION = 'europe-west1';
+
+export const emailSchema = z.pipe(
+  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
+  z.email(),
+);
+
+const noArgumentsSchema = z.nullish(z.object({}));
+/** A repeated call with the same id has no further effect. */
+const requestIdSchema = z.optional(documentIdSchema);
+const slotFields = { plan_id: documentIdSchema, ...slotPositionSchema.shape };
+
+export const REQUEST_SCHEMAS = {
+  generateMenu: z.object({ week_start: weekStartSchema, request_id: requestIdSchema }),
+  swapSlot: z.object({ ...slotFields, request_id: requestIdSchema }),
+  setSlotRecipe: z.object({
+    ...slotFields,
+    recipe_id: documentIdSchema,
+    accept_conflicts: z.optional(z.boolean()),
+  }),
+  rebuildList: z.object({ plan_id: documentIdSchema }),
+  getPopularity: noArgumentsSchema,
+  getSession: noArgumentsSchema,
+  sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
+  exchangeMagicLink: z.object({
+    email: emailSchema,
+    token: z.string().check(z.minLength(1), z.maxLength(200)),
+  }),
+  exportAccount: noArgumentsSchema,
+  deleteAccount: noArgumentsSchema,
+};
+
+export type SessionStatus = 'active' | 'revoked' | 'deleted';
+
+export interface PopularRecipe {
+  recipe_id: string;
+  view_count: number;
+}
+
+type EmptyResult = Record<string, never>;
+
+export interface CallableResults {
+  generateMenu: { plan_id: string; plan: Plan; slots: Slot[] };
+  swapSlot: { status: 'swapped'; slots: Slot[] } | { status: 'none' };
+  setSlotRecipe:
+    | { status: 'set'; slots: Slot[] }
+    | { status: 'conflict'; conflicts: DietConflict[] }
+    | { status: 'duplicate'; position: SlotPosition };
+  rebuildList: { item_count: number };
+  getPopularity: { ranking: PopularRecipe[] };
+  getSession: { status: SessionStatus; server_time: number };
+  sendMagicLink: EmptyResult;
+  exchangeMagicLink: { custom_token: string; password_removed: boolean };
+  exportAccount: { json: string };
+  deleteAccount: EmptyResult;
+}
+
+export type CallableName = keyof typeof REQUEST_SCHEMAS;
+export type CallableInput<Name extends CallableName> = z.input<(typeof REQUEST_SCHEMAS)[Name]>;
+export type CallableRequest<Name extends CallableName> = z.output<(typeof REQUEST_SCHEMAS)[Name]>;

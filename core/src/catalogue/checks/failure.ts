@@ -1,0 +1,27 @@
+import type { Dictionary } from '../../dictionary';
+import type { RecipeContent } from '../../schemas/recipe';
+
+export type CheckCode =
+  | 'missing_language'
+  | 'unknown_ingredient'
+  | 'unknown_unit'
+  | 'too_precise'
+  | 'wrong_meal_slot'
+  | 'too_few_steps'
+  | 'incomplete_art'
+  | 'unused_ingredient'
+  | 'unlisted_allergen'
+  | 'amount_in_step'
+  | 'durations_differ'
+  | 'steps_exceed_total'
+  | 'undercooked'
+  | 'implausible_amount';
+
+export interface CheckFailure {
+  code: CheckCode;
+  /** Dotted path in `RecipeContent`, such as `ingredients.2`. */
+  field: string;
+  values: Record<string, string | number>;
+}
+
+export type RecipeCheck = (recipe: RecipeContent, dictionary: Dictionary) => CheckFailure[];

@@ -1,0 +1,84 @@
+import type { Dictionary } from './dictionary';
+import { resolveDislike, splitDislikes } from './dislikes';
+import type { DietFlag, DietTag, LocalizedText } from './schemas/common';
+import type { Profile } from './schemas/profile';
+import type { RecipeCard } from './schemas/recipe';
+import { containsPhrase, toMatchKey } from './text';
+
+const EXCLUDED_TAGS: Record<DietFlag, DietTag[]> = {
+  vegetarian: ['meat', 'pork', 'fish', 'shellfish'],
+  no_pork: ['pork'],
+  no_fish: ['fish', 'shellfish'],
+  no_nuts: ['peanut', 'tree_nut'],
+  light: [],
+};
+
+export type Diet = Pick<Profile, 'diet_flags' | 'disliked'>;
+
+/** A diet resolved through the dictionary. */
+export interface Restrictions {
+  excludedTags: ReadonlySet<DietTag>;
+  isLightOnly: boolean;
+  dislikedKeys: ReadonlySet<string>;
+  /** Dislikes that name no dictionary entry; they are also matched against titles. */
+  dislikedPhrases: string[];
+}
+
+export type DietConflict =
+  | { reason: 'excluded_tag'; tag: DietTag; ingredients: LocalizedText[] }
+  | { reason: 'disliked'; ingredients: LocalizedText[] }
+  | { reason: 'not_light' };
+
+export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restrictions => {
+  const dislikes = diet.disliked
+    .flatMap(splitDislikes)
+    .map((text) => resolveDislike(text, dictionary));
+  return {
+    excludedTags: new Set(diet.diet_flags.flatMap((flag) => EXCLUDED_TAGS[flag])),
+    isLightOnly: diet.diet_flags.includes('light'),
+    dislikedKeys: new Set(dislikes.flatMap(({ ingredientKeys }) => ingredientKeys)),
+    dislikedPhrases: dislikes.filter(({ label }) => !label).map(({ matchKey }) => matchKey),
+  };
+};
+
+const hasDislikedTitle = ({ title }: RecipeCard, { dislikedPhrases }: Restrictions): boolean => {
+  if (dislikedPhrases.length === 0) return false;
+  const titleKey = toMatchKey(`${title.fr} ${title.en}`);
+  return dislikedPhrases.some((phrase) => containsPhrase(titleKey, phrase));
+};
+
+export const fitsRestrictions = (card: RecipeCard, restrictions: Restrictions): boolean =>
+  (card.is_light || !restrictions.isLightOnly) &&
+  !card.diet_tags.some((tag) => restrictions.excludedTags.has(tag)) &&
+  !card.ingredient_keys.some((key) => restrictions.dislikedKeys.has(key)) &&
+  !hasDislikedTitle(card, restrictions);
+
+/** Explains why `fitsRestrictions` is false, naming the ingredients. Empty when it is true. */
+export const findConflicts = (
+  card: RecipeCard,
+  restrictions: Restrictions,
+  dictionary: Dictionary,
+): DietConflict[] => {
+  const ingredients = card.ingredient_keys.flatMap(
+    (key) => dictionary.ingredientsByKey.get(key) ?? [],
+  );
+  const conflicts: DietConflict[] = card.diet_tags
+    .filter((tag) => restrictions.excludedTags.has(tag))
+    .map((tag) => ({
+      reason: 'excluded_tag',
+      tag,
+      ingredients: ingredients
+        .filter(({ contains }) => contains.includes(tag))
+        .map(({ name }) => name),
+    }));
+  const dislikedNames = ingredients
+    .filter(({ key }) => restrictions.dislikedKeys.has(key))
+    .map(({ name }) => name);
+  if (dislikedNames.length > 0) {
+    conflicts.push({ reason: 'disliked', ingredients: dislikedNames });
+  } else if (hasDislikedTitle(card, restrictions)) {
+    conflicts.push({ reason: 'disliked', ingredients: [card.title] });
+  }
+  if (restrictions.isLightOnly && !card.is_light) conflicts.push({ reason: 'not_light' });
+  return conflicts;
+};

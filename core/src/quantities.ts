@@ -1,0 +1,37 @@
+import type { Unit } from './schemas/common';
+
+export interface Amount {
+  quantity: number;
+  unit: Unit;
+}
+
+const COUNTABLE_UNITS: readonly Unit[] = ['piece', 'clove', 'bunch', 'tin', 'sachet'];
+const THOUSANDFOLD_UNITS: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l' };
+
+/** The result is unrounded: sums are rounded once, for display. */
+export const scaleQuantity = (
+  quantity: number | null,
+  servings: number,
+  baseServings: number,
+): number | null => (quantity === null ? null : (quantity * servings) / baseServings);
+
+export const removeFloatError = (quantity: number): number => Number(quantity.toPrecision(12));
+
+/** Rounds to two significant figures, halves upwards. */
+export const roundQuantity = (quantity: number): number =>
+  // The factor lifts values such as 1.45, stored as 1.4499…, over the half.
+  Number((quantity * (1 + 1e-12)).toPrecision(2));
+
+export const toDisplayAmount = ({ quantity, unit }: Amount): Amount => {
+  const rounded = roundQuantity(quantity);
+  const largerUnit = THOUSANDFOLD_UNITS[unit];
+  return largerUnit && rounded >= 1000
+    ? { quantity: rounded / 1000, unit: largerUnit }
+    : { quantity: rounded, unit };
+};
+
+export const isCountableUnit = (unit: Unit): boolean => COUNTABLE_UNITS.includes(unit);
+
+/** Countable goods are sold whole: 2.3 tins means buying 3. */
+export const getPurchaseQuantity = ({ quantity, unit }: Amount): number =>
+  isCountableUnit(unit) ? Math.ceil(removeFloatError(quantity)) : quantity;

@@ -1,0 +1,54 @@
+import * as z from 'zod/mini';
+
+export const LOCALES = ['fr', 'en'] as const;
+export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+export const DIET_FLAGS = ['vegetarian', 'no_pork', 'no_fish', 'no_nuts', 'light'] as const;
+
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const DISH_TYPES = [
+  'breakfast', 'starter', 'main', 'side', 'soup', 'snack', 'dessert', 'drink',
+] as const;
+
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const CATEGORIES = [
+  'produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry',
+  'other',
+] as const;
+
+/** A tag means "contains". */
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const DIET_TAGS = [
+  'meat', 'pork', 'fish', 'shellfish', 'peanut', 'tree_nut', 'egg', 'milk', 'gluten', 'sesame',
+  'alcohol',
+] as const;
+
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const UNITS = [
+  'g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'pinch', 'piece', 'clove', 'bunch', 'sprig', 'slice', 'tin',
+  'sachet',
+] as const;
+
+export const MIN_SERVINGS = 1;
+export const MAX_SERVINGS = 12;
+
+export const localeSchema = z.enum(LOCALES);
+export const mealSchema = z.enum(MEALS);
+export const daySchema = z.int().check(z.gte(0), z.lte(6));
+export const servingsSchema = z.int().check(z.gte(MIN_SERVINGS), z.lte(MAX_SERVINGS));
+
+/** One Firestore path segment. The first character excludes the reserved `__name__` form. */
+export const documentIdSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,159}$/));
+
+export const localizedTextSchema = z.object({
+  fr: z._default(z.string().check(z.maxLength(2000)), ''),
+  en: z._default(z.string().check(z.maxLength(2000)), ''),
+});
+
+export type Locale = (typeof LOCALES)[number];
+export type Meal = (typeof MEALS)[number];
+export type DishType = (typeof DISH_TYPES)[number];
+export type Category = (typeof CATEGORIES)[number];
+export type DietFlag = (typeof DIET_FLAGS)[number];
+export type DietTag = (typeof DIET_TAGS)[number];
+export type Unit = (typeof UNITS)[number];
+export type LocalizedText = z.infer<typeof localizedTextSchema>;

@@ -1,0 +1,52 @@
+import * as z from 'zod/mini';
+import { type CalendarDate, DAYS, isMonday } from '../calendar';
+import { daySchema, MEALS, mealSchema, servingsSchema } from './common';
+import { recipeCardSchema } from './recipe';
+import { storedMarkSchema } from './shopping-item';
+
+export const weekStartSchema = z
+  .string()
+  .check(z.refine(isMonday, 'week_start must be a Monday, as YYYY-MM-DD'));
+
+export const planSchema = z.object({
+  user_id: z.string(),
+  week_start: weekStartSchema,
+  /** `getPreferencesKey` of the preferences that the menu was generated with. */
+  preferences_key: z._default(z.string(), ''),
+  /** Of the last generation, so that a retry returns the same menu. */
+  request_id: z._default(z.nullable(z.string()), null),
+  /** `getListSignature` of the slots that the list was built from. */
+  list_signature: z._default(z.string(), ''),
+  /** A content hash per generated item id, so that a rebuild writes only what changed. */
+  item_hashes: z._default(z.record(z.string(), z.number()), {}),
+  /** Marks of items that left the list, restored if they return (a swap that is undone). */
+  removed_marks: z._default(z.record(z.string(), storedMarkSchema), {}),
+});
+
+export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema });
+
+export const slotSchema = z.extend(slotPositionSchema, {
+  recipe_id: z.nullable(z.string()),
+  card: z._default(z.nullable(recipeCardSchema), null),
+  empty_reason: z._default(z.nullable(z.enum(['no_match', 'all_used'])), null),
+  servings: servingsSchema,
+  locked: z._default(z.boolean(), false),
+  /** Incremented by every server write, to order a callable's result against a snapshot. */
+  version: z._default(z.int(), 0),
+  request_id: z._default(z.nullable(z.string()), null),
+});
+
+export type Plan = z.infer<typeof planSchema>;
+export type SlotPosition = z.infer<typeof slotPositionSchema>;
+export type Slot = z.infer<typeof slotSchema>;
+
+export const SLOT_POSITIONS: readonly SlotPosition[] = DAYS.flatMap((day) =>
+  MEALS.map((meal) => ({ day, meal })),
+);
+
+export const getPlanId = (userId: string, weekStart: CalendarDate): string =>
+  `${userId}_${weekStart}`;
+export const getPlanOwnerId = (planId: string): string => planId.slice(0, -'_YYYY-MM-DD'.length);
+export const getSlotId = ({ day, meal }: SlotPosition): string => `${day}_${meal}`;
+export const isSamePosition = (first: SlotPosition, second: SlotPosition): boolean =>
+  first.day === second.day && first.meal === second.meal;

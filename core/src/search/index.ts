@@ -1,0 +1,2 @@
+export * from './phonetic';
+export * from './recipe-search';

@@ -1,0 +1,74 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import {
+  createDictionary,
+  type Dictionary,
+  type Family,
+  familySchema,
+  ingredientSchema,
+  type RecipeContent,
+} from '@calebasse/core';
+import { parseRecipeFile } from '@calebasse/core/catalogue';
+import { parse } from 'yaml';
+import * as z from 'zod';
+
+const CATALOGUE_DIRECTORY = path.join(import.meta.dirname, '../../catalogue');
+
+export interface FileError {
+  /** Relative to `catalogue/`. */
+  filePath: string;
+  message: string;
+}
+
+export interface CatalogueFiles {
+  dictionary: Dictionary;
+  recipes: RecipeContent[];
+  /** Files that failed to parse. They are absent from `dictionary` and `recipes`. */
+  errors: FileError[];
+}
+
+const readYaml = (filePath: string): Record<string, object> =>
+  parse(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'));
+
+const describeError = (error: unknown): string =>
+  error instanceof z.core.$ZodError ? z.prettifyError(error) : String(error);
+
+/** Parses every `<directory>/<group>/<name>.yaml`, appending failures to `errors`. */
+const parseDirectory = <Entry>(
+  directory: string,
+  parseEntry: (group: string, name: string, data: object) => Entry,
+  errors: FileError[],
+): Entry[] =>
+  readdirSync(path.join(CATALOGUE_DIRECTORY, directory), { recursive: true, encoding: 'utf8' })
+    .filter((relativePath) => relativePath.endsWith('.yaml'))
+    .sort()
+    .flatMap((relativePath) => {
+      const filePath = path.join(directory, relativePath);
+      const { dir, name } = path.parse(relativePath);
+      try {
+        return [parseEntry(dir, name, readYaml(filePath))];
+      } catch (error) {
+        errors.push({ filePath, message: describeError(error) });
+        return [];
+      }
+    });
+
+const readFamilies = (): Family[] =>
+  Object.entries(readYaml('families.yaml')).map(([key, data]) =>
+    familySchema.parse({ ...data, key }),
+  );
+
+export const readDictionary = (errors: FileError[] = []): Dictionary => {
+  const ingredients = parseDirectory(
+    'ingredients',
+    (category, key, data) => ingredientSchema.parse({ ...data, key, category }),
+    errors,
+  );
+  return createDictionary({ ingredients, families: readFamilies() });
+};
+
+export const readCatalogue = (): CatalogueFiles => {
+  const errors: FileError[] = [];
+  const dictionary = readDictionary(errors);
+  return { dictionary, recipes: parseDirectory('recipes', parseRecipeFile, errors), errors };
+};

@@ -1,0 +1,28 @@
+import path from 'node:path';
+import { checkRecipe, deriveRecipe } from '@calebasse/core/catalogue';
+import countBy from 'lodash/countBy.js';
+import { countRecipes } from './catalogue/count-recipes';
+import { findCatalogueErrors } from './catalogue/find-errors';
+import { readCatalogue } from './catalogue/read-catalogue';
+
+// Usage: npm run catalogue:check [-- SN ML]. Country codes limit what is reported.
+const countries = process.argv.slice(2).map((code) => code.toUpperCase());
+const isSelected = (country: string): boolean =>
+  countries.length === 0 || countries.includes(country);
+
+const catalogue = readCatalogue();
+const errors = findCatalogueErrors(catalogue).filter(({ filePath }) => {
+  const [directory, group = ''] = filePath.split(path.sep);
+  return directory !== 'recipes' || isSelected(group);
+});
+for (const { filePath, message } of errors) console.error(`${filePath}: ${message}`);
+
+const validRecipes = catalogue.recipes
+  .filter((recipe) => isSelected(recipe.country))
+  .filter((recipe) => checkRecipe(recipe, catalogue.dictionary).length === 0)
+  .map((recipe) => deriveRecipe(recipe, catalogue.dictionary, { status: 'draft', revision: 0 }));
+
+console.log('By country:', JSON.stringify(countBy(validRecipes, 'country')));
+console.log('Counts:', JSON.stringify(countRecipes(validRecipes)));
+console.log(`${catalogue.dictionary.ingredients.length} ingredients, ${errors.length} errors`);
+process.exitCode = errors.length > 0 ? 1 : 0;
