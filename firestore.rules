@@ -1,0 +1,189 @@
+rules_version = '2';
+
+// Whatever is not matched here (links, quotas, tombstones, popularity) is for the server alone.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // An ID token outlives revocation and deletion by up to an hour; the tombstone shuts it out.
+    function isAdmittedBy(tombstonePath) {
+      return !exists(tombstonePath)
+        || (!get(tombstonePath).data.get('deleted', false)
+          && request.auth.token.auth_time >= get(tombstonePath).data.get('valid_after', 0));
+    }
+
+    function hasSession() {
+      return request.auth != null
+        && isAdmittedBy(/databases/$(database)/documents/tombstones/$(request.auth.uid));
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId && hasSession();
+    }
+
+    function isEditor() {
+      return hasSession()
+        && get(/databases/$(database)/documents/profiles/$(request.auth.uid)).data.get('role', 'cook') == 'editor';
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys();
+    }
+
+    function isServerTimeIfChanged(field) {
+      return !getChangedKeys().hasAny([field]) || request.resource.data[field] == request.time;
+    }
+
+    function isServings(value) {
+      return value is int && value >= 1 && value <= 12;
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isListOf(value, allowedValues) {
+      return value is list && value.size() <= allowedValues.size() && value.hasOnly(allowedValues);
+    }
+
+    // Rules cannot loop. A list survives join-then-split only if every element is a string.
+    function isTextList(value, maxCount, maxLength) {
+      return value is list && value.size() <= maxCount
+        && (value.size() == 0
+          || (value.join('\n').split('\n') == value && value.join('').size() <= maxCount * maxLength));
+    }
+
+    // Last write wins. A timestamp in the future would block later writes, so it is refused.
+    function isLatestEdit() {
+      let updatedAt = request.resource.data.get('updated_at', 0);
+      return updatedAt is number
+        && updatedAt >= (resource == null ? 0 : resource.data.get('updated_at', 0))
+        && updatedAt <= request.time.toMillis() + 60000
+        && isServerTimeIfChanged('synced_at');
+    }
+
+    match /profiles/{userId} {
+      function isValidProfile(profile) {
+        return getChangedKeys().hasOnly([
+            'household_size', 'diet_flags', 'disliked', 'favourite_countries', 'locale', 'created_at'
+          ])
+          && isServings(profile.household_size)
+          && isListOf(profile.get('diet_flags', []), ['vegetarian', 'no_pork', 'no_fish', 'no_nuts', 'light'])
+          && isTextList(profile.get('disliked', []), 30, 40)
+          && isListOf(profile.favourite_countries, 'AO BF BI BJ BW CD CF CG CI CM CV DJ DZ EG ER ET GA GH GM GN GQ GW KE KM LR LS LY MA MG ML MR MU MW MZ NA NE NG RW SC SD SL SN SO SS ST SZ TD TG TN TZ UG ZA ZM ZW'.split(' '))
+          && profile.favourite_countries.size() >= 1
+          && profile.get('locale', 'fr') in ['fr', 'en']
+          && profile.get('created_at', request.time) is timestamp;
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId) && isValidProfile(request.resource.data);
+    }
+
+    match /catalogue/{partId} {
+      allow read: if hasSession();
+    }
+
+    match /recipes/{recipeId} {
+      allow read: if (hasSession() && resource.data.status == 'verified') || isEditor();
+
+      match /{subcollection}/{rowId} {
+        allow read: if subcollection in ['ingredients', 'steps']
+          && ((hasSession() && get(/databases/$(database)/documents/recipes/$(recipeId)).data.status == 'verified')
+            || isEditor());
+      }
+    }
+
+    match /plans/{planId} {
+      // The id is "<uid>_<YYYY-MM-DD>", so ownership needs no look-up and holds before the plan exists.
+      function getOwnerId() {
+        return planId[0:planId.size() - 11];
+      }
+
+      function isValidMark(mark) {
+        return mark.checked is bool
+          && mark.get('cleared', false) is bool
+          && (mark.get('checked_quantity', null) == null || mark.checked_quantity is number)
+          && isLatestEdit();
+      }
+
+      function changesOnlyMark() {
+        return getChangedKeys().hasOnly(['checked', 'checked_quantity', 'cleared', 'updated_at', 'synced_at']);
+      }
+
+      function isManualItem(item) {
+        return item.keys().hasOnly([
+            'plan_id', 'key', 'name', 'plural', 'quantity', 'unit', 'category', 'manual',
+            'checked', 'checked_quantity', 'cleared', 'updated_at', 'synced_at'
+          ])
+          && item.manual == true
+          && item.get('plan_id', planId) == planId
+          && item.name.keys().hasOnly(['fr', 'en'])
+          && isText(item.name.get('fr', ''), 80) && isText(item.name.get('en', ''), 80)
+          && item.get('key', null) == null && item.get('plural', null) == null
+          && (item.get('quantity', null) == null || item.quantity is number)
+          && item.get('unit', 'piece') in ['g', 'kg', 'ml', 'l', 'piece', 'bunch', 'tin', 'sachet']
+          && item.category in ['produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry', 'other'];
+      }
+
+      allow get: if isUser(getOwnerId());
+      allow list: if isUser(resource.data.user_id);
+
+      match /slots/{slotId} {
+        allow read: if isUser(getOwnerId());
+        allow update: if isUser(getOwnerId())
+          && getChangedKeys().hasOnly(['locked', 'servings', 'synced_at'])
+          && request.resource.data.locked is bool
+          && isServings(request.resource.data.servings)
+          && isServerTimeIfChanged('synced_at');
+      }
+
+      match /items/{itemId} {
+        allow read: if isUser(getOwnerId());
+        allow create: if isUser(getOwnerId())
+          && isManualItem(request.resource.data) && isValidMark(request.resource.data);
+        allow update: if isUser(getOwnerId()) && changesOnlyMark() && isValidMark(request.resource.data);
+      }
+    }
+
+    // A document that does not exist has no user_id; the id's prefix then names its owner.
+    function canGetOwnDocument(documentId) {
+      return resource == null
+        ? hasSession() && documentId[0:request.auth.uid.size() + 1] == request.auth.uid + '_'
+        : isUser(resource.data.user_id);
+    }
+
+    match /favourites/{favouriteId} {
+      function isValidFavourite(favourite) {
+        return isUser(favourite.user_id)
+          && (resource == null || resource.data.user_id == favourite.user_id)
+          && isText(favourite.recipe_id, 160)
+          && favouriteId == favourite.user_id + '_' + favourite.recipe_id
+          && favourite.keys().hasOnly(['user_id', 'recipe_id', 'saved', 'created_at', 'updated_at', 'synced_at'])
+          && favourite.get('saved', true) is bool
+          && favourite.get('created_at', request.time) is timestamp
+          && isLatestEdit();
+      }
+
+      allow get: if canGetOwnDocument(favouriteId);
+      allow list: if isUser(resource.data.user_id);
+      allow create, update: if isValidFavourite(request.resource.data);
+    }
+
+    match /views/{viewId} {
+      // The id holds the server's day number, which allows one view per user, recipe and day.
+      function isValidView(view) {
+        return isUser(view.user_id)
+          && view.keys().hasOnly(['user_id', 'recipe_id', 'at'])
+          && view.at == request.time
+          && viewId == view.user_id + '_' + view.recipe_id + '_' + string(int(request.time.toMillis() / 86400000))
+          && get(/databases/$(database)/documents/recipes/$(view.recipe_id)).data.status == 'verified';
+      }
+
+      allow read: if isUser(resource.data.user_id);
+      allow create: if isValidView(request.resource.data);
+    }
+
+    match /messages/{messageId} {
+      allow read: if isUser(resource.data.user_id);
+    }
+  }
+}

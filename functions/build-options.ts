@@ -1,0 +1,15 @@
+import path from 'node:path';
+import type { BuildOptions } from 'esbuild';
+import packageJson from './package.json' with { type: 'json' };
+
+/** A deployment uploads functions/ alone, so everything outside its own dependencies is bundled. */
+export const BUILD_OPTIONS: BuildOptions = {
+  entryPoints: [path.join(import.meta.dirname, 'src/index.ts')],
+  outdir: path.join(import.meta.dirname, 'dist'),
+  external: Object.keys(packageJson.dependencies),
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  logLevel: 'warning',
+};

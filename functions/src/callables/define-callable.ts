@@ -1,0 +1,75 @@
+import {
+  type CallableName,
+  type CallableRequest,
+  type CallableResults,
+  FUNCTIONS_REGION,
+  REQUEST_SCHEMAS,
+  type SessionStatus,
+} from '@calebasse/core';
+import {
+  type CallableFunction,
+  type CallableOptions,
+  HttpsError,
+  onCall,
+  type CallableRequest as RawRequest,
+} from 'firebase-functions/https';
+import * as z from 'zod/mini';
+import { getSessionStatus } from '../services/sessions';
+
+z.config(z.locales.en());
+
+export interface Caller {
+  userId: string;
+  sessionStatus: SessionStatus;
+}
+
+type Handler<Name extends CallableName, Context> = (
+  request: CallableRequest<Name>,
+  context: Context,
+) => Promise<CallableResults[Name]>;
+
+export type Callable<Name extends CallableName> = CallableFunction<
+  unknown,
+  Promise<CallableResults[Name]>
+>;
+
+const parseRequest = <Name extends CallableName>(
+  name: Name,
+  data: unknown,
+): CallableRequest<Name> => {
+  const result = REQUEST_SCHEMAS[name].safeParse(data);
+  if (!result.success) {
+    throw new HttpsError('invalid-argument', z.prettifyError(result.error).slice(0, 1000));
+  }
+  return result.data as CallableRequest<Name>;
+};
+
+/** Defines a callable that needs no sign-in. */
+export const definePublicCallable = <Name extends CallableName>(
+  name: Name,
+  handler: Handler<Name, RawRequest>,
+  options: CallableOptions = {},
+): Callable<Name> =>
+  onCall({ region: FUNCTIONS_REGION, ...options }, (raw) =>
+    handler(parseRequest(name, raw.data), raw),
+  );
+
+/** Defines a callable for a signed-in user. The user id always comes from the token. */
+export const defineCallable = <Name extends CallableName>(
+  name: Name,
+  handler: Handler<Name, Caller>,
+  {
+    allowedStatuses = ['active'],
+    ...options
+  }: CallableOptions & { allowedStatuses?: SessionStatus[] } = {},
+): Callable<Name> =>
+  onCall({ region: FUNCTIONS_REGION, memory: '512MiB', ...options }, async ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', `${name} requires a signed-in user`);
+    const request = parseRequest(name, data);
+    // An ID token stays valid for an hour after revocation or deletion, so check it explicitly.
+    const sessionStatus = await getSessionStatus(auth.uid, auth.token.auth_time);
+    if (!allowedStatuses.includes(sessionStatus)) {
+      throw new HttpsError('unauthenticated', `Session status is "${sessionStatus}"`);
+    }
+    return handler(request, { userId: auth.uid, sessionStatus });
+  });

@@ -1,0 +1,20 @@
+import { generateWeek, swapDish } from '../services/menu';
+import { rebuildShoppingList } from '../services/shopping-list';
+import { setDish } from '../services/slots';
+import { defineCallable } from './define-callable';
+
+export const generateMenu = defineCallable('generateMenu', (request, { userId }) =>
+  generateWeek(userId, request),
+);
+
+export const swapSlot = defineCallable('swapSlot', (request, { userId }) =>
+  swapDish(userId, request),
+);
+
+export const setSlotRecipe = defineCallable('setSlotRecipe', (request, { userId }) =>
+  setDish(userId, request),
+);
+
+export const rebuildList = defineCallable('rebuildList', ({ plan_id }, { userId }) =>
+  rebuildShoppingList(userId, plan_id),
+);

@@ -1,0 +1,3 @@
+export * from './callables/account';
+export * from './callables/catalogue';
+export * from './callables/plan';

@@ -1,0 +1,83 @@
+import {
+  type Catalogue,
+  createCatalogueCache,
+  type DictionaryData,
+  decodeShard,
+  encodeIndexData,
+  type IndexPart,
+  indexPartSchema,
+  type Manifest,
+  manifestSchema,
+  type RecipeCard,
+} from '@calebasse/core';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getCollection, readDocuments } from './firebase';
+
+const cache = createCatalogueCache();
+let lastRefresh: Promise<unknown> = Promise.resolve();
+
+const getPartReference = (partId: string): DocumentReference =>
+  getCollection('catalogue').doc(partId);
+
+const refreshCache = async (manifest: Manifest): Promise<Catalogue> => {
+  const snapshots = await readDocuments(cache.listStalePartIds(manifest).map(getPartReference));
+  for (const snapshot of snapshots) {
+    cache.setPart(snapshot.id, indexPartSchema.parse(snapshot.data()));
+  }
+  return cache.getCatalogue();
+};
+
+/** Costs one read when nothing has changed, plus one per changed part. */
+export const readCatalogue = async (): Promise<Catalogue> => {
+  const snapshot = await getPartReference('manifest').get();
+  const manifest = manifestSchema.parse(snapshot.data() ?? { versions: {} });
+  // Serialised, so that concurrent requests on a cold instance download the index once.
+  const refresh = lastRefresh.then(() => refreshCache(manifest));
+  lastRefresh = refresh.catch(() => undefined);
+  return refresh;
+};
+
+export const readIndexPart = async (
+  transaction: Transaction,
+  partId: string,
+): Promise<IndexPart | null> => {
+  const snapshot = await transaction.get(getPartReference(partId));
+  return snapshot.exists ? indexPartSchema.parse(snapshot.data()) : null;
+};
+
+/** Writes a part and its manifest entry, unless the content is unchanged. */
+export const writeIndexPart = (
+  transaction: Transaction,
+  partId: string,
+  previousPart: IndexPart | null,
+  content: RecipeCard[] | DictionaryData,
+): void => {
+  const data = encodeIndexData(content);
+  if (data === previousPart?.data) return;
+  // Time-based, so that a version is not reused after a database is restored or reset.
+  const version = Math.max(Date.now(), (previousPart?.version ?? 0) + 1);
+  transaction.set(getPartReference(partId), { version, data });
+  transaction.set(
+    getPartReference('manifest'),
+    { versions: { [partId]: version } },
+    { merge: true },
+  );
+};
+
+/** Replaces cards in one shard. A `null` card removes that recipe from the index. */
+export const writeShardChanges = (
+  transaction: Transaction,
+  shardId: string,
+  previousPart: IndexPart | null,
+  cardsById: ReadonlyMap<string, RecipeCard | null>,
+): void => {
+  const keptCards = (previousPart ? decodeShard(previousPart) : []).filter(
+    ({ id }) => !cardsById.has(id),
+  );
+  const newCards = [...cardsById.values()].filter((card) => card !== null);
+  // Sorting groups each country's cards, which compresses better and keeps the output stable.
+  const cards = [...keptCards, ...newCards].sort((first, second) =>
+    first.id < second.id ? -1 : 1,
+  );
+  writeIndexPart(transaction, shardId, previousPart, cards);
+};

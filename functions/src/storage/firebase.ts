@@ -1,0 +1,31 @@
+import { type App, getApps, initializeApp } from 'firebase-admin/app';
+import { type Auth, getAuth } from 'firebase-admin/auth';
+import {
+  type CollectionReference,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  getFirestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
+
+const TRANSACTION_MAX_ATTEMPTS = 10;
+
+// Initialised on first use: the CLI imports this code during discovery, without credentials.
+const getDefaultApp = (): App =>
+  getApps().find(({ name }) => name === '[DEFAULT]') ?? initializeApp();
+
+export const getDatabase = (): Firestore => getFirestore(getDefaultApp());
+export const getAuthAdmin = (): Auth => getAuth(getDefaultApp());
+export const getCollection = (path: string): CollectionReference => getDatabase().collection(path);
+
+export const runTransaction = <Result>(
+  update: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> =>
+  getDatabase().runTransaction(update, { maxAttempts: TRANSACTION_MAX_ATTEMPTS });
+
+/** `getAll` rejects an empty list of references. */
+export const readDocuments = async (
+  references: DocumentReference[],
+  reader: Pick<Firestore, 'getAll'> = getDatabase(),
+): Promise<DocumentSnapshot[]> => (references.length === 0 ? [] : reader.getAll(...references));

@@ -1,0 +1,53 @@
+import { getSlotId, type Plan, planSchema, type Slot, slotSchema } from '@calebasse/core';
+import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { getCollection } from './firebase';
+
+export interface Week {
+  planId: string;
+  plan: Plan;
+  slots: Slot[];
+}
+
+export const getPlanReference = (planId: string): DocumentReference =>
+  getCollection('plans').doc(planId);
+
+export const readWeek = async (transaction: Transaction, planId: string): Promise<Week | null> => {
+  const reference = getPlanReference(planId);
+  const planSnapshot = await transaction.get(reference);
+  if (!planSnapshot.exists) return null;
+  const { docs } = await transaction.get(reference.collection('slots'));
+  return {
+    planId,
+    plan: planSchema.parse(planSnapshot.data()),
+    slots: docs.map((snapshot) => slotSchema.parse(snapshot.data())),
+  };
+};
+
+export const createPlan = (transaction: Transaction, planId: string, plan: Plan): void => {
+  transaction.create(getPlanReference(planId), {
+    ...plan,
+    created_at: FieldValue.serverTimestamp(),
+  });
+};
+
+export const updatePlan = (
+  transaction: Transaction,
+  planId: string,
+  fields: Partial<Plan>,
+): void => {
+  transaction.update(getPlanReference(planId), fields);
+};
+
+/** Returns the slots as stored, with their new versions. */
+export const writeSlots = (transaction: Transaction, planId: string, slots: Slot[]): Slot[] => {
+  const storedSlots = slots.map((slot) => ({ ...slot, version: slot.version + 1 }));
+  for (const slot of storedSlots) {
+    const reference = getPlanReference(planId).collection('slots').doc(getSlotId(slot));
+    transaction.set(reference, {
+      ...slot,
+      plan_id: planId,
+      synced_at: FieldValue.serverTimestamp(),
+    });
+  }
+  return storedSlots;
+};
