@@ -1,66 +1,184 @@
 # An ingredient belongs to a family when it lists the key or contains one of the family's tags.
-meat: {name: {fr: viande, en: meat}, tags: [meat]}
+# A dislike resolves to a family before an ingredient, so a word that covers several entries goes here.
+# Aliases include local names and common misspellings. A name or alias belongs to one family only.
+# The assistant matches aliases in free text: omit those that are also common words (ton, vers).
+# A word whose meaning varies by country (pepper, patate, pistache) has a family with every meaning.
+
+# Meat
+meat: {name: {fr: viande, en: meat}, aliases: [viand, viende, nyama, yapp, lham, eran], tags: [meat]}
 red_meat: {name: {fr: viande rouge, en: red meat}}
-poultry: {name: {fr: volaille, en: poultry}}
-chicken: {name: {fr: poulet, en: chicken}}
-beef: {name: {fr: bœuf, en: beef}, aliases: [viande de bœuf, cow meat]}
-lamb: {name: {fr: mouton, en: lamb}, aliases: [agneau, mutton, viande de mouton]}
-goat: {name: {fr: chèvre, en: goat}, aliases: [cabri, goat meat]}
-pork: {name: {fr: porc, en: pork}, aliases: [cochon, pig, viande de porc], tags: [pork]}
-offal: {name: {fr: abats, en: offal}}
-insect: {name: {fr: insectes, en: insects}}
-fish: {name: {fr: poisson, en: fish}, tags: [fish]}
-cured_fish: {name: {fr: poisson fumé ou séché, en: smoked or dried fish}, aliases: [poisson fumé, poisson séché, poisson sec, smoked fish, dried fish]}
-shellfish: {name: {fr: fruits de mer, en: shellfish}, aliases: [crustacés, coquillages, seafood], tags: [shellfish]}
-prawn: {name: {fr: crevettes, en: prawns}, aliases: [shrimp]}
-egg: {name: {fr: œufs, en: eggs}, tags: [egg]}
-dairy: {name: {fr: produits laitiers, en: dairy}, aliases: [lait, milk, lactose, laitages], tags: [milk]}
-cheese: {name: {fr: fromage, en: cheese}}
-peanut: {name: {fr: arachide, en: peanut}, aliases: [cacahuète, cacahouète, groundnut], tags: [peanut]}
-nuts: {name: {fr: arachide et fruits à coque, en: peanuts and nuts}, aliases: [noix, fruits à coque, nuts, tree nuts], tags: [peanut, tree_nut]}
-sesame: {name: {fr: sésame, en: sesame}, tags: [sesame]}
-gluten: {name: {fr: gluten, en: gluten}, aliases: [blé, wheat], tags: [gluten]}
-alcohol: {name: {fr: alcool, en: alcohol}, tags: [alcohol]}
-soy: {name: {fr: soja, en: soy}, aliases: [soya]}
-mustard: {name: {fr: moutarde, en: mustard}}
-celery: {name: {fr: céleri, en: celery}}
-chilli: {name: {fr: piment, en: chilli}, aliases: [chili, chillies, chile, hot pepper, pili-pili, pimenté, piquant, épicé, spicy]}
-sweet_pepper: {name: {fr: poivron, en: sweet pepper}, aliases: [bell pepper]}
-tomato: {name: {fr: tomate, en: tomato}}
-onion: {name: {fr: oignon, en: onion}, aliases: [ognon]}
-garlic: {name: {fr: ail, en: garlic}}
-ginger: {name: {fr: gingembre, en: ginger}}
-coriander: {name: {fr: coriandre, en: coriander}, aliases: [cilantro]}
-mint: {name: {fr: menthe, en: mint}}
-cinnamon: {name: {fr: cannelle, en: cinnamon}}
-cumin: {name: {fr: cumin, en: cumin}}
-okra: {name: {fr: gombo, en: okra}, aliases: [okro, kandia]}
-aubergine: {name: {fr: aubergine, en: aubergine}, aliases: [eggplant]}
-cabbage: {name: {fr: chou, en: cabbage}}
-squash: {name: {fr: courge, en: squash}}
-mushroom: {name: {fr: champignons, en: mushrooms}}
-leafy_green: {name: {fr: légumes-feuilles, en: leafy greens}, aliases: [feuilles, greens, brèdes]}
-pulse: {name: {fr: légumes secs, en: pulses}, aliases: [légumineuses]}
-bean: {name: {fr: haricots, en: beans}}
+poultry: {name: {fr: volaille, en: poultry}, aliases: [viande blanche, white meat, fowl, volail]}
+chicken: {name: {fr: poulet, en: chicken}, aliases: [poule, coq, poullet, viande de poulet, poulet bicyclette, chiken, chicken meat, djaj, kuku, ginaar]}
+beef: {name: {fr: bœuf, en: beef}, aliases: [viande de bœuf, cow meat, beuf, boef, bouef, vache, viande de vache, viande bovine, zébu, cow, beaf]}
+lamb: {name: {fr: mouton, en: lamb}, aliases: [agneau, mutton, viande de mouton, sheep, brebis, bélier, agnau, viande d’agneau, ram, ram meat]}
+goat: {name: {fr: chèvre, en: goat}, aliases: [cabri, goat meat, viande de chèvre, viande de cabri, chevreau, bouc, mbuzi]}
+pork: {name: {fr: porc, en: pork}, aliases: [cochon, pig, viande de porc, cochonnaille, pig meat, swine, halouf, hallouf], tags: [pork]}
+pork_or_alcohol: {name: {fr: porc et alcool, en: pork and alcohol}, aliases: [halal, hallal, non halal, not halal, haram], tags: [pork, alcohol]}
+pork_fat: {name: {fr: lard, en: bacon and lard}, aliases: [gras de porc, graisse de porc, pork fat]}
+fatty_meat: {name: {fr: viande grasse, en: fatty meat}, aliases: [graisse animale, animal fat, gras de viande, meat fat]}
+charcuterie: {name: {fr: charcuterie, en: processed meat}, aliases: [jambon, ham, saucisson, salami, cured meat, cold cuts]}
+sausage: {name: {fr: saucisses, en: sausages}, aliases: [saucice, sosis]}
+minced_meat: {name: {fr: viande hachée, en: minced meat}, aliases: [mince, ground meat, steak haché]}
+dried_meat: {name: {fr: viande fumée ou séchée, en: smoked or dried meat}, aliases: [viande fumée, viande séchée, viande boucanée, smoked meat, dried meat]}
+game: {name: {fr: gibier, en: game}, aliases: [viande de brousse, bushmeat, bush meat]}
+offal: {name: {fr: abats, en: offal}, aliases: [abbats, entrailles, organ meat, innards, assorted meat]}
+liver: {name: {fr: foie, en: liver}, aliases: [kebda]}
+trotters: {name: {fr: pieds et pattes, en: trotters and feet}, aliases: [pieds, pattes, trotters, feet]}
+insect: {name: {fr: insectes, en: insects}, aliases: [chenilles, caterpillars, larves, worms]}
+
+# Fish and shellfish
+seafood: {name: {fr: produits de la mer, en: seafood}, aliases: [sea food], tags: [fish, shellfish]}
+fish: {name: {fr: poisson, en: fish}, aliases: [poison, poissson, poisso, arêtes, fish bones, samaki, hout, jën, eja, mbisi], tags: [fish]}
+fresh_fish: {name: {fr: poisson frais, en: fresh fish}}
+white_fish: {name: {fr: poisson blanc, en: white fish}}
+oily_fish: {name: {fr: poisson gras, en: oily fish}, aliases: [poisson bleu]}
+cured_fish: {name: {fr: poisson fumé ou séché, en: smoked or dried fish}, aliases: [poisson fumé, poisson séché, poisson sec, smoked fish, dried fish, poisson salé, poison fumé, poison sec, dry fish, salt fish, saltfish, salted fish]}
+tuna: {name: {fr: thon, en: tuna}, aliases: [tuna fish]}
+sardine: {name: {fr: sardines, en: sardines}, aliases: [sardin, pilchards]}
+mackerel: {name: {fr: maquereau, en: mackerel}, aliases: [maquerau, makerel, mackrel, titus]}
+herring: {name: {fr: hareng, en: herring}, aliases: [kippers]}
+anchovy: {name: {fr: anchois, en: anchovies}}
+cod: {name: {fr: morue, en: cod}, aliases: [cabillaud]}
+catfish: {name: {fr: poisson-chat, en: catfish}, aliases: [silure, mâchoiron, cat fish, ngolo]}
+carp: {name: {fr: carpe, en: carp}}
+shellfish: {name: {fr: fruits de mer, en: shellfish}, aliases: [crustacés, coquillages, periwinkles, fruits de la mer, mollusques, molluscs, crustaceans, shell fish], tags: [shellfish]}
+prawn: {name: {fr: crevettes, en: prawns}, aliases: [shrimp, écrevisses, crevete, crevet, gambas, camarão]}
+dried_shrimp: {name: {fr: crevettes séchées, en: dried shrimp}, aliases: [crayfish, cray fish, dried crayfish, dried prawns, crevettes fumées, njanga]}
+
+# Eggs and dairy
+egg: {name: {fr: œufs, en: eggs}, aliases: [euf, oef, eouf, jaune d’œuf, blanc d’œuf, egg yolk, egg white, mayai], tags: [egg]}
+dairy: {name: {fr: produits laitiers, en: dairy}, aliases: [lait, milk, lactose, laitages, lait de vache, cow’s milk, cow milk, dairy products, milk products, laitier, maziwa, hlib], tags: [milk]}
+cheese: {name: {fr: fromage, en: cheese}, aliases: [fromag, formage, chese]}
+butter: {name: {fr: beurre, en: butter}, aliases: [beure, zebda, siagi]}
+fermented_milk: {name: {fr: yaourt et lait caillé, en: yoghurt and soured milk}, aliases: [yaourt, yaourth, yahourt, yogourt, yoghourt, yoghurt, yogurt, lait caillé, lait fermenté, soured milk, sour milk, fermented milk]}
+tinned_milk: {name: {fr: lait concentré, en: tinned milk}, aliases: [canned milk]}
+
+# Nuts and seeds
+peanut: {name: {fr: arachide, en: peanut}, aliases: [cacahuète, cacahouète, groundnut, arachid, arrachide, arachyde, arashide, cacahuette, cacahouette, cacaouette, cacahuet, cacahute, ground nut, pea nut, penut, peanutt, guerté, tiga, nguba, karanga, kawkaw, epa], tags: [peanut]}
+nuts: {name: {fr: arachide et fruits à coque, en: peanuts and nuts}, aliases: [noix, fruits à coque, nuts, tree nuts, oléagineux, treenuts], tags: [peanut, tree_nut]}
+nuts_or_dried_fruit: {name: {fr: fruits secs, en: nuts and dried fruit}, tags: [peanut, tree_nut]}
+almond: {name: {fr: amandes, en: almonds}, aliases: [louz]}
+pistachio_or_egusi: {name: {fr: pistache et égousi, en: pistachio and egusi}, aliases: [pistache]}
+egusi: {name: {fr: égousi, en: egusi}, aliases: [égoussi, egussi, agushi, agoussi, goussi, pistache africaine, melon seeds, mbika]}
+squash_seed: {name: {fr: graines de courge, en: pumpkin seeds}, aliases: [pépins de courge]}
+njangsa: {name: {fr: akpi, en: njangsa}, aliases: [djansang, djansan, njansang, ndjansang, essessang]}
+sesame: {name: {fr: sésame, en: sesame}, aliases: [sésam, sézame, graines de sésame, sesame seeds, simsim, benniseed, jeljlane], tags: [sesame]}
+seed: {name: {fr: graines, en: seeds}}
+sunflower: {name: {fr: tournesol, en: sunflower}}
+coconut: {name: {fr: noix de coco, en: coconut}, aliases: [coco, coco nut, cocoanut, noix de koko, nazi]}
+palm: {name: {fr: palme, en: palm}, aliases: [palmier]}
+palm_oil: {name: {fr: huile de palme, en: palm oil}, aliases: [huile rouge, huile de palm, red oil, red palm oil, palmoil, diwtir, zomi]}
+palm_nut: {name: {fr: noix de palme, en: palm nuts}, aliases: [graines de palme, sauce graine, palmnut, palm fruit, banga, mosaka]}
+
+# Chilli, spices and herbs
+chilli: {name: {fr: piment, en: chilli}, aliases: [chili, chile, hot pepper, pili-pili, pimenté, piquant, épicé, spicy, piman, pimant, pimen, pimment, pimentée, piquante, épicée, piment fort, piment frais, piment rouge, sauce piquante, plats épicés, chilli pepper, chili pepper, red chilli, spicy food, peppery, pepe, pilipili, piri-piri, peri-peri, kaani, kani, foronto, barkono, felfel har]}
+sweet_pepper: {name: {fr: poivron, en: sweet pepper}, aliases: [bell pepper, poivron doux, poivront, poivon, capsicum]}
+peppercorn: {name: {fr: poivre, en: peppercorns}, aliases: [poivr, poivre noir, black pepper]}
+any_pepper: {name: {fr: "piment, poivron et poivre", en: pepper of any kind}, aliases: [pepper, peper, felfel]}
+garlic: {name: {fr: ail, en: garlic}, aliases: [aulx, gousse d’ail, garlick, galic, laaj, thoum, kitunguu saumu]}
+ginger: {name: {fr: gingembre, en: ginger}, aliases: [gingenbre, gimgembre, gingembr, jinjembre, gnamakou, tangawizi, tangawisi, djindja, skinjbir]}
+coriander: {name: {fr: coriandre, en: coriander}, aliases: [cilantro, coriande, corriandre, corriander, dhania, kosbor, kesbour, cotomili]}
+parsley: {name: {fr: persil, en: parsley}, aliases: [persi, percil, parsely, maadnous]}
+mint: {name: {fr: menthe, en: mint}, aliases: [naanaa]}
+basil: {name: {fr: basilic, en: basil}}
+herb: {name: {fr: herbes, en: herbs}, aliases: [fines herbes, herbes aromatiques, herbes fraîches, fresh herbs]}
+celery: {name: {fr: céleri, en: celery}, aliases: [selleri, cellery, krafes]}
+mustard: {name: {fr: moutarde, en: mustard}, aliases: [moutard]}
+cinnamon: {name: {fr: cannelle, en: cinnamon}, aliases: [canelle, cinamon, cinnamom, karfa, mdalasini]}
+cumin: {name: {fr: cumin, en: cumin}, aliases: [kamoun, jeera]}
+caraway: {name: {fr: carvi, en: caraway}, aliases: [karwiya]}
+cardamom: {name: {fr: cardamome, en: cardamom}, aliases: [cardamone, cardamon, iliki]}
+clove: {name: {fr: clous de girofle, en: cloves}, aliases: [girofle, karafuu]}
+nutmeg: {name: {fr: muscade, en: nutmeg}, aliases: [noix de muscade]}
+turmeric: {name: {fr: curcuma, en: turmeric}, aliases: [tumeric, kharkoum]}
+fenugreek: {name: {fr: fenugrec, en: fenugreek}, aliases: [helba]}
+curry: {name: {fr: curry, en: curry}, aliases: [cari]}
+anise: {name: {fr: anis, en: aniseed}, aliases: [anise, réglisse, liquorice]}
+fennel: {name: {fr: fenouil, en: fennel}, aliases: [besbes]}
+vanilla: {name: {fr: vanille, en: vanilla}}
+
+# Vegetables
+tomato: {name: {fr: tomate, en: tomato}, aliases: [sauce tomate, tomato sauce, purée de tomate, passata, tomat, tomatte, tamaate, nyanya, maticha]}
+onion: {name: {fr: oignon, en: onion}, aliases: [ognon, oigon, oingon, oignion, onoin, soble, basla, kitunguu, alubosa, albasa]}
+okra: {name: {fr: gombo, en: okra}, aliases: [okro, kandia, gumbo, gonbo, gombeau, ocra, kanja, bamia, gnaouia, quiabo, dongo-dongo, lady’s fingers, ladies’ fingers]}
+aubergine: {name: {fr: aubergine, en: aubergine}, aliases: [eggplant, obergine, aubergin, egg plant, brinjal, bringelle]}
+cabbage: {name: {fr: chou, en: cabbage}, aliases: [cabage, kabichi]}
+squash: {name: {fr: courge, en: squash}, aliases: [gourd, marrow]}
+pumpkin: {name: {fr: potiron, en: pumpkin}, aliases: [citrouille, giraumon, potimarron, pumkin]}
+cucumber: {name: {fr: concombre, en: cucumber}, aliases: [concombr, cocombre, comcombre, khiar]}
+mushroom: {name: {fr: champignons, en: mushrooms}, aliases: [champinion, champigon, mushrom, fungi, mayebo]}
+leafy_green: {name: {fr: légumes-feuilles, en: leafy greens}, aliases: [feuilles, greens, brèdes, feuilles vertes, green leaves, leafy vegetables, sauce feuille]}
+jute: {name: {fr: corète, en: jute leaves}, aliases: [feuilles de corète, jute, jute mallow, mloukhia, mouloukhia, molokhia, molokheya, ewedu, ayoyo, adémè, kplala, crincrin, fakoye, kelen-kelen]}
+mucilaginous: {name: {fr: sauces gluantes, en: draw soups}, aliases: [gluant, gluante, slimy, slimy food]}
+bitter_vegetable: {name: {fr: légumes amers, en: bitter vegetables}, aliases: [amer, amère, amertume, bitter]}
+green_vegetable: {name: {fr: légumes verts, en: green vegetables}, aliases: [green veg]}
+# Onion, garlic and tomato are not members: they are the base of most sauces.
+vegetable: {name: {fr: légumes, en: vegetables}, aliases: [veg, veggies]}
+
+# Pulses
+pulse: {name: {fr: légumes secs, en: pulses}, aliases: [légumineuses, dal, dhal]}
+bean: {name: {fr: haricots, en: beans}, aliases: [aricot, harico, harricot, madesu, maharagwe, loubia]}
+cowpea: {name: {fr: niébé, en: black-eyed beans}, aliases: [gnébé, black-eyed peas, blackeye beans, cowpeas, cornilles, haricots cornille, ewa]}
+kidney_bean: {name: {fr: haricots rouges, en: kidney beans}, aliases: [red beans, red kidney beans]}
+white_bean: {name: {fr: haricots blancs, en: white beans}, aliases: [haricot beans, cannellini beans, lingots]}
 broad_bean: {name: {fr: fèves, en: broad beans}, aliases: [fava beans]}
-lentil: {name: {fr: lentilles, en: lentils}}
-chickpea: {name: {fr: pois chiches, en: chickpeas}}
-cassava: {name: {fr: manioc, en: cassava}}
-yam: {name: {fr: igname, en: yam}}
-taro: {name: {fr: taro, en: taro}}
-plantain: {name: {fr: plantain, en: plantain}, aliases: [banane plantain]}
-banana: {name: {fr: banane, en: banana}}
-maize: {name: {fr: maïs, en: maize}, aliases: [corn]}
-millet: {name: {fr: mil, en: millet}}
-sorghum: {name: {fr: sorgho, en: sorghum}}
-rice: {name: {fr: riz, en: rice}}
-pasta: {name: {fr: pâtes, en: pasta}}
-bread: {name: {fr: pain, en: bread}}
-coconut: {name: {fr: noix de coco, en: coconut}, aliases: [coco]}
-palm: {name: {fr: palme, en: palm}}
-olive: {name: {fr: olives, en: olives}}
-lemon: {name: {fr: citron, en: lemon}}
-mango: {name: {fr: mangue, en: mango}}
-chocolate: {name: {fr: chocolat, en: chocolate}, aliases: [cacao, cocoa]}
-coffee: {name: {fr: café, en: coffee}}
-stock_cube: {name: {fr: cube de bouillon, en: stock cube}, aliases: [cube, bouillon cube, cube maggi, maggi, jumbo]}
+pea: {name: {fr: pois, en: peas}}
+lentil: {name: {fr: lentilles, en: lentils}, aliases: [lentile, adas]}
+chickpea: {name: {fr: pois chiches, en: chickpeas}, aliases: [poichiche, chick peas, garbanzo beans, houmous, hummus]}
+soy: {name: {fr: soja, en: soy}, aliases: [soya, soya beans, soybeans]}
+locust_bean: {name: {fr: soumbala, en: locust beans}, aliases: [soumbara, sumbala, nététou, nététu, néré, iru, dawadawa, dawa dawa, daddawa, afitin, moutarde africaine, fermented locust beans]}
+
+# Tubers and grains
+cassava: {name: {fr: manioc, en: cassava}, aliases: [maniok, magnoc, manioque, casava, yuca, mandioca, muhogo, ñambi]}
+tapioca: {name: {fr: tapioca, en: tapioca}}
+yam: {name: {fr: igname, en: yam}, aliases: [ignam, iniame, isu]}
+taro: {name: {fr: taro, en: taro}, aliases: [cocoyam, coco yam, macabo]}
+potato: {name: {fr: pomme de terre, en: potato}, aliases: [pome de terre, pomme de tere, pdt, Irish potato, spuds]}
+sweet_potato: {name: {fr: patate douce, en: sweet potato}}
+any_potato: {name: {fr: pomme de terre et patate douce, en: potato and sweet potato}, aliases: [patate, batata]}
+plantain: {name: {fr: plantain, en: plantain}, aliases: [banane plantain, plantin, plaintain, banane plantin, alloco, aloko, makemba]}
+maize: {name: {fr: maïs, en: maize}, aliases: [corn, maiz, mealies, mahindi]}
+millet: {name: {fr: mil, en: millet}, aliases: [petit mil]}
+sorghum: {name: {fr: sorgho, en: sorghum}, aliases: [sorgo, gros mil, guinea corn]}
+teff: {name: {fr: teff, en: teff}, aliases: [tef]}
+rice: {name: {fr: riz, en: rice}, aliases: [riz blanc, white rice]}
+gluten: {name: {fr: gluten, en: gluten}, aliases: [blé, wheat, glutten, glutène, froment, farine de blé, wheat flour, cœliaque, coeliac, celiac], tags: [gluten]}
+barley: {name: {fr: orge, en: barley}}
+flour: {name: {fr: farine, en: flour}}
+semolina: {name: {fr: semoule, en: semolina}, aliases: [smida, semo, semovita]}
+couscous: {name: {fr: couscous, en: couscous}, aliases: [cous cous, kouskous, seksu]}
+pasta: {name: {fr: pâtes, en: pasta}, aliases: [pâtes alimentaires]}
+noodle: {name: {fr: nouilles, en: noodles}}
+vermicelli: {name: {fr: vermicelles, en: vermicelli}}
+bread: {name: {fr: pain, en: bread}, aliases: [khobz, mkate]}
+pastry: {name: {fr: pâte feuilletée ou à brick, en: pastry}}
+
+# Fruit
+banana: {name: {fr: banane, en: banana}, aliases: [bannane, banan, bannana, ndizi]}
+lemon: {name: {fr: citron, en: lemon}, aliases: [citon, jus de citron, lemon juice]}
+citrus: {name: {fr: agrumes, en: citrus}, aliases: [citrus fruit]}
+mango: {name: {fr: mangue, en: mango}, aliases: [mangu, embe]}
+papaya: {name: {fr: papaye, en: papaya}, aliases: [pawpaw, paw paw, papaie]}
+date: {name: {fr: dattes, en: dates}, aliases: [tmar, tamr]}
+grape: {name: {fr: raisin, en: grapes and raisins}, aliases: [grapes]}
+apricot: {name: {fr: abricots, en: apricots}}
+dried_fruit: {name: {fr: fruits séchés, en: dried fruit}}
+tamarind: {name: {fr: tamarin, en: tamarind}, aliases: [dakhar, tomi, tsamiya, ukwaju]}
+baobab: {name: {fr: baobab, en: baobab}}
+baobab_leaf: {name: {fr: feuilles de baobab, en: baobab leaves}, aliases: [lalo, kuka]}
+hibiscus: {name: {fr: bissap, en: hibiscus}, aliases: [bisap, oseille, oseille de Guinée, sorrel, roselle, zobo, sobolo, foléré, karkadé, dah, dabileni, ngaï-ngaï]}
+fruit: {name: {fr: fruits, en: fruit}}
+
+# Store cupboard and drinks
+stock_cube: {name: {fr: cube de bouillon, en: stock cube}, aliases: [cube, bouillon cube, cube maggi, maggi, jumbo, bouillon, cube d’assaisonnement, cube magi, magi, maggi cube, cube or, knorr, royco, seasoning cube, glutamate, MSG]}
+oil: {name: {fr: huile, en: oil}}
+vinegar: {name: {fr: vinaigre, en: vinegar}, aliases: [vinegre]}
+# olive_oil is not a member: a dislike of olives rarely extends to the oil.
+olive: {name: {fr: olives, en: olives}, aliases: [zitoun]}
+sugar: {name: {fr: sucre, en: sugar}, aliases: [sukari, suger]}
+chocolate: {name: {fr: chocolat, en: chocolate}, aliases: [cacao, cocoa, chocola, choco]}
+coffee: {name: {fr: café, en: coffee}, aliases: [cofee, coffe, kahwa, nescafé]}
+tea: {name: {fr: thé, en: tea}, aliases: [attaya, ataya, atay, chai]}
+caffeine: {name: {fr: caféine, en: caffeine}, aliases: [théine]}
+alcohol: {name: {fr: alcool, en: alcohol}, aliases: [alcol, alcohool, alchool, alchohol, booze, liquor], tags: [alcohol]}
+wine: {name: {fr: vin, en: wine}}

@@ -4,5 +4,6 @@ aliases: [amandes mondées, blanched almonds, louz]
 unit: g
 grams: {tbsp: 9, piece: 1.2}
 contains: [tree_nut]
+families: [almond]
 substitutes: [cashews, sunflower_seeds]
 nutrients: {source: usda-sr:12061, kcal: 579, protein: 21.15, fat: 49.93, carbohydrate: 21.55}

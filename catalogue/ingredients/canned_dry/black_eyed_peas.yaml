@@ -1,8 +1,8 @@
-name: {fr: niébé, en: black-eyed beans}
-aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa]
+name: {fr: niébé, en: dried black-eyed beans}
+aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa, black-eyed beans]
 unit: g
 grams: {ml: 0.7}
-families: [bean, pulse]
+families: [bean, pulse, cowpea]
 starch: true
 min_cook_minutes: 5
 substitutes: [white_beans, tinned_white_beans]

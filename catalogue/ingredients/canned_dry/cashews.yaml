@@ -1,5 +1,5 @@
 name: {fr: noix de cajou, en: cashews}
-aliases: [cashew nuts, anacarde, korosho]
+aliases: [cashew nuts, anacarde, korosho, cajou, noix d’acajou, cashewnut]
 unit: g
 grams: {tbsp: 9, piece: 1.6}
 contains: [tree_nut]

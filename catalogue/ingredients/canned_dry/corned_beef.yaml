@@ -3,6 +3,6 @@ aliases: [bully beef, bœuf en conserve]
 unit: tin
 grams: {tin: 340}
 contains: [meat]
-families: [beef, red_meat]
+families: [beef, red_meat, charcuterie]
 substitutes: [minced_beef, tinned_tuna, tinned_kidney_beans]
 nutrients: {source: usda-sr:13348, kcal: 250, protein: 27.1, fat: 14.93, carbohydrate: 0}

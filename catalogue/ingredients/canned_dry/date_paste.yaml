@@ -2,5 +2,6 @@ name: {fr: pâte de dattes, en: date paste}
 aliases: [ghars, agwa]
 unit: g
 grams: {tbsp: 19}
+families: [nuts_or_dried_fruit, date, dried_fruit, fruit]
 substitutes: [dates, dried_figs]
 nutrients: {source: usda-sr:09087, kcal: 282, protein: 2.45, fat: 0.39, carbohydrate: 75.03}

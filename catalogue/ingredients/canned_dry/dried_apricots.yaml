@@ -2,5 +2,6 @@ name: {fr: abricot sec, en: dried apricot}
 plural: {fr: abricots secs, en: dried apricots}
 unit: g
 grams: {piece: 7}
+families: [nuts_or_dried_fruit, apricot, dried_fruit, fruit]
 substitutes: [prunes, raisins]
 nutrients: {source: usda-sr:09032, kcal: 241, protein: 3.39, fat: 0.51, carbohydrate: 62.64}

@@ -1,5 +1,5 @@
-name: {fr: pois du Cap, en: butter beans}
-aliases: [haricots de Lima, lima beans, gros pois, kabaro]
+name: {fr: pois du Cap secs, en: dried butter beans}
+aliases: [haricots de Lima, lima beans, gros pois, kabaro, pois du Cap, butter beans, butterbeans]
 unit: g
 grams: {ml: 0.74}
 families: [bean, pulse]

@@ -1,6 +1,8 @@
 name: {fr: ogbono, en: ogbono}
-aliases: [graines de mangue sauvage, bush mango seeds, odika, dika, apon]
+aliases: [graines de mangue sauvage, bush mango seeds, odika, dika, apon, ogbonno, mangue sauvage, bush mango]
 unit: g
 grams: {tbsp: 8}
+contains: [tree_nut]
+families: [seed, mucilaginous]
 substitutes: [dried_okra, okra]
 nutrients: {source: usda-sr:12147, kcal: 673, protein: 13.69, fat: 68.37, carbohydrate: 13.08, estimate: true}

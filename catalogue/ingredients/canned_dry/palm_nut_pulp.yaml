@@ -2,6 +2,6 @@ name: {fr: pulpe de noix de palme, en: palm nut pulp}
 aliases: [concentré de noix de palme, sauce graine en conserve, palm nut concentrate, palm cream]
 unit: g
 grams: {tin: 800, ml: 1}
-families: [palm]
+families: [palm, seed, palm_oil, palm_nut]
 substitutes: [palm_nuts, palm_oil]
 nutrients: {source: usda-sr:12115, kcal: 330, protein: 3.63, fat: 34.68, carbohydrate: 6.65, estimate: true}

@@ -1,8 +1,8 @@
-name: {fr: pois d’Angole, en: pigeon peas}
-aliases: [ambrevades, mbaazi, gungo peas]
+name: {fr: pois d’Angole secs, en: dried pigeon peas}
+aliases: [ambrevades, mbaazi, gungo peas, pois d’Angole, pigeon peas]
 unit: g
 grams: {ml: 0.85}
-families: [pulse]
+families: [pulse, pea]
 starch: true
 min_cook_minutes: 30
 substitutes: [black_eyed_peas, lentils]

@@ -4,5 +4,6 @@ aliases: [pistachio nuts]
 unit: g
 grams: {tbsp: 8, piece: 0.6}
 contains: [tree_nut]
+families: [pistachio_or_egusi]
 substitutes: [almonds, pumpkin_seeds]
 nutrients: {source: usda-sr:12151, kcal: 562, protein: 20.27, fat: 45.39, carbohydrate: 27.51}

@@ -2,5 +2,6 @@ name: {fr: graines de courge, en: pumpkin seeds}
 aliases: [pepitas, graines de citrouille]
 unit: g
 grams: {tbsp: 8}
+families: [squash_seed, seed, squash, pumpkin]
 substitutes: [sunflower_seeds, egusi]
 nutrients: {source: usda-sr:12014, kcal: 559, protein: 30.23, fat: 49.05, carbohydrate: 10.71}

@@ -2,7 +2,7 @@ name: {fr: poudre de shiro, en: shiro powder}
 aliases: [mitten shiro, farine de shiro]
 unit: g
 grams: {tbsp: 8}
-families: [chickpea, broad_bean, pulse, chilli, garlic, onion, ginger]
+families: [chickpea, broad_bean, pulse, chilli, garlic, onion, ginger, any_pepper, coriander, cardamom, pea]
 starch: true
 substitutes: [chickpea_flour]
 nutrients: {source: usda-sr:16157, kcal: 387, protein: 22.39, fat: 6.69, carbohydrate: 57.82, estimate: true}

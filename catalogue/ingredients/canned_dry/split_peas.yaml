@@ -2,7 +2,8 @@ name: {fr: pois cassés, en: split peas}
 aliases: [pois cassés jaunes, yellow split peas, dholl]
 unit: g
 grams: {ml: 0.82}
-families: [pulse]
+families: [pulse, pea]
 starch: true
+min_cook_minutes: 5
 substitutes: [red_lentils, mung_beans]
 nutrients: {source: usda-sr:16085, kcal: 341, protein: 24.55, fat: 1.16, carbohydrate: 60.37}

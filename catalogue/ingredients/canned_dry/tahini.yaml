@@ -3,5 +3,6 @@ aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste]
 unit: g
 grams: {tbsp: 15}
 contains: [sesame]
+families: [seed]
 substitutes: [sesame_seeds, sunflower_seeds]
 nutrients: {source: usda-sr:12166, kcal: 595, protein: 17, fat: 53.76, carbohydrate: 21.19}

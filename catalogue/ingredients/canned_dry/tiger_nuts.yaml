@@ -1,5 +1,5 @@
 name: {fr: souchet, en: tiger nuts}
-aliases: [pois sucrés, chufa, tchongon, atadwe]
+aliases: [pois sucrés, chufa, tchongon, atadwe, tigernuts]
 unit: g
 grams: {tbsp: 10}
 substitutes: [desiccated_coconut, almonds]

@@ -4,5 +4,6 @@ unit: tin
 grams: {tin: 125}
 edible: 0.72
 contains: [fish]
+families: [oily_fish, sardine]
 substitutes: [tinned_tuna, egg]
 nutrients: {source: usda-sr:15088, kcal: 208, protein: 24.62, fat: 11.45, carbohydrate: 0}

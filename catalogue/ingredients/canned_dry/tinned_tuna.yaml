@@ -4,5 +4,6 @@ unit: tin
 grams: {tin: 160}
 edible: 0.7
 contains: [fish]
+families: [oily_fish, tuna]
 substitutes: [tinned_sardines, tinned_chickpeas]
 nutrients: {source: usda-sr:15119, kcal: 198, protein: 29.13, fat: 8.21, carbohydrate: 0}

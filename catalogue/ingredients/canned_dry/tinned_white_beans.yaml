@@ -3,7 +3,7 @@ aliases: [canned white beans, haricots blancs cuits]
 unit: tin
 grams: {tin: 400}
 edible: 0.6
-families: [bean, pulse]
+families: [bean, pulse, white_bean]
 starch: true
 substitutes: [white_beans, tinned_kidney_beans]
 nutrients: {source: usda-sr:16051, kcal: 114, protein: 7.26, fat: 0.29, carbohydrate: 21.2}

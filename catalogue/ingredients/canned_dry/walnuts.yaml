@@ -1,5 +1,5 @@
 name: {fr: cerneaux de noix, en: walnuts}
-aliases: [noix de Grenoble, walnut halves]
+aliases: [noix de Grenoble, walnut halves, wallnuts]
 unit: g
 grams: {tbsp: 7, piece: 2}
 contains: [tree_nut]

@@ -3,5 +3,6 @@ aliases: [lben, leben, babeurre, lait ribot]
 unit: ml
 grams: {ml: 1.03}
 contains: [milk]
+families: [fermented_milk]
 substitutes: [soured_milk, yoghurt, coconut_milk]
 nutrients: {source: usda-sr:01088, kcal: 40, protein: 3.31, fat: 0.88, carbohydrate: 4.79}

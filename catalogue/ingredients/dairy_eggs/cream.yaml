@@ -1,5 +1,5 @@
 name: {fr: crème liquide, en: cream}
-aliases: [crème, crème fraîche, whipping cream]
+aliases: [crème, crème fraîche, whipping cream, double cream, single cream]
 unit: ml
 grams: {ml: 1}
 contains: [milk]

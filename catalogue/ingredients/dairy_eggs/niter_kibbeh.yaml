@@ -3,6 +3,6 @@ aliases: [beurre épicé, spiced butter, nitir qibe, kibe, tesmi]
 unit: g
 grams: {tbsp: 12.8}
 contains: [milk]
-families: [garlic, ginger]
+families: [garlic, ginger, butter, cardamom, turmeric, fenugreek, onion]
 substitutes: [ghee, butter, vegetable_oil]
 nutrients: {source: usda-sr:01003, kcal: 876, protein: 0.28, fat: 99.48, carbohydrate: 0, estimate: true}

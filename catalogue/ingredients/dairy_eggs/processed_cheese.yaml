@@ -1,6 +1,7 @@
-name: {fr: fromage fondu, en: processed cheese}
-aliases: [fromage en portions, cheese triangles]
-unit: g
+name: {fr: portion de fromage fondu, en: cheese triangle}
+plural: {fr: portions de fromage fondu, en: cheese triangles}
+aliases: [fromage en portions, fromage fondu, processed cheese]
+unit: piece
 grams: {piece: 17, slice: 21}
 contains: [milk]
 families: [cheese]

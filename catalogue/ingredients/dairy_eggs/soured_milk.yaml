@@ -3,5 +3,6 @@ aliases: [amasi, maas, maziwa lala, kossam, sour milk, madila, omaere]
 unit: ml
 grams: {ml: 1.03}
 contains: [milk]
+families: [fermented_milk]
 substitutes: [buttermilk, yoghurt, coconut_milk]
 nutrients: {source: usda-sr:01230, kcal: 62, protein: 3.21, fat: 3.31, carbohydrate: 4.88, estimate: true}

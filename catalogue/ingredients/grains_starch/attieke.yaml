@@ -1,5 +1,5 @@
 name: {fr: attiéké, en: attiéké}
-aliases: [couscous de manioc, cassava couscous]
+aliases: [couscous de manioc, cassava couscous, atiéké, atchéké, acheke]
 unit: g
 grams: {ml: 0.65, sachet: 500}
 families: [cassava]

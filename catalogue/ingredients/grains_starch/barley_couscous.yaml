@@ -3,6 +3,7 @@ aliases: [belboula, malthouth]
 unit: g
 grams: {ml: 0.73}
 contains: [gluten]
+families: [barley, couscous]
 starch: true
 substitutes: [couscous, millet_couscous]
 nutrients: {source: usda-sr:20005, kcal: 352, protein: 9.91, fat: 1.16, carbohydrate: 77.72, estimate: true}

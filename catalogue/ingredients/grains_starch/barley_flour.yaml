@@ -3,6 +3,7 @@ aliases: [barley meal]
 unit: g
 grams: {ml: 0.62}
 contains: [gluten]
+families: [barley, flour]
 starch: true
 substitutes: [wholemeal_flour, sorghum_flour]
 nutrients: {source: usda-sr:20130, kcal: 345, protein: 10.5, fat: 1.6, carbohydrate: 74.52}

@@ -3,7 +3,7 @@ aliases: [petits plombs, mhamsa, giant couscous]
 unit: g
 grams: {ml: 0.72}
 contains: [gluten]
-families: [pasta]
+families: [pasta, semolina, couscous]
 starch: true
 substitutes: [orzo, millet_pellets]
-nutrients: {source: usda-sr:20028, kcal: 376, protein: 12.76, fat: 0.64, carbohydrate: 77.43}
+nutrients: {source: usda-sr:20028, kcal: 376, protein: 12.76, fat: 0.64, carbohydrate: 77.43, estimate: true}

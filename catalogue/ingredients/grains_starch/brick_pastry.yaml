@@ -4,6 +4,7 @@ aliases: [warka, ouarka, malsouka, dioul, brik pastry]
 unit: piece
 grams: {piece: 17}
 contains: [gluten]
+families: [pastry]
 starch: true
 substitutes: [filo_pastry]
 nutrients: {source: usda-sr:18338, kcal: 299, protein: 7.1, fat: 6, carbohydrate: 52.6, estimate: true}

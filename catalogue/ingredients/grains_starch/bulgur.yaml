@@ -1,5 +1,5 @@
 name: {fr: boulgour, en: bulgur}
-aliases: [borghol, burghul, bulgur wheat]
+aliases: [borghol, burghul, bulgur wheat, boulghour, bulgar]
 unit: g
 grams: {ml: 0.59}
 contains: [gluten]

@@ -4,5 +4,6 @@ unit: g
 grams: {ml: 1.05}
 families: [cassava]
 starch: true
+min_cook_minutes: 5
 substitutes: [cassava_flour, gari]
 nutrients: {source: usda-sr:11134, kcal: 160, protein: 1.36, fat: 0.28, carbohydrate: 38.06, estimate: true}

@@ -2,7 +2,7 @@ name: {fr: farine de manioc, en: cassava flour}
 aliases: [lafun, fuba de bombó]
 unit: g
 grams: {ml: 0.55}
-families: [cassava]
+families: [cassava, flour]
 starch: true
 substitutes: [gari, yam_flour, plantain_flour]
 nutrients: {source: usda-sr:20068, kcal: 358, protein: 0.19, fat: 0.02, carbohydrate: 88.69, estimate: true}

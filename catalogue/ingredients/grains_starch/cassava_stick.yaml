@@ -1,6 +1,6 @@
 name: {fr: bâton de manioc, en: cassava stick}
 plural: {fr: bâtons de manioc, en: cassava sticks}
-aliases: [bobolo, chikwangue, kwanga, miondo]
+aliases: [bobolo, chikwangue, kwanga, miondo, chikwang, chicouangue]
 unit: piece
 grams: {piece: 200}
 edible: 0.92

@@ -3,6 +3,7 @@ aliases: [semoule moyenne, medium semolina]
 unit: g
 grams: {ml: 0.7}
 contains: [gluten]
+families: [semolina]
 starch: true
 substitutes: [fine_semolina, maize_grits]
 nutrients: {source: usda-sr:20466, kcal: 360, protein: 12.68, fat: 1.05, carbohydrate: 72.83}

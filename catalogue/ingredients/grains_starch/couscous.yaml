@@ -3,6 +3,7 @@ aliases: [couscous de blé, graine de couscous, seksu]
 unit: g
 grams: {ml: 0.73}
 contains: [gluten]
+families: [semolina, couscous]
 starch: true
 substitutes: [bulgur, millet_couscous, fonio]
 nutrients: {source: usda-sr:20028, kcal: 376, protein: 12.76, fat: 0.64, carbohydrate: 77.43}

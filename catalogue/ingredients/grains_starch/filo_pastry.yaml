@@ -1,8 +1,10 @@
-name: {fr: pâte filo, en: filo pastry}
-aliases: [phyllo, feuille de filo]
-unit: g
+name: {fr: feuille de filo, en: filo sheet}
+plural: {fr: feuilles de filo, en: filo sheets}
+aliases: [phyllo, pâte filo, filo pastry]
+unit: piece
 grams: {piece: 25}
 contains: [gluten]
+families: [pastry]
 starch: true
 substitutes: [brick_pastry, puff_pastry]
 nutrients: {source: usda-sr:18338, kcal: 299, protein: 7.1, fat: 6, carbohydrate: 52.6}

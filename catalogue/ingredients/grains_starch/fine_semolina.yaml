@@ -3,6 +3,7 @@ aliases: [semoule, semolina, smida]
 unit: g
 grams: {ml: 0.7}
 contains: [gluten]
+families: [semolina]
 starch: true
 substitutes: [coarse_semolina, maize_flour]
 nutrients: {source: usda-sr:20466, kcal: 360, protein: 12.68, fat: 1.05, carbohydrate: 72.83}

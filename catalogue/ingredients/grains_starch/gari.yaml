@@ -1,8 +1,8 @@
 name: {fr: gari, en: gari}
-aliases: [garri, semoule de manioc, farinha de pau]
+aliases: [garri, semoule de manioc, farinha de pau, eba]
 unit: g
 grams: {ml: 0.65}
-families: [cassava]
+families: [cassava, tapioca]
 starch: true
 substitutes: [attieke, cassava_flour]
 nutrients: {source: usda-sr:20068, kcal: 358, protein: 0.19, fat: 0.02, carbohydrate: 88.69, estimate: true}

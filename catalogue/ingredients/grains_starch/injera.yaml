@@ -4,7 +4,7 @@ aliases: [enjera, taita]
 unit: piece
 grams: {piece: 200}
 contains: [gluten]
-families: [bread]
+families: [bread, teff]
 starch: true
 substitutes: [chapati, teff_flour]
 nutrients: {source: usda-sr:20143, kcal: 101, protein: 3.87, fat: 0.65, carbohydrate: 19.86, estimate: true}

@@ -1,7 +1,9 @@
-name: {fr: kenkey, en: kenkey}
-aliases: [dokono, komi]
+name: {fr: boule de kenkey, en: ball of kenkey}
+plural: {fr: boules de kenkey, en: balls of kenkey}
+aliases: [dokono, komi, kenkey]
 unit: piece
 grams: {piece: 300}
+edible: 0.95
 families: [maize]
 starch: true
 substitutes: [fermented_maize_dough, maize_flour]

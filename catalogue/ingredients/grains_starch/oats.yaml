@@ -1,5 +1,5 @@
 name: {fr: flocons d’avoine, en: rolled oats}
-aliases: [avoine, oats, oatmeal]
+aliases: [avoine, oats, oatmeal, porridge oats]
 unit: g
 grams: {ml: 0.36}
 contains: [gluten]

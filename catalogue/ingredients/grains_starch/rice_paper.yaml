@@ -1,6 +1,6 @@
-name: {fr: galette de riz, en: rice paper}
-plural: {fr: galettes de riz, en: rice papers}
-aliases: [feuille de riz]
+name: {fr: galette de riz, en: rice paper sheet}
+plural: {fr: galettes de riz, en: rice paper sheets}
+aliases: [feuille de riz, rice paper]
 unit: piece
 grams: {piece: 8}
 families: [rice]

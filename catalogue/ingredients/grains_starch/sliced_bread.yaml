@@ -3,7 +3,7 @@ aliases: [sandwich bread, white bread]
 unit: g
 grams: {slice: 35, piece: 700}
 contains: [gluten, milk]
-families: [bread]
+families: [bread, soy]
 starch: true
 substitutes: [baguette, bread_roll]
 nutrients: {source: usda-sr:18069, kcal: 265, protein: 9.15, fat: 3.19, carbohydrate: 49.06}

@@ -3,6 +3,7 @@ aliases: [farine, flour, wheat flour, all-purpose flour]
 unit: g
 grams: {ml: 0.53}
 contains: [gluten]
+families: [flour]
 starch: true
 staple: true
 substitutes: [wholemeal_flour, rice_flour]

@@ -3,6 +3,7 @@ aliases: [whole wheat flour, atta]
 unit: g
 grams: {ml: 0.51}
 contains: [gluten]
+families: [flour]
 starch: true
 substitutes: [wheat_flour, sorghum_flour]
 nutrients: {source: usda-sr:20080, kcal: 340, protein: 13.21, fat: 2.5, carbohydrate: 71.97}

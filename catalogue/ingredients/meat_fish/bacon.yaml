@@ -3,6 +3,6 @@ aliases: [lardons, poitrine fumée]
 unit: g
 grams: {slice: 25}
 contains: [meat, pork]
-families: [red_meat]
+families: [red_meat, pork_fat, charcuterie, dried_meat, fatty_meat]
 substitutes: [smoked_chicken, smoked_beef, mushroom]
 nutrients: {source: usda-sr:10123, kcal: 417, protein: 12.62, fat: 39.69, carbohydrate: 1.28}

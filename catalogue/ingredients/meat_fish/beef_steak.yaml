@@ -1,5 +1,5 @@
 name: {fr: steak de bœuf, en: beef steak}
-aliases: [bifteck, rumsteck, rump steak]
+aliases: [bifteck, rumsteck, rump steak, steak]
 unit: g
 grams: {piece: 150, slice: 120}
 contains: [meat]

@@ -3,6 +3,6 @@ aliases: [wors]
 unit: g
 grams: {piece: 150}
 contains: [meat, pork, gluten]
-families: [beef, red_meat, coriander]
+families: [beef, red_meat, coriander, charcuterie, sausage, peppercorn, any_pepper, clove, nutmeg]
 substitutes: [pork_sausage, merguez, minced_beef]
 nutrients: {source: usda-sr:07063, kcal: 287, protein: 15.37, fat: 24.78, carbohydrate: 0.72, estimate: true}

@@ -3,6 +3,6 @@ aliases: [chouriço]
 unit: g
 grams: {piece: 200, slice: 5}
 contains: [meat, pork, milk]
-families: [red_meat, garlic, chilli]
+families: [red_meat, garlic, chilli, charcuterie, sausage, sweet_pepper, any_pepper]
 substitutes: [merguez, smoked_beef]
 nutrients: {source: usda-sr:07019, kcal: 455, protein: 24.1, fat: 38.27, carbohydrate: 1.86}

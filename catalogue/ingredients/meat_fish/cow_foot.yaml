@@ -1,9 +1,9 @@
 name: {fr: pied de bœuf, en: cow foot}
-aliases: [pied de veau, cow heel, calf’s foot]
+aliases: [pied de veau, cow heel, calf’s foot, cow leg, cow feet]
 unit: g
 grams: {piece: 1200}
 edible: 0.4
 contains: [meat]
-families: [beef, red_meat, offal]
+families: [beef, red_meat, offal, trotters]
 substitutes: [sheep_trotters, oxtail]
 nutrients: {source: usda-sr:10102, kcal: 212, protein: 23.16, fat: 12.59, carbohydrate: 0, estimate: true}

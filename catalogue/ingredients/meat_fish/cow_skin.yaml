@@ -1,5 +1,5 @@
 name: {fr: peau de bœuf, en: cow skin}
-aliases: [ponmo, kpomo, wele]
+aliases: [ponmo, kpomo, wele, kanda, pomo]
 unit: g
 grams: {piece: 50}
 contains: [meat]

@@ -3,6 +3,6 @@ aliases: [dried prawns, crevettes fumées]
 unit: g
 grams: {tbsp: 7}
 contains: [shellfish]
-families: [prawn]
+families: [prawn, dried_shrimp]
 substitutes: [ground_crayfish, dried_fish, dried_mushrooms]
 nutrients: {source: usda-sr:15018, kcal: 290, protein: 62.82, fat: 2.37, carbohydrate: 0, estimate: true}

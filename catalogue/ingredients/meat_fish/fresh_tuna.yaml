@@ -4,5 +4,6 @@ unit: g
 grams: {slice: 160}
 edible: 0.95
 contains: [fish]
+families: [fresh_fish, oily_fish, tuna]
 substitutes: [kingfish, mackerel, chicken_breast]
 nutrients: {source: usda-sr:15127, kcal: 109, protein: 24.4, fat: 0.49, carbohydrate: 0}

@@ -1,5 +1,5 @@
-name: {fr: viande de chèvre, en: goat}
-aliases: [cabri, chevreau, goat meat, mbuzi]
+name: {fr: viande de chèvre, en: goat meat}
+aliases: [cabri, chevreau, mbuzi, goat]
 unit: g
 edible: 0.75
 contains: [meat]

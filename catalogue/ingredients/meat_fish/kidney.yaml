@@ -1,5 +1,5 @@
 name: {fr: rognons, en: kidneys}
-aliases: [rognon de bœuf, ox kidney]
+aliases: [rognon de bœuf, ox kidney, kidney]
 unit: g
 edible: 0.9
 contains: [meat]

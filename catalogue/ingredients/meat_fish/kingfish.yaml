@@ -4,5 +4,6 @@ unit: g
 grams: {slice: 180}
 edible: 0.85
 contains: [fish]
+families: [fresh_fish, oily_fish, mackerel]
 substitutes: [fresh_tuna, mackerel, chicken_breast]
 nutrients: {source: usda-sr:15049, kcal: 105, protein: 20.28, fat: 2, carbohydrate: 0}

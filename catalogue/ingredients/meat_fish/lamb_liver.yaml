@@ -3,6 +3,6 @@ aliases: [foie de mouton, lamb liver]
 unit: g
 grams: {slice: 100}
 contains: [meat]
-families: [lamb, red_meat, offal]
+families: [lamb, red_meat, offal, liver]
 substitutes: [beef_liver, chicken_liver, mushroom]
 nutrients: {source: usda-sr:17199, kcal: 139, protein: 20.38, fat: 5.02, carbohydrate: 1.78}

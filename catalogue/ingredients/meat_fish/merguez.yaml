@@ -1,8 +1,8 @@
-name: {fr: merguez, en: merguez}
-aliases: [merguez sausage]
-unit: g
+name: {fr: merguez bœuf-mouton, en: beef and lamb merguez}
+aliases: [merguez sausage, merguez]
+unit: piece
 grams: {piece: 55}
-contains: [meat]
-families: [beef, lamb, red_meat, chilli, garlic, cumin]
+contains: [meat, gluten]
+families: [beef, lamb, red_meat, chilli, garlic, cumin, charcuterie, sausage, sweet_pepper, peppercorn, any_pepper, coriander]
 substitutes: [minced_lamb, minced_beef, mushroom]
 nutrients: {source: usda-sr:17224, kcal: 282, protein: 16.56, fat: 23.41, carbohydrate: 0, estimate: true}

@@ -5,5 +5,6 @@ unit: g
 grams: {piece: 600}
 edible: 0.55
 contains: [fish]
+families: [fresh_fish, white_fish]
 substitutes: [sea_bream, mackerel, chicken_thigh]
 nutrients: {source: usda-sr:15055, kcal: 117, protein: 19.35, fat: 3.79, carbohydrate: 0}

@@ -5,6 +5,6 @@ unit: g
 grams: {piece: 400}
 edible: 0.35
 contains: [meat, pork]
-families: [red_meat, offal]
+families: [red_meat, offal, trotters]
 substitutes: [cow_foot, sheep_trotters]
 nutrients: {source: usda-sr:10102, kcal: 212, protein: 23.16, fat: 12.59, carbohydrate: 0}

@@ -5,6 +5,6 @@ unit: g
 grams: {piece: 350}
 edible: 0.65
 contains: [meat]
-families: [poultry]
+families: [poultry, game]
 substitutes: [guinea_fowl, chicken_thigh]
 nutrients: {source: usda-sr:05160, kcal: 294, protein: 18.47, fat: 23.8, carbohydrate: 0}

@@ -4,6 +4,6 @@ aliases: [saucisse de Toulouse]
 unit: g
 grams: {piece: 80}
 contains: [meat, pork, gluten]
-families: [red_meat]
+families: [red_meat, charcuterie, sausage, peppercorn, any_pepper]
 substitutes: [merguez, minced_beef]
 nutrients: {source: usda-sr:07063, kcal: 287, protein: 15.37, fat: 24.78, carbohydrate: 0.72}

@@ -5,5 +5,6 @@ unit: g
 grams: {piece: 700}
 edible: 0.55
 contains: [fish]
+families: [fresh_fish, white_fish, carp]
 substitutes: [sea_bream, grouper, chicken_thigh]
 nutrients: {source: usda-sr:15101, kcal: 100, protein: 20.51, fat: 1.34, carbohydrate: 0}

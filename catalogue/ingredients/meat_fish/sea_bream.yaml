@@ -5,5 +5,6 @@ unit: g
 grams: {piece: 450}
 edible: 0.55
 contains: [fish]
+families: [fresh_fish, white_fish]
 substitutes: [red_snapper, tilapia, chicken_thigh]
 nutrients: {source: usda-sr:15090, kcal: 105, protein: 18.88, fat: 2.73, carbohydrate: 0, estimate: true}

@@ -5,6 +5,6 @@ unit: g
 grams: {piece: 220}
 edible: 0.4
 contains: [meat]
-families: [lamb, red_meat, offal]
+families: [lamb, red_meat, offal, trotters]
 substitutes: [cow_foot, lamb]
 nutrients: {source: usda-sr:10102, kcal: 212, protein: 23.16, fat: 12.59, carbohydrate: 0, estimate: true}

@@ -4,6 +4,6 @@ unit: g
 grams: {piece: 200}
 edible: 0.65
 contains: [fish]
-families: [cured_fish]
+families: [cured_fish, catfish]
 substitutes: [smoked_fish, smoked_chicken, dried_mushrooms]
 nutrients: {source: usda-sr:15106, kcal: 173, protein: 31.2, fat: 4.4, carbohydrate: 0, estimate: true}

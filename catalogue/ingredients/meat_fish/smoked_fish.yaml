@@ -4,6 +4,6 @@ unit: g
 grams: {piece: 250}
 edible: 0.7
 contains: [fish]
-families: [cured_fish]
+families: [cured_fish, oily_fish, mackerel, herring]
 substitutes: [smoked_catfish, smoked_chicken, dried_mushrooms]
 nutrients: {source: usda-sr:15042, kcal: 217, protein: 24.58, fat: 12.37, carbohydrate: 0, estimate: true}

@@ -1,6 +1,6 @@
 name: {fr: calamar, en: squid}
 plural: {fr: calamars, en: squid}
-aliases: [calmar, encornet, calamari, seiche, cuttlefish]
+aliases: [calmar, encornet, calamari, seiche, cuttlefish, calamard]
 unit: g
 grams: {piece: 150}
 edible: 0.8

@@ -5,5 +5,6 @@ unit: g
 grams: {piece: 450}
 edible: 0.5
 contains: [fish]
+families: [fresh_fish, white_fish, carp]
 substitutes: [sea_bream, white_fish_fillet, chicken_thigh]
 nutrients: {source: usda-sr:15261, kcal: 96, protein: 20.08, fat: 1.7, carbohydrate: 0}

@@ -1,5 +1,5 @@
 name: {fr: tripes, en: tripe}
-aliases: [gras-double, shaki, matumbo, mogodu]
+aliases: [gras-double, shaki, matumbo, mogodu, boyaux, intestins, intestines, panse]
 unit: g
 contains: [meat]
 families: [beef, lamb, red_meat, offal]

@@ -1,4 +1,4 @@
-name: {fr: yet, en: yet}
+name: {fr: yet, en: yet (dried sea snail)}
 aliases: [yète, yeet, cymbium]
 unit: g
 grams: {piece: 30}

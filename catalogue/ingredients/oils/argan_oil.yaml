@@ -3,5 +3,6 @@ aliases: [huile d’argane]
 unit: ml
 grams: {ml: 0.92}
 contains: [tree_nut]
+families: [oil]
 substitutes: [olive_oil, sesame_oil]
 nutrients: {source: usda-sr:04529, kcal: 884, protein: 0, fat: 100, carbohydrate: 0, estimate: true}

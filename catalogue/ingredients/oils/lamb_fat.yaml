@@ -3,6 +3,6 @@ aliases: [graisse d’agneau, mutton fat, chehma]
 unit: g
 grams: {tbsp: 12.8}
 contains: [meat]
-families: [lamb, red_meat]
+families: [lamb, red_meat, fatty_meat]
 substitutes: [ghee, olive_oil]
 nutrients: {source: usda-sr:04520, kcal: 902, protein: 0, fat: 100, carbohydrate: 0}

@@ -3,5 +3,6 @@ aliases: [groundnut oil]
 unit: ml
 grams: {ml: 0.91}
 contains: [peanut]
+families: [oil]
 substitutes: [vegetable_oil]
 nutrients: {source: usda-sr:04042, kcal: 884, protein: 0, fat: 100, carbohydrate: 0}

@@ -3,5 +3,6 @@ aliases: [cognac, eau-de-vie]
 unit: ml
 grams: {ml: 0.94}
 contains: [alcohol]
-substitutes: [rum, orange]
+families: [grape, wine]
+substitutes: [rum, black_tea]
 nutrients: {source: usda-sr:14037, kcal: 231, protein: 0, fat: 0, carbohydrate: 0, estimate: true}

@@ -3,5 +3,6 @@ aliases: [thé gunpowder, gunpowder tea]
 unit: g
 grams: {tsp: 3, sachet: 2}
 edible: 0.01
+families: [tea, caffeine]
 substitutes: [black_tea]
 nutrients: {source: usda-sr:14355, kcal: 1, protein: 0, fat: 0, carbohydrate: 0.3, estimate: true}

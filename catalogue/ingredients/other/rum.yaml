@@ -3,5 +3,5 @@ aliases: [grogue]
 unit: ml
 grams: {ml: 0.94}
 contains: [alcohol]
-substitutes: [brandy, orange]
+substitutes: [brandy, vanilla_sugar]
 nutrients: {source: usda-sr:14050, kcal: 231, protein: 0, fat: 0, carbohydrate: 0}

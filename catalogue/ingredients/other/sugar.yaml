@@ -2,6 +2,7 @@ name: {fr: sucre, en: sugar}
 aliases: [sucre en poudre, caster sugar, granulated sugar, sukari]
 unit: g
 grams: {tsp: 4.2}
+families: [sugar]
 staple: true
 substitutes: [brown_sugar, honey]
 nutrients: {source: usda-sr:19335, kcal: 387, protein: 0, fat: 0, carbohydrate: 99.98}

@@ -2,5 +2,6 @@ name: {fr: vin blanc, en: white wine}
 unit: ml
 grams: {ml: 0.99}
 contains: [alcohol]
-substitutes: [water, vinegar]
+families: [grape, wine]
+substitutes: [water]
 nutrients: {source: usda-sr:14106, kcal: 82, protein: 0.07, fat: 0, carbohydrate: 2.6}

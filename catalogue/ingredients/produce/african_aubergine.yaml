@@ -4,6 +4,6 @@ aliases: [diakhatou, jaxatu, jakatu, aubergine amère, garden egg, bitter tomato
 unit: piece
 grams: {piece: 70}
 edible: 0.95
-families: [aubergine]
+families: [aubergine, vegetable, bitter_vegetable]
 substitutes: [aubergine, courgette]
 nutrients: {source: usda-sr:11209, kcal: 25, protein: 0.98, fat: 0.18, carbohydrate: 5.88, estimate: true}

@@ -3,6 +3,6 @@ aliases: [amarante, amaranth, mchicha, biteku-teku, lenga-lenga, efo tete]
 unit: g
 grams: {bunch: 250}
 edible: 0.85
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, chard]
 nutrients: {source: usda-sr:11003, kcal: 23, protein: 2.46, fat: 0.33, carbohydrate: 4.02}

@@ -3,5 +3,6 @@ plural: {fr: pommes, en: apples}
 unit: piece
 grams: {piece: 180}
 edible: 0.9
+families: [fruit]
 substitutes: [pear]
 nutrients: {source: usda-sr:09003, kcal: 52, protein: 0.26, fat: 0.17, carbohydrate: 13.81}

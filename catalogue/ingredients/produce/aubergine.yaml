@@ -4,6 +4,6 @@ aliases: [eggplant, brinjal, bringelle, biringanya]
 unit: piece
 grams: {piece: 300}
 edible: 0.9
-families: [aubergine]
+families: [aubergine, vegetable]
 substitutes: [african_aubergine, courgette]
 nutrients: {source: usda-sr:11209, kcal: 25, protein: 0.98, fat: 0.18, carbohydrate: 5.88}

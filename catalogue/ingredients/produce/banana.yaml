@@ -4,6 +4,6 @@ aliases: [banane douce, ripe banana]
 unit: piece
 grams: {piece: 170}
 edible: 0.65
-families: [banana]
+families: [banana, fruit]
 substitutes: [ripe_plantain, mango]
 nutrients: {source: usda-sr:09040, kcal: 89, protein: 1.09, fat: 0.33, carbohydrate: 22.84}

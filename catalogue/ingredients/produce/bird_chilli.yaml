@@ -4,6 +4,6 @@ aliases: [pili-pili, piri-piri, malagueta, bird chilli]
 unit: piece
 grams: {piece: 2}
 edible: 0.95
-families: [chilli]
+families: [chilli, any_pepper]
 substitutes: [red_chilli, dried_chilli, chilli_powder]
 nutrients: {source: usda-sr:11819, kcal: 40, protein: 1.87, fat: 0.44, carbohydrate: 8.81, estimate: true}

@@ -1,7 +1,7 @@
 name: {fr: feuilles de ndolé, en: bitterleaf}
-aliases: [bitter leaf, vernonia, vernonie, onugbu, ewuro]
+aliases: [bitter leaf, vernonia, vernonie, onugbu, ewuro, ndolé leaves, feuilles amères]
 unit: g
 grams: {bunch: 200}
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable, bitter_vegetable]
 substitutes: [kale, spinach]
 nutrients: {source: usda-sr:11022, kcal: 30, protein: 5.3, fat: 0.69, carbohydrate: 3.29, estimate: true}

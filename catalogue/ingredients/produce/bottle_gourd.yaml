@@ -3,6 +3,6 @@ aliases: [calebasse, slaoui, dudhi, lauki]
 unit: g
 grams: {piece: 700}
 edible: 0.75
-families: [squash]
+families: [squash, vegetable]
 substitutes: [courgette, chayote]
 nutrients: {source: usda-sr:11218, kcal: 14, protein: 0.62, fat: 0.02, carbohydrate: 3.39}

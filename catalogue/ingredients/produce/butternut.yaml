@@ -3,6 +3,6 @@ aliases: [butternut, doubeurre]
 unit: g
 grams: {piece: 1000}
 edible: 0.84
-families: [squash]
+families: [squash, pumpkin, vegetable]
 substitutes: [pumpkin, sweet_potato]
 nutrients: {source: usda-sr:11485, kcal: 45, protein: 1, fat: 0.1, carbohydrate: 11.69}

@@ -3,6 +3,6 @@ aliases: [chou, cabbage, chou pommé, kabichi]
 unit: g
 grams: {piece: 900}
 edible: 0.85
-families: [cabbage]
+families: [cabbage, green_vegetable, vegetable]
 substitutes: [pak_choi, kale]
 nutrients: {source: usda-sr:11109, kcal: 25, protein: 1.28, fat: 0.1, carbohydrate: 5.8}

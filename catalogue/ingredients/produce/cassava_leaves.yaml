@@ -2,7 +2,7 @@ name: {fr: feuilles de manioc, en: cassava leaves}
 aliases: [feuille de manioc, cassava leaf, pondu, saka-saka, sombe]
 unit: g
 grams: {bunch: 300}
-families: [leafy_green, cassava]
+families: [leafy_green, cassava, green_vegetable, vegetable]
 min_cook_minutes: 30
 substitutes: [kale, spinach]
 nutrients: {source: usda-sr:11597, kcal: 74, protein: 5.85, fat: 1.1, carbohydrate: 14.1, estimate: true}

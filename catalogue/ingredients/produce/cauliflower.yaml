@@ -1,9 +1,9 @@
 name: {fr: chou-fleur, en: cauliflower}
 plural: {fr: choux-fleurs, en: cauliflowers}
-aliases: [chiflor]
+aliases: [chiflor, choufleur]
 unit: piece
 grams: {piece: 900}
 edible: 0.65
-families: [cabbage]
+families: [cabbage, vegetable]
 substitutes: [cabbage, courgette]
 nutrients: {source: usda-sr:11135, kcal: 25, protein: 1.92, fat: 0.28, carbohydrate: 4.97}

@@ -3,6 +3,6 @@ aliases: [céleri branche, céleri feuille, celery stick, krafes]
 unit: g
 grams: {piece: 50, sprig: 15, bunch: 200}
 edible: 0.9
-families: [celery]
+families: [celery, vegetable]
 substitutes: [parsley, fennel]
 nutrients: {source: usda-sr:11143, kcal: 16, protein: 0.69, fat: 0.17, carbohydrate: 2.97}

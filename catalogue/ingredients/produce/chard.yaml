@@ -3,6 +3,6 @@ aliases: [bettes, swiss chard]
 unit: g
 grams: {bunch: 500}
 edible: 0.9
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, kale]
 nutrients: {source: usda-sr:11147, kcal: 19, protein: 1.8, fat: 0.2, carbohydrate: 3.74}

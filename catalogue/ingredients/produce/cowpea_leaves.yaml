@@ -3,6 +3,6 @@ aliases: [feuilles de haricot, bean leaves]
 unit: g
 grams: {bunch: 200}
 edible: 0.85
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable, cowpea]
 substitutes: [spinach, kale]
 nutrients: {source: usda-sr:11201, kcal: 29, protein: 4.1, fat: 0.25, carbohydrate: 4.82}

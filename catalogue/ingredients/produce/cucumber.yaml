@@ -4,5 +4,6 @@ aliases: [khiar]
 unit: piece
 grams: {piece: 300, slice: 7}
 edible: 0.95
+families: [cucumber, vegetable]
 substitutes: [courgette, radish]
 nutrients: {source: usda-sr:11205, kcal: 15, protein: 0.65, fat: 0.11, carbohydrate: 3.63}

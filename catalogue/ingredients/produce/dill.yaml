@@ -1,6 +1,7 @@
 name: {fr: aneth, en: dill}
-aliases: [shabat]
+aliases: [shabat, anet]
 unit: bunch
 grams: {bunch: 40, sprig: 1, tbsp: 3}
+families: [herb]
 substitutes: [parsley]
 nutrients: {source: usda-sr:02045, kcal: 43, protein: 3.46, fat: 1.12, carbohydrate: 7.02}

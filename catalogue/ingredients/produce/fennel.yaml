@@ -4,5 +4,6 @@ aliases: [fenouil, fennel, besbes]
 unit: piece
 grams: {piece: 280}
 edible: 0.8
+families: [anise, fennel, vegetable]
 substitutes: [celery, leek]
 nutrients: {source: usda-sr:11957, kcal: 31, protein: 1.24, fat: 0.2, carbohydrate: 7.3}

@@ -3,6 +3,6 @@ aliases: [ugu, ugwu, ugu leaves]
 unit: g
 grams: {bunch: 250}
 edible: 0.8
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [kale, spinach, pumpkin_leaves]
 nutrients: {source: usda-sr:11418, kcal: 19, protein: 3.15, fat: 0.4, carbohydrate: 2.33, estimate: true}

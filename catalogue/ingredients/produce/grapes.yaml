@@ -3,5 +3,6 @@ aliases: [raisins frais]
 unit: g
 grams: {bunch: 400, piece: 5}
 edible: 0.96
+families: [grape, fruit]
 substitutes: [pomegranate, raisins]
 nutrients: {source: usda-sr:09132, kcal: 69, protein: 0.72, fat: 0.16, carbohydrate: 18.1}

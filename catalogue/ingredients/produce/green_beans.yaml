@@ -2,6 +2,6 @@ name: {fr: haricots verts, en: green beans}
 aliases: [French beans, string beans]
 unit: g
 edible: 0.9
-families: [bean]
+families: [bean, green_vegetable, vegetable]
 substitutes: [peas, courgette]
 nutrients: {source: usda-sr:11052, kcal: 31, protein: 1.83, fat: 0.22, carbohydrate: 6.97}

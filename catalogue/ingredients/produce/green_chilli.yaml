@@ -4,6 +4,6 @@ aliases: [green chili]
 unit: piece
 grams: {piece: 12}
 edible: 0.9
-families: [chilli]
+families: [chilli, any_pepper]
 substitutes: [red_chilli, bird_chilli]
 nutrients: {source: usda-sr:11670, kcal: 40, protein: 2, fat: 0.2, carbohydrate: 9.46}

@@ -1,5 +1,5 @@
 name: {fr: jacque vert, en: green jackfruit}
-aliases: [ti-jacque, jeune jacque, young jackfruit]
+aliases: [ti-jacque, jeune jacque, young jackfruit, jacquier, jackfruit]
 unit: g
 edible: 0.6
 substitutes: [palm_heart, artichoke]

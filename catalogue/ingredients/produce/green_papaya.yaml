@@ -4,5 +4,6 @@ aliases: [green pawpaw, unripe papaya]
 unit: piece
 grams: {piece: 700}
 edible: 0.72
+families: [papaya]
 substitutes: [chayote, courgette]
 nutrients: {source: usda-sr:09226, kcal: 43, protein: 0.47, fat: 0.26, carbohydrate: 10.82, estimate: true}

@@ -4,6 +4,6 @@ aliases: [green bell pepper, pilipili hoho]
 unit: piece
 grams: {piece: 150}
 edible: 0.82
-families: [sweet_pepper]
+families: [sweet_pepper, any_pepper, vegetable]
 substitutes: [red_pepper]
 nutrients: {source: usda-sr:11333, kcal: 20, protein: 0.86, fat: 0.17, carbohydrate: 4.64}

@@ -3,5 +3,6 @@ plural: {fr: goyaves, en: guavas}
 unit: piece
 grams: {piece: 90}
 edible: 0.8
+families: [fruit]
 substitutes: [pear, mango]
 nutrients: {source: usda-sr:09139, kcal: 68, protein: 2.55, fat: 0.95, carbohydrate: 14.32}

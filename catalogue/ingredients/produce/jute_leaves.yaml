@@ -3,6 +3,6 @@ aliases: [corète, corète potagère, jute mallow, ewedu, ayoyo, adémè, kplala
 unit: g
 grams: {bunch: 200}
 edible: 0.85
-families: [leafy_green]
+families: [leafy_green, jute, mucilaginous, green_vegetable, vegetable]
 substitutes: [dried_jute_leaves, okra, spinach]
 nutrients: {source: usda-sr:11231, kcal: 34, protein: 4.65, fat: 0.25, carbohydrate: 5.8}

@@ -1,8 +1,9 @@
 name: {fr: poireau, en: leek}
 plural: {fr: poireaux, en: leeks}
+aliases: [poirot]
 unit: piece
 grams: {piece: 180}
 edible: 0.6
-families: [onion]
+families: [onion, vegetable]
 substitutes: [spring_onion, onion]
 nutrients: {source: usda-sr:11246, kcal: 61, protein: 1.5, fat: 0.3, carbohydrate: 14.15}

@@ -4,6 +4,6 @@ aliases: [citron jaune]
 unit: piece
 grams: {piece: 110, slice: 12, tbsp: 35}
 edible: 0.55
-families: [lemon]
+families: [lemon, citrus]
 substitutes: [lime, vinegar]
 nutrients: {source: usda-sr:09150, kcal: 29, protein: 1.1, fat: 0.3, carbohydrate: 9.32}

@@ -1,6 +1,6 @@
 name: {fr: laitue, en: lettuce}
 plural: {fr: laitues, en: lettuces}
-aliases: [salade verte, batavia]
+aliases: [salade verte, batavia, green salad]
 unit: piece
 grams: {piece: 300}
 edible: 0.8

@@ -4,6 +4,6 @@ aliases: [embe]
 unit: piece
 grams: {piece: 400}
 edible: 0.7
-families: [mango]
+families: [mango, fruit]
 substitutes: [papaya, pineapple]
 nutrients: {source: usda-sr:09176, kcal: 60, protein: 0.82, fat: 0.38, carbohydrate: 14.98}

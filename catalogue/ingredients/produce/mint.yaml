@@ -2,6 +2,6 @@ name: {fr: menthe, en: mint}
 aliases: [menthe fraîche, fresh mint, spearmint, naanaa]
 unit: bunch
 grams: {bunch: 50, sprig: 2, tbsp: 5.7}
-families: [mint]
+families: [mint, herb]
 substitutes: [dried_mint, basil]
 nutrients: {source: usda-sr:02065, kcal: 44, protein: 3.29, fat: 0.73, carbohydrate: 8.41}

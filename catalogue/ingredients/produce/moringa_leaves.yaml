@@ -3,6 +3,6 @@ aliases: [moringa, nébéday, zogale, brèdes mouroum]
 unit: g
 grams: {bunch: 150}
 edible: 0.9
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, kale]
 nutrients: {source: usda-sr:11222, kcal: 64, protein: 9.4, fat: 1.4, carbohydrate: 8.28}

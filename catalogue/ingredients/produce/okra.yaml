@@ -4,6 +4,6 @@ aliases: [kandia, kanja, okro, bamia, quiabo, lady’s fingers]
 unit: g
 grams: {piece: 15}
 edible: 0.88
-families: [okra]
+families: [okra, mucilaginous, green_vegetable, vegetable]
 substitutes: [dried_okra, jute_leaves]
 nutrients: {source: usda-sr:11278, kcal: 33, protein: 1.93, fat: 0.19, carbohydrate: 7.45}

@@ -4,5 +4,6 @@ aliases: [chungwa]
 unit: piece
 grams: {piece: 190, slice: 25}
 edible: 0.7
+families: [citrus, fruit]
 substitutes: [pineapple, mango]
 nutrients: {source: usda-sr:09200, kcal: 47, protein: 0.94, fat: 0.12, carbohydrate: 11.75}

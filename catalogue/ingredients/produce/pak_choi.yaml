@@ -3,6 +3,6 @@ aliases: [bok choy, pak choy]
 unit: g
 grams: {piece: 150, bunch: 350}
 edible: 0.9
-families: [leafy_green, cabbage]
+families: [leafy_green, cabbage, green_vegetable, vegetable]
 substitutes: [chard, cabbage]
 nutrients: {source: usda-sr:11116, kcal: 13, protein: 1.5, fat: 0.2, carbohydrate: 2.18}

@@ -4,5 +4,6 @@ aliases: [maracuja, granadilla, grenadille]
 unit: piece
 grams: {piece: 45}
 edible: 0.5
+families: [fruit]
 substitutes: [orange, pineapple]
 nutrients: {source: usda-sr:09231, kcal: 97, protein: 2.2, fat: 0.7, carbohydrate: 23.38}

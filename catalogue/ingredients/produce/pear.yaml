@@ -3,5 +3,6 @@ plural: {fr: poires, en: pears}
 unit: piece
 grams: {piece: 180}
 edible: 0.9
+families: [fruit]
 substitutes: [apple, quince]
 nutrients: {source: usda-sr:09252, kcal: 57, protein: 0.36, fat: 0.14, carbohydrate: 15.23}

@@ -1,6 +1,7 @@
 name: {fr: petits pois, en: peas}
-aliases: [garden peas, green peas, jelbana, minji]
+aliases: [garden peas, green peas, jelbana, minji, petit poids]
 unit: g
 grams: {tbsp: 9}
+families: [green_vegetable, vegetable, pea]
 substitutes: [fresh_broad_beans, green_beans]
 nutrients: {source: usda-sr:11304, kcal: 81, protein: 5.42, fat: 0.4, carbohydrate: 14.45}

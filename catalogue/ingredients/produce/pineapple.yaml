@@ -1,8 +1,9 @@
 name: {fr: ananas, en: pineapple}
 plural: {fr: ananas, en: pineapples}
-aliases: [nanasi]
+aliases: [nanasi, annanas]
 unit: piece
 grams: {piece: 1400, slice: 150}
 edible: 0.55
+families: [fruit]
 substitutes: [mango, orange]
 nutrients: {source: usda-sr:09266, kcal: 50, protein: 0.54, fat: 0.12, carbohydrate: 13.12}

@@ -3,5 +3,6 @@ plural: {fr: grenades, en: pomegranates}
 unit: piece
 grams: {piece: 280}
 edible: 0.56
+families: [fruit]
 substitutes: [grapes, orange]
 nutrients: {source: usda-sr:09286, kcal: 83, protein: 1.67, fat: 1.17, carbohydrate: 18.7}

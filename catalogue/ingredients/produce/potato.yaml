@@ -4,6 +4,7 @@ aliases: [Irish potato, pombiteer]
 unit: g
 grams: {piece: 150}
 edible: 0.85
+families: [potato, any_potato]
 starch: true
 substitutes: [sweet_potato, yam]
 nutrients: {source: usda-sr:11352, kcal: 77, protein: 2.02, fat: 0.09, carbohydrate: 17.47}

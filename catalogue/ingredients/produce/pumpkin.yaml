@@ -3,6 +3,6 @@ aliases: [courge, citrouille, giraumon, naajo]
 unit: g
 grams: {slice: 250}
 edible: 0.75
-families: [squash]
+families: [squash, pumpkin, vegetable]
 substitutes: [butternut, sweet_potato]
 nutrients: {source: usda-sr:11422, kcal: 26, protein: 1, fat: 0.1, carbohydrate: 6.5}

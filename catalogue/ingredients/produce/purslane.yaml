@@ -3,6 +3,6 @@ aliases: [rejla, rijla]
 unit: g
 grams: {bunch: 250}
 edible: 0.85
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, watercress]
 nutrients: {source: usda-sr:11427, kcal: 20, protein: 2.03, fat: 0.36, carbohydrate: 3.39}

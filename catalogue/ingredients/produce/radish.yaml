@@ -3,5 +3,6 @@ plural: {fr: radis, en: radishes}
 unit: g
 grams: {piece: 12, bunch: 220}
 edible: 0.9
+families: [vegetable]
 substitutes: [turnip, cucumber]
 nutrients: {source: usda-sr:11429, kcal: 16, protein: 0.68, fat: 0.1, carbohydrate: 3.4}

@@ -4,6 +4,6 @@ aliases: [red chili]
 unit: piece
 grams: {piece: 12}
 edible: 0.9
-families: [chilli]
+families: [chilli, any_pepper]
 substitutes: [green_chilli, bird_chilli, chilli_powder]
 nutrients: {source: usda-sr:11819, kcal: 40, protein: 1.87, fat: 0.44, carbohydrate: 8.81}

@@ -4,6 +4,6 @@ aliases: [red bell pepper, tatashe]
 unit: piece
 grams: {piece: 160}
 edible: 0.82
-families: [sweet_pepper]
+families: [sweet_pepper, any_pepper, vegetable]
 substitutes: [green_pepper]
 nutrients: {source: usda-sr:11821, kcal: 31, protein: 0.99, fat: 0.3, carbohydrate: 6.03}

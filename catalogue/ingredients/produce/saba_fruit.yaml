@@ -4,5 +4,6 @@ aliases: [maad, zaban, wèda, liane goïne]
 unit: piece
 grams: {piece: 180}
 edible: 0.3
+families: [fruit]
 substitutes: [passion_fruit, tamarind]
 nutrients: {source: usda-sr:09231, kcal: 97, protein: 2.2, fat: 0.7, carbohydrate: 23.38, estimate: true}

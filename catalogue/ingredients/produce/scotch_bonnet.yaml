@@ -4,6 +4,6 @@ aliases: [habanero, piment habanero, kaani, ata rodo]
 unit: piece
 grams: {piece: 10}
 edible: 0.95
-families: [chilli]
+families: [chilli, any_pepper]
 substitutes: [bird_chilli, red_chilli, chilli_powder]
 nutrients: {source: usda-sr:11819, kcal: 40, protein: 1.87, fat: 0.44, carbohydrate: 8.81, estimate: true}

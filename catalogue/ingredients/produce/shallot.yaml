@@ -1,5 +1,6 @@
 name: {fr: échalote, en: shallot}
 plural: {fr: échalotes, en: shallots}
+aliases: [échalotte]
 unit: piece
 grams: {piece: 30}
 edible: 0.88

@@ -3,6 +3,6 @@ aliases: [oseille, feuilles d’oseille de Guinée, feuilles de bissap, roselle 
 unit: g
 grams: {bunch: 150}
 edible: 0.9
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable, hibiscus]
 substitutes: [spinach, chard]
 nutrients: {source: usda-sr:11616, kcal: 22, protein: 2, fat: 0.7, carbohydrate: 3.2, estimate: true}

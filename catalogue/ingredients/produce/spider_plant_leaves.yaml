@@ -3,6 +3,7 @@ aliases: [cléome, spider plant, sagaa, saget, nyevhe]
 unit: g
 grams: {bunch: 200}
 edible: 0.8
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable, bitter_vegetable]
+min_cook_minutes: 10
 substitutes: [kale, amaranth_leaves]
 nutrients: {source: usda-sr:11270, kcal: 27, protein: 2.86, fat: 0.42, carbohydrate: 4.67, estimate: true}

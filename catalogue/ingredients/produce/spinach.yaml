@@ -1,8 +1,8 @@
 name: {fr: épinards, en: spinach}
-aliases: [épinard, sabanekh]
+aliases: [sabanekh, épinar, spinash, spinnach]
 unit: g
 grams: {bunch: 250}
 edible: 0.9
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable]
 substitutes: [chard, amaranth_leaves]
 nutrients: {source: usda-sr:11457, kcal: 23, protein: 2.86, fat: 0.39, carbohydrate: 3.63}

@@ -3,5 +3,6 @@ plural: {fr: fraises, en: strawberries}
 unit: g
 grams: {piece: 15}
 edible: 0.94
+families: [fruit]
 substitutes: [mango, guava]
 nutrients: {source: usda-sr:09316, kcal: 32, protein: 0.67, fat: 0.3, carbohydrate: 7.68}

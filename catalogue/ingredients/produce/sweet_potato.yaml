@@ -4,6 +4,7 @@ aliases: [pataas, viazi vitamu, batata-doce]
 unit: g
 grams: {piece: 250}
 edible: 0.85
+families: [sweet_potato, any_potato]
 starch: true
 substitutes: [potato, butternut]
 nutrients: {source: usda-sr:11507, kcal: 86, protein: 1.57, fat: 0.05, carbohydrate: 20.12}

@@ -3,7 +3,7 @@ aliases: [cocoyam leaves, feuilles de macabo, kontomire, brèdes songe]
 unit: g
 grams: {bunch: 250, piece: 25}
 edible: 0.85
-families: [leafy_green, taro]
+families: [leafy_green, taro, green_vegetable, vegetable]
 min_cook_minutes: 20
 substitutes: [spinach, chard]
 nutrients: {source: usda-sr:11520, kcal: 42, protein: 4.98, fat: 0.74, carbohydrate: 6.7}

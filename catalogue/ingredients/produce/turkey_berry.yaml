@@ -1,9 +1,9 @@
 name: {fr: gnangnan, en: turkey berry}
-plural: {fr: gnangnans, en: turkey berries}
+plural: {fr: gnangnan, en: turkey berries}
 aliases: [aubergine pois, pea aubergine, abeduru, kwahu nsusua]
 unit: g
 grams: {piece: 2, tbsp: 10}
 edible: 0.95
-families: [aubergine]
+families: [aubergine, vegetable, bitter_vegetable]
 substitutes: [african_aubergine, aubergine]
 nutrients: {source: usda-sr:11209, kcal: 25, protein: 0.98, fat: 0.18, carbohydrate: 5.88, estimate: true}

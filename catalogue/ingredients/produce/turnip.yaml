@@ -3,5 +3,6 @@ plural: {fr: navets, en: turnips}
 unit: piece
 grams: {piece: 130}
 edible: 0.85
+families: [vegetable]
 substitutes: [radish, carrot]
 nutrients: {source: usda-sr:11564, kcal: 28, protein: 0.9, fat: 0.1, carbohydrate: 6.43}

@@ -2,6 +2,6 @@ name: {fr: feuilles de vigne, en: vine leaves}
 aliases: [grape leaves]
 unit: g
 grams: {piece: 3}
-families: [leafy_green]
+families: [leafy_green, green_vegetable, vegetable, grape]
 substitutes: [chard, cabbage]
 nutrients: {source: usda-sr:11974, kcal: 93, protein: 5.6, fat: 2.12, carbohydrate: 17.31}

@@ -5,5 +5,6 @@ grams: {piece: 1200}
 edible: 0.86
 families: [yam]
 starch: true
+min_cook_minutes: 5
 substitutes: [yam, cocoyam]
 nutrients: {source: usda-sr:11601, kcal: 118, protein: 1.53, fat: 0.17, carbohydrate: 27.88, estimate: true}

@@ -1,7 +1,8 @@
 name: {fr: pastèque, en: watermelon}
-aliases: [melon d’eau, tikiti maji]
+aliases: [melon d’eau, tikiti maji, water melon, dellah]
 unit: g
 grams: {piece: 4000, slice: 400}
 edible: 0.55
+families: [fruit]
 substitutes: [melon]
 nutrients: {source: usda-sr:09326, kcal: 30, protein: 0.61, fat: 0.15, carbohydrate: 7.55}

@@ -1,5 +1,6 @@
-name: {fr: quatre-côtés, en: aidan fruit}
-aliases: [prekese, uyayak, esese]
+name: {fr: gousse de quatre-côtés, en: aidan fruit pod}
+plural: {fr: gousses de quatre-côtés, en: aidan fruit pods}
+aliases: [prekese, uyayak, esese, quatre-côtés, aidan fruit]
 unit: piece
 grams: {piece: 30}
 edible: 0.1

@@ -2,5 +2,6 @@ name: {fr: anis vert, en: aniseed}
 aliases: [anis, anise, habbat hlawa]
 unit: g
 grams: {tsp: 2.1}
+families: [anise]
 substitutes: [fennel_seeds, star_anise]
 nutrients: {source: usda-sr:02002, kcal: 337, protein: 17.6, fat: 15.9, carbohydrate: 50.02}

@@ -2,5 +2,6 @@ name: {fr: carvi, en: caraway}
 aliases: [karwiya]
 unit: g
 grams: {tsp: 2.1}
+families: [caraway]
 substitutes: [cumin, fennel_seeds]
 nutrients: {source: usda-sr:02005, kcal: 333, protein: 19.77, fat: 14.59, carbohydrate: 49.9}

@@ -2,6 +2,6 @@ name: {fr: purée de piment, en: chilli paste}
 aliases: [pâte de piment, sauce pimentée, hot sauce, chilli sauce]
 unit: g
 grams: {tsp: 5}
-families: [chilli]
+families: [chilli, any_pepper, garlic, onion, vinegar]
 substitutes: [harissa, red_chilli, chilli_powder]
-nutrients: {source: usda-sr:06961, kcal: 21, protein: 0.9, fat: 0.6, carbohydrate: 3.9}
+nutrients: {source: usda-sr:06961, kcal: 21, protein: 0.9, fat: 0.6, carbohydrate: 3.9, estimate: true}

@@ -3,6 +3,7 @@ plural: {fr: clous de girofle, en: cloves}
 aliases: [girofle, karafuu]
 unit: g
 grams: {piece: 0.1, tsp: 2.1}
+families: [clove]
 staple: true
 substitutes: [allspice]
 nutrients: {source: usda-sr:02011, kcal: 274, protein: 5.97, fat: 13, carbohydrate: 65.53}

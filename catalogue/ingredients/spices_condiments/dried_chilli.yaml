@@ -3,6 +3,6 @@ plural: {fr: piments séchés, en: dried chillies}
 aliases: [piment sec, chilli flakes, ata gbigbe]
 unit: g
 grams: {piece: 0.5, tsp: 1.8}
-families: [chilli]
+families: [chilli, any_pepper]
 substitutes: [chilli_powder, bird_chilli]
 nutrients: {source: usda-sr:11962, kcal: 324, protein: 10.58, fat: 5.81, carbohydrate: 69.86}

@@ -2,5 +2,6 @@ name: {fr: graines de fenouil, en: fennel seeds}
 aliases: [saunf]
 unit: g
 grams: {tsp: 2}
+families: [anise, fennel]
 substitutes: [aniseed, caraway]
 nutrients: {source: usda-sr:02018, kcal: 345, protein: 15.8, fat: 14.87, carbohydrate: 52.29}

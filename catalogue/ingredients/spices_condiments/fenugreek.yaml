@@ -2,5 +2,6 @@ name: {fr: fenugrec, en: fenugreek}
 aliases: [helba, abish, methi]
 unit: g
 grams: {tsp: 3.7}
-substitutes: [fennel_seeds, curry_powder]
+families: [fenugreek]
+substitutes: [mustard_seeds, curry_powder]
 nutrients: {source: usda-sr:02019, kcal: 323, protein: 23, fat: 6.41, carbohydrate: 58.35}

@@ -2,5 +2,6 @@ name: {fr: maniguette, en: grains of paradise}
 aliases: [graines de paradis, alligator pepper, atare]
 unit: g
 grams: {tsp: 2.8}
+families: [peppercorn, any_pepper]
 substitutes: [black_pepper, cardamom]
 nutrients: {source: usda-sr:02006, kcal: 311, protein: 10.76, fat: 6.7, carbohydrate: 68.47, estimate: true}

@@ -3,6 +3,6 @@ aliases: [crayfish, crevettes en poudre, écrevisses moulues, shrimp powder]
 unit: g
 grams: {tbsp: 7}
 contains: [shellfish, fish]
-families: [prawn]
+families: [prawn, cured_fish, dried_shrimp]
 substitutes: [dried_shrimp, smoked_fish, soumbala]
 nutrients: {source: usda-sr:15018, kcal: 290, protein: 62.82, fat: 2.37, carbohydrate: 0, estimate: true}

@@ -1,7 +1,7 @@
 name: {fr: harissa, en: harissa}
-aliases: [hrissa]
+aliases: [hrissa, arissa, harisa]
 unit: g
 grams: {tsp: 5}
-families: [chilli, garlic, coriander]
+families: [chilli, garlic, coriander, any_pepper, cumin, caraway]
 substitutes: [chilli_paste, chilli_powder, paprika]
 nutrients: {source: usda-sr:06961, kcal: 21, protein: 0.9, fat: 0.6, carbohydrate: 3.9, estimate: true}

@@ -1,8 +1,8 @@
 name: {fr: mayonnaise, en: mayonnaise}
-aliases: [mayo]
+aliases: [mayo, mayonaise, mayonnaisse]
 unit: g
 grams: {tbsp: 14}
 contains: [egg]
-families: [mustard]
+families: [mustard, vinegar]
 substitutes: [yoghurt, avocado]
 nutrients: {source: usda-sr:04025, kcal: 680, protein: 0.96, fat: 74.85, carbohydrate: 0.57}

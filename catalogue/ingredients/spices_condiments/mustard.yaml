@@ -2,7 +2,7 @@ name: {fr: moutarde, en: mustard}
 aliases: [moutarde de Dijon, Dijon mustard]
 unit: g
 grams: {tsp: 5}
-families: [mustard]
+families: [mustard, vinegar]
 staple: true
 substitutes: [mustard_seeds, vinegar]
 nutrients: {source: usda-sr:02046, kcal: 67, protein: 4.37, fat: 4.01, carbohydrate: 5.33}

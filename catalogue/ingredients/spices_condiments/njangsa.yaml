@@ -1,7 +1,8 @@
-name: {fr: akpi, en: njangsa}
-aliases: [djansang, njansang, ndjansang, essessang]
+name: {fr: akpi (djansang), en: njangsa}
+aliases: [djansang, njansang, ndjansang, essessang, akpi]
 unit: g
 grams: {piece: 0.5, tbsp: 10}
 contains: [tree_nut]
+families: [njangsa, seed]
 substitutes: [pumpkin_seeds, egusi]
 nutrients: {source: usda-sr:12174, kcal: 557, protein: 28.33, fat: 47.37, carbohydrate: 15.31, estimate: true}

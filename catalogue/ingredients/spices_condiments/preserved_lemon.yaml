@@ -3,6 +3,6 @@ plural: {fr: citrons confits, en: preserved lemons}
 aliases: [hamed msir, msayer]
 unit: piece
 grams: {piece: 60}
-families: [lemon]
+families: [lemon, citrus]
 substitutes: [lemon]
 nutrients: {source: usda-sr:09156, kcal: 47, protein: 1.5, fat: 0.3, carbohydrate: 16, estimate: true}

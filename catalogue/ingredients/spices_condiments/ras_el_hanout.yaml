@@ -1,6 +1,6 @@
 name: {fr: ras el-hanout, en: ras el hanout}
 unit: g
 grams: {tsp: 2}
-families: [cumin, coriander, cinnamon, ginger]
+families: [cumin, coriander, cinnamon, ginger, chilli, peppercorn, any_pepper, cardamom, clove, nutmeg, turmeric]
 substitutes: [baharat, garam_masala]
 nutrients: {source: usda-sr:02015, kcal: 325, protein: 14.29, fat: 14.01, carbohydrate: 55.83, estimate: true}

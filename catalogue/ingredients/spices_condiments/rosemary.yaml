@@ -2,5 +2,6 @@ name: {fr: romarin, en: rosemary}
 aliases: [klil, azir]
 unit: g
 grams: {tsp: 1.2, sprig: 1}
+families: [herb]
 substitutes: [thyme]
 nutrients: {source: usda-sr:02036, kcal: 331, protein: 4.88, fat: 15.22, carbohydrate: 64.06}

@@ -1,5 +1,5 @@
 name: {fr: safran, en: saffron}
-aliases: [zaafrane]
+aliases: [zaafrane, safron]
 unit: g
 grams: {tsp: 0.7}
 substitutes: [turmeric]

@@ -1,6 +1,8 @@
-name: {fr: poivre de Selim, en: Selim pepper}
-aliases: [grains of Selim, djar, uda, hwentia, kani]
-unit: g
+name: {fr: gousse de poivre de Selim, en: Selim pepper pod}
+plural: {fr: gousses de poivre de Selim, en: Selim pepper pods}
+aliases: [grains of Selim, djar, uda, hwentia, kani, poivre de Selim, Selim pepper]
+unit: piece
 grams: {piece: 0.7, tsp: 2.3}
+families: [peppercorn, any_pepper]
 substitutes: [black_pepper, cardamom]
 nutrients: {source: usda-sr:02030, kcal: 251, protein: 10.39, fat: 3.26, carbohydrate: 63.95, estimate: true}

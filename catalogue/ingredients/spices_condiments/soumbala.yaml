@@ -1,7 +1,7 @@
 name: {fr: soumbala, en: fermented locust beans}
-aliases: [nététou, iru, dawadawa, daddawa, afitin, sumbala, locust beans]
+aliases: [nététou, iru, dawadawa, daddawa, afitin, sumbala, locust beans, soumbara, afiti]
 unit: g
 grams: {tbsp: 12}
-families: [soy, pulse]
+families: [soy, pulse, locust_bean]
 substitutes: [ogiri, vegetable_stock_cube, soy_sauce]
 nutrients: {source: usda-sr:16113, kcal: 212, protein: 17.72, fat: 11, carbohydrate: 14.36, estimate: true}

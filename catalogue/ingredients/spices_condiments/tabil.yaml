@@ -2,6 +2,6 @@ name: {fr: tabil, en: tabil}
 aliases: [tabel, tabel karouia]
 unit: g
 grams: {tsp: 2}
-families: [coriander, garlic, chilli]
+families: [coriander, garlic, chilli, any_pepper, caraway]
 substitutes: [ground_coriander, caraway]
 nutrients: {source: usda-sr:02013, kcal: 298, protein: 12.37, fat: 17.77, carbohydrate: 54.99, estimate: true}

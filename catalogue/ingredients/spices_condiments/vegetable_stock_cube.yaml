@@ -4,7 +4,7 @@ aliases: [vegetable bouillon]
 unit: piece
 grams: {piece: 10}
 contains: [gluten]
-families: [stock_cube, celery, soy, onion]
+families: [stock_cube, celery, soy, onion, garlic, parsley]
 staple: true
 substitutes: [soumbala, salt]
 nutrients: {source: usda-sr:06080, kcal: 267, protein: 16.66, fat: 13.88, carbohydrate: 18.01, estimate: true}

@@ -2,6 +2,7 @@ name: {fr: vinaigre, en: vinegar}
 aliases: [vinaigre blanc, white vinegar]
 unit: ml
 grams: {ml: 1}
+families: [vinegar]
 staple: true
 substitutes: [lemon, lime]
 nutrients: {source: usda-sr:02053, kcal: 18, protein: 0, fat: 0, carbohydrate: 0.04}
