@@ -1,13 +1,13 @@
 title: {fr: Adalu, en: Adalu}
 aliases: [beans and corn porridge, ewa alagbado]
 summary:
-  fr: Potée yoruba de niébé et de maïs frais, cuisinée à la saison des pluies quand arrivent les épis.
-  en: A Yoruba pottage of beans and fresh corn, cooked in the rainy season when the cobs come in.
+  fr: Potée yoruba de niébé et de maïs frais, cuisinée à la saison des épis, ici dans sa version sans poisson.
+  en: A Yoruba pottage of beans and fresh corn, cooked when the cobs come in, here in its version without fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-art: {vessel: calabash, plating: pool, sauce: beans orange, toppings: [corn, onion]}
+art: {vessel: calabash, plating: pool, sauce: beans orange, toppings: [chickpeas yellow]}
 ingredients:
   - 280 g black_eyed_peas
   - 3 corn_cob

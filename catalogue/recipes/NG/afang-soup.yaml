@@ -12,7 +12,7 @@ ingredients:
   - 150 g eru_leaves | émincées | shredded
   - 500 g waterleaf | hachées | chopped
   - 500 g goat | en morceaux | in pieces
-  - 150 g snails | décoquillés et nettoyés | shelled and cleaned
+  - 350 g snails | à défaut de bigorneaux, pesés en coquille, puis décoquillés et nettoyés | in place of periwinkles, weighed in the shell, then shelled and cleaned
   - 3 tbsp ground_crayfish
   - 1 scotch_bonnet
   - 6 tbsp palm_oil

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 75
+minutes: 85
 art: {vessel: basket, plating: pile, toppings: [fritter orange, onion, chilli]}
 ingredients:
   - 280 g black_eyed_peas

@@ -1,8 +1,8 @@
 title: {fr: Alkubus et sauce verte, en: Alkubus with greens}
 aliases: [alkubus da miyar alayyahu, alkubus da miyar ganye]
 summary:
-  fr: Petits pains de blé à la vapeur et sauce d’amarante, servis dans le Nord aux invités et à la rupture du jeûne.
-  en: Steamed wheat buns with amaranth sauce, served in the North to guests and to break the fast.
+  fr: Petits pains de blé à la vapeur, servis dans le Nord aux invités, ici avec une sauce d’amarante sans viande.
+  en: Steamed wheat buns, served to guests in the North, here with a meatless amaranth sauce.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -26,6 +26,6 @@ steps:
   - fr: Rabattez-la avec un quart de l’huile, remplissez à moitié de petits moules et cuisez 25 min à la vapeur, jusqu’à ce qu’ils rebondissent sous le doigt.
     en: Knock it back with a quarter of the oil, half-fill small moulds and steam for 25 min, until they spring back when pressed.
   - fr: Pendant ce temps, hachez les tomates, le poivron, les oignons et le piment et faites-les fondre 15 min dans le reste d’huile avec le soumbala.
-    en: Meanwhile, chop the tomatoes, red pepper, onions and Scotch bonnet and melt them in the remaining oil with the locust beans for 15 min.
-  - fr: Salez, ajoutez l’amarante coupée pour 5 min et servez autour des alkubus démoulés.
-    en: Season, add the cut amaranth leaves for 5 min and serve around the unmoulded alkubus.
+    en: Meanwhile, chop the tomatoes, red pepper, onions and Scotch bonnet and soften them in the remaining oil with the locust beans for 15 min.
+  - fr: Salez, ajoutez l’amarante émincée, cuisez 5 min et servez autour des alkubus démoulés.
+    en: Season, add the shredded amaranth leaves, cook for 5 min and serve around the unmoulded alkubus.

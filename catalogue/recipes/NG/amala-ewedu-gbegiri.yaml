@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 115
+minutes: 130
 art: {vessel: enamel, plating: beside, base: ball dark_brown, sauce: smooth gold red, toppings: [meat, leaves]}
 ingredients:
   - 300 g yam_flour | brune (elubo) | brown (elubo)

@@ -1,8 +1,8 @@
 title: {fr: Ewa riro et dodo, en: Beans porridge with dodo}
 aliases: [ewa riro, beans and plantain, ewa ati dodo]
 summary:
-  fr: Niébé mijoté à l’huile rouge et plantain doré, un duo de tous les jours.
-  en: Beans stewed in palm oil with golden plantain, an everyday pairing.
+  fr: Niébé mijoté à l’huile rouge et plantain doré, un duo de tous les jours, ici sans poudre de crevettes.
+  en: Beans stewed in palm oil with golden plantain, an everyday pairing, here without ground crayfish.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -1,8 +1,8 @@
 title: {fr: Sauce sésame de la Bénoué, en: Beniseed soup}
 aliases: [ishwa, sesame soup]
 summary:
-  fr: Sauce tiv au sésame grillé et au silure fumé, compagne de l’igname pilée après la récolte.
-  en: A Tiv soup of toasted sesame and smoked catfish, pounded yam’s companion after the harvest.
+  fr: Sauce tiv au sésame grillé et au silure fumé, servie avec de l’igname pilée après la récolte.
+  en: A Tiv soup of toasted sesame and smoked catfish, served with pounded yam after the harvest.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 2
 minutes: 12
-art: {vessel: enamel, plating: pile, toppings: [sandwich gold, tomato]}
+art: {vessel: enamel, plating: pile, toppings: [bread_slice gold, tomato]}
 ingredients:
   - 4 slice sliced_bread | épaisses | thick
   - 3 egg

@@ -17,5 +17,5 @@ steps:
     en: In a saucepan, wet the custard powder with a sixth of the water, cold, and smooth it with a spoon.
   - fr: Ajoutez d’un trait le reste de l’eau, bouillante, sans cesser de tourner.
     en: Add the rest of the water, boiling, in one go, stirring all the time.
-  - fr: Laissez faire quelques bulles 2 min à feu doux, puis servez avec le sucre et le lait en poudre, que chacun mêle à son bol.
-    en: Let it blip over low heat for 2 min, then serve with the sugar and milk powder for everyone to stir in.
+  - fr: Laissez frémir 2 min à feu doux, puis servez avec le sucre et le lait en poudre, que chacun mêle à son bol.
+    en: Simmer over low heat for 2 min, then serve with the sugar and milk powder for everyone to stir in.

@@ -5,7 +5,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 30
+minutes: 40
 art: {vessel: basket, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 320 g wheat_flour

@@ -1,10 +1,10 @@
 title: {fr: Chapman, en: Chapman}
 summary:
-  fr: Le grand verre rouge et pétillant des clubs de Lagos, aux agrumes et au concombre, ici avec une grenadine maison.
-  en: The tall red fizz of Lagos clubs, with citrus and cucumber, here with home-made grenadine.
+  fr: Le grand verre rouge des clubs de Lagos, ici sans angostura, avec des agrumes pressés et de l’eau gazeuse à la place des sodas.
+  en: The tall red drink of Lagos clubs, here without bitters and with fresh citrus and sparkling water in place of the sodas.
 type: drink
 servings: 4
-minutes: 35
+minutes: 40
 art: {vessel: glass, plating: pool, sauce: clear red, toppings: [cucumber, orange, ice]}
 ingredients:
   - 2 pomegranate

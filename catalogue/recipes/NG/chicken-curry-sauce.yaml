@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: rice, sauce: chunky yellow, toppings: [meat cream, carrot, pepper green]}
 ingredients:
   - 400 g chicken_breast | en lanières | in strips
@@ -21,7 +21,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 450 ml water | pour la sauce | for the sauce
 steps:
-  - fr: Lancez le riz dans de l’eau bouillante et égouttez-le au bout de 14 min.
+  - fr: Plongez le riz dans de l’eau bouillante et égouttez-le au bout de 14 min.
     en: Start the rice in boiling water and drain it after 14 min.
   - fr: Pendant ce temps, saisissez le poulet 5 min dans l’huile avec l’oignon, l’ail écrasé et le curry.
     en: Meanwhile, sear the chicken in the oil for 5 min with the onion, crushed garlic and curry powder.

@@ -4,7 +4,7 @@ summary:
   en: Crunchy little nutmeg cubes, fried by the bucketful as Christmas nears.
 type: snack
 servings: 8
-minutes: 65
+minutes: 80
 art: {vessel: bowl, plating: pile, toppings: [square tan]}
 ingredients:
   - 420 g wheat_flour
@@ -15,7 +15,7 @@ ingredients:
   - 110 ml evaporated_milk
   - 750 ml vegetable_oil for_frying
 steps:
-  - fr: Frottez du bout des doigts la farine, le sucre, la muscade et la margarine. Liez avec l’œuf et le lait concentré en une pâte ferme et laissez-la 15 min.
+  - fr: Frottez du bout des doigts la farine, le sucre, la muscade et la margarine. Liez avec l’œuf et le lait concentré non sucré en une pâte ferme et laissez-la 15 min.
     en: Rub the flour, sugar, nutmeg and margarine with your fingertips. Bind with the egg and evaporated milk to a stiff dough and leave for 15 min.
   - fr: Abaissez-la à l’épaisseur d’un crayon et quadrillez-la en dés de la taille d’un ongle.
     en: Roll it pencil-thick and cut it criss-cross into fingernail-sized dice.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: beside, base: tubers yellow, sauce: minced red, toppings: [pepper green, onion]}
 ingredients:
   - 4 ripe_plantain | encore fermes | still firm

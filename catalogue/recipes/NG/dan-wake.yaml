@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pile, toppings: [fritter khaki, egg, tomato, cucumber], finish: spice}
 ingredients:
   - 200 g cowpea_flour

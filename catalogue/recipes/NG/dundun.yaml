@@ -6,7 +6,7 @@ summary:
 type: side
 servings: 4
 minutes: 45
-art: {vessel: enamel, plating: beside, base: fries cream, sauce: minced red}
+art: {vessel: clay, plating: beside, base: fries cream, sauce: minced red}
 ingredients:
   - 800 g yam
   - 2 red_pepper
@@ -22,5 +22,5 @@ steps:
     en: Meanwhile, crush the red peppers, Scotch bonnet and onion and fry in the palm oil for 12 min, until it seeps back out. Season.
   - fr: Essuyez l’igname et cuisez-la 10 min dans l’huile végétale à 150 °C, jusqu’à ce qu’elle soit tendre.
     en: Wipe the yam dry and cook it in the vegetable oil at 150 °C for 10 min, until tender.
-  - fr: Forcez le feu 2 min pour former une croûte sans la brunir et servez avec la sauce.
+  - fr: Montez le feu 2 min pour former une croûte sans la brunir et servez avec la sauce.
     en: Raise the heat for 2 min to form a crust without browning and serve with the sauce.

@@ -5,8 +5,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 80
-art: {vessel: leaf, plating: beside, base: sticks beige, sauce: minced rust orange, toppings: [parcel]}
+minutes: 90
+art: {vessel: clay, plating: pile, sauce: minced rust orange, toppings: [square beige, parcel]}
 ingredients:
   - 1.1 kg cocoyam
   - 3 banana_leaf

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 140
 festive: true
 art: {vessel: pot, plating: pool, sauce: chunky orange red, toppings: [roll dark_green, prawn, smoked_fish]}
 ingredients:
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Avec des gants, pelez le macabo et l’igname ailée et râpez-les en pâte fine. Salez.
     en: Wearing gloves, peel the cocoyam and water yam and grate them to a fine paste. Season.
-  - fr: Graissez une marmite épaisse d’un tiers de l’huile de palme. Roulez la pâte en doigts dans des bandes de feuilles de taro et rangez-les en cercles.
+  - fr: Graissez une marmite épaisse d’un tiers de l’huile de palme. Roulez de petits boudins de pâte dans des bandes de feuilles de taro et rangez-les en cercles.
     en: Grease a heavy pot with a third of the palm oil. Roll fingers of paste in strips of taro leaves and arrange them in circles.
   - fr: Couvrez du poisson fumé, de l’oignon, des piments et de la poudre de crevettes. Versez l’eau le long du bord et cuisez 25 min à couvert, sans remuer.
     en: Top with the smoked fish, onion, Scotch bonnets and ground crayfish. Pour the water down the side and cook, covered, for 25 min without stirring.

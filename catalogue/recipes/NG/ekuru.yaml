@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 105
 art: {vessel: leaf, plating: beside, base: mash cream, sauce: minced red orange, toppings: [onion]}
 ingredients:
   - 350 g black_eyed_peas

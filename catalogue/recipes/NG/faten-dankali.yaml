@@ -1,12 +1,12 @@
 title: {fr: Faten dankali, en: Faten dankali}
 aliases: [sweet potato porridge, potée de patates douces]
 summary:
-  fr: Patates douces fondues dans la tomate et le gingembre, un dîner simple du nord du Nigeria.
-  en: Sweet potatoes melted into tomato and ginger, a simple supper from northern Nigeria.
+  fr: Patates douces fondues dans la tomate et le gingembre, un dîner simple du Nord, ici sans viande ni poisson.
+  en: Sweet potatoes cooked down with tomato and ginger, a simple northern supper, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, base: tubers gold, sauce: smooth orange, toppings: [leaves, onion]}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed
@@ -23,7 +23,7 @@ steps:
     en: Grate the tomatoes, onion, Scotch bonnet and ginger into a pot and fry them with the palm oil for 5 min.
   - fr: Pendant ce temps, pelez les patates douces et coupez-les en petits cubes.
     en: Meanwhile, peel the sweet potatoes and cut them into small cubes.
-  - fr: Ajoutez-les avec l’eau, salez, couvrez et faites bouillir 15 min, jusqu’à ce que leurs arêtes s’effritent.
+  - fr: Ajoutez-les avec l’eau, salez, couvrez et faites bouillir 15 min, jusqu’à ce que leurs bords s’effritent.
     en: Add them with the water, season, cover and boil for 15 min, until their edges crumble.
   - fr: Remuez vigoureusement pour épaissir, ajoutez l’amarante ciselée et cuisez 3 min.
     en: Stir hard to thicken, add the shredded amaranth leaves and cook for 3 min.

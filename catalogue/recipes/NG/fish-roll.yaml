@@ -5,7 +5,7 @@ summary:
   en: Pastry rolled round peppery mackerel and fried, sold from glass cases at the school gate.
 type: snack
 servings: 6
-minutes: 65
+minutes: 75
 art: {vessel: basket, plating: pile, toppings: [roll gold]}
 ingredients:
   - 350 g wheat_flour

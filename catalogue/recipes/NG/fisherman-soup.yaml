@@ -21,11 +21,11 @@ ingredients:
   - 340 g gari
   - salt
 steps:
-  - fr: Ébouillantez le gari à hauteur et travaillez-le en eba. Prélevez-en une boule grosse comme le poing d’un enfant et couvrez le reste.
-    en: Pour boiling water level with the gari and work it into eba. Take off a lump the size of a child’s fist and cover the rest.
+  - fr: Ébouillantez le gari à hauteur et travaillez-le en eba. Prélevez-en un dixième pour lier la sauce et couvrez le reste.
+    en: Pour boiling water level with the gari and work it into eba. Set a tenth aside to thicken the soup and cover the rest.
   - fr: Faites bouillir l’eau mesurée 10 min avec l’huile de palme, les crabes, l’oignon et les piments pilés et du sel.
     en: Boil the measured water for 10 min with the palm oil, crab, pounded onion and Scotch bonnets and salt.
-  - fr: Émiettez-y la boule d’eba pour lier, ajoutez le vivaneau et laissez frémir 10 min.
-    en: Crumble in the lump of eba to thicken, add the red snapper and simmer for 10 min.
+  - fr: Émiettez-y l’eba prélevé, ajoutez le vivaneau et laissez frémir 10 min.
+    en: Crumble in the reserved eba, add the red snapper and simmer for 10 min.
   - fr: Terminez par les crevettes et les feuilles d’uziza émincées, 4 min. Servez brûlant avec l’eba.
     en: Finish with the prawns and sliced uziza leaves for 4 min. Serve very hot with the eba.

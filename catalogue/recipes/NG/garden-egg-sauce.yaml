@@ -1,16 +1,17 @@
 title: {fr: Sauce d’aubergines et igname, en: Garden egg sauce with yam}
 aliases: [garden egg stew, obe igba]
 summary:
-  fr: Petites aubergines blanches écrasées à l’huile rouge, sur l’igname nouvelle du matin ou du soir.
-  en: Little white aubergines crushed into palm oil, over new yam in the morning or evening.
+  fr: Petites aubergines blanches écrasées à l’huile rouge avec du poisson fumé, sur l’igname du matin ou du soir.
+  en: Little white aubergines crushed into palm oil with smoked fish, over yam in the morning or evening.
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: clay, plating: beside, base: tubers white, sauce: chunky orange, toppings: [aubergine cream, onion]}
+minutes: 45
+art: {vessel: clay, plating: beside, base: tubers white, sauce: chunky orange, toppings: [aubergine cream, smoked_fish]}
 ingredients:
   - 1 kg yam
   - 8 african_aubergine
+  - 150 g smoked_fish | sans arêtes, effeuillé | boned and flaked
   - 2 tomato | hachées | chopped
   - 1 onion | haché | chopped
   - 1 scotch_bonnet | haché | chopped
@@ -24,5 +25,5 @@ steps:
     en: Meanwhile, boil the split African aubergines for 10 min. Slip off their skins under cold water and crush the flesh with a fork.
   - fr: Pendant ce temps, faites frire l’oignon, le piment, les tomates et le soumbala 6 min dans l’huile de palme.
     en: Meanwhile, fry the onion, Scotch bonnet, tomatoes and locust beans in the palm oil for 6 min.
-  - fr: Ajoutez les aubergines, salez et laissez-les s’imprégner 4 min. Servez sur l’igname fumante.
-    en: Add the aubergines, season and let them soak it up for 4 min. Serve on the steaming yam.
+  - fr: Ajoutez les aubergines et le poisson fumé, salez et laissez mijoter 6 min. Servez sur l’igname égouttée.
+    en: Add the aubergines and smoked fish, season and simmer for 6 min. Serve on the drained yam.

@@ -1,15 +1,16 @@
 title: {fr: Gwote, en: Gwote}
 aliases: [gwate, pate acha, faten acha]
 summary:
-  fr: Potage épais de fonio et de légumes du jardin, que l’on sert à midi sur le plateau de Jos.
-  en: A thick pottage of fonio and garden vegetables, served at midday on the Jos Plateau.
+  fr: Potage épais de fonio, de bœuf à l’os et de légumes du jardin, servi à midi sur le plateau de Jos.
+  en: A thick pottage of fonio, beef on the bone and garden vegetables, served at midday on the Jos Plateau.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: calabash, plating: pool, base: porridge khaki, toppings: [leaves, aubergine cream, tomato]}
+minutes: 100
+art: {vessel: calabash, plating: pool, base: porridge khaki, toppings: [leaves, meat, aubergine cream]}
 ingredients:
-  - 280 g fonio
+  - 240 g fonio
+  - 500 g beef_on_bone | poitrine, en petits morceaux | brisket, in small pieces
   - 4 african_aubergine
   - 200 g cabbage
   - 200 g amaranth_leaves
@@ -19,11 +20,11 @@ ingredients:
   - 0.5 scotch_bonnet
   - 1 tbsp soumbala
   - 1 tbsp palm_oil
-  - 1.8 l water | bouillante | boiling
+  - 2.2 l water
   - salt
 steps:
-  - fr: Coupez en dés les aubergines africaines, les tomates et le piment. Faites-les bouillir 7 min dans l’eau avec le soumbala, l’huile de palme et du sel.
-    en: Dice the African aubergines, tomatoes and Scotch bonnet. Boil them in the water for 7 min with the locust beans, palm oil and salt.
+  - fr: Laissez frémir le bœuf 1 h à couvert dans l’eau salée. Ajoutez le soumbala, l’huile de palme, puis les aubergines africaines, les tomates et le piment en dés, et faites bouillir 7 min.
+    en: Simmer the beef in the salted water, covered, for 1 h. Add the locust beans, palm oil and the diced African aubergines, tomatoes and Scotch bonnet, and boil for 7 min.
   - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il ne dépose plus de sable. Émincez le chou, l’amarante, l’oseille et les oignons verts.
     en: Meanwhile, wash the fonio until it leaves no sand. Shred the cabbage, amaranth leaves, sorrel leaves and spring onions.
   - fr: Versez le fonio dans la marmite en remuant et laissez-le gonfler 7 min à feu moyen.

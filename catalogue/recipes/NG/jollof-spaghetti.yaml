@@ -1,12 +1,12 @@
 title: {fr: Spaghettis jollof, en: Jollof spaghetti}
 aliases: [jollof pasta]
 summary:
-  fr: Pâtes cuites directement dans la sauce rouge du jollof, pour les soirs d’école.
-  en: Pasta cooked straight in the red jollof base, for school nights.
+  fr: Pâtes cuites directement dans la sauce rouge du jollof, ici sans viande, pour les soirs de semaine.
+  en: Pasta cooked straight in the red jollof base, here without meat, for weeknights.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: crown, base: noodles rust, toppings: [pepper green, carrot, peas]}
 ingredients:
   - 350 g spaghetti
@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Réduisez en purée les tomates, le poivron, l’oignon et le piment.
     en: Purée the tomatoes, red pepper, onion and Scotch bonnet.
-  - fr: Dans une large marmite, faites-la frire 8 min à feu vif dans l’huile avec le concentré de tomate, le curry et le thym.
-    en: In a wide pot, fry it in the oil over high heat for 8 min with the tomato paste, curry powder and thyme.
+  - fr: Dans une large marmite, faites frire cette purée 8 min à feu vif dans l’huile avec le concentré de tomate, le curry et le thym.
+    en: In a wide pot, fry this purée in the oil over high heat for 8 min with the tomato paste, curry powder and thyme.
   - fr: Versez l’eau, salez et plongez-y les spaghettis cassés. Couvrez et cuisez 8 min à feu moyen en les décollant à la fourchette.
     en: Pour in the water, season and push in the broken spaghetti. Cover and cook over medium heat for 8 min, loosening it with a fork.
   - fr: Ajoutez la carotte et les petits pois pour 5 min, le temps que les pâtes boivent toute la sauce.

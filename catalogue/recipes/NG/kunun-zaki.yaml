@@ -8,8 +8,8 @@ servings: 8
 minutes: 210
 advance:
   hours: 12
-  fr: Lavez le mil et laissez-le tremper toute la nuit.
-  en: Wash the millet and leave it to steep overnight.
+  fr: Lavez le mil et laissez-le tremper toute la nuit au réfrigérateur.
+  en: Wash the millet and leave it to steep overnight in the fridge.
 art: {vessel: glass, plating: pool, sauce: creamy beige, toppings: [ice]}
 ingredients:
   - 260 g millet

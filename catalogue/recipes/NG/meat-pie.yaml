@@ -5,7 +5,7 @@ summary:
   en: A short, crumbly turnover of beef, potato and carrot, the snack of offices and journeys.
 type: snack
 servings: 8
-minutes: 95
+minutes: 110
 art: {vessel: board, plating: pile, toppings: [turnover gold]}
 ingredients:
   - 500 g wheat_flour

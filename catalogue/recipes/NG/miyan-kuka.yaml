@@ -25,8 +25,8 @@ steps:
     en: Pound the onion, Scotch bonnet, ginger and locust beans. Fry them with the beef in the palm oil for 5 min.
   - fr: Mouillez avec l’eau, salez et laissez cuire 50 min à couvert.
     en: Add the water, season and cook with the lid on for 50 min.
-  - fr: Pendant ce temps, délayez un tiers de la farine de maïs à froid et versez-le dans de l’eau bouillante, deux fois le volume de toute la farine. Ajoutez le reste en battant et laissez ce tuwo 15 min à feu doux.
-    en: Meanwhile, slake a third of the maize flour in cold water and pour it into boiling water, twice the volume of all the flour. Beat in the rest and leave this tuwo over low heat for 15 min.
+  - fr: Pendant ce temps, mesurez deux volumes d’eau pour un de farine de maïs. Délayez-y à froid le tiers de la farine et portez à ébullition en remuant. Ajoutez le reste en battant et laissez ce tuwo 15 min à feu doux.
+    en: Meanwhile, measure two volumes of water to one of maize flour. Mix a third of the flour into it cold and bring to the boil, stirring. Beat in the rest and leave this tuwo over low heat for 15 min.
   - fr: Fouettez la poudre de feuilles de baobab dans le bouillon, pincée après pincée, et laissez frémir 7 min ; la sauce devient lisse et glissante.
     en: Whisk the baobab leaf powder into the broth, pinch by pinch, and simmer for 7 min; the soup turns smooth and slippery.
   - fr: Versez-la sur le tuwo et arrosez de ghee fondu.

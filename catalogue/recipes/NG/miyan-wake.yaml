@@ -1,12 +1,12 @@
 title: {fr: Miyan wake, en: Miyan wake}
 aliases: [miyar wake, Hausa bean soup]
 summary:
-  fr: Sauce haoussa de niébé dépelliculé au gingembre, qui tient lieu de viande sur le tuwo de mil.
-  en: A Hausa soup of skinned beans and ginger that stands in for meat over millet tuwo.
+  fr: Sauce haoussa de niébé dépelliculé au gingembre, ici dans sa version sans viande, sur un tuwo de mil.
+  en: A Hausa soup of skinned beans and ginger, here in its meatless version, over millet tuwo.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 80
+minutes: 90
 art: {vessel: clay, plating: beside, base: ball grey, sauce: beans gold orange, toppings: [leaves]}
 ingredients:
   - 180 g black_eyed_peas

@@ -1,8 +1,8 @@
 title: {fr: Miyan zogale, en: Miyan zogale}
 aliases: [miyar zogale, moringa soup]
 summary:
-  fr: Sauce de moringa à l’arachide pilée, souvent sans viande, pour le tuwo de sorgho du soir.
-  en: Moringa soup with pounded peanuts, often meatless, for the evening’s sorghum tuwo.
+  fr: Sauce de moringa à l’arachide pilée, ici dans sa version sans viande, pour le tuwo de sorgho du soir.
+  en: Moringa soup with pounded peanuts, here in its meatless version, for the evening’s sorghum tuwo.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 105
+minutes: 115
 art: {vessel: leaf, plating: pile, toppings: [square orange, egg, parcel]}
 ingredients:
   - 300 g black_eyed_peas

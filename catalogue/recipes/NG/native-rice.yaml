@@ -1,7 +1,7 @@
 title: {fr: Iwuk edesi, en: Iwuk edesi}
 aliases: [native jollof, native rice, palm oil rice]
 summary:
-  fr: Le riz du village, à l’huile rouge, au poisson fumé et au basilic africain, fait avec ce que garde le placard.
+  fr: Le riz du village, à l’huile rouge, au poisson fumé et au basilic africain, fait avec les provisions du placard.
   en: Village rice with palm oil, smoked fish and scent leaf, made from what the cupboard holds.
 type: main
 meals: [lunch, dinner]

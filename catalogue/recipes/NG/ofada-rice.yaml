@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 145
 festive: true
 art: {vessel: leaf, plating: beside, base: rice cream, sauce: chunky khaki gold, toppings: [egg, meat]}
 ingredients:
@@ -28,7 +28,7 @@ steps:
     en: Pulse the green peppers, Scotch bonnets and onions in a blender, then drain in a fine sieve.
   - fr: Chauffez l’huile de palme 8 min à feu doux dans une cocotte couverte, fenêtre ouverte et sans vous éloigner. Éteignez et attendez 10 min avant d’ouvrir ; elle aura pâli.
     en: Heat the palm oil in a covered pot over low heat for 8 min, with a window open and without leaving it. Turn off and wait 10 min before uncovering; it will have paled.
-  - fr: Rallumez à feu moyen et faites-y frire le soumbala et les poivrons 20 min. Ajoutez les viandes, la poudre de crevettes et les œufs pour 10 min, jusqu’à ce que l’huile surnage.
-    en: Return to medium heat and fry the locust beans and peppers in it for 20 min. Add the meats, ground crayfish and eggs for 10 min, until the oil floats.
+  - fr: Rallumez à feu moyen et faites-y frire le soumbala et les poivrons 20 min. Ajoutez les viandes égouttées, la poudre de crevettes et les œufs, salez et cuisez 10 min, jusqu’à ce que l’huile surnage.
+    en: Return to medium heat and fry the locust beans and peppers in it for 20 min. Add the drained meats, ground crayfish and eggs, season and cook for 10 min, until the oil floats.
   - fr: Pendant ce temps, lavez le riz à plusieurs eaux, faites-le bouillir 20 min à grande eau et égouttez-le. Nappez-le de sauce.
     en: Meanwhile, wash the rice several times, boil it in plenty of water for 20 min and drain. Spoon the sauce over it.

@@ -15,7 +15,7 @@ art: {vessel: enamel, plating: beside, base: ball yellow, sauce: leafy khaki ora
 ingredients:
   - 600 g goat | en morceaux | in pieces
   - 250 g tripe | nettoyées | cleaned
-  - 200 g snails | décoquillés et nettoyés | shelled and cleaned
+  - 500 g snails | pesés en coquille, puis décoquillés et nettoyés | weighed in the shell, then shelled and cleaned
   - 150 g stockfish
   - 350 g taro
   - 60 g eru_leaves | émincées fin | finely shredded

@@ -18,5 +18,5 @@ steps:
     en: Mash the fermented maize starch with a little of the water, cold, to a thick, lump-free slurry.
   - fr: Faites bouillir le reste de l’eau et versez-le dessus en filet, en tournant ; la bouillie prend d’un coup.
     en: Boil the rest of the water and pour it on in a stream, stirring; the pap sets all at once.
-  - fr: Passez-la 3 min sur feu doux, jusqu’à ce qu’elle brille. Ajoutez le sucre et dessinez une spirale de lait concentré dans chaque bol.
+  - fr: Passez-la 3 min sur feu doux, jusqu’à ce qu’elle brille. Ajoutez le sucre et dessinez une spirale de lait concentré non sucré dans chaque bol.
     en: Set it over low heat for 3 min, until glossy. Stir in the sugar and swirl the evaporated milk into each bowl.

@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: leaf, plating: pile, toppings: [fritter tan, chilli], finish: herbs}
 ingredients:
   - 800 g water_yam
@@ -16,8 +16,8 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Enfilez des gants, car l’igname ailée démange, puis pelez-la et râpez-la finement.
-    en: Put on gloves, as water yam itches, then peel it and grate it finely.
+  - fr: Enfilez des gants, car l’igname ailée crue irrite la peau, puis pelez-la et râpez-la finement.
+    en: Put on gloves, as raw water yam irritates the skin, then peel it and grate it finely.
   - fr: Ajoutez l’oignon, les oignons verts et le piment hachés, salez et battez 2 min pour aérer.
     en: Add the chopped onion, spring onions and Scotch bonnet, season and beat for 2 min to lighten.
   - fr: Déposez de petits tas dans l’huile à 170 °C, sans qu’ils se touchent.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: okra green orange, toppings: [fish_steak, okra]}
 ingredients:
   - 450 g okra

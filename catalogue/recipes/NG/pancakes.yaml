@@ -5,7 +5,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pile, toppings: [round_pancake gold, chilli]}
 ingredients:
   - 200 g wheat_flour

@@ -5,10 +5,10 @@ summary:
   en: Giant snails, firm to the bite, in a coarse pepper sauce, the luxury morsel at receptions.
 type: starter
 servings: 4
-minutes: 65
+minutes: 75
 art: {vessel: plate, plating: pile, sauce: chunky red, toppings: [snail, onion, chilli]}
 ingredients:
-  - 600 g snails | géants, décoquillés | giant, shelled
+  - 1.5 kg snails | géants, pesés en coquille, puis décoquillés et vidés | giant, weighed in the shell, then shelled and gutted
   - 3 lime
   - 2 red_pepper
   - 2 scotch_bonnet

@@ -1,7 +1,7 @@
 title: {fr: Potée de plantain vert, en: Unripe plantain porridge}
 aliases: [plantain pottage]
 summary:
-  fr: Rondelles de plantain vert mijotées avec du poisson fumé et beaucoup de feuilles, un dîner sage du Sud-Est.
+  fr: Rondelles de plantain vert mijotées avec du poisson fumé et beaucoup de feuilles, un dîner nourrissant du Sud-Est.
   en: Green plantain simmered with smoked fish and plenty of greens, a wholesome supper in the South-East.
 type: main
 meals: [lunch, dinner]

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
-art: {vessel: board, plating: beside, base: tubers tan, sauce: onion orange red, toppings: [chilli, leaves]}
+art: {vessel: board, plating: beside, base: tubers cream, sauce: onion orange red, toppings: [chilli, leaves]}
 ingredients:
   - 1.3 kg yam
   - 4 tbsp palm_oil

@@ -1,17 +1,16 @@
 title: {fr: Shawarma de Lagos, en: Lagos shawarma}
 aliases: [Nigerian shawarma]
 summary:
-  fr: Rouleau de poulet épicé, de chou crémeux et d’une saucisse entière, acheté le soir en sortant du travail.
-  en: A wrap of spicy chicken, creamy cabbage and a whole sausage, picked up on the way home from work.
+  fr: Galette roulée au poulet épicé et au chou crémeux, achetée le soir en sortant du travail, ici sans la saucisse en supplément.
+  en: A wrap of spicy chicken and creamy cabbage, picked up on the way home from work, here without the optional sausage.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: board, plating: pile, sauce: creamy pink, toppings: [roll cream, cabbage, sausage]}
+art: {vessel: board, plating: pile, sauce: creamy pink, toppings: [roll cream, cabbage]}
 ingredients:
   - 4 pita | grands et fins | large and thin
-  - 400 g chicken_breast
-  - 200 g pork_sausage | fines | thin
+  - 500 g chicken_breast
   - 200 g cabbage
   - 1 carrot
   - 4 tbsp mayonnaise
@@ -23,11 +22,11 @@ ingredients:
 steps:
   - fr: Émincez le poulet et enrobez-le de curry, de sel et de la moitié du piment.
     en: Slice the chicken thinly and coat it in the curry powder, salt and half the chilli powder.
-  - fr: Poêlez-le 12 min dans l’huile avec les saucisses, jusqu’à ce que tout soit bien doré et cuit à cœur.
-    en: Pan-fry it in the oil with the sausages for 12 min, until all is well browned and cooked through.
+  - fr: Poêlez-le 10 min dans l’huile à feu assez vif, jusqu’à ce qu’il soit bien doré et cuit à cœur.
+    en: Pan-fry it in the oil over fairly high heat for 10 min, until well browned and cooked through.
   - fr: Pendant ce temps, râpez le chou et la carotte et liez-les avec la mayonnaise, le ketchup et le reste du piment.
     en: Meanwhile, shred the cabbage and carrot and bind them with the mayonnaise, ketchup and remaining chilli.
-  - fr: Ouvrez les pitas, garnissez-les de crudités, de poulet et de saucisse et roulez serré en rentrant les bouts.
-    en: Open out the pitas, fill with the slaw, chicken and sausage and roll tightly, tucking in the ends.
+  - fr: Ouvrez les pitas, garnissez-les de crudités et de poulet, puis roulez serré en rentrant les bouts.
+    en: Open out the pitas, fill with the slaw and chicken, then roll tightly, tucking in the ends.
   - fr: Pressez les rouleaux 3 min dans la poêle chaude, soudure dessous.
     en: Press the wraps in the hot pan for 3 min, seam down.

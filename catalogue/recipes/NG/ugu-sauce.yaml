@@ -1,12 +1,12 @@
 title: {fr: Sauce d’ugu et riz, en: Ugu sauce with rice}
 aliases: [vegetable sauce, ugwu sauce]
 summary:
-  fr: Feuilles de courge cannelée à peine tombées dans la tomate fraîche, un dîner léger de semaine.
-  en: Fluted pumpkin leaves barely wilted in fresh tomato, a light weekday supper.
+  fr: Feuilles de courge cannelée à peine tombées dans la tomate, un dîner de semaine, ici sans viande ni poisson.
+  en: Fluted pumpkin leaves barely wilted in fresh tomato, a weekday supper, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [tomato, onion]}
 ingredients:
   - 320 g rice

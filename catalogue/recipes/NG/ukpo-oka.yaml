@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 65
+minutes: 75
 art: {vessel: leaf, plating: pile, toppings: [parcel, square gold, corn]}
 ingredients:
   - 6 corn_cob | farineux plutôt que doux | starchy rather than sweet

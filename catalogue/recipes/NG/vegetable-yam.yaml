@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: pool, base: tubers yellow, sauce: leafy green, toppings: [leaves, onion purple]}
 ingredients:
   - 1.1 kg yam
@@ -23,5 +23,5 @@ steps:
     en: Lay the amaranth leaves on top, cover for 4 min, then lift them out, squeeze and chop. Drain the yam.
   - fr: Écrasez l’oignon et le piment au mortier et chauffez-les 3 min avec l’huile de palme et l’ugba.
     en: Crush the onion and Scotch bonnet in a mortar and heat them for 3 min with the palm oil and ugba.
-  - fr: Ajoutez les feuilles, puis l’igname, et secouez la marmite jusqu’à ce que chaque dé soit habillé de vert.
-    en: Add the leaves, then the yam, and shake the pot until every piece is dressed in green.
+  - fr: Ajoutez les feuilles, puis l’igname, et secouez la marmite jusqu’à ce que chaque dé soit enrobé de feuilles.
+    en: Add the leaves, then the yam, and shake the pot until every piece is coated in greens.

@@ -1,12 +1,12 @@
 title: {fr: Wainar fulawa, en: Wainar fulawa}
 aliases: [kalallaba, yar lallaba]
 summary:
-  fr: Fines galettes salées saisies à l’huile rouge, l’en-cas du matin des écolières du Nord.
-  en: Thin savoury pancakes sizzled in palm oil, the morning snack of northern schoolgirls.
+  fr: Fines galettes salées saisies à l’huile rouge, un en-cas du matin dans le Nord.
+  en: Thin savoury pancakes sizzled in palm oil, a morning snack in the North.
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: enamel, plating: pile, toppings: [round_pancake orange, onion], finish: spice}
 ingredients:
   - 250 g wheat_flour

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: tubers white, sauce: minced gold, toppings: [tomato, pepper green]}
 ingredients:
   - 1 kg yam

@@ -6,8 +6,8 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 35
-art: {vessel: plate, plating: beside, base: fries gold, toppings: [pepper red, onion]}
+minutes: 45
+art: {vessel: plate, plating: pile, toppings: [roll yellow, pepper red]}
 ingredients:
   - 800 g yam
   - 3 egg

@@ -5,7 +5,7 @@ summary:
   en: Hibiscus boiled with pineapple, ginger and cloves, sold well chilled in the heat of the day.
 type: drink
 servings: 8
-minutes: 165
+minutes: 190
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [orange, fruit_cubes yellow]}
 ingredients:
   - 80 g dried_hibiscus
