@@ -1,5 +1,5 @@
 title: {fr: Ragoût de bœuf et dombolo, en: Beef stew with dombolo}
-aliases: [idombolo, dumplings]
+aliases: [idombolo, madombi, matemekwane, dumplings]
 summary:
   fr: Boules de pain gonflées à la vapeur d’un ragoût, le dîner d’hiver des grands-mères zouloues et xhosas.
   en: Bread dumplings puffed in the steam of a stew, the winter supper of Zulu and Xhosa grandmothers.

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: board, plating: beside, base: baguette, sauce: onion caramel, toppings: [sausage]}
+art: {vessel: board, plating: pile, toppings: [sandwich, sausage, onion caramel]}
 ingredients:
   - 500 g boerewors
   - 4 bread_roll | longs | long
@@ -17,8 +17,8 @@ ingredients:
 steps:
   - fr: Laissez les oignons en rondelles blondir 15 min dans l’huile, puis liez-les au chutney.
     en: Let the onion rings turn golden in the oil for 15 min, then bind them with the chutney.
-  - fr: Pendant ce temps, cuisez la boerewors d’un seul tenant 14 min sur le gril, en la tournant à la pince.
-    en: Meanwhile, cook the boerewors in one piece on the grill for 14 min, turning it with tongs.
+  - fr: Pendant ce temps, cuisez la boerewors d’un seul tenant 14 min sur le gril, en la tournant à la pince, jusqu’à ce qu’elle soit cuite à cœur.
+    en: Meanwhile, cook the boerewors in one piece on the grill for 14 min, turning it with tongs, until cooked through.
   - fr: Fendez les petits pains par le dessus et tiédissez-les 1 min.
     en: Slit the bread rolls along the top and warm them for 1 min.
   - fr: Logez-y des longueurs de saucisse, couvrez d’oignons et finissez d’un trait de moutarde.

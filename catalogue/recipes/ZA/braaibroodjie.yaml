@@ -1,9 +1,9 @@
 title: {fr: Braaibroodjie, en: Braaibroodjie}
 summary:
-  fr: Sandwich au fromage, à la tomate et au chutney, grillé lentement sur les dernières braises du soir.
-  en: A cheese, tomato and chutney sandwich, toasted slowly over the evening’s last coals.
+  fr: Sandwich au fromage, à la tomate et au chutney grillé sur les braises, servi avec les viandes du braai ou seul à midi.
+  en: A cheese, tomato and chutney sandwich toasted over coals, served with the meat at a braai or on its own for lunch.
 type: main
-meals: [lunch, dinner]
+meals: [lunch]
 servings: 4
 minutes: 22
 art: {vessel: board, plating: pile, toppings: [triangle caramel, tomato, cheese yellow]}

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
-art: {vessel: board, plating: beside, base: loaf, sauce: chunky rust red, toppings: [meat, potato, carrot]}
+art: {vessel: board, plating: crown, base: loaf, toppings: [meat rust, potato, carrot]}
 ingredients:
   - 550 g boneless_lamb | en cubes | cubed
   - 560 g sliced_bread | pain entier, non tranché | a whole, uncut loaf

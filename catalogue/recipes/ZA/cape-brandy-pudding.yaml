@@ -16,13 +16,14 @@ ingredients:
   - 240 g brown_sugar
   - 2 egg
   - 200 g wheat_flour
+  - 1 tsp baking_powder
   - 70 g walnuts
   - 100 ml brandy
 steps:
   - fr: Couvrez les dattes et le bicarbonate de la moitié de l’eau et laissez-les se défaire 10 min.
     en: Cover the dates and bicarbonate with half the water and let them collapse for 10 min.
-  - fr: Crémez le beurre avec la moitié du sucre roux, puis ajoutez les œufs, la farine, les noix concassées et les dattes avec leur jus.
-    en: Beat the butter with half the brown sugar, then add the eggs, flour, broken walnuts and the dates with their liquid.
+  - fr: Crémez le beurre avec la moitié du sucre roux, puis ajoutez les œufs, la farine, la levure chimique, les noix concassées et les dattes avec leur jus.
+    en: Beat the butter with half the brown sugar, then add the eggs, flour, baking powder, broken walnuts and the dates with their liquid.
   - fr: Cuisez 38 min à 180 °C dans un plat, jusqu’à ce que le centre soit élastique.
     en: Bake in a dish at 180 °C for 38 min, until the centre is springy.
   - fr: Faites bouillir 5 min le reste de l’eau et du sucre, ajoutez le brandy loin de la flamme et arrosez le gâteau chaud.

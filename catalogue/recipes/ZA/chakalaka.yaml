@@ -1,11 +1,11 @@
 title: {fr: Chakalaka et pap, en: Chakalaka with pap}
 summary:
-  fr: Relevé de carottes, de poivrons et de haricots né dans les foyers de mineurs, qui suffit à faire un dîner.
+  fr: Ragoût épicé de carottes, de poivrons et de haricots né dans les foyers de mineurs, qui suffit à faire un dîner.
   en: A spicy relish of carrots, peppers and beans, born in miners’ hostels and a supper in its own right.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: ball white, sauce: beans orange, toppings: [carrot, pepper green, chilli]}
 ingredients:
   - 4 carrot | râpées | grated
@@ -19,11 +19,11 @@ ingredients:
   - 280 g maize_flour
   - salt
 steps:
-  - fr: Mettez le pap en route en battant la farine de maïs dans deux fois son volume d’eau bouillante ; il étuve 25 min à couvert.
-    en: Get the pap going by beating the maize flour into twice its volume of boiling water; it steams, covered, for 25 min.
+  - fr: Préparez le pap en versant la farine de maïs en pluie dans deux fois son volume d’eau bouillante, sans cesser de battre. Couvrez et laissez 25 min à feu doux.
+    en: Make the pap by pouring the maize flour slowly into twice its volume of boiling water, beating all the time. Cover and leave over low heat for 25 min.
   - fr: Pendant ce temps, faites revenir l’oignon, le poivron, les piments et le curry 5 min dans l’huile, puis les carottes et les tomates 10 min.
     en: Meanwhile, fry the onion, green pepper, chillies and curry powder in the oil for 5 min, then the carrots and tomatoes for 10 min.
   - fr: Ajoutez les haricots à la sauce tomate, salez et chauffez 3 min ; la carotte doit garder un peu de croquant.
     en: Add the baked beans, season and heat for 3 min; the carrot should keep a little crunch.
-  - fr: Servez chaud ou tiède contre le pap.
-    en: Serve hot or warm against the pap.
+  - fr: Servez chaud ou tiède avec le pap.
+    en: Serve hot or warm with the pap.

@@ -5,7 +5,7 @@ summary:
   en: Chickpea and spinach bites that Cape children carry to the neighbours on Ramadan evenings.
 type: snack
 servings: 6
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pile, toppings: [fritter gold, chilli green, leaves]}
 ingredients:
   - 220 g chickpea_flour

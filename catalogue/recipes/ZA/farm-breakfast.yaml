@@ -1,7 +1,7 @@
 title: {fr: Petit déjeuner à la ferme, en: Farm breakfast}
 aliases: [plaasontbyt, boere-ontbyt]
 summary:
-  fr: Boerewors, œufs et tomates dans la même poêle, le départ des longues journées dehors.
+  fr: Boerewors, œufs et tomates dans la même poêle, avant une longue journée au grand air.
   en: Boerewors, eggs and tomatoes from one pan, the start of a long day outdoors.
 type: breakfast
 meals: [breakfast]
@@ -16,8 +16,8 @@ ingredients:
   - 4 slice sliced_bread
   - black_pepper
 steps:
-  - fr: Cuisez la boerewors 10 min dans une grande poêle en fonte, en la retournant, et poussez-la sur le côté.
-    en: Cook the boerewors in a large iron pan for 10 min, turning it, and push it to one side.
+  - fr: Cuisez la boerewors 10 min dans une grande poêle en fonte, en la retournant, jusqu’à ce qu’elle soit cuite à cœur, et poussez-la sur le côté.
+    en: Cook the boerewors in a large iron pan for 10 min, turning it, until cooked through, and push it to one side.
   - fr: Dans sa graisse, dorez 5 min les champignons et les tomates coupés en deux.
     en: In its fat, brown the halved mushrooms and tomatoes for 5 min.
   - fr: Cassez les œufs dans les vides et couvrez 3 min, jusqu’à ce que le blanc soit pris.

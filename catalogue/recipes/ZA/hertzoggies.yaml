@@ -6,7 +6,7 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
-art: {vessel: plate, plating: pile, toppings: [biscuit cream, coconut]}
+art: {vessel: clay, plating: pile, toppings: [biscuit cream, coconut]}
 ingredients:
   - 200 g wheat_flour
   - 1 tsp baking_powder

@@ -2,7 +2,7 @@ title: {fr: Tourte au poulet du Cap, en: Old Cape chicken pie}
 aliases: [hoenderpastei]
 summary:
   fr: Poulet effiloché au girofle, lié de perles de tapioca sous un feuilletage, pour les déjeuners de fête afrikaners.
-  en: Clove-scented shredded chicken thickened with sago under puff pastry, for Afrikaner celebration lunches.
+  en: Clove-scented shredded chicken thickened with tapioca pearls under puff pastry, for Afrikaner celebration lunches.
 type: main
 meals: [lunch, dinner]
 servings: 6

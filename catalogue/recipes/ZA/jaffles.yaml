@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: pile, toppings: [patty caramel, tomato]}
 ingredients:
   - 8 slice sliced_bread

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Cuisez les macaronis 9 min à l’eau salée, en les gardant fermes.
     en: Cook the macaroni in salted water for 9 min, keeping it firm.
-  - fr: Réveillez le curry 1 min dans l’huile tiède, puis fouettez-y le ketchup, le chutney et le vinaigre.
-    en: Wake the curry powder in the warm oil for 1 min, then whisk in the ketchup, chutney and vinegar.
+  - fr: Chauffez le curry 1 min dans l’huile à feu doux, puis fouettez-y le ketchup, le chutney et le vinaigre.
+    en: Warm the curry powder in the oil over low heat for 1 min, then whisk in the ketchup, chutney and vinegar.
   - fr: Enrobez-en les pâtes égouttées, ajoutez le poivron et l’oignon hachés menu et laissez 1 h au froid.
     en: Coat the drained pasta in it, add the finely chopped green pepper and onion and chill for 1 h.

@@ -4,7 +4,7 @@ summary:
   en: Fried plaits plunged into ice-cold syrup, crunchy and dripping, the pride of church sales.
 type: dessert
 servings: 8
-minutes: 100
+minutes: 115
 advance:
   hours: 8
   fr: Faites bouillir 8 min le sucre, l’eau, le gingembre et le jus du citron, puis mettez ce sirop au réfrigérateur.
@@ -27,5 +27,5 @@ steps:
     en: Roll out the dough, cut finger-length rectangles, slit them into strands and plait, pinching the ends.
   - fr: Faites-les frire 4 min dans l’huile à 175 °C.
     en: Fry them in the oil at 175 °C for 4 min.
-  - fr: Immergez-les aussitôt 1 min dans le sirop, tenu très froid dans un bain d’eau, et égouttez sur une grille.
-    en: Dunk them at once for 1 min in the syrup, kept very cold in a water bath, and drain on a rack.
+  - fr: Immergez-les aussitôt 1 min dans le sirop, tenu très froid sur un saladier d’eau glacée, et égouttez sur une grille.
+    en: Dunk them at once for 1 min in the syrup, kept very cold over a bowl of chilled water, and drain on a rack.

@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [cinnamon], finish: spice}
+art: {vessel: clay, plating: pool, base: porridge cream, toppings: [cinnamon], finish: spice}
 ingredients:
   - 1.1 l milk
   - 120 g wheat_flour

@@ -6,7 +6,7 @@ summary:
 type: dessert
 servings: 8
 minutes: 190
-art: {vessel: plate, plating: pool, base: pie cream, toppings: [cinnamon], finish: spice}
+art: {vessel: clay, plating: pool, base: cake cream, finish: spice}
 ingredients:
   - 200 g wheat_flour
   - 120 g butter

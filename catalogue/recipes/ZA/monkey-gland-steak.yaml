@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: onion crimson, toppings: [chop dark_brown]}
 ingredients:
   - 4 beef_steak

@@ -9,8 +9,8 @@ servings: 4
 minutes: 40
 advance:
   hours: 48
-  fr: Mouillez la farine de sorgho de son volume d’eau tiède et laissez-la aigrir dans un seau couvert ; elle ne doit pas moisir.
-  en: Wet the sorghum flour with its own volume of lukewarm water and let it sour in a covered tub; it must show no mould.
+  fr: Mouillez la farine de sorgho de son volume d’eau tiède et laissez-la aigrir dans un récipient propre et couvert ; elle ne doit pas moisir.
+  en: Wet the sorghum flour with its own volume of lukewarm water and let it sour in a clean, covered tub; it must show no mould.
 art: {vessel: enamel, plating: beside, base: ball brown, sauce: leafy dark_green, toppings: [potato, tomato]}
 ingredients:
   - 320 g sorghum_flour
@@ -27,5 +27,5 @@ steps:
     en: Meanwhile, cook the amaranth leaves and diced potato in a little water for 15 min.
   - fr: Pendant ce temps, faites frire l’oignon et les tomates 8 min dans l’huile.
     en: Meanwhile, fry the onion and tomatoes in the oil for 8 min.
-  - fr: Réunissez-les aux feuilles, salez, écrasez la pomme de terre pour lier et servez avec le ting.
+  - fr: Ajoutez-les aux feuilles, salez, écrasez la pomme de terre pour lier et servez avec le ting.
     en: Add them to the leaves, season, crush the potato to bind and serve with the ting.

@@ -1,7 +1,7 @@
 title: {fr: Mosbolletjies, en: Mosbolletjies}
 summary:
-  fr: Brioche à l’anis et au jus de raisin, qui s’effile en plumes, des matins de vendanges autour de Stellenbosch.
-  en: A feathery pull-apart loaf of aniseed and grape juice, for harvest mornings around Stellenbosch.
+  fr: Brioche filante à l’anis des vendanges du Cap, ici au jus de raisin et à la levure plutôt qu’au moût en fermentation.
+  en: The Cape’s feathery aniseed loaf of the grape harvest, here with grape juice and yeast in place of fermenting must.
 type: breakfast
 meals: [breakfast]
 servings: 8

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: pot, plating: pool, sauce: creamy cream, toppings: [mussel, bread_slice], finish: herbs}
 ingredients:
   - 1.6 kg mussels

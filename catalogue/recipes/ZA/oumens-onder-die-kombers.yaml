@@ -1,7 +1,7 @@
 title: {fr: Boulettes en feuilles de chou, en: Oumens onder die kombers}
 aliases: [koolfrikkadelle, ouma onder die kombers]
 summary:
-  fr: Les « vieux sous la couverture », boulettes bordées de chou et braisées, un dîner d’hiver du Cap.
+  fr: Les « vieux sous la couverture », boulettes enveloppées de chou et braisées, un dîner d’hiver du Cap.
   en: “Old folk under the blanket”, meatballs tucked into cabbage and braised, a Cape winter supper.
 type: main
 meals: [lunch, dinner]
@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Blanchissez les feuilles de chou 4 min et amincissez leur côte.
     en: Blanch the cabbage leaves for 4 min and pare down their ribs.
-  - fr: Mélangez l’agneau haché, le pain de mie mouillé et pressé, l’œuf, la muscade, du sel et la moitié des oignons, râpés. Bordez chaque boulette dans une feuille.
-    en: Mix the minced lamb, the soaked and squeezed bread, egg, nutmeg, salt and half the onions, grated. Tuck each meatball into a leaf.
+  - fr: Mélangez l’agneau haché, le pain de mie mouillé et pressé, l’œuf, la muscade, du sel et la moitié des oignons, râpés. Formez des boulettes de la taille d’un œuf et enveloppez chacune d’une feuille.
+    en: Mix the minced lamb, the soaked and squeezed bread, egg, nutmeg, salt and half the onions, grated. Shape egg-sized meatballs and wrap each in a leaf.
   - fr: Dorez le reste des oignons dans l’huile, serrez les paquets dessus, mouillez à mi-hauteur et braisez 40 min à couvert.
     en: Brown the remaining onions in the oil, pack the parcels on top, add water to come halfway and braise, covered, for 40 min.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau ; il boira le jus de braisage.

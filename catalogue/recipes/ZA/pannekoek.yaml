@@ -3,7 +3,6 @@ summary:
   fr: Crêpes à l’eau roulées dans le sucre à la cannelle, que l’on fait dès qu’il se met à pleuvoir.
   en: Thin pancakes rolled up with cinnamon sugar, made as soon as it starts to rain.
 type: dessert
-meals: [breakfast]
 servings: 6
 minutes: 65
 art: {vessel: enamel, plating: pile, toppings: [roll gold, lime yellow], finish: spice}
@@ -18,8 +17,8 @@ ingredients:
   - 2 tsp cinnamon
   - 1 lemon
 steps:
-  - fr: Battez les œufs, l’eau, l’huile et le vinaigre, versez sur la farine et la levure chimique et lissez. Oubliez la pâte 30 min.
-    en: Beat the eggs, water, oil and vinegar, pour onto the flour and baking powder and whisk smooth. Leave the batter be for 30 min.
+  - fr: Battez les œufs, l’eau, l’huile et le vinaigre, versez sur la farine et la levure chimique et lissez. Laissez reposer la pâte 30 min.
+    en: Beat the eggs, water, oil and vinegar, pour onto the flour and baking powder and whisk smooth. Rest the batter for 30 min.
   - fr: Nappez-en à peine une poêle antiadhésive bien chaude et cuisez 1 min de chaque côté.
     en: Barely coat a hot non-stick pan with it and cook for 1 min on each side.
   - fr: Empilez les crêpes en les saupoudrant de sucre et de cannelle, qui fondent entre elles. Roulez-les et servez avec le citron en quartiers.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: mash white, sauce: onion red, toppings: [sausage]}
 ingredients:
   - 550 g boerewors
@@ -18,11 +18,11 @@ ingredients:
   - 1 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Fouettez la farine de maïs dans l’eau salée, couvrez et laissez 25 min sur le plus petit feu, en remuant deux ou trois fois.
+  - fr: Fouettez la farine de maïs dans l’eau salée, couvrez et laissez 25 min sur le plus petit feu, en remuant de temps en temps.
     en: Whisk the maize flour into the salted water, cover and leave on the lowest heat for 25 min, stirring now and then.
   - fr: Pendant ce temps, attendrissez les oignons émincés dans l’huile, ajoutez les tomates et le sucre et laissez épaissir 15 min.
     en: Meanwhile, soften the sliced onions in the oil, add the tomatoes and sugar and let it thicken for 15 min.
-  - fr: Pendant ce temps, grillez la boerewors enroulée 7 min par face, sans la piquer, jusqu’à ce qu’elle soit cuite mais juteuse.
+  - fr: Pendant ce temps, grillez la boerewors enroulée 7 min par face, sans la piquer, jusqu’à ce qu’elle soit cuite à cœur mais juteuse.
     en: Meanwhile, grill the coiled boerewors for 7 min a side, without pricking it, until cooked through but juicy.
   - fr: Coupez-la en tronçons et servez avec le pap nappé de sauce.
     en: Cut it into lengths and serve with the pap under its gravy.

@@ -1,8 +1,8 @@
 title: {fr: Paptert, en: Paptert}
 aliases: [pap tart]
 summary:
-  fr: Gratin de pap en couches, à la tomate, aux champignons et au fromage, que l’on apporte aux braais.
-  en: A layered bake of pap, tomato, mushrooms and cheese that guests bring to a braai.
+  fr: Gratin de pap en couches, à la tomate, aux champignons et au fromage, apporté aux braais, ici sans lard.
+  en: A layered bake of pap, tomato, mushrooms and cheese that guests bring to a braai, here without bacon.
 type: main
 meals: [lunch, dinner]
 servings: 6

@@ -20,7 +20,7 @@ ingredients:
   - 4 bread_roll
   - salt
 steps:
-  - fr: Parez et épongez les foies de poulet. Saisissez-les 4 min dans l’huile fumante et sortez-les.
+  - fr: Parez et épongez les foies de poulet. Saisissez-les 4 min dans l’huile très chaude et sortez-les.
     en: Trim and blot the chicken livers. Sear them in the very hot oil for 4 min and take them out.
   - fr: Faites fondre à leur place l’oignon, l’ail et les piments hachés avec le paprika, puis les tomates râpées, 8 min en tout.
     en: In their place soften the chopped onion, garlic and chillies with the paprika, then the grated tomatoes, 8 min altogether.

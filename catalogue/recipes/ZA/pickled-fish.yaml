@@ -10,8 +10,8 @@ minutes: 20
 festive: true
 advance:
   hours: 24
-  fr: Salez le poisson et poêlez-le 4 min par face dans l’huile. Faites bouillir 8 min les oignons avec le vinaigre, l’eau, le sucre, le curry, le curcuma et le laurier. Versez sur le poisson dans un plat en verre et réfrigérez.
-  en: Salt the fish and fry it in the oil for 4 min a side. Boil the onions for 8 min with the vinegar, water, sugar, curry powder, turmeric and bay leaves. Pour over the fish in a glass dish and refrigerate.
+  fr: Salez le poisson et poêlez-le 4 min par face dans l’huile, jusqu’à ce qu’il soit cuit à cœur. Faites bouillir 8 min les oignons avec le vinaigre, l’eau, le sucre, le curry, le curcuma et le laurier. Versez sur le poisson dans un plat en verre et réfrigérez.
+  en: Salt the fish and fry it in the oil for 4 min a side, until cooked through. Boil the onions for 8 min with the vinegar, water, sugar, curry powder, turmeric and bay leaves. Pour over the fish in a glass dish and refrigerate.
 art: {vessel: plate, plating: pool, sauce: onion yellow, toppings: [fish_steak gold, onion yellow, bread_slice]}
 ingredients:
   - 900 g white_fish_fillet | ferme, en portions | firm, in portions

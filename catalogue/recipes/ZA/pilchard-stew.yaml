@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 28
+minutes: 30
 art: {vessel: clay, plating: beside, base: ball white, sauce: onion rust, toppings: [small_fish, pepper green]}
 ingredients:
   - 3 tin tinned_sardines | ou pilchards | or pilchards

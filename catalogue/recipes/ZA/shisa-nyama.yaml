@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
-art: {vessel: board, plating: beside, base: ball white, sauce: chunky red, toppings: [chop, sausage]}
+art: {vessel: board, plating: beside, base: ball white, toppings: [chop, sausage, tomato]}
 ingredients:
   - 6 lamb_chops
   - 450 g beef_steak
@@ -28,5 +28,5 @@ steps:
     en: Meanwhile, cook the maize flour for 30 min in one and a half times its volume of water, to a pap firm enough to pick up.
   - fr: Grillez la boerewors 14 min, en ajoutant les autres viandes à mi-cuisson, jusqu’à ce que le gras soit bien saisi.
     en: Grill the boerewors for 14 min, adding the other meats halfway, until the fat is well charred.
-  - fr: Tranchez tout sur une planche, près du pap et d’un hachis cru de tomates, d’oignon et de piments.
-    en: Slice it all onto a board, next to the pap and a raw chop of the tomatoes, onion and chillies.
+  - fr: Tranchez les viandes sur une planche et servez avec le pap et les tomates, l’oignon et les piments hachés en salade.
+    en: Slice the meats onto a board and serve with the pap and a salad of the chopped tomatoes, onion and chillies.

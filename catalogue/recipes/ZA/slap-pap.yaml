@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: bowl, plating: pool, base: porridge white, toppings: [butter], finish: sugar}
+art: {vessel: clay, plating: pool, base: porridge white, toppings: [butter], finish: sugar}
 ingredients:
   - 190 g maize_flour
   - 1.1 l water

@@ -1,8 +1,8 @@
-title: {fr: Snoek braisé à l’abricot, en: Braaied snoek with apricot}
+title: {fr: Snoek grillé à l’abricot, en: Braaied snoek with apricot}
 aliases: [snoek en patat]
 summary:
-  fr: Poisson ouvert sur la grille, laqué d’abricot et d’ail, avec des patates douces, le festin de la côte ouest.
-  en: Butterflied fish glazed with apricot and garlic on the grid, with sweet potatoes, the West Coast’s feast.
+  fr: Poisson grillé laqué d’abricot et d’ail, avec des patates douces, le festin de la côte ouest ; le thazard remplace ici le snoek.
+  en: Fish glazed with apricot and garlic on the grid, with sweet potatoes, the West Coast’s feast; kingfish stands in for snoek here.
 type: main
 meals: [lunch, dinner]
 servings: 6

@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Rangez les patates douces pelées, en rondelles épaisses, dans une cocotte, en intercalant sucre roux, beurre, cannelle, gingembre et sel.
     en: Layer the peeled, thickly sliced sweet potatoes in a heavy pot with the brown sugar, butter, cinnamon sticks, ginger and salt.
-  - fr: Ajoutez l’eau, couvrez et laissez 35 min à feu doux, sans cuillère, en secouant parfois.
-    en: Add the water, cover and leave over low heat for 35 min, with no spoon, just the odd shake.
+  - fr: Ajoutez l’eau, couvrez et laissez 35 min à feu doux, sans remuer, en secouant parfois la cocotte.
+    en: Add the water, cover and leave over low heat for 35 min, without stirring, shaking the pot now and then.
   - fr: Découvrez et faites réduire 12 min, jusqu’à ce que les tranches soient vitreuses et le sirop épais.
     en: Uncover and reduce for 12 min, until the slices are glassy and the syrup thick.

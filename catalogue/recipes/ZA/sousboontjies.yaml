@@ -7,8 +7,8 @@ servings: 6
 minutes: 150
 advance:
   hours: 8
-  fr: Offrez aux haricots blancs une nuit de trempage.
-  en: Give the white beans a night’s soaking.
+  fr: Faites tremper les haricots blancs une nuit dans de l’eau froide.
+  en: Soak the white beans overnight in cold water.
 art: {vessel: bowl, plating: pool, sauce: beans tan}
 ingredients:
   - 250 g white_beans

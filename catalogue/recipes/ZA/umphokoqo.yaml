@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 50
-art: {vessel: enamel, plating: beside, base: couscous cream, sauce: creamy white}
+art: {vessel: clay, plating: beside, base: couscous cream, sauce: creamy white}
 ingredients:
   - 280 g maize_flour
   - 350 ml water

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 115
+minutes: 125
 art: {vessel: enamel, plating: pile, sauce: minced brown, toppings: [bun gold, peas]}
 ingredients:
   - 500 g wheat_flour
