@@ -1,8 +1,8 @@
 title: {fr: Lekhotloane, en: Lekhotloane}
 aliases: [Basotho pounded meat]
 summary:
-  fr: Mouton bouilli puis pilé dans son jus, servi aux anciens lors des fêtes, avec du chou et de la papa.
-  en: Mutton boiled and pounded in its juices, served to elders at feasts with cabbage and papa.
+  fr: Mouton bouilli puis pilé dans son jus, servi les jours de fête, avec du chou et de la papa.
+  en: Mutton boiled and pounded in its juices, served at feasts with cabbage and papa.
 type: main
 meals: [lunch, dinner]
 servings: 6
@@ -18,8 +18,8 @@ ingredients:
   - black_pepper
   - salt
 steps:
-  - fr: Mettez le mouton et l’oignon dans une marmite en fonte, couvrez d’eau, salez et oubliez-les 2 h 30 à feu doux.
-    en: Put the lamb and onion in an iron pot, cover with water, season and forget them over low heat for 2 h 30.
+  - fr: Mettez le mouton et l’oignon dans une marmite en fonte, couvrez d’eau, salez et laissez mijoter 2 h 30 à couvert, jusqu’à ce que la viande quitte l’os et qu’il reste peu de jus.
+    en: Put the lamb and onion in an iron pot, cover with water, season and simmer, covered, for 2 h 30, until the meat leaves the bone and little liquid remains.
   - fr: Pendant ce temps, tournez la farine de maïs dans une fois et demie son volume d’eau bouillante et couvrez 30 min. Faites tomber le chou émincé 12 min dans l’huile.
     en: Meanwhile, stir the maize flour into one and a half times its volume of boiling water and cover for 30 min. Wilt the shredded cabbage in the oil for 12 min.
   - fr: Retirez tous les os et pilez la viande dans la marmite avec le bout d’un rouleau.

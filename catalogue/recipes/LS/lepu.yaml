@@ -5,11 +5,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: clay, plating: beside, base: mash white, sauce: leafy light_green, toppings: [courgette]}
 ingredients:
   - 450 g pumpkin_leaves | jeunes | young
-  - 2 courgette
+  - 2 courgette | à défaut de toutes jeunes courges | in place of baby pumpkins
   - 3 tbsp vegetable_oil
   - 350 g maize_flour
   - salt

@@ -17,9 +17,9 @@ ingredients:
 steps:
   - fr: Pétrissez du poing la farine complète, la levure, le sucre, le sel et l’eau pendant 10 min.
     en: Knead the wholemeal flour, yeast, sugar, salt and water with your fist for 10 min.
-  - fr: Emmaillotez la bassine dans une couverture pour 1 h 15, puis formez de grosses boules et laissez-les reprendre 15 min.
-    en: Swaddle the basin in a blanket for 1 h 15, then shape large balls and let them recover for 15 min.
-  - fr: Posez-les sur une grille garnie de papier cuisson, au-dessus d’un fond d’eau bouillante.
-    en: Set them on a rack lined with baking paper above a little boiling water.
+  - fr: Couvrez et laissez lever 1 h 15 au chaud, puis formez de grosses boules et laissez-les regonfler 15 min.
+    en: Cover and leave to rise somewhere warm for 1 h 15, then shape large balls and let them puff up again for 15 min.
+  - fr: Posez-les sur une grille garnie de papier cuisson, au-dessus de quelques centimètres d’eau bouillante.
+    en: Set them on a rack lined with baking paper above a few centimetres of boiling water.
   - fr: Fermez bien et cuisez 50 min sans ouvrir. Le pain est prêt quand sa peau est luisante et sa mie sèche.
     en: Close tightly and steam for 50 min without opening. The bread is ready when its skin is shiny and its crumb dry.

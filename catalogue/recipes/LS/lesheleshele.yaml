@@ -18,5 +18,5 @@ steps:
     en: Make a runny paste from the sorghum flour and a quarter of the water, cold.
   - fr: Incorporez-la au reste de l’eau, bouillante et salée, en roulant le fouet entre vos paumes.
     en: Add it to the rest of the water, boiling and salted, twirling the whisk between your palms.
-  - fr: Laissez clapoter 18 min à feu doux, jusqu’à ce que la bouillie ne râpe plus la langue. Servez avec le lait et le sucre.
-    en: Let it plop over low heat for 18 min, until no longer gritty on the tongue. Serve with the milk and sugar.
+  - fr: Laissez frémir 18 min à feu doux, jusqu’à ce que la bouillie ne soit plus granuleuse. Servez avec le lait et le sucre.
+    en: Simmer over low heat for 18 min, until no longer gritty on the tongue. Serve with the milk and sugar.

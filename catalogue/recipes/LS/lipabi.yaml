@@ -6,7 +6,7 @@ summary:
 type: snack
 servings: 6
 minutes: 40
-art: {vessel: calabash, plating: pool, base: couscous caramel, toppings: [corn]}
+art: {vessel: calabash, plating: pool, base: couscous caramel}
 ingredients:
   - 250 g dried_maize
   - 2 tbsp sugar

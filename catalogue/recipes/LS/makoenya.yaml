@@ -1,5 +1,5 @@
 title: {fr: Makoenya, en: Makoenya}
-aliases: [lekoenya, Basotho fat cakes]
+aliases: [lekoenya, magwinya, Basotho fat cakes]
 summary:
   fr: Gros beignets sucrés, vendus au seau dès l’aube près des taxis de Maseru.
   en: Big sweet fat cakes, sold from buckets at dawn by Maseru’s taxi ranks.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green}
 ingredients:
   - 360 g maize_flour
@@ -18,9 +18,9 @@ ingredients:
 steps:
   - fr: Versez la farine de maïs dans l’eau bouillante en tournant au bâton. Couvrez et laissez 22 min à petit feu, en la retournant de temps en temps.
     en: Pour the maize flour into the boiling water, turning it with a stick. Cover and leave on a low flame for 22 min, folding it from time to time.
-  - fr: Pendant ce temps, serrez le chou kale en botte et rasez-le en fils. Hachez l’oignon.
+  - fr: Pendant ce temps, serrez le chou kale en botte et émincez-le très finement. Hachez l’oignon.
     en: Meanwhile, grip the kale in a tight bundle and shave it into threads. Chop the onion.
-  - fr: Pendant ce temps, cuisez-les 12 min à couvert avec l’huile, du sel et un fond d’eau, puis découvrez pour que le jus s’évapore.
-    en: Meanwhile, cook them covered for 12 min with the oil, salt and a splash of water, then uncover so the liquid boils off.
+  - fr: Pendant ce temps, cuisez le chou et l’oignon 12 min à couvert avec l’huile, du sel et un fond d’eau, puis découvrez pour que le jus s’évapore.
+    en: Meanwhile, cook the kale and onion, covered, for 12 min with the oil, salt and a splash of water, then uncover so the liquid boils off.
   - fr: Servez la papa en gros blocs, dont on pince des bouchées pour saisir le moroho.
     en: Serve the papa in big wedges, pinching off pieces to pick up the moroho.
