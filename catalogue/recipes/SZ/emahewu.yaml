@@ -5,7 +5,7 @@ summary:
   en: A sweet-sour, filling drink of fermented maize, carried out to people working in the fields.
 type: drink
 servings: 6
-minutes: 65
+minutes: 135
 advance:
   hours: 48
   fr: Cuisez la farine de maïs 15 min dans l’eau. Dans la bouillie tiédie, mêlez la farine de blé et le quart du sucre, couvrez et laissez fermenter dans un récipient propre.
@@ -17,9 +17,9 @@ ingredients:
   - 1 tbsp wheat_flour
   - 80 g sugar
 steps:
-  - fr: Vérifiez que la bouillie a de fines bulles et une odeur acide et nette ; jetez-la si elle est tachée.
-    en: Check that the gruel has fine bubbles and a clean, sour smell; throw it away if it is spotted.
-  - fr: Fouettez-la avec le reste du sucre, en l’allongeant d’eau si elle ne se verse pas.
-    en: Whisk it with the remaining sugar, thinning with water if it will not pour.
-  - fr: Rafraîchissez-la 1 h et gardez-la au réfrigérateur.
-    en: Chill it for 1 h and keep it in the fridge.
+  - fr: Vérifiez que la bouillie a de fines bulles et une odeur acide et nette ; jetez-la si elle a moisi, changé de couleur ou sent mauvais.
+    en: Check that the gruel has fine bubbles and a clean, sour smell; throw it away if it is mouldy, discoloured or foul.
+  - fr: Faites-la bouillir 5 min en remuant, car la farine de blé est encore crue. Ajoutez le reste du sucre et allongez d’eau si elle est trop épaisse pour se boire.
+    en: Boil it for 5 min, stirring, as the wheat flour is still raw. Add the remaining sugar and thin with water if it is too thick to drink.
+  - fr: Refroidissez la casserole dans de l’eau froide, réfrigérez 2 h et buvez dans les deux jours.
+    en: Cool the pan in cold water, refrigerate for 2 h and drink within two days.

@@ -9,8 +9,8 @@ servings: 4
 minutes: 25
 advance:
   hours: 48
-  fr: Couvrez la farine de maïs d’un tiers de l’eau dans un bocal propre et laissez-la fermenter à température ambiante. Jetez-la si elle moisit.
-  en: Cover the maize flour with a third of the water in a clean jar and let it ferment at room temperature. Discard it if mould appears.
+  fr: Couvrez la farine de maïs d’un tiers de l’eau dans un bocal propre et laissez-la fermenter à température ambiante. Elle doit sentir l’aigre ; jetez-la si elle moisit, change de couleur ou sent mauvais.
+  en: Cover the maize flour with a third of the water in a clean jar and let it ferment at room temperature. It should smell cleanly sour; discard it if it is mouldy, discoloured or foul.
 art: {vessel: clay, plating: pool, base: porridge white, finish: sugar}
 ingredients:
   - 220 g maize_flour

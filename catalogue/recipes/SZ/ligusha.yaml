@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: mash white, sauce: okra dark_green, toppings: [tomato]}
 ingredients:
   - 350 g jute_leaves

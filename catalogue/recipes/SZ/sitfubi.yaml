@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: bowl, plating: pool, base: porridge cream}
+art: {vessel: clay, plating: pool, base: porridge cream}
 ingredients:
   - 1 l milk
   - 150 g maize_flour

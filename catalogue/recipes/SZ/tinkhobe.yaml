@@ -9,7 +9,7 @@ advance:
   hours: 12
   fr: Vannez le maïs sec, lavez-le et faites-le tremper.
   en: Winnow the dried maize, wash it and leave it to soak.
-art: {vessel: enamel, plating: pool, base: beans cream, toppings: [corn]}
+art: {vessel: clay, plating: pool, base: beans cream}
 ingredients:
   - 320 g dried_maize
   - 2 l water
