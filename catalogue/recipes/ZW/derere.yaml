@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: beside, base: ball tan, sauce: okra light_green, toppings: [tomato]}
 ingredients:
   - 360 g sorghum_flour

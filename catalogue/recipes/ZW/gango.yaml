@@ -5,9 +5,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 50
+minutes: 60
 festive: true
-art: {vessel: skillet, plating: beside, base: ball, toppings: [meat, sausage, leaves, onion]}
+art: {vessel: skillet, plating: beside, base: ball, toppings: [meat, sausage, leaves]}
 ingredients:
   - 450 g maize_flour
   - 1.6 l water
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites le sadza en premier, en ajoutant peu à peu la farine de maïs à l’eau qui chauffe ; après 20 min, gardez-le couvert.
     en: Make the sadza first, adding the maize flour gradually to the water as it heats; after 20 min, keep it covered.
-  - fr: Faites fondre le gras du porc et du boerewors dans une très grande poêle, 12 min, jusqu’à ce qu’ils soient cuits et croustillants.
+  - fr: Faites fondre le gras du porc et de la boerewors dans une très grande poêle, 12 min, jusqu’à ce qu’ils soient cuits à cœur et croustillants.
     en: Render the pork and boerewors in a very wide pan for 12 min, until cooked through and crisp.
   - fr: Saisissez-y le bœuf et les oignons 5 min à plein feu.
     en: Sear the beef and onions in the same pan for 5 min on full heat.

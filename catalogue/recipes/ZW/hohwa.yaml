@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball, sauce: chunky brown, toppings: [mushroom]}
 ingredients:
   - 700 g mushroom | déchirés | torn

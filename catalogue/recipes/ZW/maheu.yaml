@@ -5,7 +5,7 @@ summary:
   en: A tangy drink of maize and finger millet, carried to the fields to keep hunger off.
 type: drink
 servings: 6
-minutes: 10
+minutes: 135
 advance:
   hours: 24
   fr: Cuisez la farine de maïs 15 min dans l’eau. Une fois tiède, ajoutez la farine d’éleusine, couvrez et laissez surir dans un récipient ébouillanté.
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Sentez la boisson, qui doit être nettement acide et un peu pétillante ; jetez-la si elle a moisi ou sent mauvais.
     en: Smell the drink, which should be cleanly sour and slightly fizzy; throw it out if mouldy or foul.
-  - fr: Fouettez-la avec le sucre pour remettre les grains en suspension.
-    en: Whisk it with the sugar to lift the grains back into suspension.
-  - fr: Servez sans filtrer et gardez le reste au réfrigérateur, pas au-delà du lendemain.
-    en: Serve unstrained and keep the rest in the fridge, no later than the next day.
+  - fr: Faites-la bouillir 5 min en remuant, car le malt est encore cru, puis ajoutez le sucre.
+    en: Boil it for 5 min, stirring, as the malt is still raw, then add the sugar.
+  - fr: Refroidissez-la vite et mettez-la 2 h au réfrigérateur. Remuez, servez sans filtrer et finissez-la le lendemain au plus tard.
+    en: Cool it quickly and refrigerate for 2 h. Stir, serve unstrained and finish it by the next day.

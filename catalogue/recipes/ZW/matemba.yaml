@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: clay, plating: beside, base: ball, sauce: smooth rust, toppings: [small_fish, pepper green]}
 ingredients:
   - 140 g dried_small_fish
@@ -23,5 +23,5 @@ steps:
     en: Brown them in the oil for 5 min with the onion, green pepper and curry powder.
   - fr: Couvrez des tomates et laissez 20 min à petit feu, pour qu’ils s’assouplissent dans la sauce.
     en: Cover with the tomatoes and leave on a low heat for 20 min, so they soften in the gravy.
-  - fr: Pendant ce temps, montez le sadza en faisant bouillir une poignée de farine de maïs délayée dans l’eau, puis en ajoutant le reste par étapes, 20 min en tout.
-    en: Meanwhile, build the sadza by boiling a handful of maize flour mixed into the water, then adding the rest in stages, 20 min in all.
+  - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau froide et faites bouillir 12 min en remuant. Battez-y le reste peu à peu, laissez ce sadza 8 min à feu doux et servez-le avec les poissons.
+    en: Meanwhile, mix a third of the maize flour into the cold water and boil for 12 min, stirring. Beat in the rest bit by bit, leave this sadza over low heat for 8 min and serve it with the fish.

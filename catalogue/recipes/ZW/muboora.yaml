@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: enamel, plating: beside, base: ball grey, sauce: leafy green cream, toppings: [courgette]}
 ingredients:
   - 500 g pumpkin_leaves
@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Cassez la tige des feuilles de courge et tirez pour ôter les fils piquants, puis déchirez-les.
     en: Snap the stalks of the pumpkin leaves and pull to strip off the prickly strings, then tear them up.
-  - fr: Cuisez-les 8 min avec la courgette et le bicarbonate dans une petite louche de l’eau.
-    en: Cook them for 8 min with the courgette and bicarbonate in a small ladle of the water.
+  - fr: Cuisez-les 8 min avec la courgette et le bicarbonate dans le sixième de l’eau.
+    en: Cook them for 8 min with the courgette and bicarbonate in a sixth of the water.
   - fr: Ajoutez les tomates, la crème et du sel, et laissez fondre 8 min.
     en: Add the tomatoes, cream and salt, and let them melt together for 8 min.
   - fr: Versez la farine de mil en pluie dans le reste de l’eau frémissante et tournez 14 min, jusqu’à ce que la cuillère y tienne droite.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki}
 ingredients:
   - 320 g maize_flour
@@ -16,8 +16,8 @@ ingredients:
   - 5 tbsp peanut_paste
   - salt
 steps:
-  - fr: Réservez un verre de l’eau. Dans le reste, amenez à ébullition le tiers de la farine de maïs en remuant, et laissez bouillir 14 min.
-    en: Keep back a glass of the water. In the rest, stir a third of the maize flour up to the boil, and let it boil for 14 min.
+  - fr: Réservez le sixième de l’eau. Dans le reste, amenez à ébullition le tiers de la farine de maïs en remuant, et laissez bouillir 14 min.
+    en: Keep back a sixth of the water. In the rest, stir a third of the maize flour up to the boil, and let it boil for 14 min.
   - fr: Pendant ce temps, étuvez le chou kale et la tomate 6 min avec l’eau réservée et du sel.
     en: Meanwhile, steam the kale and tomato for 6 min with the reserved water and salt.
   - fr: Écartez les feuilles, délayez la pâte d’arachide dans leur jus, puis mélangez et laissez sur feu très doux.

@@ -20,9 +20,9 @@ ingredients:
   - 80 g raw_peanuts
   - salt
 steps:
-  - fr: Égouttez le maïs et les pois bambara et lancez-les dans l’eau, 10 min à grand feu puis 1 h 10 à feu moyen.
-    en: Drain the maize and Bambara beans and start them in the water, 10 min at a hard boil then 1 h 10 over medium heat.
+  - fr: Égouttez le maïs et les pois bambara et faites-les cuire dans l’eau, 10 min à gros bouillons puis 1 h 10 à feu moyen.
+    en: Drain the maize and Bambara beans and cook them in the water, 10 min at a hard boil then 1 h 10 over medium heat.
   - fr: Ajoutez le niébé et les arachides, qui cuisent plus vite, et continuez 50 min.
     en: Add the black-eyed beans and peanuts, which cook faster, and continue for 50 min.
-  - fr: Salez et laissez le jus brun se réduire 10 min, jusqu’à ce qu’il vernisse les grains.
+  - fr: Salez et laissez le jus brun se réduire 10 min, jusqu’à ce qu’il enrobe les grains.
     en: Season and let the brown liquid reduce for 10 min, until it glazes the grains.

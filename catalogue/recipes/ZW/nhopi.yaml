@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Débitez le potiron épluché en dés et faites-le fondre 18 min dans l’eau, à couvert.
     en: Cut the peeled pumpkin into dice and cook it soft in the water, covered, for 18 min.
-  - fr: Écrasez-le dans son jus, semez la farine de maïs et tournez 10 min à feu doux.
+  - fr: Écrasez-le dans son jus, versez la farine de maïs en pluie et tournez 10 min à feu doux.
     en: Mash it in its liquid, sprinkle in the maize flour and stir over low heat for 10 min.
   - fr: Battez avec la pâte d’arachide et le sucre jusqu’à ce que la couleur soit unie. Servez chaud ou froid.
     en: Beat in the peanut butter and sugar until the colour is even. Serve hot or cold.

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Faites bouillir le bœuf salé, à peine couvert d’eau, 1 h 15, jusqu’à ce qu’il soit tendre et la marmite sèche.
     en: Boil the salted beef, barely covered with water, for 1 h 15, until it is tender and the pot is dry.
-  - fr: Délayez le tiers de la farine de maïs dans un peu de l’eau, ajoutez le reste d’eau bouillante et laissez cette bouillie clapoter 15 min à couvert.
+  - fr: Délayez le tiers de la farine de maïs dans un peu de l’eau, ajoutez le reste d’eau bouillante et laissez cette bouillie frémir 15 min à couvert.
     en: Mix a third of the maize flour with a little of the water, add the rest of the water, boiling, and let this porridge splutter under a lid for 15 min.
   - fr: Pendant ce temps, brunissez la viande dans l’huile, ajoutez l’oignon et les tomates, et cuisez 12 min.
     en: Meanwhile, brown the meat in the oil, add the onion and tomatoes, and cook for 12 min.
