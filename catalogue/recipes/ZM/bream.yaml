@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Fendez les tilapias par le dos, frottez-les de sel et de citron et laissez-les sécher 20 min au frais.
     en: Split the tilapia down the back, rub with salt and lemon and let them dry in the fridge for 20 min.
-  - fr: Pendant ce temps, épaississez par étapes l’eau chaude avec la farine de maïs, en battant 20 min, et tenez ce nshima couvert.
-    en: Meanwhile, thicken the hot water with the maize flour in stages, beating for 20 min, and keep this nshima covered.
+  - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau et faites bouillir 12 min en remuant. Incorporez le reste en battant 8 min et gardez ce nshima couvert.
+    en: Meanwhile, mix a third of the maize flour into the water and boil for 12 min, stirring. Beat in the rest over 8 min and keep this nshima covered.
   - fr: Badigeonnez les poissons de la moitié de l’huile et grillez-les 9 min côté peau, puis 5 min côté chair, jusqu’à ce qu’elle soit opaque.
     en: Brush the fish with half the oil and grill for 9 min skin side down, then 5 min on the flesh, until opaque.
   - fr: Faites sauter le chou kale et la tomate 5 min dans le reste de l’huile et servez le tout ensemble.

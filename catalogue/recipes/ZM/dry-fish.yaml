@@ -16,11 +16,11 @@ ingredients:
   - 320 g maize_flour
   - salt
 steps:
-  - fr: Baignez le poisson fumé 20 min dans de l’eau chaude et frottez la suie.
-    en: Bathe the smoked catfish in hot water for 20 min and rub off the soot.
+  - fr: Faites tremper le silure fumé 20 min dans de l’eau chaude et frottez la suie.
+    en: Soak the smoked catfish in hot water for 20 min and rub off the soot.
   - fr: Faites-le frémir 40 min dans le tiers de l’eau, jusqu’à ce qu’il plie sans casser.
     en: Simmer it in a third of the water for 40 min, until it bends without snapping.
-  - fr: Déposez dessus les tomates, l’oignon, l’huile et du sel. Laissez réduire 22 min sans y mettre la cuillère.
-    en: Lay the tomatoes, onion, oil and salt on top. Reduce for 22 min without putting a spoon in.
-  - fr: Pendant ce temps, délayez puis battez la farine de maïs dans l’eau restante, 20 min sur le feu. Mangez ce nshima en prenant garde aux arêtes.
-    en: Meanwhile, slake and then beat the maize flour in the remaining water, 20 min over the heat. Eat with this nshima, minding the bones.
+  - fr: Déposez dessus les tomates, l’oignon, l’huile et du sel. Laissez réduire 22 min sans remuer.
+    en: Lay the tomatoes, onion, oil and salt on top. Reduce for 22 min without stirring.
+  - fr: Pendant ce temps, cuisez le tiers de la farine de maïs 12 min en bouillie dans l’eau restante, puis battez-y le reste 8 min. Servez ce nshima avec le poisson, en prenant garde aux arêtes.
+    en: Meanwhile, cook a third of the maize flour to a porridge in the remaining water for 12 min, then beat in the rest for 8 min. Serve this nshima with the fish, minding the bones.

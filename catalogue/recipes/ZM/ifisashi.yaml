@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy light_green cream, toppings: [peanut]}
 ingredients:
   - 130 g raw_peanuts
@@ -23,5 +23,5 @@ steps:
     en: Layer the chard, tomatoes, onion and this meal with salt and a quarter of the water. Boil for 10 min without stirring.
   - fr: Mélangez alors et laissez 20 min à feu doux, jusqu’à ce que la sauce soit épaisse et douce.
     en: Now mix, and leave over low heat for 20 min, until the sauce is thick and sweet.
-  - fr: Pendant ce temps, semez un peu de farine de maïs sur le reste de l’eau chaude, laissez bouillir 10 min, puis ajoutez le reste en battant 8 min. Détachez le nshima en ovales.
-    en: Meanwhile, sprinkle a little maize flour on the rest of the water, hot, boil for 10 min, then paddle in the remainder for 8 min. Scoop the nshima into oval lumps.
+  - fr: Pendant ce temps, fouettez le tiers de la farine de maïs dans le reste de l’eau, chaude, laissez bouillir 10 min, puis ajoutez le reste en battant 8 min. Détachez le nshima en ovales.
+    en: Meanwhile, whisk a third of the maize flour into the rest of the water, hot, boil for 10 min, then paddle in the remainder for 8 min. Scoop the nshima into oval lumps.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball, sauce: chunky orange, toppings: [aubergine cream, onion]}
 ingredients:
   - 650 g african_aubergine | en quartiers | quartered
@@ -20,5 +20,5 @@ steps:
     en: Brown the cut sides of the African aubergines in the oil for 6 min.
   - fr: Ajoutez l’oignon, les tomates et du sel, et couvrez 18 min à feu doux, jusqu’à ce qu’elles soient translucides.
     en: Add the onion, tomatoes and salt, and cover over low heat for 18 min, until they are translucent.
-  - fr: Pendant ce temps, blanchissez l’eau d’un tiers de la farine de maïs, faites bouillir 10 min, puis travaillez-y le reste 8 min pour le nshima.
-    en: Meanwhile, whiten the water with a third of the maize flour, boil for 10 min, then work in the rest for 8 min for the nshima.
+  - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau, faites bouillir 10 min, puis travaillez-y le reste 8 min pour le nshima.
+    en: Meanwhile, mix a third of the maize flour into the water, boil for 10 min, then work in the rest for 8 min for the nshima.

@@ -1,10 +1,10 @@
 title: {fr: Kalembula, en: Kalembula}
 summary:
-  fr: Feuilles de patate douce tombées sous un couvercle de tomates, la verdure de tous les repas d’été.
-  en: Sweet potato leaves wilted under a lid of tomatoes, the greens at every summer meal.
+  fr: Feuilles de patate douce tombées à l’huile avec des tomates, la verdure de tous les repas d’été.
+  en: Sweet potato leaves wilted in oil with tomatoes, the greens at every summer meal.
 type: side
 servings: 4
-minutes: 15
+minutes: 25
 art: {vessel: enamel, plating: pool, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
   - 500 g sweet_potato_leaves

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: ball, sauce: chunky red, toppings: [small_fish gold]}
 ingredients:
   - 320 g maize_flour
@@ -21,7 +21,7 @@ steps:
     en: Get the nshima going by whisking half the maize flour into the warm water; let it boil for 12 min.
   - fr: Pendant ce temps, séchez et salez la petite friture, puis étalez-la dans l’huile très chaude 8 min, en ne la retournant qu’une fois.
     en: Meanwhile, dry and salt the whitebait, then spread it in the very hot oil for 8 min, turning only once.
-  - fr: Serrez le nshima avec le reste de la farine et couvrez-le sur feu doux.
-    en: Tighten the nshima with the remaining flour and cover it over low heat.
+  - fr: Épaississez le nshima en y battant le reste de la farine et gardez-le couvert sur feu doux.
+    en: Stiffen the nshima by beating in the remaining flour and keep it covered over low heat.
   - fr: Sortez les poissons, faites fondre l’oignon et les tomates 8 min dans la poêle et servez cette sauce à part, pour garder le croustillant.
-    en: Lift out the fish, melt the onion and tomatoes in the pan for 8 min and serve this gravy separately, to keep the crunch.
+    en: Lift out the fish, soften the onion and tomatoes in the pan for 8 min and serve this gravy separately, to keep the crunch.

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
-art: {vessel: calabash, plating: pool, sauce: minced white, finish: sugar}
+art: {vessel: calabash, plating: pool, base: porridge white, finish: sugar}
 ingredients:
   - 220 g maize_grits
   - 750 ml water

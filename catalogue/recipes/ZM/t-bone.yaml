@@ -24,7 +24,7 @@ steps:
     en: Rub the beef with salt, the black pepper and paprika, and sear for 5 min a side in two thirds of the oil.
   - fr: Recouvrez des oignons et des tomates et laissez braiser 20 min sous un couvercle.
     en: Smother with the onions and tomatoes and braise under a lid for 20 min.
-  - fr: Pendant ce temps, nourrissez l’eau frémissante de farine de maïs, poignée après poignée, pendant 18 min, jusqu’à un nshima qui se moule.
-    en: Meanwhile, feed the simmering water with maize flour, handful after handful, for 18 min, until the nshima can be moulded.
+  - fr: Pendant ce temps, versez la farine de maïs en pluie dans l’eau frémissante, en battant, et cuisez 18 min à feu doux, jusqu’à ce que le nshima se laisse mouler.
+    en: Meanwhile, pour the maize flour slowly into the simmering water, beating, and cook over low heat for 18 min, until the nshima can be moulded.
   - fr: Passez le chou 4 min dans le reste de l’huile et dressez-le près de la viande et du nshima.
     en: Give the cabbage 4 min in the remaining oil and plate it beside the meat and nshima.

@@ -6,15 +6,15 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: leaf, plating: pile, toppings: [cassava, peanut]}
 ingredients:
-  - 700 g cassava
+  - 700 g cassava | doux uniquement | sweet variety only
   - 90 g roasted_peanuts
   - salt
 steps:
-  - fr: Écorcez le manioc, ouvrez-le en long, ôtez la mèche et faites-le bouillir 22 min dans beaucoup d’eau salée.
-    en: Peel the cassava, open it lengthways, remove the core and boil in plenty of salted water for 22 min.
+  - fr: Pelez le manioc, fendez-le en long, ôtez la fibre centrale et faites-le bouillir 25 min dans beaucoup d’eau salée, jusqu’à ce qu’il soit tendre à cœur.
+    en: Peel the cassava, split it lengthways, remove the core and boil in plenty of salted water for 25 min, until tender right through.
   - fr: Égouttez-le et posez-le sur la braise 12 min, jusqu’à ce qu’une croûte tachée de noir se forme.
     en: Drain it and lay over embers for 12 min, until a black-flecked crust forms.
   - fr: Servez chaud, avec quelques arachides grillées à chaque bouchée.

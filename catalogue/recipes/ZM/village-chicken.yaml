@@ -22,7 +22,7 @@ steps:
     en: Boil the chicken with salt and a third of the water for 1 h 10, until it is tender, its juices run clear and the pot is dry.
   - fr: Ajoutez l’huile et laissez les morceaux attacher et brunir 10 min.
     en: Add the oil and let the pieces catch and brown for 10 min.
-  - fr: Décollez les sucs avec l’oignon, les tomates et un trait d’eau, et mijotez 22 min, sans aucune épice.
+  - fr: Décollez les sucs avec l’oignon, les tomates et un trait d’eau, et laissez mijoter 22 min, sans aucune épice.
     en: Lift the crust with the onion, tomatoes and a dash of water, and simmer for 22 min, with no spice at all.
   - fr: Pendant ce temps, faites un nshima souple en ajoutant la farine de maïs, en plusieurs fois, au reste de l’eau ; il cuit en 20 min.
     en: Meanwhile, make a supple nshima by adding the maize flour, in several goes, to the remaining water; it cooks in 20 min.

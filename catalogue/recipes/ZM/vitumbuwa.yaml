@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 320 g wheat_flour
