@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Cuisez la patate douce pelée 18 min à l’eau et écrasez-la chaude avec la margarine et le sucre roux.
     en: Boil the peeled sweet potato for 18 min and mash it hot with the margarine and brown sugar.
-  - fr: Une fois tiède, amalgamez la farine, la levure chimique et la cannelle.
+  - fr: Quand la purée est tiède, incorporez la farine, la levure chimique et la cannelle.
     en: Once lukewarm, work in the flour, baking powder and cinnamon.
   - fr: Abaissez à 1 cm, découpez des ronds ou des cœurs et enfournez 15 min à 190 °C ; ils doivent rebondir sous le doigt.
     en: Roll 1 cm thick, cut rounds or hearts and bake at 190 °C for 15 min; they should spring back when pressed.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: calabash, plating: beside, base: ball, sauce: leafy green cream, toppings: [tomato]}
 ingredients:
   - 1.3 l water
@@ -16,9 +16,9 @@ ingredients:
   - 90 g peanut_flour
   - salt
 steps:
-  - fr: Prélevez une louche d’eau pour les feuilles. Faites frémir le reste 12 min avec une grosse poignée de farine de maïs délayée.
-    en: Take out a ladle of water for the leaves. Simmer the rest for 12 min with a big handful of the maize flour mixed in.
-  - fr: Pendant ce temps, faites flétrir les feuilles de courge 4 min dans cette louche d’eau salée. Ajoutez les tomates et la poudre d’arachide.
-    en: Meanwhile, wilt the pumpkin leaves for 4 min in that ladle of water, salted. Add the tomatoes and ground peanuts.
+  - fr: Réservez le sixième de l’eau pour les feuilles. Délayez le tiers de la farine de maïs dans le reste et faites frémir 12 min en remuant.
+    en: Keep a sixth of the water for the leaves. Mix a third of the maize flour into the rest and simmer for 12 min, stirring.
+  - fr: Pendant ce temps, faites tomber les feuilles de courge 4 min dans l’eau réservée, salée. Ajoutez les tomates et la poudre d’arachide.
+    en: Meanwhile, wilt the pumpkin leaves for 4 min in the reserved water, salted. Add the tomatoes and ground peanuts.
   - fr: Laissez-les s’épaissir 10 min à feu doux, le temps de battre le reste de la farine dans le nsima jusqu’à ce qu’il soit lisse.
     en: Let them thicken over low heat for 10 min, while you beat the remaining flour into the nsima until smooth.

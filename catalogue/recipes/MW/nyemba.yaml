@@ -9,9 +9,9 @@ servings: 4
 minutes: 105
 advance:
   hours: 8
-  fr: Vannez et lavez les haricots rouges, puis laissez-les dans l’eau.
+  fr: Triez et lavez les haricots rouges, puis laissez-les dans l’eau.
   en: Pick over and wash the kidney beans, then leave them in water.
-art: {vessel: clay, plating: beside, base: ball cream, sauce: beans crimson, toppings: [chilli]}
+art: {vessel: clay, plating: beside, base: ball cream, sauce: beans brown, toppings: [chilli]}
 ingredients:
   - 220 g kidney_beans
   - 4 tomato | hachées | chopped
@@ -22,11 +22,11 @@ ingredients:
   - 1 l water
   - salt
 steps:
-  - fr: Changez l’eau, imposez aux haricots 10 min de gros bouillons et poursuivez 1 h à feu doux.
-    en: Change the water, give the beans 10 min at a hard boil and continue for 1 h over low heat.
+  - fr: Changez l’eau, faites bouillir les haricots 10 min à gros bouillons et poursuivez 1 h à feu doux, jusqu’à ce qu’ils soient tendres.
+    en: Change the water, give the beans 10 min at a hard boil and continue for 1 h over low heat, until tender.
   - fr: Faites frire les tomates, les oignons verts et le piment oiseau 7 min dans l’huile. Écrasez-y une louche de haricots.
     en: Fry the tomatoes, spring onions and bird’s eye chilli in the oil for 7 min. Mash in a ladle of beans.
-  - fr: Reversez dans la marmite, salez et laissez prendre corps 20 min.
-    en: Return this to the pot, season and let it gain body for 20 min.
+  - fr: Reversez dans la marmite, salez et laissez épaissir 20 min.
+    en: Return this to the pot, season and let it thicken for 20 min.
   - fr: Pendant ce temps, incorporez petit à petit la farine de maïs à l’eau très chaude ; complète, elle demande 20 min de cuisson.
     en: Meanwhile, work the maize flour little by little into the very hot water; being wholegrain, it needs 20 min of cooking.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy light_green, toppings: [tomato, onion]}
 ingredients:
   - 340 g maize_flour

@@ -15,8 +15,8 @@ ingredients:
   - 1 tomato | hachée | chopped
   - salt
 steps:
-  - fr: Faites mousser l’eau bouillante avec le bicarbonate et plongez-y les feuilles de niébé 8 min.
-    en: Make the boiling water fizz with the bicarbonate and drop in the cowpea leaves for 8 min.
+  - fr: Faites bouillir l’eau avec le bicarbonate et plongez-y les feuilles de niébé 8 min.
+    en: Boil the water with the bicarbonate and drop in the cowpea leaves for 8 min.
   - fr: Ajoutez les gombos, la tomate et du sel, et cuisez 9 min, jusqu’à ce que les graines rosissent.
     en: Add the okra, tomato and salt, and cook for 9 min, until the seeds turn pink.
   - fr: Faites rouler un fouet entre vos paumes dans la casserole pour lier le tout.

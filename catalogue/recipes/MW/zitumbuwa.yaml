@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: pile, toppings: [patty brown, banana]}
 ingredients:
   - 4 banana | très mûres | very ripe
