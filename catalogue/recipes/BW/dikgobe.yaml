@@ -18,9 +18,9 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Égouttez le maïs concassé et donnez-lui 40 min d’avance dans l’eau frémissante.
+  - fr: Égouttez le maïs concassé et cuisez-le d’abord seul 40 min dans l’eau frémissante.
     en: Drain the samp and give it a 40 min head start in the simmering water.
-  - fr: Ajoutez le niébé, faites bouillir fort 10 min, puis mijotez 50 min.
+  - fr: Ajoutez le niébé, faites bouillir fort 10 min, puis laissez mijoter 50 min.
     en: Add the black-eyed beans, boil hard for 10 min, then simmer for 50 min.
   - fr: Versez l’huile, salez et remuez 8 min, jusqu’à ce que l’amidon lie le tout.
     en: Pour in the oil, season and stir for 8 min, until the starch binds it all.

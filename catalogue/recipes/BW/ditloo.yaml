@@ -1,7 +1,7 @@
 title: {fr: Ditloo, en: Ditloo}
 aliases: [jugo beans]
 summary:
-  fr: Pois bambara bouillis au goût de châtaigne, grignotés à la tasse après la récolte.
+  fr: Pois bambara bouillis, doux et farineux, grignotés à la tasse après la récolte.
   en: Boiled Bambara beans, mealy and sweet, nibbled by the cupful after the harvest.
 type: snack
 servings: 6

@@ -21,5 +21,5 @@ steps:
     en: Boil the cowpea leaves in a quarter of the water for 30 min, until almost dry.
   - fr: Ajoutez l’oignon, les tomates, l’huile et du sel, et laissez rissoler doucement 20 min.
     en: Add the onion, tomatoes, oil and salt, and let them fry gently for 20 min.
-  - fr: Pendant ce temps, faites tourner un fouet dans le reste de l’eau bouillante en y versant la farine de sorgho ; couvrez ce bogobe 20 min avant de le servir avec les feuilles.
-    en: Meanwhile, spin a whisk in the remaining boiling water as you pour in the sorghum flour; cover this bogobe for 20 min before serving it with the greens.
+  - fr: Pendant ce temps, versez la farine de sorgho dans le reste de l’eau bouillante en fouettant ; couvrez ce bogobe 20 min à feu doux avant de le servir avec les feuilles.
+    en: Meanwhile, whisk the sorghum flour into the remaining boiling water; cover this bogobe for 20 min over low heat before serving it with the greens.

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 160
-art: {vessel: enamel, plating: beside, base: mash tan, sauce: minced khaki}
+art: {vessel: enamel, plating: beside, base: mash tan, sauce: minced brown}
 ingredients:
   - 600 g tripe | nettoyées | cleaned
   - 200 g lamb_liver
