@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: mash white, toppings: [fish brown, tomato, onion]}
 ingredients:
   - 1 l water
   - 300 g maize_flour
-  - 800 g mackerel | ou chinchards, vidés | or horse mackerel, gutted
+  - 800 g mackerel | vidés, à défaut de chinchards | gutted, in place of horse mackerel
   - 3 tbsp wheat_flour
   - 2 tsp paprika
   - 4 tbsp vegetable_oil

@@ -1,8 +1,8 @@
 title: {fr: Poulet marathon, en: Marathon chicken}
 aliases: [ondjuhwa, oxuxwa]
 summary:
-  fr: Poulet qu’il a fallu poursuivre, mijoté et arrosé d’huile, de marula au village, pour les invités.
-  en: A chicken that had to be chased, simmered and dressed with oil, marula in the village, for guests.
+  fr: Poulet de ferme mijoté pour les invités, avec une pâte de mil ; une huile végétale remplace ici l’huile de marula.
+  en: Farm chicken simmered for guests, with stiff millet; vegetable oil stands in for marula oil here.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
-art: {vessel: basket, plating: beside, base: ball grey, sauce: chunky rust, toppings: [roll dark_brown]}
+art: {vessel: clay, plating: beside, base: ball grey, sauce: chunky rust, toppings: [roll dark_brown]}
 ingredients:
   - 160 g dried_caterpillars
   - 2 tbsp vegetable_oil

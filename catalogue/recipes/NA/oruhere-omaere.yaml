@@ -15,9 +15,9 @@ ingredients:
   - 700 ml soured_milk
   - salt
 steps:
-  - fr: Faites pleuvoir la farine de maïs dans l’eau bouillante salée en tournant avec un bâton, et cuisez 20 min à feu doux.
-    en: Rain the maize flour into the boiling salted water, stirring with a stick, and cook over low heat for 20 min.
-  - fr: Ajoutez le ghee et laissez retomber la chaleur 10 min.
-    en: Add the ghee and let the heat go off it for 10 min.
+  - fr: Versez la farine de maïs en pluie dans l’eau bouillante salée en tournant avec un bâton, et cuisez 20 min à feu doux.
+    en: Pour the maize flour slowly into the boiling salted water, stirring with a stick, and cook over low heat for 20 min.
+  - fr: Ajoutez le ghee et laissez tiédir 10 min.
+    en: Add the ghee and let it cool for 10 min.
   - fr: Secouez le lait caillé pour le lisser et mélangez-le à la bouillie dans chaque écuelle.
     en: Shake the soured milk smooth and stir it into the porridge in each bowl.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
-art: {vessel: basket, plating: beside, base: ball grey, sauce: leafy dark_green gold}
+minutes: 90
+art: {vessel: clay, plating: beside, base: ball grey, sauce: leafy dark_green gold}
 ingredients:
   - 600 g spider_plant_leaves
   - 2 tomato | hachées | chopped
@@ -16,8 +16,8 @@ ingredients:
   - 1 l water
   - salt
 steps:
-  - fr: Débarrassez les feuilles de cléome de leur sable et faites-les bouillir 45 min, jusqu’à ce qu’elles perdent leur amertume. Égouttez.
-    en: Wash the sand from the spider plant leaves and boil for 45 min, until they lose their bitterness. Drain.
+  - fr: Débarrassez les feuilles de cléome de leur sable et faites-les bouillir 1 h, jusqu’à ce qu’elles perdent leur amertume. Égouttez.
+    en: Wash the sand from the spider plant leaves and boil for 1 h, until they lose their bitterness. Drain.
   - fr: Salez-les seulement alors et laissez-les compoter 15 min avec les tomates et l’huile.
     en: Salt them only now and let them stew for 15 min with the tomatoes and oil.
   - fr: Pendant ce temps, jetez la farine de mil par poignées dans l’eau bouillante et battez 12 min, en une pâte grise et serrée. Servez-la sur un plat de vannerie, les feuilles à part.

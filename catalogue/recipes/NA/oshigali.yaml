@@ -1,8 +1,8 @@
 title: {fr: Oshigali, en: Oshigali}
 aliases: [oshingali]
 summary:
-  fr: Purée de niébé pelé, servie dans le Nord avec la pâte de mil lorsqu’on inaugure une maison.
-  en: A purée of skinned cowpeas, served in the north with stiff millet at a housewarming.
+  fr: Purée de niébé pelé du Nord, mangée avec la pâte de mil ; une huile végétale y remplace l’huile de marula.
+  en: A northern purée of skinned cowpeas, eaten with stiff millet; vegetable oil stands in for marula oil.
 type: main
 meals: [lunch, dinner]
 servings: 4

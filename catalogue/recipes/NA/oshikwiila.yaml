@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
-art: {vessel: basket, plating: pile, toppings: [patty khaki]}
+art: {vessel: basket, plating: pile, toppings: [patty tan]}
 ingredients:
   - 280 g millet_flour
   - 3 tbsp sugar
@@ -15,9 +15,9 @@ ingredients:
   - 1 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Arrosez de l’eau la farine de mil, le sucre et une pincée de sel, et mélangez en pâte à modeler.
-    en: Pour the water over the millet flour, sugar and a pinch of salt, and mix to a clay-like dough.
+  - fr: Versez l’eau bouillante sur la farine de mil mêlée du sucre et d’un peu de sel, et remuez jusqu’à obtenir une pâte malléable.
+    en: Pour the boiling water over the millet flour mixed with the sugar and a little salt, and stir to a pliable dough.
   - fr: Quand elle a tiédi, façonnez des galettes épaisses d’un doigt.
     en: When it has cooled a little, shape finger-thick cakes.
-  - fr: Cuisez-les à couvert dans l’huile, 10 min par face à feu doux, jusqu’à ce qu’elles soient croûtées et sèches dedans.
-    en: Cook them in the oil, covered, over low heat for 10 min a side, until crusted and dry inside.
+  - fr: Cuisez-les à couvert dans l’huile, 10 min par face à feu doux, jusqu’à ce qu’elles soient dorées dehors et cuites à cœur.
+    en: Cook them in the oil, covered, over low heat for 10 min a side, until browned outside and cooked through.
