@@ -19,9 +19,9 @@ ingredients:
   - 2 tbsp vinegar
   - salt
 steps:
-  - fr: Taillez chou, carottes et haricots verts en fins bâtonnets, blanchissez-les 2 min et séchez-les 30 min sur un linge.
+  - fr: Taillez le chou, les carottes et les haricots verts en fins bâtonnets, blanchissez-les 2 min et séchez-les 30 min sur un linge.
     en: Cut the cabbage, carrots and green beans into thin sticks, blanch for 2 min and dry on a cloth for 30 min.
   - fr: Pilez les graines de moutarde avec l’ail et tiédissez-les 1 min dans l’huile avec le curcuma.
     en: Pound the mustard seeds with the garlic and warm in the oil with the turmeric for 1 min.
-  - fr: Hors du feu, mélangez-y légumes, piments, vinaigre et sel. Attendez 40 min avant de goûter.
+  - fr: Hors du feu, mélangez-y les légumes, les piments, le vinaigre et du sel. Attendez 40 min avant de goûter.
     en: Off the heat, toss in the vegetables, chillies, vinegar and salt. Wait 40 min before tasting.

@@ -5,7 +5,7 @@ summary:
 type: drink
 servings: 4
 minutes: 30
-art: {vessel: glass, plating: pool, sauce: frothy pink, toppings: [ice]}
+art: {vessel: glass, plating: pool, sauce: frothy cream, toppings: [ice]}
 ingredients:
   - 30 g tapioca | très petites | very small
   - 750 ml milk | très froid | very cold
@@ -18,5 +18,5 @@ steps:
     en: Boil the tapioca pearls for 20 min, until clear, and rinse them cold.
   - fr: Faites mousser le lait avec le lait concentré, la vanille et l’eau de rose.
     en: Froth the milk with the condensed milk, vanilla and rose water.
-  - fr: Mettez perles et glaçons dans les verres et versez de haut.
+  - fr: Mettez les perles et les glaçons dans les verres et versez de haut.
     en: Put the pearls and ice in glasses and pour from a height.

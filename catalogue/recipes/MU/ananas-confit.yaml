@@ -15,7 +15,7 @@ ingredients:
   - 1 red_chilli
   - 0.5 tsp salt
 steps:
-  - fr: Faites bouillir tamarin, sucre roux et eau 6 min, passez et laissez refroidir.
+  - fr: Faites bouillir le tamarin, le sucre roux et l’eau 6 min, passez et laissez refroidir.
     en: Boil the tamarind, brown sugar and water for 6 min, sieve and leave to cool.
   - fr: Épluchez l’ananas, ôtez les yeux en spirale et taillez-le en bâtons.
     en: Peel the pineapple, cut out the eyes in a spiral and slice into sticks.

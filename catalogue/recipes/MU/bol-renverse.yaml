@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: crown, base: rice, toppings: [poached_egg, meat tan, leaves, mushroom]}
 ingredients:
   - 280 g rice
@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Faites cuire le riz sans sel, 16 min à couvert, dans une fois et demie son volume d’eau.
     en: Cook the rice unsalted for 16 min, covered, in one and a half times its volume of water.
-  - fr: Pendant ce temps, sautez poulet et ail 5 min dans la moitié de l’huile, puis carotte, champignons et pak-choï 4 min.
+  - fr: Pendant ce temps, faites sauter le poulet et l’ail 5 min dans la moitié de l’huile, puis la carotte, les champignons et le pak-choï 4 min.
     en: Meanwhile, stir-fry the chicken and garlic in half the oil for 5 min, then the carrot, mushrooms and pak choi for 4 min.
-  - fr: Versez sauce soja, fécule et eau mélangées et laissez napper 2 min ; le poulet doit être blanc à cœur.
+  - fr: Versez la sauce soja, la fécule et l’eau mélangées et laissez napper 2 min ; le poulet doit être blanc à cœur.
     en: Pour in the soy sauce, cornflour and water, mixed, and thicken for 2 min; the chicken must be white throughout.
   - fr: Cuisez les œufs au plat 3 min dans le reste d’huile et couchez-les, jaune dessous, dans des bols.
     en: Fry the eggs in the remaining oil for 3 min and lay them yolk down in bowls.

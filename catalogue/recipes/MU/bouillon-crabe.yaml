@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Coupez les crabes en quatre et fêlez les pinces. Faites-les rougir 5 min dans l’huile.
     en: Quarter the crabs and crack the claws. Turn them red in the oil for 5 min.
-  - fr: Ajoutez oignon, gingembre, ail, thym, poivre et tomates, et laissez fondre 6 min.
+  - fr: Ajoutez l’oignon, le gingembre, l’ail, le thym, le poivre et les tomates, et laissez fondre 6 min.
     en: Add the onion, ginger, garlic, thyme, pepper and tomatoes, and soften for 6 min.
   - fr: Versez l’eau, salez et faites frémir 20 min.
     en: Pour in the water, season and simmer for 20 min.

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Plongez le riz 13 min dans une casserole d’eau bouillante, puis égouttez-le.
     en: Plunge the rice into a pan of boiling water for 13 min, then drain.
-  - fr: Pendant ce temps, faites suer oignon, gingembre et tomate 3 min dans un peu d’huile, ajoutez l’eau et du sel et laissez bouillir 6 min.
+  - fr: Pendant ce temps, faites suer l’oignon, le gingembre et la tomate 3 min dans un peu d’huile, ajoutez l’eau et du sel et laissez bouillir 6 min.
     en: Meanwhile, sweat the onion, ginger and tomato in a little of the oil for 3 min, add the water and salt and boil for 6 min.
   - fr: Jetez-y le cresson 2 min, sans couvrir, pour qu’il reste vert.
     en: Drop in the watercress for 2 min, uncovered, so that it stays green.

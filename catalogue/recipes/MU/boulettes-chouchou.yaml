@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Pelez et râpez les chayotes, salez-les, attendez 15 min et tordez-les dans un linge.
     en: Peel and grate the chayotes, salt them, wait 15 min and wring in a cloth.
-  - fr: Mélangez avec poulet, crevettes séchées, sauce soja et fécule de manioc, puis roulez des boules de 4 cm.
+  - fr: Mélangez avec le poulet, les crevettes séchées, la sauce soja et la fécule de manioc, puis roulez des boules de 4 cm.
     en: Mix with the chicken, dried shrimp, soy sauce and cassava starch, then roll 4 cm balls.
   - fr: Cuisez 22 min à la vapeur sur du papier cuisson, jusqu’à ce qu’elles soient vitreuses et cuites à cœur.
     en: Steam on baking paper for 22 min, until glassy and cooked through.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Avec des gants, effilez les tiges et hachez les feuilles de taro. Ne les goûtez jamais crues.
     en: Wearing gloves, string the stalks and chop the taro leaves. Never taste them raw.
-  - fr: Faites revenir oignon, ail et piments 3 min dans l’huile. Ajoutez feuilles, tomates et eau et cuisez 45 min à couvert.
+  - fr: Faites revenir l’oignon, l’ail et les piments 3 min dans l’huile. Ajoutez les feuilles, les tomates et l’eau et cuisez 45 min à couvert.
     en: Fry the onion, garlic and chillies in the oil for 3 min. Add the leaves, tomatoes and water and cook, covered, for 45 min.
   - fr: Pendant ce temps, laissez le riz boire le double de son volume d’eau, 17 min à petit feu.
     en: Meanwhile, let the rice drink double its volume of water for 17 min on a low flame.
-  - fr: Ajoutez tamarin et sel aux brèdes et écrasez-les 10 min sur le feu ; prolongez si elles piquent la langue. Servez avec le riz.
+  - fr: Ajoutez le tamarin et du sel aux brèdes et écrasez-les 10 min sur le feu ; prolongez si elles piquent la langue. Servez avec le riz.
     en: Add the tamarind and salt to the greens and mash over the heat for 10 min; cook longer if they prickle the tongue. Serve with the rice.

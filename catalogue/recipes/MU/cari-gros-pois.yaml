@@ -25,7 +25,7 @@ ingredients:
 steps:
   - fr: Dans une eau renouvelée, faites bouillir fort les pois du Cap 10 min sans couvercle, puis doucement 35 min. Égouttez.
     en: In fresh water, boil the butter beans hard for 10 min with no lid, then gently for 35 min. Drain.
-  - fr: Faites frire oignon, ail et feuilles de curry 4 min dans l’huile, puis curry en poudre et tomate 4 min.
+  - fr: Faites frire l’oignon, l’ail et les feuilles de curry 4 min dans l’huile, puis le curry en poudre et la tomate 4 min.
     en: Fry the onion, garlic and curry leaves in the oil for 4 min, then the curry powder and tomato for 4 min.
   - fr: Ajoutez les pois, du sel et de l’eau à niveau, et laissez 15 min, jusqu’à ce que leurs bords fondent.
     en: Add the beans, salt and water to their level, and leave for 15 min, until their edges melt.

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
-art: {vessel: leaf, plating: beside, base: rice, sauce: chunky gold, toppings: [roots tan], finish: herbs}
+art: {vessel: leaf, plating: beside, base: rice, sauce: chunky gold, toppings: [potato tan], finish: herbs}
 ingredients:
   - 600 g green_jackfruit | épluché, en morceaux | peeled, in pieces
   - 1 onion | haché | chopped
@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Faites bouillir le jacque vert 25 min dans de l’eau salée, jusqu’à ce que le cœur se perce.
     en: Boil the green jackfruit in salted water for 25 min, until the core can be pierced.
-  - fr: Faites éclater les graines de moutarde dans l’huile, puis cuisez-y oignon, ail, gingembre, curry et tomates 8 min.
+  - fr: Faites éclater les graines de moutarde dans l’huile, puis cuisez-y l’oignon, l’ail, le gingembre, le curry et les tomates 8 min.
     en: Pop the mustard seeds in the oil, then cook the onion, garlic, ginger, curry powder and tomatoes in it for 8 min.
   - fr: Ajoutez le jacque et un fond d’eau ; laissez 18 min en le pressant pour ouvrir ses fibres.
     en: Add the jackfruit and a splash of water; leave for 18 min, pressing to open its fibres.

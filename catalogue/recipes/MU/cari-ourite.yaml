@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Laissez le poulpe cuire 20 min dans son propre jus, à couvert. Gardez ce jus rose.
     en: Let the octopus cook in its own juices for 20 min, covered. Keep the pink liquid.
-  - fr: Faites roussir oignon, ail et gingembre dans l’huile, ajoutez curry et tomates et remuez 6 min.
+  - fr: Faites roussir l’oignon, l’ail et le gingembre dans l’huile, ajoutez le curry et les tomates et remuez 6 min.
     en: Brown the onion, garlic and ginger in the oil, add the curry powder and tomatoes and stir for 6 min.
-  - fr: Ajoutez poulpe, jus, papaye verte et de l’eau à hauteur. Mijotez 45 min, jusqu’à ce qu’un tentacule se coupe sans effort ; salez alors.
+  - fr: Ajoutez le poulpe, le jus, la papaye verte et de l’eau à hauteur. Laissez mijoter 45 min, jusqu’à ce qu’un tentacule se coupe sans effort ; salez alors.
     en: Add the octopus, its liquid, the green papaya and water to cover. Simmer for 45 min, until a tentacle cuts easily; season then.
   - fr: Pendant ce temps, cuisez le riz 17 min par absorption dans deux volumes d’eau et servez-le avec le cari.
     en: Meanwhile, cook the rice by absorption in two volumes of water for 17 min and serve it with the curry.

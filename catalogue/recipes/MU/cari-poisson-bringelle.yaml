@@ -24,9 +24,9 @@ ingredients:
 steps:
   - fr: Raidissez le vivaneau salé 2 min par face dans l’huile, retirez-le, puis dorez l’aubergine 6 min et retirez-la aussi.
     en: Firm up the salted snapper in the oil for 2 min a side, remove it, then brown the aubergine for 6 min and remove that too.
-  - fr: Faites revenir fenugrec, oignon et ail, puis le curry et les tomates, 7 min en tout.
+  - fr: Faites revenir le fenugrec, l’oignon et l’ail, puis le curry et les tomates, 7 min en tout.
     en: Fry the fenugreek, onion and garlic, then the curry powder and tomatoes, for 7 min in all.
-  - fr: Malaxez le tamarin dans l’eau et filtrez-le dans la marmite. Remettez poisson et aubergine pour 14 min à petit feu.
+  - fr: Malaxez le tamarin dans l’eau et filtrez-le dans la marmite. Remettez le poisson et l’aubergine pour 14 min à petit feu.
     en: Squeeze the tamarind in the water and strain into the pot. Return the fish and aubergine for 14 min on low heat.
   - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante, pour le servir sous le cari.
     en: Meanwhile, give the rice 12 min in boiling water, to go under the curry.

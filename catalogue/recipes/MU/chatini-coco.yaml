@@ -5,7 +5,7 @@ summary:
   en: Coconut ground with mint and tamarind, the cool touch beside a curry.
 type: side
 servings: 6
-minutes: 15
+minutes: 25
 art: {vessel: calabash, plating: pool, base: mash light_green, toppings: [mint, coconut]}
 ingredients:
   - 0.5 fresh_coconut
@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Détachez la chair de la noix de coco, ôtez la peau brune et coupez-la en éclats.
     en: Prise out the coconut flesh, pare off the brown skin and chip it.
-  - fr: Broyez-la 2 min avec menthe, tamarin, piment, ail et sel.
+  - fr: Broyez-la 2 min avec la menthe, le tamarin, le piment, l’ail et du sel.
     en: Grind for 2 min with the mint, tamarind, chilli, garlic and salt.
-  - fr: Ajoutez juste assez de l’eau pour une pâte qui tienne en boule.
+  - fr: Ajoutez juste ce qu’il faut d’eau pour obtenir une pâte qui tienne en boule.
     en: Add just enough of the water for a paste that holds in a ball.

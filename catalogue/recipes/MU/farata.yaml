@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 60
-art: {vessel: leaf, plating: beside, base: chapati, sauce: chunky yellow, toppings: [potato]}
+minutes: 70
+art: {vessel: leaf, plating: pile, sauce: chunky yellow, toppings: [pancake]}
 ingredients:
   - 300 g wheat_flour
   - 190 ml water | très chaude | very hot
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Mélangez à la cuillère la farine salée et l’eau, pétrissez dès que possible et couvrez 25 min.
     en: Stir the salted flour and the water with a spoon, knead as soon as you can and cover for 25 min.
-  - fr: Pendant ce temps, faites revenir oignon, feuilles de curry et curry en poudre dans un quart de l’huile. Ajoutez pommes de terre, tomate, sel et de l’eau à hauteur ; cuisez 20 min.
+  - fr: Pendant ce temps, faites revenir l’oignon, les feuilles de curry et le curry en poudre dans un quart de l’huile. Ajoutez les pommes de terre, la tomate, du sel et de l’eau à hauteur ; cuisez 20 min.
     en: Meanwhile, fry the onion, curry leaves and curry powder in a quarter of the oil. Add the potatoes, tomato, salt and water to cover; cook for 20 min.
   - fr: Abaissez des boules de pâte, huilez-les, pliez-les en trois dans les deux sens et abaissez encore.
     en: Roll out balls of dough, oil them, fold in three both ways and roll again.

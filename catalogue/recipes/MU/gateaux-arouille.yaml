@@ -16,7 +16,7 @@ ingredients:
   - 500 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Mains gantées, épluchez et râpez le taro. Malaxez-le avec gingembre, oignons verts, fécule, sucre et sel.
+  - fr: Mains gantées, épluchez et râpez le taro. Malaxez-le avec le gingembre, les oignons verts, la fécule, le sucre et du sel.
     en: With gloved hands, peel and grate the taro. Work it with the ginger, spring onions, cornflour, sugar and salt.
   - fr: Formez des boules lâches de 3 cm et cuisez-les 15 min à la vapeur, car le taro ne doit pas rester cru. Laissez-les sécher 10 min.
     en: Form loose 3 cm balls and steam for 15 min, as taro must not stay raw. Let them dry for 10 min.

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 40
 advance:
   hours: 8
   fr: Faites tremper les pois cassés la veille au soir.
@@ -25,9 +25,9 @@ ingredients:
 steps:
   - fr: Séchez les pois cassés dans un torchon et broyez-les en une pâte granuleuse qui se tient.
     en: Dry the split peas in a towel and grind to a gritty paste that holds together.
-  - fr: Mêlez-y oignons verts, piments, coriandre, cumin et sel, et formez sans serrer des boulettes de 3 cm.
+  - fr: Mêlez-y les oignons verts, les piments, la coriandre, le cumin et du sel, et formez sans serrer des boulettes de 3 cm.
     en: Mix in the spring onions, chillies, coriander, cumin and salt, and loosely form 3 cm balls.
-  - fr: Faites-les frire 5 min dans l’huile à 170 °C, jusqu’à ce qu’elles sonnent sous l’écumoire.
-    en: Fry in the oil at 170 °C for 5 min, until they rattle in the skimmer.
+  - fr: Faites-les frire 5 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient dorées, croquantes et cuites à cœur.
+    en: Fry in the oil at 170 °C for 5 min, until golden, crunchy and cooked through.
   - fr: Tartinez les petits pains de beurre et refermez-les sur les gâteaux chauds.
     en: Spread the bread rolls with the butter and close them on the hot fritters.

@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 140
 art: {vessel: bowl, plating: pool, sauce: smooth caramel, toppings: [meat, lime], finish: herbs}
 ingredients:
   - 500 g lamb | en petits morceaux | in small pieces
@@ -24,7 +24,7 @@ ingredients:
   - 1 baguette
   - salt
 steps:
-  - fr: Colorez agneau et oignons 10 min dans l’huile, puis ajoutez ail, gingembre, garam masala et curcuma.
+  - fr: Colorez l’agneau et les oignons 10 min dans l’huile, puis ajoutez l’ail, le gingembre, le garam masala et le curcuma.
     en: Colour the lamb and onions in the oil for 10 min, then add the garlic, ginger, garam masala and turmeric.
   - fr: Versez l’eau, les pois cassés et les lentilles ; laissez cuire 1 h 15 à demi couvert.
     en: Add the water, split peas and lentils; cook half covered for 1 h 15.

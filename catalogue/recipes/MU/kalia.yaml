@@ -28,7 +28,7 @@ steps:
     en: Coat the beef with the yoghurt, garlic, ginger, cumin, garam masala and salt.
   - fr: Dorez les pommes de terre 7 min dans l’huile et réservez-les ; faites-y ensuite frire les oignons 15 min.
     en: Brown the potatoes in the oil for 7 min and set aside; then fry the onions in it for 15 min.
-  - fr: Ajoutez viande, marinade et eau, et braisez 1 h 15 à feu doux.
+  - fr: Ajoutez la viande, la marinade et l’eau, et braisez 1 h 15 à feu doux.
     en: Add the meat, marinade and water, and braise over low heat for 1 h 15.
   - fr: Remettez les pommes de terre avec la menthe hachée pour 25 min. Servez la sauce épaisse avec les chapatis.
     en: Return the potatoes with the chopped mint for 25 min. Serve the thick sauce with the chapatis.

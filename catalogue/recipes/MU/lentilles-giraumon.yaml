@@ -1,7 +1,7 @@
 title: {fr: Lentilles et fricassée de giraumon, en: Lentils with pumpkin fricassee}
 aliases: [lanti nwar, ziromon toufe]
 summary:
-  fr: Riz, lentilles au thym et potiron étouffé, l’assiette ordinaire des jours sans viande.
+  fr: Riz, lentilles au thym et potiron à l’étouffée, l’assiette ordinaire des jours sans viande.
   en: Rice, thyme lentils and smothered pumpkin, the ordinary plate on meatless days.
 type: main
 meals: [lunch, dinner]
@@ -19,11 +19,11 @@ ingredients:
   - 250 g rice
   - salt
 steps:
-  - fr: Faites revenir oignons, ail, gingembre et thym 5 min dans l’huile.
+  - fr: Faites revenir les oignons, l’ail, le gingembre et le thym 5 min dans l’huile.
     en: Fry the onions, garlic, ginger and thyme in the oil for 5 min.
   - fr: Passez-en la moitié dans une casserole avec les lentilles et quatre fois leur volume d’eau ; cuisez 35 min et salez.
     en: Move half to a saucepan with the lentils and four times their volume of water; cook for 35 min and season.
-  - fr: Pendant ce temps, étouffez le potiron salé 20 min dans l’autre moitié, sans eau, jusqu’à ce qu’il fonde, et faites bouillir le riz 13 min.
-    en: Meanwhile, smother the salted pumpkin in the other half for 20 min, without water, until it melts, and boil the rice for 13 min.
+  - fr: Pendant ce temps, cuisez le potiron salé 20 min à couvert avec l’autre moitié, sans eau, jusqu’à ce qu’il fonde, et faites bouillir le riz 13 min.
+    en: Meanwhile, cook the salted pumpkin, covered, with the other half for 20 min, without water, until it melts, and boil the rice for 13 min.
   - fr: Mouillez le riz de lentilles et posez le giraumon sur le bord.
     en: Moisten the rice with the lentils and put the pumpkin on the side.

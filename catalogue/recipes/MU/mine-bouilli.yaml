@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Saisissez le bœuf 3 min dans l’huile avec l’ail et le gingembre.
     en: Sear the beef in the oil with the garlic and ginger for 3 min.
-  - fr: Ajoutez sauce soja, badiane et eau, et laissez frémir 15 min.
+  - fr: Ajoutez la sauce soja, la badiane et l’eau, et laissez frémir 15 min.
     en: Add the soy sauce, star anise and water, and simmer for 15 min.
-  - fr: Pendant ce temps, pochez nouilles et pak-choï 4 min dans une grande casserole et secouez-les dans une passoire.
+  - fr: Pendant ce temps, pochez les nouilles et le pak-choï 4 min dans une grande casserole et secouez-les dans une passoire.
     en: Meanwhile, boil the noodles and pak choi in a large pan for 4 min and shake them in a colander.
   - fr: Répartissez dans des bols, avec la viande, son jus et les oignons verts ciselés.
     en: Divide between bowls, with the meat, its juices and the chopped spring onions.

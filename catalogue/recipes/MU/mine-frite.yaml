@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: crown, base: noodles caramel, toppings: [meat beige, carrot, cabbage], finish: herbs}
 ingredients:
   - 300 g egg_noodles
@@ -24,7 +24,7 @@ steps:
     en: Boil the noodles for 3 min and rinse them. Mix the garlic and vinegar with a little water.
   - fr: Dans un wok avec un peu d’huile, faites une omelette fine avec les œufs et coupez-la en rubans.
     en: In a wok with a little of the oil, make a thin omelette from the eggs and cut it into ribbons.
-  - fr: Sautez le poulet 5 min dans le reste d’huile, jusqu’à ce qu’il soit cuit à cœur, puis chou et carotte 2 min.
+  - fr: Faites sauter le poulet 5 min dans le reste d’huile, jusqu’à ce qu’il soit cuit à cœur, puis le chou et la carotte 2 min.
     en: Stir-fry the chicken in the remaining oil for 5 min, until cooked through, then the cabbage and carrot for 2 min.
-  - fr: Ajoutez nouilles et sauce soja et soulevez 3 min à feu maximal. Garnissez d’omelette, d’oignons verts et d’eau d’ail.
+  - fr: Ajoutez les nouilles et la sauce soja et soulevez 3 min à feu maximal. Garnissez d’omelette, d’oignons verts et d’eau d’ail.
     en: Add the noodles and soy sauce and toss on full heat for 3 min. Top with the omelette, spring onions and garlic water.

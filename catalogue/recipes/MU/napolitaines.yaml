@@ -13,7 +13,7 @@ ingredients:
   - 250 g icing_sugar
   - 3 strawberry | pour la couleur | for colour
 steps:
-  - fr: Amalgamez farine et beurre du bout des doigts, sans eau, et mettez 20 min au frais.
+  - fr: Amalgamez la farine et le beurre du bout des doigts, sans eau, et mettez 20 min au frais.
     en: Bring the flour and butter together with your fingertips, without water, and chill for 20 min.
   - fr: Étalez sur 7 mm, découpez des ronds de 4 cm et cuisez 20 min à 160 °C, en les gardant blancs. Laissez refroidir 20 min.
     en: Roll to 7 mm, cut 4 cm rounds and bake at 160 °C for 20 min, keeping them white. Cool for 20 min.

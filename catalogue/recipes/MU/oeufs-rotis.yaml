@@ -15,9 +15,9 @@ ingredients:
   - 3 slice ginger
   - 200 ml water
 steps:
-  - fr: Faites cuire les œufs 8 min, refroidissez-les et écalez-les sans les blesser.
+  - fr: Faites cuire les œufs 8 min, refroidissez-les et écalez-les sans abîmer le blanc.
     en: Boil the eggs for 8 min, cool and shell them without nicking the whites.
-  - fr: Portez à frémissement sauce soja, sucre roux, badiane, gingembre et eau dans une petite casserole.
+  - fr: Portez à frémissement la sauce soja, le sucre roux, la badiane, le gingembre et l’eau dans une petite casserole.
     en: Bring the soy sauce, brown sugar, star anise, ginger and water to a simmer in a small pan.
   - fr: Roulez-y les œufs 20 min, jusqu’à ce qu’ils soient acajou, puis coupez-les.
     en: Roll the eggs in it for 20 min, until mahogany, then cut them up.

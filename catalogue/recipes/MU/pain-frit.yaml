@@ -18,7 +18,7 @@ ingredients:
   - 400 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Fouettez farine de pois chiche, levure chimique, curcuma, sel et eau, puis ajoutez les oignons verts.
+  - fr: Fouettez la farine de pois chiche, la levure chimique, le curcuma, du sel et l’eau, puis ajoutez les oignons verts.
     en: Whisk the chickpea flour, baking powder, turmeric, salt and water, then add the spring onions.
   - fr: Enrobez-en les tranches de baguette sans les laisser tremper.
     en: Coat the baguette slices in it without letting them soak.

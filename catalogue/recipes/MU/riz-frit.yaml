@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: crown, base: rice tan, toppings: [prawn, peas, carrot, tomato]}
 ingredients:
   - 280 g basmati_rice
@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Cuisez le riz 9 min à l’eau, égouttez-le ferme et étalez-le pour qu’il sèche.
     en: Boil the rice for 9 min, drain while firm and spread it out to dry.
-  - fr: Pendant ce temps, hachez tomates et piment avec un peu d’oignon vert pour le chatini.
+  - fr: Pendant ce temps, hachez les tomates et le piment avec un peu d’oignon vert pour le chatini.
     en: Meanwhile, chop the tomatoes and chilli with a little of the spring onion for the relish.
-  - fr: Sautez carotte, petits pois et crevettes 5 min dans l’huile, poussez-les de côté et brouillez les œufs.
+  - fr: Faites sauter la carotte, les petits pois et les crevettes 5 min dans l’huile, poussez-les de côté et brouillez les œufs.
     en: Stir-fry the carrot, peas and prawns in the oil for 5 min, push aside and scramble the eggs.
-  - fr: Ajoutez riz, sauce soja et reste d’oignons verts, et faites sauter 4 min, jusqu’à ce que les grains crépitent.
+  - fr: Ajoutez le riz, la sauce soja et le reste d’oignons verts, et faites sauter 4 min, jusqu’à ce que les grains crépitent.
     en: Add the rice, soy sauce and remaining spring onions, and toss for 4 min, until the grains crackle.

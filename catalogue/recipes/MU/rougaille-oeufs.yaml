@@ -20,7 +20,7 @@ ingredients:
   - 4 bread_roll
   - salt
 steps:
-  - fr: Faites grésiller oignon, gingembre, piment et thym 3 min dans l’huile.
+  - fr: Faites grésiller l’oignon, le gingembre, le piment et le thym 3 min dans l’huile.
     en: Sizzle the onion, ginger, chilli and thyme in the oil for 3 min.
   - fr: Ajoutez les tomates salées et couvrez 10 min, jusqu’à ce qu’elles soient défaites.
     en: Add the salted tomatoes and cover for 10 min, until broken down.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 55
 art: {vessel: calabash, plating: beside, base: rice, sauce: minced red, toppings: [chilli green], finish: herbs}
 ingredients:
-  - 220 g salt_cod
+  - 220 g salt_cod | à défaut de snoek salé | in place of salted snoek
   - 5 tomato | hachées | chopped
   - 2 onion | émincés | sliced
   - 3 clove garlic | écrasées | crushed
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites bouillir la morue 10 min, deux fois, en changeant l’eau. Émiettez-la sans peau ni arêtes.
     en: Boil the salt cod for 10 min, twice, changing the water. Flake it free of skin and bones.
-  - fr: Faites-la croustiller 5 min dans l’huile, puis ajoutez oignons, ail, gingembre, piments et thym pour 4 min.
+  - fr: Faites-la croustiller 5 min dans l’huile, puis ajoutez les oignons, l’ail, le gingembre, les piments et le thym pour 4 min.
     en: Crisp it in the oil for 5 min, then add the onions, garlic, ginger, chillies and thyme for 4 min.
   - fr: Mettez les tomates et laissez-les confire 15 min, presque à sec.
     en: Put in the tomatoes and let them cook down for 15 min, until nearly dry.

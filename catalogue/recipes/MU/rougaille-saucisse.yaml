@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [sausage], finish: herbs}
 ingredients:
   - 5 pork_sausage
@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Mettez le riz sur le feu avec deux fois son volume d’eau salée et laissez-le 18 min à couvert.
     en: Put the rice on with twice its volume of salted water and leave it covered for 18 min.
-  - fr: Pendant ce temps, dorez les saucisses 7 min dans l’huile, tranchez-les en biais et remettez-les avec oignon, ail et gingembre pour 3 min.
+  - fr: Pendant ce temps, dorez les saucisses 7 min dans l’huile, tranchez-les en biais et remettez-les avec l’oignon, l’ail et le gingembre pour 3 min.
     en: Meanwhile, brown the sausages in the oil for 7 min, slice on the slant and return with the onion, garlic and ginger for 3 min.
-  - fr: Ajoutez tomates, thym et piment, et écrasez 10 min à feu vif, jusqu’à une sauce serrée.
-    en: Add the tomatoes, thyme and chilli, and crush over high heat for 10 min, until the sauce is tight.
-  - fr: Servez la rougaille à cheval sur le riz.
-    en: Serve the rougaille half over the rice.
+  - fr: Ajoutez les tomates, le thym et le piment, et cuisez 10 min à feu vif en écrasant les tomates, jusqu’à ce que la sauce soit épaisse et les saucisses cuites à cœur.
+    en: Add the tomatoes, thyme and chilli, and cook over high heat for 10 min, crushing the tomatoes, until the sauce is thick and the sausages are cooked through.
+  - fr: Servez la rougaille sur le riz.
+    en: Serve the rougaille over the rice.

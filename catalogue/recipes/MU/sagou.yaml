@@ -17,9 +17,9 @@ ingredients:
   - 30 g raisins
   - 20 g almonds | effilées | flaked
 steps:
-  - fr: Remuez les perles de tapioca 2 min dans le ghee, ajoutez eau et cardamome et cuisez 18 min, jusqu’à ce qu’elles soient translucides.
+  - fr: Remuez les perles de tapioca 2 min dans le ghee, ajoutez l’eau et la cardamome et cuisez 18 min, jusqu’à ce qu’elles soient translucides.
     en: Stir the tapioca pearls in the ghee for 2 min, add the water and cardamom and cook for 18 min, until translucent.
-  - fr: Versez lait, sucre et raisins secs et laissez frémir 8 min.
+  - fr: Versez le lait, le sucre et les raisins secs et laissez frémir 8 min.
     en: Add the milk, sugar and raisins and simmer for 8 min.
   - fr: Servez encore coulant, sous les amandes.
     en: Serve while still pourable, under the almonds.

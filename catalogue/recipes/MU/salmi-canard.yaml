@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Faites fondre la peau du canard salé 15 min dans une cocotte sèche et videz presque toute la graisse.
     en: Render the skin of the salted duck in a dry pot for 15 min and pour off nearly all the fat.
-  - fr: Ajoutez oignons, ail, gingembre, cannelle, girofle et thym pour 5 min.
+  - fr: Ajoutez les oignons, l’ail, le gingembre, la cannelle, le girofle et le thym pour 5 min.
     en: Add the onions, garlic, ginger, cinnamon, cloves and thyme for 5 min.
   - fr: Mouillez du vin rouge, ajoutez les tomates et couvrez 1 h 20, jusqu’à ce que la chair soit cuite et quitte l’os.
     en: Pour in the red wine, add the tomatoes and cover for 1 h 20, until the meat is cooked through and leaves the bone.

@@ -15,7 +15,7 @@ ingredients:
   - 160 g butter
   - 4 tbsp milk
 steps:
-  - fr: Sablez farine et beurre, liez avec les trois quarts du lait et mettez au réfrigérateur.
+  - fr: Sablez la farine et le beurre, liez avec les trois quarts du lait et mettez au réfrigérateur.
     en: Rub together the flour and butter, bind with three quarters of the milk and refrigerate.
   - fr: Cuisez les bananes écrasées avec le sucre roux 25 min, jusqu’à une pâte rousse. Ajoutez la vanille et laissez refroidir 20 min.
     en: Cook the mashed bananas with the brown sugar for 25 min, to a russet paste. Add the vanilla and cool for 20 min.

@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Salez le thon et faites-le dorer 6 min dans l’huile. Retirez-le.
     en: Salt the tuna and brown it in the oil for 6 min. Lift it out.
-  - fr: Écrasez graines de moutarde, ail et gingembre. Chauffez-les 1 min à feu doux dans la même huile avec le curcuma, sans plus, sinon ils deviennent amers.
+  - fr: Écrasez les graines de moutarde, l’ail et le gingembre. Chauffez-les 1 min à feu doux dans la même huile avec le curcuma, sans plus, sinon ils deviennent amers.
     en: Crush the mustard seeds, garlic and ginger. Warm them in the same oil with the turmeric for 1 min on low heat, no more, or they turn bitter.
-  - fr: Ajoutez oignons et piments 2 min, pour qu’ils restent croquants, puis le vinaigre et le poisson hors du feu.
+  - fr: Ajoutez les oignons et les piments 2 min, pour qu’ils restent croquants, puis le vinaigre et le poisson hors du feu.
     en: Add the onions and chillies for 2 min, so that they stay crunchy, then the vinegar and fish off the heat.
   - fr: Laissez les saveurs se fondre 30 min et servez dans la baguette.
     en: Let the flavours merge for 30 min and serve in the baguette.
