@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: clear green, toppings: [leaves, fish_steak]}
 ingredients:
   - 200 g moringa_leaves
@@ -20,9 +20,9 @@ ingredients:
   - 300 g rice
   - salt
 steps:
-  - fr: Lancez le riz pour 18 min, à couvert, dans deux fois son volume d’eau.
-    en: Start the rice for 18 min, covered, in twice its volume of water.
-  - fr: Pendant ce temps, salez le thazard et faites-le bien dorer 6 min dans l’huile. Ajoutez oignon, ail, gingembre et tomate, puis l’eau mesurée, et laissez bouillir 7 min.
+  - fr: Faites cuire le riz 18 min à feu doux, à couvert, dans deux fois son volume d’eau.
+    en: Cook the rice over low heat for 18 min, covered, in twice its volume of water.
+  - fr: Pendant ce temps, salez le thazard et faites-le bien dorer 6 min dans l’huile. Ajoutez l’oignon, l’ail, le gingembre et la tomate, puis l’eau mesurée, et laissez bouillir 7 min.
     en: Meanwhile, salt the kingfish and brown it well in the oil for 6 min. Add the onion, garlic, ginger and tomato, then the measured water, and boil for 7 min.
   - fr: Jetez-y les feuilles de moringa sans leurs tiges et cuisez 5 min à découvert pour qu’elles restent vertes. Servez sur le riz.
     en: Throw in the moringa leaves without their stalks and cook, uncovered, for 5 min so that they stay green. Serve over the rice.

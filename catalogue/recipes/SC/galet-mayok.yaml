@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 60
+minutes: 80
 art: {vessel: basket, plating: pile, toppings: [round_pancake cream, butter]}
 ingredients:
   - 750 g cassava | doux uniquement | sweet variety only

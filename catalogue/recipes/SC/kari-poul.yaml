@@ -25,7 +25,7 @@ ingredients:
 steps:
   - fr: Roulez le poulet dans le curcuma et du sel, et dorez-le 8 min dans l’huile.
     en: Roll the chicken in the turmeric and salt, and brown it in the oil for 8 min.
-  - fr: Ajoutez oignon, ail, gingembre, garam masala, thym et cannelle, et remuez 4 min.
+  - fr: Ajoutez l’oignon, l’ail, le gingembre, le garam masala, le thym et la cannelle, et remuez 4 min.
     en: Add the onion, garlic, ginger, garam masala, thyme and cinnamon, and stir for 4 min.
   - fr: Mettez les pommes de terre, le lait de coco et de l’eau à mi-hauteur. Laissez frémir 30 min, jusqu’à ce que le jus du poulet soit clair.
     en: Put in the potatoes, coconut milk and water to come halfway up. Simmer for 30 min, until the chicken juices run clear.

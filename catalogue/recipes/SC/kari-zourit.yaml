@@ -25,9 +25,9 @@ ingredients:
 steps:
   - fr: Faites frémir le poulpe 55 min dans de l’eau, jusqu’à ce qu’une fourchette entre dans le haut des bras. Coupez-le en tronçons.
     en: Simmer the octopus in water for 55 min, until a fork enters the top of the arms. Cut it into lengths.
-  - fr: Faites revenir oignon, ail et gingembre 5 min dans l’huile, puis le curry, la cannelle et les feuilles de curry 1 min.
+  - fr: Faites revenir l’oignon, l’ail et le gingembre 5 min dans l’huile, puis le curry, la cannelle et les feuilles de curry 1 min.
     en: Fry the onion, garlic and ginger in the oil for 5 min, then the curry powder, cinnamon and curry leaves for 1 min.
-  - fr: Ajoutez poulpe, aubergine et lait de coco. Laissez mijoter 25 min, le temps que l’aubergine fonde dans la sauce, et salez.
+  - fr: Ajoutez le poulpe, l’aubergine et le lait de coco. Laissez mijoter 25 min, le temps que l’aubergine fonde dans la sauce, et salez.
     en: Add the octopus, aubergine and coconut milk. Simmer for 25 min, while the aubergine melts into the sauce, and season.
   - fr: Pendant ce temps, cuisez le riz 12 min à grande eau, égouttez-le et laissez-le sécher à couvert avant de le servir avec le cari.
     en: Meanwhile, boil the rice in plenty of water for 12 min, drain and let it dry under a lid before serving with the curry.

@@ -1,8 +1,8 @@
 title: {fr: Kat-kat banann, en: Kat-kat banann}
 aliases: [katkat de banane]
 summary:
-  fr: Bananes vertes et maquereau cuits en couches dans le coco au gingembre, un vieux plat de Praslin et de La Digue.
-  en: Green bananas and mackerel cooked in layers in gingery coconut, an old dish of Praslin and La Digue.
+  fr: Bananes vertes et maquereau cuits en couches dans le coco au gingembre, un vieux plat familial des îles.
+  en: Green bananas and mackerel cooked in layers in gingery coconut, an old family dish of the islands.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -20,7 +20,7 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Pilez ail, gingembre, piments, oignon et tomate avec l’huile, du sel et le jus de la moitié des citrons verts.
+  - fr: Pilez l’ail, le gingembre, les piments, l’oignon et la tomate avec l’huile, du sel et le jus de la moitié des citrons verts.
     en: Pound the garlic, ginger, chillies, onion and tomato with the oil, salt and the juice of half the limes.
   - fr: Entaillez le vivaneau jusqu’à l’arête, enfoncez la pâte dans les fentes et laissez-le 20 min au frais.
     en: Slash the snapper to the bone, push the paste into the cuts and chill for 20 min.

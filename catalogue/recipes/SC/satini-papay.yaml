@@ -6,7 +6,7 @@ summary:
 type: side
 servings: 4
 minutes: 25
-art: {vessel: bowl, plating: pool, base: salad light_green, toppings: [chilli, lime]}
+art: {vessel: bowl, plating: pool, base: noodles light_green, toppings: [chilli, lime]}
 ingredients:
   - 500 g green_papaya
   - 1 onion | émincé fin | thinly sliced

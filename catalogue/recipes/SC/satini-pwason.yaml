@@ -1,12 +1,12 @@
 title: {fr: Satini pwason, en: Fish satini}
 aliases: [chatini de poisson, satini reken]
 summary:
-  fr: Poisson émietté sauté au curcuma et au citron vert, cuisiné à midi comme le traditionnel satini de requin.
-  en: Flaked fish fried with turmeric and lime, cooked for lunch in the manner of the traditional shark satini.
+  fr: Poisson émietté sauté au curcuma et au citron vert, pour le déjeuner ; un poisson blanc remplace ici le requin traditionnel.
+  en: Flaked fish fried with turmeric and lime, for lunch; white fish stands in for the traditional shark here.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: minced yellow, toppings: [lime, chilli]}
 ingredients:
   - 600 g white_fish_fillet
@@ -23,5 +23,5 @@ steps:
     en: Cover the rice with water to a finger above the grain and let it cook for 17 min with the lid on.
   - fr: Pendant ce temps, pochez le poisson 7 min, rafraîchissez-le, pressez-le fortement et réduisez-le en miettes. Arrosez du jus des citrons verts.
     en: Meanwhile, poach the fish for 7 min, cool it, squeeze it hard and rub into crumbs. Sprinkle with the lime juice.
-  - fr: Faites revenir oignons, ail, piments et curcuma 4 min dans l’huile. Ajoutez le poisson, salez et faites sauter 5 min, jusqu’à ce qu’il soit sec et bien jaune. Servez avec le riz.
+  - fr: Faites revenir les oignons, l’ail, les piments et le curcuma 4 min dans l’huile. Ajoutez le poisson, salez et faites sauter 5 min, jusqu’à ce qu’il soit sec et bien jaune. Servez avec le riz.
     en: Fry the onions, garlic, chillies and turmeric in the oil for 4 min. Add the fish, season and toss for 5 min, until dry and bright yellow. Serve with the rice.
