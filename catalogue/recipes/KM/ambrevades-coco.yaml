@@ -22,7 +22,7 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Dans une eau neuve, faites bouillir fort les pois d’Angole 10 min, puis doucement 45 min. Égouttez-les quand ils s’écrasent.
+  - fr: Dans une eau renouvelée, faites bouillir fort les pois d’Angole 10 min, puis doucement 45 min. Égouttez-les quand ils s’écrasent.
     en: In fresh water, boil the pigeon peas hard for 10 min, then gently for 45 min. Drain when they crush easily.
   - fr: Remettez-les sur le feu avec l’oignon, la tomate, la cardamome, le curcuma, le lait de coco et du sel. Remuez de temps en temps pendant 20 min.
     en: Return them to the heat with the onion, tomato, cardamom, turmeric, coconut milk and salt. Stir now and then for 20 min.

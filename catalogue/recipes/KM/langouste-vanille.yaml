@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Mettez le riz à cuire 18 min à couvert dans une fois et demie son volume d’eau salée.
     en: Put the rice on to cook, covered, for 18 min in one and a half times its volume of salted water.
-  - fr: Pendant ce temps, fondez les échalotes 5 min dans la moitié du beurre. Ajoutez la crème, la gousse de vanille fendue et ses graines, et laissez frémir 8 min.
+  - fr: Pendant ce temps, faites fondre les échalotes 5 min dans la moitié du beurre. Ajoutez la crème, la gousse de vanille fendue et ses graines, et laissez frémir 8 min.
     en: Meanwhile, soften the shallots in half the butter for 5 min. Add the cream, the split vanilla pod and its seeds, and simmer for 8 min.
   - fr: Ôtez le boyau des langoustes, tartinez la chair du beurre restant et passez-les 10 min sous le gril, jusqu’à ce qu’elle soit blanche et opaque.
     en: Devein the lobsters, spread the flesh with the remaining butter and grill for 10 min, until white and opaque.
-  - fr: Avivez la sauce d’un peu de citron vert, nappez-en les langoustes et servez avec le riz.
+  - fr: Relevez la sauce d’un peu de citron vert, nappez-en les langoustes et servez avec le riz.
     en: Brighten the sauce with a little lime, spoon it over the lobsters and serve with the rice.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Écrasez l’ail et le gingembre avec le curcuma, du sel, l’huile et la moitié du jus des citrons verts. Laissez-y les ailes de poulet 30 min.
     en: Crush the garlic and ginger with the turmeric, salt, oil and half the lime juice. Leave the chicken wings in it for 30 min.
-  - fr: Pendant ce temps, pilez tomates et piments avec le reste du jus, et épluchez les bananes vertes.
+  - fr: Pendant ce temps, pilez les tomates et les piments avec le reste du jus, et épluchez les bananes vertes.
     en: Meanwhile, pound the tomatoes and chillies with the remaining juice, and peel the green bananas.
-  - fr: Grillez ailes et bananes 28 min sur des braises modérées en les tournant, jusqu’à ce que le jus du poulet soit clair et les bananes tendres.
+  - fr: Grillez les ailes et les bananes 28 min sur des braises modérées en les tournant, jusqu’à ce que le jus du poulet soit clair et les bananes tendres.
     en: Grill the wings and bananas over moderate embers for 28 min, turning, until the chicken juices run clear and the bananas are tender.
   - fr: Mangez avec les doigts, en trempant dans la sauce.
     en: Eat with your fingers, dipping into the sauce.

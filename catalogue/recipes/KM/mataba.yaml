@@ -25,5 +25,5 @@ steps:
     en: Add the coconut milk, tuna and salt. Simmer for 40 min, breaking up the fish, until the leaves are rich and smooth.
   - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à l’étouffée, sous une phalange d’eau.
     en: Meanwhile, wash the rice and cook it, tightly covered, for 18 min under a knuckle’s depth of water.
-  - fr: Servez une grosse louche de mataba contre chaque portion de riz.
-    en: Serve a big ladle of mataba against each helping of rice.
+  - fr: Servez une grosse louche de mataba à côté de chaque portion de riz.
+    en: Serve a big ladle of mataba beside each helping of rice.

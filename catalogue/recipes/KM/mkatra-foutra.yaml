@@ -17,7 +17,7 @@ ingredients:
   - 20 g butter
   - 1 tsp salt
 steps:
-  - fr: Battez à la main farine, levure, sel, œuf et lait de coco 8 min, pour une pâte trop molle pour être roulée. Laissez lever 1 h.
+  - fr: Battez à la main la farine, la levure, le sel, l’œuf et le lait de coco 8 min, pour une pâte trop molle pour être roulée. Laissez lever 1 h.
     en: Beat the flour, yeast, salt, egg and coconut milk by hand for 8 min, to a dough too soft to roll. Let it rise for 1 h.
   - fr: Aspergez d’eau une poêle de fonte chaude, étalez-y une poignée de pâte avec une cuillère mouillée et semez du sésame.
     en: Flick water on a hot cast-iron pan, spread a handful of dough in it with a wet spoon and sprinkle with sesame.
