@@ -22,7 +22,7 @@ ingredients:
   - 250 g round_bread
   - salt
 steps:
-  - fr: Attendrissez l’oignon 5 min dans l’huile. Ajoutez tomates, ail, paprika et curcuma et laissez réduire 5 min.
+  - fr: Faites fondre l’oignon 5 min dans l’huile. Ajoutez tomates, ail, paprika et curcuma et laissez réduire 5 min.
     en: Soften the onion in the oil for 5 min. Add the tomatoes, garlic, paprika and turmeric and cook down for 5 min.
   - fr: Versez les lentilles triées et rincées, puis l’eau. Faites bouillir, couvrez et cuisez 30 min à feu moyen.
     en: Tip in the picked and rinsed lentils, then the water. Bring to the boil, cover and cook over medium heat for 30 min.

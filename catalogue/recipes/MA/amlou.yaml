@@ -1,8 +1,8 @@
 title: {fr: Amlou, en: Amlou}
 aliases: [amlu, pâte d’amandes à l’argan]
 summary:
-  fr: Pâte coulante d’amandes grillées, d’huile d’argan et de miel, où le Souss trempe son pain du matin.
-  en: A runny paste of roasted almonds, argan oil and honey, into which the Souss dips its morning bread.
+  fr: Pâte coulante du Souss aux amandes grillées, à l’huile d’argan et au miel, où l’on trempe le pain du matin.
+  en: A runny paste of roasted almonds, argan oil and honey from the Souss, for dipping the morning bread.
 type: breakfast
 meals: [breakfast]
 servings: 6
@@ -20,4 +20,4 @@ steps:
   - fr: Broyez-les 6 min au robot avec le sel, en raclant les parois, jusqu’à une pâte luisante.
     en: Grind them with the salt in a processor for 6 min, scraping the sides, to a glossy paste.
   - fr: Incorporez à la cuillère l’huile d’argan, puis le miel. Servez dans une coupelle, avec le pain.
-    en: Spoon in the argan oil, then the honey. Serve in a saucer with the bread.
+    en: Stir in the argan oil with a spoon, then the honey. Serve in a saucer with the bread.

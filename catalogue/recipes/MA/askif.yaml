@@ -1,8 +1,8 @@
 title: {fr: Askif, en: Askif}
 aliases: [azkkif, soupe de maïs de l’Atlas]
 summary:
-  fr: Soupe fluide de farine de maïs au thym, avalée à l’aube dans l’Atlas avant de partir aux champs.
-  en: A thin maize flour soup with thyme, swallowed at dawn in the Atlas before leaving for the fields.
+  fr: Soupe amazighe de farine de maïs, fluide et parfumée au thym, bue tôt le matin avec des figues sèches.
+  en: A thin Amazigh soup of maize flour and thyme, drunk early in the morning with dried figs.
 type: breakfast
 meals: [breakfast]
 servings: 4

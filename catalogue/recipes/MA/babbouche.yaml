@@ -21,9 +21,9 @@ ingredients:
   - salt
 steps:
   - fr: Brassez les escargots avec le vinaigre et du sel, puis rincez-les jusqu’à ce qu’ils ne moussent plus. Jetez ceux qui sont morts ou cassés.
-    en: Churn the snails with the vinegar and salt, then rinse until they stop foaming. Discard any dead or broken ones.
+    en: Rub the snails with the vinegar and salt, then rinse until they stop foaming. Discard any dead or broken ones.
   - fr: Faites-les bouillir 10 min dans une première eau et égouttez.
-    en: Boil them for 10 min in a first lot of water and drain.
+    en: Boil them for 10 min in plain water and drain.
   - fr: Nouez dans un linge l’anis, le carvi, le thym, la menthe, les piments et le zeste d’orange. Mettez-le dans l’eau mesurée avec le ras el-hanout et les escargots.
     en: Tie the aniseed, caraway, thyme, mint, chillies and orange peel in a cloth. Put it in the measured water with the ras el hanout and snails.
   - fr: Laissez frémir 1 h 30 et salez. Tirez la chair avec une pique, puis buvez le bouillon.

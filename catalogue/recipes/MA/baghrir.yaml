@@ -6,8 +6,8 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 60
-art: {vessel: plate, plating: pile, toppings: [round_pancake cream, butter], finish: syrup}
+minutes: 75
+art: {vessel: clay, plating: pile, toppings: [round_pancake cream, butter], finish: syrup}
 ingredients:
   - 300 g fine_semolina
   - 70 g wheat_flour
@@ -22,7 +22,7 @@ steps:
     en: Blend the semolina, flour, yeast, salt and water for 2 min. Add the baking powder and blend briefly again.
   - fr: Couvrez et attendez 25 min que la surface mousse.
     en: Cover and wait 25 min for the surface to froth.
-  - fr: Versez une petite louche dans une poêle antiadhésive sèche, à feu moyen. Cuisez 2 min sans retourner, jusqu’à ce que le dessus soit criblé et mat.
-    en: Pour a small ladleful into a dry non-stick pan over medium heat. Cook for 2 min without turning, until the top is riddled and matt.
+  - fr: Versez une petite louche dans une poêle antiadhésive sèche, à feu moyen. Cuisez 2 min sans retourner, jusqu’à ce que le dessus soit mat et criblé de trous.
+    en: Pour a small ladleful into a dry non-stick pan over medium heat. Cook for 2 min without turning, until the top is matt and full of holes.
   - fr: Étalez les crêpes sur un linge sans les empiler, puis arrosez-les du beurre fondu avec le miel.
     en: Lay the pancakes on a cloth without stacking, then pour over the butter melted with the honey.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pool, sauce: smooth rust, toppings: [potato, olive], finish: herbs}
 ingredients:
   - 1 kg potato | en petits cubes | in small cubes
@@ -22,8 +22,8 @@ ingredients:
   - 250 g round_bread
   - salt
 steps:
-  - fr: Réveillez l’ail, le paprika et le cumin 1 min dans l’huile tiède, puis ajoutez la tomate.
-    en: Wake up the garlic, paprika and cumin in the warm oil for 1 min, then add the tomato.
+  - fr: Faites revenir l’ail, le paprika et le cumin 1 min dans l’huile tiède, puis ajoutez la tomate.
+    en: Gently fry the garlic, paprika and cumin in the warm oil for 1 min, then add the tomato.
   - fr: Enrobez-en les pommes de terre, salez, versez l’eau et couvrez 14 min à bon feu.
     en: Coat the potatoes in it, season, pour in the water and cover for 14 min over a good heat.
   - fr: Quand elles sont tendres, ajoutez les olives et la coriandre et laissez la sauce épaissir 4 min.

@@ -6,10 +6,10 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
-art: {vessel: plate, plating: pile, toppings: [turnover cream, pepper red, leaves]}
+minutes: 30
+art: {vessel: clay, plating: pile, toppings: [turnover cream, pepper red, leaves]}
 ingredients:
-  - 360 g pita | petits batbouts | small batbout
+  - 360 g pita | à défaut de petits batbouts | standing in for small batbout
   - 400 g chicken_breast | en petits dés | finely diced
   - 1 onion | haché | chopped
   - 1 red_pepper | en dés | diced

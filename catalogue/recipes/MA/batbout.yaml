@@ -21,7 +21,7 @@ steps:
     en: Work the flour, semolina, yeast, salt and water for 10 min, until the dough no longer sticks.
   - fr: Abaissez-la à l’épaisseur d’un crayon, découpez des ronds avec un bol et laissez-les lever 50 min entre deux linges.
     en: Roll it pencil-thick, cut rounds with a bowl and let them rise between two cloths for 50 min.
-  - fr: Posez-les dans une poêle sèche bien chaude et retournez-les dès les premières cloques. Cuisez 5 min en tout, en tournant, jusqu’à ce qu’ils ballonnent.
+  - fr: Posez-les dans une poêle sèche bien chaude et retournez-les dès les premières cloques. Cuisez 5 min en tout, en tournant, jusqu’à ce qu’ils gonflent comme des ballons.
     en: Put them in a hot dry pan and flip at the first blisters. Cook for 5 min in all, turning, until they balloon.
   - fr: Ouvrez-les tièdes et glissez-y le beurre et le miel.
     en: Open them while warm and slip in the butter and honey.

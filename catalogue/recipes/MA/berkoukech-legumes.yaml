@@ -1,12 +1,12 @@
 title: {fr: Berkoukech aux légumes, en: Berkoukech with vegetables}
 aliases: [berkoukes d’Oujda, aïch]
 summary:
-  fr: Gros grains de semoule cuits dans un bouillon de légumes au fenugrec, pour les soirs froids de l’Oriental.
-  en: Large semolina pearls cooked in a vegetable broth with fenugreek, for cold evenings in eastern Morocco.
+  fr: Gros grains de semoule dans un bouillon de légumes au fenugrec, la version sans viande d’un plat d’hiver de l’Oriental.
+  en: Large semolina pearls in a vegetable broth with fenugreek, the meatless version of a winter dish from eastern Morocco.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: bowl, plating: pool, sauce: beans orange, toppings: [carrot, beans green], finish: herbs}
 ingredients:
   - 300 g berkoukes
@@ -28,6 +28,6 @@ steps:
   - fr: Ajoutez tomates, fèves, eau et sel, et laissez bouillir 18 min.
     en: Add the tomatoes, broad beans, water and salt, and boil for 18 min.
   - fr: "Versez le berkoukes en pluie et cuisez 18 min en remuant souvent : les grains doivent être gonflés et baigner encore un peu."
-    en: Rain in the berkoukes and cook for 18 min, stirring often; the pearls should be swollen and still a little soupy.
+    en: Sprinkle in the berkoukes and cook for 18 min, stirring often; the pearls should be swollen and still a little soupy.
   - fr: Incorporez le smen et la coriandre hors du feu et servez à la cuillère.
     en: Stir in the smen and coriander off the heat and serve with spoons.

@@ -14,7 +14,7 @@ ingredients:
   - 1 clove garlic | écrasé | crushed
   - 1 tsp cumin
   - 0.5 tsp paprika
-  - 1 tbsp olive_oil
+  - 2 tbsp olive_oil
   - 320 g round_bread
   - salt
 steps:

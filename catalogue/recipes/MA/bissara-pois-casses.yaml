@@ -2,7 +2,7 @@ title: {fr: Bissara de pois cassés, en: Split pea bissara}
 aliases: [bissara d jelbana, talkhcha]
 summary:
   fr: La bissara verte et douce, servie épaisse avec de l’oignon cru pour un déjeuner d’hiver.
-  en: The sweet green bissara, served thick with raw onion for a winter lunch.
+  en: The mild green bissara, served thick with raw onion for a winter lunch.
 type: soup
 meals: [lunch, dinner]
 servings: 4

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: board, plating: pile, toppings: [sandwich, egg, olive, tomato]}
 ingredients:
   - 1.5 baguette

@@ -5,8 +5,8 @@ summary:
   en: Paired biscuits dipped in apricot and rolled in coconut, the Eid treat of every childhood.
 type: dessert
 servings: 10
-minutes: 60
-art: {vessel: enamel, plating: pile, toppings: [fritter cream, coconut], finish: sugar}
+minutes: 80
+art: {vessel: clay, plating: pile, toppings: [fritter cream, coconut], finish: sugar}
 ingredients:
   - 320 g wheat_flour
   - 2 egg
@@ -20,8 +20,8 @@ steps:
   - fr: Mélangez œufs, sucre et huile, puis ajoutez la levure chimique et la farine jusqu’à une pâte tendre.
     en: Mix the eggs, sugar and oil, then add the baking powder and flour to make a soft dough.
   - fr: Posez des billes de pâte sur une plaque et cuisez-les 12 min à 180 °C ; seul le dessous doit colorer.
-    en: Put marbles of dough on a tray and bake at 180 °C for 12 min; only the undersides should colour.
+    en: Put marble-sized balls of dough on a tray and bake at 180 °C for 12 min; only the undersides should colour.
   - fr: Collez-les dos à dos avec un peu de confiture. Chauffez le reste 3 min avec la fleur d’oranger.
     en: Stick them back to back with a little jam. Warm the rest with the orange blossom water for 3 min.
   - fr: Baignez-y les boules, égouttez-les et roulez-les dans la noix de coco.
-    en: Bathe the balls in it, drain and roll in the coconut.
+    en: Dip the balls in it, drain and roll in the coconut.

@@ -19,9 +19,9 @@ ingredients:
   - salt
 steps:
   - fr: Raidissez le foie 2 min par face sur des braises ou un gril très chaud, puis taillez-le en cubes.
-    en: Firm up the liver for 2 min a side over embers or a very hot griddle, then cut it into cubes.
-  - fr: Assaisonnez de paprika, de sel et de la moitié du cumin. Découpez la graisse de mouton en rubans et enroulez-en chaque cube.
-    en: Season with the paprika, salt and half the cumin. Cut the lamb fat into ribbons and wind one around each cube.
+    en: Sear the liver for 2 min a side over embers or a very hot griddle, then cut it into cubes.
+  - fr: Assaisonnez de paprika, de sel et de la moitié du cumin. Découpez la crépine (graisse de mouton) en rubans et enroulez-en chaque cube.
+    en: Season with the paprika, salt and half the cumin. Cut the caul (lamb fat) into ribbons and wind one around each cube.
   - fr: Embrochez et grillez 8 min en tournant, à l’écart des flammes, jusqu’à ce que la crépine soit dorée et le foie cuit.
     en: Thread on skewers and grill for 8 min, turning and keeping clear of flames, until the caul is golden and the liver cooked.
   - fr: Faites glisser les morceaux dans le pain ouvert et poudrez du reste de cumin et de piment.

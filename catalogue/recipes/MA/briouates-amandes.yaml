@@ -5,7 +5,7 @@ summary:
   en: Little triangles of almond paste, fried and plunged in honey, for Ramadan and weddings.
 type: dessert
 servings: 10
-minutes: 80
+minutes: 110
 art: {vessel: plate, plating: pile, toppings: [triangle caramel], finish: syrup}
 ingredients:
   - 10 brick_pastry

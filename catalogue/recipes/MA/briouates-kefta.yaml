@@ -5,7 +5,7 @@ summary:
   en: Fried triangles of mince and cinnamon, essential on the Ramadan table.
 type: starter
 servings: 6
-minutes: 55
+minutes: 65
 art: {vessel: plate, plating: pile, toppings: [triangle gold, lime yellow]}
 ingredients:
   - 8 brick_pastry

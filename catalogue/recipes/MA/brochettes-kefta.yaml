@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer brown, tomato, onion]}
 ingredients:
   - 550 g minced_beef

@@ -1,12 +1,12 @@
-title: {fr: Brochettes de thon à la tangéroise, en: Tangier tuna skewers}
+title: {fr: Brochettes de thon à la chermoula, en: Chermoula tuna skewers}
 aliases: [pinchitos de poisson, qotban del hout]
 summary:
-  fr: Cubes de thon au persil et au paprika, vite grillés les soirs d’été le long du détroit.
-  en: Cubes of tuna with parsley and paprika, quickly grilled on summer evenings along the Strait.
+  fr: Cubes de thon marinés au persil, à l’ail et au paprika, vite grillés les soirs d’été sur la côte.
+  en: Cubes of tuna marinated in parsley, garlic and paprika, quickly grilled on summer evenings by the coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pile, toppings: [skewer tan, pepper green, lime yellow], finish: herbs}
 ingredients:
   - 600 g fresh_tuna | en gros cubes | in large cubes

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer gold, tomato, lime yellow]}
 ingredients:
   - 600 g chicken_breast | en cubes | cubed

@@ -1,8 +1,8 @@
-title: {fr: Calamars farcis de Tétouan, en: Tetouan stuffed squid}
+title: {fr: Calamars farcis à la marocaine, en: Moroccan stuffed squid}
 aliases: [kalamar maamar]
 summary:
-  fr: Calamars remplis de riz à la chermoula et mijotés dans la tomate, un déjeuner d’été en Méditerranée.
-  en: Squid filled with chermoula rice and simmered in tomato, a summer lunch on the Mediterranean.
+  fr: Calamars remplis de riz à la chermoula et mijotés dans la tomate, un déjeuner d’été des villes côtières.
+  en: Squid filled with chermoula rice and simmered in tomato, a summer lunch in coastal towns.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Blanchissez le riz 10 min. Hachez les tentacules et faites-les sauter 3 min dans un tiers de l’huile avec la moitié de l’ail.
     en: Parboil the rice for 10 min. Chop the tentacles and fry them for 3 min in a third of the oil with half the garlic.
-  - fr: Réunissez-les avec la coriandre, le cumin et le citron confit. Remplissez les calamars aux deux tiers et fermez-les d’une pique.
-    en: Combine them with the coriander, cumin and preserved lemon. Fill the squid two thirds full and close each with a cocktail stick.
+  - fr: Mélangez riz et tentacules avec la coriandre, le cumin et le citron confit. Remplissez les calamars aux deux tiers et fermez-les d’une pique.
+    en: Mix the rice and tentacles with the coriander, cumin and preserved lemon. Fill the squid two thirds full and close each with a cocktail stick.
   - fr: Portez à ébullition les tomates, l’eau, le paprika, du sel et le reste d’ail et d’huile. Déposez-y les calamars et couvrez 35 min à feu doux.
     en: Bring the tomatoes, water, paprika, salt and the remaining garlic and oil to the boil. Add the squid and cover for 35 min over low heat.
   - fr: Quand une pointe les perce facilement, ajoutez la farce restante dans la sauce et laissez-la cuire 8 min.

@@ -4,7 +4,6 @@ summary:
   fr: Flan de pois chiches vendu brûlant à la part dans les rues du Nord, à la sortie des écoles.
   en: A chickpea flan sold piping hot by the slice in northern streets when school lets out.
 type: snack
-meals: [breakfast]
 servings: 6
 minutes: 65
 art: {vessel: skillet, plating: pool, base: bake gold, toppings: [], finish: spice}
@@ -18,7 +17,7 @@ ingredients:
   - 0.5 tsp chilli_powder
 steps:
   - fr: Mixez la farine de pois chiche, l’eau, les œufs, le sel et les trois quarts de l’huile. Laissez reposer 20 min cet appareil très liquide.
-    en: Blend the chickpea flour, water, eggs, salt and three quarters of the oil. Rest this very thin batter for 20 min.
+    en: Blend the chickpea flour, water, eggs, salt and three quarters of the oil. Rest the very thin batter for 20 min.
   - fr: Huilez un large moule rond en métal et versez-y la pâte sur la hauteur d’un pouce.
     en: Oil a wide round metal tin and pour in the batter to the depth of a thumb’s width.
   - fr: "Enfournez 35 min à 220 °C : le dessus doit se tacher de brun et le cœur rester tendre."

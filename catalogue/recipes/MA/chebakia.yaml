@@ -5,7 +5,7 @@ summary:
   en: Flowers of sesame dough, fried and steeped in honey, harira’s companion through Ramadan.
 type: dessert
 servings: 12
-minutes: 140
+minutes: 180
 festive: true
 art: {vessel: plate, plating: pile, toppings: [twist caramel], finish: sesame}
 ingredients:

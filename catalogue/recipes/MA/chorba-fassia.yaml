@@ -28,7 +28,7 @@ steps:
     en: Sweat the beef, leek and celery in the butter for 5 min without colouring.
   - fr: Ajoutez l’eau, le safran, le poivre et du sel. Écumez et laissez frémir 30 min.
     en: Add the water, saffron, pepper and salt. Skim and simmer for 30 min.
-  - fr: Joignez carottes, navets, pommes de terre et tomate, et poursuivez 20 min.
+  - fr: Ajoutez carottes, navets, pommes de terre et tomate, et poursuivez 20 min.
     en: Put in the carrots, turnips, potatoes and tomato, and carry on for 20 min.
   - fr: Quand la viande est tendre, cuisez-y les vermicelles 4 min et servez aussitôt avec le pain.
     en: When the meat is tender, cook the vermicelli in the soup for 4 min and serve at once with the bread.

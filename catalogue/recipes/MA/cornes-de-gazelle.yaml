@@ -5,9 +5,9 @@ summary:
   en: Crescents of almond paste in see-through pastry, the finest thing on the tea tray.
 type: dessert
 servings: 10
-minutes: 200
+minutes: 230
 festive: true
-art: {vessel: plate, plating: pile, toppings: [turnover cream, almond]}
+art: {vessel: clay, plating: pile, toppings: [turnover cream, almond]}
 ingredients:
   - 330 g ground_almonds
   - 160 g sugar

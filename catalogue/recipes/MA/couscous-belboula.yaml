@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 140
 art: {vessel: clay, plating: crown, base: couscous tan, toppings: [meat, roots, pumpkin, beans green]}
 ingredients:
   - 550 g barley_couscous
@@ -27,9 +27,9 @@ steps:
     en: Brown the lamb and onions for 10 min in half the oil. Add the ginger, turmeric, pepper, salt and water, and let it bubble for 30 min.
   - fr: Pendant ce temps, rincez le couscous d’orge, égouttez-le et laissez-le gonfler 15 min avant de l’émietter.
     en: Meanwhile, rinse the barley couscous, drain and let it swell for 15 min before crumbling it.
-  - fr: "Mettez navets et carottes dans le bouillon et cuisez l’orge au-dessus 45 min, en la sortant à mi-temps pour l’arroser d’eau : elle boit beaucoup."
-    en: Put the turnips and carrots in the broth and steam the barley above for 45 min, taking it off halfway to sprinkle with water; it is thirsty.
+  - fr: "Mettez navets et carottes dans le bouillon et cuisez l’orge au-dessus 45 min, en la sortant à mi-cuisson pour l’arroser d’eau : elle boit beaucoup."
+    en: Put the turnips and carrots in the broth and steam the barley above for 45 min, taking it off halfway to sprinkle with water; it absorbs a lot.
   - fr: Ajoutez les fèves et le potiron, mouillez encore la graine et remettez-la 20 min, jusqu’à ce qu’elle soit moelleuse.
     en: Add the broad beans and pumpkin, wet the grains again and steam for 20 min more, until soft.
-  - fr: Roulez-la dans le reste d’huile, creusez un puits pour la viande et les légumes et abreuvez de bouillon.
+  - fr: Roulez-la dans le reste d’huile, creusez un puits pour la viande et les légumes et arrosez largement de bouillon.
     en: Roll the grains in the remaining oil, hollow out a well for the meat and vegetables and soak with broth.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: clay, plating: crown, base: couscous cream, toppings: [roots white, beans green, courgette]}
+art: {vessel: clay, plating: crown, base: couscous cream, toppings: [potato white, beans green, courgette]}
 ingredients:
   - 300 g couscous
   - 4 turnip | jeunes, en quartiers | young, quartered

@@ -1,12 +1,12 @@
 title: {fr: Couscous au potiron et pois chiches, en: Pumpkin and chickpea couscous}
 aliases: [seksou bel graa hamra]
 summary:
-  fr: Couscous d’automne tout en douceur, au potiron, aux oignons et aux raisins secs.
-  en: A mellow autumn couscous with pumpkin, onions and raisins.
+  fr: Couscous d’automne au potiron, aux oignons et aux raisins secs, ici dans sa version sans viande.
+  en: An autumn couscous with pumpkin, onions and raisins, here in its meatless version.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
+minutes: 70
 art: {vessel: plate, plating: crown, base: couscous, toppings: [pumpkin, chickpeas, raisin, onion]}
 ingredients:
   - 280 g couscous
@@ -25,7 +25,7 @@ steps:
     en: Cook the onions for 10 min in two thirds of the oil until pale gold. Add the ginger, cinnamon, saffron, salt and water.
   - fr: Roulez le couscous avec le reste d’huile et un peu d’eau, puis cuisez-le 20 min dans un panier sur ce bouillon.
     en: Roll the couscous with the remaining oil and a little water, then steam it over this broth for 20 min.
-  - fr: Mettez potiron, pois chiches et raisins secs dans la marmite. Détrempez légèrement la graine, émiettez-la et redonnez-lui 20 min de vapeur.
+  - fr: Mettez potiron, pois chiches et raisins secs dans la marmite. Mouillez légèrement la graine, émiettez-la et redonnez-lui 20 min de vapeur.
     en: Put the pumpkin, chickpeas and raisins in the pot. Wet the grains lightly, crumble them and give them another 20 min of steam.
   - fr: Écrasez un morceau de potiron dans le bouillon pour le lier, versez sur le couscous et couronnez des légumes.
     en: Mash a piece of pumpkin into the broth to give it body, pour over the couscous and crown with the vegetables.

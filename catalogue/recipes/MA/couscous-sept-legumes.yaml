@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 140
+minutes: 160
 festive: true
 art: {vessel: clay, plating: crown, base: couscous gold, toppings: [meat, carrot, courgette, pumpkin]}
 ingredients:

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: clay, plating: pool, sauce: chunky red orange, toppings: [prawn, chilli], finish: herbs}
 ingredients:
   - 750 g prawns
@@ -28,4 +28,4 @@ steps:
   - fr: Jetez-les dans la sauce avec le persil et cuisez 4 min à feu vif, juste le temps qu’elles rosissent.
     en: Throw them into the sauce with the parsley and cook over high heat for 4 min, just until pink.
   - fr: Posez le plat encore grésillant sur la table, avec le pain.
-    en: Set the dish on the table still spitting, with the bread.
+    en: Set the dish on the table still sizzling, with the bread.

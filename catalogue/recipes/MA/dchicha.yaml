@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: clay, plating: pool, base: porridge orange, toppings: [beans green], finish: herbs}
 ingredients:
   - 260 g barley_grits

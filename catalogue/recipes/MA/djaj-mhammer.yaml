@@ -12,7 +12,7 @@ advance:
   hours: 8
   fr: Mixez l’ail, la coriandre, la pulpe du citron confit, le gingembre, le curcuma, le safran et du sel. Enduisez-en le poulet jusque sous la peau et réservez au frais.
   en: Blend the garlic, coriander, preserved lemon flesh, ginger, turmeric, saffron and salt. Coat the chicken, under the skin too, and refrigerate.
-art: {vessel: plate, plating: pool, sauce: onion caramel gold, toppings: [whole_chicken, olive purple, lime yellow]}
+art: {vessel: clay, plating: pool, sauce: onion caramel gold, toppings: [whole_chicken, olive purple, lime yellow]}
 ingredients:
   - 1.7 kg chicken | entier | whole
   - 100 g chicken_liver

@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Grillez les poivrons verts et les poivrons rouges 20 min en les tournant, jusqu’à ce qu’ils soient noirs de tous côtés.
     en: Grill the green peppers and red peppers for 20 min, turning, until black all over.
-  - fr: Laissez-les transpirer 15 min sous un torchon, puis pelez-les sans les rincer et déchirez-les en lanières.
+  - fr: Laissez-les reposer 15 min sous un torchon, puis pelez-les sans les rincer et déchirez-les en lanières.
     en: Let them sweat under a tea towel for 15 min, then peel without rinsing and tear into strips.
   - fr: Assaisonnez d’ail, de cumin, d’huile et d’un rien de sel, et parsemez de citron confit.
     en: Dress with the garlic, cumin, oil and a touch of salt, and dot with the preserved lemon.

@@ -2,7 +2,7 @@ title: {fr: Foies de volaille mchermel, en: Chicken livers in chermoula}
 aliases: [kbida mchermla, kebda d djaj]
 summary:
   fr: Foies de poulet en sauce courte à l’ail et au citron confit, un dîner bon marché prêt en un instant.
-  en: Chicken livers in a short garlic and preserved lemon sauce, a cheap supper ready in no time.
+  en: Chicken livers in a thick garlic and preserved lemon sauce, a cheap supper ready in no time.
 type: main
 meals: [lunch, dinner]
 servings: 4

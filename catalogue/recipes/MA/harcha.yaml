@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 35
+minutes: 45
 art: {vessel: basket, plating: pile, toppings: [patty gold, cheese white]}
 ingredients:
   - 360 g fine_semolina

@@ -18,10 +18,10 @@ ingredients:
   - salt
 steps:
   - fr: Délayez la farine dans l’eau froide et passez au tamis au-dessus d’une casserole.
-    en: Slake the flour in the cold water and pour through a sieve into a saucepan.
+    en: Whisk the flour into the cold water and pour through a sieve into a saucepan.
   - fr: Amenez à ébullition en fouettant, puis laissez frémir 12 min, jusqu’à ce que le goût de cru disparaisse.
     en: Bring to the boil, whisking, then simmer for 12 min until the raw taste has gone.
   - fr: Pilez le mastic avec du sel et ajoutez-le avec le carvi, la menthe et le beurre. Cuisez 3 min.
     en: Pound the mastic with salt and add it with the caraway, mint and butter. Cook for 3 min.
   - fr: Acidulez du jus de citron hors du feu et servez dans des bols.
-    en: Sour with the lemon juice off the heat and serve in bowls.
+    en: Add the lemon juice off the heat and serve in bowls.

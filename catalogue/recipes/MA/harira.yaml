@@ -36,7 +36,7 @@ steps:
   - fr: Ajoutez les pois chiches égouttés, les lentilles et l’eau. Faites bouillir fort 10 min, puis frémir 45 min à couvert.
     en: Add the drained chickpeas, the lentils and the water. Boil hard for 10 min, then simmer, covered, for 45 min.
   - fr: Quand les pois chiches sont tendres, versez les tomates et le concentré, salez et poursuivez 20 min.
-    en: When the chickpeas are tender, add the tomatoes and tomato paste, season and cook for 20 min more.
+    en: When the chickpeas are tender, add the tomatoes and tomato purée, season and cook for 20 min more.
   - fr: Délayez la farine dans trois fois son volume d’eau froide et versez-la en filet dans la soupe, sans cesser de tourner.
     en: Whisk the flour into three times its volume of cold water and pour it into the soup in a thin stream, stirring all the time.
   - fr: Jetez-y les vermicelles et le reste de coriandre et remuez 8 min, jusqu’à ce que l’écume disparaisse. Servez avec les dattes.

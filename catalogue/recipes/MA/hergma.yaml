@@ -1,8 +1,8 @@
 title: {fr: Hergma, en: Hergma}
 aliases: [kouraine, kar3in, pieds de veau aux pois chiches]
 summary:
-  fr: Pieds de veau mijotés des heures avec pois chiches et blé, un plat collant et généreux des grands froids.
-  en: Calf’s feet simmered for hours with chickpeas and wheat, a sticky, generous dish for the coldest days.
+  fr: Pieds de veau ou de bœuf mijotés des heures avec pois chiches et blé, un plat onctueux et généreux des grands froids.
+  en: Calf’s or cow’s feet simmered for hours with chickpeas and wheat, a sticky, generous dish for the coldest days.
 type: main
 meals: [lunch, dinner]
 servings: 6
@@ -31,7 +31,7 @@ steps:
     en: Scrape the cow foot, blanch it for 10 min and rinse.
   - fr: Faites-le revenir 10 min dans l’huile avec les oignons, l’ail, le paprika, le cumin et le gingembre.
     en: Fry it in the oil for 10 min with the onions, garlic, paprika, cumin and ginger.
-  - fr: Ajoutez l’eau, les pois chiches et le blé noué au large dans une mousseline. Faites bouillir fort 10 min, puis mijoter 3 h 30 à couvert en surveillant le fond.
+  - fr: Ajoutez l’eau, les pois chiches et le blé noué sans serrer dans une mousseline. Faites bouillir fort 10 min, puis mijoter 3 h 30 à couvert en surveillant le fond.
     en: Add the water, chickpeas and the wheat tied loosely in muslin. Boil hard for 10 min, then simmer, covered, for 3 h 30, checking that it does not stick.
   - fr: Quand les os se détachent, salez, ajoutez les raisins secs et réduisez 15 min. Déballez le blé sur le plat et servez brûlant avec le pain.
     en: When the bones come loose, season, add the raisins and reduce for 15 min. Untie the wheat over the dish and serve scalding hot with the bread.

@@ -14,7 +14,7 @@ ingredients:
   - 1 tsp orange_blossom_water
   - 400 ml water
 steps:
-  - fr: Attendrissez la betterave 20 min à couvert dans l’eau avec le sucre, puis laissez refroidir 15 min.
+  - fr: Faites cuire la betterave 20 min à couvert dans l’eau avec le sucre, puis laissez refroidir 15 min.
     en: Simmer the beetroot, covered, in the water with the sugar for 20 min, then cool for 15 min.
   - fr: Mixez-la avec son eau et le jus des oranges.
     en: Blend it with its water and the juice of the oranges.

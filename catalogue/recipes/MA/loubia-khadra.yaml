@@ -1,12 +1,12 @@
 title: {fr: Loubia khadra, en: Green beans in tomato}
 aliases: [haricots verts à la marocaine]
 summary:
-  fr: Haricots verts longuement fondus dans la tomate et l’ail, un plat d’été que l’on mange au pain.
-  en: Green beans cooked soft in tomato and garlic, a summer dish eaten with bread.
+  fr: Haricots verts longuement mijotés dans la tomate et l’ail, la version sans viande d’un plat d’été mangé avec du pain.
+  en: Green beans cooked soft in tomato and garlic, the meatless version of a summer dish eaten with bread.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
 art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red, toppings: [green_beans]}
 ingredients:
   - 800 g green_beans

@@ -1,4 +1,4 @@
-title: {fr: Maquereaux au four du quartier, en: Tray-baked mackerel}
+title: {fr: Maquereaux au four, en: Tray-baked mackerel}
 aliases: [lata del hout, kabaila au four]
 summary:
   fr: La plaque de poisson et de pommes de terre que l’on porte à midi au four public.
@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
+minutes: 75
 art: {vessel: enamel, plating: crown, base: tubers gold, toppings: [fish grey, tomato, pepper green, lime yellow]}
 ingredients:
   - 900 g mackerel | vidés | gutted
@@ -28,5 +28,5 @@ steps:
     en: Toss half of it with the potatoes in a deep tray, add the water and bake for 25 min.
   - fr: Garnissez les maquereaux du reste, alignez-les sur la plaque et couvrez-les de tomates, de poivrons et du citron restant en tranches.
     en: Fill the mackerel with the rest, line them up in the tray and cover with the tomatoes, green peppers and remaining lemon in slices.
-  - fr: Remettez au four 25 min, jusqu’à ce que les bords grillent et que le poisson s’effeuille.
+  - fr: Remettez au four 25 min, jusqu’à ce que les bords grillent et que la chair se détache de l’arête.
     en: Return to the oven for 25 min, until the edges char and the fish flakes.

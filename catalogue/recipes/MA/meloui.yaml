@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 80
+minutes: 95
 art: {vessel: enamel, plating: pile, toppings: [round_pancake gold]}
 ingredients:
   - 280 g fine_semolina

@@ -2,7 +2,7 @@ title: {fr: Mrouzia, en: Mrouzia}
 aliases: [mrozia, m’rouzia]
 summary:
   fr: Agneau confit au miel, aux raisins secs et au ras el-hanout, préparé dans les jours qui suivent l’Aïd el-Kébir.
-  en: Lamb candied with honey, raisins and ras el hanout, made in the days after Eid al-Adha.
+  en: Lamb slow-cooked with honey, raisins and ras el hanout, made in the days after Eid al-Adha.
 type: main
 meals: [lunch, dinner]
 servings: 6

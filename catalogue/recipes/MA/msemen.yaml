@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 75
+minutes: 90
 art: {vessel: plate, plating: pile, toppings: [pancake gold], finish: syrup}
 ingredients:
   - 300 g wheat_flour

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: tagine, plating: pool, base: omelette, toppings: [tomato, pepper green, olive black], finish: herbs}
 ingredients:
   - 7 egg

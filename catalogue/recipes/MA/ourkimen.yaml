@@ -1,8 +1,8 @@
 title: {fr: Ourkimen, en: Ourkimen}
-aliases: [urkimen, ourkimn]
+aliases: [urkimen, orkimen]
 summary:
-  fr: Potée de céréales et de légumes secs que le Souss prépare pour Yennayer, le nouvel an amazigh.
-  en: A pot of grains and pulses that the Souss makes for Yennayer, the Amazigh new year.
+  fr: Potée de céréales et de légumes secs de l’Anti-Atlas pour Yennayer, le nouvel an amazigh, ici dans sa version sans viande.
+  en: An Anti-Atlas pot of grains and pulses for Yennayer, the Amazigh new year, here in its meatless version.
 type: soup
 meals: [lunch, dinner]
 servings: 6
@@ -30,8 +30,8 @@ ingredients:
 steps:
   - fr: Égouttez les grains trempés, couvrez-les de l’eau et maintenez une forte ébullition 10 min.
     en: Drain the soaked grains and pulses, cover with the water and boil hard for 10 min.
-  - fr: Ajoutez l’oignon et le curcuma et laissez murmurer 1 h 40 à couvert.
-    en: Add the onion and turmeric and let it murmur, covered, for 1 h 40.
+  - fr: Ajoutez l’oignon et le curcuma et laissez frémir 1 h 40 à couvert.
+    en: Add the onion and turmeric and simmer, covered, for 1 h 40.
   - fr: Versez l’orge, les lentilles et les navets. Cuisez encore 50 min en raclant le fond, jusqu’à ce que le maïs soit tendre et le bouillon épais.
     en: Tip in the barley, lentils and turnips. Cook for another 50 min, scraping the bottom, until the maize is tender and the broth thick.
   - fr: Salez, ajoutez le cumin et servez dans des bols, l’huile versée dessus.

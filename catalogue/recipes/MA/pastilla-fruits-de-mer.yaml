@@ -6,15 +6,15 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 100
+minutes: 115
 festive: true
 art: {vessel: plate, plating: pool, base: pie gold, toppings: [prawn, lime yellow], finish: herbs}
 ingredients:
   - 12 brick_pastry
-  - 500 g prawns | à décortiquer | to be peeled
+  - 500 g prawns
   - 400 g squid | en petits anneaux | in small rings
   - 400 g white_fish_fillet
-  - 150 g vermicelli | très fins, de riz de préférence | very fine, preferably rice
+  - 150 g rice_vermicelli
   - 15 g dried_mushrooms | noirs | black
   - 1 bunch fresh_coriander | hachée | chopped
   - 4 clove garlic | écrasé | crushed
@@ -26,8 +26,8 @@ ingredients:
   - 50 g hard_cheese | râpé | grated
   - salt
 steps:
-  - fr: Faites tremper les champignons 20 min dans l’eau chaude et émincez-les. Ébouillantez les vermicelles 2 min et coupez-les aux ciseaux.
-    en: Soak the mushrooms in hot water for 20 min and shred them. Scald the vermicelli for 2 min and snip with scissors.
+  - fr: Faites tremper les champignons 20 min dans l’eau chaude et émincez-les. Décortiquez les crevettes. Ébouillantez les vermicelles de riz 2 min, égouttez-les et coupez-les aux ciseaux.
+    en: Soak the mushrooms in hot water for 20 min and shred them. Peel the prawns. Scald the rice vermicelli for 2 min, drain and snip with scissors.
   - fr: Mêlez coriandre, ail, paprika, cumin, harissa, jus de citron et sel. Avec la moitié de ce mélange et un peu de beurre, poêlez les calamars 5 min, puis le poisson et les crevettes 3 min. Égouttez en gardant le jus.
     en: Mix the coriander, garlic, paprika, cumin, harissa, lemon juice and salt. With half of this and a little butter, fry the squid for 5 min, then the fish and prawns for 3 min. Drain, keeping the juices.
   - fr: Cuisez champignons et vermicelles 5 min dans ce jus avec le reste du mélange, jusqu’à absorption. Réunissez le tout et laissez refroidir.

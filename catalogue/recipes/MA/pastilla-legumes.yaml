@@ -6,11 +6,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 70
 art: {vessel: plate, plating: pile, toppings: [bun gold, carrot, lime yellow], finish: herbs}
 ingredients:
   - 12 brick_pastry
-  - 120 g vermicelli | très fins | very fine
+  - 120 g rice_vermicelli
   - 3 carrot | râpées | grated
   - 2 courgette | râpées | grated
   - 250 g cabbage | émincé fin | finely shredded
@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites sauter l’oignon, le chou et les carottes 8 min à feu vif dans la moitié de l’huile, puis les courgettes 4 min, jusqu’à ce que la poêle soit sèche.
     en: Stir-fry the onion, cabbage and carrots in half the oil over high heat for 8 min, then the courgettes for 4 min, until the pan is dry.
-  - fr: Ajoutez gingembre, cumin, harissa, coriandre, sel et les vermicelles ramollis 3 min à l’eau bouillante. Laissez tiédir.
-    en: Add the ginger, cumin, harissa, coriander, salt and the vermicelli, softened for 3 min in boiling water. Cool a little.
+  - fr: Ajoutez gingembre, cumin, harissa, coriandre, sel et les vermicelles de riz ramollis 3 min à l’eau bouillante. Laissez tiédir.
+    en: Add the ginger, cumin, harissa, coriander, salt and the rice vermicelli, softened for 3 min in boiling water. Cool a little.
   - fr: Foncez un bol de feuilles de brick huilées, garnissez, rabattez et retournez sur une plaque. Recommencez pour chaque convive.
     en: Line a bowl with oiled brick pastry, fill, fold over and turn out on to a tray. Repeat for each person.
   - fr: Cuisez 22 min à 200 °C, jusqu’à ce que les pastillas craquent sous le doigt.

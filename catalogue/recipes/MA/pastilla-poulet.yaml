@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 160
+minutes: 180
 festive: true
 art: {vessel: plate, plating: pool, base: pie gold, toppings: [almond], finish: sugar}
 ingredients:

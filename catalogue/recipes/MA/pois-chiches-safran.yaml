@@ -1,12 +1,12 @@
 title: {fr: Pois chiches au safran, en: Saffron chickpeas}
-aliases: [hommos kdra, hommos bel basla]
+aliases: [kdra de pois chiches]
 summary:
-  fr: Pois chiches et oignons dans un bouillon doré et poivré, un plat simple des soirs d’hiver à Fès.
-  en: Chickpeas and onions in a golden, peppery broth, a simple dish for winter evenings in Fez.
+  fr: Pois chiches et oignons dans un bouillon au beurre et au safran, une version sans viande de la kdra pour les soirs d’hiver.
+  en: Chickpeas and onions in a butter and saffron broth, a meatless version of kdra for winter evenings.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: onion yellow, toppings: [chickpeas], finish: herbs}
 ingredients:
   - 2 tin tinned_chickpeas

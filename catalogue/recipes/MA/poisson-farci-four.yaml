@@ -12,7 +12,7 @@ art: {vessel: plate, plating: crown, base: rice orange, toppings: [fish, tomato,
 ingredients:
   - 2 kg sea_bream | entière, vidée et écaillée | whole, gutted and scaled
   - 400 g rice
-  - 300 g prawns | à décortiquer | to be peeled
+  - 300 g prawns
   - 4 tomato | en rondelles | sliced
   - 80 g green_olives | hachées | chopped
   - 2 bunch fresh_coriander
@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Mixez la coriandre, l’ail, le paprika, le cumin, l’huile, le jus des citrons et du sel. Incisez la dorade et enduisez-la de la moitié, dedans comme dehors.
     en: Blend the coriander, garlic, paprika, cumin, oil, lemon juice and salt. Score the sea bream and coat it inside and out with half.
-  - fr: Faites bouillir le riz 11 min, égouttez-le et mêlez-y les crevettes, les olives et le reste de marinade.
-    en: Boil the rice for 11 min, drain and fold in the prawns, olives and remaining marinade.
+  - fr: Faites bouillir le riz 11 min, égouttez-le et mêlez-y les crevettes décortiquées, les olives et le reste de marinade.
+    en: Boil the rice for 11 min, drain and fold in the peeled prawns, olives and remaining marinade.
   - fr: Garnissez le ventre du poisson, couchez-le sur les tomates dans un grand plat et couvrez d’aluminium. Mettez le surplus de riz dans un petit plat couvert.
     en: Fill the belly of the fish, lay it on the tomatoes in a large tin and cover with foil. Put the spare rice in a small covered dish.
   - fr: Enfournez le tout 30 min à 200 °C. Sortez le riz, découvrez le poisson et laissez-le encore 15 min, jusqu’à ce que la chair soit opaque à l’arête.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 75
 art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [stuffed_vegetable green], finish: herbs}
 ingredients:
-  - 6 green_pepper
+  - 8 green_pepper
   - 300 g minced_beef
   - 250 g rice
   - 5 tomato | râpées | grated
@@ -17,7 +17,7 @@ ingredients:
   - 1 bunch fresh_coriander | hachée | chopped
   - 2 tsp cumin
   - 2 tsp paprika
-  - 1.5 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 200 ml water
   - salt
 steps:
@@ -27,5 +27,5 @@ steps:
     en: Mix the rice with the minced beef, coriander, cumin, paprika and a quarter of the tomatoes. Season, fill the peppers and replace the caps.
   - fr: Faites frémir 5 min le reste des tomates avec l’huile, l’ail et l’eau, puis couchez-y les poivrons.
     en: Simmer the remaining tomatoes with the oil, garlic and water for 5 min, then lay in the peppers.
-  - fr: Couvrez et cuisez 40 min à feu doux en les retournant une fois, jusqu’à ce qu’ils s’affaissent et que la farce soit ferme.
-    en: Cover and cook gently for 40 min, turning once, until they slump and the filling is firm.
+  - fr: Couvrez et cuisez 40 min à feu doux en les retournant une fois, jusqu’à ce qu’ils s’affaissent et que la farce soit cuite à cœur.
+    en: Cover and cook gently for 40 min, turning once, until they slump and the filling is cooked through.

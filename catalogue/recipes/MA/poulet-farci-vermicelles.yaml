@@ -11,7 +11,7 @@ festive: true
 art: {vessel: plate, plating: crown, base: noodles orange, toppings: [whole_chicken, olive, lime yellow]}
 ingredients:
   - 1.7 kg chicken | entier | whole
-  - 200 g vermicelli | très fins | very fine
+  - 200 g rice_vermicelli
   - 150 g chicken_liver | en dés | diced
   - 80 g green_olives | en rondelles | sliced
   - 1 preserved_lemon | haché | chopped
@@ -28,8 +28,8 @@ ingredients:
 steps:
   - fr: Mixez l’ail, la coriandre, le gingembre, le paprika, l’huile et du sel. Massez le poulet avec la moitié.
     en: Blend the garlic, coriander, ginger, paprika, oil and salt. Massage the chicken with half.
-  - fr: Faites sauter les foies 5 min dans l’autre moitié. Ajoutez les vermicelles ébouillantés 2 min, les olives, le citron confit et la harissa.
-    en: Sauté the livers in the other half for 5 min. Add the vermicelli, scalded for 2 min, the olives, preserved lemon and harissa.
+  - fr: Faites sauter les foies 5 min dans l’autre moitié. Ajoutez les vermicelles de riz ébouillantés 2 min, les olives, le citron confit et la harissa.
+    en: Sauté the livers in the other half for 5 min. Add the rice vermicelli, scalded for 2 min, the olives, preserved lemon and harissa.
   - fr: Farcissez le poulet sans tasser et fermez-le avec des piques ; enveloppez le surplus de farce en papillote.
     en: Stuff the chicken loosely and pin it shut; wrap any spare stuffing in foil.
   - fr: Posez-le sur les oignons avec l’eau, couvrez et enfournez 1 h 10 à 190 °C.

@@ -8,8 +8,8 @@ servings: 6
 minutes: 5
 advance:
   hours: 10
-  fr: Chauffez le lait avec le sucre et le lait en poudre, laissez redescendre à 45 °C et fouettez-y le yaourt. Versez en verres, gardez 6 h sous une couverture, puis 4 h au réfrigérateur.
-  en: Heat the milk with the sugar and milk powder, cool to 45 °C and whisk in the yoghurt. Pour into glasses, keep under a blanket for 6 h, then refrigerate for 4 h.
+  fr: Portez le lait à frémissement avec le sucre et le lait en poudre, laissez redescendre à 45 °C et fouettez-y le yaourt. Versez en verres, gardez 6 h au chaud sous une couverture, puis 4 h au réfrigérateur.
+  en: Bring the milk to a simmer with the sugar and milk powder, cool to 45 °C and whisk in the yoghurt. Pour into glasses, keep warm under a blanket for 6 h, then refrigerate for 4 h.
 art: {vessel: glass, plating: pool, sauce: creamy white, toppings: []}
 ingredients:
   - 1 l milk | entier | whole

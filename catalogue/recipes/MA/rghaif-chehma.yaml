@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 80
+minutes: 95
 art: {vessel: plate, plating: pile, toppings: [pancake orange], finish: herbs}
 ingredients:
   - 350 g wheat_flour
@@ -20,8 +20,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Pétrissez longuement farine, semoule, eau et sel. Partagez en petites boules huilées et couvrez-les 25 min.
-    en: Knead the flour, semolina, water and salt thoroughly. Divide into small oiled balls and cover for 25 min.
+  - fr: Pétrissez 10 min la farine, la semoule, l’eau et du sel. Partagez en petites boules huilées et couvrez-les 25 min.
+    en: Knead the flour, semolina, water and salt for 10 min. Divide into small oiled balls and cover for 25 min.
   - fr: Pendant ce temps, faites perdre leur eau aux oignons 8 min à la poêle. Une fois froids, mêlez-les à la graisse de mouton, au persil, au paprika et au cumin.
     en: Meanwhile, cook the moisture out of the onions in a pan for 8 min. Once cold, mix with the lamb fat, parsley, paprika and cumin.
   - fr: Étirez chaque boule avec de l’huile, parsemez de farce et rabattez les quatre côtés.

@@ -1,12 +1,12 @@
 title: {fr: Riz aux légumes à la marocaine, en: Moroccan vegetable rice}
 aliases: [rouz bel khodra]
 summary:
-  fr: Riz jaune aux carottes, aux poivrons et aux petits pois, un dîner de semaine venu des rizières du Gharb.
-  en: Yellow rice with carrots, peppers and peas, a weeknight dinner from the paddies of the Gharb.
+  fr: Riz jaune aux carottes, au poivron et aux petits pois, servi seul pour un dîner léger de semaine.
+  en: Yellow rice with carrots, pepper and peas, served on its own as a light weeknight dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [pepper red, peas, carrot, olive]}
 ingredients:
   - 320 g rice

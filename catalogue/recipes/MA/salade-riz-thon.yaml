@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: plate, plating: crown, base: rice, toppings: [egg, fruit_cubes crimson, carrot, cucumber]}
+minutes: 55
+art: {vessel: clay, plating: crown, base: rice, toppings: [egg, fruit_cubes crimson, carrot, cucumber]}
 ingredients:
   - 200 g rice
   - 2 potato | en dés | diced

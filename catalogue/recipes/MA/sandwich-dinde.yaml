@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
-art: {vessel: board, plating: beside, base: baguette, toppings: [meat gold, pepper green, olive]}
+minutes: 30
+art: {vessel: board, plating: pile, toppings: [sandwich, pepper green, olive]}
 ingredients:
   - 500 g turkey | escalope en petits dés | breast, finely diced
   - 2 onion | émincés | sliced

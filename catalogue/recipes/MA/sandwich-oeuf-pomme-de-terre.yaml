@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: board, plating: beside, base: loaf, toppings: [egg, potato, cheese], finish: spice}
 ingredients:
   - 400 g round_bread
@@ -18,7 +18,7 @@ ingredients:
   - 1.5 tsp cumin
   - salt
 steps:
-  - fr: Mettez les pommes de terre à bouillir 15 min, en ajoutant les œufs pour les 10 min finales.
+  - fr: Mettez les pommes de terre à bouillir 15 min, en ajoutant les œufs 10 min avant la fin.
     en: Boil the potatoes for 15 min, adding the eggs for the final 10 min.
   - fr: Creusez des poches dans le pain et écrasez-y le fromage fondu.
     en: Hollow out pockets in the bread and smear in the processed cheese.

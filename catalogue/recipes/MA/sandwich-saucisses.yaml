@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
-art: {vessel: enamel, plating: beside, base: loaf, sauce: smooth red, toppings: [sausage, onion]}
+art: {vessel: board, plating: beside, base: loaf, toppings: [sausage, onion, tomato]}
 ingredients:
   - 8 merguez
   - 2 onion | en rondelles | in rings

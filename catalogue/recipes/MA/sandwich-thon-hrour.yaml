@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 10
-art: {vessel: board, plating: beside, base: loaf, sauce: minced rust, toppings: [olive, cheese]}
+art: {vessel: enamel, plating: pile, toppings: [sandwich, olive, chilli]}
 ingredients:
   - 420 g round_bread
   - 2 tin tinned_tuna

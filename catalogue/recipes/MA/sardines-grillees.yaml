@@ -1,8 +1,8 @@
-title: {fr: Sardines grillées d’Essaouira, en: Essaouira grilled sardines}
+title: {fr: Sardines grillées, en: Moroccan grilled sardines}
 aliases: [sardine mechoui]
 summary:
-  fr: Sardines au gros sel sur la braise, avec oignon cru et citron, telles qu’on les mange sur le port.
-  en: Salted sardines over embers with raw onion and lemon, just as they are eaten on the quay.
+  fr: Sardines au gros sel sur la braise, avec oignon cru et citron, comme dans les ports de Safi et d’Essaouira.
+  en: Salted sardines over embers with raw onion and lemon, as eaten in the ports of Safi and Essaouira.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 60
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, lime yellow, bread_slice]}
 ingredients:
   - 900 g sardine

@@ -4,10 +4,10 @@ summary:
   fr: Couscous d’orge froid noyé de lben, vendu au bol sur les routes pendant les moissons.
   en: Cold barley couscous drowned in buttermilk, sold by the bowl along the roads at harvest time.
 type: main
-meals: [breakfast, lunch, dinner]
+meals: [lunch, dinner]
 servings: 4
-minutes: 60
-art: {vessel: clay, plating: pool, base: porridge beige, toppings: []}
+minutes: 65
+art: {vessel: clay, plating: pool, base: porridge cream, toppings: []}
 ingredients:
   - 280 g barley_couscous
   - 900 ml buttermilk | bien froid | well chilled

@@ -20,7 +20,7 @@ steps:
     en: Beat the flour, yeast, salt and water by hand for 10 min; the dough should stay sticky and stringy.
   - fr: Laissez-la tripler de volume, environ 2 h 30, dans un endroit tiède.
     en: Leave it somewhere warm to triple in size, about 2 h 30.
-  - fr: Les mains mouillées, prélevez une boule, percez-la et élargissez le trou. Secouez l’eau de vos doigts et déposez l’anneau dans l’huile à 185 °C.
-    en: With damp hands, pinch off a ball, pierce it and widen the hole. Shake the water from your fingers and lower the ring into the oil at 185 °C.
+  - fr: Les mains huilées, prélevez une boule de la taille d’un œuf, percez-la et élargissez le trou. Déposez doucement l’anneau dans l’huile à 185 °C.
+    en: With oiled hands, pinch off an egg-sized ball, pierce it and widen the hole. Lower the ring gently into the oil at 185 °C.
   - fr: Faites frire 2 min par face, égouttez et trempez dans le sucre.
     en: Fry for 2 min a side, drain and dip in the sugar.

@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 500 g pumpkin | en petits cubes | in small cubes

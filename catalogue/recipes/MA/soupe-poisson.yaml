@@ -1,8 +1,8 @@
 title: {fr: Soupe de poisson du Nord, en: Northern fish soup}
-aliases: [sopa de Tanger, chorba del hout]
+aliases: [chorba del hout]
 summary:
-  fr: Soupe de merlan, de crevettes et de vermicelles, fréquente aux tables de ramadan de Tanger et de Larache.
-  en: A soup of whiting, prawns and vermicelli, common on Ramadan tables in Tangier and Larache.
+  fr: Soupe de merlan, de crevettes et de vermicelles, fréquente aux tables de ramadan de la région de Tanger.
+  en: A soup of whiting, prawns and vermicelli, common on Ramadan tables around Tangier.
 type: soup
 meals: [lunch, dinner]
 servings: 4

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 95
-art: {vessel: basket, plating: beside, base: chapati tan, toppings: [olive black]}
+art: {vessel: basket, plating: beside, base: loaf tan, sauce: clear gold, toppings: []}
 ingredients:
   - 250 g wholemeal_flour
   - 200 g wheat_flour

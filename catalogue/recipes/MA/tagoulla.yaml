@@ -16,8 +16,8 @@ ingredients:
   - 8 dates
   - 1 tsp salt
 steps:
-  - fr: Jetez la semoule de maïs par poignées dans l’eau bouillante salée, en tournant avec un bâton.
-    en: Throw the maize grits by handfuls into the boiling salted water, turning with a wooden stick.
+  - fr: Jetez la semoule de maïs par poignées dans l’eau bouillante salée, en remuant avec une cuillère en bois.
+    en: Throw the maize grits by handfuls into the boiling salted water, stirring with a wooden spoon.
   - fr: Cuisez 45 min à feu très doux en battant souvent, jusqu’à ce que la masse quitte les parois.
     en: Cook over very low heat for 45 min, beating often, until the mass leaves the sides.
   - fr: Dressez en dôme, creusez le sommet et remplissez-le d’huile d’argan et de miel.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 60
 art: {vessel: clay, plating: pool, sauce: clear rust gold, toppings: [small_fish, chilli green, tomato], finish: herbs}
 ingredients:
   - 650 g whitebait | anchois frais | fresh anchovies

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
-art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [peas, meat, stuffed_vegetable khaki, lime yellow]}
+art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [peas, meat, potato khaki, lime yellow]}
 ingredients:
   - 450 g veal | en morceaux | in pieces
   - 400 g peas
@@ -18,16 +18,16 @@ ingredients:
   - 0.5 lemon
   - 1.5 tsp ground_ginger
   - 1 pinch saffron
-  - 2 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 500 ml water
-  - 250 g round_bread
+  - 320 g round_bread
   - salt
 steps:
-  - fr: Faites raidir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre, le safran et du sel. Couvrez de l’eau et laissez mijoter 55 min.
+  - fr: Faites raidir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre, le safran et du sel. Ajoutez l’eau, couvrez et laissez mijoter 55 min.
     en: Seal the veal in the oil for 8 min with the onion, garlic, ginger, saffron and salt. Add the water, cover and simmer for 55 min.
   - fr: Pendant ce temps, ôtez les feuilles et le foin des artichauts et gardez les fonds dans de l’eau additionnée du jus de citron.
     en: Meanwhile, strip the leaves and choke from the artichokes and keep the bottoms in water with the lemon juice.
   - fr: Ajoutez les petits pois, posez les fonds par-dessus et cuisez 25 min à couvert, jusqu’à ce qu’une lame y entre sans effort.
     en: Add the peas, set the artichoke bottoms on top and cook, covered, for 25 min until a knife slips in.
-  - fr: Parsemez de lanières de citron confit, laissez la sauce se resserrer 5 min et servez avec le pain.
-    en: Scatter with strips of preserved lemon, let the sauce tighten for 5 min and serve with the bread.
+  - fr: Parsemez de lanières de citron confit, laissez la sauce épaissir 5 min et servez avec le pain.
+    en: Scatter with strips of preserved lemon, let the sauce thicken for 5 min and serve with the bread.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 135
+minutes: 140
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [potato, carrot, courgette, tomato]}
 ingredients:
   - 450 g beef | en morceaux | in pieces
@@ -19,7 +19,7 @@ ingredients:
   - 1 tsp ground_ginger
   - 1 tsp turmeric
   - 1 tsp paprika
-  - 2 tbsp olive_oil
+  - 4 tbsp olive_oil
   - 300 ml water
   - 250 g round_bread
   - salt
@@ -30,5 +30,5 @@ steps:
     en: Warm the oil gently in the tagine and cook the meat on the onions for 15 min. Add half the water, cover and cook for 35 min.
   - fr: Dressez les légumes debout contre la viande, carottes dessous. Terminez par les petits pois et la tomate, et ajoutez le reste d’eau.
     en: Stand the vegetables up against the meat, carrots underneath. Finish with the peas and tomato, and add the remaining water.
-  - fr: Laissez 1 h 10 à tout petit feu sans remuer, jusqu’à ce que les oignons attachent légèrement. Mangez avec le pain.
-    en: Leave over the lowest heat for 1 h 10 without stirring, until the onions just catch. Eat with the bread.
+  - fr: Couvrez et laissez 1 h 10 à tout petit feu sans remuer, en ajoutant un peu d’eau chaude si le fond sèche, jusqu’à ce que la viande soit tendre. Mangez avec le pain.
+    en: Cover and leave over the lowest heat for 1 h 10 without stirring, adding a little hot water if the base dries out, until the meat is tender. Eat with the bread.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 75
 art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [meatball tan, pepper green, lime yellow], finish: herbs}
 ingredients:
   - 800 g sardine
@@ -17,7 +17,7 @@ ingredients:
   - 1 tbsp paprika
   - 2 tsp cumin
   - 0.5 preserved_lemon
-  - 1.5 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 320 g round_bread
   - salt
 steps:

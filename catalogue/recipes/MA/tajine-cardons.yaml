@@ -18,7 +18,7 @@ ingredients:
   - 50 g green_olives
   - 2 tsp ground_ginger
   - 1 tsp turmeric
-  - 1.5 tbsp olive_oil
+  - 4 tbsp olive_oil
   - 800 ml water
   - 300 g round_bread
   - salt

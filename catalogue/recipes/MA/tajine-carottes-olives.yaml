@@ -18,13 +18,13 @@ ingredients:
   - 0.5 bunch parsley | haché | chopped
   - 1 tsp ground_ginger
   - 1 tsp paprika
-  - 2 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 450 ml water
   - 280 g round_bread
   - salt
 steps:
-  - fr: Démarrez le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et couvrez 35 min.
-    en: Start the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cover for 35 min.
+  - fr: Faites revenir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et couvrez 35 min à feu doux.
+    en: Fry the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cover for 35 min over low heat.
   - fr: Fendez les carottes en long et ôtez leur cœur s’il est dur.
     en: Split the carrots lengthways and cut out the cores if they are woody.
   - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min.

@@ -1,8 +1,8 @@
 title: {fr: Tajine de chameau aux dattes, en: Camel tagine with dates}
-aliases: [tajine lham jmel]
+aliases: [tajine de dromadaire]
 summary:
-  fr: Viande de dromadaire très longuement mijotée avec des dattes, plat d’accueil des oasis de Guelmim et du Drâa.
-  en: Dromedary meat simmered for hours with dates, a dish of welcome in the oases of Guelmim and the Draa.
+  fr: Viande de dromadaire très longuement mijotée avec des oignons et des dattes, un tajine du Sud marocain.
+  en: Dromedary meat simmered for hours with onions and dates, a tagine from southern Morocco.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -12,7 +12,7 @@ ingredients:
   - 650 g camel | en gros cubes | in large cubes
   - 3 onion | émincés | sliced
   - 3 clove garlic | écrasé | crushed
-  - 16 dates
+  - 16 dates | dénoyautées | stoned
   - 2 tsp ras_el_hanout
   - 1 tsp cumin
   - 4 tbsp olive_oil
@@ -20,7 +20,7 @@ ingredients:
   - 400 g round_bread
   - salt
 steps:
-  - fr: Brunissez la viande de chameau 10 min dans l’huile, en plusieurs fois.
+  - fr: Faites dorer la viande de chameau 10 min dans l’huile, en plusieurs fois.
     en: Brown the camel meat in the oil for 10 min, in batches.
   - fr: Ajoutez oignons, ail, ras el-hanout, cumin et sel, et laissez suer 10 min.
     en: Add the onions, garlic, ras el hanout, cumin and salt, and sweat for 10 min.

@@ -1,5 +1,5 @@
 title: {fr: Tajine de chevreau à l’huile d’argan, en: Goat tagine with argan oil}
-aliases: [tajine soussi, tajine el maazi]
+aliases: [tajine el maazi]
 summary:
   fr: Chevreau du Souss cuit avec oignons et raisins secs, arrosé d’huile d’argan pour honorer un hôte.
   en: Souss kid cooked with onions and raisins, finished with argan oil to honour a guest.

@@ -29,4 +29,4 @@ steps:
   - fr: Plantez les bouquets autour de la viande, ajoutez le citron confit et laissez-les s’imprégner 12 min sans les briser.
     en: Stand the florets around the meat, add the preserved lemon and let them soak up the sauce for 12 min without breaking.
   - fr: Servez dès que la sauce est courte, avec le pain coupé en quartiers.
-    en: Serve as soon as the sauce is scant, with the bread cut in wedges.
+    en: Serve as soon as the sauce has reduced, with the bread cut in wedges.

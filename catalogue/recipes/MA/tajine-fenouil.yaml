@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Colorez le poulet côté peau 8 min dans l’huile, puis ajoutez l’oignon, l’ail, le gingembre, le curcuma et un peu de sel.
     en: Colour the chicken skin side down in the oil for 8 min, then add the onion, garlic, ginger, turmeric and a little salt.
-  - fr: Effilez les côtes dures du fenouil, gardez ses pluches et calez les quartiers entre les morceaux.
+  - fr: Ôtez les fils des côtes dures du fenouil, gardez ses pluches et calez les quartiers entre les morceaux.
     en: String the tough outer layers of the fennel, keep its fronds and wedge the quarters between the pieces.
   - fr: "Versez l’eau, couvrez et braisez 40 min : le fenouil doit être fondant et le jus du poulet clair."
     en: Add the water, cover and braise for 40 min; the fennel should be melting and the chicken juices clear.

@@ -1,13 +1,13 @@
 title: {fr: Fèves et artichauts au citron confit, en: Broad beans and artichokes}
 aliases: [foul bel qoq]
 summary:
-  fr: Tajine vert d’avril, à l’huile d’olive et à la coriandre, servi tiède au déjeuner.
-  en: A green April tagine with olive oil and coriander, served warm at lunch.
+  fr: Tajine de printemps sans viande, à l’huile d’olive et à la coriandre, servi tiède au déjeuner.
+  en: A meatless spring tagine with olive oil and coriander, served warm at lunch.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
-art: {vessel: tagine, plating: pool, sauce: beans khaki, toppings: [stuffed_vegetable khaki, beans green, lime yellow, olive purple]}
+minutes: 60
+art: {vessel: tagine, plating: pool, sauce: beans khaki, toppings: [potato khaki, beans green, lime yellow, olive purple]}
 ingredients:
   - 600 g fresh_broad_beans
   - 4 artichoke
@@ -28,5 +28,5 @@ steps:
     en: Bring the water, oil, garlic, paprika, cumin and half the coriander to the boil with very little salt.
   - fr: Ajoutez fèves et artichauts et cuisez 25 min à couvert, en secouant la cocotte plutôt qu’en remuant.
     en: Add the broad beans and artichokes and cook, covered, for 25 min, shaking the pot rather than stirring.
-  - fr: Mettez l’écorce du citron confit et le reste de coriandre, réduisez 5 min jusqu’à l’huile et servez avec le pain.
-    en: Put in the preserved lemon rind and remaining coriander, reduce to the oil for 5 min and serve with the bread.
+  - fr: Mettez l’écorce du citron confit et le reste de coriandre, faites réduire 5 min, jusqu’à ce qu’il ne reste que l’huile, et servez avec le pain.
+    en: Put in the preserved lemon rind and remaining coriander, boil down for 5 min, until only the oil is left, and serve with the bread.

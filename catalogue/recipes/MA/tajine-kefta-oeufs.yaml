@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: tagine, plating: pool, sauce: chunky red, toppings: [meatball, poached_egg], finish: herbs}
 ingredients:
   - 400 g minced_beef

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: tagine, plating: pool, sauce: onion yellow, toppings: [meatball, lime yellow], finish: herbs}
 ingredients:
   - 480 g minced_lamb

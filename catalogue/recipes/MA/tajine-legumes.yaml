@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 80
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, courgette, potato, peas]}
 ingredients:
   - 2 onion | en rondelles | in rings
@@ -29,7 +29,7 @@ steps:
     en: In a large bowl, mix the oil, garlic, coriander, ginger, turmeric, cumin and salt. Turn the carrots, potatoes and courgettes in it.
   - fr: Faites un lit d’oignons et de tomates dans le tajine, montez les légumes en cône, les plus durs dessous, et semez les petits pois.
     en: Make a bed of the onions and tomatoes in the tagine, build the vegetables into a cone, hardest underneath, and scatter on the peas.
-  - fr: Rincez le saladier avec l’eau, versez-la au bord et couvrez. Cuisez 55 min à feu doux, jusqu’à ce que les carottes cèdent.
-    en: Swill the bowl with the water, pour it in at the edge and cover. Cook gently for 55 min, until the carrots yield.
+  - fr: Rincez le saladier avec l’eau, versez-la au bord et couvrez. Cuisez 55 min à feu doux, jusqu’à ce que les carottes soient tendres.
+    en: Swill the bowl with the water, pour it in at the edge and cover. Cook gently for 55 min, until the carrots are tender.
   - fr: Arrosez le sommet du jus de cuisson et servez avec le pain.
     en: Baste the top with the cooking juices and serve with the bread.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: tagine, plating: pool, sauce: chunky red, toppings: [mussel, pepper green, lime yellow]}
 ingredients:
   - 1.8 kg mussels
@@ -21,7 +21,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 350 g round_bread
 steps:
-  - fr: Grattez les moules et jetez celles qui restent ouvertes au toucher. Faites-les ouvrir 6 min à couvert, écartez celles restées fermées et décoquillez les autres.
+  - fr: Grattez les moules et jetez celles qui ne se referment pas quand on les tapote. Faites-les ouvrir 6 min à couvert, écartez celles restées fermées et décoquillez les autres.
     en: Scrub the mussels, discarding any that stay open when tapped. Steam them open, covered, for 6 min, throw away any still shut and shell the rest.
   - fr: Attendrissez l’oignon et le poivron 6 min dans l’huile. Ajoutez tomates, ail, paprika et cumin, et cuisez 12 min.
     en: Soften the onion and green pepper in the oil for 6 min. Add the tomatoes, garlic, paprika and cumin and cook for 12 min.

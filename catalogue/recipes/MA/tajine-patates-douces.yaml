@@ -1,31 +1,35 @@
-title: {fr: Tajine de patates douces, en: Sweet potato tagine}
-aliases: [batata hloua bel zbib]
+title: {fr: Tajine de bœuf aux patates douces, en: Beef and sweet potato tagine}
+aliases: [tajine batata hloua]
 summary:
-  fr: Patates douces, oignons et raisins secs à la cannelle, un plat d’hiver de la région de Larache.
-  en: Sweet potatoes, onions and raisins with cinnamon, a winter dish from around Larache.
+  fr: Bœuf au gingembre garni de patates douces glacées au miel et à la cannelle, un tajine sucré-salé d’hiver.
+  en: Gingery beef topped with sweet potatoes glazed in honey and cinnamon, a sweet and savoury winter tagine.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
-art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [roots orange, raisin, cinnamon]}
+minutes: 135
+art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [potato orange, meat, raisin]}
 ingredients:
-  - 900 g sweet_potato | en grosses rondelles | thickly sliced
-  - 3 onion | émincés | sliced
+  - 550 g beef | en morceaux | in pieces
+  - 750 g sweet_potato | pelées, en grosses rondelles | peeled and thickly sliced
+  - 2 onion | émincés | sliced
   - 50 g raisins
-  - 1 tsp ground_ginger
-  - 1 tsp cinnamon
+  - 1.5 tsp ground_ginger
   - 0.5 tsp turmeric
   - 0.5 tsp black_pepper
+  - 1 tsp cinnamon
+  - 2 tbsp honey
   - 3 tbsp olive_oil
-  - 300 ml water
-  - 250 g round_bread
+  - 600 ml water
+  - 280 g round_bread
   - salt
 steps:
-  - fr: Laissez les oignons s’affaisser 10 min dans l’huile avec le gingembre, le curcuma, le poivre et du sel.
-    en: Let the onions slump in the oil for 10 min with the ginger, turmeric, pepper and salt.
-  - fr: Rangez les patates douces dessus, logez les raisins secs dans les creux et versez l’eau.
-    en: Arrange the sweet potatoes on top, lodge the raisins in the gaps and add the water.
-  - fr: Couvrez 22 min à feu doux, puis poudrez de cannelle et laissez le jus devenir sirupeux 6 min à découvert.
-    en: Cover for 22 min over low heat, then dust with the cinnamon and let the juices turn syrupy, uncovered, for 6 min.
-  - fr: Servez sans remuer, pour garder les rondelles entières, avec le pain.
-    en: Serve without stirring, to keep the slices whole, with the bread.
+  - fr: Faites colorer le bœuf et les oignons 10 min dans l’huile, puis assaisonnez de gingembre, de curcuma, de poivre et de sel.
+    en: Brown the beef and onions in the oil for 10 min, then season with the ginger, turmeric, pepper and salt.
+  - fr: Versez l’eau et laissez mijoter 1 h 40 à couvert, jusqu’à ce que la viande se coupe à la cuillère.
+    en: Pour in the water and simmer, covered, for 1 h 40, until the meat can be cut with a spoon.
+  - fr: Pendant ce temps, cuisez les patates douces 12 min à la vapeur ; elles doivent rester un peu fermes.
+    en: Meanwhile, steam the sweet potatoes for 12 min; they should stay slightly firm.
+  - fr: Glacez-les 10 min à la poêle, à feu moyen, avec le miel, la cannelle, les raisins secs et une louche de sauce. Laissez réduire le jus de la viande à découvert en même temps.
+    en: Glaze them in a frying pan over medium heat for 10 min with the honey, cinnamon, raisins and a ladle of sauce. Let the meat juices reduce, uncovered, at the same time.
+  - fr: Disposez les rondelles sur le bœuf sans les briser, nappez de leur sirop et servez avec le pain.
+    en: Arrange the slices over the beef without breaking them, spoon on their syrup and serve with the bread.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 80
 art: {vessel: tagine, plating: pool, sauce: chunky rust, toppings: [fish_steak, pepper green, tomato, lime yellow]}
 ingredients:
   - 900 g sea_bream | vidée, en tronçons | cleaned, in thick pieces

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Hachez la pulpe du citron confit avec l’ail et la coriandre. Ajoutez gingembre, curcuma, safran et très peu de sel, puis frottez-en le poulet.
     en: Chop the flesh of the preserved lemon with the garlic and coriander. Add the ginger, turmeric, saffron and very little salt, then rub it over the chicken.
-  - fr: Étalez les oignons dans le tajine avec l’huile, posez le poulet dessus et laissez suer 15 min à feu moyen en le retournant.
-    en: Spread the onions in the tagine with the oil, lay the chicken on top and sweat for 15 min over medium heat, turning it.
+  - fr: Étalez les oignons dans le tajine, posé sur un diffuseur, ou dans une cocotte. Ajoutez l’huile, posez le poulet dessus et laissez suer 15 min à feu moyen en le retournant.
+    en: Spread the onions in the tagine, set on a heat diffuser, or in a casserole. Add the oil, lay the chicken on top and sweat for 15 min over medium heat, turning it.
   - fr: Versez l’eau sur le côté, couvrez et laissez mijoter 40 min, jusqu’à ce que le jus de la cuisse soit clair.
     en: Pour the water in at the side, cover and simmer for 40 min, until the thigh juices run clear.
   - fr: Ajoutez les olives rincées et l’écorce du citron en lanières. Faites réduire 12 min à découvert, le temps que les oignons compotent.

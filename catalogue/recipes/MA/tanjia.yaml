@@ -28,5 +28,5 @@ steps:
     en: Pack it into an earthenware urn or narrow casserole with the garlic, preserved lemon, smen, oil and water.
   - fr: Fermez hermétiquement avec du papier cuisson puis de l’aluminium. Mettez à four froid, réglez sur 140 °C et laissez 5 h sans ouvrir.
     en: Seal tightly with baking paper, then foil. Put in a cold oven, set it to 140 °C and leave for 5 h without opening.
-  - fr: "Renversez dans un plat creux : la viande doit céder sous un morceau de pain, dans un jus court et collant."
+  - fr: "Renversez dans un plat creux : la viande doit céder sous un morceau de pain, dans un jus court et onctueux."
     en: Tip into a deep dish; the meat should give way under a piece of the bread, in scant, sticky juices.

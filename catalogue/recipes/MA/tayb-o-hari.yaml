@@ -19,7 +19,7 @@ ingredients:
   - 2 l water
   - salt
 steps:
-  - fr: Rincez les légumes secs et donnez-leur 10 min de gros bouillons dans l’eau.
+  - fr: Rincez les légumes secs et faites-les bouillir 10 min à gros bouillons dans l’eau.
     en: Rinse the pulses and boil them hard in the water for 10 min.
   - fr: Baissez le feu et couvrez 1 h 30, jusqu’à ce qu’ils s’écrasent d’une simple pression.
     en: Lower the heat and cover for 1 h 30, until they crush at a touch.

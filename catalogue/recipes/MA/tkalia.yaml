@@ -31,5 +31,5 @@ steps:
     en: Sweat it in the oil for 10 min with the onions, garlic, coriander, paprika, cumin and salt.
   - fr: Ajoutez les tomates et l’eau, couvrez et comptez 2 h de petit feu, jusqu’à ce qu’elles ne résistent plus sous la dent.
     en: Add the tomatoes and water, cover and allow 2 h on a low heat, until it is no longer chewy.
-  - fr: Joignez le foie, le citron confit et les olives. Laissez épaissir 25 min à découvert et servez avec le pain.
+  - fr: Ajoutez le foie, le citron confit et les olives. Laissez épaissir 25 min à découvert et servez avec le pain.
     en: Stir in the liver, preserved lemon and olives. Thicken, uncovered, for 25 min and serve with the bread.

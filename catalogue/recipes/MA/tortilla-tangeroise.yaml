@@ -1,12 +1,12 @@
 title: {fr: Tortilla tangéroise, en: Tangier potato omelette}
 aliases: [tortia, maakouda bel bid]
 summary:
-  fr: L’omelette épaisse aux pommes de terre du Nord, verte de persil, que l’on dîne chaude ou froide.
+  fr: L’omelette épaisse aux pommes de terre du Nord, verte de persil, servie chaude ou froide au dîner.
   en: The thick potato omelette of the north, green with parsley, eaten hot or cold for supper.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: pool, base: omelette gold, toppings: [potato], finish: herbs}
 ingredients:
   - 550 g potato | en très petits dés | very finely diced
@@ -15,7 +15,7 @@ ingredients:
   - 0.5 bunch parsley | haché | chopped
   - 0.5 tsp cumin
   - 2 pinch turmeric
-  - 2.5 tbsp olive_oil
+  - 4 tbsp olive_oil
   - 250 g round_bread
   - salt
 steps:

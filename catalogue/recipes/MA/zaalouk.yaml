@@ -6,7 +6,7 @@ summary:
 type: starter
 servings: 4
 minutes: 50
-art: {vessel: clay, plating: pool, sauce: chunky rust gold, toppings: [aubergine, olive black], finish: herbs}
+art: {vessel: clay, plating: pool, sauce: chunky rust gold, toppings: [olive black, lime yellow], finish: herbs}
 ingredients:
   - 2 aubergine
   - 4 tomato | pelées et concassées | peeled and chopped
@@ -21,7 +21,7 @@ steps:
   - fr: Fendez les aubergines et passez-les 18 min sous le gril, peau vers le haut, jusqu’à ce qu’elle noircisse. Récupérez la chair.
     en: Split the aubergines and grill them skin side up for 18 min, until blackened. Scoop out the flesh.
   - fr: Pendant ce temps, faites fondre les tomates 12 min dans l’huile avec l’ail, le paprika, le cumin et du sel.
-    en: Meanwhile, melt the tomatoes in the oil for 12 min with the garlic, paprika, cumin and salt.
+    en: Meanwhile, cook down the tomatoes in the oil for 12 min with the garlic, paprika, cumin and salt.
   - fr: Ajoutez les aubergines et la coriandre et écrasez 15 min sur le feu, jusqu’à ce que toute l’eau soit partie.
     en: Add the aubergines and coriander and mash over the heat for 15 min, until all the liquid has gone.
   - fr: Ajoutez un filet de citron et servez tiède ou froid.
