@@ -22,7 +22,7 @@ ingredients:
   - 1.6 l water
   - salt
 steps:
-  - fr: Attendrissez oignon, ail, céleri et carottes 6 min dans l’huile, puis ajoutez le concentré de tomate et le ras el-hanout.
+  - fr: Faites revenir l’oignon, l’ail, le céleri et les carottes 6 min dans l’huile, puis ajoutez le concentré de tomate et le ras el-hanout.
     en: Soften the onion, garlic, celery and carrots in the oil for 6 min, then add the tomato purée and ras el hanout.
   - fr: Versez les lentilles rincées et l’eau ; cuisez 20 min à couvert.
     en: Tip in the rinsed lentils and the water; cook with the lid on for 20 min.

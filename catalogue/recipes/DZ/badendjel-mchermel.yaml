@@ -5,8 +5,8 @@ summary:
   en: Aubergine slices browned, then steeped in garlic and vinegar, a cold summer starter.
 type: starter
 servings: 4
-minutes: 70
-art: {vessel: enamel, plating: pile, toppings: [aubergine], finish: herbs}
+minutes: 80
+art: {vessel: enamel, plating: pile, toppings: [chips brown, aubergine], finish: herbs}
 ingredients:
   - 2 aubergine | en tranches de 1 cm | in 1 cm slices
   - 5 tbsp olive_oil
@@ -16,8 +16,8 @@ ingredients:
   - 8 sprig parsley | haché | chopped
   - salt
 steps:
-  - fr: Salez les aubergines, laissez-les pleurer 20 min et essuyez-les.
-    en: Salt the aubergines, let them weep for 20 min and wipe dry.
+  - fr: Salez les aubergines, laissez-les dégorger 20 min et essuyez-les.
+    en: Salt the aubergines, let them drain for 20 min and wipe dry.
   - fr: Poêlez-les dans l’huile 4 min de chaque côté et rangez-les dans un plat.
     en: Pan-fry them in the oil for 4 min on each side and lay in a dish.
   - fr: Dans la poêle éteinte, remuez l’ail, le cumin et le vinaigre avec un trait d’eau, puis versez sur les tranches.

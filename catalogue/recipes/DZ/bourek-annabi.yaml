@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 60
 art: {vessel: plate, plating: pile, toppings: [pancake caramel, lime yellow, olive green]}
 ingredients:
   - 8 brick_pastry

@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 8
-minutes: 55
+minutes: 75
 art: {vessel: basket, plating: pile, toppings: [diamond tan, date]}
 ingredients:
   - 450 g coarse_semolina | moyenne | medium
@@ -21,7 +21,7 @@ steps:
     en: Rub nearly all the butter into the salted semolina, bind with the water without kneading and rest for 15 min.
   - fr: Assouplissez la pâte de dattes avec le reste de beurre, la cannelle et le girofle.
     en: Soften the date paste with the remaining butter, the cinnamon and cloves.
-  - fr: Aplatissez la moitié de la semoule, couvrez de dattes étalées, puis de l’autre moitié. Égalisez à 1,5 cm et taillez des losanges.
-    en: Flatten half the dough, cover with the rolled-out dates, then the other half. Level to 1.5 cm and cut diamonds.
+  - fr: Aplatissez la moitié de la pâte de semoule, couvrez-la de la pâte de dattes étalée, puis de l’autre moitié. Égalisez à 1,5 cm et taillez des losanges.
+    en: Flatten half the semolina dough, cover with the rolled-out date paste, then the other half. Level to 1.5 cm and cut diamonds.
   - fr: Cuisez-les 6 min par face sur une poêle épaisse à feu assez doux. Laissez-les raffermir avant d’y toucher.
     en: Cook in a heavy pan over fairly low heat for 6 min a side. Let them firm up before handling.

@@ -1,8 +1,8 @@
 title: {fr: Calamars en sauce rouge, en: Squid in red sauce}
 aliases: [chtitha calamar]
 summary:
-  fr: Anneaux de calamar mijotés à l’ail et au laurier, servis sur du riz dans les ports de l’Oranie.
-  en: Squid rings stewed with garlic and bay, served on rice in the ports around Oran.
+  fr: Anneaux de calamar mijotés à l’ail et au laurier, servis sur du riz dans les villes de la côte.
+  en: Squid rings stewed with garlic and bay, served on rice in coastal towns.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -26,5 +26,5 @@ steps:
     en: Add the tomatoes, paprika, bay leaves, water and salt. Simmer, covered, for 40 min, until the rings are no longer rubbery.
   - fr: Pendant ce temps, jetez le riz dans une grande eau salée pour 12 min et égouttez-le.
     en: Meanwhile, drop the rice into plenty of salted boiling water for 12 min and drain it.
-  - fr: Relevez la sauce de cumin et versez-la contre le riz.
-    en: Lift the sauce with the cumin and pour it beside the rice.
+  - fr: Relevez la sauce de cumin et servez-la à côté du riz.
+    en: Season the sauce with the cumin and serve it beside the rice.

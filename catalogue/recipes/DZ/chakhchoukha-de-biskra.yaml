@@ -18,13 +18,13 @@ ingredients:
   - 1 tbsp ras_el_hanout
   - 1 tbsp paprika
   - 3 carrot | fendues | split
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 3 green_chilli
   - 6 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Pétrissez la semoule salée 15 min en l’aspergeant d’eau tiède, jusqu’à une pâte très souple. Formez de petites boules, huilez-les et couvrez.
-    en: Knead the salted semolina for 15 min, sprinkling in warm water until very supple. Shape small balls, oil them and cover.
+  - fr: Pétrissez la semoule salée 15 min en lui incorporant peu à peu les deux tiers de son poids d’eau tiède, jusqu’à obtenir une pâte très souple. Formez de petites boules, huilez-les et couvrez.
+    en: Knead the salted semolina for 15 min, gradually working in two thirds of its weight of warm water, until very supple. Shape small balls, oil them and cover.
   - fr: Saisissez l’agneau 10 min dans un tiers de l’huile avec les oignons, puis ajoutez ail, concentré de tomate, ras el-hanout, paprika et sel.
     en: Sear the lamb with the onions in a third of the oil for 10 min, then add the garlic, tomato purée, ras el hanout, paprika and salt.
   - fr: Couvrez très largement d’eau et laissez mijoter 1 h. Ajoutez carottes, pois chiches et piments entiers pour encore 30 min.

@@ -1,10 +1,9 @@
 title: {fr: Chbah essafra, en: Chbah essafra}
 aliases: [chbah safra]
 summary:
-  fr: Losanges d’amande frits puis mijotés dans un jus d’agneau sucré, le sommet des banquets de Constantine.
-  en: Almond diamonds fried, then simmered in sweet lamb juices, the summit of a Constantine banquet.
+  fr: Losanges d’amande frits puis mijotés dans un jus d’agneau sucré, le plat doux qui clôt les banquets de Constantine.
+  en: Almond diamonds fried, then simmered in sweet lamb juices, the sweet course that ends a Constantine banquet.
 type: main
-meals: [lunch, dinner]
 servings: 6
 minutes: 110
 festive: true
@@ -28,5 +27,5 @@ steps:
     en: Meanwhile, bind the ground almonds and a third of the sugar with the egg yolks and a little orange blossom water. Cut diamonds 1 cm thick.
   - fr: Trempez-les dans les blancs mousseux et faites-les frire 1 min par face dans l’huile à 165 °C.
     en: Dip them in the frothed whites and fry in the oil at 165 °C for 1 min a side.
-  - fr: Faites bouillir le jus de viande 10 min avec le reste du sucre et de l’eau parfumée, puis laissez-y gonfler les losanges 5 min. Servez avec le pain.
-    en: Boil the meat juices for 10 min with the remaining sugar and scented water, then let the diamonds swell in it for 5 min. Serve with the bread.
+  - fr: Faites bouillir le jus de viande 10 min avec le reste du sucre et de l’eau de fleur d’oranger, puis laissez-y gonfler les losanges 5 min. Servez avec le pain.
+    en: Boil the meat juices for 10 min with the remaining sugar and orange blossom water, then let the diamonds swell in it for 5 min. Serve with the bread.

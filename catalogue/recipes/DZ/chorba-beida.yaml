@@ -12,7 +12,7 @@ ingredients:
   - 1 onion | râpé | grated
   - 2 tsp smen
   - 1 cinnamon_stick
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 60 g vermicelli
   - 1 egg | jaune seul | yolk only
   - 1 lemon

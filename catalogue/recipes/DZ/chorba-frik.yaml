@@ -14,7 +14,7 @@ ingredients:
   - 1 onion | râpé | grated
   - 3 tomato | mixées | blended
   - 1 tbsp tomato_paste
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 1 bunch fresh_coriander | ciselée | chopped
   - 2 tsp smen
   - 2 tsp paprika
@@ -22,7 +22,7 @@ ingredients:
   - 1 tsp dried_mint
   - 1.6 l water
   - 1 lemon
-  - 160 g round_bread
+  - 250 g round_bread
   - salt
 steps:
   - fr: Faites fondre l’oignon 10 min à feu doux dans le smen avec l’agneau, le paprika, la cannelle, du sel et la moitié de la coriandre.

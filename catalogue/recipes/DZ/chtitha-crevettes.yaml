@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [prawn, lime yellow], finish: herbs}
 ingredients:
   - 700 g prawns

@@ -15,7 +15,7 @@ ingredients:
   - 1 tbsp paprika
   - 1 tsp cumin
   - 1 tbsp tomato_paste
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 2 tbsp vegetable_oil
   - 500 ml water
   - 6 sprig parsley

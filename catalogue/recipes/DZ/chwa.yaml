@@ -2,11 +2,11 @@ title: {fr: Chwa, en: Chwa}
 aliases: [choua, brochettes d’agneau algériennes]
 summary:
   fr: Toutes petites brochettes d’agneau, salées et grillées nature, commandées par dizaines aux haltes routières.
-  en: Very small lamb skewers, salted and grilled plain, ordered by the ten at roadside stops.
+  en: Very small lamb skewers, salted and grilled plain, ordered by the dozen at roadside stops.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: loaf, toppings: [skewer, chilli green, tomato]}
 ingredients:
   - 550 g boneless_lamb

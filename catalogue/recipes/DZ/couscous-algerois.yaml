@@ -12,7 +12,7 @@ advance:
   hours: 12
   fr: Laissez gonfler les pois chiches dans un grand bol d’eau froide.
   en: Leave the chickpeas to swell in a large bowl of cold water.
-art: {vessel: clay, plating: crown, base: couscous, toppings: [meat, courgette, roots white, chickpeas]}
+art: {vessel: clay, plating: crown, base: couscous, toppings: [meat, courgette, potato white, chickpeas]}
 ingredients:
   - 900 g lamb | en morceaux | in pieces
   - 500 g couscous | fin | fine
@@ -28,8 +28,8 @@ ingredients:
 steps:
   - fr: Dans le bas du couscoussier, faites suer l’agneau 10 min à feu doux avec les oignons, la moitié du smen, la cannelle, le poivre et du sel, sans colorer.
     en: In the base of a couscous steamer, sweat the lamb over low heat for 10 min with the onions, half the smen, the cinnamon, pepper and salt, without browning.
-  - fr: Ajoutez les pois chiches égouttés et l’eau, puis laissez bouillonner 1 h à couvert.
-    en: Add the drained chickpeas and the water, then let it bubble, covered, for 1 h.
+  - fr: Ajoutez les pois chiches égouttés et l’eau. Faites bouillir fort 10 min, puis laissez mijoter 50 min.
+    en: Add the drained chickpeas and the water. Boil hard for 10 min, then simmer for 50 min.
   - fr: Pendant ce temps, rincez le couscous, laissez-le gonfler 10 min, égrenez-le et passez-le 15 min à la vapeur du bouillon.
     en: Meanwhile, rinse the couscous, let it swell for 10 min, rub out the lumps and steam it over the broth for 15 min.
   - fr: Étalez la graine, aspergez-la d’eau salée tant qu’elle en boit et séparez-la entre vos paumes.

@@ -1,8 +1,8 @@
 title: {fr: Couscous kabyle aux cornilles, en: Kabyle couscous with black-eyed beans}
 aliases: [seksu]
 summary:
-  fr: Le couscous quotidien des villages de Kabylie, aux haricots verts et aux cornilles, lustré d’huile d’olive.
-  en: The daily couscous of Kabyle villages, with green and black-eyed beans and a gloss of olive oil.
+  fr: Le couscous sans viande des villages de Kabylie, aux haricots verts et aux cornilles, lustré d’huile d’olive.
+  en: The meatless couscous of Kabyle villages, with green and black-eyed beans and a gloss of olive oil.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Faites compoter l’oignon et les tomates 8 min dans le bas du couscoussier avec un tiers de l’huile, le paprika et le ras el-hanout.
     en: Cook down the onion and tomatoes for 8 min in the base of a couscous steamer with a third of the oil, the paprika and ras el hanout.
-  - fr: Ajoutez l’eau et le niébé rincé. Faites bouillir fort 10 min, puis plus doucement 25 min.
+  - fr: Ajoutez l’eau et les cornilles (niébé) rincées. Faites bouillir fort 10 min, puis plus doucement 25 min.
     en: Add the water and rinsed black-eyed beans. Boil hard for 10 min, then more gently for 25 min.
   - fr: Salez, ajoutez carottes et haricots verts. Posez dessus le couscous humecté et égrené pour 15 min de vapeur.
     en: Season and add the carrots and green beans. Set the dampened, loosened couscous above them to steam for 15 min.

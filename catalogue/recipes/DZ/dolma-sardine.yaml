@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
-art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [meatball grey, lime yellow], finish: herbs}
+minutes: 75
+art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [meatball tan, lime yellow], finish: herbs}
 ingredients:
   - 800 g sardine
   - 50 g rice
@@ -18,9 +18,9 @@ ingredients:
   - 4 tomato | mixées | blended
   - 1 tsp harissa
   - 1 bay_leaf
-  - 1 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 300 ml water
-  - 200 g baguette
+  - 300 g baguette
   - salt
 steps:
   - fr: Précuisez le riz 10 min à l’eau. Écaillez les sardines, levez les filets et hachez-les au couteau.

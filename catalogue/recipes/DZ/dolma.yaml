@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 80
 art: {vessel: enamel, plating: pool, sauce: clear gold, toppings: [stuffed_vegetable light_green, meatball, chickpeas], finish: herbs}
 ingredients:
   - 5 courgette
@@ -15,12 +15,12 @@ ingredients:
   - 2 onion | râpés | grated
   - 1 egg
   - 0.5 bunch parsley | haché | chopped
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 2 tsp smen
   - 1 tsp cinnamon
   - 600 ml water
   - 0.5 lemon
-  - 200 g round_bread
+  - 300 g round_bread
   - salt
 steps:
   - fr: Coupez les courgettes en gros tronçons et creusez-les en gardant un fond.

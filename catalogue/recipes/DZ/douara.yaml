@@ -16,7 +16,7 @@ ingredients:
   - 2 tsp cumin
   - 1 tsp ras_el_hanout
   - 2 courgette | en dés | diced
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 2 tbsp vegetable_oil
   - 1.3 l water
   - 1 round_bread
@@ -26,7 +26,7 @@ steps:
     en: Blanch the tripe for 15 min, rinse it and cut into 2 cm squares.
   - fr: Faites-les revenir 5 min dans l’huile avec l’ail, le concentré de tomate, la harissa, le ras el-hanout et du sel.
     en: Fry it in the oil for 5 min with the garlic, tomato purée, harissa, ras el hanout and salt.
-  - fr: Ajoutez l’eau et oubliez la cocotte couverte 2 h à petit feu, jusqu’à ce que les tripes se coupent à la cuillère.
+  - fr: Ajoutez l’eau et laissez mijoter à couvert 2 h à petit feu, jusqu’à ce que les tripes se coupent à la cuillère.
     en: Add the water and leave the pot covered on a low flame for 2 h, until the tripe cuts with a spoon.
   - fr: Terminez 20 min à découvert avec les courgettes et les pois chiches. Poudrez de cumin et servez avec le pain.
     en: Finish uncovered for 20 min with the courgettes and chickpeas. Dust with the cumin and serve with the bread.

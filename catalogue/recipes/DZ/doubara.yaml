@@ -2,7 +2,7 @@ title: {fr: Doubara, en: Doubara}
 aliases: [dobara, doubara de Biskra]
 summary:
   fr: Pois chiches et fèves bouillants assaisonnés à cru dans le bol, le repas populaire et très pimenté de Biskra.
-  en: Steaming chickpeas and broad beans dressed in the bowl with raw seasonings, Biskra’s hot everyday meal.
+  en: Steaming chickpeas and broad beans dressed in the bowl with raw seasonings, Biskra’s fiery everyday meal.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -1,18 +1,18 @@
 title: {fr: Douida, en: Douida}
-aliases: [dwida mfawra]
+aliases: [dwida, douaïda]
 summary:
-  fr: Vermicelles cuits à la vapeur et gonflés de bouillon de poulet au safran, servis aux invités dans le Centre et l’Est.
-  en: Steamed vermicelli swollen with saffron chicken broth, served to guests in the centre and east.
+  fr: Vermicelles cuits à la vapeur et gonflés d’un bouillon de poulet à la cannelle, un plat de fête de l’Est, de Jijel à Annaba.
+  en: Steamed vermicelli swollen with cinnamon chicken broth, a celebration dish of the east, from Jijel to Annaba.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
 art: {vessel: clay, plating: crown, base: noodles yellow, toppings: [drumstick, egg, chickpeas]}
 ingredients:
-  - 350 g vermicelli
+  - 350 g vermicelli | moyens, plutôt que des cheveux d’ange | medium, rather than angel hair
   - 800 g chicken | en morceaux | in pieces
   - 1 onion | mixé | blended
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 2 egg
   - 25 g butter
   - 1 tbsp vegetable_oil

@@ -5,20 +5,21 @@ summary:
   en: Thin pastry cups of lemony almond soaked in honey, named after Algiers and served on wedding trays.
 type: dessert
 servings: 10
-minutes: 100
+minutes: 125
 art: {vessel: plate, plating: pile, toppings: [biscuit yellow, almond], finish: syrup}
 ingredients:
   - 200 g wheat_flour
   - 55 g butter | fondu | melted
-  - 70 ml orange_blossom_water
+  - 2 tbsp orange_blossom_water
   - 250 g ground_almonds
   - 100 g sugar
   - 3 egg
   - 1 lemon | zeste | zest
   - 180 g honey
+  - 40 ml water
 steps:
-  - fr: Pétrissez farine, beurre et eau de fleur d’oranger en une pâte souple, et laissez-la se détendre 30 min.
-    en: Knead the flour, butter and orange blossom water into a supple dough, and let it relax for 30 min.
+  - fr: Pétrissez la farine, le beurre, l’eau et l’eau de fleur d’oranger en une pâte souple, et laissez-la se détendre 30 min.
+    en: Knead the flour, butter, water and orange blossom water into a supple dough, and let it relax for 30 min.
   - fr: Mélangez sans fouetter la poudre d’amande, le sucre, le zeste de citron et les œufs.
     en: Stir together the ground almonds, sugar, lemon zest and eggs without whisking.
   - fr: Abaissez la pâte à 1 mm, foncez de petits moules hauts et remplissez-les aux trois quarts.

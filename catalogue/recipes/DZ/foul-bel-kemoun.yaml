@@ -2,7 +2,7 @@ title: {fr: Foul bel kemoun, en: Foul bel kemoun}
 aliases: [chtitha foul, fèves fraîches au cumin]
 summary:
   fr: Jeunes fèves en sauce courte à l’ail et au cumin, un dîner de printemps sans façon.
-  en: Young broad beans in a short garlic and cumin sauce, an unfussy spring supper.
+  en: Young broad beans in a thick garlic and cumin sauce, an unfussy spring supper.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -25,5 +25,5 @@ steps:
     en: Add the broad beans, water and salt, and boil with the lid on for 15 min.
   - fr: Quand leur peau se ride, ajoutez le cumin et laissez le jus se concentrer 5 min.
     en: When their skins wrinkle, add the cumin and let the juices concentrate for 5 min.
-  - fr: Donnez un tour de citron et partagez le pain pour saucer.
-    en: Give it a twist of lemon and share out the bread for dipping.
+  - fr: Arrosez d’un filet de citron et servez avec le pain pour saucer.
+    en: Add a squeeze of lemon and serve with the bread for dipping.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: beside, base: fries, toppings: [sandwich, tomato]}
 ingredients:
   - 4 potato

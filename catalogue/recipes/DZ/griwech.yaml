@@ -5,7 +5,7 @@ summary:
   en: Fried pastry plaits shining with honey and sesame, the feast-day pride of Tlemcen and Oran.
 type: dessert
 servings: 10
-minutes: 100
+minutes: 130
 art: {vessel: plate, plating: pile, toppings: [twist gold], finish: sesame}
 ingredients:
   - 400 g wheat_flour

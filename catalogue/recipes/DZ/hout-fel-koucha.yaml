@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 80
 art: {vessel: clay, plating: crown, base: tubers gold, toppings: [fish, tomato, lime yellow]}
 ingredients:
   - 1.1 kg sea_bream | écaillées et vidées | scaled and gutted

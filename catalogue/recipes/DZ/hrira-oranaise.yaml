@@ -30,6 +30,6 @@ steps:
   - fr: Couvrez et cuisez 55 min. Retirez la viande, mixez finement le reste et remettez-la.
     en: Cover and cook for 55 min. Take out the meat, blend the rest until smooth and put it back.
   - fr: Délayez la farine dans de l’eau froide et le jus du citron. Versez dans la soupe frémissante et tournez 10 min, jusqu’à ce que l’écume disparaisse.
-    en: Slake the flour in cold water and the lemon juice. Pour into the simmering soup and stir for 10 min, until the foam disappears.
+    en: Whisk the flour into cold water and the lemon juice. Pour into the simmering soup and stir for 10 min, until the foam disappears.
   - fr: Parfumez au dernier moment de carvi et de coriandre hachée ; servez avec le pain.
     en: Scent at the last moment with the caraway and chopped coriander; serve with the bread.

@@ -19,7 +19,7 @@ ingredients:
   - 0.5 lemon
   - 2 tbsp olive_oil
   - 700 ml water
-  - 200 g round_bread
+  - 300 g round_bread
   - salt
 steps:
   - fr: Blondissez le veau et l’oignon 8 min dans l’huile avec la cannelle et du sel. Mouillez avec l’eau et couvrez pour 45 min.

@@ -5,7 +5,7 @@ summary:
   en: Coarse semolina cake with an almond heart, saturated with syrup, the king of Ramadan nights.
 type: dessert
 servings: 12
-minutes: 250
+minutes: 270
 festive: true
 art: {vessel: enamel, plating: pile, toppings: [square caramel, almond], finish: syrup}
 ingredients:
@@ -27,4 +27,4 @@ steps:
   - fr: Tracez des carrés, ornez-les des amandes gardées, beurrez le dessus et cuisez 55 min à 190 °C, jusqu’à un brun soutenu.
     en: Mark squares, top with the reserved almonds, butter the surface and bake at 190 °C for 55 min, until deep brown.
   - fr: Versez le sirop en plusieurs fois sur le gâteau brûlant et attendez 2 h avant de le couper.
-    en: Pour the syrup in stages over the scalding cake and wait 2 h before cutting.
+    en: Pour the syrup in stages over the piping hot cake and wait 2 h before cutting.

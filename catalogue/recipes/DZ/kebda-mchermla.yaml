@@ -2,7 +2,7 @@ title: {fr: Kebda mchermla, en: Kebda mchermla}
 aliases: [foie en sauce à l’algéroise]
 summary:
   fr: Foie d’agneau en sauce courte à l’ail, au carvi et au vinaigre, premier repas de l’Aïd el-Kébir.
-  en: Lamb’s liver in a short garlic, caraway and vinegar sauce, the first meal of Eid al-Adha.
+  en: Lamb’s liver in a thick garlic, caraway and vinegar sauce, the first meal of Eid al-Adha.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 35
+minutes: 45
 art: {vessel: basket, plating: pile, toppings: [triangle tan]}
 ingredients:
   - 400 g fine_semolina
@@ -21,5 +21,5 @@ steps:
     en: Bring together with the water, knead for just 3 min and let it relax for 10 min.
   - fr: Abaissez en disques de 8 mm d’épaisseur, à la taille de votre poêle, et piquez-les partout.
     en: Roll into rounds 8 mm thick and as wide as your pan, and prick them all over.
-  - fr: Cuisez à sec sur une fonte à feu moyen, 4 min par face, en faisant pivoter la galette. Coupez en quartiers et servez avec le lait fermenté.
+  - fr: Cuisez à sec dans une poêle en fonte à feu moyen, 4 min par face, en faisant pivoter la galette. Coupez en quartiers et servez avec le lait fermenté.
     en: Cook on dry cast iron over medium heat for 4 min a side, spinning the round as it browns. Cut into wedges and serve with the buttermilk.

@@ -12,7 +12,7 @@ ingredients:
   - 500 g lamb | en morceaux | in pieces
   - 1 kg cardoon
   - 1 onion | haché | chopped
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 1 tbsp vegetable_oil
   - 0.5 tsp black_pepper
   - 1 egg | jaune seul | yolk only

@@ -1,10 +1,9 @@
 title: {fr: Lham lahlou, en: Lham lahlou}
 aliases: [tajine lahlou, tadjine el hlou, marqa hlouwa]
 summary:
-  fr: Agneau confit dans un sirop à la fleur d’oranger avec des fruits secs, pour que le ramadan commence en douceur.
-  en: Lamb candied in orange blossom syrup with dried fruit, served so that Ramadan begins sweetly.
+  fr: Agneau et fruits secs confits dans un sirop à la fleur d’oranger, servis en fin de repas pour que le ramadan commence en douceur.
+  en: Lamb and dried fruit in orange blossom syrup, served at the end of the meal so that Ramadan begins sweetly.
 type: main
-meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true

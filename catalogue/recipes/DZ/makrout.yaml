@@ -5,20 +5,20 @@ summary:
   en: Thick semolina and date diamonds, baked and dipped in honey, a must at Eid.
 type: dessert
 servings: 12
-minutes: 190
+minutes: 210
 festive: true
 art: {vessel: plate, plating: pile, toppings: [diamond caramel, date], finish: syrup}
 ingredients:
   - 500 g coarse_semolina | moyenne | medium
-  - 170 g smen | fondu | melted
+  - 170 g ghee | ou smen doux, fondu | or mild smen, melted
   - 60 ml orange_blossom_water
   - 120 ml water
   - 300 g date_paste
   - 1 tsp cinnamon
   - 300 g honey
 steps:
-  - fr: Enrobez chaque grain de semoule de smen et laissez reposer 2 h à couvert.
-    en: Coat every grain of semolina with the smen and rest, covered, for 2 h.
+  - fr: Enrobez chaque grain de semoule de ghee et laissez reposer 2 h à couvert.
+    en: Coat every grain of semolina with the ghee and rest, covered, for 2 h.
   - fr: Aspergez avec l’eau et l’eau de fleur d’oranger et rassemblez sans pétrir. À part, roulez la pâte de dattes et la cannelle en cordons.
     en: Sprinkle on the water and orange blossom water and gather without kneading. Separately, roll the date paste and cinnamon into cords.
   - fr: Formez des boudins de semoule, fendez-les, logez-y un cordon et refermez. Aplatissez à 2 cm et coupez en losanges.

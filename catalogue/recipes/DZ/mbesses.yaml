@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 35
+minutes: 40
 art: {vessel: enamel, plating: pile, toppings: [diamond gold], finish: syrup}
 ingredients:
   - 330 g fine_semolina

@@ -20,5 +20,5 @@ steps:
     en: Roll 3 cm balls, wet them with the reserved white and cover with the chopped almonds.
   - fr: Posez-les dans des caissettes et enfournez 16 min à 160 °C.
     en: Sit them in paper cases and bake at 160 °C for 16 min.
-  - fr: "Sortez-les encore mous, dès que les pointes rosissent : ils durcissent en refroidissant."
+  - fr: "Sortez-les encore mous, dès que les pointes blondissent : ils durcissent en refroidissant."
     en: "Take them out still soft, as soon as the tips colour: they firm up as they cool."

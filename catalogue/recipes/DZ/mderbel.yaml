@@ -7,14 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
-art: {vessel: tagine, plating: pool, sauce: chunky brown, toppings: [aubergine, meat, chickpeas]}
+art: {vessel: tagine, plating: pool, sauce: chunky brown, toppings: [meat, chickpeas]}
 ingredients:
   - 600 g lamb | en morceaux | in pieces
   - 3 aubergine | en rondelles épaisses | thickly sliced
   - 5 clove garlic | pilées | crushed
   - 2 tsp caraway | moulu | ground
   - 0.5 tsp cinnamon
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 6 tbsp vegetable_oil
   - 1 tbsp vinegar
   - 700 ml water
@@ -27,5 +27,5 @@ steps:
     en: Meanwhile, salt the aubergines for 30 min, blot them and fry in the remaining oil for 4 min a side.
   - fr: Écrasez-les à demi et glissez-les dans la cocotte avec les pois chiches et le carvi.
     en: Half crush them and slip them into the pot with the chickpeas and caraway.
-  - fr: Réduisez 10 min à feu doux, réveillez avec le vinaigre et servez avec le pain.
+  - fr: Réduisez 10 min à feu doux, relevez de vinaigre et servez avec le pain.
     en: Reduce over low heat for 10 min, brighten with the vinegar and serve with the bread.

@@ -1,12 +1,12 @@
 title: {fr: Mekhtouma, en: Mekhtouma}
-aliases: [mokhtouma, kesra mahchia, mtabga]
+aliases: [makhtouma, kesra mahchia, mtabga]
 summary:
   fr: Galette épaisse du Sud, scellée sur une farce piquante d’oignon, de carotte et de graisse de mouton.
   en: A thick southern flatbread sealed round a hot filling of onion, carrot and lamb fat.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 85
 art: {vessel: basket, plating: pool, base: pie gold, toppings: [chilli green]}
 ingredients:
   - 350 g fine_semolina

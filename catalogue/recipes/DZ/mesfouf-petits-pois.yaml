@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: crown, base: couscous, toppings: [butter, peas]}
 ingredients:
   - 300 g couscous | fin | fine
@@ -20,7 +20,7 @@ steps:
   - fr: Mettez les petits pois à cuire 10 min dans le haut d’un couscoussier.
     en: Set the peas to cook in the top of a couscous steamer for 10 min.
   - fr: Pendant ce temps, mouillez le couscous avec l’eau salée, laissez-le boire et défaites les mottes du bout des doigts.
-    en: Meanwhile, wet the couscous with the salted water, let it drink and break up the clumps with your fingertips.
+    en: Meanwhile, wet the couscous with the salted water, let it swell and break up the clumps with your fingertips.
   - fr: Versez-le sur les petits pois et comptez 15 min de vapeur, sans couvercle.
     en: Pour it over the peas and allow 15 min of steam, without a lid.
   - fr: Faites-y fondre le beurre en soulevant la graine, poudrez de sucre et servez le lait fermenté bien frais à côté.

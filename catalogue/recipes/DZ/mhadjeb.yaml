@@ -4,9 +4,9 @@ summary:
   fr: Crêpes de semoule pliées sur une compotée d’oignon et de tomate, avalées brûlantes dans la rue à midi.
   en: Semolina pancakes folded over stewed onion and tomato, eaten piping hot in the street at midday.
 type: main
-meals: [breakfast, lunch, dinner]
+meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 105
 art: {vessel: board, plating: pile, toppings: [pancake gold, tomato, chilli green]}
 ingredients:
   - 320 g fine_semolina
@@ -23,6 +23,6 @@ steps:
   - fr: Pendant ce temps, faites tomber les oignons 15 min dans un quart de l’huile. Ajoutez tomates, concentré, harissa et sel, desséchez 10 min et laissez refroidir.
     en: Meanwhile, wilt the onions in a quarter of the oil for 15 min. Add the tomatoes, tomato purée, harissa and salt, cook dry for 10 min and leave to cool.
   - fr: Sur un plan huilé, étalez chaque boule du plat de la main en un voile. Garnissez le centre et rabattez les côtés en carré.
-    en: On an oiled surface, smooth each ball into a veil with the flat of your hand. Fill the centre and fold in the sides to make a square.
+    en: On an oiled surface, spread each ball paper thin with the flat of your hand. Fill the centre and fold in the sides to make a square.
   - fr: Cuisez 3 min par face sur une plaque à feu moyen, avec le reste d’huile, jusqu’à ce que des taches brunes apparaissent.
     en: Cook on a griddle over medium heat with the remaining oil for 3 min a side, until brown patches appear.

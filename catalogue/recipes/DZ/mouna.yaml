@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 10
-minutes: 240
+minutes: 260
 art: {vessel: board, plating: pile, toppings: [bun caramel, orange], finish: sugar}
 ingredients:
   - 500 g wheat_flour

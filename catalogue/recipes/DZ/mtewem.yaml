@@ -17,7 +17,7 @@ ingredients:
   - 1 tsp black_pepper
   - 1 egg
   - 3 tbsp breadcrumbs
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 50 g almonds | mondées | blanched
   - 1 tbsp smen
   - 800 ml water

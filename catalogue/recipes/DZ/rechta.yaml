@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
-art: {vessel: clay, plating: crown, base: noodles cream, toppings: [drumstick, roots white, chickpeas], finish: spice}
+art: {vessel: clay, plating: crown, base: noodles cream, toppings: [drumstick, potato white, chickpeas], finish: spice}
 ingredients:
   - 300 g fine_semolina
   - 200 g wheat_flour
@@ -16,15 +16,15 @@ ingredients:
   - 1.3 kg chicken | découpé | jointed
   - 2 onion | râpés | grated
   - 5 turnip | en longs quartiers | in long wedges
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 2 tbsp vegetable_oil
   - 2 tbsp smen
   - 1 tsp cinnamon
   - 1 tsp black_pepper
   - salt
 steps:
-  - fr: Pétrissez semoule, farine et sel avec juste assez d’eau pour une pâte très ferme. Couvrez et attendez 30 min.
-    en: Knead the semolina, flour and salt with just enough water for a very firm dough. Cover and wait 30 min.
+  - fr: Pétrissez semoule, farine et sel avec un peu moins de la moitié de leur poids d’eau, pour une pâte très ferme. Couvrez et attendez 30 min.
+    en: Knead the semolina, flour and salt with a little under half their weight of water, to make a very firm dough. Cover and wait 30 min.
   - fr: Abaissez-la en bandes de 1 mm en poudrant de fécule, laissez sécher 15 min, puis taillez des nouilles aussi fines que possible.
     en: Roll it into 1 mm sheets, dusting with cornflour, dry them for 15 min, then cut the finest noodles you can.
   - fr: Faites revenir le poulet 10 min à feu doux dans la moitié de l’huile avec les oignons, la cannelle, le poivre et du sel. Couvrez largement d’eau et cuisez 20 min.

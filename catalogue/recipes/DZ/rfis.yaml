@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 35
+minutes: 45
 art: {vessel: calabash, plating: crown, base: couscous brown, toppings: [butter, date]}
 ingredients:
   - 260 g fine_semolina

@@ -17,14 +17,14 @@ ingredients:
   - 12 green_olives
   - 1 tsp turmeric
   - 1 tsp ras_el_hanout
-  - 1 tbsp vegetable_oil
+  - 2 tbsp vegetable_oil
   - 850 ml water
   - salt
 steps:
   - fr: Dorez le poulet 10 min dans l’huile, puis ajoutez oignon, curcuma, ras el-hanout et sel.
     en: Brown the chicken in the oil for 10 min, then add the onion, turmeric, ras el hanout and salt.
-  - fr: Versez l’eau et laissez se faire un bouillon pendant 18 min à couvert.
-    en: Pour in the water and let a broth form for 18 min under a lid.
+  - fr: Versez l’eau, couvrez et laissez frémir 18 min.
+    en: Pour in the water, cover and simmer for 18 min.
   - fr: Répartissez riz, carottes, petits pois et olives entre les morceaux. Couvrez 20 min à feu doux, jusqu’à ce que le liquide ait disparu et que le poulet soit cuit à cœur.
     en: Spread the rice, carrots, peas and olives between the pieces. Cover for 20 min over low heat, until the liquid has gone and the chicken is cooked through.
   - fr: Moulez le riz dans un bol, retournez-le sur chaque assiette et adossez-y le poulet.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: crown, base: salad, toppings: [egg, potato, carrot, olive black]}
+minutes: 45
+art: {vessel: clay, plating: crown, base: rice cream, toppings: [egg, carrot, green_beans, olive black]}
 ingredients:
   - 180 g rice
   - 3 potato | en petits dés | finely diced

@@ -14,7 +14,7 @@ ingredients:
   - 1 onion | râpé | grated
   - 1 tbsp smen
   - 1 tsp cinnamon
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 1 baguette | rassise | stale
   - 200 ml milk | tiède | warm
   - 100 g hard_cheese | râpé | grated

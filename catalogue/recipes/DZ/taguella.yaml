@@ -1,8 +1,8 @@
 title: {fr: Taguella, en: Taguella}
 aliases: [tagella, galette touarègue]
 summary:
-  fr: La galette des Touaregs du Hoggar, cuite sous le sable ou au four, émiettée le soir dans une sauce à la chèvre.
-  en: The Hoggar Tuareg’s flatbread, baked under sand or in an oven and crumbled into goat sauce at night.
+  fr: La galette des Touaregs du Hoggar, cuite sous le sable ou au four, émiettée le soir dans un ragoût de chèvre.
+  en: The Hoggar Tuareg’s flatbread, baked under sand or in an oven and crumbled into goat stew in the evening.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Faites roussir la chèvre et les oignons 10 min dans la moitié du ghee. Ajoutez concentré de tomate, ras el-hanout, sel et de l’eau pour bien couvrir ; cuisez 1 h 20.
     en: Brown the goat and onions in half the ghee for 10 min. Add the tomato purée, ras el hanout, salt and water to cover well; cook for 1 h 20.
-  - fr: Pendant ce temps, pétrissez 15 min la semoule salée avec assez d’eau pour une pâte souple. Aplatissez-la à 2 cm et cuisez-la 30 min à 240 °C sur une plaque brûlante, en la retournant une fois.
-    en: Meanwhile, knead the salted semolina for 15 min with enough water for a supple dough. Flatten to 2 cm and bake for 30 min at 240 °C on a scorching tray, turning once.
+  - fr: Pendant ce temps, pétrissez 15 min la semoule salée avec un peu plus de la moitié de son poids d’eau. Aplatissez-la à 2 cm et cuisez-la 30 min à 240 °C sur une plaque brûlante, en la retournant une fois.
+    en: Meanwhile, knead the salted semolina for 15 min with a little over half its weight of water. Flatten to 2 cm and bake for 30 min at 240 °C on a scorching tray, turning once.
   - fr: Rompez la galette en tout petits morceaux dans un plat commun.
     en: Break the flatbread into very small pieces in a shared dish.
   - fr: Mouillez de toute la sauce, ajoutez le reste de ghee et répartissez la viande.

@@ -4,7 +4,6 @@ summary:
   fr: Coings confits au sucre et à la cannelle avec un peu d’agneau, le plat doux des fêtes d’automne à Constantine.
   en: Quinces candied with sugar and cinnamon beside a little lamb, the sweet course of autumn feasts in Constantine.
 type: main
-meals: [lunch, dinner]
 servings: 4
 minutes: 115
 festive: true

@@ -14,7 +14,7 @@ ingredients:
   - 3 carrot | en rondelles | sliced
   - 150 g mushroom | émincés | sliced
   - 1 onion | râpé | grated
-  - 1 tbsp vegetable_oil
+  - 2 tbsp vegetable_oil
   - 0.5 tsp turmeric
   - 1 bay_leaf
   - 600 ml water

@@ -5,7 +5,7 @@ summary:
   en: Shortbread crescents filled with cinnamon almonds, served with Eid coffee in Algiers.
 type: dessert
 servings: 10
-minutes: 90
+minutes: 105
 art: {vessel: enamel, plating: pile, toppings: [turnover tan, almond]}
 ingredients:
   - 350 g wheat_flour
@@ -18,8 +18,8 @@ ingredients:
 steps:
   - fr: Travaillez la farine, le beurre et un tiers du sucre glace avec les deux tiers de l’eau de fleur d’oranger. Réservez cette pâte 30 min.
     en: Work the flour, butter and a third of the icing sugar with two thirds of the orange blossom water. Set this dough aside for 30 min.
-  - fr: Concassez un quart des amandes. Broyez les autres avec la cannelle et le reste du sucre, puis liez avec le reste d’eau parfumée.
-    en: Chop a quarter of the almonds. Grind the others with the cinnamon and remaining sugar, then bind with the rest of the scented water.
+  - fr: Concassez un quart des amandes. Broyez les autres avec la cannelle et le reste du sucre, puis liez avec le reste d’eau de fleur d’oranger.
+    en: Chop a quarter of the almonds. Grind the others with the cinnamon and remaining sugar, then bind with the rest of the orange blossom water.
   - fr: Étalez la pâte sur 3 mm, taillez de longs triangles, roulez-les sur un fuseau de farce et courbez-les.
     en: Roll the dough to 3 mm, cut long triangles, roll each round a spindle of filling and curve it.
   - fr: Passez le dessus à l’œuf, puis dans les amandes concassées, et cuisez 20 min à 170 °C.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: skillet, plating: pool, sauce: onion orange, toppings: [tomato, bread_slice]}
+minutes: 35
+art: {vessel: skillet, plating: pool, sauce: onion orange, toppings: [poached_egg, tomato]}
 ingredients:
   - 5 onion | finement émincés | thinly sliced
   - 4 tomato | concassées | chopped
@@ -18,8 +18,8 @@ ingredients:
   - 300 g baguette
   - salt
 steps:
-  - fr: Étouffez les oignons 10 min à feu moyen dans l’huile, avec le laurier et du sel, sous un couvercle.
-    en: Smother the onions in the oil over medium heat for 10 min, with the bay leaf and salt, under a lid.
+  - fr: Faites fondre les oignons 10 min à feu moyen dans l’huile, avec le laurier et du sel, sous un couvercle.
+    en: Soften the onions in the oil over medium heat for 10 min, with the bay leaf and salt, under a lid.
   - fr: Découvrez, ajoutez tomates et paprika et montez le feu 10 min pour chasser l’eau.
     en: Uncover, add the tomatoes and paprika and raise the heat for 10 min to drive off the water.
   - fr: Cassez les œufs dans la poêle, crevez les jaunes et remuez à peine pendant 3 min.

@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: pool, sauce: minced orange gold, toppings: [chilli green], finish: herbs}
 ingredients:
   - 160 g barley_grits | fine | fine
@@ -21,7 +21,7 @@ ingredients:
   - 240 g round_bread
   - salt
 steps:
-  - fr: Faites chanter l’oignon et l’ail 4 min dans l’huile avec le concentré de tomate et le paprika.
+  - fr: Faites revenir l’oignon et l’ail 4 min dans l’huile avec le concentré de tomate et le paprika.
     en: Sizzle the onion and garlic in the oil for 4 min with the tomato purée and paprika.
   - fr: Versez l’eau, salez, ajoutez le piment entier, puis la semoule d’orge en fouettant.
     en: Pour in the water, season, add the whole chilli, then whisk in the barley grits.

@@ -1,12 +1,12 @@
 title: {fr: Tikourbabine, en: Tikourbabine}
 aliases: [tikerbabine, tiasbanine, asban kabyle]
 summary:
-  fr: Grosses boulettes de semoule à la menthe pochées en sauce rouge, un plat kabyle des réunions de famille.
-  en: Big minted semolina dumplings poached in red sauce, a Kabyle dish for family gatherings.
+  fr: Grosses boulettes de semoule à la menthe pochées en sauce rouge, un plat kabyle des réunions de famille, ici sans viande.
+  en: Big minted semolina dumplings poached in red sauce, a Kabyle dish for family gatherings, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 85
 art: {vessel: clay, plating: pool, sauce: smooth red, toppings: [meatball orange, courgette, carrot, chickpeas]}
 ingredients:
   - 300 g fine_semolina
@@ -17,7 +17,7 @@ ingredients:
   - 1 tbsp paprika
   - 2 carrot | en bâtons | in batons
   - 1 courgette | en bâtons | in batons
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 4 tbsp olive_oil
   - 1.5 l water
   - salt

@@ -15,7 +15,7 @@ ingredients:
   - 250 g minced_beef
   - 2 onion | râpés | grated
   - 3 egg
-  - 0.5 tin tinned_chickpeas
+  - 0.5 tin tinned_chickpeas | égouttés | drained
   - 2 tbsp smen
   - 1 tbsp vegetable_oil
   - 1 tsp cinnamon

@@ -14,7 +14,7 @@ ingredients:
   - 40 g cornflour
   - 900 g lamb | en morceaux | in pieces
   - 2 onion | mixés | blended
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 3 egg
   - 2 tbsp smen
   - 1 tbsp vegetable_oil
@@ -22,8 +22,8 @@ ingredients:
   - 1 tsp white_pepper
   - salt
 steps:
-  - fr: Faites une pâte dure avec la semoule, du sel et un peu d’eau. Après 30 min de repos, laminez-la à 1 mm avec la fécule, taillez des carrés de 1 cm et étalez-les sur un drap.
-    en: Make a stiff dough from the semolina, salt and a little water. After a 30 min rest, roll it to 1 mm with the cornflour, cut 1 cm squares and spread them on a cloth.
+  - fr: Faites une pâte dure avec la semoule, du sel et un peu moins de la moitié de son poids d’eau. Après 30 min de repos, laminez-la à 1 mm avec la fécule, taillez des carrés de 1 cm et étalez-les sur un drap.
+    en: Make a stiff dough from the semolina, salt and a little under half its weight of water. After a 30 min rest, roll it to 1 mm with the cornflour, cut 1 cm squares and spread them on a cloth.
   - fr: Faites revenir l’agneau 10 min dans le smen avec oignons, cannelle, poivre blanc et sel. Couvrez d’eau de trois doigts et laissez mijoter 1 h 20, en ajoutant les pois chiches vers la fin.
     en: Fry the lamb in the smen for 10 min with the onions, cinnamon, white pepper and salt. Cover with water by three fingers and simmer for 1 h 20, adding the chickpeas near the end.
   - fr: Pendant ce temps, enduisez d’huile les carrés secs au toucher et cuisez-les 30 min à la vapeur, en les mouillant et en les décollant à mi-parcours. Faites bouillir les œufs 10 min.

@@ -7,24 +7,24 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-art: {vessel: plate, plating: beside, base: loaf, sauce: onion cream, toppings: [drumstick, chickpeas]}
+art: {vessel: clay, plating: beside, base: loaf, sauce: onion gold, toppings: [drumstick, chickpeas]}
 ingredients:
   - 800 g chicken | découpé | jointed
   - 5 onion | en lamelles | in slivers
-  - 1 tin tinned_chickpeas
+  - 1 tin tinned_chickpeas | égouttés | drained
   - 1 tbsp smen
   - 1 tsp cinnamon
   - 0.5 tsp black_pepper
   - 400 ml water
   - 0.5 lemon
-  - 200 g round_bread
+  - 320 g round_bread
   - salt
 steps:
   - fr: Faites à peine dorer le poulet dans le smen, 8 min, avec la cannelle, le poivre et du sel.
     en: Barely brown the chicken in the smen for 8 min with the cinnamon, pepper and salt.
   - fr: Recouvrez-le des oignons, ajoutez l’eau et laissez cuire 35 min à couvert, jusqu’à ce qu’il ne soit plus rosé.
     en: Blanket it with the onions, add the water and cook, covered, for 35 min, until no pink remains.
-  - fr: "Joignez les pois chiches et faites évaporer 15 min : les oignons doivent former une compote blonde."
+  - fr: "Ajoutez les pois chiches et faites évaporer 15 min : les oignons doivent former une compote blonde."
     en: "Add the chickpeas and boil down for 15 min: the onions should become a pale jam."
   - fr: Acidulez d’un filet de citron avant de servir avec le pain.
     en: Sharpen with a squeeze of lemon before serving with the bread.

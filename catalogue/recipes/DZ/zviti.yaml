@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 55
 art: {vessel: calabash, plating: pool, base: mash rust, toppings: [chilli green, olive green], finish: herbs}
 ingredients:
   - 320 g fine_semolina
