@@ -1,12 +1,12 @@
 title: {fr: Borghol jari, en: Tunisian bulgur soup}
 aliases: [borghol jeri]
 summary:
-  fr: Blé concassé en soupe épaisse avec fèves et pois chiches, le souper d’hiver du Nord-Ouest.
-  en: Cracked wheat in a thick soup with broad beans and chickpeas, the winter supper of the north-west.
+  fr: Blé concassé en soupe épaisse avec fèves et pois chiches, un souper d’hiver, ici dans sa version sans viande.
+  en: Cracked wheat in a thick soup with broad beans and chickpeas, a winter supper, here in its meatless version.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: pool, base: porridge rust, toppings: [chickpeas, beans green]}
 ingredients:
   - 240 g bulgur | gros | coarse
@@ -21,8 +21,8 @@ ingredients:
   - 1.7 l water
   - salt
 steps:
-  - fr: Faites dorer l’oignon et les piments séchés 5 min dans l’huile, puis fondez-y le concentré de tomate.
-    en: Brown the onion and dried chillies in the oil for 5 min, then melt in the tomato paste.
+  - fr: Faites dorer l’oignon et les piments séchés 5 min dans l’huile, puis délayez-y le concentré de tomate.
+    en: Brown the onion and dried chillies in the oil for 5 min, then stir in the tomato purée.
   - fr: Ajoutez l’eau, les fèves et les pois chiches et donnez 10 min d’ébullition.
     en: Add the water, broad beans and chickpeas and boil for 10 min.
   - fr: Versez le boulgour, salez et cuisez 20 min à feu doux, jusqu’à ce que les grains s’ouvrent.

@@ -5,7 +5,7 @@ summary:
   en: A fried pastry leaf enclosing tuna, capers and a runny yolk, eaten by hand every Ramadan evening.
 type: starter
 servings: 4
-minutes: 35
+minutes: 40
 art: {vessel: plate, plating: pile, toppings: [triangle gold, lime yellow], finish: herbs}
 ingredients:
   - 4 brick_pastry

@@ -1,12 +1,12 @@
 title: {fr: Chakchouka aux fèves, en: Broad bean chakchouka}
 aliases: [chakchouka bel foul]
 summary:
-  fr: Oignons nouveaux, fèves et petits pois en sauce rouge, le repas de printemps du cap Bon.
-  en: Spring onions, broad beans and peas in red sauce, the spring meal of Cap Bon.
+  fr: Oignons nouveaux, fèves et petits pois en sauce rouge, un repas simple du printemps.
+  en: Spring onions, broad beans and peas in red sauce, a simple springtime meal.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: skillet, plating: pool, sauce: onion red, toppings: [beans green, poached_egg, peas]}
 ingredients:
   - 2 bunch spring_onion | en tronçons | in lengths
@@ -21,9 +21,9 @@ ingredients:
   - 280 g round_bread
   - salt
 steps:
-  - fr: Assouplissez les oignons nouveaux 4 min dans l’huile, vert compris.
+  - fr: Faites fondre les oignons nouveaux 4 min dans l’huile, vert compris.
     en: Soften the spring onions in the oil for 4 min, green parts included.
   - fr: Ajoutez le concentré de tomate, le paprika, le carvi, puis les fèves, les petits pois et l’eau. Salez et faites bouillir 16 min.
-    en: Add the tomato paste, paprika and caraway, then the broad beans, peas and water. Season and boil for 16 min.
+    en: Add the tomato purée, paprika and caraway, then the broad beans, peas and water. Season and boil for 16 min.
   - fr: Quand les fèves sont tendres, pochez les œufs 4 min parmi elles, à couvert. Accompagnez du pain.
     en: When the beans are tender, poach the eggs among them for 4 min, covered. Eat with the bread.

@@ -2,11 +2,11 @@ title: {fr: Chakchouka au potiron, en: Pumpkin chakchouka}
 aliases: [chakchouka qraa, tbikhet qraa]
 summary:
   fr: Potiron fondu avec oignons et pois chiches, doux et piquant à la fois, pour un soir d’automne.
-  en: Pumpkin melted with onions and chickpeas, sweet and hot at once, for an autumn evening.
+  en: Pumpkin stewed with onions and chickpeas, sweet and hot at once, for an autumn evening.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: loaf, sauce: chunky orange, toppings: [pumpkin, chickpeas]}
 ingredients:
   - 900 g pumpkin | en petits cubes | in small cubes
@@ -20,8 +20,8 @@ ingredients:
   - 300 g round_bread
   - salt
 steps:
-  - fr: Faites revenir les oignons 5 min dans l’huile, puis colorez-les du concentré de tomate, de la harissa et du tabil.
-    en: Fry the onions in the oil for 5 min, then stain them with the tomato paste, harissa and tabil.
+  - fr: Faites revenir les oignons 5 min dans l’huile, puis ajoutez le concentré de tomate, la harissa et le tabil.
+    en: Fry the onions in the oil for 5 min, then stir in the tomato purée, harissa and tabil.
   - fr: Ajoutez potiron, pois chiches, eau et sel. Couvrez 16 min à feu moyen.
     en: Add the pumpkin, chickpeas, water and salt. Cover for 16 min over medium heat.
   - fr: Écrasez la moitié des cubes du dos de la cuillère pour épaissir et servez avec le pain.

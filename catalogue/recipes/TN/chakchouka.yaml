@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: pool, sauce: chunky red, toppings: [poached_egg, potato, pepper green]}
 ingredients:
   - 3 onion | émincés | sliced
@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites fondre les oignons 8 min dans l’huile, puis ajoutez les tomates, le tabil, le paprika et du sel.
-    en: Melt the onions in the oil for 8 min, then add the tomatoes, tabil, paprika and salt.
+    en: Soften the onions in the oil for 8 min, then add the tomatoes, tabil, paprika and salt.
   - fr: Mettez les pommes de terre et l’eau et couvrez 12 min.
     en: Put in the potatoes and water and cover for 12 min.
   - fr: Ajoutez les poivrons et laissez 10 min à découvert, jusqu’à ce que tout soit tendre et la sauce épaisse.

@@ -4,9 +4,9 @@ summary:
   fr: Chausson de pain cuit à la plaque autour d’un œuf, de thon et de harissa, le repas de rue du Sahel.
   en: A bread turnover griddled around egg, tuna and harissa, the street meal of the Sahel coast.
 type: main
-meals: [breakfast, lunch, dinner]
+meals: [lunch, dinner]
 servings: 4
-minutes: 85
+minutes: 95
 art: {vessel: board, plating: pile, toppings: [turnover tan, olive]}
 ingredients:
   - 340 g wheat_flour
@@ -20,8 +20,8 @@ ingredients:
   - 0.5 bunch parsley | haché | chopped
   - salt
 steps:
-  - fr: Faites une pâte souple de farine, de levure, d’eau et de sel. Partagez-la en un pâton par personne et laissez lever 45 min.
-    en: Make a soft dough of the flour, yeast, water and salt. Divide into a piece per person and let rise for 45 min.
+  - fr: Pétrissez 8 min la farine, la levure, l’eau et du sel. Partagez la pâte en un pâton par personne et laissez lever 45 min.
+    en: Knead the flour, yeast, water and salt for 8 min. Divide into a piece per person and let rise for 45 min.
   - fr: Brouillez à peine les œufs 2 min avec l’oignon et le persil, puis ajoutez le thon.
     en: Barely scramble the eggs for 2 min with the onion and parsley, then add the tuna.
   - fr: Abaissez les pâtons en disques, étalez harissa et fromage fondu sur une moitié, ajoutez la garniture et soudez en demi-lune.

@@ -10,8 +10,8 @@ minutes: 170
 festive: true
 advance:
   hours: 24
-  fr: Dessalez la morue au réfrigérateur en changeant l’eau trois fois. Faites gonfler les raisins secs dans l’eau mesurée.
-  en: Soak the salt cod in the fridge, changing the water three times. Plump the raisins in the measured water.
+  fr: Dessalez la morue au réfrigérateur en changeant l’eau trois fois. Faites gonfler les raisins secs dans l’eau mesurée, au frais également.
+  en: Soak the salt cod in the fridge, changing the water three times. Plump the raisins in the measured water, also in the fridge.
 art: {vessel: plate, plating: beside, base: loaf, sauce: smooth dark_brown gold, toppings: [fish_steak cream]}
 ingredients:
   - 600 g salt_cod
@@ -24,7 +24,7 @@ ingredients:
   - 450 g round_bread
 steps:
   - fr: Laissez les oignons fondre 1 h 15 dans l’huile, à feu très doux, jusqu’à ce qu’ils soient bruns et défaits.
-    en: Let the onions melt in the oil over very low heat for 1 h 15, until brown and shapeless.
+    en: Cook the onions in the oil over very low heat for 1 h 15, until brown and shapeless.
   - fr: Mixez les raisins avec leur eau et passez-les au tamis au-dessus des oignons.
     en: Blend the raisins with their water and sieve them over the onions.
   - fr: Cuisez 1 h en remuant souvent, jusqu’à ce que l’huile ressorte. Ajoutez cannelle et clous de girofle et laissez refroidir.

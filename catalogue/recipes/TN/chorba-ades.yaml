@@ -1,12 +1,12 @@
 title: {fr: Chorba de lentilles, en: Tunisian lentil soup}
 aliases: [chorba aades]
 summary:
-  fr: Soupe de lentilles à l’ail, au carvi et à la harissa, pour dîner vite quand il fait froid.
-  en: Lentil soup with garlic, caraway and harissa, for a quick supper when it is cold.
+  fr: Soupe d’hiver à l’ail, au carvi et à la harissa, où les lentilles corail remplacent ici les brunes pour cuire plus vite.
+  en: A winter soup with garlic, caraway and harissa, with red lentils standing in for brown ones to cook faster.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: creamy rust, toppings: [lime yellow], finish: spice}
 ingredients:
   - 250 g red_lentils
@@ -23,9 +23,9 @@ ingredients:
   - salt
 steps:
   - fr: Remuez 3 min sur le feu l’huile, l’oignon, la carotte, le concentré de tomate et la harissa.
-    en: Stir the oil, onion, carrot, tomato paste and harissa over the heat for 3 min.
+    en: Stir the oil, onion, carrot, tomato purée and harissa over the heat for 3 min.
   - fr: Ajoutez les lentilles lavées et l’eau, et faites bouillir 17 min, jusqu’à ce qu’elles tombent en purée.
-    en: Add the washed lentils and the water, and boil for 17 min, until they fall to a purée.
+    en: Add the washed lentils and the water, and boil for 17 min, until they break down.
   - fr: Pilez l’ail et le carvi avec du sel, fouettez-les dans la soupe et laissez 2 min de plus.
     en: Pound the garlic and caraway with salt, whisk into the soup and leave for 2 min more.
   - fr: Servez avec beaucoup de citron et la baguette.

@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: bowl, plating: pool, sauce: beans red, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 350 g chicken_breast | en morceaux | in pieces
@@ -22,10 +22,10 @@ ingredients:
   - 200 g baguette
   - salt
 steps:
-  - fr: Faites blanchir le poulet 5 min dans l’huile avec l’oignon, le céleri et le tabil.
-    en: Turn the chicken in the oil for 5 min with the onion, celery and tabil, until white.
+  - fr: Faites revenir le poulet 5 min dans l’huile avec l’oignon, le céleri et le tabil.
+    en: Turn the chicken in the oil for 5 min with the onion, celery and tabil.
   - fr: Incorporez le concentré de tomate et le paprika, remuez 3 min, puis ajoutez l’eau et du sel. Laissez bouillir 18 min, jusqu’à ce que la viande soit cuite à cœur.
-    en: Stir in the tomato paste and paprika for 3 min, then add the water and salt. Boil for 18 min, until the meat is cooked through.
+    en: Stir in the tomato purée and paprika for 3 min, then add the water and salt. Boil for 18 min, until the meat is cooked through.
   - fr: Versez les langues d’oiseau et cuisez 10 min en raclant le fond.
     en: Pour in the orzo and cook for 10 min, scraping the bottom.
   - fr: Pressez le citron dans les bols et servez avec la baguette.

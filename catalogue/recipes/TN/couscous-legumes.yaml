@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 70
 art: {vessel: enamel, plating: crown, base: couscous rust, toppings: [carrot, courgette, potato, cabbage]}
 ingredients:
   - 290 g couscous
@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Laissez grésiller 7 min l’oignon, le concentré de tomate, la harissa et le tabil dans l’huile, jusqu’à ce qu’elle rougisse.
-    en: Sizzle the onion, tomato paste, harissa and tabil in the oil for 7 min, until it turns red.
+    en: Sizzle the onion, tomato purée, harissa and tabil in the oil for 7 min, until it turns red.
   - fr: Ajoutez carottes, chou, eau et sel. Dès l’ébullition, installez le panier de couscous humecté pour 15 min.
     en: Add the carrots, cabbage, water and salt. As soon as it boils, fit on the basket of dampened couscous for 15 min.
   - fr: Glissez pommes de terre, courgettes et ail dans la sauce, remuez la graine et comptez encore 20 min.

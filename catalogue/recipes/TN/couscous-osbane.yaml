@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 210
+minutes: 240
 festive: true
 art: {vessel: clay, plating: crown, base: couscous rust, toppings: [meatball tan]}
 ingredients:
@@ -30,8 +30,8 @@ steps:
   - fr: Mêlez ces chutes au foie, aux blettes, au persil, au riz cru, au tabil, à la menthe séchée, à la harissa, à du sel et à la moitié des oignons et de l’huile. Remplissez aux trois quarts, cousez et piquez.
     en: Mix the trimmings with the liver, chard, parsley, raw rice, tabil, dried mint, harissa, salt and half the onions and oil. Fill three quarters full, sew up and prick.
   - fr: Faites revenir 6 min le reste d’oignon et d’huile avec le concentré de tomate. Ajoutez l’eau et, à l’ébullition, les poches. Laissez frémir 1 h 45.
-    en: Fry the remaining onion and oil with the tomato paste for 6 min. Add the water and, once boiling, the pouches. Simmer for 1 h 45.
+    en: Fry the remaining onion and oil with the tomato purée for 6 min. Add the water and, once boiling, the pouches. Simmer for 1 h 45.
   - fr: Posez le couscous humecté sur la marmite pour 35 min, jusqu’à ce qu’il soit gonflé et la panse tendre.
     en: Set the dampened couscous over the pot for 35 min, until it is swollen and the tripe tender.
-  - fr: Rougissez la graine de sauce et couronnez-la des osbanes, fils retirés.
-    en: Redden the grains with sauce and crown with the osban, threads removed.
+  - fr: Arrosez la graine de sauce jusqu’à ce qu’elle soit rouge et posez dessus les osbanes, débarrassés de leurs fils.
+    en: Ladle sauce over the grains until they are red and top with the osban, threads removed.

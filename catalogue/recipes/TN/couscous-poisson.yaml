@@ -24,10 +24,10 @@ ingredients:
   - 1.3 l water
   - salt
 steps:
-  - fr: Enduisez le mérou d’ail, de cumin et de sel, et laissez-le attendre au frais.
-    en: Coat the grouper with the garlic, cumin and salt, and let it wait in the fridge.
+  - fr: Enduisez le mérou d’ail, de cumin et de sel, et réservez-le au frais.
+    en: Coat the grouper with the garlic, cumin and salt, and keep it in the fridge.
   - fr: Faites revenir les oignons 5 min dans l’huile, puis le concentré de tomate et la harissa 4 min. Ajoutez l’eau, les pommes de terre, le potiron et les piments.
-    en: Fry the onions in the oil for 5 min, then the tomato paste and harissa for 4 min. Add the water, potatoes, pumpkin and chillies.
+    en: Fry the onions in the oil for 5 min, then the tomato purée and harissa for 4 min. Add the water, potatoes, pumpkin and chillies.
   - fr: Cuisez le couscous mouillé 30 min à la vapeur de cette sauce, en le retournant une fois. Sortez les légumes.
     en: Steam the wetted couscous over this sauce for 30 min, turning it once. Lift out the vegetables.
   - fr: Pochez le poisson 10 min dans la sauce frémissante, jusqu’à ce qu’il soit opaque, et retirez-le.

@@ -17,9 +17,9 @@ ingredients:
   - 2 tsp rose_water
   - 1 tbsp sesame_seeds | grillé | toasted
 steps:
-  - fr: Dispersez la farine de sorgho dans l’eau froide, puis ajoutez le lait.
-    en: Disperse the sorghum flour in the cold water, then add the milk.
+  - fr: Délayez la farine de sorgho dans l’eau froide, puis ajoutez le lait.
+    en: Whisk the sorghum flour into the cold water, then add the milk.
   - fr: Chauffez en tournant sans arrêt et laissez bouillotter 10 min, jusqu’à ce que la bouillie nappe la cuillère.
-    en: Heat, stirring constantly, and let it blip for 10 min, until the porridge coats the spoon.
+    en: Heat, stirring constantly, and let it bubble gently for 10 min, until the porridge coats the spoon.
   - fr: Ajoutez le sucre et l’eau de rose, versez en bols et saupoudrez de gingembre et de sésame.
     en: Add the sugar and rose water, pour into bowls and sprinkle with the ginger and sesame.

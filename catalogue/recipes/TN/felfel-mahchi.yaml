@@ -30,4 +30,4 @@ steps:
   - fr: Poêlez-les 10 min dans l’huile, ouverture dessous d’abord, puis sur toutes les faces.
     en: Fry them in the oil for 10 min, open side down first, then all over.
   - fr: Ajoutez le concentré de tomate et la harissa dilués dans l’eau et laissez mijoter 22 min, jusqu’à ce que la farce soit cuite. Servez avec la baguette.
-    en: Add the tomato paste and harissa dissolved in the water and simmer for 22 min, until the stuffing is cooked. Serve with the baguette.
+    en: Add the tomato purée and harissa dissolved in the water and simmer for 22 min, until the stuffing is cooked. Serve with the baguette.

@@ -17,8 +17,8 @@ ingredients:
   - 750 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Battez farine, semoule, levure, eau et sel en une pâte très souple, 10 min, et oubliez-la 2 h sous un couvercle.
-    en: Beat the flour, semolina, yeast, water and salt to a very soft dough for 10 min, and forget it under a lid for 2 h.
+  - fr: Battez farine, semoule, levure, eau et sel en une pâte très souple, 10 min, et laissez-la lever 2 h à couvert.
+    en: Beat the flour, semolina, yeast, water and salt to a very soft dough for 10 min, and leave it to rise, covered, for 2 h.
   - fr: Étirez une portion en disque, très fin au milieu avec un gros bourrelet, et posez-le sur l’huile à 185 °C.
     en: Stretch a portion into a disc, very thin in the middle with a fat rim, and lay it on the oil at 185 °C.
   - fr: Retournez après 1 min, glissez un œuf dans le creux et arrosez-le d’huile à la louche 2 min, jusqu’à ce que le blanc soit pris.

@@ -1,8 +1,8 @@
 title: {fr: Hlalem, en: Hlalem}
 aliases: [hlelem, h’lalem]
 summary:
-  fr: Soupe épaisse de petites pâtes, de légumes secs et d’herbes, classique des soirs de ramadan à Tunis.
-  en: A thick soup of short noodles, pulses and greens, a Tunis classic on Ramadan evenings.
+  fr: Soupe épaisse de petites pâtes, de légumes secs et d’herbes, classique des soirs de ramadan à Tunis, ici sans viande.
+  en: A thick soup of short noodles, pulses and greens, a Tunis classic on Ramadan evenings, here without meat.
 type: soup
 meals: [lunch, dinner]
 servings: 4
@@ -24,10 +24,10 @@ ingredients:
   - salt
 steps:
   - fr: Faites tomber l’oignon, le céleri et les blettes 6 min dans l’huile, puis ajoutez le concentré de tomate, la harissa et le tabil.
-    en: Wilt the onion, celery and chard in the oil for 6 min, then add the tomato paste, harissa and tabil.
+    en: Wilt the onion, celery and chard in the oil for 6 min, then add the tomato purée, harissa and tabil.
   - fr: Mouillez avec l’eau, ajoutez lentilles et fèves et laissez bouillir 30 min.
     en: Pour in the water, add the lentils and broad beans and boil for 30 min.
   - fr: Salez, mettez les pois chiches et dispersez les vermicelles à la surface pour qu’ils ne collent pas.
     en: Season, put in the chickpeas and scatter the vermicelli over the surface so that it does not clump.
-  - fr: "Cuisez encore 8 min : la louche doit remonter pleine."
-    en: Cook for 8 min more; the ladle should come up full.
+  - fr: Cuisez encore 8 min, jusqu’à ce que les pâtes soient tendres et la soupe épaisse.
+    en: Cook for 8 min more, until the pasta is tender and the soup thick.

@@ -5,9 +5,9 @@ summary:
   en: Pure white rings filled with scented almond, the wedding pastry of Zaghouan.
 type: dessert
 servings: 10
-minutes: 130
+minutes: 150
 festive: true
-art: {vessel: plate, plating: pile, toppings: [ring white]}
+art: {vessel: clay, plating: pile, toppings: [ring white]}
 ingredients:
   - 280 g wheat_flour
   - 110 g butter | mou | soft

@@ -23,7 +23,7 @@ ingredients:
   - 300 g baguette
 steps:
   - fr: Blondissez les oignons 6 min dans l’huile. Ajoutez le concentré, la harissa et l’eau et cuisez 12 min.
-    en: Cook the onions in the oil for 6 min until pale gold. Add the tomato paste, harissa and water and cook for 12 min.
+    en: Cook the onions in the oil for 6 min until pale gold. Add the tomato purée, harissa and water and cook for 12 min.
   - fr: Poudrez le mérou de cumin et couchez-le dans la sauce avec les tomates.
     en: Dust the grouper with the cumin and lay it in the sauce with the tomatoes.
   - fr: Répartissez câpres, olives et citron confit, tous rincés, et laissez frémir 15 min, jusqu’à ce que l’arête centrale se détache.

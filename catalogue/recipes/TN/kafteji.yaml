@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: enamel, plating: beside, base: baguette, sauce: minced orange, toppings: [poached_egg, pepper green], finish: herbs}
 ingredients:
   - 3 potato | en bâtonnets | in sticks
@@ -21,8 +21,8 @@ ingredients:
   - 1 baguette
   - salt
 steps:
-  - fr: Dans l’huile à 175 °C, faites frire tour à tour les pommes de terre 9 min, le potiron 6 min, puis les poivrons et les piments 5 min. Égouttez-les.
-    en: In the oil at 175 °C, fry in turn the potatoes for 9 min, the pumpkin for 6 min, then the green peppers and chillies for 5 min. Drain them.
+  - fr: Essuyez bien les légumes. Dans l’huile à 175 °C, faites frire tour à tour les pommes de terre 9 min, le potiron 6 min, puis les poivrons et les piments 5 min. Égouttez-les.
+    en: Dry the vegetables well. In the oil at 175 °C, fry in turn the potatoes for 9 min, the pumpkin for 6 min, then the green peppers and chillies for 5 min. Drain them.
   - fr: Ne gardez qu’un film d’huile et poêlez les tomates 5 min, puis les œufs 3 min.
     en: Keep only a film of oil and fry the tomatoes for 5 min, then the eggs for 3 min.
   - fr: Réunissez tout dans un saladier avec le tabil et du sel, et hachez en croisant deux couteaux.

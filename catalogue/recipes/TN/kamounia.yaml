@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Saisissez le bœuf 6 min dans l’huile. Ajoutez le concentré de tomate, la harissa et la moitié de l’ail, et laissez foncer 4 min.
-    en: Sear the beef in the oil for 6 min. Add the tomato paste, harissa and half the garlic, and let it darken for 4 min.
-  - fr: Couvrez de l’eau, salez et faites mijoter 1 h.
-    en: Cover with the water, season and simmer for 1 h.
+    en: Sear the beef in the oil for 6 min. Add the tomato purée, harissa and half the garlic, and let it darken for 4 min.
+  - fr: Ajoutez l’eau, salez et faites mijoter 1 h à couvert.
+    en: Add the water, season and simmer, covered, for 1 h.
   - fr: Ajoutez le foie pour 12 min, puis le cumin et le reste d’ail pour 5 min, jusqu’à ce que la sauce soit courte.
     en: Add the liver for 12 min, then the cumin and remaining garlic for 5 min, until the sauce is thick.
-  - fr: Jetez le persil dessus et servez avec la baguette.
-    en: Throw the parsley over it and serve with the baguette.
+  - fr: Parsemez de persil et servez avec la baguette.
+    en: Scatter with the parsley and serve with the baguette.

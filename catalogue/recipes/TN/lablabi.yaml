@@ -29,7 +29,7 @@ steps:
     en: Drain the chickpeas and boil them hard in the water for 10 min, then gently for 1 h 15, until very soft.
   - fr: Ajoutez l’ail, la moitié du cumin et du sel, et pochez les œufs 4 min dans ce bouillon.
     en: Add the garlic, half the cumin and salt, and poach the eggs in this broth for 4 min.
-  - fr: Que chacun émiette la baguette dans son bol. Noyez-la de bouillon et de pois chiches.
-    en: Have everyone tear the baguette into their own bowl. Flood it with broth and chickpeas.
+  - fr: Émiettez la baguette dans les bols. Recouvrez-la de bouillon et de pois chiches.
+    en: Tear the baguette into the bowls. Cover it with broth and chickpeas.
   - fr: Ajoutez l’œuf, la harissa, le reste de cumin, les câpres, l’huile et du jus de citron, puis brassez le tout à deux cuillères.
     en: Add the egg, harissa, remaining cumin, capers, oil and lemon juice, then churn it all together with two spoons.

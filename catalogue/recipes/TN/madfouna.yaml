@@ -1,8 +1,8 @@
 title: {fr: Madfouna tunisoise, en: Tunis madfouna}
 aliases: [bkaila, pkaila]
 summary:
-  fr: Blettes frites jusqu’au noir, haricots et pied de veau, plat de fête des familles musulmanes et juives de Tunis.
-  en: Chard fried until black with beans and calf’s foot, a feast dish of Muslim and Jewish families in Tunis.
+  fr: Blettes frites jusqu’au noir, haricots et pied de bœuf, plat de fête des familles musulmanes et juives de Tunis.
+  en: Chard fried until black with beans and cow foot, a feast dish of Muslim and Jewish families in Tunis.
 type: main
 meals: [lunch, dinner]
 servings: 6

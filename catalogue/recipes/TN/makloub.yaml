@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
-art: {vessel: plate, plating: beside, base: chapati gold, toppings: [meat gold, tomato, leaves]}
+art: {vessel: board, plating: pile, toppings: [sandwich gold, tomato, leaves]}
 ingredients:
   - 350 g wheat_flour
   - 1.5 tsp dried_yeast
@@ -29,4 +29,4 @@ steps:
   - fr: Étalez des disques de pâte grands comme une assiette, couvrez-les de fromage et enfournez 5 min à 250 °C ; ils doivent rester pliables.
     en: Roll plate-sized discs of dough, cover with the cheese and bake at 250 °C for 5 min; they must stay foldable.
   - fr: Garnissez de harissa, de mayonnaise, de dinde, de tomates et de laitue, et rabattez en deux.
-    en: Top with the harissa, mayonnaise, turkey, tomatoes and lettuce, and flip in half.
+    en: Top with the harissa, mayonnaise, turkey, tomatoes and lettuce, and fold in half.

@@ -1,8 +1,8 @@
 title: {fr: Spaghettis aux fruits de mer, en: Tunisian seafood spaghetti}
 aliases: [makrouna ghlel bhar]
 summary:
-  fr: Pâtes rouges à la seiche, aux crevettes et aux moules, le déjeuner des vacances à Mahdia ou à Kélibia.
-  en: Red pasta with cuttlefish, prawns and mussels, the holiday lunch in Mahdia or Kelibia.
+  fr: Pâtes rouges aux calamars, aux crevettes et aux moules, le déjeuner des vacances à Mahdia ou à Kélibia.
+  en: Red pasta with squid, prawns and mussels, the holiday lunch in Mahdia or Kelibia.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,9 +23,9 @@ ingredients:
   - salt
 steps:
   - fr: Faites sauter les calamars 5 min dans l’huile avec l’ail, puis ajoutez concentré de tomate, harissa, laurier et eau. Laissez mijoter 28 min.
-    en: Sauté the squid in the oil with the garlic for 5 min, then add the tomato paste, harissa, bay leaves and water. Simmer for 28 min.
-  - fr: Ajoutez le cumin, les crevettes et les moules et couvrez 6 min. Jetez les moules restées closes.
-    en: Add the cumin, prawns and mussels and cover for 6 min. Discard any mussels that stay closed.
+    en: Sauté the squid in the oil with the garlic for 5 min, then add the tomato purée, harissa, bay leaves and water. Simmer for 28 min.
+  - fr: Écartez les moules cassées ou qui ne se referment pas. Ajoutez les autres à la sauce avec le cumin et les crevettes et couvrez 6 min. Jetez celles restées closes.
+    en: Discard any mussels that are broken or will not close. Add the rest to the sauce with the cumin and prawns and cover for 6 min. Throw away any that stay shut.
   - fr: Pendant ce temps, faites bouillir les spaghettis 9 min avec du sel.
     en: Meanwhile, boil the spaghetti with salt for 9 min.
   - fr: Enrobez-les de sauce et coiffez-les des fruits de mer.

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Frottez le poulet de tabil et de sel et faites-le rissoler 8 min dans l’huile avec l’oignon.
     en: Rub the chicken with the tabil and salt and brown it in the oil with the onion for 8 min.
-  - fr: Ajoutez le concentré de tomate et la harissa et faites-les frire 5 min en mouillant par petites gorgées d’eau.
-    en: Add the tomato paste and harissa and fry for 5 min, loosening with small splashes of water.
+  - fr: Ajoutez le concentré de tomate et la harissa et faites-les frire 5 min en mouillant d’un peu d’eau à la fois.
+    en: Add the tomato purée and harissa and fry for 5 min, loosening with small splashes of water.
   - fr: Versez le reste de l’eau avec le laurier et cuisez 25 min. Ajoutez l’ail et les piments fendus pour 10 min ; le jus du poulet doit être clair.
     en: Pour in the rest of the water with the bay leaves and cook for 25 min. Add the garlic and slit chillies for 10 min; the chicken juices must run clear.
   - fr: Pendant ce temps, cuisez les macaronis 10 min. Mélangez-les à la sauce jusqu’à ce qu’ils soient tout rouges et posez dessus poulet et piments.

@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites frire le concentré de tomate 3 min dans l’huile avec l’ail, la harissa et le tabil. Détendez avec l’eau et laissez mijoter 14 min.
-    en: Fry the tomato paste in the oil for 3 min with the garlic, harissa and tabil. Loosen with the water and simmer for 14 min.
+    en: Fry the tomato purée in the oil for 3 min with the garlic, harissa and tabil. Loosen with the water and simmer for 14 min.
   - fr: Pendant ce temps, cuisez les spaghettis 9 min dans une grande casserole d’eau salée.
     en: Meanwhile, cook the spaghetti for 9 min in a large pan of salted water.
   - fr: Ajoutez le thon et les câpres à la sauce, puis les pâtes, et tournez 1 min sur le feu pour bien les teinter.

@@ -25,8 +25,8 @@ steps:
   - fr: Massez le poulet avec l’ail, le tabil et du sel, puis saisissez-le 7 min dans l’huile avec l’oignon.
     en: Massage the chicken with the garlic, tabil and salt, then sear it in the oil with the onion for 7 min.
   - fr: Ajoutez le concentré de tomate et le piment en poudre, laissez attacher 3 min et déglacez avec l’eau. Cuisez 12 min.
-    en: Add the tomato paste and chilli powder, let them catch for 3 min and deglaze with the water. Cook for 12 min.
-  - fr: Mettez les pommes de terre et les piments verts incisés. Laissez 28 min à petits bouillons, jusqu’à ce que leurs angles s’arrondissent et que le jus du poulet soit clair.
-    en: Put in the potatoes and slit green chillies. Bubble gently for 28 min, until the potato edges round off and the chicken juices run clear.
+    en: Add the tomato purée and chilli powder, let them catch for 3 min and deglaze with the water. Cook for 12 min.
+  - fr: Mettez les pommes de terre et les piments verts incisés. Laissez 28 min à petits bouillons, jusqu’à ce que les pommes de terre soient fondantes et que le jus du poulet soit clair.
+    en: Put in the potatoes and slit green chillies. Bubble gently for 28 min, until the potatoes are very tender and the chicken juices run clear.
   - fr: Servez avec la baguette pour ne rien laisser de la sauce.
     en: Serve with the baguette so that no sauce is left.

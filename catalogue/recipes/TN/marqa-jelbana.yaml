@@ -25,7 +25,7 @@ steps:
   - fr: Assaisonnez l’agneau de tabil, de curcuma et de sel et faites-le revenir 8 min dans l’huile avec l’oignon.
     en: Season the lamb with the tabil, turmeric and salt and fry it in the oil with the onion for 8 min.
   - fr: Enrobez-le du concentré de tomate et de la harissa, ajoutez l’eau et laissez mijoter 45 min.
-    en: Coat it with the tomato paste and harissa, add the water and simmer for 45 min.
+    en: Coat it with the tomato purée and harissa, add the water and simmer for 45 min.
   - fr: Ajoutez petits pois et pommes de terre et cuisez 25 min à demi couvert, jusqu’à ce qu’un liseré d’huile borde la sauce.
     en: Add the peas and potatoes and cook, half covered, for 25 min, until a rim of oil edges the sauce.
   - fr: Servez avec la baguette en tronçons.

@@ -24,7 +24,7 @@ steps:
   - fr: Pilez l’ail avec le cumin et du sel et frottez-en les dorades.
     en: Pound the garlic with the cumin and salt and rub it into the sea bream.
   - fr: Faites revenir l’oignon, le concentré de tomate et le paprika 6 min dans l’huile. Ajoutez l’eau et les piments, et faites bouillir 18 min.
-    en: Fry the onion, tomato paste and paprika in the oil for 6 min. Add the water and chillies, and boil for 18 min.
+    en: Fry the onion, tomato purée and paprika in the oil for 6 min. Add the water and chillies, and boil for 18 min.
   - fr: Baissez le feu, pochez les poissons 9 min et sortez-les entiers sur un plat.
     en: Lower the heat, poach the fish for 9 min and lift them whole on to a dish.
   - fr: Passez le bouillon sur le pain en morceaux et mangez le poisson à côté.

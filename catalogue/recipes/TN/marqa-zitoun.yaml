@@ -26,6 +26,6 @@ steps:
   - fr: Pétrissez le bœuf haché avec le persil, la menthe séchée, le tabil et la moitié de l’oignon. Faites des boulettes à peine plus grosses que les olives.
     en: Knead the minced beef with the parsley, dried mint, tabil and half the onion. Make balls barely bigger than the olives.
   - fr: Faites revenir le reste d’oignon dans l’huile, ajoutez le concentré de tomate, la harissa et l’eau, et cuisez 10 min.
-    en: Fry the remaining onion in the oil, add the tomato paste, harissa and water, and cook for 10 min.
+    en: Fry the remaining onion in the oil, add the tomato purée, harissa and water, and cook for 10 min.
   - fr: Laissez-y mijoter boulettes et olives 22 min, jusqu’à ce que la sauce soit nappante. Servez avec la baguette.
     en: Simmer the meatballs and olives in it for 22 min, until the sauce coats them. Serve with the baguette.

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
-art: {vessel: clay, plating: crown, base: couscous cream, toppings: [raisin crimson, date], finish: sugar}
+art: {vessel: clay, plating: crown, base: couscous cream, toppings: [raisin crimson], finish: sugar}
 ingredients:
   - 220 g couscous | extra-fin | extra fine
   - 2 pomegranate
@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Humectez le couscous de la moitié de l’eau et mettez-le 20 min dans le panier vapeur.
     en: Dampen the couscous with half the water and put it in the steamer basket for 20 min.
-  - fr: Frottez-le avec le reste d’eau et l’eau de rose, puis rendez-le à la vapeur 15 min.
+  - fr: Frottez-le avec le reste d’eau et l’eau de rose, puis remettez-le à la vapeur 15 min.
     en: Rub it with the remaining water and the rose water, then return it to the steam for 15 min.
   - fr: Pendant ce temps, égrenez les grenades en ôtant les membranes amères.
     en: Meanwhile, seed the pomegranates, removing the bitter membranes.

@@ -23,11 +23,11 @@ ingredients:
   - 1 lemon
   - salt
 steps:
-  - fr: Dans un plat à four, jaunissez l’épaule d’agneau, les pommes de terre et l’oignon avec l’huile, le curcuma, le poivre et du sel.
+  - fr: Dans un plat à four, mélangez l’épaule d’agneau, les pommes de terre et l’oignon avec l’huile, le curcuma, le poivre et du sel.
     en: In a roasting dish, turn the lamb shoulder, potatoes and onion with the oil, turmeric, pepper and salt until yellow.
   - fr: Ajoutez l’eau et le romarin, couvrez et enfournez 1 h 15 à 190 °C.
     en: Add the water and rosemary, cover and bake at 190 °C for 1 h 15.
-  - fr: Découvrez, intercalez tomates et poivrons et rôtissez 30 min en arrosant, jusqu’à ce que le jus soit presque tari.
+  - fr: Découvrez, intercalez tomates et poivrons et rôtissez 30 min en arrosant, jusqu’à ce que le jus soit presque évaporé.
     en: Uncover, tuck in the tomatoes and green peppers and roast for 30 min, basting, until the juices have nearly gone.
   - fr: Pressez le citron à la sortie du four.
     en: Squeeze the lemon over as it leaves the oven.

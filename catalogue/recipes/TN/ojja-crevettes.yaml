@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 28
+minutes: 30
 art: {vessel: clay, plating: pool, sauce: chunky red, toppings: [prawn, poached_egg], finish: herbs}
 ingredients:
   - 500 g prawns
@@ -24,7 +24,7 @@ steps:
     en: Crush the tomatoes into the hot oil with the harissa, chillies and salt, and thicken for 12 min.
   - fr: Pendant ce temps, décortiquez les crevettes et roulez-les dans l’ail et le cumin.
     en: Meanwhile, shell the prawns and roll them in the garlic and cumin.
-  - fr: Cuisez-les 2 min dans la sauce, ajoutez les œufs et tracez-y des huit 3 min, jusqu’à de gros rubans pris.
-    en: Cook them in the sauce for 2 min, add the eggs and draw figures of eight through them for 3 min, until set in thick ribbons.
+  - fr: Cuisez-les 2 min dans la sauce, ajoutez les œufs et remuez doucement 3 min, jusqu’à ce qu’ils prennent en gros rubans.
+    en: Cook them in the sauce for 2 min, add the eggs and stir gently for 3 min, until set in thick ribbons.
   - fr: Mangez sans attendre, avec la baguette.
     en: Eat without delay, with the baguette.

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Raidissez les merguez 3 min dans l’huile. Ajoutez le concentré, la harissa, l’ail et le carvi et remuez 1 min.
-    en: Firm up the merguez in the oil for 3 min. Add the tomato paste, harissa, garlic and caraway and stir for 1 min.
+    en: Brown the merguez in the oil for 3 min. Add the tomato purée, harissa, garlic and caraway and stir for 1 min.
   - fr: Versez tomates, poivron et eau, salez et laissez bouillonner 14 min, jusqu’à ce que l’huile remonte.
     en: Add the tomatoes, green pepper and water, season and bubble for 14 min, until the oil rises.
   - fr: Cassez les œufs dans la sauce, étirez les blancs à la fourchette et cuisez 4 min.

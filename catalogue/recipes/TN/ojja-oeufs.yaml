@@ -2,7 +2,7 @@ title: {fr: Ojja aux œufs, en: Egg ojja}
 aliases: [ojja bel adham, ojja nature]
 summary:
   fr: Œufs brouillés dans du concentré frit à l’ail et au carvi, le premier plat qu’apprend tout étudiant.
-  en: Eggs scrambled into tomato paste fried with garlic and caraway, the first dish every student learns.
+  en: Eggs scrambled into tomato purée fried with garlic and caraway, the first dish every student learns.
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites sauter les piments 2 min dans l’huile, ajoutez concentré de tomate et harissa, puis l’eau. Laissez réduire 8 min.
-    en: Fry the chillies in the oil for 2 min, add the tomato paste and harissa, then the water. Reduce for 8 min.
+    en: Fry the chillies in the oil for 2 min, add the tomato purée and harissa, then the water. Reduce for 8 min.
   - fr: Écrasez au mortier l’ail, le carvi et du sel et jetez-les dans la poêle.
     en: Crush the garlic, caraway and salt in a mortar and throw them into the pan.
   - fr: Ajoutez les œufs, attendez 1 min, puis brouillez-les lentement 2 min. Servez moelleux, avec la baguette.

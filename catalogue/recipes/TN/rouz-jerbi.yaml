@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 95
+minutes: 105
 art: {vessel: clay, plating: crown, base: rice khaki, toppings: [meat, leaves, peas, carrot]}
 ingredients:
   - 450 g parboiled_rice
@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Dans une bassine, malaxez l’agneau et le foie avec l’huile, le concentré de tomate, la harissa, le tabil et du sel.
-    en: In a basin, work the lamb and liver with the oil, tomato paste, harissa, tabil and salt.
+    en: In a basin, work the lamb and liver with the oil, tomato purée, harissa, tabil and salt.
   - fr: Ajoutez blettes, persil, oignons, carottes, petits pois et enfin le riz rincé, cru. Mélangez à la main.
     en: Add the chard, parsley, onions, carrots, peas and lastly the rinsed raw rice. Mix by hand.
   - fr: Versez dans le haut du couscoussier, percez quelques cheminées, couvrez et cuisez 35 min sur l’eau bouillante.

@@ -5,8 +5,8 @@ summary:
   en: Finely chopped raw vegetables and sharp apple with dried mint, topped with tuna, for summer meals.
 type: starter
 servings: 4
-minutes: 15
-art: {vessel: bowl, plating: pool, base: salad, toppings: [tomato, cucumber, olive black], finish: herbs}
+minutes: 20
+art: {vessel: bowl, plating: pool, base: salad red, toppings: [tomato, cucumber, olive black], finish: herbs}
 ingredients:
   - 3 tomato
   - 1 cucumber

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 115
-art: {vessel: basket, plating: beside, base: loaf gold, toppings: [olive], finish: sesame}
+art: {vessel: basket, plating: beside, base: loaf gold, sauce: clear gold, toppings: []}
 ingredients:
   - 450 g fine_semolina
   - 2 tsp dried_yeast

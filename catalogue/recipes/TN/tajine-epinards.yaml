@@ -1,8 +1,8 @@
 title: {fr: Tajine sebnekh, en: Spinach tajine}
 aliases: [tajine aux épinards]
 summary:
-  fr: Gâteau d’œufs aux épinards et à la ricotta de Béja, aussi bon froid pour un dîner d’été.
-  en: An egg bake with spinach and Béja ricotta, just as good cold for a summer supper.
+  fr: Gâteau d’œufs aux épinards et à la ricotta, aussi bon froid pour un dîner d’été.
+  en: An egg bake with spinach and ricotta, just as good cold for a summer supper.
 type: main
 meals: [lunch, dinner]
 servings: 4

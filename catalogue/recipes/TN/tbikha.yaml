@@ -26,7 +26,7 @@ steps:
   - fr: Coupez les côtes des blettes en dés ; ciselez leur vert avec le persil.
     en: Dice the chard stalks; shred the leaves with the parsley.
   - fr: Faites revenir les côtes et l’oignon 6 min dans l’huile, puis ajoutez concentré de tomate, harissa et tabil.
-    en: Fry the stalks and onion in the oil for 6 min, then add the tomato paste, harissa and tabil.
+    en: Fry the stalks and onion in the oil for 6 min, then add the tomato purée, harissa and tabil.
   - fr: Versez navets, carottes, pois chiches et eau, salez et entassez la verdure dessus. Couvrez 25 min.
     en: Tip in the turnips, carrots, chickpeas and water, season and heap the greens on top. Cover for 25 min.
   - fr: Mélangez et laissez réduire 10 min, jusqu’à ce que la sauce ne coule plus du pain qu’on y trempe.

@@ -1,15 +1,15 @@
-title: {fr: Hsou, en: Hsou}
-aliases: [h’sou, sder]
+title: {fr: Sder, en: Sder}
+aliases: [zder, soupe de semoule aux câpres]
 summary:
-  fr: Velouté piquant de semoule aux câpres et à la menthe, avalé les matins froids ou contre un rhume.
-  en: A hot semolina soup with capers and mint, swallowed on cold mornings or against a chill.
+  fr: Soupe piquante de semoule aux câpres et à la menthe, pour les soirs froids et le ramadan, ici sans viande.
+  en: A spicy semolina soup with capers and mint, for cold evenings and Ramadan, here without meat.
 type: soup
-meals: [breakfast]
+meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: creamy red, toppings: [lime yellow], finish: herbs}
 ingredients:
-  - 150 g fine_semolina
+  - 110 g fine_semolina
   - 2 tbsp tomato_paste
   - 2 tsp harissa
   - 4 clove garlic | pilé | pounded
@@ -19,11 +19,12 @@ ingredients:
   - 0.5 lemon
   - 3 tbsp olive_oil
   - 1.6 l water
+  - 1 baguette
   - salt
 steps:
   - fr: Chauffez 3 min l’huile avec le concentré de tomate, la harissa, l’ail et le carvi. Ajoutez l’eau et faites bouillir 8 min.
-    en: Heat the oil for 3 min with the tomato paste, harissa, garlic and caraway. Add the water and boil for 8 min.
+    en: Heat the oil for 3 min with the tomato purée, harissa, garlic and caraway. Add the water and boil for 8 min.
   - fr: Laissez couler la semoule entre vos doigts dans le bouillon tout en fouettant, et cuisez 12 min à feu doux.
     en: Let the semolina run through your fingers into the broth as you whisk, and cook gently for 12 min.
-  - fr: Ajoutez câpres, menthe séchée et jus de citron, puis salez à votre goût.
-    en: Add the capers, dried mint and lemon juice, then season to taste.
+  - fr: Ajoutez câpres, menthe séchée et jus de citron, salez à votre goût et servez avec la baguette.
+    en: Add the capers, dried mint and lemon juice, season to taste and serve with the baguette.

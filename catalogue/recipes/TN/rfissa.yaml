@@ -1,0 +1,26 @@
+title: {fr: Rfissa aux dattes, en: Tunisian date rfissa}
+aliases: [rfiss, rfissa du Kef]
+summary:
+  fr: Fines galettes de semoule à l’huile d’olive, coupées menu, arrosées de sirop et mêlées de dattes, une douceur de la région du Kef.
+  en: Thin olive oil and semolina flatbreads, cut small, moistened with syrup and mixed with dates, a sweet dish from around El Kef.
+type: dessert
+servings: 6
+minutes: 70
+art: {vessel: clay, plating: crown, base: couscous gold, toppings: [date], finish: syrup}
+ingredients:
+  - 300 g fine_semolina
+  - 4 tbsp olive_oil
+  - 320 ml water
+  - 100 g sugar
+  - 1 tbsp rose_water
+  - 200 g dates | moelleuses, dénoyautées | soft, stoned
+  - 2 pinch salt
+steps:
+  - fr: Frottez la semoule avec l’huile et le sel, ajoutez la moitié de l’eau et pétrissez 8 min. Laissez reposer 20 min à couvert.
+    en: Rub the semolina with the oil and salt, add half the water and knead for 8 min. Rest, covered, for 20 min.
+  - fr: Pendant ce temps, faites bouillir le sucre 5 min avec le reste d’eau, parfumez d’eau de rose et coupez les dattes en lamelles.
+    en: Meanwhile, boil the sugar with the remaining water for 5 min, add the rose water and cut the dates into slivers.
+  - fr: Abaissez la pâte en galettes de 2 mm et cuisez-les 2 min par face dans une poêle sèche, à feu moyen, jusqu’à ce qu’elles soient tachetées.
+    en: Roll the dough into 2 mm rounds and cook in a dry pan over medium heat for 2 min a side, until speckled.
+  - fr: Coupez-les encore chaudes en tout petits morceaux, mêlez-y les dattes et arrosez du sirop chaud. Couvrez 10 min et servez tiède.
+    en: Cut them into very small pieces while hot, mix in the dates and pour on the hot syrup. Cover for 10 min and serve warm.
