@@ -24,8 +24,8 @@ ingredients:
   - 2.4 l water
   - salt
 steps:
-  - fr: Faites revenir l’oignon, le fenugrec et l’agneau 10 min dans l’huile. Ajoutez curcuma, piment, concentré de tomate, sel et la moitié de l’eau. Laissez mijoter 1 h 25, les pommes de terre entrant à mi-cuisson.
-    en: Fry the onion, fenugreek and lamb in the oil for 10 min. Add the turmeric, chilli powder, tomato paste, salt and half the water. Simmer for 1 h 25, adding the potatoes halfway.
+  - fr: Faites revenir l’oignon, le fenugrec et l’agneau 10 min dans l’huile. Ajoutez curcuma, piment, concentré de tomate, sel et la moitié de l’eau. Laissez mijoter 1 h 25, en ajoutant les pommes de terre à mi-cuisson.
+    en: Fry the onion, fenugreek and lamb in the oil for 10 min. Add the turmeric, chilli powder, tomato purée, salt and half the water. Simmer for 1 h 25, adding the potatoes halfway.
   - fr: Pendant ce temps, faites bouillir le reste d’eau salée. Versez-y en tas la farine d’orge et la farine de blé, percez le centre pour que l’eau y remonte et cuisez 40 min sans mélanger. Faites durcir les œufs 10 min à part.
     en: Meanwhile, boil the remaining water with salt. Tip in the barley flour and wheat flour in a heap, pierce the centre so that water bubbles up and cook for 40 min without mixing. Hard-boil the eggs separately for 10 min.
   - fr: Prélevez une partie de l’eau, puis écrasez vigoureusement la pâte contre la paroi 8 min, en la remouillant au besoin, jusqu’à ce qu’elle soit lisse et très ferme.

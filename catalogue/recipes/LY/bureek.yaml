@@ -1,26 +1,26 @@
-title: {fr: Bourik à la viande, en: Libyan bureek}
-aliases: [bureek bil laham]
+title: {fr: Bourik feuilleté à la viande, en: Libyan bureek}
+aliases: [bureek muwaraq, boureek]
 summary:
-  fr: Feuilleté de viande épicée cuit en plaque et coupé en carrés, à côté de la soupe du ramadan.
-  en: A tray of spiced meat pastry cut into squares, set beside the Ramadan soup.
+  fr: Petits chaussons de viande épicée servis avec la soupe du ramadan ; une pâte feuilletée toute prête remplace ici celle de la maison.
+  en: Small spiced meat turnovers served with the Ramadan soup; ready-made puff pastry stands in here for the home-made dough.
 type: starter
 servings: 6
-minutes: 60
-art: {vessel: enamel, plating: pile, toppings: [square gold]}
+minutes: 75
+art: {vessel: enamel, plating: pile, toppings: [triangle gold]}
 ingredients:
-  - 10 filo_pastry
-  - 350 g minced_beef
-  - 2 onion | hachés | chopped
-  - 1 bunch parsley | haché | chopped
-  - 2 tsp baharat
-  - 2 egg
-  - 120 ml milk
-  - 4 tbsp vegetable_oil
+  - 380 g puff_pastry
+  - 250 g minced_lamb
+  - 1 onion | haché fin | finely chopped
+  - 0.5 bunch parsley | haché | chopped
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
+  - 1 egg | battu | beaten
   - salt
 steps:
-  - fr: Faites sauter le bœuf haché et les oignons 12 min avec le baharat et du sel, jusqu’à ce qu’ils soient secs. Ajoutez le persil.
-    en: Fry the minced beef and onions for 12 min with the baharat and salt, until dry. Add the parsley.
-  - fr: Empilez la moitié des feuilles de filo dans un plat en les enduisant d’huile, étalez la viande et couvrez de même. Découpez en carrés.
-    en: Stack half the filo sheets in a dish, brushing them with oil, spread on the meat and cover in the same way. Cut into squares.
-  - fr: Arrosez des œufs battus avec le lait et cuisez 28 min à 190 °C, jusqu’à ce que le dessus soit doré et soufflé.
-    en: Pour over the eggs beaten with the milk and bake at 190 °C for 28 min, until the top is golden and puffed.
+  - fr: Faites sauter l’agneau haché et l’oignon 12 min avec le baharat et du sel, jusqu’à ce que la viande soit cuite et la poêle sèche.
+    en: Fry the minced lamb and onion for 12 min with the baharat and salt, until the meat is cooked and the pan dry.
+  - fr: Ajoutez le persil et laissez refroidir 20 min. Préchauffez le four à 200 °C.
+    en: Add the parsley and leave to cool for 20 min. Preheat the oven to 200 °C.
+  - fr: Découpez la pâte feuilletée en carrés de 9 cm, déposez un peu de farce au centre, mouillez les bords d’œuf et fermez en triangles.
+    en: Cut the puff pastry into 9 cm squares, put a little filling in the centre, brush the edges with egg and close into triangles.
+  - fr: Dorez avec le reste d’œuf et enfournez 22 min, jusqu’à ce que les chaussons soient gonflés et bien dorés.
+    en: Glaze with the remaining egg and bake for 22 min, until the turnovers are puffed and deep gold.

@@ -15,7 +15,7 @@ ingredients:
   - 8 onion | en demi-lunes | in half-moons
   - 1 tin tinned_chickpeas | égouttés | drained
   - 5 tbsp tomato_paste
-  - 1 tbsp baharat
+  - 1 tbsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp chilli_powder
   - 1 tsp cinnamon
   - 1 tbsp orange_blossom_water
@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Rissolez l’agneau 10 min dans la moitié du ghee avec une poignée d’oignons. Ajoutez concentré de tomate, baharat, piment, sel et eau, et cuisez 55 min.
-    en: Brown the lamb for 10 min in half the ghee with a handful of the onions. Add the tomato paste, baharat, chilli powder, salt and water, and cook for 55 min.
+    en: Brown the lamb for 10 min in half the ghee with a handful of the onions. Add the tomato purée, baharat, chilli powder, salt and water, and cook for 55 min.
   - fr: Transférez quelques louches de sauce dans une sauteuse et laissez-y confire les autres oignons et les pois chiches 40 min.
     en: Move a few ladles of sauce to a wide pan and stew the other onions and the chickpeas in it for 40 min.
   - fr: Pendant ce temps, faites cuire le couscous humidifié 35 min à la vapeur de la viande, en l’aérant une fois.

@@ -4,9 +4,9 @@ summary:
   fr: Omelette épaisse cuite au four avec pommes de terre, tomate et herbes, pour un souper léger.
   en: A thick oven omelette with potatoes, tomato and herbs, for a light supper.
 type: main
-meals: [breakfast, lunch, dinner]
+meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
 art: {vessel: enamel, plating: pool, base: bake yellow, toppings: [tomato], finish: herbs}
 ingredients:
   - 6 egg

@@ -29,7 +29,7 @@ steps:
   - fr: Changez l’eau des haricots et faites-les bouillir à gros bouillons 10 min, puis égouttez-les.
     en: Change the beans’ water and boil them hard for 10 min, then drain them.
   - fr: Faites revenir l’agneau et l’oignon 8 min dans l’huile avec le curcuma, le piment et le concentré de tomate.
-    en: Fry the lamb and onion in the oil for 8 min with the turmeric, chilli powder and tomato paste.
+    en: Fry the lamb and onion in the oil for 8 min with the turmeric, chilli powder and tomato purée.
   - fr: Ajoutez haricots et eau et laissez 1 h 20 à couvert, jusqu’à ce que viande et grains soient également tendres.
     en: Add the beans and water and leave covered for 1 h 20, until meat and beans are equally tender.
   - fr: Assaisonnez d’ail, de carvi et de sel, faites bouillir encore 5 min et servez avec le pain.

@@ -1,13 +1,13 @@
 title: {fr: Haraïmi, en: Haraimi}
 aliases: [chraime, hraimi]
 summary:
-  fr: Darnes de poisson dans une sauce brûlante à l’ail, au cumin et au carvi, héritage des vendredis soir de Tripoli.
+  fr: Darnes de poisson dans une sauce très piquante à l’ail, au cumin et au carvi, héritage des vendredis soir de Tripoli.
   en: Fish steaks in a fiery garlic, cumin and caraway sauce, a legacy of Friday nights in Tripoli.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: skillet, plating: pool, sauce: smooth crimson orange, toppings: [fish_steak, lime yellow]}
+minutes: 35
+art: {vessel: skillet, plating: pool, sauce: smooth red orange, toppings: [fish_steak, lime yellow]}
 ingredients:
   - 4 slice grouper
   - 7 clove garlic
@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Arrosez le mérou de la moitié du jus de citron. Pilez l’ail avec le paprika, le piment, le cumin, le carvi et du sel.
     en: Sprinkle the grouper with half the lemon juice. Pound the garlic with the paprika, chilli powder, cumin, caraway and salt.
-  - fr: Faites chanter cette pâte 1 min dans l’huile, ajoutez le concentré de tomate et l’eau, et cuisez 9 min.
-    en: Sizzle this paste in the oil for 1 min, add the tomato paste and water, and cook for 9 min.
+  - fr: Faites revenir cette pâte 1 min dans l’huile, ajoutez le concentré de tomate et l’eau, et cuisez 9 min.
+    en: Sizzle this paste in the oil for 1 min, add the tomato purée and water, and cook for 9 min.
   - fr: Déposez les darnes, nappez-les et couvrez 12 min à feu doux, jusqu’à ce que la chair se sépare en feuillets.
     en: Lay in the steaks, spoon sauce over and cover for 12 min on low heat, until the flesh parts in flakes.
   - fr: Ajoutez le reste du citron et servez avec le pain pour calmer le feu.

@@ -1,29 +1,37 @@
-title: {fr: Hassa, en: Hassa}
-aliases: [hasa, hsa]
+title: {fr: Hassa de Derna, en: Derna hassa}
+aliases: [hassa dernawi, hasaa]
 summary:
-  fr: Soupe rouge liée à la farine, au carvi et au basilic, servie aux jeunes mères et les matins d’hiver.
-  en: A red flour-thickened soup with caraway and basil, served to new mothers and on winter mornings.
+  fr: Soupe d’hiver de l’est du pays, à l’agneau et à la tomate, liée à la farine et très parfumée de basilic.
+  en: A winter soup of lamb and tomato from the east of the country, thickened with flour and fragrant with basil.
 type: soup
-meals: [breakfast]
+meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: clay, plating: pool, sauce: creamy rust, toppings: [bread_slice], finish: herbs}
+minutes: 95
+art: {vessel: clay, plating: pool, sauce: creamy rust, toppings: [meat, lime yellow], finish: herbs}
 ingredients:
-  - 70 g wheat_flour
-  - 1 onion | râpé | grated
+  - 350 g boneless_lamb | en petits dés | finely diced
+  - 1 bunch basil
+  - 0.5 bunch fresh_coriander
+  - 6 sprig mint
+  - 4 clove garlic
+  - 1 green_chilli
+  - 2 tomato | râpées | grated
   - 2 tbsp tomato_paste
-  - 3 clove garlic | écrasé | crushed
-  - 1 tsp caraway | moulu | ground
-  - 0.5 tsp fenugreek | moulu | ground
-  - 4 sprig basil | ciselé | shredded
+  - 1 tsp turmeric
+  - 50 g wheat_flour
   - 3 tbsp olive_oil
-  - 1.2 l water
-  - 200 g round_bread
+  - 1.4 l water
+  - 1 lemon
+  - 300 g round_bread
   - salt
 steps:
-  - fr: Faites blondir l’oignon 5 min dans l’huile avec le fenugrec. Ajoutez le concentré de tomate, du sel et les trois quarts de l’eau, et laissez bouillir 8 min.
-    en: Cook the onion in the oil with the fenugreek for 5 min. Add the tomato paste, salt and three quarters of the water, and boil for 8 min.
-  - fr: Lissez la farine dans le reste d’eau froide, incorporez-la et remuez 10 min, jusqu’à ce que la soupe brille.
-    en: Smooth the flour into the remaining cold water, pour it in and stir for 10 min, until the soup shines.
-  - fr: Ajoutez ail, carvi et basilic, et servez avec le pain.
-    en: Add the garlic, caraway and basil, and serve with the bread.
+  - fr: Hachez très finement les feuilles de basilic, de coriandre et de menthe avec l’ail et le piment.
+    en: Chop the basil, coriander and mint leaves very finely with the garlic and chilli.
+  - fr: Faites revenir l’agneau 5 min dans l’huile à feu moyen. Ajoutez les herbes, le curcuma, les tomates et le concentré de tomate, et remuez encore 5 min.
+    en: Fry the lamb in the oil over medium heat for 5 min. Add the herbs, turmeric, tomatoes and tomato purée, and stir for 5 min more.
+  - fr: Versez les trois quarts de l’eau, salez et laissez frémir 50 min à couvert, jusqu’à ce que la viande soit tendre.
+    en: Pour in three quarters of the water, season and simmer, covered, for 50 min, until the meat is tender.
+  - fr: Délayez la farine dans le reste d’eau froide et versez-la en filet dans la soupe. Remuez 12 min à feu doux, jusqu’à ce qu’elle nappe la cuillère.
+    en: Whisk the flour into the remaining cold water and trickle it into the soup. Stir over low heat for 12 min, until it coats the spoon.
+  - fr: Servez très chaud, avec des quartiers de citron et le pain.
+    en: Serve very hot, with wedges of the lemon and the bread.

@@ -15,7 +15,7 @@ ingredients:
   - 4 tbsp tomato_paste
   - 3 green_chilli
   - 5 clove garlic | écrasé | crushed
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp turmeric
   - 2 tsp paprika
   - 3 tbsp olive_oil
@@ -25,7 +25,7 @@ steps:
   - fr: Dans une marmite, dorez le poulet et l’oignon 8 min dans l’huile.
     en: In a pot, brown the chicken and onion in the oil for 8 min.
   - fr: Ajoutez concentré de tomate, curcuma, paprika, piments entiers et sel, puis l’eau. Faites bouillir 28 min, jusqu’à ce que le jus du poulet soit clair.
-    en: Add the tomato paste, turmeric, paprika, whole chillies and salt, then the water. Boil for 28 min, until the chicken juices run clear.
+    en: Add the tomato purée, turmeric, paprika, whole chillies and salt, then the water. Boil for 28 min, until the chicken juices run clear.
   - fr: Jetez les macaronis crus dans la sauce et cuisez 12 min à découvert, en remuant ; le plat doit rester à mi-chemin de la soupe.
     en: Throw the dry macaroni into the sauce and cook, uncovered, for 12 min, stirring; it should stay halfway to a soup.
   - fr: Ajoutez l’ail et le baharat, couvrez 2 min et mangez à la cuillère.

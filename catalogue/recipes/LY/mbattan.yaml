@@ -5,7 +5,7 @@ summary:
   en: Potato slices opened like a wallet, stuffed with herby mince and fried for celebrations.
 type: starter
 servings: 6
-minutes: 75
+minutes: 90
 festive: true
 art: {vessel: plate, plating: pile, toppings: [turnover gold, lime yellow], finish: herbs}
 ingredients:
@@ -13,7 +13,7 @@ ingredients:
   - 350 g minced_beef
   - 2 bunch parsley | haché | chopped
   - 4 spring_onion | hachés | chopped
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 3 egg
   - 40 g breadcrumbs
   - 50 g wheat_flour
@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Coupez les pommes de terre en tranches épaisses d’un doigt et fendez chacune sans aller au bout. Laissez-les s’assouplir 20 min dans de l’eau salée.
     en: Cut the potatoes into finger-thick slices and split each without going right through. Let them soften in salted water for 20 min.
-  - fr: Mélangez bœuf haché, persil, oignons nouveaux, baharat, chapelure et un tiers des œufs. Bourrez-en les tranches séchées et lissez le bord.
-    en: Mix the minced beef, parsley, spring onions, baharat, breadcrumbs and a third of the eggs. Pack into the dried slices and smooth the edge.
+  - fr: Mélangez bœuf haché, persil, oignons nouveaux, baharat, chapelure et un tiers des œufs. Essuyez les tranches, garnissez-les de cette farce et lissez le bord.
+    en: Mix the minced beef, parsley, spring onions, baharat, breadcrumbs and a third of the eggs. Pat the slices dry, pack them with this filling and smooth the edge.
   - fr: Passez dans la farine, puis dans le reste des œufs battus avec le concentré de tomate. Faites frire 8 min dans l’huile à 165 °C.
-    en: Dip in the flour, then in the remaining eggs beaten with the tomato paste. Fry in the oil at 165 °C for 8 min.
+    en: Dip in the flour, then in the remaining eggs beaten with the tomato purée. Fry in the oil at 165 °C for 8 min.
   - fr: Finissez 12 min au four à 180 °C, à couvert, pour cuire le cœur.
     en: Finish, covered, in the oven at 180 °C for 12 min to cook the centres.

@@ -1,8 +1,8 @@
 title: {fr: Rishdat burma, en: Rishdat burma}
 aliases: [rishta burma]
 summary:
-  fr: Nouilles fraîches bouillies avec lentilles, pois chiches et fenugrec, la marmite des jours de pluie.
-  en: Fresh noodles boiled with lentils, chickpeas and fenugreek, the pot for rainy days.
+  fr: Nouilles fraîches bouillies avec lentilles, pois chiches et fenugrec, la marmite des jours de pluie, ici sans la viande séchée habituelle.
+  en: Fresh noodles boiled with lentils, chickpeas and fenugreek, the pot for rainy days, here without the usual dried meat.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,9 +23,9 @@ ingredients:
   - salt
 steps:
   - fr: Dorez l’oignon 6 min dans l’huile avec le fenugrec. Ajoutez concentré de tomate, curcuma, piment, lentilles et eau, et cuisez 35 min.
-    en: Brown the onion in the oil with the fenugreek for 6 min. Add the tomato paste, turmeric, chilli powder, lentils and water, and cook for 35 min.
-  - fr: Pendant ce temps, faites une pâte dure avec la farine, du sel et un peu d’eau. Laissez-la 15 min, abaissez-la, farinez-la, pliez-la et tranchez-la en rubans courts.
-    en: Meanwhile, make a hard dough with the flour, salt and a little water. Rest it for 15 min, roll it out, flour it, fold it and slice into short ribbons.
+    en: Brown the onion in the oil with the fenugreek for 6 min. Add the tomato purée, turmeric, chilli powder, lentils and water, and cook for 35 min.
+  - fr: Pendant ce temps, faites une pâte dure avec la farine, du sel et la moitié de son poids d’eau. Laissez-la 15 min, abaissez-la, farinez-la, pliez-la et tranchez-la en rubans courts.
+    en: Meanwhile, make a stiff dough with the flour, salt and half its weight of water. Rest it for 15 min, roll it out, flour it, fold it and slice into short ribbons.
   - fr: Salez le bouillon, ajoutez les pois chiches et secouez-y les rubans. Faites bouillir 8 min, jusqu’à ce qu’ils remontent et l’épaississent.
     en: Season the broth, add the chickpeas and shake in the ribbons. Boil for 8 min, until they rise and thicken it.
   - fr: Incorporez l’ail cru juste avant de servir.

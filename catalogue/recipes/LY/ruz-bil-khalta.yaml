@@ -16,7 +16,7 @@ ingredients:
   - 100 g almonds | mondées | blanched
   - 80 g raisins
   - 1 onion | haché | chopped
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp turmeric
   - 1 cinnamon_stick
   - 3 tbsp ghee

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 tin tinned_chickpeas | égouttés | drained
   - 40 g raisins
   - 3 tbsp tomato_paste
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 2 tbsp ghee
   - 1.3 l water
   - salt
@@ -24,7 +24,7 @@ steps:
   - fr: Faites tremper le riz 25 min dans de l’eau très chaude.
     en: Soak the rice in very hot water for 25 min.
   - fr: Pendant ce temps, dorez le poulet et les oignons 10 min dans la moitié du ghee. Ajoutez baharat, concentré de tomate, sel et l’eau mesurée.
-    en: Meanwhile, brown the chicken and onions in half the ghee for 10 min. Add the baharat, tomato paste, salt and measured water.
+    en: Meanwhile, brown the chicken and onions in half the ghee for 10 min. Add the baharat, tomato purée, salt and measured water.
   - fr: Égouttez le riz dans le panier vapeur, posez-le sur le ragoût et couvrez 25 min.
     en: Drain the rice into the steamer basket, set it over the stew and cover for 25 min.
   - fr: Arrosez-le d’une louche de sauce, ajoutez carottes, pois chiches et raisins secs en dessous et poursuivez 30 min, jusqu’à ce que le riz soit tendre et le jus du poulet clair.

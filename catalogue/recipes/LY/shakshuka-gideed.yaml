@@ -9,7 +9,7 @@ servings: 4
 minutes: 30
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [poached_egg, meat dark_brown, chilli green]}
 ingredients:
-  - 100 g dried_beef | en petits morceaux | in small pieces
+  - 100 g dried_beef | ou gueddid de mouton, en petits morceaux | or mutton gideed, in small pieces
   - 5 tomato | en dés | diced
   - 2 green_chilli | émincés | sliced
   - 1 onion | haché | chopped

@@ -21,10 +21,10 @@ ingredients:
   - 1.4 l water
   - salt
 steps:
-  - fr: Pochez le mérou 18 min dans l’eau avec le céleri. Filtrez le bouillon et effeuillez la chair en traquant les arêtes.
-    en: Poach the grouper in the water with the celery for 18 min. Strain the stock and flake the flesh, hunting out the bones.
+  - fr: Pochez le mérou 18 min dans l’eau avec le céleri. Filtrez le bouillon et effeuillez la chair en retirant toutes les arêtes.
+    en: Poach the grouper in the water with the celery for 18 min. Strain the stock and flake the flesh, removing every bone.
   - fr: Faites fondre l’oignon 5 min dans l’huile, ajoutez concentré de tomate et piment, puis le bouillon et du sel.
-    en: Soften the onion in the oil for 5 min, add the tomato paste and chilli powder, then the stock and salt.
+    en: Soften the onion in the oil for 5 min, add the tomato purée and chilli powder, then the stock and salt.
   - fr: À l’ébullition, cuisez-y les langues d’oiseau 10 min.
     en: Once it boils, cook the orzo in it for 10 min.
   - fr: Remettez le poisson avec l’ail et le cumin pour 3 min et finissez au jus de citron.

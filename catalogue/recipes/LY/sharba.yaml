@@ -15,19 +15,19 @@ ingredients:
   - 1 onion | haché fin | finely chopped
   - 3 tbsp tomato_paste
   - 1 bunch parsley | haché | chopped
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp turmeric
   - 1 tbsp dried_mint
-  - 1.5 tbsp olive_oil
+  - 3 tbsp olive_oil
   - 1.6 l water
   - 1 lemon
   - 200 g round_bread
   - salt
 steps:
   - fr: Laissez l’agneau et l’oignon suer 8 min dans l’huile. Ajoutez baharat, curcuma, concentré de tomate et la moitié du persil, et remuez 3 min.
-    en: Let the lamb and onion sweat in the oil for 8 min. Add the baharat, turmeric, tomato paste and half the parsley, and stir for 3 min.
-  - fr: Couvrez de l’eau, salez et faites frémir 40 min.
-    en: Cover with the water, season and simmer for 40 min.
+    en: Let the lamb and onion sweat in the oil for 8 min. Add the baharat, turmeric, tomato purée and half the parsley, and stir for 3 min.
+  - fr: Ajoutez l’eau, salez et faites frémir 40 min.
+    en: Add the water, season and simmer for 40 min.
   - fr: Ajoutez langues d’oiseau et pois chiches pour 12 min, jusqu’à ce que les pâtes soient tendres.
     en: Add the orzo and chickpeas for 12 min, until the pasta is soft.
   - fr: Feu éteint, frottez la menthe séchée entre vos mains au-dessus de la marmite et ajoutez le reste du persil. Servez avec le citron et le pain.

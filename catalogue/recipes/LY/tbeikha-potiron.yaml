@@ -14,7 +14,7 @@ ingredients:
   - 2 onion | émincés | sliced
   - 60 g raisins
   - 2 tbsp tomato_paste
-  - 2 tsp baharat
+  - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp ground_ginger
   - 0.5 tsp chilli_powder
   - 2 tbsp olive_oil
@@ -25,6 +25,6 @@ steps:
   - fr: Faites roussir les oignons et l’agneau 10 min dans l’huile. Poudrez de baharat, de gingembre et de piment.
     en: Brown the onions and lamb well in the oil for 10 min. Dust with the baharat, ginger and chilli powder.
   - fr: Ajoutez le concentré de tomate, l’eau et du sel, et laissez la viande s’attendrir 50 min sous couvercle.
-    en: Add the tomato paste, water and salt, and let the meat soften under a lid for 50 min.
+    en: Add the tomato purée, water and salt, and let the meat soften under a lid for 50 min.
   - fr: Posez le potiron et les raisins secs dessus et cuisez 22 min sans remuer, jusqu’à ce que la sauce soit épaisse. Servez avec le pain.
     en: Set the pumpkin and raisins on top and cook for 22 min without stirring, until the sauce is thick. Serve with the bread.

@@ -17,9 +17,9 @@ ingredients:
   - 2 tbsp olive_oil
   - salt
 steps:
-  - fr: Cuisez le potiron et la pomme de terre 18 min à l’eau, puis laissez-les fumer 5 min dans la passoire.
+  - fr: Cuisez le potiron et la pomme de terre 18 min à l’eau, puis laissez-les s’égoutter 5 min dans la passoire.
     en: Boil the pumpkin and potato for 18 min, then let them steam dry in the colander for 5 min.
   - fr: Pilez-les grossièrement avec l’ail, le carvi, le piment et du sel.
     en: Pound them roughly with the garlic, caraway, chilli powder and salt.
-  - fr: Ajoutez le jus du citron jusqu’à une acidité franche et couvrez d’huile. Servez froid.
-    en: Add lemon juice until frankly sour and cover with the oil. Serve cold.
+  - fr: Ajoutez le jus du citron jusqu’à ce que la purée soit bien acidulée et arrosez d’huile. Servez froid.
+    en: Add lemon juice until distinctly sharp and drizzle with the oil. Serve cold.

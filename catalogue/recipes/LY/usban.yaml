@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 180
+minutes: 200
 festive: true
 art: {vessel: enamel, plating: pile, toppings: [sausage tan, lime yellow], finish: herbs}
 ingredients:
@@ -19,13 +19,13 @@ ingredients:
   - 1 bunch fresh_coriander
   - 0.5 bunch basil
   - 3 tbsp tomato_paste
-  - 1 tbsp baharat
+  - 1 tbsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp chilli_powder
   - 4 tbsp olive_oil
   - salt
 steps:
   - fr: Hachez oignons nouveaux, persil, coriandre et basilic. Mêlez-les au riz lavé, au foie, à l’agneau haché, au concentré de tomate, au baharat, au piment, à du sel et à la moitié de l’huile.
-    en: Chop the spring onions, parsley, coriander and basil. Mix with the washed rice, liver, minced lamb, tomato paste, baharat, chilli powder, salt and half the oil.
+    en: Chop the spring onions, parsley, coriander and basil. Mix with the washed rice, liver, minced lamb, tomato purée, baharat, chilli powder, salt and half the oil.
   - fr: Cousez les tripes en fourreaux allongés. Remplissez-les aux deux tiers seulement, car le riz gonfle, et fermez-les.
     en: Sew the tripe into long sleeves. Fill them only two thirds full, as the rice swells, and close them.
   - fr: Plongez-les dans une grande eau frémissante, piquez-les à l’aiguille et cuisez 2 h, jusqu’à ce que l’enveloppe soit tendre.

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: clay, plating: beside, base: ball tan, sauce: clear gold, toppings: [date]}
+art: {vessel: clay, plating: pile, toppings: [fritter tan, date]}
 ingredients:
   - 240 g barley_flour
   - 1 tsp cumin
