@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 50
+minutes: 70
 advance:
   hours: 6
   fr: Laissez gonfler le niébé dans un grand saladier d’eau.
@@ -23,8 +23,8 @@ ingredients:
   - 1 tbsp vinegar
   - salt
 steps:
-  - fr: Frottez le niébé entre vos paumes et rincez-le jusqu’à ce que les peaux soient parties.
-    en: Rub the beans between your palms and rinse until the skins have floated off.
+  - fr: Frottez le niébé entre vos paumes dans une bassine d’eau et videz les peaux qui flottent. Recommencez jusqu’à ce que les grains soient tout blancs.
+    en: Rub the beans between your palms in a basin of water and pour off the skins that float. Repeat until the beans are all white.
   - fr: Mixez-le très fin avec l’eau, un quart des oignons, le bicarbonate et du sel, puis fouettez 3 min pour aérer la pâte.
     en: Blend them very smooth with the water, a quarter of the onions, the bicarbonate and salt, then whisk for 3 min to aerate.
   - fr: Hachez le reste des oignons et cuisez-les 12 min dans un peu d’huile avec le concentré de tomate, le piment, le vinaigre et un trait d’eau.

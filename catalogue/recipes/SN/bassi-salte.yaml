@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 130
 festive: true
-art: {vessel: calabash, plating: crown, base: couscous tan, toppings: [meat, cabbage, carrot, raisin]}
+art: {vessel: enamel, plating: crown, base: couscous tan, toppings: [meat, cabbage, carrot, raisin]}
 ingredients:
   - 900 g lamb | en morceaux | in pieces
-  - 2 tbsp vegetable_oil
+  - 4 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 1 leek | émincé | sliced
   - 3 clove garlic
@@ -28,8 +28,8 @@ ingredients:
 steps:
   - fr: Dorez le mouton 10 min dans l’huile à feu vif. Ajoutez les oignons, le poireau, l’ail écrasé et le concentré de tomate et faites revenir 6 min.
     en: Brown the lamb in the oil over high heat for 10 min. Add the onions, leek, crushed garlic and tomato paste and fry for 6 min.
-  - fr: Salez, couvrez très largement d’eau, car le mil boit beaucoup, et mijotez 50 min. Ajoutez les carottes, le chou et la patate douce en gros morceaux pour 30 min.
-    en: Season, cover with plenty of water, as millet is thirsty, and simmer for 50 min. Add the carrots, cabbage and sweet potato in large pieces for 30 min.
+  - fr: Salez, couvrez très largement d’eau, car le mil boit beaucoup, et mijotez 50 min. Ajoutez les carottes, le chou et la patate douce en gros morceaux, et laissez cuire 30 min.
+    en: Season, cover with plenty of water, as millet is thirsty, and simmer for 50 min. Add the carrots, cabbage and sweet potato in large pieces, and cook for 30 min.
   - fr: Pendant ce temps, mouillez le couscous de mil de son volume d’eau chaude, laissez-le gonfler 10 min et passez-le 15 min à la vapeur avec les raisins secs et les haricots blancs.
     en: Meanwhile, wet the millet couscous with its own volume of hot water, let it swell for 10 min and steam it for 15 min with the raisins and white beans.
   - fr: Travaillez-le avec le beurre, la poudre de feuilles de baobab et une louche de sauce, jusqu’à ce qu’il soit soyeux.

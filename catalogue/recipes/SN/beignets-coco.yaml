@@ -4,7 +4,6 @@ summary:
   fr: Beignets denses à la noix de coco et à la muscade, offerts en sachets aux invités des cérémonies.
   en: Dense coconut and nutmeg doughnuts, given in little bags to guests at ceremonies.
 type: snack
-meals: [breakfast]
 servings: 8
 minutes: 55
 art: {vessel: enamel, plating: pile, toppings: [fritter gold, coconut]}
@@ -19,7 +18,7 @@ ingredients:
   - 2 pinch nutmeg
   - 750 ml vegetable_oil for_frying
 steps:
-  - fr: Fouettez les œufs et le sucre, puis ajoutez le beurre, le lait concentré, la noix de coco râpée et la muscade.
+  - fr: Fouettez les œufs et le sucre, puis ajoutez le beurre, le lait concentré non sucré, la noix de coco râpée et la muscade.
     en: Whisk the eggs and sugar, then add the butter, evaporated milk, desiccated coconut and nutmeg.
   - fr: Incorporez la farine et la levure chimique sans pétrir. Couvrez et patientez 20 min.
     en: Work in the flour and baking powder without kneading. Cover and wait 20 min.

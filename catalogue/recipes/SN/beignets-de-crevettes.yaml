@@ -4,7 +4,7 @@ summary:
   en: Prawns in puffed batter, held by the tail, passed round on trays at weddings.
 type: starter
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: plate, plating: pile, toppings: [fritter gold, prawn, lime]}
 ingredients:
   - 400 g prawns
@@ -21,7 +21,7 @@ steps:
     en: Peel the prawns except for the tails and leave them for 10 min with the garlic, salt and lime zest.
   - fr: Battez la farine, la levure chimique, l’œuf et l’eau en une pâte qui nappe le doigt.
     en: Beat the flour, baking powder, egg and water to a batter that coats a finger.
-  - fr: Trempez-y chaque crevette et lâchez-la dans l’huile à 180 °C pour 3 min, jusqu’à ce qu’elle gonfle et blondisse.
-    en: Dip each prawn and lower it into the oil at 180 °C for 3 min, until puffed and pale gold.
+  - fr: Trempez-y chaque crevette en la tenant par la queue et faites-la frire 3 min dans l’huile à 180 °C, jusqu’à ce que la pâte gonfle et blondisse.
+    en: Dip each prawn, holding it by the tail, and fry in the oil at 180 °C for 3 min, until the batter is puffed and pale gold.
   - fr: Épongez et servez avec le citron vert coupé.
     en: Blot and serve with the cut lime.

@@ -15,7 +15,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites bouillir les gombos 6 min, ajoutez l’oseille équeutée et poursuivez 5 min, jusqu’à ce qu’elle vire au kaki.
-    en: Boil the okra for 6 min, add the stalked sorrel and go on for 5 min, until it turns khaki.
+    en: Boil the okra for 6 min, add the sorrel, stalks removed, and cook for 5 min, until it turns khaki.
   - fr: Égouttez à fond et retirez le pédoncule des gombos.
     en: Drain thoroughly and take the caps off the okra.
   - fr: Battez à chaud avec le soumbala, le piment écrasé et du sel, 3 min à la fourchette, pour obtenir une purée mousseuse.

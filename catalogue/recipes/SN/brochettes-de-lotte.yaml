@@ -1,11 +1,11 @@
-title: {fr: Brochettes de lotte, en: Petite Côte fish skewers}
+title: {fr: Brochettes de lotte, en: Monkfish skewers}
 summary:
-  fr: Cubes de poisson ferme grillés au citron vert, à la carte de toutes les plages de la Petite Côte.
-  en: Cubes of firm fish grilled with lime, on the menu at every beach on the Petite Côte.
+  fr: Cubes de poisson ferme grillés au citron vert, un classique des restaurants de plage.
+  en: Cubes of firm fish grilled with lime, a classic of beach restaurants.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, toppings: [skewer cream, lime, tomato], finish: herbs}
 ingredients:
   - 650 g white_fish_fillet | lotte ou autre poisson ferme | monkfish or another firm fish

@@ -1,12 +1,12 @@
 title: {fr: C’est bon, en: C’est bon}
-aliases: [c bon, cébon]
+aliases: [c bon, cébon, thiébou diola]
 summary:
   fr: Assiette casamançaise de riz blanc, poisson grillé, oseille battue et fruits de mer à l’huile de palme.
   en: A Casamance platter of white rice, grilled fish, whipped sorrel and seafood in palm oil.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: clay, plating: crown, base: rice, toppings: [fish, prawn, leaves, lime]}
 ingredients:
   - 800 g bonga | vidée | gutted
@@ -22,12 +22,12 @@ ingredients:
   - 200 g prawns | décortiquées | peeled
   - salt
 steps:
-  - fr: Incisez les ethmaloses de près et assaisonnez-les d’ail, de sel et de la moitié du jus des citrons verts.
+  - fr: Striez les ethmaloses d’entailles serrées et assaisonnez-les d’ail, de sel et de la moitié du jus des citrons verts.
     en: Score the bonga closely and season them with the garlic, salt and half the lime juice.
   - fr: Mettez le riz dans une fois et demie son volume d’eau bouillante, posez l’oseille et les gombos dessus et couvrez 20 min à feu doux.
     en: Put the rice in one and a half times its volume of boiling water, lay the sorrel and okra on top and cover for 20 min on low heat.
-  - fr: Pendant ce temps, faites fondre les oignons 10 min dans l’huile de palme avec le soumbala pilé et le piment. Ajoutez les crevettes et le reste du jus pour 5 min.
-    en: Meanwhile, soften the onions in the palm oil for 10 min with the pounded locust beans and Scotch bonnet. Add the prawns and remaining juice for 5 min.
+  - fr: Pendant ce temps, faites fondre les oignons 10 min dans l’huile de palme avec le soumbala pilé et le piment. Ajoutez les crevettes et le reste du jus, et laissez cuire 5 min.
+    en: Meanwhile, soften the onions in the palm oil for 10 min with the pounded locust beans and Scotch bonnet. Add the prawns and remaining juice, and cook for 5 min.
   - fr: Grillez le poisson 7 min de chaque côté sur des braises ou sous le gril, jusqu’à ce que la peau cloque.
     en: Cook the fish over embers or under the grill for 7 min on each side, until the skin blisters.
   - fr: Récupérez l’oseille et les gombos et fouettez-les avec du sel. Servez le riz avec le poisson et les deux sauces, la verte et la rouge.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: pile, sauce: creamy cream, toppings: [roll beige, tomato, chips]}
 ingredients:
   - 450 g beef_steak | en fines lanières | in thin strips

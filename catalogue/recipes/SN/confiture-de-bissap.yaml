@@ -1,7 +1,7 @@
 title: {fr: Tartines à la confiture de bissap, en: Bread with bissap jam}
 summary:
-  fr: Confiture rubis de fleurs d’hibiscus, sur le pain beurré des petits-déjeuners de campement.
-  en: Ruby hibiscus jam on the buttered bread of guest-house breakfasts.
+  fr: Confiture rubis de fleurs d’hibiscus, à étaler sur le pain beurré du matin. La pomme l’aide à prendre.
+  en: Ruby hibiscus jam to spread on buttered bread in the morning. The apple helps it set.
 type: breakfast
 meals: [breakfast]
 servings: 8

@@ -1,11 +1,11 @@
-title: {fr: Crevettes sautées à l’ail, en: Casamance garlic prawns}
+title: {fr: Crevettes sautées à l’ail, en: Garlic prawns}
 summary:
-  fr: Grosses crevettes du fleuve saisies à l’ail et au persil, le dîner des terrasses de Ziguinchor.
-  en: Big river prawns seared with garlic and parsley, dinner on the terraces of Ziguinchor.
+  fr: Grosses crevettes saisies à l’ail et au persil, comme dans les restaurants de Casamance et du Saloum.
+  en: Large prawns seared with garlic and parsley, as in the restaurants of Casamance and the Saloum.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: beside, base: rice, toppings: [prawn, lime], finish: herbs}
 ingredients:
   - 700 g prawns | grosses | large
@@ -18,8 +18,8 @@ ingredients:
   - 1 lime
   - salt
 steps:
-  - fr: "Lancez le riz : 15 min à couvert dans deux fois son volume d’eau salée."
-    en: Start the rice, giving it 15 min under a lid in twice its volume of salted water.
+  - fr: Portez le riz à ébullition dans deux fois son volume d’eau salée, couvrez et laissez-le cuire 15 min à feu doux.
+    en: Bring the rice to the boil in twice its volume of salted water, cover and cook on low heat for 15 min.
   - fr: Pendant ce temps, décortiquez les crevettes en laissant la queue, ôtez le boyau et épongez-les.
     en: Meanwhile, peel the prawns, leaving the tails on, devein them and pat dry.
   - fr: Saisissez-les 3 min dans l’huile très chaude, en une seule couche.

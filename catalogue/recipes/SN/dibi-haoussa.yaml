@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: pile, toppings: [skewer, onion, bread_slice], finish: spice}
 ingredients:
   - 500 g beef_steak
@@ -21,9 +21,9 @@ ingredients:
 steps:
   - fr: Broyez par à-coups les arachides grillées avec le piment, le gingembre et le cube, sans aller jusqu’à la pâte.
     en: Pulse the roasted peanuts with the chilli, ginger and stock cube, stopping short of a paste.
-  - fr: Coupez le bœuf en lamelles de la taille d’un pouce, embrochez-les, huilez-les et pressez-les dans les deux tiers de la poudre.
-    en: Cut the steak into thumb-sized slivers, skewer them, brush with the oil and press into two thirds of the powder.
+  - fr: Réservez un tiers de cette poudre. Coupez le bœuf en lamelles de la taille d’un pouce, embrochez-les, huilez-les et roulez-les dans le reste.
+    en: Set a third of this powder aside. Cut the steak into thumb-sized slivers, skewer them, brush with the oil and roll them in the rest.
   - fr: Grillez 7 min sur feu vif en retournant les brochettes par poignées.
     en: Grill over high heat for 7 min, turning the skewers by the handful.
-  - fr: Servez avec les oignons crus mêlés de moutarde, la baguette et le reste de poudre, qui n’a pas touché la viande crue.
-    en: Serve with the raw onions tossed in mustard, the baguette and the remaining powder, which has not touched raw meat.
+  - fr: Servez avec les oignons crus mêlés de moutarde, la baguette et la poudre réservée.
+    en: Serve with the raw onions tossed in mustard, the baguette and the reserved powder.

@@ -6,11 +6,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 105
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth orange, toppings: [meat, carrot, potato]}
 ingredients:
   - 450 g beef | en cubes | cubed
-  - 1 tbsp vegetable_oil
+  - 3 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 70 g tomato_paste
   - 2 carrot | en tronçons | in chunks

@@ -1,13 +1,13 @@
 title: {fr: Firire, en: Firire}
 aliases: [firir, poisson frit sauce oignon]
 summary:
-  fr: Poisson frit, sauce aux oignons et salade, le dîner que l’on sauce au pain dans toutes les maisons de Dakar.
-  en: Fried fish, onion sauce and lettuce, the dinner mopped up with bread in every Dakar home.
+  fr: Poisson frit, sauce aux oignons et salade, le dîner que l’on sauce au pain en famille.
+  en: Fried fish, onion sauce and lettuce, the dinner mopped up with bread at the family table.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: enamel, plating: beside, base: baguette, sauce: onion caramel, toppings: [fish, leaves light_green, tomato]}
+minutes: 45
+art: {vessel: enamel, plating: crown, base: salad, toppings: [fish brown, onion caramel, tomato]}
 ingredients:
   - 1 kg sea_bream | petites, écaillées et vidées | small, scaled and gutted
   - 3 clove garlic

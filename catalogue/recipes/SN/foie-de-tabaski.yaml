@@ -6,7 +6,7 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat dark_brown, onion, lime]}
+art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat dark_brown, onion caramel, lime]}
 ingredients:
   - 500 g lamb_liver | en tranches épaisses | thickly sliced
   - 0.5 tsp black_pepper

@@ -1,11 +1,11 @@
-title: {fr: Fonio aux légumes, en: Kédougou vegetable fonio}
+title: {fr: Fonio aux légumes, en: Fonio with vegetables}
 summary:
-  fr: La petite céréale de Kédougou gonflée dans un sauté de légumes, un dîner léger prêt en un rien de temps.
-  en: Kédougou’s tiny grain swollen in a pan of sautéed vegetables, a light dinner ready in no time.
+  fr: La petite céréale du sud-est du pays, cuite en pilaf avec des légumes, un dîner sans viande de la cuisine d’aujourd’hui.
+  en: The tiny grain of the south-east, cooked as a pilaf with vegetables, a present-day meatless dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: crown, base: couscous beige, toppings: [carrot, peas, pepper], finish: herbs}
 ingredients:
   - 300 g fonio | précuit | precooked

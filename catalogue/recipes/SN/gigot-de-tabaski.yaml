@@ -1,12 +1,12 @@
 title: {fr: Gigot de Tabaski, en: Tabaski leg of mutton}
-aliases: [tànku xar, gigot farci]
+aliases: [gigot farci]
 summary:
   fr: Gigot piqué d’ail et de persil, rôti lentement sur des oignons au lendemain de la fête.
   en: A leg of mutton studded with garlic and parsley, slow-roasted on onions the day after the feast.
 type: main
 meals: [lunch, dinner]
 servings: 8
-minutes: 200
+minutes: 210
 festive: true
 advance:
   hours: 8
@@ -26,7 +26,7 @@ ingredients:
   - 80 g green_olives
   - salt
 steps:
-  - fr: Couchez le gigot sur les oignons et le laurier dans un plat, avec deux doigts d’eau. Fermez d’aluminium et enfournez 2 h à 170 °C.
+  - fr: Couchez le gigot sur les oignons et le laurier dans un plat, avec deux doigts d’eau. Couvrez hermétiquement de papier d’aluminium et enfournez 2 h à 170 °C.
     en: Lay the leg on the onions and bay leaves in a tin with two fingers of water. Seal with foil and bake at 170 °C for 2 h.
   - fr: Découvrez, roulez les pommes de terre salées dans le jus et montez à 200 °C.
     en: Uncover, roll the salted potatoes in the juices and raise the oven to 200 °C.

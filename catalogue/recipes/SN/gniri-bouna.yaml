@@ -1,13 +1,13 @@
 title: {fr: Gniri bouna, en: Gniri bouna}
 aliases: [ñiiri bunaa, niiri bouna]
 summary:
-  fr: Semoule de maïs cuite avec du poisson séché et de l’arachide, le déjeuner des familles du Fouta.
-  en: Maize grits cooked with dried fish and peanuts, the family lunch of the Fouta.
+  fr: Semoule de maïs cuite avec du poisson séché, du niébé et de l’arachide, un plat familial de la vallée du fleuve.
+  en: Maize grits cooked with dried fish, black-eyed beans and peanuts, a family dish of the river valley.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 85
-art: {vessel: calabash, plating: crown, base: couscous gold, toppings: [smoked_fish, beans cream, chilli]}
+minutes: 90
+art: {vessel: clay, plating: crown, base: couscous gold, toppings: [smoked_fish, beans cream, chilli]}
 ingredients:
   - 100 g black_eyed_peas
   - 1.6 l water

@@ -1,7 +1,7 @@
 title: {fr: Guerté soukeur, en: Sugared peanuts}
 aliases: [gerte suukar, arachides sucrées]
 summary:
-  fr: Arachides enrobées de sucre sablé, la friandise des tabliers devant les écoles.
+  fr: Arachides enrobées de sucre sablé, la friandise vendue sur de petites tables devant les écoles.
   en: Peanuts in a sandy sugar coat, the sweet sold from tables outside schools.
 type: snack
 servings: 8

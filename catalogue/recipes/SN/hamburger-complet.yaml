@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: pile, sauce: smooth red, toppings: [bun, chips, tomato]}
 ingredients:
   - 2 potato | en frites fines | in thin chips

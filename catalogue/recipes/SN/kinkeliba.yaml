@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Rincez les feuilles de kinkéliba et faites-les bouillir 15 min dans l’eau, jusqu’à une teinte acajou.
     en: Rinse the kinkeliba leaves and boil them in the water for 15 min, until it turns mahogany.
-  - fr: Coupez le feu et ajoutez la menthe pour 3 min.
-    en: Turn off the heat and add the mint for 3 min.
+  - fr: Coupez le feu, ajoutez la menthe et laissez infuser 3 min.
+    en: Turn off the heat, add the mint and infuse for 3 min.
   - fr: Mettez le lait en poudre et le sucre dans les gobelets et filtrez la tisane dessus en remuant.
     en: Put the milk powder and sugar in the mugs and strain the tea over them, stirring.

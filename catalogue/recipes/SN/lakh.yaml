@@ -6,8 +6,8 @@ summary:
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 30
-art: {vessel: calabash, plating: beside, base: porridge khaki, sauce: creamy white, toppings: [raisin]}
+minutes: 35
+art: {vessel: clay, plating: beside, base: porridge beige, sauce: creamy white, toppings: [raisin]}
 ingredients:
   - 280 g millet_pellets
   - 1 l water

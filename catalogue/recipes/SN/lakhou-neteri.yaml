@@ -1,13 +1,13 @@
-title: {fr: Lakhou neuteri, en: Lakhou neuteri}
-aliases: [lakh neuteri, lakh à l’arachide et au bouye]
+title: {fr: Lakh au neteri, en: Lakh with neteri sauce}
+aliases: [lakhou neteri, lakh neuteri, lakh à l’arachide et au bouye]
 summary:
-  fr: Bouillie chaude de brisures de mil sous une sauce sucrée d’arachide et de pain de singe, pour les matins sans lait.
-  en: Hot millet grits under a sweet peanut and baobab sauce, for mornings without milk.
+  fr: Bouillie chaude de brisures de mil sous le neteri, la sauce sucrée d’arachide et de pain de singe, servie le matin.
+  en: Hot millet grits under neteri, the sweet peanut and baobab sauce, served in the morning.
 type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
-art: {vessel: calabash, plating: beside, base: porridge khaki, sauce: smooth caramel, toppings: []}
+art: {vessel: bowl, plating: beside, base: porridge beige, sauce: smooth caramel, toppings: []}
 ingredients:
   - 220 g millet_grits
   - 1.3 l water

@@ -1,12 +1,12 @@
-title: {fr: Lentilles à la dakaroise, en: Dakar lentils}
+title: {fr: Lentilles aux oignons, en: Lentils with mustard onions}
 summary:
-  fr: Lentilles aux oignons moutardés, un dîner simple que l’on ramasse avec du pain.
-  en: Lentils with mustardy onions, a simple dinner scooped up with bread.
+  fr: Lentilles aux oignons moutardés, un dîner que l’on mange avec du pain, ici dans sa version sans viande.
+  en: Lentils with mustardy onions, a dinner scooped up with bread, here in its meatless version.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: enamel, plating: beside, base: baguette, sauce: beans brown, toppings: [carrot, onion]}
+minutes: 50
+art: {vessel: enamel, plating: beside, base: baguette, sauce: beans brown, toppings: [carrot, onion caramel]}
 ingredients:
   - 250 g lentils
   - 2 carrot | en dés | diced
@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Cuisez les lentilles, les carottes et le laurier 25 min dans trois fois leur volume d’eau frémissante.
     en: Simmer the lentils, carrots and bay leaves for 25 min in three times their volume of water.
-  - fr: Pendant ce temps, dorez les oignons 12 min dans l’huile ; ajoutez l’ail, le concentré de tomate, la moutarde et le poivre pour 2 min.
-    en: Meanwhile, brown the onions in the oil for 12 min; add the garlic, tomato paste, mustard and pepper for 2 min.
+  - fr: Pendant ce temps, dorez les oignons 12 min dans l’huile ; ajoutez l’ail, le concentré de tomate, la moutarde et le poivre, et laissez cuire 2 min.
+    en: Meanwhile, brown the onions in the oil for 12 min; add the garlic, tomato paste, mustard and pepper, and cook for 2 min.
   - fr: Réunissez le tout, salez et laissez épaissir 10 min à feu doux.
     en: Combine the two, season and let it thicken on low heat for 10 min.
   - fr: Servez dans un plat creux, la baguette à portée de main.

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-art: {vessel: enamel, plating: crown, base: macaroni gold, toppings: [meat, onion]}
+art: {vessel: enamel, plating: crown, base: macaroni gold, toppings: [meat, onion caramel]}
 ingredients:
   - 400 g beef | en petits dés | finely diced
   - 3 tbsp vegetable_oil

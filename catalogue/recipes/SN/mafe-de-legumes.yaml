@@ -1,11 +1,11 @@
 title: {fr: Mafé de légumes, en: Vegetable mafé}
 summary:
-  fr: La sauce d’arachide des jours sans viande, où tubercules et chou cuisent en gros morceaux.
-  en: Peanut sauce for meatless days, with roots and cabbage cooked in large pieces.
+  fr: La version sans viande du mafé, où navet, potiron et chou cuisent en gros morceaux dans la sauce d’arachide.
+  en: The meatless version of mafé, with turnip, pumpkin and cabbage cooked in large pieces in the peanut sauce.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth caramel, toppings: [pumpkin, cabbage, okra, carrot]}
 ingredients:
   - 120 g peanut_paste

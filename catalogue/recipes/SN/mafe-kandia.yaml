@@ -1,8 +1,8 @@
 title: {fr: Mafé kandia, en: Mafé kandia}
 aliases: [maafe kànja, mafé aux gombos]
 summary:
-  fr: Un mafé du Sud, sans tomate, rendu filant par le gombo et fini à l’huile de palme, au poisson fumé.
-  en: A southern mafé with smoked fish and no tomato, made silky with okra and finished with palm oil.
+  fr: Un mafé au poisson fumé, sans tomate, rendu filant par le gombo et fini à l’huile de palme, servi à midi.
+  en: A smoked fish mafé with no tomato, made silky with okra and finished with palm oil, served at midday.
 type: main
 meals: [lunch, dinner]
 servings: 4

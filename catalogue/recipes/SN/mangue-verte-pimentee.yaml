@@ -1,6 +1,6 @@
 title: {fr: Mangue verte pimentée, en: Green mango with chilli}
 summary:
-  fr: Lamelles de mangue acide au sel et au piment, le grignotage des collégiennes avant la pleine saison.
+  fr: Lamelles de mangue acide au sel et au piment, grignotées à la récréation avant la pleine saison.
   en: Slivers of sour mango with salt and chilli, a schoolyard nibble before the season proper.
 type: snack
 servings: 4

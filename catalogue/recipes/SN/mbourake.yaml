@@ -4,10 +4,9 @@ summary:
   fr: Sable sucré de pain sec, de mil et de pâte d’arachide, provision de voyage et goûter d’enfance.
   en: Sweet crumbs of dry bread, millet and peanut paste, a travel ration and childhood treat.
 type: snack
-meals: [breakfast]
 servings: 6
 minutes: 25
-art: {vessel: calabash, plating: pool, base: couscous caramel, toppings: [peanut], finish: sugar}
+art: {vessel: bowl, plating: pool, base: couscous caramel, toppings: [peanut], finish: sugar}
 ingredients:
   - 150 g baguette | bien sèche | very dry
   - 150 g millet_couscous | précuit | precooked
@@ -16,7 +15,7 @@ ingredients:
   - 80 g sugar
   - 1 pinch nutmeg
 steps:
-  - fr: Aspergez le couscous de mil de l’eau bouillante, couvrez 10 min, puis séchez-le 4 min à la poêle sur feu doux.
+  - fr: Versez l’eau bouillante sur le couscous de mil, couvrez 10 min, puis séchez-le 4 min à la poêle sur feu doux.
     en: Sprinkle the millet couscous with the boiling water, cover for 10 min, then dry it in a pan on low heat for 4 min.
   - fr: Réduisez la baguette en miettes fines au mortier.
     en: Pound the baguette to fine crumbs in a mortar.

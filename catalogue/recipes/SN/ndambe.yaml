@@ -1,8 +1,8 @@
 title: {fr: Ndambé, en: Ndambe}
 aliases: [ndàmbe, ragoût de niébé]
 summary:
-  fr: Ragoût de niébé à la tomate et à la patate douce, dans sa version familiale du soir.
-  en: Black-eyed beans stewed with tomato and sweet potato, as families make it in the evening.
+  fr: Ragoût de niébé à la tomate et à la patate douce, servi le soir en famille, ici sans viande.
+  en: Black-eyed beans stewed with tomato and sweet potato for the family dinner, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4

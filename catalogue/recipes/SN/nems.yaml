@@ -5,7 +5,7 @@ summary:
   en: Brought back from Indochina by soldiers’ families, these beef and prawn rolls open festive meals.
 type: starter
 servings: 6
-minutes: 70
+minutes: 90
 art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
 ingredients:
   - 60 g rice_vermicelli

@@ -4,11 +4,10 @@ summary:
   fr: Mil dans une crème de pain de singe et d’arachide, que les chrétiens offrent à leurs voisins le Vendredi saint.
   en: Millet in a cream of baobab fruit and peanut, which Christians take to their neighbours on Good Friday.
 type: dessert
-meals: [breakfast]
 servings: 8
 minutes: 100
 festive: true
-art: {vessel: calabash, plating: pool, base: porridge caramel, toppings: [raisin, banana, coconut]}
+art: {vessel: calabash, plating: pool, base: porridge caramel, toppings: [raisin, banana]}
 ingredients:
   - 300 g millet_couscous | à gros grains | coarse
   - 120 g baobab_fruit_powder

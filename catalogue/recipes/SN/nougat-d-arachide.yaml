@@ -1,7 +1,7 @@
-title: {fr: Nougat d’arachide, en: Kaolack peanut brittle}
+title: {fr: Nougat d’arachide, en: Senegalese peanut brittle}
 summary:
-  fr: Plaques cassantes de caramel et d’arachides, tendues aux fenêtres des cars sur la route de Kaolack.
-  en: Snappy slabs of caramel and peanuts, held up to bus windows on the Kaolack road.
+  fr: Plaques cassantes de caramel et d’arachides, vendues au marché et au bord des routes.
+  en: Snappy slabs of caramel and peanuts, sold in markets and by the roadside.
 type: dessert
 servings: 8
 minutes: 35

@@ -5,8 +5,8 @@ summary:
 type: main
 meals: [breakfast, dinner]
 servings: 4
-minutes: 25
-art: {vessel: skillet, plating: pool, sauce: onion gold, toppings: [poached_egg, bread_slice], finish: spice}
+minutes: 30
+art: {vessel: skillet, plating: pool, sauce: onion gold, toppings: [poached_egg], finish: spice}
 ingredients:
   - 4 onion | émincés fin | thinly sliced
   - 1.5 tbsp vegetable_oil

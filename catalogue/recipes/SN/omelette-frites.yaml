@@ -5,8 +5,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: enamel, plating: beside, base: omelette, toppings: [chips, onion, tomato]}
+minutes: 45
+art: {vessel: enamel, plating: beside, base: omelette, toppings: [chips, onion caramel, tomato]}
 ingredients:
   - 900 g potato
   - 700 ml vegetable_oil for_frying
@@ -17,11 +17,11 @@ ingredients:
   - 2 tomato | en rondelles | sliced
   - salt
 steps:
-  - fr: Taillez les pommes de terre en frites fines, séchez-les et plongez-les 12 min dans l’huile à 175 °C, jusqu’à ce qu’elles soient dorées.
-    en: Cut the potatoes into thin chips, dry them and fry in the oil at 175 °C for 12 min, until golden.
+  - fr: Taillez les pommes de terre en frites fines, séchez-les et faites-les frire dans l’huile à 175 °C, 10 min par fournée, jusqu’à ce qu’elles soient dorées.
+    en: Cut the potatoes into thin chips, dry them and fry in the oil at 175 °C, 10 min a batch, until golden.
   - fr: Pendant ce temps, prélevez un peu d’huile et faites-y revenir les oignons 8 min dans une grande poêle ; déglacez au vinaigre.
     en: Meanwhile, take a little of the oil and fry the onions in a large pan for 8 min; splash in the vinegar.
-  - fr: Battez les œufs avec le poivre et du sel, versez-les sur les oignons et cuisez 3 min. Retournez l’omelette pour 1 min.
-    en: Beat the eggs with the pepper and salt, pour over the onions and cook for 3 min. Flip the omelette for 1 min.
+  - fr: Battez les œufs avec le poivre et du sel, versez-les sur les oignons et cuisez 3 min. Retournez l’omelette et laissez-la dorer 1 min.
+    en: Beat the eggs with the pepper and salt, pour over the onions and cook for 3 min. Flip the omelette and brown it for 1 min.
   - fr: Faites-la glisser sur les frites salées et bordez de tomates.
     en: Slide it onto the salted chips and edge with the tomatoes.

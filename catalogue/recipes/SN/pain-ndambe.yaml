@@ -11,7 +11,7 @@ advance:
   hours: 8
   fr: La veille au soir, couvrez le niébé d’eau froide.
   en: The night before, cover the black-eyed beans with cold water.
-art: {vessel: board, plating: beside, base: baguette, sauce: beans rust, toppings: [onion]}
+art: {vessel: board, plating: pile, toppings: [sandwich, beans rust]}
 ingredients:
   - 150 g black_eyed_peas
   - 2 tbsp vegetable_oil

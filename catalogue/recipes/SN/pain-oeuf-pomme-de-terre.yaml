@@ -5,8 +5,8 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 20
-art: {vessel: board, plating: pile, toppings: [sandwich cream, egg]}
+minutes: 25
+art: {vessel: board, plating: pile, toppings: [sandwich, egg]}
 ingredients:
   - 2 potato | en rondelles | sliced
   - 4 egg
@@ -16,8 +16,8 @@ ingredients:
   - 2 pinch black_pepper
   - salt
 steps:
-  - fr: Cuisez les pommes de terre et les œufs 11 min dans la même eau bouillante. Égouttez et écalez.
-    en: Cook the potatoes and eggs in the same boiling water for 11 min. Drain and shell.
+  - fr: Cuisez les pommes de terre et les œufs 11 min dans la même eau bouillante. Égouttez, puis écalez les œufs.
+    en: Cook the potatoes and eggs in the same boiling water for 11 min. Drain, then shell the eggs.
   - fr: Fendez la baguette et enduisez l’intérieur de mayonnaise.
     en: Split the baguette and coat the inside with mayonnaise.
   - fr: Écrasez les pommes de terre tièdes à même le pain, tranchez les œufs dessus et finissez par l’oignon, le poivre et le sel.

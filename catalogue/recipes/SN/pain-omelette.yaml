@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
-art: {vessel: enamel, plating: pile, toppings: [sandwich yellow, onion]}
+art: {vessel: enamel, plating: pile, toppings: [sandwich, onion caramel]}
 ingredients:
   - 1 potato | en tout petits dés | very finely diced
   - 2 tbsp vegetable_oil

@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: board, plating: beside, base: baguette, sauce: beans green, toppings: [onion]}
+art: {vessel: board, plating: beside, base: baguette, sauce: beans green, toppings: [onion caramel]}
 ingredients:
   - 350 g peas
   - 2 onion | en dés | diced

@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
-art: {vessel: enamel, plating: pile, toppings: [sandwich orange]}
+art: {vessel: enamel, plating: pile, toppings: [sandwich]}
 ingredients:
   - 120 g spaghetti
   - 2 onion | émincés | sliced

@@ -1,12 +1,12 @@
 title: {fr: Pain thon, en: Spicy tuna baguette}
 summary:
-  fr: Pâte de thon rouge et piquante tartinée dans la baguette, le sandwich de la récréation.
-  en: A red, fiery tuna spread in a baguette, the sandwich of the school break.
+  fr: Thon écrasé à la tomate et au piment, tartiné dans la baguette, le sandwich de la récréation.
+  en: Tuna mashed with tomato and chilli, spread in a baguette, the sandwich of the school break.
 type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
-art: {vessel: board, plating: pile, toppings: [sandwich rust, chilli]}
+art: {vessel: board, plating: pile, toppings: [sandwich, chilli]}
 ingredients:
   - 2 tin tinned_tuna | égoutté | drained
   - 1 tbsp vegetable_oil

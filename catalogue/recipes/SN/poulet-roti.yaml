@@ -12,7 +12,7 @@ advance:
   hours: 4
   fr: Pilez le persil, l’ail, le poivre et du sel et glissez cette pâte sous la peau du poulet. Enduisez-le de moutarde et de vinaigre et gardez-le au frais.
   en: Pound the parsley, garlic, pepper and salt and slide this paste under the chicken’s skin. Coat it with the mustard and vinegar and refrigerate.
-art: {vessel: enamel, plating: crown, base: salad, toppings: [whole_chicken, potato, tomato, onion]}
+art: {vessel: enamel, plating: crown, base: salad, toppings: [whole_chicken, potato, tomato, onion caramel]}
 ingredients:
   - 1.3 kg chicken | entier | whole
   - 0.5 bunch parsley

@@ -1,15 +1,15 @@
 title: {fr: Poulet touffé, en: Smothered chicken (touffé)}
 aliases: [toufé]
 summary:
-  fr: Poulet cuit à l’étouffée dans le seul jus de ses oignons, sans friture, pour un dîner facile à digérer.
-  en: Chicken smothered in nothing but its onions’ juice, with no frying, for an easily digested dinner.
+  fr: Poulet cuit à l’étouffée dans le jus de ses oignons, avec des pommes de terre, pour le repas du soir.
+  en: Chicken smothered in the juice of its onions, with potatoes, for the evening meal.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
+minutes: 70
 art: {vessel: pot, plating: pool, sauce: onion yellow, toppings: [drumstick beige, potato, tomato]}
 ingredients:
-  - 650 g chicken | en morceaux, sans peau | in pieces, skinned
+  - 900 g chicken | en morceaux, sans peau | in pieces, skinned
   - 3 clove garlic | pilé | pounded
   - 0.5 tsp black_pepper
   - 1 tbsp mustard
@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Massez le poulet avec l’ail, le poivre, la moutarde et du sel.
     en: Massage the chicken with the garlic, black pepper, mustard and salt.
-  - fr: Superposez dans une cocotte les oignons, le poulet, les pommes de terre salées, les tomates et le poivron. Ajoutez juste de quoi mouiller le fond d’eau.
+  - fr: Superposez dans une cocotte les oignons, le poulet, les pommes de terre salées, les tomates et le poivron. Ajoutez juste assez d’eau pour couvrir le fond.
     en: Layer the onions, chicken, salted potatoes, tomatoes and green pepper in a casserole. Add just enough water to wet the bottom.
   - fr: Fermez hermétiquement et cuisez 45 min à feu doux, en secouant la cocotte sans l’ouvrir.
     en: Close tightly and cook on low heat for 45 min, shaking the pot without opening it.

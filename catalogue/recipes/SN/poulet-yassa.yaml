@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 80
 festive: true
 advance:
   hours: 8

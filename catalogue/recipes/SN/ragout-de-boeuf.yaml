@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Laissez le bœuf attacher et brunir 10 min dans l’huile à feu vif. Décollez les sucs avec les oignons, 5 min.
     en: Let the beef catch and brown in the oil over high heat for 10 min. Loosen the browned bits with the onions for 5 min.
-  - fr: Ajoutez l’ail, le poivre, le laurier, du sel et de l’eau à hauteur. Couvrez et oubliez 50 min sur feu doux.
+  - fr: Ajoutez l’ail, le poivre, le laurier, du sel et de l’eau à hauteur. Couvrez et laissez mijoter 50 min à feu doux.
     en: Add the garlic, pepper, bay leaves, salt and water to cover. Put on the lid and leave on low heat for 50 min.
   - fr: Enfoncez les pommes de terre et les carottes dans le jus et cuisez 25 min.
     en: Push the potatoes and carrots down into the gravy and cook for 25 min.

@@ -1,12 +1,12 @@
-title: {fr: Riz aux coques du Saloum, en: Saloum cockle rice}
+title: {fr: Riz aux coquillages du Saloum, en: Saloum shellfish rice}
 aliases: [thiébou pagne]
 summary:
-  fr: Riz cuit dans le jus des pagnes, les coquillages que les femmes des îles ramassent à marée basse.
-  en: Rice cooked in the liquor of pagne, the clams that island women gather at low tide.
+  fr: Riz au jus des pagnes, les arches ramassées à marée basse dans le Saloum, remplacées ici par des palourdes.
+  en: Rice cooked in the liquor of pagne, the ark shells gathered at low tide in the Saloum, with clams standing in.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [mussel beige, pepper green, lime]}
 ingredients:
   - 1.5 kg clams | dégorgées | purged of sand

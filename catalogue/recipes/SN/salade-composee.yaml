@@ -1,11 +1,11 @@
-title: {fr: Salade composée des Niayes, en: Niayes garden salad}
+title: {fr: Salade composée sénégalaise, en: Senegalese salad platter}
 summary:
   fr: Le grand plateau de laitue, de pommes de terre et d’œufs durs qui fait le dîner par forte chaleur.
   en: The big tray of lettuce, potatoes and boiled eggs that makes dinner in very hot weather.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pool, base: salad, toppings: [egg, potato, tomato, green_beans]}
 ingredients:
   - 800 g potato | en cubes | cubed

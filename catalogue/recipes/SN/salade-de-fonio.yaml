@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: bowl, plating: pool, base: couscous cream, toppings: [fruit_cubes orange, cucumber, tomato, mint]}
 ingredients:
   - 280 g fonio | précuit | precooked

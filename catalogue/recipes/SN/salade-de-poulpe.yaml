@@ -1,8 +1,8 @@
-title: {fr: Salade de poulpe, en: Ngor octopus salad}
+title: {fr: Salade de poulpe, en: Octopus salad with lime}
 aliases: [yaranka]
 summary:
-  fr: Poulpe tendre en vinaigrette au citron vert, servi en entrée dans les cabanons de Ngor et des Almadies.
-  en: Tender octopus in a lime dressing, served as a starter in the shacks of Ngor and Les Almadies.
+  fr: Poulpe tendre en vinaigrette au citron vert, servi en entrée dans les restaurants de bord de mer.
+  en: Tender octopus in a lime dressing, served as a starter in seaside restaurants.
 type: starter
 servings: 6
 minutes: 110

@@ -6,7 +6,7 @@ summary:
 type: side
 servings: 6
 minutes: 25
-art: {vessel: bowl, plating: pool, sauce: smooth brown, toppings: [onion, chilli]}
+art: {vessel: bowl, plating: pool, sauce: smooth brown, toppings: [chilli]}
 ingredients:
   - 90 g tamarind
   - 250 ml water

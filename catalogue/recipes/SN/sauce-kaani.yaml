@@ -18,7 +18,7 @@ ingredients:
   - salt
 steps:
   - fr: Avec des gants, équeutez les piments et mixez-les avec les tomates, l’oignon et l’ail.
-    en: Wearing gloves, stalk the Scotch bonnets and blend them with the tomatoes, onion and garlic.
+    en: Wearing gloves, pull the stalks off the Scotch bonnets and blend them with the tomatoes, onion and garlic.
   - fr: Fenêtre ouverte, cuisez cette purée 22 min à feu doux dans l’huile avec le laurier et du sel, jusqu’à ce qu’elle ne rende plus d’eau.
     en: With a window open, cook the purée in the oil with the bay leaf and salt on low heat for 22 min, until no longer watery.
   - fr: Ajoutez le vinaigre et mettez en pot propre. La sauce se garde cinq jours au réfrigérateur.

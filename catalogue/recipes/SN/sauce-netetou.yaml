@@ -1,4 +1,4 @@
-title: {fr: Soul au nététou, en: Netetou relish (soul)}
+title: {fr: Sauce nététou, en: Netetou relish}
 aliases: [suul, soule, sauce nététou]
 summary:
   fr: Condiment puissant de néré fermenté et de poisson fumé, qui accompagne le thiéboudienne blanc.

@@ -5,7 +5,7 @@ summary:
 type: soup
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 3 carrot

@@ -18,7 +18,7 @@ ingredients:
   - 1 tbsp soumbala
   - 2 onion | hachés | chopped
   - 1 scotch_bonnet
-  - 100 ml palm_oil
+  - 150 ml palm_oil
   - 1.3 l water | pour la sauce | for the sauce
   - 500 g broken_rice
   - salt

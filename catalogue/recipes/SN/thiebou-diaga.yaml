@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 100
+minutes: 115
 festive: true
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [meatball tan, prawn, carrot, peas]}
 ingredients:
@@ -31,9 +31,9 @@ steps:
     en: Pound the sardine flesh with the breadcrumbs, parsley, garlic and salt. Roll into large marbles and brown them in the oil in a pot over medium heat for 8 min.
   - fr: Retirez-les et faites revenir les oignons avec le concentré de tomate 12 min. Transférez la moitié de cette base dans une casserole.
     en: Remove them and fry the onions with the tomato paste for 12 min. Move half of this base to a saucepan.
-  - fr: Dans la marmite, ajoutez l’eau, le guedj, le piment entier et du sel. Faites bouillir 15 min, versez le riz rincé et couvrez pour 25 min à feu très doux.
-    en: To the pot, add the water, fermented fish, whole Scotch bonnet and salt. Boil for 15 min, add the rinsed rice and cover for 25 min on very low heat.
-  - fr: Pendant ce temps, mijotez les carottes et les petits pois 15 min dans la casserole, juste couverts d’eau. Ajoutez les boulettes, les crevettes et le vinaigre pour 8 min.
-    en: Meanwhile, simmer the carrots and peas in the saucepan for 15 min, barely covered with water. Add the fish balls, prawns and vinegar for 8 min.
+  - fr: Dans la marmite, ajoutez l’eau, le guedj, le piment entier et du sel. Faites bouillir 15 min, puis versez le riz rincé, que le bouillon doit dépasser d’un doigt. Cuisez 25 min à couvert, à feu très doux.
+    en: To the pot, add the water, fermented fish, whole Scotch bonnet and salt. Boil for 15 min, then add the rinsed rice; the broth should stand a finger above it. Cook, covered, for 25 min on very low heat.
+  - fr: Pendant ce temps, mijotez les carottes et les petits pois 15 min dans la casserole, juste couverts d’eau. Ajoutez les boulettes, les crevettes et le vinaigre, et laissez cuire 8 min.
+    en: Meanwhile, simmer the carrots and peas in the saucepan for 15 min, barely covered with water. Add the fish balls, prawns and vinegar, and cook for 8 min.
   - fr: Dressez le riz et versez la sauce diaga en son milieu.
     en: Dish up the rice and pour the diaga sauce over its centre.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 85
+minutes: 95
 festive: true
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [drumstick, carrot, peas, pepper]}
 ingredients:
@@ -31,7 +31,7 @@ steps:
     en: Colour the pieces in the oil over high heat for 12 min; add the onions and let them brown for 6 min.
   - fr: Couvrez d’eau, ajoutez le laurier et les carottes et mijotez 25 min. Sortez le poulet quand son jus est clair.
     en: Cover with water, add the bay leaves and carrots and simmer for 25 min. Take out the chicken once its juices run clear.
-  - fr: Gardez en bouillon une fois et demie le volume du riz. Versez-y le riz lavé, les petits pois et le poivron, couvrez et laissez 25 min à feu doux.
-    en: Keep one and a half times the rice’s volume in stock. Add the washed rice, peas and red pepper, cover and leave on low heat for 25 min.
+  - fr: Ne gardez dans la marmite qu’une fois et demie le volume du riz en bouillon. Versez-y le riz lavé, les petits pois et le poivron, couvrez et laissez cuire 25 min à feu doux.
+    en: Ladle off stock until one and a half times the rice’s volume is left. Add the washed rice, peas and red pepper, cover and cook on low heat for 25 min.
   - fr: Repassez le poulet 5 min sous le gril pour sécher la peau et posez-le sur le riz.
     en: Crisp the chicken skin under the grill for 5 min and set the pieces on the rice.

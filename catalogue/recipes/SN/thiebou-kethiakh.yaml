@@ -28,7 +28,7 @@ steps:
     en: Meanwhile, soak the kethiakh in hot water for 10 min, then skin and bone it. Fry it in the oil for 8 min with the onions and tomatoes.
   - fr: Ajoutez l’eau, le niébé, le soumbala, les carottes, les aubergines et le piment entier. Après 20 min à feu moyen, sortez les légumes.
     en: Add the water, beans, locust beans, carrots, aubergines and whole Scotch bonnet. After 20 min over medium heat, lift out the vegetables.
-  - fr: Faites absorber le bouillon au riz lavé, 25 min à couvert sur la plus petite flamme.
-    en: Let the washed rice take up the broth, covered, for 25 min on the smallest flame.
+  - fr: Versez le riz lavé et retirez du bouillon s’il le dépasse de plus d’un doigt. Laissez cuire 25 min à couvert sur la plus petite flamme.
+    en: Add the washed rice and ladle off any broth that stands more than a finger above it. Cook, covered, for 25 min on the smallest flame.
   - fr: Servez avec les légumes dessus et un filet de citron vert.
     en: Serve with the vegetables on top and a squeeze of lime.

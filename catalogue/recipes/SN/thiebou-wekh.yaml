@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 95
+minutes: 105
 art: {vessel: enamel, plating: crown, base: rice beige, toppings: [fish, carrot, pumpkin, okra]}
 ingredients:
   - 800 g sea_bream | écaillée et vidée | scaled and gutted

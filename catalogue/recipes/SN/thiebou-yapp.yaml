@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 125
 festive: true
-art: {vessel: enamel, plating: crown, base: rice tan, toppings: [meat, egg, olive, onion]}
+art: {vessel: enamel, plating: crown, base: rice tan, toppings: [meat, egg, olive, onion caramel]}
 ingredients:
   - 1 kg lamb | en morceaux | in pieces
   - 4 tbsp vegetable_oil

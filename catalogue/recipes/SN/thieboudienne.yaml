@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 130
 festive: true
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [fish_steak, carrot, cabbage, cassava]}
 ingredients:
@@ -14,7 +14,7 @@ ingredients:
   - 1 bunch parsley
   - 4 clove garlic
   - 1 tsp black_pepper
-  - 100 ml vegetable_oil
+  - 150 ml vegetable_oil
   - 2 onion | hachés | chopped
   - 140 g tomato_paste
   - 30 g yet | rincé | rinsed
@@ -34,8 +34,8 @@ steps:
     en: Brown the fish in the oil in a large pot over high heat for 6 min and lift it out. Fry the onions, yet and tomato paste over medium heat for 10 min, until the oil turns red.
   - fr: Ajoutez l’eau, le guedj, les carottes, le manioc, le chou et du sel. Laissez bouillir doucement 25 min à couvert.
     en: Add the water, fermented fish, carrots, cassava, cabbage and salt. Cover and boil gently for 25 min.
-  - fr: Ajoutez l’aubergine, le piment entier et le poisson. Après 15 min, sortez tout à l’écumoire et gardez au chaud dans un peu de bouillon.
-    en: Add the aubergine, whole Scotch bonnet and fish. After 15 min, lift everything out and keep it warm in a little broth.
+  - fr: Ajoutez l’aubergine, le piment entier et le poisson. Après 15 min, quand le manioc est tendre à cœur, sortez tout à l’écumoire et gardez au chaud dans un peu de bouillon.
+    en: Add the aubergine, whole Scotch bonnet and fish. After 15 min, once the cassava is tender right through, lift everything out and keep it warm in a little broth.
   - fr: "Versez le riz rincé dans la marmite : le bouillon doit le dépasser d’un doigt, retirez le surplus. Couvrez et cuisez 30 min à feu très doux en le retournant à mi-cuisson."
     en: Tip the rinsed rice into the pot; the broth should stand a finger above it, so ladle off any extra. Cover and cook on very low heat for 30 min, turning it halfway.
   - fr: Étalez le riz dans un grand plat, le poisson au centre et les légumes autour. Grattez la croûte du fond, le xooñ, et servez-la aussi.

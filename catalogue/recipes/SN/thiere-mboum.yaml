@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
-art: {vessel: calabash, plating: beside, base: couscous tan, sauce: leafy green, toppings: [smoked_fish]}
+minutes: 75
+art: {vessel: enamel, plating: beside, base: couscous tan, sauce: leafy green, toppings: [smoked_fish]}
 ingredients:
   - 250 g moringa_leaves | effeuillées | stripped from the stalks
   - 120 g peanut_flour

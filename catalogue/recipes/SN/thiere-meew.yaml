@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
-art: {vessel: calabash, plating: pool, base: couscous beige, toppings: [], finish: sugar}
+art: {vessel: clay, plating: beside, base: couscous tan, sauce: creamy white, toppings: []}
 ingredients:
   - 220 g millet_couscous
   - 250 ml water

@@ -1,13 +1,13 @@
 title: {fr: Thiéré au niébé, en: Millet couscous with black-eyed beans}
 aliases: [cere ñebbe]
 summary:
-  fr: Couscous de mil mouillé d’une sauce claire aux haricots, le dîner du Cayor après la récolte.
-  en: Millet couscous moistened with a thin bean sauce, dinner in Cayor after the harvest.
+  fr: Couscous de mil mouillé d’une sauce claire au niébé, un dîner des campagnes, ici sans viande ni poisson séché.
+  en: Millet couscous moistened with a thin bean sauce, a country dinner, here without meat or dried fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: calabash, plating: beside, base: couscous tan, sauce: beans orange, toppings: [tomato]}
+art: {vessel: clay, plating: beside, base: couscous tan, sauce: beans rust, toppings: [beans cream]}
 ingredients:
   - 180 g black_eyed_peas
   - 1.4 l water | pour la sauce | for the sauce

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
-art: {vessel: calabash, plating: beside, base: couscous tan, sauce: clear red, toppings: [fish_steak, pumpkin, cabbage]}
+minutes: 55
+art: {vessel: enamel, plating: beside, base: couscous tan, sauce: clear red, toppings: [fish_steak, pumpkin, cabbage]}
 ingredients:
   - 700 g mullet | en tronçons | in thick pieces
   - 1 tbsp vegetable_oil

@@ -1,12 +1,12 @@
 title: {fr: Thiou aux crevettes, en: Prawn thiou}
 aliases: [cuu sipax, thiou sipakh]
 summary:
-  fr: Crevettes du Saloum à peine cuites dans une sauce tomate, un repas vite prêt sur la côte.
-  en: Saloum prawns barely cooked in tomato sauce, a quick meal along the coast.
+  fr: Crevettes rapidement pochées dans une sauce tomate, un repas vite prêt sur la côte.
+  en: Prawns briefly poached in tomato sauce, a quick meal along the coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [prawn, pepper green], finish: herbs}
 ingredients:
   - 500 g prawns | décortiquées | peeled

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 65
 art: {vessel: clay, plating: beside, base: rice, sauce: onion yellow, toppings: [drumstick, potato, carrot]}
 ingredients:
   - 700 g chicken_thigh
@@ -27,7 +27,7 @@ steps:
     en: Add the onions and garlic; when they are translucent, after 6 min, sprinkle on the curry powder and stir for 1 min.
   - fr: Ajoutez les pommes de terre, les carottes, la moutarde et de l’eau presque à hauteur. Mijotez 30 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the potatoes, carrots, mustard and water almost to cover. Simmer for 30 min, until the chicken juices run clear.
-  - fr: Pendant ce temps, étuvez le riz 18 min dans une fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice in a closed pan for 18 min with one and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice in a closed pan on low heat for 18 min with one and a half times its volume of water.
   - fr: Écrasez un peu de pomme de terre pour lier la sauce, ajoutez le vinaigre et servez avec le riz.
     en: Crush a little of the potato to thicken the sauce, add the vinegar and serve with the rice.

@@ -7,7 +7,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 80
 festive: true
-art: {vessel: enamel, plating: crown, base: noodles gold, toppings: [drumstick, onion, raisin, olive]}
+art: {vessel: enamel, plating: crown, base: noodles gold, toppings: [drumstick, onion caramel, raisin, olive]}
 ingredients:
   - 1.4 kg chicken | découpé | jointed
   - 4 clove garlic | pilé | pounded

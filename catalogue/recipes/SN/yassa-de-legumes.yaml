@@ -1,12 +1,12 @@
 title: {fr: Yassa de légumes, en: Vegetable yassa}
 aliases: [riz sauce oignon]
 summary:
-  fr: Oignons citronnés, carottes et haricots verts sur du riz, l’assiette sans viande des cantines dakaroises.
-  en: Lemony onions, carrots and green beans over rice, the meat-free plate of Dakar canteens.
+  fr: La version sans viande du yassa, où carottes et haricots verts cuisent dans les oignons citronnés, servie sur du riz.
+  en: The meatless version of yassa, with carrots and green beans cooked in the lemony onions, served over rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [carrot, green_beans, olive]}
 ingredients:
   - 6 onion | en demi-lunes | in half-moons

@@ -1,12 +1,12 @@
-title: {fr: Huîtres de palétuvier en yassa, en: Mangrove oyster yassa}
+title: {fr: Yassa aux huîtres, en: Oyster yassa}
 aliases: [yassa yokhoss, yoxos]
 summary:
-  fr: Huîtres rissolées aux oignons et au citron, repas rapide des bolongs de Casamance en saison sèche.
-  en: Oysters fried with onions and lemon, a quick dry-season meal in the creeks of Casamance.
+  fr: Huîtres rissolées aux oignons et au citron, comme on cuisine celles des palétuviers en Casamance et dans le Saloum.
+  en: Oysters fried with onions and lemon, as mangrove oysters are cooked in Casamance and the Saloum.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 50
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion gold, toppings: [mussel grey, lime yellow]}
 ingredients:
   - 32 oysters | décoquillées | shucked

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [fish, lime, chilli]}
 ingredients:
   - 800 g sea_bream | petites, vidées | small, gutted
@@ -15,7 +15,7 @@ ingredients:
   - 0.5 tsp black_pepper
   - 5 onion | émincés | sliced
   - 1 tbsp mustard
-  - 2 tbsp vegetable_oil
+  - 4 tbsp vegetable_oil
   - 1 scotch_bonnet
   - 300 g broken_rice
   - salt

@@ -1,8 +1,7 @@
-title: {fr: Porc grillé de Fadiouth, en: Fadiouth grilled pork}
-aliases: [mbaam]
+title: {fr: Porc grillé aux oignons, en: Grilled pork with onions}
 summary:
-  fr: Travers marinés au vinaigre et grillés, le plat des fêtes paroissiales dans l’île aux coquillages.
-  en: Vinegar-marinated ribs off the grill, the dish of parish feasts on the island of shells.
+  fr: Travers marinés au vinaigre puis grillés, un plat de fête des familles chrétiennes de la Petite Côte et de Casamance.
+  en: Ribs marinated in vinegar and then grilled, a feast dish of Christian families on the Petite Côte and in Casamance.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -12,7 +11,7 @@ advance:
   hours: 6
   fr: Laissez les travers de porc au frais avec le vinaigre, l’ail écrasé, le poivre, le laurier et du sel.
   en: Leave the pork ribs in the fridge with the vinegar, crushed garlic, pepper, bay leaves and salt.
-art: {vessel: board, plating: beside, base: baguette, sauce: onion gold, toppings: [chop caramel, chilli]}
+art: {vessel: board, plating: beside, base: baguette, toppings: [chop caramel, onion gold, chilli]}
 ingredients:
   - 900 g pork_ribs
   - 4 tbsp vinegar
@@ -27,8 +26,8 @@ ingredients:
 steps:
   - fr: Mettez le porc et sa marinade dans une cocotte avec un fond d’eau et étuvez 35 min à couvert.
     en: Put the pork and its marinade in a casserole with a little water and cook, covered, for 35 min.
-  - fr: Égouttez les travers et grillez-les 18 min sur des braises moyennes, jusqu’à ce qu’ils soient croustillants.
-    en: Drain the ribs and grill them over medium embers for 18 min, until crisp.
+  - fr: Égouttez les travers et grillez-les 18 min sur des braises moyennes ou sous le gril du four, jusqu’à ce qu’ils soient croustillants.
+    en: Drain the ribs and grill them over medium embers or under the grill for 18 min, until crisp.
   - fr: Pendant ce temps, cuisez les oignons 12 min dans le jus de la cocotte avec la moutarde et les piments.
     en: Meanwhile, cook the onions in the casserole juices with the mustard and chillies for 12 min.
   - fr: Tranchez entre les os et servez avec les oignons et la baguette.
