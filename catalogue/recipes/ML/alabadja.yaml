@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 115
 festive: true
-art: {vessel: calabash, plating: crown, base: rice tan, toppings: [butter, meat, date]}
+art: {vessel: enamel, plating: crown, base: rice tan, toppings: [butter, date]}
 ingredients:
   - 500 g boneless_lamb
   - 1 onion | haché | chopped

@@ -1,15 +1,15 @@
 title: {fr: Manioc à l’huile et aux échalotes, en: Cassava with shallot oil}
 aliases: [bananku, banankou]
 summary:
-  fr: Manioc bouilli arrosé d’échalotes frites, le repas de midi des champs et des foires du Sud.
-  en: Boiled cassava doused with fried shallots, the midday meal in the fields and markets of the south.
+  fr: Manioc bouilli arrosé d’échalotes frites dans leur huile, un repas simple du sud du pays.
+  en: Boiled cassava doused with fried shallots and their oil, a simple meal in the south of the country.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: calabash, plating: crown, base: tubers, toppings: [onion caramel, tomato], finish: spice}
 ingredients:
-  - 1.1 kg cassava
+  - 1.1 kg cassava | doux | sweet
   - 6 shallot | émincées | sliced
   - 3 tbsp vegetable_oil
   - 0.5 tsp chilli_powder

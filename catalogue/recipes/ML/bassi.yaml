@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
-art: {vessel: calabash, plating: beside, base: couscous khaki, sauce: smooth tan, toppings: [meat, cabbage]}
+art: {vessel: clay, plating: beside, base: couscous beige, sauce: smooth caramel, toppings: [meat, cabbage]}
 ingredients:
   - 550 g lamb | en morceaux | in pieces
   - 2 onion | hachés | chopped
@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, sprinkle the millet flour with water a little at a time, circling with a flat hand until it forms fine grains. Rub them through a colander.
   - fr: Ajoutez le chou à la sauce et cuisez le mil 15 min dans le panier, sur un linge. Brisez le bloc, mouillez-le bien d’eau et remettez-le 20 min.
     en: Add the cabbage to the sauce and steam the millet above it on a cloth for 15 min. Break up the block, wet it well with water and return it for 20 min.
-  - fr: Mêlez-y la poudre de feuilles de baobab, qui le rend glissant, et servez trempé de sauce.
-    en: Mix in the baobab leaf powder, which makes it slip down easily, and serve soaked in sauce.
+  - fr: Mêlez-y la poudre de feuilles de baobab, qui le rend onctueux, et servez trempé de sauce.
+    en: Mix in the baobab leaf powder, which makes it silky, and serve soaked in sauce.

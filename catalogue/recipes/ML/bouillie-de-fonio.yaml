@@ -1,8 +1,7 @@
 title: {fr: Bouillie de fonio, en: Fonio porridge}
-aliases: [fini seri]
 summary:
-  fr: Une bouillie fine et vite cuite, au lait et au miel, donnée le matin aux enfants et aux personnes âgées.
-  en: A fine, quick porridge with milk and honey, given to children and old people in the morning.
+  fr: Une bouillie fine et vite cuite, au lait et au miel, pour le petit-déjeuner.
+  en: A fine, quickly cooked porridge with milk and honey, for breakfast.
 type: breakfast
 meals: [breakfast]
 servings: 4

@@ -1,7 +1,6 @@
 title: {fr: Bouillie de maïs à l’arachide, en: Maize and peanut porridge}
-aliases: [kaba seri]
 summary:
-  fr: Brisures de maïs enrichies de pâte d’arachide, le déjeuner du matin avant les travaux des champs.
+  fr: Brisures de maïs enrichies de pâte d’arachide, le repas du matin avant les travaux des champs.
   en: Maize grits enriched with peanut paste, the morning meal before work in the fields.
 type: breakfast
 meals: [breakfast]

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer, onion, cucumber]}
 ingredients:
   - 450 g beef_steak | en petits cubes | in small cubes
@@ -19,11 +19,11 @@ ingredients:
   - 1.5 baguette
   - salt
 steps:
-  - fr: Pilez l’ail, le persil, le poivre et du sel, ajoutez l’huile et enrobez-en le bœuf pour 10 min.
-    en: Pound the garlic, parsley, pepper and salt, add the oil and coat the beef in it for 10 min.
+  - fr: Pilez l’ail, le persil, le poivre et du sel, ajoutez l’huile et laissez-y mariner le bœuf 10 min.
+    en: Pound the garlic, parsley, pepper and salt, add the oil and marinate the beef in it for 10 min.
   - fr: Pendant ce temps, faites mariner l’oignon et le concombre dans le vinaigre.
     en: Meanwhile, steep the onion and cucumber in the vinegar.
-  - fr: Embrochez la viande bien serrée et grillez-la 8 min sur des braises ardentes.
-    en: Skewer the meat tightly and grill it over fierce embers for 8 min.
+  - fr: Embrochez la viande bien serrée et grillez-la 8 min sur des braises ardentes ou une poêle-gril, en la retournant.
+    en: Skewer the meat tightly and grill it over fierce embers or on a griddle for 8 min, turning.
   - fr: Refermez un morceau de baguette sur chaque brochette, tirez la pique et ajoutez les crudités.
     en: Close a piece of baguette around each skewer, pull out the stick and add the salad.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 festive: true
 art: {vessel: plate, plating: beside, sauce: chunky red, toppings: [fish_steak, plantain, lime]}
 ingredients:

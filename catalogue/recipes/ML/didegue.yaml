@@ -1,12 +1,12 @@
 title: {fr: Didèguè, en: Didegue}
-aliases: [di dèguè, boulettes au miel]
+aliases: [didégé, boulettes au miel]
 summary:
-  fr: Boulettes de farine de riz grillée, d’arachide et de miel, un peu piquantes, emportées en voyage.
-  en: Slightly hot balls of toasted rice flour, peanut and honey, taken on journeys.
+  fr: Boulettes de farine de riz grillée, d’arachide et de miel, une friandise un peu piquante de Djenné et de sa région.
+  en: Balls of toasted rice flour, peanut and honey, a slightly hot sweet from Djenné and its region.
 type: snack
 servings: 8
 minutes: 30
-art: {vessel: calabash, plating: pile, toppings: [fritter tan]}
+art: {vessel: clay, plating: pile, toppings: [fritter tan]}
 ingredients:
   - 160 g rice_flour
   - 120 g peanut_paste

@@ -1,13 +1,13 @@
 title: {fr: Djissima goundeye, en: Djissima goundeye}
 aliases: [riz gras noir]
 summary:
-  fr: Le « riz gras noir » du Nord, teinté et acidulé par l’oseille séchée, arrosé de beurre au déjeuner.
-  en: The “black rice” of the north, darkened and soured by dried sorrel and buttered for lunch.
+  fr: Le « riz gras noir » songhaï de Tombouctou, teinté et acidulé par l’oseille séchée, arrosé de beurre au déjeuner.
+  en: The Songhai “black rice” of Timbuktu, darkened and soured by dried sorrel and buttered for lunch.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 130
-art: {vessel: enamel, plating: crown, base: rice dark_brown, toppings: [meat, butter]}
+minutes: 145
+art: {vessel: enamel, plating: crown, base: rice dark_brown, toppings: [meat]}
 ingredients:
   - 200 g sorrel_leaves
   - 450 g beef | en morceaux | in pieces
@@ -19,11 +19,11 @@ ingredients:
   - 1 tbsp ghee
   - salt
 steps:
-  - fr: Séchez l’oseille 35 min au four à 100 °C, jusqu’à ce qu’elle casse, et réduisez-la en poudre.
-    en: Dry the sorrel in a 100 °C oven for 35 min, until brittle, and crush it to powder.
+  - fr: Étalez l’oseille en couche mince et séchez-la 45 min au four à 100 °C, jusqu’à ce qu’elle casse, puis réduisez-la en poudre.
+    en: Spread the sorrel thinly and dry it in a 100 °C oven for 45 min, until brittle, then crush it to powder.
   - fr: Faites rissoler le bœuf 8 min dans le beurre de karité. Ajoutez l’oseille, le soumbala, le poisson séché, le poivre et du sel, et remuez 5 min à feu doux.
     en: Brown the beef in the shea butter for 8 min. Add the sorrel, locust beans, dried fish, pepper and salt, and stir on low heat for 5 min.
   - fr: Versez trois fois le volume du riz en eau et cuisez 45 min à couvert, jusqu’à un bouillon très sombre.
     en: Add three times the rice’s volume of water and cook, covered, for 45 min, to a very dark broth.
-  - fr: Ajoutez le riz lavé et laissez-le tout absorber, 25 min à feu minimal. Lustrez de ghee en servant.
-    en: Add the washed rice and let it absorb everything, 25 min on minimum heat. Gloss with the ghee as you serve.
+  - fr: Ajoutez le riz lavé et laissez-le tout absorber, 25 min à couvert et à feu minimal. Lustrez de ghee en servant.
+    en: Add the washed rice and let it absorb everything, 25 min under a lid on minimum heat. Gloss with the ghee as you serve.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 130
+minutes: 135
 festive: true
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth black gold, toppings: [meat]}
 ingredients:
@@ -30,7 +30,7 @@ steps:
     en: Brown the lamb and onions in the remaining shea butter for 10 min. Add the pounded spices, water and salt and cook for 30 min.
   - fr: Versez les feuilles en pluie. Mijotez 1 h 15 à feu doux, jusqu’à ce que la sauce soit noire, sans amertume, et que le gras remonte.
     en: Sprinkle in the leaves. Simmer on low heat for 1 h 15, until the sauce is black, no longer bitter, and the fat rises.
-  - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert dans un peu moins de deux fois son volume d’eau."
-    en: Meanwhile, make fluffy rice, 17 min under a lid in a little less than twice its volume of water.
+  - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert et à feu doux, dans un peu moins de deux fois son volume d’eau."
+    en: Meanwhile, make fluffy rice, 17 min under a lid on low heat, in a little less than twice its volume of water.
   - fr: Nappez-le de fakoye et arrosez de ghee chaud.
     en: Cover it with fakoye and spoon the hot ghee over.

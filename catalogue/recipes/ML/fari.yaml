@@ -1,11 +1,11 @@
 title: {fr: Fari, en: Fari}
 summary:
-  fr: Petits pains de farine de niébé cuits à la vapeur, assaisonnés d’huile et d’oignon, vendus au marché à midi.
-  en: Small steamed cakes of bean flour dressed with oil and onion, sold in the market at midday.
+  fr: Petites galettes de niébé cuites à la vapeur, mangées avec des oignons frits, en en-cas ou au dîner. La farine remplace ici les haricots trempés et moulus.
+  en: Small steamed bean cakes eaten with fried onions, as a snack or for dinner. Bean flour stands in here for soaked, ground beans.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 65
 art: {vessel: leaf, plating: pile, sauce: onion gold, toppings: [patty beige, chilli]}
 ingredients:
   - 340 g cowpea_flour
@@ -15,13 +15,14 @@ ingredients:
   - 2 onion | hachés | chopped
   - 4 tbsp vegetable_oil
   - 0.5 tsp chilli_powder
+  - 1 tsp dried_okra | en poudre | ground
   - salt
 steps:
-  - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé 5 min, jusqu’à une pâte épaisse et aérée.
-    en: Dissolve the potash and some salt in the water and beat in the cowpea flour for 5 min, to a thick, airy batter.
+  - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé et le gombo séché 5 min, jusqu’à une pâte épaisse et aérée.
+    en: Dissolve the potash and some salt in the water and beat in the cowpea flour and dried okra for 5 min, to a thick, airy batter.
   - fr: Déposez-la par cuillerées sur des carrés de feuille de bananier et pliez en paquets plats.
     en: Spoon it onto squares of banana leaf and fold into flat parcels.
   - fr: "Cuisez 35 min à la vapeur vive : le fari doit être ferme jusqu’au centre."
     en: Steam briskly for 35 min; the fari should be firm to the centre.
-  - fr: Pendant ce temps, dorez les oignons 10 min dans l’huile avec le piment. Déballez les pains, coupez-les et roulez-les dans cet assaisonnement.
+  - fr: Pendant ce temps, dorez les oignons 10 min dans l’huile avec le piment. Déballez les galettes, coupez-les et roulez-les dans cet assaisonnement.
     en: Meanwhile, brown the onions in the oil with the chilli for 10 min. Unwrap the cakes, cut them up and roll them in this dressing.

@@ -1,8 +1,8 @@
 title: {fr: Fini à la sauce tomate, en: Fonio with tomato sauce}
 aliases: [foyo, fonio malien]
 summary:
-  fr: Fonio rendu moelleux par un peu de gombo, sous une sauce de tomates fraîches, un dîner qui ne pèse pas.
-  en: Fonio softened with a little okra, under a fresh tomato sauce, a dinner that sits lightly.
+  fr: Fonio rendu moelleux par un peu de gombo, sous une sauce de tomates fraîches, un dîner léger, ici sans viande.
+  en: Fonio softened with a little okra, under a fresh tomato sauce, a light dinner, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -1,12 +1,12 @@
 title: {fr: Fouto et déré, en: Futo with dere}
 aliases: [futo, déré, couscous soninké]
 summary:
-  fr: Couscous soninké et sa sauce de feuilles de niébé à l’arachide, chaque soir dans la région de Kayes.
-  en: Soninke couscous with its sauce of cowpea leaves and peanuts, eaten nightly around Kayes.
+  fr: Le couscous du soir des Soninké, sous une sauce de feuilles de niébé à l’arachide, ici sans viande ni poisson.
+  en: The evening couscous of the Soninke, under a sauce of cowpea leaves and peanuts, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 70
 art: {vessel: calabash, plating: beside, base: couscous beige, sauce: leafy green, toppings: [peanut]}
 ingredients:
   - 350 g cowpea_leaves

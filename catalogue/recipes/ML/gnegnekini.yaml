@@ -1,13 +1,13 @@
 title: {fr: Gnègnèkini, en: Nyenyekini}
-aliases: [ɲɛɲɛkini, brisures de maïs en sauce]
+aliases: [ɲɛɲɛkini, gnégnékini]
 summary:
-  fr: Brisures de maïs cuites en grains, le « riz » des campagnes cotonnières, avec une sauce d’amarante.
-  en: Cracked maize cooked to separate grains, the “rice” of the cotton country, with an amaranth sauce.
+  fr: Brisures de maïs, ou ailleurs de mil, cuites en grains comme un riz, un repas des campagnes, ici avec une sauce d’amarante sans viande.
+  en: Cracked maize, or elsewhere millet, cooked to separate grains like rice, a country meal, here with a meatless amaranth sauce.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: calabash, plating: beside, base: couscous yellow, sauce: leafy green, toppings: [tomato]}
+art: {vessel: clay, plating: beside, base: couscous yellow, sauce: leafy green, toppings: [leaves]}
 ingredients:
   - 320 g maize_grits | grosse | coarse
   - 850 ml water
@@ -22,7 +22,7 @@ steps:
     en: Rinse the maize grits until the water runs clear, so they do not turn to porridge.
   - fr: Versez-la dans l’eau bouillante salée, couvrez et laissez 35 min à feu très doux, en la retournant à mi-cuisson.
     en: Pour them into the boiling salted water, cover and leave on very low heat for 35 min, turning halfway.
-  - fr: Pendant ce temps, faites revenir les oignons et les tomates 7 min dans l’huile. Ajoutez l’amarante, le soumbala, du sel et un peu d’eau pour 15 min.
-    en: Meanwhile, fry the onions and tomatoes in the oil for 7 min. Add the amaranth, locust beans, salt and a little water for 15 min.
+  - fr: Pendant ce temps, faites revenir les oignons et les tomates 7 min dans l’huile. Ajoutez l’amarante, le soumbala, du sel et un peu d’eau, et laissez cuire 15 min.
+    en: Meanwhile, fry the onions and tomatoes in the oil for 7 min. Add the amaranth, locust beans, salt and a little water, and cook for 15 min.
   - fr: Émiettez le maïs dans le plat et couvrez-le de feuilles.
     en: Crumble the maize into the dish and cover with the greens.

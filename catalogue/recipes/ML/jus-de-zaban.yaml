@@ -1,8 +1,8 @@
 title: {fr: Jus de zaban, en: Zaban juice}
 aliases: [nzaban, jus de saba]
 summary:
-  fr: Le jus orangé et acide d’une liane de brousse, qui annonce les premières pluies.
-  en: The sharp orange juice of a bush vine’s fruit, which heralds the first rains.
+  fr: Le jus orangé et acide du fruit d’une liane de brousse, qui annonce les premières pluies.
+  en: The sharp, orange-coloured juice of a wild vine’s fruit, which heralds the first rains.
 type: drink
 servings: 6
 minutes: 45

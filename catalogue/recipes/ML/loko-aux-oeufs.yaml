@@ -1,12 +1,12 @@
 title: {fr: Loko aux œufs brouillés, en: Loko with scrambled eggs}
 aliases: [aloco malien]
 summary:
-  fr: Plantain frit et œufs à la tomate, le petit plat du soir que l’on prépare en plus du repas de la grande famille.
-  en: Fried plantain with tomatoey eggs, the little evening dish made on top of the household’s main meal.
+  fr: Plantain frit et œufs brouillés à la tomate, un petit plat du soir en ville.
+  en: Fried plantain with eggs scrambled with tomato, a quick evening dish in town.
 type: main
 meals: [dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: beside, base: omelette, toppings: [plantain, tomato]}
 ingredients:
   - 4 ripe_plantain | à peau tachée de noir | with black-spotted skins
@@ -21,5 +21,5 @@ steps:
     en: Slice the plantains into rounds, salt them and fry in the oil at 175 °C for 7 min, to a reddish brown.
   - fr: Dans une poêle à peine graissée de cette huile, faites tomber les échalotes, les tomates et le piment 5 min.
     en: In a pan barely greased with that oil, wilt the shallots, tomatoes and chilli for 5 min.
-  - fr: Cassez-y les œufs, salez et brouillez 3 min. Servez contre le loko bien égoutté.
+  - fr: Cassez-y les œufs, salez et brouillez 3 min. Servez à côté du loko bien égoutté.
     en: Crack in the eggs, season and scramble for 3 min. Serve next to the well-drained loko.

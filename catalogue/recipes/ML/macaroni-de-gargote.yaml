@@ -5,8 +5,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 28
-art: {vessel: enamel, plating: crown, base: macaroni rust, toppings: [egg, onion]}
+minutes: 30
+art: {vessel: enamel, plating: crown, base: macaroni rust, toppings: [egg]}
 ingredients:
   - 2 onion | hachés | chopped
   - 2.5 tbsp vegetable_oil
@@ -21,6 +21,6 @@ steps:
   - fr: Faites frire les oignons, l’ail et le concentré de tomate 6 min dans l’huile.
     en: Fry the onions, garlic and tomato paste in the oil for 6 min.
   - fr: Ajoutez l’eau bouillante, le cube de bouillon, le laurier et les macaronis crus. Cuisez 14 min à feu moyen en remuant, jusqu’à ce qu’ils aient bu la sauce.
-    en: Add the boiling water, stock cube, bay leaf and dry macaroni. Cook over medium heat for 14 min, stirring, until it has drunk the sauce.
+    en: Add the boiling water, stock cube, bay leaf and dry macaroni. Cook over medium heat for 14 min, stirring, until it has absorbed the sauce.
   - fr: Pendant ce temps, cuisez les œufs 10 min à l’eau. Écalez-les et posez-les sur les assiettes.
     en: Meanwhile, boil the eggs for 10 min. Shell them and set them on the plates.

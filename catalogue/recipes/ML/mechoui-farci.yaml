@@ -7,7 +7,7 @@ meals: [lunch, dinner]
 servings: 8
 minutes: 220
 festive: true
-art: {vessel: enamel, plating: crown, base: couscous gold, toppings: [chop, date, onion]}
+art: {vessel: enamel, plating: crown, base: couscous gold, toppings: [chop, date, onion caramel]}
 ingredients:
   - 1.7 kg lamb_shoulder | désossée en poche | boned to make a pocket
   - 560 g couscous
@@ -20,7 +20,7 @@ ingredients:
   - 1 tsp black_pepper
   - salt
 steps:
-  - fr: Couvrez le couscous de son volume d’eau bouillante salée. Faites fondre les oignons 10 min dans la moitié du ghee et mêlez-les-y avec les dattes et la cannelle.
+  - fr: Couvrez le couscous de son volume d’eau bouillante salée. Faites fondre les oignons 10 min dans la moitié du ghee et incorporez-les à la semoule avec les dattes et la cannelle.
     en: Cover the couscous with its own volume of boiling salted water. Soften the onions in half the ghee for 10 min and mix them in with the dates and cinnamon.
   - fr: Remplissez l’épaule d’agneau d’autant de farce qu’elle en tient et ficelez-la. Enduisez-la du reste de ghee, d’ail, de cumin, de poivre et de sel.
     en: Fill the lamb shoulder with as much stuffing as it holds and tie it. Smear with the remaining ghee, the garlic, cumin, pepper and salt.

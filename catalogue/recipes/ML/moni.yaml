@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
-art: {vessel: calabash, plating: pool, base: porridge grey, toppings: []}
+art: {vessel: calabash, plating: pool, base: porridge beige, toppings: []}
 ingredients:
   - 240 g millet_flour
   - 1.5 l water

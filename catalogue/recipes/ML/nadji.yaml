@@ -1,8 +1,8 @@
 title: {fr: Nadji, en: Nadji}
 aliases: [naji, sauce claire malienne]
 summary:
-  fr: Sauce claire de bœuf et de légumes, le déjeuner léger qui repose de la sauce arachide.
-  en: A thin beef and vegetable sauce, the light lunch that gives a rest from peanut sauce.
+  fr: Sauce claire de bœuf et de légumes, servie à midi sur le riz.
+  en: A thin beef and vegetable sauce, served over rice at midday.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -25,7 +25,7 @@ steps:
     en: Barely colour the beef in the oil for 5 min, then let the tomatoes and shallots melt with it for 5 min.
   - fr: Versez l’eau, salez et laissez frémir 50 min avec le soumbala.
     en: Pour in the water, season and simmer with the locust beans for 50 min.
-  - fr: "Ajoutez le potiron, les gombos entiers et le céleri pour 22 min. Ne faites pas réduire : la sauce reste un bouillon."
-    en: Add the pumpkin, whole okra and celery for 22 min. Do not reduce it; the sauce stays a broth.
-  - fr: Pendant ce temps, cuisez le riz 18 min sous couvercle dans le double de son volume d’eau, puis arrosez-le copieusement.
-    en: Meanwhile, cook the rice under a lid for 18 min in double its volume of water, then douse it generously.
+  - fr: "Ajoutez le potiron, les gombos entiers et le céleri, et laissez cuire 22 min. Ne faites pas réduire : la sauce reste un bouillon."
+    en: Add the pumpkin, whole okra and celery, and cook for 22 min. Do not reduce it; the sauce stays a broth.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau, puis arrosez-le copieusement.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of water, then douse it generously.

@@ -9,8 +9,8 @@ servings: 6
 minutes: 35
 advance:
   hours: 8
-  fr: Cuisez un tiers de la farine de riz en bouillie avec la moitié de l’eau. Une fois tiède, battez-y le reste, la farine de mil, l’eau restante et la levure ; couvrez pour la nuit.
-  en: Cook a third of the rice flour to a gruel with half the water. Once lukewarm, beat in the rest, the millet flour, remaining water and yeast; cover overnight.
+  fr: Cuisez un tiers de la farine de riz en bouillie avec la moitié de l’eau. Quand elle est tiède, battez-y le reste de farine de riz, la farine de mil, l’eau restante et la levure ; couvrez pour la nuit.
+  en: Cook a third of the rice flour to a gruel with half the water. Once lukewarm, beat in the remaining rice flour, the millet flour, remaining water and yeast; cover overnight.
 art: {vessel: enamel, plating: pile, toppings: [round_pancake tan], finish: sugar}
 ingredients:
   - 250 g millet_flour
@@ -24,5 +24,5 @@ steps:
     en: Stir two thirds of the sugar into the batter, which should be bubbly and fall in a ribbon.
   - fr: Faites fondre un peu de beurre de karité dans chaque creux d’une poêle à alvéoles, sur feu moyen, et remplissez-les aux trois quarts.
     en: Melt a little shea butter in each hollow of a dimpled pan over medium heat and fill them three quarters full.
-  - fr: Quand le dessus est criblé de trous, après 3 min, retournez les galettes pour 2 min. Poudrez du reste de sucre.
-    en: When the tops are riddled with holes, after 3 min, turn the cakes for 2 min. Dust with the remaining sugar.
+  - fr: Quand le dessus est criblé de trous, après 3 min, retournez les galettes et laissez-les dorer 2 min. Poudrez du reste de sucre.
+    en: When the tops are riddled with holes, after 3 min, turn the cakes and brown them for 2 min. Dust with the remaining sugar.

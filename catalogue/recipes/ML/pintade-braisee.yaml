@@ -1,8 +1,8 @@
-title: {fr: Pintade braisée de Ségou, en: Ségou grilled guinea fowl}
+title: {fr: Pintade braisée, en: Grilled guinea fowl}
 aliases: [kami]
 summary:
-  fr: Pintade ouverte à plat et grillée lentement, avec des patates douces sous la cendre, pour les soirées au bord du fleuve.
-  en: Guinea fowl opened flat and grilled slowly, with sweet potatoes from the ashes, for evenings by the river.
+  fr: Pintade ouverte à plat et grillée lentement, avec des patates douces sous la cendre, pour les soirs de fête.
+  en: Guinea fowl opened flat and grilled slowly, with sweet potatoes from the ashes, for festive evenings.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -24,11 +24,11 @@ ingredients:
   - 2 red_onion | en anneaux | in rings
   - salt
 steps:
-  - fr: Enveloppez les patates douces d’aluminium et enterrez-les 45 min au bord des braises.
-    en: Wrap the sweet potatoes in foil and bury them at the edge of the embers for 45 min.
+  - fr: Enveloppez les patates douces d’aluminium et laissez-les 45 min au bord des braises ou au four à 200 °C.
+    en: Wrap the sweet potatoes in foil and leave them at the edge of the embers or in a 200 °C oven for 45 min.
   - fr: Pendant ce temps, grillez la pintade 30 min côté os, loin du feu, en la badigeonnant souvent d’huile, car sa chair sèche vite.
     en: Meanwhile, grill the guinea fowl bone side down, well above the fire, for 30 min, brushing often with the oil, as it dries easily.
-  - fr: Retournez-la pour 15 min, jusqu’à ce que la peau soit cuivrée et le jus de la cuisse clair.
-    en: Turn it for 15 min, until the skin is coppery and the thigh juices run clear.
+  - fr: Retournez-la et poursuivez 15 min, jusqu’à ce que la peau soit cuivrée et le jus de la cuisse clair.
+    en: Turn it and cook for 15 min, until the skin is coppery and the thigh juices run clear.
   - fr: Découpez-la sur les oignons rouges, qui en recueillent le jus, et ouvrez les patates à côté.
     en: Chop it up over the red onions, which catch the juices, and split the sweet potatoes alongside.

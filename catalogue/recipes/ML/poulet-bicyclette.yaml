@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
-art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion]}
+art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion caramel]}
 ingredients:
   - 1.1 kg chicken | fermier, en quarts | free-range, quartered
   - 4 clove garlic | pilé | pounded
@@ -25,7 +25,7 @@ steps:
     en: Poach the chicken, covered, in a little salted water with the celery and half the garlic for 35 min, until its juices run clear.
   - fr: Séchez-le, enduisez-le de moutarde, de poivre et du reste d’ail, et rissolez-le 12 min dans l’huile.
     en: Dry it, coat with the mustard, pepper and remaining garlic, and brown it in the oil for 12 min.
-  - fr: Remplacez-le par les oignons, 6 min, puis ajoutez les petits pois et du bouillon à mi-hauteur pour 12 min.
-    en: Swap it for the onions, 6 min, then add the peas and enough stock to half cover for 12 min.
+  - fr: Sortez-le et faites revenir les oignons 6 min dans la même huile. Ajoutez les petits pois et du bouillon à mi-hauteur, puis laissez mijoter 12 min.
+    en: Lift it out and fry the onions in the same oil for 6 min. Add the peas and enough stock to half cover, then simmer for 12 min.
   - fr: Reposez le poulet dessus et servez avec la baguette.
     en: Put the chicken back on top and serve with the baguette.

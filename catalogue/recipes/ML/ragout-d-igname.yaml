@@ -23,7 +23,7 @@ steps:
     en: Brown the lamb and onions in the oil for 10 min. Add the tomato paste, salt and water to cover well, and cook for 45 min.
   - fr: Pendant ce temps, pelez généreusement l’igname, coupez-la en gros cubes et rincez-la. Pilez le céleri, l’ail et le poivre.
     en: Meanwhile, peel the yam thickly, cut it into large cubes and rinse. Pound the celery, garlic and pepper.
-  - fr: Mettez l’igname dans le bouillon pour 22 min, jusqu’à ce qu’elle se fende sous la fourchette.
-    en: Put the yam in the broth for 22 min, until it splits under a fork.
+  - fr: Cuisez l’igname 22 min dans le bouillon, jusqu’à ce qu’elle se fende sous la fourchette.
+    en: Cook the yam in the broth for 22 min, until it splits under a fork.
   - fr: Ajoutez la pâte de céleri et laissez épaissir 5 min sans couvercle.
     en: Add the celery paste and let it thicken uncovered for 5 min.

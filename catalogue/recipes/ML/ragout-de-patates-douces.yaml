@@ -1,12 +1,12 @@
-title: {fr: Ragoût de patates douces, en: Sikasso sweet potato stew}
+title: {fr: Ragoût de patates douces, en: Malian sweet potato stew}
 aliases: [woso]
 summary:
-  fr: Les patates douces de Sikasso mijotées à la tomate et au piment, un dîner de saison froide.
-  en: Sikasso sweet potatoes simmered with tomato and chilli, a cold-season dinner.
+  fr: Patates douces mijotées à la tomate et au piment, un dîner de saison froide, ici dans sa version sans viande.
+  en: Sweet potatoes simmered with tomato and chilli, a cold-season dinner, here in its meatless version.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: enamel, plating: pool, sauce: chunky rust, toppings: [roots cream, chilli], finish: herbs}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed

@@ -1,12 +1,12 @@
-title: {fr: Riz au poisson fumé de Mopti, en: Mopti smoked fish rice}
+title: {fr: Riz au poisson fumé, en: Smoked catfish rice}
 summary:
-  fr: Riz au silure fumé et au karité, cuit dans une seule marmite à bord des pinasses entre Mopti et Tombouctou.
-  en: Rice with smoked catfish and shea butter, cooked in one pot aboard the boats between Mopti and Timbuktu.
+  fr: Riz cuit dans une seule marmite avec du karité et le silure fumé du delta intérieur du Niger, pour le repas de midi.
+  en: Rice cooked in one pot with shea butter and the smoked catfish of the inland Niger delta, for the midday meal.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: pot, plating: crown, base: rice caramel, toppings: [smoked_fish, onion]}
+minutes: 55
+art: {vessel: pot, plating: crown, base: rice caramel, toppings: [smoked_fish, onion caramel]}
 ingredients:
   - 250 g smoked_catfish
   - 3 tbsp shea_butter
@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Trempez le silure fumé 10 min dans l’eau bouillante, grattez la peau noire et levez la chair.
     en: Soak the smoked catfish in boiling water for 10 min, scrape off the black skin and lift off the flesh.
-  - fr: Chauffez bien le beurre de karité et faites-y brunir les échalotes 6 min. Ajoutez le poisson, le concentré de tomate, les piments et le cumin pour 2 min.
-    en: Get the shea butter hot and brown the shallots in it for 6 min. Add the fish, tomato paste, chillies and cumin for 2 min.
+  - fr: Chauffez bien le beurre de karité et faites-y brunir les échalotes 6 min. Ajoutez le poisson, le concentré de tomate, les piments et le cumin, et laissez cuire 2 min.
+    en: Get the shea butter hot and brown the shallots in it for 6 min. Add the fish, tomato paste, chillies and cumin, and cook for 2 min.
   - fr: Versez l’eau mesurée et le riz, salez, et couvrez 20 min sur feu doux dès que cela bout.
     en: Add the measured water and the rice, season, and once it boils cover for 20 min on low heat.
   - fr: Soulevez le riz du fond vers le dessus pour répartir le poisson.

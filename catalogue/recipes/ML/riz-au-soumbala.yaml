@@ -1,7 +1,7 @@
-title: {fr: Riz au soumbala de Sikasso, en: Sikasso soumbala rice}
+title: {fr: Riz au soumbala, en: Malian soumbala rice}
 summary:
-  fr: Riz étuvé bruni au néré fermenté et aux feuilles d’oignon, le déjeuner sans viande qui rouvre l’appétit.
-  en: Parboiled rice browned with fermented locust beans and onion tops, the meatless lunch that revives an appetite.
+  fr: Riz étuvé bruni au néré fermenté et aux feuilles d’oignon, servi à midi, ici sans viande ni poisson fumé.
+  en: Parboiled rice browned with fermented locust beans and onion tops, served at midday, here without meat or smoked fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -19,8 +19,8 @@ ingredients:
   - 1 bunch spring_onion | ciselés | sliced
   - salt
 steps:
-  - fr: Pilez le soumbala avec l’ail. Faites revenir les oignons 6 min dans l’huile, puis la moitié de cette poudre 1 min.
-    en: Pound the locust beans with the garlic. Fry the onions in the oil for 6 min, then half of this powder for 1 min.
+  - fr: Pilez le soumbala avec l’ail. Faites revenir les oignons 6 min dans l’huile, puis la moitié de cette pâte 1 min.
+    en: Pound the locust beans with the garlic. Fry the onions in the oil for 6 min, then half of this paste for 1 min.
   - fr: Ajoutez l’eau, les aubergines, le piment entier et du sel ; faites bouillir 8 min.
     en: Add the water, aubergines, whole Scotch bonnet and salt; boil for 8 min.
   - fr: Versez le riz et cuisez 20 min à couvert sur feu doux.

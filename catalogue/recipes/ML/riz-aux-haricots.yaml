@@ -1,7 +1,7 @@
 title: {fr: Riz aux haricots et au karité, en: Rice and beans with shea butter}
 summary:
-  fr: Niébé et riz cuits très tendres dans la même eau, parfumés de karité à l’échalote, pour les midis de soudure.
-  en: Beans and rice cooked very soft in one water and scented with shallot shea butter, for lunches in the lean season.
+  fr: Niébé et riz cuits très tendres dans la même eau, parfumés de karité à l’échalote, un déjeuner économique.
+  en: Beans and rice cooked very soft in the same pot and scented with shallot shea butter, a thrifty lunch.
 type: main
 meals: [lunch, dinner]
 servings: 4

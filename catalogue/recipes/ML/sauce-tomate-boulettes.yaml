@@ -1,12 +1,11 @@
 title: {fr: Riz sauce tomate aux boulettes, en: Rice with meatballs in tomato sauce}
-aliases: [tamati na]
 summary:
   fr: Boulettes de bœuf pilé au céleri, pochées dans une sauce rouge, un déjeuner de famille à Bamako.
   en: Balls of beef pounded with celery and poached in a red sauce, a family lunch in Bamako.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball, pepper green]}
 ingredients:
   - 400 g minced_beef
@@ -27,5 +26,5 @@ steps:
     en: Cook the onions, tomatoes and tomato paste in the oil for 15 min, to a deep red. Thin with as much water again.
   - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez 25 min, sans remuer au début.
     en: Lower the meatballs and green pepper into the simmering sauce and leave for 25 min, without stirring at first.
-  - fr: Pendant ce temps, donnez au riz 18 min à couvert dans deux fois son volume d’eau, puis répartissez les boulettes dessus.
-    en: Meanwhile, give the rice 18 min under a lid in twice its volume of water, then share the meatballs over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes dessus.
+    en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of water, then share the meatballs over it.

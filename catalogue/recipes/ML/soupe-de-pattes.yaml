@@ -6,9 +6,9 @@ type: soup
 meals: [breakfast, dinner]
 servings: 4
 minutes: 215
-art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [chop beige, chilli, bread_slice]}
+art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat beige, chilli]}
 ingredients:
-  - 6 sheep_trotters | flambées et fendues | singed and split
+  - 6 sheep_trotters | flambés et fendus | singed and split
   - 2 onion | hachés | chopped
   - 3 selim_pepper
   - 2 tomato
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Grattez et brossez les pieds de mouton sous l’eau chaude, surtout entre les onglons.
     en: Scrape and scrub the sheep’s trotters under hot water, above all between the toes.
-  - fr: Noyez-les d’eau avec les oignons et le poivre de Selim écrasé. Écumez, puis laissez frémir 2 h 30 à couvert.
+  - fr: Couvrez-les largement d’eau et ajoutez les oignons et le poivre de Selim écrasé. Écumez, puis laissez frémir 2 h 30 à couvert.
     en: Submerge them in water with the onions and crushed Selim pepper. Skim, then simmer under a lid for 2 h 30.
   - fr: Pilez les tomates, l’ail, le gingembre et le soumbala. Ajoutez-les avec le piment entier et du sel et cuisez 40 min, jusqu’à ce que le bouillon colle aux lèvres.
     en: Pound the tomatoes, garlic, ginger and locust beans. Add them with the whole Scotch bonnet and salt and cook for 40 min, until the broth sticks to the lips.

@@ -11,7 +11,7 @@ advance:
   hours: 12
   fr: Mettez les pois de terre à tremper dans beaucoup d’eau.
   en: Put the bambara beans to soak in plenty of water.
-art: {vessel: calabash, plating: crown, base: beans caramel, toppings: [onion, chilli]}
+art: {vessel: calabash, plating: crown, base: beans caramel, toppings: [onion caramel, chilli]}
 ingredients:
   - 380 g bambara_beans
   - 2 onion | hachés | chopped
@@ -20,8 +20,8 @@ ingredients:
   - 0.5 tsp chilli_powder
   - salt
 steps:
-  - fr: Dans une eau neuve, faites bouillir fort les pois de terre 10 min, puis doucement 1 h 25, jusqu’à ce qu’ils soient farineux.
-    en: In fresh water, boil the bambara beans hard for 10 min, then gently for 1 h 25, until floury inside.
+  - fr: Égouttez les pois de terre, couvrez-les d’eau fraîche et faites-les bouillir fort 10 min, puis doucement 1 h 25, jusqu’à ce qu’ils soient farineux.
+    en: Drain the bambara beans, cover with fresh water and boil hard for 10 min, then gently for 1 h 25, until floury inside.
   - fr: Faites dorer les oignons 8 min dans l’huile avec la tomate et le piment.
     en: Brown the onions in the oil for 8 min with the tomato and chilli.
   - fr: Ajoutez les pois, un peu de leur eau et du sel et faites sauter 5 min, pour qu’ils soient bien enrobés.

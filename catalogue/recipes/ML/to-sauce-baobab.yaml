@@ -1,12 +1,12 @@
 title: {fr: Tô dogon sauce baobab, en: Dogon tô with baobab sauce}
-aliases: [tô namougou]
+aliases: [tô sauce feuilles de baobab]
 summary:
-  fr: Tô de sorgho et sauce verte aux feuilles de baobab séchées, le quotidien de la saison sèche sur la falaise.
-  en: Sorghum tô with a green sauce of dried baobab leaves, daily fare on the escarpment in the dry season.
+  fr: Tô de sorgho et sauce verte aux feuilles de baobab séchées, le quotidien du pays dogon, ici sans poisson séché.
+  en: Sorghum tô with a green sauce of dried baobab leaves, daily fare in Dogon country, here without dried fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: smooth dark_green, toppings: []}
 ingredients:
   - 5 shallot
@@ -21,7 +21,7 @@ steps:
     en: Pound the shallots, locust beans and chillies and boil them for 10 min in a third of the water, salted.
   - fr: Fouettez-y la poudre de feuilles de baobab et laissez frémir 10 min, jusqu’à ce que la sauce soit gluante et lisse.
     en: Whisk in the baobab leaf powder and simmer for 10 min, until slippery and smooth.
-  - fr: Pendant ce temps, chauffez le reste de l’eau en y fouettant un quart de la farine de sorgho. À ébullition, incorporez le reste au bâton et tournez 15 min à feu doux.
-    en: Meanwhile, heat the rest of the water, whisking in a quarter of the sorghum flour. Once it boils, beat in the remainder with a stick and turn for 15 min on low heat.
+  - fr: Pendant ce temps, chauffez le reste de l’eau en y fouettant un quart de la farine de sorgho. À ébullition, incorporez le reste à la spatule de bois et tournez 15 min à feu doux.
+    en: Meanwhile, heat the rest of the water, whisking in a quarter of the sorghum flour. Once it boils, beat in the remainder with a wooden spatula and stir for 15 min on low heat.
   - fr: Lissez la pâte dans un plat en bois, creusez-la et remplissez le creux de sauce.
     en: Smooth the paste into a wooden dish, hollow it and fill the hollow with sauce.

@@ -1,13 +1,13 @@
 title: {fr: Tô de mil sauce gombo, en: Millet tô with okra sauce}
 aliases: [toh]
 summary:
-  fr: Pâte de mil ferme trempée dans une sauce filante, le repas du soir des Bambara et des Dogon.
-  en: Firm millet paste dipped in a stretchy sauce, the evening meal of the Bambara and Dogon.
+  fr: Pâte de mil ferme trempée dans une sauce filante de gombo au poisson séché, le repas du soir d’une grande partie du Mali.
+  en: Firm millet paste dipped in a stretchy okra and dried fish sauce, the evening meal across much of Mali.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra green, toppings: [chilli]}
+minutes: 55
+art: {vessel: calabash, plating: beside, base: ball beige, sauce: okra green, toppings: [chilli]}
 ingredients:
   - 380 g millet_flour
   - 1.5 l water | pour le tô | for the tô
@@ -16,13 +16,14 @@ ingredients:
   - 1.5 tbsp soumbala
   - 1 dried_chilli
   - 1 pinch potash
+  - 50 g dried_fish | rincé, sans arêtes, pilé | rinsed, boned and pounded
   - salt
 steps:
   - fr: Délayez un tiers de la farine de mil dans un peu de l’eau froide, versez dans le reste bouillant et cuisez 8 min en bouillie.
     en: Slake a third of the millet flour in a little of the cold water, pour it into the rest at the boil and cook to a gruel for 8 min.
   - fr: Ajoutez le reste de farine par poignées en battant fort contre la paroi. Travaillez 12 min à feu doux, puis moulez dans des bols mouillés.
     en: Add the remaining flour by the handful, beating hard against the side of the pot. Work it on low heat for 12 min, then mould in wet bowls.
-  - fr: Couvrez tout juste d’eau les gombos, l’oignon, le soumbala et le piment pilés. Ajoutez la potasse et du sel et faites bouillir 15 min sans couvercle.
-    en: Barely cover the okra, onion and pounded locust beans and chilli with water. Add the potash and salt and boil uncovered for 15 min.
-  - fr: Fouettez la sauce pour qu’elle file. Démoulez le tô raffermi et trempez-y chaque bouchée.
-    en: Whisk the sauce until it draws. Turn out the firmed tô and dip each mouthful.
+  - fr: Couvrez tout juste d’eau les gombos, l’oignon, le soumbala et le piment pilés. Ajoutez le poisson séché, la potasse et du sel et faites bouillir 15 min sans couvercle.
+    en: Barely cover the okra, onion and pounded locust beans and chilli with water. Add the dried fish, potash and salt and boil uncovered for 15 min.
+  - fr: Fouettez la sauce pour la rendre filante. Démoulez le tô raffermi et trempez chaque bouchée dans la sauce.
+    en: Whisk the sauce until stretchy. Turn out the firmed tô and dip each mouthful in the sauce.

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 130
 festive: true
-art: {vessel: clay, plating: beside, base: ball white, sauce: smooth rust, toppings: [meat, cinnamon]}
+art: {vessel: clay, plating: beside, base: ball white, sauce: smooth rust, toppings: [meat]}
 ingredients:
   - 380 g wheat_flour
   - 1.5 tsp dried_yeast

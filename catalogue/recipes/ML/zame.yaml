@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 130
 festive: true
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [meat, cabbage, aubergine light_green, pumpkin]}
 ingredients:
@@ -27,8 +27,8 @@ ingredients:
 steps:
   - fr: Faites frire le bœuf 10 min dans l’huile. Ajoutez les oignons, les tomates et le concentré et laissez réduire 10 min à feu moyen.
     en: Fry the beef in the oil for 10 min. Add the onions, tomatoes and tomato paste and reduce over medium heat for 10 min.
-  - fr: Mouillez largement d’eau, salez, ajoutez le poisson séché et cuisez 35 min. Joignez le chou, les aubergines et le potiron en quartiers pour 25 min.
-    en: Add plenty of water, salt and the dried fish and cook for 35 min. Put in the cabbage, aubergines and pumpkin, in wedges, for 25 min.
+  - fr: Mouillez largement d’eau, salez, ajoutez le poisson séché et cuisez 35 min. Ajoutez ensuite le chou, les aubergines et le potiron en quartiers, et laissez cuire 25 min.
+    en: Add plenty of water, salt and the dried fish and cook for 35 min. Put in the cabbage, aubergines and pumpkin, in wedges, and cook for 25 min.
   - fr: Pendant ce temps, passez le riz lavé 20 min à la vapeur dans une passoire posée sur la marmite. Pilez l’ail, le céleri et le poivre.
     en: Meanwhile, steam the washed rice for 20 min in a colander set over the pot. Pound the garlic, celery and pepper.
   - fr: Sortez la viande, le poisson et les légumes. Ajoutez les aromates pilés et le riz à juste assez de bouillon pour l’affleurer, et couvrez 25 min à feu très doux.

@@ -1,11 +1,11 @@
-title: {fr: Soupe de poisson bozo, en: Bozo fish soup}
+title: {fr: Soupe de silure au tamarin, en: Catfish soup with tamarind}
 summary:
-  fr: Silure frais poché au tamarin et au soumbala, comme dans les campements de pêche du delta, avec du riz.
-  en: Fresh catfish poached with tamarind and soumbala, as in the fishing camps of the delta, with rice.
+  fr: Silure frais du Niger poché au tamarin et au soumbala, servi dans son bouillon sur du riz.
+  en: Fresh Niger catfish poached with tamarind and soumbala, served in its broth over rice.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [fish_steak, tomato, chilli]}
 ingredients:
   - 800 g catfish | en tronçons | in thick slices
