@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: crown, base: couscous cream, toppings: [fish brown, cucumber, tomato, egg]}
 ingredients:
   - 800 g bonga | vidée et incisée | gutted and scored

@@ -1,7 +1,7 @@
 title: {fr: Beignets de banane au riz, en: Banana and rice fritters}
 summary:
-  fr: Les bananes trop mûres de Kindia, liées à la farine de riz et frites pour le matin ou le goûter.
-  en: Kindia’s overripe bananas, bound with rice flour and fried for the morning or teatime.
+  fr: Des bananes trop mûres, liées à la farine de riz et frites pour le matin ou le goûter.
+  en: Overripe bananas, bound with rice flour and fried for the morning or teatime.
 type: snack
 meals: [breakfast]
 servings: 4

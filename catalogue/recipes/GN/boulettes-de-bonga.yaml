@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 85
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [meatball brown, aubergine]}
 ingredients:
   - 900 g bonga
@@ -26,5 +26,5 @@ steps:
     en: Shape slightly oval balls and brown them in the oil for 8 min. Take them out.
   - fr: Faites frire les oignons, les tomates et l’aubergine 8 min, couvrez d’eau, remettez les boulettes et mijotez 22 min.
     en: Fry the onions, tomatoes and aubergine for 8 min, cover with water, return the balls and simmer for 22 min.
-  - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à feu doux dans deux fois son volume d’eau."
-    en: Meanwhile, make the rice to go with them, 22 min on low heat in twice its volume of water.
+  - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à couvert et à feu doux, dans deux fois son volume d’eau."
+    en: Meanwhile, make the rice to go with them, 22 min under a lid on low heat, in twice its volume of water.

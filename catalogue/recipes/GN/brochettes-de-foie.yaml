@@ -5,7 +5,7 @@ summary:
 type: snack
 servings: 4
 minutes: 30
-art: {vessel: enamel, plating: pile, toppings: [skewer dark_brown, onion], finish: spice}
+art: {vessel: enamel, plating: pile, toppings: [skewer dark_brown, onion caramel], finish: spice}
 ingredients:
   - 350 g beef_liver | en cubes | cubed
   - 2 tsp mustard
@@ -19,5 +19,5 @@ steps:
     en: Leave the liver in the mustard, garlic and oil for 12 min.
   - fr: Piquez-le sur de courtes brochettes, un morceau d’oignon entre chaque cube.
     en: Thread it on short skewers with a piece of onion between the cubes.
-  - fr: Grillez 8 min en tournant, jusqu’à ce qu’il ne saigne plus, et tapotez de sel et de piment.
-    en: Grill for 8 min, turning, until it no longer bleeds, and pat with salt and the chilli.
+  - fr: Grillez 8 min à feu vif en tournant, jusqu’à ce qu’il ne soit plus rose à cœur, et saupoudrez de sel et de piment.
+    en: Grill over high heat for 8 min, turning, until no longer pink inside, and sprinkle with salt and the chilli.

@@ -1,12 +1,12 @@
 title: {fr: Folléré, en: Follere}
 aliases: [sauce oseille guinéenne]
 summary:
-  fr: Oseille et gombo battus en une sauce verte et acide, mangée sur le fonio dans les villages du Fouta.
-  en: Sorrel and okra beaten to a sharp green sauce, eaten over fonio in Fouta villages.
+  fr: Oseille et gombo battus en une sauce verte et acide, mangée sur le fonio au Fouta, ici sans poisson.
+  en: Sorrel and okra beaten to a sharp green sauce, eaten over fonio in the Fouta, here without fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 28
+minutes: 30
 art: {vessel: calabash, plating: beside, base: couscous cream, sauce: leafy khaki red, toppings: [chilli]}
 ingredients:
   - 350 g sorrel_leaves

@@ -6,7 +6,7 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
-art: {vessel: calabash, plating: crown, base: couscous orange, toppings: [tomato, chilli], finish: herbs}
+art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [tomato, chilli], finish: herbs}
 ingredients:
   - 300 g fonio | précuit | precooked
   - 600 ml water
@@ -17,8 +17,8 @@ ingredients:
   - 2 tomato | en quartiers | in wedges
   - salt
 steps:
-  - fr: Mettez le fonio dans l’eau bouillante salée ; dès qu’il l’a bue, après 2 min, couvrez et éteignez pour 7 min.
-    en: Put the fonio in the boiling salted water; once it has drunk it, after 2 min, cover and turn off the heat for 7 min.
+  - fr: Versez le fonio dans l’eau bouillante salée. Dès qu’il l’a absorbée, après 2 min, couvrez et laissez-le gonfler 7 min hors du feu.
+    en: Tip the fonio into the boiling salted water. Once that is absorbed, after 2 min, cover and let it swell off the heat for 7 min.
   - fr: Pendant ce temps, torréfiez le soumbala et les piments 3 min et broyez-les. Faites grésiller les oignons verts 2 min dans l’huile de palme.
     en: Meanwhile, roast the locust beans and chillies for 3 min and grind them. Sizzle the spring onions in the palm oil for 2 min.
   - fr: Mélangez le tout jusqu’à ce que chaque grain soit orange et servez avec les tomates.

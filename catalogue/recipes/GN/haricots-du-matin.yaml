@@ -1,7 +1,7 @@
 title: {fr: Haricots-mayonnaise du matin, en: Morning beans with mayonnaise}
 summary:
-  fr: Une assiette de haricots blancs, d’oignon cru et de mayonnaise, que les chauffeurs de taxi-moto saucent au pain.
-  en: A plate of white beans, raw onion and mayonnaise, which motorbike taxi riders mop up with bread.
+  fr: Une assiette de haricots, d’oignon cru et de mayonnaise, mangée avec du pain dans les gargotes. Les haricots en boîte font gagner du temps.
+  en: A plate of beans, raw onion and mayonnaise, eaten with bread at street stalls. Tinned beans save time here.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4

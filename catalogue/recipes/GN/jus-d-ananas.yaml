@@ -1,7 +1,7 @@
-title: {fr: Jus d’ananas de Maférinyah, en: Maferinyah pineapple juice}
+title: {fr: Jus d’ananas, en: Guinean pineapple juice}
 summary:
-  fr: L’ananas Baronne pressé et allongé de l’infusion de ses propres épluchures, pour ne rien perdre.
-  en: Baronne pineapple, pressed and lengthened with an infusion of its own peel so that nothing is wasted.
+  fr: L’ananas de Basse-Guinée, mixé et allongé d’une infusion de ses épluchures, à boire glacé.
+  en: Lower Guinea’s pineapple, blended and topped up with an infusion of its own peel, to drink iced.
 type: drink
 servings: 6
 minutes: 70

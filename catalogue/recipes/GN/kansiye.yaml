@@ -1,11 +1,11 @@
 title: {fr: Kansiyé, en: Kansiye}
 summary:
-  fr: Ragoût soussou de bœuf à l’arachide, court et parfumé de thym et de girofle, servi au déjeuner sur la côte.
-  en: A thick Susu beef and peanut stew scented with thyme and clove, served for lunch on the coast.
+  fr: La sauce d’arachide des Soussou, ici en ragoût épais de bœuf rissolé au thym et au girofle, servie à midi.
+  en: The Susu peanut sauce, here a thick stew of browned beef with thyme and clove, served at midday.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 95
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth brown, toppings: [meat], finish: herbs}
 ingredients:
   - 500 g beef | en petits cubes | in small cubes
@@ -20,8 +20,8 @@ ingredients:
   - 320 g rice
   - salt
 steps:
-  - fr: Donnez une croûte au bœuf, 8 min dans l’huile très chaude. Ajoutez les oignons, l’ail, le thym et le girofle pour 5 min.
-    en: Give the beef a crust, 8 min in the very hot oil. Add the onions, garlic, thyme and cloves for 5 min.
+  - fr: Saisissez le bœuf 8 min dans l’huile très chaude. Ajoutez les oignons, l’ail, le thym et le girofle, et laissez cuire 5 min.
+    en: Sear the beef for 8 min in the very hot oil. Add the onions, garlic, thyme and cloves, and cook for 5 min.
   - fr: Versez les tomates et autant d’eau, salez et braisez 45 min à couvert.
     en: Add the tomatoes and as much water again, season and braise under a lid for 45 min.
   - fr: Liez avec la pâte d’arachide allongée d’eau chaude et laissez 20 min à feu doux, jusqu’à ce que la sauce enrobe la viande.

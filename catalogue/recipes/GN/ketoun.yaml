@@ -1,7 +1,7 @@
 title: {fr: Kétoun, en: Ketoun}
 summary:
-  fr: Ragoût de taro, de manioc et de patate douce au poisson fumé, le dîner des soirs frais du Fouta.
-  en: A stew of taro, cassava and sweet potato with smoked fish, dinner on chilly evenings in the Fouta.
+  fr: Ragoût de taro, de manioc et de patate douce au poisson fumé, un plat ancien qui fait un dîner complet.
+  en: A stew of taro, cassava and sweet potato with smoked fish, an old dish that makes a whole dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -10,7 +10,7 @@ minutes: 70
 festive: true
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red orange, toppings: [smoked_fish, aubergine, cassava, okra]}
 ingredients:
-  - 450 g smoked_catfish
+  - 450 g smoked_catfish | mâchoiron de préférence | sea catfish if possible
   - 5 tbsp palm_oil
   - 2 onion
   - 4 tomato
@@ -26,7 +26,7 @@ steps:
     en: Wash the soot off the smoked catfish in hot water, snip off its spines and divide it into large pieces.
   - fr: Pilez les oignons, les tomates et les oignons verts. Faites-les frire 10 min dans l’huile de palme avec le poisson.
     en: Pound the onions, tomatoes and spring onions. Fry them in the palm oil with the fish for 10 min.
-  - fr: Couvrez d’eau, salez, ajoutez le manioc et cuisez 15 min. Ajoutez l’aubergine, les gombos et le piment entier pour 25 min, jusqu’à ce que le manioc soit tendre et la sauce cerclée de rouge.
-    en: Cover with water, season, add the cassava and cook for 15 min. Add the aubergine, okra and whole Scotch bonnet for 25 min, until the cassava is tender and the sauce rimmed with red.
-  - fr: Pendant ce temps, menez le riz à petit feu 22 min dans le double de son volume d’eau. Posez les tronçons dessus sans les briser.
-    en: Meanwhile, take the rice gently through 22 min in double its volume of water. Set the fish on it without breaking the pieces.
+  - fr: Couvrez d’eau, salez, ajoutez le manioc et cuisez 15 min. Ajoutez l’aubergine, les gombos et le piment entier, et laissez cuire 25 min, jusqu’à ce que le manioc soit tendre et la sauce cerclée de rouge.
+    en: Cover with water, season, add the cassava and cook for 15 min. Add the aubergine, okra and whole Scotch bonnet, and cook for 25 min, until the cassava is tender and the sauce rimmed with red.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à petit feu dans le double de son volume d’eau. Posez les tronçons dessus sans les briser.
+    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water. Set the fish on it without breaking the pieces.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra khaki red, toppings: [chilli], finish: spice}
 ingredients:
   - 300 g parboiled_rice

@@ -8,7 +8,7 @@ meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
-art: {vessel: calabash, plating: beside, base: couscous yellow, sauce: creamy white, toppings: []}
+art: {vessel: clay, plating: beside, base: couscous yellow, sauce: creamy white, toppings: []}
 ingredients:
   - 300 g maize_flour
   - 350 ml water
@@ -21,7 +21,7 @@ steps:
   - fr: Frottez la farine de maïs avec la moitié de l’eau, ajoutée peu à peu, et passez-la au gros tamis pour obtenir une semoule humide.
     en: Rub the maize flour with half the water, added gradually, and push it through a coarse sieve to make damp granules.
   - fr: Cuisez-la 18 min à la vapeur dans un linge. Renversez, écrasez les mottes et faites-lui boire le reste de l’eau, salée.
-    en: Steam it in a cloth for 18 min. Turn out, crush the lumps and let it drink the remaining water, salted.
+    en: Steam it in a cloth for 18 min. Turn out, crush the lumps and let it absorb the remaining water, salted.
   - fr: Remettez 22 min à la vapeur, jusqu’à ce que le grain soit doux, puis incorporez le gombo séché et le ghee.
     en: Steam again for 22 min, until the grain is soft, then work in the dried okra and ghee.
   - fr: Servez tiède ; chacun ajoute son lait caillé et son sucre.

@@ -6,7 +6,7 @@ summary:
 type: side
 servings: 4
 minutes: 20
-art: {vessel: leaf, plating: pile, toppings: [plantain orange, onion], finish: spice}
+art: {vessel: leaf, plating: pile, toppings: [plantain orange, onion caramel], finish: spice}
 ingredients:
   - 3 ripe_plantain
   - 300 ml palm_oil for_frying

@@ -5,7 +5,7 @@ summary:
   en: Balls of pounded rice and honey, shared among the guests at naming days and betrothals.
 type: dessert
 servings: 8
-minutes: 45
+minutes: 55
 advance:
   hours: 4
   fr: Faites tremper le riz lavé au réfrigérateur.
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Égouttez le riz, séchez-le 15 min sur un linge, puis pilez-le et tamisez-le en farine fine.
     en: Drain the rice, dry it on a cloth for 15 min, then pound and sift it to a fine powder.
-  - fr: Remuez cette farine 8 min dans une poêle à feu doux, pour la cuire sans la colorer.
-    en: Stir the powder in a pan over low heat for 8 min, to cook it without colouring.
+  - fr: Remuez cette farine 10 min dans une poêle à feu moyen-doux, jusqu’à ce qu’elle soit brûlante et ne sente plus le cru, sans la colorer.
+    en: Stir the powder in a pan over medium-low heat for 10 min, until piping hot and no longer raw-smelling, without colouring it.
   - fr: Repilez-la avec le sucre et le miel, en ajoutant l’eau jusqu’à ce qu’elle se tienne. Pressez en boules lisses, à manger le jour même.
     en: Pound it again with the sugar and honey, adding the water until it holds. Press into smooth balls, to be eaten that day.

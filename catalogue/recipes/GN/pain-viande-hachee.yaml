@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: board, plating: pile, toppings: [sandwich brown, cucumber]}
+art: {vessel: board, plating: pile, toppings: [sandwich, cucumber]}
 ingredients:
   - 220 g minced_beef
   - 1 tbsp vegetable_oil

@@ -1,11 +1,11 @@
-title: {fr: Pépé soupe de poisson, en: Conakry fish pepe soup}
+title: {fr: Pépé soupe de poisson, en: Guinean fish pepper soup}
 summary:
   fr: Bouillon de poisson très pimenté au citron vert et au basilic, pris le soir avec du pain pendant les pluies.
   en: A very hot fish broth with lime and basil, taken with bread on evenings in the rains.
 type: soup
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish, chilli, lime], finish: herbs}
 ingredients:
   - 900 g red_snapper | écaillé, en tronçons | scaled, in thick pieces

@@ -1,12 +1,11 @@
-title: {fr: Ragoût de Belle de Guinée, en: Fouta potato stew}
-aliases: [ragoût de pommes de terre]
+title: {fr: Ragoût de pommes de terre du Fouta, en: Fouta potato stew}
 summary:
-  fr: Les pommes de terre de Timbi-Madina mijotées avec les légumes des jardins, pour le dîner au Fouta.
-  en: Timbi Madina potatoes simmered with garden vegetables, for dinner in the Fouta.
+  fr: Les pommes de terre du Fouta-Djalon mijotées avec des légumes pour le dîner, ici dans la version sans viande.
+  en: Fouta Djallon potatoes simmered with vegetables for dinner, here in the meatless version.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: enamel, plating: pool, sauce: onion orange, toppings: [potato, carrot, green_beans]}
 ingredients:
   - 1.3 kg potato | petites, pelées | small, peeled

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 95
+minutes: 105
 festive: true
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [drumstick, aubergine, potato, cucumber]}
 ingredients:
@@ -30,7 +30,7 @@ steps:
     en: Blend the onions, garlic and green pepper. Add to the chicken with the tomato paste and reduce for 8 min.
   - fr: Versez l’eau, salez, ajoutez le laurier et cuisez 20 min. Retirez le poulet dès que son jus est clair.
     en: Pour in the water, season, add the bay leaves and cook for 20 min. Remove the chicken once its juices run clear.
-  - fr: Mettez le riz dans la sauce pour 28 min, à couvert et à feu très doux, en posant dessus le poulet et les légumes vers la fin pour les réchauffer.
-    en: Put the rice in the sauce for 28 min, covered, on very low heat, laying the chicken and vegetables on top towards the end to reheat.
+  - fr: Versez le riz dans la sauce et cuisez-le 28 min, à couvert et à feu très doux, en posant dessus le poulet et les légumes vers la fin pour les réchauffer.
+    en: Stir the rice into the sauce and cook for 28 min, covered, on very low heat, laying the chicken and vegetables on top towards the end to reheat.
   - fr: Dressez sur un plateau bordé de rondelles de concombre.
     en: Dish onto a tray edged with cucumber slices.

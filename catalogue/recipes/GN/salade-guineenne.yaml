@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: pool, base: salad, toppings: [avocado, potato, peas, cucumber]}
 ingredients:
   - 900 g potato | en dés | diced
@@ -18,8 +18,8 @@ ingredients:
   - 1 avocado
   - salt
 steps:
-  - fr: Cuisez les pommes de terre 7 min à l’eau salée, ajoutez les petits pois pour 4 min, puis rafraîchissez.
-    en: Boil the potatoes in salted water for 7 min, add the peas for 4 min, then cool under the tap.
+  - fr: Cuisez les pommes de terre 7 min à l’eau salée, ajoutez les petits pois, poursuivez 4 min, puis rafraîchissez.
+    en: Boil the potatoes in salted water for 7 min, add the peas, boil for another 4 min, then cool under the tap.
   - fr: Allongez la mayonnaise avec le vinaigre, ajoutez l’oignon et liez-en les légumes égouttés.
     en: Thin the mayonnaise with the vinegar, add the onion and bind the drained vegetables with it.
   - fr: Dressez en dôme sur la laitue ciselée et couvrez de lamelles de concombre et d’avocat.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [aubergine, chilli]}
 ingredients:
   - 500 g mullet | écaillé et vidé | scaled and gutted
@@ -23,5 +23,5 @@ steps:
     en: In the same oil, fry the aubergines and onions over medium heat for 10 min.
   - fr: Ajoutez les tomates, les piments, le poisson, du sel et un peu d’eau. Couvrez 20 min, en écrasant de temps en temps à la louche.
     en: Add the tomatoes, chillies, fish, salt and a little water. Cover for 20 min, mashing with the ladle from time to time.
-  - fr: Pendant ce temps, laissez gonfler le riz 18 min à feu doux dans deux fois son volume d’eau, et servez-le nappé.
-    en: Meanwhile, let the rice swell on low heat for 18 min in twice its volume of water, and serve it smothered.
+  - fr: Pendant ce temps, laissez gonfler le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, et servez-le nappé.
+    en: Meanwhile, let the rice swell under a lid on low heat for 18 min in twice its volume of water, and serve it smothered.

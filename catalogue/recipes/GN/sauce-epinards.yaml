@@ -1,13 +1,13 @@
 title: {fr: Sauce épinards du pays, en: Guinean amaranth sauce}
 aliases: [boroboro, sauce boro boro]
 summary:
-  fr: Feuilles d’amarante vite tombées à la tomate et à l’huile rouge, pour un soir où le temps manque.
-  en: Amaranth leaves quickly wilted with tomato and red oil, for an evening when time is short.
+  fr: Feuilles d’amarante, les « épinards » des marchés guinéens, cuites avec du poisson fumé et de l’huile rouge pour le riz de midi.
+  en: Amaranth leaves, the “spinach” of Guinean markets, cooked with smoked fish and red oil for midday rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: clay, plating: beside, base: rice, sauce: leafy green red, toppings: [tomato]}
+minutes: 50
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy green red, toppings: [smoked_fish]}
 ingredients:
   - 300 g rice
   - 600 g amaranth_leaves
@@ -17,10 +17,13 @@ ingredients:
   - 3 okra | râpés | grated
   - 1 vegetable_stock_cube
   - 1 bird_chilli | haché | chopped
+  - 180 g smoked_fish | sans arêtes, émietté | boned and flaked
 steps:
-  - fr: Posez le riz sur feu doux pour 18 min, couvert, avec deux fois son volume d’eau.
-    en: Set the rice over low heat for 18 min, covered, with twice its volume of water.
-  - fr: Pendant ce temps, ébouillantez l’amarante 2 min, pressez-la et hachez-la. Faites suer les oignons et les tomates 5 min dans l’huile de palme.
-    en: Meanwhile, scald the amaranth for 2 min, squeeze and chop it. Sweat the onions and tomatoes in the palm oil for 5 min.
-  - fr: Ajoutez les feuilles, les gombos, le cube de bouillon, le piment et un peu d’eau. Après 8 min à feu moyen, servez sur le riz.
-    en: Add the leaves, okra, stock cube, chilli and a little water. After 8 min over medium heat, serve on the rice.
+  - fr: Ébouillantez l’amarante 2 min, pressez-la et hachez-la.
+    en: Scald the amaranth for 2 min, then squeeze and chop it.
+  - fr: Faites suer les oignons et les tomates 5 min dans l’huile de palme, à feu moyen.
+    en: Sweat the onions and tomatoes in the palm oil over medium heat for 5 min.
+  - fr: Ajoutez les feuilles, le poisson fumé, les gombos, le cube de bouillon, le piment et de l’eau à mi-hauteur. Laissez réduire 20 min, jusqu’à ce que l’huile rouge remonte.
+    en: Add the leaves, smoked fish, okra, stock cube, chilli and water to half cover. Reduce for 20 min, until the red oil rises.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux, couvert, avec deux fois son volume d’eau, puis nappez-le d’amarante.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min with twice its volume of water, then spoon the amaranth over it.

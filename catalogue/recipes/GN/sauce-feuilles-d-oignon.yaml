@@ -1,12 +1,12 @@
 title: {fr: Sauce feuilles d’oignon, en: Onion leaf sauce}
 summary:
-  fr: Une brassée de fanes d’oignon fondues à l’arachide, la sauce de la saison maraîchère en Haute-Guinée.
-  en: An armful of onion tops melted with peanuts, the sauce of the market-garden season in Upper Guinea.
+  fr: Des fanes d’oignon fondues avec de l’arachide et du poisson fumé, une sauce de la saison maraîchère servie sur le riz.
+  en: Onion tops cooked down with peanuts and smoked fish, a sauce of the market-garden season served over rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
-art: {vessel: calabash, plating: beside, base: rice, sauce: leafy light_green, toppings: [onion]}
+minutes: 45
+art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki, toppings: [smoked_fish]}
 ingredients:
   - 4 bunch spring_onion
   - 2 tbsp vegetable_oil
@@ -15,13 +15,14 @@ ingredients:
   - 1 tbsp soumbala
   - 2 pinch chilli_powder
   - 300 g parboiled_rice
+  - 150 g smoked_fish | sans arêtes, émietté | boned and flaked
   - salt
 steps:
   - fr: Coupez les oignons verts en fins anneaux, fanes comprises, et faites-les réduire de moitié dans l’huile, 6 min à feu moyen.
     en: Cut the spring onions into fine rings, tops and all, and cook them down by half in the oil, 6 min over medium heat.
-  - fr: Ajoutez les tomates, la poudre d’arachide, le soumbala, le piment, du sel et de l’eau à hauteur. Laissez frémir 22 min.
-    en: Add the tomatoes, ground peanuts, locust beans, chilli, salt and water to cover. Simmer for 22 min.
-  - fr: Pendant ce temps, cuisez le riz les mêmes 22 min, couvert de deux fois son volume d’eau.
-    en: Meanwhile, cook the rice for the same 22 min in twice its volume of water.
+  - fr: Ajoutez les tomates, le poisson fumé, la poudre d’arachide, le soumbala, le piment, du sel et de l’eau à hauteur. Laissez frémir 22 min.
+    en: Add the tomatoes, smoked fish, ground peanuts, locust beans, chilli, salt and water to cover. Simmer for 22 min.
+  - fr: Pendant ce temps, portez le riz à ébullition dans deux fois son volume d’eau, couvrez et laissez-le gonfler 22 min à feu doux.
+    en: Meanwhile, bring the rice to the boil in twice its volume of water, cover and let it swell on low heat for 22 min.
   - fr: Servez quand la sauce est douce et ne sent plus l’oignon cru.
     en: Serve when the sauce is sweet and no longer smells of raw onion.

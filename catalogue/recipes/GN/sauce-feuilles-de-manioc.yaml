@@ -1,12 +1,12 @@
 title: {fr: Sauce feuilles de manioc, en: Guinean cassava leaf sauce}
-aliases: [mafé hakko bantara, haako bantara, bantara]
+aliases: [mafé hakko bantara, haako bantara, bantara, borokhé]
 summary:
   fr: Feuilles de manioc pilées, bœuf et bonga fumé à l’huile rouge, le déjeuner préféré du Fouta-Djalon à la côte.
   en: Pounded cassava leaves, beef and smoked bonga in red oil, the favourite lunch from Fouta Djallon to the coast.
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 135
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green red, toppings: [meat, smoked_fish, chilli]}
 ingredients:
   - 600 g cassava_leaves | finement pilées | finely pounded

@@ -1,13 +1,13 @@
 title: {fr: Sauce feuilles de taro, en: Taro leaf sauce}
 aliases: [hakko diabéré, haako jaabere]
 summary:
-  fr: Jeunes feuilles de taro fondues dans l’arachide, une sauce d’hivernage cueillie derrière la case.
-  en: Young taro leaves melted into peanut, a rainy-season sauce picked behind the house.
+  fr: Jeunes feuilles de taro longuement cuites avec de l’arachide et du poisson fumé, une sauce d’hivernage pour le riz.
+  en: Young taro leaves cooked at length with peanut and smoked fish, a rainy-season sauce for rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 85
-art: {vessel: calabash, plating: beside, base: rice, sauce: leafy green orange, toppings: [chilli]}
+minutes: 90
+art: {vessel: calabash, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 450 g taro_leaves | jeunes | young
   - 80 g peanut_paste
@@ -16,13 +16,14 @@ ingredients:
   - 1 scotch_bonnet
   - 2 tbsp palm_oil
   - 300 g parboiled_rice
+  - 180 g smoked_fish | sans arêtes | boned
   - salt
 steps:
-  - fr: Avec des gants, retirez les côtes des feuilles de taro et émincez-les. Faites-les bouillir 30 min et jetez l’eau ; ne les goûtez pas avant, elles irritent la gorge.
-    en: Wearing gloves, strip the ribs from the taro leaves and shred them. Boil for 30 min and discard the water; do not taste them sooner, as they sting the throat.
-  - fr: Remettez-les sur le feu avec de l’eau à hauteur, la pâte d’arachide, l’oignon, le soumbala, le piment entier, l’huile de palme et du sel.
-    en: Return them to the heat with water to cover, the peanut paste, onion, locust beans, whole Scotch bonnet, palm oil and salt.
+  - fr: Avec des gants, retirez les côtes des feuilles de taro et émincez-les. Faites-les bouillir 30 min et jetez l’eau ; ne les goûtez qu’en fin de recette, car mal cuites elles irritent la gorge.
+    en: Wearing gloves, strip the ribs from the taro leaves and shred them. Boil for 30 min and discard the water; do not taste them until the end, as they sting the throat when undercooked.
+  - fr: Remettez-les sur le feu avec de l’eau à hauteur, le poisson fumé, la pâte d’arachide, l’oignon, le soumbala, le piment entier, l’huile de palme et du sel.
+    en: Return them to the heat with water to cover, the smoked fish, peanut paste, onion, locust beans, whole Scotch bonnet, palm oil and salt.
   - fr: Mijotez 35 min, jusqu’à ce que les feuilles se défassent complètement.
     en: Simmer for 35 min, until the leaves fall apart completely.
-  - fr: Pendant ce temps, comptez 22 min à couvert pour le riz, dans deux fois son volume d’eau, et servez ensemble.
-    en: Meanwhile, allow the rice 22 min under a lid in twice its volume of water, and serve together.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux, dans deux fois son volume d’eau, et servez ensemble.
+    en: Meanwhile, cook the rice for 22 min under a lid on low heat in twice its volume of water, and serve together.

@@ -10,7 +10,7 @@ minutes: 100
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra green red, toppings: [meat, okra]}
 ingredients:
   - 350 g beef | en cubes | cubed
-  - 150 g cow_skin | grattée, en carrés | scraped, in squares
+  - 150 g cow_skin | précuite, en carrés | precooked, in squares
   - 1 onion | haché | chopped
   - 400 g okra | en rondelles | sliced
   - 2 african_aubergine | en dés | diced
@@ -24,7 +24,7 @@ steps:
     en: Simmer the beef and cow skin in salted water with the onion for 1 h. Enough broth should remain to cover them.
   - fr: Ajoutez les aubergines, le soumbala, le piment entier et l’huile de palme et cuisez 15 min.
     en: Add the aubergines, locust beans, whole Scotch bonnet and palm oil and cook for 15 min.
-  - fr: Pendant ce temps, démarrez le riz, qui demande 22 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, start the rice, which needs 22 min covered in twice its volume of water.
-  - fr: Jetez les gombos dans la sauce pour 10 min seulement, afin qu’ils restent verts, et servez sur le riz.
-    en: Throw the okra into the sauce for just 10 min, so it stays green, and serve over the rice.
+  - fr: Pendant ce temps, mettez le riz à cuire 22 min à couvert et à feu doux dans deux fois son volume d’eau.
+    en: Meanwhile, start the rice, which needs 22 min covered on low heat in twice its volume of water.
+  - fr: Jetez les gombos dans la sauce et ne les cuisez que 10 min, afin qu’ils restent verts. Servez sur le riz.
+    en: Add the okra to the sauce and cook for just 10 min, so it stays green. Serve over the rice.

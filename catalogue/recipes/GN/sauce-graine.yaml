@@ -1,11 +1,11 @@
 title: {fr: Sauce graine de la Forêt, en: Forest Guinea palm nut sauce}
 summary:
-  fr: Jus de noix de palme fraîches réduit avec de la viande fumée, le plat du dimanche à Nzérékoré.
-  en: Fresh palm nut juice reduced with smoked meat, the Sunday dish in Nzérékoré.
+  fr: Jus de noix de palme fraîches réduit avec de la viande fumée, un plat de Guinée forestière pour les grandes tablées.
+  en: Fresh palm nut juice reduced with smoked meat, a Forest Guinea dish for large gatherings.
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 135
+minutes: 145
 festive: true
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust red, toppings: [meat dark_brown, mushroom, chilli]}
 ingredients:
@@ -23,7 +23,7 @@ steps:
     en: Boil the palm nuts for 35 min, drain and pound them to loosen the pulp without cracking the kernels.
   - fr: Malaxez dans l’eau tiède, pressez les fibres et filtrez le jus dans une marmite.
     en: Knead in the warm water, wring out the fibres and strain the juice into a pot.
-  - fr: Ajoutez le bœuf fumé, l’oignon et les piments et faites réduire 50 min à découvert. Joignez les champignons et le poivre ashanti pour 22 min, puis salez.
-    en: Add the smoked beef, onion and chillies and reduce uncovered for 50 min. Put in the mushrooms and Ashanti pepper for 22 min, then season.
-  - fr: Pendant ce temps, cuisez le riz à couvert 22 min dans le double de son volume d’eau. Écrémez un peu de gras rouge avant de servir.
-    en: Meanwhile, cook the rice under a lid for 22 min in double its volume of water. Skim off some of the red fat before serving.
+  - fr: Ajoutez le bœuf fumé, l’oignon et les piments et faites réduire 50 min à découvert. Ajoutez ensuite les champignons et le poivre ashanti, laissez cuire 22 min, puis salez.
+    en: Add the smoked beef, onion and chillies and reduce uncovered for 50 min. Put in the mushrooms and Ashanti pepper, and cook for 22 min, then season.
+  - fr: Pendant ce temps, cuisez le riz à couvert 22 min dans le double de son volume d’eau. Retirez un peu d’huile rouge à la surface de la sauce avant de servir.
+    en: Meanwhile, cook the rice under a lid for 22 min in double its volume of water. Skim some of the red oil off the sauce before serving.

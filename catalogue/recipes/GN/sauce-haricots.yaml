@@ -1,5 +1,4 @@
 title: {fr: Sauce haricots, en: Guinean bean sauce}
-aliases: [mafé niébé]
 summary:
   fr: Haricots rouges et aubergine en sauce épaisse sur du riz, le déjeuner des jours sans viande.
   en: Red beans and aubergine in a thick sauce over rice, lunch on days without meat.
@@ -26,7 +25,7 @@ steps:
     en: Rinse the beans. In clean water, boil them hard for 10 min, then simmer for 50 min.
   - fr: Faites revenir les oignons, l’aubergine et le concentré de tomate 8 min dans l’huile de palme.
     en: Fry the onions, aubergine and tomato paste in the palm oil for 8 min.
-  - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez lier 22 min.
+  - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez épaissir 22 min.
     en: Add the beans, one ladleful mashed, with the stock cube, whole Scotch bonnet and water to cover. Let it thicken for 22 min.
-  - fr: Pendant ce temps, faites le riz dans deux fois son volume d’eau, 22 min à couvert, puis servez les haricots dessus.
-    en: Meanwhile, do the rice in twice its volume of water, 22 min covered, then serve the beans over it.
+  - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau, 22 min à couvert et à feu doux, puis servez les haricots dessus.
+    en: Meanwhile, cook the rice in twice its volume of water, 22 min covered on low heat, then serve the beans over it.

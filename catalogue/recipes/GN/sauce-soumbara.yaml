@@ -1,7 +1,7 @@
 title: {fr: Sauce soumbara, en: Soumbara broth with rice}
 summary:
-  fr: Sauce claire et sans huile au néré et au poisson fumé, que l’on réclame en Haute-Guinée quand on est fatigué.
-  en: A thin, oil-free sauce of locust beans and smoked fish, which people in Upper Guinea ask for when run down.
+  fr: Sauce claire et sans huile au néré fermenté et au poisson fumé, versée sur un riz bien tendre.
+  en: A thin, oil-free sauce of fermented locust beans and smoked fish, poured over soft rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -18,11 +18,11 @@ ingredients:
   - 1 lime
   - salt
 steps:
-  - fr: Réveillez le soumbala 2 min dans une marmite sèche, puis pilez-le avec l’oignon et les piments.
-    en: Wake up the locust beans in a dry pot for 2 min, then pound them with the onion and chillies.
+  - fr: Grillez le soumbala 2 min dans une marmite sèche, puis pilez-le avec l’oignon et les piments.
+    en: Toast the locust beans in a dry pot for 2 min, then pound them with the onion and chillies.
   - fr: Délayez dans l’eau, ajoutez le poisson fumé et les aubergines et faites bouillir 25 min à feu moyen.
     en: Stir into the water, add the smoked fish and aubergines and boil over medium heat for 25 min.
-  - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min dans deux fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice on the soft side, 25 min in two and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min à couvert et à feu doux, dans deux fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice on the soft side, 25 min under a lid on low heat, in two and a half times its volume of water.
   - fr: Salez le bouillon, pressez-y le citron vert et versez-le brûlant sur le riz.
     en: Season the broth, squeeze in the lime and pour it scalding over the rice.

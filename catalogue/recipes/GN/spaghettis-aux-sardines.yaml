@@ -5,8 +5,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 20
-art: {vessel: plate, plating: crown, base: noodles orange, toppings: [small_fish, onion, tomato]}
+minutes: 25
+art: {vessel: plate, plating: crown, base: noodles orange, toppings: [small_fish, onion caramel, tomato]}
 ingredients:
   - 340 g spaghetti
   - 2 tin tinned_sardines

@@ -7,7 +7,7 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 45
-art: {vessel: calabash, plating: beside, base: tubers grey, sauce: chunky red, toppings: [onion]}
+art: {vessel: clay, plating: beside, base: tubers cream, sauce: chunky red, toppings: [], finish: herbs}
 ingredients:
   - 1.2 kg taro | petits | small
   - 4 tomato | concassées | chopped

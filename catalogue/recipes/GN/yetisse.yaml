@@ -1,16 +1,16 @@
 title: {fr: Yétissé, en: Yetisse}
 summary:
-  fr: Poisson frais et légumes dans un bouillon de tomate, avec un riz au gombo, un déjeuner de la côte.
-  en: Fresh fish and vegetables in a tomato broth, with okra rice, a lunch from the coast.
+  fr: Poisson doré à l’huile rouge puis mijoté avec de l’aubergine et des carottes, servi à midi avec un riz au gombo.
+  en: Fish browned in red oil and then simmered with aubergine and carrots, served at midday with okra rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
-art: {vessel: clay, plating: beside, base: rice light_green, sauce: clear rust, toppings: [fish_steak, aubergine, carrot]}
+minutes: 65
+art: {vessel: clay, plating: beside, base: rice cream, sauce: chunky rust red, toppings: [fish_steak, aubergine, carrot]}
 ingredients:
   - 700 g capitaine | en darnes | in steaks
   - 1 lime
-  - 2 tbsp vegetable_oil
+  - 5 tbsp palm_oil
   - 2 onion | pilés | pounded
   - 4 tomato | pilées | pounded
   - 1 aubergine | en gros dés | in large dice
@@ -20,10 +20,10 @@ ingredients:
   - 8 okra
   - salt
 steps:
-  - fr: Frottez le capitaine de sel et de jus de citron vert.
-    en: Rub the Nile perch with salt and the lime juice.
-  - fr: Faites revenir les oignons et les tomates 7 min dans l’huile. Ajoutez l’aubergine, les carottes et le piment entier, couvrez d’eau et cuisez 20 min.
-    en: Fry the onions and tomatoes in the oil for 7 min. Add the aubergine, carrots and whole Scotch bonnet, cover with water and cook for 20 min.
+  - fr: Frottez le capitaine de sel et de jus de citron vert. Séchez-le, dorez-le 3 min par face dans l’huile de palme à feu moyen et réservez-le.
+    en: Rub the Nile perch with salt and the lime juice. Dry it, brown it in the palm oil over medium heat for 3 min a side and set it aside.
+  - fr: Faites revenir les oignons et les tomates 7 min dans la même huile. Ajoutez l’aubergine, les carottes et le piment entier, couvrez d’eau et cuisez 20 min.
+    en: Fry the onions and tomatoes in the same oil for 7 min. Add the aubergine, carrots and whole Scotch bonnet, cover with water and cook for 20 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, les gombos posés dessus.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, with the okra sitting on top.
   - fr: Couchez les darnes sur les légumes et couvrez 10 min à feu doux.

@@ -1,7 +1,7 @@
-title: {fr: Poisson braisé des îles de Loos, en: Loos Islands grilled fish}
+title: {fr: Poisson braisé et plantains, en: Grilled fish with plantains}
 summary:
-  fr: Darnes grillées au gingembre avec des plantains rôtis dans leur peau, le déjeuner du dimanche à Kassa et Roume.
-  en: Ginger-grilled fish steaks with plantains roasted in their skins, Sunday lunch on Kassa and Roume.
+  fr: Darnes grillées au gingembre avec des plantains rôtis dans leur peau, un repas de bord de mer.
+  en: Ginger-grilled fish steaks with plantains roasted in their skins, a seaside meal.
 type: main
 meals: [lunch, dinner]
 servings: 4

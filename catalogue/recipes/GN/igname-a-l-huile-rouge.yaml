@@ -1,11 +1,11 @@
-title: {fr: Igname de Kankan à l’huile rouge, en: Kankan yam with red oil}
+title: {fr: Igname à l’huile rouge, en: Yam with red oil and soumbara}
 summary:
-  fr: Tranches d’igname nouvelle bouillies et sauce au soumbara, mangées matin ou soir à la récolte.
-  en: Boiled slices of new yam with a soumbara dressing, eaten morning or evening at harvest time.
+  fr: Tranches d’igname nouvelle bouillies et sauce au soumbara, mangées à toute heure en Haute-Guinée au moment de la récolte.
+  en: Boiled slices of new yam with a soumbara dressing, eaten at any hour in Upper Guinea at harvest time.
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: onion rust red, toppings: [chilli]}
 ingredients:
   - 1.2 kg yam
@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Tranchez l’igname de l’épaisseur d’un doigt, pelez chaque tranche et faites bouillir 20 min à l’eau salée.
     en: Slice the yam a finger thick, peel each slice and boil in salted water for 20 min.
-  - fr: Pendant ce temps, laissez confire les oignons 10 min dans l’huile de palme à feu doux. Ajoutez le soumbala, les piments et un peu d’eau de cuisson pour 3 min.
-    en: Meanwhile, let the onions stew in the palm oil on low heat for 10 min. Add the locust beans, chillies and a little cooking water for 3 min.
+  - fr: Pendant ce temps, laissez confire les oignons 10 min dans l’huile de palme à feu doux. Ajoutez le soumbala, les piments et un peu d’eau de cuisson, et laissez cuire 3 min.
+    en: Meanwhile, let the onions stew in the palm oil on low heat for 10 min. Add the locust beans, chillies and a little cooking water, and cook for 3 min.
   - fr: Égouttez l’igname quand elle est farineuse et trempez-la dans la sauce, morceau par morceau.
     en: Drain the yam when floury and dip it in the sauce piece by piece.
