@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 125
+minutes: 130
 festive: true
 art: {vessel: enamel, plating: crown, base: rice red, toppings: [meat, pumpkin, aubergine, pepper green]}
 ingredients:

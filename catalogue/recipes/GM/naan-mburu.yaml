@@ -1,11 +1,11 @@
 title: {fr: Naan mburu, en: Naan mburu}
 aliases: [nanburu, nan mburu]
 summary:
-  fr: Grains de riz cuits à la vapeur dans une crème de baobab, que les chrétiens de Banjul partagent le Vendredi saint.
-  en: Steamed rice granules in a baobab cream, which Banjul’s Christians share on Good Friday.
+  fr: Perles de farine de riz cuites à la vapeur, puis baignées de crème de baobab, que les chrétiens de Gambie partagent le Vendredi saint.
+  en: Steamed rice-flour pearls bathed in a baobab cream, which Gambian Christians share on Good Friday.
 type: dessert
 servings: 6
-minutes: 110
+minutes: 120
 festive: true
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [banana, raisin]}
 ingredients:
@@ -17,11 +17,13 @@ ingredients:
   - 2 banana
   - 40 g raisins
 steps:
-  - fr: Humectez la farine de riz d’un peu de l’eau et roulez-la en petits grains. Cuisez-les 25 min à la vapeur, puis séparez-les.
-    en: Dampen the rice flour with a little of the water and roll it into small granules. Steam for 25 min, then separate them.
+  - fr: Humectez peu à peu la farine de riz avec une partie de l’eau, en tournant la main à plat, jusqu’à former des perles grosses comme des grains de poivre.
+    en: Dampen the rice flour little by little with some of the water, circling with a flat hand, until it forms pearls the size of peppercorns.
+  - fr: Cuisez-les 25 min à la vapeur sur un linge, jusqu’à ce qu’elles ne soient plus farineuses. Arrosez-les d’un peu d’eau bouillante, séparez-les et laissez tiédir.
+    en: Steam them on a cloth for 25 min, until no longer floury. Sprinkle with a little boiling water, separate them and leave to cool.
   - fr: Fouettez la poudre de fruit de baobab et le sucre dans le reste de l’eau.
     en: Whisk the baobab fruit powder and sugar into the rest of the water.
-  - fr: Plongez-y les grains et les raisins secs et laissez gonfler 1 h au réfrigérateur.
-    en: Stir in the granules and raisins and leave to swell in the fridge for 1 h.
+  - fr: Plongez-y les perles et les raisins secs et laissez gonfler 1 h au réfrigérateur.
+    en: Stir in the pearls and raisins and leave to swell in the fridge for 1 h.
   - fr: Ajoutez le lait concentré et les bananes en dés juste avant de partager.
     en: Add the evaporated milk and diced bananas just before sharing it out.

@@ -1,13 +1,13 @@
 title: {fr: Nyambeh nyebbeh, en: Nyambeh nyebbeh}
 aliases: [ñambi ñebbe]
 summary:
-  fr: Manioc et niébé sous des oignons frits au poivre, le dîner bon marché des coins de rue de Serekunda.
-  en: Cassava and black-eyed beans under peppery fried onions, the cheap street-corner dinner of Serekunda.
+  fr: Manioc et niébé sous des oignons frits au poivre, un dîner bon marché, ici sans le poisson frit qui l’accompagne souvent.
+  en: Cassava and black-eyed beans under peppery fried onions, a cheap dinner, here without the fried fish that often goes with it.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: enamel, plating: beside, base: tubers, sauce: beans caramel, toppings: [onion, chilli]}
+art: {vessel: clay, plating: beside, base: tubers, sauce: beans caramel, toppings: [onion caramel, chilli]}
 ingredients:
   - 200 g black_eyed_peas
   - 650 g cassava

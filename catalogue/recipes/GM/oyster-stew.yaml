@@ -1,12 +1,11 @@
-title: {fr: Ragoût d’huîtres du Tanbi, en: Gambian oyster stew}
-aliases: [sauci yohus, chew yohos]
+title: {fr: Ragoût d’huîtres gambien, en: Gambian oyster stew}
 summary:
   fr: Les huîtres de mangrove des cueilleuses de Banjul en sauce tomate au gingembre, de mars à juin.
   en: The mangrove oysters of Banjul’s women harvesters in a gingery tomato sauce, from March to June.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 55
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [mussel grey, pepper green]}
 ingredients:
   - 32 oysters | décoquillées, avec leur eau | shucked, with their liquor
@@ -23,7 +22,7 @@ steps:
     en: Fry the onions, green pepper, ginger and chilli in the oil for 6 min.
   - fr: Ajoutez les tomates, le laurier et l’eau filtrée des huîtres, et laissez épaissir 14 min.
     en: Add the tomatoes, bay leaves and strained oyster liquor, and let it thicken for 14 min.
-  - fr: Pendant ce temps, donnez 12 min d’ébullition au riz et égouttez-le bien.
-    en: Meanwhile, give the rice 12 min at the boil and drain it well.
+  - fr: Pendant ce temps, faites cuire le riz 12 min à grande eau et égouttez-le bien.
+    en: Meanwhile, boil the rice in plenty of water for 12 min and drain it well.
   - fr: Cuisez les huîtres 6 min dans la sauce, jusqu’à ce que leurs bords frisent, et servez avec le riz.
     en: Cook the oysters in the sauce for 6 min, until their edges curl, and serve with the rice.

@@ -1,12 +1,12 @@
 title: {fr: Tapalapa au nyebbeh et à l’huile de palme, en: Tapalapa with palm oil nyebbeh}
 summary:
   fr: Pain dense garni de haricots nature et d’une cuillerée de sauce rouge, le petit-déjeuner des gares routières.
-  en: Dense bread filled with plain beans and a spoonful of red gravy, breakfast at the bush-taxi garages.
+  en: Dense bread filled with plain beans and a spoonful of red gravy, breakfast at bush-taxi stations.
 type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 60
-art: {vessel: board, plating: pile, toppings: [sandwich orange, beans cream]}
+art: {vessel: board, plating: pile, toppings: [sandwich, beans cream]}
 ingredients:
   - 150 g black_eyed_peas
   - 2 tbsp palm_oil
