@@ -1,8 +1,8 @@
 title: {fr: Bianda et baguitche, en: Rice with baguitche}
 aliases: [badjiki, baguiche]
 summary:
-  fr: Riz sous une mousse d’oseille et de gombo, avec du djagatu et un filet d’huile de palme, le repas simple des villages.
-  en: Rice under a froth of sorrel and okra, with bitter aubergine and a thread of palm oil, the plain meal of the villages.
+  fr: Riz sous une mousse d’oseille et de gombo, avec des aubergines amères et de l’huile de palme, un repas simple, ici sans poisson.
+  en: Rice under a froth of sorrel and okra, with bitter aubergine and palm oil, a plain meal, here without fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -17,8 +17,8 @@ ingredients:
   - 3 tbsp palm_oil
   - salt
 steps:
-  - fr: Cuisez le riz avec les aubergines 20 min à couvert, dans deux fois son volume d’eau salée.
-    en: Cook the rice with the aubergines for 20 min under a lid, in twice its volume of salted water.
+  - fr: Cuisez le riz avec les aubergines 20 min à couvert et à feu doux, dans deux fois son volume d’eau salée.
+    en: Cook the rice with the aubergines for 20 min under a lid on low heat, in twice its volume of salted water.
   - fr: Pendant ce temps, faites bouillir les gombos équeutés et l’oseille 12 min, puis égouttez-les.
     en: Meanwhile, boil the trimmed okra and the sorrel for 12 min, then drain.
   - fr: Battez-les 4 min avec les piments écrasés et du sel, jusqu’à ce que la masse pâlisse et gonfle.

@@ -1,9 +1,8 @@
 title: {fr: Bolo de mancarra, en: Bolo de mancarra}
 summary:
-  fr: Gâteau aux arachides grillées, vendu à la tranche le matin et préparé pour les anniversaires.
-  en: A roasted peanut cake, sold by the slice in the morning and baked for birthdays.
+  fr: Gâteau moelleux aux arachides grillées, servi au goûter et aux fêtes de famille.
+  en: A soft roasted peanut cake, served in the afternoon and at family parties.
 type: dessert
-meals: [breakfast]
 servings: 10
 minutes: 65
 art: {vessel: plate, plating: pool, base: cake tan, toppings: [peanut]}

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: clay, plating: beside, base: rice, sauce: clear cream, toppings: [fish_steak, onion, lime yellow]}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: clear cream, toppings: [fish_steak, onion caramel, lime yellow]}
 ingredients:
   - 800 g mullet | en tronçons | in thick pieces
   - 3 clove garlic
@@ -22,7 +22,7 @@ steps:
     en: Pound the garlic and chillies with salt, wet with the lemon juice and roll the mullet in it.
   - fr: Rangez les oignons puis le poisson dans une casserole, avec l’huile et de l’eau à mi-hauteur. Couvrez et laissez frémir 18 min.
     en: Layer the onions and then the fish in a pan, with the oil and water to half cover. Put on the lid and simmer for 18 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min sur le feu voisin, dans deux fois son volume d’eau.
-    en: Meanwhile, cook the rice on the next ring for 18 min, in twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans deux fois son volume d’eau.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min, in twice its volume of water.
   - fr: Trempez-le de ce bouillon acide et posez le poisson dessus.
     en: Soak it with the sharp broth and set the fish on top.

@@ -1,8 +1,8 @@
 title: {fr: Caldo de chabéu, en: Caldo de chabéu}
 aliases: [tchebén, kaldu di tcheben]
 summary:
-  fr: Poisson, gombos et djagatu dans la pulpe de noix de palme, le grand plat des Bijagós et des jours de fête.
-  en: Fish, okra and bitter aubergine in palm nut pulp, the great dish of the Bijagós and of feast days.
+  fr: Poisson, gombos et aubergines amères dans la pulpe de noix de palme, le grand plat des jours de fête.
+  en: Fish, okra and bitter aubergine in palm nut pulp, the great dish of feast days.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -26,7 +26,7 @@ steps:
     en: Season the grouper with the lemon juice, garlic and salt and keep it cool.
   - fr: Diluez la pulpe de noix de palme dans l’eau et faites-la bouillir 20 min avec l’oignon et les piments.
     en: Dilute the palm nut pulp with the water and boil it with the onion and chillies for 20 min.
-  - fr: Ajoutez les aubergines et les gombos pour 12 min, puis le poisson et sa marinade pour 12 min à feu doux.
-    en: Add the aubergines and okra for 12 min, then the fish and its marinade for 12 min on low heat.
-  - fr: Pendant ce temps, cuisez le riz sans sel, 18 min dans deux fois son volume d’eau, et servez-le en assiettes creuses sous le caldo.
-    en: Meanwhile, cook the rice unsalted, 18 min in twice its volume of water, and serve it in deep plates under the caldo.
+  - fr: Ajoutez les aubergines et les gombos et laissez cuire 12 min. Déposez le poisson avec sa marinade et pochez-le 12 min à feu doux.
+    en: Add the aubergines and okra and cook for 12 min. Lay in the fish with its marinade and poach on low heat for 12 min.
+  - fr: Pendant ce temps, cuisez le riz sans sel, 18 min à couvert dans deux fois son volume d’eau, et servez-le en assiettes creuses sous le caldo.
+    en: Meanwhile, cook the rice unsalted, 18 min under a lid in twice its volume of water, and serve it in deep plates under the caldo.

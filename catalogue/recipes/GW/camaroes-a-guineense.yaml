@@ -1,8 +1,8 @@
 title: {fr: Crevettes à la bissau-guinéenne, en: Bissau-Guinean prawns}
 aliases: [camarões à guineense]
 summary:
-  fr: Crevettes de Farim sautées avec du concombre et du citron, un plat du soir vite fait.
-  en: Farim prawns sautéed with cucumber and lemon, a quickly made evening dish.
+  fr: Crevettes sautées avec du concombre et du citron, un plat du soir vite fait.
+  en: Prawns sautéed with cucumber and lemon, a quickly made evening dish.
 type: main
 meals: [lunch, dinner]
 servings: 4

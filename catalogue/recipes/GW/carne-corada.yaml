@@ -1,13 +1,13 @@
 title: {fr: Carne corada, en: Carne corada}
 summary:
-  fr: Porc au vinaigre cuit puis doré dans sa propre graisse avec des patates douces, pour Noël et les mariages.
-  en: Vinegared pork cooked and then browned in its own fat with sweet potatoes, for Christmas and weddings.
+  fr: Porc au vinaigre cuit puis doré dans sa propre graisse avec des patates douces, pour les repas de fête.
+  en: Vinegared pork cooked and then browned in its own fat with sweet potatoes, for festive meals.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
-art: {vessel: clay, plating: beside, base: tubers gold, toppings: [meat caramel, onion]}
+art: {vessel: clay, plating: beside, base: tubers gold, toppings: [meat caramel, onion caramel]}
 ingredients:
   - 700 g pork | échine, en gros cubes | shoulder, in large cubes
   - 4 tbsp vinegar

@@ -1,12 +1,12 @@
 title: {fr: Pitche-patche d’huîtres, en: Oyster pitche-patche}
 aliases: [pitche-patche de ostras, pitchpatch]
 summary:
-  fr: Soupe de riz aux huîtres, au citron et au piment, servie à Quinhámel et au petit matin des fêtes.
-  en: A rice and oyster soup with lemon and chilli, served in Quinhámel and in the small hours after parties.
+  fr: Soupe de riz aux huîtres de mangrove, relevée de citron et de piment, une spécialité de la côte.
+  en: A rice soup with mangrove oysters, sharpened with lemon and chilli, a speciality of the coast.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 60
 art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [mussel grey, tomato, lime yellow]}
 ingredients:
   - 32 oysters | décoquillées, avec leur eau | shucked, with their liquor
@@ -23,7 +23,7 @@ steps:
     en: Boil the water for 8 min with the strained oyster liquor, onion, tomatoes and oil.
   - fr: Ajoutez le riz et laissez-le s’ouvrir 18 min à feu moyen.
     en: Add the rice and let it burst over medium heat for 18 min.
-  - fr: Glissez-y les huîtres pour 6 min.
-    en: Slip in the oysters for 6 min.
+  - fr: Glissez-y les huîtres et laissez frémir 6 min, jusqu’à ce qu’elles soient fermes.
+    en: Slip in the oysters and simmer for 6 min, until firm.
   - fr: Écrasez les piments avec du sel et le jus du citron et versez dans la soupe, qui doit rester liquide.
     en: Crush the chillies with salt and the lemon juice and stir into the soup, which should stay runny.

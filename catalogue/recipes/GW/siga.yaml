@@ -27,5 +27,5 @@ steps:
     en: Add the onions and tomatoes, cover and leave in their own juices on low heat for 25 min.
   - fr: Mettez les gombos, les aubergines et de l’eau à hauteur, et cuisez 22 min, jusqu’à ce que la sauce soit épaisse.
     en: Put in the okra, aubergines and water to cover, and cook for 22 min, until the sauce is thick.
-  - fr: Pendant ce temps, faites cuire le riz à couvert 18 min dans le double de son volume d’eau, pour y verser le sigá.
-    en: Meanwhile, cook the rice covered for 18 min in double its volume of water, ready for the sigá.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert et à feu doux dans le double de son volume d’eau. Versez le sigá dessus.
+    en: Meanwhile, cook the rice covered on low heat for 18 min in double its volume of water. Pour the sigá over it.
