@@ -1,13 +1,13 @@
 title: {fr: Bonava, en: Bonava}
 aliases: [banava, bénafa, banafé]
 summary:
-  fr: Mouton et pommes de terre réduits avec des oignons, mangés au pain, surtout les soirs de ramadan.
+  fr: Mouton et pommes de terre mijotés avec des oignons, mangés au pain, surtout les soirs de ramadan.
   en: Mutton and potatoes cooked down with onions and eaten with bread, above all on Ramadan nights.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 95
-art: {vessel: enamel, plating: pool, sauce: onion gold, toppings: [meat, potato, bread_slice]}
+minutes: 105
+art: {vessel: enamel, plating: pool, sauce: onion gold, toppings: [meat, potato]}
 ingredients:
   - 700 g lamb | en morceaux | in pieces
   - 1 tbsp vegetable_oil

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 165
+minutes: 175
 festive: true
 art: {vessel: calabash, plating: crown, base: couscous brown, toppings: [meat, pumpkin, carrot]}
 ingredients:
@@ -24,7 +24,7 @@ steps:
     en: Brown the camel, in pieces, in its own fat with the onions for 10 min. Cover well with water, add the pepper and salt, and simmer for 1 h 40.
   - fr: Pendant ce temps, mélangez la farine complète et la farine d’orge et roulez-les sous la paume, en les aspergeant d’eau, en grains assez gros.
     en: Meanwhile, mix the wholemeal flour and barley flour and roll them under your palm, sprinkling with water, into fairly large grains.
-  - fr: Ajoutez les carottes et le potiron au bouillon. Cuisez les grains 40 min à la vapeur au-dessus, en les égrenant et en les mouillant à mi-temps.
+  - fr: Ajoutez les carottes et le potiron au bouillon. Cuisez les grains 40 min à la vapeur au-dessus, en les égrenant et en les mouillant à mi-cuisson.
     en: Add the carrots and pumpkin to the broth. Steam the grains above it for 40 min, breaking them up and wetting them halfway.
   - fr: Enrichissez-les de ghee, faites-leur boire du bouillon jusqu’à ce qu’ils s’agglomèrent et posez la viande et les légumes au centre.
-    en: Enrich them with the ghee, let them drink broth until they clump and set the meat and vegetables in the centre.
+    en: Enrich them with the ghee, let them absorb broth until they clump and set the meat and vegetables in the centre.

@@ -1,18 +1,18 @@
 title: {fr: Lacciri et haako, en: Lacciri with haako}
 aliases: [hakko, hakou, lathiri hako]
 summary:
-  fr: Couscous de mil sous des feuilles de niébé aux haricots et aux graines de pastèque, le dîner de la vallée du fleuve.
-  en: Millet couscous under cowpea leaves with beans and melon seeds, the dinner of the river valley.
+  fr: Couscous de mil sous des feuilles de niébé aux haricots, le dîner de la vallée du fleuve, ici sans viande ni poisson.
+  en: Millet couscous under cowpea leaves with beans, the dinner of the river valley, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
-art: {vessel: calabash, plating: beside, base: couscous tan, sauce: leafy dark_green, toppings: [beans cream]}
+art: {vessel: enamel, plating: beside, base: couscous tan, sauce: leafy dark_green, toppings: [beans cream]}
 ingredients:
   - 100 g black_eyed_peas
   - 1.3 l water | pour la sauce | for the sauce
   - 400 g cowpea_leaves | ciselées | shredded
-  - 70 g egusi | moulu | ground
+  - 70 g egusi | moulu, à défaut de graines de pastèque | ground, standing in for watermelon seeds
   - 1 onion | pilé | pounded
   - 0.5 tsp black_pepper
   - 280 g millet_couscous

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Dorez le mouton et les oignons 10 min dans la moitié du ghee. Ajoutez les tomates, le poivre, du sel et de l’eau pour bien couvrir, et cuisez 50 min.
     en: Brown the lamb and onions in half the ghee for 10 min. Add the tomatoes, pepper, salt and water to cover well, and cook for 50 min.
-  - fr: Ajoutez les carottes et la pomme de terre pour 28 min, en gardant la sauce abondante.
-    en: Add the carrots and potato for 28 min, keeping the sauce plentiful.
+  - fr: Ajoutez les carottes et la pomme de terre et poursuivez 28 min, en gardant la sauce abondante.
+    en: Add the carrots and potato and cook for 28 min, keeping the sauce plentiful.
   - fr: Pendant ce temps, fouettez la farine complète, la farine de mil, l’eau et du sel. Cuisez des crêpes un peu épaisses dans une poêle frottée de ghee, 2 min par face.
     en: Meanwhile, whisk the wholemeal flour, millet flour, water and salt. Cook thickish pancakes in a pan rubbed with ghee, 2 min a side.
   - fr: Faites-les se chevaucher dans un grand plat, imbibez-les de sauce et versez le ragoût au milieu.

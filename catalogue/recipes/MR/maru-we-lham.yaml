@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
-art: {vessel: enamel, plating: crown, base: rice beige, toppings: [meat, carrot, butter]}
+art: {vessel: enamel, plating: crown, base: rice beige, toppings: [meat, carrot]}
 ingredients:
   - 700 g goat | avec os, en morceaux | on the bone, in pieces
   - 2 onion | hachés | chopped
@@ -21,7 +21,7 @@ steps:
     en: Fry the goat and onions in a third of the ghee for 10 min, without much colour.
   - fr: Salez, poivrez, couvrez d’eau de trois doigts et laissez cuire 1 h à couvert.
     en: Add salt and the pepper, cover with water by three fingers and cook under a lid for 1 h.
-  - fr: Vérifiez qu’il reste deux fois le volume du riz en bouillon. Ajoutez le riz et les carottes et laissez 22 min à feu doux.
-    en: Check that twice the rice’s volume of broth remains. Add the rice and carrots and leave on low heat for 22 min.
+  - fr: Vérifiez qu’il reste deux fois le volume du riz en bouillon. Ajoutez le riz et les carottes et laissez cuire 22 min à couvert, à feu doux.
+    en: Check that twice the rice’s volume of broth remains. Add the rice and carrots and cook, covered, on low heat for 22 min.
   - fr: "Arrosez du reste de ghee : le riz doit pouvoir se rouler en boulettes dans la main."
     en: Pour on the remaining ghee; the rice should roll into balls in the hand.

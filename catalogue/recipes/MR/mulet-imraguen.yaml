@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: enamel, plating: crown, base: rice cream, toppings: [fish_steak, onion]}
+art: {vessel: clay, plating: crown, base: rice cream, toppings: [fish_steak]}
 ingredients:
   - 1.2 kg mullet | gras, vidé, avec la tête | fat, gutted, head on
   - 1.1 l water
@@ -18,7 +18,7 @@ steps:
     en: Cut the mullet into thick pieces. Boil the head in the well-salted water for 15 min, to draw out its fat, and remove it.
   - fr: Pochez les tronçons 10 min dans ce bouillon, puis tenez-les au chaud. Recueillez à la cuillère le gras doré de la surface.
     en: Poach the pieces in this stock for 10 min, then keep them warm. Spoon the golden fat off the surface and save it.
-  - fr: Filtrez et cuisez-y le riz et l’oignon 18 min à couvert.
-    en: Strain, and cook the rice and onion in it for 18 min, covered.
+  - fr: Filtrez le bouillon et gardez-en deux fois le volume du riz. Cuisez-y le riz et l’oignon 18 min à couvert, à feu doux.
+    en: Strain the stock and keep twice the rice’s volume. Cook the rice and onion in it, covered, on low heat for 18 min.
   - fr: Servez le poisson sur le riz, arrosé du gras réservé.
     en: Serve the fish on the rice, sprinkled with the saved fat.

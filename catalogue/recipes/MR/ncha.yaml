@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
-art: {vessel: bowl, plating: pool, sauce: smooth tan, toppings: [date]}
+art: {vessel: bowl, plating: pool, sauce: smooth tan, toppings: []}
 ingredients:
   - 100 g barley_flour
   - 50 g millet_flour

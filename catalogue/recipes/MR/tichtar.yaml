@@ -7,17 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
-art: {vessel: pot, plating: crown, base: rice tan, toppings: [meat dark_brown, onion]}
+art: {vessel: pot, plating: crown, base: rice tan, toppings: [meat dark_brown, onion caramel]}
 ingredients:
-  - 160 g dried_beef
+  - 160 g dried_beef | nature, à défaut de tichtar de chameau | unspiced, standing in for camel tichtar
   - 1 onion | émincé | sliced
   - 2 tbsp ghee
   - 1.1 l water
   - 340 g rice
+  - salt
 steps:
   - fr: Brisez le bœuf séché au pilon en éclats fibreux et rincez-les.
     en: Break the dried beef into fibrous shards with a pestle and rinse them.
   - fr: Faites-les revenir 4 min avec l’oignon dans le ghee, ajoutez l’eau et laissez-les se réhydrater 28 min à petits bouillons.
     en: Fry them with the onion in the ghee for 4 min, add the water and let them plump up at a low bubble for 28 min.
-  - fr: Versez le riz et couvrez 20 min à feu doux. La viande suffit d’ordinaire à assaisonner le plat.
-    en: Add the rice and cover for 20 min on low heat. The meat is usually enough to flavour the dish.
+  - fr: Goûtez le bouillon et salez au besoin. Versez le riz et cuisez-le 20 min à couvert, à feu doux.
+    en: Taste the broth and add salt if needed. Add the rice and cook, covered, on low heat for 20 min.
