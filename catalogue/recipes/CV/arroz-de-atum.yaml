@@ -1,12 +1,12 @@
 title: {fr: Arroz de atum, en: Arroz de atum}
 summary:
-  fr: Riz au thon en boîte des conserveries de São Nicolau, le dîner de placard de toutes les familles.
-  en: Rice with tinned tuna from the São Nicolau cannery, every family’s store-cupboard dinner.
+  fr: Riz à la tomate et au thon en boîte, le dîner vite fait avec ce qu’on a dans le placard.
+  en: Tomato rice with tinned tuna, the quick store-cupboard dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: pot, plating: crown, base: rice orange, toppings: [smoked_fish beige, peas, olive]}
+art: {vessel: pot, plating: crown, base: rice orange, toppings: [meat beige, peas, olive]}
 ingredients:
   - 1 onion | haché | chopped
   - 2 clove garlic | haché | chopped

@@ -1,8 +1,8 @@
 title: {fr: Cachupa pobre, en: Cachupa pobre}
 aliases: [cachupa de legumes]
 summary:
-  fr: La cachupa de semaine, sans viande, où le potiron fondu donne son velouté au maïs et aux haricots.
-  en: Weekday cachupa, without meat, in which melted pumpkin makes the maize and beans velvety.
+  fr: La cachupa de semaine, ici aux seuls légumes, sans le poisson qu’on y met souvent. Le potiron fondu lie le maïs et les haricots.
+  en: Weekday cachupa, here with vegetables only and none of the fish often added. Melted pumpkin binds the maize and beans.
 type: main
 meals: [lunch, dinner]
 servings: 6
@@ -25,8 +25,8 @@ ingredients:
   - 2 carrot | en rondelles | sliced
   - salt
 steps:
-  - fr: Dans une eau renouvelée, donnez au maïs et aux haricots 10 min de forte ébullition, puis 1 h 30 de petit feu.
-    en: In fresh water, give the samp and beans 10 min at a hard boil, then 1 h 30 on a low flame.
+  - fr: Égouttez le maïs et les haricots, couvrez-les largement d’eau fraîche et faites bouillir fort 10 min. Laissez frémir 1 h 30, en les gardant immergés.
+    en: Drain the samp and beans, cover with plenty of fresh water and boil hard for 10 min. Simmer for 1 h 30, keeping them submerged.
   - fr: Pendant ce temps, faites compoter les oignons, l’ail, les tomates et le paprika 12 min dans l’huile d’olive.
     en: Meanwhile, stew the onions, garlic, tomatoes and paprika in the olive oil for 12 min.
   - fr: Ajoutez ce refogado à la marmite avec le potiron, le chou, les carottes et du sel.

@@ -1,17 +1,17 @@
 title: {fr: Cachupa refogada, en: Cachupa refogada}
 aliases: [cachupa guisada, cachupa frita]
 summary:
-  fr: La cachupa de la veille rissolée à l’oignon et coiffée d’un œuf, le petit-déjeuner de tout l’archipel.
-  en: Yesterday’s cachupa fried with onion and topped with an egg, breakfast throughout the islands.
+  fr: La cachupa de la veille rissolée à l’oignon et coiffée d’un œuf, le petit-déjeuner de tout l’archipel, ici sans saucisse.
+  en: Yesterday’s cachupa fried with onion and topped with an egg, breakfast throughout the islands, here without sausage.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 advance:
   hours: 24
-  fr: À défaut de restes, trempez le maïs concassé et les haricots rouges 12 h, faites-les bouillir fort 10 min dans une eau neuve, puis mijoter 2 h. Égouttez et réfrigérez.
+  fr: À défaut de restes, trempez le maïs concassé et les haricots rouges 12 h, faites-les bouillir fort 10 min dans de l’eau fraîche, puis mijoter 2 h. Égouttez et réfrigérez.
   en: If you have no leftovers, soak the samp and kidney beans for 12 h, boil them hard in fresh water for 10 min, then simmer for 2 h. Drain and refrigerate.
-art: {vessel: plate, plating: crown, base: beans gold, toppings: [poached_egg, onion]}
+art: {vessel: plate, plating: crown, base: beans gold, toppings: [poached_egg, onion caramel]}
 ingredients:
   - 200 g samp
   - 100 g kidney_beans
@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Faites dorer les oignons et l’ail 6 min dans les deux tiers de l’huile d’olive.
     en: Brown the onions and garlic in two thirds of the olive oil for 6 min.
-  - fr: Ajoutez le maïs et les haricots cuits, salez et tassez. Laissez croûter 12 min à feu moyen-vif, en retournant de loin en loin.
+  - fr: Ajoutez le maïs et les haricots cuits, salez et tassez. Laissez une croûte se former, 12 min à feu moyen-vif, en retournant de loin en loin.
     en: Add the cooked samp and beans, season and press down. Let a crust form over medium-high heat for 12 min, turning only now and then.
   - fr: Faites frire les œufs 3 min dans le reste d’huile et posez-en un sur chaque assiette.
     en: Fry the eggs in the remaining oil for 3 min and put one on each plate.

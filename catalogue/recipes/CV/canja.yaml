@@ -1,12 +1,12 @@
 title: {fr: Canja de galinha, en: Canja de galinha}
 aliases: [kanja di galinha]
 summary:
-  fr: Soupe épaisse de poule au riz, servie au Nouvel An, aux veillées et à quiconque est souffrant.
+  fr: Soupe épaisse de poulet au riz, servie au Nouvel An, aux veillées et à quiconque est souffrant.
   en: A thick chicken and rice soup, served at New Year, at wakes and to anyone unwell.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 85
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [drumstick beige, carrot, mint]}
 ingredients:
   - 600 g chicken | en morceaux, sans peau | in pieces, skinned

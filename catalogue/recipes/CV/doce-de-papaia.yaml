@@ -6,7 +6,7 @@ summary:
 type: dessert
 servings: 8
 minutes: 115
-art: {vessel: plate, plating: pile, toppings: [cheese, fruit_cubes caramel], finish: syrup}
+art: {vessel: plate, plating: pile, toppings: [fruit_cubes caramel, cheese], finish: syrup}
 ingredients:
   - 1 green_papaya
   - 280 g sugar

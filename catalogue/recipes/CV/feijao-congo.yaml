@@ -1,12 +1,12 @@
 title: {fr: Feijão congo, en: Feijão congo}
 aliases: [fixon kongu]
 summary:
-  fr: Pois d’Angole mijotés au potiron, avec du riz, le déjeuner des hauteurs de Santiago après les pluies.
-  en: Pigeon peas stewed with pumpkin, with rice, lunch in the Santiago highlands after the rains.
+  fr: Pois d’Angole mijotés au potiron et servis à midi avec du riz, ici sans le porc salé des jours fastes.
+  en: Pigeon peas stewed with pumpkin and served with rice at midday, here without the salt pork of richer days.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 100
 advance:
   hours: 8
   fr: Faites gonfler les pois d’Angole dans de l’eau froide.

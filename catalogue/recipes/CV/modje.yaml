@@ -1,12 +1,12 @@
 title: {fr: Modje de São Nicolau, en: Modje de São Nicolau}
 aliases: [molho de São Nicolau, modj, molho de capado]
 summary:
-  fr: Ragoût de chevreau aux bananes vertes et à l’igname, servi aux noces sur l’île de São Nicolau.
+  fr: Ragoût de chèvre aux bananes vertes et à l’igname, servi aux noces sur l’île de São Nicolau.
   en: A goat stew with green bananas and yam, served at weddings on the island of São Nicolau.
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 120
+minutes: 130
 festive: true
 advance:
   hours: 8

@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Mettez la farine de maïs, l’eau froide, le sel et la cannelle sur feu moyen et fouettez jusqu’à ébullition.
     en: Put the maize flour, cold water, salt and cinnamon over medium heat and whisk until it boils.
-  - fr: Laissez faire de grosses bulles 16 min à feu doux, en remuant, puis retirez le bâton.
-    en: Let it plop on low heat for 16 min, stirring, then remove the stick.
+  - fr: Laissez épaissir 16 min à feu doux en remuant, puis retirez le bâton de cannelle.
+    en: Let it thicken on low heat for 16 min, stirring, then remove the cinnamon stick.
   - fr: Versez en assiettes creuses, poudrez de sucre roux et entourez de lait.
     en: Pour into soup plates, sprinkle with the brown sugar and surround with the milk.

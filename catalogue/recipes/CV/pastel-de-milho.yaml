@@ -23,5 +23,5 @@ steps:
     en: Cook the onion, chillies, tomato paste and tuna in a little of the oil for 8 min.
   - fr: Aplatissez des boulettes de pâte sur un film, garnissez-les et repliez-les à l’aide du film en soudant le bord.
     en: Flatten balls of dough on cling film, fill them and use the film to fold them over, sealing the edge.
-  - fr: Faites frire 5 min à 175 °C, jusqu’à un jaune foncé.
-    en: Fry at 175 °C for 5 min, to a deep yellow.
+  - fr: Faites frire 5 min à 175 °C, jusqu’à ce que les chaussons soient croustillants et jaune foncé.
+    en: Fry at 175 °C for 5 min, until the turnovers are crisp and deep yellow.

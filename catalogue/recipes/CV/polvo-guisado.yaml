@@ -24,5 +24,5 @@ steps:
     en: Add the octopus, cover and let it release its juices on low heat for 20 min.
   - fr: Ajoutez les tomates et les piments et mijotez 45 min, avec un peu d’eau au besoin, jusqu’à ce qu’il soit tendre dans une sauce violacée.
     en: Add the tomatoes and chillies and simmer for 45 min, with a little water if needed, until tender in a purplish sauce.
-  - fr: Pendant ce temps, faites un riz blanc, 18 min dans deux fois son volume d’eau. Parsemez le ragoût de persil.
-    en: Meanwhile, make white rice, 18 min in twice its volume of water. Scatter the stew with the parsley.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau. Parsemez le ragoût de persil.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water. Scatter the stew with the parsley.
