@@ -16,14 +16,14 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 900 ml water
   - 2 lime
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Triez les lentilles et cuisez-les 30 min dans l’eau, à demi couvert.
     en: Pick over the lentils and cook them in the water for 30 min, half covered.
   - fr: Pendant ce temps, caramélisez les oignons 15 min dans l’huile, avec l’ail et le cumin à la fin.
     en: Meanwhile, caramelise the onions in the oil for 15 min, with the garlic and cumin at the end.
-  - fr: Réunissez les deux, salez et laissez épaissir 10 min, jusqu’à ce que la cuillère laisse un sillon.
-    en: Combine the two, season and thicken for 10 min, until a spoon leaves a furrow.
+  - fr: Versez les oignons dans les lentilles, salez et laissez épaissir 10 min, jusqu’à ce que la cuillère laisse un sillon.
+    en: Tip the onions into the lentils, season and thicken for 10 min, until a spoon leaves a furrow.
   - fr: Arrosez généreusement de citron vert et mangez avec le pain pita.
     en: Sprinkle generously with lime and eat with the pitta.

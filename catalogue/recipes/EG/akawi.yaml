@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 210
+minutes: 220
 festive: true
 art: {vessel: clay, plating: pool, sauce: onion dark_brown, toppings: [meat, onion gold, chilli green]}
 ingredients:
@@ -17,14 +17,14 @@ ingredients:
   - 1 green_chilli
   - 2 tsp baharat
   - 1 tbsp ghee
-  - 5 pita
+  - 5 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Brunissez la queue de bœuf 10 min dans le ghee, couvrez-la d’eau et laissez-la frémir 2 h.
+  - fr: Faites brunir la queue de bœuf 10 min dans le ghee, couvrez-la d’eau et laissez-la frémir 2 h.
     en: Brown the oxtail in the ghee for 10 min, cover with water and simmer for 2 h.
-  - fr: Prélevez un peu de gras à la surface et faites-y dorer échalotes et ail 8 min.
+  - fr: Prélevez un peu de gras à la surface et faites-y dorer les échalotes et l’ail 8 min.
     en: Skim a little fat from the surface and brown the shallots and garlic in it for 8 min.
-  - fr: Réunissez le tout dans un plat en terre avec tomates, piment, baharat, sel et du bouillon dégraissé à mi-hauteur.
+  - fr: Réunissez le tout dans un plat en terre avec les tomates, le piment, le baharat, du sel et du bouillon dégraissé à mi-hauteur.
     en: Put it all in a clay dish with the tomatoes, chilli, baharat, salt and degreased broth to come halfway up.
   - fr: Enfournez 1 h à 180 °C, jusqu’à ce que la sauce colle aux lèvres. Servez avec le pain pita.
     en: Bake at 180 °C for 1 h, until the sauce is sticky on the lips. Serve with the pitta.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: basket, plating: pile, toppings: [cauliflower gold, tomato], finish: herbs}
 ingredients:
   - 1 cauliflower | en bouquets | in florets
@@ -17,12 +17,12 @@ ingredients:
   - 0.5 bunch fresh_coriander | hachée | chopped
   - 500 ml vegetable_oil for_frying
   - 2 tomato
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Blanchissez le chou-fleur 5 min dans de l’eau salée avec la moitié du cumin.
     en: Blanch the cauliflower for 5 min in salted water with half the cumin.
-  - fr: Battez œufs, farine, ail, coriandre, sel et reste de cumin avec assez d’eau pour une pâte qui enrobe.
+  - fr: Battez les œufs, la farine, l’ail, la coriandre, du sel et le reste de cumin avec assez d’eau pour une pâte qui enrobe.
     en: Beat the eggs, flour, garlic, coriander, salt and remaining cumin with enough water for a coating batter.
   - fr: Trempez-y les bouquets égouttés et dorez-les par poignées 4 min dans l’huile à 175 °C.
     en: Dip in the drained florets and fry by the handful in the oil at 175 °C for 4 min.

@@ -11,7 +11,7 @@ art: {vessel: enamel, plating: beside, base: chapati tan, sauce: smooth dark_bro
 ingredients:
   - 120 g molasses
   - 4 tbsp tahini
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
 steps:
   - fr: Étalez la mélasse dans une assiette creuse.
     en: Spread the molasses in a shallow bowl.

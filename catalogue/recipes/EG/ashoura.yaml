@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Laissez le blé éclater dans l’eau, 1 h 20 à couvert, jusqu’à ce que le liquide soit court et laiteux.
     en: Let the wheat berries burst in the water for 1 h 20, covered, until the liquid is scant and cloudy.
-  - fr: Mélangez lait, sucre et fécule, versez sur le blé et tournez 8 min à feu moyen.
+  - fr: Mélangez le lait, le sucre et la fécule, versez sur le blé et tournez 8 min à feu moyen.
     en: Mix the milk, sugar and cornflour, pour onto the wheat and stir over medium heat for 8 min.
   - fr: Ajoutez l’eau de rose et répartissez dans des bols.
     en: Add the rose water and share between bowls.

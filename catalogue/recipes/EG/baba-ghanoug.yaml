@@ -6,7 +6,7 @@ summary:
 type: starter
 servings: 4
 minutes: 40
-art: {vessel: clay, plating: pool, base: mash beige, toppings: [aubergine], finish: herbs}
+art: {vessel: clay, plating: pool, base: mash beige, toppings: [lime], finish: herbs}
 ingredients:
   - 2 aubergine
   - 3 tbsp tahini
@@ -20,5 +20,5 @@ steps:
     en: Prick the aubergines and let them slump over a flame for 18 min, turning.
   - fr: Retirez la peau et faites égoutter la chair 12 min.
     en: Strip off the skin and drain the flesh for 12 min.
-  - fr: Hachez-la à la fourchette avec tahini, ail, jus de citron vert, cumin et sel, puis ajoutez le persil.
+  - fr: Écrasez-la à la fourchette avec le tahini, l’ail, le jus de citron vert, le cumin et du sel, puis ajoutez le persil.
     en: Mash it with a fork with the tahini, garlic, lime juice, cumin and salt, then add the parsley.

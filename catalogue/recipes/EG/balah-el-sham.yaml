@@ -4,7 +4,7 @@ summary:
   en: Ridged fingers of choux, fried and syrupy, bought by the kilo at the pastry shop.
 type: dessert
 servings: 8
-minutes: 65
+minutes: 80
 art: {vessel: plate, plating: pile, toppings: [roll caramel], finish: syrup}
 ingredients:
   - 150 g wheat_flour
@@ -16,10 +16,10 @@ ingredients:
   - 0.5 lemon
   - 600 ml vegetable_oil for_frying
 steps:
-  - fr: Couvrez tout juste le sucre d’eau, ajoutez le jus du citron, faites bouillir 8 min et oubliez ce sirop au frais.
-    en: Just cover the sugar with water, add the lemon juice, boil for 8 min and put this syrup somewhere cool.
-  - fr: Portez l’eau mesurée et le beurre à ébullition, jetez-y la farine et desséchez 2 min. Laissez tiédir, puis battez-y œufs et vanille.
-    en: Boil the measured water and butter, shoot in the flour and dry out for 2 min. Cool a little, then beat in the eggs and vanilla.
+  - fr: Couvrez tout juste le sucre d’eau, ajoutez le jus du citron, faites bouillir 8 min et laissez refroidir ce sirop.
+    en: Just cover the sugar with water, add the lemon juice, boil for 8 min and leave this syrup to cool.
+  - fr: Portez l’eau mesurée et le beurre à ébullition, jetez-y la farine et desséchez 2 min. Laissez tiédir, puis incorporez les œufs un à un et la vanille.
+    en: Boil the measured water and butter, shoot in the flour and dry out for 2 min. Cool a little, then beat in the eggs one at a time and the vanilla.
   - fr: Avec une douille cannelée, coupez des tronçons de 6 cm dans l’huile à 130 °C. Montez à 175 °C et laissez dorer 9 min, à distance des éclaboussures.
     en: Using a star nozzle, snip 6 cm lengths into the oil at 130 °C. Raise to 175 °C and brown for 9 min, standing clear of spits.
   - fr: Trempez-les 1 min dans le sirop et laissez l’huile redescendre entre les fournées.

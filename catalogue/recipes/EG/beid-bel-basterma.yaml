@@ -13,7 +13,7 @@ ingredients:
   - 7 egg
   - 1 tbsp ghee
   - 1 pinch black_pepper
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
 steps:
   - fr: Faites friser le bœuf séché 1 min dans le ghee à feu moyen.
     en: Let the dried beef curl in the ghee over medium heat for 1 min.

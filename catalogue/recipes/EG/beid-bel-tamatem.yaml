@@ -14,14 +14,14 @@ ingredients:
   - 1 green_pepper | en dés | diced
   - 1 tbsp ghee
   - 1 tsp cumin
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Faites sauter le poivron 3 min dans le ghee.
     en: Toss the pepper in the hot ghee for 3 min.
-  - fr: Ajoutez tomates, cumin et sel et cuisez 7 min à feu vif, jusqu’à ce que la poêle recommence à grésiller.
+  - fr: Ajoutez les tomates, le cumin et du sel et cuisez 7 min à feu vif, jusqu’à ce que la poêle recommence à grésiller.
     en: Add the tomatoes, cumin and salt and cook over high heat for 7 min, until the pan starts sizzling again.
-  - fr: Baissez le feu, versez les œufs à peine battus et poussez-les 3 min en gros plis.
-    en: Lower the heat, pour in the barely beaten eggs and push them into large folds for 3 min.
+  - fr: Baissez le feu, versez les œufs à peine battus et remuez doucement 3 min, jusqu’à ce qu’ils soient pris.
+    en: Lower the heat, pour in the barely beaten eggs and fold gently for 3 min, until set.
   - fr: Répartissez dans les demi-pains pita.
     en: Share between the halved pittas.

@@ -13,7 +13,7 @@ ingredients:
   - 1.5 tbsp ghee
   - 0.5 tsp cumin
   - 1 cucumber | en bâtonnets | in sticks
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Cuisez les œufs 9 min à l’eau bouillante, écalez-les, séchez-les et piquez-les pour qu’ils n’éclatent pas.

@@ -22,14 +22,14 @@ ingredients:
   - 2 tsp cumin
   - 3 tbsp vegetable_oil
   - 800 ml water
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Portez à forte ébullition 10 min les fèves égouttées, l’ail, un tiers des oignons et l’eau, puis cuisez doucement 30 min.
     en: Boil the drained broad beans, garlic, a third of the onions and the water hard for 10 min, then cook gently for 30 min.
   - fr: Pendant ce temps, laissez les autres oignons brunir 18 min dans l’huile.
     en: Meanwhile, let the other onions brown in the oil for 18 min.
-  - fr: Mixez les fèves avec coriandre, aneth, persil, cumin et sel. Remettez 5 min sur le feu, jusqu’à de grosses bulles.
+  - fr: Mixez les fèves avec la coriandre, l’aneth, le persil, le cumin et du sel. Remettez 5 min sur le feu, jusqu’à de grosses bulles.
     en: Blend the beans with the coriander, dill, parsley, cumin and salt. Return to the heat for 5 min, until it plops.
   - fr: Versez dans des assiettes, garnissez d’oignons frits et laissez figer 30 min. Mangez avec le pain pita.
     en: Pour onto plates, top with the fried onions and let it set for 30 min. Eat with the pitta.

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Faites bouillir les aubergines entières 12 min, jusqu’à ce qu’elles cèdent sans s’écraser, et laissez-les refroidir.
     en: Boil the whole aubergines for 12 min, until they give without collapsing, and let them cool.
-  - fr: Broyez ail, piments, poivron, cumin et sel avec la moitié du vinaigre.
+  - fr: Broyez l’ail, les piments, le poivron, le cumin et le sel avec la moitié du vinaigre.
     en: Grind the garlic, chillies, pepper, cumin and salt with half the vinegar.
   - fr: Fendez les aubergines, farcissez-les et arrosez d’huile et du reste de vinaigre.
     en: Slit the aubergines, stuff them and pour on the oil and remaining vinegar.

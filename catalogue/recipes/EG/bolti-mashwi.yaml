@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: enamel, plating: pile, toppings: [fish dark_brown, lime, leaves]}
 ingredients:
   - 1.4 kg tilapia | vidés, non écaillés | gutted, scales on
@@ -14,16 +14,16 @@ ingredients:
   - 1 tbsp cumin
   - 1 green_chilli
   - 4 lime
-  - 60 g wholemeal_flour | riche en son | as branny as possible
+  - 60 g wholemeal_flour | à la place du son de blé | in place of wheat bran
   - 200 ml water | chaude | hot
   - 1 bunch rocket
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Pilez ail, cumin, piment et sel. Garnissez le ventre des tilapias des deux tiers et roulez-les dans la farine complète.
+  - fr: Pilez l’ail, le cumin, le piment et du sel. Garnissez le ventre des tilapias des deux tiers et roulez-les dans la farine complète.
     en: Pound the garlic, cumin, chilli and salt. Fill the tilapia bellies with two thirds of it and roll them in the wholemeal flour.
-  - fr: Posez-les sur une plaque en fonte brûlante, 10 min par face, jusqu’à ce que la croûte soit noire.
-    en: Lay them on a scorching iron griddle for 10 min a side, until the crust is black.
+  - fr: Posez-les sur une plaque en fonte brûlante, 10 min par face, jusqu’à ce que la croûte soit noire et la chair opaque à l’arête.
+    en: Lay them on a scorching iron griddle for 10 min a side, until the crust is black and the flesh opaque at the bone.
   - fr: Délayez le reste d’ail dans l’eau avec le jus des citrons verts. Retournez-y les poissons et couvrez 5 min.
     en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and cover for 5 min.
   - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette et le pain pita.

@@ -19,9 +19,9 @@ ingredients:
 steps:
   - fr: Plongez les œufs 10 min dans l’eau bouillante, puis dans l’eau froide.
     en: Lower the eggs into boiling water for 10 min, then into cold.
-  - fr: Pendant ce temps, blondissez le sésame 3 min à sec et ajoutez coriandre et cumin pour les dernières secondes.
+  - fr: Pendant ce temps, faites blondir le sésame 3 min à sec et ajoutez la coriandre et le cumin pour les dernières secondes.
     en: Meanwhile, toast the sesame in a dry pan for 3 min, adding the coriander and cumin for the last seconds.
   - fr: Pilez avec les arachides et le sel, en vous arrêtant avant que la poudre ne devienne grasse.
     en: Pound with the peanuts and salt, stopping before the powder turns oily.
-  - fr: Trempez-y œufs écalés et petits pains à chaque bouchée.
+  - fr: Trempez-y les œufs écalés et les petits pains à chaque bouchée.
     en: Dip the shelled eggs and bread rolls in it at every bite.

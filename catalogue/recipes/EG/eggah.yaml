@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: pool, base: omelette khaki, toppings: [tomato], finish: herbs}
 ingredients:
   - 6 egg
@@ -17,13 +17,13 @@ ingredients:
   - 2 tbsp wheat_flour
   - 1 tsp cumin
   - 1.5 tbsp ghee
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Rendez l’oignon translucide dans le ghee, 4 min, dans une poêle allant au four.
+  - fr: Dans une poêle allant au four, faites fondre l’oignon 4 min dans le ghee, jusqu’à ce qu’il soit translucide.
     en: Cook the onion in the ghee in an ovenproof pan for 4 min, until translucent.
-  - fr: Battez les œufs avec la farine, le cumin et du sel, puis chargez-les de persil, d’aneth et de tomate.
-    en: Beat the eggs with the flour, cumin and salt, then load them with the parsley, dill and tomato.
+  - fr: Battez les œufs avec la farine, le cumin et du sel, puis incorporez le persil, l’aneth et la tomate.
+    en: Beat the eggs with the flour, cumin and salt, then stir in the parsley, dill and tomato.
   - fr: Versez sur l’oignon, couvrez 7 min à feu doux et finissez 4 min sous le gril.
     en: Pour over the onion, cover for 7 min on low heat and finish under the grill for 4 min.
   - fr: Quand le centre résiste au doigt, découpez et servez dans le pain pita.

@@ -20,5 +20,5 @@ steps:
     en: With wet hands, drop balls of dough on the bran and pat into 15 cm discs. Wait 30 min.
   - fr: Pendant ce temps, chauffez le four au maximum avec une plaque retournée dedans.
     en: Meanwhile, heat the oven to its maximum with an upturned tray inside.
-  - fr: Lancez-y les disques et cuisez 5 min par fournée, jusqu’à ce qu’ils gonflent en ballons.
+  - fr: Faites-y glisser les disques et cuisez 5 min par fournée, jusqu’à ce qu’ils gonflent en ballons.
     en: Slip the discs onto it and bake for 5 min a batch, until they balloon.

@@ -1,8 +1,8 @@
 title: {fr: Eich chamsi, en: Eish shamsi}
 aliases: [pain du soleil, sun bread]
 summary:
-  fr: Le gros pain de Louxor, mis à lever au soleil, que l’on mange le matin avec du fromage blanc.
-  en: Luxor’s thick loaf, set to rise in the sun and eaten in the morning with white cheese.
+  fr: Le gros pain de Haute-Égypte, mis à lever au soleil, que l’on mange le matin avec du fromage blanc.
+  en: Upper Egypt’s thick loaf, set to rise in the sun and eaten in the morning with white cheese.
 type: breakfast
 meals: [breakfast]
 servings: 8

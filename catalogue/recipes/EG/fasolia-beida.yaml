@@ -9,8 +9,8 @@ servings: 4
 minutes: 115
 advance:
   hours: 10
-  fr: Laissez les haricots blancs passer la nuit dans l’eau.
-  en: Let the white beans spend the night in water.
+  fr: Faites tremper les haricots blancs toute la nuit dans de l’eau froide.
+  en: Soak the white beans overnight in cold water.
 art: {vessel: clay, plating: beside, base: rice, sauce: beans orange, toppings: [meat]}
 ingredients:
   - 200 g white_beans
@@ -23,11 +23,11 @@ ingredients:
   - 260 g short_grain_rice
   - salt
 steps:
-  - fr: Changez l’eau des haricots, donnez-leur 10 min de forte ébullition et égouttez.
+  - fr: Changez l’eau des haricots, faites-les bouillir 10 min à gros bouillons et égouttez-les.
     en: Change the water on the beans, give them a hard boil for 10 min and drain.
-  - fr: Faites revenir bœuf, oignon et ail 8 min dans le ghee. Ajoutez haricots, cardamome et de l’eau pour couvrir de deux doigts ; cuisez 1 h.
+  - fr: Faites revenir le bœuf, l’oignon et l’ail 8 min dans le ghee. Ajoutez les haricots, la cardamome et de l’eau pour couvrir de deux doigts ; cuisez 1 h.
     en: Fry the beef, onion and garlic in the ghee for 8 min. Add the beans, cardamom and water to cover by two fingers; cook for 1 h.
   - fr: Une fois les haricots tendres, délayez-y le concentré de tomate, salez et laissez lier 25 min.
     en: Once the beans are tender, stir in the tomato purée, season and let it thicken for 25 min.
-  - fr: Pendant ce temps, étuvez le riz 18 min avec un peu plus que son volume d’eau. Servez côte à côte.
-    en: Meanwhile, steam the rice for 18 min with a little more than its volume of water. Serve side by side.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, avec une fois et demie son volume d’eau. Servez-le à côté des haricots.
+    en: Meanwhile, cook the rice, covered, over low heat for 18 min with one and a half times its volume of water. Serve it beside the beans.

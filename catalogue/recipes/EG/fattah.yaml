@@ -22,7 +22,7 @@ ingredients:
   - 4 tbsp ghee
   - salt
 steps:
-  - fr: Couvrez l’agneau d’eau, écumez à l’ébullition, ajoutez oignon, cardamome, mastic et sel, puis laissez frémir 1 h 30.
+  - fr: Couvrez l’agneau d’eau, écumez à l’ébullition, ajoutez l’oignon, la cardamome, le mastic et du sel, puis laissez frémir 1 h 30.
     en: Cover the lamb with water, skim at the boil, add the onion, cardamom, mastic and salt, then simmer for 1 h 30.
   - fr: Pendant ce temps, nacrez le riz dans un quart du ghee, couvrez-le d’eau de 1 cm et étuvez-le 18 min. Dorez le pain pita 10 min à 190 °C avec un autre quart.
     en: Meanwhile, gloss the rice in a quarter of the ghee, cover with water by 1 cm and steam for 18 min. Toast the pitta at 190 °C for 10 min with another quarter.
@@ -30,5 +30,5 @@ steps:
     en: Brown the drained meat in the remaining ghee for 4 min and lift it out. Colour the garlic in the same pan, then add the vinegar.
   - fr: Versez la moitié de cet ail sur le pain avec assez de bouillon pour l’amollir. Cuisez l’autre 10 min avec les tomates.
     en: Pour half this garlic over the bread with enough broth to soften it. Cook the other half with the tomatoes for 10 min.
-  - fr: Recouvrez le pain de riz, rayez de sauce tomate et posez la viande au sommet.
-    en: Bury the bread in rice, stripe with tomato sauce and put the meat at the top.
+  - fr: Recouvrez le pain de riz, arrosez de sauce tomate et posez la viande au sommet.
+    en: Cover the bread with the rice, spoon on the tomato sauce and put the meat at the top.

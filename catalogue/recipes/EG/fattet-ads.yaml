@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
-art: {vessel: clay, plating: pool, base: mash gold, toppings: [chips tan, onion]}
+art: {vessel: clay, plating: pool, base: mash gold, toppings: [chips tan], finish: spice}
 ingredients:
   - 230 g red_lentils
   - 1 tomato
@@ -18,11 +18,11 @@ ingredients:
   - 1.2 l water
   - salt
 steps:
-  - fr: Laissez lentilles et tomate se défaire 20 min dans l’eau bouillante, puis fouettez avec le cumin et du sel.
+  - fr: Laissez les lentilles et la tomate se défaire 20 min dans l’eau bouillante, puis fouettez avec le cumin et du sel.
     en: Let the lentils and tomato collapse in the boiling water for 20 min, then whisk with the cumin and salt.
   - fr: Pendant ce temps, séchez le pain pita 8 min au four à 200 °C et cassez-le dans un plat creux.
     en: Meanwhile, dry the pitta in the oven at 200 °C for 8 min and snap it into a deep dish.
-  - fr: Inondez-le de lentilles et couvrez 5 min.
-    en: Flood it with the lentils and cover for 5 min.
-  - fr: Dorez l’ail dans le ghee, ajoutez le vinaigre et répandez sur le dessus.
-    en: Brown the garlic in the ghee, add the vinegar and spill it over the top.
+  - fr: Versez les lentilles brûlantes dessus et couvrez 5 min.
+    en: Pour the scalding lentils over it and cover for 5 min.
+  - fr: Dorez l’ail dans le ghee, ajoutez le vinaigre et arrosez-en le plat.
+    en: Brown the garlic in the ghee, add the vinegar and pour it over the top.

@@ -18,7 +18,7 @@ ingredients:
   - 1 sachet dried_yeast
   - 0.5 tsp salt
 steps:
-  - fr: Frottez la farine avec ghee, curcuma, sésame, sucre et sel. Ajoutez levure et lait et pétrissez 10 min.
+  - fr: Frottez la farine avec le ghee, le curcuma, le sésame, le sucre et le sel. Ajoutez la levure et le lait et pétrissez 10 min.
     en: Rub the flour with the ghee, turmeric, sesame, sugar and salt. Add the yeast and milk and knead for 10 min.
   - fr: Alignez des pains longs dans un moule et laissez-les doubler 1 h 30 au chaud.
     en: Line up long loaves in a tin and let them double somewhere warm for 1 h 30.

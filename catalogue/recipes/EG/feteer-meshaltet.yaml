@@ -15,9 +15,9 @@ ingredients:
   - 1 tsp salt
   - 160 g ghee | fondu | melted
   - 120 g molasses
-  - 160 g feta
+  - 160 g feta | à la place du mich, un fromage affiné en saumure | in place of mish, a cheese aged in brine
 steps:
-  - fr: Pétrissez farine, sel et eau 15 min. Partagez en boules de la taille du poing, enduisez-les de ghee et laissez-les 1 h.
+  - fr: Pétrissez la farine, le sel et l’eau 15 min. Partagez en boules de la taille du poing, enduisez-les de ghee et laissez-les 1 h.
     en: Knead the flour, salt and water for 15 min. Divide into fist-sized balls, coat with ghee and leave for 1 h.
   - fr: Étirez la première sur une table graissée jusqu’à la transparence, arrosez de ghee et repliez en carré.
     en: Stretch the first on a greased table until transparent, sprinkle with ghee and fold into a square.

@@ -19,7 +19,7 @@ ingredients:
   - 100 g yoghurt
   - 2 lime
   - 1 tbsp baharat
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - 1 bunch rocket
   - salt
 steps:

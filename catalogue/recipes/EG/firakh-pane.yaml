@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Laissez le poulet 30 min au frais avec l’oignon, le baharat et du sel.
     en: Leave the chicken in the fridge for 30 min with the onion, baharat and salt.
-  - fr: Pendant ce temps, cuisez les macaronis 10 min. Faites revenir ail et concentré de tomate dans un peu d’huile, allongez d’eau des pâtes et enrobez-les de cette sauce.
+  - fr: Pendant ce temps, cuisez les macaronis 10 min. Faites revenir l’ail et le concentré de tomate dans un peu d’huile, allongez d’eau des pâtes et enrobez-les de cette sauce.
     en: Meanwhile, boil the macaroni for 10 min. Fry the garlic and tomato purée in a little of the oil, thin with pasta water and coat the pasta in this sauce.
   - fr: Passez les escalopes dans les œufs battus et pressez-les dans la chapelure.
     en: Dip the cutlets in the beaten eggs and press them into the breadcrumbs.

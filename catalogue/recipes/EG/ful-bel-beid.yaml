@@ -14,7 +14,7 @@ ingredients:
   - 2 tbsp ghee
   - 1 tsp cumin
   - 0.5 tsp black_pepper
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
 steps:
   - fr: Chauffez le ghee jusqu’à ce qu’il embaume et écrasez-y les fèves à demi égouttées avec le cumin, 5 min.
     en: Heat the ghee until fragrant and mash the half-drained fava beans into it with the cumin for 5 min.
@@ -22,5 +22,5 @@ steps:
     en: Make hollows and crack an egg into each.
   - fr: Couvrez 5 min à feu doux, jusqu’à ce que les blancs soient opaques.
     en: Cover for 5 min over low heat, until the whites are opaque.
-  - fr: Relevez de poivre et attaquez avec des morceaux de pain pita.
+  - fr: Relevez de poivre et mangez avec des morceaux de pain pita.
     en: Sprinkle with the pepper and dig in with pieces of pitta.

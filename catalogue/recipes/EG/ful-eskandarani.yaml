@@ -18,9 +18,9 @@ ingredients:
   - 2 tbsp tahini
   - 2 tbsp vegetable_oil
   - 1 lime
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
 steps:
-  - fr: Faites revenir oignon, ail et piments 4 min dans l’huile, puis la moitié des tomates 2 min.
+  - fr: Faites revenir l’oignon, l’ail et les piments 4 min dans l’huile, puis la moitié des tomates 2 min.
     en: Fry the onion, garlic and chillies in the oil for 4 min, then half the tomatoes for 2 min.
   - fr: Versez les fèves avec un peu de leur jus et le cumin. Laissez bouillotter 7 min en les écrasant à moitié.
     en: Tip in the fava beans with a little of their liquid and the cumin. Let them bubble for 7 min, half crushing them.

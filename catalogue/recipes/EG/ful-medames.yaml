@@ -21,12 +21,12 @@ ingredients:
   - 2 tsp cumin
   - 2 lime
   - 4 tbsp vegetable_oil
-  - 6 pita
+  - 6 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Rincez les fèves, mettez-les dans une marmite étroite avec l’eau et faites bouillir vivement 10 min.
     en: Rinse the broad beans, put them in a narrow pot with the water and boil briskly for 10 min.
-  - fr: Ajoutez lentilles, tomate et ail. Fermez et laissez à peine frémir 3 h, en remettant de l’eau bouillante si les fèves affleurent.
+  - fr: Ajoutez les lentilles, la tomate et l’ail. Fermez et laissez à peine frémir 3 h, en remettant de l’eau bouillante si les fèves affleurent.
     en: Add the lentils, tomato and garlic. Close and barely simmer for 3 h, topping up with boiling water if the beans show.
   - fr: Quand la peau est tendre, salez et écrasez-en un tiers dans le jus.
     en: Once the skins are tender, season and crush a third of them into the liquid.

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 advance:
-  hours: 48
+  hours: 72
   fr: Faites tremper les fèves une journée, puis gardez-les au frais sous un linge humide, en les rinçant matin et soir, jusqu’à ce que le germe pointe.
   en: Soak the broad beans for a day, then keep them cool under a damp cloth, rinsing morning and evening, until the shoots show.
 art: {vessel: bowl, plating: pool, sauce: clear khaki, toppings: [beans beige, lime]}
@@ -20,12 +20,12 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1.6 l water
   - 2 lime
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Passez l’ail 1 min dans l’huile chaude, ajoutez l’eau, l’oignon entier et les fèves rincées.
     en: Turn the garlic in the hot oil for 1 min, then add the water, whole onion and rinsed broad beans.
-  - fr: Maintenez 10 min de gros bouillons en écumant, puis 50 min de frémissement, jusqu’à ce que la fève glisse hors de sa peau.
+  - fr: Faites bouillir 10 min à gros bouillons en écumant, puis laissez frémir 50 min, jusqu’à ce que la fève glisse hors de sa peau.
     en: Hold at a rolling boil for 10 min, skimming, then simmer for 50 min, until a bean slips from its skin.
   - fr: Assaisonnez de cumin, de sel et de jus de citron vert.
     en: Season with the cumin, salt and lime juice.

@@ -19,11 +19,11 @@ ingredients:
   - 250 ml milk
   - salt
 steps:
-  - fr: Égrenez le bœuf haché à la poêle 12 min avec oignon, poivron, baharat et sel, jusqu’à ce qu’il soit sec.
+  - fr: Égrenez le bœuf haché à la poêle 12 min avec l’oignon, le poivron, le baharat et du sel, jusqu’à ce qu’il soit sec.
     en: Crumble the minced beef in a pan for 12 min with the onion, pepper, baharat and salt, until dry.
   - fr: Superposez la moitié de la pâte filo dans un plat, en graissant de ghee une feuille sur deux. Étalez la viande et recommencez.
     en: Stack half the filo in a dish, brushing every other sheet with ghee. Spread on the meat and repeat.
   - fr: Coupez en carrés jusqu’au fond et versez l’œuf battu dans le lait.
     en: Cut right through into squares and pour on the egg beaten with the milk.
-  - fr: "Enfournez 35 min à 180 °C : le dessus doit feuilleter et le liquide être bu."
-    en: "Bake at 180 °C for 35 min: the top should flake and the liquid be absorbed."
+  - fr: "Enfournez 35 min à 180 °C : le dessus doit être doré et feuilleté, et le liquide absorbé."
+    en: "Bake at 180 °C for 35 min: the top should be golden and flaky and the liquid absorbed."

@@ -20,7 +20,7 @@ ingredients:
   - 4 cardamom
   - salt
 steps:
-  - fr: Hachez la moitié des oignons et faites-les revenir 6 min dans un tiers du ghee avec le foie. Ajoutez frik rincé, cannelle, poivre, sel et de l’eau à hauteur ; cuisez 10 min.
+  - fr: Hachez la moitié des oignons et faites-les revenir 6 min dans un tiers du ghee avec le foie. Ajoutez le frik rincé, la cannelle, le poivre, du sel et de l’eau à hauteur ; cuisez 10 min.
     en: Chop half the onions and fry with the liver in a third of the ghee for 6 min. Add the rinsed freekeh, cinnamon, pepper, salt and water to cover; cook for 10 min.
   - fr: Farcissez les pigeons sans bourrer et fermez-les avec des piques.
     en: Stuff the pigeons without packing them and close with cocktail sticks.

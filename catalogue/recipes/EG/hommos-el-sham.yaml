@@ -22,9 +22,9 @@ ingredients:
   - 2 l water
   - salt
 steps:
-  - fr: Cuisez les pois chiches égouttés 50 min dans l’eau, d’abord à gros bouillons.
-    en: Cook the drained chickpeas in the water for 50 min, at a hard boil to begin with.
-  - fr: Mixez tomates, oignon et ail, passez ce jus dans la marmite, salez et poursuivez 30 min.
+  - fr: Égouttez les pois chiches, faites-les bouillir 10 min à gros bouillons dans l’eau, puis laissez-les frémir 40 min, jusqu’à ce qu’ils soient presque tendres.
+    en: Drain the chickpeas, boil them hard in the water for 10 min, then simmer for 40 min, until almost tender.
+  - fr: Mixez les tomates, l’oignon et l’ail, passez ce jus dans la marmite, salez et poursuivez 30 min.
     en: Blend the tomatoes, onion and garlic, strain this juice into the pot, season and go on for 30 min.
-  - fr: Servez dans des verres épais avec une cuillère, chacun dosant cumin, piment et citron vert.
+  - fr: Servez dans des verres épais avec une cuillère, chacun dosant le cumin, le piment et le citron vert.
     en: Serve in thick glasses with a spoon, everyone adding cumin, chilli and lime to taste.

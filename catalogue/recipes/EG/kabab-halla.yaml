@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 130
+minutes: 140
 art: {vessel: clay, plating: beside, base: rice, sauce: onion brown, toppings: [meat]}
 ingredients:
   - 650 g beef | en cubes | cubed
@@ -17,11 +17,11 @@ ingredients:
   - 300 g short_grain_rice
   - salt
 steps:
-  - fr: Faites croûter le bœuf 10 min dans le ghee très chaud.
-    en: Sear the beef in the very hot ghee for 10 min, until crusted.
-  - fr: Ajoutez oignons, cardamome, laurier et poivre, et remuez 15 min en grattant les sucs.
+  - fr: Saisissez le bœuf 10 min dans le ghee très chaud, jusqu’à ce qu’il soit bien coloré.
+    en: Sear the beef in the very hot ghee for 10 min, until well browned.
+  - fr: Ajoutez les oignons, la cardamome, le laurier et le poivre, et remuez 15 min en grattant les sucs.
     en: Add the onions, cardamom, bay leaves and pepper, and stir for 15 min, scraping up the residue.
   - fr: Salez, mouillez d’eau à mi-hauteur et laissez confire 1 h 35 à couvert, jusqu’à ce que les oignons aient disparu.
     en: Season, add water to come halfway up and stew, covered, for 1 h 35, until the onions have dissolved.
-  - fr: Pendant ce temps, rincez le riz et faites-le gonfler 18 min dans de l’eau salée juste à couvert, pour recevoir la sauce.
-    en: Meanwhile, rinse the rice and steam it for 18 min in just enough salted water to cover, ready for the gravy.
+  - fr: Pendant ce temps, rincez le riz et faites-le gonfler 18 min à couvert dans une fois et demie son volume d’eau salée. Nappez-le de viande et de sauce.
+    en: Meanwhile, rinse the rice and steam it, covered, for 18 min in one and a half times its volume of salted water. Spoon the meat and gravy over it.

@@ -1,7 +1,7 @@
 title: {fr: Kahk, en: Kahk}
 aliases: [kahk el eid]
 summary:
-  fr: Sablés au ghee fourrés de dattes et enneigés de sucre, préparés en famille pour la fin du ramadan.
+  fr: Sablés au ghee fourrés de dattes et couverts de sucre glace, préparés en famille pour la fin du ramadan.
   en: Date-filled ghee biscuits under a snow of sugar, made by the whole family for the end of Ramadan.
 type: dessert
 servings: 12
@@ -22,7 +22,7 @@ steps:
     en: Pour the very hot ghee onto the flour, sesame and cinnamon. Stir, cool to lukewarm, then rub for 5 min.
   - fr: Ajoutez la levure délayée dans le lait et laissez reposer 45 min.
     en: Add the yeast dissolved in the milk and rest for 45 min.
-  - fr: Cachez une bille de pâte de dattes dans des boules de 4 cm, aplatissez un peu et pincez un motif sur le dessus.
+  - fr: Enfermez une bille de pâte de dattes dans des boules de 4 cm, aplatissez un peu et pincez un motif sur le dessus.
     en: Hide a marble of date paste in 4 cm balls, flatten a little and crimp a pattern on top.
   - fr: Cuisez 20 min à 180 °C. Attendez qu’ils soient froids pour les couvrir de sucre glace.
     en: Bake for 20 min at 180 °C. Wait until they are cold to cover them in the icing sugar.

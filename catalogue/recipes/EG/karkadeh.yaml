@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Passez la macération à travers un linge, sans presser les fleurs.
     en: Pass the infusion through a cloth, without squeezing the flowers.
-  - fr: Remuez-y le sucre 2 min, jusqu’à ce qu’il ne crisse plus.
-    en: Stir in the sugar for 2 min, until it no longer grates.
+  - fr: Ajoutez le sucre et remuez 2 min, jusqu’à ce qu’il soit dissous.
+    en: Stir in the sugar for 2 min, until dissolved.
   - fr: Versez sur les glaçons dans de grands verres.
     en: Pour over the ice in tall glasses.

@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Ébouillantez le pied de bœuf 10 min et jetez cette première eau.
     en: Boil the cow foot for 10 min and throw away this first water.
-  - fr: Remettez-le dans l’eau propre avec oignons, cardamome et mastic pour 3 h 45 à petit feu, jusqu’à ce que les os se détachent. Salez et désossez.
-    en: Return it to the clean water with the onions, cardamom and mastic for 3 h 45 on low heat, until the bones fall out. Season and bone it.
-  - fr: Faites mousser l’ail 2 min dans le ghee, ajoutez le vinaigre et versez dans le bouillon filtré.
-    en: Foam the garlic in the ghee for 2 min, add the vinegar and pour into the strained broth.
+  - fr: Remettez-le dans l’eau propre avec les oignons, la cardamome et le mastic, et cuisez 3 h 45 à petit feu, jusqu’à ce que les os se détachent. Salez et désossez.
+    en: Return it to the clean water with the onions, cardamom and mastic and cook for 3 h 45 on low heat, until the bones fall out. Season and bone it.
+  - fr: Faites blondir l’ail 2 min dans le ghee, ajoutez le vinaigre et versez dans le bouillon filtré.
+    en: Fry the garlic in the ghee for 2 min, add the vinegar and pour into the strained broth.
   - fr: Cassez le pain pita dans des bols, couvrez de viande et noyez de bouillon.
     en: Break the pitta into bowls, cover with the meat and drown in broth.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: beside, base: baguette, sauce: minced dark_brown, toppings: [chilli green, lime]}
 ingredients:
   - 500 g beef_liver | en fines lamelles | in thin slivers
@@ -24,7 +24,7 @@ steps:
     en: Toss the liver with the vinegar, cumin and half the garlic, and wait 10 min.
   - fr: Chauffez l’huile à feu très vif, jetez-y le reste d’ail, puis le foie, et remuez 4 min.
     en: Heat the oil over very high heat, throw in the remaining garlic, then the liver, and stir for 4 min.
-  - fr: Ajoutez piments et poivron pour 2 min. Salez seulement quand le foie n’est plus rosé.
-    en: Add the chillies and pepper for 2 min. Season only once the liver is no longer pink.
+  - fr: Ajoutez les piments et le poivron et faites sauter 2 min. Salez seulement quand le foie n’est plus rosé.
+    en: Add the chillies and pepper and toss for 2 min. Season only once the liver is no longer pink.
   - fr: Remplissez les petits pains, jus compris, et arrosez de citron vert.
     en: Fill the bread rolls, juices and all, and sprinkle with lime.

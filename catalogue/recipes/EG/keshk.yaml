@@ -16,14 +16,14 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 3 cardamom
   - 750 ml water
-  - 3 pita
+  - 3 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Lissez le yaourt avec la farine et laissez reposer 30 min.
+  - fr: Fouettez le yaourt avec la farine et laissez reposer 30 min.
     en: Beat the yoghurt smooth with the flour and let it stand for 30 min.
-  - fr: Pendant ce temps, pochez le poulet 20 min dans l’eau salée avec la cardamome, jusqu’à ce qu’il soit cuit à cœur, et faites frire les oignons dans l’huile jusqu’au brun.
+  - fr: Pendant ce temps, pochez le poulet 20 min dans l’eau salée avec la cardamome, jusqu’à ce qu’il soit cuit à cœur, et faites frire les oignons dans l’huile jusqu’à ce qu’ils brunissent.
     en: Meanwhile, poach the chicken in the salted water with the cardamom for 20 min, until cooked through, and fry the onions brown in the oil.
-  - fr: Fouettez le yaourt dans le bouillon filtré et tournez 10 min à feu doux, jusqu’à une consistance de bouillie.
+  - fr: Fouettez le yaourt dans le bouillon filtré et tournez 10 min à feu doux, jusqu’à ce que le fouet laisse une trace.
     en: Whisk the yoghurt into the strained broth and stir over low heat for 10 min, until thick enough to hold a trail.
   - fr: Incorporez le poulet effiloché et la moitié des oignons, semez les autres dessus et servez avec le pain pita.
     en: Fold in the shredded chicken and half the onions, strew the rest on top and serve with the pitta.

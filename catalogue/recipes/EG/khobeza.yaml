@@ -1,8 +1,8 @@
 title: {fr: Khobbeiza, en: Khobeza}
 aliases: [khobiza égyptienne]
 summary:
-  fr: Mauve et blettes moulinées en soupe épaisse avec du frik, le repas d’hiver des paysans du Delta.
-  en: Mallow and chard milled into a thick soup with freekeh, the winter meal of Delta farmers.
+  fr: Mauve et blettes moulinées en soupe épaisse avec du frik, un repas d’hiver des campagnes, ici sans bouillon de viande.
+  en: Mallow and chard milled into a thick soup with freekeh, a country meal in winter, here without meat broth.
 type: soup
 meals: [lunch, dinner]
 servings: 4
@@ -16,10 +16,10 @@ ingredients:
   - 6 clove garlic | pilées | crushed
   - 3 tbsp ghee
   - 1 l water
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Faites bouillir mauve, blettes et coriandre 10 min dans l’eau, puis mixez brièvement.
+  - fr: Faites bouillir la mauve, les blettes et la coriandre 10 min dans l’eau, puis mixez brièvement.
     en: Boil the mallow, chard and coriander in the water for 10 min, then blend briefly.
   - fr: Ajoutez le frik lavé et du sel et laissez cuire 25 min à petit feu, en décollant le fond.
     en: Add the washed freekeh and salt and cook on a low flame for 25 min, loosening the bottom.

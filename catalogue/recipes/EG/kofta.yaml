@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pile, sauce: creamy beige, toppings: [skewer brown, leaves, lime]}
 ingredients:
   - 350 g minced_beef
@@ -16,13 +16,13 @@ ingredients:
   - 3 tbsp tahini
   - 1 lime
   - 1 bunch parsley
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Râpez l’oignon et essorez-le dans un linge. Pétrissez-le 5 min avec le bœuf, l’agneau, le baharat et du sel, jusqu’à ce que la viande colle.
     en: Grate the onion and wring it in a cloth. Knead for 5 min with the beef, lamb, baharat and salt, until the meat turns tacky.
-  - fr: Allongez la farce sur des broches plates et grillez 10 min à feu vif en tournant, jusqu’à cuisson à cœur.
-    en: Draw the mixture along flat skewers and grill over high heat for 10 min, turning, until cooked through.
+  - fr: Moulez la farce en boudins sur des broches plates et grillez 10 min à feu vif en tournant, jusqu’à cuisson à cœur.
+    en: Mould the mixture along flat skewers and grill over high heat for 10 min, turning, until cooked through.
   - fr: Pendant ce temps, détendez le tahini avec le jus du citron vert, du sel et de l’eau.
     en: Meanwhile, loosen the tahini with the lime juice, salt and water.
   - fr: Débrochez sur un lit de persil et couvrez des pains pita pour qu’ils prennent le jus.

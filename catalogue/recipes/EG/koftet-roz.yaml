@@ -18,14 +18,14 @@ ingredients:
   - 1 tin tinned_tomatoes | mixées | blended
   - 400 ml water
   - 400 ml vegetable_oil for_frying
-  - 3 pita
+  - 3 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Broyez au robot l’oignon, l’aneth et la coriandre, puis le bœuf haché, la farine de riz et du sel, en une pâte verte.
     en: Process the onion, dill and coriander, then the minced beef, rice flour and salt, into a green paste.
   - fr: Roulez des doigts de 6 cm et faites-les frire 5 min dans l’huile chaude, jusqu’à une croûte sombre.
     en: Roll 6 cm fingers and fry in the hot oil for 5 min, until darkly crusted.
-  - fr: Dans une casserole, faites revenir l’ail avec une goutte d’huile, ajoutez tomates, eau et sel et laissez bouillir 10 min.
+  - fr: Dans une casserole, faites revenir l’ail avec une goutte d’huile, ajoutez les tomates, l’eau et du sel et laissez bouillir 10 min.
     en: In a saucepan, fry the garlic in a drop of the oil, add the tomatoes, water and salt and boil for 10 min.
   - fr: Laissez-y gonfler les koftas 20 min à feu doux. Servez avec le pain pita.
     en: Let the kofta swell in it over low heat for 20 min. Serve with the pitta.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
-art: {vessel: bowl, plating: pool, sauce: leafy green, toppings: [roots white, meat]}
+art: {vessel: bowl, plating: pool, sauce: leafy green, toppings: [potato white, meat]}
 ingredients:
   - 900 g taro
   - 400 g beef | en cubes | cubed
@@ -26,7 +26,7 @@ steps:
     en: Meanwhile, peel the taro in gloves, cube it and wash in warm water with the lemon juice to remove the slime.
   - fr: Cuisez-le 30 min dans le bouillon, jusqu’à ce qu’il soit tendre de part en part.
     en: Cook it in the broth for 30 min, until tender right through.
-  - fr: Pendant ce temps, faites frire blettes, coriandre et ail 8 min dans le ghee, jusqu’à ce qu’ils foncent, et mixez-les avec un peu de bouillon.
+  - fr: Pendant ce temps, faites frire les blettes, la coriandre et l’ail 8 min dans le ghee, jusqu’à ce qu’ils foncent, et mixez-les avec un peu de bouillon.
     en: Meanwhile, fry the chard, coriander and garlic in the ghee for 8 min, until dark, and blend with a little broth.
   - fr: Versez cette purée dans la marmite et laissez bouillir 3 min.
     en: Pour this purée into the pot and boil for 3 min.

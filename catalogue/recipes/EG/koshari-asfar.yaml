@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 40
 art: {vessel: clay, plating: crown, base: rice yellow, toppings: [egg, onion brown]}
 ingredients:
   - 260 g short_grain_rice
@@ -19,9 +19,9 @@ ingredients:
   - 4 egg
   - salt
 steps:
-  - fr: Blondissez l’oignon 6 min dans les deux tiers du ghee, avec le cumin et le curcuma.
+  - fr: Faites blondir l’oignon 6 min dans les deux tiers du ghee, avec le cumin et le curcuma.
     en: Lightly brown the onion in two thirds of the ghee for 6 min, with the cumin and turmeric.
-  - fr: Lavez ensemble riz et lentilles, ajoutez-les avec l’eau et du sel, et cuisez 20 min à l’étouffée sur feu doux.
+  - fr: Lavez ensemble le riz et les lentilles, ajoutez-les avec l’eau et du sel, et cuisez 20 min à l’étouffée sur feu doux.
     en: Wash the rice and lentils together, add with the water and salt, and cook tightly covered on low heat for 20 min.
   - fr: Pendant ce temps, faites durcir les œufs 9 min, écalez-les et colorez-les dans le reste du ghee.
     en: Meanwhile, hard-boil the eggs for 9 min, shell them and colour them in the remaining ghee.

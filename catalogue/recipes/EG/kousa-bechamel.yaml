@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-art: {vessel: enamel, plating: pool, base: bake cream, toppings: [courgette]}
+art: {vessel: enamel, plating: pool, base: bake gold, toppings: [courgette]}
 ingredients:
   - 5 courgette | en rondelles | sliced
   - 300 g minced_beef
@@ -16,14 +16,14 @@ ingredients:
   - 50 g wheat_flour
   - 600 ml milk
   - 1 pinch nutmeg
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Faites sauter les courgettes 8 min dans un quart du beurre et laissez-les s’égoutter.
     en: Sauté the courgettes in a quarter of the butter for 8 min and leave to drain.
-  - fr: À leur place, cuisez 10 min le bœuf haché, l’oignon, le concentré de tomate et du sel.
-    en: In their place, cook the minced beef, onion, tomato purée and salt for 10 min.
-  - fr: Faites un roux avec le reste du beurre et la farine, ajoutez lait, muscade et sel, et fouettez 6 min.
+  - fr: Dans la même poêle, cuisez 10 min le bœuf haché, l’oignon, le concentré de tomate et du sel.
+    en: In the same pan, cook the minced beef, onion, tomato purée and salt for 10 min.
+  - fr: Faites un roux avec le reste du beurre et la farine, ajoutez le lait, la muscade et du sel, et fouettez 6 min.
     en: Make a roux with the remaining butter and the flour, add the milk, nutmeg and salt, and whisk for 6 min.
-  - fr: Montez courgettes, viande, courgettes et sauce dans un plat, et laissez brunir 30 min à 200 °C. Servez avec le pain pita.
+  - fr: Dans un plat, étalez la viande entre deux couches de courgettes, nappez de sauce et laissez brunir 30 min à 200 °C. Servez avec le pain pita.
     en: Layer courgettes, meat, courgettes and sauce in a dish, and brown at 200 °C for 30 min. Serve with the pitta.

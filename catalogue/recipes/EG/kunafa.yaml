@@ -7,7 +7,7 @@ type: dessert
 servings: 10
 minutes: 85
 festive: true
-art: {vessel: enamel, plating: pool, base: noodles orange, toppings: [peanut green], finish: syrup}
+art: {vessel: enamel, plating: pool, base: cake orange, toppings: [almond light_green], finish: syrup}
 ingredients:
   - 400 g kataifi
   - 150 g ghee | fondu | melted
@@ -19,7 +19,7 @@ ingredients:
   - 0.5 lime
   - 30 g pistachios | hachées | chopped
 steps:
-  - fr: Laissez bouillir sucre, eau et jus de citron vert 8 min, puis mettez ce sirop à refroidir.
+  - fr: Laissez bouillir le sucre, l’eau et le jus de citron vert 8 min, puis mettez ce sirop à refroidir.
     en: Boil the sugar, water and lime juice for 8 min, then put this syrup aside to cool.
   - fr: Épaississez le lait et la crème avec la fécule, 5 min à feu moyen, au fouet.
     en: Thicken the milk and cream with the cornflour, whisking over medium heat for 5 min.

@@ -16,14 +16,14 @@ ingredients:
   - 4 clove garlic | pilées | crushed
   - 1 tsp ground_coriander
   - 2.5 tbsp vegetable_oil
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Faites bouillir le niébé à grande eau, 10 min à feu vif puis 25 min à feu moyen.
     en: Boil the black-eyed beans in plenty of water, for 10 min on high heat and then 25 min on medium.
   - fr: Pendant ce temps, dorez l’oignon dans les deux tiers de l’huile et faites-y réduire les tomates 10 min.
     en: Meanwhile, brown the onion in two thirds of the oil and reduce the tomatoes with it for 10 min.
-  - fr: Ajoutez les haricots, le piment, du sel et assez d’eau de cuisson pour les couvrir. Mijotez 25 min.
+  - fr: Ajoutez les haricots, le piment, du sel et assez d’eau de cuisson pour les couvrir. Laissez mijoter 25 min.
     en: Add the beans, chilli, salt and enough cooking water to cover. Simmer for 25 min.
   - fr: Faites frire l’ail et la coriandre dans le reste d’huile, versez sur le plat et servez avec le pain pita.
     en: Fry the garlic and coriander in the remaining oil, pour over the dish and serve with the pitta.

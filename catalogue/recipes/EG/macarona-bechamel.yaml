@@ -25,7 +25,7 @@ steps:
     en: Brown the minced beef with the onion for 10 min, then for 5 min with the tomato purée, baharat, salt and a splash of water.
   - fr: Pendant ce temps, cuisez les macaronis 8 min, en les gardant fermes.
     en: Meanwhile, boil the macaroni for 8 min, keeping it firm.
-  - fr: Faites mousser beurre et farine, versez le lait en fouettant et laissez épaissir 8 min. Salez et mêlez-en un tiers aux pâtes.
+  - fr: Faites mousser le beurre et la farine, versez le lait en fouettant et laissez épaissir 8 min. Salez et mêlez-en un tiers aux pâtes.
     en: Foam the butter and flour, whisk in the milk and thicken for 8 min. Season and stir a third into the pasta.
   - fr: Dans un plat profond, glissez la viande entre deux couches de pâtes. Couvrez du reste de sauce battu avec l’œuf.
     en: In a deep dish, sandwich the meat between two layers of pasta. Cover with the remaining sauce beaten with the egg.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 160
 art: {vessel: enamel, plating: pile, toppings: [roll khaki, lime]}
 ingredients:
   - 1.8 kg cabbage
@@ -21,7 +21,7 @@ ingredients:
   - 5 tbsp ghee
   - salt
 steps:
-  - fr: Faites fondre les oignons 6 min dans le ghee, puis cuisez 12 min avec les tomates et le concentré. Hors du feu, ajoutez riz cru, aneth, persil, coriandre et sel.
+  - fr: Faites fondre les oignons 6 min dans le ghee, puis cuisez 12 min avec les tomates et le concentré. Hors du feu, ajoutez le riz cru, l’aneth, le persil, la coriandre et du sel.
     en: Soften the onions in the ghee for 6 min, then cook for 12 min with the tomatoes and tomato purée. Off the heat, add the raw rice, dill, parsley, coriander and salt.
   - fr: Assouplissez les feuilles de chou 3 min dans de l’eau bouillante au cumin. Ôtez les côtes et taillez des morceaux grands comme la paume.
     en: Soften the cabbage leaves for 3 min in boiling water with the cumin. Cut out the ribs and trim into palm-sized pieces.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 110
 art: {vessel: pot, plating: pool, sauce: clear rust, toppings: [stuffed_vegetable green, stuffed_vegetable purple, courgette]}
 ingredients:
   - 500 g courgette | petites | small
@@ -21,9 +21,9 @@ ingredients:
   - 500 ml water
   - salt
 steps:
-  - fr: Évidez courgettes et aubergines au vide-pomme en laissant une paroi mince. Décalottez et épépinez les poivrons.
+  - fr: Évidez les courgettes et les aubergines au vide-pomme en laissant une paroi mince. Décalottez et épépinez les poivrons.
     en: Core the courgettes and aubergines, leaving thin walls. Cut the caps off the peppers and deseed them.
-  - fr: Faites revenir l’oignon 5 min dans l’huile, puis 8 min avec les trois quarts des tomates. Mêlez au riz cru avec aneth, baharat et sel.
+  - fr: Faites revenir l’oignon 5 min dans l’huile, puis 8 min avec les trois quarts des tomates. Mêlez au riz cru avec l’aneth, le baharat et du sel.
     en: Fry the onion in the oil for 5 min, then for 8 min with three quarters of the tomatoes. Mix into the raw rice with the dill, baharat and salt.
   - fr: Remplissez les légumes aux trois quarts et dressez-les, ouverture en haut, dans une marmite.
     en: Fill the vegetables three quarters full and stand them, open end up, in a pot.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 120
+minutes: 140
 festive: true
 art: {vessel: plate, plating: pile, sauce: creamy white, toppings: [roll dark_green, lime yellow]}
 ingredients:
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Ébouillantez les feuilles de vigne 2 min et coupez leur queue.
     en: Scald the vine leaves for 2 min and snip off the stalks.
-  - fr: Râpez la moitié des oignons dans le riz lavé, avec tomates, persil, menthe, huile et sel. Tranchez les autres au fond d’une casserole.
+  - fr: Râpez la moitié des oignons dans le riz lavé, avec les tomates, le persil, la menthe, l’huile et du sel. Tranchez les autres au fond d’une casserole.
     en: Grate half the onions into the washed rice, with the tomatoes, parsley, mint, oil and salt. Slice the others into the bottom of a pan.
   - fr: Garnissez chaque feuille côté nervures, repliez les bords et roulez. Rangez en cercles et lestez d’une assiette.
     en: Fill each leaf on its veined side, fold in the edges and roll. Arrange in circles and weigh down with a plate.

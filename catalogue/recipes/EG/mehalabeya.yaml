@@ -8,7 +8,7 @@ servings: 6
 minutes: 160
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [coconut, raisin]}
 ingredients:
-  - 220 g dried_apricots
+  - 220 g dried_apricots | à la place de la pâte d’abricot qamar al-din | in place of qamar al-din apricot leather
   - 950 ml water
   - 60 g sugar
   - 40 g cornflour

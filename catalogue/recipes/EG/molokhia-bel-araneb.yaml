@@ -1,7 +1,7 @@
 title: {fr: Molokhia au lapin, en: Molokhia with rabbit}
 aliases: [molokheya bel araneb]
 summary:
-  fr: La molokhia des grands jours à la campagne, au bouillon de lapin, cueillie avec des cornets de pain.
+  fr: La molokhia des grands jours à la campagne, au bouillon de lapin, que l’on mange avec des cornets de pain.
   en: Country molokhia for great occasions, made on rabbit broth and scooped up with cones of bread.
 type: main
 meals: [lunch, dinner]
@@ -20,13 +20,13 @@ ingredients:
   - 2 tsp ground_coriander
   - 3 tbsp ghee
   - 1.2 l water
-  - 6 pita
+  - 6 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Frottez le lapin de vinaigre et essuyez-le. Cuisez-le 1 h 10 dans l’eau frémissante avec oignon, mastic, laurier et sel.
+  - fr: Frottez le lapin de vinaigre et essuyez-le. Cuisez-le 1 h 10 dans l’eau frémissante avec l’oignon, le mastic, le laurier et du sel.
     en: Rub the rabbit with the vinegar and wipe it. Simmer for 1 h 10 in the water with the onion, mastic, bay leaves and salt.
-  - fr: Pendant ce temps, hachez la corète bien sèche au berceau, presque en pâte, et pilez l’ail avec la coriandre.
-    en: Meanwhile, mince the well-dried jute leaves with a rocking knife, almost to a paste, and pound the garlic with the coriander.
+  - fr: Pendant ce temps, lavez et épongez la corète, hachez-la au berceau, presque en pâte, et pilez l’ail avec la coriandre.
+    en: Meanwhile, wash the jute leaves, pat them dry and mince with a rocking knife, almost to a paste, and pound the garlic with the coriander.
   - fr: Faites frire les morceaux égouttés 8 min dans le ghee, réservez-les, puis faites-y roussir l’ail.
     en: Fry the drained pieces in the ghee for 8 min, set aside, then brown the garlic in the same fat.
   - fr: Déglacez avec le bouillon filtré, battez-y la corète et retirez du feu après 5 min de frémissement.

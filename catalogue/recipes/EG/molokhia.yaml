@@ -28,5 +28,5 @@ steps:
     en: Whisk the jute leaves into two thirds of the broth and heat for 6 min, uncovered and never boiling hard, or they will sink.
   - fr: Faites dorer l’ail et la coriandre 2 min dans la moitié du ghee et versez-les, grésillants, dans la soupe.
     en: Fry the garlic and coriander in half the ghee for 2 min until golden and tip them, hissing, into the soup.
-  - fr: Rissolez le poulet 6 min dans le reste du ghee et servez-le près du riz nappé de molokhia.
+  - fr: Faites rissoler le poulet 6 min dans le reste du ghee et servez-le près du riz nappé de molokhia.
     en: Brown the chicken in the remaining ghee for 6 min and serve next to the rice, covered in molokhia.

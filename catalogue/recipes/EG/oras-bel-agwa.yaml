@@ -19,7 +19,7 @@ ingredients:
   - 1 tbsp sesame_seeds
   - 0.5 tsp salt
 steps:
-  - fr: Mélangez farine, sucre, sel, graines de fenouil et ghee fondu, puis pétrissez avec la levure et presque tout le lait. Laissez pousser 1 h.
+  - fr: Mélangez la farine, le sucre, le sel, les graines de fenouil et le ghee fondu, puis pétrissez avec la levure et presque tout le lait. Laissez pousser 1 h.
     en: Mix the flour, sugar, salt, fennel seeds and melted ghee, then knead with the yeast and nearly all the milk. Let it rise for 1 h.
   - fr: Refermez des boules de pâte sur un morceau de pâte de dattes et aplatissez-les à 1,5 cm.
     en: Close balls of dough round a piece of date paste and flatten to 1.5 cm.

@@ -13,13 +13,13 @@ ingredients:
   - 1 tsp dried_yeast
   - 1 tsp baking_powder
   - 420 ml water | tiède | warm
-  - 120 g walnuts | hachés | chopped
+  - 120 g walnuts | hachées | chopped
   - 40 g raisins
   - 250 g sugar
   - 0.5 lime
   - 500 ml vegetable_oil for_frying
 steps:
-  - fr: Mixez farine, semoule, levure boulangère, levure chimique et eau, puis laissez buller 30 min.
+  - fr: Mixez la farine, la semoule, la levure boulangère, la levure chimique et l’eau, puis laissez buller 30 min.
     en: Blend the flour, semolina, yeast, baking powder and water, then leave to bubble for 30 min.
   - fr: Pendant ce temps, mouillez le sucre d’eau à hauteur, ajoutez le jus du citron vert et faites bouillir 8 min.
     en: Meanwhile, just cover the sugar with water, add the lime juice and boil for 8 min.

@@ -24,7 +24,7 @@ steps:
     en: Brown the sugar in a third of the ghee for 3 min. Stand back and pour in the water, then the rice, cinnamon and salt.
   - fr: Couvrez et laissez 22 min sur le plus petit feu.
     en: Cover and leave on the smallest flame for 22 min.
-  - fr: Pendant ce temps, dorez amandes et raisins secs dans le reste du ghee et retirez-les. Sautez-y oignon et foies 9 min, jusqu’à ce qu’ils ne soient plus rosés.
+  - fr: Pendant ce temps, dorez les amandes et les raisins secs dans le reste du ghee et retirez-les. Faites-y sauter l’oignon et les foies 9 min, jusqu’à ce qu’ils ne soient plus rosés.
     en: Meanwhile, toast the almonds and raisins in the remaining ghee and lift them out. Fry the onion and livers in it for 9 min, until no longer pink.
   - fr: Démoulez le riz en dôme et coiffez-le de ces garnitures.
     en: Turn out the rice as a dome and cap it with these toppings.

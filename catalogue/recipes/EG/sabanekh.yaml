@@ -1,12 +1,12 @@
 title: {fr: Sabanekh, en: Sabanekh}
 aliases: [épinards à l’égyptienne]
 summary:
-  fr: Épinards à l’aneth, à la tomate et aux pois chiches, un déjeuner d’hiver servi avec du riz.
-  en: Spinach with dill, tomato and chickpeas, a winter lunch served with rice.
+  fr: Épinards à l’aneth, à la tomate et aux pois chiches, servis avec du riz, la version sans viande de ce ragoût d’hiver.
+  en: Spinach with dill, tomato and chickpeas, served with rice, the meatless version of this winter stew.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green red, toppings: [chickpeas, lime]}
 ingredients:
   - 750 g spinach | hachés | chopped
@@ -20,11 +20,11 @@ ingredients:
   - 450 ml water
   - salt
 steps:
-  - fr: "Lancez le riz avec l’eau salée : dès l’ébullition, couvrez et baissez le feu pour 20 min."
+  - fr: "Mettez le riz sur le feu avec l’eau salée : dès l’ébullition, couvrez et laissez cuire 20 min à feu doux."
     en: "Start the rice in the salted water: as soon as it boils, cover and lower the heat for 20 min."
-  - fr: Pendant ce temps, faites dorer oignon et ail 4 min dans le ghee et ajoutez les tomates pour 5 min.
-    en: Meanwhile, brown the onion and garlic in the ghee for 4 min and add the tomatoes for 5 min.
-  - fr: Faites-y tomber les épinards et l’aneth, ajoutez les pois chiches, salez et cuisez 8 min sans couvrir.
-    en: Wilt in the spinach and dill, add the chickpeas, season and cook for 8 min uncovered.
-  - fr: Servez encore juteux, contre le riz.
-    en: Serve while still juicy, against the rice.
+  - fr: Pendant ce temps, faites dorer l’oignon et l’ail 4 min dans le ghee, ajoutez les tomates et laissez réduire 5 min.
+    en: Meanwhile, brown the onion and garlic in the ghee for 4 min, then add the tomatoes and reduce for 5 min.
+  - fr: Faites-y tomber les épinards et l’aneth, ajoutez les pois chiches égouttés, salez et cuisez 8 min sans couvrir.
+    en: Wilt in the spinach and dill, add the drained chickpeas, season and cook for 8 min uncovered.
+  - fr: Servez encore juteux, à côté du riz.
+    en: Serve while still juicy, beside the rice.

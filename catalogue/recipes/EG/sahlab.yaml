@@ -9,14 +9,14 @@ minutes: 12
 art: {vessel: cup, plating: pool, sauce: creamy white, toppings: [peanut, coconut], finish: spice}
 ingredients:
   - 800 ml milk
-  - 3 tbsp cornflour
+  - 3 tbsp cornflour | à la place de la poudre de salep | in place of salep powder
   - 3 tbsp sugar
   - 2 tbsp desiccated_coconut
   - 2 tbsp roasted_peanuts | concassées | crushed
   - 0.5 tsp cinnamon
 steps:
-  - fr: Dispersez la fécule et le sucre dans le lait froid.
-    en: Disperse the cornflour and sugar in the cold milk.
+  - fr: Délayez la fécule et le sucre dans le lait froid.
+    en: Stir the cornflour and sugar into the cold milk.
   - fr: "Amenez à ébullition en fouettant et laissez frémir 3 min : il doit rester buvable."
     en: "Whisk up to the boil and simmer for 3 min: it should remain drinkable."
   - fr: Remplissez les tasses et couvrez de noix de coco, d’arachides et de cannelle.

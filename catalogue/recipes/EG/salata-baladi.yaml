@@ -5,7 +5,7 @@ summary:
 type: side
 servings: 4
 minutes: 20
-art: {vessel: bowl, plating: pool, base: salad, toppings: [tomato, cucumber, onion], finish: herbs}
+art: {vessel: bowl, plating: pool, base: salad red, toppings: [cucumber, tomato, onion], finish: herbs}
 ingredients:
   - 4 tomato
   - 1 cucumber
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Hachez l’oignon rouge et frottez-le avec le cumin, le vinaigre et du sel.
     en: Chop the red onion and rub it with the cumin, vinegar and salt.
-  - fr: Ajoutez tomates et concombre en petits cubes, puis la roquette ciselée.
+  - fr: Ajoutez les tomates et le concombre en petits cubes, puis la roquette ciselée.
     en: Add the tomatoes and cucumber in small cubes, then the shredded rocket.
   - fr: Arrosez d’huile et de citron vert et laissez le jus se former 10 min.
     en: Dress with the oil and lime and let the juices gather for 10 min.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: plate, plating: pool, base: salad, toppings: [smoked_fish, onion, tomato, lime]}
+art: {vessel: plate, plating: pool, base: salad tan, toppings: [smoked_fish, onion, tomato, lime]}
 ingredients:
   - 350 g smoked_fish | hareng | herring
   - 1 bunch spring_onion
@@ -15,13 +15,13 @@ ingredients:
   - 2 tomato
   - 3 tbsp tahini
   - 3 lime
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
 steps:
   - fr: Passez le poisson fumé 4 min par face sous le gril, jusqu’à ce que la peau se soulève et qu’il soit brûlant.
     en: Grill the smoked fish for 4 min a side, until the skin lifts and it is piping hot.
-  - fr: Effeuillez la chair en traquant les arêtes.
-    en: Flake the flesh, hunting out the bones.
-  - fr: Émincez oignons verts, poivron et tomates et mêlez-les au poisson avec le tahini battu dans le jus des citrons verts.
+  - fr: Effeuillez la chair en retirant toutes les arêtes.
+    en: Flake the flesh, picking out all the bones.
+  - fr: Émincez les oignons verts, le poivron et les tomates et mêlez-les au poisson avec le tahini battu dans le jus des citrons verts.
     en: Chop the spring onions, pepper and tomatoes and toss with the fish and the tahini beaten into the lime juice.
   - fr: Servez avec le pain pita, sans ajouter de sel.
     en: Serve with the pitta, adding no salt.

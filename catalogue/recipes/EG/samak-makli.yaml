@@ -16,10 +16,10 @@ ingredients:
   - 80 g wheat_flour
   - 3 tbsp tahini
   - 400 ml vegetable_oil for_frying
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Mélangez ail, cumin, sel et jus des citrons verts. Battez-en un quart avec le tahini et un peu d’eau.
+  - fr: Mélangez l’ail, le cumin, du sel et le jus des citrons verts. Battez-en un quart avec le tahini et un peu d’eau.
     en: Mix the garlic, cumin, salt and lime juice. Beat a quarter of it with the tahini and a little water.
   - fr: Faites mariner le poisson 12 min dans le reste.
     en: Marinate the fish in the rest for 12 min.

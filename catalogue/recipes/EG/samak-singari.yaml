@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: enamel, plating: pile, toppings: [fish rust, tomato, pepper green, lime]}
 ingredients:
   - 1.2 kg mullet | ouverts par le dos, vidés | split from the back and gutted
@@ -18,12 +18,12 @@ ingredients:
   - 2 tsp cumin
   - 3 lime
   - 2 tbsp olive_oil
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Étalez les mulets sur une plaque, peau dessous, et assaisonnez-les de sel, de cumin et du jus des citrons verts.
     en: Spread the mullet skin down on a tray and season with salt, the cumin and lime juice.
-  - fr: Hachez menu tomates, oignon, poivron, ail et céleri, liez avec l’huile et couvrez-en la chair.
+  - fr: Hachez menu les tomates, l’oignon, le poivron, l’ail et le céleri, liez avec l’huile et couvrez-en la chair.
     en: Finely chop the tomatoes, onion, pepper, garlic and celery, bind with the oil and cover the flesh with it.
   - fr: Rôtissez 20 min à 230 °C, puis 3 min sous le gril, jusqu’à ce que la chair soit opaque et les bords grillés.
     en: Roast at 230 °C for 20 min, then grill for 3 min, until the flesh is opaque and the edges charred.

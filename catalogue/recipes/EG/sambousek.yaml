@@ -1,7 +1,7 @@
 title: {fr: Samboussek au fromage, en: Cheese sambousek}
 aliases: [sambousak bel gebna]
 summary:
-  fr: Triangles frits au fromage blanc et à la menthe, les premiers à disparaître à l’iftar.
+  fr: Triangles frits au fromage salé et à la menthe, les premiers à disparaître à l’iftar.
   en: Fried triangles of white cheese and mint, the first thing to vanish at iftar.
 type: starter
 servings: 6

@@ -1,12 +1,12 @@
 title: {fr: Sandwich batates, en: Batates sandwich}
 aliases: [sandwich de frites égyptien]
 summary:
-  fr: Frites au cumin, tomate et tahini dans une poche de pain, le voisin du foul sur le chemin du travail.
+  fr: Frites au cumin, tomate et tahini dans une poche de pain, achetée avec le foul sur le chemin du travail.
   en: Cumin chips, tomato and tahini in a bread pocket, bought alongside ful on the way to work.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: basket, plating: beside, base: fries, toppings: [turnover tan, tomato, leaves]}
 ingredients:
   - 700 g potato | en bâtonnets | in sticks
@@ -16,7 +16,7 @@ ingredients:
   - 1 tbsp vinegar
   - 2 tomato | en dés | diced
   - 0.5 bunch rocket
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Rincez et essuyez les pommes de terre, puis faites-les frire 12 min dans l’huile à 175 °C.
@@ -25,5 +25,5 @@ steps:
     en: Shake them straight away with the cumin and salt.
   - fr: Allongez le tahini de vinaigre et d’eau jusqu’à ce qu’il coule.
     en: Thin the tahini with the vinegar and water until it pours.
-  - fr: Tassez frites, tomates et roquette dans les pains pita et arrosez de sauce.
+  - fr: Tassez les frites, les tomates et la roquette dans les pains pita et arrosez de sauce.
     en: Pack the chips, tomatoes and rocket into the pittas and drizzle with the sauce.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 100
 art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [potato, drumstick, pepper green, onion]}
 ingredients:
   - 1.1 kg potato | en rondelles épaisses | thickly sliced
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Mixez les tomates avec l’ail, le baharat et du sel.
     en: Blend the tomatoes with the garlic, baharat and salt.
-  - fr: Alternez pommes de terre, oignons et poivron dans un plat, posez le poulet et versez le jus, complété d’eau jusqu’au niveau des légumes.
+  - fr: Alternez les pommes de terre, les oignons et le poivron dans un plat, posez le poulet et versez le jus, complété d’eau jusqu’au niveau des légumes.
     en: Alternate the potatoes, onions and pepper in a dish, add the chicken and pour on the juice, topped up with water to the level of the vegetables.
   - fr: Parsemez de ghee, couvrez et laissez 50 min au four à 200 °C.
     en: Dot with the ghee, cover and leave in the oven at 200 °C for 50 min.

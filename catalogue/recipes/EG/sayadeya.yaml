@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Enduisez le poisson d’ail, de cumin, de sel et du jus des citrons verts.
     en: Coat the fish with the garlic, cumin, salt and lime juice.
-  - fr: Dorez les oignons 12 min dans l’huile. Passez-en la moitié dans un plat à four avec les tomates et poussez l’autre 8 min, jusqu’au brun foncé.
-    en: Fry the onions in the oil for 12 min. Move half to a baking dish with the tomatoes and take the rest 8 min further, to dark brown.
+  - fr: Dorez les oignons 12 min dans l’huile. Passez-en la moitié dans un plat à four avec les tomates et laissez l’autre cuire encore 8 min, jusqu’à ce qu’elle soit brun foncé.
+    en: Fry the onions in the oil for 12 min. Move half to a baking dish with the tomatoes and cook the rest for 8 min more, until dark brown.
   - fr: Versez l’eau sur les oignons bruns, faites bouillir, salez, ajoutez le riz et couvrez 25 min à feu minimal.
     en: Pour the water onto the dark onions, boil, season, add the rice and cover for 25 min on the lowest heat.
   - fr: Pendant ce temps, enfouissez le poisson dans le plat et cuisez-le 22 min à 200 °C, jusqu’à ce qu’il s’effeuille. Servez-le sur le riz.

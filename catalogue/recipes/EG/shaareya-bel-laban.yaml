@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
-art: {vessel: bowl, plating: pool, base: noodles tan, sauce: creamy white, toppings: []}
+art: {vessel: clay, plating: pool, base: noodles beige, toppings: []}
 ingredients:
   - 180 g vermicelli
   - 1 tbsp ghee
@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Remuez les vermicelles 3 min dans le ghee, jusqu’à ce qu’ils soient fauves.
     en: Stir the vermicelli in the ghee for 3 min, until tawny.
-  - fr: Ajoutez l’eau avec précaution et laissez-la disparaître en 4 min.
-    en: Add the water carefully and let it vanish over 4 min.
-  - fr: Versez lait et sucre, faites frémir 4 min et servez encore bien liquide.
+  - fr: Ajoutez l’eau avec précaution et laissez-les l’absorber 4 min.
+    en: Add the water carefully and cook for 4 min, until absorbed.
+  - fr: Versez le lait et le sucre, faites frémir 4 min et servez encore bien liquide.
     en: Pour in the milk and sugar, simmer for 4 min and serve while still runny.

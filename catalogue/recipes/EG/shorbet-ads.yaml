@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, sauce: smooth gold, toppings: [chips tan, lime], finish: spice}
 ingredients:
   - 280 g red_lentils
@@ -17,7 +17,7 @@ ingredients:
   - 2 tsp cumin
   - 2 tbsp ghee
   - 1.4 l water | bouillante | boiling
-  - 3 pita
+  - 3 pita | ou pain baladi | or baladi bread
   - 1 lime
   - salt
 steps:

@@ -20,9 +20,9 @@ ingredients:
   - 1.3 l water
   - salt
 steps:
-  - fr: Décortiquez les crevettes et faites bouillir têtes et carapaces 15 min dans l’eau. Filtrez.
+  - fr: Décortiquez les crevettes et faites bouillir les têtes et les carapaces 15 min dans l’eau. Filtrez.
     en: Shell the prawns and boil the heads and shells in the water for 15 min. Strain.
-  - fr: Étuvez oignon, carotte et céleri 5 min au beurre, poudrez de farine et mouillez du fumet en remuant.
+  - fr: Étuvez l’oignon, la carotte et le céleri 5 min au beurre, poudrez de farine et mouillez du fumet en remuant.
     en: Sweat the onion, carrot and celery in the butter for 5 min, dust with the flour and stir in the stock.
   - fr: Salez, ajoutez les calamars et laissez frémir 20 min.
     en: Season, add the squid and simmer for 20 min.

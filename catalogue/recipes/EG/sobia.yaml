@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Cuisez la farine de riz, le sucre et l’eau 6 min en fouettant.
     en: Whisk the rice flour, sugar and water over the heat for 6 min.
-  - fr: Ajoutez lait, lait de coco et vanille, et placez 1 h 10 au réfrigérateur.
+  - fr: Ajoutez le lait, le lait de coco et la vanille, et placez 1 h 10 au réfrigérateur.
     en: Add the milk, coconut milk and vanilla, and refrigerate for 1 h 10.
   - fr: Mixez jusqu’à ce que la boisson mousse et servez aussitôt.
     en: Blend until foaming and serve at once.

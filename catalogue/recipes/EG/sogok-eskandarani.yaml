@@ -6,10 +6,10 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [sausage brown, chilli green, onion]}
 ingredients:
-  - 450 g merguez | ou sogoq de bœuf | or beef sogok
+  - 450 g merguez | à la place du sogoq de bœuf | in place of beef sogok
   - 1 onion | émincé | sliced
   - 2 green_chilli | en biseaux | sliced on the slant
   - 3 clove garlic | hachées | chopped
@@ -18,10 +18,10 @@ ingredients:
   - 5 bread_roll
 steps:
   - fr: Dorez les merguez 6 min à sec, puis coupez-les en bouchées dans la poêle.
-    en: Brown the merguez in a dry pan for 6 min, then cut into bites where they lie.
-  - fr: Ajoutez oignon, piments et ail et faites sauter 4 min.
+    en: Brown the merguez in a dry pan for 6 min, then cut into bite-sized pieces in the pan.
+  - fr: Ajoutez l’oignon, les piments et l’ail et faites sauter 4 min.
     en: Add the onion, chillies and garlic and toss for 4 min.
-  - fr: Mettez tomates et baharat et laissez compoter 8 min, jusqu’à ce que le gras se sépare.
+  - fr: Mettez les tomates et le baharat et laissez compoter 8 min, jusqu’à ce que le gras se sépare.
     en: Put in the tomatoes and baharat and cook down for 8 min, until the fat separates.
   - fr: Garnissez-en les petits pains fendus.
     en: Spoon into the split bread rolls.

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 advance:
   hours: 12
   fr: Couvrez les fèves d’eau froide et laissez-les tremper, sans les cuire.
@@ -22,17 +22,17 @@ ingredients:
   - 0.5 tsp bicarbonate
   - 2 tbsp sesame_seeds
   - 500 ml vegetable_oil for_frying
-  - 4 pita
+  - 4 pita | ou pain baladi | or baladi bread
   - 2 tomato | en tranches | sliced
   - salt
 steps:
-  - fr: Mixez les fèves bien égouttées avec poireau, coriandre, persil, ail, cumin et sel, jusqu’à une pâte fine.
+  - fr: Mixez les fèves bien égouttées avec le poireau, la coriandre, le persil, l’ail, le cumin et du sel, jusqu’à une pâte fine.
     en: Process the well-drained broad beans with the leek, coriander, parsley, garlic, cumin and salt to a fine paste.
   - fr: Ajoutez le bicarbonate et battez 3 min pour la rendre mousseuse.
     en: Add the bicarbonate and beat for 3 min until fluffy.
-  - fr: Formez des palets de 1 cm d’épaisseur avec les doigts mouillés et tamponnez-les de sésame.
+  - fr: Formez des palets de 1 cm d’épaisseur avec les doigts mouillés et parsemez-les de sésame.
     en: Shape patties 1 cm thick with wet fingers and dab them with the sesame.
-  - fr: Faites-les frire 6 min dans l’huile à 170 °C en les retournant, jusqu’à un brun franc.
-    en: Fry in the oil at 170 °C for 6 min, turning, until properly brown.
+  - fr: Faites-les frire 6 min dans l’huile à 170 °C en les retournant, jusqu’à ce qu’ils soient bien bruns et cuits à cœur.
+    en: Fry in the oil at 170 °C for 6 min, turning, until well browned and cooked through.
   - fr: Fourrez-en les pains pita avec la tomate.
     en: Stuff them into the pittas with the tomato.

@@ -19,7 +19,7 @@ ingredients:
   - 1 l water
   - salt
 steps:
-  - fr: Faites roussir bœuf et oignons 12 min dans le ghee. Ajoutez concentré de tomate, cannelle, poivre, sel et eau, et couvrez 1 h.
+  - fr: Faites roussir le bœuf et les oignons 12 min dans le ghee. Ajoutez le concentré de tomate, la cannelle, le poivre, du sel et l’eau, et couvrez 1 h.
     en: Brown the beef and onions in the ghee for 12 min. Add the tomato purée, cinnamon, pepper, salt and water, and cover for 1 h.
   - fr: Pendant ce temps, lavez le frik à plusieurs eaux en retirant la balle qui flotte.
     en: Meanwhile, wash the freekeh in several waters, removing any chaff that floats.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: clay, plating: pool, sauce: chunky rust, toppings: [prawn, pepper green, lime]}
 ingredients:
   - 800 g prawns | à décortiquer | to be shelled
@@ -17,14 +17,14 @@ ingredients:
   - 1 tsp cumin
   - 0.5 bunch dill
   - 3 tbsp vegetable_oil
-  - 5 pita
+  - 5 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Mettez un plat en terre dans le four et chauffez-le à 230 °C.
     en: Put a clay dish in the oven and heat it to 230 °C.
-  - fr: Faites fondre oignons, poivron, céleri et ail 8 min dans l’huile, puis 8 min encore avec tomates, cumin et sel.
+  - fr: Faites fondre les oignons, le poivron, le céleri et l’ail 8 min dans l’huile, puis 8 min encore avec les tomates, le cumin et du sel.
     en: Soften the onions, pepper, celery and garlic in the oil for 8 min, then for 8 min more with the tomatoes, cumin and salt.
-  - fr: Mêlez-y les crevettes décortiquées et l’aneth, versez dans le plat chaud et enfournez 10 min, jusqu’à ce qu’elles se recourbent.
-    en: Stir in the shelled prawns and dill, tip into the hot dish and bake for 10 min, until they curl.
+  - fr: Mêlez-y les crevettes décortiquées et l’aneth, versez dans le plat chaud et enfournez 10 min, jusqu’à ce qu’elles soient roses et opaques.
+    en: Stir in the shelled prawns and dill, tip into the hot dish and bake for 10 min, until pink and opaque.
   - fr: Apportez le plat encore bouillant avec le pain pita.
     en: Bring the dish still boiling, with the pitta.

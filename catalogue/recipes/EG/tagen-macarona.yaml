@@ -19,9 +19,9 @@ ingredients:
   - 1 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Rissolez bœuf haché et oignon 8 min dans l’huile, et répartissez-les au fond de petits plats à four.
+  - fr: Faites rissoler le bœuf haché et l’oignon 8 min dans l’huile, et répartissez-les au fond de petits plats à four.
     en: Brown the minced beef and onion in the oil for 8 min, and share between small ovenproof pots.
-  - fr: Dans la même poêle, faites bouillir 10 min ail, vinaigre, tomates, cumin, piment et sel.
+  - fr: Dans la même poêle, faites bouillir 10 min l’ail, le vinaigre, les tomates, le cumin, le piment et du sel.
     en: In the same pan, boil the garlic, vinegar, tomatoes, cumin, chilli and salt for 10 min.
   - fr: Pendant ce temps, précuisez les macaronis 6 min. Mêlez-les à la sauce et tassez sur la viande.
     en: Meanwhile, parboil the macaroni for 6 min. Stir into the sauce and pack onto the meat.

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Rangez les tomates en quartiers, chair vers le haut, et salez-les.
     en: Arrange the tomatoes in wedges, flesh upwards, and salt them.
-  - fr: Hachez ensemble ail, piment et aneth, puis ajoutez cumin, vinaigre et huile.
+  - fr: Hachez ensemble l’ail, le piment et l’aneth, puis ajoutez le cumin, le vinaigre et l’huile.
     en: Chop the garlic, chilli and dill together, then add the cumin, vinegar and oil.
   - fr: Déposez ce hachis sur chaque quartier et laissez pénétrer 20 min au frais.
     en: Spoon this relish on each wedge and let it sink in for 20 min in the fridge.

@@ -18,12 +18,12 @@ ingredients:
   - 1 tin tinned_tomatoes
   - 2 tsp baharat
   - 2 tbsp ghee
-  - 2 pita
+  - 2 pita | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Colorez le bœuf et les oignons 10 min dans le ghee, couvrez d’eau et laissez mijoter 40 min.
     en: Colour the beef and onions in the ghee for 10 min, cover with water and simmer for 40 min.
-  - fr: Rassemblez pommes de terre, carottes, courgettes et petits pois dans un plat creux avec les tomates écrasées, le baharat et du sel.
+  - fr: Rassemblez les pommes de terre, les carottes, les courgettes et les petits pois dans un plat creux avec les tomates écrasées, le baharat et du sel.
     en: Gather the potatoes, carrots, courgettes and peas in a deep dish with the crushed tomatoes, baharat and salt.
   - fr: Mêlez-y la viande et son jus, couvrez et enfournez 45 min à 190 °C.
     en: Stir in the meat and its juices, cover and bake at 190 °C for 45 min.

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 lime
   - 600 ml vegetable_oil for_frying
 steps:
-  - fr: Fouettez farine, fécule, levure et eau en une pâte gluante et laissez-la tripler 1 h.
+  - fr: Fouettez la farine, la fécule, la levure et l’eau en une pâte gluante et laissez-la tripler 1 h.
     en: Whisk the flour, cornflour, yeast and water to a sticky batter and let it treble for 1 h.
   - fr: Pendant ce temps, faites fondre le sucre à peine couvert d’eau avec le jus du citron vert, 7 min à ébullition.
     en: Meanwhile, dissolve the sugar, barely covered in water, with the lime juice, boiling for 7 min.
