@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: loaf, sauce: smooth orange gold, toppings: [onion brown]}
 ingredients:
   - 250 g red_lentils
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Cuisez les lentilles 18 min dans l’eau en retirant la mousse.
     en: Cook the lentils in the water for 18 min, lifting off the foam.
-  - fr: Pendant ce temps, roussissez les oignons 12 min dans l’huile de sésame, puis faites-y frire concentré de tomate, ail et coriandre.
+  - fr: Pendant ce temps, faites roussir les oignons 12 min dans l’huile de sésame, puis faites-y frire le concentré de tomate, l’ail et la coriandre.
     en: Meanwhile, brown the onions in the sesame oil for 12 min, then fry the tomato purée, garlic and coriander with them.
   - fr: Versez les lentilles dans la poêle, salez et battez 5 min à petit feu.
     en: Pour the lentils into the pan, season and beat on a low flame for 5 min.

@@ -1,7 +1,7 @@
 title: {fr: Agaché, en: Agashe}
 aliases: [agashi]
 summary:
-  fr: Fines lames de bœuf panées d’arachide épicée et grillées, la brochette du soir venue de l’ouest du Soudan.
+  fr: Fines tranches de bœuf panées d’arachide épicée et grillées, la brochette du soir venue de l’ouest du Soudan.
   en: Thin sheets of beef crusted in spiced peanut and grilled, the evening skewer from western Sudan.
 type: main
 meals: [lunch, dinner]
@@ -10,7 +10,7 @@ minutes: 50
 art: {vessel: board, plating: pile, toppings: [skewer rust, onion, lime]}
 ingredients:
   - 550 g beef_steak
-  - 90 g peanut_flour
+  - 90 g peanut_flour | d’arachides grillées | from roasted nuts
   - 2 tsp paprika
   - 1 tsp chilli_powder
   - 1 tsp ground_ginger
@@ -21,11 +21,11 @@ ingredients:
   - 4 bread_roll
   - salt
 steps:
-  - fr: Tranchez le bœuf très mince, aplatissez-le et tissez-le sur des piques. Enduisez-le d’huile.
+  - fr: Tranchez le bœuf très mince, aplatissez-le et enfilez-le en accordéon sur des piques. Enduisez-le d’huile.
     en: Slice the beef very thinly, beat it flat and weave onto skewers. Brush with the oil.
-  - fr: Mélangez poudre d’arachide, paprika, piment, gingembre, coriandre et sel. Mettez-en un peu de côté, pressez la viande dans le reste et attendez 20 min.
+  - fr: Mélangez la poudre d’arachide, le paprika, le piment, le gingembre, la coriandre et du sel. Mettez-en un peu de côté, pressez la viande dans le reste et attendez 20 min.
     en: Mix the ground peanuts, paprika, chilli, ginger, coriander and salt. Put a little aside, press the meat into the rest and wait 20 min.
   - fr: Grillez 12 min à chaleur modérée, en retournant, pour que la croûte sèche sans brûler.
     en: Grill over moderate heat for 12 min, turning, so that the crust dries without burning.
-  - fr: Poudrez des épices réservées et servez avec oignon rouge, citrons verts et petits pains.
+  - fr: Poudrez des épices réservées et servez avec l’oignon rouge, les citrons verts et les petits pains.
     en: Dust with the reserved spices and serve with the red onion, limes and bread rolls.

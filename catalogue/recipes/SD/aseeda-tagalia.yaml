@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 80
 art: {vessel: enamel, plating: beside, base: ball beige, sauce: minced red orange, toppings: []}
 ingredients:
   - 3 onion | émincés | sliced
@@ -18,16 +18,16 @@ ingredients:
   - 2 tbsp dried_okra | en poudre | powdered
   - 700 ml water
   - 320 g sorghum_flour
-  - 100 g yoghurt
+  - 100 g yoghurt | pour remplacer la fermentation de la pâte | in place of fermenting the batter
   - salt
 steps:
   - fr: Faites frire les oignons 15 min dans l’huile, jusqu’à ce qu’ils soient bruns et secs, puis pilez-les.
     en: Fry the onions in the oil for 15 min, until brown and dry, then pound them.
-  - fr: Dorez le bœuf haché dans la même huile. Ajoutez oignons, concentré de tomate, eau et sel, et laissez mijoter 35 min.
+  - fr: Dorez le bœuf haché dans la même huile. Ajoutez les oignons, le concentré de tomate, l’eau et du sel, et laissez mijoter 35 min.
     en: Brown the minced beef in the same oil. Add the onions, tomato purée, water and salt, and simmer for 35 min.
   - fr: Pendant ce temps, délayez la farine de sorgho avec le yaourt et deux fois son volume d’eau. Battez 20 min sur le feu et tassez dans un bol mouillé.
     en: Meanwhile, slake the sorghum flour with the yoghurt and twice its volume of water. Beat over the heat for 20 min and pack into a wet bowl.
-  - fr: Fouettez le gombo séché, l’ail et la coriandre dans la sauce et laissez-la filer 5 min.
-    en: Whisk the dried okra, garlic and coriander into the sauce and let it turn ropy for 5 min.
+  - fr: Incorporez au fouet le gombo séché, l’ail et la coriandre à la sauce, et cuisez 5 min, jusqu’à ce qu’elle soit filante.
+    en: Whisk the dried okra, garlic and coriander into the sauce and cook for 5 min, until it draws into threads.
   - fr: Renversez l’assida dans un plat creux et versez la sauce tout autour.
     en: Turn the aseeda into a deep dish and pour the sauce all round.

@@ -1,8 +1,8 @@
 title: {fr: Balila adassi, en: Balila adasi}
 aliases: [baleela]
 summary:
-  fr: Pois d’Angole bouillis, mangés à la poignée avec des dattes dès l’appel du coucher du soleil.
-  en: Boiled pigeon peas, eaten by the handful with dates as soon as the sunset call sounds.
+  fr: Pois d’Angole bouillis, mangés à la poignée avec des dattes à la rupture du jeûne du ramadan.
+  en: Boiled pigeon peas, eaten by the handful with dates to break the Ramadan fast.
 type: snack
 servings: 6
 minutes: 70
@@ -13,7 +13,7 @@ advance:
 art: {vessel: calabash, plating: crown, base: beans tan, toppings: [date]}
 ingredients:
   - 250 g pigeon_peas
-  - 1 tbsp sesame_oil
+  - 1 tbsp sesame_oil | non grillé | untoasted
   - 12 dates
   - salt
 steps:

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Faites blondir les oignons et l’agneau 10 min dans l’huile, ajoutez l’eau et du sel, et cuisez 50 min.
     en: Lightly colour the onions and lamb in the oil for 10 min, add the water and salt, and cook for 50 min.
-  - fr: Pendant ce temps, délayez farine de sorgho et farine de blé en une pâte très fluide. Raclez-la en feuilles fines sur une poêle chaude, 1 min d’un seul côté.
-    en: Meanwhile, thin the sorghum flour and wheat flour with water to a very runny batter. Scrape it into thin sheets on a hot pan, 1 min on one side only.
-  - fr: Sortez la viande et faites bouillir gombos et aneth 15 min dans le jus, sans couvercle.
+  - fr: Pendant ce temps, préparez une kisra rapide en délayant la farine de sorgho et la farine de blé dans leur volume d’eau. Étalez cette pâte en feuilles très fines sur une poêle antiadhésive chaude et cuisez-les 1 min, d’un seul côté.
+    en: Meanwhile, make a quick kisra by whisking the sorghum flour and wheat flour with their own volume of water. Scrape the batter into very thin sheets on a hot non-stick pan and cook for 1 min, on one side only.
+  - fr: Sortez la viande et faites bouillir les gombos et l’aneth 15 min dans le jus, sans couvercle.
     en: Take out the meat and boil the okra and dill in the broth for 15 min, with no lid.
   - fr: Ajoutez l’ail et roulez un fouet entre vos paumes jusqu’à une sauce lisse. Remettez l’agneau et versez sur les feuilles pliées.
     en: Add the garlic and spin a whisk between your palms until smooth. Return the lamb and pour over the folded sheets.

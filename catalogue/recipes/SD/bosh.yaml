@@ -25,5 +25,5 @@ steps:
     en: Meanwhile, heat the fava beans, their liquid, the water and cumin, mashing to make a thick broth.
   - fr: Déchiquetez les petits pains dans un grand bol, versez le bouillon et brassez jusqu’à ce que rien ne soit sec.
     en: Rip the bread rolls into a big bowl, pour on the broth and turn until nothing is dry.
-  - fr: Ajoutez œufs hachés, feta, oignon, piment et huile de sésame.
+  - fr: Ajoutez les œufs hachés, la feta, l’oignon, le piment et l’huile de sésame.
     en: Add the chopped eggs, feta, onion, chilli and sesame oil.

@@ -1,7 +1,7 @@
 title: {fr: Foul soudanais, en: Sudanese ful}
 aliases: [ful musallah]
 summary:
-  fr: Fèves écrasées sous du fromage blanc râpé et de l’huile de sésame, à dix heures du matin comme au souper.
+  fr: Fèves écrasées sous du fromage salé râpé et de l’huile de sésame, à dix heures du matin comme au souper.
   en: Crushed fava beans under grated white cheese and sesame oil, at ten in the morning or at supper.
 type: breakfast
 meals: [breakfast, dinner]
@@ -10,7 +10,7 @@ minutes: 15
 art: {vessel: enamel, plating: pool, sauce: beans brown gold, toppings: [cheese white, onion, tomato, leaves]}
 ingredients:
   - 2 tin tinned_fava_beans
-  - 100 g feta
+  - 100 g feta | à la place de la jibna soudanaise | in place of Sudanese jibna
   - 1 red_onion | haché | chopped
   - 2 tomato | en dés | diced
   - 1 tsp cumin

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: plate, plating: pool, sauce: minced brown, toppings: [fruit_cubes gold], finish: herbs}
 ingredients:
   - 800 g potato | en dés de 1 cm | in 1 cm dice
@@ -20,8 +20,8 @@ ingredients:
   - 2 pita
   - salt
 steps:
-  - fr: Faites revenir bœuf haché et oignon 8 min, puis ajoutez concentré de tomate, cannelle, sel et eau pour 10 min de mijotage.
-    en: Fry the minced beef and onion for 8 min, then add the tomato purée, cinnamon, salt and water and simmer for 10 min.
+  - fr: Faites revenir le bœuf haché et l’oignon 8 min dans un filet d’huile. Ajoutez le concentré de tomate, la cannelle, l’eau et du sel, et laissez mijoter 10 min.
+    en: Fry the minced beef and onion in a trickle of the oil for 8 min. Add the tomato purée, cinnamon, water and salt and simmer for 10 min.
   - fr: Pendant ce temps, dorez les pommes de terre 9 min dans l’huile à 180 °C.
     en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min.
   - fr: Versez-les sur la viande avec l’ail et faites sauter 2 min.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 110
 art: {vessel: enamel, plating: pool, base: flatbread cream, sauce: onion rust, toppings: [meat, chilli green]}
 ingredients:
   - 450 g beef | en petits cubes | in small cubes
@@ -21,9 +21,9 @@ ingredients:
   - 480 ml water | tiède | warm
   - salt
 steps:
-  - fr: Battez farine, levure, eau et un peu de sel en une pâte lourde, et laissez-la lever pendant le ragoût.
+  - fr: Battez la farine, la levure, l’eau et un peu de sel en une pâte lourde, et laissez-la lever pendant la cuisson du ragoût.
     en: Beat the flour, yeast, water and a little salt into a heavy batter, and let it rise while the stew cooks.
-  - fr: Faites compoter les oignons 15 min dans l’huile, puis ajoutez bœuf, tomates, cardamome, cannelle et sel.
+  - fr: Faites compoter les oignons 15 min dans l’huile, puis ajoutez le bœuf, les tomates, la cardamome, la cannelle et du sel.
     en: Stew the onions in the oil for 15 min, then add the beef, tomatoes, cardamom, cinnamon and salt.
   - fr: Mouillez à hauteur et cuisez 1 h à couvert. Ajoutez l’ail quand la viande est tendre.
     en: Add water to cover and cook for 1 h with a lid. Add the garlic once the meat is tender.

@@ -1,7 +1,7 @@
 title: {fr: Jabana, en: Jabana}
 aliases: [café soudanais au gingembre]
 summary:
-  fr: Café brûlant de gingembre, servi dans de minuscules tasses, le rituel des Bedja de l’Est.
+  fr: Café relevé de gingembre, servi dans de minuscules tasses, le rituel des Bedja de l’Est.
   en: Coffee fiery with ginger, served in tiny cups, the ritual of the Beja in the east.
 type: drink
 servings: 4
@@ -14,7 +14,7 @@ ingredients:
   - 400 ml water
   - 2 tbsp sugar
 steps:
-  - fr: Mettez café, gingembre, cardamome et eau dans une petite cafetière sur feu doux.
+  - fr: Mettez le café, le gingembre, la cardamome et l’eau dans une petite cafetière sur feu doux.
     en: Put the coffee, ginger, cardamom and water in a small pot over low heat.
   - fr: Laissez monter trois fois en 6 min, en retirant du feu avant le débordement.
     en: Let it rise three times over 6 min, pulling it off before it boils over.

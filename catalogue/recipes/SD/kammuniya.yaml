@@ -20,11 +20,11 @@ ingredients:
   - 4 pita
   - salt
 steps:
-  - fr: Faites cuire les tripes 1 h 30 dans une grande eau et égouttez-les.
+  - fr: Faites cuire les tripes 1 h 30 à grande eau et égouttez-les.
     en: Boil the tripe in plenty of water for 1 h 30 and drain it.
-  - fr: Dorez les oignons 12 min dans l’huile, ajoutez tripes, concentré de tomate et sel, mouillez à fleur et laissez réduire 25 min.
+  - fr: Dorez les oignons 12 min dans l’huile, ajoutez les tripes, le concentré de tomate et du sel, mouillez à fleur et laissez réduire 25 min.
     en: Brown the onions in the oil for 12 min, add the tripe, tomato purée and salt, barely cover with water and reduce for 25 min.
-  - fr: Mettez le foie, l’ail et le cumin pour les 10 min finales.
-    en: Put in the liver, garlic and cumin for the final 10 min.
+  - fr: Ajoutez le foie, l’ail et le cumin et cuisez encore 10 min, jusqu’à ce que le foie ne soit plus rosé.
+    en: Add the liver, garlic and cumin and cook for 10 min more, until the liver is no longer pink.
   - fr: Servez brûlant, avec les citrons verts et le pain pita.
     en: Serve scalding, with the limes and pitta.

@@ -5,11 +5,11 @@ summary:
   en: Paper-thin sheets of fermented sorghum, used to pick up the stews at lunch.
 type: side
 servings: 6
-minutes: 35
+minutes: 45
 advance:
   hours: 24
-  fr: Mélangez la farine de sorgho, la levure et les deux tiers de l’eau ; couvrez et laissez surir à température ambiante.
-  en: Mix the sorghum flour, yeast and two thirds of the water; cover and leave to sour at room temperature.
+  fr: Mélangez la farine de sorgho, la levure et les deux tiers de l’eau ; couvrez et laissez surir à température ambiante. Jetez la pâte si elle moisit.
+  en: Mix the sorghum flour, yeast and two thirds of the water; cover and leave to sour at room temperature. Discard the batter if it grows mould.
 art: {vessel: basket, plating: pile, toppings: [pancake beige]}
 ingredients:
   - 300 g sorghum_flour

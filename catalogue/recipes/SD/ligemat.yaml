@@ -17,7 +17,7 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - 4 tbsp icing_sugar
 steps:
-  - fr: Claquez à la main farine, levure, yaourt, sel et eau pendant 5 min, jusqu’à une pâte molle et filante.
+  - fr: Battez à la main la farine, la levure, le yaourt, le sel et l’eau pendant 5 min, jusqu’à une pâte molle et filante.
     en: Slap the flour, yeast, yoghurt, salt and water together by hand for 5 min, into a slack, stringy dough.
   - fr: "Couvrez 1 h : elle doit être criblée de bulles."
     en: "Cover for 1 h: it should be riddled with bubbles."

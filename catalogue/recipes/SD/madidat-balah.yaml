@@ -19,5 +19,5 @@ steps:
     en: Stone the dates and melt them in three quarters of the water for 20 min, mashing as they cook.
   - fr: Ajoutez la farine délayée dans l’eau restante et la cardamome.
     en: Add the flour, slaked in the remaining water, and the cardamom.
-  - fr: Remuez 8 min, jusqu’à ce que la bouillie soit luisante, et servez avec une flaque de ghee.
-    en: Stir for 8 min, until the porridge shines, and serve with a puddle of the ghee.
+  - fr: Remuez 8 min, jusqu’à ce que la bouillie soit luisante, et servez avec le ghee fondu au centre.
+    en: Stir for 8 min, until the porridge shines, and serve with the melted ghee in the centre.

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: pool, base: porridge cream, toppings: [butter]}
 ingredients:
   - 4 tsp fenugreek | en graines | whole seeds

@@ -1,12 +1,11 @@
 title: {fr: Moukhbaza, en: Mukhbaza}
 aliases: [mokhbaza]
 summary:
-  fr: Galette chaude pétrie avec des bananes mûres, le petit-déjeuner de Port-Soudan et de Kassala.
-  en: Hot flatbread kneaded with ripe bananas, breakfast in Port Sudan and Kassala.
-type: breakfast
-meals: [breakfast]
+  fr: Bananes mûres écrasées avec une galette chaude, du ghee et du miel, une douceur de l’est du Soudan.
+  en: Ripe bananas mashed with hot flatbread, ghee and honey, a sweet from eastern Sudan.
+type: dessert
 servings: 4
-minutes: 35
+minutes: 40
 art: {vessel: clay, plating: pool, base: mash cream, toppings: [banana], finish: syrup}
 ingredients:
   - 180 g wheat_flour
@@ -16,8 +15,8 @@ ingredients:
   - 2 tbsp honey
   - 1 pinch salt
 steps:
-  - fr: Pétrissez farine, eau et sel, et laissez la boule se reposer 15 min.
-    en: Knead the flour, water and salt, and let the ball rest for 15 min.
+  - fr: Pétrissez la farine, l’eau et le sel, et laissez reposer la pâte 15 min.
+    en: Knead the flour, water and salt, and let the dough rest for 15 min.
   - fr: Étalez des galettes fines et faites-les cloquer 2 min par face sur une poêle brûlante.
     en: Roll thin rounds and blister them in a scorching pan for 2 min a side.
   - fr: Hachez-les aussitôt et écrasez-les avec les bananes.

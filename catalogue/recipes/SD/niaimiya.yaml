@@ -1,12 +1,12 @@
 title: {fr: Niaïmiya, en: Ni’aimiya}
 aliases: [naeamia, nuaimiah]
 summary:
-  fr: Sauce orangée du Nord où la viande à la tomate rencontre le yaourt et l’arachide, servie sur l’assida en ramadan.
-  en: An orange northern sauce in which tomato mince meets yoghurt and peanut, served on aseeda in Ramadan.
+  fr: Sauce orangée de viande hachée, de tomate, de yaourt et d’arachide, servie sur l’assida pendant le ramadan.
+  en: An orange sauce of mince, tomato, yoghurt and peanut, served on aseeda in Ramadan.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: clay, plating: beside, base: ball cream, sauce: creamy orange, toppings: [chilli green]}
 ingredients:
   - 200 g minced_beef
@@ -20,10 +20,10 @@ ingredients:
   - 300 g sorghum_flour
   - salt
 steps:
-  - fr: Dorez les oignons 10 min dans l’huile. Ajoutez bœuf haché, concentré de tomate et sel, couvrez d’eau et cuisez 20 min.
+  - fr: Dorez les oignons 10 min dans l’huile. Ajoutez le bœuf haché, le concentré de tomate et du sel, couvrez d’eau et cuisez 20 min.
     en: Brown the onions in the oil for 10 min. Add the minced beef, tomato purée and salt, cover with water and cook for 20 min.
-  - fr: Pendant ce temps, faites épaissir la farine de sorgho dans le double de son volume d’eau, 20 min à la spatule, et laissez-la prendre dans un saladier.
-    en: Meanwhile, thicken the sorghum flour in double its volume of water, working it with a paddle for 20 min, and let it set in a basin.
+  - fr: Pendant ce temps, délayez la farine de sorgho dans le double de son volume d’eau, faites-la épaissir 20 min à feu moyen en la travaillant à la spatule, et laissez-la prendre dans un saladier.
+    en: Meanwhile, mix the sorghum flour with double its volume of water, work it with a paddle over medium heat for 20 min, and let it set in a basin.
   - fr: Lissez le yaourt avec la pâte d’arachide et l’ail, incorporez à la viande et tournez 10 min à petit feu.
     en: Smooth the yoghurt with the peanut butter and garlic, add to the meat and stir on a low flame for 10 min.
   - fr: Liez avec le gombo séché 3 min et versez sur l’assida démoulée.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: enamel, plating: pile, sauce: smooth khaki, toppings: [fish gold, onion, lime, leaves]}
 ingredients:
   - 1.2 kg tilapia | écaillés, en tronçons | scaled, in sections
@@ -21,9 +21,9 @@ ingredients:
   - 4 bread_roll
   - salt
 steps:
-  - fr: Incisez le tilapia, faites entrer ail, coriandre et sel dans les entailles et patientez 15 min.
+  - fr: Incisez le tilapia, faites entrer l’ail, la coriandre et du sel dans les entailles et patientez 15 min.
     en: Score the tilapia, push the garlic, coriander and salt into the cuts and leave for 15 min.
-  - fr: Pendant ce temps, mixez piments, pâte d’arachide et jus des citrons verts avec un filet d’eau.
+  - fr: Pendant ce temps, mixez les piments, la pâte d’arachide et le jus des citrons verts avec un filet d’eau.
     en: Meanwhile, blend the chillies, peanut butter and lime juice with a dash of water.
   - fr: Couvrez le poisson de farine et plongez-le 8 min dans l’huile à 180 °C, jusqu’à ce que les nageoires cassent.
     en: Cover the fish in the flour and lower into the oil at 180 °C for 8 min, until the fins snap.

@@ -20,11 +20,11 @@ ingredients:
   - 4 pita
   - salt
 steps:
-  - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez bœuf, concentré de tomate et eau, et couvrez 40 min.
+  - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez le bœuf, le concentré de tomate et l’eau, et couvrez 40 min.
     en: Let the onions brown in the oil for 8 min, add the beef, tomato purée and water, and cover for 40 min.
   - fr: Entassez le pourpier dans la marmite et semez les lentilles dessus, sans mélanger.
     en: Heap the purslane into the pot and scatter the lentils on top, without mixing.
-  - fr: Cuisez 25 min à feu doux, en remuant à mi-temps, jusqu’à ce que les lentilles se délitent.
+  - fr: Cuisez 25 min à feu doux, en remuant à mi-cuisson, jusqu’à ce que les lentilles se délitent.
     en: Cook over low heat for 25 min, stirring halfway, until the lentils disintegrate.
   - fr: Terminez par l’ail et le sel, et servez avec le pain pita.
     en: End with the garlic and salt, and serve with the pitta.

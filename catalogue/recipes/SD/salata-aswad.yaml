@@ -6,7 +6,7 @@ summary:
 type: starter
 servings: 4
 minutes: 35
-art: {vessel: enamel, plating: pool, sauce: chunky tan, toppings: [aubergine, chilli green]}
+art: {vessel: enamel, plating: pool, sauce: chunky tan, toppings: [chilli green, lime]}
 ingredients:
   - 2 aubergine | pelées, en dés | peeled and diced
   - 4 tbsp vegetable_oil
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Faites rissoler les aubergines 15 min dans l’huile, jusqu’à ce qu’elles soient brunes et molles. Laissez tiédir 10 min.
     en: Fry the aubergines in the oil for 15 min, until brown and soft. Cool for 10 min.
-  - fr: Battez yaourt, pâte d’arachide, ail, jus de citron vert et sel.
+  - fr: Battez le yaourt, la pâte d’arachide, l’ail, le jus de citron vert et du sel.
     en: Beat together the yoghurt, peanut butter, garlic, lime juice and salt.
   - fr: Écrasez-y les aubergines en gardant des morceaux et parsemez de piment.
     en: Crush in the aubergines, leaving some lumps, and scatter with the chilli.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 12
+minutes: 15
 art: {vessel: bowl, plating: pool, sauce: creamy tan, toppings: [tomato, onion, chilli green]}
 ingredients:
   - 6 tomato
@@ -14,13 +14,13 @@ ingredients:
   - 1 green_chilli
   - 6 tbsp peanut_paste
   - 2 lime
-  - 1 tbsp sesame_oil
+  - 1 tbsp sesame_oil | non grillé | untoasted
   - 5 bread_roll
   - salt
 steps:
   - fr: Travaillez la pâte d’arachide avec le jus des citrons verts, du sel et un peu d’eau tiède, jusqu’à ce qu’elle nappe.
     en: Work the peanut butter with the lime juice, salt and a little warm water, until it coats the spoon.
-  - fr: Coupez tomates, oignon rouge et piment en petits dés directement au-dessus du bol.
+  - fr: Coupez les tomates, l’oignon rouge et le piment en petits dés directement au-dessus du bol.
     en: Dice the tomatoes, red onion and chilli directly over the bowl.
   - fr: Mélangez, arrosez d’huile de sésame et mangez sans tarder avec les petits pains.
     en: Toss, trickle on the sesame oil and eat promptly with the bread rolls.

@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Mettez l’agneau salé et l’eau dans une grande poêle, couvrez et cuisez 30 min à feu moyen.
     en: Put the salted lamb and the water in a large pan, cover and cook over medium heat for 30 min.
-  - fr: Découvrez et laissez-le frire 18 min dans le gras rendu, jusqu’à ce que les bords croustillent. Ajoutez poivre et coriandre.
+  - fr: Découvrez et laissez-le frire 18 min dans le gras rendu, jusqu’à ce que les bords croustillent. Ajoutez le poivre et la coriandre.
     en: Uncover and let it fry in the rendered fat for 18 min, until the edges crisp. Add the pepper and coriander.
-  - fr: Pendant ce temps, pilez piments et ail et noyez-les dans le jus des citrons verts.
+  - fr: Pendant ce temps, pilez les piments et l’ail et noyez-les dans le jus des citrons verts.
     en: Meanwhile, pound the chillies and garlic and drown them in the lime juice.
   - fr: Servez sur un plateau avec cette sauce, l’oignon cru et le pain pita.
     en: Serve on a tray with this dip, the raw onion and the pitta.

@@ -20,11 +20,11 @@ ingredients:
   - 4 pita
   - salt
 steps:
-  - fr: Amenez les oignons au blond dans l’huile, 8 min, et saisissez-y l’agneau.
-    en: Take the onions to gold in the oil over 8 min and sear the lamb with them.
-  - fr: Ajoutez eau, cannelle et sel ; couvrez pour 40 min.
-    en: Add the water, cinnamon and salt; cover for 40 min.
-  - fr: Incorporez potiron et concentré de tomate et cuisez 25 min, jusqu’à ce que la moitié des cubes soit en purée.
+  - fr: Faites blondir les oignons 8 min dans l’huile, puis saisissez-y l’agneau.
+    en: Fry the onions in the oil for 8 min, until golden, then sear the lamb with them.
+  - fr: Ajoutez l’eau, la cannelle et du sel ; couvrez et laissez mijoter 40 min.
+    en: Add the water, cinnamon and salt; cover and simmer for 40 min.
+  - fr: Incorporez le potiron et le concentré de tomate et cuisez 25 min, jusqu’à ce que la moitié des cubes soit en purée.
     en: Stir in the pumpkin and tomato purée and cook for 25 min, until half the cubes have collapsed.
   - fr: Mêlez l’ail cru hors du feu et servez avec le pain pita.
     en: Mix in the raw garlic off the heat and serve with the pitta.
