@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Ramollissez le poisson séché 30 min dans de l’eau chaude, lavez-le et ôtez les grosses arêtes.
     en: Soften the dried fish in hot water for 30 min, wash it and pull out the large bones.
-  - fr: Brunissez les oignons 10 min dans l’huile. Ajoutez tomates, piment et poisson, couvrez d’eau et faites mijoter 30 min.
+  - fr: Faites brunir les oignons 10 min dans l’huile. Ajoutez les tomates, le piment et le poisson, couvrez d’eau et faites mijoter 30 min.
     en: Brown the onions in the oil for 10 min. Add the tomatoes, chilli and fish, cover with water and simmer for 30 min.
   - fr: Pendant ce temps, jetez la farine de sorgho par poignées dans deux fois son volume d’eau bouillante et travaillez-la 15 min au bâton.
     en: Meanwhile, throw the sorghum flour by handfuls into twice its volume of boiling water and work it with a stick for 15 min.

@@ -19,11 +19,11 @@ ingredients:
   - 320 g maize_flour
   - salt
 steps:
-  - fr: Faites suer le bœuf avec oignons et huile 10 min. Ajoutez tomate, eau et sel et laissez 1 h 10 sous un couvercle.
+  - fr: Faites suer le bœuf avec les oignons et l’huile 10 min. Ajoutez la tomate, l’eau et du sel et laissez 1 h 10 sous un couvercle.
     en: Sweat the beef with the onions and oil for 10 min. Add the tomato, water and salt and leave under a lid for 1 h 10.
   - fr: Mettez la corète et le bicarbonate ; cuisez 15 min à découvert en surveillant la mousse.
     en: Put in the jute leaves and bicarbonate; cook uncovered for 15 min, watching the froth.
   - fr: Pendant ce temps, faites une bouillie claire avec un peu de farine de maïs et de l’eau, puis raffermissez-la avec le reste en battant 12 min.
     en: Meanwhile, make a thin gruel from a little of the maize flour and water, then stiffen it with the rest, beating for 12 min.
-  - fr: Fouettez la sauce pour qu’elle file et servez-la à côté de cette assida.
-    en: Whisk the sauce so that it draws and serve beside this asida.
+  - fr: Fouettez la sauce pour la rendre filante et servez-la à côté de cette assida.
+    en: Whisk the sauce until it draws into threads and serve beside this asida.

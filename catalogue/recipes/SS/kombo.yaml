@@ -1,8 +1,8 @@
-title: {fr: Kombo, en: Kombo}
-aliases: [combo]
+title: {fr: Combo, en: Combo}
+aliases: [kombo]
 summary:
-  fr: Épinards, bœuf et tomate épaissis à la pâte d’arachide, le ragoût le plus courant des tables de Djouba.
-  en: Spinach, beef and tomato thickened with peanut butter, the commonest stew on Juba tables.
+  fr: Épinards, bœuf et tomate épaissis à la pâte d’arachide, un ragoût familial servi avec du riz.
+  en: Spinach, beef and tomato thickened with peanut butter, a family stew served with rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -19,7 +19,7 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Faites attacher légèrement bœuf et oignons dans l’huile, 8 min. Ajoutez tomates, eau et sel et couvrez 55 min.
+  - fr: Faites attacher légèrement le bœuf et les oignons dans l’huile, 8 min. Ajoutez les tomates, l’eau et du sel et couvrez 55 min.
     en: Let the beef and onions catch slightly in the oil for 8 min. Add the tomatoes, water and salt and cover for 55 min.
   - fr: Pendant ce temps, cuisez le riz 15 min dans le double de son volume d’eau et gardez-le couvert.
     en: Meanwhile, cook the rice for 15 min in double its volume of water and keep it covered.

@@ -1,10 +1,9 @@
 title: {fr: Kuindiong, en: Kuindiong}
 summary:
-  fr: Semoule cuite dans le yaourt et arrosée de beurre clarifié, le plat de bienvenue des Dinka.
-  en: Semolina cooked in yoghurt and topped with clarified butter, the Dinka dish of welcome.
-type: breakfast
-meals: [breakfast]
-servings: 4
+  fr: Semoule cuite dans le yaourt et arrosée de beurre clarifié, le dessert dont les Dinka régalent leurs hôtes.
+  en: Semolina cooked in yoghurt and topped with clarified butter, the sweet with which the Dinka welcome guests.
+type: dessert
+servings: 6
 minutes: 25
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [butter gold]}
 ingredients:
@@ -20,5 +19,5 @@ steps:
     en: Add the semolina in a stream and beat for 8 min, then put in the sugar.
   - fr: Cuisez à part le reste du yaourt dans le ghee 8 min, jusqu’à ce qu’il se sépare en grains dorés.
     en: Separately, cook the remaining yoghurt in the ghee for 8 min, until it splits into golden grains.
-  - fr: Versez grains et gras sur la semoule chaude.
+  - fr: Versez les grains et le gras sur la semoule chaude.
     en: Pour both grains and fat over the hot semolina.

@@ -9,7 +9,7 @@ minutes: 40
 art: {vessel: enamel, plating: beside, base: tubers orange, sauce: leafy khaki, toppings: []}
 ingredients:
   - 500 g cowpea_leaves
-  - 1 pinch bicarbonate
+  - 1 pinch bicarbonate | à la place du sel de cendre | in place of ash lye
   - 1 onion | haché | chopped
   - 110 g peanut_paste
   - 450 ml water
@@ -18,8 +18,8 @@ ingredients:
 steps:
   - fr: Équeutez et hachez les feuilles de niébé. Faites-les bouillir 20 min dans l’eau avec l’oignon et le bicarbonate.
     en: Stem and chop the cowpea leaves. Boil in the water with the onion and bicarbonate for 20 min.
-  - fr: Pendant ce temps, cuisez les patates douces 20 min à l’eau, jusqu’à ce qu’une pointe y entre seule.
-    en: Meanwhile, boil the sweet potatoes for 20 min, until a knife tip sinks in unaided.
+  - fr: Pendant ce temps, cuisez les patates douces 20 min à l’eau, jusqu’à ce qu’une pointe y entre sans résistance.
+    en: Meanwhile, boil the sweet potatoes for 20 min, until a knife tip slides in easily.
   - fr: Détendez la pâte d’arachide avec du jus des feuilles, reversez-la, salez et laissez mijoter 8 min.
     en: Loosen the peanut butter with liquid from the leaves, pour it back, season and let it bubble for 8 min.
   - fr: Nappez-en les patates égouttées.

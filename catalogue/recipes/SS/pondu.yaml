@@ -19,7 +19,7 @@ steps:
     en: Blanch the cassava leaves for 10 min, discard that water, squeeze and pound them.
   - fr: Faites-les bouillir 1 h avec l’eau et l’huile de palme, sans couvercle pendant la première moitié.
     en: Boil them for 1 h with the water and palm oil, uncovered for the first half.
-  - fr: Pendant ce temps, épluchez le manioc, retirez sa fibre centrale et cuisez-le 30 min à grande eau, jusqu’à ce qu’il se fende. Égouttez.
-    en: Meanwhile, peel the cassava, remove its woody core and boil in plenty of water for 30 min, until it splits. Drain.
+  - fr: Pendant ce temps, épluchez le manioc, retirez sa fibre centrale et cuisez-le 30 min à grande eau, jusqu’à ce qu’il soit tendre à cœur. Jetez l’eau.
+    en: Meanwhile, peel the cassava, remove its woody core and boil in plenty of water for 30 min, until tender right through. Discard the water.
   - fr: Liez les feuilles avec la pâte d’arachide, salez, remuez 6 min et servez avec les racines.
     en: Bind the leaves with the peanut butter, season, stir for 6 min and serve with the roots.

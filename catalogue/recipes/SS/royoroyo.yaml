@@ -12,13 +12,13 @@ ingredients:
   - 220 g pigeon_peas
   - 1 pinch bicarbonate
   - 3 tbsp peanut_paste
-  - 3 tbsp tahini
+  - 3 tbsp tahini | à la place de la pâte de sésame grillé | in place of roasted sesame paste
   - 1.5 l water
   - 280 g sorghum_flour
   - salt
 steps:
-  - fr: Grillez les pois d’Angole 10 min dans une marmite sèche, concassez-les et soufflez les peaux.
-    en: Roast the pigeon peas in a dry pot for 10 min, crack them and blow away the skins.
+  - fr: Grillez les pois d’Angole 10 min dans une marmite sèche, concassez-les et rincez-les pour éliminer les peaux.
+    en: Roast the pigeon peas in a dry pot for 10 min, crack them and rinse away the skins.
   - fr: Ajoutez l’eau et le bicarbonate, faites bouillir fort 10 min, puis laissez cuire 1 h 30, jusqu’à ce qu’ils s’écrasent.
     en: Add the water and bicarbonate, boil hard for 10 min, then cook for 1 h 30, until they crush easily.
   - fr: Battez-y la pâte d’arachide, le tahini et du sel, et gardez 15 min à tout petit feu.

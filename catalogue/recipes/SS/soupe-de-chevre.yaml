@@ -1,4 +1,4 @@
-title: {fr: Soupe de chèvre de Djouba, en: Juba goat soup}
+title: {fr: Soupe de chèvre aux pommes de terre, en: Goat and potato soup}
 aliases: [shorba de chèvre]
 summary:
   fr: Chèvre bouillie simplement avec oignons et pommes de terre, pour Noël et les retrouvailles.
@@ -20,11 +20,11 @@ ingredients:
   - 3 bread_roll
   - salt
 steps:
-  - fr: Chauffez la chèvre salée et les oignons 12 min dans une marmite couverte, jusqu’à ce que leur jus soit évaporé.
+  - fr: Faites suer la viande de chèvre salée et les oignons 12 min dans une marmite couverte, jusqu’à ce que leur jus soit évaporé.
     en: Heat the salted goat and the onions in a covered pot for 12 min, until their juices have dried up.
   - fr: Versez l’eau, écumez et laissez bouillir doucement 1 h 20.
     en: Pour in the water, skim and boil gently for 1 h 20.
-  - fr: Ajoutez ail, tomates, pommes de terre et piment entier pour 25 min.
-    en: Add the garlic, tomatoes, potatoes and whole chilli for 25 min.
+  - fr: Ajoutez l’ail, les tomates, les pommes de terre et le piment entier, et cuisez encore 25 min.
+    en: Add the garlic, tomatoes, potatoes and whole chilli and cook for 25 min more.
   - fr: Servez quand la viande se décolle de l’os, avec les petits pains.
     en: Serve when the meat comes away from the bone, with the bread rolls.
