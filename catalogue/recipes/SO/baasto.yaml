@@ -21,9 +21,9 @@ ingredients:
   - 2 banana
   - salt
 steps:
-  - fr: Faites brunir oignon et bœuf haché 8 min dans l’huile avec le xawaash.
+  - fr: Faites brunir l’oignon et le bœuf haché 8 min dans l’huile avec le xawaash.
     en: Brown the onion and minced beef in the oil with the xawaash for 8 min.
-  - fr: Ajoutez tomates, pomme de terre, sel et un peu d’eau, et laissez mijoter 25 min à couvert.
+  - fr: Ajoutez les tomates, la pomme de terre, du sel et un peu d’eau, et laissez mijoter 25 min à couvert.
     en: Add the tomatoes, potato, salt and a little water, and simmer with a lid for 25 min.
   - fr: Pendant ce temps, cuisez les spaghettis 10 min et pilez l’ail avec la coriandre.
     en: Meanwhile, boil the spaghetti for 10 min and pound the garlic with the coriander.

@@ -5,7 +5,7 @@ summary:
   en: Black-eyed bean fritters with green chilli and coriander, sold on street corners in the afternoon.
 type: snack
 servings: 6
-minutes: 35
+minutes: 45
 advance:
   hours: 8
   fr: Laissez tremper le niébé, puis frottez-le pour enlever le plus gros des peaux.
@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Broyez le niébé égoutté avec l’ail et les piments, sans eau, en gardant du grain.
     en: Grind the drained beans with the garlic and chillies, without water, keeping some texture.
-  - fr: Ajoutez oignon et coriandre hachés, curcuma et sel, et façonnez des galets de 4 cm.
-    en: Add the chopped onion and coriander, the turmeric and salt, and shape flat 4 cm pebbles.
+  - fr: Ajoutez l’oignon et la coriandre hachés, le curcuma et du sel, et façonnez des palets de 4 cm.
+    en: Add the chopped onion and coriander, the turmeric and salt, and shape 4 cm patties.
   - fr: Laissez-les frire 6 min dans l’huile à 170 °C, jusqu’à ce qu’ils soient roux et secs au centre.
     en: Let them fry in the oil at 170 °C for 6 min, until russet and dry in the centre.

@@ -22,13 +22,13 @@ ingredients:
   - 3 banana
   - salt
 steps:
-  - fr: Faites bouillir la chèvre 1 h 15 dans de l’eau salée. Égouttez-la et gardez le bouillon.
+  - fr: Faites bouillir la viande de chèvre 1 h 15 dans de l’eau salée. Égouttez-la et gardez le bouillon.
     en: Boil the goat in salted water for 1 h 15. Drain it and keep the broth.
-  - fr: Dorez les deux tiers des oignons et la viande 10 min dans presque toute l’huile, puis ajoutez ail, xawaash et tomates pour 5 min.
-    en: Brown two thirds of the onions and the meat in most of the oil for 10 min, then add the garlic, xawaash and tomatoes for 5 min.
+  - fr: Dorez les deux tiers des oignons et la viande 10 min dans presque toute l’huile, puis ajoutez l’ail, le xawaash et les tomates et cuisez 5 min.
+    en: Brown two thirds of the onions and the meat in most of the oil for 10 min, then add the garlic, xawaash and tomatoes and cook for 5 min.
   - fr: Versez le riz lavé, une fois et demie son volume de bouillon et le safran. Fermez et laissez 20 min à feu très doux.
     en: Add the washed rice, one and a half times its volume of broth and the saffron. Seal and leave on very low heat for 20 min.
-  - fr: Pendant ce temps, faites fondre le reste d’oignon dans l’huile restante et gonflez-y les raisins secs.
+  - fr: Pendant ce temps, faites fondre le reste d’oignon dans l’huile restante et faites-y gonfler les raisins secs.
     en: Meanwhile, soften the remaining onion in the rest of the oil and puff the raisins in it.
   - fr: Renversez le riz sur un plateau, garnissez et entourez des bananes.
     en: Turn the rice onto a platter, garnish and surround with the bananas.

@@ -15,8 +15,8 @@ ingredients:
   - 80 g yoghurt
   - salt
 steps:
-  - fr: Équeutez les piments et épépinez-les si vous craignez le feu.
-    en: Stem the chillies, and deseed them if you fear the heat.
+  - fr: Équeutez les piments et épépinez-les pour une sauce moins forte.
+    en: Stem the chillies, and deseed them for a milder sauce.
   - fr: Mixez-les 2 min avec la coriandre et ses tiges, l’ail, le jus des citrons verts et du sel.
     en: Blend for 2 min with the coriander and its stalks, the garlic, lime juice and salt.
   - fr: Adoucissez avec le yaourt et gardez au frais, deux jours au plus.

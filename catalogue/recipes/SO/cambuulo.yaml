@@ -9,7 +9,7 @@ servings: 4
 minutes: 60
 art: {vessel: calabash, plating: crown, base: rice tan, toppings: [beans khaki], finish: sugar}
 ingredients:
-  - 220 g mung_beans
+  - 220 g mung_beans | à la place des haricots azuki | in place of adzuki beans
   - 180 g rice
   - 1.3 l water
   - 4 tbsp sesame_oil | non grillé | untoasted

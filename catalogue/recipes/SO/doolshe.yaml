@@ -15,9 +15,9 @@ ingredients:
   - 1 tsp cardamom | moulue | ground
   - 40 g butter | fondu | melted
 steps:
-  - fr: Fouettez œufs et sucre 8 min, jusqu’à ce qu’ils aient triplé.
+  - fr: Fouettez les œufs et le sucre 8 min, jusqu’à ce qu’ils aient triplé.
     en: Whisk the eggs and sugar for 8 min, until trebled.
-  - fr: Incorporez à la spatule farine, levure chimique et cardamome, puis le beurre.
+  - fr: Incorporez à la spatule la farine, la levure chimique et la cardamome, puis le beurre.
     en: Fold in the flour, baking powder and cardamom, then the butter.
   - fr: "Cuisez 30 min à 175 °C dans un moule chemisé : le dessus doit rebondir sous le doigt."
     en: "Bake in a lined tin at 175 °C for 30 min: the top should bounce under a finger."

@@ -20,11 +20,11 @@ ingredients:
   - 2 lime
   - salt
 steps:
-  - fr: Couvrez le chameau d’eau, ajoutez ail, xawaash et sel, et laissez frémir 2 h 30, jusqu’à ce que les fibres se séparent.
-    en: Cover the camel with water, add the garlic, xawaash and salt, and simmer for 2 h 30, until the fibres part.
-  - fr: Prélevez une fois et demie le volume du riz en bouillon et cuisez-y celui-ci 15 min à couvert.
+  - fr: Couvrez la viande de chameau d’eau, ajoutez l’ail, le xawaash et du sel, et laissez frémir 2 h 30, jusqu’à ce que les fibres se séparent.
+    en: Cover the camel meat with water, add the garlic, xawaash and salt, and simmer for 2 h 30, until the fibres part.
+  - fr: Cuisez le riz 15 min à couvert dans une fois et demie son volume de ce bouillon.
     en: Measure out broth to one and a half times the volume of the rice and cook the rice in it, covered, for 15 min.
-  - fr: Pendant ce temps, faites croustiller la viande 6 min dans le ghee, puis 5 min avec oignons et poivron.
+  - fr: Pendant ce temps, faites croustiller la viande 6 min dans le ghee, puis 5 min avec les oignons et le poivron.
     en: Meanwhile, crisp the meat in the ghee for 6 min, then for 5 min with the onions and pepper.
   - fr: Dressez sur le riz, avec les citrons verts en moitiés.
     en: Arrange on the rice, with the halved limes.

@@ -18,7 +18,7 @@ ingredients:
   - 70 ml milk
   - 600 ml vegetable_oil for_frying
 steps:
-  - fr: Versez le beurre chaud sur farine, sucre, levure chimique et cardamome, puis liez avec les œufs et le lait.
+  - fr: Versez le beurre chaud sur la farine, le sucre, la levure chimique et la cardamome, puis liez avec les œufs et le lait.
     en: Pour the hot butter onto the flour, sugar, baking powder and cardamom, then bind with the eggs and milk.
   - fr: Laissez reposer 20 min, étalez sur 8 mm et découpez des carrés de 4 cm.
     en: Rest for 20 min, roll to 8 mm and cut 4 cm squares.

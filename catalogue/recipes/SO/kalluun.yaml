@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [fish_steak, chilli green]}
 ingredients:
   - 600 g kingfish | en darnes | in steaks
@@ -20,11 +20,11 @@ ingredients:
   - 200 ml water
   - salt
 steps:
-  - fr: Faites revenir oignon, ail et xawaash 4 min dans l’huile.
+  - fr: Faites revenir l’oignon, l’ail et le xawaash 4 min dans l’huile.
     en: Fry the onion, garlic and xawaash in the oil for 4 min.
   - fr: Ajoutez les tomates et le tamarin dissous dans l’eau, salez et faites bouillir 10 min.
     en: Add the tomatoes and the tamarind dissolved in the water, season and boil for 10 min.
-  - fr: Pendant ce temps, ébouillantez le riz 10 min, égouttez-le et couvrez-le.
-    en: Meanwhile, boil the rice for 10 min, drain and cover it.
+  - fr: Pendant ce temps, faites bouillir le riz 10 min à grande eau, égouttez-le et couvrez-le.
+    en: Meanwhile, boil the rice in plenty of water for 10 min, drain and cover it.
   - fr: Couchez le thazard dans la sauce, 4 min par face, jusqu’à ce qu’il soit opaque, et servez sur le riz.
     en: Lay the kingfish in the sauce for 4 min a side, until opaque, and serve on the rice.

@@ -22,9 +22,9 @@ ingredients:
   - 3 bread_roll
   - salt
 steps:
-  - fr: Démarrez la chèvre dans l’eau froide, ôtez l’écume, ajoutez oignon et sel et laissez frémir 1 h 15.
-    en: Start the goat in the cold water, remove the scum, add the onion and salt and simmer for 1 h 15.
-  - fr: Mettez carottes, pommes de terre, chou et xawaash et cuisez encore 25 min.
+  - fr: Mettez la viande de chèvre dans l’eau froide, portez à ébullition, écumez, ajoutez l’oignon et du sel et laissez frémir 1 h 15.
+    en: Bring the goat to the boil in the cold water, skim, add the onion and salt and simmer for 1 h 15.
+  - fr: Mettez les carottes, les pommes de terre, le chou et le xawaash et cuisez encore 25 min.
     en: Put in the carrots, potatoes, cabbage and xawaash and cook for a further 25 min.
   - fr: Broyez l’ail et la coriandre et laissez-les infuser 3 min dans la soupe.
     en: Crush the garlic and coriander and let them infuse in the soup for 3 min.

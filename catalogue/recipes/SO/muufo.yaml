@@ -17,7 +17,7 @@ ingredients:
   - 3 banana
   - 3 tbsp sesame_oil | non grillé | untoasted
 steps:
-  - fr: Mélangez farine de maïs, farine de blé, levure, sel et eau en une pâte humide ; laissez-la fermenter 1 h 30.
+  - fr: Mélangez la farine de maïs, la farine de blé, la levure, le sel et l’eau en une pâte humide ; laissez-la fermenter 1 h 30.
     en: Mix the maize flour, wheat flour, yeast, salt and water to a wet dough; let it ferment for 1 h 30.
   - fr: Aplatissez des galettes de 1 cm avec la main mouillée et posez-les dans une poêle épaisse.
     en: Flatten 1 cm rounds with a wet hand and set them in a heavy pan.

@@ -1,6 +1,6 @@
 title: {fr: Nafaqo, en: Nafaqo}
 summary:
-  fr: Œufs durs enrobés de purée et frits dans une pâte orangée, pour le ftour et les goûters.
+  fr: Œufs durs enrobés de purée et frits dans une pâte orangée, pour l’iftar et les goûters.
   en: Hard-boiled eggs wrapped in mash and fried in orange batter, for iftar and teatime.
 type: snack
 servings: 4
@@ -20,7 +20,7 @@ steps:
     en: Boil the potatoes for 18 min and the eggs for 10 min.
   - fr: Faites une purée sèche avec le xawaash et du sel, laissez-la tiédir et moulez-la autour des œufs écalés.
     en: Make a dry mash with the xawaash and salt, let it cool a little and mould it round the shelled eggs.
-  - fr: Délayez farine et paprika avec l’eau et trempez-y les boules.
+  - fr: Délayez la farine et le paprika avec l’eau et trempez-y les boules.
     en: Whisk the flour and paprika with the water and dip the balls in it.
   - fr: Faites frire 3 min dans l’huile à 185 °C et coupez en deux.
     en: Fry in the oil at 185 °C for 3 min and cut in half.

@@ -13,7 +13,7 @@ ingredients:
   - 4 tbsp ghee
   - 2 clove garlic | pilées | crushed
   - 1 tsp cardamom | moulue | ground
-  - 6 chapati
+  - 6 chapati | à la place du canjeero | in place of canjeero
   - salt
 steps:
   - fr: Taillez le bœuf en dés de 5 mm et salez-le.

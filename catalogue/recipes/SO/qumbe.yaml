@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Faites bouillir le sucre et le lait 8 min, jusqu’à ce qu’une goutte refroidie fasse un fil.
     en: Boil the sugar and milk for 8 min, until a cooled drop pulls into a thread.
-  - fr: Ajoutez noix de coco et cardamome et remuez 5 min, le temps que le mélange fasse bloc.
+  - fr: Ajoutez la noix de coco et la cardamome et remuez 5 min, le temps que le mélange fasse bloc.
     en: Add the coconut and cardamom and stir for 5 min, until it gathers into a lump.
   - fr: Pressez sur 2 cm dans un moule chemisé, marquez les parts et laissez durcir 1 h.
     en: Press 2 cm deep into a lined tin, mark the pieces and leave to harden for 1 h.

@@ -16,7 +16,7 @@ ingredients:
   - 3 tbsp honey
   - 1 tsp salt
 steps:
-  - fr: Pétrissez 8 min farine blanche, farine complète, sel et eau, puis laissez reposer 30 min.
+  - fr: Pétrissez 8 min la farine blanche, la farine complète, le sel et l’eau, puis laissez reposer 30 min.
     en: Knead the plain flour, wholemeal flour, salt and water for 8 min, then rest for 30 min.
   - fr: Étalez des boules de pâte, enduisez-les d’huile et repliez les quatre côtés. Abaissez de nouveau en carrés de 3 mm.
     en: Roll out balls of dough, smear with oil and fold in all four sides. Roll again into 3 mm squares.

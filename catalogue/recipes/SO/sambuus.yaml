@@ -5,7 +5,7 @@ summary:
   en: Triangles of home-made pastry with beef, spring onion and chilli, essential for breaking the fast.
 type: snack
 servings: 6
-minutes: 80
+minutes: 95
 art: {vessel: enamel, plating: pile, toppings: [triangle caramel, chilli green]}
 ingredients:
   - 260 g wheat_flour
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Gardez un peu de farine pour faire une colle. Pétrissez le reste avec l’eau et du sel, et couvrez 20 min.
     en: Keep a little flour to make a paste for sealing. Knead the rest with the water and salt, and cover for 20 min.
-  - fr: Pendant ce temps, desséchez le bœuf haché 10 min à la poêle avec xawaash et sel, puis ajoutez oignons verts et piments.
+  - fr: Pendant ce temps, desséchez le bœuf haché 10 min à la poêle avec le xawaash et du sel, puis ajoutez les oignons verts et les piments.
     en: Meanwhile, fry the minced beef dry for 10 min with the xawaash and salt, then add the spring onions and chillies.
   - fr: Abaissez ensemble, deux par deux, des disques de pâte huilés. Chauffez-les quelques secondes par face, séparez-les et coupez en quarts.
     en: Roll out oiled discs of dough together in pairs. Griddle for a few seconds a side, peel apart and cut in quarters.

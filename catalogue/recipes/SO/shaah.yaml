@@ -16,7 +16,7 @@ ingredients:
   - 4 tbsp sugar
   - 3 tsp black_tea
 steps:
-  - fr: Concassez au mortier cardamome, girofle, cannelle et gingembre.
+  - fr: Concassez au mortier la cardamome, le girofle, la cannelle et le gingembre.
     en: Bruise the cardamom, cloves, cinnamon and ginger in a mortar.
   - fr: Faites-les bouillir 8 min avec l’eau et le sucre.
     en: Boil them with the water and sugar for 8 min.

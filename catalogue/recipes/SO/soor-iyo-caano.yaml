@@ -1,7 +1,7 @@
 title: {fr: Soor iyo caano, en: Soor iyo caano}
 summary:
-  fr: Bouillie ferme de sorgho noyée de lait chaud, le repas du matin et du soir dans la région de Baidoa.
-  en: Stiff sorghum porridge drowned in warm milk, the morning and evening meal around Baidoa.
+  fr: Bouillie ferme de sorgho noyée de lait chaud, le repas du matin et du soir dans les campagnes du Sud.
+  en: Stiff sorghum porridge drowned in warm milk, the morning and evening meal in the rural south.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4

@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Versez la semoule de maïs dans l’eau bouillante salée et laissez-la cuire 25 min à feu doux, en la remuant souvent.
     en: Pour the maize grits into the salted boiling water and cook over low heat for 25 min, stirring often.
-  - fr: Pendant ce temps, faites revenir l’oignon dans l’huile, puis les tomates et le xawaash 8 min. Ajoutez les épinards pour 6 min et salez.
-    en: Meanwhile, fry the onion in the oil, then the tomatoes and xawaash for 8 min. Add the spinach for 6 min and season.
+  - fr: Pendant ce temps, faites revenir l’oignon dans l’huile, puis les tomates et le xawaash 8 min. Ajoutez les épinards, salez et cuisez 6 min.
+    en: Meanwhile, fry the onion in the oil, then the tomatoes and xawaash for 8 min. Add the spinach, season and cook for 6 min.
   - fr: Écrasez le beurre dans le soor et tassez-le sur un plat.
     en: Mash the butter into the soor and press it onto a dish.
   - fr: Creusez un puits et remplissez-le de sauce.

@@ -17,14 +17,14 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 100 ml water
   - 0.5 bunch fresh_coriander
-  - 4 chapati
+  - 4 chapati | ou sabaayad | or sabaayad
   - salt
 steps:
   - fr: Faites sauter le bœuf et l’oignon 7 min dans l’huile à feu vif.
     en: Sauté the beef and onion in the oil over high heat for 7 min.
-  - fr: Ajoutez carottes, xawaash, sel et eau ; couvrez 8 min.
+  - fr: Ajoutez les carottes, le xawaash, du sel et l’eau ; couvrez 8 min.
     en: Add the carrots, xawaash, salt and water; cover for 8 min.
-  - fr: Jetez-y le poivron et laissez le jus se réduire à un glaçage, 4 min.
-    en: Throw in the pepper and let the juices shrink to a glaze for 4 min.
+  - fr: Jetez-y le poivron et laissez réduire 4 min, jusqu’à ce que le jus enrobe la viande.
+    en: Throw in the pepper and reduce for 4 min, until the juices coat the meat.
   - fr: Couvrez de coriandre et servez avec les chapatis réchauffés.
     en: Cover with the coriander and serve with the warmed chapatis.
