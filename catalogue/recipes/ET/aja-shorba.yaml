@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Saisissez le bœuf et l’oignon dans l’huile 6 min, puis ajoutez les tomates, la carotte et le cumin.
     en: Sear the beef and onion in the oil for 6 min, then add the tomatoes, carrot and cumin.
-  - fr: Couvrez de l’eau, salez et faites frémir 40 min.
+  - fr: Versez l’eau, salez et faites frémir 40 min.
     en: Cover with the water, season and simmer for 40 min.
   - fr: Versez les flocons d’avoine et remuez 15 min à feu doux, jusqu’à ce que la soupe soit veloutée. Pressez le citron vert dans les bols.
     en: Add the oats and stir over low heat for 15 min, until velvety. Squeeze the lime into the bowls.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: enamel, plating: pile, sauce: smooth green, toppings: [fish, lime, bun]}
 ingredients:
   - 1.4 kg tilapia | petits, écaillés et vidés | small, scaled and gutted

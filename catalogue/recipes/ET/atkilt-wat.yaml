@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: plate, plating: beside, base: flatbread, sauce: chunky yellow, toppings: [cabbage, carrot, potato]}
 ingredients:
   - 1 onion | émincé | sliced

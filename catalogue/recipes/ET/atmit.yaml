@@ -1,8 +1,8 @@
 title: {fr: Atmit, en: Atmit}
 aliases: [muk]
 summary:
-  fr: Bouillie d’avoine et d’orge à boire à la tasse, donnée le matin aux enfants et aux convalescents.
-  en: A thin oat and barley gruel drunk from a cup, given in the morning to children and convalescents.
+  fr: Bouillie d’avoine et d’orge à boire à la tasse, donnée le matin aux jeunes mères et aux convalescents.
+  en: A thin oat and barley gruel drunk from a cup, given in the morning to new mothers and convalescents.
 type: breakfast
 meals: [breakfast]
 servings: 4

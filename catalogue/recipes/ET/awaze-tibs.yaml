@@ -24,7 +24,7 @@ steps:
     en: Make the awaze by stirring the berbere, honey and garlic into half the water.
   - fr: Colorez l’agneau 6 min à feu vif dans le niter kibbeh, puis 4 min de plus avec les oignons.
     en: Brown the lamb in the niter kibbeh over high heat for 6 min, then for 4 min more with the onions.
-  - fr: Versez l’awaze et le reste de l’eau, salez et réduisez 6 min à feu moyen, jusqu’à ce que la sauce brille.
+  - fr: Versez l’awaze et le reste de l’eau, salez et laissez réduire 6 min à feu moyen, jusqu’à ce que la sauce brille.
     en: Add the awaze and remaining water, season and reduce over medium heat for 6 min, until glossy.
   - fr: Jetez-y le piment vert en lamelles et renversez sur les injeras.
     en: Throw in the slivered green chilli and tip onto the injera.

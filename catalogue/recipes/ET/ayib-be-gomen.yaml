@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Cuisez le chou kale 12 min à gros bouillons. Refroidissez-le, essorez-le entre vos mains et hachez-le comme des herbes.
     en: Boil the kale fast for 12 min. Cool it, wring it out in your hands and chop it as fine as herbs.
-  - fr: Tiédissez le niter kibbeh avec le mitmita et du sel.
+  - fr: Faites tiédir le niter kibbeh avec le mitmita et du sel.
     en: Warm the niter kibbeh with the mitmita and salt.
   - fr: Émiettez le fromage frais sur les feuilles, arrosez et mélangez jusqu’à ce que le tout soit moucheté de vert.
     en: Crumble the fresh cheese over the leaves, pour this on and mix until flecked with green throughout.

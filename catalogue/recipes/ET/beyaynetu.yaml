@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 100
+minutes: 110
 festive: true
 art: {vessel: basket, plating: crown, base: flatbread, toppings: [beans rust, leaves, chickpeas yellow, fruit_cubes crimson]}
 ingredients:
@@ -28,7 +28,7 @@ steps:
     en: Soften the onions in the oil for 15 min, add the garlic, season and divide this base into quarters.
   - fr: Dans le premier, cuisez les pois cassés 50 min à feu doux avec le curcuma et quatre fois leur volume d’eau.
     en: In the first, simmer the split peas for 50 min with the turmeric and four times their volume of water.
-  - fr: Pendant ce temps, faites revenir le berbéré dans le deuxième, ajoutez les lentilles corail et trois fois leur volume d’eau, et mijotez 25 min.
+  - fr: Pendant ce temps, faites revenir le berbéré dans le deuxième, ajoutez les lentilles corail et trois fois leur volume d’eau, et laissez mijoter 25 min.
     en: Meanwhile, fry the berbere in the second, add the red lentils and three times their volume of water, and simmer for 25 min.
   - fr: Étuvez séparément les betteraves et le chou kale dans les derniers quarts, 25 min à couvert avec un fond d’eau.
     en: Braise the beetroot and the kale separately in the last quarters, covered, with a little water for 25 min.

@@ -18,7 +18,7 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Rissolez le bœuf et les oignons 8 min dans la moitié du niter kibbeh.
+  - fr: Faites rissoler le bœuf et les oignons 8 min dans la moitié du niter kibbeh.
     en: Brown the beef and onions in half the niter kibbeh for 8 min.
   - fr: Ajoutez la tomate et le berbéré, puis l’eau. Couvrez et laissez la viande s’attendrir 25 min à feu doux.
     en: Add the tomato and berbere, then the water. Cover and let the meat soften over low heat for 25 min.

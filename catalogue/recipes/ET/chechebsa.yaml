@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: bowl, plating: pile, toppings: [chips rust], finish: syrup}
 ingredients:
   - 260 g wheat_flour
@@ -23,5 +23,5 @@ steps:
     en: Spread it thinly in a pan wiped with the oil, in batches, and cook over medium heat for 3 min a side, until brown spots show.
   - fr: Déchirez les galettes encore chaudes en tout petits morceaux.
     en: Tear the rounds into very small pieces while still warm.
-  - fr: Fondez le niter kibbeh avec le berbéré, roulez-y les morceaux 2 min pour les rougir et arrosez de miel.
+  - fr: Faites fondre le niter kibbeh avec le berbéré, roulez-y les morceaux 2 min pour les rougir et arrosez de miel.
     en: Melt the niter kibbeh with the berbere, toss the pieces in it for 2 min until red all over and drizzle with the honey.

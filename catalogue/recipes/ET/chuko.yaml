@@ -6,7 +6,7 @@ summary:
 type: snack
 servings: 8
 minutes: 145
-art: {vessel: clay, plating: pile, toppings: [square brown]}
+art: {vessel: enamel, plating: pile, toppings: [square brown]}
 ingredients:
   - 250 g barley_flour
   - 0.5 tsp cardamom | moulue | ground

@@ -5,7 +5,7 @@ summary:
   en: Tiny nuggets of toasted dough, sweet and hot, taken along on journeys.
 type: snack
 servings: 8
-minutes: 55
+minutes: 65
 art: {vessel: basket, plating: pile, toppings: [chickpeas caramel]}
 ingredients:
   - 250 g wheat_flour
@@ -19,5 +19,5 @@ steps:
     en: Work the flour, sugar, berbere, oil, water and salt into a hard dough. Rest it for 10 min.
   - fr: Roulez des cordons fins comme un crayon et coupez-les aux ciseaux en tronçons aussi longs que larges.
     en: Roll pencil-thin ropes and snip them with scissors into pieces as long as they are wide.
-  - fr: Étalez sur une plaque et cuisez 20 min à 180 °C, en secouant à mi-temps. Ils durcissent en refroidissant.
+  - fr: Étalez sur une plaque et cuisez 20 min à 180 °C, en secouant à mi-cuisson. Ils durcissent en refroidissant.
     en: Spread on a tray and bake at 180 °C for 20 min, shaking halfway. They harden as they cool.

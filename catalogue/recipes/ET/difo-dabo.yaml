@@ -6,9 +6,9 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 8
-minutes: 200
+minutes: 210
 festive: true
-art: {vessel: leaf, plating: crown, base: loaf caramel, toppings: [bread_slice]}
+art: {vessel: leaf, plating: pool, base: cake caramel}
 ingredients:
   - 600 g wheat_flour
   - 1 sachet dried_yeast

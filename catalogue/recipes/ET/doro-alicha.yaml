@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 80
 art: {vessel: plate, plating: beside, base: flatbread, sauce: onion gold, toppings: [drumstick], finish: herbs}
 ingredients:
   - 800 g chicken_thigh | sans la peau | skinned
@@ -17,15 +17,15 @@ ingredients:
   - 4 clove garlic | pilé | crushed
   - 0.5 tsp turmeric
   - 300 ml water
-  - 3 sprig basil
+  - 3 sprig basil | à la place du besobela | in place of besobela
   - 4 injera
   - salt
 steps:
-  - fr: Piquez les cuisses de poulet et arrosez-les du jus du citron salé.
-    en: Prick the chicken thighs and sprinkle them with the lemon juice and salt.
-  - fr: Réduisez les oignons de moitié à feu doux, 20 min, puis ajoutez le niter kibbeh, le gingembre, l’ail et le curcuma.
+  - fr: Piquez les cuisses de poulet, salez-les, arrosez-les du jus du citron et gardez-les au frais.
+    en: Prick the chicken thighs, sprinkle them with the lemon juice and salt and keep in the fridge.
+  - fr: Faites réduire les oignons de moitié à feu doux, 20 min, puis ajoutez le niter kibbeh, le gingembre, l’ail et le curcuma.
     en: Reduce the onions by half over low heat, 20 min, then add the niter kibbeh, ginger, garlic and turmeric.
   - fr: Enfouissez-y le poulet, versez l’eau et couvrez 40 min ; piqué à l’os, il doit rendre un jus clair.
     en: Bury the chicken in them, add the water and cover for 40 min; pierced to the bone, its juices should run clear.
-  - fr: Laissez infuser le basilic 3 min hors du feu et nappez-en les injeras.
+  - fr: Laissez infuser le basilic 3 min hors du feu et servez sur les injeras.
     en: Steep the basil in it off the heat for 3 min and spoon over the injera.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: plate, plating: crown, base: flatbread, toppings: [meat gold, pepper red, onion]}
+art: {vessel: plate, plating: beside, base: flatbread, sauce: onion caramel, toppings: [meat gold, pepper red]}
 ingredients:
   - 500 g chicken_breast | en lanières | in strips
   - 0.5 lemon

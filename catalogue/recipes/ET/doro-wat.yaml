@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 150
+minutes: 170
 festive: true
 art: {vessel: basket, plating: beside, base: flatbread, sauce: onion crimson red, toppings: [drumstick, egg]}
 ingredients:
@@ -30,7 +30,7 @@ steps:
     en: Cook the onions in a dry heavy pot over low heat for 40 min, stirring often, until they are a brown pulp.
   - fr: Ajoutez l’huile, le berbéré, l’ail et le gingembre. Cuisez 30 min en mouillant d’un filet d’eau dès que le fond attache.
     en: Add the oil, berbere, garlic and ginger. Cook for 30 min, with a splash of water whenever the base catches.
-  - fr: Incorporez le niter kibbeh, le poulet épongé et le reste de l’eau. Mijotez 45 min à demi couvert, jusqu’à ce que le jus soit clair à l’os.
+  - fr: Incorporez le niter kibbeh, le poulet épongé et le reste de l’eau. Laissez mijoter 45 min à demi couvert, jusqu’à ce que le jus soit clair à l’os.
     en: Stir in the niter kibbeh, the chicken, patted dry, and the remaining water. Simmer half covered for 45 min, until the juices run clear at the bone.
   - fr: Pendant ce temps, faites durcir les œufs 10 min, écalez-les et incisez le blanc.
     en: Meanwhile, hard-boil the eggs for 10 min, shell them and score the whites.

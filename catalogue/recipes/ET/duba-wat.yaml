@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: beside, base: flatbread, sauce: onion rust, toppings: [pumpkin]}
 ingredients:
   - 900 g pumpkin
@@ -15,13 +15,13 @@ ingredients:
   - 1.5 tbsp berbere
   - 15 g ginger | râpé | grated
   - 250 ml water
-  - 2 sprig basil
+  - 2 sprig basil | à la place du besobela | in place of besobela
   - 4 injera
   - salt
 steps:
   - fr: Épluchez le potiron et détaillez-le en gros cubes.
     en: Peel the pumpkin and cut it into large cubes.
-  - fr: Faites tomber les oignons dans l’huile 10 min, puis cuisez-y le berbéré et le gingembre 3 min avec un peu de l’eau.
+  - fr: Faites tomber les oignons dans l’huile 10 min, puis cuisez-y le berbéré et le gingembre 3 min avec un peu d’eau.
     en: Cook the onions down in the oil for 10 min, then fry the berbere and ginger in them for 3 min with a little of the water.
   - fr: Ajoutez le potiron, le reste de l’eau et du sel. Couvrez 20 min à feu doux, en secouant la marmite plutôt qu’en remuant.
     en: Add the pumpkin, remaining water and salt. Cover over low heat for 20 min, shaking the pot rather than stirring.

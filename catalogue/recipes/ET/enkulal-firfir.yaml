@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
-art: {vessel: skillet, plating: pool, sauce: minced yellow, toppings: [tomato, chilli green, bun]}
+art: {vessel: skillet, plating: beside, base: baguette, sauce: minced yellow, toppings: [tomato, chilli green]}
 ingredients:
   - 1 red_onion | haché | chopped
   - 1 tbsp niter_kibbeh

@@ -6,13 +6,13 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: pile, toppings: [sandwich, potato orange, chilli green]}
 ingredients:
   - 600 g potato | en fines lamelles | thinly sliced
   - 3 tbsp vegetable_oil
   - 1 red_onion | émincé | sliced
-  - 2 tsp berbere
+  - 1 tsp mitmita
   - 2 tomato | en dés | diced
   - 2 green_chilli | hachés | chopped
   - 4 bread_roll
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites rissoler les pommes de terre dans l’huile 10 min à feu moyen.
     en: Fry the potatoes in the oil over medium heat for 10 min.
-  - fr: Ajoutez l’oignon, le berbéré, la moitié des tomates, du sel et un trait d’eau. Couvrez 10 min, jusqu’à ce qu’elles s’écrasent.
-    en: Add the onion, berbere, half the tomatoes, salt and a dash of water. Cover for 10 min, until they crush easily.
-  - fr: Bourrez-en les petits pains et finissez avec le reste des tomates, les piments verts et le ketchup.
+  - fr: Ajoutez l’oignon, le mitmita, la moitié des tomates, du sel et un trait d’eau. Couvrez 10 min, jusqu’à ce qu’elles s’écrasent.
+    en: Add the onion, mitmita, half the tomatoes, salt and a dash of water. Cover for 10 min, until they crush easily.
+  - fr: Garnissez-en généreusement les petits pains et finissez avec le reste des tomates, les piments verts et le ketchup.
     en: Cram into the bread rolls and finish with the remaining tomatoes, the green chillies and ketchup.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: crown, base: flatbread, toppings: [green_beans, carrot, onion]}
+minutes: 40
+art: {vessel: plate, plating: beside, base: flatbread, sauce: onion caramel, toppings: [green_beans, carrot]}
 ingredients:
   - 450 g green_beans | coupés en biais | cut on the slant
   - 3 carrot | en fins bâtonnets | in thin sticks

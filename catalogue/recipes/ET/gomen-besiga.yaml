@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 120
 art: {vessel: clay, plating: beside, base: flatbread, sauce: leafy dark_green gold, toppings: [meat, chilli green]}
 ingredients:
   - 700 g beef_on_bone | plat de côtes, en morceaux | short ribs, chopped
@@ -20,8 +20,8 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Faites dorer le bœuf dans sa propre graisse avec les oignons, 10 min. Versez l’eau et couvrez 45 min à feu doux.
-    en: Brown the beef in its own fat with the onions for 10 min. Add the water and cover over low heat for 45 min.
+  - fr: Faites dorer le bœuf dans sa propre graisse avec les oignons, 10 min. Versez l’eau et couvrez 1 h à feu doux.
+    en: Brown the beef in its own fat with the onions for 10 min. Add the water and cover over low heat for 1 h.
   - fr: Tassez le chou kale sur la viande, salez et poursuivez 25 min.
     en: Pack the kale over the meat, season and carry on for 25 min.
   - fr: Découvrez, ajoutez le niter kibbeh, l’ail, la cardamome et les piments verts fendus, puis faites évaporer 8 min.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: leafy dark_green, toppings: [chilli green, onion]}
 ingredients:
   - 750 g kale | sans les côtes | stalks removed
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Ébouillantez le chou kale 8 min, égouttez-le et hachez-le.
     en: Blanch the kale in boiling water for 8 min, drain and chop it.
-  - fr: Pendant ce temps, rendez les oignons translucides dans l’huile, 6 min à feu moyen.
+  - fr: Pendant ce temps, faites fondre les oignons 6 min dans l’huile à feu moyen, jusqu’à ce qu’ils soient translucides.
     en: Meanwhile, cook the onions in the oil over medium heat for 6 min, until translucent.
-  - fr: Joignez l’ail, le gingembre et les feuilles. Salez et cuisez 10 min, jusqu’à ce qu’elles soient sombres et tendres.
+  - fr: Ajoutez l’ail, le gingembre et les feuilles. Salez et cuisez 10 min, jusqu’à ce qu’elles soient sombres et tendres.
     en: Add the garlic, ginger and greens. Season and cook for 10 min, until dark and tender.
   - fr: Mêlez-y les piments verts au dernier moment et servez sur les injeras.
     en: Toss in the green chillies at the last moment and serve on the injera.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
-art: {vessel: enamel, plating: crown, base: flatbread, toppings: [mushroom, pepper green, onion]}
+minutes: 30
+art: {vessel: enamel, plating: beside, base: flatbread, sauce: onion brown, toppings: [mushroom, pepper green]}
 ingredients:
   - 650 g mushroom | en quartiers | quartered
   - 3 tbsp vegetable_oil

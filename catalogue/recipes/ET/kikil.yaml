@@ -21,7 +21,7 @@ ingredients:
   - 3 injera
   - salt
 steps:
-  - fr: Démarrez le bœuf dans l’eau froide, portez à ébullition et écumez avec soin.
+  - fr: Mettez le bœuf dans l’eau froide, portez à ébullition et écumez avec soin.
     en: Start the beef in the cold water, bring to the boil and skim carefully.
   - fr: Ajoutez l’oignon, l’ail écrasé et le curcuma, puis laissez frémir 1 h 30 à demi couvert.
     en: Add the onion, crushed garlic and turmeric, then simmer half covered for 1 h 30.

@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 40
 festive: true
-art: {vessel: clay, plating: pool, sauce: minced brown gold, toppings: [cheese, leaves, roll beige], finish: spice}
+art: {vessel: clay, plating: beside, base: flatbread, sauce: minced brown gold, toppings: [cheese], finish: herbs}
 ingredients:
   - 250 g kale
   - 500 g beef_steak | très maigre | very lean
@@ -23,7 +23,7 @@ steps:
     en: Boil the kale for 12 min, squeeze it dry and chop it very small.
   - fr: Pendant ce temps, ôtez les nerfs du bœuf et hachez-le très finement au couteau.
     en: Meanwhile, trim all sinew from the beef and mince it very finely with a knife.
-  - fr: Fondez le niter kibbeh à feu doux avec le mitmita, la cardamome et du sel. Mêlez-en une cuillerée au chou.
+  - fr: Faites fondre le niter kibbeh à feu doux avec le mitmita, la cardamome et du sel. Mêlez-en une cuillerée au chou.
     en: Melt the niter kibbeh over low heat with the mitmita, cardamom and salt. Work a spoonful into the kale.
   - fr: Tournez la viande dans le reste 6 min à feu moyen, jusqu’à ce qu’elle ne soit plus rosée, sans la rissoler.
     en: Turn the meat in the rest over medium heat for 6 min, until no longer pink but not browned.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: calabash, plating: pool, sauce: leafy green, toppings: [meatball cream]}
 ingredients:
   - 320 g maize_flour
@@ -18,8 +18,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Ébouillantez la farine de maïs avec le tiers de l’eau, salez et pétrissez dès que possible. Serrez de petites boulettes dans votre paume.
-    en: Scald the maize flour with a third of the water, season and knead as soon as you can. Squeeze small dumplings in your palm.
+  - fr: Ébouillantez la farine de maïs avec le tiers de l’eau, salez et pétrissez dès que la pâte a tiédi. Serrez de petites boulettes dans votre paume.
+    en: Scald the maize flour with a third of the water, season and knead once cool enough to handle. Squeeze small dumplings in your palm.
   - fr: Faites bouillir les feuilles de moringa 5 min dans le reste de l’eau.
     en: Boil the moringa leaves in the remaining water for 5 min.
   - fr: Posez les boulettes dessus et couvrez 20 min à feu moyen, sans remuer, jusqu’à ce que leur cœur ne soit plus farineux.

@@ -27,5 +27,5 @@ steps:
     en: In a pot, cook the onions in the niter kibbeh for 12 min, then for 2 min with the fenugreek, berbere and garlic.
   - fr: Ajoutez la viande, l’eau et du sel, saupoudrez de poudre de shiro pour lier et laissez réduire 25 min à feu doux.
     en: Add the meat, water and salt, sprinkle in the shiro powder to bind and reduce over low heat for 25 min.
-  - fr: Dressez sur les injeras, avec le fromage frais pour calmer le feu.
+  - fr: Dressez sur les injeras, avec le fromage frais pour adoucir le piquant.
     en: Spoon onto the injera, with the fresh cheese to tame the heat.

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 tsp turmeric
   - 1 pinch ajwain
   - 300 ml water
-  - 2 sprig basil
+  - 2 sprig basil | à la place du besobela | in place of besobela
   - 4 injera
   - salt
 steps:

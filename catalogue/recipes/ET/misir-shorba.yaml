@@ -20,7 +20,7 @@ ingredients:
   - 4 bread_roll
   - salt
 steps:
-  - fr: Ramollissez le poireau et les carottes dans l’huile avec le gingembre, 5 min à feu moyen.
+  - fr: Faites fondre le poireau et les carottes dans l’huile avec le gingembre, 5 min à feu moyen.
     en: Soften the leek and carrots in the oil with the ginger, 5 min over medium heat.
   - fr: Ajoutez les lentilles, la pomme de terre et l’eau, et laissez bouillir doucement 28 min.
     en: Add the lentils, potato and water, and boil gently for 28 min.

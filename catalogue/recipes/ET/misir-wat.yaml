@@ -25,5 +25,5 @@ steps:
     en: Add the berbere, garlic, ginger and a dash of water; stir for 5 min so the paste darkens without burning.
   - fr: Rincez les lentilles corail, enrobez-les d’épices et versez la moitié de l’eau.
     en: Rinse the red lentils, coat them in the spices and pour in half the water.
-  - fr: Mijotez 25 min en ajoutant le reste de l’eau peu à peu, jusqu’à ce qu’elles se défassent. Salez et dressez en tas sur les injeras.
+  - fr: Laissez mijoter 25 min en ajoutant le reste de l’eau peu à peu, jusqu’à ce qu’elles se défassent. Salez et dressez en tas sur les injeras.
     en: Simmer for 25 min, adding the remaining water little by little, until they collapse. Season and mound on the injera.

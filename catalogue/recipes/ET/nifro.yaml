@@ -19,7 +19,7 @@ ingredients:
   - 1 pinch mitmita
   - salt
 steps:
-  - fr: Égouttez le blé et les pois chiches, couvrez-les de l’eau et faites bouillir fort 10 min.
+  - fr: Égouttez le blé et les pois chiches, ajoutez l’eau et faites bouillir fort 10 min.
     en: Drain the wheat berries and chickpeas, cover with the water and boil hard for 10 min.
   - fr: Baissez le feu et cuisez 1 h, jusqu’à ce que les grains commencent à éclater. Salez en fin de cuisson.
     en: Lower the heat and cook for 1 h, until the grains begin to burst. Add salt towards the end.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: crown, base: macaroni, toppings: [cabbage, carrot, chilli green]}
 ingredients:
   - 340 g macaroni

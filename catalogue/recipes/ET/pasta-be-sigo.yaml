@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: crown, base: noodles rust, toppings: [tomato, chilli green], finish: spice}
 ingredients:
   - 2 red_onion | hachés fin | finely chopped
@@ -18,9 +18,9 @@ ingredients:
   - 350 g spaghetti
   - salt
 steps:
-  - fr: Faites revenir les oignons et la carotte dans l’huile 7 min, puis réveillez-y le berbéré 1 min.
+  - fr: Faites revenir les oignons et la carotte dans l’huile 7 min, puis faites-y griller le berbéré 1 min.
     en: Fry the onions and carrot in the oil for 7 min, then toast the berbere in them for 1 min.
-  - fr: Ajoutez les tomates, l’ail et du sel, et réduisez 15 min à feu moyen, jusqu’à ce que l’huile perle.
+  - fr: Ajoutez les tomates, l’ail et du sel, et laissez réduire 15 min à feu moyen, jusqu’à ce que l’huile perle.
     en: Add the tomatoes, garlic and salt, and reduce over medium heat for 15 min, until beads of oil appear.
   - fr: Pendant ce temps, cuisez les spaghettis 10 min dans un grand volume d’eau salée.
     en: Meanwhile, cook the spaghetti in plenty of salted water for 10 min.

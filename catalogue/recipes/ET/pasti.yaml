@@ -22,5 +22,5 @@ steps:
     en: Leave this slack dough to bubble under a cloth for 1 h.
   - fr: Les mains mouillées, prenez-en des poignées et étirez-les à la taille d’une soucoupe.
     en: With wet hands, take fistfuls and stretch them to the size of a saucer.
-  - fr: Glissez-les dans l’huile à 175 °C et brunissez-les 2 min de chaque côté. Égouttez debout.
+  - fr: Glissez-les dans l’huile à 175 °C et faites-les dorer 2 min de chaque côté. Égouttez debout.
     en: Slip them into the oil at 175 °C and brown for 2 min on each side. Drain upright.

@@ -20,7 +20,7 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Cassez le bœuf séché en éclats, rissolez-le 2 min dans le niter kibbeh et retirez-le.
+  - fr: Cassez le bœuf séché en éclats, faites-le rissoler 2 min dans le niter kibbeh et retirez-le.
     en: Snap the dried beef into shards, crisp it in the niter kibbeh for 2 min and lift it out.
   - fr: Dans le même gras, cuisez les oignons 8 min, puis le berbéré, l’ail et les tomates 5 min.
     en: In the same fat, cook the onions for 8 min, then the berbere, garlic and tomatoes for 5 min.

@@ -17,7 +17,7 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Faites une pâte ferme avec la farine, l’eau, du sel et un filet de l’huile. Gardez-la sous un bol.
+  - fr: Faites une pâte ferme avec la farine, l’eau, du sel et un filet d’huile. Gardez-la sous un bol.
     en: Make a firm dough from the flour, water, salt and a trickle of the oil. Keep it under a bowl.
   - fr: Cuisez les lentilles 25 min à l’eau, égouttez-les et poêlez-les 5 min dans un peu d’huile avec les oignons, les piments verts et du sel.
     en: Boil the lentils for 25 min, drain and fry in a little oil for 5 min with the onions, green chillies and salt.

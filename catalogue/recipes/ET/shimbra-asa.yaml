@@ -24,7 +24,7 @@ steps:
     en: Knead the chickpea flour with salt, a quarter of the oil and just enough water for a stiff dough.
   - fr: Abaissez-la à l’épaisseur d’un crayon et découpez de petits losanges. Grillez-les à sec 12 min à feu moyen, en les retournant.
     en: Roll it pencil-thick and cut small diamonds. Toast them in a dry pan over medium heat for 12 min, turning them.
-  - fr: Compotez les oignons 15 min dans le reste de l’huile, puis 5 min avec le berbéré et l’ail.
+  - fr: Faites compoter les oignons 15 min dans le reste de l’huile, puis 5 min avec le berbéré et l’ail.
     en: Stew the onions in the remaining oil for 15 min, then for 5 min with the berbere and garlic.
   - fr: Versez le reste de l’eau, salez et pochez-y les losanges 20 min sans trop remuer, jusqu’à ce qu’ils soient tendres à cœur.
     en: Add the remaining water, season and poach the diamonds for 20 min with little stirring, until tender right through.

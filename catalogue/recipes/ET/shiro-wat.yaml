@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: smooth orange red, toppings: [chilli green]}
 ingredients:
   - 2 red_onion | hachés très fin | very finely chopped

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: pile, toppings: [meat, onion, chilli green, roll beige], finish: herbs}
 ingredients:
   - 600 g beef_steak | en petits dés | finely diced

@@ -15,7 +15,7 @@ ingredients:
   - 250 ml water | glacée | chilled
   - 1 lime
 steps:
-  - fr: Mixez la chair des mangues avec un tiers du sucre et un peu de l’eau, en purée assez épaisse pour tenir sur une cuillère.
+  - fr: Mixez la chair des mangues avec un tiers du sucre et un peu d’eau, en purée assez épaisse pour tenir sur une cuillère.
     en: Blend the mango flesh with a third of the sugar and a little of the water, thick enough to stand on a spoon.
   - fr: Faites de même avec la papaye, puis avec les avocats, en rinçant le bol à chaque fois.
     en: Do the same with the papaya, then the avocados, rinsing the jug each time.

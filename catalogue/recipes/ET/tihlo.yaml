@@ -20,9 +20,9 @@ ingredients:
   - 120 g yoghurt
   - salt
 steps:
-  - fr: Brunissez les oignons 12 min dans le niter kibbeh, puis ajoutez le berbéré, les tomates et le bœuf.
+  - fr: Faites brunir les oignons 12 min dans le niter kibbeh, puis ajoutez le berbéré, les tomates et le bœuf.
     en: Brown the onions in the niter kibbeh for 12 min, then add the berbere, tomatoes and beef.
-  - fr: Mouillez avec un peu plus de la moitié de l’eau, salez et mijotez 55 min à couvert.
+  - fr: Mouillez avec un peu plus de la moitié de l’eau, salez et laissez mijoter 55 min à couvert.
     en: Add just over half the water, season and simmer, covered, for 55 min.
   - fr: Pendant ce temps, grillez la farine d’orge à sec 12 min, puis pétrissez-la à la cuillère avec le reste de l’eau, bouillante.
     en: Meanwhile, dry-roast the barley flour for 12 min, then work in the remaining water, boiling, with a spoon.

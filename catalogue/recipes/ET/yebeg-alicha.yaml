@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Laissez fondre les oignons à couvert dans le niter kibbeh 12 min ; ils doivent rester pâles.
     en: Let the onions melt in the niter kibbeh, covered, for 12 min; they must stay pale.
-  - fr: Raidissez-y l’agneau 10 min avec l’ail, le gingembre et le curcuma.
-    en: Firm up the lamb in them for 10 min with the garlic, ginger and turmeric.
+  - fr: Faites-y revenir l’agneau 10 min avec l’ail, le gingembre et le curcuma.
+    en: Turn the lamb in them for 10 min with the garlic, ginger and turmeric.
   - fr: Mouillez avec l’eau, salez et cuisez 55 min à feu doux, jusqu’à ce que la chair se rétracte sur l’os.
     en: Add the water, season and cook over low heat for 55 min, until the meat shrinks from the bone.
-  - fr: Ajoutez les piments verts entiers pour les 5 min finales et servez avec les injeras.
-    en: Add the whole green chillies for the last 5 min and serve with the injera.
+  - fr: Ajoutez les piments verts entiers, cuisez encore 5 min et servez avec les injeras.
+    en: Add the whole green chillies, cook for 5 min more and serve with the injera.

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
-art: {vessel: clay, plating: pile, sauce: smooth yellow, toppings: [meat dark_brown, onion, roll beige]}
+art: {vessel: plate, plating: pile, sauce: smooth yellow, toppings: [meat dark_brown, onion, roll beige]}
 ingredients:
   - 1 tbsp mustard_seeds
   - 2 tbsp vegetable_oil
@@ -18,13 +18,13 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Broyez les graines de moutarde avec l’eau, un filet de l’huile et du sel pour faire une sauce lisse.
+  - fr: Broyez les graines de moutarde avec l’eau, un filet d’huile et du sel pour faire une sauce lisse.
     en: Grind the mustard seeds with the water, a trickle of the oil and salt to a smooth dip.
   - fr: Découpez le bœuf en zigzag pour obtenir de longs rubans de la largeur d’un doigt.
     en: Cut the beef in a zigzag to open it into long, finger-wide ribbons.
   - fr: Faites-les frire 12 min à feu vif dans le reste de l’huile, jusqu’à ce que le jus disparaisse et que les bords croustillent.
     en: Fry them in the remaining oil over high heat for 12 min, until the juices vanish and the edges crisp.
-  - fr: Ajoutez l’oignon et le niter kibbeh pour 3 min, et salez.
-    en: Add the onion and niter kibbeh for 3 min, and season.
+  - fr: Ajoutez l’oignon et le niter kibbeh, salez et faites sauter 3 min.
+    en: Add the onion and niter kibbeh, season and toss for 3 min.
   - fr: Présentez avec les injeras, la sauce et un petit tas de mitmita.
     en: Set out with the injera, the dip and a little heap of mitmita.
