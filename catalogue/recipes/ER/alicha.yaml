@@ -1,12 +1,12 @@
 title: {fr: Alicha de légumes, en: Vegetable alicha}
 aliases: [alicha, alitcha ahmilti]
 summary:
-  fr: Pommes de terre, haricots verts et courgettes au curry doux, pour reposer le palais des sauces rouges.
-  en: Potatoes, green beans and courgettes in mild curry, a rest for the palate from red sauces.
+  fr: Pommes de terre, haricots verts et courgettes au curry doux, servis à côté des sauces rouges ou les jours de jeûne.
+  en: Potatoes, green beans and courgettes in mild curry, served beside the red sauces or on fasting days.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: basket, plating: beside, base: flatbread, sauce: chunky gold, toppings: [potato, green_beans, courgette]}
 ingredients:
   - 1 onion | émincé | sliced
@@ -20,11 +20,11 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Attendrissez l’oignon dans l’huile 4 min et saupoudrez du curry.
+  - fr: Attendrissez l’oignon dans l’huile 4 min et saupoudrez de curry.
     en: Soften the onion in the oil for 4 min and sprinkle in the curry powder.
   - fr: Ajoutez les pommes de terre, les haricots verts, l’eau et du sel, puis couvrez 15 min à feu moyen.
     en: Add the potatoes, green beans, water and salt, then cover over medium heat for 15 min.
-  - fr: Glissez-y les courgettes et l’ail pour 10 min ; tout doit être tendre sans se défaire.
-    en: Slip in the courgettes and garlic for 10 min; everything should be tender but intact.
+  - fr: Ajoutez les courgettes et l’ail et cuisez encore 10 min ; tout doit être tendre sans se défaire.
+    en: Add the courgettes and garlic and cook for 10 min more; everything should be tender but intact.
   - fr: Faites évaporer le dernier jus et garnissez-en les injeras.
     en: Boil off the last of the liquid and top the injera with it.

@@ -1,12 +1,12 @@
 title: {fr: Bamya au berbéré, en: Bamya with berbere}
 aliases: [tsebhi bamya, bamia]
 summary:
-  fr: Gombos mijotés à la tomate, un plat de semaine venu des plaines de l’Ouest.
-  en: Okra stewed in tomato, a weekday dish from the western plains.
+  fr: Gombos mijotés à la tomate et au berbéré, dans la version sans viande des jours de jeûne.
+  en: Okra stewed with tomato and berbere, in the meatless version for fasting days.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: flatbread, sauce: okra rust, toppings: [okra]}
 ingredients:
   - 500 g okra | en tronçons | thickly sliced

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: salad, toppings: [patty gold, lime yellow, bun]}
 ingredients:
   - 480 g beef_steak

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
-art: {vessel: calabash, plating: beside, base: ball tan, sauce: creamy white, toppings: [butter red]}
+art: {vessel: enamel, plating: crown, base: mash tan, toppings: [butter red]}
 ingredients:
   - 300 g barley_flour
   - 850 ml water

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: beside, base: flatbread, sauce: leafy green, toppings: [tomato, lime yellow]}
 ingredients:
   - 500 g chard
@@ -23,6 +23,6 @@ steps:
   - fr: Faites revenir l’oignon et les côtes 6 min dans l’huile d’olive, puis les tomates 3 min.
     en: Fry the onion and stalks in the olive oil for 6 min, then the tomatoes for 3 min.
   - fr: Ajoutez les feuilles par poignées, l’ail et du sel, et cuisez 7 min à feu vif, jusqu’à ce qu’elles ne rendent plus d’eau.
-    en: Add the leaves by the handful with the garlic and salt, and cook over high heat for 7 min, until they stop weeping.
+    en: Add the leaves by the handful with the garlic and salt, and cook over high heat for 7 min, until their liquid has gone.
   - fr: Acidulez du jus du citron et roulez chaque bouchée dans un morceau d’injera.
     en: Sharpen with the lemon juice and wrap each mouthful in a piece of injera.

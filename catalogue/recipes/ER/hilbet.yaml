@@ -20,11 +20,11 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Broyez les fèves, les lentilles corail et le fenugrec en poudre très fine et tamisez.
-    en: Grind the broad beans, red lentils and fenugreek to a very fine powder and sift.
-  - fr: Fouettez dans l’eau salée, faites bouillir 10 min en remuant, puis cuisez 20 min à feu doux. Refroidissez 1 h au réfrigérateur.
+  - fr: Broyez les fèves, les lentilles corail et le fenugrec en poudre très fine, au moulin à épices, et tamisez.
+    en: Grind the broad beans, red lentils and fenugreek to a very fine powder in a spice mill and sift.
+  - fr: Fouettez dans l’eau salée, faites bouillir 10 min en remuant, puis cuisez 20 min à feu doux. Laissez refroidir 1 h au réfrigérateur.
     en: Whisk into the salted water, boil for 10 min, stirring, then cook over low heat for 20 min. Chill for 1 h in the fridge.
-  - fr: Pendant ce temps, mijotez l’oignon, l’huile, les tomates et le berbéré 20 min, en sauce épaisse.
+  - fr: Pendant ce temps, faites mijoter l’oignon, l’huile, les tomates et le berbéré 20 min, en sauce épaisse.
     en: Meanwhile, simmer the onion, oil, tomatoes and berbere for 20 min, to a thick sauce.
   - fr: Battez la purée froide avec l’ail 6 min au fouet électrique, jusqu’à ce qu’elle blanchisse et mousse.
     en: Beat the cold purée with the garlic for 6 min with an electric whisk, until pale and fluffy.

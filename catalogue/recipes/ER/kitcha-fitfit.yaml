@@ -6,8 +6,8 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
-art: {vessel: clay, plating: pile, sauce: creamy white, toppings: [chips brown], finish: spice}
+minutes: 35
+art: {vessel: enamel, plating: pile, sauce: creamy white, toppings: [chips rust], finish: spice}
 ingredients:
   - 260 g wholemeal_flour
   - 200 ml water

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: beside, base: flatbread, sauce: onion caramel, toppings: [meat, tomato, chilli green]}
 ingredients:
   - 550 g boneless_lamb | en fines lamelles | thinly sliced

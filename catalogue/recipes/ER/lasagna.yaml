@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Pétrissez la farine et les œufs 10 min, avec quelques gouttes d’eau si besoin, et enveloppez la pâte.
     en: Knead the flour and eggs for 10 min, with a few drops of water if needed, and wrap the dough.
-  - fr: Faites revenir les oignons dans l’huile d’olive 10 min, puis le bœuf haché, le berbéré et l’ail 8 min. Ajoutez les tomates en conserve, salez et mijotez 30 min.
+  - fr: Faites revenir les oignons dans l’huile d’olive 10 min, puis le bœuf haché, le berbéré et l’ail 8 min. Ajoutez les tomates en conserve, salez et laissez mijoter 30 min.
     en: Fry the onions in the olive oil for 10 min, then the minced beef, berbere and garlic for 8 min. Add the tinned tomatoes, season and simmer for 30 min.
   - fr: Abaissez la pâte en feuilles très fines et pochez-les 1 min à l’eau bouillante.
     en: Roll the dough into very thin sheets and blanch them in boiling water for 1 min.

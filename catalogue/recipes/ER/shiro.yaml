@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: clay, plating: pool, sauce: creamy orange, toppings: [chilli green, roll beige]}
+art: {vessel: clay, plating: beside, base: flatbread, sauce: creamy orange, toppings: [chilli green]}
 ingredients:
   - 1 onion
   - 3 tomato

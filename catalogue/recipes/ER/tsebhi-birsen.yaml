@@ -19,7 +19,7 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Mettez les lentilles corail à bouillir dans l’eau pour 12 min.
+  - fr: Faites bouillir les lentilles corail 12 min dans l’eau.
     en: Put the red lentils on to boil in the water for 12 min.
   - fr: Pendant ce temps, faites frire l’oignon dans l’huile 4 min, puis les tomates et le berbéré 8 min.
     en: Meanwhile, fry the onion in the oil for 4 min, then the tomatoes and berbere for 8 min.
