@@ -5,7 +5,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 20
+minutes: 25
 art: {vessel: plate, plating: pile, toppings: [round_pancake caramel, banana], finish: syrup}
 ingredients:
   - 4 banana | bien tachetées | well speckled

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Faites frémir la viande de chèvre 1 h 10 dans l’eau salée, en retirant l’écume au début.
     en: Simmer the goat in the salted water for 1 h 10, lifting off the scum at the start.
-  - fr: Ajoutez les pommes de terre, le poireau, le chou et les tomates pour 30 min.
-    en: Add the potatoes, leek, cabbage and tomatoes for 30 min.
+  - fr: Ajoutez les pommes de terre, le poireau, le chou et les tomates, et cuisez encore 30 min.
+    en: Add the potatoes, leek, cabbage and tomatoes and cook for 30 min more.
   - fr: Pilez l’ail, les piments verts et la coriandre, et laissez cette pâte infuser 5 min dans la soupe.
     en: Pound the garlic, green chillies and coriander, and let this paste steep in the soup for 5 min.
   - fr: Servez quand la viande quitte l’os, avec la baguette à tremper.

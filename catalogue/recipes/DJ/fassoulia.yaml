@@ -1,8 +1,8 @@
-title: {fr: Fassoulia, en: Fassoulia}
-aliases: [fasoulia, haricots à la djiboutienne]
+title: {fr: Haricots blancs à la poêle, en: Pan-fried white beans}
+aliases: [fassoulia, fasoulia]
 summary:
-  fr: Haricots blancs poêlés à la tomate, que l’on sauce à la baguette matin ou soir.
-  en: White beans fried with tomato, mopped up with baguette morning or night.
+  fr: Haricots blancs poêlés à la tomate, à la manière yéménite, que l’on sauce à la baguette matin ou soir.
+  en: White beans fried with tomato in the Yemeni way, mopped up with baguette morning or night.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4

@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 40
 festive: true
-art: {vessel: board, plating: beside, base: chapati, sauce: smooth red, toppings: [fish rust, lime]}
+art: {vessel: enamel, plating: pile, sauce: chunky red, toppings: [fish rust, lime]}
 ingredients:
   - 1.4 kg sea_bream | écaillée et vidée | scaled and gutted
   - 1.5 tbsp paprika
@@ -19,7 +19,7 @@ ingredients:
   - 3 tomato
   - 2 clove garlic
   - 0.5 bunch fresh_coriander
-  - 4 pita
+  - 4 pita | à la place de la galette yéménite | in place of Yemeni flatbread
   - salt
 steps:
   - fr: Chauffez le four à 250 °C. Ouvrez les daurades en portefeuille le long de l’arête et posez-les sur la peau.
@@ -29,4 +29,4 @@ steps:
   - fr: "Enfournez tout en haut 14 min : les bords noircissent et la chair se détache."
     en: Roast on the top shelf for 14 min, until the edges char and the flesh flakes.
   - fr: Mixez les tomates, l’ail, la coriandre et le reste du jus. Servez cette sauce crue avec le poisson et les pitas chaudes.
-    en: Blend the tomatoes, garlic, coriander and remaining juice. Serve this raw sauce with the fish and warm pitas.
+    en: Blend the tomatoes, garlic, coriander and remaining juice. Serve this raw sauce with the fish and warm pittas.

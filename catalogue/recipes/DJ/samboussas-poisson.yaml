@@ -18,7 +18,7 @@ ingredients:
   - 500 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Faites suer les oignons 5 min dans un filet de l’huile. Ajoutez le thon, le piment vert, le xawaash et du sel, et desséchez 4 min.
+  - fr: Faites suer les oignons 5 min dans un filet d’huile. Ajoutez le thon, le piment vert, le xawaash et du sel, et desséchez 4 min.
     en: Sweat the onions in a trickle of the oil for 5 min. Add the tuna, green chilli, xawaash and salt, and cook dry for 4 min.
   - fr: Mêlez-y la coriandre hors du feu. Préparez une colle avec la farine et un peu d’eau.
     en: Mix in the coriander off the heat. Make a glue from the flour and a little water.
