@@ -1,12 +1,12 @@
 title: {fr: Aliya, en: Aliya}
 aliases: [aliia]
 summary:
-  fr: Bœuf séché mijoté au ghee et au lait, mets luo que l’on sort pour les anciens.
-  en: Dried beef simmered with ghee and milk, a Luo delicacy brought out for elders.
+  fr: Bœuf séché mijoté au ghee et au lait, mets luo servi avec un ugali de sorgho.
+  en: Dried beef simmered with ghee and milk, a Luo delicacy served with sorghum ugali.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 95
+minutes: 125
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: creamy tan, toppings: [meat dark_brown]}
 ingredients:
   - 250 g dried_beef
@@ -18,8 +18,8 @@ ingredients:
   - 220 g sorghum_flour
   - 100 g maize_flour
 steps:
-  - fr: Rincez le bœuf séché à l’eau chaude, coupez-le et faites-le frémir 1 h dans la moitié de l’eau, jusqu’à ce qu’il s’effiloche.
-    en: Rinse the dried beef in hot water, cut it up and simmer in half the water for 1 h, until it frays.
+  - fr: Rincez le bœuf séché à l’eau chaude, coupez-le et faites-le frémir 1 h 30 à couvert dans la moitié de l’eau, jusqu’à ce qu’il s’effiloche.
+    en: Rinse the dried beef in hot water, cut it up and simmer, covered, in half the water for 1 h 30, until it frays.
   - fr: Faites dorer l’oignon dans le ghee 5 min, ajoutez les tomates, puis la viande et ce qui reste de son jus.
     en: Brown the onion in the ghee for 5 min, add the tomatoes, then the meat and what is left of its liquid.
   - fr: Versez le lait et laissez épaissir 15 min sans bouillir.

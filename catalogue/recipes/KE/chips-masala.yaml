@@ -5,7 +5,7 @@ summary:
   en: Chips tossed in a sticky, spicy tomato sauce, the late-night craving of Nairobi.
 type: side
 servings: 4
-minutes: 45
+minutes: 55
 art: {vessel: plate, plating: crown, base: fries rust, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 900 g potato
@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Taillez les pommes de terre en grosses frites, séchez-les et cuisez-les 12 min dans l’huile à 175 °C, bien dorées.
     en: Cut the potatoes into thick chips, dry them and fry in the oil at 175 °C for 12 min, until deep gold.
-  - fr: Avec une cuillerée de cette huile, réduisez l’ail, les tomates, le concentré de tomate, le garam masala et le piment en poudre 8 min, en pâte.
+  - fr: Avec une cuillerée de cette huile, faites réduire l’ail, les tomates, le concentré de tomate, le garam masala et le piment en poudre 8 min, en pâte.
     en: In a spoonful of that oil, reduce the garlic, tomatoes, tomato paste, garam masala and chilli powder for 8 min, to a paste.
   - fr: Faites-y sauter les frites 1 min, salez, arrosez du jus du citron et servez avant qu’elles ramollissent.
     en: Toss the chips in it for 1 min, season, sprinkle with the lemon juice and serve before they soften.

@@ -27,5 +27,5 @@ steps:
     en: Put the maize and beans in fresh water, boil hard for 10 min, then gently for 1 h 45, until the kernels are tender.
   - fr: Faites frire l’oignon dans l’huile 4 min, puis les tomates, les carottes et le curry 6 min.
     en: Fry the onion in the oil for 4 min, then the tomatoes, carrots and curry powder for 6 min.
-  - fr: Versez-y les grains avec un peu de leur jus, salez et laissez mijoter 15 min. Parsemez de coriandre et mangez à la cuillère.
-    en: Tip in the grains with a little of their liquid, season and simmer for 15 min. Scatter with the coriander and eat with a spoon.
+  - fr: Versez-y le maïs et les haricots avec un peu de leur jus, salez et laissez mijoter 15 min. Parsemez de coriandre et mangez à la cuillère.
+    en: Tip in the maize and beans with a little of their liquid, season and simmer for 15 min. Scatter with the coriander and eat with a spoon.

@@ -25,5 +25,5 @@ steps:
     en: Cook it, covered, in a third of the water with the bicarbonate and salt for 50 min, until tender and the juices run clear.
   - fr: Faites fondre les oignons verts et les tomates 6 min dans l’huile, versez sur le poulet et laissez frémir 15 min.
     en: Soften the spring onions and tomatoes in the oil for 6 min, pour over the chicken and simmer for 15 min.
-  - fr: Pendant ce temps, brassez la farine de maïs dans le reste de l’eau bouillante, 15 min, et dressez-la en haute montagne.
-    en: Meanwhile, stir the maize flour into the rest of the water, boiling, for 15 min, and pile it into a tall mountain.
+  - fr: Pendant ce temps, brassez la farine de maïs dans le reste de l’eau bouillante, 15 min, et dressez cet ugali en dôme à côté du poulet.
+    en: Meanwhile, stir the maize flour into the rest of the water, boiling, for 15 min, and mound this ugali beside the chicken.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy light_green, toppings: [cabbage, carrot]}
 ingredients:
   - 320 g rice
@@ -18,9 +18,9 @@ ingredients:
   - 3 tbsp fresh_coriander
   - salt
 steps:
-  - fr: Versez le riz dans le double de son volume d’eau bouillante salée et oubliez-le 16 min à couvert, sur feu doux.
-    en: Tip the rice into double its volume of boiling salted water and forget it for 16 min, covered, on low heat.
-  - fr: Pendant ce temps, brunissez les bords de l’oignon dans l’huile, 4 min, puis ajoutez la tomate.
+  - fr: Versez le riz dans le double de son volume d’eau bouillante salée et laissez-le cuire 16 min à couvert, sur feu doux.
+    en: Tip the rice into double its volume of boiling salted water and cook it for 16 min, covered, on low heat.
+  - fr: Pendant ce temps, faites brunir les bords de l’oignon dans l’huile, 4 min, puis ajoutez la tomate.
     en: Meanwhile, brown the edges of the onion in the oil for 4 min, then add the tomato.
   - fr: Faites-y sauter le chou et les carottes 6 min à feu vif, sans couvercle, pour qu’ils croquent encore.
     en: Toss the cabbage and carrots in it over high heat for 6 min, with no lid, so they keep some crunch.

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 tsp cardamom | moulue | ground
   - 600 ml vegetable_oil for_frying
 steps:
-  - fr: Claquez à la main la farine, la levure, le yaourt et les deux tiers de l’eau 5 min, en pâte élastique. Laissez lever 1 h.
+  - fr: Battez à la main la farine, la levure, le yaourt et les deux tiers de l’eau 5 min, en pâte élastique. Laissez lever 1 h.
     en: Slap the flour, yeast, yoghurt and two thirds of the water together by hand for 5 min, to a stretchy batter. Let it rise for 1 h.
   - fr: Faites bouillir le sucre, la cardamome et le reste de l’eau 6 min, jusqu’à ce que le sirop file.
     en: Boil the sugar, cardamom and remaining water for 6 min, until the syrup forms a thread.

@@ -1,12 +1,12 @@
 title: {fr: Kamba wa nazi, en: Kamba wa nazi}
 aliases: [mchuzi wa kamba]
 summary:
-  fr: Crevettes pochées dans une sauce au coco, un dîner rapide de Malindi.
-  en: Prawns poached in coconut sauce, a quick dinner from Malindi.
+  fr: Crevettes pochées dans une sauce au coco, un dîner de la côte swahilie.
+  en: Prawns poached in coconut sauce, a dinner from the Swahili coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn, lime]}
 ingredients:
   - 300 g basmati_rice
@@ -24,7 +24,7 @@ steps:
     en: Cover the rice with a finger of salted water, cook over low heat for 12 min and let it wait under its lid.
   - fr: Pendant ce temps, faites fondre l’oignon dans l’huile, puis l’ail, les tomates et le curcuma, 9 min en tout.
     en: Meanwhile, soften the onion in the oil, then the garlic, tomatoes and turmeric, 9 min in all.
-  - fr: Ajoutez le lait de coco, salez et, au premier frémissement, pochez-y les crevettes décortiquées 4 min, jusqu’à ce qu’elles se recourbent.
-    en: Add the coconut milk, season and, at the first simmer, poach the peeled prawns for 4 min, until they curl.
+  - fr: Ajoutez le lait de coco, salez et, au premier frémissement, pochez-y les crevettes décortiquées 4 min, jusqu’à ce qu’elles soient roses et opaques.
+    en: Add the coconut milk, season and, at the first simmer, poach the peeled prawns for 4 min, until pink and opaque.
   - fr: Pressez le citron vert hors du feu et servez sur le riz.
     en: Squeeze in the lime off the heat and serve over the rice.

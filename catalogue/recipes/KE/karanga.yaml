@@ -1,7 +1,7 @@
 title: {fr: Karanga de bœuf, en: Beef karanga}
 aliases: [Kenyan beef stew]
 summary:
-  fr: Ragoût clair de bœuf, de pommes de terre et de carottes, servi à midi dans les petits hôtels de bourg.
+  fr: Ragoût clair de bœuf, de pommes de terre et de carottes, servi à midi dans les gargotes des petites villes.
   en: A thin stew of beef, potatoes and carrots, served at midday in small-town eating houses.
 type: main
 meals: [lunch, dinner]
@@ -24,7 +24,7 @@ steps:
     en: Heat the salted beef, covered, in its own juices for 12 min, then uncover and let it dry.
   - fr: Ajoutez l’huile et l’oignon, faites rissoler 5 min, puis écrasez-y les tomates avec le curry.
     en: Add the oil and onion, brown for 5 min, then crush in the tomatoes with the curry powder.
-  - fr: Mouillez de l’eau et mijotez 40 min, puis 25 min encore avec les pommes de terre et les carottes.
+  - fr: Versez l’eau et laissez mijoter 40 min, puis 25 min encore avec les pommes de terre et les carottes.
     en: Add the water and simmer for 40 min, then 25 min more with the potatoes and carrots.
   - fr: Servez avec beaucoup de jus, pour y tremper les chapatis.
     en: Serve with plenty of gravy to dunk the chapatis in.

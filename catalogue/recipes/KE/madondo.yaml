@@ -6,7 +6,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 95
+advance:
+  hours: 8
+  fr: La veille, mettez les haricots rouges à tremper dans un grand volume d’eau froide.
+  en: The day before, put the kidney beans to soak in plenty of cold water.
 art: {vessel: enamel, plating: beside, base: chapati, sauce: beans crimson, toppings: [pepper green]}
 ingredients:
   - 1 red_onion | haché | chopped
@@ -14,15 +18,17 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 3 tomato | hachées | chopped
   - 1 tsp paprika
-  - 2 tin tinned_kidney_beans | rincés | rinsed
+  - 250 g kidney_beans
   - 250 ml water
   - 3 tbsp fresh_coriander
   - 4 chapati
   - salt
 steps:
+  - fr: Égouttez les haricots et couvrez-les d’eau fraîche. Faites-les bouillir fort 10 min, puis doucement 55 min, jusqu’à ce qu’ils s’écrasent entre les doigts.
+    en: Drain the beans and cover with fresh water. Boil hard for 10 min, then gently for 55 min, until they squash between your fingers.
   - fr: Faites revenir l’oignon et le poivron vert dans l’huile 4 min, puis couvrez 5 min avec les tomates, le paprika et du sel.
     en: Fry the onion and green pepper in the oil for 4 min, then cover for 5 min with the tomatoes, paprika and salt.
-  - fr: Ajoutez les haricots rouges et l’eau ; faites bouillir 10 min en en pressant quelques-uns contre la paroi.
-    en: Add the kidney beans and water; boil for 10 min, pressing a few against the side.
+  - fr: Ajoutez les haricots égouttés et l’eau mesurée ; faites bouillir 10 min en en pressant quelques-uns contre la paroi.
+    en: Add the drained beans and the measured water; boil for 10 min, pressing a few against the side.
   - fr: Servez en bols avec la coriandre et les chapatis chauds coupés en rubans.
     en: Serve in bowls with the coriander and the warm chapatis cut into ribbons.

@@ -2,7 +2,7 @@ title: {fr: Maini, en: Maini}
 aliases: [liver wet fry]
 summary:
   fr: Foie de bœuf en sauce tomate courte, servi sur du riz les soirs pressés.
-  en: Beef liver in a short tomato gravy, served over rice on busy evenings.
+  en: Beef liver in a thick tomato gravy, served over rice on busy evenings.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -18,9 +18,9 @@ ingredients:
   - 3 tomato | râpées | grated
   - salt
 steps:
-  - fr: Lancez le riz dans deux fois son volume d’eau salée, 16 min à couvert, pour qu’il soit prêt avec le foie.
+  - fr: Mettez le riz à cuire dans deux fois son volume d’eau salée, 16 min à couvert, pour qu’il soit prêt avec le foie.
     en: Start the rice in twice its volume of salted water, covered, for 16 min, so it is ready with the liver.
-  - fr: Pendant ce temps, raidissez le foie 3 min dans l’huile très chaude et sortez-le.
+  - fr: Pendant ce temps, saisissez le foie 3 min dans l’huile très chaude et sortez-le.
     en: Meanwhile, seal the liver in the very hot oil for 3 min and take it out.
   - fr: Mettez à sa place l’oignon, le poivron vert, le gingembre et les tomates, et cuisez 8 min.
     en: Put the onion, green pepper, ginger and tomatoes in its place and cook for 8 min.

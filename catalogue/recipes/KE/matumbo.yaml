@@ -26,5 +26,5 @@ steps:
     en: Drain and brown in the oil for 8 min with the onions and ginger.
   - fr: Ajoutez les tomates, le poivron vert et le curry, et couvrez 15 min.
     en: Add the tomatoes, green pepper and curry powder, and cover for 15 min.
-  - fr: Pendant ce temps, épaississez l’eau bouillante avec la farine de maïs et pétrissez à la spatule 12 min. Servez cet ugali avec les tripes brûlantes.
-    en: Meanwhile, thicken the boiling water with the maize flour and knead with a paddle for 12 min. Serve this ugali with the tripe piping hot.
+  - fr: Pendant ce temps, versez la farine de maïs en pluie dans l’eau bouillante et travaillez-la 12 min à la spatule. Servez cet ugali avec les tripes brûlantes.
+    en: Meanwhile, shower the maize flour into the boiling water and work it with a paddle for 12 min. Serve this ugali with the tripe piping hot.

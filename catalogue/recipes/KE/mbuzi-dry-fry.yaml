@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
-art: {vessel: clay, plating: beside, base: ball, toppings: [meat dark_brown, onion, chilli green], finish: herbs}
+art: {vessel: calabash, plating: beside, base: ball, toppings: [meat dark_brown, onion, chilli green], finish: herbs}
 ingredients:
   - 900 g goat | en petits morceaux | in small pieces
   - 4 clove garlic | pilé | crushed

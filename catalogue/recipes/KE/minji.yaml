@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: beside, base: chapati, sauce: chunky orange, toppings: [peas, potato, carrot]}
 ingredients:
   - 1 onion | haché | chopped

@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: ball brown, sauce: okra dark_green}
 ingredients:
   - 400 g jute_leaves | hachées | chopped
   - 1.1 l water
-  - 1 pinch bicarbonate
+  - 1 pinch bicarbonate | à la place du sel de cendre | in place of ash lye
   - 150 ml milk
   - 1 tbsp ghee
   - 200 g finger_millet_flour

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: plate, plating: crown, base: mash green, toppings: [corn, avocado]}
+art: {vessel: plate, plating: pool, base: mash green, toppings: [chickpeas cream, avocado]}
 ingredients:
   - 3 corn_cob
   - 1.1 kg potato | pelées | peeled

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Triez les haricots mungo et faites-les bouillir dans l’eau, 10 min à feu vif puis 30 min à feu doux, jusqu’à ce qu’ils s’ouvrent.
     en: Pick over the mung beans and boil them in the water, hard for 10 min then gently for 30 min, until they split.
-  - fr: Pendant ce temps, blondissez l’oignon et l’ail dans l’huile, puis cuisez-y les tomates, la carotte et le curry 8 min.
+  - fr: Pendant ce temps, faites blondir l’oignon et l’ail dans l’huile, puis cuisez-y les tomates, la carotte et le curry 8 min.
     en: Meanwhile, lightly brown the onion and garlic in the oil, then cook the tomatoes, carrot and curry powder in it for 8 min.
-  - fr: Réunissez les deux, salez et laissez devenir crémeux 10 min à petit feu.
-    en: Bring the two together, season and let them turn thick and smooth over low heat for 10 min.
+  - fr: Versez les haricots dans cette sauce, salez et laissez épaissir 10 min à petit feu.
+    en: Tip the beans into this sauce, season and let it thicken over low heat for 10 min.
   - fr: Réchauffez les chapatis à la poêle et pliez-les en quatre au bord des assiettes.
     en: Warm the chapatis in a pan and fold them in quarters on the rim of the plates.

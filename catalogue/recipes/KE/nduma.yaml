@@ -1,13 +1,13 @@
 title: {fr: Nduma, en: Nduma}
 aliases: [arrowroots]
 summary:
-  fr: Taro bouilli puis passé à la poêle avec de l’oignon, le petit-déjeuner des gens du centre.
+  fr: Taro bouilli puis passé à la poêle avec de l’oignon, le petit-déjeuner du centre du Kenya.
   en: Taro boiled, then turned in the pan with onion, the breakfast of central Kenya.
 type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
-art: {vessel: enamel, plating: crown, base: tubers grey, toppings: [onion]}
+art: {vessel: enamel, plating: pile, toppings: [potato grey, onion]}
 ingredients:
   - 900 g taro
   - 1 red_onion | en rondelles | in rings

@@ -1,13 +1,13 @@
 title: {fr: Ngwaci et lait caillé, en: Ngwaci with soured milk}
 aliases: [ngwaci, rabuon]
 summary:
-  fr: Patates douces étuvées dans leur peau et bol de lait caillé, un matin à la ferme.
-  en: Sweet potatoes steamed in their skins with a cup of soured milk, a morning on the farm.
+  fr: Patates douces étuvées dans leur peau et bol de lait caillé, un petit-déjeuner des campagnes.
+  en: Sweet potatoes steamed in their skins with a bowl of soured milk, a country breakfast.
 type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
-art: {vessel: calabash, plating: pile, sauce: creamy white, toppings: [roots purple]}
+art: {vessel: calabash, plating: pile, sauce: creamy white, toppings: [cassava yellow]}
 ingredients:
   - 900 g sweet_potato
   - 350 ml water

@@ -22,7 +22,7 @@ steps:
     en: Drain the lablab beans and boil them hard, uncovered, in clean water for 15 min. Discard this water, as they are toxic raw.
   - fr: Recouvrez d’eau et cuisez 1 h 20, jusqu’à ce qu’ils soient tout à fait tendres.
     en: Cover with water again and cook for 1 h 20, until completely soft.
-  - fr: Ajoutez les bananes vertes pelées et du sel pour 20 min, puis les bananes mûres pour 5 min.
-    en: Add the peeled green bananas and salt for 20 min, then the ripe bananas for 5 min.
+  - fr: Ajoutez les bananes vertes pelées et du sel, et cuisez 20 min. Mettez enfin les bananes mûres pelées et cuisez encore 5 min.
+    en: Add the peeled green bananas and salt and cook for 20 min. Put in the peeled ripe bananas and cook for 5 min more.
   - fr: Égouttez et pilez en une purée ferme, sombre et légèrement sucrée.
     en: Drain and pound to a firm, dark, faintly sweet mash.

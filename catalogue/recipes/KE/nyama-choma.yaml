@@ -18,8 +18,8 @@ ingredients:
   - 2 red_onion
   - 2 green_chilli
 steps:
-  - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans un bol de l’eau, tiédie.
-    en: Prepare gentle, ash-covered coals. Dissolve the salt in a bowlful of the water, warmed.
+  - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans un sixième de l’eau, tiédie.
+    en: Prepare gentle, ash-covered coals. Dissolve the salt in a sixth of the water, warmed.
   - fr: Grillez la viande de chèvre 1 h 20 loin du feu, en la retournant et en l’aspergeant de saumure toutes les 10 min, jusqu’à ce que le gras croustille.
     en: Grill the goat well above the fire for 1 h 20, turning and sprinkling with brine every 10 min, until the fat is crisp.
   - fr: Pendant ce temps, faites bouillir le reste de l’eau et travaillez-y la farine de maïs 15 min, en un ugali assez dur pour être tranché.

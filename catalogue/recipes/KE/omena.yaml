@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Faites tremper les petits poissons séchés 10 min à l’eau très chaude, rincez le sable et épongez-les.
     en: Soak the small dried fish in very hot water for 10 min, rinse away the grit and pat dry.
-  - fr: Rendez-les croustillants dans l’huile, 6 min, puis ajoutez l’oignon et les tomates pour 7 min.
-    en: Crisp them in the oil for 6 min, then add the onion and tomatoes for 7 min.
+  - fr: Faites-les frire 6 min dans l’huile, jusqu’à ce qu’ils croustillent, puis ajoutez l’oignon et les tomates et cuisez 7 min.
+    en: Crisp them in the oil for 6 min, then add the onion and tomatoes and cook for 7 min.
   - fr: Versez le lait, salez peu et laissez frémir 10 min à feu très doux.
     en: Pour in the milk, salt lightly and simmer over very low heat for 10 min.
   - fr: Pendant ce temps, tournez la farine de maïs dans l’eau bouillante 12 min, en un ugali compact qui servira à pincer les poissons.

@@ -1,7 +1,7 @@
 title: {fr: Samaki wa kupaka, en: Samaki wa kupaka}
 summary:
-  fr: Poisson grillé laqué de coco au tamarin, le grand plat des réceptions à Lamu.
-  en: Grilled fish lacquered with coconut and tamarind, the showpiece of gatherings in Lamu.
+  fr: Poisson grillé laqué de coco au tamarin, le grand plat des réceptions sur la côte swahilie.
+  en: Grilled fish lacquered with coconut and tamarind, the showpiece of gatherings on the Swahili coast.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -6,12 +6,14 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 85
+minutes: 95
 art: {vessel: board, plating: pile, toppings: [triangle, lime yellow]}
 ingredients:
   - 400 g minced_beef
   - 3 clove garlic | pilé | crushed
-  - 2 tsp cumin
+  - 15 g ginger | râpé | grated
+  - 2 tsp garam_masala
+  - 0.5 bunch fresh_coriander | hachée | chopped
   - 1 bunch spring_onion | émincés | sliced
   - 2 green_chilli | hachés | chopped
   - 260 g wheat_flour
@@ -20,8 +22,8 @@ ingredients:
   - 1 lemon
   - salt
 steps:
-  - fr: Cuisez le bœuf haché à sec 12 min avec l’ail, le cumin et du sel. Hors du feu, ajoutez les oignons verts et les piments verts.
-    en: Cook the minced beef in a dry pan for 12 min with the garlic, cumin and salt. Off the heat, add the spring onions and green chillies.
+  - fr: Cuisez le bœuf haché à sec 12 min avec l’ail, le gingembre, le garam masala et du sel. Hors du feu, ajoutez les oignons verts, les piments verts et la coriandre, et laissez refroidir.
+    en: Cook the minced beef in a dry pan for 12 min with the garlic, ginger, garam masala and salt. Off the heat, add the spring onions, green chillies and coriander, and leave to cool.
   - fr: Gardez une cuillerée de farine pour la colle et pétrissez le reste avec l’eau. Empilez de petits disques huilés et étalez-les ensemble, très fin.
     en: Keep a spoonful of flour for glue and knead the rest with the water. Stack small oiled discs and roll them out together, very thin.
   - fr: Chauffez la pile 1 min par face à la poêle, coupez-la en quartiers et séparez les feuilles.

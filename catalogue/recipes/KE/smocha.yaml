@@ -21,5 +21,5 @@ steps:
     en: Roll the sausages around a pan over medium heat for 12 min, until cooked through.
   - fr: Pendant ce temps, hachez menu les tomates, l’oignon et la coriandre, et salez.
     en: Meanwhile, chop the tomatoes, onion and coriander small, and season.
-  - fr: Fendez les saucisses, posez-les sur les chapatis chauds, comblez de crudités et de ketchup, et roulez serré.
+  - fr: Fendez les saucisses, posez-les sur les chapatis chauds, garnissez de crudités et de ketchup, et roulez serré.
     en: Split the sausages, lay them on the warm chapatis, fill with the relish and ketchup, and roll tightly.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 65
 festive: true
 art: {vessel: clay, plating: beside, base: ball, sauce: chunky red, toppings: [fish], finish: herbs}
 ingredients:
@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Incisez, salez et séchez bien les tilapias. Faites-les frire dans l’huile 5 min de chaque côté, jusqu’à ce que la peau soit rigide.
     en: Slash, salt and thoroughly dry the tilapia. Fry in the oil for 5 min on each side, until the skin is rigid.
-  - fr: Dans un peu de cette huile, cuisez les oignons, l’ail et les tomates 10 min, puis détendez d’une louche de l’eau.
+  - fr: Dans un peu de cette huile, cuisez les oignons, l’ail et les tomates 10 min, puis détendez d’une louche d’eau.
     en: In a little of that oil, cook the onions, garlic and tomatoes for 10 min, then loosen with a ladle of the water.
   - fr: Faites bouillir l’eau restante, battez-y la farine de maïs et laissez cet ugali se raffermir 12 min à feu doux.
     en: Boil the remaining water, beat in the maize flour and let this ugali firm up over low heat for 12 min.

@@ -22,5 +22,5 @@ steps:
     en: Put the goat, onions and garlic in the salted water and boil gently for 1 h 10.
   - fr: Plongez-y les pommes de terre, les tomates et le piment vert, et cuisez 30 min.
     en: Dunk in the potatoes, tomatoes and green chilli, and cook for 30 min.
-  - fr: Quand tout est tendre, enfoncez les épinards entiers dans le liquide pour 3 min et servez dans la marmite.
+  - fr: Quand tout est tendre, plongez les épinards entiers 3 min dans le bouillon et servez dans la marmite.
     en: When all is tender, push the whole spinach leaves under for 3 min and serve from the pot.

@@ -23,5 +23,5 @@ steps:
     en: Meanwhile, brown the onion in the oil and cook the tomatoes in it to a paste, 7 min in all.
   - fr: Cassez les œufs par-dessus, salez et remuez 3 min, jusqu’à ce qu’ils soient pris mais juteux.
     en: Break the eggs over it, season and stir for 3 min, until set but juicy.
-  - fr: Ajoutez la coriandre et servez contre une tranche d’ugali.
-    en: Add the coriander and serve against a slab of ugali.
+  - fr: Ajoutez la coriandre et servez avec une tranche d’ugali.
+    en: Add the coriander and serve with a slab of ugali.

@@ -23,7 +23,7 @@ steps:
     en: Cover and cook over low heat for 12 min, turning it now and then; the ugali is ready when it smells toasted.
   - fr: Pendant ce temps, roulez les feuilles de chou kale en cigare et tranchez-les en fils.
     en: Meanwhile, roll the kale leaves into a cigar and slice them into threads.
-  - fr: "Faites revenir l’oignon et les tomates 5 min dans l’huile, ajoutez le chou, salez et sautez 5 min : il reste vert vif."
+  - fr: "Faites revenir l’oignon et les tomates 5 min dans l’huile, ajoutez le chou, salez et faites sauter 5 min : il reste vert vif."
     en: Fry the onion and tomatoes in the oil for 5 min, add the kale, season and toss for 5 min, keeping it bright green.
   - fr: Renversez l’ugali sur un plat et coupez-le en parts à côté des feuilles.
     en: Turn the ugali out onto a dish and cut it into wedges beside the greens.

@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Délayez la farine d’éleusine dans le quart de l’eau, froide, et mettez le reste à bouillir.
     en: Mix the finger millet flour with a quarter of the water, cold, and put the rest on to boil.
-  - fr: Versez l’un dans l’autre et tournez sans arrêt jusqu’à la reprise de l’ébullition, puis laissez cuire 12 min à feu doux.
-    en: Pour one into the other and stir constantly until it boils again, then cook over low heat for 12 min.
+  - fr: Versez la farine délayée dans l’eau bouillante et tournez sans arrêt jusqu’à la reprise de l’ébullition, puis laissez cuire 12 min à feu doux.
+    en: Pour the paste into the boiling water and stir constantly until it boils again, then cook over low heat for 12 min.
   - fr: Retirez du feu, ajoutez le sucre et le jus du citron ; la bouillie s’éclaircit aussitôt.
     en: Take off the heat and add the sugar and lemon juice; the porridge will lighten at once.

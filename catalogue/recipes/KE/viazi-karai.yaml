@@ -1,7 +1,7 @@
 title: {fr: Viazi karai, en: Viazi karai}
 summary:
-  fr: Pommes de terre en robe orange, frites à la sortie des écoles de Mombasa et trempées dans le tamarin.
-  en: Potatoes in a bright batter, fried at Mombasa’s school gates and dipped in tamarind.
+  fr: Pommes de terre enrobées de pâte au curcuma, frites à la sortie des écoles de Mombasa et trempées dans le tamarin.
+  en: Potatoes in turmeric batter, fried at Mombasa’s school gates and dipped in tamarind.
 type: snack
 meals: [breakfast]
 servings: 4
