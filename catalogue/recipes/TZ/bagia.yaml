@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 35
+minutes: 45
 advance:
   hours: 8
   fr: Faites tremper le niébé, sans le peler.

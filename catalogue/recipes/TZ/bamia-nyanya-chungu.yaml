@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball, sauce: smooth orange, toppings: [okra, aubergine cream]}
 ingredients:
   - 1 onion | haché | chopped
@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites fondre l’oignon, puis les tomates et le curcuma, dans l’huile pendant 6 min.
-    en: Melt the onion, then the tomatoes and turmeric, in the oil for 6 min.
+    en: Soften the onion, then the tomatoes and turmeric, in the oil for 6 min.
   - fr: Ajoutez les aubergines africaines, les gombos, le lait de coco et du sel. Couvrez 17 min, jusqu’à ce que la peau des aubergines se ride.
     en: Add the African aubergines, okra, coconut milk and salt. Cover for 17 min, until the aubergine skins wrinkle.
   - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et pressez-la contre la marmite 12 min, jusqu’à ce que l’ugali ne colle plus au doigt.

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: pile, toppings: [round_pancake yellow, onion purple]}
 ingredients:
   - 230 g wheat_flour

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 55
 art: {vessel: enamel, plating: pool, base: omelette, toppings: [chips, tomato, cabbage]}
 ingredients:
   - 900 g potato

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [roots yellow, beans crimson]}
+minutes: 40
+art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [potato yellow, beans crimson]}
 ingredients:
   - 1 kg sweet_potato | à chair blanche | white-fleshed
   - 1 onion | émincé | sliced

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Faites cuire les pommes de terre entières 25 min, épluchez-les et écrasez-les à sec.
     en: Boil the potatoes whole for 25 min, skin them and mash them dry.
-  - fr: Assaisonnez franchement du jus des citrons verts, du gingembre, du piment en poudre et de sel. Roulez en balles de ping-pong.
-    en: Season boldly with the lime juice, ginger, chilli powder and salt. Roll into ping-pong balls.
+  - fr: Assaisonnez franchement du jus des citrons verts, du gingembre, du piment en poudre et de sel. Formez des boules de la taille d’une balle de ping-pong.
+    en: Season boldly with the lime juice, ginger, chilli powder and salt. Roll into balls the size of a ping-pong ball.
   - fr: Trempez-les dans la farine de pois chiche délayée avec l’eau, puis 3 min dans l’huile à 185 °C, sans les toucher au début.
     en: Dip them in the chickpea flour mixed with the water, then into the oil at 185 °C for 3 min, not touching them at first.

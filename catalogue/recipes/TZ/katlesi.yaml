@@ -1,7 +1,7 @@
 title: {fr: Katlesi za samaki, en: Katlesi za samaki}
 aliases: [katlesi, katles]
 summary:
-  fr: Croquettes de thon et de pomme de terre dans une dentelle d’œuf, sur toutes les nattes du ramadan.
+  fr: Croquettes de thon et de pomme de terre dans une dentelle d’œuf, servies à la rupture du jeûne du ramadan.
   en: Tuna and potato cutlets in a lacy egg coat, laid out at every Ramadan supper.
 type: starter
 servings: 6

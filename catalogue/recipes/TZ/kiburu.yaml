@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 110
 advance:
   hours: 8
   fr: Laissez les haricots rouges une nuit dans trois fois leur volume d’eau.
@@ -20,7 +20,7 @@ ingredients:
   - 1 pinch bicarbonate | à la place du magadi | in place of magadi soda
   - salt
 steps:
-  - fr: Égouttez les haricots, portez-les à forte ébullition dans l’eau pendant 10 min, puis baissez le feu pour 45 min.
+  - fr: Égouttez les haricots, portez-les à forte ébullition dans l’eau pendant 10 min, puis laissez-les cuire 45 min à feu doux.
     en: Drain the beans, hold them at a hard boil in the water for 10 min, then lower the heat for 45 min.
   - fr: Ajoutez les bananes vertes, l’oignon, l’huile, le bicarbonate et du sel. Cuisez 30 min, jusqu’à ce que tout s’affaisse.
     en: Add the green bananas, onion, oil, bicarbonate and salt. Cook for 30 min, until it all slumps.

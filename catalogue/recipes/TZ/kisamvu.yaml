@@ -23,7 +23,7 @@ steps:
     en: Pound the cassava leaves with the garlic to a fine paste.
   - fr: Faites-les bouillir dans l’eau 50 min, à découvert, jusqu’à ce qu’elles virent au kaki et que le liquide ait presque disparu.
     en: Boil them in the water, uncovered, for 50 min, until they turn khaki and the liquid has almost gone.
-  - fr: Faites revenir l’oignon et la carotte dans l’huile, ajoutez les feuilles, le lait de coco et du sel, et mijotez 18 min.
+  - fr: Faites revenir l’oignon et la carotte dans l’huile, ajoutez les feuilles, le lait de coco et du sel, et laissez mijoter 18 min.
     en: Fry the onion and carrot in the oil, add the leaves, coconut milk and salt, and simmer for 18 min.
   - fr: Pendant ce temps, étuvez le riz 17 min dans le double de son volume d’eau salée, et servez-le coiffé des feuilles.
     en: Meanwhile, steam the rice for 17 min in double its volume of salted water, and serve it topped with the leaves.

@@ -1,8 +1,8 @@
 title: {fr: Makande, en: Makande}
 aliases: [kande, pure]
 summary:
-  fr: Maïs décortiqué et haricots fondus dans le lait de coco, le plat des monts Pare, cuit la veille du jour de repos.
-  en: Hulled maize and beans cooked soft in coconut milk, the dish of the Pare mountains, made before the day of rest.
+  fr: Maïs décortiqué et haricots fondus dans le lait de coco, le plat emblématique des monts Pare.
+  en: Hulled maize and beans cooked soft in coconut milk, the signature dish of the Pare mountains.
 type: main
 meals: [lunch, dinner]
 servings: 4

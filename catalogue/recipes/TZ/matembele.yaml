@@ -1,11 +1,11 @@
 title: {fr: Matembele, en: Matembele}
 summary:
-  fr: Feuilles de patate douce sautées au citron, la verdure de cour que l’on mange à midi avec l’ugali.
+  fr: Feuilles de patate douce sautées au citron, les légumes du jardin que l’on mange à midi avec l’ugali.
   en: Sweet potato leaves fried with lemon, the backyard greens eaten with ugali at midday.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato, lime yellow]}
 ingredients:
   - 340 g maize_flour | complète | wholegrain
@@ -17,8 +17,8 @@ ingredients:
   - 0.5 lemon
   - salt
 steps:
-  - fr: Troublez l’eau d’une poignée de farine de maïs, faites bouillir, puis incorporez le reste avec force. Laissez l’ugali cuire 14 min à feu doux.
-    en: Cloud the water with a handful of the maize flour, boil, then beat in the rest with force. Let the ugali cook over low heat for 14 min.
+  - fr: Délayez une poignée de farine de maïs dans l’eau, faites bouillir, puis incorporez le reste en remuant vigoureusement. Laissez l’ugali cuire 14 min à feu doux.
+    en: Stir a handful of the maize flour into the water, boil, then beat in the rest vigorously. Let the ugali cook over low heat for 14 min.
   - fr: Pendant ce temps, tirez les fils des tiges des feuilles de patate douce, lavez-les et essorez-les bien.
     en: Meanwhile, pull the strings from the stalks of the sweet potato leaves, wash them and dry well.
   - fr: Saisissez l’oignon dans l’huile, ajoutez les feuilles, les tomates et du sel, et retournez 8 min, jusqu’à ce qu’elles soient soyeuses.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green cream, toppings: [peanut]}
 ingredients:
   - 300 g rice
@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, cook the onion and tomatoes in the oil for 6 min, then wilt the amaranth leaves in them.
   - fr: Délayez la poudre d’arachide dans le lait de coco, versez, salez et remuez 8 min, jusqu’à ce que le goût cru disparaisse.
     en: Mix the ground peanuts into the coconut milk, pour in, season and stir for 8 min, until the raw taste has gone.
-  - fr: Servez ces feuilles onctueuses contre le riz.
-    en: Serve these silky greens up against the rice.
+  - fr: Servez ces feuilles onctueuses à côté du riz.
+    en: Serve these silky greens beside the rice.

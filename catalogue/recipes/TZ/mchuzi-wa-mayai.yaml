@@ -1,7 +1,7 @@
 title: {fr: Mchuzi wa mayai, en: Mchuzi wa mayai}
 summary:
-  fr: Œufs durs dans un curry de tomate, le recours des soirs où le pêcheur n’a rien rapporté.
-  en: Boiled eggs in tomato curry, the standby for evenings when the fisherman brought nothing home.
+  fr: Œufs durs dans un curry de tomate, un dîner économique que l’on mange avec des chapatis.
+  en: Boiled eggs in tomato curry, a thrifty dinner eaten with chapatis.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -18,8 +18,8 @@ ingredients:
   - 4 chapati
   - salt
 steps:
-  - fr: Durcissez les œufs 9 min à l’eau bouillante et retirez leur coquille sous l’eau froide.
-    en: Set the eggs hard in boiling water for 9 min and take off their shells under cold water.
+  - fr: Faites durcir les œufs 9 min à l’eau bouillante et retirez leur coquille sous l’eau froide.
+    en: Hard-boil the eggs for 9 min and take off their shells under cold water.
   - fr: Pendant ce temps, faites bien dorer les oignons dans l’huile, 8 min, avec l’ail et le curry à la fin.
     en: Meanwhile, brown the onions well in the oil for 8 min, with the garlic and curry powder at the end.
   - fr: Versez les tomates, salez et laissez épaissir 12 min.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak, chilli]}
 ingredients:
   - 280 g rice
@@ -22,7 +22,7 @@ steps:
     en: First put the rice on with double its volume of water; it needs 17 min, covered.
   - fr: Pendant ce temps, faites suer l’oignon dans l’huile, ajoutez les tomates, le curry et la mangue verte, et laissez réduire 10 min.
     en: Meanwhile, sweat the onion in the oil, add the tomatoes, curry powder and green mango, and reduce for 10 min.
-  - fr: Allongez du lait de coco, salez et déposez le thazard. Pochez 9 min sans remuer, jusqu’à ce que l’arête centrale se détache.
+  - fr: Allongez avec le lait de coco, salez et déposez le thazard. Pochez 9 min sans remuer, jusqu’à ce que l’arête centrale se détache.
     en: Thin with the coconut milk, season and lay in the kingfish. Poach for 9 min without stirring, until the centre bone lifts out.
   - fr: Servez une darne par assiette, la sauce versée sur le riz.
     en: Serve a steak on each plate, with the sauce poured over the rice.

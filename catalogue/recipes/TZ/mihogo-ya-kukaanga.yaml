@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 45
+minutes: 55
 art: {vessel: enamel, plating: pile, sauce: chunky red, toppings: [cassava gold, lime]}
 ingredients:
   - 800 g cassava
@@ -16,8 +16,8 @@ ingredients:
   - 1 lime
   - salt
 steps:
-  - fr: Pelez le manioc, taillez-le en gros bâtons sans le cœur ligneux et cuisez-le 20 min à l’eau salée. Laissez-le sécher dans la passoire.
-    en: Peel the cassava, cut into thick sticks without the woody core and boil in salted water for 20 min. Let it dry in the colander.
+  - fr: Pelez le manioc, taillez-le en gros bâtons sans le cœur ligneux et faites-le bouillir 25 min à l’eau salée, jusqu’à ce qu’il soit tendre à cœur. Jetez l’eau et laissez-le sécher dans la passoire.
+    en: Peel the cassava, cut into thick sticks without the woody core and boil in salted water for 25 min, until tender right through. Discard the water and let it dry in the colander.
   - fr: Faites-le frire 6 min dans l’huile à 180 °C, jusqu’à ce qu’il se fendille et dore.
     en: Fry in the oil at 180 °C for 6 min, until cracked and golden.
   - fr: Écrasez les tomates avec le piment oiseau, le jus du citron vert et du sel, pour y tremper les bâtons.

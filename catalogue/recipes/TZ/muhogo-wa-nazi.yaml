@@ -1,7 +1,7 @@
 title: {fr: Muhogo wa nazi, en: Muhogo wa nazi}
 summary:
-  fr: Manioc fondant dans le lait de coco, plat du soir sur la côte, surtout pendant le ramadan.
-  en: Cassava cooked soft in coconut milk, an evening dish on the coast, above all in Ramadan.
+  fr: Manioc fondant dans le lait de coco, un plat des soirs de ramadan sur la côte, ici sans le poisson qui l’accompagne souvent.
+  en: Cassava cooked soft in coconut milk, a dish for Ramadan evenings on the coast, here without the fish that often goes with it.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -20,5 +20,5 @@ steps:
     en: Peel the cassava, split it and remove the woody core. Boil uncovered for 25 min, then discard the water.
   - fr: Éparpillez dessus l’oignon, la tomate, l’ail et le piment vert entier. Salez et versez le lait de coco.
     en: Strew the onion, tomato, garlic and whole green chilli over it. Season and pour in the coconut milk.
-  - fr: Mijotez 15 min en arrosant souvent, jusqu’à ce que les morceaux soient tendres à cœur et s’effritent dans la sauce.
+  - fr: Laissez mijoter 15 min en arrosant souvent, jusqu’à ce que les morceaux soient tendres à cœur et s’effritent dans la sauce.
     en: Simmer for 15 min, basting often, until the pieces are soft right through and crumbling into the sauce.

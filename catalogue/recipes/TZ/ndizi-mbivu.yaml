@@ -1,7 +1,7 @@
 title: {fr: Ndizi mbivu za nazi, en: Ndizi mbivu za nazi}
 summary:
-  fr: Plantains mûrs pochés dans le coco à la cardamome, le dessert des soirs de jeûne à Tanga.
-  en: Ripe plantains poached in coconut and cardamom, the dessert of fasting evenings in Tanga.
+  fr: Plantains mûrs pochés dans le coco à la cardamome, le dessert des soirs de ramadan sur la côte.
+  en: Ripe plantains poached in coconut and cardamom, the dessert of Ramadan evenings on the coast.
 type: dessert
 servings: 6
 minutes: 30

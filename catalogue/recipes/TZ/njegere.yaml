@@ -1,8 +1,8 @@
 title: {fr: Njegere za nazi, en: Njegere za nazi}
 aliases: [wali njegere]
 summary:
-  fr: Petits pois en sauce coco sur du riz de Mbeya, un déjeuner familial de saison.
-  en: Peas in coconut sauce over Mbeya rice, a family lunch when they are in season.
+  fr: Petits pois en sauce coco sur du riz, un déjeuner familial de saison.
+  en: Peas in coconut sauce over rice, a family lunch when they are in season.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -15,11 +15,11 @@ ingredients:
   - 0.5 green_pepper | en dés | diced
   - 1 tbsp vegetable_oil
   - 2 tomato | râpées | grated
-  - 450 g peas
+  - 450 g peas | écossés | shelled
   - 220 ml coconut_milk
   - salt
 steps:
-  - fr: Jetez le riz dans deux fois son volume d’eau en ébullition, couvrez et baissez la flamme pour 16 min.
+  - fr: Jetez le riz dans deux fois son volume d’eau en ébullition, couvrez et laissez cuire 16 min à feu doux.
     en: Throw the rice into twice its volume of boiling water, cover and lower the flame for 16 min.
   - fr: Pendant ce temps, faites suer l’oignon, la carotte et le poivron vert dans l’huile 5 min, puis les tomates 5 min.
     en: Meanwhile, sweat the onion, carrot and green pepper in the oil for 5 min, then the tomatoes for 5 min.

@@ -1,7 +1,7 @@
 title: {fr: Uji wa lishe, en: Uji wa lishe}
 summary:
-  fr: Bouillie fortifiante de plusieurs céréales et d’arachide, le premier repas des enfants.
-  en: A strengthening porridge of mixed grains and peanuts, the children’s first meal of the day.
+  fr: Bouillie fortifiante de plusieurs céréales et d’arachide, le petit-déjeuner des écoliers.
+  en: A strengthening porridge of mixed grains and peanuts, breakfast for schoolchildren.
 type: breakfast
 meals: [breakfast]
 servings: 4
@@ -20,5 +20,5 @@ steps:
     en: Mix the finger millet flour, maize flour, rice flour and ground peanuts in the pan, then the cold water.
   - fr: Amenez à ébullition au fouet et laissez cuire 20 min à feu doux, car ce mélange demande plus de temps qu’une farine seule.
     en: Whisk to the boil and cook over low heat for 20 min, as this blend needs longer than a single flour.
-  - fr: Allongez du lait, ajoutez le sucre et redonnez un tour d’ébullition.
+  - fr: Allongez avec le lait, ajoutez le sucre et ramenez à ébullition.
     en: Thin with the milk, add the sugar and bring it back to a bubble.

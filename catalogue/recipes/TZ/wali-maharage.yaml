@@ -22,8 +22,8 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Rincez les haricots, faites-les bouillir à gros bouillons 10 min, puis 50 min à feu doux, jusqu’à ce qu’ils soient fondants.
-    en: Rinse the beans, boil them hard for 10 min, then over low heat for 50 min, until meltingly soft.
+  - fr: Rincez les haricots, couvrez-les d’eau fraîche et faites-les bouillir à gros bouillons 10 min, puis 50 min à feu doux, jusqu’à ce qu’ils soient fondants.
+    en: Rinse the beans, cover with fresh water and boil them hard for 10 min, then over low heat for 50 min, until meltingly soft.
   - fr: Faites revenir l’oignon, la carotte et la tomate dans l’huile 6 min et ajoutez les haricots avec une louche de leur eau.
     en: Fry the onion, carrot and tomato in the oil for 6 min and add the beans with a ladle of their water.
   - fr: Versez le lait de coco, salez et laissez épaissir 18 min à découvert.

@@ -1,8 +1,8 @@
 title: {fr: Wali wa nazi et poisson frit, en: Wali wa nazi with fried fish}
 aliases: [wali wa nazi, samaki wa kukaanga]
 summary:
-  fr: Riz au coco et maquereau frit à l’ail et au citron vert, le déjeuner de Bagamoyo.
-  en: Coconut rice and mackerel fried with garlic and lime, lunch in Bagamoyo.
+  fr: Riz au coco et maquereau frit à l’ail et au citron vert, un déjeuner courant sur la côte.
+  en: Coconut rice and mackerel fried with garlic and lime, a common lunch on the coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
