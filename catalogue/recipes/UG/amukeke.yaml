@@ -1,12 +1,12 @@
 title: {fr: Patates douces pilées à l’arachide, en: Sweet potato mash with groundnut paste}
 aliases: [amukeke]
 summary:
-  fr: Le petit-déjeuner du Teso, fait ici de tranches fraîches plutôt que séchées au soleil.
-  en: The breakfast of Teso, made here with fresh slices instead of sun-dried ones.
+  fr: Purée de patates douces à l’arachide, le petit-déjeuner du Teso, faite ici de tranches fraîches plutôt que séchées au soleil.
+  en: Sweet potatoes mashed with peanut, the breakfast of Teso, made here with fresh slices instead of sun-dried ones.
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: crown, base: mash beige, toppings: [peanut]}
 ingredients:
   - 1 kg sweet_potato | à chair blanche | white-fleshed

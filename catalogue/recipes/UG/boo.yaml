@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: ball brown, sauce: okra khaki, finish: sesame}
 ingredients:
   - 350 g cowpea_leaves | ciselées | shredded
@@ -15,7 +15,7 @@ ingredients:
   - 1 pinch bicarbonate
   - 240 g sorghum_flour
   - 80 g cassava_flour
-  - 5 tbsp tahini
+  - 5 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - salt
 steps:
   - fr: Cuisez les feuilles de niébé et les gombos 18 min dans le tiers de l’eau, additionnée du bicarbonate et de sel.

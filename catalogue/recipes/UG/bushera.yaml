@@ -12,7 +12,7 @@ ingredients:
   - 1.7 l water
   - 4 tbsp honey
 steps:
-  - fr: Mouillez la farine de sorgho d’un peu de l’eau, puis ébouillantez-la avec le reste en remuant.
+  - fr: Mouillez la farine de sorgho d’un peu d’eau, puis ébouillantez-la avec le reste en remuant.
     en: Wet the sorghum flour with a little of the water, then scald it with the rest, stirring.
   - fr: Faites frémir 15 min, jusqu’à ce que le liquide voile la cuillère.
     en: Simmer for 15 min, until the liquid films the spoon.

@@ -5,7 +5,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 110
+minutes: 115
+festive: true
 advance:
   hours: 12
   fr: Faites tremper les haricots rouges jusqu’à ce que leur peau plisse et se décolle.
@@ -20,8 +21,8 @@ ingredients:
   - 290 g finger_millet_flour
   - salt
 steps:
-  - fr: Pincez les haricots pour les sortir de leur peau ; comptez 25 min.
-    en: Pinch the beans out of their skins; allow 25 min.
+  - fr: Égouttez les haricots et pincez-les pour les sortir de leur peau ; comptez 25 min.
+    en: Drain the beans and pinch them out of their skins; allow 25 min.
   - fr: Faites-les bouillir fort 10 min dans un peu plus de la moitié de l’eau, puis 50 min à feu doux avec l’oignon et les aubergines africaines.
     en: Boil them hard for 10 min in just over half the water, then gently for 50 min with the onion and African aubergines.
   - fr: Écrasez en velouté avec le ghee et du sel, et tenez au chaud.

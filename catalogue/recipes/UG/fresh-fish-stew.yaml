@@ -1,12 +1,12 @@
 title: {fr: Perche du Nil en sauce, en: Nile perch stew}
 aliases: [empuuta, mputa]
 summary:
-  fr: Poisson du lac poché sans friture dans la tomate, comme aux débarcadères de Ggaba.
+  fr: Poisson du lac poché sans friture dans la tomate, comme au débarcadère de Ggaba.
   en: Lake fish poached in tomato with no frying, as at the Ggaba landing site.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball, sauce: clear orange, toppings: [fish_steak, pepper green]}
 ingredients:
   - 4 tomato | râpées | grated
@@ -22,5 +22,5 @@ steps:
     en: Boil the tomatoes, onion, green pepper and curry powder for 10 min with a third of the water and salt.
   - fr: Immergez le capitaine, couvrez et laissez frémir 13 min, jusqu’à ce qu’il s’effeuille.
     en: Submerge the Nile perch, cover and simmer for 13 min, until it comes away in flakes.
-  - fr: Pendant ce temps, durcissez le reste de l’eau bouillante avec la farine de maïs, 12 min à la spatule. Ce posho épongera la sauce.
-    en: Meanwhile, stiffen the remaining boiling water with the maize flour, 12 min with a paddle. This posho will mop up the sauce.
+  - fr: Pendant ce temps, versez peu à peu la farine de maïs dans le reste de l’eau bouillante et travaillez-la 12 min à la spatule. Ce posho épongera la sauce.
+    en: Meanwhile, gradually add the maize flour to the remaining boiling water and work it with a paddle for 12 min. This posho will mop up the sauce.

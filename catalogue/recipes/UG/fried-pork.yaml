@@ -19,8 +19,8 @@ ingredients:
   - 150 g cabbage | émincé | shredded
   - salt
 steps:
-  - fr: Mettez le porc, l’eau et du sel dans un wok couvert pour 25 min, puis laissez-le frire à découvert 12 min dans la graisse rendue.
-    en: Put the pork, water and salt in a covered wok for 25 min, then let it fry uncovered in the rendered fat for 12 min.
+  - fr: Mettez le porc, l’eau et du sel dans un wok, couvrez et cuisez 25 min à feu moyen, puis laissez-le frire à découvert 12 min dans la graisse rendue, jusqu’à ce qu’il soit doré et cuit à cœur.
+    en: Cook the pork, water and salt in a covered wok over medium heat for 25 min, then let it fry uncovered in the rendered fat for 12 min, until browned and cooked through.
   - fr: Pendant ce temps, faites bouillir 30 min le manioc pelé et débarrassé de son cœur, jusqu’à ce qu’il s’ouvre. Égouttez-le.
     en: Meanwhile, boil the peeled and cored cassava for 30 min, until it splits open. Drain it.
   - fr: Ajoutez à la viande les oignons, le gingembre et les tomates, et faites sauter 7 min.

@@ -1,4 +1,4 @@
-title: {fr: Kalo et bœuf fumé au sésame, en: Kalo with pasted smoked beef}
+title: {fr: Kalo et bœuf fumé au sésame, en: Kalo with smoked beef in sesame}
 aliases: [kwon kal, olel]
 summary:
   fr: Viande fumée dans une sauce de sésame et d’arachide, servie aux visiteurs dans le Nord avec la pâte d’éleusine.
@@ -13,14 +13,14 @@ ingredients:
   - 400 g smoked_beef
   - 1.7 l water
   - 1 onion | haché | chopped
-  - 3 tbsp tahini
+  - 3 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - 2 tbsp peanut_paste
   - 330 g finger_millet_flour
   - salt
 steps:
   - fr: Lavez le bœuf fumé, coupez-le et faites-le cuire 1 h 10 avec l’oignon dans la moitié de l’eau.
     en: Wash the smoked beef, cut it up and cook with the onion in half the water for 1 h 10.
-  - fr: Assouplissez le tahini et la pâte d’arachide avec une louche du jus, reversez, salez et gardez 12 min sous le point d’ébullition.
+  - fr: Délayez le tahini et la pâte d’arachide avec une louche du jus, reversez, salez et gardez 12 min sous le point d’ébullition.
     en: Slacken the tahini and peanut butter with a ladle of the liquid, pour back, season and hold just below the boil for 12 min.
   - fr: Pendant ce temps, incorporez la farine d’éleusine au reste de l’eau bouillante et retournez-la 12 min, jusqu’à ce qu’elle soit luisante. Arrondissez-la dans une calebasse mouillée.
     en: Meanwhile, stir the finger millet flour into the remaining boiling water and fold for 12 min, until shiny. Round it in a wet calabash.

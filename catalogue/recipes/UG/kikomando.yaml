@@ -17,11 +17,11 @@ ingredients:
   - 0.5 avocado
   - salt
 steps:
-  - fr: Brunissez l’oignon dans l’huile, puis écrasez-y les tomates avec le curry, 6 min en tout.
+  - fr: Faites brunir l’oignon dans l’huile, puis écrasez-y les tomates avec le curry, 6 min en tout.
     en: Brown the onion in the oil, then squash in the tomatoes with the curry powder, 6 min in all.
-  - fr: Videz-y les haricots rouges avec la moitié de leur jus, salez et faites bouillir 7 min.
+  - fr: Versez-y les haricots rouges avec la moitié de leur jus, salez et faites bouillir 7 min.
     en: Empty in the kidney beans with half their liquid, season and boil for 7 min.
-  - fr: Grillez les chapatis 2 min, empilez-les et tailladez-les en carrés.
-    en: Toast the chapatis for 2 min, stack them and hack into squares.
+  - fr: Grillez les chapatis 2 min, empilez-les et coupez-les en carrés.
+    en: Toast the chapatis for 2 min, stack them and cut into squares.
   - fr: Mélangez-les aux haricots dans les bols et ajoutez l’avocat en dés.
     en: Mix them with the beans in the bowls and add the diced avocado.

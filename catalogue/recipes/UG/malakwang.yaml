@@ -9,9 +9,9 @@ minutes: 40
 art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy khaki}
 ingredients:
   - 1.1 kg sweet_potato
-  - 350 g sorrel_leaves
+  - 350 g sorrel_leaves | de Guinée de préférence | roselle if possible
   - 4 tbsp peanut_paste
-  - 2 tbsp tahini
+  - 2 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - 400 ml water | chaude | hot
   - salt
 steps:

@@ -1,13 +1,13 @@
 title: {fr: Matooke sauce arachide, en: Matooke with groundnut sauce}
 aliases: [matooke, binyebwa, ebinyeebwa, g-nut sauce]
 summary:
-  fr: Bananes vertes étuvées et pressées dans leurs feuilles, sous une sauce rose d’arachide, le repas même du Buganda.
-  en: Green bananas steamed and pressed in their leaves under a pink peanut sauce, the very meal of Buganda.
+  fr: Bananes vertes étuvées et pressées dans leurs feuilles, sous une sauce rose d’arachide, le repas par excellence du Buganda.
+  en: Green bananas steamed and pressed in their leaves under a pink peanut sauce, the defining meal of Buganda.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 120
-art: {vessel: leaf, plating: beside, base: mash yellow, sauce: creamy pink}
+minutes: 130
+art: {vessel: leaf, plating: beside, base: mash yellow, sauce: creamy tan}
 ingredients:
   - 14 green_banana
   - 3 banana_leaf
@@ -21,7 +21,7 @@ steps:
     en: Peel the green bananas, tie them in the banana leaves and set the bundle on a rack over a little water. Steam, covered, for 1 h.
   - fr: "Les mains protégées d’un torchon, pétrissez le paquet pour écraser les bananes. Remettez-le 40 min à la vapeur : la purée devient jaune d’or."
     en: With a cloth to protect your hands, knead the bundle to mash the bananas. Steam for another 40 min, until the mash is golden yellow.
-  - fr: Pendant ce temps, délayez la poudre d’arachide dans l’eau, portez à ébullition en tournant, ajoutez l’oignon, la tomate et du sel, et mijotez 35 min.
+  - fr: Pendant ce temps, délayez la poudre d’arachide dans l’eau, portez à ébullition en tournant, ajoutez l’oignon, la tomate et du sel, et laissez mijoter 35 min.
     en: Meanwhile, mix the ground peanuts with the water, stir to the boil, add the onion, tomato and salt, and simmer for 35 min.
   - fr: Ouvrez les feuilles à table et nappez chaque part de sauce.
     en: Open the leaves at the table and ladle sauce over each helping.

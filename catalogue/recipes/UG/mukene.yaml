@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Secouez les petits poissons séchés 4 min dans une poêle chaude, puis rincez-les jusqu’à ce que l’eau soit claire.
     en: Shake the small dried fish in a hot pan for 4 min, then rinse until the water runs clear.
-  - fr: Faites bouillir la poudre d’arachide dans l’eau en remuant. Ajoutez l’oignon, les tomates et les poissons, et mijotez 30 min.
+  - fr: Faites bouillir la poudre d’arachide dans l’eau en remuant. Ajoutez l’oignon, les tomates et les poissons, et laissez mijoter 30 min.
     en: Boil the ground peanuts in the water, stirring. Add the onion, tomatoes and fish, and simmer for 30 min.
   - fr: Pendant ce temps, faites cuire les patates douces pelées 25 min à l’eau.
     en: Meanwhile, cook the peeled sweet potatoes in water for 25 min.

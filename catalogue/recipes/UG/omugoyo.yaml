@@ -18,8 +18,8 @@ ingredients:
   - 1 banana_leaf
   - salt
 steps:
-  - fr: Dans une eau renouvelée, faites bouillir les haricots à plein feu 10 min, puis tranquillement 45 min.
-    en: In a change of water, boil the beans hard for 10 min, then quietly for 45 min.
+  - fr: Dans une eau renouvelée, faites bouillir les haricots à plein feu 10 min, puis à feu doux 45 min.
+    en: In a change of water, boil the beans hard for 10 min, then gently for 45 min.
   - fr: Ajoutez les patates douces et du sel, et cuisez 25 min, jusqu’à ce que la marmite soit presque sèche.
     en: Add the sweet potatoes and salt, and cook for 25 min, until the pot is nearly dry.
   - fr: Pilez en masse compacte, emballez dans la feuille de bananier et passez 20 min à la vapeur. Coupez en tranches épaisses.

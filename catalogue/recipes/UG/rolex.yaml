@@ -5,7 +5,7 @@ summary:
 type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: board, plating: pile, toppings: [roll gold, tomato, cabbage]}
 ingredients:
   - 8 egg

@@ -4,7 +4,7 @@ summary:
   en: Toasted sesame bound with caramel, the sweet in every shop-counter jar.
 type: dessert
 servings: 8
-minutes: 35
+minutes: 40
 art: {vessel: basket, plating: pile, toppings: [meatball caramel], finish: sesame}
 ingredients:
   - 200 g sesame_seeds
@@ -15,5 +15,5 @@ steps:
     en: Toast the sesame seeds in a dry pan for 6 min, until they crush between your fingers.
   - fr: À part, cuisez le sucre et l’eau 6 min en caramel clair, et mêlez-y les graines.
     en: Separately, cook the sugar and water for 6 min to a pale caramel, and mix in the seeds.
-  - fr: Déposez des cuillerées sur du papier cuisson. Dès qu’elles ne brûlent plus, roulez-les de vos paumes mouillées et laissez durcir 15 min.
-    en: Drop spoonfuls onto baking paper. As soon as they no longer burn, roll them in wet palms and leave to harden for 15 min.
+  - fr: Déposez des cuillerées sur du papier cuisson et attendez 4 min, car le caramel brûle. Quand elles sont tièdes mais encore souples, roulez-les entre vos paumes mouillées et laissez durcir 15 min.
+    en: Drop spoonfuls onto baking paper and wait 4 min, as hot caramel burns. When lukewarm but still pliable, roll them between wet palms and leave to harden for 15 min.

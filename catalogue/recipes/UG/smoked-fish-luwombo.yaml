@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 125
 festive: true
-art: {vessel: leaf, plating: beside, base: tubers, sauce: creamy pink, toppings: [smoked_fish, mushroom]}
+art: {vessel: leaf, plating: beside, base: tubers, sauce: creamy tan, toppings: [smoked_fish, mushroom]}
 ingredients:
   - 300 g smoked_fish
   - 15 g dried_mushrooms

@@ -12,13 +12,13 @@ ingredients:
   - 400 g peas
   - 1 onion | haché | chopped
   - 2 tsp curry_powder
-  - 8 filo_pastry
+  - 8 filo_pastry | à la place des feuilles à samosa | in place of samosa wrappers
   - 1 tbsp wheat_flour
   - 500 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Cuisez les petits pois 8 min à l’eau, puis 5 min dans une cuillerée de l’huile avec l’oignon, le curry et du sel, en les froissant un peu.
-    en: Boil the peas for 8 min, then fry for 5 min in a spoonful of the oil with the onion, curry powder and salt, bruising them a little.
+  - fr: Cuisez les petits pois 8 min à l’eau, puis 5 min dans une cuillerée d’huile avec l’oignon, le curry et du sel, en les écrasant un peu.
+    en: Boil the peas for 8 min, then fry for 5 min in a spoonful of the oil with the onion, curry powder and salt, crushing them a little.
   - fr: Taillez la pâte filo en bandes doubles et repliez-les en triangle sur la farce refroidie. Scellez avec la farine mouillée.
     en: Cut the filo pastry into double strips and fold them corner over corner round the cooled filling. Seal with the flour, wetted.
   - fr: Plongez 3 min dans l’huile à 175 °C, jusqu’à ce que les pointes brunissent.
