@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: tubers white, sauce: chunky khaki red, toppings: [smoked_fish, onion]}
 ingredients:
   - 1 kg yam

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pile, sauce: onion red, toppings: [plantain gold, egg, onion]}
 ingredients:
   - 5 ripe_plantain

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 15
+minutes: 20
 art: {vessel: bowl, plating: crown, base: couscous cream, toppings: [avocado, tomato, onion purple, chilli green]}
 ingredients:
   - 600 g attieke
@@ -17,8 +17,8 @@ ingredients:
   - 1 lime
   - salt
 steps:
-  - fr: Réveillez l’attiéké 4 min à la vapeur et étalez-le sur un plat pour qu’il tiédisse.
-    en: Revive the attiéké over steam for 4 min and spread it on a dish to cool a little.
+  - fr: Réchauffez l’attiéké 4 min à la vapeur et étalez-le sur un plat pour qu’il tiédisse.
+    en: Warm the attiéké over steam for 4 min and spread it on a dish to cool a little.
   - fr: Hachez l’oignon rouge et le piment, salez-les et laissez-les 5 min dans le jus de citron vert.
     en: Chop the red onion and chilli, salt them and leave in the lime juice for 5 min.
   - fr: Ajoutez les tomates en dés et versez le tout, jus compris, sur l’attiéké.

@@ -1,7 +1,7 @@
 title: {fr: Avocat aux crevettes, en: Avocado with prawns}
 summary:
-  fr: L’entrée des réveillons et des mariages abidjanais, avec les crevettes de la lagune.
-  en: The starter at Abidjan weddings and New Year dinners, made with lagoon prawns.
+  fr: Demi-avocats garnis de crevettes en sauce cocktail, une entrée des repas de fête.
+  en: Avocado halves filled with prawns in cocktail sauce, a starter for celebration meals.
 type: starter
 servings: 4
 minutes: 20

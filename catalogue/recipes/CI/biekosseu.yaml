@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: clay, plating: beside, base: mash gold, sauce: chunky orange red, toppings: [fish_steak, chilli, aubergine]}
+art: {vessel: clay, plating: beside, base: mash gold, sauce: chunky orange red, toppings: [fish_steak, chilli, aubergine cream]}
 ingredients:
   - 800 g capitaine | en darnes | in steaks
   - 6 african_aubergine

@@ -5,7 +5,7 @@ summary:
   en: Hibiscus boiled with pineapple peel, sold half frozen on the streets of Abidjan.
 type: drink
 servings: 6
-minutes: 150
+minutes: 165
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [ice, fruit_cubes yellow]}
 ingredients:
   - 60 g dried_hibiscus

@@ -5,7 +5,7 @@ summary:
   en: Plantain roasted over coals with roasted peanuts, the midday filler on every pavement.
 type: snack
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: board, plating: pile, toppings: [whole_plantain gold, peanut]}
 ingredients:
   - 4 ripe_plantain | jaunes et fermes | yellow and firm

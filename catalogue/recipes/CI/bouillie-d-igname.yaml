@@ -1,12 +1,12 @@
 title: {fr: Bouillie d’igname au poisson fumé, en: Yam pottage with smoked fish}
 summary:
-  fr: Igname cuite dans un bouillon de poisson sans matière grasse, le plat des convalescents et des soirs de pluie.
-  en: Yam cooked in a fish broth with no added fat, the dish for convalescents and rainy evenings.
+  fr: Igname à demi fondue dans un bouillon de poisson fumé, un plat unique pour les soirs de pluie.
+  en: Yam cooked until it half falls apart in a smoked fish broth, a one-pot meal for rainy evenings.
 type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
-art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [roots white, smoked_fish, chilli green]}
+art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [cassava white, smoked_fish, chilli green]}
 ingredients:
   - 1.1 kg water_yam | bètè-bètè | bètè-bètè
   - 220 g smoked_fish | sans arêtes | boned

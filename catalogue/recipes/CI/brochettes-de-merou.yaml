@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: plate, plating: beside, base: couscous cream, toppings: [skewer gold, pepper green, lime]}
 ingredients:
   - 750 g grouper | désarêté, en gros cubes | boned and cut into large cubes
@@ -24,5 +24,5 @@ steps:
     en: Thread the fish onto skewers between squares of green pepper and onion.
   - fr: Grillez 10 min à feu vif, par quarts de tour, jusqu’à ce que les cubes soient opaques à cœur.
     en: Grill over high heat for 10 min, by quarter turns, until the cubes are opaque in the middle.
-  - fr: Couchez les brochettes sur l’attiéké tiède et arrosez de la sauce réservée.
-    en: Rest the skewers on the warm attiéké and drizzle with the reserved dressing.
+  - fr: Tiédissez l’attiéké 5 min à la vapeur, posez les brochettes dessus et arrosez de la sauce réservée.
+    en: Warm the attiéké over steam for 5 min, lay the skewers on it and drizzle with the reserved dressing.

@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Frottez les arachides pour ôter leur peau et concassez-les à peine.
     en: Rub the skins off the peanuts and crush them only slightly.
-  - fr: Cuisez le sucre, l’eau et un filet de citron 8 min à feu moyen, sans remuer, jusqu’à un caramel roux.
+  - fr: Cuisez le sucre, l’eau et un filet de citron 8 min à feu moyen, sans remuer, jusqu’à obtenir un caramel roux.
     en: Cook the sugar, water and a squeeze of lemon over medium heat for 8 min, unstirred, to a russet caramel.
   - fr: Enrobez-y vite les arachides, versez entre deux feuilles de papier cuisson et aplatissez au rouleau.
     en: Quickly coat the peanuts in it, pour between two sheets of baking paper and flatten with a rolling pin.

@@ -1,4 +1,4 @@
-title: {fr: Chips de banane plantain, en: Abidjan plantain crisps}
+title: {fr: Chips de banane plantain, en: Plantain ribbon crisps}
 summary:
   fr: Longs rubans de plantain frits, vendus en sachets aux feux rouges.
   en: Long fried ribbons of plantain, sold in bags at traffic lights.

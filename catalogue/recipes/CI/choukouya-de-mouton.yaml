@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 100
 festive: true
 art: {vessel: board, plating: beside, base: couscous cream, toppings: [chop brown, onion, tomato], finish: spice}
 ingredients:
@@ -28,5 +28,5 @@ steps:
     en: Chop it into mouthfuls and mix with the sliced onions and tomatoes and half the suya spice.
   - fr: Enfermez dans du papier cuisson doublé d’aluminium et laissez fondre 35 min au bord du gril.
     en: Wrap in baking paper and then foil, and leave to soften for 35 min at the edge of the grill.
-  - fr: Ouvrez le paquet à table, avec l’attiéké réchauffé et le reste des épices pour y tremper la viande.
-    en: Open the parcel at the table, with the warmed attiéké and the remaining spice for dipping.
+  - fr: Ouvrez le paquet à table, avec l’attiéké réchauffé 5 min à la vapeur et le reste des épices pour y tremper la viande.
+    en: Open the parcel at the table, with the attiéké, steamed for 5 min, and the remaining spice for dipping.

@@ -6,7 +6,7 @@ summary:
 type: snack
 servings: 4
 minutes: 55
-art: {vessel: leaf, plating: pile, toppings: [fritter brown, chilli]}
+art: {vessel: leaf, plating: pile, toppings: [fritter brown]}
 ingredients:
   - 3 ripe_plantain | à peau noire | black-skinned
   - 80 g rice_flour

@@ -16,7 +16,7 @@ steps:
     en: Crack the coconut, free the flesh and grate it into coarse shreds.
   - fr: Séchez-les 8 min dans une large poêle à feu moyen, puis ajoutez le sucre et l’eau.
     en: Dry them in a wide pan over medium heat for 8 min, then add the sugar and water.
-  - fr: Remuez encore 12 min, jusqu’à une couleur ambrée.
+  - fr: Remuez encore 12 min, jusqu’à obtenir une couleur ambrée.
     en: Stir for another 12 min, until amber.
   - fr: Déposez à la cuillère de petits tas sur du papier cuisson et laissez prendre.
     en: Spoon small heaps onto baking paper and leave to set.

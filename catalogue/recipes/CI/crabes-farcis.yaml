@@ -1,7 +1,7 @@
 title: {fr: Crabes farcis, en: Stuffed lagoon crabs}
 summary:
-  fr: Chair de crabe relevée et gratinée dans sa carapace, l’entrée des restaurants de Grand-Bassam.
-  en: Spiced crab meat browned in its shell, the starter of Grand-Bassam’s restaurants.
+  fr: Chair de crabe relevée et gratinée dans sa carapace, une entrée des restaurants de la côte.
+  en: Spiced crab meat browned in its shell, a starter in restaurants along the coast.
 type: starter
 servings: 4
 minutes: 65

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Sablez la farine avec le beurre, le sucre, la levure chimique et la muscade.
     en: Rub the butter into the flour with the sugar, baking powder and nutmeg.
-  - fr: Rassemblez en pâte ferme avec l’œuf et le lait concentré et laissez-la se détendre 20 min.
+  - fr: Rassemblez en pâte ferme avec l’œuf et le lait concentré non sucré et laissez-la se détendre 20 min.
     en: Bring to a stiff dough with the egg and evaporated milk and let it relax for 20 min.
   - fr: Abaissez-la à l’épaisseur d’un crayon et découpez-la en petits dés.
     en: Roll it as thick as a pencil and cut into small cubes.

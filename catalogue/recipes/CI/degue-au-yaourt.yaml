@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Mouillez le couscous de mil avec la moitié de l’eau et cuisez-le 12 min à la vapeur. Égrenez-le sur un plateau.
     en: Wet the millet couscous with half the water and steam it for 12 min. Break it up on a tray.
-  - fr: Fouettez le yaourt, le lait concentré sucré, la muscade et le reste d’eau, jusqu’à une texture à boire.
+  - fr: Fouettez le yaourt, le lait concentré sucré, la muscade et le reste d’eau, jusqu’à obtenir une texture à boire.
     en: Whisk the yoghurt, condensed milk, nutmeg and remaining water until thin enough to drink.
   - fr: Réfrigérez séparément 30 min et ne mélangez qu’au moment de servir, pour garder les grains fermes.
     en: Chill separately for 30 min and combine only when serving, to keep the grains firm.

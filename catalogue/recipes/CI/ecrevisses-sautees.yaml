@@ -1,12 +1,12 @@
 title: {fr: Écrevisses sautées, en: Sautéed river prawns}
 aliases: [crevettes sautées]
 summary:
-  fr: Les grosses crevettes d’eau douce, appelées ici écrevisses, sautées à l’ail et à la tomate comme à Tiassalé.
-  en: Large freshwater prawns, known here as écrevisses, sautéed with garlic and tomato as in Tiassalé.
+  fr: Les grosses crevettes d’eau douce, appelées ici écrevisses, sautées à l’ail et à la tomate.
+  en: Large freshwater prawns, known here as écrevisses, sautéed with garlic and tomato.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: skillet, plating: beside, base: rice, sauce: chunky red, toppings: [prawn, onion], finish: herbs}
 ingredients:
   - 700 g prawns | entières | whole

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 85
 festive: true
 art: {vessel: skillet, plating: beside, base: couscous cream, sauce: onion red, toppings: [snail, pepper green, onion]}
 ingredients:
@@ -27,5 +27,5 @@ steps:
     en: Boil them in plenty of water for 40 min to cook them right through, then halve them.
   - fr: Saisissez-les 5 min dans l’huile avec l’ail. Ajoutez oignons, poivron, tomates et piment et faites sauter 10 min à feu vif.
     en: Sear them in the oil with the garlic for 5 min. Add the onions, green pepper, tomatoes and scotch bonnet and toss over high heat for 10 min.
-  - fr: Salez quand la sauce accroche aux escargots et servez sur l’attiéké passé à la vapeur.
-    en: Season once the sauce clings to the snails and serve on the steamed attiéké.
+  - fr: Salez quand la sauce enrobe les escargots et servez sur l’attiéké passé 5 min à la vapeur.
+    en: Season once the sauce clings to the snails and serve on the attiéké, steamed for 5 min.

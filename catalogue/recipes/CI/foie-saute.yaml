@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 20
+minutes: 25
 art: {vessel: skillet, plating: beside, base: baguette, sauce: onion caramel, toppings: [meat dark_brown, tomato]}
 ingredients:
   - 450 g beef_liver | en lanières | in strips

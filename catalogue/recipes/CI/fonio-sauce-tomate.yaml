@@ -1,7 +1,7 @@
-title: {fr: Fonio du Denguélé, en: Denguélé fonio with mutton}
+title: {fr: Fonio sauce tomate au mouton, en: Fonio with mutton and tomato sauce}
 summary:
-  fr: Fonio vapeur adouci au gombo et sauce de mouton, offert aux visiteurs dans la région d’Odienné.
-  en: Steamed fonio softened with okra, with a mutton sauce, offered to visitors around Odienné.
+  fr: La céréale du Nord, cuite à la vapeur et attendrie au gombo, sous une sauce de mouton au soumbala.
+  en: The grain of the north, steamed and softened with okra, under a mutton sauce with soumbala.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -20,9 +20,9 @@ ingredients:
   - 800 ml water
   - salt
 steps:
-  - fr: Faites roussir le mouton et les oignons 10 min dans l’huile. Ajoutez tomates, soumbala, eau et sel et couvrez 35 min.
+  - fr: Faites roussir le mouton et les oignons 10 min dans l’huile. Ajoutez tomates, soumbala, eau et sel et cuisez à couvert 35 min.
     en: Brown the lamb and onions in the oil for 10 min. Add the tomatoes, locust beans, water and salt and cover for 35 min.
-  - fr: Joignez les aubergines et les gombos entiers et mijotez encore 30 min.
+  - fr: Joignez les aubergines et les gombos entiers et laissez mijoter encore 30 min.
     en: Put in the whole aubergines and okra and simmer for a further 30 min.
   - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il n’y ait plus de sable et cuisez-le 20 min à la vapeur dans un linge, en l’aspergeant à mi-cuisson.
     en: Meanwhile, wash the fonio until free of sand and steam it in a cloth for 20 min, sprinkling it halfway.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: crown, base: mash orange, toppings: [egg, onion]}
 ingredients:
   - 1.1 kg yam

@@ -1,14 +1,14 @@
 title: {fr: Foufou de banane, en: Plantain foufou with red oil}
 aliases: [foufou, foufou banane]
 summary:
-  fr: Plantain écrasé à l’huile rouge, friable et doux, avec un court bouillon de poisson fumé et de crabe.
-  en: Plantain mashed with red palm oil, crumbly and sweet, with a short broth of smoked fish and crab.
+  fr: Plantain écrasé à l’huile rouge, friable et doux, avec un bouillon de poisson fumé et de crabe.
+  en: Plantain mashed with red palm oil, crumbly and sweet, with a broth of smoked fish and crab.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
 festive: true
-art: {vessel: plate, plating: beside, base: ball orange, sauce: clear rust, toppings: [smoked_fish, crab, aubergine]}
+art: {vessel: plate, plating: beside, base: ball orange, sauce: clear rust, toppings: [smoked_fish, crab, aubergine cream]}
 ingredients:
   - 5 ripe_plantain | juste jaunes | just yellow
   - 4 tbsp palm_oil
@@ -27,7 +27,7 @@ steps:
     en: Crush the tomatoes, onion and half the aubergines, put them back and let the broth reduce for 20 min.
   - fr: Pendant ce temps, pelez les plantains, retirez leur cœur à graines noires et cuisez-les 20 min à l’eau.
     en: Meanwhile, peel the plantains, cut out their black-seeded cores and boil them for 20 min.
-  - fr: Écrasez-les au mortier en tournant, sans frapper, avec l’huile de palme et du sel, jusqu’à une couleur orange uniforme.
+  - fr: Écrasez-les au mortier en tournant, sans frapper, avec l’huile de palme et du sel, jusqu’à obtenir une couleur orange uniforme.
     en: Mash them in a mortar with the palm oil and salt, grinding rather than pounding, until evenly orange.
   - fr: Moulez en boules et servez avec le bouillon et sa garniture.
     en: Mould into balls and serve with the broth and everything in it.

@@ -26,11 +26,11 @@ steps:
     en: Sweat the salted beef with the onion and tomatoes for 10 min in a covered pot.
   - fr: Délayez la pulpe de noix de palme dans l’eau, versez sur la viande et laissez bouillir 50 min à feu moyen, à découvert.
     en: Loosen the palm nut pulp with the water, pour it over the meat and boil uncovered over medium heat for 50 min.
-  - fr: Ajoutez les crabes, le poisson fumé et les piments entiers. Mijotez 30 min, jusqu’à ce qu’une nappe rouge monte.
-    en: Add the crabs, smoked fish and whole scotch bonnets. Simmer for 30 min, until a red layer rises.
+  - fr: Ajoutez les crabes, le poisson fumé et les piments entiers. Laissez mijoter 30 min, jusqu’à ce que le gras rouge remonte en surface.
+    en: Add the crabs, smoked fish and whole scotch bonnets. Simmer for 30 min, until the red fat rises to the surface.
   - fr: Pendant ce temps, pelez le manioc, ôtez sa fibre centrale et faites-le bouillir 30 min ; joignez les plantains pelés à mi-cuisson.
     en: Meanwhile, peel and core the cassava and boil it for 30 min, adding the peeled plantains halfway through.
-  - fr: Égouttez, pilez séparément manioc et plantains, puis ensemble 10 min en mouillant le pilon, jusqu’à une pâte lisse et élastique.
+  - fr: Égouttez, pilez séparément manioc et plantains, puis ensemble 10 min en mouillant le pilon, jusqu’à obtenir une pâte lisse et élastique.
     en: Drain, pound the cassava and plantains separately, then together for 10 min with a wet pestle, until smooth and stretchy.
   - fr: Façonnez des pains ovales avec les mains humides et présentez la sauce à part.
     en: Shape into ovals with damp hands and bring the sauce in its own dish.

@@ -20,5 +20,5 @@ steps:
     en: Cover the gizzards with salted water, add the bay leaf and simmer for 50 min.
   - fr: Égouttez-les, coupez-les en deux et rissolez-les 6 min dans l’huile à feu vif.
     en: Drain, halve and fry them in the oil over high heat for 6 min.
-  - fr: "Ajoutez l’ail, l’oignon, le poivron et le piment pour 4 min : les légumes restent croquants. Servez avec des piques."
-    en: "Add the garlic, onion, green pepper and chilli powder for 4 min: the vegetables stay crunchy. Serve with cocktail sticks."
+  - fr: "Ajoutez l’ail, l’oignon, le poivron et le piment et faites sauter 4 min : les légumes restent croquants. Servez avec des piques."
+    en: "Add the garlic, onion, green pepper and chilli powder and toss for 4 min: the vegetables stay crunchy. Serve with cocktail sticks."

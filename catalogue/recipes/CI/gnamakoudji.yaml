@@ -5,7 +5,7 @@ summary:
   en: Raw ginger juice with pineapple, fiery and ice-cold, poured at every ceremony.
 type: drink
 servings: 6
-minutes: 75
+minutes: 85
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [ice, mint, lime]}
 ingredients:
   - 160 g ginger

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 80
+minutes: 90
 art: {vessel: enamel, plating: beside, base: couscous cream, sauce: beans brown, toppings: [onion caramel, chilli]}
 ingredients:
   - 260 g black_eyed_peas
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Triez le niébé, faites-le bouillir 10 min à gros bouillons dans l’eau, puis 50 min à feu doux, jusqu’à ce qu’il s’écrase entre les doigts.
     en: Pick over the beans, boil them hard in the water for 10 min, then gently for 50 min, until they squash between your fingers.
-  - fr: Pendant ce temps, brunissez les oignons 12 min dans l’huile. Prélevez-en la moitié et faites fondre les tomates et le piment dans le reste.
-    en: Meanwhile, brown the onions in the oil for 12 min. Take out half and melt the tomatoes and chilli powder into the rest.
+  - fr: Pendant ce temps, faites brunir les oignons 12 min dans l’huile. Prélevez-en la moitié et faites fondre les tomates et le piment dans le reste.
+    en: Meanwhile, brown the onions in the oil for 12 min. Take out half and soften the tomatoes and chilli powder in the rest.
   - fr: Versez cette friture dans les haricots, salez et laissez épaissir 10 min.
     en: Scrape the pan into the beans, season and let them thicken for 10 min.
-  - fr: Servez à la louche sur l’attiéké égrené, avec les oignons réservés.
-    en: Ladle over the loosened attiéké and finish with the reserved onions.
+  - fr: Servez à la louche sur l’attiéké, égrené et réchauffé 5 min à la vapeur, avec les oignons réservés.
+    en: Ladle over the attiéké, loosened and steamed for 5 min, and finish with the reserved onions.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: tubers white, sauce: minced yellow, toppings: [tomato, onion], finish: herbs}
 ingredients:
   - 1 kg yam

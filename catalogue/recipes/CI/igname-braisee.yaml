@@ -6,7 +6,7 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 45
-art: {vessel: leaf, plating: pile, sauce: smooth red, toppings: [roots tan, chilli]}
+art: {vessel: leaf, plating: pile, sauce: smooth red, toppings: [cassava tan, chilli]}
 ingredients:
   - 1 kg yam
   - 3 tbsp palm_oil

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: basket, plating: beside, base: fries cream, sauce: chunky red, toppings: [fish caramel, onion]}
+art: {vessel: plate, plating: beside, base: fries cream, sauce: chunky red, toppings: [fish caramel, onion]}
 ingredients:
   - 1 kg yam
   - 600 g mackerel | vidés, en tronçons | gutted and cut into lengths
@@ -24,5 +24,5 @@ steps:
     en: "Dry the yam and fry it in the oil at 165 °C for 14 min: it stays pale, crunchy outside and floury within."
   - fr: Montez le feu et faites frire le poisson 8 min, jusqu’à ce que la peau craque.
     en: Raise the heat and fry the fish for 8 min, until the skin crackles.
-  - fr: Hachez tomates, oignon et piment, compotez-les 10 min dans un filet d’huile de friture et servez en trempette.
+  - fr: Hachez tomates, oignon et piment, laissez-les compoter 10 min dans un filet d’huile de friture et servez en trempette.
     en: Chop the tomatoes, onion and scotch bonnet, stew them for 10 min in a dash of the frying oil and serve as a dip.

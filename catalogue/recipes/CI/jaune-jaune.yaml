@@ -3,7 +3,6 @@ summary:
   fr: Beignets salés tout jaunes, garnis de vermicelles pimentés, vendus à la récréation.
   en: Bright yellow savoury fritters filled with peppery vermicelli, sold at school break.
 type: snack
-meals: [breakfast]
 servings: 6
 minutes: 95
 art: {vessel: basket, plating: pile, sauce: onion red, toppings: [fritter yellow]}
@@ -19,9 +18,9 @@ ingredients:
   - 1 tsp salt
   - 750 ml vegetable_oil for_frying
 steps:
-  - fr: Délayez la farine, le curcuma, la levure et le sel avec l’eau tiédie. Couvrez 1 h, jusqu’à ce que la pâte soit pleine de bulles.
+  - fr: Délayez la farine, le curcuma, la levure et le sel avec l’eau tiédie. Couvrez et laissez lever 1 h, jusqu’à ce que la pâte soit pleine de bulles.
     en: Stir the flour, turmeric, yeast and salt with the warmed water. Cover for 1 h, until full of bubbles.
-  - fr: Pendant ce temps, ébouillantez les vermicelles 3 min, puis sautez-les 5 min avec l’oignon, le concentré de tomate, le piment et un peu d’huile.
+  - fr: Pendant ce temps, ébouillantez les vermicelles 3 min, puis faites-les sauter 5 min avec l’oignon, le concentré de tomate, le piment et un peu d’huile.
     en: Meanwhile, scald the vermicelli for 3 min, then toss for 5 min in a hot pan with the onion, tomato purée, chilli powder and a little oil.
   - fr: Faites frire la pâte par cuillerées 5 min dans l’huile à 160 °C, sans la laisser brunir.
     en: Fry spoonfuls of batter in the oil at 160 °C for 5 min, without letting them brown.

@@ -1,8 +1,8 @@
 title: {fr: Jus de tchongon, en: Tchongon tiger nut drink}
 aliases: [jus de souchet, jus de pois sucrés]
 summary:
-  fr: Boisson blanche et douce de souchet, préparée dans le Nord pour les mariages.
-  en: A sweet white drink of tiger nuts, made in the north for weddings.
+  fr: Boisson blanche et douce de souchet, relevée de gingembre et servie bien froide.
+  en: A sweet white drink of tiger nuts, spiced with ginger and served well chilled.
 type: drink
 servings: 6
 minutes: 20

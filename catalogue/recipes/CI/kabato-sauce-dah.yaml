@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Délayez la pâte d’arachide dans un tiers de l’eau et faites-la bouillir 20 min avec l’oignon, les tomates et le piment.
     en: Stir the peanut paste into a third of the water and boil for 20 min with the onion, tomatoes and chilli powder.
-  - fr: Ébouillantez l’oseille 3 min à part et pressez-la. Ajoutez-la à la sauce avec le poisson fumé et du sel ; mijotez 25 min.
+  - fr: Ébouillantez l’oseille 3 min à part et pressez-la. Ajoutez-la à la sauce avec le poisson fumé et du sel ; laissez mijoter 25 min.
     en: Scald the sorrel separately for 3 min and squeeze it. Add it to the sauce with the smoked fish and salt; simmer for 25 min.
   - fr: Pendant ce temps, mélangez un tiers de la farine de maïs au reste d’eau froide et portez à ébullition en fouettant.
     en: Meanwhile, mix a third of the maize flour into the remaining cold water and whisk it to the boil.

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
-art: {vessel: clay, plating: beside, base: couscous cream, sauce: chunky rust, toppings: [drumstick, aubergine, chilli]}
+art: {vessel: clay, plating: beside, base: couscous cream, sauce: chunky rust, toppings: [drumstick, aubergine cream, chilli]}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
   - 4 tomato

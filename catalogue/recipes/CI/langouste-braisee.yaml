@@ -5,9 +5,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 festive: true
-art: {vessel: plate, plating: beside, base: couscous cream, toppings: [prawn red, lime], finish: herbs}
+art: {vessel: clay, plating: crown, base: couscous cream, toppings: [prawn, lime], finish: herbs}
 ingredients:
   - 1.6 kg lobster | crues, décongelées au besoin | raw, thawed if frozen
   - 50 g butter | mou | soft

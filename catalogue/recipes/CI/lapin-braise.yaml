@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
+minutes: 70
 festive: true
 art: {vessel: plate, plating: beside, base: couscous cream, sauce: onion gold, toppings: [drumstick caramel, tomato]}
 ingredients:
@@ -27,5 +27,5 @@ steps:
     en: Steam it with the water in a closed pot for 30 min, so that the lean meat will not dry out on the grill.
   - fr: Badigeonnez-le d’huile et grillez-le 15 min, jusqu’à ce qu’il soit bien marqué.
     en: Brush it with the oil and grill for 15 min, until well marked.
-  - fr: Pendant ce temps, faites tomber les oignons et les tomates dans le jus de la cocotte. Versez sur le lapin et servez avec l’attiéké chaud.
-    en: Meanwhile, wilt the onions and tomatoes in the pot juices. Pour over the rabbit and serve with the hot attiéké.
+  - fr: Pendant ce temps, faites tomber les oignons et les tomates dans le jus de la cocotte. Versez sur le lapin et servez avec l’attiéké chauffé 5 min à la vapeur.
+    en: Meanwhile, wilt the onions and tomatoes in the pot juices. Pour over the rabbit and serve with the attiéké, steamed for 5 min.

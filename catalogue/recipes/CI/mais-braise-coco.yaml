@@ -4,7 +4,7 @@ summary:
   en: Grilled cobs nibbled with a shard of coconut on the way home from work.
 type: snack
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: basket, plating: pile, toppings: [corn, coconut]}
 ingredients:
   - 4 corn_cob

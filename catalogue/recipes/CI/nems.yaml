@@ -4,7 +4,7 @@ summary:
   en: Fried beef and noodle rolls, inherited from Vietnamese families and found at every reception.
 type: starter
 servings: 6
-minutes: 60
+minutes: 75
 art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
 ingredients:
   - 18 rice_paper

@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
-art: {vessel: board, plating: beside, base: baguette, toppings: [avocado, onion, tomato]}
+art: {vessel: board, plating: pile, toppings: [sandwich, avocado, tomato]}
 ingredients:
   - 2 avocado
   - 0.5 onion

@@ -1,12 +1,12 @@
 title: {fr: Pain brochettes, en: Beef skewer baguette}
 aliases: [pain bro, pain-chien]
 summary:
-  fr: Minuscules brochettes de bœuf défilées dans du pain, le sandwich de la sortie des cours.
-  en: Tiny beef skewers stripped into bread, the sandwich for when classes let out.
+  fr: Minuscules brochettes de bœuf glissées dans du pain, le sandwich de la sortie des cours.
+  en: Tiny beef skewers slid into bread, the sandwich for when classes let out.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer, onion, tomato]}
 ingredients:
   - 450 g beef_steak

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast, lunch]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: basket, plating: pile, sauce: onion red, toppings: [sandwich, egg, potato]}
 ingredients:
   - 350 g baguette
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites bouillir les pommes de terre avec les spaghettis 10 min, et les œufs à côté, le même temps.
     en: Boil the potatoes with the spaghetti for 10 min, and the eggs in another pan for just as long.
-  - fr: Fondez les oignons 6 min dans l’huile, puis ajoutez le concentré de tomate, le piment, du sel et un peu d’eau.
+  - fr: Faites fondre les oignons 6 min dans l’huile, puis ajoutez le concentré de tomate, le piment, du sel et un peu d’eau.
     en: Soften the onions in the oil for 6 min, then add the tomato purée, chilli powder, salt and a little water.
   - fr: Mêlez-y pâtes et pommes de terre égouttées et laissez-les boire la sauce 4 min.
     en: Stir in the drained pasta and potatoes and let them drink up the sauce for 4 min.

@@ -1,7 +1,7 @@
 title: {fr: Pain omelette du kiosque, en: Kiosk omelette baguette}
 aliases: [pain œuf]
 summary:
-  fr: Omelette fine à l’oignon glissée dans une demi-baguette, avalée sur un tabouret avant le travail.
+  fr: Omelette fine à l’oignon glissée dans un morceau de baguette, avalée sur un tabouret avant le travail.
   en: A thin onion omelette slid into a length of baguette, eaten on a stool before work.
 type: breakfast
 meals: [breakfast]

@@ -1,8 +1,8 @@
 title: {fr: Pain sucré beurré, en: Buttered sweet rolls}
 aliases: [pain sucré]
 summary:
-  fr: Petits pains doux à mie serrée que les vendeuses ambulantes crient dans les rues au lever du jour.
-  en: Soft, close-crumbed sweet rolls that hawkers cry through the streets at daybreak.
+  fr: Petits pains doux à mie serrée que les marchandes ambulantes vendent dans les rues au lever du jour.
+  en: Soft, close-crumbed sweet rolls that hawkers sell in the streets at daybreak.
 type: breakfast
 meals: [breakfast]
 servings: 8
@@ -17,7 +17,7 @@ ingredients:
   - 1 tsp vanilla_extract
   - 1 tsp salt
 steps:
-  - fr: Pétrissez 12 min la farine, le sucre, la levure, le sel, la vanille, le lait et la moitié du beurre, jusqu’à une pâte satinée.
+  - fr: Pétrissez 12 min la farine, le sucre, la levure, le sel, la vanille, le lait et la moitié du beurre, jusqu’à obtenir une pâte satinée.
     en: Knead the flour, sugar, yeast, salt, vanilla, milk and half the butter for 12 min, until satiny.
   - fr: Laissez pousser 1 h 15 à couvert, puis chassez l’air et roulez des navettes.
     en: Leave covered for 1 h 15, then knock back and roll into short ovals.

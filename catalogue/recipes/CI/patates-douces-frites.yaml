@@ -5,7 +5,7 @@ summary:
 type: snack
 servings: 4
 minutes: 35
-art: {vessel: enamel, plating: pile, toppings: [roots gold, onion], finish: spice}
+art: {vessel: enamel, plating: pile, toppings: [potato, onion], finish: spice}
 ingredients:
   - 800 g sweet_potato
   - 600 ml vegetable_oil for_frying

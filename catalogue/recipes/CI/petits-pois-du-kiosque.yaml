@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [egg, peas, onion]}
 ingredients:
   - 600 g peas
@@ -19,9 +19,9 @@ ingredients:
   - 300 g baguette
   - salt
 steps:
-  - fr: Blondissez les oignons 5 min dans l’huile, en gardant quelques lamelles crues.
+  - fr: Faites blondir les oignons 5 min dans l’huile, en gardant quelques lamelles crues.
     en: Fry the onions in the oil for 5 min until pale gold, keeping a few slices raw.
-  - fr: Ajoutez le concentré de tomate, les petits pois, l’eau, le poivre et du sel. Laissez cuire 14 min, jusqu’à un jus court.
+  - fr: Ajoutez le concentré de tomate, les petits pois, l’eau, le poivre et du sel. Laissez cuire 14 min, jusqu’à obtenir un jus court.
     en: Add the tomato purée, peas, water, black pepper and salt. Cook for 14 min, until little liquid is left.
   - fr: Pendant ce temps, cuisez les œufs 9 min à l’eau bouillante et écalez-les sous le robinet.
     en: Meanwhile, boil the eggs for 9 min and peel them under the tap.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 80
+minutes: 85
 art: {vessel: clay, plating: beside, base: ball cream, sauce: okra green red, toppings: [crab, smoked_fish, chilli]}
 ingredients:
   - 700 g cassava_dough
@@ -21,8 +21,8 @@ ingredients:
   - 1.6 l water
   - salt
 steps:
-  - fr: Cuisez la peau de bœuf et l’oignon 40 min à couvert dans la moitié de l’eau salée. Ajoutez le crabe et le poisson fumé pour 15 min.
-    en: Cook the cow skin and onion, covered, in half the water with salt for 40 min. Add the crab and smoked fish for 15 min.
+  - fr: Cuisez la peau de bœuf et l’oignon 40 min à couvert dans la moitié de l’eau salée. Ajoutez le crabe et le poisson fumé et poursuivez la cuisson 15 min.
+    en: Cook the cow skin and onion, covered, in half the water with salt for 40 min. Add the crab and smoked fish and cook for 15 min more.
   - fr: Pendant ce temps, faites bouillir les gombos tranchés, le piment et la potasse 10 min dans un fond de bouillon, puis écrasez-les grossièrement.
     en: Meanwhile, boil the sliced okra, scotch bonnet and potash in a little of the broth for 10 min, then crush roughly.
   - fr: Versez les gombos et l’huile de palme dans la marmite. Laissez frémir 5 min sans couvercle pour que la sauce file.

@@ -1,12 +1,12 @@
 title: {fr: Poisson à l’étouffée en feuille, en: Fish baked in banana leaf}
-aliases: [poisson en papillote, kédjénou de poisson]
+aliases: [poisson en papillote]
 summary:
   fr: Dorade enfermée avec ses légumes dans une feuille de bananier, à la manière des restaurants du bord de lagune.
   en: Sea bream sealed with its vegetables in a banana leaf, as lagoon-side restaurants cook it.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 60
 art: {vessel: leaf, plating: beside, base: couscous cream, sauce: onion orange, toppings: [fish, tomato, chilli green]}
 ingredients:
   - 1.1 kg sea_bream | vidées et écaillées | gutted and scaled
@@ -29,5 +29,5 @@ steps:
     en: Lay them on the leaves between two layers of sliced onions, tomatoes and chillies. Fold and tie.
   - fr: Enfournez 35 min dans un plat ; la chair doit être opaque jusqu’à l’arête.
     en: Bake in a dish for 35 min; the flesh should be opaque to the bone.
-  - fr: Fendez les paquets et versez leur jus chaud sur l’attiéké.
-    en: Slit the parcels and pour their hot juices over the attiéké.
+  - fr: Passez l’attiéké 5 min à la vapeur. Ouvrez les paquets et arrosez-le de leur jus.
+    en: Give the attiéké 5 min over steam. Open the parcels and pour their juices over it.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 80
 art: {vessel: board, plating: beside, base: couscous cream, toppings: [chop caramel, onion, chilli green]}
 ingredients:
   - 900 g pork_ribs
@@ -27,5 +27,5 @@ steps:
     en: Lift out the meat, boil the juices down for 5 min and stir in the mustard.
   - fr: Grillez les travers 15 min sur la braise en les laquant de ce jus, jusqu’à ce que les bords croustillent.
     en: Grill the ribs over coals for 15 min, glazing with those juices, until the edges crisp.
-  - fr: Séparez les côtes et couvrez-les d’oignons et de piments émincés, arrosés de vinaigre. Mangez avec l’attiéké, à peine réchauffé.
-    en: Cut between the bones and cover with the sliced onions and chillies, sprinkled with the vinegar. Eat with the attiéké, barely warmed.
+  - fr: Séparez les côtes et couvrez-les d’oignons et de piments émincés, arrosés de vinaigre. Mangez avec l’attiéké, tiédi 5 min à la vapeur.
+    en: Cut between the bones and cover with the sliced onions and chillies, sprinkled with the vinegar. Eat with the attiéké, warmed over steam for 5 min.

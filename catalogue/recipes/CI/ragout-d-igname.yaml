@@ -1,12 +1,12 @@
 title: {fr: Ragoût d’igname, en: Yam and beef ragout}
 summary:
-  fr: Igname et bœuf mijotés dans une seule marmite, le dîner familial de Bouaké à Bondoukou.
-  en: Yam and beef simmered in one pot, a family dinner from Bouaké to Bondoukou.
+  fr: Igname et bœuf mijotés à la tomate dans une seule marmite, un dîner de famille.
+  en: Yam and beef simmered with tomato in one pot, a family dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
-art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [roots cream, meat, carrot], finish: herbs}
+art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [cassava cream, meat, carrot], finish: herbs}
 ingredients:
   - 1 kg yam
   - 400 g beef | en cubes | cubed

@@ -21,10 +21,10 @@ ingredients:
   - salt
 steps:
   - fr: Faites une sauce courte en cuisant l’oignon, les tomates et le piment 7 min dans l’huile de palme. Salez.
-    en: Make a short sauce by cooking the onion, tomatoes and chilli powder in the palm oil for 7 min. Season.
+    en: Make a thick sauce by cooking the onion, tomatoes and chilli powder in the palm oil for 7 min. Season.
   - fr: Émiettez-y le riz froid et mélangez avec un trait d’eau.
     en: Crumble in the cold rice and mix with a splash of water.
-  - fr: "Couvrez et laissez 8 min à feu moyen sans remuer : le riz doit fumer à cœur et le fond grésiller."
+  - fr: "Couvrez et laissez 8 min à feu moyen sans remuer : le riz doit être brûlant à cœur et le fond grésiller."
     en: "Cover and leave over medium heat for 8 min without stirring: the rice must be steaming right through and sizzling beneath."
   - fr: Grattez la croûte et partagez-la entre les assiettes.
     en: Scrape up the crust and share it between the plates.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [egg, chilli]}
 ingredients:
   - 6 egg

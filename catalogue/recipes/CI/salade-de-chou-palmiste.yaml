@@ -6,7 +6,7 @@ summary:
 type: starter
 servings: 4
 minutes: 20
-art: {vessel: bowl, plating: pool, base: salad, toppings: [roots white, tomato, onion purple], finish: herbs}
+art: {vessel: bowl, plating: pool, base: salad, toppings: [cassava white, tomato, onion purple], finish: herbs}
 ingredients:
   - 400 g palm_heart
   - 2 tomato

@@ -1,7 +1,7 @@
 title: {fr: Salade de fruits à la passion, en: Fruit salad with passion fruit}
 summary:
-  fr: Ananas de Bonoua, papaye et mangue du Nord, le dessert habituel des repas de fête.
-  en: Bonoua pineapple, papaya and northern mango, the usual end to a celebration meal.
+  fr: Ananas, papaye et mangue arrosés de fruit de la passion, pour finir un repas de fête.
+  en: Pineapple, papaya and mango dressed with passion fruit, to end a celebration meal.
 type: dessert
 servings: 6
 minutes: 45

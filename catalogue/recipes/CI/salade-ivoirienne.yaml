@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pool, base: salad, toppings: [egg, avocado, tomato, potato]}
 ingredients:
   - 1 lettuce

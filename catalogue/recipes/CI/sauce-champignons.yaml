@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: beside, base: rice, sauce: clear rust, toppings: [mushroom, okra, chilli]}
 ingredients:
   - 600 g mushroom

@@ -7,9 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: bowl, plating: beside, base: rice, sauce: clear orange, toppings: [fish_steak, aubergine, chilli]}
+art: {vessel: bowl, plating: beside, base: rice, sauce: clear orange, toppings: [fish_steak, aubergine cream, chilli]}
 ingredients:
-  - 800 g catfish | en tronçons | in thick slices
+  - 800 g catfish | mâchoiron si possible, en tronçons | mâchoiron if possible, in thick slices
   - 4 african_aubergine
   - 3 tomato
   - 1 onion

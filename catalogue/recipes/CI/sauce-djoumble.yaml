@@ -24,9 +24,9 @@ steps:
     en: Wash the smoked beef in hot water, then fry it in the palm oil for 5 min.
   - fr: Mouillez avec l’eau, ajoutez les tomates, l’oignon et le piment entiers et cuisez 40 min à couvert.
     en: Pour in the water, add the whole tomatoes, onion and scotch bonnet and cook, covered, for 40 min.
-  - fr: Écrasez les légumes et rendez-les au bouillon avec la poudre de crevettes. Goûtez, puis salez.
+  - fr: Écrasez les légumes et remettez-les dans le bouillon avec la poudre de crevettes. Goûtez, puis salez.
     en: Mash the vegetables and stir them back in with the ground crayfish. Taste before adding salt.
   - fr: Versez le gombo séché en pluie en fouettant. Laissez épaissir 18 min à petit feu, sans couvrir, car la sauce déborde vite.
     en: Whisk in the dried okra in a thin stream. Let it thicken on low for 18 min, uncovered, as it boils over easily.
   - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min dans une fois et demie son volume d’eau, puis couvrez-le de djoumblé.
-    en: Meanwhile, steam the rice for 18 min in one and a half times its volume of water, then cover it with the djoumblé.
+    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, then cover it with the djoumblé.

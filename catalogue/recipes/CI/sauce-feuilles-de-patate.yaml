@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 500 g sweet_potato_leaves | ciselées | shredded
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: "Lancez d’abord le riz : 20 min à feu doux et à couvert, dans une fois et demie son volume d’eau."
     en: "Start the rice first: 20 min on low under a lid, in one and a half times its volume of water."
-  - fr: Pendant ce temps, fondez l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
+  - fr: Pendant ce temps, faites fondre l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
     en: Meanwhile, soften the onion, tomatoes and locust beans in the palm oil for 5 min.
   - fr: Ajoutez les feuilles de patate par poignées, puis le poisson fumé et le piment entier.
     en: Add the sweet potato leaves by the handful, then the smoked fish and whole scotch bonnet.

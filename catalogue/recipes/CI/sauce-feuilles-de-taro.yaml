@@ -1,15 +1,16 @@
 title: {fr: Sauce feuilles de taro, en: Taro leaf and mushroom sauce}
 summary:
-  fr: Le déjeuner des champs de cacao, fait de jeunes feuilles de taro, de champignons et de plantain bouilli.
-  en: The cocoa farm lunch, made of young taro leaves, mushrooms and boiled plantain.
+  fr: Jeunes feuilles de taro, champignons et poisson fumé à l’huile rouge, un déjeuner de campagne servi avec du plantain.
+  en: Young taro leaves, mushrooms and smoked fish in red oil, a country lunch served with plantain.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: calabash, plating: beside, base: tubers yellow, sauce: leafy dark_green red, toppings: [mushroom, chilli]}
+art: {vessel: calabash, plating: beside, base: tubers yellow, sauce: leafy dark_green red, toppings: [mushroom, smoked_fish, chilli]}
 ingredients:
   - 500 g taro_leaves
   - 250 g mushroom
+  - 150 g smoked_fish | sans arêtes | boned
   - 2 tomato
   - 1 onion
   - 1 scotch_bonnet
@@ -23,7 +24,7 @@ steps:
     en: Meanwhile, peel the plantains and cook them in salted water for 25 min.
   - fr: Écrasez les feuilles avec le piment. Hachez l’oignon et les tomates, déchirez les champignons.
     en: Mash the leaves with the scotch bonnet. Chop the onion and tomatoes and tear the mushrooms.
-  - fr: Faites revenir champignons et oignon 6 min dans l’huile de palme. Ajoutez tomates, feuilles et sel, puis mijotez 12 min.
-    en: Fry the mushrooms and onion in the palm oil for 6 min. Add the tomatoes, leaves and salt, then simmer for 12 min.
+  - fr: Faites revenir champignons et oignon 6 min dans l’huile de palme. Ajoutez les tomates, les feuilles, le poisson fumé et du sel, puis laissez mijoter 12 min.
+    en: Fry the mushrooms and onion in the palm oil for 6 min. Add the tomatoes, leaves, smoked fish and salt, then simmer for 12 min.
   - fr: Servez la sauce bien épaisse, à ramasser avec les morceaux de plantain.
     en: Serve the sauce thick, to scoop up with pieces of plantain.

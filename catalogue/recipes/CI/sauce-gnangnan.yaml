@@ -24,7 +24,7 @@ steps:
     en: Boil the turkey berries for 15 min and discard their water to soften the bitterness.
   - fr: Pendant ce temps, cuisez les aubergines, les tomates, l’oignon et le piment 15 min dans l’eau mesurée.
     en: Meanwhile, cook the aubergines, tomatoes, onion and scotch bonnet in the measured water for 15 min.
-  - fr: Écrasez baies et légumes, remettez-les dans le bouillon avec le silure fumé rincé et l’huile de palme. Salez et mijotez 30 min.
+  - fr: Écrasez baies et légumes, remettez-les dans le bouillon avec le silure fumé rincé et l’huile de palme. Salez et laissez mijoter 30 min.
     en: Crush the berries and vegetables and return them to the broth with the rinsed smoked catfish and palm oil. Season and simmer for 30 min.
   - fr: Pendant ce temps, pelez l’igname et cuisez-la en tronçons 25 min à l’eau, sans sel.
     en: Meanwhile, peel the yam and boil it in chunks for 25 min, unsalted.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
-art: {vessel: clay, plating: beside, base: rice, sauce: okra khaki red, toppings: [meat, aubergine, okra]}
+art: {vessel: clay, plating: beside, base: rice, sauce: okra khaki red, toppings: [meat, aubergine cream, okra]}
 ingredients:
   - 450 g beef | en cubes | cubed
   - 120 g smoked_fish | sans arêtes | boned
@@ -27,7 +27,7 @@ steps:
     en: Lay the peeled aubergines, trimmed okra, tomatoes and scotch bonnet on top and let them soften for 15 min.
   - fr: Sortez les légumes. Réduisez-les en purée fine, sauf les gombos, à écraser grossièrement à part.
     en: Take out the vegetables. Purée them finely, except the okra, which you crush roughly on its own.
-  - fr: Remettez les deux purées dans la marmite avec le poisson fumé et mijotez 20 min à découvert.
+  - fr: Remettez les deux purées dans la marmite avec le poisson fumé et laissez mijoter 20 min à découvert.
     en: Return both purées to the pot with the smoked fish and simmer uncovered for 20 min.
   - fr: Pendant ce temps, faites bouillir le riz 15 min et égouttez-le bien, car la sauce est déjà généreuse.
     en: Meanwhile, boil the rice for 15 min and drain it well, since there is plenty of sauce.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 65
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green red, toppings: [smoked_fish, mushroom, chilli]}
 ingredients:
   - 350 g jute_leaves
@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, cook the jute leaves and scotch bonnet with the potash in a splash of water for 10 min, then pound lightly.
   - fr: Incorporez les feuilles à la sauce et laissez-la frémir 8 min, marmite ouverte.
     en: Fold the leaves into the sauce and let it bubble gently for 8 min in the open pot.
-  - fr: "Tamisez la pâte de manioc avec l’eau restante, puis travaillez-la 15 min sur feu moyen : le placali est cuit quand il n’a plus de trace blanche."
-    en: "Sieve the cassava dough with the rest of the water, then work it over medium heat for 15 min: the placali is done when no white streak remains."
+  - fr: "Délayez la pâte de manioc dans l’eau restante, filtrez-la, puis travaillez-la 15 min sur feu moyen : le placali est cuit quand il n’a plus de trace blanche. Servez-le en boules, avec la sauce."
+    en: "Mix the cassava dough with the rest of the water, strain it, then work it over medium heat for 15 min: the placali is done when no white streak remains. Serve it in balls, with the sauce."

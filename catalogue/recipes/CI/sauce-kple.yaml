@@ -1,8 +1,8 @@
 title: {fr: Sauce kplé, en: Kplé wild mango seed sauce}
-aliases: [kplé, sioko]
+aliases: [kplé, sioko, kaklou, sauce longaire]
 summary:
-  fr: Sauce filante aux amandes de mangue sauvage, servie sur le riz dans l’Ouest forestier.
-  en: A stretchy sauce of wild mango kernels, served over rice in the forested west.
+  fr: Sauce filante aux amandes de mangue sauvage, servie dans l’Ouest avec du riz ou du placali.
+  en: A stretchy sauce of wild mango kernels, served in the west with rice or placali.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -25,5 +25,5 @@ steps:
     en: Work the ogbono into the lukewarm palm oil until no lumps are left.
   - fr: Fouettez cette pâte dans le bouillon et ajoutez le silure fumé. Cuisez 20 min sans couvercle, jusqu’à ce que la sauce tire de longs fils. Salez.
     en: Whisk this paste into the broth and add the smoked catfish. Cook for 20 min without a lid, until the sauce draws long threads. Season.
-  - fr: "Pendant ce temps, cuisez le riz 20 min dans deux fois son volume d’eau : on l’aime tendre sous le kplé."
-    en: "Meanwhile, cook the rice for 20 min in twice its volume of water: it is liked soft under kplé."
+  - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux, dans deux fois son volume d’eau. Servez-le nappé de kplé.
+    en: Meanwhile, cook the rice, covered, on low for 20 min in twice its volume of water. Serve it under the kplé.

@@ -1,12 +1,12 @@
 title: {fr: Sauce tchonron, en: Tchonron leaf sauce}
 aliases: [tchonron]
 summary:
-  fr: Sauce sénoufo aux feuilles de haricot et à la poudre d’arachide, cuite sans huile pendant l’hivernage.
-  en: A Senufo sauce of bean leaves and ground peanuts, cooked without oil in the rainy season.
+  fr: Sauce sénoufo de feuilles pilées à la poudre d’arachide, ici dans sa version sans viande ni poisson.
+  en: A Senufo sauce of pounded leaves and ground peanuts, here in its version without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 60
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki, toppings: [aubergine cream, chilli]}
 ingredients:
   - 400 g cowpea_leaves
@@ -19,11 +19,11 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Hachez les feuilles de niébé, les aubergines et l’oignon. Faites-les bouillir 15 min dans l’eau.
-    en: Chop the cowpea leaves, aubergines and onion. Boil them in the water for 15 min.
-  - fr: Pilez le soumbala avec le piment et du sel, puis mêlez-le aux feuilles.
-    en: Pound the locust beans with the scotch bonnet and salt, then stir into the leaves.
-  - fr: Couvrez de poudre d’arachide et cuisez 25 min à feu doux, en ne remuant qu’à mi-cuisson, jusqu’à une sauce dense et grenue.
+  - fr: Faites bouillir les feuilles de niébé 15 min dans l’eau avec les aubergines et l’oignon hachés.
+    en: Boil the cowpea leaves in the water for 15 min with the chopped aubergines and onion.
+  - fr: Sortez feuilles et légumes à l’écumoire, pilez-les avec le soumbala, le piment et du sel, puis remettez-les dans le bouillon.
+    en: Lift out the leaves and vegetables, pound them with the locust beans, scotch bonnet and salt, then return them to the broth.
+  - fr: Couvrez de poudre d’arachide et cuisez 25 min à feu doux, en ne remuant qu’à mi-cuisson, jusqu’à obtenir une sauce dense et grenue.
     en: Cover with the ground peanuts and cook on low for 25 min, stirring only from halfway, until dense and grainy.
   - fr: Pendant ce temps, plongez le riz 15 min dans une casserole d’eau bouillante, égouttez et coiffez de tchonron.
     en: Meanwhile, give the rice 15 min in a pan of boiling water, drain and top with the tchonron.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: skillet, plating: beside, base: couscous cream, sauce: onion rust, toppings: [meat, tomato, chilli green]}
 ingredients:
   - 500 g beef_steak | en petits dés | in small dice

@@ -5,7 +5,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 120
+minutes: 130
 art: {vessel: clay, plating: pool, sauce: clear orange, toppings: [chop, meat beige, chilli green]}
 ingredients:
   - 700 g goat | en morceaux | in pieces
@@ -26,5 +26,5 @@ steps:
     en: Cover with the water, skim, then add the whole tomatoes, onions and aubergines. Cook for 30 min.
   - fr: Torréfiez l’akpi à la poêle et mixez-le avec les légumes repêchés. Reversez dans la soupe.
     en: Toast the njangsa in a pan and blend it with the vegetables from the pot. Pour back into the soup.
-  - fr: Ajoutez les piments et mijotez 1 h à couvert, jusqu’à ce que les tripes soient fondantes. Servez en bols, l’attiéké tiède à part.
-    en: Add the chillies and simmer, covered, for 1 h, until the tripe is meltingly soft. Serve in bowls with warm attiéké on the side.
+  - fr: Ajoutez les piments et laissez mijoter 1 h à couvert, jusqu’à ce que les tripes soient fondantes. Servez en bols, avec l’attiéké tiédi 5 min à la vapeur.
+    en: Add the chillies and simmer, covered, for 1 h, until the tripe is meltingly soft. Serve in bowls with the attiéké, warmed over steam for 5 min.

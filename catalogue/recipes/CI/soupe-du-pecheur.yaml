@@ -5,7 +5,7 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 65
 festive: true
 art: {vessel: pot, plating: pool, sauce: clear red, toppings: [crab, prawn, fish_steak, chilli], finish: herbs}
 ingredients:
@@ -29,5 +29,5 @@ steps:
     en: Add the water, crabs and whole scotch bonnet. Season and let it bubble for 15 min.
   - fr: Baissez le feu et pochez le mérou 10 min, puis les crevettes 4 min avec le basilic africain, juste le temps qu’elles rosissent.
     en: Lower the heat and poach the grouper for 10 min, then the prawns for 4 min with the scent leaf, just until pink.
-  - fr: Apportez la marmite à table ; chacun arrose de bouillon sa part d’attiéké tiédi.
-    en: Take the pot to the table, where everyone wets a helping of warmed attiéké with the broth.
+  - fr: Tiédissez l’attiéké 5 min à la vapeur et apportez la marmite à table ; chacun arrose sa part de bouillon.
+    en: Warm the attiéké over steam for 5 min and take the pot to the table, where everyone spoons broth over their helping.

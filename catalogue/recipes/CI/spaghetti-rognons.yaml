@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: crown, base: noodles orange, toppings: [meat dark_brown, onion, tomato]}
 ingredients:
   - 320 g spaghetti

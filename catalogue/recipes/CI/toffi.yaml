@@ -16,7 +16,7 @@ steps:
     en: Warm half the oil in a heavy pan and pour in the condensed milk.
   - fr: Remuez sans arrêt 18 min à feu doux, jusqu’à ce que la masse brunisse et se décolle d’un bloc. Ajoutez quelques gouttes de citron vert.
     en: Stir non-stop on low for 18 min, until it browns and comes away in one lump. Add a few drops of lime.
-  - fr: "Renversez sur une plaque enduite du reste d’huile et attendez 8 min : le caramel brûle fort."
+  - fr: "Renversez sur une plaque enduite du reste d’huile et attendez 8 min : le caramel chaud cause de graves brûlures."
     en: "Turn onto a tray greased with the remaining oil and wait 8 min: hot toffee burns badly."
   - fr: Dès que vous pouvez le toucher, roulez des billes et laissez-les durcir.
     en: As soon as you can touch it, roll into marbles and leave to harden.

@@ -1,8 +1,8 @@
 title: {fr: Tratra, en: Tratra}
 aliases: [tra-tra]
 summary:
-  fr: Beignets plats et sucrés, au bord croustillant, pour le matin ou le goûter.
-  en: Flat, sweet fritters with a crisp rim, for the morning or the afternoon break.
+  fr: Beignets plats et sucrés, pris avec la bouillie le matin ou à la rupture du jeûne.
+  en: Flat, sweet fritters, eaten with porridge in the morning or to break the fast.
 type: snack
 meals: [breakfast]
 servings: 6

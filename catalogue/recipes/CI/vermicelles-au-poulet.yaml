@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Remuez les vermicelles 4 min dans la moitié de l’huile, jusqu’à ce qu’ils soient blonds. Réservez-les dans une casserole.
     en: Stir the vermicelli in half the oil for 4 min, until golden. Set aside in a saucepan.
-  - fr: Dorez le poulet 10 min dans le reste d’huile, puis ajoutez oignons, ail, moutarde et sel pour 6 min.
+  - fr: Dorez le poulet 10 min dans le reste d’huile, puis encore 6 min avec les oignons, l’ail, la moutarde et du sel.
     en: Brown the chicken in the remaining oil for 10 min, then add the onions, garlic, mustard and salt for 6 min.
-  - fr: Ajoutez l’eau, les carottes et les petits pois. Couvrez 25 min, jusqu’à ce que le jus du poulet soit clair.
+  - fr: Ajoutez l’eau, les carottes et les petits pois. Couvrez et laissez cuire 25 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the water, carrots and peas. Cover for 25 min, until the chicken juices run clear.
   - fr: Mouillez les vermicelles de bouillon à hauteur et laissez-les gonfler 8 min à couvert sur feu très doux.
     en: Ladle in broth to come level with the vermicelli and let them swell, covered, for 8 min on very low heat.
