@@ -1,8 +1,8 @@
 title: {fr: Babenda, en: Babenda}
 aliases: [bagh-benda, ba benda]
 summary:
-  fr: Feuilles, riz concassé et arachide dans une seule marmite, plat mossi de soudure devenu plat de cérémonie.
-  en: Greens, cracked rice and peanut in one pot, a Mossi lean-season dish now served at ceremonies.
+  fr: Feuilles, riz concassé et arachide, plat mossi de soudure devenu plat de fête, ici sans poisson séché.
+  en: Greens, cracked rice and peanut, a Mossi lean-season dish now served at feasts, here without dried fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -26,5 +26,5 @@ steps:
     en: "Add the broken rice and cook for 12 min. Only then put in the sorrel: its acidity would stop the rest from softening."
   - fr: Versez la poudre d’arachide, salez et laissez 18 min à feu doux, en raclant le fond.
     en: Pour in the ground peanuts, season and leave on low for 18 min, scraping the bottom.
-  - fr: Battez jusqu’à une bouillie épaisse et servez arrosé d’huile.
+  - fr: Battez jusqu’à obtenir une bouillie épaisse et servez arrosé d’huile.
     en: Beat to a thick porridge and serve drizzled with the oil.

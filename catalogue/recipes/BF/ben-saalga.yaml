@@ -1,8 +1,8 @@
 title: {fr: Ben-saalga, en: Ben-saalga}
-aliases: [bouillie de petit mil, benré]
+aliases: [binsalga, koko baaga, bouillie de petit mil]
 summary:
-  fr: Bouillie lisse de petit mil fermenté, parfumée au gingembre et à la menthe, le premier repas des enfants.
-  en: A smooth fermented pearl millet gruel scented with ginger and mint, a child’s first meal of the day.
+  fr: Bouillie lisse de petit mil fermenté, parfumée au gingembre et à la menthe, le petit-déjeuner de toute la famille.
+  en: A smooth fermented pearl millet gruel scented with ginger and mint, breakfast for the whole family.
 type: breakfast
 meals: [breakfast]
 servings: 4
@@ -19,9 +19,9 @@ ingredients:
   - 1.5 l water
   - 50 g sugar
 steps:
-  - fr: Versez doucement le liquide clair dans une casserole, en laissant le dépôt de mil au fond du récipient.
-    en: Gently pour the clear liquid into a pan, leaving the millet sediment in the bowl.
+  - fr: Le mélange doit sentir l’aigre ; jetez-le s’il a moisi. Versez doucement le liquide clair dans une casserole, en laissant le dépôt de mil au fond du récipient.
+    en: The mixture should smell sour; discard it if mouldy. Gently pour the clear liquid into a pan, leaving the millet sediment in the bowl.
   - fr: Faites bouillir ce liquide 5 min, puis ajoutez le dépôt en fouettant.
     en: Boil that liquid for 5 min, then whisk in the sediment.
-  - fr: Laissez bouillonner 7 min, jusqu’à ce que la bouillie voile la louche. Ajoutez le sucre et servez en calebasse.
-    en: Let it bubble for 7 min, until it films the ladle. Add the sugar and serve in a calabash.
+  - fr: Laissez bouillonner 7 min, jusqu’à ce que la bouillie nappe la louche. Ajoutez le sucre et servez en calebasse.
+    en: Let it bubble for 7 min, until it coats the ladle. Add the sugar and serve in a calabash.

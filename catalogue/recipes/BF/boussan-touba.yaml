@@ -1,33 +1,28 @@
 title: {fr: Boussan touba, en: Boussan touba}
-aliases: [galettes de haricot]
+aliases: [boussang touba, can-sa, san sa, crêpes bissa]
 summary:
-  fr: Galettes plates de niébé dorées à la poêle, associées au pays bissa, pour un repas sans viande.
-  en: Flat bean cakes browned in a pan, linked with Bissa country, for a meal without meat.
+  fr: Les crêpes de farine de haricot du pays bissa, arrosées d’huile, qui font un repas comme un en-cas.
+  en: The bean flour pancakes of Bissa country, drizzled with oil and eaten as a meal or a snack.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-advance:
-  hours: 6
-  fr: Faites tremper le niébé dans trois fois son volume d’eau.
-  en: Soak the black-eyed beans in three times their volume of water.
-art: {vessel: plate, plating: pile, toppings: [patty gold, tomato, onion]}
+art: {vessel: calabash, plating: pile, toppings: [round_pancake gold], finish: spice}
 ingredients:
-  - 320 g black_eyed_peas
-  - 1 onion
-  - 2 carrot
-  - 1 egg
-  - 40 g wheat_flour
-  - 0.5 tsp black_pepper
-  - 4 tbsp vegetable_oil
-  - 3 tomato
+  - 360 g cowpea_flour
+  - 600 ml water | tiède | lukewarm
+  - 2 pinch potash
+  - 5 tbsp peanut_oil
+  - 0.5 tsp chilli_powder
   - salt
 steps:
-  - fr: Dans une eau neuve, faites bouillir le niébé vivement 10 min, puis doucement 25 min. Égouttez-le à fond.
-    en: In fresh water, boil the beans briskly for 10 min, then gently for 25 min. Drain them completely.
-  - fr: Écrasez-le avec l’oignon et les carottes râpés, l’œuf, le poivre et du sel.
-    en: Mash with the grated onion and carrots, the egg, black pepper and salt.
-  - fr: Aplatissez des galettes minces entre vos paumes et passez-les dans la farine.
-    en: Pat into thin cakes between your palms and coat in the flour.
-  - fr: Dorez-les 4 min par face dans l’huile à feu moyen et servez sur les tomates tranchées.
-    en: Brown in the oil over medium heat for 4 min a side and serve on the sliced tomatoes.
+  - fr: Dissolvez la potasse dans l’eau. Versez peu à peu sur la farine de niébé en fouettant, salez et laissez reposer 15 min.
+    en: Dissolve the potash in the water. Whisk it gradually into the bean flour, season and rest for 15 min.
+  - fr: Battez la pâte 5 min pour l’alléger. Elle doit napper la louche ; détendez-la avec un peu d’eau si elle a trop épaissi.
+    en: Beat the batter for 5 min to lighten it. It should coat the ladle; thin it with a little water if it has thickened too much.
+  - fr: Graissez d’un peu d’huile d’arachide une grande poêle antiadhésive, sur feu moyen. Versez-y de petites louches de pâte et étalez-les en ronds minces.
+    en: Grease a large non-stick pan with a little of the peanut oil over medium heat. Pour in small ladles of batter and spread them into thin rounds.
+  - fr: Cuisez 3 min, jusqu’à ce que le dessus soit sec, puis 3 min sur l’autre face ; le cœur ne doit plus être pâteux. Empilez les crêpes sous un linge au fil des fournées.
+    en: Cook for 3 min, until the tops are dry, then for 3 min on the other side; the middle must no longer be pasty. Stack each batch under a cloth.
+  - fr: Arrosez du reste d’huile et servez chaud, avec le piment mêlé d’un peu de sel.
+    en: Drizzle with the remaining oil and serve hot, with the chilli powder mixed with a little salt.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [skewer tan, onion, cucumber], finish: spice}
 ingredients:
   - 500 g beef_steak | en lamelles | in thin strips

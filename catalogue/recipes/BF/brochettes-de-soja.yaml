@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion red, toppings: [skewer gold, onion]}
 ingredients:
   - 450 g tofu | ferme | firm

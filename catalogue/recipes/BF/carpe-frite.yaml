@@ -1,11 +1,11 @@
-title: {fr: Carpe frite de Bagré, en: Bagré fried tilapia}
+title: {fr: Carpe frite aux oignons, en: Fried tilapia with mustard onions}
 summary:
   fr: Poisson de barrage frit bien sec, sous une fondue d’oignons à la moutarde, pour les soirées au maquis.
   en: Reservoir fish fried very crisp under soft mustard onions, for evenings at an open-air bar.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion gold, toppings: [fish caramel, tomato, chilli green]}
 ingredients:
   - 1.2 kg tilapia | petits, vidés et écaillés | small, gutted and scaled

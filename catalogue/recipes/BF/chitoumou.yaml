@@ -21,7 +21,7 @@ steps:
     en: Soak the caterpillars in hot water for 25 min and wash until the water runs clean.
   - fr: Faites-les bouillir 15 min à l’eau salée et égouttez-les bien.
     en: Boil them in salted water for 15 min and drain thoroughly.
-  - fr: Rissolez-les 8 min dans l’huile, jusqu’à ce qu’elles croustillent, puis ajoutez oignons, tomates et piment pour 6 min.
+  - fr: Rissolez-les 8 min dans l’huile, jusqu’à ce qu’elles croustillent, puis encore 6 min avec les oignons, les tomates et le piment.
     en: Fry in the oil for 8 min, until crisp, then add the onions, tomatoes and chilli for 6 min.
   - fr: Garnissez-en la baguette ouverte.
     en: Pile into the opened baguette.

@@ -1,6 +1,6 @@
 title: {fr: Couscous de mil au lait frais, en: Millet couscous with warm milk}
 summary:
-  fr: Le matin des campements du Sahel quand les vaches donnent bien, à la saison des pluies.
+  fr: Le petit-déjeuner des campements du Sahel quand les vaches donnent bien, à la saison des pluies.
   en: Morning food in Sahel herding camps when the cows are milking well, in the rainy season.
 type: breakfast
 meals: [breakfast]
@@ -15,7 +15,7 @@ ingredients:
   - 1 pinch salt
 steps:
   - fr: Arrosez le couscous de mil de l’eau salée et laissez-le boire 5 min.
-    en: Sprinkle the millet couscous with the salted water and let it drink for 5 min.
+    en: Sprinkle the millet couscous with the salted water and let it soak for 5 min.
   - fr: Passez-le 12 min à la vapeur et écrasez les mottes.
     en: Steam it for 12 min and crush any clumps.
   - fr: Faites monter le lait une fois avec le sucre et versez-le fumant sur le mil, dans les bols.

@@ -1,7 +1,7 @@
 title: {fr: Boules de sésame au miel, en: Sesame and honey balls}
 summary:
-  fr: Sésame grillé lié au miel du Gourma, proposé aux fenêtres des cars à chaque péage.
-  en: Toasted sesame bound with Gourma honey, held up to coach windows at every toll.
+  fr: Sésame grillé lié au miel, proposé aux fenêtres des cars à chaque péage.
+  en: Toasted sesame bound with honey, held up to coach windows at every toll.
 type: dessert
 servings: 10
 minutes: 35

@@ -1,11 +1,11 @@
 title: {fr: Fonio au gras, en: One-pot tomato fonio}
 summary:
-  fr: Le fonio de la Kossi, gonflé dans un bouillon de légumes à la tomate comme un riz gras, en bien moins de temps.
-  en: Fonio from Kossi province, swollen in a tomato and vegetable broth like riz gras, in far less time.
+  fr: Fonio gonflé dans un bouillon à la tomate comme un riz gras, ici dans sa version aux légumes, sans viande.
+  en: Fonio cooked in a tomato broth like riz gras, here in its meatless version with vegetables.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [cabbage, carrot, pepper green]}
 ingredients:
   - 320 g fonio | précuit | precooked
@@ -23,7 +23,7 @@ steps:
     en: Fry the onion, carrots and tomato purée in the oil for 5 min.
   - fr: Ajoutez l’eau, le chou, le poivron, le soumbala et du sel ; laissez bouillir 8 min.
     en: Add the water, cabbage, green pepper, locust beans and salt; boil for 8 min.
-  - fr: Versez le fonio, remuez une fois et couvrez 4 min sur feu minimal.
+  - fr: Versez le fonio, remuez une fois et cuisez à couvert 4 min sur feu minimal.
     en: Pour in the fonio, stir once and cover for 4 min on the lowest heat.
   - fr: Laissez-le finir 6 min feu éteint, puis aérez-le à la fourchette.
     en: Let it finish for 6 min with the heat off, then lift it with a fork.

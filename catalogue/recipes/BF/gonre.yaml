@@ -1,5 +1,5 @@
 title: {fr: Gonré, en: Gonré}
-aliases: [gaonré]
+aliases: [gaonré, faro]
 summary:
   fr: Pains de niébé cuits à la vapeur dans des feuilles, mangés à l’huile et au piment les jours de marché.
   en: Bean cakes steamed in leaves, eaten with oil and chilli on market days.

@@ -1,11 +1,11 @@
 title: {fr: Haricots verts sautés, en: Sautéed green beans and potatoes}
 summary:
-  fr: Les haricots du lac Bam, fondus à la tomate, un plat à part entière pendant la saison fraîche.
-  en: Beans from Lake Bam softened with tomato, a meal in their own right during the cool season.
+  fr: Haricots verts et pommes de terre à la tomate, un plat de saison fraîche, ici sans viande.
+  en: Green beans and potatoes with tomato, a cool-season dish, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: beside, base: baguette, sauce: onion rust, toppings: [green_beans, potato, carrot]}
 ingredients:
   - 700 g green_beans | équeutés | trimmed

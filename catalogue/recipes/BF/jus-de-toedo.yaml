@@ -13,7 +13,7 @@ ingredients:
   - 100 g sugar
   - 10 g ginger
 steps:
-  - fr: Faites un sirop léger en bouillant 5 min le sucre et le gingembre tranché dans un tiers de l’eau.
+  - fr: Préparez un sirop léger en faisant bouillir 5 min le sucre et le gingembre tranché dans un tiers de l’eau.
     en: Make a light syrup by boiling the sugar and sliced ginger in a third of the water for 5 min.
   - fr: Fouettez le pain de singe dans le reste d’eau froide, puis ajoutez le sirop.
     en: Whisk the baobab fruit powder into the remaining cold water, then add the syrup.

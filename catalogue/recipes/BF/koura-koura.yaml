@@ -15,8 +15,8 @@ ingredients:
 steps:
   - fr: Pétrissez la pâte d’arachide et le sel 12 min, en ajoutant l’eau goutte à goutte, jusqu’à ce qu’elle durcisse et rende son gras.
     en: Knead the peanut paste and salt for 12 min, adding the water drop by drop, until it stiffens and gives up its fat.
-  - fr: Essorez-la de toutes vos forces dans un linge.
-    en: Wring it in a cloth as hard as you can.
+  - fr: Essorez-la très fort dans un linge, jusqu’à ce qu’elle se modèle sans coller.
+    en: Wring it hard in a cloth, until it can be moulded without sticking.
   - fr: Roulez de fins boudins et fermez-les en anneaux.
     en: Roll thin ropes and close them into rings.
   - fr: Faites-les frire 5 min dans l’huile d’arachide à 160 °C, sans les toucher, et laissez-les refroidir complètement.

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Faites cuire le maïs égoutté 1 h dans l’eau avec la potasse.
     en: Cook the drained maize in the water with the potash for 1 h.
-  - fr: Ajoutez le niébé, montez le feu pour 10 min de forte ébullition, puis mijotez 45 min, jusqu’à ce que tout soit tendre. Salez.
+  - fr: Ajoutez le niébé, faites bouillir 10 min à feu vif, puis laissez mijoter 45 min, jusqu’à ce que tout soit tendre. Salez.
     en: Add the beans, raise the heat for 10 min of hard boiling, then simmer for 45 min, until everything is tender. Season.
   - fr: Faites brunir l’oignon 7 min dans le beurre de karité, ce qui adoucit son odeur.
     en: Brown the onion in the shea butter for 7 min, which tames its smell.

@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 30
+minutes: 40
 advance:
   hours: 10
   fr: Cuisez une poignée de farine de mil en bouillie avec la moitié de l’eau. Une fois tiède, ajoutez le reste de farine et d’eau et laissez fermenter à couvert.

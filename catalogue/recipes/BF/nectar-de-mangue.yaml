@@ -1,7 +1,7 @@
-title: {fr: Nectar de mangue d’Orodara, en: Orodara mango nectar}
+title: {fr: Nectar de mangue, en: Mango nectar}
 summary:
-  fr: Un jus épais pour écouler les mangues du Kénédougou, le verger du pays.
-  en: A thick juice to use up the mangoes of Kénédougou, the country’s orchard.
+  fr: Un jus épais, servi bien frais à la saison où les mangues abondent.
+  en: A thick juice, served well chilled in the season when mangoes are plentiful.
 type: drink
 servings: 6
 minutes: 90

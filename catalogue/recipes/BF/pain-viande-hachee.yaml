@@ -1,7 +1,7 @@
 title: {fr: Sandwich à la viande hachée, en: Minced beef sandwich}
 summary:
-  fr: La demi-baguette au hachis bien juteux que l’on attrape à moto sur le chemin du bureau.
-  en: The length of baguette with juicy mince that riders grab on the way to the office.
+  fr: La baguette au hachis bien juteux que l’on attrape à moto sur le chemin du bureau.
+  en: The baguette with juicy mince that riders grab on the way to the office.
 type: breakfast
 meals: [breakfast]
 servings: 4

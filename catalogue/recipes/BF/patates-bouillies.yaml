@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
-art: {vessel: basket, plating: pile, toppings: [roots pink, peanut]}
+art: {vessel: basket, plating: pile, toppings: [potato, peanut]}
 ingredients:
   - 900 g sweet_potato | petites | small
   - 80 g roasted_peanuts

@@ -1,7 +1,7 @@
 title: {fr: Porc au four, en: Burkinabè oven pork}
 summary:
   fr: Porc rôti lentement dans un four en terre et vendu au poids, le rendez-vous du samedi à Ouagadougou et Réo.
-  en: Pork slow-roasted in an earth oven and sold by weight, the Saturday date in Ouagadougou and Réo.
+  en: Pork slow-roasted in a clay oven and sold by weight, a Saturday treat in Ouagadougou and Réo.
 type: main
 meals: [lunch, dinner]
 servings: 6

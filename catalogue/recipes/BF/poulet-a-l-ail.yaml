@@ -1,4 +1,4 @@
-title: {fr: Poulet à l’ail, en: Ouagadougou garlic chicken}
+title: {fr: Poulet à l’ail, en: Burkinabè garlic chicken}
 summary:
   fr: Poulet sauté sous une épaisse couche d’ail et de persil, commandé à plusieurs dans les jardins-maquis.
   en: Chicken sautéed under a thick coat of garlic and parsley, ordered to share in garden bars.
@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: skillet, plating: beside, base: baguette, sauce: minced gold, toppings: [drumstick, onion], finish: herbs}
+art: {vessel: skillet, plating: beside, base: baguette, toppings: [drumstick, onion], finish: herbs}
 ingredients:
   - 1.1 kg chicken | en petits morceaux | in small pieces
   - 14 clove garlic

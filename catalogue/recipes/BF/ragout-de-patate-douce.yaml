@@ -1,12 +1,12 @@
 title: {fr: Ragoût de patate douce, en: Sweet potato ragout}
 summary:
-  fr: Les patates de la Sissili mijotées à la tomate, un dîner d’après récolte.
-  en: Sweet potatoes from Sissili simmered with tomato, a dinner for after the harvest.
+  fr: Patates douces mijotées à la tomate et au soumbala, un dîner d’après récolte, ici sans viande.
+  en: Sweet potatoes simmered with tomato and soumbala, a dinner for after the harvest, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: pot, plating: pool, sauce: chunky rust, toppings: [roots cream, cabbage, chilli green]}
+minutes: 40
+art: {vessel: pot, plating: pool, sauce: chunky rust, toppings: [potato, cabbage, chilli green]}
 ingredients:
   - 1.3 kg sweet_potato | pelées, en cubes | peeled and cubed
   - 2 onion | émincés | sliced

@@ -27,10 +27,10 @@ steps:
   - fr: Faites frire le bœuf 10 min dans l’huile. Ajoutez oignons, tomates et concentré de tomate et laissez foncer 10 min.
     en: Fry the beef in the oil for 10 min. Add the onions, tomatoes and tomato purée and let them darken for 10 min.
   - fr: Mouillez avec l’eau, salez et cuisez 25 min à couvert.
-    en: Moisten with the water, season and cook under a lid for 25 min.
+    en: Pour in the water, season and cook under a lid for 25 min.
   - fr: Pochez-y 15 min le chou, les aubergines et les carottes en gros morceaux, puis mettez-les de côté.
     en: Poach the cabbage, aubergines and carrots in it in large pieces for 15 min, then put them aside.
-  - fr: Ajoutez l’ail pilé avec le persil, puis le riz rincé. Quand le liquide affleure, couvrez et baissez le feu au minimum pour 25 min.
+  - fr: Ajoutez l’ail pilé avec le persil, puis le riz rincé. Quand le liquide affleure, couvrez et laissez cuire 25 min à feu très doux.
     en: Add the garlic pounded with the parsley, then the rinsed rice. Once the liquid is level with it, cover and turn the heat to its lowest for 25 min.
   - fr: Reposez les légumes sur le riz 5 min pour les réchauffer, puis renversez dans un grand plat.
     en: Sit the vegetables on the rice for 5 min to reheat, then turn out into a large dish.

@@ -1,7 +1,7 @@
 title: {fr: Riz sauce arachide au chou, en: Rice with peanut and cabbage sauce}
 summary:
-  fr: Le riz-sauce des gargotes de midi, où le chou et l’aubergine locale remplacent la viande.
-  en: The rice and sauce of lunchtime eateries, where cabbage and garden eggs replace the meat.
+  fr: Le riz-sauce des gargotes de midi, dans sa version sans viande, au chou et à l’aubergine locale.
+  en: The rice and sauce of lunchtime eateries, in its meatless version with cabbage and garden eggs.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -23,9 +23,9 @@ ingredients:
 steps:
   - fr: Laissez le mouton dorer 8 min dans l’huile, puis ajoutez l’oignon et les tomates et attendez qu’ils attachent légèrement.
     en: Let the lamb brown in the oil for 8 min, then add the onion and tomatoes and wait for them to catch slightly.
-  - fr: Décollez les sucs avec l’eau, ajoutez le céleri et du sel et couvrez 30 min.
+  - fr: Décollez les sucs avec l’eau, ajoutez le céleri et du sel et cuisez à couvert 30 min.
     en: Loosen the pan with the water, add the celery and salt and cover for 30 min.
   - fr: Ajoutez carottes, chou et courgette en gros morceaux et laissez-les fondre 22 min.
     en: Add the carrots, cabbage and courgette in big pieces and let them soften for 22 min.
-  - fr: Pendant ce temps, jetez le riz dans l’eau bouillante pour 15 min. Égouttez-le et servez la sauce dans un plat séparé.
+  - fr: Pendant ce temps, cuisez le riz 15 min dans l’eau bouillante. Égouttez-le et servez la sauce dans un plat séparé.
     en: Meanwhile, drop the rice into boiling water for 15 min. Drain it and serve the sauce in a separate dish.

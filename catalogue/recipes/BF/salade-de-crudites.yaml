@@ -1,4 +1,4 @@
-title: {fr: Crudités de saison fraîche, en: Cool-season salad}
+title: {fr: Salade de crudités, en: Raw vegetable salad}
 summary:
   fr: Laitue, carotte et concombre des maraîchers, en vinaigrette moutardée, avant le poulet des fêtes.
   en: Market-garden lettuce, carrot and cucumber in a mustard dressing, before the feast-day chicken.

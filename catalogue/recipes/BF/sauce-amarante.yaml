@@ -1,12 +1,12 @@
 title: {fr: Riz sauce boroumbourou, en: Rice with amaranth sauce}
 aliases: [sauce boulomboula, sauce feuilles d’amarante]
 summary:
-  fr: Feuilles d’amarante fondues à la tomate et au soumbala, une sauce de semaine toute simple.
-  en: Amaranth leaves melted with tomato and soumbala, a very simple weekday sauce.
+  fr: Feuilles d’amarante à la tomate et au soumbala, une sauce de semaine, ici sans viande ni poisson.
+  en: Amaranth leaves with tomato and soumbala, a weekday sauce, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green orange, toppings: [tomato, onion]}
 ingredients:
   - 600 g amaranth_leaves
@@ -18,11 +18,11 @@ ingredients:
   - 320 g rice
   - salt
 steps:
-  - fr: Couvrez le riz d’une fois et demie son volume d’eau et oubliez-le 20 min à feu doux, couvercle fermé.
-    en: Cover the rice with one and a half times its volume of water and leave it alone for 20 min on low, lid on.
+  - fr: Couvrez le riz d’une fois et demie son volume d’eau et laissez-le cuire 20 min à feu doux, couvercle fermé.
+    en: Cover the rice with one and a half times its volume of water and cook it for 20 min on low, lid on.
   - fr: Pendant ce temps, ébouillantez l’amarante 3 min, pressez-la en boule et tranchez-la.
     en: Meanwhile, scald the amaranth for 3 min, squeeze it into a ball and slice it.
-  - fr: Pendant ce temps, faites aussi revenir oignons, tomates, piment et soumbala pilé 8 min dans l’huile.
-    en: Meanwhile, also fry the onions, tomatoes, chilli and pounded locust beans in the oil for 8 min.
-  - fr: Réunissez feuilles et friture, salez, laissez mijoter 6 min et servez sur le riz.
-    en: Bring the leaves into the pan, season, simmer for 6 min and serve on the rice.
+  - fr: Faites revenir les oignons, les tomates, le piment et le soumbala pilé 8 min dans l’huile.
+    en: Fry the onions, tomatoes, chilli and pounded locust beans in the oil for 8 min.
+  - fr: Ajoutez les feuilles, salez, laissez mijoter 6 min et servez sur le riz.
+    en: Add the leaves, season, simmer for 6 min and serve on the rice.

@@ -1,12 +1,12 @@
 title: {fr: Tô sauce boulvaka, en: Tô with boulvaka sauce}
 aliases: [bulvaka, boulvanka]
 summary:
-  fr: Sauce verte de corète sauvage, sans huile ni viande, prête le temps de tourner le tô.
-  en: A green sauce of wild jute leaves, with no oil or meat, ready in the time it takes to stir the tô.
+  fr: Sauce verte et filante de corète au soumbala pour le tô du soir, ici dans sa version sans poisson séché.
+  en: A green, stretchy sauce of jute leaves and soumbala for the evening tô, here in its version without dried fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [chilli]}
 ingredients:
   - 300 g jute_leaves | hachées | chopped

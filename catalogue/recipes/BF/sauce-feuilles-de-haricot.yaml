@@ -1,8 +1,7 @@
 title: {fr: Sauce aux feuilles de haricot, en: Bean leaf sauce with tô}
-aliases: [bengedo]
 summary:
-  fr: Feuilles et grains de niébé dans la même sauce, pour le tô des mois où le grenier baisse.
-  en: Bean leaves and beans in the same sauce, for tô in the months when the granary runs low.
+  fr: Feuilles et grains de niébé dans la même sauce, en version sans viande, pour le tô de la saison des pluies.
+  en: Bean leaves and beans in the same sauce, in its meatless version, for tô in the rainy season.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -21,8 +20,8 @@ steps:
   - fr: Concassez le niébé au mortier. Faites-le bouillir à feu vif 10 min dans un peu moins de la moitié de l’eau, puis 20 min plus doucement.
     en: Crack the black-eyed beans in a mortar. Boil hard for 10 min in just under half the water, then more gently for 20 min.
   - fr: Ajoutez les feuilles de niébé, l’oignon, le soumbala et du sel et cuisez 25 min, jusqu’à ce que les grains fondent.
-    en: Add the cowpea leaves, onion, locust beans and salt and cook for 25 min, until the beans melt.
-  - fr: Pendant ce temps, tournez la farine de sorgho dans l’eau restante, en partant à froid, 20 min sur feu moyen, jusqu’à un tô épais.
+    en: Add the cowpea leaves, onion, locust beans and salt and cook for 25 min, until the beans fall apart.
+  - fr: Pendant ce temps, tournez la farine de sorgho dans l’eau restante, en partant à froid, 20 min sur feu moyen, jusqu’à obtenir un tô épais.
     en: Meanwhile, stir the sorghum flour in the remaining water, starting from cold, for 20 min over medium heat, to a thick tô.
   - fr: Faites fondre le beurre de karité sur la sauce juste avant de la servir avec le tô.
     en: Melt the shea butter over the sauce just before serving it with the tô.

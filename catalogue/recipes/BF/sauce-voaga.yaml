@@ -1,13 +1,12 @@
 title: {fr: Tô sauce voaga, en: Tô with kapok flower sauce}
 aliases: [sauce kapok, sauce kapokier]
 summary:
-  fr: Sauce très filante aux calices séchés du kapokier rouge et au mouton, pour les grandes occasions de saison sèche.
-  en: A very stretchy sauce of dried red kapok calyces and mutton, for big dry-season occasions.
+  fr: Sauce très filante aux calices du kapokier rouge, cueillis en saison sèche, avec du mouton et du tô.
+  en: A very stretchy sauce of red kapok calyces, gathered in the dry season, with mutton and tô.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-festive: true
 art: {vessel: calabash, plating: beside, base: ball beige, sauce: smooth brown, toppings: [chop, chilli]}
 ingredients:
   - 50 g kapok_calyces
@@ -27,5 +26,5 @@ steps:
     en: Pound the kapok calyces and sift to a fine powder.
   - fr: Fouettez cette poudre dans la sauce avec la potasse et laissez-la gonfler 20 min à petit feu.
     en: Whisk the powder into the sauce with the potash and let it swell on low for 20 min.
-  - fr: Pendant ce temps, versez peu à peu la farine de sorgho dans le reste d’eau frémissante et écrasez-la 18 min contre la paroi. Servez ce tô bien ferme sous la sauce.
-    en: Meanwhile, gradually add the sorghum flour to the remaining simmering water and press it against the pot for 18 min. Serve this tô firm, under the sauce.
+  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans le reste d’eau froide et portez à ébullition. Incorporez l’autre part et battez 15 min à feu doux. Servez ce tô avec la sauce.
+    en: Meanwhile, mix a third of the sorghum flour into the remaining cold water and bring to the boil. Work in the rest and beat on low for 15 min. Serve this tô with the sauce.

@@ -1,12 +1,12 @@
 title: {fr: Soupe de silure, en: Catfish soup with soumbala}
 aliases: [soupe de poisson]
 summary:
-  fr: Silure du Mouhoun en bouillon poivré au soumbala, que l’on prend tard le soir ou tôt le matin.
-  en: Mouhoun river catfish in a peppery soumbala broth, taken late at night or early in the morning.
+  fr: Tronçons de silure dans un bouillon poivré au soumbala, que l’on mange avec du pain.
+  en: Thick slices of catfish in a peppery soumbala broth, eaten with bread.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [fish_steak grey, bread_slice], finish: herbs}
 ingredients:
   - 900 g catfish | en tronçons | in thick slices

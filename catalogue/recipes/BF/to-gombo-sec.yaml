@@ -1,11 +1,11 @@
 title: {fr: Tô sauce gombo sec, en: Tô with dried okra sauce}
 summary:
-  fr: La sauce de saison sèche, faite uniquement de réserves, gombo pilé, petits poissons et soumbala.
-  en: The dry-season sauce, made wholly from stores of pounded okra, small fish and soumbala.
+  fr: La sauce de saison sèche, faite de gombo en poudre, de petits poissons séchés et de soumbala.
+  en: The dry-season sauce, made of powdered okra, small dried fish and soumbala.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: smooth khaki, toppings: [small_fish]}
 ingredients:
   - 40 g dried_okra | en poudre | ground
@@ -21,7 +21,7 @@ steps:
     en: Pound the small dried fish with the locust beans and dried chillies. Boil for 5 min in a third of the water.
   - fr: Saupoudrez le gombo séché en battant, salez peu et laissez mijoter 18 min.
     en: Sprinkle in the dried okra as you beat, salt lightly and simmer for 18 min.
-  - fr: Pendant ce temps, acidulez le reste d’eau avec le citron, chauffez-la et incorporez la farine de maïs au fouet, puis à la spatule, 15 min.
-    en: Meanwhile, sour the remaining water with the lemon, heat it and work in the maize flour with a whisk, then a paddle, for 15 min.
+  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans le reste d’eau froide, avec le jus du citron, et portez à ébullition. Ajoutez le reste de farine et battez 15 min à feu doux.
+    en: Meanwhile, mix a third of the maize flour into the remaining cold water with the lemon juice and bring to the boil. Add the rest of the flour and beat on low for 15 min.
   - fr: Creusez chaque portion de tô et remplissez-la de sauce.
     en: Make a hollow in each portion of tô and fill it with sauce.

@@ -1,8 +1,8 @@
 title: {fr: Tô sauce oseille, en: Sorghum tô with sorrel sauce}
 aliases: [sauce oseille]
 summary:
-  fr: Tô de sorgho et sauce aigrelette d’oseille à l’arachide, le dîner d’hivernage du plateau mossi.
-  en: Sorghum tô and a tart sorrel and peanut sauce, the rainy-season dinner of the Mossi plateau.
+  fr: Tô de sorgho et sauce aigrelette d’oseille à l’arachide, un dîner d’hivernage, ici sans viande ni poisson.
+  en: Sorghum tô and a tart sorrel and peanut sauce, a rainy-season dinner, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
