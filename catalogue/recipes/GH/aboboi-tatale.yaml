@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 110
+minutes: 115
 advance:
   hours: 10
   fr: Faites tremper les pois bambara dès la veille au soir.
@@ -24,7 +24,7 @@ ingredients:
   - 4 tbsp palm_oil
   - salt
 steps:
-  - fr: Mettez les pois égouttés dans l’eau, maintenez 10 min de gros bouillons, puis mijotez 1 h 30.
+  - fr: Mettez les pois égouttés dans l’eau, maintenez 10 min de gros bouillons, puis laissez mijoter 1 h 30.
     en: Put the drained beans in the water, hold at a rolling boil for 10 min, then simmer for 1 h 30.
   - fr: Pendant ce temps, écrasez les plantains avec l’oignon et le gingembre râpés, le piment, la farine de maïs et du sel. Laissez reposer 20 min.
     en: Meanwhile, mash the plantains with the grated onion and ginger, chilli powder, maize flour and salt. Rest for 20 min.

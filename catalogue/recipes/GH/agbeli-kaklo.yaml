@@ -5,7 +5,7 @@ summary:
   en: Very crunchy cassava balls from the Volta Region, always sold with coconut.
 type: snack
 servings: 6
-minutes: 65
+minutes: 75
 art: {vessel: leaf, plating: pile, toppings: [fritter gold, coconut]}
 ingredients:
   - 700 g cassava_dough

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball white, sauce: chunky red, toppings: [small_fish, onion]}
 ingredients:
   - 280 g maize_flour

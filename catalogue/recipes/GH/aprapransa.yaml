@@ -23,11 +23,11 @@ ingredients:
 steps:
   - fr: Faites une soupe avec la pulpe de noix de palme, l’eau et les tomates, l’oignon et le piment mixés ; laissez bouillir 25 min.
     en: Make a soup of the palm nut pulp, water and the blended tomatoes, onion and scotch bonnet; boil for 25 min.
-  - fr: Pendant ce temps, torréfiez la farine de maïs 10 min à sec, jusqu’à une teinte de sable foncé.
+  - fr: Pendant ce temps, torréfiez la farine de maïs 10 min à sec, jusqu’à obtenir une teinte de sable foncé.
     en: Meanwhile, dry-roast the maize flour for 10 min, to the shade of dark sand.
   - fr: Cuisez dans la soupe les crabes, le poisson fumé et les haricots rouges égouttés 15 min. Salez, puis réservez les crabes et une louche de liquide.
     en: Cook the crabs, smoked fish and drained kidney beans in the soup for 15 min. Season, then set aside the crabs and a ladle of liquid.
-  - fr: Versez la farine en pluie et tournez 15 min à feu doux, jusqu’à une pâte souple qui ne colle plus.
+  - fr: Versez la farine en pluie et tournez 15 min à feu doux, jusqu’à obtenir une pâte souple qui ne colle plus.
     en: Shower in the flour and stir on low for 15 min, to a soft dough that no longer sticks.
   - fr: Moulez, arrosez de la soupe gardée et posez les crabes dessus.
     en: Mould, moisten with the saved soup and set the crabs on top.

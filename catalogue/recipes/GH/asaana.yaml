@@ -17,9 +17,9 @@ ingredients:
   - 190 g sugar
   - 16 ice
 steps:
-  - fr: Rincez le maïs, qui doit sentir l’aigre mais pas le moisi, et faites-le bouillir 45 min dans l’eau. Filtrez.
-    en: Rinse the maize, which should smell sour but not musty, and boil it in the water for 45 min. Strain.
-  - fr: Dans une haute marmite, cuisez le sucre 8 min, jusqu’à un caramel très foncé.
+  - fr: Le maïs doit sentir l’aigre ; jetez-le s’il est moisi, visqueux ou taché. Rincez-le et faites-le bouillir 45 min dans l’eau. Filtrez.
+    en: The maize should smell sour; discard it if mouldy, slimy or discoloured. Rinse it and boil it in the water for 45 min. Strain.
+  - fr: Dans une haute marmite, cuisez le sucre 8 min, jusqu’à obtenir un caramel très foncé.
     en: In a tall pot, cook the sugar for 8 min to a very dark caramel.
   - fr: Éteignez et ajoutez le liquide louche par louche, en vous tenant à l’écart de la vapeur.
     en: Turn off the heat and add the liquid a ladle at a time, standing clear of the steam.

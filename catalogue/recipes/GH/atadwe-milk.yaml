@@ -10,7 +10,7 @@ advance:
   hours: 8
   fr: Faites tremper ensemble, au frais, le souchet lavé et le riz.
   en: Soak the washed tiger nuts and the rice together in the fridge.
-art: {vessel: bowl, plating: pool, sauce: creamy beige, finish: syrup}
+art: {vessel: bowl, plating: pool, sauce: creamy beige}
 ingredients:
   - 280 g tiger_nuts
   - 60 g rice

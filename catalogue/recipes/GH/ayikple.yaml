@@ -1,7 +1,7 @@
 title: {fr: Ayikple, en: Ayikple}
 summary:
-  fr: Haricots et farine de maïs grillée cuits au lait de coco, plat complet des Anlo du delta de la Volta.
-  en: Beans and roasted maize flour cooked in coconut milk, a whole meal of the Anlo in the Volta delta.
+  fr: Haricots et farine de maïs grillée cuits au lait de coco, un plat unique des Ewe, ici sans poisson.
+  en: Beans and roasted maize flour cooked in coconut milk, an Ewe one-pot meal, here without fish.
 type: main
 meals: [lunch, dinner]
 servings: 4

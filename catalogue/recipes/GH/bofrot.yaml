@@ -7,7 +7,7 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 150
-art: {vessel: basket, plating: pile, toppings: [bun caramel]}
+art: {vessel: basket, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 450 g wheat_flour
   - 110 g sugar
@@ -19,10 +19,10 @@ ingredients:
   - 0.5 tsp salt
   - 1 l vegetable_oil for_frying
 steps:
-  - fr: Battez l’œuf, le lait concentré, l’eau et le sucre, puis ajoutez la farine, la levure, la muscade et le sel pour obtenir une pâte lourde.
+  - fr: Battez l’œuf, le lait concentré non sucré, l’eau et le sucre, puis ajoutez la farine, la levure, la muscade et le sel pour obtenir une pâte lourde.
     en: Beat the egg, evaporated milk, water and sugar, then add the flour, yeast, nutmeg and salt to make a heavy batter.
-  - fr: Couvrez et oubliez-la 1 h 45 au tiède.
-    en: Cover and forget it somewhere warm for 1 h 45.
+  - fr: Couvrez et laissez-la lever 1 h 45 dans un endroit tiède.
+    en: Cover and let it rise somewhere warm for 1 h 45.
   - fr: Prélevez des boules grosses comme une mandarine et déposez-les dans l’huile à 160 °C.
     en: Scoop out balls as big as a tangerine and ease them into the oil at 160 °C.
   - fr: "Comptez 9 min, en les tournant : à cette taille, un feu plus vif laisserait le cœur cru."

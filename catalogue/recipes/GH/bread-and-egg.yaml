@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
-art: {vessel: plate, plating: pile, toppings: [sandwich gold, pepper green]}
+art: {vessel: plate, plating: pile, toppings: [bread_slice gold, pepper green]}
 ingredients:
   - 6 egg
   - 8 slice sliced_bread

@@ -17,11 +17,11 @@ ingredients:
   - 240 ml water
   - 1 tsp salt
 steps:
-  - fr: Travaillez la farine, le sucre, le lait en poudre, la levure, le sel, l’œuf et l’eau 8 min, puis faites entrer presque tout le beurre en 8 min de plus.
+  - fr: Travaillez la farine, le sucre, le lait en poudre, la levure, le sel, l’œuf et l’eau 8 min, puis incorporez presque tout le beurre en pétrissant 8 min de plus.
     en: Work the flour, sugar, milk powder, yeast, salt, egg and water for 8 min, then knead in nearly all the butter for 8 min more.
   - fr: Après 1 h de pousse, étalez et repliez la pâte plusieurs fois au rouleau pour affiner la mie.
     en: After 1 h of rising, roll out and fold the dough several times to refine the crumb.
   - fr: Roulez-la dans un grand moule à cake et laissez-la dépasser le bord, environ 1 h.
     en: Roll it up into a large loaf tin and let it climb above the rim, about 1 h.
   - fr: Cuisez 35 min à 175 °C et lustrez du beurre restant à la sortie du four.
-    en: Bake at 175 °C for 35 min and polish with the remaining butter as it leaves the oven.
+    en: Bake at 175 °C for 35 min and brush with the remaining butter as it leaves the oven.

@@ -1,11 +1,11 @@
 title: {fr: Ragoût de chou, en: Ghanaian cabbage stew}
 summary:
-  fr: Chou et carottes encore croquants dans une sauce tomate au gingembre, un dîner léger de semaine.
-  en: Cabbage and carrots, still crunchy, in a gingery tomato stew, a light weekday dinner.
+  fr: Chou et carottes encore croquants dans une sauce tomate au gingembre, ici sans le poisson qu’on y met souvent.
+  en: Cabbage and carrots, still crunchy, in a gingery tomato stew, here without the fish that often goes in.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: onion orange, toppings: [cabbage, carrot, green_beans]}
 ingredients:
   - 600 g cabbage | émincé | shredded

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: plate, plating: beside, base: rice tan, sauce: smooth dark_brown, toppings: [drumstick, cabbage, carrot]}
+art: {vessel: plate, plating: beside, base: rice tan, toppings: [drumstick, cabbage, carrot]}
 ingredients:
   - 320 g rice
   - 4 chicken_thigh
@@ -25,7 +25,7 @@ steps:
     en: Rub the chicken with the ginger and half the soy sauce. Roast at 210 °C for 35 min, until the juices run clear.
   - fr: Pendant ce temps, faites bouillir le riz 12 min et étalez-le pour qu’il sèche.
     en: Meanwhile, boil the rice for 12 min and spread it out to dry.
-  - fr: Dans un wok, sautez les carottes 3 min dans l’huile, brouillez les œufs, puis ajoutez le riz, les oignons verts et le reste de sauce soja pour 4 min à plein feu.
+  - fr: Dans un wok, faites sauter les carottes 3 min dans l’huile, brouillez les œufs, puis ajoutez le riz, les oignons verts et le reste de sauce soja et remuez 4 min à feu vif.
     en: In a wok, stir-fry the carrots in the oil for 3 min, scramble in the eggs, then add the rice, spring onions and remaining soy sauce for 4 min on full heat.
   - fr: Servez avec le poulet, le chou lié de mayonnaise et une pointe de shito.
     en: Serve with the chicken, the cabbage dressed in mayonnaise and a dab of shito.

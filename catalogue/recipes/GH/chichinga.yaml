@@ -16,7 +16,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Laissez la chèvre mariner 30 min avec le gingembre râpé, l’huile et du sel.
+  - fr: Laissez la viande de chèvre mariner 30 min avec le gingembre râpé, l’huile et du sel.
     en: Marinate the goat for 30 min with the grated ginger, oil and salt.
   - fr: Enfilez-la entre des pétales d’oignon et de poivron et roulez les brochettes dans les deux tiers du tankora.
     en: Thread it between petals of onion and green pepper and roll the kebabs in two thirds of the suya spice.

@@ -5,7 +5,7 @@ summary:
   en: Peanuts in a sweet, crunchy shell, nibbled by the small bagful.
 type: snack
 servings: 8
-minutes: 40
+minutes: 50
 art: {vessel: bowl, plating: pile, toppings: [peanut gold]}
 ingredients:
   - 250 g raw_peanuts

@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Écrasez le cacao et le sucre avec un peu de l’eau pour faire une pâte brillante.
     en: Mash the cocoa and sugar with a little of the water to a glossy paste.
-  - fr: Ajoutez le reste, faites frémir 4 min et versez le lait concentré.
+  - fr: Ajoutez le reste, faites frémir 4 min et versez le lait concentré non sucré.
     en: Add the rest, simmer for 4 min and pour in the evaporated milk.
   - fr: Servez dans de grandes tasses, avec le pain de mie tartiné de margarine.
     en: Serve in big mugs, with the sliced bread spread with margarine.

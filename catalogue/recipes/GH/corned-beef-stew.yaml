@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: minced red, toppings: [onion, carrot]}
 ingredients:
   - 1 tin corned_beef

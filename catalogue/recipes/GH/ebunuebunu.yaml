@@ -24,11 +24,11 @@ ingredients:
   - 80 g cassava_starch
   - salt
 steps:
-  - fr: Décapez les escargots au citron vert, rincez-les et cuisez-les 35 min dans l’eau salée.
-    en: Scour the snails with the lime, rinse and cook in the salted water for 35 min.
+  - fr: Frottez les escargots au citron vert, rincez-les et cuisez-les 35 min dans l’eau salée.
+    en: Scrub the snails with the lime, rinse and cook in the salted water for 35 min.
   - fr: Pendant ce temps, faites bouillir à part les feuilles de taro, le gnangnan, les tomates, l’oignon et le piment 20 min. Égouttez et mixez très fin.
     en: Meanwhile, separately boil the taro leaves, turkey berries, tomatoes, onion and scotch bonnet for 20 min. Drain and blend very smooth.
-  - fr: Versez cette purée sur les escargots, ajoutez les champignons et le silure fumé et mijotez 25 min.
+  - fr: Versez cette purée sur les escargots, ajoutez les champignons et le silure fumé et laissez mijoter 25 min.
     en: Pour this over the snails, add the mushrooms and smoked catfish and simmer for 25 min.
-  - fr: Délayez la farine de plantain et la fécule de manioc dans deux fois leur volume d’eau. Battez 10 min sur feu moyen, boulez ce fufu et couvrez-le de soupe.
+  - fr: Délayez la farine de plantain et la fécule de manioc dans deux fois leur volume d’eau. Battez 10 min sur feu moyen, façonnez ce fufu en boules et couvrez-les de soupe.
     en: Mix the plantain flour and cassava starch with twice their volume of water. Beat over medium heat for 10 min, shape this fufu and cover it with soup.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: crown, base: mash gold, toppings: [egg, avocado, peanut]}
 ingredients:
   - 4 ripe_plantain | à peine mûrs | barely ripe

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: pot, plating: beside, base: ball cream, sauce: smooth red orange, toppings: [fish, chilli green]}
 ingredients:
   - 900 g sea_bream | vidées, coupées en deux | gutted and halved

@@ -6,7 +6,7 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-art: {vessel: bowl, plating: pool, sauce: clear red, toppings: [fish, roots white, okra], finish: herbs}
+art: {vessel: bowl, plating: pool, sauce: clear red, toppings: [fish, cassava white, okra], finish: herbs}
 ingredients:
   - 1 kg tilapia | vidés, coupés en deux | gutted and halved
   - 800 g yam
@@ -19,11 +19,11 @@ ingredients:
   - 1.4 l water
   - salt
 steps:
-  - fr: Liquéfiez au mixeur les tomates, l’oignon, le gingembre et le piment avec l’eau. Filtrez et faites bouillir 12 min avec le poivre de Selim, en écumant.
+  - fr: Mixez finement les tomates, l’oignon, le gingembre et le piment avec l’eau. Filtrez et faites bouillir 12 min avec le poivre de Selim, en écumant.
     en: Liquidise the tomatoes, onion, ginger and scotch bonnet with the water. Strain and boil for 12 min with the Selim pepper, skimming.
   - fr: Ajoutez l’igname pelée, en cubes, et du sel ; cuisez 10 min.
     en: Add the peeled, cubed yam and salt; cook for 10 min.
-  - fr: Déposez le tilapia et laissez frissonner 12 min, jusqu’à ce que sa chair soit blanche et l’igname tendre.
+  - fr: Déposez le tilapia et laissez frémir 12 min, jusqu’à ce que sa chair soit blanche et l’igname tendre.
     en: Lay in the tilapia and keep at a bare simmer for 12 min, until its flesh is white and the yam tender.
   - fr: Éteignez, froissez le basilic dans la soupe et couvrez un instant avant de servir.
     en: Turn off the heat, crumple the basil into the soup and cover for a moment before serving.

@@ -6,15 +6,15 @@ summary:
 type: snack
 servings: 4
 minutes: 50
-art: {vessel: basket, plating: pile, sauce: smooth dark_brown, toppings: [roots beige]}
+art: {vessel: basket, plating: pile, sauce: smooth dark_brown, toppings: [cassava beige]}
 ingredients:
   - 800 g taro
   - 600 ml vegetable_oil for_frying
   - 2 tbsp shito
   - salt
 steps:
-  - fr: Pelez le taro avec des gants, car il démange, et faites-le bouillir entier 20 min à l’eau salée.
-    en: Peel the taro in gloves, as it itches, and boil it whole in salted water for 20 min.
+  - fr: Pelez le taro avec des gants, car il irrite la peau, et faites-le bouillir entier 20 min à l’eau salée.
+    en: Peel the taro wearing gloves, as it irritates the skin, and boil it whole in salted water for 20 min.
   - fr: Laissez-le sécher 10 min, puis coupez-le en tranches d’un doigt.
     en: Let it dry for 10 min, then cut into finger-thick slices.
   - fr: Faites-les frire 7 min dans l’huile à 180 °C et servez avec le shito.

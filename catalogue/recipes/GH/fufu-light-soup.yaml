@@ -30,5 +30,5 @@ steps:
     en: Simmer for 1 h, until the meat is tender and the froth has gone.
   - fr: Pendant ce temps, épluchez le manioc et les plantains, retirez le cœur fibreux du manioc et faites bouillir le tout 30 min.
     en: Meanwhile, peel the cassava and plantains, cut the woody core from the cassava and boil both for 30 min.
-  - fr: Pilez-les morceau par morceau 15 min, avec un peu d’eau, en une pâte élastique. Mettez une boule dans chaque bol et versez la soupe autour.
-    en: Pound them piece by piece for 15 min, with a little water, to an elastic dough. Put a ball in each bowl and pour the soup around it.
+  - fr: Jetez leur eau et pilez-les morceau par morceau 15 min, avec un peu d’eau, en une pâte élastique. Mettez une boule dans chaque bol et versez la soupe autour.
+    en: Discard their water and pound them piece by piece for 15 min, with a little water, to an elastic dough. Put a ball in each bowl and pour the soup around it.

@@ -1,10 +1,9 @@
 title: {fr: Gari soakings, en: Gari soakings}
-aliases: [soakings]
+aliases: [soakings, gari délayé]
 summary:
-  fr: Gari, eau glacée, lait et arachides, le secours sans cuisson de tous les pensionnaires.
+  fr: Gari, eau glacée, lait et arachides, l’en-cas sans cuisson de tous les pensionnaires.
   en: Gari, iced water, milk and peanuts, every boarder’s no-cook standby.
 type: snack
-meals: [breakfast]
 servings: 4
 minutes: 5
 art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [peanut, ice]}
@@ -17,7 +16,7 @@ ingredients:
 steps:
   - fr: Mélangez à sec le gari, le lait en poudre et le sucre dans les bols.
     en: Mix the gari, milk powder and sugar dry in the bowls.
-  - fr: Noyez sous l’eau glacée et remuez.
-    en: Drown in the iced water and stir.
+  - fr: Versez l’eau glacée et remuez.
+    en: Pour on the iced water and stir.
   - fr: Ajoutez les arachides et mangez tout de suite, avant que le gari ne gonfle.
     en: Add the peanuts and eat at once, before the gari swells.

@@ -9,8 +9,8 @@ servings: 4
 minutes: 20
 advance:
   hours: 24
-  fr: Délayez la farine de mil dans un tiers de l’eau, couvrez et laissez surir à température ambiante.
-  en: Mix the millet flour with a third of the water, cover and leave to sour at room temperature.
+  fr: Délayez la farine de mil dans un tiers de l’eau, couvrez et laissez surir à température ambiante. Jetez la pâte si elle moisit.
+  en: Mix the millet flour with a third of the water, cover and leave to sour at room temperature. Discard it if it turns mouldy.
 art: {vessel: calabash, plating: pool, base: porridge tan, toppings: [peanut]}
 ingredients:
   - 200 g millet_flour
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Mixez le gingembre, les clous de girofle, le poivre de Selim et le piment avec le mil fermenté, puis passez au tamis le plus fin.
     en: Blend the ginger, cloves, Selim pepper and dried chilli with the soured millet, then pass through your finest sieve.
-  - fr: Versez d’un trait dans le reste de l’eau bouillante et fouettez 7 min à feu moyen, jusqu’à une bouillie soyeuse qui se boit.
+  - fr: Versez d’un trait dans le reste de l’eau bouillante et fouettez 7 min à feu moyen, jusqu’à obtenir une bouillie soyeuse qui se boit.
     en: Pour in one go into the remaining water, boiling, and whisk over medium heat for 7 min, to a silky, drinkable porridge.
   - fr: Ajoutez le sucre et jetez quelques arachides dans chaque bol.
     en: Add the sugar and drop a few peanuts into each bowl.

@@ -4,7 +4,7 @@ summary:
   en: Plantain marinated in ginger and cloves, fried by lamplight and eaten with peanuts.
 type: snack
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: bowl, plating: pile, toppings: [plantain brown, peanut]}
 ingredients:
   - 4 ripe_plantain

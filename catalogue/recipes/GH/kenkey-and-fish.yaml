@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky red, toppings: [fish caramel, onion, chilli green]}
 ingredients:
   - 4 kenkey

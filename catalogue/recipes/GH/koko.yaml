@@ -20,5 +20,5 @@ steps:
     en: Break up the maize dough in the water by hand and strain out the chaff.
   - fr: Ajoutez les clous de girofle et le sel et tournez sur feu moyen jusqu’à épaississement, puis laissez mijoter 8 min.
     en: Add the cloves and salt and stir over medium heat until it thickens, then simmer for 8 min.
-  - fr: Retirez les clous et servez avec le sucre et le lait concentré.
+  - fr: Retirez les clous et servez avec le sucre et le lait concentré non sucré.
     en: Pick out the cloves and serve with the sugar and evaporated milk.

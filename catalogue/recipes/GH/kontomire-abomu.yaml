@@ -1,12 +1,12 @@
 title: {fr: Ampesi et abomu, en: Ampesi with kontomire abomu}
 aliases: [abom, abomu, ampesi]
 summary:
-  fr: Feuilles de taro écrasées dans l’asanka, sans friture, avec plantain bouilli, œuf et avocat, le midi à la ferme.
-  en: Cocoyam leaves ground in the asanka, unfried, with boiled plantain, egg and avocado, for midday on the farm.
+  fr: Feuilles de taro écrasées au mortier, avec plantain bouilli, œuf et avocat, ici sans poisson salé.
+  en: Cocoyam leaves ground in a mortar, with boiled plantain, egg and avocado, here without salted fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy green red, toppings: [egg, avocado]}
 ingredients:
   - 4 green_plantain | petits apem si possible | small apem if possible

@@ -20,13 +20,13 @@ ingredients:
   - 1 kg yam
   - salt
 steps:
-  - fr: Cuisez les feuilles de taro 20 min à l’eau bouillante, pour qu’elles ne grattent plus, et égouttez-les.
-    en: Cook the taro leaves in boiling water for 20 min, so that they no longer itch, and drain.
+  - fr: Cuisez les feuilles de taro 20 min à l’eau bouillante, pour qu’elles n’irritent plus la gorge, et égouttez-les.
+    en: Cook the taro leaves in boiling water for 20 min, so that they no longer irritate the throat, and drain.
   - fr: Pendant ce temps, faites bouillir l’igname pelée, en tranches, 20 min, et gardez-la dans son eau.
     en: Meanwhile, boil the peeled, sliced yam for 20 min and keep it in its water.
-  - fr: Faites grésiller l’oignon et le momoni dans l’huile de palme, puis ajoutez tomates, piment et poisson fumé pour 8 min.
+  - fr: Faites grésiller l’oignon et le momoni dans l’huile de palme, puis ajoutez les tomates, le piment et le poisson fumé et cuisez 8 min.
     en: Sizzle the onion and momoni in the palm oil, then add the tomatoes, scotch bonnet and smoked fish for 8 min.
-  - fr: Mouillez l’égousi en pâte, versez-le dessus et couvrez 8 min sans remuer, le temps qu’il caille.
+  - fr: Mouillez l’égousi en pâte, versez-le dessus et cuisez à couvert 8 min sans remuer, le temps qu’il caille.
     en: Wet the egusi to a paste, pour it on top and cover for 8 min without stirring, while it sets in curds.
   - fr: Incorporez les feuilles, salez, laissez 7 min à feu doux et servez avec l’igname.
     en: Fold in the leaves, season, leave on low for 7 min and serve with the yam.

@@ -2,7 +2,7 @@ title: {fr: Kosua ne meko, en: Kosua ne meko}
 aliases: [egg and pepper]
 summary:
   fr: Œuf dur fendu et garni de piment écrasé, la bouchée de rue la plus aimée du pays.
-  en: A boiled egg split and filled with ground pepper, the country’s best-loved street bite.
+  en: A boiled egg split and filled with fresh chilli relish, the country’s best-loved street bite.
 type: snack
 servings: 4
 minutes: 20

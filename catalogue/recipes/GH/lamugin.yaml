@@ -1,5 +1,5 @@
 title: {fr: Lamugin, en: Lamugin}
-aliases: [lamugee, emuduro]
+aliases: [lamugee, lamugine, lamurji]
 summary:
   fr: Boisson trouble de riz et de gingembre, sans alcool, des baptêmes et mariages musulmans.
   en: A cloudy, alcohol-free rice and ginger drink for Muslim naming days and weddings.

@@ -19,5 +19,5 @@ steps:
     en: Take the leaves off the kenkey, pare away its stained surface and crumble it.
   - fr: Mixez-le 1 min avec l’eau et le sucre, jusqu’à ce qu’il ne reste aucun morceau.
     en: Blend with the water and sugar for 1 min, until no lumps remain.
-  - fr: Versez sur les glaçons et complétez de lait concentré.
+  - fr: Versez sur les glaçons et complétez de lait concentré non sucré.
     en: Pour over the ice and top up with the evaporated milk.

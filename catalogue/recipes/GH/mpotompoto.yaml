@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-art: {vessel: bowl, plating: pool, base: mash orange, toppings: [roots cream, small_fish]}
+art: {vessel: bowl, plating: pool, base: mash orange, toppings: [cassava cream, small_fish]}
 ingredients:
   - 1.2 kg cocoyam
   - 2 tomato
@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Épluchez les macabos, coupez-les en dés et faites-les bouillir 15 min dans l’eau avec tomates, oignon et piment.
     en: Peel and dice the cocoyams and boil in the water for 15 min with the tomatoes, onion and scotch bonnet.
-  - fr: Mixez ces derniers avec la moitié des petits poissons séchés et reversez dans la casserole.
-    en: Blend the last three with half the small dried fish and return to the pan.
+  - fr: Repêchez les tomates, l’oignon et le piment, mixez-les avec la moitié des petits poissons séchés et reversez dans la casserole.
+    en: Lift out the tomatoes, onion and scotch bonnet, blend them with half the small dried fish and return to the pan.
   - fr: Ajoutez les autres poissons, l’huile de palme et du sel. Cuisez 20 min à feu doux, jusqu’à ce que les dés s’effondrent.
     en: Add the other fish, the palm oil and salt. Cook on low for 20 min, until the dice collapse.
   - fr: Écrasez à moitié et servez encore coulant, car le plat épaissit en refroidissant.

@@ -10,8 +10,8 @@ minutes: 45
 advance:
   hours: 4
   fr: Dessalez le poisson séché dans de l’eau froide, au réfrigérateur.
-  en: Soak the dried fish in cold water in the fridge to draw out its brine.
-art: {vessel: clay, plating: beside, base: tubers pink, sauce: chunky khaki red, toppings: [smoked_fish grey, onion]}
+  en: Soak the dried fish in cold water in the fridge to draw out the salt.
+art: {vessel: clay, plating: beside, base: tubers cream, sauce: chunky khaki red, toppings: [smoked_fish grey, onion]}
 ingredients:
   - 1 kg cocoyam
   - 7 african_aubergine

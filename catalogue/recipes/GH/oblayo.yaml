@@ -24,5 +24,5 @@ steps:
     en: Cook the drained samp in the water with the salt for 1 h, half covered, until soft to the bite.
   - fr: Ajoutez la fécule de maïs délayée et laissez le jus se troubler et épaissir 4 min.
     en: Add the slaked cornflour and let the liquid cloud and thicken for 4 min.
-  - fr: Servez grains et jus ensemble, adoucis de sucre et de lait concentré.
+  - fr: Servez grains et jus ensemble, adoucis de sucre et de lait concentré non sucré.
     en: Serve grains and liquid together, sweetened with the sugar and evaporated milk.

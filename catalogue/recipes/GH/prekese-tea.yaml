@@ -1,11 +1,11 @@
 title: {fr: Infusion de prekese, en: Prekese tea}
 summary:
-  fr: Tisane ambrée d’une gousse au parfum de caramel, bue le soir en pays ashanti.
-  en: An amber infusion of a caramel-scented pod, drunk in the evening in Ashanti.
+  fr: Tisane ambrée d’une gousse au parfum de caramel, bue chaude avec du miel.
+  en: An amber infusion of a caramel-scented pod, drunk hot with honey.
 type: drink
 servings: 4
 minutes: 25
-art: {vessel: cup, plating: pool, sauce: clear caramel, toppings: [lime]}
+art: {vessel: cup, plating: pool, sauce: clear caramel}
 ingredients:
   - 1 aidan_fruit | prekese | prekese
   - 15 g ginger

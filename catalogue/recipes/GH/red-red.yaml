@@ -1,8 +1,8 @@
 title: {fr: Red red, en: Red red}
 aliases: [red-red, beans and plantain]
 summary:
-  fr: Ragoût de niébé à l’huile rouge et plantain mûr frit, le déjeuner préféré des écoliers comme des employés.
-  en: A bean stew in red oil with fried ripe plantain, the favourite lunch of schoolchildren and office workers alike.
+  fr: Ragoût de niébé à l’huile rouge et plantain mûr frit, un grand classique du midi, ici sans poisson fumé.
+  en: A bean stew in red oil with fried ripe plantain, a lunchtime classic, here without smoked fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,7 +23,7 @@ steps:
     en: Cover the beans generously with water, boil hard for 10 min, then let them soften for 45 min.
   - fr: Pendant ce temps, dorez les oignons dans l’huile de palme. Ajoutez les tomates mixées avec le gingembre et le piment et cuisez 15 min.
     en: Meanwhile, brown the onions in the palm oil. Add the tomatoes blended with the ginger and scotch bonnet and cook for 15 min.
-  - fr: Versez-y les haricots avec une louche de leur eau, salez et mijotez 15 min.
+  - fr: Versez-y les haricots avec une louche de leur eau, salez et laissez mijoter 15 min.
     en: Tip in the beans with a ladle of their water, season and simmer for 15 min.
-  - fr: Pendant ce temps, tranchez les plantains en biais et faites-les frire 5 min dans l’huile végétale à 175 °C. Rangez-les contre le ragoût.
-    en: Meanwhile, slice the plantains diagonally and fry in the vegetable oil at 175 °C for 5 min. Lean them against the stew.
+  - fr: Pendant ce temps, tranchez les plantains en biais et faites-les frire 5 min dans l’huile végétale à 175 °C. Servez-les à côté du ragoût.
+    en: Meanwhile, slice the plantains diagonally and fry in the vegetable oil at 175 °C for 5 min. Serve them beside the stew.

@@ -19,5 +19,5 @@ steps:
     en: Let the rice bubble uncovered in the salted water for 30 min; it should stay afloat in a white liquid.
   - fr: Écrasez une partie des grains avec le dos de la louche et faites fondre le sucre.
     en: Crush some of the grains with the back of the ladle and melt in the sugar.
-  - fr: Blanchissez chaque bol de lait concentré et accompagnez de pain de mie.
-    en: Whiten each bowl with evaporated milk and serve the sliced bread alongside.
+  - fr: Versez dans chaque bol un peu de lait concentré non sucré et accompagnez de pain de mie.
+    en: Pour a little evaporated milk into each bowl and serve the sliced bread alongside.

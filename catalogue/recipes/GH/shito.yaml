@@ -23,7 +23,7 @@ steps:
     en: Blend the onions, ginger, garlic and cloves without water. Cook down in the oil over medium heat for 25 min.
   - fr: Ajoutez le concentré de tomate, puis après 10 min les petits poissons séchés, les crevettes séchées, le piment et du sel.
     en: Add the tomato purée, then after 10 min the small dried fish, dried shrimp, chilli powder and salt.
-  - fr: Remuez souvent pendant 40 min à feu très doux, jusqu’à un brun presque noir, sans brûler.
+  - fr: Remuez souvent pendant 40 min à feu très doux, jusqu’à obtenir un brun presque noir, sans brûler.
     en: Stir often for 40 min on very low heat, to a brown that is almost black but not burnt.
   - fr: Mettez en bocal ébouillanté et gardez au réfrigérateur une semaine, ou congelez.
     en: Spoon into a scalded jar and keep in the fridge for a week, or freeze.

@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Concassez le gingembre avec le poivre de Selim, les clous de girofle et la maniguette.
     en: Smash the ginger with the Selim pepper, cloves and grains of paradise.
-  - fr: Faites-les bouillir 25 min dans l’eau avec l’hibiscus, jusqu’à un pourpre opaque.
+  - fr: Faites-les bouillir 25 min dans l’eau avec l’hibiscus, jusqu’à obtenir un pourpre opaque.
     en: Boil them in the water with the hibiscus for 25 min, to an opaque purple.
   - fr: Ajoutez le sucre, laissez infuser 30 min, filtrez et réfrigérez 2 h.
     en: Add the sugar, steep for 30 min, strain and refrigerate for 2 h.

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Ébouillantez les nouilles 2 min seulement et égouttez-les encore fermes.
     en: Boil the noodles for just 2 min and drain while still firm.
-  - fr: Taillez chou, carotte, poivron et oignon en filaments et sautez-les 3 min dans l’huile très chaude.
+  - fr: Taillez chou, carotte, poivron et oignon en filaments et faites-les sauter 3 min dans l’huile très chaude.
     en: Cut the cabbage, carrot, green pepper and onion into shreds and stir-fry in the very hot oil for 3 min.
   - fr: Poussez-les de côté et faites prendre les œufs dans l’espace libre.
     en: Push them aside and let the eggs set in the gap.

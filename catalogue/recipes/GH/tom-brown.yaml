@@ -20,5 +20,5 @@ steps:
     en: Brown the maize flour over medium heat for 8 min, stirring constantly; add the ground peanuts at the very end.
   - fr: Transvasez et lissez avec un tiers de l’eau, froide. Faites bouillir le reste avec le sel.
     en: Tip into a bowl and smooth with a third of the water, cold. Boil the rest with the salt.
-  - fr: Réunissez les deux et cuisez 8 min à feu doux. Servez avec le sucre et une spirale de lait concentré.
+  - fr: Réunissez les deux et cuisez 8 min à feu doux. Servez avec le sucre et une spirale de lait concentré non sucré.
     en: Combine the two and cook on low for 8 min. Serve with the sugar and a swirl of evaporated milk.

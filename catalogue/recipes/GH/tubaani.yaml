@@ -1,8 +1,8 @@
 title: {fr: Tubaani, en: Tubaani}
 aliases: [tubani]
 summary:
-  fr: Pudding de haricot du Nord, bouilli en feuilles, servi à Tamale avec oignons au karité et piment au sésame.
-  en: A northern bean pudding boiled in leaves, served in Tamale with shea-fried onions and sesame pepper.
+  fr: Pudding de haricot du Nord, cuit dans des feuilles, servi à Tamale avec oignons au karité et piment au sésame.
+  en: A northern bean pudding cooked in leaves, served in Tamale with shea-fried onions and sesame pepper.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -12,7 +12,7 @@ ingredients:
   - 300 g cowpea_flour
   - 50 g cassava_flour
   - 430 ml water
-  - 0.5 tsp bicarbonate
+  - 0.5 tsp bicarbonate | à la place de la potasse | standing in for potash
   - 2 banana_leaf
   - 2 onion | émincés | sliced
   - 3 tbsp shea_butter

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Donnez au blé égoutté quelques coups de mixeur, juste pour fendre les grains.
     en: Give the drained wheat a few pulses in a blender, just to crack the grains.
-  - fr: Mijotez-le 45 min dans l’eau avec le sel, jusqu’à ce qu’il soit gonflé et encore un peu élastique.
+  - fr: Laissez-le mijoter 45 min dans l’eau avec le sel, jusqu’à ce qu’il soit gonflé et encore un peu élastique.
     en: Simmer it in the water with the salt for 45 min, until swollen and still slightly chewy.
-  - fr: Incorporez le sucre roux et le lait concentré hors du feu.
+  - fr: Incorporez le sucre roux et le lait concentré non sucré hors du feu.
     en: Stir in the brown sugar and evaporated milk off the heat.

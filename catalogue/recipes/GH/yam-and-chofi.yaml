@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: basket, plating: beside, base: fries cream, sauce: smooth dark_brown, toppings: [meat rust, onion]}
+art: {vessel: basket, plating: beside, base: fries cream, toppings: [meat rust, onion]}
 ingredients:
   - 600 g turkey | croupions, coupés en deux | tails, halved
   - 1 kg yam
@@ -19,7 +19,7 @@ ingredients:
   - 3 tbsp shito
   - salt
 steps:
-  - fr: Mixez l’oignon, le gingembre, l’ail et l’anis avec un peu d’eau. Mijotez-y la dinde salée 30 min, jusqu’à ce que son jus soit clair.
+  - fr: Mixez l’oignon, le gingembre, l’ail et l’anis avec un peu d’eau. Laissez-y mijoter la dinde salée 30 min, jusqu’à ce que son jus soit clair.
     en: Blend the onion, ginger, garlic and aniseed with a little water. Simmer the salted turkey in it for 30 min, until its juices run clear.
   - fr: Pendant ce temps, pelez l’igname, coupez-la en larges lames, salez-les et essuyez-les.
     en: Meanwhile, peel the yam, cut into broad slabs, salt them and wipe dry.

@@ -20,7 +20,7 @@ steps:
   - fr: Faites bouillir l’igname pelée 20 min et écrasez-la brûlante avec la margarine, le poivre blanc et du sel.
     en: Boil the peeled yam for 20 min and mash it piping hot with the margarine, white pepper and salt.
   - fr: Ajoutez la carotte, les oignons verts et les jaunes des œufs, puis roulez des boules de la taille d’une balle de golf.
-    en: Add the carrot, spring onions and the egg yolks, then roll into golf balls.
+    en: Add the carrot, spring onions and the egg yolks, then roll into balls the size of a golf ball.
   - fr: Passez-les dans les blancs battus et la chapelure.
     en: Dip them in the beaten whites and the breadcrumbs.
   - fr: Faites-les dorer 3 min dans l’huile à 180 °C.
