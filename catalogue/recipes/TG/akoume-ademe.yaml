@@ -21,11 +21,11 @@ ingredients:
   - 1.6 l water
   - salt
 steps:
-  - fr: Dans un quart de l’eau bouillant avec la potasse, battez la corète 6 min, jusqu’à ce qu’elle devienne gluante.
+  - fr: Faites bouillir un quart de l’eau avec la potasse et battez-y la corète 6 min, jusqu’à ce qu’elle devienne gluante.
     en: In a quarter of the water, boiling with the potash, beat the jute leaves for 6 min, until they turn slippery.
   - fr: Ajoutez le lanhouin, le gingembre, les crevettes séchées, le poisson fumé et les piments. Cuisez 10 min à découvert, salez et finissez par l’huile de palme.
     en: Add the lanhouin, ginger, dried shrimp, smoked fish and chillies. Cook uncovered for 10 min, season and finish with the palm oil.
-  - fr: Avec le reste de l’eau et un quart de la farine de maïs, faites bouillir une crème légère. Ajoutez l’autre part et ramenez la pâte vers vous à la spatule pendant 12 min.
-    en: With the remaining water and a quarter of the maize flour, boil a thin gruel. Add the rest and pull the paste towards you with a paddle for 12 min.
+  - fr: Avec le reste de l’eau et un quart de la farine de maïs, préparez une bouillie claire. Dès qu’elle bout, ajoutez le reste de farine et ramenez la pâte vers vous à la spatule pendant 12 min.
+    en: With the remaining water and a quarter of the maize flour, make a thin gruel. Once it boils, add the remaining flour and pull the paste towards you with a paddle for 12 min.
   - fr: Moulez l’akoumé dans des bols rincés et retournez-les près de la sauce.
     en: Mould the akoumé in rinsed bowls and turn out beside the sauce.

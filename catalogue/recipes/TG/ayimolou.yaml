@@ -19,11 +19,11 @@ ingredients:
   - 30 g gari
   - salt
 steps:
-  - fr: Portez le niébé et l’eau à forte ébullition 10 min, puis baissez pour 25 min.
-    en: Bring the beans and water to a hard boil for 10 min, then turn down for 25 min.
-  - fr: Mêlez-y le riz lavé, salez et laissez-le absorber le jus coloré 25 min, à couvert.
-    en: Stir in the washed rice, season and let it take up the coloured liquid for 25 min, covered.
-  - fr: Pendant ce temps, faites confire dans l’huile les oignons, le gingembre, le concentré de tomate et le piment, 20 min à feu doux, jusqu’à un rouge presque brun.
+  - fr: Portez le niébé et l’eau à forte ébullition 10 min, puis laissez frémir 25 min.
+    en: Bring the beans and water to a hard boil for 10 min, then simmer for 25 min.
+  - fr: Mêlez-y le riz lavé et salez ; le jus doit le dépasser d’un doigt. Laissez cuire 25 min à couvert et à feu doux.
+    en: Stir in the washed rice and season; the liquid should cover it by a finger’s width. Cook for 25 min on low, covered.
+  - fr: Pendant ce temps, faites confire dans l’huile les oignons, le gingembre, le concentré de tomate et le piment, 20 min à feu doux, jusqu’à obtenir un rouge presque brun.
     en: Meanwhile, cook the onions, ginger, tomato purée and chilli powder in the oil on low for 20 min, to a red that is almost brown.
   - fr: Déposez une cuillerée de cette friture sur chaque part et saupoudrez de gari.
     en: Put a spoonful of this on each helping and sprinkle with the gari.

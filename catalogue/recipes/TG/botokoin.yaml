@@ -1,8 +1,8 @@
 title: {fr: Botokoin, en: Botokoin}
 aliases: [botoquin]
 summary:
-  fr: Beignets de pâte pétrie, découpés en coussinets, pour accompagner la bouillie du matin.
-  en: Doughnuts of kneaded dough cut into little cushions, to go with the morning porridge.
+  fr: Les beignets de la bouillie du matin, souvent ronds, ici découpés dans une pâte pétrie.
+  en: The doughnuts that go with morning porridge, often round, here cut from a kneaded dough.
 type: snack
 meals: [breakfast]
 servings: 6

@@ -1,11 +1,11 @@
 title: {fr: Citronnelle glacée, en: Iced lemongrass tea}
 summary:
-  fr: La touffe qui pousse dans chaque cour, infusée et mise en bouteille pour les visiteurs.
-  en: The clump that grows in every yard, infused and bottled for visitors.
+  fr: Infusion de citronnelle au citron vert, gardée au frais pour les visiteurs.
+  en: A lemongrass infusion with lime, kept cold for visitors.
 type: drink
 servings: 6
 minutes: 140
-art: {vessel: glass, plating: pool, sauce: clear light_green, toppings: [lime, ice]}
+art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [lime, ice]}
 ingredients:
   - 6 lemongrass
   - 1.5 l water

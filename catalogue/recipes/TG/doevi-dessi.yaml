@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites bouillonner tomates, oignon, gingembre et piments 8 min dans l’huile de palme, avec du sel.
     en: Let the tomatoes, onion, ginger and chillies bubble in the palm oil for 8 min, with salt.
-  - fr: Rincez les anchois frais, étalez-les sur la sauce et couvrez 6 min à feu doux.
+  - fr: Rincez les anchois frais, étalez-les sur la sauce et cuisez à couvert 6 min à feu doux.
     en: Rinse the fresh anchovies, spread them over the sauce and cover for 6 min on low.
   - fr: Pendant ce temps, faites bouillir l’eau, versez-y le gari et remuez jusqu’à ce qu’il forme une boule.
     en: Meanwhile, boil the water, pour in the gari and stir until it forms a ball.

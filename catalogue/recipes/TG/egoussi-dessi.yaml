@@ -1,8 +1,8 @@
 title: {fr: Égoussi dessi, en: Égoussi dessi}
 aliases: [sauce goussi]
 summary:
-  fr: Boulettes de graines de courge pochées dans la tomate, une sauce assez riche pour se passer de viande.
-  en: Melon seed dumplings poached in tomato, a sauce rich enough to do without meat.
+  fr: Boulettes de graines de courge pochées dans la tomate, la version sans viande de la sauce goussi.
+  en: Melon seed dumplings poached in tomato, the meatless version of goussi sauce.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -25,5 +25,5 @@ steps:
     en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water.
   - fr: Déposez les boulettes, le piment et le gboma, couvrez et laissez pocher 22 min sans remuer, jusqu’à ce qu’elles soient fermes.
     en: Lay in the balls, scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
-  - fr: Pendant ce temps, donnez au riz 15 min d’ébullition, égouttez-le et répartissez les boulettes dessus.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et répartissez les boulettes dessus.
     en: Meanwhile, boil the rice for 15 min, drain and share the dumplings over it.

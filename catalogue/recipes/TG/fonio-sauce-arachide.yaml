@@ -1,7 +1,7 @@
 title: {fr: Fonio et pintade à l’arachide, en: Fonio with guinea fowl and peanut}
 summary:
-  fr: Le repas de la fête Ovazu, qui célèbre la récolte du fonio sur les plateaux akposso.
-  en: The meal of the Ovazu festival, which celebrates the fonio harvest on the Akposso plateau.
+  fr: Pintade en sauce d’arachide sur du fonio, la céréale que les Akposso et les Akébou célèbrent à la fête Ovazu.
+  en: Guinea fowl in peanut sauce on fonio, the grain that the Akposso and Akébou celebrate at the Ovazu festival.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -25,5 +25,5 @@ steps:
     en: Blend the peanut paste, tomatoes, onion and ginger with the water and pour over the bird.
   - fr: Ajoutez les piments, salez et cuisez 55 min à feu doux, jusqu’à ce que les cuisses soient tendres et bien cuites.
     en: Add the chillies, season and cook on low for 55 min, until the legs are tender and cooked through.
-  - fr: Couvrez le fonio de deux fois son volume d’eau bouillante, laissez-le 7 min sous un couvercle et égrenez-le avant de le saucer.
+  - fr: Couvrez le fonio de deux fois son volume d’eau bouillante, laissez-le 7 min sous un couvercle et égrenez-le avant de le napper de sauce.
     en: Cover the fonio with twice its volume of boiling water, leave under a lid for 7 min and fluff before adding the sauce.

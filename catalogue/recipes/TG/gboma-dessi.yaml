@@ -22,7 +22,7 @@ ingredients:
   - 300 g rice
   - salt
 steps:
-  - fr: Mijotez le bœuf 50 min dans l’eau avec le gingembre, la moitié des oignons et du sel.
+  - fr: Laissez mijoter le bœuf 50 min dans l’eau avec le gingembre, la moitié des oignons et du sel.
     en: Simmer the beef for 50 min in the water with the ginger, half the onions and salt.
   - fr: Pendant ce temps, blanchissez le gboma en lanières 10 min et pressez-le. Grillez et moulez les clous de girofle, l’anis et l’ajowan.
     en: Meanwhile, blanch the shredded gboma for 10 min and squeeze it. Toast and grind the cloves, aniseed and ajwain.

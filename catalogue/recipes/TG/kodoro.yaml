@@ -1,29 +1,30 @@
 title: {fr: Pâte de sorgho sauce kodoro, en: Sorghum paste with kodoro sauce}
-aliases: [kodoro]
+aliases: [kodoro, kodoyo]
 summary:
-  fr: Feuilles de baobab et graines de courge, la sauce du pays kabiyè, servie pendant les luttes Evala.
-  en: Baobab leaves and melon seeds, the sauce of Kabiyè country, served during the Evala wrestling.
+  fr: Feuilles de baobab pilées au gingembre et à la moutarde de néré, une sauce très aimée dans le Nord et le Centre.
+  en: Baobab leaves pounded with ginger and fermented locust beans, a much-loved sauce of the north and centre.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 65
+minutes: 70
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy dark_green, toppings: [meat]}
 ingredients:
-  - 250 g fresh_baobab_leaves | hachées | chopped
+  - 250 g fresh_baobab_leaves
   - 250 g smoked_beef | en petits morceaux | in small pieces
-  - 60 g egusi | moulues | ground
-  - 1 tbsp soumbala
+  - 1 onion
+  - 15 g ginger
+  - 1 tbsp soumbala | tchotou | tchotou
   - 1 tsp chilli_powder
   - 1 pinch potash
   - 330 g sorghum_flour
   - 2.1 l water
   - salt
 steps:
-  - fr: Faites ramollir le bœuf fumé 35 min dans un bon tiers de l’eau, à petits bouillons, avec le soumbala.
-    en: Soften the smoked beef for 35 min in a good third of the water at a gentle boil, with the locust beans.
-  - fr: Ajoutez la potasse et les feuilles de baobab fraîches, puis l’égousi par pincées, le piment et peu de sel. Cuisez 20 min.
-    en: Add the potash and fresh baobab leaves, then the egusi in pinches, the chilli powder and a little salt. Cook for 20 min.
-  - fr: Pendant ce temps, épaississez le reste d’eau bouillante avec la farine de sorgho et tournez 16 min, jusqu’à une pâte lourde.
-    en: Meanwhile, thicken the remaining boiling water with the sorghum flour and stir for 16 min, to a heavy paste.
+  - fr: Attendrissez le bœuf fumé 35 min à couvert dans un bon tiers de l’eau. Pilez les feuilles de baobab fraîches avec l’oignon, le gingembre et le soumbala.
+    en: Simmer the smoked beef, covered, for 35 min in a good third of the water. Pound the fresh baobab leaves with the onion, ginger and locust beans.
+  - fr: Ajoutez les feuilles à la viande avec la potasse, le piment et un peu de sel. Cuisez 20 min à découvert, jusqu’à ce que la sauce file.
+    en: Add the leaves to the meat with the potash, chilli powder and a little salt. Cook uncovered for 20 min, until the sauce is stretchy.
+  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans le reste d’eau et faites bouillir. Ajoutez la farine restante et tournez 16 min à feu doux, jusqu’à ce que la pâte soit ferme.
+    en: Meanwhile, mix a third of the sorghum flour into the remaining water and bring it to the boil. Add the remaining flour and stir on low for 16 min, until firm.
   - fr: Servez pâte et sauce dans deux calebasses.
     en: Serve the paste and sauce in two calabashes.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
-art: {vessel: board, plating: beside, base: ball cream, sauce: chunky red, toppings: [drumstick rust, onion]}
+art: {vessel: board, plating: beside, base: ball cream, toppings: [drumstick rust, tomato, onion]}
 ingredients:
   - 900 g chicken_thigh
   - 35 g ginger

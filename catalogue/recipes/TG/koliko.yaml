@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 50
 art: {vessel: enamel, plating: beside, base: fries cream, sauce: smooth red, toppings: [round_pancake yellow, onion]}
 ingredients:
   - 1.1 kg yam
@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Coupez l’igname pelée en quartiers minces, blanchissez-les 4 min à l’eau salée et séchez-les sur un linge.
     en: Cut the peeled yam into slim wedges, blanch in salted water for 4 min and dry on a cloth.
-  - fr: Faites-les frire 12 min dans l’huile à 175 °C, jusqu’à ce qu’ils tintent contre l’écumoire.
-    en: Fry in the oil at 175 °C for 12 min, until they rattle against the skimmer.
+  - fr: Faites-les frire 12 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient blonds et croustillants.
+    en: Fry in the oil at 175 °C for 12 min, until pale gold and crisp.
   - fr: Pendant ce temps, réduisez les tomates avec l’anis, le piment, du sel et un peu d’huile.
     en: Meanwhile, reduce the tomatoes with the aniseed, chilli powder, salt and a little oil.
   - fr: Battez les œufs avec l’oignon, cuisez l’omelette 4 min et partagez-la sur le koliko arrosé de sauce.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
-art: {vessel: leaf, plating: beside, base: ball beige, sauce: chunky green, toppings: [small_fish, tomato, onion purple]}
+art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky red, toppings: [small_fish, tomato, onion purple]}
 ingredients:
   - 4 kenkey | kom | kom
   - 3 tin tinned_sardines
@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Ramollissez le kenkey 12 min dans de l’eau frémissante, sans le déballer.
     en: Soften the kenkey in simmering water for 12 min, without unwrapping it.
-  - fr: Pendant ce temps, écrasez sur la pierre les piments, l’ail et du sel.
-    en: Meanwhile, grind the chillies, garlic and salt on a stone.
+  - fr: Pendant ce temps, écrasez au mortier les piments, l’ail et du sel.
+    en: Meanwhile, grind the chillies, garlic and salt in a mortar.
   - fr: Ajoutez les tomates et l’oignon rouge en dés, et un filet du jus des sardines.
     en: Add the diced tomatoes and red onion, and a trickle from the sardine tins.
   - fr: Ouvrez les boules et servez-vous de leurs feuilles comme assiettes pour les sardines et la sauce.

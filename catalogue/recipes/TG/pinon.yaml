@@ -25,5 +25,5 @@ steps:
     en: Lift it out and let it brown in its own fat in a pan for 10 min.
   - fr: Pendant ce temps, faites bouillir les tomates dans le bouillon.
     en: Meanwhile, boil the tomatoes in the broth.
-  - fr: Versez-y le gari et tournez 4 min, jusqu’à une pâte élastique. Servez avec le porc, les piments et le reste d’oignon, crus et émincés.
+  - fr: Versez-y le gari et tournez 4 min, jusqu’à obtenir une pâte élastique. Servez avec le porc, les piments et le reste d’oignon, crus et émincés.
     en: Pour in the gari and stir for 4 min, to an elastic paste. Serve with the pork, and the chillies and remaining onion sliced raw.

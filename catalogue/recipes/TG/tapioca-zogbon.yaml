@@ -1,7 +1,7 @@
 title: {fr: Tapioca zogbon, en: Tapioca zogbon}
 summary:
-  fr: Éclats de tapioca de Vogan cuits au lait de coco, pour le petit-déjeuner du dimanche.
-  en: Tapioca flakes from Vogan cooked with coconut milk, for Sunday breakfast.
+  fr: Bouillie de tapioca au lait de coco et à la badiane, pour le petit-déjeuner.
+  en: A tapioca porridge with coconut milk and star anise, for breakfast.
 type: breakfast
 meals: [breakfast]
 servings: 4

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer brown, onion purple], finish: spice}
 ingredients:
   - 400 g boneless_lamb | en dés | diced

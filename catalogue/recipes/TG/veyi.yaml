@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 65
 advance:
   hours: 6
   fr: Triez le niébé et couvrez-le d’eau pour qu’il double de volume.
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Égouttez le niébé, faites-le bouillir à plein feu 10 min dans l’eau avec la potasse et écumez.
     en: Drain the beans, boil on full heat in the water with the potash for 10 min and skim.
-  - fr: Mijotez 35 min, salez et battez un peu pour rendre le jus épais.
+  - fr: Laissez mijoter 35 min, salez et battez un peu pour rendre le jus épais.
     en: Simmer for 35 min, season and beat a little to make the liquid thick.
   - fr: Faites dorer les échalotes et l’ail 6 min dans l’huile de coco.
     en: Fry the shallots and garlic in the coconut oil for 6 min, until golden.
