@@ -1,8 +1,8 @@
 title: {fr: Feuilles de manioc à la libérienne, en: Liberian cassava leaf}
 aliases: [gbassajama]
 summary:
-  fr: Feuilles cuites à sec avec plusieurs viandes, puis noyées d’huile rouge, la « soupe » des Vai adoptée par tout le pays.
-  en: Leaves cooked dry with several meats, then finished with red oil, the Vai “soup” adopted by the whole country.
+  fr: Feuilles longuement réduites avec plusieurs viandes, puis arrosées d’huile rouge, la « soupe » des Vai adoptée par tout le pays.
+  en: Leaves cooked down with several meats, then finished with red oil, the Vai “soup” adopted by the whole country.
 type: main
 meals: [lunch, dinner]
 servings: 6
@@ -19,6 +19,7 @@ ingredients:
   - 7 tbsp palm_oil
   - 1.4 l water
   - 450 g parboiled_rice
+  - salt
 steps:
   - fr: Faites bouillir le bœuf et le poulet 20 min dans l’eau avec le cube.
     en: Boil the beef and chicken in the water with the stock cube for 20 min.
@@ -26,5 +27,5 @@ steps:
     en: Pound the onions and scotch bonnets into the cassava leaves. Add with the dried fish and boil uncovered for 50 min, until almost dry.
   - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert dans deux fois son volume d’eau.
     en: Meanwhile, cook the parboiled rice for 22 min, covered, in twice its volume of water.
-  - fr: Versez l’huile de palme sur les feuilles et laissez-les frire doucement 12 min avant de les servir sur le riz.
-    en: Pour the palm oil over the leaves and let them fry gently for 12 min before serving on the rice.
+  - fr: Versez l’huile de palme sur les feuilles, salez et laissez-les frire doucement 12 min avant de les servir sur le riz.
+    en: Pour the palm oil over the leaves, season and let them fry gently for 12 min before serving on the rice.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [smoked_fish, okra, chilli]}
 ingredients:
   - 320 g rice
@@ -18,7 +18,7 @@ ingredients:
   - 650 ml water
   - salt
 steps:
-  - fr: Portez le riz à ébullition dans l’eau salée et posez dessus gombos, aubergines, piment et poisson fumé. Couvrez 18 min à feu doux.
+  - fr: Portez le riz à ébullition dans l’eau salée et posez dessus gombos, aubergines, piment et poisson fumé. Couvrez et laissez cuire 18 min à feu doux.
     en: Bring the rice to the boil in the salted water and lay the okra, garden eggs, scotch bonnet and smoked fish on top. Cover for 18 min on low.
   - fr: Retirez les légumes et écrasez-les avec l’oignon cru.
     en: Lift off the vegetables and mash them with the raw onion.

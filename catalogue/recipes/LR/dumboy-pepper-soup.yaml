@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Laissez frémir la chèvre, l’oignon et le poisson fumé 1 h 15 dans l’eau salée. Ajoutez gombos et piments vers la fin.
     en: Simmer the goat, onion and smoked fish in the salted water for 1 h 15. Add the okra and scotch bonnets towards the end.
-  - fr: Pendant ce temps, pelez le manioc, fendez-le pour ôter la fibre du milieu, faites-le bouillir 30 min et laissez-le tiédir.
-    en: Meanwhile, peel the cassava, split it to remove the core, boil for 30 min and let it cool a little.
+  - fr: Pendant ce temps, pelez le manioc, fendez-le pour ôter la fibre du milieu, faites-le bouillir 30 min, jetez l’eau et laissez-le tiédir.
+    en: Meanwhile, peel the cassava, split it to remove the core, boil for 30 min, discard the water and let it cool a little.
   - fr: Pilez-le 15 min avec un pilon mouillé, jusqu’à ce qu’il soit luisant et collant.
     en: Pound it with a wet pestle for 15 min, until shiny and gluey.
   - fr: Grillez et écrasez le sésame ; écrasez aussi, chacun à part, les gombos et les piments. Servez le dumboy dans le bouillon avec ces trois condiments.

@@ -1,11 +1,11 @@
 title: {fr: Gombo frit, en: Liberian fried okra}
 summary:
   fr: Gombo poêlé jusqu’à ne plus filer, avec des crevettes, un plat de semaine sur du riz.
-  en: Okra fried until it stops drawing, with prawns, a weekday dish over rice.
+  en: Okra fried until it is no longer slimy, with prawns, a weekday dish over rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: skillet, plating: beside, base: rice, sauce: okra dark_green, toppings: [prawn, chilli]}
 ingredients:
   - 500 g okra | en rondelles | sliced
@@ -20,7 +20,7 @@ steps:
     en: Spread the okra in the hot oil and fry for 15 min, stirring little, until the threads disappear.
   - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau en ébullition.
     en: Meanwhile, let the rice cook for 15 min in boiling water.
-  - fr: Ajoutez aux gombos l’oignon, le piment, les crevettes et du sel et sautez 6 min, sans mouiller.
+  - fr: Ajoutez aux gombos l’oignon, le piment, les crevettes et du sel et faites sauter 6 min, sans mouiller.
     en: Add the onion, scotch bonnet, prawns and salt to the okra and toss for 6 min, adding no liquid.
-  - fr: Égouttez le riz et raclez la poêle dessus.
-    en: Drain the rice and scrape the pan over it.
+  - fr: Égouttez le riz et servez les gombos dessus.
+    en: Drain the rice and serve the okra on top.

@@ -1,6 +1,6 @@
 title: {fr: Jollof libérien, en: Liberian jollof}
 summary:
-  fr: Un jollof où poulet, porc fumé, crevettes et légumes cuisent dans le riz, pour la fête du 26 juillet.
+  fr: Un jollof où poulet, porc fumé, crevettes et légumes cuisent dans le riz, pour la fête de l’Indépendance.
   en: A jollof with chicken, smoked pork, prawns and vegetables cooked into the rice, for Independence Day.
 type: main
 meals: [lunch, dinner]

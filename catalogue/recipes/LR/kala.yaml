@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, pound the scotch bonnets, onions, smoked fish and remaining salt, and fry in a little of the oil for 15 min.
   - fr: Détachez des boules de pâte dans le bain d’huile à 175 °C et dorez-les 5 min.
     en: Pinch balls of dough into the deep oil at 175 °C and brown for 5 min.
-  - fr: Déchirez-les et touchez-en la sauce, qui est redoutable.
-    en: Tear them open and just touch them to the sauce, which is fierce.
+  - fr: Ouvrez-les et trempez-les à peine dans la sauce, qui est très piquante.
+    en: Tear them open and dip them lightly in the sauce, which is very hot.

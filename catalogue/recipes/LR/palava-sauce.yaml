@@ -19,11 +19,11 @@ ingredients:
   - 700 ml water
   - 300 g rice
 steps:
-  - fr: Mijotez le bœuf 50 min dans l’eau avec le cube, jusqu’à ce qu’il reste un fond de bouillon.
+  - fr: Laissez mijoter le bœuf 50 min dans l’eau avec le cube, jusqu’à ce qu’il reste un fond de bouillon.
     en: Simmer the beef in the water with the stock cube for 50 min, until only a little broth is left.
   - fr: Pendant ce temps, cuisez le riz 16 min à l’eau bouillante et gardez-le au chaud ; pilez l’oignon et le piment.
     en: Meanwhile, boil the rice for 16 min and keep it warm; pound the onion and scotch bonnet.
   - fr: Ajoutez ce mélange à la viande avec la corète et le poisson fumé et cuisez 12 min, marmite ouverte.
     en: Add that mixture to the meat with the jute leaves and smoked fish and cook in the open pot for 12 min.
-  - fr: Remuez-y l’huile de palme, retirez du feu et laissez glisser sur le riz.
-    en: Stir in the palm oil, take off the heat and let it slide onto the rice.
+  - fr: Incorporez l’huile de palme, retirez du feu et servez sur le riz.
+    en: Stir in the palm oil, take off the heat and serve on the rice.

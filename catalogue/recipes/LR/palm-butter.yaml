@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Mettez à froid dans une marmite la pulpe de noix de palme, l’eau, le poulet, l’oignon, les piments et du sel. Faites bouillir 45 min sans couvrir.
     en: Put the palm nut pulp, water, chicken, onion, scotch bonnets and salt in a cold pot. Boil uncovered for 45 min.
-  - fr: Ajoutez les crabes et le basilic africain et réduisez encore 20 min, en remuant, jusqu’à ce que la sauce tienne à la cuillère.
+  - fr: Ajoutez les crabes et le basilic africain et laissez réduire encore 20 min, en remuant, jusqu’à ce que la sauce tienne à la cuillère.
     en: Add the crabs and scent leaf and reduce for another 20 min, stirring, until the sauce clings to the spoon.
   - fr: Pendant ce temps, faites cuire le riz 16 min dans beaucoup d’eau et laissez-le sécher dans sa passoire.
     en: Meanwhile, cook the rice in lots of water for 16 min and let it dry in its colander.
-  - fr: Donnez 5 min aux crevettes dans la sauce, puis versez le tout sur le riz.
-    en: Give the prawns 5 min in the sauce, then pour it all over the rice.
+  - fr: Pochez les crevettes 5 min dans la sauce, puis versez le tout sur le riz.
+    en: Poach the prawns in the sauce for 5 min, then pour it all over the rice.

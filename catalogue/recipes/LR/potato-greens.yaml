@@ -1,6 +1,6 @@
 title: {fr: Potato greens frits, en: Fried potato greens}
 summary:
-  fr: Feuilles de patate coupées en cheveux et frites avec du poulet, le déjeuner le plus courant des cook shops.
+  fr: Feuilles de patate ciselées très fin et frites avec du poulet, le déjeuner le plus courant des cook shops.
   en: Sweet potato leaves cut hair-fine and fried with chicken, the commonest cook shop lunch.
 type: main
 meals: [lunch, dinner]
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Roulez les feuilles de patate en bottes serrées et tranchez-les le plus fin possible.
     en: Roll the sweet potato leaves into tight bundles and slice as finely as you can.
-  - fr: Faites frire les ailes de poulet salées 12 min dans l’huile, puis ajoutez l’oignon, les feuilles et le bicarbonate pour 6 min.
+  - fr: Faites frire les ailes de poulet salées 12 min dans l’huile, puis encore 6 min avec l’oignon, les feuilles et le bicarbonate.
     en: Fry the salted chicken wings in the oil for 12 min, then add the onion, leaves and bicarbonate for 6 min.
   - fr: Ajoutez l’eau, les crevettes séchées et le piment. Cuisez 20 min, jusqu’à ce que le poulet soit cuit à l’os et que la poêle grésille de nouveau.
     en: Add the water, dried shrimp and scotch bonnet. Cook for 20 min, until the chicken is done at the bone and the pan sizzles again.

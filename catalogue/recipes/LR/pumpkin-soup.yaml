@@ -1,11 +1,12 @@
 title: {fr: Courge frite et riz, en: Liberian fried pumpkin}
+aliases: [pumpkin soup]
 summary:
-  fr: Dés de courge revenus au piment jusqu’à former leur propre sauce, un dîner de fin de récolte.
-  en: Diced pumpkin fried with hot pepper until it makes its own sauce, an end-of-harvest dinner.
+  fr: Dés de courge revenus au piment jusqu’à former une sauce, la « pumpkin soup » dans sa version sans viande.
+  en: Diced pumpkin fried with hot pepper until it makes its own sauce, “pumpkin soup” in its meatless version.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky orange, toppings: [pumpkin, chilli]}
 ingredients:
   - 900 g pumpkin | pelée, en petits dés | peeled and finely diced
@@ -13,14 +14,15 @@ ingredients:
   - 1 scotch_bonnet | haché | chopped
   - 0.5 tsp black_pepper
   - 4 tbsp vegetable_oil
-  - 120 ml water
+  - 2 tbsp tomato_paste
+  - 250 ml water
   - 320 g rice
   - salt
 steps:
   - fr: Faites sauter la courge et les oignons 7 min dans l’huile, jusqu’à ce que les angles brunissent.
     en: Fry the pumpkin and onions in the oil for 7 min, until the corners brown.
-  - fr: Ajoutez le piment, le poivre, l’eau et du sel et couvrez 15 min à feu moyen.
-    en: Add the scotch bonnet, black pepper, water and salt and cover for 15 min over medium heat.
+  - fr: Ajoutez le concentré de tomate, le piment, le poivre, l’eau et du sel et cuisez à couvert 15 min à feu moyen.
+    en: Add the tomato purée, scotch bonnet, black pepper, water and salt and cover for 15 min over medium heat.
   - fr: Pendant ce temps, préparez le riz, bouilli 15 min puis égoutté.
     en: Meanwhile, get the rice ready, boiled for 15 min and drained.
   - fr: Remuez la courge pour qu’elle se défasse à moitié et servez-la sur le riz.

@@ -1,7 +1,7 @@
 title: {fr: Pois cassés et riz, en: Liberian split peas and rice}
 summary:
-  fr: Pois jaunes frits à l’oignon et au piment, la « soupe » économique des cantines.
-  en: Yellow peas fried with onion and hot pepper, the thrifty “soup” of school kitchens.
+  fr: Pois jaunes à l’oignon et au piment, une « soupe » économique pour le riz, ici sans viande ni poisson.
+  en: Yellow peas with onion and hot pepper, a thrifty “soup” for rice, here without meat or fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -22,7 +22,7 @@ steps:
     en: Boil the split peas briskly in the water for 10 min, then for 35 min on low.
   - fr: Pendant ce temps, cuisez le riz 20 min dans une autre casserole d’eau et égouttez-le.
     en: Meanwhile, cook the rice in another pan of water for 20 min and drain.
-  - fr: Roussissez les oignons, l’ail et le piment 7 min dans l’huile, avec le concentré de tomate.
+  - fr: Faites roussir les oignons, l’ail et le piment 7 min dans l’huile, avec le concentré de tomate.
     en: Brown the onions, garlic and scotch bonnet in the oil for 7 min, with the tomato purée.
   - fr: Ajoutez les pois, salez et laissez-les se défaire 10 min avant d’en napper le riz.
     en: Add the peas, season and let them break down for 10 min before spooning over the rice.

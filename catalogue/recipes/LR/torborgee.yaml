@@ -1,8 +1,8 @@
 title: {fr: Torborgee, en: Torborgee}
 aliases: [torbogee]
 summary:
-  fr: Ragoût amer et très pimenté des Loma du Lofa, où la soude fait mousser aubergines et huile rouge.
-  en: The bitter, very hot stew of the Lorma of Lofa, in which soda makes bitterballs and red oil foam.
+  fr: Ragoût amer et très pimenté des Loma du Lofa, où le bicarbonate fait mousser aubergines et huile rouge.
+  en: The bitter, very hot stew of the Lorma of Lofa, in which bicarbonate makes bitterballs and red oil foam.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,7 +23,7 @@ steps:
     en: Cook the smoked beef, dried fish, onion, scotch bonnets and stalked garden eggs together in the water for 40 min.
   - fr: Écrasez les légumes dans la marmite, puis ajoutez le bicarbonate et laissez la mousse retomber.
     en: Mash the vegetables in the pot, then add the bicarbonate and let the foam die down.
-  - fr: Versez l’huile de palme et mijotez 20 min, jusqu’à ce qu’elle se fonde en une sauce jaune-vert.
+  - fr: Versez l’huile de palme et laissez mijoter 20 min, jusqu’à ce qu’elle se fonde en une sauce jaune-vert.
     en: Pour in the palm oil and simmer for 20 min, until it merges into a yellow-green sauce.
   - fr: Pendant ce temps, cuisez le riz 16 min à l’eau. Servez-en beaucoup pour peu de sauce.
     en: Meanwhile, boil the rice for 16 min. Serve a lot of it to a little stew.
