@@ -1,8 +1,8 @@
 title: {fr: Binch et patates douces, en: Binch with sweet potato}
 aliases: [binch, black-eyed bean stew]
 summary:
-  fr: Niébé mijoté dans beaucoup d’oignon et d’huile rouge, un plat du samedi et des repas du souvenir.
-  en: Beans stewed in plenty of onion and red oil, a dish for Saturdays and remembrance meals.
+  fr: Niébé mijoté avec beaucoup d’oignon et d’huile rouge, un plat de cérémonie, ici sans poisson.
+  en: Beans stewed with plenty of onion and red oil, a dish for ceremonies, here without fish.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -18,9 +18,9 @@ ingredients:
 steps:
   - fr: Dans une grande casserole d’eau, cuisez le niébé 50 min, en commençant par 10 min d’ébullition franche.
     en: In a large pan of water, cook the beans for 50 min, starting with 10 min at a full boil.
-  - fr: Pendant ce temps, laissez les oignons et le piment s’affaisser 20 min dans l’huile de palme.
-    en: Meanwhile, let the onions and scotch bonnet slump in the palm oil for 20 min.
-  - fr: Ajoutez les haricots à l’écumoire, un peu de leur jus et du sel, et mijotez 20 min.
+  - fr: Pendant ce temps, laissez les oignons et le piment fondre 20 min dans l’huile de palme.
+    en: Meanwhile, let the onions and scotch bonnet soften in the palm oil for 20 min.
+  - fr: Ajoutez les haricots à l’écumoire, un peu de leur jus et du sel, et laissez mijoter 20 min.
     en: Add the beans with a slotted spoon, a little of their liquid and salt, and simmer for 20 min.
-  - fr: Pendant ce temps, faites bouillir les patates douces pelées, en gros tronçons, pour les servir sous les haricots.
-    en: Meanwhile, boil the peeled sweet potatoes in big chunks, to serve under the beans.
+  - fr: Pendant ce temps, faites bouillir 20 min les patates douces pelées, en gros tronçons, pour les servir sous les haricots.
+    en: Meanwhile, boil the peeled sweet potatoes in big chunks for 20 min, to serve under the beans.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 75
 art: {vessel: enamel, plating: beside, base: chapati white, sauce: onion rust, toppings: [fish caramel]}
 ingredients:
   - 700 g cassava_dough | essorée | wrung dry

@@ -5,14 +5,14 @@ summary:
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [fish_steak, potato, lime, chilli], finish: herbs}
 ingredients:
   - 900 g red_snapper | en tronçons | cut into pieces
   - 400 g potato | pelées, en dés | peeled and diced
   - 2 onion
   - 2 scotch_bonnet
-  - 5 sprig basil
+  - 5 sprig basil | patmenji si possible | patmenji if possible
   - 2 lime
   - 1.1 l water
   - 4 bread_roll
@@ -22,7 +22,7 @@ steps:
     en: Pound the onions and scotch bonnets and boil in the salted water with the potatoes for 12 min.
   - fr: Pendant ce temps, frottez le vivaneau avec la moitié des citrons verts.
     en: Meanwhile, rub the snapper with half the limes.
-  - fr: Ajoutez-le au bouillon avec le basilic et pochez 10 min, jusqu’à ce que la chair s’écarte.
-    en: Add it to the broth with the basil and poach for 10 min, until the flesh parts.
+  - fr: Ajoutez-le au bouillon avec le basilic et pochez 10 min, jusqu’à ce que la chair se détache de l’arête.
+    en: Add it to the broth with the basil and poach for 10 min, until the flesh lifts from the bone.
   - fr: Pressez les citrons restants dans la marmite et servez avec les petits pains.
     en: Squeeze the remaining lime into the pot and serve with the bread rolls.

@@ -11,7 +11,7 @@ art: {vessel: calabash, plating: beside, base: rice, sauce: leafy green red, top
 ingredients:
   - 350 g jute_leaves | ciselées | shredded
   - 200 g smoked_fish | bonga, sans arêtes | bonga, boned
-  - 0.5 tin tinned_white_beans
+  - 0.5 tin tinned_white_beans | gros, égouttés | large, drained
   - 1.5 tsp ogiri
   - 1 onion | pilé | pounded
   - 1 scotch_bonnet | pilé | pounded
@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, cook the rice in salted water for 16 min and let it wait, drained and covered.
   - fr: Ajoutez à la sauce le poisson fumé et les haricots blancs, puis la corète, qui cuit 5 min à la surface sans être remuée.
     en: Add the smoked fish and white beans to the sauce, then the jute leaves, which steam on top for 5 min unstirred.
-  - fr: Mélangez, salez, mijotez 6 min et servez avec le riz.
+  - fr: Mélangez, salez, laissez mijoter 6 min et servez avec le riz.
     en: Stir, season, simmer for 6 min and serve with the rice.

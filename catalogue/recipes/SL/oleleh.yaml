@@ -22,11 +22,11 @@ ingredients:
   - 3 banana_leaf
   - salt
 steps:
-  - fr: Dépouillez le niébé en le frottant, puis mixez-le avec l’oignon, le piment et l’eau jusqu’à ne plus sentir de grain.
+  - fr: Frottez le niébé pour en ôter la peau, puis mixez-le avec l’oignon, le piment et l’eau jusqu’à ne plus sentir de grain.
     en: Rub the beans free of their skins, then blend with the onion, scotch bonnet and water until no grit remains.
   - fr: Ajoutez l’huile de palme fondue, le poisson fumé et du sel.
     en: Add the melted palm oil, smoked fish and salt.
-  - fr: Flambez les feuilles de bananier, formez des poches, remplissez-les et repliez-les.
+  - fr: Assouplissez les feuilles de bananier sur une flamme, formez des poches, remplissez-les et repliez-les.
     en: Wilt the banana leaves over a flame, form pouches, fill and fold them over.
   - fr: Laissez-les 50 min à la vapeur, jusqu’à ce que le flan soit pris au centre.
     en: Steam for 50 min, until the pudding is set in the middle.

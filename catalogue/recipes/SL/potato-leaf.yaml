@@ -2,7 +2,7 @@ title: {fr: Petete lif, en: Potato leaf plasas}
 aliases: [petehteh leaf]
 summary:
   fr: Feuilles de patate en version « blanche », à l’huile de coco, avec poisson frais et aubergines.
-  en: Potato leaves cooked the “white” way, in coconut oil, with fresh fish and garden eggs.
+  en: Sweet potato leaves cooked the “white” way, in coconut oil, with fresh fish and garden eggs.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -1,8 +1,8 @@
 title: {fr: Akara de riz et banane, en: Rice and banana akara}
 aliases: [Salone akara]
 summary:
-  fr: Beignets moelleux de banane et de farine de riz, achetés à Waterloo par tous ceux qui quittent Freetown.
-  en: Soft fritters of banana and rice flour, bought at Waterloo by everyone leaving Freetown.
+  fr: Beignets moelleux de banane et de farine de riz, vendus au bord des routes.
+  en: Soft fritters of banana and rice flour, sold at the roadside.
 type: snack
 meals: [breakfast]
 servings: 6
@@ -20,5 +20,5 @@ steps:
     en: Whisk the bananas with the sugar until liquid, then add the rice flour and nutmeg.
   - fr: Laissez le riz s’attendrir 30 min et ajoutez le bicarbonate au dernier moment.
     en: Let the rice soften for 30 min and add the bicarbonate at the last moment.
-  - fr: Faites frire à la cuillère, 5 min dans l’huile à 165 °C, jusqu’à un brun profond.
+  - fr: Faites frire à la cuillère, 5 min dans l’huile à 165 °C, jusqu’à obtenir un brun profond.
     en: Fry by the spoonful in the oil at 165 °C for 5 min, to a deep brown.

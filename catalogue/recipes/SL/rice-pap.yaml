@@ -5,7 +5,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [lime]}
 ingredients:
   - 220 g rice_flour

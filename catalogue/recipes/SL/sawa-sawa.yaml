@@ -24,7 +24,7 @@ steps:
     en: Combine the water, palm oil, smoked catfish, onion, scotch bonnet and ogiri and boil for 15 min.
   - fr: Pendant ce temps, hachez l’oseille, arrosez-la d’eau bouillante dans une passoire et pressez-la.
     en: Meanwhile, chop the sorrel, pour boiling water over it in a colander and press it.
-  - fr: Ajoutez l’égousi, puis les feuilles, salez et mijotez 18 min, jusqu’à ce qu’elles soient fondues.
-    en: Add the egusi, then the leaves, season and simmer for 18 min, until they have melted.
+  - fr: Ajoutez l’égousi, puis les feuilles, salez et laissez mijoter 18 min, jusqu’à ce qu’elles soient fondues.
+    en: Add the egusi, then the leaves, season and simmer for 18 min, until they are very soft.
   - fr: Pendant ce temps, cuisez le riz 16 min à l’eau, sans sel, pour équilibrer cette sauce vive.
     en: Meanwhile, boil the rice for 16 min, unsalted, to balance this sharp sauce.
