@@ -1,4 +1,5 @@
 title: {fr: Ablo de riz et poisson frit, en: Rice ablo with fried fish}
+aliases: [ablo, abolo]
 summary:
   fr: Petits pains de riz à la vapeur, à peine sucrés, vendus le soir à Comè avec du poisson et un jus pimenté.
   en: Faintly sweet steamed rice cakes, sold in the evening in Comè with fish and a chilli relish.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 70
+minutes: 75
 art: {vessel: enamel, plating: beside, base: couscous cream, sauce: beans beige orange, toppings: [onion]}
 ingredients:
   - 340 g black_eyed_peas
@@ -22,7 +22,7 @@ steps:
     en: Put the black-eyed beans in four times their volume of water and boil at full heat for 10 min.
   - fr: Ajoutez l’ail et le laurier et laissez mijoter 50 min, jusqu’à ce que les grains baignent dans un jus court. Salez à la fin.
     en: Add the garlic and bay leaf and simmer for 50 min, until the beans sit in a little thick liquor. Season at the end.
-  - fr: Faites chanter l’oignon haché 5 min dans l’huile de palme et jetez-y le piment hors du feu.
+  - fr: Faites revenir l’oignon haché 5 min dans l’huile de palme et jetez-y le piment hors du feu.
     en: Let the chopped onion sizzle in the palm oil for 5 min and throw in the chilli powder off the heat.
   - fr: Couvrez chaque assiette de gari, versez l’huile dessus et mélangez en mangeant.
     en: Cover each plateful with gari, pour the oil on top and mix as you eat.

@@ -1,8 +1,8 @@
 title: {fr: Aklui, en: Aklui}
-aliases: [aklui koko, akloui]
+aliases: [aklui koko, akloui, aklui zogbon]
 summary:
-  fr: Bouillie acidulée à petits grains de maïs fermenté, que les vendeuses crient dans les rues à l’aube.
-  en: A tangy porridge with little pearls of fermented maize, cried through the streets at dawn.
+  fr: Bouillie acidulée à petits grains de maïs fermenté, vendue dans les rues dès l’aube.
+  en: A tangy porridge with little pearls of fermented maize, sold in the streets from dawn.
 type: breakfast
 meals: [breakfast]
 servings: 4
@@ -20,5 +20,5 @@ steps:
     en: Boil the water with the lemongrass for 5 min, then remove the stalks.
   - fr: Semez-y les billes et attendez 2 min avant de remuer. Laissez-les cuire 10 min.
     en: Scatter in the beads and wait 2 min before stirring. Let them cook for 10 min.
-  - fr: Liez avec le reste de pâte délayé, donnez 5 min d’ébullition douce et ajoutez le sucre.
+  - fr: Liez avec le reste de pâte délayé, laissez frémir 5 min et ajoutez le sucre.
     en: Thicken with the rest of the dough, thinned with water, boil gently for 5 min and add the sugar.

@@ -27,8 +27,8 @@ steps:
     en: Cook the chicken in the salted water for 30 min with the crushed garlic and ginger. Lift it out and save the broth.
   - fr: Écrasez la moitié des tomates et des oignons. Faites-les frire 8 min dans l’huile de palme avec le concentré de tomate et la poudre de crevettes, puis mouillez du bouillon.
     en: Crush half the tomatoes and onions. Fry them in the palm oil for 8 min with the tomato paste and ground crayfish, then add the broth.
-  - fr: À l’ébullition, versez la farine de maïs en pluie et tournez avec force 20 min à feu doux, jusqu’à une pâte rouge, luisante et ferme.
-    en: At the boil, rain in the maize flour and stir hard over low heat for 20 min, to a firm, glossy red dough.
+  - fr: À l’ébullition, versez la farine de maïs en pluie et tournez avec force 20 min à feu doux, jusqu’à obtenir une pâte rouge, luisante et ferme.
+    en: At the boil, sprinkle in the maize flour and stir hard over low heat for 20 min, to a firm, glossy red dough.
   - fr: Pendant ce temps, passez le poulet 15 min sous le gril, jusqu’à ce que la peau croustille et que le jus soit clair.
     en: Meanwhile, put the chicken under the grill for 15 min, until the skin is crisp and the juices run clear.
   - fr: Hachez le reste des tomates et des oignons avec le piment vert et salez. Démoulez l’amiwo d’un bol mouillé et entourez-le de poulet et de ce condiment.

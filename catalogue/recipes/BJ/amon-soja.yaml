@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Pochez le tofu 8 min dans un peu d’eau bien salée avec l’ail et le gingembre pilés. Égouttez-le en gardant ce jus.
     en: Poach the tofu for 8 min in a little well-salted water with the pounded garlic and ginger. Drain it, keeping the liquid.
-  - fr: Séchez les cubes, faites-les croûter 7 min dans l’huile et sortez-les.
-    en: Dry the cubes, let them crust in the oil for 7 min and take them out.
+  - fr: Séchez les cubes, faites-les dorer 7 min dans l’huile et sortez-les.
+    en: Dry the cubes, brown them in the oil for 7 min and take them out.
   - fr: Faites fondre les oignons, les tomates et le piment 15 min dans la même poêle, avec un peu du jus, en remettant le tofu à mi-cuisson.
     en: Cook down the onions, tomatoes and chilli powder in the same pan for 15 min with a little of the liquid, returning the tofu halfway.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau frémissante et servez-le égoutté sous la friture.

@@ -21,5 +21,5 @@ steps:
     en: Meanwhile, infuse the lemongrass in the rest of the water at a simmer for 10 min and take it out.
   - fr: Versez-y le tapioca et remuez 12 min à feu doux, jusqu’à ce que les grains soient transparents.
     en: Tip in the tapioca and stir over low heat for 12 min, until the grains are clear.
-  - fr: Ajoutez le sucre et le lait concentré et parsemez d’arachides grillées.
+  - fr: Ajoutez le sucre et le lait concentré non sucré et parsemez d’arachides grillées.
     en: Add the sugar and evaporated milk and scatter with the roasted peanuts.

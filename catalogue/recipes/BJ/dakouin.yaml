@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: crown, base: mash orange, toppings: [fish, tomato, onion, chilli green]}
 ingredients:
   - 900 g tilapia | nettoyés, coupés en deux | cleaned and halved
@@ -22,7 +22,7 @@ steps:
     en: Crush the tomatoes, garlic and half the onions. Boil them in the water for 6 min with the palm oil and salt.
   - fr: Ajoutez le tilapia, les piments et le reste des oignons en rondelles et pochez 12 min.
     en: Add the tilapia, chillies and remaining onions in rings and poach for 12 min.
-  - fr: Retirez le poisson avec un quart du bouillon. Versez le gari dans ce qui reste et tournez 4 min à feu doux, jusqu’à une pâte moelleuse.
+  - fr: Retirez le poisson avec un quart du bouillon. Versez le gari dans ce qui reste et tournez 4 min à feu doux, jusqu’à obtenir une pâte moelleuse.
     en: Take out the fish with a quarter of the broth. Pour the gari into what remains and stir over low heat for 4 min, to a soft dough.
   - fr: Couchez le poisson sur la pâte et arrosez du bouillon réservé.
     en: Lay the fish on the dough and moisten with the reserved broth.

@@ -1,8 +1,8 @@
 title: {fr: Djongoli, en: Djongoli}
 aliases: [zankpiti]
 summary:
-  fr: Pâte de maïs et de haricots à l’huile rouge, un plat unique qui tient au corps jusqu’au soir.
-  en: Maize and beans stirred into one dough with palm oil, a single dish that lasts you until evening.
+  fr: Haricots et farine de maïs tournés ensemble à l’huile rouge, le plat que Porto-Novo appelle zankpiti.
+  en: Beans and maize flour stirred together with palm oil, the dish that Porto-Novo calls zankpiti.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,5 +23,5 @@ steps:
     en: Meanwhile, lightly toast the maize flour in a frying pan for 6 min.
   - fr: Ajoutez au niébé l’oignon, le piment, l’huile de palme et du sel et laissez bouillir 5 min.
     en: Add the onion, chilli powder, palm oil and salt to the beans and let them boil for 5 min.
-  - fr: Incorporez la farine par poignées et tournez 15 min à feu doux, jusqu’à une pâte épaisse piquée de grains. Servez-la tassée au bol.
+  - fr: Incorporez la farine par poignées et tournez 15 min à feu doux, jusqu’à obtenir une pâte épaisse piquée de grains. Servez-la tassée au bol.
     en: Work in the flour by handfuls and stir over low heat for 15 min, to a thick dough studded with beans. Serve it shaped in a bowl.

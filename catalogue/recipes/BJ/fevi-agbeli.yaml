@@ -24,7 +24,7 @@ steps:
     en: Boil the crab in the salted water for 15 min with the crushed onion and ginger.
   - fr: Pendant ce temps, délayez la pâte de manioc dans son volume d’eau, tamisez les fibres et tournez-la 20 min à feu moyen, jusqu’à ce qu’elle soit translucide.
     en: Meanwhile, thin the cassava dough with its own volume of water, sieve out the fibres and stir over medium heat for 20 min, until translucent.
-  - fr: Ajoutez aux crabes les gombos et les piments pour 6 min, puis les crevettes pour 4 min.
+  - fr: Ajoutez aux crabes les gombos et les piments et cuisez 6 min, puis encore 4 min avec les crevettes.
     en: Add the okra and chillies to the crab for 6 min, then the prawns for 4 min.
   - fr: Versez l’huile de palme crue en surface et servez avec l’agbéli.
     en: Pour the palm oil, uncooked, over the surface and serve with the agbeli.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 65
 art: {vessel: clay, plating: beside, base: ball white, sauce: chunky red, toppings: [fish, onion, chilli green]}
 ingredients:
   - 450 g fermented_maize_starch

@@ -1,12 +1,12 @@
 title: {fr: Sauce assrokouin, en: Assrokouin sauce}
 aliases: [asslôkouin, sauce pomme sauvage]
 summary:
-  fr: Sauce filante d’amandes de pomme sauvage, cuite sans friture, pour un dîner rapide avec le lafou.
-  en: A stretchy sauce of wild mango kernels, cooked without frying, for a quick supper with lafou.
+  fr: Sauce filante d’amandes de pomme sauvage au poisson fumé, servie dans le Sud avec le lafou, une pâte de manioc.
+  en: A stretchy sauce of wild mango kernels and smoked fish, served in the south with lafou, a cassava dough.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: ball white, sauce: smooth khaki, toppings: [smoked_fish, chilli green]}
 ingredients:
   - 50 g ogbono | en poudre | powdered
@@ -15,14 +15,15 @@ ingredients:
   - 1 onion
   - 2 green_chilli
   - 1 tbsp soumbala
+  - 2 tbsp palm_oil
   - 700 ml water | pour la sauce | for the sauce
   - 300 g cassava_flour | fermentée (lafou) | fermented (lafou)
   - salt
 steps:
   - fr: Mettez dans l’eau la tomate et l’oignon écrasés, le soumbala, les piments et le poisson fumé. Salez et faites bouillir 8 min.
     en: Put the crushed tomato and onion, locust beans, chillies and smoked fish in the water. Season and boil for 8 min.
-  - fr: Lissez l’ogbono dans un bol avec un peu de ce bouillon, reversez-le et laissez mousser 12 min à découvert.
-    en: Smooth the ogbono in a bowl with a little of this broth, pour it back and let it foam, uncovered, for 12 min.
+  - fr: Lissez l’ogbono dans un bol avec l’huile de palme, fouettez-le dans le bouillon et laissez mousser 12 min à découvert.
+    en: Smooth the ogbono in a bowl with the palm oil, whisk it into the broth and let it foam, uncovered, for 12 min.
   - fr: Pendant ce temps, battez la farine de manioc dans deux fois son volume d’eau bouillante et cuisez-la 10 min, jusqu’à ce qu’elle soit lisse et brillante.
     en: Meanwhile, beat the cassava flour into twice its volume of boiling water and cook for 10 min, until smooth and shiny.
   - fr: Servez chaud, quand la sauce fait de longs fils.

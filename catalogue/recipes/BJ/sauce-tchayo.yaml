@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: calabash, plating: beside, base: ball white, sauce: leafy dark_green orange, toppings: [smoked_fish]}
 ingredients:
   - 300 g scent_leaf

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: ball dark_brown, sauce: leafy green, toppings: [smoked_fish, chilli green]}
 ingredients:
   - 320 g yam_flour | de cossettes | from dried chips

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: plate, plating: beside, base: rice, sauce: smooth red, toppings: [cheese gold, onion]}
 ingredients:
   - 400 g wagashi
@@ -23,7 +23,7 @@ steps:
     en: Boil the wagashi for 4 min to take off the excess red dye, dry it and cut into cubes. Brown them in the oil for 5 min and remove.
   - fr: Versez dans la poêle les tomates, l’oignon, l’ail et le gingembre mixés et faites réduire 10 min à feu vif.
     en: Pour the blended tomatoes, onion, garlic and ginger into the pan and reduce over high heat for 10 min.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min, égouttez-le et tenez-le couvert.
-    en: Meanwhile, boil the rice for 12 min, drain it and keep it covered.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et tenez-le couvert.
+    en: Meanwhile, boil the rice for 15 min, drain it and keep it covered.
   - fr: Salez la sauce, ajoutez le wagashi et le piment entier et laissez-les 5 min s’en imbiber avant de verser sur le riz.
     en: Season the sauce, add the wagashi and whole chilli and let them steep in it for 5 min before spooning over the rice.

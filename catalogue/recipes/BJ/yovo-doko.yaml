@@ -9,8 +9,8 @@ servings: 6
 minutes: 30
 advance:
   hours: 8
-  fr: La veille, battez la farine, la levure, l’eau, le sel et les trois quarts du sucre en pâte molle. Couvrez et laissez lever au frais.
-  en: The night before, beat the flour, yeast, water, salt and three-quarters of the sugar to a slack batter. Cover and let it rise somewhere cool.
+  fr: La veille, battez la farine, la levure, l’eau, le sel et les trois quarts du sucre en pâte molle. Couvrez et laissez lever au réfrigérateur.
+  en: The night before, beat the flour, yeast, water, salt and three-quarters of the sugar to a slack batter. Cover and let it rise in the fridge.
 art: {vessel: calabash, plating: pile, toppings: [fritter caramel], finish: sugar}
 ingredients:
   - 380 g wheat_flour
@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Claquez la pâte contre la bassine 2 min pour la dégonfler et la rendre filante.
     en: Slap the batter against the basin for 2 min to deflate it and make it stringy.
-  - fr: Cueillez-en des boules du bout de vos doigts mouillés et posez-les dans l’huile à 175 °C.
+  - fr: Prélevez-en des boules du bout de vos doigts mouillés et posez-les dans l’huile à 175 °C.
     en: Pluck off balls with wet fingertips and ease them into the oil at 175 °C.
   - fr: Arrosez-les à l’écumoire 6 min, jusqu’à ce qu’elles soient bien rousses, puis saupoudrez-les du reste de sucre.
     en: Baste them with a skimmer for 6 min, until deep russet, then sprinkle with the remaining sugar.
