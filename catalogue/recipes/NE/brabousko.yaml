@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-art: {vessel: clay, plating: beside, base: couscous khaki, sauce: leafy khaki orange, toppings: [meat]}
+art: {vessel: clay, plating: beside, base: couscous beige, sauce: leafy khaki orange, toppings: [meat]}
 ingredients:
   - 340 g millet_grits
   - 400 g beef | en morceaux | in pieces
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Dorez le bœuf et l’oignon émincé 8 min dans les deux tiers de l’huile. Ajoutez les tomates concassées, le soumbala, du sel et de l’eau pour bien couvrir, et cuisez 50 min.
     en: Brown the beef and sliced onion in two-thirds of the oil for 8 min. Add the chopped tomatoes, locust beans, salt and water to cover well, and cook for 50 min.
-  - fr: Pendant ce temps, versez les brisures de mil rincées dans une fois et demie leur volume d’eau bouillante avec le reste d’huile. Couvrez 30 min à feu minimal, puis égrenez.
+  - fr: Pendant ce temps, versez les brisures de mil rincées dans une fois et demie leur volume d’eau bouillante avec le reste d’huile. Couvrez et laissez cuire 30 min à feu minimal, puis égrenez.
     en: Meanwhile, pour the rinsed millet grits into one and a half times their volume of boiling water with the remaining oil. Cover for 30 min on the lowest heat, then fluff.
   - fr: Blanchissez l’oseille 3 min et jetez l’eau, trop acide.
     en: Blanch the sorrel leaves for 3 min and discard the water, which is too sour.

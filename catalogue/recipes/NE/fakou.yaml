@@ -26,7 +26,7 @@ steps:
     en: Fry the lamb, onion and black pepper in half the ghee for 10 min. Add the tomatoes and locust beans and let them melt for 8 min.
   - fr: Émiettez et tamisez la corète séchée, puis frottez-la avec le reste du ghee, ce qui l’empêche de filer.
     en: Crumble and sift the dried jute leaves, then rub them with the remaining ghee, which stops them turning slimy.
-  - fr: Versez l’eau sur la viande, ajoutez la corète et le poisson fumé, salez et laissez mijoter 1 h 15, jusqu’à une sauce presque noire.
+  - fr: Versez l’eau sur la viande, ajoutez la corète et le poisson fumé, salez et laissez mijoter 1 h 15, jusqu’à obtenir une sauce presque noire.
     en: Pour the water over the meat, add the leaves and smoked fish, season and simmer for 1 h 15, until nearly black.
   - fr: Pendant ce temps, cuisez le riz 20 min à l’étouffée dans deux fois son volume d’eau, pour le servir sous la sauce.
     en: Meanwhile, cook the rice tightly covered in twice its volume of water for 20 min, to serve under the sauce.

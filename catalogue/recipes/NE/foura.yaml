@@ -19,7 +19,7 @@ steps:
     en: Wash the millet, let it dry off for 10 min and pound or blend it with the Selim pepper. Sift.
   - fr: Mouillez à peine cette mouture, tassez-la en grosses boules et faites-les bouillir 30 min.
     en: Barely wet the meal, pack it into big balls and boil them for 30 min.
-  - fr: Remettez-les au mortier avec un peu d’eau de cuisson et pilez jusqu’à une pâte liante.
+  - fr: Remettez-les au mortier avec un peu d’eau de cuisson et pilez jusqu’à obtenir une pâte liante.
     en: Return them to the mortar with a little cooking water and pound to a cohesive dough.
   - fr: Défaites-la à la main dans le lait caillé, puis allongez avec l’eau fraîche et le sucre, jusqu’à pouvoir la boire.
     en: Work it into the soured milk by hand, then thin with the cool water and sugar until drinkable.

@@ -1,13 +1,13 @@
 title: {fr: Kourba-kourba sauce gombo, en: Kourba-kourba with okra}
 aliases: [kurbakurba, touwo, pâte de mil]
 summary:
-  fr: Pâte de mil et sauce maigre de gombo au soumbala, le repas du soir dans la plupart des villages.
-  en: Stiff millet porridge with a lean okra and locust bean sauce, the evening meal in most villages.
+  fr: Pâte de mil et sauce de gombo au soumbala, sans viande, le repas du soir dans la plupart des villages.
+  en: Stiff millet porridge with a meatless okra and locust bean sauce, the evening meal in most villages.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra green, toppings: [okra]}
+minutes: 35
+art: {vessel: calabash, plating: beside, base: ball grey, sauce: okra green, toppings: [okra]}
 ingredients:
   - 360 g millet_flour
   - 350 g okra

@@ -1,5 +1,5 @@
 title: {fr: Jus de citron au gingembre, en: Lime and ginger juice}
-aliases: [lemou hari]
+aliases: [lemou hari, lemouhari]
 summary:
   fr: Citronnade piquante de l’ouest du Niger, préparée à la maison pour les cérémonies.
   en: A fiery limeade from western Niger, made at home for ceremonies.

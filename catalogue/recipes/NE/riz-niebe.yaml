@@ -1,5 +1,5 @@
 title: {fr: Riz au niébé et à l’oignon frit, en: Rice and beans with fried onion}
-aliases: [riz haricot, doungouri]
+aliases: [riz haricot]
 summary:
   fr: Le déjeuner de rue le plus simple de Niamey, parfumé par une profusion d’oignons violets de Galmi.
   en: Niamey’s simplest street lunch, flavoured by a profusion of purple Galmi onions.
@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Démarrez le niébé à grande eau avec la potasse, 10 min sur feu vif, et continuez 30 min sur feu moyen.
     en: Start the black-eyed beans in ample water with the potash, 10 min over high heat, and continue for 30 min over medium.
-  - fr: Salez, ajoutez le riz et juste assez d’eau pour le noyer, puis laissez sécher 22 min à couvert.
-    en: Season, add the rice and just enough water to submerge it, then let it cook dry under a lid for 22 min.
+  - fr: Salez, ajoutez le riz et juste assez d’eau pour le recouvrir d’un doigt, puis cuisez 22 min à couvert et à feu doux.
+    en: Season, add the rice and just enough water to cover it by a finger’s width, then cook on low under a lid for 22 min.
   - fr: Pendant ce temps, faites confire les oignons émincés 20 min dans l’huile, jusqu’à ce qu’ils soient bruns et sucrés.
     en: Meanwhile, stew the sliced onions in the oil for 20 min, until brown and sweet.
   - fr: Répandez-les sur le plat avec leur huile et saupoudrez d’épices à suya.

@@ -1,8 +1,8 @@
 title: {fr: Touwo de sorgho sauce courge, en: Sorghum tuwo with pumpkin sauce}
 aliases: [miyar kabewa]
 summary:
-  fr: Sauce douce de potiron des jardins du fleuve, versée sur la pâte de sorgho pendant la saison froide.
-  en: A mild sauce of pumpkin from the riverside gardens, poured over sorghum tuwo in the cold season.
+  fr: Sauce douce de potiron au soumbala, versée le soir sur la pâte de sorgho, ici sans viande.
+  en: A mild pumpkin and locust bean sauce, poured over sorghum tuwo in the evening, here without meat.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -18,11 +18,11 @@ ingredients:
   - 330 g sorghum_flour
   - salt
 steps:
-  - fr: Émincez les oignons et les tomates et laissez-les s’affaisser 6 min dans l’huile.
-    en: Slice the onions and tomatoes and let them slump in the oil for 6 min.
-  - fr: Ajoutez le potiron pelé, en cubes, le soumbala, le piment entier, du sel et de l’eau à mi-hauteur. Couvrez 25 min.
+  - fr: Émincez les oignons et les tomates et laissez-les fondre 6 min dans l’huile.
+    en: Slice the onions and tomatoes and let them soften in the oil for 6 min.
+  - fr: Ajoutez le potiron pelé, en cubes, le soumbala, le piment entier, du sel et de l’eau à mi-hauteur. Couvrez et laissez cuire 25 min.
     en: Add the peeled, cubed pumpkin, locust beans, whole chilli, salt and water to come halfway. Cover for 25 min.
-  - fr: Pendant ce temps, faites épaissir la farine de sorgho dans le double de son volume d’eau, 20 min à feu doux, en la battant jusqu’à ce qu’elle soit compacte.
-    en: Meanwhile, thicken the sorghum flour in double its volume of water over low heat for 20 min, beating until compact.
+  - fr: Pendant ce temps, délayez la farine de sorgho dans le double de son volume d’eau froide et cuisez-la 20 min à feu doux, en la battant jusqu’à ce qu’elle soit compacte.
+    en: Meanwhile, mix the sorghum flour with double its volume of cold water and cook over low heat for 20 min, beating until compact.
   - fr: Ôtez le piment, écrasez le potiron à moitié et servez sur le touwo.
     en: Take out the chilli, half-mash the pumpkin and serve over the tuwo.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 100
 art: {vessel: enamel, plating: beside, base: loaf tan, sauce: chunky rust, toppings: [meat]}
 ingredients:
   - 380 g wholemeal_flour
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Saisissez la chèvre et les oignons dans la moitié du ghee. Ajoutez le concentré de tomate, le cumin, du sel et beaucoup d’eau, puis laissez cuire 1 h 10.
     en: Sear the goat and onions in half the ghee. Add the tomato paste, cumin, salt and plenty of water, then cook for 1 h 10.
-  - fr: Pendant ce temps, pétrissez 15 min la farine complète avec l’eau mesurée et du sel et aplatissez en une galette épaisse comme le pouce.
-    en: Meanwhile, knead the wholemeal flour with the measured water and salt for 15 min and flatten into a thumb-thick round.
-  - fr: Pendant ce temps, cuisez-la dans une poêle en fonte couverte, 18 min par face à feu doux, jusqu’à ce qu’elle sonne creux.
-    en: Meanwhile, bake it in a covered cast-iron pan over low heat for 18 min a side, until it sounds hollow.
+  - fr: Pendant ce temps, pétrissez 15 min la farine complète avec l’eau mesurée et du sel. Aplatissez-la sur l’épaisseur d’un pouce et cuisez-la dans une poêle en fonte couverte, 18 min par face à feu doux.
+    en: Meanwhile, knead the wholemeal flour with the measured water and salt for 15 min. Flatten it to a thumb’s thickness and cook in a covered cast-iron pan over low heat for 18 min a side.
+  - fr: Quand la galette sonne creux, grattez les parties brûlées et laissez-la tiédir sous un linge.
+    en: When the bread sounds hollow, scrape off any burnt patches and let it cool a little under a cloth.
   - fr: Brisez-la en menus morceaux dans le plat, noyez de sauce et du reste de ghee et laissez boire 5 min.
     en: Break it into small bits in the dish, drench with the sauce and remaining ghee and let it soak for 5 min.
