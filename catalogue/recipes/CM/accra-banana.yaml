@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 40
+minutes: 50
 art: {vessel: basket, plating: pile, toppings: [fritter brown, banana]}
 ingredients:
   - 700 g cassava_dough

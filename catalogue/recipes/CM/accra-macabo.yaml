@@ -5,7 +5,7 @@ summary:
   en: Spiky, crisp fritters of grated cocoyam, for drinks or an afternoon snack.
 type: snack
 servings: 4
-minutes: 45
+minutes: 65
 art: {vessel: enamel, plating: pile, toppings: [fritter tan, chilli], finish: herbs}
 ingredients:
   - 600 g cocoyam
@@ -18,9 +18,9 @@ ingredients:
 steps:
   - fr: Protégez vos mains, pelez le macabo et râpez-le sur la face fine de la râpe.
     en: Protect your hands, peel the cocoyam and grate it on the fine side of the grater.
-  - fr: Ajoutez l’oignon, l’ail, le piment et le persil hachés, salez et battez pour aérer.
-    en: Add the chopped onion, garlic, Scotch bonnet and parsley, season and beat to lighten.
-  - fr: Pochez de petites cuillerées aplaties dans l’huile à 140 °C pendant 17 min, pour les cuire à cœur sans les colorer.
+  - fr: Ajoutez l’oignon, l’ail, le piment et le persil hachés, salez et battez pour aérer. Ne goûtez pas la pâte crue, qui irrite la gorge.
+    en: Add the chopped onion, garlic, Scotch bonnet and parsley, season and beat to lighten. Do not taste the raw batter, which irritates the throat.
+  - fr: Faites frire doucement de petites cuillerées aplaties dans l’huile à 140 °C pendant 17 min, pour les cuire à cœur sans les colorer.
     en: Cook small flattened spoonfuls in the oil at 140 °C for 17 min, so they cook through without colouring.
   - fr: Sortez-les, montez à 185 °C et replongez-les 3 min pour les rendre croustillants.
     en: Lift them out, raise the heat to 185 °C and return them for 3 min to crisp.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 140
+minutes: 150
 festive: true
 art: {vessel: leaf, plating: beside, base: mash grey, sauce: smooth yellow, toppings: [meat, chilli]}
 ingredients:

@@ -1,8 +1,8 @@
 title: {fr: Beignets de maïs, en: Corn and banana fritters}
 aliases: [beignets maïs-banane, accra corn]
 summary:
-  fr: Beignets denses et granuleux de maïs et de banane, frits tôt le matin aux carrefours de Douala.
-  en: Dense, gritty maize and banana fritters, fried early in the morning at Douala’s crossroads.
+  fr: Beignets denses et granuleux de maïs et de banane, frits tôt le matin au bord des rues.
+  en: Dense, gritty maize and banana fritters, fried early in the morning at the roadside.
 type: snack
 meals: [breakfast]
 servings: 6

@@ -1,12 +1,12 @@
 title: {fr: Beignets de riz du Nord, en: Northern rice cakes}
 aliases: [wayna, massa]
 summary:
-  fr: Galettes de riz levées, moelleuses et un peu aigres, cuites à l’aube dans les rues de Garoua.
-  en: Soft, slightly sour raised rice cakes, cooked at dawn in the streets of Garoua.
+  fr: Galettes de riz levées, moelleuses et un peu aigres, vendues le matin dans les rues du Nord.
+  en: Soft, slightly sour raised rice cakes, sold in the morning in the streets of the North.
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 130
+minutes: 145
 advance:
   hours: 6
   fr: Mettez le riz à tremper dans de l’eau froide.

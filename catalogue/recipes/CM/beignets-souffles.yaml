@@ -6,7 +6,7 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 60
 art: {vessel: plate, plating: pile, toppings: [fritter yellow], finish: sugar}
 ingredients:
   - 180 g wheat_flour
@@ -18,7 +18,7 @@ ingredients:
   - 750 ml vegetable_oil for_frying
 steps:
   - fr: Portez l’eau à ébullition avec la margarine et le sucre vanillé. Jetez-y la farine d’un coup et tournez 2 min, jusqu’à former une boule.
-    en: Bring the water to the boil with the margarine and vanilla sugar. Shoot in the flour all at once and stir for 2 min, until it forms a ball.
+    en: Bring the water to the boil with the margarine and vanilla sugar. Tip in the flour all at once and stir for 2 min, until it forms a ball.
   - fr: Laissez tiédir 5 min, puis incorporez les œufs un par un.
     en: Cool for 5 min, then beat in the eggs one at a time.
   - fr: Faites tomber de petites cuillerées dans l’huile à 160 °C, bien espacées. Comptez 8 min, le temps qu’elles éclatent, triplent et dorent.

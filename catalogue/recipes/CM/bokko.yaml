@@ -26,4 +26,4 @@ steps:
   - fr: Pendant ce temps, versez la farine de sorgho par poignées dans une fois et demie son volume d’eau bouillante et remuez 15 min pour obtenir une boule ferme.
     en: Meanwhile, add the sorghum flour by handfuls to one and a half times its volume of boiling water and stir for 15 min to a firm ball.
   - fr: Saupoudrez la poudre de feuilles de baobab sur le bouillon en fouettant pour éviter les grumeaux. Cuisez 5 min, goûtez, ajustez le sel et servez autour de la boule.
-    en: Sprinkle the baobab leaf powder over the broth, whisking against lumps. Cook for 5 min, taste before adding salt and serve around the ball.
+    en: Sprinkle the baobab leaf powder over the broth, whisking against lumps. Cook for 5 min, taste, adjust the salt and serve around the ball.

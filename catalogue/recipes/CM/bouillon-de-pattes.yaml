@@ -7,7 +7,7 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 210
-art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [meat tan, roots, chilli], finish: herbs}
+art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [meat tan, cassava cream, chilli], finish: herbs}
 ingredients:
   - 1.2 kg cow_foot | nettoyé et tronçonné | cleaned and chopped
   - 800 g yam
@@ -28,5 +28,5 @@ steps:
     en: Return them to the measured water with the aidan fruit and salt. Cook covered for 2 h 30, until a fork pierces the skin.
   - fr: Écrasez ensemble le poireau, les tomates, le céleri, l’ail, l’akpi et le poivre blanc, et versez dans le bouillon.
     en: Grind together the leek, tomatoes, celery, garlic, njangsa and white pepper, and pour into the broth.
-  - fr: Ajoutez l’igname épluchée en gros cubes et le piment fendu. Laissez bouillir 30 min, le bouillon doit coller un peu aux lèvres.
+  - fr: Ajoutez l’igname épluchée en gros cubes et le piment fendu. Laissez bouillir 30 min, jusqu’à ce que le bouillon colle un peu aux lèvres.
     en: Add the peeled yam in large cubes and the slit Scotch bonnet. Boil for 30 min, until the broth is slightly sticky on the lips.

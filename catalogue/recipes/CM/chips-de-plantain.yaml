@@ -5,7 +5,7 @@ summary:
   en: Long fried ribbons of green plantain, held up to coach windows on the Douala to Yaoundé road.
 type: snack
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: basket, plating: pile, toppings: [chips yellow]}
 ingredients:
   - 3 green_plantain

@@ -1,20 +1,21 @@
 title: {fr: Chou aux arachides, en: Cabbage with groundnuts}
 aliases: [sauce chou, choux aux arachides]
 summary:
-  fr: Chou émincé cuit comme un ndolé doux dans une crème d’arachides, courant à l’Ouest avec la patate.
-  en: Shredded cabbage cooked like a mild ndolé in peanut cream, common in the West with sweet potato.
+  fr: Chou émincé et poisson fumé, cuits à la façon du ndolé dans une crème d’arachides et servis avec des patates douces.
+  en: Shredded cabbage and smoked fish, cooked like ndolé in peanut cream and served with sweet potatoes.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
-art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: leafy light_green, toppings: [cabbage]}
+minutes: 60
+art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: leafy light_green, toppings: [smoked_fish]}
 ingredients:
   - 1 cabbage
   - 160 g raw_peanuts | sans peau | skinned
   - 2 tomato
   - 1 onion
   - 3 clove garlic
-  - 1 vegetable_stock_cube
+  - 200 g smoked_fish
+  - 2 tbsp ground_crayfish
   - 2 tbsp vegetable_oil
   - 400 ml water
   - 4 sweet_potato
@@ -24,9 +25,9 @@ steps:
     en: Cut the cabbage into threads, blanch for 5 min and wring it out once cool enough.
   - fr: Mixez les arachides avec l’ail et l’eau.
     en: Blend the peanuts with the garlic and water.
-  - fr: Faites tomber l’oignon et les tomates hachés 5 min dans l’huile, ajoutez les arachides et le cube, et cuisez 20 min en remuant, jusqu’à ce que le goût de cru disparaisse.
-    en: Soften the chopped onion and tomatoes in the oil for 5 min, add the peanuts and stock cube, and cook for 20 min, stirring, until the raw taste has gone.
+  - fr: Faites tomber l’oignon et les tomates hachés 5 min dans l’huile, ajoutez les arachides, le poisson fumé sans arêtes et la poudre de crevettes, et cuisez 20 min en remuant, jusqu’à ce que le goût de cru disparaisse.
+    en: Soften the chopped onion and tomatoes in the oil for 5 min, add the peanuts, boned smoked fish and ground crayfish, and cook for 20 min, stirring, until the raw taste has gone.
   - fr: Pendant ce temps, cuisez les patates douces épluchées 20 min à l’eau.
     en: Meanwhile, boil the peeled sweet potatoes for 20 min.
-  - fr: Mélangez le chou à la sauce, salez et laissez-le la boire 10 min à feu doux. Servez avec les patates.
-    en: Mix the cabbage into the sauce, season and let it drink it up for 10 min over low heat. Serve with the sweet potatoes.
+  - fr: Mélangez le chou à la sauce, salez et laissez mijoter 10 min à feu doux. Servez avec les patates.
+    en: Mix the cabbage into the sauce, season and simmer for 10 min over low heat. Serve with the sweet potatoes.

@@ -1,11 +1,11 @@
 title: {fr: Caramel de coco, en: Coconut sweet}
-aliases: [coco caramélisé, coconut heads]
+aliases: [coco caramélisé]
 summary:
   fr: Copeaux de coco frais caramélisés jusqu’à devenir croquants, la friandise des sorties d’école.
   en: Shreds of fresh coconut caramelised until crunchy, the treat at the school gate.
 type: snack
 servings: 8
-minutes: 55
+minutes: 65
 art: {vessel: calabash, plating: pile, toppings: [chips caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

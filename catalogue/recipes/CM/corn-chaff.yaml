@@ -15,7 +15,7 @@ art: {vessel: enamel, plating: pool, base: beans yellow, sauce: beans rust orang
 ingredients:
   - 350 g samp
   - 300 g kidney_beans
-  - 120 g smoked_fish
+  - 120 g smoked_fish | sans arêtes | boned
   - 3 tbsp ground_crayfish
   - 2 onion
   - 2 tomato

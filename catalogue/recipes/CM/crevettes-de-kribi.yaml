@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 festive: true
 art: {vessel: plate, plating: pile, toppings: [prawn, plantain, lime], finish: herbs}
 ingredients:
@@ -27,7 +27,7 @@ steps:
     en: Slit the prawns down the back, devein them and toss with the pounded garlic and ginger, white pepper and salt.
   - fr: Tranchez les plantains en biseau et dorez-les 8 min dans le bain d’huile chaude.
     en: Slice the plantains diagonally and brown them for 8 min in the hot frying oil.
-  - fr: Dans une grande poêle, saisissez l’oignon et la tomate hachés 3 min avec les cuillerées d’huile. Jetez-y les crevettes et sautez-les 5 min, jusqu’à ce qu’elles soient bien roses.
+  - fr: Dans une grande poêle, saisissez l’oignon et la tomate hachés 3 min avec les cuillerées d’huile. Jetez-y les crevettes et faites-les sauter 5 min, jusqu’à ce qu’elles soient bien roses.
     en: In a wide pan, sear the chopped onion and tomato for 3 min in the spoonfuls of oil. Throw in the prawns and toss for 5 min, until fully pink.
   - fr: Finissez avec le basilic et le jus des citrons verts, et servez avec les plantains.
     en: Finish with the basil and lime juice, and serve with the plantains.

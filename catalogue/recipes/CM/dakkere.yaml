@@ -1,8 +1,8 @@
 title: {fr: Dakkéré, en: Dakkere}
 aliases: [dakéré, dakere]
 summary:
-  fr: Granules de sorgho cuits à la vapeur et noyés de lait caillé, le bol des éleveurs de l’Adamaoua.
-  en: Steamed sorghum granules drowned in soured milk, the herders’ bowl on the Adamawa plateau.
+  fr: Granules de sorgho cuits à la vapeur et servis dans du lait caillé sucré, un en-cas peul du nord du pays.
+  en: Steamed sorghum granules served in sweetened soured milk, a light Fulani meal from the north of the country.
 type: breakfast
 meals: [breakfast]
 servings: 4

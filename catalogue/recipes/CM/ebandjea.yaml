@@ -1,12 +1,12 @@
 title: {fr: Ebandjéa, en: Ebandjea}
-aliases: [ebandja, ébandjéa de poisson]
+aliases: [ebandja]
 summary:
-  fr: Poisson frais cuit en quelques minutes au citron et au piment, sans huile, à la façon des pêcheurs batanga de Kribi.
-  en: Fresh fish cooked in minutes with lemon and chilli and no oil, as the Batanga fishermen of Kribi do it.
+  fr: Poisson frais poché au citron et au piment, sans huile, comme on le prépare sur la côte de Kribi.
+  en: Fresh fish poached with lemon and chilli and no oil, as it is made on the Kribi coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: sticks, sauce: clear gold, toppings: [fish_steak, lime yellow, chilli]}
 ingredients:
   - 1 kg sea_bream | écaillée et vidée | scaled and gutted
@@ -16,7 +16,7 @@ ingredients:
   - 2 tomato
   - 6 sprig scent_leaf
   - 350 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Tronçonnez la dorade, salez-la et arrosez-la du jus des citrons. Laissez-la 5 min.

@@ -6,19 +6,19 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 140
+minutes: 170
 festive: true
 art: {vessel: pot, plating: pool, sauce: chunky orange red, toppings: [roll dark_green, smoked_fish]}
 ingredients:
   - 1.6 kg cocoyam
   - 400 g taro_leaves | jeunes | young
-  - 350 g smoked_fish
+  - 350 g smoked_fish | sans arêtes | boned
   - 50 g ground_crayfish
   - 1 onion
   - 20 g ginger
   - 3 country_onion
   - 1 scotch_bonnet
-  - 140 ml palm_oil
+  - 200 ml palm_oil
   - 1 l water
   - salt
 steps:

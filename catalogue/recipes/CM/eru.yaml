@@ -17,7 +17,7 @@ ingredients:
   - 200 g smoked_fish
   - 50 g ground_crayfish
   - 1 scotch_bonnet
-  - 150 ml palm_oil
+  - 250 ml palm_oil
   - 1.1 kg cassava_dough
   - salt
 steps:

@@ -1,12 +1,12 @@
-title: {fr: Fish roll de Buea, en: Buea fish roll}
-aliases: [roulé au poisson, Cameroon fish roll]
+title: {fr: Fish roll, en: Cameroonian fish roll}
+aliases: [roulé au poisson]
 summary:
   fr: Rouleaux de pâte frits garnis de maquereau aux herbes, l’en-cas de la récréation dans le Sud-Ouest.
   en: Fried pastry rolls filled with herby mackerel, the break-time snack of the South-West.
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 70
+minutes: 85
 art: {vessel: basket, plating: pile, toppings: [roll gold]}
 ingredients:
   - 350 g wheat_flour
@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites une pâte souple avec la farine, la levure chimique, la margarine, l’eau et du sel. Couvrez-la.
     en: Make a supple dough from the flour, baking powder, margarine, water and salt. Cover it.
-  - fr: Pochez les maquereaux 10 min et effeuillez-les en traquant les arêtes.
-    en: Poach the mackerel for 10 min and flake them, hunting out the bones.
+  - fr: Pochez les maquereaux 10 min et effeuillez-les en retirant toutes les arêtes.
+    en: Poach the mackerel for 10 min and flake them, removing every bone.
   - fr: Desséchez la chair 6 min à la poêle avec l’oignon et le céleri hachés, le poivre blanc et du sel. Laissez refroidir.
     en: Dry the flesh in a pan for 6 min with the chopped onion and celery, white pepper and salt. Let it cool.
   - fr: Étalez finement la pâte, découpez des bandes larges comme la main et enroulez-les autour de la farce. Soudez le bord à l’eau.

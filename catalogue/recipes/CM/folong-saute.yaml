@@ -1,12 +1,12 @@
 title: {fr: Folong sauté, en: Sautéed folong}
-aliases: [folon, légumes sautés, green]
+aliases: [folon, légumes sautés]
 summary:
-  fr: Amarante sautée à la tomate et au poisson fumé avec du plantain mûr, un dîner rapide de tous les jours.
-  en: Amaranth greens fried with tomato and smoked fish beside ripe plantain, a quick everyday dinner.
+  fr: Amarante sautée à la tomate et au poisson fumé avec du plantain mûr, un dîner de tous les jours.
+  en: Amaranth greens fried with tomato and smoked fish beside ripe plantain, an everyday dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: leafy green, toppings: [smoked_fish, tomato]}
 ingredients:
   - 750 g amaranth_leaves
@@ -22,7 +22,7 @@ steps:
     en: Halve the plantains and boil them, skins on, for 18 min.
   - fr: Pendant ce temps, émincez l’amarante, ébouillantez-la 3 min, rafraîchissez-la et pressez-la en boules.
     en: Meanwhile, shred the amaranth, scald it for 3 min, cool it and squeeze into balls.
-  - fr: Pendant ce temps, faites aussi revenir les oignons, les tomates et le piment 8 min dans l’huile avec le poisson fumé émietté.
-    en: Meanwhile, also fry the onions, tomatoes and Scotch bonnet in the oil for 8 min with the flaked smoked fish.
-  - fr: Défaites les boules de feuilles dans la poêle, salez et sautez 4 min à feu vif. Servez avec les plantains pelés.
+  - fr: Faites revenir les oignons, les tomates et le piment hachés 8 min dans l’huile avec le poisson fumé émietté, sans ses arêtes.
+    en: Fry the chopped onions, tomatoes and Scotch bonnet in the oil for 8 min with the boned, flaked smoked fish.
+  - fr: Défaites les boules de feuilles dans la poêle, salez et faites sauter 4 min à feu vif. Servez avec les plantains pelés.
     en: Loosen the balls of greens into the pan, season and toss for 4 min over high heat. Serve with the peeled plantains.

@@ -5,7 +5,7 @@ summary:
 type: starter
 servings: 6
 minutes: 75
-art: {vessel: plate, plating: pile, toppings: [meat brown, pepper, onion]}
+art: {vessel: plate, plating: pile, toppings: [meat brown, pepper green, onion]}
 ingredients:
   - 750 g chicken_gizzard | nettoyés | cleaned
   - 4 clove garlic
@@ -21,7 +21,7 @@ steps:
     en: Cover the gizzards with water, add the pounded garlic and ginger and the stock cube, and simmer for 50 min, until tender and cooked through.
   - fr: Égouttez-les, coupez-les en deux et faites-les rissoler 6 min dans l’huile.
     en: Drain and halve them, then brown in the oil for 6 min.
-  - fr: Ajoutez les oignons et le poivron en carrés, les tomates et le piment hachés, et une louche de bouillon. Sautez 8 min, jusqu’à évaporation.
+  - fr: Ajoutez les oignons et le poivron en carrés, les tomates et le piment hachés, et une louche de bouillon. Faites sauter 8 min, jusqu’à évaporation.
     en: Add the onions and green pepper in squares, the chopped tomatoes and Scotch bonnet, and a ladle of broth. Toss for 8 min, until dry.
   - fr: Présentez avec des cure-dents.
     en: Hand round with toothpicks.

@@ -1,8 +1,8 @@
 title: {fr: Jus d’ananas au gingembre, en: Pineapple and ginger juice}
 aliases: [jus naturel, ananas-djindja]
 summary:
-  fr: Le « jus naturel » des réceptions, fait d’ananas de Bafia bien mûr et d’une pointe de djindja.
-  en: The “natural juice” of receptions, made from ripe Bafia pineapple and a kick of ginger.
+  fr: Le « jus naturel » des réceptions, fait d’ananas bien mûr et d’une pointe de gingembre.
+  en: The “natural juice” of receptions, made from ripe pineapple and a little ginger.
 type: drink
 servings: 4
 minutes: 15

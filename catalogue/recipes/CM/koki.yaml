@@ -6,15 +6,15 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 150
+minutes: 170
 advance:
   hours: 8
   fr: Laissez gonfler le niébé toute la nuit dans une grande bassine d’eau.
   en: Leave the black-eyed beans to swell overnight in a large bowl of water.
-art: {vessel: leaf, plating: crown, base: cake orange, toppings: [whole_plantain]}
+art: {vessel: leaf, plating: beside, base: mash orange, toppings: [plantain yellow]}
 ingredients:
   - 500 g black_eyed_peas
-  - 150 ml palm_oil
+  - 200 ml palm_oil
   - 1 scotch_bonnet
   - 500 ml water | tiède | warm
   - 4 banana_leaf

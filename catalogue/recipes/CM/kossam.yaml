@@ -1,5 +1,5 @@
 title: {fr: Kossam, en: Kossam}
-aliases: [kosam, kindirmou]
+aliases: [kosam]
 summary:
   fr: Yaourt à boire sucré, hérité des laitières peules et vendu bien froid dans toutes les villes.
   en: Sweet drinking yoghurt, handed down from Fulani milk sellers and sold cold in every town.

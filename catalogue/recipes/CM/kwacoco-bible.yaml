@@ -10,7 +10,7 @@ minutes: 110
 art: {vessel: leaf, plating: pile, toppings: [roll orange, parcel]}
 ingredients:
   - 1.2 kg cocoyam
-  - 200 g smoked_fish
+  - 200 g smoked_fish | sans arêtes | boned
   - 150 g spinach
   - 3 tbsp ground_crayfish
   - 1 onion

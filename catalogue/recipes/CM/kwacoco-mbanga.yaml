@@ -12,7 +12,7 @@ ingredients:
   - 1.1 kg cocoyam
   - 3 banana_leaf
   - 400 g palm_nut_pulp
-  - 300 g smoked_fish
+  - 300 g smoked_fish | sans arêtes | boned
   - 2 tbsp ground_crayfish
   - 2 country_onion
   - 0.5 tsp ashanti_pepper

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 105
 art: {vessel: enamel, plating: pool, sauce: creamy tan, toppings: [roll beige, small_fish]}
 ingredients:
   - 1.2 kg cocoyam
@@ -26,7 +26,7 @@ steps:
     en: Roll dumplings of paste in the banana leaves and steam for 55 min, until firm right through.
   - fr: Pendant ce temps, étêtez et rincez les petits poissons séchés, puis faites-les revenir 5 min dans le reste d’huile avec le poireau et les tomates émincés.
     en: Meanwhile, head and rinse the small dried fish, then fry for 5 min in the remaining oil with the sliced leek and tomatoes.
-  - fr: Pendant ce temps, mixez les arachides avec l’ail et l’eau, versez sur les poissons, salez et laissez épaissir 25 min.
-    en: Meanwhile, blend the peanuts with the garlic and water, pour over the fish, season and thicken for 25 min.
+  - fr: Pendant ce temps, mixez aussi les arachides avec l’ail et l’eau. Versez sur les poissons, salez et laissez épaissir 25 min à feu doux, en remuant.
+    en: Meanwhile, also blend the peanuts with the garlic and water. Pour over the fish, season and thicken for 25 min over low heat, stirring.
   - fr: Déroulez les quenelles, coupez-les en tronçons et couvrez-les de sauce.
     en: Unroll the dumplings, cut them into chunks and cover with sauce.

@@ -5,7 +5,7 @@ summary:
   en: Shredded cabbage and carrots with eggs and a dressing sweetened with condensed milk, the platter that opens buffets.
 type: starter
 servings: 6
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pool, base: salad light_green, toppings: [egg, carrot, cucumber, tomato]}
 ingredients:
   - 0.5 cabbage
@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Cuisez les œufs 10 min, refroidissez-les et coupez-les en rondelles.
     en: Boil the eggs for 10 min, cool them and cut into rounds.
-  - fr: Émincez le chou en cheveux, arrosez-le d’eau bouillante, rafraîchissez-le et essorez-le. Râpez les carottes.
+  - fr: Émincez très finement le chou, arrosez-le d’eau bouillante, rafraîchissez-le et essorez-le. Râpez les carottes.
     en: Shred the cabbage hair-fine, pour boiling water over it, refresh and squeeze dry. Grate the carrots.
   - fr: Rangez-les en bandes sur un plateau, bordez de concombre et de tomates en tranches et décorez avec les œufs.
     en: Lay them in stripes on a platter, edge with sliced cucumber and tomatoes and decorate with the eggs.

@@ -1,12 +1,12 @@
 title: {fr: Maquereau frit et miondo, en: Fried mackerel with miondo}
-aliases: [poisson frit, oya oya]
+aliases: [poisson frit]
 summary:
-  fr: Tronçons de maquereau croustillants sous une friture d’oignons, le dîner pressé du Littoral.
-  en: Crisp chunks of mackerel under fried onions, the hurried dinner of the Littoral.
+  fr: Tronçons de maquereau croustillants sous une friture d’oignons, un dîner rapide avec des bâtons de manioc.
+  en: Crisp chunks of mackerel under fried onions, a quick dinner with cassava sticks.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: beside, base: sticks, sauce: onion red, toppings: [fish_steak brown]}
 ingredients:
   - 3 mackerel | vidés | gutted
@@ -16,7 +16,7 @@ ingredients:
   - 2 tomato
   - 0.5 scotch_bonnet
   - 4 tbsp vegetable_oil
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Coupez les maquereaux en tronçons, séchez-les et frottez-les d’ail écrasé, de poivre blanc et de sel.

@@ -1,12 +1,12 @@
 title: {fr: Mets de pistache, en: Egusi pudding}
-aliases: [nnam ngon, ngondo, gâteau de pistache]
+aliases: [nnam ngon, gâteau de pistache]
 summary:
   fr: Pain de graines de courge au poisson fumé, cuit en feuilles et tranché aux dots et aux mariages.
   en: A loaf of ground egusi and smoked fish, steamed in leaves and sliced at betrothals and weddings.
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 160
+minutes: 170
 festive: true
 art: {vessel: leaf, plating: beside, base: sticks, toppings: [square beige, smoked_fish, chilli]}
 ingredients:
@@ -17,7 +17,7 @@ ingredients:
   - 1 scotch_bonnet
   - 450 ml water | tiède | warm
   - 4 banana_leaf
-  - 5 cassava_stick
+  - 5 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Moulez les graines d’égousi en poudre fine. Ôtez la peau et les arêtes du poisson fumé.

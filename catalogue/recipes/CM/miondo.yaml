@@ -5,7 +5,7 @@ summary:
   en: Slender sticks of fermented cassava tied in leaves, the partner of all Duala cooking.
 type: side
 servings: 6
-minutes: 90
+minutes: 120
 art: {vessel: leaf, plating: beside, base: sticks cream}
 ingredients:
   - 1 kg cassava_dough

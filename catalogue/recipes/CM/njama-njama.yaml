@@ -6,14 +6,14 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
-  - 750 g nightshade_leaves | équeutées | picked
+  - 750 g nightshade_leaves | sans tiges ni baies | without stalks or berries
   - 3 tomato
   - 1 onion
   - 0.5 scotch_bonnet
-  - 3 tbsp palm_oil
+  - 4 tbsp palm_oil
   - 320 g maize_flour
   - 1.1 l water
   - salt
@@ -22,7 +22,7 @@ steps:
     en: Whisk the maize flour into the simmering water in a steady stream. Cover and cook for 20 min over low heat, pressing it regularly against the side of the pot.
   - fr: Pendant ce temps, faites bouillir les feuilles de morelle 10 min, puis égouttez-les bien.
     en: Meanwhile, boil the nightshade leaves for 10 min, then drain them well.
-  - fr: Pendant ce temps, faites aussi fondre l’oignon, les tomates et le piment hachés 7 min dans l’huile de palme.
-    en: Meanwhile, also cook down the chopped onion, tomatoes and Scotch bonnet in the palm oil for 7 min.
+  - fr: Faites fondre l’oignon, les tomates et le piment hachés 7 min dans l’huile de palme.
+    en: Cook down the chopped onion, tomatoes and Scotch bonnet in the palm oil for 7 min.
   - fr: Retournez les feuilles 3 min dans cette friture, salez et servez avec le couscous moulé en boules.
     en: Toss the leaves in this for 3 min, season and serve with the fufu shaped into balls.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: pot, plating: crown, base: rice gold, toppings: [prawn rust, onion, chilli]}
 ingredients:
   - 340 g rice

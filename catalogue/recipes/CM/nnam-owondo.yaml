@@ -11,11 +11,11 @@ art: {vessel: leaf, plating: beside, base: sticks, toppings: [parcel, square bro
 ingredients:
   - 250 g roasted_peanuts | sans sel | unsalted
   - 40 g dried_shrimp
-  - 120 g smoked_fish
+  - 120 g smoked_fish | sans arêtes | boned
   - 1 scotch_bonnet
   - 300 ml water | chaude | hot
   - 3 banana_leaf
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Broyez les arachides avec le piment jusqu’à ce qu’elles forment une pâte grasse.

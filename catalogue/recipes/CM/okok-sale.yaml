@@ -11,13 +11,13 @@ art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy khaki red, top
 ingredients:
   - 200 g eru_leaves | émincées | shredded
   - 300 g palm_nut_pulp
-  - 200 g smoked_fish
+  - 200 g smoked_fish | sans arêtes | boned
   - 200 g snails | décoquillés | shelled
   - 60 g peanut_paste
   - 1 lime
   - 1 scotch_bonnet
   - 800 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Frottez les escargots de sel et de jus de citron vert jusqu’à ce qu’ils ne glissent plus, puis rincez-les.

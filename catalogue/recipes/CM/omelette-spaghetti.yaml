@@ -1,12 +1,12 @@
 title: {fr: Omelette spaghetti, en: Spaghetti omelette}
 aliases: [spaghetti-œufs, pain omelette spaghetti]
 summary:
-  fr: Des spaghettis pris dans une omelette et glissés dans du pain, la commande reine des cafétérias de rue.
+  fr: Des spaghettis pris dans une omelette et glissés dans du pain, la grande spécialité des cafétérias de rue.
   en: Spaghetti set in an omelette and tucked into bread, the top order at street cafeterias.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: crown, base: omelette gold, toppings: [bread_slice, tomato, onion]}
 ingredients:
   - 120 g spaghetti

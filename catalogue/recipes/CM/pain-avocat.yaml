@@ -1,8 +1,8 @@
-title: {fr: Pain-avocat, en: Bread and pear}
-aliases: [pain chargé avocat, avocado bread]
+title: {fr: Pain-avocat, en: Bread and avocado}
+aliases: [pain chargé avocat, bread and pear]
 summary:
-  fr: Baguette chargée d’avocat « beurre » et d’oignon, le petit déjeuner de la saison des avocats à Mbouda.
-  en: A baguette loaded with ripe avocado, known here as pear, and onion, breakfast in Mbouda’s avocado season.
+  fr: Baguette garnie d’avocat bien mûr et d’oignon, le petit déjeuner de la saison des avocats.
+  en: A baguette filled with ripe avocado and onion, breakfast in the avocado season.
 type: breakfast
 meals: [breakfast]
 servings: 4

@@ -6,8 +6,8 @@ summary:
 type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 25
-art: {vessel: board, plating: beside, base: baguette, sauce: minced rust, finish: herbs}
+minutes: 30
+art: {vessel: board, plating: pile, sauce: minced rust, toppings: [sandwich]}
 ingredients:
   - 350 g minced_beef
   - 3 tomato

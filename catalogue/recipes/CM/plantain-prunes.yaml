@@ -1,5 +1,5 @@
-title: {fr: Plantain braisé et safous, en: Roast plantain and plums}
-aliases: [plantain-prune, prunes braisées]
+title: {fr: Plantain braisé et safous, en: Roast plantain and safou}
+aliases: [plantain-prune, prunes braisées, roasted plantain and plum]
 summary:
   fr: Plantains et safous, appelés « prunes », rôtis sur la même grille, le déjeuner de trottoir de la saison des pluies.
   en: Plantains and safous, known as plums, roasted on one grill, the pavement lunch of the rainy season.

@@ -1,12 +1,12 @@
 title: {fr: Plantains frits et omelette, en: Fried plantain and eggs}
 aliases: [missolè et omelette, dodo and eggs]
 summary:
-  fr: Plantains bien mûrs dorés à la poêle avec une omelette à la tomate, pour le dimanche matin ou un soir sans cuisine.
+  fr: Plantains bien mûrs dorés à la poêle avec une omelette à la tomate, pour le dimanche matin ou un dîner sans façon.
   en: Very ripe plantains fried golden with a tomato omelette, for Sunday morning or a no-fuss evening.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: crown, base: omelette, toppings: [plantain, tomato]}
 ingredients:
   - 4 ripe_plantain

@@ -5,7 +5,7 @@ summary:
   en: Chunks of green plantain fried, slapped flat and fried again, served with grills.
 type: side
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: pile, toppings: [patty yellow]}
 ingredients:
   - 3 green_plantain

@@ -19,7 +19,7 @@ ingredients:
   - 2 onion
   - 1 scotch_bonnet
   - 3 tbsp vegetable_oil
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Torréfiez l’akpi (djansang), le pèbè et les rondelles décortiqués 3 min à la poêle, jusqu’à ce qu’ils embaument.

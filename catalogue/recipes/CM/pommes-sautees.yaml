@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: skillet, plating: crown, base: tubers gold, toppings: [egg, carrot, green_beans], finish: herbs}
 ingredients:
   - 1.1 kg potato

@@ -26,7 +26,7 @@ steps:
     en: Separate the pork ribs and cook them covered for 35 min with this paste, salt and a little water.
   - fr: Sortez la viande, faites réduire le jus 5 min et ajoutez-y l’huile.
     en: Lift out the meat, reduce the juices for 5 min and stir in the oil.
-  - fr: Posez le porc et les plantains pelés sur le gril pour 15 min, en les retournant et en laquant la viande de son jus.
+  - fr: Faites griller le porc et les plantains pelés 15 min, en les retournant et en laquant la viande de son jus.
     en: Put the pork and peeled plantains on the grill for 15 min, turning them and glazing the meat with its juices.
   - fr: Servez sur une planche avec le reste d’oignon cru et la purée de piment.
     en: Serve on a board with the remaining onion, raw, and the chilli paste.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: pot, plating: pool, sauce: chunky gold orange, toppings: [roots cream, leaves]}
+art: {vessel: pot, plating: pool, sauce: chunky gold orange, toppings: [cassava cream, leaves]}
 ingredients:
   - 1.3 kg cocoyam
   - 200 g amaranth_leaves

@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 80
+minutes: 90
 festive: true
-art: {vessel: plate, plating: pool, sauce: chunky orange, toppings: [drumstick, plantain, carrot, green_beans], finish: herbs}
+art: {vessel: plate, plating: pool, sauce: chunky orange, toppings: [plantain, drumstick, carrot, green_beans], finish: herbs}
 ingredients:
   - 1.4 kg chicken | en petits morceaux | in small pieces
   - 6 ripe_plantain | jaunes et fermes | yellow and firm

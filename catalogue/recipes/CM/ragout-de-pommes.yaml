@@ -1,8 +1,8 @@
-title: {fr: Ragoût de pommes, en: Potato hot pot}
-aliases: [hot pot potatoes, ragoût de pommes de terre]
+title: {fr: Ragoût de pommes de terre, en: Potato hot pot}
+aliases: [hot pot potatoes, ragoût de pommes]
 summary:
-  fr: Pommes de terre de Dschang mijotées avec du bœuf et des condiments verts, un favori des enfants.
-  en: Highland potatoes simmered with beef and green seasoning, a favourite with children.
+  fr: Pommes de terre mijotées avec du bœuf et des condiments verts, un plat familial que les enfants adorent.
+  en: Potatoes simmered with beef and green seasoning, a family dish that children love.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -21,8 +21,8 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Faites prendre couleur au bœuf 6 min dans l’huile, puis ajoutez l’oignon et les tomates hachés pour 5 min.
-    en: Let the beef take colour in the oil for 6 min, then add the chopped onion and tomatoes for 5 min.
+  - fr: Faites prendre couleur au bœuf 6 min dans l’huile, puis ajoutez l’oignon et les tomates hachés, et laissez cuire 5 min.
+    en: Brown the beef in the oil for 6 min, then add the chopped onion and tomatoes, and cook for 5 min.
   - fr: Mixez le céleri, le basilic et l’ail. Versez-en la moitié sur la viande, salez, couvrez d’eau et laissez mijoter 40 min.
     en: Blend the celery, basil and garlic. Pour half over the meat, season, cover with water and simmer for 40 min.
   - fr: Ajoutez les pommes de terre en quartiers et de l’eau à mi-hauteur. Cuisez 15 min.

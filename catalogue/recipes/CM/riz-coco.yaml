@@ -1,5 +1,5 @@
-title: {fr: Riz coco de Limbé, en: Limbe coconut rice}
-aliases: [Cameroon coconut rice]
+title: {fr: Riz au lait de coco, en: Cameroonian coconut rice}
+aliases: [riz coco, coconut rice]
 summary:
   fr: Riz au lait de coco, au poulet fumé et aux poivrons, incontournable des buffets de fête du Sud-Ouest.
   en: Rice cooked in coconut milk with smoked chicken and peppers, a fixture of party tables in the South-West.
@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 55
-art: {vessel: plate, plating: crown, base: rice cream, toppings: [drumstick brown, pepper, carrot]}
+art: {vessel: plate, plating: crown, base: rice cream, toppings: [drumstick brown, pepper green, carrot]}
 ingredients:
   - 500 g parboiled_rice
   - 1 tin coconut_milk
@@ -21,8 +21,8 @@ ingredients:
   - 650 ml water
   - salt
 steps:
-  - fr: Faites dorer le poulet fumé 6 min dans l’huile, puis ajoutez l’oignon haché et le gingembre râpé pour 3 min.
-    en: Brown the smoked chicken in the oil for 6 min, then add the chopped onion and grated ginger for 3 min.
+  - fr: Faites dorer le poulet fumé 6 min dans l’huile, puis ajoutez l’oignon haché et le gingembre râpé, et laissez cuire 3 min.
+    en: Brown the smoked chicken in the oil for 6 min, then add the chopped onion and grated ginger, and cook for 3 min.
   - fr: Versez le lait de coco et l’eau, assaisonnez de poivre blanc et de sel, et faites bouillir 8 min.
     en: Pour in the coconut milk and water, season with the white pepper and salt, and boil for 8 min.
   - fr: Ajoutez le riz bien lavé, couvrez et baissez le feu au minimum pendant 20 min.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans orange, finish: herbs}
+art: {vessel: clay, plating: beside, base: rice, sauce: beans orange, finish: herbs}
 ingredients:
   - 2 tin tinned_white_beans
   - 280 g rice
@@ -19,7 +19,7 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Lancez le riz dans deux fois son volume d’eau salée et laissez-le cuire 18 min sous un couvercle.
+  - fr: Mettez le riz dans deux fois son volume d’eau salée et laissez-le cuire 18 min sous un couvercle.
     en: Start the rice in twice its volume of salted water and leave it under a lid for 18 min.
   - fr: Pendant ce temps, émincez finement le poireau et le céleri et faites-les revenir 10 min dans l’huile avec les tomates en dés, l’ail et le gingembre écrasés.
     en: Meanwhile, finely slice the leek and celery and fry for 10 min in the oil with the diced tomatoes and the crushed garlic and ginger.

@@ -1,13 +1,13 @@
 title: {fr: Riz sauce tomate au djansang, en: Rice with njangsa tomato stew}
 aliases: [sauce djansang, njangsa sauce, njansang stew]
 summary:
-  fr: Sauce tomate épaissie au djansang où poche le poisson, un dîner de semaine dans les foyers de Douala.
-  en: Tomato sauce thickened with njangsa, with fish poached in it, a weeknight dinner in Douala homes.
+  fr: Sauce tomate épaissie au djansang où poche le poisson, un dîner de semaine servi sur du riz.
+  en: Tomato sauce thickened with njangsa, with fish poached in it, a weeknight dinner served over rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak], finish: herbs}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak], finish: herbs}
 ingredients:
   - 500 g white_fish_fillet
   - 5 tomato

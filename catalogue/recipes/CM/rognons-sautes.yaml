@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: beside, base: baguette, sauce: chunky brown, toppings: [meat dark_brown, pepper, onion]}
+minutes: 40
+art: {vessel: plate, plating: beside, base: baguette, sauce: chunky brown, toppings: [meat dark_brown, pepper green, onion]}
 ingredients:
   - 600 g kidney | de bœuf | beef
   - 2 onion

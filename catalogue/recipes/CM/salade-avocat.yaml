@@ -1,5 +1,5 @@
-title: {fr: Salade d’avocats, en: Pear salad}
-aliases: [avocat vinaigrette]
+title: {fr: Salade d’avocats, en: Avocado salad}
+aliases: [avocat vinaigrette, pear salad]
 summary:
   fr: Avocats, tomates et oignons sous une vinaigrette moutardée, l’entrée des restaurants de quartier.
   en: Avocados, tomatoes and onions under a mustard dressing, the starter of neighbourhood restaurants.

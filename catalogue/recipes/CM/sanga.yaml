@@ -10,7 +10,7 @@ minutes: 75
 art: {vessel: bowl, plating: pool, base: beans yellow, sauce: leafy khaki orange, toppings: [leaves]}
 ingredients:
   - 7 corn_cob | tendres | tender
-  - 600 g nightshade_leaves
+  - 600 g nightshade_leaves | zom, sans tiges ni baies | zom, without stalks or berries
   - 300 g palm_nut_pulp
   - 600 ml water
   - 2 tbsp sugar

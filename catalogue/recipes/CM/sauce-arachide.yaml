@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: enamel, plating: beside, base: rice, sauce: creamy beige, toppings: [fish_steak, chilli]}
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy beige, toppings: [fish_steak, chilli]}
 ingredients:
   - 180 g raw_peanuts
   - 2 mackerel | en tronçons | cut in chunks

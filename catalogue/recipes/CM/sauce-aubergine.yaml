@@ -1,15 +1,17 @@
 title: {fr: Sauce d’aubergines et plantain, en: Garden egg sauce with plantain}
-aliases: [njakatu sauce]
+aliases: [njakatu sauce, njacatu stew]
 summary:
-  fr: Petites aubergines écrasées dans une friture de tomate, un repas léger et un peu amer des Grassfields.
-  en: Garden eggs crushed into fried tomato, a light, faintly bitter meal from the Grassfields.
+  fr: Petites aubergines écrasées dans une friture de tomate au poisson fumé, un plat un peu amer du Nord-Ouest.
+  en: Garden eggs crushed into fried tomato with smoked fish, a faintly bitter dish from the North-West.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: clay, plating: beside, base: tubers yellow, sauce: chunky rust, toppings: [aubergine cream]}
+minutes: 50
+art: {vessel: clay, plating: beside, base: tubers yellow, sauce: chunky rust, toppings: [aubergine cream, smoked_fish]}
 ingredients:
   - 10 african_aubergine
+  - 200 g smoked_fish
+  - 1 tbsp ground_crayfish
   - 3 tomato
   - 1 onion
   - 2 country_onion
@@ -24,5 +26,5 @@ steps:
     en: Take out the aubergines, leaving the plantains to cook on. Skin them and mash with a fork.
   - fr: Faites frire l’oignon et les tomates hachés 7 min dans l’huile de palme avec le gingembre et les rondelles râpés.
     en: Fry the chopped onion and tomatoes for 7 min in the palm oil with the grated ginger and country onion.
-  - fr: Ajoutez la purée d’aubergines et une louche d’eau de cuisson, salez et laissez mijoter 8 min. Égouttez les plantains et servez.
-    en: Add the mashed aubergines and a ladle of cooking water, season and simmer for 8 min. Drain the plantains and serve.
+  - fr: Ajoutez la purée d’aubergines, le poisson fumé sans arêtes, la poudre de crevettes et une louche d’eau de cuisson, salez et laissez mijoter 8 min. Égouttez les plantains et servez.
+    en: Add the mashed aubergines, boned smoked fish, ground crayfish and a ladle of cooking water, season and simmer for 8 min. Drain the plantains and serve.

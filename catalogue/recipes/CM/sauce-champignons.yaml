@@ -1,22 +1,22 @@
 title: {fr: Champignons en sauce pistache, en: Mushrooms in egusi sauce}
 aliases: [sauce de champignons]
 summary:
-  fr: Les champignons des premières pluies remplacent la viande dans cette sauce de forêt mangée avec le bobolo.
-  en: Mushrooms from the first rains stand in for meat in this forest sauce, eaten with bobolo.
+  fr: Sauce de graines de courge, dites « pistache », où les champignons remplacent la viande à la saison des pluies.
+  en: An egusi sauce, known as “pistache”, in which mushrooms replace the meat in the rainy season.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: sticks, sauce: creamy beige, toppings: [mushroom], finish: herbs}
 ingredients:
-  - 600 g mushroom | charnus | fleshy
+  - 600 g mushroom | de culture, à la place des champignons de forêt | cultivated, in place of forest mushrooms
   - 80 g egusi | moulues | ground
   - 1 onion
   - 2 tomato
   - 4 sprig scent_leaf
-  - 1 tbsp palm_oil
+  - 2 tbsp palm_oil
   - 300 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Déchirez les champignons en lanières et faites-leur rendre leur eau 6 min à feu vif dans l’huile de palme, avec l’oignon émincé.

@@ -1,12 +1,12 @@
 title: {fr: Sauce lalo, en: Lalo sauce}
 aliases: [laalo, kelen-kelen, keleng keleng]
 summary:
-  fr: Sauce gluante de corète au poisson fumé, vite faite le soir dans le Nord avec une boule de mil.
-  en: A slippery jute leaf and smoked fish sauce, quickly made on northern evenings with a millet ball.
+  fr: Sauce gluante de corète au poisson fumé, servie dans le Nord avec une boule de mil.
+  en: A slippery jute leaf and smoked fish sauce, served in the North with a millet ball.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: calabash, plating: beside, base: ball khaki, sauce: leafy dark_green, toppings: [smoked_fish]}
 ingredients:
   - 400 g jute_leaves | hachées | chopped

@@ -10,7 +10,7 @@ minutes: 60
 art: {vessel: clay, plating: beside, base: ball yellow, sauce: smooth brown, toppings: [smoked_fish], finish: herbs}
 ingredients:
   - 70 g ogbono | moulu | ground
-  - 300 g smoked_catfish
+  - 300 g smoked_catfish | sans arêtes | boned
   - 1 onion
   - 1 tomato
   - 5 sprig scent_leaf

@@ -1,8 +1,8 @@
 title: {fr: Sauce de moringa au niébé, en: Moringa and bean sauce}
 aliases: [guiligandja]
 summary:
-  fr: Feuilles de moringa, niébé et arachide cuits presque à sec, un repas sans viande de la région de Maroua.
-  en: Moringa leaves, black-eyed beans and peanut cooked almost dry, a meatless meal from around Maroua.
+  fr: Feuilles de moringa, niébé et arachide cuits presque à sec, un repas sans viande de l’Extrême-Nord.
+  en: Moringa leaves, black-eyed beans and peanut cooked almost dry, a meatless meal from the Far North.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,7 +23,7 @@ steps:
     en: Strip the moringa leaves from every stalk and add them with the chopped onion and tomatoes. Cook for 10 min.
   - fr: Incorporez la pâte d’arachide, salez et laissez le liquide s’absorber 20 min à petit feu.
     en: Stir in the peanut butter, season and let the liquid be absorbed for 20 min over a low flame.
-  - fr: Pendant ce temps, faites une bouillie claire avec un peu de farine de sorgho et de l’eau bouillante, puis épaississez-la avec le reste en tournant 15 min.
-    en: Meanwhile, make a thin gruel from a little of the sorghum flour and boiling water, then stiffen it with the rest, stirring for 15 min.
+  - fr: Pendant ce temps, faites bouillir une fois et demie le volume de la farine de sorgho en eau. Fouettez-y un peu de farine, puis ajoutez le reste et tournez 15 min, jusqu’à obtenir une pâte ferme.
+    en: Meanwhile, boil one and a half times as much water as sorghum flour, by volume. Whisk in a little of the flour, then add the rest and stir for 15 min, until stiff.
   - fr: Moulez la boule dans une calebasse humide et présentez la sauce à part.
     en: Mould the ball in a damp calabash and bring the sauce separately.

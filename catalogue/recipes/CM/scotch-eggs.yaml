@@ -1,15 +1,15 @@
 title: {fr: Œufs en croûte de poisson, en: Cameroonian Scotch eggs}
 aliases: [scotch egg, boulettes aux œufs]
 summary:
-  fr: Œufs durs enrobés de poisson épicé au lieu de chair à saucisse, puis frits pour les fêtes et les pauses du matin.
-  en: Hard-boiled eggs wrapped in spiced fish and fried, for parties and mid-morning breaks.
+  fr: Œufs durs enrobés d’une farce de poisson, panés et frits, servis aux fêtes et vendus dans la rue.
+  en: Hard-boiled eggs wrapped in a fish paste, crumbed and fried, served at parties and sold in the street.
 type: snack
-meals: [breakfast]
 servings: 6
-minutes: 55
+minutes: 65
 art: {vessel: plate, plating: pile, toppings: [fritter brown, egg]}
 ingredients:
-  - 7 egg
+  - 6 egg | à faire durcir | for boiling
+  - 1 egg | battu, pour la farce | beaten, for the paste
   - 3 mackerel | vidés | gutted
   - 0.5 onion
   - 2 clove garlic
@@ -19,8 +19,8 @@ ingredients:
   - 750 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Faites durcir un œuf par personne, 9 min, et battez le reste.
-    en: Hard-boil an egg for each person for 9 min, and beat what is left.
+  - fr: Faites durcir les œufs entiers 9 min à l’eau bouillante, puis refroidissez-les.
+    en: Hard-boil the whole eggs for 9 min, then cool them.
   - fr: Cuisez les maquereaux 10 min à l’eau frémissante, ôtez peau et arêtes et pressez la chair.
     en: Cook the mackerel for 10 min in simmering water, remove skin and bones and squeeze the flesh.
   - fr: Pilez-la avec l’oignon, l’ail, le persil et du sel, puis liez avec la farine et l’œuf battu.

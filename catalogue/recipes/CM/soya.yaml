@@ -1,5 +1,5 @@
-title: {fr: Soya, en: Soya skewers}
-aliases: [brochettes de soya, soya de bœuf]
+title: {fr: Soya de bœuf, en: Beef soya skewers}
+aliases: [soya, brochettes de soya]
 summary:
   fr: Fines brochettes de bœuf à l’ail et au pèbè, trempées dans le piment sec à la sortie des bars.
   en: Thin beef skewers with garlic and calabash nutmeg, dipped in dry pepper mix outside the bars at night.

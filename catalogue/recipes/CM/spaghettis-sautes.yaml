@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: skillet, plating: crown, base: noodles orange, toppings: [small_fish, pepper, onion]}
+art: {vessel: skillet, plating: crown, base: noodles orange, toppings: [small_fish, pepper green, onion]}
 ingredients:
   - 340 g spaghetti
   - 2 tin tinned_sardines

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 20
+minutes: 25
 art: {vessel: skillet, plating: crown, base: couscous orange, toppings: [egg, tomato], finish: herbs}
 ingredients:
   - 300 g gari

@@ -10,7 +10,7 @@ minutes: 105
 art: {vessel: leaf, plating: pile, toppings: [roll khaki, leaves, avocado]}
 ingredients:
   - 350 g maize_flour
-  - 250 g taro_leaves | jeunes | young
+  - 250 g taro_leaves | jeunes, de macabo si possible | young, from cocoyam if possible
   - 6 tbsp palm_oil
   - 500 ml water | chaude | hot
   - 0.5 scotch_bonnet
