@@ -1,13 +1,13 @@
 title: {fr: Bitekuteku, en: Bitekuteku}
 aliases: [biteku teku, amarantes à l’aubergine]
 summary:
-  fr: Amarante étuvée avec de l’aubergine et de la ciboule, le légume des maraîchères de Kinshasa, servi avec du riz.
-  en: Amaranth stewed with aubergine and spring onion, the Kinshasa market gardeners’ green, served with rice.
+  fr: Amarante étuvée avec de l’aubergine et de la ciboule, ici sans le poisson qu’on y ajoute souvent, servie avec du riz.
+  en: Amaranth stewed with aubergine and spring onion, here without the fish that is often added, served with rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: beside, base: rice, sauce: leafy green orange, toppings: [aubergine]}
+minutes: 40
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy green orange, toppings: [aubergine]}
 ingredients:
   - 600 g amaranth_leaves
   - 1 aubergine

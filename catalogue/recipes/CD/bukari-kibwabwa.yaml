@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [tomato, onion]}
 ingredients:
   - 600 g pumpkin_leaves
-  - 3 tomato
-  - 1 onion
+  - 3 tomato | concassées | chopped
+  - 1 onion | haché | chopped
   - 3 tbsp vegetable_oil
   - 360 g maize_flour
   - 1.1 l water
@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Cassez la queue des feuilles de courge et tirez pour enlever les fils piquants, puis émincez-les.
     en: Snap the stalks of the pumpkin leaves and pull away the prickly strings, then shred them.
-  - fr: Chauffez l’eau, liez-la de quelques poignées de farine de maïs et laissez clapoter 10 min. Ajoutez le reste et tournez 8 min, jusqu’à ce que le bukari soit très ferme.
-    en: Heat the water, thicken it with a few handfuls of the maize flour and let it plop for 10 min. Add the rest and turn for 8 min, until the bukari is very stiff.
+  - fr: Chauffez l’eau, liez-la de quelques poignées de farine de maïs et laissez frémir 10 min. Ajoutez le reste et tournez 8 min, jusqu’à ce que le bukari soit très ferme.
+    en: Heat the water, thicken it with a few handfuls of the maize flour and simmer for 10 min. Add the rest and turn for 8 min, until the bukari is very stiff.
   - fr: Pendant ce temps, faites fondre l’oignon et les tomates 6 min dans l’huile, ajoutez les feuilles, salez et couvrez 10 min.
     en: Meanwhile, soften the onion and tomatoes in the oil for 6 min, add the leaves, season and cover for 10 min.
   - fr: Dressez le bukari en grosses boules et servez les feuilles dans un plat commun.

@@ -1,7 +1,7 @@
 title: {fr: Lituma, en: Lituma}
 summary:
-  fr: Plantain et manioc pilés ensemble en une pâte légèrement sucrée, l’accompagnement des Lokele de Kisangani.
-  en: Plantain and cassava pounded together to a faintly sweet dough, the staple of the Lokele of Kisangani.
+  fr: Plantain et manioc pilés ensemble en une pâte légèrement sucrée, l’accompagnement typique de Kisangani.
+  en: Plantain and cassava pounded together to a faintly sweet dough, the typical side dish of Kisangani.
 type: side
 servings: 6
 minutes: 60

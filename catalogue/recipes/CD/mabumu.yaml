@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
-art: {vessel: enamel, plating: beside, base: ball beige, sauce: chunky red, toppings: [meat beige, pepper]}
+art: {vessel: enamel, plating: beside, base: ball beige, sauce: chunky red, toppings: [meat beige, pepper green]}
 ingredients:
   - 800 g tripe | blanchies | blanched
   - 2 bay_leaf
@@ -25,5 +25,5 @@ steps:
     en: Fry for 8 min in the oil with the sliced onions, green pepper and ginger.
   - fr: Ajoutez les tomates et une louche d’eau de cuisson, et laissez la sauce s’accrocher aux tripes 25 min à feu doux.
     en: Add the tomatoes and a ladle of cooking water, and let the sauce cling to the tripe for 25 min over low heat.
-  - fr: Pendant ce temps, faites un fufu en battant 8 min la farine de manioc dans une casserole d’eau bouillante, ajoutée peu à peu, jusqu’à ce qu’il soit lisse et ferme.
-    en: Meanwhile, make fufu by beating the cassava flour in a hot pan for 8 min with boiling water, added gradually, until smooth and firm.
+  - fr: Pendant ce temps, versez la farine de manioc dans une fois et demie son volume d’eau bouillante et battez-la 8 min à feu doux. Servez ce fufu, lisse et ferme, avec les tripes.
+    en: Meanwhile, pour the cassava flour into one and a half times its volume of boiling water and beat for 8 min over low heat. Serve this fufu, smooth and firm, with the tripe.

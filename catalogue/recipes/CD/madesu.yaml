@@ -11,7 +11,7 @@ advance:
   hours: 8
   fr: Triez les haricots blancs et laissez-les tremper jusqu’au lendemain.
   en: Pick over the white beans and soak them until the next day.
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans orange}
+art: {vessel: clay, plating: beside, base: rice, sauce: beans orange}
 ingredients:
   - 330 g white_beans
   - 1 onion

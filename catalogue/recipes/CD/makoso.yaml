@@ -17,7 +17,7 @@ ingredients:
   - 2 sprig celery
   - 3 bay_leaf
   - 1 scotch_bonnet
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Flambez les soies des pieds de porc, faites-les bouillir 10 min dans de l’eau additionnée du vinaigre et rincez-les.

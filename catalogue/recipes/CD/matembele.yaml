@@ -1,12 +1,12 @@
 title: {fr: Matembele, en: Congolese matembele}
 aliases: [matembele bangi, feuilles de patate douce]
 summary:
-  fr: Feuilles de patate douce cueillies dans la parcelle et sautées à l’huile rouge, le repas des fins de mois.
-  en: Sweet potato leaves picked in the yard and fried in red oil, the meal for the end of the month.
+  fr: Feuilles de patate douce sautées à l’huile rouge, dans leur version sans poisson, un repas économique avec la chikwangue.
+  en: Sweet potato leaves fried in red oil, in the version without fish, a thrifty meal with chikwangue.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 35
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy dark_green orange, toppings: [tomato]}
 ingredients:
   - 700 g sweet_potato_leaves
@@ -15,7 +15,7 @@ ingredients:
   - 3 clove garlic
   - 1 pinch nutmeg
   - 3 tbsp palm_oil
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Effeuillez les tiges, lavez les feuilles de patate douce à grande eau et coupez-les grossièrement.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 85
-art: {vessel: plate, plating: beside, base: rice, sauce: chunky brown, toppings: [mushroom brown, pepper]}
+minutes: 90
+art: {vessel: calabash, plating: beside, base: rice, sauce: chunky brown, toppings: [mushroom brown, pepper green]}
 ingredients:
   - 100 g dried_mushrooms
   - 3 tomato
@@ -25,5 +25,5 @@ steps:
     en: Boil them for 15 min, drain and cut up the largest.
   - fr: Rissolez-les 7 min dans l’huile de palme avec les oignons, le poivron et l’ail. Ajoutez les tomates écrasées, la muscade, du sel et de l’eau à mi-hauteur, et laissez mijoter 22 min.
     en: Fry them for 7 min in the palm oil with the onions, green pepper and garlic. Add the crushed tomatoes, nutmeg, salt and water to halfway, and simmer for 22 min.
-  - fr: Pendant ce temps, préparez le riz à l’eau, 18 min à feu doux, pour recevoir la sauce.
-    en: Meanwhile, cook the rice in water for 18 min over low heat, ready for the sauce.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux et à couvert, dans deux fois son volume d’eau. Nappez-le des champignons.
+    en: Meanwhile, cook the rice for 18 min, covered and over low heat, in twice its volume of water. Spoon the mushrooms over it.

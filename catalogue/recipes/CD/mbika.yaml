@@ -1,8 +1,8 @@
 title: {fr: Liboke ya mbika, en: Liboke ya mbika}
 aliases: [mbika]
 summary:
-  fr: Graines de courge moulues et bœuf mijoté, pris ensemble dans un paquet de feuilles, un plat d’accueil du Bandundu.
-  en: Ground egusi and stewed beef set together in a leaf parcel, a dish of welcome in Bandundu.
+  fr: Graines de courge moulues et bœuf mijoté, pris ensemble dans un paquet de feuilles, un plat que l’on sert aux invités.
+  en: Ground egusi and stewed beef set together in a leaf parcel, a dish served to guests.
 type: main
 meals: [lunch, dinner]
 servings: 6

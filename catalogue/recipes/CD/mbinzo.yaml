@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy rust, toppings: [sausage black, chilli]}
+art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy rust, toppings: [prawn dark_brown, chilli]}
 ingredients:
   - 180 g dried_caterpillars
   - 3 tomato

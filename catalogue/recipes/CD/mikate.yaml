@@ -18,11 +18,11 @@ ingredients:
   - 80 g peanut_paste
   - 1 l vegetable_oil for_frying
 steps:
-  - fr: Réveillez la levure 5 min dans l’eau avec le sucre et le sucre vanillé.
-    en: Wake the yeast for 5 min in the water with the sugar and vanilla sugar.
+  - fr: Laissez la levure s’activer 5 min dans l’eau avec le sucre et le sucre vanillé.
+    en: Leave the yeast to froth for 5 min in the water with the sugar and vanilla sugar.
   - fr: Ajoutez la farine et le sel et claquez la pâte contre le bol jusqu’à ce qu’elle s’étire. Laissez-la tripler 2 h sous un linge.
     en: Add the flour and salt and slap the batter against the bowl until it stretches. Let it triple for 2 h under a cloth.
-  - fr: De la main mouillée, lâchez des boulettes dans l’huile à 170 °C. Faites-les rouler 5 min, jusqu’à ce qu’elles soient brun doré.
+  - fr: La main mouillée, laissez tomber des boulettes dans l’huile à 170 °C. Faites-les rouler 5 min, jusqu’à ce qu’elles soient brun doré.
     en: With a wet hand, drop small balls into the oil at 170 °C. Keep them rolling for 5 min, until golden brown.
   - fr: Servez chaud, avec la pâte d’arachide dans une coupelle.
     en: Serve hot, with the peanut butter in a small dish.

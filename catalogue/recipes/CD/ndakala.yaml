@@ -14,13 +14,13 @@ ingredients:
   - 1 tomato
   - 2 bird_chilli
   - 4 tbsp vegetable_oil
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Trempez les petits poissons séchés 5 min dans de l’eau chaude, sortez-les en laissant le sable au fond et épongez-les.
     en: Soak the small dried fish in hot water for 5 min, lift them out leaving the sand behind, and pat dry.
   - fr: Faites-les sauter 7 min dans l’huile, jusqu’à ce qu’ils craquent sous la dent.
     en: Fry them in the oil for 7 min, until they crunch.
-  - fr: Ajoutez les oignons, la tomate et les piments émincés pour 4 min seulement, afin qu’ils restent croustillants.
-    en: Add the sliced onions, tomato and chillies for just 4 min, so that the fish stay crisp.
-  - fr: Pincez-les entre des morceaux de bâton de manioc.
-    en: Pinch them up with pieces of cassava stick.
+  - fr: Ajoutez les oignons, la tomate et les piments émincés et remuez 4 min seulement, afin que les poissons restent croustillants.
+    en: Add the sliced onions, tomato and chillies and stir for just 4 min, so that the fish stay crisp.
+  - fr: Servez aussitôt, avec les bâtons de manioc coupés en morceaux.
+    en: Serve at once, with the cassava sticks cut into pieces.

@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: calabash, plating: beside, base: ball beige, sauce: leafy khaki red, toppings: [smoked_fish]}
 ingredients:
   - 500 g sorrel_leaves
   - 250 g smoked_fish
-  - 1 onion
+  - 1 onion | haché | chopped
   - 4 spring_onion
   - 1 scotch_bonnet
   - 3 tbsp palm_oil
@@ -24,5 +24,5 @@ steps:
     en: Fry the onion and spring onions in the palm oil for 4 min, with the smoked fish freed of its bones.
   - fr: Ajoutez l’oseille, le piment entier, du sel et un peu d’eau, et laissez compoter 12 min.
     en: Add the sorrel, whole Scotch bonnet, salt and a little water, and stew for 12 min.
-  - fr: Pendant ce temps, tournez la farine de manioc 8 min sur le feu avec assez d’eau bouillante pour obtenir une pâte élastique, à servir en boules.
-    en: Meanwhile, turn the cassava flour over the heat for 8 min with enough boiling water for an elastic dough, to serve in balls.
+  - fr: Pendant ce temps, tournez la farine de manioc 8 min sur le feu avec une fois et demie son volume d’eau bouillante, jusqu’à obtenir une pâte élastique, à servir en boules.
+    en: Meanwhile, turn the cassava flour over the heat for 8 min with one and a half times its volume of boiling water, to make an elastic dough, to serve in balls.

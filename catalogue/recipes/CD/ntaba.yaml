@@ -16,7 +16,7 @@ ingredients:
   - 1 stock_cube
   - 2 tbsp vegetable_oil
   - 1 tsp chilli_powder
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Massez la chèvre avec l’ail écrasé, la moitié de l’huile et du sel.

@@ -11,7 +11,7 @@ art: {vessel: clay, plating: beside, base: tubers gold, sauce: leafy dark_green 
 ingredients:
   - 450 g cassava_leaves | pilées | pounded
   - 2 tin tinned_white_beans
-  - 1 onion
+  - 1 onion | haché | chopped
   - 1 leek
   - 3 clove garlic
   - 4 tbsp palm_oil

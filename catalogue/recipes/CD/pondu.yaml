@@ -18,7 +18,7 @@ ingredients:
   - 7 tbsp palm_oil
   - 2 tin tinned_sardines
   - 1.3 l water
-  - 6 cassava_stick | chikwangue | chikwangue
+  - 6 cassava_stick | chikwangue, déjà cuits, à réchauffer à la vapeur | chikwangue, ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Mettez les feuilles de manioc dans l’eau et faites-les bouillir 40 min à découvert.

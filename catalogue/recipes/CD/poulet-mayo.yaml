@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy gold, toppings: [drumstick, onion, pepper]}
+art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy gold, toppings: [drumstick, onion, pepper green]}
 ingredients:
   - 900 g chicken_thigh
   - 4 clove garlic
@@ -17,7 +17,7 @@ ingredients:
   - 2 onion
   - 1 green_pepper
   - 1 scotch_bonnet
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Entaillez les cuisses de poulet et enduisez-les de l’ail, du gingembre et du cube pilés ensemble.
     en: Slash the chicken thighs and smear with the garlic, ginger and stock cube pounded together.

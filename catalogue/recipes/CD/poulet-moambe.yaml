@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
-art: {vessel: plate, plating: beside, base: rice, sauce: smooth rust orange, toppings: [drumstick, plantain, chilli]}
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust orange, toppings: [drumstick, plantain, chilli]}
 ingredients:
   - 1.5 kg chicken | découpé | jointed
   - 400 g palm_nut_pulp
@@ -27,10 +27,10 @@ steps:
   - fr: Frottez le poulet de sel, de muscade et d’ail pilé, puis faites-le dorer 12 min dans l’huile, peau dessous pour commencer.
     en: Rub the chicken with salt, the nutmeg and pounded garlic, then brown it in the oil for 12 min, starting skin down.
   - fr: Ajoutez les oignons et les tomates hachés et laissez-les fondre 6 min.
-    en: Add the chopped onions and tomatoes and let them melt for 6 min.
-  - fr: Versez la pulpe de noix de palme et l’eau, avec le laurier et le piment entier. Mijotez 50 min à demi couvert, jusqu’à ce qu’un cercle rouge borde la sauce et que le jus du poulet soit clair.
+    en: Add the chopped onions and tomatoes and let them soften for 6 min.
+  - fr: Versez la pulpe de noix de palme et l’eau, avec le laurier et le piment entier. Laissez mijoter 50 min à demi couvert, jusqu’à ce qu’un cercle rouge borde la sauce et que le jus du poulet soit clair.
     en: Pour in the palm nut pulp and water, with the bay leaves and whole Scotch bonnet. Simmer half covered for 50 min, until a red ring edges the sauce and the chicken juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’eau salée et, à part, les plantains pelés en tronçons.
-    en: Meanwhile, boil the rice for 18 min in salted water and, separately, the peeled plantains in chunks.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée. Faites bouillir à part les plantains pelés, en tronçons, jusqu’à ce qu’ils soient tendres.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water. Boil the peeled plantains separately, in chunks, until tender.
   - fr: Dégraissez un peu la moambe et servez-la entre le riz et les plantains.
     en: Skim a little fat from the moambe and serve it between the rice and plantains.

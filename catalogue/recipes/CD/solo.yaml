@@ -1,12 +1,12 @@
-title: {fr: Solo à la tomate, en: Solo in tomato}
-aliases: [aubergines à la congolaise]
+title: {fr: Aubergines solo à la tomate, en: Garden eggs in tomato}
+aliases: [solo, basolo]
 summary:
-  fr: Petites aubergines amères en quartiers, braisées à la tomate et servies le soir avec du manioc bouilli.
-  en: Small bitter aubergines, quartered, braised with tomato and served in the evening with boiled cassava.
+  fr: Petites aubergines amères braisées à la tomate, ici sans poisson, servies avec du manioc bouilli.
+  en: Small bitter aubergines braised with tomato, here without fish, served with boiled cassava.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: clay, plating: beside, base: tubers white, sauce: chunky red, toppings: [aubergine light_green]}
 ingredients:
   - 10 african_aubergine

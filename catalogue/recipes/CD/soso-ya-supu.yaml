@@ -7,11 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-art: {vessel: plate, plating: beside, base: rice, sauce: smooth red, toppings: [drumstick gold], finish: herbs}
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [drumstick gold], finish: herbs}
 ingredients:
   - 1.1 kg chicken | fermier, en morceaux | free-range, in pieces
   - 3 sprig celery
-  - 3 clove garlic
+  - 3 clove garlic | écrasé | crushed
   - 2 bay_leaf
   - 1 onion
   - 1 tin tomato_paste

@@ -6,10 +6,10 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball cream, sauce: onion red, toppings: [fish brown]}
 ingredients:
-  - 3 mackerel | ou chinchards, vidés | or horse mackerel, gutted
+  - 3 mackerel | vidés, à défaut de chinchards | gutted, in place of horse mackerel
   - 2 onion
   - 3 clove garlic
   - 1 tin tomato_paste
