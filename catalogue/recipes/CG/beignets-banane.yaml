@@ -1,4 +1,4 @@
-title: {fr: Beignets de banane de Brazzaville, en: Brazzaville banana fritters}
+title: {fr: Beignets de banane, en: Congolese banana fritters}
 summary:
   fr: Beignets levés, bruns et moelleux, qui sauvent les bananes trop mûres pour le petit déjeuner.
   en: Soft, dark yeast fritters that rescue overripe bananas for breakfast.

@@ -1,12 +1,12 @@
 title: {fr: Bouillon sauvage, en: Bouillon sauvage}
 aliases: [bouillon de poisson fumé]
 summary:
-  fr: Poisson fumé et légumes simplement bouillis ensemble, sans friture, pour un dîner léger à Brazzaville.
-  en: Smoked fish and vegetables simply boiled together, with no frying, for a light dinner in Brazzaville.
+  fr: Poisson fumé, crevettes séchées, gombos et koko bouillis ensemble sans friture, un bouillon pimenté que l’on mange avec du manioc.
+  en: Smoked fish, dried shrimp, okra and koko boiled together with no frying, a peppery broth eaten with cassava.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [smoked_fish, okra, aubergine cream, cassava]}
 ingredients:
   - 350 g smoked_catfish
@@ -14,17 +14,21 @@ ingredients:
   - 8 okra
   - 2 tomato
   - 1 onion
-  - 50 g sorrel_leaves
+  - 60 g eru_leaves | koko émincé | shredded koko
+  - 30 g dried_shrimp
+  - 1 tbsp vegetable_oil
   - 1 scotch_bonnet
   - 1 l water | bouillante | boiling
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
-  - fr: Rincez le silure fumé, cassez-le en gros morceaux et mettez-le dans l’eau bouillante avec les aubergines en quartiers, l’oignon, les tomates et le piment entiers. Cuisez 14 min.
-    en: Rinse the smoked catfish, break it into large pieces and put it in the boiling water with the quartered aubergines, the onion and the whole tomatoes and Scotch bonnet. Cook for 14 min.
+  - fr: Faites tremper le silure fumé 10 min dans de l’eau tiède, puis cassez-le en gros morceaux en ôtant les arêtes.
+    en: Soak the smoked catfish in warm water for 10 min, then break it into large pieces, removing the bones.
+  - fr: Mettez-le dans l’eau bouillante avec les crevettes séchées rincées, les aubergines et l’oignon en quartiers, les tomates et le piment entiers. Cuisez 14 min.
+    en: Put it in the boiling water with the rinsed dried shrimp, the quartered aubergines and onion, and the whole tomatoes and Scotch bonnet. Cook for 14 min.
   - fr: Repêchez les tomates et l’oignon, écrasez-les et remettez-les dans le bouillon.
     en: Lift out the tomatoes and onion, crush them and return them to the broth.
-  - fr: Ajoutez les gombos coupés en deux et l’oseille, salez et laissez bouillir 8 min.
-    en: Add the halved okra and the sorrel, season and boil for 8 min.
+  - fr: Ajoutez les gombos en rondelles, les feuilles de koko et l’huile. Salez et laissez bouillir 10 min, jusqu’à ce que les gombos soient tendres.
+    en: Add the sliced okra, eru leaves and oil. Season and boil for 10 min, until the okra is tender.
   - fr: Versez dans des bols sur des rondelles de bâton de manioc.
     en: Pour into bowls over rounds of cassava stick.

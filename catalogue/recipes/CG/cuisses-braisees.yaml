@@ -1,5 +1,4 @@
-title: {fr: Cuisses braisées de Poto-Poto, en: Poto-Poto grilled chicken legs}
-aliases: [coupé-coupé de poulet]
+title: {fr: Cuisses de poulet braisées, en: Street-grilled chicken legs}
 summary:
   fr: Cuisses à la moutarde grillées sur un demi-fût, que l’on rapporte le soir dans du papier avec du manioc.
   en: Mustard-rubbed legs grilled on a half drum, carried home in paper in the evening with cassava.
@@ -17,7 +16,7 @@ ingredients:
   - 1 onion
   - 1 tbsp vinegar
   - 0.5 tsp chilli_powder
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Précuisez les cuisses de poulet 15 min dans un peu d’eau salée avec le laurier.

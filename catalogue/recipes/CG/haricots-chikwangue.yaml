@@ -1,16 +1,16 @@
-title: {fr: Haricots de la Bouenza, en: Bouenza pork and beans}
-aliases: [madeso, haricots au porc]
+title: {fr: Haricots au porc, en: Beans with pork}
+aliases: [madesu]
 summary:
-  fr: Haricots rouges confits avec de la poitrine de porc, le cassoulet des greniers du sud du Congo.
-  en: Red beans slow-cooked with pork belly, the cassoulet of Congo’s southern farmland.
+  fr: Haricots rouges longuement mijotés avec de la poitrine de porc, un plat familial servi avec la chikwangue.
+  en: Red beans slowly simmered with pork belly, a family dish served with chikwangue.
 type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 130
 advance:
   hours: 8
-  fr: Donnez aux haricots rouges une nuit de trempage.
-  en: Give the kidney beans a night’s soaking.
+  fr: Faites tremper les haricots rouges une nuit dans de l’eau froide.
+  en: Leave the kidney beans in cold water for a night.
 art: {vessel: clay, plating: beside, base: sticks, sauce: beans brown, toppings: [meat tan]}
 ingredients:
   - 400 g kidney_beans
@@ -19,7 +19,7 @@ ingredients:
   - 3 tomato
   - 4 clove garlic
   - 2 sprig celery
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Rincez les haricots, couvrez-les d’eau et maintenez une grosse ébullition 10 min, puis un frémissement 40 min.

@@ -1,12 +1,12 @@
-title: {fr: Légumes verts à la mouambe, en: Greens in peanut mouambe}
-aliases: [légumes à la pâte d’arachide]
+title: {fr: Légumes à la pâte d’arachide, en: Greens in peanut sauce}
+aliases: [légumes à la mouambe]
 summary:
-  fr: Amarantes liées d’un peu de pâte d’arachide, avec des safous ramollis et du manioc, un dîner de saison des pluies.
-  en: Amaranth bound with a little peanut butter, with softened safous and cassava, a rainy-season dinner.
+  fr: Amarante liée à la pâte d’arachide, ici sans le poisson fumé habituel, servie avec des safous et du manioc.
+  en: Amaranth bound with peanut butter, here without the usual smoked fish, served with safous and cassava.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy khaki, toppings: [date purple]}
 ingredients:
   - 600 g amaranth_leaves
@@ -15,13 +15,13 @@ ingredients:
   - 5 spring_onion
   - 250 ml water
   - 4 safou
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Faites bouillir 8 min l’eau, la pâte d’arachide, la tomate et les oignons verts hachés, en remuant.
     en: Boil the water, peanut butter and chopped tomato and spring onions for 8 min, stirring.
-  - fr: Ajoutez l’amarante coupée, salez et laissez-la s’affaisser 12 min dans la sauce.
-    en: Add the cut amaranth, season and let it sink into the sauce for 12 min.
+  - fr: Ajoutez l’amarante coupée, salez et laissez-la fondre 12 min dans la sauce.
+    en: Add the cut amaranth, season and let it wilt in the sauce for 12 min.
   - fr: Pendant ce temps, couvrez les safous d’eau très chaude, hors du feu, et sortez-les après 5 min, dès qu’ils sont mous.
     en: Meanwhile, cover the safous with very hot water, off the heat, and take them out after 5 min, as soon as they are soft.
   - fr: Garnissez chaque assiette de légumes, de safou et de bâton de manioc.

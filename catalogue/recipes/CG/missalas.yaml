@@ -1,16 +1,16 @@
 title: {fr: Missalas, en: Missalas}
-aliases: [missala, crevettes du Niari, cossa-cossa]
+aliases: [missala, crevettes du Niari]
 summary:
   fr: Grosses crevettes de rivière en sauce tomate à l’ail, la gourmandise que l’on s’offre en passant à Dolisie.
   en: Large river prawns in a garlicky tomato sauce, the treat of any stop in Dolisie.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 festive: true
-art: {vessel: plate, plating: beside, base: rice, sauce: chunky red, toppings: [prawn], finish: herbs}
+art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [prawn], finish: herbs}
 ingredients:
-  - 800 g prawns | avec leur tête | heads on
+  - 800 g prawns | avec leur tête, d’eau douce si possible | heads on, freshwater if possible
   - 4 tomato
   - 6 clove garlic
   - 5 spring_onion

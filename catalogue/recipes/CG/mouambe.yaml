@@ -11,8 +11,8 @@ art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy brown orang
 ingredients:
   - 400 g smoked_beef
   - 130 g peanut_paste
-  - 1 onion
-  - 2 tomato
+  - 1 onion | haché | chopped
+  - 2 tomato | concassées | chopped
   - 2 bay_leaf
   - 1 scotch_bonnet
   - 1.1 l water
@@ -25,5 +25,5 @@ steps:
     en: Simmer it for 1 h in the measured water with the onion, tomatoes and bay leaves.
   - fr: Liez avec la pâte d’arachide, ajoutez le piment et laissez cuire 25 min, jusqu’à ce que la surface brille. Salez en dernier.
     en: Thicken with the peanut butter, add the Scotch bonnet and cook for 25 min, until the surface glistens. Add salt last.
-  - fr: Pendant ce temps, versez la farine de manioc d’un coup dans son volume et demi d’eau bouillante et écrasez-la 8 min au bâton sur feu doux. Servez ce foufou avec la sauce.
+  - fr: Pendant ce temps, versez la farine de manioc d’un coup dans une fois et demie son volume d’eau bouillante et écrasez-la 8 min au bâton sur feu doux. Servez ce foufou avec la sauce.
     en: Meanwhile, pour the cassava flour all at once into one and a half times its volume of boiling water and mash it with a stick for 8 min over low heat. Serve this foufou with the sauce.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Coupez le porc en gros cubes, salez-le et faites-lui rendre sa graisse 15 min dans une cocotte, couenne dessous.
     en: Cut the pork into large cubes, salt it and render its fat for 15 min in a casserole, rind down.
-  - fr: Ajoutez les oignons, l’ail et les tomates hachés, puis l’eau. Couvrez pour 30 min.
-    en: Add the chopped onions, garlic and tomatoes, then the water. Cover for 30 min.
+  - fr: Ajoutez les oignons, l’ail et les tomates hachés, puis l’eau. Couvrez et laissez mijoter 30 min.
+    en: Add the chopped onions, garlic and tomatoes, then the water. Cover and simmer for 30 min.
   - fr: Rangez dessus les plantains pelés et coupés en deux, avec le piment entier. Cuisez 40 min, jusqu’à ce qu’ils aient bu presque tout le bouillon.
-    en: Arrange the peeled, halved plantains on top, with the whole Scotch bonnet. Cook for 40 min, until they have drunk most of the broth.
+    en: Arrange the peeled, halved plantains on top, with the whole Scotch bonnet. Cook for 40 min, until they have absorbed most of the broth.
   - fr: Mêlez-y les oignons verts pilés et laissez reposer 5 min.
     en: Stir in the pounded spring onions and rest for 5 min.

@@ -16,7 +16,7 @@ ingredients:
   - 350 g salt_cod
   - 2 aubergine
   - 3 tomato
-  - 1 onion
+  - 1 onion | haché | chopped
   - 3 clove garlic
   - 1 green_chilli
   - 3 tbsp vegetable_oil

@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
-art: {vessel: bowl, plating: pool, base: porridge white, finish: spice}
+art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 180 g broken_rice
   - 1.3 l water

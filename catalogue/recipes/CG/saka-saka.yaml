@@ -1,5 +1,5 @@
 title: {fr: Saka-saka, en: Saka-saka}
-aliases: [saka saka de Brazzaville, ntoba]
+aliases: [saka saka, ntoba]
 summary:
   fr: Feuilles de manioc longuement cuites avec du poisson et de la pâte d’arachide, le plat national du Congo.
   en: Cassava leaves long-cooked with fish and peanut butter, the national dish of Congo.
@@ -29,5 +29,5 @@ steps:
     en: Add the flaked smoked fish, palm oil and salt, and cook for 30 min.
   - fr: Déposez la pâte d’arachide au centre, laissez-la fondre et mélangez. Comptez encore 25 min à feu doux en grattant le fond.
     en: Drop the peanut butter in the middle, let it melt and stir. Allow another 25 min over low heat, scraping the base.
-  - fr: Pendant ce temps, faites cuire le riz 18 min à l’étouffée, et servez-le bien blanc à côté des feuilles.
-    en: Meanwhile, cook the rice in a tightly covered pan of water for 18 min, and serve it plain beside the leaves.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le nature à côté des feuilles.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it plain beside the leaves.

@@ -1,14 +1,14 @@
 title: {fr: Trois pièces, en: Trois pièces}
 aliases: [3 pièces]
 summary:
-  fr: Poisson salé, koko et pâte d’arachide, les trois pièces d’une sauce que tout Brazzaville mange à midi.
-  en: Salt fish, koko leaves and peanut butter, the three pieces of a sauce that all Brazzaville eats at midday.
+  fr: Poisson salé, koko et pâte d’arachide, les trois pièces d’une sauce très populaire à Brazzaville.
+  en: Salt fish, koko leaves and peanut butter, the three pieces of a sauce much loved in Brazzaville.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
 advance:
-  hours: 12
+  hours: 24
   fr: Laissez tremper la morue salée au frais, en renouvelant l’eau au moins deux fois.
   en: Leave the salt cod to soak in the fridge, renewing the water at least twice.
 art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy caramel, toppings: [fish_steak, leaves dark_green]}
@@ -20,10 +20,10 @@ ingredients:
   - 2 tomato
   - 2 tbsp vegetable_oil
   - 750 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
-  - fr: Épongez la morue, coupez-la en carrés et colorez-la 6 min dans l’huile. Ajoutez l’oignon et les tomates hachés pour 5 min.
-    en: Pat the salt cod dry, cut into squares and colour it in the oil for 6 min. Add the chopped onion and tomatoes for 5 min.
+  - fr: Épongez la morue, coupez-la en carrés et colorez-la 6 min dans l’huile. Ajoutez l’oignon et les tomates hachés, et laissez cuire 5 min.
+    en: Pat the salt cod dry, cut into squares and colour it in the oil for 6 min. Add the chopped onion and tomatoes, and cook for 5 min.
   - fr: Travaillez la pâte d’arachide avec l’eau jusqu’à ce qu’elle soit liquide, versez et faites bouillir doucement 20 min.
     en: Work the peanut butter with the water until liquid, pour it in and boil gently for 20 min.
   - fr: Ajoutez les feuilles de koko et cuisez 12 min. Elles doivent garder un peu de mâche.
