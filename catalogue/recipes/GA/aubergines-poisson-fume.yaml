@@ -5,12 +5,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
 art: {vessel: calabash, plating: beside, base: tubers grey, sauce: chunky khaki, toppings: [smoked_fish, aubergine light_green]}
 ingredients:
   - 9 african_aubergine
-  - 300 g smoked_fish
-  - 1 onion
+  - 300 g smoked_fish | sans arêtes | boned
+  - 1 onion | haché | chopped
   - 1 scotch_bonnet
   - 2 tbsp palm_oil
   - 600 ml water

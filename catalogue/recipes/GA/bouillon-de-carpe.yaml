@@ -6,7 +6,7 @@ summary:
 type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish, leaves, chilli]}
 ingredients:
   - 1 kg tilapia | écaillé, vidé et coupé en deux | scaled, gutted and halved
@@ -17,7 +17,7 @@ ingredients:
   - 1 scotch_bonnet
   - 1 lime
   - 1 l water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Râpez les tomates, l’oignon et l’ail dans l’eau, salez et faites bouillir 10 min avec le piment percé.

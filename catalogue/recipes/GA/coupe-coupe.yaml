@@ -7,7 +7,7 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 6
 minutes: 190
-art: {vessel: board, plating: beside, base: baguette, toppings: [meat dark_brown, onion], finish: spice}
+art: {vessel: board, plating: pile, toppings: [sandwich, meat brown, onion]}
 ingredients:
   - 900 g beef | poitrine ou paleron, d’une pièce | brisket or chuck, in one piece
   - 4 clove garlic

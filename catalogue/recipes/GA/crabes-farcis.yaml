@@ -1,10 +1,10 @@
 title: {fr: Crabes farcis, en: Gabonese stuffed crabs}
 summary:
-  fr: Chair de crabe de mangrove relevée et gratinée dans sa carapace, l’entrée des dimanches au cap Estérias.
-  en: Mangrove crab meat, spiced and browned in its shell, the Sunday starter at Cap Estérias.
+  fr: Chair de crabe de mangrove relevée et gratinée dans sa carapace, une entrée de fête de l’Estuaire.
+  en: Mangrove crab meat, spiced and browned in its shell, a festive starter from Estuaire province.
 type: starter
 servings: 4
-minutes: 75
+minutes: 90
 festive: true
 art: {vessel: plate, plating: pile, toppings: [crab, lime], finish: herbs}
 ingredients:

@@ -17,10 +17,10 @@ ingredients:
   - 0.5 tsp nutmeg
   - 1 l vegetable_oil for_frying
 steps:
-  - fr: Mélangez le lait concentré, l’eau, la levure, la muscade et les trois quarts du sucre.
+  - fr: Mélangez le lait concentré non sucré, l’eau, la levure, la muscade et les trois quarts du sucre.
     en: Combine the evaporated milk, water, yeast, nutmeg and three quarters of the sugar.
-  - fr: Ajoutez la farine, travaillez 5 min cette pâte épaisse et collante, puis oubliez-la 1 h 30 au chaud.
-    en: Add the flour, work this thick, sticky batter for 5 min, then leave it in the warm for 1 h 30.
+  - fr: Ajoutez la farine, travaillez 5 min cette pâte épaisse et collante, puis laissez-la lever 1 h 30 au chaud.
+    en: Add the flour, work this thick, sticky batter for 5 min, then let it rise somewhere warm for 1 h 30.
   - fr: Détachez de grosses boules et cuisez-les 8 min dans l’huile à 160 °C, en les arrosant, pour que le centre cuise avant que la croûte ne fonce.
     en: Pull off large balls and cook for 8 min in the oil at 160 °C, basting, so that the centre cooks before the crust darkens.
   - fr: Égouttez et saupoudrez du sucre restant.

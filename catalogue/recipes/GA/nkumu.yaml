@@ -1,22 +1,22 @@
 title: {fr: Nkumu, en: Nkumu}
 aliases: [nkumu ofula, nkoumou]
 summary:
-  fr: Feuilles de gnetum en cheveux, à peine cuites avec sardines fumées et crevettes, le plat du Haut-Ogooué.
-  en: Hair-fine gnetum leaves briefly cooked with smoked fish and shrimp, the dish of Haut-Ogooué.
+  fr: Feuilles de gnetum coupées très fin, à peine cuites avec du poisson fumé et des crevettes, le plat du Haut-Ogooué.
+  en: Very finely cut gnetum leaves briefly cooked with smoked fish and shrimp, the dish of Haut-Ogooué.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: calabash, plating: beside, base: sticks, sauce: leafy green orange, toppings: [smoked_fish, prawn]}
 ingredients:
-  - 220 g eru_leaves | coupées en cheveux | cut hair-fine
-  - 250 g smoked_fish
+  - 220 g eru_leaves | coupées très fin | cut hair-fine
+  - 250 g smoked_fish | sans arêtes | boned
   - 30 g dried_shrimp
   - 1 scotch_bonnet
   - 1 pinch potash
   - 3 tbsp palm_oil
   - 450 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Levez la chair du poisson fumé et faites-la bouillir 8 min dans l’eau avec les crevettes séchées et le piment.

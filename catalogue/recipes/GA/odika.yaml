@@ -18,7 +18,7 @@ ingredients:
   - 1 scotch_bonnet
   - 1 tbsp vegetable_oil
   - 750 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Faites rissoler le poulet 10 min dans l’huile. Ajoutez l’oignon et l’ail hachés, les crevettes séchées, l’eau et du sel, et cuisez 20 min.

@@ -5,12 +5,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: board, plating: beside, base: baguette, sauce: smooth red, toppings: [meatball, peas]}
+minutes: 40
+art: {vessel: board, plating: pile, sauce: smooth red, toppings: [sandwich, meatball]}
 ingredients:
   - 400 g minced_beef
   - 1 onion
-  - 2 clove garlic
+  - 2 clove garlic | écrasé | crushed
   - 8 sprig parsley
   - 1 tin tinned_tomatoes
   - 120 g peas
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Ouvrez la baguette et prélevez un peu de mie. Malaxez-la avec le bœuf haché, l’ail, le persil et du sel, et roulez de petites boulettes.
     en: Open the baguette and pull out a little crumb. Knead it with the minced beef, garlic, parsley and salt, and roll small meatballs.
-  - fr: Faites-les rouler 5 min dans l’huile chaude avec l’oignon émincé.
-    en: Roll them around in the hot oil for 5 min with the sliced onion.
+  - fr: Faites-les dorer 5 min dans l’huile chaude avec l’oignon émincé.
+    en: Brown them in the hot oil for 5 min with the sliced onion.
   - fr: Ajoutez les tomates et les petits pois et laissez réduire 14 min, jusqu’à ce que la viande ne soit plus rose.
     en: Add the tomatoes and peas and reduce for 14 min, until the meat is no longer pink.
-  - fr: Logez boulettes et sauce dans le creux du pain.
-    en: Lodge the meatballs and sauce in the hollow of the bread.
+  - fr: Garnissez le creux du pain de boulettes et de sauce.
+    en: Fill the hollow of the bread with the meatballs and sauce.

@@ -1,12 +1,12 @@
 title: {fr: Pain-haricots, en: Bean baguette}
 summary:
-  fr: Haricots en sauce versés dans une demi-baguette, le sandwich à petit prix des matins de Libreville.
+  fr: Haricots en sauce versés dans un morceau de baguette, le sandwich à petit prix des matins de Libreville.
   en: Saucy beans spooned into a length of baguette, the cheap sandwich of Libreville mornings.
 type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 20
-art: {vessel: enamel, plating: beside, base: baguette, sauce: beans red}
+art: {vessel: enamel, plating: pile, sauce: beans red, toppings: [sandwich]}
 ingredients:
   - 2 tin tinned_kidney_beans
   - 1 onion
@@ -19,7 +19,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir l’oignon et l’ail hachés 4 min dans l’huile, puis ajoutez le concentré de tomate.
-    en: Turn the chopped onion and garlic pale gold in the oil for 4 min, then add the tomato purée.
+    en: Fry the chopped onion and garlic in the oil for 4 min, until pale gold, then add the tomato purée.
   - fr: Versez les haricots rincés et l’eau, salez et cuisez 10 min en en écrasant un tiers, pour que la garniture se tienne.
     en: Add the rinsed beans and water, season and cook for 10 min, mashing a third of them so that the filling holds.
   - fr: Ouvrez des morceaux de baguette, frottez la mie de purée de piment et remplissez-les à la cuillère.

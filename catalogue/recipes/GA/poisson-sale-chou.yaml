@@ -1,4 +1,4 @@
-title: {fr: Poisson salé aux choux, en: Salt fish with cabbage}
+title: {fr: Poisson salé au chou, en: Salt fish with cabbage}
 aliases: [poisson salé aux légumes]
 summary:
   fr: Poisson salé effeuillé, chou et carottes étuvés ensemble, un pilier des cantines et des buffets de Libreville.
@@ -8,17 +8,17 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 55
 advance:
-  hours: 12
-  fr: Couvrez la morue d’eau froide, gardez-la au frais et changez l’eau dès que vous y pensez.
-  en: Cover the salt cod with cold water, keep it chilled and change the water whenever you think of it.
-art: {vessel: plate, plating: beside, base: rice, sauce: onion gold, toppings: [cabbage, fish_steak, carrot]}
+  hours: 24
+  fr: Couvrez la morue d’eau froide, gardez-la au frais et changez l’eau au moins trois fois.
+  en: Cover the salt cod with cold water, keep it chilled and change the water at least three times.
+art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [cabbage, fish_steak, carrot]}
 ingredients:
   - 320 g salt_cod
   - 600 g cabbage
   - 3 carrot
-  - 2 onion
+  - 2 onion | hachés | chopped
   - 2 tomato
-  - 3 clove garlic
+  - 3 clove garlic | écrasé | crushed
   - 4 tbsp vegetable_oil
   - 280 g rice
 steps:
@@ -28,5 +28,5 @@ steps:
     en: Brown them for 6 min in the oil with the onions and garlic.
   - fr: Ajoutez les tomates en dés, les carottes en bâtonnets et le chou en larges rubans. Couvrez et étuvez 22 min, en mouillant à peine si cela attache.
     en: Add the diced tomatoes, the carrots in sticks and the cabbage in wide ribbons. Cover and stew for 22 min, adding a splash of water only if it sticks.
-  - fr: Pendant ce temps, cuisez le riz 18 min dans une eau non salée, car le poisson assaisonne toute l’assiette.
-    en: Meanwhile, cook the rice for 18 min in unsalted water, as the fish flavours the whole plate.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, sans l’assaisonner, car le poisson suffit à relever l’assiette.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of unsalted water, as the fish flavours the whole plate.
