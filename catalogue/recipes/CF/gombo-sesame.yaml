@@ -1,12 +1,12 @@
 title: {fr: Gombo au sésame, en: Okra with sesame}
-aliases: [veke, sauce gombo au sésame]
+aliases: [sauce gombo au sésame]
 summary:
-  fr: Sauce gluante de gombo à la pâte de sésame grillé, mangée dans les savanes du Nord avec une boule de sorgho.
-  en: A slippery okra sauce with toasted sesame paste, eaten on the northern savannah with a sorghum ball.
+  fr: Sauce gluante de gombo à la pâte de sésame grillé, ici sans viande ni poisson, servie avec une boule de sorgho.
+  en: A slippery okra sauce with toasted sesame paste, here without meat or fish, served with a sorghum ball.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: okra khaki, toppings: [okra], finish: sesame}
 ingredients:
   - 450 g okra

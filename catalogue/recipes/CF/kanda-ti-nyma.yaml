@@ -8,13 +8,13 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 80
 festive: true
-art: {vessel: plate, plating: beside, base: rice, sauce: smooth red, toppings: [meatball tan], finish: herbs}
+art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball tan], finish: herbs}
 ingredients:
   - 550 g minced_beef
   - 200 g egusi | moulues | ground
   - 2 onion
   - 4 clove garlic
-  - 5 tomato
+  - 5 tomato | concassées | chopped
   - 1 green_chilli
   - 0.5 bunch parsley
   - 2 tbsp palm_oil
@@ -28,5 +28,5 @@ steps:
     en: Fry the remaining onions, the tomatoes and chilli in the palm oil for 8 min, then add the rest of the water.
   - fr: Déposez les boulettes dans la sauce frémissante, couvrez et laissez-les gonfler 35 min, en les retournant à mi-cuisson.
     en: Lower the meatballs into the simmering sauce, cover and let them swell for 35 min, turning them halfway.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’eau frémissante, puis dressez-le autour des kandas.
-    en: Meanwhile, cook the rice for 18 min in simmering water, then spoon it around the kanda.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, puis dressez-le autour des kandas.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, then spoon it around the kanda.

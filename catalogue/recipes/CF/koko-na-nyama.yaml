@@ -1,27 +1,31 @@
 title: {fr: Koko à la viande, en: Koko with beef}
+aliases: [koko na nyama]
 summary:
-  fr: Bœuf en sauce où l’on jette au dernier moment des feuilles de koko croquantes, le favori des gargotes.
-  en: Stewed beef with crunchy koko leaves thrown in at the last moment, the favourite of Bangui’s canteens.
+  fr: Bœuf en sauce d’arachide où l’on jette au dernier moment des feuilles de koko, un grand classique servi avec le gozo.
+  en: Beef in peanut sauce with koko leaves added at the last moment, a great classic served with gozo.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 95
-art: {vessel: enamel, plating: beside, base: ball beige, sauce: leafy green gold, toppings: [meat]}
+minutes: 115
+art: {vessel: enamel, plating: beside, base: ball beige, sauce: leafy khaki gold, toppings: [meat]}
 ingredients:
   - 550 g beef | en morceaux | in pieces
   - 150 g eru_leaves | en fins rubans | in fine ribbons
+  - 100 g peanut_paste
   - 2 onion
   - 2 tomato
   - 3 clove garlic
   - 1 stock_cube
-  - 3 tbsp vegetable_oil
+  - 2 tbsp vegetable_oil
   - 320 g cassava_flour
 steps:
   - fr: Faites bien brunir le bœuf dans l’huile, 10 min, puis ajoutez les oignons, l’ail et les tomates hachés.
     en: Brown the beef thoroughly in the oil for 10 min, then add the chopped onions, garlic and tomatoes.
   - fr: Couvrez d’eau, émiettez le cube et laissez mijoter 1 h, jusqu’à ce que la sauce ait réduit de moitié.
     en: Cover with water, crumble in the stock cube and simmer for 1 h, until the sauce has halved.
+  - fr: Délayez la pâte d’arachide dans de l’eau chaude, versez-la sur la viande et laissez frémir 15 min en remuant.
+    en: Thin the peanut butter with hot water, pour it over the meat and simmer for 15 min, stirring.
   - fr: Faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante.
     en: Make the gozo by turning the cassava flour vigorously for 8 min in one and a half times its volume of boiling water.
-  - fr: Mêlez les feuilles de koko à la viande, donnez-leur 7 min et servez sans tarder avec la boule.
-    en: Stir the eru leaves into the meat, give them 7 min and serve promptly with the gozo.
+  - fr: Mêlez les feuilles de koko à la viande, laissez-les cuire 7 min et servez sans tarder avec la boule.
+    en: Stir the eru leaves into the meat, cook for 7 min and serve promptly with the gozo.

@@ -1,12 +1,12 @@
 title: {fr: Méchoui de Bangui, en: Bangui méchoui}
-aliases: [michoui, viande grillée du KM5]
+aliases: [michoui]
 summary:
   fr: À Bangui, le méchoui est du bœuf en lamelles saisi sur une tôle avec des oignons, acheté le soir au coin de la rue.
   en: In Bangui, méchoui means strips of beef seared on a metal sheet with onions, bought on the corner in the evening.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: skillet, plating: beside, base: sticks, sauce: onion caramel, toppings: [meat], finish: spice}
 ingredients:
   - 600 g beef_steak
@@ -14,7 +14,7 @@ ingredients:
   - 1 tsp chilli_powder
   - 0.5 tsp ground_ginger
   - 2 tbsp vegetable_oil
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Tranchez le bœuf finement, en travers des fibres, et mélangez-le à l’huile.

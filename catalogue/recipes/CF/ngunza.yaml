@@ -1,8 +1,8 @@
 title: {fr: Ngunza, en: Ngunza}
 aliases: [ngoundja, ngunza na gozo]
 summary:
-  fr: Sauce épaisse de feuilles de manioc, de tomate et d’arachide, le déjeuner centrafricain par excellence avec le gozo.
-  en: A thick sauce of cassava leaves, tomato and peanut, the essential Central African lunch with gozo.
+  fr: Sauce épaisse de feuilles de manioc, de tomate et d’arachide, ici sans viande ni poisson, le déjeuner centrafricain par excellence.
+  en: A thick sauce of cassava leaves, tomato and peanut, here without meat or fish, the essential Central African lunch.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -10,9 +10,9 @@ minutes: 90
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
   - 500 g cassava_leaves | concassées | coarsely pounded
-  - 3 tomato
-  - 1 onion
-  - 3 clove garlic
+  - 3 tomato | concassées | chopped
+  - 1 onion | haché | chopped
+  - 3 clove garlic | écrasé | crushed
   - 100 g peanut_paste
   - 2 tbsp palm_oil
   - 1 l water
@@ -25,5 +25,5 @@ steps:
     en: Separately, cook the onion, garlic and tomatoes to a pulp for 8 min in the palm oil, then melt in the peanut butter.
   - fr: Mélangez aux feuilles, salez et laissez épaissir 25 min.
     en: Mix with the leaves, season and thicken for 25 min.
-  - fr: Pendant ce temps, tamisez la farine de manioc et brassez-la 8 min à feu doux dans un peu plus que son volume d’eau bouillante. Arrondissez ce gozo et servez-le avec la sauce.
-    en: Meanwhile, sift the cassava flour and churn it for 8 min over low heat in a little more than its volume of boiling water. Round off this gozo and serve with the sauce.
+  - fr: Pendant ce temps, tamisez la farine de manioc et brassez-la 8 min à feu doux dans une fois et demie son volume d’eau bouillante. Arrondissez ce gozo et servez-le avec la sauce.
+    en: Meanwhile, sift the cassava flour and churn it for 8 min over low heat in one and a half times its volume of boiling water. Round off this gozo and serve with the sauce.

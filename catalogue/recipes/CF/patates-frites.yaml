@@ -4,7 +4,7 @@ summary:
   en: Fat wedges of fried sweet potato, sold in paper cones with chilli salt when school lets out.
 type: snack
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: basket, plating: beside, base: fries gold, toppings: [chilli], finish: spice}
 ingredients:
   - 3 sweet_potato | à chair blanche | white-fleshed

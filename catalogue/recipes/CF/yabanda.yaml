@@ -1,12 +1,12 @@
 title: {fr: Yabanda, en: Yabanda}
 summary:
-  fr: Koko et poisson fumé étuvés à sec dans l’huile rouge, un plat banda que l’on mange avec le mangbéré.
-  en: Koko leaves and smoked fish dry-stewed in red oil, a Banda dish eaten with mangbéré cassava sticks.
+  fr: Koko et poisson fumé revenus aux oignons, sans pâte d’arachide, un plat de tous les jours que l’on mange avec le mangbéré.
+  en: Koko leaves and smoked fish fried with onions, with no peanut butter, an everyday dish eaten with mangbéré cassava sticks.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-art: {vessel: clay, plating: beside, base: sticks, sauce: leafy dark_green red, toppings: [smoked_fish, onion]}
+art: {vessel: clay, plating: beside, base: sticks, sauce: leafy green orange, toppings: [smoked_fish, onion]}
 ingredients:
   - 180 g eru_leaves | émincées | shredded
   - 300 g smoked_catfish
@@ -14,14 +14,14 @@ ingredients:
   - 3 bird_chilli
   - 5 tbsp palm_oil
   - 200 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
-  - fr: Laissez le silure fumé 15 min dans de l’eau chaude, puis réduisez sa chair en miettes.
-    en: Leave the smoked catfish in hot water for 15 min, then crumble its flesh.
-  - fr: Écrasez légèrement les feuilles de koko au mortier avec les oignons et les piments pilés et du sel, pour les assouplir.
-    en: Lightly bruise the eru leaves in a mortar with the pounded onions and chillies and salt, to soften them.
-  - fr: Tassez feuilles et poisson dans une petite marmite, versez l’eau et l’huile de palme, et étuvez 20 min à couvert.
-    en: Pack leaves and fish into a small pot, pour on the water and palm oil, and stew covered for 20 min.
-  - fr: Remuez à découvert jusqu’à ce que tout grésille, puis servez avec les bâtons de manioc.
-    en: Stir uncovered until it all sizzles, then serve with the cassava sticks.
+  - fr: Laissez le silure fumé 15 min dans de l’eau très chaude, frottez-le, puis émiettez sa chair en ôtant les arêtes.
+    en: Leave the smoked catfish in very hot water for 15 min, scrub it, then flake the flesh, removing the bones.
+  - fr: Faites revenir les oignons émincés 5 min dans l’huile de palme, à feu moyen.
+    en: Fry the sliced onions in the palm oil for 5 min over medium heat.
+  - fr: Ajoutez le poisson, les piments écrasés, l’eau mesurée et du sel, et laissez mijoter 10 min.
+    en: Add the fish, crushed chillies, measured water and salt, and simmer for 10 min.
+  - fr: Incorporez les feuilles de koko et remuez 6 min. Elles doivent rester bien vertes. Servez aussitôt avec les bâtons de manioc.
+    en: Mix in the eru leaves and stir for 6 min. They should stay bright green. Serve at once with the cassava sticks.
