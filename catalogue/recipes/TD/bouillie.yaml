@@ -16,9 +16,9 @@ ingredients:
   - 60 g sugar
   - 1.1 l water
 steps:
-  - fr: Faites cuire le boulgour 15 min dans l’eau, en en gardant un bol de côté.
-    en: Cook the bulgur for 15 min in the water, keeping a bowlful back.
-  - fr: Dans ce bol, lissez la pâte d’arachide et la farine de mil. Versez dans la casserole et tournez 12 min.
-    en: In that bowl, smooth out the peanut butter and millet flour. Pour into the pan and stir for 12 min.
+  - fr: Faites cuire le boulgour 15 min dans les trois quarts de l’eau.
+    en: Cook the bulgur for 15 min in three quarters of the water.
+  - fr: Délayez la pâte d’arachide et la farine de mil dans le reste de l’eau. Versez dans la casserole et tournez 12 min.
+    en: Mix the peanut butter and millet flour with the remaining water until smooth. Pour into the pan and stir for 12 min.
   - fr: Retirez du feu, ajoutez le sucre, puis le lait caillé battu, sans refaire bouillir.
     en: Take off the heat and add the sugar, then the beaten soured milk, without boiling again.

@@ -1,11 +1,11 @@
-title: {fr: Carpe frite du Chari, en: Fried Chari tilapia}
+title: {fr: Carpe frite, en: Chadian fried tilapia}
 summary:
-  fr: Tilapia piqué d’ail, fariné et frit entier, servi sur un plateau avec oignons crus et pain à N’Djamena.
-  en: Tilapia spiked with garlic, floured and fried whole, served on a tray with raw onion and bread in N’Djamena.
+  fr: La « carpe », un tilapia piqué d’ail, fariné et frit entier, servi sur un plateau avec oignons crus et pain à N’Djamena.
+  en: The local “carp”, a tilapia spiked with garlic, floured and fried whole, served on a tray with raw onion and bread in N’Djamena.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [fish gold, tomato, onion, lime]}
 ingredients:
   - 1.3 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
@@ -23,7 +23,7 @@ steps:
     en: Criss-cross the sides of the tilapia and push slivers of garlic into the cuts.
   - fr: Passez-les dans la farine mêlée de piment et de sel.
     en: Dredge them in the flour mixed with the chilli and salt.
-  - fr: Faites-les frire dans l’huile à 180 °C, 5 min par côté, jusqu’à ce que les nageoires cassent.
-    en: Fry in the oil at 180 °C for 5 min a side, until the fins snap.
+  - fr: Faites-les frire dans l’huile à 180 °C, par fournées, 5 min par côté, jusqu’à ce que les nageoires cassent.
+    en: Fry in the oil at 180 °C, in batches, for 5 min a side, until the fins snap.
   - fr: Entourez-les de tomates et d’oignon en rondelles, de citrons verts coupés et de morceaux de baguette.
     en: Surround with the sliced tomatoes and onion, cut limes and pieces of baguette.

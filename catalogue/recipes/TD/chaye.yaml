@@ -1,12 +1,11 @@
 title: {fr: Mouton grillé à la tchadienne, en: Chadian grilled mutton}
-aliases: [chaya, tchélé]
 summary:
   fr: Mouton grillé au sel seul puis trempé dans des épices sèches, la halte obligée sur les routes du Tchad.
   en: Mutton grilled with nothing but salt and dipped in dry spices, the obligatory stop on Chad’s roads.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 festive: true
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, lime], finish: spice}
 ingredients:

@@ -1,12 +1,12 @@
 title: {fr: Daraba, en: Daraba}
 aliases: [moulah daraba, sauce gombo tchadienne]
 summary:
-  fr: Gombo frais et légumes du jardin fondus avec de l’arachide, la sauce d’hivernage qui accompagne la boule.
-  en: Fresh okra and garden vegetables melted with peanut, the rainy-season sauce that goes with the millet ball.
+  fr: Gombo frais et légumes fondus avec de l’arachide, la version sans viande de la sauce qui accompagne la boule de mil.
+  en: Fresh okra and vegetables cooked down with peanut, the meatless version of the sauce that goes with the millet ball.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
 art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra caramel, toppings: [okra, roots orange]}
 ingredients:
   - 350 g okra

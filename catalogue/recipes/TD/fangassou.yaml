@@ -2,7 +2,7 @@ title: {fr: Fangassou, en: Fangassou}
 aliases: [fangasou, fungasoo]
 summary:
   fr: Beignets alvéolés de blé et de mil, achetés brûlants le matin pour accompagner le thé.
-  en: Holey wheat and millet fritters, bought scalding in the morning to go with tea.
+  en: Airy wheat and millet fritters, bought scalding in the morning to go with tea.
 type: snack
 meals: [breakfast]
 servings: 6

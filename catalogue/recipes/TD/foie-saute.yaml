@@ -1,12 +1,12 @@
 title: {fr: Foie sauté tchadien, en: Chadian fried liver}
 aliases: [kibda]
 summary:
-  fr: Foie saisi avec beaucoup d’oignons et du piment vert, le petit déjeuner solide des commerçants d’Abéché.
-  en: Liver flash-fried with plenty of onions and green chilli, the hearty breakfast of Abéché traders.
+  fr: Foie saisi avec beaucoup d’oignons et du piment vert, un petit déjeuner copieux que l’on mange avec du pain.
+  en: Liver flash-fried with plenty of onions and green chilli, a hearty breakfast eaten with bread.
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 20
+minutes: 25
 art: {vessel: skillet, plating: beside, base: baguette, sauce: onion caramel, toppings: [meat dark_brown, chilli green]}
 ingredients:
   - 450 g beef_liver

@@ -1,5 +1,5 @@
 title: {fr: Jarret de bœuf, en: Chadian beef shin stew}
-aliases: [soupe de jarret]
+aliases: [doulouf, soupe de jarret]
 summary:
   fr: Jarret de zébu cuit jusqu’à se défaire avec des légumes, servi en soupe avec du pain les jours de fête.
   en: Zebu shin cooked with vegetables until it falls apart, served soupy with bread on feast days.
@@ -26,7 +26,7 @@ steps:
     en: Sear the slices of beef in the oil for 10 min with the onions.
   - fr: Ajoutez les tomates, l’ail pilé avec la coriandre, du sel et de l’eau pour bien couvrir. Écumez, puis laissez frémir 2 h.
     en: Add the tomatoes, the garlic pounded with the coriander, salt and water to cover well. Skim, then simmer for 2 h.
-  - fr: Ajoutez les carottes, le poireau et les pommes de terre en gros morceaux pour 35 min. La viande doit se séparer avec les doigts.
-    en: Add the carrots, leek and potatoes in large pieces for 35 min. The meat should pull apart with your fingers.
+  - fr: Ajoutez les carottes, le poireau et les pommes de terre en gros morceaux, et laissez cuire 35 min. La viande doit se séparer avec les doigts.
+    en: Add the carrots, leek and potatoes in large pieces, and cook for 35 min. The meat should pull apart with your fingers.
   - fr: Servez avec beaucoup de bouillon et étalez la moelle sur la baguette.
     en: Serve with plenty of broth and spread the marrow on the baguette.

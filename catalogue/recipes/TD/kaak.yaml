@@ -1,13 +1,13 @@
-title: {fr: Kak de l’Aïd, en: Chadian Eid biscuits}
-aliases: [kak, kaak tchadien]
+title: {fr: Gâteaux secs de l’Aïd, en: Chadian Eid biscuits}
+aliases: [kak, cakes de l’Aïd]
 summary:
-  fr: Biscuits secs striés, parfumés à l’anis, que les familles cuisent par cartons à la fin du ramadan.
-  en: Ridged, crisp aniseed biscuits, which families bake by the boxful at the end of Ramadan.
+  fr: Biscuits striés, ici parfumés à l’anis, l’un des nombreux « cakes » offerts aux visiteurs à la fin du ramadan.
+  en: Ridged biscuits, flavoured here with aniseed, one of the many “cakes” offered to visitors at the end of Ramadan.
 type: dessert
 servings: 10
-minutes: 55
+minutes: 70
 festive: true
-art: {vessel: enamel, plating: pile, toppings: [biscuit tan]}
+art: {vessel: enamel, plating: pile, toppings: [roll gold]}
 ingredients:
   - 450 g wheat_flour
   - 140 g sugar

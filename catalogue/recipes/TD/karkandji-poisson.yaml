@@ -10,7 +10,7 @@ minutes: 50
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy khaki, toppings: [smoked_fish], finish: sesame}
 ingredients:
   - 300 g sorrel_leaves
-  - 220 g smoked_catfish
+  - 220 g smoked_catfish | sans arêtes | boned
   - 80 g sesame_seeds
   - 1 onion
   - 1 pinch potash | natron | natron

@@ -15,9 +15,9 @@ ingredients:
   - 90 g sugar
   - 1.4 l water
 steps:
-  - fr: Portez l’eau à ébullition avec le gingembre en lamelles, la cannelle et les clous de girofle, et laissez chanter 8 min.
-    en: Bring the water to the boil with the sliced ginger, cinnamon and cloves, and let it sing for 8 min.
-  - fr: Ajoutez l’hibiscus dépoussiéré, éteignez et couvrez 12 min.
+  - fr: Portez l’eau à ébullition avec le gingembre en lamelles, la cannelle et les clous de girofle, et laissez frémir 8 min.
+    en: Bring the water to the boil with the sliced ginger, cinnamon and cloves, and simmer for 8 min.
+  - fr: Ajoutez l’hibiscus rincé, éteignez et couvrez 12 min.
     en: Add the rinsed hibiscus, turn off the heat and cover for 12 min.
   - fr: Passez dans une théière sur le sucre et remuez.
     en: Strain into a teapot over the sugar and stir.

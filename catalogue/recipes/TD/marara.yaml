@@ -12,8 +12,8 @@ ingredients:
   - 450 g tripe | lavées | washed
   - 200 g lamb_liver
   - 150 g kidney
-  - 3 onion
-  - 2 tomato
+  - 3 onion | hachés | chopped
+  - 2 tomato | concassées | chopped
   - 1 tsp cumin
   - 0.5 tsp chilli_powder
   - 2 tbsp vegetable_oil
