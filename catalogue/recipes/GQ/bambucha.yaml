@@ -24,5 +24,5 @@ steps:
     en: Crush them in a mortar, wash the pulp in the warm water and strain this orange juice over the leaves.
   - fr: Salez et laissez réduire 40 min, jusqu’à la consistance d’une purée.
     en: Season and reduce for 40 min, to the thickness of a purée.
-  - fr: Pendant ce temps, faites bouillir 30 min les plantains sans leur peau, qui serviront de cuillère.
-    en: Meanwhile, boil the skinned plantains for 30 min, to use as scoops.
+  - fr: Pendant ce temps, pelez les plantains et faites-les bouillir 30 min. Égouttez-les et servez-les avec les feuilles.
+    en: Meanwhile, peel the plantains and boil them for 30 min. Drain and serve with the leaves.

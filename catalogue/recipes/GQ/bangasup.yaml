@@ -1,20 +1,20 @@
 title: {fr: Bangasup, en: Bangasup}
 aliases: [sopa de banga]
 summary:
-  fr: Soupe de noix de palme où cuisent ensemble poule et malanga, héritage créole des tables de fête de Bioko.
-  en: Palm nut soup in which hen and malanga cook together, a Creole legacy on Bioko’s feast tables.
+  fr: Soupe de noix de palme, ici au poulet et à la malanga, pour les repas de famille.
+  en: Palm nut soup, made here with chicken and malanga, for family meals.
 type: soup
 meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
-art: {vessel: pot, plating: pool, sauce: smooth orange red, toppings: [drumstick, roots cream], finish: herbs}
+art: {vessel: pot, plating: pool, sauce: smooth orange red, toppings: [drumstick, cassava cream], finish: herbs}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
   - 380 g palm_nut_pulp
   - 1.3 kg cocoyam
   - 30 g dried_shrimp
-  - 1 onion
+  - 1 onion | haché | chopped
   - 1 scotch_bonnet
   - 8 sprig scent_leaf
   - 1.5 l water

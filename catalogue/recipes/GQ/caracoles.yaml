@@ -1,8 +1,8 @@
-title: {fr: Escargots en sauce de Bioko, en: Bioko snails in sauce}
-aliases: [caracoles en salsa, sopa de caracoles]
+title: {fr: Escargots en sauce, en: Snails in sauce}
+aliases: [caracoles en salsa]
 summary:
-  fr: Gros escargots de forêt mijotés à la tomate et au piment, servis en ración dans les bars de Malabo.
-  en: Large forest snails stewed with tomato and chilli, served as a ración in Malabo’s bars.
+  fr: Gros escargots de forêt mijotés à la tomate et au piment, servis en petites portions dans les bars de Malabo.
+  en: Large forest snails stewed with tomato and chilli, served in small portions in Malabo’s bars.
 type: starter
 servings: 4
 minutes: 80

@@ -1,8 +1,8 @@
 title: {fr: Envuelto de cacahuete, en: Envuelto de cacahuete}
 aliases: [envuelto de pollo]
 summary:
-  fr: Poulet enrobé de pâte d’arachide et cuit dans une feuille de bananier, un « enveloppé » des banquets de Bata.
-  en: Chicken coated in peanut butter and cooked in a banana leaf, one of the “wraps” of Bata banquets.
+  fr: Poulet enrobé de pâte d’arachide et cuit dans une feuille de bananier, l’un des envueltos typiques du pays.
+  en: Chicken coated in peanut butter and cooked in a banana leaf, one of the country’s typical envueltos.
 type: main
 meals: [lunch, dinner]
 servings: 4

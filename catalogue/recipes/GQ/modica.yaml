@@ -1,8 +1,8 @@
 title: {fr: Poisson sauce modica, en: Fish in modica sauce}
 aliases: [salsa de modica, modika, pescado con chocolate]
 summary:
-  fr: Poisson frais et crabe dans la sauce de mangue sauvage que l’on surnomme « chocolate » sur la côte ndowé.
-  en: Fresh fish and crab in the bush mango sauce nicknamed “chocolate” on the Ndowe coast.
+  fr: Poisson frais et crabe dans la sauce de mangue sauvage que l’on surnomme « chocolate » dans le pays.
+  en: Fresh fish and crab in the bush mango sauce known locally as “chocolate”.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -16,14 +16,14 @@ ingredients:
   - 1 tomato
   - 1 scotch_bonnet
   - 800 ml water
-  - 4 cassava_stick
+  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Coupez les crabes en deux et faites-les bouillir 15 min dans l’eau salée avec l’oignon, la tomate et le piment hachés.
     en: Halve the crabs and boil them for 15 min in the salted water with the chopped onion, tomato and Scotch bonnet.
   - fr: Remuez l’ogbono 4 min dans une poêle chaude, jusqu’à ce qu’il fonde et brunisse, puis fouettez-le dans le bouillon.
     en: Stir the ogbono in a hot pan for 4 min, until it melts and browns, then whisk it into the broth.
-  - fr: Après 8 min, ajoutez le mérou et laissez-le cuire 10 min sans le bousculer.
+  - fr: Après 8 min, ajoutez le mérou et laissez-le cuire 10 min sans remuer.
     en: After 8 min, add the grouper and let it cook undisturbed for 10 min.
   - fr: Répartissez dans des bols et faites passer les bâtons de manioc.
     en: Divide among bowls and pass the cassava sticks round.

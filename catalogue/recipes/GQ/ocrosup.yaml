@@ -1,12 +1,12 @@
 title: {fr: Ocrosup, en: Ocrosup}
 aliases: [sopa de ocro, ocrosoup]
 summary:
-  fr: Soupe très filante de gombo et de crevettes de l’île de Bioko, servie à midi avec de la banane bouillie.
-  en: Bioko island’s very slippery okra and prawn soup, served at midday with boiled banana.
+  fr: Soupe très filante de gombo, ici aux crevettes, servie à midi avec de la banane bouillie.
+  en: A very slippery okra soup, made here with prawns, served at midday with boiled banana.
 type: soup
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: bowl, plating: pool, sauce: okra green, toppings: [prawn, okra, plantain cream]}
 ingredients:
   - 400 g okra
@@ -23,7 +23,7 @@ steps:
     en: Slit the skins of the green bananas and boil them for 20 min.
   - fr: Pendant ce temps, portez l’eau mesurée à ébullition avec l’oignon haché, la poudre de crevettes, l’huile de palme et du sel. Ajoutez les gombos coupés très fin et cuisez 10 min.
     en: Meanwhile, bring the measured water to the boil with the chopped onion, ground crayfish, palm oil and salt. Add the very finely cut okra and cook for 10 min.
-  - fr: Jetez-y les crevettes décortiquées et les épinards ciselés pour 4 min.
-    en: Drop in the peeled prawns and shredded spinach for 4 min.
+  - fr: Jetez-y les crevettes décortiquées et les épinards ciselés, et laissez cuire 4 min.
+    en: Drop in the peeled prawns and shredded spinach, and cook for 4 min.
   - fr: Pelez les bananes et servez-les dans la soupe.
     en: Peel the bananas and serve them in the soup.

@@ -1,13 +1,13 @@
 title: {fr: Pepesup, en: Pepesup}
 aliases: [pepe-sup, sopa picante de pescado]
 summary:
-  fr: Soupe de poisson de mer au piment, à la citronnelle et au messep, partagée entre amis le matin à Malabo.
-  en: Sea fish soup with chilli, lemongrass and messep, shared among friends in the morning in Malabo.
+  fr: Soupe de poisson très pimentée, le plat emblématique du pays, que l’on prend aussi le matin au lendemain d’une fête.
+  en: A fiery fish soup, the country’s signature dish, also taken on the morning after a party.
 type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 45
-art: {vessel: bowl, plating: pool, sauce: clear red, toppings: [fish_steak pink, cassava, chilli]}
+minutes: 50
+art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, cassava, chilli]}
 ingredients:
   - 1 kg red_snapper | en darnes, avec la tête | in steaks, with the head
   - 2 scotch_bonnet
@@ -19,8 +19,8 @@ ingredients:
   - 800 g cassava
   - salt
 steps:
-  - fr: Épluchez le manioc, retirez le cordon du milieu et donnez-lui 30 min d’ébullition dans sa propre casserole.
-    en: Peel the cassava, remove the cord down the middle and give it 30 min of boiling in a pan of its own.
+  - fr: Épluchez le manioc, retirez le cordon du milieu et faites-le bouillir 30 min dans une casserole à part.
+    en: Peel the cassava, remove the cord down the middle and boil it for 30 min in a pan of its own.
   - fr: Pendant ce temps, faites bouillir 20 min dans l’eau mesurée la tête du vivaneau, la citronnelle, l’oignon, les tomates et les piments écrasés.
     en: Meanwhile, boil the snapper head, lemongrass, onion, tomatoes and crushed Scotch bonnets in the measured water for 20 min.
   - fr: Ôtez la tête, salez et pochez les darnes 8 min avec le basilic.

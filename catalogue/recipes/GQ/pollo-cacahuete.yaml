@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
-art: {vessel: plate, plating: beside, base: rice, sauce: creamy caramel, toppings: [drumstick, pepper red]}
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy caramel, toppings: [drumstick, pepper red]}
 ingredients:
   - 1.3 kg chicken | découpé | jointed
   - 170 g peanut_paste
@@ -26,7 +26,7 @@ steps:
     en: Salt the chicken, fry it to pale gold in the oil for 10 min and set aside.
   - fr: Laissez confire les oignons, le poivron, l’ail et les tomates 12 min dans la même cocotte, puis mixez-les avec la pâte d’arachide et l’eau.
     en: Cook the onions, red pepper, garlic and tomatoes down for 12 min in the same pot, then blend with the peanut butter and water.
-  - fr: Remettez le poulet dans cette sauce avec le laurier pour 35 min à feu doux, jusqu’à ce que son jus soit clair.
-    en: Return the chicken to this sauce with the bay leaf for 35 min over low heat, until its juices run clear.
-  - fr: Pendant ce temps, faites un riz blanc, 18 min à couvert, et moulez-le à la tasse dans les assiettes.
-    en: Meanwhile, cook the rice plain in water, covered, for 18 min, and mould it on to the plates with a cup.
+  - fr: Remettez le poulet dans cette sauce avec le laurier, et laissez cuire 35 min à feu doux, jusqu’à ce que son jus soit clair.
+    en: Return the chicken to this sauce with the bay leaf, and cook for 35 min over low heat, until its juices run clear.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et moulez-le à la tasse dans les assiettes.
+    en: Meanwhile, cook the rice in twice its volume of water, covered, for 18 min, and mould it on to the plates with a cup.
