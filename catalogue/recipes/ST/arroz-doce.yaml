@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
-art: {vessel: bowl, plating: pool, base: porridge white, toppings: [cinnamon], finish: spice}
+art: {vessel: clay, plating: pool, base: porridge white, toppings: [cinnamon], finish: spice}
 ingredients:
   - 250 g short_grain_rice
   - 1 tin coconut_milk

@@ -1,8 +1,8 @@
 title: {fr: Canjica, en: Canjica}
 aliases: [canjica de milho]
 summary:
-  fr: Maïs concassé cuit longuement avec du lait de coco et de la cannelle, une bouillie des matins de fête.
-  en: Cracked maize cooked slowly with coconut milk and cinnamon, a porridge for feast-day mornings.
+  fr: Bouillie sucrée de maïs concassé à la cannelle, ici au lait de coco, prise le matin ou en dessert.
+  en: A sweet porridge of cracked maize and cinnamon, made here with coconut milk, eaten in the morning or as a pudding.
 type: breakfast
 meals: [breakfast]
 servings: 6
@@ -11,7 +11,7 @@ advance:
   hours: 8
   fr: Lavez le maïs concassé et laissez-le dans l’eau pour la nuit.
   en: Wash the samp and leave it in water for the night.
-art: {vessel: bowl, plating: pool, base: beans cream, sauce: creamy white, toppings: [cinnamon]}
+art: {vessel: clay, plating: pool, base: beans cream, sauce: creamy white, toppings: [cinnamon]}
 ingredients:
   - 280 g samp
   - 300 ml coconut_milk

@@ -1,15 +1,15 @@
 title: {fr: Molho no fogo, en: Molho no fogo}
 aliases: [molho fogo]
 summary:
-  fr: Poisson fumé et maquequê revenus à l’huile de palme, le plat rapide de l’île de Príncipe, avec des bananes bouillies.
-  en: Smoked fish and garden eggs fried in palm oil, the quick dish of Príncipe island, with boiled bananas.
+  fr: Poisson fumé et maquequê revenus à l’huile de palme, une spécialité de l’île de Príncipe, avec des bananes bouillies.
+  en: Smoked fish and garden eggs fried in palm oil, a speciality of Príncipe island, with boiled bananas.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
-art: {vessel: skillet, plating: beside, base: tubers cream, sauce: chunky orange red, toppings: [smoked_fish, aubergine]}
+minutes: 50
+art: {vessel: skillet, plating: beside, base: tubers cream, sauce: chunky orange red, toppings: [smoked_fish, aubergine light_green]}
 ingredients:
-  - 350 g smoked_fish
+  - 350 g smoked_fish | sans arêtes | boned
   - 5 african_aubergine
   - 2 onion
   - 2 tomato

@@ -1,16 +1,17 @@
-title: {fr: Molho de peixe salgado, en: Molho de peixe salgado}
+title: {fr: Poisson salé en sauce et fruit à pain, en: Salt fish in sauce with breadfruit}
+aliases: [molho de peixe salgado]
 summary:
   fr: Poisson salé effiloché dans une compotée de poivron et de persil, un repas de semaine avec du fruit à pain bouilli.
   en: Shredded salt fish in stewed pepper and parsley, a weekday meal with boiled breadfruit.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 advance:
-  hours: 14
-  fr: Faites dessaler la morue au froid depuis la veille, dans plusieurs eaux successives.
-  en: Soak the salt cod in the cold from the day before, in one water after another.
-art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: minced orange, toppings: [pepper], finish: herbs}
+  hours: 24
+  fr: Faites dessaler la morue au réfrigérateur dès la veille, en changeant l’eau plusieurs fois.
+  en: Soak the salt cod in the fridge from the day before, changing the water several times.
+art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: minced orange, toppings: [pepper green], finish: herbs}
 ingredients:
   - 320 g salt_cod
   - 2 green_pepper

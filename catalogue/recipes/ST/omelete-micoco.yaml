@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 15
-art: {vessel: plate, plating: crown, base: omelette, toppings: [leaves, bun], finish: herbs}
+art: {vessel: plate, plating: pool, base: omelette, toppings: [leaves], finish: herbs}
 ingredients:
   - 7 egg
   - 0.5 bunch scent_leaf

@@ -18,8 +18,8 @@ ingredients:
   - 3 tbsp palm_oil
   - 900 g cocoyam
 steps:
-  - fr: Enfermez le poulpe dans une cocotte avec le laurier, sans eau, et laissez-le rendre son jus 35 min à feu doux.
-    en: Shut the octopus in a casserole with the bay leaves and no water, and let it release its juices for 35 min over low heat.
+  - fr: Mettez le poulpe dans une cocotte couverte avec le laurier, sans eau, et laissez-le rendre son jus 35 min à feu doux.
+    en: Put the octopus in a covered casserole with the bay leaves and no water, and let it release its juices for 35 min over low heat.
   - fr: Tronçonnez-le. Faites revenir les oignons, l’ail, les tomates et le piment 8 min dans l’huile de palme.
     en: Cut it into pieces. Fry the onions, garlic, tomatoes and chilli in the palm oil for 8 min.
   - fr: Ajoutez le poulpe et son jus, et braisez 30 min, jusqu’à ce qu’il soit tendre.

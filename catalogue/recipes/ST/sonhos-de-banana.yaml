@@ -4,7 +4,7 @@ summary:
   en: Banana “dreams”, fried and rolled in cinnamon sugar, for teatime.
 type: dessert
 servings: 6
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: pile, toppings: [fritter gold, cinnamon], finish: sugar}
 ingredients:
   - 4 banana
