@@ -1,5 +1,5 @@
 title: {fr: Arroz de garoupa da Ilha, en: Arroz de garoupa da Ilha}
-aliases: [arroz da Ilha, arroz de marisco]
+aliases: [arroz da Ilha]
 summary:
   fr: Riz juteux au mérou et aux crevettes, teinté d’huile de palme, servi le dimanche face à la baie de Luanda.
   en: Soupy rice with grouper and prawns, tinted with palm oil, served on Sundays facing Luanda bay.
@@ -7,14 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: pot, plating: crown, base: rice orange, toppings: [fish_steak, prawn, pepper], finish: herbs}
+art: {vessel: pot, plating: crown, base: rice orange, toppings: [fish_steak, prawn, pepper green], finish: herbs}
 ingredients:
   - 500 g grouper
   - 300 g prawns
   - 300 g short_grain_rice
-  - 3 tomato
-  - 1 onion
-  - 1 green_pepper
+  - 3 tomato | concassées | chopped
+  - 1 onion | haché | chopped
+  - 1 green_pepper | émincé | sliced
   - 1 bird_chilli
   - 3 tbsp palm_oil
   - 8 sprig fresh_coriander
@@ -27,5 +27,5 @@ steps:
     en: Soften the onion, green pepper, tomatoes and chilli in the palm oil for 8 min.
   - fr: Ajoutez le riz, le bouillon et du sel, et cuisez 11 min à découvert.
     en: Add the rice, broth and salt, and cook uncovered for 11 min.
-  - fr: Enfoncez-y le poisson en cubes et les crevettes pour 7 min. Parsemez de coriandre et servez tant que le riz baigne encore.
-    en: Push in the cubed fish and the prawns for 7 min. Scatter with the coriander and serve while the rice is still swimming.
+  - fr: Enfoncez-y le poisson en cubes et les crevettes, et laissez cuire 7 min. Parsemez de coriandre et servez tant que le riz baigne encore.
+    en: Push in the cubed fish and the prawns, and cook for 7 min. Scatter with the coriander and serve while the rice is still soupy.

@@ -12,9 +12,9 @@ ingredients:
   - 4 ripe_plantain
   - 100 g roasted_peanuts
 steps:
-  - fr: Posez les plantains dans leur peau sur des braises calmes pendant 8 min.
-    en: Set the plantains in their skins over quiet embers for 8 min.
-  - fr: Déshabillez-les et remettez-les 10 min sur la grille, jusqu’à ce qu’ils soient zébrés de brun.
-    en: Strip them and return to the grill for 10 min, until striped with brown.
+  - fr: Posez les plantains dans leur peau sur des braises douces pendant 8 min.
+    en: Set the plantains in their skins over gentle embers for 8 min.
+  - fr: Pelez-les et remettez-les 10 min sur la grille, jusqu’à ce qu’ils soient zébrés de brun.
+    en: Peel them and return to the grill for 10 min, until striped with brown.
   - fr: Réchauffez les arachides 2 min au bord du feu, fendez les plantains et glissez-les dedans.
     en: Warm the peanuts for 2 min at the edge of the fire, split the plantains and tuck them inside.

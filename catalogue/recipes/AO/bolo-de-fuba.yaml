@@ -13,7 +13,7 @@ ingredients:
   - 130 g wheat_flour
   - 170 g sugar
   - 3 egg
-  - 250 ml milk
+  - 250 ml milk | chaud | hot
   - 100 ml vegetable_oil
   - 1 sachet baking_powder
 steps:

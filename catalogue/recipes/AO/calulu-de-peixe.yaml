@@ -15,8 +15,8 @@ ingredients:
   - 400 g sweet_potato_leaves
   - 200 g okra
   - 1 courgette
-  - 4 tomato
-  - 2 onion
+  - 4 tomato | concassées | chopped
+  - 2 onion | hachés | chopped
   - 4 clove garlic
   - 7 tbsp palm_oil
   - 450 g maize_flour

@@ -1,8 +1,7 @@
 title: {fr: Carne seca com pirão, en: Carne seca com pirão}
-aliases: [calulu de carne seca]
 summary:
-  fr: Bœuf séché revenu à la tomate et au gombo avec la pâte de maïs des hauts plateaux, un déjeuner de Huíla.
-  en: Dried beef stewed with tomato and okra beside the maize porridge of the highlands, a Huíla lunch.
+  fr: Bœuf séché revenu à la tomate et au gombo et servi avec le pirão, la pâte de maïs du centre et du sud du pays.
+  en: Dried beef stewed with tomato and okra and served with pirão, the maize porridge of the centre and south of the country.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -10,12 +9,12 @@ minutes: 90
 advance:
   hours: 10
   fr: Faites tremper le bœuf séché au réfrigérateur pour le dessaler, en changeant l’eau une fois.
-  en: Soak the dried beef in the fridge to freshen it, changing the water once.
+  en: Soak the dried beef in the fridge to draw out the salt, changing the water once.
 art: {vessel: clay, plating: beside, base: ball yellow, sauce: onion rust, toppings: [meat dark_brown, okra]}
 ingredients:
   - 280 g dried_beef
-  - 2 onion
-  - 4 tomato
+  - 2 onion | hachés | chopped
+  - 4 tomato | concassées | chopped
   - 8 okra
   - 1 bay_leaf
   - 3 tbsp vegetable_oil

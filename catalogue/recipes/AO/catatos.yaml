@@ -5,7 +5,7 @@ summary:
 type: starter
 servings: 4
 minutes: 60
-art: {vessel: clay, plating: pile, toppings: [sausage dark_brown, onion, chilli]}
+art: {vessel: enamel, plating: pile, toppings: [prawn dark_brown, onion, chilli]}
 ingredients:
   - 140 g dried_caterpillars
   - 5 clove garlic
@@ -18,5 +18,5 @@ steps:
     en: Let the caterpillars soften in warm water for 20 min and rinse several times.
   - fr: Cuisez-les 20 min à l’eau salée, puis séchez-les dans un linge.
     en: Cook them for 20 min in salted water, then dry in a cloth.
-  - fr: Faites-les frire 8 min dans l’huile, ajoutez l’oignon, l’ail et les piments émincés et sautez encore 4 min.
+  - fr: Faites-les frire 8 min dans l’huile, ajoutez l’oignon, l’ail et les piments émincés et faites sauter encore 4 min.
     en: Fry them in the oil for 8 min, add the sliced onion, garlic and chillies and toss for 4 min more.

@@ -9,8 +9,8 @@ servings: 4
 minutes: 110
 advance:
   hours: 8
-  fr: Recouvrez les haricots blancs d’eau et oubliez-les une nuit.
-  en: Cover the white beans with water and forget them for a night.
+  fr: Recouvrez les haricots blancs d’eau et laissez-les tremper une nuit.
+  en: Cover the white beans with water and leave them to soak overnight.
 art: {vessel: clay, plating: beside, base: couscous cream, sauce: beans gold orange, toppings: [banana]}
 ingredients:
   - 320 g white_beans

@@ -6,12 +6,12 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: tubers orange, sauce: leafy green, toppings: [peanut]}
 ingredients:
   - 650 g amaranth_leaves
-  - 4 clove garlic
-  - 1 onion
+  - 4 clove garlic | écrasé | crushed
+  - 1 onion | haché | chopped
   - 50 g roasted_peanuts
   - 2 tbsp vegetable_oil
   - 5 sweet_potato

@@ -9,11 +9,11 @@ servings: 4
 minutes: 70
 art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [octopus cream, cassava, chilli]}
 ingredients:
-  - 750 g squid | nettoyé | cleaned
+  - 750 g squid | nettoyé, à défaut de seiche | cleaned, in place of cuttlefish
   - 800 g cassava
-  - 3 tomato
-  - 1 onion
-  - 3 clove garlic
+  - 3 tomato | concassées | chopped
+  - 1 onion | haché | chopped
+  - 3 clove garlic | écrasé | crushed
   - 2 bird_chilli
   - 3 tbsp palm_oil
   - 450 ml water
@@ -25,5 +25,5 @@ steps:
     en: Add the squid in wide pieces and the water, and simmer for 30 min.
   - fr: Pendant ce temps, épluchez le manioc, retirez son cœur dur, coupez-le en cubes et faites-le bouillir 20 min à part.
     en: Meanwhile, peel the cassava, remove its hard core, cube it and boil separately for 20 min.
-  - fr: Égouttez-le, mettez-le dans la sauce, salez et cuisez 15 min, jusqu’à ce qu’il l’ait épaissie.
-    en: Drain it, put it in the sauce, season and cook for 15 min, until it has thickened the pot.
+  - fr: Égouttez-le, mettez-le dans la sauce, salez et cuisez 15 min, jusqu’à ce qu’elle épaississe.
+    en: Drain it, put it in the sauce, season and cook for 15 min, until the sauce thickens.

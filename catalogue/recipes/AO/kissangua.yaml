@@ -1,8 +1,8 @@
 title: {fr: Kissangua, en: Kissangua}
 aliases: [quissangua, ocisangua]
 summary:
-  fr: Boisson de maïs du sud de l’Angola, ici dans sa version douce à l’ananas, offerte à celui qui arrive.
-  en: The maize drink of southern Angola, here in its sweet pineapple version, offered to whoever arrives.
+  fr: La boisson de maïs que les Ovimbundu offrent aux visiteurs, ici dans une version à l’ananas, non fermentée.
+  en: The maize drink that the Ovimbundu offer to visitors, here in an unfermented pineapple version.
 type: drink
 servings: 8
 minutes: 210

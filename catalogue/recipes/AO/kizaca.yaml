@@ -1,13 +1,13 @@
 title: {fr: Kizaca, en: Kizaca}
 aliases: [quizaca, kisaca]
 summary:
-  fr: Feuilles de manioc cuites dans un lait d’arachides crues, un plat sans viande du nord de l’Angola.
-  en: Cassava leaves cooked in a milk of raw peanuts, a meatless dish from northern Angola.
+  fr: Feuilles de manioc cuites dans un lait d’arachides crues, ici sans poisson ni viande, un classique du déjeuner du samedi.
+  en: Cassava leaves cooked in a milk of raw peanuts, here without fish or meat, a classic of Saturday lunch.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
-art: {vessel: enamel, plating: beside, base: rice, sauce: leafy light_green, toppings: [peanut]}
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy khaki, toppings: [peanut]}
 ingredients:
   - 500 g cassava_leaves | pilées | pounded
   - 140 g raw_peanuts
@@ -23,7 +23,7 @@ steps:
     en: Cover the cassava leaves generously with water and boil for 40 min in an open pan, until almost dry.
   - fr: Broyez les arachides avec l’eau mesurée pour obtenir un liquide blanc.
     en: Grind the peanuts with the measured water to a white liquid.
-  - fr: Faites un fond d’oignon, d’ail et de laurier, 5 min dans l’huile. Ajoutez les feuilles, les arachides et du sel, et laissez épaissir 28 min.
-    en: Make a base of the onion, garlic and bay leaf, 5 min in the oil. Add the leaves, peanuts and salt, and thicken for 28 min.
-  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau, en grains bien détachés, pour l’accompagner.
-    en: Meanwhile, boil the rice for 16 min, keeping the grains separate, to go with it.
+  - fr: Faites revenir l’oignon et l’ail hachés avec le laurier 5 min dans l’huile. Ajoutez les feuilles, les arachides et du sel, et laissez épaissir 28 min.
+    en: Fry the chopped onion and garlic with the bay leaf for 5 min in the oil. Add the leaves, peanuts and salt, and thicken for 28 min.
+  - fr: Pendant ce temps, cuisez le riz 14 min dans une grande casserole d’eau bouillante. Égouttez-le et servez-le avec la kizaca.
+    en: Meanwhile, cook the rice for 14 min in a large pan of boiling water. Drain and serve with the kizaca.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: enamel, plating: beside, base: couscous cream, toppings: [small_fish, tomato, onion]}
 ingredients:
   - 12 sardine | vidées | gutted

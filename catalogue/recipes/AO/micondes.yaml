@@ -1,12 +1,11 @@
-title: {fr: Micondos, en: Micondos}
-aliases: [micondes, mikondos]
+title: {fr: Micondes, en: Micondes}
+aliases: [miconde, micondos]
 summary:
-  fr: Petits anneaux sucrés au coco, durs sous la dent, vendus à l’unité pour le goûter ou le thé du matin.
-  en: Small, hard, sweet coconut rings, sold singly for a snack or with morning tea.
+  fr: Petits anneaux sucrés et croquants, ici au coco, vendus sur les marchés et servis à Noël.
+  en: Small, crunchy sweet rings, made here with coconut, sold in markets and served at Christmas.
 type: snack
-meals: [breakfast]
 servings: 8
-minutes: 50
+minutes: 65
 art: {vessel: basket, plating: pile, toppings: [ring tan], finish: sugar}
 ingredients:
   - 350 g wheat_flour

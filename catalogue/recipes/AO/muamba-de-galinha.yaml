@@ -29,7 +29,7 @@ steps:
     en: Colour it in the palm oil for 10 min, then cover with the chopped onions and tomatoes and sweat for 15 min.
   - fr: Ajoutez le potiron en cubes et l’eau, et cuisez 20 min.
     en: Add the cubed pumpkin and water and cook for 20 min.
-  - fr: Ajoutez les gombos coupés en deux pour 14 min, jusqu’à ce que la sauce soit liée et le jus du poulet clair.
-    en: Add the halved okra for 14 min, until the sauce has thickened and the chicken juices run clear.
+  - fr: Ajoutez les gombos coupés en deux, et laissez cuire 14 min, jusqu’à ce que la sauce soit liée et le jus du poulet clair.
+    en: Add the halved okra, and cook for 14 min, until the sauce has thickened and the chicken juices run clear.
   - fr: Pendant ce temps, battez énergiquement la farine de manioc 10 min dans deux fois son volume d’eau bouillante, pour un funge lisse et collant.
     en: Meanwhile, beat the cassava flour hard for 10 min in twice its volume of boiling water, for a smooth, sticky funge.

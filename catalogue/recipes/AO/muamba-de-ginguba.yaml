@@ -14,7 +14,7 @@ ingredients:
   - 150 g okra
   - 2 tomato
   - 1 onion
-  - 4 clove garlic
+  - 4 clove garlic | écrasé | crushed
   - 2 bird_chilli
   - 900 ml water
   - 450 g cassava_flour
@@ -24,7 +24,7 @@ steps:
     en: Rub the chicken with the garlic and salt and char it on the grill for 15 min.
   - fr: Faites fondre la pâte d’arachide dans l’eau chaude avec les tomates, l’oignon et les piments hachés.
     en: Melt the peanut butter in the hot water with the chopped tomatoes, onion and chillies.
-  - fr: Plongez-y le poulet pour 30 min à petits bouillons, puis ajoutez les gombos entiers pour 12 min. Le jus de la viande doit être clair.
-    en: Put in the chicken for 30 min at a gentle bubble, then add the whole okra for 12 min. The meat juices should run clear.
+  - fr: Plongez-y le poulet et laissez-le mijoter 30 min. Ajoutez les gombos entiers et cuisez encore 12 min. Le jus de la viande doit être clair.
+    en: Put in the chicken and simmer for 30 min. Add the whole okra and cook for another 12 min. The meat juices should run clear.
   - fr: Pendant ce temps, fouettez la farine de manioc dans le double de son volume d’eau bouillante et travaillez ce funge 10 min au bâton.
     en: Meanwhile, whisk the cassava flour into double its volume of boiling water and work this funge with a stick for 10 min.

@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 55
+minutes: 65
 festive: true
-art: {vessel: plate, plating: beside, base: beans orange, toppings: [fish brown, plantain, roots orange, onion]}
+art: {vessel: plate, plating: beside, base: beans orange, toppings: [fish brown, plantain, cassava orange, onion]}
 ingredients:
   - 1.4 kg tilapia | entiers, vidés | whole, gutted
   - 2 sweet_potato

@@ -13,8 +13,8 @@ ingredients:
   - 60 g dried_fish
   - 500 g cassava
   - 2 sweet_potato
-  - 2 tomato
-  - 1 onion
+  - 2 tomato | concassées | chopped
+  - 1 onion | haché | chopped
   - 2 bird_chilli
   - 3 tbsp palm_oil
   - 1.6 l water

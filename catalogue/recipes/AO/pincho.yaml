@@ -6,7 +6,7 @@ summary:
 type: snack
 servings: 6
 minutes: 60
-art: {vessel: enamel, plating: pile, toppings: [meat caramel, onion, chilli]}
+art: {vessel: enamel, plating: pile, toppings: [meat brown, onion, chilli]}
 ingredients:
   - 750 g pork
   - 5 clove garlic
