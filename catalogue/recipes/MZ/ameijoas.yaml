@@ -10,9 +10,9 @@ art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [mussel beige,
 ingredients:
   - 1.2 kg clams
   - 200 ml coconut_milk
-  - 1 onion
-  - 3 clove garlic
-  - 1 tomato
+  - 1 onion | haché | chopped
+  - 3 clove garlic | écrasé | crushed
+  - 1 tomato | concassée | chopped
   - 1 bird_chilli
   - 1 tbsp vegetable_oil
   - salt

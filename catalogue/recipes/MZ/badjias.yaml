@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 40
+minutes: 55
 advance:
   hours: 8
   fr: Faites tremper le niébé depuis la veille pour pouvoir le peler.
@@ -22,8 +22,8 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Frictionnez le niébé pour retirer le plus gros des peaux.
-    en: Chafe the beans to remove most of the skins.
+  - fr: Frottez le niébé entre vos mains pour retirer le plus gros des peaux.
+    en: Rub the beans between your hands to remove most of the skins.
   - fr: Broyez-le avec l’ail, les piments, le curcuma, l’eau et du sel, en une pâte épaisse et un peu sableuse.
     en: Grind with the garlic, chillies, turmeric, water and salt to a thick, slightly sandy paste.
   - fr: Faites frire des cuillerées aplaties dans l’huile à 170 °C pendant 6 min, jusqu’à ce qu’elles soient dorées et cuites au centre.

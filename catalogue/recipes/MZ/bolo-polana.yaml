@@ -1,7 +1,7 @@
 title: {fr: Bolo Polana, en: Bolo Polana}
 aliases: [bolo de caju e batata]
 summary:
-  fr: Gâteau fondant de noix de cajou et de pomme de terre, qui porte le nom d’un quartier de Maputo et paraît aux fêtes.
+  fr: Gâteau fondant de noix de cajou et de pomme de terre, qui porte le nom d’un quartier de Maputo et se sert aux fêtes.
   en: A moist cashew and potato cake, named after a Maputo district and brought out for celebrations.
 type: dessert
 servings: 12
@@ -21,7 +21,7 @@ steps:
     en: Boil the potatoes for 20 min and put them through a ricer. Grind the cashews.
   - fr: Battez le beurre et le sucre, puis ajoutez les jaunes d’œufs, le zeste d’orange, la purée tiédie, les cajous et la farine.
     en: Beat the butter and sugar, then add the egg yolks, orange zest, cooled potato, cashews and flour.
-  - fr: Soulevez la pâte avec les blancs en neige et versez dans un moule à charnière chemisé.
-    en: Lighten with the stiffly whisked whites and pour into a lined springform tin.
+  - fr: Incorporez délicatement les blancs en neige et versez dans un moule à charnière chemisé.
+    en: Fold in the stiffly whisked whites and pour into a lined springform tin.
   - fr: Cuisez 50 min à 175 °C, jusqu’à ce que le centre soit juste pris, et attendez 20 min pour démouler.
     en: Bake for 50 min at 175 °C, until the centre is just set, and wait 20 min before unmoulding.

@@ -6,9 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 festive: true
-art: {vessel: plate, plating: beside, base: rice, toppings: [prawn red, lime yellow, chilli]}
+art: {vessel: clay, plating: beside, base: rice, toppings: [prawn red, lime yellow, chilli]}
 ingredients:
   - 900 g prawns | grosses, entières | large, whole
   - 6 clove garlic

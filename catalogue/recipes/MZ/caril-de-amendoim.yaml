@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 90
-art: {vessel: enamel, plating: beside, base: rice, sauce: creamy cream gold, toppings: [drumstick]}
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy cream gold, toppings: [drumstick]}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
   - 280 g raw_peanuts
@@ -23,7 +23,7 @@ steps:
     en: Bring to the boil, stirring constantly or it will curdle, then cook for 25 min.
   - fr: Ajoutez le poulet cru, les tomates pelées, l’oignon haché et du sel.
     en: Add the raw chicken, skinned tomatoes, chopped onion and salt.
-  - fr: Laissez mijoter 45 min, jusqu’à ce que des yeux dorés apparaissent et que le jus de la viande soit clair.
-    en: Simmer for 45 min, until golden beads appear and the meat juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’eau, assez sec pour boire la sauce.
-    en: Meanwhile, cook the rice in water for 18 min, dry enough to drink up the sauce.
+  - fr: Laissez mijoter 45 min, jusqu’à ce que des gouttes d’huile dorée apparaissent et que le jus de la viande soit clair.
+    en: Simmer for 45 min, until beads of golden oil appear and the meat juices run clear.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, puis nappez-le de sauce.
+    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, then ladle the sauce over it.

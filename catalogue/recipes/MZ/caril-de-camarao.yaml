@@ -1,13 +1,13 @@
 title: {fr: Caril de camarão, en: Mozambican prawn curry}
 aliases: [camarão com coco]
 summary:
-  fr: Crevettes dans une sauce courte de tomate et de coco, le curry vite fait de Beira et d’Inhambane.
-  en: Prawns in a short tomato and coconut sauce, the quick curry of Beira and Inhambane.
+  fr: Crevettes dans une sauce épaisse de tomate et de coco, un curry de toute la côte mozambicaine.
+  en: Prawns in a thick tomato and coconut sauce, a curry found all along the Mozambican coast.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn], finish: herbs}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn], finish: herbs}
 ingredients:
   - 650 g prawns
   - 250 ml coconut_milk

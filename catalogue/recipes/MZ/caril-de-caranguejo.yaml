@@ -8,13 +8,13 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
-art: {vessel: bowl, plating: beside, base: rice, sauce: creamy gold, toppings: [crab]}
+art: {vessel: calabash, plating: beside, base: rice, sauce: creamy gold, toppings: [crab]}
 ingredients:
   - 1.4 kg crab
   - 1 tin coconut_milk
-  - 3 tomato
-  - 2 onion
-  - 4 clove garlic
+  - 3 tomato | concassées | chopped
+  - 2 onion | hachés | chopped
+  - 4 clove garlic | écrasé | crushed
   - 20 g ginger
   - 4 tsp curry_powder
   - 15 g tamarind

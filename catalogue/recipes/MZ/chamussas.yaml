@@ -5,7 +5,7 @@ summary:
   en: Crisp triangles of fish, curry and coriander, on the counter of every pastelaria.
 type: starter
 servings: 6
-minutes: 60
+minutes: 75
 art: {vessel: plate, plating: pile, toppings: [triangle gold, lime]}
 ingredients:
   - 350 g white_fish_fillet

@@ -1,19 +1,19 @@
 title: {fr: Caril de couve, en: Caril de couve}
-aliases: [macouve, macofo, couve com amendoim]
+aliases: [couve com amendoim]
 summary:
   fr: Chou vert en fins rubans dans le coco et l’arachide, avec de la xima, le dîner de semaine à Maputo.
   en: Fine ribbons of collard greens in coconut and peanut, with xima, a weeknight dinner in Maputo.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy light_green, toppings: [tomato]}
 ingredients:
   - 500 g kale
   - 90 g peanut_flour
   - 250 ml coconut_milk
-  - 2 tomato
-  - 1 onion
+  - 2 tomato | concassées | chopped
+  - 1 onion | haché | chopped
   - 300 ml water
   - 300 g maize_flour
   - salt

@@ -7,14 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 145
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans orange, toppings: [meat beige, carrot]}
+art: {vessel: clay, plating: beside, base: rice, sauce: beans orange, toppings: [meat beige, carrot]}
 ingredients:
   - 850 g tripe
   - 1 lemon
   - 2 tin tinned_white_beans
   - 3 carrot
-  - 4 tomato
-  - 2 onion
+  - 4 tomato | concassées | chopped
+  - 2 onion | hachés | chopped
   - 1 tsp curry_powder
   - 2 bird_chilli
   - 3 tbsp vegetable_oil
@@ -25,7 +25,7 @@ steps:
     en: Scrub the tripe with the lemon, rinse and boil for 1 h 35. Cut it into squares.
   - fr: Faites revenir les oignons, les tomates, les piments et le curry 10 min dans l’huile.
     en: Fry the onions, tomatoes, chillies and curry powder in the oil for 10 min.
-  - fr: Ajoutez les tripes, les carottes en rondelles, les haricots égouttés, du sel et de l’eau à niveau. Mijotez 28 min.
+  - fr: Ajoutez les tripes, les carottes en rondelles, les haricots égouttés, du sel et de l’eau à niveau. Laissez mijoter 28 min.
     en: Add the tripe, sliced carrots, drained beans, salt and water to the same level. Simmer for 28 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert, puis servez une louche de chaque.
-    en: Meanwhile, cook the rice in a covered pan of water for 18 min, then serve a ladle of each.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le avec les tripes.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it with the tripe.

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Posez le poulet sur le gril, peau vers le haut, et laissez-le 25 min à chaleur moyenne.
     en: Put the chicken on the grill, skin up, and leave it for 25 min over medium heat.
-  - fr: Retournez-le pour 18 min, jusqu’à ce que la peau cloque et que le jus soit clair au plus épais.
-    en: Turn it over for 18 min, until the skin blisters and the juices run clear at the thickest part.
+  - fr: Retournez-le et grillez-le encore 18 min, jusqu’à ce que la peau cloque et que le jus soit clair au plus épais.
+    en: Turn it over and grill for another 18 min, until the skin blisters and the juices run clear at the thickest part.
   - fr: Pendant ce temps, préparez la xima en remuant la farine de maïs 18 min dans deux fois son volume d’eau frémissante.
     en: Meanwhile, make the xima by stirring the maize flour for 18 min in twice its volume of simmering water.
   - fr: Chauffez la pâte réservée 2 min, étalez-la sur le poulet découpé et servez avec la xima.

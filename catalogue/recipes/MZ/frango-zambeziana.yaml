@@ -26,7 +26,7 @@ steps:
     en: Drain the chicken. Boil its marinade for 5 min with the remaining coconut milk, and keep half for the table.
   - fr: Grillez le poulet 45 min sur des braises douces, en le retournant et en le badigeonnant très souvent.
     en: Grill the chicken for 45 min over gentle coals, turning and basting very often.
-  - fr: Pendant ce temps, faites cuire le riz 18 min dans de l’eau légèrement salée.
-    en: Meanwhile, cook the rice for 18 min in lightly salted water.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau légèrement salée.
+    en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of lightly salted water.
   - fr: Quand la peau est ambrée et que le jus de la cuisse sort clair, découpez et nappez de la sauce réservée.
     en: When the skin is amber and the thigh juices run clear, carve and coat with the reserved sauce.

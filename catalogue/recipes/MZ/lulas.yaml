@@ -1,12 +1,12 @@
 title: {fr: Lulas grelhadas, en: Mozambican grilled squid}
 aliases: [calamars grillés]
 summary:
-  fr: Calamars saisis sur la braise avec citron et ail, et des pommes de terre, comme dans les paillotes de Tofo.
-  en: Squid seared over coals with lemon and garlic, with potatoes, as in the beach shacks of Tofo.
+  fr: Calamars saisis sur la braise, assaisonnés de citron et d’ail et servis avec des pommes de terre dans les restaurants de plage.
+  en: Squid seared over coals, dressed with lemon and garlic and served with potatoes in beach restaurants.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: tubers yellow, toppings: [octopus cream, lime yellow], finish: herbs}
 ingredients:
   - 800 g squid | nettoyés | cleaned

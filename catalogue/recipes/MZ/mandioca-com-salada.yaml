@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 35
+minutes: 45
 art: {vessel: enamel, plating: beside, base: salad, toppings: [cassava, tomato, onion]}
 ingredients:
   - 800 g cassava

@@ -25,7 +25,7 @@ steps:
     en: Boil it in the water for 40 min, uncovered.
   - fr: Délayez la poudre d’arachide dans le lait de coco, versez, salez et laissez frémir 45 min, jusqu’à ce que la sauce soit épaisse et vert tendre.
     en: Mix the ground peanuts into the coconut milk, pour in, season and simmer for 45 min, until the sauce is thick and soft green.
-  - fr: Pendant ce temps, lavez le riz jusqu’à ce que l’eau soit claire et cuisez-le 18 min à couvert.
-    en: Meanwhile, wash the rice until the water runs clear and cook it, covered, for 18 min.
+  - fr: Pendant ce temps, lavez le riz jusqu’à ce que l’eau soit claire et cuisez-le 18 min à couvert dans deux fois son volume d’eau.
+    en: Meanwhile, wash the rice until the water runs clear and cook it, covered, for 18 min in twice its volume of water.
   - fr: Pochez les crevettes décortiquées 5 min dans la matapa et versez sur le riz.
     en: Poach the peeled prawns in the matapa for 5 min and pour over the rice.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-art: {vessel: clay, plating: crown, base: mash yellow, toppings: [coconut]}
+art: {vessel: clay, plating: pool, base: mash yellow}
 ingredients:
   - 220 g mung_beans | cassés et décortiqués | split and hulled
   - 200 g rice

@@ -13,7 +13,7 @@ ingredients:
   - 5 clove garlic
   - 2 bird_chilli
   - 1 lemon
-  - 1 onion
+  - 1 onion | haché | chopped
   - 30 g butter
   - 4 bread_roll
   - salt

@@ -5,11 +5,12 @@ summary:
   en: Crumbed turnovers with a soft prawn centre, essential at weddings and birthdays.
 type: starter
 servings: 8
-minutes: 90
+minutes: 120
 festive: true
 art: {vessel: plate, plating: pile, toppings: [turnover gold, prawn]}
 ingredients:
-  - 330 g wheat_flour
+  - 300 g wheat_flour | pour la pâte | for the dough
+  - 30 g wheat_flour | pour la farce | for the filling
   - 350 ml water
   - 60 g butter
   - 400 g prawns
@@ -21,11 +22,11 @@ ingredients:
   - 750 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Faites bouillir l’eau salée avec la moitié du beurre, ajoutez les neuf dixièmes de la farine et desséchez 3 min. Pétrissez une fois tiède.
-    en: Boil the salted water with half the butter, add nine tenths of the flour and dry out for 3 min. Knead once lukewarm.
+  - fr: Faites bouillir l’eau salée avec la moitié du beurre, ajoutez la farine de la pâte et desséchez 3 min. Pétrissez une fois tiède.
+    en: Boil the salted water with half the butter, add the flour for the dough and dry out for 3 min. Knead once lukewarm.
   - fr: Faites fondre l’oignon et le piment 5 min dans le reste du beurre. Ajoutez le reste de farine, le lait, puis les crevettes décortiquées et hachées. Cuisez 6 min et laissez refroidir 20 min.
     en: Soften the onion and chilli in the remaining butter for 5 min. Add the remaining flour, the milk, then the peeled, chopped prawns. Cook for 6 min and cool for 20 min.
   - fr: Abaissez finement la pâte, repliez-la sur de petits tas de farce et découpez des demi-lunes avec un verre.
     en: Roll the dough thin, fold it over small mounds of filling and cut half-moons with a glass.
-  - fr: Passez-les dans les œufs battus et la chapelure, puis 4 min dans l’huile à 175 °C.
-    en: Dip them in the beaten eggs and the breadcrumbs, then in the oil at 175 °C for 4 min.
+  - fr: Passez-les dans les œufs battus et la chapelure, puis faites-les frire 4 min dans l’huile à 175 °C.
+    en: Dip them in the beaten eggs and the breadcrumbs, then fry in the oil at 175 °C for 4 min.

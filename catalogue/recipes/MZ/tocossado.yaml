@@ -6,13 +6,13 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: bowl, plating: beside, base: rice, sauce: clear orange, toppings: [fish_steak, fruit_cubes light_green]}
+minutes: 35
+art: {vessel: calabash, plating: beside, base: rice, sauce: clear orange, toppings: [fish_steak, fruit_cubes light_green]}
 ingredients:
   - 700 g kingfish | en darnes | in steaks
   - 1 green_mango
-  - 3 tomato
-  - 1 onion
+  - 3 tomato | concassées | chopped
+  - 1 onion | haché | chopped
   - 2 bird_chilli
   - 1 tbsp vegetable_oil
   - 450 ml water
@@ -23,7 +23,7 @@ steps:
     en: Peel the green mango and cut it into slivers.
   - fr: Faites-la bouillir 10 min dans l’eau avec les tomates, l’oignon, les piments, l’huile et du sel. Ajoutez le thazard et pochez-le 10 min.
     en: Boil it for 10 min in the water with the tomatoes, onion, chillies, oil and salt. Add the kingfish and poach for 10 min.
-  - fr: Pendant ce temps, laissez le riz cuire 17 min à l’eau dans une autre casserole.
-    en: Meanwhile, let the rice cook in water for 17 min in another pan.
+  - fr: Pendant ce temps, cuisez le riz 17 min dans une autre casserole couverte, avec deux fois son volume d’eau.
+    en: Meanwhile, cook the rice for 17 min in another pan, covered, with twice its volume of water.
   - fr: Écrasez un peu la mangue pour aciduler le bouillon, et mouillez-en le riz.
     en: Crush the mango a little to sour the broth, and wet the rice with it.

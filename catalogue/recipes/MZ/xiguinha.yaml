@@ -10,7 +10,7 @@ minutes: 60
 art: {vessel: calabash, plating: crown, base: mash cream, toppings: [cassava, leaves]}
 ingredients:
   - 900 g cassava
-  - 150 g cowpea_leaves | ou cacana | or cacana
+  - 150 g cowpea_leaves | à défaut de cacana | in place of cacana
   - 110 g peanut_flour
   - 200 ml coconut_milk
   - 300 ml water
