@@ -8,11 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
-art: {vessel: enamel, plating: pile, toppings: [meat caramel, whole_plantain, onion, lime yellow]}
+art: {vessel: enamel, plating: pile, toppings: [meat brown, whole_plantain, onion, lime yellow]}
 ingredients:
   - 800 g pork | échine en cubes | shoulder, cubed
-  - 3 red_onion
-  - 3 clove garlic
+  - 3 red_onion | émincés | sliced
+  - 3 clove garlic | écrasé | crushed
   - 1 sprig rosemary
   - 1 green_chilli
   - 1 lemon

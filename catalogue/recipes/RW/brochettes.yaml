@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 60
+minutes: 70
 art: {vessel: board, plating: pile, toppings: [skewer rust, potato, onion]}
 ingredients:
   - 800 g goat | gigot désossé | boned leg

@@ -6,14 +6,14 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [small_fish, carrot]}
 ingredients:
   - 550 g amaranth_leaves
   - 70 g dried_small_fish | indagara | indagara
   - 1 carrot
   - 2 tomato
-  - 1 onion
+  - 1 onion | haché | chopped
   - 3 tbsp vegetable_oil
   - 320 g maize_flour
   - salt

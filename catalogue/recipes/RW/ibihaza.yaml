@@ -15,7 +15,7 @@ art: {vessel: clay, plating: crown, base: beans brown, toppings: [pumpkin]}
 ingredients:
   - 360 g kidney_beans
   - 1 kg pumpkin
-  - 1 onion
+  - 1 onion | haché | chopped
   - 2 tbsp ghee
   - salt
 steps:

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: beans brown}
 ingredients:
   - 4 sweet_potato
@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Pelez les patates douces, coupez-les en deux et cuisez-les 22 min à couvert dans peu d’eau.
     en: Peel and halve the sweet potatoes and cook them covered for 22 min in a little water.
-  - fr: Pendant ce temps, faites revenir l’oignon et les aubergines en lamelles 8 min dans l’huile. Ajoutez les haricots égouttés, du sel et une louche d’eau pour 10 min.
-    en: Meanwhile, fry the sliced onion and aubergines in the oil for 8 min. Add the drained beans, salt and a ladle of water for 10 min.
+  - fr: Pendant ce temps, faites revenir l’oignon et les aubergines en lamelles 8 min dans l’huile. Ajoutez les haricots égouttés, du sel et une louche d’eau, et laissez cuire 10 min.
+    en: Meanwhile, fry the sliced onion and aubergines in the oil for 8 min. Add the drained beans, salt and a ladle of water, and cook for 10 min.
   - fr: Servez les patates sur les haricots, et le lait caillé bien frais dans des gobelets.
     en: Serve the sweet potatoes on the beans, and the soured milk cold in mugs.

@@ -15,8 +15,8 @@ ingredients:
   - 1 lemongrass
   - 3 tbsp sugar
 steps:
-  - fr: Donnez 5 min d’ébullition à l’eau avec le gingembre râpé et la citronnelle.
-    en: Give the water 5 min of boiling with the grated ginger and lemongrass.
+  - fr: Faites bouillir l’eau 5 min avec le gingembre râpé et la citronnelle.
+    en: Boil the water for 5 min with the grated ginger and lemongrass.
   - fr: Ajoutez le lait et le thé noir, et retirez du feu dès que la mousse monte.
     en: Add the milk and black tea, and pull off the heat as soon as the foam climbs.
   - fr: Laissez infuser 3 min avec le sucre, puis filtrez dans un thermos.

@@ -13,7 +13,7 @@ ingredients:
   - 1 kg chicken | en morceaux | in pieces
   - 8 green_banana
   - 250 g spinach
-  - 4 tomato
+  - 4 tomato | concassées | chopped
   - 2 leek
   - 1 green_pepper
   - 3 sprig celery

@@ -22,9 +22,9 @@ ingredients:
   - 450 g cassava_flour
   - salt
 steps:
-  - fr: Faites partir les feuilles de manioc et le bœuf dans l’eau, et laissez bouillir 45 min à découvert.
+  - fr: Mettez les feuilles de manioc et le bœuf dans l’eau, et laissez bouillir 45 min à découvert.
     en: Start the cassava leaves and beef in the water and let them boil uncovered for 45 min.
-  - fr: Ajoutez les poireaux, le poivron, les aubergines et les épinards hachés menu, l’huile de palme et du sel. Mijotez 1 h.
+  - fr: Ajoutez les poireaux, le poivron, les aubergines et les épinards hachés menu, l’huile de palme et du sel. Laissez mijoter 1 h.
     en: Add the finely chopped leeks, green pepper, aubergines and spinach, the palm oil and salt. Simmer for 1 h.
   - fr: Versez la poudre d’arachide et remuez souvent pendant 20 min, jusqu’à ce que l’isombe pâlisse et épaississe.
     en: Pour in the ground peanuts and stir often for 20 min, until the isombe pales and thickens.
