@@ -1,8 +1,8 @@
 title: {fr: Amateke, en: Amateke}
 aliases: [colocases à la tomate]
 summary:
-  fr: Colocases bouillies puis roulées dans l’oignon et la tomate, un plat de campagne devenu une gourmandise en ville.
-  en: Taro boiled and then rolled in onion and tomato, a country dish that has become a treat in town.
+  fr: Colocases bouillies puis roulées dans l’oignon et la tomate, un plat de campagne servi avec de l’avocat.
+  en: Taro boiled and then rolled in onion and tomato, a country dish served with avocado.
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
@@ -10,8 +10,8 @@ minutes: 55
 art: {vessel: clay, plating: crown, base: tubers grey, toppings: [avocado, tomato, onion]}
 ingredients:
   - 1.2 kg taro
-  - 2 onion
-  - 3 tomato
+  - 2 onion | hachés | chopped
+  - 3 tomato | concassées | chopped
   - 2 tbsp palm_oil
   - 1 avocado
   - salt

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: clay, plating: pool, sauce: beans rust orange, toppings: [plantain yellow]}
 ingredients:
   - 8 green_banana
@@ -23,5 +23,5 @@ steps:
     en: Turn them in the palm oil for 4 min with the chopped onion, so that they go yellow.
   - fr: Ajoutez les haricots rincés, le piment, l’eau et du sel.
     en: Add the rinsed beans, chilli, water and salt.
-  - fr: Laissez réduire 25 min à feu moyen, jusqu’à ce que les bananes soient moelleuses et le jus presque bu.
+  - fr: Laissez réduire 25 min à feu moyen, jusqu’à ce que les bananes soient moelleuses et le jus presque absorbé.
     en: Reduce for 25 min over medium heat, until the bananas are soft and the liquid nearly gone.

@@ -8,7 +8,7 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
-art: {vessel: bowl, plating: crown, base: mash beige, toppings: [onion caramel, meat gold]}
+art: {vessel: clay, plating: pool, base: mash beige, toppings: [onion caramel]}
 ingredients:
   - 450 g bulgur
   - 600 g chicken_breast

@@ -1,8 +1,8 @@
 title: {fr: Ibiharage, en: Ibiharage}
 aliases: [haricots burundais, umuceri n’ibiharage]
 summary:
-  fr: Haricots bouillis puis frits à l’oignon et à l’huile de palme de Rumonge, présents chaque jour dans l’assiette burundaise.
-  en: Beans boiled and then fried with onion in Rumonge palm oil, on Burundian plates every day.
+  fr: Haricots bouillis puis frits à l’oignon et à l’huile de palme, présents chaque jour dans l’assiette burundaise.
+  en: Beans boiled and then fried with onion in palm oil, on Burundian plates every day.
 type: main
 meals: [lunch, dinner]
 servings: 6
@@ -11,11 +11,11 @@ advance:
   hours: 8
   fr: Ôtez les petits cailloux des haricots rouges et faites-les tremper.
   en: Pick any small stones out of the kidney beans and soak them.
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans dark_brown orange, toppings: [onion]}
+art: {vessel: calabash, plating: beside, base: rice, sauce: beans dark_brown orange, toppings: [onion]}
 ingredients:
   - 360 g kidney_beans
-  - 3 onion
-  - 3 clove garlic
+  - 3 onion | hachés | chopped
+  - 3 clove garlic | écrasé | crushed
   - 1 bird_chilli
   - 3 tbsp palm_oil
   - 400 g rice
@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Mettez les haricots rincés dans une eau claire. Après 10 min à gros bouillons, laissez-les cuire 1 h 10, puis égouttez-les.
     en: Put the rinsed beans in clean water. After 10 min at a hard boil, let them cook for 1 h 10, then drain.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’eau salée et tenez-le couvert.
-    en: Meanwhile, cook the rice for 18 min in salted water and keep it covered.
+  - fr: Pendant ce temps, cuisez le riz 18 min dans deux fois son volume d’eau salée et tenez-le couvert.
+    en: Meanwhile, cook the rice for 18 min in twice its volume of salted water and keep it covered.
   - fr: Faites dorer les oignons 8 min dans l’huile de palme, puis ajoutez l’ail et le piment.
     en: Brown the onions in the palm oil for 8 min, then add the garlic and chilli.
   - fr: Faites-y frire les haricots 8 min avec du sel, jusqu’à ce que leur peau se fende, et servez avec le riz.

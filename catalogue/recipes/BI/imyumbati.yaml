@@ -1,12 +1,12 @@
 title: {fr: Manioc aux haricots, en: Cassava with beans}
 aliases: [imyumbati n’ibiharage]
 summary:
-  fr: Manioc doux et haricots réunis avec des poireaux, le plat que l’on emporte aux champs dans le Moso.
-  en: Sweet cassava and beans brought together with leeks, the dish carried to the fields in Moso.
+  fr: Manioc doux et haricots mijotés avec des poireaux, un repas courant des campagnes burundaises.
+  en: Sweet cassava and beans simmered with leeks, a common meal in the Burundian countryside.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
 art: {vessel: pot, plating: pool, sauce: beans brown, toppings: [cassava], finish: herbs}
 ingredients:
   - 850 g cassava

@@ -1,13 +1,13 @@
-title: {fr: Intore à l’arachide, en: Intore in peanut sauce}
-aliases: [aubergines à la burundaise]
+title: {fr: Aubergines à l’arachide, en: Garden eggs in peanut sauce}
+aliases: [intore]
 summary:
-  fr: Petites aubergines blanches dont la farine d’arachide adoucit l’amertume, servies à midi sur le riz de l’Imbo.
-  en: Small white aubergines, their bitterness softened by ground peanuts, served at midday on Imbo rice.
+  fr: Petites aubergines blanches dont la farine d’arachide adoucit l’amertume, servies à midi sur du riz.
+  en: Small white aubergines, their bitterness softened by ground peanuts, served at midday on rice.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 35
-art: {vessel: plate, plating: beside, base: rice, sauce: creamy tan, toppings: [aubergine cream]}
+minutes: 40
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy tan, toppings: [aubergine cream]}
 ingredients:
   - 9 african_aubergine
   - 70 g peanut_flour

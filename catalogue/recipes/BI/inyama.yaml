@@ -1,8 +1,8 @@
 title: {fr: Bœuf en sauce et ubugali, en: Beef stew with ubugali}
 aliases: [ubugali n’inyama]
 summary:
-  fr: Bœuf bouilli, frit puis allongé d’une sauce claire aux aubergines, le repas que l’on fait pour un visiteur.
-  en: Beef boiled, fried and let down into a thin sauce with garden eggs, the meal made for a visitor.
+  fr: Bœuf bouilli, frit puis mijoté dans une sauce claire aux aubergines, le repas que l’on fait pour un visiteur.
+  en: Beef boiled, fried and simmered in a thin sauce with garden eggs, the meal made for a visitor.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -1,12 +1,12 @@
 title: {fr: Mukeke grillé, en: Grilled mukeke}
 aliases: [umukeke, mukeke aux oignons]
 summary:
-  fr: Le poisson fin du lac Tanganyika, grillé et couvert d’oignons, pour les sorties du dimanche à Bujumbura.
-  en: Lake Tanganyika’s finest fish, grilled and covered with onions, for Sunday outings in Bujumbura.
+  fr: Le poisson du lac Tanganyika, remplacé ici par du maquereau, grillé et couvert d’oignons comme le dimanche à Bujumbura.
+  en: Lake Tanganyika’s prized fish, replaced here by mackerel, grilled and covered with onions as on Sundays in Bujumbura.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 festive: true
 art: {vessel: plate, plating: beside, base: sticks, sauce: onion gold, toppings: [fish, lime yellow]}
 ingredients:
@@ -16,7 +16,7 @@ ingredients:
   - 1 tomato
   - 1 green_chilli
   - 2 tbsp vegetable_oil
-  - 4 cassava_stick | uburobe | uburobe
+  - 4 cassava_stick | uburobe, déjà cuits, à réchauffer à la vapeur | uburobe, ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Striez les maquereaux, salez-les et laissez-les 10 min dans le jus de la moitié des citrons.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky red orange, toppings: [small_fish]}
 ingredients:
   - 160 g dried_small_fish
@@ -23,5 +23,5 @@ steps:
     en: Fry them for 4 min in the palm oil with the sliced leek.
   - fr: Ajoutez les tomates écrasées, le piment et l’eau, et laissez cuire 15 min.
     en: Add the crushed tomatoes, chilli and water, and cook for 15 min.
-  - fr: Pendant ce temps, noyez la farine de manioc dans une fois et demie son volume d’eau bouillante et tournez 8 min. Creusez chaque bouchée d’ubugali du pouce pour prendre la sauce.
-    en: Meanwhile, sink the cassava flour into one and a half times its volume of boiling water and turn for 8 min. Dent each bite of ubugali with your thumb to pick up the sauce.
+  - fr: Pendant ce temps, versez la farine de manioc dans une fois et demie son volume d’eau bouillante et tournez 8 min. Creusez chaque bouchée d’ubugali du pouce pour prendre la sauce.
+    en: Meanwhile, pour the cassava flour into one and a half times its volume of boiling water and turn for 8 min. Dent each bite of ubugali with your thumb to pick up the sauce.

@@ -1,22 +1,22 @@
 title: {fr: Umusururu, en: Umusururu}
-aliases: [ubuyi, bouillie d’éleusine]
+aliases: [bouillie de sorgho]
 summary:
-  fr: Bouillie brune d’éleusine, adoucie d’une banane écrasée, qui réchauffe les matins d’altitude.
-  en: A brown finger millet porridge, sweetened with mashed banana, that warms highland mornings.
+  fr: Bouillie brune et fluide de sorgho et d’éleusine, que l’on boit chaude le matin.
+  en: A thin brown porridge of sorghum and finger millet, drunk hot in the morning.
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 20
-art: {vessel: calabash, plating: pool, base: porridge caramel, toppings: [banana]}
+minutes: 25
+art: {vessel: cup, plating: pool, base: porridge caramel}
 ingredients:
-  - 160 g finger_millet_flour
-  - 2 banana
-  - 2 tbsp sugar
+  - 100 g sorghum_flour
+  - 60 g finger_millet_flour
+  - 4 tbsp sugar
   - 1.3 l water
 steps:
-  - fr: Dispersez la farine d’éleusine au fouet dans l’eau froide.
-    en: Whisk the finger millet flour into the cold water.
-  - fr: Chauffez sans cesser de remuer, puis laissez bouilloter 12 min, jusqu’à ce que la couleur fonce.
-    en: Heat, stirring throughout, then let it blip for 12 min, until the colour deepens.
-  - fr: Écrasez les bananes avec le sucre et mêlez-les à la bouillie au moment de servir.
-    en: Mash the bananas with the sugar and swirl them into the porridge as you serve.
+  - fr: Délayez au fouet la farine de sorgho et la farine d’éleusine dans l’eau froide.
+    en: Whisk the sorghum flour and finger millet flour into the cold water.
+  - fr: Portez à ébullition sans cesser de remuer, puis laissez frémir 15 min, jusqu’à ce que la bouillie fonce et nappe la cuillère.
+    en: Bring to the boil, stirring throughout, then simmer for 15 min, until the porridge darkens and coats the spoon.
+  - fr: Ajoutez le sucre et servez bien chaud dans des tasses.
+    en: Add the sugar and serve hot in mugs.
