@@ -1,13 +1,13 @@
 title: {fr: Brèdes aux pommes de terre, en: Greens with potatoes}
-aliases: [anana sy ovy, anandrano sy ovy]
+aliases: [anana sy ovy]
 summary:
   fr: Cresson et pommes de terre sautés à la tomate, ce que l’on met sur le riz en fin de mois.
   en: Watercress and potatoes tossed with tomato, what goes on the rice at the end of the month.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: enamel, plating: beside, base: rice, sauce: leafy green, toppings: [potato]}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [potato]}
 ingredients:
   - 500 g watercress
   - 3 potato
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Faites sauter les pommes de terre en petits dés 5 min dans l’huile, avec l’oignon émincé.
     en: Sauté the finely diced potatoes in the oil for 5 min with the sliced onion.
-  - fr: Ajoutez les tomates et l’ail hachés et un fond d’eau, puis couvrez 10 min.
-    en: Add the chopped tomatoes and garlic and a splash of water, then cover for 10 min.
-  - fr: Pendant ce temps, mettez le riz sur le feu avec une fois et demie son volume d’eau, pour 15 min.
-    en: Meanwhile, put the rice on the heat with one and a half times its volume of water for 15 min.
+  - fr: Ajoutez les tomates et l’ail hachés et un fond d’eau, puis cuisez 10 min à couvert.
+    en: Add the chopped tomatoes and garlic and a splash of water, then cook covered for 10 min.
+  - fr: Pendant ce temps, cuisez le riz 15 min à couvert dans une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice under a lid for 15 min in one and a half times its volume of water.
   - fr: Entassez le cresson coupé sur les pommes de terre, salez, laissez-le fondre 5 min et servez avec le riz.
-    en: Heap the cut watercress on the potatoes, season, let it melt for 5 min and serve with the rice.
+    en: Heap the cut watercress on the potatoes, season, let it wilt for 5 min and serve with the rice.

@@ -1,12 +1,11 @@
 title: {fr: Composé, en: Composé}
-aliases: [kaompoze]
 summary:
   fr: Assiette froide de pâtes, de macédoine et de crudités, assemblée à midi dans les gargotes.
   en: A cold plate of pasta, diced vegetables and salad, put together at noon in street eateries.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 45
 art: {vessel: enamel, plating: crown, base: macaroni, toppings: [egg, carrot, potato, green_beans]}
 ingredients:
   - 220 g macaroni

@@ -1,13 +1,12 @@
-title: {fr: Crevettes de Mahajanga, en: Mahajanga prawns}
-aliases: [makamba saosy]
+title: {fr: Crevettes à la tomate et au gingembre, en: Prawns with tomato and ginger}
 summary:
-  fr: Crevettes sautées dans une sauce courte de tomate et de gingembre, un dîner vite fait de la côte ouest.
-  en: Prawns tossed in a short tomato and ginger sauce, a fast supper on the west coast.
+  fr: Crevettes sautées dans une sauce réduite de tomate et de gingembre, servies sur le riz dans les villes de la côte.
+  en: Prawns tossed in a thick tomato and ginger sauce, served on rice in the coastal towns.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
-art: {vessel: plate, plating: beside, base: rice, sauce: chunky rust, toppings: [prawn, lime], finish: herbs}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [prawn, lime], finish: herbs}
 ingredients:
   - 600 g prawns
   - 4 tomato

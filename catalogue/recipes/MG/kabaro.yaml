@@ -1,4 +1,4 @@
-title: {fr: Kabaro au cari, en: Curried kabaro}
+title: {fr: Kabaro au coco, en: Kabaro in coconut}
 aliases: [pois du Cap]
 summary:
   fr: Gros pois du Cap au curcuma et au coco, le plat de tous les jours autour de Toliara et de Morombe.
@@ -23,7 +23,7 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Dérobez les haricots de Lima, faites-les bouillir fort 10 min à découvert dans une eau neuve, puis 35 min doucement. Égouttez.
+  - fr: Retirez la peau des haricots de Lima, faites-les bouillir fort 10 min à découvert dans une eau neuve, puis 35 min doucement. Égouttez.
     en: Skin the lima beans, boil them hard, uncovered, in fresh water for 10 min, then gently for 35 min. Drain.
   - fr: Faites revenir l’oignon, l’ail et le curcuma 4 min dans l’huile, puis les tomates concassées 4 min.
     en: Fry the onion, garlic and turmeric in the oil for 4 min, then the chopped tomatoes for 4 min.

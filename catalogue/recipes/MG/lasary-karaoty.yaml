@@ -17,9 +17,9 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Fendez les haricots verts en fins biseaux, taillez les carottes en allumettes et le chou en cheveux.
+  - fr: Fendez les haricots verts en fins biseaux, taillez les carottes en allumettes et le chou en fines lanières.
     en: Sliver the green beans on the slant, cut the carrots into matchsticks and the cabbage hair-thin.
-  - fr: Chauffez l’oignon émincé et le curry 2 min dans l’huile. Ajoutez les haricots pour 5 min, puis les autres légumes pour 2 min.
-    en: Heat the sliced onion and curry powder in the oil for 2 min. Add the beans for 5 min, then the other vegetables for 2 min.
+  - fr: Chauffez l’oignon émincé et le curry 2 min dans l’huile. Faites-y sauter les haricots 5 min, puis ajoutez les autres légumes et remuez 2 min.
+    en: Heat the sliced onion and curry powder in the oil for 2 min. Fry the beans in it for 5 min, then add the other vegetables and stir for 2 min.
   - fr: Hors du feu, salez, versez le vinaigre et laissez refroidir 30 min dans un plat large.
     en: Off the heat, season, pour in the vinegar and cool in a wide dish for 30 min.

@@ -17,6 +17,6 @@ steps:
   - fr: Pelez les mangues vertes et râpez-les jusqu’au noyau.
     en: Peel the green mangoes and grate them down to the stone.
   - fr: Faites-les dégorger 20 min avec le sel et pressez-les légèrement.
-    en: Leave them with the salt for 20 min to weep, and squeeze lightly.
+    en: Leave them with the salt for 20 min to draw out their juice, and squeeze lightly.
   - fr: Ajoutez l’échalote et les piments oiseaux hachés, puis le vinaigre.
     en: Add the chopped shallot and bird’s eye chillies, then the vinegar.

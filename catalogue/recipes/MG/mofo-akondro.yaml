@@ -16,9 +16,9 @@ ingredients:
   - 170 ml water
   - 600 ml vegetable_oil for_frying
 steps:
-  - fr: Lissez la farine, la levure chimique et la moitié du sucre avec l’eau et laissez reposer 10 min.
-    en: Smooth the flour, baking powder and half the sugar with the water and rest for 10 min.
-  - fr: Pelez les bananes, fendez-les si elles sont grosses et habillez-les de pâte.
-    en: Peel the bananas, split them if large and dress them in batter.
+  - fr: Délayez la farine, la levure chimique et la moitié du sucre avec l’eau et laissez reposer 10 min.
+    en: Whisk the flour, baking powder and half the sugar with the water and rest for 10 min.
+  - fr: Pelez les bananes, fendez-les si elles sont grosses et enrobez-les de pâte.
+    en: Peel the bananas, split them if large and coat them in batter.
   - fr: Dorez-les 5 min dans l’huile à 175 °C et poudrez-les du reste de sucre à la sortie.
     en: Brown them in the oil at 175 °C for 5 min and dust with the remaining sugar as they come out.

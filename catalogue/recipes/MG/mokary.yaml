@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 125
+minutes: 140
 art: {vessel: leaf, plating: pile, toppings: [round_pancake gold, coconut]}
 ingredients:
   - 300 g rice_flour
@@ -23,5 +23,5 @@ steps:
     en: Add the coconut milk, remaining flour, sugar, yeast and cardamom. Leave to rise for 1 h 30.
   - fr: Versez un doigt de pâte dans une toute petite poêle passée à l’huile et couvrez 4 min à feu doux.
     en: Pour a finger’s depth of batter into a very small pan wiped with oil and cover for 4 min over low heat.
-  - fr: Retournez quand le dessus est mat et donnez 2 min à l’autre face.
+  - fr: Retournez quand le dessus est mat et cuisez l’autre face 2 min.
     en: Flip when the top is matt and give the other side 2 min.

@@ -6,8 +6,8 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: bowl, plating: beside, base: rice, sauce: clear green, toppings: [leaves, prawn pink]}
+minutes: 35
+art: {vessel: calabash, plating: beside, base: rice, sauce: clear green, toppings: [leaves, prawn pink]}
 ingredients:
   - 400 g nightshade_leaves | anamamy | anamamy
   - 50 g dried_shrimp

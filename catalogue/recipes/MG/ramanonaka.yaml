@@ -1,11 +1,11 @@
 title: {fr: Ramanonaka, en: Ramanonaka}
 summary:
-  fr: Le frère salé du mofo gasy, croustillant de saindoux, pris au comptoir des gargotes à l’aube.
-  en: Mofo gasy’s savoury brother, crisp with lard, eaten at street counters at dawn.
+  fr: La version salée du mofo gasy, dorée au saindoux, prise au comptoir des gargotes à l’aube.
+  en: The savoury version of mofo gasy, crisp with lard, eaten at street counters at dawn.
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 30
+minutes: 45
 advance:
   hours: 8
   fr: Délayez la farine de riz et la levure dans l’eau et laissez fermenter sous un linge.

@@ -22,8 +22,8 @@ ingredients:
   - 380 g rice
   - salt
 steps:
-  - fr: Faites dorer le bœuf 8 min dans l’huile, puis ajoutez l’oignon, les tomates, l’ail et le gingembre hachés pour 5 min.
-    en: Brown the beef in the oil for 8 min, then add the chopped onion, tomatoes, garlic and ginger for 5 min.
+  - fr: Faites dorer le bœuf 8 min dans l’huile, puis ajoutez l’oignon, les tomates, l’ail et le gingembre hachés, et laissez cuire 5 min.
+    en: Brown the beef in the oil for 8 min, then add the chopped onion, tomatoes, garlic and ginger, and cook for 5 min.
   - fr: Versez l’eau, salez, écumez et laissez frémir 1 h 40 à couvert.
     en: Pour in the water, season, skim and simmer covered for 1 h 40.
   - fr: Pendant ce temps, cuisez le riz sans sel, à la malgache, 20 min dans une fois et demie son volume d’eau.

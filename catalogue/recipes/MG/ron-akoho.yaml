@@ -7,7 +7,7 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
-art: {vessel: bowl, plating: beside, base: rice, sauce: clear gold, toppings: [drumstick cream], finish: herbs}
+art: {vessel: calabash, plating: beside, base: rice, sauce: clear gold, toppings: [drumstick cream], finish: herbs}
 ingredients:
   - 800 g chicken | fermier, en morceaux | free-range, in pieces
   - 60 g ginger

@@ -5,7 +5,7 @@ summary:
   en: Small fried triangles of beef and plenty of spring onion, sold from glass cases all day.
 type: snack
 servings: 6
-minutes: 55
+minutes: 70
 art: {vessel: basket, plating: pile, toppings: [triangle gold, chilli]}
 ingredients:
   - 300 g minced_beef

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: minced tan, toppings: [courgette light_green]}
 ingredients:
   - 3 chayote

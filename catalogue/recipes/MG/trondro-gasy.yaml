@@ -1,13 +1,13 @@
 title: {fr: Tilapia à la malgache, en: Malagasy tilapia}
 aliases: [trondro gasy, tilapia saosy]
 summary:
-  fr: Poisson de rizière braisé à la tomate, au gingembre et au cresson, comme au bord du lac Itasy.
-  en: Paddy-field fish braised with tomato, ginger and watercress, as on the shores of Lake Itasy.
+  fr: Poisson d’eau douce braisé à la tomate, au gingembre et au cresson, servi avec le riz sur les Hautes Terres.
+  en: Freshwater fish braised with tomato, ginger and watercress, served with rice in the highlands.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
-art: {vessel: plate, plating: beside, base: rice, sauce: chunky red, toppings: [fish, leaves]}
+minutes: 35
+art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [fish, leaves]}
 ingredients:
   - 900 g tilapia | petits, vidés et écaillés | small, gutted and scaled
   - 4 tomato | concassées | chopped
@@ -18,8 +18,8 @@ ingredients:
   - 300 g rice
   - salt
 steps:
-  - fr: Salez les tilapias et raidissez-les 3 min par face dans l’huile très chaude.
-    en: Salt the tilapia and stiffen them in the very hot oil for 3 min a side.
+  - fr: Salez les tilapias et saisissez-les 3 min par face dans l’huile très chaude.
+    en: Salt the tilapia and sear them in the very hot oil for 3 min a side.
   - fr: Glissez autour l’oignon, le gingembre, les tomates et le cresson, avec un fond d’eau.
     en: Tuck the onion, ginger, tomatoes and watercress around them with a splash of water.
   - fr: Couvrez et braisez 15 min, en arrosant, jusqu’à ce que la nageoire dorsale s’arrache sans effort.

@@ -1,4 +1,4 @@
-title: {fr: Poisson au coco de Nosy Be, en: Nosy Be coconut fish}
+title: {fr: Poisson au lait de coco, en: Malagasy coconut fish}
 aliases: [trondro sy voanio]
 summary:
   fr: Darnes de thazard pochées dans un lait de coco au curcuma, le déjeuner des villages de pêcheurs.
@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: leaf, plating: beside, base: rice, sauce: creamy yellow, toppings: [fish_steak, lime]}
+art: {vessel: clay, plating: beside, base: rice, sauce: creamy yellow, toppings: [fish_steak, lime]}
 ingredients:
   - 650 g kingfish | en darnes | in steaks
   - 300 ml coconut_milk

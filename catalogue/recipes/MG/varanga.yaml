@@ -11,17 +11,17 @@ art: {vessel: clay, plating: beside, base: rice, sauce: minced dark_brown, toppi
 ingredients:
   - 1.1 kg beef | paleron | chuck
   - 2 onion
-  - 3 clove garlic
+  - 3 clove garlic | écrasé | crushed
   - 2 tbsp vegetable_oil
   - 4 tomato
   - 520 g rice
   - salt
 steps:
-  - fr: Couvrez d’eau le bœuf en gros cubes, l’ail et la moitié des oignons. Salez et cuisez 2 h 30, jusqu’à ce que la viande s’effondre et que le jus soit presque tari.
+  - fr: Couvrez d’eau le bœuf en gros cubes, l’ail et la moitié des oignons. Salez et cuisez 2 h 30, jusqu’à ce que la viande se défasse et que le jus soit presque évaporé.
     en: Cover the beef in big cubes, the garlic and half the onions with water. Season and cook for 2 h 30, until the meat collapses and the liquid has nearly gone.
   - fr: Effilochez-la à la fourchette dans un plat à four, avec son jus et l’huile.
     en: Fork it into shreds in a roasting dish with its juices and the oil.
-  - fr: Rôtissez 30 min à 200 °C, en remuant à mi-temps, pour que les fibres croustillent.
-    en: Roast at 200 °C for 30 min, stirring at half-time, so the fibres crisp.
+  - fr: Rôtissez 30 min à 200 °C, en remuant à mi-cuisson, pour que les fibres croustillent.
+    en: Roast at 200 °C for 30 min, stirring halfway, so the fibres crisp.
   - fr: Pendant ce temps, cuisez le riz 20 min à couvert dans une fois et demie son volume d’eau et hachez en salade les tomates et le reste des oignons. Servez les trois ensemble.
     en: Meanwhile, cook the rice covered for 20 min in one and a half times its volume of water and chop the tomatoes and remaining onion into a salad. Serve the three together.

@@ -1,7 +1,7 @@
 title: {fr: Vary amin’anana, en: Vary amin’anana}
 aliases: [riz aux brèdes]
 summary:
-  fr: Riz en soupe aux brèdes et au gingembre, du matin ou des soirs frais des Hautes Terres.
+  fr: Riz en soupe aux brèdes et au gingembre, pour le matin ou les soirs frais des Hautes Terres.
   en: Soupy rice with greens and ginger, for mornings or cool evenings in the highlands.
 type: main
 meals: [breakfast, dinner]
@@ -27,4 +27,4 @@ steps:
   - fr: Versez l’eau et le riz lavé et laissez bouillotter 25 min, couvercle entrouvert.
     en: Pour in the water and washed rice and let it bubble for 25 min with the lid ajar.
   - fr: Salez quand les grains sont très tendres et baignent encore, et servez à la cuillère.
-    en: Season when the grains are very soft and still swimming, and serve with spoons.
+    en: Season when the grains are very soft and still in plenty of broth, and serve with spoons.

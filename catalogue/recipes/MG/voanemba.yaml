@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans brown, toppings: [tomato]}
+art: {vessel: calabash, plating: beside, base: rice, sauce: beans brown, toppings: [tomato]}
 ingredients:
   - 220 g black_eyed_peas
   - 25 g ginger
@@ -17,7 +17,7 @@ ingredients:
   - 290 g rice
   - salt
 steps:
-  - fr: Lavez le niébé et cuisez-le à grande eau, 10 min à toute ébullition et 35 min à feu réduit.
+  - fr: Lavez le niébé et cuisez-le à grande eau, 10 min à gros bouillons et 35 min à feu réduit.
     en: Wash the black-eyed beans and cook in plenty of water, 10 min at a full boil and 35 min on reduced heat.
   - fr: Dans une poêle, brunissez 6 min l’oignon et le gingembre hachés dans l’huile, puis écrasez-y les tomates.
     en: In a frying pan, brown the chopped onion and ginger in the oil for 6 min, then crush in the tomatoes.

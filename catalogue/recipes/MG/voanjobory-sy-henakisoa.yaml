@@ -11,7 +11,7 @@ advance:
   hours: 12
   fr: Recouvrez les pois bambara de beaucoup d’eau et laissez-les gonfler.
   en: Cover the Bambara beans with lots of water and let them plump up.
-art: {vessel: enamel, plating: beside, base: rice, sauce: beans caramel, toppings: [meat, chickpeas]}
+art: {vessel: clay, plating: beside, base: rice, sauce: beans caramel, toppings: [meat, chickpeas]}
 ingredients:
   - 350 g bambara_beans
   - 600 g pork | en morceaux | in pieces

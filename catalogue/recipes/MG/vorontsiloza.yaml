@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites fondre la poitrine de porc 12 min dans une grande cocotte, puis dorez la dinde 12 min dans cette graisse.
     en: Render the pork belly in a large casserole for 12 min, then brown the turkey in its fat for 12 min.
-  - fr: Ajoutez les oignons et les tomates coupés, l’ail et le gingembre pilés, le poivre, du sel et de l’eau à mi-hauteur. Couvrez 1 h 30.
-    en: Add the cut onions and tomatoes, pounded garlic and ginger, black pepper, salt and water to come halfway. Cover for 1 h 30.
+  - fr: Ajoutez les oignons et les tomates coupés, l’ail et le gingembre pilés, le poivre, du sel et de l’eau à mi-hauteur. Couvrez et laissez mijoter 1 h 30.
+    en: Add the cut onions and tomatoes, pounded garlic and ginger, black pepper, salt and water to come halfway. Cover and simmer for 1 h 30.
   - fr: Quand la dinde est cuite à cœur et se détache, découvrez et laissez réduire 20 min, jusqu’à entendre de nouveau grésiller.
     en: When the turkey is cooked through and falling apart, uncover and reduce for 20 min, until you hear it sizzle again.
   - fr: Pendant ce temps, cuisez une grande marmite de riz, 20 min à couvert sous une phalange d’eau, et servez-le arrosé du jus.
