@@ -7,7 +7,7 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 60
-art: {vessel: bowl, plating: pool, sauce: clear orange red, toppings: [fish_steak, cassava, roots orange]}
+art: {vessel: bowl, plating: pool, sauce: clear orange red, toppings: [fish_steak, cassava, potato orange]}
 ingredients:
   - 700 g sea_bream | en tronçons | in thick pieces
   - 60 g dried_fish

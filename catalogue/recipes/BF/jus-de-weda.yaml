@@ -11,7 +11,7 @@ ingredients:
   - 7 saba_fruit
   - 1.3 l water
   - 130 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Ouvrez les coques de wèda et faites tomber les noyaux pulpeux dans l’eau tiédie. Laissez-les 25 min.
     en: Open the saba fruits and drop the pulpy stones into the warmed water. Leave for 25 min.

@@ -14,7 +14,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 3 tomato | hachées | chopped
   - 3 clove garlic
-  - 1 celery
+  - 1 celery | branche | stick
   - 1 scotch_bonnet
   - 1.3 l water
   - 1 baguette

@@ -18,7 +18,7 @@ ingredients:
   - 4 sprig mint
   - 90 g sugar
   - 1.5 l water
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Ébouillantez le tamarin avec un peu de l’eau, attendez 15 min et recueillez son jus.
     en: Scald the tamarind with a little of the water, wait 15 min and collect its juice.

@@ -10,7 +10,7 @@ ingredients:
   - 12 passion_fruit
   - 800 ml water
   - 70 g sugar
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Videz les fruits de la passion dans un mixeur avec l’eau et donnez quelques brèves impulsions, sans broyer les graines.
     en: Scoop the passion fruit into a blender with the water and pulse briefly, without grinding the seeds.

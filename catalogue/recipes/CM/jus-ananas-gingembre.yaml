@@ -11,7 +11,7 @@ ingredients:
   - 1 pineapple
   - 30 g ginger
   - 400 ml water
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Épluchez l’ananas et le gingembre et coupez-les en morceaux.
     en: Peel the pineapple and ginger and cut them into pieces.

@@ -12,7 +12,7 @@ advance:
   hours: 12
   fr: Faites tremper ensemble le maïs concassé, les haricots rouges et les haricots de Lima. Salez les travers de porc et gardez-les au frais.
   en: Soak the samp, kidney beans and lima beans together. Salt the pork ribs and keep them in the fridge.
-art: {vessel: clay, plating: pool, sauce: beans gold, toppings: [sausage, meat, cabbage dark_green, roots orange]}
+art: {vessel: clay, plating: pool, sauce: beans gold, toppings: [sausage, meat, cabbage dark_green, cassava]}
 ingredients:
   - 450 g samp
   - 150 g kidney_beans

@@ -7,7 +7,7 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
-art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, cassava, banana, roots orange], finish: herbs}
+art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, cassava, banana, potato orange], finish: herbs}
 ingredients:
   - 750 g grouper | en darnes | in steaks
   - 3 tbsp olive_oil

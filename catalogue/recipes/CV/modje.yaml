@@ -12,7 +12,7 @@ advance:
   hours: 8
   fr: Mettez la chèvre au frais avec l’ail écrasé, le laurier, le vinaigre, le paprika et du sel.
   en: Refrigerate the goat with the crushed garlic, bay leaves, vinegar, paprika and salt.
-art: {vessel: pot, plating: pool, sauce: smooth rust, toppings: [meat, banana, roots cream, pumpkin]}
+art: {vessel: pot, plating: pool, sauce: smooth rust, toppings: [meat, banana, cassava cream, pumpkin]}
 ingredients:
   - 1.2 kg goat | en morceaux | in pieces
   - 5 clove garlic

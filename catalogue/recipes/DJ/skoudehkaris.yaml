@@ -15,7 +15,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 3 clove garlic | pilé | crushed
   - 2 tsp cumin
-  - 6 cardamom
+  - 6 cardamom | gousses | pods
   - 0.5 tsp cinnamon
   - 4 tomato | concassées | chopped
   - 850 ml water

@@ -8,7 +8,7 @@ servings: 4
 minutes: 15
 art: {vessel: cup, plating: pool, sauce: creamy caramel}
 ingredients:
-  - 6 cardamom
+  - 6 cardamom | gousses | pods
   - 0.5 cinnamon_stick
   - 800 ml water
   - 4 tbsp sugar

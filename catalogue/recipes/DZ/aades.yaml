@@ -14,7 +14,7 @@ ingredients:
   - 3 clove garlic | hachées | chopped
   - 2 carrot | en rondelles | sliced
   - 2 potato | en cubes | cubed
-  - 1 celery | émincé | sliced
+  - 1 celery | branche émincée | stick, sliced
   - 1 tbsp tomato_paste
   - 1.5 tsp ras_el_hanout
   - 30 g vermicelli

@@ -18,7 +18,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 4 clove garlic | hachées | chopped
   - 4 tbsp tomato_paste
-  - 3 cardamom
+  - 3 cardamom | gousses | pods
   - 2 tbsp ghee
   - 260 g short_grain_rice
   - salt

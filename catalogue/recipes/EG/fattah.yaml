@@ -12,7 +12,7 @@ art: {vessel: clay, plating: crown, base: rice, toppings: [meat, tomato, chips t
 ingredients:
   - 1.2 kg lamb | en gros morceaux | in large pieces
   - 1 onion
-  - 5 cardamom
+  - 5 cardamom | gousses | pods
   - 2 mastic
   - 400 g short_grain_rice
   - 3 pita | en carrés | in squares

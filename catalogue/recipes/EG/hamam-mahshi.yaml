@@ -17,7 +17,7 @@ ingredients:
   - 3 tbsp ghee
   - 1 tsp cinnamon
   - 1 tsp black_pepper
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - salt
 steps:
   - fr: Hachez la moitié des oignons et faites-les revenir 6 min dans un tiers du ghee avec le foie. Ajoutez le frik rincé, la cannelle, le poivre, du sel et de l’eau à hauteur ; cuisez 10 min.

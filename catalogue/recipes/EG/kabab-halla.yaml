@@ -11,7 +11,7 @@ ingredients:
   - 650 g beef | en cubes | cubed
   - 5 onion | émincés | sliced
   - 2 tbsp ghee
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 2 bay_leaf
   - 1 tsp black_pepper
   - 300 g short_grain_rice

@@ -15,7 +15,7 @@ ingredients:
   - 60 g dried_hibiscus
   - 1.5 l water
   - 110 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Passez la macération à travers un linge, sans presser les fleurs.
     en: Pass the infusion through a cloth, without squeezing the flowers.

@@ -12,7 +12,7 @@ art: {vessel: bowl, plating: pool, sauce: clear cream, toppings: [meat beige, ch
 ingredients:
   - 1.4 kg cow_foot | nettoyé, en tronçons | cleaned, in sections
   - 2 onion
-  - 6 cardamom
+  - 6 cardamom | gousses | pods
   - 3 mastic
   - 8 clove garlic | pilées | crushed
   - 3 tbsp vinegar

@@ -14,7 +14,7 @@ ingredients:
   - 80 g wheat_flour
   - 3 onion | émincés | sliced
   - 3 tbsp vegetable_oil
-  - 3 cardamom
+  - 3 cardamom | gousses | pods
   - 750 ml water
   - 3 pita | ou pain baladi | or baladi bread
   - salt

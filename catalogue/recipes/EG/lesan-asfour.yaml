@@ -13,7 +13,7 @@ ingredients:
   - 240 g orzo
   - 1 onion
   - 1 carrot
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 1 tbsp ghee
   - 2 l water
   - 2 lime

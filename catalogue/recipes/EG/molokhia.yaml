@@ -12,7 +12,7 @@ ingredients:
   - 1 kg chicken | en quarts | quartered
   - 500 g jute_leaves | hachées très fin | very finely chopped
   - 1 onion
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 8 clove garlic | pilées | crushed
   - 1 tbsp ground_coriander
   - 3 tbsp ghee

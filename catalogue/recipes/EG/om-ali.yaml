@@ -8,7 +8,7 @@ servings: 6
 minutes: 45
 art: {vessel: clay, plating: pool, base: bake cream, toppings: [raisin, almond, coconut]}
 ingredients:
-  - 1 puff_pastry
+  - 1 puff_pastry | rouleau | sheet
   - 900 ml milk
   - 100 g sugar
   - 150 ml cream

@@ -14,7 +14,7 @@ ingredients:
   - 1 onion
   - 1 green_pepper
   - 6 clove garlic
-  - 1 celery
+  - 1 celery | branche | stick
   - 2 tsp cumin
   - 3 lime
   - 2 tbsp olive_oil

@@ -13,7 +13,7 @@ ingredients:
   - 250 g white_fish_fillet | en cubes | cubed
   - 1 onion | haché | chopped
   - 1 carrot | râpée | grated
-  - 1 celery | haché | chopped
+  - 1 celery | branche hachée | stick, chopped
   - 30 g butter
   - 3 tbsp wheat_flour
   - 150 ml cream

@@ -11,7 +11,7 @@ ingredients:
   - 800 g prawns | à décortiquer | to be shelled
   - 2 onion | émincés | sliced
   - 1 green_pepper | émincé | sliced
-  - 1 celery | haché | chopped
+  - 1 celery | branche hachée | stick, chopped
   - 4 clove garlic | hachées | chopped
   - 3 tomato | concassées | chopped
   - 1 tsp cumin

@@ -10,7 +10,7 @@ art: {vessel: cup, plating: pool, sauce: smooth dark_brown}
 ingredients:
   - 500 ml water
   - 35 g ground_coffee | fraîchement torréfié | freshly roasted
-  - 1 cardamom
+  - 1 cardamom | gousse | pod
   - 4 tsp sugar
 steps:
   - fr: Chauffez l’eau dans une jebena ou une casserole étroite, puis ajoutez le café moulu et la cardamome écrasée.

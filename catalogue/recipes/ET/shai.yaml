@@ -11,7 +11,7 @@ ingredients:
   - 800 ml water
   - 1 cinnamon_stick
   - 4 cloves
-  - 3 cardamom
+  - 3 cardamom | gousses | pods
   - 2 tsp black_tea
   - 2 tbsp sugar
 steps:

@@ -15,7 +15,7 @@ ingredients:
   - 250 g dried_maize
   - 2.4 l water
   - 190 g sugar
-  - 16 ice
+  - 16 ice | en cubes | cubes
 steps:
   - fr: Le maïs doit sentir l’aigre ; jetez-le s’il est moisi, visqueux ou taché. Rincez-le et faites-le bouillir 45 min dans l’eau. Filtrez.
     en: The maize should smell sour; discard it if mouldy, slimy or discoloured. Rinse it and boil it in the water for 45 min. Strain.

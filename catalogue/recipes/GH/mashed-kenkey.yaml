@@ -13,7 +13,7 @@ ingredients:
   - 650 ml water
   - 200 ml evaporated_milk
   - 55 g sugar
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Ôtez les feuilles du kenkey, parez sa surface tachée et émiettez-le.
     en: Take the leaves off the kenkey, pare away its stained surface and crumble it.

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: clay, plating: beside, base: rice, sauce: onion red orange, toppings: [fish_steak, roots orange]}
+art: {vessel: clay, plating: beside, base: rice, sauce: onion red orange, toppings: [fish_steak, cassava orange]}
 ingredients:
   - 800 g catfish | en darnes | in steaks
   - 1 lime

@@ -10,7 +10,7 @@ ingredients:
   - 1 pineapple
   - 900 ml water
   - 50 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Brossez l’ananas sous l’eau et pelez-le. Faites bouillir la peau et le cœur 20 min dans l’eau avec le sucre.
     en: Scrub the pineapple under the tap and peel it. Boil the skin and core in the water with the sugar for 20 min.

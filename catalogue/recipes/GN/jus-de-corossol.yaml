@@ -11,7 +11,7 @@ ingredients:
   - 700 ml water
   - 50 g sugar
   - 1 lime
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Pelez le corossol et retirez une à une toutes les graines noires, qui ne se mangent pas.
     en: Peel the soursop and pick out every one of the black seeds, which must not be eaten.

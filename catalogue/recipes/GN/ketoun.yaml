@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [roots cream, cassava, smoked_fish]}
+art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [potato cream, cassava, smoked_fish]}
 ingredients:
   - 400 g cassava
   - 400 g taro

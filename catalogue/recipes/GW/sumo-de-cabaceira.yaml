@@ -12,7 +12,7 @@ ingredients:
   - 900 ml water
   - 1 lime
   - 55 g baobab_fruit_powder
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Chauffez le sucre roux 3 min avec un peu de l’eau et un ruban de zeste du citron vert.
     en: Heat the brown sugar for 3 min with a little of the water and a strip of the lime zest.

@@ -17,7 +17,7 @@ ingredients:
   - 280 ml coconut_milk
   - 1 onion | haché | chopped
   - 1 tomato | hachée | chopped
-  - 4 cardamom | écrasée | crushed
+  - 4 cardamom | gousses écrasées | pods, crushed
   - 1 tsp turmeric
   - 280 g rice
   - salt

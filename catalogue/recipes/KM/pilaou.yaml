@@ -16,7 +16,7 @@ ingredients:
   - 2 tomato | concassées | chopped
   - 5 clove garlic
   - 25 g ginger
-  - 6 cardamom
+  - 6 cardamom | gousses | pods
   - 5 cloves
   - 1 cinnamon_stick
   - 1 tsp turmeric

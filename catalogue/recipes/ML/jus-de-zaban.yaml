@@ -11,7 +11,7 @@ ingredients:
   - 6 saba_fruit
   - 1.2 l water
   - 130 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Ouvrez les fruits de zaban, ou madd, et videz leurs graines dans la moitié de l’eau. Laissez tremper 30 min.
     en: Open the saba fruit and scoop their seeds into half the water. Soak for 30 min.

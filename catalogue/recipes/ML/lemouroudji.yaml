@@ -13,7 +13,7 @@ ingredients:
   - 1.4 l water
   - 6 sprig mint
   - 6 lime
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Faites un sirop en chauffant 6 min le gingembre et le sucre dans un quart de l’eau.
     en: Make a syrup by heating the ginger and sugar in a quarter of the water for 6 min.

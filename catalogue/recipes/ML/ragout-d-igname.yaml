@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
-art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [roots cream, meat], finish: herbs}
+art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [cassava cream, meat], finish: herbs}
 ingredients:
   - 550 g lamb | en morceaux | in pieces
   - 1 tbsp vegetable_oil

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-art: {vessel: enamel, plating: pool, sauce: chunky rust, toppings: [roots cream, chilli], finish: herbs}
+art: {vessel: enamel, plating: pool, sauce: chunky rust, toppings: [cassava cream, chilli], finish: herbs}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed
   - 3 tbsp vegetable_oil

@@ -7,7 +7,7 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 25
-art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, roots crimson, cucumber, onion]}
+art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, fruit_cubes crimson, cucumber, onion]}
 ingredients:
   - 2 ripe_plantain
   - 4 tbsp vegetable_oil

@@ -12,7 +12,7 @@ ingredients:
   - 4 tbsp condensed_milk
   - 1 tsp vanilla_extract
   - 2 tsp rose_water
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Cuisez les perles de tapioca 20 min à l’eau bouillante, jusqu’à transparence, et rincez-les à froid.
     en: Boil the tapioca pearls for 20 min, until clear, and rinse them cold.

@@ -11,7 +11,7 @@ art: {vessel: clay, plating: crown, base: rice, toppings: [poached_egg, meat tan
 ingredients:
   - 280 g rice
   - 350 g chicken_breast | émincé | sliced
-  - 2 pak_choi | en tronçons | cut up
+  - 2 pak_choi | pieds en tronçons | heads, cut up
   - 150 g mushroom | émincés | sliced
   - 1 carrot | en lamelles | thinly sliced
   - 3 clove garlic | hachées | chopped

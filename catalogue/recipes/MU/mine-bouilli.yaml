@@ -16,7 +16,7 @@ ingredients:
   - 1 star_anise
   - 4 tbsp soy_sauce
   - 250 ml water
-  - 2 pak_choi | effeuillés | leaves separated
+  - 2 pak_choi | pieds effeuillés | heads, leaves separated
   - 1 tbsp vegetable_oil
   - 2 spring_onion
 steps:

@@ -13,7 +13,7 @@ ingredients:
   - 500 ml water
   - 500 ml milk
   - 80 g sugar
-  - 5 cardamom | écrasées | crushed
+  - 5 cardamom | gousses écrasées | pods, crushed
   - 30 g raisins
   - 20 g almonds | effilées | flaked
 steps:

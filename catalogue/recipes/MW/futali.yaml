@@ -6,7 +6,7 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 35
-art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [roots orange]}
+art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [cassava orange]}
 ingredients:
   - 1.2 kg sweet_potato
   - 550 ml water

@@ -13,7 +13,7 @@ ingredients:
   - 4 sprig mint
   - 130 g sugar
   - 1.4 l water
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Pilez le gingembre avec la menthe et laissez-les macérer 30 min dans l’eau.
     en: Pound the ginger with the mint and let them steep in the water for 30 min.

@@ -14,7 +14,7 @@ ingredients:
   - 1 lime
   - 0.5 cucumber
   - 700 ml sparkling_water
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Écrasez les grains des grenades dans une passoire. Faites frémir leur jus 5 min avec le sucre et laissez refroidir ce sirop 15 min.
     en: Crush the pomegranate seeds in a sieve. Simmer their juice with the sugar for 5 min and cool this syrup for 15 min.

@@ -6,7 +6,7 @@ summary:
 type: dessert
 servings: 6
 minutes: 55
-art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [whole_plantain gold, roots orange, cinnamon]}
+art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [whole_plantain gold, cassava orange, cinnamon]}
 ingredients:
   - 3 ripe_plantain
   - 1 sweet_potato

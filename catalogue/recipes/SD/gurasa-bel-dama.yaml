@@ -13,7 +13,7 @@ ingredients:
   - 4 onion | hachés | chopped
   - 4 tomato | mixées | blended
   - 3 clove garlic | pilées | crushed
-  - 5 cardamom
+  - 5 cardamom | gousses | pods
   - 1 cinnamon_stick
   - 3 tbsp vegetable_oil
   - 350 g wheat_flour

@@ -10,7 +10,7 @@ art: {vessel: cup, plating: pool, sauce: clear dark_brown, toppings: []}
 ingredients:
   - 4 tbsp ground_coffee
   - 1 tsp ground_ginger
-  - 4 cardamom | écrasées | crushed
+  - 4 cardamom | gousses écrasées | pods, crushed
   - 400 ml water
   - 2 tbsp sugar
 steps:

@@ -13,7 +13,7 @@ ingredients:
   - 2 onion
   - 5 clove garlic
   - 1 cinnamon_stick
-  - 5 cardamom
+  - 5 cardamom | gousses | pods
   - 2 carrot | en tronçons | in chunks
   - 3 potato | en quartiers | quartered
   - 2 lime

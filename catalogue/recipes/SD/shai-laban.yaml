@@ -9,7 +9,7 @@ minutes: 25
 art: {vessel: cup, plating: pool, sauce: frothy tan, toppings: []}
 ingredients:
   - 850 ml milk
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 4 tsp black_tea
   - 3 tbsp sugar
 steps:

@@ -12,7 +12,7 @@ ingredients:
   - 200 g vermicelli
   - 2 tbsp vegetable_oil
   - 380 ml water | chaude | hot
-  - 3 cardamom
+  - 3 cardamom | gousses | pods
   - 70 g sugar
   - 2 tbsp raisins
   - 1 tbsp desiccated_coconut

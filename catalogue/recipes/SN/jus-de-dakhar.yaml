@@ -12,7 +12,7 @@ ingredients:
   - 1.4 l water
   - 130 g sugar
   - 1 sachet vanilla_sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Donnez un bouillon de 5 min au tamarin dans la moitié de l’eau, puis laissez tiédir 40 min.
     en: Boil the tamarind in half the water for 5 min, then let it cool for 40 min.

@@ -12,7 +12,7 @@ ingredients:
   - 0.5 pineapple
   - 1.2 l water
   - 100 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Grattez le gingembre, pelez l’ananas et mixez-les avec la moitié de l’eau.
     en: Scrape the ginger, peel the pineapple and blend them with half the water.

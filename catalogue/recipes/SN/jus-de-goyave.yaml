@@ -11,7 +11,7 @@ ingredients:
   - 40 g baobab_fruit_powder
   - 1.1 l water | froide | cold
   - 90 g sugar
-  - 12 ice
+  - 12 ice | en cubes | cubes
 steps:
   - fr: Coupez les goyaves en quartiers et mixez-les brièvement avec l’eau, sans broyer les pépins.
     en: Quarter the guavas and blend them briefly with the water, without grinding the seeds.

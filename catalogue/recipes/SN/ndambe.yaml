@@ -11,7 +11,7 @@ advance:
   hours: 8
   fr: Faites tremper le niébé dans trois fois son volume d’eau.
   en: Soak the black-eyed beans in three times their volume of water.
-art: {vessel: enamel, plating: pool, sauce: beans rust, toppings: [roots orange, chilli]}
+art: {vessel: enamel, plating: pool, sauce: beans rust, toppings: [cassava orange, chilli]}
 ingredients:
   - 320 g black_eyed_peas
   - 3 tbsp vegetable_oil

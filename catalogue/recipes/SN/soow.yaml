@@ -13,7 +13,7 @@ advance:
 art: {vessel: calabash, plating: pool, sauce: frothy white, toppings: [], finish: spice}
 ingredients:
   - 1 l milk
-  - 1 yoghurt
+  - 1 yoghurt | pot | pot
   - 80 g sugar
   - 1 pinch nutmeg
 steps:

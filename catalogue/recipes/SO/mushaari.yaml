@@ -12,7 +12,7 @@ ingredients:
   - 160 g oats
   - 600 ml water
   - 500 ml milk
-  - 4 cardamom | fendues | split
+  - 4 cardamom | gousses fendues | pods, split
   - 3 tbsp sugar
   - 1 tbsp ghee
 steps:

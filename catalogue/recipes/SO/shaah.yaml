@@ -8,7 +8,7 @@ servings: 4
 minutes: 15
 art: {vessel: cup, plating: pool, sauce: clear rust, toppings: [cinnamon]}
 ingredients:
-  - 6 cardamom
+  - 6 cardamom | gousses | pods
   - 4 cloves
   - 1 cinnamon_stick
   - 10 g ginger

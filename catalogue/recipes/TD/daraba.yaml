@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
-art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra caramel, toppings: [okra, roots orange]}
+art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra caramel, toppings: [okra, cassava orange]}
 ingredients:
   - 350 g okra
   - 1 sweet_potato

@@ -11,8 +11,8 @@ ingredients:
   - 2 mango
   - 500 ml milk
   - 2 tbsp sugar
-  - 3 cardamom
-  - 8 ice
+  - 3 cardamom | gousses | pods
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Ouvrez la cardamome et pilez ses graines avec le sucre.
     en: Open the cardamom pods and pound the seeds with the sugar.

@@ -11,7 +11,7 @@ ingredients:
   - 550 ml water
   - 1 lemongrass
   - 120 g condensed_milk
-  - 8 ice
+  - 8 ice | en cubes | cubes
 steps:
   - fr: Infusez la citronnelle 5 min dans les deux tiers de l’eau bouillante, puis retirez-la.
     en: Steep the lemongrass in two thirds of the water, boiling, for 5 min, then remove it.

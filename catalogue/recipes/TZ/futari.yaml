@@ -14,7 +14,7 @@ ingredients:
   - 350 ml water
   - 1 tin tinned_kidney_beans
   - 280 ml coconut_milk
-  - 3 cardamom
+  - 3 cardamom | gousses | pods
   - salt
 steps:
   - fr: Pelez les patates douces, coupez-les en bouchées et faites-les bouillir 12 min à couvert avec l’oignon, l’eau et du sel.

@@ -9,7 +9,7 @@ art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
 ingredients:
   - 150 g tamarind
   - 1.4 l water
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 110 g sugar
   - 200 g ice
 steps:

@@ -10,7 +10,7 @@ ingredients:
   - 4 ripe_plantain
   - 350 ml coconut_milk
   - 2 tbsp sugar
-  - 5 cardamom | écrasées | bruised
+  - 5 cardamom | gousses écrasées | pods, bruised
   - 2 tbsp raisins
 steps:
   - fr: Pelez les plantains, ouvrez-les en long, ôtez la ligne de graines et rangez-les dans une sauteuse.

@@ -11,7 +11,7 @@ festive: true
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [drumstick, potato, raisin, cinnamon]}
 ingredients:
   - 1 tbsp cumin | en graines | seeds
-  - 8 cardamom
+  - 8 cardamom | gousses | pods
   - 6 cloves
   - 2 cinnamon_stick
   - 1.2 kg chicken | en morceaux | in pieces

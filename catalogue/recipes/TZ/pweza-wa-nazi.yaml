@@ -14,7 +14,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 4 clove garlic | pilé | crushed
   - 1 tbsp vegetable_oil
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 2 tsp curry_powder
   - 2 tbsp tomato_paste
   - 350 ml coconut_milk

@@ -10,7 +10,7 @@ art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 160 g broken_rice
   - 1.1 l water
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 220 ml coconut_milk
   - 4 tbsp sugar
   - 0.5 tsp black_pepper

@@ -11,7 +11,7 @@ ingredients:
   - 60 g vermicelli
   - 35 g tapioca | ou sagou | or sago
   - 30 g butter
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 1 cinnamon_stick
   - 80 g sugar
   - 40 g raisins

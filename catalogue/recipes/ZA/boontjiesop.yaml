@@ -18,7 +18,7 @@ ingredients:
   - 80 g bacon
   - 2 carrot
   - 1 onion
-  - 1 celery
+  - 1 celery | branche | stick
   - 3 cloves
   - 2.4 l water
   - 6 slice sliced_bread

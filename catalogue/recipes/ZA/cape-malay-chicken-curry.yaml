@@ -16,7 +16,7 @@ ingredients:
   - 3 clove garlic
   - 15 g ginger
   - 1 cinnamon_stick
-  - 4 cardamom
+  - 4 cardamom | gousses | pods
   - 1 tbsp garam_masala
   - 1 tsp turmeric
   - 2 tbsp vegetable_oil

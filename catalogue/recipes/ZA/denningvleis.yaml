@@ -13,7 +13,7 @@ ingredients:
   - 4 onion
   - 4 clove garlic
   - 40 g tamarind
-  - 6 allspice
+  - 6 allspice | grains | berries
   - 4 cloves
   - 2 bay_leaf
   - 1 tbsp brown_sugar

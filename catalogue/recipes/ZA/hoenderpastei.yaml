@@ -13,7 +13,7 @@ ingredients:
   - 1.4 kg chicken
   - 2 onion
   - 4 cloves
-  - 5 allspice
+  - 5 allspice | grains | berries
   - 30 g tapioca
   - 0.5 lemon
   - 3 egg

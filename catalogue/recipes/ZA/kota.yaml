@@ -13,7 +13,7 @@ ingredients:
   - 500 g potato
   - 4 pork_sausage | fumées | smoked
   - 4 egg
-  - 4 slice processed_cheese
+  - 4 processed_cheese | ou en tranches | or slices
   - 3 tbsp chutney | ou atchar | or atchar
   - 700 ml vegetable_oil for_frying
   - salt

@@ -7,7 +7,7 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
-art: {vessel: basket, plating: pile, toppings: [roots rust, peanut]}
+art: {vessel: basket, plating: pile, toppings: [cassava rust, peanut]}
 ingredients:
   - 900 g sweet_potato | petites | small
   - 100 g raw_peanuts
