@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { DietConflict } from './diet';
-import { documentIdSchema, localeSchema } from './schemas/common';
+import { documentIdSchema, emailSchema, localeSchema } from './schemas/common';
 import {
   type Plan,
   type Slot,
@@ -8,13 +8,6 @@ import {
   slotPositionSchema,
   weekStartSchema,
 } from './schemas/plan';
-
-export const FUNCTIONS_REGION = 'europe-west1';
-
-export const emailSchema = z.pipe(
-  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
-  z.email(),
-);
 
 const noArgumentsSchema = z.nullish(z.object({}));
 /** A repeated call with the same id has no further effect. */

@@ -22,6 +22,8 @@ export interface Restrictions {
   dislikedKeys: ReadonlySet<string>;
   /** Dislikes that name no dictionary entry; they are also matched against titles. */
   dislikedPhrases: string[];
+  /** Disliking injera also excludes the recipe whose whole title is "Injera". */
+  dislikedTitles: ReadonlySet<string>;
 }
 
 export type DietConflict =
@@ -37,15 +39,31 @@ export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restric
     excludedTags: new Set(diet.diet_flags.flatMap((flag) => EXCLUDED_TAGS[flag])),
     isLightOnly: diet.diet_flags.includes('light'),
     dislikedKeys: new Set(dislikes.flatMap(({ ingredientKeys }) => ingredientKeys)),
+    dislikedTitles: new Set(dislikes.map(({ matchKey }) => matchKey)),
     dislikedPhrases: dislikes.filter(({ label }) => !label).map(({ matchKey }) => matchKey),
   };
 };
 
-const hasDislikedTitle = ({ title }: RecipeCard, { dislikedPhrases }: Restrictions): boolean => {
-  if (dislikedPhrases.length === 0) return false;
-  const titleKey = toMatchKey(`${title.fr} ${title.en}`);
-  return dislikedPhrases.some((phrase) => containsPhrase(titleKey, phrase));
+// Normalising thousands of titles on every request would cost more than the rest of the filter.
+const titleKeysByCard = new WeakMap<RecipeCard, string[]>();
+
+const getTitleKeys = (card: RecipeCard): string[] => {
+  const keys =
+    titleKeysByCard.get(card) ?? [card.title.fr, card.title.en].map(toMatchKey).filter(Boolean);
+  titleKeysByCard.set(card, keys);
+  return keys;
 };
+
+const hasDislikedTitle = (
+  card: RecipeCard,
+  { dislikedTitles, dislikedPhrases }: Restrictions,
+): boolean =>
+  dislikedTitles.size > 0 &&
+  getTitleKeys(card).some(
+    (titleKey) =>
+      dislikedTitles.has(titleKey) ||
+      dislikedPhrases.some((phrase) => containsPhrase(titleKey, phrase)),
+  );
 
 export const fitsRestrictions = (card: RecipeCard, restrictions: Restrictions): boolean =>
   (card.is_light || !restrictions.isLightOnly) &&

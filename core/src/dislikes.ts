@@ -1,15 +1,15 @@
 import { type Dictionary, isFamilyMember } from './dictionary';
 import type { LocalizedText } from './schemas/common';
-import { containsPhrase, normalizeText, toMatchKey } from './text';
+import { containsPhrase, findPhrases, normalizeText, toMatchKey } from './text';
 
 export interface Dislike {
-  /** The family or ingredient that the text names; `null` when it is matched as whole words. */
+  /** The families or ingredients that the text names; `null` when it is matched as whole words. */
   label: LocalizedText | null;
   ingredientKeys: string[];
   matchKey: string;
 }
 
-const SEPARATOR_PATTERN = /[,;/&+\n]|\s(?:et|ni|and|nor)\s/i;
+const SEPARATOR_PATTERN = /[,;/&+\n]|\s(?:et|ni|ou|and|nor|or)\s/i;
 const LEADING_WORDS_PATTERN = /^((pas|sans|ni|no|without|de|du|des|d|les|le|la|l) )+/;
 
 /** "ail, oignon et gombo" is three dislikes. */
@@ -17,25 +17,42 @@ export const splitDislikes = (text: string): string[] =>
   text
     .split(SEPARATOR_PATTERN)
     .map((part) => part.trim())
-    .filter((part) => normalizeText(part) !== '');
+    .filter(Boolean);
 
-/** Resolves typed text to a family, else to one ingredient, else to names that hold its words. */
+interface NamedFood {
+  name: LocalizedText;
+  keys: string[];
+}
+
+const findNamedFood = (nameKey: string, dictionary: Dictionary): NamedFood | undefined => {
+  const family = dictionary.familiesByName.get(nameKey);
+  const namedIngredient = dictionary.ingredientsByName.get(nameKey);
+  const name = (family ?? namedIngredient)?.name;
+  if (!name) return undefined;
+  const ingredients = dictionary.ingredients.filter(
+    (ingredient) =>
+      ingredient === namedIngredient || (family && isFamilyMember(ingredient, family)),
+  );
+  return { name, keys: ingredients.map(({ key }) => key) };
+};
+
+/**
+ * Resolves the families and ingredients named anywhere in the text ("allergie arachide"). With
+ * none, it falls back to the ingredients whose names hold the text as whole words.
+ */
 export const resolveDislike = (text: string, dictionary: Dictionary): Dislike => {
   const matchKey = toMatchKey(normalizeText(text).replace(LEADING_WORDS_PATTERN, ''));
-  const family = dictionary.familiesByName.get(matchKey);
-  const namedIngredient = dictionary.ingredientsByName.get(matchKey);
-  const namedEntry = family ?? namedIngredient;
-  const ingredients = namedEntry
-    ? dictionary.ingredients.filter(
-        (ingredient) =>
-          ingredient === namedIngredient || (family && isFamilyMember(ingredient, family)),
-      )
-    : [...dictionary.ingredientsByName]
-        .filter(([nameKey]) => containsPhrase(nameKey, matchKey))
-        .map(([, ingredient]) => ingredient);
-  return {
-    label: namedEntry?.name ?? null,
-    ingredientKeys: [...new Set(ingredients.map(({ key }) => key))],
-    matchKey,
-  };
+  const foods = findPhrases(matchKey, (nameKey) => findNamedFood(nameKey, dictionary));
+  if (foods.length > 0) {
+    const names = foods.map(({ name }) => name);
+    const label = {
+      fr: names.map(({ fr }) => fr).join(', '),
+      en: names.map(({ en }) => en).join(', '),
+    };
+    return { label, matchKey, ingredientKeys: [...new Set(foods.flatMap(({ keys }) => keys))] };
+  }
+  const keys = [...dictionary.ingredientsByName]
+    .filter(([nameKey]) => containsPhrase(nameKey, matchKey))
+    .map(([, { key }]) => key);
+  return { label: null, matchKey, ingredientKeys: [...new Set(keys)] };
 };

@@ -1,5 +1,7 @@
 import type { Locale, LocalizedText } from './schemas/common';
 
+const MAX_PHRASE_WORD_COUNT = 7;
+
 // NFD does not decompose ligatures or the letters of African alphabets.
 // biome-ignore format: a lookup table reads better as a paragraph
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -29,7 +31,7 @@ export const stemWord = (word: string): string => {
   return word
     .replace(/aves$/, 'af')
     .replace(/ave$/, 'af')
-    .replace(/(ies|ie|y)$/, 'i')
+    .replace(/(ies?|ys?)$/, 'i')
     .replace(/(o|sh|ch)es?$/, '$1')
     .replace(/([^s])[sx]$/, '$1');
 };
@@ -40,3 +42,22 @@ export const toMatchKey = (text: string): string => splitWords(text).map(stemWor
 /** Both arguments are match keys. "ail" is not found in "volaille". */
 export const containsPhrase = (textKey: string, phraseKey: string): boolean =>
   phraseKey !== '' && ` ${textKey} `.includes(` ${phraseKey} `);
+
+/** Scans a match key from left to right for the longest phrases that `lookUp` knows. */
+export const findPhrases = <Match>(
+  textKey: string,
+  lookUp: (phraseKey: string) => Match | undefined,
+): Match[] => {
+  const words = textKey.split(' ');
+  const matches: Match[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    for (let end = Math.min(words.length, start + MAX_PHRASE_WORD_COUNT); end > start; end -= 1) {
+      const match = lookUp(words.slice(start, end).join(' '));
+      if (match === undefined) continue;
+      matches.push(match);
+      start = end - 1;
+      break;
+    }
+  }
+  return matches;
+};

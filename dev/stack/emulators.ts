@@ -46,10 +46,13 @@ export const startEmulators = async (
   await new Promise<void>((resolve, reject) => {
     const logPath = path.join(config.directory, 'firebase-debug.log');
     lines.on('line', (line) => {
-      if (line.includes('All emulators ready')) resolve();
+      // The CLI reports "ready" even when it could not load the functions.
+      if (line.includes('Failed to load function definition')) subprocess.kill();
+      if (line.includes('All emulators ready') && !subprocess.killed) resolve();
     });
     lines.on('close', () => reject(new SetupError(`The emulators did not start: see ${logPath}`)));
   });
+  lines.removeAllListeners('line');
   if (onLogLine) lines.on('line', onLogLine);
   return async () => {
     subprocess.kill();

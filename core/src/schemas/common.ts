@@ -52,3 +52,8 @@ export type DietFlag = (typeof DIET_FLAGS)[number];
 export type DietTag = (typeof DIET_TAGS)[number];
 export type Unit = (typeof UNITS)[number];
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
+
+export const emailSchema = z.pipe(
+  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
+  z.email(),
+);

@@ -3,6 +3,7 @@ import MiniSearch, { type Query } from 'minisearch';
 import { COUNTRY_NAMES } from '../countries';
 import { type Dictionary, isFamilyMember, listEntryNames } from '../dictionary';
 import type { RecipeCard } from '../schemas/recipe';
+import { SIGNATURE_DISH_IDS } from '../signature-dishes';
 import { splitWords, stemWord } from '../text';
 import { toPhoneticKey } from './phonetic';
 
@@ -12,6 +13,8 @@ const STOP_WORDS = new Set(
   splitWords('a au aux avec d de des du en et l la le les and in of with'),
 );
 const FIELD_BOOSTS = { title: 8, aliases: 5, country: 3, ingredients: 1 };
+const SIGNATURE_BOOST = 1.5;
+const MAX_EDITS_PER_LETTER = 0.2;
 const NAME_FIELDS = ['title', 'aliases'];
 /** Keeps phonetic keys apart from spelled words in the one index. */
 const PHONETIC_PREFIX = '~';
@@ -26,6 +29,12 @@ export interface RecipeSearch {
 const listKeywords = (text: string): string[] =>
   splitWords(text).filter((word) => !STOP_WORDS.has(word));
 
+/** On its own, a stop word is the start of a name that is still being typed. */
+const listQueryWords = (text: string): string[] => {
+  const keywords = listKeywords(text);
+  return keywords.length > 0 ? keywords : splitWords(text);
+};
+
 const toPhoneticTerm = (word: string): string => PHONETIC_PREFIX + toPhoneticKey(word);
 
 /** Word breaks vary too: "ceebu jen", "cheb u jen" and "thieboudienne". */
@@ -36,7 +45,7 @@ const createQuery = (text: string, fuzzy: number | false): Query => ({
   queries: [
     {
       combineWith: 'AND',
-      queries: listKeywords(text).map((word) => ({
+      queries: listQueryWords(text).map((word) => ({
         combineWith: 'OR',
         queries: [
           { queries: [stemWord(word)], prefix: true, fuzzy },
@@ -76,7 +85,10 @@ export const createRecipeSearch = (dictionary: Dictionary): RecipeSearch => {
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: (terms) => [...new Set(terms.split(' '))],
     processTerm: (term) => term,
-    searchOptions: { boost: FIELD_BOOSTS },
+    searchOptions: {
+      boost: FIELD_BOOSTS,
+      boostDocument: (id) => (SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_BOOST : 1),
+    },
   });
 
   return {
@@ -94,9 +106,11 @@ export const createRecipeSearch = (dictionary: Dictionary): RecipeSearch => {
     },
     findCards: (query) => {
       const text = query.slice(0, MAX_QUERY_LENGTH);
+      if (splitWords(text).length === 0) return [];
       const results = index.search(createQuery(text, false));
       // Edit distance is a last resort: it would match "poulpe" for "poulet".
-      const matches = results.length > 0 ? results : index.search(createQuery(text, 0.22));
+      const matches =
+        results.length > 0 ? results : index.search(createQuery(text, MAX_EDITS_PER_LETTER));
       return matches.flatMap(({ id }) => cardsById.get(id) ?? []);
     },
   };

@@ -3,9 +3,9 @@ import {
   type CallableRequest,
   type CallableResults,
   FUNCTIONS_REGION,
-  REQUEST_SCHEMAS,
   type SessionStatus,
 } from '@calebasse/core';
+import { REQUEST_SCHEMAS } from '@calebasse/core/callables';
 import {
   type CallableFunction,
   type CallableOptions,

@@ -15,7 +15,7 @@ export const writeGeneratedItems = async (
   const itemIds = items.map(({ id }) => id);
 
   const removedIds = Object.keys(omit(plan.item_hashes, itemIds));
-  const removedMarks = omit(plan.removed_marks, itemIds);
+  const removedMarks: Plan['removed_marks'] = omit(plan.removed_marks, itemIds);
   for (const snapshot of await readDocuments(
     removedIds.map((id) => collection.doc(id)),
     transaction,

@@ -64,7 +64,10 @@ const joinInstructions = ({ advance, steps }: RecipeContent, locale: Locale): st
 
 const listIdentifyingWords = (ingredient: Ingredient, dictionary: Dictionary): string[] => {
   const families = dictionary.families.filter((family) => isFamilyMember(ingredient, family));
-  const names = [ingredient, ...families].flatMap(listEntryNames);
+  const names = [
+    ...listEntryNames(ingredient),
+    ...families.flatMap(({ name }) => [name.fr, name.en]),
+  ];
   return splitWords([...names, IMPLYING_WORDS[ingredient.key] ?? ''].join(' '))
     .map(stemWord)
     .filter((word) => !GENERIC_WORDS.has(word));

@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+
+const REQUIRED_SETTINGS = [
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_APP_URL',
+];
+const APPLICATION_ID = 'app.calebasse.mobile';
+
+export default (): ExpoConfig => {
+  const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+  if (missingSettings.length > 0) {
+    throw new Error(`Missing settings: ${missingSettings.join(', ')}. See .env.example.`);
+  }
+  const appHost = new URL(process.env.EXPO_PUBLIC_APP_URL ?? '').hostname;
+
+  return {
+    name: 'Calebasse',
+    slug: 'calebasse',
+    version: '1.0.0',
+    scheme: 'calebasse',
+    icon: './assets/images/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      associatedDomains: [`applinks:${appHost}`],
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        backgroundColor: '#A8401C',
+      },
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: appHost }],
+        },
+      ],
+    },
+    web: { output: 'single', favicon: './assets/images/favicon.png' },
+    plugins: [
+      ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/splash-icon.png',
+          imageWidth: 120,
+          backgroundColor: '#FAF4EA',
+          dark: { backgroundColor: '#1C1410' },
+        },
+      ],
+      ['expo-localization', { supportedLocales: ['fr', 'en'] }],
+    ],
+    experiments: { typedRoutes: true },
+  };
+};

@@ -1,0 +1,1 @@
+export { ExploreView as default } from '@/components/explore/ExploreView';

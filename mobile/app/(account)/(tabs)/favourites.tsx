@@ -1,0 +1,1 @@
+export { FavouritesView as default } from '@/components/explore/FavouritesView';

@@ -1,0 +1,1 @@
+export { WeekView as default } from '@/components/week/WeekView';

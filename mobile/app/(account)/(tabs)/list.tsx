@@ -1,0 +1,1 @@
+export { ShoppingView as default } from '@/components/shopping/ShoppingView';

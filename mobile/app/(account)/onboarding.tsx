@@ -1,0 +1,1 @@
+export { OnboardingView as default } from '@/components/profile/OnboardingView';

@@ -1,0 +1,1 @@
+export { ProfileView as default } from '@/components/profile/ProfileView';

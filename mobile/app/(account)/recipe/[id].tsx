@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RecipeView } from '@/components/recipe/RecipeView';
+import { parseSlotParams } from '@/lib/navigation';
+
+export default function RecipeRoute(): ReactElement {
+  const { id, ...slotParams } = useLocalSearchParams<{ id: string; day?: string; meal?: string }>();
+  return <RecipeView key={id} recipeId={id} position={parseSlotParams(slotParams)} />;
+}

@@ -1,0 +1,1 @@
+export { TastesView as default } from '@/components/profile/TastesView';

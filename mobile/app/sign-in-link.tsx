@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LinkExchangeForm } from '@/components/welcome/LinkExchangeForm';
+
+export default function SignInLinkRoute(): ReactElement {
+  const { '#': token = '' } = useLocalSearchParams<{ '#'?: string }>();
+  return <LinkExchangeForm key={token} token={token} />;
+}

@@ -1,0 +1,1 @@
+export { WelcomeView as default } from '@/components/welcome/WelcomeView';

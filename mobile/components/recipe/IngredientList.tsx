@@ -1,0 +1,47 @@
+import { type Recipe, type RecipeIngredient, scaleQuantity } from '@calebasse/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatAmount, formatIngredientName } from '@/lib/i18n/format';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { useCardStyles } from '../ui/Card';
+import { layout } from '../ui/layout-styles';
+import { Text } from '../ui/Text';
+
+const IngredientRow = ({ line }: { line: RecipeIngredient }): ReactElement => {
+  const i18n = useI18n();
+  const { t, localize } = i18n;
+  const { row } = useCardStyles();
+  const { quantity, unit, note, for_frying } = line;
+  const noteText = note ? localize(note) : for_frying && t('recipe.forFrying');
+  return (
+    <View accessible role="listitem" style={row}>
+      <Text style={layout.fill}>
+        {formatIngredientName(line, i18n)}
+        {noteText ? <Text color="muted">, {noteText}</Text> : null}
+      </Text>
+      {quantity === null ? (
+        <Text color="muted">{t('recipe.toTaste')}</Text>
+      ) : (
+        <Text variant="strong">{formatAmount({ quantity, unit }, i18n)}</Text>
+      )}
+    </View>
+  );
+};
+
+export const IngredientList = ({
+  recipe,
+  servings,
+}: {
+  recipe: Recipe;
+  servings: number;
+}): ReactElement => (
+  <View role="list">
+    {recipe.ingredients.map((line, index) => (
+      <IngredientRow
+        // biome-ignore lint/suspicious/noArrayIndexKey: an ingredient can be on two lines, and lines never move
+        key={index}
+        line={{ ...line, quantity: scaleQuantity(line.quantity, servings, recipe.base_servings) }}
+      />
+    ))}
+  </View>
+);

@@ -1,0 +1,90 @@
+import { isSamePosition, type SlotPosition } from '@calebasse/core';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useProfile } from '@/lib/hooks/use-profile';
+import { useRecipe, useRecordView } from '@/lib/hooks/use-recipe';
+import { useWeek } from '@/lib/hooks/use-week';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { createStylesHook, size, spacing } from '@/lib/theme';
+import { BackButton } from '../ui/BackButton';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout-styles';
+import { AddToWeekSheet } from '../week/AddToWeekSheet';
+import { ApplyServingsButton } from './ApplyServingsButton';
+import { FavouriteButton } from './FavouriteButton';
+import { MissingRecipe } from './MissingRecipe';
+import { RecipeBody } from './RecipeBody';
+
+interface RecipeViewProps {
+  recipeId: string;
+  /** The slot that the recipe was opened from. */
+  position: SlotPosition | null;
+}
+
+export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElement => {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { data: recipe, ...recipeState } = useRecipe(recipeId);
+  const { household_size } = useProfile();
+  const slot = useWeek().slots.find(
+    (candidate) =>
+      position && isSamePosition(candidate, position) && candidate.recipe_id === recipeId,
+  );
+  const [chosenServings, setChosenServings] = useState<number | null>(null);
+  const [isPlanning, setIsPlanning] = useState(false);
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const servings = chosenServings ?? slot?.servings ?? household_size;
+  useRecordView(recipeId);
+
+  if (!recipe) return <MissingRecipe {...recipeState} />;
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <View style={layout.fill}>
+        <View
+          style={[
+            layout.column,
+            layout.spread,
+            styles.controls,
+            isHeroHidden && styles.opaqueControls,
+          ]}
+        >
+          <BackButton />
+          <FavouriteButton recipeId={recipeId} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) =>
+            setIsHeroHidden(nativeEvent.contentOffset.y > size.heroArt - size.thumbnail)
+          }
+        >
+          <RecipeBody
+            recipe={recipe}
+            servings={servings}
+            onServingsChange={setChosenServings}
+            servingsAction={slot && <ApplyServingsButton slot={slot} servings={servings} />}
+          />
+        </ScrollView>
+      </View>
+      <View style={[layout.column, styles.footer]}>
+        <Button isLarge label={t('recipe.addToWeek')} onPress={() => setIsPlanning(true)} />
+      </View>
+      {isPlanning && <AddToWeekSheet recipe={recipe} onClose={() => setIsPlanning(false)} />}
+    </SafeAreaView>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.bg },
+  controls: {
+    position: 'absolute',
+    paddingVertical: spacing.md,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  opaqueControls: { backgroundColor: colors.bg },
+  content: { paddingBottom: spacing.section },
+  footer: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,68 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { signOutUser } from '@/lib/api/auth';
+import { useLiveData } from '@/lib/hooks/use-live-data';
+import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
+import { resources } from '@/lib/offline/resources';
+import { PasswordSheet } from '../profile/PasswordSheet';
+import { Button } from '../ui/Button';
+import { PendingState } from '../ui/PendingState';
+import { Screen } from '../ui/Screen';
+
+/** A component of its own, so that its frequent renders do not reach the navigator. */
+const OfflinePreparation = (): null => {
+  useOfflinePreparation();
+  return null;
+};
+
+/** Opens onboarding only once the server has said that there is no profile. */
+export const AccountStack = (): ReactElement => {
+  const { t } = useI18n();
+  const { data: stored, pendingReason } = useLiveData(resources.profile());
+  const isPasswordRemoved = useDeviceSettings((settings) => settings.isPasswordRemoved);
+  const profileLocale = stored?.value?.locale;
+
+  useEffect(() => {
+    if (profileLocale && !useDeviceSettings.getState().locale)
+      updateDeviceSettings({ locale: profileLocale });
+  }, [profileLocale]);
+
+  if (!stored) {
+    return (
+      <Screen
+        footer={
+          pendingReason !== 'loading' && (
+            <Button tone="link" label={t('profile.signOut')} onPress={signOutUser} />
+          )
+        }
+      >
+        <PendingState reason={pendingReason} />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <OfflinePreparation />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={stored.value !== null}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="recipe/[id]" />
+          <Stack.Screen name="choose-dish" />
+          <Stack.Screen name="profile" />
+          <Stack.Screen name="tastes" />
+        </Stack.Protected>
+        <Stack.Protected guard={stored.value === null}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      {isPasswordRemoved && (
+        <PasswordSheet
+          message={t('password.removed')}
+          onClose={() => updateDeviceSettings({ isPasswordRemoved: false })}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,55 @@
+import type { Category, ItemGroup, ShoppingItem } from '@calebasse/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { size, spacing } from '@/lib/theme';
+import { RowGroup } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout-styles';
+import { Text } from '../ui/Text';
+import { ItemRow } from './ItemRow';
+
+const CATEGORY_ICONS: Record<Category, IconName> = {
+  produce: 'leaf-outline',
+  meat_fish: 'fish-outline',
+  grains_starch: 'restaurant-outline',
+  dairy_eggs: 'egg-outline',
+  spices_condiments: 'flame-outline',
+  oils: 'water-outline',
+  canned_dry: 'cube-outline',
+  other: 'basket-outline',
+};
+
+interface CategoryGroupProps extends ItemGroup {
+  onCheck: (item: ShoppingItem, checked: boolean) => void;
+}
+
+const arePropsEqual = (
+  { items, ...props }: CategoryGroupProps,
+  { items: nextItems, ...nextProps }: CategoryGroupProps,
+): boolean => shallow(props, nextProps) && shallow(items, nextItems);
+
+export const CategoryGroup = memo(
+  ({ category, items, onCheck }: CategoryGroupProps): ReactElement => {
+    const title = useI18n().t(`categories.${category}`);
+    return (
+      <View role="group" aria-label={title} style={styles.group}>
+        <View style={layout.row}>
+          <Icon name={CATEGORY_ICONS[category]} size={size.iconSmall} />
+          <Text variant="dish" role="heading" aria-level={2} style={layout.fill}>
+            {title}
+          </Text>
+        </View>
+        <RowGroup>
+          {items.map((item) => (
+            <ItemRow key={item.id} item={item} onCheck={onCheck} />
+          ))}
+        </RowGroup>
+      </View>
+    );
+  },
+  arePropsEqual,
+);
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm, marginTop: spacing.xs } });

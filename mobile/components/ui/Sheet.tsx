@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { createStylesHook, radius, size, spacing } from '@/lib/theme';
+import { IconButton } from './IconButton';
+import { layout } from './layout-styles';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. It covers toasts, so its content shows errors inline. */
+export const Sheet = ({ title, onClose, children }: SheetProps): ReactElement => {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: top + spacing.gutter }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={[layout.row, styles.header]}>
+            <Text variant="section" role="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: size.formWidth,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.bg,
+  },
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xxl },
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { createStylesHook, radius, size, spacing } from '@/lib/theme';
+import type { ToastAction } from '@/lib/toast';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ToastMessage = ({
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null => {
+  const styles = useStyles();
+
+  const handleAction = (): void => {
+    hide();
+    action?.onPress();
+  };
+
+  // The library keeps a hidden toast mounted, where a screen reader would still reach it.
+  if (!isVisible) return null;
+  return (
+    <View role="alert" style={styles.toast}>
+      <Text color="onBar" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <Text variant="label" color="gold">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
+
+export const ToastHost = (): ReactElement => (
+  <Toast
+    config={TOAST_CONFIG}
+    type="message"
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + size.bar + spacing.section}
+  />
+);
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    width: '90%',
+    maxWidth: size.formWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.thumbnail,
+    borderWidth: size.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.bar,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  action: { minHeight: size.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xxl },
+}));

@@ -1,0 +1,20 @@
+import type { DietConflict } from '@calebasse/core';
+import type { ReactElement } from 'react';
+import { formatConflict } from '@/lib/i18n/format';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { Banner } from '../ui/Banner';
+import { Text } from '../ui/Text';
+
+export const ConflictBanner = ({
+  conflicts,
+}: {
+  conflicts: DietConflict[];
+}): ReactElement | null => {
+  const i18n = useI18n();
+  if (conflicts.length === 0) return null;
+  return (
+    <Banner tone="danger" icon="warning-outline" title={i18n.t('diet.conflictTitle')}>
+      <Text>{conflicts.map((conflict) => formatConflict(conflict, i18n)).join('\n')}</Text>
+    </Banner>
+  );
+};

@@ -1,0 +1,104 @@
+import { getSlotId, type Slot } from '@calebasse/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWidthClass } from '@/lib/hooks/use-column-count';
+import { useProfile } from '@/lib/hooks/use-profile';
+import { formatOrigin, formatSlotName } from '@/lib/i18n/format';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { openDishChooser, openRecipe } from '@/lib/navigation';
+import { size, spacing } from '@/lib/theme';
+import { DishPicture } from '../dish-art/DishPicture';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { LongPressArea } from '../ui/LongPressArea';
+import { Text } from '../ui/Text';
+import { MealActions } from './MealActions';
+import { SlotSheet } from './SlotSheet';
+
+interface MealCardProps {
+  slot: Slot;
+  warnings: string[];
+}
+
+export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
+  const i18n = useI18n();
+  const { t, localize } = i18n;
+  const { household_size } = useProfile();
+  const widthClass = useWidthClass();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { card, servings, empty_reason } = slot;
+
+  const mealName = t(`meals.${slot.meal}`);
+  const title = card ? localize(card.title) : t('week.emptySlot');
+  const details = [
+    card && formatOrigin(card, i18n),
+    card && servings !== household_size && t('common.people', { count: servings }),
+    empty_reason && t(`week.emptyReasons.${empty_reason}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  // The pressable lies under the text, so that the card's buttons are not nested inside it.
+  return (
+    <Card testID={`slot-${getSlotId(slot)}`}>
+      <LongPressArea
+        label={[mealName, title, details, ...warnings].join(', ')}
+        onPress={() => (card ? openRecipe(card.id, slot) : openDishChooser(slot))}
+        onLongPress={() => openDishChooser(slot)}
+        style={StyleSheet.absoluteFill}
+      >
+        {card && <DishPicture dish={card} detail="full" style={pictureStyles[widthClass]} />}
+      </LongPressArea>
+      <View style={[styles.body, card && bodyStyles[widthClass]]}>
+        <View aria-hidden style={styles.texts}>
+          <Text variant="eyebrow" color="primary" style={styles.mealName}>
+            {mealName}
+          </Text>
+          <Text variant="dish" color={card ? 'ink' : 'muted'} testID="dish-title">
+            {title}
+          </Text>
+          {details ? (
+            <Text variant="caption" color="muted">
+              {details}
+            </Text>
+          ) : null}
+          {warnings.map((warning) => (
+            <Text key={warning} variant="label" color="danger">
+              {warning}
+            </Text>
+          ))}
+        </View>
+        <MealActions slot={slot} canUndo={warnings.length === 0} />
+        <IconButton
+          tone="plain"
+          icon="ellipsis-horizontal"
+          label={t('week.options', { slot: formatSlotName(slot, i18n) })}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.options}
+        />
+      </View>
+      {isSheetOpen && <SlotSheet slot={slot} onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+};
+
+const PICTURE_WIDTHS = { phone: '38%', wide: '26%' } as const;
+
+const pictureStyles = StyleSheet.create({
+  cramped: { height: size.cardArt },
+  phone: { width: PICTURE_WIDTHS.phone, height: '100%' },
+  wide: { width: PICTURE_WIDTHS.wide, height: '100%' },
+});
+
+const bodyStyles = StyleSheet.create({
+  cramped: { marginTop: size.cardArt },
+  phone: { marginLeft: PICTURE_WIDTHS.phone },
+  wide: { marginLeft: PICTURE_WIDTHS.wide },
+});
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, padding: spacing.lg, pointerEvents: 'box-none' },
+  texts: { gap: size.ring, pointerEvents: 'none' },
+  mealName: { marginRight: spacing.section },
+  options: { position: 'absolute', top: 0, right: 0 },
+});

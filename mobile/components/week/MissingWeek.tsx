@@ -1,0 +1,33 @@
+import { useIsMutating } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { ONBOARDING_KEY } from '@/lib/hooks/use-complete-onboarding';
+import type { PendingReason } from '@/lib/hooks/use-live-data';
+import { useGenerateMenu } from '@/lib/hooks/use-week-actions';
+import { getErrorMessage } from '@/lib/i18n/error-message';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorText } from '../ui/ErrorText';
+import { PendingState } from '../ui/PendingState';
+
+/** Stands in wherever a week is needed and is not loaded, or not planned yet. */
+export const MissingWeek = ({ status }: { status: PendingReason | 'empty' }): ReactElement => {
+  const { t } = useI18n();
+  const { mutate, isPending, error } = useGenerateMenu();
+  const isOnboarding = useIsMutating({ mutationKey: ONBOARDING_KEY }) > 0;
+
+  if (isOnboarding) return <PendingState reason="loading" />;
+  if (status !== 'empty') return <PendingState reason={status} />;
+  return (
+    <EmptyState icon="restaurant-outline" title={t('week.emptyTitle')} hint={t('week.emptyHint')}>
+      <ErrorText message={error && getErrorMessage(error)} />
+      <Button
+        isLarge
+        label={t('week.create')}
+        isBusy={isPending}
+        onPress={() => mutate({ request_id: randomUUID() })}
+      />
+    </EmptyState>
+  );
+};

@@ -1,0 +1,42 @@
+import { isBought } from '@calebasse/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
+import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { createStylesHook, radius, size, spacing } from '@/lib/theme';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout-styles';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export const ShoppingListLink = (): ReactElement => {
+  const styles = useStyles();
+  const { t } = useI18n();
+  const { isStale } = useListRebuild(null);
+  const remainingItems = useShoppingItems().data?.filter((item) => !isBought(item));
+  return (
+    <Touchable onPress={() => router.navigate('/list')} style={[layout.row, styles.link]}>
+      <Icon name="basket-outline" color="leaf" />
+      <View style={[layout.fill, layout.spread]}>
+        <Text variant="button" color="leaf" style={layout.shrink}>
+          {t('week.shoppingList')}
+        </Text>
+        {remainingItems && !isStale && (
+          <Text color="leaf">{t('week.itemCount', { count: remainingItems.length })}</Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" color="leaf" size={size.iconSmall} />
+    </Touchable>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  link: {
+    minHeight: size.largeButton,
+    padding: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.leafSoft,
+  },
+}));

@@ -1,0 +1,61 @@
+import { getPreferencesKey } from '@calebasse/core';
+import { type ReactElement, useState } from 'react';
+import { useProfile } from '@/lib/hooks/use-profile';
+import { useWeek } from '@/lib/hooks/use-week';
+import { formatWeekRange } from '@/lib/i18n/format';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { Screen } from '../ui/Screen';
+import { TabHeader } from '../ui/ScreenHeader';
+import { MissingWeek } from './MissingWeek';
+import { RegenerateSheet } from './RegenerateSheet';
+import { WeekMenu } from './WeekMenu';
+
+export const WeekView = (): ReactElement => {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const week = useWeek();
+  const profile = useProfile();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const handleRegenerate = (): void => setIsConfirming(true);
+
+  const people = t('common.people', { count: profile.household_size });
+  const hasNewPreferences = week.plan && week.plan.preferences_key !== getPreferencesKey(profile);
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <TabHeader
+          title={t('week.title')}
+          caption={`${formatWeekRange(week.weekStart, i18n)} · ${people}`}
+        >
+          {week.status === 'ready' && (
+            <IconButton icon="refresh" label={t('week.regenerate')} onPress={handleRegenerate} />
+          )}
+        </TabHeader>
+      }
+    >
+      {week.status === 'ready' && <OfflineBanner />}
+      {hasNewPreferences && (
+        <Banner
+          tone="notice"
+          icon="information-circle-outline"
+          title={t('week.preferencesChanged')}
+        >
+          <Button label={t('week.regenerateConfirm')} onPress={handleRegenerate} />
+        </Banner>
+      )}
+      {week.status === 'ready' ? (
+        <WeekMenu key={week.planId} week={week} />
+      ) : (
+        <MissingWeek status={week.status} />
+      )}
+      {isConfirming && <RegenerateSheet onClose={() => setIsConfirming(false)} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,29 @@
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { type CallFunction, createCallFunction } from './callables';
+import { createEditsApi, type EditsApi } from './edits';
+import { createPlansApi, type PlansApi } from './plans';
+import { createProfileApi, type ProfileApi } from './profile';
+import { createRecipesApi, type RecipesApi } from './recipes';
+import type { ApiContext } from './types';
+
+/** Everything that a signed-in user asks of Firebase. */
+export interface AccountApi extends ProfileApi, PlansApi, RecipesApi, EditsApi {
+  call: CallFunction;
+  /** Skips the SDK's reconnection back-off, which can reach a minute. */
+  reconnect: () => Promise<void>;
+  /** Discards the SDK's in-memory cache, which the next user could otherwise read. */
+  close: () => Promise<void>;
+}
+
+export const createAccountApi = (context: ApiContext): AccountApi => ({
+  ...createProfileApi(context),
+  ...createPlansApi(context),
+  ...createRecipesApi(context),
+  ...createEditsApi(context),
+  call: createCallFunction(context.functions),
+  reconnect: async () => {
+    await disableNetwork(context.firestore);
+    await enableNetwork(context.firestore);
+  },
+  close: () => terminate(context.firestore),
+});

@@ -1,0 +1,52 @@
+import type { Edit } from '@calebasse/core';
+import { type DocumentData, doc, serverTimestamp } from 'firebase/firestore';
+import { commitWrites } from './commit';
+import type { ApiContext } from './types';
+
+interface DocumentWrite {
+  path: string;
+  fields: DocumentData;
+  /** Added when the document does not exist. Without them, the edit is dropped in that case. */
+  initialFields?: DocumentData;
+}
+
+const toDocumentWrite = (edit: Edit, userId: string): DocumentWrite => {
+  switch (edit.kind) {
+    case 'mark':
+      return {
+        path: `plans/${edit.plan_id}/items/${edit.item_id}`,
+        fields: edit.mark,
+        initialFields: edit.manual_content && { ...edit.manual_content, plan_id: edit.plan_id },
+      };
+    case 'favourite':
+      return {
+        path: `favourites/${userId}_${edit.recipe_id}`,
+        fields: { saved: edit.saved },
+        initialFields: {
+          user_id: userId,
+          recipe_id: edit.recipe_id,
+          created_at: serverTimestamp(),
+        },
+      };
+  }
+};
+
+export interface EditsApi {
+  /** Resolves with false when a later edit has won, or the item has left the list. */
+  sendEdit: (edit: Edit, updatedAt: number) => Promise<boolean>;
+}
+
+export const createEditsApi = ({ firestore, userId }: ApiContext): EditsApi => ({
+  sendEdit: (edit, updatedAt) =>
+    commitWrites(firestore, async (transaction) => {
+      const { path, fields, initialFields } = toDocumentWrite(edit, userId);
+      const stampedFields = { ...fields, updated_at: updatedAt, synced_at: serverTimestamp() };
+      const snapshot = await transaction.get(doc(firestore, path));
+      if (snapshot.get('updated_at') > updatedAt) return false;
+      if (snapshot.exists()) transaction.update(snapshot.ref, stampedFields);
+      else if (initialFields)
+        transaction.set(doc(firestore, path), { ...initialFields, ...stampedFields });
+      else return false;
+      return true;
+    }),
+});

@@ -1,0 +1,61 @@
+import {
+  DAY_MS,
+  type Favourite,
+  favouriteSchema,
+  type IndexPart,
+  indexPartSchema,
+  type Manifest,
+  manifestSchema,
+  type Recipe,
+  recipeSchema,
+} from '@calebasse/core';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  query,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+import { commitWrites } from './commit';
+import { getErrorCode, withTimeout } from './errors';
+import { subscribeToChanges, subscribeToDocument } from './subscriptions';
+import type { ApiContext, Changes, Observer, Unsubscribe } from './types';
+
+export interface RecipesApi {
+  subscribeToManifest: (observer: Observer<Manifest | null>) => Unsubscribe;
+  fetchIndexPart: (partId: string) => Promise<IndexPart>;
+  /** Resolves with `null` when the recipe does not exist or is not verified. */
+  fetchRecipe: (recipeId: string) => Promise<Recipe | null>;
+  /** The rules reject a second view of a recipe on the same day. */
+  recordView: (recipeId: string) => Promise<void>;
+  subscribeToFavourites: (cursor: number, observer: Observer<Changes<Favourite>>) => Unsubscribe;
+}
+
+export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi => ({
+  subscribeToManifest: (observer) =>
+    subscribeToDocument(doc(firestore, 'catalogue', 'manifest'), manifestSchema, observer),
+  // No timeout: on a slow link the parts share the bandwidth and arrive one after another.
+  fetchIndexPart: async (partId) =>
+    indexPartSchema.parse((await getDocFromServer(doc(firestore, 'catalogue', partId))).data()),
+  fetchRecipe: async (recipeId) => {
+    try {
+      const snapshot = await withTimeout(getDocFromServer(doc(firestore, 'recipes', recipeId)));
+      if (snapshot.get('status') !== 'verified') return null;
+      return recipeSchema.parse(JSON.parse(snapshot.get('json')));
+    } catch (error) {
+      if (getErrorCode(error) === 'permission-denied') return null;
+      throw error;
+    }
+  },
+  recordView: (recipeId) =>
+    commitWrites(firestore, (transaction) => {
+      const viewId = `${userId}_${recipeId}_${Math.floor(Date.now() / DAY_MS)}`;
+      const view = { user_id: userId, recipe_id: recipeId, at: serverTimestamp() };
+      transaction.set(doc(firestore, 'views', viewId), view);
+    }),
+  subscribeToFavourites: (cursor, observer) => {
+    const source = query(collection(firestore, 'favourites'), where('user_id', '==', userId));
+    return subscribeToChanges(source, favouriteSchema, cursor, observer);
+  },
+});

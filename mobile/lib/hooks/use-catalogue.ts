@@ -1,0 +1,9 @@
+import type { Catalogue } from '@calebasse/core';
+import { useStore } from 'zustand';
+import { useAccount } from './use-account';
+import { type Loadable, usePendingReason } from './use-live-data';
+
+export const useCatalogue = (): Loadable<Catalogue> & { isComplete: boolean } => {
+  const { catalogue, isComplete, error } = useStore(useAccount().catalogue.store);
+  return { data: catalogue, isComplete, pendingReason: usePendingReason(error) };
+};

@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { AccountApi } from '../api/account-api';
+import { getErrorCode } from '../api/errors';
+import { type Account, openAccount } from '../offline/account';
+import { useConnectionStore } from '../offline/connection';
+import { endSessionIfInvalid } from '../session';
+
+const FIRST_ANSWER_TIMEOUT_MS = 10_000;
+
+const createListenerErrorHandler = (api: AccountApi): ((error: unknown) => void) => {
+  let sessionCheck: Promise<void> | undefined;
+  return (error) => {
+    // Every listener fails at the same moment; one check serves them all.
+    if (sessionCheck || getErrorCode(error) !== 'permission-denied') return;
+    sessionCheck = endSessionIfInvalid(api)
+      .catch((checkError) => console.warn('Session check failed', checkError))
+      .finally(() => {
+        sessionCheck = undefined;
+      });
+  };
+};
+
+/** Retries failed work whenever the connection or the app comes back. */
+const followConnection = ({ api, retryFailures }: Account): (() => void) => {
+  // Firestore reports nothing until Auth has a token, which a hanging connection never delivers.
+  const firstAnswerTimer = setTimeout(
+    () => useConnectionStore.setState({ isServerReachable: false }),
+    FIRST_ANSWER_TIMEOUT_MS,
+  );
+  const stopReachability = api.subscribeToReachability((isServerReachable) => {
+    clearTimeout(firstAnswerTimer);
+    useConnectionStore.setState({ isServerReachable });
+  });
+  const stopConnection = useConnectionStore.subscribe((state, previous) => {
+    if (state.hasNetwork && !previous.hasNetwork) void api.reconnect().then(retryFailures);
+    if (state.isServerReachable && !previous.isServerReachable) retryFailures();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') retryFailures();
+  });
+  retryFailures();
+  return () => {
+    clearTimeout(firstAnswerTimer);
+    stopReachability();
+    stopConnection();
+    appStateSubscription.remove();
+    useConnectionStore.setState({ isServerReachable: true });
+  };
+};
+
+export const useOpenAccount = (
+  userId: string,
+  openApi: (userId: string) => AccountApi,
+): Account | null => {
+  const [account, setAccount] = useState<Account | null>(null);
+
+  useEffect(() => {
+    const api = openApi(userId);
+    const opening = openAccount({
+      userId,
+      api,
+      deviceStorage: AsyncStorage,
+      getDeviceTime: () => Date.now(),
+      onListenerError: createListenerErrorHandler(api),
+    });
+    void opening.then(setAccount);
+    return () => void opening.then(({ close }) => close());
+  }, [userId, openApi]);
+
+  useEffect(() => (account ? followConnection(account) : undefined), [account]);
+
+  return account?.userId === userId ? account : null;
+};

@@ -1,0 +1,43 @@
+import {
+  applyMarkEdits,
+  createMarkEdit,
+  type Mark,
+  type ShoppingItem,
+  selectCurrentItems,
+} from '@calebasse/core';
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { resources } from '../offline/resources';
+import { showErrorToast } from '../toast';
+import { useAccount } from './use-account';
+import { type Loadable, useLiveData } from './use-live-data';
+import { useWeekIdentity } from './use-week';
+
+/** The week's items with the unsent edits applied, cleared ones included. */
+export const useShoppingItems = (): Loadable<ShoppingItem[]> => {
+  const { planId } = useWeekIdentity();
+  const plan = useLiveData(resources.plan(planId)).data?.value;
+  const { data: stored, pendingReason } = useLiveData(resources.items(planId));
+  const edits = useStore(useAccount().queue.store, (state) => state.edits);
+
+  const data = useMemo(() => {
+    if (!plan || !stored) return null;
+    return applyMarkEdits(selectCurrentItems(Object.values(stored.documents), plan), edits, planId);
+  }, [plan, stored, edits, planId]);
+  return { data, pendingReason };
+};
+
+export type MarkItems = (items: ShoppingItem[], getMark: (item: ShoppingItem) => Mark) => void;
+
+/** Ticks, clears and manual items all go through the queue, online or not. */
+export const useMarkItems = (): MarkItems => {
+  const { queue } = useAccount();
+  const { planId } = useWeekIdentity();
+  return useCallback(
+    (items, getMark) => {
+      const edits = items.map((item) => createMarkEdit(planId, item, getMark(item), Date.now()));
+      queue.enqueue(edits).catch(showErrorToast);
+    },
+    [queue, planId],
+  );
+};

@@ -1,0 +1,94 @@
+import {
+  type Amount,
+  addDays,
+  type CalendarDate,
+  COUNTRY_NAMES,
+  type DietConflict,
+  getDayOfMonth,
+  getMonthIndex,
+  type LocalizedText,
+  type RecipeCard,
+  type SlotPosition,
+  toDisplayAmount,
+  type Unit,
+} from '@calebasse/core';
+import type { I18n } from './use-i18n';
+
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const formatNumber = (value: number, { locale }: I18n): string =>
+  locale === 'fr' ? String(value).replace('.', ',') : String(value);
+
+export const formatExactAmount = ({ quantity, unit }: Amount, i18n: I18n): string => {
+  const number = formatNumber(quantity, i18n);
+  // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
+  return unit === 'piece'
+    ? number
+    : `${number} ${i18n.t(`units.${unit}`, { count: Math.max(1, quantity) })}`;
+};
+
+export const formatAmount = (amount: Amount, i18n: I18n): string =>
+  formatExactAmount(toDisplayAmount(amount), i18n);
+
+interface NamedQuantity {
+  name: LocalizedText;
+  plural?: LocalizedText | null;
+  quantity: number | null;
+  unit: Unit;
+}
+
+export const formatIngredientName = (
+  { name, plural, quantity, unit }: NamedQuantity,
+  { localize }: I18n,
+): string => {
+  const isSingle = unit === 'piece' && quantity !== null && quantity <= 1;
+  return capitalize(localize(plural && !isSingle ? plural : name));
+};
+
+export const formatDuration = (totalMinutes: number): string => {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes}\u00a0min`;
+  return minutes === 0
+    ? `${hours}\u00a0h`
+    : `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
+};
+
+export const formatAdvance = (hours: number, { t }: I18n): string =>
+  t('recipe.advance', {
+    duration:
+      hours >= 48 ? t('recipe.days', { count: Math.ceil(hours / 24) }) : formatDuration(hours * 60),
+  });
+
+export const formatOrigin = (
+  card: Pick<RecipeCard, 'country' | 'total_minutes'>,
+  { localize }: I18n,
+): string => `${localize(COUNTRY_NAMES[card.country])} · ${formatDuration(card.total_minutes)}`;
+
+const getListItem = (list: string, index: number): string => list.split(' ')[index] ?? '';
+
+export const formatDayName = (day: number, { t }: I18n): string =>
+  getListItem(t('calendar.days'), day);
+
+export const formatShortDayName = (day: number, i18n: I18n): string =>
+  capitalize(formatDayName(day, i18n).slice(0, 3));
+
+export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string =>
+  i18n.t(`slotNames.${meal}`, { day: formatDayName(day, i18n) });
+
+export const formatWeekRange = (weekStart: CalendarDate, { t }: I18n): string => {
+  const weekEnd = addDays(weekStart, 6);
+  const isOneMonth = getMonthIndex(weekStart) === getMonthIndex(weekEnd);
+  const monthNames = t(isOneMonth ? 'calendar.months' : 'calendar.shortMonths');
+  const formatDate = (date: CalendarDate): string =>
+    `${getDayOfMonth(date)} ${getListItem(monthNames, getMonthIndex(date))}`;
+  return `${isOneMonth ? getDayOfMonth(weekStart) : formatDate(weekStart)} – ${formatDate(weekEnd)}`;
+};
+
+export const formatConflict = (conflict: DietConflict, { t, localize }: I18n): string => {
+  if (conflict.reason === 'not_light') return t('diet.notLight');
+  const ingredients = conflict.ingredients.map(localize).join(', ');
+  if (conflict.reason === 'disliked') return t('diet.containsDisliked', { ingredients });
+  const sentence = t(`diet.containsTag.${conflict.tag}`);
+  return ingredients ? `${sentence} (${ingredients})` : sentence;
+};

@@ -1,0 +1,23 @@
+import type { Locale } from '@calebasse/core';
+import { commonMessages } from './common';
+import { exploreMessages } from './explore';
+import { foodMessages } from './food';
+import { profileMessages } from './profile';
+import { recipeMessages } from './recipe';
+import { shoppingMessages } from './shopping';
+import { weekMessages } from './week';
+import { welcomeMessages } from './welcome';
+
+// The return type is inferred: it is the source of the typed translation keys.
+export const getMessages = (locale: Locale) => ({
+  ...commonMessages[locale],
+  ...exploreMessages[locale],
+  ...foodMessages[locale],
+  ...profileMessages[locale],
+  ...recipeMessages[locale],
+  ...shoppingMessages[locale],
+  ...weekMessages[locale],
+  ...welcomeMessages[locale],
+});
+
+export type Messages = ReturnType<typeof getMessages>;

@@ -1,0 +1,48 @@
+import { defineMessages } from './define-messages';
+
+export const recipeMessages = defineMessages({
+  fr: {
+    recipe: {
+      verified: 'Recette vérifiée',
+      light: 'Léger',
+      contains: 'Contient',
+      ingredients: 'Ingrédients',
+      toTaste: 'selon le goût',
+      forFrying: 'pour la friture',
+      steps: 'Préparation',
+      advance: 'À commencer {{duration}} avant',
+      days_one: '{{count}} jour',
+      days_other: '{{count}} jours',
+      addToWeek: 'Ajouter à la semaine…',
+      applyServings: 'Prévoir {{people}} {{slot}}',
+      save: 'Ajouter aux favoris',
+      unsave: 'Retirer des favoris',
+      unavailable: 'Cette recette n’est plus disponible',
+      modelWritten: 'Recette rédigée par un modèle d’IA, non testée en cuisine.',
+      source: 'Source : {{source}}',
+      unavailableHint: 'Revenez en arrière pour choisir un autre plat.',
+    },
+  },
+  en: {
+    recipe: {
+      verified: 'Verified recipe',
+      light: 'Light',
+      contains: 'Contains',
+      ingredients: 'Ingredients',
+      toTaste: 'to taste',
+      forFrying: 'for frying',
+      steps: 'Method',
+      advance: 'Start {{duration}} ahead',
+      days_one: '{{count}} day',
+      days_other: '{{count}} days',
+      addToWeek: 'Add to this week…',
+      applyServings: 'Plan {{slot}} for {{people}}',
+      save: 'Add to favourites',
+      unsave: 'Remove from favourites',
+      unavailable: 'This recipe is no longer available',
+      modelWritten: 'A model-written recipe, not kitchen-tested.',
+      source: 'Source: {{source}}',
+      unavailableHint: 'Go back to choose another dish.',
+    },
+  },
+});

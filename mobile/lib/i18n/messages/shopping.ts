@@ -1,0 +1,48 @@
+import { defineMessages } from './define-messages';
+
+export const shoppingMessages = defineMessages({
+  fr: {
+    shopping: {
+      title: 'Courses',
+      progress_one: '{{count}} article sur {{total}} dans le panier',
+      progress_other: '{{count}} articles sur {{total}} dans le panier',
+      addItem: 'Ajouter un article',
+      itemName: 'Article',
+      itemPlaceholder: 'Charbon, savon, 2 kg de mangues…',
+      added: 'Ajouté : {{name}}',
+      rebuild: 'Refaire selon le menu',
+      rebuilt: 'La liste est à jour',
+      clearChecked: 'Retirer les cochés',
+      cleared_one: '{{count}} article retiré',
+      cleared_other: '{{count}} articles retirés',
+      buyWhole: 'en acheter {{amount}}',
+      shortfall: 'Encore {{amount}} à acheter',
+      boughtRest: 'C’est pris',
+      stale: 'Le menu a changé : ces quantités ne sont pas encore à jour.',
+      doneTitle: 'Plus rien à acheter',
+      doneHint: 'Bonne cuisine ! Le bouton + ajoute un oubli.',
+    },
+  },
+  en: {
+    shopping: {
+      title: 'Shopping',
+      progress_one: '{{count}} of {{total}} items in the basket',
+      progress_other: '{{count}} of {{total}} items in the basket',
+      addItem: 'Add an item',
+      itemName: 'Item',
+      itemPlaceholder: 'Charcoal, soap, 2 kg of mangoes…',
+      added: 'Added: {{name}}',
+      rebuild: 'Rebuild from menu',
+      rebuilt: 'The list is up to date',
+      clearChecked: 'Clear checked',
+      cleared_one: '{{count}} item cleared',
+      cleared_other: '{{count}} items cleared',
+      buyWhole: 'buy {{amount}}',
+      shortfall: '{{amount}} more to buy',
+      boughtRest: 'Got it',
+      stale: 'The menu has changed: these amounts aren’t up to date yet.',
+      doneTitle: 'Nothing left to buy',
+      doneHint: 'Happy cooking! The + button adds anything you forgot.',
+    },
+  },
+});

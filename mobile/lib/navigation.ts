@@ -1,0 +1,23 @@
+import { daySchema, mealSchema, type RecipeCard, type SlotPosition } from '@calebasse/core';
+import { router } from 'expo-router';
+
+/** A screen opened from a link has no history to go back to. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** With `position`, the recipe opens at that slot's servings. */
+export const openRecipe = (id: string, position?: SlotPosition): void =>
+  router.push({
+    pathname: '/recipe/[id]',
+    params: position ? { id, day: position.day, meal: position.meal } : { id },
+  });
+
+export const openCard = ({ id }: RecipeCard): void => openRecipe(id);
+
+export const openDishChooser = ({ day, meal }: SlotPosition): void =>
+  router.push({ pathname: '/choose-dish', params: { day, meal } });
+
+export const parseSlotParams = (params: { day?: string; meal?: string }): SlotPosition | null => {
+  const day = daySchema.safeParse(Number(params.day)).data;
+  const meal = mealSchema.safeParse(params.meal).data;
+  return day === undefined || meal === undefined ? null : { day, meal };
+};

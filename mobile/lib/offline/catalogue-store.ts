@@ -1,0 +1,115 @@
+import {
+  type Catalogue,
+  createCatalogueCache,
+  type IndexPart,
+  indexPartSchema,
+  type Manifest,
+  manifestSchema,
+} from '@calebasse/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { RecipesApi } from '../api/recipes';
+import type { ScopedStorage } from './storage';
+
+const MANIFEST_KEY = 'manifest';
+/** A third of Android's 6 MB of AsyncStorage. Parts beyond it are downloaded at each start. */
+const MAX_STORED_INDEX_LENGTH = 2_000_000;
+
+export interface CatalogueState {
+  catalogue: Catalogue | null;
+  /** False while a part is missing. Only a complete index can show that a recipe is retired. */
+  isComplete: boolean;
+  error: unknown;
+}
+
+export interface CatalogueStore {
+  store: StoreApi<CatalogueState>;
+  /** Restores the stored index on the first call, then follows the manifest. Call again to retry. */
+  start: () => void;
+  stop: () => void;
+}
+
+const yieldToRendering = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+export const createCatalogueStore = (
+  api: Pick<RecipesApi, 'subscribeToManifest' | 'fetchIndexPart'>,
+  storage: ScopedStorage,
+): CatalogueStore => {
+  const store = createStore<CatalogueState>(() => ({
+    catalogue: null,
+    isComplete: false,
+    error: null,
+  }));
+  const cache = createCatalogueCache();
+  const storedLengths = new Map<string, number>();
+  let lastTask: Promise<void> | undefined;
+  let unsubscribe: (() => void) | undefined;
+
+  const restoreParts = async (): Promise<void> => {
+    const manifest = await storage.readValue(MANIFEST_KEY, manifestSchema);
+    const partIds = Object.keys(manifest?.versions ?? {});
+    for (const partId of partIds) {
+      await yieldToRendering();
+      const part = await storage.readValue(partId, indexPartSchema);
+      if (!part) continue;
+      try {
+        cache.setPart(partId, part);
+        storedLengths.set(partId, part.data.length);
+      } catch (error) {
+        console.warn(`Stored index part "${partId}" does not decode; it will be downloaded`, error);
+      }
+    }
+    if (storedLengths.size === 0) return;
+    store.setState({
+      catalogue: cache.getCatalogue(),
+      isComplete: storedLengths.size === partIds.length,
+    });
+  };
+
+  const storeValue = (key: string, value: unknown): Promise<void> =>
+    storage
+      .writeValue(key, value)
+      .catch((error) => console.warn(`Could not store index part "${key}"`, error));
+
+  const storePart = (partId: string, part: IndexPart): Promise<void> => {
+    storedLengths.delete(partId);
+    const totalLength = [...storedLengths.values()].reduce(
+      (total, length) => total + length,
+      part.data.length,
+    );
+    if (totalLength > MAX_STORED_INDEX_LENGTH) return storage.removeItem(partId);
+    storedLengths.set(partId, part.data.length);
+    return storeValue(partId, part);
+  };
+
+  const downloadStaleParts = async (manifest: Manifest): Promise<void> => {
+    await storeValue(MANIFEST_KEY, manifest);
+    await Promise.all(
+      cache.listStalePartIds(manifest).map(async (partId) => {
+        const part = await api.fetchIndexPart(partId);
+        cache.setPart(partId, part);
+        await storePart(partId, part);
+      }),
+    );
+    store.setState({ catalogue: cache.getCatalogue(), isComplete: true, error: null });
+  };
+
+  const setError = (error: unknown): void => store.setState({ error });
+
+  return {
+    store,
+    start: () => {
+      unsubscribe?.();
+      setError(null);
+      lastTask ??= restoreParts();
+      unsubscribe = api.subscribeToManifest({
+        next: (manifest) => {
+          lastTask = lastTask
+            ?.then(() => downloadStaleParts(manifest ?? { versions: {} }))
+            .catch(setError);
+        },
+        error: setError,
+      });
+    },
+    stop: () => unsubscribe?.(),
+  };
+};

@@ -1,0 +1,83 @@
+import { type ClockReading, type Edit, getEditTimestamp } from '@calebasse/core';
+import type { AccountApi } from '../api/account-api';
+import type { Changes } from '../api/types';
+import type { SendEdit } from './edit-queue';
+import type { LiveCache } from './live-cache';
+import { resources, type Updater } from './resources';
+
+/** Short, because the user or the network can reset the phone's clock at any time. */
+const CLOCK_READING_LIFETIME_MS = 120_000;
+
+const createClockReader = (
+  api: AccountApi,
+  getDeviceTime: () => number,
+): (() => Promise<ClockReading>) => {
+  let reading: Promise<ClockReading> | undefined;
+  let requestedAtMs = 0;
+  return () => {
+    if (!reading || Math.abs(getDeviceTime() - requestedAtMs) > CLOCK_READING_LIFETIME_MS) {
+      requestedAtMs = getDeviceTime();
+      reading = api
+        .call('getSession', {})
+        .then(({ server_time }) => ({ serverMs: server_time, deviceMs: getDeviceTime() }));
+      reading.catch(() => {
+        reading = undefined;
+      });
+    }
+    return reading;
+  };
+};
+
+const updateDocument =
+  <Document extends { updated_at: number }>(
+    id: string,
+    getNext: (stored: Document | undefined) => Document | undefined,
+  ): Updater<Changes<Document>> =>
+  (previous) => {
+    const stored = previous?.documents[id];
+    const next = getNext(stored);
+    if (!previous || !next || (stored && stored.updated_at >= next.updated_at)) return previous;
+    return { ...previous, documents: { ...previous.documents, [id]: next } };
+  };
+
+const cacheAppliedEdit = (
+  cache: LiveCache,
+  userId: string,
+  edit: Edit,
+  updated_at: number,
+): Promise<void> => {
+  switch (edit.kind) {
+    case 'mark':
+      return cache.update(
+        resources.items(edit.plan_id),
+        updateDocument(edit.item_id, (stored) => {
+          const content = stored ?? edit.manual_content;
+          return content && { ...content, ...edit.mark, id: edit.item_id, updated_at };
+        }),
+      );
+    case 'favourite': {
+      const { recipe_id, saved } = edit;
+      return cache.update(
+        resources.favourites(),
+        updateDocument(`${userId}_${recipe_id}`, () => ({ recipe_id, saved, updated_at })),
+      );
+    }
+  }
+};
+
+/** The result is cached before the queue drops the edit, so the screen never shows the old value. */
+export const createEditSender = (options: {
+  api: AccountApi;
+  cache: LiveCache;
+  userId: string;
+  getDeviceTime: () => number;
+}): SendEdit => {
+  const { api, cache, userId, getDeviceTime } = options;
+  const readClocks = createClockReader(api, getDeviceTime);
+  return async (edit) => {
+    const updatedAt = getEditTimestamp(edit, await readClocks());
+    if (!(await api.sendEdit(edit, updatedAt))) return null;
+    await cacheAppliedEdit(cache, userId, edit, updatedAt);
+    return updatedAt;
+  };
+};

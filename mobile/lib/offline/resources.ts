@@ -1,0 +1,126 @@
+import {
+  type Favourite,
+  favouriteSchema,
+  type Plan,
+  type Profile,
+  planSchema,
+  profileSchema,
+  recipeSchema,
+  type ShoppingItem,
+  type Slot,
+  shoppingItemSchema,
+  slotSchema,
+  storedMarkSchema,
+} from '@calebasse/core';
+import * as z from 'zod/mini';
+import type { AccountApi } from '../api/account-api';
+import type { Changes, Observer, Unsubscribe } from '../api/types';
+
+const createDocumentSchema = (schema: z.ZodMiniType): z.ZodMiniType =>
+  z.object({ value: z.nullable(schema) });
+const createChangesSchema = (schema: z.ZodMiniType): z.ZodMiniType =>
+  z.object({ cursor: z.number(), documents: z.record(z.string(), schema) });
+
+/** The stored queries, by the first element of their key. Data is parsed again when restored. */
+export const STORED_QUERY_SCHEMAS = {
+  profile: createDocumentSchema(profileSchema),
+  plan: createDocumentSchema(planSchema),
+  slots: createChangesSchema(slotSchema),
+  items: createChangesSchema(shoppingItemSchema),
+  favourites: createChangesSchema(favouriteSchema),
+  recipe: recipeSchema,
+  popularity: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })),
+};
+
+export type StoredQueryKey = readonly [keyof typeof STORED_QUERY_SCHEMAS, ...string[]];
+
+/** `value: null` means that the server said the document does not exist. */
+export interface StoredDocument<Value> {
+  value: Value | null;
+}
+
+/** `previous` is `null` until the resource has been synced once. */
+export type Updater<Data> = (previous: Data | null) => Data | null;
+
+/** Firestore data that is mirrored in the query cache and kept current by a listener. */
+export interface LiveResource<Data> {
+  queryKey: StoredQueryKey;
+  subscribe: (
+    api: AccountApi,
+    stored: Data | null,
+    observer: Observer<Updater<Data>>,
+  ) => Unsubscribe;
+}
+
+const defineDocument = <Value>(
+  queryKey: StoredQueryKey,
+  subscribe: (api: AccountApi, observer: Observer<Value | null>) => Unsubscribe,
+): LiveResource<StoredDocument<Value>> => ({
+  queryKey,
+  subscribe: (api, _stored, { next, error }) =>
+    subscribe(api, { next: (value) => next(() => ({ value })), error }),
+});
+
+const defineCollection = <Document>(
+  queryKey: StoredQueryKey,
+  subscribe: (
+    api: AccountApi,
+    cursor: number,
+    observer: Observer<Changes<Document>>,
+  ) => Unsubscribe,
+  mergeDocument: (stored: Document, incoming: Document) => Document,
+): LiveResource<Changes<Document>> => {
+  const mergeChanges = (
+    previous: Changes<Document> | null,
+    changes: Changes<Document>,
+  ): Changes<Document> => {
+    const documents = { ...previous?.documents };
+    for (const [id, incoming] of Object.entries(changes.documents)) {
+      const stored = documents[id];
+      documents[id] = stored ? mergeDocument(stored, incoming) : incoming;
+    }
+    return { documents, cursor: changes.cursor };
+  };
+  return {
+    queryKey,
+    subscribe: (api, stored, { next, error }) =>
+      subscribe(api, stored?.cursor ?? 0, {
+        next: (changes) => next((previous) => mergeChanges(previous, changes)),
+        error,
+      }),
+  };
+};
+
+// A write's acknowledgement can overtake the listener, so an older snapshot must not undo it.
+const keepLatest = <Document extends { updated_at: number }>(
+  stored: Document,
+  incoming: Document,
+): Document => (stored.updated_at > incoming.updated_at ? stored : incoming);
+
+export const resources = {
+  profile: (): LiveResource<StoredDocument<Profile>> =>
+    defineDocument(['profile'], (api, observer) => api.subscribeToProfile(observer)),
+  plan: (planId: string): LiveResource<StoredDocument<Plan>> =>
+    defineDocument(['plan', planId], (api, observer) => api.subscribeToPlan(planId, observer)),
+  slots: (planId: string): LiveResource<Changes<Slot>> =>
+    defineCollection(
+      ['slots', planId],
+      (api, cursor, observer) => api.subscribeToSlots(planId, cursor, observer),
+      (stored, incoming) => (stored.version > incoming.version ? stored : incoming),
+    ),
+  items: (planId: string): LiveResource<Changes<ShoppingItem>> =>
+    defineCollection(
+      ['items', planId],
+      (api, cursor, observer) => api.subscribeToItems(planId, cursor, observer),
+      (stored, incoming) => ({
+        ...incoming,
+        ...storedMarkSchema.parse(keepLatest(stored, incoming)),
+      }),
+    ),
+  favourites: (): LiveResource<Changes<Favourite>> =>
+    defineCollection<Favourite>(
+      ['favourites'],
+      (api, cursor, observer) => api.subscribeToFavourites(cursor, observer),
+      keepLatest,
+    ),
+};

@@ -1,0 +1,16 @@
+import type { Locale } from '@calebasse/core';
+
+/** The dev server has no service worker; only the export does. */
+export const cacheAppShell = (): void => {
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  navigator.serviceWorker
+    .register('/service-worker.js')
+    .catch((error) => console.warn('Service worker registration failed', error));
+};
+
+export const applyShellSettings = ({ locale }: { locale: Locale }): void => {
+  document.documentElement.lang = locale;
+};
+
+/** React caches a failed download of a route's code, so only a reload recovers from it. */
+export const restartScreen = (): void => window.location.reload();
