@@ -1,0 +1,49 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { stackConfig } from '../support/stack-config';
+import { tourScreens } from './screen-tour';
+import { test } from './support';
+
+const TRANSITION_MS = 450;
+
+const VARIANTS = [
+  { locale: 'fr', width: 360, height: 780, colorScheme: 'light' },
+  { locale: 'en', width: 320, height: 640, colorScheme: 'dark' },
+  // SCREENSHOTS=all adds the other sizes and languages, for a visual review.
+  ...(process.env.SCREENSHOTS === 'all'
+    ? [
+        { locale: 'en', width: 360, height: 780, colorScheme: 'light' },
+        { locale: 'fr', width: 320, height: 640, colorScheme: 'dark' },
+        { locale: 'fr', width: 1280, height: 800, colorScheme: 'light' },
+        { locale: 'en', width: 1280, height: 800, colorScheme: 'dark' },
+      ]
+    : []),
+];
+
+for (const { locale, width, height, colorScheme } of VARIANTS) {
+  const variantName = `${locale}-${width}-${colorScheme}`;
+
+  test.describe(variantName, () => {
+    test.use({ locale, colorScheme, viewport: { width, height } });
+
+    test('no screen has a serious accessibility violation', async ({ page }) => {
+      test.slow();
+      let screenCount = 0;
+      await tourScreens(page, locale, async (screenName) => {
+        await page.waitForTimeout(TRANSITION_MS);
+        screenCount += 1;
+        const fileName = `${String(screenCount).padStart(2, '0')}-${screenName}.png`;
+        await page.screenshot({
+          path: path.join(stackConfig.directory, 'screenshots', variantName, fileName),
+        });
+
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const seriousViolations = violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+        expect.soft(seriousViolations, screenName).toEqual([]);
+      });
+    });
+  });
+}

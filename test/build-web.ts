@@ -1,0 +1,3 @@
+import { buildWebExport } from './support/web-export';
+
+await buildWebExport();

@@ -1,0 +1,83 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { expect, test } from 'vitest';
+import { computeDigest } from '../../functions/src/storage/digest';
+import { getAuthAdmin, getCollection } from '../../functions/src/storage/firebase';
+import {
+  callFunction,
+  createCook,
+  createEmail,
+  readCollection,
+  signInWithCustomToken,
+  signInWithPassword,
+} from '../support/backend';
+import { readLatestMail } from '../support/inbox';
+
+const sendLink = (email) => callFunction('sendMagicLink', { email, locale: 'fr' });
+const exchangeLink = (link) => callFunction('exchangeMagicLink', link);
+
+const receiveLink = async (email = createEmail()) => {
+  await sendLink(email);
+  return { email, token: (await readLatestMail(email)).token };
+};
+
+test('of five simultaneous exchanges exactly one succeeds', async () => {
+  const link = await receiveLink();
+  const results = await Promise.allSettled([1, 2, 3, 4, 5].map(() => exchangeLink(link)));
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
+test('neither the token nor the address is stored', async () => {
+  const { email, token } = await receiveLink();
+  const storedText = JSON.stringify([
+    await readCollection('links'),
+    await readCollection('quotas'),
+  ]);
+  expect(storedText).not.toContain(token);
+  expect(storedText).not.toContain(email);
+});
+
+test('an expired link is refused', async () => {
+  const link = await receiveLink();
+  await getCollection('links')
+    .doc(computeDigest(link.token))
+    .update({ expires_at: Timestamp.now() });
+  await expect(exchangeLink(link)).rejects.toThrow('permission-denied');
+});
+
+test('a link does not work for another address', async () => {
+  await expect(exchangeLink({ ...(await receiveLink()), email: createEmail() })).rejects.toThrow(
+    'permission-denied',
+  );
+});
+
+test('known and unknown addresses get the same reply', async () => {
+  expect(await sendLink((await createCook()).email)).toEqual(await sendLink(createEmail()));
+});
+
+test('a sixth link within the hour is refused', async () => {
+  const email = createEmail();
+  for (let count = 0; count < 5; count += 1) await sendLink(email);
+  await expect(sendLink(email.toUpperCase())).rejects.toThrow('resource-exhausted');
+});
+
+test('a list of addresses is refused', async () => {
+  await expect(sendLink(`${createEmail()},${createEmail()}`)).rejects.toThrow('invalid-argument');
+});
+
+test('whoever registered an unverified address loses access when its owner uses a link', async () => {
+  const squatter = await createCook();
+  await getAuthAdmin().updateUser(squatter.userId, { emailVerified: false });
+  const { custom_token } = await exchangeLink(await receiveLink(squatter.email));
+
+  await expect(signInWithPassword(squatter.email)).rejects.toThrow('INVALID');
+  await expect(squatter.call('exportAccount')).rejects.toThrow('unauthenticated');
+  expect(
+    await callFunction('getSession', {}, await signInWithCustomToken(custom_token)),
+  ).toMatchObject({ status: 'active' });
+});
+
+test('a verified account keeps its password', async () => {
+  const { email } = await createCook();
+  await exchangeLink(await receiveLink(email));
+  await expect(signInWithPassword(email)).resolves.toBeTruthy();
+});

@@ -1,0 +1,114 @@
+import {
+  buildShoppingList,
+  createDictionary,
+  encodeIndexData,
+  getListSignature,
+  getPreferencesKey,
+  getSlotId,
+  getWeekStart,
+  ingredientSchema,
+  planSchema,
+  profileSchema,
+  SLOT_POSITIONS,
+  shoppingItemSchema,
+  slotSchema,
+  toLocalDate,
+  toRecipeCard,
+} from '@calebasse/core';
+import { deriveRecipe, parseRecipeFile } from '@calebasse/core/catalogue';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter } from 'expo-router/testing-library';
+import keyBy from 'lodash/keyBy';
+import { AccountProvider } from '@/components/shell/AccountProvider';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
+import { useDeviceSettings } from '@/lib/offline/device-settings';
+
+const rice = ingredientSchema.parse({
+  key: 'rice',
+  category: 'grains_starch',
+  name: { fr: 'riz', en: 'rice' },
+  unit: 'g',
+  nutrients: { source: 'usda-sr:20044', kcal: 365, protein: 7, fat: 1, carbohydrate: 80 },
+});
+const dictionaryData = { ingredients: [rice], families: [] };
+const dictionary = createDictionary(dictionaryData);
+
+export const recipe = deriveRecipe(
+  parseRecipeFile('SN', 'riz-blanc', {
+    title: { fr: 'Riz blanc', en: 'White rice' },
+    summary: { fr: 'Un riz simple.', en: 'Plain rice.' },
+    type: 'main',
+    servings: 4,
+    minutes: 25,
+    art: { vessel: 'clay', plating: 'pool', base: 'rice' },
+    ingredients: ['500 g rice'],
+    steps: [{ fr: 'Cuisez le riz 20 min.', en: 'Cook the rice for 20 min.' }],
+  }),
+  dictionary,
+  { status: 'verified', revision: 1 },
+);
+
+const card = toRecipeCard(recipe);
+const profile = profileSchema.parse({ household_size: 4, favourite_countries: ['SN'] });
+const slots = SLOT_POSITIONS.map((position) =>
+  slotSchema.parse({ ...position, recipe_id: card.id, card, servings: 4 }),
+);
+const items = buildShoppingList(slots, new Map([[recipe.id, recipe]]), dictionary).map((item) =>
+  shoppingItemSchema.parse(item),
+);
+const plan = planSchema.parse({
+  user_id: 'cook',
+  week_start: getWeekStart(toLocalDate(new Date())),
+  preferences_key: getPreferencesKey(profile),
+  list_signature: getListSignature(slots, new Map([[card.id, card]])),
+  item_hashes: { rice_g: 1 },
+});
+
+/** A subscription whose last parameter is an observer, and which emits `value` once. */
+const emitOnce =
+  (value) =>
+  (...parameters) => {
+    parameters.at(-1).next(value);
+    return () => {};
+  };
+
+const createFakeApi = () => ({
+  call: jest.fn(() => new Promise(() => {})),
+  close: async () => {},
+  recordView: async () => {},
+  fetchRecipe: async () => recipe,
+  fetchIndexPart: async (partId) => ({
+    version: 1,
+    data: encodeIndexData(partId === 'dictionary' ? dictionaryData : [card]),
+  }),
+  subscribeToReachability: () => () => {},
+  subscribeToManifest: emitOnce({ versions: { dictionary: 1, shard_0: 1 } }),
+  subscribeToProfile: emitOnce(profile),
+  subscribeToPlan: emitOnce(plan),
+  subscribeToSlots: emitOnce({ cursor: 1, documents: keyBy(slots, getSlotId) }),
+  subscribeToItems: emitOnce({ cursor: 1, documents: keyBy(items, 'id') }),
+  subscribeToFavourites: emitOnce({ cursor: 0, documents: {} }),
+});
+
+/** Renders a screen in French, inside the real router and providers, on a fake API. */
+export const renderScreen = async (element, apiOverrides = {}) => {
+  await AsyncStorage.clear();
+  useDeviceSettings.setState({ locale: 'fr' });
+  const api = { ...createFakeApi(), ...apiOverrides };
+  const openApi = () => api;
+  const PreparedScreen = () => {
+    useOfflinePreparation();
+    return element;
+  };
+  renderRouter({
+    index: () => (
+      <AppProviders>
+        <AccountProvider userId="cook" openApi={openApi}>
+          <PreparedScreen />
+        </AccountProvider>
+      </AppProviders>
+    ),
+  });
+  return api;
+};

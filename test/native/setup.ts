@@ -1,0 +1,8 @@
+// Only native modules and the Firebase client are replaced; React Native itself is real.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('../../mobile/lib/api/auth', () => ({
+  signInWithPassword: jest.fn(),
+  signOutUser: jest.fn(),
+}));

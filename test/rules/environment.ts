@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { afterAll, beforeEach } from 'vitest';
+
+export const PROFILE = {
+  household_size: 4,
+  diet_flags: [],
+  disliked: [],
+  favourite_countries: ['SN'],
+  locale: 'fr',
+};
+export const PLAN = 'plans/owner_2027-01-11';
+export const MANUAL_ITEM = {
+  name: { fr: 'savon', en: 'savon' },
+  category: 'other',
+  manual: true,
+  checked: false,
+};
+
+export const DOCUMENTS = {
+  'profiles/owner': PROFILE,
+  'profiles/stranger': PROFILE,
+  'profiles/editor': { ...PROFILE, role: 'editor' },
+  'catalogue/manifest': { versions: {} },
+  'recipes/verified': { status: 'verified' },
+  'recipes/verified/steps/00': { position: 0 },
+  'recipes/verified/ingredients/00': { position: 0 },
+  'recipes/draft': { status: 'draft' },
+  'recipes/draft/steps/00': { position: 0 },
+  'recipes/draft/ingredients/00': { position: 0 },
+  'recipes/retired': { status: 'retired' },
+  [PLAN]: { user_id: 'owner' },
+  [`${PLAN}/slots/0_lunch`]: { recipe_id: 'verified', servings: 4, locked: false },
+  [`${PLAN}/items/onion_piece`]: { quantity: 2, manual: false, checked: false, updated_at: 1000 },
+  'favourites/owner_verified': { user_id: 'owner', recipe_id: 'verified' },
+  'views/owner_verified_1': { user_id: 'owner', recipe_id: 'verified' },
+  'messages/first': { user_id: 'owner', text: 'Bonjour' },
+  'quotas/assistant_owner': { subject: 'owner', count: 1 },
+  'links/digest': { subject: 'digest' },
+  'tombstones/owner': { valid_after: 0 },
+  'popularity/ranking': { ranking: [] },
+};
+
+setLogLevel('silent');
+
+const environment = await initializeTestEnvironment({
+  projectId: 'demo-calebasse-rules',
+  firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+});
+
+export const seedDocuments = (documents: object) =>
+  environment.withSecurityRulesDisabled(async (context) => {
+    const firestore = context.firestore();
+    await Promise.all(
+      Object.entries(documents).map(([path, data]) => setDoc(doc(firestore, path), data)),
+    );
+  });
+
+export const getFirestoreAs = (userId: string, authTime = 100) =>
+  (userId === 'signed_out'
+    ? environment.unauthenticatedContext()
+    : environment.authenticatedContext(userId, { auth_time: authTime })
+  ).firestore();
+
+export const getDocumentAs = (userId: string, path: string) => doc(getFirestoreAs(userId), path);
+
+beforeEach(async () => {
+  await environment.clearFirestore();
+  await seedDocuments(DOCUMENTS);
+});
+
+afterAll(() => environment.cleanup());

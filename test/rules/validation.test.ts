@@ -1,0 +1,148 @@
+import { COUNTRY_CODES, DAY_MS, DIET_FLAGS } from '@calebasse/core';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { describe, test } from 'vitest';
+import {
+  getDocumentAs,
+  getFirestoreAs,
+  MANUAL_ITEM,
+  PLAN,
+  PROFILE,
+  seedDocuments,
+} from './environment';
+
+const updateAsOwner = (path, fields) => updateDoc(getDocumentAs('owner', path), fields);
+
+describe('a profile', () => {
+  test('accepts every country, every diet flag and typed dislikes', () =>
+    assertSucceeds(
+      updateAsOwner('profiles/owner', {
+        favourite_countries: COUNTRY_CODES,
+        diet_flags: DIET_FLAGS,
+        disliked: ['gombo', 'pâte d’arachide'],
+      }),
+    ));
+
+  test('cannot be created with a role', () =>
+    assertFails(
+      setDoc(getDocumentAs('newcomer', 'profiles/newcomer'), { ...PROFILE, role: 'editor' }),
+    ));
+
+  test('keeps its role when an editor changes an answer', () =>
+    assertSucceeds(updateDoc(getDocumentAs('editor', 'profiles/editor'), { household_size: 2 })));
+
+  test.each([
+    { role: 'editor' },
+    { premium: true },
+    { household_size: 0 },
+    { household_size: 13 },
+    { household_size: '4' },
+    { diet_flags: ['keto'] },
+    { favourite_countries: [] },
+    { favourite_countries: ['FR'] },
+    { disliked: [1] },
+    { disliked: ['x'.repeat(2000)] },
+    { locale: 'de' },
+  ])('refuses invalid update %#', (fields) => assertFails(updateAsOwner('profiles/owner', fields)));
+});
+
+describe('a slot', () => {
+  const path = `${PLAN}/slots/0_lunch`;
+
+  test('takes a lock and servings', () =>
+    assertSucceeds(
+      updateAsOwner(path, { locked: true, servings: 9, synced_at: serverTimestamp() }),
+    ));
+
+  test.each([{ recipe_id: 'draft' }, { servings: 13 }, { locked: 'yes' }])('refuses %j', (fields) =>
+    assertFails(updateAsOwner(path, fields)),
+  );
+});
+
+describe('an item', () => {
+  const path = `${PLAN}/items/onion_piece`;
+
+  test('takes a later tick', () =>
+    assertSucceeds(updateAsOwner(path, { checked: true, updated_at: Date.now() })));
+
+  test('refuses an earlier tick', () =>
+    assertFails(updateAsOwner(path, { checked: true, updated_at: 999 })));
+
+  test('refuses a tick from the future', () =>
+    assertFails(updateAsOwner(path, { checked: true, updated_at: Date.now() + DAY_MS })));
+
+  test('refuses a change of quantity', () => assertFails(updateAsOwner(path, { quantity: 9 })));
+
+  test('can be added by the owner', () =>
+    assertSucceeds(setDoc(getDocumentAs('owner', `${PLAN}/items/manual_1`), MANUAL_ITEM)));
+
+  test('cannot be added by a stranger', () =>
+    assertFails(setDoc(getDocumentAs('stranger', `${PLAN}/items/manual_1`), MANUAL_ITEM)));
+
+  test('is not recreated without a name by a late tick', () =>
+    assertFails(
+      setDoc(getDocumentAs('owner', `${PLAN}/items/rice_g`), { checked: true }, { merge: true }),
+    ));
+});
+
+describe('a view', () => {
+  const recordView = (recipe_id, dayNumber = Math.floor(Date.now() / DAY_MS)) =>
+    setDoc(getDocumentAs('owner', `views/owner_${recipe_id}_${dayNumber}`), {
+      user_id: 'owner',
+      recipe_id,
+      at: serverTimestamp(),
+    });
+
+  test('is recorded once a day', async () => {
+    await assertSucceeds(recordView('verified'));
+    await assertFails(recordView('verified'));
+  });
+
+  test('cannot be recorded under another day', () => assertFails(recordView('verified', 7)));
+
+  test('cannot be recorded for a draft', () => assertFails(recordView('draft')));
+});
+
+test('a favourite cannot be created for another user', () =>
+  assertFails(
+    setDoc(getDocumentAs('stranger', 'favourites/owner_draft'), {
+      user_id: 'owner',
+      recipe_id: 'draft',
+    }),
+  ));
+
+describe.each(['plans', 'favourites', 'views', 'messages'])(
+  'a query for the owner’s %s',
+  (name) => {
+    const runQueryAs = (userId) =>
+      getDocs(query(collection(getFirestoreAs(userId), name), where('user_id', '==', 'owner')));
+
+    test('is allowed for the owner', () => assertSucceeds(runQueryAs('owner')));
+
+    test('is refused to a stranger', () => assertFails(runQueryAs('stranger')));
+  },
+);
+
+test('a cook cannot list recipes without the verified filter', () =>
+  assertFails(getDocs(collection(getFirestoreAs('owner'), 'recipes'))));
+
+test('a deleted account cannot recreate its profile with an old token', async () => {
+  await seedDocuments({ 'tombstones/deleted': { deleted: true } });
+  await assertFails(setDoc(getDocumentAs('deleted', 'profiles/deleted'), PROFILE));
+});
+
+test('a revocation refuses earlier sessions only', async () => {
+  await seedDocuments({ 'tombstones/owner': { valid_after: 200 } });
+  await assertFails(getDoc(doc(getFirestoreAs('owner', 199), 'profiles/owner')));
+  await assertSucceeds(getDoc(doc(getFirestoreAs('owner', 200), 'profiles/owner')));
+});

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { FUNCTIONS_REGION, getPlanId, getWeekStart, type Slot } from '@calebasse/core';
+import { createAccount, SAMPLE_PASSWORD } from '../../dev/sample-accounts';
+import { getServiceUrl } from '../../dev/stack/config';
+import { getCollection } from '../../functions/src/storage/firebase';
+import { stackConfig } from './stack-config';
+
+export const WEEK_START = getWeekStart(new Date().toISOString().slice(0, 10));
+
+export class CallableError extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+  ) {
+    super(`${code}: ${message}`);
+  }
+}
+
+/** Calls a function over HTTP, as the client SDK does. */
+export const callFunction = async (name: string, data: unknown, idToken?: string) => {
+  const url = `${getServiceUrl(stackConfig, 'functions')}/${stackConfig.projectId}/${FUNCTIONS_REGION}/${name}`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(idToken && { Authorization: `Bearer ${idToken}` }),
+    },
+    body: JSON.stringify({ data }),
+  });
+  const { result, error } = await response.json();
+  if (error)
+    throw new CallableError(error.status.toLowerCase().replaceAll('_', '-'), error.message);
+  return result;
+};
+
+const requestIdToken = async (method: string, body: object): Promise<string> => {
+  const url = `${getServiceUrl(stackConfig, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ ...body, returnSecureToken: true }),
+  });
+  const { idToken, error } = await response.json();
+  if (error) throw new Error(error.message);
+  return idToken;
+};
+
+export const signInWithPassword = (email: string, password = SAMPLE_PASSWORD) =>
+  requestIdToken('signInWithPassword', { email, password });
+
+export const signInWithCustomToken = (token: string) =>
+  requestIdToken('signInWithCustomToken', { token });
+
+export const createEmail = () => `cook-${randomUUID().slice(0, 8)}@calebasse.test`;
+
+export const createCook = async (profileFields: object = {}) => {
+  const email = createEmail();
+  const userId = await createAccount(email, { locale: 'en', ...profileFields });
+  const idToken = await signInWithPassword(email);
+  const call = (name: string, data: unknown = {}) => callFunction(name, data, idToken);
+  return { email, userId, idToken, call, planId: getPlanId(userId, WEEK_START) };
+};
+
+export type Cook = Awaited<ReturnType<typeof createCook>>;
+
+/** A cook whose week is generated and whose list is built. */
+export const createCookWithWeek = async (profileFields: object = {}) => {
+  const cook = await createCook(profileFields);
+  await cook.call('generateMenu', { week_start: WEEK_START });
+  await cook.call('rebuildList', { plan_id: cook.planId });
+  return cook;
+};
+
+export const readCollection = async (path: string) => {
+  const { docs } = await getCollection(path).get();
+  return Object.fromEntries(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
+};
+
+export const readSlots = ({ planId }: { planId: string }) =>
+  readCollection(`plans/${planId}/slots`) as Promise<Record<string, Slot>>;
+
+export const readItems = ({ planId }: { planId: string }) =>
+  readCollection(`plans/${planId}/items`);
+
+export const readRecipeIds = async (cook: { planId: string }) =>
+  Object.values(await readSlots(cook)).flatMap(({ recipe_id }) => recipe_id ?? []);
+
+/** Puts a recipe in a slot, first swapping it out of any slot that the random menu gave it. */
+export const planRecipe = async (cook: Cook, recipe_id: string, day: number, meal: string) => {
+  const request = { plan_id: cook.planId, day, meal, recipe_id, accept_conflicts: true };
+  const result = await cook.call('setSlotRecipe', request);
+  if (result.status !== 'duplicate') return;
+  await cook.call('swapSlot', { plan_id: cook.planId, ...result.position });
+  await cook.call('setSlotRecipe', request);
+};

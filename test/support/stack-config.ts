@@ -1,0 +1,13 @@
+import path from 'node:path';
+import { createStackConfig } from '../../dev/stack/config';
+
+const portOffset = Number(process.env.TEST_PORT_OFFSET ?? 10_000);
+
+/** Its own ports and project, so that tests run beside `npm run dev` without touching its data. */
+export const stackConfig = createStackConfig({
+  projectId: `demo-calebasse-${portOffset}`,
+  directory: `test/.output/${portOffset}`,
+  portOffset,
+});
+
+export const WEB_EXPORT_DIRECTORY = path.join(stackConfig.directory, 'web');
