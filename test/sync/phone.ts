@@ -82,6 +82,7 @@ export const createPhone = async ({ email, userId, planId }, clockSkewMs: number
       running.account.queue.enqueue([createMarkEdit(planId, item, mark, getDeviceTime())]),
     countUnsentEdits: () => running.account.queue.store.getState().edits.length,
     setOnline: async (value: boolean) => {
+      if (value === isOnline) return;
       isOnline = value;
       await (value ? enableNetwork : disableNetwork)(running.firestore);
       void running.account.queue.flush();

@@ -15,15 +15,25 @@ export interface AccountApi extends ProfileApi, PlansApi, RecipesApi, EditsApi {
   close: () => Promise<void>;
 }
 
+const createReconnect = ({ firestore }: ApiContext): AccountApi['reconnect'] => {
+  let reconnection: Promise<void> | undefined;
+  // One at a time: enabling an enabled network fails an SDK assertion, which disables the client.
+  return () => {
+    reconnection ??= disableNetwork(firestore)
+      .then(() => enableNetwork(firestore))
+      .finally(() => {
+        reconnection = undefined;
+      });
+    return reconnection;
+  };
+};
+
 export const createAccountApi = (context: ApiContext): AccountApi => ({
   ...createProfileApi(context),
   ...createPlansApi(context),
   ...createRecipesApi(context),
   ...createEditsApi(context),
   call: createCallFunction(context.functions),
-  reconnect: async () => {
-    await disableNetwork(context.firestore);
-    await enableNetwork(context.firestore);
-  },
+  reconnect: createReconnect(context),
   close: () => terminate(context.firestore),
 });
