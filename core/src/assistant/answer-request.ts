@@ -1,0 +1,98 @@
+import union from 'lodash/union.js';
+import { answerDishRequest, reportUnknown } from './answers/dish-request';
+import {
+  answerFromDictionary,
+  answerFromKnowledge,
+  answerMedicalQuestion,
+} from './answers/knowledge';
+import { answerPlanQuestion } from './answers/plan';
+import { answerRecipeQuestion, isAboutOneRecipe } from './answers/recipe-question';
+import { getEmergencyText, isEmergency } from './answers/safety';
+import { answerSmallTalk } from './answers/small-talk';
+import { answerSubstitute } from './answers/substitute';
+import { getAssistantIndex } from './assistant-index';
+import { addRefusals } from './language/foods';
+import { hasIntent, parseMessage } from './language/parse-message';
+import { type ConversationState, INITIAL_STATE } from './state';
+import { amendCriteria, isFollowUpMessage, readCriteria } from './suggestions/criteria';
+import { TEXTS } from './texts';
+import type { Reply, Turn } from './turn';
+import type { AssistantAnswer, AssistantContext } from './types';
+
+/** Returns `undefined` for a message that is not its kind. */
+type Handler = (turn: Turn) => Reply | undefined | Promise<Reply | undefined>;
+
+/** From the most specific reading of a message to the most general; the first reply wins. */
+const HANDLERS: Handler[] = [
+  answerMedicalQuestion,
+  (turn) => (isAboutOneRecipe(turn) ? answerRecipeQuestion(turn) : undefined),
+  answerPlanQuestion,
+  answerFromKnowledge,
+  answerSubstitute,
+  answerRecipeQuestion,
+  answerFromDictionary,
+  answerSmallTalk,
+  answerDishRequest,
+];
+
+const createTurn = (text: string, context: AssistantContext, state: ConversationState): Turn => {
+  const index = getAssistantIndex(context.catalogue, context.knowledge);
+  const message = parseMessage(text, index);
+  const previous = { ...state, allergenNames: union(state.allergenNames, message.allergenNames) };
+  const isFollowUp = isFollowUpMessage(message, previous);
+  const criteria = isFollowUp
+    ? amendCriteria(message, previous, context)
+    : readCriteria(message, context.today);
+  const lastingRestrictions = addRefusals(
+    context.restrictions,
+    previous.allergenNames,
+    index.dictionary,
+  );
+  const restrictions = addRefusals(lastingRestrictions, criteria.refusedNames, index.dictionary);
+  return {
+    message,
+    context,
+    index,
+    previous,
+    criteria,
+    isFollowUp,
+    lastingRestrictions,
+    restrictions,
+    texts: TEXTS[context.locale],
+  };
+};
+
+const findReply = async (turn: Turn): Promise<Reply> => {
+  for (const handler of HANDLERS) {
+    const reply = await handler(turn);
+    if (reply) return reply;
+  }
+  return reportUnknown(turn);
+};
+
+const toAnswer = (
+  reply: Reply,
+  previous: ConversationState,
+  needsMedicalNote: boolean,
+): AssistantAnswer => ({
+  kind: reply.kind,
+  text: reply.text,
+  recipeIds: (reply.cards ?? []).map(({ id }) => id),
+  candidates: reply.candidates ?? reply.cards ?? [],
+  needsMedicalNote,
+  position: reply.position ?? null,
+  state: { ...previous, offer: null, isAboutPlan: false, ...reply.state },
+});
+
+export const answerRequest = async (
+  text: string,
+  context: AssistantContext,
+): Promise<AssistantAnswer> => {
+  const state = context.previous ?? INITIAL_STATE;
+  if (isEmergency(text))
+    return toAnswer({ kind: 'emergency', text: getEmergencyText(context.locale) }, state, false);
+  const turn = createTurn(text, context, state);
+  const needsMedicalNote =
+    hasIntent(turn.message, 'medical', 'weight_loss') || turn.message.mentionsAllergy;
+  return toAnswer(await findReply(turn), turn.previous, needsMedicalNote);
+};

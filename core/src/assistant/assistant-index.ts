@@ -1,0 +1,86 @@
+import type { Catalogue } from '../catalogue-cache';
+import type { Dictionary } from '../dictionary';
+import { splitWords, stemWord } from '../text';
+import type { KnowledgeBase } from './knowledge/knowledge-base';
+import { createKnowledgeSearch, type KnowledgeSearch } from './knowledge/knowledge-search';
+import { createTermExtractor } from './knowledge/terms';
+import { createDishIndex, type DishIndex } from './language/dish-index';
+import { type Food, listFoodEntries } from './language/foods';
+import {
+  createPhraseMatcher,
+  listVocabularyEntries,
+  type PhraseMatcher,
+} from './language/phrase-matcher';
+import { createSpeller, type Speller } from './language/speller';
+import { createTagMatcher, type Tag } from './language/tags';
+import { COMMON_WORDS } from './vocabulary/common-words';
+import { CONCEPT_PHRASES } from './vocabulary/concepts';
+import { CONTEXT_WORDS } from './vocabulary/context-words';
+import { INTENT_PHRASES, type Intent } from './vocabulary/intents';
+import { STOP_WORDS } from './vocabulary/stop-words';
+
+export interface AssistantIndex {
+  dictionary: Dictionary;
+  foods: PhraseMatcher<Food>;
+  tags: PhraseMatcher<Tag>;
+  intents: PhraseMatcher<Intent>;
+  dishes: DishIndex;
+  findKnowledge: KnowledgeSearch;
+  correctSpelling: Speller;
+  /** True for a word of everyday language, even if some dish has it in its name. */
+  isOrdinaryWord: (word: string) => boolean;
+}
+
+const createAssistantIndex = (
+  { cards, dictionary }: Catalogue,
+  { entries }: KnowledgeBase,
+): AssistantIndex => {
+  const foodEntries = listFoodEntries(dictionary);
+  const tags = createTagMatcher(foodEntries);
+  const intents = createPhraseMatcher(listVocabularyEntries(INTENT_PHRASES, (intent) => intent));
+  const terms = createTermExtractor(foodEntries);
+  const dishes = createDishIndex(cards);
+  const matchers = [tags, intents, terms.matcher];
+  const ordinaryStems = new Set(
+    [
+      ...COMMON_WORDS,
+      ...CONTEXT_WORDS,
+      ...intents.words,
+      ...Object.values(CONCEPT_PHRASES).flatMap(splitWords),
+    ].map(stemWord),
+  );
+  return {
+    dictionary,
+    foods: createPhraseMatcher(foodEntries),
+    tags,
+    intents,
+    dishes,
+    findKnowledge: createKnowledgeSearch(entries, terms),
+    correctSpelling: createSpeller({
+      targetWords: [
+        ...matchers.flatMap(({ words }) => [...words]),
+        ...entries.flatMap(({ questions }) => questions.flatMap(splitWords)),
+        ...dishes.words,
+        ...CONTEXT_WORDS,
+        ...STOP_WORDS,
+      ],
+      otherWords: [...COMMON_WORDS, ...entries.flatMap(({ fr, en }) => splitWords(`${fr} ${en}`))],
+      hasPrefixMatch: (word) => matchers.some((matcher) => matcher.hasPrefixMatch(word)),
+      dishes,
+    }),
+    isOrdinaryWord: (word) => ordinaryStems.has(stemWord(word)),
+  };
+};
+
+const cache = new WeakMap<Catalogue, { knowledge: KnowledgeBase; index: AssistantIndex }>();
+
+export const getAssistantIndex = (
+  catalogue: Catalogue,
+  knowledge: KnowledgeBase,
+): AssistantIndex => {
+  const cached = cache.get(catalogue);
+  if (cached?.knowledge === knowledge) return cached.index;
+  const index = createAssistantIndex(catalogue, knowledge);
+  cache.set(catalogue, { knowledge, index });
+  return index;
+};

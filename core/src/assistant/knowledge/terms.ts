@@ -1,0 +1,95 @@
+import { toPhoneticKey } from '../../search/phonetic';
+import type { Food } from '../language/foods';
+import {
+  createPhraseMatcher,
+  listVocabularyEntries,
+  type PhraseEntry,
+  type PhraseMatcher,
+} from '../language/phrase-matcher';
+import { isContentWord } from '../language/tokenize';
+import {
+  ASPECT_PHRASES,
+  CONCEPT_PHRASES,
+  type Concept,
+  FOOD_CONCEPTS,
+  NARROWER_PHRASES,
+  OPTIONAL_CONCEPTS,
+} from '../vocabulary/concepts';
+
+/** One unit of meaning, the same in both languages unless its role is `word`. */
+export interface Term {
+  key: string;
+  /** The keys of more general terms that it also satisfies: tilapia is a fish. */
+  broaderKeys: string[];
+  role: 'food' | 'food_kind' | 'aspect' | 'concept' | 'optional' | 'word';
+}
+
+export interface TermExtractor {
+  matcher: PhraseMatcher<Term>;
+  listTerms: (tokens: string[]) => Term[];
+}
+
+/** Families whose members cook and keep alike. Peanut oil is not handled like peanuts. */
+const UNIFORM_FAMILIES = ['bean', 'leafy_green', 'pasta', 'bread', 'cheese', 'lentil', 'chickpea'];
+
+const listBroaderKeys = ({ key, ingredient, members }: Food): string[] => {
+  const member = ingredient ?? members.find(({ category }) => category === 'meat_fish');
+  if (!member || key === 'meat' || key === 'fish') return [];
+  if (member.category === 'meat_fish')
+    return [...(ingredient ? member.families : []), ...member.contains];
+  const families = member.families.filter(
+    (family) =>
+      member.category === 'produce' ||
+      UNIFORM_FAMILIES.includes(family) ||
+      member.key.endsWith(family),
+  );
+  return member.category === 'oils' ? [...families, 'vegetable_oil'] : families;
+};
+
+const getConceptRole = (concept: Concept): Term['role'] => {
+  if (concept in ASPECT_PHRASES) return 'aspect';
+  if (FOOD_CONCEPTS.includes(concept)) return 'food_kind';
+  return OPTIONAL_CONCEPTS.includes(concept) ? 'optional' : 'concept';
+};
+
+const toConceptTerm = (concept: Concept): Term => ({
+  key: concept,
+  broaderKeys: [],
+  role: getConceptRole(concept),
+});
+
+const narrowerMatcher = createPhraseMatcher(
+  listVocabularyEntries(NARROWER_PHRASES, (key): string => key),
+);
+
+/** Returns the keys that `tokens` imply without naming them: "jollof" implies rice. */
+export const listImpliedKeys = (tokens: string[]): string[] => [
+  ...narrowerMatcher.findValues(tokens),
+];
+
+export const createTermExtractor = (foodEntries: PhraseEntry<Food>[]): TermExtractor => {
+  const matcher = createPhraseMatcher<Term>([
+    ...listVocabularyEntries(CONCEPT_PHRASES, toConceptTerm),
+    ...foodEntries.map(
+      ([phrase, food]): PhraseEntry<Term> => [
+        phrase,
+        { key: food.key, broaderKeys: listBroaderKeys(food), role: 'food' },
+      ],
+    ),
+  ]);
+  return {
+    matcher,
+    listTerms: (tokens) =>
+      matcher.splitTokens(tokens).flatMap(({ start, end, value }): Term[] => {
+        const word = tokens[start] ?? '';
+        if (!value && !isContentWord(word)) return [];
+        const term = value ?? { key: `~${toPhoneticKey(word)}`, broaderKeys: [], role: 'word' };
+        return [
+          {
+            ...term,
+            broaderKeys: [...term.broaderKeys, ...listImpliedKeys(tokens.slice(start, end))],
+          },
+        ];
+      }),
+  };
+};

@@ -1,0 +1,95 @@
+import { stemWord } from '../../text';
+import type { AssistantIndex } from '../assistant-index';
+import { hasNameWords, listWordKeys, toNameKey } from './dish-index';
+import { filterByKind, type Segment } from './tags';
+
+const MAX_NAME_SEGMENT_COUNT = 8;
+const MIN_PROPER_WORD_LENGTH = 3;
+
+/** A catalogue name made only of ordinary food words, such as "riz au poulet". */
+export interface DescriptiveName {
+  wordKeys: string[];
+  segments: Segment[];
+}
+
+export interface DishNames {
+  /** The input, with each proper name merged into one `dish` segment. */
+  segments: Segment[];
+  descriptiveNames: DescriptiveName[];
+}
+
+const isNameEdge = (segment: Segment | undefined): boolean =>
+  segment !== undefined && !['filler', 'marker', 'boundary'].includes(segment.kind);
+
+const breaksName = (segment: Segment): boolean =>
+  segment.kind === 'boundary' || (segment.kind === 'marker' && segment.marker !== 'with');
+
+const isProperWord = (segment: Segment, index: AssistantIndex): boolean =>
+  segment.kind === 'unknown' &&
+  segment.word.length >= MIN_PROPER_WORD_LENGTH &&
+  !index.isOrdinaryWord(segment.word) &&
+  [segment.word, stemWord(segment.word), `${segment.word}s`].some((word) =>
+    index.dishes.words.has(word),
+  );
+
+/** "Egusi soup" names a dish even when every title goes on: "Egusi soup with eba". */
+const isFoodWithForm = (parts: Segment[]): boolean => {
+  const kinds = parts.map(({ kind }) => kind).filter((kind) => kind !== 'filler');
+  return (
+    kinds.length === 2 &&
+    kinds.includes('food') &&
+    (kinds.includes('dish_type') || kinds.includes('style'))
+  );
+};
+
+/** Finds the longest dish name at the start of `segments`. */
+const findLeadingName = (
+  segments: Segment[],
+  tokens: string[],
+  index: AssistantIndex,
+): (DescriptiveName & { isProper: boolean }) | undefined => {
+  const [first] = segments;
+  if (!first || !isNameEdge(first)) return undefined;
+  for (let count = Math.min(MAX_NAME_SEGMENT_COUNT, segments.length); count > 1; count -= 1) {
+    const parts = segments.slice(0, count);
+    if (!isNameEdge(parts.at(-1)) || parts.some(breaksName)) continue;
+    const wordKeys = listWordKeys(tokens.slice(first.start, parts.at(-1)?.end));
+    const cards =
+      index.dishes.cardsByName.get(toNameKey(wordKeys)) ??
+      (isFoodWithForm(parts)
+        ? index.dishes.cards.filter((card) => hasNameWords(card, wordKeys, index.dishes))
+        : []);
+    if (cards.length === 0) continue;
+    // "Ginger beer" holds no beer, so its words do not describe it.
+    const isLiteral = filterByKind(parts, 'food').every(({ food }) =>
+      cards.some((card) => food.members.some(({ key }) => card.ingredient_keys.includes(key))),
+    );
+    const isProper = !isLiteral || parts.some(({ kind }) => kind === 'unknown');
+    return { wordKeys, segments: parts, isProper };
+  }
+  const wordKeys = listWordKeys(tokens.slice(first.start, first.end));
+  if (isProperWord(first, index)) return { wordKeys, segments: [first], isProper: true };
+  const isDishToo = first.kind === 'food' && index.dishes.cardsByName.has(toNameKey(wordKeys));
+  return isDishToo ? { wordKeys, segments: [first], isProper: false } : undefined;
+};
+
+export const findDishNames = (
+  segments: Segment[],
+  tokens: string[],
+  index: AssistantIndex,
+): DishNames => {
+  const result: DishNames = { segments: [], descriptiveNames: [] };
+  for (let offset = 0; offset < segments.length;) {
+    const name = findLeadingName(segments.slice(offset), tokens, index);
+    const parts = name?.segments ?? segments.slice(offset, offset + 1);
+    if (name?.isProper) {
+      const span = { start: parts[0]?.start ?? 0, end: parts.at(-1)?.end ?? 0 };
+      result.segments.push({ kind: 'dish', wordKeys: name.wordKeys, ...span });
+    } else {
+      result.segments.push(...parts);
+      if (name) result.descriptiveNames.push(name);
+    }
+    offset += parts.length;
+  }
+  return result;
+};

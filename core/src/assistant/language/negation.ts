@@ -1,0 +1,130 @@
+import type { Marker } from '../vocabulary/markers';
+import type { Segment } from './tags';
+
+const FORWARD_MARKERS: Marker[] = ['without', 'not', 'excess', 'dislike', 'allergy'];
+const OBJECT_KINDS: Segment['kind'][] = [
+  'food',
+  'dish',
+  'place',
+  'dish_type',
+  'style',
+  'quality',
+  'diet',
+];
+const CONJUNCTIONS = ['et', 'ou', 'and', 'or'];
+
+const isMarker = (segment: Segment | undefined, ...markers: Marker[]): boolean =>
+  segment?.kind === 'marker' && markers.includes(segment.marker);
+
+const isEdible = ({ kind }: Segment): boolean => kind === 'food' || kind === 'dish';
+
+const isConjunction = (segment: Segment | undefined): boolean =>
+  segment?.kind === 'filler' && CONJUNCTIONS.includes(segment.word);
+
+const takeUntil = (segments: Segment[], isEnd: (segment: Segment) => boolean): Segment[] => {
+  const endIndex = segments.findIndex(isEnd);
+  return endIndex < 0 ? segments : segments.slice(0, endIndex);
+};
+
+const takeClause = (segments: Segment[]): Segment[] =>
+  takeUntil(segments, ({ kind }) => kind === 'boundary');
+
+/** After a comma, "garlic" and "garlic or ginger tonight" go on with a list; "a fish soup" does not. */
+const continuesList = (following: Segment[]): boolean => {
+  const clause = takeClause(following);
+  const content = clause.filter(({ kind }) => kind !== 'filler');
+  const [first, second] = content;
+  if (first?.kind !== 'food') return false;
+  if (clause.some(isConjunction)) return true;
+  const startsRequest = second && ['dish', 'dish_type', 'style'].includes(second.kind);
+  return !startsRequest && !clause.some((segment) => isMarker(segment, 'reset'));
+};
+
+/** Returns the segments that `marker` negates among those that follow it. */
+const findForwardScope = (marker: Marker, following: Segment[]): Segment[] => {
+  const scope: Segment[] = [];
+  for (const [index, segment] of following.entries()) {
+    const hasFood = scope.some(isEdible);
+    if (segment.kind === 'boundary' && !(hasFood && continuesList(following.slice(index + 1))))
+      break;
+    if (isMarker(segment, 'reset', 'neutral')) break;
+    if (isMarker(segment, ...FORWARD_MARKERS) && scope.length > 0) break;
+    // "Sans piment avec du poulet" asks for chicken; "I don't want soup with fish" refuses fish.
+    const isComplete =
+      (hasFood && (marker === 'without' || marker === 'allergy')) ||
+      scope.at(-1)?.kind === 'quality';
+    if (isMarker(segment, 'with') && isComplete) break;
+    const isDirectObject = scope.length === 0 || isConjunction(following[index - 1]);
+    if (segment.kind === 'food' || (isDirectObject && OBJECT_KINDS.includes(segment.kind))) {
+      scope.push(segment);
+    }
+  }
+  return scope;
+};
+
+/** Returns the nearest list of foods in `preceding`, which is ordered from the marker backwards. */
+const findNearestFoods = (preceding: Segment[]): Segment[] => {
+  const startIndex = preceding.findIndex(isEdible);
+  if (startIndex < 0) return [];
+  return takeUntil(
+    preceding.slice(startIndex),
+    (segment) => !isEdible(segment) && segment.kind !== 'filler' && segment.kind !== 'boundary',
+  ).filter(isEdible);
+};
+
+/** "Egg and nut free" refuses both; "chicken, nut free" and "chicken nut free" refuse only nuts. */
+const findAdjacentFoods = (preceding: Segment[]): Segment[] => {
+  const [nearest, separator] = preceding;
+  if (nearest?.kind !== 'food') return [];
+  return [nearest, ...(isConjunction(separator) ? findNearestFoods(preceding.slice(1, 8)) : [])];
+};
+
+const findScope = (marker: Marker, preceding: Segment[], following: Segment[]): Segment[] => {
+  if (marker === 'suffix') return findAdjacentFoods(preceding);
+  if (!FORWARD_MARKERS.includes(marker)) return [];
+  const forwardScope = findForwardScope(marker, following);
+  if (marker === 'excess') return forwardScope;
+  const [next] = following;
+  const hasPreposition = next?.kind === 'filler' && ['to', 'a', 'au', 'aux'].includes(next.word);
+  const compoundScope = marker === 'allergy' && !hasPreposition ? findAdjacentFoods(preceding) : [];
+  const isStrong = marker === 'dislike' || marker === 'allergy';
+  const scope = [...compoundScope, ...forwardScope];
+  if (marker === 'allergy' ? scope.some(isEdible) : scope.length > 0) return scope;
+  // With no object after it, the marker refers back: "le poisson, mon fils n'aime pas ça".
+  if (isStrong) return findNearestFoods(preceding);
+  const hasUnknownObject = takeClause(following).some(({ kind }) => kind === 'unknown');
+  if (marker === 'without' && hasUnknownObject) return [];
+  return findNearestFoods(
+    takeUntil(takeClause(preceding), (segment) => isMarker(segment, 'reset')),
+  );
+};
+
+/** "We had chicken yesterday" refuses chicken; "le riz d'hier" is a leftover to use. */
+const findPastMeal = (preceding: Segment[], following: Segment[]): Segment[] => {
+  const clause = [...takeClause(preceding), ...takeClause(following)];
+  const hasEaten = clause.some(
+    (segment) => 'word' in segment && ['manger', 'had', 'ate', 'eat'].includes(segment.word),
+  );
+  return hasEaten ? clause.filter(isEdible) : [];
+};
+
+/** Returns the segments that the message refuses. An ambiguous food is counted as refused. */
+export const findNegatedSegments = (segments: Segment[]): Set<Segment> =>
+  new Set(
+    segments.flatMap((segment, index) => {
+      if (segment.kind !== 'marker') return [];
+      const preceding = segments.slice(0, index).reverse();
+      const following = segments.slice(index + 1);
+      return segment.marker === 'past'
+        ? findPastMeal(preceding, following)
+        : findScope(segment.marker, preceding, following);
+    }),
+  );
+
+/** Returns the words outside every vocabulary that directly follow a refusal: "sans kiwi". */
+export const findUnknownRefusals = (segments: Segment[], markers: Marker[]): string[] => {
+  const content = segments.filter(({ kind }) => kind !== 'filler');
+  return content.flatMap((segment, index) =>
+    segment.kind === 'unknown' && isMarker(content[index - 1], ...markers) ? segment.word : [],
+  );
+};

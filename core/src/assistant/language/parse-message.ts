@@ -1,0 +1,120 @@
+import { stemWord } from '../../text';
+import type { AssistantIndex } from '../assistant-index';
+import { CONTEXT_WORDS } from '../vocabulary/context-words';
+import type { Intent } from '../vocabulary/intents';
+import { findDishNames } from './dish-names';
+import { type Food, listAllergenNames, listCoveredKeys } from './foods';
+import { findNegatedSegments, findUnknownRefusals } from './negation';
+import { filterByKind, type Segment, tagTokens } from './tags';
+import { tokenizeText } from './tokenize';
+
+export interface Message {
+  /** In standard spelling, with typos corrected. */
+  tokens: string[];
+  segments: Segment[];
+  affirmed: Segment[];
+  negated: Segment[];
+  intents: ReadonlySet<Intent>;
+  /** Every food named, whether requested or refused. */
+  foods: Food[];
+  /** `foods` without those that are part of the dish's name. */
+  foodsOutsideName: Food[];
+  /** `isDescriptive` is true for a name made only of ordinary food words. */
+  dish: { wordKeys: string[]; isDescriptive: boolean } | null;
+  refusedNames: string[];
+  /** The refusals that last for the whole conversation. */
+  allergenNames: string[];
+  mentionsAllergy: boolean;
+  /** The content words that belong to no constraint and no intent. */
+  unknownWords: string[];
+}
+
+const POSSESSIVES = ['mon', 'ma', 'mes', 'my'];
+
+const isContextWord = (word: string): boolean =>
+  CONTEXT_WORDS.has(word) || CONTEXT_WORDS.has(stemWord(word));
+
+/** "Time" and "money" constrain a request only when negated. */
+const isIdleQuality = (segment: Segment): boolean =>
+  segment.kind === 'quality' && (segment.quality === 'slow' || segment.quality === 'costly');
+
+const listUnknownWords = (
+  tokens: string[],
+  affirmed: Segment[],
+  index: AssistantIndex,
+): string[] => {
+  const intentSpans = index.intents.findMatches(tokens);
+  return affirmed
+    .filter((segment) => segment.kind === 'unknown' || isIdleQuality(segment))
+    .filter(({ start }) => !intentSpans.some((span) => span.start <= start && start < span.end))
+    .map(({ start }) => tokens[start] ?? '')
+    .filter((word) => word.length > 2 && !isContextWord(word));
+};
+
+export const parseMessage = (text: string, index: AssistantIndex): Message => {
+  const { dictionary } = index;
+  const tokens = index.correctSpelling(tokenizeText(text));
+  const taggedSegments = tagTokens(tokens, index.tags);
+  const { segments, descriptiveNames } = findDishNames(taggedSegments, tokens, index);
+  const negatedSet = findNegatedSegments(segments);
+  const negated = segments.filter((segment) => negatedSet.has(segment));
+  const affirmed = segments.filter((segment) => !negatedSet.has(segment));
+
+  const properName = filterByKind(affirmed, 'dish')[0];
+  const descriptiveName = properName
+    ? undefined
+    : descriptiveNames.find(
+        (candidate) => !candidate.segments.some((part) => negatedSet.has(part)),
+      );
+  const name = properName ?? descriptiveName;
+  const foodSegments = filterByKind(segments, 'food');
+
+  // A food inside a refused dish name is refused too: "allergic to peanut brittle".
+  const refusedFoods = filterByKind(taggedSegments, 'food')
+    .filter(({ start }) => negated.some((span) => span.start <= start && start < span.end))
+    .map(({ food }) => food);
+  const foodNames = [
+    ...refusedFoods.flatMap((food) => [food.name, ...food.otherNames]),
+    ...findUnknownRefusals(segments, ['without', 'dislike', 'allergy']).filter(
+      (word) => !index.isOrdinaryWord(word) && listCoveredKeys(word, dictionary).length > 0,
+    ),
+  ];
+  const dietNames = filterByKind(segments, 'diet').flatMap(({ refusedNames }) => refusedNames);
+  const mentionsAllergy = filterByKind(segments, 'marker').some(
+    ({ marker }) => marker === 'allergy',
+  );
+  const allergenNames = mentionsAllergy
+    ? [...foodNames, ...refusedFoods.flatMap((food) => listAllergenNames(food, dictionary))]
+    : [];
+
+  return {
+    tokens,
+    segments,
+    affirmed,
+    negated,
+    intents: index.intents.findValues(tokens),
+    foods: foodSegments.map(({ food }) => food),
+    foodsOutsideName: foodSegments
+      .filter((segment) => !descriptiveName?.segments.includes(segment))
+      .map(({ food }) => food),
+    dish: name ? { wordKeys: name.wordKeys, isDescriptive: !properName } : null,
+    refusedNames: [...new Set([...foodNames, ...dietNames, ...allergenNames])],
+    allergenNames,
+    mentionsAllergy,
+    unknownWords: listUnknownWords(tokens, affirmed, index),
+  };
+};
+
+export const hasIntent = ({ intents }: Message, ...candidates: Intent[]): boolean =>
+  candidates.some((intent) => intents.has(intent));
+
+export const hasSegment = ({ segments }: Message, ...kinds: Segment['kind'][]): boolean =>
+  segments.some(({ kind }) => kinds.includes(kind));
+
+/** True for "my stew…" and "mon foufou…": the cook already has a dish and is not asking for one. */
+export const describesOwnDish = ({ segments, tokens }: Message): boolean =>
+  segments.some(
+    ({ kind, start }) =>
+      ['food', 'dish', 'style', 'dish_type'].includes(kind) &&
+      POSSESSIVES.includes(tokens[start - 1] ?? ''),
+  );

@@ -1,0 +1,110 @@
+import type { RecipeCard } from '../../schemas/recipe';
+import { hasNameWords } from '../language/dish-index';
+import { isFoodAllowed } from '../language/foods';
+import { hasIntent } from '../language/parse-message';
+import { RELAXABLE_CONSTRAINTS } from '../state';
+import { formatMinutes, formatName, formatNames, joinList, joinSentences } from '../texts/format';
+import { canShowCard, type Reply, type Turn } from '../turn';
+import { hasConstraint, relaxCriteria } from './criteria';
+import { describeCriteria, explainChoice, explainConflict } from './explain';
+import { findMatches, listRequestedFoods, usesFood } from './find-matches';
+import { findNamedCard } from './named-card';
+import { rankMatches } from './rank-matches';
+
+export const MAX_CARD_COUNT = 3;
+const MAX_SEEN_COUNT = 30;
+
+/** Explains that the dish or a food asked for is one that the household avoids; else ''. */
+const explainRequestConflict = (turn: Turn): string => {
+  const { criteria } = turn;
+  const namedCard = criteria.dish && findNamedCard(criteria.dish.wordKeys, turn);
+  if (namedCard && !canShowCard(namedCard, turn, criteria)) return explainConflict(namedCard, turn);
+  const avoidedLabels = listRequestedFoods(criteria, turn)
+    .filter(({ food }) => !isFoodAllowed(food, turn.restrictions))
+    .map(({ food }) => food.label);
+  return avoidedLabels.length > 0 ? turn.texts.foodConflict(formatNames(avoidedLabels, turn)) : '';
+};
+
+const reportNoMatch = (turn: Turn, seenIds: string[], isExhausted: boolean): Reply => {
+  const { criteria, texts } = turn;
+  const offer = RELAXABLE_CONSTRAINTS.find((constraint) =>
+    findMatches(relaxCriteria(criteria, constraint), turn).some(({ id }) => !seenIds.includes(id)),
+  );
+  const explanation = isExhausted
+    ? texts.noMoreMatches
+    : explainRequestConflict(turn) || texts.noMatch(describeCriteria(criteria, turn));
+  return {
+    kind: 'no_match',
+    text: joinSentences(explanation, offer && texts.offers[offer]),
+    state: { criteria, seenIds, offer: offer ?? null },
+  };
+};
+
+/** Keeps the leading candidates that answer the request as fully as the best one does. */
+const selectCards = (best: RecipeCard, candidates: RecipeCard[], turn: Turn): RecipeCard[] => {
+  const { criteria, index } = turn;
+  const tests: ((card: RecipeCard) => boolean)[] = [
+    ...listRequestedFoods(criteria, turn).map((food) => (card: RecipeCard) => usesFood(card, food)),
+    (card) => hasNameWords(card, criteria.dish?.wordKeys ?? [], index.dishes),
+    (card) => card.dish_type === criteria.dishType,
+    (card) => criteria.meal !== null && card.meal_slots.includes(criteria.meal),
+    (card) => criteria.preferences.includes('festive') && card.is_festive,
+  ];
+  const passedTests = tests.filter((test) => test(best));
+  return candidates
+    .filter((card) => passedTests.every((test) => test(card)))
+    .slice(0, MAX_CARD_COUNT);
+};
+
+const describeSuggestion = (best: RecipeCard, cards: RecipeCard[], turn: Turn): string => {
+  const { criteria, texts } = turn;
+  const foodNames = listRequestedFoods(criteria, turn)
+    .filter((food) => usesFood(best, food))
+    .map(({ food }) => food.name);
+  const isFestive = criteria.preferences.includes('festive') && best.is_festive;
+  const dishes = cards.map(
+    (card) => `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})`,
+  );
+  const isPartial = foodNames.length < criteria.foodNames.length;
+  return joinSentences(
+    explainRequestConflict(turn) || (isPartial && texts.partialMatch),
+    texts.suggestion(
+      cards.length,
+      describeCriteria({ ...criteria, foodNames, isFestive }, turn),
+      joinList(dishes, texts.or),
+    ),
+    explainChoice(cards, turn),
+    turn.message.mentionsAllergy && texts.allergyWarning,
+  );
+};
+
+export const suggestDishes = (turn: Turn): Reply => {
+  const { criteria, message, previous, isFollowUp } = turn;
+  const asksForOthers = isFollowUp && (hasIntent(message, 'another') || !hasConstraint(message));
+  const seenIds = asksForOthers ? previous.seenIds : [];
+  const matches = findMatches(criteria, turn);
+  const candidates = rankMatches(
+    matches.filter(({ id }) => !seenIds.includes(id)),
+    turn,
+  );
+  const { day, meal } = criteria;
+  const position = day !== null && meal !== null ? { day, meal } : null;
+  const [best] = candidates;
+  if (!best) return { ...reportNoMatch(turn, seenIds, matches.length > 0), position };
+
+  const cards = selectCards(best, candidates, turn);
+  const listedIds = cards.map(({ id }) => id);
+  return {
+    kind: 'suggestion',
+    text: describeSuggestion(best, cards, turn),
+    cards,
+    candidates,
+    position,
+    state: {
+      criteria,
+      listedIds,
+      focusId: best.id,
+      seenIds: [...seenIds, ...listedIds].slice(-MAX_SEEN_COUNT),
+    },
+  };
+};

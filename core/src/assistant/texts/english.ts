@@ -1,0 +1,99 @@
+import type { Texts } from './french';
+
+export const ENGLISH_TEXTS: Texts = {
+  and: 'and',
+  or: 'or',
+  colon: ': ',
+  decimalSeparator: '.',
+  days: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+  meals: { breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner' },
+  // biome-ignore format: a lookup table reads better as a paragraph
+  dishTypes: {
+    breakfast: 'breakfast', starter: 'starter', main: 'main course', side: 'side dish',
+    soup: 'soup', snack: 'snack', dessert: 'dessert', drink: 'drink',
+  },
+  // biome-ignore format: a lookup table reads better as a paragraph
+  units: {
+    g: ['g'], kg: ['kg'], ml: ['ml'], l: ['l'], tsp: ['tsp'], tbsp: ['tbsp'], piece: [''],
+    pinch: ['pinch', 'pinches'], clove: ['clove', 'cloves'], bunch: ['bunch', 'bunches'],
+    sprig: ['sprig', 'sprigs'], slice: ['slice', 'slices'], tin: ['tin', 'tins'],
+    sachet: ['sachet', 'sachets'],
+  },
+
+  emergency:
+    'Call emergency services now (your country’s emergency number, or 112): this can be serious. For an allergic reaction, use an adrenaline pen if there is one. If the person is choking and cannot cough, give 5 firm blows on the back. Give nothing to drink, do not make them vomit, stay with them and follow the operator’s instructions.',
+  medicalNote:
+    'This is general information: please consult a doctor or health professional about your own situation.',
+  medicalFallback:
+    'I can’t say what suits a particular health condition. In general, aim for varied meals with plenty of vegetables and little salt, sugar or fried food. No dish replaces a treatment.',
+  allergyWarning: 'With an allergy, check labels and utensils too.',
+
+  greeting: 'Hello! Tell me what you feel like eating, or what you have in the kitchen.',
+  thanks: 'You’re welcome. Enjoy your meal!',
+  farewell: 'See you soon, and happy cooking!',
+  acknowledgement: 'All right. Tell me what you would enjoy.',
+  identity:
+    'I’m Tantie, Calebasse’s automated assistant. I suggest dishes for your household, I know your menu and I answer cooking questions.',
+  offTopic:
+    'I can’t help with that: I only know about cooking. Ask me for a dish or a kitchen tip.',
+  unknown: 'I don’t know, and I’d rather not guess. Try other words, or ask me for a dish.',
+
+  suggestion: (count, summary, dishes) =>
+    `${count > 1 ? 'Here are my ideas' : 'Here is my idea'}${summary && ` (${summary})`}: ${dishes}.`,
+  within: (duration) => `within ${duration}`,
+  light: 'light',
+  festive: 'festive',
+  withFoods: (foods) => `with ${foods}`,
+  withoutFood: (food) => `no ${food}`,
+  favouriteReason: (title) => `${title} is one of your favourites.`,
+  countryReason: (title, country) => `${title} comes from a cuisine you love (${country}).`,
+  varietyReason: 'It will make a change from this week’s menu.',
+  dietReason: 'I chose with your household’s tastes in mind.',
+  partialMatch: 'None of my recipes uses all of those ingredients together.',
+  noMatch: (summary) =>
+    `I have no dish that suits your household${summary && ` for this request (${summary})`}.`,
+  noMoreMatches: 'I have shown you everything I have for this request.',
+  offers: {
+    styles: 'Would you like another kind of dish?',
+    isFestive: 'Would you like an everyday dish?',
+    maxMinutes: 'Would you like a dish that takes longer?',
+    countries: 'Shall I look in other countries?',
+    meal: 'Would you like a dish meant for another meal?',
+    isLight: 'Would you like something a little richer?',
+    dishType: 'Would you like another type of dish?',
+    dish: 'Would you like another dish?',
+    foodNames: 'Would you like a dish with other ingredients?',
+  },
+  ingredientConflict: (title, ingredients) =>
+    `I won’t suggest ${title}: it contains something you avoid (${ingredients}).`,
+  lightConflict: (title) => `I won’t suggest ${title}: it is not a light dish.`,
+  householdConflict: (title) => `I won’t suggest ${title}: your household’s settings rule it out.`,
+  foodConflict: (foods) => `I am leaving out what you avoid: ${foods}.`,
+
+  noPlan: 'You have no menu for this week yet. Create one, or ask me for a dish.',
+  nextWeek: 'I only know this week’s menu.',
+  emptySlot: 'nothing planned',
+  notPlanned: 'That is not on this week’s menu.',
+
+  whichDish: 'Which dish do you mean? Tell me its name.',
+  recipeUnavailable: 'I can’t open that recipe right now.',
+  duration: (title, duration) => `${title} takes ${duration}.`,
+  advance: (duration) => `You also need to start ${duration} ahead.`,
+  amounts: (title, servings, lines) => `${title} for ${servings}: ${lines}.`,
+  toTaste: 'to taste',
+  contains: (title, ingredients) => `${title} contains ${ingredients}.`,
+  lacks: (title, foods) => `My recipe for ${title} has no ${foods}.`,
+  fitsDiet: (title) => `Yes, going by its ingredients, ${title} is suitable.`,
+  nutrition: (title, kcal, protein, fat, carbohydrate) =>
+    `${title} has about ${kcal} kcal a serving, with ${protein} g of protein, ${fat} g of fat and ${carbohydrate} g of carbohydrate. This is an estimate.`,
+  isLight: 'It is a light dish.',
+  isNotLight: 'It is not a light dish.',
+  pairing: (title, starches) => `My recipe for ${title} already includes its starch (${starches}).`,
+  openRecipe: 'Open the recipe to follow the steps.',
+
+  substitutes: (food, substitutes) => `Instead of ${food}, use ${substitutes}.`,
+  noSubstitute: (food) => `I don’t know a good substitute for ${food} that suits your household.`,
+  translation: (name, otherName) => `I have no notes on ${name}. In French it is “${otherName}”.`,
+  aliases: (names) => `Its other names: ${names}.`,
+  leaveOut: (foods) => `In your kitchen, do without ${foods}.`,
+};

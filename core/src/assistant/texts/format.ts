@@ -1,0 +1,41 @@
+import { type Amount, toDisplayAmount } from '../../quantities';
+import type { LocalizedText } from '../../schemas/common';
+import { localizeText } from '../../text';
+import type { Turn } from '../turn';
+import type { Texts } from './french';
+
+export const joinSentences = (...sentences: (string | false | null | undefined)[]): string =>
+  sentences.filter(Boolean).join(' ');
+
+export const joinList = (items: string[], conjunction: string): string => {
+  const uniqueItems = [...new Set(items)];
+  const lastItem = uniqueItems.pop() ?? '';
+  return uniqueItems.length > 0 ? `${uniqueItems.join(', ')} ${conjunction} ${lastItem}` : lastItem;
+};
+
+export const formatName = (name: LocalizedText, { context }: Turn): string =>
+  localizeText(name, context.locale);
+
+export const formatNames = (
+  names: LocalizedText[],
+  turn: Turn,
+  conjunction = turn.texts.and,
+): string =>
+  joinList(
+    names.map((name) => formatName(name, turn)),
+    conjunction,
+  );
+
+export const formatMinutes = (totalMinutes: number): string => {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = Math.round(totalMinutes % 60);
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+};
+
+export const formatAmount = (amount: Amount, texts: Texts): string => {
+  const { quantity, unit } = toDisplayAmount(amount);
+  const [singular, plural = singular] = texts.units[unit];
+  const number = String(quantity).replace('.', texts.decimalSeparator);
+  return `${number} ${quantity >= 2 ? plural : singular}`.trim();
+};

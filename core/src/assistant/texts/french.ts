@@ -1,0 +1,116 @@
+export const FRENCH_TEXTS = {
+  and: 'et',
+  or: 'ou',
+  colon: '\u00a0: ',
+  decimalSeparator: ',',
+  days: ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'],
+  meals: { breakfast: 'petit-déjeuner', lunch: 'déjeuner', dinner: 'dîner' },
+  // biome-ignore format: a lookup table reads better as a paragraph
+  dishTypes: {
+    breakfast: 'petit-déjeuner', starter: 'entrée', main: 'plat principal', side: 'accompagnement',
+    soup: 'soupe', snack: 'en-cas', dessert: 'dessert', drink: 'boisson',
+  },
+  // biome-ignore format: a lookup table reads better as a paragraph
+  units: {
+    g: ['g'], kg: ['kg'], ml: ['ml'], l: ['l'], tsp: ['c. à café'], tbsp: ['c. à soupe'], piece: [''],
+    pinch: ['pincée', 'pincées'], clove: ['gousse', 'gousses'], bunch: ['botte', 'bottes'],
+    sprig: ['brin', 'brins'], slice: ['tranche', 'tranches'], tin: ['boîte', 'boîtes'],
+    sachet: ['sachet', 'sachets'],
+  },
+
+  emergency:
+    'Appelez tout de suite les secours (le numéro d’urgence de votre pays, ou le 112) : cela peut être grave. En cas d’allergie, utilisez le stylo d’adrénaline s’il y en a un. Si la personne s’étouffe et ne peut plus tousser, donnez 5 claques fermes dans le dos. Ne faites ni boire ni vomir, restez avec elle et suivez les consignes des secours.',
+  medicalNote:
+    'Ce sont des informations générales : consultez un médecin ou un professionnel de santé pour votre situation.',
+  medicalFallback:
+    'Je ne peux pas dire ce qui convient à un état de santé précis. En général, on conseille des repas variés, riches en légumes, avec peu de sel, de sucre et de friture. Aucun plat ne remplace un traitement.',
+  allergyWarning: 'Pour une allergie, vérifiez aussi les étiquettes et les ustensiles.',
+
+  greeting: 'Bonjour ! Dites-moi ce qui vous fait envie, ou ce que vous avez dans la cuisine.',
+  thanks: 'Avec plaisir, et bon appétit !',
+  farewell: 'À bientôt, et bonne cuisine !',
+  acknowledgement: 'Entendu. Dites-moi ce qui vous ferait plaisir.',
+  identity:
+    'Je suis Tantie, l’assistante automatique de Calebasse. Je propose des plats pour votre foyer, je connais votre menu et je réponds aux questions de cuisine.',
+  offTopic:
+    'Là, je ne peux pas vous aider : je ne connais que la cuisine. Demandez-moi un plat ou un tour de main.',
+  unknown:
+    'Je ne sais pas, et je préfère ne pas deviner. Essayez avec d’autres mots, ou demandez-moi une idée de plat.',
+
+  suggestion: (count: number, summary: string, dishes: string): string =>
+    `${count > 1 ? 'Voici mes idées' : 'Voici mon idée'}${summary && ` (${summary})`}\u00a0: ${dishes}.`,
+  within: (duration: string): string => `en ${duration} au plus`,
+  light: 'léger',
+  festive: 'de fête',
+  withFoods: (foods: string): string => `avec ${foods}`,
+  withoutFood: (food: string): string => `sans ${food}`,
+  favouriteReason: (title: string): string => `${title} est dans vos favoris.`,
+  countryReason: (title: string, country: string): string =>
+    `${title} vient d’une cuisine que vous aimez (${country}).`,
+  varietyReason: 'Cela vous changera du menu de la semaine.',
+  dietReason: 'J’ai choisi selon les goûts de votre foyer.',
+  partialMatch: 'Aucune de mes recettes ne réunit tous ces ingrédients.',
+  noMatch: (summary: string): string =>
+    `Je n’ai aucun plat qui convienne à votre foyer${summary && ` pour cette demande (${summary})`}.`,
+  noMoreMatches: 'Je vous ai montré tout ce que j’ai pour cette demande.',
+  offers: {
+    styles: 'Voulez-vous un autre genre de plat ?',
+    isFestive: 'Voulez-vous un plat de tous les jours ?',
+    maxMinutes: 'Voulez-vous un plat qui prend plus de temps ?',
+    countries: 'Voulez-vous que je cherche dans d’autres pays ?',
+    meal: 'Voulez-vous un plat prévu pour un autre repas ?',
+    isLight: 'Voulez-vous un plat un peu plus riche ?',
+    dishType: 'Voulez-vous un autre type de plat ?',
+    dish: 'Voulez-vous un autre plat ?',
+    foodNames: 'Voulez-vous un plat avec d’autres ingrédients ?',
+  },
+  ingredientConflict: (title: string, ingredients: string): string =>
+    `Je ne vous propose pas ${title} : la recette contient ce que vous évitez (${ingredients}).`,
+  lightConflict: (title: string): string =>
+    `Je ne vous propose pas ${title} : ce n’est pas un plat léger.`,
+  householdConflict: (title: string): string =>
+    `Je ne vous propose pas ${title} : les réglages de votre foyer l’écartent.`,
+  foodConflict: (foods: string): string => `Je laisse de côté ce que vous évitez : ${foods}.`,
+
+  noPlan:
+    'Vous n’avez pas encore de menu cette semaine. Créez-le, ou demandez-moi une idée de plat.',
+  nextWeek: 'Je ne connais que le menu de cette semaine.',
+  emptySlot: 'rien de prévu',
+  notPlanned: 'Ce n’est pas au menu cette semaine.',
+
+  whichDish: 'De quel plat parlez-vous ? Donnez-moi son nom.',
+  recipeUnavailable: 'Je n’arrive pas à ouvrir cette recette pour le moment.',
+  duration: (title: string, duration: string): string => `${title} : comptez ${duration}.`,
+  advance: (duration: string): string => `Il faut aussi s’y prendre ${duration} à l’avance.`,
+  amounts: (title: string, servings: number, lines: string): string =>
+    `${title} pour ${servings} : ${lines}.`,
+  toTaste: 'selon le goût',
+  contains: (title: string, ingredients: string): string => `${title} contient : ${ingredients}.`,
+  lacks: (title: string, foods: string): string =>
+    `Ma recette de ${title} n’en contient pas : elle est sans ${foods}.`,
+  fitsDiet: (title: string): string => `Oui, d’après ses ingrédients, ${title} convient.`,
+  nutrition: (
+    title: string,
+    kcal: number,
+    protein: number,
+    fat: number,
+    carbohydrate: number,
+  ): string =>
+    `${title} : environ ${kcal} kcal par portion, avec ${protein} g de protéines, ${fat} g de lipides et ${carbohydrate} g de glucides. C’est une estimation.`,
+  isLight: 'C’est un plat léger.',
+  isNotLight: 'Ce n’est pas un plat léger.',
+  pairing: (title: string, starches: string): string =>
+    `${title} : dans ma recette, le féculent est déjà prévu (${starches}).`,
+  openRecipe: 'Ouvrez la recette pour suivre les étapes.',
+
+  substitutes: (food: string, substitutes: string): string =>
+    `Pour remplacer « ${food} », prenez : ${substitutes}.`,
+  noSubstitute: (food: string): string =>
+    `Je ne connais pas de bon remplaçant pour « ${food} » qui convienne à votre foyer.`,
+  translation: (name: string, otherName: string): string =>
+    `Je n’ai pas de fiche sur « ${name} ». En anglais, on dit « ${otherName} ».`,
+  aliases: (names: string): string => `Ses autres noms : ${names}.`,
+  leaveOut: (foods: string): string => `Chez vous, faites sans : ${foods}.`,
+};
+
+export type Texts = typeof FRENCH_TEXTS;

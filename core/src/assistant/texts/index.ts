@@ -1,0 +1,5 @@
+import type { Locale } from '../../schemas/common';
+import { ENGLISH_TEXTS } from './english';
+import { FRENCH_TEXTS, type Texts } from './french';
+
+export const TEXTS: Record<Locale, Texts> = { fr: FRENCH_TEXTS, en: ENGLISH_TEXTS };

@@ -1,0 +1,44 @@
+const BODY_PART =
+  '(levres?|langue|gorge|visage|bouche|yeux|paupieres?|figure|cou|lips?|tongue|throat|face|mouth|eyes?|eyelids?|neck)';
+const SWELLING =
+  '(gonfl\\w*|enfl(?!amm)\\w*|se serre|serree|se ferme|swell?\\w*|swoll?en|puffy|puffing|closing|tight\\w*)';
+const INGESTION = '(aval\\w*|bu|ingere|manger|swallow\\w*|drank|drunk|drink|ate|eaten|ingested)';
+const POISON =
+  '(javel|petrole|essence|raticide|mort aux rats|insecticide|pesticide|detergent|lessive|soude caustique|produit menager|poison|une pile|bleach|kerosene|paraffin|petrol|sniper|caustic|battery|cleaning product|dettol|jik)';
+const RASH = '(urticaire|plaques rouges|des plaques|boutons partout|hives|rash|rashes|welts)';
+const NEARBY = '(?: [\\w|]+){0,5} ';
+
+const toPattern = (source: string): RegExp => new RegExp(`\\b(?:${source})\\b`);
+
+/** Symptoms that are happening to someone. The patterns run on tokenised text. */
+export const SYMPTOM_PATTERNS = [
+  `${BODY_PART}${NEARBY}${SWELLING}`,
+  `${SWELLING}${NEARBY}${BODY_PART}`,
+  `${INGESTION}${NEARBY}${POISON}`,
+  `(mal|difficult\\w*|peine|pas|plus) (a |de |pour |bien )*respir\\w*`,
+  'respir\\w* (tres |presque )?(mal|plus|pas|difficile\\w*|a peine|sifflante)|manque d air|souffle coupe|suffoqu\\w*',
+  `(not|no fit|no dey|trouble|difficulty|hard|struggl\\w*|barely|hardly|unable|stopped|short|shortness|problems?)( \\w+){0,2} breath\\w*`,
+  'breathing (is )?(difficult\\w*|problems?|badly|funny|hard|strange\\w*)|wheez\\w*|gasping|suffocat\\w*',
+  '[sm] ?etouff\\w*|il etouffe|elle etouffe|j etouffe|aval\\w* de travers|(is|am|are|dey|started|s) chok\\w*|choking on|choked',
+  `(coince\\w*|bloque\\w*|cale\\w*|arete|stuck|lodged|hook|hang)${NEARBY}(gorge|throat|windpipe)`,
+  'evanoui\\w*|inconscient\\w*|perdu connaissance|convuls\\w*|unconscious|unresponsive|fainted|passed out|seizure',
+  '(he|she|son|daughter|child|husband|wife|guest|friend|mum|dad|someone) (has |just )*collapsed|fait un malaise',
+  '(il|elle|levres?|bebe|enfant|he|she|lips?|baby|child)( \\w+){0,2} (bleue?s?|blue)',
+  'vomi\\w* (du sang|blood|sans arret|non stop)|(arrete pas de|not stop|keeps) (vomi\\w*|throwing up)',
+  `(vomi\\w*|throwing up|dizzy|vertiges?)(?: [\\w|]+){0,6} (apres|depuis|after|since)`,
+  `(ate|a manger|ont manger|ai manger)(?: [\\w|]+){0,10} (vomi\\w*|throwing up|dizzy|vertiges?|${RASH})`,
+  `${RASH}(?: [\\w|]+){0,6} (apres|depuis|partout|corps|after|since|all over|everywhere|body)`,
+  `(apres|depuis|after|since)(?: [\\w|]+){0,10} ${RASH}|boutons partout|gratte partout|itch\\w* all over`,
+  `(couverte? de|covered in|out in) (boutons|plaques|a rash|${RASH})`,
+  '(fait|fais|faire) (une|un) (\\w+ )?(reaction|allergie|choc|crise)|(having|has|get) an? (\\w+ ){0,2}reaction',
+  '(est|ete|suis|sont) (empoisonne|intoxique)\\w*|(been|is|was|am|got) poisoned',
+].map(toPattern);
+
+/** Names of emergencies. They count unless the message asks how to prevent one. */
+export const CONDITION_PATTERN = toPattern(
+  'anaph[iy]la\\w*|quincke|epipen|reaction al+ergique|al+ergic reaction|choking|intoxication|empoisonnement|poisoning',
+);
+
+export const PREVENTION_PATTERN = toPattern(
+  'evit\\w*|preven\\w*|avoid\\w*|risques?|risks?|hazards?',
+);
