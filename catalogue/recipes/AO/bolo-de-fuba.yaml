@@ -21,5 +21,5 @@ steps:
     en: Pour the hot milk over the maize flour and let it soften for 10 min.
   - fr: Battez-y les œufs, le sucre et l’huile, puis la farine de blé et la levure chimique.
     en: Beat in the eggs, sugar and oil, then the plain flour and baking powder.
-  - fr: Cuisez 38 min à 180 °C dans un moule en couronne graissé, jusqu’à ce que le dessus craquelle et rebondisse sous le doigt.
-    en: Bake for 38 min at 180 °C in a greased ring tin, until the top cracks and springs back.
+  - fr: Cuisez 38 min au four préchauffé à 180 °C dans un moule en couronne graissé, jusqu’à ce que le dessus craquelle et rebondisse sous le doigt.
+    en: Bake for 38 min in a preheated oven at 180 °C, in a greased ring tin, until the top cracks and springs back.

@@ -19,9 +19,9 @@ ingredients:
 steps:
   - fr: Fouettez les œufs et le sucre 8 min, jusqu’à ce qu’ils triplent. Incorporez la farine, la levure chimique et les deux tiers du beurre, fondu.
     en: Whisk the eggs and sugar for 8 min, until tripled. Fold in the flour, baking powder and two thirds of the butter, melted.
-  - fr: Enfournez 30 min à 175 °C dans un moule tapissé de papier, puis laissez refroidir 25 min.
-    en: Bake for 30 min at 175 °C in a paper-lined tin, then cool for 25 min.
-  - fr: Remuez le lait concentré et le reste du beurre 10 min sur feu doux, jusqu’à une teinte blonde.
+  - fr: Enfournez 30 min à 175 °C (four préchauffé) dans un moule tapissé de papier, puis laissez refroidir 25 min.
+    en: Bake for 30 min in a preheated oven at 175 °C, in a paper-lined tin, then cool for 25 min.
+  - fr: Remuez le lait concentré et le reste du beurre 10 min sur feu doux, jusqu’à obtenir une teinte blonde.
     en: Stir the condensed milk and remaining butter over low heat for 10 min, until pale gold.
   - fr: Fourrez et masquez le gâteau de ce caramel, puis pressez les arachides concassées sur toute sa surface.
     en: Fill and coat the cake with this caramel, then press the crushed peanuts all over it.

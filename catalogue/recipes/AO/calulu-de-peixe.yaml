@@ -11,7 +11,7 @@ festive: true
 art: {vessel: pot, plating: beside, base: ball cream, sauce: leafy green orange, toppings: [fish_steak, okra, tomato]}
 ingredients:
   - 900 g grouper | en darnes | in steaks
-  - 200 g dried_fish
+  - 200 g dried_fish | sans arêtes | bones removed
   - 400 g sweet_potato_leaves
   - 200 g okra
   - 1 courgette

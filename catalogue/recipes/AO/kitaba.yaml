@@ -12,8 +12,8 @@ ingredients:
   - 2 bird_chilli
   - 0.5 tsp salt
 steps:
-  - fr: Torréfiez les arachides 15 min au four à 180 °C et débarrassez-les de leur peau.
-    en: Roast the peanuts for 15 min in the oven at 180 °C and rid them of their skins.
+  - fr: Torréfiez les arachides 15 min au four préchauffé à 180 °C et débarrassez-les de leur peau.
+    en: Roast the peanuts for 15 min in a preheated oven at 180 °C and rid them of their skins.
   - fr: Pilez-les 12 min avec les piments et le sel. Arrêtez dès que la pâte se tient, avant qu’elle ne coule.
     en: Pound for 12 min with the chillies and salt. Stop as soon as the paste holds, before it runs.
   - fr: Pressez-la en un rouleau et coupez des tranches épaisses.

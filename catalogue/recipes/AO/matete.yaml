@@ -1,7 +1,7 @@
 title: {fr: Matete, en: Matete}
 aliases: [papa de fuba]
 summary:
-  fr: Bouillie de fuba parfumée à la cannelle et au zeste de citron, le petit déjeuner des maisons angolaises.
+  fr: Bouillie de fuba parfumée à la cannelle et au zeste de citron, le petit-déjeuner des maisons angolaises.
   en: Maize porridge scented with cinnamon and lemon peel, breakfast in Angolan homes.
 type: breakfast
 meals: [breakfast]

@@ -22,5 +22,5 @@ steps:
     en: Mix in the flour and baking powder until the dough can be rolled.
   - fr: Formez des cordons, fermez-les en anneaux autour de deux doigts et espacez-les sur une plaque.
     en: Make cords, close them into rings around two fingers and space them on a tray.
-  - fr: Faites dorer 20 min au four à 180 °C.
-    en: Brown for 20 min in the oven at 180 °C.
+  - fr: Faites dorer 20 min au four préchauffé à 180 °C.
+    en: Brown for 20 min in a preheated oven at 180 °C.

@@ -10,7 +10,7 @@ minutes: 60
 art: {vessel: bowl, plating: pool, sauce: clear orange red, toppings: [fish_steak, cassava, potato orange]}
 ingredients:
   - 700 g sea_bream | en tronçons | in thick pieces
-  - 60 g dried_fish
+  - 60 g dried_fish | sans arêtes | bones removed
   - 500 g cassava
   - 2 sweet_potato
   - 2 tomato | concassées | chopped

@@ -24,6 +24,6 @@ steps:
   - fr: Ajoutez l’eau, le chou, le poivron, le soumbala et du sel ; laissez bouillir 8 min.
     en: Add the water, cabbage, green pepper, locust beans and salt; boil for 8 min.
   - fr: Versez le fonio, remuez une fois et cuisez à couvert 4 min sur feu minimal.
-    en: Pour in the fonio, stir once and cover for 4 min on the lowest heat.
+    en: Pour in the fonio, stir once and cook, covered, for 4 min on the lowest heat.
   - fr: Laissez-le finir 6 min feu éteint, puis aérez-le à la fourchette.
     en: Let it finish for 6 min with the heat off, then lift it with a fork.

@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Coupez le porc en pavés et frottez-les d’ail pilé, de poivre, de vinaigre et de sel.
     en: Cut the pork into slabs and rub with the pounded garlic, black pepper, vinegar and salt.
-  - fr: Rangez-les couenne en haut dans un plat avec l’eau, couvrez et enfournez 1 h 30 à 160 °C.
-    en: Set them rind up in a dish with the water, cover and bake at 160 °C for 1 h 30.
+  - fr: Rangez-les couenne en haut dans un plat avec l’eau, couvrez et enfournez 1 h 30 à 160 °C (four préchauffé).
+    en: Set them rind up in a dish with the water, cover and bake in a preheated oven at 160 °C for 1 h 30.
   - fr: Découvrez, glissez les oignons émincés dans le gras et rôtissez 25 min à 230 °C, jusqu’à ce que la couenne cloque.
     en: Uncover, tuck the sliced onions into the fat and roast at 230 °C for 25 min, until the rind blisters.
   - fr: Détaillez en bouchées et servez avec la baguette et un petit tas de piment.

@@ -25,4 +25,4 @@ steps:
   - fr: Versez l’huile et rissolez 10 min à feu vif, jusqu’à ce que la peau soit dorée et le jus clair.
     en: Pour in the oil and fry over high heat for 10 min, until the skin is golden and the juices clear.
   - fr: Baissez le feu, ajoutez le reste du hachis, l’oignon et le vinaigre et remuez 5 min sans brunir l’ail. Saucez avec la baguette.
-    en: Lower the heat, add the remaining paste, the onion and vinegar and stir for 5 min without browning the garlic. Wipe the pan with the baguette.
+    en: Lower the heat, add the remaining paste, the onion and vinegar and stir for 5 min without browning the garlic. Mop up the juices with the baguette.

@@ -25,5 +25,5 @@ steps:
     en: Coat the skin with the mustard beaten with the vinegar and oil.
   - fr: Mettez-le à la broche ou sur une grille, au-dessus des pommes de terre et des autres oignons en quartiers.
     en: Put it on a spit or a rack, above the potatoes and remaining onions cut into wedges.
-  - fr: Rôtissez 1 h 10 à 190 °C en l’arrosant, jusqu’à ce que la cuisse piquée rende un jus clair. Découpez et mêlez la farce aux légumes.
-    en: Roast at 190 °C for 1 h 10, basting, until a pierced thigh runs clear. Carve and stir the stuffing into the vegetables.
+  - fr: Rôtissez 1 h 10 au four préchauffé à 190 °C en l’arrosant, jusqu’à ce que la cuisse piquée rende un jus clair. Découpez et mêlez la farce aux légumes.
+    en: Roast in a preheated oven at 190 °C for 1 h 10, basting, until a pierced thigh runs clear. Carve and stir the stuffing into the vegetables.

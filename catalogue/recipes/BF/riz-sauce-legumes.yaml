@@ -2,7 +2,7 @@ title: {fr: Riz sauce tomate au mouton, en: Rice with mutton and vegetable sauce
 aliases: [riz sauce légumes]
 summary:
   fr: Sauce claire chargée des légumes des jardins de barrage, le déjeuner ordinaire des familles en ville.
-  en: A thin sauce loaded with vegetables from reservoir gardens, the ordinary lunch of town families.
+  en: A thin sauce loaded with vegetables from the market gardens by the dams, the ordinary lunch of town families.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -24,7 +24,7 @@ steps:
   - fr: Laissez le mouton dorer 8 min dans l’huile, puis ajoutez l’oignon et les tomates et attendez qu’ils attachent légèrement.
     en: Let the lamb brown in the oil for 8 min, then add the onion and tomatoes and wait for them to catch slightly.
   - fr: Décollez les sucs avec l’eau, ajoutez le céleri et du sel et cuisez à couvert 30 min.
-    en: Loosen the pan with the water, add the celery and salt and cover for 30 min.
+    en: Deglaze the pan with the water, add the celery and salt and cook, covered, for 30 min.
   - fr: Ajoutez carottes, chou et courgette en gros morceaux et laissez-les fondre 22 min.
     en: Add the carrots, cabbage and courgette in big pieces and let them soften for 22 min.
   - fr: Pendant ce temps, cuisez le riz 15 min dans l’eau bouillante. Égouttez-le et servez la sauce dans un plat séparé.

@@ -25,6 +25,6 @@ steps:
   - fr: Mettez-la en marmite avec l’eau, les oignons, les tomates, le céleri et du sel. Cuisez 45 min à couvert.
     en: Move it to a pot with the water, onions, tomatoes, celery and salt. Cook, covered, for 45 min.
   - fr: Ajoutez le soumbala pilé avec l’ail, et le piment entier. Laissez réduire 20 min, jusqu’à ce que la chair se détache.
-    en: Add the locust beans pounded with the garlic, and the whole scotch bonnet. Reduce for 20 min, until the meat comes away.
+    en: Add the locust beans pounded with the garlic, and the whole Scotch bonnet. Reduce for 20 min, until the meat comes away.
   - fr: Servez avec beaucoup de bouillon et de la baguette.
     en: Serve with plenty of broth and the baguette.

@@ -26,6 +26,6 @@ steps:
   - fr: Laissez-les mijoter 1 h 45 à couvert dans l’eau avec les oignons, le laurier et le concentré de tomate.
     en: Simmer it, covered, for 1 h 45 in the water with the onions, bay leaves and tomato purée.
   - fr: Ajoutez le foie en dés, le soumbala, le piment fendu et du sel, et cuisez encore 15 min.
-    en: Add the diced liver, locust beans, slit scotch bonnet and salt, and cook for 15 min more.
+    en: Add the diced liver, locust beans, slit Scotch bonnet and salt, and cook for 15 min more.
   - fr: Versez bouillant sur des morceaux de baguette.
     en: Pour boiling hot over pieces of baguette.

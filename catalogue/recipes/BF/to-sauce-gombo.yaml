@@ -12,7 +12,7 @@ ingredients:
   - 360 g maize_flour
   - 20 g tamarind
   - 350 g okra | en fines rondelles | thinly sliced
-  - 120 g smoked_fish | émietté | flaked
+  - 120 g smoked_fish | émietté, sans arêtes | flaked, bones removed
   - 1 onion | haché | chopped
   - 1 tomato | hachée | chopped
   - 2 tbsp soumbala

@@ -24,7 +24,7 @@ steps:
     en: Cook the bulgur and chicken breasts for 1 h over low heat in the salted water, with a third of the onions, grated. The meat must be cooked through.
   - fr: Pendant ce temps, laissez mijoter les gésiers hachés 50 min avec le curcuma, le sucre et de l’eau à hauteur.
     en: Meanwhile, simmer the chopped gizzards for 50 min with the turmeric, sugar and water to cover.
-  - fr: Effilochez le poulet et battez-le 8 min avec le blé et la moitié du beurre clarifié, jusqu’à une pâte filandreuse.
+  - fr: Effilochez le poulet et battez-le 8 min avec le blé et la moitié du beurre clarifié, jusqu’à obtenir une pâte filandreuse.
     en: Shred the chicken and beat it for 8 min with the wheat and half the ghee, to a stringy paste.
   - fr: Faites brunir le reste des oignons 10 min dans l’autre moitié, et versez-les sur le boko boko avec la sauce jaune.
     en: Brown the remaining onions for 10 min in the other half, and pour them over the boko boko with the yellow sauce.

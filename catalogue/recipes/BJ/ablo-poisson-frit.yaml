@@ -27,7 +27,7 @@ steps:
     en: Leave to rise for 2 h, until the batter is frothy.
   - fr: Répartissez-la dans des ramequins et cuisez 15 min à la vapeur, un linge sous le couvercle.
     en: Share it among ramekins and steam for 15 min, with a cloth under the lid.
-  - fr: Salez les sardines et faites-les frire 6 min dans l’huile à 180 °C.
-    en: Salt the sardines and fry them in the oil at 180 °C for 6 min.
+  - fr: Salez les sardines et faites-les frire 6 min dans l’huile à 180 °C. Égouttez bien.
+    en: Salt the sardines and fry them in the oil at 180 °C for 6 min. Drain well.
   - fr: Écrasez tomates, oignon et piments, chauffez-les 5 min dans un filet de cette huile et servez avec les ablo et le poisson.
     en: Crush the tomatoes, onion and chillies, heat them for 5 min in a dash of that oil and serve with the ablo and fish.

@@ -26,7 +26,7 @@ steps:
   - fr: Cuisez le poulet 30 min dans l’eau salée avec l’ail et le gingembre écrasés. Sortez-le et gardez le bouillon.
     en: Cook the chicken in the salted water for 30 min with the crushed garlic and ginger. Lift it out and save the broth.
   - fr: Écrasez la moitié des tomates et des oignons. Faites-les frire 8 min dans l’huile de palme avec le concentré de tomate et la poudre de crevettes, puis mouillez du bouillon.
-    en: Crush half the tomatoes and onions. Fry them in the palm oil for 8 min with the tomato paste and ground crayfish, then add the broth.
+    en: Crush half the tomatoes and onions. Fry them in the palm oil for 8 min with the tomato purée and ground crayfish, then add the broth.
   - fr: À l’ébullition, versez la farine de maïs en pluie et tournez avec force 20 min à feu doux, jusqu’à obtenir une pâte rouge, luisante et ferme.
     en: At the boil, sprinkle in the maize flour and stir hard over low heat for 20 min, to a firm, glossy red dough.
   - fr: Pendant ce temps, passez le poulet 15 min sous le gril, jusqu’à ce que la peau croustille et que le jus soit clair.

@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Mouillez la farine de niébé avec l’eau, laissez-la s’hydrater 15 min, salez et battez jusqu’à ce qu’elle soit aérée.
     en: Wet the bean flour with the water, let it hydrate for 15 min, season and beat until airy.
-  - fr: Pendant ce temps, pelez l’igname, coupez-la en tranches fines, séchez-les et faites-les frire 12 min dans l’huile à 165 °C.
-    en: Meanwhile, peel and thinly slice the yam, dry the slices and fry them in the oil at 165 °C for 12 min.
+  - fr: Pendant ce temps, pelez l’igname, coupez-la en tranches fines, séchez-les et faites-les frire 12 min dans l’huile à 165 °C. Égouttez bien.
+    en: Meanwhile, peel and thinly slice the yam, dry the slices and fry them in the oil at 165 °C for 12 min. Drain well.
   - fr: Faites frire ensuite la pâte en petites boules, 6 min, jusqu’à ce qu’elles soient blondes et cuites au centre.
     en: Next fry the batter in small balls for 6 min, until pale gold and cooked in the middle.
   - fr: Écrasez au mortier les tomates, l’oignon et les piments avec du sel, pour y tremper le tout.

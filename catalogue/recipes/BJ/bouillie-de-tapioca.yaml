@@ -1,6 +1,6 @@
 title: {fr: Bouillie de tapioca, en: Tapioca porridge}
 summary:
-  fr: Éclats de tapioca cuits à la citronnelle et blanchis de lait, pour un petit déjeuner tout doux.
+  fr: Éclats de tapioca cuits à la citronnelle et blanchis de lait, pour un petit-déjeuner tout doux.
   en: Tapioca cooked with lemongrass and whitened with milk, for the gentlest of breakfasts.
 type: breakfast
 meals: [breakfast]

@@ -28,7 +28,7 @@ steps:
   - fr: Dorez le wagashi 4 min dans l’huile de palme et réservez-le. Dans la même huile, faites revenir 10 min le soumbala avec les tomates, l’oignon et le piment écrasés.
     en: Brown the wagashi in the palm oil for 4 min and set aside. In the same oil, fry the locust beans with the crushed tomatoes, onion and Scotch bonnet for 10 min.
   - fr: Ajoutez les crabes, le poisson fumé, un fond d’eau et l’égousi humecté, en boulettes. Couvrez et laissez cuire 15 min.
-    en: Add the crab, smoked fish, a splash of water and the egusi, dampened and rolled into pellets. Cover for 15 min.
+    en: Add the crab, smoked fish, a splash of water and the egusi, dampened and rolled into pellets. Cook, covered, for 15 min.
   - fr: Mêlez-y les feuilles et le wagashi, salez et laissez 12 min à feu doux ; la sauce doit être serrée.
     en: Fold in the leaves and wagashi, season and leave over low heat for 12 min; the sauce should be dense.
   - fr: Pendant ce temps, mesurez deux volumes d’eau pour un de farine de maïs. Délayez-y le quart de la farine et faites bouillir, puis ajoutez le reste et tournez 12 min. Servez cette pâte avec la sauce.

@@ -10,7 +10,7 @@ minutes: 45
 art: {vessel: calabash, plating: beside, base: ball white, sauce: leafy dark_green orange, toppings: [smoked_fish]}
 ingredients:
   - 300 g scent_leaf
-  - 200 g smoked_fish | émietté | flaked
+  - 200 g smoked_fish | émietté, sans arêtes | flaked, bones removed
   - 3 tomato
   - 1 onion
   - 1 green_chilli

@@ -17,5 +17,5 @@ steps:
     en: Squash the bananas by hand, keeping some small lumps.
   - fr: Ajoutez la farine, la levure chimique et le sel ; la pâte doit tout juste tenir dans la cuillère.
     en: Add the flour, baking powder and salt; the batter should only just stay on the spoon.
-  - fr: Faites-en frire des cuillerées un peu aplaties 5 min dans l’huile à 165 °C, jusqu’à obtenir un brun acajou des deux côtés.
-    en: Fry slightly flattened spoonfuls in the oil at 165 °C for 5 min, until mahogany on both sides.
+  - fr: Faites-en frire des cuillerées un peu aplaties 5 min dans l’huile à 165 °C, jusqu’à obtenir un brun acajou des deux côtés. Égouttez bien.
+    en: Fry slightly flattened spoonfuls in the oil at 165 °C for 5 min, until mahogany on both sides. Drain well.

@@ -18,5 +18,5 @@ steps:
     en: Boil the peeled, sliced pumpkin in the water for 20 min, then whisk until it dissolves.
   - fr: Ajoutez la farine de sorgho en pluie sans cesser de fouetter.
     en: Shower in the sorghum flour, whisking all the while.
-  - fr: Couvrez 25 min à feu doux, en remuant quelques fois, puis incorporez le lait caillé hors du feu.
+  - fr: Laissez cuire à couvert 25 min à feu doux, en remuant quelques fois, puis incorporez le lait caillé hors du feu.
     en: Cover over low heat for 25 min, stirring a few times, then fold in the soured milk off the heat.

@@ -18,9 +18,9 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Égouttez le maïs concassé et cuisez-le d’abord seul 40 min dans l’eau frémissante.
-    en: Drain the samp and give it a 40 min head start in the simmering water.
-  - fr: Ajoutez le niébé, faites bouillir fort 10 min, puis laissez mijoter 50 min.
-    en: Add the black-eyed beans, boil hard for 10 min, then simmer for 50 min.
+  - fr: Égouttez le maïs concassé et cuisez-le d’abord seul 40 min dans l’eau frémissante, à couvert.
+    en: Drain the samp and give it a 40 min head start in the simmering water, with the lid on.
+  - fr: Ajoutez le niébé, faites bouillir fort 10 min, puis laissez mijoter 50 min à couvert, jusqu’à ce que tous les grains soient tendres. Remuez de temps en temps et rajoutez de l’eau si le fond attache.
+    en: Add the black-eyed beans, boil hard for 10 min, then simmer, covered, for 50 min, until both are soft. Stir now and then and add water if the bottom catches.
   - fr: Versez l’huile, salez et remuez 8 min, jusqu’à ce que l’amidon lie le tout.
     en: Pour in the oil, season and stir for 8 min, until the starch binds it all.

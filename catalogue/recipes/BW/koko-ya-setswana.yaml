@@ -15,7 +15,7 @@ ingredients:
   - 320 g sorghum_flour
   - salt
 steps:
-  - fr: Serrez le poulet et l’oignon dans une cocotte en fonte avec du sel et un bon tiers de l’eau. Couvrez 1 h 20 à petit feu.
+  - fr: Serrez le poulet et l’oignon dans une cocotte en fonte avec du sel et un bon tiers de l’eau. Laissez cuire à couvert 1 h 20 à petit feu.
     en: Pack the chicken and onion into an iron pot with salt and a good third of the water. Cover over low heat for 1 h 20.
   - fr: Quand la chair est tendre et son jus clair, ôtez le couvercle et laissez dorer 22 min dans la graisse jaune.
     en: When the meat is tender and its juices run clear, take off the lid and let it brown in the yellow fat for 22 min.

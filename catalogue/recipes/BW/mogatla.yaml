@@ -25,8 +25,8 @@ steps:
   - fr: Épongez la queue de bœuf et faites-la brunir 10 min dans l’huile, à feu vif, dans une cocotte. Ajoutez l’oignon et l’ail et remuez 5 min à feu moyen.
     en: Pat the oxtail dry and brown it in the oil in a heavy pot over high heat for 10 min. Add the onion and garlic and stir over medium heat for 5 min.
   - fr: Ajoutez les tomates, le concentré de tomate, le cube et de l’eau à hauteur. Couvrez et laissez frémir 2 h 45, jusqu’à ce que la viande se détache de l’os.
-    en: Add the tomatoes, tomato paste, stock cube and water to cover. Put on the lid and simmer for 2 h 45, until the meat comes away from the bone.
+    en: Add the tomatoes, tomato purée, stock cube and water to cover. Put on the lid and simmer for 2 h 45, until the meat comes away from the bone.
   - fr: Retirez le gras en surface et faites réduire 25 min à découvert, jusqu’à ce que la sauce nappe les morceaux. Ajoutez du sel et du poivre.
     en: Skim off the fat and reduce uncovered for 25 min, until the gravy coats the pieces. Add salt and black pepper.
-  - fr: Pendant ce temps, faites bouillir l’eau mesurée, versez-y la farine de sorgho en fouettant et laissez épaissir 20 min à feu doux, à couvert. Servez ce bogobe sous le ragoût.
-    en: Meanwhile, boil the measured water, whisk in the sorghum flour and let it thicken, covered, over low heat for 20 min. Serve this bogobe under the stew.
+  - fr: Pendant ce temps, faites bouillir l’eau mesurée, versez-y la farine de sorgho en fouettant et laissez épaissir 20 min à feu doux, à couvert, en remuant souvent. Servez ce bogobe sous le ragoût.
+    en: Meanwhile, boil the measured water, whisk in the sorghum flour and let it thicken, covered, over low heat for 20 min, stirring often. Serve this bogobe under the stew.

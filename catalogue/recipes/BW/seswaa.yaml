@@ -20,7 +20,7 @@ steps:
     en: Put the beef, salt and half the water in a cast-iron pot. Cook, covered, for 3 h, until the meat falls from the bones.
   - fr: Découvrez et faites évaporer 25 min, jusqu’à ce qu’elle grésille dans sa graisse.
     en: Uncover and boil dry for 25 min, until it sizzles in its fat.
-  - fr: Pendant ce temps, battez la farine de maïs dans le reste de l’eau bouillante et couvrez 22 min à feu doux. Étuvez les blettes à côté.
+  - fr: Pendant ce temps, battez la farine de maïs dans le reste de l’eau bouillante et laissez cuire à couvert 22 min à feu doux. Étuvez les blettes à côté.
     en: Meanwhile, beat the maize flour into the remaining boiling water and cover over low heat for 22 min. Steam the chard alongside.
   - fr: Retirez tous les os et pilez la viande au pilon de bois. Servez avec la pâte de maïs et les feuilles.
     en: Take out every bone and pound the meat with a wooden pestle. Serve with the maize pap and greens.

@@ -24,7 +24,7 @@ steps:
     en: Soften the smoked catfish in boiling water for 10 min, then remove its bones.
   - fr: Cuisez le fumbwa 15 min dans l’eau mesurée avec le poisson, les tomates et les oignons verts hachés.
     en: Cook the eru leaves for 15 min in the measured water with the fish and the chopped tomatoes and spring onions.
-  - fr: Ajoutez la pâte d’arachide, l’huile de palme et du sel. Laissez mijoter 20 min en remuant, jusqu’à une sauce épaisse.
+  - fr: Ajoutez la pâte d’arachide, l’huile de palme et du sel. Laissez mijoter 20 min en remuant, jusqu’à obtenir une sauce épaisse.
     en: Add the peanut butter, palm oil and salt. Simmer for 20 min, stirring, to a thick sauce.
   - fr: Pendant ce temps, cuisez la farine de maïs 10 min en bouillie dans trois fois son volume d’eau, puis ajoutez la farine de manioc et malaxez 5 min. Servez ce fufu en boules.
     en: Meanwhile, cook the maize flour to a porridge for 10 min in three times its volume of water, then add the cassava flour and work it for 5 min. Serve this fufu in balls.

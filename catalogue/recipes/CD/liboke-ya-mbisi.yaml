@@ -28,7 +28,7 @@ steps:
     en: Pound the garlic, celery, spring onions and Scotch bonnet. Toss with the fish and the diced tomatoes and onion.
   - fr: Superposez plusieurs épaisseurs de feuille de bananier flétrie au feu, garnissez, ajoutez un trait d’eau et nouez en baluchons.
     en: Stack several layers of fire-wilted banana leaf, fill, add a dash of water and knot into bundles.
-  - fr: Posez-les 35 min sur une grille au-dessus de braises douces, ou au four à 200 °C. La feuille extérieure noircit et le jus bout à l’intérieur. La chair doit se détacher de l’arête.
-    en: Set them for 35 min on a rack over gentle embers, or in the oven at 200 °C. The outer leaf blackens and the juices boil inside. The flesh should come away from the bone.
+  - fr: Posez-les 35 min sur une grille au-dessus de braises douces, ou au four préchauffé à 200 °C. La feuille extérieure noircit et le jus bout à l’intérieur. La chair doit se détacher de l’arête.
+    en: Set them for 35 min on a rack over gentle embers, or in a preheated oven at 200 °C. The outer leaf blackens and the juices boil inside. The flesh should come away from the bone.
   - fr: Coupez le lien et mangez à même la feuille, avec les bâtons de manioc.
     en: Cut the tie and eat straight from the leaf, with the cassava sticks.

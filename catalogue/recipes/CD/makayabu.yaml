@@ -13,7 +13,7 @@ advance:
   en: Soak the salt cod, in pieces, in the fridge in several changes of water.
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: onion gold, toppings: [fish_steak gold, pepper]}
 ingredients:
-  - 400 g salt_cod
+  - 400 g salt_cod | sans arêtes | bones removed
   - 3 onion
   - 1 green_pepper
   - 1 red_pepper

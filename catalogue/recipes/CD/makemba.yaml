@@ -1,7 +1,7 @@
 title: {fr: Makemba aux arachides, en: Makemba with peanuts}
 aliases: [plantains bouillis aux arachides]
 summary:
-  fr: Plantains mûrs bouillis et arachides grillées à l’eau salée, un petit déjeuner qui tient au corps.
+  fr: Plantains mûrs bouillis et arachides grillées à l’eau salée, un petit-déjeuner qui tient au corps.
   en: Boiled ripe plantains and brine-roasted peanuts, a filling breakfast.
 type: breakfast
 meals: [breakfast]

@@ -23,7 +23,7 @@ steps:
     en: Halve, score and salt the mackerel and fry them in the oil for 9 min. Set aside.
   - fr: Dans la même poêle, remuez les oignons, l’ail et le concentré de tomate 4 min. Mouillez avec l’eau, ajoutez la muscade et le poisson et laissez frémir 10 min.
     en: In the same pan, stir the onions, garlic and tomato purée for 4 min. Add the water, nutmeg and fish and simmer for 10 min.
-  - fr: Pendant ce temps, versez la semoule dans deux fois son volume d’eau bouillante et battez 8 min à la spatule, jusqu’à un fufu compact.
+  - fr: Pendant ce temps, versez la semoule dans deux fois son volume d’eau bouillante et battez 8 min à la spatule, jusqu’à obtenir un fufu compact.
     en: Meanwhile, pour the semolina into twice its volume of boiling water and beat with a paddle for 8 min, to a compact fufu.
   - fr: Façonnez une boule par assiette et posez le poisson et sa sauce à côté.
     en: Shape a ball for each plate and set the fish and its sauce alongside.

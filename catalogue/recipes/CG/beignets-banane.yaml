@@ -1,6 +1,6 @@
 title: {fr: Beignets de banane, en: Congolese banana fritters}
 summary:
-  fr: Beignets levés, bruns et moelleux, qui sauvent les bananes trop mûres pour le petit déjeuner.
+  fr: Beignets levés, bruns et moelleux, qui sauvent les bananes trop mûres pour le petit-déjeuner.
   en: Soft, dark yeast fritters that rescue overripe bananas for breakfast.
 type: snack
 meals: [breakfast]

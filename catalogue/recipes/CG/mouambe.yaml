@@ -23,7 +23,7 @@ steps:
     en: Scald the smoked beef for 10 min and scrape off any soot. Cut it into pieces.
   - fr: Faites-le mijoter 1 h dans l’eau mesurée avec l’oignon, les tomates et le laurier.
     en: Simmer it for 1 h in the measured water with the onion, tomatoes and bay leaves.
-  - fr: Liez avec la pâte d’arachide, ajoutez le piment et laissez cuire 25 min, jusqu’à ce que la surface brille. Salez en dernier.
-    en: Thicken with the peanut butter, add the Scotch bonnet and cook for 25 min, until the surface glistens. Add salt last.
+  - fr: Liez avec la pâte d’arachide, ajoutez le piment entier et laissez cuire 25 min, jusqu’à ce que la surface brille. Retirez le piment et salez en dernier.
+    en: Thicken with the peanut butter, add the whole Scotch bonnet and cook for 25 min, until the surface glistens. Remove the chilli and add salt last.
   - fr: Pendant ce temps, versez la farine de manioc d’un coup dans une fois et demie son volume d’eau bouillante et écrasez-la 8 min au bâton sur feu doux. Servez ce foufou avec la sauce.
     en: Meanwhile, pour the cassava flour all at once into one and a half times its volume of boiling water and mash it with a stick for 8 min over low heat. Serve this foufou with the sauce.

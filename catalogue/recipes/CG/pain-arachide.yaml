@@ -1,6 +1,6 @@
 title: {fr: Pain à la pâte d’arachide, en: Bread with fresh peanut paste}
 summary:
-  fr: Baguette tartinée d’arachides tout juste moulues, le petit déjeuner des écoliers de Brazzaville.
+  fr: Baguette tartinée d’arachides tout juste moulues, le petit-déjeuner des écoliers de Brazzaville.
   en: Baguette spread with freshly ground peanuts, the breakfast of Brazzaville schoolchildren.
 type: breakfast
 meals: [breakfast]

@@ -13,7 +13,7 @@ advance:
   en: Put the salt cod to soak in the fridge, skin up, and change the water morning and evening.
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: chunky rust, toppings: [aubergine, fish_steak]}
 ingredients:
-  - 350 g salt_cod
+  - 350 g salt_cod | sans arêtes | bones removed
   - 2 aubergine
   - 3 tomato
   - 1 onion | haché | chopped

@@ -13,7 +13,7 @@ advance:
   en: Leave the salt cod to soak in the fridge, renewing the water at least twice.
 art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy caramel, toppings: [fish_steak, leaves dark_green]}
 ingredients:
-  - 350 g salt_cod
+  - 350 g salt_cod | sans arêtes | bones removed
   - 100 g eru_leaves | koko émincé | shredded koko
   - 140 g peanut_paste
   - 1 onion

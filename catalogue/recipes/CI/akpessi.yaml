@@ -14,12 +14,12 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 1 scotch_bonnet
-  - 180 g smoked_fish
+  - 180 g smoked_fish | sans arêtes | bones removed
   - 2 tbsp palm_oil
   - salt
 steps:
   - fr: Pelez l’igname, coupez-la en tranches et faites-la bouillir 20 min à l’eau salée avec, par-dessus, les aubergines fendues, les tomates et le piment.
-    en: Peel and slice the yam and boil it in salted water for 20 min, with the split aubergines, tomatoes and scotch bonnet on top.
+    en: Peel and slice the yam and boil it in salted water for 20 min, with the split aubergines, tomatoes and Scotch bonnet on top.
   - fr: Pendant ce temps, effeuillez le poisson fumé et chauffez-le 4 min dans l’huile de palme avec l’oignon émincé.
     en: Meanwhile, flake the smoked fish and heat it in the palm oil with the sliced onion for 4 min.
   - fr: Ôtez la peau des légumes et écrasez-les avec du sel dans une écuelle en terre.

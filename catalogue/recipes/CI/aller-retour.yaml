@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, dry out the tuna in a pan for 8 min with the onion, chilli, tomato purée and a drop of the oil.
   - fr: Étalez un peu de pâte sur vos doigts mouillés, posez de la farce au milieu et rabattez en fuseau.
     en: Spread a little batter over your wet fingers, put some filling in the middle and fold into an oval.
-  - fr: Glissez au fur et à mesure dans l’huile à 170 °C et laissez gonfler et dorer 6 min.
-    en: Slide each one into the oil at 170 °C as you go and let it puff and brown for 6 min.
+  - fr: Glissez au fur et à mesure dans l’huile à 170 °C et laissez gonfler et dorer 6 min. Égouttez bien.
+    en: Slide each one into the oil at 170 °C as you go and let it puff and brown for 6 min. Drain well.

@@ -18,8 +18,8 @@ ingredients:
   - 100 ml water
   - salt
 steps:
-  - fr: Coupez les plantains pelés en rondelles obliques et faites-les frire en deux fournées dans l’huile à 170 °C, 12 min en tout.
-    en: Slice the peeled plantains on the slant and fry in two batches in the oil at 170 °C, 12 min in all.
+  - fr: Coupez les plantains pelés en rondelles obliques et faites-les frire en deux fournées dans l’huile à 170 °C, 12 min en tout. Égouttez bien.
+    en: Slice the peeled plantains on the slant and fry in two batches in the oil at 170 °C, 12 min in all. Drain well.
   - fr: Pendant ce temps, faites durcir les œufs 10 min. Écalez-les et séchez-les soigneusement.
     en: Meanwhile, hard-boil the eggs for 10 min. Shell them and dry them carefully.
   - fr: Piquez les œufs pour qu’ils n’éclatent pas et dorez-les 2 min dans la friture.

@@ -20,6 +20,6 @@ steps:
   - fr: Faites-les frire dans l’huile à 170 °C, 6 min par fournée, jusqu’à obtenir une couleur caramel. Égouttez.
     en: Fry them in the oil at 170 °C for 6 min a batch, until caramel-coloured. Drain.
   - fr: Écrasez les tomates avec l’oignon et le piment. Cuisez cette purée salée 8 min à la poêle dans un peu d’huile de friture.
-    en: Crush the tomatoes with the onion and scotch bonnet. Season and cook for 8 min in a pan with a little of the frying oil.
+    en: Crush the tomatoes with the onion and Scotch bonnet. Season and cook for 8 min in a pan with a little of the frying oil.
   - fr: Servez l’alloco brûlant, la sauce sur le bord de l’assiette.
     en: Serve the alloco piping hot, with the relish on the edge of the plate.

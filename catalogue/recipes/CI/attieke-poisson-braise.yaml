@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez l’ail, le gingembre, le persil, le piment et la moutarde avec la moitié de l’huile et du sel.
-    en: Blend the garlic, ginger, parsley, scotch bonnet and mustard with half the oil and some salt.
+    en: Blend the garlic, ginger, parsley, Scotch bonnet and mustard with half the oil and some salt.
   - fr: Entaillez les tilapias jusqu’à l’arête, garnissez les fentes de cette pâte et laissez reposer 30 min au frais.
     en: Slash the tilapia to the bone, push the paste into the cuts and chill for 30 min.
   - fr: Grillez les poissons sur des braises moyennes, 10 min par face, jusqu’à ce que la chair se détache de l’arête.

@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Cuisez les aubergines, les tomates, l’oignon et les piments 15 min dans l’eau avec le poisson fermenté.
-    en: Cook the aubergines, tomatoes, onion and scotch bonnets in the water with the fermented fish for 15 min.
+    en: Cook the aubergines, tomatoes, onion and Scotch bonnets in the water with the fermented fish for 15 min.
   - fr: Grillez l’akpi 3 min à sec, écrasez-le avec les tomates et l’oignon cuits et remettez dans le bouillon. Réservez aubergines et piments.
     en: Dry-toast the njangsa for 3 min, grind it with the cooked tomatoes and onion and return to the broth. Set the aubergines and chillies aside.
   - fr: Salez, ajoutez le capitaine et pochez-le 20 min à tout petit feu.

@@ -25,6 +25,6 @@ steps:
   - fr: Pilez la chair avec l’ail, le persil et du sel. Liez avec l’œuf et la chapelure et roulez de petites boulettes.
     en: Pound the flesh with the garlic, parsley and salt. Bind with the egg and breadcrumbs and roll into small balls.
   - fr: Dorez-les 8 min dans l’huile, puis réservez-les et mettez dans la poêle les oignons, les tomates et le piment entier. Salez et laissez réduire 15 min.
-    en: Brown them in the oil for 8 min, then set them aside and add the onions, tomatoes and whole scotch bonnet. Season and reduce for 15 min.
+    en: Brown them in the oil for 8 min, then set them aside and add the onions, tomatoes and whole Scotch bonnet. Season and reduce for 15 min.
   - fr: Réchauffez les boulettes 5 min dans la sauce sans les casser et accompagnez de l’attiéké, passé 5 min à la vapeur.
     en: Heat the fish balls in the sauce for 5 min without breaking them and serve with the attiéké, steamed for 5 min.

@@ -11,7 +11,7 @@ art: {vessel: clay, plating: beside, base: tubers cream, sauce: creamy rust red,
 ingredients:
   - 250 g palm_nut_pulp
   - 70 g peanut_paste
-  - 300 g smoked_catfish
+  - 300 g smoked_catfish | sans arêtes | bones removed
   - 1 onion
   - 2 tomato
   - 1 scotch_bonnet
@@ -24,6 +24,6 @@ steps:
   - fr: Ajoutez la pulpe de noix de palme, le reste d’eau, puis l’oignon et les tomates mixés. Faites bouillir 20 min.
     en: Add the palm nut pulp, the rest of the water, then the blended onion and tomatoes. Boil for 20 min.
   - fr: Mettez le silure fumé lavé et le piment, salez et laissez la sauce se velouter 30 min à petit feu.
-    en: Put in the washed smoked catfish and scotch bonnet, season and let the sauce turn velvety over low heat for 30 min.
+    en: Put in the washed smoked catfish and Scotch bonnet, season and let the sauce turn velvety over low heat for 30 min.
   - fr: Pendant ce temps, pelez les macabos et faites-les bouillir 25 min, jusqu’à ce qu’ils soient tendres à cœur. Servez-les sous la sauce.
     en: Meanwhile, peel the cocoyams and boil for 25 min, until tender right through. Serve them under the sauce.

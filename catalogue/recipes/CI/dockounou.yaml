@@ -9,7 +9,7 @@ servings: 6
 minutes: 200
 art: {vessel: basket, plating: pile, toppings: [parcel khaki, square caramel]}
 ingredients:
-  - 5 ripe_plantain | noirs et mous | black and soft
+  - 5 ripe_plantain | noires et molles | black and soft
   - 150 g rice_flour
   - 0.5 tsp salt
   - 3 banana_leaf

@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites roussir le mouton et les oignons 10 min dans l’huile. Ajoutez tomates, soumbala, eau et sel et cuisez à couvert 35 min.
-    en: Brown the lamb and onions in the oil for 10 min. Add the tomatoes, locust beans, water and salt and cover for 35 min.
+    en: Brown the lamb and onions in the oil for 10 min. Add the tomatoes, locust beans, water and salt and cook, covered, for 35 min.
   - fr: Joignez les aubergines et les gombos entiers et laissez mijoter encore 30 min.
     en: Put in the whole aubergines and okra and simmer for a further 30 min.
   - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il n’y ait plus de sable et cuisez-le 20 min à la vapeur dans un linge, en l’aspergeant à mi-cuisson.

@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Réunissez dans l’eau salée les crabes, le poisson fumé, les aubergines, les tomates, l’oignon et le piment. Faites bouillir 20 min.
-    en: Put the crabs, smoked fish, aubergines, tomatoes, onion and scotch bonnet in the salted water. Boil for 20 min.
+    en: Put the crabs, smoked fish, aubergines, tomatoes, onion and Scotch bonnet in the salted water. Boil for 20 min.
   - fr: Écrasez les tomates, l’oignon et la moitié des aubergines, remettez-les dans la marmite et laissez réduire 20 min.
     en: Crush the tomatoes, onion and half the aubergines, put them back and let the broth reduce for 20 min.
   - fr: Pendant ce temps, pelez les plantains, retirez leur cœur à graines noires et cuisez-les 20 min à l’eau.

@@ -27,7 +27,7 @@ steps:
   - fr: Délayez la pulpe de noix de palme dans l’eau, versez sur la viande et laissez bouillir 50 min à feu moyen, à découvert.
     en: Loosen the palm nut pulp with the water, pour it over the meat and boil uncovered over medium heat for 50 min.
   - fr: Ajoutez les crabes, le poisson fumé et les piments entiers. Laissez mijoter 30 min, jusqu’à ce que le gras rouge remonte en surface.
-    en: Add the crabs, smoked fish and whole scotch bonnets. Simmer for 30 min, until the red fat rises to the surface.
+    en: Add the crabs, smoked fish and whole Scotch bonnets. Simmer for 30 min, until the red fat rises to the surface.
   - fr: Pendant ce temps, pelez le manioc, ôtez sa fibre centrale et faites-le bouillir 30 min ; joignez les plantains pelés à mi-cuisson.
     en: Meanwhile, peel and core the cassava and boil it for 30 min, adding the peeled plantains halfway through.
   - fr: Égouttez, pilez séparément manioc et plantains, puis ensemble 10 min en mouillant le pilon, jusqu’à obtenir une pâte lisse et élastique.

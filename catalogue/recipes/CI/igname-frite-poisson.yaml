@@ -25,4 +25,4 @@ steps:
   - fr: Montez le feu et faites frire le poisson 8 min, jusqu’à ce que la peau craque.
     en: Raise the heat and fry the fish for 8 min, until the skin crackles.
   - fr: Hachez tomates, oignon et piment, laissez-les compoter 10 min dans un filet d’huile de friture et servez en trempette.
-    en: Chop the tomatoes, onion and scotch bonnet, stew them for 10 min in a dash of the frying oil and serve as a dip.
+    en: Chop the tomatoes, onion and Scotch bonnet, stew them for 10 min in a dash of the frying oil and serve as a dip.

@@ -24,7 +24,7 @@ steps:
   - fr: Émincez les oignons, coupez les tomates et les aubergines en dés, pilez l’ail avec le gingembre.
     en: Slice the onions, dice the tomatoes and aubergines, and pound the garlic with the ginger.
   - fr: Mélangez le tout avec le poulet dans une cocotte épaisse. Salez, ajoutez le laurier et le piment entier, sans aucun liquide.
-    en: Toss it all with the chicken in a heavy pot. Season and add the bay leaves and whole scotch bonnet, with no liquid at all.
+    en: Toss it all with the chicken in a heavy pot. Season and add the bay leaves and whole Scotch bonnet, with no liquid at all.
   - fr: Fermez hermétiquement, avec du papier d’aluminium sous le couvercle, et cuisez 50 min à feu moyen-doux. Secouez souvent la cocotte sans l’ouvrir.
     en: Seal tightly, with foil under the lid, and cook for 50 min over medium-low heat. Shake the pot often without opening it.
   - fr: Pendant ce temps, humectez l’attiéké et passez-le 5 min à la vapeur.

@@ -23,5 +23,5 @@ steps:
     en: Leave covered for 1 h 15, then knock back and roll into short ovals.
   - fr: Rangez-les côte à côte dans un moule chemisé et attendez 40 min qu’elles se touchent.
     en: Line them up in a lined tin and wait 40 min for them to touch.
-  - fr: Cuisez 20 min à 180 °C. Détachez-les tièdes, fendez-les et tartinez du beurre restant.
-    en: Bake for 20 min at 180 °C. Pull apart while warm, split and spread with the remaining butter.
+  - fr: Cuisez 20 min au four préchauffé à 180 °C. Détachez-les tièdes, fendez-les et tartinez du beurre restant.
+    en: Bake for 20 min in a preheated oven at 180 °C. Pull apart while warm, split and spread with the remaining butter.

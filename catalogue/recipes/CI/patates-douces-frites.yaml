@@ -5,7 +5,7 @@ summary:
 type: snack
 servings: 4
 minutes: 35
-art: {vessel: enamel, plating: pile, toppings: [potato, onion], finish: spice}
+art: {vessel: enamel, plating: pile, toppings: [cassava gold, onion], finish: spice}
 ingredients:
   - 800 g sweet_potato
   - 600 ml vegetable_oil for_frying
@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Pelez les patates douces et coupez-les en quartiers dans une bassine d’eau, pour qu’elles ne noircissent pas.
     en: Peel the sweet potatoes and cut into wedges over a bowl of water, dropping them in so that they do not blacken.
-  - fr: Essuyez-les et faites-les frire 10 min par fournée dans l’huile à 165 °C, jusqu’à ce que leur surface cloque.
-    en: Wipe dry and fry in the oil at 165 °C for 10 min a batch, until their surface blisters.
+  - fr: Essuyez-les et faites-les frire 10 min par fournée dans l’huile à 165 °C, jusqu’à ce que leur surface cloque. Égouttez bien.
+    en: Wipe dry and fry in the oil at 165 °C for 10 min a batch, until their surface blisters. Drain well.
   - fr: Secouez-les avec le sel et le piment et parsemez d’oignon cru émincé.
     en: Shake with the salt and chilli powder and strew with sliced raw onion.

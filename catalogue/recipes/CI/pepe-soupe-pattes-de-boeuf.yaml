@@ -25,6 +25,6 @@ steps:
   - fr: Cuisez-le 2 h 30 à couvert dans l’eau salée avec le poivre de Selim concassé, l’ail et le gingembre pilés.
     en: Simmer it, covered, for 2 h 30 in the salted water with the cracked Selim pepper and the pounded garlic and ginger.
   - fr: Ajoutez les tomates, les oignons et les piments écrasés. Poursuivez 30 min à découvert, jusqu’à ce que la peau se coupe à la cuillère.
-    en: Add the crushed tomatoes, onions and scotch bonnets. Go on for 30 min uncovered, until a spoon cuts the skin.
+    en: Add the crushed tomatoes, onions and Scotch bonnets. Go on for 30 min uncovered, until a spoon cuts the skin.
   - fr: Dégraissez et servez très chaud, avec la baguette à tremper.
     en: Skim off the fat and serve very hot, with the baguette for dunking.

@@ -24,7 +24,7 @@ steps:
   - fr: Cuisez la peau de bœuf et l’oignon 40 min à couvert dans la moitié de l’eau salée. Ajoutez le crabe et le poisson fumé et poursuivez la cuisson 15 min.
     en: Cook the cow skin and onion, covered, in half the water with salt for 40 min. Add the crab and smoked fish and cook for 15 min more.
   - fr: Pendant ce temps, faites bouillir les gombos tranchés, le piment et la potasse 10 min dans un fond de bouillon, puis écrasez-les grossièrement.
-    en: Meanwhile, boil the sliced okra, scotch bonnet and potash in a little of the broth for 10 min, then crush roughly.
+    en: Meanwhile, boil the sliced okra, Scotch bonnet and potash in a little of the broth for 10 min, then crush roughly.
   - fr: Versez les gombos et l’huile de palme dans la marmite. Laissez frémir 5 min sans couvercle pour que la sauce file.
     en: Tip the okra and palm oil into the pot. Simmer for 5 min with no lid so that the sauce stays stretchy.
   - fr: Délayez la pâte de manioc dans le reste d’eau et filtrez. Tournez-la 15 min à feu moyen, jusqu’à ce qu’elle soit épaisse et translucide.

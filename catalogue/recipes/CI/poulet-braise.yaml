@@ -11,7 +11,7 @@ festive: true
 advance:
   hours: 4
   fr: Mixez l’ail, le gingembre, l’akpi grillé, le piment, la moutarde, du sel et la moitié de l’huile. Enduisez-en le poulet entaillé et gardez au frais.
-  en: Blend the garlic, ginger, toasted njangsa, scotch bonnet, mustard, salt and half the oil. Rub over the slashed chicken and refrigerate.
+  en: Blend the garlic, ginger, toasted njangsa, Scotch bonnet, mustard, salt and half the oil. Rub over the slashed chicken and refrigerate.
 art: {vessel: board, plating: beside, base: couscous cream, toppings: [drumstick brown, onion, tomato]}
 ingredients:
   - 1.2 kg chicken | ouvert par le dos | split down the back

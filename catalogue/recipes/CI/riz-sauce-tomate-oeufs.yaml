@@ -19,7 +19,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez les tomates et les oignons. Versez dans l’huile chaude avec le concentré de tomate, le laurier, le piment entier et du sel ; cuisez 20 min à demi couvert.
-    en: Blend the tomatoes and onions. Pour into the hot oil with the tomato purée, bay leaf, whole scotch bonnet and salt; cook half covered for 20 min.
+    en: Blend the tomatoes and onions. Pour into the hot oil with the tomato purée, bay leaf, whole Scotch bonnet and salt; cook half covered for 20 min.
   - fr: Pendant ce temps, faites bouillir le riz 15 min et, dans une autre casserole, les œufs 10 min.
     en: Meanwhile, boil the rice for 15 min and, in another pan, the eggs for 10 min.
   - fr: Écalez les œufs, incisez le blanc et roulez-les 3 min dans la sauce pour qu’ils s’en imprègnent.

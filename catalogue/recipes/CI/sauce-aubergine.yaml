@@ -28,6 +28,6 @@ steps:
   - fr: Mixez ces légumes avec l’akpi grillé à sec. Passez au-dessus de la marmite pour retenir peaux et pépins.
     en: Blend those vegetables with the dry-toasted njangsa. Strain into the pot to hold back skins and seeds.
   - fr: Salez, ajoutez le piment entier et laissez épaissir 45 min à feu doux, jusqu’à ce que la viande soit tendre.
-    en: Season, add the whole scotch bonnet and let it thicken on low for 45 min, until the meat is tender.
+    en: Season, add the whole Scotch bonnet and let it thicken on low for 45 min, until the meat is tender.
   - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau, 18 min à couvert et à feu doux.
     en: Meanwhile, wash the rice and let it absorb one and a half times its volume of water, 18 min under a lid on low heat.

@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Attendrissez aubergines, tomates, oignon et piment 15 min dans l’eau bouillante, puis mixez-les avec leur bouillon.
-    en: Soften the aubergines, tomatoes, onion and scotch bonnet in the boiling water for 15 min, then blend them with their broth.
+    en: Soften the aubergines, tomatoes, onion and Scotch bonnet in the boiling water for 15 min, then blend them with their broth.
   - fr: Effilochez les champignons et faites-les revenir 6 min à feu vif dans l’huile de palme.
     en: Pull the mushrooms into strips and fry them in the palm oil over high heat for 6 min.
   - fr: Couvrez-les du coulis, ajoutez les gombos entiers et du sel, et laissez frémir 18 min.

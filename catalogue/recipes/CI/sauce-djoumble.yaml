@@ -23,7 +23,7 @@ steps:
   - fr: Lavez le bœuf fumé à l’eau chaude, puis faites-le revenir 5 min dans l’huile de palme.
     en: Wash the smoked beef in hot water, then fry it in the palm oil for 5 min.
   - fr: Mouillez avec l’eau, ajoutez les tomates, l’oignon et le piment entiers et cuisez 40 min à couvert.
-    en: Pour in the water, add the whole tomatoes, onion and scotch bonnet and cook, covered, for 40 min.
+    en: Pour in the water, add the whole tomatoes, onion and Scotch bonnet and cook, covered, for 40 min.
   - fr: Écrasez les légumes et remettez-les dans le bouillon avec la poudre de crevettes. Goûtez, puis salez.
     en: Mash the vegetables and stir them back in with the ground crayfish. Taste before adding salt.
   - fr: Versez le gombo séché en pluie en fouettant. Laissez épaissir 18 min à petit feu, sans couvrir, car la sauce déborde vite.

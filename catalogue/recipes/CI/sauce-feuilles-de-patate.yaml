@@ -10,7 +10,7 @@ minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 500 g sweet_potato_leaves | ciselées | shredded
-  - 180 g smoked_fish | maquereau, effeuillé | mackerel, flaked
+  - 180 g smoked_fish | maquereau, effeuillé, sans arêtes | mackerel, flaked, bones removed
   - 1 onion | haché | chopped
   - 2 tomato | hachées | chopped
   - 1 scotch_bonnet
@@ -24,6 +24,6 @@ steps:
   - fr: Pendant ce temps, faites fondre l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
     en: Meanwhile, soften the onion, tomatoes and locust beans in the palm oil for 5 min.
   - fr: Ajoutez les feuilles de patate par poignées, puis le poisson fumé et le piment entier.
-    en: Add the sweet potato leaves by the handful, then the smoked fish and whole scotch bonnet.
+    en: Add the sweet potato leaves by the handful, then the smoked fish and whole Scotch bonnet.
   - fr: Salez et cuisez 10 min à découvert, jusqu’à ce que les feuilles luisent. Déposez-les sur le riz.
     en: Season and cook uncovered for 10 min, until the leaves glisten. Spoon them onto the rice.

@@ -23,7 +23,7 @@ steps:
   - fr: Pendant ce temps, pelez les plantains et cuisez-les 25 min à l’eau salée.
     en: Meanwhile, peel the plantains and cook them in salted water for 25 min.
   - fr: Écrasez les feuilles avec le piment. Hachez l’oignon et les tomates, déchirez les champignons.
-    en: Mash the leaves with the scotch bonnet. Chop the onion and tomatoes and tear the mushrooms.
+    en: Mash the leaves with the Scotch bonnet. Chop the onion and tomatoes and tear the mushrooms.
   - fr: Faites revenir champignons et oignon 6 min dans l’huile de palme. Ajoutez les tomates, les feuilles, le poisson fumé et du sel, puis laissez mijoter 12 min.
     en: Fry the mushrooms and onion in the palm oil for 6 min. Add the tomatoes, leaves, smoked fish and salt, then simmer for 12 min.
   - fr: Servez la sauce bien épaisse, à ramasser avec les morceaux de plantain.

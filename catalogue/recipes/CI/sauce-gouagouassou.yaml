@@ -24,7 +24,7 @@ steps:
   - fr: Saisissez le bœuf et l’oignon 8 min dans l’huile de palme. Ajoutez l’eau, salez et cuisez 35 min à couvert.
     en: Sear the beef and onion in the palm oil for 8 min. Add the water, season and cook for 35 min with the lid on.
   - fr: Posez dessus les aubergines pelées, les gombos équeutés, les tomates et le piment ; laissez-les s’attendrir 15 min.
-    en: Lay the peeled aubergines, trimmed okra, tomatoes and scotch bonnet on top and let them soften for 15 min.
+    en: Lay the peeled aubergines, trimmed okra, tomatoes and Scotch bonnet on top and let them soften for 15 min.
   - fr: Sortez les légumes. Réduisez-les en purée fine, sauf les gombos, à écraser grossièrement à part.
     en: Take out the vegetables. Purée them finely, except the okra, which you crush roughly on its own.
   - fr: Remettez les deux purées dans la marmite avec le poisson fumé et laissez mijoter 20 min à découvert.

@@ -23,7 +23,7 @@ steps:
   - fr: Diluez la pulpe de noix de palme dans la moitié de l’eau. Faites bouillir 30 min avec l’oignon, le poisson fumé, les champignons bien rincés et du sel.
     en: Thin the palm nut pulp with half the water. Boil for 30 min with the onion, smoked fish, well-rinsed mushrooms and salt.
   - fr: Pendant ce temps, cuisez la corète et le piment 10 min dans un fond d’eau avec la potasse, puis pilez-les légèrement.
-    en: Meanwhile, cook the jute leaves and scotch bonnet with the potash in a splash of water for 10 min, then pound lightly.
+    en: Meanwhile, cook the jute leaves and Scotch bonnet with the potash in a splash of water for 10 min, then pound lightly.
   - fr: Incorporez les feuilles à la sauce et laissez-la frémir 8 min, marmite ouverte.
     en: Fold the leaves into the sauce and let it bubble gently for 8 min in the open pot.
   - fr: "Délayez la pâte de manioc dans l’eau restante, filtrez-la, puis travaillez-la 15 min sur feu moyen : le placali est cuit quand il n’a plus de trace blanche. Servez-le en boules, avec la sauce."

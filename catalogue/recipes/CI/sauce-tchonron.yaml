@@ -22,7 +22,7 @@ steps:
   - fr: Faites bouillir les feuilles de niébé 15 min dans l’eau avec les aubergines et l’oignon hachés.
     en: Boil the cowpea leaves in the water for 15 min with the chopped aubergines and onion.
   - fr: Sortez feuilles et légumes à l’écumoire, pilez-les avec le soumbala, le piment et du sel, puis remettez-les dans le bouillon.
-    en: Lift out the leaves and vegetables, pound them with the locust beans, scotch bonnet and salt, then return them to the broth.
+    en: Lift out the leaves and vegetables, pound them with the locust beans, Scotch bonnet and salt, then return them to the broth.
   - fr: Couvrez de poudre d’arachide et cuisez 25 min à feu doux, en ne remuant qu’à mi-cuisson, jusqu’à obtenir une sauce dense et grenue.
     en: Cover with the ground peanuts and cook on low for 25 min, stirring only from halfway, until dense and grainy.
   - fr: Pendant ce temps, plongez le riz 15 min dans une casserole d’eau bouillante, égouttez et coiffez de tchonron.

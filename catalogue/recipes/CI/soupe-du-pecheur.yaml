@@ -26,7 +26,7 @@ steps:
   - fr: Mixez tomates, oignons, ail et gingembre, puis faites réduire cette purée 10 min dans l’huile.
     en: Blend the tomatoes, onions, garlic and ginger, then cook the mixture down in the oil for 10 min.
   - fr: Ajoutez l’eau, les crabes et le piment entier. Salez et laissez bouillonner 15 min.
-    en: Add the water, crabs and whole scotch bonnet. Season and let it bubble for 15 min.
+    en: Add the water, crabs and whole Scotch bonnet. Season and let it bubble for 15 min.
   - fr: Baissez le feu et pochez le mérou 10 min, puis les crevettes 4 min avec le basilic africain, juste le temps qu’elles rosissent.
     en: Lower the heat and poach the grouper for 10 min, then the prawns for 4 min with the scent leaf, just until pink.
   - fr: Tiédissez l’attiéké 5 min à la vapeur et apportez la marmite à table ; chacun arrose sa part de bouillon.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 30
 art: {vessel: plate, plating: crown, base: noodles rust, toppings: [round_pancake yellow, onion, chilli green]}
 ingredients:
   - 300 g spaghetti
@@ -15,9 +15,10 @@ ingredients:
   - 1 green_chilli | haché | chopped
   - 1 vegetable_stock_cube
   - 3 tbsp vegetable_oil
+  - salt
 steps:
-  - fr: Faites bouillir les spaghettis 10 min ; au kiosque, on les aime bien tendres.
-    en: Boil the spaghetti for 10 min; kiosk customers like it soft.
+  - fr: Faites bouillir les spaghettis 10 min à l’eau salée ; au kiosque, on les aime bien tendres.
+    en: Boil the spaghetti in salted water for 10 min; kiosk customers like it soft.
   - fr: Pendant ce temps, faites frire les trois quarts des oignons et le concentré de tomate 6 min dans la moitié de l’huile, avec presque tout le cube.
     en: Meanwhile, fry three quarters of the onions and the tomato purée in half the oil for 6 min, with most of the stock cube.
   - fr: Transférez-y les pâtes encore ruisselantes, mélangez 2 min et répartissez dans les assiettes.

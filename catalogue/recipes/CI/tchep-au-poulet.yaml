@@ -27,7 +27,7 @@ steps:
   - fr: Dorez le poulet salé 12 min dans les deux tiers de l’huile. Ajoutez la moitié des oignons, l’ail et le concentré de tomate et remuez 6 min.
     en: Brown the salted chicken in two thirds of the oil for 12 min. Add half the onions, the garlic and tomato purée and stir for 6 min.
   - fr: Ajoutez l’eau, le cube, les carottes fendues, le chou et le piment. Cuisez 25 min, puis retirez poulet et légumes.
-    en: Add the water, stock cube, split carrots, cabbage and scotch bonnet. Cook for 25 min, then remove the chicken and vegetables.
+    en: Add the water, stock cube, split carrots, cabbage and Scotch bonnet. Cook for 25 min, then remove the chicken and vegetables.
   - fr: Versez le riz lavé dans le bouillon, qui doit à peine le recouvrir. Fermez et laissez gonfler 30 min à feu très doux, en le retournant une fois.
     en: Pour the washed rice into the broth, which should barely cover it. Put on the lid and let it swell on very low heat for 30 min, turning it once.
   - fr: Pendant ce temps, faites croustiller le poulet 8 min à la poêle dans le reste d’huile ; son jus doit être clair. Faites ensuite fondre les autres oignons 10 min avec la moutarde.

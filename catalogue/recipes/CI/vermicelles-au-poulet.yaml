@@ -26,7 +26,7 @@ steps:
   - fr: Dorez le poulet 10 min dans le reste d’huile, puis encore 6 min avec les oignons, l’ail, la moutarde et du sel.
     en: Brown the chicken in the remaining oil for 10 min, then add the onions, garlic, mustard and salt for 6 min.
   - fr: Ajoutez l’eau, les carottes et les petits pois. Couvrez et laissez cuire 25 min, jusqu’à ce que le jus du poulet soit clair.
-    en: Add the water, carrots and peas. Cover for 25 min, until the chicken juices run clear.
+    en: Add the water, carrots and peas. Cook, covered, for 25 min, until the chicken juices run clear.
   - fr: Mouillez les vermicelles de bouillon à hauteur et laissez-les gonfler 8 min à couvert sur feu très doux.
     en: Ladle in broth to come level with the vermicelli and let them swell, covered, for 8 min on very low heat.
   - fr: Démêlez-les à la fourchette et couronnez de poulet, de légumes et d’olives.

@@ -30,9 +30,9 @@ steps:
     en: Meanwhile, boil the taro in its skin for 1 h, until it squashes under a finger. Undercooked, it irritates the throat.
   - fr: Épluchez-le encore chaud et pilez-le 15 min, par petites quantités, en une pâte parfaitement lisse.
     en: Peel it while hot and pound it for 15 min, a little at a time, to a perfectly smooth paste.
-  - fr: Grillez à sec 3 min le pèbè et les rondelles décortiqués, le quatre-côtés et le poivre des Ashantis, puis réduisez-les en poudre fine.
+  - fr: Grillez à sec 3 min les graines de rondelle et le pèbè décortiqués, le quatre-côtés et le poivre des Ashantis, puis réduisez-les en poudre fine.
     en: Dry-toast the shelled calabash nutmeg and country onion, the aidan fruit and Ashanti pepper for 3 min, then grind finely.
-  - fr: Dissolvez la potasse dans le bouillon tiède. Mixez avec l’huile de palme juste fondue et les épices, jusqu’à une sauce jaune et mousseuse. Ne la faites plus bouillir, elle tournerait.
+  - fr: Dissolvez la potasse dans le bouillon tiède. Mixez avec l’huile de palme juste fondue et les épices, jusqu’à obtenir une sauce jaune et mousseuse. Ne la faites plus bouillir, elle tournerait.
     en: Dissolve the potash in the warm broth. Blend with the barely melted palm oil and the spices until yellow and frothy. Do not boil it again, or it will split.
   - fr: Étalez le taro dans les assiettes, creusez un puits, remplissez-le de sauce et posez les viandes sur le bord.
     en: Spread the taro on the plates, hollow out a well, fill it with soup and set the meats on the rim.

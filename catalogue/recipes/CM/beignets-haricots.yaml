@@ -22,7 +22,7 @@ ingredients:
   - 1 l vegetable_oil for_frying
   - salt
 steps:
-  - fr: Battez à la main la farine, le sucre, la levure, une pincée de sel et l’eau jusqu’à une pâte molle et filante. Couvrez et laissez lever 1 h 30.
+  - fr: Battez à la main la farine, le sucre, la levure, une pincée de sel et l’eau jusqu’à obtenir une pâte molle et filante. Couvrez et laissez lever 1 h 30.
     en: Beat the flour, sugar, yeast, a pinch of salt and the water by hand to a slack, stretchy batter. Cover and leave to rise for 1 h 30.
   - fr: Pendant ce temps, faites revenir l’oignon, le poireau, le gingembre et les tomates hachés 10 min dans les cuillerées d’huile.
     en: Meanwhile, fry the chopped onion, leek, ginger and tomatoes for 10 min in the spoonfuls of oil.

@@ -1,12 +1,12 @@
 title: {fr: Bifaga sauté, en: Fried bifaga with cassava sticks}
 aliases: [bounga sauté, hareng fumé sauté]
 summary:
-  fr: Hareng fumé revenu dans une tomate courte au gingembre, un dîner bon marché avec des bâtons de manioc achetés cuits.
+  fr: Hareng fumé revenu dans une sauce tomate épaisse au gingembre, un dîner bon marché avec des bâtons de manioc achetés cuits.
   en: Smoked herring fried in a thick gingery tomato sauce, a cheap dinner with ready-cooked cassava sticks.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: leaf, plating: beside, base: sticks, sauce: chunky red, toppings: [smoked_fish, chilli yellow]}
 ingredients:
   - 350 g smoked_fish | hareng ou ethmalose | herring or bonga

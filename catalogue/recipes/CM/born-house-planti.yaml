@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Brossez le bœuf fumé sous l’eau chaude, coupez-le et faites-le bouillir 35 min dans l’eau mesurée.
     en: Scrub the smoked beef under hot water, cut it up and boil for 35 min in the measured water.
-  - fr: Ajoutez les plantains pelés et coupés en biais, puis les oignons, le gingembre, les rondelles et le piment moulus ensemble. Cuisez 25 min à couvert.
+  - fr: Ajoutez les plantains pelés et coupés en biais, puis les oignons, le gingembre, les graines de rondelle et le piment moulus ensemble. Cuisez 25 min à couvert.
     en: Add the peeled plantains cut on the slant, then the onions, ginger, country onion and Scotch bonnet ground together. Cook covered for 25 min.
   - fr: Versez l’huile de palme, parsemez de poudre de crevettes et de feuilles de ndolé, et salez.
     en: Pour in the palm oil, scatter on the ground crayfish and bitterleaf, and season.

@@ -12,7 +12,7 @@ ingredients:
   - 180 g sugar
   - 150 ml water
 steps:
-  - fr: Faites bouillir les arachides, le sucre et l’eau dans une sauteuse 12 min, jusqu’à un sirop épais.
+  - fr: Faites bouillir les arachides, le sucre et l’eau dans une sauteuse 12 min, jusqu’à obtenir un sirop épais.
     en: Boil the peanuts, sugar and water in a wide pan for 12 min, to a thick syrup.
   - fr: Baissez le feu et remuez sans arrêt 5 min. Le sirop cristallise d’un coup en sable blanc.
     en: Lower the heat and stir constantly for 5 min. The syrup suddenly turns to white sand.

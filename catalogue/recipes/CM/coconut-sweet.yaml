@@ -16,7 +16,7 @@ steps:
     en: Crack the coconut, prise out the flesh and grate it into coarse shreds.
   - fr: Faites-la cuire avec le sucre et l’eau 12 min à feu moyen, jusqu’à ce que la poêle soit sèche.
     en: Cook it with the sugar and water for 12 min over medium heat, until the pan is dry.
-  - fr: Remuez encore 15 min à petit feu, jusqu’à une couleur ambrée.
+  - fr: Remuez encore 15 min à petit feu, jusqu’à obtenir une couleur ambrée.
     en: Stir for another 15 min over a low flame, until amber.
   - fr: Éparpillez sur du papier cuisson. Les copeaux deviennent cassants en refroidissant.
     en: Scatter over baking paper. The shreds turn brittle as they cool.

@@ -19,7 +19,7 @@ ingredients:
   - 4 sprig basil
   - 2 lime
   - 2 tbsp vegetable_oil
-  - 4 ripe_plantain
+  - 4 ripe_plantain | pelées | peeled
   - 500 ml vegetable_oil for_frying
   - salt
 steps:

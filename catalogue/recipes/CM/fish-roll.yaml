@@ -28,5 +28,5 @@ steps:
     en: Dry the flesh in a pan for 6 min with the chopped onion and celery, white pepper and salt. Let it cool.
   - fr: Étalez finement la pâte, découpez des bandes larges comme la main et enroulez-les autour de la farce. Soudez le bord à l’eau.
     en: Roll the dough thin, cut strips as wide as your hand and roll them around the filling. Seal the edge with water.
-  - fr: Faites frire 7 min par fournée dans l’huile à 170 °C, jusqu’à ce que la pâte cloque et dore.
-    en: Fry for 7 min a batch in the oil at 170 °C, until blistered and golden.
+  - fr: Faites frire 7 min par fournée dans l’huile à 170 °C, jusqu’à ce que la pâte cloque et dore. Égouttez bien.
+    en: Fry for 7 min a batch in the oil at 170 °C, until blistered and golden. Drain well.

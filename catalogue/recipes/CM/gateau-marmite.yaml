@@ -23,5 +23,5 @@ steps:
     en: Beat the margarine and sugar until pale, then add the eggs and the zest and juice of the orange.
   - fr: Incorporez la farine, la levure chimique et la muscade, et versez dans un moule chemisé.
     en: Fold in the flour, baking powder and nutmeg, and pour into a lined tin.
-  - fr: Posez le moule sur le sable, fermez et cuisez 50 min à feu doux, ou dans un four à 170 °C. Une pique doit ressortir sèche. Démoulez tiède.
-    en: Set the tin on the sand, close and bake for 50 min over low heat, or in an oven at 170 °C. A skewer should come out dry. Turn out while warm.
+  - fr: Posez le moule sur le sable, fermez et cuisez 50 min à feu doux, ou dans un four préchauffé à 170 °C. Une pique doit ressortir sèche. Démoulez tiède.
+    en: Set the tin on the sand, close and bake for 50 min over low heat, or in a preheated oven at 170 °C. A skewer should come out dry. Turn out while warm.

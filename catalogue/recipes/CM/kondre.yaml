@@ -23,7 +23,7 @@ ingredients:
   - 6 tbsp palm_oil
   - salt
 steps:
-  - fr: Broyez le poireau, l’ail, le gingembre, le pèbè, les rondelles et le poivre blanc en une pâte verte.
+  - fr: Broyez le poireau, l’ail, le gingembre, le pèbè, les graines de rondelle et le poivre blanc en une pâte verte.
     en: Grind the leek, garlic, ginger, calabash nutmeg, country onion and white pepper to a green paste.
   - fr: Dans une grande marmite, faites rissoler la chèvre salée et les oignons émincés 10 min dans la moitié de l’huile de palme.
     en: In a large pot, sear the salted goat and sliced onions for 10 min in half the palm oil.

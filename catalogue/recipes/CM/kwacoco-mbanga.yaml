@@ -26,7 +26,7 @@ steps:
     en: Wrap the paste as logs in rectangles of softened banana leaf, fold the ends under and steam for 1 h.
   - fr: Pendant ce temps, faites bouillir la pulpe de noix de palme avec l’eau 20 min, sans couvercle.
     en: Meanwhile, boil the palm nut pulp with the water for 20 min, uncovered.
-  - fr: Pilez les rondelles, le poivre des Ashantis et le piment. Ajoutez-les à la soupe avec le poisson fumé, la poudre de crevettes et du sel, et laissez réduire 15 min, jusqu’à ce qu’elle nappe la cuillère.
+  - fr: Pilez les graines de rondelle, le poivre des Ashantis et le piment. Ajoutez-les à la soupe avec le poisson fumé, la poudre de crevettes et du sel, et laissez réduire 15 min, jusqu’à ce qu’elle nappe la cuillère.
     en: Pound the country onion, Ashanti pepper and Scotch bonnet. Add to the soup with the smoked fish, ground crayfish and salt, and reduce for 15 min, until it coats a spoon.
   - fr: Déballez les kwacocos, devenus fermes, et arrosez-les de soupe.
     en: Unwrap the kwacoco, now firm, and ladle the soup over.

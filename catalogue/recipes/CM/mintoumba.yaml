@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Retirez les fibres de la pâte de manioc et pilez-la jusqu’à ce qu’elle soit lisse.
     en: Pick the fibres out of the cassava dough and pound it until smooth.
-  - fr: Pétrissez-y l’huile de palme tiédie, le sel et le piment écrasé, jusqu’à une belle teinte jaune orangé.
+  - fr: Pétrissez-y l’huile de palme tiédie, le sel et le piment écrasé, jusqu’à obtenir une belle teinte jaune orangé.
     en: Knead in the warmed palm oil, salt and crushed Scotch bonnet, to an even deep yellow.
   - fr: Enveloppez des pains longs comme la main dans les feuilles de bananier assouplies et ficelez-les serré.
     en: Wrap hand-length loaves in the softened banana leaves and tie tightly.

@@ -16,7 +16,7 @@ steps:
     en: Blend the cassava dough with the water until fine and spreadable.
   - fr: Ébouillantez les feuilles de bananier et découpez-les en longues bandes.
     en: Scald the banana leaves and cut them into long strips.
-  - fr: Couchez sur chacune un cordon de pâte gros comme le petit doigt, roulez, puis liez les bâtons deux à deux en spirale.
+  - fr: Couchez sur chacune un cordon de pâte gros comme le petit doigt, roulez, puis liez les bâtons deux à deux avec une ficelle enroulée en spirale.
     en: Lay a rope of dough as thick as your little finger on each, roll up, then bind the sticks in pairs with a spiral of string.
   - fr: Cuisez 45 min à la vapeur. Le miondo est prêt quand il est translucide et souple.
     en: Steam for 45 min. Miondo is ready when translucent and bendy.

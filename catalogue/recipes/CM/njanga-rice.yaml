@@ -19,7 +19,7 @@ ingredients:
   - 650 ml water | bouillante | boiling
   - salt
 steps:
-  - fr: Pilez la moitié des crevettes séchées avec la rondelle et rincez les autres.
+  - fr: Pilez la moitié des crevettes séchées avec la graine de rondelle et rincez les autres.
     en: Pound half the dried shrimp with the country onion and rinse the rest.
   - fr: Faites grésiller l’oignon et les tomates hachés 4 min dans l’huile de palme, avec toutes les crevettes.
     en: Sizzle the chopped onion and tomatoes in the palm oil for 4 min, with all the shrimp.

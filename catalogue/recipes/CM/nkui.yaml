@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Pour le couscous, portez à ébullition deux fois plus d’eau que de farine de maïs, en volume. Versez la farine en pluie et tournez 25 min à feu doux. Formez des boules et gardez-les au chaud.
     en: For the fufu, boil twice as much water as maize flour, by volume. Sprinkle in the flour and stir for 25 min over low heat. Shape into balls and keep warm.
-  - fr: Grillez 3 min les rondelles et le pèbè décortiqués, le quatre-côtés, le poivre de Selim, le poivre des Ashantis et le piment, puis écrasez-les et tamisez.
+  - fr: Grillez 3 min les graines de rondelle et le pèbè décortiqués, le quatre-côtés, le poivre de Selim, le poivre des Ashantis et le piment, puis écrasez-les et tamisez.
     en: Toast the shelled country onion and calabash nutmeg, the aidan fruit, Selim pepper, Ashanti pepper and chilli for 3 min, then grind and sift.
   - fr: Lavez l’écorce de nkui, faites-la frémir 15 min dans l’eau mesurée avec la potasse, puis laissez tiédir assez pour y plonger les mains.
     en: Wash the nkui bark, simmer it for 15 min in the measured water with the potash, then leave until cool enough for your hands.

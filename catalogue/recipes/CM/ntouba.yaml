@@ -16,7 +16,7 @@ steps:
     en: Peel the green and ripe plantains, split them and scrape out the dark thread in the middle.
   - fr: Cuisez-les 30 min dans l’eau bouillante et laissez-les dedans, feu éteint.
     en: Cook for 30 min in the boiling water and leave them in it, off the heat.
-  - fr: Pilez-les morceau par morceau en mouillant le pilon, puis tous ensemble 8 min, jusqu’à une pâte sans grumeaux.
+  - fr: Pilez-les morceau par morceau en mouillant le pilon, puis tous ensemble 8 min, jusqu’à obtenir une pâte sans grumeaux.
     en: Pound piece by piece, wetting the pestle, then all together for 8 min, until free of lumps.
   - fr: Lissez en boules et servez sans attendre.
     en: Smooth into balls and serve without delay.

@@ -1,7 +1,7 @@
 title: {fr: Pain-avocat, en: Bread and avocado}
 aliases: [pain chargé avocat, bread and pear]
 summary:
-  fr: Baguette garnie d’avocat bien mûr et d’oignon, le petit déjeuner de la saison des avocats.
+  fr: Baguette garnie d’avocat bien mûr et d’oignon, le petit-déjeuner de la saison des avocats.
   en: A baguette filled with ripe avocado and onion, breakfast in the avocado season.
 type: breakfast
 meals: [breakfast]

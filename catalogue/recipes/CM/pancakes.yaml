@@ -1,6 +1,6 @@
 title: {fr: Crêpes camerounaises, en: Cameroonian pancakes}
 summary:
-  fr: Crêpes un peu épaisses à la muscade et au zeste, aux bords frits, pour les petits déjeuners du week-end.
+  fr: Crêpes un peu épaisses à la muscade et au zeste, aux bords frits, pour les petits-déjeuners du week-end.
   en: Thickish crêpes with nutmeg, zest and fried edges, for weekend breakfasts.
 type: breakfast
 meals: [breakfast]

@@ -22,7 +22,7 @@ ingredients:
   - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
-  - fr: Torréfiez l’akpi (djansang), le pèbè et les rondelles décortiqués 3 min à la poêle, jusqu’à ce qu’ils embaument.
+  - fr: Torréfiez l’akpi (djansang), les graines de rondelle et le pèbè décortiqués 3 min à la poêle, jusqu’à ce qu’ils embaument.
     en: Toast the njangsa with the shelled calabash nutmeg and country onion for 3 min in a pan, until fragrant.
   - fr: Mixez-les avec l’ail, le gingembre, le céleri, la moitié des oignons, du sel et un filet d’eau. Mettez de côté un tiers de cette pâte.
     en: Blend them with the garlic, ginger, celery, half the onions, salt and a dash of water. Set aside a third of this paste.

@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Pelez les macabos, coupez-les en gros morceaux et couvrez-les juste d’eau salée. Faites bouillir 25 min.
     en: Peel the cocoyams, cut into large chunks and just cover with salted water. Boil for 25 min.
-  - fr: Écrasez l’oignon, le gingembre et les rondelles, et ajoutez-les avec la poudre de crevettes et l’huile de palme.
+  - fr: Écrasez l’oignon, le gingembre et les graines de rondelle, et ajoutez-les avec la poudre de crevettes et l’huile de palme.
     en: Crush the onion, ginger and country onion, and add them with the ground crayfish and palm oil.
   - fr: Cuisez encore 20 min à feu moyen en retournant les morceaux, jusqu’à ce qu’ils soient tendres à cœur et le jus onctueux.
     en: Cook for 20 min more over medium heat, turning the pieces, until they are soft to the centre and the liquid is thick.
-  - fr: Ajoutez l’amarante hachée et couvrez 4 min avant de servir.
-    en: Add the chopped amaranth and cover for 4 min before serving.
+  - fr: Ajoutez l’amarante hachée et laissez cuire à couvert 4 min avant de servir.
+    en: Add the chopped amaranth and cook, covered, for 4 min before serving.

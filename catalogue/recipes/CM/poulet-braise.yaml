@@ -9,7 +9,7 @@ servings: 4
 minutes: 55
 advance:
   hours: 4
-  fr: Mixez le poireau, le céleri, l’ail, le pèbè, les rondelles, le poivre blanc et du sel avec les cuillerées d’huile. Enduisez-en le poulet entaillé et gardez au frais.
+  fr: Mixez le poireau, le céleri, l’ail, le pèbè, les graines de rondelle, le poivre blanc et du sel avec les cuillerées d’huile. Enduisez-en le poulet entaillé et gardez au frais.
   en: Blend the leek, celery, garlic, calabash nutmeg, country onion, white pepper and salt with the spoonfuls of oil. Spread over the slashed chicken and chill.
 art: {vessel: enamel, plating: beside, base: fries gold, toppings: [drumstick brown, onion, tomato]}
 ingredients:
@@ -30,7 +30,7 @@ steps:
     en: Scrape the spare marinade into a pan, add a little water and boil it for 5 min.
   - fr: Braisez le poulet 40 min sur un feu modéré, côté os d’abord, en le badigeonnant à chaque tour. Piquez la cuisse, le jus doit être clair.
     en: Grill the chicken for 40 min over a moderate fire, bone side first, basting at each turn. Pierce the thigh to check that the juices run clear.
-  - fr: Pendant ce temps, taillez les plantains en bâtonnets et plongez-les 6 min dans la friture à 175 °C.
-    en: Meanwhile, cut the plantains into batons and drop them into the frying oil at 175 °C for 6 min.
+  - fr: Pendant ce temps, taillez les plantains en bâtonnets et plongez-les 6 min dans la friture à 175 °C. Égouttez bien.
+    en: Meanwhile, cut the plantains into batons and drop them into the frying oil at 175 °C for 6 min. Drain well.
   - fr: Découpez le poulet au couperet et entourez-le des frites et des tomates en tranches.
     en: Chop the chicken with a cleaver and surround it with the chips and sliced tomatoes.

@@ -26,5 +26,5 @@ steps:
     en: Scald them for 3 min with the vinegar and rinse to remove their smell.
   - fr: Saisissez-les 4 min dans l’huile très chaude avec les oignons émincés.
     en: Sear them for 4 min in the very hot oil with the sliced onions.
-  - fr: Ajoutez les tomates, le poivron et l’ail hachés, le poivre blanc et du sel. Cuisez 10 min, jusqu’à une sauce courte, et servez avec la baguette.
+  - fr: Ajoutez les tomates, le poivron et l’ail hachés, le poivre blanc et du sel. Cuisez 10 min, jusqu’à obtenir une sauce courte, et servez avec la baguette.
     en: Add the chopped tomatoes, green pepper and garlic, the white pepper and salt. Cook for 10 min, to a scant sauce, and serve with the baguette.

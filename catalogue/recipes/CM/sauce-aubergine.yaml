@@ -24,7 +24,7 @@ steps:
     en: Put the peeled plantains in a pot of salted water, set the whole aubergines on top and boil for 20 min.
   - fr: Retirez les aubergines en laissant cuire les plantains. Pelez-les et écrasez-les à la fourchette.
     en: Take out the aubergines, leaving the plantains to cook on. Skin them and mash with a fork.
-  - fr: Faites frire l’oignon et les tomates hachés 7 min dans l’huile de palme avec le gingembre et les rondelles râpés.
+  - fr: Faites frire l’oignon et les tomates hachés 7 min dans l’huile de palme avec les graines de rondelle et le gingembre râpés.
     en: Fry the chopped onion and tomatoes for 7 min in the palm oil with the grated ginger and country onion.
   - fr: Ajoutez la purée d’aubergines, le poisson fumé sans arêtes, la poudre de crevettes et une louche d’eau de cuisson, salez et laissez mijoter 8 min. Égouttez les plantains et servez.
     en: Add the mashed aubergines, boned smoked fish, ground crayfish and a ladle of cooking water, season and simmer for 8 min. Drain the plantains and serve.

@@ -25,5 +25,5 @@ steps:
     en: Meanwhile, fry the chopped onion, green pepper, celery and tomatoes in the oil for 8 min.
   - fr: Ajoutez les pâtes égouttées et la purée de piment, et remuez 3 min à feu vif, jusqu’à ce qu’il ne reste plus de jus.
     en: Add the drained pasta and the chilli paste and stir for 3 min over high heat, until no liquid is left.
-  - fr: Posez les sardines en morceaux dessus et couvrez 1 min pour les réchauffer.
-    en: Lay the sardines on top in pieces and cover for 1 min to warm them.
+  - fr: Posez les sardines en morceaux dessus et laissez cuire à couvert 1 min pour les réchauffer.
+    en: Lay the sardines on top in pieces and cook, covered, for 1 min to warm them.

@@ -21,8 +21,8 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir l’oignon et l’ail 4 min dans l’huile d’olive, puis nacrez-y le riz 1 min avec le concentré de tomate et le paprika.
-    en: Fry the onion and garlic in the olive oil for 4 min, then turn the rice in it for 1 min with the tomato paste and paprika.
-  - fr: Ajoutez l’eau, les petits pois et du sel, et couvrez 15 min à feu doux.
-    en: Add the water, peas and salt, and cover for 15 min on low heat.
+    en: Fry the onion and garlic in the olive oil for 4 min, then turn the rice in it for 1 min with the tomato purée and paprika.
+  - fr: Ajoutez l’eau, les petits pois et du sel, et laissez cuire à couvert 15 min à feu doux.
+    en: Add the water, peas and salt, and cook, covered, for 15 min on low heat.
   - fr: Enfoncez le thon en gros éclats et les olives dans le riz et attendez 4 min, feu éteint.
     en: Push the tuna, in large flakes, and the olives into the rice and wait 4 min with the heat off.

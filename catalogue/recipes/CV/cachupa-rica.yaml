@@ -22,7 +22,7 @@ ingredients:
   - 200 g chorizo
   - 2 bay_leaf
   - 300 g cassava | pelé, sans sa fibre centrale | peeled and cored
-  - 400 g sweet_potato
+  - 400 g sweet_potato | pelées | peeled
   - 250 g kale
   - 2 onion | hachés | chopped
   - 4 clove garlic | haché | chopped

@@ -29,7 +29,7 @@ steps:
     en: Boil the drained beans hard for 10 min, uncovered, then gently for 40 min. Discard the water.
   - fr: Faites dorer le lard, l’oignon et l’ail 6 min dans l’huile d’olive. Ajoutez le paprika, le laurier, les haricots, le chou kale, l’eau mesurée et du sel et portez à ébullition.
     en: Brown the bacon, onion and garlic in the olive oil for 6 min. Add the paprika, bay leaf, beans, kale, measured water and salt and bring to the boil.
-  - fr: Humectez la farine de maïs, versez-la en couche sans mélanger et percez-la de quelques trous. Couvrez 28 min à feu très doux.
-    en: Dampen the maize flour, pour it on in a layer without stirring and poke a few holes in it. Cover for 28 min on very low heat.
+  - fr: Humectez la farine de maïs, versez-la en couche sans mélanger et percez-la de quelques trous. Laissez cuire à couvert 28 min à feu très doux.
+    en: Dampen the maize flour, pour it on in a layer without stirring and poke a few holes in it. Cook, covered, for 28 min on very low heat.
   - fr: Brassez alors vigoureusement, en grosses miettes, et laissez encore 5 min sur le feu.
     en: Now stir vigorously into large crumbs, and leave on the heat for another 5 min.

@@ -22,5 +22,5 @@ steps:
     en: Boil the water with the sugar and salt, pour in the maize flour and dry it out over low heat for 4 min. Cool for 15 min.
   - fr: Pétrissez-y les bananes, la farine de blé et la levure chimique.
     en: Knead in the bananas, wheat flour and baking powder.
-  - fr: Roulez des fuseaux longs comme un doigt et faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient brun doré.
-    en: Roll into finger-length spindles and fry in the oil at 175 °C for 5 min, until golden brown.
+  - fr: Roulez des fuseaux longs comme un doigt et faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient brun doré. Égouttez bien.
+    en: Roll into finger-length spindles and fry in the oil at 175 °C for 5 min, until golden brown. Drain well.

@@ -20,7 +20,7 @@ steps:
   - fr: Faites bouillir les patates douces pelées 20 min. Écrasez-les chaudes avec la farine de maïs, du sel et assez de leur eau pour une pâte qui ne craque pas.
     en: Boil the peeled sweet potatoes for 20 min. Mash them hot with the maize flour, salt and enough of their water for a dough that does not crack.
   - fr: Cuisez l’oignon, les piments, le concentré de tomate et le thon 8 min dans un peu d’huile.
-    en: Cook the onion, chillies, tomato paste and tuna in a little of the oil for 8 min.
+    en: Cook the onion, chillies, tomato purée and tuna in a little of the oil for 8 min.
   - fr: Aplatissez des boulettes de pâte sur un film, garnissez-les et repliez-les à l’aide du film en soudant le bord.
     en: Flatten balls of dough on cling film, fill them and use the film to fold them over, sealing the edge.
   - fr: Faites frire 5 min à 175 °C, jusqu’à ce que les chaussons soient croustillants et jaune foncé.

@@ -17,7 +17,7 @@ steps:
     en: Make a caramel with a quarter of the sugar, 5 min over medium heat, and coat a mould with it.
   - fr: Faites bouillir le reste du sucre et l’eau 6 min. Ajoutez le fromage frais hors du feu et laissez tiédir 10 min.
     en: Boil the remaining sugar and the water for 6 min. Add the fresh cheese off the heat and cool for 10 min.
-  - fr: Incorporez les œufs battus, versez dans le moule et cuisez 45 min au bain-marie à 170 °C, jusqu’à ce que le centre soit pris.
-    en: Stir in the beaten eggs, pour into the mould and bake in a water bath at 170 °C for 45 min, until the centre is set.
+  - fr: Incorporez les œufs battus, versez dans le moule et cuisez 45 min au bain-marie au four préchauffé à 170 °C, jusqu’à ce que le centre soit pris.
+    en: Stir in the beaten eggs, pour into the mould and bake in a water bath in a preheated oven at 170 °C for 45 min, until the centre is set.
   - fr: Refroidissez 2 h avant de retourner sur un plat.
     en: Chill for 2 h before turning out onto a dish.

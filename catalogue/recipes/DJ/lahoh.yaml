@@ -25,7 +25,7 @@ steps:
     en: Salt the frothy batter and stir to knock it back.
   - fr: Versez-en une petite louche sur une plaque chaude à peine graissée de ghee et étalez-la en colimaçon.
     en: Pour a small ladleful onto a hot griddle barely greased with ghee and swirl it outwards in a coil.
-  - fr: "Couvrez 2 min : le dessus doit être sec et percé de trous, le dessous blond. Ne retournez pas."
-    en: Cover for 2 min, until the top is dry and pitted and the underside pale gold. Do not turn.
+  - fr: "Laissez cuire à couvert 2 min : le dessus doit être sec et percé de trous, le dessous blond. Ne retournez pas."
+    en: Cook, covered, for 2 min, until the top is dry and pitted and the underside pale gold. Do not turn.
   - fr: Empilez en arrosant du reste du ghee fondu et du miel.
     en: Stack, drizzling with the remaining melted ghee and the honey.

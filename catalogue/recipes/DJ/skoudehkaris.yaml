@@ -26,7 +26,7 @@ steps:
     en: Brown the lamb and onions well in the oil, 12 min over high heat.
   - fr: Ajoutez l’ail, le cumin, la cardamome fendue, la cannelle et les tomates ; laissez-les fondre 5 min.
     en: Add the garlic, cumin, split cardamom, cinnamon and tomatoes; let them break down for 5 min.
-  - fr: Versez l’eau, salez et couvrez 45 min, jusqu’à ce que la viande soit presque tendre.
-    en: Pour in the water, season and cover for 45 min, until the meat is almost tender.
+  - fr: Versez l’eau, salez et laissez cuire à couvert 45 min à feu doux, jusqu’à ce que la viande soit presque tendre.
+    en: Pour in the water, season and cook, covered, for 45 min over low heat, until the meat is almost tender.
   - fr: Incorporez le riz rincé, que le liquide doit dépasser d’un doigt. Cuisez 18 min à couvert sur feu très doux et laissez reposer 5 min.
     en: Stir in the rinsed rice; the liquid should stand a finger above it. Cook, covered, over very low heat for 18 min and rest for 5 min.

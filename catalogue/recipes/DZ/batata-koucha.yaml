@@ -26,5 +26,5 @@ steps:
     en: Tuck in the onion and tomatoes, pour the water down the side and seal with foil.
   - fr: Faites cuire 40 min à 200 °C.
     en: Cook at 200 °C for 40 min.
-  - fr: Découvrez et laissez rôtir 25 min en arrosant une fois, jusqu’à une peau dorée et un jus clair à l’os.
+  - fr: Découvrez et laissez rôtir 25 min en arrosant une fois, jusqu’à obtenir une peau dorée et un jus clair à l’os.
     en: Uncover and roast for 25 min, basting once, until the skin is golden and the juices run clear at the bone.

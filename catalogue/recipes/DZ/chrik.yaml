@@ -25,5 +25,5 @@ steps:
     en: Knead in the butter for 12 min, then leave the dough to double for 1 h 30.
   - fr: Boulez des pâtons de 6 cm, aplatissez-les un peu et laissez-les gonfler 40 min.
     en: Roll 6 cm balls, flatten them slightly and let them puff for 40 min.
-  - fr: Dorez, semez de sésame et enfournez 16 min à 180 °C. Couvrez d’un linge à la sortie pour garder le moelleux.
-    en: Glaze, sprinkle with the sesame and bake at 180 °C for 16 min. Cover with a cloth afterwards to keep them soft.
+  - fr: Dorez, semez de sésame et enfournez 16 min à 180 °C (four préchauffé). Couvrez d’un linge à la sortie pour garder le moelleux.
+    en: Glaze, sprinkle with the sesame and bake in a preheated oven at 180 °C for 16 min. Cover with a cloth afterwards to keep them soft.

@@ -24,7 +24,7 @@ steps:
     en: In a wide pan, heat the oil for 2 min with the garlic, paprika, cumin, harissa and tomato purée.
   - fr: Roulez-y les pommes de terre, salez et versez l’eau. Couvrez et faites bouillir 15 min, jusqu’à ce qu’un couteau les traverse.
     en: Roll the potatoes in it, season and pour in the water. Cover and boil for 15 min, until a knife slides through.
-  - fr: Cassez les œufs entre les rondelles, couvrez de nouveau et baissez le feu 4 min pour faire prendre les blancs.
-    en: Crack the eggs between the slices, cover again and lower the heat for 4 min to set the whites.
+  - fr: Cassez les œufs entre les rondelles, couvrez de nouveau et laissez cuire 4 min à feu doux pour faire prendre les blancs.
+    en: Crack the eggs between the slices, cover again and cook over low heat for 4 min to set the whites.
   - fr: Servez à la louche, avec beaucoup de sauce pour y écraser les pommes de terre.
     en: Ladle out with plenty of sauce to crush the potatoes into.

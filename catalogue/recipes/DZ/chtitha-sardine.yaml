@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 28
-art: {vessel: clay, plating: pool, sauce: smooth red orange, toppings: [small_fish, chilli green], finish: herbs}
+art: {vessel: clay, plating: pool, sauce: smooth red orange, toppings: [small_fish], finish: herbs}
 ingredients:
   - 700 g sardine | ouvertes et désarêtées par le poissonnier | butterflied by the fishmonger
   - 6 clove garlic

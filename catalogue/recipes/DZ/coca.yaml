@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, rub the remaining oil into the flour, baking powder and salt, bind with the water and rest for 20 min.
   - fr: Étalez sur 3 mm, découpez des ronds de 12 cm, garnissez, pliez et soudez à la fourchette.
     en: Roll to 3 mm, cut 12 cm rounds, fill, fold and seal with a fork.
-  - fr: Dorez à l’œuf et cuisez 25 min au four à 190 °C.
-    en: Glaze with the egg and bake for 25 min at 190 °C.
+  - fr: Dorez à l’œuf et cuisez 25 min au four préchauffé à 190 °C.
+    en: Glaze with the egg and bake for 25 min in a preheated oven at 190 °C.

@@ -21,7 +21,7 @@ steps:
     en: Whisk three quarters of the eggs with the sugar, vanilla sugar and oil.
   - fr: Ajoutez raisins secs, levure chimique et farine pour obtenir une pâte tendre. Allongez-la en boudins larges de 5 cm sur une plaque.
     en: Add the raisins, baking powder and flour to make a soft dough. Shape it into logs 5 cm wide on a tray.
-  - fr: Dorez avec l’œuf restant, rayez à la fourchette et enfournez 22 min à 180 °C.
-    en: Glaze with the remaining egg, ridge with a fork and bake at 180 °C for 22 min.
+  - fr: Dorez avec l’œuf restant, rayez à la fourchette et enfournez 22 min à 180 °C (four préchauffé).
+    en: Glaze with the remaining egg, ridge with a fork and bake in a preheated oven at 180 °C for 22 min.
   - fr: Tranchez en biais à chaud et faites sécher les tranches 7 min au four.
     en: Slice diagonally while hot and dry the slices in the oven for 7 min.

@@ -24,5 +24,5 @@ steps:
     en: Stir together the ground almonds, sugar, lemon zest and eggs without whisking.
   - fr: Abaissez la pâte à 1 mm, foncez de petits moules hauts et remplissez-les aux trois quarts.
     en: Roll the dough to 1 mm, line small deep moulds and fill them three quarters full.
-  - fr: Faites cuire 25 min à 170 °C, jusqu’à un blond léger, puis démoulez et immergez 3 min dans le miel chauffé.
-    en: Bake at 170 °C for 25 min, until faintly golden, then unmould and submerge in the heated honey for 3 min.
+  - fr: Faites cuire 25 min au four préchauffé à 170 °C, jusqu’à obtenir un blond léger, puis démoulez et immergez 3 min dans le miel chauffé.
+    en: Bake in a preheated oven at 170 °C for 25 min, until faintly golden, then unmould and submerge in the heated honey for 3 min.

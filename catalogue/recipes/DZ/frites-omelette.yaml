@@ -18,8 +18,8 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Taillez les pommes de terre en bâtonnets, séchez-les et plongez-les 10 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient blonds.
-    en: Cut the potatoes into sticks, dry them and fry in the oil at 175 °C for 10 min, until pale gold.
+  - fr: Taillez les pommes de terre en bâtonnets, séchez-les et plongez-les 10 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient blonds. Égouttez bien.
+    en: Cut the potatoes into sticks, dry them and fry in the oil at 175 °C for 10 min, until pale gold. Drain well.
   - fr: Passez les frites dans une poêle à feu moyen, versez les œufs battus et salés et parsemez de fromage.
     en: Move the chips to a frying pan over medium heat, pour on the beaten, salted eggs and dot with the cheese.
   - fr: Laissez prendre 3 min, retournez par pans et cuisez encore 2 min.

@@ -23,5 +23,5 @@ steps:
     en: Gather in the flour and baking powder, just until the dough stops sticking.
   - fr: Abaissez à 8 mm, découpez à l’emporte-pièce, mouillez de lait et saupoudrez du sucre réservé.
     en: Roll to 8 mm, stamp out shapes, brush with the milk and sprinkle with the reserved sugar.
-  - fr: Cuisez chaque plaque 15 min à 180 °C, jusqu’à ce que les bords blondissent.
-    en: Bake each tray at 180 °C for 15 min, until the edges turn gold.
+  - fr: Cuisez chaque plaque 15 min au four préchauffé à 180 °C, jusqu’à ce que les bords blondissent.
+    en: Bake each tray in a preheated oven at 180 °C for 15 min, until the edges turn gold.

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Fouettez l’huile avec l’ail, le cumin, le paprika, le jus du citron et du sel. Entaillez les dorades et massez-les avec la moitié.
     en: Whisk the oil with the garlic, cumin, paprika, lemon juice and salt. Slash the sea bream and massage with half of it.
-  - fr: Mêlez le reste aux pommes de terre dans un plat, avec le laurier et l’eau. Enfournez 30 min à 200 °C.
-    en: Toss the rest with the potatoes in a baking dish, with the bay leaves and water. Bake at 200 °C for 30 min.
+  - fr: Mêlez le reste aux pommes de terre dans un plat, avec le laurier et l’eau. Enfournez 30 min à 200 °C (four préchauffé).
+    en: Toss the rest with the potatoes in a baking dish, with the bay leaves and water. Bake in a preheated oven at 200 °C for 30 min.
   - fr: Couvrez de tomates, couchez les poissons dessus et remettez 25 min au four.
     en: Cover with the tomatoes, lay the fish on top and return to the oven for 25 min.
   - fr: Vérifiez que la chair est blanche près de l’arête et arrosez-la du jus du plat.

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Blondissez le veau et l’oignon 8 min dans l’huile avec la cannelle et du sel. Mouillez avec l’eau et couvrez pour 45 min.
-    en: Lightly brown the veal and onion in the oil for 8 min with the cinnamon and salt. Add the water and cover for 45 min.
+    en: Lightly brown the veal and onion in the oil for 8 min with the cinnamon and salt. Add the water and cook, covered, for 45 min.
   - fr: Pendant ce temps, arrachez les feuilles des artichauts, ôtez le foin et frottez les fonds de citron.
     en: Meanwhile, snap off the artichoke leaves, scoop out the chokes and rub the bottoms with the lemon.
   - fr: Ajoutez-les, coupés en deux, avec les carottes et les petits pois. Laissez mijoter 25 min, jusqu’à ce qu’ils soient fondants.

@@ -24,7 +24,7 @@ steps:
     en: Meanwhile, boil the water, remaining sugar and lemon juice for 12 min; leave to cool.
   - fr: Broyez les amandes avec la cannelle, sauf quelques-unes. Dans un moule, enfermez cette poudre entre deux couches de semoule à peine tassées.
     en: Grind all but a few of the almonds with the cinnamon. In a tin, enclose this powder between two lightly pressed layers of semolina.
-  - fr: Tracez des carrés, ornez-les des amandes gardées, beurrez le dessus et cuisez 55 min à 190 °C, jusqu’à un brun soutenu.
-    en: Mark squares, top with the reserved almonds, butter the surface and bake at 190 °C for 55 min, until deep brown.
+  - fr: Tracez des carrés, ornez-les des amandes gardées, beurrez le dessus et cuisez 55 min au four préchauffé à 190 °C, jusqu’à obtenir un brun soutenu.
+    en: Mark squares, top with the reserved almonds, butter the surface and bake in a preheated oven at 190 °C for 55 min, until deep brown.
   - fr: Versez le sirop en plusieurs fois sur le gâteau brûlant et attendez 2 h avant de le couper.
     en: Pour the syrup in stages over the piping hot cake and wait 2 h before cutting.

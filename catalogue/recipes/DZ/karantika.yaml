@@ -22,7 +22,7 @@ steps:
     en: Blend the chickpea flour with the water, oil and salt. Let this very thin batter stand for 1 h.
   - fr: Fouettez de nouveau, versez sur 3 cm dans un plat en métal et répartissez l’œuf battu à la surface.
     en: Whisk again, pour 3 cm deep into a metal dish and trickle the beaten egg over the surface.
-  - fr: "Enfournez 40 min à 220 °C : le dessus se tache de brun et le cœur tremble encore. Attendez 10 min."
-    en: Bake at 220 °C for 40 min, until the top is blotched brown and the middle still wobbles. Wait 10 min.
+  - fr: "Enfournez 40 min à 220 °C (four préchauffé) : le dessus se tache de brun et le cœur tremble encore. Attendez 10 min."
+    en: Bake in a preheated oven at 220 °C for 40 min, until the top is blotched brown and the middle still wobbles. Wait 10 min.
   - fr: Fendez les baguettes, tartinez-les de harissa, remplissez-les à la spatule et poudrez de cumin.
     en: Split the baguettes, spread with harissa, fill them with a spatula and dust with cumin.

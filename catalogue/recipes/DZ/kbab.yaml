@@ -25,8 +25,8 @@ steps:
     en: Grate three quarters of the onions and fry them in the butter for 10 min with the chicken, cinnamon, pepper and salt.
   - fr: "Versez l’eau et braisez 35 min à couvert : la chair doit quitter l’os."
     en: "Pour in the water and braise, covered, for 35 min: the meat should leave the bone."
-  - fr: Pendant ce temps, coupez les pommes de terre en frites épaisses et cuisez-les 12 min dans l’huile à 170 °C.
-    en: Meanwhile, cut the potatoes into thick chips and cook them in the oil at 170 °C for 12 min.
+  - fr: Pendant ce temps, coupez les pommes de terre en frites épaisses et cuisez-les 12 min dans l’huile à 170 °C. Égouttez bien.
+    en: Meanwhile, cut the potatoes into thick chips and cook them in the oil at 170 °C for 12 min. Drain well.
   - fr: Plongez les frites 3 min dans la sauce frémissante, sans remuer.
     en: Sink the chips into the simmering sauce for 3 min, without stirring.
   - fr: Hachez le reste d’oignon avec le persil, couvrez-en le plat et arrosez de citron.

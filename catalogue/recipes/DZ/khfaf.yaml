@@ -17,7 +17,7 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - 3 tbsp sugar
 steps:
-  - fr: Travaillez semoule, farine, levure et sel 15 min en faisant boire l’eau peu à peu, jusqu’à une pâte presque coulante et élastique.
+  - fr: Travaillez semoule, farine, levure et sel 15 min en faisant boire l’eau peu à peu, jusqu’à obtenir une pâte presque coulante et élastique.
     en: Work the semolina, flour, yeast and salt for 15 min, feeding in the water gradually, into an elastic, almost runny dough.
   - fr: Laissez lever 1 h, puis détachez des boules avec les mains huilées et laissez-les encore 20 min sur un plateau.
     en: Let it rise for 1 h, then pinch off balls with oiled hands and leave on a tray for another 20 min.

@@ -21,7 +21,7 @@ steps:
     en: Wash the mallow, chop the leaves and tender stalks and steam them for 15 min.
   - fr: Faites revenir 1 min l’ail, la harissa et le paprika dans l’huile.
     en: Fry the garlic, harissa and paprika in the oil for 1 min.
-  - fr: Ajoutez la mauve essorée, le riz, l’eau et du sel, puis couvrez 18 min à feu doux.
-    en: Add the squeezed mallow, rice, water and salt, then cover for 18 min over low heat.
+  - fr: Ajoutez la mauve essorée, le riz, l’eau et du sel, puis laissez cuire à couvert 18 min à feu doux.
+    en: Add the squeezed mallow, rice, water and salt, then cook, covered, for 18 min over low heat.
   - fr: Quand le riz est cuit, desséchez quelques instants en remuant et servez tiède.
     en: When the rice is cooked, stir for a moment to dry it out and serve warm.

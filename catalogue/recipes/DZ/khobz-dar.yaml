@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Mêlez la semoule à l’huile, puis ajoutez sel, levure, nigelle et la moitié des œufs.
     en: Mix the semolina with the oil, then add the salt, yeast, nigella and half the eggs.
-  - fr: Faites absorber le lait en pétrissant 15 min du poing ; la pâte reste un peu collante. Couvrez 45 min.
-    en: Knead in the milk with your fists over 15 min; the dough stays a little tacky. Cover for 45 min.
+  - fr: Faites absorber le lait en pétrissant 15 min du poing ; la pâte reste un peu collante. Laissez reposer 45 min à couvert.
+    en: Knead in the milk with your fists over 15 min; the dough stays a little tacky. Leave, covered, for 45 min.
   - fr: Étalez-la sur 2 cm dans un moule rond chemisé et laissez monter 40 min.
     en: Press it 2 cm thick into a lined round tin and let it rise for 40 min.
-  - fr: Lustrez avec le reste d’œuf, dessinez une rosace au couteau, parsemez de sésame et cuisez 28 min à 190 °C.
-    en: Gloss with the remaining egg, score a rosette, scatter with the sesame and bake for 28 min at 190 °C.
+  - fr: Lustrez avec le reste d’œuf, dessinez une rosace au couteau, parsemez de sésame et cuisez 28 min au four préchauffé à 190 °C.
+    en: Gloss with the remaining egg, score a rosette, scatter with the sesame and bake for 28 min in a preheated oven at 190 °C.

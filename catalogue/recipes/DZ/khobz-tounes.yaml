@@ -21,7 +21,7 @@ steps:
     en: Keep back a small handful of the sugar and simmer the rest for 12 min with the water and orange blossom water.
   - fr: Battez les œufs avec le sucre gardé, puis ajoutez beurre, poudre d’amande, chapelure et levure chimique.
     en: Beat the eggs with the reserved sugar, then add the butter, ground almonds, breadcrumbs and baking powder.
-  - fr: Étalez sur 3 cm dans un moule chemisé et cuisez 28 min à 180 °C, jusqu’à ce que le dessus soit roux.
-    en: Spread 3 cm deep in a lined tin and bake at 180 °C for 28 min, until russet on top.
+  - fr: Étalez sur 3 cm dans un moule chemisé et cuisez 28 min au four préchauffé à 180 °C, jusqu’à ce que le dessus soit roux.
+    en: Spread 3 cm deep in a lined tin and bake in a preheated oven at 180 °C for 28 min, until russet on top.
   - fr: Piquez le gâteau chaud, arrosez-le de sirop jusqu’à refus et laissez-le reposer 1 h.
     en: Prick the hot cake, feed it syrup until it takes no more and let it stand for 1 h.

@@ -23,5 +23,5 @@ steps:
     en: Once the mash stops steaming, add the cheese, egg, garlic, parsley and salt.
   - fr: Modelez des palets épais d’un doigt et farinez-les.
     en: Mould finger-thick cakes and coat them in the flour.
-  - fr: Saisissez-les 2 min par face dans l’huile à 180 °C, sans les bouger avant qu’une croûte se forme.
-    en: Fry in the oil at 180 °C for 2 min a side, not moving them until a crust forms.
+  - fr: Saisissez-les 2 min par face dans l’huile à 180 °C, sans les bouger avant qu’une croûte se forme. Égouttez bien.
+    en: Fry in the oil at 180 °C for 2 min a side, not moving them until a crust forms. Drain well.

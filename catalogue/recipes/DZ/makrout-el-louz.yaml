@@ -21,8 +21,8 @@ steps:
     en: Bind the ground almonds, half the sugar and the lemon zest with the eggs, added gradually, into a firm paste.
   - fr: Roulez des boudins de 3 cm sur la fécule, aplatissez-les légèrement et débitez-les en losanges.
     en: Roll 3 cm logs on the cornflour, flatten slightly and slice into diamonds.
-  - fr: "Cuisez 15 min à 160 °C : ils doivent rester pâles. Laissez-les refroidir 20 min."
-    en: "Bake at 160 °C for 15 min: they must stay pale. Cool them for 20 min."
+  - fr: "Cuisez 15 min au four préchauffé à 160 °C : ils doivent rester pâles. Laissez-les refroidir 20 min."
+    en: "Bake in a preheated oven at 160 °C for 15 min: they must stay pale. Cool them for 20 min."
   - fr: Faites bouillir 8 min le reste du sucre avec l’eau, puis ajoutez l’eau de fleur d’oranger.
     en: Boil the remaining sugar with the water for 8 min, then add the orange blossom water.
   - fr: Trempez-y les gâteaux, égouttez-les et roulez-les deux fois dans le sucre glace.

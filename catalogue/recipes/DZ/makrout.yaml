@@ -23,7 +23,7 @@ steps:
     en: Sprinkle on the water and orange blossom water and gather without kneading. Separately, roll the date paste and cinnamon into cords.
   - fr: Formez des boudins de semoule, fendez-les, logez-y un cordon et refermez. Aplatissez à 2 cm et coupez en losanges.
     en: Form semolina logs, split them, lay in a cord and close. Flatten to 2 cm and cut into diamonds.
-  - fr: Enfournez 35 min à 180 °C, jusqu’à ce qu’ils soient dorés dessus et dessous.
-    en: Bake at 180 °C for 35 min, until golden above and below.
+  - fr: Enfournez 35 min à 180 °C (four préchauffé), jusqu’à ce qu’ils soient dorés dessus et dessous.
+    en: Bake in a preheated oven at 180 °C for 35 min, until golden above and below.
   - fr: Baignez-les 5 min dans le miel chaud et égouttez-les.
     en: Bathe them in the hot honey for 5 min and drain.

@@ -18,7 +18,7 @@ steps:
     en: Put aside a little egg white. Add just enough of the rest to the ground almonds, sugar and vanilla sugar for a pliable paste.
   - fr: Roulez des billes de 3 cm, mouillez-les du blanc réservé et couvrez-les d’amandes concassées.
     en: Roll 3 cm balls, wet them with the reserved white and cover with the chopped almonds.
-  - fr: Posez-les dans des caissettes et enfournez 16 min à 160 °C.
-    en: Sit them in paper cases and bake at 160 °C for 16 min.
+  - fr: Posez-les dans des caissettes et enfournez 16 min à 160 °C (four préchauffé).
+    en: Sit them in paper cases and bake in a preheated oven at 160 °C for 16 min.
   - fr: "Sortez-les encore mous, dès que les pointes blondissent : ils durcissent en refroidissant."
     en: "Take them out still soft, as soon as the tips colour: they firm up as they cool."

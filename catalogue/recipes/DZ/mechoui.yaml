@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Chauffez l’eau avec le sel, l’ail et le beurre. Badigeonnez-en l’épaule d’agneau, posée sur une grille au-dessus d’un plat.
     en: Heat the water with the salt, garlic and butter. Brush it over the lamb shoulder, set on a rack above a tin.
-  - fr: Rôtissez 3 h à 150 °C, en la retournant et en la mouillant souvent, jusqu’à ce que l’os tourne tout seul.
-    en: Roast at 150 °C for 3 h, turning and basting often, until the bone twists freely.
+  - fr: Rôtissez 3 h au four préchauffé à 150 °C, en la retournant et en la mouillant souvent, jusqu’à ce que l’os tourne tout seul.
+    en: Roast in a preheated oven at 150 °C for 3 h, turning and basting often, until the bone twists freely.
   - fr: Poussez le four à 240 °C pendant 12 min pour faire craquer la peau.
     en: Push the oven to 240 °C for 12 min to crackle the skin.
   - fr: Après 15 min de repos, détachez la viande avec les doigts et mangez-la avec le pain et les oignons verts.

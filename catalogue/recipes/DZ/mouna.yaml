@@ -27,5 +27,5 @@ steps:
     en: Let it rise for 2 h, shape large balls and prove on a tray for 1 h.
   - fr: Badigeonnez du reste d’œuf, entaillez en croix et couvrez du sucre restant.
     en: Brush with the remaining egg, snip a cross and cover with the rest of the sugar.
-  - fr: Cuisez 28 min à 170 °C, jusqu’à ce que le dessous sonne creux.
-    en: Bake at 170 °C for 28 min, until the base sounds hollow.
+  - fr: Cuisez 28 min au four préchauffé à 170 °C, jusqu’à ce que le dessous sonne creux.
+    en: Bake in a preheated oven at 170 °C for 28 min, until the base sounds hollow.

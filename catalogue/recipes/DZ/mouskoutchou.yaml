@@ -21,7 +21,7 @@ steps:
     en: Separate the eggs. Whisk the yolks with the sugar and lemon zest until pale, then add the milk and nearly all the oil.
   - fr: Tamisez dessus la farine et la levure chimique, et incorporez en soulevant les blancs montés bien ferme.
     en: Sift in the flour and baking powder, and fold in the stiffly beaten whites.
-  - fr: Versez dans un moule à cheminée huilé et cuisez 35 min à 170 °C sans ouvrir le four.
-    en: Pour into an oiled ring tin and bake at 170 °C for 35 min without opening the oven.
+  - fr: Versez dans un moule à cheminée huilé et cuisez 35 min au four préchauffé à 170 °C sans ouvrir la porte.
+    en: Pour into an oiled ring tin and bake in a preheated oven at 170 °C for 35 min without opening the door.
   - fr: Quand une lame ressort sèche, attendez 10 min et démoulez sur une grille.
     en: When a blade comes out dry, wait 10 min and turn onto a rack.

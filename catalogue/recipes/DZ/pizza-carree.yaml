@@ -27,5 +27,5 @@ steps:
     en: Meanwhile, reduce the crushed tomatoes for 15 min with the garlic, harissa, oregano and salt.
   - fr: Étirez la pâte sur une plaque enduite du reste d’huile, nappez de sauce jusqu’aux bords et attendez 15 min.
     en: Stretch the dough over a tray coated with the remaining oil, spread sauce right to the edges and wait 15 min.
-  - fr: Espacez les olives dessus, enfournez 18 min à 230 °C en bas du four et coupez en carrés.
-    en: Space out the olives on top, bake low in the oven at 230 °C for 18 min and cut into squares.
+  - fr: Espacez les olives dessus, cuisez 18 min en bas du four préchauffé à 230 °C et coupez en carrés.
+    en: Space out the olives on top, bake low in a preheated oven at 230 °C for 18 min and cut into squares.

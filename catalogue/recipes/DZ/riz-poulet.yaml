@@ -25,7 +25,7 @@ steps:
     en: Brown the chicken in the oil for 10 min, then add the onion, turmeric, ras el hanout and salt.
   - fr: Versez l’eau, couvrez et laissez frémir 18 min.
     en: Pour in the water, cover and simmer for 18 min.
-  - fr: Répartissez riz, carottes, petits pois et olives entre les morceaux. Couvrez 20 min à feu doux, jusqu’à ce que le liquide ait disparu et que le poulet soit cuit à cœur.
-    en: Spread the rice, carrots, peas and olives between the pieces. Cover for 20 min over low heat, until the liquid has gone and the chicken is cooked through.
+  - fr: Répartissez riz, carottes, petits pois et olives entre les morceaux. Laissez cuire à couvert 20 min à feu doux, jusqu’à ce que le liquide ait disparu et que le poulet soit cuit à cœur.
+    en: Spread the rice, carrots, peas and olives between the pieces. Cook, covered, for 20 min over low heat, until the liquid has gone and the chicken is cooked through.
   - fr: Moulez le riz dans un bol, retournez-le sur chaque assiette et adossez-y le poulet.
     en: Pack the rice into a bowl, turn it onto each plate and lean the chicken against it.

@@ -25,7 +25,7 @@ steps:
     en: Crush the garlic with the cumin, paprika, chilli, vinegar and salt.
   - fr: Tartinez-en la chair des sardines et laissez-les s’imprégner 10 min.
     en: Spread this on the flesh of the sardines and let it sink in for 10 min.
-  - fr: Passez-les dans la farine, tapotez-les et faites-les frire par fournées dans l’huile à 180 °C, 2 min de chaque côté.
-    en: Dip them in the flour, tap off the excess and fry in batches in the oil at 180 °C, 2 min on each side.
+  - fr: Passez-les dans la farine, tapotez-les et faites-les frire par fournées dans l’huile à 180 °C, 2 min de chaque côté. Égouttez bien.
+    en: Dip them in the flour, tap off the excess and fry in batches in the oil at 180 °C, 2 min on each side. Drain well.
   - fr: Mangez-les croustillantes, avec le citron et la baguette.
     en: Eat them while crisp, with the lemon and baguette.

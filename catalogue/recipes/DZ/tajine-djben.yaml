@@ -23,7 +23,7 @@ steps:
     en: Cook the chicken, covered, for 20 min with the onion, water, half the butter and a little salt. Shred it into its juices.
   - fr: Battez les œufs avec le fromage fondu écrasé, le fromage râpé, la chapelure et le persil, puis ajoutez le poulet tiédi.
     en: Beat the eggs with the mashed processed cheese, grated hard cheese, breadcrumbs and parsley, then add the cooled chicken.
-  - fr: Versez dans un petit plat graissé du reste de beurre et enfournez 30 min à 180 °C, jusqu’à ce que le centre soit ferme.
-    en: Pour into a small dish greased with the remaining butter and bake at 180 °C for 30 min, until firm in the centre.
+  - fr: Versez dans un petit plat graissé du reste de beurre et enfournez 30 min à 180 °C (four préchauffé), jusqu’à ce que le centre soit ferme.
+    en: Pour into a small dish greased with the remaining butter and bake in a preheated oven at 180 °C for 30 min, until firm in the centre.
   - fr: Patientez 10 min avant de découper en losanges.
     en: Leave for 10 min before cutting into diamonds.

@@ -14,7 +14,7 @@ ingredients:
   - 1 tsp cinnamon
   - 20 g almonds | mondées | blanched
 steps:
-  - fr: Torréfiez la semoule 10 min à sec sur feu moyen, sans cesser de remuer, jusqu’à une couleur de sable doré.
+  - fr: Torréfiez la semoule 10 min à sec sur feu moyen, sans cesser de remuer, jusqu’à obtenir une couleur de sable doré.
     en: Toast the semolina in a dry pan over medium heat for 10 min, stirring constantly, until the colour of golden sand.
   - fr: Faites fondre à part le beurre et le miel, sans ébullition.
     en: Melt the butter and honey separately, without boiling.

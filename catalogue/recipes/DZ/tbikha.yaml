@@ -26,7 +26,7 @@ steps:
     en: Fry the onion in the oil for 5 min, add the chard and let it collapse.
   - fr: Mettez fèves, petits pois, pommes de terre, paprika, sel et eau. Cuisez 25 min à l’étouffée.
     en: Put in the broad beans, peas, potatoes, paprika, salt and water. Cook tightly covered for 25 min.
-  - fr: Pilez l’ail avec la coriandre, mêlez aux légumes et laissez réduire 7 min, jusqu’à un jus court.
+  - fr: Pilez l’ail avec la coriandre, mêlez aux légumes et laissez réduire 7 min, jusqu’à obtenir un jus court.
     en: Pound the garlic with the coriander, stir into the vegetables and reduce for 7 min, until little juice is left.
   - fr: Dégustez chaud ou tiède, sur des bouchées de pain.
     en: Enjoy hot or warm, on mouthfuls of the bread.

@@ -22,5 +22,5 @@ steps:
     en: Chop a quarter of the almonds. Grind the others with the cinnamon and remaining sugar, then bind with the rest of the orange blossom water.
   - fr: Étalez la pâte sur 3 mm, taillez de longs triangles, roulez-les sur un fuseau de farce et courbez-les.
     en: Roll the dough to 3 mm, cut long triangles, roll each round a spindle of filling and curve it.
-  - fr: Passez le dessus à l’œuf, puis dans les amandes concassées, et cuisez 20 min à 170 °C.
-    en: Dip the tops in the egg, then the chopped almonds, and bake for 20 min at 170 °C.
+  - fr: Passez le dessus à l’œuf, puis dans les amandes concassées, et cuisez 20 min au four préchauffé à 170 °C.
+    en: Dip the tops in the egg, then the chopped almonds, and bake for 20 min in a preheated oven at 170 °C.

@@ -17,5 +17,5 @@ steps:
     en: Rinse the green tea with a dash of boiling water, then simmer it with the water in a metal teapot for 15 min.
   - fr: Transvasez-le sur la menthe et le sucre dans un second récipient.
     en: Decant it onto the mint and sugar in a second pot.
-  - fr: Faites-le passer de haut d’un récipient à l’autre jusqu’à une mousse dense, garnissez-en les verres et versez le thé réchauffé.
+  - fr: Faites-le passer de haut d’un récipient à l’autre jusqu’à obtenir une mousse dense, garnissez-en les verres et versez le thé réchauffé.
     en: Pour it from a height between the pots until densely foamy, share the foam between glasses and add the reheated tea.

@@ -26,7 +26,7 @@ steps:
     en: Boil the tomatoes and chillies for 10 min. Skin the tomatoes and keep the cooking water.
   - fr: Dans un grand mortier, écrasez l’ail salé, la coriandre et les piments, puis les tomates.
     en: In a large mortar, crush the garlic with salt, the coriander and chillies, then the tomatoes.
-  - fr: Ajoutez la galette chaude en morceaux et pilez en mouillant d’eau de cuisson, jusqu’à une masse moelleuse.
+  - fr: Ajoutez la galette chaude en morceaux et pilez en mouillant d’eau de cuisson, jusqu’à obtenir une masse moelleuse.
     en: Add the hot flatbread in pieces and pound, moistening with cooking water, into a soft mass.
   - fr: Garnissez d’huile et d’olives et mangez sans attendre, le lait fermenté à portée de main.
     en: Top with the oil and olives and eat straight away, with the buttermilk within reach.

@@ -26,5 +26,5 @@ steps:
     en: Skim a little fat from the surface and brown the shallots and garlic in it for 8 min.
   - fr: Réunissez le tout dans un plat en terre avec les tomates, le piment, le baharat, du sel et du bouillon dégraissé à mi-hauteur.
     en: Put it all in a clay dish with the tomatoes, chilli, baharat, salt and degreased broth to come halfway up.
-  - fr: Enfournez 1 h à 180 °C, jusqu’à ce que la sauce colle aux lèvres. Servez avec le pain pita.
-    en: Bake at 180 °C for 1 h, until the sauce is sticky on the lips. Serve with the pitta.
+  - fr: Enfournez 1 h à 180 °C (four préchauffé), jusqu’à ce que la sauce colle aux lèvres. Servez avec le pain pita.
+    en: Bake in a preheated oven at 180 °C for 1 h, until the sauce is sticky on the lips. Serve with the pitta.

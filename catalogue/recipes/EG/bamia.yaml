@@ -25,7 +25,7 @@ steps:
     en: Sear the lamb and onion in half the ghee for 8 min, add water to cover and cook for 45 min.
   - fr: Taillez le chapeau des gombos en cône, sans les ouvrir. Ajoutez-les avec les tomates, le piment et du sel, et laissez frémir 5 min.
     en: Pare the okra caps into cones without opening the pods. Add with the tomatoes, chilli and salt and simmer for 5 min.
-  - fr: Faites roussir l’ail et la coriandre dans le reste du ghee, mêlez au ragoût et enfournez 40 min à 190 °C dans un plat en terre.
-    en: Brown the garlic and coriander in the remaining ghee, stir into the stew and bake in a clay dish at 190 °C for 40 min.
+  - fr: Faites roussir l’ail et la coriandre dans le reste du ghee, mêlez au ragoût et enfournez 40 min à 190 °C (four préchauffé) dans un plat en terre.
+    en: Brown the garlic and coriander in the remaining ghee, stir into the stew and bake in a clay dish in a preheated oven at 190 °C for 40 min.
   - fr: Pendant ce temps, laissez le riz absorber une fois et demie son volume d’eau salée, 18 min à feu doux. Pressez le citron vert sur les gombos au moment de servir.
     en: Meanwhile, let the rice absorb one and a half times its volume of salted water over low heat for 18 min. Squeeze the lime over the okra as you serve.

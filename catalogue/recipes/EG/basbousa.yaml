@@ -21,7 +21,7 @@ steps:
     en: Make a syrup from three quarters of the sugar, the water and lime juice, boiling for 8 min.
   - fr: Mélangez la semoule, la noix de coco, le ghee et le reste du sucre, puis le yaourt, en remuant le moins possible.
     en: Mix the semolina, coconut, ghee and remaining sugar, then the yoghurt, stirring as little as you can.
-  - fr: Lissez sur 1 cm dans un moule, enfoncez les amandes et cuisez 28 min à 190 °C, jusqu’à une teinte cuivrée.
-    en: Smooth 1 cm deep in a tin, press in the almonds and bake at 190 °C for 28 min, until copper-coloured.
+  - fr: Lissez sur 1 cm dans un moule, enfoncez les amandes et cuisez 28 min au four préchauffé à 190 °C, jusqu’à obtenir une teinte cuivrée.
+    en: Smooth 1 cm deep in a tin, press in the almonds and bake in a preheated oven at 190 °C for 28 min, until copper-coloured.
   - fr: Versez le sirop chaud dès la sortie du four, couvrez et ne découpez qu’après 1 h.
     en: Pour on the hot syrup straight from the oven, cover and cut only after 1 h.

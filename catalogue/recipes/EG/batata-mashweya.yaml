@@ -14,7 +14,7 @@ ingredients:
 steps:
   - fr: Brossez les patates douces, piquez-les et posez-les sur une plaque chemisée.
     en: Scrub the sweet potatoes, prick them and set on a lined tray.
-  - fr: Rôtissez-les 1 h à 200 °C, jusqu’à ce qu’un sirop brun en suinte, puis laissez-les 15 min dans le four éteint.
-    en: Roast at 200 °C for 1 h, until brown syrup oozes out, then leave in the switched-off oven for 15 min.
+  - fr: Rôtissez-les 1 h au four préchauffé à 200 °C, jusqu’à ce qu’un sirop brun en suinte, puis laissez-les 15 min dans le four éteint.
+    en: Roast in a preheated oven at 200 °C for 1 h, until brown syrup oozes out, then leave in the switched-off oven for 15 min.
   - fr: Fendez-les, ajoutez le miel et la cannelle et mangez à la cuillère.
     en: Split them, add the honey and cinnamon and eat with a spoon.

@@ -24,8 +24,8 @@ steps:
     en: Rub the onions with the cumin, cinnamon, pepper and salt, add the raisins and fill the duck with half. Sew it shut.
   - fr: Pochez-le 1 h 30 dans de l’eau salée, jusqu’à ce que la cuisse soit tendre et son jus clair.
     en: Poach it in salted water for 1 h 30, until the leg is tender and its juices clear.
-  - fr: Égouttez-le et faites-le rôtir 30 min à 220 °C.
-    en: Drain it and roast at 220 °C for 30 min.
+  - fr: Égouttez-le et faites-le rôtir 30 min au four préchauffé à 220 °C.
+    en: Drain it and roast in a preheated oven at 220 °C for 30 min.
   - fr: Pendant ce temps, faites confire le reste de farce 25 min dans le ghee. À côté, couvrez le riz d’une fois et demie son volume de bouillon dégraissé et cuisez-le 18 min à feu doux, couvercle fermé.
     en: Meanwhile, stew the remaining stuffing in the ghee for 25 min. Alongside, cover the rice with one and a half times its volume of degreased broth and cook over low heat for 18 min, lid on.
   - fr: Découpez le canard sur le riz et couvrez de tous les oignons.

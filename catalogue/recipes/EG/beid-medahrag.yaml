@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Cuisez les œufs 9 min à l’eau bouillante, écalez-les, séchez-les et piquez-les pour qu’ils n’éclatent pas.
     en: Boil the eggs for 9 min, shell and dry them, and prick them so that they do not burst.
-  - fr: Faites-les rouler 4 min dans le ghee chaud en agitant la poêle, jusqu’à une peau dorée.
+  - fr: Faites-les rouler 4 min dans le ghee chaud en agitant la poêle, jusqu’à obtenir une peau dorée.
     en: Shake them around in the hot ghee for 4 min, until they have a golden skin.
   - fr: Poudrez de sel et de cumin et écrasez-les dans le pain pita, avec le concombre à croquer.
     en: Dust with salt and the cumin and crush into the pitta, with the cucumber to crunch.

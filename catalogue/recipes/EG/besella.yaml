@@ -21,9 +21,9 @@ ingredients:
 steps:
   - fr: Faites suer l’oignon et les carottes 6 min dans les deux tiers de l’huile.
     en: Sweat the onion and carrots in two thirds of the oil for 6 min.
-  - fr: Ajoutez les tomates, les petits pois, le baharat, du sel et de l’eau à fleur. Cuisez 25 min, jusqu’à une sauce foncée.
+  - fr: Ajoutez les tomates, les petits pois, le baharat, du sel et de l’eau à fleur. Cuisez 25 min, jusqu’à obtenir une sauce foncée.
     en: Add the tomatoes, peas, baharat, salt and water to barely cover. Cook for 25 min, until the sauce darkens.
-  - fr: Pendant ce temps, faites brunir les vermicelles dans le reste d’huile, ajoutez le riz et une fois et demie son volume d’eau salée, et couvrez 18 min.
-    en: Meanwhile, brown the vermicelli in the remaining oil, add the rice and one and a half times its volume of salted water, and cover for 18 min.
+  - fr: Pendant ce temps, faites brunir les vermicelles dans le reste d’huile, ajoutez le riz et une fois et demie son volume d’eau salée, et laissez cuire à couvert 18 min à feu doux.
+    en: Meanwhile, brown the vermicelli in the remaining oil, add the rice and one and a half times its volume of salted water, and cook, covered, for 18 min over low heat.
   - fr: Versez une grande louche de ragoût sur chaque part de riz.
     en: Pour a big ladleful of stew over each helping of rice.

@@ -24,7 +24,7 @@ steps:
     en: Pound the garlic, cumin, chilli and salt. Fill the tilapia bellies with two thirds of it and roll them in the wholemeal flour.
   - fr: Posez-les sur une plaque en fonte brûlante, 10 min par face, jusqu’à ce que la croûte soit noire et la chair opaque à l’arête.
     en: Lay them on a scorching iron griddle for 10 min a side, until the crust is black and the flesh opaque at the bone.
-  - fr: Délayez le reste d’ail dans l’eau avec le jus des citrons verts. Retournez-y les poissons et couvrez 5 min.
-    en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and cover for 5 min.
+  - fr: Délayez le reste d’ail dans l’eau avec le jus des citrons verts. Retournez-y les poissons et laissez reposer 5 min à couvert.
+    en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and leave, covered, for 5 min.
   - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette et le pain pita.
     en: Lift off and discard the burnt skin; serve the flesh with the rocket and pitta.

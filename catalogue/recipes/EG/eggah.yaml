@@ -24,7 +24,7 @@ steps:
     en: Cook the onion in the ghee in an ovenproof pan for 4 min, until translucent.
   - fr: Battez les œufs avec la farine, le cumin et du sel, puis incorporez le persil, l’aneth et la tomate.
     en: Beat the eggs with the flour, cumin and salt, then stir in the parsley, dill and tomato.
-  - fr: Versez sur l’oignon, couvrez 7 min à feu doux et finissez 4 min sous le gril.
-    en: Pour over the onion, cover for 7 min on low heat and finish under the grill for 4 min.
+  - fr: Versez sur l’oignon, laissez cuire à couvert 7 min à feu doux et finissez 4 min sous le gril.
+    en: Pour over the onion, cook, covered, for 7 min on low heat and finish under the grill for 4 min.
   - fr: Quand le centre résiste au doigt, découpez et servez dans le pain pita.
     en: When the centre springs back, cut it up and serve in the pitta.

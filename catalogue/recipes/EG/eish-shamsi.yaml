@@ -24,7 +24,7 @@ steps:
     en: Beat the ferment for 12 min with the remaining flour and water, the salt and most of the wholemeal flour.
   - fr: Posez des miches de 12 cm sur des planches poudrées du reste et laissez lever 1 h 30 au soleil ou au chaud.
     en: Set 12 cm loaves on boards dusted with the rest and let them rise for 1 h 30 in the sun or a warm spot.
-  - fr: Incisez le pourtour avec une aiguille et enfournez 22 min à 240 °C, jusqu’à une croûte épaisse.
-    en: Score round the edge with a needle and bake at 240 °C for 22 min, until thickly crusted.
+  - fr: Incisez le pourtour avec une aiguille et enfournez 22 min à 240 °C (four préchauffé), jusqu’à obtenir une croûte épaisse.
+    en: Score round the edge with a needle and bake in a preheated oven at 240 °C for 22 min, until thickly crusted.
   - fr: Rompez tiède et tartinez de fromage frais.
     en: Break while warm and spread with the fresh cheese.

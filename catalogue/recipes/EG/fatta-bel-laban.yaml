@@ -14,11 +14,11 @@ ingredients:
   - 2 tbsp ghee
   - 3 tbsp sugar
 steps:
-  - fr: Déchirez les pains pita en bouchées et remuez-les 7 min dans le ghee, à feu moyen, jusqu’à ce qu’ils craquent.
-    en: Tear the pittas into bite-sized pieces and stir them in the ghee for 7 min over medium heat, until they crackle.
+  - fr: Déchirez les pains pita en bouchées et remuez-les 7 min dans le ghee, à feu moyen, jusqu’à ce qu’ils soient croustillants.
+    en: Tear the pittas into bite-sized pieces and stir them in the ghee for 7 min over medium heat, until crisp.
   - fr: Pendant ce temps, amenez le lait au bord de l’ébullition avec le sucre.
     en: Meanwhile, bring the milk to the brink of boiling with the sugar.
   - fr: Répartissez le pain dans des bols, en gardant une poignée, et versez le lait dessus.
     en: Share the bread between bowls, keeping back a handful, and pour the milk over.
-  - fr: Couvrez 3 min pour qu’il gonfle, puis ajoutez les morceaux restés croquants.
-    en: Cover for 3 min so that it swells, then add the pieces that are still crisp.
+  - fr: Laissez reposer 3 min à couvert pour qu’il gonfle, puis ajoutez les morceaux restés croquants.
+    en: Leave, covered, for 3 min so that it swells, then add the pieces that are still crisp.

@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Laissez les lentilles et la tomate se défaire 20 min dans l’eau bouillante, puis fouettez avec le cumin et du sel.
     en: Let the lentils and tomato collapse in the boiling water for 20 min, then whisk with the cumin and salt.
-  - fr: Pendant ce temps, séchez le pain pita 8 min au four à 200 °C et cassez-le dans un plat creux.
-    en: Meanwhile, dry the pitta in the oven at 200 °C for 8 min and snap it into a deep dish.
-  - fr: Versez les lentilles brûlantes dessus et couvrez 5 min.
-    en: Pour the scalding lentils over it and cover for 5 min.
+  - fr: Pendant ce temps, séchez le pain pita 8 min au four préchauffé à 200 °C et cassez-le dans un plat creux.
+    en: Meanwhile, dry the pitta in a preheated oven at 200 °C for 8 min and snap it into a deep dish.
+  - fr: Versez les lentilles brûlantes dessus et laissez reposer 5 min à couvert.
+    en: Pour the scalding lentils over it and leave, covered, for 5 min.
   - fr: Dorez l’ail dans le ghee, ajoutez le vinaigre et arrosez-en le plat.
     en: Brown the garlic in the ghee, add the vinegar and pour it over the top.

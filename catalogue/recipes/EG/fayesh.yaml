@@ -22,7 +22,7 @@ steps:
     en: Rub the flour with the ghee, turmeric, sesame, sugar and salt. Add the yeast and milk and knead for 10 min.
   - fr: Alignez des pains longs dans un moule et laissez-les doubler 1 h 30 au chaud.
     en: Line up long loaves in a tin and let them double somewhere warm for 1 h 30.
-  - fr: Cuisez 28 min à 180 °C, laissez refroidir 40 min et tranchez à 2 cm.
-    en: Bake at 180 °C for 28 min, cool for 40 min and slice 2 cm thick.
+  - fr: Cuisez 28 min au four préchauffé à 180 °C, laissez refroidir 40 min et tranchez à 2 cm.
+    en: Bake in a preheated oven at 180 °C for 28 min, cool for 40 min and slice 2 cm thick.
   - fr: Desséchez les tranches 40 min à 140 °C, jusqu’à ce qu’elles cassent net.
     en: Dry the slices at 140 °C for 40 min, until they snap cleanly.

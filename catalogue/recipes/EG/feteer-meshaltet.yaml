@@ -23,7 +23,7 @@ steps:
     en: Stretch the first on a greased table until transparent, sprinkle with ghee and fold into a square.
   - fr: Étirez les suivantes de même, en enveloppant chaque fois le paquet précédent. Laissez reposer 15 min.
     en: Stretch the others in the same way, wrapping each round the previous parcel. Rest for 15 min.
-  - fr: Aplatissez en disque de 1,5 cm, versez le reste du ghee et cuisez 20 min à 250 °C, jusqu’à ce qu’il cloque et dore.
-    en: Flatten to a 1.5 cm disc, pour on the remaining ghee and bake at 250 °C for 20 min, until blistered and golden.
+  - fr: Aplatissez en disque de 1,5 cm, versez le reste du ghee et cuisez 20 min au four préchauffé à 250 °C, jusqu’à ce qu’il cloque et dore.
+    en: Flatten to a 1.5 cm disc, pour on the remaining ghee and bake in a preheated oven at 250 °C for 20 min, until blistered and golden.
   - fr: Apportez-le entier, avec la mélasse et la feta.
     en: Bring it whole, with the molasses and feta.

@@ -20,7 +20,7 @@ steps:
     en: Heat the ghee until fragrant and mash the half-drained fava beans into it with the cumin for 5 min.
   - fr: Ménagez des creux et cassez un œuf dans chacun.
     en: Make hollows and crack an egg into each.
-  - fr: Couvrez 5 min à feu doux, jusqu’à ce que les blancs soient opaques.
-    en: Cover for 5 min over low heat, until the whites are opaque.
+  - fr: Laissez cuire à couvert 5 min à feu doux, jusqu’à ce que les blancs soient opaques.
+    en: Cook, covered, for 5 min over low heat, until the whites are opaque.
   - fr: Relevez de poivre et mangez avec des morceaux de pain pita.
     en: Sprinkle with the pepper and dig in with pieces of pitta.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 40
 art: {vessel: enamel, plating: pile, sauce: creamy beige, toppings: [prawn, lime], finish: spice}
 ingredients:
   - 700 g prawns | grosses, entières | large, whole

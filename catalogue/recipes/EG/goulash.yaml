@@ -25,5 +25,5 @@ steps:
     en: Stack half the filo in a dish, brushing every other sheet with ghee. Spread on the meat and repeat.
   - fr: Coupez en carrés jusqu’au fond et versez l’œuf battu dans le lait.
     en: Cut right through into squares and pour on the egg beaten with the milk.
-  - fr: "Enfournez 35 min à 180 °C : le dessus doit être doré et feuilleté, et le liquide absorbé."
-    en: "Bake at 180 °C for 35 min: the top should be golden and flaky and the liquid absorbed."
+  - fr: "Enfournez 35 min à 180 °C (four préchauffé) : le dessus doit être doré et feuilleté, et le liquide absorbé."
+    en: "Bake in a preheated oven at 180 °C for 35 min: the top should be golden and flaky and the liquid absorbed."

@@ -24,5 +24,5 @@ steps:
     en: Add the yeast dissolved in the milk and rest for 45 min.
   - fr: Enfermez une bille de pâte de dattes dans des boules de 4 cm, aplatissez un peu et pincez un motif sur le dessus.
     en: Hide a marble of date paste in 4 cm balls, flatten a little and crimp a pattern on top.
-  - fr: Cuisez 20 min à 180 °C. Attendez qu’ils soient froids pour les couvrir de sucre glace.
-    en: Bake for 20 min at 180 °C. Wait until they are cold to cover them in the icing sugar.
+  - fr: Cuisez 20 min au four préchauffé à 180 °C. Attendez qu’ils soient froids pour les couvrir de sucre glace.
+    en: Bake for 20 min in a preheated oven at 180 °C. Wait until they are cold to cover them in the icing sugar.

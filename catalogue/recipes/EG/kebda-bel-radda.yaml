@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: chapati, toppings: [patty brown, leaves, lime]}
 ingredients:
   - 500 g beef_liver | tranché très fin par le boucher | sliced very thin by the butcher
@@ -24,7 +24,7 @@ steps:
     en: Pound the garlic with the cumin, chilli, salt and the juice of half the limes. Smear it over the liver and wait for 8 min.
   - fr: Pendant ce temps, lavez la roquette et portez l’huile à 180 °C dans une poêle profonde.
     en: Meanwhile, wash the rocket and bring the oil to 180 °C in a deep frying pan.
-  - fr: Pressez chaque tranche dans la farine complète, secouez-la et faites frire par fournées, 3 min, jusqu’à une croûte brune et un cœur cuit. Gare aux projections.
+  - fr: Pressez chaque tranche dans la farine complète, secouez-la et faites frire 3 min par fournée, jusqu’à ce que la croûte soit brune et le cœur cuit. Gare aux projections.
     en: Press each slice into the wholemeal flour, shake it and fry in batches for 3 min, until the crust is brown and the centre cooked. Mind the spitting.
   - fr: Égouttez et servez sur la roquette, avec les pains pita et le reste des citrons verts en quartiers.
     en: Drain and serve on the rocket, with the pittas and the remaining limes in wedges.

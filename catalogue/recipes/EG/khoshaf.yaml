@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Dénoyautez les dattes et coupez-les en deux, ainsi que les abricots et les figues.
     en: Stone and halve the dates, and halve the apricots and figs.
-  - fr: Ajoutez les raisins secs et le sucre, versez l’eau et couvrez 1 h.
-    en: Add the raisins and sugar, pour on the water and cover for 1 h.
+  - fr: Ajoutez les raisins secs et le sucre, versez l’eau et laissez reposer 1 h à couvert.
+    en: Add the raisins and sugar, pour on the water and leave, covered, for 1 h.
   - fr: Parfumez d’eau de rose et rafraîchissez 2 h, jusqu’à ce que le jus soit ambré.
     en: Scent with the rose water and chill for 2 h, until the juice is amber.

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Broyez au robot l’oignon, l’aneth et la coriandre, puis le bœuf haché, la farine de riz et du sel, en une pâte verte.
     en: Process the onion, dill and coriander, then the minced beef, rice flour and salt, into a green paste.
-  - fr: Roulez des doigts de 6 cm et faites-les frire 5 min dans l’huile chaude, jusqu’à une croûte sombre.
+  - fr: Roulez des doigts de 6 cm et faites-les frire 5 min dans l’huile chaude, jusqu’à obtenir une croûte sombre.
     en: Roll 6 cm fingers and fry in the hot oil for 5 min, until darkly crusted.
   - fr: Dans une casserole, faites revenir l’ail avec une goutte d’huile, ajoutez les tomates, l’eau et du sel et laissez bouillir 10 min.
     en: In a saucepan, fry the garlic in a drop of the oil, add the tomatoes, water and salt and boil for 10 min.

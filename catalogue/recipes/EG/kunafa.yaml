@@ -25,7 +25,7 @@ steps:
     en: Thicken the milk and cream with the cornflour, whisking over medium heat for 5 min.
   - fr: Effilochez la pâte kadaïf dans le ghee. Tassez-en la moitié dans un moule, étalez la crème sans toucher le bord et couvrez du reste.
     en: Tease the kataifi apart in the ghee. Press half into a tin, spread the cream short of the edge and cover with the rest.
-  - fr: Enfournez 40 min à 190 °C, jusqu’à un roux uniforme.
-    en: Bake at 190 °C for 40 min, until evenly russet.
+  - fr: Enfournez 40 min à 190 °C (four préchauffé), jusqu’à obtenir un roux uniforme.
+    en: Bake in a preheated oven at 190 °C for 40 min, until evenly russet.
   - fr: Arrosez de sirop, retournez au bout de 10 min et parsemez de pistaches.
     en: Douse with the syrup, turn out after 10 min and scatter with the pistachios.

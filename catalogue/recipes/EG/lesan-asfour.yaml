@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Mettez le poulet, l’oignon, la carotte et la cardamome dans l’eau froide. Écumez, salez et laissez frémir 40 min, jusqu’à ce que la chair soit cuite à l’os.
     en: Put the chicken, onion, carrot and cardamom in the cold water. Skim, season and simmer for 40 min, until cooked to the bone.
-  - fr: Dans une autre casserole, grillez les langues d’oiseau 4 min dans le ghee, jusqu’à un brun doré.
+  - fr: Dans une autre casserole, grillez les langues d’oiseau 4 min dans le ghee, jusqu’à obtenir un brun doré.
     en: In another pan, toast the orzo in the ghee for 4 min, until golden brown.
   - fr: Filtrez le bouillon dessus et cuisez 10 min.
     en: Strain the broth over it and cook for 10 min.

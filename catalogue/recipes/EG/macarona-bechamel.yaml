@@ -29,5 +29,5 @@ steps:
     en: Foam the butter and flour, whisk in the milk and thicken for 8 min. Season and stir a third into the pasta.
   - fr: Dans un plat profond, glissez la viande entre deux couches de pâtes. Couvrez du reste de sauce battu avec l’œuf.
     en: In a deep dish, sandwich the meat between two layers of pasta. Cover with the remaining sauce beaten with the egg.
-  - fr: Gratinez 40 min à 190 °C et laissez figer 15 min avant de trancher.
-    en: Bake at 190 °C for 40 min and let it set for 15 min before slicing.
+  - fr: Gratinez 40 min au four préchauffé à 190 °C et laissez figer 15 min avant de trancher.
+    en: Bake in a preheated oven at 190 °C for 40 min and let it set for 15 min before slicing.

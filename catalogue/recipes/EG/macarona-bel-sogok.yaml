@@ -1,13 +1,13 @@
 title: {fr: Macarona bel sogok, en: Macarona bel sogok}
 aliases: [pâtes aux saucisses épicées]
 summary:
-  fr: Pâtes courtes enrobées de tomate et du gras épicé des saucisses de bœuf, un dîner de semaine des familles.
+  fr: Pâtes courtes enrobées de tomate et du gras épicé des saucisses de bœuf, un dîner familial de semaine.
   en: Short pasta coated in tomato and the spiced fat of beef sausages, a weeknight family dinner.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: plate, plating: crown, base: macaroni red, toppings: [sausage, chilli green]}
+art: {vessel: plate, plating: crown, base: macaroni orange, toppings: [sausage brown, chilli green]}
 ingredients:
   - 340 g macaroni
   - 300 g merguez | ou sogok égyptien | or Egyptian sogok

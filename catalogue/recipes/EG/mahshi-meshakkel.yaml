@@ -27,5 +27,5 @@ steps:
     en: Fry the onion in the oil for 5 min, then for 8 min with three quarters of the tomatoes. Mix into the raw rice with the dill, baharat and salt.
   - fr: Remplissez les légumes aux trois quarts et dressez-les, ouverture en haut, dans une marmite.
     en: Fill the vegetables three quarters full and stand them, open end up, in a pot.
-  - fr: Versez l’eau salée et le reste des tomates. Couvrez 45 min à feu doux, jusqu’à ce que le riz du dessus soit cuit.
-    en: Pour in the salted water and remaining tomatoes. Cover for 45 min over low heat, until the topmost rice is done.
+  - fr: Versez l’eau salée et le reste des tomates. Laissez cuire à couvert 45 min à feu doux, jusqu’à ce que le riz du dessus soit cuit.
+    en: Pour in the salted water and remaining tomatoes. Cook, covered, for 45 min over low heat, until the topmost rice is done.

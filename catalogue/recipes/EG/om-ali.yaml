@@ -16,8 +16,8 @@ ingredients:
   - 40 g raisins
   - 3 tbsp desiccated_coconut
 steps:
-  - fr: Cuisez la pâte feuilletée à plat 18 min à 200 °C, jusqu’à ce qu’elle soit sèche et dorée.
-    en: Bake the puff pastry flat at 200 °C for 18 min, until dry and golden.
+  - fr: Cuisez la pâte feuilletée à plat 18 min au four préchauffé à 200 °C, jusqu’à ce qu’elle soit sèche et dorée.
+    en: Bake the puff pastry flat in a preheated oven at 200 °C for 18 min, until dry and golden.
   - fr: Brisez-la dans un plat avec les noisettes, les raisins secs et la noix de coco.
     en: Shatter it into a dish with the hazelnuts, raisins and coconut.
   - fr: Faites bouillir le lait et le sucre, versez dessus et laissez imbiber 5 min.

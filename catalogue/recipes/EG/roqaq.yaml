@@ -20,8 +20,8 @@ ingredients:
   - 1 egg
   - salt
 steps:
-  - fr: Pétrissez la farine avec un tiers de son volume d’eau salée, en une pâte ferme, et laissez-la 30 min. Abaissez des disques de 1 mm et séchez-les au four à 220 °C, 4 min chacun.
-    en: Knead the flour with a third of its volume of salted water to a firm dough and leave for 30 min. Roll 1 mm discs and dry them in the oven at 220 °C, 4 min each.
+  - fr: Pétrissez la farine avec un tiers de son volume d’eau salée, en une pâte ferme, et laissez-la 30 min. Abaissez des disques de 1 mm et séchez-les au four préchauffé à 220 °C, 4 min chacun.
+    en: Knead the flour with a third of its volume of salted water to a firm dough and leave for 30 min. Roll 1 mm discs and dry them in a preheated oven at 220 °C, 4 min each.
   - fr: Cuisez le bœuf haché, les oignons et le baharat 12 min à feu vif ; salez.
     en: Cook the minced beef, onions and baharat over high heat for 12 min; season.
   - fr: Chauffez le lait avec autant d’eau, le cube de bouillon et les deux tiers du ghee.

@@ -24,5 +24,5 @@ steps:
     en: Grease a clay dish with the rest, add the washed, salted rice and bury the pieces in it.
   - fr: Ajoutez le lait chaud et déposez la crème à la surface, sans mélanger.
     en: Add the hot milk and spoon the cream over the surface, without stirring.
-  - fr: Cuisez 1 h à 180 °C à découvert, jusqu’à une peau bien brune et un poulet cuit à l’os. Laissez reposer 10 min.
-    en: Bake uncovered at 180 °C for 1 h, until well browned on top and the chicken is cooked to the bone. Rest for 10 min.
+  - fr: Cuisez 1 h au four préchauffé à 180 °C à découvert, jusqu’à obtenir une peau bien brune et un poulet cuit à l’os. Laissez reposer 10 min.
+    en: Bake uncovered in a preheated oven at 180 °C for 1 h, until well browned on top and the chicken is cooked to the bone. Rest for 10 min.

@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Chauffez l’eau et le sucre jusqu’à dissolution.
     en: Heat the water and sugar until dissolved.
-  - fr: Cuisez la farine dans le ghee 10 min à feu moyen, en remuant, jusqu’à une couleur de caramel clair.
+  - fr: Cuisez la farine dans le ghee 10 min à feu moyen, en remuant, jusqu’à obtenir une couleur de caramel clair.
     en: Stir the flour in the ghee over medium heat for 10 min, until light caramel in colour.
   - fr: Versez le sirop prudemment et battez 3 min, jusqu’à ce que la masse quitte les parois.
     en: Pour in the syrup cautiously and beat for 3 min, until the mass leaves the sides.

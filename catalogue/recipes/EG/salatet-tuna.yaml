@@ -1,7 +1,7 @@
 title: {fr: Salade de thon au cumin, en: Tuna salad with cumin}
 aliases: [salatet tuna]
 summary:
-  fr: Thon en boîte relevé d’oignon, de poivron et de citron vert, le souper sans cuisson que l’on ramasse avec du pain.
+  fr: Thon en boîte relevé d’oignon, de poivron et de citron vert, le souper sans cuisson que l’on mange avec du pain.
   en: Tinned tuna livened up with onion, green pepper and lime, the no-cook supper scooped up with bread.
 type: main
 meals: [lunch, dinner]

@@ -23,7 +23,7 @@ steps:
     en: Mix the garlic, cumin, salt and lime juice. Beat a quarter of it with the tahini and a little water.
   - fr: Faites mariner le poisson 12 min dans le reste.
     en: Marinate the fish in the rest for 12 min.
-  - fr: Enrobez-le de farine en appuyant et faites-le frire 3 min par face dans l’huile à 180 °C.
-    en: Press it into the flour and fry in the oil at 180 °C for 3 min a side.
+  - fr: Enrobez-le de farine en appuyant et faites-le frire 3 min par face dans l’huile à 180 °C. Égouttez bien.
+    en: Press it into the flour and fry in the oil at 180 °C for 3 min a side. Drain well.
   - fr: Glissez-le, bien croquant, dans le pain pita avec la sauce.
     en: Slip it, good and crunchy, into the pitta with the sauce.

@@ -25,7 +25,7 @@ steps:
     en: Spread the mullet skin down on a tray and season with salt, the cumin and lime juice.
   - fr: Hachez menu les tomates, l’oignon, le poivron, l’ail et le céleri, liez avec l’huile et couvrez-en la chair.
     en: Finely chop the tomatoes, onion, pepper, garlic and celery, bind with the oil and cover the flesh with it.
-  - fr: Rôtissez 20 min à 230 °C, puis 3 min sous le gril, jusqu’à ce que la chair soit opaque et les bords grillés.
-    en: Roast at 230 °C for 20 min, then grill for 3 min, until the flesh is opaque and the edges charred.
+  - fr: Rôtissez 20 min au four préchauffé à 230 °C, puis 3 min sous le gril, jusqu’à ce que la chair soit opaque et les bords grillés.
+    en: Roast in a preheated oven at 230 °C for 20 min, then grill for 3 min, until the flesh is opaque and the edges charred.
   - fr: Mangez dans la peau, avec le pain pita.
     en: Eat it out of the skin, with the pitta.

@@ -19,8 +19,8 @@ ingredients:
   - 4 pita | ou pain baladi | or baladi bread
   - salt
 steps:
-  - fr: Rincez et essuyez les pommes de terre, puis faites-les frire 12 min dans l’huile à 175 °C.
-    en: Rinse and wipe the potatoes, then fry in the oil at 175 °C for 12 min.
+  - fr: Rincez et essuyez les pommes de terre, puis faites-les frire 12 min dans l’huile à 175 °C. Égouttez bien.
+    en: Rinse and wipe the potatoes, then fry in the oil at 175 °C for 12 min. Drain well.
   - fr: Secouez-les aussitôt avec le cumin et du sel.
     en: Shake them straight away with the cumin and salt.
   - fr: Allongez le tahini de vinaigre et d’eau jusqu’à ce qu’il coule.

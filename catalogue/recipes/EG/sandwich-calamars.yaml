@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-art: {vessel: board, plating: beside, base: baguette, toppings: [ring gold, tomato, lime]}
+art: {vessel: board, plating: pile, toppings: [sandwich, ring gold, lime]}
 ingredients:
   - 500 g squid | achetés en anneaux | bought as rings
   - 90 g wheat_flour

@@ -23,7 +23,7 @@ steps:
     en: Blend the tomatoes with the garlic, baharat and salt.
   - fr: Alternez les pommes de terre, les oignons et le poivron dans un plat, posez le poulet et versez le jus, complété d’eau jusqu’au niveau des légumes.
     en: Alternate the potatoes, onions and pepper in a dish, add the chicken and pour on the juice, topped up with water to the level of the vegetables.
-  - fr: Parsemez de ghee, couvrez et laissez 50 min au four à 200 °C.
-    en: Dot with the ghee, cover and leave in the oven at 200 °C for 50 min.
+  - fr: Parsemez de ghee, couvrez et laissez 50 min au four préchauffé à 200 °C.
+    en: Dot with the ghee, cover and leave in a preheated oven at 200 °C for 50 min.
   - fr: "Terminez 25 min à découvert : la sauce doit attacher aux bords et le poulet rendre un jus clair."
     en: "Finish uncovered for 25 min: the sauce should catch at the edges and the chicken juices run clear."

@@ -24,7 +24,7 @@ steps:
     en: Coat the fish with the garlic, cumin, salt and lime juice.
   - fr: Dorez les oignons 12 min dans l’huile. Passez-en la moitié dans un plat à four avec les tomates et laissez l’autre cuire encore 8 min, jusqu’à ce qu’elle soit brun foncé.
     en: Fry the onions in the oil for 12 min. Move half to a baking dish with the tomatoes and cook the rest for 8 min more, until dark brown.
-  - fr: Versez l’eau sur les oignons bruns, faites bouillir, salez, ajoutez le riz et couvrez 25 min à feu minimal.
-    en: Pour the water onto the dark onions, boil, season, add the rice and cover for 25 min on the lowest heat.
-  - fr: Pendant ce temps, enfouissez le poisson dans le plat et cuisez-le 22 min à 200 °C, jusqu’à ce qu’il s’effeuille. Servez-le sur le riz.
-    en: Meanwhile, bury the fish in the dish and bake at 200 °C for 22 min, until it flakes. Serve it on the rice.
+  - fr: Versez l’eau sur les oignons bruns, faites bouillir, salez, ajoutez le riz et laissez cuire à couvert 25 min à feu minimal.
+    en: Pour the water onto the dark onions, boil, season, add the rice and cook, covered, for 25 min on the lowest heat.
+  - fr: Pendant ce temps, enfouissez le poisson dans le plat et cuisez-le 22 min au four préchauffé à 200 °C, jusqu’à ce qu’il s’effeuille. Servez-le sur le riz.
+    en: Meanwhile, bury the fish in the dish and bake in a preheated oven at 200 °C for 22 min, until it flakes. Serve it on the rice.

@@ -25,7 +25,7 @@ steps:
     en: Submerge the chicken and onion in salted water and poach for 50 min, until fully cooked. Pull the meat into strips.
   - fr: Cuisez le riz 18 min à couvert dans une fois et demie son volume de ce bouillon.
     en: Cook the rice, covered, for 18 min in one and a half times its volume of this broth.
-  - fr: Pendant ce temps, mixez les noix, le pain de mie, le lait et l’ail. Chauffez 8 min en ajoutant du bouillon jusqu’à une sauce nappante.
+  - fr: Pendant ce temps, mixez les noix, le pain de mie, le lait et l’ail. Chauffez 8 min en ajoutant du bouillon jusqu’à obtenir une sauce nappante.
     en: Meanwhile, blend the walnuts, bread, milk and garlic. Heat for 8 min, adding broth until it is a coating sauce.
   - fr: Disposez le poulet sur le riz, nappez et zébrez du ghee fondu avec le paprika.
     en: Lay the chicken on the rice, cover with sauce and streak with the ghee melted with the paprika.

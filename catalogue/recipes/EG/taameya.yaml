@@ -26,7 +26,7 @@ ingredients:
   - 2 tomato | en tranches | sliced
   - salt
 steps:
-  - fr: Mixez les fèves bien égouttées avec le poireau, la coriandre, le persil, l’ail, le cumin et du sel, jusqu’à une pâte fine.
+  - fr: Mixez les fèves bien égouttées avec le poireau, la coriandre, le persil, l’ail, le cumin et du sel, jusqu’à obtenir une pâte fine.
     en: Process the well-drained broad beans with the leek, coriander, parsley, garlic, cumin and salt to a fine paste.
   - fr: Ajoutez le bicarbonate et battez 3 min pour la rendre mousseuse.
     en: Add the bicarbonate and beat for 3 min until fluffy.

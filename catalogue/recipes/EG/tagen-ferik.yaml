@@ -19,11 +19,11 @@ ingredients:
   - 1 l water
   - salt
 steps:
-  - fr: Faites roussir le bœuf et les oignons 12 min dans le ghee. Ajoutez le concentré de tomate, la cannelle, le poivre, du sel et l’eau, et couvrez 1 h.
-    en: Brown the beef and onions in the ghee for 12 min. Add the tomato purée, cinnamon, pepper, salt and water, and cover for 1 h.
+  - fr: Faites roussir le bœuf et les oignons 12 min dans le ghee. Ajoutez le concentré de tomate, la cannelle, le poivre, du sel et l’eau, et laissez cuire à couvert 1 h à feu doux.
+    en: Brown the beef and onions in the ghee for 12 min. Add the tomato purée, cinnamon, pepper, salt and water, and cook, covered, for 1 h over low heat.
   - fr: Pendant ce temps, lavez le frik à plusieurs eaux en retirant la balle qui flotte.
     en: Meanwhile, wash the freekeh in several waters, removing any chaff that floats.
   - fr: Mélangez-le à la viande dans un plat en terre ; le bouillon doit le dépasser d’un doigt.
     en: Mix it with the meat in a clay dish; the broth should stand a finger above it.
-  - fr: Cuisez 35 min à 190 °C sous un couvercle, puis 10 min sans, pour griller le dessus.
-    en: Bake at 190 °C for 35 min with a lid, then 10 min without, to toast the top.
+  - fr: Cuisez 35 min au four préchauffé à 190 °C sous un couvercle, puis 10 min sans, pour griller le dessus.
+    en: Bake in a preheated oven at 190 °C for 35 min with a lid, then 10 min without, to toast the top.

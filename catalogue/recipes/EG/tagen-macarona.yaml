@@ -25,5 +25,5 @@ steps:
     en: In the same pan, boil the garlic, vinegar, tomatoes, cumin, chilli and salt for 10 min.
   - fr: Pendant ce temps, précuisez les macaronis 6 min. Mêlez-les à la sauce et tassez sur la viande.
     en: Meanwhile, parboil the macaroni for 6 min. Stir into the sauce and pack onto the meat.
-  - fr: Enfournez 18 min à 240 °C, jusqu’à ce que les pointes noircissent, et retournez sur les assiettes.
-    en: Bake at 240 °C for 18 min, until the tips blacken, and upturn onto plates.
+  - fr: Enfournez 18 min à 240 °C (four préchauffé), jusqu’à ce que les pointes noircissent, et retournez sur les assiettes.
+    en: Bake in a preheated oven at 240 °C for 18 min, until the tips blacken, and upturn onto plates.

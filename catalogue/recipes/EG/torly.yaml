@@ -25,7 +25,7 @@ steps:
     en: Colour the beef and onions in the ghee for 10 min, cover with water and simmer for 40 min.
   - fr: Rassemblez les pommes de terre, les carottes, les courgettes et les petits pois dans un plat creux avec les tomates écrasées, le baharat et du sel.
     en: Gather the potatoes, carrots, courgettes and peas in a deep dish with the crushed tomatoes, baharat and salt.
-  - fr: Mêlez-y la viande et son jus, couvrez et enfournez 45 min à 190 °C.
-    en: Stir in the meat and its juices, cover and bake at 190 °C for 45 min.
+  - fr: Mêlez-y la viande et son jus, couvrez et enfournez 45 min à 190 °C (four préchauffé).
+    en: Stir in the meat and its juices, cover and bake in a preheated oven at 190 °C for 45 min.
   - fr: Ôtez le couvercle 15 min pour griller les pointes. Accompagnez de pain pita.
     en: Remove the lid for 15 min to catch the tips. Accompany with the pitta.

@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Laissez le bœuf et l’oignon cuire 1 h 20 dans l’eau salée, à couvert, puis retirez-les.
     en: Let the beef and onion cook in the salted water for 1 h 20, covered, then remove them.
-  - fr: Faites bouillir les gombos et le piment 18 min dans ce bouillon et battez au fouet jusqu’à une purée où restent les graines.
+  - fr: Faites bouillir les gombos et le piment 18 min dans ce bouillon et battez au fouet jusqu’à obtenir une purée où restent les graines.
     en: Boil the okra and chilli in this broth for 18 min and whisk to a purée in which the seeds remain.
   - fr: Dorez l’ail et la coriandre 2 min dans le ghee et jetez-les dans les gombos.
     en: Brown the garlic and coriander in the ghee for 2 min and throw them into the okra.

@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Attendrissez l’oignon dans l’huile 4 min et saupoudrez de curry.
     en: Soften the onion in the oil for 4 min and sprinkle in the curry powder.
-  - fr: Ajoutez les pommes de terre, les haricots verts, l’eau et du sel, puis couvrez 15 min à feu moyen.
+  - fr: Ajoutez les pommes de terre, les haricots verts, l’eau et du sel, puis laissez cuire à couvert 15 min à feu moyen.
     en: Add the potatoes, green beans, water and salt, then cover over medium heat for 15 min.
   - fr: Ajoutez les courgettes et l’ail et cuisez encore 10 min ; tout doit être tendre sans se défaire.
     en: Add the courgettes and garlic and cook for 10 min more; everything should be tender but intact.

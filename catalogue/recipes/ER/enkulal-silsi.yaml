@@ -21,6 +21,6 @@ steps:
   - fr: Laissez confire les oignons dans l’huile 8 min à feu moyen.
     en: Let the onions cook down in the oil over medium heat for 8 min.
   - fr: Délayez-y le berbéré et le concentré de tomate avec l’eau, salez et laissez réduire 8 min en sauce sombre.
-    en: Stir in the berbere, tomato paste and water, season and reduce for 8 min to a dark sauce.
+    en: Stir in the berbere, tomato purée and water, season and reduce for 8 min to a dark sauce.
   - fr: Cassez les œufs dedans, attendez 1 min, puis brouillez-les 3 min en gros morceaux. Servez avec les petits pains.
     en: Crack in the eggs, wait 1 min, then scramble into large curds for 3 min. Serve with the bread rolls.

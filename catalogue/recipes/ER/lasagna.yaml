@@ -29,5 +29,5 @@ steps:
     en: Roll the dough into very thin sheets and blanch them in boiling water for 1 min.
   - fr: Alternez feuilles, sauce et fromage en couches minces dans un plat, en finissant par le fromage.
     en: Build thin layers of sheets, sauce and cheese in a dish, ending with cheese.
-  - fr: Gratinez 35 min à 190 °C et patientez 15 min pour couper des carrés nets.
-    en: Bake at 190 °C for 35 min and wait 15 min to cut clean squares.
+  - fr: Gratinez 35 min au four préchauffé à 190 °C et patientez 15 min pour couper des carrés nets.
+    en: Bake in a preheated oven at 190 °C for 35 min and wait 15 min to cut clean squares.

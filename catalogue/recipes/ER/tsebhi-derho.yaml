@@ -26,7 +26,7 @@ steps:
   - fr: Ôtez la peau du poulet et laissez-le mariner au frais avec le jus du citron et du sel, le temps de faire la sauce.
     en: Skin the chicken and leave it in the fridge with the lemon juice and salt while you make the sauce.
   - fr: Cuisez les oignons dans l’huile 15 min. Ajoutez le berbéré, les tomates, le concentré de tomate et le gingembre, et laissez réduire 20 min.
-    en: Cook the onions in the oil for 15 min. Add the berbere, tomatoes, tomato paste and ginger, and reduce for 20 min.
+    en: Cook the onions in the oil for 15 min. Add the berbere, tomatoes, tomato purée and ginger, and reduce for 20 min.
   - fr: Mettez le poulet égoutté et un fond d’eau ; laissez 40 min à feu doux, jusqu’à ce que son jus coule clair.
     en: Add the drained chicken and a little water; leave over low heat for 40 min, until its juices run clear.
   - fr: Pendant ce temps, faites bouillir les œufs 10 min et écalez-les.

@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir les oignons dans l’huile 15 min, puis frire le berbéré et le concentré de tomate 3 min.
-    en: Cook the onions in the oil for 15 min until golden, then fry the berbere and tomato paste for 3 min.
+    en: Cook the onions in the oil for 15 min until golden, then fry the berbere and tomato purée for 3 min.
   - fr: Écrasez-y les tomates en conserve et laissez épaissir 20 min à feu doux.
     en: Crush in the tinned tomatoes and let them thicken over low heat for 20 min.
-  - fr: Plongez le bœuf cru dans la sauce avec l’eau et du sel. Couvrez 1 h 15, jusqu’à ce qu’il cède sous le doigt.
-    en: Sink the raw beef into the sauce with the water and salt. Cover for 1 h 15, until it gives under a finger.
+  - fr: Plongez le bœuf cru dans la sauce avec l’eau et du sel. Laissez cuire à couvert 1 h 15 à feu doux, jusqu’à ce qu’il cède sous le doigt.
+    en: Sink the raw beef into the sauce with the water and salt. Cook, covered, for 1 h 15 over low heat, until it gives under a finger.
   - fr: Ajoutez l’ail, cuisez 5 min à découvert et versez sur les injeras étalées dans un plat commun.
     en: Add the garlic, cook uncovered for 5 min and pour onto the injera, spread on a shared dish.

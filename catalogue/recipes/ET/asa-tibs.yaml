@@ -23,7 +23,7 @@ steps:
     en: Score the tilapia closely, down to the bone. Salt and sprinkle with half the lime juice.
   - fr: Pilez les piments verts, l’ail et le gingembre avec du sel et le reste du jus.
     en: Pound the green chillies, garlic and ginger with salt and the remaining juice.
-  - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face, jusqu’à ce que les nageoires cassent.
-    en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side, until the fins snap.
+  - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face, jusqu’à ce que les nageoires cassent. Égouttez bien.
+    en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side, until the fins snap. Drain well.
   - fr: Détachez la chair avec les doigts et mangez-la avec la pâte de piment et les petits pains.
     en: Pull off the flesh with your fingers and eat it with the pounded chillies and bread rolls.

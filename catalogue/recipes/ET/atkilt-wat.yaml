@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Faites revenir l’oignon et les carottes dans l’huile 5 min à feu moyen.
     en: Fry the onion and carrots in the oil over medium heat for 5 min.
-  - fr: Ajoutez l’ail, le gingembre, le curcuma, les pommes de terre et l’eau. Couvrez 8 min.
-    en: Add the garlic, ginger, turmeric, potatoes and water. Cover for 8 min.
+  - fr: Ajoutez l’ail, le gingembre, le curcuma, les pommes de terre et l’eau. Laissez cuire à couvert 8 min.
+    en: Add the garlic, ginger, turmeric, potatoes and water. Cook, covered, for 8 min.
   - fr: Entassez le chou par-dessus, salez et étuvez 15 min à feu doux, en le retournant à mi-cuisson.
     en: Heap the cabbage on top, season and braise over low heat for 15 min, turning it over halfway.
   - fr: Quand les légumes sont tendres et presque sans jus, déposez-les sur les injeras.

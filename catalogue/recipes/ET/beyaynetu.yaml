@@ -17,20 +17,20 @@ ingredients:
   - 1 tsp turmeric
   - 150 g red_lentils
   - 2 tbsp berbere
-  - 2 beetroot | en dés | diced
+  - 2 beetroot | pelées, en dés | peeled, diced
   - 400 g kale | émincé | shredded
   - 3 tomato
   - 2 green_chilli
   - 6 injera
   - salt
 steps:
-  - fr: Faites fondre les oignons dans l’huile 15 min, ajoutez l’ail, salez et divisez cette base en quarts.
-    en: Soften the onions in the oil for 15 min, add the garlic, season and divide this base into quarters.
-  - fr: Dans le premier, cuisez les pois cassés 50 min à feu doux avec le curcuma et quatre fois leur volume d’eau.
-    en: In the first, simmer the split peas for 50 min with the turmeric and four times their volume of water.
-  - fr: Pendant ce temps, faites revenir le berbéré dans le deuxième, ajoutez les lentilles corail et trois fois leur volume d’eau, et laissez mijoter 25 min.
+  - fr: Faites fondre les oignons dans l’huile 15 min, ajoutez l’ail, salez et répartissez cette base entre quatre casseroles.
+    en: Soften the onions in the oil for 15 min, add the garlic, season and share this base between four pans.
+  - fr: Dans la première, cuisez les pois cassés 50 min à feu doux avec le curcuma et quatre fois leur volume d’eau, jusqu’à ce qu’ils s’écrasent.
+    en: In the first, simmer the split peas for 50 min with the turmeric and four times their volume of water, until they crush easily.
+  - fr: Pendant ce temps, faites revenir le berbéré dans la deuxième, ajoutez les lentilles corail et trois fois leur volume d’eau, et laissez mijoter 25 min.
     en: Meanwhile, fry the berbere in the second, add the red lentils and three times their volume of water, and simmer for 25 min.
-  - fr: Étuvez séparément les betteraves et le chou kale dans les derniers quarts, 25 min à couvert avec un fond d’eau.
-    en: Braise the beetroot and the kale separately in the last quarters, covered, with a little water for 25 min.
+  - fr: Étuvez séparément les betteraves et le chou kale dans les deux dernières, 25 min à couvert avec un fond d’eau.
+    en: Braise the beetroot and the kale separately in the last two, covered, with a little water for 25 min.
   - fr: Hachez les tomates et les piments verts en salade. Tapissez un plateau d’injeras et disposez chaque préparation en tas, en alternant les couleurs.
     en: Chop the tomatoes and green chillies into a salad. Line a tray with the injera and set out each dish in mounds, alternating the colours.

@@ -16,7 +16,7 @@ ingredients:
   - 2 green_chilli | épépinés, hachés | deseeded and chopped
   - salt
 steps:
-  - fr: Délayez la farine de pois chiche dans l’eau salée et cuisez 12 min à feu moyen en battant, jusqu’à une pâte très épaisse.
+  - fr: Délayez la farine de pois chiche dans l’eau salée et cuisez 12 min à feu moyen en battant, jusqu’à obtenir une pâte très épaisse.
     en: Whisk the chickpea flour into the salted water and beat over medium heat for 12 min, until very thick.
   - fr: Étalez sur une assiette et laissez prendre 30 min au frais.
     en: Spread on a plate and leave to set in the fridge for 30 min.

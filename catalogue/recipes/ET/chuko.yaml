@@ -18,7 +18,7 @@ steps:
     en: Lightly brown the barley flour in a dry pan for 12 min, turning it without pause.
   - fr: Tamisez-la avec la cardamome, le berbéré et du sel.
     en: Sift it with the cardamom, berbere and salt.
-  - fr: Versez-la peu à peu dans le niter kibbeh fondu, jusqu’à une texture de sable mouillé.
+  - fr: Versez-la peu à peu dans le niter kibbeh fondu, jusqu’à obtenir une texture de sable mouillé.
     en: Stir it gradually into the melted niter kibbeh, to the texture of wet sand.
   - fr: Tassez dans une boîte, laissez figer 2 h au frais et servez en petits carrés.
     en: Press into a box, set in the fridge for 2 h and serve in small squares.

@@ -19,5 +19,5 @@ steps:
     en: Work the flour, sugar, berbere, oil, water and salt into a hard dough. Rest it for 10 min.
   - fr: Roulez des cordons fins comme un crayon et coupez-les aux ciseaux en tronçons aussi longs que larges.
     en: Roll pencil-thin ropes and snip them with scissors into pieces as long as they are wide.
-  - fr: Étalez sur une plaque et cuisez 20 min à 180 °C, en secouant à mi-cuisson. Ils durcissent en refroidissant.
-    en: Spread on a tray and bake at 180 °C for 20 min, shaking halfway. They harden as they cool.
+  - fr: Étalez sur une plaque et cuisez 20 min au four préchauffé à 180 °C, en secouant à mi-cuisson. Ils durcissent en refroidissant.
+    en: Spread on a tray and bake in a preheated oven at 180 °C for 20 min, shaking halfway. They harden as they cool.

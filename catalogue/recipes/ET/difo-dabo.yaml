@@ -26,5 +26,5 @@ steps:
     en: Cover and leave to double for 1 h 15.
   - fr: Chemisez un moule rond des feuilles de bananier lavées, versez-y la pâte, rabattez les feuilles et laissez remonter 30 min.
     en: Line a round tin with the washed banana leaves, pour in the dough, fold the leaves over and let it rise again for 30 min.
-  - fr: Enfournez 55 min à 190 °C, jusqu’à ce qu’une lame ressorte sèche. Laissez tiédir 20 min avant d’ôter les feuilles.
-    en: Bake at 190 °C for 55 min, until a blade comes out dry. Cool for 20 min before peeling off the leaves.
+  - fr: Enfournez 55 min à 190 °C (four préchauffé), jusqu’à ce qu’une lame ressorte sèche. Laissez tiédir 20 min avant d’ôter les feuilles.
+    en: Bake in a preheated oven at 190 °C for 55 min, until a blade comes out dry. Cool for 20 min before peeling off the leaves.

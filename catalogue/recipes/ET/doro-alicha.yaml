@@ -25,7 +25,7 @@ steps:
     en: Prick the chicken thighs, sprinkle them with the lemon juice and salt and keep in the fridge.
   - fr: Faites réduire les oignons de moitié à feu doux, 20 min, puis ajoutez le niter kibbeh, le gingembre, l’ail et le curcuma.
     en: Reduce the onions by half over low heat, 20 min, then add the niter kibbeh, ginger, garlic and turmeric.
-  - fr: Enfouissez-y le poulet, versez l’eau et couvrez 40 min ; piqué à l’os, il doit rendre un jus clair.
-    en: Bury the chicken in them, add the water and cover for 40 min; pierced to the bone, its juices should run clear.
+  - fr: Enfouissez-y le poulet, versez l’eau et laissez cuire à couvert 40 min à feu doux ; piqué à l’os, il doit rendre un jus clair.
+    en: Bury the chicken in them, add the water and cook, covered, for 40 min over low heat; pierced to the bone, its juices should run clear.
   - fr: Laissez infuser le basilic 3 min hors du feu et servez sur les injeras.
     en: Steep the basil in it off the heat for 3 min and spoon over the injera.

@@ -26,4 +26,4 @@ steps:
   - fr: Poussez-les sur le bord et saisissez le poulet 8 min à feu vif, jusqu’à ce qu’il soit blanc à cœur et son jus clair.
     en: Push them aside and sear the chicken over high heat for 8 min, until white throughout and the juices run clear.
   - fr: Déglacez d’un trait d’eau, mélangez et servez sur les injeras.
-    en: Loosen the pan with a dash of water, toss together and serve on the injera.
+    en: Deglaze the pan with a dash of water, toss together and serve on the injera.

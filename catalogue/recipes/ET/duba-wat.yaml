@@ -23,7 +23,7 @@ steps:
     en: Peel the pumpkin and cut it into large cubes.
   - fr: Faites tomber les oignons dans l’huile 10 min, puis cuisez-y le berbéré et le gingembre 3 min avec un peu d’eau.
     en: Cook the onions down in the oil for 10 min, then fry the berbere and ginger in them for 3 min with a little of the water.
-  - fr: Ajoutez le potiron, le reste de l’eau et du sel. Couvrez 20 min à feu doux, en secouant la marmite plutôt qu’en remuant.
+  - fr: Ajoutez le potiron, le reste de l’eau et du sel. Laissez cuire à couvert 20 min à feu doux, en secouant la marmite plutôt qu’en remuant.
     en: Add the pumpkin, remaining water and salt. Cover over low heat for 20 min, shaking the pot rather than stirring.
   - fr: Quand un couteau entre sans effort, effeuillez le basilic dessus et servez avec les injeras.
     en: When a knife slides in easily, tear the basil over it and serve with the injera.

@@ -7,7 +7,7 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
-art: {vessel: basket, plating: crown, base: flatbread, sauce: minced gold, toppings: [meat brown, chilli green]}
+art: {vessel: basket, plating: beside, base: flatbread, sauce: minced gold, toppings: [chilli green]}
 ingredients:
   - 300 g minced_beef
   - 6 egg
@@ -25,5 +25,5 @@ steps:
     en: Add the minced beef and rosemary, and fry for 8 min over high heat, until the meat crackles.
   - fr: Retirez le romarin, baissez le feu et ajoutez le berbéré. Versez les œufs battus et salés, et remuez 3 min, jusqu’à ce qu’ils prennent autour de la viande.
     en: Remove the rosemary, lower the heat and add the berbere. Pour in the beaten, salted eggs and stir for 3 min, until they set around the meat.
-  - fr: Mêlez-y les piments, qui restent croquants, et renversez sur les injeras.
+  - fr: Mêlez-y les piments, qui restent croquants, et servez sur les injeras.
     en: Fold in the chillies, which stay crunchy, and tip onto the injeras.

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Faites rissoler les pommes de terre dans l’huile 10 min à feu moyen.
     en: Fry the potatoes in the oil over medium heat for 10 min.
-  - fr: Ajoutez l’oignon, le mitmita, la moitié des tomates, du sel et un trait d’eau. Couvrez 10 min, jusqu’à ce qu’elles s’écrasent.
-    en: Add the onion, mitmita, half the tomatoes, salt and a dash of water. Cover for 10 min, until they crush easily.
+  - fr: Ajoutez l’oignon, le mitmita, la moitié des tomates, du sel et un trait d’eau. Couvrez et laissez cuire 10 min à feu doux, jusqu’à ce que les pommes de terre s’écrasent.
+    en: Add the onion, mitmita, half the tomatoes, salt and a dash of water. Cover and cook over low heat for 10 min, until the potatoes crush easily.
   - fr: Garnissez-en généreusement les petits pains et finissez avec le reste des tomates, les piments verts et le ketchup.
     en: Cram into the bread rolls and finish with the remaining tomatoes, the green chillies and ketchup.

@@ -23,7 +23,7 @@ steps:
     en: Wilt the green beans in a hot, dry sauté pan for 4 min.
   - fr: Ajoutez l’huile, les oignons et les carottes, et laissez dorer 6 min.
     en: Add the oil, onions and carrots and let them brown for 6 min.
-  - fr: "Mettez la tomate, l’ail, le gingembre et du sel. Couvrez 12 min à feu doux : les haricots doivent être fripés et fondants."
+  - fr: "Mettez la tomate, l’ail, le gingembre et du sel. Laissez cuire à couvert 12 min à feu doux : les haricots doivent être fripés et fondants."
     en: Put in the tomato, garlic, ginger and salt. Cover over low heat for 12 min, until the beans are wrinkled and soft.
   - fr: Étalez sur les injeras avec tout le jus de la sauteuse.
     en: Spread over the injera with all the pan juices.

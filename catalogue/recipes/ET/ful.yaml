@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir les oignons 5 min dans les deux tiers de l’huile, puis ajoutez le berbéré et le concentré de tomate.
-    en: Fry the onions in two thirds of the oil for 5 min, then add the berbere and tomato paste.
+    en: Fry the onions in two thirds of the oil for 5 min, then add the berbere and tomato purée.
   - fr: Versez les fèves égouttées et l’eau, salez et cuisez 8 min en les écrasant grossièrement.
     en: Add the drained fava beans and the water, season and cook for 8 min, crushing them roughly.
   - fr: À côté, brouillez les œufs 2 min dans le reste de l’huile.

@@ -20,7 +20,7 @@ steps:
     en: Boil the water with salt and set a third of it aside in a jug.
   - fr: Versez la farine d’orge et la farine complète dans la casserole en battant fort avec un bâton.
     en: Tip the barley flour and wholemeal flour into the pan, beating hard with a wooden stick.
-  - fr: Travaillez 15 min à feu doux, en rajoutant l’eau réservée petit à petit, jusqu’à une masse lisse qui quitte les parois.
+  - fr: Travaillez 15 min à feu doux, en rajoutant l’eau réservée petit à petit, jusqu’à obtenir une masse lisse qui quitte les parois.
     en: Work it over low heat for 15 min, adding the reserved water in dashes, until smooth and leaving the sides.
   - fr: Faites-la rouler dans des bols mouillés pour l’arrondir et creusez le centre.
     en: Roll it around in wet bowls to round it, and hollow out the centre.

@@ -20,7 +20,7 @@ ingredients:
   - 4 injera
   - salt
 steps:
-  - fr: Faites dorer le bœuf dans sa propre graisse avec les oignons, 10 min. Versez l’eau et couvrez 1 h à feu doux.
+  - fr: Faites dorer le bœuf dans sa propre graisse avec les oignons, 10 min. Versez l’eau et laissez cuire à couvert 1 h à feu doux.
     en: Brown the beef in its own fat with the onions for 10 min. Add the water and cover over low heat for 1 h.
   - fr: Tassez le chou kale sur la viande, salez et poursuivez 25 min.
     en: Pack the kale over the meat, season and carry on for 25 min.

@@ -20,9 +20,9 @@ steps:
     en: Pour off the dark liquid on top and stir the batter, which should smell sour.
   - fr: Portez le reste de l’eau à ébullition, fouettez-y un sixième de la pâte et laissez épaissir 3 min.
     en: Boil the remaining water, whisk in a sixth of the batter and let it thicken for 3 min.
-  - fr: Laissez tiédir, reversez dans la pâte et allongez d’eau jusqu’à ce qu’elle coule en ruban. Couvrez 2 h, le temps qu’elle mousse.
-    en: Cool until lukewarm, stir back into the batter and thin with water until it pours in a ribbon. Cover for 2 h, until foamy.
+  - fr: Laissez tiédir, reversez dans la pâte et allongez d’eau jusqu’à ce qu’elle coule en ruban. Laissez reposer 2 h à couvert, le temps qu’elle mousse.
+    en: Cool until lukewarm, stir back into the batter and thin with water until it pours in a ribbon. Leave, covered, for 2 h, until foamy.
   - fr: Versez une louche en spirale, du bord vers le centre, dans une grande poêle antiadhésive bien chaude.
     en: Pour a ladleful in a spiral, from rim to centre, into a large, hot non-stick pan.
-  - fr: Quand la surface est criblée de trous, couvrez 2 min sans retourner. Glissez sur un linge, recommencez et n’empilez qu’une fois froid.
-    en: When the surface is full of holes, cover for 2 min without flipping. Slide onto a cloth, repeat, and stack only once cold.
+  - fr: Quand la surface est criblée de trous, laissez cuire à couvert 2 min sans retourner. Glissez sur un linge, recommencez et n’empilez qu’une fois froid.
+    en: When the surface is full of holes, cook, covered, for 2 min without flipping. Slide onto a cloth, repeat, and stack only once cold.

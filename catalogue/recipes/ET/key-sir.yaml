@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Pelez les betteraves et les pommes de terre ; coupez les premières en petits dés, les secondes en gros.
     en: Peel the beetroot and potatoes; cut the first into small dice and the second into large.
-  - fr: Passez l’oignon et l’ail 4 min dans l’huile, ajoutez les betteraves et l’eau, et couvrez 20 min à feu moyen.
+  - fr: Passez l’oignon et l’ail 4 min dans l’huile, ajoutez les betteraves et l’eau, et laissez cuire à couvert 20 min à feu moyen.
     en: Turn the onion and garlic in the oil for 4 min, add the beetroot and water, and cover over medium heat for 20 min.
   - fr: Ajoutez les pommes de terre, salez et cuisez encore 18 min, jusqu’à ce que le jus soit sirupeux.
     en: Add the potatoes, season and cook for another 18 min, until the juice is syrupy.

@@ -22,7 +22,7 @@ steps:
     en: Scald the maize flour with a third of the water, season and knead once cool enough to handle. Squeeze small dumplings in your palm.
   - fr: Faites bouillir les feuilles de moringa 5 min dans le reste de l’eau.
     en: Boil the moringa leaves in the remaining water for 5 min.
-  - fr: Posez les boulettes dessus et couvrez 20 min à feu moyen, sans remuer, jusqu’à ce que leur cœur ne soit plus farineux.
+  - fr: Posez les boulettes dessus et laissez cuire à couvert 20 min à feu moyen, sans remuer, jusqu’à ce que leur cœur ne soit plus farineux.
     en: Lay the dumplings on top and cover over medium heat for 20 min, without stirring, until no longer floury inside.
   - fr: Dorez l’oignon, l’ail et le piment vert 5 min dans l’huile, versez dans la marmite presque sèche et mélangez.
     en: Brown the onion, garlic and green chilli in the oil for 5 min, pour into the nearly dry pot and mix.

@@ -24,7 +24,7 @@ steps:
     en: Sweat the onion, carrots and green beans in the oil for 6 min.
   - fr: Ajoutez l’ail, le curcuma et le riz lavé, et tournez jusqu’à ce que chaque grain soit jaune.
     en: Add the garlic, turmeric and washed rice, and stir until every grain is yellow.
-  - fr: Versez l’eau, salez, posez les piments verts entiers dessus et couvrez 16 min à tout petit feu.
+  - fr: Versez l’eau, salez, posez les piments verts entiers dessus et laissez cuire à couvert 16 min à tout petit feu.
     en: Pour in the water, season, lay the whole green chillies on top and cover over very low heat for 16 min.
   - fr: Attendez 5 min avant de soulever le couvercle et d’aérer les grains.
     en: Wait 5 min before lifting the lid and loosening the grains.

@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Faites frémir l’eau 10 min avec le bâton de cannelle, les clous de girofle et la cardamome.
     en: Simmer the water for 10 min with the cinnamon stick, cloves and cardamom.
-  - fr: Éteignez, ajoutez le thé noir et couvrez 2 min seulement, pour qu’il reste clair.
+  - fr: Éteignez, ajoutez le thé noir et laissez reposer 2 min à couvert seulement, pour qu’il reste clair.
     en: Turn off the heat, add the black tea and cover for just 2 min, so it stays bright.
   - fr: Répartissez le sucre dans les verres et filtrez par-dessus.
     en: Divide the sugar between the glasses and strain over it.

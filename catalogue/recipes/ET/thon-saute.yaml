@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
-art: {vessel: enamel, plating: crown, base: flatbread, sauce: minced rust, toppings: [onion purple, chilli green]}
+art: {vessel: enamel, plating: beside, base: flatbread, sauce: minced rust, toppings: [onion purple, chilli green]}
 ingredients:
   - 3 tin tinned_tuna
   - 2 red_onion
@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Émincez les oignons rouges et laissez-les colorer 7 min dans l’huile à feu moyen, tout en hachant l’ail et les tomates.
     en: Slice the red onions and let them colour in the oil for 7 min over medium heat, while you chop the garlic and tomatoes.
-  - fr: Ajoutez l’ail, le berbéré et les tomates, et cuisez 6 min, jusqu’à une pâte luisante.
+  - fr: Ajoutez l’ail, le berbéré et les tomates, et cuisez 6 min, jusqu’à obtenir une pâte luisante.
     en: Add the garlic, berbere and tomatoes, and cook for 6 min, to a glossy paste.
   - fr: Montez le feu, ajoutez le thon égoutté et les piments fendus en long, et faites sauter 3 min en gardant des morceaux. Salez.
     en: Turn up the heat, add the drained tuna and the chillies, slit lengthways, and toss for 3 min, keeping some chunks. Add salt.

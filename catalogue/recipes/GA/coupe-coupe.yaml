@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Frottez le bœuf avec l’ail pilé, le cube écrasé et l’huile.
     en: Rub the beef with the pounded garlic, crushed stock cube and oil.
-  - fr: Rôtissez-le 1 h 30 dans un barbecue fermé, à côté des braises, ou au four à 160 °C.
-    en: Roast it for 1 h 30 in a closed barbecue, beside the coals, or in the oven at 160 °C.
+  - fr: Rôtissez-le 1 h 30 dans un barbecue fermé, à côté des braises, ou au four préchauffé à 160 °C.
+    en: Roast it for 1 h 30 in a closed barbecue, beside the coals, or in a preheated oven at 160 °C.
   - fr: Emballez-le d’aluminium avec les oignons émincés et poursuivez 1 h 20, jusqu’à ce qu’il cède sous la lame.
     en: Wrap it in foil with the sliced onions and continue for 1 h 20, until it yields to a blade.
   - fr: Coupez-le menu et tassez-le avec les oignons dans les baguettes tartinées de moutarde. Poudrez de piment.

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Faites rissoler le poulet 10 min dans l’huile. Ajoutez l’oignon et l’ail hachés, les crevettes séchées, l’eau et du sel, et cuisez 20 min.
     en: Brown the chicken in the oil for 10 min. Add the chopped onion and garlic, dried shrimp, water and salt, and cook for 20 min.
-  - fr: Torréfiez l’ogbono moulu 8 min à feu doux, jusqu’à un brun très foncé. Ainsi grillé, il ne file plus.
+  - fr: Torréfiez l’ogbono moulu 8 min à feu doux, jusqu’à obtenir un brun très foncé. Ainsi grillé, il ne file plus.
     en: Roast the ground ogbono for 8 min over low heat, to a very dark brown. Toasted this far, it no longer draws.
   - fr: Faites-le fondre dans un peu de bouillon et versez-le sur le poulet avec le piment entier.
     en: Melt it in a little broth and pour it over the chicken with the whole Scotch bonnet.

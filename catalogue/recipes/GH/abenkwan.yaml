@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Portez à ébullition la pulpe de noix de palme et un peu plus de la moitié de l’eau. Ajoutez tomates, oignon, gingembre et piment mixés et cuisez 25 min.
-    en: Bring the palm nut pulp and just over half the water to the boil. Add the blended tomatoes, onion, ginger and scotch bonnet and cook for 25 min.
+    en: Bring the palm nut pulp and just over half the water to the boil. Add the blended tomatoes, onion, ginger and Scotch bonnet and cook for 25 min.
   - fr: Passez le prekese sur une flamme et mettez-le dans la soupe avec les crabes, le poisson fumé, les gombos et du sel. Laissez mijoter 35 min.
     en: Toast the prekese over a flame and put it in the soup with the crabs, smoked fish, okra and salt. Simmer for 35 min.
   - fr: Pendant ce temps, jetez la farine de manioc dans le reste d’eau bouillante et pétrissez-la 20 min à feu doux, jusqu’à ce qu’elle soit foncée et luisante.

@@ -16,7 +16,7 @@ ingredients:
   - 250 g bambara_beans
   - 1.3 l water
   - 1 tbsp sugar
-  - 3 ripe_plantain | presque noirs | nearly black
+  - 3 ripe_plantain | presque noires, pelées | nearly black, peeled
   - 80 g maize_flour
   - 1 onion
   - 20 g ginger

@@ -24,6 +24,6 @@ steps:
   - fr: Pendant ce temps, rincez les petits poissons séchés et grillez-les 5 min dans une poêle sèche.
     en: Meanwhile, rinse the small dried fish and toast in a dry pan for 5 min.
   - fr: Broyez le piment, les échalotes et les tomates, puis mêlez-y les poissons et l’huile de palme.
-    en: Grind the scotch bonnet, shallots and tomatoes, then stir in the fish and palm oil.
+    en: Grind the Scotch bonnet, shallots and tomatoes, then stir in the fish and palm oil.
   - fr: Façonnez l’akple en boules et posez-les au bord du plat de sauce.
     en: Shape the akple into balls and set them at the edge of the dish of sauce.

@@ -13,7 +13,7 @@ ingredients:
   - 420 g maize_flour
   - 450 g palm_nut_pulp
   - 4 crab | nettoyés | cleaned
-  - 200 g smoked_fish | effeuillé | flaked
+  - 200 g smoked_fish | effeuillé, sans arêtes | flaked, bones removed
   - 1 tin tinned_kidney_beans
   - 3 tomato
   - 1 onion
@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites une soupe avec la pulpe de noix de palme, l’eau et les tomates, l’oignon et le piment mixés ; laissez bouillir 25 min.
-    en: Make a soup of the palm nut pulp, water and the blended tomatoes, onion and scotch bonnet; boil for 25 min.
+    en: Make a soup of the palm nut pulp, water and the blended tomatoes, onion and Scotch bonnet; boil for 25 min.
   - fr: Pendant ce temps, torréfiez la farine de maïs 10 min à sec, jusqu’à obtenir une teinte de sable foncé.
     en: Meanwhile, dry-roast the maize flour for 10 min, to the shade of dark sand.
   - fr: Cuisez dans la soupe les crabes, le poisson fumé et les haricots rouges égouttés 15 min. Salez, puis réservez les crabes et une louche de liquide.

@@ -19,5 +19,5 @@ steps:
     en: Pour gradually onto the cassava starch, stopping as soon as the dough can be moulded.
   - fr: Pressez de minces ovales sur une plaque chemisée et marquez-les à la fourchette.
     en: Press thin ovals onto a lined tray and mark them with a fork.
-  - fr: "Cuisez 22 min à 165 °C : ils doivent sécher sans colorer."
-    en: "Bake at 165 °C for 22 min: they should dry without colouring."
+  - fr: "Cuisez 22 min au four préchauffé à 165 °C : ils doivent sécher sans colorer."
+    en: "Bake in a preheated oven at 165 °C for 22 min: they should dry without colouring."

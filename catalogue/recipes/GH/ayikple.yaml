@@ -22,6 +22,6 @@ steps:
   - fr: Pendant ce temps, faites blondir la farine de maïs 8 min dans une poêle sèche.
     en: Meanwhile, toast the maize flour in a dry pan for 8 min, until light gold.
   - fr: Ajoutez aux haricots le lait de coco, du sel et les tomates, l’oignon et le piment broyés. Faites bouillir 10 min.
-    en: Add the coconut milk, salt and the ground tomatoes, onion and scotch bonnet to the beans. Boil for 10 min.
+    en: Add the coconut milk, salt and the ground tomatoes, onion and Scotch bonnet to the beans. Boil for 10 min.
   - fr: Incorporez la farine et travaillez 15 min à feu doux, jusqu’à ce que la masse se tienne. Servez en dômes.
     en: Stir in the flour and work it on low for 15 min, until it holds together. Serve in domes.

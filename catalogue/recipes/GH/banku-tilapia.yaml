@@ -29,4 +29,4 @@ steps:
   - fr: Grillez les poissons 9 min de chaque côté, jusqu’à ce que la peau noircisse par endroits et que la chair soit opaque.
     en: Grill the fish for 9 min on each side, until the skin chars in places and the flesh is opaque.
   - fr: Écrasez les piments, l’oignon puis les tomates avec du sel dans un mortier. Servez cette sauce crue avec le banku et le poisson.
-    en: Grind the scotch bonnets, onion and then tomatoes with salt in an asanka or mortar. Serve it raw with the banku and fish.
+    en: Grind the Scotch bonnets, onion and then tomatoes with salt in an asanka or mortar. Serve it raw with the banku and fish.

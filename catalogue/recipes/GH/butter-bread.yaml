@@ -23,5 +23,5 @@ steps:
     en: After 1 h of rising, roll out and fold the dough several times to refine the crumb.
   - fr: Roulez-la dans un grand moule à cake et laissez-la dépasser le bord, environ 1 h.
     en: Roll it up into a large loaf tin and let it climb above the rim, about 1 h.
-  - fr: Cuisez 35 min à 175 °C et lustrez du beurre restant à la sortie du four.
-    en: Bake at 175 °C for 35 min and brush with the remaining butter as it leaves the oven.
+  - fr: Cuisez 35 min au four préchauffé à 175 °C et lustrez du beurre restant à la sortie du four.
+    en: Bake in a preheated oven at 175 °C for 35 min and brush with the remaining butter as it comes out.

@@ -21,8 +21,8 @@ ingredients:
   - 2 tbsp mayonnaise
   - 2 tbsp shito
 steps:
-  - fr: Frottez le poulet de gingembre et de la moitié de la sauce soja. Rôtissez-le 35 min à 210 °C, jusqu’à ce que le jus coule clair.
-    en: Rub the chicken with the ginger and half the soy sauce. Roast at 210 °C for 35 min, until the juices run clear.
+  - fr: Frottez le poulet de gingembre et de la moitié de la sauce soja. Rôtissez-le 35 min au four préchauffé à 210 °C, jusqu’à ce que le jus coule clair.
+    en: Rub the chicken with the ginger and half the soy sauce. Roast in a preheated oven at 210 °C for 35 min, until the juices run clear.
   - fr: Pendant ce temps, faites bouillir le riz 12 min et étalez-le pour qu’il sèche.
     en: Meanwhile, boil the rice for 12 min and spread it out to dry.
   - fr: Dans un wok, faites sauter les carottes 3 min dans l’huile, brouillez les œufs, puis ajoutez le riz, les oignons verts et le reste de sauce soja et remuez 4 min à feu vif.

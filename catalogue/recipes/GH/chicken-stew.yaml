@@ -24,8 +24,8 @@ steps:
   - fr: Salez le poulet et faites-le brunir 12 min dans l’huile. Sortez-le et faites-y caraméliser les oignons 10 min.
     en: Salt the chicken and brown it in the oil for 12 min. Take it out and caramelise the onions there for 10 min.
   - fr: Ajoutez le concentré de tomate et le curry, puis les tomates mixées avec le gingembre, le piment et le romarin. Faites frire 15 min, jusqu’à obtenir un rouge brique.
-    en: Add the tomato purée and curry powder, then the tomatoes blended with the ginger, scotch bonnet and rosemary. Fry for 15 min, to a brick red.
+    en: Add the tomato purée and curry powder, then the tomatoes blended with the ginger, Scotch bonnet and rosemary. Fry for 15 min, to a brick red.
   - fr: Remettez le poulet et cuisez à couvert 22 min à feu doux, jusqu’à ce qu’il ne soit plus rose à l’os.
-    en: Return the chicken and cover for 22 min on low, until no longer pink at the bone.
+    en: Return the chicken and cook, covered, for 22 min on low, until no longer pink at the bone.
   - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau et moulez-le à la tasse sur les assiettes.
     en: Meanwhile, cook the rice, covered, for 12 min in one and a half times its volume of water and turn it out of a cup onto the plates.

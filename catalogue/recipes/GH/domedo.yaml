@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Broyez la moitié des oignons rouges avec le gingembre, l’ail, le piment, les clous de girofle, le pèbè décortiqué, le concentré de tomate et l’eau.
-    en: Grind half the red onions with the ginger, garlic, scotch bonnet, cloves, shelled calabash nutmeg, tomato purée and water.
+    en: Grind half the red onions with the ginger, garlic, Scotch bonnet, cloves, shelled calabash nutmeg, tomato purée and water.
   - fr: Braisez le porc salé 35 min dans cette pâte, jusqu’à ce qu’elle colle à la viande.
     en: Braise the salted pork in this paste for 35 min, until it sticks to the meat.
-  - fr: Étalez sur une plaque et rôtissez 22 min à 220 °C, en retournant une fois.
-    en: Spread on a tray and roast at 220 °C for 22 min, turning once.
+  - fr: Étalez sur une plaque et rôtissez 22 min au four préchauffé à 220 °C, en retournant une fois.
+    en: Spread on a tray and roast in a preheated oven at 220 °C for 22 min, turning once.
   - fr: Mêlez au reste d’oignon cru émincé et servez avec le kenkey réchauffé.
     en: Toss with the remaining onion, sliced raw, and serve with the reheated kenkey.

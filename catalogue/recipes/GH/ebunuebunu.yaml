@@ -14,7 +14,7 @@ ingredients:
   - 300 g snails | décoquillés | shelled
   - 1 lime
   - 200 g mushroom
-  - 150 g smoked_catfish
+  - 150 g smoked_catfish | sans arêtes | bones removed
   - 40 g turkey_berry
   - 2 tomato
   - 1 onion
@@ -27,7 +27,7 @@ steps:
   - fr: Frottez les escargots au citron vert, rincez-les et cuisez-les 35 min dans l’eau salée.
     en: Scrub the snails with the lime, rinse and cook in the salted water for 35 min.
   - fr: Pendant ce temps, faites bouillir à part les feuilles de taro, le gnangnan, les tomates, l’oignon et le piment 20 min. Égouttez et mixez très fin.
-    en: Meanwhile, separately boil the taro leaves, turkey berries, tomatoes, onion and scotch bonnet for 20 min. Drain and blend very smooth.
+    en: Meanwhile, separately boil the taro leaves, turkey berries, tomatoes, onion and Scotch bonnet for 20 min. Drain and blend very smooth.
   - fr: Versez cette purée sur les escargots, ajoutez les champignons et le silure fumé et laissez mijoter 25 min.
     en: Pour this over the snails, add the mushrooms and smoked catfish and simmer for 25 min.
   - fr: Délayez la farine de plantain et la fécule de manioc dans deux fois leur volume d’eau. Battez 10 min sur feu moyen, façonnez ce fufu en boules et couvrez-les de soupe.

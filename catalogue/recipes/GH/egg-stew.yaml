@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites fondre l’oignon 3 min dans l’huile avec le curry. Ajoutez les tomates, le gingembre et le piment mixés, salez et laissez réduire 14 min.
-    en: Soften the onion in the oil with the curry powder for 3 min. Add the blended tomatoes, ginger and scotch bonnet, season and reduce for 14 min.
+    en: Soften the onion in the oil with the curry powder for 3 min. Add the blended tomatoes, ginger and Scotch bonnet, season and reduce for 14 min.
   - fr: Pendant ce temps, cuisez le riz 14 min à l’eau frémissante, égouttez-le et tenez-le couvert.
     en: Meanwhile, simmer the rice in water for 14 min, drain and keep it covered.
   - fr: Versez les œufs à peine battus sur la sauce et n’y touchez pas pendant 3 min.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 35
 art: {vessel: clay, plating: crown, base: mash gold, toppings: [egg, avocado, peanut]}
 ingredients:
-  - 4 ripe_plantain | à peine mûrs | barely ripe
+  - 4 ripe_plantain | à peine mûres | barely ripe
   - 4 egg
   - 1 onion
   - 2 green_chilli

@@ -19,7 +19,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez grossièrement tomates, oignons, piment et gingembre et faites bouillir 8 min avec l’huile de palme dans une sauteuse.
-    en: Coarsely blend the tomatoes, onions, scotch bonnet and ginger and boil with the palm oil in a wide pan for 8 min.
+    en: Coarsely blend the tomatoes, onions, Scotch bonnet and ginger and boil with the palm oil in a wide pan for 8 min.
   - fr: Salez, couchez-y les dorades et cuisez 14 min à feu moyen. Faites tourner la sauteuse au lieu de remuer.
     en: Season, lay in the sea bream and cook over medium heat for 14 min. Swirl the pan instead of stirring.
   - fr: Pendant ce temps, déballez le kenkey, tranchez-le et tiédissez-le à la vapeur.

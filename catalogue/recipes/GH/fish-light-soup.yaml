@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez finement les tomates, l’oignon, le gingembre et le piment avec l’eau. Filtrez et faites bouillir 12 min avec le poivre de Selim, en écumant.
-    en: Liquidise the tomatoes, onion, ginger and scotch bonnet with the water. Strain and boil for 12 min with the Selim pepper, skimming.
+    en: Liquidise the tomatoes, onion, ginger and Scotch bonnet with the water. Strain and boil for 12 min with the Selim pepper, skimming.
   - fr: Ajoutez l’igname pelée, en cubes, et du sel ; cuisez 10 min.
     en: Add the peeled, cubed yam and salt; cook for 10 min.
   - fr: Déposez le tilapia et laissez frémir 12 min, jusqu’à ce que sa chair soit blanche et l’igname tendre.

@@ -25,7 +25,7 @@ steps:
   - fr: Étuvez la chèvre 15 min avec du sel et la moitié des oignons, mixés avec le gingembre et l’ail.
     en: Steam the goat in its own juices for 15 min with salt and half the onions, blended with the ginger and garlic.
   - fr: Ajoutez l’eau et, entiers, les tomates, les aubergines, les piments et les autres oignons. Après 15 min, mixez ces légumes et filtrez-les dans la soupe.
-    en: Add the water and the whole tomatoes, aubergines, scotch bonnets and other onions. After 15 min, blend those vegetables and strain into the soup.
+    en: Add the water and the whole tomatoes, aubergines, Scotch bonnets and other onions. After 15 min, blend those vegetables and strain into the soup.
   - fr: Laissez frémir 1 h, jusqu’à ce que la viande soit tendre et l’écume disparue.
     en: Simmer for 1 h, until the meat is tender and the froth has gone.
   - fr: Pendant ce temps, épluchez le manioc et les plantains, retirez le cœur fibreux du manioc et faites bouillir le tout 30 min.

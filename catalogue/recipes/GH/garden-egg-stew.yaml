@@ -22,7 +22,7 @@ steps:
   - fr: Faites bouillir les plantains pelés 22 min ; cuisez les aubergines dans la même eau et sortez-les dès que leur peau se décolle.
     en: Boil the peeled plantains for 22 min; cook the garden eggs in the same water and lift them out once their skins loosen.
   - fr: Pendant ce temps, faites frire l’oignon dans l’huile de palme, puis les tomates broyées avec le gingembre et le piment, 12 min en tout.
-    en: Meanwhile, fry the onion in the palm oil, then the tomatoes ground with the ginger and scotch bonnet, 12 min in all.
+    en: Meanwhile, fry the onion in the palm oil, then the tomatoes ground with the ginger and Scotch bonnet, 12 min in all.
   - fr: Pelez les aubergines, écrasez-les à la fourchette et ajoutez-les avec le poisson fumé en gros morceaux.
     en: Skin the garden eggs, mash with a fork and add with the smoked fish in large pieces.
   - fr: Salez, laissez l’huile remonter 10 min à feu doux et servez avec les plantains.

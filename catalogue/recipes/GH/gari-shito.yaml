@@ -1,8 +1,8 @@
 title: {fr: Gari au shito, en: Gari and shito}
 aliases: [gari shito]
 summary:
-  fr: Gari mêlé de sauce noire au piment, avec des haricots en boîte, le souper que les internes tirent de leur malle à provisions.
-  en: Gari mixed with black chilli sauce, with tinned beans, the supper that boarders make from their chop box.
+  fr: Gari mêlé de sauce noire au piment, avec des haricots et des sardines en boîte, le souper que les internes tirent de leur malle à provisions.
+  en: Gari mixed with black chilli sauce, with tinned beans and sardines, the supper that boarders make from their chop box.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -20,7 +20,7 @@ steps:
     en: Wet the gari with the water, stirring with a fork, and wait 5 min for it to lose its crunch.
   - fr: Pendant ce temps, réchauffez les haricots 4 min à feu doux et hachez l’oignon.
     en: Meanwhile, warm the baked beans for 4 min over low heat and chop the onion.
-  - fr: Écrasez le shito dans le gari avec le dos d’une cuillère, jusqu’à une couleur brune uniforme. Goûtez en route, car sa force varie d’un pot à l’autre.
+  - fr: Écrasez le shito dans le gari avec le dos d’une cuillère, jusqu’à obtenir une couleur brune uniforme. Goûtez au fur et à mesure, car sa force varie d’un pot à l’autre.
     en: Press the shito into the gari with the back of a spoon, until evenly brown. Taste as you go, since its heat varies from jar to jar.
   - fr: Servez avec les haricots, les sardines égouttées et l’oignon cru.
     en: Serve with the beans, the drained sardines and the raw onion.

@@ -21,5 +21,5 @@ steps:
     en: Beat the margarine and sugar for 10 min, until you cannot feel the crystals, then add the eggs one at a time.
   - fr: Incorporez à la spatule la farine, la levure chimique et la muscade, puis la vanille et le lait concentré non sucré.
     en: Fold in the flour, baking powder and nutmeg, then the vanilla and evaporated milk.
-  - fr: Versez dans un moule rond chemisé et cuisez 55 min à 165 °C, jusqu’à ce qu’une pique ressorte sèche. Il est meilleur le lendemain.
-    en: Pour into a lined round tin and bake at 165 °C for 55 min, until a skewer comes out dry. It is better the next day.
+  - fr: Versez dans un moule rond chemisé et cuisez 55 min au four préchauffé à 165 °C, jusqu’à ce qu’une pique ressorte sèche. Il est meilleur le lendemain.
+    en: Pour into a lined round tin and bake in a preheated oven at 165 °C for 55 min, until a skewer comes out dry. It is better the next day.

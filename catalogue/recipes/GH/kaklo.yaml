@@ -8,7 +8,7 @@ servings: 4
 minutes: 30
 art: {vessel: enamel, plating: pile, toppings: [fritter dark_brown]}
 ingredients:
-  - 3 ripe_plantain | très mous | very soft
+  - 3 ripe_plantain | très molles | very soft
   - 120 g fermented_maize_dough
   - 25 g ginger
   - 3 dried_chilli
@@ -20,5 +20,5 @@ steps:
     en: Grind the ginger, dried chillies, cloves and salt in a mortar, then the peeled plantains.
   - fr: Émiettez-y la pâte de maïs et mélangez jusqu’à ne plus voir de blanc.
     en: Crumble in the maize dough and mix until no white shows.
-  - fr: Poussez des cuillerées dans l’huile à 165 °C et laissez-les prendre une teinte acajou, 6 min environ.
-    en: Push spoonfuls into the oil at 165 °C and let them turn mahogany, about 6 min.
+  - fr: Poussez des cuillerées dans l’huile à 165 °C et laissez-les prendre une teinte acajou, 6 min environ. Égouttez bien.
+    en: Push spoonfuls into the oil at 165 °C and let them turn mahogany, about 6 min. Drain well.

@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Réchauffez les boules de kenkey 18 min à la vapeur, dans leurs enveloppes.
     en: Reheat the kenkey over steam for 18 min, still in its husks.
-  - fr: Pendant ce temps, frottez les poissons de gingembre râpé et de sel, épongez-les et faites-les frire 10 min dans l’huile à 180 °C, bien croquants.
-    en: Meanwhile, rub the snapper with grated ginger and salt, pat dry and fry in the oil at 180 °C for 10 min, until really crunchy.
+  - fr: Pendant ce temps, frottez les poissons de gingembre râpé et de sel, épongez-les et faites-les frire 10 min dans l’huile à 180 °C, bien croquants. Égouttez bien.
+    en: Meanwhile, rub the snapper with grated ginger and salt, pat dry and fry in the oil at 180 °C for 10 min, until really crunchy. Drain well.
   - fr: Broyez les piments avec la moitié de l’oignon, puis les tomates. Salez et couvrez du reste d’oignon en anneaux.
     en: Grind the chillies with half the onion, then the tomatoes. Season and top with the rest of the onion in rings.
   - fr: Déballez les boules de kenkey et mangez avec les doigts, entre poisson, sauce crue et shito.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 45
 art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy green red, toppings: [egg, avocado]}
 ingredients:
-  - 4 green_plantain | petits apem si possible | small apem if possible
+  - 4 green_plantain | petites apem si possible | small apem if possible
   - 400 g taro_leaves
   - 4 egg
   - 1 onion

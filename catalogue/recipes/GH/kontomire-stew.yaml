@@ -11,7 +11,7 @@ art: {vessel: enamel, plating: beside, base: tubers cream, sauce: leafy dark_gre
 ingredients:
   - 400 g taro_leaves | en lanières | shredded
   - 80 g egusi | moulues | ground
-  - 180 g smoked_fish | effeuillé | flaked
+  - 180 g smoked_fish | effeuillé, sans arêtes | flaked, bones removed
   - 15 g guedj | momoni | momoni
   - 3 tomato | écrasées | crushed
   - 1 onion | émincé | sliced
@@ -25,8 +25,8 @@ steps:
   - fr: Pendant ce temps, faites bouillir l’igname pelée, en tranches, 20 min, et gardez-la dans son eau.
     en: Meanwhile, boil the peeled, sliced yam for 20 min and keep it in its water.
   - fr: Faites grésiller l’oignon et le momoni dans l’huile de palme, puis ajoutez les tomates, le piment et le poisson fumé et cuisez 8 min.
-    en: Sizzle the onion and momoni in the palm oil, then add the tomatoes, scotch bonnet and smoked fish for 8 min.
+    en: Sizzle the onion and momoni in the palm oil, then add the tomatoes, Scotch bonnet and smoked fish for 8 min.
   - fr: Mouillez l’égousi en pâte, versez-le dessus et cuisez à couvert 8 min sans remuer, le temps qu’il caille.
-    en: Wet the egusi to a paste, pour it on top and cover for 8 min without stirring, while it sets in curds.
+    en: Wet the egusi to a paste, pour it on top and cook, covered, for 8 min without stirring, while it sets in curds.
   - fr: Incorporez les feuilles, salez, laissez 7 min à feu doux et servez avec l’igname.
     en: Fold in the leaves, season, leave on low for 7 min and serve with the yam.

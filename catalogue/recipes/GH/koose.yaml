@@ -23,10 +23,10 @@ ingredients:
   - salt
 steps:
   - fr: Frottez les haricots pour ôter le plus gros des peaux et mixez-les avec l’eau, le gingembre et le piment.
-    en: Rub most of the skins off the beans and blend them with the water, ginger and scotch bonnet.
+    en: Rub most of the skins off the beans and blend them with the water, ginger and Scotch bonnet.
   - fr: Battez 5 min pour alléger la pâte, puis ajoutez l’oignon haché et du sel.
     en: Beat for 5 min to lighten the batter, then add the chopped onion and salt.
-  - fr: Faites frire de larges cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient cuites au centre.
-    en: Fry broad spoonfuls in the oil at 170 °C for 6 min, until cooked in the centre.
+  - fr: Faites frire de larges cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient cuites au centre. Égouttez bien.
+    en: Fry broad spoonfuls in the oil at 170 °C for 6 min, until cooked in the centre. Drain well.
   - fr: Pliez le pain de mie autour des beignets chauds et appuyez.
     en: Fold the sliced bread round the hot fritters and press.

@@ -17,6 +17,6 @@ steps:
   - fr: Plongez les œufs 10 min dans l’eau bouillante, puis dans l’eau froide.
     en: Plunge the eggs into boiling water for 10 min, then into cold.
   - fr: Pendant ce temps, écrasez le piment avec du sel et les tomates, et ajoutez l’oignon rouge en tout petits dés.
-    en: Meanwhile, grind the scotch bonnet with salt and the tomatoes, and add the red onion in tiny dice.
+    en: Meanwhile, grind the Scotch bonnet with salt and the tomatoes, and add the red onion in tiny dice.
   - fr: Écalez les œufs, ouvrez-les en long sans les séparer et remplissez la fente de sauce.
     en: Shell the eggs, cut them lengthways without parting the halves and fill the slit with the relish.

@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites bouillir 45 min la pulpe de noix de palme et l’eau avec les tomates, les oignons et les piments réduits en purée.
-    en: Boil the palm nut pulp and water for 45 min with the puréed tomatoes, onions and scotch bonnets.
+    en: Boil the palm nut pulp and water for 45 min with the puréed tomatoes, onions and Scotch bonnets.
   - fr: Pendant ce temps, passez la pâte de maïs à travers un tamis et cuisez ces miettes 30 min à la vapeur, dans un linge.
     en: Meanwhile, rub the maize dough through a sieve and steam the crumbs in a cloth for 30 min.
   - fr: Salez la soupe et pochez-y les dorades et les gombos 15 min.

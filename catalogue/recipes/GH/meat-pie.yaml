@@ -23,5 +23,5 @@ steps:
     en: Meanwhile, cook the corned beef for 6 min with the onion, green pepper and chilli powder, and let it cool.
   - fr: Étalez des disques de la taille d’une soucoupe, farcissez, pliez et scellez à la fourchette.
     en: Roll out saucer-sized discs, fill, fold and seal with a fork.
-  - fr: Piquez, dorez à l’œuf battu et cuisez 28 min à 185 °C.
-    en: Prick, glaze with the beaten egg and bake at 185 °C for 28 min.
+  - fr: Piquez, dorez à l’œuf battu et cuisez 28 min au four préchauffé à 185 °C.
+    en: Prick, glaze with the beaten egg and bake in a preheated oven at 185 °C for 28 min.

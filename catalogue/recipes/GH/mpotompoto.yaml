@@ -19,9 +19,9 @@ ingredients:
   - salt
 steps:
   - fr: Épluchez les macabos, coupez-les en dés et faites-les bouillir 15 min dans l’eau avec tomates, oignon et piment.
-    en: Peel and dice the cocoyams and boil in the water for 15 min with the tomatoes, onion and scotch bonnet.
+    en: Peel and dice the cocoyams and boil in the water for 15 min with the tomatoes, onion and Scotch bonnet.
   - fr: Repêchez les tomates, l’oignon et le piment, mixez-les avec la moitié des petits poissons séchés et reversez dans la casserole.
-    en: Lift out the tomatoes, onion and scotch bonnet, blend them with half the small dried fish and return to the pan.
+    en: Lift out the tomatoes, onion and Scotch bonnet, blend them with half the small dried fish and return to the pan.
   - fr: Ajoutez les autres poissons, l’huile de palme et du sel. Cuisez 20 min à feu doux, jusqu’à ce que les dés s’effondrent.
     en: Add the other fish, the palm oil and salt. Cook on low for 20 min, until the dice collapse.
   - fr: Écrasez à moitié et servez encore coulant, car le plat épaissit en refroidissant.

@@ -15,7 +15,7 @@ art: {vessel: clay, plating: beside, base: tubers cream, sauce: chunky khaki red
 ingredients:
   - 1 kg cocoyam
   - 7 african_aubergine
-  - 120 g dried_fish | koobi | koobi
+  - 120 g dried_fish | koobi, sans arêtes | koobi, bones removed
   - 2 tbsp peanut_paste
   - 3 green_chilli
   - 1 onion

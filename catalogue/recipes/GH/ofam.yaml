@@ -21,7 +21,7 @@ steps:
     en: Blend the plantain flesh with the onion, ginger, chilli powder and salt.
   - fr: Ajoutez la farine et l’huile de palme, dont vous gardez de quoi graisser un moule.
     en: Add the flour and the palm oil, keeping enough to grease a tin.
-  - fr: Cuisez 50 min à 180 °C, jusqu’à ce que les bords se décollent ; le centre reste fondant.
-    en: Bake at 180 °C for 50 min, until the sides pull away; the centre stays fudgy.
+  - fr: Cuisez 50 min au four préchauffé à 180 °C, jusqu’à ce que les bords se décollent ; le centre reste fondant.
+    en: Bake in a preheated oven at 180 °C for 50 min, until the sides pull away; the centre stays fudgy.
   - fr: Attendez 15 min pour trancher et servez avec les arachides.
     en: Wait 15 min before slicing and serve with the peanuts.

@@ -28,7 +28,7 @@ steps:
   - fr: Pendant ce temps, faites bouillir les gombos et les aubergines 8 min dans très peu de liquide et battez-les à la cuillère de bois.
     en: Meanwhile, boil the okra and aubergines in very little liquid for 8 min and beat with a wooden spoon.
   - fr: Faites frire tomates, oignon et piment mixés 8 min dans l’huile de palme. Ajoutez les viandes, leur bouillon et le crabe et laissez mijoter 22 min.
-    en: Fry the blended tomatoes, onion and scotch bonnet in the palm oil for 8 min. Add the meats, their broth and the crab and simmer for 22 min.
+    en: Fry the blended tomatoes, onion and Scotch bonnet in the palm oil for 8 min. Add the meats, their broth and the crab and simmer for 22 min.
   - fr: Pendant ce temps, travaillez la pâte de maïs et la pâte de manioc avec le reste d’eau 22 min sur feu moyen, jusqu’à obtenir un banku lisse qui quitte la marmite.
     en: Meanwhile, work the maize dough and cassava dough with the remaining water over medium heat for 22 min, to a smooth banku that leaves the pot.
   - fr: Mêlez le gombo au ragoût, chauffez 4 min à découvert et servez avec le banku en boules.

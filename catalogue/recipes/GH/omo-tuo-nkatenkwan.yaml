@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez l’oignon, le gingembre, les tomates et le piment. Versez sur le poulet, salez et cuisez 15 min à couvert.
-    en: Blend the onion, ginger, tomatoes and scotch bonnet. Pour over the chicken, season and cook, covered, for 15 min.
+    en: Blend the onion, ginger, tomatoes and Scotch bonnet. Pour over the chicken, season and cook, covered, for 15 min.
   - fr: Pendant ce temps, remuez la pâte d’arachide, le concentré de tomate et un peu de l’eau 12 min dans une casserole, jusqu’à ce que le gras se sépare.
     en: Meanwhile, stir the peanut paste, tomato purée and a little of the water in a saucepan for 12 min, until the fat separates.
   - fr: Ajoutez-la au poulet avec l’eau restante et laissez bouillir doucement 40 min ; la volaille doit être cuite jusqu’à l’os.

@@ -23,7 +23,7 @@ steps:
     en: Grind the onion and chilli and mix with the wheat flour, wholemeal flour, yeast, salt and warmed water.
   - fr: Laissez cette pâte collante lever 1 h.
     en: Leave this sticky dough to rise for 1 h.
-  - fr: Les doigts mouillés, aplatissez-en des morceaux, percez le centre et faites frire 5 min dans l’huile à 175 °C.
-    en: With wet fingers, flatten pieces, poke a hole in the centre and fry in the oil at 175 °C for 5 min.
+  - fr: Les doigts mouillés, aplatissez-en des morceaux, percez le centre et faites frire 5 min dans l’huile à 175 °C. Égouttez bien.
+    en: With wet fingers, flatten pieces, poke a hole in the centre and fry in the oil at 175 °C for 5 min. Drain well.
   - fr: Servez avec un soupçon de sucre, pour le contraste.
     en: Serve with a touch of sugar, for contrast.

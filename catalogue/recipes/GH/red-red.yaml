@@ -15,14 +15,14 @@ ingredients:
   - 4 tomato
   - 20 g ginger
   - 1 scotch_bonnet
-  - 3 ripe_plantain
+  - 3 ripe_plantain | pelées | peeled
   - 400 ml vegetable_oil for_frying
   - salt
 steps:
   - fr: Couvrez largement le niébé d’eau, faites-le bouillir fort 10 min, puis laissez-le s’attendrir 45 min.
     en: Cover the beans generously with water, boil hard for 10 min, then let them soften for 45 min.
   - fr: Pendant ce temps, dorez les oignons dans l’huile de palme. Ajoutez les tomates mixées avec le gingembre et le piment et cuisez 15 min.
-    en: Meanwhile, brown the onions in the palm oil. Add the tomatoes blended with the ginger and scotch bonnet and cook for 15 min.
+    en: Meanwhile, brown the onions in the palm oil. Add the tomatoes blended with the ginger and Scotch bonnet and cook for 15 min.
   - fr: Versez-y les haricots avec une louche de leur eau, salez et laissez mijoter 15 min.
     en: Tip in the beans with a ladle of their water, season and simmer for 15 min.
   - fr: Pendant ce temps, tranchez les plantains en biais et faites-les frire 5 min dans l’huile végétale à 175 °C. Servez-les à côté du ragoût.

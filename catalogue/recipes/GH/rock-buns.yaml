@@ -22,5 +22,5 @@ steps:
     en: Crumble the margarine into the flour with the baking powder and nutmeg. Add the sugar and raisins.
   - fr: Liez à la fourchette avec l’œuf et le lait, sans lisser.
     en: Bind with the egg and milk using a fork, without smoothing.
-  - fr: Déposez des tas irréguliers sur une plaque et cuisez 20 min à 185 °C, jusqu’à ce que les pointes dorent.
-    en: Drop rough heaps on a tray and bake at 185 °C for 20 min, until the peaks brown.
+  - fr: Déposez des tas irréguliers sur une plaque et cuisez 20 min au four préchauffé à 185 °C, jusqu’à ce que les pointes dorent.
+    en: Drop rough heaps on a tray and bake in a preheated oven at 185 °C for 20 min, until the peaks brown.

@@ -22,5 +22,5 @@ steps:
     en: Let it rise for 1 h, then flatten pieces and roll them up tightly, tapering the ends.
   - fr: Laissez-les regonfler 40 min sur une plaque.
     en: Let them puff up again on a tray for 40 min.
-  - fr: Mouillez le dessus et cuisez 22 min à 200 °C, jusqu’à ce qu’ils sonnent creux.
-    en: Wet the tops and bake at 200 °C for 22 min, until they sound hollow.
+  - fr: Mouillez le dessus et cuisez 22 min au four préchauffé à 200 °C, jusqu’à ce qu’ils sonnent creux.
+    en: Wet the tops and bake in a preheated oven at 200 °C for 22 min, until they sound hollow.

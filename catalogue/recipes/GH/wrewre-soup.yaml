@@ -24,7 +24,7 @@ steps:
   - fr: Torréfiez l’égousi 7 min, mixez-le avec l’eau et filtrez deux fois pour n’en garder que le jus.
     en: Roast the egusi for 7 min, blend with the water and strain twice to keep only the liquid.
   - fr: Étuvez le poulet fumé 10 min avec les tomates, l’oignon, le gingembre et le piment mixés.
-    en: Stew the smoked chicken for 10 min with the blended tomatoes, onion, ginger and scotch bonnet.
+    en: Stew the smoked chicken for 10 min with the blended tomatoes, onion, ginger and Scotch bonnet.
   - fr: Ajoutez le jus de graines et les champignons, salez et laissez frémir 35 min sans couvercle.
     en: Add the seed liquid and mushrooms, season and simmer for 35 min with the lid off.
   - fr: Pendant ce temps, faites bouillir l’igname pelée 22 min et pilez-la chaude, en l’humectant, jusqu’à ce qu’elle soit élastique. Servez ce fufu dans la soupe.

@@ -21,7 +21,7 @@ steps:
     en: Sift the salted cassava dough into fine crumbs and fill small strainers with it, without pressing.
   - fr: Cuisez 20 min à la vapeur, jusqu’à ce que les gâteaux soient spongieux et se démoulent d’une pièce.
     en: Steam for 20 min, until the cakes are spongy and turn out in one piece.
-  - fr: Épongez la petite friture, salez-la et saisissez-la 3 min par poignée dans l’huile à 185 °C.
-    en: Blot and salt the whitebait and fry in the oil at 185 °C for 3 min a handful.
+  - fr: Épongez la petite friture, salez-la et saisissez-la 3 min par poignée dans l’huile à 185 °C. Égouttez bien.
+    en: Blot and salt the whitebait and fry in the oil at 185 °C for 3 min a handful. Drain well.
   - fr: Écrasez piments, oignon et tomate en sauce verte, à servir avec les gâteaux et les poissons.
     en: Crush the chillies, onion and tomato to a green sauce, to serve with the cakes and the fish.

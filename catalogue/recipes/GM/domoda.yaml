@@ -24,7 +24,7 @@ steps:
   - fr: Mettez le bœuf et les oignons dans l’eau froide salée, amenez à ébullition et laissez cuire 40 min à couvert.
     en: Put the beef and onions in the cold salted water, bring to the boil and cook under a lid for 40 min.
   - fr: Fouettez-y la pâte d’arachide et le concentré de tomate et laissez bouillir 15 min.
-    en: Whisk in the peanut paste and tomato paste and let it boil for 15 min.
+    en: Whisk in the peanut paste and tomato purée and let it boil for 15 min.
   - fr: Ajoutez le potiron, les aubergines, le piment entier et le jus du citron. Mijotez 25 min, jusqu’à ce que le potiron commence à fondre dans la sauce.
     en: Add the pumpkin, aubergines, whole Scotch bonnet and lemon juice. Simmer for 25 min, until the pumpkin starts to melt into the sauce.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau et tassez-le dans le bol familial, sous le domoda.

@@ -23,5 +23,5 @@ steps:
     en: Meanwhile, soften the onions and chilli in a little of the oil for 8 min, then mix in the pounded smoked fish and the mustard.
   - fr: Découpez dans la pâte étalée des ronds de la taille d’une soucoupe, garnissez, pliez et ourlez le bord.
     en: Cut saucer-sized rounds from the rolled pastry, fill, fold and crimp the edge.
-  - fr: Faites frire 6 min à 170 °C, jusqu’à ce que la croûte soit ferme et dorée.
-    en: Fry at 170 °C for 6 min, until the crust is firm and golden.
+  - fr: Faites frire 6 min à 170 °C, jusqu’à ce que la croûte soit ferme et dorée. Égouttez bien.
+    en: Fry at 170 °C for 6 min, until the crust is firm and golden. Drain well.

@@ -7,7 +7,7 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 45
-art: {vessel: enamel, plating: pile, toppings: [fritter gold], finish: sugar}
+art: {vessel: enamel, plating: pile, toppings: [fritter gold]}
 ingredients:
   - 2 egg
   - 90 g sugar
@@ -17,7 +17,7 @@ ingredients:
   - 2 pinch nutmeg
   - 650 ml vegetable_oil for_frying
 steps:
-  - fr: Battez à la main les œufs, le sucre et le lait caillé, puis la farine, la levure chimique et la muscade, jusqu’à une pâte collante qui s’étire.
+  - fr: Battez à la main les œufs, le sucre et le lait caillé, puis la farine, la levure chimique et la muscade, jusqu’à obtenir une pâte collante qui s’étire.
     en: Beat the eggs, sugar and soured milk by hand, then the flour, baking powder and nutmeg, to a sticky batter that stretches.
   - fr: Après 15 min de repos, prenez-en une poignée et faites sortir des boules entre le pouce et l’index, au ras de l’huile à 170 °C.
     en: After a 15 min rest, take a handful and squeeze balls out between thumb and forefinger, close above the oil at 170 °C.

@@ -13,7 +13,7 @@ ingredients:
   - 2 onion
   - 0.5 scotch_bonnet
   - 4 tbsp palm_oil
-  - 100 g smoked_fish | émietté | flaked
+  - 100 g smoked_fish | émietté, sans arêtes | flaked, bones removed
   - 50 g egusi | moulu | ground
   - 500 g spinach | ciselés | shredded
   - 300 g rice

@@ -21,5 +21,5 @@ steps:
     en: Knead the flour, sugar, milk powder, yeast, salt, margarine and water for 8 min. Leave to swell for 1 h 10.
   - fr: Boulez des morceaux gros comme une mandarine et laissez-les reprendre 20 min sur un plateau fariné.
     en: Roll pieces the size of a tangerine into balls and let them recover on a floured tray for 20 min.
-  - fr: Faites-les frire 8 min dans l’huile à 160 °C en les faisant rouler, jusqu’à un brun uniforme. Ouvrez le premier pour vérifier la mie.
+  - fr: Faites-les frire 8 min dans l’huile à 160 °C en les faisant rouler, jusqu’à obtenir un brun uniforme. Ouvrez le premier pour vérifier la mie.
     en: Fry in the oil at 160 °C for 8 min, rolling them over, until evenly brown. Break open the first to check the crumb.

@@ -14,9 +14,9 @@ ingredients:
   - 2 pinch chilli_powder
   - salt
 steps:
-  - fr: Coupez les plantains en deux, puis en lames dans la longueur.
-    en: Halve the plantains, then slice them lengthways into strips.
-  - fr: Chauffez l’huile de palme à feu moyen, sans fumée, et cuisez-les 3 min de chaque côté, jusqu’à ce que les bords caramélisent.
+  - fr: Pelez les plantains, coupez-les en deux, puis en tranches dans la longueur.
+    en: Peel and halve the plantains, then slice them lengthways into strips.
+  - fr: Chauffez l’huile de palme à feu moyen, sans la laisser fumer, et cuisez-les 3 min de chaque côté, jusqu’à ce que les bords caramélisent.
     en: Heat the palm oil over medium heat, short of smoking, and cook them for 3 min each side, until the edges caramelise.
   - fr: Passez l’oignon 2 min dans le même bain, égouttez-le sur le loco et poudrez de sel et de piment.
     en: Give the onion 2 min in the same oil, drain it onto the loco and dust with salt and the chilli.

@@ -23,7 +23,7 @@ steps:
   - fr: Faites d’abord bouillir le bœuf 55 min dans de l’eau salée avec le laurier. Égouttez-le et gardez le bouillon.
     en: First boil the beef in salted water with the bay leaves for 55 min. Drain it and keep the broth.
   - fr: Faites frire la viande et les pommes de terre 7 min dans l’huile, puis les oignons, le concentré de tomate et le poivre avec elles 7 min.
-    en: Fry the meat and potatoes in the oil for 7 min, then the onions, tomato paste and pepper with them for 7 min.
+    en: Fry the meat and potatoes in the oil for 7 min, then the onions, tomato purée and pepper with them for 7 min.
   - fr: Couvrez de bouillon, ajoutez le chou et laissez frémir 25 min.
     en: Cover with the broth, add the cabbage and simmer for 25 min.
   - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux avec deux fois son volume d’eau ; mouillez-le bien de sauce dans l’assiette.

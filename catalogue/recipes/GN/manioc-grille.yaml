@@ -5,7 +5,7 @@ summary:
 type: snack
 servings: 4
 minutes: 45
-art: {vessel: leaf, plating: pile, toppings: [cassava, peanut]}
+art: {vessel: leaf, plating: pile, toppings: [cassava tan, peanut]}
 ingredients:
   - 600 g cassava | doux | sweet
   - 80 g roasted_peanuts

@@ -21,6 +21,6 @@ steps:
   - fr: Faites brunir le bœuf haché et l’oignon 6 min dans l’huile.
     en: Brown the minced beef and onion in the oil for 6 min.
   - fr: Ajoutez la pomme de terre, le concentré de tomate, le piment, du sel et de l’eau à hauteur. Laissez cuire 13 min, jusqu’à ce que le mélange soit presque sec.
-    en: Add the potato, tomato paste, chilli, salt and water to cover. Cook for 13 min, until almost dry.
+    en: Add the potato, tomato purée, chilli, salt and water to cover. Cook for 13 min, until almost dry.
   - fr: Tapissez la baguette de concombre et remplissez-la de viande chaude.
     en: Line the baguette with cucumber and fill it with the hot mince.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: leaf, plating: pile, toppings: [fish_steak, whole_plantain, lime, onion]}
 ingredients:
   - 720 g kingfish | en darnes | in steaks
@@ -22,7 +22,7 @@ steps:
     en: Grate the ginger and garlic into the oil, season and brush it over the kingfish.
   - fr: Fendez la peau des plantains et rôtissez-les 22 min sur le gril, jusqu’à ce qu’elle soit noire.
     en: Slit the plantains’ skins and roast them on the grill for 22 min, until black.
-  - fr: Pendant ce temps, faites rosir l’oignon rouge dans le jus des citrons verts avec le piment, puis grillez les darnes 4 min par face.
-    en: Meanwhile, let the red onion turn pink in the lime juice with the chilli, then grill the fish for 4 min a side.
+  - fr: Pendant ce temps, faites rosir l’oignon rouge dans le jus des citrons verts avec le piment, puis grillez les darnes 4 min par face, jusqu’à ce que la chair se détache de l’arête.
+    en: Meanwhile, let the red onion turn pink in the lime juice with the chilli, then grill the fish for 4 min a side, until the flesh parts from the bone.
   - fr: Versez l’oignon sur le poisson et ouvrez les plantains à côté.
     en: Tip the onion over the fish and open the plantains alongside.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Pilez les oignons verts, l’ail, les piments et du sel avec le jus du citron. Enduisez le poulet entaillé et laissez 30 min au frais.
     en: Pound the spring onions, garlic, chillies and salt with the lemon juice. Coat the slashed chicken and chill for 30 min.
-  - fr: Grillez-le 40 min sur des braises modérées ou au four à 210 °C, en le tournant souvent, jusqu’à ce que le jus soit clair près de l’os.
-    en: Grill it over moderate embers or in a 210 °C oven for 40 min, turning often, until the juices run clear at the bone.
+  - fr: Grillez-le 40 min sur des braises modérées ou au four préchauffé à 210 °C, en le tournant souvent, jusqu’à ce que le jus soit clair près de l’os.
+    en: Grill it over moderate embers or in a preheated 210 °C oven for 40 min, turning often, until the juices run clear at the bone.
   - fr: Pendant ce temps, faites bouillir les pommes de terre en quartiers 10 min, puis sautez-les 12 min dans l’huile. Retirez-les et faites tomber les tomates et les oignons 8 min dans la poêle.
     en: Meanwhile, boil the quartered potatoes for 10 min, then sauté them in the oil for 12 min. Take them out and cook down the tomatoes and onions in the pan for 8 min.
   - fr: Versez cette fondue sur le poulet et entourez-le de pommes de terre.

@@ -8,7 +8,7 @@ servings: 4
 minutes: 55
 art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [plantain yellow, smoked_fish, leaves]}
 ingredients:
-  - 5 green_plantain
+  - 5 green_plantain | pelées | peeled
   - 1 onion
   - 15 g ginger
   - 2 bird_chilli

@@ -23,5 +23,5 @@ steps:
     en: Colour the whole potatoes lightly in the oil for 8 min, so they hold their shape.
   - fr: Ajoutez les oignons, le poireau et les tomates et remuez 5 min.
     en: Add the onions, leek and tomatoes and stir for 5 min.
-  - fr: Complétez avec les carottes, les haricots verts, le laurier, le poivre, du sel et de l’eau aux deux tiers. Couvrez 25 min à feu moyen, jusqu’à ce que la lame entre sans résistance.
-    en: Follow with the carrots, green beans, bay leaves, pepper, salt and water to come two thirds up. Cover for 25 min over medium heat, until a knife meets no resistance.
+  - fr: Complétez avec les carottes, les haricots verts, le laurier, le poivre, du sel et de l’eau aux deux tiers. Laissez cuire à couvert 25 min à feu moyen, jusqu’à ce que la lame entre sans résistance.
+    en: Follow with the carrots, green beans, bay leaves, pepper, salt and water to come two thirds up. Cook, covered, for 25 min over medium heat, until a knife meets no resistance.

@@ -27,7 +27,7 @@ steps:
   - fr: Dans l’huile, à feu moyen, faites frire les pommes de terre et l’aubergine 15 min, jusqu’à ce qu’elles soient tendres. Réservez-les et dorez le poulet 10 min.
     en: Fry the potatoes and aubergine in the oil over medium heat for 15 min, until tender. Set them aside and brown the chicken for 10 min.
   - fr: Mixez les oignons, l’ail et le poivron. Ajoutez-les au poulet avec le concentré de tomate et faites réduire 8 min.
-    en: Blend the onions, garlic and green pepper. Add to the chicken with the tomato paste and reduce for 8 min.
+    en: Blend the onions, garlic and green pepper. Add to the chicken with the tomato purée and reduce for 8 min.
   - fr: Versez l’eau, salez, ajoutez le laurier et cuisez 20 min. Retirez le poulet dès que son jus est clair.
     en: Pour in the water, season, add the bay leaves and cook for 20 min. Remove the chicken once its juices run clear.
   - fr: Versez le riz dans la sauce et cuisez-le 28 min, à couvert et à feu très doux, en posant dessus le poulet et les légumes vers la fin pour les réchauffer.

@@ -24,7 +24,7 @@ steps:
   - fr: Rincez les haricots. Dans une eau propre, faites-les bouillir à gros bouillons 10 min, puis mijoter 50 min.
     en: Rinse the beans. In clean water, boil them hard for 10 min, then simmer for 50 min.
   - fr: Faites revenir les oignons, l’aubergine et le concentré de tomate 8 min dans l’huile de palme.
-    en: Fry the onions, aubergine and tomato paste in the palm oil for 8 min.
+    en: Fry the onions, aubergine and tomato purée in the palm oil for 8 min.
   - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez épaissir 22 min.
     en: Add the beans, one ladleful mashed, with the stock cube, whole Scotch bonnet and water to cover. Let it thicken for 22 min.
   - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau, 22 min à couvert et à feu doux, puis servez les haricots dessus.

@@ -23,5 +23,5 @@ steps:
     en: Let it rise, covered, for 1 h 15.
   - fr: Roulez de courts bâtons, laissez-les lever 30 min sur une plaque et fendez-les sur toute la longueur.
     en: Roll into short batons, prove on a tray for 30 min and slash each along its whole length.
-  - fr: Cuisez 18 min à 230 °C, jusqu’à ce que la croûte soit mate et blonde et que le dessous sonne creux.
-    en: Bake at 230 °C for 18 min, until the crust is matt and pale gold and the base sounds hollow.
+  - fr: Cuisez 18 min au four préchauffé à 230 °C, jusqu’à ce que la croûte soit mate et blonde et que le dessous sonne creux.
+    en: Bake in a preheated oven at 230 °C for 18 min, until the crust is matt and pale gold and the base sounds hollow.

@@ -22,7 +22,7 @@ steps:
     en: Pound the dried fish, onion, locust beans and chillies. Make a broth of them with a third of the water, 15 min over medium heat.
   - fr: Ajoutez les gombos, salez et cuisez 12 min sans couvrir.
     en: Add the okra, season and cook uncovered for 12 min.
-  - fr: Pendant ce temps, faites bouillir le reste de l’eau et versez-y la farine de manioc en pluie, en tournant vite. Travaillez 20 min à feu doux en écrasant les grumeaux contre la paroi, jusqu’à une pâte translucide.
+  - fr: Pendant ce temps, faites bouillir le reste de l’eau et versez-y la farine de manioc en pluie, en tournant vite. Travaillez 20 min à feu doux en écrasant les grumeaux contre la paroi, jusqu’à obtenir une pâte translucide.
     en: Meanwhile, boil the rest of the water and shower in the cassava flour, stirring fast. Work it on low heat for 20 min, crushing any lumps against the side, to a translucent paste.
   - fr: Roulez-la en boules dans un bol mouillé et entourez-les de sauce.
     en: Roll it into balls in a wet bowl and surround them with sauce.

@@ -26,7 +26,7 @@ steps:
     en: Fry the onions and tomatoes in the same oil for 7 min. Add the aubergine, carrots and whole Scotch bonnet, cover with water and cook for 20 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, les gombos posés dessus.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, with the okra sitting on top.
-  - fr: Couchez les darnes sur les légumes et couvrez 10 min à feu doux.
-    en: Lay the steaks on the vegetables and cover for 10 min on low heat.
+  - fr: Couchez les darnes sur les légumes et laissez cuire à couvert 10 min à feu doux.
+    en: Lay the steaks on the vegetables and cook, covered, for 10 min on low heat.
   - fr: Pilez les gombos, mêlez-les au riz et servez avec le poisson et son bouillon.
     en: Pound the okra, mix it through the rice and serve with the fish and its broth.

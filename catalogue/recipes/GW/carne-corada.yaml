@@ -14,7 +14,7 @@ ingredients:
   - 5 clove garlic | écrasé | crushed
   - 2 bay_leaf
   - 2 bird_chilli
-  - 900 g sweet_potato | en gros morceaux | in large pieces
+  - 900 g sweet_potato | pelées, en gros morceaux | peeled, in large pieces
   - 2 tbsp vegetable_oil
   - 1 onion | en rondelles | in rings
   - salt

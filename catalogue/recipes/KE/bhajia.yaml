@@ -23,7 +23,7 @@ steps:
     en: Slice the potatoes 3 mm thick. Mix with the garlic, green chillies, coriander, turmeric and salt, and let them weep for 10 min.
   - fr: "Poudrez de la farine de pois chiche : leur jus suffit à la faire coller."
     en: Dredge with the chickpea flour; their juice is enough to make it cling.
-  - fr: Glissez les rondelles une à une dans l’huile à 170 °C et laissez-les croustiller 5 min.
-    en: Slip the slices one by one into the oil at 170 °C and let them crisp for 5 min.
+  - fr: Glissez les rondelles une à une dans l’huile à 170 °C et laissez-les croustiller 5 min. Égouttez bien.
+    en: Slip the slices one by one into the oil at 170 °C and let them crisp for 5 min. Drain well.
   - fr: Râpez les tomates et le concombre, salez et servez en sauce.
     en: Grate the tomatoes and cucumber, season and serve as a dip.

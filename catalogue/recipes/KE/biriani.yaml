@@ -24,12 +24,12 @@ ingredients:
   - 1 pinch saffron
   - salt
 steps:
-  - fr: Mettez la viande de chèvre en cocotte avec le lait caillé, l’ail, le gingembre, les tomates et du sel. Couvrez 1 h 20 à feu doux.
+  - fr: Mettez la viande de chèvre en cocotte avec le lait caillé, l’ail, le gingembre, les tomates et du sel. Laissez cuire à couvert 1 h 20 à feu doux.
     en: Put the goat in a pot with the soured milk, garlic, ginger, tomatoes and salt. Cover over low heat for 1 h 20.
   - fr: Pendant ce temps, faites frire les oignons dans l’huile 15 min, jusqu’à ce qu’ils soient bruns et cassants, puis les pommes de terre 8 min.
     en: Meanwhile, deep-fry the onions in the oil for 15 min, until brown and brittle, then the potatoes for 8 min.
   - fr: Émiettez les oignons dans la cocotte, ajoutez les pommes de terre, le concentré de tomate et le garam masala. Laissez épaissir 25 min.
-    en: Crumble the onions into the pot and add the potatoes, tomato paste and garam masala. Let it thicken for 25 min.
+    en: Crumble the onions into the pot and add the potatoes, tomato purée and garam masala. Let it thicken for 25 min.
   - fr: Faites bouillir le riz 8 min, égouttez-le, tachez-le du safran infusé dans un peu d’eau et étuvez-le 10 min à couvert.
     en: Boil the rice for 8 min, drain, streak with the saffron steeped in a little water and steam, covered, for 10 min.
   - fr: Étalez-le sur un plateau et versez la viande par-dessus, sans mélanger.

@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Chauffez ensemble le lait et l’eau dans une casserole haute et ajoutez le thé noir aux premières vapeurs.
     en: Heat the milk and water together in a deep pan and add the black tea at the first wisps of steam.
-  - fr: Laissez monter, baissez le feu et aérez à la louche 3 min, jusqu’à une teinte caramel.
+  - fr: Laissez monter, baissez le feu et aérez à la louche 3 min, jusqu’à obtenir une teinte caramel.
     en: Let it rise, lower the heat and lift and pour with a ladle for 3 min, until caramel in colour.
   - fr: Ajoutez le sucre et passez dans un thermos.
     en: Add the sugar and strain into a flask.

@@ -18,9 +18,9 @@ ingredients:
   - 0.5 lemon
   - salt
 steps:
-  - fr: Taillez les pommes de terre en grosses frites, séchez-les et cuisez-les 12 min dans l’huile à 175 °C, bien dorées.
-    en: Cut the potatoes into thick chips, dry them and fry in the oil at 175 °C for 12 min, until deep gold.
+  - fr: Taillez les pommes de terre en grosses frites, séchez-les et cuisez-les 12 min dans l’huile à 175 °C, bien dorées. Égouttez bien.
+    en: Cut the potatoes into thick chips, dry them and fry in the oil at 175 °C for 12 min, until deep gold. Drain well.
   - fr: Avec une cuillerée de cette huile, faites réduire l’ail, les tomates, le concentré de tomate, le garam masala et le piment en poudre 8 min, en pâte.
-    en: In a spoonful of that oil, reduce the garlic, tomatoes, tomato paste, garam masala and chilli powder for 8 min, to a paste.
+    en: In a spoonful of that oil, reduce the garlic, tomatoes, tomato purée, garam masala and chilli powder for 8 min, to a paste.
   - fr: Faites-y sauter les frites 1 min, salez, arrosez du jus du citron et servez avant qu’elles ramollissent.
     en: Toss the chips in it for 1 min, season, sprinkle with the lemon juice and serve before they soften.

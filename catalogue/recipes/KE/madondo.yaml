@@ -26,8 +26,8 @@ ingredients:
 steps:
   - fr: Égouttez les haricots et couvrez-les d’eau fraîche. Faites-les bouillir fort 10 min, puis doucement 55 min, jusqu’à ce qu’ils s’écrasent entre les doigts.
     en: Drain the beans and cover with fresh water. Boil hard for 10 min, then gently for 55 min, until they squash between your fingers.
-  - fr: Faites revenir l’oignon et le poivron vert dans l’huile 4 min, puis couvrez 5 min avec les tomates, le paprika et du sel.
-    en: Fry the onion and green pepper in the oil for 4 min, then cover for 5 min with the tomatoes, paprika and salt.
+  - fr: Faites revenir l’oignon et le poivron vert dans l’huile 4 min, puis laissez cuire à couvert 5 min avec les tomates, le paprika et du sel.
+    en: Fry the onion and green pepper in the oil for 4 min, then cook, covered, for 5 min with the tomatoes, paprika and salt.
   - fr: Ajoutez les haricots égouttés et l’eau mesurée ; faites bouillir 10 min en en pressant quelques-uns contre la paroi.
     en: Add the drained beans and the measured water; boil for 10 min, pressing a few against the side.
   - fr: Servez en bols avec la coriandre et les chapatis chauds coupés en rubans.

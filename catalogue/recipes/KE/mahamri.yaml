@@ -16,7 +16,7 @@ ingredients:
   - 240 ml coconut_milk | tiède | lukewarm
   - 700 ml vegetable_oil for_frying
 steps:
-  - fr: Pétrissez la farine, le sucre, la levure, la cardamome et le lait de coco 15 min, jusqu’à une pâte satinée.
+  - fr: Pétrissez la farine, le sucre, la levure, la cardamome et le lait de coco 15 min, jusqu’à obtenir une pâte satinée.
     en: Knead the flour, sugar, yeast, cardamom and coconut milk for 15 min, to a satiny dough.
   - fr: Divisez en boules grosses comme le poing et laissez lever 1 h 10 au chaud.
     en: Divide into fist-sized balls and leave somewhere warm to rise for 1 h 10.

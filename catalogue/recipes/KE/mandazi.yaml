@@ -23,5 +23,5 @@ steps:
     en: Bind with the milk, knead for 5 min and let the dough relax for 20 min.
   - fr: Abaissez-la à l’épaisseur du petit doigt et découpez des carrés.
     en: Roll it as thick as your little finger and cut out squares.
-  - fr: Faites-les frire dans l’huile à 175 °C, 2 min par face ; ils remontent, gonflent et brunissent.
-    en: Fry in the oil at 175 °C for 2 min a side; they will rise, swell and brown.
+  - fr: Faites-les frire dans l’huile à 175 °C, 2 min par face ; ils remontent, gonflent et brunissent. Égouttez bien.
+    en: Fry in the oil at 175 °C for 2 min a side; they will rise, swell and brown. Drain well.

@@ -23,7 +23,7 @@ steps:
     en: Oil your hands against the sap, peel the green bananas and potatoes, and halve them into a bowl of water.
   - fr: Faites une sauce avec l’oignon, l’huile, les tomates et le curcuma, 8 min à feu moyen.
     en: Make a sauce of the onion, oil, tomatoes and turmeric, 8 min over medium heat.
-  - fr: Ajoutez les morceaux égouttés, l’eau et du sel. Couvrez 25 min, jusqu’à ce que leur amidon épaississe le jus.
-    en: Add the drained pieces, the water and salt. Cover for 25 min, until their starch thickens the liquid.
+  - fr: Ajoutez les morceaux égouttés, l’eau et du sel. Laissez cuire à couvert 25 min à feu doux, jusqu’à ce que leur amidon épaississe le jus.
+    en: Add the drained pieces, the water and salt. Cook, covered, for 25 min over low heat, until their starch thickens the liquid.
   - fr: Servez avec l’avocat en quartiers, qui fond dans la sauce chaude.
     en: Serve with wedges of the avocado, which melts into the hot sauce.

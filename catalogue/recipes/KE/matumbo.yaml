@@ -24,7 +24,7 @@ steps:
     en: Blanch the tripe for 5 min, discard the water, cut into squares and boil again in salted water for 1 h 45, until supple.
   - fr: Égouttez et faites-les dorer 8 min dans l’huile avec les oignons et le gingembre.
     en: Drain and brown in the oil for 8 min with the onions and ginger.
-  - fr: Ajoutez les tomates, le poivron vert et le curry, et couvrez 15 min.
-    en: Add the tomatoes, green pepper and curry powder, and cover for 15 min.
+  - fr: Ajoutez les tomates, le poivron vert et le curry, et laissez cuire à couvert 15 min à feu doux.
+    en: Add the tomatoes, green pepper and curry powder, and cook, covered, for 15 min over low heat.
   - fr: Pendant ce temps, versez la farine de maïs en pluie dans l’eau bouillante et travaillez-la 12 min à la spatule. Servez cet ugali avec les tripes brûlantes.
     en: Meanwhile, shower the maize flour into the boiling water and work it with a paddle for 12 min. Serve this ugali with the tripe piping hot.

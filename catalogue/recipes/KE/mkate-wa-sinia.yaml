@@ -25,7 +25,7 @@ steps:
     en: Blend the drained rice with the coconut milk, yeast and cardamom until you feel no grit between your fingers.
   - fr: Laissez doubler 1 h, puis incorporez le sucre et le blanc d’œuf.
     en: Leave to double for 1 h, then stir in the sugar and egg white.
-  - fr: Coulez dans un moule chaud enduit d’huile et cuisez 40 min à 180 °C ; le dessus doit être bien roux.
-    en: Pour into a hot tin coated with the oil and bake at 180 °C for 40 min; the top should be well browned.
+  - fr: Coulez dans un moule chaud enduit d’huile et cuisez 40 min au four préchauffé à 180 °C ; le dessus doit être bien roux.
+    en: Pour into a hot tin coated with the oil and bake in a preheated oven at 180 °C for 40 min; the top should be well browned.
   - fr: Laissez refroidir avant de trancher, sinon la mie colle au couteau.
     en: Cool before slicing, or the crumb will stick to the knife.

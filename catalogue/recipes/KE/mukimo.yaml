@@ -21,7 +21,7 @@ steps:
     en: Strip the corn cobs and boil the kernels with the potatoes in salted water for 25 min.
   - fr: Pendant ce temps, effilez les feuilles de courge, ébouillantez-les 7 min et mixez-les avec très peu d’eau.
     en: Meanwhile, string the pumpkin leaves, blanch for 7 min and blend with very little water.
-  - fr: Égouttez la marmite, ajoutez la purée de feuilles et pilez jusqu’à un vert uniforme, les grains restant entiers.
+  - fr: Égouttez la marmite, ajoutez la purée de feuilles et pilez jusqu’à obtenir un vert uniforme, les grains restant entiers.
     en: Drain the pot, add the leaf purée and pound until evenly green, leaving the kernels whole.
   - fr: Incorporez les oignons verts frits 3 min dans l’huile, moulez en dôme et entourez de tranches d’avocat.
     en: Fold in the spring onions, fried in the oil for 3 min, shape into a dome and ring with slices of avocado.

@@ -27,7 +27,7 @@ steps:
     en: Fry the onions in the oil for 15 min, to a deep brown; they give the dish its colour.
   - fr: Ajoutez l’ail, le gingembre, les épices à pilau et la viande, et faites rissoler 5 min.
     en: Add the garlic, ginger, pilau masala and meat, and fry for 5 min.
-  - fr: Versez le riz lavé et une fois et demie son volume de jus, complété d’eau au besoin. Dès que la surface se troue, couvrez 15 min au feu le plus doux.
-    en: Add the washed rice and one and a half times its volume of the liquid, topped up with water if needed. Once holes open on the surface, cover for 15 min on the lowest heat.
+  - fr: Versez le riz lavé et une fois et demie son volume de jus, complété d’eau au besoin. Dès que la surface se troue, laissez cuire à couvert 15 min au feu le plus doux.
+    en: Add the washed rice and one and a half times its volume of the liquid, topped up with water if needed. Once holes open on the surface, cook, covered, for 15 min on the lowest heat.
   - fr: Retournez délicatement et servez avec les tomates crues en fines tranches.
     en: Turn over gently and serve with the raw tomatoes, thinly sliced.

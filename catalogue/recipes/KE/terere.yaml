@@ -18,5 +18,5 @@ steps:
     en: Pinch off the amaranth leaves and tender shoots, and wash in several changes of water.
   - fr: Faites revenir les oignons verts et la carotte 3 min dans l’huile.
     en: Let the spring onions and carrot sizzle in the oil for 3 min.
-  - fr: Ajoutez les feuilles encore mouillées, salez et couvrez 6 min, jusqu’à ce que les tiges plient.
-    en: Add the leaves while still wet, season and cover for 6 min, until the stems bend.
+  - fr: Ajoutez les feuilles encore mouillées, salez et laissez cuire à couvert 6 min, jusqu’à ce que les tiges plient.
+    en: Add the leaves while still wet, season and cook, covered, for 6 min, until the stems bend.

@@ -17,7 +17,7 @@ ingredients:
   - 2 tomato | en dés | diced
   - salt
 steps:
-  - fr: Portez l’eau à gros bouillons et versez-y la farine de maïs par poignées, en écrasant les grumeaux à la spatule, jusqu’à une pâte ferme.
+  - fr: Portez l’eau à gros bouillons et versez-y la farine de maïs par poignées, en écrasant les grumeaux à la spatule, jusqu’à obtenir une pâte ferme.
     en: Bring the water to a rolling boil and add the maize flour by the handful, pressing out lumps with a wooden paddle, until stiff.
   - fr: Couvrez et cuisez 12 min à feu doux en la retournant de temps en temps ; l’ugali est prêt quand il sent le grillé.
     en: Cover and cook over low heat for 12 min, turning it now and then; the ugali is ready when it smells toasted.

@@ -20,5 +20,5 @@ steps:
     en: Dissolve the sugar and yeast in the milk with the vanilla, then beat in the flour to make a thick batter.
   - fr: Laissez-la buller 1 h à couvert.
     en: Leave it covered to bubble for 1 h.
-  - fr: Faites tomber de petites boules dans l’huile à 165 °C et roulez-les 5 min avec l’écumoire, jusqu’à un brun uniforme. Égouttez.
+  - fr: Faites tomber de petites boules dans l’huile à 165 °C et roulez-les 5 min avec l’écumoire, jusqu’à obtenir un brun uniforme. Égouttez.
     en: Drop small balls into the oil at 165 °C and roll them about with a slotted spoon for 5 min, until evenly brown. Drain.

@@ -25,5 +25,5 @@ steps:
     en: Blend the drained rice for 5 min with the coconut milk, water, yeast and cardamom, until you feel no grit.
   - fr: Ajoutez le sucre et laissez la pâte mousser 1 h 15 au tiède.
     en: Add the sugar and let the batter foam somewhere warm for 1 h 15.
-  - fr: Versez dans un moule enduit d’huile et cuisez 45 min à 180 °C, jusqu’à une croûte brun roux. Coupez froid.
-    en: Pour into a tin coated with the oil and bake at 180 °C for 45 min, to a russet crust. Cut when cold.
+  - fr: Versez dans un moule enduit d’huile et cuisez 45 min au four préchauffé à 180 °C, jusqu’à obtenir une croûte brun roux. Coupez froid.
+    en: Pour into a tin coated with the oil and bake in a preheated oven at 180 °C for 45 min, to a russet crust. Cut when cold.

@@ -28,5 +28,5 @@ steps:
     en: Poach the cod for 8 min, then part it into large flakes free of skin and bone.
   - fr: Faites dorer les oignons 8 min dans l’huile. Ajoutez l’ail, le curcuma, le cumin, les tomates et le poisson, et laissez compoter 22 min.
     en: Brown the onions in the oil for 8 min. Add the garlic, turmeric, cumin, tomatoes and fish, and stew for 22 min.
-  - fr: Pendant ce temps, portez le lait de coco et l’eau à ébullition, jetez-y le riz et couvrez 20 min à feu très doux. Servez-le sous la sauce.
-    en: Meanwhile, bring the coconut milk and water to the boil, throw in the rice and cover for 20 min over very low heat. Serve it under the sauce.
+  - fr: Pendant ce temps, portez le lait de coco et l’eau à ébullition, jetez-y le riz et laissez cuire à couvert 20 min à feu très doux. Servez-le sous la sauce.
+    en: Meanwhile, bring the coconut milk and water to the boil, throw in the rice and cook, covered, for 20 min over very low heat. Serve it under the sauce.

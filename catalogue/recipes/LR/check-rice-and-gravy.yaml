@@ -23,8 +23,8 @@ steps:
   - fr: Faites bien brunir le poulet salé dans l’huile, 12 min, puis les oignons et le poivron, 8 min.
     en: Brown the salted chicken well in the oil, 12 min, then the onions and red pepper, 8 min.
   - fr: Ajoutez le concentré de tomate, le piment et l’eau et laissez mijoter 25 min, jusqu’à ce que le jus de la viande soit clair.
-    en: Add the tomato purée, scotch bonnet and water and simmer for 25 min, until the meat juices are clear.
+    en: Add the tomato purée, Scotch bonnet and water and simmer for 25 min, until the meat juices are clear.
   - fr: Pendant ce temps, cuisez le riz 20 min dans deux fois son volume d’eau ; blanchissez la corète 5 min et mixez-la.
     en: Meanwhile, cook the rice for 20 min in twice its volume of water; blanch the jute leaves for 5 min and blend them.
-  - fr: Mélangez cette purée au riz, couvrez 5 min et servez avec le poulet et sa sauce.
-    en: Stir this through the rice, cover for 5 min and serve with the chicken and gravy.
+  - fr: Mélangez cette purée au riz, laissez reposer 5 min à couvert et servez avec le poulet et sa sauce.
+    en: Stir this through the rice, leave, covered, for 5 min and serve with the chicken and gravy.

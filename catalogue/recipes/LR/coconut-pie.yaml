@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Sablez la farine avec les trois quarts du beurre, liez avec l’eau et foncez un moule. Réfrigérez 20 min.
     en: Rub three quarters of the butter into the flour, bind with the water and line a pie tin. Chill for 20 min.
-  - fr: Piquez le fond et précuisez-le 12 min à 190 °C.
-    en: Prick the base and bake it empty at 190 °C for 12 min.
+  - fr: Piquez le fond et précuisez-le 12 min au four préchauffé à 190 °C.
+    en: Prick the base and bake it empty in a preheated oven at 190 °C for 12 min.
   - fr: Pendant ce temps, chauffez le lait avec la noix de coco, le sucre et le beurre restant. Laissez tiédir et battez-y les œufs et la muscade.
     en: Meanwhile, heat the milk with the coconut, sugar and remaining butter. Cool a little and beat in the eggs and nutmeg.
   - fr: Garnissez la croûte et cuisez 35 min à 175 °C, jusqu’à ce que le centre ne tremble plus.

@@ -19,7 +19,7 @@ ingredients:
   - salt
 steps:
   - fr: Portez le riz à ébullition dans l’eau salée et posez dessus gombos, aubergines, piment et poisson fumé. Couvrez et laissez cuire 18 min à feu doux.
-    en: Bring the rice to the boil in the salted water and lay the okra, garden eggs, scotch bonnet and smoked fish on top. Cover for 18 min on low.
+    en: Bring the rice to the boil in the salted water and lay the okra, garden eggs, Scotch bonnet and smoked fish on top. Cook, covered, for 18 min on low.
   - fr: Retirez les légumes et écrasez-les avec l’oignon cru.
     en: Lift off the vegetables and mash them with the raw onion.
   - fr: Remettez-les dans le riz avec l’huile de palme et brassez en effeuillant le poisson.

@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Laissez frémir la chèvre, l’oignon et le poisson fumé 1 h 15 dans l’eau salée. Ajoutez gombos et piments vers la fin.
-    en: Simmer the goat, onion and smoked fish in the salted water for 1 h 15. Add the okra and scotch bonnets towards the end.
+    en: Simmer the goat, onion and smoked fish in the salted water for 1 h 15. Add the okra and Scotch bonnets towards the end.
   - fr: Pendant ce temps, pelez le manioc, fendez-le pour ôter la fibre du milieu, faites-le bouillir 30 min, jetez l’eau et laissez-le tiédir.
     en: Meanwhile, peel the cassava, split it to remove the core, boil for 30 min, discard the water and let it cool a little.
   - fr: Pilez-le 15 min avec un pilon mouillé, jusqu’à ce qu’il soit luisant et collant.

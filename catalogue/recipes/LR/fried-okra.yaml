@@ -21,6 +21,6 @@ steps:
   - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau en ébullition.
     en: Meanwhile, let the rice cook for 15 min in boiling water.
   - fr: Ajoutez aux gombos l’oignon, le piment, les crevettes et du sel et faites sauter 6 min, sans mouiller.
-    en: Add the onion, scotch bonnet, prawns and salt to the okra and toss for 6 min, adding no liquid.
+    en: Add the onion, Scotch bonnet, prawns and salt to the okra and toss for 6 min, adding no liquid.
   - fr: Égouttez le riz et servez les gombos dessus.
     en: Drain the rice and serve the okra on top.

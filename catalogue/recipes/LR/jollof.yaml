@@ -26,7 +26,7 @@ steps:
   - fr: Faites fondre le bacon dans l’huile, puis dorez-y le poulet 12 min.
     en: Render the bacon in the oil, then brown the chicken in it for 12 min.
   - fr: Ajoutez oignons, concentré de tomate, thym et piment haché et remuez 6 min. Mouillez avec l’eau, salez et faites bouillir 10 min.
-    en: Add the onions, tomato purée, thyme and chopped scotch bonnet and stir for 6 min. Add the water, season and boil for 10 min.
+    en: Add the onions, tomato purée, thyme and chopped Scotch bonnet and stir for 6 min. Add the water, season and boil for 10 min.
   - fr: Incorporez le riz et les carottes, couvrez et cuisez 28 min à feu doux.
     en: Stir in the rice and carrots, cover and cook on low for 28 min.
   - fr: Enfouissez les crevettes et les petits pois et laissez 7 min de plus ; le poulet doit être cuit à cœur.

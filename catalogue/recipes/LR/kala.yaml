@@ -15,14 +15,14 @@ ingredients:
   - 700 ml vegetable_oil for_frying
   - 2 scotch_bonnet
   - 2 onion
-  - 30 g smoked_fish
+  - 30 g smoked_fish | sans arêtes | bones removed
   - 1 tsp salt
 steps:
   - fr: Remuez la farine, le sucre, la levure, la moitié du sel et l’eau, et laissez cette pâte molle monter 1 h 10.
     en: Stir together the flour, sugar, yeast, half the salt and the water, and let this slack dough rise for 1 h 10.
   - fr: Pendant ce temps, pilez piments, oignons, poisson fumé et sel restant, et faites frire 15 min dans un peu de l’huile.
-    en: Meanwhile, pound the scotch bonnets, onions, smoked fish and remaining salt, and fry in a little of the oil for 15 min.
-  - fr: Détachez des boules de pâte dans le bain d’huile à 175 °C et dorez-les 5 min.
-    en: Pinch balls of dough into the deep oil at 175 °C and brown for 5 min.
+    en: Meanwhile, pound the Scotch bonnets, onions, smoked fish and remaining salt, and fry in a little of the oil for 15 min.
+  - fr: Détachez des boules de pâte dans le bain d’huile à 175 °C et dorez-les 5 min. Égouttez bien.
+    en: Pinch balls of dough into the deep oil at 175 °C and brown for 5 min. Drain well.
   - fr: Ouvrez-les et trempez-les à peine dans la sauce, qui est très piquante.
     en: Tear them open and dip them lightly in the sauce, which is very hot.

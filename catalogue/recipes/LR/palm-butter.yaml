@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Mettez à froid dans une marmite la pulpe de noix de palme, l’eau, le poulet, l’oignon, les piments et du sel. Faites bouillir 45 min sans couvrir.
-    en: Put the palm nut pulp, water, chicken, onion, scotch bonnets and salt in a cold pot. Boil uncovered for 45 min.
+    en: Put the palm nut pulp, water, chicken, onion, Scotch bonnets and salt in a cold pot. Boil uncovered for 45 min.
   - fr: Ajoutez les crabes et le basilic africain et laissez réduire encore 20 min, en remuant, jusqu’à ce que la sauce tienne à la cuillère.
     en: Add the crabs and scent leaf and reduce for another 20 min, stirring, until the sauce clings to the spoon.
   - fr: Pendant ce temps, faites cuire le riz 16 min dans beaucoup d’eau et laissez-le sécher dans sa passoire.

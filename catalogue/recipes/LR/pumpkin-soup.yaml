@@ -9,7 +9,7 @@ servings: 4
 minutes: 40
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky orange, toppings: [pumpkin, chilli]}
 ingredients:
-  - 900 g pumpkin | pelée, en petits dés | peeled and finely diced
+  - 900 g pumpkin | pelé, en petits dés | peeled and finely diced
   - 2 onion | hachés | chopped
   - 1 scotch_bonnet | haché | chopped
   - 0.5 tsp black_pepper
@@ -22,7 +22,7 @@ steps:
   - fr: Faites sauter la courge et les oignons 7 min dans l’huile, jusqu’à ce que les angles brunissent.
     en: Fry the pumpkin and onions in the oil for 7 min, until the corners brown.
   - fr: Ajoutez le concentré de tomate, le piment, le poivre, l’eau et du sel et cuisez à couvert 15 min à feu moyen.
-    en: Add the tomato purée, scotch bonnet, black pepper, water and salt and cover for 15 min over medium heat.
+    en: Add the tomato purée, Scotch bonnet, black pepper, water and salt and cook, covered, for 15 min over medium heat.
   - fr: Pendant ce temps, préparez le riz, bouilli 15 min puis égoutté.
     en: Meanwhile, get the rice ready, boiled for 15 min and drained.
   - fr: Remuez la courge pour qu’elle se défasse à moitié et servez-la sur le riz.

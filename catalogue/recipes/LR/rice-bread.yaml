@@ -22,5 +22,5 @@ steps:
     en: Mash the bananas and beat with the eggs, sugar, oil, water, ginger and nutmeg.
   - fr: Ajoutez la farine de riz et laissez-la s’imbiber 15 min, puis mêlez-y le bicarbonate.
     en: Add the rice flour and let it soak for 15 min, then mix in the bicarbonate.
-  - fr: Cuisez 45 min à 185 °C dans un moule carré chemisé, jusqu’à ce que le dessus soit brun et ferme. Coupez une fois tiède.
-    en: Bake in a lined square tin at 185 °C for 45 min, until the top is brown and firm. Cut when just warm.
+  - fr: Cuisez 45 min au four préchauffé à 185 °C dans un moule carré chemisé, jusqu’à ce que le dessus soit brun et ferme. Coupez une fois tiède.
+    en: Bake in a lined square tin in a preheated oven at 185 °C for 45 min, until the top is brown and firm. Cut when just warm.

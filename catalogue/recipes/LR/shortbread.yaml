@@ -20,5 +20,5 @@ steps:
     en: Grate the butter into the flour mixed with the sugar, baking powder and salt.
   - fr: Ajoutez l’œuf et le lait concentré non sucré et arrêtez de mélanger dès que la pâte se tient.
     en: Add the egg and evaporated milk and stop mixing as soon as the dough holds.
-  - fr: Tapotez-la dans un moule carré chemisé, marquez les parts et cuisez 28 min à 190 °C, jusqu’à ce qu’elle soit blonde.
-    en: Pat into a lined square tin, mark out portions and bake at 190 °C for 28 min, until light gold.
+  - fr: Tapotez-la dans un moule carré chemisé, marquez les parts et cuisez 28 min au four préchauffé à 190 °C, jusqu’à ce qu’elle soit blonde.
+    en: Pat into a lined square tin, mark out portions and bake in a preheated oven at 190 °C for 28 min, until light gold.

@@ -23,6 +23,6 @@ steps:
   - fr: Pendant ce temps, cuisez le riz 20 min dans une autre casserole d’eau et égouttez-le.
     en: Meanwhile, cook the rice in another pan of water for 20 min and drain.
   - fr: Faites roussir les oignons, l’ail et le piment 7 min dans l’huile, avec le concentré de tomate.
-    en: Brown the onions, garlic and scotch bonnet in the oil for 7 min, with the tomato purée.
+    en: Brown the onions, garlic and Scotch bonnet in the oil for 7 min, with the tomato purée.
   - fr: Ajoutez les pois, salez et laissez-les se défaire 10 min avant d’en napper le riz.
     en: Add the peas, season and let them break down for 10 min before spooning over the rice.

@@ -18,5 +18,5 @@ steps:
     en: Peel and finely grate the sweet potatoes and ginger.
   - fr: Faites-les mijoter 10 min avec la mélasse, l’huile, l’eau et le sel dans une poêle allant au four.
     en: Simmer for 10 min with the molasses, oil, water and salt in an ovenproof pan.
-  - fr: Enfournez 40 min à 170 °C, en remuant une fois au début, puis laissez se former une croûte sombre. Servez tiède, à la cuillère.
-    en: Bake at 170 °C for 40 min, stirring once early on, then letting a dark crust form. Serve warm, with a spoon.
+  - fr: Enfournez 40 min à 170 °C (four préchauffé), en remuant une fois au début, puis laissez se former une croûte sombre. Servez tiède, à la cuillère.
+    en: Bake in a preheated oven at 170 °C for 40 min, stirring once early on, then letting a dark crust form. Serve warm, with a spoon.

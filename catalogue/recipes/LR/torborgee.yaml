@@ -20,7 +20,7 @@ ingredients:
   - 320 g rice
 steps:
   - fr: Cuisez ensemble dans l’eau, 40 min, le bœuf fumé, le poisson séché, l’oignon, les piments et les aubergines équeutées.
-    en: Cook the smoked beef, dried fish, onion, scotch bonnets and stalked garden eggs together in the water for 40 min.
+    en: Cook the smoked beef, dried fish, onion, Scotch bonnets and stalked garden eggs together in the water for 40 min.
   - fr: Écrasez les légumes dans la marmite, puis ajoutez le bicarbonate et laissez la mousse retomber.
     en: Mash the vegetables in the pot, then add the bicarbonate and let the foam die down.
   - fr: Versez l’huile de palme et laissez mijoter 20 min, jusqu’à ce qu’elle se fonde en une sauce jaune-vert.

@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Mettez le mouton et l’oignon dans une marmite en fonte, couvrez d’eau, salez et laissez mijoter 2 h 30 à couvert, jusqu’à ce que la viande quitte l’os et qu’il reste peu de jus.
     en: Put the lamb and onion in an iron pot, cover with water, season and simmer, covered, for 2 h 30, until the meat leaves the bone and little liquid remains.
-  - fr: Pendant ce temps, tournez la farine de maïs dans une fois et demie son volume d’eau bouillante et couvrez 30 min. Faites tomber le chou émincé 12 min dans l’huile.
-    en: Meanwhile, stir the maize flour into one and a half times its volume of boiling water and cover for 30 min. Wilt the shredded cabbage in the oil for 12 min.
+  - fr: Pendant ce temps, tournez la farine de maïs dans une fois et demie son volume d’eau bouillante et laissez cuire à couvert 30 min à feu doux. Faites tomber le chou émincé 12 min dans l’huile.
+    en: Meanwhile, stir the maize flour into one and a half times its volume of boiling water and cook, covered, for 30 min over low heat. Wilt the shredded cabbage in the oil for 12 min.
   - fr: Retirez tous les os et pilez la viande dans la marmite avec le bout d’un rouleau.
     en: Remove every bone and pound the meat in the pot with the end of a rolling pin.
   - fr: Ajoutez du poivre et laissez-la reprendre son jus 10 min sur le feu. Servez avec la papa et le chou.

@@ -16,8 +16,8 @@ ingredients:
 steps:
   - fr: Tirez les fils piquants des feuilles de courge en partant de la tige, puis lavez-les et hachez-les.
     en: Pull the prickly strings off the pumpkin leaves from the stalk end, then wash and chop them.
-  - fr: Mettez-les dans très peu d’eau salée avec les courgettes en dés et couvrez 20 min à feu moyen.
-    en: Put them in very little salted water with the diced courgettes and cover for 20 min over medium heat.
+  - fr: Mettez-les dans très peu d’eau salée avec les courgettes en dés et laissez cuire à couvert 20 min à feu moyen.
+    en: Put them in very little salted water with the diced courgettes and cook, covered, for 20 min over medium heat.
   - fr: Pendant ce temps, préparez la papa en remuant la farine de maïs dans une fois et demie son volume d’eau bouillante, et laissez-la étuver 20 min.
     en: Meanwhile, make the papa by stirring the maize flour into one and a half times its volume of boiling water, and let it steam for 20 min.
   - fr: Ajoutez l’huile aux légumes, écrasez les courgettes dans les feuilles et servez avec la papa.

@@ -18,5 +18,5 @@ steps:
     en: Froth the egg whites with a fork, then work in the icing sugar, ground almonds and orange blossom water.
   - fr: Déposez de petits tas espacés sur du papier cuisson, piquez-les d’une amande entière et laissez croûter 15 min.
     en: Drop small, well-spaced mounds on baking paper, press a whole almond into each and let a skin form for 15 min.
-  - fr: Cuisez 15 min à 165 °C, jusqu’à ce qu’ils se fendillent. Décollez-les une fois froids.
-    en: Bake at 165 °C for 15 min, until crazed. Peel them off once cold.
+  - fr: Cuisez 15 min au four préchauffé à 165 °C, jusqu’à ce qu’ils se fendillent. Décollez-les une fois froids.
+    en: Bake in a preheated oven at 165 °C for 15 min, until crazed. Peel them off once cold.

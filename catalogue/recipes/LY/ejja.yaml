@@ -21,8 +21,8 @@ ingredients:
   - 240 g round_bread
   - salt
 steps:
-  - fr: Dans un plat, rôtissez les pommes de terre avec l’huile 18 min à 200 °C.
-    en: In a baking dish, roast the potatoes with the oil at 200 °C for 18 min.
+  - fr: Dans un plat, rôtissez les pommes de terre avec l’huile 18 min au four préchauffé à 200 °C.
+    en: In a baking dish, roast the potatoes with the oil in a preheated oven at 200 °C for 18 min.
   - fr: Fouettez les œufs avec la farine, la levure chimique, le curcuma et du sel. Ajoutez tomate, oignons nouveaux et persil.
     en: Whisk the eggs with the flour, baking powder, turmeric and salt. Add the tomato, spring onions and parsley.
   - fr: Versez dans le plat brûlant, baissez à 180 °C et laissez gonfler 20 min, jusqu’à ce que le milieu ne tremble plus.

@@ -26,7 +26,7 @@ steps:
     en: Sprinkle the grouper with half the lemon juice. Pound the garlic with the paprika, chilli powder, cumin, caraway and salt.
   - fr: Faites revenir cette pâte 1 min dans l’huile, ajoutez le concentré de tomate et l’eau, et cuisez 9 min.
     en: Sizzle this paste in the oil for 1 min, add the tomato purée and water, and cook for 9 min.
-  - fr: Déposez les darnes, nappez-les et couvrez 12 min à feu doux, jusqu’à ce que la chair se sépare en feuillets.
-    en: Lay in the steaks, spoon sauce over and cover for 12 min on low heat, until the flesh parts in flakes.
+  - fr: Déposez les darnes, nappez-les et laissez cuire à couvert 12 min à feu doux, jusqu’à ce que la chair se sépare en feuillets.
+    en: Lay in the steaks, spoon sauce over and cook, covered, for 12 min on low heat, until the flesh parts in flakes.
   - fr: Ajoutez le reste du citron et servez avec le pain pour calmer le feu.
     en: Add the remaining lemon and serve with the bread to calm the heat.

@@ -18,7 +18,7 @@ ingredients:
   - 280 g sugar
   - 2 tbsp orange_blossom_water
   - 380 ml water
-  - 40 g sesame_seeds | grillé | toasted
+  - 40 g sesame_seeds | grillées | toasted
 steps:
   - fr: Frottez semoule, farine et levure chimique avec l’huile. Laissez 45 min, puis humectez d’un tiers de l’eau pour former une pâte.
     en: Rub the semolina, flour and baking powder with the oil. Leave for 45 min, then moisten with a third of the water to form a dough.
@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, cook the sugar in the remaining water for 15 min, add the orange blossom water and cool.
   - fr: Creusez une rigole dans de gros boudins de pâte, logez-y la pâte de dattes pétrie avec la cannelle et la moitié du sésame, refermez et tranchez en biais.
     en: Make a channel along thick logs of dough, lay in the date paste kneaded with the cinnamon and half the sesame, close up and slice diagonally.
-  - fr: Cuisez 35 min à 190 °C. Versez le sirop froid sur les gâteaux dorés, laissez-les s’imbiber 40 min en les retournant et parsemez du reste de sésame.
-    en: Bake at 190 °C for 35 min. Pour the cold syrup over the golden cakes, let them soak for 40 min, turning them, and sprinkle with the remaining sesame.
+  - fr: Cuisez 35 min au four préchauffé à 190 °C. Versez le sirop froid sur les gâteaux dorés, laissez-les s’imbiber 40 min en les retournant et parsemez du reste de sésame.
+    en: Bake in a preheated oven at 190 °C for 35 min. Pour the cold syrup over the golden cakes, let them soak for 40 min, turning them, and sprinkle with the remaining sesame.

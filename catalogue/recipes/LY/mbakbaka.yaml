@@ -24,9 +24,9 @@ ingredients:
 steps:
   - fr: Dans une marmite, dorez le poulet et l’oignon 8 min dans l’huile.
     en: In a pot, brown the chicken and onion in the oil for 8 min.
-  - fr: Ajoutez concentré de tomate, curcuma, paprika, piments entiers et sel, puis l’eau. Faites bouillir 28 min, jusqu’à ce que le jus du poulet soit clair.
+  - fr: Ajoutez le concentré de tomate, le curcuma, le paprika, les piments entiers et du sel, puis l’eau. Faites bouillir 28 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the tomato purée, turmeric, paprika, whole chillies and salt, then the water. Boil for 28 min, until the chicken juices run clear.
-  - fr: Jetez les macaronis crus dans la sauce et cuisez 12 min à découvert, en remuant ; le plat doit rester à mi-chemin de la soupe.
-    en: Throw the dry macaroni into the sauce and cook, uncovered, for 12 min, stirring; it should stay halfway to a soup.
-  - fr: Ajoutez l’ail et le baharat, couvrez 2 min et mangez à la cuillère.
-    en: Add the garlic and baharat, cover for 2 min and eat with spoons.
+  - fr: Jetez les macaronis crus dans la sauce et cuisez 12 min à découvert, en remuant ; les pâtes doivent encore baigner dans la sauce.
+    en: Throw the dry macaroni into the sauce and cook, uncovered, for 12 min, stirring; it should stay a little soupy.
+  - fr: Ajoutez l’ail et le baharat, laissez reposer 2 min à couvert et mangez à la cuillère.
+    en: Add the garlic and baharat, leave, covered, for 2 min and eat with spoons.

@@ -25,7 +25,7 @@ steps:
     en: Cut the potatoes into finger-thick slices and split each without going right through. Let them soften in salted water for 20 min.
   - fr: Mélangez bœuf haché, persil, oignons nouveaux, baharat, chapelure et un tiers des œufs. Essuyez les tranches, garnissez-les de cette farce et lissez le bord.
     en: Mix the minced beef, parsley, spring onions, baharat, breadcrumbs and a third of the eggs. Pat the slices dry, pack them with this filling and smooth the edge.
-  - fr: Passez dans la farine, puis dans le reste des œufs battus avec le concentré de tomate. Faites frire 8 min dans l’huile à 165 °C.
-    en: Dip in the flour, then in the remaining eggs beaten with the tomato purée. Fry in the oil at 165 °C for 8 min.
-  - fr: Finissez 12 min au four à 180 °C, à couvert, pour cuire le cœur.
-    en: Finish, covered, in the oven at 180 °C for 12 min to cook the centres.
+  - fr: Passez dans la farine, puis dans le reste des œufs battus avec le concentré de tomate. Faites frire 8 min dans l’huile à 165 °C. Égouttez bien.
+    en: Dip in the flour, then in the remaining eggs beaten with the tomato purée. Fry in the oil at 165 °C for 8 min. Drain well.
+  - fr: Finissez 12 min au four préchauffé à 180 °C, à couvert, pour cuire le cœur.
+    en: Finish, covered, in a preheated oven at 180 °C for 12 min to cook the centres.

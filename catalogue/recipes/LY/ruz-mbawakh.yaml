@@ -25,8 +25,8 @@ steps:
     en: Soak the rice in very hot water for 25 min.
   - fr: Pendant ce temps, dorez le poulet et les oignons 10 min dans la moitié du ghee. Ajoutez baharat, concentré de tomate, sel et l’eau mesurée.
     en: Meanwhile, brown the chicken and onions in half the ghee for 10 min. Add the baharat, tomato purée, salt and measured water.
-  - fr: Égouttez le riz dans le panier vapeur, posez-le sur le ragoût et couvrez 25 min.
-    en: Drain the rice into the steamer basket, set it over the stew and cover for 25 min.
+  - fr: Égouttez le riz dans le panier vapeur, posez-le sur le ragoût et laissez cuire à couvert 25 min.
+    en: Drain the rice into the steamer basket, set it over the stew and cook, covered, for 25 min.
   - fr: Arrosez-le d’une louche de sauce, ajoutez carottes, pois chiches et raisins secs en dessous et poursuivez 30 min, jusqu’à ce que le riz soit tendre et le jus du poulet clair.
     en: Wet it with a ladle of sauce, add the carrots, chickpeas and raisins below and continue for 30 min, until the rice is tender and the chicken juices run clear.
   - fr: Lustrez le riz du ghee restant, mouillez-le de sauce et versez le ragoût au centre.

@@ -24,5 +24,5 @@ steps:
     en: Fold in the spring onions, dill and chilli. Let it rise for 1 h 20.
   - fr: Avec des mains graissées, aplatissez des boules en disques plus minces au centre.
     en: With greased hands, flatten balls of it into discs that are thinner in the centre.
-  - fr: Faites-les frire un à un 3 min dans l’huile à 180 °C, en arrosant le dessus pour qu’il boursoufle avant de retourner.
-    en: Fry one at a time in the oil at 180 °C for 3 min, basting the top so that it blisters before you turn it.
+  - fr: Faites-les frire un à un 3 min dans l’huile à 180 °C, en arrosant le dessus pour qu’il boursoufle avant de retourner. Égouttez bien.
+    en: Fry one at a time in the oil at 180 °C for 3 min, basting the top so that it blisters before you turn it. Drain well.

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Rincez le bœuf séché à l’eau bouillante, puis faites-le revenir 4 min dans l’huile avec l’oignon.
     en: Rinse the dried beef with boiling water, then fry it in the oil with the onion for 4 min.
-  - fr: "Ajoutez tomates, piments et curcuma et couvrez 14 min : la viande s’assouplit et assaisonne la sauce."
-    en: Add the tomatoes, chillies and turmeric and cover for 14 min; the meat softens and flavours the sauce.
+  - fr: "Ajoutez tomates, piments et curcuma et laissez cuire à couvert 14 min à feu doux : la viande s’assouplit et assaisonne la sauce."
+    en: Add the tomatoes, chillies and turmeric and cook, covered, for 14 min over low heat; the meat softens and flavours the sauce.
   - fr: Déposez les œufs à la surface, recouvrez 4 min et servez avec le pain quand un voile blanc couvre les jaunes.
     en: Drop the eggs on the surface, cover again for 4 min and serve with the bread once a white film covers the yolks.

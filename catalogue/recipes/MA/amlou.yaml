@@ -15,9 +15,9 @@ ingredients:
   - 1 pinch salt
   - 420 g round_bread
 steps:
-  - fr: Torréfiez les amandes 14 min à 170 °C, jusqu’à ce qu’elles soient blondes à cœur. Laissez-les tiédir 10 min.
-    en: Roast the almonds at 170 °C for 14 min, until golden inside. Let them cool for 10 min.
-  - fr: Broyez-les 6 min au robot avec le sel, en raclant les parois, jusqu’à une pâte luisante.
+  - fr: Torréfiez les amandes 14 min au four préchauffé à 170 °C, jusqu’à ce qu’elles soient blondes à cœur. Laissez-les tiédir 10 min.
+    en: Roast the almonds in a preheated oven at 170 °C for 14 min, until golden inside. Let them cool for 10 min.
+  - fr: Broyez-les 6 min au robot avec le sel, en raclant les parois, jusqu’à obtenir une pâte luisante.
     en: Grind them with the salt in a processor for 6 min, scraping the sides, to a glossy paste.
   - fr: Incorporez à la cuillère l’huile d’argan, puis le miel. Servez dans une coupelle, avec le pain.
     en: Stir in the argan oil with a spoon, then the honey. Serve in a saucer with the bread.

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 28
-art: {vessel: clay, plating: beside, base: loaf, toppings: [meat brown, tomato, lime yellow], finish: herbs}
+art: {vessel: plate, plating: beside, base: loaf, toppings: [chips brown, tomato, lime yellow], finish: herbs}
 ingredients:
   - 500 g beef_steak | en tranches très fines | very thinly sliced
   - 3 clove garlic
@@ -22,7 +22,7 @@ steps:
   - fr: Hachez ensemble l’ail et la coriandre, puis liez-les avec le cumin, le paprika, du sel et les deux tiers de l’huile d’olive.
     en: Chop the garlic and coriander together, then bind them with the cumin, paprika, salt and two thirds of the olive oil.
   - fr: Frottez-en les steaks de bœuf et laissez-les s’imprégner 10 min.
-    en: Rub this into the beef steaks and let them take it up for 10 min.
+    en: Rub this into the beef steaks and leave to marinate for 10 min.
   - fr: Pendant ce temps, coupez les tomates en deux et poêlez-les 6 min dans le reste d’huile, côté chair. Mettez-les dans le plat.
     en: Meanwhile, halve the tomatoes and fry them cut side down in the remaining oil for 6 min. Move them to the serving dish.
   - fr: Saisissez la viande à feu vif sans la serrer, 1 min par face, pour qu’elle colore avant que l’ail ne brûle.

@@ -17,10 +17,10 @@ ingredients:
   - 3 tbsp orange_blossom_water
   - 120 g desiccated_coconut
 steps:
-  - fr: Mélangez œufs, sucre et huile, puis ajoutez la levure chimique et la farine jusqu’à une pâte tendre.
+  - fr: Mélangez œufs, sucre et huile, puis ajoutez la levure chimique et la farine jusqu’à obtenir une pâte tendre.
     en: Mix the eggs, sugar and oil, then add the baking powder and flour to make a soft dough.
-  - fr: Posez des billes de pâte sur une plaque et cuisez-les 12 min à 180 °C ; seul le dessous doit colorer.
-    en: Put marble-sized balls of dough on a tray and bake at 180 °C for 12 min; only the undersides should colour.
+  - fr: Posez des billes de pâte sur une plaque et cuisez-les 12 min au four préchauffé à 180 °C ; seul le dessous doit colorer.
+    en: Put marble-sized balls of dough on a tray and bake in a preheated oven at 180 °C for 12 min; only the undersides should colour.
   - fr: Collez-les dos à dos avec un peu de confiture. Chauffez le reste 3 min avec la fleur d’oranger.
     en: Stick them back to back with a little jam. Warm the rest with the orange blossom water for 3 min.
   - fr: Baignez-y les boules, égouttez-les et roulez-les dans la noix de coco.

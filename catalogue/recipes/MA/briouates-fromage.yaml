@@ -22,5 +22,5 @@ steps:
     en: Halve the brick pastry sheets and brush them with the butter.
   - fr: Déposez un boudin de farce, rabattez les côtés et roulez sans trop serrer.
     en: Lay on a finger of filling, fold in the sides and roll up, not too tightly.
-  - fr: Rangez sur une plaque, soudure dessous, et cuisez 16 min à 200 °C, jusqu’à ce qu’ils soient blonds.
-    en: Set on a tray, seam down, and bake at 200 °C for 16 min until pale gold.
+  - fr: Rangez sur une plaque, soudure dessous, et cuisez 16 min au four préchauffé à 200 °C, jusqu’à ce qu’ils soient blonds.
+    en: Set on a tray, seam down, and bake in a preheated oven at 200 °C for 16 min until pale gold.

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Mêlez au café la cannelle, le gingembre, le poivre et la muscade.
     en: Stir the cinnamon, ginger, pepper and nutmeg into the coffee.
-  - fr: Jetez le mélange dans l’eau frémissante, coupez le feu et couvrez 5 min.
-    en: Tip the mixture into the simmering water, turn off the heat and cover for 5 min.
+  - fr: Jetez le mélange dans l’eau frémissante, coupez le feu et laissez reposer 5 min à couvert.
+    en: Tip the mixture into the simmering water, turn off the heat and leave, covered, for 5 min.
   - fr: Chauffez le lait avec le sucre en le fouettant, répartissez-le dans des verres et filtrez le café par-dessus.
     en: Heat the milk with the sugar, whisking, share it between glasses and filter the coffee on top.

@@ -25,7 +25,7 @@ steps:
     en: Parboil the rice for 10 min. Chop the tentacles and fry them for 3 min in a third of the oil with half the garlic.
   - fr: Mélangez riz et tentacules avec la coriandre, le cumin et le citron confit. Remplissez les calamars aux deux tiers et fermez-les d’une pique.
     en: Mix the rice and tentacles with the coriander, cumin and preserved lemon. Fill the squid two thirds full and close each with a cocktail stick.
-  - fr: Portez à ébullition les tomates, l’eau, le paprika, du sel et le reste d’ail et d’huile. Déposez-y les calamars et couvrez 35 min à feu doux.
-    en: Bring the tomatoes, water, paprika, salt and the remaining garlic and oil to the boil. Add the squid and cover for 35 min over low heat.
+  - fr: Portez à ébullition les tomates, l’eau, le paprika, du sel et le reste d’ail et d’huile. Déposez-y les calamars et laissez cuire à couvert 35 min à feu doux.
+    en: Bring the tomatoes, water, paprika, salt and the remaining garlic and oil to the boil. Add the squid and cook, covered, for 35 min over low heat.
   - fr: Quand une pointe les perce facilement, ajoutez la farce restante dans la sauce et laissez-la cuire 8 min.
     en: When a knife tip pierces them easily, add the leftover stuffing to the sauce and let it cook for 8 min.

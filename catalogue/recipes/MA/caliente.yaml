@@ -20,7 +20,7 @@ steps:
     en: Blend the chickpea flour, water, eggs, salt and three quarters of the oil. Rest the very thin batter for 20 min.
   - fr: Huilez un large moule rond en métal et versez-y la pâte sur la hauteur d’un pouce.
     en: Oil a wide round metal tin and pour in the batter to the depth of a thumb’s width.
-  - fr: "Enfournez 35 min à 220 °C : le dessus doit se tacher de brun et le cœur rester tendre."
-    en: Bake at 220 °C for 35 min; the top should be blotched brown and the centre still soft.
+  - fr: "Enfournez 35 min à 220 °C (four préchauffé) : le dessus doit se tacher de brun et le cœur rester tendre."
+    en: Bake in a preheated oven at 220 °C for 35 min; the top should be blotched brown and the centre still soft.
   - fr: Découpez à la spatule et poudrez chaque part de cumin et de piment.
     en: Cut with a spatula and dust each slice with the cumin and chilli powder.

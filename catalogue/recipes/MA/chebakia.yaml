@@ -10,7 +10,7 @@ festive: true
 art: {vessel: plate, plating: pile, toppings: [twist caramel], finish: sesame}
 ingredients:
   - 400 g wheat_flour
-  - 130 g sesame_seeds | grillé | toasted
+  - 130 g sesame_seeds | grillées | toasted
   - 2 tsp aniseed
   - 1 tsp cinnamon
   - 2 pinch saffron
@@ -28,7 +28,7 @@ steps:
     en: Roll very thinly and use a pastry wheel to cut palm-sized rectangles, each with four parallel slits.
   - fr: Passez un doigt dans une bande sur deux, pincez deux coins ensemble et retournez la pâte par le centre pour former une fleur.
     en: Thread a finger through alternate strips, pinch two corners together and push them through the centre to form a flower.
-  - fr: Faites frire par fournées 6 min dans l’huile à 165 °C, jusqu’à un brun ambré.
+  - fr: Faites frire par fournées 6 min dans l’huile à 165 °C, jusqu’à obtenir un brun ambré.
     en: Fry in batches in the oil at 165 °C for 6 min, until amber brown.
   - fr: Immergez aussitôt 5 min dans le miel tiédi, égouttez et parsemez du sésame restant.
     en: Sink at once in the warmed honey for 5 min, drain and sprinkle with the remaining sesame.

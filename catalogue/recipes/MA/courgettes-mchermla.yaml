@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Étalez les courgettes dans une poêle avec l’eau, l’huile, l’ail, le paprika, le cumin et du sel.
     en: Spread the courgettes in a frying pan with the water, oil, garlic, paprika, cumin and salt.
-  - fr: Couvrez 8 min à feu moyen, puis découvrez 5 min pour qu’elles rissolent légèrement.
-    en: Cover for 8 min over medium heat, then uncover for 5 min so that they fry a little.
+  - fr: Laissez cuire à couvert 8 min à feu moyen, puis découvrez 5 min pour qu’elles rissolent légèrement.
+    en: Cook, covered, for 8 min over medium heat, then uncover for 5 min so that they fry a little.
   - fr: Déglacez au vinaigre, ajoutez le persil et laissez refroidir dans le plat de service.
     en: Splash in the vinegar, add the parsley and leave to cool in the serving dish.

@@ -36,5 +36,5 @@ steps:
     en: Put in the carrots, turnips and chillies. Steam the dampened couscous over the pot for 25 min.
   - fr: Aérez la graine en l’arrosant d’eau froide, laissez-la boire 10 min, puis remettez-la 25 min après avoir ajouté le potiron au bouillon.
     en: Air the grains while sprinkling with cold water, let them soak for 10 min, then steam for 25 min more after adding the pumpkin to the broth.
-  - fr: Parfumez le couscous de smen, versez le bouillon et répartissez viande et légumes au sommet.
-    en: Flavour the couscous with the smen, pour on the broth and share the meat and vegetables over the top.
+  - fr: Parfumez le couscous de smen, arrosez-le d’autant de bouillon qu’il peut en absorber et répartissez viande et légumes au sommet.
+    en: Flavour the couscous with the smen, ladle on as much broth as it will absorb and share the meat and vegetables over the top.

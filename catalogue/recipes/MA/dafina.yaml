@@ -34,7 +34,7 @@ steps:
     en: Add the beef, potatoes, eggs in their shells, dates, garlic, turmeric, nutmeg and salt. Return to the boil and skim.
   - fr: Enfermez le blé dans un sac de cuisson avec l’huile, le paprika et deux fois son volume d’eau. Posez-le sur le dessus.
     en: Seal the wheat in a roasting bag with the oil, paprika and twice its volume of water. Rest it on top.
-  - fr: Couvrez et laissez 7 h au four à 130 °C, en vérifiant que le liquide reste à mi-hauteur, jusqu’à ce que tout soit couleur caramel.
-    en: Cover and leave in the oven at 130 °C for 7 h, checking that the liquid stays halfway up, until everything is caramel-coloured.
+  - fr: Couvrez et laissez 7 h au four préchauffé à 130 °C, en vérifiant que le liquide reste à mi-hauteur, jusqu’à ce que tout soit couleur caramel.
+    en: Cover and leave in a preheated oven at 130 °C for 7 h, checking that the liquid stays halfway up, until everything is caramel-coloured.
   - fr: Écalez les œufs et présentez chaque élément dans son propre plat.
     en: Shell the eggs and present each part in its own dish.

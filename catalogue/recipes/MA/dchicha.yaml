@@ -24,7 +24,7 @@ steps:
     en: Rinse the barley grits to get rid of any floating bran.
   - fr: Faites cuire l’oignon et les tomates 6 min dans la moitié de l’huile avec le paprika.
     en: Cook the onion and tomatoes for 6 min in half the oil with the paprika.
-  - fr: Ajoutez l’eau, l’orge, les fèves et du sel. Laissez frémir 35 min en remuant régulièrement, jusqu’à une soupe épaisse.
+  - fr: Ajoutez l’eau, l’orge, les fèves et du sel. Laissez frémir 35 min en remuant régulièrement, jusqu’à obtenir une soupe épaisse.
     en: Add the water, barley, broad beans and salt. Simmer for 35 min, stirring regularly, to a thick soup.
   - fr: Parfumez de coriandre et de cumin et versez le reste d’huile crue dans les bols.
     en: Flavour with the coriander and cumin and pour the rest of the oil, raw, into the bowls.

@@ -34,7 +34,7 @@ steps:
     en: Lay the trussed chicken on the onions in a pot with the oil, livers and water. Braise, covered, for 50 min, turning it carefully.
   - fr: Sortez-le. Écrasez les foies dans la sauce et faites-la réduire 40 min en remuant souvent, jusqu’à ce que l’huile se sépare d’une purée ambrée.
     en: Lift it out. Mash the livers into the sauce and reduce for 40 min, stirring often, until the oil separates from an amber purée.
-  - fr: "Pendant ce temps, badigeonnez le poulet de smen et rôtissez-le 25 min à 220 °C : la peau doit être rousse et le jus clair."
-    en: Meanwhile, brush the chicken with the smen and roast at 220 °C for 25 min; the skin should be russet and the juices clear.
+  - fr: "Pendant ce temps, badigeonnez le poulet de smen et rôtissez-le 25 min au four préchauffé à 220 °C : la peau doit être rousse et le jus clair."
+    en: Meanwhile, brush the chicken with the smen and roast in a preheated oven at 220 °C for 25 min; the skin should be russet and the juices clear.
   - fr: Entourez-le de sauce, parez-le des olives et de l’écorce du citron, et partagez avec le pain.
     en: Surround it with the sauce, dress it with the olives and lemon rind, and share with the bread.

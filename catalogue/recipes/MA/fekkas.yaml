@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Battez les œufs, le sucre et l’huile. Ajoutez amandes, raisins secs et anis, puis la farine et la levure chimique, sans pétrir.
     en: Beat the eggs, sugar and oil. Add the almonds, raisins and aniseed, then the flour and baking powder, without kneading.
-  - fr: Roulez des boudins larges de deux doigts et cuisez-les 20 min à 170 °C, juste pour les figer.
-    en: Roll logs two fingers wide and bake at 170 °C for 20 min, just to set them.
+  - fr: Roulez des boudins larges de deux doigts et cuisez-les 20 min au four préchauffé à 170 °C, juste pour les figer.
+    en: Roll logs two fingers wide and bake in a preheated oven at 170 °C for 20 min, just to set them.
   - fr: Enveloppez-les dans un torchon humide et laissez-les refroidir 2 h.
     en: Wrap them in a damp tea towel and cool for 2 h.
   - fr: Tranchez finement en biais et remettez au four 16 min, en retournant à mi-cuisson, jusqu’à ce que les tranches soient sèches et dorées.

@@ -12,7 +12,7 @@ ingredients:
   - 100 g sugar
   - 90 g butter | mou | soft
   - 80 ml vegetable_oil
-  - 50 g sesame_seeds | grillé | toasted
+  - 50 g sesame_seeds | grillées | toasted
   - 1.5 tsp baking_powder
   - 1 pinch salt
 steps:
@@ -22,5 +22,5 @@ steps:
     en: Smear the dough under your palm for 8 min; it should stay crumbly and hold only when squeezed.
   - fr: Pressez de petits palets bombés et rangez-les sur une plaque.
     en: Press small domed discs and set them on a tray.
-  - fr: Cuisez 8 min tout en bas du four à 180 °C pour qu’ils craquellent, puis 10 min en haut. Laissez refroidir avant d’y toucher.
-    en: Bake at 180 °C for 8 min on the lowest shelf so that they crack, then 10 min at the top. Cool before touching.
+  - fr: Cuisez 8 min tout en bas du four préchauffé à 180 °C pour qu’ils craquellent, puis 10 min en haut. Laissez refroidir avant d’y toucher.
+    en: Bake in a preheated oven at 180 °C for 8 min on the lowest shelf so that they crack, then 10 min at the top. Cool before touching.

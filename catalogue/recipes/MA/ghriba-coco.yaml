@@ -22,5 +22,5 @@ steps:
     en: Stir in the coconut, semolina and baking powder. Let it thicken in the fridge for 20 min.
   - fr: Roulez de petites boules, les mains humides, et pressez leur dessus dans le sucre restant.
     en: Roll small balls with damp hands and press their tops into the remaining sugar.
-  - fr: Enfournez 14 min à 180 °C, jusqu’à ce que les fentes soient dorées et le centre encore mou.
-    en: Bake at 180 °C for 14 min, until the cracks are golden and the middle still soft.
+  - fr: Enfournez 14 min à 180 °C (four préchauffé), jusqu’à ce que les fentes soient dorées et le centre encore mou.
+    en: Bake in a preheated oven at 180 °C for 14 min, until the cracks are golden and the middle still soft.

@@ -21,5 +21,5 @@ steps:
     en: Bind them with the egg yolk, jam, butter, cinnamon and two thirds of the icing sugar.
   - fr: Formez des billes, passez-les dans le blanc battu puis dans le reste du sucre et enfoncez un cerneau sur chacune.
     en: Shape small balls, roll them in the beaten white and then the remaining sugar, and press a walnut half into each.
-  - fr: Cuisez 11 min à 175 °C et laissez raffermir 10 min sur la plaque.
-    en: Bake at 175 °C for 11 min and let them firm up on the tray for 10 min.
+  - fr: Cuisez 11 min au four préchauffé à 175 °C et laissez raffermir 10 min sur la plaque.
+    en: Bake in a preheated oven at 175 °C for 11 min and let them firm up on the tray for 10 min.

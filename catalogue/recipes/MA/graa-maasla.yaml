@@ -12,7 +12,7 @@ ingredients:
   - 3 tbsp honey
   - 1 tsp cinnamon
   - 30 g butter
-  - 1 tbsp sesame_seeds | grillé | toasted
+  - 1 tbsp sesame_seeds | grillées | toasted
   - 1 pinch salt
 steps:
   - fr: Étuvez le potiron 25 min à couvert avec le sel et un fond d’eau.

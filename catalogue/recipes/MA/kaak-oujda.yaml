@@ -26,5 +26,5 @@ steps:
     en: Add the yeast, half the eggs, the orange blossom water and water. Knead for 10 min to a rather hard dough.
   - fr: Roulez des cordons, fermez-les en bracelets et entaillez leur pourtour. Laissez lever 1 h 45.
     en: Roll ropes, join them into bangles and nick the outer edges. Leave to rise for 1 h 45.
-  - fr: Badigeonnez du reste d’œuf et cuisez 22 min à 180 °C, jusqu’à ce qu’ils soient bien bruns.
-    en: Brush with the remaining egg and bake at 180 °C for 22 min, until well browned.
+  - fr: Badigeonnez du reste d’œuf et cuisez 22 min au four préchauffé à 180 °C, jusqu’à ce qu’ils soient bien bruns.
+    en: Brush with the remaining egg and bake in a preheated oven at 180 °C for 22 min, until well browned.

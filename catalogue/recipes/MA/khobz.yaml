@@ -21,5 +21,5 @@ steps:
     en: Shape grapefruit-sized balls, roll them in the semolina and leave for 10 min.
   - fr: "Aplatissez-les en disques épais d’un doigt et faites lever 1 h sous un linge : l’empreinte du doigt doit remonter lentement."
     en: Flatten into finger-thick discs and prove under a cloth for 1 h; a fingerprint should spring back slowly.
-  - fr: Piquez-les et cuisez 20 min à 230 °C, jusqu’à ce qu’ils sonnent creux.
-    en: Prick them and bake at 230 °C for 20 min, until they sound hollow.
+  - fr: Piquez-les et cuisez 20 min au four préchauffé à 230 °C, jusqu’à ce qu’ils sonnent creux.
+    en: Prick them and bake in a preheated oven at 230 °C for 20 min, until they sound hollow.

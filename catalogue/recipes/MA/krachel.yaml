@@ -26,5 +26,5 @@ steps:
     en: Knead this soft dough for 12 min and let it double for 1 h 15.
   - fr: Façonnez des boules de la taille d’une mandarine, aplatissez-les un peu sur une plaque et laissez pousser 50 min.
     en: Shape tangerine-sized balls, flatten them a little on a tray and prove for 50 min.
-  - fr: Dorez, semez le reste du sésame et cuisez 16 min à 190 °C, jusqu’à un beau brun.
-    en: Glaze, sprinkle with the remaining sesame and bake at 190 °C for 16 min, until richly brown.
+  - fr: Dorez, semez le reste du sésame et cuisez 16 min au four préchauffé à 190 °C, jusqu’à obtenir un beau brun.
+    en: Glaze, sprinkle with the remaining sesame and bake in a preheated oven at 190 °C for 16 min, until richly brown.

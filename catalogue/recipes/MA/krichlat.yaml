@@ -21,7 +21,7 @@ steps:
     en: Combine the flour, sugar, sesame, aniseed, baking powder and butter, then just enough of the water to form a ball.
   - fr: Roulez des ficelles fines comme un crayon et débitez-les aux ciseaux en tout petits coussins.
     en: Roll pencil-thin strings and snip them with scissors into tiny cushions.
-  - fr: Éparpillez sur une plaque et cuisez 18 min à 180 °C, en secouant une fois, jusqu’à ce qu’ils croquent.
-    en: Scatter on a tray and bake at 180 °C for 18 min, shaking once, until crunchy.
+  - fr: Éparpillez sur une plaque et cuisez 18 min au four préchauffé à 180 °C, en secouant une fois, jusqu’à ce qu’ils croquent.
+    en: Scatter on a tray and bake in a preheated oven at 180 °C for 18 min, shaking once, until crunchy.
   - fr: Une fois froids, mêlez-les aux raisins secs.
     en: When cold, toss them with the raisins.

@@ -25,6 +25,6 @@ steps:
   - fr: Ajoutez les lentilles rincées et l’eau, et laissez bouillir doucement 20 min.
     en: Add the rinsed lentils and the water, and boil gently for 20 min.
   - fr: Enfoncez-y le potiron, le piment entier et la viande. Couvrez pour 20 min, jusqu’à ce que le potiron commence à se défaire.
-    en: Push in the pumpkin, whole chilli and meat. Cover for 20 min, until the pumpkin begins to fall apart.
+    en: Push in the pumpkin, whole chilli and meat. Cook, covered, for 20 min, until the pumpkin begins to fall apart.
   - fr: Salez seulement si nécessaire et servez avec le pain.
     en: Add salt only if it needs it and serve with the bread.

@@ -26,6 +26,6 @@ steps:
   - fr: Faites-les revenir 6 min dans l’huile avec l’oignon et l’ail, jusqu’à ce qu’ils soient vert vif.
     en: Fry them in the oil with the onion and garlic for 6 min, until bright green.
   - fr: "Ajoutez les tomates, le paprika, l’eau et un peu de sel, et laissez 28 min à couvert : ils doivent plier sans croquer."
-    en: Add the tomatoes, paprika, water and a little salt, and cover for 28 min; they should bend with no crunch.
+    en: Add the tomatoes, paprika, water and a little salt, and cook, covered, for 28 min; they should bend with no crunch.
   - fr: Relevez de cumin et de citron confit, faites réduire 4 min et servez avec le pain.
     en: Liven up with the cumin and preserved lemon, reduce for 4 min and serve with the bread.

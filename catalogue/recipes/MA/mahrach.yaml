@@ -22,7 +22,7 @@ steps:
     en: Bring together the barley flour, wheat flour, yeast, salt and water, and work for 8 min; the dough stays a little tacky.
   - fr: Roulez des boules dans la semoule d’orge et aplatissez-les en petites galettes épaisses.
     en: Roll balls of it in the barley grits and flatten into small thick rounds.
-  - fr: Laissez lever 55 min, jusqu’à ce que la surface se fendille, puis enfournez 22 min à 220 °C.
-    en: Prove for 55 min, until the surface cracks, then bake at 220 °C for 22 min.
+  - fr: Laissez lever 55 min, jusqu’à ce que la surface se fendille, puis enfournez 22 min à 220 °C (four préchauffé).
+    en: Prove for 55 min, until the surface cracks, then bake in a preheated oven at 220 °C for 22 min.
   - fr: Laissez tiédir dans un linge et servez avec le fromage frais arrosé d’huile.
     en: Cool a little in a cloth and serve with the fresh cheese drizzled with the oil.

@@ -26,7 +26,7 @@ steps:
     en: Put the lamb in a pot with the onions, ginger, saffron, a third of the oil, the water and salt. Let it grow tender over low heat for 1 h 30.
   - fr: Pendant ce temps, cuisez le potiron 25 min à la vapeur, écrasez-le et faites-le sécher 20 min à la poêle dans le reste d’huile.
     en: Meanwhile, steam the pumpkin for 25 min, mash it and dry it out for 20 min in a frying pan with the remaining oil.
-  - fr: Ajoutez le miel et la cannelle à la purée et tournez 10 min, jusqu’à une teinte cuivrée. Faites réduire la sauce de la viande en même temps.
+  - fr: Ajoutez le miel et la cannelle à la purée et tournez 10 min, jusqu’à obtenir une teinte cuivrée. Faites réduire la sauce de la viande en même temps.
     en: Add the honey and cinnamon to the purée and stir for 10 min until copper-coloured. Reduce the meat sauce at the same time.
   - fr: Déposez la purée en dômes sur l’agneau, semez le sésame et servez avec le pain.
     en: Spoon the purée in mounds over the lamb, scatter on the sesame and serve with the bread.

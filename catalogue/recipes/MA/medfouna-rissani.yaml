@@ -28,5 +28,5 @@ steps:
     en: Meanwhile, mix the raw beef, onions, parsley, almonds, cumin, paprika, ras el hanout, oil and salt.
   - fr: Abaissez la moitié de la pâte en grand disque sur une plaque, étalez la farce, couvrez de l’autre moitié et soudez le bord. Piquez le dessus.
     en: Roll half the dough into a large disc on a tray, spread on the filling, cover with the other half and seal the edge. Prick the top.
-  - fr: Cuisez 30 min à 220 °C, jusqu’à ce que la croûte soit brune dessous. Laissez reposer 5 min et coupez en parts.
-    en: Bake at 220 °C for 30 min, until the crust is brown underneath. Rest for 5 min and cut into wedges.
+  - fr: Cuisez 30 min au four préchauffé à 220 °C, jusqu’à ce que la croûte soit brune dessous. Laissez reposer 5 min et coupez en parts.
+    en: Bake in a preheated oven at 220 °C for 30 min, until the crust is brown underneath. Rest for 5 min and cut into wedges.

@@ -17,7 +17,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites bouillir le berkoukes 12 min dans l’eau salée, jusqu’à ce qu’il l’ait presque toute bue.
-    en: Boil the berkoukes in the salted water for 12 min, until it has drunk nearly all of it.
+    en: Boil the berkoukes in the salted water for 12 min, until it has absorbed nearly all of it.
   - fr: Ajoutez le lait et l’origan et laissez frémir 7 min en décollant le fond.
     en: Add the milk and oregano and simmer for 7 min, keeping the bottom from sticking.
   - fr: Faites-y fondre le beurre et servez vite, car les perles épaississent en attendant.

@@ -24,5 +24,5 @@ steps:
     en: Lay the brick pastry sheets in an overlapping row, butter them, set the ropes end to end and roll up loosely.
   - fr: Enroulez ce tube en spirale sur une plaque, en collant les tours à l’œuf, et dorez le dessus.
     en: Coil the tube into a spiral on a tray, gluing the turns with egg, and glaze the top.
-  - fr: Cuisez 28 min à 180 °C. Quand elle est bien blonde, arrosez-la du miel chaud.
-    en: Bake at 180 °C for 28 min. When it is well coloured, pour the hot honey over it.
+  - fr: Cuisez 28 min au four préchauffé à 180 °C. Quand elle est bien blonde, arrosez-la du miel chaud.
+    en: Bake in a preheated oven at 180 °C for 28 min. When it is well coloured, pour the hot honey over it.

@@ -32,7 +32,7 @@ steps:
     en: In a heavy pot, fry the meat and onions in the smen for 10 min without scorching the spices.
   - fr: Ajoutez l’eau et laissez frémir 2 h à couvert. Mettez les raisins secs à gonfler dans de l’eau tiède.
     en: Add the water and simmer, covered, for 2 h. Put the raisins to plump in warm water.
-  - fr: Incorporez les raisins égouttés, le miel et la cannelle. Laissez réduire 25 min en arrosant, jusqu’à une sauce sombre et sirupeuse.
+  - fr: Incorporez les raisins égouttés, le miel et la cannelle. Laissez réduire 25 min en arrosant, jusqu’à obtenir une sauce sombre et sirupeuse.
     en: Stir in the drained raisins, honey and cinnamon. Reduce for 25 min, basting, until the sauce is dark and syrupy.
   - fr: Faites blondir les amandes 5 min à sec, semez-les sur la mrouzia et accompagnez du pain.
     en: Lightly brown the almonds in a dry pan for 5 min, scatter them over the mrouzia and hand round the bread.

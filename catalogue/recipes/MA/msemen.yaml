@@ -18,7 +18,7 @@ ingredients:
   - 40 g butter | fondu | melted
   - 4 tbsp honey
 steps:
-  - fr: Gardez une poignée de semoule. Pétrissez le reste 12 min avec la farine, la levure, le sel et l’eau, jusqu’à une pâte très élastique.
+  - fr: Gardez une poignée de semoule. Pétrissez le reste 12 min avec la farine, la levure, le sel et l’eau, jusqu’à obtenir une pâte très élastique.
     en: Keep back a handful of semolina. Knead the rest for 12 min with the flour, yeast, salt and water, until very elastic.
   - fr: Divisez en boules grosses comme des abricots, enduisez-les d’huile et laissez-les se détendre 20 min.
     en: Divide into apricot-sized balls, coat with oil and let them relax for 20 min.

@@ -21,8 +21,8 @@ steps:
   - fr: Ciselez le persil et battez-le avec les œufs, la moitié du cumin et du sel. Hachez l’ail.
     en: Snip the parsley and beat it with the eggs, half the cumin and some salt. Chop the garlic.
   - fr: Faites rosir les crevettes 3 min avec l’ail dans l’huile d’olive, à feu vif, jusqu’à ce que leur eau soit évaporée.
-    en: Turn the prawns pink with the garlic in the olive oil for 3 min over high heat, until their liquid has gone.
-  - fr: Baissez le feu, versez les œufs et ramenez les bords vers le centre. Couvrez 5 min, jusqu’à ce que le dessus soit pris.
-    en: Lower the heat, pour in the eggs and draw the edges to the centre. Cover for 5 min, until the top has set.
+    en: Fry the prawns with the garlic in the olive oil for 3 min over high heat, until they are pink and their liquid has gone.
+  - fr: Baissez le feu, versez les œufs et ramenez les bords vers le centre. Laissez cuire à couvert 5 min, jusqu’à ce que le dessus soit pris.
+    en: Lower the heat, pour in the eggs and draw the edges to the centre. Cook, covered, for 5 min, until the top has set.
   - fr: Semez le reste de cumin et les olives, et apportez la poêle à table avec le pain.
     en: Scatter on the remaining cumin and the olives, and bring the pan to the table with the bread.

@@ -34,5 +34,5 @@ steps:
     en: Cook the mushrooms and vermicelli in those juices with the remaining mixture for 5 min, until dry. Combine everything and cool.
   - fr: Chemisez un moule de feuilles de brick beurrées qui se chevauchent, garnissez, repliez et fermez avec les dernières feuilles.
     en: Line a tin with overlapping buttered brick pastry sheets, fill, fold over and close with the last sheets.
-  - fr: Enfournez 25 min à 190 °C, parsemez de fromage et laissez-le fondre encore 5 min.
-    en: Bake at 190 °C for 25 min, scatter with the cheese and let it melt for 5 min more.
+  - fr: Enfournez 25 min à 190 °C (four préchauffé), parsemez de fromage et laissez-le fondre encore 5 min.
+    en: Bake in a preheated oven at 190 °C for 25 min, scatter with the cheese and let it melt for 5 min more.

@@ -28,5 +28,5 @@ steps:
     en: Add the ginger, cumin, harissa, coriander, salt and the rice vermicelli, softened for 3 min in boiling water. Cool a little.
   - fr: Foncez un bol de feuilles de brick huilées, garnissez, rabattez et retournez sur une plaque. Recommencez pour chaque convive.
     en: Line a bowl with oiled brick pastry, fill, fold over and turn out on to a tray. Repeat for each person.
-  - fr: Cuisez 22 min à 200 °C, jusqu’à ce que les pastillas craquent sous le doigt.
-    en: Bake at 200 °C for 22 min, until the pastillas crackle when pressed.
+  - fr: Cuisez 22 min au four préchauffé à 200 °C, jusqu’à ce que les pastillas craquent sous le doigt.
+    en: Bake in a preheated oven at 200 °C for 22 min, until the pastillas crackle when pressed.

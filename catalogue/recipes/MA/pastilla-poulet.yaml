@@ -30,11 +30,11 @@ steps:
     en: Put the chicken, onions, parsley, ras el hanout, ginger, saffron, water, a quarter of the butter and salt in a pot. Cook, covered, for 50 min, until the juices run clear.
   - fr: Sortez et effilochez le poulet. Faites réduire la sauce 20 min, presque à sec, puis brouillez-y les œufs 5 min. Laissez tiédir dans une passoire.
     en: Lift out and shred the chicken. Reduce the sauce for 20 min until nearly dry, then scramble the eggs in it for 5 min. Leave to cool in a sieve.
-  - fr: Grillez les amandes 10 min au four à 190 °C. Concassez-les avec la moitié du sucre glace et de la cannelle, et la fleur d’oranger.
-    en: Toast the almonds in the oven at 190 °C for 10 min. Crush them with half the icing sugar and cinnamon, and the orange blossom water.
+  - fr: Grillez les amandes 10 min au four préchauffé à 190 °C. Concassez-les avec la moitié du sucre glace et de la cannelle, et la fleur d’oranger.
+    en: Toast the almonds in a preheated oven at 190 °C for 10 min. Crush them with half the icing sugar and cinnamon, and the orange blossom water.
   - fr: Beurrez les feuilles de brick et disposez-en les deux tiers en rosace dans un moule rond, en les laissant déborder. Étalez les œufs, le poulet, puis les amandes.
     en: Butter the brick pastry sheets and overlap two thirds of them in a round tin, letting them overhang. Spread in the eggs, the chicken, then the almonds.
-  - fr: Rabattez, couvrez des dernières feuilles en les bordant dessous et enfournez 30 min, jusqu’à un doré soutenu.
+  - fr: Rabattez, couvrez des dernières feuilles en les bordant dessous et enfournez 30 min, jusqu’à obtenir un doré soutenu.
     en: Fold in the edges, cover with the last sheets, tucking them under, and bake for 30 min until deep gold.
   - fr: Démoulez, poudrez du reste de sucre glace et tracez un quadrillage de cannelle.
     en: Turn out, dust with the remaining icing sugar and draw a lattice of cinnamon.

@@ -16,7 +16,7 @@ ingredients:
   - 1 pinch saffron
   - 1.5 tsp cinnamon
   - 3 tbsp honey
-  - 1 tbsp sesame_seeds | grillé | toasted
+  - 1 tbsp sesame_seeds | grillées | toasted
   - 2 tbsp vegetable_oil
   - 350 g round_bread
   - salt
@@ -25,7 +25,7 @@ steps:
     en: Lightly brown the chicken in the oil for 8 min with the onion, ginger, saffron and salt.
   - fr: Ajoutez les tomates, couvrez et cuisez 40 min dans leur seul jus. Retirez le poulet quand il rend un jus clair.
     en: Add the tomatoes, cover and cook for 40 min in their liquid alone. Take out the chicken when its juices run clear.
-  - fr: Desséchez les tomates 25 min à feu assez vif, puis ajoutez le miel et la cannelle et remuez 8 min, jusqu’à une confiture sombre.
+  - fr: Desséchez les tomates 25 min à feu assez vif, puis ajoutez le miel et la cannelle et remuez 8 min, jusqu’à obtenir une confiture sombre.
     en: Dry out the tomatoes over fairly high heat for 25 min, then add the honey and cinnamon and stir for 8 min to a dark jam.
   - fr: Réchauffez-y le poulet 5 min, semez le sésame et servez avec le pain.
     en: Warm the chicken in it for 5 min, sprinkle with the sesame and serve with the bread.

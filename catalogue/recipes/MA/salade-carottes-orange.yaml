@@ -5,7 +5,7 @@ summary:
   en: A sweet, juicy salad with orange blossom, eaten with a spoon between rich dishes.
 type: starter
 servings: 4
-minutes: 40
+minutes: 45
 art: {vessel: bowl, plating: pool, base: salad orange, toppings: [orange], finish: spice}
 ingredients:
   - 5 carrot
@@ -14,8 +14,8 @@ ingredients:
   - 1 tbsp orange_blossom_water
   - 2 pinch cinnamon
 steps:
-  - fr: Râpez les carottes sur la grille la plus fine.
-    en: Grate the carrots on the finest side of the grater.
+  - fr: Pelez les carottes et râpez-les sur la grille la plus fine.
+    en: Peel the carrots and grate them on the finest side of the grater.
   - fr: Pressez les deux tiers des oranges et coupez la chair des autres en petits morceaux.
     en: Squeeze two thirds of the oranges and cut the flesh of the others into small pieces.
   - fr: Mélangez avec le sucre et la fleur d’oranger, réfrigérez 30 min et poudrez de cannelle.

@@ -12,7 +12,7 @@ ingredients:
   - 200 g rice
   - 2 potato | en dés | diced
   - 3 carrot | en dés | diced
-  - 2 beetroot | en dés | diced
+  - 2 beetroot | pelées, en dés | peeled, diced
   - 1 cucumber | en dés | diced
   - 1 tin tinned_tuna
   - 2 egg

@@ -26,7 +26,7 @@ steps:
     en: Boil the potatoes in their skins for 25 min. Peel and mash with the garlic, coriander, cumin and salt.
   - fr: Façonnez des palets épais d’un doigt et laissez-les raffermir 15 min. Fouettez la farine, le curcuma et l’eau en pâte coulante.
     en: Shape finger-thick cakes and let them firm up for 15 min. Whisk the flour, turmeric and water to a runny batter.
-  - fr: Trempez-y les palets et faites-les frire 2 min par face dans l’huile à 180 °C, jusqu’à ce qu’ils croustillent.
-    en: Dip the cakes in it and fry in the oil at 180 °C for 2 min a side, until crisp.
+  - fr: Trempez-y les palets et faites-les frire 2 min par face dans l’huile à 180 °C, jusqu’à ce qu’ils croustillent. Égouttez bien.
+    en: Dip the cakes in it and fry in the oil at 180 °C for 2 min a side, until crisp. Drain well.
   - fr: Écrasez-les dans le pain et arrosez des tomates mêlées à la harissa.
     en: Squash them into the bread and douse with the tomatoes mixed with the harissa.

@@ -19,7 +19,7 @@ ingredients:
   - 130 g butter
   - 3 tbsp honey
 steps:
-  - fr: Étalez la farine sur une plaque et grillez-la 40 min à 180 °C en la remuant souvent, jusqu’à une couleur de sable mouillé. Tamisez-la.
+  - fr: Étalez la farine sur une plaque et grillez-la 40 min à 180 °C en la remuant souvent, jusqu’à obtenir une couleur de sable mouillé. Tamisez-la.
     en: Spread the flour on a tray and toast at 180 °C for 40 min, stirring often, until the colour of wet sand. Sift it.
   - fr: Pendant ce temps, grillez les amandes 12 min et le sésame 6 min. Une fois froids, broyez-les avec l’anis et le mastic, en gardant quelques amandes.
     en: Meanwhile, toast the almonds for 12 min and the sesame for 6 min. Once cold, grind with the aniseed and mastic, saving a few almonds.

@@ -7,7 +7,7 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 30
-art: {vessel: bowl, plating: pool, base: noodles gold, sauce: clear red, toppings: [], finish: herbs}
+art: {vessel: bowl, plating: pool, sauce: onion red orange, toppings: [], finish: herbs}
 ingredients:
   - 160 g vermicelli
   - 4 tomato

@@ -23,8 +23,8 @@ ingredients:
   - 280 g round_bread
   - salt
 steps:
-  - fr: Faites revenir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et couvrez 35 min à feu doux.
-    en: Fry the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cover for 35 min over low heat.
+  - fr: Faites revenir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et laissez cuire à couvert 35 min à feu doux.
+    en: Fry the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cook, covered, for 35 min over low heat.
   - fr: Fendez les carottes en long et ôtez leur cœur s’il est dur.
     en: Split the carrots lengthways and cut out the cores if they are woody.
   - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min.

@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, knead the minced beef with the parsley, the remaining spices and salt. Roll cherry-sized balls.
   - fr: Déposez-les dans la sauce, couvrez et laissez cuire 8 min en les retournant à mi-cuisson.
     en: Drop them into the sauce, cover and cook for 8 min, turning them halfway.
-  - fr: Cassez les œufs entre les boulettes, couvrez 4 min pour que le blanc prenne et mangez dans le plat, avec le pain.
-    en: Crack the eggs between the meatballs, cover for 4 min to set the whites and eat from the pan with the bread.
+  - fr: Cassez les œufs entre les boulettes, laissez cuire à couvert 4 min pour que le blanc prenne et mangez dans le plat, avec le pain.
+    en: Crack the eggs between the meatballs, cook, covered, for 4 min to set the whites and eat from the pan with the bread.

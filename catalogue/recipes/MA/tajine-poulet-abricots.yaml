@@ -25,9 +25,9 @@ ingredients:
 steps:
   - fr: Dans les deux tiers du beurre, laissez dorer le poulet 12 min avec les oignons, le gingembre, le safran et du sel.
     en: In two thirds of the butter, let the chicken turn golden for 12 min with the onions, ginger, saffron and salt.
-  - fr: Ajoutez la moitié de l’eau et couvrez 45 min à feu doux ; piquée, la chair doit rendre un jus clair.
-    en: Add half the water and cover for 45 min over low heat; when pierced, the juices should run clear.
-  - fr: Pendant ce temps, pochez les abricots 20 min à découvert dans le reste d’eau et de beurre avec le sucre et la cannelle, jusqu’à un sirop épais.
+  - fr: Ajoutez la moitié de l’eau et laissez cuire à couvert 45 min à feu doux ; piquée, la chair doit rendre un jus clair.
+    en: Add half the water and cook, covered, for 45 min over low heat; when pierced, the juices should run clear.
+  - fr: Pendant ce temps, pochez les abricots 20 min à découvert dans le reste d’eau et de beurre avec le sucre et la cannelle, jusqu’à obtenir un sirop épais.
     en: Meanwhile, poach the apricots, uncovered, for 20 min in the remaining water and butter with the sugar and cinnamon, down to a thick syrup.
   - fr: Glissez un morceau de noix dans chaque abricot, posez-les sur le poulet avec leur sirop et servez avec le pain.
     en: Slip a piece of walnut into each apricot, set them on the chicken with their syrup and serve with the bread.

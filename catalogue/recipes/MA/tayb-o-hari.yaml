@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Rincez les légumes secs et faites-les bouillir 10 min à gros bouillons dans l’eau.
     en: Rinse the pulses and boil them hard in the water for 10 min.
-  - fr: Baissez le feu et couvrez 1 h 30, jusqu’à ce qu’ils s’écrasent d’une simple pression.
-    en: Lower the heat and cover for 1 h 30, until they crush at a touch.
+  - fr: Baissez le feu et laissez cuire à couvert 1 h 30, jusqu’à ce qu’ils s’écrasent d’une simple pression.
+    en: Lower the heat and cook, covered, for 1 h 30, until they crush at a touch.
   - fr: Égouttez et secouez-les, fumants, avec le cumin, le piment et du sel.
     en: Drain and shake them, steaming, with the cumin, chilli powder and salt.

@@ -22,7 +22,7 @@ steps:
     en: Hard-boil the eggs for 9 min and shell them under the tap.
   - fr: Pendant ce temps, mettez le riz à cuire à couvert dans une fois et demie son volume d’eau ; il lui faut 15 min à feu doux.
     en: Meanwhile, put the rice on, covered, in one and a half times its volume of water; it needs 15 min over low heat.
-  - fr: Faites cloquer les œufs essuyés 2 min dans l’huile avec le curry et sortez-les. Mettez-y les oignons, l’ail et les tomates hachés, et laissez cuire 8 min.
+  - fr: Faites cloquer les œufs essuyés 2 min dans l’huile avec le curry et sortez-les. Mettez à leur place les oignons, l’ail et les tomates hachés, et laissez cuire 8 min.
     en: Pat the eggs dry, blister them in the oil with the curry powder for 2 min and take them out. Put in the chopped onions, garlic and tomatoes, and cook for 8 min.
-  - fr: Salez, couchez les œufs fendus dans la sauce et portez à table avec le riz.
+  - fr: Salez, couchez les œufs coupés en deux dans la sauce et portez à table avec le riz.
     en: Season, nestle the halved eggs in the sauce and bring to the table with the rice.

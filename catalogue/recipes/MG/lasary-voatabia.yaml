@@ -2,7 +2,7 @@ title: {fr: Lasary voatabia, en: Lasary voatabia}
 aliases: [rougail tomate malgache]
 summary:
   fr: Hachis cru de tomate et d’oignon vert, posé sur la table pour réveiller les plats gras.
-  en: A raw chop of tomato and spring onion, set on the table to liven up rich dishes.
+  en: A raw relish of tomato and spring onion, set on the table to liven up rich dishes.
 type: side
 servings: 4
 minutes: 15

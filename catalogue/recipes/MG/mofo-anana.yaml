@@ -22,5 +22,5 @@ steps:
     en: Chop the well-dried watercress, seeded tomato, spring onions and chillies.
   - fr: Faites une pâte épaisse avec la farine, la levure chimique, l’eau et du sel, et incorporez-y ce hachis.
     en: Make a thick batter from the flour, baking powder, water and salt, and stir in the chopped vegetables.
-  - fr: Faites frire par cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce que les feuilles qui dépassent soient cassantes.
-    en: Fry by the spoonful in the oil at 170 °C for 6 min, until the leaves that stick out are brittle.
+  - fr: Faites frire par cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce que les feuilles qui dépassent soient cassantes. Égouttez bien.
+    en: Fry by the spoonful in the oil at 170 °C for 6 min, until the leaves that stick out are brittle. Drain well.

@@ -24,7 +24,7 @@ steps:
     en: Add the sugar to the batter and let it get going again for 20 min.
   - fr: Chauffez un moule à alvéoles sur feu moyen et tamponnez chaque creux d’huile.
     en: Heat a dimpled mould over medium heat and dab each hollow with oil.
-  - fr: Remplissez aux trois quarts, couvrez 3 min, puis retournez les galettes avec une pique.
-    en: Fill three-quarters full, cover for 3 min, then flip the cakes with a skewer.
+  - fr: Remplissez aux trois quarts, laissez cuire à couvert 3 min, puis retournez les galettes avec une pique.
+    en: Fill three-quarters full, cook, covered, for 3 min, then flip the cakes with a skewer.
   - fr: Laissez dorer l’autre face 2 min et mangez chaud.
     en: Brown the other side for 2 min and eat hot.

@@ -21,7 +21,7 @@ steps:
     en: Thicken a tenth of the rice flour with the water over the heat for 3 min and let it cool to lukewarm.
   - fr: Ajoutez le lait de coco, le reste de farine, le sucre, la levure et la cardamome. Laissez lever 1 h 30.
     en: Add the coconut milk, remaining flour, sugar, yeast and cardamom. Leave to rise for 1 h 30.
-  - fr: Versez un doigt de pâte dans une toute petite poêle passée à l’huile et couvrez 4 min à feu doux.
-    en: Pour a finger’s depth of batter into a very small pan wiped with oil and cover for 4 min over low heat.
+  - fr: Versez un doigt de pâte dans une toute petite poêle passée à l’huile et laissez cuire à couvert 4 min à feu doux.
+    en: Pour a finger’s depth of batter into a very small pan wiped with oil and cook, covered, for 4 min over low heat.
   - fr: Retournez quand le dessus est mat et cuisez l’autre face 2 min.
     en: Flip when the top is matt and give the other side 2 min.

@@ -22,7 +22,7 @@ steps:
     en: Peel the chayotes under a running tap, as they are sticky, and cut them into batons.
   - fr: Saisissez le bœuf haché 4 min dans l’huile avec l’oignon, la tomate et le gingembre hachés.
     en: Sear the minced beef in the oil for 4 min with the chopped onion, tomato and ginger.
-  - fr: Ajoutez les chayottes, salez et couvrez 16 min ; elles cuisent dans leur eau et deviennent translucides.
-    en: Add the chayotes, season and cover for 16 min; they cook in their own water and turn translucent.
+  - fr: Ajoutez les chayottes, salez et laissez cuire à couvert 16 min à feu doux ; elles cuisent dans leur eau et deviennent translucides.
+    en: Add the chayotes, season and cook, covered, for 16 min over low heat; they cook in their own water and turn translucent.
   - fr: Pendant ce temps, faites cuire le riz 16 min à couvert, sous une phalange d’eau, et servez-le avec le jus des légumes.
     en: Meanwhile, boil the rice under a lid for 16 min, with water a knuckle above it, and serve it with the vegetable juices.

@@ -21,7 +21,7 @@ steps:
     en: Cover the beef in big cubes, the garlic and half the onions with water. Season and cook for 2 h 30, until the meat collapses and the liquid has nearly gone.
   - fr: Effilochez-la à la fourchette dans un plat à four, avec son jus et l’huile.
     en: Fork it into shreds in a roasting dish with its juices and the oil.
-  - fr: Rôtissez 30 min à 200 °C, en remuant à mi-cuisson, pour que les fibres croustillent.
-    en: Roast at 200 °C for 30 min, stirring halfway, so the fibres crisp.
+  - fr: Rôtissez 30 min au four préchauffé à 200 °C, en remuant à mi-cuisson, pour que les fibres croustillent.
+    en: Roast in a preheated oven at 200 °C for 30 min, stirring halfway, so the fibres crisp.
   - fr: Pendant ce temps, cuisez le riz 20 min à couvert dans une fois et demie son volume d’eau et hachez en salade les tomates et le reste des oignons. Servez les trois ensemble.
     en: Meanwhile, cook the rice covered for 20 min in one and a half times its volume of water and chop the tomatoes and remaining onion into a salad. Serve the three together.

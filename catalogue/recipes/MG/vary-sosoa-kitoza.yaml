@@ -1,7 +1,7 @@
 title: {fr: Vary sosoa et kitoza, en: Vary sosoa with kitoza}
 aliases: [kitoza, sabeda]
 summary:
-  fr: Riz mouillé et lanières de bœuf séché grillées, le petit déjeuner classique d’Antananarivo.
+  fr: Riz mouillé et lanières de bœuf séché grillées, le petit-déjeuner classique d’Antananarivo.
   en: Soft wet rice with grilled strips of dried beef, the classic Antananarivo breakfast.
 type: breakfast
 meals: [breakfast, dinner]

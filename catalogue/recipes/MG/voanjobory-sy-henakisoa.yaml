@@ -26,7 +26,7 @@ steps:
     en: Drain the Bambara beans and cook them in new water, 10 min at a hard boil then 1 h over medium heat.
   - fr: Pendant ce temps, faites rissoler le porc 12 min dans l’huile, puis 6 min avec l’oignon, l’ail et les tomates hachés.
     en: Meanwhile, brown the pork in the oil for 12 min, then for 6 min with the chopped onion, garlic and tomatoes.
-  - fr: Ajoutez les pois et leur eau à hauteur, salez et laissez 45 min à petit feu, jusqu’à une sauce courte.
+  - fr: Ajoutez les pois et leur eau à hauteur, salez et laissez 45 min à petit feu, jusqu’à obtenir une sauce courte.
     en: Add the beans with their water to cover, season and leave on a low flame for 45 min, until little sauce remains.
   - fr: Pendant ce temps, faites cuire le riz 20 min dans une fois et demie son volume d’eau, à couvert, jusqu’à ce qu’il soit sec, et servez-le avec le ragoût.
     en: Meanwhile, cook the rice in one and a half times its volume of water, covered, for 20 min until dry, and serve it with the stew.

@@ -17,7 +17,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 1 bird_chilli
   - 6 tbsp vegetable_oil
-  - 4 ripe_plantain
+  - 4 ripe_plantain | pelées | peeled
   - 2 tbsp wheat_flour
   - salt
 steps:

@@ -12,7 +12,7 @@ ingredients:
   - 1.1 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
   - 15 g ginger
   - 2 clove garlic
-  - 900 g sweet_potato | en bâtons | in sticks
+  - 900 g sweet_potato | pelées, en bâtons | peeled, in sticks
   - 800 ml vegetable_oil for_frying
   - 1 onion | haché | chopped
   - 2 tomato | hachées | chopped

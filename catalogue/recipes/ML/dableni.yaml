@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Faites bouillir l’eau 4 min avec les clous de girofle et la citronnelle nouée.
     en: Boil the water with the cloves and knotted lemongrass for 4 min.
-  - fr: Ajoutez l’hibiscus lavé et laissez frémir 5 min, jusqu’à un rouge profond.
+  - fr: Ajoutez l’hibiscus lavé et laissez frémir 5 min, jusqu’à obtenir un rouge profond.
     en: Add the washed hibiscus and simmer for 5 min, to a deep red.
   - fr: Passez dans une théière, faites-y fondre le sucre et buvez très chaud.
     en: Strain into a teapot, melt in the sugar and drink very hot.

@@ -7,7 +7,7 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 150
-art: {vessel: board, plating: beside, base: baguette, toppings: [meat, onion], finish: spice}
+art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat, onion], finish: spice}
 ingredients:
   - 1 kg lamb | épaule et poitrine, en très gros morceaux | shoulder and breast, in very large pieces
   - 1 tbsp vegetable_oil

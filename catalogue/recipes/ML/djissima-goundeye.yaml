@@ -19,11 +19,11 @@ ingredients:
   - 1 tbsp ghee
   - salt
 steps:
-  - fr: Étalez l’oseille en couche mince et séchez-la 45 min au four à 100 °C, jusqu’à ce qu’elle casse, puis réduisez-la en poudre.
-    en: Spread the sorrel thinly and dry it in a 100 °C oven for 45 min, until brittle, then crush it to powder.
+  - fr: Étalez l’oseille en couche mince et séchez-la 45 min au four préchauffé à 100 °C, jusqu’à ce qu’elle casse, puis réduisez-la en poudre.
+    en: Spread the sorrel thinly and dry it in a preheated 100 °C oven for 45 min, until brittle, then crush it to powder.
   - fr: Faites rissoler le bœuf 8 min dans le beurre de karité. Ajoutez l’oseille, le soumbala, le poisson séché, le poivre et du sel, et remuez 5 min à feu doux.
     en: Brown the beef in the shea butter for 8 min. Add the sorrel, locust beans, dried fish, pepper and salt, and stir on low heat for 5 min.
-  - fr: Versez trois fois le volume du riz en eau et cuisez 45 min à couvert, jusqu’à un bouillon très sombre.
+  - fr: Versez trois fois le volume du riz en eau et cuisez 45 min à couvert, jusqu’à obtenir un bouillon très sombre.
     en: Add three times the rice’s volume of water and cook, covered, for 45 min, to a very dark broth.
   - fr: Ajoutez le riz lavé et laissez-le tout absorber, 25 min à couvert et à feu minimal. Lustrez de ghee en servant.
     en: Add the washed rice and let it absorb everything, 25 min under a lid on minimum heat. Gloss with the ghee as you serve.

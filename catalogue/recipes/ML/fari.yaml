@@ -18,7 +18,7 @@ ingredients:
   - 1 tsp dried_okra | en poudre | ground
   - salt
 steps:
-  - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé et le gombo séché 5 min, jusqu’à une pâte épaisse et aérée.
+  - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé et le gombo séché 5 min, jusqu’à obtenir une pâte épaisse et aérée.
     en: Dissolve the potash and some salt in the water and beat in the cowpea flour and dried okra for 5 min, to a thick, airy batter.
   - fr: Déposez-la par cuillerées sur des carrés de feuille de bananier et pliez en paquets plats.
     en: Spoon it onto squares of banana leaf and fold into flat parcels.

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Hachez les feuilles de niébé aussi fin que possible et faites-les bouillir 15 min dans l’eau.
     en: Chop the cowpea leaves as finely as you can and boil them in the water for 15 min.
-  - fr: Pilez les arachides crues en farine, puis l’oignon et le piment. Versez sur les feuilles, salez et cuisez 30 min à feu doux, jusqu’à une sauce vert pâle et onctueuse.
+  - fr: Pilez les arachides crues en farine, puis l’oignon et le piment. Versez sur les feuilles, salez et cuisez 30 min à feu doux, jusqu’à obtenir une sauce vert pâle et onctueuse.
     en: Pound the raw peanuts to a meal, then the onion and chilli. Tip onto the leaves, season and cook on low heat for 30 min, to a pale green, velvety sauce.
   - fr: Pendant ce temps, réhydratez le couscous de mil avec son volume d’eau, chauffez-le 12 min à la vapeur et poudrez-le de gombo séché.
     en: Meanwhile, rehydrate the millet couscous with its own volume of water, steam it for 12 min and dust it with the dried okra.

@@ -28,7 +28,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir le mouton et les oignons 10 min dans l’huile à feu vif, puis incorporez le concentré de tomate, le poisson séché, l’anis, le poivre et la cannelle.
-    en: Fry the lamb and onions in the oil over high heat for 10 min, then stir in the tomato paste, dried fish, aniseed, pepper and cinnamon.
+    en: Fry the lamb and onions in the oil over high heat for 10 min, then stir in the tomato purée, dried fish, aniseed, pepper and cinnamon.
   - fr: Couvrez largement d’eau, salez et laissez mijoter 55 min sous un couvercle, jusqu’à ce que la viande soit tendre.
     en: Cover with plenty of water, season and simmer under a lid for 55 min, until the meat is tender.
   - fr: Pendant ce temps, grillez les katta 8 min dans une grande poêle sèche, à feu moyen, en remuant jusqu’à ce qu’ils soient blond foncé.

@@ -17,7 +17,7 @@ ingredients:
   - 6 egg
   - salt
 steps:
-  - fr: Coupez les plantains en rondelles, salez-les et faites-les frire 7 min dans l’huile à 175 °C, jusqu’à un brun roux.
+  - fr: Coupez les plantains en rondelles, salez-les et faites-les frire 7 min dans l’huile à 175 °C, jusqu’à obtenir un brun roux.
     en: Slice the plantains into rounds, salt them and fry in the oil at 175 °C for 7 min, to a reddish brown.
   - fr: Dans une poêle à peine graissée de cette huile, faites tomber les échalotes, les tomates et le piment 5 min.
     en: In a pan barely greased with that oil, wilt the shallots, tomatoes and chilli for 5 min.

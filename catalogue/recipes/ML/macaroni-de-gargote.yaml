@@ -19,7 +19,7 @@ ingredients:
   - 4 egg
 steps:
   - fr: Faites frire les oignons, l’ail et le concentré de tomate 6 min dans l’huile.
-    en: Fry the onions, garlic and tomato paste in the oil for 6 min.
+    en: Fry the onions, garlic and tomato purée in the oil for 6 min.
   - fr: Ajoutez l’eau bouillante, le cube de bouillon, le laurier et les macaronis crus. Cuisez 14 min à feu moyen en remuant, jusqu’à ce qu’ils aient bu la sauce.
     en: Add the boiling water, stock cube, bay leaf and dry macaroni. Cook over medium heat for 14 min, stirring, until it has absorbed the sauce.
   - fr: Pendant ce temps, cuisez les œufs 10 min à l’eau. Écalez-les et posez-les sur les assiettes.

@@ -24,7 +24,7 @@ steps:
     en: Cover the couscous with its own volume of boiling salted water. Soften the onions in half the ghee for 10 min and mix them in with the dates and cinnamon.
   - fr: Remplissez l’épaule d’agneau d’autant de farce qu’elle en tient et ficelez-la. Enduisez-la du reste de ghee, d’ail, de cumin, de poivre et de sel.
     en: Fill the lamb shoulder with as much stuffing as it holds and tie it. Smear with the remaining ghee, the garlic, cumin, pepper and salt.
-  - fr: Cuisez-la 2 h 30 en cocotte fermée à 160 °C avec un fond d’eau, puis 20 min découverte à 220 °C.
-    en: Bake in a closed casserole with a little water at 160 °C for 2 h 30, then uncovered at 220 °C for 20 min.
+  - fr: Cuisez-la 2 h 30 en cocotte fermée au four préchauffé à 160 °C avec un fond d’eau, puis 20 min découverte à 220 °C.
+    en: Bake in a closed casserole with a little water in a preheated oven at 160 °C for 2 h 30, then uncovered at 220 °C for 20 min.
   - fr: Réchauffez le couscous restant 10 min à la vapeur, arrosez-le de jus dégraissé et ouvrez la viande dessus.
     en: Steam the remaining couscous for 10 min, moisten it with the skimmed juices and break the meat open on top.

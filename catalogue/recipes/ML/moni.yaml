@@ -14,8 +14,8 @@ ingredients:
   - 30 g tamarind
   - 70 g sugar
 steps:
-  - fr: Faites tremper le tamarin dans un peu de l’eau, chaude. Mettez de côté une poignée de farine de mil.
-    en: Soak the tamarind in a little of the water, hot. Set aside a handful of the millet flour.
+  - fr: Mettez l’eau à chauffer et prélevez-en un peu pour y faire tremper le tamarin. Mettez de côté une poignée de farine de mil.
+    en: Put the water on to heat and soak the tamarind in a little of it. Set aside a handful of the millet flour.
   - fr: Humectez le reste goutte à goutte en le roulant sous les doigts, jusqu’à obtenir des perles grosses comme des grains de poivre.
     en: Dampen the rest drop by drop, rolling it under your fingers, until you have pearls the size of peppercorns.
   - fr: Semez-les dans l’eau bouillante et cuisez 12 min à feu moyen ; elles remontent quand elles sont prêtes.

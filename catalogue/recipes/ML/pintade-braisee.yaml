@@ -24,8 +24,8 @@ ingredients:
   - 2 red_onion | en anneaux | in rings
   - salt
 steps:
-  - fr: Enveloppez les patates douces d’aluminium et laissez-les 45 min au bord des braises ou au four à 200 °C.
-    en: Wrap the sweet potatoes in foil and leave them at the edge of the embers or in a 200 °C oven for 45 min.
+  - fr: Enveloppez les patates douces d’aluminium et laissez-les 45 min au bord des braises ou au four préchauffé à 200 °C.
+    en: Wrap the sweet potatoes in foil and leave them at the edge of the embers or in a preheated 200 °C oven for 45 min.
   - fr: Pendant ce temps, grillez la pintade 30 min côté os, loin du feu, en la badigeonnant souvent d’huile, car sa chair sèche vite.
     en: Meanwhile, grill the guinea fowl bone side down, well above the fire, for 30 min, brushing often with the oil, as it dries easily.
   - fr: Retournez-la et poursuivez 15 min, jusqu’à ce que la peau soit cuivrée et le jus de la cuisse clair.

@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites dorer le mouton et les oignons 10 min dans l’huile. Ajoutez le concentré de tomate, du sel et de l’eau pour bien couvrir, et cuisez 45 min.
-    en: Brown the lamb and onions in the oil for 10 min. Add the tomato paste, salt and water to cover well, and cook for 45 min.
+    en: Brown the lamb and onions in the oil for 10 min. Add the tomato purée, salt and water to cover well, and cook for 45 min.
   - fr: Pendant ce temps, pelez généreusement l’igname, coupez-la en gros cubes et rincez-la. Pilez le céleri, l’ail et le poivre.
     en: Meanwhile, peel the yam thickly, cut it into large cubes and rinse. Pound the celery, garlic and pepper.
   - fr: Cuisez l’igname 22 min dans le bouillon, jusqu’à ce qu’elle se fende sous la fourchette.

@@ -22,7 +22,7 @@ steps:
     en: Peel the sweet potatoes and cut into big blocks, keeping them in water so they do not darken.
   - fr: Faites compoter les oignons, les tomates et l’ail 8 min dans l’huile.
     en: Stew the onions, tomatoes and garlic in the oil for 8 min.
-  - fr: Ajoutez les patates, le cube de bouillon, le piment entier et de l’eau à mi-hauteur. Couvrez 20 min à feu moyen, jusqu’à ce que les angles s’arrondissent.
-    en: Add the sweet potatoes, stock cube, whole Scotch bonnet and water to come halfway up. Cover for 20 min over medium heat, until the corners round off.
+  - fr: Ajoutez les patates, le cube de bouillon, le piment entier et de l’eau à mi-hauteur. Laissez cuire à couvert 20 min à feu moyen, jusqu’à ce que les angles s’arrondissent.
+    en: Add the sweet potatoes, stock cube, whole Scotch bonnet and water to come halfway up. Cook, covered, for 20 min over medium heat, until the corners round off.
   - fr: Secouez la marmite pour lier le jus et parsemez d’oignons verts.
     en: Shake the pot to thicken the juices and scatter with the spring onions.

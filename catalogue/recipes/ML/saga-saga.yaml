@@ -14,7 +14,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 2 tomato | concassées | chopped
   - 500 g sweet_potato_leaves
-  - 80 g smoked_catfish | émietté | flaked
+  - 80 g smoked_catfish | émietté, sans arêtes | flaked, bones removed
   - 2 african_aubergine | en moitiés | halved
   - 1 tbsp soumbala
   - 2 tbsp peanut_paste

@@ -9,10 +9,10 @@ servings: 4
 minutes: 25
 art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, fruit_cubes crimson, cucumber, onion]}
 ingredients:
-  - 2 ripe_plantain
+  - 2 ripe_plantain | pelées | peeled
   - 4 tbsp vegetable_oil
   - 1 lettuce
-  - 1 beetroot | cuite | cooked
+  - 1 beetroot | cuite et pelée | cooked and peeled
   - 1 cucumber
   - 1 onion
   - 1 clove garlic | écrasé | crushed

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Pilez le céleri, l’ail, le poivre et du sel, puis le bœuf haché avec eux jusqu’à ce qu’il colle. Façonnez de petites boulettes.
     en: Pound the celery, garlic, black pepper and salt, then the minced beef with them until sticky. Shape into small balls.
-  - fr: Cuisez les oignons, les tomates et le concentré 15 min dans l’huile, jusqu’à un rouge foncé. Allongez d’autant d’eau.
-    en: Cook the onions, tomatoes and tomato paste in the oil for 15 min, to a deep red. Thin with as much water again.
+  - fr: Cuisez les oignons, les tomates et le concentré 15 min dans l’huile, jusqu’à obtenir un rouge foncé. Allongez d’autant d’eau.
+    en: Cook the onions, tomatoes and tomato purée in the oil for 15 min, to a deep red. Thin with as much water again.
   - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez 25 min, sans remuer au début.
     en: Lower the meatballs and green pepper into the simmering sauce and leave for 25 min, without stirring at first.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes dessus.

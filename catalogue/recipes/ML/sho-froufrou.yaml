@@ -20,7 +20,7 @@ steps:
     en: Wet the cowpea flour with the water and let it swell for 15 min.
   - fr: "Ajoutez les échalotes et battez 5 min : une goutte de pâte doit flotter dans un verre d’eau."
     en: Add the shallots and beat for 5 min; a drop of batter should float in a glass of water.
-  - fr: Faites tomber de petites boules dans l’huile à 170 °C et dorez-les 5 min en les retournant.
-    en: Drop small blobs into the oil at 170 °C and brown them for 5 min, turning.
+  - fr: Faites tomber de petites boules dans l’huile à 170 °C et dorez-les 5 min en les retournant. Égouttez bien.
+    en: Drop small blobs into the oil at 170 °C and brown them for 5 min, turning. Drain well.
   - fr: Secouez-les chaudes avec le piment et du sel.
     en: Shake them with the chilli and some salt while hot.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, onion, bread_slice], finish: spice}
 ingredients:
   - 600 g whitebait | prête à cuire | ready to cook

@@ -22,12 +22,12 @@ ingredients:
   - salt
 steps:
   - fr: Dorez le bœuf et les oignons 10 min dans l’huile à feu vif. Ajoutez les tomates, le concentré, le piment entier, du sel et de l’eau à hauteur, puis laissez mijoter 1 h à couvert.
-    en: Brown the beef and onions in the oil over high heat for 10 min. Add the tomatoes, tomato paste, whole Scotch bonnet, salt and water to cover, then simmer under a lid for 1 h.
+    en: Brown the beef and onions in the oil over high heat for 10 min. Add the tomatoes, tomato purée, whole Scotch bonnet, salt and water to cover, then simmer under a lid for 1 h.
   - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans les trois quarts de l’eau mesurée, froide. Portez à ébullition en remuant et laissez cuire 8 min.
     en: Meanwhile, stir a third of the maize flour into three quarters of the measured water, cold. Bring to the boil, stirring, and cook for 8 min.
   - fr: Battez-y le reste de farine par poignées et travaillez 12 min à feu doux, jusqu’à ce que la pâte se décolle. Moulez-la dans des bols mouillés.
     en: Beat in the remaining flour by the handful and work it on low heat for 12 min, until the paste pulls away from the pot. Mould it in wet bowls.
   - fr: Faites bouillir le dernier quart de l’eau avec le soumbala et du sel. Versez le gombo séché en pluie en fouettant et laissez frémir 6 min, jusqu’à ce que la sauce file.
-    en: Boil the last quarter of the water with the locust beans and salt. Whisk in the dried okra in a shower and simmer for 6 min, until the sauce is stretchy.
+    en: Boil the last quarter of the water with the locust beans and salt. Sprinkle in the dried okra, whisking, and simmer for 6 min, until the sauce is stretchy.
   - fr: Démoulez le tô, entourez-le de sauce gombo et versez la sauce à la viande sur celle-ci, sans le piment.
     en: Turn out the tô, surround it with the okra sauce and spoon the meat sauce over that, leaving out the chilli.

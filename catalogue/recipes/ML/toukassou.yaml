@@ -28,7 +28,7 @@ steps:
   - fr: Faites une pâte ferme avec la farine de blé, la farine complète, la levure, l’eau et du sel. Divisez-la en boules grosses comme le poing et laissez lever 1 h 15.
     en: Make a firm dough of the wheat flour, wholemeal flour, yeast, water and salt. Divide into fist-sized balls and leave to rise for 1 h 15.
   - fr: Pendant ce temps, faites roussir le mouton et les oignons 15 min dans le ghee, dans une large marmite. Ajoutez le concentré de tomate, les dattes, le cumin, l’anis, la cannelle, le poivre et du sel, couvrez d’eau de trois doigts et cuisez 50 min.
-    en: Meanwhile, brown the lamb and onions in the ghee in a wide pot for 15 min. Add the tomato paste, dates, cumin, aniseed, cinnamon, pepper and salt, cover with water by three fingers and cook for 50 min.
+    en: Meanwhile, brown the lamb and onions in the ghee in a wide pot for 15 min. Add the tomato purée, dates, cumin, aniseed, cinnamon, pepper and salt, cover with water by three fingers and cook for 50 min.
   - fr: Posez les boules sur la viande, à demi immergées. Fermez bien et laissez frémir 25 min.
     en: Sit the dumplings on the meat, half submerged. Close tightly and simmer for 25 min.
   - fr: Retournez-les et poursuivez 15 min, jusqu’à ce que la mie soit cuite au centre. Fendez-les et arrosez-les de sauce.

@@ -15,7 +15,7 @@ ingredients:
   - 3 onion | hachés | chopped
   - 4 tomato | écrasées | crushed
   - 70 g tomato_paste
-  - 40 g dried_fish | rincé | rinsed
+  - 40 g dried_fish | rincé, sans arêtes | rinsed, bones removed
   - 350 g cabbage
   - 3 african_aubergine
   - 300 g pumpkin
@@ -26,12 +26,12 @@ ingredients:
   - salt
 steps:
   - fr: Faites frire le bœuf 10 min dans l’huile. Ajoutez les oignons, les tomates et le concentré et laissez réduire 10 min à feu moyen.
-    en: Fry the beef in the oil for 10 min. Add the onions, tomatoes and tomato paste and reduce over medium heat for 10 min.
+    en: Fry the beef in the oil for 10 min. Add the onions, tomatoes and tomato purée and reduce over medium heat for 10 min.
   - fr: Mouillez largement d’eau, salez, ajoutez le poisson séché et cuisez 35 min. Ajoutez ensuite le chou, les aubergines et le potiron en quartiers, et laissez cuire 25 min.
     en: Add plenty of water, salt and the dried fish and cook for 35 min. Put in the cabbage, aubergines and pumpkin, in wedges, and cook for 25 min.
   - fr: Pendant ce temps, passez le riz lavé 20 min à la vapeur dans une passoire posée sur la marmite. Pilez l’ail, le céleri et le poivre.
     en: Meanwhile, steam the washed rice for 20 min in a colander set over the pot. Pound the garlic, celery and pepper.
-  - fr: Sortez la viande, le poisson et les légumes. Ajoutez les aromates pilés et le riz à juste assez de bouillon pour l’affleurer, et couvrez 25 min à feu très doux.
-    en: Lift out the meat, fish and vegetables. Add the pounded aromatics and the rice to just enough broth to reach its top, and cover for 25 min on very low heat.
+  - fr: Sortez la viande, le poisson et les légumes. Ajoutez les aromates pilés et le riz à juste assez de bouillon pour l’affleurer, et laissez cuire à couvert 25 min à feu très doux.
+    en: Lift out the meat, fish and vegetables. Add the pounded aromatics and the rice to just enough broth to reach its top, and cook, covered, for 25 min on very low heat.
   - fr: Montez le riz en dôme et rangez la viande et les légumes dessus.
     en: Mound the rice and arrange the meat and vegetables over it.

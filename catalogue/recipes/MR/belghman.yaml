@@ -15,7 +15,7 @@ ingredients:
   - 2 tbsp ghee
   - 1 pinch salt
 steps:
-  - fr: Faites griller la farine d’orge 9 min à feu moyen en la remuant, jusqu’à une couleur de sable mouillé.
+  - fr: Faites griller la farine d’orge 9 min à feu moyen en la remuant, jusqu’à obtenir une couleur de sable mouillé.
     en: Toast the barley flour over medium heat for 9 min, stirring, to the colour of wet sand.
   - fr: Faites bouillir l’eau avec le sucre et le sel, versez-la d’un coup et travaillez 3 min à la cuillère en une pâte épaisse.
     en: Boil the water with the sugar and salt, pour it on all at once and work with a spoon for 3 min to a thick paste.

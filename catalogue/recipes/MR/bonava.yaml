@@ -24,7 +24,7 @@ steps:
     en: Put the lamb, oil, bay leaves and salt in a pot with water to cover. Cook for 50 min, until the water has gone and the meat starts to fry.
   - fr: Ajoutez les oignons et l’ail et laissez-les dorer 10 min dans ce gras.
     en: Add the onions and garlic and let them brown in that fat for 10 min.
-  - fr: Ajoutez les pommes de terre, le poivron, le poivre et un peu d’eau. Couvrez 25 min à feu doux.
-    en: Add the potatoes, green pepper, black pepper and a little water. Cover for 25 min on low heat.
+  - fr: Ajoutez les pommes de terre, le poivron, le poivre et un peu d’eau. Laissez cuire à couvert 25 min à feu doux.
+    en: Add the potatoes, green pepper, black pepper and a little water. Cook, covered, for 25 min on low heat.
   - fr: Servez dans un seul plat, la baguette tenant lieu de couverts.
     en: Serve in a single dish, with the baguette in place of cutlery.

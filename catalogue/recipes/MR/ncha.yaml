@@ -20,6 +20,6 @@ steps:
   - fr: Mélangez dans la casserole la farine d’orge, la farine de mil, le sel et l’eau froide.
     en: Mix the barley flour, millet flour, salt and cold water in the pan.
   - fr: Amenez à ébullition sans cesser de tourner, puis laissez frémir 12 min en soulevant la bouillie à la louche.
-    en: Stir constantly to the boil, then simmer for 12 min, lifting and pouring the gruel with a ladle.
+    en: Bring to the boil, stirring constantly, then simmer for 12 min, lifting and pouring the gruel with a ladle.
   - fr: Coupez avec le lait, ajoutez le sucre et servez avec les dattes.
-    en: Cut it with the milk, add the sugar and serve with the dates.
+    en: Thin it with the milk, add the sugar and serve with the dates.

@@ -26,7 +26,7 @@ steps:
     en: Fry the onion, garlic, ginger, thyme and curry leaves in the oil for 4 min.
   - fr: Ajoutez le curry en poudre mouillé en pâte et les tomates ; remuez 5 min, jusqu’à ce que l’huile ressorte.
     en: Add the curry powder, wetted to a paste, and the tomatoes; stir for 5 min, until the oil comes out.
-  - fr: Enrobez-en le poulet salé et les pommes de terre, mouillez à mi-hauteur et couvrez 35 min, jusqu’à ce que le jus de la viande soit clair.
-    en: Coat the salted chicken and the potatoes in it, add water to halfway and cover for 35 min, until the meat juices run clear.
+  - fr: Enrobez-en le poulet salé et les pommes de terre, mouillez à mi-hauteur et laissez cuire à couvert 35 min à feu doux, jusqu’à ce que le jus de la viande soit clair.
+    en: Coat the salted chicken and the potatoes in it, add water to halfway and cook, covered, for 35 min over low heat, until the meat juices run clear.
   - fr: Pendant ce temps, cuisez le riz 11 min à grande eau et égouttez-le. Écrasez un morceau de pomme de terre dans la sauce avant de servir.
     en: Meanwhile, boil the rice in plenty of water for 11 min and drain. Crush a piece of potato into the sauce before serving.

@@ -26,7 +26,7 @@ steps:
     en: Brown the salted chicken and the potatoes thoroughly in the oil for 12 min.
   - fr: Ajoutez l’oignon, le gingembre, le thym et le girofle, puis les tomates au bout de 3 min.
     en: Add the onion, ginger, thyme and cloves, then the tomatoes after 3 min.
-  - fr: Versez l’eau et couvrez 25 min ; ajoutez les petits pois et réduisez 8 min, jusqu’à ce que le poulet soit cuit à l’os.
-    en: Pour in the water and cover for 25 min; add the peas and reduce for 8 min, until the chicken is cooked to the bone.
+  - fr: Versez l’eau et laissez cuire à couvert 25 min à feu doux ; ajoutez les petits pois et réduisez 8 min, jusqu’à ce que le poulet soit cuit à l’os.
+    en: Pour in the water and cook, covered, for 25 min over low heat; add the peas and reduce for 8 min, until the chicken is cooked to the bone.
   - fr: Partagez les petits pains pour finir la sauce.
     en: Share the bread rolls to finish the sauce.

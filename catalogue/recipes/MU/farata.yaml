@@ -19,8 +19,8 @@ ingredients:
   - 1 sprig curry_leaves
   - salt
 steps:
-  - fr: Mélangez à la cuillère la farine salée et l’eau, pétrissez dès que possible et couvrez 25 min.
-    en: Stir the salted flour and the water with a spoon, knead as soon as you can and cover for 25 min.
+  - fr: Mélangez à la cuillère la farine salée et l’eau, pétrissez dès que possible et laissez reposer 25 min à couvert.
+    en: Stir the salted flour and the water with a spoon, knead as soon as you can and leave, covered, for 25 min.
   - fr: Pendant ce temps, faites revenir l’oignon, les feuilles de curry et le curry en poudre dans un quart de l’huile. Ajoutez les pommes de terre, la tomate, du sel et de l’eau à hauteur ; cuisez 20 min.
     en: Meanwhile, fry the onion, curry leaves and curry powder in a quarter of the oil. Add the potatoes, tomato, salt and water to cover; cook for 20 min.
   - fr: Abaissez des boules de pâte, huilez-les, pliez-les en trois dans les deux sens et abaissez encore.

@@ -20,5 +20,5 @@ steps:
     en: With gloved hands, peel and grate the taro. Work it with the ginger, spring onions, cornflour, sugar and salt.
   - fr: Formez des boules lâches de 3 cm et cuisez-les 15 min à la vapeur, car le taro ne doit pas rester cru. Laissez-les sécher 10 min.
     en: Form loose 3 cm balls and steam for 15 min, as taro must not stay raw. Let them dry for 10 min.
-  - fr: Faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce que les pointes soient cassantes.
-    en: Fry in the oil at 175 °C for 5 min, until the spikes are brittle.
+  - fr: Faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce que les pointes soient cassantes. Égouttez bien.
+    en: Fry in the oil at 175 °C for 5 min, until the spikes are brittle. Drain well.

@@ -27,7 +27,7 @@ steps:
     en: Dry the split peas in a towel and grind to a gritty paste that holds together.
   - fr: Mêlez-y les oignons verts, les piments, la coriandre, le cumin et du sel, et formez sans serrer des boulettes de 3 cm.
     en: Mix in the spring onions, chillies, coriander, cumin and salt, and loosely form 3 cm balls.
-  - fr: Faites-les frire 5 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient dorées, croquantes et cuites à cœur.
-    en: Fry in the oil at 170 °C for 5 min, until golden, crunchy and cooked through.
+  - fr: Faites-les frire 5 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient dorées, croquantes et cuites à cœur. Égouttez bien.
+    en: Fry in the oil at 170 °C for 5 min, until golden, crunchy and cooked through. Drain well.
   - fr: Tartinez les petits pains de beurre et refermez-les sur les gâteaux chauds.
     en: Spread the bread rolls with the butter and close them on the hot fritters.

@@ -15,8 +15,8 @@ ingredients:
 steps:
   - fr: Amalgamez la farine et le beurre du bout des doigts, sans eau, et mettez 20 min au frais.
     en: Bring the flour and butter together with your fingertips, without water, and chill for 20 min.
-  - fr: Étalez sur 7 mm, découpez des ronds de 4 cm et cuisez 20 min à 160 °C, en les gardant blancs. Laissez refroidir 20 min.
-    en: Roll to 7 mm, cut 4 cm rounds and bake at 160 °C for 20 min, keeping them white. Cool for 20 min.
+  - fr: Étalez sur 7 mm, découpez des ronds de 4 cm et cuisez 20 min au four préchauffé à 160 °C, en les gardant blancs. Laissez refroidir 20 min.
+    en: Roll to 7 mm, cut 4 cm rounds and bake in a preheated oven at 160 °C for 20 min, keeping them white. Cool for 20 min.
   - fr: Assemblez-les par deux avec la confiture.
     en: Sandwich them with the jam.
   - fr: Délayez le sucre glace avec le jus des fraises écrasées et quelques gouttes d’eau, nappez sur une grille et laissez sécher 1 h.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites grésiller l’oignon, le gingembre, le piment et le thym 3 min dans l’huile.
     en: Sizzle the onion, ginger, chilli and thyme in the oil for 3 min.
-  - fr: Ajoutez les tomates salées et couvrez 10 min, jusqu’à ce qu’elles soient défaites.
-    en: Add the salted tomatoes and cover for 10 min, until broken down.
+  - fr: Ajoutez les tomates salées et laissez cuire à couvert 10 min, jusqu’à ce qu’elles soient défaites.
+    en: Add the salted tomatoes and cook, covered, for 10 min, until broken down.
   - fr: Faites glisser les œufs dans la sauce et laissez-les prendre 5 min sous le couvercle.
     en: Slide the eggs into the sauce and let them set under the lid for 5 min.
   - fr: Ajoutez la coriandre et servez avec les petits pains.

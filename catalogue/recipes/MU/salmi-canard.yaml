@@ -26,7 +26,7 @@ steps:
     en: Render the skin of the salted duck in a dry pot for 15 min and pour off nearly all the fat.
   - fr: Ajoutez les oignons, l’ail, le gingembre, la cannelle, le girofle et le thym pour 5 min.
     en: Add the onions, garlic, ginger, cinnamon, cloves and thyme for 5 min.
-  - fr: Mouillez du vin rouge, ajoutez les tomates et couvrez 1 h 20, jusqu’à ce que la chair soit cuite et quitte l’os.
-    en: Pour in the red wine, add the tomatoes and cover for 1 h 20, until the meat is cooked through and leaves the bone.
+  - fr: Mouillez du vin rouge, ajoutez les tomates et laissez cuire à couvert 1 h 20 à feu doux, jusqu’à ce que la chair soit cuite et quitte l’os.
+    en: Pour in the red wine, add the tomatoes and cook, covered, for 1 h 20 over low heat, until the meat is cooked through and leaves the bone.
   - fr: Pendant ce temps, cuisez le riz à la créole, 13 min à grande eau. Dégraissez la sauce avant de l’en napper.
     en: Meanwhile, cook the rice Creole-style, for 13 min in plenty of water. Skim the sauce before spooning it over.

@@ -17,9 +17,9 @@ ingredients:
 steps:
   - fr: Sablez la farine et le beurre, liez avec les trois quarts du lait et mettez au réfrigérateur.
     en: Rub together the flour and butter, bind with three quarters of the milk and refrigerate.
-  - fr: Cuisez les bananes écrasées avec le sucre roux 25 min, jusqu’à une pâte rousse. Ajoutez la vanille et laissez refroidir 20 min.
+  - fr: Cuisez les bananes écrasées avec le sucre roux 25 min, jusqu’à obtenir une pâte rousse. Ajoutez la vanille et laissez refroidir 20 min.
     en: Cook the mashed bananas with the brown sugar for 25 min, to a russet paste. Add the vanilla and cool for 20 min.
   - fr: Foncez un moule des deux tiers de la pâte, garnissez et croisez des bandes du reste par-dessus.
     en: Line a tin with two thirds of the pastry, fill and cross strips of the rest over the top.
-  - fr: Badigeonnez du lait restant et enfournez 35 min à 180 °C.
-    en: Brush with the remaining milk and bake at 180 °C for 35 min.
+  - fr: Badigeonnez du lait restant et enfournez 35 min à 180 °C (four préchauffé).
+    en: Brush with the remaining milk and bake in a preheated oven at 180 °C for 35 min.

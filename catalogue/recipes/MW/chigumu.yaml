@@ -20,5 +20,5 @@ steps:
     en: Mash the bananas until liquid, then mix in the sugar, water and half the oil.
   - fr: Ajoutez la farine de maïs et le bicarbonate, et versez dans un moule graissé avec le reste de l’huile.
     en: Add the maize flour and bicarbonate, and pour into a tin greased with the remaining oil.
-  - fr: Cuisez 45 min à 180 °C, jusqu’à ce que les bords se décollent. Coupez après 10 min de repos.
-    en: Bake at 180 °C for 45 min, until the edges pull away. Cut after resting for 10 min.
+  - fr: Cuisez 45 min au four préchauffé à 180 °C, jusqu’à ce que les bords se décollent. Coupez après 10 min de repos.
+    en: Bake in a preheated oven at 180 °C for 45 min, until the edges pull away. Cut after resting for 10 min.

@@ -21,7 +21,7 @@ steps:
     en: Rinse the small dried fish in hot water and lay them in a pan under the tomatoes, onion and oil.
   - fr: Salez, ajoutez un cinquième de l’eau et laissez bouillir doucement 20 min.
     en: Season, add a fifth of the water and boil gently for 20 min.
-  - fr: Pendant ce temps, versez la farine de manioc dans le reste de l’eau bouillante. Calez bien la marmite et tournez énergiquement 8 min à feu doux, jusqu’à une pâte translucide.
+  - fr: Pendant ce temps, versez la farine de manioc dans le reste de l’eau bouillante. Calez bien la marmite et tournez énergiquement 8 min à feu doux, jusqu’à obtenir une pâte translucide.
     en: Meanwhile, pour the cassava flour into the rest of the water, boiling. Brace the pot and stir hard over low heat for 8 min, until translucent.
   - fr: Détachez-en des bouchées avec les doigts mouillés et mangez-les avec les poissons en sauce.
     en: Pull off pieces with wet fingers to scoop up the fish.

@@ -17,9 +17,9 @@ ingredients:
   - 1 onion | haché | chopped
   - salt
 steps:
-  - fr: Marquez le bœuf dans l’huile 8 min, mouillez de l’eau, salez et couvrez 1 h 10.
-    en: Brown the beef in the oil for 8 min, add the water, season and cover for 1 h 10.
+  - fr: Marquez le bœuf dans l’huile 8 min, mouillez de l’eau, salez et laissez cuire à couvert 1 h 10 à feu doux.
+    en: Brown the beef in the oil for 8 min, add the water, season and cook, covered, for 1 h 10 over low heat.
   - fr: Pelez les plantains, cassez-les en deux et enfoncez-les entre les morceaux, avec les tomates et l’oignon.
     en: Peel the plantains, snap them in half and push them between the pieces, with the tomatoes and onion.
   - fr: Cuisez 30 min, jusqu’à ce qu’ils aient bu presque tout le jus sans perdre leur forme.
-    en: Cook for 30 min, until they have drunk nearly all the liquid without losing their shape.
+    en: Cook for 30 min, until they have absorbed nearly all the liquid without losing their shape.

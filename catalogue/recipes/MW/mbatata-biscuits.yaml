@@ -19,5 +19,5 @@ steps:
     en: Boil the peeled sweet potato for 18 min and mash it hot with the margarine and brown sugar.
   - fr: Quand la purée est tiède, incorporez la farine, la levure chimique et la cannelle.
     en: Once lukewarm, work in the flour, baking powder and cinnamon.
-  - fr: Abaissez à 1 cm, découpez des ronds ou des cœurs et enfournez 15 min à 190 °C ; ils doivent rebondir sous le doigt.
-    en: Roll 1 cm thick, cut rounds or hearts and bake at 190 °C for 15 min; they should spring back when pressed.
+  - fr: Abaissez à 1 cm, découpez des ronds ou des cœurs et enfournez 15 min à 190 °C (four préchauffé) ; ils doivent rebondir sous le doigt.
+    en: Roll 1 cm thick, cut rounds or hearts and bake in a preheated oven at 190 °C for 15 min; they should spring back when pressed.

@@ -17,8 +17,8 @@ ingredients:
   - 3 tomato | en dés | diced
   - salt
 steps:
-  - fr: Fouettez le tiers de la farine de maïs dans l’eau chaude et laissez bouillonner 10 min ; ajoutez le reste, battez et couvrez 8 min.
-    en: Whisk a third of the maize flour into the hot water and let it bubble for 10 min; add the rest, beat and cover for 8 min.
+  - fr: Fouettez le tiers de la farine de maïs dans l’eau chaude et laissez bouillonner 10 min ; ajoutez le reste, battez et laissez cuire à couvert 8 min.
+    en: Whisk a third of the maize flour into the hot water and let it bubble for 10 min; add the rest, beat and cook, covered, for 8 min.
   - fr: Pendant ce temps, émincez le pak choï. Faites revenir ses côtes avec l’oignon dans l’huile 4 min, puis les tomates 4 min.
     en: Meanwhile, shred the pak choi. Fry its stalks with the onion in the oil for 4 min, then the tomatoes for 4 min.
   - fr: Ajoutez le vert et du sel pour 2 min seulement, et servez avec le nsima.

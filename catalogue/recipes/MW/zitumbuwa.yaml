@@ -19,5 +19,5 @@ steps:
     en: Pound the bananas with the maize flour, sugar and a pinch of salt. Wait 10 min for the flour to soften.
   - fr: Tapotez de petites galettes dans votre paume humide.
     en: Pat out small cakes on your damp palm.
-  - fr: Faites-les frire dans l’huile à feu moyen, 3 min de chaque côté, jusqu’à un brun soutenu.
+  - fr: Faites-les frire dans l’huile à feu moyen, 3 min de chaque côté, jusqu’à obtenir un brun soutenu.
     en: Fry them in the oil over medium heat, 3 min on each side, to a rich brown.

@@ -1,7 +1,7 @@
 title: {fr: Pão com badjias, en: Pão com badjias}
 aliases: [badjia, bajias]
 summary:
-  fr: Beignets plats de niébé serrés dans un petit pain, le petit déjeuner des arrêts de bus de Maputo.
+  fr: Beignets plats de niébé serrés dans un petit pain, le petit-déjeuner des arrêts de bus de Maputo.
   en: Flat black-eyed bean fritters pressed into a roll, breakfast at Maputo’s bus stops.
 type: breakfast
 meals: [breakfast]

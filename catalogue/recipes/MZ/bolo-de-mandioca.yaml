@@ -19,7 +19,7 @@ steps:
     en: Peel the cassava, grate it leaving the core behind, and squeeze it hard in a cloth. Discard the juice.
   - fr: Mélangez-le aux œufs, au sucre, au beurre, au lait de coco et à la noix de coco râpée.
     en: Mix it with the eggs, sugar, butter, coconut milk and desiccated coconut.
-  - fr: Étalez sur trois doigts d’épaisseur au plus dans un plat chemisé et cuisez 55 min à 180 °C, jusqu’à ce que l’intérieur soit translucide.
-    en: Spread no more than three fingers deep in a lined dish and bake for 55 min at 180 °C, until translucent inside.
+  - fr: Étalez sur trois doigts d’épaisseur au plus dans un plat chemisé et cuisez 55 min au four préchauffé à 180 °C, jusqu’à ce que l’intérieur soit translucide.
+    en: Spread no more than three fingers deep in a lined dish and bake for 55 min in a preheated oven at 180 °C, until translucent inside.
   - fr: Découpez après 20 min de repos.
     en: Cut after a rest of 20 min.

@@ -23,5 +23,5 @@ steps:
     en: Beat the butter and sugar, then add the egg yolks, orange zest, cooled potato, cashews and flour.
   - fr: Incorporez délicatement les blancs en neige et versez dans un moule à charnière chemisé.
     en: Fold in the stiffly whisked whites and pour into a lined springform tin.
-  - fr: Cuisez 50 min à 175 °C, jusqu’à ce que le centre soit juste pris, et attendez 20 min pour démouler.
-    en: Bake for 50 min at 175 °C, until the centre is just set, and wait 20 min before unmoulding.
+  - fr: Cuisez 50 min au four préchauffé à 175 °C, jusqu’à ce que le centre soit juste pris, et attendez 20 min pour démouler.
+    en: Bake for 50 min in a preheated oven at 175 °C, until the centre is just set, and wait 20 min before unmoulding.

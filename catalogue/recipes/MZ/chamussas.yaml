@@ -25,5 +25,5 @@ steps:
     en: Off the heat, add the coriander, lime juice and salt.
   - fr: Coupez les feuilles de brick en deux, pliez-les en bandes et rabattez-les en triangles autour de la farce. Collez avec la farine mouillée d’eau.
     en: Halve the brick pastry sheets, fold into strips and flip into triangles around the filling. Glue with the flour wetted with water.
-  - fr: Dorez 3 min dans l’huile à 180 °C, par petites fournées.
-    en: Brown for 3 min in the oil at 180 °C, in small batches.
+  - fr: Dorez 3 min dans l’huile à 180 °C, par petites fournées. Égouttez bien.
+    en: Brown for 3 min in the oil at 180 °C, in small batches. Drain well.

@@ -22,5 +22,5 @@ steps:
     en: Shape balls, flour them and press a deep furrow with the edge of your hand.
   - fr: Faites-les lever 40 min sur un torchon, fente dessous.
     en: Prove for 40 min on a cloth, furrow down.
-  - fr: Retournez-les sur une plaque, aspergez d’eau et cuisez 16 min à 230 °C, jusqu’à ce qu’ils soient blonds et légers.
-    en: Flip on to a tray, sprinkle with water and bake for 16 min at 230 °C, until pale gold and light.
+  - fr: Retournez-les sur une plaque, aspergez d’eau et cuisez 16 min au four préchauffé à 230 °C, jusqu’à ce qu’ils soient blonds et légers.
+    en: Flip on to a tray, sprinkle with water and bake for 16 min in a preheated oven at 230 °C, until pale gold and light.

@@ -28,5 +28,5 @@ steps:
     en: Soften the onion and chilli in the remaining butter for 5 min. Add the remaining flour, the milk, then the peeled, chopped prawns. Cook for 6 min and cool for 20 min.
   - fr: Abaissez finement la pâte, repliez-la sur de petits tas de farce et découpez des demi-lunes avec un verre.
     en: Roll the dough thin, fold it over small mounds of filling and cut half-moons with a glass.
-  - fr: Passez-les dans les œufs battus et la chapelure, puis faites-les frire 4 min dans l’huile à 175 °C.
-    en: Dip them in the beaten eggs and the breadcrumbs, then fry in the oil at 175 °C for 4 min.
+  - fr: Passez-les dans les œufs battus et la chapelure, puis faites-les frire 4 min dans l’huile à 175 °C. Égouttez bien.
+    en: Dip them in the beaten eggs and the breadcrumbs, then fry in the oil at 175 °C for 4 min. Drain well.

@@ -26,4 +26,4 @@ steps:
   - fr: Pendant ce temps, cuisez le riz 17 min dans une autre casserole couverte, avec deux fois son volume d’eau.
     en: Meanwhile, cook the rice for 17 min in another pan, covered, with twice its volume of water.
   - fr: Écrasez un peu la mangue pour aciduler le bouillon, et mouillez-en le riz.
-    en: Crush the mango a little to sour the broth, and wet the rice with it.
+    en: Crush the mango a little to sour the broth, and spoon it over the rice.

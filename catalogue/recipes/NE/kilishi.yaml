@@ -17,8 +17,8 @@ ingredients:
   - 1.5 tsp salt
   - 1 tbsp peanut_oil
 steps:
-  - fr: Tranchez le bœuf dans le sens des fibres, en feuilles presque translucides. Séchez-les 2 h sur des grilles, au four à 80 °C, porte entrouverte.
-    en: Slice the beef with the grain into almost translucent sheets. Dry them on racks for 2 h in the oven at 80 °C, door ajar.
+  - fr: Tranchez le bœuf dans le sens des fibres, en feuilles presque translucides. Séchez-les 2 h sur des grilles, au four préchauffé à 80 °C, porte entrouverte.
+    en: Slice the beef with the grain into almost translucent sheets. Dry them on racks for 2 h in a preheated oven at 80 °C, door ajar.
   - fr: Mixez le kuli-kuli, l’oignon, le gingembre, le piment, les clous de girofle et le sel avec de l’eau, en un enduit coulant.
     en: Blend the kuli-kuli, onion, ginger, chilli powder, cloves and salt with water to a pourable coating.
   - fr: Trempez-y chaque feuille et remettez à sécher 1 h 15, jusqu’à ce que rien ne colle.

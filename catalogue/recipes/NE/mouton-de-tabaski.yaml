@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Entaillez profondément l’épaule de mouton et faites-y pénétrer l’ail pilé, le gingembre et du sel.
     en: Slash the lamb shoulder deeply and work in the pounded garlic, ginger and salt.
-  - fr: Posez-la sur une grille au-dessus d’un plat et rôtissez-la 2 h 45 à 150 °C, en la retournant et en l’enduisant d’huile de temps à autre.
-    en: Set it on a rack over a tin and roast at 150 °C for 2 h 45, turning and brushing with the oil now and then.
+  - fr: Posez-la sur une grille au-dessus d’un plat et rôtissez-la 2 h 45 au four préchauffé à 150 °C, en la retournant et en l’enduisant d’huile de temps à autre.
+    en: Set it on a rack over a tin and roast in a preheated oven at 150 °C for 2 h 45, turning and brushing with the oil now and then.
   - fr: Montez à 230 °C pendant 12 min, pour une surface sèche et craquante, puis laissez reposer 10 min.
     en: Go up to 230 °C for 12 min, for a dry, crackling surface, then rest for 10 min.
   - fr: Détachez la viande et servez-la avec les épices à suya, les oignons crus en anneaux et les baguettes.

@@ -17,10 +17,10 @@ ingredients:
   - 1 tbsp suya_spice | yaji | yaji
   - salt
 steps:
-  - fr: Démarrez le niébé à grande eau avec la potasse, 10 min sur feu vif, et continuez 30 min sur feu moyen.
-    en: Start the black-eyed beans in ample water with the potash, 10 min over high heat, and continue for 30 min over medium.
-  - fr: Salez, ajoutez le riz et juste assez d’eau pour le recouvrir d’un doigt, puis cuisez 22 min à couvert et à feu doux.
-    en: Season, add the rice and just enough water to cover it by a finger’s width, then cook on low under a lid for 22 min.
+  - fr: Faites bouillir le niébé à grande eau avec la potasse, 10 min sur feu vif, et continuez 30 min sur feu moyen, jusqu’à ce qu’il soit presque tendre.
+    en: Boil the black-eyed beans in ample water with the potash, 10 min over high heat, and continue for 30 min over medium heat, until almost tender.
+  - fr: Salez, versez le riz et retirez ou ajoutez de l’eau pour qu’elle le recouvre d’un doigt, puis cuisez 22 min à couvert et à feu doux.
+    en: Season, add the rice and pour off or add water so that it is covered by a finger’s width, then cook on low under a lid for 22 min.
   - fr: Pendant ce temps, faites confire les oignons émincés 20 min dans l’huile, jusqu’à ce qu’ils soient bruns et sucrés.
     en: Meanwhile, stew the sliced onions in the oil for 20 min, until brown and sweet.
   - fr: Répandez-les sur le plat avec leur huile et saupoudrez d’épices à suya.

@@ -21,7 +21,7 @@ steps:
   - fr: Émincez les oignons et les tomates et laissez-les fondre 6 min dans l’huile.
     en: Slice the onions and tomatoes and let them soften in the oil for 6 min.
   - fr: Ajoutez le potiron pelé, en cubes, le soumbala, le piment entier, du sel et de l’eau à mi-hauteur. Couvrez et laissez cuire 25 min.
-    en: Add the peeled, cubed pumpkin, locust beans, whole chilli, salt and water to come halfway. Cover for 25 min.
+    en: Add the peeled, cubed pumpkin, locust beans, whole chilli, salt and water to come halfway. Cook, covered, for 25 min.
   - fr: Pendant ce temps, délayez la farine de sorgho dans le double de son volume d’eau froide et cuisez-la 20 min à feu doux, en la battant jusqu’à ce qu’elle soit compacte.
     en: Meanwhile, mix the sorghum flour with double its volume of cold water and cook over low heat for 20 min, beating until compact.
   - fr: Ôtez le piment, écrasez le potiron à moitié et servez sur le touwo.

@@ -18,8 +18,8 @@ ingredients:
   - 3 tbsp ghee
   - salt
 steps:
-  - fr: Saisissez la chèvre et les oignons dans la moitié du ghee. Ajoutez le concentré de tomate, le cumin, du sel et beaucoup d’eau, puis laissez cuire 1 h 10.
-    en: Sear the goat and onions in half the ghee. Add the tomato paste, cumin, salt and plenty of water, then cook for 1 h 10.
+  - fr: Saisissez la chèvre et les oignons dans la moitié du ghee. Ajoutez le concentré de tomate, le cumin, du sel et de l’eau pour dépasser la viande de deux doigts. Laissez mijoter 1 h 10 à couvert, jusqu’à ce qu’elle soit tendre.
+    en: Sear the goat and onions in half the ghee. Add the tomato purée, cumin, salt and water to come two fingers above the meat. Simmer, covered, for 1 h 10, until tender.
   - fr: Pendant ce temps, pétrissez 15 min la farine complète avec l’eau mesurée et du sel. Aplatissez-la sur l’épaisseur d’un pouce et cuisez-la dans une poêle en fonte couverte, 18 min par face à feu doux.
     en: Meanwhile, knead the wholemeal flour with the measured water and salt for 15 min. Flatten it to a thumb’s thickness and cook in a covered cast-iron pan over low heat for 18 min a side.
   - fr: Quand la galette sonne creux, grattez les parties brûlées et laissez-la tiédir sous un linge.

@@ -18,8 +18,8 @@ ingredients:
   - 1.4 l water
   - salt
 steps:
-  - fr: Portez le niébé rincé à gros bouillons dans l’eau pendant 10 min, puis baissez le feu et couvrez 25 min.
-    en: Bring the rinsed black-eyed beans to a rolling boil in the water for 10 min, then lower the heat and cover for 25 min.
+  - fr: Portez le niébé rincé à gros bouillons dans l’eau pendant 10 min, puis baissez le feu et laissez cuire à couvert 25 min.
+    en: Bring the rinsed black-eyed beans to a rolling boil in the water for 10 min, then lower the heat and cook, covered, for 25 min.
   - fr: Égrenez les épis de maïs au couteau, ajoutez les grains et cuisez encore 25 min.
     en: Slice the kernels off the corn cobs, add them and cook for another 25 min.
   - fr: Râpez ou mixez l’oignon et le poivron. Incorporez-les avec le piment, l’huile de palme et du sel.

@@ -21,5 +21,5 @@ steps:
     en: Roll out and fold the dough again and again, until not a bubble is left; this is what tightens the crumb.
   - fr: Enroulez-la, logez-la dans un moule graissé et laissez-la monter 50 min, presque jusqu’au bord.
     en: Roll it up, fit it into a greased tin and let it climb for 50 min, almost to the rim.
-  - fr: Fermez d’un couvercle ou d’une plaque et enfournez 35 min à 180 °C. Démoulez et laissez tiédir dans un torchon.
-    en: Close with a lid or baking sheet and bake at 180 °C for 35 min. Turn out and cool in a tea towel.
+  - fr: Fermez d’un couvercle ou d’une plaque et enfournez 35 min à 180 °C (four préchauffé). Démoulez et laissez tiédir dans un torchon.
+    en: Close with a lid or baking sheet and bake in a preheated oven at 180 °C for 35 min. Turn out and cool in a tea towel.

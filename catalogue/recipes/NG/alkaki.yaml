@@ -17,8 +17,8 @@ ingredients:
   - 0.5 lemon
   - 700 ml vegetable_oil for_frying
 steps:
-  - fr: Travaillez la farine complète, la levure, le ghee et le lait caillé avec le peu d’eau qu’il faut pour une pâte dure. Couvrez 2 h.
-    en: Work the wholemeal flour, yeast, ghee and soured milk with as little water as makes a hard dough. Cover for 2 h.
+  - fr: Travaillez la farine complète, la levure, le ghee et le lait caillé avec le peu d’eau qu’il faut pour une pâte dure. Laissez reposer 2 h à couvert.
+    en: Work the wholemeal flour, yeast, ghee and soured milk with as little water as makes a hard dough. Leave, covered, for 2 h.
   - fr: Faites bouillir le sucre 10 min avec la moitié de son volume d’eau et le jus du citron, puis ajoutez le miel.
     en: Boil the sugar for 10 min with half its volume of water and the lemon juice, then add the honey.
   - fr: Pilez ou pétrissez la pâte pour l’assouplir, roulez-la en cordons, pliez-les et torsadez-les.

@@ -31,5 +31,5 @@ steps:
     en: Blend the beans until smooth and pourable, add the rest of the oil, season and simmer for 5 min; this is the gbegiri.
   - fr: Pour l’ewedu, cuisez la corète 6 min à découvert dans très peu d’eau avec le soumbala, puis mixez par brèves impulsions.
     en: For the ewedu, cook the jute leaves uncovered for 6 min in very little water with the locust beans, then pulse briefly.
-  - fr: Jetez la farine d’igname dans deux fois son volume d’eau bouillante et battez 5 min à feu doux, jusqu’à une pâte brune et souple. Nappez-la des sauces.
+  - fr: Jetez la farine d’igname dans deux fois son volume d’eau bouillante et battez 5 min à feu doux, jusqu’à obtenir une pâte brune et souple. Nappez-la des sauces.
     en: Tip the yam flour into twice its volume of boiling water and beat over low heat for 5 min, until dark and supple. Ladle all the soups over it.

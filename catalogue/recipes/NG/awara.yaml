@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Pressez le tofu 15 min sous une planche lestée, coupez-le en pavés et salez-les.
     en: Press the tofu under a weighted board for 15 min, cut it into blocks and salt them.
-  - fr: Épongez-les et plongez-les 6 min dans l’huile à 180 °C, jusqu’à ce qu’ils aient une peau dorée.
-    en: Blot them and lower into the oil at 180 °C for 6 min, until they have a golden skin.
+  - fr: Épongez-les et plongez-les 6 min dans l’huile à 180 °C, jusqu’à ce qu’ils aient une peau dorée. Égouttez bien.
+    en: Blot them and lower into the oil at 180 °C for 6 min, until they have a golden skin. Drain well.
   - fr: Secouez-les aussitôt avec le piment et le gingembre.
     en: Shake them straight away with the chilli powder and ginger.
   - fr: Servez sous une poignée d’oignon et de chou crus, émincés fin.

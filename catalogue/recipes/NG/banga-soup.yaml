@@ -30,5 +30,5 @@ steps:
     en: Add the aidan fruit, pepper soup spice, pounded Scotch bonnet, ground crayfish, salt and fish to the pot. Simmer for 12 min without stirring.
   - fr: Ajoutez les crevettes et les feuilles de ndolé hachées pour 5 min, puis retirez le quatre-côtés.
     en: Add the prawns and chopped bitterleaf for 5 min, then remove the aidan fruit.
-  - fr: Délayez l’amidon de manioc à froid dans une fois et demie son volume d’eau avec l’huile de palme. Tournez 8 min à feu moyen, jusqu’à une masse jaune et translucide.
+  - fr: Délayez l’amidon de manioc à froid dans une fois et demie son volume d’eau avec l’huile de palme. Tournez 8 min à feu moyen, jusqu’à obtenir une masse jaune et translucide.
     en: Mix the cassava starch with one and a half times its volume of cold water and the palm oil. Stir over medium heat for 8 min, to a yellow, translucent mass.

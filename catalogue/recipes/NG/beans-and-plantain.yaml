@@ -10,7 +10,7 @@ minutes: 85
 art: {vessel: plate, plating: beside, sauce: beans rust, toppings: [plantain]}
 ingredients:
   - 320 g black_eyed_peas
-  - 2 ripe_plantain
+  - 2 ripe_plantain | pelées | peeled
   - 2 onion
   - 1 red_pepper
   - 1 scotch_bonnet

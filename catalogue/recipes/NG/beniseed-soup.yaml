@@ -10,7 +10,7 @@ minutes: 55
 art: {vessel: clay, plating: beside, base: ball white, sauce: creamy tan orange, toppings: [smoked_fish], finish: sesame}
 ingredients:
   - 150 g sesame_seeds
-  - 250 g smoked_catfish | rincé, en morceaux | rinsed, in pieces
+  - 250 g smoked_catfish | rincé, en morceaux, sans arêtes | rinsed, in pieces, bones removed
   - 1 onion
   - 1 scotch_bonnet
   - 1 tbsp soumbala

@@ -9,7 +9,7 @@ servings: 4
 minutes: 40
 art: {vessel: leaf, plating: beside, sauce: onion red orange, toppings: [whole_plantain, fish]}
 ingredients:
-  - 4 ripe_plantain | à peine mûrs | only just ripe
+  - 4 ripe_plantain | à peine mûres | only just ripe
   - 700 g mackerel | vidés | gutted
   - 2 red_pepper
   - 2 scotch_bonnet

@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Battez l’œuf avec le lait, le sucre et le beurre.
     en: Beat the egg with the milk, sugar and butter.
-  - fr: Ajoutez la farine et la levure chimique et tournez jusqu’à une pâte lourde, qui s’étire sans couler.
+  - fr: Ajoutez la farine et la levure chimique et tournez jusqu’à obtenir une pâte lourde, qui s’étire sans couler.
     en: Add the flour and baking powder and stir to a heavy batter that stretches but does not run.
   - fr: Poussez-en des boules irrégulières dans l’huile à 160 °C à l’aide d’une cuillère mouillée.
     en: Push rough balls of it off a wet spoon into the oil at 160 °C.

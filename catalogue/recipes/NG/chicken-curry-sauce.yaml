@@ -27,5 +27,5 @@ steps:
     en: Meanwhile, sear the chicken in the oil for 5 min with the onion, crushed garlic and curry powder.
   - fr: Ajoutez l’eau mesurée, le cube et les carottes. Laissez bouillonner 7 min ; le poulet ne doit plus être rosé à cœur.
     en: Add the measured water, stock cube and carrots. Let it bubble for 7 min; the chicken must show no pink inside.
-  - fr: Versez la fécule délayée à froid, ajoutez le poivron et remuez 2 min, jusqu’à une sauce brillante à servir sur le riz.
+  - fr: Versez la fécule délayée à froid, ajoutez le poivron et remuez 2 min, jusqu’à obtenir une sauce brillante à servir sur le riz.
     en: Pour in the cornflour slaked in cold water, add the green pepper and stir for 2 min, to a glossy sauce for the rice.

@@ -12,7 +12,7 @@ ingredients:
   - 350 g parboiled_rice
   - 1 tin coconut_milk
   - 250 g prawns | décortiquées | peeled
-  - 120 g smoked_fish | effeuillé | flaked
+  - 120 g smoked_fish | effeuillé, sans arêtes | flaked, bones removed
   - 2 tbsp ground_crayfish
   - 1 onion | haché | chopped
   - 1 scotch_bonnet | haché | chopped

@@ -7,14 +7,14 @@ servings: 4
 minutes: 35
 art: {vessel: leaf, plating: pile, toppings: [triangle dark_brown, chilli]}
 ingredients:
-  - 4 ripe_plantain | très mous, sans moisissure | very soft, free of mould
+  - 4 ripe_plantain | très molles, sans moisissure | very soft, free of mould
   - 1 tsp chilli_powder
   - 300 ml palm_oil for_frying
   - salt
 steps:
   - fr: Coupez la chair des plantains en tout petits morceaux et mêlez-la au piment et à un peu de sel.
     en: Cut the plantain flesh into tiny pieces and mix with the chilli powder and a little salt.
-  - fr: Faites-la frire 10 min dans l’huile de palme à feu moyen, en remuant, jusqu’à un brun presque noir.
+  - fr: Faites-la frire 10 min dans l’huile de palme à feu moyen, en remuant, jusqu’à obtenir un brun presque noir.
     en: Fry it in the palm oil over medium heat for 10 min, stirring, to a brown that is almost black.
   - fr: Égouttez en appuyant avec une cuillère, puis tassez dans un entonnoir ou de petits gobelets.
     en: Drain, pressing with a spoon, then pack into a funnel or small cups.

@@ -1,6 +1,6 @@
 title: {fr: Egg roll nigérian, en: Nigerian egg roll}
 summary:
-  fr: Un œuf dur entier dans une boule de pâte sucrée frite, le petit déjeuner des gares routières.
+  fr: Un œuf dur entier dans une boule de pâte sucrée frite, le petit-déjeuner des gares routières.
   en: A whole boiled egg inside a ball of sweet fried dough, the breakfast of the motor parks.
 type: snack
 meals: [breakfast]

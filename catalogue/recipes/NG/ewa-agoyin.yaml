@@ -22,7 +22,7 @@ steps:
     en: Give the black-eyed beans 10 min at a hard boil in plenty of water, then 1 h 20 covered over low heat, until very soft and nearly dry.
   - fr: Pendant ce temps, ramollissez les piments séchés 20 min dans l’eau chaude et broyez-les avec le poivron, le gingembre et un tiers des oignons.
     en: Meanwhile, soften the dried chillies in hot water for 20 min and grind them with the red pepper, ginger and a third of the onions.
-  - fr: Pendant ce temps, brunissez les autres oignons, émincés, 15 min dans l’huile de palme. Ajoutez la pâte pimentée, salez et remuez souvent 30 min à feu doux, jusqu’à une sauce sombre et granuleuse.
+  - fr: Pendant ce temps, brunissez les autres oignons, émincés, 15 min dans l’huile de palme. Ajoutez la pâte pimentée, salez et remuez souvent 30 min à feu doux, jusqu’à obtenir une sauce sombre et granuleuse.
     en: Meanwhile, slice the other onions and brown them in the palm oil for 15 min. Add the ground mixture, season and stir often over low heat for 30 min, until dark and gritty.
   - fr: Salez le niébé, écrasez-le, creusez un puits pour la sauce et mangez avec le pain de mie.
     en: Salt and mash the beans, make a well for the sauce and eat with the bread.

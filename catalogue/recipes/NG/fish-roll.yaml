@@ -25,5 +25,5 @@ steps:
     en: Meanwhile, poach the mackerel for 10 min, flake it off the bones and fry for 4 min in a little oil with the onion and Scotch bonnet.
   - fr: Étalez la pâte finement en bandes larges comme la main. Roulez-y la farce et collez le bord à l’eau en pinçant les bouts.
     en: Roll the dough thinly into strips a hand wide. Roll up the filling in them and seal the edge with water, pinching the ends.
-  - fr: Faites frire 8 min à 165 °C, pour que les tours intérieurs cuisent avant que l’extérieur ne brunisse.
-    en: Fry at 165 °C for 8 min, so the inner layers cook before the outside browns.
+  - fr: Faites frire 8 min à 165 °C, pour que les tours intérieurs cuisent avant que l’extérieur ne brunisse. Égouttez bien.
+    en: Fry at 165 °C for 8 min, so the inner layers cook before the outside browns. Drain well.

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - fr: Faites bouillir le niébé 10 min à feu vif, puis 1 h à feu doux, sans l’assaisonner, jusqu’à ce qu’il soit très tendre.
     en: Boil the black-eyed beans over high heat for 10 min, then over low heat for 1 h, unseasoned, until very tender.
-  - fr: Égouttez-le, mixez-le avec le lait de coco et remettez-le sur le feu avec les clous de girofle et le sucre. Remuez 20 min, jusqu’à une purée coulante.
+  - fr: Égouttez-le, mixez-le avec le lait de coco et remettez-le sur le feu avec les clous de girofle et le sucre. Remuez 20 min, jusqu’à obtenir une purée coulante.
     en: Drain, blend with the coconut milk and return to the heat with the cloves and sugar. Stir for 20 min, to a flowing purée.
   - fr: Pendant ce temps, faites réduire 10 min dans l’huile les tomates, l’oignon et le piment mixés. Salez et pochez-y le vivaneau 10 min.
     en: Meanwhile, reduce the blended tomatoes, onion and Scotch bonnet in the oil for 10 min. Season and poach the red snapper in it for 10 min.

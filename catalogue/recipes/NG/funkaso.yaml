@@ -17,7 +17,7 @@ ingredients:
   - 700 ml vegetable_oil for_frying
   - 4 tbsp honey
 steps:
-  - fr: Battez du plat de la main la farine complète, la farine de blé, la levure, le sel et l’eau tiédie, jusqu’à une pâte gluante et élastique.
+  - fr: Battez du plat de la main la farine complète, la farine de blé, la levure, le sel et l’eau tiédie, jusqu’à obtenir une pâte gluante et élastique.
     en: Slap together the wholemeal flour, wheat flour, yeast, salt and warmed water with your palm, to a gluey, elastic dough.
   - fr: Laissez-la fermenter 1 h 30, puis battez-la de nouveau.
     en: Let it ferment for 1 h 30, then beat it again.

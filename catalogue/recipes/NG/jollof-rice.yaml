@@ -27,12 +27,12 @@ steps:
   - fr: Pochez le poulet 25 min dans de l’eau à hauteur avec les cubes, le thym et la moitié des oignons. Gardez le bouillon.
     en: Poach the chicken for 25 min in water to cover with the stock cubes, thyme and half the onions. Keep the broth.
   - fr: Mixez les poivrons, les tomates et le piment. Faites revenir le reste des oignons et le concentré de tomate 5 min dans l’huile.
-    en: Blend the red peppers, tomatoes and Scotch bonnet. Fry the remaining onions and the tomato paste in the oil for 5 min.
+    en: Blend the red peppers, tomatoes and Scotch bonnet. Fry the remaining onions and the tomato purée in the oil for 5 min.
   - fr: Versez la purée, ajoutez le curry et le laurier et laissez réduire 15 min à feu moyen, jusqu’à ce que l’huile remonte.
     en: Pour in the purée, add the curry powder and bay leaves and reduce over medium heat for 15 min, until the oil rises.
   - fr: Mêlez-y le riz, salez et mouillez de bouillon juste à hauteur. Fermez avec du papier d’aluminium et le couvercle, puis cuisez 30 min à feu doux.
     en: Stir in the rice, season and add broth just to its level. Seal with foil and the lid, then cook over low heat for 30 min.
-  - fr: Pendant ce temps, dorez le poulet 20 min au four à 220 °C ; son jus doit être clair.
-    en: Meanwhile, brown the chicken in the oven at 220 °C for 20 min; its juices must run clear.
+  - fr: Pendant ce temps, dorez le poulet 20 min au four préchauffé à 220 °C ; son jus doit être clair.
+    en: Meanwhile, brown the chicken in a preheated oven at 220 °C for 20 min; its juices must run clear.
   - fr: Montez le feu 3 min sous le riz pour que le fond accroche et le parfume, puis laissez reposer 5 min à couvert avant de servir avec le poulet.
     en: Turn up the heat under the rice for 3 min so the bottom catches and scents it, then rest it covered for 5 min before serving with the chicken.

@@ -26,7 +26,7 @@ steps:
   - fr: Réduisez en purée les tomates, le poivron, l’oignon et le piment.
     en: Purée the tomatoes, red pepper, onion and Scotch bonnet.
   - fr: Dans une large marmite, faites frire cette purée 8 min à feu vif dans l’huile avec le concentré de tomate, le curry et le thym.
-    en: In a wide pot, fry this purée in the oil over high heat for 8 min with the tomato paste, curry powder and thyme.
+    en: In a wide pot, fry this purée in the oil over high heat for 8 min with the tomato purée, curry powder and thyme.
   - fr: Versez l’eau, salez et plongez-y les spaghettis cassés. Couvrez et cuisez 8 min à feu moyen en les décollant à la fourchette.
     en: Pour in the water, season and push in the broken spaghetti. Cover and cook over medium heat for 8 min, loosening it with a fork.
   - fr: Ajoutez la carotte et les petits pois pour 5 min, le temps que les pâtes boivent toute la sauce.

@@ -26,4 +26,4 @@ steps:
   - fr: Lavez la laitue et taillez-la en lanières, puis coupez les tomates et l’oignon rouge en dés.
     en: Wash and shred the lettuce, then dice the tomatoes and red onion.
   - fr: Défaites les mottes de gari, incorporez la poudre et l’huile d’arachide, et ajoutez les légumes au dernier moment.
-    en: Break up any clumps of gari, work in the powder and the groundnut oil, and add the vegetables at the last moment.
+    en: Break up any clumps of gari, work in the powder and the peanut oil, and add the vegetables at the last moment.

@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, fry the minced beef and onion for 5 min. Add the potato, carrot, curry powder, thyme and water to cover, cook for 12 min and thicken with the reserved flour, slaked. Leave to cool.
   - fr: Abaissez la pâte, découpez des disques larges comme une soucoupe, garnissez-les et fermez-les à la fourchette.
     en: Roll out the pastry, cut saucer-sized rounds, fill them and crimp shut with a fork.
-  - fr: Piquez, dorez à l’œuf et enfournez 30 min à 180 °C, jusqu’à une teinte blonde.
-    en: Prick, glaze with the egg and bake at 180 °C for 30 min, until light gold.
+  - fr: Piquez, dorez à l’œuf et enfournez 30 min à 180 °C (four préchauffé), jusqu’à obtenir une teinte blonde.
+    en: Prick, glaze with the egg and bake in a preheated oven at 180 °C for 30 min, until light gold.

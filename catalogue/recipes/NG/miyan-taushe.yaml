@@ -23,7 +23,7 @@ ingredients:
   - 500 g short_grain_rice
   - salt
 steps:
-  - fr: Colorez le mouton 8 min dans l’huile de palme. Ajoutez les tomates, les oignons et le piment mixés, le soumbala, du sel et de l’eau à hauteur, puis couvrez 35 min.
+  - fr: Colorez le mouton 8 min dans l’huile de palme. Ajoutez les tomates, les oignons et le piment mixés, le soumbala, du sel et de l’eau à hauteur, puis laissez cuire à couvert 35 min à feu doux.
     en: Brown the lamb in the palm oil for 8 min. Add the blended tomatoes, onions and Scotch bonnet, the locust beans, salt and water to cover, then put the lid on for 35 min.
   - fr: Ajoutez le potiron, cuisez-le 20 min et écrasez-le contre la paroi. Incorporez la poudre d’arachide et laissez mijoter 15 min.
     en: Add the pumpkin, cook for 20 min and mash it against the side of the pot. Stir in the ground peanuts and simmer for 15 min.

@@ -1,7 +1,7 @@
 title: {fr: Moi moi, en: Moi moi}
 aliases: [moin moin, moyin moyin, olele, alale]
 summary:
-  fr: Flan de niébé au poivron cuit à la vapeur, avec un œuf caché dedans, pour le petit déjeuner du samedi.
+  fr: Flan de niébé au poivron cuit à la vapeur, avec un œuf caché dedans, pour le petit-déjeuner du samedi.
   en: Steamed bean and pepper pudding with egg hidden inside, made for Saturday breakfast.
 type: breakfast
 meals: [breakfast, dinner]

@@ -7,7 +7,7 @@ servings: 6
 minutes: 70
 art: {vessel: plate, plating: pile, toppings: [fritter brown, plantain]}
 ingredients:
-  - 2 ripe_plantain | presque noirs | almost black
+  - 2 ripe_plantain | presque noires, pelées | almost black, peeled
   - 130 g wheat_flour
   - 1 tsp dried_yeast
   - 1 egg

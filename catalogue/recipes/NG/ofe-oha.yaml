@@ -25,7 +25,7 @@ steps:
     en: Cook the chicken in the salted water with the crushed Scotch bonnet for 35 min; pierced, its juices should run clear.
   - fr: Pendant ce temps, faites bouillir le macabo pelé 30 min et mixez-le en purée collante.
     en: Meanwhile, boil the peeled cocoyam for 30 min and blend it to a sticky purée.
-  - fr: Délayez-la dans le bouillon avec l’huile de palme, l’ogiri et la poudre de crevettes. Laissez 12 min à feu moyen, jusqu’à un velouté.
+  - fr: Délayez-la dans le bouillon avec l’huile de palme, l’ogiri et la poudre de crevettes. Laissez 12 min à feu moyen, jusqu’à obtenir un velouté.
     en: Stir it into the broth with the palm oil, ogiri and ground crayfish. Leave over medium heat for 12 min, until velvety.
   - fr: Déchirez les feuilles d’oha avec les doigts, car le couteau les noircit. Ajoutez-les avec l’uziza ciselé et cuisez 4 min.
     en: Tear the oha leaves with your fingers, as a knife blackens them. Add them with the shredded uziza leaves and cook for 4 min.

@@ -17,7 +17,7 @@ ingredients:
   - 120 g bitterleaf | lavées | washed
   - 300 g taro
   - 600 g beef_on_bone
-  - 80 g stockfish
+  - 80 g stockfish | sans arêtes | bones removed
   - 4 tbsp palm_oil
   - 2 tsp ogiri
   - 2 tbsp ground_crayfish

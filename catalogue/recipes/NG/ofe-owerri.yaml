@@ -16,7 +16,7 @@ ingredients:
   - 600 g goat | en morceaux | in pieces
   - 250 g tripe | nettoyées | cleaned
   - 500 g snails | pesés en coquille, puis décoquillés et nettoyés | weighed in the shell, then shelled and cleaned
-  - 150 g stockfish
+  - 150 g stockfish | sans arêtes | bones removed
   - 350 g taro
   - 60 g eru_leaves | émincées fin | finely shredded
   - 200 g fluted_pumpkin_leaves | émincées | shredded

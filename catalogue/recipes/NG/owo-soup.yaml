@@ -24,7 +24,7 @@ steps:
     en: Peel the yam and plantains, cut them into large pieces and put them on to boil for 25 min.
   - fr: Pendant ce temps, faites un bouillon en cuisant 12 min dans l’eau mesurée le poisson fumé, la poudre de crevettes, le piment et du sel.
     en: Meanwhile, make a broth by cooking the smoked fish, ground crayfish, chilli powder and salt in the measured water for 12 min.
-  - fr: Sortez le poisson, versez le gari en pluie et remuez 6 min, jusqu’à une consistance de bouillie claire.
+  - fr: Sortez le poisson, versez le gari en pluie et remuez 6 min, jusqu’à obtenir une consistance de bouillie claire.
     en: Lift out the fish, sprinkle in the gari and stir for 6 min, to the thickness of thin porridge.
   - fr: À feu très doux, ajoutez l’huile de palme et la potasse dissoute dans un peu d’eau. Tournez 3 min, jusqu’à ce que le rouge vire au jaune.
     en: Over very low heat, add the palm oil and the potash dissolved in a little water. Stir for 3 min, until the red turns yellow.

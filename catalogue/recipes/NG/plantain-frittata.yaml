@@ -9,7 +9,7 @@ servings: 4
 minutes: 25
 art: {vessel: skillet, plating: pool, base: omelette, toppings: [plantain, pepper red, onion]}
 ingredients:
-  - 3 ripe_plantain
+  - 3 ripe_plantain | pelées | peeled
   - 6 egg
   - 1 red_pepper
   - 1 tomato

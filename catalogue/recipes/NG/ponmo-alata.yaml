@@ -24,5 +24,5 @@ steps:
     en: Boil it in salted water with the bruised ginger for 45 min, until a fork pierces it.
   - fr: Broyez les tomates, le poivron, les piments et l’oignon et desséchez-les 12 min dans l’huile de palme.
     en: Grind the tomatoes, red pepper, Scotch bonnets and onion and fry them dry in the palm oil for 12 min.
-  - fr: Ajoutez la poudre de crevettes et le ponmo égoutté. Couvrez 10 min à petit feu, pour que la sauce entre dans les plis.
-    en: Add the ground crayfish and drained ponmo. Cover for 10 min on a low flame, so the sauce gets into the folds.
+  - fr: Ajoutez la poudre de crevettes et le ponmo égoutté. Laissez cuire à couvert 10 min à petit feu, pour que la sauce entre dans les plis.
+    en: Add the ground crayfish and drained ponmo. Cook, covered, for 10 min on a low flame, so the sauce gets into the folds.

@@ -22,5 +22,5 @@ steps:
     en: Cover and leave somewhere warm for 1 h; the surface should be full of bubbles.
   - fr: Chauffez l’huile à 170 °C. Serrez de la pâte dans votre poing mouillé et laissez tomber, tout près de la surface, la bille qui sort entre le pouce et l’index.
     en: Heat the oil to 170 °C. Squeeze some batter in a wet fist and, close to the surface, drop in the ball that pops out between thumb and forefinger.
-  - fr: Faites rouler les boules 5 min par fournée, jusqu’à un brun doré uniforme, et égouttez-les dans une passoire.
+  - fr: Faites rouler les boules 5 min par fournée, jusqu’à obtenir un brun doré uniforme, et égouttez-les dans une passoire.
     en: Roll the balls about for 5 min a batch, until evenly golden brown, and drain in a colander.

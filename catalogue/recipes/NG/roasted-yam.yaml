@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Brossez l’igname et coupez-la en tronçons épais sans la peler.
     en: Scrub the yam and cut it into thick sections without peeling.
-  - fr: Rôtissez-la 45 min sur la braise ou au four à 220 °C, en la tournant, jusqu’à ce qu’une pique la traverse.
-    en: Roast it for 45 min over embers or in the oven at 220 °C, turning, until a skewer passes through.
+  - fr: Rôtissez-la 45 min sur la braise ou au four préchauffé à 220 °C, en la tournant, jusqu’à ce qu’une pique la traverse.
+    en: Roast it for 45 min over embers or in a preheated oven at 220 °C, turning, until a skewer passes through.
   - fr: Pilez le piment avec du sel. Chauffez-le 4 min dans l’huile de palme avec l’oignon émincé et l’ugba rincé, puis ajoutez le basilic africain haché.
     en: Pound the Scotch bonnet with salt. Warm it in the palm oil for 4 min with the sliced onion and rinsed ugba, then add the chopped scent leaf.
   - fr: Raclez la peau noircie jusqu’à la croûte dorée, cassez l’igname et trempez chaque bouchée.

@@ -1,7 +1,7 @@
 title: {fr: Toast sardine et œuf, en: Sardine and egg toast}
 aliases: [Nigerian toast bread]
 summary:
-  fr: Croque scellé à la sardine et à l’œuf dur, le classique des petits déjeuners d’écoliers.
+  fr: Sandwich toasté à la sardine et à l’œuf dur, le classique des petits-déjeuners d’écoliers.
   en: A sealed toastie of sardine and boiled egg, the classic schoolday breakfast.
 type: breakfast
 meals: [breakfast]

@@ -1,7 +1,7 @@
 title: {fr: Ukpo ogede, en: Ukpo ogede}
 aliases: [plantain moi moi, ukwaka]
 summary:
-  fr: Flan sucré-salé qui sauve les plantains trop mûrs, mangé tiède au petit déjeuner.
+  fr: Flan sucré-salé qui sauve les plantains trop mûrs, mangé tiède au petit-déjeuner.
   en: A sweet-savoury pudding that rescues overripe plantains, eaten warm at breakfast.
 type: breakfast
 meals: [breakfast]

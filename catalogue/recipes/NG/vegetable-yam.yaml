@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Détaillez l’igname pelée en dés et cuisez-les 13 min dans de l’eau bouillante salée.
     en: Dice the peeled yam and cook it in boiling salted water for 13 min.
-  - fr: Posez les feuilles d’amarante par-dessus, couvrez 4 min, puis sortez-les, pressez-les et hachez-les. Égouttez l’igname.
-    en: Lay the amaranth leaves on top, cover for 4 min, then lift them out, squeeze and chop. Drain the yam.
+  - fr: Posez les feuilles d’amarante par-dessus, laissez cuire à couvert 4 min, puis sortez-les, pressez-les et hachez-les. Égouttez l’igname.
+    en: Lay the amaranth leaves on top, cook, covered, for 4 min, then lift them out, squeeze and chop. Drain the yam.
   - fr: Écrasez l’oignon et le piment au mortier et chauffez-les 3 min avec l’huile de palme et l’ugba.
     en: Crush the onion and Scotch bonnet in a mortar and heat them for 3 min with the palm oil and ugba.
   - fr: Ajoutez les feuilles, puis l’igname, et secouez la marmite jusqu’à ce que chaque dé soit enrobé de feuilles.

@@ -17,7 +17,7 @@ ingredients:
   - 0.5 tsp ground_ginger
   - salt
 steps:
-  - fr: Délayez la farine dans l’eau salée jusqu’à une pâte fluide. Râpez-y l’oignon et le piment.
+  - fr: Délayez la farine dans l’eau salée jusqu’à obtenir une pâte fluide. Râpez-y l’oignon et le piment.
     en: Mix the flour with the salted water to a runny batter. Grate in the onion and Scotch bonnet.
   - fr: Chauffez un filet d’huile de palme dans une petite poêle et étalez-y une mince couche de pâte.
     en: Heat a trickle of the palm oil in a small pan and spread a thin layer of batter over it.

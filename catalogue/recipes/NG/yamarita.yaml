@@ -1,7 +1,7 @@
 title: {fr: Yamarita, en: Yamarita}
 aliases: [doya da kwai, dundun oniyeri, egg-coated yam]
 summary:
-  fr: Bâtons d’igname enrobés d’œuf et frits, au petit déjeuner ou à la rupture du jeûne.
+  fr: Bâtons d’igname enrobés d’œuf et frits, au petit-déjeuner ou à la rupture du jeûne.
   en: Yam fingers dipped in egg and fried, for breakfast or for breaking the fast.
 type: breakfast
 meals: [breakfast]
@@ -24,5 +24,5 @@ steps:
     en: Beat the eggs with the red pepper, chilli powder and garlic powder.
   - fr: Roulez l’igname dans la farine, puis dans l’œuf.
     en: Roll the yam in the flour, then in the egg.
-  - fr: Faites frire 3 min dans l’huile à 170 °C, en retournant, jusqu’à ce que l’enrobage soit gonflé et blond.
-    en: Fry in the oil at 170 °C for 3 min, turning, until the coating is puffed and pale gold.
+  - fr: Faites frire 3 min dans l’huile à 170 °C, en retournant, jusqu’à ce que l’enrobage soit gonflé et blond. Égouttez bien.
+    en: Fry in the oil at 170 °C for 3 min, turning, until the coating is puffed and pale gold. Drain well.

@@ -20,5 +20,5 @@ steps:
     en: Rinse the pulp, wring it very hard in a cloth and discard the juice. Crumble it with the sugar and salt.
   - fr: Tassez-la en disques minces dans une poêle sèche et cuisez 10 min par face à feu doux, jusqu’à ce qu’ils soient secs et cuits à cœur.
     en: Press into thin discs in a dry pan and cook over low heat for 10 min a side, until dry and cooked through.
-  - fr: Laissez-les encore 15 min au four à 160 °C et tartinez-les de beurre.
-    en: Give them a further 15 min in the oven at 160 °C and spread with the butter.
+  - fr: Laissez-les encore 15 min au four préchauffé à 160 °C et tartinez-les de beurre.
+    en: Give them a further 15 min in a preheated oven at 160 °C and spread with the butter.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Épluchez les bananes vertes et coupez chacune en quatre. Écrasez l’ail et le gingembre avec du sel et frottez-en le maquereau.
     en: Peel the green bananas and cut each into four. Crush the garlic and ginger with salt and rub over the mackerel.
-  - fr: Mettez les bananes dans une marmite avec l’oignon, le thym, la cannelle et l’eau, et couvrez 15 min à bon feu.
-    en: Put the bananas in a pot with the onion, thyme, cinnamon and water, and cover for 15 min over a brisk heat.
+  - fr: Mettez les bananes dans une marmite avec l’oignon, le thym, la cannelle et l’eau, et laissez cuire à couvert 15 min à bon feu.
+    en: Put the bananas in a pot with the onion, thyme, cinnamon and water, and cook, covered, for 15 min over a brisk heat.
   - fr: Étendez le poisson dessus, arrosez du lait de coco et cuisez 20 min à petit feu.
     en: Spread the fish on top, pour on the coconut milk and cook gently for 20 min.
   - fr: Écrasez quelques morceaux de banane pour obtenir une sauce épaisse et servez en bols.

@@ -22,5 +22,5 @@ steps:
     en: Lay the peeled, sliced sweet potato in the bottom of a pot, then the peeled, split plantains.
   - fr: Ajoutez le sucre, du sel, la muscade, la cannelle et la vanille ouverte, et couvrez du lait de coco et de l’eau.
     en: Add the sugar, salt, nutmeg, cinnamon and opened vanilla pod, and cover with the coconut milk and water.
-  - fr: Faites bouillir 10 min, puis mijoter 30 min sans remuer, jusqu’à une sauce épaisse. Servez tiède ou froid.
+  - fr: Faites bouillir 10 min, puis mijoter 30 min sans remuer, jusqu’à obtenir une sauce épaisse. Servez tiède ou froid.
     en: Boil for 10 min, then simmer for 30 min without stirring, until the sauce is thick. Serve warm or cold.

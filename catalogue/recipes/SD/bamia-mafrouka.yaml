@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, make a quick kisra by whisking the sorghum flour and wheat flour with their own volume of water. Scrape the batter into very thin sheets on a hot non-stick pan and cook for 1 min, on one side only.
   - fr: Sortez la viande et faites bouillir les gombos et l’aneth 15 min dans le jus, sans couvercle.
     en: Take out the meat and boil the okra and dill in the broth for 15 min, with no lid.
-  - fr: Ajoutez l’ail et roulez un fouet entre vos paumes jusqu’à une sauce lisse. Remettez l’agneau et versez sur les feuilles pliées.
+  - fr: Ajoutez l’ail et roulez un fouet entre vos paumes jusqu’à obtenir une sauce lisse. Remettez l’agneau et versez sur les feuilles pliées.
     en: Add the garlic and spin a whisk between your palms until smooth. Return the lamb and pour over the folded sheets.

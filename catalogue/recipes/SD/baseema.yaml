@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Fouettez les œufs avec un tiers du sucre, puis avec le yaourt et l’huile.
     en: Whisk the eggs with a third of the sugar, then with the yoghurt and oil.
-  - fr: Ajoutez la farine, la levure chimique et la noix de coco, et cuisez 32 min à 190 °C dans un grand moule chemisé.
-    en: Add the flour, baking powder and coconut, and bake in a large lined tin at 190 °C for 32 min.
+  - fr: Ajoutez la farine, la levure chimique et la noix de coco, et cuisez 32 min au four préchauffé à 190 °C dans un grand moule chemisé.
+    en: Add the flour, baking powder and coconut, and bake in a large lined tin in a preheated oven at 190 °C for 32 min.
   - fr: Pendant ce temps, faites réduire 7 min le reste du sucre avec l’eau et le jus du citron vert.
     en: Meanwhile, boil down the remaining sugar with the water and lime juice for 7 min.
   - fr: Versez sur le gâteau doré et laissez pénétrer 30 min avant de tailler des carrés.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites revenir le bœuf haché et l’oignon 8 min dans un filet d’huile. Ajoutez le concentré de tomate, la cannelle, l’eau et du sel, et laissez mijoter 10 min.
     en: Fry the minced beef and onion in a trickle of the oil for 8 min. Add the tomato purée, cinnamon, water and salt and simmer for 10 min.
-  - fr: Pendant ce temps, dorez les pommes de terre 9 min dans l’huile à 180 °C.
-    en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min.
+  - fr: Pendant ce temps, dorez les pommes de terre 9 min dans l’huile à 180 °C. Égouttez bien.
+    en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min. Drain well.
   - fr: Versez-les sur la viande avec l’ail et faites sauter 2 min.
     en: Tip them onto the meat with the garlic and toss for 2 min.
   - fr: Servez avec le pain pita avant qu’elles ne ramollissent.

@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Faites bouillir les pieds de mouton 10 min, grattez-les et changez l’eau.
     en: Boil the sheep’s trotters for 10 min, scrape them and change the water.
-  - fr: Ajoutez les oignons, l’ail, la cannelle et la cardamome et laissez frémir 2 h 30, toujours immergés, jusqu’à un bouillon blanc.
+  - fr: Ajoutez les oignons, l’ail, la cannelle et la cardamome et laissez frémir 2 h 30, toujours immergés, jusqu’à obtenir un bouillon blanc.
     en: Add the onions, garlic, cinnamon and cardamom and simmer for 2 h 30, always submerged, until the broth is white.
   - fr: Salez, mettez les carottes et les pommes de terre et comptez 25 min de plus.
     en: Season, put in the carrots and potatoes and allow 25 min more.

@@ -17,10 +17,10 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - 4 tbsp icing_sugar
 steps:
-  - fr: Battez à la main la farine, la levure, le yaourt, le sel et l’eau pendant 5 min, jusqu’à une pâte molle et filante.
+  - fr: Battez à la main la farine, la levure, le yaourt, le sel et l’eau pendant 5 min, jusqu’à obtenir une pâte molle et filante.
     en: Slap the flour, yeast, yoghurt, salt and water together by hand for 5 min, into a slack, stringy dough.
-  - fr: "Couvrez 1 h : elle doit être criblée de bulles."
-    en: "Cover for 1 h: it should be riddled with bubbles."
+  - fr: "Laissez reposer 1 h à couvert : elle doit être criblée de bulles."
+    en: "Leave, covered, for 1 h: it should be riddled with bubbles."
   - fr: Pincez-en des morceaux, doigts mouillés, et laissez-les tomber dans l’huile à 175 °C. Brassez 4 min pour une couleur égale.
     en: Pinch off pieces with wet fingers and drop into the oil at 175 °C. Keep them moving for 4 min for an even colour.
   - fr: Égouttez et secouez le sucre glace par-dessus.

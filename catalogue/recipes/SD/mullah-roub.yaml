@@ -19,8 +19,8 @@ ingredients:
   - 0.5 tsp black_pepper
   - salt
 steps:
-  - fr: Versez la farine de mil en pluie dans l’eau bouillante, en tournant fort, puis couvrez 18 min à feu doux en remuant parfois.
-    en: Shower the millet flour into the boiling water, stirring hard, then cover for 18 min on low heat, stirring occasionally.
+  - fr: Versez la farine de mil en pluie dans l’eau bouillante, en tournant fort, puis laissez cuire à couvert 18 min à feu doux en remuant parfois.
+    en: Shower the millet flour into the boiling water, stirring hard, then cook, covered, for 18 min on low heat, stirring occasionally.
   - fr: Pendant ce temps, attendrissez l’oignon 5 min dans l’huile. Ajoutez le lait caillé battu avec la pâte d’arachide et remuez sans arrêt jusqu’au frémissement.
     en: Meanwhile, soften the onion in the oil for 5 min. Add the soured milk beaten with the peanut butter and stir without stopping until it simmers.
   - fr: Saupoudrez de gombo séché, de poivre et de sel et fouettez 4 min.

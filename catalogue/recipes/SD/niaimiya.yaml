@@ -25,6 +25,6 @@ steps:
   - fr: Pendant ce temps, délayez la farine de sorgho dans le double de son volume d’eau, faites-la épaissir 20 min à feu moyen en la travaillant à la spatule, et laissez-la prendre dans un saladier.
     en: Meanwhile, mix the sorghum flour with double its volume of water, work it with a paddle over medium heat for 20 min, and let it set in a basin.
   - fr: Lissez le yaourt avec la pâte d’arachide et l’ail, incorporez à la viande et tournez 10 min à petit feu.
-    en: Smooth the yoghurt with the peanut butter and garlic, add to the meat and stir on a low flame for 10 min.
-  - fr: Liez avec le gombo séché 3 min et versez sur l’assida démoulée.
-    en: Bind with the dried okra for 3 min and pour over the unmoulded aseeda.
+    en: Whisk the yoghurt with the peanut butter and garlic until smooth, add to the meat and stir on a low flame for 10 min.
+  - fr: Ajoutez le gombo séché, laissez épaissir 3 min et versez sur l’assida démoulée.
+    en: Stir in the dried okra, let it thicken for 3 min and pour over the unmoulded aseeda.

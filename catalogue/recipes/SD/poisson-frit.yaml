@@ -25,7 +25,7 @@ steps:
     en: Score the tilapia, push the garlic, coriander and salt into the cuts and leave for 15 min.
   - fr: Pendant ce temps, mixez les piments, la pâte d’arachide et le jus des citrons verts avec un filet d’eau.
     en: Meanwhile, blend the chillies, peanut butter and lime juice with a dash of water.
-  - fr: Couvrez le poisson de farine et plongez-le 8 min dans l’huile à 180 °C, jusqu’à ce que les nageoires cassent.
-    en: Cover the fish in the flour and lower into the oil at 180 °C for 8 min, until the fins snap.
+  - fr: Couvrez le poisson de farine et plongez-le 8 min dans l’huile à 180 °C, jusqu’à ce que les nageoires cassent. Égouttez bien.
+    en: Cover the fish in the flour and lower into the oil at 180 °C for 8 min, until the fins snap. Drain well.
   - fr: Empilez sur un plateau avec l’oignon, la sauce et les petits pains.
     en: Pile on a tray with the onion, dip and bread rolls.

@@ -20,8 +20,8 @@ ingredients:
   - 4 pita
   - salt
 steps:
-  - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez le bœuf, le concentré de tomate et l’eau, et couvrez 40 min.
-    en: Let the onions brown in the oil for 8 min, add the beef, tomato purée and water, and cover for 40 min.
+  - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez le bœuf, le concentré de tomate et l’eau, et laissez cuire à couvert 40 min à feu doux.
+    en: Let the onions brown in the oil for 8 min, add the beef, tomato purée and water, and cook, covered, for 40 min over low heat.
   - fr: Entassez le pourpier dans la marmite et semez les lentilles dessus, sans mélanger.
     en: Heap the purslane into the pot and scatter the lentils on top, without mixing.
   - fr: Cuisez 25 min à feu doux, en remuant à mi-cuisson, jusqu’à ce que les lentilles se délitent.

@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Brisez les vermicelles dans l’huile chaude et faites-les brunir 4 min.
     en: Crush the vermicelli into the hot oil and brown it for 4 min.
-  - fr: Ajoutez l’eau et la cardamome, et couvrez 6 min.
-    en: Add the water and cardamom, and cover for 6 min.
+  - fr: Ajoutez l’eau et la cardamome, et laissez cuire à couvert 6 min.
+    en: Add the water and cardamom, and cook, covered, for 6 min.
   - fr: Quand ils sont souples, mêlez-y le sucre et les raisins secs et laissez sécher 5 min à feu doux.
     en: Once it is supple, fork in the sugar and raisins and let it dry over low heat for 5 min.
   - fr: Étalez sur une assiette et parsemez de noix de coco.

@@ -19,7 +19,7 @@ steps:
   - fr: Dans une grande casserole d’eau, cuisez le niébé 50 min, en commençant par 10 min d’ébullition franche.
     en: In a large pan of water, cook the beans for 50 min, starting with 10 min at a full boil.
   - fr: Pendant ce temps, laissez les oignons et le piment fondre 20 min dans l’huile de palme.
-    en: Meanwhile, let the onions and scotch bonnet soften in the palm oil for 20 min.
+    en: Meanwhile, let the onions and Scotch bonnet soften in the palm oil for 20 min.
   - fr: Ajoutez les haricots à l’écumoire, un peu de leur jus et du sel, et laissez mijoter 20 min.
     en: Add the beans with a slotted spoon, a little of their liquid and salt, and simmer for 20 min.
   - fr: Pendant ce temps, faites bouillir 20 min les patates douces pelées, en gros tronçons, pour les servir sous les haricots.

@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Tamisez la pâte de manioc. Pressez-en une couche mince dans une poêle sèche et cuisez 4 min par face à feu moyen ; répétez et empilez sous un linge.
     en: Sift the cassava dough. Press a thin layer into a dry pan and cook for 4 min a side over medium heat; repeat and stack under a cloth.
-  - fr: Incisez et salez les ethmaloses et faites-les frire 10 min dans l’huile à 180 °C.
-    en: Score and salt the bonga and fry in the oil at 180 °C for 10 min.
+  - fr: Incisez et salez les ethmaloses et faites-les frire 10 min dans l’huile à 180 °C. Égouttez bien.
+    en: Score and salt the bonga and fry in the oil at 180 °C for 10 min. Drain well.
   - fr: Avec un peu de cette huile, cuisez les oignons, le concentré de tomate et le piment 10 min, puis détendez avec l’eau.
     en: With a little of that oil, cook the onions, tomato purée and chilli powder for 10 min, then loosen with the water.
   - fr: Imbibez les galettes de sauce et couchez un poisson dessus.

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Mixez les oignons, les piments et l’ogiri. Faites-les bouillir 25 min avec le bœuf, l’eau et du sel.
-    en: Blend the onions, scotch bonnets and ogiri. Boil for 25 min with the beef, water and salt.
+    en: Blend the onions, Scotch bonnets and ogiri. Boil for 25 min with the beef, water and salt.
   - fr: Ajoutez les feuilles de manioc, la pâte d’arachide et l’huile de palme. Maintenez l’ébullition 45 min, sans couvercle.
     en: Add the cassava leaves, peanut paste and palm oil. Keep boiling for 45 min, with no lid.
   - fr: Mettez le poisson fumé et les gombos et baissez le feu 18 min, jusqu’à ce que l’huile flotte.

@@ -19,10 +19,10 @@ ingredients:
   - salt
 steps:
   - fr: Pilez les oignons et les piments et faites-les bouillir 12 min dans l’eau salée avec les pommes de terre.
-    en: Pound the onions and scotch bonnets and boil in the salted water with the potatoes for 12 min.
+    en: Pound the onions and Scotch bonnets and boil in the salted water with the potatoes for 12 min.
   - fr: Pendant ce temps, frottez le vivaneau avec la moitié des citrons verts.
     en: Meanwhile, rub the snapper with half the limes.
   - fr: Ajoutez-le au bouillon avec le basilic et pochez 10 min, jusqu’à ce que la chair se détache de l’arête.
     en: Add it to the broth with the basil and poach for 10 min, until the flesh lifts from the bone.
-  - fr: Pressez les citrons restants dans la marmite et servez avec les petits pains.
+  - fr: Pressez le reste des citrons verts dans la marmite et servez avec les petits pains.
     en: Squeeze the remaining lime into the pot and serve with the bread rolls.

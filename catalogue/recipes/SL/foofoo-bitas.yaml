@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Cuisez le bœuf et les tripes 1 h 15 dans les deux tiers de l’eau, avec l’ogiri, l’oignon, le piment et du sel.
-    en: Cook the beef and tripe for 1 h 15 in two thirds of the water, with the ogiri, onion, scotch bonnet and salt.
+    en: Cook the beef and tripe for 1 h 15 in two thirds of the water, with the ogiri, onion, Scotch bonnet and salt.
   - fr: Pendant ce temps, blanchissez les feuilles de ndolé 10 min et rincez-les ; elles doivent garder une amertume légère.
     en: Meanwhile, blanch the bitterleaf for 10 min and rinse; it should keep a slight bitterness.
   - fr: Ajoutez aux viandes l’huile de palme, l’égousi et les feuilles et laissez épaissir 30 min.

@@ -8,7 +8,7 @@ servings: 4
 minutes: 30
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion rust, toppings: [plantain, egg]}
 ingredients:
-  - 2 ripe_plantain
+  - 2 ripe_plantain | pelées | peeled
   - 4 egg
   - 3 onion | émincés | sliced
   - 1 tbsp tomato_paste
@@ -18,7 +18,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites frire les oignons, le piment et le concentré de tomate 18 min dans la moitié de l’huile, avec du sel.
-    en: Fry the onions, scotch bonnet and tomato purée in half the oil for 18 min, with salt.
+    en: Fry the onions, Scotch bonnet and tomato purée in half the oil for 18 min, with salt.
   - fr: Pendant ce temps, poêlez les plantains en longues tranches dans l’autre moitié, 3 min par face.
     en: Meanwhile, pan-fry the plantains in long slices in the other half, 3 min a side.
   - fr: Cassez les œufs dans la même poêle et cuisez-les 3 min, retournés.

@@ -23,7 +23,7 @@ steps:
   - fr: Salez le thazard et saisissez-le 3 min par face dans l’huile. Réservez-le et faites blondir les oignons à sa place.
     en: Salt the kingfish and sear in the oil for 3 min a side. Set aside and lightly brown the onions in its place.
   - fr: Ajoutez la pâte d’arachide fondue dans l’eau, le concentré de tomate, le thym et le piment. Faites bouillir 25 min à feu moyen.
-    en: Add the peanut paste dissolved in the water, the tomato purée, thyme and scotch bonnet. Boil over medium heat for 25 min.
+    en: Add the peanut paste dissolved in the water, the tomato purée, thyme and Scotch bonnet. Boil over medium heat for 25 min.
   - fr: Pendant ce temps, cuisez le riz à petit feu 18 min, avec un peu moins de deux fois son volume d’eau.
     en: Meanwhile, cook the rice gently for 18 min in a little less than twice its volume of water.
   - fr: Achevez le poisson 8 min dans la sauce et servez à la louche sur le riz.

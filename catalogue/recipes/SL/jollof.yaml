@@ -23,7 +23,7 @@ steps:
   - fr: Cuisez le bœuf 45 min à couvert dans l’eau salée. Gardez le bouillon et faites frire la viande 6 min dans l’huile.
     en: Cook the beef, covered, in the salted water for 45 min. Keep the broth and fry the meat in the oil for 6 min.
   - fr: Ajoutez les oignons, les piments, le thym et la moitié du concentré de tomate et laissez fondre 20 min.
-    en: Add the onions, scotch bonnets, thyme and half the tomato purée and let them soften for 20 min.
+    en: Add the onions, Scotch bonnets, thyme and half the tomato purée and let them soften for 20 min.
   - fr: Prélevez une louche de ce ragoût pour une autre marmite, avec le reste de concentré, le riz et assez de bouillon pour le recouvrir d’un doigt. Posez le chou dessus, couvrez et cuisez 30 min à feu très doux.
     en: Move a ladle of this stew to another pot, with the remaining purée, the rice and enough broth to cover it by a finger’s width. Lay the cabbage on top, cover and cook on very low heat for 30 min.
   - fr: Pendant ce temps, laissez le ragoût confire à petit feu. Servez-le sur le riz, le chou à côté.

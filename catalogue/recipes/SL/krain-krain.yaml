@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites bouillir l’eau, l’huile de palme, l’ogiri, l’oignon et le piment 18 min, jusqu’à ce que l’odeur forte s’adoucisse.
-    en: Boil the water, palm oil, ogiri, onion and scotch bonnet for 18 min, until the strong smell mellows.
+    en: Boil the water, palm oil, ogiri, onion and Scotch bonnet for 18 min, until the strong smell mellows.
   - fr: Pendant ce temps, cuisez le riz 16 min à l’eau salée et laissez-le attendre, égoutté et couvert.
     en: Meanwhile, cook the rice in salted water for 16 min and let it wait, drained and covered.
   - fr: Ajoutez à la sauce le poisson fumé et les haricots blancs, puis la corète, qui cuit 5 min à la surface sans être remuée.

@@ -17,13 +17,13 @@ ingredients:
   - 1 onion
   - 1 scotch_bonnet
   - 4 tbsp palm_oil
-  - 100 g smoked_fish | en miettes | flaked
+  - 100 g smoked_fish | en miettes, sans arêtes | flaked, bones removed
   - 300 ml water
   - 3 banana_leaf
   - salt
 steps:
   - fr: Frottez le niébé pour en ôter la peau, puis mixez-le avec l’oignon, le piment et l’eau jusqu’à ne plus sentir de grain.
-    en: Rub the beans free of their skins, then blend with the onion, scotch bonnet and water until no grit remains.
+    en: Rub the beans free of their skins, then blend with the onion, Scotch bonnet and water until no grit remains.
   - fr: Ajoutez l’huile de palme fondue, le poisson fumé et du sel.
     en: Add the melted palm oil, smoked fish and salt.
   - fr: Assouplissez les feuilles de bananier sur une flamme, formez des poches, remplissez-les et repliez-les.

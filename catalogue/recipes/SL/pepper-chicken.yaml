@@ -21,7 +21,7 @@ steps:
   - fr: Entaillez le poulet, arrosez-le du jus des citrons verts et grillez-le 20 min à feu modéré.
     en: Slash the chicken, douse with the lime juice and grill over moderate heat for 20 min.
   - fr: Pendant ce temps, mixez la pâte d’arachide, les piments, la tomate, le cube et la moitié des oignons, et cuisez 8 min à la casserole.
-    en: Meanwhile, blend the peanut paste, scotch bonnets, tomato, stock cube and half the onions, and cook in a saucepan for 8 min.
+    en: Meanwhile, blend the peanut paste, Scotch bonnets, tomato, stock cube and half the onions, and cook in a saucepan for 8 min.
   - fr: Tartinez-en le poulet par couches et grillez encore 18 min, jusqu’à obtenir une croûte tachée de noir et un jus clair.
     en: Spread it on the chicken in layers and grill for 18 min more, until the crust is flecked black and the juices are clear.
   - fr: Servez avec les autres oignons, crus, et les petits pains.

@@ -23,7 +23,7 @@ steps:
   - fr: Dorez le maquereau salé 8 min dans l’huile de coco et mettez-le de côté.
     en: Brown the salted mackerel in the coconut oil for 8 min and put it aside.
   - fr: Dans la même casserole, faites bouillir 10 min les oignons, les aubergines, le piment, la pâte d’arachide et l’eau.
-    en: In the same pan, boil the onions, garden eggs, scotch bonnet, peanut paste and water for 10 min.
+    en: In the same pan, boil the onions, garden eggs, Scotch bonnet, peanut paste and water for 10 min.
   - fr: Tassez les feuilles de patate par-dessus, puis le poisson, et étuvez 15 min à couvert.
     en: Pack the sweet potato leaves on top, then the fish, and steam under a lid for 15 min.
   - fr: Pendant ce temps, faites bouillir le riz 15 min. Remuez le plasas une seule fois et servez-les ensemble.

@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Réunissez l’eau, l’huile de palme, le silure fumé, l’oignon, le piment et l’ogiri et faites bouillir 15 min.
-    en: Combine the water, palm oil, smoked catfish, onion, scotch bonnet and ogiri and boil for 15 min.
+    en: Combine the water, palm oil, smoked catfish, onion, Scotch bonnet and ogiri and boil for 15 min.
   - fr: Pendant ce temps, hachez l’oseille, arrosez-la d’eau bouillante dans une passoire et pressez-la.
     en: Meanwhile, chop the sorrel, pour boiling water over it in a colander and press it.
   - fr: Ajoutez l’égousi, puis les feuilles, salez et laissez mijoter 18 min, jusqu’à ce qu’elles soient fondues.

@@ -23,7 +23,7 @@ steps:
   - fr: Pelez le manioc, retirez son cœur, coupez-le en cubes et faites-le bouillir 20 min dans une eau que vous jetterez.
     en: Peel, core and cube the cassava and boil for 20 min in water that you then throw away.
   - fr: Remettez-le sur le feu avec l’eau mesurée, les patates douces et le plantain pelés et coupés, les oignons et le piment.
-    en: Return it to the heat with the measured water, the peeled, chopped sweet potatoes and plantain, the onions and scotch bonnet.
+    en: Return it to the heat with the measured water, the peeled, chopped sweet potatoes and plantain, the onions and Scotch bonnet.
   - fr: Ajoutez le poisson fumé, l’huile de palme et du sel et cuisez 28 min, jusqu’à ce que le bouillon devienne une purée légère.
     en: Add the smoked fish, palm oil and salt and cook for 28 min, until the broth becomes a thin mash.
   - fr: Relevez de jus de citron vert dans les bols.

@@ -28,6 +28,6 @@ steps:
   - fr: Mixez-le très fin avec l’eau, un quart des oignons, le bicarbonate et du sel, puis fouettez 3 min pour aérer la pâte.
     en: Blend them very smooth with the water, a quarter of the onions, the bicarbonate and salt, then whisk for 3 min to aerate.
   - fr: Hachez le reste des oignons et cuisez-les 12 min dans un peu d’huile avec le concentré de tomate, le piment, le vinaigre et un trait d’eau.
-    en: Chop the remaining onions and cook them for 12 min in a little of the oil with the tomato paste, Scotch bonnet, vinegar and a dash of water.
+    en: Chop the remaining onions and cook them for 12 min in a little of the oil with the tomato purée, Scotch bonnet, vinegar and a dash of water.
   - fr: Faites frire la pâte par petites cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce que les beignets soient dorés et cuits à cœur. Servez sous la sauce.
     en: Fry small spoonfuls of batter in the oil at 170 °C for 6 min, until golden and cooked through. Serve under the sauce.

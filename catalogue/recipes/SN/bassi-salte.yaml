@@ -18,7 +18,7 @@ ingredients:
   - 140 g tomato_paste
   - 3 carrot
   - 350 g cabbage
-  - 1 sweet_potato
+  - 1 sweet_potato | pelée | peeled
   - 480 g millet_couscous
   - 1 tbsp baobab_leaf_powder
   - 30 g butter
@@ -27,7 +27,7 @@ ingredients:
   - salt
 steps:
   - fr: Dorez le mouton 10 min dans l’huile à feu vif. Ajoutez les oignons, le poireau, l’ail écrasé et le concentré de tomate et faites revenir 6 min.
-    en: Brown the lamb in the oil over high heat for 10 min. Add the onions, leek, crushed garlic and tomato paste and fry for 6 min.
+    en: Brown the lamb in the oil over high heat for 10 min. Add the onions, leek, crushed garlic and tomato purée and fry for 6 min.
   - fr: Salez, couvrez très largement d’eau, car le mil boit beaucoup, et mijotez 50 min. Ajoutez les carottes, le chou et la patate douce en gros morceaux, et laissez cuire 30 min.
     en: Season, cover with plenty of water, as millet is thirsty, and simmer for 50 min. Add the carrots, cabbage and sweet potato in large pieces, and cook for 30 min.
   - fr: Pendant ce temps, mouillez le couscous de mil de son volume d’eau chaude, laissez-le gonfler 10 min et passez-le 15 min à la vapeur avec les raisins secs et les haricots blancs.

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Striez les ethmaloses d’entailles serrées et assaisonnez-les d’ail, de sel et de la moitié du jus des citrons verts.
     en: Score the bonga closely and season them with the garlic, salt and half the lime juice.
-  - fr: Mettez le riz dans une fois et demie son volume d’eau bouillante, posez l’oseille et les gombos dessus et couvrez 20 min à feu doux.
-    en: Put the rice in one and a half times its volume of boiling water, lay the sorrel and okra on top and cover for 20 min on low heat.
+  - fr: Mettez le riz dans une fois et demie son volume d’eau bouillante, posez l’oseille et les gombos dessus et laissez cuire à couvert 20 min à feu doux.
+    en: Put the rice in one and a half times its volume of boiling water, lay the sorrel and okra on top and cook, covered, for 20 min on low heat.
   - fr: Pendant ce temps, faites fondre les oignons 10 min dans l’huile de palme avec le soumbala pilé et le piment. Ajoutez les crevettes et le reste du jus, et laissez cuire 5 min.
     en: Meanwhile, soften the onions in the palm oil for 10 min with the pounded locust beans and Scotch bonnet. Add the prawns and remaining juice, and cook for 5 min.
   - fr: Grillez le poisson 7 min de chaque côté sur des braises ou sous le gril, jusqu’à ce que la peau cloque.

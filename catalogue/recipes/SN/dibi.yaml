@@ -24,7 +24,7 @@ steps:
     en: Cook them over hot embers or under the grill for 12 min, turning, until the fat is crisp.
   - fr: Mélangez les oignons, le vinaigre et la moitié de la moutarde. Enfermez-les avec la viande dans du papier cuisson doublé d’aluminium.
     en: Toss the onions with the vinegar and half the mustard. Seal them with the meat in baking paper wrapped in foil.
-  - fr: "Laissez le paquet 20 min au bord du feu ou au four à 200 °C : les oignons s’attendrissent dans le jus."
-    en: Leave the parcel at the edge of the fire or in a 200 °C oven for 20 min, so the onions wilt in the juices.
+  - fr: "Laissez le paquet 20 min au bord du feu ou au four préchauffé à 200 °C : les oignons s’attendrissent dans le jus."
+    en: Leave the parcel at the edge of the fire or in a preheated 200 °C oven for 20 min, so the onions wilt in the juices.
   - fr: Ouvrez à table, avec le piment, le reste de moutarde et la baguette.
     en: Open it at the table, with the chilli powder, the remaining mustard and the baguette.

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir le bœuf et les oignons 8 min dans l’huile à feu vif. Ajoutez le concentré de tomate, salez, couvrez d’eau de trois doigts et mijotez 40 min.
-    en: Fry the beef and onions in the oil over high heat for 8 min. Add the tomato paste and salt, cover with water by three fingers and simmer for 40 min.
+    en: Fry the beef and onions in the oil over high heat for 8 min. Add the tomato purée and salt, cover with water by three fingers and simmer for 40 min.
   - fr: Ajoutez les carottes, le navet, les pommes de terre et le piment entier ; cuisez 25 min à couvert.
     en: Add the carrots, turnip, potatoes and whole Scotch bonnet; cook, covered, for 25 min.
   - fr: Pendant ce temps, laissez le riz absorber une fois et demie son volume d’eau, 18 min à petit feu sous un couvercle.

@@ -26,8 +26,8 @@ ingredients:
   - 80 g green_olives
   - salt
 steps:
-  - fr: Couchez le gigot sur les oignons et le laurier dans un plat, avec deux doigts d’eau. Couvrez hermétiquement de papier d’aluminium et enfournez 2 h à 170 °C.
-    en: Lay the leg on the onions and bay leaves in a tin with two fingers of water. Seal with foil and bake at 170 °C for 2 h.
+  - fr: Couchez le gigot sur les oignons et le laurier dans un plat, avec deux doigts d’eau. Couvrez hermétiquement de papier d’aluminium et enfournez 2 h à 170 °C (four préchauffé).
+    en: Lay the leg on the onions and bay leaves in a tin with two fingers of water. Seal with foil and bake in a preheated oven at 170 °C for 2 h.
   - fr: Découvrez, roulez les pommes de terre salées dans le jus et montez à 200 °C.
     en: Uncover, roll the salted potatoes in the juices and raise the oven to 200 °C.
   - fr: Rôtissez 50 min en arrosant, jusqu’à ce que la viande soit brune et se rétracte sur l’os.

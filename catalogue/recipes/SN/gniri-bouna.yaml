@@ -26,7 +26,7 @@ steps:
     en: Meanwhile, soften the dried fish in hot water for 15 min, bone it and pound it with the onion and locust beans.
   - fr: Ajoutez cette pâte, la poudre d’arachide et le piment entier dans la marmite ; cuisez 15 min.
     en: Add this paste, the ground peanuts and the whole Scotch bonnet to the pot; cook for 15 min.
-  - fr: Sortez le piment, salez et versez la semoule de maïs en tournant. Couvrez 30 min à feu très doux en remuant parfois, jusqu’à ce qu’elle soit tendre et se tienne.
-    en: Take out the chilli, season and stir in the maize grits. Cover for 30 min on very low heat, stirring at times, until tender and holding together.
+  - fr: Sortez le piment, salez et versez la semoule de maïs en tournant. Laissez cuire à couvert 30 min à feu très doux en remuant parfois, jusqu’à ce qu’elle soit tendre et se tienne.
+    en: Take out the chilli, season and stir in the maize grits. Cook, covered, for 30 min on very low heat, stirring at times, until tender and holding together.
   - fr: Arrosez de ghee fondu dans le plat.
     en: Drizzle with melted ghee in the dish.

@@ -14,7 +14,7 @@ ingredients:
   - 50 g milk_powder
   - 40 g sugar
 steps:
-  - fr: Rincez les feuilles de kinkéliba et faites-les bouillir 15 min dans l’eau, jusqu’à une teinte acajou.
+  - fr: Rincez les feuilles de kinkéliba et faites-les bouillir 15 min dans l’eau, jusqu’à obtenir une teinte acajou.
     en: Rinse the kinkeliba leaves and boil them in the water for 15 min, until it turns mahogany.
   - fr: Coupez le feu, ajoutez la menthe et laissez infuser 3 min.
     en: Turn off the heat, add the mint and infuse for 3 min.

@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Lavez les brisures de mil jusqu’à ce qu’il ne reste aucun sable au fond du récipient.
     en: Wash the millet grits until no sand settles in the bowl.
-  - fr: Cuisez-les 25 min à feu doux dans les trois quarts de l’eau, salée, en remuant jusqu’à une masse épaisse.
+  - fr: Cuisez-les 25 min à feu doux dans les trois quarts de l’eau, salée, en remuant jusqu’à obtenir une masse épaisse.
     en: Cook them on low heat in three quarters of the water, salted, for 25 min, stirring to a thick mass.
   - fr: Pendant ce temps, travaillez la pâte d’arachide, la poudre de fruit de baobab et le sucre avec le reste de l’eau, tiède.
     en: Meanwhile, work the peanut paste, baobab fruit powder and sugar with the remaining water, warmed.

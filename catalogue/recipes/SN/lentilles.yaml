@@ -23,7 +23,7 @@ steps:
   - fr: Cuisez les lentilles, les carottes et le laurier 25 min dans trois fois leur volume d’eau frémissante.
     en: Simmer the lentils, carrots and bay leaves for 25 min in three times their volume of water.
   - fr: Pendant ce temps, dorez les oignons 12 min dans l’huile ; ajoutez l’ail, le concentré de tomate, la moutarde et le poivre, et laissez cuire 2 min.
-    en: Meanwhile, brown the onions in the oil for 12 min; add the garlic, tomato paste, mustard and pepper, and cook for 2 min.
+    en: Meanwhile, brown the onions in the oil for 12 min; add the garlic, tomato purée, mustard and pepper, and cook for 2 min.
   - fr: Réunissez le tout, salez et laissez épaissir 10 min à feu doux.
     en: Combine the two, season and let it thicken on low heat for 10 min.
   - fr: Servez dans un plat creux, la baguette à portée de main.

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Fouettez à froid la pâte d’arachide, le concentré de tomate et l’eau. Ajoutez l’oignon, le soumbala et du sel et amenez à ébullition en remuant.
-    en: Whisk the peanut paste, tomato paste and water together cold. Add the onion, locust beans and salt and stir to the boil.
+    en: Whisk the peanut paste, tomato purée and water together cold. Add the onion, locust beans and salt and stir to the boil.
   - fr: Plongez-y le navet, les carottes et le chou en gros quartiers et cuisez 20 min à feu moyen.
     en: Drop in the turnip, carrots and cabbage in big wedges and cook over medium heat for 20 min.
   - fr: Ajoutez le potiron en cubes, les gombos et le piment entiers. Poursuivez 20 min à feu doux, jusqu’à ce que la sauce luise.

@@ -16,14 +16,14 @@ ingredients:
   - 2 tbsp tomato_paste
   - 130 g peanut_paste
   - 2 carrot | en tronçons | in chunks
-  - 1 sweet_potato | en gros morceaux | in large pieces
+  - 1 sweet_potato | pelée, en gros morceaux | peeled, in large pieces
   - 1 scotch_bonnet
   - 1 tbsp vinegar
   - 320 g broken_rice
   - salt
 steps:
   - fr: Saisissez le bœuf salé 8 min dans l’huile à feu vif. Ajoutez l’oignon, l’ail et le concentré de tomate et remuez 4 min.
-    en: Salt the beef and sear it in the oil over high heat for 8 min. Add the onion, garlic and tomato paste and stir for 4 min.
+    en: Salt the beef and sear it in the oil over high heat for 8 min. Add the onion, garlic and tomato purée and stir for 4 min.
   - fr: Couvrez largement d’eau et laissez mijoter 45 min sous un couvercle.
     en: Cover generously with water, put on a lid and simmer for 45 min.
   - fr: Délayez la pâte d’arachide avec du bouillon chaud et versez-la dans la marmite avec les carottes, la patate douce et le piment entier.

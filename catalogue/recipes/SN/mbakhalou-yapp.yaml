@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites rendre sa graisse au mouton 8 min dans une marmite à feu moyen. Versez l’eau, portez à ébullition et écumez.
     en: Let the lamb give up its fat in a pot over medium heat for 8 min. Add the water, bring to the boil and skim.
-  - fr: Ajoutez les oignons et les tomates hachés, le concentré et du sel. Couvrez 35 min, puis ajoutez les aubergines et le piment entiers, et laissez cuire 15 min.
-    en: Add the chopped onions and tomatoes, the tomato paste and salt. Cover for 35 min, then put in the whole aubergines and Scotch bonnet, and cook for 15 min.
+  - fr: Ajoutez les oignons et les tomates hachés, le concentré et du sel. Laissez cuire à couvert 35 min à feu doux, puis ajoutez les aubergines et le piment entiers, et laissez cuire 15 min.
+    en: Add the chopped onions and tomatoes, the tomato purée and salt. Cook, covered, for 35 min over low heat, then put in the whole aubergines and Scotch bonnet, and cook for 15 min.
   - fr: Réservez les aubergines et le piment. Pilez les oignons verts, l’ail et le poivre et jetez-les dans le bouillon avec le riz.
     en: Set the aubergines and chilli aside. Pound the spring onions, garlic and pepper and add them to the broth with the rice.
   - fr: Cuisez 25 min à feu doux en remuant parfois. Le riz doit rester humide et s’étaler dans le plat ; reposez les légumes dessus.

@@ -15,9 +15,9 @@ ingredients:
   - 80 g sugar
   - 1 pinch nutmeg
 steps:
-  - fr: Versez l’eau bouillante sur le couscous de mil, couvrez 10 min, puis séchez-le 4 min à la poêle sur feu doux.
-    en: Sprinkle the millet couscous with the boiling water, cover for 10 min, then dry it in a pan on low heat for 4 min.
+  - fr: Versez l’eau bouillante sur le couscous de mil, laissez reposer 10 min à couvert, puis séchez-le 4 min à la poêle sur feu doux.
+    en: Sprinkle the millet couscous with the boiling water, leave, covered, for 10 min, then dry it in a pan on low heat for 4 min.
   - fr: Réduisez la baguette en miettes fines au mortier.
     en: Pound the baguette to fine crumbs in a mortar.
-  - fr: Ajoutez le mil, le sucre, la muscade et la pâte d’arachide et pilez jusqu’à un sable qui s’agglomère dans la main. Mangez-le à la cuillère.
+  - fr: Ajoutez le mil, le sucre, la muscade et la pâte d’arachide et pilez jusqu’à obtenir un sable qui s’agglomère dans la main. Mangez-le à la cuillère.
     en: Add the millet, sugar, nutmeg and peanut paste and pound to a sand that clumps in the hand. Eat it with a spoon.

@@ -29,7 +29,7 @@ steps:
     en: Mince the boned flesh with the dampened breadcrumbs, parsley, garlic, spring onions, chilli and salt.
   - fr: Regarnissez la peau sans tasser, redonnez au poisson sa forme et cousez le dos au fil de cuisine.
     en: Refill the skin loosely, pat the fish back into shape and sew up the back with kitchen thread.
-  - fr: Faites fondre les oignons et les tomates 10 min dans la moitié de l’huile. Versez dans un plat, couchez-y le poisson, arrosez du reste d’huile et enfournez 35 min à 190 °C, jusqu’à ce que la farce soit ferme et brûlante à cœur.
-    en: Soften the onions and tomatoes in half the oil for 10 min. Tip into a dish, lay the fish on top, drizzle with the remaining oil and bake at 190 °C for 35 min, until the stuffing is firm and piping hot in the centre.
+  - fr: Faites fondre les oignons et les tomates 10 min dans la moitié de l’huile. Versez dans un plat, couchez-y le poisson, arrosez du reste d’huile et enfournez 35 min à 190 °C (four préchauffé), jusqu’à ce que la farce soit ferme et brûlante à cœur.
+    en: Soften the onions and tomatoes in half the oil for 10 min. Tip into a dish, lay the fish on top, drizzle with the remaining oil and bake in a preheated oven at 190 °C for 35 min, until the stuffing is firm and piping hot in the centre.
   - fr: Pendant ce temps, cuisez les pommes de terre 25 min à l’eau. Retirez le fil, tranchez le mulet et servez avec sa sauce, les pommes de terre et le citron.
     en: Meanwhile, boil the potatoes for 25 min. Pull out the thread, slice the mullet and serve with its sauce, the potatoes and the lemon.

@@ -18,7 +18,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 3 clove garlic | écrasé | crushed
   - 70 g tomato_paste
-  - 400 g sweet_potato | en cubes | cubed
+  - 400 g sweet_potato | pelées, en cubes | peeled, cubed
   - 1 bay_leaf
   - 1 scotch_bonnet
   - 1 tbsp vinegar
@@ -27,7 +27,7 @@ steps:
   - fr: Égouttez le niébé, couvrez-le d’eau fraîche et faites-le bouillir fort 10 min, puis doucement 20 min.
     en: Drain the beans, cover with fresh water and boil hard for 10 min, then gently for 20 min.
   - fr: Dans une cocotte, blondissez les oignons 7 min dans l’huile. Ajoutez l’ail et le concentré de tomate et laissez-le foncer 3 min.
-    en: In a casserole, fry the onions in the oil for 7 min until pale gold. Add the garlic and tomato paste and let it darken for 3 min.
+    en: In a casserole, fry the onions in the oil for 7 min until pale gold. Add the garlic and tomato purée and let it darken for 3 min.
   - fr: Ajoutez le niébé, la patate douce, le laurier, le piment entier, du sel et de l’eau de cuisson à hauteur. Mijotez 30 min.
     en: Add the beans, sweet potato, bay leaf, whole Scotch bonnet, salt and cooking water to cover. Simmer for 30 min.
   - fr: Quand les grains s’écrasent et que la sauce est courte, retirez le piment et réveillez avec le vinaigre.

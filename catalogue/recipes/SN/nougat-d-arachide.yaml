@@ -14,7 +14,7 @@ ingredients:
 steps:
   - fr: Huilez une planche et un rouleau. Concassez la moitié des arachides.
     en: Oil a board and a rolling pin. Crush half the peanuts.
-  - fr: Faites fondre le sucre avec le jus du citron vert 8 min à feu moyen, en inclinant la casserole, jusqu’à une couleur de cuivre.
+  - fr: Faites fondre le sucre avec le jus du citron vert 8 min à feu moyen, en inclinant la casserole, jusqu’à obtenir une couleur de cuivre.
     en: Melt the sugar with the lime juice over medium heat for 8 min, tilting the pan, until copper-coloured.
   - fr: Jetez-y toutes les arachides, versez sur la planche et aplatissez aussitôt, sans y mettre les doigts.
     en: Stir in all the peanuts, tip onto the board and roll flat at once, keeping your fingers clear.

@@ -21,7 +21,7 @@ steps:
     en: Cook down the salted onions in the oil, covered, over medium heat for 10 min.
   - fr: Ajoutez la moutarde, le vinaigre et un trait d’eau, et laissez dorer 4 min sans couvercle.
     en: Add the mustard, vinegar and a dash of water, and let them colour uncovered for 4 min.
-  - fr: Ménagez des creux, cassez-y les œufs et couvrez 5 min, jusqu’à ce que les blancs soient pris.
-    en: Make hollows, crack in the eggs and cover for 5 min, until the whites are set.
+  - fr: Ménagez des creux, cassez-y les œufs et laissez cuire à couvert 5 min, jusqu’à ce que les blancs soient pris.
+    en: Make hollows, crack in the eggs and cook, covered, for 5 min, until the whites are set.
   - fr: Poudrez de piment et apportez la poêle à table avec la baguette.
     en: Dust with the chilli and bring the pan to the table with the baguette.

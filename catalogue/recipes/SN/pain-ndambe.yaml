@@ -26,7 +26,7 @@ steps:
   - fr: Changez l’eau du niébé et cuisez-le 30 min, dont 10 min à gros bouillons, jusqu’à ce qu’il soit très tendre.
     en: Change the beans’ water and cook them for 30 min, including 10 min at a hard boil, until very soft.
   - fr: Pendant ce temps, faites confire l’oignon 8 min dans l’huile avec le concentré de tomate, l’ail et le piment.
-    en: Meanwhile, cook the onion gently in the oil for 8 min with the tomato paste, garlic and chilli.
+    en: Meanwhile, cook the onion gently in the oil for 8 min with the tomato purée, garlic and chilli.
   - fr: Ajoutez les haricots égouttés, le vinaigre, du sel et un peu d’eau. Écrasez-en une partie et laissez réduire 8 min, pour que la garniture ne coule pas.
     en: Add the drained beans, vinegar, salt and a little water. Mash some of them and reduce for 8 min, so the filling will not drip.
   - fr: Coupez la baguette en portions, fendez-les et bourrez-les de ndambé chaud.

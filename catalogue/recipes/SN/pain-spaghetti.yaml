@@ -19,6 +19,6 @@ steps:
   - fr: Brisez les spaghettis en courts tronçons et faites-les bouillir 11 min, bien tendres.
     en: Break the spaghetti into short lengths and boil for 11 min, until quite soft.
   - fr: Pendant ce temps, faites revenir les oignons 10 min dans l’huile avec le concentré de tomate, le cube de bouillon et le piment.
-    en: Meanwhile, fry the onions in the oil for 10 min with the tomato paste, stock cube and chilli.
+    en: Meanwhile, fry the onions in the oil for 10 min with the tomato purée, stock cube and chilli.
   - fr: Enrobez les pâtes de cette sauce 2 min sur le feu, avec un peu de leur eau, et tassez-les dans la baguette ouverte.
     en: Coat the pasta in this sauce over the heat for 2 min, with a little of its water, and press it into the opened baguette.

@@ -1,7 +1,7 @@
 title: {fr: Pain thon, en: Spicy tuna baguette}
 summary:
   fr: Thon écrasé à la tomate et au piment, tartiné dans la baguette, le sandwich de la récréation.
-  en: Tuna mashed with tomato and chilli, spread in a baguette, the sandwich of the school break.
+  en: Tuna mashed with tomato and chilli, spread in a baguette, the classic break-time sandwich.
 type: breakfast
 meals: [breakfast]
 servings: 4
@@ -18,7 +18,7 @@ ingredients:
   - 1 baguette
 steps:
   - fr: Chauffez le concentré de tomate 2 min dans l’huile avec un trait d’eau pour lui ôter son acidité.
-    en: Heat the tomato paste in the oil with a dash of water for 2 min to take off its edge.
+    en: Heat the tomato purée in the oil with a dash of water for 2 min to take off its edge.
   - fr: Hors du feu, écrasez-y le thon avec l’oignon, la moutarde, le piment et le jus du citron vert, jusqu’à obtenir une pâte.
     en: Off the heat, mash in the tuna with the onion, mustard, chilli and lime juice, to make a paste.
   - fr: Ouvrez la baguette sur toute sa longueur, tartinez-la jusqu’aux bords et partagez-la.

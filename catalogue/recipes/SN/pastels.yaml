@@ -27,7 +27,7 @@ steps:
   - fr: Pendant ce temps, cuisez le poisson 10 min dans un peu d’huile avec un tiers des oignons, l’ail et le persil, en l’émiettant jusqu’à ce qu’il soit sec. Salez et laissez refroidir.
     en: Meanwhile, cook the fish in a little of the oil for 10 min with a third of the onions, the garlic and parsley, flaking it until dry. Season and cool.
   - fr: Mijotez les autres oignons 15 min avec un filet d’huile, le concentré de tomate, le piment, le vinaigre et un peu d’eau.
-    en: Simmer the other onions for 15 min with a trickle of oil, the tomato paste, chilli, vinegar and a little water.
+    en: Simmer the other onions for 15 min with a trickle of oil, the tomato purée, chilli, vinegar and a little water.
   - fr: Abaissez finement la pâte, découpez des disques au verre, farcissez-les et fermez-les à la fourchette.
     en: Roll the dough thin, cut rounds with a glass, fill them and seal with a fork.
   - fr: Faites frire 4 min à 175 °C, jusqu’à ce que la pâte cloque et dore. Servez avec la sauce.

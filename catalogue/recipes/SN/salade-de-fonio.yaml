@@ -21,9 +21,9 @@ ingredients:
   - 4 tbsp olive_oil
   - salt
 steps:
-  - fr: Jetez le fonio dans l’eau bouillante salée, couvrez 2 min sur feu doux, puis 5 min hors du feu. Étalez-le sur un plateau 10 min.
-    en: Tip the fonio into the boiling salted water, cover for 2 min on low heat, then 5 min off it. Spread on a tray for 10 min.
-  - fr: Pendant ce temps, détaillez la mangue, le concombre, les tomates et l’oignon rouge et hachez le persil et la menthe.
+  - fr: Jetez le fonio dans l’eau bouillante salée, laissez-le cuire 2 min à couvert sur feu doux, puis gonfler 5 min hors du feu. Étalez-le sur un plateau 10 min.
+    en: Tip the fonio into the boiling salted water, cook, covered, for 2 min on low heat, then leave to swell for 5 min off the heat. Spread on a tray for 10 min.
+  - fr: Pendant ce temps, coupez en dés la mangue, le concombre, les tomates et l’oignon rouge et hachez le persil et la menthe.
     en: Meanwhile, dice the mango, cucumber, tomatoes and red onion and chop the parsley and mint.
   - fr: Frottez le fonio avec l’huile d’olive et le jus des citrons, puis ajoutez tout le reste.
     en: Rub the olive oil and lemon juice through the fonio, then add everything else.

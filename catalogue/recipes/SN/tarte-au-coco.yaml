@@ -18,8 +18,8 @@ ingredients:
 steps:
   - fr: Sablez la farine et le beurre, liez avec l’eau et foncez un moule. Piquez le fond et réfrigérez 20 min.
     en: Rub the butter into the flour, bind with the water and line a tart tin. Prick the base and chill for 20 min.
-  - fr: Précuisez la pâte 12 min à 180 °C.
-    en: Part-bake the pastry at 180 °C for 12 min.
+  - fr: Précuisez la pâte 12 min au four préchauffé à 180 °C.
+    en: Part-bake the pastry in a preheated oven at 180 °C for 12 min.
   - fr: Mélangez les œufs, le lait concentré sucré, le lait, la noix de coco râpée et le zeste du citron vert, et versez sur le fond.
     en: Mix the eggs, condensed milk, milk, desiccated coconut and lime zest, and pour into the case.
   - fr: Remettez 28 min au four, jusqu’à ce que le dessus soit roux et ferme. Découpez une fois tiède.

@@ -30,7 +30,7 @@ steps:
   - fr: Pilez la chair des sardines avec la chapelure, le persil, l’ail et du sel. Roulez de grosses billes et dorez-les 8 min dans l’huile, à feu moyen, dans une marmite.
     en: Pound the sardine flesh with the breadcrumbs, parsley, garlic and salt. Roll into large marbles and brown them in the oil in a pot over medium heat for 8 min.
   - fr: Retirez-les et faites revenir les oignons avec le concentré de tomate 12 min. Transférez la moitié de cette base dans une casserole.
-    en: Remove them and fry the onions with the tomato paste for 12 min. Move half of this base to a saucepan.
+    en: Remove them and fry the onions with the tomato purée for 12 min. Move half of this base to a saucepan.
   - fr: Dans la marmite, ajoutez l’eau, le guedj, le piment entier et du sel. Faites bouillir 15 min, puis versez le riz rincé, que le bouillon doit dépasser d’un doigt. Cuisez 25 min à couvert, à feu très doux.
     en: To the pot, add the water, fermented fish, whole Scotch bonnet and salt. Boil for 15 min, then add the rinsed rice; the broth should stand a finger above it. Cook, covered, for 25 min on very low heat.
   - fr: Pendant ce temps, mijotez les carottes et les petits pois 15 min dans la casserole, juste couverts d’eau. Ajoutez les boulettes, les crevettes et le vinaigre, et laissez cuire 8 min.

@@ -31,7 +31,7 @@ steps:
   - fr: Pilez le persil, l’ail, le poivre et un peu de sel. Entaillez les darnes de mérou et glissez-y cette farce, le rof.
     en: Pound the parsley, garlic, pepper and a little salt. Slit the grouper steaks and push in this stuffing, the rof.
   - fr: Dorez le poisson 6 min dans l’huile à feu vif, dans une grande marmite, et retirez-le. Faites-y revenir les oignons, le yet et le concentré de tomate 10 min à feu moyen, jusqu’à ce que l’huile rougisse.
-    en: Brown the fish in the oil in a large pot over high heat for 6 min and lift it out. Fry the onions, yet and tomato paste over medium heat for 10 min, until the oil turns red.
+    en: Brown the fish in the oil in a large pot over high heat for 6 min and lift it out. Fry the onions, yet and tomato purée over medium heat for 10 min, until the oil turns red.
   - fr: Ajoutez l’eau, le guedj, les carottes, le manioc, le chou et du sel. Laissez bouillir doucement 25 min à couvert.
     en: Add the water, fermented fish, carrots, cassava, cabbage and salt. Cover and boil gently for 25 min.
   - fr: Ajoutez l’aubergine, le piment entier et le poisson. Après 15 min, quand le manioc est tendre à cœur, sortez tout à l’écumoire et gardez au chaud dans un peu de bouillon.

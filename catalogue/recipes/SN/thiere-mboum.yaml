@@ -23,7 +23,7 @@ steps:
     en: Boil the moringa leaves for 10 min and drain them to take away the bitterness. Rinse the kethiakh and remove its skin and bones.
   - fr: Faites bouillir l’eau 10 min avec l’oignon, les tomates, le piment et le poisson émietté.
     en: Boil the water for 10 min with the onion, tomatoes, chilli and flaked fish.
-  - fr: Versez la poudre d’arachide en pluie, ajoutez les feuilles et laissez frémir 30 min, jusqu’à une sauce crémeuse encore coulante. Salez à la fin.
+  - fr: Versez la poudre d’arachide en pluie, ajoutez les feuilles et laissez frémir 30 min, jusqu’à obtenir une sauce crémeuse encore coulante. Salez à la fin.
     en: Sprinkle in the ground peanuts, add the leaves and simmer for 30 min, until creamy but still pourable. Season at the end.
   - fr: Pendant ce temps, humectez le couscous de mil de son volume d’eau tiède, puis réchauffez-le 15 min à la vapeur. Noyez-le de mboum.
     en: Meanwhile, dampen the millet couscous with its own volume of warm water, then steam it for 15 min. Drench it with the mboum.

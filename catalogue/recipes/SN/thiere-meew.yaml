@@ -15,8 +15,8 @@ ingredients:
   - 2 tbsp sugar
   - 1 pinch salt
 steps:
-  - fr: Arrosez le couscous de mil de l’eau bouillante salée et couvrez 10 min.
-    en: Pour the boiling salted water over the millet couscous and cover for 10 min.
+  - fr: Arrosez le couscous de mil de l’eau bouillante salée et laissez reposer 10 min à couvert.
+    en: Pour the boiling salted water over the millet couscous and leave, covered, for 10 min.
   - fr: Défaites les mottes du bout des doigts et répartissez dans des bols.
     en: Break up the clumps with your fingertips and share among bowls.
   - fr: Tiédissez le lait 3 min avec le sucre, versez-le dessus et mangez tant que le grain résiste encore un peu.

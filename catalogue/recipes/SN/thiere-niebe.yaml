@@ -19,8 +19,8 @@ ingredients:
   - 2 tsp baobab_leaf_powder
   - salt
 steps:
-  - fr: Mettez le niébé trié dans l’eau, tenez-le 10 min à forte ébullition, puis couvrez 20 min à feu moyen.
-    en: Put the picked-over beans in the water, hold at a hard boil for 10 min, then cover for 20 min over medium heat.
+  - fr: Mettez le niébé trié dans l’eau, tenez-le 10 min à forte ébullition, puis laissez cuire à couvert 20 min à feu moyen.
+    en: Put the picked-over beans in the water, hold at a hard boil for 10 min, then cook, covered, for 20 min over medium heat.
   - fr: "Écrasez au mortier les oignons, les tomates et les piments. Ajoutez-les avec l’huile et du sel et cuisez 25 min : il doit rester beaucoup de jus."
     en: Crush the onions, tomatoes and chillies in a mortar. Add them with the oil and salt and cook for 25 min; plenty of liquid should remain.
   - fr: Pendant ce temps, aspergez le couscous de mil de son volume d’eau et posez-le 15 min dans un panier vapeur sur la marmite. Frottez-le de poudre de feuilles de baobab.

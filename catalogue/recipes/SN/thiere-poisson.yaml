@@ -23,10 +23,10 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir les oignons, l’ail et le concentré de tomate 5 min dans l’huile à feu moyen.
-    en: Fry the onions, garlic and tomato paste in the oil over medium heat for 5 min.
+    en: Fry the onions, garlic and tomato purée in the oil over medium heat for 5 min.
   - fr: Ajoutez l’eau, le potiron, le chou, le piment entier et du sel et faites bouillir 18 min. Pochez-y ensuite le mulet 12 min à petit feu.
     en: Add the water, pumpkin, cabbage, whole Scotch bonnet and salt and boil for 18 min. Then poach the mullet in it on a low flame for 12 min.
-  - fr: Pendant ce temps, versez sur le couscous de mil son volume d’eau bouillante et couvrez 10 min. Égrenez-le avec la poudre de feuilles de baobab.
-    en: Meanwhile, pour its own volume of boiling water over the millet couscous and cover for 10 min. Fluff it with the baobab leaf powder.
+  - fr: Pendant ce temps, versez sur le couscous de mil son volume d’eau bouillante et laissez reposer 10 min à couvert. Égrenez-le avec la poudre de feuilles de baobab.
+    en: Meanwhile, pour its own volume of boiling water over the millet couscous and leave, covered, for 10 min. Fluff it with the baobab leaf powder.
   - fr: Désarêtez le poisson, répartissez-le sur le mil avec les légumes et mouillez de bouillon à volonté.
     en: Bone the fish, share it over the millet with the vegetables and add as much broth as you like.

@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Salez le bœuf et faites-le rissoler 10 min dans l’huile à feu vif. Baissez le feu, ajoutez un quart des oignons et le concentré de tomate, et remuez 5 min, jusqu’à ce qu’il fonce.
-    en: Salt the beef and brown it in the oil over high heat for 10 min. Lower the heat, add a quarter of the onions and the tomato paste, and stir for 5 min, until it darkens.
+    en: Salt the beef and brown it in the oil over high heat for 10 min. Lower the heat, add a quarter of the onions and the tomato purée, and stir for 5 min, until it darkens.
   - fr: Mouillez d’eau à hauteur, ajoutez le laurier et laissez la viande s’attendrir 50 min à couvert, à feu doux.
     en: Add water just to cover and the bay leaves, and let the meat soften under a lid on low heat for 50 min.
   - fr: Pendant ce temps, pilez l’ail, le poivron et le poivre en une pâte, le nokoss.

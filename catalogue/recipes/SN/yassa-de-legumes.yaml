@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: "Laissez les oignons accrocher légèrement dans l’huile, 10 min à feu vif, pour leur donner un goût de grillé."
     en: Let the onions catch lightly in the oil, 10 min over high heat, to give them a charred note.
-  - fr: Ajoutez les carottes, les haricots verts, l’ail, le laurier, du sel et de l’eau au tiers de la hauteur. Couvrez 18 min à feu doux.
-    en: Add the carrots, green beans, garlic, bay leaf, salt and water to come a third of the way up. Cover for 18 min on low heat.
+  - fr: Ajoutez les carottes, les haricots verts, l’ail, le laurier, du sel et de l’eau au tiers de la hauteur. Laissez cuire à couvert 18 min à feu doux.
+    en: Add the carrots, green beans, garlic, bay leaf, salt and water to come a third of the way up. Cook, covered, for 18 min on low heat.
   - fr: Pendant ce temps, comptez 18 min pour le riz, à couvert, dans une fois et demie son volume d’eau.
     en: Meanwhile, allow 18 min for the rice, covered, in one and a half times its volume of water.
   - fr: Liez les légumes avec la moutarde et le jus des citrons, ajoutez les olives et faites bouillir 3 min avant d’en couvrir le riz.

@@ -26,5 +26,5 @@ steps:
     en: Stew the onions in the oil with the whole Scotch bonnet over medium heat for 20 min, adding a little water whenever they catch.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, et grillez le poisson 6 min par face.
     en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, and grill the fish for 6 min a side.
-  - fr: Enfouissez le poisson sous les oignons, couvrez 5 min à feu doux et servez sur le riz.
-    en: Bury the fish under the onions, cover for 5 min on low heat and serve on the rice.
+  - fr: Enfouissez le poisson sous les oignons, laissez cuire à couvert 5 min à feu doux et servez sur le riz.
+    en: Bury the fish under the onions, cook, covered, for 5 min on low heat and serve on the rice.

@@ -25,7 +25,7 @@ steps:
     en: Stir the salt into the batter and heat a flat griddle over medium heat.
   - fr: Versez-en au centre et tournez le dos de la louche vers l’extérieur pour dessiner une spirale.
     en: Pour some in the centre and circle the back of the ladle outwards to draw a spiral.
-  - fr: "Couvrez 2 min, sans retourner : le dessus sèche et le dessous dore."
-    en: "Cover for 2 min, without flipping: the top dries and the underside browns."
+  - fr: "Laissez cuire à couvert 2 min, sans retourner : le dessus sèche et le dessous dore."
+    en: "Cook, covered, for 2 min, without flipping: the top dries and the underside browns."
   - fr: Arrosez d’huile de sésame, poudrez de sucre et roulez.
     en: Sprinkle with the sesame oil and sugar and roll up.

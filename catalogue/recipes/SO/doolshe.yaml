@@ -19,7 +19,7 @@ steps:
     en: Whisk the eggs and sugar for 8 min, until trebled.
   - fr: Incorporez à la spatule la farine, la levure chimique et la cardamome, puis le beurre.
     en: Fold in the flour, baking powder and cardamom, then the butter.
-  - fr: "Cuisez 30 min à 175 °C dans un moule chemisé : le dessus doit rebondir sous le doigt."
-    en: "Bake in a lined tin at 175 °C for 30 min: the top should bounce under a finger."
+  - fr: "Cuisez 30 min au four préchauffé à 175 °C dans un moule chemisé : le dessus doit rebondir sous le doigt."
+    en: "Bake in a lined tin in a preheated oven at 175 °C for 30 min: the top should bounce under a finger."
   - fr: Laissez refroidir à l’envers sur une grille.
     en: Cool upside down on a rack.

@@ -21,7 +21,7 @@ steps:
     en: Mix the maize flour, wheat flour, yeast, salt and water to a wet dough; let it ferment for 1 h 30.
   - fr: Aplatissez des galettes de 1 cm avec la main mouillée et posez-les dans une poêle épaisse.
     en: Flatten 1 cm rounds with a wet hand and set them in a heavy pan.
-  - fr: Cuisez à couvert 5 min par face sur feu moyen, jusqu’à des plaques brunes.
+  - fr: Cuisez à couvert 5 min par face sur feu moyen, jusqu’à obtenir des plaques brunes.
     en: Cook, covered, over medium heat for 5 min a side, until patched with brown.
   - fr: Rompez-les dans les assiettes et écrasez-les avec les bananes et l’huile de sésame.
     en: Break onto plates and mash with the bananas and sesame oil.

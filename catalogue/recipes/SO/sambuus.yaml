@@ -17,13 +17,13 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Gardez un peu de farine pour faire une colle. Pétrissez le reste avec l’eau et du sel, et couvrez 20 min.
-    en: Keep a little flour to make a paste for sealing. Knead the rest with the water and salt, and cover for 20 min.
+  - fr: Gardez un peu de farine pour faire une colle. Pétrissez le reste avec l’eau et du sel, et laissez reposer 20 min à couvert.
+    en: Keep a little flour to make a paste for sealing. Knead the rest with the water and salt, and leave, covered, for 20 min.
   - fr: Pendant ce temps, desséchez le bœuf haché 10 min à la poêle avec le xawaash et du sel, puis ajoutez les oignons verts et les piments.
     en: Meanwhile, fry the minced beef dry for 10 min with the xawaash and salt, then add the spring onions and chillies.
   - fr: Abaissez ensemble, deux par deux, des disques de pâte huilés. Chauffez-les quelques secondes par face, séparez-les et coupez en quarts.
     en: Roll out oiled discs of dough together in pairs. Griddle for a few seconds a side, peel apart and cut in quarters.
   - fr: Formez des cornets, remplissez-les et collez le rabat.
     en: Form cones, fill them and stick down the flap.
-  - fr: Faites frire 4 min dans l’huile à 170 °C, jusqu’à ce que la pâte se couvre de bulles dorées.
-    en: Fry in the oil at 170 °C for 4 min, until covered in golden bubbles.
+  - fr: Faites frire 4 min dans l’huile à 170 °C, jusqu’à ce que la pâte se couvre de bulles dorées. Égouttez bien.
+    en: Fry in the oil at 170 °C for 4 min, until covered in golden bubbles. Drain well.

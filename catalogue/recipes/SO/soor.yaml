@@ -26,4 +26,4 @@ steps:
   - fr: Écrasez le beurre dans le soor et tassez-le sur un plat.
     en: Mash the butter into the soor and press it onto a dish.
   - fr: Creusez un puits et remplissez-le de sauce.
-    en: Dig a well and fill it with the sauce.
+    en: Make a well and fill it with the sauce.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites sauter le bœuf et l’oignon 7 min dans l’huile à feu vif.
     en: Sauté the beef and onion in the oil over high heat for 7 min.
-  - fr: Ajoutez les carottes, le xawaash, du sel et l’eau ; couvrez 8 min.
-    en: Add the carrots, xawaash, salt and water; cover for 8 min.
+  - fr: Ajoutez les carottes, le xawaash, du sel et l’eau ; laissez cuire à couvert 8 min.
+    en: Add the carrots, xawaash, salt and water; cook, covered, for 8 min.
   - fr: Jetez-y le poivron et laissez réduire 4 min, jusqu’à ce que le jus enrobe la viande.
     en: Throw in the pepper and reduce for 4 min, until the juices coat the meat.
   - fr: Couvrez de coriandre et servez avec les chapatis réchauffés.

@@ -16,5 +16,5 @@ steps:
     en: Rub the skins off the peanuts and pound them to coarse sand.
   - fr: Montez les blancs d’œufs, serrez-les avec le sucre glace, puis ajoutez la vanille et les arachides.
     en: Whip the egg whites, stiffen with the icing sugar, then fold in the vanilla and peanuts.
-  - fr: Déposez de petits tas sur du papier cuisson et enfournez 18 min à 170 °C, jusqu’à ce qu’ils soient secs au toucher.
-    en: Drop small heaps on baking paper and bake at 170 °C for 18 min, until dry to the touch.
+  - fr: Déposez de petits tas sur du papier cuisson et enfournez 18 min à 170 °C (four préchauffé), jusqu’à ce qu’ils soient secs au toucher.
+    en: Drop small heaps on baking paper and bake in a preheated oven at 170 °C for 18 min, until dry to the touch.

@@ -13,7 +13,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 110 g peanut_paste
   - 450 ml water
-  - 1 kg sweet_potato | en gros morceaux | in large chunks
+  - 1 kg sweet_potato | pelées, en gros morceaux | peeled, in large chunks
   - salt
 steps:
   - fr: Équeutez et hachez les feuilles de niébé. Faites-les bouillir 20 min dans l’eau avec l’oignon et le bicarbonate.

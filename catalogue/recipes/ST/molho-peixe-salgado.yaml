@@ -13,7 +13,7 @@ advance:
   en: Soak the salt cod in the fridge from the day before, changing the water several times.
 art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: minced orange, toppings: [pepper green], finish: herbs}
 ingredients:
-  - 320 g salt_cod
+  - 320 g salt_cod | sans arêtes | bones removed
   - 2 green_pepper
   - 4 tomato
   - 1 onion

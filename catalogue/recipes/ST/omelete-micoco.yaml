@@ -1,7 +1,7 @@
 title: {fr: Omelette au micocó, en: Micocó omelette}
 aliases: [omelete de micocó]
 summary:
-  fr: Omelette verte de micocó, le basilic sauvage des îles, servie au petit déjeuner dans les roças.
+  fr: Omelette verte de micocó, le basilic sauvage des îles, servie au petit-déjeuner dans les roças.
   en: An omelette green with micocó, the islands’ wild basil, served at breakfast on the old plantations.
 type: breakfast
 meals: [breakfast, dinner]

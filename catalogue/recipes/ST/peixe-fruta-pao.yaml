@@ -17,8 +17,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Incisez le fruit à pain en croix et rôtissez-le 1 h dans les braises en le tournant, ou au four à 220 °C, jusqu’à ce qu’une lame atteigne le cœur.
-    en: Cut a cross in the breadfruit and roast it for 1 h in the embers, turning, or in the oven at 220 °C, until a blade reaches the core.
+  - fr: Incisez le fruit à pain en croix et rôtissez-le 1 h dans les braises en le tournant, ou au four préchauffé à 220 °C, jusqu’à ce qu’une lame atteigne le cœur.
+    en: Cut a cross in the breadfruit and roast it for 1 h in the embers, turning, or in a preheated oven at 220 °C, until a blade reaches the core.
   - fr: Pendant ce temps, pilez l’ail, les piments et du sel, et ajoutez le jus des citrons verts et l’huile. Faites mariner le thon au frais dans la moitié de cette sauce.
     en: Meanwhile, pound the garlic, chillies and salt, and add the lime juice and oil. Marinate the tuna in the fridge in half of this sauce.
   - fr: Grillez les tranches 3 min par face.

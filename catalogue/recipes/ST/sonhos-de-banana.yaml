@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Fouettez l’œuf et le lait avec la farine et la levure chimique, puis ajoutez les bananes en purée.
     en: Whisk the egg and milk with the flour and baking powder, then add the puréed bananas.
-  - fr: Faites glisser de petites cuillerées dans l’huile à 175 °C et dorez-les 4 min en les retournant.
-    en: Ease small spoonfuls into the oil at 175 °C and brown for 4 min, turning them.
+  - fr: Faites glisser de petites cuillerées dans l’huile à 175 °C et dorez-les 4 min en les retournant. Égouttez bien.
+    en: Ease small spoonfuls into the oil at 175 °C and brown for 4 min, turning them. Drain well.
   - fr: Roulez-les, encore chauds, dans le sucre mêlé de cannelle.
     en: Roll them, still hot, in the sugar mixed with the cinnamon.

@@ -1,7 +1,7 @@
 title: {fr: Incwancwa, en: Incwancwa}
 aliases: [Swazi sour porridge]
 summary:
-  fr: Bouillie de maïs que l’on a laissé surir, le petit déjeuner vif des foyers swazis.
+  fr: Bouillie de maïs que l’on a laissé surir, le petit-déjeuner vif des foyers swazis.
   en: Maize porridge left to sour before cooking, the sharp breakfast of Swazi homesteads.
 type: breakfast
 meals: [breakfast]

@@ -26,7 +26,7 @@ steps:
     en: Brown the beef and chopped onion in the oil for 8 min, add water to cover, season and simmer for 1 h.
   - fr: Pendant ce temps, cuisez le maïs concassé 1 h 30 dans quatre fois son volume d’eau, jusqu’à ce qu’il soit moelleux.
     en: Meanwhile, cook the samp in four times its volume of water for 1 h 30, until soft.
-  - fr: Ajoutez à la viande le chou, les tomates coupées et, par-dessus, la poudre d’arachide. Couvrez 15 min.
-    en: Add the cabbage and cut tomatoes to the meat, with the ground peanuts on top. Cover for 15 min.
+  - fr: Ajoutez à la viande le chou, les tomates coupées et, par-dessus, la poudre d’arachide. Laissez cuire à couvert 15 min à feu doux.
+    en: Add the cabbage and cut tomatoes to the meat, with the ground peanuts on top. Cook, covered, for 15 min over low heat.
   - fr: Remuez jusqu’à ce que la sauce soit liée et servez sur le maïs.
     en: Stir until the sauce thickens and serve over the samp.

@@ -18,5 +18,5 @@ steps:
     en: Bring the milk to a simmer in a heavy pan with the salt.
   - fr: Mouillez la farine de maïs avec l’eau et faites-la couler dans le lait en remuant.
     en: Wet the maize flour with the water and run it into the milk, stirring.
-  - fr: Cuisez 18 min au plus petit feu, sans laisser attacher, jusqu’à une bouillie onctueuse. Terminez par le sucre.
+  - fr: Cuisez 18 min au plus petit feu, sans laisser attacher, jusqu’à obtenir une bouillie onctueuse. Terminez par le sucre.
     en: Cook on the lowest heat for 18 min, without letting it catch, until smooth and rich. Finish with the sugar.

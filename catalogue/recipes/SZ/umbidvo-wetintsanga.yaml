@@ -17,7 +17,7 @@ steps:
     en: Beat the maize flour into twice its volume of boiling water and let this liphalishi cook under a lid for 22 min.
   - fr: Pendant ce temps, coupez les feuilles de courge en lanières et faites-les bouillir 8 min dans un doigt d’eau salée.
     en: Meanwhile, cut the pumpkin leaves into strips and boil them in a finger’s depth of salted water for 8 min.
-  - fr: Étalez la poudre d’arachide sur les feuilles sans mélanger et couvrez 8 min à feu doux.
-    en: Spread the ground peanuts over the leaves without mixing and cover for 8 min over low heat.
+  - fr: Étalez la poudre d’arachide sur les feuilles sans mélanger et laissez cuire à couvert 8 min à feu doux.
+    en: Spread the ground peanuts over the leaves without mixing and cook, covered, for 8 min over low heat.
   - fr: Remuez alors pour que l’arachide boive le jus et servez avec la pâte.
     en: Now stir so that the peanuts take up the liquid, and serve with the porridge.

@@ -1,7 +1,7 @@
 title: {fr: Foie sauté tchadien, en: Chadian fried liver}
 aliases: [kibda]
 summary:
-  fr: Foie saisi avec beaucoup d’oignons et du piment vert, un petit déjeuner copieux que l’on mange avec du pain.
+  fr: Foie saisi avec beaucoup d’oignons et du piment vert, un petit-déjeuner copieux que l’on mange avec du pain.
   en: Liver flash-fried with plenty of onions and green chilli, a hearty breakfast eaten with bread.
 type: breakfast
 meals: [breakfast, dinner]

@@ -23,5 +23,5 @@ steps:
     en: Add the flour and baking powder, mixing only until the dough is no longer sticky.
   - fr: Façonnez des bâtonnets longs comme un doigt et rayez-les à la fourchette.
     en: Shape finger-length sticks and ridge them with a fork.
-  - fr: Cuisez 20 min à 180 °C, jusqu’à ce que le dessous soit doré, et laissez durcir sur la plaque.
-    en: Bake for 20 min at 180 °C, until golden underneath, and let them harden on the tray.
+  - fr: Cuisez 20 min au four préchauffé à 180 °C, jusqu’à ce que le dessous soit doré, et laissez durcir sur la plaque.
+    en: Bake for 20 min in a preheated oven at 180 °C, until golden underneath, and let them harden on the tray.

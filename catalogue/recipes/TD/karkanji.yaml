@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Portez l’eau à ébullition avec le gingembre en lamelles, la cannelle et les clous de girofle, et laissez frémir 8 min.
     en: Bring the water to the boil with the sliced ginger, cinnamon and cloves, and simmer for 8 min.
-  - fr: Ajoutez l’hibiscus rincé, éteignez et couvrez 12 min.
-    en: Add the rinsed hibiscus, turn off the heat and cover for 12 min.
+  - fr: Ajoutez l’hibiscus rincé, éteignez et laissez reposer 12 min à couvert.
+    en: Add the rinsed hibiscus, turn off the heat and leave, covered, for 12 min.
   - fr: Passez dans une théière sur le sucre et remuez.
     en: Strain into a teapot over the sugar and stir.

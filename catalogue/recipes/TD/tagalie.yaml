@@ -25,7 +25,7 @@ steps:
     en: Brown the sliced onions in the oil for 12 min. Add the meat, crushed garlic, tomato purée and chilli.
   - fr: Mouillez avec l’eau et laissez cuire 25 min à feu doux.
     en: Add the water and cook for 25 min over low heat.
-  - fr: Pendant ce temps, délayez la farine de riz dans le double de son volume d’eau froide et remuez 15 min sur le feu, jusqu’à une pâte ferme. Moulez-la en dôme.
+  - fr: Pendant ce temps, délayez la farine de riz dans le double de son volume d’eau froide et remuez 15 min sur le feu, jusqu’à obtenir une pâte ferme. Moulez-la en dôme.
     en: Meanwhile, mix the rice flour with double its volume of cold water and stir over the heat for 15 min, to a firm paste. Mould it into a dome.
   - fr: Fouettez le gombo séché dans la sauce, attendez 5 min qu’elle épaississe et versez autour de la boule.
     en: Whisk the dried okra into the sauce, give it 5 min to thicken and pour around the ball.

@@ -23,7 +23,7 @@ steps:
   - fr: Faites bouillir 15 min la pulpe de noix de palme dans un peu moins de la moitié de l’eau.
     en: Boil the palm nut pulp for 15 min in a little under half the water.
   - fr: Ajoutez le poulet fumé et le soumbala écrasé avec l’oignon, le gingembre et le piment. Salez et laissez réduire 35 min.
-    en: Add the smoked chicken and the locust beans ground with the onion, ginger and scotch bonnet. Season and reduce for 35 min.
+    en: Add the smoked chicken and the locust beans ground with the onion, ginger and Scotch bonnet. Season and reduce for 35 min.
   - fr: Pendant ce temps, fouettez la farine de maïs dans l’eau restante et cuisez cet akoumé 18 min en le battant.
     en: Meanwhile, whisk the maize flour into the remaining water and cook this akoumé for 18 min, beating it.
   - fr: Parfumez la sauce de basilic africain 2 min avant de la verser près de la pâte.

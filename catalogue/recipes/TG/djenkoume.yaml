@@ -24,8 +24,8 @@ steps:
     en: Poach the chicken for 25 min in the salted water with the garlic, ginger and half the onions.
   - fr: Pendant ce temps, remuez la farine de maïs 7 min dans une poêle sèche, pour la parfumer.
     en: Meanwhile, stir the maize flour in a dry pan for 7 min, to bring out its scent.
-  - fr: Passez le poulet 25 min au four à 220 °C, jusqu’à ce qu’il soit doré et que son jus soit clair.
-    en: Roast the chicken at 220 °C for 25 min, until golden and its juices are clear.
+  - fr: Passez le poulet 25 min au four préchauffé à 220 °C, jusqu’à ce qu’il soit doré et que son jus soit clair.
+    en: Roast the chicken in a preheated oven at 220 °C for 25 min, until golden and its juices are clear.
   - fr: Pendant ce temps, faites fondre les tomates et les oignons restants dans l’huile de palme, ajoutez le bouillon, puis la farine en pluie, et travaillez 15 min à feu doux.
     en: Meanwhile, soften the tomatoes and remaining onions in the palm oil, add the broth, then the flour in a thin stream, and work it on low for 15 min.
   - fr: Tassez dans un bol, démoulez et servez avec le poulet.

@@ -24,6 +24,6 @@ steps:
   - fr: Cuisez les autres oignons, hachés, et les tomates 10 min dans l’huile de palme, puis allongez avec l’eau.
     en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water.
   - fr: Déposez les boulettes, le piment et le gboma, couvrez et laissez pocher 22 min sans remuer, jusqu’à ce qu’elles soient fermes.
-    en: Lay in the balls, scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
+    en: Lay in the balls, Scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
   - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et répartissez les boulettes dessus.
     en: Meanwhile, boil the rice for 15 min, drain and share the dumplings over it.

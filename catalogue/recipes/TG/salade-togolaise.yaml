@@ -11,7 +11,7 @@ ingredients:
   - 180 g spaghetti
   - 4 egg
   - 1 lettuce
-  - 1 beetroot
+  - 1 beetroot | pelée | peeled
   - 2 carrot
   - 1 onion
   - 3 tbsp mayonnaise

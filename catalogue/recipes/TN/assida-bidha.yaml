@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Versez la semoule en filet dans l’eau chaude salée, avant qu’elle ne bouille, en fouettant.
     en: Whisk the semolina in a thin stream into the hot salted water, before it boils.
-  - fr: Travaillez à la spatule 18 min sur feu doux, jusqu’à une masse lisse qui se détache.
+  - fr: Travaillez à la spatule 18 min sur feu doux, jusqu’à obtenir une masse lisse qui se détache.
     en: Work it with a spatula over low heat for 18 min, to a smooth mass that pulls away.
   - fr: Étalez dans un plat avec une cuillère mouillée, creusez des fossettes et remplissez-les d’huile et de miel.
     en: Spread in a dish with a wet spoon, make dimples and fill them with the oil and honey.

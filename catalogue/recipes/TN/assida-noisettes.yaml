@@ -18,8 +18,8 @@ ingredients:
   - 1 tbsp rose_water
   - 40 g pistachios | moulues | ground
 steps:
-  - fr: Grillez les noisettes 10 min à 180 °C, frottez-les pour les peler et broyez-les en pâte.
-    en: Roast the hazelnuts at 180 °C for 10 min, rub off the skins and grind to a paste.
+  - fr: Grillez les noisettes 10 min au four préchauffé à 180 °C, frottez-les pour les peler et broyez-les en pâte.
+    en: Roast the hazelnuts in a preheated oven at 180 °C for 10 min, rub off the skins and grind to a paste.
   - fr: Délayez la farine avec les deux tiers du lait et du sucre. Faites épaissir 12 min à feu doux en remuant, incorporez la pâte de noisettes et versez dans des bols.
     en: Blend the flour with two thirds of the milk and sugar. Thicken over low heat for 12 min, stirring, then mix in the hazelnut paste and pour into bowls.
   - fr: Fouettez le reste du lait et du sucre avec la fécule et l’œuf, portez à ébullition en 7 min, parfumez d’eau de rose et nappez-en la première couche.

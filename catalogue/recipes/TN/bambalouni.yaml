@@ -16,11 +16,11 @@ ingredients:
   - 1 sachet vanilla_sugar
   - 1 l vegetable_oil for_frying
 steps:
-  - fr: Fouettez du plat de la main la farine, la levure, le sel et l’eau 8 min, jusqu’à ce que la pâte molle fasse des bulles. Couvrez 1 h 30.
-    en: Beat the flour, yeast, salt and water with the flat of your hand for 8 min, until the slack dough blisters. Cover for 1 h 30.
+  - fr: Fouettez du plat de la main la farine, la levure, le sel et l’eau 8 min, jusqu’à ce que la pâte molle fasse des bulles. Laissez reposer 1 h 30 à couvert.
+    en: Beat the flour, yeast, salt and water with the flat of your hand for 8 min, until the slack dough blisters. Leave, covered, for 1 h 30.
   - fr: Avec des doigts huilés, étirez des morceaux de pâte en anneaux minces, larges comme une soucoupe.
     en: With oiled fingers, pull pieces of dough into slim rings as wide as a saucer.
-  - fr: Faites-les tournoyer avec une pique dans l’huile à 185 °C, 3 min en tout, jusqu’à ce qu’ils soient blonds des deux côtés.
-    en: Spin them with a skewer in the oil at 185 °C for 3 min in all, until golden on both sides.
+  - fr: Faites-les tournoyer avec une pique dans l’huile à 185 °C, 3 min en tout, jusqu’à ce qu’ils soient blonds des deux côtés. Égouttez bien.
+    en: Spin them with a skewer in the oil at 185 °C for 3 min in all, until golden on both sides. Drain well.
   - fr: Enrobez-les, brûlants, du sucre mêlé au sucre vanillé.
     en: Coat them, scalding hot, in the sugar mixed with the vanilla sugar.

@@ -9,7 +9,7 @@ minutes: 40
 art: {vessel: bowl, plating: pool, sauce: creamy tan, toppings: [peanut brown], finish: sesame}
 ingredients:
   - 120 g hazelnuts | grillées et pelées | roasted and skinned
-  - 50 g sesame_seeds | grillé | toasted
+  - 50 g sesame_seeds | grillées | toasted
   - 65 g sorghum_flour
   - 900 ml milk
   - 110 g sugar

@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Faites revenir les oignons 5 min dans l’huile, puis ajoutez le concentré de tomate, la harissa et le tabil.
     en: Fry the onions in the oil for 5 min, then stir in the tomato purée, harissa and tabil.
-  - fr: Ajoutez potiron, pois chiches, eau et sel. Couvrez 16 min à feu moyen.
-    en: Add the pumpkin, chickpeas, water and salt. Cover for 16 min over medium heat.
+  - fr: Ajoutez potiron, pois chiches, eau et sel. Laissez cuire à couvert 16 min à feu moyen.
+    en: Add the pumpkin, chickpeas, water and salt. Cook, covered, for 16 min over medium heat.
   - fr: Écrasez la moitié des cubes du dos de la cuillère pour épaissir et servez avec le pain.
     en: Crush half the cubes with the back of the spoon to thicken, and serve with the bread.

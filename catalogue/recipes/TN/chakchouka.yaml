@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Faites fondre les oignons 8 min dans l’huile, puis ajoutez les tomates, le tabil, le paprika et du sel.
     en: Soften the onions in the oil for 8 min, then add the tomatoes, tabil, paprika and salt.
-  - fr: Mettez les pommes de terre et l’eau et couvrez 12 min.
-    en: Put in the potatoes and water and cover for 12 min.
+  - fr: Mettez les pommes de terre et l’eau et laissez cuire à couvert 12 min.
+    en: Put in the potatoes and water and cook, covered, for 12 min.
   - fr: Ajoutez les poivrons et laissez 10 min à découvert, jusqu’à ce que tout soit tendre et la sauce épaisse.
     en: Add the green peppers and leave uncovered for 10 min, until all is tender and the sauce thick.
   - fr: Nichez les œufs entre les légumes, faites-les prendre 5 min sous couvercle et servez avec la baguette.

@@ -14,7 +14,7 @@ advance:
   en: Soak the salt cod in the fridge, changing the water three times. Plump the raisins in the measured water, also in the fridge.
 art: {vessel: plate, plating: beside, base: loaf, sauce: smooth dark_brown gold, toppings: [fish_steak cream]}
 ingredients:
-  - 600 g salt_cod
+  - 600 g salt_cod | sans arêtes | bones removed
   - 1 kg red_onion | émincés | sliced
   - 400 g raisins
   - 100 ml olive_oil

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Coupez le poulpe en bouchées et laissez-le rendre son eau 10 min dans l’huile avec l’oignon.
     en: Cut the octopus into mouthfuls and let it give up its liquid in the oil with the onion for 10 min.
-  - fr: Ajoutez le concentré de tomate, la harissa et l’eau. Couvrez 50 min à feu doux, jusqu’à ce qu’il s’attendrisse.
-    en: Add the tomato purée, harissa and water. Cover for 50 min over low heat, until it softens.
+  - fr: Ajoutez le concentré de tomate, la harissa et l’eau. Laissez cuire à couvert 50 min à feu doux, jusqu’à ce qu’il s’attendrisse.
+    en: Add the tomato purée, harissa and water. Cook, covered, for 50 min over low heat, until it softens.
   - fr: Jetez-y la semoule d’orge rincée et cuisez 25 min en tournant souvent.
     en: Throw in the rinsed barley grits and cook for 25 min, stirring often.
   - fr: Terminez par l’ail et le cumin, salez au besoin et servez avec le citron.

@@ -31,7 +31,7 @@ steps:
     en: Add the tomato purée, harissa and a little of the water. Fry for 8 min, then pour in the rest and cook for 35 min.
   - fr: Mettez carottes et pommes de terre dans la sauce et posez dessus le couscous bien humecté. Après 20 min, ajoutez potiron et pois chiches, aérez la graine et poursuivez 15 min.
     en: Put the carrots and potatoes in the sauce and set the well-moistened couscous above. After 20 min add the pumpkin and chickpeas, fluff the grains and continue for 15 min.
-  - fr: Prélevez le gras rouge de la surface et mêlez-le à la graine, puis autant de sauce qu’elle peut en boire. Couvrez 10 min.
-    en: Skim the red fat from the surface and mix it into the grains, then as much sauce as they will absorb. Cover for 10 min.
+  - fr: Prélevez le gras rouge de la surface et mêlez-le à la graine, puis autant de sauce qu’elle peut en boire. Laissez reposer 10 min à couvert.
+    en: Skim the red fat from the surface and mix it into the grains, then as much sauce as they will absorb. Leave, covered, for 10 min.
   - fr: Lissez dans un grand plat et garnissez de la viande, des légumes et des piments.
     en: Smooth into a large dish and top with the meat, vegetables and chillies.

@@ -26,5 +26,5 @@ steps:
     en: Spread over them the couscous, soaked with half the water, and steam for 25 min.
   - fr: Pendant ce temps, faites revenir le blanc des oignons dans l’huile, ajoutez concentré de tomate, harissa, ail, tabil, sel et le reste d’eau, et réduisez 12 min.
     en: Meanwhile, fry the onion whites in the oil, add the tomato purée, harissa, garlic, tabil, salt and remaining water, and reduce for 12 min.
-  - fr: Brassez graine, verdure et sauce jusqu’à une couleur uniforme et laissez 5 min sous un linge.
+  - fr: Brassez graine, verdure et sauce jusqu’à obtenir une couleur uniforme et laissez 5 min sous un linge.
     en: Toss the grains, greens and sauce to an even colour and leave under a cloth for 5 min.

@@ -32,5 +32,5 @@ steps:
     en: Steam the wetted couscous over this sauce for 30 min, turning it once. Lift out the vegetables.
   - fr: Pochez le poisson 10 min dans la sauce frémissante, jusqu’à ce qu’il soit opaque, et retirez-le.
     en: Poach the fish in the simmering sauce for 10 min, until opaque, and remove it.
-  - fr: Filtrez la sauce sur la graine pour retenir les arêtes, laissez gonfler 8 min et disposez dessus poisson et légumes.
-    en: Strain the sauce over the grains to catch any bones, let them swell for 8 min and lay the fish and vegetables on top.
+  - fr: Filtrez la sauce pour retenir les arêtes et versez-en sur la graine juste ce qu’elle peut absorber. Laissez gonfler 8 min, disposez dessus le poisson et les légumes, et servez le reste de sauce à part.
+    en: Strain the sauce to catch any bones and ladle on only as much as the couscous will absorb. Let it swell for 8 min, lay the fish and vegetables on top and serve the remaining sauce separately.

@@ -23,5 +23,5 @@ steps:
     en: Chop them together and bind with the cheese, parsley and remaining raw egg.
   - fr: Roulez cette farce dans des demi-feuilles de brick, extrémités rentrées, en cylindres gros comme un doigt.
     en: Roll this filling in half sheets of brick pastry, ends tucked in, into finger-thick cylinders.
-  - fr: Faites frire 4 min dans l’huile à 170 °C, en commençant côté fermeture.
-    en: Fry in the oil at 170 °C for 4 min, starting seam side down.
+  - fr: Faites frire 4 min dans l’huile à 170 °C, en commençant côté fermeture. Égouttez bien.
+    en: Fry in the oil at 170 °C for 4 min, starting seam side down. Drain well.

@@ -15,7 +15,7 @@ ingredients:
   - 60 g sugar
   - 1 tsp ground_ginger
   - 2 tsp rose_water
-  - 1 tbsp sesame_seeds | grillé | toasted
+  - 1 tbsp sesame_seeds | grillées | toasted
 steps:
   - fr: Délayez la farine de sorgho dans l’eau froide, puis ajoutez le lait.
     en: Whisk the sorghum flour into the cold water, then add the milk.

@@ -26,7 +26,7 @@ steps:
     en: Shape palm-length ovals and let them puff up again for 30 min.
   - fr: Pendant ce temps, faites bouillir les pommes de terre et les autres œufs 11 min, puis hachez-les.
     en: Meanwhile, boil the potatoes and the other eggs for 11 min, then chop them.
-  - fr: Faites frire les pains 2 min par face dans l’huile à 170 °C, jusqu’à ce qu’ils soient bruns et légers.
-    en: Fry the rolls in the oil at 170 °C for 2 min a side, until brown and light.
+  - fr: Faites frire les pains 2 min par face dans l’huile à 170 °C, jusqu’à ce qu’ils soient bruns et légers. Égouttez bien.
+    en: Fry the rolls in the oil at 170 °C for 2 min a side, until brown and light. Drain well.
   - fr: Fendez-les, tartinez de harissa détendue d’eau et garnissez de pomme de terre, d’œuf, de thon et d’olives.
     en: Split, spread with the harissa thinned with water and fill with potato, egg, tuna and olives.

@@ -22,5 +22,5 @@ steps:
     en: Whisk the eggs and sugar until pale, then pour in the oil and milk.
   - fr: Tamisez dessus la farine de sorgho, la farine de blé et la levure chimique, et mélangez juste assez.
     en: Sift over the sorghum flour, wheat flour and baking powder, and mix just enough.
-  - fr: Versez dans un moule tapissé de papier, couvrez de sésame et cuisez 35 min à 175 °C, jusqu’à ce que le dessus se fende. Laissez refroidir dans le moule, car il est friable.
-    en: Pour into a paper-lined tin, cover with the sesame and bake at 175 °C for 35 min, until the top splits. Cool in the tin, as it is crumbly.
+  - fr: Versez dans un moule tapissé de papier, couvrez de sésame et cuisez 35 min au four préchauffé à 175 °C, jusqu’à ce que le dessus se fende. Laissez refroidir dans le moule, car il est friable.
+    en: Pour into a paper-lined tin, cover with the sesame and bake in a preheated oven at 175 °C for 35 min, until the top splits. Cool in the tin, as it is crumbly.

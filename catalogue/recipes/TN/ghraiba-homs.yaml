@@ -18,7 +18,7 @@ steps:
     en: Toast the chickpea flour in a pan for 8 min, until it loses its raw smell. Let it cool.
   - fr: Ajoutez la farine de blé et le sucre glace, puis le beurre et l’huile, et pressez en pâte compacte.
     en: Add the wheat flour and icing sugar, then the butter and oil, and press into a compact dough.
-  - fr: Formez des boudins épais d’un pouce, coupez-les en biseau et cuisez 15 min à 160 °C.
-    en: Form thumb-thick logs, cut them on the slant and bake at 160 °C for 15 min.
+  - fr: Formez des boudins épais d’un pouce, coupez-les en biseau et cuisez 15 min au four préchauffé à 160 °C.
+    en: Form thumb-thick logs, cut them on the slant and bake in a preheated oven at 160 °C for 15 min.
   - fr: "Attendez 40 min avant de les déplacer : chauds, ils tombent en poudre."
     en: Wait 40 min before moving them; when hot they fall to dust.

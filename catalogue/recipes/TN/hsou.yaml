@@ -1,8 +1,8 @@
 title: {fr: Hsou, en: Hsou}
 aliases: [hssou]
 summary:
-  fr: Potage piquant et lisse, lié à la farine et relevé de vinaigre, pour les soirs de rhume et la rupture du jeûne.
-  en: A smooth, fiery soup thickened with flour and sharpened with vinegar, for evenings with a cold and for breaking the fast.
+  fr: Potage piquant et lisse, lié à la farine et relevé de vinaigre, pour l’hiver et le ramadan ; des œufs pochés en font ici un dîner.
+  en: A smooth, fiery soup thickened with flour and sharpened with vinegar, for winter and Ramadan; poached eggs make it a dinner here.
 type: soup
 meals: [dinner]
 servings: 4

@@ -26,7 +26,7 @@ steps:
     en: Knead the flour, yeast, water, salt and half the oil for 8 min, and prove for 1 h.
   - fr: Faites griller la dinde 8 min dans le reste d’huile avec le tabil, jusqu’à ce qu’elle soit cuite à cœur.
     en: Fry the turkey hard in the remaining oil with the tabil for 8 min, until cooked through.
-  - fr: Étalez des disques de pâte grands comme une assiette, couvrez-les de fromage et enfournez 5 min à 250 °C ; ils doivent rester pliables.
-    en: Roll plate-sized discs of dough, cover with the cheese and bake at 250 °C for 5 min; they must stay foldable.
+  - fr: Étalez des disques de pâte grands comme une assiette, couvrez-les de fromage et enfournez 5 min à 250 °C (four préchauffé) ; ils doivent rester pliables.
+    en: Roll plate-sized discs of dough, cover with the cheese and bake in a preheated oven at 250 °C for 5 min; they must stay foldable.
   - fr: Garnissez de harissa, de mayonnaise, de dinde, de tomates et de laitue, et rabattez en deux.
     en: Top with the harissa, mayonnaise, turkey, tomatoes and lettuce, and fold in half.

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites sauter les calamars 5 min dans l’huile avec l’ail, puis ajoutez concentré de tomate, harissa, laurier et eau. Laissez mijoter 28 min.
     en: Sauté the squid in the oil with the garlic for 5 min, then add the tomato purée, harissa, bay leaves and water. Simmer for 28 min.
-  - fr: Écartez les moules cassées ou qui ne se referment pas. Ajoutez les autres à la sauce avec le cumin et les crevettes et couvrez 6 min. Jetez celles restées closes.
-    en: Discard any mussels that are broken or will not close. Add the rest to the sauce with the cumin and prawns and cover for 6 min. Throw away any that stay shut.
+  - fr: Écartez les moules cassées ou qui ne se referment pas. Ajoutez les autres à la sauce avec le cumin et les crevettes et laissez cuire à couvert 6 min. Jetez celles restées closes.
+    en: Discard any mussels that are broken or will not close. Add the rest to the sauce with the cumin and prawns and cook, covered, for 6 min. Throw away any that stay shut.
   - fr: Pendant ce temps, faites bouillir les spaghettis 9 min avec du sel.
     en: Meanwhile, boil the spaghetti with salt for 9 min.
   - fr: Enrobez-les de sauce et coiffez-les des fruits de mer.

@@ -22,8 +22,8 @@ ingredients:
   - 1 baguette
   - salt
 steps:
-  - fr: Dorez l’agneau 8 min dans l’huile avec le tabil et du sel. Ajoutez le concentré, le paprika et l’eau, et couvrez 50 min.
-    en: Brown the lamb in the oil for 8 min with the tabil and salt. Add the tomato purée, paprika and water, and cover for 50 min.
+  - fr: Dorez l’agneau 8 min dans l’huile avec le tabil et du sel. Ajoutez le concentré, le paprika et l’eau, et laissez cuire à couvert 50 min à feu doux.
+    en: Brown the lamb in the oil for 8 min with the tabil and salt. Add the tomato purée, paprika and water, and cook, covered, for 50 min over low heat.
   - fr: Versez les oignons et les pois chiches et laissez 20 min à feu doux ; les oignons doivent s’attendrir sans disparaître.
     en: Tip in the onions and chickpeas and leave over low heat for 20 min; the onions should soften without vanishing.
   - fr: Posez tomates et piments à la surface pour 12 min, à découvert, puis servez avec la baguette.

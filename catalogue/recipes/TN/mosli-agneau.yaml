@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Dans un plat à four, mélangez l’épaule d’agneau, les pommes de terre et l’oignon avec l’huile, le curcuma, le poivre et du sel.
     en: In a roasting dish, turn the lamb shoulder, potatoes and onion with the oil, turmeric, pepper and salt until yellow.
-  - fr: Ajoutez l’eau et le romarin, couvrez et enfournez 1 h 15 à 190 °C.
-    en: Add the water and rosemary, cover and bake at 190 °C for 1 h 15.
+  - fr: Ajoutez l’eau et le romarin, couvrez et enfournez 1 h 15 à 190 °C (four préchauffé).
+    en: Add the water and rosemary, cover and bake in a preheated oven at 190 °C for 1 h 15.
   - fr: Découvrez, intercalez tomates et poivrons et rôtissez 30 min en arrosant, jusqu’à ce que le jus soit presque évaporé.
     en: Uncover, tuck in the tomatoes and green peppers and roast for 30 min, basting, until the juices have nearly gone.
   - fr: Pressez le citron à la sortie du four.

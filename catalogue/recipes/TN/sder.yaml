@@ -22,9 +22,9 @@ ingredients:
   - 1 baguette
   - salt
 steps:
-  - fr: Chauffez 3 min l’huile avec le concentré de tomate, la harissa, l’ail et le carvi. Ajoutez l’eau et faites bouillir 8 min.
-    en: Heat the oil for 3 min with the tomato purée, harissa, garlic and caraway. Add the water and boil for 8 min.
+  - fr: Chauffez l’huile 3 min à feu doux avec le concentré de tomate, la harissa, l’ail et le carvi. Ajoutez l’eau et faites bouillir 8 min.
+    en: Heat the oil gently for 3 min with the tomato purée, harissa, garlic and caraway. Add the water and boil for 8 min.
   - fr: Laissez couler la semoule entre vos doigts dans le bouillon tout en fouettant, et cuisez 12 min à feu doux.
     en: Let the semolina run through your fingers into the broth as you whisk, and cook gently for 12 min.
-  - fr: Ajoutez câpres, menthe séchée et jus de citron, salez à votre goût et servez avec la baguette.
+  - fr: Ajoutez les câpres, la menthe séchée et le jus de citron, salez à votre goût et servez avec la baguette.
     en: Add the capers, dried mint and lemon juice, season to taste and serve with the baguette.

@@ -20,7 +20,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites noircir poivrons, piments, tomates et ail 20 min sur des braises ou sous le gril, en retirant les plus petits d’abord. Couvrez-les 10 min.
-    en: Blacken the green peppers, chillies, tomatoes and garlic for 20 min on embers or under the grill, removing the smallest first. Cover for 10 min.
+    en: Blacken the green peppers, chillies, tomatoes and garlic for 20 min on embers or under the grill, removing the smallest first. Leave, covered, for 10 min.
   - fr: Pendant ce temps, cuisez les œufs 10 min à l’eau bouillante.
     en: Meanwhile, cook the eggs in boiling water for 10 min.
   - fr: Pelez et épépinez les légumes, puis pilez-les grossièrement avec le carvi et du sel.

@@ -24,7 +24,7 @@ steps:
     en: Sweat the onion in the oil for 4 min, add the spinach and let it collapse for 5 min. Squeeze and chop.
   - fr: Mêlez aux œufs battus avec le fromage râpé, la chapelure, le tabil et du sel. Ajoutez le fromage frais en gros flocons.
     en: Mix into the beaten eggs with the grated cheese, breadcrumbs, tabil and salt. Add the fresh cheese in big flakes.
-  - fr: Enfournez 28 min à 180 °C dans un petit moule chemisé, jusqu’à ce que le tajine soit bombé et ferme.
-    en: Bake in a small lined tin at 180 °C for 28 min, until domed and firm.
+  - fr: Enfournez 28 min à 180 °C (four préchauffé) dans un petit moule chemisé, jusqu’à ce que le tajine soit bombé et ferme.
+    en: Bake in a small lined tin in a preheated oven at 180 °C for 28 min, until domed and firm.
   - fr: Laissez-le retomber 5 min, coupez-le en pavés et servez avec la baguette.
     en: Let it settle for 5 min, cut into blocks and serve with the baguette.

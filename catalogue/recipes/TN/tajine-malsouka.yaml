@@ -28,5 +28,5 @@ steps:
     en: Stir in the cheese, then the eggs one at a time.
   - fr: Superposez la moitié des feuilles de brick beurrées dans un moule, bords relevés. Versez la garniture et couvrez des autres feuilles.
     en: Layer half the buttered brick pastry sheets in a tin, edges standing up. Pour in the filling and cover with the other sheets.
-  - fr: Cuisez 35 min à 180 °C, jusqu’à ce qu’un couteau ressorte propre, et découpez en losanges.
-    en: Bake at 180 °C for 35 min, until a knife comes out clean, and cut into diamonds.
+  - fr: Cuisez 35 min au four préchauffé à 180 °C, jusqu’à ce qu’un couteau ressorte propre, et découpez en losanges.
+    en: Bake in a preheated oven at 180 °C for 35 min, until a knife comes out clean, and cut into diamonds.

@@ -27,5 +27,5 @@ steps:
     en: Meanwhile, brown the potatoes in the remaining oil for 12 min.
   - fr: Laissez tiédir 10 min, puis mélangez le tout avec le persil, le fromage et les œufs à peine battus.
     en: Cool for 10 min, then mix it all with the parsley, cheese and barely beaten eggs.
-  - fr: Versez dans un moule chemisé et cuisez 30 min à 180 °C, jusqu’à ce que le centre résiste au doigt. Coupez en carrés et servez avec la baguette.
-    en: Pour into a lined tin and bake at 180 °C for 30 min, until the centre resists a finger. Cut into squares and serve with the baguette.
+  - fr: Versez dans un moule chemisé et cuisez 30 min au four préchauffé à 180 °C, jusqu’à ce que le centre résiste au doigt. Coupez en carrés et servez avec la baguette.
+    en: Pour into a lined tin and bake in a preheated oven at 180 °C for 30 min, until the centre resists a finger. Cut into squares and serve with the baguette.

@@ -27,7 +27,7 @@ steps:
     en: Dice the chard stalks; shred the leaves with the parsley.
   - fr: Faites revenir les côtes et l’oignon 6 min dans l’huile, puis ajoutez concentré de tomate, harissa et tabil.
     en: Fry the stalks and onion in the oil for 6 min, then add the tomato purée, harissa and tabil.
-  - fr: Versez navets, carottes, pois chiches et eau, salez et entassez la verdure dessus. Couvrez 25 min.
-    en: Tip in the turnips, carrots, chickpeas and water, season and heap the greens on top. Cover for 25 min.
+  - fr: Versez navets, carottes, pois chiches et eau, salez et entassez la verdure dessus. Laissez cuire à couvert 25 min à feu doux.
+    en: Tip in the turnips, carrots, chickpeas and water, season and heap the greens on top. Cook, covered, for 25 min over low heat.
   - fr: Mélangez et laissez réduire 10 min, jusqu’à ce que la sauce ne coule plus du pain qu’on y trempe.
     en: Stir and reduce for 10 min, until the sauce no longer drips from the bread you dip in it.

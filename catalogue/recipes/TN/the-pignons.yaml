@@ -14,7 +14,7 @@ ingredients:
   - 6 sprig mint
   - 30 g pine_nuts
 steps:
-  - fr: Rincez le thé à l’eau chaude, puis laissez-le bouillotter 10 min avec l’eau mesurée et le sucre, jusqu’à une teinte ambrée.
+  - fr: Rincez le thé à l’eau chaude, puis laissez-le bouillotter 10 min avec l’eau mesurée et le sucre, jusqu’à obtenir une teinte ambrée.
     en: Rinse the tea in hot water, then let it simmer for 10 min with the measured water and sugar, until amber.
   - fr: Retirez du feu et faites-y tremper la menthe 3 min.
     en: Take off the heat and steep the mint in it for 3 min.

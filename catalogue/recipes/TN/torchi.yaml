@@ -6,7 +6,7 @@ summary:
 type: side
 servings: 4
 minutes: 70
-art: {vessel: clay, plating: pile, toppings: [chips white, lime yellow], finish: spice}
+art: {vessel: clay, plating: pile, toppings: [chips beige, lime yellow], finish: spice}
 ingredients:
   - 3 turnip | jeunes | young
   - 1 lemon

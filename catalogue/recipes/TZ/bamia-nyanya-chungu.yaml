@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Faites fondre l’oignon, puis les tomates et le curcuma, dans l’huile pendant 6 min.
     en: Soften the onion, then the tomatoes and turmeric, in the oil for 6 min.
-  - fr: Ajoutez les aubergines africaines, les gombos, le lait de coco et du sel. Couvrez 17 min, jusqu’à ce que la peau des aubergines se ride.
-    en: Add the African aubergines, okra, coconut milk and salt. Cover for 17 min, until the aubergine skins wrinkle.
+  - fr: Ajoutez les aubergines africaines, les gombos, le lait de coco et du sel. Laissez cuire à couvert 17 min à feu doux, jusqu’à ce que la peau des aubergines se ride.
+    en: Add the African aubergines, okra, coconut milk and salt. Cook, covered, for 17 min over low heat, until the aubergine skins wrinkle.
   - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et pressez-la contre la marmite 12 min, jusqu’à ce que l’ugali ne colle plus au doigt.
     en: Meanwhile, feed the maize flour into the boiling water and press it against the pot for 12 min, until the ugali no longer sticks to a finger.

@@ -17,8 +17,8 @@ ingredients:
   - 3 tbsp ketchup
   - salt
 steps:
-  - fr: Coupez les pommes de terre en bâtonnets épais et faites-les frire 10 min dans l’huile à 170 °C ; elles doivent rester blondes et moelleuses.
-    en: Cut the potatoes into thick sticks and fry in the oil at 170 °C for 10 min; they should stay pale and soft.
+  - fr: Coupez les pommes de terre en bâtonnets épais et faites-les frire 10 min dans l’huile à 170 °C ; elles doivent rester blondes et moelleuses. Égouttez bien.
+    en: Cut the potatoes into thick sticks and fry in the oil at 170 °C for 10 min; they should stay pale and soft. Drain well.
   - fr: Couvrez le fond d’une petite poêle d’une portion de frites et noyez-les de leur part d’œufs battus et salés.
     en: Cover the base of a small pan with one portion of chips and flood with their share of beaten, salted egg.
   - fr: Cuisez 2 min par face en pressant, jusqu’à ce que la galette se tienne. Recommencez pour chacun.

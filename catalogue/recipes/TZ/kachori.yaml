@@ -21,5 +21,5 @@ steps:
     en: Boil the potatoes whole for 25 min, skin them and mash them dry.
   - fr: Assaisonnez franchement du jus des citrons verts, du gingembre, du piment en poudre et de sel. Formez des boules de la taille d’une balle de ping-pong.
     en: Season boldly with the lime juice, ginger, chilli powder and salt. Roll into balls the size of a ping-pong ball.
-  - fr: Trempez-les dans la farine de pois chiche délayée avec l’eau, puis 3 min dans l’huile à 185 °C, sans les toucher au début.
-    en: Dip them in the chickpea flour mixed with the water, then into the oil at 185 °C for 3 min, not touching them at first.
+  - fr: Trempez-les dans la farine de pois chiche délayée avec l’eau, puis 3 min dans l’huile à 185 °C, sans les toucher au début. Égouttez bien.
+    en: Dip them in the chickpea flour mixed with the water, then into the oil at 185 °C for 3 min, not touching them at first. Drain well.

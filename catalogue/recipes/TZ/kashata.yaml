@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Concassez les arachides grillées. Enduisez d’huile une planche et un rouleau.
     en: Crush the roasted peanuts. Smear a board and a rolling pin with the oil.
-  - fr: Faites fondre le sucre à sec, 7 min à feu moyen, jusqu’à une couleur d’ambre, et jetez-y les arachides et la cardamome.
+  - fr: Faites fondre le sucre à sec, 7 min à feu moyen, jusqu’à obtenir une couleur d’ambre, et jetez-y les arachides et la cardamome.
     en: Melt the sugar in a dry pan over medium heat for 7 min, until amber, and throw in the peanuts and cardamom.
   - fr: Renversez sur la planche sans y mettre les doigts, aplatissez et marquez aussitôt des losanges. Cassez-les après 20 min.
     en: Tip onto the board, keeping your fingers clear, roll flat and score into diamonds at once. Snap apart after 20 min.

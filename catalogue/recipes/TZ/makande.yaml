@@ -26,5 +26,5 @@ steps:
     en: Tip the drained samp and beans into the water. After 10 min at a hard boil, simmer for 1 h 20.
   - fr: Ajoutez l’oignon, la carotte et l’ail, crus, salez et poursuivez 15 min.
     en: Add the onion, carrot and garlic, raw, then season and go on for 15 min.
-  - fr: Incorporez le lait de coco et tournez 10 min à feu doux, jusqu’à une consistance de bouillie épaisse.
+  - fr: Incorporez le lait de coco et tournez 10 min à feu doux, jusqu’à obtenir une consistance de bouillie épaisse.
     en: Stir in the coconut milk and keep stirring over low heat for 10 min, until as thick as porridge.

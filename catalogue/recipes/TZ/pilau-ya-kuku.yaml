@@ -28,9 +28,9 @@ steps:
     en: Plump the cumin, cardamom, cloves and cinnamon in a little hot water.
   - fr: Dorez le poulet 10 min dans l’huile, retirez-le et faites-y brunir les oignons 10 min.
     en: Brown the chicken in the oil for 10 min, remove it and brown the onions there for 10 min.
-  - fr: Ajoutez les épices et leur eau, l’ail, les pommes de terre et le poulet. Versez l’eau, salez et couvrez 15 min.
-    en: Add the spices with their liquid, the garlic, potatoes and chicken. Pour in the water, season and cover for 15 min.
-  - fr: Versez le riz rincé et les raisins secs, laissez le riz absorber le liquide à découvert 6 min, puis couvrez 18 min à feu minimal.
+  - fr: Ajoutez les épices et leur eau, l’ail, les pommes de terre et le poulet. Versez l’eau, salez et laissez cuire à couvert 15 min à feu doux.
+    en: Add the spices with their liquid, the garlic, potatoes and chicken. Pour in the water, season and cook, covered, for 15 min over low heat.
+  - fr: Versez le riz rincé et les raisins secs, laissez le riz absorber le liquide à découvert 6 min, puis laissez cuire à couvert 18 min à feu minimal.
     en: Add the rinsed rice and the raisins, let it absorb uncovered for 6 min, then seal for 18 min on the lowest heat.
   - fr: Vérifiez que le jus du poulet est clair et renversez sur un grand plat.
     en: Check that the chicken juices run clear and turn out onto a wide dish.

@@ -24,7 +24,7 @@ steps:
   - fr: Mettez le poulpe dans une cocotte avec un fond d’eau, couvrez et laissez-le cuire 50 min à feu doux, jusqu’à ce qu’une pointe le traverse. Tronçonnez-le.
     en: Put the octopus in a pot with a little water, cover and cook over low heat for 50 min, until a skewer passes through. Cut it up.
   - fr: Faites blondir l’oignon et l’ail dans l’huile 5 min, puis ajoutez la cardamome, le curry et le concentré de tomate.
-    en: Cook the onion and garlic in the oil for 5 min until golden, then add the cardamom, curry powder and tomato paste.
+    en: Cook the onion and garlic in the oil for 5 min until golden, then add the cardamom, curry powder and tomato purée.
   - fr: Ajoutez les morceaux et le lait de coco, et laissez réduire 18 min. Salez à peine.
     en: Add the pieces and the coconut milk, and reduce for 18 min. Salt very lightly.
   - fr: Pendant ce temps, préparez le riz nature, 17 min à couvert dans deux fois son volume d’eau.

@@ -20,5 +20,5 @@ steps:
     en: Break the vermicelli into the hot oil and stir for 4 min, until most strands are russet.
   - fr: Versez l’eau en vous écartant, ajoutez la cardamome et les raisins secs, et cuisez 5 min.
     en: Stand back and pour in the water, add the cardamom and raisins, and cook for 5 min.
-  - fr: Quand ils sont souples, ajoutez le sucre et couvrez 5 min à feu très doux. Démêlez à la fourchette.
+  - fr: Quand ils sont souples, ajoutez le sucre et laissez cuire à couvert 5 min à feu très doux. Démêlez à la fourchette.
     en: Once they are supple, add the sugar and cover over very low heat for 5 min. Tease apart with a fork.

@@ -2,7 +2,7 @@ title: {fr: Ugali dagaa, en: Ugali dagaa}
 aliases: [dagaa]
 summary:
   fr: Fretin séché mijoté avec des gombos et de petites aubergines amères, le repas populaire de Mwanza.
-  en: Dried sprats stewed with okra and small bitter aubergines, the people’s meal in Mwanza.
+  en: Small dried lake fish stewed with okra and small bitter aubergines, the everyday meal in Mwanza.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -24,9 +24,9 @@ steps:
     en: Nip the heads off the small dried fish, dry-roast for 3 min, then wash in warm water.
   - fr: Faites-les revenir 5 min avec l’oignon dans l’huile.
     en: Fry them with the onion in the oil for 5 min.
-  - fr: Ajoutez les tomates, les aubergines africaines, les gombos, du sel et un cinquième de l’eau. Couvrez 15 min.
-    en: Add the tomatoes, African aubergines, okra, salt and a fifth of the water. Cover for 15 min.
-  - fr: Pendant ce temps, faites une bouillie claire avec le reste de l’eau et un peu de farine de maïs ; quand elle bout, serrez-la avec le reste et travaillez 10 min.
-    en: Meanwhile, make a thin gruel of the remaining water and a little maize flour; when it boils, stiffen it with the rest and work for 10 min.
+  - fr: Ajoutez les tomates, les aubergines africaines, les gombos, du sel et un cinquième de l’eau. Couvrez et laissez mijoter 15 min.
+    en: Add the tomatoes, African aubergines, okra, salt and a fifth of the water. Cover and simmer for 15 min.
+  - fr: Pendant ce temps, faites une bouillie claire avec le reste de l’eau et un peu de farine de maïs ; quand elle bout, épaississez-la avec le reste de farine et travaillez-la 10 min à feu doux.
+    en: Meanwhile, make a thin gruel of the remaining water and a little maize flour; when it boils, stiffen it with the rest of the flour and work it over low heat for 10 min.
   - fr: Pressez le citron vert sur les poissons et servez avec cet ugali roulé en boule.
     en: Squeeze the lime over the fish and serve with this ugali rolled into a ball.

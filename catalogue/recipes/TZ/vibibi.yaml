@@ -20,5 +20,5 @@ steps:
     en: Whisk the rice flour, yeast, coconut milk and water, and leave near some warmth for 45 min to froth.
   - fr: Incorporez le sucre délicatement, pour garder les bulles.
     en: Fold in the sugar gently, to keep the bubbles.
-  - fr: Versez de petits ronds épais dans une poêle passée à l’huile, couvrez 2 min à feu doux, puis retournez 1 min.
+  - fr: Versez de petits ronds épais dans une poêle passée à l’huile, laissez cuire à couvert 2 min à feu doux, puis retournez 1 min.
     en: Pour small thick rounds into a pan brushed with the oil, cover over low heat for 2 min, then flip for 1 min.

@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Incisez les maquereaux et garnissez les fentes de l’ail, du piment en poudre et de sel mouillés du jus des citrons verts.
     en: Slash the mackerel and fill the cuts with the garlic, chilli powder and salt moistened with the lime juice.
-  - fr: Amenez le lait de coco et l’eau au frémissement en tournant, versez le riz, salez et couvrez 20 min à feu très doux.
+  - fr: Amenez le lait de coco et l’eau au frémissement en tournant, versez le riz, salez et laissez cuire à couvert 20 min à feu très doux.
     en: Stir the coconut milk and water up to a simmer, add the rice, season and cover over very low heat for 20 min.
   - fr: Épongez les poissons et poêlez-les dans l’huile 5 min par face, jusqu’à ce qu’ils soient brun foncé.
     en: Blot the fish and pan-fry in the oil for 5 min a side, until dark brown.

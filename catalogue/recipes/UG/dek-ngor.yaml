@@ -12,7 +12,7 @@ art: {vessel: calabash, plating: beside, base: tubers cream, sauce: smooth tan g
 ingredients:
   - 240 g pigeon_peas | cassés et décortiqués | split and hulled
   - 1.2 l water
-  - 800 g sweet_potato
+  - 800 g sweet_potato | pelées | peeled
   - 2 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - 2 tbsp shea_butter | alimentaire | food grade
   - salt

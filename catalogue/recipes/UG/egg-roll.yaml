@@ -21,5 +21,5 @@ steps:
     en: Mash them very dry with the curry powder and salt, and cool for 15 min.
   - fr: Enrobez de purée chaque œuf écalé, roulez dans la farine, puis dans l’œuf battu.
     en: Pack mash round each shelled egg, roll in the flour, then in the beaten egg.
-  - fr: Faites dorer 4 min dans l’huile à 185 °C.
-    en: Fry until golden, 4 min in the oil at 185 °C.
+  - fr: Faites dorer 4 min dans l’huile à 185 °C. Égouttez bien.
+    en: Fry until golden, 4 min in the oil at 185 °C. Drain well.

@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Épointez les plantains et fendez leur peau sur la longueur.
     en: Top and tail the plantains and slit their skins from end to end.
-  - fr: "Enveloppez-les dans la feuille de bananier, posez-les au-dessus d’une eau frémissante, et couvrez 25 min : la chair gonfle et fonce."
-    en: Tuck them into the banana leaf over simmering water and cover for 25 min, until the flesh swells and deepens in colour.
+  - fr: "Enveloppez-les dans la feuille de bananier, posez-les au-dessus d’une eau frémissante, et laissez cuire à couvert 25 min : la chair gonfle et fonce."
+    en: Tuck them into the banana leaf over simmering water and cook, covered, for 25 min, until the flesh swells and deepens in colour.
   - fr: Pelez et servez avec une poignée d’arachides grillées.
     en: Peel and serve with a handful of the roasted peanuts.

@@ -18,5 +18,5 @@ steps:
     en: Squash the bananas by hand, then add the black pepper and enough cassava flour to stop the dough sticking.
   - fr: Étalez-la à 7 mm sur le reste de farine et découpez des ronds avec un verre.
     en: Roll it 7 mm thick on the remaining flour and stamp out rounds with a glass.
-  - fr: Faites-les frire dans l’huile à 170 °C, 3 min par face, jusqu’à un brun acajou.
-    en: Fry in the oil at 170 °C for 3 min a side, until mahogany brown.
+  - fr: Faites-les frire dans l’huile à 170 °C, 3 min par face, jusqu’à obtenir un brun acajou. Égouttez bien.
+    en: Fry in the oil at 170 °C for 3 min a side, until mahogany brown. Drain well.

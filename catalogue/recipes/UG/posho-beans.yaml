@@ -26,7 +26,7 @@ steps:
     en: Cover the drained beans well with fresh water. Allow 10 min at a hard boil, then 55 min over low heat.
   - fr: Faites roussir l’oignon dans l’huile, ajoutez les tomates et les aubergines africaines, puis les haricots et leur jus. Salez et laissez 20 min.
     en: Brown the onion in the oil, add the tomatoes and African aubergines, then the beans and their liquid. Season and leave for 20 min.
-  - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et malaxez 15 min, jusqu’à un posho très ferme.
+  - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et malaxez 15 min, jusqu’à obtenir un posho très ferme.
     en: Meanwhile, gradually pour the maize flour into the boiling water and work it for 15 min, to a very firm posho.
   - fr: Découpez-le en blocs avec le bord d’une assiette et nappez de haricots.
     en: Cut it into blocks with the edge of a plate and ladle the beans over.

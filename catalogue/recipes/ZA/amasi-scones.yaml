@@ -23,5 +23,5 @@ steps:
     en: Beat the eggs, save a little for glazing and add the rest with the soured milk and vanilla. Bring together without kneading.
   - fr: Aplatissez à l’épaisseur d’un pouce, découpez à l’emporte-pièce cannelé et badigeonnez le dessus.
     en: Pat out thumb-thick, stamp with a fluted cutter and brush the tops.
-  - fr: Cuisez 16 min à 190 °C, jusqu’à ce qu’ils soient levés et brillants.
-    en: Bake at 190 °C for 16 min, until risen and shiny.
+  - fr: Cuisez 16 min au four préchauffé à 190 °C, jusqu’à ce qu’ils soient levés et brillants.
+    en: Bake in a preheated oven at 190 °C for 16 min, until risen and shiny.

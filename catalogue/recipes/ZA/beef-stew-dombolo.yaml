@@ -28,5 +28,5 @@ steps:
     en: Meanwhile, knead the flour, yeast, sugar, salt and lukewarm water and leave to double for 1 h.
   - fr: Ajoutez les carottes en rondelles au ragoût, qui doit être encore bien mouillé, et posez dessus la pâte en petites boules espacées.
     en: Add the sliced carrots to the stew, which should still be quite wet, and sit the dough on top in small, spaced balls.
-  - fr: Couvrez 30 min sans soulever le couvercle, sinon les dombolo retombent.
-    en: Cover for 30 min without lifting the lid, or the dombolo will sink.
+  - fr: Couvrez et laissez cuire 30 min à feu doux sans soulever le couvercle, sinon les dombolo retombent.
+    en: Cover and cook for 30 min over low heat without lifting the lid, or the dombolo will sink.

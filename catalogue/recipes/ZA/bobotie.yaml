@@ -29,7 +29,7 @@ steps:
     en: Soak the bread in the milk. Soften the onions in the oil for 6 min with the curry powder and half the turmeric, then brown the minced beef with them for 8 min.
   - fr: Ajoutez le pain pressé, le chutney, le vinaigre et la moitié des raisins secs. Salez et tassez dans un plat.
     en: Add the squeezed bread, chutney, vinegar and half the raisins. Season and press into a dish.
-  - fr: Battez les œufs dans le lait restant, versez sur la viande et plantez-y le laurier. Enfournez 40 min à 180 °C, jusqu’à ce que le dessus soit pris et doré.
-    en: Beat the eggs into the leftover milk, pour over the meat and stand the bay leaves in it. Bake at 180 °C for 40 min, until set and golden.
+  - fr: Battez les œufs dans le lait restant, versez sur la viande et plantez-y le laurier. Enfournez 40 min à 180 °C (four préchauffé), jusqu’à ce que le dessus soit pris et doré.
+    en: Beat the eggs into the leftover milk, pour over the meat and stand the bay leaves in it. Bake in a preheated oven at 180 °C for 40 min, until set and golden.
   - fr: Pendant ce temps, cuisez le riz 18 min dans deux fois son volume d’eau avec le reste du curcuma et des raisins.
     en: Meanwhile, cook the rice for 18 min in twice its volume of water with the remaining turmeric and raisins.

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites blondir l’oignon haché 6 min dans l’huile avec les graines de fenouil et les feuilles de curry. Ajoutez l’ail et le gingembre pilés et le curry en poudre.
     en: Fry the chopped onion in the oil for 6 min with the fennel seeds and curry leaves. Add the pounded garlic and ginger and the curry powder.
-  - fr: Enrobez-en le mouton, salez, ajoutez les tomates râpées et un fond d’eau et couvrez 50 min à feu doux.
-    en: Coat the lamb in it, season, add the grated tomatoes and a splash of water and cover for 50 min over low heat.
+  - fr: Enrobez-en le mouton, salez, ajoutez les tomates râpées et un fond d’eau et laissez cuire à couvert 50 min à feu doux.
+    en: Coat the lamb in it, season, add the grated tomatoes and a splash of water and cook, covered, for 50 min over low heat.
   - fr: Ajoutez les pommes de terre en quartiers, mouillez à hauteur et cuisez 30 min, jusqu’à ce qu’elles fondent sur les bords.
     en: Add the quartered potatoes and water to cover and cook for 30 min, until they melt at the edges.
   - fr: Coupez le pain en gros blocs et creusez-les. Remplissez-les de curry, coiffez de la mie retirée et servez avec la carotte râpée.

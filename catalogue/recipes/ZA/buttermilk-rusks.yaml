@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Mélangez la farine, la levure chimique, le sucre, l’anis et le sel. Ajoutez le beurre, le lait fermenté et l’œuf battus ensemble.
     en: Mix the flour, baking powder, sugar, aniseed and salt. Add the butter, buttermilk and egg, beaten together.
-  - fr: Roulez des boules, serrez-les dans un moule à cake et cuisez 45 min à 180 °C.
-    en: Roll into balls, crowd them into a loaf tin and bake at 180 °C for 45 min.
+  - fr: Roulez des boules, serrez-les dans un moule à cake et cuisez 45 min au four préchauffé à 180 °C.
+    en: Roll into balls, crowd them into a loaf tin and bake in a preheated oven at 180 °C for 45 min.
   - fr: Laissez tiédir 20 min, puis rompez en gros bâtonnets.
     en: Cool for 20 min, then break into thick fingers.
   - fr: Séchez-les 3 h 45 sur une grille à 100 °C, porte entrebâillée, jusqu’à ce qu’ils soient durs à cœur. Ils se gardent des semaines en boîte.

@@ -24,7 +24,7 @@ steps:
     en: Cover the dates and bicarbonate with half the water and let them collapse for 10 min.
   - fr: Crémez le beurre avec la moitié du sucre roux, puis ajoutez les œufs, la farine, la levure chimique, les noix concassées et les dattes avec leur jus.
     en: Beat the butter with half the brown sugar, then add the eggs, flour, baking powder, broken walnuts and the dates with their liquid.
-  - fr: Cuisez 38 min à 180 °C dans un plat, jusqu’à ce que le centre soit élastique.
-    en: Bake in a dish at 180 °C for 38 min, until the centre is springy.
+  - fr: Cuisez 38 min au four préchauffé à 180 °C dans un plat, jusqu’à ce que le centre soit élastique.
+    en: Bake in a dish in a preheated oven at 180 °C for 38 min, until the centre is springy.
   - fr: Faites bouillir 5 min le reste de l’eau et du sucre, ajoutez le brandy loin de la flamme et arrosez le gâteau chaud.
     en: Boil the remaining water and sugar for 5 min, add the brandy away from the flame and drench the hot pudding.

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites dorer les oignons hachés 10 min dans l’huile avec la cannelle et la cardamome.
     en: Fry the chopped onions in the oil for 10 min with the cinnamon stick and cardamom, until golden.
-  - fr: Ajoutez le poulet, l’ail et le gingembre râpés, le garam masala, le curcuma et les tomates en dés. Salez et couvrez 15 min.
-    en: Add the chicken, grated garlic and ginger, garam masala, turmeric and diced tomatoes. Season and cover for 15 min.
+  - fr: Ajoutez le poulet, l’ail et le gingembre râpés, le garam masala, le curcuma et les tomates en dés. Salez et laissez cuire à couvert 15 min à feu doux.
+    en: Add the chicken, grated garlic and ginger, garam masala, turmeric and diced tomatoes. Season and cook, covered, for 15 min over low heat.
   - fr: Ajoutez les pommes de terre coupées en deux et de l’eau à mi-hauteur. Laissez mijoter 28 min, jusqu’à ce qu’elles soient jaunes à cœur et que le jus du poulet soit clair.
     en: Add the halved potatoes and water to come halfway. Simmer for 28 min, until they are yellow right through and the chicken juices run clear.
   - fr: Pendant ce temps, cuisez le riz basmati 11 min à l’eau bouillante et laissez-le sécher à couvert.

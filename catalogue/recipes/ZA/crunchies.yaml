@@ -20,5 +20,5 @@ steps:
     en: Melt the butter, brown sugar and golden syrup, then throw in the bicarbonate, which foams.
   - fr: Versez sur les flocons d’avoine, la farine et la noix de coco râpée et tassez dans un moule plat, sur un doigt d’épaisseur.
     en: Pour onto the oats, flour and desiccated coconut and press into a shallow tin, a finger thick.
-  - fr: Cuisez 25 min à 160 °C, tracez les carrés à chaud et laissez durcir 20 min dans le moule.
-    en: Bake at 160 °C for 25 min, mark into squares while hot and leave to harden in the tin for 20 min.
+  - fr: Cuisez 25 min au four préchauffé à 160 °C, tracez les carrés à chaud et laissez durcir 20 min dans le moule.
+    en: Bake in a preheated oven at 160 °C for 25 min, mark into squares while hot and leave to harden in the tin for 20 min.

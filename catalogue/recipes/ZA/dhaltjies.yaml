@@ -23,5 +23,5 @@ steps:
     en: Mix the chickpea flour, cumin, turmeric and salt with the onion, chillies and spinach.
   - fr: Ajoutez l’eau pour obtenir une pâte raide et, au dernier moment, la levure chimique.
     en: Add the water to make a stiff batter and, at the last moment, the baking powder.
-  - fr: Faites frire de petites cuillerées 5 min dans l’huile à 170 °C ; une fourchette doit ressortir nette du centre.
-    en: Fry small spoonfuls in the oil at 170 °C for 5 min; a fork should come out of the centre clean.
+  - fr: Faites frire de petites cuillerées 5 min dans l’huile à 170 °C ; une fourchette doit ressortir nette du centre. Égouttez bien.
+    en: Fry small spoonfuls in the oil at 170 °C for 5 min; a fork should come out of the centre clean. Drain well.

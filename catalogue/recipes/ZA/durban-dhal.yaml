@@ -28,5 +28,5 @@ steps:
     en: Meanwhile, boil the rice for 14 min and keep it warm in its sieve.
   - fr: Faites éclater les graines de moutarde dans le ghee. Ajoutez le cumin, les piments séchés, les feuilles de curry, l’oignon et l’ail émincés et dorez 6 min.
     en: Pop the mustard seeds in the ghee. Add the cumin, dried chillies, curry leaves and sliced onion and garlic and brown for 6 min.
-  - fr: Versez tout grésillant dans le dhal, couvrez 2 min et servez sur le riz.
-    en: Pour it, sizzling, into the dhal, cover for 2 min and serve over the rice.
+  - fr: Versez tout grésillant dans le dhal, laissez reposer 2 min à couvert et servez sur le riz.
+    en: Pour it, sizzling, into the dhal, leave, covered, for 2 min and serve over the rice.

@@ -23,7 +23,7 @@ steps:
     en: Sweat the sliced onion and slit chillies in the oil for 4 min, with the cumin and turmeric.
   - fr: Ajoutez les tomates, salez et laissez-les se concentrer 10 min.
     en: Add the tomatoes, season and let them concentrate for 10 min.
-  - fr: Cassez-y les œufs, couvrez 4 min, puis rompez-les en gros morceaux dans la sauce.
-    en: Crack in the eggs, cover for 4 min, then break them into large pieces in the sauce.
+  - fr: Cassez-y les œufs, laissez cuire à couvert 4 min, puis rompez-les en gros morceaux dans la sauce.
+    en: Crack in the eggs, cook, covered, for 4 min, then break them into large pieces in the sauce.
   - fr: Parsemez de coriandre fraîche et ramassez avec le pain de mie.
     en: Scatter with the fresh coriander and scoop up with the bread.

@@ -20,7 +20,7 @@ steps:
     en: Cook the boerewors in a large iron pan for 10 min, turning it, until cooked through, and push it to one side.
   - fr: Dans sa graisse, dorez 5 min les champignons et les tomates coupés en deux.
     en: In its fat, brown the halved mushrooms and tomatoes for 5 min.
-  - fr: Cassez les œufs dans les vides et couvrez 3 min, jusqu’à ce que le blanc soit pris.
-    en: Break the eggs into the gaps and cover for 3 min, until the whites are set.
+  - fr: Cassez les œufs dans les vides et laissez cuire à couvert 3 min, jusqu’à ce que le blanc soit pris.
+    en: Break the eggs into the gaps and cook, covered, for 3 min, until the whites are set.
   - fr: Donnez un tour de poivre et servez avec le pain de mie grillé.
     en: Grind black pepper over and serve with the toasted bread.

@@ -18,8 +18,8 @@ ingredients:
   - 300 ml water
   - salt
 steps:
-  - fr: Laissez le mouton dorer 12 min dans sa propre graisse avec l’oignon haché. Versez l’eau, salez et couvrez 55 min.
-    en: Let the lamb brown in its own fat for 12 min with the chopped onion. Pour in the water, season and cover for 55 min.
+  - fr: Laissez le mouton dorer 12 min dans sa propre graisse avec l’oignon haché. Versez l’eau, salez et laissez cuire à couvert 55 min à feu doux.
+    en: Let the lamb brown in its own fat for 12 min with the chopped onion. Pour in the water, season and cook, covered, for 55 min over low heat.
   - fr: Émincez les haricots verts en biais et posez-les sur la viande, avec les pommes de terre en gros dés.
     en: Slice the green beans on the diagonal and lay them on the meat with the potatoes in large dice.
   - fr: Cuisez 40 min à l’étouffée, jusqu’à ce que tout soit très tendre.

@@ -24,5 +24,5 @@ steps:
     en: Cook them in the oil at 150 °C for 14 min. Season, douse with the remaining vinegar and wrap in paper, where they go limp.
   - fr: Mélangez vivement la farine, la levure chimique, du sel et l’eau et plongez-y les filets de poisson.
     en: Briskly mix the flour, baking powder, salt and water and dip the fish fillets in it.
-  - fr: Montez l’huile à 180 °C, faites-les frire 6 min, jusqu’à une croûte dorée, et posez-les sur les frites.
+  - fr: Montez l’huile à 180 °C, faites-les frire 6 min, jusqu’à obtenir une croûte dorée, et posez-les sur les frites.
     en: Raise the oil to 180 °C, fry them for 6 min, to a golden crust, and lay them on the chips.

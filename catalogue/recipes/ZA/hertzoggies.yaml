@@ -22,5 +22,5 @@ steps:
     en: Roll it thin, line small tins and put a little apricot jam in each.
   - fr: Montez les blancs avec le reste du sucre, incorporez la noix de coco râpée et recouvrez entièrement la confiture.
     en: Whip the whites with the remaining sugar, fold in the desiccated coconut and cover the jam completely.
-  - fr: Enfournez 20 min à 180 °C, jusqu’à ce que les pointes blondissent.
-    en: Bake at 180 °C for 20 min, until the peaks turn golden.
+  - fr: Enfournez 20 min à 180 °C (four préchauffé), jusqu’à ce que les pointes blondissent.
+    en: Bake in a preheated oven at 180 °C for 20 min, until the peaks turn golden.

@@ -28,7 +28,7 @@ steps:
     en: Cook the tapioca in the broth for 15 min, then return the meat with the lemon juice. Pour into a pie dish and cool for 20 min.
   - fr: Pendant ce temps, durcissez les deux tiers des œufs et disposez-les en rondelles sur la garniture.
     en: Meanwhile, hard-boil two-thirds of the eggs and arrange them in slices on the filling.
-  - fr: Couvrez de pâte feuilletée, percez une cheminée, dorez à l’œuf restant et cuisez 30 min à 200 °C.
-    en: Cover with the puff pastry, cut a vent, glaze with the remaining egg and bake at 200 °C for 30 min.
+  - fr: Couvrez de pâte feuilletée, percez une cheminée, dorez à l’œuf restant et cuisez 30 min au four préchauffé à 200 °C.
+    en: Cover with the puff pastry, cut a vent, glaze with the remaining egg and bake in a preheated oven at 200 °C for 30 min.
   - fr: Pendant ce temps, faites bouillir 15 min le riz qui accompagne la tourte.
     en: Meanwhile, boil the rice that goes with the pie for 15 min.

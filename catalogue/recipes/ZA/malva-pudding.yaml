@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Battez l’œuf, la confiture d’abricots et les deux tiers du sucre. Ajoutez le vinaigre et le quart du beurre, fondu, puis la farine, le bicarbonate et le lait.
     en: Beat the egg, apricot jam and two-thirds of the sugar. Add the vinegar and a quarter of the butter, melted, then the flour, bicarbonate and milk.
-  - fr: Cuisez 40 min à 180 °C dans un plat profond, jusqu’à un brun soutenu.
-    en: Bake in a deep dish at 180 °C for 40 min, until richly brown.
+  - fr: Cuisez 40 min au four préchauffé à 180 °C dans un plat profond, jusqu’à obtenir un brun soutenu.
+    en: Bake in a deep dish in a preheated oven at 180 °C for 40 min, until richly brown.
   - fr: Pendant ce temps, chauffez la crème et l’eau avec le reste du beurre et du sucre.
     en: Meanwhile, heat the cream and water with the remaining butter and sugar.
   - fr: Piquez le gâteau brûlant, versez la sauce en plusieurs fois et laissez-le boire 10 min.

@@ -22,5 +22,5 @@ steps:
     en: Blend two-thirds of the sweetcorn with the eggs, milk and butter.
   - fr: Ajoutez à la cuillère la farine, la levure chimique, le sucre, le sel et les grains restants.
     en: Spoon in the flour, baking powder, sugar, salt and remaining kernels.
-  - fr: Versez dans un moule chemisé et enfournez 45 min à 180 °C, jusqu’à ce qu’une pique ressorte sèche. Tranchez après 10 min.
-    en: Pour into a lined tin and bake at 180 °C for 45 min, until a skewer comes out dry. Slice after 10 min.
+  - fr: Versez dans un moule chemisé et enfournez 45 min à 180 °C (four préchauffé), jusqu’à ce qu’une pique ressorte sèche. Tranchez après 10 min.
+    en: Pour into a lined tin and bake in a preheated oven at 180 °C for 45 min, until a skewer comes out dry. Slice after 10 min.

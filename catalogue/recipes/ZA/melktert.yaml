@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Amalgamez la farine, les cinq sixièmes du beurre, le tiers du sucre et le tiers des œufs. Pressez cette pâte dans un moule, piquez-la et mettez-la 20 min au froid.
     en: Bring together the flour, five-sixths of the butter, a third of the sugar and a third of the eggs. Press this dough into a tin, prick it and chill for 20 min.
-  - fr: Cuisez-la à blanc 20 min à 180 °C.
-    en: Bake it blind at 180 °C for 20 min.
+  - fr: Cuisez-la à blanc 20 min au four préchauffé à 180 °C.
+    en: Bake it blind in a preheated oven at 180 °C for 20 min.
   - fr: Fouettez le reste des œufs et du sucre avec la fécule, versez dessus le lait bouillant et faites épaissir 5 min à feu doux. Ajoutez la vanille et le reste du beurre.
     en: Whisk the remaining eggs and sugar with the cornflour, pour on the boiling milk and thicken over low heat for 5 min. Add the vanilla and the rest of the butter.
   - fr: Coulez dans le fond de tarte, tamisez la cannelle dessus et laissez prendre 2 h au frais.

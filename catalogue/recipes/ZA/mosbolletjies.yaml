@@ -23,5 +23,5 @@ steps:
     en: Knead for 12 min with the flour, yeast, aniseed and salt, then leave to rise for 1 h 20.
   - fr: Façonnez des boules bien tendues, serrez-les debout dans un moule à pain et laissez-les monter 45 min.
     en: Shape taut balls, pack them upright in a loaf tin and let them rise for 45 min.
-  - fr: Cuisez 35 min à 180 °C et lustrez avec le reste du sucre fondu dans un peu d’eau. Rompez au lieu de trancher.
-    en: Bake at 180 °C for 35 min and glaze with the remaining sugar melted in a little water. Tear rather than slice.
+  - fr: Cuisez 35 min au four préchauffé à 180 °C et lustrez avec le reste du sucre fondu dans un peu d’eau. Rompez au lieu de trancher.
+    en: Bake in a preheated oven at 180 °C for 35 min and glaze with the remaining sugar melted in a little water. Tear rather than slice.

@@ -22,7 +22,7 @@ steps:
     en: Scrub and debeard the mussels; discard any that are cracked or will not close.
   - fr: Faites suer l’oignon et l’ail hachés 4 min dans le beurre, versez le vin blanc et portez à ébullition.
     en: Sweat the chopped onion and garlic in the butter for 4 min, pour in the white wine and bring to the boil.
-  - fr: Ajoutez les moules et couvrez 6 min à feu vif. Écartez celles qui restent fermées.
-    en: Add the mussels and cover for 6 min over high heat. Remove any that stay shut.
+  - fr: Ajoutez les moules et laissez cuire à couvert 6 min à feu vif. Écartez celles qui restent fermées.
+    en: Add the mussels and cook, covered, for 6 min over high heat. Remove any that stay shut.
   - fr: Mêlez la crème et le persil au jus, chauffez 2 min et servez avec le pain en grosses tranches.
     en: Stir the cream and parsley into the liquor, heat for 2 min and serve with thick slices of the bread.

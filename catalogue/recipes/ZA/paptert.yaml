@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, sauté the sliced onion, green pepper and mushrooms in the oil, then reduce them with the tomatoes for 10 min.
   - fr: Alternez dans un plat pap, sauce et fromage, en finissant par celui-ci. Piquez et arrosez de crème.
     en: Alternate pap, sauce and cheese in a dish, ending with cheese. Prick and pour the cream over.
-  - fr: Gratinez 30 min à 180 °C et attendez 10 min pour couper.
-    en: Bake at 180 °C for 30 min and wait 10 min before cutting.
+  - fr: Gratinez 30 min au four préchauffé à 180 °C et attendez 10 min pour couper.
+    en: Bake in a preheated oven at 180 °C for 30 min and wait 10 min before cutting.

@@ -26,7 +26,7 @@ steps:
   - fr: Passez la queue de bœuf dans la farine salée et brunissez-la 12 min dans l’huile, dans une cocotte en fonte, avec les oignons en quartiers.
     en: Toss the oxtail in the salted flour and brown it in the oil in a cast-iron pot for 12 min, with the quartered onions.
   - fr: Ajoutez le vin rouge, l’eau, le concentré de tomate et le laurier. Couvrez et laissez frémir 2 h 40 sur quelques braises ou à feu minimal.
-    en: Add the red wine, water, tomato paste and bay leaves. Cover and let it barely simmer for 2 h 40 over a few coals or the lowest flame.
+    en: Add the red wine, water, tomato purée and bay leaves. Cover and let it barely simmer for 2 h 40 over a few coals or the lowest flame.
   - fr: Étagez par-dessus les carottes en tronçons, les pommes de terre, puis les haricots verts. Refermez pour 50 min, sans jamais remuer.
     en: Layer the chunked carrots, the potatoes and then the green beans on top. Close again for 50 min, never stirring.
   - fr: Servez en plongeant la louche jusqu’au fond.

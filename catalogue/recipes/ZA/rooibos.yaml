@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Mettez le rooibos dans l’eau froide et amenez-la à ébullition.
     en: Put the rooibos in the cold water and bring it to the boil.
-  - fr: Laissez frémir 7 min, jusqu’à un rouge cuivré ; il ne devient jamais amer.
+  - fr: Laissez frémir 7 min, jusqu’à obtenir un rouge cuivré ; il ne devient jamais amer.
     en: Simmer for 7 min, until copper red; it never turns bitter.
   - fr: Servez avec le miel et une rondelle de citron par tasse.
     en: Serve with the honey and a slice of lemon in each cup.

@@ -24,8 +24,8 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Frottez le poulet de paprika, de sel et de la moitié de l’huile et rôtissez-le 50 min à 200 °C, jusqu’à ce que son jus coule clair.
-    en: Rub the chicken with the paprika, salt and half the oil and roast at 200 °C for 50 min, until its juices run clear.
+  - fr: Frottez le poulet de paprika, de sel et de la moitié de l’huile et rôtissez-le 50 min au four préchauffé à 200 °C, jusqu’à ce que son jus coule clair.
+    en: Rub the chicken with the paprika, salt and half the oil and roast in a preheated oven at 200 °C for 50 min, until its juices run clear.
   - fr: Pendant ce temps, faites bouillir les betteraves 40 min, pelez-les, râpez-les et arrosez-les de vinaigre.
     en: Meanwhile, boil the beetroot for 40 min, then peel, grate and sprinkle with the vinegar.
   - fr: Pendant ce temps, cuisez 20 min le riz à l’eau avec le curcuma et, à côté, la courge butternut en cubes, que vous écraserez.

@@ -18,8 +18,8 @@ ingredients:
   - 240 g rice
   - 0.5 lemon
 steps:
-  - fr: Faites rissoler les oignons et les pommes de terre 8 min dans l’huile. Ajoutez les tomates, le piment émincé et un peu d’eau et couvrez 10 min.
-    en: Sauté the onions and potatoes in the oil for 8 min. Add the tomatoes, sliced chilli and a little water and cover for 10 min.
+  - fr: Faites rissoler les oignons et les pommes de terre 8 min dans l’huile. Ajoutez les tomates, le piment émincé et un peu d’eau et laissez cuire à couvert 10 min.
+    en: Sauté the onions and potatoes in the oil for 8 min. Add the tomatoes, sliced chilli and a little water and cook, covered, for 10 min.
   - fr: Pendant ce temps, cuisez le riz 14 min à grande eau et effeuillez le poisson fumé en retirant toutes les arêtes.
     en: Meanwhile, boil the rice for 14 min and flake the smoked fish, removing all the bones.
   - fr: Mêlez le poisson aux légumes et laissez-le chauffer 5 min à couvert.

@@ -21,5 +21,5 @@ steps:
     en: Boil the beans hard in clean water for 10 min, then gently for 1 h. Keep only a little of their water.
   - fr: Ajoutez le vinaigre, le sucre, la moutarde et du sel et écrasez quelques haricots.
     en: Add the vinegar, sugar, mustard and salt and crush a few of the beans.
-  - fr: Laissez mijoter 12 min, jusqu’à une sauce sirupeuse, puis refroidir 1 h.
+  - fr: Laissez mijoter 12 min, jusqu’à obtenir une sauce sirupeuse, puis refroidir 1 h.
     en: Simmer for 12 min, until the sauce is syrupy, then cool for 1 h.

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Émiettez la moitié du beurre dans la farine et la levure chimique, puis liez avec l’œuf et le lait.
     en: Crumble half the butter into the flour and baking powder, then bind with the egg and milk.
-  - fr: Faites frémir l’eau dans une casserole large, déposez-y la pâte par petites cuillerées et couvrez 10 min sans soulever le couvercle.
-    en: Bring the water to a simmer in a wide pan, drop in small spoonfuls of batter and cover for 10 min without peeping.
+  - fr: Faites frémir l’eau dans une casserole large, déposez-y la pâte par petites cuillerées, couvrez et laissez cuire 10 min sans soulever le couvercle.
+    en: Bring the water to a simmer in a wide pan, drop in small spoonfuls of batter and cook, covered, for 10 min without peeping.
   - fr: Sortez les quenelles. Ajoutez à l’eau le sucre, la cannelle et le reste du beurre, faites bouillir 4 min et versez dessus.
     en: Lift out the dumplings. Add the sugar, cinnamon and remaining butter to the water, boil for 4 min and pour over them.

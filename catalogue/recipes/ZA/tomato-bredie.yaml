@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites brunir lentement les oignons 10 min dans l’huile avec la cannelle et les clous de girofle, puis le mouton 12 min.
     en: Slowly brown the onions in the oil for 10 min with the cinnamon stick and cloves, then the lamb for 12 min.
-  - fr: Ajoutez les tomates, salez et couvrez 1 h à feu doux.
-    en: Add the tomatoes, season and cover for 1 h over low heat.
+  - fr: Ajoutez les tomates, salez et laissez cuire à couvert 1 h à feu doux.
+    en: Add the tomatoes, season and cook, covered, for 1 h over low heat.
   - fr: Enfoncez-y les pommes de terre en quartiers, ajoutez le sucre et cuisez 40 min, en découvrant vers la fin pour une sauce dense et sombre.
     en: Push in the quartered potatoes, add the sugar and cook for 40 min, uncovering near the end for a dense, dark sauce.
   - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et servez-le sous le bredie.

@@ -22,7 +22,7 @@ steps:
     en: Drain the samp and Bambara beans, cover amply with water and boil hard for 10 min.
   - fr: Laissez cuire 1 h 45 à feu doux, jusqu’à ce qu’ils soient tendres et à peine couverts de liquide.
     en: Cook over low heat for 1 h 45, until tender and barely covered with liquid.
-  - fr: Salez, répandez la poudre d’arachide en surface et couvrez 15 min.
-    en: Season, spread the ground peanuts over the surface and cover for 15 min.
+  - fr: Salez, répandez la poudre d’arachide en surface et laissez cuire à couvert 15 min à feu doux.
+    en: Season, spread the ground peanuts over the surface and cook, covered, for 15 min over low heat.
   - fr: Battez 5 min à la cuillère en bois, jusqu’à ce que le tout se tienne.
     en: Beat with a wooden spoon for 5 min, until it all holds together.

@@ -23,7 +23,7 @@ steps:
     en: Submerge the sheep trotters in salted water and simmer for 2 h 45, until the bones come apart.
   - fr: Pendant ce temps, pétrissez la farine avec la levure, le sucre, du sel et l’eau mesurée. Laissez lever 1 h dans un bol en émail chemisé de papier cuisson.
     en: Meanwhile, knead the flour with the yeast, sugar, salt and measured water. Leave to rise for 1 h in an enamel bowl lined with baking paper.
-  - fr: Pendant ce temps, une fois la pâte levée, posez le bol dans une marmite d’eau bouillante à mi-hauteur et couvrez 1 h.
-    en: Meanwhile, once the dough has risen, stand the bowl in a pot with boiling water halfway up it and cover for 1 h.
+  - fr: Pendant ce temps, une fois la pâte levée, posez le bol dans une marmite d’eau bouillante à mi-hauteur et laissez cuire à couvert 1 h.
+    en: Meanwhile, once the dough has risen, stand the bowl in a pot with boiling water halfway up it and cook, covered, for 1 h.
   - fr: Ajoutez aux pieds l’oignon et le piment hachés et le curry, faites réduire 25 min et servez avec l’ujeqe en quartiers.
     en: Add the chopped onion and chilli and the curry powder to the trotters, reduce for 25 min and serve with wedges of the ujeqe.

@@ -21,7 +21,7 @@ steps:
     en: Finely chop the chard, cabbage and spring onions and boil them in the salted water for 6 min.
   - fr: Versez la farine de maïs en tas sur les légumes, couvrez et attendez 5 min sans remuer.
     en: Pour the maize flour in a heap on the vegetables, cover and wait 5 min without stirring.
-  - fr: Mélangez à fond et laissez 20 min à feu doux, jusqu’à une pâte épaisse, plus verte que blanche.
+  - fr: Mélangez à fond et laissez 20 min à feu doux, jusqu’à obtenir une pâte épaisse, plus verte que blanche.
     en: Mix thoroughly and leave over low heat for 20 min, to a thick mash that is more green than white.
   - fr: Incorporez le beurre juste avant de servir.
     en: Work in the butter just before serving.

@@ -14,8 +14,8 @@ ingredients:
   - 750 ml soured_milk | amasi | amasi
   - 0.5 tsp salt
 steps:
-  - fr: Faites bouillir l’eau avec le sel, déposez-y la farine de maïs en cône et couvrez 3 min.
-    en: Boil the water with the salt, pour in the maize flour in a cone and cover for 3 min.
+  - fr: Faites bouillir l’eau avec le sel, déposez-y la farine de maïs en cône et laissez cuire à couvert 3 min.
+    en: Boil the water with the salt, pour in the maize flour in a cone and cook, covered, for 3 min.
   - fr: Émiettez à la fourchette, puis laissez étuver 25 min à feu très doux ; les grains doivent être secs et légers.
     en: Fork it into crumbs, then steam over very low heat for 25 min; the grains should be dry and light.
   - fr: Renversez dans un grand plat et aérez 15 min, jusqu’à ce qu’il ne fume plus.

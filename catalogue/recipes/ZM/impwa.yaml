@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Dorez les faces coupées des aubergines africaines dans l’huile, 6 min.
     en: Brown the cut sides of the African aubergines in the oil for 6 min.
-  - fr: Ajoutez l’oignon, les tomates et du sel, et couvrez 18 min à feu doux, jusqu’à ce qu’elles soient translucides.
+  - fr: Ajoutez l’oignon, les tomates et du sel, et laissez cuire à couvert 18 min à feu doux, jusqu’à ce qu’elles soient translucides.
     en: Add the onion, tomatoes and salt, and cover over low heat for 18 min, until they are translucent.
   - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau, faites bouillir 10 min, puis travaillez-y le reste 8 min pour le nshima.
     en: Meanwhile, mix a third of the maize flour into the water, boil for 10 min, then work in the rest for 8 min for the nshima.

@@ -14,8 +14,8 @@ ingredients:
   - 2 tbsp water
   - salt
 steps:
-  - fr: Enfouissez les patates douces lavées dans la cendre chaude, ou mettez-les au four à 210 °C, pour 40 min ; elles doivent céder sous le pouce.
-    en: Bury the washed sweet potatoes in hot ash, or put them in the oven at 210 °C, for 40 min; they should give under your thumb.
+  - fr: Enfouissez les patates douces lavées dans la cendre chaude, ou mettez-les au four préchauffé à 210 °C, pour 40 min ; elles doivent céder sous le pouce.
+    en: Bury the washed sweet potatoes in hot ash, or put them in a preheated oven at 210 °C, for 40 min; they should give under your thumb.
   - fr: Pendant ce temps, remuez les arachides 10 min dans une poêle sèche, jusqu’à ce que leur peau craque.
     en: Meanwhile, stir the peanuts in a dry pan for 10 min, until their skins crack.
   - fr: Aspergez-les de l’eau bien salée, laissez-les blanchir en séchant et croquez-les avec les patates ouvertes.

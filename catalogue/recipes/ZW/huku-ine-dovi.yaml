@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Salez le poulet et colorez-le sur toutes ses faces dans l’huile, 10 min.
     en: Salt the chicken and colour it on all sides in the oil for 10 min.
-  - fr: Ajoutez l’oignon, les tomates et le quart de l’eau. Couvrez 30 min, jusqu’à ce que le jus de la viande soit clair.
-    en: Add the onion, tomatoes and a quarter of the water. Cover for 30 min, until the meat juices run clear.
+  - fr: Ajoutez l’oignon, les tomates et le quart de l’eau. Laissez cuire à couvert 30 min à feu doux, jusqu’à ce que le jus de la viande soit clair.
+    en: Add the onion, tomatoes and a quarter of the water. Cook, covered, for 30 min over low heat, until the meat juices run clear.
   - fr: Travaillez la pâte d’arachide avec un peu de sauce, reversez-la et laissez frémir 20 min en raclant le fond.
     en: Work the peanut butter with a little sauce, pour it back and simmer for 20 min, scraping the base.
   - fr: Pendant ce temps, cuisez la moitié de la farine de maïs en bouillie dans le reste de l’eau, 12 min, puis raffermissez ce sadza avec l’autre moitié et laissez-le 8 min de plus.

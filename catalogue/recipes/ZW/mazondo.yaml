@@ -23,7 +23,7 @@ steps:
     en: Scald the cow foot, rinse it, then cover with salted water, add the garlic and simmer for 3 h 30, until the bones come loose.
   - fr: Ajoutez l’oignon, les tomates et le poivre, et faites réduire 25 min à découvert, en sauce gélatineuse.
     en: Add the onion, tomatoes and black pepper, and reduce uncovered for 25 min, to a sticky gravy.
-  - fr: Pendant ce temps, faites une bouillie avec l’eau mesurée et le tiers de la farine de maïs. Après 15 min d’ébullition, battez-y le reste de la farine et couvrez 5 min à feu doux.
-    en: Meanwhile, make a porridge of the measured water and a third of the maize flour. Once it has boiled for 15 min, beat in the remaining flour and cover for 5 min over low heat.
+  - fr: Pendant ce temps, faites une bouillie avec l’eau mesurée et le tiers de la farine de maïs. Après 15 min d’ébullition, battez-y le reste de la farine et laissez cuire à couvert 5 min à feu doux.
+    en: Meanwhile, make a porridge of the measured water and a third of the maize flour. Once it has boiled for 15 min, beat in the remaining flour and cook, covered, for 5 min over low heat.
   - fr: Servez très chaud avec ce sadza, avant que la sauce ne fige.
     en: Serve very hot with this sadza, before the gravy sets.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
-minutes: 30
+minutes: 35
 art: {vessel: plate, plating: beside, base: rice tan, sauce: chunky red}
 ingredients:
   - 300 g rice
@@ -17,11 +17,11 @@ ingredients:
   - 5 tbsp peanut_paste
   - salt
 steps:
-  - fr: Cuisez le riz dans l’eau salée 19 min, au-delà du point habituel ; il doit rester humide.
-    en: Cook the rice in the salted water for 19 min, past the usual point; it should still be wet.
-  - fr: Pendant ce temps, réduisez l’oignon et les tomates en sauce dans l’huile, 12 min.
-    en: Meanwhile, cook the onion and tomatoes in the oil to a gravy, 12 min.
-  - fr: Écrasez la pâte d’arachide dans le riz avec une cuillère en bois et couvrez 5 min sur feu minimal.
-    en: Mash the peanut butter into the rice with a wooden spoon and cover for 5 min on the lowest heat.
+  - fr: Cuisez le riz 19 min dans l’eau salée, à couvert et à feu doux, jusqu’à ce qu’il soit très tendre ; il doit rester humide.
+    en: Cook the rice in the salted water for 19 min, covered, over low heat, until very soft; it should still be wet.
+  - fr: Pendant ce temps, faites fondre l’oignon et les tomates 12 min dans l’huile pour obtenir une sauce.
+    en: Meanwhile, cook the onion and tomatoes in the oil for 12 min to make a gravy.
+  - fr: Écrasez la pâte d’arachide dans le riz avec une cuillère en bois et laissez cuire à couvert 5 min sur feu minimal.
+    en: Mash the peanut butter into the rice with a wooden spoon and cook, covered, for 5 min on the lowest heat.
   - fr: Moulez en dômes et entourez de sauce.
     en: Mould into domes and surround with gravy.

@@ -24,7 +24,7 @@ steps:
     en: Mix a third of the maize flour with a little of the water, add the rest of the water, boiling, and let this porridge splutter under a lid for 15 min.
   - fr: Pendant ce temps, brunissez la viande dans l’huile, ajoutez l’oignon et les tomates, et cuisez 12 min.
     en: Meanwhile, brown the meat in the oil, add the onion and tomatoes, and cook for 12 min.
-  - fr: Battez le reste de la farine dans la bouillie, peu à peu, jusqu’à un sadza lisse et ferme, et couvrez 5 min.
-    en: Beat the remaining flour into the porridge bit by bit, to a smooth, firm sadza, and cover for 5 min.
+  - fr: Battez le reste de la farine dans la bouillie, peu à peu, jusqu’à obtenir un sadza lisse et ferme, et laissez cuire à couvert 5 min.
+    en: Beat the remaining flour into the porridge bit by bit, to a smooth, firm sadza, and cook, covered, for 5 min.
   - fr: Faites tomber le chou kale 4 min dans la viande et servez avec le sadza façonné à la cuillère mouillée.
     en: Wilt the kale in the meat for 4 min and serve with the sadza, shaped with a wet spoon.
