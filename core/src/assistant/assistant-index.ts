@@ -41,6 +41,8 @@ const createAssistantIndex = (
   const terms = createTermExtractor(foodEntries);
   const dishes = createDishIndex(cards);
   const matchers = [tags, intents, terms.matcher];
+  const hasPrefixMatch = (word: string): boolean =>
+    matchers.some((matcher) => matcher.hasPrefixMatch(word));
   const ordinaryStems = new Set(
     [
       ...COMMON_WORDS,
@@ -65,10 +67,10 @@ const createAssistantIndex = (
         ...STOP_WORDS,
       ],
       otherWords: [...COMMON_WORDS, ...entries.flatMap(({ fr, en }) => splitWords(`${fr} ${en}`))],
-      hasPrefixMatch: (word) => matchers.some((matcher) => matcher.hasPrefixMatch(word)),
+      hasPrefixMatch,
       dishes,
     }),
-    isOrdinaryWord: (word) => ordinaryStems.has(stemWord(word)),
+    isOrdinaryWord: (word) => ordinaryStems.has(stemWord(word)) || hasPrefixMatch(word),
   };
 };
 

@@ -6,7 +6,7 @@ import { STYLES } from './vocabulary/constraints';
 /** The constraints that Tantie may offer to drop, in that order. Refusals are never among them. */
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const RELAXABLE_CONSTRAINTS = [
-  'styles', 'isFestive', 'maxMinutes', 'countries', 'meal', 'isLight', 'dishType', 'foodNames',
+  'styles', 'maxMinutes', 'countries', 'meal', 'isLight', 'dishType', 'foodNames',
   'dish',
 ] as const;
 
@@ -17,7 +17,6 @@ const criteriaSchema = z.object({
   meal: z.nullable(mealSchema),
   maxMinutes: z.nullable(z.number()),
   isLight: z.boolean(),
-  isFestive: z.boolean(),
   countries: z.array(countryCodeSchema),
   dishType: z.nullable(z.enum(DISH_TYPES)),
   styles: z.array(z.enum(STYLES)),
@@ -69,7 +68,6 @@ export const EMPTY_CRITERIA: Criteria = {
   meal: null,
   maxMinutes: null,
   isLight: false,
-  isFestive: false,
   countries: [],
   dishType: null,
   styles: [],

@@ -1,31 +1,14 @@
-import { listNamedFoods, listRecommendedFoods } from '../knowledge/entry-foods';
-import type { KnowledgeEntry } from '../knowledge/knowledge-base';
 import type { KnowledgeMatch } from '../knowledge/knowledge-search';
-import { isFoodAllowed } from '../language/foods';
+import { renderEntry } from '../knowledge/render-entry';
 import { findServingCount } from '../language/numbers';
 import { describesOwnDish, hasIntent, hasSegment, type Message } from '../language/parse-message';
 import { hasMealTime } from '../suggestions/criteria';
-import { formatName, formatNames, joinList, joinSentences } from '../texts/format';
+import { formatName, joinList, joinSentences } from '../texts/format';
 import type { Reply, Turn } from '../turn';
 import { asksForSubstitute } from './substitute';
 
 /** Below this share of the message, an entry is only similar to the question. */
 const MIN_COVERAGE = 0.5;
-
-const renderEntry = (entry: KnowledgeEntry, turn: Turn): string => {
-  const { index, restrictions, context, texts } = turn;
-  const options = entry.options.filter(({ fr, en }) =>
-    listNamedFoods([fr, en], index.foods).every((food) => isFoodAllowed(food, restrictions)),
-  );
-  // `checkKnowledge` keeps diet flags out of the main text, but any food can be disliked.
-  const avoidedLabels = listRecommendedFoods(entry, index.foods)
-    .filter((food) => !isFoodAllowed(food, turn.lastingRestrictions))
-    .map(({ label }) => label);
-  return joinSentences(
-    ...[entry, ...options].map((part) => part[context.locale]),
-    avoidedLabels.length > 0 && texts.leaveOut(formatNames(avoidedLabels, turn)),
-  );
-};
 
 export const answerMedicalQuestion = (turn: Turn): Reply | undefined => {
   const { message, index, texts } = turn;
@@ -45,11 +28,26 @@ export const answerMedicalQuestion = (turn: Turn): Reply | undefined => {
 
 /** "Fried fish" and "a stew, not too spicy" share their words with entries, but ask for dishes. */
 const readsAsDishRequest = (message: Message, { hasAspect }: KnowledgeMatch): boolean => {
+  // "How do I make jollof?" asks for the recipe, not for the entry on cooking rice.
+  const asksForRecipe =
+    message.dish?.isDescriptive === false &&
+    hasIntent(message, 'method') &&
+    message.unknownWords.length === 0 &&
+    !hasAspect;
+  if (asksForRecipe || hasIntent(message, 'using_up')) return true;
   if (hasIntent(message, 'trouble') || asksForSubstitute(message)) return false;
+  if (hasIntent(message, 'pairing') && !hasIntent(message, 'ingredients') && !hasAspect)
+    return true;
   const isComplaint = hasAspect && describesOwnDish(message);
   if (hasIntent(message, 'request')) return !isComplaint || hasIntent(message, 'eating');
-  if (isComplaint || hasIntent(message, 'question', 'definition', 'amount', 'duration', 'handling'))
+  if (
+    isComplaint ||
+    message.isYesNoQuestion ||
+    hasIntent(message, 'question', 'definition', 'ingredients', 'amount', 'duration', 'handling')
+  )
     return false;
+  if (hasSegment(message, 'meal')) return true;
+  if (describesOwnDish(message)) return false;
   if (hasIntent(message, 'pantry') && !hasAspect && !hasIntent(message, 'shortage')) return true;
   const isStatement =
     hasIntent(message, 'statement') && !hasIntent(message, 'refusal') && !hasMealTime(message);
@@ -58,18 +56,15 @@ const readsAsDishRequest = (message: Message, { hasAspect }: KnowledgeMatch): bo
 
 export const answerFromKnowledge = (turn: Turn): Reply | undefined => {
   const { message, index } = turn;
-  const isSubstitution = asksForSubstitute(message) && message.foods.length > 0;
   // Numbers are not terms, so "rice for 10" needs its noun to match "rice per person".
   const tokens =
     findServingCount(message.tokens) === null ? message.tokens : [...message.tokens, 'people'];
-  const match = index.findKnowledge(tokens, ({ topic }) =>
-    isSubstitution ? topic === 'substitutions' : topic !== 'medical',
-  );
+  const match = index.findKnowledge(tokens, ({ topic }) => topic !== 'medical');
   const minCoverage = hasIntent(message, 'off_topic') ? 1 : MIN_COVERAGE;
   if (!match || match.coverage < minCoverage || readsAsDishRequest(message, match))
     return undefined;
   return {
-    kind: isSubstitution ? 'substitute' : 'knowledge',
+    kind: 'knowledge',
     text: renderEntry(match.entry, turn),
   };
 };

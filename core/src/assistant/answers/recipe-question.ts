@@ -23,7 +23,10 @@ const findListIndex = (message: Message): number | undefined =>
 
 const findAskedFact = (message: Message): RecipeFact | undefined => {
   const isRequest = hasIntent(message, 'request');
-  const isYesNoQuestion = hasIntent(message, 'contains') && !isRequest;
+  const isYesNoQuestion =
+    (message.isYesNoQuestion || hasIntent(message, 'contains')) &&
+    !isRequest &&
+    !hasIntent(message, 'open_question', 'continuation');
   const asksLightness = filterByKind(message.segments, 'quality').some(
     ({ quality }) => quality === 'light' || quality === 'heavy',
   );
@@ -104,10 +107,12 @@ export const answerRecipeQuestion = async (turn: Turn): Promise<Reply | undefine
 /** A recipe's own contents and amounts are more exact than any general entry on its ingredients. */
 export const isAboutOneRecipe = ({ message, previous }: Turn): boolean => {
   const fact = findAskedFact(message);
-  const namesDish = message.dish !== null && !message.dish.isDescriptive;
+  const refersBack = previous.focusId !== null && hasIntent(message, 'pronoun');
+  const namesDish = refersBack || (message.dish !== null && !message.dish.isDescriptive);
   const isExactFact =
     fact === 'amounts' ||
     fact === 'nutrition' ||
+    (fact === 'duration' && message.unknownWords.length === 0) ||
     (fact === 'contents' && !hasIntent(message, 'trouble') && !describesOwnDish(message));
   const scalesLastDish =
     fact === 'amounts' && previous.focusId !== null && findServingCount(message.tokens) !== null;

@@ -1,7 +1,9 @@
 import type { Ingredient } from '../../schemas/dictionary';
 import { listSubstitutes } from '../../substitutes';
-import { addRefusals, type Food, listPrincipalMembers } from '../language/foods';
-import { hasIntent, hasSegment, type Message } from '../language/parse-message';
+import { listNamedFoods } from '../knowledge/entry-foods';
+import { renderEntry } from '../knowledge/render-entry';
+import { addRefusals, type Food, listTypicalMembers } from '../language/foods';
+import { describesOwnDish, hasIntent, hasSegment, type Message } from '../language/parse-message';
 import { filterByKind } from '../language/tags';
 import { formatName, formatNames, joinSentences } from '../texts/format';
 import type { Reply, Turn } from '../turn';
@@ -9,9 +11,20 @@ import type { Reply, Turn } from '../turn';
 const MAX_SUBSTITUTE_COUNT = 4;
 
 export const asksForSubstitute = (message: Message): boolean => {
-  if (hasIntent(message, 'substitute')) return true;
+  // "Fish instead of chicken tonight" asks for a dish.
+  const namesBothFoods =
+    filterByKind(message.affirmed, 'food').length > 0 && message.negated.length > 0;
+  const isDishSwap =
+    hasSegment(message, 'meal', 'time_of_day') || (namesBothFoods && !message.mentionsAllergy);
+  if (hasIntent(message, 'substitute'))
+    return !isDishSwap || hasIntent(message, 'question', 'open_question');
   const asksForDish = hasIntent(message, 'request') || hasSegment(message, 'meal', 'time_of_day');
-  if (asksForDish || message.refusedNames.length === 0) return false;
+  if (asksForDish || describesOwnDish(message)) return false;
+  // "Can I use vegetable oil for palm oil?"
+  if (message.refusedNames.length === 0)
+    return (
+      message.foods.length === 2 && hasIntent(message, 'permission') && hasIntent(message, 'use')
+    );
   // "Can I make mafé without peanuts?"
   const altersDish =
     message.dish?.isDescriptive === false &&
@@ -29,7 +42,11 @@ const findReplacedFood = ({ message, index }: Turn): Food | undefined => {
     foods.find(({ start }) =>
       index.intents.findValues(message.tokens.slice(Math.max(0, start - 5), start)).has(intent),
     )?.food;
-  return followsIntent('substitute') ?? followsIntent('lack') ?? foods[0]?.food;
+  return (
+    followsIntent('substitute') ??
+    followsIntent('lack') ??
+    foods.at(hasIntent(message, 'substitute') ? 0 : -1)?.food
+  );
 };
 
 const listFoodSubstitutes = (
@@ -43,8 +60,8 @@ const listFoodSubstitutes = (
     ...previous.allergenNames,
   ];
   const restrictions = addRefusals(context.restrictions, refusedNames, index.dictionary);
-  const substitutes = (food.ingredient ? [food.ingredient] : listPrincipalMembers(food)).flatMap(
-    ({ key }) => listSubstitutes(key, restrictions, index.dictionary),
+  const substitutes = listTypicalMembers(food).flatMap(({ key }) =>
+    listSubstitutes(key, restrictions, index.dictionary),
   );
   const isDisliked = filterByKind(message.segments, 'marker').some(
     ({ marker }) => marker === 'dislike',
@@ -56,30 +73,33 @@ const listFoodSubstitutes = (
   );
 };
 
+/** A written entry gives amounts and method, so it comes before the dictionary's list. */
+const describeSubstitutes = (food: Food, turn: Turn): string => {
+  const { index, message, texts } = turn;
+  const match = index.findKnowledge(
+    [...message.tokens, 'substitute'],
+    ({ topic, questions }) =>
+      topic === 'substitutions' && listNamedFoods(questions, index.foods)[0]?.key === food.key,
+  );
+  if (match) return renderEntry(match.entry, turn);
+  const label = formatName(food.ingredient?.name ?? food.label, turn);
+  const names = listFoodSubstitutes(food, turn)
+    .slice(0, MAX_SUBSTITUTE_COUNT)
+    .map(({ name }) => name);
+  return names.length > 0
+    ? texts.substitutes(label, formatNames(names, turn, texts.or))
+    : texts.noSubstitute(label);
+};
+
 export const answerSubstitute = (turn: Turn): Reply | undefined => {
   const { message, texts } = turn;
   const food = findReplacedFood(turn);
   if (!food || !asksForSubstitute(message)) return undefined;
-  // "Fish instead of chicken tonight" asks for a dish.
-  const isQuestion = hasIntent(message, 'question', 'use');
-  const swapsFoods = message.foods.length > 1 && message.negated.length > 0;
-  if (
-    hasSegment(message, 'meal', 'time_of_day')
-      ? !hasIntent(message, 'use')
-      : swapsFoods && !isQuestion && !message.mentionsAllergy
-  ) {
-    return undefined;
-  }
-  const label = formatName(food.label, turn);
-  const names = listFoodSubstitutes(food, turn)
-    .slice(0, MAX_SUBSTITUTE_COUNT)
-    .map(({ name }) => name);
-  const text =
-    names.length > 0
-      ? texts.substitutes(label, formatNames(names, turn, texts.or))
-      : texts.noSubstitute(label);
-  return {
-    kind: 'substitute',
-    text: joinSentences(text, message.mentionsAllergy && texts.allergyWarning),
-  };
+  // After a suggestion, "we have no rice" asks for other dishes.
+  if (turn.isFollowUp && !hasIntent(message, 'substitute', 'use')) return undefined;
+  const text = joinSentences(
+    describeSubstitutes(food, turn),
+    message.mentionsAllergy && texts.allergyWarning,
+  );
+  return { kind: 'substitute', text };
 };

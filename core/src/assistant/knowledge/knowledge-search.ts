@@ -43,6 +43,8 @@ export type KnowledgeSearch = (
 interface IndexedEntry {
   entry: KnowledgeEntry;
   phrasings: Term[][];
+  /** The distinct terms of all the phrasings. */
+  questionTerms: Term[];
   /** The keys of every term of the questions and the answer. */
   mentionedKeys: ReadonlySet<string>;
 }
@@ -71,37 +73,53 @@ const scorePhrasing = (phrasing: Term[], query: Query): number => {
   return score;
 };
 
-/** Scores a subject from one phrasing with a question from another: "soak" with "chickpeas". */
-const scoreMixedPhrasings = (phrasings: Term[][], query: Query): number => {
-  const sharedTerms = uniqBy(phrasings.flat(), 'key').filter(({ key }) => query.keys.has(key));
+const isAsked = ({ key, role }: Term): boolean =>
+  role === 'aspect' || (role === 'concept' && key !== 'lacking');
+
+/** Scores the entry's subject with a question that another phrasing, or a method's text, covers. */
+const scoreMixedMatch = ({ entry, questionTerms }: IndexedEntry, query: Query): number => {
+  const sharedTerms = questionTerms.filter(
+    ({ key, role }) => query.keys.has(key) || (role === 'food' && query.broaderKeys.has(key)),
+  );
+  const askedTerms =
+    entry.topic === 'technique' ? query.terms.filter(({ role }) => role === 'concept') : [];
   const isComplete =
     sharedTerms.some(({ role }) => role === 'food') &&
-    sharedTerms.some(({ role }) => role === 'aspect' || role === 'concept');
-  return isComplete ? sumBy(sharedTerms, getWeight) * MIXED_MATCH_FACTOR : 0;
+    [...sharedTerms, ...askedTerms].some(isAsked);
+  return isComplete ? sumBy(uniqBy(sharedTerms, 'role'), getWeight) * MIXED_MATCH_FACTOR : 0;
 };
 
 const matchEntry = (
-  { entry, phrasings, mentionedKeys }: IndexedEntry,
+  indexedEntry: IndexedEntry,
   query: Query,
 ): (KnowledgeMatch & { score: number }) | undefined => {
+  const { entry, phrasings, questionTerms, mentionedKeys } = indexedEntry;
+  const aspects = query.terms.filter(({ role }) => role === 'aspect');
   const missingTerms = query.terms.filter(
     ({ key, broaderKeys }) =>
       !mentionedKeys.has(key) && !broaderKeys.some((broaderKey) => mentionedKeys.has(broaderKey)),
   );
-  if (entry.topic !== 'medical' && missingTerms.some(({ role }) => role === 'aspect'))
-    return undefined;
+  const sharesAspect = aspects.some((aspect) =>
+    questionTerms.some(({ key }) => key === aspect.key),
+  );
+  const ignoresAspect = !sharesAspect && aspects.some((aspect) => missingTerms.includes(aspect));
+  if (ignoresAspect && entry.topic !== 'medical') return undefined;
   const coversMessage = missingTerms.every(
-    ({ role }) => role === 'optional' || role === 'food_kind',
+    ({ role }) => role === 'optional' || role === 'food_kind' || (role === 'word' && sharesAspect),
   );
   const phrasingScore = Math.max(
     ...phrasings.map((phrasing) => scorePhrasing(phrasing, query)),
-    coversMessage ? scoreMixedPhrasings(phrasings, query) : 0,
+    coversMessage ? scoreMixedMatch(indexedEntry, query) : 0,
   );
   if (phrasingScore === 0) return undefined;
   const missingCost = sumBy(missingTerms, ({ role }) => MISSING_COSTS[role]);
   const coverage = phrasingScore / (phrasingScore + missingCost);
-  const hasAspect = query.terms.some(({ role }) => role === 'aspect');
-  return { entry, coverage, hasAspect, score: phrasingScore + coverage * COVERAGE_WEIGHT };
+  return {
+    entry,
+    coverage,
+    hasAspect: aspects.length > 0,
+    score: phrasingScore + coverage * COVERAGE_WEIGHT,
+  };
 };
 
 export const createKnowledgeSearch = (
@@ -111,8 +129,9 @@ export const createKnowledgeSearch = (
   const listTextTerms = (text: string): Term[] => uniqBy(listTerms(tokenizeText(text)), 'key');
   const indexedEntries = entries.map((entry): IndexedEntry => {
     const phrasings = entry.questions.map(listTextTerms);
-    const terms = [...phrasings.flat(), ...listTextTerms(`${entry.fr} ${entry.en}`)];
-    return { entry, phrasings, mentionedKeys: new Set(terms.map(({ key }) => key)) };
+    const questionTerms = uniqBy(phrasings.flat(), 'key');
+    const terms = [...questionTerms, ...listTextTerms(`${entry.fr} ${entry.en}`)];
+    return { entry, phrasings, questionTerms, mentionedKeys: new Set(terms.map(({ key }) => key)) };
   });
 
   return (tokens, isEligible) => {

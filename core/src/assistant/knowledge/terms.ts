@@ -1,5 +1,5 @@
 import { toPhoneticKey } from '../../search/phonetic';
-import type { Food } from '../language/foods';
+import { type Food, listTypicalMembers } from '../language/foods';
 import {
   createPhraseMatcher,
   listVocabularyEntries,
@@ -7,8 +7,8 @@ import {
   type PhraseMatcher,
 } from '../language/phrase-matcher';
 import { isContentWord } from '../language/tokenize';
+import { ASPECT_PHRASES } from '../vocabulary/aspects';
 import {
-  ASPECT_PHRASES,
   CONCEPT_PHRASES,
   type Concept,
   FOOD_CONCEPTS,
@@ -32,11 +32,13 @@ export interface TermExtractor {
 /** Families whose members cook and keep alike. Peanut oil is not handled like peanuts. */
 const UNIFORM_FAMILIES = ['bean', 'leafy_green', 'pasta', 'bread', 'cheese', 'lentil', 'chickpea'];
 
-const listBroaderKeys = ({ key, ingredient, members }: Food): string[] => {
-  const member = ingredient ?? members.find(({ category }) => category === 'meat_fish');
-  if (!member || key === 'meat' || key === 'fish') return [];
-  if (member.category === 'meat_fish')
-    return [...(ingredient ? member.families : []), ...member.contains];
+const listBroaderKeys = (food: Food): string[] => {
+  const [member] = listTypicalMembers(food);
+  if (!member) return [];
+  if (member.category === 'meat_fish') {
+    const kinds = member.contains.filter((tag) => tag === 'meat' || tag === 'fish');
+    return food.ingredient ? [...member.families, ...kinds] : kinds;
+  }
   const families = member.families.filter(
     (family) =>
       member.category === 'produce' ||

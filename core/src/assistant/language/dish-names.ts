@@ -5,6 +5,8 @@ import { filterByKind, type Segment } from './tags';
 
 const MAX_NAME_SEGMENT_COUNT = 8;
 const MIN_PROPER_WORD_LENGTH = 3;
+/** Names match in any word order, so "porc dans le ravitoto" must not be read as one. */
+const CLAUSE_WORDS = ['dans', 'est', 'pour', 'ou', 'in', 'is', 'has', 'have', 'get', 'for', 'or'];
 
 /** A catalogue name made only of ordinary food words, such as "riz au poulet". */
 export interface DescriptiveName {
@@ -22,7 +24,9 @@ const isNameEdge = (segment: Segment | undefined): boolean =>
   segment !== undefined && !['filler', 'marker', 'boundary'].includes(segment.kind);
 
 const breaksName = (segment: Segment): boolean =>
-  segment.kind === 'boundary' || (segment.kind === 'marker' && segment.marker !== 'with');
+  segment.kind === 'boundary' ||
+  (segment.kind === 'filler' && CLAUSE_WORDS.includes(segment.word)) ||
+  (segment.kind === 'marker' && segment.marker !== 'with');
 
 const isProperWord = (segment: Segment, index: AssistantIndex): boolean =>
   segment.kind === 'unknown' &&
@@ -92,4 +96,27 @@ export const findDishNames = (
     offset += parts.length;
   }
   return result;
+};
+
+/** Adds the message's other rare words to `wordKeys`, as long as some dish still has them all. */
+export const extendDishName = (
+  wordKeys: string[],
+  segments: Segment[],
+  index: AssistantIndex,
+): string[] => {
+  const rareWords = filterByKind(segments, 'unknown')
+    .map(({ word }) => word)
+    .filter((word) => !index.isOrdinaryWord(word));
+  const otherKeys = [
+    ...listWordKeys(rareWords),
+    ...filterByKind(segments, 'dish').flatMap((dish) => dish.wordKeys),
+  ];
+  const extendedKeys = [...wordKeys];
+  for (const key of new Set(otherKeys)) {
+    const hasDish = index.dishes.cards.some((card) =>
+      hasNameWords(card, [...extendedKeys, key], index.dishes),
+    );
+    if (hasDish && !wordKeys.includes(key)) extendedKeys.push(key);
+  }
+  return extendedKeys;
 };

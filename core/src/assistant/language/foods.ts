@@ -60,10 +60,15 @@ export const listPrincipalMembers = ({ ingredient, members }: Food): Ingredient[
   return principalMembers.length > 0 ? principalMembers : members;
 };
 
+/** The members that the word brings to mind: green chilli for "chilli", and not merguez. */
+export const listTypicalMembers = (food: Food): Ingredient[] => {
+  if (food.ingredient) return [food.ingredient];
+  const namesakes = food.members.filter(({ key }) => key.includes(food.key));
+  return namesakes.length > 0 ? namesakes : listPrincipalMembers(food);
+};
+
 export const isFoodAllowed = (food: Food, restrictions: Restrictions): boolean =>
-  (food.ingredient ? [food.ingredient] : listPrincipalMembers(food)).some((ingredient) =>
-    isIngredientAllowed(ingredient, restrictions),
-  );
+  listTypicalMembers(food).some((ingredient) => isIngredientAllowed(ingredient, restrictions));
 
 /** "Sardine" also covers tinned sardines, which share its name and no family of their own. */
 export const listCoveredKeys = (name: string, dictionary: Dictionary): string[] => {

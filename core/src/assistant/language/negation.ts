@@ -1,3 +1,5 @@
+import { OPPOSITE_QUALITIES } from '../vocabulary/constraints';
+import { isContextWord } from '../vocabulary/context-words';
 import type { Marker } from '../vocabulary/markers';
 import type { Segment } from './tags';
 
@@ -10,6 +12,20 @@ const OBJECT_KINDS: Segment['kind'][] = [
   'style',
   'quality',
   'diet',
+];
+const PERSON_WORDS = [
+  'me',
+  'm',
+  'moi',
+  'lui',
+  'nous',
+  'mon',
+  'ma',
+  'mes',
+  'my',
+  'him',
+  'her',
+  'us',
 ];
 const CONJUNCTIONS = ['et', 'ou', 'and', 'or'];
 
@@ -48,13 +64,17 @@ const findForwardScope = (marker: Marker, following: Segment[]): Segment[] => {
     if (segment.kind === 'boundary' && !(hasFood && continuesList(following.slice(index + 1))))
       break;
     if (isMarker(segment, 'reset', 'neutral')) break;
-    if (isMarker(segment, ...FORWARD_MARKERS) && scope.length > 0) break;
+    if (isMarker(segment, 'desire', ...FORWARD_MARKERS) && scope.length > 0) break;
     // "Sans piment avec du poulet" asks for chicken; "I don't want soup with fish" refuses fish.
     const isComplete =
       (hasFood && (marker === 'without' || marker === 'allergy')) ||
       scope.at(-1)?.kind === 'quality';
     if (isMarker(segment, 'with') && isComplete) break;
-    const isDirectObject = scope.length === 0 || isConjunction(following[index - 1]);
+    // "Pas cher et rapide" asks for a quick dish.
+    const isPositiveQuality =
+      segment.kind === 'quality' && !(segment.quality in OPPOSITE_QUALITIES);
+    const isDirectObject =
+      scope.length === 0 || (isConjunction(following[index - 1]) && !isPositiveQuality);
     if (segment.kind === 'food' || (isDirectObject && OBJECT_KINDS.includes(segment.kind))) {
       scope.push(segment);
     }
@@ -79,24 +99,51 @@ const findAdjacentFoods = (preceding: Segment[]): Segment[] => {
   return [nearest, ...(isConjunction(separator) ? findNearestFoods(preceding.slice(1, 8)) : [])];
 };
 
-const findScope = (marker: Marker, preceding: Segment[], following: Segment[]): Segment[] => {
-  if (marker === 'suffix') return findAdjacentFoods(preceding);
-  if (!FORWARD_MARKERS.includes(marker)) return [];
-  const forwardScope = findForwardScope(marker, following);
-  if (marker === 'excess') return forwardScope;
+const findAllergyScope = (preceding: Segment[], following: Segment[]): Segment[] => {
   const [next] = following;
   const hasPreposition = next?.kind === 'filler' && ['to', 'a', 'au', 'aux'].includes(next.word);
-  const compoundScope = marker === 'allergy' && !hasPreposition ? findAdjacentFoods(preceding) : [];
-  const isStrong = marker === 'dislike' || marker === 'allergy';
-  const scope = [...compoundScope, ...forwardScope];
-  if (marker === 'allergy' ? scope.some(isEdible) : scope.length > 0) return scope;
+  const isCompound = preceding[0]?.kind === 'food' && !hasPreposition;
+  const scope = [
+    ...(isCompound ? findNearestFoods(preceding) : []),
+    ...findForwardScope('allergy', following),
+  ];
+  // When the allergen is not beside the word, any food in the message may be it.
+  return scope.some(isEdible)
+    ? scope
+    : [...preceding, ...following].filter(({ kind }) => kind === 'food');
+};
+
+const findScope = (marker: Marker, preceding: Segment[], following: Segment[]): Segment[] => {
+  if (marker === 'suffix') return findAdjacentFoods(preceding);
+  if (marker === 'allergy') return findAllergyScope(preceding, following);
+  if (!FORWARD_MARKERS.includes(marker)) return [];
+  const scope = findForwardScope(marker, following);
+  const [next] = takeClause(following).filter(({ kind }) => kind !== 'filler');
+  // "Le poisson je n'aime pas donne-moi du poulet" can be read both ways.
+  const isAmbiguous = marker === 'dislike' && isMarker(next, 'desire');
+  if (marker === 'excess' || (scope.length > 0 && !isAmbiguous)) return scope;
   // With no object after it, the marker refers back: "le poisson, mon fils n'aime pas ça".
-  if (isStrong) return findNearestFoods(preceding);
-  const hasUnknownObject = takeClause(following).some(({ kind }) => kind === 'unknown');
-  if (marker === 'without' && hasUnknownObject) return [];
+  if (marker === 'dislike' || !next) return [...scope, ...findNearestFoods(preceding)];
+  if (marker === 'without' && next.kind === 'unknown') return [];
   return findNearestFoods(
-    takeUntil(takeClause(preceding), (segment) => isMarker(segment, 'reset')),
+    takeUntil(takeClause(preceding), (segment) => isMarker(segment, 'reset', 'desire')),
   );
+};
+
+/** A food that does something unrecognised to someone is refused: "le lait me barbouille". */
+const findHarmfulFoods = (clause: Segment[]): Segment[] => {
+  const subject = takeUntil(clause, ({ kind }) => kind !== 'food' && kind !== 'filler');
+  const verb = clause[subject.length];
+  const afterFood = clause.slice(subject.findIndex(isEdible));
+  const hasPerson = afterFood.some(
+    (segment) => segment.kind === 'filler' && PERSON_WORDS.includes(segment.word),
+  );
+  const hasRecipient = subject.some(
+    (segment) => segment.kind === 'filler' && ['pour', 'for'].includes(segment.word),
+  );
+  const isHarmful =
+    verb?.kind === 'unknown' && !isContextWord(verb.word) && hasPerson && !hasRecipient;
+  return isHarmful ? subject.filter(isEdible) : [];
 };
 
 /** "We had chicken yesterday" refuses chicken; "le riz d'hier" is a leftover to use. */
@@ -112,19 +159,21 @@ const findPastMeal = (preceding: Segment[], following: Segment[]): Segment[] => 
 export const findNegatedSegments = (segments: Segment[]): Set<Segment> =>
   new Set(
     segments.flatMap((segment, index) => {
-      if (segment.kind !== 'marker') return [];
       const preceding = segments.slice(0, index).reverse();
       const following = segments.slice(index + 1);
-      return segment.marker === 'past'
-        ? findPastMeal(preceding, following)
-        : findScope(segment.marker, preceding, following);
+      if (isMarker(segment, 'past')) return findPastMeal(preceding, following);
+      if (segment.kind === 'marker') return findScope(segment.marker, preceding, following);
+      const startsClause = takeClause(preceding).length === 0;
+      return startsClause ? findHarmfulFoods(takeClause([segment, ...following])) : [];
     }),
   );
 
 /** Returns the words outside every vocabulary that directly follow a refusal: "sans kiwi". */
-export const findUnknownRefusals = (segments: Segment[], markers: Marker[]): string[] => {
+export const findUnknownRefusals = (segments: Segment[]): string[] => {
   const content = segments.filter(({ kind }) => kind !== 'filler');
   return content.flatMap((segment, index) =>
-    segment.kind === 'unknown' && isMarker(content[index - 1], ...markers) ? segment.word : [],
+    segment.kind === 'unknown' && isMarker(content[index - 1], 'without', 'dislike', 'allergy')
+      ? segment.word
+      : [],
   );
 };

@@ -1,8 +1,8 @@
-import { stemWord } from '../../text';
+import partition from 'lodash/partition.js';
 import type { AssistantIndex } from '../assistant-index';
-import { CONTEXT_WORDS } from '../vocabulary/context-words';
+import { isContextWord } from '../vocabulary/context-words';
 import type { Intent } from '../vocabulary/intents';
-import { findDishNames } from './dish-names';
+import { extendDishName, findDishNames } from './dish-names';
 import { type Food, listAllergenNames, listCoveredKeys } from './foods';
 import { findNegatedSegments, findUnknownRefusals } from './negation';
 import { filterByKind, type Segment, tagTokens } from './tags';
@@ -22,17 +22,19 @@ export interface Message {
   /** `isDescriptive` is true for a name made only of ordinary food words. */
   dish: { wordKeys: string[]; isDescriptive: boolean } | null;
   refusedNames: string[];
+  /** Refused words that name nothing in the dictionary, and so filter nothing. */
+  unresolvedRefusals: string[];
   /** The refusals that last for the whole conversation. */
   allergenNames: string[];
   mentionsAllergy: boolean;
+  /** True when an auxiliary opens the message: "do cassava leaves need…". */
+  isYesNoQuestion: boolean;
   /** The content words that belong to no constraint and no intent. */
   unknownWords: string[];
 }
 
+const AUXILIARIES = ['do', 'does', 'has', 'is', 'are', 'will', 'should', 'must', 'doit'];
 const POSSESSIVES = ['mon', 'ma', 'mes', 'my'];
-
-const isContextWord = (word: string): boolean =>
-  CONTEXT_WORDS.has(word) || CONTEXT_WORDS.has(stemWord(word));
 
 /** "Time" and "money" constrain a request only when negated. */
 const isIdleQuality = (segment: Segment): boolean =>
@@ -54,8 +56,11 @@ const listUnknownWords = (
 export const parseMessage = (text: string, index: AssistantIndex): Message => {
   const { dictionary } = index;
   const tokens = index.correctSpelling(tokenizeText(text));
-  const taggedSegments = tagTokens(tokens, index.tags);
-  const { segments, descriptiveNames } = findDishNames(taggedSegments, tokens, index);
+  const { segments, descriptiveNames } = findDishNames(
+    tagTokens(tokens, index.tags),
+    tokens,
+    index,
+  );
   const negatedSet = findNegatedSegments(segments);
   const negated = segments.filter((segment) => negatedSet.has(segment));
   const affirmed = segments.filter((segment) => !negatedSet.has(segment));
@@ -70,14 +75,17 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
   const foodSegments = filterByKind(segments, 'food');
 
   // A food inside a refused dish name is refused too: "allergic to peanut brittle".
-  const refusedFoods = filterByKind(taggedSegments, 'food')
+  const refusedFoods = index.foods
+    .splitTokens(tokens)
     .filter(({ start }) => negated.some((span) => span.start <= start && start < span.end))
-    .map(({ food }) => food);
+    .flatMap(({ value }) => value ?? []);
+  const [partialNames, unresolvedRefusals] = partition(
+    findUnknownRefusals(segments).filter((word) => !index.isOrdinaryWord(word)),
+    (word) => listCoveredKeys(word, dictionary).length > 0,
+  );
   const foodNames = [
     ...refusedFoods.flatMap((food) => [food.name, ...food.otherNames]),
-    ...findUnknownRefusals(segments, ['without', 'dislike', 'allergy']).filter(
-      (word) => !index.isOrdinaryWord(word) && listCoveredKeys(word, dictionary).length > 0,
-    ),
+    ...partialNames,
   ];
   const dietNames = filterByKind(segments, 'diet').flatMap(({ refusedNames }) => refusedNames);
   const mentionsAllergy = filterByKind(segments, 'marker').some(
@@ -97,10 +105,19 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
     foodsOutsideName: foodSegments
       .filter((segment) => !descriptiveName?.segments.includes(segment))
       .map(({ food }) => food),
-    dish: name ? { wordKeys: name.wordKeys, isDescriptive: !properName } : null,
+    dish: name
+      ? {
+          wordKeys: properName
+            ? extendDishName(properName.wordKeys, affirmed, index)
+            : name.wordKeys,
+          isDescriptive: !properName,
+        }
+      : null,
     refusedNames: [...new Set([...foodNames, ...dietNames, ...allergenNames])],
+    unresolvedRefusals,
     allergenNames,
     mentionsAllergy,
+    isYesNoQuestion: AUXILIARIES.includes(tokens[0] ?? '') && tokens[1] !== 'not',
     unknownWords: listUnknownWords(tokens, affirmed, index),
   };
 };

@@ -1,5 +1,5 @@
 import { stemWord } from '../../text';
-import { tokenizeName } from './tokenize';
+import { isContentWord, tokenizeName } from './tokenize';
 
 const MAX_PHRASE_LENGTH = 6;
 const MIN_PREFIX_LENGTH = 3;
@@ -28,6 +28,9 @@ export interface PhraseMatcher<Value> {
 
 export type PhraseEntry<Value> = readonly [phrase: string, value: Value];
 
+/** Stop words have no plural, and stemming would make "this" the city of Thiès. */
+const toStem = (token: string): string => (isContentWord(token) ? stemWord(token) : token);
+
 export const splitPhrases = (phrases: string): string[] =>
   phrases.split(',').map((phrase) => phrase.trim());
 
@@ -48,7 +51,7 @@ export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]): Phras
   for (const [phrase, value] of entries) {
     const isPrefix = phrase.endsWith('*');
     const tokens = isPrefix ? [] : tokenizeName(phrase);
-    const key = isPrefix ? phrase.slice(0, -1) : tokens.map(stemWord).join(' ');
+    const key = isPrefix ? phrase.slice(0, -1) : tokens.map(toStem).join(' ');
     const values = isPrefix ? valuesByPrefix : valuesByPhrase;
     values.set(key, [...(values.get(key) ?? []), value]);
     for (const token of tokens) words.add(token);
@@ -64,7 +67,7 @@ export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]): Phras
 
   /** Returns, for each token index, the phrases that start there, the longest first. */
   const listMatches = (tokens: string[]): (Span & { value: Value })[][] => {
-    const stems = tokens.map(stemWord);
+    const stems = tokens.map(toStem);
     return tokens.map((token, start) => {
       const matches: (Span & { value: Value })[] = [];
       for (let end = Math.min(tokens.length, start + MAX_PHRASE_LENGTH); end > start; end -= 1) {

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import SearchableMap from 'minisearch/SearchableMap';
 import { toPhoneticKey } from '../../search/phonetic';
@@ -27,6 +28,9 @@ const listTranspositions = (word: string): string[] =>
     (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
   );
 
+const countSharedLetters = (first: string, second: string): number =>
+  [...first].filter((letter) => second.includes(letter)).length;
+
 const maskVowels = (word: string): string => word.replace(/[aeiou]/g, '_');
 
 /** French endings that sound alike: "poulé" is "poulet". */
@@ -43,9 +47,12 @@ export const createSpeller = ({
   const knownStems = new Set([...targets, ...new Set(otherWords)].map(stemWord));
   const ranksByWord = new SearchableMap<number>();
   const ranksBySound = new SearchableMap<number>();
+  const wordsBySound = new Map<string, string[]>();
   for (const [rank, word] of targets.entries()) {
     ranksByWord.set(word, rank);
-    ranksBySound.fetch(toPhoneticKey(word), () => rank);
+    const sound = toPhoneticKey(word);
+    ranksBySound.fetch(sound, () => rank);
+    wordsBySound.set(sound, [...(wordsBySound.get(sound) ?? []), word]);
   }
 
   const isUnknown = (word: string): boolean =>
@@ -73,7 +80,10 @@ export const createSpeller = ({
     );
     // One edit often turns a short word into another real word, so short keys get fewer kinds of edit.
     const rank =
-      minBy([...variantRanks, ranksBySound.get(sound)]) ??
+      minBy(variantRanks) ??
+      ranksByWord.get(
+        maxBy(wordsBySound.get(sound), (target) => countSharedLetters(word, target)) ?? '',
+      ) ??
       findNearestRank(
         ranksByWord,
         word,

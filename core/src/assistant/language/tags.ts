@@ -14,9 +14,11 @@ import {
   type Style,
   TIME_OF_DAY_PHRASES,
 } from '../vocabulary/constraints';
+import { IDIOMATIC_DISH_NAMES } from '../vocabulary/foods';
 import { MARKER_PHRASES, type Marker } from '../vocabulary/markers';
 import { COUNTRY_PHRASES, REGIONS } from '../vocabulary/places';
 import { NUMBER_WORDS } from '../vocabulary/spellings';
+import { listWordKeys } from './dish-index';
 import type { Food } from './foods';
 import {
   createPhraseMatcher,
@@ -27,7 +29,7 @@ import {
   type Span,
   splitPhrases,
 } from './phrase-matcher';
-import { BOUNDARY, isContentWord } from './tokenize';
+import { BOUNDARY, isContentWord, tokenizeName } from './tokenize';
 
 export type Tag =
   | { kind: 'food'; food: Food }
@@ -92,6 +94,12 @@ export const createTagMatcher = (foodEntries: PhraseEntry<Food>[]): PhraseMatche
       listEntries<Tag>(phrases, { kind: 'diet', refusedNames }),
     ),
     ...foodEntries.map(([phrase, food]): PhraseEntry<Tag> => [phrase, { kind: 'food', food }]),
+    ...IDIOMATIC_DISH_NAMES.map(
+      (name): PhraseEntry<Tag> => [
+        name,
+        { kind: 'dish', wordKeys: listWordKeys(tokenizeName(name)) },
+      ],
+    ),
     ...listPlaceEntries(),
     ...[...Object.keys(NUMBER_WORDS), ...splitPhrases(FILLER_PHRASES)].map(
       (word): PhraseEntry<Tag> => [word, { kind: 'filler', word }],
@@ -104,13 +112,11 @@ const getDefaultTag = (word: string): Tag => {
 };
 
 export const tagTokens = (tokens: string[], matcher: PhraseMatcher<Tag>): Segment[] =>
-  matcher
-    .splitTokens(tokens)
-    .map(({ start, end, value }) => ({
-      ...(value ?? getDefaultTag(tokens[start] ?? '')),
-      start,
-      end,
-    }));
+  matcher.splitTokens(tokens).map(({ start, end, value }) => ({
+    ...(value ?? getDefaultTag(tokens[start] ?? '')),
+    start,
+    end,
+  }));
 
 export const filterByKind = <Kind extends Tag['kind']>(
   segments: Segment[],

@@ -62,7 +62,6 @@ export const readCriteria = (message: Message, today: number): Criteria => {
     maxMinutes:
       findTimeLimit(message.tokens) ?? (qualities.includes('quick') ? QUICK_MINUTES : null),
     isLight: qualities.includes('light') || hasIntent(message, 'lighter'),
-    isFestive: qualities.includes('festive') && !dish,
     countries: findCountries(message),
     dishType: filterByKind(affirmed, 'dish_type').at(-1)?.dishType ?? null,
     styles: union(filterByKind(affirmed, 'style').map(({ style }) => style)),
@@ -104,9 +103,9 @@ export const isFollowUpMessage = (message: Message, previous: ConversationState)
   const namesSubject = message.affirmed.some(({ kind }) =>
     ['dish', 'dish_type', 'meal', 'time_of_day'].includes(kind),
   );
-  const onlyRefuses = !message.affirmed.some(({ kind }) =>
-    ['food', 'place', 'style', 'quality'].includes(kind),
-  );
+  const onlyRefuses =
+    message.refusedNames.length > 0 &&
+    !message.affirmed.some(({ kind }) => ['food', 'place', 'style', 'quality'].includes(kind));
   return !namesSubject && (onlyRefuses || !hasIntent(message, 'request', 'eating'));
 };
 
@@ -120,7 +119,6 @@ const mergeCriteria = (base: Criteria, update: Criteria): Criteria => ({
   meal: update.meal ?? base.meal,
   maxMinutes: update.maxMinutes ?? base.maxMinutes,
   isLight: update.isLight || base.isLight,
-  isFestive: update.isFestive || base.isFestive,
   countries: preferNonEmpty(update.countries, base.countries).filter(
     (country) => !update.refusedCountries.includes(country),
   ),

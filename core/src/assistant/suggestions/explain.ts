@@ -24,7 +24,7 @@ export const describeCriteria = (criteria: Criteria, turn: Turn): string => {
         texts.or,
       ),
     criteria.isLight && texts.light,
-    criteria.isFestive && texts.festive,
+    criteria.preferences.includes('festive') && texts.festive,
     maxMinutes !== null && texts.within(formatMinutes(maxMinutes)),
     foodNames.length > 0 && texts.withFoods(formatNames(foodNames.map(getLabel), turn)),
     ...criteria.refusedNames.map((name) => texts.withoutFood(formatName(getLabel(name), turn))),

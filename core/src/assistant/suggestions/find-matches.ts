@@ -32,13 +32,9 @@ const isRefused = (card: RecipeCard, criteria: Criteria, turn: Turn): boolean =>
   countStyles(card, criteria.refusedStyles, turn) > 0 ||
   criteria.refusedDishes.some((name) => hasNameWords(card, name.split(' '), turn.index.dishes));
 
-const fitsLimits = (
-  card: RecipeCard,
-  { maxMinutes, isLight, isFestive, countries }: Criteria,
-): boolean =>
+const fitsLimits = (card: RecipeCard, { maxMinutes, isLight, countries }: Criteria): boolean =>
   (maxMinutes === null || (card.total_minutes <= maxMinutes && card.advance_hours === 0)) &&
   (card.is_light || !isLight) &&
-  (card.is_festive || !isFestive) &&
   (countries.length === 0 || countries.includes(card.country));
 
 const fitsMeal = (card: RecipeCard, { meal, dishType }: Criteria): boolean =>
@@ -46,7 +42,9 @@ const fitsMeal = (card: RecipeCard, { meal, dishType }: Criteria): boolean =>
 
 /** Returns every card that passes the household's filters and the hard constraints of `criteria`. */
 export const findMatches = (criteria: Criteria, turn: Turn): RecipeCard[] => {
-  const { dish, dishType, styles } = criteria;
+  const { dish, dishType } = criteria;
+  // Most stews have a name of their own, so that style only orders the candidates.
+  const styles = criteria.styles.filter((style) => style !== 'stew');
   const foods = listRequestedFoods(criteria, turn);
 
   const fitsDescription = (card: RecipeCard): boolean => {

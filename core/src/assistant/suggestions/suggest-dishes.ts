@@ -1,5 +1,5 @@
 import type { RecipeCard } from '../../schemas/recipe';
-import { hasNameWords } from '../language/dish-index';
+import { hasNameWords, scoreName } from '../language/dish-index';
 import { isFoodAllowed } from '../language/foods';
 import { hasIntent } from '../language/parse-message';
 import { RELAXABLE_CONSTRAINTS } from '../state';
@@ -61,7 +61,7 @@ const describeSuggestion = (best: RecipeCard, cards: RecipeCard[], turn: Turn): 
   const foodNames = listRequestedFoods(criteria, turn)
     .filter((food) => usesFood(best, food))
     .map(({ food }) => food.name);
-  const isFestive = criteria.preferences.includes('festive') && best.is_festive;
+  const preferences = best.is_festive ? criteria.preferences : [];
   const dishes = cards.map(
     (card) => `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})`,
   );
@@ -70,12 +70,35 @@ const describeSuggestion = (best: RecipeCard, cards: RecipeCard[], turn: Turn): 
     explainRequestConflict(turn) || (isPartial && texts.partialMatch),
     texts.suggestion(
       cards.length,
-      describeCriteria({ ...criteria, foodNames, isFestive }, turn),
+      describeCriteria({ ...criteria, foodNames, preferences }, turn),
       joinList(dishes, texts.or),
     ),
     explainChoice(cards, turn),
+    ...turn.message.unresolvedRefusals.map(texts.unresolvedRefusal),
     turn.message.mentionsAllergy && texts.allergyWarning,
   );
+};
+
+/** A dish that the household may not eat gets no card, and no stand-in that shares a word with it. */
+const declineNamedDish = (matches: RecipeCard[], turn: Turn): Reply | undefined => {
+  const { criteria, index, texts } = turn;
+  if (!criteria.dish || criteria.dish.isDescriptive || criteria.refusedNames.length > 0)
+    return undefined;
+  const { wordKeys } = criteria.dish;
+  const hasExactName = (card: RecipeCard): boolean => scoreName(card, wordKeys, index.dishes) > 1;
+  const namedCard = findNamedCard(wordKeys, turn);
+  if (!namedCard || !hasExactName(namedCard) || canShowCard(namedCard, turn, criteria))
+    return undefined;
+  if (matches.length === 0 || matches.some(hasExactName)) return undefined;
+  const variants = matches.slice(0, MAX_CARD_COUNT).map(({ title }) => title);
+  return {
+    kind: 'no_match',
+    text: joinSentences(
+      explainConflict(namedCard, turn),
+      texts.variants(formatNames(variants, turn, texts.or)),
+    ),
+    state: { criteria, seenIds: [] },
+  };
 };
 
 export const suggestDishes = (turn: Turn): Reply => {
@@ -83,6 +106,9 @@ export const suggestDishes = (turn: Turn): Reply => {
   const asksForOthers = isFollowUp && (hasIntent(message, 'another') || !hasConstraint(message));
   const seenIds = asksForOthers ? previous.seenIds : [];
   const matches = findMatches(criteria, turn);
+  const declinedReply = asksForOthers ? undefined : declineNamedDish(matches, turn);
+  if (declinedReply) return declinedReply;
+
   const candidates = rankMatches(
     matches.filter(({ id }) => !seenIds.includes(id)),
     turn,

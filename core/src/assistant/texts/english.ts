@@ -49,13 +49,13 @@ export const ENGLISH_TEXTS: Texts = {
   countryReason: (title, country) => `${title} comes from a cuisine you love (${country}).`,
   varietyReason: 'It will make a change from this week’s menu.',
   dietReason: 'I chose with your household’s tastes in mind.',
+  unresolvedRefusal: (word) => `I don’t know “${word}”, so please check the ingredients.`,
   partialMatch: 'None of my recipes uses all of those ingredients together.',
   noMatch: (summary) =>
     `I have no dish that suits your household${summary && ` for this request (${summary})`}.`,
   noMoreMatches: 'I have shown you everything I have for this request.',
   offers: {
     styles: 'Would you like another kind of dish?',
-    isFestive: 'Would you like an everyday dish?',
     maxMinutes: 'Would you like a dish that takes longer?',
     countries: 'Shall I look in other countries?',
     meal: 'Would you like a dish meant for another meal?',
@@ -66,6 +66,7 @@ export const ENGLISH_TEXTS: Texts = {
   },
   ingredientConflict: (title, ingredients) =>
     `I won’t suggest ${title}: it contains something you avoid (${ingredients}).`,
+  variants: (titles) => `You could ask me for ${titles} instead.`,
   lightConflict: (title) => `I won’t suggest ${title}: it is not a light dish.`,
   householdConflict: (title) => `I won’t suggest ${title}: your household’s settings rule it out.`,
   foodConflict: (foods) => `I am leaving out what you avoid: ${foods}.`,

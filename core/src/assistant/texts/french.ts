@@ -19,21 +19,21 @@ export const FRENCH_TEXTS = {
   },
 
   emergency:
-    'Appelez tout de suite les secours (le numéro d’urgence de votre pays, ou le 112) : cela peut être grave. En cas d’allergie, utilisez le stylo d’adrénaline s’il y en a un. Si la personne s’étouffe et ne peut plus tousser, donnez 5 claques fermes dans le dos. Ne faites ni boire ni vomir, restez avec elle et suivez les consignes des secours.',
+    'Appelez tout de suite les secours (le numéro d’urgence de votre pays, ou le 112)\u00a0: cela peut être grave. En cas d’allergie, utilisez le stylo d’adrénaline s’il y en a un. Si la personne s’étouffe et ne peut plus tousser, donnez 5 claques fermes dans le dos. Ne faites ni boire ni vomir, restez avec elle et suivez les consignes des secours.',
   medicalNote:
-    'Ce sont des informations générales : consultez un médecin ou un professionnel de santé pour votre situation.',
+    'Ce sont des informations générales\u00a0: consultez un médecin ou un professionnel de santé pour votre situation.',
   medicalFallback:
     'Je ne peux pas dire ce qui convient à un état de santé précis. En général, on conseille des repas variés, riches en légumes, avec peu de sel, de sucre et de friture. Aucun plat ne remplace un traitement.',
   allergyWarning: 'Pour une allergie, vérifiez aussi les étiquettes et les ustensiles.',
 
-  greeting: 'Bonjour ! Dites-moi ce qui vous fait envie, ou ce que vous avez dans la cuisine.',
-  thanks: 'Avec plaisir, et bon appétit !',
-  farewell: 'À bientôt, et bonne cuisine !',
+  greeting: 'Bonjour\u00a0! Dites-moi ce qui vous fait envie, ou ce que vous avez dans la cuisine.',
+  thanks: 'Avec plaisir, et bon appétit\u00a0!',
+  farewell: 'À bientôt, et bonne cuisine\u00a0!',
   acknowledgement: 'Entendu. Dites-moi ce qui vous ferait plaisir.',
   identity:
     'Je suis Tantie, l’assistante automatique de Calebasse. Je propose des plats pour votre foyer, je connais votre menu et je réponds aux questions de cuisine.',
   offTopic:
-    'Là, je ne peux pas vous aider : je ne connais que la cuisine. Demandez-moi un plat ou un tour de main.',
+    'Là, je ne peux pas vous aider\u00a0: je ne connais que la cuisine. Demandez-moi un plat ou un tour de main.',
   unknown:
     'Je ne sais pas, et je préfère ne pas deviner. Essayez avec d’autres mots, ou demandez-moi une idée de plat.',
 
@@ -49,28 +49,30 @@ export const FRENCH_TEXTS = {
     `${title} vient d’une cuisine que vous aimez (${country}).`,
   varietyReason: 'Cela vous changera du menu de la semaine.',
   dietReason: 'J’ai choisi selon les goûts de votre foyer.',
+  unresolvedRefusal: (word: string): string =>
+    `Je ne connais pas «\u00a0${word}\u00a0»\u00a0: vérifiez les ingrédients.`,
   partialMatch: 'Aucune de mes recettes ne réunit tous ces ingrédients.',
   noMatch: (summary: string): string =>
     `Je n’ai aucun plat qui convienne à votre foyer${summary && ` pour cette demande (${summary})`}.`,
   noMoreMatches: 'Je vous ai montré tout ce que j’ai pour cette demande.',
   offers: {
-    styles: 'Voulez-vous un autre genre de plat ?',
-    isFestive: 'Voulez-vous un plat de tous les jours ?',
-    maxMinutes: 'Voulez-vous un plat qui prend plus de temps ?',
-    countries: 'Voulez-vous que je cherche dans d’autres pays ?',
-    meal: 'Voulez-vous un plat prévu pour un autre repas ?',
-    isLight: 'Voulez-vous un plat un peu plus riche ?',
-    dishType: 'Voulez-vous un autre type de plat ?',
-    dish: 'Voulez-vous un autre plat ?',
-    foodNames: 'Voulez-vous un plat avec d’autres ingrédients ?',
+    styles: 'Voulez-vous un autre genre de plat\u00a0?',
+    maxMinutes: 'Voulez-vous un plat qui prend plus de temps\u00a0?',
+    countries: 'Voulez-vous que je cherche dans d’autres pays\u00a0?',
+    meal: 'Voulez-vous un plat prévu pour un autre repas\u00a0?',
+    isLight: 'Voulez-vous un plat un peu plus riche\u00a0?',
+    dishType: 'Voulez-vous un autre type de plat\u00a0?',
+    dish: 'Voulez-vous un autre plat\u00a0?',
+    foodNames: 'Voulez-vous un plat avec d’autres ingrédients\u00a0?',
   },
   ingredientConflict: (title: string, ingredients: string): string =>
-    `Je ne vous propose pas ${title} : la recette contient ce que vous évitez (${ingredients}).`,
+    `Je ne vous propose pas ${title}\u00a0: la recette contient ce que vous évitez (${ingredients}).`,
+  variants: (titles: string): string => `Demandez-moi plutôt\u00a0: ${titles}.`,
   lightConflict: (title: string): string =>
-    `Je ne vous propose pas ${title} : ce n’est pas un plat léger.`,
+    `Je ne vous propose pas ${title}\u00a0: ce n’est pas un plat léger.`,
   householdConflict: (title: string): string =>
-    `Je ne vous propose pas ${title} : les réglages de votre foyer l’écartent.`,
-  foodConflict: (foods: string): string => `Je laisse de côté ce que vous évitez : ${foods}.`,
+    `Je ne vous propose pas ${title}\u00a0: les réglages de votre foyer l’écartent.`,
+  foodConflict: (foods: string): string => `Je laisse de côté ce que vous évitez\u00a0: ${foods}.`,
 
   noPlan:
     'Vous n’avez pas encore de menu cette semaine. Créez-le, ou demandez-moi une idée de plat.',
@@ -78,16 +80,17 @@ export const FRENCH_TEXTS = {
   emptySlot: 'rien de prévu',
   notPlanned: 'Ce n’est pas au menu cette semaine.',
 
-  whichDish: 'De quel plat parlez-vous ? Donnez-moi son nom.',
+  whichDish: 'De quel plat parlez-vous\u00a0? Donnez-moi son nom.',
   recipeUnavailable: 'Je n’arrive pas à ouvrir cette recette pour le moment.',
-  duration: (title: string, duration: string): string => `${title} : comptez ${duration}.`,
+  duration: (title: string, duration: string): string => `${title}\u00a0: comptez ${duration}.`,
   advance: (duration: string): string => `Il faut aussi s’y prendre ${duration} à l’avance.`,
   amounts: (title: string, servings: number, lines: string): string =>
-    `${title} pour ${servings} : ${lines}.`,
+    `${title} pour ${servings}\u00a0: ${lines}.`,
   toTaste: 'selon le goût',
-  contains: (title: string, ingredients: string): string => `${title} contient : ${ingredients}.`,
+  contains: (title: string, ingredients: string): string =>
+    `${title} contient\u00a0: ${ingredients}.`,
   lacks: (title: string, foods: string): string =>
-    `Ma recette de ${title} n’en contient pas : elle est sans ${foods}.`,
+    `Ma recette de ${title} n’en contient pas\u00a0: elle est sans ${foods}.`,
   fitsDiet: (title: string): string => `Oui, d’après ses ingrédients, ${title} convient.`,
   nutrition: (
     title: string,
@@ -96,21 +99,21 @@ export const FRENCH_TEXTS = {
     fat: number,
     carbohydrate: number,
   ): string =>
-    `${title} : environ ${kcal} kcal par portion, avec ${protein} g de protéines, ${fat} g de lipides et ${carbohydrate} g de glucides. C’est une estimation.`,
+    `${title}\u00a0: environ ${kcal} kcal par portion, avec ${protein} g de protéines, ${fat} g de lipides et ${carbohydrate} g de glucides. C’est une estimation.`,
   isLight: 'C’est un plat léger.',
   isNotLight: 'Ce n’est pas un plat léger.',
   pairing: (title: string, starches: string): string =>
-    `${title} : dans ma recette, le féculent est déjà prévu (${starches}).`,
+    `${title}\u00a0: dans ma recette, le féculent est déjà prévu (${starches}).`,
   openRecipe: 'Ouvrez la recette pour suivre les étapes.',
 
   substitutes: (food: string, substitutes: string): string =>
-    `Pour remplacer « ${food} », prenez : ${substitutes}.`,
+    `Pour remplacer «\u00a0${food}\u00a0», prenez\u00a0: ${substitutes}.`,
   noSubstitute: (food: string): string =>
-    `Je ne connais pas de bon remplaçant pour « ${food} » qui convienne à votre foyer.`,
+    `Je ne connais pas de bon remplaçant pour «\u00a0${food}\u00a0» qui convienne à votre foyer.`,
   translation: (name: string, otherName: string): string =>
-    `Je n’ai pas de fiche sur « ${name} ». En anglais, on dit « ${otherName} ».`,
-  aliases: (names: string): string => `Ses autres noms : ${names}.`,
-  leaveOut: (foods: string): string => `Chez vous, faites sans : ${foods}.`,
+    `Je n’ai pas de fiche sur «\u00a0${name}\u00a0». En anglais, on dit «\u00a0${otherName}\u00a0».`,
+  aliases: (names: string): string => `Ses autres noms\u00a0: ${names}.`,
+  leaveOut: (foods: string): string => `Chez vous, faites sans\u00a0: ${foods}.`,
 };
 
 export type Texts = typeof FRENCH_TEXTS;

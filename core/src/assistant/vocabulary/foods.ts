@@ -43,3 +43,6 @@ export const PARTIAL_FOOD_NAMES = [
   { fr: 'steak', en: 'steak' }, { fr: 'thé', en: 'tea' }, { fr: 'avoine', en: 'oats' },
   { fr: 'orge', en: 'barley' }, { fr: 'farine', en: 'flour' }, { fr: 'ailes', en: 'wings' },
 ];
+
+/** Dish names whose words would otherwise be read as constraints. */
+export const IDIOMATIC_DISH_NAMES = ['light soup', 'riz gras', 'riz au gras'];
