@@ -30,6 +30,7 @@ tagine_pot:
     - Clay pot
     - Tajine en terre cuite
     - Utiliser un canari
+    - Season a tagine
   fr: Faites tremper le plat une nuit, séchez-le, huilez-le et chauffez-le 2 h à 150 °C, départ à froid. Cuisez ensuite à feu doux, sans choc thermique. Choisissez une poterie alimentaire, sans plomb.
   en: Soak the pot overnight, dry it, oil it and heat it for 2 h at 150 °C from a cold start. Then cook on low heat, with no sudden temperature change. Choose food-safe, lead-free pottery.
 

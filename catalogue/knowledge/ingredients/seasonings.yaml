@@ -3,6 +3,7 @@ soumbala:
     - C’est quoi le soumbala ?
     - What are locust beans?
     - Comment utiliser le soumbala ?
+    - Différence entre soumbala et nététou
   fr: Ce sont des graines de néré fermentées, appelées aussi nététou, iru ou dawadawa. L’odeur est forte, mais une cuillerée donne aux sauces un goût profond.
   en: It is fermented locust beans, the seeds of the néré tree, also called iru, dawadawa or netetou. The smell is strong, but a spoonful gives sauces a deep savoury taste.
 

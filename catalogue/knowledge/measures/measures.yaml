@@ -69,8 +69,9 @@ tablespoon:
     - Cuillère à soupe en grammes
     - How many teaspoons in a tablespoon?
     - Combien de grammes dans une cuillère à soupe de sucre ?
-  fr: Une cuillère à soupe rase fait 15 ml, soit 3 cuillères à café. Elle pèse environ 14 g d’huile, 12 g de sucre, 8 g de farine ou 18 g de sel.
-  en: A level tablespoon is 15 ml, or 3 teaspoons. It holds about 14 g of oil, 12 g of sugar, 8 g of flour or 18 g of salt.
+    - How many tablespoons in a cup?
+  fr: Une cuillère à soupe rase fait 15 ml, soit 3 cuillères à café, et il en faut 16 pour une tasse. Elle pèse environ 14 g d’huile, 12 g de sucre, 8 g de farine ou 18 g de sel.
+  en: A level tablespoon is 15 ml, or 3 teaspoons, and 16 make a cup. It holds about 14 g of oil, 12 g of sugar, 8 g of flour or 18 g of salt.
 
 teaspoon:
   questions:
@@ -94,6 +95,7 @@ cup_weight:
     - How many grams in a cup of flour?
     - Combien pèse un verre de riz ?
     - A cup of sugar in grams
+    - How much is a cup in grams?
   fr: Une tasse de 240 ml contient environ 125 g de farine, 200 g de sucre, 190 g de riz, 170 g de semoule ou 220 g d’huile.
   en: A 240 ml cup holds about 125 g of flour, 200 g of sugar, 190 g of rice, 170 g of semolina or 220 g of oil.
 

@@ -8,6 +8,8 @@ diabetes:
     - Blood sugar
     - Prediabetes
     - Taux de sucre
+    - Sugar problem
+    - J’ai le sucre
   fr: "Avec un diabète, la portion compte beaucoup : en général, une moitié d’assiette de légumes, un quart de protéines et un quart de féculent, riz ou pâte. Préférez les céréales complètes et les légumes secs, et évitez les boissons sucrées."
   en: "With diabetes, portion size matters a lot: in general, half a plate of vegetables, a quarter of protein and a quarter of starch, whether rice or swallow. Prefer whole grains and pulses, and avoid sweet drinks."
 
@@ -29,6 +31,8 @@ cholesterol:
     - Je suis cardiaque
     - Heart problem
     - After a stroke
+    - Un infarctus
+    - A heart attack
   fr: En général, on limite la friture, l’huile de palme, le beurre et les viandes grasses, ainsi que le sel. On privilégie les légumes, les légumes secs et les céréales complètes.
   en: In general, limit fried food, palm oil, butter and fatty meat, as well as salt. Favour vegetables, pulses and whole grains.
   options:
@@ -42,6 +46,8 @@ pregnancy:
     - I am pregnant
     - During pregnancy
     - I get belle
+    - I am expecting
+    - J’attends un bébé
   fr: Mangez varié, bien cuit et bien lavé. On évite l’alcool, le lait cru, le foie, les œufs, viandes et poissons crus, les grands poissons prédateurs et le kaolin. Demandez avis avant le bissap et les tisanes.
   en: Eat varied food, well cooked and well washed. Avoid alcohol, raw milk, liver, raw eggs, meat and fish, large predatory fish and edible clay. Ask before drinking hibiscus or herbal teas.
 
@@ -52,6 +58,7 @@ breastfeeding:
     - Après l’accouchement
     - Allaitement
     - I just gave birth
+    - I am nursing
   fr: Mangez varié et à votre faim, buvez à votre soif et évitez l’alcool. Aucun plat n’a prouvé qu’il augmente le lait ; les tétées fréquentes comptent le plus.
   en: Eat varied meals to your appetite, drink to thirst and avoid alcohol. No dish is proven to increase milk; frequent feeds matter most.
 

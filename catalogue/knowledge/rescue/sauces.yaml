@@ -3,6 +3,8 @@ too_salty:
     - Ma sauce est trop salée
     - J’ai mis trop de sel
     - Fix salty stew
+    - Réduire le sel dans la sauce
+    - How do I reduce salt?
   fr: "Allongez avec de l’eau ou des légumes non salés, comme de la tomate, et servez avec un féculent cuit sans sel. La pomme de terre retire peu de sel : diluer marche mieux."
   en: "Dilute it with water or unsalted vegetables such as tomato, and serve it with an unsalted starch. A potato removes little salt: diluting works better."
 
@@ -266,3 +268,22 @@ beans_hard:
     - Pois chiches durs
   fr: Poursuivez la cuisson à l’eau seule, avec une pincée de bicarbonate, ou en cocotte-minute. L’acidité les empêche de s’attendrir, et de très vieux grains restent fermes malgré le trempage.
   en: Keep simmering them in plain water with a pinch of bicarbonate, or use a pressure cooker. Acid stops them softening, and very old ones stay firm even after a soak.
+
+juice_strong:
+  questions:
+    - Mon jus de gingembre est trop fort
+    - My ginger drink is too spicy
+    - Mon jus pique
+  fr: Allongez-le d’eau potable, puis rectifiez le sucre. Laissez-le reposer au frais et versez-le sans le dépôt.
+  en: Dilute it with drinking water, then adjust the sugar. Let it settle in the fridge and pour it off the sediment.
+  options:
+    - fr: Du jus d’ananas l’adoucit bien.
+      en: Pineapple juice softens it well.
+
+juice_weak:
+  questions:
+    - Mon jus est trop clair
+    - My zobo is watery
+    - Mon jus est fade
+  fr: Préparez une petite quantité très concentrée, laissez-la refroidir et ajoutez-la peu à peu.
+  en: Make a small, very strong batch, let it cool and add it a little at a time.

@@ -11,6 +11,7 @@ rice_hard:
     - Mon riz est encore dur
     - My jollof is undercooked
     - Rice is too dry
+    - Les grains de riz sont durs
   fr: "Aspergez de quelques cuillerées d’eau chaude, couvrez hermétiquement, avec du papier aluminium au besoin, et laissez 10 min à feu très doux : la vapeur finit la cuisson."
   en: "Sprinkle on a few spoonfuls of hot water, cover tightly, with foil if needed, and leave on very low heat for 10 min: the steam finishes it."
 
@@ -19,6 +20,7 @@ rice_burnt:
     - Mon riz a brûlé
     - My jollof keeps burning
     - Le riz attache au fond
+    - Le riz sent le brûlé
   fr: "Coupez le feu et transvasez le dessus dans une autre marmite, sans gratter. Finissez à feu très doux, bien couvert : le riz cuit à la vapeur, pas à la flamme."
   en: "Turn off the heat and transfer the top to another pot without scraping. Finish on very low heat, tightly covered: steam cooks rice, not the flame."
 

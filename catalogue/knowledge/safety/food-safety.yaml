@@ -4,6 +4,7 @@ raw_cassava:
     - Is cassava poisonous?
     - Manioc amer
     - Cyanide in cassava
+    - Eau de cuisson du manioc
   fr: "Jamais cru : il est toxique, car il libère du cyanure. Le manioc doux s’épluche et se fait bien bouillir, et l’eau se jette. Le manioc amer exige en plus un rouissage ou une fermentation de plusieurs jours."
   en: "Never raw: it is toxic, because it releases cyanide. Sweet cassava must be peeled and boiled well, and the water discarded. Bitter cassava also needs several days of soaking or fermenting."
 
@@ -25,6 +26,9 @@ chicken_done:
     - My chicken is pink
     - Température du poulet
     - Is undercooked chicken safe?
+    - Poulet rouge à l’os
+    - Blood in my cooked chicken
+    - Du sang dans le poulet
   fr: "Il doit atteindre 74 °C au plus épais. Sans thermomètre, piquez près de l’os : le jus doit être clair et la chair ne plus être rose. Dans le doute, prolongez."
   en: "It must reach 74 °C at the thickest part. Without a thermometer, pierce it near the bone: the juices should run clear, with no pink flesh. If in doubt, cook it longer."
 

@@ -57,6 +57,7 @@ keep_tomatoes:
   questions:
     - Conserver les tomates
     - Can I freeze tomatoes?
+    - Conserver les tomates sans frigo
   fr: Laissez-les mûrir à l’ombre, sans les empiler. Mûres, elles tiennent 5 jours au frigo ; pour les sauces, congelez-les entières ou mixées.
   en: Let them ripen in the shade, in one layer. Once ripe, they keep for 5 days in the fridge; for sauces, freeze them whole or blended.
 
@@ -175,9 +176,10 @@ keep_dry_goods:
 weevils:
   questions:
     - Des charançons dans le riz
-    - Keep weevils out of beans
     - Weevils in flour
     - Éviter les charançons
+    - Weevils in beans
+    - Store beans against weevils
   fr: Triez, puis congelez les grains 4 jours et rangez-les en boîte hermétique. Jetez un lot très infesté. Ne mettez jamais d’insecticide sur la nourriture.
   en: Pick them over, then freeze the grains for 4 days and store them airtight. Discard a badly infested batch. Never put insecticide on food.
 
@@ -228,3 +230,20 @@ fridge_temperature:
     - Comment organiser le frigo ?
   fr: Réglez le frigo à 4 °C au plus et le congélateur à -18 °C. Rangez le cru en boîte fermée, sous les plats cuits, et laissez l’air circuler.
   en: Set the fridge to 4 °C or below and the freezer to -18 °C. Keep raw food in closed containers below cooked dishes, and let the air circulate.
+
+keep_pasta:
+  questions:
+    - Conserver les pâtes cuites
+    - How long does couscous keep?
+    - Reheat pasta
+    - Réchauffer le couscous
+  fr: Une fois cuits, mettez-les au frigo dans les 2 h et mangez-les sous 2 jours. Réchauffez une seule fois, avec un peu d’eau.
+  en: Once cooked, refrigerate within 2 h and eat within 2 days. Reheat only once, with a splash of water.
+
+kitchen_pests:
+  questions:
+    - Des cafards dans la cuisine
+    - Ants in the sugar
+    - Pests in the kitchen
+  fr: Enfermez tout dans des boîtes hermétiques, essuyez miettes et eau le soir et sortez la poubelle. Ne pulvérisez rien près des aliments.
+  en: Keep everything in airtight containers, wipe up crumbs and water at night and take the bin out. Spray nothing near food.

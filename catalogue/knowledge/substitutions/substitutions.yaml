@@ -14,8 +14,9 @@ replace_egg:
   questions:
     - Remplacer les œufs dans un gâteau
     - Egg substitute for baking
-  fr: Pour lier, comptez par œuf 1 cuillerée de graines de lin moulues, gonflées dans 3 cuillerées d’eau.
-  en: To bind, use for each egg 1 spoonful of ground linseed, swollen in 3 spoonfuls of water.
+    - Remplacer les œufs
+  fr: Pour lier une pâte, comptez par œuf 1 cuillerée de graines de lin moulues, gonflées dans 3 cuillerées d’eau.
+  en: To bind a batter, use for each egg 1 spoonful of ground linseed, swollen in 3 spoonfuls of water.
   options:
     - fr: Une demi-banane écrasée convient aussi.
       en: Half a mashed banana also works.

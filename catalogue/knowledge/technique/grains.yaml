@@ -39,6 +39,7 @@ rice_parboil:
     - Faut-il précuire le riz ?
     - Do I need to parboil rice?
     - Parboiling rice
+    - What does parboil mean?
   fr: "Ce n’est pas obligatoire : un bon rinçage suffit pour le riz étuvé. Si vous y tenez, faites-le bouillir 5 min, rincez-le, puis réduisez le liquide de la recette."
   en: "You don’t have to: a good rinse is enough for parboiled rice. If you prefer to, boil it for 5 min, rinse it, then use less liquid in the recipe."
 
@@ -125,6 +126,7 @@ attieke_reheat:
     - Attiéké trop sec
     - Cook frozen attieke
     - Attiéké déshydraté
+    - Comment préparer l’attiéké ?
   fr: Aspergez-le d’eau, égrenez-le et passez-le 5 à 10 min à la vapeur, ou 2 min à couvert au micro-ondes. S’il est déshydraté, laissez-le d’abord gonfler dans son volume d’eau tiède.
   en: Sprinkle it with water, loosen it and steam it for 5 to 10 min, or microwave it covered for 2 min. If it is dehydrated, first let it swell in an equal volume of warm water.
 
@@ -209,3 +211,24 @@ maize_ferment:
     - Ferment maize
   fr: Trempez les grains 2 jours en changeant l’eau, faites-les moudre, puis gardez la pâte couverte 2 à 3 jours. Elle doit sentir l’aigre franc ; jetez-la si elle moisit ou se colore, et cuisez-la toujours.
   en: Soak the kernels for 2 days, changing the water, mill them, then keep the dough covered for 2 to 3 days. It should smell cleanly sour; discard it if it moulds or discolours, and always cook it.
+
+rice_lid:
+  questions:
+    - Faut-il couvrir le riz ?
+    - Should I stir rice?
+  fr: "Couvrez-le bien et ne le remuez pas : c’est la vapeur qui le cuit, et la cuillère casse les grains. Retournez-le une seule fois, vers la fin, s’il cuit en sauce."
+  en: "Cover it tightly and don’t stir: steam cooks it, and a spoon breaks the grains. If it is cooking in sauce, turn it over just once, near the end."
+
+gari_soak:
+  questions:
+    - Comment délayer le gari ?
+    - How do I soak garri?
+  fr: Couvrez-le d’eau potable bien froide, retirez ce qui flotte, sucrez et mangez aussitôt, avant qu’il ne gonfle. Prenez un gari bien sec, sans odeur de moisi.
+  en: Cover it with very cold drinking water, pour off whatever floats, sweeten it and eat at once, before it swells. Use dry gari with no musty smell.
+
+tapioca_cook:
+  questions:
+    - Comment cuire le tapioca ?
+    - How long to cook tapioca?
+  fr: Faites-le tremper 30 min, puis cuisez-le 10 à 15 min à feu doux dans 4 fois son volume de liquide, en remuant, jusqu’à ce qu’il soit translucide.
+  en: Soak it for 30 min, then simmer it in 4 times its volume of liquid for 10 to 15 min, stirring, until translucent.

@@ -10,7 +10,7 @@ meat_time:
   questions:
     - Temps de cuisson de la viande
     - How long to cook beef?
-    - How long to boil goat meat?
+    - How long to cook goat meat?
     - Temps de cuisson du mouton
   fr: En sauce, comptez 90 min à 2 h à feu doux pour le bœuf ou la chèvre, et 60 à 90 min pour le mouton. En cocotte-minute, 30 à 40 min suffisent.
   en: In a stew, allow 90 min to 2 h on low heat for beef or goat, and 60 to 90 min for lamb. In a pressure cooker, 30 to 40 min is enough.
@@ -47,9 +47,10 @@ meat_smell:
 tripe_clean:
   questions:
     - Comment nettoyer les tripes ?
-    - How long to cook tripe?
     - Clean offal
     - Soften shaki
+    - How long to boil tripe?
+    - Attendrir les tripes
   fr: Grattez-les, frottez-les au gros sel et au vinaigre, rincez, puis faites-les bouillir 10 min et jetez l’eau. Cuisez ensuite 2 à 3 h, ou 45 min sous pression.
   en: Scrape it, scrub with coarse salt and vinegar, rinse, then boil for 10 min and discard the water. Then simmer for 2 to 3 h, or 45 min under pressure.
 
@@ -60,6 +61,7 @@ cow_foot_cook:
     - Clean ponmo
     - Soften cow foot
     - How long to cook oxtail?
+    - How long for oxtail in a pressure cooker?
   fr: Grattez et lavez bien les morceaux. Le pied et la queue demandent 3 h à petit feu ou 1 h sous pression ; la peau sèche trempe une nuit au frais avant de bouillir.
   en: Scrape and wash the pieces well. Foot and tail need 3 h at a simmer or 1 h under pressure; dried skin should soak overnight in the fridge before boiling.
 
@@ -83,7 +85,7 @@ gizzard_cook:
 chicken_time:
   questions:
     - Temps de cuisson du poulet
-    - How long to boil chicken?
+    - How long to cook chicken?
     - Combien de temps le poulet au four ?
     - Oven temperature for chicken
   fr: En morceaux, comptez 35 à 45 min en sauce ou au four à 200 °C ; entier, environ 80 min au four. Il doit atteindre 74 °C à cœur.
@@ -182,6 +184,7 @@ stockfish_soften:
     - Tremper le stockfish
     - How long to cook stockfish?
     - Ramollir le poisson séché
+    - How do I prepare stockfish?
   fr: Faites-le tremper au frigo 12 à 24 h en changeant l’eau, puis laissez-le frémir environ 1 h, ou 25 min en cocotte-minute.
   en: Soak it in the fridge for 12 to 24 h, changing the water, then simmer it for about 1 h, or 25 min in a pressure cooker.
 
@@ -258,3 +261,30 @@ omelette_fluffy:
     - Les œufs collent à la poêle
   fr: Battez bien les œufs, chauffez la poêle avant d’y mettre l’huile, puis cuisez à feu moyen en ramenant les bords vers le centre.
   en: Beat the eggs well, heat the pan before adding oil, then cook on medium heat, drawing the edges to the centre.
+
+meatballs_hold:
+  questions:
+    - Mes boulettes se défont
+    - My meatballs fall apart
+    - Les boulettes de poisson se cassent
+  fr: Pressez bien les ingrédients humides, malaxez avec un peu de chapelure et laissez 20 min au frigo. Posez-les dans une sauce frémissante, sans remuer au début.
+  en: Squeeze wet ingredients dry, knead in a few breadcrumbs and chill for 20 min. Lower them into a gently simmering sauce and don’t stir at first.
+
+meat_season:
+  questions:
+    - Comment assaisonner la viande ?
+    - How do I season chicken?
+    - Comment assaisonner le poisson ?
+  fr: "Entaillez, salez et frottez avec des aromates pilés, puis laissez au frigo : 30 min pour le poisson, 2 h au moins pour la viande."
+  en: "Slash it, salt it and rub it with pounded aromatics, then leave it in the fridge: 30 min for fish, at least 2 h for meat."
+  options:
+    - fr: Ail, gingembre, oignon et poivre font une bonne base.
+      en: Garlic, ginger, onion and black pepper make a good base.
+
+fish_muddy:
+  questions:
+    - Le poisson a un goût de vase
+    - My fish tastes muddy
+    - Fishy taste
+  fr: Retirez les ouïes, le sang le long de l’arête et la membrane noire du ventre, puis frottez au sel et au citron et rincez après 15 min.
+  en: Remove the gills, the blood along the spine and the black belly lining, then rub with salt and lemon and rinse after 15 min.

@@ -146,6 +146,8 @@ pastry_seal:
     - Fermer les bricks
     - Seal samosas
     - Les pastels éclatent
+    - My meat pies open
+    - Les chaussons s’ouvrent
   fr: Prenez une farce froide et sèche, n’en mettez pas trop et collez les bords avec un peu de farine délayée dans l’eau. Posez la soudure en dessous.
   en: Use a cold, dry filling, don’t overfill, and seal the edges with a paste of flour and water. Start seam side down.
 

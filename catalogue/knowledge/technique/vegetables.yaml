@@ -69,6 +69,8 @@ moin_moin_set:
     - Moin moin did not set
     - Moi moi is too soft
     - Mon koki est trop mou
+    - Moi moi is not setting
+    - Mon koki ne prend pas
   fr: La pâte doit napper la cuillère. Cuisez 45 à 60 min à la vapeur, bien couvert, sans que l’eau entre dans les paquets. Elle se raffermit en tiédissant.
   en: The batter should coat a spoon. Steam it tightly covered for 45 to 60 min, keeping water out of the parcels. It firms up as it cools.
 
@@ -168,6 +170,7 @@ cassava_leaves_cook:
     - How long to cook cassava leaves?
     - Les feuilles de manioc sont-elles toxiques ?
     - Raw cassava leaves
+    - Faut-il bouillir les feuilles de manioc ?
   fr: Crues, elles sont toxiques, car elles libèrent du cyanure. Pilez-les, puis faites-les bouillir à découvert au moins 30 min, et 1 h en tout, même surgelées.
   en: They are toxic raw, because they release cyanide. Pound them, then boil them uncovered for at least 30 min, and 1 h in all, even if bought frozen.
 
@@ -197,8 +200,8 @@ okra_less_slime:
   fr: Séchez-le bien, laissez-le entier ou en gros morceaux et saisissez-le à feu vif avant de mouiller. Remuez peu.
   en: Dry it well, keep it whole or in large pieces and fry it on high heat before adding liquid. Stir very little.
   options:
-    - fr: L’acidité de la tomate ou du citron coupe aussi le gluant.
-      en: The acid in tomato or lemon also cuts the slime.
+    - fr: L’acidité de la tomate ou du citron aide aussi.
+      en: The acid in tomato or lemon helps too.
 
 okra_more_draw:
   questions:
@@ -273,6 +276,7 @@ onion_caramelise:
     - How do I caramelise onions?
     - Caramelize onions
     - Faire fondre les oignons
+    - Des oignons bien fondants
   fr: Cuisez-les avec un peu d’huile et de sel, 30 à 40 min à feu doux, en remuant de temps en temps. S’ils accrochent, ajoutez une cuillerée d’eau.
   en: Cook them with a little oil and salt on low heat for 30 to 40 min, stirring now and then. If they catch, add a spoonful of water.
 
@@ -354,3 +358,73 @@ palm_nut_extract:
     - Temps de cuisson des noix de palme
   fr: Faites-les bouillir 40 min, pilez-les chaudes sans casser les noyaux, puis malaxez dans l’eau tiède et filtrez deux fois.
   en: Boil them for 40 min, pound them hot without cracking the kernels, then knead in warm water and strain twice.
+
+okra_timing:
+  questions:
+    - Quand mettre le gombo ?
+    - How long to cook okra?
+    - When do I add the vegetables?
+    - When do I add leafy greens?
+  fr: Les racines et le chou entrent 20 à 30 min avant la fin. Le gombo haché et les feuilles tendres n’ont besoin que des 5 à 10 dernières minutes.
+  en: Roots and cabbage go in 20 to 30 min before the end. Chopped okra and tender leaves need only the last 5 to 10 minutes.
+
+vegetable_times:
+  questions:
+    - Temps de cuisson des légumes
+    - How long to cook carrots?
+    - Temps de cuisson du chou
+    - How long to cook pumpkin?
+    - Temps de cuisson des haricots verts
+  fr: "À l’eau bouillante, en morceaux : 8 min pour les haricots verts ou la courgette, 15 min pour la carotte ou la courge, 20 min pour le chou ou le navet."
+  en: "Boiled in pieces: 8 min for green beans or courgette, 15 min for carrot or pumpkin, 20 min for cabbage or turnip."
+
+potato_skin:
+  questions:
+    - Faut-il éplucher les patates douces ?
+    - Do I peel potatoes?
+  fr: "Pas forcément : bien brossée, la peau se mange. Retirez seulement les germes et les parties vertes ou abîmées."
+  en: "Not necessarily: well scrubbed, the skin is edible. Just cut away sprouts and any green or damaged parts."
+
+pepper_roast:
+  questions:
+    - Griller les poivrons
+    - How do I peel bell peppers?
+    - Griller les aubergines
+  fr: Faites noircir la peau sur la flamme ou sous le gril, enfermez-les 10 min dans un bol couvert, puis pelez-les sans les rincer.
+  en: Blacken the skin over a flame or under the grill, leave them in a covered bowl for 10 min, then peel without rinsing.
+
+pineapple_cut:
+  questions:
+    - Comment couper un ananas ?
+    - How do I peel a pineapple?
+  fr: Coupez les deux bouts, posez-le debout et retirez l’écorce en bandes. Ôtez les yeux, fendez-le en quatre et enlevez le cœur dur.
+  en: Cut off both ends, stand it up and slice the skin off in strips. Remove the eyes, quarter it and cut out the hard core.
+
+mango_cut:
+  questions:
+    - Comment couper une mangue ?
+    - How do I peel a mango?
+  fr: Tranchez de chaque côté du noyau plat, quadrillez la chair sans percer la peau, puis retournez-la et détachez les dés.
+  en: Slice down each side of the flat stone, score the flesh in a grid without piercing the skin, then turn it out and cut the pieces off.
+
+beans_salt:
+  questions:
+    - Quand saler les haricots ?
+    - When do I add salt to beans?
+    - Saler l’eau des haricots
+  fr: "Le sel ne les durcit pas : vous pouvez saler dès le début. Ce sont les ingrédients acides qu’il faut garder pour la fin."
+  en: Salt does not toughen them, so you can add it from the start. It is acidic ingredients that must wait until the end.
+
+plantain_overripe:
+  questions:
+    - Plantains trop mûrs, comment les utiliser ?
+    - My plantains are too ripe
+  fr: Tant qu’ils ne sont ni moisis ni fermentés, écrasez-les avec un peu de farine pour faire des beignets, ou cuisez-les entiers au four.
+  en: As long as they are neither mouldy nor fermented, mash them with a little flour for fritters, or bake them whole.
+
+lemon_preserve:
+  questions:
+    - Comment faire des citrons confits ?
+    - How do I preserve lemons in salt?
+  fr: Fendez des citrons lavés, bourrez-les de gros sel, tassez-les dans un bocal ébouillanté et couvrez de jus de citron. Attendez 1 mois, toujours immergés.
+  en: Slit washed lemons, pack them with coarse salt, press them into a scalded jar and cover with lemon juice. Wait 1 month, keeping them submerged.
