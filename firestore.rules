@@ -61,15 +61,31 @@ service cloud.firestore {
     }
 
     match /profiles/{userId} {
+      function isValidRhythm(profile) {
+        let maxMinutes = profile.get('weekday_max_minutes', null);
+        return (maxMinutes == null || (maxMinutes is int && maxMinutes >= 10 && maxMinutes <= 240))
+          && isTextList(profile.get('skipped_slots', []), 21, 11)
+          && isListOf(profile.get('avoided_tags', []), ['gluten', 'milk', 'egg', 'sesame', 'alcohol'])
+          && profile.get('mostly_favourites', false) is bool
+          && profile.get('fewer_repeats', false) is bool
+          && profile.get('short_list', false) is bool
+          && profile.get('ramadan', false) is bool;
+      }
+
       function isValidProfile(profile) {
         return getChangedKeys().hasOnly([
-            'household_size', 'diet_flags', 'disliked', 'favourite_countries', 'locale', 'created_at'
+            'household_size', 'diet_flags', 'disliked', 'favourite_countries', 'locale', 'created_at',
+            'skipped_slots', 'weekday_max_minutes', 'mostly_favourites', 'fewer_repeats', 'short_list',
+            'ramadan', 'avoided_tags', 'hidden_recipe_ids', 'pantry_keys'
           ])
           && isServings(profile.household_size)
           && isListOf(profile.get('diet_flags', []), ['vegetarian', 'no_pork', 'no_fish', 'no_nuts', 'light'])
           && isTextList(profile.get('disliked', []), 30, 40)
           && isListOf(profile.favourite_countries, 'AO BF BI BJ BW CD CF CG CI CM CV DJ DZ EG ER ET GA GH GM GN GQ GW KE KM LR LS LY MA MG ML MR MU MW MZ NA NE NG RW SC SD SL SN SO SS ST SZ TD TG TN TZ UG ZA ZM ZW'.split(' '))
           && profile.favourite_countries.size() >= 1
+          && isValidRhythm(profile)
+          && isTextList(profile.get('hidden_recipe_ids', []), 500, 80)
+          && isTextList(profile.get('pantry_keys', []), 1000, 40)
           && profile.get('locale', 'fr') in ['fr', 'en']
           && profile.get('created_at', request.time) is timestamp;
       }
@@ -102,23 +118,24 @@ service cloud.firestore {
         return mark.checked is bool
           && mark.get('cleared', false) is bool
           && (mark.get('checked_quantity', null) == null || mark.checked_quantity is number)
+          && (mark.get('checked_by_day', null) == null || mark.checked_by_day.keys().hasOnly('0 1 2 3 4 5 6'.split(' ')))
           && isLatestEdit();
       }
 
       function changesOnlyMark() {
-        return getChangedKeys().hasOnly(['checked', 'checked_quantity', 'cleared', 'updated_at', 'synced_at']);
+        return getChangedKeys().hasOnly(['checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at']);
       }
 
       function isManualItem(item) {
         return item.keys().hasOnly([
-            'plan_id', 'key', 'name', 'plural', 'quantity', 'unit', 'category', 'manual',
-            'checked', 'checked_quantity', 'cleared', 'updated_at', 'synced_at'
+            'plan_id', 'key', 'name', 'plural', 'quantity', 'unit', 'category', 'manual', 'uses',
+            'checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at'
           ])
           && item.manual == true
           && item.get('plan_id', planId) == planId
           && item.name.keys().hasOnly(['fr', 'en'])
           && isText(item.name.get('fr', ''), 80) && isText(item.name.get('en', ''), 80)
-          && item.get('key', null) == null && item.get('plural', null) == null
+          && item.get('key', null) == null && item.get('plural', null) == null && item.get('uses', {}) == {}
           && (item.get('quantity', null) == null || item.quantity is number)
           && item.get('unit', 'piece') in ['g', 'kg', 'ml', 'l', 'piece', 'bunch', 'tin', 'sachet']
           && item.category in ['produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry', 'other'];
@@ -151,21 +168,28 @@ service cloud.firestore {
         : isUser(resource.data.user_id);
     }
 
-    match /favourites/{favouriteId} {
-      function isValidFavourite(favourite) {
-        return isUser(favourite.user_id)
-          && (resource == null || resource.data.user_id == favourite.user_id)
-          && isText(favourite.recipe_id, 160)
-          && favouriteId == favourite.user_id + '_' + favourite.recipe_id
-          && favourite.keys().hasOnly(['user_id', 'recipe_id', 'saved', 'created_at', 'updated_at', 'synced_at'])
-          && favourite.get('saved', true) is bool
-          && favourite.get('created_at', request.time) is timestamp
-          && isLatestEdit();
-      }
+    // A favourite or a note: one document per user and recipe, with one field of its own.
+    function isOwnRecipeEntry(documentId, ownField) {
+      let entry = request.resource.data;
+      return isUser(entry.user_id)
+        && (resource == null || resource.data.user_id == entry.user_id)
+        && isText(entry.recipe_id, 160)
+        && documentId == entry.user_id + '_' + entry.recipe_id
+        && entry.keys().hasOnly(['user_id', 'recipe_id', ownField, 'created_at', 'updated_at', 'synced_at'])
+        && entry.get('created_at', request.time) is timestamp
+        && isLatestEdit();
+    }
 
+    match /favourites/{favouriteId} {
       allow get: if canGetOwnDocument(favouriteId);
       allow list: if isUser(resource.data.user_id);
-      allow create, update: if isValidFavourite(request.resource.data);
+      allow create, update: if isOwnRecipeEntry(favouriteId, 'saved') && request.resource.data.get('saved', true) is bool;
+    }
+
+    match /notes/{noteId} {
+      allow get: if canGetOwnDocument(noteId);
+      allow list: if isUser(resource.data.user_id);
+      allow create, update: if isOwnRecipeEntry(noteId, 'text') && isText(request.resource.data.text, 1000);
     }
 
     match /views/{viewId} {

@@ -1,9 +1,11 @@
 import path from 'node:path';
+import { checkKnowledge } from '@calebasse/core/assistant';
 import { checkRecipe, deriveRecipe } from '@calebasse/core/catalogue';
 import countBy from 'lodash/countBy.js';
 import { countRecipes } from './catalogue/count-recipes';
 import { findCatalogueErrors } from './catalogue/find-errors';
 import { readCatalogue } from './catalogue/read-catalogue';
+import { readKnowledge } from './catalogue/read-knowledge';
 
 // Usage: npm run catalogue:check [-- SN ML]. Country codes limit what is reported.
 const countries = process.argv.slice(2).map((code) => code.toUpperCase());
@@ -15,6 +17,9 @@ const errors = findCatalogueErrors(catalogue).filter(({ filePath }) => {
   const [directory, group = ''] = filePath.split(path.sep);
   return directory !== 'recipes' || isSelected(group);
 });
+const knowledge = readKnowledge();
+for (const message of checkKnowledge(knowledge, catalogue.dictionary))
+  errors.push({ filePath: 'knowledge', message });
 for (const { filePath, message } of errors) console.error(`${filePath}: ${message}`);
 
 const validRecipes = catalogue.recipes
@@ -24,5 +29,7 @@ const validRecipes = catalogue.recipes
 
 console.log('By country:', JSON.stringify(countBy(validRecipes, 'country')));
 console.log('Counts:', JSON.stringify(countRecipes(validRecipes)));
-console.log(`${catalogue.dictionary.ingredients.length} ingredients, ${errors.length} errors`);
+console.log(
+  `${catalogue.dictionary.ingredients.length} ingredients, ${knowledge.length} knowledge entries, ${errors.length} errors`,
+);
 process.exitCode = errors.length > 0 ? 1 : 0;

@@ -1,13 +1,18 @@
 import * as z from 'zod/mini';
 import type { DietConflict } from './diet';
 import { documentIdSchema, emailSchema, localeSchema } from './schemas/common';
+import { MAX_MESSAGE_LENGTH, type Message } from './schemas/message';
 import {
   type Plan,
   type Slot,
   type SlotPosition,
+  slotChangeSchema,
   slotPositionSchema,
   weekStartSchema,
 } from './schemas/plan';
+
+/** In base64 characters: 60 seconds at 128 kbit/s, with a margin. */
+const MAX_AUDIO_LENGTH = 1_500_000;
 
 const noArgumentsSchema = z.nullish(z.object({}));
 /** A repeated call with the same id has no further effect. */
@@ -22,7 +27,20 @@ export const REQUEST_SCHEMAS = {
     recipe_id: documentIdSchema,
     accept_conflicts: z.optional(z.boolean()),
   }),
+  editSlot: z.object({ ...slotFields, change: slotChangeSchema, request_id: requestIdSchema }),
   rebuildList: z.object({ plan_id: documentIdSchema }),
+  assistantReply: z.object({
+    text: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_MESSAGE_LENGTH)),
+    locale: localeSchema,
+    today: z.optional(z.iso.date()),
+    utc_offset_minutes: z.optional(z.int().check(z.gte(-720), z.lte(840))),
+    request_id: requestIdSchema,
+  }),
+  transcribe: z.object({
+    audio: z.pipe(z.string().check(z.minLength(1), z.maxLength(MAX_AUDIO_LENGTH)), z.base64()),
+    mime_type: z.string().check(z.regex(/^audio\/[\w.+-]{1,30}(;[\w ="'.,-]{1,60})?$/)),
+    locale: localeSchema,
+  }),
   getPopularity: noArgumentsSchema,
   getSession: noArgumentsSchema,
   sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
@@ -50,7 +68,15 @@ export interface CallableResults {
     | { status: 'set'; slots: Slot[] }
     | { status: 'conflict'; conflicts: DietConflict[] }
     | { status: 'duplicate'; position: SlotPosition };
+  editSlot: { status: 'edited'; slots: Slot[] } | { status: 'breaks_leftovers' };
   rebuildList: { item_count: number };
+  assistantReply: {
+    status: 'ok' | 'resting';
+    text: string;
+    recipe_ids: string[];
+    messages: Message[];
+  };
+  transcribe: { text: string };
   getPopularity: { ranking: PopularRecipe[] };
   getSession: { status: SessionStatus; server_time: number };
   sendMagicLink: EmptyResult;

@@ -13,7 +13,8 @@ const EXCLUDED_TAGS: Record<DietFlag, DietTag[]> = {
   light: [],
 };
 
-export type Diet = Pick<Profile, 'diet_flags' | 'disliked'>;
+export type Diet = Pick<Profile, 'diet_flags' | 'disliked'> &
+  Partial<Pick<Profile, 'avoided_tags'>>;
 
 /** A diet resolved through the dictionary. */
 export interface Restrictions {
@@ -36,7 +37,10 @@ export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restric
     .flatMap(splitDislikes)
     .map((text) => resolveDislike(text, dictionary));
   return {
-    excludedTags: new Set(diet.diet_flags.flatMap((flag) => EXCLUDED_TAGS[flag])),
+    excludedTags: new Set([
+      ...diet.diet_flags.flatMap((flag) => EXCLUDED_TAGS[flag]),
+      ...(diet.avoided_tags ?? []),
+    ]),
     isLightOnly: diet.diet_flags.includes('light'),
     dislikedKeys: new Set(dislikes.flatMap(({ ingredientKeys }) => ingredientKeys)),
     dislikedTitles: new Set(dislikes.map(({ matchKey }) => matchKey)),

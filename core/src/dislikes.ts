@@ -1,5 +1,6 @@
 import { type Dictionary, isFamilyMember } from './dictionary';
 import type { LocalizedText } from './schemas/common';
+import type { Ingredient } from './schemas/dictionary';
 import { containsPhrase, findPhrases, normalizeText, toMatchKey } from './text';
 
 export interface Dislike {
@@ -19,9 +20,9 @@ export const splitDislikes = (text: string): string[] =>
     .map((part) => part.trim())
     .filter(Boolean);
 
-interface NamedFood {
+export interface NamedFood {
   name: LocalizedText;
-  keys: string[];
+  ingredients: Ingredient[];
 }
 
 const findNamedFood = (nameKey: string, dictionary: Dictionary): NamedFood | undefined => {
@@ -33,8 +34,12 @@ const findNamedFood = (nameKey: string, dictionary: Dictionary): NamedFood | und
     (ingredient) =>
       ingredient === namedIngredient || (family && isFamilyMember(ingredient, family)),
   );
-  return { name, keys: ingredients.map(({ key }) => key) };
+  return { name, ingredients };
 };
+
+/** Returns the families and ingredients named anywhere in `text`. */
+export const findNamedFoods = (text: string, dictionary: Dictionary): NamedFood[] =>
+  findPhrases(toMatchKey(text), (nameKey) => findNamedFood(nameKey, dictionary));
 
 /**
  * Resolves the families and ingredients named anywhere in the text ("allergie arachide"). With
@@ -42,14 +47,15 @@ const findNamedFood = (nameKey: string, dictionary: Dictionary): NamedFood | und
  */
 export const resolveDislike = (text: string, dictionary: Dictionary): Dislike => {
   const matchKey = toMatchKey(normalizeText(text).replace(LEADING_WORDS_PATTERN, ''));
-  const foods = findPhrases(matchKey, (nameKey) => findNamedFood(nameKey, dictionary));
+  const foods = findNamedFoods(text, dictionary);
   if (foods.length > 0) {
     const names = foods.map(({ name }) => name);
     const label = {
       fr: names.map(({ fr }) => fr).join(', '),
       en: names.map(({ en }) => en).join(', '),
     };
-    return { label, matchKey, ingredientKeys: [...new Set(foods.flatMap(({ keys }) => keys))] };
+    const namedKeys = foods.flatMap(({ ingredients }) => ingredients.map(({ key }) => key));
+    return { label, matchKey, ingredientKeys: [...new Set(namedKeys)] };
   }
   const keys = [...dictionary.ingredientsByName]
     .filter(([nameKey]) => containsPhrase(nameKey, matchKey))

@@ -31,6 +31,7 @@ export const editSchema = z.discriminatedUnion('kind', [
     saved: z.boolean(),
     ...timingFields,
   }),
+  z.object({ kind: z.literal('note'), recipe_id: z.string(), text: z.string(), ...timingFields }),
 ]);
 
 export type Edit = z.infer<typeof editSchema>;
@@ -79,7 +80,8 @@ export const applyMarkEdits = (
   for (const edit of edits) {
     if (edit.kind !== 'mark' || edit.plan_id !== planId) continue;
     const { item_id: id, manual_content, mark } = edit;
-    const item = itemsById.get(id) ?? (manual_content && { ...manual_content, id, updated_at: 0 });
+    const item =
+      itemsById.get(id) ?? (manual_content && { ...manual_content, id, updated_at: 0, hash: null });
     if (item) itemsById.set(id, { ...item, ...mark });
   }
   return [...itemsById.values()];

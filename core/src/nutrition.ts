@@ -1,6 +1,6 @@
 import { type Dictionary, getIngredient } from './dictionary';
 import type { IngredientLine, RecipeContent } from './schemas/recipe';
-import { convertQuantity } from './units';
+import { convertQuantity, getGramsPerUnit } from './units';
 
 export interface Nutrition {
   kcal: number;
@@ -13,6 +13,17 @@ const NUTRIENTS = ['kcal', 'protein', 'fat', 'carbohydrate'] as const;
 
 /** The share of a deep-frying bath that is counted as absorbed by the food. */
 const FRYING_OIL_ABSORPTION = 0.12;
+
+export const canWeighLine = (
+  { key, quantity, unit }: IngredientLine,
+  dictionary: Dictionary,
+): boolean => {
+  const ingredient = dictionary.ingredientsByKey.get(key);
+  return (
+    ingredient !== undefined &&
+    (quantity === null || getGramsPerUnit(ingredient, unit) !== undefined)
+  );
+};
 
 export const getEatenGrams = (line: IngredientLine, dictionary: Dictionary): number => {
   if (line.quantity === null) return 0;

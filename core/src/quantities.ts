@@ -1,9 +1,13 @@
 import type { Unit } from './schemas/common';
+import type { Recipe, RecipeIngredient } from './schemas/recipe';
 
 export interface Amount {
   quantity: number;
   unit: Unit;
 }
+
+/** A smaller difference between two sums is floating-point error. */
+export const QUANTITY_TOLERANCE = 1e-6;
 
 const COUNTABLE_UNITS: readonly Unit[] = ['piece', 'clove', 'bunch', 'tin', 'sachet'];
 const THOUSANDFOLD_UNITS: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l' };
@@ -14,6 +18,15 @@ export const scaleQuantity = (
   servings: number,
   baseServings: number,
 ): number | null => (quantity === null ? null : (quantity * servings) / baseServings);
+
+export const scaleIngredients = (
+  { ingredients, base_servings }: Recipe,
+  servings: number,
+): RecipeIngredient[] =>
+  ingredients.map((line) => ({
+    ...line,
+    quantity: scaleQuantity(line.quantity, servings, base_servings),
+  }));
 
 export const removeFloatError = (quantity: number): number => Number(quantity.toPrecision(12));
 
@@ -35,4 +48,4 @@ export const isCountableUnit = (unit: Unit): boolean => COUNTABLE_UNITS.includes
 
 /** Countable goods are sold whole: 2.3 tins means buying 3. */
 export const getPurchaseQuantity = ({ quantity, unit }: Amount): number =>
-  isCountableUnit(unit) ? Math.ceil(removeFloatError(quantity)) : quantity;
+  isCountableUnit(unit) ? Math.ceil(quantity - QUANTITY_TOLERANCE) : quantity;

@@ -13,6 +13,7 @@ const BASE_PORTS = {
   eventarc: 9299,
   tasks: 9499,
   web: 8081,
+  speech: 8178,
   smtp: 1025,
   inbox: 1080,
 };
@@ -71,11 +72,17 @@ export const getAppSettings = (config: StackConfig): Record<string, string> => (
 });
 
 export const getFunctionSettings = (config: StackConfig): Record<string, string> => ({
+  // The environment can name a developer's own speech and model servers.
+  SPEECH_URL: process.env.SPEECH_URL ?? `http://${LOOPBACK_HOST}:${config.ports.speech}/inference`,
+  MODEL_URL: process.env.MODEL_URL ?? '',
+  MODEL_NAME: process.env.MODEL_NAME ?? '',
   APP_URL: getServiceUrl(config, 'web'),
   MAIL_FROM: 'Calebasse <no-reply@calebasse.test>',
 });
 
 export const getFunctionSecrets = ({ ports }: StackConfig): Record<string, string> => ({
+  MODEL_API_KEY: process.env.MODEL_API_KEY ?? 'none',
+  SPEECH_API_KEY: process.env.SPEECH_API_KEY ?? 'none',
   SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}?ignoreTLS=true`,
 });
 

@@ -7,6 +7,7 @@ import { type EmulatorOptions, startEmulators } from './emulators';
 import { startInbox } from './inbox';
 import type { RegisterService } from './lifecycle';
 import { assertPrerequisites } from './prerequisites';
+import { startSpeechStandIn } from './speech-stand-in';
 
 /** Starts the emulators and stand-ins, and points this process's Admin SDK at them. */
 export const startStack = async (
@@ -17,6 +18,7 @@ export const startStack = async (
   await assertPrerequisites(config);
   Object.assign(process.env, getAdminEnvironment(config));
   await registerService(watchEmulatorProject(config));
+  await registerService(startSpeechStandIn(config));
   await registerService(startInbox(config));
   await registerService(startEmulators(config, options));
 };

@@ -17,8 +17,7 @@ export class CallableError extends Error {
 }
 
 /** Calls a function over HTTP, as the client SDK does. */
-export const callFunction = async (name: string, data: unknown, idToken?: string) => {
-  const url = `${getServiceUrl(stackConfig, 'functions')}/${stackConfig.projectId}/${FUNCTIONS_REGION}/${name}`;
+export const postCallable = async (url: string, data: unknown, idToken?: string) => {
   const response = await fetch(url, {
     method: 'POST',
     headers: {
@@ -32,6 +31,13 @@ export const callFunction = async (name: string, data: unknown, idToken?: string
     throw new CallableError(error.status.toLowerCase().replaceAll('_', '-'), error.message);
   return result;
 };
+
+export const callFunction = (name: string, data: unknown, idToken?: string) =>
+  postCallable(
+    `${getServiceUrl(stackConfig, 'functions')}/${stackConfig.projectId}/${FUNCTIONS_REGION}/${name}`,
+    data,
+    idToken,
+  );
 
 const requestIdToken = async (method: string, body: object): Promise<string> => {
   const url = `${getServiceUrl(stackConfig, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo`;

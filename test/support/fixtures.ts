@@ -59,6 +59,7 @@ export const createMenuContext = (
   }),
   favouriteIds: new Set(),
   excludedIds: new Set(),
+  recentIds: new Set(),
 });
 
 export const createSlot = (fields: object = {}) =>

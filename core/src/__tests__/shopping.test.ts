@@ -45,10 +45,10 @@ test('the signature changes with servings, a revision and a retirement', () => {
   const card = createCard();
   const slot = createSlot({ recipe_id: card.id });
   const signatures = [
-    getListSignature([slot], new Map([[card.id, card]])),
-    getListSignature([{ ...slot, servings: 5 }], new Map([[card.id, card]])),
-    getListSignature([slot], new Map([[card.id, { ...card, revision: 2 }]])),
-    getListSignature([slot], new Map()),
+    getListSignature([slot], () => 1),
+    getListSignature([{ ...slot, servings: 5 }], () => 1),
+    getListSignature([slot], () => 2),
+    getListSignature([slot], () => undefined),
   ];
   expect(new Set(signatures).size).toBe(4);
 });

@@ -1,36 +1,56 @@
 import type { Random } from '../random';
-import { isSamePosition, SLOT_POSITIONS, type Slot, slotSchema } from '../schemas/plan';
-import type { RecipeCard } from '../schemas/recipe';
+import {
+  getSlotId,
+  isSamePosition,
+  SLOT_POSITIONS,
+  type Slot,
+  type SlotPosition,
+  slotSchema,
+} from '../schemas/plan';
+import type { Rhythm } from '../schemas/profile';
 import { createMenuRules, type MenuContext } from './menu-rules';
 import { type PlannedDish, selectMenu } from './select-menu';
+import { emptyBrokenLeftovers, fillSlot } from './slot-changes';
 
 const listPlannedDishes = (slots: readonly Slot[]): PlannedDish[] =>
   slots.flatMap(({ day, meal, card }) => (card ? { day, meal, card } : []));
 
-export const fillSlot = (slot: Slot, card: RecipeCard): Slot => ({
-  ...slot,
-  recipe_id: card.id,
-  card,
-  empty_reason: null,
-});
+export const isSlotSkipped = (
+  position: SlotPosition,
+  { skipped_slots, ramadan }: Rhythm,
+): boolean => skipped_slots.includes(getSlotId(position)) || (ramadan && position.meal === 'lunch');
 
-/** Returns a new slot for every position of the week that is not locked. */
+/** Returns all 21 slots. Locked dishes, free text and leftovers are kept, with their identity. */
 export const generateSlots = (
   slots: readonly Slot[],
   context: MenuContext,
   random: Random,
 ): Slot[] => {
-  const kept = listPlannedDishes(slots.filter(({ locked }) => locked));
-  const positions = SLOT_POSITIONS.filter(
-    (position) => !kept.some((dish) => isSamePosition(dish, position)),
+  const keptSlots = slots.filter(
+    ({ locked, card, text, leftovers_of }) => (locked && card) || text || leftovers_of,
   );
-  return selectMenu({ positions, kept, rules: createMenuRules(context), random }).map((selection) =>
-    slotSchema.parse({
-      ...selection,
-      recipe_id: selection.card?.id ?? null,
+  const findKeptSlot = (position: SlotPosition): Slot | undefined =>
+    keptSlots.find((slot) => isSamePosition(slot, position));
+  const selections = selectMenu({
+    positions: SLOT_POSITIONS.filter(
+      (position) => !findKeptSlot(position) && !isSlotSkipped(position, context.preferences),
+    ),
+    kept: listPlannedDishes(keptSlots),
+    rules: createMenuRules(context),
+    random,
+  });
+
+  const createSlot = (position: SlotPosition): Slot => {
+    const selection = selections.find((other) => isSamePosition(other, position));
+    return slotSchema.parse({
+      ...(selection ?? { ...position, empty_reason: 'skipped' }),
+      recipe_id: selection?.card?.id ?? null,
       servings: context.preferences.household_size,
-      version: slots.find((slot) => isSamePosition(slot, selection))?.version,
-    }),
+      version: slots.find((slot) => isSamePosition(slot, position))?.version,
+    });
+  };
+  return emptyBrokenLeftovers(
+    SLOT_POSITIONS.map((position) => findKeptSlot(position) ?? createSlot(position)),
   );
 };
 

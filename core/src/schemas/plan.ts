@@ -13,6 +13,8 @@ export const planSchema = z.object({
   week_start: weekStartSchema,
   /** `getPreferencesKey` of the preferences that the menu was generated with. */
   preferences_key: z._default(z.string(), ''),
+  /** Names breakfast and dinner as the pre-dawn and fast-breaking meals. */
+  ramadan: z._default(z.boolean(), false),
   /** Of the last generation, so that a retry returns the same menu. */
   request_id: z._default(z.nullable(z.string()), null),
   /** `getListSignature` of the slots that the list was built from. */
@@ -28,7 +30,14 @@ export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema })
 export const slotSchema = z.extend(slotPositionSchema, {
   recipe_id: z.nullable(z.string()),
   card: z._default(z.nullable(recipeCardSchema), null),
-  empty_reason: z._default(z.nullable(z.enum(['no_match', 'all_used'])), null),
+  empty_reason: z._default(
+    z.nullable(z.enum(['no_match', 'all_used', 'skipped', 'emptied'])),
+    null,
+  ),
+  /** In place of a dish: "eating out". */
+  text: z._default(z.nullable(z.string()), null),
+  /** In place of a dish: the earlier slot whose dish is eaten again. */
+  leftovers_of: z._default(z.nullable(slotPositionSchema), null),
   servings: servingsSchema,
   locked: z._default(z.boolean(), false),
   /** Incremented by every server write, to order a callable's result against a snapshot. */
@@ -36,6 +45,19 @@ export const slotSchema = z.extend(slotPositionSchema, {
   request_id: z._default(z.nullable(z.string()), null),
 });
 
+export const MAX_SLOT_TEXT_LENGTH = 60;
+
+export const slotChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('empty') }),
+  z.object({
+    kind: z.literal('text'),
+    text: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_SLOT_TEXT_LENGTH)),
+  }),
+  z.object({ kind: z.literal('leftovers'), source: slotPositionSchema }),
+  z.object({ kind: z.literal('move'), target: slotPositionSchema }),
+]);
+
+export type SlotChange = z.infer<typeof slotChangeSchema>;
 export type Plan = z.infer<typeof planSchema>;
 export type SlotPosition = z.infer<typeof slotPositionSchema>;
 export type Slot = z.infer<typeof slotSchema>;
@@ -47,6 +69,8 @@ export const SLOT_POSITIONS: readonly SlotPosition[] = DAYS.flatMap((day) =>
 export const getPlanId = (userId: string, weekStart: CalendarDate): string =>
   `${userId}_${weekStart}`;
 export const getPlanOwnerId = (planId: string): string => planId.slice(0, -'_YYYY-MM-DD'.length);
+export const getPlanWeekStart = (planId: string): CalendarDate =>
+  planId.slice(-'YYYY-MM-DD'.length);
 export const getSlotId = ({ day, meal }: SlotPosition): string => `${day}_${meal}`;
 export const isSamePosition = (first: SlotPosition, second: SlotPosition): boolean =>
   first.day === second.day && first.meal === second.meal;

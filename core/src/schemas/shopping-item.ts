@@ -13,6 +13,8 @@ export const itemContentSchema = z.object({
   unit: z._default(z.enum(UNITS), 'piece'),
   category: z.enum(CATEGORIES),
   manual: z.boolean(),
+  /** The quantity that each slot needs, by slot id; 0 for "to taste". */
+  uses: z._default(z.record(z.string(), z.number()), {}),
 });
 
 /** What the shopper did with an item. A rebuild never changes it. */
@@ -20,6 +22,8 @@ export const markSchema = z.object({
   checked: z._default(z.boolean(), false),
   /** The item's quantity when it was checked, to detect that it has grown since. */
   checked_quantity: z._default(z.nullable(z.number()), null),
+  /** Set when the tick covers some days only: the quantity bought for each, by day number. */
+  checked_by_day: z.catch(z.nullable(z.record(z.string(), z.number())), null),
   cleared: z._default(z.boolean(), false),
 });
 
@@ -32,6 +36,8 @@ export const shoppingItemSchema = z.object({
   id: z.string(),
   ...itemContentSchema.shape,
   ...storedMarkSchema.shape,
+  /** Equals the plan's `item_hashes` entry while this copy of the content is current. */
+  hash: z._default(z.nullable(z.number()), null),
 });
 
 export type StoredMark = z.infer<typeof storedMarkSchema>;
@@ -39,4 +45,4 @@ export type ItemContent = z.infer<typeof itemContentSchema>;
 export type Mark = z.infer<typeof markSchema>;
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 
-export const UNCHECKED_MARK: Mark = { checked: false, checked_quantity: null, cleared: false };
+export const UNCHECKED_MARK: Mark = markSchema.parse({});

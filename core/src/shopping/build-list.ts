@@ -1,13 +1,16 @@
 import groupBy from 'lodash/groupBy.js';
 import sum from 'lodash/sum.js';
-import type { Catalogue } from '../catalogue-cache';
 import { type Dictionary, getIngredient } from '../dictionary';
+import { getCookedServings } from '../menu/leftovers';
 import { removeFloatError, scaleQuantity } from '../quantities';
 import { hashText } from '../random';
 import { getSlotId, type Slot } from '../schemas/plan';
 import type { RecipeContent } from '../schemas/recipe';
 import type { ItemContent } from '../schemas/shopping-item';
 import { convertQuantity } from '../units';
+
+/** Raise it when generated items gain a field: every stored list is then rebuilt when opened. */
+const ITEM_FORMAT_VERSION = 1;
 
 export type ShoppedRecipe = Pick<RecipeContent, 'base_servings' | 'ingredients'>;
 
@@ -26,13 +29,28 @@ const listSlotItems = (
     const { key, name, plural = null, unit, category } = ingredient;
     const scaled = scaleQuantity(line.quantity, slot.servings, recipe.base_servings);
     const quantity = scaled === null ? null : convertQuantity(ingredient, scaled, line.unit, unit);
-    return { id: `${key}_${unit}`, key, name, plural, quantity, unit, category, manual: false };
+    const uses = { [getSlotId(slot)]: quantity ?? 0 };
+    return {
+      id: `${key}_${unit}`,
+      key,
+      name,
+      plural,
+      quantity,
+      unit,
+      category,
+      uses,
+      manual: false,
+    };
   });
 
 const mergeItems = (items: GeneratedItem[]): GeneratedItem[] => {
   const quantities = items.flatMap(({ quantity }) => quantity ?? []);
   const quantity = quantities.length === 0 ? null : removeFloatError(sum(quantities));
-  return items.slice(0, 1).map((item) => ({ ...item, quantity }));
+  const uses: GeneratedItem['uses'] = {};
+  for (const [slotId, slotQuantity] of items.flatMap((item) => Object.entries(item.uses))) {
+    uses[slotId] = removeFloatError((uses[slotId] ?? 0) + slotQuantity);
+  }
+  return items.slice(0, 1).map((item) => ({ ...item, quantity, uses }));
 };
 
 /** A slot whose recipe is absent from `recipesById` (a retired one) adds nothing. */
@@ -43,7 +61,9 @@ export const buildShoppingList = (
 ): GeneratedItem[] => {
   const items = slots.flatMap((slot) => {
     const recipe = slot.recipe_id && recipesById.get(slot.recipe_id);
-    return recipe ? listSlotItems(slot, recipe, dictionary) : [];
+    return recipe
+      ? listSlotItems({ ...slot, servings: getCookedServings(slot, slots) }, recipe, dictionary)
+      : [];
   });
   return Object.values(groupBy(items, 'id')).flatMap(mergeItems);
 };
@@ -54,11 +74,13 @@ export const buildShoppingList = (
  */
 export const getListSignature = (
   slots: readonly Slot[],
-  cardsById: Catalogue['cardsById'],
+  getRevision: (recipeId: string) => number | undefined,
 ): string => {
   const parts = slots.flatMap((slot) => {
-    const card = slot.recipe_id && cardsById.get(slot.recipe_id);
-    return card ? [getSlotId(slot), card.id, card.revision, slot.servings].join(':') : [];
+    const revision = slot.recipe_id && getRevision(slot.recipe_id);
+    return revision
+      ? [getSlotId(slot), slot.recipe_id, revision, getCookedServings(slot, slots)].join(':')
+      : [];
   });
-  return hashText(parts.sort().join()).toString(36);
+  return hashText([ITEM_FORMAT_VERSION, ...parts.sort()].join()).toString(36);
 };

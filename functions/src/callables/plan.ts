@@ -1,6 +1,6 @@
 import { generateWeek, swapDish } from '../services/menu';
 import { rebuildShoppingList } from '../services/shopping-list';
-import { setDish } from '../services/slots';
+import { changeSlot, setDish } from '../services/slots';
 import { defineCallable } from './define-callable';
 
 export const generateMenu = defineCallable('generateMenu', (request, { userId }) =>
@@ -13,6 +13,10 @@ export const swapSlot = defineCallable('swapSlot', (request, { userId }) =>
 
 export const setSlotRecipe = defineCallable('setSlotRecipe', (request, { userId }) =>
   setDish(userId, request),
+);
+
+export const editSlot = defineCallable('editSlot', (request, { userId }) =>
+  changeSlot(userId, request),
 );
 
 export const rebuildList = defineCallable('rebuildList', ({ plan_id }, { userId }) =>

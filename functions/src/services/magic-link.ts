@@ -6,8 +6,9 @@ import { findUserByEmail } from '../storage/auth-users';
 import { computeDigest } from '../storage/digest';
 import { getAuthAdmin } from '../storage/firebase';
 import { consumeLink, createLink } from '../storage/links';
-import { type Quota, releaseQuotas, reserveQuotas } from '../storage/quotas';
+import type { Quota } from '../storage/quotas';
 import { sendLinkMail } from './link-mail';
+import { runWithinQuotas } from './quotas';
 import { revokeSessions } from './sessions';
 
 const LINK_LIFETIME_MS = 15 * 60 * 1000;
@@ -30,19 +31,16 @@ export const sendLink = async (
   { email, locale }: CallableRequest<'sendMagicLink'>,
   callerAddress: string,
 ): Promise<void> => {
-  const quotas = listLinkQuotas(email, callerAddress);
-  if (!(await reserveQuotas(quotas))) {
+  const result = await runWithinQuotas(listLinkQuotas(email, callerAddress), async () => {
+    const token = createSecret();
+    await createLink(email, token, Date.now() + LINK_LIFETIME_MS);
+    await sendLinkMail(email, token, locale).catch((error) => {
+      logger.error('SMTP delivery of a sign-in link failed', error);
+      throw new HttpsError('unavailable', 'The mail server did not accept the message');
+    });
+  });
+  if (result === null)
     throw new HttpsError('resource-exhausted', 'The hourly limit of sign-in links is reached');
-  }
-  const token = createSecret();
-  await createLink(email, token, Date.now() + LINK_LIFETIME_MS);
-  try {
-    await sendLinkMail(email, token, locale);
-  } catch (error) {
-    logger.error('SMTP delivery of a sign-in link failed', error);
-    await Promise.all([consumeLink(email, token), releaseQuotas(quotas)]);
-    throw new HttpsError('unavailable', 'The mail server did not accept the message');
-  }
 };
 
 export const exchangeLink = async ({

@@ -4,6 +4,7 @@ import {
   countDaysUntil,
   generateSlots,
   getPlanId,
+  getPlanWeekStart,
   getPreferencesKey,
   planSchema,
   swapSlotDish,
@@ -24,7 +25,7 @@ export const generateWeek = async (
     const message = `week_start ${week_start} is more than ${MAX_WEEK_DISTANCE_DAYS} days from today`;
     throw new HttpsError('invalid-argument', message);
   }
-  const context = await readMenuContext(userId);
+  const context = await readMenuContext(userId, week_start);
   const planId = getPlanId(userId, week_start);
 
   return runTransaction(async (transaction) => {
@@ -37,11 +38,14 @@ export const generateWeek = async (
       user_id: userId,
       week_start,
       request_id,
+      ramadan: context.preferences.ramadan,
       preferences_key: getPreferencesKey(context.preferences),
     });
     if (week) updatePlan(transaction, planId, plan);
     else createPlan(transaction, planId, plan);
-    const slots = generateSlots(week?.slots ?? [], context, Math.random);
+    const slots = generateSlots(week?.slots ?? [], context, Math.random).filter(
+      (slot) => !week?.slots.includes(slot),
+    );
     return { plan_id: planId, plan, slots: writeSlots(transaction, planId, slots) };
   });
 };
@@ -51,7 +55,7 @@ export const swapDish = async (
   { plan_id, request_id, ...position }: CallableRequest<'swapSlot'>,
 ): Promise<CallableResults['swapSlot']> => {
   assertPlanOwner(userId, plan_id);
-  const context = await readMenuContext(userId);
+  const context = await readMenuContext(userId, getPlanWeekStart(plan_id));
 
   return updateWeek(plan_id, (transaction, week): CallableResults['swapSlot'] => {
     const slot = getSlot(week, position);

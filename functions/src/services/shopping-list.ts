@@ -22,7 +22,7 @@ export const rebuildShoppingList = async (
       transaction,
       week,
       items,
-      getListSignature(week.slots, catalogue.cardsById),
+      getListSignature(week.slots, (id) => recipesById.get(id)?.revision),
     );
     return { item_count: items.length };
   });

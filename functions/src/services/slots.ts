@@ -1,4 +1,5 @@
 import {
+  applySlotChange,
   type CallableRequest,
   type CallableResults,
   fillSlot,
@@ -32,5 +33,22 @@ export const setDish = async (
     }
     if (conflicts.length > 0 && !accept_conflicts) return { status: 'conflict', conflicts };
     return { status: 'set', slots: writeSlots(transaction, plan_id, [fillSlot(slot, card)]) };
+  });
+};
+
+export const changeSlot = async (
+  userId: string,
+  { plan_id, change, request_id, ...position }: CallableRequest<'editSlot'>,
+): Promise<CallableResults['editSlot']> => {
+  assertPlanOwner(userId, plan_id);
+  return updateWeek(plan_id, (transaction, week): CallableResults['editSlot'] => {
+    if (getSlot(week, position).request_id === request_id)
+      return { status: 'edited', slots: week.slots };
+    const slots = applySlotChange(week.slots, position, change);
+    if (!slots) return { status: 'breaks_leftovers' };
+    const changedSlots = slots
+      .filter((slot) => !week.slots.includes(slot))
+      .map((slot) => ({ ...slot, request_id: request_id ?? null }));
+    return { status: 'edited', slots: writeSlots(transaction, plan_id, changedSlots) };
   });
 };

@@ -5,9 +5,11 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  GrpcStatus,
   getFirestore,
   type Transaction,
 } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 const TRANSACTION_MAX_ATTEMPTS = 10;
 
@@ -22,7 +24,15 @@ export const getCollection = (path: string): CollectionReference => getDatabase(
 export const runTransaction = <Result>(
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> =>
-  getDatabase().runTransaction(update, { maxAttempts: TRANSACTION_MAX_ATTEMPTS });
+  getDatabase()
+    .runTransaction(update, { maxAttempts: TRANSACTION_MAX_ATTEMPTS })
+    .catch((error) => {
+      if (error?.code !== GrpcStatus.ABORTED) throw error;
+      throw new HttpsError(
+        'aborted',
+        `Still contended after ${TRANSACTION_MAX_ATTEMPTS} attempts; try again`,
+      );
+    });
 
 /** `getAll` rejects an empty list of references. */
 export const readDocuments = async (

@@ -34,6 +34,7 @@ export const writeGeneratedItems = async (
     const fields = {
       ...initialMark,
       ...content,
+      hash: itemHashes[id],
       plan_id: planId,
       synced_at: FieldValue.serverTimestamp(),
     };

@@ -1,6 +1,7 @@
 import { getSlotId, type Plan, planSchema, type Slot, slotSchema } from '@calebasse/core';
 import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getCollection } from './firebase';
+import { writeMenuHistory } from './menu-history';
 
 export interface Week {
   planId: string;
@@ -21,6 +22,11 @@ export const readWeek = async (transaction: Transaction, planId: string): Promis
     plan: planSchema.parse(planSnapshot.data()),
     slots: docs.map((snapshot) => slotSchema.parse(snapshot.data())),
   };
+};
+
+export const readSlots = async (planId: string): Promise<Slot[]> => {
+  const { docs } = await getPlanReference(planId).collection('slots').get();
+  return docs.map((snapshot) => slotSchema.parse(snapshot.data()));
 };
 
 export const createPlan = (transaction: Transaction, planId: string, plan: Plan): void => {
@@ -49,5 +55,6 @@ export const writeSlots = (transaction: Transaction, planId: string, slots: Slot
       synced_at: FieldValue.serverTimestamp(),
     });
   }
+  writeMenuHistory(transaction, planId, storedSlots);
   return storedSlots;
 };

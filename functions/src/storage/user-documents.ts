@@ -11,7 +11,10 @@ import { getCollection, getDatabase } from './firebase';
 const USER_COLLECTIONS: Record<string, string[]> = {
   plans: ['slots', 'items'],
   favourites: [],
+  histories: [],
+  notes: [],
   messages: [],
+  conversations: [],
   views: [],
 };
 

@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { DAYS } from '../../calendar';
+import { findLeftoversSource } from '../../menu/leftovers';
 import { isSamePosition, SLOT_POSITIONS, type Slot } from '../../schemas/plan';
 import { hasNameWords } from '../language/dish-index';
 import { hasIntent } from '../language/parse-message';
@@ -11,8 +12,12 @@ import { formatMinutes, formatName, joinSentences } from '../texts/format';
 import { canShowCard, type Reply, type Turn } from '../turn';
 
 /** Returns what a slot holds, or `null` when it is empty. Nothing else reads a slot's content. */
-const describeSlotContent = ({ card }: Slot, turn: Turn): string | null =>
-  card && `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})`;
+const describeSlotContent = (slot: Slot, turn: Turn): string | null => {
+  const leftovers = findLeftoversSource(slot, turn.context.slots)?.card;
+  if (leftovers) return `${formatName(leftovers.title, turn)} (${turn.texts.leftovers})`;
+  const { card, text } = slot;
+  return card ? `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})` : text;
+};
 
 const describeSlot = (slot: Slot, turn: Turn): string => {
   const { days, meals, colon, emptySlot } = turn.texts;

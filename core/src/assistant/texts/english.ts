@@ -73,6 +73,7 @@ export const ENGLISH_TEXTS: Texts = {
 
   noPlan: 'You have no menu for this week yet. Create one, or ask me for a dish.',
   nextWeek: 'I only know this week’s menu.',
+  leftovers: 'leftovers',
   emptySlot: 'nothing planned',
   notPlanned: 'That is not on this week’s menu.',
 

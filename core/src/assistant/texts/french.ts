@@ -77,6 +77,7 @@ export const FRENCH_TEXTS = {
   noPlan:
     'Vous n’avez pas encore de menu cette semaine. Créez-le, ou demandez-moi une idée de plat.',
   nextWeek: 'Je ne connais que le menu de cette semaine.',
+  leftovers: 'les restes',
   emptySlot: 'rien de prévu',
   notPlanned: 'Ce n’est pas au menu cette semaine.',
 

@@ -1,0 +1,60 @@
+import {
+  type CalendarDate,
+  getDayIndex,
+  getHouseholdWeight,
+  getPlanId,
+  getWeekStart,
+  type Locale,
+  type MenuContext,
+  resolveRestrictions,
+  suitsHousehold,
+} from '@calebasse/core';
+import { type AssistantContext, createKnowledgeBase } from '@calebasse/core/assistant';
+import once from 'lodash/once.js';
+import { type Conversation, readConversation } from '../storage/messages';
+import { readSlots } from '../storage/plans';
+import { readRecipes } from '../storage/recipes';
+import { readMenuContext } from './menu-context';
+
+/** catalogue/knowledge, inlined by build-options.ts. */
+declare const KNOWLEDGE_JSON: string;
+
+const getKnowledge = once(() => createKnowledgeBase(JSON.parse(KNOWLEDGE_JSON)));
+
+export interface Grounding extends AssistantContext {
+  preferences: MenuContext['preferences'];
+  conversation: Conversation | null;
+}
+
+/** Everything is read on the server; the client supplies only its language and its date. */
+export const readGrounding = async (
+  userId: string,
+  locale: Locale,
+  today: CalendarDate,
+): Promise<Grounding> => {
+  const [menuContext, slots, conversation] = await Promise.all([
+    readMenuContext(userId, getWeekStart(today)),
+    readSlots(getPlanId(userId, getWeekStart(today))),
+    readConversation(userId),
+  ]);
+  const { catalogue, preferences, favouriteIds } = menuContext;
+  return {
+    locale,
+    catalogue,
+    preferences,
+    conversation,
+    slots,
+    favouriteIds,
+    knowledge: getKnowledge(),
+    restrictions: resolveRestrictions(preferences, catalogue.dictionary),
+    householdSize: preferences.household_size,
+    favouriteCountries: preferences.favourite_countries,
+    today: getDayIndex(today),
+    isAllowed: (card, { day }) => suitsHousehold(card, day, menuContext),
+    getWeight: (card) => getHouseholdWeight(card, menuContext),
+    previous: conversation?.state ?? null,
+    loadRecipe: async (id) =>
+      catalogue.cardsById.has(id) ? ((await readRecipes([id])).get(id)?.recipe ?? null) : null,
+    random: Math.random,
+  };
+};

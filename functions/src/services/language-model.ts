@@ -1,0 +1,118 @@
+import { findNamedFoods, isIngredientAllowed, localizeText } from '@calebasse/core';
+import type { AnswerKind, AssistantAnswer } from '@calebasse/core/assistant';
+import * as logger from 'firebase-functions/logger';
+import pick from 'lodash/pick.js';
+import * as z from 'zod/mini';
+import systemPrompt from '../prompts/assistant.md';
+import { getOptionalSetting, modelKeySecret } from '../settings';
+import type { Grounding } from './assistant-context';
+
+/** Under the phone's own timeout, so that the built-in answer still arrives. */
+const MODEL_TIMEOUT_MS = 10_000;
+const MAX_SUGGESTION_COUNT = 3;
+
+/** Allergens, amounts, substitutes and the plan are exact facts, which a model must not reword. */
+const CONVERSATIONAL_KINDS: AnswerKind[] = [
+  'suggestion',
+  'knowledge',
+  'medical',
+  'small_talk',
+  'unknown',
+];
+
+const completionSchema = z.object({
+  choices: z.array(z.object({ message: z.object({ content: z.string() }) })),
+});
+const replySchema = z.object({
+  text: z.string().check(z.trim(), z.minLength(1), z.maxLength(2000)),
+  recipe_ids: z._default(z.array(z.string()), []),
+});
+
+type ModelReply = z.infer<typeof replySchema>;
+
+const describeRequest = (
+  message: string,
+  answer: AssistantAnswer,
+  grounding: Grounding,
+): object => {
+  const { locale, preferences, slots, conversation } = grounding;
+  return {
+    language: locale,
+    message,
+    previous_messages: conversation?.last_messages.map(({ role, text }) => ({ role, text })) ?? [],
+    profile: pick(
+      preferences,
+      'household_size',
+      'diet_flags',
+      'avoided_tags',
+      'disliked',
+      'favourite_countries',
+    ),
+    week: slots.flatMap(({ day, meal, card }) =>
+      card ? { day, meal, title: localizeText(card.title, locale) } : [],
+    ),
+    candidates: answer.candidates.map((card) => ({
+      ...pick(card, 'id', 'country', 'total_minutes', 'is_light'),
+      title: localizeText(card.title, locale),
+    })),
+    reference_answer: answer.kind === 'unknown' ? null : answer.text,
+  };
+};
+
+const requestCompletion = async (url: string, request: object): Promise<ModelReply> => {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      Authorization: `Bearer ${modelKeySecret.value()}`,
+    },
+    signal: AbortSignal.timeout(MODEL_TIMEOUT_MS),
+    body: JSON.stringify({
+      model: getOptionalSetting('MODEL_NAME'),
+      max_tokens: 400,
+      response_format: { type: 'json_object' },
+      messages: [
+        { role: 'system', content: systemPrompt },
+        { role: 'user', content: JSON.stringify(request) },
+      ],
+    }),
+  });
+  if (!response.ok) throw new Error(`MODEL_URL answered HTTP ${response.status}`);
+  const { choices } = completionSchema.parse(await response.json());
+  return replySchema.parse(JSON.parse(choices[0]?.message.content ?? ''));
+};
+
+const listExcludedFoods = (text: string, { catalogue, restrictions }: Grounding): string[] =>
+  findNamedFoods(text, catalogue.dictionary)
+    .filter(
+      ({ ingredients }) =>
+        !ingredients.some((ingredient) => isIngredientAllowed(ingredient, restrictions)),
+    )
+    .map(({ name }) => name.en);
+
+/** Returns `null` when the built-in answer is to be used: no model, or a slow, broken or unsafe one. */
+export const askModel = async (
+  message: string,
+  answer: AssistantAnswer,
+  grounding: Grounding,
+): Promise<ModelReply | null> => {
+  const url = getOptionalSetting('MODEL_URL');
+  if (!url || !CONVERSATIONAL_KINDS.includes(answer.kind)) return null;
+  try {
+    const { text, recipe_ids } = await requestCompletion(
+      url,
+      describeRequest(message, answer, grounding),
+    );
+    const expectedFoods = listExcludedFoods(answer.text, grounding);
+    if (listExcludedFoods(text, grounding).some((food) => !expectedFoods.includes(food)))
+      return null;
+    const knownIds = [...new Set(recipe_ids)].filter((id) =>
+      answer.candidates.some((card) => card.id === id),
+    );
+    if (knownIds.length === 0 && answer.kind === 'suggestion') return null;
+    return { text, recipe_ids: knownIds.slice(0, MAX_SUGGESTION_COUNT) };
+  } catch (error) {
+    logger.warn('The model request failed; using the built-in answer', String(error));
+    return null;
+  }
+};

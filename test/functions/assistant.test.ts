@@ -1,0 +1,75 @@
+import { addDays } from '@calebasse/core';
+import { expect, test } from 'vitest';
+import { createCook, createCookWithWeek, readSlots, WEEK_START } from '../support/backend';
+import { readQuota, setQuotaCount } from '../support/quotas';
+
+const askTantie = (cook, text = 'Quick dinner tonight', fields = {}) =>
+  cook.call('assistantReply', { text, locale: 'en', ...fields });
+
+const createCookWithCount = async (...quotaParameters) => {
+  const cook = await createCook();
+  await setQuotaCount('assistant', cook, ...quotaParameters);
+  return cook;
+};
+
+test('a message of 501 characters is refused', async () => {
+  await expect(askTantie(await createCook(), 'a'.repeat(501))).rejects.toThrow('invalid-argument');
+});
+
+test('six simultaneous requests from a count of 47 admit exactly three', async () => {
+  const cook = await createCookWithCount(47);
+  const replies = await Promise.all(Array.from({ length: 6 }, () => askTantie(cook)));
+  expect(replies.map(({ status }) => status).sort()).toEqual([
+    'ok',
+    'ok',
+    'ok',
+    'resting',
+    'resting',
+    'resting',
+  ]);
+});
+
+test('another date and time zone do not reset the limit', async () => {
+  const reply = await askTantie(await createCookWithCount(50), 'Light meal', {
+    today: addDays(WEEK_START, 9),
+    utc_offset_minutes: 840,
+  });
+  expect(reply.status).toBe('resting');
+});
+
+test('a time zone where midnight is near does not shorten the next window', async () => {
+  const cook = await createCookWithCount(50, Date.now() - 1);
+  const minutesToUtcMidnight = 1440 - (Math.floor(Date.now() / 60_000) % 1440);
+  const utc_offset_minutes = ((minutesToUtcMidnight - 5 + 720) % 1440) - 720;
+  await askTantie(cook, 'Light meal', { utc_offset_minutes });
+  expect((await readQuota('assistant', cook)).resets_at.toMillis() - Date.now()).toBeGreaterThan(
+    22 * 3_600_000,
+  );
+});
+
+test('an allergic reaction is answered past the limit', async () => {
+  const reply = await askTantie(
+    await createCookWithCount(50),
+    'my son ate peanuts, his lips are swelling and he cannot breathe',
+  );
+  expect(reply).toMatchObject({ status: 'ok', text: expect.stringMatching(/emergency services/i) });
+});
+
+test('a retried request returns the same reply and counts once', async () => {
+  const cook = await createCook();
+  const expectedReply = await askTantie(cook, 'Light meal', { request_id: 'retry' });
+  expect(await askTantie(cook, 'Light meal', { request_id: 'retry' })).toEqual(expectedReply);
+  expect((await readQuota('assistant', cook)).count).toBe(1);
+});
+
+test('"another one" continues the previous request', async () => {
+  const cook = await createCook();
+  const replies = [await askTantie(cook), await askTantie(cook, 'another one')];
+  expect(new Set(replies.flatMap(({ recipe_ids }) => recipe_ids)).size).toBe(6);
+});
+
+test('she knows the plan', async () => {
+  const cook = await createCookWithWeek();
+  const { card } = (await readSlots(cook))['3_dinner'];
+  expect((await askTantie(cook, "what's for dinner on Thursday?")).text).toContain(card.title.en);
+});
