@@ -6,6 +6,10 @@ const REQUIRED_SETTINGS = [
   'EXPO_PUBLIC_APP_URL',
 ];
 const APPLICATION_ID = 'app.calebasse.mobile';
+const MICROPHONE_TEXTS = {
+  fr: 'Calebasse utilise le micro pour écrire ce que vous demandez à Tantie ou à la recherche.',
+  en: 'Calebasse uses the microphone to write down what you ask Tantie or search for.',
+};
 
 export default (): ExpoConfig => {
   const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
@@ -33,6 +37,8 @@ export default (): ExpoConfig => {
         foregroundImage: './assets/images/adaptive-icon.png',
         backgroundColor: '#A8401C',
       },
+      // Without it, Android may delay a cooking timer by several minutes.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       intentFilters: [
         {
           action: 'VIEW',
@@ -41,6 +47,10 @@ export default (): ExpoConfig => {
           data: [{ scheme: 'https', host: appHost }],
         },
       ],
+    },
+    locales: {
+      fr: { ios: { NSMicrophoneUsageDescription: MICROPHONE_TEXTS.fr } },
+      en: { ios: { NSMicrophoneUsageDescription: MICROPHONE_TEXTS.en } },
     },
     web: { output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
@@ -54,6 +64,11 @@ export default (): ExpoConfig => {
           dark: { backgroundColor: '#1C1410' },
         },
       ],
+      [
+        'expo-audio',
+        { microphonePermission: MICROPHONE_TEXTS.fr, enableBackgroundPlayback: false },
+      ],
+      ['expo-notifications', { color: '#A8401C' }],
       ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     ],
     experiments: { typedRoutes: true },

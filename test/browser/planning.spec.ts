@@ -11,13 +11,7 @@ import {
   WEEK_START,
 } from '../support/backend';
 import { changeRecipe, storeRecipe } from '../support/recipes';
-import { getButton, getField, getText, selectDay, signIn, test } from './support';
-
-const regenerateWeek = async (page) => {
-  await getButton(page, 'Regenerate week').click();
-  await getButton(page.getByRole('dialog'), 'Regenerate').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-};
+import { getButton, getField, getText, regenerateWeek, selectDay, signIn, test } from './support';
 
 test('acceptance 1: onboarding generates 21 different dishes for the household', async ({
   page,

@@ -43,6 +43,14 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
 
   await expect(getButton(page, new RegExp(`${t('week.shoppingList')} \\d`))).toBeVisible();
   await inspect('week');
+  await press('rhythm.title');
+  await expect(getButton(page, t('common.save'))).toBeVisible();
+  await inspect('rhythm');
+  await press('common.back');
+  await press('week.next');
+  await expect(getButton(page, t('week.createNext'))).toBeVisible();
+  await inspect('next-week');
+  await press('week.previous');
   await page
     .getByRole('button', { name: /^Options/ })
     .nth(1)
@@ -53,16 +61,33 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await inspect('choose-dish');
   await press('common.back');
 
+  await openTab(page, t('tabs.assistant'));
+  await press('assistant.prompts.quick');
+  await expect(page.getByTestId('suggestion').first()).toBeVisible();
+  await inspect('assistant');
+  await press('voice.record');
+  await expect(getButton(page, t('voice.openSettings'))).toBeVisible();
+  await inspect('microphone-denied');
+  await press('voice.typeInstead');
+  await page.context().grantPermissions(['microphone']);
+  await press('voice.record');
+  await expect(getButton(page, t('voice.finish'))).toBeVisible();
+  await inspect('recording');
+  await press('voice.cancel');
+
   await openTab(page, t('tabs.list'));
   await page.getByRole('group').getByRole('checkbox').first().click();
   await inspect('list');
+  await page.getByRole('group').getByRole('button').first().click();
+  await inspect('list-item');
+  await press('common.close');
   await openTab(page, t('tabs.favourites'));
   await expect(getText(page, t('favourites.emptyTitle'))).toBeVisible();
   await inspect('favourites-empty');
   await openTab(page, t('tabs.explore'));
   await expect(getButton(page, /^Mali/)).toBeVisible();
   await inspect('explore');
-  await getField(page, t('explore.search')).fill('tiep');
+  await getField(page, t('explore.search')).fill('thieboudiene');
   await expect(page.getByTestId('recipe-card').first()).toBeVisible();
   await inspect('search');
   await page.getByTestId('recipe-card').first().click();
@@ -72,6 +97,16 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
     .getByRole('heading', { name: t('recipe.steps') })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await inspect('recipe-steps');
+  await getText(page, t('recipe.modelWritten')).scrollIntoViewIfNeeded();
+  await inspect('recipe-actions');
+  await press('recipe.substitutes');
+  await inspect('substitutes');
+  await press('common.close');
+  await press('recipe.startCooking');
+  await press('cook.next');
+  await press('cook.startTimer');
+  await inspect('cook');
+  await press('common.close');
   await press('recipe.addToWeek');
   await inspect('add-to-week');
   await press('common.close');

@@ -1,9 +1,7 @@
-import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { stackConfig } from '../support/stack-config';
 import { tourScreens } from './screen-tour';
-import { test } from './support';
+import { getScreenshotPath, test } from './support';
 
 const TRANSITION_MS = 450;
 
@@ -33,9 +31,9 @@ for (const { locale, width, height, colorScheme } of VARIANTS) {
       await tourScreens(page, locale, async (screenName) => {
         await page.waitForTimeout(TRANSITION_MS);
         screenCount += 1;
-        const fileName = `${String(screenCount).padStart(2, '0')}-${screenName}.png`;
+        const fileName = `${String(screenCount).padStart(2, '0')}-${screenName}`;
         await page.screenshot({
-          path: path.join(stackConfig.directory, 'screenshots', variantName, fileName),
+          path: getScreenshotPath(variantName, fileName),
         });
 
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

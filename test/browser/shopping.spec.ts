@@ -96,7 +96,7 @@ test('six fast ticks stay ticked while the server is slow', async ({ page }) => 
 
   const shownCounts = new Set();
   const countServerTicks = async () => {
-    shownCounts.add(await page.getByRole('checkbox', { checked: true }).count());
+    shownCounts.add(await page.getByRole('group').getByRole('checkbox', { checked: true }).count());
     return Object.values(await readItems(cook)).filter(({ checked }) => checked).length;
   };
   await expect.poll(countServerTicks, { intervals: [100] }).toBe(6);

@@ -1,7 +1,9 @@
+import path from 'node:path';
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { SAMPLE_PASSWORD } from '../../dev/sample-accounts';
 import { getMessages } from '../../mobile/lib/i18n/messages';
+import { stackConfig } from '../support/stack-config';
 
 /** Fails any test during which the page throws. */
 export const test = baseTest.extend({
@@ -61,3 +63,12 @@ export const waitUntilOfflineReady = async (page: Page, recipeCount = 21) => {
   await expect.poll(() => countKeys('calebasse/catalogue/')).toBe(18);
   await expect.poll(() => countKeys('["items"')).toBeGreaterThan(0);
 };
+
+export const regenerateWeek = async (page: Page) => {
+  await getButton(page, 'Regenerate week').click();
+  await getButton(page.getByRole('dialog'), 'Regenerate').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+};
+
+export const getScreenshotPath = (group: string, name: string) =>
+  path.join(stackConfig.directory, 'screenshots', group, `${name}.png`);

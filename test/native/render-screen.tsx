@@ -55,13 +55,13 @@ const slots = SLOT_POSITIONS.map((position) =>
   slotSchema.parse({ ...position, recipe_id: card.id, card, servings: 4 }),
 );
 const items = buildShoppingList(slots, new Map([[recipe.id, recipe]]), dictionary).map((item) =>
-  shoppingItemSchema.parse(item),
+  shoppingItemSchema.parse({ ...item, hash: 1 }),
 );
 const plan = planSchema.parse({
   user_id: 'cook',
   week_start: getWeekStart(toLocalDate(new Date())),
   preferences_key: getPreferencesKey(profile),
-  list_signature: getListSignature(slots, new Map([[card.id, card]])),
+  list_signature: getListSignature(slots, () => card.revision),
   item_hashes: { rice_g: 1 },
 });
 
@@ -88,6 +88,8 @@ const createFakeApi = () => ({
   subscribeToPlan: emitOnce(plan),
   subscribeToSlots: emitOnce({ cursor: 1, documents: keyBy(slots, getSlotId) }),
   subscribeToItems: emitOnce({ cursor: 1, documents: keyBy(items, 'id') }),
+  subscribeToNotes: emitOnce({ cursor: 0, documents: {} }),
+  subscribeToMessages: emitOnce({ cursor: 0, documents: {} }),
   subscribeToFavourites: emitOnce({ cursor: 0, documents: {} }),
 });
 

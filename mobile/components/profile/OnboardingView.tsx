@@ -38,7 +38,7 @@ export const OnboardingView = (): ReactElement => {
 
   return (
     <Screen
-      key={step}
+      contentId={step}
       header={
         <View style={[layout.row, layout.stack]}>
           {handleBack ? (

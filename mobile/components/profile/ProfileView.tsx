@@ -18,6 +18,7 @@ import { PageHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { AccountSection } from './AccountSection';
+import { HiddenRecipesSection } from './HiddenRecipesSection';
 
 export const ProfileView = (): ReactElement => {
   const { t, locale, localize } = useI18n();
@@ -47,7 +48,14 @@ export const ProfileView = (): ReactElement => {
             detail={tastesSummary}
             onPress={() => router.push('/tastes')}
           />
+          <ActionRow
+            icon="options-outline"
+            label={t('rhythm.title')}
+            detail={t('rhythm.hint')}
+            onPress={() => router.push('/rhythm')}
+          />
         </RowGroup>
+        <HiddenRecipesSection />
         <Section title={t('profile.language')}>
           <SegmentedControl
             label={t('profile.language')}

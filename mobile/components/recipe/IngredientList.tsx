@@ -1,4 +1,4 @@
-import { type Recipe, type RecipeIngredient, scaleQuantity } from '@calebasse/core';
+import { type Recipe, type RecipeIngredient, scaleIngredients } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatAmount, formatIngredientName } from '@/lib/i18n/format';
@@ -36,12 +36,9 @@ export const IngredientList = ({
   servings: number;
 }): ReactElement => (
   <View role="list">
-    {recipe.ingredients.map((line, index) => (
-      <IngredientRow
-        // biome-ignore lint/suspicious/noArrayIndexKey: an ingredient can be on two lines, and lines never move
-        key={index}
-        line={{ ...line, quantity: scaleQuantity(line.quantity, servings, recipe.base_servings) }}
-      />
+    {scaleIngredients(recipe, servings).map((line, index) => (
+      // biome-ignore lint/suspicious/noArrayIndexKey: an ingredient can be on two lines, and lines never move
+      <IngredientRow key={index} line={line} />
     ))}
   </View>
 );

@@ -1,14 +1,14 @@
 import { COUNTRY_NAMES, type Recipe } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatAdvance, formatDuration } from '@/lib/i18n/format';
+import { formatDuration } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { type ColorName, size } from '@/lib/theme';
-import { Banner } from '../ui/Banner';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout-styles';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { AdvanceBanner } from './AdvanceBanner';
 
 const Fact = ({
   icon,
@@ -26,8 +26,7 @@ const Fact = ({
 );
 
 export const RecipeSummary = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const i18n = useI18n();
-  const { t, localize } = i18n;
+  const { t, localize } = useI18n();
   const { advance, diet_tags } = recipe;
   return (
     <View style={layout.stack}>
@@ -55,11 +54,7 @@ export const RecipeSummary = ({ recipe }: { recipe: Recipe }): ReactElement => {
           ))}
         </View>
       )}
-      {advance && (
-        <Banner tone="notice" icon="moon-outline" title={formatAdvance(advance.hours, i18n)}>
-          <Text>{localize(advance.text)}</Text>
-        </Banner>
-      )}
+      <AdvanceBanner advance={advance} />
     </View>
   );
 };

@@ -1,4 +1,5 @@
-import { isSamePosition, type SlotPosition } from '@calebasse/core';
+import { getCookedServings, isSamePosition, type SlotPosition } from '@calebasse/core';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,6 +15,8 @@ import { AddToWeekSheet } from '../week/AddToWeekSheet';
 import { ApplyServingsButton } from './ApplyServingsButton';
 import { FavouriteButton } from './FavouriteButton';
 import { MissingRecipe } from './MissingRecipe';
+import { NutritionSection } from './NutritionSection';
+import { RecipeActions } from './RecipeActions';
 import { RecipeBody } from './RecipeBody';
 
 interface RecipeViewProps {
@@ -27,14 +30,16 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
   const { t } = useI18n();
   const { data: recipe, ...recipeState } = useRecipe(recipeId);
   const { household_size } = useProfile();
-  const slot = useWeek().slots.find(
+  const { slots, access } = useWeek();
+  const slot = slots.find(
     (candidate) =>
       position && isSamePosition(candidate, position) && candidate.recipe_id === recipeId,
   );
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const [isPlanning, setIsPlanning] = useState(false);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const servings = chosenServings ?? slot?.servings ?? household_size;
+  const plannedServings = slot && getCookedServings(slot, slots);
+  const servings = chosenServings ?? plannedServings ?? household_size;
   useRecordView(recipeId);
 
   if (!recipe) return <MissingRecipe {...recipeState} />;
@@ -64,12 +69,35 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
             recipe={recipe}
             servings={servings}
             onServingsChange={setChosenServings}
-            servingsAction={slot && <ApplyServingsButton slot={slot} servings={servings} />}
-          />
+            servingsAction={
+              slot &&
+              access === 'edit' &&
+              plannedServings === slot.servings && (
+                <ApplyServingsButton slot={slot} servings={servings} />
+              )
+            }
+          >
+            <RecipeActions recipe={recipe} servings={servings} />
+            <NutritionSection recipe={recipe} />
+          </RecipeBody>
         </ScrollView>
       </View>
-      <View style={[layout.column, styles.footer]}>
-        <Button isLarge label={t('recipe.addToWeek')} onPress={() => setIsPlanning(true)} />
+      <View style={[layout.column, layout.wrap, styles.footer]}>
+        <Button
+          isLarge
+          tone="secondary"
+          label={t('recipe.addToWeek')}
+          onPress={() => setIsPlanning(true)}
+          style={layout.grow}
+        />
+        <Button
+          isLarge
+          label={t('recipe.startCooking')}
+          onPress={() =>
+            router.push({ pathname: '/cook/[id]', params: { id: recipeId, servings } })
+          }
+          style={layout.grow}
+        />
       </View>
       {isPlanning && <AddToWeekSheet recipe={recipe} onClose={() => setIsPlanning(false)} />}
     </SafeAreaView>

@@ -4,6 +4,7 @@ import type { AccountApi } from '@/lib/api/account-api';
 import { AccountContext } from '@/lib/hooks/use-account';
 import { useOpenAccount } from '@/lib/hooks/use-open-account';
 import { LoadingScreen } from './LoadingScreen';
+import { WeekProvider } from './WeekProvider';
 
 interface AccountProviderProps {
   userId: string;
@@ -21,7 +22,9 @@ export const AccountProvider = ({
   if (!account) return <LoadingScreen />;
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={account.cache.queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={account.cache.queryClient}>
+        <WeekProvider>{children}</WeekProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 };

@@ -49,6 +49,8 @@ export const AccountStack = (): ReactElement => {
         <Stack.Protected guard={stored.value !== null}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="recipe/[id]" />
+          <Stack.Screen name="cook/[id]" />
+          <Stack.Screen name="rhythm" />
           <Stack.Screen name="choose-dish" />
           <Stack.Screen name="profile" />
           <Stack.Screen name="tastes" />

@@ -10,6 +10,7 @@ import { Touchable } from '../ui/Touchable';
 export const TABS = [
   { route: 'index', labelKey: 'tabs.week', icon: 'calendar' },
   { route: 'explore', labelKey: 'tabs.explore', icon: 'compass' },
+  { route: 'tantie', labelKey: 'tabs.assistant', icon: 'chatbubble-ellipses' },
   { route: 'list', labelKey: 'tabs.list', icon: 'basket' },
   { route: 'favourites', labelKey: 'tabs.favourites', icon: 'heart' },
 ] as const;

@@ -1,14 +1,15 @@
-import type { Category, ItemGroup, ShoppingItem } from '@calebasse/core';
+import type { Category, ItemGroup } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import type { ShownItem } from '@/lib/hooks/use-market-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { size, spacing } from '@/lib/theme';
 import { RowGroup } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
-import { ItemRow } from './ItemRow';
+import { type ItemHandlers, ItemRow } from './ItemRow';
 
 const CATEGORY_ICONS: Record<Category, IconName> = {
   produce: 'leaf-outline',
@@ -21,9 +22,7 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
   other: 'basket-outline',
 };
 
-interface CategoryGroupProps extends ItemGroup {
-  onCheck: (item: ShoppingItem, checked: boolean) => void;
-}
+type CategoryGroupProps = ItemGroup<ShownItem> & ItemHandlers;
 
 const arePropsEqual = (
   { items, ...props }: CategoryGroupProps,
@@ -31,7 +30,7 @@ const arePropsEqual = (
 ): boolean => shallow(props, nextProps) && shallow(items, nextItems);
 
 export const CategoryGroup = memo(
-  ({ category, items, onCheck }: CategoryGroupProps): ReactElement => {
+  ({ category, items, ...handlers }: CategoryGroupProps): ReactElement => {
     const title = useI18n().t(`categories.${category}`);
     return (
       <View role="group" aria-label={title} style={styles.group}>
@@ -43,7 +42,7 @@ export const CategoryGroup = memo(
         </View>
         <RowGroup>
           {items.map((item) => (
-            <ItemRow key={item.id} item={item} onCheck={onCheck} />
+            <ItemRow key={item.id} item={item} {...handlers} />
           ))}
         </RowGroup>
       </View>

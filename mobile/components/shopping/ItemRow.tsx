@@ -1,75 +1,93 @@
-import { getPurchaseQuantity, getShortfall, type ShoppingItem } from '@calebasse/core';
+import { getPurchaseQuantity, getShortfall } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ShownItem } from '@/lib/hooks/use-market-list';
 import { formatAmount, formatExactAmount, formatIngredientName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { size, spacing } from '@/lib/theme';
 import { Button } from '../ui/Button';
 import { useCardStyles } from '../ui/Card';
 import { CheckMark } from '../ui/CheckMark';
+import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface ItemRowProps {
-  item: ShoppingItem;
-  onCheck: (item: ShoppingItem, checked: boolean) => void;
+export interface ItemHandlers {
+  onCheck: (item: ShownItem, checked: boolean) => void;
+  onShowDetails: (item: ShownItem) => void;
 }
 
-export const ItemRow = memo(({ item, onCheck }: ItemRowProps): ReactElement => {
-  const i18n = useI18n();
-  const { t } = i18n;
-  const { row } = useCardStyles();
-  const { quantity, unit, checked } = item;
-  const shortfall = getShortfall(item);
-  const isDone = checked && shortfall === 0;
-  const color = isDone ? 'muted' : 'ink';
-  const purchaseQuantity = quantity === null ? null : getPurchaseQuantity({ quantity, unit });
+export const ItemRow = memo(
+  ({ item, onCheck, onShowDetails }: ItemHandlers & { item: ShownItem }): ReactElement => {
+    const i18n = useI18n();
+    const { t } = i18n;
+    const { row } = useCardStyles();
+    const { quantity, unit, checked } = item;
+    const name = formatIngredientName(item, i18n);
+    const shortfall = getShortfall(item);
+    const isDone = checked && shortfall === 0;
+    const color = isDone ? 'muted' : 'ink';
+    const purchaseQuantity = quantity === null ? null : getPurchaseQuantity({ quantity, unit });
 
-  return (
-    <View>
-      <Touchable
-        role="checkbox"
-        aria-checked={checked}
-        onPress={() => onCheck(item, !checked)}
-        style={row}
-      >
-        <CheckMark isChecked={checked} />
-        <Text color={color} style={[layout.fill, isDone && styles.struck]}>
-          {formatIngredientName(item, i18n)}
-        </Text>
-        {quantity !== null && (
-          <View style={styles.amounts}>
-            <Text variant="strong" color={color}>
-              {formatAmount({ quantity, unit }, i18n)}
-            </Text>
-            {purchaseQuantity !== null && purchaseQuantity !== quantity && (
-              <Text variant="caption" color="muted">
-                {t('shopping.buyWhole', {
-                  amount: formatExactAmount({ quantity: purchaseQuantity, unit }, i18n),
-                })}
+    return (
+      <View>
+        <Touchable
+          role="checkbox"
+          aria-checked={checked}
+          onPress={() => onCheck(item, !checked)}
+          style={[row, styles.row]}
+        >
+          <CheckMark isChecked={checked} />
+          <Text color={color} style={[layout.fill, isDone && styles.struck]}>
+            {name}
+          </Text>
+          {quantity !== null && (
+            <View style={styles.amounts}>
+              <Text variant="strong" color={color}>
+                {formatAmount({ quantity, unit }, i18n)}
               </Text>
-            )}
+              {purchaseQuantity !== null && purchaseQuantity !== quantity && (
+                <Text variant="caption" color="muted">
+                  {t('shopping.buyWhole', {
+                    amount: formatExactAmount({ quantity: purchaseQuantity, unit }, i18n),
+                  })}
+                </Text>
+              )}
+            </View>
+          )}
+        </Touchable>
+        {!item.manual && (
+          <IconButton
+            tone="plain"
+            icon="information-circle-outline"
+            label={t('shopping.details', { name })}
+            onPress={() => onShowDetails(item)}
+            style={styles.details}
+          />
+        )}
+        {shortfall > 0 && (
+          <View style={[layout.spread, styles.shortfall]}>
+            <Text variant="label" color="primary" style={layout.fill}>
+              {t('shopping.shortfall', {
+                amount: formatAmount({ quantity: shortfall, unit }, i18n),
+              })}
+            </Text>
+            <Button
+              tone="tinted"
+              label={t('shopping.boughtRest')}
+              onPress={() => onCheck(item, true)}
+            />
           </View>
         )}
-      </Touchable>
-      {shortfall > 0 && (
-        <View style={[layout.spread, styles.shortfall]}>
-          <Text variant="label" color="primary" style={layout.fill}>
-            {t('shopping.shortfall', { amount: formatAmount({ quantity: shortfall, unit }, i18n) })}
-          </Text>
-          <Button
-            tone="tinted"
-            label={t('shopping.boughtRest')}
-            onPress={() => onCheck(item, true)}
-          />
-        </View>
-      )}
-    </View>
-  );
-});
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
+  row: { paddingRight: size.touchTarget - spacing.lg },
+  details: { position: 'absolute', top: size.ring, right: -spacing.lg },
   struck: { textDecorationLine: 'line-through' },
   amounts: { maxWidth: '45%', alignItems: 'flex-end' },
   shortfall: { paddingLeft: size.checkbox + spacing.lg, paddingBottom: spacing.sm },

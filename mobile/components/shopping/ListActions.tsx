@@ -1,9 +1,9 @@
-import { isBought, isItemVisible, markSchema, type ShoppingItem } from '@calebasse/core';
+import { isBought, isItemVisible } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListRebuild } from '@/lib/hooks/use-list-rebuild';
-import { useMarkItems } from '@/lib/hooks/use-shopping-list';
-import { useWeekIdentity } from '@/lib/hooks/use-week';
+import type { MarketList } from '@/lib/hooks/use-market-list';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
 import { showErrorToast, showToast } from '@/lib/toast';
@@ -11,15 +11,14 @@ import { Button } from '../ui/Button';
 import { layout } from '../ui/layout-styles';
 
 interface ListActionsProps {
-  items: ShoppingItem[];
+  list: MarketList;
   rebuild: ListRebuild['rebuild'];
 }
 
-export const ListActions = ({ items, rebuild }: ListActionsProps): ReactElement => {
+export const ListActions = ({ list, rebuild }: ListActionsProps): ReactElement => {
   const { t } = useI18n();
   const { planId } = useWeekIdentity();
-  const markItems = useMarkItems();
-  const clearableItems = items.filter((item) => isBought(item) && isItemVisible(item));
+  const clearableItems = list.items.filter((item) => isBought(item) && isItemVisible(item));
 
   const handleRebuild = (): void =>
     rebuild.mutate(planId, {
@@ -28,12 +27,10 @@ export const ListActions = ({ items, rebuild }: ListActionsProps): ReactElement 
     });
 
   const handleClear = (): void => {
-    const setCleared = (cleared: boolean): void =>
-      markItems(clearableItems, (item) => markSchema.parse({ ...item, cleared }));
-    setCleared(true);
+    list.setCleared(clearableItems, true);
     showToast(t('shopping.cleared', { count: clearableItems.length }), {
       label: t('common.undo'),
-      onPress: () => setCleared(false),
+      onPress: () => list.setCleared(clearableItems, false),
     });
   };
 

@@ -1,23 +1,39 @@
-import { isBought, type ShoppingItem } from '@calebasse/core';
+import { isBought } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
+import type { MarketList } from '@/lib/hooks/use-market-list';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { formatDayName, formatWeekRange } from '@/lib/i18n/format';
+import { formatListAsText } from '@/lib/i18n/plain-text';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { shareText } from '@/lib/platform/share-text';
+import { showErrorToast } from '@/lib/toast';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { TabHeader } from '../ui/ScreenHeader';
 import { AddItemField } from './AddItemField';
 
-export const ShoppingHeader = ({ items }: { items: ShoppingItem[] | null }): ReactElement => {
-  const { t } = useI18n();
+export const ShoppingHeader = ({ list }: { list: MarketList | null }): ReactElement => {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { weekStart } = useWeekIdentity();
   const [isAdding, setIsAdding] = useState(false);
   const [newItemText, setNewItemText] = useState('');
 
-  if (!items) return <TabHeader title={t('shopping.title')} />;
+  if (!list) return <TabHeader title={t('shopping.title')} />;
 
+  const { items, days } = list;
+  const handleShare = (): void => {
+    const dayNames = [...days].sort().map((day) => formatDayName(day, i18n));
+    shareText(
+      formatListAsText(items, dayNames.join(', ') || formatWeekRange(weekStart, i18n), i18n),
+    ).catch(showErrorToast);
+  };
   const boughtCount = items.filter(isBought).length;
   const progress = t('shopping.progress', { count: boughtCount, total: items.length });
   return (
     <>
       <TabHeader title={t('shopping.title')} caption={progress}>
+        <IconButton icon="share-social-outline" label={t('shopping.share')} onPress={handleShare} />
         <IconButton
           tone={isAdding ? 'quiet' : 'primary'}
           icon={isAdding ? 'close' : 'add'}

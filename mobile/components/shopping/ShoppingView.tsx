@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
+import { useMarketList } from '@/lib/hooks/use-market-list';
 import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
 import { useWeek } from '@/lib/hooks/use-week';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -10,6 +11,8 @@ import { OfflineBanner } from '../ui/OfflineBanner';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 import { MissingWeek } from '../week/MissingWeek';
+import { OtherWeekNotice } from '../week/WeekSwitcher';
+import { DayFilter } from './DayFilter';
 import { ItemGroups } from './ItemGroups';
 import { ListActions } from './ListActions';
 import { ShoppingHeader } from './ShoppingHeader';
@@ -17,24 +20,30 @@ import { ShoppingHeader } from './ShoppingHeader';
 export const ShoppingView = (): ReactElement => {
   const { t } = useI18n();
   const { status } = useWeek();
-  const { data, pendingReason } = useShoppingItems();
+  const { data: weekItems, isCurrent, pendingReason } = useShoppingItems();
   const { isStale, rebuild } = useListRebuild(useIsFocused() ? 0 : null);
+  const list = useMarketList(weekItems ?? []);
   const isOffline = useIsOffline();
 
-  // Outdated totals are shown, with a warning, only when the list cannot be rebuilt.
-  const isRebuilding = isStale && !isOffline && !rebuild.isError;
-  const items = status === 'ready' && !isRebuilding ? data : null;
+  // Outdated totals are shown, with a warning, only when they cannot be updated.
+  const isOutdated = isStale || !isCurrent;
+  const isUpdating = isOutdated && !isOffline && !rebuild.isError;
+  const isShown = status === 'ready' && weekItems !== null && !isUpdating;
 
   return (
-    <Screen hasTabBar header={<ShoppingHeader items={items} />}>
+    <Screen hasTabBar header={<ShoppingHeader list={isShown ? list : null} />}>
+      <OtherWeekNotice />
       {status !== 'ready' && <MissingWeek status={status} />}
-      {status === 'ready' && !items && <PendingState reason={pendingReason} />}
-      {items && (
+      {status === 'ready' && !isShown && <PendingState reason={pendingReason} />}
+      {isShown && (
         <>
           <OfflineBanner />
-          {isStale && <Banner tone="notice" icon="warning-outline" title={t('shopping.stale')} />}
-          <ListActions items={items} rebuild={rebuild} />
-          {(items.length > 0 || !isStale) && <ItemGroups items={items} />}
+          {isOutdated && (
+            <Banner tone="notice" icon="warning-outline" title={t('shopping.stale')} />
+          )}
+          <ListActions list={list} rebuild={rebuild} />
+          <DayFilter days={list.days} setDays={list.setDays} />
+          {(weekItems.length > 0 || !isOutdated) && <ItemGroups list={list} />}
         </>
       )}
     </Screen>

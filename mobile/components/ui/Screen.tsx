@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, size, spacing } from '@/lib/theme';
@@ -15,6 +15,8 @@ interface ScreenProps {
   /** The tab bar already keeps clear of the home indicator. */
   hasTabBar?: boolean;
   isNarrow?: boolean;
+  /** When it changes, the content scrolls back to the top. */
+  contentId?: string | number;
 }
 
 export const Screen = ({
@@ -24,6 +26,7 @@ export const Screen = ({
   isScrollable = true,
   hasTabBar,
   isNarrow,
+  contentId,
 }: ScreenProps): ReactElement => {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -34,6 +37,11 @@ export const Screen = ({
     paddingLeft: left,
   };
   const column = [layout.column, isNarrow && styles.narrow];
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (contentId !== undefined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentId]);
 
   return (
     <View role="main" style={[styles.screen, safePadding]}>
@@ -42,6 +50,7 @@ export const Screen = ({
         <View style={[column, styles.header]}>{header}</View>
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
           >

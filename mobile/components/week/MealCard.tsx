@@ -1,9 +1,10 @@
-import { getSlotId, type Slot } from '@calebasse/core';
+import { findLeftoversSource, getSlotId, type Slot } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWidthClass } from '@/lib/hooks/use-column-count';
-import { useProfile } from '@/lib/hooks/use-profile';
-import { formatOrigin, formatSlotName } from '@/lib/i18n/format';
+import { useSlotLabels } from '@/lib/hooks/use-slot-labels';
+import { useWeek } from '@/lib/hooks/use-week';
+import { formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openDishChooser, openRecipe } from '@/lib/navigation';
 import { size, spacing } from '@/lib/theme';
@@ -22,29 +23,28 @@ interface MealCardProps {
 
 export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
   const i18n = useI18n();
-  const { t, localize } = i18n;
-  const { household_size } = useProfile();
+  const { slots, access } = useWeek();
+  const { getMealName, getSlotTitle, getSlotDetails } = useSlotLabels();
   const widthClass = useWidthClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { card, servings, empty_reason } = slot;
 
-  const mealName = t(`meals.${slot.meal}`);
-  const title = card ? localize(card.title) : t('week.emptySlot');
-  const details = [
-    card && formatOrigin(card, i18n),
-    card && servings !== household_size && t('common.people', { count: servings }),
-    empty_reason && t(`week.emptyReasons.${empty_reason}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const cookedSlot = findLeftoversSource(slot, slots) ?? slot;
+  const { card } = cookedSlot;
+  const mealName = getMealName(slot.meal);
+  const title = getSlotTitle(slot);
+  const details = getSlotDetails(slot);
+
+  const handleChooseDish = (): void => {
+    if (access !== 'read') openDishChooser(slot);
+  };
 
   // The pressable lies under the text, so that the card's buttons are not nested inside it.
   return (
     <Card testID={`slot-${getSlotId(slot)}`}>
       <LongPressArea
         label={[mealName, title, details, ...warnings].join(', ')}
-        onPress={() => (card ? openRecipe(card.id, slot) : openDishChooser(slot))}
-        onLongPress={() => openDishChooser(slot)}
+        onPress={() => (card ? openRecipe(card.id, cookedSlot) : handleChooseDish())}
+        onLongPress={handleChooseDish}
         style={StyleSheet.absoluteFill}
       >
         {card && <DishPicture dish={card} detail="full" style={pictureStyles[widthClass]} />}
@@ -54,7 +54,7 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
           <Text variant="eyebrow" color="primary" style={styles.mealName}>
             {mealName}
           </Text>
-          <Text variant="dish" color={card ? 'ink' : 'muted'} testID="dish-title">
+          <Text variant="dish" color={card || slot.text ? 'ink' : 'muted'} testID="dish-title">
             {title}
           </Text>
           {details ? (
@@ -68,14 +68,18 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
             </Text>
           ))}
         </View>
-        <MealActions slot={slot} canUndo={warnings.length === 0} />
-        <IconButton
-          tone="plain"
-          icon="ellipsis-horizontal"
-          label={t('week.options', { slot: formatSlotName(slot, i18n) })}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.options}
-        />
+        {access === 'edit' && !slot.text && !slot.leftovers_of && (
+          <MealActions slot={slot} canUndo={warnings.length === 0} />
+        )}
+        {access === 'edit' && (
+          <IconButton
+            tone="plain"
+            icon="ellipsis-horizontal"
+            label={i18n.t('week.options', { slot: formatSlotName(slot, i18n) })}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.options}
+          />
+        )}
       </View>
       {isSheetOpen && <SlotSheet slot={slot} onClose={() => setIsSheetOpen(false)} />}
     </Card>

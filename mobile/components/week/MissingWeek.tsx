@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ONBOARDING_KEY } from '@/lib/hooks/use-complete-onboarding';
 import type { PendingReason } from '@/lib/hooks/use-live-data';
 import { useGenerateMenu } from '@/lib/hooks/use-week-actions';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Button } from '../ui/Button';
@@ -15,16 +16,18 @@ import { PendingState } from '../ui/PendingState';
 export const MissingWeek = ({ status }: { status: PendingReason | 'empty' }): ReactElement => {
   const { t } = useI18n();
   const { mutate, isPending, error } = useGenerateMenu();
+  const { access, weekOffset } = useWeekIdentity();
   const isOnboarding = useIsMutating({ mutationKey: ONBOARDING_KEY }) > 0;
 
   if (isOnboarding) return <PendingState reason="loading" />;
   if (status !== 'empty') return <PendingState reason={status} />;
+  if (access === 'read') return <EmptyState icon="calendar-outline" title={t('week.noPastMenu')} />;
   return (
     <EmptyState icon="restaurant-outline" title={t('week.emptyTitle')} hint={t('week.emptyHint')}>
       <ErrorText message={error && getErrorMessage(error)} />
       <Button
         isLarge
-        label={t('week.create')}
+        label={t(weekOffset > 0 ? 'week.createNext' : 'week.create')}
         isBusy={isPending}
         onPress={() => mutate({ request_id: randomUUID() })}
       />

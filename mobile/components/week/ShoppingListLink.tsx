@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
+import { useMarketList } from '@/lib/hooks/use-market-list';
 import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { createStylesHook, radius, size, spacing } from '@/lib/theme';
@@ -15,7 +16,8 @@ export const ShoppingListLink = (): ReactElement => {
   const styles = useStyles();
   const { t } = useI18n();
   const { isStale } = useListRebuild(null);
-  const remainingItems = useShoppingItems().data?.filter((item) => !isBought(item));
+  const { data: weekItems, isCurrent } = useShoppingItems(false);
+  const remainingItems = useMarketList(weekItems ?? []).items.filter((item) => !isBought(item));
   return (
     <Touchable onPress={() => router.navigate('/list')} style={[layout.row, styles.link]}>
       <Icon name="basket-outline" color="leaf" />
@@ -23,7 +25,7 @@ export const ShoppingListLink = (): ReactElement => {
         <Text variant="button" color="leaf" style={layout.shrink}>
           {t('week.shoppingList')}
         </Text>
-        {remainingItems && !isStale && (
+        {isCurrent && !isStale && (
           <Text color="leaf">{t('week.itemCount', { count: remainingItems.length })}</Text>
         )}
       </View>

@@ -1,8 +1,8 @@
-import { getDayIndex, isSamePosition, type Slot, type SlotPosition } from '@calebasse/core';
+import { isSamePosition, type Slot, type SlotPosition } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
-import { useToday } from '@/lib/hooks/use-today';
+import { useSlotLabels } from '@/lib/hooks/use-slot-labels';
 import { useWeek } from '@/lib/hooks/use-week';
-import { useI18n } from '@/lib/i18n/use-i18n';
+import { useInitialDay } from '@/lib/hooks/use-week-identity';
 import { ActionRow } from '../ui/ActionRow';
 import { RowGroup } from '../ui/Card';
 import { DayStrip } from './DayStrip';
@@ -15,10 +15,10 @@ interface SlotPickerProps {
 }
 
 export const SlotPicker = ({ initialDay, busyPosition, onPick }: SlotPickerProps): ReactElement => {
-  const { t, localize } = useI18n();
+  const { getMealName, getSlotTitle } = useSlotLabels();
   const { status, weekStart, slots } = useWeek();
-  const todayIndex = getDayIndex(useToday());
-  const [selectedDay, setSelectedDay] = useState(initialDay ?? todayIndex);
+  const defaultDay = useInitialDay();
+  const [selectedDay, setSelectedDay] = useState(initialDay ?? defaultDay);
 
   if (status !== 'ready') return <MissingWeek status={status} />;
   return (
@@ -31,12 +31,8 @@ export const SlotPicker = ({ initialDay, busyPosition, onPick }: SlotPickerProps
             <ActionRow
               key={slot.meal}
               icon={slot.locked ? 'lock-closed' : undefined}
-              label={t(`meals.${slot.meal}`)}
-              detail={
-                slot.card
-                  ? t('week.replaces', { title: localize(slot.card.title) })
-                  : t('week.emptySlot')
-              }
+              label={getMealName(slot.meal)}
+              detail={getSlotTitle(slot)}
               isBusy={busyPosition && isSamePosition(busyPosition, slot)}
               onPress={() => onPick(slot)}
             />

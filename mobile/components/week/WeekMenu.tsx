@@ -1,17 +1,22 @@
-import { getDayIndex, getSlotId } from '@calebasse/core';
+import { getSlotId } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { useSlotWarnings } from '@/lib/hooks/use-slot-warnings';
-import { useToday } from '@/lib/hooks/use-today';
 import type { Week } from '@/lib/hooks/use-week';
+import { useInitialDay } from '@/lib/hooks/use-week-identity';
+import { AdvanceReminders } from './AdvanceReminders';
 import { DayStrip } from './DayStrip';
 import { MealCard } from './MealCard';
 import { ShoppingListLink } from './ShoppingListLink';
 
-export const WeekMenu = ({ week: { weekStart, slots } }: { week: Week }): ReactElement => {
-  const todayIndex = getDayIndex(useToday());
+export const WeekMenu = ({
+  week: { weekStart, weekOffset, slots },
+}: {
+  week: Week;
+}): ReactElement => {
+  const defaultDay = useInitialDay();
   const listWarnings = useSlotWarnings();
   const [chosenDay, setChosenDay] = useState<number | null>(null);
-  const selectedDay = chosenDay ?? todayIndex;
+  const selectedDay = chosenDay ?? defaultDay;
   const flaggedDays = slots.filter((slot) => listWarnings(slot).length > 0).map(({ day }) => day);
   return (
     <>
@@ -21,6 +26,7 @@ export const WeekMenu = ({ week: { weekStart, slots } }: { week: Week }): ReactE
         flaggedDays={flaggedDays}
         onSelect={setChosenDay}
       />
+      {weekOffset >= 0 && <AdvanceReminders day={selectedDay} />}
       {slots
         .filter(({ day }) => day === selectedDay)
         .map((slot) => (

@@ -2,7 +2,6 @@ import { getPreferencesKey } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { useWeek } from '@/lib/hooks/use-week';
-import { formatWeekRange } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -13,10 +12,10 @@ import { TabHeader } from '../ui/ScreenHeader';
 import { MissingWeek } from './MissingWeek';
 import { RegenerateSheet } from './RegenerateSheet';
 import { WeekMenu } from './WeekMenu';
+import { WeekSwitcher } from './WeekSwitcher';
 
 export const WeekView = (): ReactElement => {
-  const i18n = useI18n();
-  const { t } = i18n;
+  const { t } = useI18n();
   const week = useWeek();
   const profile = useProfile();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,22 +23,26 @@ export const WeekView = (): ReactElement => {
   const handleRegenerate = (): void => setIsConfirming(true);
 
   const people = t('common.people', { count: profile.household_size });
-  const hasNewPreferences = week.plan && week.plan.preferences_key !== getPreferencesKey(profile);
+  const otherWeekTitleKey = week.weekOffset > 0 ? 'week.nextTitle' : 'week.pastTitle';
+  const canRegenerate = week.status === 'ready' && week.access === 'edit';
+  const hasNewPreferences =
+    canRegenerate && week.plan && week.plan.preferences_key !== getPreferencesKey(profile);
 
   return (
     <Screen
       hasTabBar
       header={
         <TabHeader
-          title={t('week.title')}
-          caption={`${formatWeekRange(week.weekStart, i18n)} · ${people}`}
+          title={t(week.weekOffset === 0 ? 'week.title' : otherWeekTitleKey)}
+          caption={people}
         >
-          {week.status === 'ready' && (
+          {canRegenerate && (
             <IconButton icon="refresh" label={t('week.regenerate')} onPress={handleRegenerate} />
           )}
         </TabHeader>
       }
     >
+      <WeekSwitcher />
       {week.status === 'ready' && <OfflineBanner />}
       {hasNewPreferences && (
         <Banner

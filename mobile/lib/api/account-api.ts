@@ -1,13 +1,21 @@
 import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { type CallFunction, createCallFunction } from './callables';
 import { createEditsApi, type EditsApi } from './edits';
+import { createMessagesApi, type MessagesApi } from './messages';
 import { createPlansApi, type PlansApi } from './plans';
 import { createProfileApi, type ProfileApi } from './profile';
+import { createRecipeEntriesApi, type RecipeEntriesApi } from './recipe-entries';
 import { createRecipesApi, type RecipesApi } from './recipes';
 import type { ApiContext } from './types';
 
 /** Everything that a signed-in user asks of Firebase. */
-export interface AccountApi extends ProfileApi, PlansApi, RecipesApi, EditsApi {
+export interface AccountApi
+  extends ProfileApi,
+    PlansApi,
+    RecipesApi,
+    RecipeEntriesApi,
+    MessagesApi,
+    EditsApi {
   call: CallFunction;
   /** Skips the SDK's reconnection back-off, which can reach a minute. */
   reconnect: () => Promise<void>;
@@ -32,6 +40,8 @@ export const createAccountApi = (context: ApiContext): AccountApi => ({
   ...createProfileApi(context),
   ...createPlansApi(context),
   ...createRecipesApi(context),
+  ...createMessagesApi(context),
+  ...createRecipeEntriesApi(context),
   ...createEditsApi(context),
   call: createCallFunction(context.functions),
   reconnect: createReconnect(context),

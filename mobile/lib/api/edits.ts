@@ -10,6 +10,17 @@ interface DocumentWrite {
   initialFields?: DocumentData;
 }
 
+const toRecipeEntryWrite = (
+  collectionName: string,
+  userId: string,
+  recipeId: string,
+  fields: DocumentData,
+): DocumentWrite => ({
+  path: `${collectionName}/${userId}_${recipeId}`,
+  fields,
+  initialFields: { user_id: userId, recipe_id: recipeId, created_at: serverTimestamp() },
+});
+
 const toDocumentWrite = (edit: Edit, userId: string): DocumentWrite => {
   switch (edit.kind) {
     case 'mark':
@@ -19,15 +30,9 @@ const toDocumentWrite = (edit: Edit, userId: string): DocumentWrite => {
         initialFields: edit.manual_content && { ...edit.manual_content, plan_id: edit.plan_id },
       };
     case 'favourite':
-      return {
-        path: `favourites/${userId}_${edit.recipe_id}`,
-        fields: { saved: edit.saved },
-        initialFields: {
-          user_id: userId,
-          recipe_id: edit.recipe_id,
-          created_at: serverTimestamp(),
-        },
-      };
+      return toRecipeEntryWrite('favourites', userId, edit.recipe_id, { saved: edit.saved });
+    case 'note':
+      return toRecipeEntryWrite('notes', userId, edit.recipe_id, { text: edit.text });
   }
 };
 

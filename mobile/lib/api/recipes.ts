@@ -1,7 +1,5 @@
 import {
   DAY_MS,
-  type Favourite,
-  favouriteSchema,
   type IndexPart,
   indexPartSchema,
   type Manifest,
@@ -9,18 +7,11 @@ import {
   type Recipe,
   recipeSchema,
 } from '@calebasse/core';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  query,
-  serverTimestamp,
-  where,
-} from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 import { commitWrites } from './commit';
 import { getErrorCode, withTimeout } from './errors';
-import { subscribeToChanges, subscribeToDocument } from './subscriptions';
-import type { ApiContext, Changes, Observer, Unsubscribe } from './types';
+import { subscribeToDocument } from './subscriptions';
+import type { ApiContext, Observer, Unsubscribe } from './types';
 
 export interface RecipesApi {
   subscribeToManifest: (observer: Observer<Manifest | null>) => Unsubscribe;
@@ -29,7 +20,6 @@ export interface RecipesApi {
   fetchRecipe: (recipeId: string) => Promise<Recipe | null>;
   /** The rules reject a second view of a recipe on the same day. */
   recordView: (recipeId: string) => Promise<void>;
-  subscribeToFavourites: (cursor: number, observer: Observer<Changes<Favourite>>) => Unsubscribe;
 }
 
 export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi => ({
@@ -54,8 +44,4 @@ export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi 
       const view = { user_id: userId, recipe_id: recipeId, at: serverTimestamp() };
       transaction.set(doc(firestore, 'views', viewId), view);
     }),
-  subscribeToFavourites: (cursor, observer) => {
-    const source = query(collection(firestore, 'favourites'), where('user_id', '==', userId));
-    return subscribeToChanges(source, favouriteSchema, cursor, observer);
-  },
 });

@@ -8,9 +8,9 @@ import { useAccount } from './use-account';
 import { type Loadable, useLiveData } from './use-live-data';
 
 /** The saved recipe ids, the most recent first. */
-export const useFavouriteIds = (): Loadable<string[]> => {
+export const useFavouriteIds = (isListening = true): Loadable<string[]> => {
   const { queue } = useAccount();
-  const { data: stored, pendingReason } = useLiveData(resources.favourites());
+  const { data: stored, pendingReason } = useLiveData(resources.favourites(), isListening);
   const edits = useStore(
     queue.store,
     useShallow((state) => state.edits.filter(({ kind }) => kind === 'favourite')),

@@ -33,7 +33,8 @@ export const useListRebuild = (delayMs: number | null): ListRebuild => {
     const slotCards = new Map(
       slots.flatMap(({ card }) => (card ? [[card.id, card] as const] : [])),
     );
-    return getListSignature(slots, isComplete && catalogue ? catalogue.cardsById : slotCards);
+    const cardsById = isComplete && catalogue ? catalogue.cardsById : slotCards;
+    return getListSignature(slots, (id) => cardsById.get(id)?.revision);
   }, [slots, catalogue, isComplete]);
   const staleSignature =
     status === 'ready' && signature !== plan?.list_signature ? signature : null;

@@ -21,8 +21,11 @@ export const usePendingReason = (error: unknown): PendingReason => {
   return error ? 'error' : 'loading';
 };
 
-/** Returns the stored copy at once, then follows the server. */
-export const useLiveData = <Data>(resource: LiveResource<Data>): Loadable<Data> => {
+/** Returns the stored copy at once, then follows the server. With `isListening` false, it only reads that copy. */
+export const useLiveData = <Data>(
+  resource: LiveResource<Data>,
+  isListening = true,
+): Loadable<Data> => {
   const { cache } = useAccount();
   const hash = hashKey(resource.queryKey);
   const { data, isPending: isRestoring } = useQuery(cache.getQueryOptions(resource));
@@ -31,7 +34,7 @@ export const useLiveData = <Data>(resource: LiveResource<Data>): Loadable<Data> 
   );
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: `hash` identifies `resource`, which is recreated on each render
-  useEffect(() => cache.retain(resource), [cache, hash]);
+  useEffect(() => (isListening ? cache.retain(resource) : undefined), [cache, hash, isListening]);
 
   return { data: data ?? null, pendingReason: isRestoring ? 'loading' : pendingReason };
 };

@@ -4,8 +4,8 @@ import { getErrorMessage } from '../i18n/error-message';
 import { formatSlotName } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { showToast } from '../toast';
-import { useWeekIdentity } from './use-week';
-import { useSetSlotRecipe } from './use-week-actions';
+import { useSlotMutation } from './use-week-actions';
+import { useWeekIdentity } from './use-week-identity';
 
 export interface RecipeChoice {
   recipe: Pick<RecipeCard, 'id' | 'title'>;
@@ -29,7 +29,7 @@ export const usePlanRecipe = (onPlanned: () => void): RecipePlanner => {
   const { t, localize } = i18n;
   const { planId } = useWeekIdentity();
   const [choice, setChoice] = useState<RecipeChoice | null>(null);
-  const { mutate, data: result, error, isPending, reset } = useSetSlotRecipe();
+  const { mutate, data: result, error, isPending, reset } = useSlotMutation('setSlotRecipe');
 
   const sendChoice = ({ recipe, position }: RecipeChoice, accept_conflicts: boolean): void => {
     setChoice({ recipe, position });

@@ -1,6 +1,7 @@
 import {
   applyMarkEdits,
   createMarkEdit,
+  hasCurrentItems,
   type Mark,
   type ShoppingItem,
   selectCurrentItems,
@@ -11,20 +12,26 @@ import { resources } from '../offline/resources';
 import { showErrorToast } from '../toast';
 import { useAccount } from './use-account';
 import { type Loadable, useLiveData } from './use-live-data';
-import { useWeekIdentity } from './use-week';
+import { useWeekIdentity } from './use-week-identity';
 
 /** The week's items with the unsent edits applied, cleared ones included. */
-export const useShoppingItems = (): Loadable<ShoppingItem[]> => {
+export const useShoppingItems = (
+  isListening = true,
+): Loadable<ShoppingItem[]> & { isCurrent: boolean } => {
   const { planId } = useWeekIdentity();
   const plan = useLiveData(resources.plan(planId)).data?.value;
-  const { data: stored, pendingReason } = useLiveData(resources.items(planId));
+  const { data: stored, pendingReason } = useLiveData(resources.items(planId), isListening);
   const edits = useStore(useAccount().queue.store, (state) => state.edits);
 
   const data = useMemo(() => {
     if (!plan || !stored) return null;
     return applyMarkEdits(selectCurrentItems(Object.values(stored.documents), plan), edits, planId);
   }, [plan, stored, edits, planId]);
-  return { data, pendingReason };
+  return {
+    data,
+    pendingReason,
+    isCurrent: Boolean(plan && stored && hasCurrentItems(stored.documents, plan)),
+  };
 };
 
 export type MarkItems = (items: ShoppingItem[], getMark: (item: ShoppingItem) => Mark) => void;

@@ -1,15 +1,18 @@
-import type { Slot } from '@calebasse/core';
+import { findLeftoversSource, type Slot } from '@calebasse/core';
 import { formatConflict } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { useDietConflicts } from './use-diet-conflicts';
 import { useIsRetired } from './use-recipe';
+import { useWeek } from './use-week';
 
 /** Returns a function that says why a planned dish should be changed: retired, or off the diet. */
 export const useSlotWarnings = (): ((slot: Slot) => string[]) => {
   const i18n = useI18n();
   const findConflicts = useDietConflicts();
   const isRetired = useIsRetired();
-  return ({ card }) => {
+  const { slots } = useWeek();
+  return (slot) => {
+    const { card } = findLeftoversSource(slot, slots) ?? slot;
     if (!card) return [];
     const dietWarnings = findConflicts(card).map((conflict) => formatConflict(conflict, i18n));
     return isRetired(card.id) ? [i18n.t('week.retired'), ...dietWarnings] : dietWarnings;

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { useI18n } from '../i18n/use-i18n';
 import { showErrorToast, showToast } from '../toast';
-import { useWeekIdentity } from './use-week';
-import { useSetSlotRecipe, useSwapSlot } from './use-week-actions';
+import { useSlotMutation } from './use-week-actions';
+import { useWeekIdentity } from './use-week-identity';
 
 /** Pass `canUndo: false` for a dish that is retired or breaks the diet: it must not come back. */
 export const useSwapWithUndo = (
@@ -13,8 +13,8 @@ export const useSwapWithUndo = (
 ): { swapDish: () => void; isSwapping: boolean } => {
   const { t, localize } = useI18n();
   const slotAddress = { plan_id: useWeekIdentity().planId, day, meal };
-  const swapSlot = useSwapSlot();
-  const setSlotRecipe = useSetSlotRecipe();
+  const swapSlot = useSlotMutation('swapSlot');
+  const setSlotRecipe = useSlotMutation('setSlotRecipe');
 
   const restoreDish = async (recipeId: string): Promise<void> => {
     const { status } = await setSlotRecipe.mutateAsync({ ...slotAddress, recipe_id: recipeId });

@@ -13,13 +13,13 @@ import { resources } from '../offline/resources';
 import { showErrorToast } from '../toast';
 import { useAccount } from './use-account';
 import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
-import { useWeekIdentity } from './use-week';
+import { useWeekIdentity } from './use-week-identity';
 
 /** Changes to a week run one at a time, so that a lock is stored before a regeneration reads it. */
-export const WEEK_SCOPE = { id: 'week' };
+const WEEK_SCOPE = { id: 'week' };
 
 /** Shows a callable's result without waiting for the listener. */
-export const cacheSlots = (cache: LiveCache, planId: string, slots: Slot[]): Promise<void> =>
+const cacheSlots = (cache: LiveCache, planId: string, slots: Slot[]): Promise<void> =>
   cache.update(resources.slots(planId), (stored) => {
     const documents = { ...stored?.documents };
     for (const slot of slots) {
@@ -41,37 +41,29 @@ export const useGenerateMenu = (): OnlineMutation<{ request_id: string }> => {
       });
       await cacheSlots(cache, plan_id, slots);
       await cache.update(resources.plan(plan_id), (stored) => ({
-        value: { ...(stored?.value ?? plan), preferences_key: plan.preferences_key },
+        value: {
+          ...(stored?.value ?? plan),
+          preferences_key: plan.preferences_key,
+          ramadan: plan.ramadan,
+        },
       }));
     },
   });
 };
 
-export const useSwapSlot = (): OnlineMutation<
-  CallableInput<'swapSlot'>,
-  CallableResults['swapSlot']
-> => {
-  const { api, cache } = useAccount();
-  return useOnlineMutation({
-    scope: WEEK_SCOPE,
-    mutationFn: async (input) => {
-      const result = await api.call('swapSlot', input);
-      if (result.status === 'swapped') await cacheSlots(cache, input.plan_id, result.slots);
-      return result;
-    },
-  });
-};
+type SlotCallableName = 'swapSlot' | 'setSlotRecipe' | 'editSlot';
 
-export const useSetSlotRecipe = (): OnlineMutation<
-  CallableInput<'setSlotRecipe'>,
-  CallableResults['setSlotRecipe']
-> => {
+/** Calls a function that changes slots, and shows the slots that it returns. */
+export const useSlotMutation = <Name extends SlotCallableName>(
+  name: Name,
+): OnlineMutation<CallableInput<Name> & { plan_id: string }, CallableResults[Name]> => {
   const { api, cache } = useAccount();
   return useOnlineMutation({
     scope: WEEK_SCOPE,
     mutationFn: async (input) => {
-      const result = await api.call('setSlotRecipe', input);
-      if (result.status === 'set') await cacheSlots(cache, input.plan_id, result.slots);
+      const result = await api.call(name, input);
+      const outcome: CallableResults[SlotCallableName] = result;
+      if ('slots' in outcome) await cacheSlots(cache, input.plan_id, outcome.slots);
       return result;
     },
   });

@@ -1,23 +1,9 @@
-import {
-  type CalendarDate,
-  getPlanId,
-  getSlotId,
-  getWeekStart,
-  type Plan,
-  SLOT_POSITIONS,
-  type Slot,
-} from '@calebasse/core';
+import { getSlotId, type Plan, SLOT_POSITIONS, type Slot } from '@calebasse/core';
 import { useMemo } from 'react';
 import { resources } from '../offline/resources';
-import { useAccount } from './use-account';
 import { useCatalogue } from './use-catalogue';
 import { type PendingReason, useLiveData } from './use-live-data';
-import { useToday } from './use-today';
-
-export interface WeekIdentity {
-  weekStart: CalendarDate;
-  planId: string;
-}
+import { useWeekIdentity, type WeekIdentity } from './use-week-identity';
 
 export interface Week extends WeekIdentity {
   status: PendingReason | 'empty' | 'ready';
@@ -25,11 +11,6 @@ export interface Week extends WeekIdentity {
   /** In order, each with the index's current card where there is one. */
   slots: Slot[];
 }
-
-export const useWeekIdentity = (): WeekIdentity => {
-  const weekStart = getWeekStart(useToday());
-  return { weekStart, planId: getPlanId(useAccount().userId, weekStart) };
-};
 
 export const useWeek = (): Week => {
   const identity = useWeekIdentity();

@@ -17,9 +17,11 @@ const MESSAGE_KEYS: ErrorMessageKeys = {
   'functions/resource-exhausted': 'errors.tooManyRequests',
 };
 
-/** `specificKeys` gives a screen's own wording for error codes. */
+/** `specificKeys` gives a screen's own wording for error codes, and as `default` for any other. */
 export const getErrorMessage = (error: unknown, specificKeys: ErrorMessageKeys = {}): string => {
   if (isOfflineError(error)) return i18next.t('common.offline');
   const code = getErrorCode(error);
-  return i18next.t(specificKeys[code] ?? MESSAGE_KEYS[code] ?? 'errors.unexpected');
+  return i18next.t(
+    specificKeys[code] ?? MESSAGE_KEYS[code] ?? specificKeys.default ?? 'errors.unexpected',
+  );
 };

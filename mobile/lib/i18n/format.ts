@@ -7,6 +7,7 @@ import {
   getDayOfMonth,
   getMonthIndex,
   type LocalizedText,
+  type Meal,
   type RecipeCard,
   type SlotPosition,
   toDisplayAmount,
@@ -45,6 +46,14 @@ export const formatIngredientName = (
   return capitalize(localize(plural && !isSingle ? plural : name));
 };
 
+export const formatIngredientLine = (line: NamedQuantity, i18n: I18n): string => {
+  const { quantity, unit } = line;
+  const name = formatIngredientName(line, i18n);
+  return quantity === null
+    ? name
+    : i18n.t('common.namedValue', { name, value: formatAmount({ quantity, unit }, i18n) });
+};
+
 export const formatDuration = (totalMinutes: number): string => {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
@@ -53,6 +62,9 @@ export const formatDuration = (totalMinutes: number): string => {
     ? `${hours}\u00a0h`
     : `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
 };
+
+export const formatClock = (totalSeconds: number): string =>
+  `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 
 export const formatAdvance = (hours: number, { t }: I18n): string =>
   t('recipe.advance', {
@@ -72,6 +84,9 @@ export const formatDayName = (day: number, { t }: I18n): string =>
 
 export const formatShortDayName = (day: number, i18n: I18n): string =>
   capitalize(formatDayName(day, i18n).slice(0, 3));
+
+export const formatMealName = (meal: Meal, isRamadan: boolean, { t }: I18n): string =>
+  isRamadan && meal !== 'lunch' ? t(`ramadanMeals.${meal}`) : t(`meals.${meal}`);
 
 export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string =>
   i18n.t(`slotNames.${meal}`, { day: formatDayName(day, i18n) });

@@ -52,9 +52,16 @@ const cacheAppliedEdit = (
         resources.items(edit.plan_id),
         updateDocument(edit.item_id, (stored) => {
           const content = stored ?? edit.manual_content;
-          return content && { ...content, ...edit.mark, id: edit.item_id, updated_at };
+          return content && { hash: null, ...content, ...edit.mark, id: edit.item_id, updated_at };
         }),
       );
+    case 'note': {
+      const { recipe_id, text } = edit;
+      return cache.update(
+        resources.notes(),
+        updateDocument(`${userId}_${recipe_id}`, () => ({ recipe_id, text, updated_at })),
+      );
+    }
     case 'favourite': {
       const { recipe_id, saved } = edit;
       return cache.update(

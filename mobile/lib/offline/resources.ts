@@ -1,6 +1,10 @@
 import {
   type Favourite,
   favouriteSchema,
+  type Message,
+  messageSchema,
+  type Note,
+  noteSchema,
   type Plan,
   type Profile,
   planSchema,
@@ -12,6 +16,8 @@ import {
   slotSchema,
   storedMarkSchema,
 } from '@calebasse/core';
+import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import * as z from 'zod/mini';
 import type { AccountApi } from '../api/account-api';
 import type { Changes, Observer, Unsubscribe } from '../api/types';
@@ -28,6 +34,8 @@ export const STORED_QUERY_SCHEMAS = {
   slots: createChangesSchema(slotSchema),
   items: createChangesSchema(shoppingItemSchema),
   favourites: createChangesSchema(favouriteSchema),
+  messages: createChangesSchema(messageSchema),
+  notes: createChangesSchema(noteSchema),
   recipe: recipeSchema,
   popularity: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })),
 };
@@ -68,7 +76,10 @@ const defineCollection = <Document>(
     cursor: number,
     observer: Observer<Changes<Document>>,
   ) => Unsubscribe,
-  mergeDocument: (stored: Document, incoming: Document) => Document,
+  mergeDocument: (stored: Document, incoming: Document) => Document = (_stored, incoming) =>
+    incoming,
+  pruneDocuments: (documents: Record<string, Document>) => Record<string, Document> = (documents) =>
+    documents,
 ): LiveResource<Changes<Document>> => {
   const mergeChanges = (
     previous: Changes<Document> | null,
@@ -79,7 +90,7 @@ const defineCollection = <Document>(
       const stored = documents[id];
       documents[id] = stored ? mergeDocument(stored, incoming) : incoming;
     }
-    return { documents, cursor: changes.cursor };
+    return { documents: pruneDocuments(documents), cursor: changes.cursor };
   };
   return {
     queryKey,
@@ -96,6 +107,8 @@ const keepLatest = <Document extends { updated_at: number }>(
   stored: Document,
   incoming: Document,
 ): Document => (stored.updated_at > incoming.updated_at ? stored : incoming);
+
+const THREAD_LENGTH = 30;
 
 export const resources = {
   profile: (): LiveResource<StoredDocument<Profile>> =>
@@ -116,6 +129,19 @@ export const resources = {
         ...incoming,
         ...storedMarkSchema.parse(keepLatest(stored, incoming)),
       }),
+    ),
+  messages: (): LiveResource<Changes<Message>> =>
+    defineCollection<Message>(
+      ['messages'],
+      (api, cursor, observer) => api.subscribeToMessages(THREAD_LENGTH, cursor, observer),
+      undefined,
+      (documents) => keyBy(sortBy(Object.values(documents), 'sent_at').slice(-THREAD_LENGTH), 'id'),
+    ),
+  notes: (): LiveResource<Changes<Note>> =>
+    defineCollection<Note>(
+      ['notes'],
+      (api, cursor, observer) => api.subscribeToNotes(cursor, observer),
+      keepLatest,
     ),
   favourites: (): LiveResource<Changes<Favourite>> =>
     defineCollection<Favourite>(

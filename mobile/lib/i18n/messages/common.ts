@@ -28,12 +28,15 @@ export const commonMessages = defineMessages({
       discardTitle: 'Quitter sans enregistrer ?',
       discardHint: 'Vos modifications seront perdues.',
       discard: 'Quitter sans enregistrer',
+      copied: 'Texte copié : collez-le dans votre messagerie',
+      namedValue: '{{name}} : {{value}}',
     },
     tabs: {
       week: 'Semaine',
       explore: 'Explorer',
       list: 'Liste',
       favourites: 'Favoris',
+      assistant: 'Tantie',
     },
     calendar: {
       days: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
@@ -81,12 +84,15 @@ export const commonMessages = defineMessages({
       discardTitle: 'Leave without saving?',
       discardHint: 'Your changes will be lost.',
       discard: 'Leave without saving',
+      copied: 'Copied: paste it into your messaging app',
+      namedValue: '{{name}}: {{value}}',
     },
     tabs: {
       week: 'Week',
       explore: 'Explore',
       list: 'List',
       favourites: 'Favourites',
+      assistant: 'Tantie',
     },
     calendar: {
       days: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',

@@ -93,6 +93,10 @@ export const foodMessages = defineMessages({
       conflictTitle: 'Ne convient pas à votre régime',
       planAnyway: 'Le mettre quand même au menu',
     },
+    ramadanMeals: {
+      breakfast: 'Avant l’aube',
+      dinner: 'Rupture du jeûne',
+    },
   },
   en: {
     meals: {
@@ -185,6 +189,10 @@ export const foodMessages = defineMessages({
       notLight: 'Not a light meal',
       conflictTitle: 'Doesn’t fit your diet',
       planAnyway: 'Plan it anyway',
+    },
+    ramadanMeals: {
+      breakfast: 'Pre-dawn meal',
+      dinner: 'Breaking the fast',
     },
   },
 });

@@ -1,4 +1,5 @@
 import type { Locale } from '@calebasse/core';
+import { assistantMessages } from './assistant';
 import { commonMessages } from './common';
 import { exploreMessages } from './explore';
 import { foodMessages } from './food';
@@ -10,6 +11,7 @@ import { welcomeMessages } from './welcome';
 
 // The return type is inferred: it is the source of the typed translation keys.
 export const getMessages = (locale: Locale) => ({
+  ...assistantMessages[locale],
   ...commonMessages[locale],
   ...exploreMessages[locale],
   ...foodMessages[locale],

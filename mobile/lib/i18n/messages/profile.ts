@@ -62,6 +62,31 @@ export const profileMessages = defineMessages({
       deleteField: 'Tapez DELETE pour confirmer',
       deleteConfirm: 'Supprimer définitivement',
       deleted: 'Votre compte et vos données sont supprimés',
+      hiddenRecipes: 'Plats à ne plus proposer',
+    },
+    rhythm: {
+      title: 'Notre rythme',
+      hint: 'Repas à prévoir, temps en semaine, ramadan…',
+      mostly_favourites: {
+        label: 'Surtout mes pays',
+        detail: 'Vos cuisines préférées au moins deux fois par jour',
+      },
+      fewer_repeats: {
+        label: 'Moins de répétitions',
+        detail: 'Éviter les plats des deux dernières semaines',
+      },
+      short_list: {
+        label: 'Liste de courses plus courte',
+        detail: 'Des plats qui partagent leurs ingrédients',
+      },
+      ramadan: {
+        label: 'Ramadan',
+        detail: 'Un repas avant l’aube, la rupture du jeûne, pas de déjeuner',
+      },
+      timeLimit: 'Temps maximum en semaine',
+      noLimit: 'Sans limite',
+      meals: 'Repas à prévoir',
+      avoid: 'À éviter aussi',
     },
   },
   en: {
@@ -124,6 +149,31 @@ export const profileMessages = defineMessages({
       deleteField: 'Type DELETE to confirm',
       deleteConfirm: 'Delete for good',
       deleted: 'Your account and data are deleted',
+      hiddenRecipes: 'Dishes not to suggest',
+    },
+    rhythm: {
+      title: 'Our rhythm',
+      hint: 'Meals to plan, weekday time, Ramadan…',
+      mostly_favourites: {
+        label: 'Mostly my countries',
+        detail: 'Your favourite cuisines at least twice a day',
+      },
+      fewer_repeats: {
+        label: 'Fewer repeats',
+        detail: 'Avoid the dishes of the last two weeks',
+      },
+      short_list: {
+        label: 'Shorter shopping list',
+        detail: 'Dishes that share their ingredients',
+      },
+      ramadan: {
+        label: 'Ramadan',
+        detail: 'A pre-dawn meal, a meal to break the fast, and no lunch',
+      },
+      timeLimit: 'Time limit on weekdays',
+      noLimit: 'No limit',
+      meals: 'Meals to plan',
+      avoid: 'Also avoid',
     },
   },
 });

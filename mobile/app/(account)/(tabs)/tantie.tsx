@@ -1,0 +1,1 @@
+export { AssistantView as default } from '@/components/assistant/AssistantView';

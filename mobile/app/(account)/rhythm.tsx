@@ -1,0 +1,1 @@
+export { RhythmView as default } from '@/components/profile/RhythmView';
