@@ -19,9 +19,17 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId && hasSession();
     }
 
+    // `role` and `household_id` are outside the profile's allow-list: only the server writes them.
+    function getOwnProfile() {
+      return get(/databases/$(database)/documents/profiles/$(request.auth.uid)).data;
+    }
+
     function isEditor() {
-      return hasSession()
-        && get(/databases/$(database)/documents/profiles/$(request.auth.uid)).data.get('role', 'cook') == 'editor';
+      return hasSession() && getOwnProfile().get('role', 'cook') == 'editor';
+    }
+
+    function isInHouseholdOf(ownerId) {
+      return isUser(ownerId) || (hasSession() && getOwnProfile().get('household_id', null) == ownerId);
     }
 
     function getChangedKeys() {
@@ -94,6 +102,10 @@ service cloud.firestore {
       allow create, update: if isUser(userId) && isValidProfile(request.resource.data);
     }
 
+    match /households/{ownerId} {
+      allow get: if isInHouseholdOf(ownerId);
+    }
+
     match /catalogue/{partId} {
       allow read: if hasSession();
     }
@@ -106,6 +118,14 @@ service cloud.firestore {
           && ((hasSession() && get(/databases/$(database)/documents/recipes/$(recipeId)).data.status == 'verified')
             || isEditor());
       }
+    }
+
+    match /family_recipes/{recipeId} {
+      function getHouseholdOwnerId(userId) {
+        return get(/databases/$(database)/documents/profiles/$(userId)).data.get('household_id', userId);
+      }
+
+      allow get: if isInHouseholdOf(getHouseholdOwnerId(resource.data.user_id));
     }
 
     match /plans/{planId} {
@@ -141,11 +161,11 @@ service cloud.firestore {
           && item.category in ['produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry', 'other'];
       }
 
-      allow get: if isUser(getOwnerId());
+      allow get: if isInHouseholdOf(getOwnerId());
       allow list: if isUser(resource.data.user_id);
 
       match /slots/{slotId} {
-        allow read: if isUser(getOwnerId());
+        allow read: if isInHouseholdOf(getOwnerId());
         allow update: if isUser(getOwnerId())
           && getChangedKeys().hasOnly(['locked', 'servings', 'synced_at'])
           && request.resource.data.locked is bool
@@ -154,10 +174,47 @@ service cloud.firestore {
       }
 
       match /items/{itemId} {
-        allow read: if isUser(getOwnerId());
+        allow read: if isInHouseholdOf(getOwnerId());
         allow create: if isUser(getOwnerId())
           && isManualItem(request.resource.data) && isValidMark(request.resource.data);
         allow update: if isUser(getOwnerId()) && changesOnlyMark() && isValidMark(request.resource.data);
+      }
+
+      // A member never writes the owner's documents, only their own below the owner's plan.
+      function isOwnMemberDocument(documentId, idSuffix) {
+        return isInHouseholdOf(getOwnerId())
+          && request.resource.data.user_id == request.auth.uid
+          && (resource == null || resource.data.user_id == request.auth.uid)
+          && documentId == request.auth.uid + '_' + idSuffix;
+      }
+
+      match /marks/{markId} {
+        function isValidMemberMark(mark) {
+          return mark.keys().hasOnly([
+              'user_id', 'item_id', 'manual_content',
+              'checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at'
+            ])
+            && mark.item_id.matches('[a-z][A-Za-z0-9_-]{0,99}')
+            && (!('manual_content' in mark) || isManualItem(mark.manual_content))
+            && isValidMark(mark);
+        }
+
+        allow read: if isInHouseholdOf(getOwnerId());
+        allow create, update: if isOwnMemberDocument(markId, request.resource.data.item_id)
+          && isValidMemberMark(request.resource.data);
+      }
+
+      match /proposals/{proposalId} {
+        function isValidProposal(proposal) {
+          return proposal.keys().hasOnly(['user_id', 'day', 'meal', 'recipe_id'])
+            && proposal.day is int && proposal.day >= 0 && proposal.day <= 6
+            && proposal.meal in ['breakfast', 'lunch', 'dinner']
+            && isText(proposal.recipe_id, 160)
+            && isOwnMemberDocument(proposalId, string(proposal.day) + '_' + proposal.meal);
+        }
+
+        allow read: if isInHouseholdOf(getOwnerId());
+        allow create, update: if isValidProposal(request.resource.data);
       }
     }
 

@@ -25,6 +25,8 @@ export const REQUEST_SCHEMAS = {
   setSlotRecipe: z.object({
     ...slotFields,
     recipe_id: documentIdSchema,
+    /** The member's proposal that this call accepts. */
+    proposal_id: z.optional(documentIdSchema),
     accept_conflicts: z.optional(z.boolean()),
   }),
   editSlot: z.object({ ...slotFields, change: slotChangeSchema, request_id: requestIdSchema }),
@@ -41,6 +43,10 @@ export const REQUEST_SCHEMAS = {
     mime_type: z.string().check(z.regex(/^audio\/[\w.+-]{1,30}(;[\w ="'.,-]{1,60})?$/)),
     locale: localeSchema,
   }),
+  dismissProposal: z.object({ plan_id: documentIdSchema, proposal_id: documentIdSchema }),
+  createInvitation: noArgumentsSchema,
+  joinHousehold: z.object({ code: z.string().check(z.maxLength(500)) }),
+  removeMember: z.object({ member_id: documentIdSchema }),
   getPopularity: noArgumentsSchema,
   getSession: noArgumentsSchema,
   sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
@@ -77,6 +83,10 @@ export interface CallableResults {
     messages: Message[];
   };
   transcribe: { text: string };
+  dismissProposal: EmptyResult;
+  createInvitation: { code: string };
+  joinHousehold: { status: 'joined' | 'invalid_code' | 'already_in_household' | 'household_full' };
+  removeMember: EmptyResult;
   getPopularity: { ranking: PopularRecipe[] };
   getSession: { status: SessionStatus; server_time: number };
   sendMagicLink: EmptyResult;

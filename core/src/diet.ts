@@ -30,6 +30,7 @@ export interface Restrictions {
 export type DietConflict =
   | { reason: 'excluded_tag'; tag: DietTag; ingredients: LocalizedText[] }
   | { reason: 'disliked'; ingredients: LocalizedText[] }
+  | { reason: 'unchecked'; ingredients: LocalizedText[] }
   | { reason: 'not_light' };
 
 export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restrictions => {
@@ -75,7 +76,7 @@ export const fitsRestrictions = (card: RecipeCard, restrictions: Restrictions): 
   !card.ingredient_keys.some((key) => restrictions.dislikedKeys.has(key)) &&
   !hasDislikedTitle(card, restrictions);
 
-/** Explains why `fitsRestrictions` is false, naming the ingredients. Empty when it is true. */
+/** Explains why `fitsRestrictions` is false or cannot be trusted, naming the ingredients. */
 export const findConflicts = (
   card: RecipeCard,
   restrictions: Restrictions,
@@ -102,5 +103,8 @@ export const findConflicts = (
     conflicts.push({ reason: 'disliked', ingredients: [card.title] });
   }
   if (restrictions.isLightOnly && !card.is_light) conflicts.push({ reason: 'not_light' });
+  const hasExclusions = restrictions.excludedTags.size + restrictions.dislikedTitles.size > 0;
+  if (card.unchecked_names && hasExclusions)
+    conflicts.push({ reason: 'unchecked', ingredients: card.unchecked_names });
   return conflicts;
 };

@@ -6,6 +6,7 @@ import {
   markSchema,
   type ShoppingItem,
 } from './schemas/shopping-item';
+import { overlayMarks } from './shopping/overlay-marks';
 
 const timingFields = {
   /** Device-clock milliseconds. */
@@ -70,22 +71,16 @@ export const getEditTimestamp = (edit: Edit, { deviceMs, serverMs }: ClockReadin
   return Math.max(Math.min(correctedMs, serverMs), edit.last_seen_at + 1);
 };
 
-/** Overlays the unsent edits of one plan. Items without an edit keep their identity. */
+/** Overlays the unsent edits of one plan. */
 export const applyMarkEdits = (
   items: readonly ShoppingItem[],
   edits: readonly Edit[],
   planId: string,
-): ShoppingItem[] => {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  for (const edit of edits) {
-    if (edit.kind !== 'mark' || edit.plan_id !== planId) continue;
-    const { item_id: id, manual_content, mark } = edit;
-    const item =
-      itemsById.get(id) ?? (manual_content && { ...manual_content, id, updated_at: 0, hash: null });
-    if (item) itemsById.set(id, { ...item, ...mark });
-  }
-  return [...itemsById.values()];
-};
+): ShoppingItem[] =>
+  overlayMarks(
+    items,
+    edits.filter((edit) => edit.kind === 'mark').filter(({ plan_id }) => plan_id === planId),
+  );
 
 /** Returns the saved recipe ids with the unsent edits applied, the most recent first. */
 export const listFavouriteIds = (

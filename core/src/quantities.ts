@@ -1,4 +1,4 @@
-import type { Unit } from './schemas/common';
+import { UNITS, type Unit } from './schemas/common';
 import type { Recipe, RecipeIngredient } from './schemas/recipe';
 
 export interface Amount {
@@ -42,6 +42,16 @@ export const toDisplayAmount = ({ quantity, unit }: Amount): Amount => {
   return largerUnit && rounded >= 1000
     ? { quantity: rounded / 1000, unit: largerUnit }
     : { quantity: rounded, unit };
+};
+
+export const toSmallestUnit = ({
+  quantity,
+  unit,
+}: Pick<RecipeIngredient, 'quantity' | 'unit'>): Pick<RecipeIngredient, 'quantity' | 'unit'> => {
+  const smallerUnit = UNITS.find((candidate) => THOUSANDFOLD_UNITS[candidate] === unit);
+  return smallerUnit && quantity !== null
+    ? { quantity: quantity * 1000, unit: smallerUnit }
+    : { quantity, unit };
 };
 
 export const isCountableUnit = (unit: Unit): boolean => COUNTABLE_UNITS.includes(unit);

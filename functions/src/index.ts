@@ -1,4 +1,6 @@
 export * from './callables/account';
 export * from './callables/assistant';
 export * from './callables/catalogue';
+export * from './callables/household';
 export * from './callables/plan';
+export * from './triggers/profile';

@@ -118,6 +118,11 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await press('profile.delete');
   await inspect('delete-account');
   await press('common.close');
+  await pressRow('household.title');
+  await press('household.createInvitation');
+  await expect(page.getByTestId('invitation-code')).toBeVisible();
+  await inspect('household');
+  await press('common.back');
   await pressRow('profile.tastes');
   await expect(getButton(page, t('common.save'))).toBeVisible();
   await inspect('tastes');

@@ -2,7 +2,8 @@ import { deleteDoc, getDoc, setDoc } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 import { DOCUMENTS, getDocumentAs, PLAN } from './environment';
 
-const SIGNED_IN = ['owner', 'stranger', 'editor'];
+const HOUSEHOLD = ['owner', 'member'];
+const SIGNED_IN = [...HOUSEHOLD, 'removed', 'stranger', 'editor'];
 
 const listAllowedUsers = async (path, operate) => {
   const allowedUsers = [];
@@ -27,9 +28,16 @@ describe.each([
   { path: 'recipes/draft/steps/00', readers: ['editor'], writers: [] },
   { path: 'recipes/draft/ingredients/00', readers: ['editor'], writers: [] },
   { path: 'recipes/retired', readers: ['editor'], writers: [] },
-  { path: PLAN, readers: ['owner'], writers: [] },
-  { path: `${PLAN}/slots/0_lunch`, readers: ['owner'], writers: ['owner'] },
-  { path: `${PLAN}/items/onion_piece`, readers: ['owner'], writers: ['owner'] },
+  { path: PLAN, readers: HOUSEHOLD, writers: [] },
+  { path: `${PLAN}/slots/0_lunch`, readers: HOUSEHOLD, writers: ['owner'] },
+  { path: `${PLAN}/items/onion_piece`, readers: HOUSEHOLD, writers: ['owner'] },
+  { path: `${PLAN}/marks/member_onion_piece`, readers: HOUSEHOLD, writers: ['member'] },
+  { path: `${PLAN}/marks/removed_onion_piece`, readers: HOUSEHOLD, writers: [] },
+  { path: `${PLAN}/proposals/member_0_lunch`, readers: HOUSEHOLD, writers: ['member'] },
+  { path: 'households/owner', readers: HOUSEHOLD, writers: [] },
+  { path: 'family_recipes/own-member', readers: HOUSEHOLD, writers: [] },
+  { path: 'family_recipes/own-removed', readers: ['removed'], writers: [] },
+  { path: 'invitations/digest', readers: [], writers: [] },
   { path: 'favourites/owner_verified', readers: ['owner'], writers: ['owner'] },
   { path: 'views/owner_verified_1', readers: ['owner'], writers: [] },
   { path: 'messages/first', readers: ['owner'], writers: [] },

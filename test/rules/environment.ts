@@ -19,7 +19,29 @@ export const MANUAL_ITEM = {
 };
 
 export const DOCUMENTS = {
-  'profiles/owner': PROFILE,
+  'profiles/owner': { ...PROFILE, household_id: 'owner' },
+  'profiles/member': { ...PROFILE, household_id: 'owner' },
+  'profiles/removed': PROFILE,
+  'households/owner': { member_ids: ['owner', 'member'] },
+  'invitations/digest': { subject: 'owner' },
+  'family_recipes/own-member': { user_id: 'member' },
+  'family_recipes/own-removed': { user_id: 'removed' },
+  [`${PLAN}/marks/member_onion_piece`]: {
+    user_id: 'member',
+    item_id: 'onion_piece',
+    checked: true,
+  },
+  [`${PLAN}/marks/removed_onion_piece`]: {
+    user_id: 'removed',
+    item_id: 'onion_piece',
+    checked: true,
+  },
+  [`${PLAN}/proposals/member_0_lunch`]: {
+    user_id: 'member',
+    day: 0,
+    meal: 'lunch',
+    recipe_id: 'verified',
+  },
   'profiles/stranger': PROFILE,
   'profiles/editor': { ...PROFILE, role: 'editor' },
   'catalogue/manifest': { versions: {} },

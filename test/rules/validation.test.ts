@@ -44,6 +44,8 @@ describe('a profile', () => {
   test.each([
     { role: 'editor' },
     { premium: true },
+    { household_id: 'stranger' },
+    { recipe_revisions: { 'own-removed': 1 } },
     { household_size: 0 },
     { household_size: 13 },
     { household_size: '4' },

@@ -29,6 +29,7 @@ export const postCallable = async (url: string, data: unknown, idToken?: string)
   const { result, error } = await response.json();
   if (error)
     throw new CallableError(error.status.toLowerCase().replaceAll('_', '-'), error.message);
+  if (!response.ok) throw new Error(`${url} answered HTTP ${response.status}`);
   return result;
 };
 

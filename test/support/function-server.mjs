@@ -22,6 +22,7 @@ const countWrites = (methodName) => {
   const original = WriteBatch.prototype[methodName];
   WriteBatch.prototype[methodName] = function (...parameters) {
     usage.writes += 1;
+    if (usage.writes === Number(process.env.CRASH_AT_WRITE)) process.exit(1);
     return original.apply(this, parameters);
   };
 };

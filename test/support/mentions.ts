@@ -1,6 +1,6 @@
 import { getDatabase } from '../../functions/src/storage/firebase';
 
-const SUBCOLLECTIONS = ['slots', 'items'];
+const SUBCOLLECTIONS = ['slots', 'items', 'marks', 'proposals'];
 
 /** Returns the path of every document outside the catalogue whose path or data holds a text. */
 export const findMentions = async (texts: string[]) => {

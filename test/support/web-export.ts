@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Socket } from 'node:net';
 import path from 'node:path';
 import compression from 'compression';
 import { execa } from 'execa';
@@ -24,6 +25,12 @@ export const buildWebExport = async () => {
   await run('tsx', ['scripts/build-service-worker.ts', WEB_EXPORT_DIRECTORY]);
 };
 
+const sockets: Socket[] = [];
+
+/** Everything sent so far, to pages and service workers alike, headers included. */
+export const countServedBytes = () =>
+  sockets.reduce((total, { bytesWritten }) => total + bytesWritten, 0);
+
 /** Serves the export as a static host would: gzip, long caching, and index.html for any route. */
 export const serveWebExport = async () => {
   const server = express()
@@ -41,6 +48,7 @@ export const serveWebExport = async () => {
     )
     .use((_request, response) => response.sendFile('index.html', { root: WEB_EXPORT_DIRECTORY }))
     .listen(stackConfig.ports.web, LOOPBACK_HOST);
+  server.on('connection', (socket) => sockets.push(socket));
   await once(server, 'listening');
   return async () => {
     server.closeAllConnections();

@@ -36,6 +36,11 @@ export const profileSchema = z.object({
   /** Keys of the ingredients that are always at home. */
   pantry_keys: z._default(z.array(z.string()), []),
   locale: z._default(localeSchema, 'fr'),
+  // Only the server writes the fields below.
+  /** The uid of the owner of the shared household, on the owner's own profile too. */
+  household_id: z._default(z.nullable(z.string()), null),
+  /** The user's family recipes, by id. */
+  recipe_revisions: z._default(z.record(z.string(), z.number()), {}),
   role: z._default(z.enum(['cook', 'editor']), 'cook'),
 });
 

@@ -14,6 +14,13 @@ import { dishArtSchema } from './dish-art';
 export const CATALOGUE_SOURCE = 'Calebasse catalogue, model-written, not kitchen-tested';
 export const RECIPE_STATUSES = ['draft', 'verified', 'retired'] as const;
 
+/** No catalogue id starts with it: those start with a two-letter country code or a digest. */
+export const FAMILY_RECIPE_PREFIX = 'own-';
+/** The key of a family recipe's line that the dictionary does not know. */
+export const UNKNOWN_INGREDIENT_KEY = '';
+
+export const isFamilyRecipeId = (id: string): boolean => id.startsWith(FAMILY_RECIPE_PREFIX);
+
 export const ingredientLineSchema = z.object({
   key: z.string(),
   /** `null` means "to taste". */
@@ -75,6 +82,8 @@ export const recipeCardSchema = z.object({
   ...derivedFields,
   advance_hours: z.number(),
   ingredient_keys: z.array(z.string()),
+  /** A family recipe's lines that the dictionary does not know. */
+  unchecked_names: z.optional(z.array(localizedTextSchema)),
 });
 
 export type RecipeStatus = (typeof RECIPE_STATUSES)[number];
@@ -84,9 +93,12 @@ export type RecipeContent = z.infer<typeof recipeContentSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 export type RecipeCard = z.infer<typeof recipeCardSchema>;
 
-export const toRecipeCard = (recipe: Recipe): RecipeCard =>
-  recipeCardSchema.parse({
+export const toRecipeCard = (recipe: Recipe): RecipeCard => {
+  const uncheckedLines = recipe.ingredients.filter(({ key }) => key === UNKNOWN_INGREDIENT_KEY);
+  return recipeCardSchema.parse({
     ...recipe,
     advance_hours: recipe.advance?.hours ?? 0,
     ingredient_keys: [...new Set(recipe.ingredients.map((line) => line.key))],
+    ...(uncheckedLines.length > 0 && { unchecked_names: uncheckedLines.map(({ name }) => name) }),
   });
+};

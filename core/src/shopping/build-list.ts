@@ -1,47 +1,51 @@
 import groupBy from 'lodash/groupBy.js';
 import sum from 'lodash/sum.js';
-import { type Dictionary, getIngredient } from '../dictionary';
+import type { Dictionary } from '../dictionary';
 import { getCookedServings } from '../menu/leftovers';
-import { removeFloatError, scaleQuantity } from '../quantities';
+import { canWeighLine } from '../nutrition';
+import { removeFloatError, scaleIngredients, toSmallestUnit } from '../quantities';
 import { hashText } from '../random';
 import { getSlotId, type Slot } from '../schemas/plan';
-import type { RecipeContent } from '../schemas/recipe';
+import type { Recipe, RecipeIngredient } from '../schemas/recipe';
 import type { ItemContent } from '../schemas/shopping-item';
+import { localizeText, toMatchKey } from '../text';
 import { convertQuantity } from '../units';
 
 /** Raise it when generated items gain a field: every stored list is then rebuilt when opened. */
 const ITEM_FORMAT_VERSION = 1;
 
-export type ShoppedRecipe = Pick<RecipeContent, 'base_servings' | 'ingredients'>;
-
 export interface GeneratedItem extends ItemContent {
   id: string;
 }
 
-const listSlotItems = (
-  slot: Slot,
-  recipe: ShoppedRecipe,
-  dictionary: Dictionary,
-): GeneratedItem[] =>
-  recipe.ingredients.flatMap((line) => {
-    const ingredient = getIngredient(dictionary, line.key);
-    if (!ingredient.shopped) return [];
-    const { key, name, plural = null, unit, category } = ingredient;
-    const scaled = scaleQuantity(line.quantity, slot.servings, recipe.base_servings);
-    const quantity = scaled === null ? null : convertQuantity(ingredient, scaled, line.unit, unit);
-    const uses = { [getSlotId(slot)]: quantity ?? 0 };
-    return {
-      id: `${key}_${unit}`,
-      key,
-      name,
-      plural,
-      quantity,
-      unit,
-      category,
-      uses,
+type Purchase = Omit<GeneratedItem, 'uses' | 'manual'>;
+
+/** A family recipe's line that the dictionary does not know is grouped by its own words. */
+const toUnknownPurchase = ({ name, category, ...line }: RecipeIngredient): Purchase => {
+  const { quantity, unit } = toSmallestUnit(line);
+  const id = `text_${hashText(toMatchKey(localizeText(name, 'fr')) || name.fr)}_${unit}`;
+  return { id, key: null, name, plural: null, quantity, unit, category };
+};
+
+const toPurchase = (line: RecipeIngredient, dictionary: Dictionary): Purchase | null => {
+  const ingredient = dictionary.ingredientsByKey.get(line.key);
+  if (!ingredient) return toUnknownPurchase(line);
+  if (!ingredient.shopped) return null;
+  const { key, name, plural = null, category } = ingredient;
+  const unit = canWeighLine(line, dictionary) ? ingredient.unit : line.unit;
+  const quantity =
+    line.quantity === null ? null : convertQuantity(ingredient, line.quantity, line.unit, unit);
+  return { id: `${key}_${unit}`, key, name, plural, quantity, unit, category };
+};
+
+const listSlotItems = (slot: Slot, recipe: Recipe, dictionary: Dictionary): GeneratedItem[] =>
+  scaleIngredients(recipe, slot.servings)
+    .flatMap((line) => toPurchase(line, dictionary) ?? [])
+    .map((purchase) => ({
+      ...purchase,
+      uses: { [getSlotId(slot)]: purchase.quantity ?? 0 },
       manual: false,
-    };
-  });
+    }));
 
 const mergeItems = (items: GeneratedItem[]): GeneratedItem[] => {
   const quantities = items.flatMap(({ quantity }) => quantity ?? []);
@@ -56,7 +60,7 @@ const mergeItems = (items: GeneratedItem[]): GeneratedItem[] => {
 /** A slot whose recipe is absent from `recipesById` (a retired one) adds nothing. */
 export const buildShoppingList = (
   slots: readonly Slot[],
-  recipesById: ReadonlyMap<string, ShoppedRecipe>,
+  recipesById: ReadonlyMap<string, Recipe>,
   dictionary: Dictionary,
 ): GeneratedItem[] => {
   const items = slots.flatMap((slot) => {

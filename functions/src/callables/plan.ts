@@ -1,6 +1,6 @@
 import { generateWeek, swapDish } from '../services/menu';
 import { rebuildShoppingList } from '../services/shopping-list';
-import { changeSlot, setDish } from '../services/slots';
+import { changeSlot, discardProposal, setDish } from '../services/slots';
 import { defineCallable } from './define-callable';
 
 export const generateMenu = defineCallable('generateMenu', (request, { userId }) =>
@@ -22,3 +22,8 @@ export const editSlot = defineCallable('editSlot', (request, { userId }) =>
 export const rebuildList = defineCallable('rebuildList', ({ plan_id }, { userId }) =>
   rebuildShoppingList(userId, plan_id),
 );
+
+export const dismissProposal = defineCallable('dismissProposal', async (request, { userId }) => {
+  await discardProposal(userId, request);
+  return {};
+});

@@ -2,6 +2,7 @@ import { deleteAuthUser, findUserById } from '../storage/auth-users';
 import { computeDigest } from '../storage/digest';
 import { expireTombstone, writeTombstone } from '../storage/tombstones';
 import { deleteUserDocuments, readUserDocuments } from '../storage/user-documents';
+import { leaveAnyHousehold } from './membership';
 
 export const exportUser = async (userId: string): Promise<string> => {
   const [user, documents] = await Promise.all([findUserById(userId), readUserDocuments(userId)]);
@@ -19,6 +20,7 @@ export const exportUser = async (userId: string): Promise<string> => {
  */
 export const deleteUser = async (userId: string): Promise<void> => {
   await writeTombstone(userId, { deleted: true });
+  await leaveAnyHousehold(userId);
   const email = (await findUserById(userId))?.email;
   await deleteUserDocuments(userId, email ? [userId, computeDigest(email)] : [userId]);
   await deleteAuthUser(userId);

@@ -12,7 +12,7 @@ import {
 import { type AssistantContext, createKnowledgeBase } from '@calebasse/core/assistant';
 import once from 'lodash/once.js';
 import { type Conversation, readConversation } from '../storage/messages';
-import { readSlots } from '../storage/plans';
+import { readWeek } from '../storage/plans';
 import { readRecipes } from '../storage/recipes';
 import { readMenuContext } from './menu-context';
 
@@ -32,18 +32,18 @@ export const readGrounding = async (
   locale: Locale,
   today: CalendarDate,
 ): Promise<Grounding> => {
-  const [menuContext, slots, conversation] = await Promise.all([
+  const [menuContext, conversation] = await Promise.all([
     readMenuContext(userId, getWeekStart(today)),
-    readSlots(getPlanId(userId, getWeekStart(today))),
     readConversation(userId),
   ]);
-  const { catalogue, preferences, favouriteIds } = menuContext;
+  const { catalogue, preferences, favouriteIds, ownerId } = menuContext;
+  const week = await readWeek(getPlanId(ownerId, getWeekStart(today)));
   return {
     locale,
     catalogue,
     preferences,
     conversation,
-    slots,
+    slots: week?.slots ?? [],
     favouriteIds,
     knowledge: getKnowledge(),
     restrictions: resolveRestrictions(preferences, catalogue.dictionary),

@@ -1,21 +1,23 @@
 import { addDays, type CalendarDate, getPlanId, type MenuContext } from '@calebasse/core';
 import { readCatalogue } from '../storage/catalogue-index';
 import { readPlannedRecipeIds } from '../storage/menu-history';
-import { readFavouriteIds, readProfile } from '../storage/profiles';
+import { readFavouriteIds } from '../storage/profiles';
+import { readHouseholdProfile } from './membership';
 
 const RECENT_WEEK_OFFSETS_DAYS = [-7, -14];
 
 export const readMenuContext = async (
   userId: string,
   weekStart: CalendarDate,
-): Promise<MenuContext> => {
+): Promise<MenuContext & { ownerId: string }> => {
   const [catalogue, preferences, favouriteIds] = await Promise.all([
     readCatalogue(),
-    readProfile(userId),
+    readHouseholdProfile(userId),
     readFavouriteIds(userId),
   ]);
+  const ownerId = preferences.household_id ?? userId;
   const recentPlanIds = RECENT_WEEK_OFFSETS_DAYS.map((dayCount) =>
-    getPlanId(userId, addDays(weekStart, dayCount)),
+    getPlanId(ownerId, addDays(weekStart, dayCount)),
   );
   const recentIds = await readPlannedRecipeIds(preferences.fewer_repeats ? recentPlanIds : []);
   return {
@@ -23,6 +25,7 @@ export const readMenuContext = async (
     preferences,
     favouriteIds,
     recentIds,
+    ownerId,
     excludedIds: new Set(preferences.hidden_recipe_ids),
   };
 };

@@ -29,7 +29,7 @@ export const generateWeek = async (
   const planId = getPlanId(userId, week_start);
 
   return runTransaction(async (transaction) => {
-    const week = await readWeek(transaction, planId);
+    const week = await readWeek(planId, transaction);
     if (week && week.plan.request_id === request_id) {
       return { plan_id: planId, plan: week.plan, slots: week.slots };
     }

@@ -5,24 +5,33 @@ import {
   fillSlot,
   findConflicts,
   resolveRestrictions,
+  toRecipeCard,
 } from '@calebasse/core';
 import { HttpsError } from 'firebase-functions/https';
 import { readCatalogue } from '../storage/catalogue-index';
+import { runTransaction } from '../storage/firebase';
+import { deleteProposal } from '../storage/member-documents';
 import { writeSlots } from '../storage/plans';
-import { readProfile } from '../storage/profiles';
+import { readAvailableRecipes } from './household-recipes';
+import { readHouseholdProfile } from './membership';
 import { assertPlanOwner, getSlot, updateWeek } from './week-access';
 
 export const setDish = async (
   userId: string,
-  { plan_id, recipe_id, accept_conflicts, ...position }: CallableRequest<'setSlotRecipe'>,
+  {
+    plan_id,
+    recipe_id,
+    accept_conflicts,
+    proposal_id,
+    ...position
+  }: CallableRequest<'setSlotRecipe'>,
 ): Promise<CallableResults['setSlotRecipe']> => {
   assertPlanOwner(userId, plan_id);
-  const [{ cardsById, dictionary }, profile] = await Promise.all([
-    readCatalogue(),
-    readProfile(userId),
-  ]);
-  const card = cardsById.get(recipe_id);
-  if (!card) throw new HttpsError('not-found', `recipe_id "${recipe_id}" is not a verified recipe`);
+  const [catalogue, profile] = await Promise.all([readCatalogue(), readHouseholdProfile(userId)]);
+  const recipe = (await readAvailableRecipes([recipe_id], catalogue, profile)).get(recipe_id);
+  if (!recipe) throw new HttpsError('not-found', `recipe_id "${recipe_id}" is not available`);
+  const card = toRecipeCard(recipe);
+  const { dictionary } = catalogue;
   const conflicts = findConflicts(card, resolveRestrictions(profile, dictionary), dictionary);
 
   return updateWeek(plan_id, (transaction, week): CallableResults['setSlotRecipe'] => {
@@ -32,6 +41,7 @@ export const setDish = async (
       return { status: 'duplicate', position: { day: duplicate.day, meal: duplicate.meal } };
     }
     if (conflicts.length > 0 && !accept_conflicts) return { status: 'conflict', conflicts };
+    if (proposal_id) deleteProposal(transaction, plan_id, proposal_id);
     return { status: 'set', slots: writeSlots(transaction, plan_id, [fillSlot(slot, card)]) };
   });
 };
@@ -51,4 +61,13 @@ export const changeSlot = async (
       .map((slot) => ({ ...slot, request_id: request_id ?? null }));
     return { status: 'edited', slots: writeSlots(transaction, plan_id, changedSlots) };
   });
+};
+
+/** The owner declines a proposal, or its author withdraws it. */
+export const discardProposal = async (
+  userId: string,
+  { plan_id, proposal_id }: CallableRequest<'dismissProposal'>,
+): Promise<void> => {
+  if (!proposal_id.startsWith(`${userId}_`)) assertPlanOwner(userId, plan_id);
+  await runTransaction(async (transaction) => deleteProposal(transaction, plan_id, proposal_id));
 };

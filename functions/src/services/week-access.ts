@@ -2,6 +2,7 @@ import {
   getPlanOwnerId,
   getSlotId,
   isSamePosition,
+  type Profile,
   type Slot,
   type SlotPosition,
 } from '@calebasse/core';
@@ -16,13 +17,21 @@ export const assertPlanOwner = (userId: string, planId: string): void => {
   }
 };
 
+export const assertPlanMember = (
+  userId: string,
+  { household_id }: Profile,
+  planId: string,
+): void => {
+  if (getPlanOwnerId(planId) !== household_id) assertPlanOwner(userId, planId);
+};
+
 /** Runs `update` in a transaction that has read the plan and all of its slots. */
 export const updateWeek = <Result>(
   planId: string,
   update: (transaction: Transaction, week: Week) => Result | Promise<Result>,
 ): Promise<Result> =>
   runTransaction(async (transaction) => {
-    const week = await readWeek(transaction, planId);
+    const week = await readWeek(planId, transaction);
     if (!week) throw new HttpsError('not-found', `plan_id "${planId}" does not exist`);
     return update(transaction, week);
   });

@@ -1,6 +1,13 @@
-import { getSlotId, type Plan, planSchema, type Slot, slotSchema } from '@calebasse/core';
+import {
+  getSlotId,
+  type Plan,
+  planSchema,
+  SLOT_POSITIONS,
+  type Slot,
+  slotSchema,
+} from '@calebasse/core';
 import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { getCollection } from './firebase';
+import { getCollection, readDocuments } from './firebase';
 import { writeMenuHistory } from './menu-history';
 
 export interface Week {
@@ -12,21 +19,24 @@ export interface Week {
 export const getPlanReference = (planId: string): DocumentReference =>
   getCollection('plans').doc(planId);
 
-export const readWeek = async (transaction: Transaction, planId: string): Promise<Week | null> => {
+/** Reads by id, which takes one round trip and locks only this plan's documents. */
+export const readWeek = async (planId: string, transaction?: Transaction): Promise<Week | null> => {
   const reference = getPlanReference(planId);
-  const planSnapshot = await transaction.get(reference);
-  if (!planSnapshot.exists) return null;
-  const { docs } = await transaction.get(reference.collection('slots'));
+  const slotReferences = SLOT_POSITIONS.map((position) =>
+    reference.collection('slots').doc(getSlotId(position)),
+  );
+  const [planSnapshot, ...slotSnapshots] = await readDocuments(
+    [reference, ...slotReferences],
+    transaction,
+  );
+  if (!planSnapshot?.exists) return null;
   return {
     planId,
     plan: planSchema.parse(planSnapshot.data()),
-    slots: docs.map((snapshot) => slotSchema.parse(snapshot.data())),
+    slots: slotSnapshots
+      .filter(({ exists }) => exists)
+      .map((snapshot) => slotSchema.parse(snapshot.data())),
   };
-};
-
-export const readSlots = async (planId: string): Promise<Slot[]> => {
-  const { docs } = await getPlanReference(planId).collection('slots').get();
-  return docs.map((snapshot) => slotSchema.parse(snapshot.data()));
 };
 
 export const createPlan = (transaction: Transaction, planId: string, plan: Plan): void => {

@@ -1,11 +1,15 @@
 import { favouriteSchema, type Profile, profileSchema } from '@calebasse/core';
+import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { getCollection } from './firebase';
+import { getCollection, readDocuments } from './firebase';
 
-export const readProfile = async (userId: string): Promise<Profile> => {
-  const result = profileSchema.safeParse(
-    (await getCollection('profiles').doc(userId).get()).data(),
-  );
+/** `null` for a user who shares with nobody or has no profile. */
+export const readHouseholdId = async (userId: string): Promise<string | null> =>
+  (await getCollection('profiles').doc(userId).get()).get('household_id') ?? null;
+
+export const readProfile = async (userId: string, transaction?: Transaction): Promise<Profile> => {
+  const [snapshot] = await readDocuments([getCollection('profiles').doc(userId)], transaction);
+  const result = profileSchema.safeParse(snapshot?.data());
   if (!result.success) {
     throw new HttpsError('failed-precondition', `Profile "${userId}" is missing or invalid`);
   }

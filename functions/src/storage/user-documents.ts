@@ -6,20 +6,22 @@ import {
 } from 'firebase-admin/firestore';
 import mapValues from 'lodash/mapValues.js';
 import { getCollection, getDatabase } from './firebase';
+import { MEMBER_COLLECTIONS, queryMemberDocuments } from './member-documents';
 
 /** Every collection whose documents carry a `user_id`, with its subcollections. */
 const USER_COLLECTIONS: Record<string, string[]> = {
-  plans: ['slots', 'items'],
+  plans: ['slots', 'items', ...MEMBER_COLLECTIONS],
   favourites: [],
   histories: [],
   notes: [],
+  family_recipes: [],
   messages: [],
   conversations: [],
   views: [],
 };
 
 /** Server-only collections whose documents carry a `subject`. */
-const SUBJECT_COLLECTIONS = ['links', 'quotas'];
+const SUBJECT_COLLECTIONS = ['links', 'quotas', 'invitations'];
 
 const queryByUser = (collection: string, userId: string): Query =>
   getCollection(collection).where('user_id', '==', userId);
@@ -45,6 +47,12 @@ export const readUserDocuments = async (userId: string): Promise<DocumentData> =
   for (const [collection, subcollections] of Object.entries(USER_COLLECTIONS)) {
     documents[collection] = await readTree(queryByUser(collection, userId), subcollections);
   }
+  for (const collection of MEMBER_COLLECTIONS) {
+    documents[collection] = await readTree(queryMemberDocuments(collection, userId));
+  }
+  documents.households = await readTree(
+    getCollection('households').where('member_ids', 'array-contains', userId),
+  );
   return documents;
 };
 
@@ -68,6 +76,8 @@ export const deleteUserDocuments = async (userId: string, subjects: string[]): P
   for (const [collection, subcollections] of Object.entries(USER_COLLECTIONS)) {
     await deleteTree(queryByUser(collection, userId), subcollections);
   }
+  for (const collection of MEMBER_COLLECTIONS)
+    await deleteTree(queryMemberDocuments(collection, userId));
   for (const collection of SUBJECT_COLLECTIONS) {
     await deleteTree(getCollection(collection).where('subject', 'in', subjects));
   }

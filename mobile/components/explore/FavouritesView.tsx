@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { useFavouriteIds } from '@/lib/hooks/use-favourites';
-import { useIsRetired } from '@/lib/hooks/use-recipe';
+import { useRecipeIndex } from '@/lib/hooks/use-recipe-index';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openCard } from '@/lib/navigation';
 import { Banner } from '../ui/Banner';
@@ -17,7 +17,7 @@ export const FavouritesView = (): ReactElement => {
   const { t } = useI18n();
   const favourites = useFavouriteIds();
   const catalogue = useCatalogue();
-  const isRetired = useIsRetired();
+  const { isRetired } = useRecipeIndex();
   const cardsById = catalogue.data?.cardsById;
   const cards = useMemo(
     () => cardsById && favourites.data?.flatMap((id) => cardsById.get(id) ?? []),

@@ -1,8 +1,8 @@
-import type { RecipeCard } from '@calebasse/core';
+import { isFamilyRecipeId, type RecipeCard } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDietConflicts } from '@/lib/hooks/use-diet-conflicts';
-import { formatOrigin } from '@/lib/i18n/format';
+import { formatConflictTitle, formatOrigin } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
 import { DishPicture } from '../dish-art/DishPicture';
@@ -14,11 +14,11 @@ import { Grid } from './Grid';
 
 interface RecipeCellProps {
   card: RecipeCard;
-  hasConflict: boolean;
+  warning: string | null;
   onSelect: (card: RecipeCard) => void;
 }
 
-const RecipeCell = memo(({ card, hasConflict, onSelect }: RecipeCellProps): ReactElement => {
+const RecipeCell = memo(({ card, warning, onSelect }: RecipeCellProps): ReactElement => {
   const i18n = useI18n();
   return (
     <Touchable
@@ -32,9 +32,14 @@ const RecipeCell = memo(({ card, hasConflict, onSelect }: RecipeCellProps): Reac
         <Text variant="caption" color="muted">
           {formatOrigin(card, i18n)}
         </Text>
-        {hasConflict && (
+        {isFamilyRecipeId(card.id) && (
+          <Text variant="caption" color="primary">
+            {i18n.t('recipe.family')}
+          </Text>
+        )}
+        {warning !== null && (
           <Text variant="caption" color="danger">
-            {i18n.t('diet.conflictTitle')}
+            {warning}
           </Text>
         )}
       </View>
@@ -48,13 +53,18 @@ interface RecipeGridProps {
 }
 
 export const RecipeGrid = memo(({ cards, onSelect }: RecipeGridProps): ReactElement => {
+  const i18n = useI18n();
   const findConflicts = useDietConflicts();
   return (
     <Grid
       items={cards}
       cellKind="card"
       renderCell={(card) => (
-        <RecipeCell card={card} hasConflict={findConflicts(card).length > 0} onSelect={onSelect} />
+        <RecipeCell
+          card={card}
+          warning={formatConflictTitle(findConflicts(card), i18n)}
+          onSelect={onSelect}
+        />
       )}
     />
   );

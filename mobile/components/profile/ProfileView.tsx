@@ -54,6 +54,12 @@ export const ProfileView = (): ReactElement => {
             detail={t('rhythm.hint')}
             onPress={() => router.push('/rhythm')}
           />
+          <ActionRow
+            icon="people-outline"
+            label={t('household.title')}
+            detail={t('household.hint')}
+            onPress={() => router.push('/household')}
+          />
         </RowGroup>
         <HiddenRecipesSection />
         <Section title={t('profile.language')}>

@@ -1,4 +1,9 @@
-import { type Recipe, type RecipeIngredient, scaleIngredients } from '@calebasse/core';
+import {
+  type Recipe,
+  type RecipeIngredient,
+  scaleIngredients,
+  UNKNOWN_INGREDIENT_KEY,
+} from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatAmount, formatIngredientName } from '@/lib/i18n/format';
@@ -18,6 +23,9 @@ const IngredientRow = ({ line }: { line: RecipeIngredient }): ReactElement => {
       <Text style={layout.fill}>
         {formatIngredientName(line, i18n)}
         {noteText ? <Text color="muted">, {noteText}</Text> : null}
+        {line.key === UNKNOWN_INGREDIENT_KEY && (
+          <Text variant="caption" color="danger">{`\n${t('recipe.uncheckedLine')}`}</Text>
+        )}
       </Text>
       {quantity === null ? (
         <Text color="muted">{t('recipe.toTaste')}</Text>

@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES, type Recipe } from '@calebasse/core';
+import { COUNTRY_NAMES, isFamilyRecipeId, type Recipe } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDuration } from '@/lib/i18n/format';
@@ -42,6 +42,9 @@ export const RecipeSummary = ({ recipe }: { recipe: Recipe }): ReactElement => {
         <Fact icon="time-outline" color="ink" label={formatDuration(recipe.total_minutes)} />
         {recipe.status === 'verified' && (
           <Fact icon="checkmark-circle" color="leaf" label={t('recipe.verified')} />
+        )}
+        {isFamilyRecipeId(recipe.id) && (
+          <Fact icon="home-outline" color="primary" label={t('recipe.family')} />
         )}
         {recipe.is_light && <Fact icon="leaf-outline" color="leaf" label={t('recipe.light')} />}
       </View>

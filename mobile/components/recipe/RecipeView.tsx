@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useProfile } from '@/lib/hooks/use-profile';
+import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useRecipe, useRecordView } from '@/lib/hooks/use-recipe';
 import { useWeek } from '@/lib/hooks/use-week';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -29,7 +29,7 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
   const styles = useStyles();
   const { t } = useI18n();
   const { data: recipe, ...recipeState } = useRecipe(recipeId);
-  const { household_size } = useProfile();
+  const { household_size } = useSharedProfile();
   const { slots, access } = useWeek();
   const slot = slots.find(
     (candidate) =>

@@ -1,19 +1,23 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { signOutUser } from '@/lib/api/auth';
+import { useAccount } from '@/lib/hooks/use-account';
 import { useLiveData } from '@/lib/hooks/use-live-data';
 import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
+import { useSharedDataRemoval } from '@/lib/hooks/use-shared-data-removal';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
 import { resources } from '@/lib/offline/resources';
+import { InvitationSheet } from '../household/InvitationSheet';
 import { PasswordSheet } from '../profile/PasswordSheet';
 import { Button } from '../ui/Button';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 
 /** A component of its own, so that its frequent renders do not reach the navigator. */
-const OfflinePreparation = (): null => {
+const BackgroundSync = (): null => {
   useOfflinePreparation();
+  useSharedDataRemoval();
   return null;
 };
 
@@ -22,12 +26,20 @@ export const AccountStack = (): ReactElement => {
   const { t } = useI18n();
   const { data: stored, pendingReason } = useLiveData(resources.profile());
   const isPasswordRemoved = useDeviceSettings((settings) => settings.isPasswordRemoved);
+  const { catalogue } = useAccount();
+  const hasProfileAnswer = stored !== null;
   const profileLocale = stored?.value?.locale;
 
   useEffect(() => {
     if (profileLocale && !useDeviceSettings.getState().locale)
       updateDeviceSettings({ locale: profileLocale });
   }, [profileLocale]);
+
+  // After the profile, so that the index does not compete with the first screen.
+  useEffect(
+    () => (hasProfileAnswer ? catalogue.start() : undefined),
+    [catalogue, hasProfileAnswer],
+  );
 
   if (!stored) {
     return (
@@ -44,13 +56,15 @@ export const AccountStack = (): ReactElement => {
   }
   return (
     <>
-      <OfflinePreparation />
+      {stored.value && <BackgroundSync />}
+      {stored.value && !isPasswordRemoved && <InvitationSheet />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={stored.value !== null}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="recipe/[id]" />
           <Stack.Screen name="cook/[id]" />
           <Stack.Screen name="rhythm" />
+          <Stack.Screen name="household" />
           <Stack.Screen name="choose-dish" />
           <Stack.Screen name="profile" />
           <Stack.Screen name="tastes" />

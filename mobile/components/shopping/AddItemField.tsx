@@ -1,6 +1,7 @@
 import { createManualItem, MAX_MANUAL_NAME_LENGTH, UNCHECKED_MARK } from '@calebasse/core';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
+import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { useMarkItems } from '@/lib/hooks/use-shopping-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { showToast } from '@/lib/toast';
@@ -16,11 +17,12 @@ interface AddItemFieldProps {
 export const AddItemField = ({ text, onChangeText }: AddItemFieldProps): ReactElement => {
   const { t } = useI18n();
   const markItems = useMarkItems();
+  const dictionary = useCatalogue().data?.dictionary;
   const name = text.trim();
 
   const handleAdd = (): void => {
     if (!name) return;
-    markItems([createManualItem(randomUUID(), name)], () => UNCHECKED_MARK);
+    markItems([createManualItem(randomUUID(), name, dictionary)], () => UNCHECKED_MARK);
     onChangeText('');
     showToast(t('shopping.added', { name }));
   };

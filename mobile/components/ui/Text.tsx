@@ -11,6 +11,7 @@ interface TextProps extends NativeTextProps {
 /** Display sizes are already large; at 200% one word would no longer fit a 320-point screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
+  code: 1,
   hero: 1.15,
   heroItalic: 1.15,
   title: 1.25,

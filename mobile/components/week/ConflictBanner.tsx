@@ -1,6 +1,6 @@
 import type { DietConflict } from '@calebasse/core';
 import type { ReactElement } from 'react';
-import { formatConflict } from '@/lib/i18n/format';
+import { formatConflict, formatConflictTitle } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
@@ -11,9 +11,10 @@ export const ConflictBanner = ({
   conflicts: DietConflict[];
 }): ReactElement | null => {
   const i18n = useI18n();
-  if (conflicts.length === 0) return null;
+  const title = formatConflictTitle(conflicts, i18n);
+  if (!title) return null;
   return (
-    <Banner tone="danger" icon="warning-outline" title={i18n.t('diet.conflictTitle')}>
+    <Banner tone="danger" icon="warning-outline" title={title}>
       <Text>{conflicts.map((conflict) => formatConflict(conflict, i18n)).join('\n')}</Text>
     </Banner>
   );

@@ -9,6 +9,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { openDishChooser, openRecipe } from '@/lib/navigation';
 import { size, spacing } from '@/lib/theme';
 import { DishPicture } from '../dish-art/DishPicture';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { LongPressArea } from '../ui/LongPressArea';
@@ -68,6 +69,15 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
             </Text>
           ))}
         </View>
+        {access === 'propose' && (
+          <Button
+            tone="quiet"
+            icon="bulb-outline"
+            label={i18n.t('household.propose')}
+            fullLabel={i18n.t('week.fillLabel', { slot: formatSlotName(slot, i18n) })}
+            onPress={handleChooseDish}
+          />
+        )}
         {access === 'edit' && !slot.text && !slot.leftovers_of && (
           <MealActions slot={slot} canUndo={warnings.length === 0} />
         )}

@@ -22,6 +22,14 @@ export const MissingWeek = ({ status }: { status: PendingReason | 'empty' }): Re
   if (isOnboarding) return <PendingState reason="loading" />;
   if (status !== 'empty') return <PendingState reason={status} />;
   if (access === 'read') return <EmptyState icon="calendar-outline" title={t('week.noPastMenu')} />;
+  if (access === 'propose')
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('week.emptyTitle')}
+        hint={t('household.noMenuYet')}
+      />
+    );
   return (
     <EmptyState icon="restaurant-outline" title={t('week.emptyTitle')} hint={t('week.emptyHint')}>
       <ErrorText message={error && getErrorMessage(error)} />

@@ -1,8 +1,10 @@
 import { getSlotId } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
+import { useMembership } from '@/lib/hooks/use-household';
 import { useSlotWarnings } from '@/lib/hooks/use-slot-warnings';
 import type { Week } from '@/lib/hooks/use-week';
 import { useInitialDay } from '@/lib/hooks/use-week-identity';
+import { Proposals } from '../household/Proposals';
 import { AdvanceReminders } from './AdvanceReminders';
 import { DayStrip } from './DayStrip';
 import { MealCard } from './MealCard';
@@ -14,12 +16,14 @@ export const WeekMenu = ({
   week: Week;
 }): ReactElement => {
   const defaultDay = useInitialDay();
+  const { isShared } = useMembership();
   const listWarnings = useSlotWarnings();
   const [chosenDay, setChosenDay] = useState<number | null>(null);
   const selectedDay = chosenDay ?? defaultDay;
   const flaggedDays = slots.filter((slot) => listWarnings(slot).length > 0).map(({ day }) => day);
   return (
     <>
+      {isShared && weekOffset >= 0 && <Proposals />}
       <DayStrip
         weekStart={weekStart}
         selectedDay={selectedDay}

@@ -1,5 +1,6 @@
 import { getPreferencesKey } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
+import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { useWeek } from '@/lib/hooks/use-week';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -17,7 +18,7 @@ import { WeekSwitcher } from './WeekSwitcher';
 export const WeekView = (): ReactElement => {
   const { t } = useI18n();
   const week = useWeek();
-  const profile = useProfile();
+  const profile = { ...useProfile(), ...useSharedProfile() };
   const [isConfirming, setIsConfirming] = useState(false);
 
   const handleRegenerate = (): void => setIsConfirming(true);

@@ -1,6 +1,7 @@
 import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { type CallFunction, createCallFunction } from './callables';
 import { createEditsApi, type EditsApi } from './edits';
+import { createHouseholdApi, type HouseholdApi } from './household';
 import { createMessagesApi, type MessagesApi } from './messages';
 import { createPlansApi, type PlansApi } from './plans';
 import { createProfileApi, type ProfileApi } from './profile';
@@ -14,6 +15,7 @@ export interface AccountApi
     PlansApi,
     RecipesApi,
     RecipeEntriesApi,
+    HouseholdApi,
     MessagesApi,
     EditsApi {
   call: CallFunction;
@@ -42,6 +44,7 @@ export const createAccountApi = (context: ApiContext): AccountApi => ({
   ...createRecipesApi(context),
   ...createMessagesApi(context),
   ...createRecipeEntriesApi(context),
+  ...createHouseholdApi(context),
   ...createEditsApi(context),
   call: createCallFunction(context.functions),
   reconnect: createReconnect(context),

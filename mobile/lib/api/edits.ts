@@ -1,4 +1,4 @@
-import type { Edit } from '@calebasse/core';
+import { type Edit, getPlanOwnerId } from '@calebasse/core';
 import { type DocumentData, doc, serverTimestamp } from 'firebase/firestore';
 import { commitWrites } from './commit';
 import type { ApiContext } from './types';
@@ -24,6 +24,14 @@ const toRecipeEntryWrite = (
 const toDocumentWrite = (edit: Edit, userId: string): DocumentWrite => {
   switch (edit.kind) {
     case 'mark':
+      if (getPlanOwnerId(edit.plan_id) !== userId) {
+        const { plan_id, item_id, mark, manual_content } = edit;
+        return {
+          path: `plans/${plan_id}/marks/${userId}_${item_id}`,
+          fields: mark,
+          initialFields: { user_id: userId, item_id, ...(manual_content && { manual_content }) },
+        };
+      }
       return {
         path: `plans/${edit.plan_id}/items/${edit.item_id}`,
         fields: edit.mark,

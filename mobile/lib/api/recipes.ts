@@ -2,6 +2,7 @@ import {
   DAY_MS,
   type IndexPart,
   indexPartSchema,
+  isFamilyRecipeId,
   type Manifest,
   manifestSchema,
   type Recipe,
@@ -30,8 +31,10 @@ export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi 
     indexPartSchema.parse((await getDocFromServer(doc(firestore, 'catalogue', partId))).data()),
   fetchRecipe: async (recipeId) => {
     try {
-      const snapshot = await withTimeout(getDocFromServer(doc(firestore, 'recipes', recipeId)));
-      if (snapshot.get('status') !== 'verified') return null;
+      const isFamilyRecipe = isFamilyRecipeId(recipeId);
+      const reference = doc(firestore, isFamilyRecipe ? 'family_recipes' : 'recipes', recipeId);
+      const snapshot = await withTimeout(getDocFromServer(reference));
+      if (!isFamilyRecipe && snapshot.get('status') !== 'verified') return null;
       return recipeSchema.parse(JSON.parse(snapshot.get('json')));
     } catch (error) {
       if (getErrorCode(error) === 'permission-denied') return null;

@@ -9,13 +9,13 @@ import {
 } from '@calebasse/core';
 import { useCallback, useMemo } from 'react';
 import { useCatalogue } from './use-catalogue';
-import { useProfile } from './use-profile';
+import { useSharedProfile } from './use-household';
 
 /** Until the dictionary loads, conflicts are still found from the card's own diet tags. */
 const EMPTY_DICTIONARY = createDictionary({ ingredients: [], families: [] });
 
 export const useRestrictions = (): { restrictions: Restrictions; dictionary: Dictionary } => {
-  const profile = useProfile();
+  const profile = useSharedProfile();
   const dictionary = useCatalogue().data?.dictionary ?? EMPTY_DICTIONARY;
   const restrictions = useMemo(
     () => resolveRestrictions(profile, dictionary),

@@ -2,11 +2,9 @@ import { getListSignature } from '@calebasse/core';
 import { useEffect, useMemo } from 'react';
 import { useIsOffline } from '../offline/connection';
 import { useAccount } from './use-account';
-import { useCatalogue } from './use-catalogue';
 import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
+import { useRecipeIndex } from './use-recipe-index';
 import { useWeek } from './use-week';
-
-const REBUILD_KEY = ['rebuild-list'];
 
 export interface ListRebuild {
   /** True when the menu has changed since the list was built. */
@@ -18,10 +16,9 @@ export interface ListRebuild {
 export const useListRebuild = (delayMs: number | null): ListRebuild => {
   const { api } = useAccount();
   const { planId, plan, slots, status } = useWeek();
-  const { data: catalogue, isComplete } = useCatalogue();
+  const { getRevision, isRetired } = useRecipeIndex();
   const isOffline = useIsOffline();
   const rebuild = useOnlineMutation({
-    mutationKey: REBUILD_KEY,
     scope: { id: 'list' },
     mutationFn: async (plan_id: string) => {
       await api.call('rebuildList', { plan_id });
@@ -30,12 +27,12 @@ export const useListRebuild = (delayMs: number | null): ListRebuild => {
 
   const signature = useMemo(() => {
     // Until the index is loaded, the slots' own cards stand in for it.
-    const slotCards = new Map(
-      slots.flatMap(({ card }) => (card ? [[card.id, card] as const] : [])),
+    const getSlotRevision = (id: string): number | undefined =>
+      slots.find(({ recipe_id }) => recipe_id === id)?.card?.revision;
+    return getListSignature(slots, (id) =>
+      isRetired(id) ? undefined : (getRevision(id) ?? getSlotRevision(id)),
     );
-    const cardsById = isComplete && catalogue ? catalogue.cardsById : slotCards;
-    return getListSignature(slots, (id) => cardsById.get(id)?.revision);
-  }, [slots, catalogue, isComplete]);
+  }, [slots, getRevision, isRetired]);
   const staleSignature =
     status === 'ready' && signature !== plan?.list_signature ? signature : null;
 

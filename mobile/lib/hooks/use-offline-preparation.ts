@@ -5,6 +5,7 @@ import { type LiveResource, resources } from '../offline/resources';
 import { cacheAppShell } from '../platform/app-shell';
 import { useAccount } from './use-account';
 import { useFavouriteIds } from './use-favourites';
+import { useMembership } from './use-household';
 import { useListRebuild } from './use-list-rebuild';
 import { useLiveData } from './use-live-data';
 import { useStoredRecipes } from './use-recipe';
@@ -24,7 +25,7 @@ const useFirstSync = <Data>(resource: LiveResource<Data>): void => {
 
 /** Keeps the week, its list, its recipes and the favourites on the phone, ready for the market. */
 export const useOfflinePreparation = (): void => {
-  const { catalogue, storage } = useAccount();
+  const { storage } = useAccount();
   const { planId, weekOffset, slots, status } = useWeek();
   const favouriteIds = useFavouriteIds(false).data;
   const recipeIds = [
@@ -36,14 +37,12 @@ export const useOfflinePreparation = (): void => {
 
   useStoredRecipes(recipeIds);
   useListRebuild(BACKGROUND_REBUILD_DELAY_MS);
+  const { isShared } = useMembership();
   const hasCurrentList = useShoppingItems(false).isCurrent;
-  useLiveData(resources.items(planId), status === 'ready' && !hasCurrentList);
+  useLiveData(resources.items(planId), status === 'ready' && (isShared || !hasCurrentList));
   useFirstSync(resources.favourites());
   useFirstSync(resources.notes());
-  useEffect(() => {
-    catalogue.start();
-    cacheAppShell();
-  }, [catalogue]);
+  useEffect(cacheAppShell, []);
 
   const pruneStorage = useEffectEvent(() => {
     // Plan ids end with their date, so a later week has a greater id.

@@ -4,12 +4,16 @@ import { getErrorMessage } from '../i18n/error-message';
 import { formatSlotName } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { showToast } from '../toast';
+import { useAccount } from './use-account';
+import { useOnlineMutation } from './use-online-mutation';
 import { useSlotMutation } from './use-week-actions';
 import { useWeekIdentity } from './use-week-identity';
 
 export interface RecipeChoice {
   recipe: Pick<RecipeCard, 'id' | 'title'>;
   position: SlotPosition;
+  /** Set when the owner accepts a member's proposal. */
+  proposalId?: string;
 }
 
 export interface RecipePlanner {
@@ -23,32 +27,53 @@ export interface RecipePlanner {
   reset: () => void;
 }
 
-/** The one way to put a hand-picked dish in a slot. The server checks the diet. */
-export const usePlanRecipe = (onPlanned: () => void): RecipePlanner => {
+/**
+ * The one way to put a hand-picked dish in a slot; the server checks the diet. For a member, the
+ * dish becomes a proposal, which is checked when the owner accepts it.
+ */
+export const usePlanRecipe = (onPlanned?: () => void): RecipePlanner => {
   const i18n = useI18n();
   const { t, localize } = i18n;
-  const { planId } = useWeekIdentity();
+  const { api } = useAccount();
+  const { planId, access } = useWeekIdentity();
   const [choice, setChoice] = useState<RecipeChoice | null>(null);
-  const { mutate, data: result, error, isPending, reset } = useSlotMutation('setSlotRecipe');
+  const assignment = useSlotMutation('setSlotRecipe');
+  const proposal = useOnlineMutation({
+    mutationFn: ({ recipe, position }: RecipeChoice) =>
+      api.proposeRecipe(planId, position, recipe.id),
+  });
+  const isProposal = access === 'propose';
+  const { error, isPending, reset } = isProposal ? proposal : assignment;
+  const result = assignment.data;
 
-  const sendChoice = ({ recipe, position }: RecipeChoice, accept_conflicts: boolean): void => {
-    setChoice({ recipe, position });
-    const { day, meal } = position;
-    mutate(
-      { plan_id: planId, day, meal, recipe_id: recipe.id, accept_conflicts },
+  const finishChoice = ({ recipe, position }: RecipeChoice): void => {
+    setChoice(null);
+    onPlanned?.();
+    const names = { title: localize(recipe.title), slot: formatSlotName(position, i18n) };
+    showToast(t(isProposal ? 'household.proposed' : 'week.planned', names));
+  };
+
+  const sendChoice = (sentChoice: RecipeChoice, accept_conflicts: boolean): void => {
+    setChoice(sentChoice);
+    if (isProposal) {
+      proposal.mutate(sentChoice, { onSuccess: () => finishChoice(sentChoice) });
+      return;
+    }
+    const {
+      recipe,
+      position: { day, meal },
+      proposalId,
+    } = sentChoice;
+    assignment.mutate(
       {
-        onSuccess: ({ status }) => {
-          if (status !== 'set') return;
-          setChoice(null);
-          onPlanned();
-          showToast(
-            t('week.planned', {
-              title: localize(recipe.title),
-              slot: formatSlotName(position, i18n),
-            }),
-          );
-        },
+        plan_id: planId,
+        day,
+        meal,
+        recipe_id: recipe.id,
+        accept_conflicts,
+        ...(proposalId && { proposal_id: proposalId }),
       },
+      { onSuccess: ({ status }) => status === 'set' && finishChoice(sentChoice) },
     );
   };
 

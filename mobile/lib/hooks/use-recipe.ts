@@ -1,32 +1,20 @@
 import type { Recipe } from '@calebasse/core';
-import { type UseQueryOptions, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { StoredQueryKey } from '../offline/resources';
 import { useAccount } from './use-account';
-import { useCatalogue } from './use-catalogue';
 import { type Loadable, usePendingReason } from './use-live-data';
-
-export const recipeKeys = {
-  detail: (recipeId: string): StoredQueryKey => ['recipe', recipeId],
-};
-
-const useRecipeQueryOptions = (): ((recipeId: string) => UseQueryOptions<Recipe | null>) => {
-  const { api } = useAccount();
-  return (recipeId) => ({
-    queryKey: recipeKeys.detail(recipeId),
-    queryFn: () => api.fetchRecipe(recipeId),
-  });
-};
+import { useRecipeIndex } from './use-recipe-index';
+import { recipeKeys, useRecipeQueryOptions } from './use-recipe-query';
 
 /** Downloads and stores the recipes, and again whenever the index has a newer revision. */
 export const useStoredRecipes = (recipeIds: string[]): void => {
   const { cache } = useAccount();
-  const cardsById = useCatalogue().data?.cardsById;
+  const { getRevision } = useRecipeIndex();
   const results = useQueries({ queries: recipeIds.map(useRecipeQueryOptions()) });
   const outdatedIds = recipeIds
     .filter((id, index) => {
       const stored = results[index]?.data;
-      return stored !== undefined && (stored?.revision ?? 0) < (cardsById?.get(id)?.revision ?? 0);
+      return stored !== undefined && (stored?.revision ?? 0) < (getRevision(id) ?? 0);
     })
     .join();
 
@@ -40,15 +28,9 @@ export const useStoredRecipes = (recipeIds: string[]): void => {
   }, [cache, outdatedIds]);
 };
 
-/** Returns a function that tells whether a recipe has left the catalogue. */
-export const useIsRetired = (): ((recipeId: string) => boolean) => {
-  const { data: catalogue, isComplete } = useCatalogue();
-  return (recipeId) => isComplete && !catalogue?.cardsById.has(recipeId);
-};
-
 export const useRecipe = (recipeId: string): Loadable<Recipe> & { isUnavailable: boolean } => {
   const { data, error, isPending } = useQuery(useRecipeQueryOptions()(recipeId));
-  const isRetired = useIsRetired()(recipeId);
+  const isRetired = useRecipeIndex().isRetired(recipeId);
   const pendingReason = usePendingReason(error);
   useStoredRecipes([recipeId]);
   return {

@@ -1,5 +1,6 @@
 import {
   applyMarkEdits,
+  applyMemberMarks,
   createMarkEdit,
   hasCurrentItems,
   type Mark,
@@ -11,6 +12,7 @@ import { useStore } from 'zustand';
 import { resources } from '../offline/resources';
 import { showErrorToast } from '../toast';
 import { useAccount } from './use-account';
+import { useMembership } from './use-household';
 import { type Loadable, useLiveData } from './use-live-data';
 import { useWeekIdentity } from './use-week-identity';
 
@@ -23,10 +25,19 @@ export const useShoppingItems = (
   const { data: stored, pendingReason } = useLiveData(resources.items(planId), isListening);
   const edits = useStore(useAccount().queue.store, (state) => state.edits);
 
-  const data = useMemo(() => {
+  const marks = useLiveData(resources.marks(planId), useMembership().isShared).data;
+
+  const syncedItems = useMemo(() => {
     if (!plan || !stored) return null;
-    return applyMarkEdits(selectCurrentItems(Object.values(stored.documents), plan), edits, planId);
-  }, [plan, stored, edits, planId]);
+    return applyMemberMarks(
+      selectCurrentItems(Object.values(stored.documents), plan),
+      Object.values(marks?.documents ?? {}),
+    );
+  }, [plan, stored, marks]);
+  const data = useMemo(
+    () => syncedItems && applyMarkEdits(syncedItems, edits, planId),
+    [syncedItems, edits, planId],
+  );
   return {
     data,
     pendingReason,

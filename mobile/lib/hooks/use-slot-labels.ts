@@ -1,7 +1,7 @@
 import { findLeftoversSource, getCookedServings, type Meal, type Slot } from '@calebasse/core';
 import { formatMealName, formatOrigin, formatSlotName } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
-import { useProfile } from './use-profile';
+import { useSharedProfile } from './use-household';
 import { useWeek } from './use-week';
 
 interface SlotLabels {
@@ -14,7 +14,7 @@ interface SlotLabels {
 export const useSlotLabels = (): SlotLabels => {
   const i18n = useI18n();
   const { t, localize } = i18n;
-  const { household_size } = useProfile();
+  const { household_size } = useSharedProfile();
   const { plan, slots } = useWeek();
   return {
     getMealName: (meal) => formatMealName(meal, plan?.ramadan ?? false, i18n),

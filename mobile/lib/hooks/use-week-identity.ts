@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, getDayIndex, getPlanId, getWeekStart } from '@calebasse/core';
 import { createContext, use } from 'react';
-import { useAccount } from './use-account';
+import { useMembership } from './use-household';
 import { useToday } from './use-today';
 
 export const MAX_WEEK_OFFSET = 1;
@@ -12,19 +12,20 @@ export interface WeekIdentity {
   weekStart: CalendarDate;
   planId: string;
   weekOffset: number;
-  /** Past weeks can only be read. */
-  access: 'edit' | 'read';
+  /** The owner edits and a member proposes. Past weeks can only be read. */
+  access: 'edit' | 'propose' | 'read';
 }
 
 export const useWeekIdentity = (): WeekIdentity => {
   const [weekOffset] = use(WeekOffsetContext);
   const weekStart = addDays(getWeekStart(useToday()), 7 * weekOffset);
-  const { userId } = useAccount();
+  const { ownerId, isOwner } = useMembership();
+  const currentAccess = isOwner ? 'edit' : 'propose';
   return {
     weekStart,
     weekOffset,
-    planId: getPlanId(userId, weekStart),
-    access: weekOffset < 0 ? 'read' : 'edit',
+    planId: getPlanId(ownerId, weekStart),
+    access: weekOffset < 0 ? 'read' : currentAccess,
   };
 };
 

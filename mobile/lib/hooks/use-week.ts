@@ -1,8 +1,8 @@
 import { getSlotId, type Plan, SLOT_POSITIONS, type Slot } from '@calebasse/core';
 import { useMemo } from 'react';
 import { resources } from '../offline/resources';
-import { useCatalogue } from './use-catalogue';
 import { type PendingReason, useLiveData } from './use-live-data';
+import { useRecipeIndex } from './use-recipe-index';
 import { useWeekIdentity, type WeekIdentity } from './use-week-identity';
 
 export interface Week extends WeekIdentity {
@@ -16,16 +16,16 @@ export const useWeek = (): Week => {
   const identity = useWeekIdentity();
   const storedPlan = useLiveData(resources.plan(identity.planId));
   const storedSlots = useLiveData(resources.slots(identity.planId));
-  const cardsById = useCatalogue().data?.cardsById;
+  const { getCard } = useRecipeIndex();
   const slotsById = storedSlots.data?.documents;
 
   const slots = useMemo(
     () =>
       SLOT_POSITIONS.flatMap((position) => slotsById?.[getSlotId(position)] ?? []).map((slot) => {
-        const card = slot.card && cardsById?.get(slot.card.id);
+        const card = slot.card && getCard(slot.card.id);
         return card && slot.card && card.revision > slot.card.revision ? { ...slot, card } : slot;
       }),
-    [slotsById, cardsById],
+    [slotsById, getCard],
   );
 
   const getStatus = (): Week['status'] => {

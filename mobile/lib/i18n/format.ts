@@ -103,7 +103,18 @@ export const formatWeekRange = (weekStart: CalendarDate, { t }: I18n): string =>
 export const formatConflict = (conflict: DietConflict, { t, localize }: I18n): string => {
   if (conflict.reason === 'not_light') return t('diet.notLight');
   const ingredients = conflict.ingredients.map(localize).join(', ');
+  if (conflict.reason === 'unchecked') return t('diet.unchecked', { ingredients });
   if (conflict.reason === 'disliked') return t('diet.containsDisliked', { ingredients });
   const sentence = t(`diet.containsTag.${conflict.tag}`);
   return ingredients ? `${sentence} (${ingredients})` : sentence;
+};
+
+/** `null` when there is no conflict. */
+export const formatConflictTitle = (conflicts: DietConflict[], { t }: I18n): string | null => {
+  if (conflicts.length === 0) return null;
+  return t(
+    conflicts.every(({ reason }) => reason === 'unchecked')
+      ? 'diet.uncheckedTitle'
+      : 'diet.conflictTitle',
+  );
 };

@@ -16,6 +16,8 @@ const deviceSettingsSchema = z.object({
   linkEmail: z._default(z.nullable(z.string()), null),
   /** Set when a sign-in link has replaced an unverified password, until a new one is offered. */
   isPasswordRemoved: z._default(z.boolean(), false),
+  /** From an invitation link, until it is accepted or dismissed. */
+  invitationCode: z._default(z.nullable(z.string()), null),
 });
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

@@ -16,6 +16,7 @@ export interface EditQueue {
   enqueue: (edits: Edit[]) => Promise<void>;
   /** Resolves when the queue is empty or an attempt has failed. Failures are retried with back-off. */
   flush: () => Promise<void>;
+  discard: (isDiscarded: (edit: Edit) => boolean) => Promise<void>;
   close: () => void;
 }
 
@@ -47,6 +48,12 @@ export const openEditQueue = async (
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isClosed = false;
 
+  const removeEdit = (key: string): Promise<void> => {
+    editsByKey.delete(key);
+    publishEdits();
+    return storage.removeItem(key);
+  };
+
   const sendAndRemove = async (key: string): Promise<void> => {
     const edit = editsByKey.get(key);
     if (!edit) return;
@@ -61,9 +68,7 @@ export const openEditQueue = async (
       });
       return;
     }
-    editsByKey.delete(key);
-    publishEdits();
-    await storage.removeItem(key);
+    await removeEdit(key);
   };
 
   /** Returns false if any edit failed. One refused edit does not hold back the others. */
@@ -108,6 +113,10 @@ export const openEditQueue = async (
       } finally {
         void flush();
       }
+    },
+    discard: async (isDiscarded) => {
+      const keys = [...editsByKey.values()].filter(isDiscarded).map(getStorageKey);
+      await Promise.all(keys.map(removeEdit));
     },
     close: () => {
       isClosed = true;

@@ -1,4 +1,10 @@
-import { type ClockReading, type Edit, getEditTimestamp } from '@calebasse/core';
+import {
+  type ClockReading,
+  type Edit,
+  getEditTimestamp,
+  getPlanOwnerId,
+  type MemberMark,
+} from '@calebasse/core';
 import type { AccountApi } from '../api/account-api';
 import type { Changes } from '../api/types';
 import type { SendEdit } from './edit-queue';
@@ -48,6 +54,20 @@ const cacheAppliedEdit = (
 ): Promise<void> => {
   switch (edit.kind) {
     case 'mark':
+      if (getPlanOwnerId(edit.plan_id) !== userId) {
+        const { plan_id, item_id, mark, manual_content } = edit;
+        const memberMark: MemberMark = {
+          ...mark,
+          user_id: userId,
+          item_id,
+          manual_content,
+          updated_at,
+        };
+        return cache.update(
+          resources.marks(plan_id),
+          updateDocument(`${userId}_${item_id}`, () => memberMark),
+        );
+      }
       return cache.update(
         resources.items(edit.plan_id),
         updateDocument(edit.item_id, (stored) => {

@@ -2,8 +2,8 @@ import { hashKey, QueryClient, type UseQueryOptions } from '@tanstack/react-quer
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountApi } from '../api/account-api';
 import type { Unsubscribe } from '../api/types';
-import { createQueryPersister } from './query-persister';
-import type { LiveResource, Updater } from './resources';
+import { createQueryPersister, removeStoredQueries } from './query-persister';
+import type { LiveResource, StoredQueryKey, Updater } from './resources';
 import type { ScopedStorage } from './storage';
 
 export interface LiveCache {
@@ -16,6 +16,8 @@ export interface LiveCache {
   /** Keeps one listener open until every caller has released it. */
   retain: <Data>(resource: LiveResource<Data>) => Unsubscribe;
   restartFailedListeners: () => void;
+  /** Removes matching queries from memory and from storage. */
+  removeQueries: (isRemoved: (queryKey: StoredQueryKey) => boolean) => Promise<void>;
 }
 
 interface Listener {
@@ -113,6 +115,13 @@ export const createLiveCache = (
         listener.stop?.();
         listeners.delete(hash);
       };
+    },
+    removeQueries: (isRemoved) => {
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ queryKey }) => isRemoved(queryKey as StoredQueryKey),
+      });
+      return removeStoredQueries(storage, isRemoved);
     },
     restartFailedListeners: () => {
       for (const hash of failures.getState().hashes) void listeners.get(hash)?.start();

@@ -26,6 +26,18 @@ export const createQueryPersister = (storage: ScopedStorage): QueryPersister =>
     deserialize: deserializeQuery,
   });
 
+/** The persister's key is its prefix, a hyphen and the query key as JSON. */
+export const removeStoredQueries = async (
+  storage: ScopedStorage,
+  isRemoved: (queryKey: StoredQueryKey) => boolean,
+): Promise<void> => {
+  const keys = (await storage.listKeys()).filter(
+    (key) =>
+      key.startsWith(`${KEY_PREFIX}-[`) && isRemoved(JSON.parse(key.slice(KEY_PREFIX.length + 1))),
+  );
+  await Promise.all(keys.map(storage.removeItem));
+};
+
 const MAX_STORED_QUERY_LENGTH = 1_200_000;
 
 /** Removes the least recently updated queries, except protected ones, until they fit the budget. */

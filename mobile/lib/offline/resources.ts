@@ -1,14 +1,20 @@
 import {
   type Favourite,
   favouriteSchema,
+  type Household,
+  householdSchema,
+  type MemberMark,
   type Message,
+  memberMarkSchema,
   messageSchema,
   type Note,
   noteSchema,
   type Plan,
   type Profile,
+  type Proposal,
   planSchema,
   profileSchema,
+  proposalSchema,
   recipeSchema,
   type ShoppingItem,
   type Slot,
@@ -36,6 +42,9 @@ export const STORED_QUERY_SCHEMAS = {
   favourites: createChangesSchema(favouriteSchema),
   messages: createChangesSchema(messageSchema),
   notes: createChangesSchema(noteSchema),
+  household: createDocumentSchema(householdSchema),
+  marks: createChangesSchema(memberMarkSchema),
+  proposals: createDocumentSchema(z.array(proposalSchema)),
   recipe: recipeSchema,
   popularity: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })),
 };
@@ -141,6 +150,20 @@ export const resources = {
     defineCollection<Note>(
       ['notes'],
       (api, cursor, observer) => api.subscribeToNotes(cursor, observer),
+      keepLatest,
+    ),
+  household: (ownerId: string): LiveResource<StoredDocument<Household>> =>
+    defineDocument(['household', ownerId], (api, observer) =>
+      api.subscribeToHousehold(ownerId, observer),
+    ),
+  proposals: (planId: string): LiveResource<StoredDocument<Proposal[]>> =>
+    defineDocument(['proposals', planId], (api, observer) =>
+      api.subscribeToProposals(planId, observer),
+    ),
+  marks: (planId: string): LiveResource<Changes<MemberMark>> =>
+    defineCollection<MemberMark>(
+      ['marks', planId],
+      (api, cursor, observer) => api.subscribeToMarks(planId, cursor, observer),
       keepLatest,
     ),
   favourites: (): LiveResource<Changes<Favourite>> =>

@@ -99,6 +99,7 @@ export const typography = {
   section: { fontFamily: fontFamily.serif, fontSize: 24, lineHeight: 28 },
   dish: { fontFamily: fontFamily.serif, fontSize: 20, lineHeight: 24 },
   smallDish: { fontFamily: fontFamily.serif, fontSize: 18, lineHeight: 22 },
+  code: { fontFamily: fontFamily.sansSemiBold, fontSize: 26, lineHeight: 34, letterSpacing: 2 },
   step: { fontFamily: fontFamily.sans, fontSize: 20, lineHeight: 29 },
   body: { fontFamily: fontFamily.sans, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: fontFamily.sansSemiBold, fontSize: 15, lineHeight: 22 },

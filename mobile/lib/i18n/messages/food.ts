@@ -92,6 +92,8 @@ export const foodMessages = defineMessages({
       notLight: 'Ce n’est pas un repas léger',
       conflictTitle: 'Ne convient pas à votre régime',
       planAnyway: 'Le mettre quand même au menu',
+      unchecked: 'Non vérifié pour le régime ({{ingredients}})',
+      uncheckedTitle: 'À vérifier pour votre régime',
     },
     ramadanMeals: {
       breakfast: 'Avant l’aube',
@@ -189,6 +191,8 @@ export const foodMessages = defineMessages({
       notLight: 'Not a light meal',
       conflictTitle: 'Doesn’t fit your diet',
       planAnyway: 'Plan it anyway',
+      unchecked: 'Not checked for diet ({{ingredients}})',
+      uncheckedTitle: 'Check it against your diet',
     },
     ramadanMeals: {
       breakfast: 'Pre-dawn meal',

@@ -3,6 +3,7 @@ import { assistantMessages } from './assistant';
 import { commonMessages } from './common';
 import { exploreMessages } from './explore';
 import { foodMessages } from './food';
+import { householdMessages } from './household';
 import { profileMessages } from './profile';
 import { recipeMessages } from './recipe';
 import { shoppingMessages } from './shopping';
@@ -15,6 +16,7 @@ export const getMessages = (locale: Locale) => ({
   ...commonMessages[locale],
   ...exploreMessages[locale],
   ...foodMessages[locale],
+  ...householdMessages[locale],
   ...profileMessages[locale],
   ...recipeMessages[locale],
   ...shoppingMessages[locale],

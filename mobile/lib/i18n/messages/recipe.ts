@@ -39,6 +39,8 @@ export const recipeMessages = defineMessages({
         fat: 'Lipides',
         carbohydrate: 'Glucides',
       },
+      family: 'Recette de famille',
+      uncheckedLine: 'Non vérifié pour le régime',
     },
     cook: {
       progress: 'Étape {{step}} sur {{total}}',
@@ -94,6 +96,8 @@ export const recipeMessages = defineMessages({
         fat: 'Fat',
         carbohydrate: 'Carbohydrate',
       },
+      family: 'Family recipe',
+      uncheckedLine: 'Not checked for diet',
     },
     cook: {
       progress: 'Step {{step}} of {{total}}',

@@ -1,0 +1,1 @@
+export { HouseholdView as default } from '@/components/household/HouseholdView';
