@@ -9,19 +9,22 @@ import { findChromium } from './support/chromium';
 import { stackConfig } from './support/stack-config';
 import { buildWebExport, serveWebExport } from './support/web-export';
 
-// Usage: npm test [-- unit native server browser] [-- --serve]. See docs/development.md.
+// Usage: npm test [-- unit native server browser release] [-- --serve]. See docs/development.md.
 const SUITE_COMMANDS: Record<string, string[]> = {
   unit: ['vitest', 'run', '--project', 'unit'],
   native: ['jest', '--config', 'mobile/jest.config.js'],
   server: ['vitest', 'run', '--project', 'server'],
   browser: ['playwright', 'test'],
+  release: ['vitest', 'run', '--project', 'release'],
 };
+
+const DEFAULT_SUITES = ['unit', 'native', 'server', 'browser'];
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { serve: { type: 'boolean' } },
 });
-const suites = positionals.length > 0 ? positionals : Object.keys(SUITE_COMMANDS);
+const suites = positionals.length > 0 ? positionals : DEFAULT_SUITES;
 
 const runSuite = async (name: string) => {
   if (!suites.includes(name) || values.serve) return;
@@ -47,6 +50,7 @@ await runWithServices(async (registerService) => {
 
   await runSuite('unit');
   await runSuite('native');
+  await runSuite('release');
   if (!needsBrowser && !suites.includes('server')) return;
 
   await Promise.all([

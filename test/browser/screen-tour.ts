@@ -123,6 +123,10 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await expect(page.getByTestId('invitation-code')).toBeVisible();
   await inspect('household');
   await press('common.back');
+  await press('privacy.title');
+  await expect(getText(page, t('privacy.phone.title'))).toBeVisible();
+  await inspect('privacy');
+  await press('common.back');
   await pressRow('profile.tastes');
   await expect(getButton(page, t('common.save'))).toBeVisible();
   await inspect('tastes');

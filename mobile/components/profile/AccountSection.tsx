@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { signOutUser } from '@/lib/api/auth';
@@ -35,6 +36,11 @@ export const AccountSection = (): ReactElement => {
   return (
     <Section title={t('profile.account')}>
       <RowGroup>
+        <ActionRow
+          icon="shield-checkmark-outline"
+          label={t('privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
         <ActionRow
           icon="key-outline"
           label={t('password.title')}

@@ -1,4 +1,4 @@
-import { getPurchaseQuantity, getShortfall } from '@calebasse/core';
+import { getPurchaseQuantity, getShortfall, isCountableUnit, roundQuantity } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownItem } from '@/lib/hooks/use-market-list';
@@ -47,13 +47,15 @@ export const ItemRow = memo(
               <Text variant="strong" color={color}>
                 {formatAmount({ quantity, unit }, i18n)}
               </Text>
-              {purchaseQuantity !== null && purchaseQuantity !== quantity && (
-                <Text variant="caption" color="muted">
-                  {t('shopping.buyWhole', {
-                    amount: formatExactAmount({ quantity: purchaseQuantity, unit }, i18n),
-                  })}
-                </Text>
-              )}
+              {purchaseQuantity !== null &&
+                isCountableUnit(unit) &&
+                purchaseQuantity !== roundQuantity(quantity) && (
+                  <Text variant="caption" color="muted">
+                    {t('shopping.buyWhole', {
+                      amount: formatExactAmount({ quantity: purchaseQuantity, unit }, i18n),
+                    })}
+                  </Text>
+                )}
             </View>
           )}
         </Touchable>

@@ -36,7 +36,7 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactElement =>
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={styles.dismissArea}
         />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={[layout.row, styles.header]}>
@@ -56,6 +56,7 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactElement =>
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  dismissArea: { ...StyleSheet.absoluteFill, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     width: '100%',
     maxWidth: size.formWidth,

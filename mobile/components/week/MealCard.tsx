@@ -31,6 +31,7 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
 
   const cookedSlot = findLeftoversSource(slot, slots) ?? slot;
   const { card } = cookedSlot;
+  const isMeantForDish = !slot.text && !slot.leftovers_of && slot.empty_reason !== 'skipped';
   const mealName = getMealName(slot.meal);
   const title = getSlotTitle(slot);
   const details = getSlotDetails(slot);
@@ -78,7 +79,7 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
             onPress={handleChooseDish}
           />
         )}
-        {access === 'edit' && !slot.text && !slot.leftovers_of && (
+        {access === 'edit' && isMeantForDish && (
           <MealActions slot={slot} canUndo={warnings.length === 0} />
         )}
         {access === 'edit' && (

@@ -61,6 +61,7 @@ export const PasswordForm = ({ mode }: { mode: 'signUp' | 'signIn' }): ReactElem
         label={t(isSignUp ? 'welcome.haveAccount' : 'welcome.forgotPassword')}
         onPress={() => openPage(isSignUp ? 'sign-in' : 'reset')}
       />
+      <Button tone="plain" label={t('privacy.title')} onPress={() => router.push('/privacy')} />
     </FormPage>
   );
 };

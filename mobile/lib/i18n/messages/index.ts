@@ -4,6 +4,7 @@ import { commonMessages } from './common';
 import { exploreMessages } from './explore';
 import { foodMessages } from './food';
 import { householdMessages } from './household';
+import { privacyMessages } from './privacy';
 import { profileMessages } from './profile';
 import { recipeMessages } from './recipe';
 import { shoppingMessages } from './shopping';
@@ -17,6 +18,7 @@ export const getMessages = (locale: Locale) => ({
   ...exploreMessages[locale],
   ...foodMessages[locale],
   ...householdMessages[locale],
+  ...privacyMessages[locale],
   ...profileMessages[locale],
   ...recipeMessages[locale],
   ...shoppingMessages[locale],
