@@ -2,6 +2,8 @@ import type { Dictionary } from '../../dictionary';
 import type { RecipeContent } from '../../schemas/recipe';
 
 export type CheckCode =
+  | 'missing_value'
+  | 'invalid_value'
   | 'missing_language'
   | 'unknown_ingredient'
   | 'unknown_unit'

@@ -1,11 +1,17 @@
 import { LOCALES } from '../../schemas/common';
 import type { RecipeContent } from '../../schemas/recipe';
-import { normalizeText, splitWords, toMatchKey } from '../../text';
+import { localizeText, normalizeText, splitWords, toMatchKey } from '../../text';
 
 const MAX_TEXT_SIMILARITY = 0.5;
 const SHINGLE_WORD_COUNT = 4;
+/** Keeps the work linear when thousands of recipes share a phrase. */
+const MAX_COMPARISONS_PER_SHINGLE = 50;
 const MAX_SENTENCE_USES = 12;
 const MIN_SENTENCE_WORD_COUNT = 6;
+
+export interface ComparableRecipe extends Pick<RecipeContent, 'id' | 'title' | 'steps'> {
+  country: RecipeContent['country'] | null;
+}
 
 export interface NearCopy {
   firstId: string;
@@ -19,8 +25,8 @@ const addToGroup = <Value>(groups: Map<string, Value[]>, key: string, value: Val
   else groups.set(key, [value]);
 };
 
-const listShingles = ({ steps }: RecipeContent): Set<string> => {
-  const words = splitWords(steps.map(({ text }) => text.en).join(' '));
+const listShingles = ({ steps }: ComparableRecipe): Set<string> => {
+  const words = splitWords(steps.map(({ text }) => localizeText(text, 'en')).join(' '));
   const shingles = new Set<string>();
   for (let end = SHINGLE_WORD_COUNT; end <= words.length; end += 1) {
     shingles.add(words.slice(end - SHINGLE_WORD_COUNT, end).join(' '));
@@ -28,24 +34,31 @@ const listShingles = ({ steps }: RecipeContent): Set<string> => {
   return shingles;
 };
 
-const findSameTitles = (recipes: RecipeContent[]): NearCopy[] => {
-  const idsByTitle = new Map<string, string>();
-  return recipes.flatMap(({ id, country, title }): NearCopy[] => {
-    const keys = LOCALES.map((locale) => `${country} ${toMatchKey(title[locale])}`);
-    const firstId = keys.map((key) => idsByTitle.get(key)).find(Boolean);
-    for (const key of keys) idsByTitle.set(key, id);
-    return firstId ? [{ firstId, secondId: id, reason: 'same_title' }] : [];
+export const listTitleKeys = ({ title }: Pick<RecipeContent, 'title'>): string[] => [
+  ...new Set(LOCALES.map((locale) => toMatchKey(title[locale])).filter(Boolean)),
+];
+
+/** A recipe without a country may be a copy of any country's recipe. */
+const findSameTitles = (recipes: ComparableRecipe[]): NearCopy[] => {
+  const recipesByTitle = new Map<string, ComparableRecipe[]>();
+  return recipes.flatMap((recipe): NearCopy[] => {
+    const keys = listTitleKeys(recipe);
+    const isSameCountry = ({ country }: ComparableRecipe): boolean =>
+      !country || !recipe.country || country === recipe.country;
+    const first = keys.map((key) => recipesByTitle.get(key)?.find(isSameCountry)).find(Boolean);
+    for (const key of keys) addToGroup(recipesByTitle, key, recipe);
+    return first ? [{ firstId: first.id, secondId: recipe.id, reason: 'same_title' }] : [];
   });
 };
 
 /** An inverted index of shingles avoids comparing every pair of recipes. */
-const findSameSteps = (recipes: RecipeContent[]): NearCopy[] => {
+const findSameSteps = (recipes: ComparableRecipe[]): NearCopy[] => {
   const idsByShingle = new Map<string, string[]>();
   return recipes.flatMap((recipe) => {
     const shingles = listShingles(recipe);
     const sharedCounts = new Map<string, number>();
     for (const shingle of shingles) {
-      for (const id of idsByShingle.get(shingle) ?? []) {
+      for (const id of idsByShingle.get(shingle)?.slice(-MAX_COMPARISONS_PER_SHINGLE) ?? []) {
         sharedCounts.set(id, (sharedCounts.get(id) ?? 0) + 1);
       }
       addToGroup(idsByShingle, shingle, recipe.id);
@@ -56,7 +69,7 @@ const findSameSteps = (recipes: RecipeContent[]): NearCopy[] => {
   });
 };
 
-export const findNearCopies = (recipes: RecipeContent[]): NearCopy[] => [
+export const findNearCopies = (recipes: ComparableRecipe[]): NearCopy[] => [
   ...findSameTitles(recipes),
   ...findSameSteps(recipes),
 ];

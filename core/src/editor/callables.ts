@@ -1,0 +1,132 @@
+import * as z from 'zod/mini';
+import type { IngredientFailure } from '../catalogue/checks/check-dictionary';
+import type { CheckFailure } from '../catalogue/checks/failure';
+import type { NearCopy } from '../catalogue/checks/similarity';
+import { countryCodeSchema } from '../countries';
+import type { Refusal } from '../import/problems';
+import { documentIdSchema, type LocalizedText, localeSchema } from '../schemas/common';
+import { ingredientSchema } from '../schemas/dictionary';
+import { RECIPE_STATUSES, type RecipeStatus } from '../schemas/recipe';
+import { type EditableRecipe, editableRecipeSchema, recipeDraftSchema } from './draft';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_PAGE_SIZE,
+  MAX_RECIPES_PER_FILE,
+  RECIPE_LIMITS,
+  RECIPES_PER_BATCH,
+} from './limits';
+import { type RevisionResult, STATUS_ACTIONS } from './revise-recipe';
+
+const revisionSchema = z.int().check(z.gte(0));
+const textSchema = z.string().check(z.maxLength(RECIPE_LIMITS.textLength));
+
+const recipeFilterSchema = z.object({
+  status: z.nullish(z.enum(RECIPE_STATUSES)),
+  country: z.nullish(countryCodeSchema),
+  only_failing: z.optional(z.boolean()),
+  query: z.optional(textSchema),
+});
+
+export const EDITOR_REQUEST_SCHEMAS = {
+  listRecipes: z.extend(recipeFilterSchema, {
+    page_size: z.int().check(z.gte(1), z.lte(MAX_PAGE_SIZE)),
+    cursor: z.nullish(documentIdSchema),
+  }),
+  getRecipe: z.object({ recipe_id: documentIdSchema }),
+  saveRecipe: z.object({
+    recipe: recipeDraftSchema,
+    base_revision: revisionSchema,
+    action: z.nullish(z.enum(STATUS_ACTIONS)),
+  }),
+  changeRecipeStatus: z.object({
+    action: z.enum(STATUS_ACTIONS),
+    recipes: z
+      .array(z.object({ id: documentIdSchema, revision: revisionSchema }))
+      .check(z.maxLength(RECIPES_PER_BATCH)),
+  }),
+  findDuplicateRecipes: z.pick(recipeDraftSchema, { id: true, title: true, country: true }),
+  addIngredient: z.object({ ingredient: ingredientSchema }),
+  importRecipes: z
+    .object({
+      content: z.optional(z.string().check(z.maxLength(MAX_IMPORT_BYTES))),
+      url: z.optional(textSchema),
+      /** Reads the recipe source that the settings name. */
+      from_source: z.optional(z.literal(true)),
+      /** Recorded as the source of the recipes in `content` that name none. */
+      file_name: z.optional(textSchema),
+      /** Reports what the import would do, and writes nothing. */
+      dry_run: z.optional(z.boolean()),
+    })
+    .check(
+      z.refine(
+        ({ content, url, from_source }) =>
+          [content, url, from_source].filter((value) => value !== undefined).length === 1,
+        'Exactly one of content, url and from_source is required',
+      ),
+    ),
+  exportRecipes: z.object({
+    format: z.enum(['csv', 'json_ld', 'csv_template']),
+    recipe_ids: z.array(documentIdSchema).check(z.maxLength(MAX_RECIPES_PER_FILE)),
+    locale: localeSchema,
+  }),
+};
+
+/** A row of the console's list. */
+export const recipeSummarySchema = z.extend(
+  z.pick(editableRecipeSchema, {
+    id: true,
+    title: true,
+    country: true,
+    dish_type: true,
+    art: true,
+    status: true,
+    revision: true,
+  }),
+  { failure_count: z.int() },
+);
+
+export type RecipeFilter = z.infer<typeof recipeFilterSchema>;
+export type RecipeSummary = z.infer<typeof recipeSummarySchema>;
+export type StatusCounts = Record<RecipeStatus, number>;
+
+/** An editor's address is `null` for the loader and for a deleted account. */
+export interface RecipeRecord {
+  recipe: EditableRecipe;
+  edited_by: string | null;
+  verified_by: string | null;
+  verified_at: number | null;
+}
+
+export interface Duplicate {
+  id: string;
+  title: LocalizedText;
+  reason: NearCopy['reason'];
+}
+
+export interface ImportedRecipe extends RecipeSummary {
+  row: number;
+  /** Ingredient lines and values that are left for the editor, as they were written. */
+  unparsed_texts: string[];
+  duplicates: Duplicate[];
+}
+
+export interface ImportReport {
+  /** The drafts that were created; empty for a dry run. */
+  recipe_ids: string[];
+  accepted: ImportedRecipe[];
+  refused: Refusal[];
+  ignored_columns: string[];
+}
+
+export interface EditorCallableResults {
+  listRecipes: { recipes: RecipeSummary[]; next_cursor: string | null; counts: StatusCounts };
+  getRecipe: RecipeRecord;
+  saveRecipe:
+    | { status: 'saved' | 'conflict'; record: RecipeRecord }
+    | { status: 'failed'; failures: CheckFailure[] };
+  changeRecipeStatus: { outcomes: Record<string, RevisionResult['outcome']> };
+  findDuplicateRecipes: { duplicates: Duplicate[] };
+  addIngredient: { failures: IngredientFailure[] };
+  importRecipes: ImportReport;
+  exportRecipes: { content: string };
+}

@@ -1,0 +1,127 @@
+import mapValues from 'lodash/mapValues.js';
+import * as z from 'zod/mini';
+import { countryCodeSchema } from '../countries';
+import {
+  DISH_TYPES,
+  type LocalizedText,
+  localizedTextSchema,
+  MEALS,
+  mealSchema,
+} from '../schemas/common';
+import { ingredientKeySchema } from '../schemas/dictionary';
+import type { DishArt } from '../schemas/dish-art';
+import { ingredientLineSchema, RECIPE_STATUSES, recipeContentSchema } from '../schemas/recipe';
+import { RECIPE_LIMITS } from './limits';
+
+const textSchema = z.string().check(z.maxLength(RECIPE_LIMITS.textLength));
+const nameSchema = z.string().check(z.maxLength(RECIPE_LIMITS.titleLength));
+/** Ranges are enforced by `checkDraft`, so that unfinished work can always be stored. */
+const uncheckedNumberSchema = z.nullable(z.number());
+
+export const draftLineSchema = z.extend(ingredientLineSchema, {
+  /** `null` until the line is matched to a dictionary entry. */
+  key: z.nullable(ingredientKeySchema),
+  quantity: uncheckedNumberSchema,
+  /** The line as it was written. Present only while `key` is `null`. */
+  text: z.optional(textSchema),
+});
+
+/** A recipe's content that may still be incomplete. */
+export const recipeDraftSchema = z.extend(recipeContentSchema, {
+  title: z.object({ fr: nameSchema, en: nameSchema }),
+  aliases: z.array(nameSchema).check(z.maxLength(RECIPE_LIMITS.aliasCount)),
+  country: z.nullable(countryCodeSchema),
+  dish_type: z.nullable(z.enum(DISH_TYPES)),
+  meal_slots: z.array(mealSchema).check(z.maxLength(MEALS.length)),
+  total_minutes: uncheckedNumberSchema,
+  base_servings: uncheckedNumberSchema,
+  advance: z.nullable(z.object({ hours: uncheckedNumberSchema, text: localizedTextSchema })),
+  image_url: z.nullable(textSchema),
+  source: textSchema,
+  ingredients: z.array(draftLineSchema).check(z.maxLength(RECIPE_LIMITS.lineCount)),
+  steps: z
+    .array(z.object({ text: localizedTextSchema }))
+    .check(z.maxLength(RECIPE_LIMITS.stepCount)),
+});
+
+export const editableRecipeSchema = z.extend(recipeDraftSchema, {
+  status: z.enum(RECIPE_STATUSES),
+  revision: z.int(),
+});
+
+export type DraftLine = z.infer<typeof draftLineSchema>;
+export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
+/** A stored recipe of any status. Every `Recipe` is one. */
+export type EditableRecipe = z.infer<typeof editableRecipeSchema>;
+
+export const DEFAULT_ART: DishArt = {
+  vessel: 'calabash',
+  plating: 'pool',
+  sauce: { kind: 'chunky', colour: 'rust' },
+  toppings: [],
+};
+
+export const createEmptyDraft = (id: string): RecipeDraft => ({
+  id,
+  title: { fr: '', en: '' },
+  aliases: [],
+  summary: { fr: '', en: '' },
+  country: null,
+  dish_type: null,
+  meal_slots: [],
+  total_minutes: null,
+  base_servings: null,
+  is_festive: false,
+  advance: null,
+  art: DEFAULT_ART,
+  image_url: null,
+  source: '',
+  ingredients: [],
+  steps: [],
+});
+
+const collapseWhitespace = (text: string): string =>
+  // No-break spaces are part of French punctuation, and are kept.
+  text.replace(/[^\S\u00a0\u202f]+/g, ' ').trim();
+
+const cleanText = (text: LocalizedText): LocalizedText => mapValues(text, collapseWhitespace);
+const hasText = ({ fr, en }: LocalizedText): boolean => `${fr}${en}`.trim() !== '';
+
+const cleanLine = ({ key, quantity, unit, note, for_frying, text }: DraftLine): DraftLine => ({
+  key,
+  quantity,
+  unit: quantity === null ? 'piece' : unit,
+  ...(note && hasText(note) && { note: cleanText(note) }),
+  ...(for_frying && { for_frying }),
+  ...(key === null && { text: collapseWhitespace(text ?? '') }),
+});
+
+/** Trims every text and drops the optional parts that are blank. Rows keep their indexes. */
+export const cleanDraftTexts = (draft: RecipeDraft): RecipeDraft => {
+  const { advance } = draft;
+  const hasAdvance = advance !== null && (advance.hours !== null || hasText(advance.text));
+  return {
+    ...draft,
+    title: cleanText(draft.title),
+    aliases: draft.aliases.map(collapseWhitespace).filter(Boolean),
+    summary: cleanText(draft.summary),
+    advance: hasAdvance ? { hours: advance.hours, text: cleanText(advance.text) } : null,
+    image_url: draft.image_url?.trim() || null,
+    source: collapseWhitespace(draft.source),
+    ingredients: draft.ingredients.map(cleanLine),
+    steps: draft.steps.map(({ text }) => ({ text: cleanText(text) })),
+  };
+};
+
+/** Returns the canonical form: no derived field, no stray whitespace and no blank row. */
+export const normalizeDraft = (draft: RecipeDraft): RecipeDraft => {
+  const cleanDraft = cleanDraftTexts(draft);
+  return recipeDraftSchema.parse({
+    ...cleanDraft,
+    meal_slots: MEALS.filter((meal) => draft.meal_slots.includes(meal)),
+    ingredients: cleanDraft.ingredients.filter(
+      ({ text, quantity }) => text !== '' || quantity !== null,
+    ),
+    steps: cleanDraft.steps.filter(({ text }) => hasText(text)),
+  });
+};

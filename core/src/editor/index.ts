@@ -1,0 +1,10 @@
+export { ImportError, type Refusal } from '../import/problems';
+export * from './batches';
+export * from './callables';
+export * from './check-draft';
+export * from './dictionary-entry';
+export * from './draft';
+export * from './limits';
+export * from './merge-drafts';
+export * from './revise-recipe';
+export * from './search-terms';
