@@ -1,0 +1,4 @@
+export * from './csv/write-csv';
+export * from './parse-import';
+export * from './problems';
+export * from './schema-org/write-json-ld';

@@ -1,0 +1,117 @@
+import * as z from 'zod/mini';
+import type { Dictionary } from '../dictionary';
+import { photoUrlSchema } from '../editor/check-draft';
+import { DEFAULT_ART, normalizeDraft, type RecipeDraft } from '../editor/draft';
+import { hashText } from '../random';
+import { documentIdSchema, type LocalizedText } from '../schemas/common';
+import { localizeText, normalizeText, splitWords } from '../text';
+import type { RecipeCells, ValueField } from './cells';
+import { parseIngredients, parseSteps, readTexts } from './parse-texts';
+import {
+  parseArt,
+  parseBoolean,
+  parseCountry,
+  parseDishType,
+  parseHours,
+  parseMeals,
+  parseMinutes,
+  parseServings,
+  splitValues,
+} from './parse-values';
+import type { RefusalReason } from './problems';
+
+/** Several times the longest catalogue recipe. It bounds the size of a batch's commit. */
+const MAX_RECIPE_LENGTH = 20_000;
+const MAX_SLUG_LENGTH = 60;
+
+export interface ParsedRecipe {
+  draft: RecipeDraft;
+  /** Ingredient lines and values that could not be read, as they were written. */
+  unparsedTexts: string[];
+}
+
+type DraftValues = Omit<
+  RecipeDraft,
+  'id' | 'title' | 'summary' | 'ingredients' | 'steps' | 'source'
+>;
+
+/** The same recipe gets the same id in every import, whatever the file's name or layout. */
+const createRecipeId = (prefix: string, title: string, identity: string): string => {
+  const slug = splitWords(title).join('-').slice(0, MAX_SLUG_LENGTH);
+  // A title in a non-Latin script has an empty slug.
+  const hash = hashText(`${slug || title} ${normalizeText(identity)}`).toString(36);
+  return `${prefix.toLowerCase()}-${slug}-${hash}`;
+};
+
+const parseValues = (
+  cells: RecipeCells,
+  advanceText: LocalizedText,
+): { values: DraftValues; unparsedTexts: string[] } => {
+  const unparsedTexts: string[] = [];
+  const readCell = <Value>(
+    field: ValueField,
+    parse: (text: string) => Value | null,
+  ): Value | null => {
+    const text = cells[field];
+    if (!text) return null;
+    const value = parse(text.normalize('NFKC'));
+    if (value === null) unparsedTexts.push(text);
+    return value;
+  };
+  const sumPartialTimes = (): number | null => {
+    const prepMinutes = readCell('prep_minutes', parseMinutes);
+    const cookMinutes = readCell('cook_minutes', parseMinutes);
+    return prepMinutes === null || cookMinutes === null ? null : prepMinutes + cookMinutes;
+  };
+
+  const values = {
+    aliases: splitValues(cells.aliases ?? ''),
+    country: readCell('country', parseCountry),
+    dish_type: readCell('dish_type', parseDishType),
+    meal_slots: readCell('meals', parseMeals) ?? [],
+    base_servings: readCell('servings', parseServings),
+    // Sites publish "PT0M" for a time that they do not know.
+    total_minutes: readCell('minutes', parseMinutes) || sumPartialTimes() || null,
+    is_festive: readCell('festive', parseBoolean) ?? false,
+    advance: { hours: readCell('advance_hours', parseHours), text: advanceText },
+    art: readCell('art', parseArt) ?? DEFAULT_ART,
+    image_url: readCell('image_url', (text) => photoUrlSchema.safeParse(text).data ?? null),
+  };
+  return { values, unparsedTexts };
+};
+
+/** Converts one record to a draft. `defaultSource` is recorded when the record names no source. */
+export const parseCells = (
+  cells: RecipeCells,
+  dictionary: Dictionary,
+  defaultSource: string,
+): ParsedRecipe | { reason: RefusalReason } => {
+  if (Object.values(cells).join('').length > MAX_RECIPE_LENGTH) return { reason: 'too_long' };
+  const texts = readTexts(cells);
+  const title = localizeText(texts.title, 'fr');
+  if (!title) return { reason: 'missing_title' };
+  const ingredients = parseIngredients(texts.ingredients, dictionary);
+  if (!ingredients) return { reason: 'ingredient_counts_differ' };
+  if (ingredients.length === 0) return { reason: 'missing_ingredients' };
+  if (cells.id && !documentIdSchema.safeParse(cells.id).success) return { reason: 'invalid_id' };
+
+  const { values, unparsedTexts } = parseValues(cells, texts.advance);
+  const identity = cells.url || localizeText(texts.ingredients, 'fr');
+  try {
+    const draft = normalizeDraft({
+      ...values,
+      id: cells.id || createRecipeId(values.country ?? 'import', title, identity),
+      title: texts.title,
+      summary: texts.summary,
+      source: cells.source || cells.url || defaultSource,
+      ingredients,
+      steps: parseSteps(texts.steps),
+    });
+    const unparsedLines = draft.ingredients.flatMap(({ text }) => text ?? []);
+    return { draft, unparsedTexts: [...unparsedTexts, ...unparsedLines] };
+  } catch (error) {
+    // Every value has its type by now, so the schema can only object to a length or a count.
+    if (error instanceof z.core.$ZodError) return { reason: 'too_long' };
+    throw error;
+  }
+};

@@ -1,0 +1,83 @@
+import isEqual from 'lodash/isEqual.js';
+import zip from 'lodash/zip.js';
+import type { Dictionary } from '../dictionary';
+import type { DraftLine, RecipeDraft } from '../editor/draft';
+import type { Locale, LocalizedText } from '../schemas/common';
+import { splitWords } from '../text';
+import { type RecipeCells, TEXT_FIELDS, type TextField } from './cells';
+import { parseIngredientLine } from './lines';
+
+const FRENCH_WORDS = new Set(splitWords('de d du des le la l les et au aux un une dans avec puis'));
+const ENGLISH_WORDS = new Set(splitWords('the and of with in into to for until then add cup tbsp'));
+
+const BULLET_PATTERN = /^(?:[-–*]\s+|[•▢]\s*|-(?=\D))/;
+const STEP_NUMBER_PATTERN = /^(?:(?:[ée]tape|step)\s*\d+\s*[.:)-]?|\d+[.)])(?:\s+|$)/i;
+
+/** The declared language, else the one whose function words are the more frequent. */
+const detectLocale = (cells: RecipeCells): Locale => {
+  if (/^fr/i.test(cells.language ?? '')) return 'fr';
+  if (/^(?:en|anglais)/i.test(cells.language ?? '')) return 'en';
+  const words = splitWords(TEXT_FIELDS.map((field) => cells[field] ?? '').join(' '));
+  const countWords = (vocabulary: Set<string>): number =>
+    words.filter((word) => vocabulary.has(word)).length;
+  return countWords(ENGLISH_WORDS) > countWords(FRENCH_WORDS) ? 'en' : 'fr';
+};
+
+export const readTexts = (cells: RecipeCells): Record<TextField, LocalizedText> => {
+  const locale = detectLocale(cells);
+  const readText = (field: TextField): LocalizedText => {
+    const text = { fr: cells[`${field}_fr`] ?? '', en: cells[`${field}_en`] ?? '' };
+    // Beside "Title (en)", a plain "Title" column holds the other language.
+    const otherLocale = locale === 'fr' ? 'en' : 'fr';
+    text[text[locale] ? otherLocale : locale] ||= cells[field] ?? '';
+    return text;
+  };
+  return {
+    title: readText('title'),
+    summary: readText('summary'),
+    ingredients: readText('ingredients'),
+    steps: readText('steps'),
+    advance: readText('advance'),
+  };
+};
+
+/** One item per line. A cell without line breaks is split at `inlineSeparator`. */
+const splitItems = (text: string, inlineSeparator: RegExp): string[] =>
+  text
+    .split(text.includes('\n') ? '\n' : inlineSeparator)
+    .map((item) => item.trim().replace(BULLET_PATTERN, ''))
+    .filter(Boolean);
+
+export const parseSteps = (text: LocalizedText): RecipeDraft['steps'] => {
+  const splitSteps = (cell: string): string[] =>
+    splitItems(cell, /\||(?<=[.!]) (?=\d+[.)] )/).map((step) =>
+      step.replace(STEP_NUMBER_PATTERN, ''),
+    );
+  return zip(splitSteps(text.fr), splitSteps(text.en)).map(([fr = '', en = '']) => ({
+    text: { fr, en },
+  }));
+};
+
+const parseLinePair = (french: string, english: string, dictionary: Dictionary): DraftLine => {
+  const { note: frenchNote, ...frenchLine } = parseIngredientLine(french, dictionary, 'fr');
+  const { note: englishNote, ...englishLine } = parseIngredientLine(english, dictionary, 'en');
+  if (!isEqual(frenchLine, englishLine)) {
+    return { key: null, quantity: null, unit: 'piece', text: `${french} / ${english}` };
+  }
+  return { ...frenchLine, note: { fr: frenchNote?.fr ?? '', en: englishNote?.en ?? '' } };
+};
+
+/** Returns `null` when both languages are given and their lines cannot be paired. */
+export const parseIngredients = (
+  text: LocalizedText,
+  dictionary: Dictionary,
+): DraftLine[] | null => {
+  const french = splitItems(text.fr, /[|;]/);
+  const english = splitItems(text.en, /[|;]/);
+  if (english.length === 0)
+    return french.map((line) => parseIngredientLine(line, dictionary, 'fr'));
+  if (french.length === 0)
+    return english.map((line) => parseIngredientLine(line, dictionary, 'en'));
+  if (french.length !== english.length) return null;
+  return french.map((line, index) => parseLinePair(line, english[index] ?? '', dictionary));
+};

@@ -1,0 +1,133 @@
+import sum from 'lodash/sum.js';
+import { parse as parseIsoDuration } from 'tinyduration';
+import type { CountryCode } from '../countries';
+import { findDurations } from '../durations';
+import type { DishType, Meal } from '../schemas/common';
+import { type DishArt, dishArtSchema } from '../schemas/dish-art';
+import { recipeContentSchema } from '../schemas/recipe';
+import { toMatchKey } from '../text';
+import { parseNumber } from './lines';
+import { findCountry } from './parse-country';
+
+// Each parser returns `null` for a value that it cannot read for sure.
+
+/** The French name, the English name, then synonyms. */
+export type ValueNames = [string, string, ...string[]];
+
+export const DISH_TYPE_NAMES: Record<DishType, ValueNames> = {
+  breakfast: ['petit-déjeuner', 'breakfast', 'brunch'],
+  starter: ['entrée', 'starter', 'appetizer', 'appetiser', 'hors-d’œuvre'],
+  main: ['plat', 'main', 'plat principal', 'plat de résistance', 'main dish', 'main course'],
+  side: ['garniture', 'side', 'accompagnement', 'side dish'],
+  soup: ['soupe', 'soup', 'potage'],
+  snack: ['en-cas', 'snack', 'encas', 'goûter'],
+  dessert: ['dessert', 'dessert'],
+  drink: ['boisson', 'drink', 'beverage'],
+};
+
+export const MEAL_NAMES: Record<Meal, ValueNames> = {
+  breakfast: ['petit-déjeuner', 'breakfast', 'matin'],
+  lunch: ['déjeuner', 'lunch', 'midi'],
+  dinner: ['dîner', 'dinner', 'soir', 'supper'],
+};
+
+export const BOOLEAN_NAMES: Record<'true' | 'false', ValueNames> = {
+  true: ['oui', 'yes', 'vrai', 'true', '1', 'x', 'y', 'o'],
+  false: ['non', 'no', 'faux', 'false', '0', 'n'],
+};
+
+const SERVINGS_WORDS_PATTERN =
+  /\b(?:pour|for|serves|personnes?|pers|parts?|portions?|couverts?|people|persons?|servings?)\b(?:\(s\)|[.:])?/gi;
+const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::00)?$/;
+const SPELLED_DURATION_PATTERN =
+  /^(?:\d+(?:[.,]\d+)? ?(?:h|heures?|hours?) ?)?(?:\d+ ?(?:min(?:utes?)?\.?)?)?$/;
+
+export const splitValues = (text: string): string[] =>
+  text
+    .split(/[,;|\n]/)
+    .map((part) => part.trim())
+    .filter(Boolean);
+
+const createFinder = <Value extends string>(
+  names: Record<Value, ValueNames>,
+): ((text: string) => Value | undefined) => {
+  const valuesByKey = new Map(
+    (Object.keys(names) as Value[]).flatMap((value) =>
+      names[value].map((name) => [toMatchKey(name), value] as const),
+    ),
+  );
+  return (text) => valuesByKey.get(toMatchKey(text));
+};
+
+const findDishType = createFinder(DISH_TYPE_NAMES);
+const findMeal = createFinder(MEAL_NAMES);
+const findBoolean = createFinder(BOOLEAN_NAMES);
+
+/** Sites list several labels ("African, Senegalese"). The known ones must agree. */
+const getOnlyValue = <Value>(candidates: (Value | null | undefined)[]): Value | null => {
+  const [first = null, ...others] = new Set(candidates.flatMap((value) => value ?? []));
+  return others.length === 0 ? (first as Value | null) : null;
+};
+
+export const parseCountry = (text: string): CountryCode | null =>
+  getOnlyValue(splitValues(text).map(findCountry));
+
+export const parseDishType = (text: string): DishType | null =>
+  getOnlyValue(splitValues(text).map(findDishType));
+
+export const parseMeals = (text: string): Meal[] | null => {
+  const meals = splitValues(text.replace(/ (?:et|and) |[/&+]/gi, ',')).map(findMeal);
+  return meals.every((meal) => meal !== undefined) ? meals : null;
+};
+
+export const parseBoolean = (text: string): boolean | null => {
+  const value = findBoolean(text);
+  return value ? value === 'true' : null;
+};
+
+/** "12 fritters" and "4 to 6" are not a number of servings. */
+export const parseServings = (text: string): number | null => {
+  const counts = text
+    .split('\n')
+    .map((line) => parseNumber(line.replace(SERVINGS_WORDS_PATTERN, '')));
+  return recipeContentSchema.shape.base_servings.safeParse(getOnlyValue(counts)).data ?? null;
+};
+
+const parseIsoMinutes = (text: string): number | null => {
+  try {
+    const duration = parseIsoDuration(text.toUpperCase());
+    const { days = 0, hours = 0, minutes = 0, seconds = 0 } = duration;
+    if (duration.negative || duration.years || duration.months || duration.weeks) return null;
+    return (days * 24 + hours) * 60 + minutes + Math.round(seconds / 60);
+  } catch {
+    return null;
+  }
+};
+
+/** Reads "90", "1 h 30", "1 hr 30 mins", "1:30" and "PT1H30M". */
+export const parseMinutes = (value: string): number | null => {
+  const text = value
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/hrs?\b/, 'h')
+    .replace(/(?:mins|mn)\b/, 'min');
+  if (/^p[\dymwdths.,]+$/.test(text)) return parseIsoMinutes(text);
+  const clock = CLOCK_PATTERN.exec(text);
+  if (clock) return Number(clock[1]) * 60 + Number(clock[2]);
+  if (!/[a-z]/.test(text)) return parseNumber(text);
+  if (!SPELLED_DURATION_PATTERN.test(text)) return null;
+  return Math.round(sum(findDurations(text.replace(/\d$/, '$& min'))));
+};
+
+export const parseHours = (text: string): number | null => {
+  const minutes = parseMinutes(text);
+  return parseNumber(text) ?? (minutes ? minutes / 60 : null);
+};
+
+export const parseArt = (text: string): DishArt | null => {
+  try {
+    return dishArtSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+};
