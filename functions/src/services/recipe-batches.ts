@@ -1,11 +1,7 @@
-import { getShardId } from '@calebasse/core';
-import chunk from 'lodash/chunk.js';
-import sortBy from 'lodash/sortBy.js';
+import { type StoredRecipe, splitIntoBatches } from '@calebasse/core/editor';
+import { readDictionary } from '../storage/catalogue-index';
 import { runTransaction } from '../storage/firebase';
-import { readRecipes, type StoredRecipe, writeRecipeChanges } from '../storage/recipes';
-
-/** Keeps a commit, subcollections included, well under Firestore's request size limit. */
-const RECIPES_PER_TRANSACTION = 130;
+import { readEditableRecipes, writeRecipeChanges } from '../storage/recipes';
 
 /**
  * Applies `getNextVersion` to each recipe in transactions that touch as few shards as possible.
@@ -17,12 +13,10 @@ export const updateRecipes = async <Input extends { id: string }>(
   getNextVersion: (input: Input, previous: StoredRecipe | undefined) => StoredRecipe | null,
 ): Promise<string[]> => {
   const changedIds: string[] = [];
-  for (const batch of chunk(
-    sortBy(inputs, ({ id }) => getShardId(id)),
-    RECIPES_PER_TRANSACTION,
-  )) {
+  const dictionary = await readDictionary();
+  for (const batch of splitIntoBatches(inputs)) {
     const batchChanges = await runTransaction(async (transaction) => {
-      const storedRecipes = await readRecipes(
+      const storedRecipes = await readEditableRecipes(
         batch.map(({ id }) => id),
         transaction,
       );
@@ -31,7 +25,7 @@ export const updateRecipes = async <Input extends { id: string }>(
         const next = getNextVersion(input, previous);
         return next ? { previous, next } : [];
       });
-      await writeRecipeChanges(transaction, changes);
+      await writeRecipeChanges(transaction, changes, dictionary);
       return changes;
     });
     changedIds.push(...batchChanges.map(({ next }) => next.recipe.id));

@@ -1,12 +1,13 @@
 import {
   type Catalogue,
   createCatalogueCache,
+  DICTIONARY_PART_ID,
+  type Dictionary,
   type DictionaryData,
   decodeShard,
   encodeIndexData,
   type IndexPart,
   indexPartSchema,
-  type Manifest,
   manifestSchema,
   type RecipeCard,
 } from '@calebasse/core';
@@ -19,23 +20,28 @@ let lastRefresh: Promise<unknown> = Promise.resolve();
 const getPartReference = (partId: string): DocumentReference =>
   getCollection('catalogue').doc(partId);
 
-const refreshCache = async (manifest: Manifest): Promise<Catalogue> => {
-  const snapshots = await readDocuments(cache.listStalePartIds(manifest).map(getPartReference));
-  for (const snapshot of snapshots) {
-    cache.setPart(snapshot.id, indexPartSchema.parse(snapshot.data()));
-  }
-  return cache.getCatalogue();
-};
-
-/** Costs one read when nothing has changed, plus one per changed part. */
-export const readCatalogue = async (): Promise<Catalogue> => {
-  const snapshot = await getPartReference('manifest').get();
-  const manifest = manifestSchema.parse(snapshot.data() ?? { versions: {} });
+/** Downloads the stale parts that `isNeeded` selects. */
+const refreshCache = async (isNeeded: (partId: string) => boolean): Promise<Catalogue> => {
+  const manifestSnapshot = await getPartReference('manifest').get();
+  const manifest = manifestSchema.parse(manifestSnapshot.data() ?? { versions: {} });
   // Serialised, so that concurrent requests on a cold instance download the index once.
-  const refresh = lastRefresh.then(() => refreshCache(manifest));
+  const refresh = lastRefresh.then(async () => {
+    const partIds = cache.listStalePartIds(manifest).filter(isNeeded);
+    for (const snapshot of await readDocuments(partIds.map(getPartReference))) {
+      cache.setPart(snapshot.id, indexPartSchema.parse(snapshot.data()));
+    }
+    return cache.getCatalogue();
+  });
   lastRefresh = refresh.catch(() => undefined);
   return refresh;
 };
+
+/** Costs one read when nothing has changed, plus one per changed part. */
+export const readCatalogue = (): Promise<Catalogue> => refreshCache(() => true);
+
+/** Like `readCatalogue`, without the shards, which change with every verification. */
+export const readDictionary = async (): Promise<Dictionary> =>
+  (await refreshCache((partId) => partId === DICTIONARY_PART_ID)).dictionary;
 
 export const readIndexPart = async (
   transaction: Transaction,
