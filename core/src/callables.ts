@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { DietConflict } from './diet';
+import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
 import { documentIdSchema, emailSchema, localeSchema } from './schemas/common';
 import { MAX_MESSAGE_LENGTH, type Message } from './schemas/message';
 import {
@@ -20,6 +21,7 @@ const requestIdSchema = z.optional(documentIdSchema);
 const slotFields = { plan_id: documentIdSchema, ...slotPositionSchema.shape };
 
 export const REQUEST_SCHEMAS = {
+  ...EDITOR_REQUEST_SCHEMAS,
   generateMenu: z.object({ week_start: weekStartSchema, request_id: requestIdSchema }),
   swapSlot: z.object({ ...slotFields, request_id: requestIdSchema }),
   setSlotRecipe: z.object({
@@ -67,7 +69,7 @@ export interface PopularRecipe {
 
 type EmptyResult = Record<string, never>;
 
-export interface CallableResults {
+export interface CallableResults extends EditorCallableResults {
   generateMenu: { plan_id: string; plan: Plan; slots: Slot[] };
   swapSlot: { status: 'swapped'; slots: Slot[] } | { status: 'none' };
   setSlotRecipe:

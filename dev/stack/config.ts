@@ -14,6 +14,7 @@ const BASE_PORTS = {
   tasks: 9499,
   web: 8081,
   speech: 8178,
+  recipeSource: 8095,
   smtp: 1025,
   inbox: 1080,
 };
@@ -77,6 +78,7 @@ export const getFunctionSettings = (config: StackConfig): Record<string, string>
   MODEL_URL: process.env.MODEL_URL ?? '',
   MODEL_NAME: process.env.MODEL_NAME ?? '',
   APP_URL: getServiceUrl(config, 'web'),
+  RECIPE_SOURCE_URL: `http://${LOOPBACK_HOST}:${config.ports.recipeSource}/recipes.json`,
   MAIL_FROM: 'Calebasse <no-reply@calebasse.test>',
 });
 

@@ -7,6 +7,7 @@ import { type EmulatorOptions, startEmulators } from './emulators';
 import { startInbox } from './inbox';
 import type { RegisterService } from './lifecycle';
 import { assertPrerequisites } from './prerequisites';
+import { startRecipeSource } from './recipe-source';
 import { startSpeechStandIn } from './speech-stand-in';
 
 /** Starts the emulators and stand-ins, and points this process's Admin SDK at them. */
@@ -19,6 +20,7 @@ export const startStack = async (
   Object.assign(process.env, getAdminEnvironment(config));
   await registerService(watchEmulatorProject(config));
   await registerService(startSpeechStandIn(config));
+  await registerService(startRecipeSource(config));
   await registerService(startInbox(config));
   await registerService(startEmulators(config, options));
 };

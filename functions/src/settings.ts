@@ -15,3 +15,8 @@ export const getRequiredSetting = (name: 'APP_URL' | 'MAIL_FROM'): string => {
   if (!value) throw new Error(`Setting ${name} is missing from functions/.env`);
   return value;
 };
+
+export const getImportSettings = (): { sourceUrl: string | null; allowedHosts: string[] } => ({
+  sourceUrl: process.env.RECIPE_SOURCE_URL || null,
+  allowedHosts: process.env.IMPORT_ALLOWED_HOSTS?.toLowerCase().match(/[^\s,]+/g) ?? [],
+});
