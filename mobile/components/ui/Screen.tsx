@@ -10,6 +10,8 @@ interface ScreenProps {
   /** Stays below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
+  /** Uses a desktop's width in place of the reading column. */
+  isWide?: boolean;
   /** Pass false when `children` holds its own list. */
   isScrollable?: boolean;
   /** The tab bar already keeps clear of the home indicator. */
@@ -23,6 +25,7 @@ export const Screen = ({
   header,
   footer,
   children,
+  isWide,
   isScrollable = true,
   hasTabBar,
   isNarrow,
@@ -36,7 +39,7 @@ export const Screen = ({
     paddingBottom: hasTabBar ? 0 : bottom,
     paddingLeft: left,
   };
-  const column = [layout.column, isNarrow && styles.narrow];
+  const column = [layout.column, isNarrow && styles.narrow, isWide && styles.wide];
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -68,6 +71,7 @@ export const Screen = ({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.bg },
   narrow: { maxWidth: size.formWidth },
+  wide: { maxWidth: size.desktopWidth },
   header: { gap: spacing.lg, paddingVertical: spacing.lg },
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xxl },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xl },

@@ -36,9 +36,14 @@ export const TabHeader = ({ title, caption, children }: HeaderProps): ReactEleme
 );
 
 /** The header of a screen that was opened from another. */
-export const PageHeader = ({ title, caption, children }: HeaderProps): ReactElement => (
+export const PageHeader = ({
+  title,
+  caption,
+  onBack,
+  children,
+}: HeaderProps & { onBack?: () => void }): ReactElement => (
   <View style={[layout.row, layout.stack]}>
-    <BackButton />
+    <BackButton onPress={onBack} />
     <View style={layout.fill}>
       <Text variant="section" role="heading">
         {title}

@@ -81,6 +81,8 @@ export const size = {
   heroArt: 330,
   contentWidth: 720,
   formWidth: 480,
+  sideColumn: 300,
+  desktopWidth: 1280,
 } as const;
 
 export const fontFamily = {
