@@ -42,6 +42,13 @@ export const ProfileView = (): ReactElement => {
     <Screen header={<PageHeader title={t('profile.title')} caption={user?.email} />}>
       <View style={layout.sections}>
         <RowGroup>
+          {profile.role === 'editor' && (
+            <ActionRow
+              icon="book-outline"
+              label={t('profile.editor')}
+              onPress={() => router.push('/editor')}
+            />
+          )}
           <ActionRow
             icon="restaurant-outline"
             label={t('profile.tastes')}

@@ -72,6 +72,9 @@ export const AccountStack = (): ReactElement => {
         <Stack.Protected guard={stored.value === null}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Protected guard={stored.value?.role === 'editor'}>
+          <Stack.Screen name="editor" />
+        </Stack.Protected>
       </Stack>
       {isPasswordRemoved && (
         <PasswordSheet

@@ -5,10 +5,12 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getMessages, type Messages } from './messages';
+import type { EditorMessages } from './messages/editor';
+import type { RecipeFormMessages } from './messages/recipe-form';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Messages };
+    resources: { translation: Messages; editor: EditorMessages; recipeForm: RecipeFormMessages };
   }
 }
 

@@ -49,6 +49,7 @@ export const profileMessages = defineMessages({
       },
       account: 'Compte et données',
       download: 'Télécharger mes données',
+      editor: 'Console d’édition',
       signOut: 'Se déconnecter',
       signOutTitle: 'Se déconnecter ?',
       unsentEdits_one:
@@ -137,6 +138,7 @@ export const profileMessages = defineMessages({
       },
       account: 'Account and data',
       download: 'Download my data',
+      editor: 'Editor console',
       signOut: 'Sign out',
       signOutTitle: 'Sign out?',
       unsentEdits_one:
