@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { tourEditorScreens } from './editor-tour';
 import { tourScreens } from './screen-tour';
 import { getScreenshotPath, test } from './support';
 
@@ -19,16 +20,20 @@ const VARIANTS = [
     : []),
 ];
 
-for (const { locale, width, height, colorScheme } of VARIANTS) {
+const CASES = VARIANTS.flatMap((variant) =>
+  [tourScreens, tourEditorScreens].map((runTour) => ({ ...variant, runTour })),
+);
+
+for (const { locale, width, height, colorScheme, runTour } of CASES) {
   const variantName = `${locale}-${width}-${colorScheme}`;
 
-  test.describe(variantName, () => {
+  test.describe(`${runTour.name} ${variantName}`, () => {
     test.use({ locale, colorScheme, viewport: { width, height } });
 
     test('no screen has a serious accessibility violation', async ({ page }) => {
       test.slow();
       let screenCount = 0;
-      await tourScreens(page, locale, async (screenName) => {
+      await runTour(page, locale, async (screenName) => {
         await page.waitForTimeout(TRANSITION_MS);
         screenCount += 1;
         const fileName = `${String(screenCount).padStart(2, '0')}-${screenName}`;

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { getMessages } from '../messages';
+import { editorMessages } from '../messages/editor';
+import { recipeFormMessages } from '../messages/recipe-form';
 
 const listPlaceholders = (messages) =>
   typeof messages === 'string'
@@ -10,4 +12,11 @@ const listPlaceholders = (messages) =>
 
 test('French and English have the same keys and placeholders', () => {
   expect(listPlaceholders(getMessages('en'))).toEqual(listPlaceholders(getMessages('fr')));
+});
+
+test.each([
+  ['editor', editorMessages],
+  ['recipeForm', recipeFormMessages],
+])('the %s namespace has the same keys and placeholders in both languages', (_name, { fr, en }) => {
+  expect(listPlaceholders(en)).toEqual(listPlaceholders(fr));
 });
