@@ -27,12 +27,14 @@ export default (): ExpoConfig => {
     userInterfaceStyle: 'automatic',
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: '1',
       supportsTablet: true,
       associatedDomains: [`applinks:${appHost}`],
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: 1,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         backgroundColor: '#A8401C',

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { DietConflict } from './diet';
 import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
+import { recipeDraftSchema } from './editor/draft';
 import { documentIdSchema, emailSchema, localeSchema } from './schemas/common';
 import { MAX_MESSAGE_LENGTH, type Message } from './schemas/message';
 import {
@@ -11,6 +12,7 @@ import {
   slotPositionSchema,
   weekStartSchema,
 } from './schemas/plan';
+import type { Recipe } from './schemas/recipe';
 
 /** In base64 characters: 60 seconds at 128 kbit/s, with a margin. */
 const MAX_AUDIO_LENGTH = 1_500_000;
@@ -49,6 +51,8 @@ export const REQUEST_SCHEMAS = {
   createInvitation: noArgumentsSchema,
   joinHousehold: z.object({ code: z.string().check(z.maxLength(500)) }),
   removeMember: z.object({ member_id: documentIdSchema }),
+  saveFamilyRecipe: z.object({ draft: recipeDraftSchema }),
+  deleteFamilyRecipe: z.object({ recipe_id: documentIdSchema }),
   getPopularity: noArgumentsSchema,
   getSession: noArgumentsSchema,
   sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
@@ -89,6 +93,8 @@ export interface CallableResults extends EditorCallableResults {
   createInvitation: { code: string };
   joinHousehold: { status: 'joined' | 'invalid_code' | 'already_in_household' | 'household_full' };
   removeMember: EmptyResult;
+  saveFamilyRecipe: { recipe: Recipe };
+  deleteFamilyRecipe: EmptyResult;
   getPopularity: { ranking: PopularRecipe[] };
   getSession: { status: SessionStatus; server_time: number };
   sendMagicLink: EmptyResult;

@@ -84,6 +84,12 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await openTab(page, t('tabs.favourites'));
   await expect(getText(page, t('favourites.emptyTitle'))).toBeVisible();
   await inspect('favourites-empty');
+  await openTab(page, t('favourites.tabs.family'));
+  await inspect('family-empty');
+  await press('family.write');
+  await press('common.save');
+  await inspect('family-form-errors');
+  await press('common.back');
   await openTab(page, t('tabs.explore'));
   await expect(getButton(page, /^Mali/)).toBeVisible();
   await inspect('explore');
@@ -102,6 +108,10 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await press('recipe.substitutes');
   await inspect('substitutes');
   await press('common.close');
+  await press('family.copy');
+  await page.getByTestId('ingredient-line-1').scrollIntoViewIfNeeded();
+  await inspect('family-form');
+  await press('common.back');
   await press('recipe.startCooking');
   await press('cook.next');
   await press('cook.startTimer');

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { getCollection } from '../../functions/src/storage/firebase';
 import { createCookWithWeek, planRecipe, readItems } from '../support/backend';
@@ -42,4 +43,21 @@ test('a tick comes back with its item when a swap is undone', async () => {
   await rebuildItems(cook);
   await planRecipe(cook, recipe.id, 0, 'lunch');
   expect((await rebuildItems(cook)).beef_g.checked).toBe(true);
+});
+
+test('a week stored without the optional fields is rebuilt with its ticks', async () => {
+  const { cook } = await planBeef();
+  const plan = getCollection('plans').doc(cook.planId);
+  const omitFields = (...names) =>
+    Object.fromEntries(names.map((name) => [name, FieldValue.delete()]));
+  await plan.update({ ...omitFields('ramadan', 'removed_marks'), 'item_hashes.beef_g': 1 });
+  await plan.collection('slots').doc('0_lunch').update(omitFields('text', 'leftovers_of'));
+  await plan
+    .collection('items')
+    .doc('beef_g')
+    .update({ ...omitFields('uses', 'hash', 'checked_by_day'), checked: true });
+  expect((await rebuildItems(cook)).beef_g).toMatchObject({
+    checked: true,
+    uses: { '0_lunch': 500 },
+  });
 });

@@ -19,8 +19,10 @@ import { deriveRecipe, parseRecipeFile } from '@calebasse/core/catalogue';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter } from 'expo-router/testing-library';
 import keyBy from 'lodash/keyBy';
+import { useEffect } from 'react';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { useAccount } from '@/lib/hooks/use-account';
 import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
 import { useDeviceSettings } from '@/lib/offline/device-settings';
 
@@ -100,6 +102,8 @@ export const renderScreen = async (element, apiOverrides = {}) => {
   const api = { ...createFakeApi(), ...apiOverrides };
   const openApi = () => api;
   const PreparedScreen = () => {
+    const { catalogue } = useAccount();
+    useEffect(() => catalogue.start(), [catalogue]);
     useOfflinePreparation();
     return element;
   };

@@ -6,3 +6,9 @@ jest.mock('../../mobile/lib/api/auth', () => ({
   signInWithPassword: jest.fn(),
   signOutUser: jest.fn(),
 }));
+
+jest.mock('expo-audio', () => ({
+  RecordingPresets: {},
+  useAudioRecorder: () => ({}),
+  requestRecordingPermissionsAsync: async () => ({ granted: false }),
+}));

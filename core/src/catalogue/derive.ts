@@ -17,7 +17,7 @@ const getLightLimits = (recipe: RecipeContent): { kcal: number; fat: number } =>
   return recipe.meal_slots.includes('breakfast') ? LIGHT_LIMITS.breakfast : LIGHT_LIMITS.other;
 };
 
-const isLight = (recipe: RecipeContent, dictionary: Dictionary): boolean => {
+export const isLight = (recipe: RecipeContent, dictionary: Dictionary): boolean => {
   if (recipe.ingredients.some((line) => line.for_frying)) return false;
   const limits = getLightLimits(recipe);
   const { kcal, fat } = estimateNutritionPerServing(recipe, dictionary);

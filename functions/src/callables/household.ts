@@ -1,3 +1,4 @@
+import { deleteOwnRecipe, saveOwnRecipe } from '../services/family-recipes';
 import { acceptInvitation, inviteMember } from '../services/invitations';
 import { removeFromHousehold } from '../services/membership';
 import { defineCallable } from './define-callable';
@@ -14,3 +15,15 @@ export const removeMember = defineCallable('removeMember', async ({ member_id },
   await removeFromHousehold(userId, member_id);
   return {};
 });
+
+export const saveFamilyRecipe = defineCallable('saveFamilyRecipe', async (request, { userId }) => ({
+  recipe: await saveOwnRecipe(userId, request),
+}));
+
+export const deleteFamilyRecipe = defineCallable(
+  'deleteFamilyRecipe',
+  async ({ recipe_id }, { userId }) => {
+    await deleteOwnRecipe(userId, recipe_id);
+    return {};
+  },
+);

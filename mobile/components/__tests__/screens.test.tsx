@@ -1,14 +1,35 @@
+import { openSettings } from 'expo-linking';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 import { recipe, renderScreen } from '../../../test/native/render-screen';
+import { AssistantView } from '../assistant/AssistantView';
+import { CookView } from '../cook/CookView';
 import { ExploreView } from '../explore/ExploreView';
 import { FavouritesView } from '../explore/FavouritesView';
+import { FamilyRecipeView } from '../family-recipe/FamilyRecipeView';
+import { HouseholdView } from '../household/HouseholdView';
 import { OnboardingView } from '../profile/OnboardingView';
 import { ProfileView } from '../profile/ProfileView';
+import { RhythmView } from '../profile/RhythmView';
 import { RecipeView } from '../recipe/RecipeView';
 import { ShoppingView } from '../shopping/ShoppingView';
 import { WeekView } from '../week/WeekView';
 import { PasswordForm } from '../welcome/PasswordForm';
 import { WelcomeView } from '../welcome/WelcomeView';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+}));
 
 const pressButton = async (name) => {
   const button = await screen.findByRole('button', { name });
@@ -76,4 +97,42 @@ test('deletion is disabled until DELETE is typed', async () => {
   await renderScreen(<ProfileView />);
   await pressButton('Supprimer mon compte et mes données');
   expect(await screen.findByRole('button', { name: 'Supprimer définitivement' })).toBeDisabled();
+});
+
+test('a denied microphone links to the phone’s settings', async () => {
+  await renderScreen(<AssistantView />);
+  await pressButton(/^Micro/);
+  await pressButton('Ouvrir les réglages');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('starting a timer schedules a notification for its end', async () => {
+  await renderScreen(<CookView recipe={recipe} servings={4} />);
+  await pressButton('Lancer');
+  const [{ trigger }] = scheduleNotificationAsync.mock.lastCall;
+  expect((trigger.date - Date.now()) / 60_000).toBeCloseTo(20, 1);
+});
+
+test('Android’s back button returns to the previous onboarding step', async () => {
+  await renderScreen(<OnboardingView />);
+  await pressButton('Continuer');
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(screen.getByRole('heading', { name: /Combien/ })).toBeOnTheScreen();
+});
+
+test('Ramadan removes the lunches from the meals to plan', async () => {
+  await renderScreen(<RhythmView />);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Ramadan/ }));
+  expect(screen.queryByRole('checkbox', { name: 'lundi midi' })).toBeNull();
+});
+
+test('an invitation shows its code', async () => {
+  await renderScreen(<HouseholdView />, { call: async () => ({ code: 'ABCDE-12345' }) });
+  await pressButton('Créer une invitation');
+  expect(await screen.findByText('ABCDE-12345')).toBeOnTheScreen();
+});
+
+test('a family recipe starts from a catalogue recipe', async () => {
+  await renderScreen(<FamilyRecipeView originId={recipe.id} />);
+  expect(await screen.findByDisplayValue('Riz blanc')).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import type { Catalogue, RecipeCard, SlotPosition } from '@calebasse/core';
+import { normalizeText } from '@calebasse/core';
 import { type ReactElement, useMemo } from 'react';
 import { sortForBrowsing } from '@/lib/browsing-order';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { usePlanRecipe } from '@/lib/hooks/use-plan-recipe';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { useRecipeFilters } from '@/lib/hooks/use-recipe-filters';
+import { useRecipeIndex } from '@/lib/hooks/use-recipe-index';
 import { capitalize, formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { goBack } from '@/lib/navigation';
@@ -21,17 +23,22 @@ interface DishSearchProps extends Pick<SlotPosition, 'meal'> {
   onSelect: (card: RecipeCard) => void;
 }
 
-/** Starts with the dishes that suit the meal; a search covers every dish. */
+/** Starts with the family's dishes and those that suit the meal; a search covers every dish. */
 const DishSearch = ({ catalogue, meal, onSelect }: DishSearchProps): ReactElement => {
   const { favourite_countries } = useProfile();
   const { cards, hasQuery, ...filters } = useRecipeFilters(catalogue);
+  const { familyCards } = useRecipeIndex();
   const shownCards = useMemo(() => {
-    if (hasQuery || !cards) return cards;
-    return sortForBrowsing(
-      cards.filter(({ meal_slots }) => meal_slots.includes(meal)),
-      favourite_countries,
+    if (!cards) return null;
+    const matchingFamilyCards = familyCards.filter(({ title }) =>
+      normalizeText(`${title.fr} ${title.en}`).includes(normalizeText(filters.query)),
     );
-  }, [cards, hasQuery, meal, favourite_countries]);
+    const suitableCards = cards.filter(({ meal_slots }) => meal_slots.includes(meal));
+    return [
+      ...matchingFamilyCards,
+      ...(hasQuery ? cards : sortForBrowsing(suitableCards, favourite_countries)),
+    ];
+  }, [cards, familyCards, filters.query, hasQuery, meal, favourite_countries]);
   return (
     <>
       <SearchField query={filters.query} onChange={filters.setQuery} />

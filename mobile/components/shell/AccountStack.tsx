@@ -63,6 +63,7 @@ export const AccountStack = (): ReactElement => {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="recipe/[id]" />
           <Stack.Screen name="cook/[id]" />
+          <Stack.Screen name="family-recipe" />
           <Stack.Screen name="rhythm" />
           <Stack.Screen name="household" />
           <Stack.Screen name="choose-dish" />

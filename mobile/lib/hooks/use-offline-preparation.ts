@@ -5,10 +5,11 @@ import { type LiveResource, resources } from '../offline/resources';
 import { cacheAppShell } from '../platform/app-shell';
 import { useAccount } from './use-account';
 import { useFavouriteIds } from './use-favourites';
-import { useMembership } from './use-household';
+import { useMembership, useSharedProfile } from './use-household';
 import { useListRebuild } from './use-list-rebuild';
 import { useLiveData } from './use-live-data';
 import { useStoredRecipes } from './use-recipe';
+import { useRecipeIndex } from './use-recipe-index';
 import { useShoppingItems } from './use-shopping-list';
 import { useWeek } from './use-week';
 
@@ -28,12 +29,15 @@ export const useOfflinePreparation = (): void => {
   const { storage } = useAccount();
   const { planId, weekOffset, slots, status } = useWeek();
   const favouriteIds = useFavouriteIds(false).data;
+  const { recipe_revisions } = useSharedProfile();
+  const { isRetired } = useRecipeIndex();
   const recipeIds = [
     ...new Set([
       ...slots.flatMap(({ recipe_id }) => recipe_id ?? []),
+      ...Object.keys(recipe_revisions),
       ...(favouriteIds ?? []).slice(0, MAX_STORED_FAVOURITES),
     ]),
-  ];
+  ].filter((id) => !isRetired(id));
 
   useStoredRecipes(recipeIds);
   useListRebuild(BACKGROUND_REBUILD_DELAY_MS);

@@ -1,4 +1,10 @@
-import { findLeftoversSource, getCookedServings, type Meal, type Slot } from '@calebasse/core';
+import {
+  findLeftoversSource,
+  getCookedServings,
+  isFamilyRecipeId,
+  type Meal,
+  type Slot,
+} from '@calebasse/core';
 import { formatMealName, formatOrigin, formatSlotName } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { useSharedProfile } from './use-household';
@@ -22,6 +28,7 @@ export const useSlotLabels = (): SlotLabels => {
       const { card, leftovers_of, empty_reason, servings } = slot;
       const cookedServings = getCookedServings(slot, slots);
       const parts = [
+        card && isFamilyRecipeId(card.id) && t('recipe.family'),
         card && formatOrigin(card, i18n),
         leftovers_of && t('week.cookedOn', { slot: formatSlotName(leftovers_of, i18n) }),
         (card ?? leftovers_of) &&

@@ -1,27 +1,10 @@
-import { type Dictionary, getIngredient, isFamilyMember, listEntryNames } from '../../dictionary';
+import { getIngredient } from '../../dictionary';
+import { listIdentifyingWords } from '../../ingredient-words';
 import { DIET_TAGS, type DietTag, LOCALES, type Locale } from '../../schemas/common';
-import type { Ingredient } from '../../schemas/dictionary';
 import type { RecipeContent } from '../../schemas/recipe';
 import { normalizeText, splitWords, stemWord } from '../../text';
 import { deriveDietTags } from '../derive';
 import type { CheckFailure, RecipeCheck } from './failure';
-
-/** Words of an ingredient's name that do not identify it. */
-const GENERIC_WORDS = new Set(
-  splitWords(`de du d des la le l a au aux en et ou of on in and or with sans frais fraiche sec
-    seche sechee moulu moulue vert verte rouge blanc blanche noir noire doux douce entier fresh dried
-    ground green red white black sweet whole hot`).map(stemWord),
-);
-
-/** Verbs that name an ingredient without its noun. */
-const IMPLYING_WORDS: Record<string, string> = {
-  salt: 'salez saler sale salee salant resalez assaisonnez salted season seasoned seasoning',
-  black_pepper: 'poivrez poivrer poivree assaisonnez season seasoned',
-  sugar: 'sucrez sucree sweeten',
-  butter: 'beurrez beurree buttered',
-  vegetable_oil: 'huilez huilee oiled',
-  wheat_flour: 'farinez floured',
-};
 
 const ALLERGEN_PATTERNS: Record<DietTag, Record<Locale, RegExp>> = {
   meat: {
@@ -61,17 +44,6 @@ const SIZE_COMPARISON_PATTERN =
 
 const joinInstructions = ({ advance, steps }: RecipeContent, locale: Locale): string =>
   [advance?.text[locale] ?? '', ...steps.map((step) => step.text[locale])].join(' ');
-
-const listIdentifyingWords = (ingredient: Ingredient, dictionary: Dictionary): string[] => {
-  const families = dictionary.families.filter((family) => isFamilyMember(ingredient, family));
-  const names = [
-    ...listEntryNames(ingredient),
-    ...families.flatMap(({ name }) => [name.fr, name.en]),
-  ];
-  return splitWords([...names, IMPLYING_WORDS[ingredient.key] ?? ''].join(' '))
-    .map(stemWord)
-    .filter((word) => !GENERIC_WORDS.has(word));
-};
 
 export const checkIngredientsAreUsed: RecipeCheck = (recipe, dictionary) =>
   LOCALES.flatMap((locale) => {

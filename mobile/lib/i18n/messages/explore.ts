@@ -27,6 +27,10 @@ export const exploreMessages = defineMessages({
       browse: 'Explorer les recettes',
       retired_one: '{{count}} favori n’est plus disponible.',
       retired_other: '{{count}} favoris ne sont plus disponibles.',
+      tabs: {
+        saved: 'Coups de cœur',
+        family: 'Mes recettes',
+      },
     },
   },
   en: {
@@ -55,6 +59,10 @@ export const exploreMessages = defineMessages({
       browse: 'Explore recipes',
       retired_one: '{{count}} favourite is no longer available.',
       retired_other: '{{count}} favourites are no longer available.',
+      tabs: {
+        saved: 'Saved',
+        family: 'My recipes',
+      },
     },
   },
 });

@@ -2,6 +2,7 @@ import type { Locale } from '@calebasse/core';
 import { assistantMessages } from './assistant';
 import { commonMessages } from './common';
 import { exploreMessages } from './explore';
+import { familyMessages } from './family';
 import { foodMessages } from './food';
 import { householdMessages } from './household';
 import { privacyMessages } from './privacy';
@@ -16,6 +17,7 @@ export const getMessages = (locale: Locale) => ({
   ...assistantMessages[locale],
   ...commonMessages[locale],
   ...exploreMessages[locale],
+  ...familyMessages[locale],
   ...foodMessages[locale],
   ...householdMessages[locale],
   ...privacyMessages[locale],

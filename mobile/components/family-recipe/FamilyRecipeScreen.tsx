@@ -1,0 +1,111 @@
+import type { Dictionary } from '@calebasse/core';
+import type { RecipeDraft } from '@calebasse/core/family-recipe';
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useFamilyRecipeForm } from '@/lib/hooks/use-family-recipe-form';
+import { getErrorMessage } from '@/lib/i18n/error-message';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { goBack } from '@/lib/navigation';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ErrorText } from '../ui/ErrorText';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { PageHeader } from '../ui/ScreenHeader';
+import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import { FamilyRecipeFields } from './FamilyRecipeFields';
+
+interface FamilyRecipeScreenProps {
+  initialDraft: RecipeDraft;
+  dictionary: Dictionary;
+  /** The recipe that the form was opened from: the draft's own id when it is being edited. */
+  originId: string | undefined;
+}
+
+const FIELDS = [
+  'title',
+  'country',
+  'dish_type',
+  'base_servings',
+  'total_minutes',
+  'ingredients',
+  'steps',
+  'advance',
+] as const;
+
+export const FamilyRecipeScreen = ({
+  initialDraft,
+  dictionary,
+  originId,
+}: FamilyRecipeScreenProps): ReactElement => {
+  const { t, locale } = useI18n();
+  const form = useFamilyRecipeForm(initialDraft, dictionary, `family-recipes/${originId ?? 'new'}`);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { saving, deletion } = form;
+  const isEditing = originId === initialDraft.id;
+  const savedId = saving.data?.id;
+
+  // In an effect, so that the guard below is inactive by the time the screen closes.
+  useEffect(() => {
+    if (deletion.isSuccess) router.dismissTo('/favourites');
+    else if (savedId && isEditing) goBack();
+    else if (savedId) router.replace({ pathname: '/recipe/[id]', params: { id: savedId } });
+  }, [deletion.isSuccess, savedId, isEditing]);
+
+  const invalidFields = FIELDS.filter((field) => form.invalidFields.includes(field));
+  const errors = Object.fromEntries(
+    invalidFields.map((field) => [
+      field === 'title' ? `title.${locale}` : field,
+      t('family.invalidField'),
+    ]),
+  );
+  const failureMessage =
+    invalidFields.length > 0
+      ? t('family.invalidFields', {
+          fields: invalidFields.map((field) => t(`family.fields.${field}`)).join(', '),
+        })
+      : saving.error &&
+        getErrorMessage(saving.error, { 'functions/resource-exhausted': 'family.tooMany' });
+
+  return (
+    <Screen
+      isWide
+      header={
+        <PageHeader title={t('recipe.family')} caption={t('family.audience')}>
+          {isEditing && (
+            <IconButton
+              icon="trash-outline"
+              label={t('family.delete')}
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
+        </PageHeader>
+      }
+      footer={
+        <>
+          <ErrorText message={failureMessage} />
+          <Button
+            isLarge
+            label={t('common.save')}
+            isBusy={saving.isPending}
+            onPress={form.submitDraft}
+          />
+        </>
+      }
+    >
+      <FamilyRecipeFields form={form} dictionary={dictionary} errors={errors} />
+      <UnsavedChangesGuard isActive={form.hasChanges && !saving.isSuccess && !deletion.isSuccess} />
+      {isConfirmingDeletion && !deletion.isSuccess && (
+        <ConfirmSheet
+          isDestructive
+          title={t('family.delete')}
+          message={t('family.deleteHint')}
+          confirmLabel={t('profile.deleteConfirm')}
+          mutation={deletion}
+          onConfirm={deletion.mutate}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </Screen>
+  );
+};

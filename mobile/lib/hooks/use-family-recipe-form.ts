@@ -1,0 +1,88 @@
+import type { Dictionary, Recipe } from '@calebasse/core';
+import {
+  listInvalidFields,
+  type RecipeDraft,
+  recipeDraftSchema,
+} from '@calebasse/core/family-recipe';
+import omit from 'lodash/omit';
+import { useEffect, useState } from 'react';
+import type { LiveCache } from '../offline/live-cache';
+import { resources } from '../offline/resources';
+import { useAccount } from './use-account';
+import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
+
+export interface FamilyRecipeForm {
+  draft: RecipeDraft;
+  changeDraft: (changes: Partial<RecipeDraft>) => void;
+  hasChanges: boolean;
+  /** Empty until saving has been tried. */
+  invalidFields: string[];
+  submitDraft: () => void;
+  saving: OnlineMutation<RecipeDraft, Recipe>;
+  deletion: OnlineMutation;
+}
+
+/** Lists the change at once, so that the next screen does not take a new recipe for a deleted one. */
+const cacheRevision = (cache: LiveCache, id: string, revision: number | null): Promise<void> =>
+  cache.update(resources.profile(), (stored) => {
+    if (!stored?.value) return stored;
+    const otherRevisions = omit(stored.value.recipe_revisions, id);
+    return {
+      value: {
+        ...stored.value,
+        recipe_revisions: revision ? { ...otherRevisions, [id]: revision } : otherRevisions,
+      },
+    };
+  });
+
+export const useFamilyRecipeForm = (
+  initialDraft: RecipeDraft,
+  dictionary: Dictionary,
+  storageKey: string,
+): FamilyRecipeForm => {
+  const { api, cache, storage } = useAccount();
+  const [editedDraft, setEditedDraft] = useState<RecipeDraft | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const draft = editedDraft ?? initialDraft;
+
+  // A cheap phone closes a background app at will, so unsaved work is stored at every change.
+  useEffect(() => {
+    void storage
+      .readValue(storageKey, recipeDraftSchema)
+      .then((stored) => stored && setEditedDraft(stored));
+    // Leaving the screen means that the work was saved, or discarded after a confirmation.
+    return () => void storage.removeItem(storageKey);
+  }, [storage, storageKey]);
+
+  const saving = useOnlineMutation({
+    mutationFn: async (sentDraft: RecipeDraft) => {
+      const { recipe } = await api.call('saveFamilyRecipe', { draft: sentDraft });
+      await cacheRevision(cache, recipe.id, recipe.revision);
+      return recipe;
+    },
+  });
+  const deletion = useOnlineMutation({
+    mutationFn: async () => {
+      await api.call('deleteFamilyRecipe', { recipe_id: draft.id });
+      await cacheRevision(cache, draft.id, null);
+    },
+  });
+
+  return {
+    draft,
+    saving,
+    deletion,
+    hasChanges: editedDraft !== null,
+    invalidFields: isSubmitted ? listInvalidFields(draft, dictionary) : [],
+    changeDraft: (changes) => {
+      setEditedDraft({ ...draft, ...changes });
+      storage
+        .writeValue(storageKey, { ...draft, ...changes })
+        .catch((error) => console.warn('Could not store the draft', error));
+    },
+    submitDraft: () => {
+      setIsSubmitted(true);
+      if (listInvalidFields(draft, dictionary).length === 0) saving.mutate(draft);
+    },
+  };
+};
