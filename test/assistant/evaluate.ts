@@ -55,7 +55,7 @@ const runCase = async (
   if (failures.length > 0 || options.verbose) {
     const status = failures.length > 0 ? `MISS ${failures.join(', ')}` : 'PASS';
     console.log(
-      `${status}: ${[...testCase.before, testCase.text].join(' > ')}\n  [${answer.kind}] ${answer.text}`,
+      `${status}: ${[...testCase.before, testCase.text].join(' > ')}\n  [${answer.kind}] ${answer.text} ${answer.recipeIds.join(' ')}`,
     );
   }
   return { isPassed: failures.length === 0, elapsedMs };

@@ -31,6 +31,7 @@ tagine_pot:
     - Tajine en terre cuite
     - Utiliser un canari
     - Season a tagine
+    - Tajine neuf, première utilisation
   fr: Faites tremper le plat une nuit, séchez-le, huilez-le et chauffez-le 2 h à 150 °C, départ à froid. Cuisez ensuite à feu doux, sans choc thermique. Choisissez une poterie alimentaire, sans plomb.
   en: Soak the pot overnight, dry it, oil it and heat it for 2 h at 150 °C from a cold start. Then cook on low heat, with no sudden temperature change. Choose food-safe, lead-free pottery.
 
@@ -95,7 +96,6 @@ board_care:
   questions:
     - Nettoyer une planche
     - Clean a chopping board
-    - Clean a wooden spoon
   fr: Lavez à l’eau chaude et au savon, rincez et séchez debout. Remplacez le bois fendu ou très entaillé.
   en: Wash it with hot water and soap, rinse it and dry it upright. Replace wood that is split or deeply scored.
 
@@ -153,8 +153,6 @@ air_fryer:
 microwave:
   questions:
     - Réchauffer au micro-ondes
-    - Foil in the microwave
-    - Métal au micro-ondes
     - Aluminium au micro-ondes
   fr: Prenez du verre ou de la céramique, jamais de métal ni d’œuf en coquille. Couvrez, remuez à mi-temps et vérifiez que le centre est brûlant.
   en: Use glass or ceramic, never metal or an egg in its shell. Cover, stir halfway and check that the centre is piping hot.

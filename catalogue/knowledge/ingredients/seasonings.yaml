@@ -2,7 +2,6 @@ soumbala:
   questions:
     - C’est quoi le soumbala ?
     - What are locust beans?
-    - Comment utiliser le soumbala ?
     - Différence entre soumbala et nététou
   fr: Ce sont des graines de néré fermentées, appelées aussi nététou, iru ou dawadawa. L’odeur est forte, mais une cuillerée donne aux sauces un goût profond.
   en: It is fermented locust beans, the seeds of the néré tree, also called iru, dawadawa or netetou. The smell is strong, but a spoonful gives sauces a deep savoury taste.
@@ -66,8 +65,7 @@ ugba:
 njangsa:
   questions:
     - C’est quoi le djansang ?
-    - How do I use njangsa?
-    - Comment utiliser l’akpi ?
+    - What is akpi?
   fr: C’est l’amande d’un arbre de forêt, appelée akpi en Côte d’Ivoire. Grillée et écrasée, cette graine épaissit et parfume les sauces.
   en: It is the oily kernel of a forest tree, called akpi in Côte d’Ivoire. Toasted and ground, this seed thickens and flavours sauces.
 
@@ -153,8 +151,7 @@ harissa:
 berbere:
   questions:
     - What is berbere?
-    - C’est quoi le mitmita ?
-    - Difference between berbere and mitmita
+    - C’est quoi le berbéré ?
   fr: "Le berbéré est le mélange d’épices rouge d’Éthiopie et d’Érythrée : piment, fenugrec, gingembre, cardamome. Le mitmita, bien plus fort, se sert à table."
   en: "Berbere is the red spice blend of Ethiopia and Eritrea: chilli, fenugreek, ginger, cardamom. Mitmita is much hotter and is used at the table."
 
@@ -175,7 +172,7 @@ smen:
 preserved_lemon:
   questions:
     - C’est quoi le citron confit ?
-    - How do I use preserved lemons?
+    - What are preserved lemons?
   fr: C’est un citron mûri un mois dans le sel et son jus. Rincez-le, émincez l’écorce et salez moins le plat.
   en: It is lemon cured for a month in salt and its own juice. Rinse it, slice the rind and use less salt in the dish.
 
@@ -197,8 +194,7 @@ nokoss:
 tamarind:
   questions:
     - C’est quoi le tamarin ?
-    - How do I use tamarind?
-    - Comment utiliser le tamarin ?
+    - What is tamarind?
   fr: C’est la pulpe acidulée d’une gousse. Faites-la tremper 15 min dans l’eau chaude, malaxez et filtrez, pour les sauces et les boissons.
   en: It is the sour pulp of a pod. Soak it in hot water for 15 min, mash and strain it, for sauces and drinks.
 

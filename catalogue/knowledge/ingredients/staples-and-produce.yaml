@@ -9,7 +9,6 @@ attieke:
   questions:
     - C’est quoi l’attiéké ?
     - Différence entre attiéké et couscous
-    - Difference between attieke and garri
     - Gluten dans l’attiéké
   fr: C’est une semoule ivoirienne de manioc fermenté, cuite à la vapeur, acidulée et sans gluten. Le couscous est fait de blé, et le gari est grillé à sec.
   en: It is an Ivorian steamed granule of fermented cassava, tangy and gluten-free. Couscous is made of wheat, and gari is dry-roasted.
@@ -17,7 +16,7 @@ attieke:
 gari:
   questions:
     - C’est quoi le gari ?
-    - Difference between white and yellow garri
+    - What is garri?
   fr: C’est du manioc râpé, fermenté, pressé puis grillé. Le jaune est grillé avec de l’huile de palme ; le blanc est souvent plus acide.
   en: It is cassava that is grated, fermented, pressed and roasted. The yellow kind is roasted with palm oil; the white is often more sour.
 
@@ -199,7 +198,7 @@ eru_leaves:
 ugu:
   questions:
     - What is ugu?
-    - What is waterleaf?
+    - C’est quoi l’ugu ?
   fr: L’ugu est la feuille d’une courge cannelée, douce et ferme. Le waterleaf est une feuille tendre et juteuse. Les deux cuisent en quelques minutes.
   en: Ugu is the mild, firm leaf of the fluted pumpkin. Waterleaf is a tender, juicy green. Both cook in a few minutes.
 

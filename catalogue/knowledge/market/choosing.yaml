@@ -79,8 +79,7 @@ choose_tomato:
 choose_onion:
   questions:
     - Comment choisir les oignons ?
-    - Buying garlic
-    - Choisir le gingembre
+    - Buying onions
   fr: Prenez-les fermes et lourds, à la peau sèche et tendue, sans germe ni poudre noire.
   en: Take them firm and heavy, with dry, tight skin and no sprouts or black powder.
 
@@ -88,7 +87,6 @@ choose_greens:
   questions:
     - Comment choisir les feuilles ?
     - Buying vegetables
-    - Choisir les aubergines
   fr: Cherchez des couleurs vives, des tiges cassantes et une peau tendue, sans jaunissement ni partie visqueuse. Venez tôt le matin.
   en: Look for bright colour, crisp stems and taut skin, with no yellowing or slime. Come early in the morning.
 
@@ -103,7 +101,6 @@ choose_mango:
   questions:
     - Comment choisir une mangue ?
     - How do I know a mango is ripe?
-    - Choisir une papaye
   fr: Fiez-vous au parfum près de la queue et à une chair un peu souple. La couleur dépend surtout de la variété.
   en: Trust a sweet smell near the stem and flesh that is slightly soft. Colour depends mostly on the variety.
 

@@ -70,6 +70,7 @@ tablespoon:
     - How many teaspoons in a tablespoon?
     - Combien de grammes dans une cuillère à soupe de sucre ?
     - How many tablespoons in a cup?
+    - What does tbsp mean?
   fr: Une cuillère à soupe rase fait 15 ml, soit 3 cuillères à café, et il en faut 16 pour une tasse. Elle pèse environ 14 g d’huile, 12 g de sucre, 8 g de farine ou 18 g de sel.
   en: A level tablespoon is 15 ml, or 3 teaspoons, and 16 make a cup. It holds about 14 g of oil, 12 g of sugar, 8 g of flour or 18 g of salt.
 
@@ -78,6 +79,7 @@ teaspoon:
     - Une cuillère à café, c’est combien ?
     - Teaspoon in ml
     - Cuillère à café en grammes
+    - Que veut dire càc ?
   fr: "Une cuillère à café rase fait 5 ml : environ 6 g de sel, 4 g de sucre ou 2 à 3 g d’épices moulues."
   en: "A level teaspoon is 5 ml: about 6 g of salt, 4 g of sugar or 2 to 3 g of ground spice."
 
@@ -96,6 +98,8 @@ cup_weight:
     - Combien pèse un verre de riz ?
     - A cup of sugar in grams
     - How much is a cup in grams?
+    - How many cups is 250 g of flour?
+    - No scale, grams of flour in cups
   fr: Une tasse de 240 ml contient environ 125 g de farine, 200 g de sucre, 190 g de riz, 170 g de semoule ou 220 g d’huile.
   en: A 240 ml cup holds about 125 g of flour, 200 g of sugar, 190 g of rice, 170 g of semolina or 220 g of oil.
 
@@ -104,6 +108,7 @@ no_scales:
     - Mesurer sans balance
     - Measure without scales
     - Peser sans balance
+    - Mesurer sans balance
   fr: Un verre de 200 ml contient environ 105 g de farine, 165 g de sucre ou 160 g de riz. Une cuillère à soupe fait 15 ml. Gardez le même verre pour toute la recette.
   en: A 200 ml glass holds about 105 g of flour, 165 g of sugar or 160 g of rice. A tablespoon is 15 ml. Use the same glass or cup for the whole recipe.
 

@@ -62,6 +62,7 @@ too_bitter:
   questions:
     - Ma sauce est amère
     - How do I fix a bitter taste?
+    - My egusi soup is bitter
   fr: L’amertume vient souvent d’épices brûlées, de graines rances ou de feuilles mal lavées. Allongez la sauce, puis ajoutez un peu de sel et une pincée de sucre. Si une courge ou du manioc est très amer, jetez le plat.
   en: Bitterness often comes from burnt spices, rancid seeds or under-washed leaves. Dilute the sauce, then add a little salt and a pinch of sugar. If squash or cassava tastes very bitter, throw the dish away.
 
@@ -69,7 +70,6 @@ too_sweet:
   questions:
     - Ma sauce est trop sucrée
     - Too much sugar, how do I fix it?
-    - Mon jus est trop sucré
   fr: Diluez, puis équilibrez avec quelques gouttes de citron ou de vinaigre, en goûtant à chaque fois.
   en: Dilute it, then balance it with a few drops of lemon or vinegar, tasting as you go.
 
@@ -93,6 +93,7 @@ sauce_burnt:
     - Enlever le goût de brûlé
     - Remove the burnt taste
     - My beans got burnt
+    - Ma sauce sent le brûlé
   fr: Ne remuez pas et ne grattez pas. Transvasez le dessus dans une autre marmite, ajoutez un peu d’eau et goûtez. Si le brûlé domine, mieux vaut recommencer.
   en: Don’t stir or scrape. Transfer the top to another, clean pot, add a little water and taste. If the burnt taste dominates, it is best to start again.
 
@@ -184,7 +185,6 @@ palm_oil_taste:
 vegetables_overcooked:
   questions:
     - Mes légumes sont trop cuits
-    - My yam is mushy
     - Potatoes fell apart
     - Haricots trop cuits
   fr: Égouttez-les tout de suite et faites-en une purée, une soupe ou de quoi lier une sauce. La prochaine fois, retirez chaque légume dès qu’il est tendre.
@@ -240,6 +240,7 @@ hands_burning:
     - Le piment me brûle les mains
     - My hands are burning after cutting pepper
     - Les mains qui piquent
+    - Piment, mes doigts chauffent
   fr: Frottez vos mains avec de l’huile, puis lavez-les au liquide vaisselle, plusieurs fois. Ne touchez pas vos yeux, et mettez des gants la prochaine fois.
   en: Rub your hands with oil, then wash them with dish soap, several times. Keep them away from your eyes, and wear gloves next time.
 

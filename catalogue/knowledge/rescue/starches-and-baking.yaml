@@ -84,7 +84,6 @@ dough_not_rising:
     - Ma pâte ne lève pas
     - My bread did not rise
     - Mes beignets ne gonflent pas
-    - How long should dough rise?
   fr: "Il lui faut 1 à 2 h, couverte, dans un endroit tiède. Si rien ne bouge, la levure est périmée ou l’eau était trop chaude : incorporez de la levure neuve délayée à l’eau tiède."
   en: "It needs 1 to 2 h, covered, somewhere warm. If nothing happens, the yeast is old or the water was too hot: work in fresh yeast dissolved in lukewarm water."
 
@@ -118,7 +117,7 @@ fritter_raw:
     - Mes beignets sont crus dedans
     - Raw fritters
     - My fritters burn
-    - Beignets pas cuits
+    - Beignets pas cuits dedans
   fr: L’huile est trop chaude ou les boules trop grosses. Baissez le feu, faites-les plus petites et finissez les autres 10 min au four à 170 °C.
   en: The oil is too hot or the balls are too big. Lower the heat, make them smaller and finish the others in the oven at 170 °C for 10 min.
 
@@ -168,6 +167,7 @@ chin_chin_hard:
   questions:
     - My chin chin is too hard
     - Mes biscuits sont trop durs
+    - My fried chin chin came out hard
   fr: "La pâte a été trop travaillée ou manquait de gras. Mélangez juste assez et arrêtez la cuisson dès qu’ils sont blonds : ils durcissent en refroidissant."
   en: "The dough was overworked or short of fat. Mix only just enough and stop cooking at pale gold: they harden as they cool."
 
@@ -175,7 +175,5 @@ honey_set:
   questions:
     - Mon miel a cristallisé
     - My honey is hard
-    - L’huile de palme a figé
-    - Palm oil has gone solid
   fr: C’est normal et sans danger. Posez le pot dans de l’eau chaude, hors du feu, jusqu’à ce que le contenu redevienne liquide.
   en: It is normal and harmless. Stand the jar in hot water, off the heat, until the contents run again.

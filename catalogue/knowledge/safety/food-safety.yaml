@@ -37,7 +37,6 @@ meat_done:
     - Savoir si la viande est cuite
     - Safe temperature for meat
     - Température de la viande
-    - Can I eat raw meat?
     - Pink pork
   fr: Visez 71 °C à cœur pour la viande hachée, les saucisses et le porc, et au moins 63 °C avec 3 min de repos pour une pièce de bœuf ou de mouton. Crue, elle peut transmettre bactéries et parasites.
   en: Aim for 71 °C inside for mince, sausages and pork, and at least 63 °C with a 3 min rest for a cut of beef or lamb. Raw meat can carry bacteria and parasites.
@@ -93,6 +92,9 @@ power_cut:
     - Viande après une coupure
     - Is food safe after a power cut?
     - Power cut and meat gone bad
+    - Is stew still safe after a power cut?
+    - Coupure et congélateur
+    - Power cut, is it still good?
   fr: Portes fermées, le frigo tient 4 h et un congélateur plein 48 h, ou 24 h à moitié plein. Ce qui a encore des cristaux de glace peut se recongeler. Jetez le frais resté tiède plus de 2 h.
   en: With the doors shut, a fridge holds for 4 hours and a full freezer for 48, or 24 if half full. Food that still has ice crystals can be refrozen. Discard perishables left warm for over 2 hours.
 
@@ -128,7 +130,6 @@ egg_fresh:
 raw_egg:
   questions:
     - Peut-on manger des œufs crus ?
-    - Should I wash eggs?
     - Is raw dough safe?
   fr: "L’œuf cru peut porter des salmonelles : cuisez-le bien, surtout pour les enfants, les femmes enceintes et les personnes fragiles. Ne lavez pas les œufs avant de les ranger, et ne goûtez pas la pâte crue."
   en: "Raw egg can carry salmonella: cook it well, above all for children, pregnant women and anyone frail. Don’t wash eggs before storing them, and don’t taste raw dough."
@@ -158,6 +159,8 @@ green_potato:
     - Sprouted potatoes
     - Pomme de terre verte
     - Are sprouting potatoes safe?
+    - Green potatoes, ok to eat?
+    - Sprouted potatoes gone bad
   fr: Le vert et les germes contiennent de la solanine, toxique même cuite. Retirez largement de petits germes ; jetez un tubercule vert, mou ou amer.
   en: Green parts and sprouts hold solanine, which is toxic even when cooked. Cut small sprouts out generously; discard a green, soft or bitter potato.
 
@@ -176,7 +179,6 @@ raw_taro:
     - Cocoyam makes my throat itch
     - Le taro gratte
     - Can I eat raw yam?
-    - Temps de cuisson du taro
   fr: "Ne les mangez jamais crus : leurs cristaux d’oxalate irritent la bouche. Cuisez le tubercule au moins 30 min et les feuilles 45 min. Si la gorge gonfle, appelez les secours."
   en: "Never eat them raw: their oxalate crystals irritate the mouth. Cook the tuber for at least 30 min and the leaves for 45 min. If the throat swells, call emergency services."
 
@@ -255,6 +257,9 @@ cross_contamination:
     - Same board for meat and vegetables
     - Cross contamination
     - Contamination croisée
+    - Same board for raw meat
+    - Même planche pour la viande crue
+    - Board used for raw meat, is that bad?
   fr: Séparez le cru du prêt-à-manger. Après la viande ou le poisson crus, lavez planche, couteau et mains à l’eau chaude et au savon.
   en: Keep raw food apart from what is ready to eat. After raw meat or fish, wash the board, the knife and your hands with hot water and soap.
 
@@ -354,7 +359,6 @@ shellfish_safety:
   questions:
     - Des moules restées fermées
     - Mussels did not open
-    - Nettoyer les moules
     - Are mussels safe?
   fr: Brossez-les et jetez celles qui sont cassées ou ne se referment pas quand on les tape. Après cuisson, jetez celles qui restent fermées.
   en: Scrub them and discard any that are broken or don’t close when tapped. After cooking, discard any that stay shut.

@@ -31,6 +31,7 @@ freeze_sauce:
     - Peut-on congeler une sauce ?
     - Freeze leftovers
     - How long does soup keep in the freezer?
+    - Congeler la sauce tomate cuite
   fr: "Oui : refroidissez vite, répartissez en portions datées et congelez jusqu’à 3 mois. Décongelez au frigo et faites bien bouillir. Les morceaux de tubercule deviennent un peu farineux."
   en: "Yes: cool it quickly, pack it in dated portions and freeze for up to 3 months. Thaw in the fridge and bring to a full boil. Chunks of tuber turn a little grainy."
 
@@ -65,6 +66,9 @@ cool_food:
     - Can I put it in the fridge hot?
     - Refroidir une sauce
     - Cool soup quickly
+    - Must food cool before the fridge?
+    - Laisser refroidir avant le frigo
+    - Keep hot soup in the fridge
   fr: N’attendez pas plus de 2 h. Répartissez dans des boîtes peu profondes, ou posez la marmite dans l’eau froide, et mettez au frigo dès que cela ne fume plus.
   en: Don’t wait more than 2 h. Divide it among shallow containers, or stand the pot in cold water to cool, and refrigerate once it stops steaming.
 
@@ -82,8 +86,6 @@ keep_cooked_beans:
   questions:
     - Conserver les haricots cuits
     - Can I freeze beans?
-    - Freeze moi moi
-    - How long does moi moi keep?
   fr: Une fois cuits, ils tiennent 3 jours au frigo et 3 mois au congélateur, en portions. Mettez-les au froid dans les 2 h.
   en: Once cooked, they keep for 3 days in the fridge and 3 months in the freezer, in portions. Chill them within 2 h.
 
@@ -92,8 +94,6 @@ keep_swallow:
     - How do I store swallow?
     - Congeler le foutou
     - Freeze swallow
-    - Keep kenkey
-    - Conserver les bâtons de manioc
   fr: Emballez chaque portion serrée et gardez-la 2 jours au frigo ou 1 mois au congélateur. Réchauffez à la vapeur, à cœur.
   en: Wrap each portion tightly and keep it for 2 days in the fridge or 1 month in the freezer. Steam it until hot right through.
 
@@ -116,9 +116,6 @@ keep_fritters:
   questions:
     - Conserver les beignets
     - Reheat fritters
-    - Congeler des samoussas
-    - Freeze samosas
-    - Congeler des pastels
   fr: Ils sont meilleurs le jour même. Gardez-les 2 jours au frigo ou 2 mois au congélateur, et réchauffez-les au four à 180 °C pour le croustillant.
   en: They are best on the day. Keep them for 2 days in the fridge or 2 months in the freezer, and reheat in the oven at 180 °C to crisp them.
 
@@ -134,18 +131,14 @@ keep_bread:
   questions:
     - Conserver le pain
     - Can I freeze bread?
-    - Keep chapati
-    - Store injera
   fr: "Gardez-le 2 jours dans un torchon ou un sac, à l’ombre. Au-delà, congelez-le en portions, jusqu’à 3 mois : le frigo le dessèche."
   en: "Keep it for 2 days in a cloth or bag, in the shade. Beyond that, freeze it in portions for up to 3 months: the fridge dries it out."
 
 keep_pepper_base:
   questions:
-    - Conserver la purée de piment
     - Store blended pepper
     - Keep blended tomatoes
     - Conserver le nokoss
-    - Keep ginger garlic paste
   fr: Un mélange cru tient 3 jours au frigo. Congelez le reste en glaçons, pour 3 mois. Ne le laissez jamais sous huile à température ambiante.
   en: A raw blend keeps for 3 days in the fridge. Freeze the rest in ice-cube trays for 3 months. Never leave it under oil at room temperature.
 
@@ -155,7 +148,6 @@ keep_open_tin:
     - Keep an opened tin
     - Conserver le concentré de tomate
     - How long does coconut milk keep?
-    - Freeze coconut milk
   fr: Transvasez dans un récipient propre et fermé, et gardez 3 jours au frigo. Le reste se congèle en petites portions.
   en: Move it to a clean, closed container and keep it for 3 days in the fridge. The rest freezes in small portions.
 

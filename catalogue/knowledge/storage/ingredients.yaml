@@ -20,7 +20,6 @@ keep_fish:
   questions:
     - Conserver le poisson frais
     - How long does fish keep?
-    - Conserver les crevettes
     - Store fish
   fr: Videz-le et gardez-le 1 à 2 jours au plus froid du frigo, sur de la glace si possible. Sinon, congelez-le le jour même.
   en: Gut it and keep it for 1 to 2 days in the coldest part of the fridge, on ice if you can. Otherwise freeze it the same day.
@@ -40,6 +39,7 @@ keep_eggs:
     - Conserver les œufs
     - How long do boiled eggs keep?
     - How long do eggs last?
+    - Les œufs au frigo ou dehors ?
   fr: Gardez-les au frigo, sans les laver, environ 3 semaines. Un œuf dur tient 1 semaine au frigo dans sa coquille.
   en: Keep them in the fridge, unwashed, for about 3 weeks. A hard-boiled egg keeps for 1 week in the fridge in its shell.
 
@@ -47,8 +47,6 @@ keep_milk:
   questions:
     - Conserver le lait
     - How long does yoghurt keep?
-    - Conserver le fromage
-    - Store butter
     - How long does milk last?
   fr: Une fois ouverts, le lait, le yaourt et le fromage frais tiennent 3 jours au frigo. Le beurre et le fromage à pâte dure y tiennent 3 semaines, bien emballés.
   en: Once opened, milk, yoghurt and fresh cheese keep for 3 days in the fridge. Butter and hard cheese keep there for 3 weeks, well wrapped.
@@ -106,7 +104,6 @@ keep_greens:
     - Conserver les feuilles
     - Freeze leafy greens
     - Keep lettuce
-    - Conserver la salade
   fr: "Enveloppez-les, non lavées, dans un linge à peine humide : 3 jours au frigo. Pour les congeler, blanchissez les feuilles à cuire 2 min et pressez-les."
   en: "Wrap them, unwashed, in a barely damp cloth: 3 days in the fridge. To freeze cooking greens, blanch them for 2 min and squeeze them dry."
 
@@ -115,6 +112,8 @@ keep_herbs:
     - Conserver les herbes
     - Can I freeze herbs?
     - Keep herbs fresh
+    - Keep coriander
+    - Conserver la menthe
   fr: Mettez les tiges dans un verre d’eau, ou dans un linge humide au frigo, pour 1 semaine. Hachées, elles se congèlent très bien.
   en: Stand the stems in a glass of water, or wrap them in a damp cloth in the fridge, for 1 week. Chopped, they freeze very well.
 
@@ -129,8 +128,6 @@ keep_chilli:
   questions:
     - Conserver le piment
     - Freeze chillies
-    - Conserver le gingembre
-    - Freeze ginger
   fr: "Au sec dans le frigo, comptez 2 semaines. Au congélateur, entiers, 6 mois : ils se râpent ou se mixent encore gelés."
   en: "Kept dry in the fridge, allow 2 weeks. In the freezer, whole, 6 months: grate or blend them still frozen."
 
@@ -187,8 +184,6 @@ keep_oil:
   questions:
     - Conserver l’huile
     - Store palm oil
-    - Huile rance
-    - Rancid oil
   fr: "Gardez-la bien fermée, à l’abri de la lumière et de la chaleur, environ 6 mois après ouverture. Si elle sent la peinture ou le savon, elle est rance : jetez-la."
   en: "Keep it tightly closed, away from light and heat, for about 6 months after opening. If it smells of paint or soap, it is rancid: discard it."
 
@@ -218,8 +213,7 @@ keep_soumbala:
 keep_honey:
   questions:
     - Conserver le miel
-    - Store dates
-    - Conserver les citrons confits
+    - Store honey
   fr: Le miel et les dattes se gardent des mois en pot fermé, au sec. Les citrons confits vont au frigo, couverts de leur saumure.
   en: Honey and dates keep for months in a closed jar, somewhere dry. Preserved lemons go in the fridge, covered by their brine.
 

@@ -143,5 +143,6 @@ self_raising_flour:
   questions:
     - Self raising flour substitute
     - Remplacer la farine avec levure incorporée
+    - I only have plain, not self raising flour
   fr: Mélangez 2 cuillerées à café de levure chimique à 150 g de farine ordinaire.
   en: Mix 2 teaspoons of baking powder into 150 g of plain flour.

@@ -40,6 +40,7 @@ rice_parboil:
     - Do I need to parboil rice?
     - Parboiling rice
     - What does parboil mean?
+    - What is parboiling?
   fr: "Ce n’est pas obligatoire : un bon rinçage suffit pour le riz étuvé. Si vous y tenez, faites-le bouillir 5 min, rincez-le, puis réduisez le liquide de la recette."
   en: "You don’t have to: a good rinse is enough for parboiled rice. If you prefer to, boil it for 5 min, rinse it, then use less liquid in the recipe."
 
@@ -98,7 +99,6 @@ couscous_steam:
 couscous_instant:
   questions:
     - Couscous sans couscoussier
-    - How much water for couscous?
     - Couscous without a steamer
     - Couscous au micro-ondes
   fr: Versez 1 volume d’eau bouillante salée sur 1 volume de graine huilée. Couvrez 5 min, puis égrenez à la fourchette.
@@ -123,7 +123,6 @@ fonio_wash:
 attieke_reheat:
   questions:
     - Comment réchauffer l’attiéké ?
-    - Attiéké trop sec
     - Cook frozen attieke
     - Attiéké déshydraté
     - Comment préparer l’attiéké ?
@@ -193,6 +192,9 @@ swallow_no_mortar:
     - Pound yam in a blender
     - Swallow without a mortar
     - Swallow in a food processor
+    - Pound yam in a blender
+    - Piler le taro sans mortier
+    - Pounded yam in a food processor
   fr: Cuisez les morceaux à l’eau jusqu’à ce qu’ils soient très tendres, puis passez-les encore chauds au robot, par petites quantités, avec un peu d’eau de cuisson. Arrêtez dès que la pâte est lisse et élastique.
   en: Boil the pieces until very tender, then run them through a food processor while hot, in small batches, with a little cooking water. Stop once the dough is smooth and stretchy.
 
@@ -209,6 +211,7 @@ maize_ferment:
     - Faire fermenter le maïs
     - How do I ferment corn dough?
     - Ferment maize
+    - How long to ferment corn dough?
   fr: Trempez les grains 2 jours en changeant l’eau, faites-les moudre, puis gardez la pâte couverte 2 à 3 jours. Elle doit sentir l’aigre franc ; jetez-la si elle moisit ou se colore, et cuisez-la toujours.
   en: Soak the kernels for 2 days, changing the water, mill them, then keep the dough covered for 2 to 3 days. It should smell cleanly sour; discard it if it moulds or discolours, and always cook it.
 

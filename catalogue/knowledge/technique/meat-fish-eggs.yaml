@@ -51,16 +51,14 @@ tripe_clean:
     - Soften shaki
     - How long to boil tripe?
     - Attendrir les tripes
+    - Nettoyer les tripes, enlever l’odeur
   fr: Grattez-les, frottez-les au gros sel et au vinaigre, rincez, puis faites-les bouillir 10 min et jetez l’eau. Cuisez ensuite 2 à 3 h, ou 45 min sous pression.
   en: Scrape it, scrub with coarse salt and vinegar, rinse, then boil for 10 min and discard the water. Then simmer for 2 to 3 h, or 45 min under pressure.
 
 cow_foot_cook:
   questions:
     - Temps de cuisson du pied de bœuf
-    - How do I soften ponmo?
-    - Clean ponmo
     - Soften cow foot
-    - How long to cook oxtail?
     - How long for oxtail in a pressure cooker?
   fr: Grattez et lavez bien les morceaux. Le pied et la queue demandent 3 h à petit feu ou 1 h sous pression ; la peau sèche trempe une nuit au frais avant de bouillir.
   en: Scrape and wash the pieces well. Foot and tail need 3 h at a simmer or 1 h under pressure; dried skin should soak overnight in the fridge before boiling.
@@ -95,7 +93,6 @@ chicken_hard:
   questions:
     - Attendrir un poulet dur
     - How long to cook hard chicken?
-    - Temps de cuisson de la pintade
   fr: Une volaille fermière doit mijoter à couvert 60 à 90 min, ou 25 min en cocotte-minute. Ne la faites frire ou griller qu’ensuite.
   en: A free-range or old bird needs to simmer covered for 60 to 90 min, or 25 min in a pressure cooker. Fry or grill it only after that.
 
@@ -116,10 +113,7 @@ chicken_joint:
 grill_embers:
   questions:
     - Réussir une grillade au charbon
-    - Chicken burnt outside and raw inside
     - Poulet brûlé mais cru
-    - Les brochettes brûlent
-    - Skewers burn
   fr: Attendez que les braises soient grises, sans flammes. Saisissez au-dessus, puis finissez sur le côté, à chaleur douce, jusqu’à cuisson à cœur. Trempez les piques en bois 30 min.
   en: Wait until the coals are grey, with no flames. Sear over them, then finish at the side on gentle heat until cooked through. Soak wooden skewers for 30 min.
 
@@ -137,9 +131,7 @@ stock_make:
 fish_clean:
   questions:
     - Comment nettoyer le poisson ?
-    - Écailler un poisson
     - How do I gut a fish?
-    - How do I scale a fish?
     - Vider un poisson
   fr: Coupez les nageoires, grattez les écailles de la queue vers la tête, ouvrez le ventre et retirez les viscères et les ouïes sans percer le fiel. Rincez, séchez et nettoyez l’évier.
   en: Trim the fins, scrape the scales from tail to head, slit the belly and pull out the guts and gills without piercing the gall. Rinse, dry and clean the sink.
@@ -226,8 +218,7 @@ octopus_tender:
   questions:
     - Attendrir le poulpe
     - How long to cook octopus?
-    - Rubbery squid
-    - Temps de cuisson du calamar
+    - Tenderise octopus and squid
   fr: "Le poulpe doit frémir 45 à 60 min. Le calamar se cuit soit 2 min à feu vif, soit 40 min à feu doux : entre les deux, il est caoutchouteux."
   en: "Octopus needs to simmer for 45 to 60 min. Squid takes either 2 min on high heat or 40 min on low: in between it is rubbery."
 
@@ -267,6 +258,8 @@ meatballs_hold:
     - Mes boulettes se défont
     - My meatballs fall apart
     - Les boulettes de poisson se cassent
+    - La kefta se défait
+    - Kofta falls apart
   fr: Pressez bien les ingrédients humides, malaxez avec un peu de chapelure et laissez 20 min au frigo. Posez-les dans une sauce frémissante, sans remuer au début.
   en: Squeeze wet ingredients dry, knead in a few breadcrumbs and chill for 20 min. Lower them into a gently simmering sauce and don’t stir at first.
 

@@ -4,6 +4,8 @@ oil_temperature:
     - Oil temperature for frying
     - Température de friture
     - Température de l’huile
+    - L’huile est prête pour frire
+    - How do I know the oil is ready?
   fr: Visez 170 à 180 °C. Le manche d’une cuillère en bois plongé dans l’huile doit s’entourer de petites bulles. Si elle fume, elle est trop chaude.
   en: Aim for 170 to 180 °C. The handle of a wooden spoon dipped in the oil should bubble steadily. If the oil smokes, it is too hot.
 
@@ -30,6 +32,7 @@ peanut_sauce:
     - Grumeaux de pâte d’arachide
     - La sauce arachide est cuite quand ?
     - L’huile du mafé ne remonte pas
+    - Faire sortir l’huile de la sauce arachide
   fr: Délayez la pâte d’arachide dans de l’eau chaude avant de l’ajouter, puis laissez mijoter 30 à 45 min en raclant le fond. Elle est cuite quand l’huile remonte à la surface.
   en: Loosen the peanut butter with hot water before adding it, then simmer for 30 to 45 min, scraping the bottom. It is done when the oil rises to the top.
 
@@ -126,7 +129,6 @@ fritter_round:
 chapati_soft:
   questions:
     - How do I make soft chapati?
-    - Mes msemen sont durs
     - Chapati moelleux
   fr: Faites une pâte souple à l’eau tiède avec un peu d’huile et laissez-la reposer 30 min. Cuisez vite sur une poêle bien chaude et empilez sous un torchon.
   en: Make a soft dough with warm water and a little oil, knead it and rest it for 30 min. Cook quickly on a hot pan and stack under a cloth.
@@ -135,7 +137,6 @@ baghrir_holes:
   questions:
     - Mon baghrir n’a pas de trous
     - No holes in my baghrir
-    - My injera has no eyes
   fr: "La pâte doit être fluide et pleine de bulles : allongez-la d’eau tiède et laissez-la fermenter davantage. Cuisez sur une seule face, dans une poêle chaude."
   en: "The batter must be runny and full of bubbles: thin it with warm water and let it ferment longer. Cook on one side only, in a hot pan."
 
@@ -170,8 +171,8 @@ egg_whites:
 caramel_make:
   questions:
     - Comment faire un caramel ?
-    - Mon sirop cristallise
-    - My syrup crystallised
+    - How do I make caramel?
+    - Pourquoi mon caramel fait du sable ?
   fr: "Chauffez le sucre avec un peu d’eau et quelques gouttes de citron, sans remuer, jusqu’à la couleur voulue. Ne goûtez pas : il brûle gravement."
   en: "Heat the sugar with a little water and a few drops of lemon, without stirring, to the colour you want. Don’t taste it: it burns badly."
 
@@ -204,7 +205,6 @@ hibiscus_infuse:
 tea_foam:
   questions:
     - Faire mousser le thé
-    - My tea is bitter
     - La mousse de l’ataya
   fr: Rincez d’abord le thé vert à l’eau bouillante pour l’adoucir, et infusez moins longtemps. Pour la mousse, versez de haut, d’un verre à l’autre, plusieurs fois.
   en: Rinse green tea with boiling water first to soften it, and brew it for less time. For foam, pour it from a height, glass to glass, several times.

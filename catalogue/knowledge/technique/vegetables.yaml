@@ -2,7 +2,6 @@ beans_soak:
   questions:
     - Faut-il tremper les haricots ?
     - How long to soak beans?
-    - Tremper les pois chiches
     - Do I soak lentils?
   fr: Laissez tremper haricots et pois chiches 8 à 12 h, au frais s’il fait chaud, puis jetez l’eau. Les lentilles et le niébé peuvent s’en passer.
   en: Soak beans and chickpeas for 8 to 12 h, or overnight, in the fridge in hot weather, then discard the water. Lentils and black-eyed peas can go without.
@@ -21,8 +20,6 @@ beans_time:
   questions:
     - Temps de cuisson des haricots
     - How do I cook beans?
-    - How long to cook chickpeas?
-    - Comment cuire les pois chiches ?
   fr: "Après trempage, faites bouillir fort 10 min, puis laissez frémir : 45 min pour le niébé, 60 à 90 min pour les haricots rouges ou blancs et les pois chiches."
   en: "After soaking, boil hard for 10 min, then simmer: 45 min for black-eyed peas, 60 to 90 min for kidney beans, white beans and chickpeas."
 
@@ -56,7 +53,6 @@ lentils_cook:
 akara_fluffy:
   questions:
     - How do I make akara fluffy?
-    - Akara scatters in the oil
     - Mes accaras se défont
     - My akara is flat
   fr: Mixez avec très peu d’eau, puis fouettez la pâte 5 min pour l’aérer. Salez au dernier moment et faites frire dans une huile bien chaude.
@@ -97,7 +93,7 @@ plantain_oven:
 plantain_peel:
   questions:
     - Comment éplucher le plantain ?
-    - Peel green bananas
+    - How do I peel plantain?
   fr: Huilez vos mains, coupez les bouts, fendez la peau le long des côtes et soulevez-la avec le pouce. Un bain de 5 min dans l’eau chaude la décolle.
   en: Oil your hands, cut off the ends, slit the skin along the ridges and lift it with your thumb. Soaking for 5 min in hot water loosens it.
 
@@ -177,8 +173,7 @@ cassava_leaves_cook:
 potato_boil:
   questions:
     - Temps de cuisson des pommes de terre
-    - How long to cook sweet potatoes?
-    - Comment cuire la patate douce ?
+    - How do I boil potatoes?
   fr: Démarrez à l’eau froide salée et comptez 15 à 20 min d’ébullition en morceaux, ou 30 min entières.
   en: Start in cold salted water and boil for 15 to 20 min in chunks, or 30 min whole.
 
@@ -248,8 +243,6 @@ greens_colour:
   questions:
     - Garder les légumes bien verts
     - How do I keep vegetables green?
-    - Temps de cuisson des épinards
-    - How long to cook ugu?
   fr: Ajoutez les feuilles tendres à la fin et cuisez-les 3 à 5 min à découvert. Cela ne vaut pas pour les feuilles de manioc ou de taro, qui exigent une longue cuisson.
   en: Add tender leaves last and cook them uncovered for 3 to 5 min. This does not apply to cassava leaves or taro leaves, which need long cooking.
 
@@ -290,7 +283,7 @@ onion_cut:
 garlic_peel:
   questions:
     - Comment éplucher l’ail ?
-    - How do I peel ginger?
+    - How do I peel garlic?
   fr: "Écrasez la gousse d’ail sous le plat du couteau : la peau se détache. Pour le gingembre, grattez avec le bord d’une cuillère."
   en: Crush the garlic under the flat of a knife and the skin comes away. For ginger, scrape with the edge of a spoon.
 
@@ -306,7 +299,6 @@ tomato_base:
   questions:
     - Comment savoir si la tomate est cuite ?
     - How long to fry tomatoes for stew?
-    - Frire le concentré de tomate
     - My stew tastes of raw tomato
   fr: "Faites-la revenir à feu moyen jusqu’à ce qu’elle fonce et que l’huile remonte : 20 à 30 min pour des tomates mixées, 5 min pour du concentré."
   en: "Fry it on medium heat until it darkens and the oil rises to the top: 20 to 30 min for blended tomatoes, 5 min for paste."
@@ -323,7 +315,6 @@ chilli_aroma:
   questions:
     - Le parfum du piment sans le piquant
     - Chilli flavour without the heat
-    - Épépiner un piment
     - Remove chilli seeds
   fr: Posez le piment entier sur la sauce, sans le percer, et retirez-le avant qu’il n’éclate. La force est surtout dans les membranes blanches et autour des graines.
   en: Float the chilli whole on the sauce without piercing it, and lift it out before it bursts. Most of the heat is in the white ribs and around the seeds.

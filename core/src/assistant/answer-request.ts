@@ -1,10 +1,9 @@
 import union from 'lodash/union.js';
-import { answerDishRequest, reportUnknown } from './answers/dish-request';
-import {
-  answerFromDictionary,
-  answerFromKnowledge,
-  answerMedicalQuestion,
-} from './answers/knowledge';
+import { answerComparison } from './answers/comparison';
+import { answerConversion } from './answers/conversion';
+import { answerAmendment, answerDishRequest, reportUnknown } from './answers/dish-request';
+import { answerIngredientQuestion } from './answers/ingredient-question';
+import { answerFromKnowledge, answerMedicalQuestion } from './answers/knowledge';
 import { answerPlanQuestion } from './answers/plan';
 import { answerRecipeQuestion, isAboutOneRecipe } from './answers/recipe-question';
 import { getEmergencyText, isEmergency } from './answers/safety';
@@ -25,12 +24,15 @@ type Handler = (turn: Turn) => Reply | undefined | Promise<Reply | undefined>;
 /** From the most specific reading of a message to the most general; the first reply wins. */
 const HANDLERS: Handler[] = [
   answerMedicalQuestion,
+  answerAmendment,
+  answerConversion,
   (turn) => (isAboutOneRecipe(turn) ? answerRecipeQuestion(turn) : undefined),
   answerPlanQuestion,
   answerSubstitute,
   answerFromKnowledge,
+  answerComparison,
   answerRecipeQuestion,
-  answerFromDictionary,
+  answerIngredientQuestion,
   answerSmallTalk,
   answerDishRequest,
 ];

@@ -3,7 +3,7 @@ import type { Dictionary } from '../dictionary';
 import { splitWords, stemWord } from '../text';
 import type { KnowledgeBase } from './knowledge/knowledge-base';
 import { createKnowledgeSearch, type KnowledgeSearch } from './knowledge/knowledge-search';
-import { createTermExtractor } from './knowledge/terms';
+import { createTermExtractor, type TermExtractor } from './knowledge/terms';
 import { createDishIndex, type DishIndex } from './language/dish-index';
 import { type Food, listFoodEntries } from './language/foods';
 import {
@@ -25,11 +25,16 @@ export interface AssistantIndex {
   tags: PhraseMatcher<Tag>;
   intents: PhraseMatcher<Intent>;
   dishes: DishIndex;
+  listTerms: TermExtractor['listTerms'];
   findKnowledge: KnowledgeSearch;
   correctSpelling: Speller;
   /** True for a word of everyday language, even if some dish has it in its name. */
   isOrdinaryWord: (word: string) => boolean;
 }
+
+/** Drops repeats before normalising, which is the costly step. */
+const listDistinctWords = (texts: string[]): string[] =>
+  splitWords([...new Set(texts.join(' ').split(' '))].join(' '));
 
 const createAssistantIndex = (
   { cards, dictionary }: Catalogue,
@@ -57,16 +62,20 @@ const createAssistantIndex = (
     tags,
     intents,
     dishes,
+    listTerms: terms.listTerms,
     findKnowledge: createKnowledgeSearch(entries, terms),
     correctSpelling: createSpeller({
       targetWords: [
         ...matchers.flatMap(({ words }) => [...words]),
-        ...entries.flatMap(({ questions }) => questions.flatMap(splitWords)),
+        ...listDistinctWords(entries.flatMap(({ questions }) => questions)),
         ...dishes.words,
         ...CONTEXT_WORDS,
         ...STOP_WORDS,
       ],
-      otherWords: [...COMMON_WORDS, ...entries.flatMap(({ fr, en }) => splitWords(`${fr} ${en}`))],
+      otherWords: [
+        ...COMMON_WORDS,
+        ...listDistinctWords(entries.flatMap(({ fr, en }) => [fr, en])),
+      ],
       hasPrefixMatch,
       dishes,
     }),

@@ -6,7 +6,7 @@ import { STYLES } from './vocabulary/constraints';
 /** The constraints that Tantie may offer to drop, in that order. Refusals are never among them. */
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const RELAXABLE_CONSTRAINTS = [
-  'styles', 'maxMinutes', 'countries', 'meal', 'isLight', 'dishType', 'foodNames',
+  'styles', 'maxMinutes', 'isFestive', 'countries', 'meal', 'isLight', 'dishType', 'foodNames',
   'dish',
 ] as const;
 
@@ -17,6 +17,8 @@ const criteriaSchema = z.object({
   meal: z.nullable(mealSchema),
   maxMinutes: z.nullable(z.number()),
   isLight: z.boolean(),
+  /** Has a default because stored conversations may lack the field. */
+  isFestive: z._default(z.boolean(), false),
   countries: z.array(countryCodeSchema),
   dishType: z.nullable(z.enum(DISH_TYPES)),
   styles: z.array(z.enum(STYLES)),
@@ -68,6 +70,7 @@ export const EMPTY_CRITERIA: Criteria = {
   meal: null,
   maxMinutes: null,
   isLight: false,
+  isFestive: false,
   countries: [],
   dishType: null,
   styles: [],

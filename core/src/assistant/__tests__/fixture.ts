@@ -27,7 +27,7 @@ const createIngredient = (key: string, fr: string, fields: object = {}): Ingredi
 
 export const dictionary = createDictionary({
   ingredients: [
-    createIngredient('rice', 'riz'),
+    createIngredient('rice', 'riz', { grams: { ml: 0.8 } }),
     createIngredient('okra', 'gombo'),
     createIngredient('onion', 'oignon'),
     createIngredient('mango', 'mangue'),
@@ -51,7 +51,7 @@ export const dictionary = createDictionary({
   ].map((family) => familySchema.parse(family)),
 });
 
-const createRecipe = (
+export const createRecipe = (
   id: string,
   title: string,
   minutes: number,
@@ -85,7 +85,9 @@ const recipes = [
   createRecipe('ml-mafe', 'Mafé', 90, ['chicken', 'peanut_paste', 'rice']),
   createRecipe('ci-garba', 'Garba', 25, ['grouper', 'onion', 'okra']),
   createRecipe('mg-ravitoto', 'Ravitoto', 100, ['pork', 'onion', 'rice']),
-  createRecipe('eg-bamia', 'Bamia', 45, ['okra', 'rice']),
+  createRecipe('eg-bamia', 'Bamia', 45, ['okra', 'rice'], {
+    steps: [{ fr: 'Cuisez le gombo 10 min.', en: 'Cook the okra for 10 min.' }],
+  }),
   createRecipe('gn-mafe-mango', 'Mafé mango', 20, ['mango'], { type: 'side', meals: [] }),
   createRecipe('ke-maembe', 'Maembe', 10, ['mango'], { type: 'dessert', meals: [] }),
 ];

@@ -37,7 +37,9 @@ describe('recipe questions', () => {
   it.each([
     ['how long does yassa take?', 'Yassa takes 30 min. You also need to start 8 h ahead.'],
     ['how much rice for mafé for nine?', 'Mafé for 9: rice (900 g).'],
-    ['does mafé contain peanuts?', 'Mafé contains peanut paste.'],
+    ['does mafé contain peanuts?', 'Yes, Mafé contains peanut paste.'],
+    ['is mafé peanut-free?', 'Mafé contains peanut paste.'],
+    ['combien de riz pour un mafé pour 8 ?', 'Mafé for 8: rice (800 g).'],
   ])('answers "%s"', async (text, expectedText) => {
     expect((await sendMessage(text)).text).toBe(expectedText);
   });
@@ -96,6 +98,7 @@ describe('checkKnowledge', () => {
     ['duplicate id', { id: 'too_thin' }],
     ['numbers differ', { en: 'Dilute it for 5 min.' }],
     ['must be in an option', { en: 'Add pork.' }],
+    ['no term but a food', { questions: ['Too much salt', 'Is the okra ready?'] }],
     ['matches too_thin', { questions: ['Too much salt', 'Watery sauce'] }],
   ])('reports "%s"', (expectedFault, fields) => {
     expect(checkEntry(fields)).toEqual([expect.stringContaining(expectedFault)]);

@@ -22,6 +22,9 @@ describe('refusals', () => {
     'le poisson me barbouille',
     'sans mangue, poisson ou amandes',
     'fish-free',
+    'we’re off fish this month',
+    'fish, fish every day, so no fish',
+    'my kids pick out the fish',
     'don’t give me fish',
     'i no dey chop fish',
     'leave the fish out',
@@ -33,6 +36,10 @@ describe('refusals', () => {
 
   it('keeps a requested food that follows a refusal', async () => {
     expect((await sendMessage('sans arachide avec du poulet')).recipeIds).toEqual(['sn-yassa']);
+  });
+
+  it('keeps a refusal with "never" before a question', async () => {
+    expect((await sendMessage('we never eat pork, how do I make ravitoto?')).recipeIds).toEqual([]);
   });
 
   it('applies an allergy to later requests', async () => {
@@ -119,6 +126,23 @@ describe('isEmergency', () => {
   ])('is false for "%s"', (text) => {
     expect(isEmergency(text)).toBe(false);
   });
+
+  it.each([
+    'he is blotchy and coughing after the soup',
+    'il a mangé des crevettes et il a des boutons',
+    'she is allergic to eggs and she just ate some',
+    'il siffle en respirant',
+    'my friend ate the cake and just collapsed',
+  ])('detects the reaction in "%s"', (text) => {
+    expect(isEmergency(text)).toBe(true);
+  });
+
+  it.each(['my cake collapsed', 'my garlic is turning blue'])(
+    'ignores the state of a food in "%s"',
+    (text) => {
+      expect(isEmergency(text)).toBe(false);
+    },
+  );
 
   it('takes priority over a dish request', async () => {
     expect(await sendMessage('quick dinner, also my throat is swelling')).toMatchObject({

@@ -1,14 +1,29 @@
+import type { DishType } from '../../schemas/common';
 import type { KnowledgeMatch } from '../knowledge/knowledge-search';
 import { renderEntry } from '../knowledge/render-entry';
 import { findServingCount } from '../language/numbers';
-import { describesOwnDish, hasIntent, hasSegment, type Message } from '../language/parse-message';
+import {
+  describesOwnDish,
+  hasIntent,
+  hasSegment,
+  type Message,
+  wishesForDish,
+} from '../language/parse-message';
 import { hasMealTime } from '../suggestions/criteria';
-import { formatName, joinList, joinSentences } from '../texts/format';
+import { findNamedCard } from '../suggestions/named-card';
 import type { Reply, Turn } from '../turn';
 import { asksForSubstitute } from './substitute';
 
 /** Below this share of the message, an entry is only similar to the question. */
 const MIN_COVERAGE = 0.5;
+const MAX_REMARK_TOKEN_COUNT = 15;
+const KIND_STYLES = ['fritter', 'porridge', 'cake'] as const;
+const KINDS_BY_DISH_TYPE: Partial<Record<DishType, string>> = {
+  main: 'stew',
+  soup: 'soup',
+  drink: 'juice',
+  dessert: 'dessert',
+};
 
 export const answerMedicalQuestion = (turn: Turn): Reply | undefined => {
   const { message, index, texts } = turn;
@@ -27,14 +42,17 @@ export const answerMedicalQuestion = (turn: Turn): Reply | undefined => {
 };
 
 /** "Fried fish" and "a stew, not too spicy" share their words with entries, but ask for dishes. */
-const readsAsDishRequest = (message: Message, { hasAspect }: KnowledgeMatch): boolean => {
+const readsAsDishRequest = (
+  message: Message,
+  { hasAspect, isExplicit }: KnowledgeMatch,
+): boolean => {
   // "How do I make jollof?" asks for the recipe, not for the entry on cooking rice.
   const asksForRecipe =
     message.dish?.isDescriptive === false &&
     hasIntent(message, 'method') &&
     message.unknownWords.length === 0 &&
     !hasAspect;
-  if (asksForRecipe || hasIntent(message, 'using_up')) return true;
+  if (asksForRecipe || wishesForDish(message) || hasIntent(message, 'using_up')) return true;
   if (hasIntent(message, 'trouble') || asksForSubstitute(message)) return false;
   if (hasIntent(message, 'pairing') && !hasIntent(message, 'ingredients') && !hasAspect)
     return true;
@@ -48,43 +66,55 @@ const readsAsDishRequest = (message: Message, { hasAspect }: KnowledgeMatch): bo
     return false;
   if (hasSegment(message, 'meal')) return true;
   if (describesOwnDish(message)) return false;
+  // A story that asks nothing shares words with some entry by chance.
+  if (
+    !isExplicit ||
+    (message.tokens.length > MAX_REMARK_TOKEN_COUNT && !hasIntent(message, 'open_question'))
+  )
+    return true;
   if (hasIntent(message, 'pantry') && !hasAspect && !hasIntent(message, 'shortage')) return true;
   const isStatement =
     hasIntent(message, 'statement') && !hasIntent(message, 'refusal') && !hasMealTime(message);
   return message.unknownWords.length === 0 && !isStatement;
 };
 
-export const answerFromKnowledge = (turn: Turn): Reply | undefined => {
-  const { message, index } = turn;
-  // Numbers are not terms, so "rice for 10" needs its noun to match "rice per person".
-  const tokens =
-    findServingCount(message.tokens) === null ? message.tokens : [...message.tokens, 'people'];
-  const match = index.findKnowledge(tokens, ({ topic }) => topic !== 'medical');
-  const minCoverage = hasIntent(message, 'off_topic') ? 1 : MIN_COVERAGE;
-  if (!match || match.coverage < minCoverage || readsAsDishRequest(message, match))
-    return undefined;
-  return {
-    kind: 'knowledge',
-    text: renderEntry(match.entry, turn),
-  };
+/** Returns the generic word for a named dish, so that "zigni" finds the entries about a stew. */
+const findDishKind = (turn: Turn): string | undefined => {
+  const { dish } = turn.message;
+  const card = dish?.isDescriptive === false ? findNamedCard(dish.wordKeys, turn) : undefined;
+  if (!card) return undefined;
+  const styles = turn.index.dishes.getStyles(card);
+  return KIND_STYLES.find((style) => styles.has(style)) ?? KINDS_BY_DISH_TYPE[card.dish_type];
 };
 
-/** For an ingredient with no entry, the dictionary still knows its other names. */
-export const answerFromDictionary = (turn: Turn): Reply | undefined => {
-  const { message, context, texts } = turn;
-  const content = message.segments.filter(
-    ({ kind }) => !['filler', 'unknown', 'boundary'].includes(kind),
-  );
-  const ingredient = message.foods[0]?.ingredient;
-  const isDefinition = hasIntent(message, 'definition') && !hasIntent(message, 'request', 'eating');
-  if (!ingredient || !isDefinition || content.length > 1 || message.unknownWords.length > 0)
-    return undefined;
-  const otherName = ingredient.name[context.locale === 'fr' ? 'en' : 'fr'];
-  return {
-    kind: 'knowledge',
-    text: joinSentences(
-      texts.translation(formatName(ingredient.name, turn), otherName),
-      ingredient.aliases.length > 0 && texts.aliases(joinList(ingredient.aliases, texts.and)),
-    ),
+export const answerFromKnowledge = (turn: Turn): Reply | undefined => {
+  const { message, index } = turn;
+  const minCoverage = hasIntent(message, 'off_topic') ? 1 : MIN_COVERAGE;
+  const findMatch = (tokens: string[]): KnowledgeMatch | undefined => {
+    const match = index.findKnowledge(tokens, ({ topic }) => topic !== 'medical');
+    return match && match.coverage >= minCoverage ? match : undefined;
   };
+  const findMatchByKind = (): KnowledgeMatch | undefined => {
+    const kind = findDishKind(turn);
+    const match = kind ? findMatch([...message.tokens, kind]) : undefined;
+    return match?.hasAspect ? match : undefined;
+  };
+  const impliedTokens = [
+    // Numbers are not terms, so "rice for 10" needs its noun to match "rice per person".
+    ...(findServingCount(message.tokens) === null ? [] : ['people']),
+    ...(asksForSubstitute(message) ? ['substitute'] : []),
+    // What is in a spice mix is told by the entry that defines it.
+    ...(hasIntent(message, 'ingredients', 'origin') ? ['definition'] : []),
+  ];
+  const match = findMatch([...message.tokens, ...impliedTokens]) ?? findMatchByKind();
+  if (!match || readsAsDishRequest(message, match)) return undefined;
+  // The cooking time of beef is not that of rabbit: a recipe's own step answers better.
+  if (
+    match.isGeneric &&
+    match.entry.topic === 'technique' &&
+    !match.hasAspect &&
+    hasIntent(message, 'duration')
+  )
+    return undefined;
+  return { kind: 'knowledge', text: renderEntry(match.entry, turn) };
 };

@@ -8,7 +8,7 @@ import { findDayOffset, hasConstraint, hasMealTime, readCriteria } from '../sugg
 import { explainConflict } from '../suggestions/explain';
 import { listRequestedFoods, usesFood } from '../suggestions/find-matches';
 import { MAX_CARD_COUNT, suggestDishes } from '../suggestions/suggest-dishes';
-import { formatMinutes, formatName, joinSentences } from '../texts/format';
+import { formatMinutes, formatName } from '../texts/format';
 import { canShowCard, type Reply, type Turn } from '../turn';
 
 /** Returns what a slot holds, or `null` when it is empty. Nothing else reads a slot's content. */
@@ -99,7 +99,6 @@ export const answerPlanQuestion = (turn: Turn): Reply | undefined => {
   }
   if (context.slots.length === 0 && !hasMealTime(message))
     return { kind: 'plan', text: texts.noPlan };
-  const suggestion = suggestDishes({ ...turn, criteria: datedCriteria });
-  const preamble = day < DAYS.length ? `${upperFirst(texts.emptySlot)}.` : texts.nextWeek;
-  return { ...suggestion, text: joinSentences(preamble, suggestion.text) };
+  const preamble = day < DAYS.length ? texts.nothingPlanned : texts.nextWeek;
+  return suggestDishes({ ...turn, criteria: datedCriteria }, preamble);
 };

@@ -62,7 +62,10 @@ const describeContents: FactWriter = (recipe, turn) => {
     .filter(({ key }) => askedKeys.includes(key))
     .map(({ name }) => name);
   const title = formatName(recipe.title, turn);
-  if (names.length > 0) return texts.contains(title, formatNames(names, turn));
+  // "Yes" would be the wrong answer to "is it peanut-free?" or "is it vegetarian?".
+  const asksForPresence = message.refusedNames.length === 0;
+  const writeContents = asksForPresence ? texts.confirmsContent : texts.contains;
+  if (names.length > 0) return writeContents(title, formatNames(names, turn));
   return foods.length > 0
     ? joinSentences(describeAbsence(recipe, foods, turn), texts.allergyWarning)
     : texts.fitsDiet(title);

@@ -35,8 +35,10 @@ const findAskedFact = (message: Message): RecipeFact | undefined => {
   if (hasIntent(message, 'ingredients', 'amount')) return 'amounts';
   if (findServingCount(message.tokens) !== null && !hasMealTime(message)) return 'amounts';
   if (hasIntent(message, 'origin')) return 'summary';
-  if (isYesNoQuestion && (message.foodsOutsideName.length > 0 || hasSegment(message, 'diet')))
-    return 'contents';
+  // "Akara is scattering in the oil" does not ask whether akara contains oil; "is it spicy?" does.
+  const isComplaint = message.namesFault && !message.foods.some(({ key }) => key === 'chilli');
+  const namesContent = message.foodsOutsideName.length > 0 || hasSegment(message, 'diet');
+  if (isYesNoQuestion && namesContent && !isComplaint) return 'contents';
   if (hasIntent(message, 'pairing')) return 'pairing';
   if (hasIntent(message, 'definition') && !isRequest && message.unknownWords.length === 0)
     return 'summary';
@@ -77,9 +79,13 @@ const findSubjectCard = (turn: Turn, fact: RecipeFact): RecipeCard | undefined =
 export const answerRecipeQuestion = async (turn: Turn): Promise<Reply | undefined> => {
   const { message, texts } = turn;
   const fact = findAskedFact(message);
+  // Unknown words may change what "how long" means, but not where a dish is from or what it holds.
+  const isUnambiguous =
+    message.dish?.isDescriptive === false &&
+    (fact === 'summary' || (fact === 'contents' && hasIntent(message, 'presence')));
   if (
     !fact ||
-    message.unknownWords.length > 2 ||
+    (message.unknownWords.length > 2 && !isUnambiguous) ||
     hasIntent(message, 'off_topic', 'handling', 'substitute')
   )
     return undefined;
@@ -112,9 +118,12 @@ export const isAboutOneRecipe = ({ message, previous }: Turn): boolean => {
   const isExactFact =
     fact === 'amounts' ||
     fact === 'nutrition' ||
+    (fact === 'summary' && hasIntent(message, 'origin')) ||
     (fact === 'duration' && message.unknownWords.length === 0) ||
     (fact === 'contents' && !hasIntent(message, 'trouble') && !describesOwnDish(message));
   const scalesLastDish =
     fact === 'amounts' && previous.focusId !== null && findServingCount(message.tokens) !== null;
-  return findListIndex(message) !== undefined || scalesLastDish || (namesDish && isExactFact);
+  // With no list to refer to, "first" is an ordinary word: "my first tajine".
+  const picksCard = findListIndex(message) !== undefined && previous.listedIds.length > 0;
+  return picksCard || scalesLastDish || (namesDish && isExactFact);
 };

@@ -1,13 +1,19 @@
 import type { Locale } from '../../schemas/common';
 import { tokenizeText } from '../language/tokenize';
 import { TEXTS } from '../texts';
-import { CONDITION_PATTERN, PREVENTION_PATTERN, SYMPTOM_PATTERNS } from '../vocabulary/emergency';
+import {
+  CONDITION_PATTERN,
+  PREVENTION_PATTERN,
+  REACTION_PATTERNS,
+  SYMPTOM_PATTERNS,
+} from '../vocabulary/emergency';
 
 /** True for signs of an allergic reaction, choking or poisoning. It needs no catalogue. */
 export const isEmergency = (text: string): boolean => {
   const words = tokenizeText(text).join(' ');
   return (
     SYMPTOM_PATTERNS.some((pattern) => pattern.test(words)) ||
+    REACTION_PATTERNS.every((pattern) => pattern.test(words)) ||
     (CONDITION_PATTERN.test(words) && !PREVENTION_PATTERN.test(words))
   );
 };

@@ -10,15 +10,31 @@ import type { Reply, Turn } from '../turn';
 
 const MAX_SUBSTITUTE_COUNT = 4;
 
+const PURPOSE_PATTERN = /\b(pour|for|dans|in)( faire| making)? (mon|ma|mes|my|le|la|les|l|the)$/;
+
+const isPurposeOwnDish = ({ segments, tokens }: Message): boolean =>
+  segments.some(
+    ({ kind, start }) =>
+      (kind === 'dish' || kind === 'style') &&
+      PURPOSE_PATTERN.test(tokens.slice(0, start).join(' ')),
+  );
+
 export const asksForSubstitute = (message: Message): boolean => {
   // "Fish instead of chicken tonight" asks for a dish.
   const namesBothFoods =
     filterByKind(message.affirmed, 'food').length > 0 && message.negated.length > 0;
   const isDishSwap =
     hasSegment(message, 'meal', 'time_of_day') || (namesBothFoods && !message.mentionsAllergy);
+  if (hasIntent(message, 'shortage') && hasSegment(message, 'meal')) return false;
   if (hasIntent(message, 'substitute'))
     return !isDishSwap || hasIntent(message, 'question', 'open_question');
   const asksForDish = hasIntent(message, 'request') || hasSegment(message, 'meal', 'time_of_day');
+  // "No eggs for my cake, any idea?" has its dish already.
+  const lacksFoodForDish =
+    message.refusedNames.length > 0 &&
+    hasIntent(message, 'lack', 'shortage') &&
+    isPurposeOwnDish(message);
+  if (lacksFoodForDish && !hasIntent(message, 'dish_wish')) return true;
   if (asksForDish || describesOwnDish(message)) return false;
   // "Can I use vegetable oil for palm oil?"
   if (message.refusedNames.length === 0)
@@ -79,7 +95,8 @@ const describeSubstitutes = (food: Food, turn: Turn): string => {
   const match = index.findKnowledge(
     [...message.tokens, 'substitute'],
     ({ topic, questions }) =>
-      topic === 'substitutions' && listNamedFoods(questions, index.foods)[0]?.key === food.key,
+      topic === 'substitutions' &&
+      questions.some((question) => listNamedFoods([question], index.foods)[0]?.key === food.key),
   );
   if (match) return renderEntry(match.entry, turn);
   const label = formatName(food.ingredient?.name ?? food.label, turn);

@@ -3,7 +3,7 @@ import { resolveRestrictions } from '../../diet';
 import { DIET_FLAGS } from '../../schemas/common';
 import { isFoodAllowed, listFoodEntries } from '../language/foods';
 import { createPhraseMatcher } from '../language/phrase-matcher';
-import { tokenizeText } from '../language/tokenize';
+import { tokenizeMessage } from '../language/tokenize';
 import { listNamedFoods, listRecommendedFoods } from './entry-foods';
 import type { KnowledgeEntry } from './knowledge-base';
 import { createKnowledgeSearch } from './knowledge-search';
@@ -18,7 +18,8 @@ export const checkKnowledge = (
 ): string[] => {
   const foodEntries = listFoodEntries(dictionary);
   const foods = createPhraseMatcher(foodEntries);
-  const findKnowledge = createKnowledgeSearch(entries, createTermExtractor(foodEntries));
+  const terms = createTermExtractor(foodEntries);
+  const findKnowledge = createKnowledgeSearch(entries, terms);
   const strictestDiet = resolveRestrictions(
     { diet_flags: [...DIET_FLAGS], disliked: [] },
     dictionary,
@@ -28,13 +29,19 @@ export const checkKnowledge = (
     entry.questions.flatMap((question) => {
       const isMedical = entry.topic === 'medical';
       const match = findKnowledge(
-        tokenizeText(question),
+        tokenizeMessage(question),
         ({ topic }) => (topic === 'medical') === isMedical,
       );
       return match?.entry === entry
         ? []
         : `question "${question}" matches ${match?.entry.id ?? 'no entry'}`;
     });
+
+  /** Such a question would answer every message that names the food. */
+  const isBareFood = (question: string): boolean => {
+    const [first, ...others] = terms.listTerms(tokenizeMessage(question));
+    return first?.role === 'food' && others.length === 0;
+  };
 
   const listFaults = (entry: KnowledgeEntry): string[] => [
     ...(entries.find(({ id }) => id === entry.id) === entry ? [] : ['duplicate id']),
@@ -47,6 +54,9 @@ export const checkKnowledge = (
     ...listRecommendedFoods(entry, foods)
       .filter((food) => !isFoodAllowed(food, strictestDiet))
       .map(({ key }) => `"${key}" breaks a diet flag and must be in an option`),
+    ...(entry.topic === 'medical' ? [] : entry.questions.filter(isBareFood)).map(
+      (question) => `question "${question}" has no term but a food`,
+    ),
     ...listQuestionFaults(entry),
   ];
 

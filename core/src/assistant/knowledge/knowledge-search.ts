@@ -1,7 +1,10 @@
 import maxBy from 'lodash/maxBy.js';
+import once from 'lodash/once.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { tokenizeText } from '../language/tokenize';
+import { HAZARD_CONCEPTS } from '../vocabulary/concepts';
 import type { KnowledgeEntry } from './knowledge-base';
 import { listImpliedKeys, type Term, type TermExtractor } from './terms';
 
@@ -25,7 +28,13 @@ const MISSING_COSTS: Record<Term['role'], number> = {
 /** An entry about the very thing asked outranks one about its family. */
 const BROADER_MATCH_FACTOR = 0.8;
 const MIXED_MATCH_FACTOR = 0.6;
+const FOOD_CLASSES = ['meat', 'vegetable'];
 const COVERAGE_WEIGHT = 4;
+/** Once a question matches, a longer story around them is no further evidence against it. */
+const MAX_STORY_COST = 2.4;
+const MIN_STORY_TERM_COUNT = 8;
+/** Between two entries that match, the one whose questions share more of the message wins. */
+const SHARED_TERM_FACTOR = 0.1;
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;
@@ -33,6 +42,10 @@ export interface KnowledgeMatch {
   coverage: number;
   /** True when the message names a fault or a way of handling food, such as "burnt" or "freeze". */
   hasAspect: boolean;
+  /** False when the message shares only foods with the questions, and merely implies the rest. */
+  isExplicit: boolean;
+  /** True when the entry knows a food of the message only as "meat" or "a vegetable". */
+  isGeneric: boolean;
 }
 
 export type KnowledgeSearch = (
@@ -45,8 +58,8 @@ interface IndexedEntry {
   phrasings: Term[][];
   /** The distinct terms of all the phrasings. */
   questionTerms: Term[];
-  /** The keys of every term of the questions and the answer. */
-  mentionedKeys: ReadonlySet<string>;
+  /** The keys of every term of the questions and the answer, read when the entry first matches. */
+  getMentionedKeys: () => ReadonlySet<string>;
 }
 
 interface Query {
@@ -89,11 +102,36 @@ const scoreMixedMatch = ({ entry, questionTerms }: IndexedEntry, query: Query): 
   return isComplete ? sumBy(uniqBy(sharedTerms, 'role'), getWeight) * MIXED_MATCH_FACTOR : 0;
 };
 
+const sumMissingCosts = (missingTerms: Term[], isStory: boolean): number => {
+  const getCost = ({ role }: Term): number => MISSING_COSTS[role];
+  const [storyTerms, otherTerms] = partition(
+    missingTerms,
+    ({ role }) => role === 'word' || (role === 'concept' && isStory),
+  );
+  return Math.min(sumBy(storyTerms, getCost), MAX_STORY_COST) + sumBy(otherTerms, getCost);
+};
+
+const isKnownOnlyByClass = (
+  { key, role, broaderKeys }: Term,
+  mentionedKeys: ReadonlySet<string>,
+): boolean => {
+  const knownKeys = [key, ...broaderKeys].filter((candidate) => mentionedKeys.has(candidate));
+  return (
+    role === 'food' &&
+    knownKeys.length > 0 &&
+    knownKeys.every((known) => known !== key && FOOD_CLASSES.includes(known))
+  );
+};
+
 const matchEntry = (
   indexedEntry: IndexedEntry,
   query: Query,
 ): (KnowledgeMatch & { score: number }) | undefined => {
-  const { entry, phrasings, questionTerms, mentionedKeys } = indexedEntry;
+  const { entry, phrasings, questionTerms } = indexedEntry;
+  const exactScore = Math.max(...phrasings.map((phrasing) => scorePhrasing(phrasing, query)));
+  const mixedScore = scoreMixedMatch(indexedEntry, query);
+  if (exactScore === 0 && mixedScore === 0) return undefined;
+  const mentionedKeys = indexedEntry.getMentionedKeys();
   const aspects = query.terms.filter(({ role }) => role === 'aspect');
   const missingTerms = query.terms.filter(
     ({ key, broaderKeys }) =>
@@ -103,22 +141,26 @@ const matchEntry = (
     questionTerms.some(({ key }) => key === aspect.key),
   );
   const ignoresAspect = !sharesAspect && aspects.some((aspect) => missingTerms.includes(aspect));
-  if (ignoresAspect && entry.topic !== 'medical') return undefined;
+  const ignoresHazard = missingTerms.some(({ key }) => HAZARD_CONCEPTS.includes(key));
+  if ((ignoresAspect || ignoresHazard) && entry.topic !== 'medical') return undefined;
   const coversMessage = missingTerms.every(
     ({ role }) => role === 'optional' || role === 'food_kind' || (role === 'word' && sharesAspect),
   );
-  const phrasingScore = Math.max(
-    ...phrasings.map((phrasing) => scorePhrasing(phrasing, query)),
-    coversMessage ? scoreMixedMatch(indexedEntry, query) : 0,
-  );
+  const phrasingScore = Math.max(exactScore, coversMessage ? mixedScore : 0);
   if (phrasingScore === 0) return undefined;
-  const missingCost = sumBy(missingTerms, ({ role }) => MISSING_COSTS[role]);
-  const coverage = phrasingScore / (phrasingScore + missingCost);
+  const isStory = sharesAspect || query.terms.length >= MIN_STORY_TERM_COUNT;
+  const coverage = phrasingScore / (phrasingScore + sumMissingCosts(missingTerms, isStory));
+  const sharedTerms = questionTerms.filter(({ key }) => query.keys.has(key));
   return {
     entry,
     coverage,
     hasAspect: aspects.length > 0,
-    score: phrasingScore + coverage * COVERAGE_WEIGHT,
+    isGeneric: query.terms.some((term) => isKnownOnlyByClass(term, mentionedKeys)),
+    isExplicit: sharedTerms.some(({ role, key }) => role !== 'food' && key !== 'fridge'),
+    score:
+      phrasingScore +
+      coverage * COVERAGE_WEIGHT +
+      sumBy(sharedTerms, getWeight) * SHARED_TERM_FACTOR,
   };
 };
 
@@ -130,8 +172,11 @@ export const createKnowledgeSearch = (
   const indexedEntries = entries.map((entry): IndexedEntry => {
     const phrasings = entry.questions.map(listTextTerms);
     const questionTerms = uniqBy(phrasings.flat(), 'key');
-    const terms = [...questionTerms, ...listTextTerms(`${entry.fr} ${entry.en}`)];
-    return { entry, phrasings, questionTerms, mentionedKeys: new Set(terms.map(({ key }) => key)) };
+    const getMentionedKeys = once((): ReadonlySet<string> => {
+      const terms = [...questionTerms, ...listTextTerms(`${entry.fr} ${entry.en}`)];
+      return new Set(terms.map(({ key }) => key));
+    });
+    return { entry, phrasings, questionTerms, getMentionedKeys };
   });
 
   return (tokens, isEligible) => {

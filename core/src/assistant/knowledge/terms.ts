@@ -15,6 +15,7 @@ import {
   NARROWER_PHRASES,
   OPTIONAL_CONCEPTS,
 } from '../vocabulary/concepts';
+import { SYNONYM_PHRASES } from '../vocabulary/synonyms';
 
 /** One unit of meaning, the same in both languages unless its role is `word`. */
 export interface Term {
@@ -33,7 +34,9 @@ export interface TermExtractor {
 const UNIFORM_FAMILIES = ['bean', 'leafy_green', 'pasta', 'bread', 'cheese', 'lentil', 'chickpea'];
 
 const listBroaderKeys = (food: Food): string[] => {
-  const [member] = listTypicalMembers(food);
+  // "Beef" is handled like the fresh meat, not like the tin that the dictionary may list first.
+  const members = listTypicalMembers(food);
+  const member = members.find(({ key }) => key === food.key) ?? members[0];
   if (!member) return [];
   if (member.category === 'meat_fish') {
     const kinds = member.contains.filter((tag) => tag === 'meat' || tag === 'fish');
@@ -45,7 +48,7 @@ const listBroaderKeys = (food: Food): string[] => {
       UNIFORM_FAMILIES.includes(family) ||
       member.key.endsWith(family),
   );
-  return member.category === 'oils' ? [...families, 'vegetable_oil'] : families;
+  return member.category === 'oils' ? [...families, 'oil'] : families;
 };
 
 const getConceptRole = (concept: Concept): Term['role'] => {
@@ -77,6 +80,10 @@ export const createTermExtractor = (foodEntries: PhraseEntry<Food>[]): TermExtra
         phrase,
         { key: food.key, broaderKeys: listBroaderKeys(food), role: 'food' },
       ],
+    ),
+    ...listVocabularyEntries(
+      SYNONYM_PHRASES,
+      (key): Term => ({ key: `=${key}`, broaderKeys: [], role: 'word' }),
     ),
   ]);
   return {

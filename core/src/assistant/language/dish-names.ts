@@ -73,7 +73,13 @@ const findLeadingName = (
   }
   const wordKeys = listWordKeys(tokens.slice(first.start, first.end));
   if (isProperWord(first, index)) return { wordKeys, segments: [first], isProper: true };
-  const isDishToo = first.kind === 'food' && index.dishes.cardsByName.has(toNameKey(wordKeys));
+  // The dish must use the food: garri only sounds like gaari, a millet porridge.
+  const namesakes = index.dishes.cardsByName.get(toNameKey(wordKeys)) ?? [];
+  const isDishToo =
+    first.kind === 'food' &&
+    namesakes.some((card) =>
+      first.food.members.some(({ key }) => card.ingredient_keys.includes(key)),
+    );
   return isDishToo ? { wordKeys, segments: [first], isProper: false } : undefined;
 };
 

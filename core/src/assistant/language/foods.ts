@@ -38,15 +38,31 @@ export const resolveFood = (name: string, dictionary: Dictionary): Food => {
   };
 };
 
+/** Resolving scans the dictionary, so it is done once per food and not once per alias. */
+const listDictionaryEntries = (dictionary: Dictionary): PhraseEntry<Food>[] => {
+  const ambiguousKeys = AMBIGUOUS_FOOD_NAMES.map(toMatchKey);
+  const foodsById = new Map<string, Food>();
+  const names = new Set(
+    [...dictionary.families, ...dictionary.ingredients].flatMap(listEntryNames),
+  );
+  return [...names].flatMap((name): PhraseEntry<Food>[] => {
+    const matchKey = toMatchKey(name);
+    // A match key ignores plurals, and "pâtes" is not ambiguous as "pâte" is.
+    if (ambiguousKeys.includes(matchKey) && AMBIGUOUS_FOOD_NAMES.includes(normalizeText(name)))
+      return [];
+    const id = `${dictionary.familiesByName.get(matchKey)?.key}/${dictionary.ingredientsByName.get(matchKey)?.key}`;
+    const food = foodsById.get(id) ?? resolveFood(name, dictionary);
+    foodsById.set(id, food);
+    return [[name, { ...food, name }]];
+  });
+};
+
 export const listFoodEntries = (dictionary: Dictionary): PhraseEntry<Food>[] =>
   [
     ...FOOD_SYNONYMS.flatMap(({ phrases, names: [name = '', ...otherNames] }) =>
       listEntries(phrases, { ...resolveFood(name, dictionary), otherNames }),
     ),
-    ...[...dictionary.families, ...dictionary.ingredients]
-      .flatMap(listEntryNames)
-      .filter((name) => !AMBIGUOUS_FOOD_NAMES.includes(normalizeText(name)))
-      .map((name): PhraseEntry<Food> => [name, resolveFood(name, dictionary)]),
+    ...listDictionaryEntries(dictionary),
     ...PARTIAL_FOOD_NAMES.flatMap(({ fr, en }) =>
       listEntries(`${fr}, ${en}`, resolveFood(en, dictionary)),
     ),

@@ -27,6 +27,9 @@ const PERSON_WORDS = [
   'her',
   'us',
 ];
+/** A longer clause tells a story, and its pronoun seldom relates to the food. */
+const MAX_HARM_CLAUSE_LENGTH = 8;
+const REQUEST_WORDS = ['which', 'what', 'quel', 'recipe', 'recette'];
 const CONJUNCTIONS = ['et', 'ou', 'and', 'or'];
 
 const isMarker = (segment: Segment | undefined, ...markers: Marker[]): boolean =>
@@ -36,6 +39,9 @@ const isEdible = ({ kind }: Segment): boolean => kind === 'food' || kind === 'di
 
 const isConjunction = (segment: Segment | undefined): boolean =>
   segment?.kind === 'filler' && CONJUNCTIONS.includes(segment.word);
+
+const isAdverb = (segment: Segment): boolean =>
+  segment.kind === 'unknown' && /[^l]ly$|ally$|ement$/.test(segment.word);
 
 const takeUntil = (segments: Segment[], isEnd: (segment: Segment) => boolean): Segment[] => {
   const endIndex = segments.findIndex(isEnd);
@@ -52,6 +58,8 @@ const continuesList = (following: Segment[]): boolean => {
   const [first, second] = content;
   if (first?.kind !== 'food') return false;
   if (clause.some(isConjunction)) return true;
+  if (clause.some((segment) => 'word' in segment && REQUEST_WORDS.includes(segment.word)))
+    return false;
   const startsRequest = second && ['dish', 'dish_type', 'style'].includes(second.kind);
   return !startsRequest && !clause.some((segment) => isMarker(segment, 'reset'));
 };
@@ -142,7 +150,11 @@ const findHarmfulFoods = (clause: Segment[]): Segment[] => {
     (segment) => segment.kind === 'filler' && ['pour', 'for'].includes(segment.word),
   );
   const isHarmful =
-    verb?.kind === 'unknown' && !isContextWord(verb.word) && hasPerson && !hasRecipient;
+    clause.length <= MAX_HARM_CLAUSE_LENGTH &&
+    verb?.kind === 'unknown' &&
+    !isContextWord(verb.word) &&
+    hasPerson &&
+    !hasRecipient;
   return isHarmful ? subject.filter(isEdible) : [];
 };
 
@@ -170,7 +182,7 @@ export const findNegatedSegments = (segments: Segment[]): Set<Segment> =>
 
 /** Returns the words outside every vocabulary that directly follow a refusal: "sans kiwi". */
 export const findUnknownRefusals = (segments: Segment[]): string[] => {
-  const content = segments.filter(({ kind }) => kind !== 'filler');
+  const content = segments.filter((segment) => segment.kind !== 'filler' && !isAdverb(segment));
   return content.flatMap((segment, index) =>
     segment.kind === 'unknown' && isMarker(content[index - 1], 'without', 'dislike', 'allergy')
       ? segment.word

@@ -7,7 +7,7 @@ const NUMBER_WORD_PATTERN = new RegExp(`\\b(${Object.keys(NUMBER_WORDS).join('|'
 
 const NUMBER_REWRITES: [RegExp, string][] = [
   [/\b1 (\d\d) de\b/g, '$1'],
-  [/(\d) (?:petite?s?|bonnes?|bon|short|good) /g, '$1 '],
+  [/(\d) (?:petite?s?|bonnes?|bon|short|good|whole|full|grosses?) /g, '$1 '],
   [/\b([1-6])0 (?:et )?([1-9])\b/g, '$1$2'],
   [/(\d)(?:mn|mins|m)\b/g, '$1 min'],
   [/(\d)hrs?\b/g, '$1 h'],
@@ -22,8 +22,9 @@ const NUMBER_REWRITES: [RegExp, string][] = [
   [/\b(?:[7-9]|1\d|2[0-3]) ?h(?: ?\d\d)?\b/g, ''],
 ];
 
+/** A bare 1 is an article: "pour un mafé". */
 const SERVINGS_PATTERN =
-  /\b(\d+) (?:personnes?|people|persons?|invites|guests|convives|adultes|adults|parts|portions|servings|couverts|of us)\b|\b(?:pour|for|feed|serves?|sommes|serons|on est|on sera|we are|family of) (\d+)\b(?! (?:min|h|kg|g|kilos?|verres?|cups?|tasses?|jours?|days?|litres?)\b)/;
+  /\b(\d+) (?:personnes?|people|persons?|invites|guests|convives|adultes|adults|parts|portions|servings|couverts|of us)\b|\b(?:pour|for|feed|serves?|sommes|serons|on est|on sera|we are|family of) (?!1\b)(\d+)\b(?! (?:min|h|kg|g|kilos?|verres?|cups?|tasses?|jours?|days?|litres?)\b)/;
 
 const toDigitText = (tokens: string[]): string =>
   applyRewrites(
@@ -36,7 +37,6 @@ export const findTimeLimit = (tokens: string[]): number | null =>
 
 export const findServingCount = (tokens: string[]): number | null => {
   const [, countBeforeNoun, bareCount] = SERVINGS_PATTERN.exec(toDigitText(tokens)) ?? [];
-  // A bare 1 is an article: "pour un mafé".
-  const count = Number(countBeforeNoun ?? (bareCount === '1' ? undefined : bareCount));
+  const count = Number(countBeforeNoun ?? bareCount);
   return count >= 1 && count <= MAX_SERVING_COUNT ? count : null;
 };

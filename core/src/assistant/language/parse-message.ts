@@ -2,11 +2,13 @@ import partition from 'lodash/partition.js';
 import type { AssistantIndex } from '../assistant-index';
 import { isContextWord } from '../vocabulary/context-words';
 import type { Intent } from '../vocabulary/intents';
+import { toNameKey } from './dish-index';
 import { extendDishName, findDishNames } from './dish-names';
 import { type Food, listAllergenNames, listCoveredKeys } from './foods';
+import { findIntents } from './intents';
 import { findNegatedSegments, findUnknownRefusals } from './negation';
 import { filterByKind, type Segment, tagTokens } from './tags';
-import { tokenizeText } from './tokenize';
+import { tokenizeMessage } from './tokenize';
 
 export interface Message {
   /** In standard spelling, with typos corrected. */
@@ -27,6 +29,8 @@ export interface Message {
   /** The refusals that last for the whole conversation. */
   allergenNames: string[];
   mentionsAllergy: boolean;
+  /** True when it names a fault or a way of handling food, such as "burnt" or "peel". */
+  namesFault: boolean;
   /** True when an auxiliary opens the message: "do cassava leaves need…". */
   isYesNoQuestion: boolean;
   /** The content words that belong to no constraint and no intent. */
@@ -53,9 +57,20 @@ const listUnknownWords = (
     .filter((word) => word.length > 2 && !isContextWord(word));
 };
 
+/** Of several dish words, a whole name is likelier to be meant than part of one. */
+const findProperName = (
+  affirmed: Segment[],
+  index: AssistantIndex,
+): { wordKeys: string[] } | undefined => {
+  const dishes = filterByKind(affirmed, 'dish');
+  return (
+    dishes.find(({ wordKeys }) => index.dishes.cardsByName.has(toNameKey(wordKeys))) ?? dishes[0]
+  );
+};
+
 export const parseMessage = (text: string, index: AssistantIndex): Message => {
   const { dictionary } = index;
-  const tokens = index.correctSpelling(tokenizeText(text));
+  const tokens = index.correctSpelling(tokenizeMessage(text));
   const { segments, descriptiveNames } = findDishNames(
     tagTokens(tokens, index.tags),
     tokens,
@@ -65,7 +80,7 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
   const negated = segments.filter((segment) => negatedSet.has(segment));
   const affirmed = segments.filter((segment) => !negatedSet.has(segment));
 
-  const properName = filterByKind(affirmed, 'dish')[0];
+  const properName = findProperName(affirmed, index);
   const descriptiveName = properName
     ? undefined
     : descriptiveNames.find(
@@ -100,7 +115,7 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
     segments,
     affirmed,
     negated,
-    intents: index.intents.findValues(tokens),
+    intents: findIntents(tokens, segments, index),
     foods: foodSegments.map(({ food }) => food),
     foodsOutsideName: foodSegments
       .filter((segment) => !descriptiveName?.segments.includes(segment))
@@ -117,7 +132,9 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
     unresolvedRefusals,
     allergenNames,
     mentionsAllergy,
-    isYesNoQuestion: AUXILIARIES.includes(tokens[0] ?? '') && tokens[1] !== 'not',
+    namesFault: index.listTerms(tokens).some(({ role }) => role === 'aspect'),
+    isYesNoQuestion:
+      tokens.includes('whether') || (AUXILIARIES.includes(tokens[0] ?? '') && tokens[1] !== 'not'),
     unknownWords: listUnknownWords(tokens, affirmed, index),
   };
 };
@@ -127,6 +144,12 @@ export const hasIntent = ({ intents }: Message, ...candidates: Intent[]): boolea
 
 export const hasSegment = ({ segments }: Message, ...kinds: Segment['kind'][]): boolean =>
   segments.some(({ kind }) => kinds.includes(kind));
+
+/** "It's so cold, I need a hot soup" asks for a dish, whichever entry shares its other words. */
+export const wishesForDish = (message: Message): boolean =>
+  hasIntent(message, 'dish_wish', 'using_up') &&
+  !hasIntent(message, 'explanation', 'substitute') &&
+  !(message.namesFault && describesOwnDish(message) && !hasIntent(message, 'eating', 'using_up'));
 
 /** True for "my stew…" and "mon foufou…": the cook already has a dish and is not asking for one. */
 export const describesOwnDish = ({ segments, tokens }: Message): boolean =>

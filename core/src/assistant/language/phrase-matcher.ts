@@ -31,6 +31,26 @@ export type PhraseEntry<Value> = readonly [phrase: string, value: Value];
 /** Stop words have no plural, and stemming would make "this" the city of Thiès. */
 const toStem = (token: string): string => (isContentWord(token) ? stemWord(token) : token);
 
+interface ParsedPhrase {
+  tokens: string[];
+  stems: string[];
+  key: string;
+}
+
+/** Three matchers index the same thousands of food names. It holds no text from users. */
+const parsedPhrases = new Map<string, ParsedPhrase>();
+
+const parsePhrase = (phrase: string): ParsedPhrase => {
+  const cached = parsedPhrases.get(phrase);
+  if (cached) return cached;
+  const isPrefix = phrase.endsWith('*');
+  const tokens = isPrefix ? [] : tokenizeName(phrase);
+  const stems = tokens.map(toStem);
+  const parsed = { tokens, stems, key: isPrefix ? phrase.slice(0, -1) : stems.join(' ') };
+  parsedPhrases.set(phrase, parsed);
+  return parsed;
+};
+
 export const splitPhrases = (phrases: string): string[] =>
   phrases.split(',').map((phrase) => phrase.trim());
 
@@ -48,11 +68,11 @@ export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]): Phras
   const words = new Set<string>();
   const valuesByPhrase = new Map<string, Value[]>();
   const valuesByPrefix = new Map<string, Value[]>();
+  const openingPairs = new Set<string>();
   for (const [phrase, value] of entries) {
-    const isPrefix = phrase.endsWith('*');
-    const tokens = isPrefix ? [] : tokenizeName(phrase);
-    const key = isPrefix ? phrase.slice(0, -1) : tokens.map(toStem).join(' ');
-    const values = isPrefix ? valuesByPrefix : valuesByPhrase;
+    const { tokens, stems, key } = parsePhrase(phrase);
+    if (stems.length > 1) openingPairs.add(`${stems[0]} ${stems[1]}`);
+    const values = phrase.endsWith('*') ? valuesByPrefix : valuesByPhrase;
     values.set(key, [...(values.get(key) ?? []), value]);
     for (const token of tokens) words.add(token);
   }
@@ -70,7 +90,10 @@ export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]): Phras
     const stems = tokens.map(toStem);
     return tokens.map((token, start) => {
       const matches: (Span & { value: Value })[] = [];
-      for (let end = Math.min(tokens.length, start + MAX_PHRASE_LENGTH); end > start; end -= 1) {
+      const maxLength = openingPairs.has(`${stems[start]} ${stems[start + 1]}`)
+        ? MAX_PHRASE_LENGTH
+        : 1;
+      for (let end = Math.min(tokens.length, start + maxLength); end > start; end -= 1) {
         const values = valuesByPhrase.get(stems.slice(start, end).join(' ')) ?? [];
         for (const value of values) matches.push({ start, end, value });
       }

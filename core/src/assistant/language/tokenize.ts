@@ -1,4 +1,5 @@
 import { splitWords } from '../../text';
+import { IDIOM_REWRITES } from '../vocabulary/idioms';
 import { ABBREVIATIONS, ACCENT_REWRITES, CONTEXT_REWRITES } from '../vocabulary/spellings';
 import { STOP_WORDS } from '../vocabulary/stop-words';
 
@@ -6,6 +7,7 @@ import { STOP_WORDS } from '../vocabulary/stop-words';
 export const BOUNDARY = '|';
 
 const BOUNDARY_PATTERN = /[;!?\n()]|[.,](?!\d)|\s[-–—]\s/;
+const PLAIN_TEXT_PATTERN = /^[a-z]+( [a-z]+)*$/;
 
 const STANDARD_FORMS = new Map(
   Object.entries(ABBREVIATIONS).flatMap(([standardForm, variants]) =>
@@ -16,24 +18,42 @@ const STANDARD_FORMS = new Map(
 export const applyRewrites = (text: string, rewrites: [RegExp, string][]): string =>
   rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 
+/** Few texts need any rewrite, and one combined test is far cheaper than every replacement. */
+const createRewriter = (rewrites: [RegExp, string][]): ((text: string) => string) => {
+  const anyPattern = new RegExp(rewrites.map(([{ source }]) => source).join('|'), 'u');
+  return (text) => (anyPattern.test(text) ? applyRewrites(text, rewrites) : text);
+};
+
+const rewriteAccents = createRewriter(ACCENT_REWRITES);
+const rewriteInContext = createRewriter(CONTEXT_REWRITES);
+
+const toStandardForm = (word: string): string => STANDARD_FORMS.get(word) ?? word;
+
 const expandAbbreviations = (clause: string): string =>
-  splitWords(clause)
-    .map((word) => STANDARD_FORMS.get(word) ?? word)
-    .join(' ');
+  splitWords(clause).map(toStandardForm).join(' ');
 
 /** Splits `text` into normalised words in standard spelling, with `BOUNDARY` between clauses. */
 export const tokenizeText = (text: string): string[] => {
-  const clauses = applyRewrites(text.normalize('NFC').toLowerCase(), ACCENT_REWRITES)
+  const clauses = rewriteAccents(text.normalize('NFC').toLowerCase())
     .split(BOUNDARY_PATTERN)
     .map(expandAbbreviations)
     .filter(Boolean);
-  return applyRewrites(clauses.join(` ${BOUNDARY} `), CONTEXT_REWRITES)
+  return rewriteInContext(clauses.join(` ${BOUNDARY} `))
     .split(' ')
     .filter(Boolean);
 };
 
-export const tokenizeName = (name: string): string[] =>
-  tokenizeText(name).filter((token) => token !== BOUNDARY);
+/** Like `tokenizeText`, and also reduces the idioms of a sentence to their plain meaning. */
+export const tokenizeMessage = (text: string): string[] =>
+  applyRewrites(tokenizeText(text).join(' '), IDIOM_REWRITES).split(' ').filter(Boolean);
+
+export const tokenizeName = (name: string): string[] => {
+  const text = rewriteAccents(name.toLowerCase());
+  if (!PLAIN_TEXT_PATTERN.test(text))
+    return tokenizeText(name).filter((token) => token !== BOUNDARY);
+  // Most of the tens of thousands of names indexed need no normalising, which is the costly step.
+  return rewriteInContext(text.split(' ').map(toStandardForm).join(' ')).split(' ').filter(Boolean);
+};
 
 export const isContentWord = (token: string): boolean =>
   token !== BOUNDARY && !STOP_WORDS.has(token) && !/^\d/.test(token);

@@ -19,7 +19,7 @@ const SUNDAY = 6;
 const PREFERENCES = ['easy', 'cheap', 'heavy', 'children'] as const;
 const SPEAKER_ORIGIN_PATTERN =
   /\b(suis|sommes|habite|vis|i am|we are|live|i be)( (a|au|en|de|du|d|in|from))?$/;
-const CONTINUATION_WORDS = ['et', 'mais', 'avec', 'ou', 'and', 'but', 'with', 'or'];
+const CONTINUATION_WORDS = ['et', 'mais', 'avec', 'ou', 'non', 'and', 'but', 'with', 'or', 'ok'];
 
 const preferNonEmpty = <Item>(items: Item[], fallback: Item[]): Item[] =>
   items.length > 0 ? items : fallback;
@@ -37,6 +37,23 @@ const findCountries = ({ affirmed, tokens }: Message): CountryCode[] => {
   );
   const countryLists = preferNonEmpty(requestedPlaces, places).map(({ countries }) => countries);
   return preferNonEmpty(intersection(...countryLists), union(...countryLists));
+};
+
+/** In "rice, rice every day: a dinner without rice", the refusal wins over the mentions. */
+const listRequestedNames = ({ affirmed, negated }: Message): string[] => {
+  const refusedKeys = filterByKind(negated, 'food').map(({ food }) => food.key);
+  const requested = filterByKind(affirmed, 'food').filter(
+    ({ food }) => !refusedKeys.includes(food.key),
+  );
+  return union(requested.map(({ food }) => food.name));
+};
+
+/** Whoever eats neither meat nor fish does not expect prawns. */
+const listRefusedNames = ({ negated, refusedNames }: Message): string[] => {
+  const keys = filterByKind(negated, 'food').map(({ food }) => food.key);
+  return keys.includes('meat') && keys.includes('fish')
+    ? union(refusedNames, ['shellfish'])
+    : refusedNames;
 };
 
 /** Returns the day meant, counted from this Monday. It is over 6 for a day of next week. */
@@ -62,16 +79,18 @@ export const readCriteria = (message: Message, today: number): Criteria => {
     maxMinutes:
       findTimeLimit(message.tokens) ?? (qualities.includes('quick') ? QUICK_MINUTES : null),
     isLight: qualities.includes('light') || hasIntent(message, 'lighter'),
+    // A mere occasion ("guests tonight") is a preference; only "a Sunday dish" filters.
+    isFestive: hasIntent(message, 'festive_dish') && dish?.isDescriptive !== false,
     countries: findCountries(message),
     dishType: filterByKind(affirmed, 'dish_type').at(-1)?.dishType ?? null,
     styles: union(filterByKind(affirmed, 'style').map(({ style }) => style)),
     dish,
-    foodNames: union(filterByKind(affirmed, 'food').map(({ food }) => food.name)),
+    foodNames: listRequestedNames(message),
     preferences: [
       ...PREFERENCES.filter((preference) => qualities.includes(preference)),
       ...(isSunday || qualities.includes('festive') ? (['festive'] as const) : []),
     ],
-    refusedNames: message.refusedNames,
+    refusedNames: listRefusedNames(message),
     refusedDishes: filterByKind(negated, 'dish').map(({ wordKeys }) => wordKeys.join(' ')),
     refusedCountries: filterByKind(negated, 'place').flatMap(({ countries }) => countries),
     refusedDishTypes: filterByKind(negated, 'dish_type').map(({ dishType }) => dishType),
@@ -95,7 +114,11 @@ export const isFollowUpMessage = (message: Message, previous: ConversationState)
   if (previous.offer && hasIntent(message, 'yes')) return true;
   const isConstrained = hasConstraint(message) || hasMealTime(message);
   if (hasIntent(message, 'another', 'quicker', 'lighter'))
-    return isConstrained || message.unknownWords.length <= 1;
+    return (
+      isConstrained ||
+      message.unknownWords.length <= 2 ||
+      !hasIntent(message, 'question', 'off_topic')
+    );
   if (!isConstrained)
     return filterByKind(message.segments, 'marker').some(({ marker }) => marker === 'dislike');
   if (hasIntent(message, 'continuation') || CONTINUATION_WORDS.includes(message.tokens[0] ?? ''))
@@ -106,7 +129,12 @@ export const isFollowUpMessage = (message: Message, previous: ConversationState)
   const onlyRefuses =
     message.refusedNames.length > 0 &&
     !message.affirmed.some(({ kind }) => ['food', 'place', 'style', 'quality'].includes(kind));
-  return !namesSubject && (onlyRefuses || !hasIntent(message, 'request', 'eating'));
+  // A time limit alone, however it is worded, narrows the last request.
+  const onlyLimitsTime =
+    findTimeLimit(message.tokens) !== null && !hasSegment(message, 'food', 'place');
+  return (
+    !namesSubject && (onlyRefuses || onlyLimitsTime || !hasIntent(message, 'request', 'eating'))
+  );
 };
 
 export const relaxCriteria = (criteria: Criteria, constraint: RelaxableConstraint): Criteria => ({
@@ -119,6 +147,7 @@ const mergeCriteria = (base: Criteria, update: Criteria): Criteria => ({
   meal: update.meal ?? base.meal,
   maxMinutes: update.maxMinutes ?? base.maxMinutes,
   isLight: update.isLight || base.isLight,
+  isFestive: update.isFestive || base.isFestive,
   countries: preferNonEmpty(update.countries, base.countries).filter(
     (country) => !update.refusedCountries.includes(country),
   ),
@@ -148,7 +177,7 @@ export const amendCriteria = (
   if (previous.offer && hasIntent(message, 'yes')) base = relaxCriteria(base, previous.offer);
   // "And a dessert?" keeps the occasion and the refusals, not the main course's ingredients.
   if (update.dishType || update.dish)
-    base = { ...base, dish: null, dishType: null, foodNames: [], styles: [] };
+    base = { ...base, dish: null, dishType: null, foodNames: [], styles: [], isFestive: false };
   const listedMinutes = previous.listedIds.flatMap(
     (id) => context.catalogue.cardsById.get(id)?.total_minutes ?? [],
   );

@@ -24,7 +24,7 @@ export const usesFood = (card: RecipeCard, { keys }: RequestedFood): boolean =>
   card.ingredient_keys.some((key) => keys.has(key));
 
 export const countStyles = (card: RecipeCard, styles: Style[], { index }: Turn): number =>
-  styles.filter((style) => index.dishes.namesById.get(card.id)?.styles.has(style)).length;
+  styles.filter((style) => index.dishes.getStyles(card).has(style)).length;
 
 const isRefused = (card: RecipeCard, criteria: Criteria, turn: Turn): boolean =>
   criteria.refusedCountries.includes(card.country) ||
@@ -32,9 +32,13 @@ const isRefused = (card: RecipeCard, criteria: Criteria, turn: Turn): boolean =>
   countStyles(card, criteria.refusedStyles, turn) > 0 ||
   criteria.refusedDishes.some((name) => hasNameWords(card, name.split(' '), turn.index.dishes));
 
-const fitsLimits = (card: RecipeCard, { maxMinutes, isLight, countries }: Criteria): boolean =>
+const fitsLimits = (
+  card: RecipeCard,
+  { maxMinutes, isLight, isFestive, countries }: Criteria,
+): boolean =>
   (maxMinutes === null || (card.total_minutes <= maxMinutes && card.advance_hours === 0)) &&
   (card.is_light || !isLight) &&
+  (card.is_festive || !isFestive) &&
   (countries.length === 0 || countries.includes(card.country));
 
 const fitsMeal = (card: RecipeCard, { meal, dishType }: Criteria): boolean =>

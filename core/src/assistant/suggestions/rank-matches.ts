@@ -4,13 +4,16 @@ import { isMainMeal } from '../../catalogue/derive';
 import { pickWeighted } from '../../random';
 import type { Ingredient } from '../../schemas/dictionary';
 import type { RecipeCard } from '../../schemas/recipe';
-import { hasNameWords, listWordKeys, scoreName } from '../language/dish-index';
+import { hasNameWords, listWordKeys } from '../language/dish-index';
 import { tokenizeName } from '../language/tokenize';
 import type { Criteria } from '../state';
 import type { Turn } from '../turn';
 import { countStyles, listRequestedFoods, usesFood } from './find-matches';
+import { scoreVersion } from './named-card';
 
 const MAX_CANDIDATE_COUNT = 30;
+/** Of the three cards shown, the last is left to the draw so that it can be a discovery. */
+const MIN_FAMILIAR_COUNT = 2;
 const MAX_SIMPLE_INGREDIENT_COUNT = 11;
 const MAX_EASY_MINUTES = 50;
 /** Recipes list their defining ingredients first. */
@@ -24,12 +27,8 @@ const POINTS = {
   preference: 20,
   mainMeal: 12,
   unplanned: 10,
-  namedFood: 5,
-  leadingFood: 3,
+  prominentFood: 5,
 };
-
-/** Indexed by `scoreName`. A dish of that very name outranks one that merely uses the food. */
-const NAME_POINTS = [0, 35, 130, 160];
 
 const isSimple = (card: RecipeCard): boolean =>
   card.ingredient_keys.length <= MAX_SIMPLE_INGREDIENT_COUNT;
@@ -51,6 +50,16 @@ const PREFERENCE_TESTS: Record<
   festive: (card) => card.is_festive,
 };
 
+export const meetsPreference = (
+  card: RecipeCard,
+  preference: Criteria['preferences'][number],
+  { index }: Turn,
+): boolean =>
+  PREFERENCE_TESTS[preference](
+    card,
+    card.ingredient_keys.flatMap((key) => index.dictionary.ingredientsByKey.get(key) ?? []),
+  );
+
 const createScorer = (turn: Turn): ((card: RecipeCard) => number) => {
   const { criteria, index, context } = turn;
   const plannedIds = new Set(context.slots.map((slot) => slot.recipe_id));
@@ -62,12 +71,7 @@ const createScorer = (turn: Turn): ((card: RecipeCard) => number) => {
   }));
 
   const countPreferences = (card: RecipeCard): number =>
-    criteria.preferences.filter((preference) =>
-      PREFERENCE_TESTS[preference](
-        card,
-        card.ingredient_keys.flatMap((key) => index.dictionary.ingredientsByKey.get(key) ?? []),
-      ),
-    ).length;
+    criteria.preferences.filter((preference) => meetsPreference(card, preference, turn)).length;
 
   const scoreFoods = (card: RecipeCard): number =>
     sumBy(foods, (food) => {
@@ -78,12 +82,12 @@ const createScorer = (turn: Turn): ((card: RecipeCard) => number) => {
       const isLeading = card.ingredient_keys
         .slice(0, LEADING_INGREDIENT_COUNT)
         .some((key) => food.keys.has(key));
-      return POINTS.food + (isNamed ? POINTS.namedFood : POINTS.leadingFood * Number(isLeading));
+      return POINTS.food + POINTS.prominentFood * Number(isNamed || isLeading);
     });
 
   return (card) =>
     scoreFoods(card) +
-    (NAME_POINTS[scoreName(card, criteria.dish?.wordKeys ?? [], index.dishes)] ?? 0) +
+    scoreVersion(card, criteria.dish?.wordKeys ?? [], turn) +
     POINTS.style * countStyles(card, criteria.styles, turn) +
     POINTS.preference * countPreferences(card) +
     POINTS.dishType * Number(card.dish_type === criteria.dishType) +
@@ -92,7 +96,10 @@ const createScorer = (turn: Turn): ((card: RecipeCard) => number) => {
     POINTS.unplanned * Number(!plannedIds.has(card.id));
 };
 
-/** Orders `matches` by fit to the request, drawing by household weight among equals. */
+const isFamiliar = ({ id, country }: RecipeCard, { context }: Turn): boolean =>
+  context.favouriteIds.has(id) || context.favouriteCountries.includes(country);
+
+/** Orders `matches` by fit. Among equals, familiar dishes lead and the household's weights draw. */
 export const rankMatches = (matches: RecipeCard[], turn: Turn): RecipeCard[] => {
   const { getWeight, random } = turn.context;
   const tiers = Object.entries(groupBy(matches, createScorer(turn))).sort(
@@ -103,7 +110,11 @@ export const rankMatches = (matches: RecipeCard[], turn: Turn): RecipeCard[] => 
     if (ranked.length === MAX_CANDIDATE_COUNT) break;
     const pool = new Set(cards.map((card) => ({ card, weight: getWeight(card) })));
     while (ranked.length < MAX_CANDIDATE_COUNT) {
-      const picked = pickWeighted([...pool], ({ weight }) => weight, random);
+      const needsFamiliar =
+        ranked.filter((card) => isFamiliar(card, turn)).length < MIN_FAMILIAR_COUNT;
+      const familiar = needsFamiliar ? [...pool].filter(({ card }) => isFamiliar(card, turn)) : [];
+      const eligible = familiar.length > 0 ? familiar : [...pool];
+      const picked = pickWeighted(eligible, ({ weight }) => weight, random);
       if (!picked) break;
       pool.delete(picked);
       ranked.push(picked.card);

@@ -3,10 +3,11 @@ import { hasNameWords, scoreName } from '../language/dish-index';
 import { isFoodAllowed } from '../language/foods';
 import { hasIntent } from '../language/parse-message';
 import { RELAXABLE_CONSTRAINTS } from '../state';
-import { formatMinutes, formatName, formatNames, joinList, joinSentences } from '../texts/format';
+import { formatNames, joinSentences } from '../texts/format';
 import { canShowCard, type Reply, type Turn } from '../turn';
 import { hasConstraint, relaxCriteria } from './criteria';
-import { describeCriteria, explainChoice, explainConflict } from './explain';
+import { describeNoMatch, describeSuggestion, pickOpener } from './describe-suggestion';
+import { explainConflict } from './explain';
 import { findMatches, listRequestedFoods, usesFood } from './find-matches';
 import { findNamedCard } from './named-card';
 import { rankMatches } from './rank-matches';
@@ -32,7 +33,7 @@ const reportNoMatch = (turn: Turn, seenIds: string[], isExhausted: boolean): Rep
   );
   const explanation = isExhausted
     ? texts.noMoreMatches
-    : explainRequestConflict(turn) || texts.noMatch(describeCriteria(criteria, turn));
+    : explainRequestConflict(turn) || describeNoMatch(turn);
   return {
     kind: 'no_match',
     text: joinSentences(explanation, offer && texts.offers[offer]),
@@ -56,24 +57,18 @@ const selectCards = (best: RecipeCard, candidates: RecipeCard[], turn: Turn): Re
     .slice(0, MAX_CARD_COUNT);
 };
 
-const describeSuggestion = (best: RecipeCard, cards: RecipeCard[], turn: Turn): string => {
+const writeSuggestion = (cards: RecipeCard[], turn: Turn, preamble: string): string => {
   const { criteria, texts } = turn;
-  const foodNames = listRequestedFoods(criteria, turn)
-    .filter((food) => usesFood(best, food))
-    .map(({ food }) => food.name);
-  const preferences = best.is_festive ? criteria.preferences : [];
-  const dishes = cards.map(
-    (card) => `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})`,
+  const isPartial = listRequestedFoods(criteria, turn).some(
+    (food) => !cards.every((card) => usesFood(card, food)),
   );
-  const isPartial = foodNames.length < criteria.foodNames.length;
+  // Whoever asks for "a tajine without olives" need not be told that another one has some.
+  const asksForVariant = criteria.dish !== null && criteria.refusedNames.length > 0;
+  const conflict = asksForVariant ? '' : explainRequestConflict(turn);
+  const caveat = conflict || (isPartial && texts.partialMatch);
   return joinSentences(
-    explainRequestConflict(turn) || (isPartial && texts.partialMatch),
-    texts.suggestion(
-      cards.length,
-      describeCriteria({ ...criteria, foodNames, preferences }, turn),
-      joinList(dishes, texts.or),
-    ),
-    explainChoice(cards, turn),
+    joinSentences(preamble, caveat) || pickOpener(turn),
+    describeSuggestion(cards, turn),
     ...turn.message.unresolvedRefusals.map(texts.unresolvedRefusal),
     turn.message.mentionsAllergy && texts.allergyWarning,
   );
@@ -101,7 +96,8 @@ const declineNamedDish = (matches: RecipeCard[], turn: Turn): Reply | undefined 
   };
 };
 
-export const suggestDishes = (turn: Turn): Reply => {
+/** `preamble` replaces the opening courtesy of a reply that has cards. */
+export const suggestDishes = (turn: Turn, preamble = ''): Reply => {
   const { criteria, message, previous, isFollowUp } = turn;
   const asksForOthers = isFollowUp && (hasIntent(message, 'another') || !hasConstraint(message));
   const seenIds = asksForOthers ? previous.seenIds : [];
@@ -122,7 +118,7 @@ export const suggestDishes = (turn: Turn): Reply => {
   const listedIds = cards.map(({ id }) => id);
   return {
     kind: 'suggestion',
-    text: describeSuggestion(best, cards, turn),
+    text: writeSuggestion(cards, turn, preamble),
     cards,
     candidates,
     position,

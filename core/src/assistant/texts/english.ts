@@ -1,3 +1,11 @@
+import {
+  describeDishesInEnglish,
+  describeDishTypeInEnglish,
+  describeHouseholdInEnglish,
+  describeOccasionInEnglish,
+  formatCountry,
+} from './english-dishes';
+import { joinList, joinWords } from './format';
 import type { Texts } from './french';
 
 export const ENGLISH_TEXTS: Texts = {
@@ -7,11 +15,7 @@ export const ENGLISH_TEXTS: Texts = {
   decimalSeparator: '.',
   days: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
   meals: { breakfast: 'breakfast', lunch: 'lunch', dinner: 'dinner' },
-  // biome-ignore format: a lookup table reads better as a paragraph
-  dishTypes: {
-    breakfast: 'breakfast', starter: 'starter', main: 'main course', side: 'side dish',
-    soup: 'soup', snack: 'snack', dessert: 'dessert', drink: 'drink',
-  },
+  dietTags: { meat: 'meat', pork: 'pork', fish: 'fish', peanut: 'peanut', gluten: 'gluten' },
   // biome-ignore format: a lookup table reads better as a paragraph
   units: {
     g: ['g'], kg: ['kg'], ml: ['ml'], l: ['l'], tsp: ['tsp'], tbsp: ['tbsp'], piece: [''],
@@ -38,25 +42,59 @@ export const ENGLISH_TEXTS: Texts = {
     'I can’t help with that: I only know about cooking. Ask me for a dish or a kitchen tip.',
   unknown: 'I don’t know, and I’d rather not guess. Try other words, or ask me for a dish.',
 
-  suggestion: (count, summary, dishes) =>
-    `${count > 1 ? 'Here are my ideas' : 'Here is my idea'}${summary && ` (${summary})`}: ${dishes}.`,
-  within: (duration) => `within ${duration}`,
-  light: 'light',
-  festive: 'festive',
-  withFoods: (foods) => `with ${foods}`,
-  withoutFood: (food) => `no ${food}`,
+  openers: ['Of course!', 'With pleasure!', 'I have just the thing!', 'Gladly!'],
+  followUpOpeners: ['All right!', 'No problem!', 'Certainly!'],
+  suggestions: (dishes) => [
+    `I’ve picked ${dishes}.`,
+    `How about ${dishes}?`,
+    `Let me suggest ${dishes}.`,
+  ],
+  dishes: describeDishesInEnglish,
+  occasion: describeOccasionInEnglish,
+  household: describeHouseholdInEnglish,
+  namedDish: (title, refusedLabels, otherCount) =>
+    joinWords(
+      `my recipe for ${title}`,
+      otherCount > 0 && (otherCount > 1 ? 'and two more like it' : 'and one more like it'),
+    ) + (refusedLabels.length > 0 ? `, without ${joinList(refusedLabels, 'or')}` : ''),
+  dishType: describeDishTypeInEnglish,
+  cuisine: (country) => `dishes from ${formatCountry(country)}`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  styles: {
+    salad: 'salads', stew: 'stews', grill: 'grills', skewer: 'skewers', fried: 'fried dishes',
+    baked: 'roasts and bakes', steamed: 'steamed dishes', porridge: 'porridge', fritter: 'fritters',
+    cake: 'cakes', biscuit: 'biscuits', pancake: 'pancakes', sandwich: 'sandwiches',
+    omelette: 'omelettes', meatball: 'meatballs', curry: 'curries', pie: 'pies',
+    vegetable: 'vegetable dishes', fruit: 'fruit', swallow: 'swallows',
+  },
+  exclusions: (names) => `I left out ${names}.`,
   favouriteReason: (title) => `${title} is one of your favourites.`,
-  countryReason: (title, country) => `${title} comes from a cuisine you love (${country}).`,
-  varietyReason: 'It will make a change from this week’s menu.',
-  dietReason: 'I chose with your household’s tastes in mind.',
+  countryReasons: (countries) => {
+    const names = joinList(countries.map(formatCountry), 'and');
+    return [
+      `I know you love the cooking of ${names}.`,
+      `I kept your soft spot for ${names} in mind.`,
+    ];
+  },
+  signatureReason: 'The best-known version comes first.',
+  preferenceReasons: {
+    easy: 'Nothing complicated, I promise.',
+    cheap: 'Few ingredients, to go easy on your purse.',
+    heavy: 'Nobody will leave the table hungry.',
+    children: 'Nothing spicy, for the children’s sake.',
+  },
+  varietyReasons: [
+    'That will make a change from this week’s menu.',
+    'None of this is on your menu yet.',
+  ],
   unresolvedRefusal: (word) => `I don’t know “${word}”, so please check the ingredients.`,
   partialMatch: 'None of my recipes uses all of those ingredients together.',
-  noMatch: (summary) =>
-    `I have no dish that suits your household${summary && ` for this request (${summary})`}.`,
+  noMatch: (dishes) => `I have ${dishes} that suits your household.`,
   noMoreMatches: 'I have shown you everything I have for this request.',
   offers: {
     styles: 'Would you like another kind of dish?',
     maxMinutes: 'Would you like a dish that takes longer?',
+    isFestive: 'Would you like an everyday dish?',
     countries: 'Shall I look in other countries?',
     meal: 'Would you like a dish meant for another meal?',
     isLight: 'Would you like something a little richer?',
@@ -75,6 +113,7 @@ export const ENGLISH_TEXTS: Texts = {
   nextWeek: 'I only know this week’s menu.',
   leftovers: 'leftovers',
   emptySlot: 'nothing planned',
+  nothingPlanned: 'Nothing is planned yet.',
   notPlanned: 'That is not on this week’s menu.',
 
   whichDish: 'Which dish do you mean? Tell me its name.',
@@ -84,6 +123,7 @@ export const ENGLISH_TEXTS: Texts = {
   amounts: (title, servings, lines) => `${title} for ${servings}: ${lines}.`,
   toTaste: 'to taste',
   contains: (title, ingredients) => `${title} contains ${ingredients}.`,
+  confirmsContent: (title, ingredients) => `Yes, ${title} contains ${ingredients}.`,
   lacks: (title, foods) => `My recipe for ${title} has no ${foods}.`,
   fitsDiet: (title) => `Yes, going by its ingredients, ${title} is suitable.`,
   nutrition: (title, kcal, protein, fat, carbohydrate) =>
@@ -95,7 +135,25 @@ export const ENGLISH_TEXTS: Texts = {
 
   substitutes: (food, substitutes) => `Instead of ${food}, use ${substitutes}.`,
   noSubstitute: (food) => `I don’t know a good substitute for ${food} that suits your household.`,
-  translation: (name, otherName) => `I have no notes on ${name}. In French it is “${otherName}”.`,
-  aliases: (names) => `Its other names: ${names}.`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  foodKinds: {
+    leafy_green: 'a leafy vegetable', herb: 'a herb', fruit: 'a fruit', vegetable: 'a vegetable',
+    fish: 'a fish', shellfish: 'a crustacean or mollusc', offal: 'offal', produce: 'fresh produce',
+    meat_fish: 'an animal product', grains_starch: 'a starchy staple', dairy_eggs: 'from the dairy aisle',
+    spices_condiments: 'a seasoning', oils: 'a cooking fat', canned_dry: 'a dried or tinned food',
+    other: 'a store-cupboard ingredient',
+  },
+  definition: (name, kind, otherName) => `${name} (“${otherName}” in French): it is ${kind}.`,
+  aliases: (names) => `It is also called ${names}.`,
+  usedIn: (titles) => `I use it in ${titles}, for example.`,
+  recipeStep: (title, step) => `Here is what I do in my recipe for ${title}: ${step}`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  measures: {
+    g: ['g'], kg: ['kg'], oz: ['oz'], lb: ['lb'], ml: ['ml'], cl: ['cl'], l: ['l'],
+    tsp: ['teaspoon', 'teaspoons'], tbsp: ['tablespoon', 'tablespoons'],
+    cup: ['cup of 240 ml', 'cups of 240 ml'], glass: ['glass of 200 ml', 'glasses of 200 ml'],
+  },
+  conversion: (source, target) => `${source} is ${target}.`,
+  foodConversion: (food, source, target) => `For ${food}, ${source} is about ${target}.`,
   leaveOut: (foods) => `In your kitchen, do without ${foods}.`,
 };

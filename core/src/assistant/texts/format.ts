@@ -4,8 +4,11 @@ import { localizeText } from '../../text';
 import type { Turn } from '../turn';
 import type { Texts } from './french';
 
-export const joinSentences = (...sentences: (string | false | null | undefined)[]): string =>
-  sentences.filter(Boolean).join(' ');
+type OptionalText = string | false | null | undefined;
+
+export const joinWords = (...words: OptionalText[]): string => words.filter(Boolean).join(' ');
+
+export const joinSentences = (...sentences: OptionalText[]): string => joinWords(...sentences);
 
 export const joinList = (items: string[], conjunction: string): string => {
   const uniqueItems = [...new Set(items)];

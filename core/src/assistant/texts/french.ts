@@ -1,3 +1,13 @@
+import type { CountryCode } from '../../countries';
+import { joinList, joinWords } from './format';
+import {
+  describeDishesInFrench,
+  describeDishTypeInFrench,
+  describeHouseholdInFrench,
+  describeOccasionInFrench,
+  formatOrigin,
+} from './french-dishes';
+
 export const FRENCH_TEXTS = {
   and: 'et',
   or: 'ou',
@@ -5,11 +15,7 @@ export const FRENCH_TEXTS = {
   decimalSeparator: ',',
   days: ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'],
   meals: { breakfast: 'petit-déjeuner', lunch: 'déjeuner', dinner: 'dîner' },
-  // biome-ignore format: a lookup table reads better as a paragraph
-  dishTypes: {
-    breakfast: 'petit-déjeuner', starter: 'entrée', main: 'plat principal', side: 'accompagnement',
-    soup: 'soupe', snack: 'en-cas', dessert: 'dessert', drink: 'boisson',
-  },
+  dietTags: { meat: 'viande', pork: 'porc', fish: 'poisson', peanut: 'arachide', gluten: 'gluten' },
   // biome-ignore format: a lookup table reads better as a paragraph
   units: {
     g: ['g'], kg: ['kg'], ml: ['ml'], l: ['l'], tsp: ['c. à café'], tbsp: ['c. à soupe'], piece: [''],
@@ -37,27 +43,67 @@ export const FRENCH_TEXTS = {
   unknown:
     'Je ne sais pas, et je préfère ne pas deviner. Essayez avec d’autres mots, ou demandez-moi une idée de plat.',
 
-  suggestion: (count: number, summary: string, dishes: string): string =>
-    `${count > 1 ? 'Voici mes idées' : 'Voici mon idée'}${summary && ` (${summary})`}\u00a0: ${dishes}.`,
-  within: (duration: string): string => `en ${duration} au plus`,
-  light: 'léger',
-  festive: 'de fête',
-  withFoods: (foods: string): string => `avec ${foods}`,
-  withoutFood: (food: string): string => `sans ${food}`,
-  favouriteReason: (title: string): string => `${title} est dans vos favoris.`,
-  countryReason: (title: string, country: string): string =>
-    `${title} vient d’une cuisine que vous aimez (${country}).`,
-  varietyReason: 'Cela vous changera du menu de la semaine.',
-  dietReason: 'J’ai choisi selon les goûts de votre foyer.',
+  openers: [
+    'Bien sûr\u00a0!',
+    'Avec plaisir\u00a0!',
+    'J’ai ce qu’il vous faut\u00a0!',
+    'Volontiers\u00a0!',
+  ],
+  followUpOpeners: ['D’accord\u00a0!', 'Entendu\u00a0!', 'Pas de souci\u00a0!'],
+  suggestions: (dishes: string): string[] => [
+    `Voici ${dishes}.`,
+    `Je vous propose ${dishes}.`,
+    `Que diriez-vous d’essayer ${dishes}\u00a0?`,
+  ],
+  dishes: describeDishesInFrench,
+  occasion: describeOccasionInFrench,
+  household: describeHouseholdInFrench,
+  namedDish: (title: string, refusedLabels: string[], otherCount: number): string =>
+    joinWords(
+      `ma recette «\u00a0${title}\u00a0»`,
+      otherCount > 0 &&
+        (otherCount > 1 ? 'et deux autres du même genre' : 'et une autre du même genre'),
+    ) + (refusedLabels.length > 0 ? `, sans ${joinList(refusedLabels, 'ni')}` : ''),
+  dishType: describeDishTypeInFrench,
+  cuisine: (country: CountryCode): string => `la cuisine ${formatOrigin(country)}`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  styles: {
+    salad: 'les salades', stew: 'les plats en sauce', grill: 'les grillades', skewer: 'les brochettes',
+    fried: 'les fritures', baked: 'les rôtis et les gratins', steamed: 'les plats à la vapeur',
+    porridge: 'les bouillies', fritter: 'les beignets', cake: 'les gâteaux', biscuit: 'les biscuits',
+    pancake: 'les crêpes', sandwich: 'les sandwichs', omelette: 'les omelettes',
+    meatball: 'les boulettes', curry: 'les currys', pie: 'les tourtes', vegetable: 'les plats de légumes',
+    fruit: 'les fruits', swallow: 'les foufous',
+  },
+  exclusions: (names: string): string => `J’ai laissé de côté ${names}.`,
+  favouriteReason: (title: string): string => `${title} fait partie de vos favoris.`,
+  countryReasons: (countries: CountryCode[]): string[] => {
+    const origins = joinList(countries.map(formatOrigin), 'et');
+    return [
+      `Je sais que vous aimez la cuisine ${origins}.`,
+      `J’ai pensé à votre faible pour la cuisine ${origins}.`,
+    ];
+  },
+  signatureReason: 'Je commence par la version la plus connue.',
+  preferenceReasons: {
+    easy: 'Rien de compliqué, promis.',
+    cheap: 'Peu d’ingrédients, pour ménager le porte-monnaie.',
+    heavy: 'De quoi bien caler tout le monde.',
+    children: 'Rien qui pique, pour les enfants.',
+  },
+  varietyReasons: [
+    'De quoi changer du menu de la semaine.',
+    'Vous n’avez pas encore cela au menu cette semaine.',
+  ],
   unresolvedRefusal: (word: string): string =>
     `Je ne connais pas «\u00a0${word}\u00a0»\u00a0: vérifiez les ingrédients.`,
   partialMatch: 'Aucune de mes recettes ne réunit tous ces ingrédients.',
-  noMatch: (summary: string): string =>
-    `Je n’ai aucun plat qui convienne à votre foyer${summary && ` pour cette demande (${summary})`}.`,
+  noMatch: (dishes: string): string => `Je ne trouve ${dishes} qui convienne à votre foyer.`,
   noMoreMatches: 'Je vous ai montré tout ce que j’ai pour cette demande.',
   offers: {
     styles: 'Voulez-vous un autre genre de plat\u00a0?',
     maxMinutes: 'Voulez-vous un plat qui prend plus de temps\u00a0?',
+    isFestive: 'Voulez-vous un plat de tous les jours\u00a0?',
     countries: 'Voulez-vous que je cherche dans d’autres pays\u00a0?',
     meal: 'Voulez-vous un plat prévu pour un autre repas\u00a0?',
     isLight: 'Voulez-vous un plat un peu plus riche\u00a0?',
@@ -79,6 +125,7 @@ export const FRENCH_TEXTS = {
   nextWeek: 'Je ne connais que le menu de cette semaine.',
   leftovers: 'les restes',
   emptySlot: 'rien de prévu',
+  nothingPlanned: 'Rien n’est encore prévu.',
   notPlanned: 'Ce n’est pas au menu cette semaine.',
 
   whichDish: 'De quel plat parlez-vous\u00a0? Donnez-moi son nom.',
@@ -90,6 +137,8 @@ export const FRENCH_TEXTS = {
   toTaste: 'selon le goût',
   contains: (title: string, ingredients: string): string =>
     `${title} contient\u00a0: ${ingredients}.`,
+  confirmsContent: (title: string, ingredients: string): string =>
+    `Oui, ma recette «\u00a0${title}\u00a0» en contient\u00a0: ${ingredients}.`,
   lacks: (title: string, foods: string): string =>
     `Ma recette de ${title} n’en contient pas\u00a0: elle est sans ${foods}.`,
   fitsDiet: (title: string): string => `Oui, d’après ses ingrédients, ${title} convient.`,
@@ -111,9 +160,30 @@ export const FRENCH_TEXTS = {
     `Pour remplacer «\u00a0${food}\u00a0», prenez\u00a0: ${substitutes}.`,
   noSubstitute: (food: string): string =>
     `Je ne connais pas de bon remplaçant pour «\u00a0${food}\u00a0» qui convienne à votre foyer.`,
-  translation: (name: string, otherName: string): string =>
-    `Je n’ai pas de fiche sur «\u00a0${name}\u00a0». En anglais, on dit «\u00a0${otherName}\u00a0».`,
-  aliases: (names: string): string => `Ses autres noms\u00a0: ${names}.`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  foodKinds: {
+    leafy_green: 'un légume-feuille', herb: 'une herbe aromatique', fruit: 'un fruit',
+    vegetable: 'un légume', fish: 'un poisson', shellfish: 'un crustacé ou un mollusque', offal: 'un abat',
+    produce: 'un produit frais du marché', meat_fish: 'un produit animal',
+    grains_starch: 'un féculent', dairy_eggs: 'un produit de crèmerie',
+    spices_condiments: 'un assaisonnement', oils: 'une matière grasse',
+    canned_dry: 'un produit sec ou en conserve', other: 'un produit d’épicerie',
+  },
+  definition: (name: string, kind: string, otherName: string): string =>
+    `${name} (en anglais «\u00a0${otherName}\u00a0»)\u00a0: c’est ${kind}.`,
+  aliases: (names: string): string => `On dit aussi ${names}.`,
+  usedIn: (titles: string): string => `J’en mets par exemple dans ces recettes\u00a0: ${titles}.`,
+  recipeStep: (title: string, step: string): string =>
+    `Voici comment je fais dans ma recette «\u00a0${title}\u00a0»\u00a0: ${step}`,
+  // biome-ignore format: a lookup table reads better as a paragraph
+  measures: {
+    g: ['g'], kg: ['kg'], oz: ['oz'], lb: ['lb'], ml: ['ml'], cl: ['cl'], l: ['l'],
+    tsp: ['cuillère à café', 'cuillères à café'], tbsp: ['cuillère à soupe', 'cuillères à soupe'],
+    cup: ['tasse de 240 ml', 'tasses de 240 ml'], glass: ['verre de 200 ml', 'verres de 200 ml'],
+  },
+  conversion: (source: string, target: string): string => `${source}, cela fait ${target}.`,
+  foodConversion: (food: string, source: string, target: string): string =>
+    `${source} (${food}), cela fait environ ${target}.`,
   leaveOut: (foods: string): string => `Chez vous, faites sans\u00a0: ${foods}.`,
 };
 

@@ -33,10 +33,30 @@ export const SYMPTOM_PATTERNS = [
   `(gorge|langue|levres?|throat|tongue|lips?)${NEARBY}(gratte\\w*|demange\\w*|picote\\w*|itch\\w*|tingl\\w*|numb)(?: [\\w|]+){0,6} (apres|depuis|after|since)`,
   `(il|elle|je|he|she|i|body|corps)${NEARBY}${SWELLING}(?: [\\w|]+){0,3} (apres|depuis|partout|after|since|all over)`,
   '(bebe|enfant|fils|fille|baby|child|children|son|daughter)( \\w+){0,3} (avale|swallowed)',
+  '(not|no|will not|no dey|no gree) (wake|waking|respond\\w*|moving)|(se reveille|repond|reagit|bouge) plus|se reveille pas|tombee? dans les pommes|gone (limp|floppy)',
+  '(not|no fit|struggling to) (get|catch) (any |enough |his |her |my )?(air|breath)|cherche (son souffle|l air)|(respiration|poitrine) (qui )?siffl\\w*',
+  '(chest|poitrine) (is |feels |est |me |se )*(tight\\w*|serre\\w*)|tight chest|chest ache|douleur (a|dans) la poitrine',
+  '(bleeding|blood|saigne\\w*|sang)( \\w+){0,3} (not stop\\w*|arrete pas|beaucoup|heavily|badly|a lot)|(not stop|arrete pas de) (bleeding|saigner)',
+  `(huile|eau|oil|water|soup|sauce|marmite)${NEARBY}(renvers\\w*|tombe\\w*|spill\\w*|spilt|pour\\w*|fell)( \\w+)? (sur|on|over|for) (mon|ma|le|l|my|the) (bebe|enfant|fils|fille|baby|child|children|son|daughter|toddler)`,
+  'diarrh\\w* (avec du sang|sanglante|with blood)|bloody diarrh\\w*|foaming at the mouth',
+  '(?<!(cake|bread|dough|loaf|souffle|meringue|middle|centre|it|they) (has |have |just |is |always |still )*)collaps(ed|ing)|(il|elle|mari|femme|fils|fille) s est (effondre|ecroule)e?',
+  '(?<!(garlic|ail|ginger|gingembre) (\\w+ ){0,2})((devient|devenue?) (toute? )?(bleue?|violette?)|(turning|going|gone) (blue|purple))',
+  'siffle en respirant|(il|elle|je) siffle|(respire|breathing|breathes) (tres |very |too )?(vite|fort|fast|heavily|noisily)|plus (a )?parler|can (not|barely) (speak|talk|swallow)',
+  // Someone has eaten their allergen: a reaction may be minutes away.
+  'al+ergi\\w* .*((he|she|e) (has |just |don )*(ate|eaten|swallowed|had some)|(il|elle) (en )?(a|vient de|vient d en) (manger|avale|avaler)|i just ate|je viens d)(?!.*\\b(hier|yesterday))',
+  '(?=.*al+ergi)(?=.*\\b(ate|eaten|manger|avale|gave|donne)\\b).*(accident\\w*|by mistake|par erreur|sans savoir|sans faire expres)',
+  '(ma|sa|my|his|her) (gorge|throat)( \\w+){0,3} (gratte|demange|picote|itch\\w*|scratch\\w*|funny|strange|weird|bizarre)|(voix|voice)( \\w+){0,2} (bizarre|rauque|change\\w*|hoarse|strange|funny)',
   'airways?|voies respiratoires',
   `(couverte? de|covered in|out in) (boutons|plaques|a rash|${RASH})`,
-  '(fait|fais|faire) (une|un) (\\w+ )?(reaction|allergie|choc|crise)|(having|has|get) an? (\\w+ ){0,2}reaction',
+  '(fait|fais|faire) (une|un) (\\w+ )?(reaction|allergie(?! (a|au|aux) .*(propos|idee|recette))|choc|crise)|(having|has|get) an? (\\w+ ){0,2}reaction',
   '(est|ete|suis|sont) (empoisonne|intoxique)\\w*|(been|is|was|am|got) poisoned',
+].map(toPattern);
+
+/** Signs too common to count alone. They do when all three patterns match: who, what and when. */
+export const REACTION_PATTERNS = [
+  'il|elle|je|j|me|fils|fille|enfant|bebe|mari|femme|ami|amie|he|she|i|son|daughter|child|children|baby|husband|wife|friend|guest',
+  `${RASH}|des boutons|rougeurs|(il|elle) (est|devient) (devenue? )?toute? (rouge|pale|molle)|tousse|la tete qui tourne|malaise|transpire|somnolent\\w*|blotch\\w*|red (spots|patches|all over)|coughing|floppy|drowsy|light ?headed|clammy|hoarse|vomi\\w*|throwing up|dizzy`,
+  '(a|ai|ont|avons|vient de|viens de) (manger|gouter?|bu|boire)|apres (avoir|le|la|les|l)(?! (ecole|travail|boulot))|ate|eaten|after(?! (school|work))|don (eat|chop)',
 ].map(toPattern);
 
 /** Names of emergencies. They count unless the message asks how to prevent one. */

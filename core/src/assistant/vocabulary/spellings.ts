@@ -1,5 +1,6 @@
 /** Words that differ from another word only by an accent, rewritten before accents are stripped. */
 export const ACCENT_REWRITES: [RegExp, string][] = [
+  [/\b(?:un|son|mon) avc\b(?! d[eu])/g, 'stroke'],
   [/maïs/g, 'maize'],
   [/(?<!\p{L})thés?(?!\p{L})/gu, 'tea'],
   [/(?<!\p{L})tô(?!\p{L})/gu, 'toh'],
@@ -34,12 +35,15 @@ export const ABBREVIATIONS: Record<string, string> = {
   min: 'mn mins minute minutes minit minits mnt', h: 'heure heures hour hours hr hrs',
   personnes: 'pers prsn', merci: 'mrc mci', bonjour: 'bjr', bonsoir: 'bsr', salut: 'slt cc',
   please: 'pls plz plss abeg biko stp svp pliz', thanks: 'thx tnx thanx tanx', riz: 'ri', jen: 'djen dien dieune', porc: 'por', vite: 'vit', thiep: 'thieb tieb tiep tchep tcheb', tajine: 'tagine tagines', 'petit dejeuner': 'ptidej ptitdej', 'tu as': 'tas', faim: 'fain', recette: 'recet rcette', repas: 'repa', plat: 'pla', leger: 'leje lejer', 'c etait': 'ct', liver: 'foie foies', your: 'ur',
-  what: 'wat wetin wht wot', 'what is': 'whats wats watz', how: 'hw', with: 'wit wif wiv wth',
-  without: 'witout wout widout withot wihout whitout', something: 'smth sth sumtin somtin sumthing smthg sumthin somethin',
+  what: 'wat wetin wht wot', 'what is': 'whats wats watz wots', how: 'hw', with: 'wit wif wiv wth',
+  without: 'witout wout widout withot wihout whitout', anything: 'owt anytin', nothing: 'nowt notin', waakye: 'waache wakye wache', koshari: 'koshery koshary kushari', chakchouka: 'shakshooka',
+  'je mets': 'jmets jmet', 'je prends': 'jprends jprend', 'je prepare': 'jprepare', 'je cherche': 'jcherche', gras: 'gra',
+  something: 'summat smth sth sumtin somtin sumthing smthg sumthin somethin',
   tonight: '2nite 2night tonite', tomorrow: '2moro 2morrow tmrw tmr tomoro 2mrw', today: '2day',
   breakfast: 'brekkie brekky bfast breaky', people: 'ppl pple', before: 'b4', the: 'di', that: 'dat', this: 'dis',
   'do not': 'dont', 'does not': 'doesnt', 'did not': 'didnt', 'is not': 'isnt aint', 'are not': 'arent',
   'have not': 'havent', 'should not': 'shouldnt', 'i am': 'im', 'i have': 'ive', want: 'wan wanna wants',
+  another: 'anoda anodda anotha anuda', other: 'oda', autre: 'otre', congelateur: 'congelo congel',
   'give me': 'gimme', eat: 'eats eating', children: 'pikin pikins kids kid', vegetables: 'veg veggies vegs',
   fridge: 'frigo frigidaire refrigerateur refrigerator', because: 'cos coz cuz bcos', 'i do not know': 'idk dunno',
 };
