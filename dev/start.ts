@@ -7,7 +7,7 @@ import { createSampleAccounts, SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sample
 import { createStackConfig, getServiceUrl, type StackConfig } from './stack/config';
 import { runWithServices } from './stack/lifecycle';
 import { SetupError } from './stack/prerequisites';
-import { loadVerifiedCatalogue, startStack } from './stack/start-stack';
+import { startStack } from './stack/start-stack';
 
 /** The emulators' start-up table and per-request progress lines. */
 const ROUTINE_LOG_PATTERN =
@@ -51,11 +51,7 @@ await runWithServices(async (registerService) => {
       if (!ROUTINE_LOG_PATTERN.test(line)) console.log(line);
     },
   });
-  await Promise.all([
-    registerService(startExpo(config)),
-    loadVerifiedCatalogue(),
-    createSampleAccounts(),
-  ]);
+  await Promise.all([registerService(startExpo(config)), createSampleAccounts()]);
   printAddresses(config);
   // Never resolves: the services run until a signal arrives.
   await new Promise(() => {});

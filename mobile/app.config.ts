@@ -56,7 +56,7 @@ export default (): ExpoConfig => {
     },
     web: { output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

@@ -4,7 +4,7 @@ import { createSampleAccounts } from '../dev/sample-accounts';
 import { getServiceUrl, ROOT_DIRECTORY } from '../dev/stack/config';
 import { runWithServices } from '../dev/stack/lifecycle';
 import { SetupError } from '../dev/stack/prerequisites';
-import { loadVerifiedCatalogue, startStack } from '../dev/stack/start-stack';
+import { startStack } from '../dev/stack/start-stack';
 import { findChromium } from './support/chromium';
 import { stackConfig } from './support/stack-config';
 import { buildWebExport, serveWebExport } from './support/web-export';
@@ -53,10 +53,7 @@ await runWithServices(async (registerService) => {
   await runSuite('release');
   if (!needsBrowser && !suites.includes('server')) return;
 
-  await Promise.all([
-    startStack(stackConfig, registerService).then(loadVerifiedCatalogue),
-    needsBrowser && buildWebExport(),
-  ]);
+  await Promise.all([startStack(stackConfig, registerService), needsBrowser && buildWebExport()]);
   await registerService(serveWebExport());
   await runSuite('server');
   await runSuite('browser');

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { DietConflict } from './diet';
 import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
 import { recipeDraftSchema } from './editor/draft';
@@ -17,9 +17,9 @@ import type { Recipe } from './schemas/recipe';
 /** In base64 characters: 60 seconds at 128 kbit/s, with a margin. */
 const MAX_AUDIO_LENGTH = 1_500_000;
 
-const noArgumentsSchema = z.nullish(z.object({}));
+const noArgumentsSchema = z.object({}).nullish();
 /** A repeated call with the same id has no further effect. */
-const requestIdSchema = z.optional(documentIdSchema);
+const requestIdSchema = documentIdSchema.optional();
 const slotFields = { plan_id: documentIdSchema, ...slotPositionSchema.shape };
 
 export const REQUEST_SCHEMAS = {
@@ -30,26 +30,26 @@ export const REQUEST_SCHEMAS = {
     ...slotFields,
     recipe_id: documentIdSchema,
     /** The member's proposal that this call accepts. */
-    proposal_id: z.optional(documentIdSchema),
-    accept_conflicts: z.optional(z.boolean()),
+    proposal_id: documentIdSchema.optional(),
+    accept_conflicts: z.boolean().optional(),
   }),
   editSlot: z.object({ ...slotFields, change: slotChangeSchema, request_id: requestIdSchema }),
   rebuildList: z.object({ plan_id: documentIdSchema }),
   assistantReply: z.object({
-    text: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_MESSAGE_LENGTH)),
+    text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
     locale: localeSchema,
-    today: z.optional(z.iso.date()),
-    utc_offset_minutes: z.optional(z.int().check(z.gte(-720), z.lte(840))),
+    today: z.string().date().optional(),
+    utc_offset_minutes: z.number().int().min(-720).max(840).optional(),
     request_id: requestIdSchema,
   }),
   transcribe: z.object({
-    audio: z.pipe(z.string().check(z.minLength(1), z.maxLength(MAX_AUDIO_LENGTH)), z.base64()),
-    mime_type: z.string().check(z.regex(/^audio\/[\w.+-]{1,30}(;[\w ="'.,-]{1,60})?$/)),
+    audio: z.string().min(1).max(MAX_AUDIO_LENGTH).pipe(z.string().base64()),
+    mime_type: z.string().regex(/^audio\/[\w.+-]{1,30}(;[\w ="'.,-]{1,60})?$/),
     locale: localeSchema,
   }),
   dismissProposal: z.object({ plan_id: documentIdSchema, proposal_id: documentIdSchema }),
   createInvitation: noArgumentsSchema,
-  joinHousehold: z.object({ code: z.string().check(z.maxLength(500)) }),
+  joinHousehold: z.object({ code: z.string().max(500) }),
   removeMember: z.object({ member_id: documentIdSchema }),
   saveFamilyRecipe: z.object({ draft: recipeDraftSchema }),
   deleteFamilyRecipe: z.object({ recipe_id: documentIdSchema }),
@@ -58,7 +58,7 @@ export const REQUEST_SCHEMAS = {
   sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
   exchangeMagicLink: z.object({
     email: emailSchema,
-    token: z.string().check(z.minLength(1), z.maxLength(200)),
+    token: z.string().min(1).max(200),
   }),
   exportAccount: noArgumentsSchema,
   deleteAccount: noArgumentsSchema,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { LocalizedText } from './schemas/common';
 
 // Hermes has no Intl.DisplayNames, so the names ship with the app.
@@ -61,5 +61,5 @@ export const COUNTRY_NAMES = {
 
 export type CountryCode = keyof typeof COUNTRY_NAMES;
 
-export const COUNTRY_CODES = Object.keys(COUNTRY_NAMES) as CountryCode[];
+export const COUNTRY_CODES = Object.keys(COUNTRY_NAMES) as [CountryCode, ...CountryCode[]];
 export const countryCodeSchema = z.enum(COUNTRY_CODES);

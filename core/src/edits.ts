@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Favourite } from './schemas/favourite';
 import {
   itemContentSchema,
@@ -23,7 +23,7 @@ export const editSchema = z.discriminatedUnion('kind', [
     item_id: z.string(),
     mark: markSchema,
     /** Present for a manual item, so that the first edit to arrive creates it. */
-    manual_content: z.optional(itemContentSchema),
+    manual_content: itemContentSchema.optional(),
     ...timingFields,
   }),
   z.object({

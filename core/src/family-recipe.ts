@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { deriveDietTags, isLight } from './catalogue/derive';
 import type { Dictionary } from './dictionary';
 import { findNamedFoods } from './dislikes';
@@ -13,9 +13,9 @@ export { createEmptyDraft, type RecipeDraft, recipeDraftSchema } from './editor/
 
 export const MAX_FAMILY_RECIPE_COUNT = 100;
 
-const familyRecipeSchema = z.extend(recipeSchema, {
-  title: recipeSchema.shape.title.check(z.refine(({ fr, en }) => `${fr}${en}` !== '')),
-  ingredients: recipeSchema.shape.ingredients.check(z.minLength(1)),
+const familyRecipeSchema = recipeSchema.extend({
+  title: recipeSchema.shape.title.refine(({ fr, en }) => `${fr}${en}` !== ''),
+  ingredients: recipeSchema.shape.ingredients.min(1),
   image_url: z.null(),
 });
 

@@ -30,6 +30,7 @@ export * from './schemas/plan';
 export * from './schemas/profile';
 export * from './schemas/recipe';
 export * from './schemas/shopping-item';
+export * from './schemas/validation';
 export * from './shopping/build-list';
 export * from './shopping/day-view';
 export * from './shopping/list-view';

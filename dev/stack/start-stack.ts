@@ -1,5 +1,5 @@
 import { checkRecipe } from '@calebasse/core/catalogue';
-import { readCatalogue } from '../../scripts/catalogue/read-catalogue';
+import { type CatalogueFiles, readCatalogue } from '../../scripts/catalogue/read-catalogue';
 import { uploadCatalogue } from '../../scripts/catalogue/upload-catalogue';
 import { getAdminEnvironment, type StackConfig } from './config';
 import { watchEmulatorProject } from './emulator-project';
@@ -10,7 +10,17 @@ import { assertPrerequisites } from './prerequisites';
 import { startRecipeSource } from './recipe-source';
 import { startSpeechStandIn } from './speech-stand-in';
 
-/** Starts the emulators and stand-ins, and points this process's Admin SDK at them. */
+/** The recipes that an editor could verify. */
+const readValidCatalogue = (): CatalogueFiles => {
+  const { dictionary, recipes, errors } = readCatalogue();
+  const validRecipes = recipes.filter((recipe) => checkRecipe(recipe, dictionary).length === 0);
+  const skippedCount = errors.length + recipes.length - validRecipes.length;
+  if (skippedCount > 0)
+    console.warn(`Skipped ${skippedCount} files: run "npm run catalogue:check"`);
+  return { dictionary, recipes: validRecipes, errors };
+};
+
+/** Starts the emulators and stand-ins, points the Admin SDK at them and loads the catalogue as verified. */
 export const startStack = async (
   config: StackConfig,
   registerService: RegisterService,
@@ -22,19 +32,15 @@ export const startStack = async (
   await registerService(startSpeechStandIn(config));
   await registerService(startRecipeSource(config));
   await registerService(startInbox(config));
-  await registerService(startEmulators(config, options));
-};
+  // The files are parsed while the emulators start in their own process.
+  const [, catalogue] = await Promise.all([
+    registerService(startEmulators(config, options)),
+    readValidCatalogue(),
+  ]);
 
-/** Loads the recipes that pass the checks as verified, as an editor would verify them. */
-export const loadVerifiedCatalogue = async (): Promise<void> => {
   const startMs = Date.now();
-  const { dictionary, recipes, errors } = readCatalogue();
-  const validRecipes = recipes.filter((recipe) => checkRecipe(recipe, dictionary).length === 0);
-  await uploadCatalogue({ dictionary, recipes: validRecipes }, 'verified');
+  await uploadCatalogue(catalogue, 'verified');
   console.log(
-    `Loaded ${validRecipes.length} recipes in ${((Date.now() - startMs) / 1000).toFixed(1)} s`,
+    `Loaded ${catalogue.recipes.length} recipes in ${((Date.now() - startMs) / 1000).toFixed(1)} s`,
   );
-  const skippedCount = errors.length + recipes.length - validRecipes.length;
-  if (skippedCount > 0)
-    console.warn(`Skipped ${skippedCount} files: run "npm run catalogue:check"`);
 };

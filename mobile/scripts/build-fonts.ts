@@ -2,6 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import subsetFont from 'subset-font';
+import { welcomeMessages } from '../lib/i18n/messages/welcome';
 
 // Writes assets/fonts: the icon and text fonts, reduced to the glyphs that the app uses.
 // To use another Ionicon, add its name here and run `npm run fonts -w mobile`.
@@ -25,9 +26,13 @@ const TEXT_FONTS = {
   DMSans: '@expo-google-fonts/dm-sans/400Regular/DMSans_400Regular.ttf',
   DMSansSemiBold: '@expo-google-fonts/dm-sans/600SemiBold/DMSans_600SemiBold.ttf',
   DMSerifDisplay: '@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf',
-  DMSerifDisplayItalic:
-    '@expo-google-fonts/dm-serif-display/400Regular_Italic/DMSerifDisplay_400Regular_Italic.ttf',
 };
+const ITALIC_FONT =
+  '@expo-google-fonts/dm-serif-display/400Regular_Italic/DMSerifDisplay_400Regular_Italic.ttf';
+/** The italic sets this one line. */
+const ITALIC_CHARACTERS = Object.values(welcomeMessages)
+  .map(({ welcome }) => welcome.headlineAccent)
+  .join('');
 const LATIN_1 = String.fromCodePoint(...Array.from({ length: 224 }, (_, index) => index + 32));
 const TEXT_CHARACTERS = `${LATIN_1}ŒœŸŊŋ‘’“”…–—•€−≈\u202f`;
 
@@ -62,3 +67,5 @@ await writeSubset(
 for (const [name, modulePath] of Object.entries(TEXT_FONTS)) {
   await writeSubset(name, modulePath, TEXT_CHARACTERS);
 }
+
+await writeSubset('DMSerifDisplayItalic', ITALIC_FONT, ITALIC_CHARACTERS);

@@ -7,7 +7,7 @@ await generateSW({
   globDirectory: exportDirectory,
   globPatterns: ['index.html', 'manifest.json', '_expo/**/*.{js,css}', 'assets/**/*.ttf'],
   // Only editors download the console, and it needs a connection anyway.
-  globIgnores: ['**/editor-*.js'],
+  globIgnores: ['**/EditorConsole-*.js'],
   swDest: path.join(exportDirectory, 'service-worker.js'),
   // File names hold a content hash, so precaching reuses the copy that the page just downloaded.
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,

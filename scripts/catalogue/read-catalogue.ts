@@ -3,6 +3,7 @@ import path from 'node:path';
 import {
   createDictionary,
   type Dictionary,
+  describeIssues,
   type Family,
   familySchema,
   ingredientSchema,
@@ -10,7 +11,7 @@ import {
 } from '@calebasse/core';
 import { parseRecipeFile } from '@calebasse/core/catalogue';
 import { parse } from 'yaml';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 const CATALOGUE_DIRECTORY = path.join(import.meta.dirname, '../../catalogue');
 
@@ -31,7 +32,7 @@ const readYaml = (filePath: string): Record<string, object> =>
   parse(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'));
 
 const describeError = (error: unknown): string =>
-  error instanceof z.core.$ZodError ? z.prettifyError(error) : String(error);
+  error instanceof z.ZodError ? describeIssues(error) : String(error);
 
 /** Parses every `<directory>/<group>/<name>.yaml`, appending failures to `errors`. */
 const parseDirectory = <Entry>(

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { describeIssues } from '@calebasse/core';
 import { type KnowledgeEntry, knowledgeEntrySchema } from '@calebasse/core/assistant';
 import { parse } from 'yaml';
-import * as z from 'zod';
 
 const KNOWLEDGE_DIRECTORY = path.join(import.meta.dirname, '../../catalogue/knowledge');
 
@@ -18,7 +18,7 @@ const readEntries = (relativePath: string): KnowledgeEntry[] => {
     });
     if (result.success) return result.data;
     throw new Error(
-      `Entry "${id}" of knowledge/${relativePath} is invalid: ${z.prettifyError(result.error)}`,
+      `Entry "${id}" of knowledge/${relativePath} is invalid: ${describeIssues(result.error)}`,
     );
   });
 };

@@ -10,10 +10,10 @@ import {
   resolveRestrictions,
 } from '@calebasse/core';
 import type { AssistantAnswer, AssistantContext } from '@calebasse/core/assistant';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-const expectationSchema = z.partial(
-  z.strictObject({
+const expectationSchema = z
+  .object({
     kind: z.string(),
     cards: z.boolean(),
     maxMinutes: z.number(),
@@ -30,15 +30,16 @@ const expectationSchema = z.partial(
     textUnlike: z.string(),
     medicalNote: z.boolean(),
     emergency: z.boolean(),
-  }),
-);
+  })
+  .strict()
+  .partial();
 
 export const evaluationCaseSchema = z.object({
   locale: localeSchema,
   text: z.string(),
-  profile: z.optional(z.pick(answersSchema, { diet_flags: true, disliked: true })),
+  profile: answersSchema.pick({ diet_flags: true, disliked: true }).optional(),
   /** Earlier user messages of the same conversation. */
-  before: z._default(z.array(z.string()), []),
+  before: z.array(z.string()).default([]),
   expect: expectationSchema,
 });
 

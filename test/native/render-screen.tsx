@@ -24,6 +24,7 @@ import { AccountProvider } from '@/components/shell/AccountProvider';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
+import { ProfileContext } from '@/lib/hooks/use-profile';
 import { useDeviceSettings } from '@/lib/offline/device-settings';
 
 const rice = ingredientSchema.parse({
@@ -100,7 +101,7 @@ export const renderScreen = async (element, apiOverrides = {}) => {
   await AsyncStorage.clear();
   useDeviceSettings.setState({ locale: 'fr' });
   const api = { ...createFakeApi(), ...apiOverrides };
-  const openApi = () => api;
+  const openApi = async () => api;
   const PreparedScreen = () => {
     const { catalogue } = useAccount();
     useEffect(() => catalogue.start(), [catalogue]);
@@ -111,7 +112,9 @@ export const renderScreen = async (element, apiOverrides = {}) => {
     index: () => (
       <AppProviders>
         <AccountProvider userId="cook" openApi={openApi}>
-          <PreparedScreen />
+          <ProfileContext value={profile}>
+            <PreparedScreen />
+          </ProfileContext>
         </AccountProvider>
       </AppProviders>
     ),

@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { countryCodeSchema } from '../countries';
 import { DISH_TYPES, daySchema, mealSchema } from '../schemas/common';
-import { STYLES } from './vocabulary/constraints';
+import { STYLES, type Style } from './vocabulary/constraints';
 
 /** The constraints that Tantie may offer to drop, in that order. Refusals are never among them. */
 // biome-ignore format: a vocabulary reads better as a paragraph
@@ -10,19 +10,20 @@ export const RELAXABLE_CONSTRAINTS = [
   'dish',
 ] as const;
 
+const styleSchema = z.enum(STYLES as [Style, ...Style[]]);
 const stringsSchema = z.array(z.string());
 
 const criteriaSchema = z.object({
-  day: z.nullable(daySchema),
-  meal: z.nullable(mealSchema),
-  maxMinutes: z.nullable(z.number()),
+  day: daySchema.nullable(),
+  meal: mealSchema.nullable(),
+  maxMinutes: z.number().nullable(),
   isLight: z.boolean(),
   /** Has a default because stored conversations may lack the field. */
-  isFestive: z._default(z.boolean(), false),
+  isFestive: z.boolean().default(false),
   countries: z.array(countryCodeSchema),
-  dishType: z.nullable(z.enum(DISH_TYPES)),
-  styles: z.array(z.enum(STYLES)),
-  dish: z.nullable(z.object({ wordKeys: stringsSchema, isDescriptive: z.boolean() })),
+  dishType: z.enum(DISH_TYPES).nullable(),
+  styles: z.array(styleSchema),
+  dish: z.object({ wordKeys: stringsSchema, isDescriptive: z.boolean() }).nullable(),
   foodNames: stringsSchema,
   /** These order the candidates and exclude none. */
   preferences: z.array(z.enum(['easy', 'cheap', 'heavy', 'children', 'festive'])),
@@ -31,20 +32,20 @@ const criteriaSchema = z.object({
   refusedDishes: stringsSchema,
   refusedCountries: z.array(countryCodeSchema),
   refusedDishTypes: z.array(z.enum(DISH_TYPES)),
-  refusedStyles: z.array(z.enum(STYLES)),
+  refusedStyles: z.array(styleSchema),
 });
 
 export const conversationStateSchema = z.object({
   /** Of the last request for a dish; a follow-up amends them. */
-  criteria: z.nullable(criteriaSchema),
+  criteria: criteriaSchema.nullable(),
   /** The last cards listed, which "the second" refers to. */
   listedIds: stringsSchema,
   /** The card that "it" refers to. */
-  focusId: z.nullable(z.string()),
+  focusId: z.string().nullable(),
   /** The cards already suggested for `criteria`, which "another one" skips. */
   seenIds: stringsSchema,
   /** The constraint that "yes" drops. */
-  offer: z.nullable(z.enum(RELAXABLE_CONSTRAINTS)),
+  offer: z.enum(RELAXABLE_CONSTRAINTS).nullable(),
   /** The last answer came from the plan, so "and on Friday?" asks about the plan too. */
   isAboutPlan: z.boolean(),
   /** Allergies stated in the conversation. They outlast the request that named them. */

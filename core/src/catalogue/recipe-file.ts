@@ -1,30 +1,37 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { UNITS } from '../schemas/common';
 import { CATALOGUE_SOURCE, type RecipeContent, recipeContentSchema } from '../schemas/recipe';
 
 const bilingualFields = { fr: z.string(), en: z.string() };
 
-const recipeFileSchema = z.strictObject({
-  title: z.strictObject(bilingualFields),
-  aliases: z._default(z.array(z.string()), []),
-  summary: z.strictObject(bilingualFields),
-  type: z.string(),
-  meals: z._default(z.array(z.string()), []),
-  servings: z.number(),
-  minutes: z.number(),
-  festive: z._default(z.boolean(), false),
-  advance: z.optional(z.strictObject({ hours: z.number(), ...bilingualFields })),
-  art: z.strictObject({
-    vessel: z.string(),
-    plating: z.string(),
-    base: z.optional(z.string()),
-    sauce: z.optional(z.string()),
-    toppings: z._default(z.array(z.string()), []),
-    finish: z.optional(z.string()),
-  }),
-  ingredients: z.array(z.string()),
-  steps: z.array(z.strictObject(bilingualFields)),
-});
+const recipeFileSchema = z
+  .object({
+    title: z.object(bilingualFields).strict(),
+    aliases: z.array(z.string()).default([]),
+    summary: z.object(bilingualFields).strict(),
+    type: z.string(),
+    meals: z.array(z.string()).default([]),
+    servings: z.number(),
+    minutes: z.number(),
+    festive: z.boolean().default(false),
+    advance: z
+      .object({ hours: z.number(), ...bilingualFields })
+      .strict()
+      .optional(),
+    art: z
+      .object({
+        vessel: z.string(),
+        plating: z.string(),
+        base: z.string().optional(),
+        sauce: z.string().optional(),
+        toppings: z.array(z.string()).default([]),
+        finish: z.string().optional(),
+      })
+      .strict(),
+    ingredients: z.array(z.string()),
+    steps: z.array(z.object(bilingualFields).strict()),
+  })
+  .strict();
 
 const LINE_PATTERN = new RegExp(
   `^(?:(\\d+(?:\\.\\d+)?) (?:(${UNITS.join('|')}) )?)?([a-z][a-z0-9_]*)( for_frying)?$`,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { IngredientFailure } from '../catalogue/checks/check-dictionary';
 import type { CheckFailure } from '../catalogue/checks/failure';
 import type { NearCopy } from '../catalogue/checks/similarity';
@@ -17,63 +17,61 @@ import {
 } from './limits';
 import { type RevisionResult, STATUS_ACTIONS } from './revise-recipe';
 
-const revisionSchema = z.int().check(z.gte(0));
-const textSchema = z.string().check(z.maxLength(RECIPE_LIMITS.textLength));
+const revisionSchema = z.number().int().min(0);
+const textSchema = z.string().max(RECIPE_LIMITS.textLength);
 
 const recipeFilterSchema = z.object({
-  status: z.nullish(z.enum(RECIPE_STATUSES)),
-  country: z.nullish(countryCodeSchema),
-  only_failing: z.optional(z.boolean()),
-  query: z.optional(textSchema),
+  status: z.enum(RECIPE_STATUSES).nullish(),
+  country: countryCodeSchema.nullish(),
+  only_failing: z.boolean().optional(),
+  query: textSchema.optional(),
 });
 
 export const EDITOR_REQUEST_SCHEMAS = {
-  listRecipes: z.extend(recipeFilterSchema, {
-    page_size: z.int().check(z.gte(1), z.lte(MAX_PAGE_SIZE)),
-    cursor: z.nullish(documentIdSchema),
+  listRecipes: recipeFilterSchema.extend({
+    page_size: z.number().int().min(1).max(MAX_PAGE_SIZE),
+    cursor: documentIdSchema.nullish(),
   }),
   getRecipe: z.object({ recipe_id: documentIdSchema }),
   saveRecipe: z.object({
     recipe: recipeDraftSchema,
     base_revision: revisionSchema,
-    action: z.nullish(z.enum(STATUS_ACTIONS)),
+    action: z.enum(STATUS_ACTIONS).nullish(),
   }),
   changeRecipeStatus: z.object({
     action: z.enum(STATUS_ACTIONS),
     recipes: z
       .array(z.object({ id: documentIdSchema, revision: revisionSchema }))
-      .check(z.maxLength(RECIPES_PER_BATCH)),
+      .max(RECIPES_PER_BATCH),
   }),
-  findDuplicateRecipes: z.pick(recipeDraftSchema, { id: true, title: true, country: true }),
+  findDuplicateRecipes: recipeDraftSchema.pick({ id: true, title: true, country: true }),
   addIngredient: z.object({ ingredient: ingredientSchema }),
   importRecipes: z
     .object({
-      content: z.optional(z.string().check(z.maxLength(MAX_IMPORT_BYTES))),
-      url: z.optional(textSchema),
+      content: z.string().max(MAX_IMPORT_BYTES).optional(),
+      url: textSchema.optional(),
       /** Reads the recipe source that the settings name. */
-      from_source: z.optional(z.literal(true)),
+      from_source: z.literal(true).optional(),
       /** Recorded as the source of the recipes in `content` that name none. */
-      file_name: z.optional(textSchema),
+      file_name: textSchema.optional(),
       /** Reports what the import would do, and writes nothing. */
-      dry_run: z.optional(z.boolean()),
+      dry_run: z.boolean().optional(),
     })
-    .check(
-      z.refine(
-        ({ content, url, from_source }) =>
-          [content, url, from_source].filter((value) => value !== undefined).length === 1,
-        'Exactly one of content, url and from_source is required',
-      ),
+    .refine(
+      ({ content, url, from_source }) =>
+        [content, url, from_source].filter((value) => value !== undefined).length === 1,
+      'Exactly one of content, url and from_source is required',
     ),
   exportRecipes: z.object({
     format: z.enum(['csv', 'json_ld', 'csv_template']),
-    recipe_ids: z.array(documentIdSchema).check(z.maxLength(MAX_RECIPES_PER_FILE)),
+    recipe_ids: z.array(documentIdSchema).max(MAX_RECIPES_PER_FILE),
     locale: localeSchema,
   }),
 };
 
 /** A row of the console's list. */
-export const recipeSummarySchema = z.extend(
-  z.pick(editableRecipeSchema, {
+export const recipeSummarySchema = editableRecipeSchema
+  .pick({
     id: true,
     title: true,
     country: true,
@@ -81,9 +79,8 @@ export const recipeSummarySchema = z.extend(
     art: true,
     status: true,
     revision: true,
-  }),
-  { failure_count: z.int() },
-);
+  })
+  .extend({ failure_count: z.number().int() });
 
 export type RecipeFilter = z.infer<typeof recipeFilterSchema>;
 export type RecipeSummary = z.infer<typeof recipeSummarySchema>;

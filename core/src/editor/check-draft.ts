@@ -1,6 +1,6 @@
 import get from 'lodash/get.js';
 import uniqBy from 'lodash/uniqBy.js';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { checkRecipe } from '../catalogue/checks/check-recipe';
 import type { CheckFailure } from '../catalogue/checks/failure';
 import { checkIngredientLines } from '../catalogue/checks/structure';
@@ -11,10 +11,12 @@ import { type EditableRecipe, normalizeDraft, type RecipeDraft } from './draft';
 
 type RecipeState = Pick<Recipe, 'status' | 'revision'>;
 
-export const photoUrlSchema = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
+export const photoUrlSchema = z
+  .string()
+  .regex(/^https:\/\/([a-z0-9-]+\.)+[a-z]{2,}(:\d+)?([/?#]\S*)?$/i);
 
-const completeContentSchema = z.extend(recipeContentSchema, {
-  image_url: z.nullable(photoUrlSchema),
+const completeContentSchema = recipeContentSchema.extend({
+  image_url: photoUrlSchema.nullable(),
 });
 
 /** Unknown keys and the step count are left to `checkRecipe`, which has codes for them. */

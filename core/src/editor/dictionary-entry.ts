@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { type Ingredient, ingredientSchema } from '../schemas/dictionary';
 import { splitWords } from '../text';
 
@@ -6,7 +6,7 @@ const MAX_KEY_LENGTH = 40;
 
 const fields = ingredientSchema.shape;
 const nutrientSchema = fields.nutrients.shape.kcal;
-const weightSchema = z.nullable(z.number().check(z.positive()));
+const weightSchema = z.number().positive().nullable();
 
 const createKey = (name: string): string =>
   splitWords(name)
@@ -14,16 +14,16 @@ const createKey = (name: string): string =>
     .replace(/^[\d_]+/, '')
     .slice(0, MAX_KEY_LENGTH);
 
-const nameSchema = z.string().check(
-  z.trim(),
-  z.refine((name) => fields.key.safeParse(createKey(name)).success),
-);
+const nameSchema = z
+  .string()
+  .trim()
+  .refine((name) => fields.key.safeParse(createKey(name)).success);
 
 /** What an editor fills in to add a dictionary entry. */
 export const entryFormSchema = z.object({
   name: z.object({ fr: nameSchema, en: nameSchema }),
-  plural: z.object({ fr: z.string().check(z.trim()), en: z.string().check(z.trim()) }),
-  aliases: z.array(z.string().check(z.trim(), z.maxLength(80))),
+  plural: z.object({ fr: z.string().trim(), en: z.string().trim() }),
+  aliases: z.array(z.string().trim().max(80)),
   category: fields.category,
   unit: fields.unit,
   unitGrams: weightSchema,
@@ -31,7 +31,7 @@ export const entryFormSchema = z.object({
   contains: fields.contains,
   families: fields.families,
   starch: z.boolean(),
-  minCookMinutes: z.nullable(z.int().check(z.positive())),
+  minCookMinutes: z.number().int().positive().nullable(),
   kcal: nutrientSchema,
   protein: nutrientSchema,
   fat: nutrientSchema,

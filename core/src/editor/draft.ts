@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { countryCodeSchema } from '../countries';
 import {
   DISH_TYPES,
@@ -13,40 +13,38 @@ import type { DishArt } from '../schemas/dish-art';
 import { ingredientLineSchema, RECIPE_STATUSES, recipeContentSchema } from '../schemas/recipe';
 import { RECIPE_LIMITS } from './limits';
 
-const textSchema = z.string().check(z.maxLength(RECIPE_LIMITS.textLength));
-const nameSchema = z.string().check(z.maxLength(RECIPE_LIMITS.titleLength));
+const textSchema = z.string().max(RECIPE_LIMITS.textLength);
+const nameSchema = z.string().max(RECIPE_LIMITS.titleLength);
 /** Ranges are enforced by `checkDraft`, so that unfinished work can always be stored. */
-const uncheckedNumberSchema = z.nullable(z.number());
+const uncheckedNumberSchema = z.number().nullable();
 
-export const draftLineSchema = z.extend(ingredientLineSchema, {
+export const draftLineSchema = ingredientLineSchema.extend({
   /** `null` until the line is matched to a dictionary entry. */
-  key: z.nullable(ingredientKeySchema),
+  key: ingredientKeySchema.nullable(),
   quantity: uncheckedNumberSchema,
   /** The line as it was written. Present only while `key` is `null`. */
-  text: z.optional(textSchema),
+  text: textSchema.optional(),
 });
 
 /** A recipe's content that may still be incomplete. */
-export const recipeDraftSchema = z.extend(recipeContentSchema, {
+export const recipeDraftSchema = recipeContentSchema.extend({
   title: z.object({ fr: nameSchema, en: nameSchema }),
-  aliases: z.array(nameSchema).check(z.maxLength(RECIPE_LIMITS.aliasCount)),
-  country: z.nullable(countryCodeSchema),
-  dish_type: z.nullable(z.enum(DISH_TYPES)),
-  meal_slots: z.array(mealSchema).check(z.maxLength(MEALS.length)),
+  aliases: z.array(nameSchema).max(RECIPE_LIMITS.aliasCount),
+  country: countryCodeSchema.nullable(),
+  dish_type: z.enum(DISH_TYPES).nullable(),
+  meal_slots: z.array(mealSchema).max(MEALS.length),
   total_minutes: uncheckedNumberSchema,
   base_servings: uncheckedNumberSchema,
-  advance: z.nullable(z.object({ hours: uncheckedNumberSchema, text: localizedTextSchema })),
-  image_url: z.nullable(textSchema),
+  advance: z.object({ hours: uncheckedNumberSchema, text: localizedTextSchema }).nullable(),
+  image_url: textSchema.nullable(),
   source: textSchema,
-  ingredients: z.array(draftLineSchema).check(z.maxLength(RECIPE_LIMITS.lineCount)),
-  steps: z
-    .array(z.object({ text: localizedTextSchema }))
-    .check(z.maxLength(RECIPE_LIMITS.stepCount)),
+  ingredients: z.array(draftLineSchema).max(RECIPE_LIMITS.lineCount),
+  steps: z.array(z.object({ text: localizedTextSchema })).max(RECIPE_LIMITS.stepCount),
 });
 
-export const editableRecipeSchema = z.extend(recipeDraftSchema, {
+export const editableRecipeSchema = recipeDraftSchema.extend({
   status: z.enum(RECIPE_STATUSES),
-  revision: z.int(),
+  revision: z.number().int(),
 });
 
 export type DraftLine = z.infer<typeof draftLineSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Dictionary } from '../dictionary';
 import { photoUrlSchema } from '../editor/check-draft';
 import { DEFAULT_ART, normalizeDraft, type RecipeDraft } from '../editor/draft';
@@ -111,7 +111,7 @@ export const parseCells = (
     return { draft, unparsedTexts: [...unparsedTexts, ...unparsedLines] };
   } catch (error) {
     // Every value has its type by now, so the schema can only object to a length or a count.
-    if (error instanceof z.core.$ZodError) return { reason: 'too_long' };
+    if (error instanceof z.ZodError) return { reason: 'too_long' };
     throw error;
   }
 };

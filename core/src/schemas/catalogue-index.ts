@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { hashText } from '../random';
 import { type DictionaryData, dictionaryDataSchema } from './dictionary';
 import { type RecipeCard, recipeCardSchema } from './recipe';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const LOCALES = ['fr', 'en'] as const;
 export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
@@ -33,15 +33,15 @@ export const MAX_SERVINGS = 12;
 
 export const localeSchema = z.enum(LOCALES);
 export const mealSchema = z.enum(MEALS);
-export const daySchema = z.int().check(z.gte(0), z.lte(6));
-export const servingsSchema = z.int().check(z.gte(MIN_SERVINGS), z.lte(MAX_SERVINGS));
+export const daySchema = z.number().int().min(0).max(6);
+export const servingsSchema = z.number().int().min(MIN_SERVINGS).max(MAX_SERVINGS);
 
 /** One Firestore path segment. The first character excludes the reserved `__name__` form. */
-export const documentIdSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,159}$/));
+export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,159}$/);
 
 export const localizedTextSchema = z.object({
-  fr: z._default(z.string().check(z.maxLength(2000)), ''),
-  en: z._default(z.string().check(z.maxLength(2000)), ''),
+  fr: z.string().max(2000).default(''),
+  en: z.string().max(2000).default(''),
 });
 
 export type Locale = (typeof LOCALES)[number];
@@ -53,7 +53,4 @@ export type DietTag = (typeof DIET_TAGS)[number];
 export type Unit = (typeof UNITS)[number];
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 
-export const emailSchema = z.pipe(
-  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254)),
-  z.email(),
-);
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.string().email());

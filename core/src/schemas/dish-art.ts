@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const ART_VESSELS = [
@@ -43,19 +43,17 @@ export const ART_COLOURS = [
 ] as const;
 
 const colourSchema = z.enum(ART_COLOURS);
-const optionalColourSchema = z.optional(colourSchema);
+const optionalColourSchema = colourSchema.optional();
 
 export const dishArtSchema = z.object({
   vessel: z.enum(ART_VESSELS),
   plating: z.enum(ART_PLATINGS),
-  base: z.optional(z.object({ kind: z.enum(ART_BASES), colour: optionalColourSchema })),
-  sauce: z.optional(
-    z.object({ kind: z.enum(ART_SAUCES), colour: colourSchema, oil: optionalColourSchema }),
-  ),
-  toppings: z
-    .array(z.object({ kind: z.enum(ART_TOPPINGS), colour: optionalColourSchema }))
-    .check(z.maxLength(4)),
-  finish: z.optional(z.enum(ART_FINISHES)),
+  base: z.object({ kind: z.enum(ART_BASES), colour: optionalColourSchema }).optional(),
+  sauce: z
+    .object({ kind: z.enum(ART_SAUCES), colour: colourSchema, oil: optionalColourSchema })
+    .optional(),
+  toppings: z.array(z.object({ kind: z.enum(ART_TOPPINGS), colour: optionalColourSchema })).max(4),
+  finish: z.enum(ART_FINISHES).optional(),
 });
 
 export type DishArt = z.infer<typeof dishArtSchema>;

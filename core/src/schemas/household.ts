@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { slotPositionSchema } from './plan';
 import { profileSchema } from './profile';
 import { itemContentSchema, storedMarkSchema } from './shopping-item';
@@ -23,7 +23,7 @@ export const householdSchema = z.object({
   member_ids: z.array(z.string()),
   emails: z.record(z.string(), z.string()),
   /** Everyone's restrictions together, without saying whose each one is. */
-  shared: z.pick(profileSchema, {
+  shared: profileSchema.pick({
     household_size: true,
     diet_flags: true,
     disliked: true,
@@ -33,14 +33,14 @@ export const householdSchema = z.object({
 });
 
 /** `plans/{planId}/marks/{userId}_{itemId}`: a member's tick or manual item. */
-export const memberMarkSchema = z.extend(storedMarkSchema, {
+export const memberMarkSchema = storedMarkSchema.extend({
   user_id: z.string(),
   item_id: z.string(),
-  manual_content: z.optional(itemContentSchema),
+  manual_content: itemContentSchema.optional(),
 });
 
 /** `plans/{planId}/proposals/{userId}_{slotId}`: a dish that a member suggests for a slot. */
-export const proposalSchema = z.extend(slotPositionSchema, {
+export const proposalSchema = slotPositionSchema.extend({
   id: z.string(),
   user_id: z.string(),
   recipe_id: z.string(),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // firestore.rules enforces the same limit.
 export const MAX_NOTE_LENGTH = 1000;
@@ -6,7 +6,7 @@ export const MAX_NOTE_LENGTH = 1000;
 export const noteSchema = z.object({
   recipe_id: z.string(),
   text: z.string(),
-  updated_at: z._default(z.number(), 0),
+  updated_at: z.number().default(0),
 });
 
 export type Note = z.infer<typeof noteSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { type CalendarDate, DAYS, isMonday } from '../calendar';
 import { daySchema, MEALS, mealSchema, servingsSchema } from './common';
 import { recipeCardSchema } from './recipe';
@@ -6,43 +6,40 @@ import { storedMarkSchema } from './shopping-item';
 
 export const weekStartSchema = z
   .string()
-  .check(z.refine(isMonday, 'week_start must be a Monday, as YYYY-MM-DD'));
+  .refine(isMonday, 'week_start must be a Monday, as YYYY-MM-DD');
 
 export const planSchema = z.object({
   user_id: z.string(),
   week_start: weekStartSchema,
   /** `getPreferencesKey` of the preferences that the menu was generated with. */
-  preferences_key: z._default(z.string(), ''),
+  preferences_key: z.string().default(''),
   /** Names breakfast and dinner as the pre-dawn and fast-breaking meals. */
-  ramadan: z._default(z.boolean(), false),
+  ramadan: z.boolean().default(false),
   /** Of the last generation, so that a retry returns the same menu. */
-  request_id: z._default(z.nullable(z.string()), null),
+  request_id: z.string().nullable().default(null),
   /** `getListSignature` of the slots that the list was built from. */
-  list_signature: z._default(z.string(), ''),
+  list_signature: z.string().default(''),
   /** A content hash per generated item id, so that a rebuild writes only what changed. */
-  item_hashes: z._default(z.record(z.string(), z.number()), {}),
+  item_hashes: z.record(z.string(), z.number()).default({}),
   /** Marks of items that left the list, restored if they return (a swap that is undone). */
-  removed_marks: z._default(z.record(z.string(), storedMarkSchema), {}),
+  removed_marks: z.record(z.string(), storedMarkSchema).default({}),
 });
 
 export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema });
 
-export const slotSchema = z.extend(slotPositionSchema, {
-  recipe_id: z.nullable(z.string()),
-  card: z._default(z.nullable(recipeCardSchema), null),
-  empty_reason: z._default(
-    z.nullable(z.enum(['no_match', 'all_used', 'skipped', 'emptied'])),
-    null,
-  ),
+export const slotSchema = slotPositionSchema.extend({
+  recipe_id: z.string().nullable(),
+  card: recipeCardSchema.nullable().default(null),
+  empty_reason: z.enum(['no_match', 'all_used', 'skipped', 'emptied']).nullable().default(null),
   /** In place of a dish: "eating out". */
-  text: z._default(z.nullable(z.string()), null),
+  text: z.string().nullable().default(null),
   /** In place of a dish: the earlier slot whose dish is eaten again. */
-  leftovers_of: z._default(z.nullable(slotPositionSchema), null),
+  leftovers_of: slotPositionSchema.nullable().default(null),
   servings: servingsSchema,
-  locked: z._default(z.boolean(), false),
+  locked: z.boolean().default(false),
   /** Incremented by every server write, to order a callable's result against a snapshot. */
-  version: z._default(z.int(), 0),
-  request_id: z._default(z.nullable(z.string()), null),
+  version: z.number().int().default(0),
+  request_id: z.string().nullable().default(null),
 });
 
 export const MAX_SLOT_TEXT_LENGTH = 60;
@@ -51,7 +48,7 @@ export const slotChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('empty') }),
   z.object({
     kind: z.literal('text'),
-    text: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_SLOT_TEXT_LENGTH)),
+    text: z.string().trim().min(1).max(MAX_SLOT_TEXT_LENGTH),
   }),
   z.object({ kind: z.literal('leftovers'), source: slotPositionSchema }),
   z.object({ kind: z.literal('move'), target: slotPositionSchema }),

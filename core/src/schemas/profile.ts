@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { countryCodeSchema } from '../countries';
 import { DIET_FLAGS, localeSchema, servingsSchema } from './common';
 
@@ -12,36 +12,36 @@ export const AVOIDABLE_TAGS = ['gluten', 'milk', 'egg', 'sesame', 'alcohol'] as 
 /** The three onboarding answers. */
 export const answersSchema = z.object({
   household_size: servingsSchema,
-  diet_flags: z._default(z.array(z.enum(DIET_FLAGS)), []),
-  disliked: z._default(z.array(z.string()), []),
+  diet_flags: z.array(z.enum(DIET_FLAGS)).default([]),
+  disliked: z.array(z.string()).default([]),
   favourite_countries: z.array(countryCodeSchema),
 });
 
 /** "Our rhythm". With every default, the week has 21 dishes chosen by the answers alone. */
 export const rhythmSchema = z.object({
   /** Slot ids. */
-  skipped_slots: z._default(z.array(z.string()), []),
-  weekday_max_minutes: z._default(z.nullable(z.int()), null),
-  mostly_favourites: z._default(z.boolean(), false),
-  fewer_repeats: z._default(z.boolean(), false),
-  short_list: z._default(z.boolean(), false),
-  ramadan: z._default(z.boolean(), false),
-  avoided_tags: z._default(z.array(z.enum(AVOIDABLE_TAGS)), []),
+  skipped_slots: z.array(z.string()).default([]),
+  weekday_max_minutes: z.number().int().nullable().default(null),
+  mostly_favourites: z.boolean().default(false),
+  fewer_repeats: z.boolean().default(false),
+  short_list: z.boolean().default(false),
+  ramadan: z.boolean().default(false),
+  avoided_tags: z.array(z.enum(AVOIDABLE_TAGS)).default([]),
 });
 
 export const profileSchema = z.object({
   ...answersSchema.shape,
   ...rhythmSchema.shape,
-  hidden_recipe_ids: z._default(z.array(z.string()), []),
+  hidden_recipe_ids: z.array(z.string()).default([]),
   /** Keys of the ingredients that are always at home. */
-  pantry_keys: z._default(z.array(z.string()), []),
-  locale: z._default(localeSchema, 'fr'),
+  pantry_keys: z.array(z.string()).default([]),
+  locale: localeSchema.default('fr'),
   // Only the server writes the fields below.
   /** The uid of the owner of the shared household, on the owner's own profile too. */
-  household_id: z._default(z.nullable(z.string()), null),
+  household_id: z.string().nullable().default(null),
   /** The user's family recipes, by id. */
-  recipe_revisions: z._default(z.record(z.string(), z.number()), {}),
-  role: z._default(z.enum(['cook', 'editor']), 'cook'),
+  recipe_revisions: z.record(z.string(), z.number()).default({}),
+  role: z.enum(['cook', 'editor']).default('cook'),
 });
 
 export type Answers = z.infer<typeof answersSchema>;

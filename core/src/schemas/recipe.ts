@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { countryCodeSchema } from '../countries';
 import {
   CATEGORIES,
@@ -24,16 +24,16 @@ export const isFamilyRecipeId = (id: string): boolean => id.startsWith(FAMILY_RE
 export const ingredientLineSchema = z.object({
   key: z.string(),
   /** `null` means "to taste". */
-  quantity: z.nullable(z.number().check(z.positive())),
+  quantity: z.number().positive().nullable(),
   unit: z.enum(UNITS),
-  note: z.optional(localizedTextSchema),
-  for_frying: z.optional(z.boolean()),
+  note: localizedTextSchema.optional(),
+  for_frying: z.boolean().optional(),
 });
 
 /** A line with its dictionary fields copied in, so that a stored recipe displays on its own. */
-export const recipeIngredientSchema = z.extend(ingredientLineSchema, {
+export const recipeIngredientSchema = ingredientLineSchema.extend({
   name: localizedTextSchema,
-  plural: z.optional(localizedTextSchema),
+  plural: localizedTextSchema.optional(),
   category: z.enum(CATEGORIES),
 });
 
@@ -44,33 +44,34 @@ const headerFields = {
   country: countryCodeSchema,
   dish_type: z.enum(DISH_TYPES),
   meal_slots: z.array(mealSchema),
-  total_minutes: z.int().check(z.gte(1), z.lte(1440)),
+  total_minutes: z.number().int().min(1).max(1440),
   is_festive: z.boolean(),
   art: dishArtSchema,
-  image_url: z.nullable(z.string()),
+  image_url: z.string().nullable(),
 };
 
 const derivedFields = {
   is_light: z.boolean(),
   diet_tags: z.array(z.enum(DIET_TAGS)),
   /** Incremented on every change. Caches and shopping lists compare it. */
-  revision: z.int(),
+  revision: z.number().int(),
 };
 
 /** The fields that an author writes. */
 export const recipeContentSchema = z.object({
   ...headerFields,
   summary: localizedTextSchema,
-  base_servings: z.int().check(z.gte(1), z.lte(50)),
-  advance: z.nullable(
-    z.object({ hours: z.number().check(z.positive()), text: localizedTextSchema }),
-  ),
+  base_servings: z.number().int().min(1).max(50),
+  advance: z.object({ hours: z.number().positive(), text: localizedTextSchema }).nullable(),
   source: z.string(),
-  ingredients: z.array(ingredientLineSchema).check(z.minLength(1), z.maxLength(60)),
-  steps: z.array(z.object({ text: localizedTextSchema })).check(z.minLength(1), z.maxLength(40)),
+  ingredients: z.array(ingredientLineSchema).min(1).max(60),
+  steps: z
+    .array(z.object({ text: localizedTextSchema }))
+    .min(1)
+    .max(40),
 });
 
-export const recipeSchema = z.extend(recipeContentSchema, {
+export const recipeSchema = recipeContentSchema.extend({
   ...derivedFields,
   status: z.enum(RECIPE_STATUSES),
   ingredients: z.array(recipeIngredientSchema),
@@ -83,7 +84,7 @@ export const recipeCardSchema = z.object({
   advance_hours: z.number(),
   ingredient_keys: z.array(z.string()),
   /** A family recipe's lines that the dictionary does not know. */
-  unchecked_names: z.optional(z.array(localizedTextSchema)),
+  unchecked_names: z.array(localizedTextSchema).optional(),
 });
 
 export type RecipeStatus = (typeof RECIPE_STATUSES)[number];

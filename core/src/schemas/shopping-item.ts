@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { CATEGORIES, localizedTextSchema, UNITS } from './common';
 
 // firestore.rules enforces the same limit.
@@ -6,30 +6,30 @@ export const MAX_MANUAL_NAME_LENGTH = 80;
 
 /** What to buy. The server writes it for generated items, the shopper for manual ones. */
 export const itemContentSchema = z.object({
-  key: z._default(z.nullable(z.string()), null),
+  key: z.string().nullable().default(null),
   name: localizedTextSchema,
-  plural: z._default(z.nullable(localizedTextSchema), null),
-  quantity: z._default(z.nullable(z.number()), null),
-  unit: z._default(z.enum(UNITS), 'piece'),
+  plural: localizedTextSchema.nullable().default(null),
+  quantity: z.number().nullable().default(null),
+  unit: z.enum(UNITS).default('piece'),
   category: z.enum(CATEGORIES),
   manual: z.boolean(),
   /** The quantity that each slot needs, by slot id; 0 for "to taste". */
-  uses: z._default(z.record(z.string(), z.number()), {}),
+  uses: z.record(z.string(), z.number()).default({}),
 });
 
 /** What the shopper did with an item. A rebuild never changes it. */
 export const markSchema = z.object({
-  checked: z._default(z.boolean(), false),
+  checked: z.boolean().default(false),
   /** The item's quantity when it was checked, to detect that it has grown since. */
-  checked_quantity: z._default(z.nullable(z.number()), null),
+  checked_quantity: z.number().nullable().default(null),
   /** Set when the tick covers some days only: the quantity bought for each, by day number. */
-  checked_by_day: z.catch(z.nullable(z.record(z.string(), z.number())), null),
-  cleared: z._default(z.boolean(), false),
+  checked_by_day: z.record(z.string(), z.number()).nullable().catch(null),
+  cleared: z.boolean().default(false),
 });
 
-export const storedMarkSchema = z.extend(markSchema, {
+export const storedMarkSchema = markSchema.extend({
   /** When the mark was made, in server-clock milliseconds. The later mark wins. */
-  updated_at: z._default(z.number(), 0),
+  updated_at: z.number().default(0),
 });
 
 export const shoppingItemSchema = z.object({
@@ -37,7 +37,7 @@ export const shoppingItemSchema = z.object({
   ...itemContentSchema.shape,
   ...storedMarkSchema.shape,
   /** Equals the plan's `item_hashes` entry while this copy of the content is current. */
-  hash: z._default(z.nullable(z.number()), null),
+  hash: z.number().nullable().default(null),
 });
 
 export type StoredMark = z.infer<typeof storedMarkSchema>;

@@ -2,6 +2,7 @@ import {
   type CallableName,
   type CallableRequest,
   type CallableResults,
+  describeIssues,
   FUNCTIONS_REGION,
   type SessionStatus,
 } from '@calebasse/core';
@@ -13,10 +14,7 @@ import {
   onCall,
   type CallableRequest as RawRequest,
 } from 'firebase-functions/https';
-import * as z from 'zod/mini';
 import { getSessionStatus } from '../services/sessions';
-
-z.config(z.locales.en());
 
 export interface Caller {
   userId: string;
@@ -39,7 +37,7 @@ const parseRequest = <Name extends CallableName>(
 ): CallableRequest<Name> => {
   const result = REQUEST_SCHEMAS[name].safeParse(data);
   if (!result.success) {
-    throw new HttpsError('invalid-argument', z.prettifyError(result.error).slice(0, 1000));
+    throw new HttpsError('invalid-argument', describeIssues(result.error));
   }
   return result.data as CallableRequest<Name>;
 };

@@ -2,7 +2,7 @@ import { findNamedFoods, isIngredientAllowed, localizeText } from '@calebasse/co
 import type { AnswerKind, AssistantAnswer } from '@calebasse/core/assistant';
 import * as logger from 'firebase-functions/logger';
 import pick from 'lodash/pick.js';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import systemPrompt from '../prompts/assistant.md';
 import { getOptionalSetting, modelKeySecret } from '../settings';
 import type { Grounding } from './assistant-context';
@@ -24,8 +24,8 @@ const completionSchema = z.object({
   choices: z.array(z.object({ message: z.object({ content: z.string() }) })),
 });
 const replySchema = z.object({
-  text: z.string().check(z.trim(), z.minLength(1), z.maxLength(2000)),
-  recipe_ids: z._default(z.array(z.string()), []),
+  text: z.string().trim().min(1).max(2000),
+  recipe_ids: z.array(z.string()).default([]),
 });
 
 type ModelReply = z.infer<typeof replySchema>;

@@ -6,7 +6,7 @@ import {
 } from '@calebasse/core';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { getOptionalSetting, speechKeySecret } from '../settings';
 import { getNextMidnight, runWithinQuotas } from './quotas';
 

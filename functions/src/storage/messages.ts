@@ -1,7 +1,7 @@
 import { type Message, messageSchema } from '@calebasse/core';
 import { conversationStateSchema } from '@calebasse/core/assistant';
 import { FieldValue } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { getCollection, getDatabase, readDocuments } from './firebase';
 
 /** "Another one" refers to today's request, not to last week's. */

@@ -1,15 +1,15 @@
 import type { PopularRecipe } from '@calebasse/core';
 import { type DocumentReference, FieldPath, FieldValue, Timestamp } from 'firebase-admin/firestore';
 import countBy from 'lodash/countBy.js';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { getCollection, runTransaction } from './firebase';
 
 const VIEWS_PER_BATCH = 2000;
 const RANKING_SIZE = 200;
 
 const rankingSchema = z.object({
-  refreshed_at: z._default(z.number(), 0),
-  ranking: z._default(z.array(z.object({ recipe_id: z.string(), view_count: z.number() })), []),
+  refreshed_at: z.number().default(0),
+  ranking: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })).default([]),
 });
 
 const getRankingReference = (): DocumentReference => getCollection('popularity').doc('ranking');

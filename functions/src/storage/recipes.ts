@@ -20,7 +20,7 @@ import {
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { readIndexPart, writeShardChanges } from './catalogue-index';
 import { getCollection, readDocuments } from './firebase';
 import { getListFields } from './recipe-queries';

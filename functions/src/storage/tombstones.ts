@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { getCollection } from './firebase';
 
 /** Longer than the one-hour lifetime of an ID token. */
@@ -7,8 +7,8 @@ const RETENTION_MS = 2 * 60 * 60 * 1000;
 
 const tombstoneSchema = z.object({
   /** Sessions that began before this time, in seconds, are refused. */
-  valid_after: z._default(z.number(), 0),
-  deleted: z._default(z.boolean(), false),
+  valid_after: z.number().default(0),
+  deleted: z.boolean().default(false),
 });
 
 export type Tombstone = z.infer<typeof tombstoneSchema>;

@@ -1,14 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { RecipeFormView } from '@/components/editor/form/RecipeFormView';
-import { ImportView } from '@/components/editor/import/ImportView';
-import { RecipeListView } from '@/components/editor/list/RecipeListView';
+import { lazy, type ReactElement, Suspense } from 'react';
+import { LoadingScreen } from '@/components/shell/LoadingScreen';
 
-// One route for the whole console: Metro moves a module that two routes share into the chunk that
-// every cook downloads.
+// A chunk of its own on the web, which cooks never download.
+const EditorConsole = lazy(() => import('@/components/editor/EditorConsole'));
+
 export default function EditorRoute(): ReactElement {
-  const { view, id } = useLocalSearchParams<{ view?: string; id?: string }>();
-
-  if (view === 'recipe') return <RecipeFormView key={id} recipeId={id} />;
-  return view === 'import' ? <ImportView /> : <RecipeListView />;
+  return (
+    <Suspense fallback={<LoadingScreen />}>
+      <EditorConsole />
+    </Suspense>
+  );
 }

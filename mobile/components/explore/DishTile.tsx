@@ -2,7 +2,7 @@ import type { RecipeCard } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, radius, size, spacing } from '@/lib/theme';
-import { DishPicture } from '../dish-art/DishPicture';
+import { DishThumbnail } from '../dish-art/DishThumbnail';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,11 +33,7 @@ export const DishTile = ({
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected]}
     >
-      {dish ? (
-        <DishPicture dish={dish} detail="thumb" style={styles.picture} />
-      ) : (
-        <View style={styles.picture} />
-      )}
+      <DishThumbnail dish={dish} style={styles.picture} />
       <View style={styles.labels}>
         <Text variant="label" color={isSelected ? 'onPrimary' : 'ink'} isCentered>
           {label}
@@ -67,7 +63,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary },
-  picture: { aspectRatio: 1.1, backgroundColor: colors.sunk },
+  picture: { aspectRatio: 1.1 },
   labels: {
     flexGrow: 1,
     justifyContent: 'center',

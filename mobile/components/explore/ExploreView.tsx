@@ -17,7 +17,7 @@ import { SearchField } from './SearchField';
 
 const BROWSE_TABS = ['country', 'dish_type', 'popular'] as const;
 
-/** Memoised without the typed text, so that a keystroke first repaints only the field. */
+/** Memoised without the typed text, so that a keystroke that changes no result repaints only the field. */
 const BrowsePanel = memo(
   ({
     cards,

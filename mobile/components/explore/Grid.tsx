@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColumnCount } from '@/lib/hooks/use-column-count';
-import { spacing } from '@/lib/theme';
+import { size, spacing } from '@/lib/theme';
 
 interface GridProps<Item> {
   items: readonly Item[];
@@ -30,7 +30,7 @@ export const Grid = <Item extends { id: string }>({
         ref={listRef}
         data={items}
         numColumns={columnCount}
-        keyExtractor={({ id }) => id}
+        drawDistance={size.cardArt}
         renderItem={({ item }) => <View style={styles.cell}>{renderCell(item)}</View>}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

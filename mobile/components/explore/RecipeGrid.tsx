@@ -5,7 +5,7 @@ import { useDietConflicts } from '@/lib/hooks/use-diet-conflicts';
 import { formatConflictTitle, formatOrigin } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
-import { DishPicture } from '../dish-art/DishPicture';
+import { DishThumbnail } from '../dish-art/DishThumbnail';
 import { useCardStyles } from '../ui/Card';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
@@ -26,7 +26,7 @@ const RecipeCell = memo(({ card, warning, onSelect }: RecipeCellProps): ReactEle
       onPress={() => onSelect(card)}
       style={[useCardStyles().card, layout.grow]}
     >
-      <DishPicture dish={card} detail="thumb" style={styles.picture} />
+      <DishThumbnail dish={card} style={styles.picture} />
       <View style={styles.texts}>
         <Text variant="smallDish">{i18n.localize(card.title)}</Text>
         <Text variant="caption" color="muted">

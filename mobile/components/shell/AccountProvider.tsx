@@ -8,7 +8,7 @@ import { WeekProvider } from './WeekProvider';
 
 interface AccountProviderProps {
   userId: string;
-  openApi: (userId: string) => AccountApi;
+  openApi: (userId: string) => Promise<AccountApi>;
   children: ReactNode;
 }
 

@@ -2,8 +2,10 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { signOutUser } from '@/lib/api/auth';
 import { useAccount } from '@/lib/hooks/use-account';
+import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 import { useLiveData } from '@/lib/hooks/use-live-data';
 import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
+import { DEFAULT_PROFILE, ProfileContext } from '@/lib/hooks/use-profile';
 import { useSharedDataRemoval } from '@/lib/hooks/use-shared-data-removal';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
@@ -13,6 +15,9 @@ import { PasswordSheet } from '../profile/PasswordSheet';
 import { Button } from '../ui/Button';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
+
+/** Restoring the index and the recipes would otherwise compete with the first screen. */
+const BACKGROUND_WORK_DELAY_MS = 600;
 
 /** A component of its own, so that its frequent renders do not reach the navigator. */
 const BackgroundSync = (): null => {
@@ -27,7 +32,7 @@ export const AccountStack = (): ReactElement => {
   const { data: stored, pendingReason } = useLiveData(resources.profile());
   const isPasswordRemoved = useDeviceSettings((settings) => settings.isPasswordRemoved);
   const { catalogue } = useAccount();
-  const hasProfileAnswer = stored !== null;
+  const isScreenSettled = useDebouncedValue(stored !== null, BACKGROUND_WORK_DELAY_MS);
   const profileLocale = stored?.value?.locale;
 
   useEffect(() => {
@@ -35,11 +40,7 @@ export const AccountStack = (): ReactElement => {
       updateDeviceSettings({ locale: profileLocale });
   }, [profileLocale]);
 
-  // After the profile, so that the index does not compete with the first screen.
-  useEffect(
-    () => (hasProfileAnswer ? catalogue.start() : undefined),
-    [catalogue, hasProfileAnswer],
-  );
+  useEffect(() => (isScreenSettled ? catalogue.start() : undefined), [catalogue, isScreenSettled]);
 
   if (!stored) {
     return (
@@ -55,8 +56,8 @@ export const AccountStack = (): ReactElement => {
     );
   }
   return (
-    <>
-      {stored.value && <BackgroundSync />}
+    <ProfileContext value={stored.value ?? DEFAULT_PROFILE}>
+      {stored.value && isScreenSettled && <BackgroundSync />}
       {stored.value && !isPasswordRemoved && <InvitationSheet />}
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={stored.value !== null}>
@@ -83,6 +84,6 @@ export const AccountStack = (): ReactElement => {
           onClose={() => updateDeviceSettings({ isPasswordRemoved: false })}
         />
       )}
-    </>
+    </ProfileContext>
   );
 };

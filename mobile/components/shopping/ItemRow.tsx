@@ -1,9 +1,10 @@
 import { getPurchaseQuantity, getShortfall, isCountableUnit, roundQuantity } from '@calebasse/core';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownItem } from '@/lib/hooks/use-market-list';
 import { formatAmount, formatExactAmount, formatIngredientName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { getOffscreenSkippingStyle } from '@/lib/platform/offscreen-style';
 import { size, spacing } from '@/lib/theme';
 import { Button } from '../ui/Button';
 import { useCardStyles } from '../ui/Card';
@@ -23,7 +24,17 @@ export const ItemRow = memo(
     const i18n = useI18n();
     const { t } = i18n;
     const { row } = useCardStyles();
-    const { quantity, unit, checked } = item;
+    // The row shows its tick at once; the list reorders in a later, interruptible render.
+    const [toggledItem, setToggledItem] = useState<ShownItem | null>(null);
+    if (toggledItem && toggledItem !== item) setToggledItem(null);
+    const checked = toggledItem ? !item.checked : item.checked;
+
+    const handleToggle = (): void => {
+      setToggledItem(toggledItem ? null : item);
+      onCheck(item, !checked);
+    };
+
+    const { quantity, unit } = item;
     const name = formatIngredientName(item, i18n);
     const shortfall = getShortfall(item);
     const isDone = checked && shortfall === 0;
@@ -31,11 +42,11 @@ export const ItemRow = memo(
     const purchaseQuantity = quantity === null ? null : getPurchaseQuantity({ quantity, unit });
 
     return (
-      <View>
+      <View style={styles.item}>
         <Touchable
           role="checkbox"
           aria-checked={checked}
-          onPress={() => onCheck(item, !checked)}
+          onPress={handleToggle}
           style={[row, styles.row]}
         >
           <CheckMark isChecked={checked} />
@@ -88,8 +99,13 @@ export const ItemRow = memo(
 );
 
 const styles = StyleSheet.create({
+  item: {
+    ...getOffscreenSkippingStyle(size.field),
+    marginHorizontal: -spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+  },
   row: { paddingRight: size.touchTarget - spacing.lg },
-  details: { position: 'absolute', top: size.ring, right: -spacing.lg },
+  details: { position: 'absolute', top: size.ring, right: spacing.xxs },
   struck: { textDecorationLine: 'line-through' },
   amounts: { maxWidth: '45%', alignItems: 'flex-end' },
   shortfall: { paddingLeft: size.checkbox + spacing.lg, paddingBottom: spacing.sm },

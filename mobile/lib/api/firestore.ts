@@ -3,7 +3,6 @@ import { settings } from '../settings';
 import { type AccountApi, createAccountApi } from './account-api';
 import { firebaseApp, functions } from './firebase';
 
-/** Only the signed-in layout imports this, so that Welcome loads without the Firestore SDK. */
 export const openAccountApi = (userId: string): AccountApi => {
   const firestore = getFirestore(firebaseApp);
   if (settings.firestoreUrl) {

@@ -1,3 +1,4 @@
+import type { Schema } from '@calebasse/core';
 import {
   type DocumentReference,
   onSnapshot,
@@ -6,7 +7,6 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import type { ZodMiniType } from 'zod/mini';
 import type { Changes, Observer, Unsubscribe } from './types';
 
 // Offline, the SDK answers from its empty in-memory cache as if the data did not exist. Both
@@ -14,7 +14,7 @@ import type { Changes, Observer, Unsubscribe } from './types';
 
 export const subscribeToDocument = <Value>(
   reference: DocumentReference,
-  schema: ZodMiniType<Value>,
+  schema: Schema<Value>,
   observer: Observer<Value | null>,
 ): Unsubscribe =>
   onSnapshot(
@@ -33,7 +33,7 @@ export const subscribeToDocument = <Value>(
 /** Reads only what changed after `cursor`, so reopening an unchanged collection costs one read. */
 export const subscribeToChanges = <Document>(
   source: Query,
-  schema: ZodMiniType<Document>,
+  schema: Schema<Document>,
   cursor: number,
   observer: Observer<Changes<Document>>,
 ): Unsubscribe =>

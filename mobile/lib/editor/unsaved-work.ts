@@ -1,5 +1,5 @@
 import { editableRecipeSchema, listChangedFields, recipeDraftSchema } from '@calebasse/core/editor';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { ScopedStorage } from '../offline/storage';
 
 const workSchema = z.object({

@@ -1,6 +1,7 @@
 import type { Dictionary, Ingredient } from '@calebasse/core';
 import { checkIngredient, type IngredientFailure } from '@calebasse/core/catalogue';
 import { createIngredient, type EntryForm, entryFormSchema } from '@calebasse/core/editor';
+import get from 'lodash/get';
 import { useState } from 'react';
 import { useAccount } from '../hooks/use-account';
 import { useOnlineMutation } from '../hooks/use-online-mutation';
@@ -70,11 +71,11 @@ export const useEntryForm = (
   });
 
   const submit = (): void => {
-    const result = entryFormSchema.safeParse(values, { reportInput: true });
+    const result = entryFormSchema.safeParse(values);
     if (!result.success) {
-      const fieldErrors = result.error.issues.map(({ path, input }) => [
+      const fieldErrors = result.error.issues.map(({ path }) => [
         path.join('.'),
-        t(input ? 'checks.codes.invalid_value' : 'checks.codes.missing_value'),
+        t(get(values, path) ? 'checks.codes.invalid_value' : 'checks.codes.missing_value'),
       ]);
       setErrors({ ...Object.fromEntries(fieldErrors), form: t('entry.incomplete') });
       return;

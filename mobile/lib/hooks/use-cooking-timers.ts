@@ -1,6 +1,6 @@
 import pickBy from 'lodash/pickBy';
 import { useEffect, useRef, useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { useI18n } from '../i18n/use-i18n';
 import { cancelAlarm, requestAlarmPermission, scheduleAlarm } from '../platform/alarms';
 import { showToast } from '../toast';

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 300;
 
-/** Follows `value` once it has stopped changing, so that typing sends one request. */
-export const useDebouncedValue = <Value>(value: Value): Value => {
+/** Follows `value` once it has been unchanged for `delayMs`. */
+export const useDebouncedValue = <Value>(value: Value, delayMs: number = DEBOUNCE_MS): Value => {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 };

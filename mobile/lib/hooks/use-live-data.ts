@@ -1,5 +1,5 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isOfflineError } from '../api/errors';
 import { useIsOffline } from '../offline/connection';
@@ -28,13 +28,19 @@ export const useLiveData = <Data>(
 ): Loadable<Data> => {
   const { cache } = useAccount();
   const hash = hashKey(resource.queryKey);
-  const { data, isPending: isRestoring } = useQuery(cache.getQueryOptions(resource));
+  // biome-ignore lint/correctness/useExhaustiveDependencies: `hash` identifies `resource`, which is recreated on each render
+  const stableResource = useMemo(() => resource, [hash]);
+  const { data, isPending: isRestoring } = useQuery(
+    useMemo(() => cache.getQueryOptions(stableResource), [cache, stableResource]),
+  );
   const pendingReason = usePendingReason(
     useStore(cache.failures, ({ hashes }) => hashes.includes(hash)),
   );
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: `hash` identifies `resource`, which is recreated on each render
-  useEffect(() => (isListening ? cache.retain(resource) : undefined), [cache, hash, isListening]);
+  useEffect(
+    () => (isListening ? cache.retain(stableResource) : undefined),
+    [cache, stableResource, isListening],
+  );
 
   return { data: data ?? null, pendingReason: isRestoring ? 'loading' : pendingReason };
 };

@@ -52,24 +52,32 @@ const followConnection = ({ api, retryFailures }: Account): (() => void) => {
 
 export const useOpenAccount = (
   userId: string,
-  openApi: (userId: string) => AccountApi,
+  openApi: (userId: string) => Promise<AccountApi>,
 ): Account | null => {
   const [account, setAccount] = useState<Account | null>(null);
+  const [error, setError] = useState<unknown>(null);
 
   useEffect(() => {
-    const api = openApi(userId);
-    const opening = openAccount({
-      userId,
-      api,
-      deviceStorage: AsyncStorage,
-      getDeviceTime: () => Date.now(),
-      onListenerError: createListenerErrorHandler(api),
-    });
-    void opening.then(setAccount);
-    return () => void opening.then(({ close }) => close());
+    const opening = openApi(userId).then((api) =>
+      openAccount({
+        userId,
+        api,
+        deviceStorage: AsyncStorage,
+        getDeviceTime: () => Date.now(),
+        onListenerError: createListenerErrorHandler(api),
+      }),
+    );
+    opening.then(setAccount, setError);
+    return () =>
+      void opening.then(
+        ({ close }) => close(),
+        () => undefined,
+      );
   }, [userId, openApi]);
 
   useEffect(() => (account ? followConnection(account) : undefined), [account]);
 
+  // The layout's error boundary offers a retry.
+  if (error) throw error;
   return account?.userId === userId ? account : null;
 };

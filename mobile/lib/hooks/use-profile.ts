@@ -1,8 +1,8 @@
 import { type Profile, profileSchema } from '@calebasse/core';
+import { createContext, use } from 'react';
 import type { ProfileFields } from '../api/profile';
 import { resources } from '../offline/resources';
 import { useAccount } from './use-account';
-import { useLiveData } from './use-live-data';
 import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
 
 export const DEFAULT_PROFILE: Profile = profileSchema.parse({
@@ -10,9 +10,10 @@ export const DEFAULT_PROFILE: Profile = profileSchema.parse({
   favourite_countries: [],
 });
 
-/** The signed-in layout renders no screen until the profile is known; only onboarding has none. */
-export const useProfile = (): Profile =>
-  useLiveData(resources.profile()).data?.value ?? DEFAULT_PROFILE;
+/** Nearly every hook reads the profile, so one observer shares it. Onboarding sees the default. */
+export const ProfileContext = createContext(DEFAULT_PROFILE);
+
+export const useProfile = (): Profile => use(ProfileContext);
 
 export const useUpdateProfile = (): OnlineMutation<ProfileFields> => {
   const { api, cache } = useAccount();

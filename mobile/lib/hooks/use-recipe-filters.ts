@@ -5,9 +5,11 @@ import {
   type RecipeCard,
   resolveRestrictions,
 } from '@calebasse/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useProfile } from './use-profile';
 import { useRecipeSearch } from './use-recipe-search';
+
+const MIN_QUERY_LENGTH = 2;
 
 export interface RecipeFilters {
   query: string;
@@ -27,8 +29,8 @@ export const useRecipeFilters = (catalogue: Catalogue): RecipeFilters => {
   const [query, setQuery] = useState('');
   const [chosenFlags, setDietFlags] = useState<DietFlag[] | null>(null);
   const dietFlags = chosenFlags ?? profile.diet_flags;
-  // The field repaints first; the results follow in a render that typing can interrupt.
-  const searchedText = useDeferredValue(query.trim());
+  // One letter matches nearly every recipe: slow to rank, and of no use.
+  const searchedText = query.trim().length >= MIN_QUERY_LENGTH ? query.trim() : '';
 
   const cards = useMemo(() => {
     const restrictions = resolveRestrictions(
@@ -39,10 +41,10 @@ export const useRecipeFilters = (catalogue: Catalogue): RecipeFilters => {
     return matches?.filter((card) => fitsRestrictions(card, restrictions)) ?? null;
   }, [catalogue, search, searchedText, dietFlags]);
 
-  const clearFilters = (): void => {
+  const clearFilters = useCallback(() => {
     setQuery('');
     setDietFlags([]);
-  };
+  }, []);
   return {
     query,
     setQuery,

@@ -2,19 +2,30 @@ import {
   applyMarkEdits,
   applyMemberMarks,
   createMarkEdit,
+  type Edit,
   hasCurrentItems,
   type Mark,
   type ShoppingItem,
   selectCurrentItems,
 } from '@calebasse/core';
-import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { startTransition, useCallback, useEffect, useMemo, useState } from 'react';
 import { resources } from '../offline/resources';
 import { showErrorToast } from '../toast';
 import { useAccount } from './use-account';
 import { useMembership } from './use-household';
 import { type Loadable, useLiveData } from './use-live-data';
 import { useWeekIdentity } from './use-week-identity';
+
+/** The unsent edits, updated in a transition so that a tap paints before the list is recomputed. */
+const useDeferredEdits = (): Edit[] => {
+  const { store } = useAccount().queue;
+  const [edits, setEdits] = useState(() => store.getState().edits);
+  useEffect(() => {
+    setEdits(store.getState().edits);
+    return store.subscribe((state) => startTransition(() => setEdits(state.edits)));
+  }, [store]);
+  return edits;
+};
 
 /** The week's items with the unsent edits applied, cleared ones included. */
 export const useShoppingItems = (
@@ -23,8 +34,7 @@ export const useShoppingItems = (
   const { planId } = useWeekIdentity();
   const plan = useLiveData(resources.plan(planId)).data?.value;
   const { data: stored, pendingReason } = useLiveData(resources.items(planId), isListening);
-  const edits = useStore(useAccount().queue.store, (state) => state.edits);
-
+  const edits = useDeferredEdits();
   const marks = useLiveData(resources.marks(planId), useMembership().isShared).data;
 
   const syncedItems = useMemo(() => {

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
+import './plural-rules';
 import { type Locale, localeSchema } from '@calebasse/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';

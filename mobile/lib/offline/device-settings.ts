@@ -1,6 +1,6 @@
 import { localeSchema } from '@calebasse/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { create } from 'zustand';
 import { createScopedStorage, DEVICE_SCOPE } from './storage';
 
@@ -8,16 +8,16 @@ export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 const deviceSettingsSchema = z.object({
   /** `null` follows the profile, or the phone before sign-in. */
-  locale: z._default(z.nullable(localeSchema), null),
-  theme: z._default(z.enum(THEME_CHOICES), 'system'),
+  locale: localeSchema.nullable().default(null),
+  theme: z.enum(THEME_CHOICES).default('system'),
   /** Auth waits for the network before it names the user; this copy opens the app at once. */
-  user: z._default(z.nullable(z.object({ id: z.string(), email: z.string() })), null),
+  user: z.object({ id: z.string(), email: z.string() }).nullable().default(null),
   /** The address that a sign-in link was requested for on this device. */
-  linkEmail: z._default(z.nullable(z.string()), null),
+  linkEmail: z.string().nullable().default(null),
   /** Set when a sign-in link has replaced an unverified password, until a new one is offered. */
-  isPasswordRemoved: z._default(z.boolean(), false),
+  isPasswordRemoved: z.boolean().default(false),
   /** From an invitation link, until it is accepted or dismissed. */
-  invitationCode: z._default(z.nullable(z.string()), null),
+  invitationCode: z.string().nullable().default(null),
 });
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

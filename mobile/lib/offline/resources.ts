@@ -16,6 +16,7 @@ import {
   profileSchema,
   proposalSchema,
   recipeSchema,
+  type Schema,
   type ShoppingItem,
   type Slot,
   shoppingItemSchema,
@@ -24,13 +25,12 @@ import {
 } from '@calebasse/core';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { AccountApi } from '../api/account-api';
 import type { Changes, Observer, Unsubscribe } from '../api/types';
 
-const createDocumentSchema = (schema: z.ZodMiniType): z.ZodMiniType =>
-  z.object({ value: z.nullable(schema) });
-const createChangesSchema = (schema: z.ZodMiniType): z.ZodMiniType =>
+const createDocumentSchema = (schema: Schema): Schema => z.object({ value: schema.nullable() });
+const createChangesSchema = (schema: Schema): Schema =>
   z.object({ cursor: z.number(), documents: z.record(z.string(), schema) });
 
 /** The stored queries, by the first element of their key. Data is parsed again when restored. */

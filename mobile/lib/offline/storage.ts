@@ -1,5 +1,5 @@
+import type { Schema } from '@calebasse/core';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
-import type { ZodMiniType } from 'zod/mini';
 
 export type DeviceStorage = Pick<
   AsyncStorageStatic,
@@ -25,7 +25,7 @@ export interface ScopedStorage {
   removeItem: (key: string) => Promise<void>;
   listKeys: () => Promise<string[]>;
   /** Resolves with `undefined` when the value is missing or corrupt. */
-  readValue: <Value>(key: string, schema: ZodMiniType<Value>) => Promise<Value | undefined>;
+  readValue: <Value>(key: string, schema: Schema<Value>) => Promise<Value | undefined>;
   writeValue: (key: string, value: unknown) => Promise<void>;
   clear: () => Promise<void>;
   /** Ignores later writes, so that a slow response cannot store data after sign-out. */

@@ -12,5 +12,5 @@ export const applyShellSettings = ({ locale }: { locale: Locale }): void => {
   document.documentElement.lang = locale;
 };
 
-/** React caches a failed download of a route's code, so only a reload recovers from it. */
+/** React caches a failed download of a chunk, so only a reload recovers from it. */
 export const restartScreen = (): void => window.location.reload();

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const KNOWLEDGE_TOPICS = [
@@ -6,18 +6,20 @@ export const KNOWLEDGE_TOPICS = [
   'market', 'medical',
 ] as const;
 
-const sentenceSchema = z.string().check(z.minLength(1), z.maxLength(600));
+const sentenceSchema = z.string().min(1).max(600);
 
-export const knowledgeEntrySchema = z.strictObject({
-  id: z.string().check(z.regex(/^[a-z][a-z0-9_]*$/)),
-  topic: z.enum(KNOWLEDGE_TOPICS),
-  /** Phrasings in either language. Each one matches messages in both. */
-  questions: z.array(sentenceSchema).check(z.minLength(2)),
-  fr: sentenceSchema,
-  en: sentenceSchema,
-  /** Further advice. An option is dropped when it names a food that the household avoids. */
-  options: z._default(z.array(z.strictObject({ fr: sentenceSchema, en: sentenceSchema })), []),
-});
+export const knowledgeEntrySchema = z
+  .object({
+    id: z.string().regex(/^[a-z][a-z0-9_]*$/),
+    topic: z.enum(KNOWLEDGE_TOPICS),
+    /** Phrasings in either language. Each one matches messages in both. */
+    questions: z.array(sentenceSchema).min(2),
+    fr: sentenceSchema,
+    en: sentenceSchema,
+    /** Further advice. An option is dropped when it names a food that the household avoids. */
+    options: z.array(z.object({ fr: sentenceSchema, en: sentenceSchema }).strict()).default([]),
+  })
+  .strict();
 
 export type KnowledgeTopic = (typeof KNOWLEDGE_TOPICS)[number];
 export type KnowledgeEntry = z.infer<typeof knowledgeEntrySchema>;
