@@ -16,7 +16,7 @@ test('a cook’s browser never downloads the console', async ({ page, context, r
   await page.goto('/editor');
   await expect(page.getByRole('navigation')).toBeVisible();
 
-  expect([...scriptUrls].join()).toContain('/tastes-');
+  expect([...scriptUrls].join()).toContain('/service-worker');
   for (const url of scriptUrls) {
     const script = await (await request.get(url)).text();
     expect(script.includes(editorMessages.en.list.emptyHint), url).toBe(false);
