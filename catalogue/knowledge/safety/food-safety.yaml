@@ -64,6 +64,7 @@ refreeze:
     - Refreeze thawed meat
     - Recongeler du poisson décongelé
     - Refreeze chicken
+    - Refreeze after a power cut
   fr: "Ne recongelez pas un produit décongelé à l’air ou à l’eau. Cuisez-le d’abord : le plat cuit, lui, peut se congeler une fois."
   en: "Don’t refreeze food that thawed in the open or in water. Cook it first: the cooked dish can then be frozen once."
 

@@ -3,13 +3,19 @@ import { answerComparison } from './answers/comparison';
 import { answerConversion } from './answers/conversion';
 import { answerAmendment, answerDishRequest, reportUnknown } from './answers/dish-request';
 import { answerIngredientQuestion } from './answers/ingredient-question';
-import { answerFromKnowledge, answerMedicalQuestion } from './answers/knowledge';
+import {
+  answerFromEntryText,
+  answerFromKnowledge,
+  answerMedicalQuestion,
+} from './answers/knowledge';
+import { answerLikelyDishRequest } from './answers/likely-dish-request';
 import { answerPlanQuestion } from './answers/plan';
 import { answerRecipeQuestion, isAboutOneRecipe } from './answers/recipe-question';
 import { getEmergencyText, isEmergency } from './answers/safety';
 import { answerSmallTalk } from './answers/small-talk';
 import { answerSubstitute } from './answers/substitute';
 import { getAssistantIndex } from './assistant-index';
+import { listFocusedMessages } from './language/clauses';
 import { addRefusals } from './language/foods';
 import { hasIntent, parseMessage } from './language/parse-message';
 import { type ConversationState, INITIAL_STATE } from './state';
@@ -21,10 +27,15 @@ import type { AssistantAnswer, AssistantContext } from './types';
 /** Returns `undefined` for a message that is not its kind. */
 type Handler = (turn: Turn) => Reply | undefined | Promise<Reply | undefined>;
 
-/** From the most specific reading of a message to the most general; the first reply wins. */
-const HANDLERS: Handler[] = [
-  answerMedicalQuestion,
-  answerAmendment,
+const findReply = async (handlers: Handler[], turn: Turn): Promise<Reply | undefined> => {
+  for (const handler of handlers) {
+    const reply = await handler(turn);
+    if (reply) return reply;
+  }
+  return undefined;
+};
+
+const QUESTION_HANDLERS: Handler[] = [
   answerConversion,
   (turn) => (isAboutOneRecipe(turn) ? answerRecipeQuestion(turn) : undefined),
   answerPlanQuestion,
@@ -33,8 +44,30 @@ const HANDLERS: Handler[] = [
   answerComparison,
   answerRecipeQuestion,
   answerIngredientQuestion,
+];
+
+/** Retries the question without its story. The turn keeps the whole message's restrictions. */
+const answerFocusedQuestion = async (turn: Turn): Promise<Reply | undefined> => {
+  const amendsRequest = turn.isFollowUp && turn.message.refusedNames.length > 0;
+  const asksForDish = amendsRequest || hasIntent(turn.message, 'dish_wish', 'using_up');
+  if (asksForDish || turn.message.mentionsAllergy) return undefined;
+  for (const message of listFocusedMessages(turn.message, turn.index)) {
+    const reply = await findReply(QUESTION_HANDLERS, { ...turn, message });
+    if (reply) return reply;
+  }
+  return undefined;
+};
+
+/** From the most certain reading of a message to the least; the first reply wins. */
+const HANDLERS: Handler[] = [
+  answerMedicalQuestion,
+  answerAmendment,
+  ...QUESTION_HANDLERS,
+  answerFocusedQuestion,
+  answerFromEntryText,
   answerSmallTalk,
   answerDishRequest,
+  answerLikelyDishRequest,
 ];
 
 const createTurn = (text: string, context: AssistantContext, state: ConversationState): Turn => {
@@ -64,14 +97,6 @@ const createTurn = (text: string, context: AssistantContext, state: Conversation
   };
 };
 
-const findReply = async (turn: Turn): Promise<Reply> => {
-  for (const handler of HANDLERS) {
-    const reply = await handler(turn);
-    if (reply) return reply;
-  }
-  return reportUnknown(turn);
-};
-
 const toAnswer = (
   reply: Reply,
   previous: ConversationState,
@@ -96,5 +121,6 @@ export const answerRequest = async (
   const turn = createTurn(text, context, state);
   const needsMedicalNote =
     hasIntent(turn.message, 'medical', 'weight_loss') || turn.message.mentionsAllergy;
-  return toAnswer(await findReply(turn), turn.previous, needsMedicalNote);
+  const reply = (await findReply(HANDLERS, turn)) ?? reportUnknown(turn);
+  return toAnswer(reply, turn.previous, needsMedicalNote);
 };

@@ -1,8 +1,13 @@
 import type { Catalogue } from '../catalogue-cache';
 import type { Dictionary } from '../dictionary';
 import { splitWords, stemWord } from '../text';
+import { type AnswerSearch, createAnswerSearch } from './knowledge/answer-search';
 import type { KnowledgeBase } from './knowledge/knowledge-base';
-import { createKnowledgeSearch, type KnowledgeSearch } from './knowledge/knowledge-search';
+import {
+  createKnowledgeSearch,
+  indexEntries,
+  type KnowledgeSearch,
+} from './knowledge/knowledge-search';
 import { createTermExtractor, type TermExtractor } from './knowledge/terms';
 import { createDishIndex, type DishIndex } from './language/dish-index';
 import { type Food, listFoodEntries } from './language/foods';
@@ -27,6 +32,7 @@ export interface AssistantIndex {
   dishes: DishIndex;
   listTerms: TermExtractor['listTerms'];
   findKnowledge: KnowledgeSearch;
+  findEntryByAnswer: AnswerSearch;
   correctSpelling: Speller;
   /** True for a word of everyday language, even if some dish has it in its name. */
   isOrdinaryWord: (word: string) => boolean;
@@ -44,6 +50,7 @@ const createAssistantIndex = (
   const tags = createTagMatcher(foodEntries);
   const intents = createPhraseMatcher(listVocabularyEntries(INTENT_PHRASES, (intent) => intent));
   const terms = createTermExtractor(foodEntries);
+  const indexedEntries = indexEntries(entries, terms);
   const dishes = createDishIndex(cards);
   const matchers = [tags, intents, terms.matcher];
   const hasPrefixMatch = (word: string): boolean =>
@@ -63,7 +70,8 @@ const createAssistantIndex = (
     intents,
     dishes,
     listTerms: terms.listTerms,
-    findKnowledge: createKnowledgeSearch(entries, terms),
+    findKnowledge: createKnowledgeSearch(indexedEntries, terms),
+    findEntryByAnswer: createAnswerSearch(indexedEntries, terms),
     correctSpelling: createSpeller({
       targetWords: [
         ...matchers.flatMap(({ words }) => [...words]),

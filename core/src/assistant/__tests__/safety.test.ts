@@ -22,6 +22,8 @@ describe('refusals', () => {
     'le poisson me barbouille',
     'sans mangue, poisson ou amandes',
     'fish-free',
+    'fish that doesn’t suit me',
+    'it’s fish that won’t work',
     'we’re off fish this month',
     'fish, fish every day, so no fish',
     'my kids pick out the fish',

@@ -3,6 +3,7 @@ import type { KnowledgeMatch } from '../knowledge/knowledge-search';
 import { renderEntry } from '../knowledge/render-entry';
 import { findServingCount } from '../language/numbers';
 import {
+  asksQuestion,
   describesOwnDish,
   hasIntent,
   hasSegment,
@@ -117,4 +118,18 @@ export const answerFromKnowledge = (turn: Turn): Reply | undefined => {
   )
     return undefined;
   return { kind: 'knowledge', text: renderEntry(match.entry, turn) };
+};
+
+/** For a question or a complaint that matches no phrasing of any entry. */
+export const answerFromEntryText = (turn: Turn): Reply | undefined => {
+  const { message, index } = turn;
+  const isComplaint = message.namesFault && describesOwnDish(message);
+  const asksForDish =
+    hasIntent(message, 'request') ||
+    (!hasIntent(message, 'explanation') &&
+      (turn.isFollowUp || hasSegment(message, 'meal') || hasIntent(message, 'using_up')));
+  if (asksForDish || hasIntent(message, 'off_topic')) return undefined;
+  if (!asksQuestion(message) && !isComplaint) return undefined;
+  const entry = index.findEntryByAnswer(message.tokens);
+  return entry && { kind: 'knowledge', text: renderEntry(entry, turn) };
 };

@@ -76,16 +76,21 @@ const findSubjectCard = (turn: Turn, fact: RecipeFact): RecipeCard | undefined =
     ? findNamedCard(turn.message.dish.wordKeys, turn)
     : turn.context.catalogue.cardsById.get(findReferencedId(turn, fact) ?? '');
 
+/** With a dish named and the fact plainly asked for, unknown words are only a story. */
+const isUnambiguous = (fact: RecipeFact, message: Message): boolean => {
+  if (message.dish?.isDescriptive !== false) return false;
+  if (fact === 'contents') return hasIntent(message, 'presence');
+  if (fact === 'amounts')
+    return hasIntent(message, 'ingredients') || findServingCount(message.tokens) !== null;
+  return fact === 'summary' || !message.namesFault;
+};
+
 export const answerRecipeQuestion = async (turn: Turn): Promise<Reply | undefined> => {
   const { message, texts } = turn;
   const fact = findAskedFact(message);
-  // Unknown words may change what "how long" means, but not where a dish is from or what it holds.
-  const isUnambiguous =
-    message.dish?.isDescriptive === false &&
-    (fact === 'summary' || (fact === 'contents' && hasIntent(message, 'presence')));
   if (
     !fact ||
-    (message.unknownWords.length > 2 && !isUnambiguous) ||
+    (message.unknownWords.length > 2 && !isUnambiguous(fact, message)) ||
     hasIntent(message, 'off_topic', 'handling', 'substitute')
   )
     return undefined;

@@ -3,7 +3,13 @@ import { listSubstitutes } from '../../substitutes';
 import { listNamedFoods } from '../knowledge/entry-foods';
 import { renderEntry } from '../knowledge/render-entry';
 import { addRefusals, type Food, listTypicalMembers } from '../language/foods';
-import { describesOwnDish, hasIntent, hasSegment, type Message } from '../language/parse-message';
+import {
+  asksQuestion,
+  describesOwnDish,
+  hasIntent,
+  hasSegment,
+  type Message,
+} from '../language/parse-message';
 import { filterByKind } from '../language/tags';
 import { formatName, formatNames, joinSentences } from '../texts/format';
 import type { Reply, Turn } from '../turn';
@@ -18,6 +24,15 @@ const isPurposeOwnDish = ({ segments, tokens }: Message): boolean =>
       (kind === 'dish' || kind === 'style') &&
       PURPOSE_PATTERN.test(tokens.slice(0, start).join(' ')),
   );
+
+/** "My iru is finished, what can I use?" and "j'arrête le cube, je mets quoi ?" */
+const asksWhatToUse = (message: Message): boolean =>
+  filterByKind(message.negated, 'food').length > 0 &&
+  (hasIntent(message, 'replacement_choice') ||
+    (hasIntent(message, 'shortage') &&
+      asksQuestion(message) &&
+      !message.namesFault &&
+      !hasIntent(message, 'eating')));
 
 export const asksForSubstitute = (message: Message): boolean => {
   // "Fish instead of chicken tonight" asks for a dish.
@@ -35,7 +50,9 @@ export const asksForSubstitute = (message: Message): boolean => {
     hasIntent(message, 'lack', 'shortage') &&
     isPurposeOwnDish(message);
   if (lacksFoodForDish && !hasIntent(message, 'dish_wish')) return true;
-  if (asksForDish || describesOwnDish(message)) return false;
+  if (asksForDish || hasIntent(message, 'amount', 'duration')) return false;
+  if (asksWhatToUse(message)) return true;
+  if (describesOwnDish(message)) return false;
   // "Can I use vegetable oil for palm oil?"
   if (message.refusedNames.length === 0)
     return (

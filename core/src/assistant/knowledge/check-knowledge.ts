@@ -6,7 +6,7 @@ import { createPhraseMatcher } from '../language/phrase-matcher';
 import { tokenizeMessage } from '../language/tokenize';
 import { listNamedFoods, listRecommendedFoods } from './entry-foods';
 import type { KnowledgeEntry } from './knowledge-base';
-import { createKnowledgeSearch } from './knowledge-search';
+import { createKnowledgeSearch, indexEntries } from './knowledge-search';
 import { createTermExtractor } from './terms';
 
 const getNumbersKey = (text: string): string => [...new Set(text.match(/\d+/g))].sort().join(' ');
@@ -19,7 +19,7 @@ export const checkKnowledge = (
   const foodEntries = listFoodEntries(dictionary);
   const foods = createPhraseMatcher(foodEntries);
   const terms = createTermExtractor(foodEntries);
-  const findKnowledge = createKnowledgeSearch(entries, terms);
+  const findKnowledge = createKnowledgeSearch(indexEntries(entries, terms), terms);
   const strictestDiet = resolveRestrictions(
     { diet_flags: [...DIET_FLAGS], disliked: [] },
     dictionary,

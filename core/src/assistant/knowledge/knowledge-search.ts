@@ -53,7 +53,7 @@ export type KnowledgeSearch = (
   isEligible: (entry: KnowledgeEntry) => boolean,
 ) => KnowledgeMatch | undefined;
 
-interface IndexedEntry {
+export interface IndexedEntry {
   entry: KnowledgeEntry;
   phrasings: Term[][];
   /** The distinct terms of all the phrasings. */
@@ -86,7 +86,7 @@ const scorePhrasing = (phrasing: Term[], query: Query): number => {
   return score;
 };
 
-const isAsked = ({ key, role }: Term): boolean =>
+export const isAsked = ({ key, role }: Term): boolean =>
   role === 'aspect' || (role === 'concept' && key !== 'lacking');
 
 /** Scores the entry's subject with a question that another phrasing, or a method's text, covers. */
@@ -164,12 +164,20 @@ const matchEntry = (
   };
 };
 
-export const createKnowledgeSearch = (
+/** "Which yam" asks how to choose one; "which plant gives yams" does not. */
+const asksWhichOne = (tokens: string[], listTerms: TermExtractor['listTerms']): boolean =>
+  tokens.some((token, index) => {
+    if (token !== 'quel' && token !== 'which') return false;
+    const role = listTerms(tokens.slice(index + 1))[0]?.role;
+    return role !== 'word' && role !== 'food_kind';
+  });
+
+export const indexEntries = (
   entries: readonly KnowledgeEntry[],
   { listTerms }: TermExtractor,
-): KnowledgeSearch => {
+): IndexedEntry[] => {
   const listTextTerms = (text: string): Term[] => uniqBy(listTerms(tokenizeText(text)), 'key');
-  const indexedEntries = entries.map((entry): IndexedEntry => {
+  return entries.map((entry): IndexedEntry => {
     const phrasings = entry.questions.map(listTextTerms);
     const questionTerms = uniqBy(phrasings.flat(), 'key');
     const getMentionedKeys = once((): ReadonlySet<string> => {
@@ -178,8 +186,11 @@ export const createKnowledgeSearch = (
     });
     return { entry, phrasings, questionTerms, getMentionedKeys };
   });
+};
 
-  return (tokens, isEligible) => {
+export const createKnowledgeSearch =
+  (indexedEntries: IndexedEntry[], { listTerms }: TermExtractor): KnowledgeSearch =>
+  (tokens, isEligible) => {
     const terms = uniqBy(listTerms(tokens), 'key');
     const query: Query = {
       terms,
@@ -187,6 +198,7 @@ export const createKnowledgeSearch = (
       broaderKeys: new Set([
         ...terms.flatMap(({ broaderKeys }) => broaderKeys),
         ...listImpliedKeys(tokens),
+        ...(asksWhichOne(tokens, listTerms) ? ['choose'] : []),
       ]),
     };
     const matches = indexedEntries
@@ -194,4 +206,3 @@ export const createKnowledgeSearch = (
       .flatMap((indexedEntry) => matchEntry(indexedEntry, query) ?? []);
     return maxBy(matches, 'score');
   };
-};

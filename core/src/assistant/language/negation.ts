@@ -13,32 +13,27 @@ const OBJECT_KINDS: Segment['kind'][] = [
   'quality',
   'diet',
 ];
-const PERSON_WORDS = [
-  'me',
-  'm',
-  'moi',
-  'lui',
-  'nous',
-  'mon',
-  'ma',
-  'mes',
-  'my',
-  'him',
-  'her',
-  'us',
-];
+const PERSON_WORDS = 'me m moi lui nous mon ma mes my him her us'.split(' ');
 /** A longer clause tells a story, and its pronoun seldom relates to the food. */
 const MAX_HARM_CLAUSE_LENGTH = 8;
 const REQUEST_WORDS = ['which', 'what', 'quel', 'recipe', 'recette'];
+const CLEFT_WORDS = ['est', 'y', 'is', 'its', 'na'];
+const NEGATIVE_AUXILIARIES = ['ne', 'n', 'will', 'would', 'do', 'does'];
+const RELATIVE_PRONOUNS = ['qui', 'that', 'which', 'wey'];
 const CONJUNCTIONS = ['et', 'ou', 'and', 'or'];
 
 const isMarker = (segment: Segment | undefined, ...markers: Marker[]): boolean =>
   segment?.kind === 'marker' && markers.includes(segment.marker);
 
+export const isRefusalMarker = (segment: Segment): boolean =>
+  isMarker(segment, 'suffix', ...FORWARD_MARKERS);
+
 const isEdible = ({ kind }: Segment): boolean => kind === 'food' || kind === 'dish';
 
-const isConjunction = (segment: Segment | undefined): boolean =>
-  segment?.kind === 'filler' && CONJUNCTIONS.includes(segment.word);
+const isWord = (segment: Segment | undefined, words: string[]): boolean =>
+  segment?.kind === 'filler' && words.includes(segment.word);
+
+const isConjunction = (segment: Segment | undefined): boolean => isWord(segment, CONJUNCTIONS);
 
 const isAdverb = (segment: Segment): boolean =>
   segment.kind === 'unknown' && /[^l]ly$|ally$|ement$/.test(segment.word);
@@ -121,6 +116,26 @@ const findAllergyScope = (preceding: Segment[], following: Segment[]): Segment[]
     : [...preceding, ...following].filter(({ kind }) => kind === 'food');
 };
 
+/**
+ * "Chicken that won't take long" describes the chicken. "Fish that doesn't suit me" and "it's fish
+ * that won't do" refuse the fish.
+ */
+const isDescriptiveClause = (preceding: Segment[], following: Segment[]): boolean => {
+  const clause = takeClause(preceding);
+  const subject = clause.find((segment) => !isWord(segment, NEGATIVE_AUXILIARIES));
+  return (
+    isWord(subject, RELATIVE_PRONOUNS) &&
+    !clause.some((segment) => isWord(segment, CLEFT_WORDS)) &&
+    !takeClause(following).some((segment) => isWord(segment, PERSON_WORDS))
+  );
+};
+
+/** In "montre-moi le garba non", the last word insists on the dish just asked for. */
+const followsRequestedDish = (preceding: Segment[]): boolean => {
+  const [object, verb] = takeClause(preceding).filter(({ kind }) => kind !== 'filler');
+  return object?.kind === 'dish' && isMarker(verb, 'desire');
+};
+
 const findScope = (marker: Marker, preceding: Segment[], following: Segment[]): Segment[] => {
   if (marker === 'suffix') return findAdjacentFoods(preceding);
   if (marker === 'allergy') return findAllergyScope(preceding, following);
@@ -130,6 +145,8 @@ const findScope = (marker: Marker, preceding: Segment[], following: Segment[]): 
   // "Le poisson je n'aime pas donne-moi du poulet" can be read both ways.
   const isAmbiguous = marker === 'dislike' && isMarker(next, 'desire');
   if (marker === 'excess' || (scope.length > 0 && !isAmbiguous)) return scope;
+  const isTagWord = !next && followsRequestedDish(preceding);
+  if (marker === 'not' && (isTagWord || isDescriptiveClause(preceding, following))) return [];
   // With no object after it, the marker refers back: "le poisson, mon fils n'aime pas ça".
   if (marker === 'dislike' || !next) return [...scope, ...findNearestFoods(preceding)];
   if (marker === 'without' && next.kind === 'unknown') return [];
@@ -143,12 +160,8 @@ const findHarmfulFoods = (clause: Segment[]): Segment[] => {
   const subject = takeUntil(clause, ({ kind }) => kind !== 'food' && kind !== 'filler');
   const verb = clause[subject.length];
   const afterFood = clause.slice(subject.findIndex(isEdible));
-  const hasPerson = afterFood.some(
-    (segment) => segment.kind === 'filler' && PERSON_WORDS.includes(segment.word),
-  );
-  const hasRecipient = subject.some(
-    (segment) => segment.kind === 'filler' && ['pour', 'for'].includes(segment.word),
-  );
+  const hasPerson = afterFood.some((segment) => isWord(segment, PERSON_WORDS));
+  const hasRecipient = subject.some((segment) => isWord(segment, ['pour', 'for']));
   const isHarmful =
     clause.length <= MAX_HARM_CLAUSE_LENGTH &&
     verb?.kind === 'unknown' &&

@@ -2,6 +2,8 @@ import partition from 'lodash/partition.js';
 import type { AssistantIndex } from '../assistant-index';
 import { isContextWord } from '../vocabulary/context-words';
 import type { Intent } from '../vocabulary/intents';
+import { POSSESSIVES } from '../vocabulary/stop-words';
+import { createCorrectionFilter } from './corrections';
 import { toNameKey } from './dish-index';
 import { extendDishName, findDishNames } from './dish-names';
 import { type Food, listAllergenNames, listCoveredKeys } from './foods';
@@ -31,14 +33,13 @@ export interface Message {
   mentionsAllergy: boolean;
   /** True when it names a fault or a way of handling food, such as "burnt" or "peel". */
   namesFault: boolean;
-  /** True when an auxiliary opens the message: "do cassava leaves need…". */
+  /** True when an auxiliary opens a clause: "do cassava leaves need…". */
   isYesNoQuestion: boolean;
   /** The content words that belong to no constraint and no intent. */
   unknownWords: string[];
 }
 
-const AUXILIARIES = ['do', 'does', 'has', 'is', 'are', 'will', 'should', 'must', 'doit'];
-const POSSESSIVES = ['mon', 'ma', 'mes', 'my'];
+const YES_NO_PATTERN = /\bwhether\b|(^|\| )(do|does|has|is|are|will|should|must|doit) (?!not\b)/;
 
 /** "Time" and "money" constrain a request only when negated. */
 const isIdleQuality = (segment: Segment): boolean =>
@@ -68,9 +69,8 @@ const findProperName = (
   );
 };
 
-export const parseMessage = (text: string, index: AssistantIndex): Message => {
+export const parseTokens = (tokens: string[], index: AssistantIndex): Message => {
   const { dictionary } = index;
-  const tokens = index.correctSpelling(tokenizeMessage(text));
   const { segments, descriptiveNames } = findDishNames(
     tagTokens(tokens, index.tags),
     tokens,
@@ -133,10 +133,17 @@ export const parseMessage = (text: string, index: AssistantIndex): Message => {
     allergenNames,
     mentionsAllergy,
     namesFault: index.listTerms(tokens).some(({ role }) => role === 'aspect'),
-    isYesNoQuestion:
-      tokens.includes('whether') || (AUXILIARIES.includes(tokens[0] ?? '') && tokens[1] !== 'not'),
+    isYesNoQuestion: YES_NO_PATTERN.test(tokens.join(' ')),
     unknownWords: listUnknownWords(tokens, affirmed, index),
   };
+};
+
+export const parseMessage = (text: string, index: AssistantIndex): Message => {
+  const tokens = tokenizeMessage(text);
+  return parseTokens(
+    index.correctSpelling(tokens, createCorrectionFilter(text, tokens, index)),
+    index,
+  );
 };
 
 export const hasIntent = ({ intents }: Message, ...candidates: Intent[]): boolean =>
@@ -144,6 +151,10 @@ export const hasIntent = ({ intents }: Message, ...candidates: Intent[]): boolea
 
 export const hasSegment = ({ segments }: Message, ...kinds: Segment['kind'][]): boolean =>
   segments.some(({ kind }) => kinds.includes(kind));
+
+export const asksQuestion = (message: Message): boolean =>
+  message.isYesNoQuestion ||
+  hasIntent(message, 'question', 'open_question', 'definition', 'trouble');
 
 /** "It's so cold, I need a hot soup" asks for a dish, whichever entry shares its other words. */
 export const wishesForDish = (message: Message): boolean =>

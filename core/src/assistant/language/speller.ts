@@ -28,7 +28,9 @@ export interface SpellerSources {
   dishes: DishIndex;
 }
 
-export type Speller = (tokens: string[]) => string[];
+export type CorrectionFilter = (tokenIndex: number, correction: string) => boolean;
+
+export type Speller = (tokens: string[], isAccepted: CorrectionFilter) => string[];
 
 const listTranspositions = (word: string): string[] =>
   [...word.slice(1)].map(
@@ -131,7 +133,7 @@ export const createSpeller = ({
     return undefined;
   };
 
-  return (tokens) => {
+  return (tokens, isAccepted) => {
     const corrected: string[] = [];
     for (let index = 0; index < tokens.length;) {
       const word = tokens[index] ?? '';
@@ -139,7 +141,9 @@ export const createSpeller = ({
       const allowsEdits =
         tokens.length <= MAX_TYPED_TOKEN_COUNT || word.length >= MIN_RELIABLE_LENGTH;
       const isTypo = isUnknown(word) && !PROPER_NOUN_PREPOSITIONS.includes(tokens[index - 1] ?? '');
-      corrected.push(...(joined?.name ?? (isTypo ? correctWord(word, allowsEdits) : [word])));
+      const correction = isTypo && !joined ? correctWord(word, allowsEdits) : [];
+      const isCorrected = correction.length > 0 && isAccepted(index, correction[0] ?? '');
+      corrected.push(...(joined?.name ?? (isCorrected ? correction : [word])));
       index += joined?.length ?? 1;
     }
     return corrected;

@@ -40,6 +40,7 @@ export const ENGLISH_TEXTS: Texts = {
     'I’m Tantie, Calebasse’s automated assistant. I suggest dishes for your household, I know your menu and I answer cooking questions.',
   offTopic:
     'I can’t help with that: I only know about cooking. Ask me for a dish or a kitchen tip.',
+  assumedRequest: 'It sounds like you’re after a dish.',
   unknown: 'I don’t know, and I’d rather not guess. Try other words, or ask me for a dish.',
 
   openers: ['Of course!', 'With pleasure!', 'I have just the thing!', 'Gladly!'],

@@ -40,6 +40,7 @@ export const FRENCH_TEXTS = {
     'Je suis Tantie, l’assistante automatique de Calebasse. Je propose des plats pour votre foyer, je connais votre menu et je réponds aux questions de cuisine.',
   offTopic:
     'Là, je ne peux pas vous aider\u00a0: je ne connais que la cuisine. Demandez-moi un plat ou un tour de main.',
+  assumedRequest: 'Si j’ai bien compris, vous cherchez un plat.',
   unknown:
     'Je ne sais pas, et je préfère ne pas deviner. Essayez avec d’autres mots, ou demandez-moi une idée de plat.',
 

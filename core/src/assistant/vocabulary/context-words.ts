@@ -19,8 +19,8 @@ export const CONTEXT_WORDS: ReadonlySet<string> = new Set(
     house housemate hubby hungry husband idea idee imam impression irait jamais jour journee jumeaux
     kilo kitchen ladies lads late later law left live lived loads local locale looking lot lying
     magasin maison mamie manque many marche mari market marre match meal mec meeting memes mere
-    messe miss missing mom monde monsieur morceau mosque mosquee mother mum myself naira national
-    nationale neighbour nephew neveu new next niece nique nostalgie nostalgique nothing nouveau
+    messe miss missing mom monde monsieur morceau mosque mosquee mother mum myself naira nan
+    national nationale neighbour nephew neveu new next niece nique nostalgie nostalgique nothing nouveau
     nouvelle offert office old oncle only option originaire oublie pack pantry papa papi paquet
     parent partir partner passer pasteur pastor patron pause paye pays pendant people pere picnic
     piece pique placard plairait plaisir plait plat please plein plenty pleut pluie populaire

@@ -29,6 +29,13 @@ export const IDIOM_REWRITES: [RegExp, string][] = [
   ],
   // "Four" alone is read as the English number.
   [/\bsans (?:le )?four\b/g, 'sans oven'],
+  // "On the light side" and "my mum's side" name no side dish.
+  [/\bon the (\w+) side\b/g, '$1'],
+  [/\b((?:in|from) (?!a )\w+|s|our|his|her|their) side\b(?! dish)/g, '$1'],
+  [
+    /\bfreeze (?:\w+ ){1,2}(?:back|again)\b|\bback in(?:to)? the freezer\b|\bremettre au congelateur\b/g,
+    'refreeze',
+  ],
   [/\bkeep going\b/g, 'another'],
   // As a place name, Babi would share its stem with "baby".
   [/\bbabi\b/g, 'abidjan'],
@@ -136,7 +143,7 @@ export const IDIOM_REWRITES: [RegExp, string][] = [
   ],
   [/\b(?:bapteme|naissance|sortie) (?:de|du) (?:\w+ )?bebe\b/g, 'ceremonie'],
   [/\b(?:shift|work|working|travaille|garde|bosse) (?:\w+ ){0,3}(?:hospital|hopital)\b/g, 'work'],
-  [/\b(?:make|get) ((?:\w+ ){1,4})(?:to )?ripe\b/g, 'ripen $1'],
+  [/\b(?:make|get|need|want) (?!a |some )((?:\w+ ){1,4})(?:to )?ripe\b/g, 'ripen $1'],
   [
     /\b(nepa|phcn|ecg|kplc|eskom|eneo|senelec|cie|snel|sbee|sonabel|edm|they|dem) (?:\w+ ){0,2}(?:(?:took|take|taken) (?:the )?light|coupe)\b/g,
     'outage',

@@ -72,5 +72,12 @@ export const INTENT_PATTERNS: [Intent, RegExp][] = [
       `(avec|de) quel ${FOOD_KIND}`,
     ),
   ],
-  ['origin', toPattern('de quel (pays|region)', `where${allowWords(5)} from`)],
+  ['replacement_choice', toPattern(`what${allowWords(2)} (i|we)${allowWords(1)} (use|put|add)`)],
+  [
+    'origin',
+    toPattern(
+      'de quel (pays|region|plante|arbre)',
+      `(where|(which|what) (plant|tree))${allowWords(5)} from`,
+    ),
+  ],
 ];

@@ -64,12 +64,18 @@ export const INTENT_PHRASES = {
     ou pas, ou autrement, or not, qu est ce qui, ou est ce, voudrais savoir, veux savoir,
     aimerais savoir, want to know, need to know, like to know, who is, who was, who are`,
   open_question: 'quel, quoi, comment, pourquoi, quand, which, what, how, why, when',
+  /** Leaves the choice to Tantie, where "how" and "why" ask for an explanation. */
+  choice: 'quoi, quel, qu est ce que, qu est ce qu, qu est ce qui, what, which',
+  /** Asks Tantie to produce something. */
+  availability: `tu as, t as, as tu, vous avez, tu peux, peux tu, pouvez vous, tu aurais, tu saurais,
+    y a moyen, can you, could you, do you, have you, you get, you got, is there`,
   using_up: 'accommoder, ecouler, use up',
   permission: `je peux, on peut, peut on, puis je, can i, i fit, c est bon de, is it ok,
     is it okay`,
   method: `comment faire, comment on fait, comment fait on, comment preparer,
     comment on prepare, comment cuisiner, comment cuire, comment je fais, comment je prepare,
-    comment se prepare, comment reussir, prepare comment, fait comment, apprend*, etapes,
+    comment se prepare, comment reussir, prepare comment, cuisine comment, fait comment,
+    apprend*, etapes,
     recette, how to make, how to cook, how to prepare, how do i make, how do i cook,
     how do i prepare, how do you make, how do you cook, how can i make, how can i cook,
     how i go cook, how i go take, how dem dey, how i fit, teach me, steps, recipe, method`,
@@ -111,7 +117,7 @@ export const INTENT_PHRASES = {
     sub, get away with, closest, nearest thing, le plus proche, si je n ai pas, si j ai pas,
     si on n a pas, si on a pas, si je ne trouve pas, si je trouve pas, if i do not have,
     if i have no, if i can not find, if i can not get, if we do not have, if i no get,
-    if there is no, par quoi`,
+    if there is no, par quoi, prendre la place, tenir lieu, take the place`,
   shortage: `can not get, could not get, hard to find, not sell, none left, reste plus de,
     reste plus d, arrive pas a trouver, impossible de trouver, difficile a trouver,
     oublie d acheter, forgot to buy, don finish, est fini, est finie, trouve pas, trouve plus,
@@ -120,7 +126,7 @@ export const INTENT_PHRASES = {
     do not have, have not got, i no get, we no get, no see, not available, unavailable,
     en ai plus, en ai pas, en a plus, en trouve pas, y a pas, y a plus, vend pas, vendent pas,
     a court de, penurie, sold out, is finished, has finished, no dey market, not source,
-    not stock, ran short, not got any, none here`,
+    not stock, ran short, not got any, none here, all gone, s finished`,
   lack: `pas de, pas d, plus de, plus d, trouve pas, introuvable, manque, fini, sans, no,
     not have, not find, not get, no get, no see, out of, finish, finished, without,
     not available, unavailable`,
@@ -129,6 +135,9 @@ export const INTENT_PHRASES = {
     peux mettre, peux prendre, fais comment, use, what else, instead, what works, prends quel,
     solution, faire comment, fait comment, comment faire, comment je fais, what now, what do i do,
     what can i do, je fais quoi, que faire`,
+  /** Asks which ingredient to use. `INTENT_PATTERNS` holds the English forms. */
+  replacement_choice: `mets quoi, met quoi, mettre quoi, quoi mettre, que mettre, utilise quoi,
+    utiliser quoi, quoi utiliser`,
   another: `deja fait, deja vu, deja essaye, connais deja, tente pas, made that, had that,
     tried that, autre, autres, encore, suivant, change, different, differente, pas ca, bof,
     plus d idees, another, other, others, else, more, next, again, not that, not those, none of,
@@ -195,7 +204,7 @@ export const INTENT_PHRASES = {
   definition: `${DEFINITION_PHRASES}, tell me more, dis m en plus, describe`,
   pairing: `avec quoi, quoi servir avec, servir avec, accompagn*, va avec, va bien avec,
     goes with, go with, goes well, go well, serve with, eat with, pair*, aller sur, aller avec,
-    mettre sur, to go on, manger avec, se marie, alongside`,
+    mettre sur, to go on, manger avec, se marie, alongside, good with`,
 };
 
 export type Intent = keyof typeof INTENT_PHRASES;

@@ -43,7 +43,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   breakfast: 'brekkie brekky bfast breaky', people: 'ppl pple', before: 'b4', the: 'di', that: 'dat', this: 'dis',
   'do not': 'dont', 'does not': 'doesnt', 'did not': 'didnt', 'is not': 'isnt aint', 'are not': 'arent',
   'have not': 'havent', 'should not': 'shouldnt', 'i am': 'im', 'i have': 'ive', want: 'wan wanna wants',
-  another: 'anoda anodda anotha anuda', other: 'oda', autre: 'otre', congelateur: 'congelo congel',
+  another: 'anoda anodda anotha anuda', other: 'oda', autre: 'otre', 'd autre': 'dotre', plus: 'plu', congelateur: 'congelo congel',
   'give me': 'gimme', eat: 'eats eating', children: 'pikin pikins kids kid', vegetables: 'veg veggies vegs',
   fridge: 'frigo frigidaire refrigerateur refrigerator', because: 'cos coz cuz bcos', 'i do not know': 'idk dunno',
 };

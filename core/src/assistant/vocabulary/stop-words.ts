@@ -31,3 +31,5 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
     wsh y yaani yallah yho yo yoh you your yours
   `),
 );
+
+export const POSSESSIVES = ['mon', 'ma', 'mes', 'my'];
