@@ -18,20 +18,27 @@ export const listStepIngredients = (
     stepWords.some((words) => phrase.every((word) => words.has(word)));
 
   // The most specific wording that the recipe uses wins, so "le poisson" is not "poisson fermenté".
-  const namePhrases = ingredients.map(({ name }) => {
+  const namePhrases = ingredients.map(({ key, name }) => {
     const nameWords = listSignificantWords(localizeText(name, 'fr'));
-    return [nameWords, nameWords.slice(0, 1)].find(
+    const aliasPhrases =
+      dictionary.ingredientsByKey.get(key)?.aliases.map(listSignificantWords) ?? [];
+    return [nameWords, ...aliasPhrases, nameWords.slice(0, 1)].find(
       (phrase) => phrase.length > 0 && isInSomeStep(phrase),
     );
   });
   const claimedWords = namePhrases.map((phrase) => phrase?.join(' '));
+  // The main meat or fish also answers to its family's name: "le mérou", then "le poisson".
+  const mainLine = ingredients.find(({ category }) => category === 'meat_fish');
 
-  const linePhrases = ingredients.map(({ key }, index): string[][] => {
+  const linePhrases = ingredients.map((line, index): string[][] => {
     const namePhrase = namePhrases[index];
-    const ingredient = dictionary.ingredientsByKey.get(key);
-    if (namePhrase) return [namePhrase];
-    const otherWords = ingredient ? listIdentifyingWords(ingredient, dictionary) : [];
-    return otherWords.filter((word) => !claimedWords.includes(word)).map((word) => [word]);
+    const ingredient = dictionary.ingredientsByKey.get(line.key);
+    const hasOtherWords = ingredient && (!namePhrase || line === mainLine);
+    const otherWords = hasOtherWords ? listIdentifyingWords(ingredient, dictionary) : [];
+    const otherPhrases = otherWords
+      .filter((word) => !claimedWords.includes(word))
+      .map((word) => [word]);
+    return namePhrase ? [namePhrase, ...otherPhrases] : otherPhrases;
   });
 
   return stepWords.map((words) =>

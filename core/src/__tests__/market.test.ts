@@ -79,3 +79,14 @@ test('frying oil counts as absorbed, not as poured', () => {
   const recipe = createRecipe({ servings: 1, ingredients: ['100 g vegetable_oil for_frying'] });
   expect(estimateNutritionPerServing(recipe, dictionary).fat).toBeCloseTo(12);
 });
+
+test('"le poisson" is the main fish, not the fermented one', () => {
+  const recipe = createRecipe({
+    ingredients: ['500 g grouper', '20 g guedj'],
+    steps: [
+      { fr: 'Rincez le mérou et le guedj.', en: '' },
+      { fr: 'Dorez le poisson.', en: '' },
+    ],
+  });
+  expect(listStepIngredients(recipe, dictionary)[1].map(({ key }) => key)).toEqual(['grouper']);
+});

@@ -72,5 +72,5 @@ export const RecipeGrid = memo(({ cards, onSelect }: RecipeGridProps): ReactElem
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: 1.15 },
-  texts: { padding: spacing.md },
+  texts: { padding: spacing.md, paddingRight: spacing.xxs },
 });

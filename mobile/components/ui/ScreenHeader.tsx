@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { BackButton } from './BackButton';
 import { IconButton } from './IconButton';
@@ -14,6 +14,8 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+const MIN_LARGE_TITLE_WIDTH = 350;
+
 /** The header of a tab: a large title and the way to the profile. */
 export const TabHeader = ({ title, caption, children }: HeaderProps): ReactElement => (
   <View style={layout.row}>
@@ -21,7 +23,10 @@ export const TabHeader = ({ title, caption, children }: HeaderProps): ReactEleme
       <Text variant="caption" color="muted">
         {caption ?? ' '}
       </Text>
-      <Text variant="title" role="heading">
+      <Text
+        variant={useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'section' : 'title'}
+        role="heading"
+      >
         {title}
       </Text>
     </View>

@@ -97,7 +97,7 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
   );
 };
 
-const PICTURE_WIDTHS = { phone: '38%', wide: '26%' } as const;
+const PICTURE_WIDTHS = { phone: '35%', wide: '26%' } as const;
 
 const pictureStyles = StyleSheet.create({
   cramped: { height: size.cardArt },
@@ -112,7 +112,12 @@ const bodyStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.sm, padding: spacing.lg, pointerEvents: 'box-none' },
+  body: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingRight: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   texts: { gap: size.ring, pointerEvents: 'none' },
   mealName: { marginRight: spacing.section },
   options: { position: 'absolute', top: 0, right: 0 },

@@ -94,7 +94,7 @@ export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string 
 export const formatWeekRange = (weekStart: CalendarDate, { t }: I18n): string => {
   const weekEnd = addDays(weekStart, 6);
   const isOneMonth = getMonthIndex(weekStart) === getMonthIndex(weekEnd);
-  const monthNames = t(isOneMonth ? 'calendar.months' : 'calendar.shortMonths');
+  const monthNames = t('calendar.shortMonths');
   const formatDate = (date: CalendarDate): string =>
     `${getDayOfMonth(date)} ${getListItem(monthNames, getMonthIndex(date))}`;
   return `${isOneMonth ? getDayOfMonth(weekStart) : formatDate(weekStart)} – ${formatDate(weekEnd)}`;

@@ -100,7 +100,7 @@ export const typography = {
   title: { fontFamily: fontFamily.serif, fontSize: 32, lineHeight: 37 },
   section: { fontFamily: fontFamily.serif, fontSize: 24, lineHeight: 28 },
   dish: { fontFamily: fontFamily.serif, fontSize: 20, lineHeight: 24 },
-  smallDish: { fontFamily: fontFamily.serif, fontSize: 18, lineHeight: 22 },
+  smallDish: { fontFamily: fontFamily.serif, fontSize: 17, lineHeight: 21 },
   code: { fontFamily: fontFamily.sansSemiBold, fontSize: 26, lineHeight: 34, letterSpacing: 2 },
   step: { fontFamily: fontFamily.sans, fontSize: 20, lineHeight: 29 },
   body: { fontFamily: fontFamily.sans, fontSize: 15, lineHeight: 22 },

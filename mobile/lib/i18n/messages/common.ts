@@ -40,8 +40,6 @@ export const commonMessages = defineMessages({
     },
     calendar: {
       days: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
-      months:
-        'janvier février mars avril mai juin juillet août septembre octobre novembre décembre',
       shortMonths: 'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.',
     },
     errors: {
@@ -96,8 +94,6 @@ export const commonMessages = defineMessages({
     },
     calendar: {
       days: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
-      months:
-        'January February March April May June July August September October November December',
       shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     },
     errors: {
