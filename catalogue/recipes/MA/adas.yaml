@@ -25,7 +25,7 @@ steps:
   - fr: Faites fondre l’oignon 5 min dans l’huile. Ajoutez tomates, ail, paprika et curcuma et laissez réduire 5 min.
     en: Soften the onion in the oil for 5 min. Add the tomatoes, garlic, paprika and turmeric and cook down for 5 min.
   - fr: Versez les lentilles triées et rincées, puis l’eau. Faites bouillir, couvrez et cuisez 30 min à feu moyen.
-    en: Tip in the picked and rinsed lentils, then the water. Bring to the boil, cover and cook over medium heat for 30 min.
+    en: Tip in the picked-over, rinsed lentils, then the water. Bring to the boil, cover and cook over medium heat for 30 min.
   - fr: "Quand elles sont tendres, salez, ajoutez le cumin et la coriandre et laissez encore 5 min : la sauce doit napper sans être sèche."
     en: Once they are tender, season, add the cumin and coriander and give them 5 min more; the sauce should coat them without being dry.
   - fr: Versez dans un plat commun et distribuez le pain.

@@ -24,7 +24,7 @@ steps:
     en: Rub the snails with the vinegar and salt, then rinse until they stop foaming. Discard any dead or broken ones.
   - fr: Faites-les bouillir 10 min dans une première eau et égouttez.
     en: Boil them for 10 min in plain water and drain.
-  - fr: Nouez dans un linge l’anis, le carvi, le thym, la menthe, les piments et le zeste d’orange. Mettez-le dans l’eau mesurée avec le ras el-hanout et les escargots.
-    en: Tie the aniseed, caraway, thyme, mint, chillies and orange peel in a cloth. Put it in the measured water with the ras el hanout and snails.
+  - fr: Nouez dans un linge l’anis, le carvi, le thym, la menthe, les piments et le zeste d’orange. Mettez ce sachet dans l’eau mesurée avec le ras el-hanout et les escargots.
+    en: Tie the aniseed, caraway, thyme, mint, chillies and orange peel in a cloth. Put the bundle in the measured water with the ras el hanout and snails.
   - fr: Laissez frémir 1 h 30 et salez. Tirez la chair avec une pique, puis buvez le bouillon.
     en: Simmer for 1 h 30 and season. Pull out the flesh with a toothpick, then drink the broth.

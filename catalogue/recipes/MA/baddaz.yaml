@@ -32,5 +32,5 @@ steps:
     en: Add the carrots, turnips, cabbage and whole chilli. Steam the maize for 50 min more, wetting and loosening it first and again halfway.
   - fr: Frottez le poisson de cumin et pochez-le 10 min à part, dans quelques louches de bouillon.
     en: Rub the fish with the cumin and poach it separately for 10 min in a few ladles of broth.
-  - fr: Mêlez le reste d’huile au maïs, mouillez-le bien et disposez dessus légumes et poisson.
-    en: Mix the remaining oil into the maize, moisten it well and arrange the vegetables and fish on top.
+  - fr: Mêlez le reste d’huile au maïs, mouillez-le bien de bouillon et disposez dessus légumes et poisson.
+    en: Mix the remaining oil into the maize, moisten it well with broth and arrange the vegetables and fish on top.

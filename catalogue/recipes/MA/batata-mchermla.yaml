@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites revenir l’ail, le paprika et le cumin 1 min dans l’huile tiède, puis ajoutez la tomate.
     en: Gently fry the garlic, paprika and cumin in the warm oil for 1 min, then add the tomato.
-  - fr: Enrobez-en les pommes de terre, salez, versez l’eau et laissez cuire à couvert 14 min à bon feu.
-    en: Coat the potatoes in it, season, pour in the water and cook, covered, for 14 min over a good heat.
+  - fr: Enrobez-en les pommes de terre, salez, versez l’eau et laissez cuire à couvert 14 min à feu moyen.
+    en: Coat the potatoes in it, season, pour in the water and cook, covered, for 14 min over medium heat.
   - fr: Quand elles sont tendres, ajoutez les olives et la coriandre et laissez la sauce épaissir 4 min.
     en: When they are tender, add the olives and coriander and let the sauce thicken for 4 min.
   - fr: Pressez le citron sur le plat et servez avec le pain.

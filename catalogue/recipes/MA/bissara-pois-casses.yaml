@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Lavez les pois cassés jusqu’à ce que l’eau soit claire, puis faites-les bouillir fort 10 min dans l’eau mesurée en ôtant la mousse.
     en: Wash the split peas until the water runs clear, then boil them hard in the measured water for 10 min, lifting off the froth.
-  - fr: Ajoutez l’ail, l’origan et la moitié des oignons en morceaux. Laissez fondre 45 min à petit feu.
-    en: Add the garlic, oregano and half the onions in chunks. Let them break down over low heat for 45 min.
+  - fr: Ajoutez l’ail, l’origan et la moitié des oignons en morceaux. Couvrez à demi et cuisez 45 min à feu doux, jusqu’à ce que les pois se défassent. Remuez de temps en temps et ajoutez un peu d’eau chaude s’ils attachent.
+    en: Add the garlic, oregano and half the onions in chunks. Half cover and cook over low heat for 45 min, until the peas break down. Stir now and then, adding a little hot water if they stick.
   - fr: Salez et battez au fouet ou passez au moulin pour obtenir une purée souple.
     en: Season and beat with a whisk or pass through a mill to a soft purée.
   - fr: Étalez dans un plat, creusez un sillon pour l’huile et le cumin, et servez avec le pain et l’oignon restant en quartiers.

@@ -19,9 +19,9 @@ ingredients:
 steps:
   - fr: Faites frire la moitié des amandes 4 min dans l’huile à 160 °C. Broyez-les avec les amandes crues et le sucre.
     en: Fry half the almonds in the oil at 160 °C for 4 min. Grind them with the raw almonds and the sugar.
-  - fr: Assouplissez avec le beurre, la cannelle et la fleur d’oranger, et roulez en billes.
-    en: Soften with the butter, cinnamon and orange blossom water, and roll into marbles.
+  - fr: Malaxez avec le beurre, la cannelle et la fleur d’oranger, puis roulez cette pâte en billes.
+    en: Knead in the butter, cinnamon and orange blossom water, then roll the paste into marble-sized balls.
   - fr: Enveloppez chaque bille dans une étroite bande de brick pliée en triangle, et rentrez la languette dans le dernier pli.
     en: Wrap each one in a narrow strip of brick pastry folded into a triangle, tucking the flap into the last fold.
-  - fr: Dorez-les 5 min dans l’huile à 170 °C, puis laissez-les 5 min dans le miel chaud avant de les égoutter sur une grille.
-    en: Brown in the oil at 170 °C for 5 min, then leave in the hot honey for 5 min before draining on a rack.
+  - fr: Chauffez le miel à feu doux dans une casserole. Dorez les triangles 5 min dans l’huile à 170 °C, puis laissez-les 5 min dans le miel chaud avant de les égoutter sur une grille.
+    en: Warm the honey in a saucepan over low heat. Fry the triangles in the oil at 170 °C for 5 min until golden, then leave them in the hot honey for 5 min before draining on a rack.

@@ -27,7 +27,7 @@ steps:
   - fr: Abaissez très finement et découpez à la roulette des rectangles grands comme la paume, fendus de quatre entailles parallèles.
     en: Roll very thinly and use a pastry wheel to cut palm-sized rectangles, each with four parallel slits.
   - fr: Passez un doigt dans une bande sur deux, pincez deux coins ensemble et retournez la pâte par le centre pour former une fleur.
-    en: Thread a finger through alternate strips, pinch two corners together and push them through the centre to form a flower.
+    en: Thread a finger through alternate strips, pinch two corners together and turn the dough inside out through the centre to form a flower.
   - fr: Faites frire par fournées 6 min dans l’huile à 165 °C, jusqu’à obtenir un brun ambré.
     en: Fry in batches in the oil at 165 °C for 6 min, until amber brown.
   - fr: Immergez aussitôt 5 min dans le miel tiédi, égouttez et parsemez du sésame restant.

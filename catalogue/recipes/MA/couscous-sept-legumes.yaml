@@ -38,5 +38,5 @@ steps:
     en: Tip the grains into a wide dish, sprinkle generously with salted water, separate them and steam for another 15 min.
   - fr: Ajoutez courgettes et potiron au bouillon. Arrosez et égrenez encore la graine, puis donnez-lui une dernière vapeur de 20 min.
     en: Add the courgettes and pumpkin to the broth. Moisten and separate the grains again, then give them a last steaming of 20 min.
-  - fr: Travaillez le couscous avec le smen, dressez-le en dôme, posez la viande au centre et les légumes en rayons. Mouillez de bouillon.
-    en: Work the smen into the couscous, heap it up, put the meat in the middle and the vegetables like spokes. Ladle broth over it.
+  - fr: Travaillez le couscous avec le smen, dressez-le en dôme, posez la viande au centre et les légumes en rayons. Jetez le bouquet de coriandre et mouillez de bouillon.
+    en: Work the smen into the couscous, heap it up, put the meat in the middle and the vegetables like spokes. Discard the bunch of coriander and ladle broth over the dish.

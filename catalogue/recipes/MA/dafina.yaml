@@ -28,12 +28,12 @@ ingredients:
   - 2 l water
   - salt
 steps:
-  - fr: Dans une grande cocotte, faites bouillir fort les pois chiches 10 min dans l’eau.
-    en: In a large casserole, boil the chickpeas hard in the water for 10 min.
+  - fr: Dans une grande cocotte, faites bouillir fort les pois chiches égouttés 10 min dans l’eau.
+    en: In a large casserole, boil the drained chickpeas hard in the water for 10 min.
   - fr: Ajoutez le bœuf, les pommes de terre, les œufs en coquille, les dattes, l’ail, le curcuma, la muscade et du sel. Ramenez à ébullition et écumez.
     en: Add the beef, potatoes, eggs in their shells, dates, garlic, turmeric, nutmeg and salt. Return to the boil and skim.
-  - fr: Enfermez le blé dans un sac de cuisson avec l’huile, le paprika et deux fois son volume d’eau. Posez-le sur le dessus.
-    en: Seal the wheat in a roasting bag with the oil, paprika and twice its volume of water. Rest it on top.
+  - fr: Enfermez le blé dans un sac de cuisson avec l’huile, le paprika et deux fois son volume d’eau, en lui laissant la place de gonfler. Posez-le sur le dessus.
+    en: Seal the wheat in a roasting bag with the oil, paprika and twice its volume of water, leaving room for it to swell. Rest it on top.
   - fr: Couvrez et laissez 7 h au four préchauffé à 130 °C, en vérifiant que le liquide reste à mi-hauteur, jusqu’à ce que tout soit couleur caramel.
     en: Cover and leave in a preheated oven at 130 °C for 7 h, checking that the liquid stays halfway up, until everything is caramel-coloured.
   - fr: Écalez les œufs et présentez chaque élément dans son propre plat.

@@ -26,5 +26,5 @@ steps:
     en: Cook the onion and tomatoes for 6 min in half the oil with the paprika.
   - fr: Ajoutez l’eau, l’orge, les fèves et du sel. Laissez frémir 35 min en remuant régulièrement, jusqu’à obtenir une soupe épaisse.
     en: Add the water, barley, broad beans and salt. Simmer for 35 min, stirring regularly, to a thick soup.
-  - fr: Parfumez de coriandre et de cumin et versez le reste d’huile crue dans les bols.
-    en: Flavour with the coriander and cumin and pour the rest of the oil, raw, into the bowls.
+  - fr: Parfumez de coriandre et de cumin et arrosez chaque bol d’un filet de l’huile restante.
+    en: Flavour with the coriander and cumin and drizzle the remaining oil over each bowl.

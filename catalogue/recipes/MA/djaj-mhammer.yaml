@@ -30,8 +30,8 @@ ingredients:
   - 500 g round_bread
   - salt
 steps:
-  - fr: Couchez le poulet ficelé sur les oignons dans une marmite, avec l’huile, les foies et l’eau. Braisez 50 min à couvert en le retournant délicatement.
-    en: Lay the trussed chicken on the onions in a pot with the oil, livers and water. Braise, covered, for 50 min, turning it carefully.
+  - fr: Couchez le poulet ficelé sur les oignons dans une marmite, avec l’huile, les foies et l’eau. Braisez 50 min à couvert et à feu assez doux, en le retournant délicatement.
+    en: Lay the trussed chicken on the onions in a pot with the oil, livers and water. Braise, covered, over fairly low heat for 50 min, turning it carefully.
   - fr: Sortez-le. Écrasez les foies dans la sauce et faites-la réduire 40 min en remuant souvent, jusqu’à ce que l’huile se sépare d’une purée ambrée.
     en: Lift it out. Mash the livers into the sauce and reduce for 40 min, stirring often, until the oil separates from an amber purée.
   - fr: "Pendant ce temps, badigeonnez le poulet de smen et rôtissez-le 25 min au four préchauffé à 220 °C : la peau doit être rousse et le jus clair."

@@ -20,6 +20,6 @@ steps:
   - fr: Chauffez l’huile à feu moyen et laissez-y tiédir les olives 1 min.
     en: Heat the oil over medium heat and warm the olives in it for 1 min.
   - fr: Cassez les œufs à côté et cuisez-les 3 min en les arrosant, jusqu’à ce que les bords soient dorés et croustillants.
-    en: Crack the eggs in beside them and cook for 3 min, basting, until the edges turn lacy.
+    en: Crack the eggs in beside them and cook for 3 min, basting, until the edges are golden and crisp.
   - fr: Assaisonnez de sel et de cumin et servez avec l’huile de la poêle, le fromage frais et le pain.
     en: Season with salt and the cumin and serve with the oil from the pan, the fresh cheese and the bread.

@@ -22,8 +22,8 @@ ingredients:
   - 4 tbsp honey
   - 0.5 tsp salt
 steps:
-  - fr: Cuisez le blé égoutté 1 h 50 à couvert dans l’eau salée, jusqu’à ce que les grains éclatent.
-    en: Cook the drained wheat, covered, in the salted water for 1 h 50, until the grains burst.
+  - fr: Portez le blé égoutté à ébullition dans l’eau salée, puis cuisez-le 1 h 50 à couvert et à feu doux, jusqu’à ce que les grains éclatent. Ajoutez un peu d’eau chaude si le fond sèche.
+    en: Bring the drained wheat to the boil in the salted water, then cook, covered, over low heat for 1 h 50, until the grains burst. Add a little hot water if the pan dries out.
   - fr: Versez le lait et remuez 20 min à feu doux, le temps qu’il devienne crémeux.
     en: Pour in the milk and stir over low heat for 20 min while it turns creamy.
   - fr: Parfumez de fleur d’oranger. Servez chaque bol avec un peu de beurre et de miel au centre.

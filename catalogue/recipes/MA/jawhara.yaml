@@ -17,9 +17,9 @@ ingredients:
   - 90 g almonds | grillées et concassées | toasted and crushed
   - 300 ml vegetable_oil for_frying
 steps:
-  - fr: Fouettez la fécule et le sucre dans le lait froid, puis faites épaissir 7 min sur le feu. Ajoutez la fleur d’oranger et réfrigérez 1 h.
-    en: Whisk the cornflour and sugar into the cold milk, then thicken over the heat for 7 min. Add the orange blossom water and chill for 1 h.
-  - fr: Pendant ce temps, découpez des disques dans les feuilles de brick et faites-les blondir 1 min dans l’huile à 170 °C. Égouttez-les à plat.
-    en: Meanwhile, cut discs from the brick pastry and fry in the oil at 170 °C for 1 min until pale gold. Drain them flat.
+  - fr: Fouettez la fécule et le sucre dans le lait froid, puis faites épaissir 7 min à feu moyen, sans cesser de remuer. Ajoutez la fleur d’oranger et réfrigérez 1 h.
+    en: Whisk the cornflour and sugar into the cold milk, then thicken over medium heat for 7 min, stirring all the time. Add the orange blossom water and chill for 1 h.
+  - fr: Pendant ce temps, découpez des disques dans les feuilles de brick et faites-les blondir un par un, 1 min dans l’huile à 170 °C. Égouttez-les à plat.
+    en: Meanwhile, cut discs from the brick pastry and fry them one at a time in the oil at 170 °C for 1 min until pale gold. Drain them flat.
   - fr: Au moment de servir, lissez la préparation au fouet et montez les disques en étages, en nappant chacun et en le semant d’amandes.
     en: Just before serving, whisk the mixture smooth and stack the discs, spooning some over each and scattering it with almonds.

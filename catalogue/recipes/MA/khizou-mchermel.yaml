@@ -19,7 +19,7 @@ ingredients:
 steps:
   - fr: Cuisez les carottes et l’ail entier 12 min à l’eau salée ; elles doivent rester un peu fermes.
     en: Boil the carrots and whole garlic in salted water for 12 min; they should keep some bite.
-  - fr: Réduisez l’ail en purée et chauffez-le dans l’huile avec le cumin et le paprika. Faites-y sauter les carottes 3 min.
-    en: Mash the garlic and heat it in the oil with the cumin and paprika. Toss the carrots in it for 3 min.
+  - fr: Égouttez, réduisez l’ail en purée et chauffez-le dans l’huile avec le cumin et le paprika. Faites-y sauter les carottes 3 min.
+    en: Drain, then mash the garlic and heat it in the oil with the cumin and paprika. Toss the carrots in it for 3 min.
   - fr: Ajoutez la coriandre et le jus du citron et laissez mariner 25 min.
     en: Add the coriander and lemon juice and leave to marinate for 25 min.

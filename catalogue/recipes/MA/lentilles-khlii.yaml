@@ -20,11 +20,11 @@ ingredients:
   - 240 g round_bread
   - salt
 steps:
-  - fr: Faites fondre la graisse du khlii, réservez la viande et cuisez-y l’oignon, les tomates et le paprika 7 min.
-    en: Melt the fat from the khlii, set the meat aside and cook the onion, tomatoes and paprika in it for 7 min.
-  - fr: Ajoutez les lentilles rincées et l’eau, et laissez bouillir doucement 20 min.
-    en: Add the rinsed lentils and the water, and boil gently for 20 min.
-  - fr: Enfoncez-y le potiron, le piment entier et la viande. Couvrez pour 20 min, jusqu’à ce que le potiron commence à se défaire.
+  - fr: Chauffez le khlii à feu doux pour fondre sa graisse et réservez la viande. Cuisez l’oignon, les tomates et le paprika 7 min dans cette graisse, à feu moyen.
+    en: Warm the khlii over low heat to melt its fat and set the meat aside. Cook the onion, tomatoes and paprika in the fat for 7 min over medium heat.
+  - fr: Ajoutez les lentilles rincées et l’eau, et laissez bouillir doucement 20 min à couvert.
+    en: Add the rinsed lentils and the water, and boil gently, covered, for 20 min.
+  - fr: Enfoncez-y le potiron, le piment entier et la viande. Cuisez 20 min à couvert, jusqu’à ce que le potiron commence à se défaire.
     en: Push in the pumpkin, whole chilli and meat. Cook, covered, for 20 min, until the pumpkin begins to fall apart.
   - fr: Salez seulement si nécessaire et servez avec le pain.
     en: Add salt only if it needs it and serve with the bread.

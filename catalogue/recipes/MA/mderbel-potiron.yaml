@@ -22,8 +22,8 @@ ingredients:
   - 320 g round_bread
   - salt
 steps:
-  - fr: Mettez l’agneau en cocotte avec les oignons, le gingembre, le safran, un tiers de l’huile, l’eau et du sel. Laissez-le s’attendrir 1 h 30 à feu doux.
-    en: Put the lamb in a pot with the onions, ginger, saffron, a third of the oil, the water and salt. Let it grow tender over low heat for 1 h 30.
+  - fr: Mettez l’agneau en cocotte avec les oignons, le gingembre, le safran, un tiers de l’huile, l’eau et du sel. Couvrez et laissez mijoter 1 h 30 à feu doux, jusqu’à ce qu’il soit tendre.
+    en: Put the lamb in a pot with the onions, ginger, saffron, a third of the oil, the water and salt. Cover and simmer over low heat for 1 h 30, until tender.
   - fr: Pendant ce temps, cuisez le potiron 25 min à la vapeur, écrasez-le et faites-le sécher 20 min à la poêle dans le reste d’huile.
     en: Meanwhile, steam the pumpkin for 25 min, mash it and dry it out for 20 min in a frying pan with the remaining oil.
   - fr: Ajoutez le miel et la cannelle à la purée et tournez 10 min, jusqu’à obtenir une teinte cuivrée. Faites réduire la sauce de la viande en même temps.

@@ -24,7 +24,7 @@ steps:
     en: Divide into apricot-sized balls, coat with oil and let them relax for 20 min.
   - fr: Sur un plan huilé, étirez chacune en voile. Aspergez de beurre et de semoule, pliez en trois, puis encore en trois pour former un carré.
     en: On an oiled surface, stretch each one paper thin. Sprinkle with butter and semolina, fold in three, then in three again to make a square.
-  - fr: En commençant par les premiers pliés, aplatissez les carrés au double de leur taille et cuisez-les 4 min à feu moyen en les retournant souvent.
-    en: Starting with the first folded, pat the squares out to twice their size and cook for 4 min over medium heat, turning often.
+  - fr: En commençant par les premiers pliés, aplatissez les carrés au double de leur taille et cuisez-les 4 min à la poêle, à feu moyen, en les retournant souvent, jusqu’à ce qu’ils soient dorés.
+    en: Starting with the first folded, pat the squares out to twice their size and cook in a frying pan for 4 min over medium heat, turning often, until golden.
   - fr: Froissez-les entre les mains pour ouvrir les feuillets et nappez de miel.
     en: Scrunch them between your hands to open the layers and drizzle with the honey.

@@ -28,7 +28,7 @@ ingredients:
   - 3 l water
   - salt
 steps:
-  - fr: Égouttez les grains trempés, couvrez-les de l’eau et maintenez une forte ébullition 10 min.
+  - fr: Égouttez les céréales et les légumes secs trempés, couvrez-les de l’eau et maintenez une forte ébullition 10 min.
     en: Drain the soaked grains and pulses, cover with the water and boil hard for 10 min.
   - fr: Ajoutez l’oignon et le curcuma et laissez frémir 1 h 40 à couvert.
     en: Add the onion and turmeric and simmer, covered, for 1 h 40.

@@ -26,5 +26,5 @@ steps:
     en: Sauté the chicken with the paprika in the butter for 7 min, until cooked through.
   - fr: Poudrez de farine, versez le lait peu à peu et remuez 5 min pour obtenir une sauce nappante.
     en: Dust with the flour, add the milk little by little and stir for 5 min to a coating sauce.
-  - fr: Versez sur les frites dans un plat, couvrez de fromage et d’origan et gratinez 12 min à 220 °C.
-    en: Pour over the chips in a dish, cover with the cheese and oregano and brown at 220 °C for 12 min.
+  - fr: Versez sur les frites dans un plat, couvrez de fromage et d’origan et gratinez 12 min au four préchauffé à 220 °C.
+    en: Pour over the chips in a dish, cover with the cheese and oregano and brown in a preheated oven at 220 °C for 12 min.

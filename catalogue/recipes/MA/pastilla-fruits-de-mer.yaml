@@ -30,8 +30,8 @@ steps:
     en: Soak the mushrooms in hot water for 20 min and shred them. Peel the prawns. Scald the rice vermicelli for 2 min, drain and snip with scissors.
   - fr: Mêlez coriandre, ail, paprika, cumin, harissa, jus de citron et sel. Avec la moitié de ce mélange et un peu de beurre, poêlez les calamars 5 min, puis le poisson et les crevettes 3 min. Égouttez en gardant le jus.
     en: Mix the coriander, garlic, paprika, cumin, harissa, lemon juice and salt. With half of this and a little butter, fry the squid for 5 min, then the fish and prawns for 3 min. Drain, keeping the juices.
-  - fr: Cuisez champignons et vermicelles 5 min dans ce jus avec le reste du mélange, jusqu’à absorption. Réunissez le tout et laissez refroidir.
-    en: Cook the mushrooms and vermicelli in those juices with the remaining mixture for 5 min, until dry. Combine everything and cool.
+  - fr: Cuisez champignons et vermicelles 5 min dans ce jus avec le reste du mélange, jusqu’à absorption. Ajoutez les calamars, les crevettes et le poisson émietté, et laissez refroidir.
+    en: Cook the mushrooms and vermicelli in those juices with the remaining mixture for 5 min, until the liquid is absorbed. Add the squid, prawns and flaked fish, and leave to cool.
   - fr: Chemisez un moule de feuilles de brick beurrées qui se chevauchent, garnissez, repliez et fermez avec les dernières feuilles.
     en: Line a tin with overlapping buttered brick pastry sheets, fill, fold over and close with the last sheets.
   - fr: Enfournez 25 min à 190 °C (four préchauffé), parsemez de fromage et laissez-le fondre encore 5 min.

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites sauter l’oignon, le chou et les carottes 8 min à feu vif dans la moitié de l’huile, puis les courgettes 4 min, jusqu’à ce que la poêle soit sèche.
     en: Stir-fry the onion, cabbage and carrots in half the oil over high heat for 8 min, then the courgettes for 4 min, until the pan is dry.
-  - fr: Ajoutez gingembre, cumin, harissa, coriandre, sel et les vermicelles de riz ramollis 3 min à l’eau bouillante. Laissez tiédir.
-    en: Add the ginger, cumin, harissa, coriander, salt and the rice vermicelli, softened for 3 min in boiling water. Cool a little.
+  - fr: Ajoutez gingembre, cumin, harissa, coriandre, sel et les vermicelles de riz ramollis 3 min à l’eau bouillante et bien égouttés. Laissez tiédir.
+    en: Add the ginger, cumin, harissa, coriander, salt and the rice vermicelli, softened for 3 min in boiling water and well drained. Cool a little.
   - fr: Foncez un bol de feuilles de brick huilées, garnissez, rabattez et retournez sur une plaque. Recommencez pour chaque convive.
     en: Line a bowl with oiled brick pastry, fill, fold over and turn out on to a tray. Repeat for each person.
   - fr: Cuisez 22 min au four préchauffé à 200 °C, jusqu’à ce que les pastillas craquent sous le doigt.

@@ -26,10 +26,10 @@ ingredients:
   - 200 ml water
   - salt
 steps:
-  - fr: Réunissez en cocotte le poulet, les oignons, le persil, le ras el-hanout, le gingembre, le safran, l’eau, un quart du beurre et du sel. Cuisez 50 min à couvert, jusqu’à ce que le jus soit clair.
-    en: Put the chicken, onions, parsley, ras el hanout, ginger, saffron, water, a quarter of the butter and salt in a pot. Cook, covered, for 50 min, until the juices run clear.
-  - fr: Sortez et effilochez le poulet. Faites réduire la sauce 20 min, presque à sec, puis brouillez-y les œufs 5 min. Laissez tiédir dans une passoire.
-    en: Lift out and shred the chicken. Reduce the sauce for 20 min until nearly dry, then scramble the eggs in it for 5 min. Leave to cool in a sieve.
+  - fr: Réunissez en cocotte le poulet, les oignons, le persil, le ras el-hanout, le gingembre, le safran, l’eau, un quart du beurre et du sel. Cuisez 50 min à couvert et à feu assez doux, jusqu’à ce que le jus soit clair.
+    en: Put the chicken, onions, parsley, ras el hanout, ginger, saffron, water, a quarter of the butter and salt in a pot. Cook, covered, over fairly low heat for 50 min, until the juices run clear.
+  - fr: Sortez le poulet, ôtez la peau et les os et effilochez la chair. Faites réduire la sauce 20 min, presque à sec, puis brouillez-y les œufs 5 min. Laissez tiédir dans une passoire.
+    en: Lift out the chicken, discard the skin and bones and shred the meat. Reduce the sauce for 20 min until nearly dry, then scramble the eggs in it for 5 min. Leave to cool in a sieve.
   - fr: Grillez les amandes 10 min au four préchauffé à 190 °C. Concassez-les avec la moitié du sucre glace et de la cannelle, et la fleur d’oranger.
     en: Toast the almonds in a preheated oven at 190 °C for 10 min. Crush them with half the icing sugar and cinnamon, and the orange blossom water.
   - fr: Beurrez les feuilles de brick et disposez-en les deux tiers en rosace dans un moule rond, en les laissant déborder. Étalez les œufs, le poulet, puis les amandes.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 90
+minutes: 100
 festive: true
 art: {vessel: plate, plating: crown, base: rice orange, toppings: [fish, tomato, lime yellow, olive]}
 ingredients:
@@ -29,5 +29,5 @@ steps:
     en: Boil the rice for 11 min, drain and fold in the peeled prawns, olives and remaining marinade.
   - fr: Garnissez le ventre du poisson, couchez-le sur les tomates dans un grand plat et couvrez d’aluminium. Mettez le surplus de riz dans un petit plat couvert.
     en: Fill the belly of the fish, lay it on the tomatoes in a large tin and cover with foil. Put the spare rice in a small covered dish.
-  - fr: Enfournez le tout 30 min à 200 °C (four préchauffé). Sortez le riz, découvrez le poisson et laissez-le encore 15 min, jusqu’à ce que la chair soit opaque à l’arête.
-    en: Bake both in a preheated oven at 200 °C for 30 min. Take out the rice, uncover the fish and give it 15 min more, until opaque at the bone.
+  - fr: Enfournez le tout 30 min à 200 °C (four préchauffé). Sortez le riz, découvrez le poisson et laissez-le encore 25 min, jusqu’à ce que la chair soit opaque à l’arête et les crevettes de la farce bien cuites.
+    en: Bake both in a preheated oven at 200 °C for 30 min. Take out the rice, uncover the fish and give it 25 min more, until it is opaque at the bone and the prawns in the stuffing are cooked through.

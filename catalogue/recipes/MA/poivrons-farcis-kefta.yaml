@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Précuisez le riz 8 min à l’eau bouillante et rafraîchissez-le. Décalottez et épépinez les poivrons.
     en: Parboil the rice for 8 min and cool it under the tap. Cut the caps off the peppers and seed them.
-  - fr: Mêlez le riz au bœuf haché, à la coriandre, au cumin, au paprika et à un quart des tomates. Salez, remplissez les poivrons et refermez-les.
-    en: Mix the rice with the minced beef, coriander, cumin, paprika and a quarter of the tomatoes. Season, fill the peppers and replace the caps.
+  - fr: Mêlez le riz au bœuf haché, à la coriandre, au cumin, au paprika et à un quart des tomates. Salez, remplissez les poivrons et fixez leur chapeau avec une pique.
+    en: Mix the rice with the minced beef, coriander, cumin, paprika and a quarter of the tomatoes. Season, fill the peppers and pin the caps back on with cocktail sticks.
   - fr: Faites frémir 5 min le reste des tomates avec l’huile, l’ail et l’eau, puis couchez-y les poivrons.
     en: Simmer the remaining tomatoes with the oil, garlic and water for 5 min, then lay in the peppers.
   - fr: Couvrez et cuisez 40 min à feu doux en les retournant une fois, jusqu’à ce qu’ils s’affaissent et que la farce soit cuite à cœur.

@@ -32,7 +32,7 @@ steps:
     en: Sauté the livers in the other half for 5 min. Add the rice vermicelli, scalded for 2 min, the olives, preserved lemon and harissa.
   - fr: Farcissez le poulet sans tasser et fermez-le avec des piques ; enveloppez le surplus de farce en papillote.
     en: Stuff the chicken loosely and pin it shut; wrap any spare stuffing in foil.
-  - fr: Posez-le sur les oignons avec l’eau, couvrez et enfournez 1 h 10 à 190 °C (four préchauffé).
-    en: Set it on the onions with the water, cover and bake in a preheated oven at 190 °C for 1 h 10.
+  - fr: Posez le poulet sur les oignons dans un plat à four, versez l’eau, couvrez et enfournez 1 h 10 à 190 °C (four préchauffé).
+    en: Set the chicken on the onions in a roasting tin, add the water, cover and bake in a preheated oven at 190 °C for 1 h 10.
   - fr: "Découvrez, ajoutez la papillote et laissez dorer 30 min : le jus doit être clair et la farce brûlante à cœur. Découpez et servez avec le pain."
     en: Uncover, add the foil parcel and brown for 30 min; the juices must run clear and the stuffing be piping hot inside. Carve and serve with the bread.

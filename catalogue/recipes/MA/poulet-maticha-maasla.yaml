@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Faites blondir le poulet 8 min dans l’huile avec l’oignon, le gingembre, le safran et du sel.
     en: Lightly brown the chicken in the oil for 8 min with the onion, ginger, saffron and salt.
-  - fr: Ajoutez les tomates, couvrez et cuisez 40 min dans leur seul jus. Retirez le poulet quand il rend un jus clair.
-    en: Add the tomatoes, cover and cook for 40 min in their liquid alone. Take out the chicken when its juices run clear.
+  - fr: Ajoutez les tomates, couvrez et cuisez 40 min à feu doux, sans ajouter d’eau. Retirez le poulet quand il rend un jus clair.
+    en: Add the tomatoes, cover and cook over low heat for 40 min, without adding water. Take out the chicken when its juices run clear.
   - fr: Desséchez les tomates 25 min à feu assez vif, puis ajoutez le miel et la cannelle et remuez 8 min, jusqu’à obtenir une confiture sombre.
     en: Dry out the tomatoes over fairly high heat for 25 min, then add the honey and cinnamon and stir for 8 min to a dark jam.
   - fr: Réchauffez-y le poulet 5 min, semez le sésame et servez avec le pain.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Pétrissez 10 min la farine, la semoule, l’eau et du sel. Partagez en petites boules huilées et couvrez-les 25 min.
     en: Knead the flour, semolina, water and salt for 10 min. Divide into small oiled balls and leave, covered, for 25 min.
-  - fr: Pendant ce temps, faites perdre leur eau aux oignons 8 min à la poêle. Une fois froids, mêlez-les à la graisse de mouton, au persil, au paprika et au cumin.
-    en: Meanwhile, cook the moisture out of the onions in a pan for 8 min. Once cold, mix with the lamb fat, parsley, paprika and cumin.
+  - fr: Pendant ce temps, faites perdre leur eau aux oignons 8 min à la poêle. Une fois froids, mêlez-les à la graisse de mouton, au persil, au paprika et au cumin, et salez.
+    en: Meanwhile, cook the moisture out of the onions in a pan for 8 min. Once cold, mix with the lamb fat, parsley, paprika, cumin and salt.
   - fr: Étirez chaque boule avec de l’huile, parsemez de farce et rabattez les quatre côtés.
     en: Stretch each ball out with oil, scatter with filling and fold in all four sides.
-  - fr: Aplatissez doucement et cuisez 6 min à feu moyen en retournant, jusqu’à ce que la pâte soit rousse et croustillante.
-    en: Flatten gently and cook for 6 min over medium heat, turning, until russet and crisp.
+  - fr: Aplatissez doucement et cuisez 6 min à la poêle, à feu moyen, en retournant, jusqu’à ce que la pâte soit rousse et croustillante.
+    en: Flatten gently and cook in a frying pan for 6 min over medium heat, turning, until russet and crisp.

@@ -20,8 +20,8 @@ ingredients:
   - 350 g round_bread
   - salt
 steps:
-  - fr: Écaillez et étêtez les sardines, ouvrez-les par le ventre et tirez l’arête en gardant les filets attachés. Rincez et séchez.
-    en: Scale and behead the sardines, open them along the belly and pull out the bone, keeping the fillets joined. Rinse and dry.
+  - fr: Écaillez, étêtez et videz les sardines, ouvrez-les par le ventre et tirez l’arête en gardant les filets attachés. Rincez et séchez.
+    en: Scale and gut the sardines, remove the heads, open them along the belly and pull out the bone, keeping the fillets joined. Rinse and dry.
   - fr: Faites une pâte épaisse de coriandre, d’ail, de paprika, de cumin, de sel et du jus de la moitié des citrons.
     en: Make a thick paste of the coriander, garlic, paprika, cumin, salt and the juice of half the lemons.
   - fr: Tartinez-en la chair, collez les sardines par paires, peau dehors, et passez-les dans la farine.

@@ -19,10 +19,10 @@ ingredients:
   - 130 g butter
   - 3 tbsp honey
 steps:
-  - fr: Étalez la farine sur une plaque et grillez-la 40 min à 180 °C en la remuant souvent, jusqu’à obtenir une couleur de sable mouillé. Tamisez-la.
-    en: Spread the flour on a tray and toast at 180 °C for 40 min, stirring often, until the colour of wet sand. Sift it.
-  - fr: Pendant ce temps, grillez les amandes 12 min et le sésame 6 min. Une fois froids, broyez-les avec l’anis et le mastic, en gardant quelques amandes.
-    en: Meanwhile, toast the almonds for 12 min and the sesame for 6 min. Once cold, grind with the aniseed and mastic, saving a few almonds.
+  - fr: Étalez la farine sur une plaque et grillez-la 40 min au four préchauffé à 180 °C en la remuant souvent, jusqu’à obtenir une couleur de sable mouillé. Tamisez-la.
+    en: Spread the flour on a tray and toast in a preheated oven at 180 °C for 40 min, stirring often, until the colour of wet sand. Sift it.
+  - fr: Pendant ce temps, grillez au four, sur une autre plaque, les amandes 12 min et le sésame 6 min. Une fois froids, broyez-les avec l’anis et le mastic, en gardant quelques amandes.
+    en: Meanwhile, toast the almonds for 12 min and the sesame for 6 min on another tray in the oven. Once cold, grind with the aniseed and mastic, saving a few almonds.
   - fr: Mélangez à la farine avec la cannelle et presque tout le sucre glace. Versez le beurre fondu, sans son dépôt blanc, et le miel, et frottez entre les mains.
     en: Mix into the flour with the cinnamon and most of the icing sugar. Pour in the melted butter, leaving its white sediment, and the honey, and rub between your hands.
   - fr: Montez en pyramide et décorez du reste de sucre et d’amandes.

@@ -22,5 +22,5 @@ steps:
     en: Leave it somewhere warm to triple in size, about 2 h 30.
   - fr: Les mains huilées, prélevez une boule de la taille d’un œuf, percez-la et élargissez le trou. Déposez doucement l’anneau dans l’huile à 185 °C.
     en: With oiled hands, pinch off an egg-sized ball, pierce it and widen the hole. Lower the ring gently into the oil at 185 °C.
-  - fr: Faites frire 2 min par face, égouttez et trempez dans le sucre.
-    en: Fry for 2 min a side, drain and dip in the sugar.
+  - fr: Faites frire 2 min par face, jusqu’à ce que l’anneau soit gonflé et doré, puis égouttez-le et passez-le dans le sucre.
+    en: Fry for 2 min a side, until puffed and golden, then drain and dip in the sugar.

@@ -30,5 +30,5 @@ steps:
     en: Meanwhile, fry the onion, carrot and garlic in the oil for 6 min, then the tomatoes and paprika for 5 min.
   - fr: Mouillez du bouillon, salez et laissez frémir 12 min.
     en: Add the stock, season and simmer for 12 min.
-  - fr: Ajoutez poisson, crevettes et vermicelles pour 5 min. Servez avec le citron en quartiers et le pain.
-    en: Add the fish, prawns and vermicelli for 5 min. Serve with lemon wedges and the bread.
+  - fr: Ajoutez le poisson, les crevettes et les vermicelles et laissez frémir 5 min, jusqu’à ce que le poisson soit opaque. Servez avec le citron en quartiers et le pain.
+    en: Add the fish, prawns and vermicelli and simmer for 5 min, until the fish is opaque. Serve with lemon wedges and the bread.

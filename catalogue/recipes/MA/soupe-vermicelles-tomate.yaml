@@ -27,5 +27,5 @@ steps:
     en: Add the olive oil, tomato purée, turmeric, ginger and salt, and cook down for 6 min over high heat.
   - fr: Versez l’eau et laissez bouillonner 10 min, jusqu’à ce que l’oignon ne se sente plus sous la dent.
     en: Pour in the water and let it bubble for 10 min, until the onion has no bite left.
-  - fr: Brisez les vermicelles dans la soupe et cuisez-les 4 min. Ajoutez la coriandre ciselée et servez aussitôt avec le pain, avant qu’ils ne boivent tout.
-    en: Break the vermicelli into the soup and cook for 4 min. Add the chopped coriander and serve at once with the bread, before they soak everything up.
+  - fr: Brisez les vermicelles dans la soupe et cuisez-les 4 min. Ajoutez la coriandre ciselée et servez aussitôt avec le pain, avant qu’ils n’absorbent le bouillon.
+    en: Break the vermicelli into the soup and cook for 4 min. Add the chopped coriander and serve at once with the bread, before the vermicelli soaks up the broth.

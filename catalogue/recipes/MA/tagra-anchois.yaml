@@ -21,11 +21,11 @@ ingredients:
   - 340 g round_bread
   - salt
 steps:
-  - fr: Étêtez les anchois frais, ouvrez-les avec le pouce et enlevez l’arête. Rincez les filets.
-    en: Pull the heads off the fresh anchovies, open them with your thumb and lift out the bone. Rinse the fillets.
+  - fr: Étêtez les anchois frais, ouvrez-les avec le pouce, videz-les et enlevez l’arête. Rincez les filets.
+    en: Pull the heads off the fresh anchovies, open them with your thumb, gut them and lift out the bone. Rinse the fillets.
   - fr: Battez l’ail, l’origan, le paprika, l’huile, le jus de citron et l’eau avec du sel.
     en: Beat the garlic, oregano, paprika, oil, lemon juice and water together with salt.
-  - fr: Couvrez de tomates le fond d’un plat en terre, rangez-y les filets en écailles et nappez de cette sauce. Posez les piments dessus.
-    en: Cover the base of a clay dish with the tomatoes, overlap the fillets on them and pour on the sauce. Lay the chillies on top.
+  - fr: Couvrez de tomates le fond d’un plat en terre allant au feu ou d’une sauteuse, rangez-y les filets en écailles et nappez de cette sauce. Posez les piments dessus.
+    en: Cover the base of a flameproof clay dish or sauté pan with the tomatoes, overlap the fillets on them and pour on the sauce. Lay the chillies on top.
   - fr: Cuisez 20 min à feu doux, sans remuer, jusqu’à ce qu’il ne reste que l’huile rougie. Servez avec le pain.
     en: Cook over low heat for 20 min without stirring, until only reddened oil is left. Serve with the bread.

@@ -26,11 +26,11 @@ ingredients:
   - salt
 steps:
   - fr: Faites colorer l’agneau 10 min dans l’huile avec les oignons, l’ail, le gingembre, le safran et du sel.
-    en: Colour the lamb in the oil for 10 min with the onions, garlic, ginger, saffron and salt.
+    en: Brown the lamb in the oil for 10 min with the onions, garlic, ginger, saffron and salt.
   - fr: "Mouillez avec l’eau, couvrez et laissez cuire 1 h 30 à feu doux : la viande doit se détacher de l’os."
     en: Add the water, cover and cook over low heat for 1 h 30; the meat should come away from the bone.
-  - fr: Pendant ce temps, pochez les pruneaux 15 min, égouttez-les, puis faites-les confire 10 min avec le miel, la cannelle et une louche de sauce.
-    en: Meanwhile, poach the prunes for 15 min, drain, then glaze them for 10 min with the honey, cinnamon and a ladle of the sauce.
+  - fr: Pendant ce temps, pochez les pruneaux 15 min dans une casserole d’eau, égouttez-les, puis faites-les confire 10 min avec le miel, la cannelle et une louche de sauce.
+    en: Meanwhile, poach the prunes in a pan of water for 15 min, drain, then glaze them for 10 min with the honey, cinnamon and a ladle of the sauce.
   - fr: Dorez les amandes 5 min dans une poêle sèche, en ajoutant le sésame tout à la fin.
     en: Toast the almonds in a dry pan for 5 min, adding the sesame at the very end.
   - fr: Découvrez la viande et faites épaissir la sauce 10 min. Garnissez de pruneaux, d’amandes et de sésame, et servez avec le pain.

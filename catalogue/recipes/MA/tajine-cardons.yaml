@@ -27,7 +27,7 @@ steps:
     en: Strip the leaves and strings from the cardoons, cut the ribs into fingers and drop them into water with half the lemon juice as you go.
   - fr: Saisissez le bœuf 8 min dans l’huile avec l’oignon, l’ail, le gingembre, le curcuma et peu de sel.
     en: Sear the beef in the oil for 8 min with the onion, garlic, ginger, turmeric and a little salt.
-  - fr: "Couvrez des cardons égouttés, versez l’eau et laissez cuire 1 h 50 à couvert : ils doivent s’écraser entre les doigts."
-    en: Cover with the drained cardoons, pour in the water and cook with the lid on for 1 h 50; they should squash between your fingers.
+  - fr: "Couvrez des cardons égouttés, versez l’eau et laissez cuire 1 h 50 à couvert et à feu doux : ils doivent s’écraser entre les doigts."
+    en: Cover with the drained cardoons, pour in the water and cook over low heat with the lid on for 1 h 50; they should squash between your fingers.
   - fr: Ajoutez le citron confit, les olives et le reste du jus, réduisez 10 min et servez bien chaud avec le pain.
     en: Add the preserved lemon, olives and remaining juice, reduce for 10 min and serve very hot with the bread.

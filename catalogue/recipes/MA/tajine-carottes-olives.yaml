@@ -27,7 +27,7 @@ steps:
     en: Fry the veal in the oil for 8 min with the onion, garlic, ginger and salt, then add the water and cook, covered, for 35 min over low heat.
   - fr: Fendez les carottes en long et ôtez leur cœur s’il est dur.
     en: Split the carrots lengthways and cut out the cores if they are woody.
-  - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min.
-    en: Lay them in a star over the meat, sprinkle with the paprika and parsley and simmer for 35 min.
-  - fr: Terminez par les olives et le jus de citron, 8 min à découvert, et mangez avec le pain.
-    en: Finish with the olives and lemon juice for 8 min, uncovered, and eat with the bread.
+  - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min à couvert, jusqu’à ce que le veau et les carottes soient tendres.
+    en: Lay them in a star over the meat, sprinkle with the paprika and parsley and simmer, covered, for 35 min, until the veal and carrots are tender.
+  - fr: Ajoutez les olives et le jus de citron, faites réduire 8 min à découvert et mangez avec le pain.
+    en: Add the olives and lemon juice, reduce, uncovered, for 8 min and eat with the bread.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Faites dorer la viande de chameau 10 min dans l’huile, en plusieurs fois.
     en: Brown the camel meat in the oil for 10 min, in batches.
-  - fr: Ajoutez oignons, ail, ras el-hanout, cumin et sel, et laissez suer 10 min.
-    en: Add the onions, garlic, ras el hanout, cumin and salt, and sweat for 10 min.
-  - fr: Versez l’eau et maintenez un léger frémissement 2 h 40 à couvert, jusqu’à ce que les fibres se séparent.
-    en: Pour in the water and keep at a bare simmer, covered, for 2 h 40, until the fibres part.
-  - fr: Déposez les dattes dans la sauce pour 12 min, sans les écraser, et servez avec le pain.
-    en: Rest the dates in the sauce for 12 min without crushing them, and serve with the bread.
+  - fr: Remettez toute la viande dans la cocotte, ajoutez oignons, ail, ras el-hanout, cumin et sel, et laissez suer 10 min.
+    en: Return all the meat to the pot, add the onions, garlic, ras el hanout, cumin and salt, and sweat for 10 min.
+  - fr: Versez l’eau et maintenez un léger frémissement 2 h 40 à couvert, jusqu’à ce que la viande s’effiloche à la fourchette.
+    en: Pour in the water and keep at a bare simmer, covered, for 2 h 40, until the meat pulls apart with a fork.
+  - fr: Faites mijoter les dattes 12 min dans la sauce, à découvert, sans les écraser, et servez avec le pain.
+    en: Simmer the dates in the sauce, uncovered, for 12 min without crushing them, and serve with the bread.

@@ -26,7 +26,7 @@ steps:
     en: Steep the saffron in the hot water. In the tagine, let the goat sizzle gently in the olive oil for 15 min with the ginger and salt.
   - fr: Ajoutez la moitié des oignons et l’eau safranée, couvrez et cuisez 1 h 10 à petit feu.
     en: Add half the onions and the saffron water, cover and cook on a low flame for 1 h 10.
-  - fr: Entassez dessus le reste des oignons, les raisins secs, les amandes et la tomate. Poursuivez 50 min, jusqu’à ce que tout soit confit.
-    en: Pile on the remaining onions, the raisins, almonds and tomato. Carry on for 50 min, until everything is soft and sticky.
+  - fr: Entassez dessus le reste des oignons, les raisins secs, les amandes et la tomate. Poursuivez 50 min à couvert, jusqu’à ce que tout soit confit.
+    en: Pile on the remaining onions, the raisins, almonds and tomato. Cover and cook for 50 min more, until everything is soft and sticky.
   - fr: Hors du feu, arrosez d’huile d’argan, qui ne doit pas cuire, et mangez avec le pain.
     en: Off the heat, drizzle with the argan oil, which must not cook, and eat with the bread.

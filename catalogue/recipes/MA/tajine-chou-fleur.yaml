@@ -22,7 +22,7 @@ ingredients:
   - 320 g round_bread
   - salt
 steps:
-  - fr: Dans la moitié de l’huile, faites revenir le veau 8 min avec l’oignon, l’ail, le gingembre et le curcuma. Salez, versez l’eau et couvrez pour 1 h à feu doux.
+  - fr: Dans la moitié de l’huile, faites revenir le veau 8 min avec l’oignon, l’ail, le gingembre et le curcuma. Salez, versez l’eau, couvrez et laissez cuire 1 h à feu doux.
     en: In half the oil, fry the veal for 8 min with the onion, garlic, ginger and turmeric. Season, add the water and cook, covered, for 1 h over low heat.
   - fr: Pendant ce temps, blanchissez le chou-fleur 4 min, séchez-le et dorez-le 6 min à la poêle dans le reste d’huile avec le cumin.
     en: Meanwhile, blanch the cauliflower for 4 min, dry it and brown it for 6 min in a frying pan with the remaining oil and the cumin.

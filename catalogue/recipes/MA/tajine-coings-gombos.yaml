@@ -23,10 +23,10 @@ ingredients:
   - 350 g round_bread
   - salt
 steps:
-  - fr: Tournez l’agneau 10 min dans l’huile chaude avec les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et cuisez 1 h 20 à couvert.
-    en: Turn the lamb in the hot oil for 10 min with the onions, ginger, saffron and salt. Add the water and cook, covered, for 1 h 20.
-  - fr: Pendant ce temps, pochez les coings non pelés 20 min. Égouttez-les et glacez-les 10 min à la poêle avec le miel, la cannelle et un peu de sauce.
-    en: Meanwhile, poach the unpeeled quinces for 20 min. Drain and glaze them in a frying pan for 10 min with the honey, cinnamon and a little sauce.
+  - fr: Faites revenir l’agneau 10 min dans l’huile chaude avec les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et cuisez 1 h 20 à couvert et à feu doux.
+    en: Fry the lamb in the hot oil for 10 min with the onions, ginger, saffron and salt. Add the water and cook, covered, over low heat for 1 h 20.
+  - fr: Pendant ce temps, pochez les coings non pelés 20 min dans une casserole d’eau, jusqu’à ce qu’ils soient juste tendres. Égouttez-les et glacez-les 10 min à la poêle avec le miel, la cannelle et un peu de sauce.
+    en: Meanwhile, poach the unpeeled quinces in a pan of water for 20 min, until just tender. Drain and glaze them in a frying pan for 10 min with the honey, cinnamon and a little sauce.
   - fr: Équeutez les gombos sans les percer, glissez-les près de la viande et laissez-les 15 min à découvert, sans remuer.
     en: Trim the okra without piercing the pods, slip them in beside the meat and cook, uncovered, for 15 min without stirring.
   - fr: Alternez coings et gombos autour de l’agneau, nappez de sauce et apportez le pain.

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Frottez le poisson de ras el-hanout, de safran et de sel, et réservez-le au réfrigérateur.
     en: Rub the fish with the ras el hanout, saffron and salt, and keep it in the fridge.
-  - fr: Faites fondre les oignons 25 min dans l’huile, à couvert. Ajoutez les raisins secs, la cannelle et le miel et faites blondir 10 min.
-    en: Let the onions wilt in the oil, covered, for 25 min. Add the raisins, cinnamon and honey and cook for 10 min until golden.
+  - fr: Faites fondre les oignons 25 min dans l’huile, à couvert et à feu doux. Ajoutez les raisins secs, la cannelle et le miel et faites blondir 10 min.
+    en: Soften the onions in the oil, covered, over low heat for 25 min. Add the raisins, cinnamon and honey and cook for 10 min until golden.
   - fr: Enfouissez le poisson dans les oignons, versez l’eau et cuisez 20 min à feu doux, jusqu’à ce qu’il soit nacré à cœur.
     en: Bury the fish in the onions, add the water and cook gently for 20 min, until pearly right through.
   - fr: Servez avec le pain, en prenant garde aux arêtes.

@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Laissez le veau et l’oignon prendre couleur 10 min dans l’huile. Ajoutez l’ail, le gingembre, le curcuma et du sel.
-    en: Let the veal and onion take colour in the oil for 10 min. Add the garlic, ginger, turmeric and salt.
+    en: Brown the veal and onion in the oil for 10 min. Add the garlic, ginger, turmeric and salt.
   - fr: Versez l’eau et faites mijoter 55 min sous couvercle, jusqu’à ce que la viande soit presque tendre.
     en: Pour in the water and simmer under a lid for 55 min, until the meat is almost tender.
-  - fr: Couchez les courgettes dessus, froissez la moitié de l’origan sur elles et cuisez 15 min.
-    en: Lay the courgettes on top, crumble half the oregano over them and cook for 15 min.
+  - fr: Couchez les courgettes dessus, froissez la moitié de l’origan sur elles et cuisez 15 min à couvert, jusqu’à ce qu’elles soient tendres.
+    en: Lay the courgettes on top, crumble half the oregano over them and cook, covered, for 15 min, until tender.
   - fr: Faites évaporer leur eau 5 min à découvert, ajoutez le reste d’origan et servez avec le pain.
     en: Boil off their liquid, uncovered, for 5 min, add the rest of the oregano and serve with the bread.

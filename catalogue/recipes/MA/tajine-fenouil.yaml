@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le poulet côté peau 8 min dans l’huile, puis ajoutez l’oignon, l’ail, le gingembre, le curcuma et un peu de sel.
-    en: Colour the chicken skin side down in the oil for 8 min, then add the onion, garlic, ginger, turmeric and a little salt.
-  - fr: Ôtez les fils des côtes dures du fenouil, gardez ses pluches et calez les quartiers entre les morceaux.
-    en: String the tough outer layers of the fennel, keep its fronds and wedge the quarters between the pieces.
-  - fr: "Versez l’eau, couvrez et braisez 40 min : le fenouil doit être fondant et le jus du poulet clair."
-    en: Add the water, cover and braise for 40 min; the fennel should be melting and the chicken juices clear.
+    en: Brown the chicken skin side down in the oil for 8 min, then add the onion, garlic, ginger, turmeric and a little salt.
+  - fr: Ôtez les fils des côtes dures du fenouil, gardez ses pluches et calez les quartiers entre les morceaux de poulet.
+    en: String the tough outer layers of the fennel, keep its fronds and wedge the quarters between the chicken pieces.
+  - fr: "Versez l’eau, couvrez et braisez 40 min à feu doux : le fenouil doit être fondant et le jus du poulet clair."
+    en: Add the water, cover and braise over low heat for 40 min; the fennel should be melting and the chicken juices clear.
   - fr: Ajoutez le citron confit en lamelles, réduisez 8 min, parsemez des pluches et servez avec le pain.
     en: Add the preserved lemon in slivers, reduce for 8 min, scatter with the fronds and serve with the bread.

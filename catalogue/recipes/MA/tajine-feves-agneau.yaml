@@ -22,11 +22,11 @@ ingredients:
   - 320 g round_bread
   - salt
 steps:
-  - fr: Faites suer l’agneau 10 min avec l’huile, l’oignon, le gingembre, le curcuma et du sel. Ajoutez l’eau et laissez 1 h 10 à couvert.
-    en: Sweat the lamb for 10 min with the oil, onion, ginger, turmeric and salt. Add the water and leave covered for 1 h 10.
+  - fr: Faites suer l’agneau 10 min avec l’huile, l’oignon, le gingembre, le curcuma et du sel. Ajoutez l’eau et laissez mijoter 1 h 10 à couvert et à feu doux.
+    en: Sweat the lamb for 10 min with the oil, onion, ginger, turmeric and salt. Add the water and simmer, covered, over low heat for 1 h 10.
   - fr: Pendant ce temps, retirez le germe des fèves et fendez leur peau pour que la sauce y entre.
     en: Meanwhile, nip the tips off the broad beans and slit their skins so that the sauce can get in.
   - fr: Versez-les sur la viande avec l’ail et la coriandre et cuisez 20 min à petits bouillons.
     en: Tip them over the meat with the garlic and coriander and cook at a gentle bubble for 20 min.
-  - fr: Ajoutez le citron confit, secouez le plat 5 min sur le feu pour lier et servez avec le pain.
-    en: Add the preserved lemon, shake the pot over the heat for 5 min to bind and serve with the bread.
+  - fr: Ajoutez le citron confit, faites épaissir la sauce 5 min à découvert en secouant la cocotte et servez avec le pain.
+    en: Add the preserved lemon, thicken the sauce, uncovered, for 5 min, shaking the pot, and serve with the bread.

@@ -25,7 +25,7 @@ steps:
     en: Rub the rabbit with the garlic, ras el hanout, smen and salt, then brown it in the oil for 10 min.
   - fr: Ajoutez une poignée d’oignons, la cannelle et l’eau. Couvrez et laissez frémir 40 min.
     en: Add a handful of the onions, the cinnamon and the water. Cover and simmer for 40 min.
-  - fr: Recouvrez des autres oignons et des raisins secs et cuisez encore 30 min, jusqu’à ce que la cuisse se détache.
-    en: Blanket with the other onions and the raisins and cook for another 30 min, until the leg meat pulls away.
+  - fr: Recouvrez des autres oignons et des raisins secs et cuisez encore 30 min à couvert, jusqu’à ce que la cuisse se détache.
+    en: Blanket with the other onions and the raisins and cook, covered, for another 30 min, until the leg meat pulls away.
   - fr: Laissez blondir la sauce 10 min à découvert avant de passer à table avec le pain.
-    en: Let the sauce turn golden, uncovered, for 10 min before sitting down to it with the bread.
+    en: Let the sauce turn golden, uncovered, for 10 min and serve with the bread.

@@ -26,7 +26,7 @@ steps:
     en: Put the lamb in the tagine with the oil, garlic, ginger, saffron, salt and water. Cook, covered, over low heat for 50 min.
   - fr: Recouvrez-le entièrement des rondelles d’oignon, sans les défaire, et coiffez-les des tomates. Saupoudrez de sucre et de cannelle.
     en: Cover it completely with the onion rounds, keeping them whole, and cap them with the tomatoes. Sprinkle with the sugar and cinnamon.
-  - fr: Refermez pour 1 h, en arrosant parfois le dessus avec le jus.
-    en: Close again for 1 h, spooning the juices over the top from time to time.
+  - fr: Couvrez de nouveau et laissez cuire 1 h, en arrosant parfois le dessus avec le jus.
+    en: Put the lid back on and cook for 1 h, spooning the juices over the top from time to time.
   - fr: Ôtez le couvercle et laissez évaporer 20 min, jusqu’à ce que les oignons luisent. Servez avec le pain tiède.
     en: Take off the lid and let the liquid cook away for 20 min, until the onions glisten. Serve with the warmed bread.

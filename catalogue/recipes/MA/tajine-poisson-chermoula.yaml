@@ -28,7 +28,7 @@ steps:
     en: Pound the coriander and garlic with salt, then add the paprika, cumin, oil and lemon juice. Coat the sea bream in half of this chermoula and keep it cold.
   - fr: Tapissez le tajine des carottes, puis des pommes de terre. Arrosez du reste de chermoula allongé de l’eau, couvrez et cuisez 25 min à feu doux.
     en: Line the tagine with the carrots, then the potatoes. Pour on the remaining chermoula thinned with the water, cover and cook gently for 25 min.
-  - fr: Posez le poisson, couvrez-le des tomates et du poivron et poursuivez 20 min, jusqu’à ce que la chair quitte l’arête.
-    en: Add the fish, cover it with the tomatoes and green pepper and cook for 20 min more, until the flesh leaves the bone.
+  - fr: Posez le poisson, couvrez-le des tomates et du poivron, remettez le couvercle et poursuivez 20 min, jusqu’à ce que la chair quitte l’arête.
+    en: Add the fish, cover it with the tomatoes and green pepper, put the lid back on and cook for 20 min more, until the flesh leaves the bone.
   - fr: Laissez réduire 5 min sans couvercle et servez dans le tajine, le pain à côté.
     en: Reduce for 5 min without the lid and serve from the tagine, with the bread alongside.

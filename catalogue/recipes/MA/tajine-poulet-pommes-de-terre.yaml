@@ -29,5 +29,5 @@ steps:
     en: Brown the chicken in the oil for 10 min, then add the onion and tomato and soften for 5 min.
   - fr: Rangez les pommes de terre en couronne, arrosez de l’eau épicée et couvrez. Laissez mijoter 35 min, jusqu’à ce qu’elles soient tendres et le jus du poulet clair.
     en: Arrange the potatoes in a ring, pour over the spiced water and cover. Simmer for 35 min, until they are tender and the chicken juices run clear.
-  - fr: Ajoutez les olives pour 5 min, sans couvercle. À table, écrasez les pommes de terre dans la sauce avec le pain.
-    en: Add the olives for 5 min with the lid off. At the table, crush the potatoes into the sauce with the bread.
+  - fr: Ajoutez les olives et laissez réduire 5 min sans couvercle. À table, écrasez les pommes de terre dans la sauce avec le pain.
+    en: Add the olives and reduce for 5 min with the lid off. At the table, crush the potatoes into the sauce with the bread.

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites dorer les amandes 4 min dans l’huile, au fond de la cocotte, et retirez-les.
     en: Fry the almonds in the oil in the bottom of the pot for 4 min until golden, and lift them out.
-  - fr: À leur place, tournez l’agneau 10 min avec le smen, les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et la coriandre et laissez cuire à couvert 1 h 30 à feu doux.
-    en: In their place, turn the lamb for 10 min with the smen, onions, ginger, saffron and salt. Add the water and coriander and cook, covered, for 1 h 30 over low heat.
+  - fr: Dans la même cocotte, faites revenir l’agneau 10 min avec le smen, les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et la coriandre et laissez cuire à couvert 1 h 30 à feu doux.
+    en: In the same pot, fry the lamb for 10 min with the smen, onions, ginger, saffron and salt. Add the water and coriander and cook, covered, for 1 h 30 over low heat.
   - fr: Pendant ce temps, faites durcir les œufs 10 min, écalez-les et coupez-les en deux.
     en: Meanwhile, hard-boil the eggs for 10 min, shell and halve them.
   - fr: Ôtez le bouquet et réduisez la sauce 12 min, jusqu’à ce qu’elle soit onctueuse. Entourez la viande d’œufs, couvrez d’amandes et servez avec le pain.

@@ -18,7 +18,7 @@ ingredients:
   - salt
 steps:
   - fr: Brûlez la peau des poivrons 10 min sur la flamme, puis enfermez-les 10 min dans un bol couvert.
-    en: Burn the skins of the green peppers over a flame for 10 min, then shut them in a covered bowl for 10 min.
+    en: Char the skins of the green peppers over a flame for 10 min, then leave them in a covered bowl for 10 min.
   - fr: Pendant ce temps, cuisez les tomates 15 min à la poêle avec l’huile, l’ail, le persil, le paprika, le cumin et du sel.
     en: Meanwhile, cook the tomatoes in a frying pan for 15 min with the oil, garlic, parsley, paprika, cumin and salt.
   - fr: Pelez et épépinez les poivrons, taillez-les en petits carrés et ajoutez-les.

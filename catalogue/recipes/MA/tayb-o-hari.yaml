@@ -8,8 +8,8 @@ servings: 6
 minutes: 105
 advance:
   hours: 24
-  fr: Faites tremper les pois chiches et les fèves au frais, en renouvelant l’eau une fois.
-  en: Soak the chickpeas and broad beans somewhere cool, changing the water once.
+  fr: Faites tremper les pois chiches et les fèves au réfrigérateur, en renouvelant l’eau une fois.
+  en: Soak the chickpeas and broad beans in the fridge, changing the water once.
 art: {vessel: bowl, plating: pool, base: beans beige, toppings: [chickpeas], finish: spice}
 ingredients:
   - 180 g chickpeas

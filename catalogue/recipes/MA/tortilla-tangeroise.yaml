@@ -19,8 +19,8 @@ ingredients:
   - 250 g round_bread
   - salt
 steps:
-  - fr: Cuisez les pommes de terre et l’oignon 12 min dans l’huile, à couvert, dans une poêle antiadhésive.
-    en: Cook the potatoes and onion in the oil for 12 min, covered, in a non-stick pan.
+  - fr: Cuisez les pommes de terre et l’oignon 12 min dans l’huile, à couvert et à feu moyen, dans une poêle antiadhésive, en remuant de temps en temps.
+    en: Cook the potatoes and onion in the oil for 12 min, covered, in a non-stick pan over medium heat, stirring now and then.
   - fr: Battez les œufs avec le persil, le cumin, le curcuma et du sel, et versez-les sur les légumes tendres.
     en: Beat the eggs with the parsley, cumin, turmeric and salt, and pour over the tender vegetables.
   - fr: Laissez prendre 6 min à feu doux, retournez à l’aide d’une assiette et dorez l’autre face 3 min.
