@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Hachez grossièrement l’amarante et le cléome et faites-les bouillir 12 min dans l’eau avec l’oignon et le soumbala.
     en: Roughly chop the amaranth and spider plant leaves and boil in the water for 12 min with the onion and locust beans.
-  - fr: "Ajoutez les brisures de riz et cuisez 12 min. Ne mettez l’oseille qu’ensuite : son acidité empêcherait le reste de s’attendrir."
-    en: "Add the broken rice and cook for 12 min. Only then put in the sorrel: its acidity would stop the rest from softening."
-  - fr: Versez la poudre d’arachide, salez et laissez 18 min à feu doux, en raclant le fond.
-    en: Pour in the ground peanuts, season and leave on low for 18 min, scraping the bottom.
+  - fr: "Ajoutez les brisures de riz et cuisez 12 min à couvert, à feu moyen. Ne mettez l’oseille hachée qu’ensuite : son acidité empêcherait le reste de s’attendrir."
+    en: "Add the broken rice and cook, covered, for 12 min over medium heat. Only then put in the chopped sorrel: its acidity would stop the rest from softening."
+  - fr: Versez la poudre d’arachide, salez et laissez 18 min à feu doux, en raclant le fond. Ajoutez un peu d’eau si cela attache.
+    en: Pour in the ground peanuts, season and leave on low for 18 min, scraping the bottom. Add a little water if it sticks.
   - fr: Battez jusqu’à obtenir une bouillie épaisse et servez arrosé d’huile.
     en: Beat to a thick porridge and serve drizzled with the oil.

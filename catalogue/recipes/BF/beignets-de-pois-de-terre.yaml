@@ -23,5 +23,5 @@ steps:
     en: Change the water and boil the Bambara beans for 35 min, 10 min of it at a rolling boil. Drain.
   - fr: Broyez-les avec l’eau mesurée, la potasse et le sel, puis fouettez avec la farine de niébé en une pâte qui tient à la cuillère.
     en: Grind with the measured water, potash and salt, then whisk with the bean flour to a batter that holds on a spoon.
-  - fr: Chauffez le beurre de karité à 175 °C et faites-y frire des cuillerées aplaties 5 min, jusqu’à obtenir une croûte rousse.
-    en: Heat the shea butter to 175 °C and fry flattened spoonfuls for 5 min, to a russet crust.
+  - fr: Chauffez le beurre de karité à 175 °C et faites-y frire des cuillerées aplaties 5 min par fournée, en les retournant, jusqu’à ce qu’elles soient bien dorées. Égouttez.
+    en: Heat the shea butter to 175 °C and fry flattened spoonfuls for 5 min a batch, turning them, until golden brown. Drain.

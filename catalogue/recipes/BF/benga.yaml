@@ -22,7 +22,7 @@ steps:
     en: Wash the beans and give them 10 min at a hard boil in the water. Add the potash and continue over medium heat for 30 min.
   - fr: Quand les grains sont presque tendres, ajoutez le riz, du sel et, au besoin, de l’eau pour les recouvrir d’un doigt. Couvrez et cuisez 25 min à feu doux, jusqu’à absorption.
     en: When they are nearly tender, add the rice, salt and, if needed, water to cover by a finger’s width. Cover and cook on low for 25 min, until dry.
-  - fr: Pendant ce temps, laissez les oignons roussir 10 min dans l’huile.
-    en: Meanwhile, let the onions turn russet in the oil for 10 min.
+  - fr: Pendant ce temps, laissez les oignons roussir 10 min dans l’huile, à feu moyen.
+    en: Meanwhile, brown the onions in the oil over medium heat for 10 min.
   - fr: Arrosez chaque assiette d’huile et d’oignons et posez le piment sur le bord.
     en: Spoon the oil and onions over each plate and put the chilli powder on the rim.

@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Striez les tilapias d’entailles rapprochées, salez-les et séchez-les dedans comme dehors.
     en: Score the tilapia with close cuts, salt them and dry inside and out.
-  - fr: Faites-les frire dans l’huile à 180 °C, 10 min par fournée, jusqu’à ce qu’ils soient raides et bruns. Égouttez bien.
-    en: Fry in the oil at 180 °C for 10 min a batch, until stiff and brown. Drain well.
+  - fr: Faites-les frire dans l’huile à 180 °C, 10 min par fournée, jusqu’à ce qu’ils soient croustillants et bien dorés. Égouttez bien.
+    en: Fry in the oil at 180 °C for 10 min a batch, until crisp and well browned. Drain well.
   - fr: Pendant ce temps, étuvez les oignons 10 min avec un peu de cette huile, la moutarde, le vinaigre et le piment.
     en: Meanwhile, sweat the onions for 10 min with a little of that oil, the mustard, vinegar and chilli.
   - fr: Couvrez les poissons d’oignons et de tomates crues et servez avec la baguette.

@@ -19,8 +19,8 @@ ingredients:
   - 0.5 tsp chilli_powder
   - salt
 steps:
-  - fr: Dissolvez la potasse dans l’eau, versez sur la farine de niébé et battez 10 min, jusqu’à ce que la pâte blanchisse et mousse.
-    en: Dissolve the potash in the water, pour onto the bean flour and beat for 10 min, until pale and foamy.
+  - fr: Dissolvez la potasse dans l’eau, versez sur la farine de niébé, salez et battez 10 min, jusqu’à ce que la pâte blanchisse et mousse.
+    en: Dissolve the potash in the water, pour onto the bean flour, season and beat for 10 min, until pale and foamy.
   - fr: Pliez des morceaux de feuille de bananier ébouillantés en cornets, remplissez-les aux deux tiers et fermez.
     en: Fold scalded pieces of banana leaf into cones, fill two thirds full and close.
   - fr: Cuisez 40 min à la vapeur ; une lame doit ressortir propre.

@@ -17,11 +17,11 @@ ingredients:
   - 1 baguette
   - salt
 steps:
-  - fr: Cassez les haricots verts en deux et faites-les bouillir 10 min avec les pommes de terre pelées, en bâtonnets.
-    en: Snap the green beans in half and boil for 10 min with the potatoes, peeled and cut into batons.
-  - fr: Pendant ce temps, faites compoter oignons, ail et tomates dans l’huile, à feu moyen.
-    en: Meanwhile, stew the onions, garlic and tomatoes in the oil over medium heat.
-  - fr: Ajoutez les légumes égouttés, salez et faites sauter 8 min, jusqu’à ce qu’ils soient souples et bien enrobés.
-    en: Add the drained vegetables, season and sauté for 8 min, until supple and well coated.
+  - fr: Cassez les haricots verts en deux et faites-les bouillir 10 min à l’eau salée avec les pommes de terre pelées, en bâtonnets.
+    en: Snap the green beans in half and boil in salted water for 10 min with the potatoes, peeled and cut into batons.
+  - fr: Pendant ce temps, faites compoter les oignons, l’ail et les tomates 10 min dans l’huile, à feu moyen.
+    en: Meanwhile, stew the onions, garlic and tomatoes in the oil over medium heat for 10 min.
+  - fr: Ajoutez les légumes égouttés, salez et faites sauter 8 min, jusqu’à ce qu’ils soient tendres et bien enrobés.
+    en: Add the drained vegetables, season and sauté for 8 min, until tender and well coated.
   - fr: Mangez à même le plat, avec la baguette.
     en: Eat straight from the dish, with the baguette.

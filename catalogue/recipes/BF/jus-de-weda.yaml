@@ -1,8 +1,8 @@
 title: {fr: Jus de wèda, en: Wèda juice}
 aliases: [jus de liane, weda]
 summary:
-  fr: Le jus orange et très acidulé du fruit de la liane, qui arrive sur les marchés avec les pluies.
-  en: The very tart orange juice of a wild vine fruit, which reaches the markets with the rains.
+  fr: Le jus orangé et très acidulé du fruit de la liane, qui arrive sur les marchés avec les pluies.
+  en: The very tart, orange-coloured juice of a wild vine fruit, which reaches the markets with the rains.
 type: drink
 servings: 6
 minutes: 45

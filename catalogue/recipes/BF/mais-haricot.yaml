@@ -21,10 +21,10 @@ ingredients:
   - 0.5 tsp chilli_powder
   - salt
 steps:
-  - fr: Faites cuire le maïs égoutté 1 h dans l’eau avec la potasse.
-    en: Cook the drained maize in the water with the potash for 1 h.
-  - fr: Ajoutez le niébé, faites bouillir 10 min à feu vif, puis laissez mijoter 45 min, jusqu’à ce que tout soit tendre. Salez.
-    en: Add the beans, raise the heat for 10 min of hard boiling, then simmer for 45 min, until everything is tender. Season.
+  - fr: Portez à ébullition le maïs égoutté, l’eau et la potasse, puis cuisez 1 h à couvert, à feu doux.
+    en: Bring the drained maize, water and potash to the boil, then cook, covered, for 1 h on low.
+  - fr: Ajoutez le niébé, faites bouillir 10 min à feu vif, puis laissez mijoter 45 min, jusqu’à ce que tout soit tendre, en ajoutant de l’eau au besoin. Salez.
+    en: Add the beans, raise the heat for 10 min of hard boiling, then simmer for 45 min, until everything is tender, adding water if needed. Season.
   - fr: Faites brunir l’oignon 7 min dans le beurre de karité, ce qui adoucit son odeur.
     en: Brown the onion in the shea butter for 7 min, which tames its smell.
   - fr: Versez sur les grains égouttés, avec le piment.

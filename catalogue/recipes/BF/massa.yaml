@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Battez la pâte, qui doit être bulleuse, avec le sel et la moitié du sucre.
     en: Beat the batter, which should be bubbly, with the salt and half the sugar.
-  - fr: Faites grésiller un peu de beurre de karité dans les trous de la poêle, sur feu moyen, et remplissez-les aux trois quarts.
-    en: Get a little shea butter sizzling in the hollows of the pan over medium heat and fill them three quarters full.
+  - fr: Faites grésiller un peu de beurre de karité dans les creux d’une poêle à alvéoles, à feu moyen, et remplissez-les de pâte aux trois quarts. À défaut, versez des cuillerées dans une poêle ordinaire.
+    en: Get a little shea butter sizzling in the hollows of a dimpled pan over medium heat and fill them three quarters full with batter. Failing that, drop spoonfuls into an ordinary frying pan.
   - fr: Au bout de 3 min, quand le dessus est criblé, retournez à la pique et laissez encore 2 min.
     en: After 3 min, when the tops are pitted, flip with a skewer and leave for 2 min more.
   - fr: Empilez les galettes sous un linge et saupoudrez du sucre restant.

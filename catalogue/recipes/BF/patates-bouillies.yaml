@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Brossez les patates douces et serrez-les dans une marmite avec l’eau et le sel.
     en: Scrub the sweet potatoes and pack them into a pot with the water and salt.
-  - fr: Cuisez 25 min à couvert, puis laissez le fond s’assécher 3 min pour qu’elles caramélisent un peu.
-    en: Cook, covered, for 25 min, then let the pot run dry for 3 min so that they caramelise a little.
+  - fr: Cuisez 25 min à couvert, à feu moyen, jusqu’à ce qu’une lame les traverse. Videz l’eau restante et laissez-les 3 min sur le feu, à découvert, pour qu’elles caramélisent un peu.
+    en: Cook, covered, over medium heat for 25 min, until a blade passes through. Pour off any water and leave them uncovered on the heat for 3 min to caramelise a little.
   - fr: Pelez-les avec les doigts et mangez-les tièdes avec les arachides.
     en: Peel with your fingers and eat warm with the peanuts.

@@ -19,11 +19,11 @@ ingredients:
   - 1 tbsp suya_spice | kankankan | kankankan
   - 300 g baguette
 steps:
-  - fr: Ouvrez le poulet par le bréchet et aplatissez-le. Mélangez l’huile, le vinaigre et le cube écrasé ; gardez-en un tiers à part.
-    en: Split the chicken through the breastbone and flatten it. Mix the oil, vinegar and crushed stock cube; keep a third apart.
-  - fr: Grillez-le 40 min au-dessus d’un feu de bois modéré, en le retournant et en le badigeonnant souvent, jusqu’à ce que son jus soit clair.
-    en: Grill it over a moderate wood fire for 40 min, turning and basting often, until its juices run clear.
+  - fr: Ouvrez le poulet par le bréchet et aplatissez-le. Mélangez l’huile, le vinaigre et le cube écrasé ; réservez un tiers de cette sauce pour servir, sans contact avec le poulet cru.
+    en: Split the chicken through the breastbone and flatten it. Mix the oil, vinegar and crushed stock cube; save a third of this dressing for serving, away from the raw chicken.
+  - fr: Grillez le poulet 40 min au-dessus d’un feu de bois modéré, en le retournant et en le badigeonnant souvent du reste de sauce, jusqu’à ce que son jus soit clair.
+    en: Grill the chicken over a moderate wood fire for 40 min, turning and basting often with the rest of the dressing, until its juices run clear.
   - fr: Rapprochez-le des flammes 2 min pour saisir la peau.
     en: Bring it down into the flames for 2 min to singe the skin.
-  - fr: Coupez-le menu et secouez-le avec les oignons et les tomates émincés et la sauce gardée. Servez avec le kankankan et la baguette.
-    en: Chop it small and shake with the sliced onions and tomatoes and the saved dressing. Serve with the suya spice and baguette.
+  - fr: Coupez-le en petits morceaux et mélangez-le avec les oignons et les tomates émincés et la sauce réservée. Servez avec le kankankan et la baguette.
+    en: Chop it into small pieces and toss with the sliced onions and tomatoes and the saved dressing. Serve with the suya spice and baguette.

@@ -5,7 +5,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 90
+minutes: 100
 festive: true
 art: {vessel: plate, plating: pile, toppings: [whole_chicken, potato, onion]}
 ingredients:
@@ -23,7 +23,9 @@ steps:
     en: Chop the garlic, parsley and half the onions, season and stuff into the chicken. Truss it tightly.
   - fr: Enduisez la peau de moutarde battue avec le vinaigre et l’huile.
     en: Coat the skin with the mustard beaten with the vinegar and oil.
-  - fr: Mettez-le à la broche ou sur une grille, au-dessus des pommes de terre et des autres oignons en quartiers.
-    en: Put it on a spit or a rack, above the potatoes and remaining onions cut into wedges.
-  - fr: Rôtissez 1 h 10 au four préchauffé à 190 °C en l’arrosant, jusqu’à ce que la cuisse piquée rende un jus clair. Découpez et mêlez la farce aux légumes.
-    en: Roast in a preheated oven at 190 °C for 1 h 10, basting, until a pierced thigh runs clear. Carve and stir the stuffing into the vegetables.
+  - fr: Coupez les pommes de terre et les autres oignons en quartiers, étalez-les dans un plat et salez. Placez le poulet au-dessus, à la broche ou sur une grille.
+    en: Cut the potatoes and remaining onions into wedges, spread them in a roasting tin and season. Set the chicken above them, on a spit or a rack.
+  - fr: Rôtissez 1 h 10 au four préchauffé à 190 °C en l’arrosant, jusqu’à ce que la cuisse piquée rende un jus clair.
+    en: Roast in a preheated oven at 190 °C for 1 h 10, basting, until a pierced thigh runs clear.
+  - fr: Mêlez la farce aux légumes et remettez-les 10 min au four pour la cuire à cœur. Laissez reposer le poulet en attendant, puis découpez-le.
+    en: Stir the stuffing into the vegetables and return them to the oven for 10 min to cook it through. Let the chicken rest while you wait, then carve it.

@@ -22,7 +22,7 @@ steps:
     en: Fry the onions and tomatoes briskly in the oil for 5 min with the crushed locust beans.
   - fr: Ajoutez les patates douces, l’eau et du sel, puis le chou et les piments entiers par-dessus.
     en: Add the sweet potatoes, water and salt, then the cabbage and whole chillies on top.
-  - fr: Couvrez et cuisez 15 min à feu moyen, sans remuer, pour garder les cubes entiers.
-    en: Cover and cook over medium heat for 15 min, without stirring, to keep the cubes whole.
+  - fr: Portez à ébullition, couvrez et cuisez 15 min à feu moyen, jusqu’à ce que les cubes soient tendres. Ne remuez pas, pour les garder entiers.
+    en: Bring to the boil, cover and cook over medium heat for 15 min, until the cubes are tender. Do not stir, so that they stay whole.
   - fr: Découvrez et faites réduire 3 min en secouant la marmite.
     en: Uncover and reduce for 3 min, shaking the pot.

@@ -22,7 +22,7 @@ steps:
     en: Whisk the peanut paste and tomato purée into the water. Add the onion and locust beans and boil for 15 min, until the foam subsides.
   - fr: Plongez-y le chou et les aubergines incisées en croix. Salez et cuisez 25 min à feu doux.
     en: Lower in the cabbage and the aubergines, each cut with a cross. Season and cook on low for 25 min.
-  - fr: Pendant ce temps, étuvez le riz 20 min avec une fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice under a tight lid for 20 min with one and a half times its volume of water.
+  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau, puis cuisez-le 18 min à couvert, à feu doux.
+    en: Meanwhile, bring the rice to the boil in one and a half times its volume of water, then cook it, covered, for 18 min on low.
   - fr: Donnez à chacun du chou et une aubergine sur son riz, puis la sauce.
     en: Give everyone some cabbage and an aubergine on their rice, then the sauce.

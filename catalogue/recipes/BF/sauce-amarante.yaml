@@ -18,8 +18,8 @@ ingredients:
   - 320 g rice
   - salt
 steps:
-  - fr: Couvrez le riz d’une fois et demie son volume d’eau et laissez-le cuire 20 min à feu doux, couvercle fermé.
-    en: Cover the rice with one and a half times its volume of water and cook it for 20 min on low, lid on.
+  - fr: Portez le riz à ébullition dans une fois et demie son volume d’eau, puis laissez-le cuire 18 min à feu doux, à couvert.
+    en: Bring the rice to the boil in one and a half times its volume of water, then cook it for 18 min on low, lid on.
   - fr: Pendant ce temps, ébouillantez l’amarante 3 min, pressez-la en boule et tranchez-la.
     en: Meanwhile, scald the amaranth for 3 min, squeeze it into a ball and slice it.
   - fr: Faites revenir les oignons, les tomates, le piment et le soumbala pilé 8 min dans l’huile.

@@ -23,7 +23,7 @@ steps:
     en: Put a quarter of the water on to boil with the locust beans, tomato and onion, and the rest in a separate pot.
   - fr: Jetez la corète et la potasse dans le bouillon et cuisez 18 min sans couvrir.
     en: Throw the jute leaves and potash into the broth and cook for 18 min with no lid.
-  - fr: Pendant ce temps, versez dans la marmite un peu de farine de maïs délayée, puis le reste à sec, et battez 15 min à feu doux.
-    en: Meanwhile, pour a little slaked maize flour into the pot, then the rest dry, and beat for 15 min on low.
+  - fr: Pendant ce temps, délayez un quart de la farine de maïs dans un peu d’eau froide et fouettez-la dans la marmite d’eau bouillante. Ajoutez le reste en pluie et battez ce tô 15 min à feu doux.
+    en: Meanwhile, mix a quarter of the maize flour with a little cold water and whisk it into the pot of boiling water. Sprinkle in the rest and beat this tô for 15 min on low.
   - fr: Assaisonnez la sauce de sel et de piment, fouettez-la jusqu’à ce qu’elle file et servez-la sur le tô.
     en: Season the sauce with salt and chilli powder, whisk until it draws threads and serve over the tô.

@@ -17,10 +17,10 @@ ingredients:
   - 2.2 l water
   - salt
 steps:
-  - fr: Concassez le niébé au mortier. Faites-le bouillir à feu vif 10 min dans un peu moins de la moitié de l’eau, puis 20 min plus doucement.
-    en: Crack the black-eyed beans in a mortar. Boil hard for 10 min in just under half the water, then more gently for 20 min.
-  - fr: Ajoutez les feuilles de niébé, l’oignon, le soumbala et du sel et cuisez 25 min, jusqu’à ce que les grains fondent.
-    en: Add the cowpea leaves, onion, locust beans and salt and cook for 25 min, until the beans fall apart.
+  - fr: Concassez le niébé au mortier. Faites-le bouillir à feu vif 10 min dans un peu moins de la moitié de l’eau, puis 20 min à feu doux, à couvert.
+    en: Crack the black-eyed beans in a mortar. Boil hard for 10 min in just under half the water, then cover and simmer for 20 min.
+  - fr: Ajoutez les feuilles de niébé, l’oignon, le soumbala et du sel et cuisez 25 min à couvert, jusqu’à ce que les grains fondent.
+    en: Add the cowpea leaves, onion, locust beans and salt and cook, covered, for 25 min, until the beans fall apart.
   - fr: Pendant ce temps, tournez la farine de sorgho dans l’eau restante, en partant à froid, 20 min sur feu moyen, jusqu’à obtenir un tô épais.
     en: Meanwhile, stir the sorghum flour in the remaining water, starting from cold, for 20 min over medium heat, to a thick tô.
   - fr: Faites fondre le beurre de karité sur la sauce juste avant de la servir avec le tô.

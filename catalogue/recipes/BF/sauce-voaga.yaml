@@ -20,11 +20,11 @@ ingredients:
   - 2.4 l water
   - salt
 steps:
-  - fr: Faites revenir le mouton et l’oignon 8 min dans le beurre de karité. Ajoutez tomates, soumbala, sel et un peu moins de la moitié de l’eau ; cuisez 45 min.
-    en: Fry the lamb and onion in the shea butter for 8 min. Add the tomatoes, locust beans, salt and just under half the water; cook for 45 min.
+  - fr: Faites revenir le mouton et l’oignon 8 min dans le beurre de karité. Ajoutez tomates, soumbala, sel et un peu moins de la moitié de l’eau ; cuisez 45 min à couvert, à feu doux.
+    en: Fry the lamb and onion in the shea butter for 8 min. Add the tomatoes, locust beans, salt and just under half the water; cook, covered, for 45 min on low.
   - fr: Pilez les calices de kapokier et tamisez-les en poudre fine.
     en: Pound the kapok calyces and sift to a fine powder.
   - fr: Fouettez cette poudre dans la sauce avec la potasse et laissez-la gonfler 20 min à petit feu.
     en: Whisk the powder into the sauce with the potash and let it swell on low for 20 min.
-  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans le reste d’eau froide et portez à ébullition. Incorporez l’autre part et battez 15 min à feu doux. Servez ce tô avec la sauce.
-    en: Meanwhile, mix a third of the sorghum flour into the remaining cold water and bring to the boil. Work in the rest and beat on low for 15 min. Serve this tô with the sauce.
+  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans le reste d’eau froide et portez à ébullition en remuant. Incorporez le reste de farine et battez 15 min à feu doux. Servez ce tô avec la sauce.
+    en: Meanwhile, mix a third of the sorghum flour into the remaining cold water and bring to the boil, stirring. Work in the rest of the flour and beat on low for 15 min. Serve this tô with the sauce.

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Égouttez les pois, couvrez-les de l’eau mesurée et faites-les bouillir fort 10 min.
     en: Drain the beans, cover with the measured water and boil hard for 10 min.
-  - fr: Ajoutez la potasse et laissez mijoter 1 h 30, jusqu’à ce qu’ils soient farineux et presque à sec. Salez.
-    en: Add the potash and simmer for 1 h 30, until floury and almost dry. Season.
+  - fr: Ajoutez la potasse et laissez mijoter 1 h 30 à demi couvert, jusqu’à ce que les pois soient tendres et presque à sec ; rajoutez de l’eau si elle manque avant. Salez.
+    en: Add the potash and simmer half covered for 1 h 30, until the beans are tender and almost dry; top up the water if it runs out sooner. Season.
   - fr: Chauffez l’huile et versez-la sur l’oignon rouge haché pour le saisir.
     en: Heat the oil and pour it over the chopped red onion to scald it.
   - fr: Mélangez aux pois et poudrez de piment.

@@ -23,5 +23,5 @@ steps:
     en: Fry the onion, green pepper, garlic and tomato purée for 5 min in the oil, until it turns red.
   - fr: Versez l’eau, ajoutez le cube et, à l’ébullition, les spaghettis brisés en trois.
     en: Pour in the water, add the stock cube and, once boiling, the spaghetti broken in three.
-  - fr: Cuisez 12 min à découvert en décollant souvent, jusqu’à ce qu’il ne reste plus de liquide. Parsemez d’oignons verts hachés.
-    en: Cook uncovered for 12 min, loosening often, until no liquid remains. Scatter with chopped spring onions.
+  - fr: Cuisez 12 min à découvert, à feu moyen, en remuant souvent, jusqu’à ce qu’il ne reste plus de liquide. Parsemez d’oignons verts hachés.
+    en: Cook uncovered over medium heat for 12 min, stirring often, until no liquid remains. Scatter with chopped spring onions.

@@ -8,8 +8,8 @@ servings: 4
 minutes: 10
 advance:
   hours: 8
-  fr: Tournez la farine de mil dans l’eau 15 min sur feu doux pour faire un tô ferme. Laissez-le tiédir et gardez-le au réfrigérateur.
-  en: Stir the millet flour in the water over low heat for 15 min to make a firm tô. Let it cool and keep it in the fridge.
+  fr: Délayez la farine de mil dans l’eau, faites bouillir, puis tournez 15 min à feu doux pour faire un tô ferme. Laissez-le tiédir et gardez-le au réfrigérateur.
+  en: Mix the millet flour into the water, bring to the boil, then stir on low for 15 min to make a firm tô. Let it cool and keep it in the fridge.
 art: {vessel: calabash, plating: beside, base: ball grey, sauce: creamy white, finish: sugar}
 ingredients:
   - 200 g millet_flour

@@ -21,7 +21,7 @@ steps:
     en: Pound the small dried fish with the locust beans and dried chillies. Boil for 5 min in a third of the water.
   - fr: Saupoudrez le gombo séché en battant, salez peu et laissez mijoter 18 min.
     en: Sprinkle in the dried okra as you beat, salt lightly and simmer for 18 min.
-  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans le reste d’eau froide, avec le jus du citron, et portez à ébullition. Ajoutez le reste de farine et battez 15 min à feu doux.
-    en: Meanwhile, mix a third of the maize flour into the remaining cold water with the lemon juice and bring to the boil. Add the rest of the flour and beat on low for 15 min.
+  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans le reste d’eau froide, avec le jus du citron, et portez à ébullition en remuant. Ajoutez le reste de farine et battez 15 min à feu doux.
+    en: Meanwhile, mix a third of the maize flour into the remaining cold water with the lemon juice and bring to the boil, stirring. Add the rest of the flour and beat on low for 15 min.
   - fr: Creusez chaque portion de tô et remplissez-la de sauce.
     en: Make a hollow in each portion of tô and fill it with sauce.

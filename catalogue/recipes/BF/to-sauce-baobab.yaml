@@ -22,7 +22,7 @@ steps:
     en: Wash and bone the dried fish and boil it for 15 min in a third of the water with the onion and locust beans.
   - fr: Pilez les feuilles de baobab fraîches avec les piments, ajoutez-les, salez et laissez mousser 20 min à découvert.
     en: Pound the fresh baobab leaves with the chillies, add them, season and let them froth uncovered for 20 min.
-  - fr: Pendant ce temps, portez le reste d’eau à ébullition avec une poignée de farine de mil, puis incorporez tout le reste et tournez 15 min, jusqu’à obtenir une pâte lisse.
-    en: Meanwhile, bring the remaining water to the boil with a handful of the millet flour, then add all the rest and stir for 15 min to a smooth paste.
+  - fr: Pendant ce temps, portez le reste d’eau à ébullition en y fouettant une poignée de farine de mil. Ajoutez le reste de farine en pluie et tournez 15 min à feu doux, jusqu’à obtenir un tô lisse.
+    en: Meanwhile, whisk a handful of the millet flour into the remaining water and bring to the boil. Sprinkle in the rest of the flour and stir for 15 min on low, to a smooth tô.
   - fr: Fouettez la sauce et présentez-la dans un bol à côté du tô.
     en: Whisk the sauce and set it in a bowl next to the tô.

@@ -18,11 +18,11 @@ ingredients:
   - 1.9 l water
   - salt
 steps:
-  - fr: Blanchissez l’oseille hachée 5 min et jetez cette première eau, trop acide.
-    en: Blanch the chopped sorrel for 5 min and throw away that first, over-sour water.
+  - fr: Blanchissez l’oseille hachée 5 min dans une casserole d’eau à part, puis jetez cette eau, trop acide.
+    en: Blanch the chopped sorrel for 5 min in a separate pan of water, then discard that water, which is too sour.
   - fr: Dans un tiers de l’eau, cuisez 30 min à feu doux la poudre d’arachide, l’oignon, le soumbala et les feuilles. Adoucissez avec la potasse et salez.
     en: In a third of the water, simmer the ground peanuts, onion, locust beans and leaves for 30 min. Mellow with the potash and season.
-  - fr: Pendant ce temps, faites une bouillie claire avec le reste d’eau et un tiers de la farine de sorgho. Dès qu’elle bout, travaillez-y le reste de farine 15 min.
-    en: Meanwhile, make a thin gruel with the remaining water and a third of the sorghum flour. Once it boils, work in the rest of the flour for 15 min.
+  - fr: Pendant ce temps, faites une bouillie claire avec le reste d’eau et un tiers de la farine de sorgho. Dès qu’elle bout, travaillez-y le reste de farine 15 min à feu doux.
+    en: Meanwhile, make a thin gruel with the remaining water and a third of the sorghum flour. Once it boils, work in the rest of the flour for 15 min on low.
   - fr: Quand le tô ne colle plus au doigt mouillé, dressez-le à la louche et entourez-le de sauce.
     en: When the tô no longer sticks to a wet finger, ladle it out and surround it with sauce.

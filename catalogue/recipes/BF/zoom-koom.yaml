@@ -22,7 +22,7 @@ ingredients:
 steps:
   - fr: Ébouillantez le tamarin avec un peu de l’eau, attendez 15 min et recueillez son jus.
     en: Scald the tamarind with a little of the water, wait 15 min and collect its juice.
-  - fr: Plongez le mil égoutté 2 min dans l’eau bouillante, car la boisson n’est pas cuite ensuite. Rafraîchissez-le et broyez-le très finement avec le gingembre, la menthe et le reste de l’eau.
-    en: Plunge the drained millet into boiling water for 2 min, as the drink is not cooked afterwards. Cool it and grind very finely with the ginger, mint and the rest of the water.
+  - fr: Plongez le mil égoutté 2 min dans une casserole d’eau bouillante, car la boisson n’est pas cuite ensuite. Rafraîchissez-le et broyez-le très finement avec le gingembre, la menthe et le reste de l’eau.
+    en: Plunge the drained millet into a pan of boiling water for 2 min, as the drink is not cooked afterwards. Cool it and grind very finely with the ginger, mint and the rest of the water.
   - fr: Passez au tamis fin, ajoutez le jus de tamarin et le sucre, et servez trouble sur les glaçons.
     en: Pass through a fine sieve, add the tamarind juice and sugar, and serve cloudy over the ice.

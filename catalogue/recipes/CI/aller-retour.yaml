@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Battez la farine, la levure, le sel et l’eau en une pâte épaisse et collante. Faites-la lever 1 h.
     en: Beat the flour, yeast, salt and water to a thick, sticky batter. Let it rise for 1 h.
-  - fr: Pendant ce temps, desséchez le thon 8 min à la poêle avec l’oignon, le piment, le concentré de tomate et une goutte d’huile.
-    en: Meanwhile, dry out the tuna in a pan for 8 min with the onion, chilli, tomato purée and a drop of the oil.
+  - fr: Pendant ce temps, faites revenir le thon égoutté 8 min à feu moyen avec l’oignon, le piment, le concentré de tomate et un filet d’huile, jusqu’à obtenir une farce sèche.
+    en: Meanwhile, fry the drained tuna over medium heat for 8 min with the onion, chilli, tomato purée and a dash of the oil, until the filling is dry.
   - fr: Étalez un peu de pâte sur vos doigts mouillés, posez de la farce au milieu et rabattez en fuseau.
     en: Spread a little batter over your wet fingers, put some filling in the middle and fold into an oval.
   - fr: Glissez au fur et à mesure dans l’huile à 170 °C et laissez gonfler et dorer 6 min. Égouttez bien.

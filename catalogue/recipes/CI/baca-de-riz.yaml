@@ -6,7 +6,7 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 35
+minutes: 40
 art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 180 g broken_rice
@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Rincez les brisures de riz une seule fois, pour leur laisser de l’amidon.
     en: Rinse the broken rice just once, to leave it some starch.
-  - fr: Cuisez-les 28 min dans l’eau avec le sel, à feu doux, en remuant souvent, jusqu’à ce que les grains éclatent.
-    en: Cook it in the water with the salt for 28 min on low, stirring often, until the grains burst.
+  - fr: Portez-les à ébullition dans l’eau avec le sel, puis cuisez 28 min à feu doux, en remuant souvent, jusqu’à ce que les grains éclatent.
+    en: Bring it to the boil in the water with the salt, then cook for 28 min on low, stirring often, until the grains burst.
   - fr: Battez à la louche pour rendre la bouillie onctueuse, puis incorporez le lait concentré sucré, le sucre vanillé et la muscade.
     en: Beat with the ladle until smooth and thick, then stir in the condensed milk, vanilla sugar and nutmeg.

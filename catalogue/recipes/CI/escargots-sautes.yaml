@@ -25,7 +25,7 @@ steps:
     en: Rub the snails with salt and lime juice and rinse, until no slime is left. Wash your hands well.
   - fr: Faites-les bouillir 40 min à grande eau pour les cuire à cœur, puis coupez-les en deux.
     en: Boil them in plenty of water for 40 min to cook them right through, then halve them.
-  - fr: Saisissez-les 5 min dans l’huile avec l’ail. Ajoutez oignons, poivron, tomates et piment et faites sauter 10 min à feu vif.
-    en: Sear them in the oil with the garlic for 5 min. Add the onions, green pepper, tomatoes and Scotch bonnet and toss over high heat for 10 min.
+  - fr: Saisissez-les 5 min dans l’huile. Ajoutez l’ail, les oignons, le poivron, les tomates et le piment et faites sauter 10 min à feu vif.
+    en: Sear them in the oil for 5 min. Add the garlic, onions, green pepper, tomatoes and Scotch bonnet and toss over high heat for 10 min.
   - fr: Salez quand la sauce enrobe les escargots et servez sur l’attiéké passé 5 min à la vapeur.
     en: Season once the sauce clings to the snails and serve on the attiéké, steamed for 5 min.

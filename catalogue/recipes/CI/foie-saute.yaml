@@ -18,7 +18,7 @@ ingredients:
   - 300 g baguette
   - salt
 steps:
-  - fr: Séchez le foie, enrobez-le de poivre et saisissez-le 4 min dans l’huile fumante. Sortez-le.
+  - fr: Séchez le foie, saupoudrez-le de poivre et saisissez-le 4 min dans l’huile très chaude. Sortez-le.
     en: Dry the liver, dust it with the black pepper and sear in the very hot oil for 4 min. Take it out.
   - fr: Faites revenir les oignons et la tomate 6 min dans les sucs.
     en: Fry the onions and tomato in the pan juices for 6 min.

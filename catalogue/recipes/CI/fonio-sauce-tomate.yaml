@@ -24,7 +24,7 @@ steps:
     en: Brown the lamb and onions in the oil for 10 min. Add the tomatoes, locust beans, water and salt and cook, covered, for 35 min.
   - fr: Joignez les aubergines et les gombos entiers et laissez mijoter encore 30 min.
     en: Put in the whole aubergines and okra and simmer for a further 30 min.
-  - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il n’y ait plus de sable et cuisez-le 20 min à la vapeur dans un linge, en l’aspergeant à mi-cuisson.
-    en: Meanwhile, wash the fonio until free of sand and steam it in a cloth for 20 min, sprinkling it halfway.
+  - fr: Pendant ce temps, lavez le fonio jusqu’à ce qu’il n’y ait plus de sable et cuisez-le 20 min à la vapeur dans un linge, en l’aspergeant d’eau à mi-cuisson.
+    en: Meanwhile, wash the fonio until free of sand and steam it in a cloth for 20 min, sprinkling it with water halfway through.
   - fr: Repêchez les gombos, écrasez-les et frottez-les dans le fonio pour le rendre moelleux. Servez avec la sauce.
     en: Fish out the okra, mash it and rub it through the fonio to make it moist. Serve with the sauce.

@@ -18,11 +18,11 @@ ingredients:
   - 1.2 l water
   - salt
 steps:
-  - fr: Triez le niébé, faites-le bouillir 10 min à gros bouillons dans l’eau, puis 50 min à feu doux, jusqu’à ce qu’il s’écrase entre les doigts.
-    en: Pick over the beans, boil them hard in the water for 10 min, then gently for 50 min, until they squash between your fingers.
+  - fr: Triez le niébé, faites-le bouillir 10 min à gros bouillons dans l’eau, puis 50 min à feu doux et à couvert, jusqu’à ce qu’il s’écrase entre les doigts.
+    en: Pick over the beans, boil them hard in the water for 10 min, then cover and simmer for 50 min, until they squash between your fingers.
   - fr: Pendant ce temps, faites brunir les oignons 12 min dans l’huile. Prélevez-en la moitié et faites fondre les tomates et le piment dans le reste.
     en: Meanwhile, brown the onions in the oil for 12 min. Take out half and soften the tomatoes and chilli powder in the rest.
-  - fr: Versez cette friture dans les haricots, salez et laissez épaissir 10 min.
-    en: Scrape the pan into the beans, season and let them thicken for 10 min.
+  - fr: Versez cette sauce dans les haricots, salez et laissez épaissir 10 min.
+    en: Tip this sauce into the beans, season and let them thicken for 10 min.
   - fr: Servez à la louche sur l’attiéké, égrené et réchauffé 5 min à la vapeur, avec les oignons réservés.
     en: Ladle over the attiéké, loosened and steamed for 5 min, and finish with the reserved onions.

@@ -6,7 +6,7 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 65
 art: {vessel: plate, plating: beside, base: fries cream, sauce: chunky red, toppings: [fish caramel, onion]}
 ingredients:
   - 1 kg yam
@@ -20,9 +20,9 @@ ingredients:
 steps:
   - fr: Pelez l’igname, taillez-la en bâtons gros comme le pouce et trempez-les 10 min dans de l’eau salée. Frottez le maquereau d’ail pilé et de sel.
     en: Peel the yam, cut it into thumb-thick sticks and soak in salted water for 10 min. Rub the mackerel with pounded garlic and salt.
-  - fr: "Séchez l’igname et faites-la frire 14 min dans l’huile à 165 °C : elle reste pâle, croquante dehors et farineuse dedans."
-    en: "Dry the yam and fry it in the oil at 165 °C for 14 min: it stays pale, crunchy outside and floury within."
-  - fr: Montez le feu et faites frire le poisson 8 min, jusqu’à ce que la peau craque.
-    en: Raise the heat and fry the fish for 8 min, until the skin crackles.
+  - fr: "Séchez l’igname et faites-la frire dans l’huile à 165 °C, 12 min par fournée : elle reste pâle, croquante dehors et farineuse dedans. Égouttez-la et gardez-la au chaud."
+    en: "Dry the yam and fry it in the oil at 165 °C for 12 min a batch: it stays pale, crunchy outside and floury within. Drain and keep hot."
+  - fr: Montez l’huile à 180 °C. Épongez le poisson et faites-le frire 8 min, jusqu’à ce que la peau soit croustillante.
+    en: Bring the oil up to 180 °C. Pat the fish dry and fry it for 8 min, until the skin is crisp.
   - fr: Hachez tomates, oignon et piment, laissez-les compoter 10 min dans un filet d’huile de friture et servez en trempette.
     en: Chop the tomatoes, onion and Scotch bonnet, stew them for 10 min in a dash of the frying oil and serve as a dip.

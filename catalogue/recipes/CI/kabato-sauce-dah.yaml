@@ -19,11 +19,11 @@ ingredients:
   - 2.1 l water
   - salt
 steps:
-  - fr: Délayez la pâte d’arachide dans un tiers de l’eau et faites-la bouillir 20 min avec l’oignon, les tomates et le piment.
-    en: Stir the peanut paste into a third of the water and boil for 20 min with the onion, tomatoes and chilli powder.
+  - fr: Délayez la pâte d’arachide dans un tiers de l’eau et faites-la mijoter 20 min, en remuant, avec l’oignon, les tomates et le piment.
+    en: Stir the peanut paste into a third of the water and simmer for 20 min, stirring, with the onion, tomatoes and chilli powder.
   - fr: Ébouillantez l’oseille 3 min à part et pressez-la. Ajoutez-la à la sauce avec le poisson fumé et du sel ; laissez mijoter 25 min.
     en: Scald the sorrel separately for 3 min and squeeze it. Add it to the sauce with the smoked fish and salt; simmer for 25 min.
-  - fr: Pendant ce temps, mélangez un tiers de la farine de maïs au reste d’eau froide et portez à ébullition en fouettant.
-    en: Meanwhile, mix a third of the maize flour into the remaining cold water and whisk it to the boil.
-  - fr: Pendant que la sauce finit, battez-y le reste de farine, 12 min à feu doux. Moulez le kabato à la louche et servez-le avec la sauce.
-    en: While the sauce finishes, beat in the rest of the flour for 12 min on low. Shape the kabato with a ladle and serve with the sauce.
+  - fr: Pendant ce temps, mélangez un tiers de la farine de maïs au reste d’eau froide, dans une autre marmite, et portez à ébullition en fouettant.
+    en: Meanwhile, mix a third of the maize flour into the remaining cold water in another pot and bring to the boil, whisking.
+  - fr: Versez le reste de farine en pluie dans cette bouillie et battez 12 min à feu doux. Moulez le kabato à la louche et servez-le avec la sauce.
+    en: Sprinkle the rest of the flour into this porridge and beat for 12 min on low. Shape the kabato with a ladle and serve with the sauce.

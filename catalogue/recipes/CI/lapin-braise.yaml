@@ -1,7 +1,7 @@
 title: {fr: Lapin braisé, en: Grilled rabbit}
 summary:
   fr: Lapin d’élevage étuvé à la moutarde puis passé sur la braise, pour les sorties du dimanche.
-  en: Farmed rabbit steamed with mustard then finished over coals, for Sunday outings.
+  en: Farmed rabbit simmered with mustard then finished over coals, for Sunday outings.
 type: main
 meals: [lunch, dinner]
 servings: 4
@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Pilez l’ail, les oignons verts et le poivre, ajoutez la moutarde et du sel et enduisez-en le lapin.
     en: Pound the garlic, spring onions and black pepper, add the mustard and salt and smear over the rabbit.
-  - fr: Étuvez-le 30 min avec l’eau dans une cocotte fermée, pour que sa chair maigre ne sèche pas au gril.
-    en: Steam it with the water in a closed pot for 30 min, so that the lean meat will not dry out on the grill.
+  - fr: Étuvez-le 30 min à feu doux avec l’eau dans une cocotte fermée, pour que sa chair maigre ne sèche pas au gril.
+    en: Simmer it with the water in a covered pot for 30 min on low, so that the lean meat will not dry out on the grill.
   - fr: Badigeonnez-le d’huile et grillez-le 15 min, jusqu’à ce qu’il soit bien marqué.
     en: Brush it with the oil and grill for 15 min, until well marked.
   - fr: Pendant ce temps, faites tomber les oignons et les tomates dans le jus de la cocotte. Versez sur le lapin et servez avec l’attiéké chauffé 5 min à la vapeur.

@@ -25,5 +25,5 @@ steps:
     en: Cook the minced beef in a pan for 8 min with the onion, carrot and mushrooms. Cool a little and add the vermicelli, soy sauce and beaten egg.
   - fr: Humectez les galettes de riz une à une et roulez-y la farce bien serré, côtés rabattus.
     en: Dampen the rice paper a sheet at a time and roll the filling up tightly, sides tucked in.
-  - fr: Faites frire 5 min dans l’huile à 175 °C. Mangez chaque rouleau dans une feuille de laitue avec de la menthe.
-    en: Fry in the oil at 175 °C for 5 min. Eat each roll in a lettuce leaf with mint.
+  - fr: Faites frire dans l’huile à 175 °C, 5 min par fournée, en espaçant les rouleaux pour qu’ils ne collent pas. Égouttez. Mangez chaque rouleau dans une feuille de laitue avec de la menthe.
+    en: Fry in the oil at 175 °C for 5 min a batch, keeping the rolls apart so that they do not stick. Drain. Eat each roll in a lettuce leaf with mint.

@@ -20,8 +20,8 @@ steps:
   - fr: Pétrissez 12 min la farine, le sucre, la levure, le sel, la vanille, le lait et la moitié du beurre, jusqu’à obtenir une pâte satinée.
     en: Knead the flour, sugar, yeast, salt, vanilla, milk and half the butter for 12 min, until satiny.
   - fr: Laissez pousser 1 h 15 à couvert, puis chassez l’air et roulez des navettes.
-    en: Leave covered for 1 h 15, then knock back and roll into short ovals.
+    en: Leave to rise, covered, for 1 h 15, then knock back and roll into short ovals.
   - fr: Rangez-les côte à côte dans un moule chemisé et attendez 40 min qu’elles se touchent.
-    en: Line them up in a lined tin and wait 40 min for them to touch.
+    en: Set them side by side in a lined tin and wait 40 min for them to touch.
   - fr: Cuisez 20 min au four préchauffé à 180 °C. Détachez-les tièdes, fendez-les et tartinez du beurre restant.
     en: Bake for 20 min in a preheated oven at 180 °C. Pull apart while warm, split and spread with the remaining butter.

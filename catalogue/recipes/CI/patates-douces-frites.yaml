@@ -13,8 +13,8 @@ ingredients:
   - 0.5 onion
   - 0.5 tsp salt
 steps:
-  - fr: Pelez les patates douces et coupez-les en quartiers dans une bassine d’eau, pour qu’elles ne noircissent pas.
-    en: Peel the sweet potatoes and cut into wedges over a bowl of water, dropping them in so that they do not blacken.
+  - fr: Pelez les patates douces, coupez-les en quartiers et plongez-les aussitôt dans de l’eau, pour qu’elles ne noircissent pas.
+    en: Peel the sweet potatoes, cut them into wedges and drop them straight into water so that they do not blacken.
   - fr: Essuyez-les et faites-les frire 10 min par fournée dans l’huile à 165 °C, jusqu’à ce que leur surface cloque. Égouttez bien.
     en: Wipe dry and fry in the oil at 165 °C for 10 min a batch, until their surface blisters. Drain well.
   - fr: Secouez-les avec le sel et le piment et parsemez d’oignon cru émincé.

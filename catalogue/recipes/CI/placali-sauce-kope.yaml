@@ -27,7 +27,7 @@ steps:
     en: Meanwhile, boil the sliced okra, Scotch bonnet and potash in a little of the broth for 10 min, then crush roughly.
   - fr: Versez les gombos et l’huile de palme dans la marmite. Laissez frémir 5 min sans couvercle pour que la sauce file.
     en: Tip the okra and palm oil into the pot. Simmer for 5 min with no lid so that the sauce stays stretchy.
-  - fr: Délayez la pâte de manioc dans le reste d’eau et filtrez. Tournez-la 15 min à feu moyen, jusqu’à ce qu’elle soit épaisse et translucide.
-    en: Mix the cassava dough with the remaining water and strain. Stir over medium heat for 15 min, until thick and translucent.
+  - fr: Délayez la pâte de manioc dans le reste d’eau, passez au tamis au-dessus d’une casserole et jetez les fibres. Tournez 15 min à feu moyen, jusqu’à obtenir un placali épais et translucide.
+    en: Mix the cassava dough with the remaining water, sieve it into a pan and discard the fibres. Stir over medium heat for 15 min, until the placali is thick and translucent.
   - fr: Roulez le placali en boules dans un bol mouillé et nappez de sauce.
     en: Roll the placali into balls in a wet bowl and ladle the sauce over.

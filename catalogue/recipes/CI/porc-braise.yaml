@@ -21,8 +21,8 @@ ingredients:
   - 550 g attieke
   - salt
 steps:
-  - fr: Cuisez les travers de porc 35 min à couvert avec l’eau, le laurier, du sel, l’ail et le gingembre écrasés.
-    en: Cook the pork ribs, covered, for 35 min with the water, bay leaves, salt and the crushed garlic and ginger.
+  - fr: Cuisez les travers de porc 35 min à couvert, à feu doux, avec l’eau, le laurier, du sel, l’ail et le gingembre écrasés.
+    en: Cook the pork ribs, covered, for 35 min on low with the water, bay leaves, salt and the crushed garlic and ginger.
   - fr: Sortez la viande, réduisez le jus 5 min à feu vif et liez-le avec la moutarde.
     en: Lift out the meat, boil the juices down for 5 min and stir in the mustard.
   - fr: Grillez les travers 15 min sur la braise en les laquant de ce jus, jusqu’à ce que les bords croustillent.

@@ -18,7 +18,7 @@ ingredients:
   - 1 tsp salt
 steps:
   - fr: Équeutez les piments avec des gants et mixez-les avec les oignons, la tomate, l’ail et le gingembre.
-    en: Wearing gloves, stalk the Scotch bonnets and blend with the onions, tomato, garlic and ginger.
+    en: Wearing gloves, remove the stalks from the Scotch bonnets and blend the chillies with the onions, tomato, garlic and ginger.
   - fr: Fenêtre ouverte, cuisez cette purée 18 min dans l’huile à feu doux, jusqu’à ce qu’elle ne rende plus de vapeur.
     en: With a window open, cook the mixture in the oil on low for 18 min, until it stops steaming.
   - fr: Ajoutez la poudre de crevettes et le sel, remuez 2 min et mettez en pot. Se garde cinq jours au réfrigérateur.

@@ -9,8 +9,8 @@ servings: 4
 minutes: 20
 advance:
   hours: 8
-  fr: La veille, cuisez le riz 15 min à l’eau, refroidissez-le vite et mettez-le au réfrigérateur dans l’heure.
-  en: The night before, boil the rice for 15 min, cool it quickly and refrigerate it within the hour.
+  fr: La veille, cuisez le riz 15 min à grande eau, égouttez-le, refroidissez-le vite et mettez-le au réfrigérateur dans l’heure.
+  en: The night before, boil the rice in plenty of water for 15 min, drain it, cool it quickly and refrigerate it within the hour.
 art: {vessel: pot, plating: pool, base: rice orange, toppings: [onion]}
 ingredients:
   - 260 g rice

@@ -26,6 +26,6 @@ steps:
   - fr: Pendant ce temps, lavez la laitue feuille à feuille et tranchez les tomates, le concombre, l’oignon et l’avocat.
     en: Meanwhile, wash the lettuce leaf by leaf and slice the tomatoes, cucumber, onion and avocado.
   - fr: Détendez la mayonnaise avec le vinaigre, un peu d’eau et du sel.
-    en: Let the mayonnaise down with the vinegar, a little water and salt.
-  - fr: Montez la salade par couches, finissez par les œufs en quartiers et la sauce, et rompez la baguette à côté.
-    en: Build the salad in layers, end with the quartered eggs and the dressing, and break the baguette alongside.
+    en: Thin the mayonnaise with the vinegar, a little water and salt.
+  - fr: Montez la salade par couches, finissez par les œufs écalés, en quartiers, et la sauce, et servez avec la baguette.
+    en: Build the salad in layers, end with the shelled, quartered eggs and the dressing, and serve with the baguette.

@@ -22,12 +22,12 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le bœuf 10 min dans l’huile avec la moitié des oignons, hachés, puis enrobez-le de concentré de tomate.
-    en: Colour the beef in the oil for 10 min with half the onions, chopped, then coat it in the tomato purée.
+    en: Brown the beef in the oil for 10 min with half the onions, chopped, then coat it in the tomato purée.
   - fr: Versez l’eau, ajoutez les aubergines, les tomates et le reste des oignons et faites bouillir 25 min.
     en: Pour in the water, add the aubergines, tomatoes and remaining onion and boil for 25 min.
-  - fr: Mixez ces légumes avec l’akpi grillé à sec. Passez au-dessus de la marmite pour retenir peaux et pépins.
-    en: Blend those vegetables with the dry-toasted njangsa. Strain into the pot to hold back skins and seeds.
+  - fr: Repêchez ces légumes et mixez-les avec l’akpi grillé à sec. Passez au-dessus de la marmite pour retenir peaux et pépins.
+    en: Lift out those vegetables and blend them with the dry-toasted njangsa. Strain into the pot to hold back skins and seeds.
   - fr: Salez, ajoutez le piment entier et laissez épaissir 45 min à feu doux, jusqu’à ce que la viande soit tendre.
     en: Season, add the whole Scotch bonnet and let it thicken on low for 45 min, until the meat is tender.
-  - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau, 18 min à couvert et à feu doux.
-    en: Meanwhile, wash the rice and let it absorb one and a half times its volume of water, 18 min under a lid on low heat.
+  - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau, 18 min à couvert et à feu doux. Servez-le avec la sauce.
+    en: Meanwhile, wash the rice and let it absorb one and a half times its volume of water, 18 min under a lid on low heat. Serve it with the sauce.

@@ -18,8 +18,8 @@ ingredients:
   - 5 green_plantain
   - salt
 steps:
-  - fr: Ôtez les grosses nervures des feuilles de taro et faites-les bouillir 25 min ; mal cuites, elles irritent la gorge. Jetez l’eau.
-    en: Strip the thick ribs from the taro leaves and boil for 25 min; undercooked, they sting the throat. Discard the water.
+  - fr: Faites bouillir les feuilles de taro, sans leurs grosses nervures, 25 min à grande eau ; mal cuites, elles irritent la gorge. Jetez l’eau.
+    en: Boil the taro leaves, stripped of their thick ribs, in plenty of water for 25 min; undercooked, they sting the throat. Discard the water.
   - fr: Pendant ce temps, pelez les plantains et cuisez-les 25 min à l’eau salée.
     en: Meanwhile, peel the plantains and cook them in salted water for 25 min.
   - fr: Écrasez les feuilles avec le piment. Hachez l’oignon et les tomates, déchirez les champignons.

@@ -24,7 +24,7 @@ steps:
     en: Fry the beef in the palm oil for 6 min, then add the onion, tomatoes and fermented fish.
   - fr: Versez l’eau, salez peu et laissez cuire 55 min à couvert avec le piment entier.
     en: Pour in the water, salt lightly and cook, covered, for 55 min with the whole Scotch bonnet.
-  - fr: Pendant ce temps, râpez les gombos à la grosse grille et cuisez le riz 15 min à l’eau bouillante.
-    en: Meanwhile, grate the okra coarsely and cook the rice in boiling water for 15 min.
-  - fr: Battez le gombo dans le bouillon et cuisez 8 min à découvert, jusqu’à ce que ses graines rosissent. Nappez-en le riz égoutté.
-    en: Beat the okra into the broth and cook uncovered for 8 min, until its seeds turn pinkish. Pour over the drained rice.
+  - fr: Pendant ce temps, râpez les gombos à la grosse grille et cuisez le riz 15 min à l’eau bouillante. Égouttez-le et gardez-le au chaud.
+    en: Meanwhile, grate the okra coarsely and cook the rice in boiling water for 15 min. Drain it and keep it hot.
+  - fr: Battez le gombo dans le bouillon et cuisez 8 min à découvert, jusqu’à ce que ses graines rosissent. Nappez-en le riz.
+    en: Beat the okra into the broth and cook uncovered for 8 min, until its seeds turn pinkish. Pour over the rice.

@@ -29,5 +29,5 @@ steps:
     en: Take out the vegetables. Purée them finely, except the okra, which you crush roughly on its own.
   - fr: Remettez les deux purées dans la marmite avec le poisson fumé et laissez mijoter 20 min à découvert.
     en: Return both purées to the pot with the smoked fish and simmer uncovered for 20 min.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min et égouttez-le bien, car la sauce est déjà généreuse.
-    en: Meanwhile, boil the rice for 15 min and drain it well, since there is plenty of sauce.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à grande eau, égouttez-le bien et servez-le avec la sauce.
+    en: Meanwhile, boil the rice in plenty of water for 15 min, drain it well and serve it with the sauce.

@@ -26,5 +26,7 @@ steps:
     en: Meanwhile, cook the jute leaves and Scotch bonnet with the potash in a splash of water for 10 min, then pound lightly.
   - fr: Incorporez les feuilles à la sauce et laissez-la frémir 8 min, marmite ouverte.
     en: Fold the leaves into the sauce and let it bubble gently for 8 min in the open pot.
-  - fr: "Délayez la pâte de manioc dans l’eau restante, filtrez-la, puis travaillez-la 15 min sur feu moyen : le placali est cuit quand il n’a plus de trace blanche. Servez-le en boules, avec la sauce."
-    en: "Mix the cassava dough with the rest of the water, strain it, then work it over medium heat for 15 min: the placali is done when no white streak remains. Serve it in balls, with the sauce."
+  - fr: Délayez la pâte de manioc dans l’eau restante, passez au tamis au-dessus d’une casserole et jetez les fibres.
+    en: Mix the cassava dough with the rest of the water, sieve it into a pan and discard the fibres.
+  - fr: "Tournez 15 min à feu moyen : le placali est cuit quand il n’a plus de trace blanche. Servez-le en boules, avec la sauce."
+    en: "Stir over medium heat for 15 min: the placali is done when no white streak remains. Serve it in balls, with the sauce."

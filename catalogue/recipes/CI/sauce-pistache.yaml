@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Grillez l’égousi 6 min à sec, jusqu’à ce qu’il blondisse et crépite, puis broyez-le en pâte grasse.
     en: Dry-toast the egusi for 6 min, until pale gold and popping, then grind it to an oily paste.
-  - fr: Faites suer la pintade 10 min à couvert avec l’oignon, le concentré de tomate et du sel.
-    en: Sweat the guinea fowl for 10 min, covered, with the onion, tomato purée and salt.
+  - fr: Faites suer la pintade 10 min à couvert et à feu doux, avec l’oignon, le concentré de tomate, du sel et un trait d’eau.
+    en: Sweat the guinea fowl for 10 min on low, covered, with the onion, tomato purée, salt and a splash of water.
   - fr: Ajoutez l’eau et les tomates entières. Après 20 min d’ébullition, écrasez les tomates avec la pâte de graines et reversez le tout.
     en: Add the water and whole tomatoes. After 20 min at the boil, mash the tomatoes with the seed paste and pour it all back.
   - fr: Joignez le piment et laissez mijoter 35 min, jusqu’à ce que la viande quitte l’os et que la sauce nappe.

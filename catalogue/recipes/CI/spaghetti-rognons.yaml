@@ -18,8 +18,8 @@ ingredients:
   - 0.5 tsp chilli_powder
   - 3 tbsp vegetable_oil
 steps:
-  - fr: Cassez les spaghettis en deux et cuisez-les 9 min à l’eau bouillante. Gardez un peu de leur eau.
-    en: Snap the spaghetti in half and boil for 9 min. Save a little of the water.
+  - fr: Cassez les spaghettis en deux et cuisez-les 9 min à l’eau bouillante. Égouttez-les en gardant un peu de leur eau.
+    en: Snap the spaghetti in half and boil for 9 min. Drain, saving a little of the water.
   - fr: Pendant ce temps, lavez les rognons au vinaigre, ébouillantez-les 2 min et épongez-les.
     en: Meanwhile, wash the kidneys in the vinegar, scald them for 2 min and pat dry.
   - fr: Faites-les sauter 6 min dans l’huile avec les oignons. Ajoutez le concentré de tomate, le cube, le piment et l’eau réservée ; cuisez 5 min.

@@ -28,8 +28,8 @@ steps:
     en: Brown the salted chicken in two thirds of the oil for 12 min. Add half the onions, the garlic and tomato purée and stir for 6 min.
   - fr: Ajoutez l’eau, le cube, les carottes fendues, le chou et le piment. Cuisez 25 min, puis retirez poulet et légumes.
     en: Add the water, stock cube, split carrots, cabbage and Scotch bonnet. Cook for 25 min, then remove the chicken and vegetables.
-  - fr: Versez le riz lavé dans le bouillon, qui doit à peine le recouvrir. Fermez et laissez gonfler 30 min à feu très doux, en le retournant une fois.
-    en: Pour the washed rice into the broth, which should barely cover it. Put on the lid and let it swell on very low heat for 30 min, turning it once.
+  - fr: Versez le riz lavé dans le bouillon, qui doit à peine le recouvrir ; retirez le surplus à la louche. Couvrez et laissez gonfler 30 min à feu très doux, en le retournant une fois.
+    en: Pour the washed rice into the broth, which should barely cover it; ladle out any excess. Put on the lid and let it swell on very low heat for 30 min, turning it once.
   - fr: Pendant ce temps, faites croustiller le poulet 8 min à la poêle dans le reste d’huile ; son jus doit être clair. Faites ensuite fondre les autres oignons 10 min avec la moutarde.
     en: Meanwhile, crisp the chicken in the remaining oil for 8 min; its juices must run clear. Then soften the other onions with the mustard for 10 min.
   - fr: Étalez le riz sur un plateau et garnissez de poulet, de légumes et d’oignons.

@@ -17,7 +17,7 @@ steps:
     en: Simmer the tamarind and bruised ginger in the water for 10 min, then cool for 30 min.
   - fr: Malaxez pour détacher la pulpe des noyaux et passez au tamis.
     en: Squeeze to free the pulp from the stones and pass through a sieve.
-  - fr: Caramélisez le sucre à sec 5 min dans une grande casserole. Hors du feu, versez le jus petit à petit, en prenant garde aux projections.
-    en: Caramelise the sugar in a large dry pan for 5 min. Off the heat, add the juice little by little, minding the splashes.
-  - fr: Remuez jusqu’à dissolution et mettez 1 h au frais.
-    en: Stir until dissolved and chill for 1 h.
+  - fr: Caramélisez le sucre à sec 5 min dans une grande casserole. Hors du feu, versez petit à petit un quart du jus, en prenant garde aux projections.
+    en: Caramelise the sugar in a large dry pan for 5 min. Off the heat, add a quarter of the juice little by little, minding the splashes.
+  - fr: Remuez 3 min à feu doux pour dissoudre le caramel durci, ajoutez le reste du jus et mettez 1 h au frais.
+    en: Stir on low for 3 min to dissolve the hardened caramel, add the rest of the juice and chill for 1 h.

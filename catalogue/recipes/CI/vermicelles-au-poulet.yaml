@@ -1,7 +1,7 @@
-title: {fr: Vermicelles au poulet, en: Steamed vermicelli with chicken}
+title: {fr: Vermicelles au poulet, en: Toasted vermicelli with chicken}
 summary:
   fr: Cheveux d’ange dorés puis gonflés dans le jus du poulet, un plat de baptême et de fin de ramadan.
-  en: Fine noodles toasted then swollen in chicken juices, a dish for naming days and the end of Ramadan.
+  en: Fine noodles toasted then simmered in chicken juices, a dish for naming days and the end of Ramadan.
 type: main
 meals: [lunch, dinner]
 servings: 4
