@@ -25,9 +25,9 @@ ingredients:
 steps:
   - fr: Frottez le niébé entre vos paumes dans une bassine d’eau et videz les peaux qui flottent. Recommencez jusqu’à ce que les grains soient tout blancs.
     en: Rub the beans between your palms in a basin of water and pour off the skins that float. Repeat until the beans are all white.
-  - fr: Mixez-le très fin avec l’eau, un quart des oignons, le bicarbonate et du sel, puis fouettez 3 min pour aérer la pâte.
-    en: Blend them very smooth with the water, a quarter of the onions, the bicarbonate and salt, then whisk for 3 min to aerate.
+  - fr: Égouttez-les et mixez-les très finement avec l’eau, un quart des oignons, le bicarbonate et du sel, puis fouettez 3 min pour aérer la pâte.
+    en: Drain them and blend until very smooth with the water, a quarter of the onions, the bicarbonate and salt, then whisk for 3 min to aerate.
   - fr: Hachez le reste des oignons et cuisez-les 12 min dans un peu d’huile avec le concentré de tomate, le piment, le vinaigre et un trait d’eau.
     en: Chop the remaining onions and cook them for 12 min in a little of the oil with the tomato purée, Scotch bonnet, vinegar and a dash of water.
-  - fr: Faites frire la pâte par petites cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce que les beignets soient dorés et cuits à cœur. Servez sous la sauce.
-    en: Fry small spoonfuls of batter in the oil at 170 °C for 6 min, until golden and cooked through. Serve under the sauce.
+  - fr: Faites frire la pâte par petites cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce que les beignets soient dorés et cuits à cœur. Servez-les nappés de sauce.
+    en: Fry small spoonfuls of batter in the oil at 170 °C for 6 min, until golden and cooked through. Serve topped with the sauce.

@@ -17,11 +17,11 @@ ingredients:
   - 600 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Épluchez les crevettes sauf la queue et parfumez-les 10 min avec l’ail, du sel et le zeste du citron vert.
+  - fr: Décortiquez les crevettes en gardant la queue et laissez-les mariner 10 min avec l’ail, du sel et le zeste du citron vert.
     en: Peel the prawns except for the tails and leave them for 10 min with the garlic, salt and lime zest.
   - fr: Battez la farine, la levure chimique, l’œuf et l’eau en une pâte qui nappe le doigt.
     en: Beat the flour, baking powder, egg and water to a batter that coats a finger.
   - fr: Trempez-y chaque crevette en la tenant par la queue et faites-la frire 3 min dans l’huile à 180 °C, jusqu’à ce que la pâte gonfle et blondisse.
     en: Dip each prawn, holding it by the tail, and fry in the oil at 180 °C for 3 min, until the batter is puffed and pale gold.
-  - fr: Épongez et servez avec le citron vert coupé.
-    en: Blot and serve with the cut lime.
+  - fr: Épongez et servez avec le citron vert en quartiers.
+    en: Blot and serve with the lime in wedges.

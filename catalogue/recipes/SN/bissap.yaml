@@ -18,5 +18,5 @@ steps:
     en: Run the hibiscus flowers quickly under cold water to shift any sand.
   - fr: Versez dessus l’eau frémissante, ajoutez la menthe froissée et laissez infuser 30 min.
     en: Pour on the simmering water, add the bruised mint and infuse for 30 min.
-  - fr: Filtrez sans verser le dépôt, faites fondre le sucre et le sucre vanillé et réfrigérez 1 h 45.
+  - fr: Filtrez sans verser le dépôt, dissolvez le sucre et le sucre vanillé dans l’infusion et réfrigérez 1 h 45.
     en: Strain, leaving the sediment behind, dissolve the sugar and vanilla sugar in it and chill for 1 h 45.

@@ -17,5 +17,5 @@ steps:
     en: Prise out the coconut flesh and grate it coarsely.
   - fr: Cuisez-la avec le sucre, l’eau et la muscade 20 min à feu moyen, en remuant, jusqu’à ce que la masse soit ambrée et quitte les parois.
     en: Cook it with the sugar, water and nutmeg over medium heat for 20 min, stirring, until amber and leaving the sides of the pan.
-  - fr: À l’aide de cuillères, car le caramel brûle, déposez de petits tas sur du papier cuisson. Laissez durcir 20 min.
-    en: Using spoons, as caramel burns, drop small heaps onto baking paper. Leave to harden for 20 min.
+  - fr: À l’aide de cuillères, car le caramel est brûlant, déposez de petits tas sur du papier cuisson. Laissez durcir 20 min.
+    en: Using spoons, as the caramel is scalding hot, drop small heaps onto baking paper. Leave to harden for 20 min.

@@ -17,7 +17,7 @@ ingredients:
 steps:
   - fr: Fouettez la poudre de fruit de baobab dans l’eau tiède et laissez-la épaissir 10 min.
     en: Whisk the baobab fruit powder into the lukewarm water and let it thicken for 10 min.
-  - fr: Passez au tamis, puis ajoutez le sucre, le lait concentré, l’eau de fleur d’oranger et la muscade.
+  - fr: Passez au tamis, puis ajoutez le sucre, le lait concentré non sucré, l’eau de fleur d’oranger et la muscade.
     en: Sieve, then add the sugar, evaporated milk, orange blossom water and nutmeg.
   - fr: Gardez 1 h au froid et secouez la bouteille avant de verser.
     en: Keep cold for 1 h and shake the bottle before pouring.

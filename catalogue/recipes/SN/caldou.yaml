@@ -9,7 +9,7 @@ servings: 4
 minutes: 45
 art: {vessel: clay, plating: beside, base: rice, sauce: clear yellow, toppings: [fish, okra, tomato, lime]}
 ingredients:
-  - 900 g tilapia | vidé, coupé en deux | gutted and halved
+  - 900 g tilapia | écaillé, vidé, coupé en deux | scaled, gutted and halved
   - 2 lemon
   - 2 clove garlic | écrasé | crushed
   - 1 tbsp palm_oil
@@ -28,7 +28,7 @@ steps:
     en: Sweat the onions in the palm oil for 4 min without colouring. Add the tomatoes, carrot, whole Scotch bonnet and water to cover; boil for 12 min.
   - fr: Posez le poisson dans le bouillon et pochez-le 15 min à couvert, à feu doux. Finissez avec le reste de citron.
     en: Lay the fish in the broth, cover and poach on low heat for 15 min. Finish with the remaining lemon.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau. À part, faites bouillir les gombos et l’oseille 10 min, égouttez-les et battez-les en purée.
-    en: Meanwhile, cook the rice under a lid for 18 min in one and a half times its volume of water. Separately, boil the okra and sorrel for 10 min, drain and beat to a purée.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau. À part, faites bouillir les gombos et l’oseille 10 min, égouttez-les et battez-les en purée.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min in one and a half times its volume of water. Separately, boil the okra and sorrel for 10 min, drain and beat to a purée.
   - fr: Arrosez le riz de bouillon et servez avec le poisson et la purée verte.
     en: Moisten the rice with broth and serve with the fish and the green purée.

@@ -23,10 +23,10 @@ ingredients:
   - 25 g butter
   - salt
 steps:
-  - fr: Faites prendre couleur au mouton 10 min dans l’huile. Ajoutez l’ail, le poivre, du sel et de l’eau à mi-hauteur, et braisez 40 min à couvert.
-    en: Let the lamb take colour in the oil for 10 min. Add the garlic, pepper, salt and water to come halfway up, and braise, covered, for 40 min.
-  - fr: Recouvrez des oignons mêlés de moutarde et de vinaigre. Cuisez 30 min à feu moyen, puis ajoutez les merguez, et laissez cuire 12 min.
-    en: Cover with the onions tossed in the mustard and vinegar. Cook over medium heat for 30 min, then add the merguez, and cook for 12 min.
+  - fr: Faites dorer le mouton 10 min dans l’huile à feu vif. Ajoutez l’ail, le poivre, du sel et de l’eau à mi-hauteur, et braisez 40 min à couvert.
+    en: Brown the lamb in the oil over high heat for 10 min. Add the garlic, pepper, salt and water to come halfway up, and braise, covered, for 40 min.
+  - fr: Recouvrez des oignons mêlés de moutarde et de vinaigre. Cuisez 30 min à feu moyen en remuant de temps en temps, puis ajoutez les merguez et laissez cuire 12 min.
+    en: Cover with the onions tossed in the mustard and vinegar. Cook over medium heat for 30 min, stirring occasionally, then add the merguez and cook for 12 min.
   - fr: Pendant ce temps, faites boire au couscous son volume d’eau salée, puis cuisez-le 15 min à la vapeur avec les raisins secs. Beurrez-le en le roulant entre deux fourchettes.
     en: Meanwhile, let the couscous absorb its own volume of salted water, then steam it with the raisins for 15 min. Toss the butter through with two forks.
   - fr: Étalez la semoule et déposez au centre la viande et ses oignons confits.

@@ -26,9 +26,9 @@ steps:
     en: Colour the lamb in the oil over high heat for 8 min, then add the onions and tomato purée, and cook for 4 min.
   - fr: Versez l’eau et le niébé. Faites bouillir fort 10 min, puis mijotez 30 min à couvert.
     en: Add the water and black-eyed beans. Boil hard for 10 min, then cover and simmer for 30 min.
-  - fr: Incorporez la pâte d’arachide délayée, le soumbala pilé, le piment entier et du sel. Laissez frémir 20 min.
-    en: Stir in the thinned peanut paste, pounded locust beans, whole Scotch bonnet and salt. Simmer for 20 min.
+  - fr: Incorporez la pâte d’arachide délayée dans un peu de bouillon, le soumbala pilé, le piment entier et du sel. Laissez frémir 20 min.
+    en: Stir in the peanut paste, thinned with a little broth, then the pounded locust beans, whole Scotch bonnet and salt. Simmer for 20 min.
   - fr: "Retirez le piment, ajoutez le riz et cuisez 30 min à feu doux en remuant souvent : le plat doit être épais et crémeux."
     en: Remove the chilli, add the rice and cook on low heat for 30 min, stirring often, until thick and creamy.
-  - fr: Détendez avec le tamarin dissous dans un peu d’eau chaude et servez sans attendre.
-    en: Loosen with the tamarind dissolved in a little hot water and serve straight away.
+  - fr: Écrasez le tamarin dans un peu d’eau chaude, filtrez, mêlez ce jus au riz et servez sans attendre.
+    en: Mash the tamarind in a little hot water, strain, stir this juice into the rice and serve straight away.

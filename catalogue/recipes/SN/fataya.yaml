@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Travaillez la farine, la levure, l’eau, du sel et un filet d’huile 8 min. Faites lever 1 h sous un linge.
     en: Work the flour, yeast, water, salt and a trickle of the oil for 8 min. Leave to rise under a cloth for 1 h.
-  - fr: Pendant ce temps, faites revenir le bœuf haché 12 min avec les oignons et l’ail, jusqu’à évaporation du jus. Relevez de poivre, de moutarde et de sel.
-    en: Meanwhile, fry the minced beef with the onions and garlic for 12 min, until the juices have gone. Season with the pepper, mustard and salt.
+  - fr: Pendant ce temps, faites revenir le bœuf haché 12 min avec les oignons et l’ail, jusqu’à évaporation du jus. Relevez de poivre, de moutarde et de sel, puis laissez refroidir.
+    en: Meanwhile, fry the minced beef with the onions and garlic for 12 min, until the juices have gone. Season with the pepper, mustard and salt, then leave to cool.
   - fr: Étalez des ronds de pâte grands comme la paume, posez la farce froide au milieu et rabattez les bords en triangle en pinçant fort.
     en: Roll out palm-sized rounds, put the cold filling in the middle and fold the edges into a triangle, pinching hard.
   - fr: Dorez les fatayas 3 min par face dans l’huile à 170 °C et égouttez-les debout.

@@ -22,11 +22,11 @@ ingredients:
   - 1.5 baguette
   - salt
 steps:
-  - fr: Pilez l’ail avec le poivre et du sel. Incisez les dorades, frottez-les de ce mélange, séchez-les et passez-les dans la farine.
-    en: Pound the garlic with the pepper and salt. Score the bream, rub the mixture in, pat dry and dust with the flour.
+  - fr: Pilez l’ail avec le poivre et du sel. Incisez les dorades, séchez-les, frottez-les de ce mélange et passez-les dans la farine.
+    en: Pound the garlic with the pepper and salt. Score the bream, pat them dry, rub the mixture in and dust with the flour.
   - fr: Cuisez les oignons 15 min à feu moyen dans un tiers de l’huile, à couvert, avec la moutarde et le vinaigre.
     en: Cook the onions, covered, in a third of the oil with the mustard and vinegar for 15 min over medium heat.
-  - fr: Pendant ce temps, saisissez le poisson à la poêle dans le reste d’huile bien chaude, 6 min par face, sans le bouger pour garder la peau croustillante.
-    en: Meanwhile, pan-fry the fish in the rest of the oil, very hot, for 6 min a side, leaving it still so the skin crisps.
+  - fr: Pendant ce temps, poêlez le poisson dans le reste d’huile à feu moyen-vif, 6 min par face sans le bouger, jusqu’à ce que la peau croustille et que la chair se détache de l’arête.
+    en: Meanwhile, pan-fry the fish in the rest of the oil over medium-high heat for 6 min a side without moving it, until the skin is crisp and the flesh comes away from the bone.
   - fr: Tapissez un plat de laitue et de rondelles de tomate, posez le poisson et les oignons dessus et rompez la baguette.
     en: Line a platter with lettuce and tomato slices, set the fish and onions on it and break the baguette.

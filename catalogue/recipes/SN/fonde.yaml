@@ -20,5 +20,5 @@ steps:
     en: When the salted water is at a rolling boil, trickle in the millet pellets through your fingers.
   - fr: "Laissez cuire 18 min à feu moyen en tournant de temps en temps : les billes doivent flotter dans un liquide velouté."
     en: Cook over medium heat for 18 min, stirring from time to time; the pearls should float in a velvety liquid.
-  - fr: Hors du feu, ajoutez le sucre et le sucre vanillé. Versez le lait concentré en spirale dans chaque bol.
+  - fr: Hors du feu, ajoutez le sucre et le sucre vanillé. Versez le lait concentré non sucré en spirale dans chaque bol.
     en: Off the heat, add the sugar and vanilla sugar. Swirl the evaporated milk into each bowl.

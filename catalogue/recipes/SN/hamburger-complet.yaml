@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Faites dorer les pommes de terre 14 min à la poêle dans l’huile, en les retournant souvent.
     en: Shallow-fry the potatoes in the oil for 14 min, turning often, until golden.
-  - fr: Pendant ce temps, mêlez le bœuf haché, l’ail, le poivre et du sel. Aplatissez en galettes minces et cuisez-les 4 min par face dans une autre poêle, avec l’oignon.
-    en: Meanwhile, mix the minced beef, garlic, pepper and salt. Flatten into thin patties and cook in another pan with the onion for 4 min a side.
+  - fr: Pendant ce temps, mêlez le bœuf haché, l’ail, le poivre et du sel. Aplatissez en galettes minces et cuisez-les 4 min par face à feu moyen-vif dans une autre poêle, avec l’oignon, jusqu’à ce qu’elles ne soient plus roses à cœur.
+    en: Meanwhile, mix the minced beef, garlic, pepper and salt. Flatten into thin patties and cook in another pan with the onion over medium-high heat for 4 min a side, until no longer pink inside.
   - fr: Cuisez les œufs 3 min dans le gras de la viande, jaune crevé.
     en: Fry the eggs in the meat fat for 3 min, yolks broken.
   - fr: Tartinez les petits pains de mayonnaise et de ketchup, empilez viande, oignon, œuf et frites, et pressez bien.

@@ -18,5 +18,5 @@ steps:
     en: Mix the lime juice, onion, chilli and pepper.
   - fr: Brossez les huîtres et posez-les, côté creux dessous, sur des braises vives. Attendez 6 min qu’elles bâillent, puis laissez-les bouillonner 4 min.
     en: Scrub the oysters and set them cupped side down over hot embers. Wait 6 min for them to gape, then let them bubble for 4 min.
-  - fr: Écartez celles qui restent closes. Ouvrez les autres avec un gant et arrosez-les de sauce.
-    en: Throw out any that stay closed. Open the rest with a glove and spoon on the sauce.
+  - fr: Jetez celles qui restent fermées. Ouvrez les autres au couteau, la main protégée par un gant de cuisine, et arrosez-les de sauce.
+    en: Throw out any that stay closed. Open the rest with a knife, holding them in an oven glove, and spoon on the sauce.

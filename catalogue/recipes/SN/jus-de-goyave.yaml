@@ -17,5 +17,5 @@ steps:
     en: Quarter the guavas and blend them briefly with the water, without grinding the seeds.
   - fr: Tamisez, puis remixez 1 min avec la poudre de fruit de baobab et le sucre.
     en: Sieve, then blend again for 1 min with the baobab fruit powder and sugar.
-  - fr: Laissez prendre du corps 10 min sur les glaçons avant de servir.
-    en: Let it gain body over the ice for 10 min before serving.
+  - fr: Laissez épaissir 10 min au frais, puis servez sur les glaçons.
+    en: Let it thicken in the fridge for 10 min, then serve over the ice.

@@ -18,10 +18,10 @@ ingredients:
   - 0.5 tsp black_pepper
   - 350 g macaroni
 steps:
-  - fr: Faites bien roussir le bœuf dans l’huile, 8 min à feu vif. Couvrez-le d’eau et attendrissez-le 30 min sous un couvercle.
-    en: Brown the beef deeply in the oil, 8 min over high heat. Cover with water and let it soften under a lid for 30 min.
-  - fr: Pétrissez les oignons avec l’ail, la moutarde, le vinaigre, le cube et le poivre. Ajoutez-les et laissez fondre 20 min.
-    en: Knead the onions with the garlic, mustard, vinegar, stock cube and pepper. Add them and let them melt for 20 min.
+  - fr: Faites bien roussir le bœuf dans l’huile, 8 min à feu vif. Couvrez-le d’eau et laissez-le mijoter 30 min à couvert et à feu doux.
+    en: Brown the beef deeply in the oil, 8 min over high heat. Cover with water and simmer under a lid on low heat for 30 min.
+  - fr: Malaxez les oignons avec l’ail, la moutarde, le vinaigre, le cube et le poivre. Ajoutez-les à la viande et laissez-les fondre 20 min à feu moyen, à découvert.
+    en: Scrunch the onions with the garlic, mustard, vinegar, stock cube and pepper. Add them to the meat and cook them down, uncovered, over medium heat for 20 min.
   - fr: Pendant ce temps, cuisez les macaronis 7 min à l’eau bouillante et égouttez-les encore fermes.
     en: Meanwhile, boil the macaroni for 7 min and drain while still firm.
   - fr: Réservez la moitié de la sauce. Tournez les pâtes 3 min dans l’autre, sur feu doux, puis coiffez-les de la sauce réservée.

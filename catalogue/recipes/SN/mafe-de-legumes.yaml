@@ -23,10 +23,10 @@ ingredients:
   - salt
 steps:
   - fr: Fouettez à froid la pâte d’arachide, le concentré de tomate et l’eau. Ajoutez l’oignon, le soumbala et du sel et amenez à ébullition en remuant.
-    en: Whisk the peanut paste, tomato purée and water together cold. Add the onion, locust beans and salt and stir to the boil.
-  - fr: Plongez-y le navet, les carottes et le chou en gros quartiers et cuisez 20 min à feu moyen.
-    en: Drop in the turnip, carrots and cabbage in big wedges and cook over medium heat for 20 min.
-  - fr: Ajoutez le potiron en cubes, les gombos et le piment entiers. Poursuivez 20 min à feu doux, jusqu’à ce que la sauce luise.
-    en: Add the cubed pumpkin and the whole okra and Scotch bonnet. Go on for 20 min on low heat, until the sauce glistens.
-  - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min dans une fois et demie son volume d’eau ; servez-le sous les légumes.
-    en: Meanwhile, cook the rice tightly covered for 18 min in one and a half times its volume of water; serve it under the vegetables.
+    en: Whisk the peanut paste, tomato purée and water together cold. Add the onion, locust beans and salt and bring to the boil, stirring.
+  - fr: Plongez-y le navet, les carottes et le chou en gros quartiers et cuisez 20 min à feu moyen, à demi couvert, en raclant souvent le fond.
+    en: Drop in the turnip, carrots and cabbage in big wedges and cook, half covered, over medium heat for 20 min, scraping the bottom often.
+  - fr: Ajoutez le potiron en cubes, les gombos et le piment entiers. Poursuivez 20 min à feu doux, jusqu’à ce que les légumes soient tendres et que la sauce luise.
+    en: Add the cubed pumpkin and the whole okra and Scotch bonnet. Cook for another 20 min on low heat, until the vegetables are tender and the sauce glistens.
+  - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min à feu doux dans une fois et demie son volume d’eau ; servez-le sous les légumes.
+    en: Meanwhile, cook the rice tightly covered on low heat for 18 min in one and a half times its volume of water; serve it under the vegetables.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Ébouillantez le silure fumé, puis défaites-le en gros morceaux sans peau ni arêtes.
     en: Scald the smoked catfish, then break it into large pieces free of skin and bone.
-  - fr: Dissolvez la pâte d’arachide dans l’eau, ajoutez l’oignon et le guedj et faites bouillir 25 min à feu moyen.
-    en: Dissolve the peanut paste in the water, add the onion and fermented fish and boil over medium heat for 25 min.
+  - fr: Dissolvez la pâte d’arachide dans l’eau, ajoutez l’oignon et le guedj et laissez frémir 25 min à feu moyen-doux, à demi couvert, en remuant souvent.
+    en: Dissolve the peanut paste in the water, add the onion and fermented fish and simmer, half covered, over medium-low heat for 25 min, stirring often.
   - fr: Ajoutez les gombos, le silure, le piment entier et du sel. Cuisez 15 min sans couvrir, puis versez l’huile de palme et laissez encore 5 min.
     en: Add the okra, catfish, whole Scotch bonnet and salt. Cook uncovered for 15 min, then pour in the palm oil and leave for another 5 min.
-  - fr: Pendant ce temps, tenez le riz 18 min à feu doux dans une fois et demie son volume d’eau, couvercle fermé. Servez la sauce à la louche.
-    en: Meanwhile, keep the rice on low heat for 18 min in one and a half times its volume of water, lid on. Serve the sauce by the ladle.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une fois et demie son volume d’eau, couvercle fermé. Nappez-le de sauce.
+    en: Meanwhile, cook the rice on low heat for 18 min in one and a half times its volume of water, lid on. Ladle the sauce over it.

@@ -14,7 +14,7 @@ ingredients:
 steps:
   - fr: Effeuillez les épis de maïs en gardant les plus belles feuilles. Faites fondre le sel dans l’eau.
     en: Husk the corn cobs, keeping the best leaves. Dissolve the salt in the water.
-  - fr: Rôtissez-les 12 min tout près des braises, en les tournant dès que les grains crépitent.
-    en: Roast them close to the embers for 12 min, turning as soon as the kernels crackle.
-  - fr: Roulez-les dans l’eau salée, séchez-les 1 min sur le feu et tendez-les dans une feuille.
+  - fr: Rôtissez les épis 12 min tout près des braises, en les tournant dès que les grains crépitent.
+    en: Roast the cobs close to the embers for 12 min, turning as soon as the kernels crackle.
+  - fr: Roulez-les dans l’eau salée, séchez-les 1 min sur le feu et servez-les dans une feuille.
     en: Roll them in the salt water, dry over the fire for 1 min and hand them out in a husk.

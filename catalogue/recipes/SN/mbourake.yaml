@@ -20,4 +20,4 @@ steps:
   - fr: Réduisez la baguette en miettes fines au mortier.
     en: Pound the baguette to fine crumbs in a mortar.
   - fr: Ajoutez le mil, le sucre, la muscade et la pâte d’arachide et pilez jusqu’à obtenir un sable qui s’agglomère dans la main. Mangez-le à la cuillère.
-    en: Add the millet, sugar, nutmeg and peanut paste and pound to a sand that clumps in the hand. Eat it with a spoon.
+    en: Add the millet, sugar, nutmeg and peanut paste and pound to sandy crumbs that clump in the hand. Eat with a spoon.

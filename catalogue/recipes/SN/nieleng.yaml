@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites revenir les oignons et les tomates 8 min dans l’huile d’arachide. Ajoutez l’eau, le kéthiakh, le soumbala, le potiron, les carottes, les gombos et peu de sel, et cuisez 20 min.
     en: Fry the onions and tomatoes in the peanut oil for 8 min. Add the water, kethiakh, locust beans, pumpkin, carrots, okra and a little salt, and cook for 20 min.
-  - fr: Pendant ce temps, lavez les brisures de mil et précuisez-les 15 min à la vapeur, au-dessus de la marmite.
-    en: Meanwhile, wash the millet grits and steam them over the pot for 15 min.
+  - fr: Pendant ce temps, lavez les brisures de mil et précuisez-les 15 min à la vapeur dans un linge fin, au-dessus de la marmite.
+    en: Meanwhile, wash the millet grits and steam them in a thin cloth over the pot for 15 min.
   - fr: Retirez les légumes. Mêlez la poudre d’arachide au bouillon, puis le mil, et laissez gonfler 20 min à couvert sur feu très doux.
     en: Remove the vegetables. Stir the ground peanuts into the broth, then the millet, and let it swell, covered, on very low heat for 20 min.
   - fr: Aérez les grains à la fourchette et remettez les légumes dessus.

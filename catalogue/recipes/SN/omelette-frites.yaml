@@ -21,7 +21,7 @@ steps:
     en: Cut the potatoes into thin chips, dry them and fry in the oil at 175 °C, 10 min a batch, until golden.
   - fr: Pendant ce temps, prélevez un peu d’huile et faites-y revenir les oignons 8 min dans une grande poêle ; déglacez au vinaigre.
     en: Meanwhile, take a little of the oil and fry the onions in a large pan for 8 min; splash in the vinegar.
-  - fr: Battez les œufs avec le poivre et du sel, versez-les sur les oignons et cuisez 3 min. Retournez l’omelette et laissez-la dorer 1 min.
-    en: Beat the eggs with the pepper and salt, pour over the onions and cook for 3 min. Flip the omelette and brown it for 1 min.
+  - fr: Battez les œufs avec le poivre et du sel, versez-les sur les oignons et cuisez 3 min à feu moyen. Quand l’omelette est presque prise, retournez-la à l’aide d’une assiette et laissez-la dorer 1 min.
+    en: Beat the eggs with the pepper and salt, pour over the onions and cook over medium heat for 3 min. When the omelette is almost set, flip it with the help of a plate and brown it for 1 min.
   - fr: Faites-la glisser sur les frites salées et bordez de tomates.
     en: Slide it onto the salted chips and edge with the tomatoes.

@@ -21,5 +21,5 @@ steps:
     en: Fry the potato in the oil over medium heat for 7 min, then the onion with it for 2 min.
   - fr: Versez les œufs battus avec le poivre et du sel. Laissez prendre 4 min en soulevant les bords, puis pliez.
     en: Pour in the eggs, beaten with the pepper and salt. Let them set for 4 min, lifting the edges, then fold.
-  - fr: Essuyez la poêle avec la mie de la baguette fendue, ajoutez la moutarde et logez-y l’omelette coupée en bandes.
-    en: Wipe the pan with the inside of the split baguette, add the mustard and tuck in the omelette, cut into strips.
+  - fr: Essuyez la poêle avec la mie de la baguette fendue, tartinez le pain de moutarde et logez-y l’omelette coupée en bandes.
+    en: Wipe the pan with the inside of the split baguette, spread the bread with the mustard and tuck in the omelette, cut into strips.

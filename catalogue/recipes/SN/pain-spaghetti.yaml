@@ -16,7 +16,7 @@ ingredients:
   - 2 pinch chilli_powder
   - 1 baguette
 steps:
-  - fr: Brisez les spaghettis en courts tronçons et faites-les bouillir 11 min, bien tendres.
+  - fr: Brisez les spaghettis en courts tronçons et faites-les bouillir 11 min, jusqu’à ce qu’ils soient bien tendres.
     en: Break the spaghetti into short lengths and boil for 11 min, until quite soft.
   - fr: Pendant ce temps, faites revenir les oignons 10 min dans l’huile avec le concentré de tomate, le cube de bouillon et le piment.
     en: Meanwhile, fry the onions in the oil for 10 min with the tomato purée, stock cube and chilli.

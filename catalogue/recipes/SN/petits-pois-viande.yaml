@@ -25,6 +25,6 @@ steps:
   - fr: Assaisonnez d’ail, de poivre, de thym et de sel. Mouillez à hauteur et cuisez 35 min à couvert.
     en: Season with the garlic, pepper, thyme and salt. Barely cover with water and cook under a lid for 35 min.
   - fr: Ajoutez les carottes, les petits pois et la moutarde. Laissez réduire 18 min, jusqu’à obtenir un jus court et un peu sucré.
-    en: Add the carrots, peas and mustard. Reduce for 18 min, to a little slightly sweet gravy.
+    en: Add the carrots, peas and mustard. Reduce for 18 min, until only a little gravy is left, slightly sweet.
   - fr: Versez dans le plat commun et mangez avec des morceaux de baguette.
     en: Pour into one shared dish and scoop up with pieces of baguette.

@@ -26,7 +26,7 @@ steps:
     en: Let the beef catch and brown in the oil over high heat for 10 min. Loosen the browned bits with the onions for 5 min.
   - fr: Ajoutez l’ail, le poivre, le laurier, du sel et de l’eau à hauteur. Couvrez et laissez mijoter 50 min à feu doux.
     en: Add the garlic, pepper, bay leaves, salt and water to cover. Put on the lid and leave on low heat for 50 min.
-  - fr: Enfoncez les pommes de terre et les carottes dans le jus et cuisez 25 min.
-    en: Push the potatoes and carrots down into the gravy and cook for 25 min.
+  - fr: Enfoncez les pommes de terre et les carottes dans le jus et cuisez 25 min à couvert, jusqu’à ce qu’elles soient tendres.
+    en: Push the potatoes and carrots down into the gravy and cook, covered, for 25 min, until tender.
   - fr: Incorporez la moutarde et le vinaigre, faites réduire 5 min à découvert et servez avec la baguette.
     en: Stir in the mustard and vinegar, reduce uncovered for 5 min and serve with the baguette.

@@ -20,10 +20,10 @@ ingredients:
   - 1 lime
 steps:
   - fr: Ouvrez les palourdes 6 min à feu vif, à couvert, dans un fond d’eau. Jetez celles qui restent fermées, décoquillez les autres et filtrez le jus dans un linge.
-    en: Steam the clams open in a little water over high heat for 6 min. Discard any that stay shut, shell the rest and strain the liquor through a cloth.
+    en: Steam the clams open in a covered pan with a little water over high heat for 6 min. Discard any that stay shut, shell the rest and strain the liquor through a cloth.
   - fr: Faites revenir les oignons, le poivron, l’ail et les tomates 10 min dans l’huile.
     en: Fry the onions, green pepper, garlic and tomatoes in the oil for 10 min.
-  - fr: Allongez le jus d’eau pour obtenir une fois et demie le volume du riz. Versez-le avec le riz et le piment entier, couvrez et cuisez 18 min à feu doux.
+  - fr: Allongez le jus avec de l’eau pour obtenir une fois et demie le volume du riz. Versez-le avec le riz et le piment entier, couvrez et cuisez 18 min à feu doux.
     en: Top up the liquor with water to one and a half times the volume of the rice. Add it with the rice and whole Scotch bonnet, cover and cook on low heat for 18 min.
   - fr: Enfouissez les coquillages dans le riz 3 min pour les réchauffer et servez avec le citron vert.
     en: Bury the clams in the rice for 3 min to heat through and serve with the lime.

@@ -19,6 +19,6 @@ steps:
   - fr: Pelez l’orange à vif au-dessus d’un saladier et détachez ses quartiers.
     en: Pare the orange over a bowl and cut out its segments.
   - fr: Ajoutez au jus recueilli celui des citrons verts, le piment, le persil et du sel.
-    en: To the juice in the bowl add that of the limes, the chilli, parsley and salt.
-  - fr: Tournez-y la mangue et les avocats en gros cubes, avec l’orange, et rafraîchissez 10 min.
-    en: Turn the mango and avocados in it, in large cubes, with the orange, and chill for 10 min.
+    en: Add the lime juice, chilli, parsley and salt to the juice in the bowl.
+  - fr: Coupez la chair de la mangue et des avocats en gros cubes, mêlez-les à cette sauce avec l’orange et laissez 10 min au frais.
+    en: Cut the mango and avocado flesh into large cubes, toss in this dressing with the orange and chill for 10 min.

@@ -20,11 +20,11 @@ ingredients:
   - 1 bunch parsley
   - salt
 steps:
-  - fr: "Faites bouillir le niébé à feu vif 10 min, puis à feu doux 35 min : il doit être tendre mais entier."
-    en: Boil the beans hard for 10 min, then gently for 35 min; they should be tender but whole.
+  - fr: "Faites bouillir le niébé dans beaucoup d’eau, à feu vif 10 min, puis à feu doux 35 min : il doit être tendre mais entier."
+    en: Boil the beans hard in plenty of water for 10 min, then gently for 35 min; they should be tender but whole.
   - fr: Égouttez-le et versez dessus, encore chaud, le jus des citrons verts, l’huile, le piment et du sel. Laissez refroidir 25 min.
     en: Drain and, while still hot, pour on the lime juice, oil, Scotch bonnet and salt. Cool for 25 min.
   - fr: Pendant ce temps, coupez les tomates, le concombre et le poivron en dés de la taille d’un haricot ; ciselez les oignons verts et le persil.
     en: Meanwhile, cut the tomatoes, cucumber and red pepper into bean-sized dice; chop the spring onions and parsley.
-  - fr: Mélangez le tout délicatement et goûtez le sel.
+  - fr: Mélangez le tout délicatement et rectifiez le sel.
     en: Toss everything gently and taste for salt.

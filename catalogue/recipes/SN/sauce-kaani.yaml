@@ -2,7 +2,7 @@ title: {fr: Sauce kaani, en: Kaani sauce}
 aliases: [soos kaani, sauce piment sénégalaise]
 summary:
   fr: La purée de piment cuite que chacun dose à la pointe de la cuillère, sur les sandwichs comme sur le riz.
-  en: The cooked chilli purée that everyone doses by the spoon tip, on sandwiches and rice alike.
+  en: The cooked chilli purée that everyone adds a dab at a time, to sandwiches and rice alike.
 type: side
 servings: 12
 minutes: 35

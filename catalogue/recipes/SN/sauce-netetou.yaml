@@ -15,7 +15,7 @@ ingredients:
   - 2 lime
 steps:
   - fr: Lavez le soumbala dans plusieurs eaux, puis pilez-le avec le kéthiakh, les oignons verts et les piments.
-    en: Wash the locust beans in several waters, then pound them with the kethiakh, spring onions and chillies.
+    en: Wash the locust beans in several changes of water, then pound them with the kethiakh, spring onions and chillies.
   - fr: Serrez la pâte dans du papier cuisson et cuisez-la 18 min à la vapeur.
     en: Wrap the paste in baking paper and steam it for 18 min.
   - fr: Déballez-la et détendez-la avec le jus des citrons verts et un peu d’eau chaude.

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Portez l’eau salée à ébullition tandis que vous coupez menu les carottes, les pommes de terre, le navet, le poireau et le potiron.
     en: Bring the salted water to the boil while you chop the carrots, potatoes, turnip, leek and pumpkin small.
-  - fr: Cuisez-les 15 min à couvert sur feu vif, puis mixez finement.
-    en: Cook them, covered, over high heat for 15 min, then blend smooth.
+  - fr: Cuisez-les 15 min à couvert sur feu moyen, jusqu’à ce qu’ils soient tendres, puis mixez-les finement avec leur eau.
+    en: Cook them, covered, over medium heat for 15 min, until tender, then blend smooth with their water.
   - fr: Ajoutez les vermicelles et laissez frémir 4 min en remuant.
     en: Add the vermicelli and simmer for 4 min, stirring.
   - fr: Faites-y fondre le beurre, poivrez et servez avec la baguette.

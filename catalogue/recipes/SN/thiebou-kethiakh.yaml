@@ -15,7 +15,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 3 tomato | écrasées | crushed
   - 1 tbsp soumbala
-  - 2 carrot
+  - 2 carrot | fendues | split lengthways
   - 2 african_aubergine
   - 1 scotch_bonnet
   - 1 l water | pour le bouillon | for the broth
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Cuisez le niébé 30 min à l’eau, en commençant par une forte ébullition de 10 min, puis égouttez-le.
     en: Cook the black-eyed beans in water for 30 min, starting with a hard boil of 10 min, then drain.
-  - fr: Pendant ce temps, dessalez le kéthiakh 10 min dans de l’eau chaude, épluchez-le et ôtez les arêtes. Faites-le revenir 8 min dans l’huile avec les oignons et les tomates.
+  - fr: Pendant ce temps, dessalez le kéthiakh 10 min dans de l’eau chaude, puis ôtez la peau et les arêtes. Faites-le revenir 8 min dans l’huile avec les oignons et les tomates.
     en: Meanwhile, soak the kethiakh in hot water for 10 min, then skin and bone it. Fry it in the oil for 8 min with the onions and tomatoes.
   - fr: Ajoutez l’eau, le niébé, le soumbala, les carottes, les aubergines et le piment entier. Après 20 min à feu moyen, sortez les légumes.
     en: Add the water, beans, locust beans, carrots, aubergines and whole Scotch bonnet. After 20 min over medium heat, lift out the vegetables.

@@ -18,8 +18,8 @@ ingredients:
   - 30 g guedj
   - 1.3 l water
   - 2 carrot
-  - 1 turnip
-  - 250 g pumpkin
+  - 1 turnip | en quartiers | quartered
+  - 250 g pumpkin | en morceaux | in pieces
   - 4 okra
   - 100 g sorrel_leaves
   - 360 g broken_rice
@@ -29,8 +29,8 @@ steps:
     en: Pound the garlic, spring onions, pepper and salt. Score the bream, fill the cuts with half of this paste and brown it in the oil over high heat for 10 min. Set it aside.
   - fr: Laissez roussir les oignons 8 min dans la même huile, puis ajoutez l’eau, le guedj, les carottes et le navet. Faites bouillir 15 min.
     en: Let the onions turn russet in the same oil for 8 min, then add the water, fermented fish, carrots and turnip. Boil for 15 min.
-  - fr: Ajoutez le potiron, les gombos et le poisson, et plongez-y l’oseille dans une petite passoire. Après 15 min à feu moyen, retirez le tout.
-    en: Add the pumpkin, okra and fish, and lower in the sorrel in a small sieve. After 15 min over medium heat, take everything out.
+  - fr: Ajoutez le potiron, les gombos et le poisson, et plongez-y l’oseille dans une petite passoire. Après 15 min à feu moyen, sortez le tout à l’écumoire et gardez au chaud.
+    en: Add the pumpkin, okra and fish, and lower in the sorrel in a small sieve. After 15 min over medium heat, lift everything out with a slotted spoon and keep it warm.
   - fr: Mettez le reste de pâte et le riz rincé dans juste assez de bouillon pour le dépasser d’un doigt. Cuisez 25 min à couvert sur feu très doux.
     en: Put the remaining paste and the rinsed rice in just enough broth to stand a finger above it. Cook, covered, over very low heat for 25 min.
   - fr: Battez l’oseille en purée avec la moitié des gombos. Déposez-la par cuillerées sur le riz, entre le poisson et les légumes.

@@ -19,7 +19,7 @@ ingredients:
   - 320 g millet_couscous
   - salt
 steps:
-  - fr: Ébouillantez les feuilles de moringa 10 min et égouttez-les pour ôter leur amertume. Rincez le kéthiakh et retirez sa peau et ses arêtes.
+  - fr: Faites bouillir les feuilles de moringa 10 min et égouttez-les pour ôter leur amertume. Rincez le kéthiakh et retirez sa peau et ses arêtes.
     en: Boil the moringa leaves for 10 min and drain them to take away the bitterness. Rinse the kethiakh and remove its skin and bones.
   - fr: Faites bouillir l’eau 10 min avec l’oignon, les tomates, le piment et le poisson émietté.
     en: Boil the water for 10 min with the onion, tomatoes, chilli and flaked fish.

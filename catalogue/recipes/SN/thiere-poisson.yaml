@@ -9,7 +9,7 @@ servings: 4
 minutes: 55
 art: {vessel: enamel, plating: beside, base: couscous tan, sauce: clear red, toppings: [fish_steak, pumpkin, cabbage]}
 ingredients:
-  - 700 g mullet | en tronçons | in thick pieces
+  - 700 g mullet | écaillé, vidé, en tronçons | scaled, gutted, in thick pieces
   - 1 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 2 clove garlic | haché | chopped

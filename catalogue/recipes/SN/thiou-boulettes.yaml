@@ -26,9 +26,9 @@ steps:
     en: Wet the bread and squeeze it dry. Mince it with the fish, parsley, garlic, chilli and salt, then roll into balls the size of a ping-pong ball.
   - fr: Dorez-les 8 min dans l’huile à feu moyen en secouant la sauteuse, et réservez-les.
     en: Brown them in the oil over medium heat for 8 min, shaking the pan, and set them aside.
-  - fr: À leur place, faites revenir les oignons et le concentré de tomate 8 min. Ajoutez les carottes et le laurier, couvrez d’eau et cuisez 15 min.
-    en: In their place, fry the onions and tomato purée for 8 min. Add the carrots and bay leaf, cover with water and cook for 15 min.
-  - fr: Pendant ce temps, mettez le riz à cuire 18 min, couvert, avec une fois et demie son volume d’eau.
-    en: Meanwhile, put the rice on for 18 min, covered, with one and a half times its volume of water.
+  - fr: À leur place, faites revenir les oignons et le concentré de tomate 8 min. Ajoutez les carottes et le laurier, couvrez d’eau, salez et cuisez 15 min.
+    en: In their place, fry the onions and tomato purée for 8 min. Add the carrots and bay leaf, cover with water, season and cook for 15 min.
+  - fr: Pendant ce temps, mettez le riz à cuire 18 min à couvert et à feu doux, avec une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min with one and a half times its volume of water.
   - fr: Remettez les boulettes 10 min dans la sauce frémissante, sans les briser, et servez sur le riz.
     en: Return the fish balls to the simmering sauce for 10 min, without breaking them, and serve over the rice.

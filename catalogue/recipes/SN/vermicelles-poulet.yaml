@@ -29,4 +29,4 @@ steps:
   - fr: Pendant ce temps, frottez les vermicelles avec le reste d’huile et cuisez-les 15 min à la vapeur. Arrosez-les de la moitié de leur volume d’eau salée, ajoutez les raisins secs et remettez 20 min à la vapeur, en les mouillant encore s’ils restent fermes.
     en: Meanwhile, rub the vermicelli with the remaining oil and steam for 15 min. Sprinkle with half their volume of salted water, add the raisins and steam for another 20 min, wetting them again if they stay firm.
   - fr: Démêlez-les à la fourchette avec le beurre et dressez le poulet et ses oignons au sommet.
-    en: Tease them apart with a fork and the butter, and pile the chicken and its onions on top.
+    en: Fork the butter through to separate the strands, and pile the chicken and its onions on top.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 60
 art: {vessel: clay, plating: beside, base: rice, sauce: onion gold, toppings: [fish, lime, chilli]}
 ingredients:
-  - 800 g sea_bream | petites, vidées | small, gutted
+  - 800 g sea_bream | petites, écaillées et vidées | small, scaled and gutted
   - 3 lime
   - 3 clove garlic | écrasé | crushed
   - 0.5 tsp black_pepper
@@ -24,7 +24,7 @@ steps:
     en: Slash the bream and rub with the garlic, pepper, salt and a third of the lime juice. Work the remaining juice and the mustard into the onions. Leave for 15 min.
   - fr: Faites compoter les oignons 20 min dans l’huile à feu moyen avec le piment entier, en mouillant d’un peu d’eau dès qu’ils attachent.
     en: Stew the onions in the oil with the whole Scotch bonnet over medium heat for 20 min, adding a little water whenever they catch.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, et grillez le poisson 6 min par face.
-    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, and grill the fish for 6 min a side.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau, et grillez le poisson 6 min par face, jusqu’à ce que la chair se détache de l’arête.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in one and a half times its volume of water, and grill the fish for 6 min a side, until the flesh comes away from the bone.
   - fr: Enfouissez le poisson sous les oignons, laissez cuire à couvert 5 min à feu doux et servez sur le riz.
     en: Bury the fish under the onions, cook, covered, for 5 min on low heat and serve on the rice.
