@@ -15,8 +15,8 @@ ingredients:
   - 70 g sugar
   - 1 lime
 steps:
-  - fr: Faites bouillir presque toute l’eau 5 min avec le gingembre, puis retirez-le à la passoire.
-    en: Boil nearly all the water with the ginger for 5 min, then strain it out.
+  - fr: Faites bouillir presque toute l’eau 5 min avec le gingembre, puis filtrez et remettez cette infusion sur le feu.
+    en: Boil nearly all the water with the ginger for 5 min, then strain and return this infusion to the heat.
   - fr: Avec l’eau restante, humectez la farine de maïs dans une bassine et secouez-la en cercles pour former de petits grains.
     en: With the remaining water, dampen the maize flour in a basin and shake it in circles to form small grains.
   - fr: Faites-les tomber dans l’infusion bouillante, avec la farine du fond, et cuisez 20 min à feu doux en remuant lentement.

@@ -15,9 +15,9 @@ ingredients:
   - 1 lemon
   - 130 g sugar
 steps:
-  - fr: Pilez le gingembre brossé avec les clous de girofle, ébouillantez avec l’eau et laissez reposer 1 h à couvert.
-    en: Pound the scrubbed ginger with the cloves, scald with the boiling water and leave, covered, for 1 h.
-  - fr: Filtrez en tordant le linge, puis ajoutez le sucre et le jus des oranges et du citron.
-    en: Strain, wringing the cloth, then add the sugar and the juice of the oranges and lemon.
+  - fr: Pilez le gingembre brossé avec les clous de girofle, versez dessus l’eau bouillante et laissez reposer 1 h à couvert.
+    en: Pound the scrubbed ginger with the cloves, pour on the boiling water and leave, covered, for 1 h.
+  - fr: Filtrez dans un linge en le tordant, puis ajoutez le sucre et le jus des oranges et du citron.
+    en: Strain through a cloth, wringing it out, then add the sugar and the juice of the oranges and lemon.
   - fr: Mettez en bouteille et refroidissez 1 h ; servez dans de petits verres.
     en: Bottle and chill for 1 h; serve in small glasses.

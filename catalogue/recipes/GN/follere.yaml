@@ -24,5 +24,5 @@ steps:
     en: Meanwhile, pour twice its volume of boiling water on the fonio, keep it on low heat for 3 min and rest it, covered, for 7 min.
   - fr: Battez les feuilles au fouet avec le soumbala et du sel, jusqu’à ce qu’elles soient lisses.
     en: Whisk the leaves with the locust beans and salt until smooth.
-  - fr: Déposez sur le fonio égrené et cerclez d’huile de palme chaude.
-    en: Spoon onto the fluffed fonio and ring with the hot palm oil.
+  - fr: Chauffez l’huile de palme à feu doux. Déposez la sauce sur le fonio égrené et versez l’huile tout autour.
+    en: Warm the palm oil on low heat. Spoon the sauce onto the fluffed fonio and pour the oil around it.

@@ -25,7 +25,7 @@ steps:
     en: Brown the salted chicken in the oil for 12 min. Add the onions, tomatoes and garlic and let them collapse for 8 min.
   - fr: Mouillez à hauteur, ajoutez le laurier et les aubergines et mijotez 40 min, jusqu’à ce que le jus de la viande soit clair.
     en: Add water to cover, the bay leaves and aubergines and simmer for 40 min, until the juices run clear.
-  - fr: Pendant ce temps, cuisez le fonio lavé 30 min à la vapeur, en le sortant deux fois pour l’égrener et l’asperger d’eau.
-    en: Meanwhile, steam the washed fonio for 30 min, taking it out twice to fluff it and sprinkle it with water.
+  - fr: Pendant ce temps, cuisez le fonio lavé 30 min à la vapeur dans un linge fin, jusqu’à ce qu’il soit tendre. Sortez-le deux fois pour l’égrener et l’arroser, chaque fois, de la moitié de son volume d’eau salée.
+    en: Meanwhile, steam the washed fonio in a thin cloth for 30 min, until tender. Take it out twice to fluff it, each time sprinkling it with half its volume of salted water.
   - fr: Parfumez-le de ghee et servez-le en calebasse, le poulet dessus.
-    en: Scent it with the ghee and serve in a calabash with the chicken on top.
+    en: Stir in the ghee and serve in a calabash with the chicken on top.

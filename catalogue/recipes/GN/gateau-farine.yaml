@@ -17,9 +17,9 @@ ingredients:
   - 750 ml vegetable_oil for_frying
   - 2 pinch salt
 steps:
-  - fr: Pétrissez 8 min la farine, le sucre, le lait en poudre, la levure, le sel, la margarine et l’eau. Laissez gonfler 1 h 10.
-    en: Knead the flour, sugar, milk powder, yeast, salt, margarine and water for 8 min. Leave to swell for 1 h 10.
-  - fr: Boulez des morceaux gros comme une mandarine et laissez-les reprendre 20 min sur un plateau fariné.
-    en: Roll pieces the size of a tangerine into balls and let them recover on a floured tray for 20 min.
+  - fr: Pétrissez 8 min la farine, le sucre, le lait en poudre, la levure, le sel, la margarine et l’eau. Couvrez et laissez lever 1 h 10.
+    en: Knead the flour, sugar, milk powder, yeast, salt, margarine and water for 8 min. Cover and leave to rise for 1 h 10.
+  - fr: Boulez des morceaux gros comme une mandarine et laissez-les lever encore 20 min sur un plateau fariné.
+    en: Roll pieces the size of a tangerine into balls and let them rise again on a floured tray for 20 min.
   - fr: Faites-les frire 8 min dans l’huile à 160 °C en les faisant rouler, jusqu’à obtenir un brun uniforme. Ouvrez le premier pour vérifier la mie.
     en: Fry in the oil at 160 °C for 8 min, rolling them over, until evenly brown. Break open the first to check the crumb.

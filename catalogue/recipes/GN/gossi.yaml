@@ -18,7 +18,7 @@ ingredients:
 steps:
   - fr: Donnez quelques coups de pilon au riz pour le briser, lavez-le et cuisez-le 20 min dans l’eau salée.
     en: Give the rice a few blows of the pestle to break it, wash it and cook in the salted water for 20 min.
-  - fr: Versez le lait et poursuivez 18 min à feu doux en tournant, jusqu’à ce qu’il ne se sépare plus du grain.
-    en: Pour in the milk and go on for 18 min on low heat, stirring, until it no longer separates from the grain.
+  - fr: Versez le lait et poursuivez 18 min à feu doux en tournant, jusqu’à ce que la bouillie soit crémeuse.
+    en: Pour in the milk and cook for another 18 min on low heat, stirring, until the porridge is creamy.
   - fr: Ajoutez le sucre et laissez le ghee fondre à la surface.
     en: Add the sugar and let the ghee melt on the surface.

@@ -28,5 +28,5 @@ steps:
     en: Pound the onions, tomatoes and spring onions. Fry them in the palm oil with the fish for 10 min.
   - fr: Couvrez d’eau, salez, ajoutez le manioc et cuisez 15 min. Ajoutez l’aubergine, les gombos et le piment entier, et laissez cuire 25 min, jusqu’à ce que le manioc soit tendre et la sauce cerclée de rouge.
     en: Cover with water, season, add the cassava and cook for 15 min. Add the aubergine, okra and whole Scotch bonnet, and cook for 25 min, until the cassava is tender and the sauce rimmed with red.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à petit feu dans le double de son volume d’eau. Posez les tronçons dessus sans les briser.
-    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water. Set the fish on it without breaking the pieces.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à petit feu dans le double de son volume d’eau. Posez les tronçons dessus sans les briser, avec les légumes et la sauce.
+    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water. Set the fish on it without breaking the pieces, and add the vegetables and sauce.

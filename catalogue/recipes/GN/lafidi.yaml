@@ -22,7 +22,7 @@ steps:
     en: Pour the rice into the boiling water, lay the okra, aubergine and Scotch bonnet on top, and cook, covered, for 20 min on low heat.
   - fr: Pendant ce temps, grillez le soumbala 3 min à sec et pilez-le en poudre. Tiédissez l’huile de palme.
     en: Meanwhile, toast the locust beans in a dry pan for 3 min and pound to a powder. Warm the palm oil.
-  - fr: Passez les légumes au mortier avec du sel, jusqu’à obtenir une purée qui file.
-    en: Pound the vegetables with salt to a stretchy mash.
+  - fr: Retirez les légumes et le piment du riz et pilez-les avec du sel, jusqu’à obtenir une purée qui file.
+    en: Lift the vegetables and chilli off the rice and pound them with salt to a stretchy mash.
   - fr: Étalez-la sur le riz, poudrez de soumbala et arrosez d’huile rouge.
     en: Spread it over the rice, dust with the locust beans and drizzle with the red oil.

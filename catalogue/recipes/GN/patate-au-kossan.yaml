@@ -16,5 +16,5 @@ steps:
     en: Pack the washed sweet potatoes into a pot with water to half their height and cook, covered, for 25 min.
   - fr: Laissez-les tiédir 5 min, pelez-les et cassez-les dans des bols.
     en: Let them cool for 5 min, peel them and break into bowls.
-  - fr: Recouvrez de lait caillé battu et d’un fil de miel.
-    en: Cover with the beaten soured milk and a thread of honey.
+  - fr: Recouvrez de lait caillé battu et d’un filet de miel.
+    en: Cover with the beaten soured milk and a drizzle of honey.

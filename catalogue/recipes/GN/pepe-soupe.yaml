@@ -1,7 +1,7 @@
 title: {fr: Pépé soupe de poisson, en: Guinean fish pepper soup}
 summary:
   fr: Bouillon de poisson très pimenté au citron vert et au basilic, pris le soir avec du pain pendant les pluies.
-  en: A very hot fish broth with lime and basil, taken with bread on evenings in the rains.
+  en: A very hot fish broth with lime and basil, eaten with bread on rainy-season evenings.
 type: soup
 meals: [dinner]
 servings: 4

@@ -18,4 +18,4 @@ steps:
   - fr: Écrasez d’abord les piments avec le sel, à la cuillère, puis la chair des aubergines.
     en: Crush the chillies with the salt first, using a spoon, then the aubergine flesh.
   - fr: Relevez de soumbala et de jus de citron vert, et servez par toutes petites doses.
-    en: Sharpen with the locust beans and lime juice, and serve in very small doses.
+    en: Sharpen with the locust beans and lime juice, and serve in very small amounts.

@@ -8,7 +8,7 @@ servings: 4
 minutes: 55
 art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [plantain yellow, smoked_fish, leaves]}
 ingredients:
-  - 5 green_plantain | pelées | peeled
+  - 5 green_plantain
   - 1 onion
   - 15 g ginger
   - 2 bird_chilli
@@ -18,8 +18,8 @@ ingredients:
   - 180 g smoked_fish | sans arêtes | boned
   - salt
 steps:
-  - fr: Fendez la peau des plantains, retirez-la et coupez-les en tronçons. Couvrez-les tout juste d’eau salée et faites bouillir 15 min.
-    en: Slit and strip the plantains and cut them into chunks. Just cover with salted water and boil for 15 min.
+  - fr: Fendez la peau des plantains, retirez-la et coupez la chair en tronçons. Couvrez-les tout juste d’eau salée et faites bouillir 15 min.
+    en: Slit the plantains’ skins, peel them off and cut the flesh into chunks. Just cover with salted water and boil for 15 min.
   - fr: Écrasez ensemble l’oignon, le gingembre, les piments et le soumbala ; ajoutez-les avec le poisson fumé et l’huile de palme, et laissez cuire 15 min.
     en: Crush the onion, ginger, chillies and locust beans together; add them with the smoked fish and palm oil, and cook for 15 min.
   - fr: Pilez quelques tronçons et remettez-les avec les feuilles de patate douce. Cuisez 8 min, jusqu’à ce que le jus soit velouté.

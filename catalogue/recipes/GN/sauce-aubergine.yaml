@@ -17,11 +17,11 @@ ingredients:
   - 280 g rice
   - salt
 steps:
-  - fr: Poêlez le mulet en tronçons 10 min dans l’huile, puis effeuillez-le hors du feu.
-    en: Cut up the mullet and pan-fry it in the oil for 10 min, then flake it off the heat.
+  - fr: Poêlez le mulet en tronçons 10 min dans l’huile, puis sortez-le et émiettez la chair en retirant la peau et toutes les arêtes.
+    en: Cut up the mullet and pan-fry it in the oil for 10 min, then lift it out and flake the flesh, removing the skin and all the bones.
   - fr: Dans cette huile, faites revenir les aubergines et les oignons 10 min à feu moyen.
     en: In the same oil, fry the aubergines and onions over medium heat for 10 min.
   - fr: Ajoutez les tomates, les piments, le poisson, du sel et un peu d’eau. Laissez cuire à couvert 20 min à feu doux, en écrasant de temps en temps à la louche.
     en: Add the tomatoes, chillies, fish, salt and a little water. Cook, covered, for 20 min over low heat, mashing with the ladle from time to time.
-  - fr: Pendant ce temps, laissez gonfler le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, et servez-le nappé.
-    en: Meanwhile, let the rice swell under a lid on low heat for 18 min in twice its volume of water, and serve it smothered.
+  - fr: Pendant ce temps, laissez gonfler le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, et servez-le nappé de sauce.
+    en: Meanwhile, let the rice swell under a lid on low heat for 18 min in twice its volume of water, and serve it topped with the sauce.

@@ -21,8 +21,8 @@ ingredients:
   - 1 scotch_bonnet
   - 280 g parboiled_rice
 steps:
-  - fr: Rincez les haricots. Dans une eau propre, faites-les bouillir à gros bouillons 10 min, puis mijoter 50 min.
-    en: Rinse the beans. In clean water, boil them hard for 10 min, then simmer for 50 min.
+  - fr: Rincez les haricots. Dans une eau propre, faites-les bouillir à gros bouillons 10 min, puis mijoter 50 min, jusqu’à ce qu’ils soient bien tendres. Égouttez-les.
+    en: Rinse the beans. Boil them hard in fresh water for 10 min, then simmer for 50 min, until completely tender. Drain.
   - fr: Faites revenir les oignons, l’aubergine et le concentré de tomate 8 min dans l’huile de palme.
     en: Fry the onions, aubergine and tomato purée in the palm oil for 8 min.
   - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez épaissir 22 min.
