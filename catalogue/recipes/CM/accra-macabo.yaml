@@ -22,5 +22,5 @@ steps:
     en: Add the chopped onion, garlic, Scotch bonnet and parsley, season and beat to lighten. Do not taste the raw batter, which irritates the throat.
   - fr: Faites frire doucement de petites cuillerées aplaties dans l’huile à 140 °C pendant 17 min, pour les cuire à cœur sans les colorer.
     en: Cook small flattened spoonfuls in the oil at 140 °C for 17 min, so they cook through without colouring.
-  - fr: Sortez-les, montez à 185 °C et replongez-les 3 min pour les rendre croustillants.
-    en: Lift them out, raise the heat to 185 °C and return them for 3 min to crisp.
+  - fr: Sortez-les, chauffez l’huile à 185 °C et replongez-les 3 min pour les rendre croustillants. Égouttez bien.
+    en: Lift them out, heat the oil to 185 °C and return them for 3 min to crisp. Drain well.

@@ -24,7 +24,7 @@ steps:
     en: Peel the green bananas, scrape off their strings and drop them into cold water as you go so they do not blacken.
   - fr: Chauffez les arachides 5 min à sec, puis mixez-les avec les tomates, l’oignon, le gingembre et l’eau.
     en: Warm the peanuts in a dry pan for 5 min, then blend with the tomatoes, onion, ginger and water.
-  - fr: Versez sur les bananes égouttées, ajoutez le poisson fumé sans arêtes, salez et cuisez 30 min à feu moyen.
-    en: Pour over the drained bananas, add the boned smoked fish, season and cook for 30 min over medium heat.
+  - fr: Versez sur les bananes égouttées, ajoutez le poisson fumé sans arêtes, salez et cuisez 30 min à feu moyen, à demi couvert, en raclant souvent le fond de la marmite.
+    en: Pour over the drained bananas, add the boned smoked fish, season and cook, half covered, for 30 min over medium heat, scraping the bottom of the pot often.
   - fr: Ajoutez l’huile de palme et la poudre de crevettes, puis malaxez à la spatule 15 min sur feu doux. Les bananes s’émoussent et lient la sauce.
     en: Add the palm oil and ground crayfish, then turn with a wooden spoon for 15 min over low heat. The bananas lose their edges and thicken the sauce.

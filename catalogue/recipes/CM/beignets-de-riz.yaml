@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Prélevez une poignée de riz et cuisez-la 15 min à l’eau, jusqu’à ce qu’elle soit très molle.
     en: Take a handful of the rice and boil it for 15 min, until very soft.
-  - fr: Mixez finement le riz cru égoutté avec l’eau mesurée et le lait caillé. Ajoutez le riz cuit tiédi, la levure et presque tout le sucre.
-    en: Blend the drained raw rice finely with the measured water and soured milk. Add the cooled cooked rice, the yeast and most of the sugar.
-  - fr: Laissez buller 1 h 30 dans un endroit chaud.
-    en: Leave to bubble for 1 h 30 somewhere warm.
-  - fr: Versez un peu d’huile puis une louche de pâte dans une poêle à alvéoles et cuisez 3 min de chaque côté à feu moyen. Poudrez du reste de sucre.
-    en: Pour a little oil and then a ladle of batter into a dimpled pan and cook for 3 min on each side over medium heat. Dust with the remaining sugar.
+  - fr: Mixez finement le riz cru égoutté avec l’eau mesurée et le lait caillé. Ajoutez le riz cuit, égoutté et tiédi, la levure et presque tout le sucre.
+    en: Blend the drained raw rice finely with the measured water and soured milk. Add the drained, cooled cooked rice, the yeast and most of the sugar.
+  - fr: Couvrez et laissez lever 1 h 30 dans un endroit chaud, jusqu’à ce que la pâte soit pleine de bulles.
+    en: Cover and leave to rise for 1 h 30 somewhere warm, until the batter is full of bubbles.
+  - fr: Chauffez un peu d’huile dans chaque creux d’une poêle à alvéoles, remplissez de pâte aux trois quarts et cuisez 3 min de chaque côté à feu moyen. Poudrez du reste de sucre.
+    en: Heat a little oil in each hollow of a dimpled pan, fill three quarters full with batter and cook for 3 min on each side over medium heat. Dust with the remaining sugar.

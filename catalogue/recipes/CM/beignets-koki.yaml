@@ -21,7 +21,7 @@ steps:
     en: Mix the bean flour and water, then leave it to hydrate for 20 min.
   - fr: Fouettez 5 min, jusqu’à ce qu’une goutte de pâte flotte dans un verre d’eau. Ajoutez alors les oignons verts ciselés et du sel.
     en: Whisk for 5 min, until a drop of batter floats in a glass of water. Only then add the sliced spring onions and salt.
-  - fr: Déposez de petites cuillerées dans l’huile à 175 °C et laissez-les gonfler et dorer 4 min. Égouttez bien.
-    en: Slide small spoonfuls into the oil at 175 °C and let them puff and brown for 4 min. Drain well.
+  - fr: Déposez de petites cuillerées dans l’huile à 175 °C et laissez-les gonfler et dorer 5 min en les retournant, jusqu’à ce qu’elles soient cuites à cœur. Égouttez bien.
+    en: Slide small spoonfuls into the oil at 175 °C and let them puff and brown for 5 min, turning them, until cooked through. Drain well.
   - fr: Mêlez le piment et le gingembre moulu dans une soucoupe pour y tremper les beignets.
     en: Mix the chilli and ground ginger in a saucer for dipping the fritters.

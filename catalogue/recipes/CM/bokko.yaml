@@ -23,7 +23,7 @@ steps:
     en: Rinse the dried beef and bruise it in a mortar with the garlic and chillies.
   - fr: Faites roussir l’oignon émincé 5 min dans le beurre clarifié, ajoutez la viande et l’eau, et laissez frémir 30 min.
     en: Brown the sliced onion in the ghee for 5 min, add the meat and water, and simmer for 30 min.
-  - fr: Pendant ce temps, versez la farine de sorgho par poignées dans une fois et demie son volume d’eau bouillante et remuez 15 min pour obtenir une boule ferme.
-    en: Meanwhile, add the sorghum flour by handfuls to one and a half times its volume of boiling water and stir for 15 min to a firm ball.
+  - fr: Pendant ce temps, versez la farine de sorgho par poignées dans une fois et demie son volume d’eau bouillante et remuez 15 min à feu doux pour obtenir une boule ferme.
+    en: Meanwhile, add the sorghum flour by handfuls to one and a half times its volume of boiling water and stir for 15 min over low heat, until it forms a firm ball.
   - fr: Saupoudrez la poudre de feuilles de baobab sur le bouillon en fouettant pour éviter les grumeaux. Cuisez 5 min, goûtez, ajustez le sel et servez autour de la boule.
-    en: Sprinkle the baobab leaf powder over the broth, whisking against lumps. Cook for 5 min, taste, adjust the salt and serve around the ball.
+    en: Sprinkle the baobab leaf powder over the broth, whisking to prevent lumps. Cook for 5 min, taste, adjust the salt and serve around the ball.

@@ -15,8 +15,8 @@ ingredients:
   - 70 g sugar
   - 1 lime
 steps:
-  - fr: Faites bouillir les trois quarts de l’eau 5 min avec la citronnelle nouée, puis retirez-la.
-    en: Boil three quarters of the water for 5 min with the knotted lemongrass, then remove it.
+  - fr: Faites bouillir les trois quarts de l’eau 5 min avec la citronnelle nouée, puis retirez celle-ci.
+    en: Boil three quarters of the water for 5 min with the knotted lemongrass, then take out the lemongrass.
   - fr: Délayez l’amidon de maïs fermenté dans l’eau froide restante et passez-le au tamis.
     en: Dissolve the fermented maize starch in the remaining cold water and sieve it.
   - fr: Versez en filet dans la casserole sans cesser de tourner. Cuisez 7 min à feu doux, jusqu’à ce que la bouillie brille.

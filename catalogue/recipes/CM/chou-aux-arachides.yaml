@@ -25,8 +25,8 @@ steps:
     en: Cut the cabbage into threads, blanch for 5 min and wring it out once cool enough.
   - fr: Mixez les arachides avec l’ail et l’eau.
     en: Blend the peanuts with the garlic and water.
-  - fr: Faites tomber l’oignon et les tomates hachés 5 min dans l’huile, ajoutez les arachides, le poisson fumé sans arêtes et la poudre de crevettes, et cuisez 20 min en remuant, jusqu’à ce que le goût de cru disparaisse.
-    en: Soften the chopped onion and tomatoes in the oil for 5 min, add the peanuts, boned smoked fish and ground crayfish, and cook for 20 min, stirring, until the raw taste has gone.
+  - fr: Faites tomber l’oignon et les tomates hachés 5 min dans l’huile, ajoutez les arachides, le poisson fumé sans arêtes et la poudre de crevettes, et cuisez 20 min à feu doux en remuant, jusqu’à ce que le goût de cru disparaisse.
+    en: Soften the chopped onion and tomatoes in the oil for 5 min, add the peanuts, boned smoked fish and ground crayfish, and cook for 20 min over low heat, stirring, until the raw taste has gone.
   - fr: Pendant ce temps, cuisez les patates douces épluchées 20 min à l’eau.
     en: Meanwhile, boil the peeled sweet potatoes for 20 min.
   - fr: Mélangez le chou à la sauce, salez et laissez mijoter 10 min à feu doux. Servez avec les patates.

@@ -22,7 +22,7 @@ steps:
     en: Work the snails with coarse salt and the lime juice, rinsing several times, until all the slime has gone.
   - fr: Faites-les bouillir 35 min dans une eau propre. Ils doivent être cuits à cœur et encore un peu croquants.
     en: Boil them for 35 min in clean water. They must be cooked through and still a little crunchy.
-  - fr: Mixez l’oignon, les tomates, le gingembre, les graines de rondelle et les piments, et faites frire 8 min dans l’huile.
-    en: Blend the onion, tomatoes, ginger, country onion and Scotch bonnets, and fry in the oil for 8 min.
+  - fr: Mixez l’oignon, les tomates, le gingembre, les graines de rondelle et les piments, salez et faites frire 8 min dans l’huile.
+    en: Blend the onion, tomatoes, ginger, country onion and Scotch bonnets, season and fry in the oil for 8 min.
   - fr: Roulez-y les escargots 10 min, jusqu’à ce que la sauce soit sèche, puis enfilez-les sur des piques.
     en: Turn the snails in it for 10 min, until the sauce is dry, then thread them on sticks.

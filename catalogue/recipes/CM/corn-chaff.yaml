@@ -26,11 +26,11 @@ ingredients:
 steps:
   - fr: Égouttez les haricots et faites-les bouillir 10 min à gros bouillons dans une eau neuve.
     en: Drain the beans and boil them hard for 10 min in fresh water.
-  - fr: Joignez le maïs égoutté, couvrez largement d’eau et cuisez 1 h 30 à feu moyen, jusqu’à ce que les deux soient tendres.
-    en: Add the drained samp, cover well with water and cook for 1 h 30 over medium heat, until both are tender.
+  - fr: Joignez le maïs égoutté, couvrez largement d’eau et cuisez 1 h 30 à feu moyen, jusqu’à ce que les deux soient tendres. Ajoutez ou retirez de l’eau pour qu’elle affleure les grains.
+    en: Add the drained samp, cover well with water and cook for 1 h 30 over medium heat, until both are tender. Add or pour off water so that it barely covers them.
   - fr: Faites revenir les oignons, les tomates, le gingembre et le piment hachés 8 min dans l’huile de palme.
     en: Fry the chopped onions, tomatoes, ginger and Scotch bonnet in the palm oil for 8 min.
   - fr: Versez cette friture dans la marmite avec le poisson fumé effeuillé, la poudre de crevettes et du sel.
     en: Tip this into the pot with the flaked smoked fish, ground crayfish and salt.
-  - fr: Laissez mijoter 20 min en remuant, jusqu’à ce que le jus devienne crémeux.
-    en: Simmer for 20 min, stirring, until the liquid turns thick and velvety.
+  - fr: Laissez mijoter 20 min à feu doux en remuant, jusqu’à ce que le jus devienne crémeux.
+    en: Simmer for 20 min over low heat, stirring, until the liquid turns thick and velvety.

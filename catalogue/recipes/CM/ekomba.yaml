@@ -20,7 +20,7 @@ steps:
     en: Mash the bananas with the peanut butter and salt, then thin with the water.
   - fr: Ajoutez la farine de maïs pour obtenir une pâte molle et collante.
     en: Add the maize flour to make a soft, sticky dough.
-  - fr: Formez des paquets allongés dans les feuilles de bananier ramollies et rabattez les extrémités.
-    en: Make long parcels in the wilted banana leaves and tuck in the ends.
-  - fr: Cuisez 1 h à l’étuvée, puis laissez raffermir 10 min hors de la marmite avant de déballer.
+  - fr: Formez des paquets allongés dans les feuilles de bananier assouplies à la flamme et rabattez les extrémités.
+    en: Make long parcels in the flame-softened banana leaves and tuck in the ends.
+  - fr: Cuisez 1 h à la vapeur, puis laissez raffermir 10 min hors de la marmite avant de déballer.
     en: Steam for 1 h, then let them firm up for 10 min out of the pot before unwrapping.

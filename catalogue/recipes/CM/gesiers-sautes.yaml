@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Couvrez les gésiers d’eau, ajoutez l’ail et le gingembre pilés et le cube, et laissez frémir 50 min, jusqu’à ce qu’ils soient tendres et cuits à cœur.
     en: Cover the gizzards with water, add the pounded garlic and ginger and the stock cube, and simmer for 50 min, until tender and cooked through.
-  - fr: Égouttez-les, coupez-les en deux et faites-les rissoler 6 min dans l’huile.
-    en: Drain and halve them, then brown in the oil for 6 min.
+  - fr: Égouttez-les en gardant le bouillon, coupez-les en deux et faites-les rissoler 6 min dans l’huile.
+    en: Drain them, keeping the broth, then halve them and brown in the oil for 6 min.
   - fr: Ajoutez les oignons et le poivron en carrés, les tomates et le piment hachés, et une louche de bouillon. Faites sauter 8 min, jusqu’à évaporation.
     en: Add the onions and green pepper in squares, the chopped tomatoes and Scotch bonnet, and a ladle of broth. Toss for 8 min, until dry.
   - fr: Présentez avec des cure-dents.

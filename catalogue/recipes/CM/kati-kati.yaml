@@ -26,7 +26,7 @@ steps:
     en: Put them in a pot with the chopped tomatoes and onion, the Scotch bonnet, stock cube, palm oil and a splash of water.
   - fr: Couvrez et étuvez 30 min à feu doux. Le jus doit sortir clair près de l’os et la sauce juste enrober la viande.
     en: Cover and stew for 30 min over low heat. The juices should run clear at the bone and the sauce just coat the meat.
-  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans l’eau et portez à ébullition. Ajoutez le reste en tournant fort, puis cuisez 20 min à couvert en remuant souvent.
-    en: Meanwhile, whisk a third of the maize flour into the water and bring to the boil. Beat in the rest, then cook covered for 20 min, turning often.
+  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans l’eau mesurée, froide, et portez à ébullition en remuant. Ajoutez le reste en tournant fort, puis cuisez 20 min à couvert et à feu doux, en remuant souvent.
+    en: Meanwhile, whisk a third of the maize flour into the measured water, cold, and bring to the boil, stirring. Beat in the rest, then cook covered for 20 min over low heat, stirring often.
   - fr: Roulez la pâte en boules dans un bol mouillé et servez avec le poulet.
     en: Roll the fufu into balls in a wet bowl and serve with the chicken.

@@ -19,8 +19,8 @@ ingredients:
   - 4 banana_leaf
   - salt
 steps:
-  - fr: Pelez le macabo, coupez-le en dés et mixez-le avec l’oignon, le piment et le moins d’eau possible.
-    en: Peel and dice the cocoyam and blend it with the onion, Scotch bonnet and as little water as possible.
+  - fr: Avec des gants, pelez le macabo, coupez-le en dés et mixez-le avec l’oignon, le piment et le moins d’eau possible.
+    en: Wearing gloves, peel and dice the cocoyam and blend it with the onion, Scotch bonnet and as little water as possible.
   - fr: Incorporez l’huile de palme tiède, la poudre de crevettes, le poisson fumé effiloché, les épinards ciselés et du sel. Ne goûtez pas la pâte crue, elle pique.
     en: Mix in the warm palm oil, ground crayfish, shredded smoked fish, sliced spinach and salt. Do not taste the raw paste, as it stings.
   - fr: Déposez-en une louche sur chaque morceau de feuille de bananier assouplie et pliez comme un livre épais.

@@ -20,8 +20,8 @@ ingredients:
   - 800 ml water
   - salt
 steps:
-  - fr: Réduisez le macabo épluché en purée à la râpe fine, salez et battez un instant.
-    en: Reduce the peeled cocoyam to a pulp on a fine grater, salt it and beat briefly.
+  - fr: Avec des gants, épluchez le macabo et réduisez-le en purée à la râpe fine. Salez et battez un instant. Ne goûtez pas la pâte crue, qui irrite la gorge.
+    en: Wearing gloves, peel the cocoyam and grate it finely to a pulp. Salt it and beat briefly. Do not taste the raw paste, which irritates the throat.
   - fr: Enveloppez cette pâte en boudins dans des rectangles de feuille de bananier assouplie, repliez les bouts et cuisez 1 h à la vapeur.
     en: Wrap the paste as logs in rectangles of softened banana leaf, fold the ends under and steam for 1 h.
   - fr: Pendant ce temps, faites bouillir la pulpe de noix de palme avec l’eau 20 min, sans couvercle.

@@ -19,9 +19,9 @@ steps:
     en: Boil the cassava leaves in the water for 30 min with the pot open, to drive off their toxic compounds.
   - fr: Ajoutez la pulpe de noix de palme et les aubergines africaines coupées en quartiers.
     en: Stir in the palm nut pulp and the quartered African aubergines.
-  - fr: Poursuivez 40 min à feu moyen en remuant de temps en temps. Le kwem vire au vert olive et reste un peu coulant.
-    en: Carry on for 40 min over medium heat, stirring from time to time. The kwem turns olive green and stays a little runny.
-  - fr: Pendant ce temps, pelez le macabo et cuisez-le 35 min à l’eau, jusqu’à ce qu’un couteau le traverse sans effort.
-    en: Meanwhile, peel the cocoyam and boil it for 35 min, until a knife slides through.
+  - fr: Poursuivez 40 min à feu moyen en remuant de temps en temps et en ajoutant de l’eau si le fond attache. Le kwem vire au vert olive et reste un peu coulant.
+    en: Cook for another 40 min over medium heat, stirring from time to time and adding water if it catches. The kwem turns olive green and stays a little runny.
+  - fr: Pendant ce temps, pelez le macabo et cuisez-le 35 min à l’eau, jusqu’à ce qu’un couteau le traverse sans effort. Égouttez-le.
+    en: Meanwhile, peel the cocoyam and boil it for 35 min, until a knife slides through. Drain it.
   - fr: Écrasez les aubergines dans la sauce et servez en assiettes creuses avec le macabo.
     en: Crush the aubergines into the sauce and serve in deep plates with the cocoyam.

@@ -22,10 +22,10 @@ ingredients:
 steps:
   - fr: Épluchez et râpez le macabo, les mains gantées, puis fouettez-le avec du sel et la moitié de l’huile de palme.
     en: Peel and grate the cocoyam with gloved hands, then whip it with salt and half the palm oil.
-  - fr: Roulez des quenelles de pâte dans les feuilles de bananier et laissez-les 55 min à la vapeur, jusqu’à ce qu’elles soient fermes à cœur.
-    en: Roll dumplings of paste in the banana leaves and steam for 55 min, until firm right through.
+  - fr: Roulez des quenelles de pâte dans les feuilles de bananier assouplies à la flamme et cuisez-les 55 min à la vapeur, jusqu’à ce qu’elles soient fermes à cœur.
+    en: Roll dumplings of paste in the flame-softened banana leaves and steam for 55 min, until firm right through.
   - fr: Pendant ce temps, étêtez et rincez les petits poissons séchés, puis faites-les revenir 5 min dans le reste d’huile avec le poireau et les tomates émincés.
-    en: Meanwhile, head and rinse the small dried fish, then fry for 5 min in the remaining oil with the sliced leek and tomatoes.
+    en: Meanwhile, remove the heads from the small dried fish, rinse them, then fry for 5 min in the remaining oil with the sliced leek and tomatoes.
   - fr: Pendant ce temps, mixez aussi les arachides avec l’ail et l’eau. Versez sur les poissons, salez et laissez épaissir 25 min à feu doux, en remuant.
     en: Meanwhile, also blend the peanuts with the garlic and water. Pour over the fish, season and thicken for 25 min over low heat, stirring.
   - fr: Déroulez les quenelles, coupez-les en tronçons et couvrez-les de sauce.

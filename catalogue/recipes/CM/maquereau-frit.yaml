@@ -21,9 +21,9 @@ ingredients:
 steps:
   - fr: Coupez les maquereaux en tronçons, séchez-les et frottez-les d’ail écrasé, de poivre blanc et de sel.
     en: Cut the mackerel into chunks, dry them and rub with the crushed garlic, white pepper and salt.
-  - fr: Poêlez-les 10 min dans l’huile bien chaude, en ne les retournant que lorsque la peau se détache seule.
-    en: Pan-fry for 10 min in the hot oil, turning only when the skin lets go by itself.
+  - fr: Poêlez-les 10 min dans l’huile bien chaude, en ne les retournant que lorsque la peau se décolle d’elle-même de la poêle.
+    en: Pan-fry for 10 min in the hot oil, turning only when the skin comes away from the pan easily.
   - fr: Retirez le poisson et faites sauter à sa place les oignons, les tomates et le piment émincés 5 min.
     en: Remove the fish and fry the sliced onions, tomatoes and Scotch bonnet in its place for 5 min.
-  - fr: Versez sur le poisson et apportez les bâtons de manioc déficelés.
-    en: Spoon over the fish and bring the untied cassava sticks to the table.
+  - fr: Salez, versez sur le poisson et servez avec les bâtons de manioc réchauffés et déballés.
+    en: Season, spoon over the fish and serve with the warmed, unwrapped cassava sticks.

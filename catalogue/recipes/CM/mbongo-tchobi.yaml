@@ -27,8 +27,8 @@ steps:
     en: Scald the catfish briefly, scrape the slime from its skin and rub it with the lime and salt.
   - fr: Mixez très finement les épices à mbongo, l’akpi, les tomates, l’ail, le basilic et la moitié des oignons avec l’eau.
     en: Blend the mbongo spice, njangsa, tomatoes, garlic, scent leaf and half the onions with the water until very smooth.
-  - fr: Faites fondre le reste des oignons 4 min dans l’huile de palme, versez la purée noire et laissez-la bouillonner 20 min pour qu’elle perde son âcreté.
-    en: Soften the remaining onions in the palm oil for 4 min, pour in the black purée and let it bubble for 20 min to lose its harshness.
+  - fr: Faites fondre le reste des oignons, émincés, 4 min dans l’huile de palme, versez la purée noire et laissez-la bouillonner 20 min pour qu’elle perde son âcreté.
+    en: Soften the remaining onions, sliced, in the palm oil for 4 min, pour in the black purée and let it bubble for 20 min to lose its harshness.
   - fr: Pendant ce temps, pelez les plantains et cuisez-les 30 min à l’eau salée.
     en: Meanwhile, peel the plantains and cook them in salted water for 30 min.
   - fr: Couchez les darnes dans la sauce, couvrez et comptez 15 min à feu doux, en secouant la marmite plutôt qu’en remuant. Servez sur les plantains.

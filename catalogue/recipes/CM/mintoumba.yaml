@@ -17,8 +17,8 @@ steps:
   - fr: Retirez les fibres de la pâte de manioc et pilez-la jusqu’à ce qu’elle soit lisse.
     en: Pick the fibres out of the cassava dough and pound it until smooth.
   - fr: Pétrissez-y l’huile de palme tiédie, le sel et le piment écrasé, jusqu’à obtenir une belle teinte jaune orangé.
-    en: Knead in the warmed palm oil, salt and crushed Scotch bonnet, to an even deep yellow.
+    en: Knead in the warmed palm oil, salt and crushed Scotch bonnet, until evenly orange-yellow.
   - fr: Enveloppez des pains longs comme la main dans les feuilles de bananier assouplies et ficelez-les serré.
     en: Wrap hand-length loaves in the softened banana leaves and tie tightly.
-  - fr: Faites cuire 1 h 30 à la vapeur, jusqu’à ce qu’ils soient élastiques à cœur. Servez tiède, en tranches.
-    en: Steam for 1 h 30, until springy to the centre. Serve warm, in slices.
+  - fr: Faites cuire 1 h 30 à la vapeur en surveillant le niveau d’eau, jusqu’à ce qu’ils soient élastiques à cœur. Servez tiède, en tranches.
+    en: Steam for 1 h 30, watching the water level, until springy to the centre. Serve warm, in slices.

@@ -26,8 +26,8 @@ steps:
     en: Cover the beef with water, add the stock cube and salt, and simmer for 1 h, until tender.
   - fr: Pendant ce temps, faites bouillir les feuilles de ndolé 15 min, rincez-les et pressez-les. Rincez encore si l’amertume reste forte.
     en: Meanwhile, boil the bitterleaf for 15 min, rinse and squeeze it. Rinse again if it is still very bitter.
-  - fr: Ébouillantez les arachides 10 min, puis mixez-les avec l’ail, un tiers des oignons et juste assez d’eau pour obtenir une crème un peu granuleuse.
-    en: Boil the peanuts for 10 min, then blend with the garlic, a third of the onions and just enough water for a slightly grainy cream.
+  - fr: Faites bouillir les arachides 10 min, égouttez-les, puis mixez-les avec l’ail, un tiers des oignons et juste assez d’eau pour obtenir une crème un peu granuleuse.
+    en: Boil the peanuts for 10 min, drain, then blend with the garlic, a third of the onions and just enough water for a slightly grainy cream.
   - fr: Versez cette crème sur la viande et son bouillon. Cuisez 20 min à feu moyen en raclant souvent le fond.
     en: Pour this cream over the meat and its broth. Cook for 20 min over medium heat, scraping the bottom often.
   - fr: Émiettez les feuilles dans la marmite, ajoutez la poudre de crevettes et laissez mijoter 10 min, les bâtons de manioc réchauffant à côté à la vapeur.

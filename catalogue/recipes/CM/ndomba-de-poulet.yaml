@@ -28,7 +28,7 @@ steps:
     en: Pass the banana leaves over the heat and lay them crosswise in a bowl.
   - fr: Déposez-y le poulet, le basilic ciselé, la citronnelle écrasée et le piment entier. Relevez les bords et ficelez sans laisser de fuite.
     en: Add the chicken, shredded scent leaf, bruised lemongrass and whole Scotch bonnet. Gather the edges and tie so that nothing leaks.
-  - fr: Posez le paquet sur une grille au-dessus d’un fond d’eau bouillante, couvrez et cuisez 1 h 15. La chair doit quitter l’os et son jus être clair.
-    en: Set the parcel on a rack over boiling water, cover and cook for 1 h 15. The meat should leave the bone and its juices run clear.
+  - fr: Posez le paquet sur une grille au-dessus d’un fond d’eau bouillante, couvrez et cuisez 1 h 15 en rajoutant de l’eau au besoin. La chair doit se détacher de l’os et son jus être clair.
+    en: Set the parcel on a rack over boiling water, cover and cook for 1 h 15, topping up the water as needed. The meat should come away from the bone and its juices run clear.
   - fr: Pendant ce temps, pochez les plantains 20 min dans leur peau. Ouvrez le ndomba à table et arrosez-les de son jus.
     en: Meanwhile, simmer the plantains in their skins for 20 min. Open the ndomba at the table and spoon its juices over them.

@@ -29,5 +29,5 @@ steps:
     en: Wash the nkui bark, simmer it for 15 min in the measured water with the potash, then leave until cool enough for your hands.
   - fr: Malaxez l’écorce 10 min dans un saladier en ajoutant son eau peu à peu, pour en extraire tout le gel. Jetez les fibres.
     en: Knead the bark in a bowl for 10 min, adding its water bit by bit, to draw out all the gel. Discard the fibres.
-  - fr: Battez le gel à la main avec les épices et du sel, jusqu’à ce qu’il soit brun et homogène. Mangez tiède, avec les doigts.
-    en: Beat the gel by hand with the spices and salt until evenly brown. Eat warm, with your fingers.
+  - fr: Battez le gel à la main avec les épices et du sel, jusqu’à ce qu’il soit brun et homogène. Servez tiède avec les boules de couscous, à tremper dans la sauce avec les doigts.
+    en: Beat the gel by hand with the spices and salt until evenly brown. Serve warm with the fufu, dipping pieces into the sauce with your fingers.

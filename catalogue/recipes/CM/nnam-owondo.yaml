@@ -24,7 +24,7 @@ steps:
     en: Loosen with the hot water, season and mix in the rinsed dried shrimp and crumbled smoked fish.
   - fr: Répartissez dans des carrés doublés de feuille de bananier passée au feu, pliez en paquets plats et liez-les.
     en: Divide among doubled squares of heat-softened banana leaf, fold into flat parcels and tie.
-  - fr: Étuvez 1 h 15 sur un lit de chutes de feuilles, avec un fond d’eau. Le mets doit être pris et brun.
-    en: Steam for 1 h 15 on a bed of leaf trimmings over a little water. The pudding should be set and brown.
+  - fr: Posez-les dans une marmite sur un lit de chutes de feuilles, avec un fond d’eau. Couvrez et cuisez 1 h 15 à feu moyen, en rajoutant de l’eau bouillante dès qu’elle baisse. Le mets doit être pris et brun.
+    en: Set them in a pot on a bed of leaf trimmings over a little water. Cover and steam for 1 h 15 over medium heat, topping up with boiling water whenever it runs low. The pudding should be set and brown.
   - fr: Mangez tiède, en y piquant des morceaux de bâton de manioc.
     en: Eat warm, digging in with pieces of cassava stick.

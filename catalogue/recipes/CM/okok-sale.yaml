@@ -22,10 +22,10 @@ ingredients:
 steps:
   - fr: Frottez les escargots de sel et de jus de citron vert jusqu’à ce qu’ils ne glissent plus, puis rincez-les.
     en: Scrub the snails with salt and lime juice until no longer slippery, then rinse.
-  - fr: Cuisez-les 30 min à bons bouillons dans l’eau mêlée à la pulpe de noix de palme.
-    en: Cook them at a good boil for 30 min in the water mixed with the palm nut pulp.
-  - fr: Ajoutez la pâte d’arachide, le poisson fumé trié et le piment, et laissez cuire 10 min.
-    en: Add the peanut butter, the picked smoked fish and the Scotch bonnet, and cook for 10 min.
+  - fr: Cuisez-les 30 min à feu moyen, à demi couverts, dans l’eau mêlée à la pulpe de noix de palme.
+    en: Cook them, half covered, for 30 min over medium heat in the water mixed with the palm nut pulp.
+  - fr: Ajoutez la pâte d’arachide, le poisson fumé émietté et le piment, et laissez cuire 10 min.
+    en: Add the peanut butter, the flaked smoked fish and the Scotch bonnet, and cook for 10 min.
   - fr: Versez les feuilles d’okok en pluie, salez et faites épaissir 25 min à feu doux, jusqu’à ce que la sauce ne coule plus.
     en: Scatter in the eru leaves, season and thicken for 25 min over low heat, until the sauce no longer runs.
   - fr: Déballez les bâtons de manioc et coupez-les en tronçons pour accompagner.

@@ -1,8 +1,8 @@
 title: {fr: Okok sucré, en: Sweet okok}
 aliases: [okok, okok beti, okok eton]
 summary:
-  fr: Feuilles de gnetum pilées, arachide grillée et jus de palme, le plat sucré du Centre que l’on mange avec du manioc.
-  en: Pounded gnetum leaves, roasted peanut and palm juice, the sweetened dish of the Centre, eaten with cassava.
+  fr: Feuilles de gnetum pilées, arachide grillée et jus de noix de palme, le plat sucré du Centre que l’on mange avec du manioc.
+  en: Pounded gnetum leaves, roasted peanut and palm nut juice, the sweetened dish of the Centre, eaten with cassava.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -24,10 +24,10 @@ steps:
   - fr: Roulez les feuilles d’ugu en cigares et tranchez-les très fin.
     en: Roll the fluted pumpkin leaves into cigars and slice very thinly.
   - fr: Faites réduire l’oignon, les tomates et le piment hachés 7 min dans l’huile.
-    en: Reduce the chopped onion, tomatoes and Scotch bonnet in the oil for 7 min.
+    en: Cook down the chopped onion, tomatoes and Scotch bonnet in the oil for 7 min.
   - fr: Ajoutez l’égousi délayé dans l’eau, le poisson fumé sans arêtes et la poudre de crevettes. Cuisez 15 min à feu doux, jusqu’à ce que l’égousi forme de petits grains.
     en: Add the egusi mixed with the water, the boned smoked fish and the ground crayfish. Cook for 15 min over low heat, until the egusi forms small curds.
   - fr: Pendant ce temps, épluchez l’igname et cuisez-la en demi-lunes 20 min à l’eau salée.
     en: Meanwhile, peel the yam and cook it in half-moons for 20 min in salted water.
-  - fr: Incorporez les feuilles à la sauce, laissez-les s’attendrir 6 min et servez avec l’igname.
-    en: Fold the leaves into the sauce, let them soften for 6 min and serve with the yam.
+  - fr: Incorporez les feuilles à la sauce, salez, laissez-les s’attendrir 6 min et servez avec l’igname.
+    en: Fold the leaves into the sauce, season, let them soften for 6 min and serve with the yam.

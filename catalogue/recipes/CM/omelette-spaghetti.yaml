@@ -22,7 +22,7 @@ steps:
     en: Break up the spaghetti, boil for 9 min and cool under the tap.
   - fr: Fouettez les œufs avec du sel, les tomates, l’oignon et le piment coupés très fin, puis ajoutez les pâtes.
     en: Whisk the eggs with salt and the very finely cut tomatoes, onion and Scotch bonnet, then add the pasta.
-  - fr: Pour chaque convive, chauffez un peu d’huile dans une petite poêle, étalez une part du mélange et cuisez 2 min par face, jusqu’à ce que les bords croustillent.
-    en: For each person, heat a little oil in a small pan, spread out a share of the mixture and cook for 2 min a side, until the edges crisp.
+  - fr: Pour chaque convive, chauffez un peu d’huile dans une petite poêle, étalez une part du mélange et cuisez 2 min par face à feu moyen, jusqu’à ce que le centre soit pris et que les bords croustillent.
+    en: For each person, heat a little oil in a small pan, spread out a share of the mixture and cook for 2 min a side over medium heat, until the centre is set and the edges are crisp.
   - fr: Pliez chaque omelette dans un morceau de baguette fendu.
     en: Fold each omelette into a split length of baguette.

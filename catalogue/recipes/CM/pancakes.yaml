@@ -20,7 +20,7 @@ steps:
     en: Whisk the eggs to a froth with the sugar, nutmeg and lime zest.
   - fr: Ajoutez tour à tour la farine et le lait, puis laissez reposer 10 min.
     en: Add the flour and milk by turns, then rest the batter for 10 min.
-  - fr: Chauffez un filet d’huile, étalez une louche de pâte et cuisez 2 min, jusqu’à ce que le dessous soit marbré de brun. Retournez et cuisez encore 1 min.
-    en: Heat a trickle of oil, spread a ladle of batter and cook for 2 min, until marbled brown underneath. Flip and cook for 1 min more.
+  - fr: Chauffez un filet d’huile dans une poêle à feu moyen, étalez une louche de pâte et cuisez 2 min, jusqu’à ce que le dessous soit marbré de brun. Retournez et cuisez encore 1 min.
+    en: Heat a trickle of oil in a frying pan over medium heat, spread a ladle of batter and cook for 2 min, until marbled brown underneath. Flip and cook for 1 min more.
   - fr: Pliez en quatre et continuez jusqu’à épuisement de la pâte.
     en: Fold into quarters and carry on until the batter is used up.

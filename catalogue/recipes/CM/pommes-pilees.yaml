@@ -20,10 +20,10 @@ ingredients:
   - 0.5 scotch_bonnet
   - salt
 steps:
-  - fr: Changez l’eau des haricots, faites-les bouillir fort 10 min, puis laissez-les cuire 1 h à petits bouillons.
-    en: Change the beans’ water, boil them hard for 10 min, then let them bubble gently for 1 h.
-  - fr: Pendant ce temps, épluchez les pommes de terre et cuisez-les 25 min à l’eau salée.
-    en: Meanwhile, peel the potatoes and boil them in salted water for 25 min.
+  - fr: Changez l’eau des haricots, faites-les bouillir fort 10 min, puis laissez-les cuire 1 h à petits bouillons, jusqu’à ce qu’ils s’écrasent sous le doigt.
+    en: Drain the beans, cover with fresh water and boil hard for 10 min, then simmer for 1 h, until they squash under a finger.
+  - fr: Pendant ce temps, épluchez les pommes de terre et cuisez-les 25 min à l’eau salée, de façon qu’elles soient prêtes en même temps que les haricots.
+    en: Meanwhile, peel the potatoes and boil them in salted water for 25 min, timing them to be ready with the beans.
   - fr: Chauffez l’huile de palme sans la faire fumer et attendrissez-y l’oignon et le piment hachés 5 min.
     en: Heat the palm oil without letting it smoke and soften the chopped onion and Scotch bonnet in it for 5 min.
   - fr: Pilez les pommes de terre égouttées et brûlantes, puis ajoutez les haricots égouttés et l’huile parfumée. Pilez encore un peu, en gardant des grains entiers.

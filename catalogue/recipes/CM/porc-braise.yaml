@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Réduisez en pâte l’ail, le gingembre, le pèbè, l’anis et la moitié des oignons.
     en: Make a paste of the garlic, ginger, calabash nutmeg, aniseed and half the onions.
-  - fr: Séparez les travers de porc et cuisez-les 35 min à couvert avec cette pâte, du sel et un fond d’eau.
-    en: Separate the pork ribs and cook them covered for 35 min with this paste, salt and a little water.
+  - fr: Séparez les travers de porc et cuisez-les 35 min à couvert et à feu doux avec cette pâte, du sel et un fond d’eau.
+    en: Separate the pork ribs and cook them covered for 35 min over low heat with this paste, salt and a little water.
   - fr: Sortez la viande, faites réduire le jus 5 min et ajoutez-y l’huile.
     en: Lift out the meat, reduce the juices for 5 min and stir in the oil.
   - fr: Faites griller le porc et les plantains pelés 15 min, en les retournant et en laquant la viande de son jus.

@@ -19,8 +19,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Mettez le riz dans deux fois son volume d’eau salée et laissez-le cuire 18 min sous un couvercle.
-    en: Start the rice in twice its volume of salted water and leave it under a lid for 18 min.
+  - fr: Versez le riz dans deux fois son volume d’eau bouillante salée, couvrez et cuisez 18 min à feu doux.
+    en: Tip the rice into twice its volume of boiling salted water, cover and cook for 18 min over low heat.
   - fr: Pendant ce temps, émincez finement le poireau et le céleri et faites-les revenir 10 min dans l’huile avec les tomates en dés, l’ail et le gingembre écrasés.
     en: Meanwhile, finely slice the leek and celery and fry for 10 min in the oil with the diced tomatoes and the crushed garlic and ginger.
   - fr: Ajoutez les haricots égouttés, du sel et une louche d’eau. Faites sauter 7 min en écrasant quelques grains pour lier.

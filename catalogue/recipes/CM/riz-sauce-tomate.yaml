@@ -24,7 +24,7 @@ steps:
     en: Blend the tomatoes, njangsa, onion and garlic until no grit is left.
   - fr: Versez dans l’huile chaude et faites frire 14 min à feu assez vif, jusqu’à ce que la sauce fonce.
     en: Pour into the hot oil and fry for 14 min over fairly high heat, until the sauce darkens.
-  - fr: Pendant ce temps, mettez le riz à gonfler 17 min dans le double de son volume d’eau salée, à couvert.
-    en: Meanwhile, let the rice swell for 17 min, covered, in double its volume of salted water.
+  - fr: Pendant ce temps, versez le riz dans deux fois son volume d’eau bouillante salée, couvrez et cuisez 17 min à feu doux.
+    en: Meanwhile, tip the rice into twice its volume of boiling salted water, cover and cook for 17 min over low heat.
   - fr: Allongez la sauce avec l’eau, salez, déposez-y le poisson en gros morceaux et le basilic, et laissez frémir 8 min avant de servir sur le riz.
     en: Thin the sauce with the water, season, add the fish in large pieces and the basil, and simmer for 8 min before serving on the rice.

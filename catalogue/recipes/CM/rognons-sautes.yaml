@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Ôtez le gras et les parties blanches des rognons, puis coupez-les en petits dés.
     en: Trim the fat and white core from the kidneys, then dice them small.
-  - fr: Ébouillantez-les 3 min avec le vinaigre et rincez-les pour enlever leur odeur.
-    en: Scald them for 3 min with the vinegar and rinse to remove their smell.
+  - fr: Plongez-les 3 min dans de l’eau bouillante additionnée du vinaigre pour enlever leur odeur, puis rincez-les et épongez-les.
+    en: Blanch them for 3 min in boiling water with the vinegar to remove their smell, then rinse and pat dry.
   - fr: Saisissez-les 4 min dans l’huile très chaude avec les oignons émincés.
     en: Sear them for 4 min in the very hot oil with the sliced onions.
   - fr: Ajoutez les tomates, le poivron et l’ail hachés, le poivre blanc et du sel. Cuisez 10 min, jusqu’à obtenir une sauce courte, et servez avec la baguette.
-    en: Add the chopped tomatoes, green pepper and garlic, the white pepper and salt. Cook for 10 min, to a scant sauce, and serve with the baguette.
+    en: Add the chopped tomatoes, green pepper and garlic, the white pepper and salt. Cook for 10 min, until little sauce is left, and serve with the baguette.

@@ -25,9 +25,9 @@ steps:
     en: Stir the peanuts in a hot pan for 5 min without colouring them, rub off the skins and blend with the garlic, celery and water.
   - fr: Salez le maquereau, dorez-le 8 min dans l’huile et sortez-le de la marmite.
     en: Salt the mackerel, brown it in the oil for 8 min and lift it out of the pot.
-  - fr: À sa place, faites compoter l’oignon et les tomates hachés 5 min. Versez les arachides mixées, ajoutez le piment entier et cuisez 30 min à demi couvert, car la sauce déborde facilement.
-    en: In its place, cook the chopped onion and tomatoes for 5 min. Pour in the blended peanuts, add the whole Scotch bonnet and cook half covered for 30 min, as it boils over easily.
-  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert dans une fois et demie son volume d’eau.
-    en: Meanwhile, wash the rice and cook it covered for 18 min in one and a half times its volume of water.
+  - fr: À sa place, faites compoter l’oignon et les tomates hachés 5 min. Versez les arachides mixées, ajoutez le piment entier et cuisez 30 min à feu doux et à demi couvert, car la sauce déborde facilement.
+    en: In its place, cook the chopped onion and tomatoes for 5 min. Pour in the blended peanuts, add the whole Scotch bonnet and cook half covered for 30 min over low heat, as it boils over easily.
+  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert et à feu doux dans une fois et demie son volume d’eau.
+    en: Meanwhile, wash the rice and cook it covered for 18 min over low heat in one and a half times its volume of water.
   - fr: Quand la sauce ne mousse plus, remettez-y le poisson 5 min, salez et nappez-en le riz.
     en: Once the sauce stops foaming, return the fish for 5 min, season and ladle over the rice.

@@ -19,9 +19,9 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le bœuf 8 min dans l’huile avec les oignons émincés. Ajoutez les tomates coupées, du sel et de l’eau à hauteur, puis cuisez 50 min à couvert.
-    en: Colour the beef for 8 min in the oil with the sliced onions. Add the cut tomatoes, salt and water to cover, then cook with a lid for 50 min.
-  - fr: Pendant ce temps, cuisez le riz brisé 30 min dans trois fois son volume d’eau, écrasez-le à la spatule et formez des boules.
-    en: Meanwhile, cook the broken rice for 30 min in three times its volume of water, mash it with a paddle and form balls.
+    en: Brown the beef for 8 min in the oil with the sliced onions. Add the chopped tomatoes, salt and water to cover, then cook with a lid for 50 min.
+  - fr: Pendant ce temps, cuisez le riz brisé 30 min à couvert et à feu doux dans trois fois son volume d’eau, écrasez-le à la spatule et formez des boules.
+    en: Meanwhile, cook the broken rice, covered, for 30 min over low heat in three times its volume of water, mash it with a wooden spoon and form balls.
   - fr: Faites fondre la pâte d’arachide dans le bouillon et laissez bouillir doucement 15 min.
     en: Melt the peanut butter into the broth and boil gently for 15 min.
   - fr: Émincez les feuilles d’oseille et rincez-les à l’eau très chaude pour calmer leur acidité.

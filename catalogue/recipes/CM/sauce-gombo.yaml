@@ -21,9 +21,9 @@ ingredients:
 steps:
   - fr: Saisissez le bœuf 5 min dans l’huile de palme avec l’oignon et la tomate hachés. Salez, couvrez d’eau et laissez cuire 50 min.
     en: Sear the beef for 5 min in the palm oil with the chopped onion and tomato. Season, cover with water and cook for 50 min.
-  - fr: Pendant ce temps, versez la farine de maïs en pluie dans deux fois son volume d’eau bouillante et travaillez-la au bâton 20 min à feu doux. Gardez les boules sous un linge.
-    en: Meanwhile, sprinkle the maize flour into twice its volume of boiling water and work it with a stick for 20 min over low heat. Keep the balls under a cloth.
+  - fr: Pendant ce temps, versez la farine de maïs en pluie dans deux fois son volume d’eau bouillante et travaillez-la au bâton 20 min à feu doux. Formez des boules et gardez ce couscous au chaud sous un linge.
+    en: Meanwhile, sprinkle the maize flour into twice its volume of boiling water and work it with a stick for 20 min over low heat. Shape the fufu into balls and keep warm under a cloth.
   - fr: Délayez l’égousi et les graines de rondelle écrasées dans un peu de bouillon, versez sur la viande et laissez frémir 10 min.
     en: Mix the egusi and crushed country onion with a little broth, pour over the meat and simmer for 10 min.
   - fr: Râpez les gombos, ajoutez-les et cuisez 7 min sans couvrir, en battant la sauce pour la faire filer. Servez aussitôt avec le couscous.
-    en: Grate the okra, add it and cook uncovered for 7 min, beating the sauce to make it draw. Serve at once with the fufu.
+    en: Grate the okra, add it and cook uncovered for 7 min, beating the sauce to make it stretchy. Serve at once with the fufu.

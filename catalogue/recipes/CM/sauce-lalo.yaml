@@ -23,7 +23,7 @@ steps:
     en: Sweat the chopped onion in the oil for 3 min. Add the water, the rinsed and boned smoked catfish, the chilli and salt, and boil for 8 min.
   - fr: Ajoutez la potasse, puis la corète. Cuisez 10 min à découvert.
     en: Add the potash, then the jute leaves. Cook for 10 min with no lid.
-  - fr: Pendant ce temps, incorporez peu à peu la farine de mil à une fois et demie son volume d’eau bouillante et tournez 12 min, jusqu’à ce que la pâte se décolle.
-    en: Meanwhile, gradually stir the millet flour into one and a half times its volume of boiling water and turn for 12 min, until it leaves the pot.
+  - fr: Pendant ce temps, incorporez peu à peu la farine de mil à une fois et demie son volume d’eau bouillante et tournez 12 min à feu doux, jusqu’à ce que la pâte se décolle de la marmite. Formez une boule.
+    en: Meanwhile, gradually stir the millet flour into one and a half times its volume of boiling water and stir for 12 min over low heat, until the dough pulls away from the pot. Shape it into a ball.
   - fr: Fouettez la sauce pour la rendre bien filante et versez-la à côté de la boule.
     en: Whisk the sauce until it draws into threads and pour it beside the millet ball.

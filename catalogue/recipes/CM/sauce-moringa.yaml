@@ -23,7 +23,7 @@ steps:
     en: Strip the moringa leaves from every stalk and add them with the chopped onion and tomatoes. Cook for 10 min.
   - fr: Incorporez la pâte d’arachide, salez et laissez le liquide s’absorber 20 min à petit feu.
     en: Stir in the peanut butter, season and let the liquid be absorbed for 20 min over a low flame.
-  - fr: Pendant ce temps, faites bouillir une fois et demie le volume de la farine de sorgho en eau. Fouettez-y un peu de farine, puis ajoutez le reste et tournez 15 min, jusqu’à obtenir une pâte ferme.
-    en: Meanwhile, boil one and a half times as much water as sorghum flour, by volume. Whisk in a little of the flour, then add the rest and stir for 15 min, until stiff.
+  - fr: Pendant ce temps, faites bouillir un volume et demi d’eau pour un volume de farine de sorgho. Fouettez-y un peu de farine, puis ajoutez le reste et tournez 15 min à feu doux, jusqu’à obtenir une pâte ferme.
+    en: Meanwhile, boil one and a half times as much water as sorghum flour, by volume. Whisk in a little of the flour, then add the rest and stir for 15 min over low heat, until stiff.
   - fr: Moulez la boule dans une calebasse humide et présentez la sauce à part.
-    en: Mould the ball in a damp calabash and bring the sauce separately.
+    en: Mould the ball in a damp calabash and serve the sauce separately.

@@ -20,8 +20,8 @@ ingredients:
   - 800 ml water
   - salt
 steps:
-  - fr: Cuisez le bœuf 45 min dans l’eau salée avec l’ail et le gingembre pilés.
-    en: Cook the beef for 45 min in the salted water with the pounded garlic and ginger.
+  - fr: Faites mijoter le bœuf 45 min à couvert dans l’eau salée avec l’ail et le gingembre pilés.
+    en: Simmer the beef, covered, for 45 min in the salted water with the pounded garlic and ginger.
   - fr: Dans une autre marmite, faites frire l’oignon et les tomates hachés 8 min dans l’huile, puis ajoutez la viande et son bouillon.
     en: In another pot, fry the chopped onion and tomatoes in the oil for 8 min, then add the meat and its broth.
   - fr: Humectez l’égousi pour en faire une pâte et déposez-la par cuillerées dans la sauce. Couvrez et laissez prendre 25 min à feu doux, en ne remuant qu’à mi-cuisson.

@@ -25,5 +25,5 @@ steps:
     en: Meanwhile, sprinkle the gari with the measured water, salted, and rub it so that it swells without clumping.
   - fr: Faites revenir 6 min dans l’huile l’oignon, les tomates et le céleri hachés avec la carotte râpée.
     en: Fry the chopped onion, tomatoes and celery with the grated carrot in the oil for 6 min.
-  - fr: Versez le gari et remuez 3 min, jusqu’à ce qu’il soit chaud et uniformément orangé. Garnissez des œufs en quartiers.
-    en: Tip in the gari and stir for 3 min, until hot and evenly orange. Top with the quartered eggs.
+  - fr: Versez le gari et remuez 3 min, jusqu’à ce qu’il soit chaud et uniformément orangé. Garnissez des œufs écalés et coupés en quartiers.
+    en: Tip in the gari and stir for 3 min, until hot and evenly orange. Top with the shelled, quartered eggs.

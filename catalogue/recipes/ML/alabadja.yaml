@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Faites bouillir doucement le mouton 1 h 15, bien couvert d’eau, avec l’oignon, le cumin, le poivre et du sel.
     en: Boil the lamb gently for 1 h 15, well covered with water, with the onion, cumin, pepper and salt.
-  - fr: "Sortez la viande. Cuisez le riz 22 min à couvert dans deux fois et demie son volume de bouillon : il doit être très tendre."
-    en: Lift out the meat. Cook the rice, covered, for 22 min in two and a half times its volume of broth; it should be very soft.
+  - fr: "Sortez la viande. Cuisez le riz 22 min à couvert et à feu doux dans deux fois et demie son volume de bouillon, complété d’eau au besoin : il doit être très tendre."
+    en: Lift out the meat. Cook the rice, covered, for 22 min on low heat in two and a half times its volume of broth, topped up with water if needed; it should be very soft.
   - fr: Pendant ce temps, pilez la viande au mortier jusqu’à la réduire en filaments.
     en: Meanwhile, pound the meat in a mortar until it falls into threads.
   - fr: Battez-la dans le riz avec la moitié du ghee. Creusez le centre, versez-y le reste fondu et entourez de dattes.

@@ -25,5 +25,5 @@ steps:
     en: Fry the sweet potatoes in the oil at 170 °C, 9 min a batch, and drain.
   - fr: Essuyez les poissons et plongez-les 10 min dans le même bain, sans les serrer, jusqu’à ce que les nageoires cassent.
     en: Wipe the fish dry and lower them into the same oil for 10 min, without crowding, until the fins snap.
-  - fr: Assaisonnez l’oignon et les tomates de vinaigre et de sel et servez-les crus sur la friture.
-    en: Dress the onion and tomatoes with the vinegar and salt and serve them raw over the fry.
+  - fr: Assaisonnez l’oignon et les tomates de vinaigre et de sel et servez-les crus sur les poissons et les patates douces.
+    en: Dress the onion and tomatoes with the vinegar and salt and serve them raw over the fish and sweet potatoes.

@@ -23,7 +23,7 @@ steps:
     en: Spread the sorrel thinly and dry it in a preheated 100 °C oven for 45 min, until brittle, then crush it to powder.
   - fr: Faites rissoler le bœuf 8 min dans le beurre de karité. Ajoutez l’oseille, le soumbala, le poisson séché, le poivre et du sel, et remuez 5 min à feu doux.
     en: Brown the beef in the shea butter for 8 min. Add the sorrel, locust beans, dried fish, pepper and salt, and stir on low heat for 5 min.
-  - fr: Versez trois fois le volume du riz en eau et cuisez 45 min à couvert, jusqu’à obtenir un bouillon très sombre.
-    en: Add three times the rice’s volume of water and cook, covered, for 45 min, to a very dark broth.
+  - fr: Versez trois volumes d’eau pour un volume de riz, sans ajouter celui-ci, et cuisez 45 min à couvert et à feu doux, jusqu’à obtenir un bouillon très sombre.
+    en: Add three times as much water as there is rice, by volume, keeping the rice for later. Cook, covered, on low heat for 45 min, until the broth is very dark.
   - fr: Ajoutez le riz lavé et laissez-le tout absorber, 25 min à couvert et à feu minimal. Lustrez de ghee en servant.
     en: Add the washed rice and let it absorb everything, 25 min under a lid on minimum heat. Gloss with the ghee as you serve.

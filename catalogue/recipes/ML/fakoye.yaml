@@ -26,10 +26,10 @@ ingredients:
 steps:
   - fr: Frottez la corète séchée avec la moitié du beurre de karité fondu, jusqu’à ce qu’elle noircisse, en ôtant les brindilles. Pilez le cumin, l’anis, le poivre de Selim, le soumbala et les dattes.
     en: Rub the dried jute leaves with half the melted shea butter until they darken, picking out any twigs. Pound the cumin, aniseed, Selim pepper, locust beans and dates.
-  - fr: Dorez le mouton et les oignons 10 min dans le reste de karité. Ajoutez les épices pilées, l’eau et du sel et cuisez 30 min.
-    en: Brown the lamb and onions in the remaining shea butter for 10 min. Add the pounded spices, water and salt and cook for 30 min.
-  - fr: Versez les feuilles en pluie. Mijotez 1 h 15 à feu doux, jusqu’à ce que la sauce soit noire, sans amertume, et que le gras remonte.
-    en: Sprinkle in the leaves. Simmer on low heat for 1 h 15, until the sauce is black, no longer bitter, and the fat rises.
+  - fr: Dorez le mouton et les oignons 10 min dans le reste de karité. Ajoutez les épices pilées, l’eau et du sel et cuisez 30 min à couvert.
+    en: Brown the lamb and onions in the remaining shea butter for 10 min. Add the pounded spices, water and salt and cook, covered, for 30 min.
+  - fr: Versez les feuilles en pluie. Laissez mijoter 1 h 15 à feu doux, couvercle entrouvert, jusqu’à ce que la sauce soit noire, sans amertume, et que le gras remonte.
+    en: Sprinkle in the leaves. Simmer on low heat for 1 h 15 with the lid ajar, until the sauce is black, no longer bitter, and the fat rises.
   - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert et à feu doux, dans un peu moins de deux fois son volume d’eau."
     en: Meanwhile, make fluffy rice, 17 min under a lid on low heat, in a little less than twice its volume of water.
   - fr: Nappez-le de fakoye et arrosez de ghee chaud.

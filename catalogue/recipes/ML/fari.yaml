@@ -20,8 +20,8 @@ ingredients:
 steps:
   - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé et le gombo séché 5 min, jusqu’à obtenir une pâte épaisse et aérée.
     en: Dissolve the potash and some salt in the water and beat in the cowpea flour and dried okra for 5 min, to a thick, airy batter.
-  - fr: Déposez-la par cuillerées sur des carrés de feuille de bananier et pliez en paquets plats.
-    en: Spoon it onto squares of banana leaf and fold into flat parcels.
+  - fr: Déposez-la par cuillerées sur des carrés de feuille de bananier assouplie à la flamme et pliez en paquets plats.
+    en: Spoon it onto squares of flame-softened banana leaf and fold into flat parcels.
   - fr: "Cuisez 35 min à la vapeur vive : le fari doit être ferme jusqu’au centre."
     en: Steam briskly for 35 min; the fari should be firm to the centre.
   - fr: Pendant ce temps, dorez les oignons 10 min dans l’huile avec le piment. Déballez les galettes, coupez-les et roulez-les dans cet assaisonnement.

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - fr: Attendrissez les échalotes 3 min dans l’huile. Ajoutez les tomates, le soumbala écrasé, le céleri et du sel et laissez bouillonner 17 min.
     en: Soften the shallots in the oil for 3 min. Add the tomatoes, crushed locust beans, celery and salt and let it bubble for 17 min.
-  - fr: Pendant ce temps, faites bouillir les gombos 5 min dans deux fois le volume du fonio en eau. Versez-y le fonio, couvrez, et laissez 2 min sur le feu puis 6 min à côté.
-    en: Meanwhile, boil the okra for 5 min in twice the fonio’s volume of water. Stir in the fonio, cover, and leave for 2 min on the heat and 6 min off it.
+  - fr: Pendant ce temps, faites bouillir les gombos 5 min dans deux volumes d’eau salée pour un volume de fonio. Versez-y le fonio, couvrez, et laissez 2 min à feu doux, puis 6 min hors du feu.
+    en: Meanwhile, boil the okra for 5 min in twice the fonio’s volume of salted water. Stir in the fonio, cover, and leave for 2 min on low heat, then 6 min off the heat.
   - fr: Aérez le fonio en y écrasant les gombos et servez avec la sauce.
     en: Fluff the fonio, crushing the okra through it, and serve with the sauce.

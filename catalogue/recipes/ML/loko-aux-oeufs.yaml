@@ -17,9 +17,9 @@ ingredients:
   - 6 egg
   - salt
 steps:
-  - fr: Coupez les plantains en rondelles, salez-les et faites-les frire 7 min dans l’huile à 175 °C, jusqu’à obtenir un brun roux.
-    en: Slice the plantains into rounds, salt them and fry in the oil at 175 °C for 7 min, to a reddish brown.
+  - fr: Pelez les plantains, coupez-les en rondelles, salez-les et faites-les frire 7 min dans l’huile à 175 °C, jusqu’à obtenir un brun roux.
+    en: Peel the plantains, slice them into rounds, salt them and fry in the oil at 175 °C for 7 min, to a reddish brown.
   - fr: Dans une poêle à peine graissée de cette huile, faites tomber les échalotes, les tomates et le piment 5 min.
-    en: In a pan barely greased with that oil, wilt the shallots, tomatoes and chilli for 5 min.
+    en: In a pan barely greased with that oil, soften the shallots, tomatoes and chilli for 5 min.
   - fr: Cassez-y les œufs, salez et brouillez 3 min. Servez à côté du loko bien égoutté.
     en: Crack in the eggs, season and scramble for 3 min. Serve next to the well-drained loko.

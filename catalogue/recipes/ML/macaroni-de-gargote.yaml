@@ -14,7 +14,7 @@ ingredients:
   - 2 clove garlic | pilé | pounded
   - 1 bay_leaf
   - 1 vegetable_stock_cube
-  - 850 ml water
+  - 850 ml water | bouillante | boiling
   - 330 g macaroni
   - 4 egg
 steps:

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Couvrez le couscous de son volume d’eau bouillante salée. Faites fondre les oignons 10 min dans la moitié du ghee et incorporez-les à la semoule avec les dattes et la cannelle.
     en: Cover the couscous with its own volume of boiling salted water. Soften the onions in half the ghee for 10 min and mix them in with the dates and cinnamon.
-  - fr: Remplissez l’épaule d’agneau d’autant de farce qu’elle en tient et ficelez-la. Enduisez-la du reste de ghee, d’ail, de cumin, de poivre et de sel.
-    en: Fill the lamb shoulder with as much stuffing as it holds and tie it. Smear with the remaining ghee, the garlic, cumin, pepper and salt.
+  - fr: Remplissez l’épaule d’agneau d’autant de farce qu’elle peut en contenir et ficelez-la. Gardez le couscous restant au réfrigérateur. Enduisez la viande du reste de ghee, d’ail, de cumin, de poivre et de sel.
+    en: Fill the lamb shoulder with as much stuffing as it holds and tie it. Keep the remaining couscous in the fridge. Smear the meat with the remaining ghee, the garlic, cumin, pepper and salt.
   - fr: Cuisez-la 2 h 30 en cocotte fermée au four préchauffé à 160 °C avec un fond d’eau, puis 20 min découverte à 220 °C.
     en: Bake in a closed casserole with a little water in a preheated oven at 160 °C for 2 h 30, then uncovered at 220 °C for 20 min.
   - fr: Réchauffez le couscous restant 10 min à la vapeur, arrosez-le de jus dégraissé et ouvrez la viande dessus.

@@ -16,9 +16,9 @@ ingredients:
 steps:
   - fr: Mettez l’eau à chauffer et prélevez-en un peu pour y faire tremper le tamarin. Mettez de côté une poignée de farine de mil.
     en: Put the water on to heat and soak the tamarind in a little of it. Set aside a handful of the millet flour.
-  - fr: Humectez le reste goutte à goutte en le roulant sous les doigts, jusqu’à obtenir des perles grosses comme des grains de poivre.
-    en: Dampen the rest drop by drop, rolling it under your fingers, until you have pearls the size of peppercorns.
+  - fr: Humectez le reste de la farine d’eau froide, goutte à goutte, en le roulant sous les doigts, jusqu’à obtenir des perles grosses comme des grains de poivre.
+    en: Dampen the rest of the flour with cold water, drop by drop, rolling it under your fingers, until you have pearls the size of peppercorns.
   - fr: Semez-les dans l’eau bouillante et cuisez 12 min à feu moyen ; elles remontent quand elles sont prêtes.
     en: Scatter them into the boiling water and cook over medium heat for 12 min; they rise when ready.
-  - fr: Délayez la farine réservée dans le jus de tamarin filtré, versez, faites bouillir 5 min et ajoutez le sucre.
-    en: Slake the reserved flour in the strained tamarind juice, pour it in, boil for 5 min and add the sugar.
+  - fr: Délayez la farine réservée dans le jus de tamarin filtré et refroidi, versez en remuant, faites bouillir 5 min et ajoutez le sucre.
+    en: Mix the reserved flour with the strained, cooled tamarind juice, stir it in, boil for 5 min and add the sugar.

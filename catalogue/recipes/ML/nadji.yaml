@@ -22,10 +22,10 @@ ingredients:
   - salt
 steps:
   - fr: Faites à peine colorer le bœuf 5 min dans l’huile, puis laissez-y fondre les tomates et les échalotes 5 min.
-    en: Barely colour the beef in the oil for 5 min, then let the tomatoes and shallots melt with it for 5 min.
+    en: Lightly brown the beef in the oil for 5 min, then soften the tomatoes and shallots with it for 5 min.
   - fr: Versez l’eau, salez et laissez frémir 50 min avec le soumbala.
     en: Pour in the water, season and simmer with the locust beans for 50 min.
   - fr: "Ajoutez le potiron, les gombos entiers et le céleri, et laissez cuire 22 min. Ne faites pas réduire : la sauce reste un bouillon."
     en: Add the pumpkin, whole okra and celery, and cook for 22 min. Do not reduce it; the sauce stays a broth.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau, puis arrosez-le copieusement.
-    en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of water, then douse it generously.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau, puis arrosez-le copieusement de sauce et servez avec la viande et les légumes.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of water, then ladle plenty of sauce over it and serve with the meat and vegetables.

@@ -20,8 +20,8 @@ ingredients:
   - 60 g sugar
   - 5 tbsp shea_butter
 steps:
-  - fr: Ajoutez les deux tiers du sucre à la pâte, qui doit être bulleuse et couler en ruban.
-    en: Stir two thirds of the sugar into the batter, which should be bubbly and fall in a ribbon.
+  - fr: Ajoutez les deux tiers du sucre à la pâte, qui doit être pleine de bulles et couler en ruban. Détendez-la d’un peu d’eau si elle est trop épaisse.
+    en: Stir two thirds of the sugar into the batter, which should be bubbly and fall in a ribbon. Loosen it with a little water if it is too thick.
   - fr: Faites fondre un peu de beurre de karité dans chaque creux d’une poêle à alvéoles, sur feu moyen, et remplissez-les aux trois quarts.
     en: Melt a little shea butter in each hollow of a dimpled pan over medium heat and fill them three quarters full.
   - fr: Quand le dessus est criblé de trous, après 3 min, retournez les galettes et laissez-les dorer 2 min. Poudrez du reste de sucre.

@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Pochez le poulet 35 min à couvert dans peu d’eau salée, avec le céleri et la moitié de l’ail, jusqu’à ce que son jus soit clair.
     en: Poach the chicken, covered, in a little salted water with the celery and half the garlic for 35 min, until its juices run clear.
-  - fr: Séchez-le, enduisez-le de moutarde, de poivre et du reste d’ail, et rissolez-le 12 min dans l’huile.
-    en: Dry it, coat with the mustard, pepper and remaining garlic, and brown it in the oil for 12 min.
+  - fr: Égouttez-le en gardant le bouillon. Séchez-le, enduisez-le de moutarde, de poivre et du reste d’ail, et rissolez-le 12 min dans l’huile.
+    en: Drain it, keeping the stock. Pat it dry, coat with the mustard, pepper and remaining garlic, and brown it in the oil for 12 min.
   - fr: Sortez-le et faites revenir les oignons 6 min dans la même huile. Ajoutez les petits pois et du bouillon à mi-hauteur, puis laissez mijoter 12 min.
     en: Lift it out and fry the onions in the same oil for 6 min. Add the peas and enough stock to half cover, then simmer for 12 min.
   - fr: Reposez le poulet dessus et servez avec la baguette.

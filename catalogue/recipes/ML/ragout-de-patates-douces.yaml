@@ -18,8 +18,8 @@ ingredients:
   - 1 scotch_bonnet
   - 3 spring_onion | ciselés | sliced
 steps:
-  - fr: Épluchez les patates douces et taillez-les en gros blocs, dans l’eau pour qu’elles ne noircissent pas.
-    en: Peel the sweet potatoes and cut into big blocks, keeping them in water so they do not darken.
+  - fr: Épluchez les patates douces et taillez-les en gros morceaux, en les gardant dans l’eau pour qu’elles ne noircissent pas.
+    en: Peel the sweet potatoes and cut into large chunks, keeping them in water so they do not darken.
   - fr: Faites compoter les oignons, les tomates et l’ail 8 min dans l’huile.
     en: Stew the onions, tomatoes and garlic in the oil for 8 min.
   - fr: Ajoutez les patates, le cube de bouillon, le piment entier et de l’eau à mi-hauteur. Laissez cuire à couvert 20 min à feu moyen, jusqu’à ce que les angles s’arrondissent.

@@ -18,8 +18,8 @@ ingredients:
   - 340 g rice
   - salt
 steps:
-  - fr: Trempez le silure fumé 10 min dans l’eau bouillante, grattez la peau noire et levez la chair.
-    en: Soak the smoked catfish in boiling water for 10 min, scrape off the black skin and lift off the flesh.
+  - fr: Trempez le silure fumé 10 min dans de l’eau bouillante, grattez la peau noire et levez la chair en ôtant les arêtes.
+    en: Soak the smoked catfish in boiling water for 10 min, scrape off the black skin and lift the flesh off the bones.
   - fr: Chauffez bien le beurre de karité et faites-y brunir les échalotes 6 min. Ajoutez le poisson, le concentré de tomate, les piments et le cumin, et laissez cuire 2 min.
     en: Get the shea butter hot and brown the shallots in it for 6 min. Add the fish, tomato purée, chillies and cumin, and cook for 2 min.
   - fr: Versez l’eau mesurée et le riz, salez, et laissez cuire à couvert 20 min sur feu doux dès que cela bout.

@@ -17,11 +17,11 @@ ingredients:
   - 2 dried_chilli
   - salt
 steps:
-  - fr: Lancez le niébé dans l’eau à gros bouillons 10 min, puis couvrez et comptez 25 min à feu moyen.
-    en: Start the beans in the water at a hard boil for 10 min, then cover and allow 25 min over medium heat.
-  - fr: Ajoutez le riz et du sel et laissez 22 min à feu doux, jusqu’à absorption.
-    en: Add the rice and salt and leave on low heat for 22 min, until the water has gone.
+  - fr: Faites bouillir le niébé 10 min à gros bouillons dans l’eau, puis couvrez et cuisez 25 min à feu moyen, jusqu’à ce qu’il soit presque tendre.
+    en: Boil the beans hard in the water for 10 min, then cover and cook for 25 min over medium heat, until nearly tender.
+  - fr: Ajoutez le riz et du sel et cuisez 22 min à couvert et à feu doux, jusqu’à absorption.
+    en: Add the rice and salt and cook, covered, on low heat for 22 min, until the water has gone.
   - fr: Pendant ce temps, faites frire les échalotes 10 min dans le beurre de karité, dont elles adoucissent l’odeur. Pilez à sec le soumbala et les piments.
     en: Meanwhile, fry the shallots for 10 min in the shea butter, whose smell they soften. Pound the locust beans and chillies dry.
-  - fr: Arrosez le plat de karité et laissez chacun le poudrer de condiment.
-    en: Pour the shea butter over the dish and let everyone dust it with the seasoning.
+  - fr: Versez les échalotes et leur karité sur le plat, et laissez chacun le saupoudrer de soumbala pimenté.
+    en: Pour the shallots and their shea butter over the dish and let everyone dust it with the locust bean and chilli powder.

@@ -22,9 +22,9 @@ ingredients:
 steps:
   - fr: Pilez le céleri, l’ail, le poivre et du sel, puis le bœuf haché avec eux jusqu’à ce qu’il colle. Façonnez de petites boulettes.
     en: Pound the celery, garlic, black pepper and salt, then the minced beef with them until sticky. Shape into small balls.
-  - fr: Cuisez les oignons, les tomates et le concentré 15 min dans l’huile, jusqu’à obtenir un rouge foncé. Allongez d’autant d’eau.
-    en: Cook the onions, tomatoes and tomato purée in the oil for 15 min, to a deep red. Thin with as much water again.
-  - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez 25 min, sans remuer au début.
-    en: Lower the meatballs and green pepper into the simmering sauce and leave for 25 min, without stirring at first.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes dessus.
-    en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of water, then share the meatballs over it.
+  - fr: Cuisez les oignons, les tomates et le concentré 15 min dans l’huile, jusqu’à obtenir un rouge foncé. Allongez la sauce de son volume d’eau et salez.
+    en: Cook the onions, tomatoes and tomato purée in the oil for 15 min, to a deep red. Thin the sauce with its own volume of water and season.
+  - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez mijoter 25 min, sans remuer au début, jusqu’à ce qu’elles soient cuites à cœur.
+    en: Lower the meatballs and green pepper into the simmering sauce and simmer for 25 min, without stirring at first, until they are cooked through.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes et leur sauce dessus.
+    en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of water, then spoon the meatballs and sauce over it.

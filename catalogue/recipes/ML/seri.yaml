@@ -15,9 +15,9 @@ ingredients:
   - 400 ml soured_milk
   - 1 pinch salt
 steps:
-  - fr: Mettez le riz à peine rincé dans l’eau salée et faites-le bouillir 25 min à découvert.
-    en: Put the barely rinsed rice in the salted water and boil it uncovered for 25 min.
+  - fr: Mettez le riz à peine rincé dans l’eau salée et faites-le bouillir doucement 25 min à découvert, en remuant de temps en temps.
+    en: Put the barely rinsed rice in the salted water and boil it gently, uncovered, for 25 min, stirring now and then.
   - fr: Tournez un fouet entre vos paumes dans la marmite pour briser une partie des grains et lier le liquide.
     en: Spin a whisk between your palms in the pot to break some of the grains and thicken the liquid.
-  - fr: Ajoutez le sucre, laissez tiédir 5 min et versez le lait caillé dans les bols.
-    en: Add the sugar, cool for 5 min and pour the soured milk into the bowls.
+  - fr: Ajoutez le sucre, laissez tiédir 5 min, répartissez dans des bols et arrosez de lait caillé.
+    en: Add the sugar, cool for 5 min, ladle into bowls and pour the soured milk over.

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites suer le bœuf salé 10 min à feu moyen, sans matière grasse, avec la moitié des échalotes, les tomates et le concentré.
     en: Sweat the salted beef over medium heat for 10 min, with no fat, along with half the shallots, the tomatoes and the tomato purée.
-  - fr: Ajoutez l’eau et la pâte d’arachide. Laissez bouillir doucement 50 min, couvercle entrouvert, car la sauce monte.
-    en: Add the water and peanut paste. Boil gently for 50 min with the lid ajar, as the sauce rises.
+  - fr: Ajoutez l’eau et la pâte d’arachide. Laissez bouillir doucement 50 min, couvercle entrouvert, car la sauce déborde facilement.
+    en: Add the water and peanut paste. Boil gently for 50 min with the lid ajar, as the sauce boils over easily.
   - fr: Ajoutez le soumbala pilé, le chou, puis les aubergines, les gombos et le piment entiers. Cuisez 25 min.
     en: Add the pounded locust beans, the cabbage, and the whole aubergines, okra and Scotch bonnet. Cook for 25 min.
   - fr: Jetez-y les dernières échalotes et laissez 15 min à tout petit feu, jusqu’à ce qu’un voile rouge couvre la surface.

@@ -19,8 +19,8 @@ ingredients:
 steps:
   - fr: Rincez les petits poissons, puis roulez-les dans un torchon ; mouillés, ils feraient gicler la friture. Salez-les.
     en: Rinse the whitebait, then roll them in a tea towel; if wet, they will make the pan spit. Salt them.
-  - fr: Chauffez l’huile à 180 °C dans une marmite haute. Sans la quitter des yeux, coupez les oignons en fines rondelles et arrosez-les de vinaigre.
-    en: Heat the oil to 180 °C in a deep pot. Keeping an eye on it, cut the onions into thin rings and sprinkle them with the vinegar.
+  - fr: Coupez les oignons en fines rondelles et arrosez-les de vinaigre. Chauffez ensuite l’huile à 180 °C dans une marmite haute.
+    en: Cut the onions into thin rings and sprinkle them with the vinegar. Then heat the oil to 180 °C in a deep pot.
   - fr: Faites frire les poissons par grosses poignées, 4 min par fournée, jusqu’à ce qu’ils soient dorés et cassants. Égouttez-les.
     en: Fry the fish in large handfuls, 4 min a batch, until golden and brittle. Drain them.
   - fr: Poudrez de piment, couvrez d’oignons et croquez-les entiers avec la baguette.

@@ -19,11 +19,11 @@ ingredients:
   - 50 g dried_fish | rincé, sans arêtes, pilé | rinsed, boned and pounded
   - salt
 steps:
-  - fr: Délayez un tiers de la farine de mil dans un peu de l’eau froide, versez dans le reste bouillant et cuisez 8 min en bouillie.
-    en: Slake a third of the millet flour in a little of the cold water, pour it into the rest at the boil and cook to a gruel for 8 min.
+  - fr: Délayez un tiers de la farine de mil dans un quart de l’eau, froide. Faites bouillir le reste de l’eau, versez-y ce mélange et remuez 8 min à feu moyen, jusqu’à obtenir une bouillie.
+    en: Mix a third of the millet flour with a quarter of the water, cold. Boil the rest of the water, pour in this mixture and stir over medium heat for 8 min, to a thin porridge.
   - fr: Ajoutez le reste de farine par poignées en battant fort contre la paroi. Travaillez 12 min à feu doux, puis moulez dans des bols mouillés.
     en: Add the remaining flour by the handful, beating hard against the side of the pot. Work it on low heat for 12 min, then mould in wet bowls.
-  - fr: Couvrez tout juste d’eau les gombos, l’oignon, le soumbala et le piment pilés. Ajoutez le poisson séché, la potasse et du sel et faites bouillir 15 min sans couvercle.
-    en: Barely cover the okra, onion and pounded locust beans and chilli with water. Add the dried fish, potash and salt and boil uncovered for 15 min.
+  - fr: Dans une autre marmite, couvrez tout juste d’eau les gombos, l’oignon, le soumbala et le piment pilés. Ajoutez le poisson séché, la potasse et du sel et faites bouillir 15 min sans couvercle.
+    en: In another pot, barely cover the okra, onion and pounded locust beans and chilli with water. Add the dried fish, potash and salt and boil uncovered for 15 min.
   - fr: Fouettez la sauce pour la rendre filante. Démoulez le tô raffermi et trempez chaque bouchée dans la sauce.
     en: Whisk the sauce until stretchy. Turn out the firmed tô and dip each mouthful in the sauce.

@@ -25,8 +25,8 @@ ingredients:
   - 1 tsp black_pepper
   - salt
 steps:
-  - fr: Faites une pâte ferme avec la farine de blé, la farine complète, la levure, l’eau et du sel. Divisez-la en boules grosses comme le poing et laissez lever 1 h 15.
-    en: Make a firm dough of the wheat flour, wholemeal flour, yeast, water and salt. Divide into fist-sized balls and leave to rise for 1 h 15.
+  - fr: Pétrissez 10 min la farine de blé, la farine complète, la levure, l’eau tiède et du sel en une pâte ferme. Divisez-la en boules grosses comme le poing, couvrez et laissez lever 1 h 15.
+    en: Knead the wheat flour, wholemeal flour, yeast, lukewarm water and salt for 10 min, to a firm dough. Divide into fist-sized balls, cover and leave to rise for 1 h 15.
   - fr: Pendant ce temps, faites roussir le mouton et les oignons 15 min dans le ghee, dans une large marmite. Ajoutez le concentré de tomate, les dattes, le cumin, l’anis, la cannelle, le poivre et du sel, couvrez d’eau de trois doigts et cuisez 50 min.
     en: Meanwhile, brown the lamb and onions in the ghee in a wide pot for 15 min. Add the tomato purée, dates, cumin, aniseed, cinnamon, pepper and salt, cover with water by three fingers and cook for 50 min.
   - fr: Posez les boules sur la viande, à demi immergées. Fermez bien et laissez frémir 25 min.

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Pétrissez la farine avec la levure, l’eau et du sel 10 min. Couvrez et laissez doubler 1 h.
     en: Knead the flour with the yeast, water and salt for 10 min. Cover and leave to double for 1 h.
-  - fr: Pendant ce temps, dorez le bœuf et les oignons 12 min dans l’huile. Ajoutez les tomates, l’ail, le cumin, la cannelle, le laurier, du sel et de l’eau à hauteur ; mijotez 1 h 15.
-    en: Meanwhile, brown the beef and onions in the oil for 12 min. Add the tomatoes, garlic, cumin, cinnamon, bay leaves, salt and water to cover; simmer for 1 h 15.
+  - fr: Pendant ce temps, dorez le bœuf et les oignons 12 min dans l’huile. Ajoutez les tomates, l’ail, le cumin, la cannelle, le laurier, du sel et de l’eau à hauteur ; laissez mijoter 1 h 15 à couvert.
+    en: Meanwhile, brown the beef and onions in the oil for 12 min. Add the tomatoes, garlic, cumin, cinnamon, bay leaves, salt and water to cover; simmer under a lid for 1 h 15.
   - fr: Façonnez des boules de pâte de la taille d’un œuf et laissez-les regonfler 15 min.
     en: Shape the dough into egg-sized balls and let them puff again for 15 min.
   - fr: Espacez-les dans un panier vapeur huilé et cuisez 20 min sans soulever le couvercle ; elles doivent rebondir sous le doigt.

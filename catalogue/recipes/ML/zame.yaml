@@ -31,7 +31,7 @@ steps:
     en: Add plenty of water, salt and the dried fish and cook for 35 min. Put in the cabbage, aubergines and pumpkin, in wedges, and cook for 25 min.
   - fr: Pendant ce temps, passez le riz lavé 20 min à la vapeur dans une passoire posée sur la marmite. Pilez l’ail, le céleri et le poivre.
     en: Meanwhile, steam the washed rice for 20 min in a colander set over the pot. Pound the garlic, celery and pepper.
-  - fr: Sortez la viande, le poisson et les légumes. Ajoutez les aromates pilés et le riz à juste assez de bouillon pour l’affleurer, et laissez cuire à couvert 25 min à feu très doux.
-    en: Lift out the meat, fish and vegetables. Add the pounded aromatics and the rice to just enough broth to reach its top, and cook, covered, for 25 min on very low heat.
-  - fr: Montez le riz en dôme et rangez la viande et les légumes dessus.
-    en: Mound the rice and arrange the meat and vegetables over it.
+  - fr: Sortez la viande, le poisson et les légumes. Versez le bouillon dans un saladier. Mettez le riz et les aromates pilés dans la marmite, mouillez de bouillon juste à hauteur et laissez cuire à couvert 25 min à feu très doux.
+    en: Lift out the meat, fish and vegetables. Pour the broth into a bowl. Put the rice and pounded aromatics in the pot, add just enough broth to come level with the rice, and cook, covered, for 25 min on very low heat.
+  - fr: Montez le riz en dôme et rangez la viande, le poisson et les légumes dessus.
+    en: Mound the rice and arrange the meat, fish and vegetables over it.
