@@ -3,8 +3,8 @@ rules_version = '2';
 // Whatever is not matched here (links, quotas, tombstones, popularity) is for the server alone.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // An ID token outlives revocation and deletion by up to an hour; the tombstone shuts it out.
-    function isAdmittedBy(tombstonePath) {
+    // An ID token outlives revocation and deletion by up to an hour; the tombstone refuses it.
+    function isSessionValid(tombstonePath) {
       return !exists(tombstonePath)
         || (!get(tombstonePath).data.get('deleted', false)
           && request.auth.token.auth_time >= get(tombstonePath).data.get('valid_after', 0));
@@ -12,7 +12,7 @@ service cloud.firestore {
 
     function hasSession() {
       return request.auth != null
-        && isAdmittedBy(/databases/$(database)/documents/tombstones/$(request.auth.uid));
+        && isSessionValid(/databases/$(database)/documents/tombstones/$(request.auth.uid));
     }
 
     function isUser(userId) {

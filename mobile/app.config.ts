@@ -35,6 +35,8 @@ export default (): ExpoConfig => {
     android: {
       package: APPLICATION_ID,
       versionCode: 1,
+      // A backup would copy the session and the household's diet off the phone.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         backgroundColor: '#A8401C',
@@ -70,7 +72,7 @@ export default (): ExpoConfig => {
         'expo-audio',
         { microphonePermission: MICROPHONE_TEXTS.fr, enableBackgroundPlayback: false },
       ],
-      ['expo-notifications', { color: '#A8401C' }],
+      ['expo-notifications', { color: '#A8401C', icon: './assets/images/notification-icon.png' }],
       ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     ],
     experiments: { typedRoutes: true },

@@ -51,7 +51,11 @@ export const REQUEST_SCHEMAS = {
   createInvitation: noArgumentsSchema,
   joinHousehold: z.object({ code: z.string().max(500) }),
   removeMember: z.object({ member_id: documentIdSchema }),
-  saveFamilyRecipe: z.object({ draft: recipeDraftSchema }),
+  saveFamilyRecipe: z.object({
+    draft: recipeDraftSchema,
+    /** The revision that the form was opened on. `null` replaces whatever is stored. */
+    base_revision: z.number().int().nullable().default(null),
+  }),
   deleteFamilyRecipe: z.object({ recipe_id: documentIdSchema }),
   getPopularity: noArgumentsSchema,
   getSession: noArgumentsSchema,

@@ -8,3 +8,12 @@ export const findDurations = (text: string): number[] =>
     if (minuteUnit) return value;
     return value * 60 + (lowerBound ? 0 : Number(extraMinutes ?? 0));
   });
+
+export const formatMinutes = (totalMinutes: number): string => {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = Math.round(totalMinutes % 60);
+  if (hours === 0) return `${minutes}\u00a0min`;
+  return minutes === 0
+    ? `${hours}\u00a0h`
+    : `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
+};

@@ -87,11 +87,13 @@ export const deriveFamilyRecipe = (
 ): Recipe | null => {
   const recipe = parseDraft(normalizeDraft(draft), dictionary, revision).data;
   if (!recipe) return null;
-  const tags = recipe.ingredients.flatMap(({ key, name }) =>
-    key === UNKNOWN_INGREDIENT_KEY
+  const tags = recipe.ingredients.flatMap(({ key, name, note }) => [
+    ...(key === UNKNOWN_INGREDIENT_KEY
       ? listEvidentTags(name.fr, dictionary)
-      : deriveDietTags([key], dictionary),
-  );
+      : deriveDietTags([key], dictionary)),
+    // "Huile (d'arachide)" is parsed as plain oil with a note.
+    ...(note ? listEvidentTags(`${note.fr} ${note.en}`, dictionary) : []),
+  ]);
   return {
     ...recipe,
     diet_tags: DIET_TAGS.filter((tag) => tags.includes(tag)),

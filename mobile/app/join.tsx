@@ -4,7 +4,10 @@ import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-se
 
 /** Keeps an invitation's code on the device until its reader has signed in and has a profile. */
 export default function JoinRoute(): ReactElement {
-  const { '#': code } = useLocalSearchParams<{ '#'?: string }>();
+  const { '#': fragment, code = fragment } = useLocalSearchParams<{
+    '#'?: string;
+    code?: string;
+  }>();
   const isSignedIn = useDeviceSettings(({ user }) => user !== null);
 
   useEffect(() => {

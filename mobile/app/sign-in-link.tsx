@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { LinkExchangeForm } from '@/components/welcome/LinkExchangeForm';
 
 export default function SignInLinkRoute(): ReactElement {
-  const { '#': token = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const { '#': fragment = '', token = fragment } = useLocalSearchParams<{
+    '#'?: string;
+    token?: string;
+  }>();
   return <LinkExchangeForm key={token} token={token} />;
 }

@@ -7,17 +7,17 @@ import { welcomeMessages } from '../lib/i18n/messages/welcome';
 // Writes assets/fonts: the icon and text fonts, reduced to the glyphs that the app uses.
 // To use another Ionicon, add its name here and run `npm run fonts -w mobile`.
 const ICON_NAMES = `
-  add alert-circle-outline archive-outline arrow-down arrow-forward arrow-up arrow-undo-outline
+  add alert-circle-outline arrow-down arrow-forward arrow-up arrow-undo-outline
   basket basket-outline book-outline bulb-outline calendar calendar-outline chatbubble-ellipses
   chatbubble-ellipses-outline checkmark checkmark-circle chevron-back chevron-down chevron-forward
   chevron-up close cloud-offline-outline cloud-upload-outline compass compass-outline copy-outline
   create-outline cube-outline document-text-outline download-outline egg-outline
   ellipsis-horizontal eye-off-outline eye-outline fish-outline flame-outline heart heart-outline
-  home-outline information-circle-outline key-outline leaf-outline link-outline lock-closed
+  home-outline information-circle-outline key-outline leaf-outline lock-closed
   lock-open-outline log-out-outline mail-outline mic mic-off-outline moon-outline move-outline
   options-outline pause people-outline person person-add-outline play refresh remove repeat
   restaurant-outline search share-social-outline shield-checkmark-outline stop swap-horizontal
-  time-outline timer-outline trash-outline warning-outline water-outline
+  time-outline trash-outline warning-outline water-outline
 `
   .trim()
   .split(/\s+/);

@@ -44,3 +44,12 @@ test('a deleted member’s recipes leave the household', async () => {
   await member.call('deleteAccount');
   expect(await findMentions([id])).toEqual([]);
 });
+
+test('a save from an outdated form is refused', async () => {
+  const cook = await createCook();
+  const draft = await saveFamilyRecipe(cook);
+  await cook.call('saveFamilyRecipe', { draft, base_revision: 1 });
+  await expect(cook.call('saveFamilyRecipe', { draft, base_revision: 1 })).rejects.toThrow(
+    'aborted',
+  );
+});

@@ -10,6 +10,7 @@ import {
   signInWithCustomToken,
   signInWithPassword,
 } from '../support/backend';
+import { createHousehold } from '../support/household';
 import { readLatestMail } from '../support/inbox';
 
 const sendLink = (email) => callFunction('sendMagicLink', { email, locale: 'fr' });
@@ -74,6 +75,16 @@ test('whoever registered an unverified address loses access when its owner uses 
   expect(
     await callFunction('getSession', {}, await signInWithCustomToken(custom_token)),
   ).toMatchObject({ status: 'active' });
+});
+
+test('they also lose the household and the invitations that they set up on it', async () => {
+  const { owner: squatter, member } = await createHousehold();
+  const invitation = await squatter.call('createInvitation');
+  await getAuthAdmin().updateUser(squatter.userId, { emailVerified: false });
+  await exchangeLink(await receiveLink(squatter.email));
+
+  expect(JSON.parse((await member.call('exportAccount')).json).households).toEqual([]);
+  expect(await member.call('joinHousehold', invitation)).toEqual({ status: 'invalid_code' });
 });
 
 test('a verified account keeps its password', async () => {

@@ -12,3 +12,12 @@ jest.mock('expo-audio', () => ({
   useAudioRecorder: () => ({}),
   requestRecordingPermissionsAsync: async () => ({ granted: false }),
 }));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+}));

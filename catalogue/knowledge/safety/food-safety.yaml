@@ -162,6 +162,8 @@ green_potato:
     - Are sprouting potatoes safe?
     - Green potatoes, ok to eat?
     - Sprouted potatoes gone bad
+    - My potatoes have turned green, can we still eat them?
+    - Mes pommes de terre ont verdi, on peut encore les manger ?
   fr: Le vert et les germes contiennent de la solanine, toxique même cuite. Retirez largement de petits germes ; jetez un tubercule vert, mou ou amer.
   en: Green parts and sprouts hold solanine, which is toxic even when cooked. Cut small sprouts out generously; discard a green, soft or bitter potato.
 

@@ -45,6 +45,13 @@ test('an allergen named in an unknown line still counts', () => {
   expect(deriveFromLines('la sauce arachide de maman').diet_tags).toEqual(['peanut']);
 });
 
+test.each([
+  ['2 c. à soupe d’huile (d’arachide)', 'peanut'],
+  ['500 g de riz, avec des crevettes', 'shellfish'],
+])('an allergen in the note of "%s" counts', (line, tag) => {
+  expect(deriveFromLines(line).diet_tags).toContain(tag);
+});
+
 test('unknown lines with the same words make one line on the list', () => {
   const recipe = deriveFromLines('200 g de zamnè', '1 kg de Zamne');
   const items = buildShoppingList(

@@ -39,6 +39,29 @@ test('unticking one day of a whole-week tick keeps the other days', () => {
   expect([0, 1].map((day) => isBought(narrowItemToDays(item, [day])))).toEqual([false, true]);
 });
 
+const CABBAGE = createItem({
+  quantity: 1.5,
+  uses: { '0_lunch': 0.5, '1_lunch': 0.5, '2_lunch': 0.5 },
+});
+
+const listBoughtDays = (item) => [0, 1, 2].filter((day) => isBought(narrowItemToDays(item, [day])));
+
+test('the rest of a whole cabbage covers the next day that needs it', () => {
+  expect(listBoughtDays(markDays(CABBAGE, [0]))).toEqual([0, 1]);
+});
+
+test.each([
+  [0, []],
+  [1, [0]],
+])('unticking day %i of a shared cabbage leaves %j', (day, expected) => {
+  expect(listBoughtDays(markDays(markDays(CABBAGE, [0]), [day], false))).toEqual(expected);
+});
+
+test('a day that needs an item only to taste can be ticked', () => {
+  const chilli = createItem({ quantity: 2, uses: { '0_lunch': 0, '1_lunch': 1, '2_lunch': 1 } });
+  expect(listBoughtDays(markDays(chilli, [0]))).toEqual([0]);
+});
+
 test('a whole-week tick covers the last day despite rounding error', () => {
   const third = 33.3333333334;
   const rice = createItem({

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { countryCodeSchema } from '../countries';
-import { DISH_TYPES, daySchema, mealSchema } from '../schemas/common';
+import { DISH_TYPES, mealSchema } from '../schemas/common';
 import { STYLES, type Style } from './vocabulary/constraints';
 
 /** The constraints that Tantie may offer to drop, in that order. Refusals are never among them. */
@@ -14,7 +14,8 @@ const styleSchema = z.enum(STYLES as [Style, ...Style[]]);
 const stringsSchema = z.array(z.string());
 
 const criteriaSchema = z.object({
-  day: daySchema.nullable(),
+  /** Counted from this Monday, so over 6 for a day of next week. */
+  day: z.number().int().nonnegative().nullable(),
   meal: mealSchema.nullable(),
   maxMinutes: z.number().nullable(),
   isLight: z.boolean(),

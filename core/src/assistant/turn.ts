@@ -1,3 +1,4 @@
+import { DAYS } from '../calendar';
 import { fitsRestrictions, type Restrictions } from '../diet';
 import type { RecipeCard } from '../schemas/recipe';
 import type { AssistantIndex } from './assistant-index';
@@ -30,4 +31,5 @@ export type Reply = Pick<AssistantAnswer, 'kind' | 'text'> &
   };
 
 export const canShowCard = (card: RecipeCard, turn: Turn, { day, meal }: MealTime): boolean =>
-  fitsRestrictions(card, turn.restrictions) && turn.context.isAllowed(card, { day, meal });
+  fitsRestrictions(card, turn.restrictions) &&
+  turn.context.isAllowed(card, { day: day === null ? null : day % DAYS.length, meal });

@@ -16,7 +16,7 @@ const NEW_INGREDIENT_WEIGHT = 0.25;
 const MAX_SAME_COUNTRY_PER_DAY = 2;
 const MIN_FAVOURITES_PER_DAY = 2;
 const MAX_PRE_DAWN_MINUTES = 45;
-const FIRST_WEEKEND_DAY = 5;
+export const FIRST_WEEKEND_DAY = 5;
 
 export interface MenuContext {
   catalogue: Catalogue;

@@ -33,7 +33,7 @@ export const emptyBrokenLeftovers = (slots: readonly Slot[]): Slot[] =>
     hasBrokenLeftovers(slot, slots) ? replaceContent(slot, { empty_reason: 'emptied' }) : slot,
   );
 
-/** Servings stay where they are: they count who is at the table that day. */
+/** Servings stay where they are: they count who eats that meal. */
 const exchangeContents = (
   slots: readonly Slot[],
   first: SlotPosition,

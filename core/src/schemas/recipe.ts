@@ -31,7 +31,7 @@ export const ingredientLineSchema = z.object({
 });
 
 /** A line with its dictionary fields copied in, so that a stored recipe displays on its own. */
-export const recipeIngredientSchema = ingredientLineSchema.extend({
+const recipeIngredientSchema = ingredientLineSchema.extend({
   name: localizedTextSchema,
   plural: localizedTextSchema.optional(),
   category: z.enum(CATEGORIES),

@@ -22,8 +22,8 @@ export const markSchema = z.object({
   checked: z.boolean().default(false),
   /** The item's quantity when it was checked, to detect that it has grown since. */
   checked_quantity: z.number().nullable().default(null),
-  /** Set when the tick covers some days only: the quantity bought for each, by day number. */
-  checked_by_day: z.record(z.string(), z.number()).nullable().catch(null),
+  /** Set when the tick covers some days only: the quantity by day number, `null` once unticked. */
+  checked_by_day: z.record(z.string(), z.number().nullable()).nullable().catch(null),
   cleared: z.boolean().default(false),
 });
 
@@ -40,7 +40,6 @@ export const shoppingItemSchema = z.object({
   hash: z.number().nullable().default(null),
 });
 
-export type StoredMark = z.infer<typeof storedMarkSchema>;
 export type ItemContent = z.infer<typeof itemContentSchema>;
 export type Mark = z.infer<typeof markSchema>;
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;

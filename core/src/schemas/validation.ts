@@ -6,13 +6,13 @@ import type { z } from 'zod/v3';
 export type Schema<Value = unknown> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
 const MAX_DESCRIBED_ISSUE_COUNT = 5;
-const MAX_MESSAGE_LENGTH = 300;
+const MAX_ISSUES_TEXT_LENGTH = 300;
 
 export const describeIssues = ({ issues }: z.ZodError): string =>
   issues
     .slice(0, MAX_DESCRIBED_ISSUE_COUNT)
     .map(
       ({ path, message }) =>
-        `${path.join('.') || 'value'}: ${message.slice(0, MAX_MESSAGE_LENGTH)}`,
+        `${path.join('.') || 'value'}: ${message.slice(0, MAX_ISSUES_TEXT_LENGTH)}`,
     )
     .join('; ');

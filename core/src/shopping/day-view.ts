@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
 import sum from 'lodash/sum.js';
-import { removeFloatError } from '../quantities';
+import { getPurchaseQuantity, QUANTITY_TOLERANCE, removeFloatError } from '../quantities';
 import { getSlotId, SLOT_POSITIONS } from '../schemas/plan';
 import { type Mark, type ShoppingItem, UNCHECKED_MARK } from '../schemas/shopping-item';
 import { createMark } from './list-view';
@@ -23,14 +25,28 @@ const getNeededByDay = ({ uses }: ShoppingItem): DayQuantities => {
 };
 
 /** A tick made on the whole week covers the earliest days first. */
-const getBoughtByDay = (item: ShoppingItem): DayQuantities => {
+const getTickedByDay = (item: ShoppingItem): DayQuantities => {
   if (!item.checked) return {};
-  if (item.checked_by_day) return item.checked_by_day;
+  if (item.checked_by_day) return pickBy(item.checked_by_day, (quantity) => quantity !== null);
   const bought: DayQuantities = {};
   let remaining = item.checked_quantity ?? Number.POSITIVE_INFINITY;
   for (const [day, needed] of Object.entries(getNeededByDay(item))) {
     bought[day] = Math.min(needed, remaining);
     remaining -= bought[day];
+  }
+  return bought;
+};
+
+/** A cabbage bought for Monday's half also covers Tuesday's, unless Tuesday was unticked. */
+const getBoughtByDay = (item: ShoppingItem): DayQuantities => {
+  const bought = getTickedByDay(item);
+  const quantity = sumQuantities(bought);
+  let surplus = getPurchaseQuantity({ quantity, unit: item.unit }) - quantity;
+  for (const [day, needed] of Object.entries(getNeededByDay(item))) {
+    const isCovered = surplus > 0 && needed <= surplus + QUANTITY_TOLERANCE;
+    if (!isCovered || day in bought) continue;
+    if (item.checked_by_day?.[day] !== null) bought[day] = needed;
+    surplus -= needed;
   }
   return bought;
 };
@@ -63,15 +79,16 @@ export const createMarkForDays = (
   checked: boolean,
 ): Mark => {
   if (days.length === 0 || item.quantity === null) return createMark(item, checked);
+  const needed = filterDays(getNeededByDay(item), (day) => days.includes(day));
   const bought = {
-    ...filterDays(getBoughtByDay(item), (day) => !days.includes(day)),
-    ...filterDays(getNeededByDay(item), (day) => checked && days.includes(day)),
+    ...filterDays(getTickedByDay(item), (day) => !days.includes(day)),
+    ...(checked ? needed : {}),
   };
   if (Object.keys(bought).length === 0) return UNCHECKED_MARK;
   return {
     checked: true,
     cleared: false,
     checked_quantity: sumQuantities(bought),
-    checked_by_day: bought,
+    checked_by_day: { ...item.checked_by_day, ...mapValues(needed, () => null), ...bought },
   };
 };

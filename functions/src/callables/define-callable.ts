@@ -31,6 +31,9 @@ export type Callable<Name extends CallableName> = CallableFunction<
   Promise<CallableResults[Name]>
 >;
 
+/** The instance cap bounds the bill. Each instance serves 80 requests at once. */
+const SHARED_OPTIONS: CallableOptions = { region: FUNCTIONS_REGION, maxInstances: 100 };
+
 const parseRequest = <Name extends CallableName>(
   name: Name,
   data: unknown,
@@ -48,9 +51,7 @@ export const definePublicCallable = <Name extends CallableName>(
   handler: Handler<Name, RawRequest>,
   options: CallableOptions = {},
 ): Callable<Name> =>
-  onCall({ region: FUNCTIONS_REGION, ...options }, (raw) =>
-    handler(parseRequest(name, raw.data), raw),
-  );
+  onCall({ ...SHARED_OPTIONS, ...options }, (raw) => handler(parseRequest(name, raw.data), raw));
 
 /** Defines a callable for a signed-in user. The user id always comes from the token. */
 export const defineCallable = <Name extends CallableName>(
@@ -61,7 +62,7 @@ export const defineCallable = <Name extends CallableName>(
     ...options
   }: CallableOptions & { allowedStatuses?: SessionStatus[] } = {},
 ): Callable<Name> =>
-  onCall({ region: FUNCTIONS_REGION, memory: '512MiB', ...options }, async ({ auth, data }) => {
+  onCall({ ...SHARED_OPTIONS, memory: '512MiB', ...options }, async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', `${name} requires a signed-in user`);
     const request = parseRequest(name, data);
     // An ID token stays valid for an hour after revocation or deletion, so check it explicitly.

@@ -16,6 +16,7 @@ const replaceOwnRecipe = async (
   userId: string,
   id: string,
   recipe: Recipe | null,
+  baseRevision: number | null = null,
 ): Promise<number> => {
   if (!isFamilyRecipeId(id))
     throw new HttpsError('invalid-argument', `"${id}" is not the id of a family recipe`);
@@ -24,6 +25,8 @@ const replaceOwnRecipe = async (
     const [stored] = await readFamilyRecipes([id], transaction);
     if (stored && stored.authorId !== userId)
       throw new HttpsError('permission-denied', `Recipe "${id}" is not the caller's`);
+    if (baseRevision !== null && baseRevision !== stored?.recipe.revision)
+      throw new HttpsError('aborted', `Recipe "${id}" is no longer at revision ${baseRevision}`);
     if (
       recipe &&
       !stored &&
@@ -44,7 +47,7 @@ const replaceOwnRecipe = async (
 
 export const saveOwnRecipe = async (
   userId: string,
-  { draft }: CallableRequest<'saveFamilyRecipe'>,
+  { draft, base_revision }: CallableRequest<'saveFamilyRecipe'>,
 ): Promise<Recipe> => {
   const { dictionary } = await readCatalogue();
   const recipe = deriveFamilyRecipe(draft, dictionary, 1);
@@ -53,7 +56,7 @@ export const saveOwnRecipe = async (
       'invalid-argument',
       `draft has invalid fields: ${listInvalidFields(draft, dictionary).join(', ')}`,
     );
-  return { ...recipe, revision: await replaceOwnRecipe(userId, draft.id, recipe) };
+  return { ...recipe, revision: await replaceOwnRecipe(userId, draft.id, recipe, base_revision) };
 };
 
 export const deleteOwnRecipe = async (userId: string, id: string): Promise<void> => {

@@ -19,7 +19,7 @@ import { reserveQuotas } from '../storage/quotas';
 const INVITATION_LIFETIME_MS = 2 * DAY_MS;
 const QUOTA_WINDOW_MS = 60 * 60 * 1000;
 const INVITATIONS_PER_HOUR = 30;
-/** A code has 50 bits, so guessing at this rate is hopeless. */
+/** A code has 50 bits, so it cannot be guessed at this rate. */
 const JOIN_ATTEMPTS_PER_HOUR = 10;
 
 type JoinStatus = CallableResults['joinHousehold']['status'];

@@ -5,9 +5,11 @@ import * as logger from 'firebase-functions/logger';
 import { findUserByEmail } from '../storage/auth-users';
 import { computeDigest } from '../storage/digest';
 import { getAuthAdmin } from '../storage/firebase';
+import { deleteInvitationsOf } from '../storage/invitations';
 import { consumeLink, createLink } from '../storage/links';
 import type { Quota } from '../storage/quotas';
 import { sendLinkMail } from './link-mail';
+import { leaveAnyHousehold } from './membership';
 import { runWithinQuotas } from './quotas';
 import { revokeSessions } from './sessions';
 
@@ -57,6 +59,9 @@ export const exchangeLink = async ({
     // Whoever chose the password never proved that the address is theirs.
     await auth.updateUser(user.uid, { password: createSecret() });
     await revokeSessions(user.uid);
+    // They could otherwise go on reading the account from a second one in its household.
+    await deleteInvitationsOf(user.uid);
+    await leaveAnyHousehold(user.uid);
     await auth.updateUser(user.uid, { emailVerified: true });
   }
   return {

@@ -41,14 +41,18 @@ export const removeFromHousehold = async (userId: string, memberId: string): Pro
   if (memberId === ownerId || (userId !== memberId && userId !== ownerId)) {
     throw new HttpsError('permission-denied', `The caller cannot remove member_id "${memberId}"`);
   }
+  // Before, so that a failure can be retried; after, for a tick that arrived in between.
+  await transferMemberMarks(memberId);
   await refreshHousehold(ownerId, (id) => id === memberId);
   await transferMemberMarks(memberId);
   await deleteTree(queryMemberDocuments('proposals', memberId));
 };
 
-/** For account deletion: an owner's household ends, and a member's goes on without them. */
+/** An owner's household ends, and a member's goes on without them. */
 export const leaveAnyHousehold = async (userId: string): Promise<void> => {
   const ownerId = await readHouseholdId(userId);
+  const leavingIds =
+    ownerId === userId ? (await readMembers(userId)).map(({ id }) => id) : [userId];
   if (ownerId) await refreshHousehold(ownerId, (id) => ownerId === userId || id === userId);
-  await transferMemberMarks(userId);
+  for (const id of leavingIds) await transferMemberMarks(id);
 };

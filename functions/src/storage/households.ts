@@ -50,17 +50,17 @@ export const writeHousehold = (
   members: Member[],
   formerMembers: Member[] = [],
 ): void => {
-  const everyone = [owner, ...members];
+  const allMembers = [owner, ...members];
   for (const member of formerMembers) writeHouseholdId(transaction, member, null);
-  for (const member of everyone)
+  for (const member of allMembers)
     writeHouseholdId(transaction, member, members.length > 0 ? owner.id : null);
   if (members.length === 0) {
     transaction.delete(getHouseholdReference(owner.id));
     return;
   }
   const household: Household = {
-    member_ids: everyone.map(({ id }) => id),
-    emails: Object.fromEntries(everyone.map(({ id, email }) => [id, email])),
+    member_ids: allMembers.map(({ id }) => id),
+    emails: Object.fromEntries(allMembers.map(({ id, email }) => [id, email])),
     shared: mergeProfiles(
       owner.profile,
       members.map(({ profile }) => profile),

@@ -1,6 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { computeDigest } from './digest';
 import { getCollection } from './firebase';
+import { deleteTree } from './user-documents';
 
 export const writeInvitation = async (
   ownerId: string,
@@ -26,3 +27,6 @@ export const readInviterId = async (
 export const deleteInvitation = (transaction: Transaction, code: string): void => {
   transaction.delete(getCollection('invitations').doc(computeDigest(code)));
 };
+
+export const deleteInvitationsOf = (ownerId: string): Promise<void> =>
+  deleteTree(getCollection('invitations').where('subject', '==', ownerId));

@@ -22,14 +22,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: {},
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: async () => ({ granted: true }),
-  scheduleNotificationAsync: jest.fn(),
-}));
 
 const pressButton = async (name) => {
   const button = await screen.findByRole('button', { name });

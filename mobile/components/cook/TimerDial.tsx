@@ -1,8 +1,9 @@
+import { formatMinutes } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getRemainingMs, type Timer } from '@/lib/hooks/use-cooking-timers';
-import { formatClock, formatDuration } from '@/lib/i18n/format';
+import { formatClock } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { size, useColors } from '@/lib/theme';
 import { Button } from '../ui/Button';
@@ -49,9 +50,7 @@ export const TimerDial = ({ minutes, timer, nowMs, onChange }: TimerDialProps): 
         </Svg>
         <Text variant="display">{formatClock(Math.ceil(remainingMs / 1000))}</Text>
         <Text color={isFinished ? 'gold' : 'muted'} maxFontSizeMultiplier={1.3}>
-          {isFinished
-            ? t('cook.finished')
-            : t('cook.leftOf', { duration: formatDuration(minutes) })}
+          {isFinished ? t('cook.finished') : t('cook.leftOf', { duration: formatMinutes(minutes) })}
         </Text>
       </View>
       <View style={[layout.wrap, styles.controls]}>

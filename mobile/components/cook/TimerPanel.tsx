@@ -1,4 +1,4 @@
-import { findDurations, type Recipe } from '@calebasse/core';
+import { findDurations, formatMinutes, type Recipe } from '@calebasse/core';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { Vibration, View } from 'react-native';
 import {
@@ -6,7 +6,7 @@ import {
   type TimerDefinition,
   useCookingTimers,
 } from '@/lib/hooks/use-cooking-timers';
-import { formatClock, formatDuration } from '@/lib/i18n/format';
+import { formatClock } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout-styles';
@@ -63,7 +63,7 @@ export const TimerPanel = ({
 
   const formatLabel = (definition: TimerDefinition): string => {
     const timer = timers[definition.id];
-    if (!timer) return formatDuration(definition.minutes);
+    if (!timer) return formatMinutes(definition.minutes);
     const remainingSeconds = Math.ceil(getRemainingMs(timer, nowMs) / 1000);
     return t('cook.timerChip', {
       step: definition.stepIndex + 1,

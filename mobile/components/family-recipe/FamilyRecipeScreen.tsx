@@ -65,7 +65,10 @@ export const FamilyRecipeScreen = ({
           fields: invalidFields.map((field) => t(`family.fields.${field}`)).join(', '),
         })
       : saving.error &&
-        getErrorMessage(saving.error, { 'functions/resource-exhausted': 'family.tooMany' });
+        getErrorMessage(saving.error, {
+          'functions/resource-exhausted': 'family.tooMany',
+          'functions/aborted': 'family.changedElsewhere',
+        });
 
   return (
     <Screen
@@ -94,7 +97,10 @@ export const FamilyRecipeScreen = ({
       }
     >
       <FamilyRecipeFields form={form} dictionary={dictionary} errors={errors} />
-      <UnsavedChangesGuard isActive={form.hasChanges && !saving.isSuccess && !deletion.isSuccess} />
+      <UnsavedChangesGuard
+        isActive={form.hasChanges && !saving.isSuccess && !deletion.isSuccess}
+        onDiscard={form.removeStoredDraft}
+      />
       {isConfirmingDeletion && !deletion.isSuccess && (
         <ConfirmSheet
           isDestructive

@@ -5,7 +5,7 @@ import { OpenInAppButton } from '../ui/OpenInAppButton';
 import { Sheet } from '../ui/Sheet';
 import { JoinForm } from './JoinForm';
 
-const forgetInvitation = (): void => updateDeviceSettings({ invitationCode: null });
+const clearInvitationCode = (): void => updateDeviceSettings({ invitationCode: null });
 
 /** Opening an invitation link joins nothing: this sheet asks first. */
 export const InvitationSheet = (): ReactElement | null => {
@@ -14,9 +14,9 @@ export const InvitationSheet = (): ReactElement | null => {
 
   if (!code) return null;
   return (
-    <Sheet title={t('household.joinTitle')} onClose={forgetInvitation}>
-      <JoinForm key={code} initialCode={code} onJoined={forgetInvitation} />
-      <OpenInAppButton path={`join#${encodeURIComponent(code)}`} />
+    <Sheet title={t('household.joinTitle')} onClose={clearInvitationCode}>
+      <JoinForm key={code} initialCode={code} onJoined={clearInvitationCode} />
+      <OpenInAppButton path={`join?code=${encodeURIComponent(code)}`} />
     </Sheet>
   );
 };

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
-import { signOutUser } from '@/lib/api/auth';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useOnlineMutation } from '@/lib/hooks/use-online-mutation';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { saveTextFile } from '@/lib/platform/save-file';
+import { signOutAndErase } from '@/lib/session';
 import { showErrorToast } from '@/lib/toast';
 import { ActionRow } from '../ui/ActionRow';
 import { RowGroup } from '../ui/Card';
@@ -31,7 +31,7 @@ export const AccountSection = (): ReactElement => {
 
   const closeSheet = (): void => setOpenSheet(null);
   const handleSignOut = (): void =>
-    unsentCount > 0 ? setOpenSheet('signOut') : void signOutUser();
+    unsentCount > 0 ? setOpenSheet('signOut') : void signOutAndErase();
 
   return (
     <Section title={t('profile.account')}>
@@ -70,7 +70,7 @@ export const AccountSection = (): ReactElement => {
           title={t('profile.signOutTitle')}
           message={t('profile.unsentEdits', { count: unsentCount })}
           confirmLabel={t('profile.signOut')}
-          onConfirm={signOutUser}
+          onConfirm={signOutAndErase}
           onClose={closeSheet}
         />
       )}

@@ -1,9 +1,10 @@
-import { AVOIDABLE_TAGS, type Rhythm } from '@calebasse/core';
+import { AVOIDABLE_TAGS, formatMinutes, type Rhythm } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useMembership } from '@/lib/hooks/use-household';
 import { useProfile } from '@/lib/hooks/use-profile';
-import { formatDuration } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { Chip, ChipList } from '../ui/Chip';
@@ -17,6 +18,7 @@ const TIME_LIMITS = [null, 30, 45, 60, 90];
 
 export const RhythmView = (): ReactElement => {
   const { t } = useI18n();
+  const { isOwner } = useMembership();
   const [changes, setChanges] = useState<Partial<Rhythm>>({});
   const rhythm = { ...useProfile(), ...changes };
 
@@ -30,6 +32,9 @@ export const RhythmView = (): ReactElement => {
       validationMessage={null}
       commitFields={() => changes}
     >
+      {!isOwner && (
+        <Banner tone="notice" icon="information-circle-outline" title={t('rhythm.ownerDecides')} />
+      )}
       <RowGroup>
         {SWITCHES.map((name) => (
           <CheckRow
@@ -47,7 +52,7 @@ export const RhythmView = (): ReactElement => {
             <Chip
               key={minutes}
               role="radio"
-              label={minutes ? formatDuration(minutes) : t('rhythm.noLimit')}
+              label={minutes ? formatMinutes(minutes) : t('rhythm.noLimit')}
               isSelected={rhythm.weekday_max_minutes === minutes}
               onPress={() => changeRhythm({ weekday_max_minutes: minutes })}
             />

@@ -15,7 +15,7 @@ interface ColumnsProps {
 export const Columns = ({ isCompact, children }: ColumnsProps): ReactElement => {
   const isDesktop = useIsDesktop();
   const widthClass = useWidthClass();
-  const isRow = isCompact ? widthClass !== 'cramped' : isDesktop;
+  const isRow = isCompact ? widthClass !== 'narrow' : isDesktop;
   return (
     <View style={[layout.stack, isRow && styles.row]}>
       {Children.map(

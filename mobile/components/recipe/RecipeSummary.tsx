@@ -1,7 +1,6 @@
-import { COUNTRY_NAMES, isFamilyRecipeId, type Recipe } from '@calebasse/core';
+import { COUNTRY_NAMES, formatMinutes, isFamilyRecipeId, type Recipe } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatDuration } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { type ColorName, size } from '@/lib/theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -39,7 +38,7 @@ export const RecipeSummary = ({ recipe }: { recipe: Recipe }): ReactElement => {
         </Text>
       </View>
       <View style={[layout.wrap, layout.stack]}>
-        <Fact icon="time-outline" color="ink" label={formatDuration(recipe.total_minutes)} />
+        <Fact icon="time-outline" color="ink" label={formatMinutes(recipe.total_minutes)} />
         {recipe.status === 'verified' && (
           <Fact icon="checkmark-circle" color="leaf" label={t('recipe.verified')} />
         )}

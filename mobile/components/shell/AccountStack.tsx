@@ -4,9 +4,7 @@ import { signOutUser } from '@/lib/api/auth';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 import { useLiveData } from '@/lib/hooks/use-live-data';
-import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
 import { DEFAULT_PROFILE, ProfileContext } from '@/lib/hooks/use-profile';
-import { useSharedDataRemoval } from '@/lib/hooks/use-shared-data-removal';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
 import { resources } from '@/lib/offline/resources';
@@ -15,16 +13,10 @@ import { PasswordSheet } from '../profile/PasswordSheet';
 import { Button } from '../ui/Button';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
+import { BackgroundSync } from './BackgroundSync';
 
 /** Restoring the index and the recipes would otherwise compete with the first screen. */
 const BACKGROUND_WORK_DELAY_MS = 600;
-
-/** A component of its own, so that its frequent renders do not reach the navigator. */
-const BackgroundSync = (): null => {
-  useOfflinePreparation();
-  useSharedDataRemoval();
-  return null;
-};
 
 /** Opens onboarding only once the server has said that there is no profile. */
 export const AccountStack = (): ReactElement => {

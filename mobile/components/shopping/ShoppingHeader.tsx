@@ -15,7 +15,7 @@ import { AddItemField } from './AddItemField';
 export const ShoppingHeader = ({ list }: { list: MarketList | null }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
-  const { weekStart } = useWeekIdentity();
+  const { weekStart, access } = useWeekIdentity();
   const [isAdding, setIsAdding] = useState(false);
   const [newItemText, setNewItemText] = useState('');
 
@@ -34,15 +34,19 @@ export const ShoppingHeader = ({ list }: { list: MarketList | null }): ReactElem
     <>
       <TabHeader title={t('shopping.title')} caption={progress}>
         <IconButton icon="share-social-outline" label={t('shopping.share')} onPress={handleShare} />
-        <IconButton
-          tone={isAdding ? 'quiet' : 'primary'}
-          icon={isAdding ? 'close' : 'add'}
-          label={t(isAdding ? 'common.close' : 'shopping.addItem')}
-          onPress={() => setIsAdding(!isAdding)}
-        />
+        {access !== 'read' && (
+          <IconButton
+            tone={isAdding ? 'quiet' : 'primary'}
+            icon={isAdding ? 'close' : 'add'}
+            label={t(isAdding ? 'common.close' : 'shopping.addItem')}
+            onPress={() => setIsAdding(!isAdding)}
+          />
+        )}
       </TabHeader>
       <ProgressBar label={progress} value={boughtCount} total={items.length} />
-      {isAdding && <AddItemField text={newItemText} onChangeText={setNewItemText} />}
+      {isAdding && access !== 'read' && (
+        <AddItemField text={newItemText} onChangeText={setNewItemText} />
+      )}
     </>
   );
 };

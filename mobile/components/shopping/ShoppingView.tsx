@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
 import { useMarketList } from '@/lib/hooks/use-market-list';
 import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
@@ -17,17 +18,21 @@ import { ItemGroups } from './ItemGroups';
 import { ListActions } from './ListActions';
 import { ShoppingHeader } from './ShoppingHeader';
 
+const MAX_UPDATE_WAIT_MS = 6000;
+
 export const ShoppingView = (): ReactElement => {
   const { t } = useI18n();
   const { status } = useWeek();
   const { data: weekItems, isCurrent, pendingReason } = useShoppingItems();
-  const { isStale, rebuild } = useListRebuild(useIsFocused() ? 0 : null);
+  const isFocused = useIsFocused();
+  const { isStale, rebuild } = useListRebuild(isFocused ? 0 : null);
   const list = useMarketList(weekItems ?? []);
   const isOffline = useIsOffline();
 
   // Outdated totals are shown, with a warning, only when they cannot be updated.
   const isOutdated = isStale || !isCurrent;
-  const isUpdating = isOutdated && !isOffline && !rebuild.isError;
+  const hasWaitedTooLong = useDebouncedValue(isOutdated && isFocused, MAX_UPDATE_WAIT_MS);
+  const isUpdating = isOutdated && !isOffline && !rebuild.isError && !hasWaitedTooLong;
   const isShown = status === 'ready' && weekItems !== null && !isUpdating;
 
   return (

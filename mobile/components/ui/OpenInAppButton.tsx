@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Button } from './Button';
 
-/** Hands a link that opened in a browser over to the installed app. */
+/** Passes a link from the browser to the app. The router drops a custom scheme's fragment. */
 export const OpenInAppButton = ({ path }: { path: string }): ReactElement | null => {
   const { t } = useI18n();
   if (Platform.OS !== 'web') return null;

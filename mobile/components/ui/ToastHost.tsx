@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createStylesHook, radius, size, spacing } from '@/lib/theme';
@@ -40,12 +40,32 @@ const ToastMessage = ({
 
 const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
+/** The library moves a toast above the keyboard only on iOS. */
+const useAndroidKeyboardHeight = (): number => {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
+        setHeight(endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => {
+      for (const subscription of subscriptions) subscription.remove();
+    };
+  }, []);
+  return height;
+};
+
 export const ToastHost = (): ReactElement => (
   <Toast
     config={TOAST_CONFIG}
     type="message"
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + size.bar + spacing.section}
+    bottomOffset={
+      useSafeAreaInsets().bottom + useAndroidKeyboardHeight() + size.bar + spacing.section
+    }
   />
 );
 

@@ -4,8 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface UnsavedChangesGuardProps {
+  isActive: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before the back button or gesture leaves a screen with unsaved changes. */
-export const UnsavedChangesGuard = ({ isActive }: { isActive: boolean }): ReactElement | null => {
+export const UnsavedChangesGuard = ({
+  isActive,
+  onDiscard,
+}: UnsavedChangesGuardProps): ReactElement | null => {
   const { t } = useI18n();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -18,7 +26,10 @@ export const UnsavedChangesGuard = ({ isActive }: { isActive: boolean }): ReactE
       title={t('common.discardTitle')}
       message={t('common.discardHint')}
       confirmLabel={t('common.discard')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

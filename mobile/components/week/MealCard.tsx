@@ -100,13 +100,13 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
 const PICTURE_WIDTHS = { phone: '35%', wide: '26%' } as const;
 
 const pictureStyles = StyleSheet.create({
-  cramped: { height: size.cardArt },
+  narrow: { height: size.cardArt },
   phone: { width: PICTURE_WIDTHS.phone, height: '100%' },
   wide: { width: PICTURE_WIDTHS.wide, height: '100%' },
 });
 
 const bodyStyles = StyleSheet.create({
-  cramped: { marginTop: size.cardArt },
+  narrow: { marginTop: size.cardArt },
   phone: { marginLeft: PICTURE_WIDTHS.phone },
   wide: { marginLeft: PICTURE_WIDTHS.wide },
 });

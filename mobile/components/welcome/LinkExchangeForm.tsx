@@ -46,7 +46,7 @@ export const LinkExchangeForm = ({ token }: { token: string }): ReactElement => 
       <EmailField control={control} name="email" enterKeyHint="go" onSubmitEditing={submitForm} />
       <ErrorText message={error && getErrorMessage(error, LINK_ERROR_KEYS)} />
       <Button isLarge label={t('welcome.signIn')} isBusy={isPending} onPress={submitForm} />
-      <OpenInAppButton path={`sign-in-link#${encodeURIComponent(token)}`} />
+      <OpenInAppButton path={`sign-in-link?token=${encodeURIComponent(token)}`} />
       <Button
         tone="link"
         label={t('signInLink.requestAnother')}

@@ -9,6 +9,7 @@ import {
   updateDeviceSettings,
   useDeviceSettings,
 } from '../offline/device-settings';
+import { EDIT_KEY_PREFIX } from '../offline/edit-queue';
 import { ACCOUNTS_SCOPE, createScopedStorage } from '../offline/storage';
 import { removeSavedFiles } from '../platform/save-file';
 import { FONT_SOURCES } from '../theme/fonts';
@@ -19,9 +20,12 @@ const applyNetworkState = ({ isConnected }: NetworkState): void =>
 const applyUser = (user: SignedInUser | null): void =>
   updateDeviceSettings(user ? { user, linkEmail: null } : { user });
 
+/** When a session expires, its unsent edits are kept until the next sign-in shows whose phone it is. */
 const removeOtherAccounts = async (userId: string | undefined): Promise<void> => {
   const storage = createScopedStorage(AsyncStorage, ACCOUNTS_SCOPE);
-  const otherKeys = (await storage.listKeys()).filter((key) => !key.startsWith(`${userId}/`));
+  const otherKeys = (await storage.listKeys()).filter((key) =>
+    userId ? !key.startsWith(`${userId}/`) : !key.includes(`/${EDIT_KEY_PREFIX}`),
+  );
   await Promise.all(otherKeys.map(storage.removeItem));
   if (otherKeys.length > 0) removeSavedFiles();
 };

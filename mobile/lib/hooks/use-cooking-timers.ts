@@ -2,8 +2,14 @@ import pickBy from 'lodash/pickBy';
 import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod/v3';
 import { useI18n } from '../i18n/use-i18n';
-import { cancelAlarm, requestAlarmPermission, scheduleAlarm } from '../platform/alarms';
-import { showToast } from '../toast';
+import { updateDeviceSettings, useDeviceSettings } from '../offline/device-settings';
+import {
+  cancelAlarm,
+  openExactAlarmSettings,
+  requestAlarmPermission,
+  scheduleAlarm,
+} from '../platform/alarms';
+import { showErrorToast, showToast } from '../toast';
 import { useAccount } from './use-account';
 
 /** A running timer stores its end time, so it stays right while the app is suspended or closed. */
@@ -60,6 +66,17 @@ export const useCookingTimers = (recipeId: string, recipeTitle: string): Cooking
     });
   };
 
+  const offerExactAlarms = (): void => {
+    if (!openExactAlarmSettings || useDeviceSettings.getState().hasOpenedAlarmSettings) return;
+    showToast(t('cook.exactAlarms'), {
+      label: t('cook.allow'),
+      onPress: () => {
+        updateDeviceSettings({ hasOpenedAlarmSettings: true });
+        openExactAlarmSettings?.().catch(showErrorToast);
+      },
+    });
+  };
+
   const setTimer: CookingTimers['setTimer'] = (definition, timer) => {
     const { [definition.id]: _previous, ...otherTimers } = timers;
     const nextTimers = timer ? { ...otherTimers, [definition.id]: timer } : otherTimers;
@@ -68,14 +85,14 @@ export const useCookingTimers = (recipeId: string, recipeTitle: string): Cooking
       .writeValue(storageKey, nextTimers)
       .catch((error) => console.warn('Could not store the timers', error));
 
-    const warnOfSilence = (): void => showToast(t('cook.noNotifications'));
+    const showNotificationWarning = (): void => showToast(t('cook.noNotifications'));
     // Chained, so that a pause made while the permission prompt is open cancels its alarm.
-    lastAlarmChange.current ??= requestAlarmPermission(t('cook.timers')).then(
-      (isGranted) => isGranted || warnOfSilence(),
+    lastAlarmChange.current ??= requestAlarmPermission(t('cook.timers')).then((isGranted) =>
+      isGranted ? offerExactAlarms() : showNotificationWarning(),
     );
     lastAlarmChange.current = lastAlarmChange.current
       .then(() => updateAlarm(definition, timer))
-      .catch(warnOfSilence);
+      .catch(showNotificationWarning);
   };
 
   return { timers, setTimer };

@@ -6,10 +6,12 @@ import {
 } from '@calebasse/core/family-recipe';
 import omit from 'lodash/omit';
 import { useEffect, useState } from 'react';
+import { getErrorCode } from '../api/errors';
 import type { LiveCache } from '../offline/live-cache';
 import { resources } from '../offline/resources';
 import { useAccount } from './use-account';
 import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
+import { useProfile } from './use-profile';
 
 export interface FamilyRecipeForm {
   draft: RecipeDraft;
@@ -18,6 +20,7 @@ export interface FamilyRecipeForm {
   /** Empty until saving has been tried. */
   invalidFields: string[];
   submitDraft: () => void;
+  removeStoredDraft: () => Promise<void>;
   saving: OnlineMutation<RecipeDraft, Recipe>;
   deletion: OnlineMutation;
 }
@@ -43,6 +46,8 @@ export const useFamilyRecipeForm = (
   const { api, cache, storage } = useAccount();
   const [editedDraft, setEditedDraft] = useState<RecipeDraft | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const storedRevision = useProfile().recipe_revisions[initialDraft.id];
+  const [baseRevision, setBaseRevision] = useState(storedRevision ?? null);
   const draft = editedDraft ?? initialDraft;
 
   // A cheap phone closes a background app at will, so unsaved work is stored at every change.
@@ -50,13 +55,19 @@ export const useFamilyRecipeForm = (
     void storage
       .readValue(storageKey, recipeDraftSchema)
       .then((stored) => stored && setEditedDraft(stored));
-    // Leaving the screen means that the work was saved, or discarded after a confirmation.
-    return () => void storage.removeItem(storageKey);
   }, [storage, storageKey]);
 
+  const removeStoredDraft = (): Promise<void> => storage.removeItem(storageKey);
+
   const saving = useOnlineMutation({
+    // The conflict is shown once; saving again replaces the other version.
+    onError: (error) => getErrorCode(error) === 'functions/aborted' && setBaseRevision(null),
     mutationFn: async (sentDraft: RecipeDraft) => {
-      const { recipe } = await api.call('saveFamilyRecipe', { draft: sentDraft });
+      const { recipe } = await api.call('saveFamilyRecipe', {
+        draft: sentDraft,
+        base_revision: baseRevision,
+      });
+      await removeStoredDraft();
       await cacheRevision(cache, recipe.id, recipe.revision);
       return recipe;
     },
@@ -64,6 +75,7 @@ export const useFamilyRecipeForm = (
   const deletion = useOnlineMutation({
     mutationFn: async () => {
       await api.call('deleteFamilyRecipe', { recipe_id: draft.id });
+      await removeStoredDraft();
       await cacheRevision(cache, draft.id, null);
     },
   });
@@ -72,6 +84,7 @@ export const useFamilyRecipeForm = (
     draft,
     saving,
     deletion,
+    removeStoredDraft,
     hasChanges: editedDraft !== null,
     invalidFields: isSubmitted ? listInvalidFields(draft, dictionary) : [],
     changeDraft: (changes) => {

@@ -26,7 +26,7 @@ export const useHousehold = (): Loadable<Household> => {
   return { data: isShared ? (data?.value ?? null) : null, pendingReason };
 };
 
-/** The size, restrictions and family recipes of everyone at the table. */
+/** The size, restrictions and family recipes of all members. */
 export const useSharedProfile = (): Household['shared'] => {
   const profile = useProfile();
   const shared = useHousehold().data?.shared;

@@ -23,7 +23,7 @@ const createListenerErrorHandler = (api: AccountApi): ((error: unknown) => void)
 };
 
 /** Retries failed work whenever the connection or the app comes back. */
-const followConnection = ({ api, retryFailures }: Account): (() => void) => {
+const subscribeToConnection = ({ api, retryFailures }: Account): (() => void) => {
   // Firestore reports nothing until Auth has a token, which a hanging connection never delivers.
   const firstAnswerTimer = setTimeout(
     () => useConnectionStore.setState({ isServerReachable: false }),
@@ -75,7 +75,7 @@ export const useOpenAccount = (
       );
   }, [userId, openApi]);
 
-  useEffect(() => (account ? followConnection(account) : undefined), [account]);
+  useEffect(() => (account ? subscribeToConnection(account) : undefined), [account]);
 
   // The layout's error boundary offers a retry.
   if (error) throw error;

@@ -11,7 +11,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { type ErrorMessageKeys, getErrorMessage } from '../i18n/error-message';
 import { useI18n } from '../i18n/use-i18n';
 import { assertHasNetwork } from '../offline/connection';
-import { type EncodedRecording, takeRecording } from '../platform/recording-file';
+import { type EncodedRecording, readAndDeleteRecording } from '../platform/recording-file';
 import { showToast } from '../toast';
 import { useAccount } from './use-account';
 
@@ -69,7 +69,7 @@ export const useVoiceInput = (onTranscript: (text: string) => void): VoiceInput 
     await recorder.stop();
     await setAudioModeAsync({ allowsRecording: false });
     if (!recorder.uri) throw new Error('The recorder stopped without a uri');
-    return takeRecording(recorder.uri);
+    return readAndDeleteRecording(recorder.uri);
   };
 
   const transcribeRecording = async (): Promise<void> => {

@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   COUNTRY_NAMES,
   type DietConflict,
+  formatMinutes,
   getDayOfMonth,
   getMonthIndex,
   type LocalizedText,
@@ -54,28 +55,19 @@ export const formatIngredientLine = (line: NamedQuantity, i18n: I18n): string =>
     : i18n.t('common.namedValue', { name, value: formatAmount({ quantity, unit }, i18n) });
 };
 
-export const formatDuration = (totalMinutes: number): string => {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes}\u00a0min`;
-  return minutes === 0
-    ? `${hours}\u00a0h`
-    : `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
-};
-
 export const formatClock = (totalSeconds: number): string =>
   `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 
 export const formatAdvance = (hours: number, { t }: I18n): string =>
   t('recipe.advance', {
     duration:
-      hours >= 48 ? t('recipe.days', { count: Math.ceil(hours / 24) }) : formatDuration(hours * 60),
+      hours >= 48 ? t('recipe.days', { count: Math.ceil(hours / 24) }) : formatMinutes(hours * 60),
   });
 
 export const formatOrigin = (
   card: Pick<RecipeCard, 'country' | 'total_minutes'>,
   { localize }: I18n,
-): string => `${localize(COUNTRY_NAMES[card.country])} · ${formatDuration(card.total_minutes)}`;
+): string => `${localize(COUNTRY_NAMES[card.country])} · ${formatMinutes(card.total_minutes)}`;
 
 const getListItem = (list: string, index: number): string => list.split(' ')[index] ?? '';
 

@@ -1,5 +1,5 @@
 import type { AccountApi } from '../api/account-api';
-import { type CatalogueStore, createCatalogueStore } from './catalogue-store';
+import { type CatalogueStore, createCatalogueStore, removeStoredCards } from './catalogue-store';
 import { type EditQueue, openEditQueue } from './edit-queue';
 import { createEditSender } from './edit-sender';
 import { createLiveCache, type LiveCache } from './live-cache';
@@ -35,11 +35,9 @@ interface AccountOptions {
 export const openAccount = async (options: AccountOptions): Promise<Account> => {
   const { userId, api, deviceStorage, getDeviceTime, onListenerError } = options;
   const catalogueStorage = createScopedStorage(deviceStorage, CATALOGUE_SCOPE);
-  // The index can be downloaded again, so it gives way to the week and the queue.
-  const storage = createScopedStorage(
-    deviceStorage,
-    `${ACCOUNTS_SCOPE}${userId}/`,
-    catalogueStorage.clear,
+  // The index can be downloaded again, so it is removed first when storage is full.
+  const storage = createScopedStorage(deviceStorage, `${ACCOUNTS_SCOPE}${userId}/`, () =>
+    removeStoredCards(catalogueStorage),
   );
   const cache = createLiveCache(api, storage, onListenerError);
   const catalogue = createCatalogueStore(api, catalogueStorage);

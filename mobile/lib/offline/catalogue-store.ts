@@ -1,6 +1,7 @@
 import {
   type Catalogue,
   createCatalogueCache,
+  DICTIONARY_PART_ID,
   type IndexPart,
   indexPartSchema,
   type Manifest,
@@ -29,6 +30,16 @@ export interface CatalogueStore {
 }
 
 const yieldToRendering = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Keeps the dictionary, without which a stored recipe cannot be checked against the diet. */
+export const removeStoredCards = async (storage: ScopedStorage): Promise<void> => {
+  const keys = await storage.listKeys();
+  await Promise.all(
+    keys
+      .filter((key) => key !== MANIFEST_KEY && key !== DICTIONARY_PART_ID)
+      .map(storage.removeItem),
+  );
+};
 
 export const createCatalogueStore = (
   api: Pick<RecipesApi, 'subscribeToManifest' | 'fetchIndexPart'>,
@@ -76,7 +87,8 @@ export const createCatalogueStore = (
       (total, length) => total + length,
       part.data.length,
     );
-    if (totalLength > MAX_STORED_INDEX_LENGTH) return storage.removeItem(partId);
+    if (partId !== DICTIONARY_PART_ID && totalLength > MAX_STORED_INDEX_LENGTH)
+      return storage.removeItem(partId);
     storedLengths.set(partId, part.data.length);
     return storeValue(partId, part);
   };

@@ -18,6 +18,7 @@ const deviceSettingsSchema = z.object({
   isPasswordRemoved: z.boolean().default(false),
   /** From an invitation link, until it is accepted or dismissed. */
   invitationCode: z.string().nullable().default(null),
+  hasOpenedAlarmSettings: z.boolean().default(false),
 });
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError, isOfflineError } from '../api/errors';
 import type { ScopedStorage } from './storage';
 
-const KEY_PREFIX = 'edits/';
+export const EDIT_KEY_PREFIX = 'edits/';
 const PARALLEL_SEND_COUNT = 6;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -24,10 +24,10 @@ export interface EditQueue {
 export type SendEdit = (edit: Edit) => Promise<number | null>;
 
 // One key per edit: two browser tabs never overwrite each other, and corruption costs one edit.
-const getStorageKey = (edit: Edit): string => KEY_PREFIX + getEditKey(edit);
+const getStorageKey = (edit: Edit): string => EDIT_KEY_PREFIX + getEditKey(edit);
 
 const readStoredEdits = async (storage: ScopedStorage): Promise<Edit[]> => {
-  const keys = (await storage.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const keys = (await storage.listKeys()).filter((key) => key.startsWith(EDIT_KEY_PREFIX));
   const edits = await Promise.all(keys.map((key) => storage.readValue(key, editSchema)));
   return edits
     .filter((edit) => edit !== undefined)

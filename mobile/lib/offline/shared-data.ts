@@ -7,15 +7,15 @@ const PLAN_QUERY_KINDS: StoredQueryKey[0][] = ['plan', 'slots', 'items', 'marks'
 /** Removes from the phone the weeks, lists and unsent ticks of any household but the current one. */
 export const removeFormerHouseholds = async (
   { userId, cache, queue }: Account,
-  ownerId: string,
+  householdId: string | null,
 ): Promise<void> => {
-  const isFormerOwner = (id: string): boolean => id !== userId && id !== ownerId;
+  const isFormerOwner = (id: string): boolean => id !== userId && id !== householdId;
   await queue.discard(
     (edit) => edit.kind === 'mark' && isFormerOwner(getPlanOwnerId(edit.plan_id)),
   );
   await cache.removeQueries(([kind, id = '']) =>
     kind === 'household'
-      ? isFormerOwner(id)
+      ? id !== householdId
       : PLAN_QUERY_KINDS.includes(kind) && isFormerOwner(getPlanOwnerId(id)),
   );
 };

@@ -1,5 +1,6 @@
 import {
   AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -7,6 +8,7 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 export interface Alarm {
   id: string;
@@ -47,3 +49,11 @@ export const scheduleAlarm = async ({ id, title, body, ringsAtMs }: Alarm): Prom
 };
 
 export const cancelAlarm = (id: string): Promise<void> => cancelScheduledNotificationAsync(id);
+
+export const cancelAllAlarms = (): Promise<void> => cancelAllScheduledNotificationsAsync();
+
+/** From Android 14, an alarm can ring minutes late until the user allows exact ones. Else `null`. */
+export const openExactAlarmSettings: (() => Promise<void>) | null =
+  Platform.OS === 'android' && Platform.Version >= 34
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : null;

@@ -38,3 +38,9 @@ export const scheduleAlarm = async (alarm: Alarm): Promise<void> => {
     setTimeout(() => ringAlarm(alarm), alarm.ringsAtMs - Date.now()),
   );
 };
+
+export const cancelAllAlarms = async (): Promise<void> => {
+  for (const timeout of timeoutsById.values()) clearTimeout(timeout);
+};
+
+export const openExactAlarmSettings: (() => Promise<void>) | null = null;

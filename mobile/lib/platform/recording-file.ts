@@ -6,7 +6,7 @@ export interface EncodedRecording {
 }
 
 /** Reads a finished recording as base64 and deletes it from the device. */
-export const takeRecording = async (uri: string): Promise<EncodedRecording> => {
+export const readAndDeleteRecording = async (uri: string): Promise<EncodedRecording> => {
   const file = new File(uri);
   const audio = await file.base64();
   file.delete();

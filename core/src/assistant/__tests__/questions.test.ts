@@ -8,7 +8,7 @@ describe('plan questions', () => {
   it('reports the dish of a slot', async () => {
     expect(await sendMessage('what’s for dinner on Thursday?', { slots })).toMatchObject({
       kind: 'plan',
-      text: 'Thursday, dinner: Mafé (1 h 30 min).',
+      text: 'Thursday, dinner: Mafé (1\u00a0h\u00a030).',
       recipeIds: ['ml-mafe'],
     });
   });
@@ -35,7 +35,10 @@ describe('plan questions', () => {
 
 describe('recipe questions', () => {
   it.each([
-    ['how long does yassa take?', 'Yassa takes 30 min. You also need to start 8 h ahead.'],
+    [
+      'how long does yassa take?',
+      'Yassa takes 30\u00a0min. You also need to start 8\u00a0h ahead.',
+    ],
     ['how much rice for mafé for nine?', 'Mafé for 9: rice (900 g).'],
     ['does mafé contain peanuts?', 'Yes, Mafé contains peanut paste.'],
     ['is mafé peanut-free?', 'Mafé contains peanut paste.'],

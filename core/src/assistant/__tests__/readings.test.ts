@@ -12,7 +12,7 @@ describe('a strong signal among unknown words', () => {
 
   it('gives the duration of a named dish', async () => {
     const answer = await sendMessage('ballpark how long would garba realistically shackle me');
-    expect(answer.text).toBe('Garba takes 25 min.');
+    expect(answer.text).toBe('Garba takes 25\u00a0min.');
   });
 
   it('defines the food that follows "what is"', async () => {

@@ -30,6 +30,13 @@ describe('constraints', () => {
     });
   });
 
+  it('applies Monday’s rules to Sunday’s "tomorrow"', async () => {
+    const isAllowed = (_card, { day }) => day !== 0;
+    expect(
+      (await sendMessage('une idée pour demain midi', { today: 6, isAllowed })).recipeIds,
+    ).toEqual([]);
+  });
+
   it('returns no position for a day of next week', async () => {
     expect((await sendMessage('une idée pour demain midi', { today: 6 })).position).toBeNull();
   });

@@ -1,14 +1,15 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { DAYS } from '../../calendar';
+import { formatMinutes } from '../../durations';
 import { findLeftoversSource } from '../../menu/leftovers';
 import { isSamePosition, SLOT_POSITIONS, type Slot } from '../../schemas/plan';
 import { hasNameWords } from '../language/dish-index';
 import { hasIntent } from '../language/parse-message';
-import { findDayOffset, hasConstraint, hasMealTime, readCriteria } from '../suggestions/criteria';
+import { hasConstraint, hasMealTime, readCriteria } from '../suggestions/criteria';
 import { explainConflict } from '../suggestions/explain';
 import { listRequestedFoods, usesFood } from '../suggestions/find-matches';
 import { MAX_CARD_COUNT, suggestDishes } from '../suggestions/suggest-dishes';
-import { formatMinutes, formatName } from '../texts/format';
+import { formatName } from '../texts/format';
 import { canShowCard, type Reply, type Turn } from '../turn';
 
 /** Returns what a slot holds, or `null` when it is empty. Nothing else reads a slot's content. */
@@ -85,14 +86,13 @@ export const answerPlanQuestion = (turn: Turn): Reply | undefined => {
   if (namesFood && hasIntent(message, 'plan_lookup')) return findPlannedDish(turn);
   if (!isPlanQuestion(turn)) return undefined;
 
-  const dayOffset = findDayOffset(message, context.today) ?? criteria.day;
-  const isWholeWeek = dayOffset === null && hasIntent(message, 'week');
-  const day = dayOffset ?? context.today;
+  const isWholeWeek = criteria.day === null && hasIntent(message, 'week');
+  const day = criteria.day ?? context.today;
   const slots = listSlots(turn).filter(
     (slot) =>
       (isWholeWeek || slot.day === day) && (criteria.meal === null || slot.meal === criteria.meal),
   );
-  const datedCriteria = { ...criteria, day: day < DAYS.length && !isWholeWeek ? day : null };
+  const datedCriteria = { ...criteria, day: isWholeWeek ? null : day };
   if (slots.some((slot) => describeSlotContent(slot, turn) !== null)) {
     const reply = reportSlots(slots, turn);
     return { ...reply, state: { ...reply.state, criteria: datedCriteria, isAboutPlan: true } };

@@ -1,17 +1,12 @@
 import { COUNTRY_NAMES } from '../../countries';
+import { formatMinutes } from '../../durations';
 import { estimateNutritionPerServing } from '../../nutrition';
 import { roundQuantity, scaleQuantity } from '../../quantities';
 import type { Recipe, RecipeIngredient } from '../../schemas/recipe';
 import { type Food, listCoveredKeys, listPrincipalMembers } from '../language/foods';
 import { findServingCount } from '../language/numbers';
 import { filterByKind } from '../language/tags';
-import {
-  formatAmount,
-  formatMinutes,
-  formatName,
-  formatNames,
-  joinSentences,
-} from '../texts/format';
+import { formatAmount, formatName, formatNames, joinSentences } from '../texts/format';
 import type { Turn } from '../turn';
 
 /** Returns `undefined` when the recipe does not hold the answer. */

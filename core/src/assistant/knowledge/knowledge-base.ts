@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 // biome-ignore format: a vocabulary reads better as a paragraph
-export const KNOWLEDGE_TOPICS = [
+const KNOWLEDGE_TOPICS = [
   'technique', 'rescue', 'storage', 'safety', 'ingredients', 'substitutions', 'measures', 'equipment',
   'market', 'medical',
 ] as const;

@@ -1,6 +1,5 @@
 import intersection from 'lodash/intersection.js';
 import union from 'lodash/union.js';
-import { DAYS } from '../../calendar';
 import type { CountryCode } from '../../countries';
 import { findTimeLimit } from '../language/numbers';
 import { hasIntent, hasSegment, type Message } from '../language/parse-message';
@@ -57,7 +56,7 @@ const listRefusedNames = ({ negated, refusedNames }: Message): string[] => {
 };
 
 /** Returns the day meant, counted from this Monday. It is over 6 for a day of next week. */
-export const findDayOffset = ({ segments }: Message, today: number): number | null => {
+const findDayOffset = ({ segments }: Message, today: number): number | null => {
   const weekday = filterByKind(segments, 'day').at(-1);
   const relativeDay = filterByKind(segments, 'relative_day').at(-1);
   if (weekday) return weekday.day;
@@ -69,12 +68,11 @@ export const findDayOffset = ({ segments }: Message, today: number): number | nu
 export const readCriteria = (message: Message, today: number): Criteria => {
   const { affirmed, negated, dish } = message;
   const qualities = listQualities(message);
-  const dayOffset = findDayOffset(message, today);
   const mealSegment =
     filterByKind(affirmed, 'meal').at(-1) ?? filterByKind(affirmed, 'time_of_day').at(-1);
   const isSunday = filterByKind(affirmed, 'day').some(({ day }) => day === SUNDAY);
   return {
-    day: dayOffset !== null && dayOffset < DAYS.length ? dayOffset : null,
+    day: findDayOffset(message, today),
     meal: mealSegment?.meal ?? null,
     maxMinutes:
       findTimeLimit(message.tokens) ?? (qualities.includes('quick') ? QUICK_MINUTES : null),

@@ -1,3 +1,4 @@
+import { DAYS } from '../../calendar';
 import type { RecipeCard } from '../../schemas/recipe';
 import { hasNameWords, scoreName } from '../language/dish-index';
 import { isFoodAllowed } from '../language/foods';
@@ -110,7 +111,7 @@ export const suggestDishes = (turn: Turn, preamble = ''): Reply => {
     turn,
   );
   const { day, meal } = criteria;
-  const position = day !== null && meal !== null ? { day, meal } : null;
+  const position = day !== null && day < DAYS.length && meal !== null ? { day, meal } : null;
   const [best] = candidates;
   if (!best) return { ...reportNoMatch(turn, seenIds, matches.length > 0), position };
 

@@ -29,13 +29,6 @@ export const formatNames = (
     conjunction,
   );
 
-export const formatMinutes = (totalMinutes: number): string => {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = Math.round(totalMinutes % 60);
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-};
-
 export const formatAmount = (amount: Amount, texts: Texts): string => {
   const { quantity, unit } = toDisplayAmount(amount);
   const [singular, plural = singular] = texts.units[unit];

@@ -1,7 +1,8 @@
 import { COUNTRY_NAMES, type CountryCode } from '../../countries';
+import { formatMinutes } from '../../durations';
 import type { DishType, Meal } from '../../schemas/common';
 import type { DishDescription, Occasion } from './dish-description';
-import { formatMinutes, joinList, joinWords } from './format';
+import { joinList, joinWords } from './format';
 
 interface Noun {
   singular: string;

@@ -51,6 +51,7 @@ export const SUBJECT_PHRASES = {
     ballonnements chroniques, migraine, mal de tete, headache, cough, toux, convalescen*, hopital,
     hospital, patient, nutritionniste, dietitian, traitement, treatment, diabet*, diabete,
     diabetique, diabetes, diabetic, prediabet*, glycemi*, insulin*, blood sugar, sugar level,
+    sugar for blood, sugar for body, sucre dans le sang,
     taux de sucre, hypertension, hypertend*, hypertensi*, tension, blood pressure, bp, hbp,
     cholesterol, triglycer*, cardiaque, cardiac, heart disease, heart condition, heart problem,
     heart failure, stroke, enceinte, grossesse, pregnant, pregnancy, get belle, allait*,

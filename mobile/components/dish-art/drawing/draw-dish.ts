@@ -2,7 +2,7 @@ import type { CountryCode, DishArt } from '@calebasse/core';
 import { type Dye, drawCloth, pickDye, VIEW_RADIUS } from './cloths';
 import { FINISHES } from './finishes';
 import type { Detail } from './layers';
-import { isDark, WHITE } from './palette';
+import { WHITE } from './palette';
 import { drawBeside } from './platings/beside';
 import { drawCrown } from './platings/crown';
 import { drawPile } from './platings/pile';
@@ -43,9 +43,6 @@ const resolveDish = ({ id, country, art }: DrawableDish): ResolvedArt & { dye: D
   ].filter((colour) => colour !== undefined);
   return { ...food, dye: pickDye(random, country, dishColours) };
 };
-
-/** Whether a status bar over the dish's cloth needs light content. */
-export const hasDarkCloth = (dish: DrawableDish): boolean => isDark(resolveDish(dish).dye[0]);
 
 /** Draws a dish from above. The id seeds every choice, and `detail` changes only the textures. */
 export const drawDish = (dish: DrawableDish, detail: Detail): Picture => {

@@ -30,6 +30,8 @@ export const familyMessages = defineMessages({
         'Un ingrédient inconnu de Calebasse est gardé tel quel, sans être vérifié pour le régime.',
       invalidField: 'À compléter ou à corriger.',
       invalidFields: 'À revoir : {{fields}}',
+      changedElsewhere:
+        'Cette recette a changé sur un autre appareil. Enregistrez encore pour la remplacer.',
       tooMany: 'Vous avez déjà 100 recettes. Supprimez-en une d’abord.',
     },
   },
@@ -61,6 +63,7 @@ export const familyMessages = defineMessages({
         'An ingredient that Calebasse doesn’t know is kept as written, and is not checked for diet.',
       invalidField: 'Missing or not valid.',
       invalidFields: 'To check: {{fields}}',
+      changedElsewhere: 'This recipe has changed on another device. Save again to replace it.',
       tooMany: 'You already have 100 recipes. Delete one first.',
     },
   },

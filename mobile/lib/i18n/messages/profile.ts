@@ -86,6 +86,8 @@ export const profileMessages = defineMessages({
       },
       timeLimit: 'Temps maximum en semaine',
       noLimit: 'Sans limite',
+      ownerDecides:
+        'Le rythme du foyer est réglé par la personne qui l’a créé. Ce que vous évitez compte pour tous.',
       meals: 'Repas à prévoir',
       avoid: 'À éviter aussi',
     },
@@ -174,6 +176,7 @@ export const profileMessages = defineMessages({
       },
       timeLimit: 'Time limit on weekdays',
       noLimit: 'No limit',
+      ownerDecides: 'The household’s owner sets its rhythm. What you avoid counts for everyone.',
       meals: 'Meals to plan',
       avoid: 'Also avoid',
     },

@@ -46,7 +46,7 @@ export const welcomeMessages = defineMessages({
     password: {
       title: 'Choisir un mot de passe',
       removed:
-        'Votre adresse est confirmée. Par sécurité, l’ancien mot de passe ne fonctionne plus.',
+        'Votre adresse est confirmée. Par sécurité, l’ancien mot de passe et tout partage de foyer sont annulés.',
       saved: 'Mot de passe enregistré',
       hint: 'Il remplacera votre mot de passe actuel, si vous en avez un.',
     },
@@ -95,7 +95,8 @@ export const welcomeMessages = defineMessages({
     },
     password: {
       title: 'Choose a password',
-      removed: 'Your address is confirmed. For your security, the old password no longer works.',
+      removed:
+        'Your address is confirmed. For your security, the old password and any household sharing are cancelled.',
       saved: 'Password saved',
       hint: 'It will replace your current password, if you have one.',
     },
