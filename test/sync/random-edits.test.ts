@@ -9,7 +9,7 @@ import {
 } from '@calebasse/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { getCollection } from '../../functions/src/storage/firebase';
-import { createCookWithWeek } from '../support/backend';
+import { createCookWithWeek, readItems } from '../support/backend';
 import { createPhone } from './phone';
 
 const STEP_COUNT = 500;
@@ -81,8 +81,33 @@ test('500 random edits, restarts, reconnections and rebuilds on two phones lose 
 
   await Promise.all(phones.map((phone) => phone.setOnline(true)));
   await vi.waitUntil(() => phones.every((phone) => phone.countUnsentEdits() === 0), WAIT_OPTIONS);
+  // The emulator sometimes garbles a busy gRPC stream, and the SDK then waits a minute to listen again.
+  for (const phone of phones) await phone.restart();
   // A third phone with empty storage shows what the server holds.
   phones.push(await createPhone(cook, 0));
   for (const phone of phones)
     await vi.waitFor(() => expect(getMarks(phone)).toEqual(expectedMarks), { timeout: 15_000 });
+});
+
+test('a connected phone’s later edit wins over an offline phone’s earlier one', async () => {
+  const cook = await createCookWithWeek();
+  const [connected, offline] = [await createPhone(cook, 0), await createPhone(cook, 0)];
+  onTestFinished(() => Promise.all([connected.close(), offline.close()]));
+  await vi.waitUntil(() => offline.listItems().length > 0, WAIT_OPTIONS);
+  const [item, otherItem] = offline.listItems();
+  const waitUntilSent = (phone) => vi.waitUntil(() => phone.countUnsentEdits() === 0, WAIT_OPTIONS);
+
+  // The first edit makes the phone read the server's clock.
+  await connected.markItem(otherItem, createMark(otherItem, true));
+  await waitUntilSent(connected);
+  await offline.setOnline(false);
+  await sleep(MIN_CONFLICT_GAP_MS);
+  await offline.markItem(item, UNCHECKED_MARK);
+  await sleep(MIN_CONFLICT_GAP_MS);
+  await connected.markItem(item, createMark(item, true));
+  await waitUntilSent(connected);
+  await offline.setOnline(true);
+  await waitUntilSent(offline);
+
+  expect((await readItems(cook))[item.id].checked).toBe(true);
 });

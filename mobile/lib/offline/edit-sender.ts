@@ -12,25 +12,27 @@ import type { LiveCache } from './live-cache';
 import { resources, type Updater } from './resources';
 
 /** Short, because the user or the network can reset the phone's clock at any time. */
-const CLOCK_READING_LIFETIME_MS = 120_000;
+const CLOCK_OFFSET_LIFETIME_MS = 120_000;
 
 const createClockReader = (
   api: AccountApi,
   getDeviceTime: () => number,
 ): (() => Promise<ClockReading>) => {
-  let reading: Promise<ClockReading> | undefined;
+  let clockOffset: Promise<number> | undefined;
   let requestedAtMs = 0;
-  return () => {
-    if (!reading || Math.abs(getDeviceTime() - requestedAtMs) > CLOCK_READING_LIFETIME_MS) {
+  return async () => {
+    if (!clockOffset || Math.abs(getDeviceTime() - requestedAtMs) > CLOCK_OFFSET_LIFETIME_MS) {
       requestedAtMs = getDeviceTime();
-      reading = api
+      clockOffset = api
         .call('getSession', {})
-        .then(({ server_time }) => ({ serverMs: server_time, deviceMs: getDeviceTime() }));
-      reading.catch(() => {
-        reading = undefined;
+        .then(({ server_time }) => server_time - getDeviceTime());
+      clockOffset.catch(() => {
+        clockOffset = undefined;
       });
     }
-    return reading;
+    const offsetMs = await clockOffset;
+    const deviceMs = getDeviceTime();
+    return { deviceMs, serverMs: deviceMs + offsetMs };
   };
 };
 
