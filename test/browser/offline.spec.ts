@@ -1,6 +1,7 @@
+import { addDays } from '@calebasse/core';
 import { expect } from '@playwright/test';
 import { getCollection } from '../../functions/src/storage/firebase';
-import { createCookWithWeek, readItems, readSlots } from '../support/backend';
+import { createCookWithWeek, readItems, readSlots, WEEK_START } from '../support/backend';
 import { stackConfig } from '../support/stack-config';
 import { addManualItem, createShopper, openList } from './shopping-support';
 import {
@@ -139,4 +140,20 @@ test('the list stays usable when every request hangs', async ({ page, context })
   await expect
     .poll(async () => (await readItems(cook)).onion_piece.checked, { timeout: 60_000 })
     .toBe(true);
+});
+
+test('on Saturday, next week’s list opens offline without having been visited', async ({
+  page,
+  context,
+}) => {
+  const cook = await createCookWithWeek();
+  await page.clock.setSystemTime(`${addDays(WEEK_START, -2)}T09:00:00Z`);
+  await signIn(page, cook);
+  await waitUntilOfflineReady(page);
+  await context.setOffline(true);
+  await page.reload();
+
+  await getButton(page, 'Next week').click();
+  await openTab(page, 'List');
+  await expect(getItemRow(page, 'Onions')).toBeVisible();
 });
