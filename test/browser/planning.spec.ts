@@ -134,8 +134,10 @@ test('a long press picks a replacement from search', async ({ page }) => {
   await storeRecipe({ title: { fr: title, en: title } });
   await signIn(page, cook);
   await selectDay(page, 'Monday');
-  await getButton(page, /^Lunch,/).click({ delay: 900, position: { x: 40, y: 40 } });
+  await getButton(page, /^Lunch,/).hover({ position: { x: 40, y: 40 } });
+  await page.mouse.down();
   await getField(page, 'Dish, ingredient or country').fill(title);
+  await page.mouse.up();
   await getButton(page, new RegExp(title)).click();
   await expect(page.getByTestId('slot-0_lunch')).toContainText(title);
 });
