@@ -11,7 +11,16 @@ import {
   WEEK_START,
 } from '../support/backend';
 import { changeRecipe, storeRecipe } from '../support/recipes';
-import { getButton, getField, getText, regenerateWeek, selectDay, signIn, test } from './support';
+import {
+  getButton,
+  getField,
+  getText,
+  regenerateWeek,
+  selectDay,
+  signIn,
+  test,
+  waitUntilOfflineReady,
+} from './support';
 
 test('acceptance 1: onboarding generates 21 different dishes for the household', async ({
   page,
@@ -133,7 +142,11 @@ test('a long press picks a replacement from search', async ({ page }) => {
   const title = `Pilaf ${Date.now()}`;
   await storeRecipe({ title: { fr: title, en: title } });
   await signIn(page, cook);
+  // Scrolling cancels a press, and a reminder moves the cards when its recipe arrives.
+  await waitUntilOfflineReady(page);
   await selectDay(page, 'Monday');
+  await getButton(page, /^Lunch,/).evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(300);
   await getButton(page, /^Lunch,/).hover({ position: { x: 40, y: 40 } });
   await page.mouse.down();
   await getField(page, 'Dish, ingredient or country').fill(title);
