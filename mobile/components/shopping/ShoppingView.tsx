@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
 import { useMarketList } from '@/lib/hooks/use-market-list';
 import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
@@ -20,6 +19,19 @@ import { ShoppingHeader } from './ShoppingHeader';
 
 const MAX_UPDATE_WAIT_MS = 6000;
 
+const useUpdateTimeout = (isWaiting: boolean): boolean => {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setHasTimedOut(true), MAX_UPDATE_WAIT_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasTimedOut(false);
+    };
+  }, [isWaiting]);
+  return hasTimedOut;
+};
+
 export const ShoppingView = (): ReactElement => {
   const { t } = useI18n();
   const { status } = useWeek();
@@ -31,8 +43,8 @@ export const ShoppingView = (): ReactElement => {
 
   // Outdated totals are shown, with a warning, only when they cannot be updated.
   const isOutdated = isStale || !isCurrent;
-  const hasWaitedTooLong = useDebouncedValue(isOutdated && isFocused, MAX_UPDATE_WAIT_MS);
-  const isUpdating = isOutdated && !isOffline && !rebuild.isError && !hasWaitedTooLong;
+  const hasTimedOut = useUpdateTimeout(isOutdated && isFocused);
+  const isUpdating = isOutdated && !isOffline && !rebuild.isError && !hasTimedOut;
   const isShown = status === 'ready' && weekItems !== null && !isUpdating;
 
   return (
