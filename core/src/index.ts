@@ -29,6 +29,7 @@ export * from './schemas/note';
 export * from './schemas/plan';
 export * from './schemas/profile';
 export * from './schemas/recipe';
+export * from './schemas/recipe-facts';
 export * from './schemas/shopping-item';
 export * from './schemas/validation';
 export * from './shopping/build-list';

@@ -14,6 +14,20 @@ const recipeFileSchema = z
     servings: z.number(),
     minutes: z.number(),
     festive: z.boolean().default(false),
+    frequency: z.string().optional(),
+    occasions: z.array(z.string()).optional(),
+    keeps: z.number().optional(),
+    freezes: z.boolean().optional(),
+    goes_with: z.array(z.string()).optional(),
+    same_as: z.string().optional(),
+    starch: z
+      .object({
+        side: z.string(),
+        dish: z.object(bilingualFields).strict(),
+        alternatives: z.array(z.string()),
+      })
+      .strict()
+      .optional(),
     advance: z
       .object({ hours: z.number(), ...bilingualFields })
       .strict()
@@ -29,27 +43,33 @@ const recipeFileSchema = z
       })
       .strict(),
     ingredients: z.array(z.string()),
-    steps: z.array(z.object(bilingualFields).strict()),
+    steps: z.array(
+      z.object({ ...bilingualFields, for_starch: z.literal(true).optional() }).strict(),
+    ),
   })
   .strict();
 
+const LINE_MARKERS = ['for_frying', 'optional', 'for_starch'];
+
 const LINE_PATTERN = new RegExp(
-  `^(?:(\\d+(?:\\.\\d+)?) (?:(${UNITS.join('|')}) )?)?([a-z][a-z0-9_]*)( for_frying)?$`,
+  `^(?:(\\d+(?:\\.\\d+)?) (?:(${UNITS.join('|')}) )?)?([a-z][a-z0-9_]*)((?: (?:${LINE_MARKERS.join('|')}))*)$`,
 );
 
 const parseIngredientLine = (line: string): unknown => {
   const [head = '', ...notes] = line.split('|').map((part) => part.trim());
   const match = LINE_PATTERN.exec(head);
   if (!match || (notes.length !== 0 && notes.length !== 2)) {
-    throw new Error(`Line "${line}" is not "[amount] [unit] key [for_frying] [| fr | en]"`);
+    throw new Error(`Line "${line}" is not "[amount] [unit] key [markers] [| fr | en]"`);
   }
-  const [, quantity, unit = 'piece', key, fryingMarker] = match;
+  const [, quantity, unit = 'piece', key, markers = ''] = match;
   return {
     key,
     quantity: quantity === undefined ? null : Number(quantity),
     unit,
     ...(notes.length > 0 && { note: { fr: notes[0], en: notes[1] } }),
-    ...(fryingMarker && { for_frying: true }),
+    ...Object.fromEntries(
+      LINE_MARKERS.filter((marker) => markers.includes(marker)).map((marker) => [marker, true]),
+    ),
   };
 };
 
@@ -73,6 +93,17 @@ export const parseRecipeFile = (country: string, slug: string, data: unknown): R
     base_servings: file.servings,
     total_minutes: file.minutes,
     is_festive: file.festive,
+    frequency: file.frequency,
+    occasions: file.occasions,
+    keeps_days: file.keeps,
+    freezes: file.freezes,
+    pairing_ids: file.goes_with,
+    same_dish_id: file.same_as,
+    starch_part: file.starch && {
+      side_id: file.starch.side,
+      dish_title: file.starch.dish,
+      alternative_ids: file.starch.alternatives,
+    },
     advance: file.advance ? { hours: file.advance.hours, text: file.advance } : null,
     art: {
       ...art,
@@ -83,6 +114,9 @@ export const parseRecipeFile = (country: string, slug: string, data: unknown): R
     image_url: null,
     source: CATALOGUE_SOURCE,
     ingredients: file.ingredients.map(parseIngredientLine),
-    steps: file.steps.map((text) => ({ text })),
+    steps: file.steps.map(({ for_starch, ...text }) => ({
+      text,
+      ...(for_starch && { for_starch }),
+    })),
   });
 };

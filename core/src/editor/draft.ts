@@ -10,7 +10,13 @@ import {
 } from '../schemas/common';
 import { ingredientKeySchema } from '../schemas/dictionary';
 import type { DishArt } from '../schemas/dish-art';
-import { ingredientLineSchema, RECIPE_STATUSES, recipeContentSchema } from '../schemas/recipe';
+import {
+  ingredientLineSchema,
+  RECIPE_STATUSES,
+  recipeContentSchema,
+  stepSchema,
+} from '../schemas/recipe';
+import { DEFAULT_RECIPE_FACTS } from '../schemas/recipe-facts';
 import { RECIPE_LIMITS } from './limits';
 
 const textSchema = z.string().max(RECIPE_LIMITS.textLength);
@@ -39,7 +45,7 @@ export const recipeDraftSchema = recipeContentSchema.extend({
   image_url: textSchema.nullable(),
   source: textSchema,
   ingredients: z.array(draftLineSchema).max(RECIPE_LIMITS.lineCount),
-  steps: z.array(z.object({ text: localizedTextSchema })).max(RECIPE_LIMITS.stepCount),
+  steps: z.array(stepSchema).max(RECIPE_LIMITS.stepCount),
 });
 
 export const editableRecipeSchema = recipeDraftSchema.extend({
@@ -76,6 +82,7 @@ export const createEmptyDraft = (id: string): RecipeDraft => ({
   source: '',
   ingredients: [],
   steps: [],
+  ...DEFAULT_RECIPE_FACTS,
 });
 
 const collapseWhitespace = (text: string): string =>
@@ -85,12 +92,23 @@ const collapseWhitespace = (text: string): string =>
 const cleanText = (text: LocalizedText): LocalizedText => mapValues(text, collapseWhitespace);
 const hasText = ({ fr, en }: LocalizedText): boolean => `${fr}${en}`.trim() !== '';
 
-const cleanLine = ({ key, quantity, unit, note, for_frying, text }: DraftLine): DraftLine => ({
+const cleanLine = ({
+  key,
+  quantity,
+  unit,
+  note,
+  for_frying,
+  optional,
+  for_starch,
+  text,
+}: DraftLine): DraftLine => ({
   key,
   quantity,
   unit: quantity === null ? 'piece' : unit,
   ...(note && hasText(note) && { note: cleanText(note) }),
   ...(for_frying && { for_frying }),
+  ...(optional && { optional }),
+  ...(for_starch && { for_starch }),
   ...(key === null && { text: collapseWhitespace(text ?? '') }),
 });
 
@@ -107,7 +125,10 @@ export const cleanDraftTexts = (draft: RecipeDraft): RecipeDraft => {
     image_url: draft.image_url?.trim() || null,
     source: collapseWhitespace(draft.source),
     ingredients: draft.ingredients.map(cleanLine),
-    steps: draft.steps.map(({ text }) => ({ text: cleanText(text) })),
+    steps: draft.steps.map(({ text, for_starch }) => ({
+      text: cleanText(text),
+      ...(for_starch && { for_starch }),
+    })),
   };
 };
 

@@ -4,6 +4,7 @@ import { photoUrlSchema } from '../editor/check-draft';
 import { DEFAULT_ART, normalizeDraft, type RecipeDraft } from '../editor/draft';
 import { hashText } from '../random';
 import { documentIdSchema, type LocalizedText } from '../schemas/common';
+import { DEFAULT_RECIPE_FACTS, type RecipeFacts } from '../schemas/recipe-facts';
 import { localizeText, normalizeText, splitWords } from '../text';
 import type { RecipeCells, ValueField } from './cells';
 import { parseIngredients, parseSteps, readTexts } from './parse-texts';
@@ -32,7 +33,7 @@ export interface ParsedRecipe {
 
 type DraftValues = Omit<
   RecipeDraft,
-  'id' | 'title' | 'summary' | 'ingredients' | 'steps' | 'source'
+  'id' | 'title' | 'summary' | 'ingredients' | 'steps' | 'source' | keyof RecipeFacts
 >;
 
 /** The same recipe gets the same id in every import, whatever the file's name or layout. */
@@ -99,6 +100,7 @@ export const parseCells = (
   const identity = cells.url || localizeText(texts.ingredients, 'fr');
   try {
     const draft = normalizeDraft({
+    ...DEFAULT_RECIPE_FACTS,
       ...values,
       id: cells.id || createRecipeId(values.country ?? 'import', title, identity),
       title: texts.title,

@@ -10,6 +10,7 @@ import {
   UNITS,
 } from './common';
 import { dishArtSchema } from './dish-art';
+import { recipeFactsSchema } from './recipe-facts';
 
 export const CATALOGUE_SOURCE = 'Calebasse catalogue, model-written, not kitchen-tested';
 export const RECIPE_STATUSES = ['draft', 'verified', 'retired'] as const;
@@ -28,6 +29,14 @@ export const ingredientLineSchema = z.object({
   unit: z.enum(UNITS),
   note: localizedTextSchema.optional(),
   for_frying: z.boolean().optional(),
+  /** Can be left out or served aside. It still counts for diets and dislikes. */
+  optional: z.boolean().optional(),
+  for_starch: z.boolean().optional(),
+});
+
+export const stepSchema = z.object({
+  text: localizedTextSchema,
+  for_starch: z.boolean().optional(),
 });
 
 /** A line with its dictionary fields copied in, so that a stored recipe displays on its own. */
@@ -48,6 +57,7 @@ const headerFields = {
   is_festive: z.boolean(),
   art: dishArtSchema,
   image_url: z.string().nullable(),
+  ...recipeFactsSchema.shape,
 };
 
 const derivedFields = {
@@ -65,10 +75,7 @@ export const recipeContentSchema = z.object({
   advance: z.object({ hours: z.number().positive(), text: localizedTextSchema }).nullable(),
   source: z.string(),
   ingredients: z.array(ingredientLineSchema).min(1).max(60),
-  steps: z
-    .array(z.object({ text: localizedTextSchema }))
-    .min(1)
-    .max(40),
+  steps: z.array(stepSchema).min(1).max(40),
 });
 
 export const recipeSchema = recipeContentSchema.extend({
@@ -83,12 +90,17 @@ export const recipeCardSchema = z.object({
   ...derivedFields,
   advance_hours: z.number(),
   ingredient_keys: z.array(z.string()),
+  /** The keys whose every line is optional. */
+  optional_keys: z.array(z.string()).default([]),
+  /** The keys whose every line belongs to the starch part. */
+  starch_keys: z.array(z.string()).default([]),
   /** A family recipe's lines that the dictionary does not know. */
   unchecked_names: z.array(localizedTextSchema).optional(),
 });
 
 export type RecipeStatus = (typeof RECIPE_STATUSES)[number];
 export type IngredientLine = z.infer<typeof ingredientLineSchema>;
+export type RecipeStep = z.infer<typeof stepSchema>;
 export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
@@ -96,10 +108,15 @@ export type RecipeCard = z.infer<typeof recipeCardSchema>;
 
 export const toRecipeCard = (recipe: Recipe): RecipeCard => {
   const uncheckedLines = recipe.ingredients.filter(({ key }) => key === UNKNOWN_INGREDIENT_KEY);
+  const keys = [...new Set(recipe.ingredients.map((line) => line.key))];
+  const listMarkedKeys = (marker: 'optional' | 'for_starch'): string[] =>
+    keys.filter((key) => recipe.ingredients.every((line) => line.key !== key || line[marker]));
   return recipeCardSchema.parse({
     ...recipe,
     advance_hours: recipe.advance?.hours ?? 0,
-    ingredient_keys: [...new Set(recipe.ingredients.map((line) => line.key))],
+    ingredient_keys: keys,
+    optional_keys: listMarkedKeys('optional'),
+    starch_keys: listMarkedKeys('for_starch'),
     ...(uncheckedLines.length > 0 && { unchecked_names: uncheckedLines.map(({ name }) => name) }),
   });
 };
