@@ -100,7 +100,7 @@ export const parseCells = (
   const identity = cells.url || localizeText(texts.ingredients, 'fr');
   try {
     const draft = normalizeDraft({
-    ...DEFAULT_RECIPE_FACTS,
+      ...DEFAULT_RECIPE_FACTS,
       ...values,
       id: cells.id || createRecipeId(values.country ?? 'import', title, identity),
       title: texts.title,
