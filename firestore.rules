@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Whatever is not matched here (links, quotas, tombstones, popularity) is for the server alone.
+// Whatever is not matched here (links, quotas, tombstones, summaries, popularity) is for the server alone.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token outlives revocation and deletion by up to an hour; the tombstone refuses it.
@@ -56,7 +56,8 @@ service cloud.firestore {
     function isTextList(value, maxCount, maxLength) {
       return value is list && value.size() <= maxCount
         && (value.size() == 0
-          || (value.join('\n').split('\n') == value && value.join('').size() <= maxCount * maxLength));
+          || (value.join('\n').split('\n') == value
+            && !value.join('\n').matches('(?s).*[^\n]{' + string(maxLength + 1) + '}.*')));
     }
 
     // Last write wins. A timestamp in the future would block later writes, so it is refused.
@@ -84,7 +85,7 @@ service cloud.firestore {
         return getChangedKeys().hasOnly([
             'household_size', 'diet_flags', 'disliked', 'favourite_countries', 'locale', 'created_at',
             'skipped_slots', 'weekday_max_minutes', 'mostly_favourites', 'fewer_repeats', 'short_list',
-            'ramadan', 'avoided_tags', 'hidden_recipe_ids', 'pantry_keys'
+            'ramadan', 'avoided_tags', 'hidden_recipe_ids'
           ])
           && isServings(profile.household_size)
           && isListOf(profile.get('diet_flags', []), ['vegetarian', 'no_pork', 'no_fish', 'no_nuts', 'light'])
@@ -93,7 +94,6 @@ service cloud.firestore {
           && profile.favourite_countries.size() >= 1
           && isValidRhythm(profile)
           && isTextList(profile.get('hidden_recipe_ids', []), 500, 80)
-          && isTextList(profile.get('pantry_keys', []), 1000, 40)
           && profile.get('locale', 'fr') in ['fr', 'en']
           && profile.get('created_at', request.time) is timestamp;
       }
@@ -102,8 +102,82 @@ service cloud.firestore {
       allow create, update: if isUser(userId) && isValidProfile(request.resource.data);
     }
 
+    // Every comparison with NaN is false, so the range also refuses NaN.
+    function isQuantity(value) {
+      return value == null || (value is number && value >= 0 && value <= 1000000000);
+    }
+
+    function isId(value) {
+      return value.matches('[a-z][A-Za-z0-9_-]{0,99}');
+    }
+
+    function isCategory(value) {
+      return value in ['produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry', 'other'];
+    }
+
+    function isPurchase(content) {
+      let days = content.quantities;
+      return content.keys().hasOnly(['kind', 'item_id', 'quantities'])
+        && isId(content.item_id)
+        && days.keys().hasOnly(['0', '1', '2', '3', '4', '5', '6'])
+        && isQuantity(days.get('0', null)) && isQuantity(days.get('1', null)) && isQuantity(days.get('2', null))
+        && isQuantity(days.get('3', null)) && isQuantity(days.get('4', null)) && isQuantity(days.get('5', null))
+        && isQuantity(days.get('6', null));
+    }
+
+    function isClearing(content) {
+      return content.keys().hasOnly(['kind', 'item_id', 'days', 'cleared'])
+        && isId(content.item_id)
+        && isListOf(content.days, [0, 1, 2, 3, 4, 5, 6])
+        && content.cleared is bool;
+    }
+
+    function isTypedItem(content) {
+      return content.keys().hasOnly(['kind', 'item_id', 'text', 'key', 'quantity', 'unit', 'category', 'week_start', 'removed'])
+        && isId(content.item_id)
+        && isText(content.text, 80)
+        && (content.key == null || isId(content.key))
+        && isQuantity(content.quantity)
+        && isId(content.unit)
+        && isCategory(content.category)
+        && content.week_start.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && content.removed is bool;
+    }
+
+    function isStaples(content) {
+      return content.keys().hasOnly(['kind', 'keys', 'is_staple'])
+        && isTextList(content['keys'], 1000, 40)
+        && content.is_staple is bool;
+    }
+
+    // Nobody writes another person's document, only their own below the owner's plan or household.
+    function isOwnSharedDocument(ownerId, documentId) {
+      return isInHouseholdOf(ownerId)
+        && request.resource.data.user_id == request.auth.uid
+        && (resource == null || resource.data.user_id == request.auth.uid)
+        && documentId[0:request.auth.uid.size() + 1] == request.auth.uid + '_';
+    }
+
+    function isOwnEntry(ownerId, entryId) {
+      return isOwnSharedDocument(ownerId, entryId)
+        && request.resource.data.keys().hasOnly(['user_id', 'content', 'updated_at', 'synced_at'])
+        && isLatestEdit();
+    }
+
     match /households/{ownerId} {
       allow get: if isInHouseholdOf(ownerId);
+
+      match /entries/{entryId} {
+        function isValidContent(content) {
+          return content.kind == 'purchase' ? isPurchase(content)
+            : content.kind == 'clearing' ? isClearing(content)
+            : content.kind == 'typed_item' ? isTypedItem(content)
+            : content.kind == 'staples' && isStaples(content);
+        }
+
+        allow read: if isInHouseholdOf(ownerId);
+        allow create, update: if isOwnEntry(ownerId, entryId) && isValidContent(request.resource.data.content);
+      }
     }
 
     match /catalogue/{partId} {
@@ -134,31 +208,8 @@ service cloud.firestore {
         return planId[0:planId.size() - 11];
       }
 
-      function isValidMark(mark) {
-        return mark.checked is bool
-          && mark.get('cleared', false) is bool
-          && (mark.get('checked_quantity', null) == null || mark.checked_quantity is number)
-          && (mark.get('checked_by_day', null) == null || mark.checked_by_day.keys().hasOnly('0 1 2 3 4 5 6'.split(' ')))
-          && isLatestEdit();
-      }
-
-      function changesOnlyMark() {
-        return getChangedKeys().hasOnly(['checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at']);
-      }
-
-      function isManualItem(item) {
-        return item.keys().hasOnly([
-            'plan_id', 'key', 'name', 'plural', 'quantity', 'unit', 'category', 'manual', 'uses',
-            'checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at'
-          ])
-          && item.manual == true
-          && item.get('plan_id', planId) == planId
-          && item.name.keys().hasOnly(['fr', 'en'])
-          && isText(item.name.get('fr', ''), 80) && isText(item.name.get('en', ''), 80)
-          && item.get('key', null) == null && item.get('plural', null) == null && item.get('uses', {}) == {}
-          && (item.get('quantity', null) == null || item.quantity is number)
-          && item.get('unit', 'piece') in ['g', 'kg', 'ml', 'l', 'piece', 'bunch', 'tin', 'sachet']
-          && item.category in ['produce', 'meat_fish', 'grains_starch', 'dairy_eggs', 'spices_condiments', 'oils', 'canned_dry', 'other'];
+      function isPlanStored() {
+        return exists(/databases/$(database)/documents/plans/$(planId));
       }
 
       allow get: if isInHouseholdOf(getOwnerId());
@@ -174,34 +225,36 @@ service cloud.firestore {
       }
 
       match /items/{itemId} {
-        allow read: if isInHouseholdOf(getOwnerId());
-        allow create: if isUser(getOwnerId())
-          && isManualItem(request.resource.data) && isValidMark(request.resource.data);
-        allow update: if isUser(getOwnerId()) && changesOnlyMark() && isValidMark(request.resource.data);
-      }
+        function isManualItem(item) {
+          return item.keys().hasOnly(['plan_id', 'key', 'name', 'quantity', 'unit', 'category', 'manual', 'checked', 'updated_at', 'synced_at'])
+            && item.manual == true
+            && item.get('plan_id', planId) == planId
+            && item.name.keys().hasOnly(['fr', 'en'])
+            && isText(item.name.get('fr', ''), 80) && isText(item.name.get('en', ''), 80)
+            && (item.get('key', null) == null || isId(item.key))
+            && isQuantity(item.get('quantity', null))
+            && isId(item.get('unit', 'piece'))
+            && isCategory(item.category);
+        }
 
-      // A member never writes the owner's documents, only their own below the owner's plan.
-      function isOwnMemberDocument(documentId, idSuffix) {
-        return isInHouseholdOf(getOwnerId())
-          && request.resource.data.user_id == request.auth.uid
-          && (resource == null || resource.data.user_id == request.auth.uid)
-          && documentId == request.auth.uid + '_' + idSuffix;
-      }
-
-      match /marks/{markId} {
-        function isValidMemberMark(mark) {
-          return mark.keys().hasOnly([
-              'user_id', 'item_id', 'manual_content',
-              'checked', 'checked_quantity', 'checked_by_day', 'cleared', 'updated_at', 'synced_at'
-            ])
-            && mark.item_id.matches('[a-z][A-Za-z0-9_-]{0,99}')
-            && (!('manual_content' in mark) || isManualItem(mark.manual_content))
-            && isValidMark(mark);
+        function isOwnTick() {
+          return isUser(getOwnerId()) && request.resource.data.checked is bool && isLatestEdit();
         }
 
         allow read: if isInHouseholdOf(getOwnerId());
-        allow create, update: if isOwnMemberDocument(markId, request.resource.data.item_id)
-          && isValidMemberMark(request.resource.data);
+        allow create: if isOwnTick() && isPlanStored() && isManualItem(request.resource.data);
+        allow update: if isOwnTick() && getChangedKeys().hasOnly(['checked', 'updated_at', 'synced_at']);
+        allow delete: if isUser(getOwnerId()) && resource.data.manual == true;
+      }
+
+      match /purchases/{entryId} {
+        function isValidContent(content) {
+          return content.kind == 'purchase' ? isPurchase(content) : content.kind == 'clearing' && isClearing(content);
+        }
+
+        allow read: if isInHouseholdOf(getOwnerId());
+        allow create, update: if isOwnEntry(getOwnerId(), entryId) && isPlanStored()
+          && isValidContent(request.resource.data.content);
       }
 
       match /proposals/{proposalId} {
@@ -210,11 +263,12 @@ service cloud.firestore {
             && proposal.day is int && proposal.day >= 0 && proposal.day <= 6
             && proposal.meal in ['breakfast', 'lunch', 'dinner']
             && isText(proposal.recipe_id, 160)
-            && isOwnMemberDocument(proposalId, string(proposal.day) + '_' + proposal.meal);
+            && proposalId == request.auth.uid + '_' + string(proposal.day) + '_' + proposal.meal;
         }
 
         allow read: if isInHouseholdOf(getOwnerId());
-        allow create, update: if isValidProposal(request.resource.data);
+        allow create, update: if isOwnSharedDocument(getOwnerId(), proposalId) && isPlanStored()
+          && isValidProposal(request.resource.data);
       }
     }
 

@@ -34,3 +34,7 @@ export const isMonday = (text: string): boolean =>
 /** Negative when `date` is in the past. */
 export const countDaysUntil = (date: CalendarDate, nowMs: number): number =>
   (toUtcMidnight(date).getTime() - nowMs) / DAY_MS;
+
+/** Negative when `end` is before `start`. */
+export const countDaysBetween = (start: CalendarDate, end: CalendarDate): number =>
+  countDaysUntil(end, toUtcMidnight(start).getTime());

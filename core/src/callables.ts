@@ -2,7 +2,8 @@ import { z } from 'zod/v3';
 import type { DietConflict } from './diet';
 import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
 import { recipeDraftSchema } from './editor/draft';
-import { documentIdSchema, emailSchema, localeSchema } from './schemas/common';
+import { DIET_FLAGS, documentIdSchema, emailSchema, localeSchema } from './schemas/common';
+import { MAX_FAMILY_RECIPE_COUNT, MAX_MEMBER_COUNT } from './schemas/household';
 import { MAX_MESSAGE_LENGTH, type Message } from './schemas/message';
 import {
   type Plan,
@@ -12,7 +13,8 @@ import {
   slotPositionSchema,
   weekStartSchema,
 } from './schemas/plan';
-import type { Recipe } from './schemas/recipe';
+import { MAX_DISLIKE_COUNT, MAX_DISLIKE_LENGTH } from './schemas/profile';
+import type { Recipe, RecipeCard } from './schemas/recipe';
 
 /** In base64 characters: 60 seconds at 128 kbit/s, with a margin. */
 const MAX_AUDIO_LENGTH = 1_500_000;
@@ -20,6 +22,7 @@ const MAX_AUDIO_LENGTH = 1_500_000;
 const noArgumentsSchema = z.object({}).nullish();
 /** A repeated call with the same id has no further effect. */
 const requestIdSchema = documentIdSchema.optional();
+const linkPurposeSchema = z.enum(['sign_in', 'verify']);
 const slotFields = { plan_id: documentIdSchema, ...slotPositionSchema.shape };
 
 export const REQUEST_SCHEMAS = {
@@ -49,7 +52,22 @@ export const REQUEST_SCHEMAS = {
   }),
   dismissProposal: z.object({ plan_id: documentIdSchema, proposal_id: documentIdSchema }),
   createInvitation: noArgumentsSchema,
-  joinHousehold: z.object({ code: z.string().max(500) }),
+  listInvitations: noArgumentsSchema,
+  cancelInvitation: z.object({ invitation_id: documentIdSchema }),
+  joinHousehold: z.object({
+    code: z.string().max(500),
+    /** For a caller who has no profile yet. */
+    answers: z
+      .object({
+        diet_flags: z.array(z.enum(DIET_FLAGS)).max(DIET_FLAGS.length),
+        disliked: z.array(z.string().max(MAX_DISLIKE_LENGTH).regex(/^.*$/)).max(MAX_DISLIKE_COUNT),
+        locale: localeSchema,
+      })
+      .optional(),
+  }),
+  listFamilyCards: z.object({
+    recipe_ids: z.array(documentIdSchema).max(MAX_MEMBER_COUNT * MAX_FAMILY_RECIPE_COUNT),
+  }),
   removeMember: z.object({ member_id: documentIdSchema }),
   saveFamilyRecipe: z.object({
     draft: recipeDraftSchema,
@@ -59,16 +77,33 @@ export const REQUEST_SCHEMAS = {
   deleteFamilyRecipe: z.object({ recipe_id: documentIdSchema }),
   getPopularity: noArgumentsSchema,
   getSession: noArgumentsSchema,
-  sendMagicLink: z.object({ email: emailSchema, locale: localeSchema }),
+  sendMagicLink: z.object({
+    email: emailSchema,
+    locale: localeSchema,
+    purpose: linkPurposeSchema.default('sign_in'),
+  }),
   exchangeMagicLink: z.object({
     email: emailSchema,
     token: z.string().min(1).max(200),
+    request_id: requestIdSchema,
+    /** For an address that was never verified: change nothing, and answer `needs_password`. */
+    ask_first: z.boolean().default(false),
+    /** Who stays in the household when the link replaces an unverified password. */
+    kept_member_ids: z.array(documentIdSchema).max(MAX_MEMBER_COUNT).default([]),
   }),
   exportAccount: noArgumentsSchema,
   deleteAccount: noArgumentsSchema,
 };
 
 export type SessionStatus = 'active' | 'revoked' | 'deleted';
+
+export type LinkPurpose = z.infer<typeof linkPurposeSchema>;
+
+export interface OpenInvitation {
+  id: string;
+  code_prefix: string;
+  expires_at: number;
+}
 
 export interface PopularRecipe {
   recipe_id: string;
@@ -94,7 +129,10 @@ export interface CallableResults extends EditorCallableResults {
   };
   transcribe: { text: string };
   dismissProposal: EmptyResult;
-  createInvitation: { code: string };
+  createInvitation: { id: string; code: string };
+  listInvitations: { invitations: OpenInvitation[] };
+  cancelInvitation: EmptyResult;
+  listFamilyCards: { cards: RecipeCard[] };
   joinHousehold: { status: 'joined' | 'invalid_code' | 'already_in_household' | 'household_full' };
   removeMember: EmptyResult;
   saveFamilyRecipe: { recipe: Recipe };
@@ -102,7 +140,10 @@ export interface CallableResults extends EditorCallableResults {
   getPopularity: { ranking: PopularRecipe[] };
   getSession: { status: SessionStatus; server_time: number };
   sendMagicLink: EmptyResult;
-  exchangeMagicLink: { custom_token: string; password_removed: boolean };
+  exchangeMagicLink:
+    | { status: 'signed_in'; custom_token: string }
+    /** `members` is `null` when this link cannot replace the password. */
+    | { status: 'needs_password'; members: { id: string; email: string }[] | null };
   exportAccount: { json: string };
   deleteAccount: EmptyResult;
 }

@@ -1,41 +1,51 @@
+import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod/v3';
 import type { Favourite } from './schemas/favourite';
 import {
-  itemContentSchema,
-  type Mark,
-  markSchema,
-  type ShoppingItem,
-} from './schemas/shopping-item';
-import { overlayMarks } from './shopping/overlay-marks';
+  type EntryContent,
+  type EntryScope,
+  entryContentSchema,
+  entryScopeSchema,
+  getEntryCollectionPath,
+  getEntryKey,
+  type ListEntry,
+} from './schemas/list-entry';
 
-const timingFields = {
+const queueFields = {
   /** Device-clock milliseconds. */
   edited_at: z.number(),
-  /** The target's `updated_at` as the device knew it when the edit was made. */
+  /** The subject's latest `updated_at` as the device knew it when the edit was made. */
   last_seen_at: z.number(),
+  refused: z.boolean().optional(),
 };
 
 /** A change that is applied on the phone at once and sent when there is a connection. */
 export const editSchema = z.discriminatedUnion('kind', [
   z.object({
-    kind: z.literal('mark'),
-    plan_id: z.string(),
-    item_id: z.string(),
-    mark: markSchema,
-    /** Present for a manual item, so that the first edit to arrive creates it. */
-    manual_content: itemContentSchema.optional(),
-    ...timingFields,
+    kind: z.literal('entry'),
+    scope: entryScopeSchema,
+    content: entryContentSchema,
+    /** The owner's edits also update the spec's item in this plan. */
+    item: z.object({ plan_id: z.string(), checked: z.boolean() }).optional(),
+    ...queueFields,
   }),
   z.object({
     kind: z.literal('favourite'),
     recipe_id: z.string(),
     saved: z.boolean(),
-    ...timingFields,
+    ...queueFields,
   }),
-  z.object({ kind: z.literal('note'), recipe_id: z.string(), text: z.string(), ...timingFields }),
+  z.object({ kind: z.literal('note'), recipe_id: z.string(), text: z.string(), ...queueFields }),
+  z.object({
+    kind: z.literal('hiding'),
+    recipe_id: z.string(),
+    hidden: z.boolean(),
+    ...queueFields,
+  }),
 ]);
 
 export type Edit = z.infer<typeof editSchema>;
+export type EntryEdit = Extract<Edit, { kind: 'entry' }>;
 
 /** The device's and the server's clocks, read at the same moment. */
 export interface ClockReading {
@@ -43,24 +53,18 @@ export interface ClockReading {
   serverMs: number;
 }
 
-export const createMarkEdit = (
-  planId: string,
-  item: ShoppingItem,
-  mark: Mark,
-  deviceMs: number,
-): Edit => ({
-  kind: 'mark',
-  plan_id: planId,
-  item_id: item.id,
-  mark,
-  ...(item.manual && { manual_content: itemContentSchema.parse(item) }),
-  edited_at: deviceMs,
-  last_seen_at: item.updated_at,
-});
-
-/** Two edits with the same key change the same document; only the later one needs sending. */
+/** Two edits with the same key change the same value; only the later one needs sending. */
 export const getEditKey = (edit: Edit): string =>
-  edit.kind === 'mark' ? `mark/${edit.plan_id}/${edit.item_id}` : `${edit.kind}/${edit.recipe_id}`;
+  edit.kind === 'entry'
+    ? `${getEntryCollectionPath(edit.scope)}/${getEntryKey(edit.content)}`
+    : `${edit.kind}/${edit.recipe_id}`;
+
+/** The order of entries matters only among those with the same subject. */
+export const getEntrySubject = (content: EntryContent): string =>
+  'item_id' in content ? content.item_id : content.kind;
+
+export const getEditSubject = (edit: Edit): string =>
+  edit.kind === 'entry' ? getEntrySubject(edit.content) : getEditKey(edit);
 
 /**
  * Converts an edit's time to the server's clock. The result is never in the server's future, so a
@@ -71,16 +75,22 @@ export const getEditTimestamp = (edit: Edit, { deviceMs, serverMs }: ClockReadin
   return Math.max(Math.min(correctedMs, serverMs), edit.last_seen_at + 1);
 };
 
-/** Overlays the unsent edits of one plan. */
-export const applyMarkEdits = (
-  items: readonly ShoppingItem[],
+/** Returns the stored entries of `scope`, followed in time by the user's unsent ones. */
+export const addUnsentEntries = (
+  entries: readonly ListEntry[],
   edits: readonly Edit[],
-  planId: string,
-): ShoppingItem[] =>
-  overlayMarks(
-    items,
-    edits.filter((edit) => edit.kind === 'mark').filter(({ plan_id }) => plan_id === planId),
-  );
+  scope: EntryScope,
+  userId: string,
+): ListEntry[] => {
+  const allEntries = [...entries];
+  let latestTime = entries.reduce((latest, { updated_at }) => Math.max(latest, updated_at), 0);
+  for (const edit of edits) {
+    if (edit.kind !== 'entry' || !isEqual(edit.scope, scope)) continue;
+    latestTime = Math.max(latestTime + 1, edit.edited_at);
+    allEntries.push({ user_id: userId, updated_at: latestTime, content: edit.content });
+  }
+  return allEntries;
+};
 
 /** Returns the saved recipe ids with the unsent edits applied, the most recent first. */
 export const listFavouriteIds = (
@@ -97,4 +107,16 @@ export const listFavouriteIds = (
     if (saved) ids.add(recipe_id);
   }
   return [...ids].reverse();
+};
+
+export const applyHidingEdits = (
+  hiddenIds: readonly string[],
+  edits: readonly Edit[],
+): string[] => {
+  const ids = new Set(hiddenIds);
+  for (const { recipe_id, hidden } of edits.filter((edit) => edit.kind === 'hiding')) {
+    if (hidden) ids.add(recipe_id);
+    else ids.delete(recipe_id);
+  }
+  return [...ids];
 };

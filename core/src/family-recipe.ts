@@ -11,11 +11,19 @@ import { localizeText } from './text';
 
 export { createEmptyDraft, type RecipeDraft, recipeDraftSchema } from './editor/draft';
 
-export const MAX_FAMILY_RECIPE_COUNT = 100;
+const MAX_LINE_LENGTH = 300;
+const MAX_LINE_QUANTITY = 100_000;
 
 const familyRecipeSchema = recipeSchema.extend({
   title: recipeSchema.shape.title.refine(({ fr, en }) => `${fr}${en}` !== ''),
-  ingredients: recipeSchema.shape.ingredients.min(1),
+  ingredients: recipeSchema.shape.ingredients
+    .min(1)
+    .refine((lines) =>
+      lines.every(
+        ({ name, quantity }) =>
+          name.fr.length <= MAX_LINE_LENGTH && (quantity ?? 0) <= MAX_LINE_QUANTITY,
+      ),
+    ),
   image_url: z.null(),
 });
 
@@ -27,7 +35,7 @@ const resolveLine = (
 ): object => {
   const parsedLine =
     typedLine.key === null ? parseIngredientLine(text, dictionary, locale) : typedLine;
-  const parsedAmount = parseAmount(text);
+  const parsedAmount = text.length <= MAX_LINE_LENGTH ? parseAmount(text) : null;
   const { quantity, unit } = parsedAmount?.quantity ? parsedAmount : typedLine;
   const line = { ...typedLine, ...parsedLine, quantity, unit };
   const ingredient = dictionary.ingredientsByKey.get(line.key ?? UNKNOWN_INGREDIENT_KEY);

@@ -55,7 +55,3 @@ export const toSmallestUnit = ({
 };
 
 export const isCountableUnit = (unit: Unit): boolean => COUNTABLE_UNITS.includes(unit);
-
-/** Countable goods are sold whole: 2.3 tins means buying 3. */
-export const getPurchaseQuantity = ({ quantity, unit }: Amount): number =>
-  isCountableUnit(unit) ? Math.ceil(quantity - QUANTITY_TOLERANCE) : quantity;

@@ -27,7 +27,6 @@ export default function RootLayout(): ReactElement | null {
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="welcome/index" />
           <Stack.Screen name="welcome/[form]" />
-          <Stack.Screen name="sign-in-link" />
         </Stack.Protected>
       </Stack>
     </AppProviders>

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LinkExchangeForm } from '@/components/welcome/LinkExchangeForm';
+import { LinkExchangeView } from '@/components/welcome/LinkExchangeView';
 
 export default function SignInLinkRoute(): ReactElement {
   const { '#': fragment = '', token = fragment } = useLocalSearchParams<{
     '#'?: string;
     token?: string;
   }>();
-  return <LinkExchangeForm key={token} token={token} />;
+  return <LinkExchangeView key={token} token={token} />;
 }

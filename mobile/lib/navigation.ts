@@ -1,8 +1,12 @@
 import { daySchema, mealSchema, type RecipeCard, type SlotPosition } from '@calebasse/core';
 import { router } from 'expo-router';
+import { useDeviceSettings } from './offline/device-settings';
+
+export const goHome = (): void =>
+  router.replace(useDeviceSettings.getState().user ? '/' : '/welcome');
 
 /** A screen opened from a link has no history to go back to. */
-export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = (): void => (router.canGoBack() ? router.back() : goHome());
 
 /** With `position`, the recipe opens at that slot's servings. */
 export const openRecipe = (id: string, position?: SlotPosition): void =>

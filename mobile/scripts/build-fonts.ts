@@ -17,7 +17,8 @@ const ICON_NAMES = `
   lock-open-outline log-out-outline mail-outline mic mic-off-outline moon-outline move-outline
   options-outline pause people-outline person person-add-outline play refresh remove repeat
   restaurant-outline search share-social-outline shield-checkmark-outline stop swap-horizontal
-  time-outline trash-outline warning-outline water-outline
+  time-outline trash-outline warning-outline water-outline snow-outline cash-outline list-outline
+  medkit-outline call-outline volume-high-outline clipboard-outline timer-outline
 `
   .trim()
   .split(/\s+/);
@@ -34,7 +35,7 @@ const ITALIC_CHARACTERS = Object.values(welcomeMessages)
   .map(({ welcome }) => welcome.headlineAccent)
   .join('');
 const LATIN_1 = String.fromCodePoint(...Array.from({ length: 224 }, (_, index) => index + 32));
-const TEXT_CHARACTERS = `${LATIN_1}ŒœŸŊŋ‘’“”…–—•€−≈\u202f`;
+const TEXT_CHARACTERS = `${LATIN_1}ŒœŸŊŋ‘’“”…–—•€−≈₦₵⅓⅔\u202f`;
 
 const ICONS_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/fonts');

@@ -10,6 +10,7 @@ import {
   createEmail,
   readSlots,
   signInWithPassword,
+  waitUntilNextSecond,
 } from '../support/backend';
 import { readLatestMail } from '../support/inbox';
 import {
@@ -80,7 +81,9 @@ test('a cook whose unverified password was replaced by a link can choose a new o
   const cook = await createCook();
   await getAuthAdmin().updateUser(cook.userId, { emailVerified: false });
   await page.goto(await requestLink(page, cook.email));
-  await getField(page, 'Password').fill('another password');
+  await getButton(page, 'I don’t know this password').click();
+  await getButton(page, 'Continue').click();
+  await getField(page.getByRole('dialog'), 'Password').fill('another password');
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Password saved')).toBeVisible();
   await expect(signInWithPassword(cook.email, 'another password')).resolves.toBeTruthy();
@@ -140,4 +143,62 @@ test('the chosen language is kept after a restart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Français' }).click();
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Cette semaine' })).toBeVisible();
+});
+
+test('proving the password after a link keeps it', async ({ page }) => {
+  const cook = await createCook();
+  await getAuthAdmin().updateUser(cook.userId, { emailVerified: false });
+  await page.goto(await requestLink(page, cook.email));
+  await getField(page, 'Password').fill(SAMPLE_PASSWORD);
+  await getButton(page, 'Sign in').click();
+
+  await expect(page.getByRole('navigation')).toBeVisible();
+  expect((await findUserById(cook.userId)).emailVerified).toBe(true);
+  expect(await cook.call('getSession')).toMatchObject({ status: 'active' });
+});
+
+test('sign-up sends a link that confirms the address', async ({ page }) => {
+  const email = createEmail();
+  await page.goto('/welcome/sign-up');
+  await getField(page, 'E-mail address').fill(email);
+  await getField(page, 'Password').fill('a long password');
+  await getButton(page, 'Create my account').click();
+  await expect(getText(page, ONBOARDING_TITLE)).toBeVisible();
+  await page.goto((await readLatestMail(email)).link);
+  await expect(getText(page, 'Your address is confirmed')).toBeVisible();
+});
+
+test('a link for another address says who is signed in', async ({ page }) => {
+  const [link, cook] = [await requestLink(page, createEmail()), await createCook()];
+  await signIn(page, cook);
+  await page.goto(link);
+  await expect(getText(page, `This phone is signed in as ${cook.email}`)).toBeVisible();
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+});
+
+test('Back from an expired link opens Welcome', async ({ page }) => {
+  await page.goto('/sign-in-link#expired');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Create an account')).toBeVisible();
+});
+
+test('after a password reset, a swap signs the other phone out', async ({ page }) => {
+  const cook = await createCookWithWeek();
+  await signIn(page, cook);
+  await waitUntilOfflineReady(page);
+  await waitUntilNextSecond();
+  await getAuthAdmin().updateUser(cook.userId, { password: 'another password' });
+  await getButton(page, /^Swap .* lunch/).click();
+  await expect(getButton(page, 'Create an account')).toBeVisible();
+});
+
+test('another user’s unsent edits stay on the phone', async ({ page }) => {
+  const key = 'calebasse/accounts/other/edits/note/sn-mafe';
+  await page.goto('/');
+  await page.evaluate((name) => localStorage.setItem(name, '{}'), key);
+  await signIn(page, await createCook());
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Create an account')).toBeVisible();
+  expect(await listStoredKeys(page)).toContain(key);
 });

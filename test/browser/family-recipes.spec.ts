@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCook, createCookWithWeek } from '../support/backend';
 import { createHousehold, saveFamilyRecipe } from '../support/household';
+import { showAllRows } from './shopping-support';
 import {
   getButton,
   getField,
@@ -46,6 +47,7 @@ test('a written recipe scales, goes in a slot, feeds the list and opens in cook 
   await expect(page.getByRole('dialog')).toContainText('Not checked for diet (zamnè)');
   await getButton(page, 'Plan it anyway').click();
   await getButton(page, 'Back').click();
+  await showAllRows(page);
   await openTab(page, 'List');
   await expect(getItemRow(page, 'Zamnè')).toContainText('400 g');
 });

@@ -1,10 +1,17 @@
 import { expect } from '@playwright/test';
-import { createCook, createCookWithWeek, planRecipe, readSlots } from '../support/backend';
+import {
+  createCook,
+  createCookWithWeek,
+  createEmail,
+  planRecipe,
+  readSlots,
+} from '../support/backend';
 import { addMember, createHousehold } from '../support/household';
 import { storeRecipe } from '../support/recipes';
-import { addManualItem, createShopper, openList } from './shopping-support';
+import { addManualItem, createShopper, openList, showAllRows } from './shopping-support';
 import {
   getButton,
+  getField,
   getItemRow,
   getScreenshotPath,
   getText,
@@ -18,9 +25,8 @@ import {
 
 const readList = (page) =>
   page
-    .getByRole('group')
-    .getByRole('checkbox')
-    .evaluateAll((rows) => rows.map((row) => [row.textContent, row.ariaChecked]));
+    .getByTestId('item-row')
+    .evaluateAll((rows) => rows.map((row) => [row.textContent, row.ariaChecked]).sort());
 
 test('two accounts join by link, tick while one is offline, and end with the same list', async ({
   page,
@@ -43,6 +49,7 @@ test('two accounts join by link, tick while one is offline, and end with the sam
   await expect(getText(page, member.email)).toBeVisible();
   await page.screenshot({ path: getScreenshotPath('household', 'members') });
 
+  await Promise.all([page, memberPage].map(showAllRows));
   await page.goto('/list');
   await openTab(memberPage, 'List');
   await expect(getItemRow(memberPage, 'Onions')).toBeVisible();
@@ -113,6 +120,9 @@ test('a removed member gets their own week back and keeps nothing of the househo
   await getItemRow(page, 'Onions').click();
   await owner.call('removeMember', { member_id: member.userId });
   await context.setOffline(false);
+  await expect(getText(page, 'You’re no longer in that household')).toBeVisible();
+  await page.reload();
+  await getButton(page, 'Discard').click();
 
   await expect
     .poll(() => page.evaluate((id) => JSON.stringify(localStorage).includes(id), owner.userId))
@@ -122,4 +132,45 @@ test('a removed member gets their own week back and keeps nothing of the househo
   await expect(page.getByTestId('slot-0_lunch')).toContainText(
     (await readSlots(member))['0_lunch'].card.title.en,
   );
+});
+
+test('a member removed while the list is open is told, and no longer sees it', async ({ page }) => {
+  const [owner, member] = [await createShopper(), await createCook()];
+  await addMember(owner, member);
+  await openList(page, member);
+  await owner.call('removeMember', { member_id: member.userId });
+
+  await expect(getText(page, 'You’re no longer in that household')).toBeVisible();
+  await expect(page.getByTestId('item-row')).toHaveCount(0);
+});
+
+test('an invited newcomer joins without making a menu', async ({ page }) => {
+  const owner = await createCookWithWeek();
+  await page.goto(`/join#${(await owner.call('createInvitation')).code}`);
+  await expect(getText(page, 'You’re invited to a household')).toBeVisible();
+  await getButton(page, 'Create an account').click();
+  await getField(page, 'E-mail address').fill(createEmail());
+  await getField(page, 'Password').fill('a long password');
+  await getButton(page, 'Create my account').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Join').click();
+
+  await selectDay(page, 'Monday');
+  await expect(page.getByTestId('slot-0_lunch')).toContainText(
+    (await readSlots(owner))['0_lunch'].card.title.en,
+  );
+});
+
+test('staples chosen offline reach the household’s other phone', async ({ page, browser }) => {
+  const [owner, member] = [await createShopper(), await createCook()];
+  await addMember(owner, member);
+  const ownerPage = await browser.newPage();
+  await Promise.all([openList(page, member), openList(ownerPage, owner)]);
+  await page.context().setOffline(true);
+  await getButton(page, /^Fold away the staples/).click();
+  await expect(getButton(page, /^Always at home/)).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(getButton(ownerPage, /^Always at home/)).toBeVisible();
+  await ownerPage.close();
 });

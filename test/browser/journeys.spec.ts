@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCookWithWeek, planRecipe, readSlots, WEEK_START } from '../support/backend';
 import { storeRecipe } from '../support/recipes';
+import { showAllRows } from './shopping-support';
 import {
   getButton,
   getField,
@@ -54,6 +55,7 @@ test('nine people in Dakar shop daily in Ramadan', async ({ page, context }) => 
       day,
       'dinner',
     );
+  await showAllRows(page);
   await openTab(page, 'List');
   await expect(getItemRow(page, 'Quinces 18')).toBeVisible();
   await getButton(page, /^Fold away the staples/).click();
@@ -128,6 +130,7 @@ test('one vegetarian cooks once and eats twice', async ({ page }) => {
   await expect(page.getByTestId('slot-1_lunch')).toContainText('Leftovers: Onion rice');
   await saveScreenshot(page, 'leftovers');
 
+  await showAllRows(page);
   await openTab(page, 'List');
   await expect(getItemRow(page, 'Quinces 2')).toBeVisible();
   await getButton(page, 'Which dishes need: Quinces').click();

@@ -1,7 +1,13 @@
 import { addDays } from '@calebasse/core';
 import { expect } from '@playwright/test';
 import { getCollection } from '../../functions/src/storage/firebase';
-import { createCookWithWeek, readItems, readSlots, WEEK_START } from '../support/backend';
+import {
+  createCook,
+  createCookWithWeek,
+  readItems,
+  readSlots,
+  WEEK_START,
+} from '../support/backend';
 import { stackConfig } from '../support/stack-config';
 import { addManualItem, createShopper, openList } from './shopping-support';
 import {
@@ -9,6 +15,7 @@ import {
   getField,
   getItemRow,
   getText,
+  listStoredKeys,
   openTab,
   selectDay,
   signIn,
@@ -97,7 +104,7 @@ test('items cleared offline do not come back after reconnecting and rebuilding',
   await getItemRow(page, 'Long-grain rice').click();
   await getButton(page, 'Clear checked').click();
   await context.setOffline(false);
-  await expect.poll(async () => (await readItems(cook)).rice_g.cleared).toBe(true);
+  await expect.poll(async () => (await listStoredKeys(page)).join()).not.toContain('/edits/');
   await getButton(page, 'Rebuild from menu').click();
   await expect(getText(page, 'The list is up to date')).toBeVisible();
 
@@ -133,7 +140,7 @@ test('the list stays usable when every request hangs', async ({ page, context })
   await page.reload();
   await getItemRow(page, 'Onions').click({ timeout: 8000 });
   await expect(getItemRow(page, 'Onions')).toBeChecked();
-  await expect(getText(page, /^Offline/)).toBeVisible();
+  await expect(getText(page, /· offline$/)).toBeVisible();
 
   await context.unrouteAll();
   await Promise.allSettled(heldRoutes.map((route) => route.abort()));
@@ -155,5 +162,58 @@ test('on Saturday, next week’s list opens offline without having been visited'
 
   await getButton(page, 'Next week').click();
   await openTab(page, 'List');
-  await expect(getItemRow(page, 'Onions')).toBeVisible();
+  await expect(getText(page, /^0 of \d\d+ bought/)).toBeVisible();
+});
+
+test('offline with an expired token, a recipe opens and closes and a tick is sent later', async ({
+  page,
+  context,
+}) => {
+  const cook = await openListOffline(page);
+  await page.clock.setSystemTime(Date.now() + 65 * 60_000);
+  await openTab(page, 'Week');
+  await getButton(page, /^Lunch,/).click({ position: { x: 40, y: 40 } });
+  await expect(page.getByRole('heading', { name: 'Method' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'List');
+  await getItemRow(page, 'Onions').click();
+
+  await context.setOffline(false);
+  await expect.poll(async () => (await readItems(cook)).onion_piece.checked).toBe(true);
+});
+
+test('next week’s list for two days is still there after a restart offline', async ({
+  page,
+  context,
+}) => {
+  const cook = await createCookWithWeek();
+  await cook.call('generateMenu', { week_start: addDays(WEEK_START, 7) });
+  await signIn(page, cook);
+  await waitUntilOfflineReady(page);
+  await getButton(page, 'Next week').click();
+  await openTab(page, 'List');
+  for (const name of ['Mon', 'Tue'])
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  await expect(page.getByTestId('item-row').first()).toBeVisible();
+  await expect(getText(page, 'on this phone yet')).toBeHidden();
+  const expectedProgress = await getText(page, /^0 of/).textContent();
+  await context.setOffline(true);
+  await page.reload();
+
+  await expect(getText(page, expectedProgress)).toBeVisible();
+  await expect(getButton(page, 'Change week')).toBeVisible();
+});
+
+test('the list is whole when the signal is lost right after the menu is created', async ({
+  page,
+  context,
+}) => {
+  await signIn(page, await createCook());
+  await openTab(page, 'List');
+  await getButton(page, "Create this week's menu").filter({ visible: true }).last().click();
+  await (await page.waitForResponse(/generateMenu$/)).finished();
+  await context.setOffline(true);
+
+  await expect(getText(page, /^0 of \d\d+ bought/)).toBeVisible();
+  await expect(getText(page, 'on this phone yet')).toBeHidden();
 });

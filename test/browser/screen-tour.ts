@@ -76,9 +76,12 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await press('voice.cancel');
 
   await openTab(page, t('tabs.list'));
-  await page.getByRole('group').getByRole('checkbox').first().click();
+  await page.getByTestId('item-row').first().click();
   await inspect('list');
-  await page.getByRole('group').getByRole('button').first().click();
+  await page
+    .getByRole('button', { name: /^D[ée]tails/ })
+    .first()
+    .click();
   await inspect('list-item');
   await press('common.close');
   await openTab(page, t('tabs.favourites'));

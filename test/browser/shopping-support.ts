@@ -10,7 +10,11 @@ export const createShopper = async () => {
   return cook;
 };
 
+/** The list mounts only the rows in view, so a test that reads any row needs a window this tall. */
+export const showAllRows = (page: Page) => page.setViewportSize({ width: 360, height: 7500 });
+
 export const openList = async (page: Page, cook: Cook) => {
+  await showAllRows(page);
   await signIn(page, cook);
   await openTab(page, 'List');
   await expect(getItemRow(page, 'Onions')).toBeVisible();

@@ -33,7 +33,7 @@ export const getField = (scope: Page | Locator, label: string) =>
 export const getText = (scope: Page | Locator, text: string | RegExp) =>
   scope.getByText(text).filter({ visible: true });
 export const getItemRow = (page: Page, name: string) =>
-  page.getByRole('checkbox', { name: new RegExp(`^${name}( \\d|$)`) });
+  page.getByRole('checkbox', { name: new RegExp(`^${name}( (\\d|with|Off)|$)`) });
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
@@ -61,7 +61,7 @@ export const waitUntilOfflineReady = async (page: Page, recipeCount = 21) => {
     (await listStoredKeys(page)).filter((key) => key.includes(fragment)).length;
   await expect.poll(() => countKeys('["recipe"')).toBeGreaterThanOrEqual(recipeCount);
   await expect.poll(() => countKeys('calebasse/catalogue/')).toBe(18);
-  await expect.poll(() => countKeys('["items"')).toBeGreaterThan(0);
+  await expect.poll(() => countKeys('["purchases"')).toBeGreaterThan(0);
 };
 
 export const regenerateWeek = async (page: Page) => {

@@ -49,7 +49,7 @@ test('next week can be planned and shopped for', async ({ page }) => {
   await getButton(page, "Create next week's menu").click();
   await expect(page.getByTestId('dish-title')).toHaveCount(3);
   await openTab(page, 'List');
-  await page.getByRole('group').getByRole('checkbox').first().click();
+  await page.getByTestId('item-row').first().click();
 
   const planId = getPlanId(cook.userId, addDays(WEEK_START, 7));
   await expect

@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { computeDigest } from '../../functions/src/storage/digest';
-import { getCollection } from '../../functions/src/storage/firebase';
+import { getAuthAdmin, getCollection } from '../../functions/src/storage/firebase';
 import {
   callFunction,
   createCook,
   createCookWithWeek,
   readSlots,
   WEEK_START,
+  waitUntilNextSecond,
 } from '../support/backend';
 import { findMentions } from '../support/mentions';
 
@@ -44,4 +45,19 @@ test('deletion leaves other cooks’ plans alone', async () => {
   const [cook, otherCook] = [await createCookWithWeek(), await createCookWithWeek()];
   await cook.call('deleteAccount');
   expect(Object.keys(await readSlots(otherCook))).toHaveLength(21);
+});
+
+test('a password reset ends the other phone’s session at its next call', async () => {
+  const cook = await createCookWithWeek();
+  await waitUntilNextSecond();
+  await getAuthAdmin().updateUser(cook.userId, { password: 'another password' });
+  await expect(
+    cook.call('swapSlot', { plan_id: cook.planId, day: 0, meal: 'lunch' }),
+  ).rejects.toThrow('unauthenticated');
+});
+
+test('an eleventh export within the hour is refused', async () => {
+  const cook = await createCook();
+  for (let count = 0; count < 10; count += 1) await cook.call('exportAccount');
+  await expect(cook.call('exportAccount')).rejects.toThrow('resource-exhausted');
 });

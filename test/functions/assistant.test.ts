@@ -73,3 +73,11 @@ test('she knows the plan', async () => {
   const { card } = (await readSlots(cook))['3_dinner'];
   expect((await askTantie(cook, "what's for dinner on Thursday?")).text).toContain(card.title.en);
 });
+
+test('one request id sent three times at once counts once and has one answer', async () => {
+  const cook = await createCook();
+  const request = { text: 'A quick dinner', locale: 'en', request_id: 'same' };
+  const replies = await Promise.all([1, 2, 3].map(() => cook.call('assistantReply', request)));
+  expect((await readQuota('assistant', cook)).count).toBe(1);
+  expect(new Set(replies.map(({ recipe_ids }) => recipe_ids.join())).size).toBe(1);
+});

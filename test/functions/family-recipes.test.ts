@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCook, createCookWithWeek, planRecipe, readItems } from '../support/backend';
-import { createHousehold, saveFamilyRecipe } from '../support/household';
+import { createFamilyDraft, createHousehold, saveFamilyRecipe } from '../support/household';
 import { findMentions } from '../support/mentions';
 
 test('the owner can plan a member’s recipe, and it feeds the list', async () => {
@@ -45,11 +45,36 @@ test('a deleted member’s recipes leave the household', async () => {
   expect(await findMentions([id])).toEqual([]);
 });
 
+const saveWithServings = (cook, draft, base_servings) =>
+  cook.call('saveFamilyRecipe', { draft: { ...draft, base_servings }, base_revision: 1 });
+
 test('a save from an outdated form is refused', async () => {
   const cook = await createCook();
   const draft = await saveFamilyRecipe(cook);
-  await cook.call('saveFamilyRecipe', { draft, base_revision: 1 });
-  await expect(cook.call('saveFamilyRecipe', { draft, base_revision: 1 })).rejects.toThrow(
-    'aborted',
+  await saveWithServings(cook, draft, 5);
+  await expect(saveWithServings(cook, draft, 6)).rejects.toThrow('aborted');
+});
+
+test('a save whose reply was lost succeeds again, with the same revision', async () => {
+  const cook = await createCook();
+  const draft = await saveFamilyRecipe(cook);
+  await saveWithServings(cook, draft, 5);
+  expect((await saveWithServings(cook, draft, 5)).recipe.revision).toBe(2);
+});
+
+test.each(['9'.repeat(1990), '1e308 kg de riz'])('absurd line %# is refused', async (text) => {
+  const draft = {
+    ...createFamilyDraft(),
+    ingredients: [{ key: null, quantity: null, unit: 'piece', text }],
+  };
+  await expect((await createCook()).call('saveFamilyRecipe', { draft })).rejects.toThrow(
+    'invalid-argument',
   );
+});
+
+test('only the household gets a family recipe’s card', async () => {
+  const { owner, member } = await createHousehold();
+  const request = { recipe_ids: [(await saveFamilyRecipe(member)).id] };
+  expect((await owner.call('listFamilyCards', request)).cards).toHaveLength(1);
+  expect((await (await createCook()).call('listFamilyCards', request)).cards).toEqual([]);
 });

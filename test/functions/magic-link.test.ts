@@ -13,11 +13,12 @@ import {
 import { createHousehold } from '../support/household';
 import { readLatestMail } from '../support/inbox';
 
-const sendLink = (email) => callFunction('sendMagicLink', { email, locale: 'fr' });
+const sendLink = (email, purpose?) =>
+  callFunction('sendMagicLink', { email, locale: 'fr', purpose });
 const exchangeLink = (link) => callFunction('exchangeMagicLink', link);
 
-const receiveLink = async (email = createEmail()) => {
-  await sendLink(email);
+const receiveLink = async (email = createEmail(), purpose?) => {
+  await sendLink(email, purpose);
   return { email, token: (await readLatestMail(email)).token };
 };
 
@@ -91,4 +92,51 @@ test('a verified account keeps its password', async () => {
   const { email } = await createCook();
   await exchangeLink(await receiveLink(email));
   await expect(signInWithPassword(email)).resolves.toBeTruthy();
+});
+
+test('an exchange whose reply was lost succeeds again', async () => {
+  const request = { ...(await receiveLink()), request_id: 'first-phone' };
+  await exchangeLink(request);
+  expect(await exchangeLink(request)).toHaveProperty('custom_token');
+});
+
+const createUnverifiedHousehold = async () => {
+  const household = await createHousehold();
+  await getAuthAdmin().updateUser(household.owner.userId, { emailVerified: false });
+  return household;
+};
+
+const readMemberIds = async ({ userId }) =>
+  (await getCollection('households').doc(userId).get()).get('member_ids');
+
+test('asking first names the members and changes nothing', async () => {
+  const { owner, member } = await createUnverifiedHousehold();
+  const result = await exchangeLink({ ...(await receiveLink(owner.email)), ask_first: true });
+  expect(result).toEqual({
+    status: 'needs_password',
+    members: [{ id: member.userId, email: member.email }],
+  });
+  expect(await owner.call('getSession')).toMatchObject({ status: 'active' });
+});
+
+test('a link opened in the account’s own session verifies it and keeps everything', async () => {
+  const { owner } = await createUnverifiedHousehold();
+  await owner.call('exchangeMagicLink', await receiveLink(owner.email, 'verify'));
+  expect((await getAuthAdmin().getUser(owner.userId)).emailVerified).toBe(true);
+  await expect(signInWithPassword(owner.email)).resolves.toBeTruthy();
+  expect(await readMemberIds(owner)).toHaveLength(2);
+});
+
+test('a member whom the address’s owner confirms stays', async () => {
+  const { owner, member } = await createUnverifiedHousehold();
+  await exchangeLink({ ...(await receiveLink(owner.email)), kept_member_ids: [member.userId] });
+  expect(await readMemberIds(owner)).toEqual([owner.userId, member.userId]);
+});
+
+test('a verification link alone signs nobody in', async () => {
+  const { email } = await createCook();
+  expect(await exchangeLink(await receiveLink(email, 'verify'))).toEqual({
+    status: 'needs_password',
+    members: null,
+  });
 });

@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { getCollection } from '../../functions/src/storage/firebase';
 import { createCookWithWeek, planRecipe, readItems } from '../support/backend';
@@ -36,28 +35,30 @@ test('a retired recipe’s ingredients leave the list', async () => {
   expect(await rebuildItems(cook)).not.toHaveProperty('beef_g');
 });
 
-test('a tick comes back with its item when a swap is undone', async () => {
-  const { cook, recipe } = await planBeef();
-  await getCollection(`plans/${cook.planId}/items`).doc('beef_g').update({ checked: true });
-  await cook.call('swapSlot', { plan_id: cook.planId, day: 0, meal: 'lunch' });
+test('an item forgets the meals that no longer need it', async () => {
+  const { cook } = await planBeef();
+  await planRecipe(cook, (await storeRecipe({ ingredients: ['200 g beef'] })).id, 1, 'lunch');
   await rebuildItems(cook);
-  await planRecipe(cook, recipe.id, 0, 'lunch');
+  await cook.call('swapSlot', { plan_id: cook.planId, day: 0, meal: 'lunch' });
+  expect((await rebuildItems(cook)).beef_g.uses).toEqual({ '1_lunch': 200 });
+});
+
+test('a rebuild keeps an item’s `checked` when its quantity changes', async () => {
+  const { cook } = await planBeef();
+  await getCollection(`plans/${cook.planId}/items`).doc('beef_g').update({ checked: true });
+  await getCollection(`plans/${cook.planId}/slots`).doc('0_lunch').update({ servings: 6 });
   expect((await rebuildItems(cook)).beef_g.checked).toBe(true);
 });
 
-test('a week stored without the optional fields is rebuilt with its ticks', async () => {
-  const { cook } = await planBeef();
-  const plan = getCollection('plans').doc(cook.planId);
-  const omitFields = (...names) =>
-    Object.fromEntries(names.map((name) => [name, FieldValue.delete()]));
-  await plan.update({ ...omitFields('ramadan', 'removed_marks'), 'item_hashes.beef_g': 1 });
-  await plan.collection('slots').doc('0_lunch').update(omitFields('text', 'leftovers_of'));
-  await plan
-    .collection('items')
-    .doc('beef_g')
-    .update({ ...omitFields('uses', 'hash', 'checked_by_day'), checked: true });
-  expect((await rebuildItems(cook)).beef_g).toMatchObject({
-    checked: true,
-    uses: { '0_lunch': 500 },
+test('an item that was bought while off the list comes back checked', async () => {
+  const { cook, recipe } = await planBeef();
+  await cook.call('swapSlot', { plan_id: cook.planId, day: 0, meal: 'lunch' });
+  await rebuildItems(cook);
+  await getCollection(`plans/${cook.planId}/purchases`).add({
+    user_id: cook.userId,
+    updated_at: 1,
+    content: { kind: 'purchase', item_id: 'beef_g', quantities: { 0: 500 } },
   });
+  await planRecipe(cook, recipe.id, 0, 'lunch');
+  expect((await rebuildItems(cook)).beef_g.checked).toBe(true);
 });

@@ -1,5 +1,4 @@
 import {
-  buildShoppingList,
   createDictionary,
   encodeIndexData,
   getListSignature,
@@ -10,7 +9,6 @@ import {
   planSchema,
   profileSchema,
   SLOT_POSITIONS,
-  shoppingItemSchema,
   slotSchema,
   toLocalDate,
   toRecipeCard,
@@ -22,9 +20,9 @@ import keyBy from 'lodash/keyBy';
 import { useEffect } from 'react';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { ProfileProvider } from '@/components/shell/ProfileProvider';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useOfflinePreparation } from '@/lib/hooks/use-offline-preparation';
-import { ProfileContext } from '@/lib/hooks/use-profile';
 import { useDeviceSettings } from '@/lib/offline/device-settings';
 
 const rice = ingredientSchema.parse({
@@ -57,15 +55,12 @@ const profile = profileSchema.parse({ household_size: 4, favourite_countries: ['
 const slots = SLOT_POSITIONS.map((position) =>
   slotSchema.parse({ ...position, recipe_id: card.id, card, servings: 4 }),
 );
-const items = buildShoppingList(slots, new Map([[recipe.id, recipe]]), dictionary).map((item) =>
-  shoppingItemSchema.parse({ ...item, hash: 1 }),
-);
 const plan = planSchema.parse({
   user_id: 'cook',
   week_start: getWeekStart(toLocalDate(new Date())),
   preferences_key: getPreferencesKey(profile),
   list_signature: getListSignature(slots, () => card.revision),
-  item_hashes: { rice_g: 1 },
+  format_version: 2,
 });
 
 /** A subscription whose last parameter is an observer, and which emits `value` once. */
@@ -90,7 +85,7 @@ const createFakeApi = () => ({
   subscribeToProfile: emitOnce(profile),
   subscribeToPlan: emitOnce(plan),
   subscribeToSlots: emitOnce({ cursor: 1, documents: keyBy(slots, getSlotId) }),
-  subscribeToItems: emitOnce({ cursor: 1, documents: keyBy(items, 'id') }),
+  subscribeToEntries: emitOnce({ cursor: 0, documents: {} }),
   subscribeToNotes: emitOnce({ cursor: 0, documents: {} }),
   subscribeToMessages: emitOnce({ cursor: 0, documents: {} }),
   subscribeToFavourites: emitOnce({ cursor: 0, documents: {} }),
@@ -112,9 +107,9 @@ export const renderScreen = async (element, apiOverrides = {}) => {
     index: () => (
       <AppProviders>
         <AccountProvider userId="cook" openApi={openApi}>
-          <ProfileContext value={profile}>
+          <ProfileProvider profile={profile}>
             <PreparedScreen />
-          </ProfileContext>
+          </ProfileProvider>
         </AccountProvider>
       </AppProviders>
     ),

@@ -18,6 +18,19 @@ export const MANUAL_ITEM = {
   checked: false,
 };
 
+export const PURCHASE = { kind: 'purchase', item_id: 'onion_piece', quantities: { 0: 2, 1: null } };
+export const TYPED_ITEM = {
+  kind: 'typed_item',
+  item_id: 'typed_1',
+  text: 'savon',
+  key: null,
+  quantity: null,
+  unit: 'piece',
+  category: 'other',
+  week_start: '2027-01-11',
+  removed: false,
+};
+
 export const DOCUMENTS = {
   'profiles/owner': { ...PROFILE, household_id: 'owner' },
   'profiles/member': { ...PROFILE, household_id: 'owner' },
@@ -26,16 +39,19 @@ export const DOCUMENTS = {
   'invitations/digest': { subject: 'owner' },
   'family_recipes/own-member': { user_id: 'member' },
   'family_recipes/own-removed': { user_id: 'removed' },
-  [`${PLAN}/marks/member_onion_piece`]: {
+  [`${PLAN}/purchases/member_onion`]: { user_id: 'member', updated_at: 1000, content: PURCHASE },
+  [`${PLAN}/purchases/removed_onion`]: { user_id: 'removed', updated_at: 1000, content: PURCHASE },
+  'households/owner/entries/owner_soap': {
+    user_id: 'owner',
+    updated_at: 1000,
+    content: TYPED_ITEM,
+  },
+  'households/owner/entries/member_soap': {
     user_id: 'member',
-    item_id: 'onion_piece',
-    checked: true,
+    updated_at: 1000,
+    content: TYPED_ITEM,
   },
-  [`${PLAN}/marks/removed_onion_piece`]: {
-    user_id: 'removed',
-    item_id: 'onion_piece',
-    checked: true,
-  },
+  'summaries/favourites_owner': { subject: 'owner' },
   [`${PLAN}/proposals/member_0_lunch`]: {
     user_id: 'member',
     day: 0,

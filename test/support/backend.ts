@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { FUNCTIONS_REGION, getPlanId, getWeekStart, type Slot } from '@calebasse/core';
 import { createAccount, SAMPLE_PASSWORD } from '../../dev/sample-accounts';
 import { getServiceUrl } from '../../dev/stack/config';
@@ -57,6 +58,9 @@ export const signInWithPassword = (email: string, password = SAMPLE_PASSWORD) =>
 
 export const signInWithCustomToken = (token: string) =>
   requestIdToken('signInWithCustomToken', { token });
+
+/** Sessions are revoked to the second, so a revocation spares one that began in the same second. */
+export const waitUntilNextSecond = () => sleep(1001 - (Date.now() % 1000));
 
 export const createEmail = () => `cook-${randomUUID().slice(0, 8)}@calebasse.test`;
 

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyMarkEdits,
-  createMarkEdit,
+  addUnsentEntries,
+  buildShoppingList,
+  DAYS,
   FUNCTIONS_REGION,
-  selectCurrentItems,
+  getPlanOwnerId,
+  listRows,
+  mergeEntries,
+  setRowCleared,
+  toggleRow,
 } from '@calebasse/core';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
@@ -15,86 +20,152 @@ import {
   setLogLevel,
 } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import memoize from 'lodash/memoize.js';
+import { onTestFinished, vi } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/sample-accounts';
-import { getServiceUrl, LOOPBACK_HOST } from '../../dev/stack/config';
+import { LOOPBACK_HOST } from '../../dev/stack/config';
+import { readRecipes } from '../../functions/src/storage/recipes';
 import { createAccountApi } from '../../mobile/lib/api/account-api';
 import { AppError } from '../../mobile/lib/api/errors';
 import { openAccount } from '../../mobile/lib/offline/account';
+import { enqueueListChanges } from '../../mobile/lib/offline/list-changes';
 import { resources } from '../../mobile/lib/offline/resources';
+import { WEEK_START } from '../support/backend';
+import { dictionary } from '../support/fixtures';
 import { createMemoryStorage } from '../support/memory-storage';
 import { stackConfig } from '../support/stack-config';
+import { startAuthProxy } from './auth-proxy';
 
 setLogLevel('silent');
 
+export const WAIT_OPTIONS = { timeout: 80_000 };
+
+export const readRecipe = memoize(async (id: string) => (await readRecipes([id])).get(id).recipe);
+
 /** The app's real API, cache and queue on the real SDK, with its own storage, clock and signal. */
-export const createPhone = async ({ email, userId, planId }, clockSkewMs: number) => {
+export const createPhone = async (
+  { email, userId, planId },
+  { clockSkewMs = 0, deviceStorage = createMemoryStorage() } = {},
+) => {
+  const conditions = { isOnline: true, isTokenExpired: false, lostReplyCount: 0 };
+  const authProxy = await startAuthProxy(conditions);
   const app = initializeApp({ apiKey: 'demo', projectId: stackConfig.projectId }, randomUUID());
-  connectAuthEmulator(getAuth(app), getServiceUrl(stackConfig, 'auth'), { disableWarnings: true });
-  await signInWithEmailAndPassword(getAuth(app), email, SAMPLE_PASSWORD);
+  connectAuthEmulator(getAuth(app), authProxy.url, { disableWarnings: true });
+  const { user } = await signInWithEmailAndPassword(getAuth(app), email, SAMPLE_PASSWORD);
   const functions = getFunctions(app, FUNCTIONS_REGION);
   connectFunctionsEmulator(functions, LOOPBACK_HOST, stackConfig.ports.functions);
 
-  const deviceStorage = createMemoryStorage();
-  const getDeviceTime = () => Date.now() + clockSkewMs;
-  const listResources = [resources.plan(planId), resources.items(planId)];
-  let isOnline = true;
+  const ownerId = getPlanOwnerId(planId);
+  const scopes = [WEEK_START, null].map((week_start) => ({ owner_id: ownerId, week_start }));
+  const onSessionEnd = vi.fn();
+
+  // disableNetwork stops listeners but no request. With an expired token, the real request fails.
+  const throughSignal =
+    (sendRequest, failsByItself = () => false) =>
+    async (...parameters) => {
+      if (!conditions.isOnline && !failsByItself()) throw new AppError('offline', 'No signal');
+      const result = await sendRequest(...parameters);
+      if (conditions.lostReplyCount === 0) return result;
+      conditions.lostReplyCount -= 1;
+      throw new AppError('timeout', 'The reply was lost');
+    };
 
   const startApp = async () => {
     const firestore = getFirestore(app);
     connectFirestoreEmulator(firestore, LOOPBACK_HOST, stackConfig.ports.firestore);
-    if (!isOnline) await disableNetwork(firestore);
-    const realApi = createAccountApi({ firestore, functions, userId });
-    // disableNetwork stops listeners but not transactions.
-    const sendEdit = (...parameters) =>
-      isOnline
-        ? realApi.sendEdit(...parameters)
-        : Promise.reject(new AppError('offline', 'No signal'));
+    if (!conditions.isOnline) await disableNetwork(firestore);
+    const api = createAccountApi({ firestore, functions, userId });
     const account = await openAccount({
       userId,
-      api: { ...realApi, sendEdit },
+      api: {
+        ...api,
+        call: throughSignal(api.call),
+        sendEdit: throughSignal(api.sendEdit, () => conditions.isTokenExpired),
+      },
       deviceStorage,
-      getDeviceTime,
-      onListenerError: () => {},
+      getDeviceTime: () => Date.now() + clockSkewMs,
+      onSessionEnd,
     });
-    for (const resource of listResources) {
+    for (const resource of [
+      resources.plan(planId),
+      resources.slots(planId),
+      ...scopes.map(resources.entries),
+    ]) {
       account.cache.retain(resource);
       await account.cache.queryClient.ensureQueryData(account.cache.getQueryOptions(resource));
     }
+    void account.queue.flush();
     return { firestore, account };
   };
   let running = await startApp();
+  onTestFinished(async () => {
+    await running.account.close();
+    await deleteApp(app);
+    authProxy.close();
+  });
+
+  const changeList = (changes) =>
+    enqueueListChanges(running.account, { ownerId, weekStart: WEEK_START }, changes);
+
+  const setOnline = async (isOnline: boolean) => {
+    if (isOnline === conditions.isOnline) return;
+    conditions.isOnline = isOnline;
+    if (isOnline) conditions.isTokenExpired = false;
+    await (isOnline ? enableNetwork : disableNetwork)(running.firestore);
+    void running.account.queue.flush();
+  };
 
   return {
-    deviceStorage,
-    listItems: () => {
+    conditions,
+    onSessionEnd,
+    changeList,
+    setOnline,
+    getAccount: () => running.account,
+    getRows: async (days: readonly number[] = DAYS) => {
       const { cache, queue } = running.account;
-      const [plan, items] = listResources.map(({ queryKey }) =>
-        cache.queryClient.getQueryData(queryKey),
+      const slots = Object.values(cache.read(resources.slots(planId))?.documents ?? {});
+      const recipes = await Promise.all(
+        slots.flatMap(({ recipe_id }) => recipe_id ?? []).map((id) => readRecipe(id)),
       );
-      if (!plan || !items) return [];
-      return applyMarkEdits(
-        selectCurrentItems(Object.values(items.documents), plan.value),
-        queue.store.getState().edits,
-        planId,
+      const items = buildShoppingList(
+        slots,
+        new Map(recipes.map((recipe) => [recipe.id, recipe])),
+        dictionary,
+      );
+      const [weekRecord, householdRecord] = scopes.map((scope) => {
+        const entries = Object.values(cache.read(resources.entries(scope))?.documents ?? {});
+        return mergeEntries(addUnsentEntries(entries, queue.store.getState().edits, scope, userId));
+      });
+      return listRows(
+        {
+          weekStart: WEEK_START,
+          today: WEEK_START,
+          items,
+          weekRecord,
+          householdRecord,
+          dictionary,
+        },
+        days,
       );
     },
-    markItem: (item, mark) =>
-      running.account.queue.enqueue([createMarkEdit(planId, item, mark, getDeviceTime())]),
-    countUnsentEdits: () => running.account.queue.store.getState().edits.length,
-    setOnline: async (value: boolean) => {
-      if (value === isOnline) return;
-      isOnline = value;
-      await (value ? enableNetwork : disableNetwork)(running.firestore);
-      void running.account.queue.flush();
+    tapRow: (row) => changeList(toggleRow(row)),
+    clearRow: (row) => changeList(setRowCleared(row, true)),
+    /** An hour passes with no signal, and the cook opens a recipe. */
+    expireToken: async () => {
+      await setOnline(true);
+      conditions.isTokenExpired = true;
+      await user.getIdToken(true);
+      await setOnline(false);
+      await running.account.api.recordView('sn-mafe').catch(() => {});
     },
     restart: async () => {
       await running.account.close();
       running = await startApp();
-      void running.account.queue.flush();
     },
-    close: async () => {
-      await running.account.close();
-      await deleteApp(app);
-    },
+    waitUntilSent: () =>
+      vi.waitUntil(async () => {
+        await running.account.queue.flush();
+        return running.account.queue.store.getState().edits.length === 0;
+      }, WAIT_OPTIONS),
   };
 };

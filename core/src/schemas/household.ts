@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 import { slotPositionSchema } from './plan';
 import { profileSchema } from './profile';
-import { itemContentSchema, storedMarkSchema } from './shopping-item';
 
 export const MAX_MEMBER_COUNT = 12;
+/** Per member. */
+export const MAX_FAMILY_RECIPE_COUNT = 100;
 
 /** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
 export const INVITATION_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -32,13 +33,6 @@ export const householdSchema = z.object({
   }),
 });
 
-/** `plans/{planId}/marks/{userId}_{itemId}`: a member's tick or manual item. */
-export const memberMarkSchema = storedMarkSchema.extend({
-  user_id: z.string(),
-  item_id: z.string(),
-  manual_content: itemContentSchema.optional(),
-});
-
 /** `plans/{planId}/proposals/{userId}_{slotId}`: a dish that a member suggests for a slot. */
 export const proposalSchema = slotPositionSchema.extend({
   id: z.string(),
@@ -47,5 +41,4 @@ export const proposalSchema = slotPositionSchema.extend({
 });
 
 export type Household = z.infer<typeof householdSchema>;
-export type MemberMark = z.infer<typeof memberMarkSchema>;
 export type Proposal = z.infer<typeof proposalSchema>;

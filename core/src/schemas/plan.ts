@@ -2,11 +2,12 @@ import { z } from 'zod/v3';
 import { type CalendarDate, DAYS, isMonday } from '../calendar';
 import { daySchema, MEALS, mealSchema, servingsSchema } from './common';
 import { recipeCardSchema } from './recipe';
-import { storedMarkSchema } from './shopping-item';
 
 export const weekStartSchema = z
   .string()
   .refine(isMonday, 'week_start must be a Monday, as YYYY-MM-DD');
+
+export const PLAN_FORMAT_VERSION = 2;
 
 export const planSchema = z.object({
   user_id: z.string(),
@@ -21,8 +22,8 @@ export const planSchema = z.object({
   list_signature: z.string().default(''),
   /** A content hash per generated item id, so that a rebuild writes only what changed. */
   item_hashes: z.record(z.string(), z.number()).default({}),
-  /** Marks of items that left the list, restored if they return (a swap that is undone). */
-  removed_marks: z.record(z.string(), storedMarkSchema).default({}),
+  /** 1 until `rebuildList` has moved the ticks out of `items` and `marks`. */
+  format_version: z.number().default(1),
 });
 
 export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema });

@@ -33,12 +33,14 @@ export const profileSchema = z.object({
   ...answersSchema.shape,
   ...rhythmSchema.shape,
   hidden_recipe_ids: z.array(z.string()).default([]),
-  /** Keys of the ingredients that are always at home. */
+  /** Format 1's staples, until `rebuildList` has moved them to the household's entries. */
   pantry_keys: z.array(z.string()).default([]),
   locale: localeSchema.default('fr'),
   // Only the server writes the fields below.
   /** The uid of the owner of the shared household, on the owner's own profile too. */
   household_id: z.string().nullable().default(null),
+  /** The invitation that the user last joined with. */
+  invitation_id: z.string().optional(),
   /** The user's family recipes, by id. */
   recipe_revisions: z.record(z.string(), z.number()).default({}),
   role: z.enum(['cook', 'editor']).default('cook'),

@@ -6,30 +6,26 @@ import { canWeighLine } from '../nutrition';
 import { removeFloatError, scaleIngredients, toSmallestUnit } from '../quantities';
 import { hashText } from '../random';
 import { getSlotId, type Slot } from '../schemas/plan';
-import type { Recipe, RecipeIngredient } from '../schemas/recipe';
-import type { ItemContent } from '../schemas/shopping-item';
+import type { Recipe, RecipeCard, RecipeIngredient } from '../schemas/recipe';
+import type { ShoppingItem } from '../schemas/shopping-item';
 import { localizeText, toMatchKey } from '../text';
 import { convertQuantity } from '../units';
 
 /** Raise it when generated items gain a field: every stored list is then rebuilt when opened. */
-const ITEM_FORMAT_VERSION = 1;
+const ITEM_FORMAT_VERSION = 2;
 
-export interface GeneratedItem extends ItemContent {
-  id: string;
-}
-
-type Purchase = Omit<GeneratedItem, 'uses' | 'manual'>;
+type Need = Omit<ShoppingItem, 'uses' | 'manual'>;
 
 /** A family recipe's line that the dictionary does not know is grouped by its own words. */
-const toUnknownPurchase = ({ name, category, ...line }: RecipeIngredient): Purchase => {
+const toUnknownNeed = ({ name, category, ...line }: RecipeIngredient): Need => {
   const { quantity, unit } = toSmallestUnit(line);
   const id = `text_${hashText(toMatchKey(localizeText(name, 'fr')) || name.fr)}_${unit}`;
   return { id, key: null, name, plural: null, quantity, unit, category };
 };
 
-const toPurchase = (line: RecipeIngredient, dictionary: Dictionary): Purchase | null => {
+const toNeed = (line: RecipeIngredient, dictionary: Dictionary): Need | null => {
   const ingredient = dictionary.ingredientsByKey.get(line.key);
-  if (!ingredient) return toUnknownPurchase(line);
+  if (!ingredient) return toUnknownNeed(line);
   if (!ingredient.shopped) return null;
   const { key, name, plural = null, category } = ingredient;
   const unit = canWeighLine(line, dictionary) ? ingredient.unit : line.unit;
@@ -38,19 +34,19 @@ const toPurchase = (line: RecipeIngredient, dictionary: Dictionary): Purchase | 
   return { id: `${key}_${unit}`, key, name, plural, quantity, unit, category };
 };
 
-const listSlotItems = (slot: Slot, recipe: Recipe, dictionary: Dictionary): GeneratedItem[] =>
+const listSlotItems = (slot: Slot, recipe: Recipe, dictionary: Dictionary): ShoppingItem[] =>
   scaleIngredients(recipe, slot.servings)
-    .flatMap((line) => toPurchase(line, dictionary) ?? [])
+    .flatMap((line) => toNeed(line, dictionary) ?? [])
     .map((purchase) => ({
       ...purchase,
       uses: { [getSlotId(slot)]: purchase.quantity ?? 0 },
       manual: false,
     }));
 
-const mergeItems = (items: GeneratedItem[]): GeneratedItem[] => {
+const mergeItems = (items: ShoppingItem[]): ShoppingItem[] => {
   const quantities = items.flatMap(({ quantity }) => quantity ?? []);
   const quantity = quantities.length === 0 ? null : removeFloatError(sum(quantities));
-  const uses: GeneratedItem['uses'] = {};
+  const uses: ShoppingItem['uses'] = {};
   for (const [slotId, slotQuantity] of items.flatMap((item) => Object.entries(item.uses))) {
     uses[slotId] = removeFloatError((uses[slotId] ?? 0) + slotQuantity);
   }
@@ -62,7 +58,7 @@ export const buildShoppingList = (
   slots: readonly Slot[],
   recipesById: ReadonlyMap<string, Recipe>,
   dictionary: Dictionary,
-): GeneratedItem[] => {
+): ShoppingItem[] => {
   const items = slots.flatMap((slot) => {
     const recipe = slot.recipe_id && recipesById.get(slot.recipe_id);
     return recipe
@@ -78,10 +74,10 @@ export const buildShoppingList = (
  */
 export const getListSignature = (
   slots: readonly Slot[],
-  getRevision: (recipeId: string) => number | undefined,
+  getRevision: (card: RecipeCard) => number | undefined,
 ): string => {
   const parts = slots.flatMap((slot) => {
-    const revision = slot.recipe_id && getRevision(slot.recipe_id);
+    const revision = slot.card && getRevision(slot.card);
     return revision
       ? [getSlotId(slot), slot.recipe_id, revision, getCookedServings(slot, slots)].join(':')
       : [];

@@ -14,7 +14,8 @@ import {
   onCall,
   type CallableRequest as RawRequest,
 } from 'firebase-functions/https';
-import { getSessionStatus } from '../services/sessions';
+import { getSessionStatus } from '../services/account/sessions';
+import { assertWithinRateLimit } from '../services/rate-limits';
 
 export interface Caller {
   userId: string;
@@ -70,5 +71,6 @@ export const defineCallable = <Name extends CallableName>(
     if (!allowedStatuses.includes(sessionStatus)) {
       throw new HttpsError('unauthenticated', `Session status is "${sessionStatus}"`);
     }
+    await assertWithinRateLimit(name, auth.uid);
     return handler(request, { userId: auth.uid, sessionStatus });
   });

@@ -1,29 +1,48 @@
-import { deleteOwnRecipe, saveOwnRecipe } from '../services/family-recipes';
-import { acceptInvitation, inviteMember } from '../services/invitations';
-import { removeFromHousehold } from '../services/membership';
+import * as familyRecipes from '../services/household/family-recipes';
+import * as invitations from '../services/household/invitations';
+import * as membership from '../services/household/membership';
 import { defineCallable } from './define-callable';
 
 export const createInvitation = defineCallable('createInvitation', (_request, { userId }) =>
-  inviteMember(userId),
+  invitations.createInvitation(userId),
 );
 
-export const joinHousehold = defineCallable('joinHousehold', async ({ code }, { userId }) => ({
-  status: await acceptInvitation(userId, code),
+export const listInvitations = defineCallable('listInvitations', async (_request, { userId }) => ({
+  invitations: await invitations.listInvitations(userId),
+}));
+
+export const cancelInvitation = defineCallable(
+  'cancelInvitation',
+  async ({ invitation_id }, { userId }) => {
+    await invitations.cancelInvitation(userId, invitation_id);
+    return {};
+  },
+);
+
+export const joinHousehold = defineCallable('joinHousehold', async (request, { userId }) => ({
+  status: await invitations.joinHousehold(userId, request),
 }));
 
 export const removeMember = defineCallable('removeMember', async ({ member_id }, { userId }) => {
-  await removeFromHousehold(userId, member_id);
+  await membership.removeMember(userId, member_id);
   return {};
 });
 
 export const saveFamilyRecipe = defineCallable('saveFamilyRecipe', async (request, { userId }) => ({
-  recipe: await saveOwnRecipe(userId, request),
+  recipe: await familyRecipes.saveFamilyRecipe(userId, request),
 }));
 
 export const deleteFamilyRecipe = defineCallable(
   'deleteFamilyRecipe',
   async ({ recipe_id }, { userId }) => {
-    await deleteOwnRecipe(userId, recipe_id);
+    await familyRecipes.deleteFamilyRecipe(userId, recipe_id);
     return {};
   },
+);
+
+export const listFamilyCards = defineCallable(
+  'listFamilyCards',
+  async ({ recipe_ids }, { userId }) => ({
+    cards: await familyRecipes.listFamilyCards(userId, recipe_ids),
+  }),
 );

@@ -1,5 +1,5 @@
 import { generateWeek, swapDish } from '../services/menu';
-import { rebuildShoppingList } from '../services/shopping-list';
+import * as list from '../services/rebuild-list';
 import { changeSlot, discardProposal, setDish } from '../services/slots';
 import { defineCallable } from './define-callable';
 
@@ -20,7 +20,7 @@ export const editSlot = defineCallable('editSlot', (request, { userId }) =>
 );
 
 export const rebuildList = defineCallable('rebuildList', ({ plan_id }, { userId }) =>
-  rebuildShoppingList(userId, plan_id),
+  list.rebuildList(userId, plan_id),
 );
 
 export const dismissProposal = defineCallable('dismissProposal', async (request, { userId }) => {

@@ -60,8 +60,7 @@ const answerAndStore = async (
     recipe_ids: reply.recipe_ids,
     day: answer.position?.day ?? null,
   });
-  await writeConversation(userId, { state: answer.state, last_messages: messages });
-  return messages;
+  return writeConversation(userId, { state: answer.state, last_messages: messages });
 };
 
 export const replyToCook = async (userId: string, request: Request): Promise<Result> => {
@@ -89,6 +88,7 @@ export const replyToCook = async (userId: string, request: Request): Promise<Res
     limit: DAILY_REQUEST_LIMIT,
     windowEndMs,
     isDaily: true,
+    requestId: request_id,
   };
   const messages = await runWithinQuotas([quota], () =>
     answerAndStore(userId, exchangeId, request),

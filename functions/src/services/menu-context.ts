@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate, getPlanId, type MenuContext } from '@calebasse/core';
 import { readCatalogue } from '../storage/catalogue-index';
+import { readFavouriteIds } from '../storage/favourites';
 import { readPlannedRecipeIds } from '../storage/menu-history';
-import { readFavouriteIds } from '../storage/profiles';
-import { readHouseholdProfile } from './membership';
+import { readHousehold } from './household/household-profile';
 
 const RECENT_WEEK_OFFSETS_DAYS = [-7, -14];
 
@@ -10,12 +10,11 @@ export const readMenuContext = async (
   userId: string,
   weekStart: CalendarDate,
 ): Promise<MenuContext & { ownerId: string }> => {
-  const [catalogue, preferences, favouriteIds] = await Promise.all([
+  const [catalogue, { profile: preferences, ownerId }, favouriteIds] = await Promise.all([
     readCatalogue(),
-    readHouseholdProfile(userId),
+    readHousehold(userId),
     readFavouriteIds(userId),
   ]);
-  const ownerId = preferences.household_id ?? userId;
   const recentPlanIds = RECENT_WEEK_OFFSETS_DAYS.map((dayCount) =>
     getPlanId(ownerId, addDays(weekStart, dayCount)),
   );

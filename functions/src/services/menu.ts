@@ -6,6 +6,7 @@ import {
   getPlanId,
   getPlanWeekStart,
   getPreferencesKey,
+  PLAN_FORMAT_VERSION,
   planSchema,
   swapSlotDish,
 } from '@calebasse/core';
@@ -34,6 +35,7 @@ export const generateWeek = async (
       return { plan_id: planId, plan: week.plan, slots: week.slots };
     }
     const plan = planSchema.parse({
+      format_version: PLAN_FORMAT_VERSION,
       ...week?.plan,
       user_id: userId,
       week_start,

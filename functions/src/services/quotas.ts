@@ -12,11 +12,12 @@ export const runWithinQuotas = async <Result>(
   quotas: Quota[],
   work: () => Promise<Result>,
 ): Promise<Result | null> => {
-  if (!(await reserveQuotas(quotas))) return null;
+  const reservation = await reserveQuotas(quotas);
+  if (reservation === 'exhausted') return null;
   try {
     return await work();
   } catch (error) {
-    await releaseQuotas(quotas);
+    if (reservation === 'reserved') await releaseQuotas(quotas);
     throw error;
   }
 };

@@ -12,8 +12,8 @@ import { readCatalogue } from '../storage/catalogue-index';
 import { runTransaction } from '../storage/firebase';
 import { deleteProposal } from '../storage/member-documents';
 import { writeSlots } from '../storage/plans';
-import { readAvailableRecipes } from './household-recipes';
-import { readHouseholdProfile } from './membership';
+import { readAvailableRecipes } from './household/available-recipes';
+import { readHousehold } from './household/household-profile';
 import { assertPlanOwner, getSlot, updateWeek } from './week-access';
 
 export const setDish = async (
@@ -27,7 +27,7 @@ export const setDish = async (
   }: CallableRequest<'setSlotRecipe'>,
 ): Promise<CallableResults['setSlotRecipe']> => {
   assertPlanOwner(userId, plan_id);
-  const [catalogue, profile] = await Promise.all([readCatalogue(), readHouseholdProfile(userId)]);
+  const [catalogue, { profile }] = await Promise.all([readCatalogue(), readHousehold(userId)]);
   const recipe = (await readAvailableRecipes([recipe_id], catalogue, profile)).get(recipe_id);
   if (!recipe) throw new HttpsError('not-found', `recipe_id "${recipe_id}" is not available`);
   const card = toRecipeCard(recipe);

@@ -12,6 +12,8 @@ import {
 import { HttpsError } from 'firebase-functions/https';
 
 const TRANSACTION_MAX_ATTEMPTS = 10;
+/** Firestore's limit for an `in` filter. */
+export const MAX_IN_VALUE_COUNT = 30;
 
 // Initialised on first use: the CLI imports this code during discovery, without credentials.
 const getDefaultApp = (): App =>

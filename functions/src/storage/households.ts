@@ -16,6 +16,7 @@ const getHouseholdReference = (ownerId: string): DocumentReference =>
 export const readMembers = async (
   ownerId: string,
   transaction?: Transaction,
+  knownMember?: Member,
 ): Promise<Member[]> => {
   const [snapshot] = await readDocuments([getHouseholdReference(ownerId)], transaction);
   if (!snapshot?.exists) return [];
@@ -24,7 +25,7 @@ export const readMembers = async (
     member_ids.map(async (id) => ({
       id,
       email: emails[id] ?? '',
-      profile: await readProfile(id, transaction),
+      profile: id === knownMember?.id ? knownMember.profile : await readProfile(id, transaction),
     })),
   );
 };

@@ -1,6 +1,6 @@
 import { type Message, messageSchema } from '@calebasse/core';
 import { conversationStateSchema } from '@calebasse/core/assistant';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import { getCollection, getDatabase, readDocuments } from './firebase';
 
@@ -29,15 +29,18 @@ export const readMessages = async (ids: string[]): Promise<Message[]> => {
     .map((snapshot) => messageSchema.parse(snapshot.data()));
 };
 
-/** Appends `last_messages` to the thread and stores the state that follows them. */
+/**
+ * Appends `last_messages` to the thread and stores the state that follows them. Returns the
+ * messages as stored: a concurrent copy of the same request may have stored its own first.
+ */
 export const writeConversation = async (
   userId: string,
   conversation: Conversation,
-): Promise<void> => {
+): Promise<Message[]> => {
   const batch = getDatabase().batch();
   const now = FieldValue.serverTimestamp();
   for (const message of conversation.last_messages) {
-    batch.set(getCollection('messages').doc(message.id), {
+    batch.create(getCollection('messages').doc(message.id), {
       ...message,
       user_id: userId,
       created_at: now,
@@ -45,5 +48,11 @@ export const writeConversation = async (
     });
   }
   batch.set(getCollection('conversations').doc(userId), { ...conversation, user_id: userId });
-  await batch.commit();
+  return batch.commit().then(
+    () => conversation.last_messages,
+    (error) => {
+      if (error?.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+      return readMessages(conversation.last_messages.map(({ id }) => id));
+    },
+  );
 };

@@ -7,7 +7,8 @@ import {
   slotSchema,
 } from '@calebasse/core';
 import { type DocumentReference, FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { getCollection, readDocuments } from './firebase';
+import chunk from 'lodash/chunk.js';
+import { getCollection, getDatabase, MAX_IN_VALUE_COUNT, readDocuments } from './firebase';
 import { writeMenuHistory } from './menu-history';
 
 export interface Week {
@@ -67,4 +68,12 @@ export const writeSlots = (transaction: Transaction, planId: string, slots: Slot
   }
   writeMenuHistory(transaction, planId, storedSlots);
   return storedSlots;
+};
+
+export const queryPlanIdsWithRecipes = async (recipeIds: string[]): Promise<Set<string>> => {
+  const slots = getDatabase().collectionGroup('slots').select('plan_id');
+  const results = await Promise.all(
+    chunk(recipeIds, MAX_IN_VALUE_COUNT).map((ids) => slots.where('recipe_id', 'in', ids).get()),
+  );
+  return new Set(results.flatMap(({ docs }) => docs.map((snapshot) => snapshot.get('plan_id'))));
 };

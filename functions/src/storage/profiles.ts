@@ -1,5 +1,5 @@
-import { favouriteSchema, type Profile, profileSchema } from '@calebasse/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import { type Profile, profileSchema } from '@calebasse/core';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { getCollection, readDocuments } from './firebase';
 
@@ -7,17 +7,28 @@ import { getCollection, readDocuments } from './firebase';
 export const readHouseholdId = async (userId: string): Promise<string | null> =>
   (await getCollection('profiles').doc(userId).get()).get('household_id') ?? null;
 
-export const readProfile = async (userId: string, transaction?: Transaction): Promise<Profile> => {
+export const findProfile = async (
+  userId: string,
+  transaction?: Transaction,
+): Promise<Profile | undefined> => {
   const [snapshot] = await readDocuments([getCollection('profiles').doc(userId)], transaction);
-  const result = profileSchema.safeParse(snapshot?.data());
-  if (!result.success) {
-    throw new HttpsError('failed-precondition', `Profile "${userId}" is missing or invalid`);
-  }
-  return result.data;
+  return profileSchema.safeParse(snapshot?.data()).data;
 };
 
-export const readFavouriteIds = async (userId: string): Promise<Set<string>> => {
-  const { docs } = await getCollection('favourites').where('user_id', '==', userId).get();
-  const favourites = docs.map((snapshot) => favouriteSchema.parse(snapshot.data()));
-  return new Set(favourites.filter(({ saved }) => saved).map(({ recipe_id }) => recipe_id));
+export const readProfile = async (userId: string, transaction?: Transaction): Promise<Profile> => {
+  const profile = await findProfile(userId, transaction);
+  if (!profile)
+    throw new HttpsError('failed-precondition', `Profile "${userId}" is missing or invalid`);
+  return profile;
+};
+
+export const createProfile = (
+  transaction: Transaction,
+  userId: string,
+  fields: Partial<Profile>,
+): void => {
+  transaction.create(getCollection('profiles').doc(userId), {
+    ...fields,
+    created_at: FieldValue.serverTimestamp(),
+  });
 };

@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@calebasse/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { refreshHousehold } from '../services/membership';
+import { refreshHousehold } from '../services/household/membership';
 
 /** A phone writes its profile directly, so only a trigger can tell the other phones of a new diet. */
 export const shareProfileChange = onDocumentUpdated(

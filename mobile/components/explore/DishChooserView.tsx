@@ -27,7 +27,8 @@ interface DishSearchProps extends Pick<SlotPosition, 'meal'> {
 const DishSearch = ({ catalogue, meal, onSelect }: DishSearchProps): ReactElement => {
   const { favourite_countries } = useProfile();
   const { cards, hasQuery, ...filters } = useRecipeFilters(catalogue);
-  const { familyCards } = useRecipeIndex();
+  const { listFamilyCards } = useRecipeIndex();
+  const familyCards = useMemo(() => listFamilyCards(), [listFamilyCards]);
   const shownCards = useMemo(() => {
     if (!cards) return null;
     const matchingFamilyCards = familyCards.filter(({ title }) =>

@@ -61,7 +61,8 @@ const SavedRecipes = (): ReactElement => {
 
 const FamilyRecipes = (): ReactElement => {
   const { t } = useI18n();
-  const { familyCards } = useRecipeIndex();
+  const { listFamilyCards } = useRecipeIndex();
+  const familyCards = useMemo(() => listFamilyCards(), [listFamilyCards]);
   const writeButton = (
     <Button
       icon="create-outline"

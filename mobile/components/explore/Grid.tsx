@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColumnCount } from '@/lib/hooks/use-column-count';
 import { size, spacing } from '@/lib/theme';
+import { RecyclingList } from '../ui/RecyclingList';
 
 interface GridProps<Item> {
   items: readonly Item[];
@@ -26,14 +26,12 @@ export const Grid = <Item extends { id: string }>({
 
   return (
     <View style={styles.grid}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         numColumns={columnCount}
         drawDistance={size.cardArt}
         renderItem={({ item }) => <View style={styles.cell}>{renderCell(item)}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </View>
   );

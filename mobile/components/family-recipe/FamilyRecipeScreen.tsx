@@ -66,7 +66,7 @@ export const FamilyRecipeScreen = ({
         })
       : saving.error &&
         getErrorMessage(saving.error, {
-          'functions/resource-exhausted': 'family.tooMany',
+          'functions/out-of-range': 'family.tooMany',
           'functions/aborted': 'family.changedElsewhere',
         });
 

@@ -5,7 +5,7 @@ import { OpenInAppButton } from '../ui/OpenInAppButton';
 import { Sheet } from '../ui/Sheet';
 import { JoinForm } from './JoinForm';
 
-const clearInvitationCode = (): void => updateDeviceSettings({ invitationCode: null });
+export const clearInvitationCode = (): void => updateDeviceSettings({ invitationCode: null });
 
 /** Opening an invitation link joins nothing: this sheet asks first. */
 export const InvitationSheet = (): ReactElement | null => {

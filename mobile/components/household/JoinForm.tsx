@@ -1,3 +1,4 @@
+import type { CallableInput } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useOnlineMutation } from '@/lib/hooks/use-online-mutation';
@@ -11,9 +12,11 @@ import { TextField } from '../ui/TextField';
 interface JoinFormProps {
   initialCode?: string;
   onJoined?: () => void;
+  /** For a user with no profile yet. */
+  answers?: CallableInput<'joinHousehold'>['answers'];
 }
 
-export const JoinForm = ({ initialCode = '', onJoined }: JoinFormProps): ReactElement => {
+export const JoinForm = ({ initialCode = '', onJoined, answers }: JoinFormProps): ReactElement => {
   const { t } = useI18n();
   const { api } = useAccount();
   const [code, setCode] = useState(initialCode);
@@ -23,7 +26,8 @@ export const JoinForm = ({ initialCode = '', onJoined }: JoinFormProps): ReactEl
     error,
     isPending,
   } = useOnlineMutation({
-    mutationFn: async () => (await api.call('joinHousehold', { code })).status,
+    mutationFn: async () =>
+      (await api.call('joinHousehold', { code, ...(answers && { answers }) })).status,
     onSuccess: (result) => {
       if (result !== 'joined') return;
       onJoined?.();

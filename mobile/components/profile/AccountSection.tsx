@@ -13,13 +13,17 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Section } from '../ui/Section';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { PasswordSheet } from './PasswordSheet';
+import { VerifyAddressRow } from './VerifyAddressRow';
 
-const EXPORT_TIMEOUT_MS = 90_000;
+const EXPORT_TIMEOUT_MS = 300_000;
 
 export const AccountSection = (): ReactElement => {
   const { t } = useI18n();
   const { api, queue } = useAccount();
-  const unsentCount = useStore(queue.store, ({ edits }) => edits.length);
+  const unsentCount = useStore(
+    queue.store,
+    ({ edits, refusedEdits }) => edits.length + refusedEdits.length,
+  );
   const [openSheet, setOpenSheet] = useState<'password' | 'signOut' | 'delete' | null>(null);
   const download = useOnlineMutation({
     onError: showErrorToast,
@@ -36,6 +40,7 @@ export const AccountSection = (): ReactElement => {
   return (
     <Section title={t('profile.account')}>
       <RowGroup>
+        <VerifyAddressRow />
         <ActionRow
           icon="shield-checkmark-outline"
           label={t('privacy.title')}

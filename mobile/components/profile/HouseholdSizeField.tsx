@@ -47,11 +47,18 @@ export const HouseholdSizeField = ({ value, onChange }: HouseholdSizeFieldProps)
 const useStyles = createStylesHook(() => ({
   field: {
     width: 2 * size.cardArt,
-    flexGrow: 1,
+    flex: 1,
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: spacing.section,
+    gap: spacing.xxl,
   },
-  table: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+  // The table gives way on a short screen, so that the stepper stays in view.
+  table: {
+    flex: 1,
+    minHeight: size.cardArt,
+    maxHeight: 2 * size.cardArt,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   drawing: { position: 'absolute', width: '100%', height: '100%' },
 }));

@@ -4,7 +4,7 @@ import { signOutUser } from '@/lib/api/auth';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 import { useLiveData } from '@/lib/hooks/use-live-data';
-import { DEFAULT_PROFILE, ProfileContext } from '@/lib/hooks/use-profile';
+import { DEFAULT_PROFILE } from '@/lib/hooks/use-profile';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
 import { resources } from '@/lib/offline/resources';
@@ -14,6 +14,8 @@ import { Button } from '../ui/Button';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 import { BackgroundSync } from './BackgroundSync';
+import { ProfileProvider } from './ProfileProvider';
+import { RefusedEditsSheet } from './RefusedEditsSheet';
 
 /** Restoring the index and the recipes would otherwise compete with the first screen. */
 const BACKGROUND_WORK_DELAY_MS = 600;
@@ -48,7 +50,8 @@ export const AccountStack = (): ReactElement => {
     );
   }
   return (
-    <ProfileContext value={stored.value ?? DEFAULT_PROFILE}>
+    <ProfileProvider profile={stored.value ?? DEFAULT_PROFILE}>
+      <RefusedEditsSheet />
       {stored.value && isScreenSettled && <BackgroundSync />}
       {stored.value && !isPasswordRemoved && <InvitationSheet />}
       <Stack screenOptions={{ headerShown: false }}>
@@ -76,6 +79,6 @@ export const AccountStack = (): ReactElement => {
           onClose={() => updateDeviceSettings({ isPasswordRemoved: false })}
         />
       )}
-    </ProfileContext>
+    </ProfileProvider>
   );
 };

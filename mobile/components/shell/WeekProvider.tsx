@@ -1,18 +1,41 @@
-import { getWeekStart } from '@calebasse/core';
-import { type ContextType, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type CalendarDate, getWeekStart } from '@calebasse/core';
+import { type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
+import { ListPeriodContext, useListPeriodState } from '@/lib/hooks/shopping/use-list-period';
 import { useToday } from '@/lib/hooks/use-today';
-import { WeekOffsetContext } from '@/lib/hooks/use-week-identity';
+import { WeekContext, type WeekState } from '@/lib/hooks/use-week-identity';
 
-/** Sunday's "next week" becomes Monday's "this week": a choice lapses when the week changes. */
+/** Shows `children` another week than the rest of the app. */
+export const WeekScope = ({
+  weekStart,
+  children,
+}: {
+  weekStart: CalendarDate;
+  children: ReactNode;
+}): ReactElement => {
+  const [, setWeekStart] = use(WeekContext);
+  const value = useMemo((): WeekState => [weekStart, setWeekStart], [weekStart, setWeekStart]);
+  return <WeekContext value={value}>{children}</WeekContext>;
+};
+
+/** A choice of week lapses at midnight. The list follows each choice, and keeps it for longer. */
 export const WeekProvider = ({ children }: { children: ReactNode }): ReactElement => {
-  const currentWeekStart = getWeekStart(useToday());
-  const [choice, setChoice] = useState({ currentWeekStart, offset: 0 });
-  const value = useMemo<ContextType<typeof WeekOffsetContext>>(
-    () => [
-      choice.currentWeekStart === currentWeekStart ? choice.offset : 0,
-      (offset) => setChoice({ currentWeekStart, offset }),
+  const today = useToday();
+  const [choice, setChoice] = useState<{ weekStart: CalendarDate; chosenOn: CalendarDate }>();
+  const listPeriodState = useListPeriodState();
+  const [, setListPeriod] = listPeriodState;
+  const value = useMemo(
+    (): WeekState => [
+      choice?.chosenOn === today ? choice.weekStart : getWeekStart(today),
+      (weekStart) => {
+        setChoice({ weekStart, chosenOn: today });
+        setListPeriod({ weekStart, days: [] });
+      },
     ],
-    [choice, currentWeekStart],
+    [choice, today, setListPeriod],
   );
-  return <WeekOffsetContext value={value}>{children}</WeekOffsetContext>;
+  return (
+    <WeekContext value={value}>
+      <ListPeriodContext value={listPeriodState}>{children}</ListPeriodContext>
+    </WeekContext>
+  );
 };

@@ -1,8 +1,8 @@
-import { createManualItem, MAX_MANUAL_NAME_LENGTH, UNCHECKED_MARK } from '@calebasse/core';
-import { randomUUID } from 'expo-crypto';
+import { MAX_TYPED_ITEM_LENGTH, typeItems } from '@calebasse/core';
 import type { ReactElement } from 'react';
-import { useCatalogue } from '@/lib/hooks/use-catalogue';
-import { useMarkItems } from '@/lib/hooks/use-shopping-list';
+import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { showToast } from '@/lib/toast';
 import { Button } from '../ui/Button';
@@ -16,13 +16,14 @@ interface AddItemFieldProps {
 
 export const AddItemField = ({ text, onChangeText }: AddItemFieldProps): ReactElement => {
   const { t } = useI18n();
-  const markItems = useMarkItems();
-  const dictionary = useCatalogue().data?.dictionary;
+  const changeList = useChangeList();
+  const { dictionary } = useRestrictions();
+  const { weekStart } = useWeekIdentity();
   const name = text.trim();
 
   const handleAdd = (): void => {
     if (!name) return;
-    markItems([createManualItem(randomUUID(), name, dictionary)], () => UNCHECKED_MARK);
+    changeList(typeItems(name, weekStart, dictionary));
     onChangeText('');
     showToast(t('shopping.added', { name }));
   };
@@ -32,7 +33,7 @@ export const AddItemField = ({ text, onChangeText }: AddItemFieldProps): ReactEl
       autoFocus
       label={t('shopping.itemName')}
       placeholder={t('shopping.itemPlaceholder')}
-      maxLength={MAX_MANUAL_NAME_LENGTH}
+      maxLength={MAX_TYPED_ITEM_LENGTH}
       value={text}
       onChangeText={onChangeText}
       onSubmitEditing={handleAdd}

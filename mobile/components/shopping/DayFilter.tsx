@@ -1,21 +1,40 @@
-import { DAYS } from '@calebasse/core';
-import { memo, type ReactElement } from 'react';
-import type { MarketList } from '@/lib/hooks/use-market-list';
+import { DAYS, getDayIndex, getWeekStart } from '@calebasse/core';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement, use } from 'react';
+import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
+import { useToday } from '@/lib/hooks/use-today';
 import { formatShortDayName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { Button } from '../ui/Button';
 import { Chip, ChipList } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
-export const DayFilter = memo(
-  ({ days, setDays }: Pick<MarketList, 'days' | 'setDays'>): ReactElement => {
-    const i18n = useI18n();
-    return (
+/** `pastRowCount` counts the rows still to buy that only past days need. */
+export const DayFilter = memo(({ pastRowCount }: { pastRowCount: number }): ReactElement => {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const [{ weekStart, days }, setPeriod] = use(ListPeriodContext);
+  const today = useToday();
+  const remainingDays = DAYS.slice(getDayIndex(today));
+  const hasPastDays = weekStart === getWeekStart(today) && weekStart !== today;
+  const isFromToday = hasPastDays && isEqual(days, remainingDays);
+  const setDays = (newDays: number[]): void => setPeriod({ weekStart, days: [...newDays].sort() });
+
+  return (
+    <>
       <ChipRow>
         <Chip
-          label={i18n.t('shopping.wholeWeek')}
+          label={t('shopping.wholeWeek')}
           isSelected={days.length === 0}
           onPress={() => setDays([])}
         />
+        {hasPastDays && (
+          <Chip
+            label={t('shopping.fromToday')}
+            isSelected={isFromToday}
+            onPress={() => setDays(remainingDays)}
+          />
+        )}
         <ChipList<number>
           values={DAYS}
           selectedValues={days}
@@ -23,6 +42,13 @@ export const DayFilter = memo(
           onChange={setDays}
         />
       </ChipRow>
-    );
-  },
-);
+      {hasPastDays && days.length === 0 && pastRowCount > 0 && (
+        <Button
+          tone="link"
+          label={t('shopping.hidePast', { count: pastRowCount })}
+          onPress={() => setDays(remainingDays)}
+        />
+      )}
+    </>
+  );
+});

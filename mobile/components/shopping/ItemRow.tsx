@@ -1,112 +1,121 @@
-import { getPurchaseQuantity, getShortfall, isCountableUnit, roundQuantity } from '@calebasse/core';
-import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ShownItem } from '@/lib/hooks/use-market-list';
-import { formatAmount, formatExactAmount, formatIngredientName } from '@/lib/i18n/format';
+import type { ListRow } from '@calebasse/core';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatRowAmounts, formatRowName } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { getOffscreenSkippingStyle } from '@/lib/platform/offscreen-style';
-import { size, spacing } from '@/lib/theme';
-import { Button } from '../ui/Button';
+import { createStylesHook, radius, size, spacing } from '@/lib/theme';
 import { useCardStyles } from '../ui/Card';
 import { CheckMark } from '../ui/CheckMark';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export interface ItemHandlers {
-  onCheck: (item: ShownItem, checked: boolean) => void;
-  onShowDetails: (item: ShownItem) => void;
+interface ItemRowProps {
+  row: ListRow;
+  /** Rows of one group share a card, which these two round off. */
+  isFirst: boolean;
+  isLast: boolean;
+  breaksDiet: boolean;
+  onToggle: (row: ListRow) => void;
+  onShowDetails: (rowId: string) => void;
 }
 
 export const ItemRow = memo(
-  ({ item, onCheck, onShowDetails }: ItemHandlers & { item: ShownItem }): ReactElement => {
+  ({ row, isFirst, isLast, breaksDiet, onToggle, onShowDetails }: ItemRowProps): ReactElement => {
     const i18n = useI18n();
-    const { t } = i18n;
-    const { row } = useCardStyles();
-    // The row shows its tick at once; the list reorders in a later, interruptible render.
-    const [toggledItem, setToggledItem] = useState<ShownItem | null>(null);
-    if (toggledItem && toggledItem !== item) setToggledItem(null);
-    const checked = toggledItem ? !item.checked : item.checked;
-
-    const handleToggle = (): void => {
-      setToggledItem(toggledItem ? null : item);
-      onCheck(item, !checked);
-    };
-
-    const { quantity, unit } = item;
-    const name = formatIngredientName(item, i18n);
-    const shortfall = getShortfall(item);
-    const isDone = checked && shortfall === 0;
-    const color = isDone ? 'muted' : 'ink';
-    const purchaseQuantity = quantity === null ? null : getPurchaseQuantity({ quantity, unit });
+    const styles = useStyles();
+    const isBought = row.status === 'bought';
+    const isPartial = row.status === 'partly_bought';
+    const color = isBought ? 'muted' : 'ink';
+    const name = formatRowName(row, i18n);
+    const { amount, detail } = formatRowAmounts(row, i18n);
+    const typedTexts = row.manual
+      ? []
+      : row.parts.flatMap(({ item }) => (item.manual ? item.name.fr : []));
 
     return (
-      <View style={styles.item}>
+      <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
         <Touchable
+          testID="item-row"
           role="checkbox"
-          aria-checked={checked}
-          onPress={handleToggle}
-          style={[row, styles.row]}
+          aria-checked={isPartial ? 'mixed' : isBought}
+          onPress={() => onToggle(row)}
+          style={[useCardStyles().row, styles.row, isFirst && styles.undivided]}
         >
-          <CheckMark isChecked={checked} />
-          <Text color={color} style={[layout.fill, isDone && styles.struck]}>
-            {name}
-          </Text>
-          {quantity !== null && (
-            <View style={styles.amounts}>
-              <Text variant="strong" color={color}>
-                {formatAmount({ quantity, unit }, i18n)}
+          {isPartial ? (
+            <View style={styles.partialMark}>
+              <Icon name="checkmark" color="leaf" size={size.iconSmall} />
+            </View>
+          ) : (
+            <CheckMark isChecked={isBought} />
+          )}
+          <View style={layout.fill}>
+            <Text color={color} style={isBought && styles.struck}>
+              {name}
+            </Text>
+            {typedTexts.length > 0 && (
+              <Text variant="caption" color="muted">
+                {i18n.t('shopping.withTyped', { text: typedTexts.join(', ') })}
               </Text>
-              {purchaseQuantity !== null &&
-                isCountableUnit(unit) &&
-                purchaseQuantity !== roundQuantity(quantity) && (
-                  <Text variant="caption" color="muted">
-                    {t('shopping.buyWhole', {
-                      amount: formatExactAmount({ quantity: purchaseQuantity, unit }, i18n),
-                    })}
-                  </Text>
-                )}
+            )}
+            {breaksDiet && (
+              <Text variant="caption" color="danger">
+                {i18n.t('shopping.breaksDiet')}
+              </Text>
+            )}
+          </View>
+          {(amount ?? detail) !== null && (
+            <View style={styles.amounts}>
+              {amount !== null && (
+                <Text variant="strong" color={isPartial ? 'primary' : color} style={styles.amount}>
+                  {amount}
+                </Text>
+              )}
+              {detail !== null && (
+                <Text variant="caption" color="muted" style={styles.amount}>
+                  {detail}
+                </Text>
+              )}
             </View>
           )}
         </Touchable>
-        {!item.manual && (
-          <IconButton
-            tone="plain"
-            icon="information-circle-outline"
-            label={t('shopping.details', { name })}
-            onPress={() => onShowDetails(item)}
-            style={styles.details}
-          />
-        )}
-        {shortfall > 0 && (
-          <View style={[layout.spread, styles.shortfall]}>
-            <Text variant="label" color="primary" style={layout.fill}>
-              {t('shopping.shortfall', {
-                amount: formatAmount({ quantity: shortfall, unit }, i18n),
-              })}
-            </Text>
-            <Button
-              tone="tinted"
-              label={t('shopping.boughtRest')}
-              onPress={() => onCheck(item, true)}
-            />
-          </View>
-        )}
+        <IconButton
+          tone="plain"
+          icon={row.manual ? 'create-outline' : 'information-circle-outline'}
+          label={i18n.t('shopping.details', { name })}
+          onPress={() => onShowDetails(row.id)}
+          style={styles.details}
+        />
       </View>
     );
   },
+  isEqual,
 );
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   item: {
-    ...getOffscreenSkippingStyle(size.field),
-    marginHorizontal: -spacing.xxl,
     paddingHorizontal: spacing.xxl,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
   },
-  row: { paddingRight: size.touchTarget - spacing.lg },
-  details: { position: 'absolute', top: size.ring, right: spacing.xxs },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: { paddingRight: size.touchTarget - spacing.lg, paddingVertical: spacing.xs },
+  undivided: { borderTopColor: colors.transparent },
+  details: { position: 'absolute', right: spacing.xxs },
   struck: { textDecorationLine: 'line-through' },
-  amounts: { maxWidth: '45%', alignItems: 'flex-end' },
-  shortfall: { paddingLeft: size.checkbox + spacing.lg, paddingBottom: spacing.sm },
-});
+  amounts: { maxWidth: '48%' },
+  amount: { textAlign: 'right' },
+  partialMark: {
+    width: size.checkbox,
+    height: size.checkbox,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.checkbox,
+    borderWidth: size.ring,
+    borderColor: colors.leaf,
+  },
+}));

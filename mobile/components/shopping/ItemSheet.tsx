@@ -1,33 +1,35 @@
-import { getSlotId, type ShoppingItem } from '@calebasse/core';
-import xor from 'lodash/xor';
+import { getSlotId, type ListRow, setStaples } from '@calebasse/core';
 import type { ReactElement } from 'react';
-import { useProfile, useUpdateProfile } from '@/lib/hooks/use-profile';
+import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useListRecord } from '@/lib/hooks/shopping/use-shopping-list';
 import { useWeek } from '@/lib/hooks/use-week';
-import { getErrorMessage } from '@/lib/i18n/error-message';
-import { capitalize, formatAmount, formatIngredientName, formatSlotName } from '@/lib/i18n/format';
+import { capitalize, formatAmount, formatSlotName } from '@/lib/i18n/format';
+import { formatRowName } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openRecipe } from '@/lib/navigation';
 import { ActionRow } from '../ui/ActionRow';
 import { RowGroup } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
-import { ErrorText } from '../ui/ErrorText';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { TypedItemForm } from './TypedItemForm';
 
-/** The dishes that need an item, and whether it is always at home. */
+/** What was typed of a food, the dishes that need it, and whether it is always at home. */
 export const ItemSheet = ({
-  item,
+  row,
   onClose,
 }: {
-  item: ShoppingItem;
+  row: ListRow;
   onClose: () => void;
 }): ReactElement => {
   const i18n = useI18n();
   const { t, localize } = i18n;
   const { slots } = useWeek();
-  const { pantry_keys } = useProfile();
-  const { mutate: updateProfile, error } = useUpdateProfile();
-  const { key, uses, unit } = item;
+  const { stapleKeys } = useListRecord(null);
+  const changeList = useChangeList();
+  const { key, unit } = row;
+  const items = row.parts.map(({ item }) => item);
+  const uses = items[0]?.uses ?? {};
 
   const dishRows = slots.flatMap(({ card, ...slot }) => {
     const quantity = uses[getSlotId(slot)];
@@ -48,20 +50,28 @@ export const ItemSheet = ({
   });
 
   return (
-    <Sheet title={formatIngredientName(item, i18n)} onClose={onClose}>
-      <Text variant="label">{t('shopping.neededFor')}</Text>
-      <RowGroup>{dishRows}</RowGroup>
-      {key && (
+    <Sheet title={formatRowName(row, i18n)} onClose={onClose}>
+      {items
+        .filter(({ manual }) => manual)
+        .map((item) => (
+          <TypedItemForm key={item.id} item={item} onDone={onClose} />
+        ))}
+      {dishRows.length > 0 && (
+        <>
+          <Text variant="label">{t('shopping.neededFor')}</Text>
+          <RowGroup>{dishRows}</RowGroup>
+        </>
+      )}
+      {key && !row.manual && (
         <RowGroup>
           <CheckRow
-            label={t('shopping.atHome')}
+            label={t('shopping.folds.staples')}
             detail={t('shopping.atHomeHint')}
-            isChecked={pantry_keys.includes(key)}
-            onChange={() => updateProfile({ pantry_keys: xor(pantry_keys, [key]) })}
+            isChecked={stapleKeys.has(key)}
+            onChange={(isStaple) => changeList([setStaples([key], isStaple)])}
           />
         </RowGroup>
       )}
-      <ErrorText message={error && getErrorMessage(error)} />
     </Sheet>
   );
 };

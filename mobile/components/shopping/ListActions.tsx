@@ -1,24 +1,28 @@
-import { isBought, isItemVisible } from '@calebasse/core';
+import { type ListRow, type ShoppingList, setRowCleared, setStaples } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ListRebuild } from '@/lib/hooks/use-list-rebuild';
-import type { MarketList } from '@/lib/hooks/use-market-list';
+import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useListRebuild } from '@/lib/hooks/shopping/use-list-rebuild';
 import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
 import { showErrorToast, showToast } from '@/lib/toast';
-import { Button } from '../ui/Button';
-import { layout } from '../ui/layout-styles';
+import { ActionRow } from '../ui/ActionRow';
+import { RowGroup } from '../ui/Card';
 
-interface ListActionsProps {
-  list: MarketList;
-  rebuild: ListRebuild['rebuild'];
-}
-
-export const ListActions = ({ list, rebuild }: ListActionsProps): ReactElement => {
+export const ListActions = ({
+  list,
+  rows,
+}: {
+  list: ShoppingList;
+  rows: ListRow[];
+}): ReactElement => {
   const { t } = useI18n();
   const { planId } = useWeekIdentity();
-  const clearableItems = list.items.filter((item) => isBought(item) && isItemVisible(item));
+  const changeList = useChangeList();
+  const rebuild = useListRebuild();
+  const clearableRows = rows.filter(({ status, isCleared }) => status === 'bought' && !isCleared);
+  const hasMenu = list.items.length > 0;
 
   const handleRebuild = (): void =>
     rebuild.mutate(planId, {
@@ -27,31 +31,50 @@ export const ListActions = ({ list, rebuild }: ListActionsProps): ReactElement =
     });
 
   const handleClear = (): void => {
-    list.setCleared(clearableItems, true);
-    showToast(t('shopping.cleared', { count: clearableItems.length }), {
+    const setCleared = (isCleared: boolean): void =>
+      changeList(clearableRows.flatMap((row) => setRowCleared(row, isCleared)));
+    setCleared(true);
+    showToast(t('shopping.cleared', { count: clearableRows.length }), {
       label: t('common.undo'),
-      onPress: () => list.setCleared(clearableItems, false),
+      onPress: () => setCleared(false),
     });
   };
 
+  const handleFoldStaples = (): void => {
+    const staples = list.dictionary.ingredients.filter(({ staple }) => staple);
+    changeList([
+      setStaples(
+        staples.map(({ key }) => key),
+        true,
+      ),
+    ]);
+  };
+
   return (
-    <View style={layout.wrap}>
-      <Button
-        tone="quiet"
-        label={t('shopping.rebuild')}
-        isDisabled={rebuild.isPending}
-        onPress={handleRebuild}
-        style={styles.button}
-      />
-      <Button
-        tone="quiet"
-        label={t('shopping.clearChecked')}
-        isDisabled={clearableItems.length === 0}
-        onPress={handleClear}
-        style={styles.button}
-      />
+    <View style={styles.actions}>
+      <RowGroup>
+        {clearableRows.length > 0 && (
+          <ActionRow icon="checkmark" label={t('shopping.clearChecked')} onPress={handleClear} />
+        )}
+        {hasMenu && list.householdRecord.stapleKeys.size === 0 && (
+          <ActionRow
+            icon="home-outline"
+            label={t('shopping.foldStaples')}
+            detail={t('shopping.foldStaplesHint')}
+            onPress={handleFoldStaples}
+          />
+        )}
+        {hasMenu && (
+          <ActionRow
+            icon="refresh"
+            label={t('shopping.rebuild')}
+            isBusy={rebuild.isPending}
+            onPress={handleRebuild}
+          />
+        )}
+      </RowGroup>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ actions: { marginTop: spacing.xxl } });

@@ -1,40 +1,47 @@
-import { isBought } from '@calebasse/core';
-import { type ReactElement, useState } from 'react';
-import type { MarketList } from '@/lib/hooks/use-market-list';
+import type { ListRow } from '@calebasse/core';
+import { type ReactElement, use, useState } from 'react';
+import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
 import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
-import { formatDayName, formatWeekRange } from '@/lib/i18n/format';
-import { formatListAsText } from '@/lib/i18n/plain-text';
+import { formatListAsText, formatListPeriod } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { shareText } from '@/lib/platform/share-text';
 import { showErrorToast } from '@/lib/toast';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { ProgressBar } from '../ui/ProgressBar';
 import { TabHeader } from '../ui/ScreenHeader';
+import { Sheet } from '../ui/Sheet';
+import { WeekSwitcher } from '../week/WeekSwitcher';
 import { AddItemField } from './AddItemField';
 
-export const ShoppingHeader = ({ list }: { list: MarketList | null }): ReactElement => {
+/** `rows` is `null` until the list is known. */
+export const ShoppingHeader = ({ rows }: { rows: ListRow[] | null }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
-  const { weekStart, access } = useWeekIdentity();
+  const [period] = use(ListPeriodContext);
+  const canAdd = useWeekIdentity().access !== 'read' && rows !== null;
   const [isAdding, setIsAdding] = useState(false);
+  const [isChoosingWeek, setIsChoosingWeek] = useState(false);
   const [newItemText, setNewItemText] = useState('');
+  const periodText = formatListPeriod(period, i18n);
 
-  if (!list) return <TabHeader title={t('shopping.title')} />;
+  const handleShare = (): void =>
+    void shareText(formatListAsText(rows ?? [], periodText, i18n)).catch(showErrorToast);
 
-  const { items, days } = list;
-  const handleShare = (): void => {
-    const dayNames = [...days].sort().map((day) => formatDayName(day, i18n));
-    shareText(
-      formatListAsText(items, dayNames.join(', ') || formatWeekRange(weekStart, i18n), i18n),
-    ).catch(showErrorToast);
-  };
-  const boughtCount = items.filter(isBought).length;
-  const progress = t('shopping.progress', { count: boughtCount, total: items.length });
   return (
     <>
-      <TabHeader title={t('shopping.title')} caption={progress}>
-        <IconButton icon="share-social-outline" label={t('shopping.share')} onPress={handleShare} />
-        {access !== 'read' && (
+      <TabHeader
+        title={t('shopping.title')}
+        caption={periodText}
+        captionAction={{ label: t('shopping.changeWeek'), onPress: () => setIsChoosingWeek(true) }}
+      >
+        {rows !== null && rows.length > 0 && (
+          <IconButton
+            icon="share-social-outline"
+            label={t('shopping.share')}
+            onPress={handleShare}
+          />
+        )}
+        {canAdd && (
           <IconButton
             tone={isAdding ? 'quiet' : 'primary'}
             icon={isAdding ? 'close' : 'add'}
@@ -43,9 +50,12 @@ export const ShoppingHeader = ({ list }: { list: MarketList | null }): ReactElem
           />
         )}
       </TabHeader>
-      <ProgressBar label={progress} value={boughtCount} total={items.length} />
-      {isAdding && access !== 'read' && (
-        <AddItemField text={newItemText} onChangeText={setNewItemText} />
+      {isAdding && canAdd && <AddItemField text={newItemText} onChangeText={setNewItemText} />}
+      {isChoosingWeek && (
+        <Sheet title={t('shopping.changeWeek')} onClose={() => setIsChoosingWeek(false)}>
+          <WeekSwitcher />
+          <Button isLarge label={t('shopping.showList')} onPress={() => setIsChoosingWeek(false)} />
+        </Sheet>
       )}
     </>
   );

@@ -1,68 +1,99 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
-import { useMarketList } from '@/lib/hooks/use-market-list';
-import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
+import { DAYS, getDayIndex, type ListRow, listRows, type ShoppingList } from '@calebasse/core';
+import { type ReactElement, use, useMemo } from 'react';
+import { View } from 'react-native';
+import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
+import { useBackgroundRebuild } from '@/lib/hooks/shopping/use-list-rebuild';
+import { useShoppingList } from '@/lib/hooks/shopping/use-shopping-list';
 import { useWeek } from '@/lib/hooks/use-week';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { useIsOffline } from '@/lib/offline/connection';
+import { WeekScope } from '../shell/WeekProvider';
 import { Banner } from '../ui/Banner';
-import { OfflineBanner } from '../ui/OfflineBanner';
+import { EmptyState } from '../ui/EmptyState';
+import { layout } from '../ui/layout-styles';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 import { MissingWeek } from '../week/MissingWeek';
-import { OtherWeekNotice } from '../week/WeekSwitcher';
 import { DayFilter } from './DayFilter';
-import { ItemGroups } from './ItemGroups';
+import { ItemList } from './ItemList';
 import { ListActions } from './ListActions';
+import { ListSummary } from './ListSummary';
 import { ShoppingHeader } from './ShoppingHeader';
 
-const MAX_UPDATE_WAIT_MS = 6000;
+const countPastRows = (rows: ListRow[], { today }: ShoppingList): number =>
+  rows.filter(
+    ({ status, parts }) =>
+      status !== 'bought' &&
+      parts.every(
+        ({ item, neededDays }) => !item.manual && Math.max(...neededDays) < getDayIndex(today),
+      ),
+  ).length;
 
-const useUpdateTimeout = (isWaiting: boolean): boolean => {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-  useEffect(() => {
-    if (!isWaiting) return;
-    const timer = setTimeout(() => setHasTimedOut(true), MAX_UPDATE_WAIT_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasTimedOut(false);
-    };
-  }, [isWaiting]);
-  return hasTimedOut;
+const WeekList = (): ReactElement => {
+  const { t } = useI18n();
+  const { status } = useWeek();
+  const [{ weekStart, days }] = use(ListPeriodContext);
+  const { data: list, pendingReason, missingRecipeCount } = useShoppingList();
+  const rows = useMemo(() => list && listRows(list, days.length > 0 ? days : DAYS), [list, days]);
+  const marketRows = rows?.filter(({ isStaple }) => !isStaple) ?? [];
+
+  return (
+    <Screen hasTabBar isScrollable={!list} header={<ShoppingHeader rows={rows && marketRows} />}>
+      {list && rows ? (
+        <ItemList
+          key={weekStart}
+          rows={rows}
+          header={
+            <View style={layout.tightStack}>
+              {list.items.length > 0 && (
+                <DayFilter pastRowCount={countPastRows(marketRows, list)} />
+              )}
+              {marketRows.length > 0 && <ListSummary rows={marketRows} />}
+              {missingRecipeCount > 0 && (
+                <Banner
+                  tone="notice"
+                  icon="warning-outline"
+                  title={t('shopping.missingRecipes', { count: missingRecipeCount })}
+                />
+              )}
+              {status === 'ready' &&
+                missingRecipeCount === 0 &&
+                marketRows.every(({ isCleared }) => isCleared) && (
+                  <EmptyState
+                    icon="basket-outline"
+                    title={t('shopping.doneTitle')}
+                    hint={t('shopping.doneHint')}
+                  />
+                )}
+            </View>
+          }
+          footer={
+            <>
+              <ListActions list={list} rows={rows} />
+              {status !== 'ready' && <MissingWeek status={status} />}
+            </>
+          }
+        />
+      ) : (
+        <PendingState reason={pendingReason} />
+      )}
+    </Screen>
+  );
+};
+
+const ListRebuilder = (): null => {
+  useBackgroundRebuild();
+  return null;
 };
 
 export const ShoppingView = (): ReactElement => {
-  const { t } = useI18n();
-  const { status } = useWeek();
-  const { data: weekItems, isCurrent, pendingReason } = useShoppingItems();
-  const isFocused = useIsFocused();
-  const { isStale, rebuild } = useListRebuild(isFocused ? 0 : null);
-  const list = useMarketList(weekItems ?? []);
-  const isOffline = useIsOffline();
-
-  // Outdated totals are shown, with a warning, only when they cannot be updated.
-  const isOutdated = isStale || !isCurrent;
-  const hasTimedOut = useUpdateTimeout(isOutdated && isFocused);
-  const isUpdating = isOutdated && !isOffline && !rebuild.isError && !hasTimedOut;
-  const isShown = status === 'ready' && weekItems !== null && !isUpdating;
-
+  const [{ weekStart }] = use(ListPeriodContext);
+  // After a restart, the list can be on another week than the one that is synced in the background.
+  const isOtherWeek = useWeekIdentity().weekStart !== weekStart;
   return (
-    <Screen hasTabBar header={<ShoppingHeader list={isShown ? list : null} />}>
-      <OtherWeekNotice />
-      {status !== 'ready' && <MissingWeek status={status} />}
-      {status === 'ready' && !isShown && <PendingState reason={pendingReason} />}
-      {isShown && (
-        <>
-          <OfflineBanner />
-          {isOutdated && (
-            <Banner tone="notice" icon="warning-outline" title={t('shopping.stale')} />
-          )}
-          <ListActions list={list} rebuild={rebuild} />
-          <DayFilter days={list.days} setDays={list.setDays} />
-          {(weekItems.length > 0 || !isOutdated) && <ItemGroups list={list} />}
-        </>
-      )}
-    </Screen>
+    <WeekScope weekStart={weekStart}>
+      {isOtherWeek && <ListRebuilder />}
+      <WeekList />
+    </WeekScope>
   );
 };

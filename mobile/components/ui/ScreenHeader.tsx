@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { spacing } from '@/lib/theme';
 import { BackButton } from './BackButton';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout-styles';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface HeaderProps {
   title: string;
@@ -14,14 +17,24 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+interface TabHeaderProps extends HeaderProps {
+  /** Makes the caption and the title one touch target. */
+  captionAction?: { label: string; onPress: () => void };
+}
+
 const MIN_LARGE_TITLE_WIDTH = 350;
 
 /** The header of a tab: a large title and the way to the profile. */
-export const TabHeader = ({ title, caption, children }: HeaderProps): ReactElement => (
+export const TabHeader = ({
+  title,
+  caption,
+  captionAction,
+  children,
+}: TabHeaderProps): ReactElement => (
   <View style={layout.row}>
     <View style={layout.fill}>
-      <Text variant="caption" color="muted">
-        {caption ?? ' '}
+      <Text variant="caption" color={captionAction ? 'primary' : 'muted'}>
+        {caption} {captionAction && <Icon name="chevron-down" color="primary" size={spacing.lg} />}
       </Text>
       <Text
         variant={useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'section' : 'title'}
@@ -29,6 +42,13 @@ export const TabHeader = ({ title, caption, children }: HeaderProps): ReactEleme
       >
         {title}
       </Text>
+      {captionAction && (
+        <Touchable
+          aria-label={captionAction.label}
+          onPress={captionAction.onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
     {children}
     <IconButton

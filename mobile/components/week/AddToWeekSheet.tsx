@@ -6,7 +6,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { Sheet } from '../ui/Sheet';
 import { ConflictConfirmation } from './ConflictConfirmation';
 import { SlotPicker } from './SlotPicker';
-import { OtherWeekNotice } from './WeekSwitcher';
+import { WeekSwitcher } from './WeekSwitcher';
 
 interface AddToWeekSheetProps {
   recipe: RecipeChoice['recipe'];
@@ -25,7 +25,7 @@ export const AddToWeekSheet = ({
   const hasConflicts = planner.conflicts.length > 0;
   return (
     <Sheet title={hasConflicts ? localize(recipe.title) : t('week.pickSlot')} onClose={onClose}>
-      {hasConflicts ? <ConflictConfirmation planner={planner} /> : <OtherWeekNotice />}
+      {hasConflicts ? <ConflictConfirmation planner={planner} /> : <WeekSwitcher />}
       {!hasConflicts && access !== 'read' && (
         <SlotPicker
           initialDay={planner.choice?.position.day ?? initialDay}

@@ -1,11 +1,12 @@
 import type { RecipeCard, SlotPosition } from '@calebasse/core';
-import { DAYS, getSlotId } from '@calebasse/core';
-import { type ReactElement, use, useMemo } from 'react';
+import { addDays, DAYS, getSlotId } from '@calebasse/core';
+import type { ReactElement } from 'react';
 import { useRecipe } from '@/lib/hooks/use-recipe';
 import { useWeek } from '@/lib/hooks/use-week';
-import { WeekOffsetContext } from '@/lib/hooks/use-week-identity';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
 import { formatAdvance, formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { WeekScope } from '../shell/WeekProvider';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 
@@ -47,18 +48,14 @@ const WeekReminders = ({ day }: { day: number }): ReactElement[] =>
 
 /** What to soak, marinate or ferment on `day` for a later meal, next Monday's included. */
 export const AdvanceReminders = ({ day }: { day: number }): ReactElement => {
-  const [offset, setOffset] = use(WeekOffsetContext);
-  const nextWeek = useMemo(
-    (): [number, typeof setOffset] => [offset + 1, setOffset],
-    [offset, setOffset],
-  );
+  const { weekStart } = useWeekIdentity();
   return (
     <>
       <WeekReminders day={day} />
       {day === DAYS.length - 1 && (
-        <WeekOffsetContext value={nextWeek}>
+        <WeekScope weekStart={addDays(weekStart, 7)}>
           <WeekReminders day={-1} />
-        </WeekOffsetContext>
+        </WeekScope>
       )}
     </>
   );

@@ -1,10 +1,8 @@
-import { isBought } from '@calebasse/core';
+import { listRows } from '@calebasse/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useListRebuild } from '@/lib/hooks/use-list-rebuild';
-import { useMarketList } from '@/lib/hooks/use-market-list';
-import { useShoppingItems } from '@/lib/hooks/use-shopping-list';
+import { useShoppingList } from '@/lib/hooks/shopping/use-shopping-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { createStylesHook, radius, size, spacing } from '@/lib/theme';
 import { Icon } from '../ui/Icon';
@@ -15,9 +13,9 @@ import { Touchable } from '../ui/Touchable';
 export const ShoppingListLink = (): ReactElement => {
   const styles = useStyles();
   const { t } = useI18n();
-  const { isStale } = useListRebuild(null);
-  const { data: weekItems, isCurrent } = useShoppingItems(false);
-  const remainingItems = useMarketList(weekItems ?? []).items.filter((item) => !isBought(item));
+  const { data: list, missingRecipeCount } = useShoppingList();
+  const rows =
+    list && listRows(list).filter(({ status, isStaple }) => status !== 'bought' && !isStaple);
   return (
     <Touchable onPress={() => router.navigate('/list')} style={[layout.row, styles.link]}>
       <Icon name="basket-outline" color="leaf" />
@@ -25,8 +23,8 @@ export const ShoppingListLink = (): ReactElement => {
         <Text variant="button" color="leaf" style={layout.shrink}>
           {t('week.shoppingList')}
         </Text>
-        {isCurrent && !isStale && (
-          <Text color="leaf">{t('week.itemCount', { count: remainingItems.length })}</Text>
+        {rows && missingRecipeCount === 0 && (
+          <Text color="leaf">{t('week.itemCount', { count: rows.length })}</Text>
         )}
       </View>
       <Icon name="chevron-forward" color="leaf" size={size.iconSmall} />

@@ -1,5 +1,7 @@
 import { getPreferencesKey } from '@calebasse/core';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { useWeek } from '@/lib/hooks/use-week';
@@ -7,6 +9,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout-styles';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
@@ -43,7 +46,18 @@ export const WeekView = (): ReactElement => {
         </TabHeader>
       }
     >
-      <WeekSwitcher />
+      <View style={layout.wrap}>
+        <View style={layout.grow}>
+          <WeekSwitcher />
+        </View>
+        <Button
+          tone="tinted"
+          icon="options-outline"
+          label={t('week.rhythm')}
+          fullLabel={t('rhythm.title')}
+          onPress={() => router.push('/rhythm')}
+        />
+      </View>
       {week.status === 'ready' && <OfflineBanner />}
       {hasNewPreferences && (
         <Banner

@@ -85,7 +85,7 @@ export const DishMosaic = (): ReactElement => (
 const styles = StyleSheet.create({
   mosaic: {
     flex: 1,
-    minHeight: 2 * size.cardArt,
+    minHeight: size.cardArt,
     maxHeight: size.formWidth,
     gap: spacing.sm,
     overflow: 'hidden',

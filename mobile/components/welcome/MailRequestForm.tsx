@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { requestPasswordReset, requestSignInLink } from '@/lib/api/auth';
+import { requestLink, requestPasswordReset } from '@/lib/api/auth';
 import { emailFormSchema } from '@/lib/credentials';
 import { useOnlineMutation } from '@/lib/hooks/use-online-mutation';
 import { getErrorMessage } from '@/lib/i18n/error-message';
@@ -26,7 +26,7 @@ export const MailRequestForm = ({ mode }: { mode: 'link' | 'reset' }): ReactElem
     mutationFn: async (email: string) => {
       if (mode === 'reset') return requestPasswordReset(email, locale);
       updateDeviceSettings({ linkEmail: email });
-      return requestSignInLink(email, locale);
+      return requestLink(email, locale, 'sign_in');
     },
   });
 

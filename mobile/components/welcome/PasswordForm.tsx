@@ -13,7 +13,7 @@ import { EmailField, PasswordField } from './CredentialFields';
 import { FormPage } from './FormPage';
 
 export const PasswordForm = ({ mode }: { mode: 'signUp' | 'signIn' }): ReactElement => {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
   const isSignUp = mode === 'signUp';
   const params = useLocalSearchParams<{ email?: string }>();
   const { control, handleSubmit, getValues, setFocus } = useForm<Credentials>({
@@ -22,7 +22,7 @@ export const PasswordForm = ({ mode }: { mode: 'signUp' | 'signIn' }): ReactElem
   });
   const { mutate, isPending, error } = useOnlineMutation({
     mutationFn: ({ email, password }: Credentials) =>
-      isSignUp ? signUpWithPassword(email, password) : signInWithPassword(email, password),
+      isSignUp ? signUpWithPassword(email, password, locale) : signInWithPassword(email, password),
   });
 
   const submitForm = handleSubmit((credentials) => mutate(credentials));

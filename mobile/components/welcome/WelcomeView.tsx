@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { LANGUAGE_NAMES } from '@/lib/i18n';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { updateDeviceSettings } from '@/lib/offline/device-settings';
+import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
 import { createStylesHook, size, spacing } from '@/lib/theme';
 import { BrandMark } from '../ui/BrandMark';
 import { Button } from '../ui/Button';
@@ -15,6 +15,7 @@ import { DishMosaic } from './DishMosaic';
 export const WelcomeView = (): ReactElement => {
   const styles = useStyles();
   const { t, locale } = useI18n();
+  const isInvited = useDeviceSettings(({ invitationCode }) => invitationCode !== null);
   const otherLocale = locale === 'fr' ? 'en' : 'fr';
   return (
     <SafeAreaView role="main" style={styles.screen}>
@@ -32,29 +33,35 @@ export const WelcomeView = (): ReactElement => {
               onPress={() => updateDeviceSettings({ locale: otherLocale })}
             />
           </View>
-          <Text variant="hero" role="heading">
-            {t('welcome.headline')}
-            {'\n'}
-            <Text variant="heroItalic" color="primary">
-              {t('welcome.headlineAccent')}
+          {isInvited ? (
+            <Text variant="title" role="heading">
+              {t('household.invited')}
             </Text>
-          </Text>
-          <Text color="muted">{t('welcome.pitch')}</Text>
-        </View>
-        <View style={[layout.column, styles.column]}>
-          <Button
-            isLarge
-            label={t('welcome.signUp')}
-            onPress={() => router.push('/welcome/sign-up')}
-          />
-          <Button
-            isLarge
-            tone="secondary"
-            label={t('welcome.signIn')}
-            onPress={() => router.push('/welcome/sign-in')}
-          />
+          ) : (
+            <Text variant="hero" role="heading">
+              {t('welcome.headline')}
+              {'\n'}
+              <Text variant="heroItalic" color="primary">
+                {t('welcome.headlineAccent')}
+              </Text>
+            </Text>
+          )}
+          <Text color="muted">{t(isInvited ? 'household.invitedHint' : 'welcome.pitch')}</Text>
         </View>
       </ScrollView>
+      <View style={[layout.column, styles.column, styles.actions]}>
+        <Button
+          isLarge
+          label={t('welcome.signUp')}
+          onPress={() => router.push('/welcome/sign-up')}
+        />
+        <Button
+          isLarge
+          tone="secondary"
+          label={t('welcome.signIn')}
+          onPress={() => router.push('/welcome/sign-in')}
+        />
+      </View>
     </SafeAreaView>
   );
 };
@@ -67,5 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
+  actions: { paddingBottom: spacing.xxl },
   column: { maxWidth: size.formWidth, gap: spacing.sm },
 }));

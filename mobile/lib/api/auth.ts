@@ -1,4 +1,4 @@
-import type { Locale } from '@calebasse/core';
+import type { CallableInput, CallableResults, LinkPurpose, Locale } from '@calebasse/core';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
@@ -22,8 +22,16 @@ const call = createCallFunction(functions);
 export const subscribeToUser = (listener: (user: SignedInUser | null) => void): (() => void) =>
   onAuthStateChanged(auth, (user) => listener(user && { id: user.uid, email: user.email ?? '' }));
 
-export const signUpWithPassword = async (email: string, password: string): Promise<void> => {
+export const signUpWithPassword = async (
+  email: string,
+  password: string,
+  locale: Locale,
+): Promise<void> => {
   await withTimeout(createUserWithEmailAndPassword(auth, email, password));
+  // Sign-up does not wait for the mail, and Profile offers to send it again.
+  requestLink(email, locale, 'verify').catch((error) =>
+    console.warn('Could not send the verification link', error),
+  );
 };
 
 export const signInWithPassword = async (email: string, password: string): Promise<void> => {
@@ -38,22 +46,36 @@ export const requestPasswordReset = async (email: string, locale: Locale): Promi
   });
 };
 
-export const requestSignInLink = async (email: string, locale: Locale): Promise<void> => {
-  await call('sendMagicLink', { email, locale });
+export const requestLink = async (
+  email: string,
+  locale: Locale,
+  purpose: LinkPurpose,
+): Promise<void> => {
+  await call('sendMagicLink', { email, locale, purpose });
 };
 
-export const signInWithLink = async (
-  email: string,
-  token: string,
-): Promise<{ isPasswordRemoved: boolean }> => {
-  const { custom_token, password_removed } = await call('exchangeMagicLink', { email, token });
-  await withTimeout(signInWithCustomToken(auth, custom_token));
-  return { isPasswordRemoved: password_removed };
+/** Signs in with the link, unless it first needs the account's password. */
+export const exchangeLink = async (
+  request: CallableInput<'exchangeMagicLink'>,
+): Promise<CallableResults['exchangeMagicLink']> => {
+  const result = await call('exchangeMagicLink', request);
+  if (result.status === 'signed_in')
+    await withTimeout(signInWithCustomToken(auth, result.custom_token));
+  return result;
+};
+
+export const fetchIsEmailVerified = async (): Promise<boolean> => {
+  await auth.authStateReady();
+  await auth.currentUser?.reload();
+  return auth.currentUser?.emailVerified ?? true;
 };
 
 export const setPassword = async (password: string): Promise<void> => {
   if (!auth.currentUser) throw new Error('setPassword requires a signed-in user');
+  const { email } = auth.currentUser;
   await withTimeout(updatePassword(auth.currentUser, password));
+  // The change ends every session that began before it, this one included.
+  await signInWithPassword(email ?? '', password);
 };
 
 export const signOutUser = (): Promise<void> => signOut(auth);

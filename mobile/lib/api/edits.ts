@@ -1,65 +1,92 @@
-import { type Edit, getPlanOwnerId } from '@calebasse/core';
-import { type DocumentData, doc, serverTimestamp } from 'firebase/firestore';
+import {
+  type Edit,
+  type EntryEdit,
+  getEntryCollectionPath,
+  getEntryId,
+  toManualItem,
+} from '@calebasse/core';
+import {
+  arrayRemove,
+  arrayUnion,
+  type DocumentData,
+  doc,
+  type Firestore,
+  serverTimestamp,
+} from 'firebase/firestore';
+import omit from 'lodash/omit';
 import { commitWrites } from './commit';
+import { isRefusal } from './errors';
 import type { ApiContext } from './types';
 
-interface DocumentWrite {
-  path: string;
-  fields: DocumentData;
-  /** Added when the document does not exist. Without them, the edit is dropped in that case. */
-  initialFields?: DocumentData;
-}
-
-const toRecipeEntryWrite = (
-  collectionName: string,
-  userId: string,
-  recipeId: string,
-  fields: DocumentData,
-): DocumentWrite => ({
-  path: `${collectionName}/${userId}_${recipeId}`,
-  fields,
-  initialFields: { user_id: userId, recipe_id: recipeId, created_at: serverTimestamp() },
-});
-
-const toDocumentWrite = (edit: Edit, userId: string): DocumentWrite => {
-  switch (edit.kind) {
-    case 'mark':
-      if (getPlanOwnerId(edit.plan_id) !== userId) {
-        const { plan_id, item_id, mark, manual_content } = edit;
-        return {
-          path: `plans/${plan_id}/marks/${userId}_${item_id}`,
-          fields: mark,
-          initialFields: { user_id: userId, item_id, ...(manual_content && { manual_content }) },
-        };
-      }
-      return {
-        path: `plans/${edit.plan_id}/items/${edit.item_id}`,
-        fields: edit.mark,
-        initialFields: edit.manual_content && { ...edit.manual_content, plan_id: edit.plan_id },
-      };
-    case 'favourite':
-      return toRecipeEntryWrite('favourites', userId, edit.recipe_id, { saved: edit.saved });
-    case 'note':
-      return toRecipeEntryWrite('notes', userId, edit.recipe_id, { text: edit.text });
+const toDocumentWrite = (
+  edit: Edit,
+  user_id: string,
+  updated_at: number,
+): { path: string; fields: DocumentData } => {
+  const stamp = { user_id, updated_at, synced_at: serverTimestamp() };
+  if (edit.kind === 'entry') {
+    const { scope, content } = edit;
+    const path = `${getEntryCollectionPath(scope)}/${getEntryId({ user_id, content })}`;
+    return { path, fields: { ...stamp, content } };
   }
+  const { recipe_id } = edit;
+  if (edit.kind === 'hiding') {
+    const hidden_recipe_ids = (edit.hidden ? arrayUnion : arrayRemove)(recipe_id);
+    return { path: `profiles/${user_id}`, fields: { hidden_recipe_ids } };
+  }
+  const fields = { ...stamp, recipe_id, created_at: serverTimestamp() };
+  return edit.kind === 'note'
+    ? { path: `notes/${user_id}_${recipe_id}`, fields: { ...fields, text: edit.text } }
+    : { path: `favourites/${user_id}_${recipe_id}`, fields: { ...fields, saved: edit.saved } };
+};
+
+/**
+ * Copies the owner's entry to the spec's item. It is refused when a later tick is stored or the item
+ * is not; `rebuildList` gives an item that it creates its `checked` from the entries.
+ */
+const updateItem = async (
+  firestore: Firestore,
+  { item, content }: EntryEdit,
+  updated_at: number,
+): Promise<void> => {
+  if (!item || !('item_id' in content)) return;
+  const reference = doc(firestore, 'plans', item.plan_id, 'items', content.item_id);
+  await commitWrites(firestore, (transaction) => {
+    if (content.kind !== 'typed_item')
+      transaction.update(reference, { checked: item.checked, updated_at });
+    else if (content.removed) transaction.delete(reference);
+    else
+      transaction.set(reference, {
+        ...omit(toManualItem(content), 'id', 'plural', 'uses'),
+        ...item,
+        updated_at,
+      });
+  }).catch((error: unknown) => {
+    if (!isRefusal(error)) throw error;
+  });
 };
 
 export interface EditsApi {
-  /** Resolves with false when a later edit has won, or the item has left the list. */
+  /** Resolves with false when a later edit has won. */
   sendEdit: (edit: Edit, updatedAt: number) => Promise<boolean>;
 }
 
 export const createEditsApi = ({ firestore, userId }: ApiContext): EditsApi => ({
-  sendEdit: (edit, updatedAt) =>
-    commitWrites(firestore, async (transaction) => {
-      const { path, fields, initialFields } = toDocumentWrite(edit, userId);
-      const stampedFields = { ...fields, updated_at: updatedAt, synced_at: serverTimestamp() };
-      const snapshot = await transaction.get(doc(firestore, path));
+  sendEdit: async (edit, updatedAt) => {
+    const { path, fields } = toDocumentWrite(edit, userId, updatedAt);
+    const reference = doc(firestore, path);
+    try {
+      await commitWrites(firestore, (transaction) => {
+        transaction.set(reference, fields, { merge: edit.kind === 'hiding' });
+      });
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      // The rules refuse an older edit with the same code as an invalid one.
+      const snapshot = await commitWrites(firestore, (transaction) => transaction.get(reference));
       if (snapshot.get('updated_at') > updatedAt) return false;
-      if (snapshot.exists()) transaction.update(snapshot.ref, stampedFields);
-      else if (initialFields)
-        transaction.set(doc(firestore, path), { ...initialFields, ...stampedFields });
-      else return false;
-      return true;
-    }),
+      throw error;
+    }
+    if (edit.kind === 'entry') await updateItem(firestore, edit, updatedAt);
+    return true;
+  },
 });

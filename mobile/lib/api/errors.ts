@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 export class AppError extends Error {
   readonly code: string;
 
-  constructor(code: 'offline' | 'timeout' | 'storage-full', message: string) {
+  constructor(code: 'offline' | 'timeout' | 'storage-full' | 'refused', message: string) {
     super(message);
     this.code = `app/${code}`;
   }
@@ -21,6 +21,10 @@ export const isDroppedRequest = (error: unknown): boolean =>
 
 export const isOfflineError = (error: unknown): boolean =>
   OFFLINE_CODES.includes(getErrorCode(error)) || isDroppedRequest(error);
+
+/** The server has answered, and will give the same answer to the same request. */
+export const isRefusal = (error: unknown): boolean =>
+  ['permission-denied', 'invalid-argument', 'not-found'].includes(getErrorCode(error));
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

@@ -2,8 +2,6 @@ import {
   getSlotId,
   type Household,
   householdSchema,
-  type MemberMark,
-  memberMarkSchema,
   type Proposal,
   proposalSchema,
   type SlotPosition,
@@ -11,15 +9,10 @@ import {
 import { collection, doc } from 'firebase/firestore';
 import { commitWrites } from './commit';
 import { subscribeToChanges, subscribeToDocument } from './subscriptions';
-import type { ApiContext, Changes, Observer, Unsubscribe } from './types';
+import type { ApiContext, Observer, Unsubscribe } from './types';
 
 export interface HouseholdApi {
   subscribeToHousehold: (ownerId: string, observer: Observer<Household | null>) => Unsubscribe;
-  subscribeToMarks: (
-    planId: string,
-    cursor: number,
-    observer: Observer<Changes<MemberMark>>,
-  ) => Unsubscribe;
   subscribeToProposals: (planId: string, observer: Observer<Proposal[]>) => Unsubscribe;
   proposeRecipe: (planId: string, position: SlotPosition, recipeId: string) => Promise<void>;
 }
@@ -27,13 +20,6 @@ export interface HouseholdApi {
 export const createHouseholdApi = ({ firestore, userId }: ApiContext): HouseholdApi => ({
   subscribeToHousehold: (ownerId, observer) =>
     subscribeToDocument(doc(firestore, 'households', ownerId), householdSchema, observer),
-  subscribeToMarks: (planId, cursor, observer) =>
-    subscribeToChanges(
-      collection(firestore, 'plans', planId, 'marks'),
-      memberMarkSchema,
-      cursor,
-      observer,
-    ),
   // With no cursor, each snapshot is the whole collection, so an answered proposal disappears.
   subscribeToProposals: (planId, { next, error }) =>
     subscribeToChanges(collection(firestore, 'plans', planId, 'proposals'), proposalSchema, 0, {

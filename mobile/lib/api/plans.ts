@@ -1,11 +1,13 @@
 import {
+  type EntryScope,
+  getEntryCollectionPath,
   getSlotId,
+  type ListEntry,
+  listEntrySchema,
   type Plan,
   planSchema,
-  type ShoppingItem,
   type Slot,
   type SlotPosition,
-  shoppingItemSchema,
   slotSchema,
 } from '@calebasse/core';
 import { collection, doc, serverTimestamp } from 'firebase/firestore';
@@ -22,10 +24,10 @@ export interface PlansApi {
     cursor: number,
     observer: Observer<Changes<Slot>>,
   ) => Unsubscribe;
-  subscribeToItems: (
-    planId: string,
+  subscribeToEntries: (
+    scope: EntryScope,
     cursor: number,
-    observer: Observer<Changes<ShoppingItem>>,
+    observer: Observer<Changes<ListEntry>>,
   ) => Unsubscribe;
   updateSlot: (planId: string, position: SlotPosition, settings: SlotSettings) => Promise<void>;
 }
@@ -40,10 +42,10 @@ export const createPlansApi = ({ firestore }: ApiContext): PlansApi => ({
       cursor,
       observer,
     ),
-  subscribeToItems: (planId, cursor, observer) =>
+  subscribeToEntries: (scope, cursor, observer) =>
     subscribeToChanges(
-      collection(firestore, 'plans', planId, 'items'),
-      shoppingItemSchema,
+      collection(firestore, getEntryCollectionPath(scope)),
+      listEntrySchema,
       cursor,
       observer,
     ),

@@ -46,8 +46,8 @@ export const subscribeToChanges = <Document>(
       for (const document of snapshot.docs) {
         const data = document.data();
         const result = schema.safeParse({ ...data, id: document.id });
-        if (!result.success) return observer.error(result.error);
-        changes.documents[document.id] = result.data;
+        if (result.success) changes.documents[document.id] = result.data;
+        else console.warn(`Skipping unreadable document ${document.ref.path}`);
         changes.cursor = Math.max(changes.cursor, Math.floor(data.synced_at?.toMillis() ?? 0));
       }
       observer.next(changes);

@@ -20,11 +20,11 @@ const applyNetworkState = ({ isConnected }: NetworkState): void =>
 const applyUser = (user: SignedInUser | null): void =>
   updateDeviceSettings(user ? { user, linkEmail: null } : { user });
 
-/** When a session expires, its unsent edits are kept until the next sign-in shows whose phone it is. */
+/** Unsent edits exist nowhere else, so they wait for their owner's next sign-in. */
 const removeOtherAccounts = async (userId: string | undefined): Promise<void> => {
   const storage = createScopedStorage(AsyncStorage, ACCOUNTS_SCOPE);
-  const otherKeys = (await storage.listKeys()).filter((key) =>
-    userId ? !key.startsWith(`${userId}/`) : !key.includes(`/${EDIT_KEY_PREFIX}`),
+  const otherKeys = (await storage.listKeys()).filter(
+    (key) => !key.startsWith(`${userId}/`) && !key.includes(`/${EDIT_KEY_PREFIX}`),
   );
   await Promise.all(otherKeys.map(storage.removeItem));
   if (otherKeys.length > 0) removeSavedFiles();

@@ -8,7 +8,7 @@ import {
   resolveRestrictions,
 } from '@calebasse/core';
 import { useCallback, useMemo } from 'react';
-import { useCatalogue } from './use-catalogue';
+import { useDictionary } from './use-catalogue';
 import { useSharedProfile } from './use-household';
 
 /** Until the dictionary loads, conflicts are still found from the card's own diet tags. */
@@ -16,7 +16,7 @@ const EMPTY_DICTIONARY = createDictionary({ ingredients: [], families: [] });
 
 export const useRestrictions = (): { restrictions: Restrictions; dictionary: Dictionary } => {
   const profile = useSharedProfile();
-  const dictionary = useCatalogue().data?.dictionary ?? EMPTY_DICTIONARY;
+  const dictionary = useDictionary() ?? EMPTY_DICTIONARY;
   const restrictions = useMemo(
     () => resolveRestrictions(profile, dictionary),
     [profile, dictionary],

@@ -1,9 +1,9 @@
 import { type Household, mergeProfiles } from '@calebasse/core';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { resources } from '../offline/resources';
 import { useAccount } from './use-account';
 import { type Loadable, useLiveData } from './use-live-data';
-import { useProfile } from './use-profile';
+import { DEFAULT_PROFILE, useProfile } from './use-profile';
 
 export interface Membership {
   /** Whose weeks the app shows. */
@@ -19,20 +19,37 @@ export const useMembership = (): Membership => {
   return { ownerId, isOwner: ownerId === userId, isShared: household_id !== null };
 };
 
-/** A household of one has no document, and opens no listener. */
-export const useHousehold = (): Loadable<Household> => {
-  const { ownerId, isShared } = useMembership();
-  const { data, pendingReason } = useLiveData(resources.household(ownerId), isShared);
-  return { data: isShared ? (data?.value ?? null) : null, pendingReason };
-};
+/** A household of one has no document, so its `data` stays `null`. */
+interface HouseholdState extends Loadable<Household> {
+  isKnown: boolean;
+  sharedProfile: Household['shared'];
+}
 
-/** The size, restrictions and family recipes of all members. */
-export const useSharedProfile = (): Household['shared'] => {
+/** Merging costs time in proportion to the family recipes, so it is done once for every hook. */
+export const HouseholdContext = createContext<HouseholdState>({
+  data: null,
+  pendingReason: 'loading',
+  isKnown: false,
+  sharedProfile: DEFAULT_PROFILE,
+});
+
+export const useHouseholdState = (): HouseholdState => {
   const profile = useProfile();
-  const shared = useHousehold().data?.shared;
+  const { ownerId, isShared } = useMembership();
+  const { data: stored, pendingReason } = useLiveData(resources.household(ownerId), isShared);
+  const data = isShared ? (stored?.value ?? null) : null;
   // The user's own changes count at once, before the server has copied them to the household.
+  const sharedProfile = useMemo(
+    () => (data ? mergeProfiles({ ...profile, ...data.shared }, [profile]) : profile),
+    [profile, data],
+  );
   return useMemo(
-    () => (shared ? mergeProfiles({ ...profile, ...shared }, [profile]) : profile),
-    [profile, shared],
+    () => ({ data, pendingReason, sharedProfile, isKnown: data !== null || !isShared }),
+    [data, pendingReason, sharedProfile, isShared],
   );
 };
+
+export const useHousehold = (): HouseholdState => use(HouseholdContext);
+
+/** The size, restrictions and family recipes of all members. */
+export const useSharedProfile = (): Household['shared'] => useHousehold().sharedProfile;

@@ -1,19 +1,22 @@
+import { MAX_FAMILY_RECIPE_COUNT } from '@calebasse/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsOffline } from '../offline/connection';
 import { pruneStoredQueries } from '../offline/query-persister';
-import { type LiveResource, resources } from '../offline/resources';
+import { type LiveResource, PLAN_QUERY_KINDS, resources } from '../offline/resources';
 import { cacheAppShell } from '../platform/app-shell';
+import { useBackgroundRebuild } from './shopping/use-list-rebuild';
 import { useAccount } from './use-account';
+import { useFamilyCardSync } from './use-family-cards';
 import { useFavouriteIds } from './use-favourites';
-import { useSharedProfile } from './use-household';
-import { useListRebuild } from './use-list-rebuild';
+import { useMembership, useSharedProfile } from './use-household';
 import { useLiveData } from './use-live-data';
-import { useStoredRecipes } from './use-recipe';
+import { useProfile } from './use-profile';
 import { useRecipeIndex } from './use-recipe-index';
+import { useRecipeQueryOptions } from './use-recipe-query';
 import { useWeek } from './use-week';
+import { useWeekRecipes } from './use-week-recipes';
 
-/** Long enough for a run of swaps to cause one rebuild. */
-const BACKGROUND_REBUILD_DELAY_MS = 2500;
 const MAX_STORED_FAVOURITES = 150;
 const PRUNE_DELAY_MS = 10_000;
 
@@ -23,18 +26,38 @@ const useFirstSync = <Data>(resource: LiveResource<Data>): void => {
   useLiveData(resource, !isPending && data === null);
 };
 
-/** Keeps a week, its list and its recipes on the phone, ready for the market. Returns the recipes' ids. */
-export const useWeekPreparation = (otherRecipeIds: string[]): string[] => {
-  const { planId, slots, status } = useWeek();
-  const { isRetired } = useRecipeIndex();
-  const recipeIds = [
-    ...new Set([...slots.flatMap(({ recipe_id }) => recipe_id ?? []), ...otherRecipeIds]),
-  ].filter((id) => !isRetired(id));
+/** Stores recipes one at a time and observes none, so the cost is linear and spread out. */
+const useRecipePrefetch = (recipeIds: string[]): void => {
+  const { queryClient } = useAccount().cache;
+  const { getRevision } = useRecipeIndex();
+  const getQueryOptions = useRecipeQueryOptions();
+  const isOffline = useIsOffline();
+  const signature = recipeIds.map((id) => `${id}:${getRevision(id)}`).join();
 
-  useStoredRecipes(recipeIds);
-  useListRebuild(BACKGROUND_REBUILD_DELAY_MS);
-  useLiveData(resources.items(planId), status === 'ready');
-  return recipeIds;
+  const prefetchRecipes = useEffectEvent(async (signal: AbortSignal) => {
+    for (const id of recipeIds) {
+      const revision = getRevision(id);
+      if (signal.aborted || revision === undefined) continue;
+      const recipe = await queryClient.ensureQueryData(getQueryOptions(id)).catch(() => undefined);
+      if (recipe !== undefined && (recipe?.revision ?? 0) < revision)
+        await queryClient.prefetchQuery({ ...getQueryOptions(id), staleTime: 0 });
+    }
+  });
+  useEffect(() => {
+    if (isOffline || signature === '') return;
+    const controller = new AbortController();
+    void prefetchRecipes(controller.signal);
+    return () => controller.abort();
+  }, [signature, isOffline]);
+};
+
+/** Keeps a week, its recipes and its purchases on the phone. Returns the recipes' ids. */
+export const useWeekPreparation = (): string[] => {
+  const { weekStart, status } = useWeek();
+  const scope = { owner_id: useMembership().ownerId, week_start: weekStart };
+  useBackgroundRebuild();
+  useLiveData(resources.entries(scope), status === 'ready');
+  return useWeekRecipes().recipeIds;
 };
 
 /** Prepares the week on screen, the favourites and the family recipes, and prunes what is older. */
@@ -42,21 +65,29 @@ export const useOfflinePreparation = (isPreparingNextWeek: boolean): void => {
   const { storage } = useAccount();
   const { planId, weekOffset, status } = useWeek();
   const favouriteIds = useFavouriteIds(false).data;
-  const recipeIds = useWeekPreparation([
-    ...Object.keys(useSharedProfile().recipe_revisions),
+  const weekRecipeIds = useWeekPreparation();
+  // The user's own recipes come first.
+  const familyIds = Object.keys({
+    ...useProfile().recipe_revisions,
+    ...useSharedProfile().recipe_revisions,
+  });
+  const otherRecipeIds = [
+    ...familyIds.slice(0, MAX_FAMILY_RECIPE_COUNT),
     ...(favouriteIds ?? []).slice(0, MAX_STORED_FAVOURITES),
-  ]);
+  ];
+  useRecipePrefetch(otherRecipeIds);
+  useFamilyCardSync();
   useFirstSync(resources.favourites());
   useFirstSync(resources.notes());
   useEffect(cacheAppShell, []);
 
   const pruneStorage = useEffectEvent(() => {
-    // Plan ids end with their date, so a later week has a greater id.
-    void pruneStoredQueries(
-      storage,
-      ([kind, id]) =>
-        id === undefined || (kind === 'recipe' ? recipeIds.includes(id) : id >= planId),
-    );
+    const recipeIds = new Set([...weekRecipeIds, ...otherRecipeIds]);
+    void pruneStoredQueries(storage, ([kind, id = '']) => {
+      if (kind === 'recipe') return recipeIds.has(id);
+      // Plan ids end with their date, so a later week has a greater id.
+      return !PLAN_QUERY_KINDS.includes(kind) || id >= planId;
+    });
   });
   const canPrune =
     !isPreparingNextWeek && weekOffset === 0 && status === 'ready' && favouriteIds !== null;

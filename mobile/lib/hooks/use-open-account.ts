@@ -1,29 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import noop from 'lodash/noop';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { AccountApi } from '../api/account-api';
-import { getErrorCode } from '../api/errors';
 import { type Account, openAccount } from '../offline/account';
 import { useConnectionStore } from '../offline/connection';
-import { endSessionIfInvalid } from '../session';
+import { endInvalidSession } from '../session';
 
 const FIRST_ANSWER_TIMEOUT_MS = 10_000;
 
-const createListenerErrorHandler = (api: AccountApi): ((error: unknown) => void) => {
-  let sessionCheck: Promise<void> | undefined;
-  return (error) => {
-    // Every listener fails at the same moment; one check serves them all.
-    if (sessionCheck || getErrorCode(error) !== 'permission-denied') return;
-    sessionCheck = endSessionIfInvalid(api)
-      .catch((checkError) => console.warn('Session check failed', checkError))
-      .finally(() => {
-        sessionCheck = undefined;
-      });
-  };
-};
-
 /** Retries failed work whenever the connection or the app comes back. */
-const subscribeToConnection = ({ api, retryFailures }: Account): (() => void) => {
+const subscribeToConnection = ({ api, checkSession, retryFailures }: Account): (() => void) => {
   // Firestore reports nothing until Auth has a token, which a hanging connection never delivers.
   const firstAnswerTimer = setTimeout(
     () => useConnectionStore.setState({ isServerReachable: false }),
@@ -37,10 +24,15 @@ const subscribeToConnection = ({ api, retryFailures }: Account): (() => void) =>
     if (state.hasNetwork && !previous.hasNetwork) void api.reconnect().then(retryFailures);
     if (state.isServerReachable && !previous.isServerReachable) retryFailures();
   });
+  const resumeWork = (): void => {
+    retryFailures();
+    // Only a callable learns of a password reset, and it then tells the rules.
+    checkSession().catch(noop);
+  };
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') retryFailures();
+    if (appState === 'active') resumeWork();
   });
-  retryFailures();
+  resumeWork();
   return () => {
     clearTimeout(firstAnswerTimer);
     stopReachability();
@@ -64,7 +56,7 @@ export const useOpenAccount = (
         api,
         deviceStorage: AsyncStorage,
         getDeviceTime: () => Date.now(),
-        onListenerError: createListenerErrorHandler(api),
+        onSessionEnd: (status) => void endInvalidSession(api, status),
       }),
     );
     opening.then(setAccount, setError);

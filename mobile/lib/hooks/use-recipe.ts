@@ -1,20 +1,38 @@
 import type { Recipe } from '@calebasse/core';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from './use-account';
 import { type Loadable, usePendingReason } from './use-live-data';
 import { useRecipeIndex } from './use-recipe-index';
 import { recipeKeys, useRecipeQueryOptions } from './use-recipe-query';
 
+interface StoredRecipes {
+  recipes: Recipe[];
+  /** In the order of the ids; `undefined` until loaded, and `null` for an unavailable recipe. */
+  revisions: (number | null | undefined)[];
+  pendingCount: number;
+  failedCount: number;
+}
+
+const combineResults = (results: UseQueryResult<Recipe | null>[]): StoredRecipes => ({
+  recipes: results.flatMap(({ data }) => data ?? []),
+  revisions: results.map(({ data }) => (data ? data.revision : data)),
+  pendingCount: results.filter(({ isPending }) => isPending).length,
+  failedCount: results.filter(({ isLoadingError }) => isLoadingError).length,
+});
+
 /** Downloads and stores the recipes, and again whenever the index has a newer revision. */
-export const useStoredRecipes = (recipeIds: string[]): void => {
+export const useStoredRecipes = (recipeIds: string[]): StoredRecipes => {
   const { cache } = useAccount();
   const { getRevision } = useRecipeIndex();
-  const results = useQueries({ queries: recipeIds.map(useRecipeQueryOptions()) });
+  const stored = useQueries({
+    queries: recipeIds.map(useRecipeQueryOptions()),
+    combine: combineResults,
+  });
   const outdatedIds = recipeIds
     .filter((id, index) => {
-      const stored = results[index]?.data;
-      return stored !== undefined && (stored?.revision ?? 0) < (getRevision(id) ?? 0);
+      const revision = stored.revisions[index];
+      return revision !== undefined && (revision ?? 0) < (getRevision(id) ?? 0);
     })
     .join();
 
@@ -26,6 +44,7 @@ export const useStoredRecipes = (recipeIds: string[]): void => {
       );
     }
   }, [cache, outdatedIds]);
+  return stored;
 };
 
 export const useRecipe = (recipeId: string): Loadable<Recipe> & { isUnavailable: boolean } => {

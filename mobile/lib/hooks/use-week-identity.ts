@@ -1,12 +1,20 @@
-import { addDays, type CalendarDate, getDayIndex, getPlanId, getWeekStart } from '@calebasse/core';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  getDayIndex,
+  getPlanId,
+  getWeekStart,
+} from '@calebasse/core';
 import { createContext, use } from 'react';
 import { useMembership } from './use-household';
 import { useToday } from './use-today';
 
 export const MAX_WEEK_OFFSET = 1;
 
-/** The week that every screen shows, counted from the current one, and its setter. */
-export const WeekOffsetContext = createContext<[number, (offset: number) => void]>([0, () => {}]);
+export type WeekState = [CalendarDate, (weekStart: CalendarDate) => void];
+
+/** The Monday of the week that a screen shows, and its setter. */
+export const WeekContext = createContext<WeekState>(['', () => {}]);
 
 export interface WeekIdentity {
   weekStart: CalendarDate;
@@ -17,8 +25,8 @@ export interface WeekIdentity {
 }
 
 export const useWeekIdentity = (): WeekIdentity => {
-  const [weekOffset] = use(WeekOffsetContext);
-  const weekStart = addDays(getWeekStart(useToday()), 7 * weekOffset);
+  const [weekStart] = use(WeekContext);
+  const weekOffset = countDaysBetween(getWeekStart(useToday()), weekStart) / 7;
   const { ownerId, isOwner } = useMembership();
   const currentAccess = isOwner ? 'edit' : 'propose';
   return {

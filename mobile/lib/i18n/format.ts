@@ -10,9 +10,10 @@ import {
   type LocalizedText,
   type Meal,
   type RecipeCard,
+  type RecipeIngredient,
+  type SaleUnit,
   type SlotPosition,
   toDisplayAmount,
-  type Unit,
 } from '@calebasse/core';
 import type { I18n } from './use-i18n';
 
@@ -21,12 +22,15 @@ export const capitalize = (text: string): string => text.charAt(0).toUpperCase()
 export const formatNumber = (value: number, { locale }: I18n): string =>
   locale === 'fr' ? String(value).replace('.', ',') : String(value);
 
-export const formatExactAmount = ({ quantity, unit }: Amount, i18n: I18n): string => {
+export const formatExactAmount = (
+  { quantity, unit }: { quantity: number; unit: SaleUnit },
+  i18n: I18n,
+): string => {
   const number = formatNumber(quantity, i18n);
+  if (unit === 'piece') return number;
+  const isPackage = unit === 'head' || unit === 'packet' || unit === 'jar' || unit === 'bottle';
   // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
-  return unit === 'piece'
-    ? number
-    : `${number} ${i18n.t(`units.${unit}`, { count: Math.max(1, quantity) })}`;
+  return `${number} ${i18n.t(isPackage ? `shopping.units.${unit}` : `units.${unit}`, { count: Math.max(1, quantity) })}`;
 };
 
 export const formatAmount = (amount: Amount, i18n: I18n): string =>
@@ -36,7 +40,7 @@ interface NamedQuantity {
   name: LocalizedText;
   plural?: LocalizedText | null;
   quantity: number | null;
-  unit: Unit;
+  unit: SaleUnit;
 }
 
 export const formatIngredientName = (
@@ -47,7 +51,7 @@ export const formatIngredientName = (
   return capitalize(localize(plural && !isSingle ? plural : name));
 };
 
-export const formatIngredientLine = (line: NamedQuantity, i18n: I18n): string => {
+export const formatIngredientLine = (line: RecipeIngredient, i18n: I18n): string => {
   const { quantity, unit } = line;
   const name = formatIngredientName(line, i18n);
   return quantity === null
@@ -83,14 +87,17 @@ export const formatMealName = (meal: Meal, isRamadan: boolean, { t }: I18n): str
 export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string =>
   i18n.t(`slotNames.${meal}`, { day: formatDayName(day, i18n) });
 
-export const formatWeekRange = (weekStart: CalendarDate, { t }: I18n): string => {
-  const weekEnd = addDays(weekStart, 6);
-  const isOneMonth = getMonthIndex(weekStart) === getMonthIndex(weekEnd);
-  const monthNames = t('calendar.shortMonths');
-  const formatDate = (date: CalendarDate): string =>
-    `${getDayOfMonth(date)} ${getListItem(monthNames, getMonthIndex(date))}`;
-  return `${isOneMonth ? getDayOfMonth(weekStart) : formatDate(weekStart)} – ${formatDate(weekEnd)}`;
+export const formatDate = (date: CalendarDate, { t }: I18n): string =>
+  `${getDayOfMonth(date)} ${getListItem(t('calendar.shortMonths'), getMonthIndex(date))}`;
+
+export const formatDateRange = (start: CalendarDate, end: CalendarDate, i18n: I18n): string => {
+  if (start === end) return formatDate(end, i18n);
+  const isOneMonth = getMonthIndex(start) === getMonthIndex(end);
+  return `${isOneMonth ? getDayOfMonth(start) : formatDate(start, i18n)} – ${formatDate(end, i18n)}`;
 };
+
+export const formatWeekRange = (weekStart: CalendarDate, i18n: I18n): string =>
+  formatDateRange(weekStart, addDays(weekStart, 6), i18n);
 
 export const formatConflict = (conflict: DietConflict, { t, localize }: I18n): string => {
   if (conflict.reason === 'not_light') return t('diet.notLight');

@@ -2,11 +2,13 @@ import {
   type Catalogue,
   createCatalogueCache,
   DICTIONARY_PART_ID,
+  type Dictionary,
   type IndexPart,
   indexPartSchema,
   type Manifest,
   manifestSchema,
 } from '@calebasse/core';
+import partition from 'lodash/partition';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecipesApi } from '../api/recipes';
 import type { ScopedStorage } from './storage';
@@ -17,6 +19,8 @@ const MAX_STORED_INDEX_LENGTH = 2_000_000;
 
 export interface CatalogueState {
   catalogue: Catalogue | null;
+  /** Set before the cards are: the list and the diet checks need nothing else. */
+  dictionary: Dictionary | null;
   /** False while a part is missing. Only a complete index can show that a recipe is retired. */
   isComplete: boolean;
   error: unknown;
@@ -30,6 +34,9 @@ export interface CatalogueStore {
 }
 
 const yieldToRendering = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+const putDictionaryFirst = (partIds: string[]): string[][] =>
+  partition(partIds, (id) => id === DICTIONARY_PART_ID);
 
 /** Keeps the dictionary, without which a stored recipe cannot be checked against the diet. */
 export const removeStoredCards = async (storage: ScopedStorage): Promise<void> => {
@@ -47,6 +54,7 @@ export const createCatalogueStore = (
 ): CatalogueStore => {
   const store = createStore<CatalogueState>(() => ({
     catalogue: null,
+    dictionary: null,
     isComplete: false,
     error: null,
   }));
@@ -55,15 +63,21 @@ export const createCatalogueStore = (
   let lastTask: Promise<void> | undefined;
   let unsubscribe: (() => void) | undefined;
 
+  const setPart = (partId: string, part: IndexPart): void => {
+    cache.setPart(partId, part);
+    if (partId === DICTIONARY_PART_ID)
+      store.setState({ dictionary: cache.getCatalogue().dictionary });
+  };
+
   const restoreParts = async (): Promise<void> => {
     const manifest = await storage.readValue(MANIFEST_KEY, manifestSchema);
     const partIds = Object.keys(manifest?.versions ?? {});
-    for (const partId of partIds) {
+    for (const partId of putDictionaryFirst(partIds).flat()) {
       await yieldToRendering();
       const part = await storage.readValue(partId, indexPartSchema);
       if (!part) continue;
       try {
-        cache.setPart(partId, part);
+        setPart(partId, part);
         storedLengths.set(partId, part.data.length);
       } catch (error) {
         console.warn(`Stored index part "${partId}" does not decode; it will be downloaded`, error);
@@ -95,13 +109,15 @@ export const createCatalogueStore = (
 
   const downloadStaleParts = async (manifest: Manifest): Promise<void> => {
     await storeValue(MANIFEST_KEY, manifest);
-    await Promise.all(
-      cache.listStalePartIds(manifest).map(async (partId) => {
-        const part = await api.fetchIndexPart(partId);
-        cache.setPart(partId, part);
-        await storePart(partId, part);
-      }),
-    );
+    for (const partIds of putDictionaryFirst(cache.listStalePartIds(manifest))) {
+      await Promise.all(
+        partIds.map(async (partId) => {
+          const part = await api.fetchIndexPart(partId);
+          setPart(partId, part);
+          await storePart(partId, part);
+        }),
+      );
+    }
     store.setState({ catalogue: cache.getCatalogue(), isComplete: true, error: null });
   };
 

@@ -14,6 +14,8 @@ const deviceSettingsSchema = z.object({
   user: z.object({ id: z.string(), email: z.string() }).nullable().default(null),
   /** The address that a sign-in link was requested for on this device. */
   linkEmail: z.string().nullable().default(null),
+  /** Lets this device retry a link whose reply was lost, after a restart too. */
+  linkRequestId: z.string().nullable().default(null),
   /** Set when a sign-in link has replaced an unverified password, until a new one is offered. */
   isPasswordRemoved: z.boolean().default(false),
   /** From an invitation link, until it is accepted or dismissed. */

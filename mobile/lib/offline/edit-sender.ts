@@ -1,11 +1,12 @@
 import {
+  applyHidingEdits,
   type ClockReading,
   type Edit,
   getEditTimestamp,
-  getPlanOwnerId,
-  type MemberMark,
+  getEntryId,
 } from '@calebasse/core';
 import type { AccountApi } from '../api/account-api';
+import { AppError, isRefusal } from '../api/errors';
 import type { Changes } from '../api/types';
 import type { SendEdit } from './edit-queue';
 import type { LiveCache } from './live-cache';
@@ -15,17 +16,15 @@ import { resources, type Updater } from './resources';
 const CLOCK_OFFSET_LIFETIME_MS = 120_000;
 
 const createClockReader = (
-  api: AccountApi,
+  readServerTime: () => Promise<number>,
   getDeviceTime: () => number,
-): (() => Promise<ClockReading>) => {
+): ((maxAgeMs: number) => Promise<ClockReading>) => {
   let clockOffset: Promise<number> | undefined;
   let requestedAtMs = 0;
-  return async () => {
-    if (!clockOffset || Math.abs(getDeviceTime() - requestedAtMs) > CLOCK_OFFSET_LIFETIME_MS) {
+  return async (maxAgeMs) => {
+    if (!clockOffset || Math.abs(getDeviceTime() - requestedAtMs) >= maxAgeMs) {
       requestedAtMs = getDeviceTime();
-      clockOffset = api
-        .call('getSession', {})
-        .then(({ server_time }) => server_time - getDeviceTime());
+      clockOffset = readServerTime().then((serverMs) => serverMs - getDeviceTime());
       clockOffset.catch(() => {
         clockOffset = undefined;
       });
@@ -36,17 +35,15 @@ const createClockReader = (
   };
 };
 
-const updateDocument =
+const setDocument =
   <Document extends { updated_at: number }>(
     id: string,
-    getNext: (stored: Document | undefined) => Document | undefined,
+    next: Document,
   ): Updater<Changes<Document>> =>
-  (previous) => {
-    const stored = previous?.documents[id];
-    const next = getNext(stored);
-    if (!previous || !next || (stored && stored.updated_at >= next.updated_at)) return previous;
-    return { ...previous, documents: { ...previous.documents, [id]: next } };
-  };
+  (previous) =>
+    (previous?.documents[id]?.updated_at ?? 0) >= next.updated_at
+      ? previous
+      : { cursor: previous?.cursor ?? 0, documents: { ...previous?.documents, [id]: next } };
 
 const cacheAppliedEdit = (
   cache: LiveCache,
@@ -54,43 +51,29 @@ const cacheAppliedEdit = (
   edit: Edit,
   updated_at: number,
 ): Promise<void> => {
+  if (edit.kind === 'entry') {
+    const entry = { user_id: userId, updated_at, content: edit.content };
+    return cache.update(resources.entries(edit.scope), setDocument(getEntryId(entry), entry));
+  }
+  const { recipe_id } = edit;
+  const id = `${userId}_${recipe_id}`;
   switch (edit.kind) {
-    case 'mark':
-      if (getPlanOwnerId(edit.plan_id) !== userId) {
-        const { plan_id, item_id, mark, manual_content } = edit;
-        const memberMark: MemberMark = {
-          ...mark,
-          user_id: userId,
-          item_id,
-          manual_content,
-          updated_at,
-        };
-        return cache.update(
-          resources.marks(plan_id),
-          updateDocument(`${userId}_${item_id}`, () => memberMark),
-        );
-      }
-      return cache.update(
-        resources.items(edit.plan_id),
-        updateDocument(edit.item_id, (stored) => {
-          const content = stored ?? edit.manual_content;
-          return content && { hash: null, ...content, ...edit.mark, id: edit.item_id, updated_at };
-        }),
-      );
-    case 'note': {
-      const { recipe_id, text } = edit;
+    case 'note':
       return cache.update(
         resources.notes(),
-        updateDocument(`${userId}_${recipe_id}`, () => ({ recipe_id, text, updated_at })),
+        setDocument(id, { recipe_id, text: edit.text, updated_at }),
       );
-    }
-    case 'favourite': {
-      const { recipe_id, saved } = edit;
+    case 'favourite':
       return cache.update(
         resources.favourites(),
-        updateDocument(`${userId}_${recipe_id}`, () => ({ recipe_id, saved, updated_at })),
+        setDocument(id, { recipe_id, saved: edit.saved, updated_at }),
       );
-    }
+    case 'hiding':
+      return cache.update(resources.profile(), (stored) => {
+        if (!stored?.value) return stored;
+        const hidden_recipe_ids = applyHidingEdits(stored.value.hidden_recipe_ids, [edit]);
+        return { value: { ...stored.value, hidden_recipe_ids } };
+      });
   }
 };
 
@@ -100,13 +83,28 @@ export const createEditSender = (options: {
   cache: LiveCache;
   userId: string;
   getDeviceTime: () => number;
+  /** Resolves with the server's time, and rejects unless the session is active. */
+  checkSession: () => Promise<number>;
 }): SendEdit => {
-  const { api, cache, userId, getDeviceTime } = options;
-  const readClocks = createClockReader(api, getDeviceTime);
-  return async (edit) => {
-    const updatedAt = getEditTimestamp(edit, await readClocks());
+  const { api, cache, userId, getDeviceTime, checkSession } = options;
+  const readClocks = createClockReader(checkSession, getDeviceTime);
+
+  const sendStampedEdit = async (edit: Edit, maxClockAgeMs: number): Promise<number | null> => {
+    const updatedAt = getEditTimestamp(edit, await readClocks(maxClockAgeMs));
     if (!(await api.sendEdit(edit, updatedAt))) return null;
     await cacheAppliedEdit(cache, userId, edit, updatedAt);
     return updatedAt;
+  };
+
+  return async (edit) => {
+    // An ended session and an outdated clock offset cause refusals too; a new reading rules both out.
+    for (const maxClockAgeMs of [CLOCK_OFFSET_LIFETIME_MS, 0]) {
+      try {
+        return await sendStampedEdit(edit, maxClockAgeMs);
+      } catch (error) {
+        if (!isRefusal(error)) throw error;
+      }
+    }
+    throw new AppError('refused', `The server refused an edit of kind "${edit.kind}"`);
   };
 };

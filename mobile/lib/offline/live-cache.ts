@@ -11,6 +11,8 @@ export interface LiveCache {
   /** The query hashes of the resources whose listener has failed. */
   failures: StoreApi<{ hashes: string[] }>;
   getQueryOptions: <Data>(resource: LiveResource<Data>) => UseQueryOptions<Data | null>;
+  /** Returns what is in memory, without restoring the stored copy. */
+  read: <Data>(resource: LiveResource<Data>) => Data | null;
   /** Changes the cached data and resolves once it is stored. */
   update: <Data>(resource: LiveResource<Data>, updater: Updater<Data>) => Promise<void>;
   /** Keeps one listener open until every caller has released it. */
@@ -86,7 +88,7 @@ export const createLiveCache = (
         const stored = await queryClient.ensureQueryData(getQueryOptions(resource));
         if (listener.retainCount === 0) return;
         listener.stop?.();
-        listener.stop = resource.subscribe(api, stored, {
+        listener.stop = resource.subscribe?.(api, stored, {
           next: (updater) => void update(resource, updater),
           error: (error) => {
             setFailed(hash, true);
@@ -102,6 +104,7 @@ export const createLiveCache = (
     queryClient,
     failures,
     getQueryOptions,
+    read: ({ queryKey }) => queryClient.getQueryData(queryKey) ?? null,
     update,
     retain: (resource) => {
       const hash = hashKey(resource.queryKey);

@@ -27,15 +27,20 @@ export const createQueryPersister = (storage: ScopedStorage): QueryPersister =>
   });
 
 /** The persister's key is its prefix, a hyphen and the query key as JSON. */
+export const getQueryStorageKey = (queryKey: readonly string[]): string =>
+  `${KEY_PREFIX}-${JSON.stringify(queryKey)}`;
+
+export const listStoredQueryKeys = <QueryKey = string[]>(storageKeys: string[]): QueryKey[] =>
+  storageKeys
+    .filter((key) => key.startsWith(`${KEY_PREFIX}-[`))
+    .map((key) => JSON.parse(key.slice(KEY_PREFIX.length + 1)));
+
 export const removeStoredQueries = async (
   storage: ScopedStorage,
   isRemoved: (queryKey: StoredQueryKey) => boolean,
 ): Promise<void> => {
-  const keys = (await storage.listKeys()).filter(
-    (key) =>
-      key.startsWith(`${KEY_PREFIX}-[`) && isRemoved(JSON.parse(key.slice(KEY_PREFIX.length + 1))),
-  );
-  await Promise.all(keys.map(storage.removeItem));
+  const queryKeys = listStoredQueryKeys<StoredQueryKey>(await storage.listKeys());
+  await Promise.all(queryKeys.filter(isRemoved).map(getQueryStorageKey).map(storage.removeItem));
 };
 
 const MAX_STORED_QUERY_LENGTH = 1_200_000;

@@ -1,11 +1,13 @@
 import {
+  type EntryScope,
   type Favourite,
   favouriteSchema,
+  getPlanId,
   type Household,
   householdSchema,
-  type MemberMark,
+  type ListEntry,
+  listEntrySchema,
   type Message,
-  memberMarkSchema,
   messageSchema,
   type Note,
   noteSchema,
@@ -15,41 +17,48 @@ import {
   planSchema,
   profileSchema,
   proposalSchema,
+  type RecipeCard,
+  recipeCardSchema,
   recipeSchema,
   type Schema,
-  type ShoppingItem,
   type Slot,
-  shoppingItemSchema,
   slotSchema,
-  storedMarkSchema,
 } from '@calebasse/core';
 import keyBy from 'lodash/keyBy';
+import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod/v3';
 import type { AccountApi } from '../api/account-api';
 import type { Changes, Observer, Unsubscribe } from '../api/types';
 
 const createDocumentSchema = (schema: Schema): Schema => z.object({ value: schema.nullable() });
+/** An unreadable value is left out, and its neighbours are kept. */
+const createRecordSchema = (schema: Schema): Schema =>
+  z.record(schema.catch(null)).transform((values) => pickBy(values));
 const createChangesSchema = (schema: Schema): Schema =>
-  z.object({ cursor: z.number(), documents: z.record(z.string(), schema) });
+  z.object({ cursor: z.number(), documents: createRecordSchema(schema) });
 
 /** The stored queries, by the first element of their key. Data is parsed again when restored. */
 export const STORED_QUERY_SCHEMAS = {
   profile: createDocumentSchema(profileSchema),
   plan: createDocumentSchema(planSchema),
   slots: createChangesSchema(slotSchema),
-  items: createChangesSchema(shoppingItemSchema),
+  purchases: createChangesSchema(listEntrySchema),
+  entries: createChangesSchema(listEntrySchema),
   favourites: createChangesSchema(favouriteSchema),
   messages: createChangesSchema(messageSchema),
   notes: createChangesSchema(noteSchema),
   household: createDocumentSchema(householdSchema),
-  marks: createChangesSchema(memberMarkSchema),
   proposals: createDocumentSchema(z.array(proposalSchema)),
   recipe: recipeSchema,
+  familyCards: createRecordSchema(recipeCardSchema),
   popularity: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })),
 };
 
 export type StoredQueryKey = readonly [keyof typeof STORED_QUERY_SCHEMAS, ...string[]];
+
+/** The queries whose second key element is a plan id. */
+export const PLAN_QUERY_KINDS: StoredQueryKey[0][] = ['plan', 'slots', 'purchases', 'proposals'];
 
 /** `value: null` means that the server said the document does not exist. */
 export interface StoredDocument<Value> {
@@ -59,10 +68,10 @@ export interface StoredDocument<Value> {
 /** `previous` is `null` until the resource has been synced once. */
 export type Updater<Data> = (previous: Data | null) => Data | null;
 
-/** Firestore data that is mirrored in the query cache and kept current by a listener. */
+/** Server data that is mirrored in the query cache, and kept current by a listener if it has one. */
 export interface LiveResource<Data> {
   queryKey: StoredQueryKey;
-  subscribe: (
+  subscribe?: (
     api: AccountApi,
     stored: Data | null,
     observer: Observer<Updater<Data>>,
@@ -130,14 +139,13 @@ export const resources = {
       (api, cursor, observer) => api.subscribeToSlots(planId, cursor, observer),
       (stored, incoming) => (stored.version > incoming.version ? stored : incoming),
     ),
-  items: (planId: string): LiveResource<Changes<ShoppingItem>> =>
-    defineCollection(
-      ['items', planId],
-      (api, cursor, observer) => api.subscribeToItems(planId, cursor, observer),
-      (stored, incoming) => ({
-        ...incoming,
-        ...storedMarkSchema.parse(keepLatest(stored, incoming)),
-      }),
+  entries: (scope: EntryScope): LiveResource<Changes<ListEntry>> =>
+    defineCollection<ListEntry>(
+      scope.week_start
+        ? ['purchases', getPlanId(scope.owner_id, scope.week_start)]
+        : ['entries', scope.owner_id],
+      (api, cursor, observer) => api.subscribeToEntries(scope, cursor, observer),
+      keepLatest,
     ),
   messages: (): LiveResource<Changes<Message>> =>
     defineCollection<Message>(
@@ -160,12 +168,7 @@ export const resources = {
     defineDocument(['proposals', planId], (api, observer) =>
       api.subscribeToProposals(planId, observer),
     ),
-  marks: (planId: string): LiveResource<Changes<MemberMark>> =>
-    defineCollection<MemberMark>(
-      ['marks', planId],
-      (api, cursor, observer) => api.subscribeToMarks(planId, cursor, observer),
-      keepLatest,
-    ),
+  familyCards: (): LiveResource<Record<string, RecipeCard>> => ({ queryKey: ['familyCards'] }),
   favourites: (): LiveResource<Changes<Favourite>> =>
     defineCollection<Favourite>(
       ['favourites'],

@@ -1,21 +1,16 @@
 import { getPlanOwnerId } from '@calebasse/core';
 import type { Account } from './account';
-import type { StoredQueryKey } from './resources';
+import { PLAN_QUERY_KINDS } from './resources';
 
-const PLAN_QUERY_KINDS: StoredQueryKey[0][] = ['plan', 'slots', 'items', 'marks', 'proposals'];
-
-/** Removes from the phone the weeks, lists and unsent ticks of any household but the current one. */
-export const removeFormerHouseholds = async (
-  { userId, cache, queue }: Account,
+/** Removes from the phone the weeks and lists of any household but the current one. */
+export const removeFormerHouseholds = (
+  { userId, cache }: Account,
   householdId: string | null,
 ): Promise<void> => {
   const isFormerOwner = (id: string): boolean => id !== userId && id !== householdId;
-  await queue.discard(
-    (edit) => edit.kind === 'mark' && isFormerOwner(getPlanOwnerId(edit.plan_id)),
-  );
-  await cache.removeQueries(([kind, id = '']) =>
-    kind === 'household'
-      ? id !== householdId
-      : PLAN_QUERY_KINDS.includes(kind) && isFormerOwner(getPlanOwnerId(id)),
-  );
+  return cache.removeQueries(([kind, id = '']) => {
+    if (kind === 'household') return id !== householdId;
+    if (kind === 'entries') return isFormerOwner(id);
+    return PLAN_QUERY_KINDS.includes(kind) && isFormerOwner(getPlanOwnerId(id));
+  });
 };

@@ -8,9 +8,9 @@ export type DeviceStorage = Pick<
 
 /**
  * Written with every stored value. A field added with a schema default needs no new version; any
- * other change raises it and adds a migration to `decodeStoredValue`.
+ * other change raises it and adds a step to `migrateStorage`.
  */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export const encodeStoredValue = (value: unknown): string =>
   JSON.stringify({ format_version: FORMAT_VERSION, value });

@@ -31,6 +31,14 @@ export const commonMessages = defineMessages({
       copied: 'Texte copié : collez-le dans votre messagerie',
       namedValue: '{{name}} : {{value}}',
     },
+    refused: {
+      title_one: 'Une modification n’a pas été enregistrée',
+      title_other: '{{count}} modifications n’ont pas été enregistrées',
+      hint: 'Vous n’avez peut-être plus accès à cette liste.',
+      textHint: 'Calebasse n’a pas pu l’enregistrer. Voici votre texte, pour ne pas le perdre.',
+      share: 'Garder ce texte ailleurs',
+      discard: 'Abandonner',
+    },
     tabs: {
       week: 'Semaine',
       explore: 'Explorer',
@@ -84,6 +92,14 @@ export const commonMessages = defineMessages({
       discard: 'Leave without saving',
       copied: 'Copied: paste it into your messaging app',
       namedValue: '{{name}}: {{value}}',
+    },
+    refused: {
+      title_one: 'A change wasn’t saved',
+      title_other: '{{count}} changes weren’t saved',
+      hint: 'You may no longer have access to that list.',
+      textHint: 'Calebasse couldn’t save it. Here is your text, so that it isn’t lost.',
+      share: 'Keep this text elsewhere',
+      discard: 'Discard',
     },
     tabs: {
       week: 'Week',

@@ -16,6 +16,15 @@ export const householdMessages = defineMessages({
       shareInvitation: 'Envoyer l’invitation',
       invitationText:
         'Rejoignez mon foyer sur Calebasse : un seul menu, une seule liste de courses, et le régime de chacun compte. {{link}} (code {{code}}, valable 48 heures)',
+      openInvitations: 'Invitations en cours',
+      codePrefix: 'Code {{prefix}}…',
+      expiresIn: 'Valable encore {{hours}} h',
+      cancelInvitation: 'Annuler l’invitation {{prefix}}',
+      invited: 'On vous invite dans un foyer',
+      invitedHint: 'Créez un compte ou connectez-vous pour partager son menu et sa liste.',
+      ownMenu: 'Faire plutôt mon propre menu',
+      removedTitle: 'Vous n’êtes plus dans ce foyer',
+      removedHint: 'Vous retrouvez votre propre semaine et votre propre liste.',
       joinTitle: 'Rejoindre un foyer',
       joinHint:
         'Votre régime comptera dans le menu. Le foyer verra votre adresse e-mail, vos recettes et les aliments à éviter, mais pas votre profil, vos notes ni vos messages. Vos propres menus vous attendent si vous partez.',
@@ -34,7 +43,7 @@ export const householdMessages = defineMessages({
       },
       remove: {
         title: 'Retirer du foyer',
-        hint: '{{email}} ne verra plus votre semaine ni votre liste.',
+        hint: '{{email}} ne verra plus votre semaine ni votre liste. Les invitations en cours seront annulées.',
         confirm: 'Retirer',
       },
       propose: 'Proposer un plat',
@@ -62,6 +71,15 @@ export const householdMessages = defineMessages({
       shareInvitation: 'Send the invitation',
       invitationText:
         'Join my household on Calebasse: one menu, one shopping list, and everyone’s diet counts. {{link}} (code {{code}}, valid for 48 hours)',
+      openInvitations: 'Open invitations',
+      codePrefix: 'Code {{prefix}}…',
+      expiresIn: 'Valid for another {{hours}} h',
+      cancelInvitation: 'Cancel invitation {{prefix}}',
+      invited: 'You’re invited to a household',
+      invitedHint: 'Create an account or sign in to share its menu and its list.',
+      ownMenu: 'Make my own menu instead',
+      removedTitle: 'You’re no longer in that household',
+      removedHint: 'You have your own week and your own list again.',
       joinTitle: 'Join a household',
       joinHint:
         'Your diet will count in the menu. The household will see your e-mail address, your recipes and the foods to avoid, but not your profile, notes or messages. Your own menus will be waiting if you leave.',
@@ -80,7 +98,7 @@ export const householdMessages = defineMessages({
       },
       remove: {
         title: 'Remove from the household',
-        hint: '{{email}} will no longer see your week or your list.',
+        hint: '{{email}} will no longer see your week or your list. Open invitations will be cancelled.',
         confirm: 'Remove',
       },
       propose: 'Suggest a dish',

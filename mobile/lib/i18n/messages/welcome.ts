@@ -35,6 +35,7 @@ export const welcomeMessages = defineMessages({
         sent: 'Un lien vient de partir vers {{email}}. Il est valable 15 minutes.',
       },
       sendLink: 'Envoyer le lien',
+      sessionEnded: 'Votre session a pris fin. Reconnectez-vous.',
     },
     signInLink: {
       title: 'Connexion par lien',
@@ -42,11 +43,27 @@ export const welcomeMessages = defineMessages({
       invalid: 'Ce lien a expiré, a déjà servi ou n’est pas pour cette adresse.',
       requestAnother: 'Demander un nouveau lien',
       openApp: 'Ouvrir dans l’application',
+      signedInAs: 'Ce téléphone est connecté avec {{email}}.',
+      otherAccount:
+        'Ce lien a expiré ou est pour une autre adresse. Pour l’utiliser avec celle-ci, déconnectez-vous d’abord.',
+      stay: 'Garder ce compte',
+      confirmed: 'Votre adresse est confirmée',
+      passwordTitle: 'Une dernière étape',
+      passwordHint:
+        'Ce compte a été créé avec un mot de passe. Saisissez-le une fois : rien ne changera.',
+      unknownPassword: 'Je ne connais pas ce mot de passe',
+      reclaimTitle: 'Continuer sans lui ?',
+      reclaimHint:
+        'Ce mot de passe sera effacé et les autres téléphones seront déconnectés. Vos menus restent.',
+      whoStays: 'Cochez les personnes avec qui vous gardez votre foyer',
+      verify: 'Confirmer mon adresse',
+      verifyHint: 'Pour retrouver votre compte sans mot de passe',
+      verifySent: 'Un lien vient de partir vers {{email}}',
     },
     password: {
       title: 'Choisir un mot de passe',
       removed:
-        'Votre adresse est confirmée. Par sécurité, l’ancien mot de passe et tout partage de foyer sont annulés.',
+        'Votre adresse est confirmée. L’ancien mot de passe est effacé : vous pouvez en choisir un autre.',
       saved: 'Mot de passe enregistré',
       hint: 'Il remplacera votre mot de passe actuel, si vous en avez un.',
     },
@@ -85,6 +102,7 @@ export const welcomeMessages = defineMessages({
         sent: 'A link is on its way to {{email}}. It is valid for 15 minutes.',
       },
       sendLink: 'Send the link',
+      sessionEnded: 'Your session has ended. Please sign in again.',
     },
     signInLink: {
       title: 'Sign in by link',
@@ -92,11 +110,26 @@ export const welcomeMessages = defineMessages({
       invalid: 'This link has expired, was already used, or isn’t for this address.',
       requestAnother: 'Ask for a new link',
       openApp: 'Open in the app',
+      signedInAs: 'This phone is signed in as {{email}}.',
+      otherAccount:
+        'This link has expired or is for another address. To use it with that one, sign out first.',
+      stay: 'Keep this account',
+      confirmed: 'Your address is confirmed',
+      passwordTitle: 'One last step',
+      passwordHint:
+        'This account was created with a password. Enter it once, and nothing will change.',
+      unknownPassword: 'I don’t know this password',
+      reclaimTitle: 'Go on without it?',
+      reclaimHint:
+        'That password will be erased and other phones will be signed out. Your menus stay.',
+      whoStays: 'Tick the people who stay in your household',
+      verify: 'Confirm my address',
+      verifyHint: 'To get your account back without a password',
+      verifySent: 'A link is on its way to {{email}}',
     },
     password: {
       title: 'Choose a password',
-      removed:
-        'Your address is confirmed. For your security, the old password and any household sharing are cancelled.',
+      removed: 'Your address is confirmed. The old password is erased, and you can choose another.',
       saved: 'Password saved',
       hint: 'It will replace your current password, if you have one.',
     },

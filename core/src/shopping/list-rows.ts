@@ -1,0 +1,160 @@
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { type CalendarDate, DAYS } from '../calendar';
+import type { Dictionary } from '../dictionary';
+import { removeFloatError } from '../quantities';
+import { type EntryContent, MAX_ENTRY_QUANTITY } from '../schemas/list-entry';
+import type { ShoppingItem } from '../schemas/shopping-item';
+import { type ItemPurchases, type ListRecord, NO_PURCHASES } from './merge-entries';
+import {
+  type Coverage,
+  createTick,
+  createUntick,
+  getCoverage,
+  getDayQuantities,
+  sumDays,
+  TYPED_ITEM_DAY,
+} from './purchases';
+import { getSaleAmount, type SaleAmount } from './sale-amount';
+import { listTypedItems } from './typed-items';
+
+/** An item, narrowed to the days that are shown. */
+interface RowPart extends Coverage {
+  item: ShoppingItem;
+  purchases: ItemPurchases;
+  shownDays: readonly number[];
+  neededDays: number[];
+}
+
+/** One food on the list: what the menu needs of it, and what was typed. */
+export interface ListRow
+  extends Pick<ShoppingItem, 'id' | 'key' | 'name' | 'plural' | 'unit' | 'category' | 'manual'> {
+  status: 'to_buy' | 'partly_bought' | 'bought';
+  /** The exact sum for the shown days; `null` for "to taste". */
+  quantity: number | null;
+  /** What is left to ask for or, once bought, the whole amount. */
+  sale: SaleAmount | null;
+  /** What has no amount, such as a jar of spice, is bought once for the whole week. */
+  isBoughtOnce: boolean;
+  isCleared: boolean;
+  isStaple: boolean;
+  parts: RowPart[];
+}
+
+export interface ShoppingList {
+  weekStart: CalendarDate;
+  today: CalendarDate;
+  /** What the menu needs. */
+  items: readonly ShoppingItem[];
+  weekRecord: ListRecord;
+  householdRecord: ListRecord;
+  dictionary: Dictionary;
+}
+
+const createPart = (item: ShoppingItem, record: ListRecord, days: readonly number[]): RowPart => {
+  const purchases = record.purchasesByItemId.get(item.id) ?? NO_PURCHASES;
+  const shownDays = item.manual ? [TYPED_ITEM_DAY] : days;
+  const quantities = getDayQuantities(item);
+  const neededDays = shownDays.filter((day) => day in quantities);
+  return { item, purchases, shownDays, neededDays, ...getCoverage(item, purchases.quantities) };
+};
+
+const getStatus = (parts: RowPart[]): ListRow['status'] => {
+  if (parts.every(({ missing, neededDays }) => sumDays(missing, neededDays) === 0)) return 'bought';
+  const isStarted = parts.some(({ covered, neededDays }) => sumDays(covered, neededDays) > 0);
+  return isStarted ? 'partly_bought' : 'to_buy';
+};
+
+/** Leaves out the days that need the item only "to taste". */
+const sumMissingQuantity = ({ item, missing, neededDays }: RowPart): number => {
+  const quantities = getDayQuantities(item);
+  return sumDays(
+    missing,
+    neededDays.filter((day) => quantities[day]),
+  );
+};
+
+const createRow = (item: ShoppingItem, parts: RowPart[], list: ShoppingList): ListRow => {
+  const { id, key, name, plural, unit, category, manual } = item;
+  const status = getStatus(parts);
+  const ingredient = list.dictionary.ingredientsByKey.get(key ?? '');
+  const getSale = (neededQuantity: number): SaleAmount | null =>
+    manual || neededQuantity === 0
+      ? null
+      : getSaleAmount({ quantity: neededQuantity, unit }, ingredient);
+  const sumQuantity = (getDays: (part: RowPart) => readonly number[]): number =>
+    sumBy(parts, (part) => sumDays(getDayQuantities(part.item), getDays(part)));
+  const quantity = sumQuantity(({ neededDays }) => neededDays);
+  return {
+    id,
+    key,
+    name,
+    plural,
+    unit,
+    category,
+    manual,
+    status,
+    parts,
+    // A typed item's own text holds its amount.
+    quantity: manual ? null : removeFloatError(quantity) || null,
+    sale: getSale(status === 'bought' ? quantity : sumBy(parts, sumMissingQuantity)),
+    isBoughtOnce: getSale(sumQuantity(() => DAYS)) === null,
+    isCleared:
+      status === 'bought' &&
+      parts.every((part) => part.neededDays.every((day) => part.purchases.clearedDays[day])),
+    isStaple:
+      list.householdRecord.stapleKeys.has(key ?? '') && !parts.some((part) => part.item.manual),
+  };
+};
+
+/** The list of someone who shops for `days`. A typed food joins the menu's row for that food. */
+export const listRows = (list: ShoppingList, days: readonly number[] = DAYS): ListRow[] => {
+  const menuParts = list.items
+    .map((item) => createPart(item, list.weekRecord, days))
+    .filter(({ neededDays }) => neededDays.length > 0);
+  const typedParts = listTypedItems(list).map((item) =>
+    createPart(item, list.householdRecord, days),
+  );
+  const getRowId = ({ item: { id, key, unit, manual } }: RowPart): string => {
+    if (!manual || key === null) return id;
+    return menuParts.find(({ item }) => item.key === key && item.unit === unit)?.item.id ?? id;
+  };
+  return Object.values(groupBy([...menuParts, ...typedParts], getRowId)).flatMap((parts) =>
+    parts[0] ? createRow(parts[0].item, parts, list) : [],
+  );
+};
+
+/** An entry's content, and whether it belongs to the week or outlives it. */
+export interface ListChange {
+  content: EntryContent;
+  isWeekly: boolean;
+  /** The spec's `checked` for the item after a tick or an untick. */
+  checked?: boolean;
+}
+
+/** A tap buys whatever the row still lacks, and unticks a row that lacks nothing. */
+export const toggleRow = ({ status, sale, isBoughtOnce, parts }: ListRow): ListChange[] => {
+  const isTick = status !== 'bought';
+  const soldQuantity = isBoughtOnce ? MAX_ENTRY_QUANTITY : (sale?.itemQuantity ?? 0);
+  const surplus = soldQuantity - sumBy(parts, sumMissingQuantity);
+  return parts.map((part) => {
+    const { item, purchases, shownDays } = part;
+    const days = isBoughtOnce && !item.manual ? DAYS : shownDays;
+    const content = isTick
+      ? createTick(item, purchases.quantities, days, sumMissingQuantity(part) + surplus)
+      : createUntick(item, purchases.quantities, days);
+    const checked = sumDays({ ...purchases.quantities, ...content.quantities }, DAYS) > 0;
+    return { content, isWeekly: !item.manual, checked };
+  });
+};
+
+export const setRowCleared = ({ parts }: ListRow, cleared: boolean): ListChange[] =>
+  parts.map(({ item, shownDays }) => ({
+    content: { kind: 'clearing', item_id: item.id, days: [...shownDays], cleared },
+    isWeekly: !item.manual,
+  }));
+
+export const setStaples = (keys: string[], is_staple: boolean): ListChange => ({
+  content: { kind: 'staples', keys, is_staple },
+  isWeekly: false,
+});

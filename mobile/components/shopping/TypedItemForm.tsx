@@ -1,0 +1,57 @@
+import {
+  MAX_TYPED_ITEM_LENGTH,
+  removeTypedItem,
+  type ShoppingItem,
+  typeItems,
+} from '@calebasse/core';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
+import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout-styles';
+import { TextField } from '../ui/TextField';
+
+export const TypedItemForm = ({
+  item,
+  onDone,
+}: {
+  item: ShoppingItem;
+  onDone: () => void;
+}): ReactElement => {
+  const { t } = useI18n();
+  const { dictionary } = useRestrictions();
+  const { weekStart } = useWeekIdentity();
+  const changeList = useChangeList();
+  const [text, setText] = useState(item.name.fr);
+
+  const replaceItem = (newText: string): void => {
+    if (newText !== item.name.fr)
+      changeList([removeTypedItem(item, weekStart), ...typeItems(newText, weekStart, dictionary)]);
+    onDone();
+  };
+
+  return (
+    <>
+      <TextField
+        label={t('shopping.typedItem')}
+        maxLength={MAX_TYPED_ITEM_LENGTH}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => replaceItem(text)}
+      />
+      <View style={layout.wrap}>
+        <Button label={t('common.save')} onPress={() => replaceItem(text)} style={layout.grow} />
+        <Button
+          tone="quiet"
+          icon="trash-outline"
+          label={t('shopping.removeItem')}
+          onPress={() => replaceItem('')}
+          style={layout.grow}
+        />
+      </View>
+    </>
+  );
+};
