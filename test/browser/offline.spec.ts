@@ -99,7 +99,7 @@ test('items cleared offline do not come back after reconnecting and rebuilding',
   page,
   context,
 }) => {
-  const cook = await openListOffline(page);
+  await openListOffline(page);
   await getItemRow(page, 'Onions').click();
   await getItemRow(page, 'Long-grain rice').click();
   await getButton(page, 'Clear checked').click();
