@@ -19,7 +19,7 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId && hasSession();
     }
 
-    // `role` and `household_id` are outside the profile's allow-list: only the server writes them.
+    // `role`, `household_id` and `habits` are outside the profile's allow-list: only the server writes them.
     function getOwnProfile() {
       return get(/databases/$(database)/documents/profiles/$(request.auth.uid)).data;
     }
@@ -40,8 +40,12 @@ service cloud.firestore {
       return !getChangedKeys().hasAny([field]) || request.resource.data[field] == request.time;
     }
 
+    function isIntBetween(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
     function isServings(value) {
-      return value is int && value >= 1 && value <= 12;
+      return isIntBetween(value, 1, 12);
     }
 
     function isText(value, maxLength) {
@@ -70,12 +74,36 @@ service cloud.firestore {
     }
 
     match /profiles/{userId} {
+      function isValidMealRule(rule) {
+        return rule.keys().hasOnly(['max_minutes', 'is_light', 'starch'])
+          && isIntBetween(rule.get('max_minutes', 30), 10, 240)
+          && rule.get('is_light', false) is bool
+          && rule.get('starch', 'rice') in ['rice', 'millet', 'couscous', 'pasta', 'bread', 'maize', 'sorghum', 'plantain', 'yam', 'cassava', 'potato'];
+      }
+
+      function isValidBudget(profile) {
+        let country = profile.get('shopping_country', null);
+        let budget = profile.get('weekly_budget', null);
+        return (country == null || country.matches('[A-Z]{2}'))
+          && isQuantity(budget) && budget != 0
+          && profile.get('budget_period', 'week') in ['day', 'week']
+          && profile.get('hides_prices', false) is bool;
+      }
+
       function isValidRhythm(profile) {
-        let maxMinutes = profile.get('weekday_max_minutes', null);
-        return (maxMinutes == null || (maxMinutes is int && maxMinutes >= 10 && maxMinutes <= 240))
+        let mealRules = profile.get('meal_rules', {});
+        return mealRules.keys().hasOnly(['breakfast', 'lunch', 'dinner'])
+          && isValidMealRule(mealRules.get('breakfast', {}))
+          && isValidMealRule(mealRules.get('lunch', {}))
+          && isValidMealRule(mealRules.get('dinner', {}))
+          && profile.get('menu_style', 'home') in ['discovery', 'home']
+          && isIntBetween(profile.get('discovery_count', 2), 0, 7)
+          && profile.get('appetite', 'normal') in ['small', 'normal', 'large']
+          && isListOf(profile.get('cooking_days', []), [0, 1, 2, 3, 4, 5, 6])
+          && isIntBetween(profile.get('pot_meal_count', 3), 2, 7)
           && isTextList(profile.get('skipped_slots', []), 21, 11)
           && isListOf(profile.get('avoided_tags', []), ['gluten', 'milk', 'egg', 'sesame', 'alcohol'])
-          && profile.get('mostly_favourites', false) is bool
+          && profile.get('chilli_aside', false) is bool
           && profile.get('fewer_repeats', false) is bool
           && profile.get('short_list', false) is bool
           && profile.get('ramadan', false) is bool;
@@ -84,8 +112,9 @@ service cloud.firestore {
       function isValidProfile(profile) {
         return getChangedKeys().hasOnly([
             'household_size', 'diet_flags', 'disliked', 'favourite_countries', 'locale', 'created_at',
-            'skipped_slots', 'weekday_max_minutes', 'mostly_favourites', 'fewer_repeats', 'short_list',
-            'ramadan', 'avoided_tags', 'hidden_recipe_ids'
+            'skipped_slots', 'meal_rules', 'menu_style', 'discovery_count', 'fewer_repeats', 'short_list',
+            'ramadan', 'avoided_tags', 'hidden_recipe_ids', 'chilli_aside', 'appetite', 'cooking_days',
+            'pot_meal_count', 'shopping_country', 'weekly_budget', 'budget_period', 'hides_prices'
           ])
           && isServings(profile.household_size)
           && isListOf(profile.get('diet_flags', []), ['vegetarian', 'no_pork', 'no_fish', 'no_nuts', 'light'])
@@ -93,6 +122,7 @@ service cloud.firestore {
           && isListOf(profile.favourite_countries, 'AO BF BI BJ BW CD CF CG CI CM CV DJ DZ EG ER ET GA GH GM GN GQ GW KE KM LR LS LY MA MG ML MR MU MW MZ NA NE NG RW SC SD SL SN SO SS ST SZ TD TG TN TZ UG ZA ZM ZW'.split(' '))
           && profile.favourite_countries.size() >= 1
           && isValidRhythm(profile)
+          && isValidBudget(profile)
           && isTextList(profile.get('hidden_recipe_ids', []), 500, 80)
           && profile.get('locale', 'fr') in ['fr', 'en']
           && profile.get('created_at', request.time) is timestamp;
@@ -150,6 +180,13 @@ service cloud.firestore {
         && content.is_staple is bool;
     }
 
+    function isPaidPrice(content) {
+      return content.keys().hasOnly(['kind', 'key', 'country', 'per_kilogram'])
+        && isId(content.key)
+        && content.country.matches('[A-Z]{2}')
+        && isQuantity(content.per_kilogram);
+    }
+
     // Nobody writes another person's document, only their own below the owner's plan or household.
     function isOwnSharedDocument(ownerId, documentId) {
       return isInHouseholdOf(ownerId)
@@ -172,6 +209,7 @@ service cloud.firestore {
           return content.kind == 'purchase' ? isPurchase(content)
             : content.kind == 'clearing' ? isClearing(content)
             : content.kind == 'typed_item' ? isTypedItem(content)
+            : content.kind == 'price' ? isPaidPrice(content)
             : content.kind == 'staples' && isStaples(content);
         }
 
@@ -182,6 +220,10 @@ service cloud.firestore {
 
     match /catalogue/{partId} {
       allow read: if hasSession();
+    }
+
+    match /prices/{country} {
+      allow get: if hasSession();
     }
 
     match /recipes/{recipeId} {

@@ -2,6 +2,7 @@
 export type CalendarDate = string;
 
 export const DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export const FIRST_WEEKEND_DAY = 5;
 export const DAY_MS = 86_400_000;
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');

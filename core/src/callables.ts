@@ -1,20 +1,23 @@
 import { z } from 'zod/v3';
-import type { DietConflict } from './diet';
 import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
 import { recipeDraftSchema } from './editor/draft';
-import { DIET_FLAGS, documentIdSchema, emailSchema, localeSchema } from './schemas/common';
+import type { Saving } from './prices/savings';
+import {
+  DIET_FLAGS,
+  daySchema,
+  documentIdSchema,
+  emailSchema,
+  localeSchema,
+} from './schemas/common';
 import { MAX_FAMILY_RECIPE_COUNT, MAX_MEMBER_COUNT } from './schemas/household';
 import { MAX_MESSAGE_LENGTH, type Message } from './schemas/message';
-import {
-  type Plan,
-  type Slot,
-  type SlotPosition,
-  slotChangeSchema,
-  slotPositionSchema,
-  weekStartSchema,
-} from './schemas/plan';
+import { type Plan, slotPositionSchema, weekStartSchema } from './schemas/plan';
 import { MAX_DISLIKE_COUNT, MAX_DISLIKE_LENGTH } from './schemas/profile';
 import type { Recipe, RecipeCard } from './schemas/recipe';
+import type { Habits, StoredSlot } from './schemas/slot';
+import { type WeekCommand, weekCommandSchema } from './schemas/week-command';
+import type { Refusal } from './week/edit-week';
+import type { Notice } from './week/notices';
 
 /** In base64 characters: 60 seconds at 128 kbit/s, with a margin. */
 const MAX_AUDIO_LENGTH = 1_500_000;
@@ -27,16 +30,27 @@ const slotFields = { plan_id: documentIdSchema, ...slotPositionSchema.shape };
 
 export const REQUEST_SCHEMAS = {
   ...EDITOR_REQUEST_SCHEMAS,
-  generateMenu: z.object({ week_start: weekStartSchema, request_id: requestIdSchema }),
-  swapSlot: z.object({ ...slotFields, request_id: requestIdSchema }),
-  setSlotRecipe: z.object({
-    ...slotFields,
-    recipe_id: documentIdSchema,
-    /** The member's proposal that this call accepts. */
+  changeWeek: z.object({
+    plan_id: documentIdSchema,
+    command: weekCommandSchema,
+    request_id: requestIdSchema,
+    /** The cook has accepted the command's notices. */
+    is_confirmed: z.boolean().default(false),
+    /** The member's proposal that this command accepts. */
     proposal_id: documentIdSchema.optional(),
-    accept_conflicts: z.boolean().optional(),
   }),
-  editSlot: z.object({ ...slotFields, change: slotChangeSchema, request_id: requestIdSchema }),
+  generateMenu: z.object({
+    week_start: weekStartSchema,
+    from_day: daySchema.optional(),
+    copy_of: weekStartSchema.optional(),
+    request_id: requestIdSchema,
+  }),
+  swapSlot: z.object({
+    ...slotFields,
+    request_id: requestIdSchema,
+    is_confirmed: z.boolean().default(true),
+  }),
+  listSavings: z.object(slotFields),
   rebuildList: z.object({ plan_id: documentIdSchema }),
   assistantReply: z.object({
     text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
@@ -110,16 +124,28 @@ export interface PopularRecipe {
   view_count: number;
 }
 
+export interface WeekChange {
+  plan_id: string;
+  /** `null` when only the habits changed. */
+  plan: Plan | null;
+  slots: StoredSlot[];
+  habits: Habits;
+  /** `null` for a week's first menu, and in the answer to a retry. */
+  undo: WeekCommand | null;
+}
+
+export type WeekChangeResult<Status = 'changed'> =
+  | (WeekChange & { status: Status })
+  | { status: 'needs_confirmation'; notices: Notice[] }
+  | { status: Refusal };
+
 type EmptyResult = Record<string, never>;
 
 export interface CallableResults extends EditorCallableResults {
-  generateMenu: { plan_id: string; plan: Plan; slots: Slot[] };
-  swapSlot: { status: 'swapped'; slots: Slot[] } | { status: 'none' };
-  setSlotRecipe:
-    | { status: 'set'; slots: Slot[] }
-    | { status: 'conflict'; conflicts: DietConflict[] }
-    | { status: 'duplicate'; position: SlotPosition };
-  editSlot: { status: 'edited'; slots: Slot[] } | { status: 'breaks_leftovers' };
+  changeWeek: WeekChangeResult;
+  generateMenu: WeekChangeResult;
+  swapSlot: WeekChangeResult<'swapped'>;
+  listSavings: { savings: Saving[] };
   rebuildList: { item_count: number };
   assistantReply: {
     status: 'ok' | 'resting';

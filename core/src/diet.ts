@@ -14,12 +14,14 @@ const EXCLUDED_TAGS: Record<DietFlag, DietTag[]> = {
 };
 
 export type Diet = Pick<Profile, 'diet_flags' | 'disliked'> &
-  Partial<Pick<Profile, 'avoided_tags'>>;
+  Partial<Pick<Profile, 'avoided_tags' | 'chilli_aside'>>;
 
 /** A diet resolved through the dictionary. */
 export interface Restrictions {
   excludedTags: ReadonlySet<DietTag>;
   isLightOnly: boolean;
+  /** With chilli on the side: the foods that a dish may hold only on optional lines. */
+  asideKeys: ReadonlySet<string>;
   dislikedKeys: ReadonlySet<string>;
   /** Dislikes that name no dictionary entry; they are also matched against titles. */
   dislikedPhrases: string[];
@@ -29,9 +31,29 @@ export interface Restrictions {
 
 export type DietConflict =
   | { reason: 'excluded_tag'; tag: DietTag; ingredients: LocalizedText[] }
+  | { reason: 'chilli'; ingredients: LocalizedText[] }
   | { reason: 'disliked'; ingredients: LocalizedText[] }
   | { reason: 'unchecked'; ingredients: LocalizedText[] }
   | { reason: 'not_light' };
+
+/** These hold too little chilli to make a dish hot. */
+// biome-ignore format: a vocabulary reads better as a paragraph
+const MILD_KEYS = [
+  'all_purpose_seasoning', 'barbecue_sauce', 'chutney', 'curry_powder', 'instant_noodles', 'kuli_kuli',
+  'ras_el_hanout', 'tabil', 'worcestershire_sauce',
+];
+
+export const listHotKeys = ({ ingredients }: Dictionary): string[] =>
+  ingredients
+    .filter(({ key, families }) => families.includes('chilli') && !MILD_KEYS.includes(key))
+    .map(({ key }) => key);
+
+/** A side need not be light, and chilli in a side is on the side already. */
+export const toSideRestrictions = (restrictions: Restrictions): Restrictions => ({
+  ...restrictions,
+  isLightOnly: false,
+  asideKeys: new Set(),
+});
 
 export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restrictions => {
   const dislikes = diet.disliked
@@ -43,6 +65,7 @@ export const resolveRestrictions = (diet: Diet, dictionary: Dictionary): Restric
       ...(diet.avoided_tags ?? []),
     ]),
     isLightOnly: diet.diet_flags.includes('light'),
+    asideKeys: new Set(diet.chilli_aside ? listHotKeys(dictionary) : []),
     dislikedKeys: new Set(dislikes.flatMap(({ ingredientKeys }) => ingredientKeys)),
     dislikedTitles: new Set(dislikes.map(({ matchKey }) => matchKey)),
     dislikedPhrases: dislikes.filter(({ label }) => !label).map(({ matchKey }) => matchKey),
@@ -70,10 +93,20 @@ const hasDislikedTitle = (
       dislikedPhrases.some((phrase) => containsPhrase(titleKey, phrase)),
   );
 
+const isCookedIn = (key: string, card: RecipeCard, { asideKeys }: Restrictions): boolean =>
+  asideKeys.has(key) && !card.optional_keys.includes(key);
+
+/** True when a line that the dictionary does not know could hold something that is excluded. */
+export const hasUncheckedLines = (card: RecipeCard, restrictions: Restrictions): boolean =>
+  card.unchecked_names !== undefined &&
+  restrictions.excludedTags.size + restrictions.dislikedTitles.size > 0;
+
 export const fitsRestrictions = (card: RecipeCard, restrictions: Restrictions): boolean =>
   (card.is_light || !restrictions.isLightOnly) &&
   !card.diet_tags.some((tag) => restrictions.excludedTags.has(tag)) &&
-  !card.ingredient_keys.some((key) => restrictions.dislikedKeys.has(key)) &&
+  !card.ingredient_keys.some(
+    (key) => restrictions.dislikedKeys.has(key) || isCookedIn(key, card, restrictions),
+  ) &&
   !hasDislikedTitle(card, restrictions);
 
 /** Explains why `fitsRestrictions` is false or cannot be trusted, naming the ingredients. */
@@ -103,8 +136,11 @@ export const findConflicts = (
     conflicts.push({ reason: 'disliked', ingredients: [card.title] });
   }
   if (restrictions.isLightOnly && !card.is_light) conflicts.push({ reason: 'not_light' });
-  const hasExclusions = restrictions.excludedTags.size + restrictions.dislikedTitles.size > 0;
-  if (card.unchecked_names && hasExclusions)
-    conflicts.push({ reason: 'unchecked', ingredients: card.unchecked_names });
+  const hotNames = ingredients
+    .filter(({ key }) => isCookedIn(key, card, restrictions))
+    .map(({ name }) => name);
+  if (hotNames.length > 0) conflicts.push({ reason: 'chilli', ingredients: hotNames });
+  if (hasUncheckedLines(card, restrictions))
+    conflicts.push({ reason: 'unchecked', ingredients: card.unchecked_names ?? [] });
   return conflicts;
 };

@@ -8,6 +8,10 @@ export const mergeProfiles = (owner: Profile, members: Profile[]): Household['sh
   const profiles = [owner, ...members];
   return {
     household_size: owner.household_size,
+    shopping_country: owner.shopping_country,
+    weekly_budget: owner.weekly_budget,
+    budget_period: owner.budget_period,
+    chilli_aside: profiles.some((profile) => profile.chilli_aside),
     diet_flags: mergeLists(profiles.map((profile) => profile.diet_flags)),
     disliked: mergeLists(profiles.map((profile) => profile.disliked)),
     avoided_tags: mergeLists(profiles.map((profile) => profile.avoided_tags)),

@@ -35,3 +35,17 @@ export const pickWeighted = <Item>(
   }
   return items[items.length - 1];
 };
+
+/** Picks up to `count` different items, each with a probability that follows its weight. */
+export const sampleWeighted = <Item extends { weight: number }>(
+  items: Item[],
+  count: number,
+  random: Random,
+): Item[] =>
+  items.length <= count
+    ? items
+    : items
+        .map((item) => ({ item, rank: Math.log(random()) / item.weight }))
+        .sort((first, second) => second.rank - first.rank)
+        .slice(0, count)
+        .map(({ item }) => item);

@@ -8,7 +8,7 @@ export const goHome = (): void =>
 /** A screen opened from a link has no history to go back to. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : goHome());
 
-/** With `position`, the recipe opens at that slot's servings. */
+/** With `position`, the recipe opens as it is cooked at that meal. */
 export const openRecipe = (id: string, position?: SlotPosition): void =>
   router.push({
     pathname: '/recipe/[id]',
@@ -17,8 +17,8 @@ export const openRecipe = (id: string, position?: SlotPosition): void =>
 
 export const openCard = ({ id }: RecipeCard): void => openRecipe(id);
 
-export const openDishChooser = ({ day, meal }: SlotPosition): void =>
-  router.push({ pathname: '/choose-dish', params: { day, meal } });
+export const openDishChooser = ({ day, meal }: SlotPosition, role?: 'extra'): void =>
+  router.push({ pathname: '/choose-dish', params: { day, meal, role } });
 
 export const parseSlotParams = (params: { day?: string; meal?: string }): SlotPosition | null => {
   const day = daySchema.safeParse(Number(params.day)).data;

@@ -3,8 +3,9 @@ import type { CountryCode } from '../countries';
 import type { Restrictions } from '../diet';
 import type { Random } from '../random';
 import type { Locale, Meal } from '../schemas/common';
-import type { Slot, SlotPosition } from '../schemas/plan';
+import type { SlotPosition } from '../schemas/plan';
 import type { Recipe, RecipeCard } from '../schemas/recipe';
+import type { StoredSlot as Slot } from '../schemas/slot';
 import type { KnowledgeBase } from './knowledge/knowledge-base';
 import type { ConversationState } from './state';
 

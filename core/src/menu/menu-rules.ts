@@ -1,53 +1,39 @@
 import memoize from 'lodash/memoize.js';
-import type { Catalogue } from '../catalogue-cache';
-import { fitsRestrictions, resolveRestrictions } from '../diet';
+import { hasUncheckedLines } from '../diet';
 import type { Meal } from '../schemas/common';
-import type { Preferences } from '../schemas/profile';
+import type { SlotPosition } from '../schemas/plan';
 import type { RecipeCard } from '../schemas/recipe';
-import type { MenuRules, SlotRule } from './select-menu';
+import { canKeepUntil } from '../week/pots';
+import { getFoodGroups } from './food-groups';
+import {
+  createHomeRules,
+  getHomeWeight,
+  isQuickBreakfast,
+  isWeekdayBreakfast,
+  MAX_SHORT_DISH_MINUTES,
+} from './home-rules';
+import { fitsMealRule, isCardAllowed, type MenuContext } from './menu-context';
+import { countNewKeys, type MenuRules, type SlotRule } from './select-menu';
 
 const FAVOURITE_COUNTRY_WEIGHT = 3;
-const MOSTLY_FAVOURITES_WEIGHT = 12;
 const FAVOURITE_RECIPE_BONUS = 1;
 const RECENT_DISH_WEIGHT = 0.02;
-const FAST_BREAKING_SOUP_WEIGHT = 4;
+const RAMADAN_DISH_WEIGHT = 4;
 /** Per ingredient that the week's list does not have yet. */
 const NEW_INGREDIENT_WEIGHT = 0.25;
 const MAX_SAME_COUNTRY_PER_DAY = 2;
-const MIN_FAVOURITES_PER_DAY = 2;
 const MAX_PRE_DAWN_MINUTES = 45;
-export const FIRST_WEEKEND_DAY = 5;
+const MAX_DAY_OFF_MINUTES = 45;
 
-export interface MenuContext {
-  catalogue: Catalogue;
-  preferences: Preferences;
-  favouriteIds: ReadonlySet<string>;
-  excludedIds: ReadonlySet<string>;
-  /** The dishes of the two previous weeks; empty unless `fewer_repeats` is on. */
-  recentIds: ReadonlySet<string>;
-}
-
-/** The hard filters beyond the diet. With no `day`, the weekday time limit does not apply. */
-export const suitsHousehold = (
-  card: RecipeCard,
-  day: number | null,
-  { preferences, excludedIds }: MenuContext,
-): boolean => {
-  const maxMinutes =
-    day !== null && day < FIRST_WEEKEND_DAY ? preferences.weekday_max_minutes : null;
-  return !excludedIds.has(card.id) && (maxMinutes === null || card.total_minutes <= maxMinutes);
-};
-
-export const getHouseholdWeight = (
-  { id, country }: RecipeCard,
-  { preferences, favouriteIds, recentIds }: MenuContext,
-): number => {
-  const favouriteWeight = preferences.mostly_favourites
-    ? MOSTLY_FAVOURITES_WEIGHT
-    : FAVOURITE_COUNTRY_WEIGHT;
-  const countryWeight = preferences.favourite_countries.includes(country) ? favouriteWeight : 1;
-  const weight = countryWeight + (favouriteIds.has(id) ? FAVOURITE_RECIPE_BONUS : 0);
-  return recentIds.has(id) ? weight * RECENT_DISH_WEIGHT : weight;
+/** The household's liking for a dish, as a sampling weight. */
+export const getHouseholdWeight = (card: RecipeCard, context: MenuContext): number => {
+  const { preferences, favouriteIds, recentIds } = context;
+  if (preferences.menu_style === 'home') return getHomeWeight(card, context);
+  const countryWeight = preferences.favourite_countries.includes(card.country)
+    ? FAVOURITE_COUNTRY_WEIGHT
+    : 1;
+  const weight = countryWeight + (favouriteIds.has(card.id) ? FAVOURITE_RECIPE_BONUS : 0);
+  return recentIds.has(card.id) ? weight * RECENT_DISH_WEIGHT : weight;
 };
 
 const limitCountryPerDay: SlotRule<boolean> = (position, planned) => {
@@ -60,56 +46,110 @@ const limitCountryPerDay: SlotRule<boolean> = (position, planned) => {
   return ({ country }) => !fullCountries.includes(country);
 };
 
-const requireDailyFavourites =
-  ({ preferences }: MenuContext): SlotRule<boolean> =>
-  (position, planned) => {
-    const isFavourite = ({ country }: RecipeCard): boolean =>
-      preferences.favourite_countries.includes(country);
-    const favouriteCount = planned.filter(
-      ({ day, card }) => day === position.day && isFavourite(card),
-    ).length;
-    return (card) => favouriteCount >= MIN_FAVOURITES_PER_DAY || isFavourite(card);
+/** Beside a table with its own soup or long dish, dinner is neither. */
+const fitRamadanMeals =
+  (table: readonly RecipeCard[]): SlotRule<boolean> =>
+  ({ meal }) => {
+    if (meal === 'breakfast') return (card) => card.total_minutes <= MAX_PRE_DAWN_MINUTES;
+    const hasSoup = table.some(({ dish_type }) => dish_type === 'soup');
+    return (card) =>
+      !hasSoup || (card.dish_type !== 'soup' && card.total_minutes <= MAX_SHORT_DISH_MINUTES);
   };
 
-const keepPreDawnShort: SlotRule<boolean> =
+const weighRamadanDishes: SlotRule<number> =
   ({ meal }) =>
-  (card) =>
-    meal !== 'breakfast' || card.total_minutes <= MAX_PRE_DAWN_MINUTES;
-
-const weighFastBreakingSoups: SlotRule<number> =
-  ({ meal }) =>
-  (card) =>
-    meal === 'dinner' && card.dish_type === 'soup' ? FAST_BREAKING_SOUP_WEIGHT : 1;
+  ({ occasions }) =>
+    occasions.includes(meal === 'breakfast' ? 'suhoor' : 'iftar') ? RAMADAN_DISH_WEIGHT : 1;
 
 const weighSharedIngredients: SlotRule<number> = (_position, planned) => {
   const listedKeys = new Set(planned.flatMap(({ card }) => card.ingredient_keys));
   // The first dish is a free choice, which is what makes one week differ from the next.
   if (listedKeys.size === 0) return () => 1;
-  return (card) =>
-    NEW_INGREDIENT_WEIGHT ** card.ingredient_keys.filter((key) => !listedKeys.has(key)).length;
+  return (card) => NEW_INGREDIENT_WEIGHT ** countNewKeys(card, listedKeys);
+};
+
+interface DrawOptions {
+  /** The later meals that the dish at `source` must keep for. */
+  listTargets: (source: SlotPosition) => readonly SlotPosition[];
+  /** What is served beside dinner in Ramadan. */
+  table: readonly RecipeCard[];
+  discoveryPositions: readonly SlotPosition[];
+}
+
+/** What the household asked for by name. */
+const listRequestedFilters = (
+  { catalogue, preferences }: MenuContext,
+  { listTargets, table }: DrawOptions,
+): SlotRule<boolean>[] => {
+  const { cooking_days, meal_rules, ramadan } = preferences;
+  const keepUntilTargets: SlotRule<boolean> = (position) => {
+    const targets = listTargets(position);
+    return (card) => targets.every((target) => canKeepUntil(card, position, target));
+  };
+  const preferSaucesForPots: SlotRule<boolean> = (position) => {
+    const isPot = listTargets(position).length > 0;
+    return (card) => !isPot || card.starch_part !== null;
+  };
+  const requireStarch: SlotRule<boolean> = ({ meal }) => {
+    const starch = meal_rules[meal]?.starch;
+    return (card) => !starch || getFoodGroups(card, catalogue.dictionary).starch === starch;
+  };
+  const keepDaysOffShort: SlotRule<boolean> = ({ day }) => {
+    const isDayOff = cooking_days.length > 0 && !cooking_days.includes(day);
+    return (card) => !isDayOff || card.total_minutes <= MAX_DAY_OFF_MINUTES;
+  };
+  return [
+    keepUntilTargets,
+    requireStarch,
+    preferSaucesForPots,
+    keepDaysOffShort,
+    ...(ramadan ? [fitRamadanMeals(table)] : []),
+  ];
 };
 
 /** Each preference is one filter or one weight. */
-export const createMenuRules = (context: MenuContext): MenuRules => {
-  const { catalogue, preferences } = context;
-  const restrictions = resolveRestrictions(preferences, catalogue.dictionary);
+export const createMenuRules = (context: MenuContext, options: DrawOptions): MenuRules => {
+  const { catalogue, preferences, familyCards, restrictions } = context;
+  const home =
+    preferences.menu_style === 'home'
+      ? createHomeRules(
+          context,
+          options.discoveryPositions,
+          (position) => options.listTargets(position).length > 0,
+        )
+      : null;
+  const cards = home
+    ? [...catalogue.cards, ...familyCards.filter((card) => !hasUncheckedLines(card, restrictions))]
+    : catalogue.cards;
   const listMealCards = memoize((meal: Meal) =>
-    catalogue.cards.filter(
-      (card) => card.meal_slots.includes(meal) && fitsRestrictions(card, restrictions),
+    cards.filter(
+      (card) =>
+        card.meal_slots.includes(meal) &&
+        isCardAllowed(card, context) &&
+        !options.table.some(({ id }) => id === card.id),
     ),
   );
+  const canRepeat = (position: SlotPosition): boolean =>
+    home !== null && isWeekdayBreakfast(position);
+
   return {
-    listCandidates: ({ day, meal }) =>
-      listMealCards(meal).filter((card) => suitsHousehold(card, day, context)),
+    canRepeat,
+    listCandidates: (position) =>
+      listMealCards(position.meal).filter(
+        (card) =>
+          fitsMealRule(card, position.day, position.meal, context) &&
+          (!canRepeat(position) || isQuickBreakfast(card)),
+      ),
     softFilters: [
-      preferences.mostly_favourites && requireDailyFavourites(context),
-      preferences.ramadan && keepPreDawnShort,
-      limitCountryPerDay,
-    ].filter((rule) => rule !== false),
+      ...(home?.originFilters ?? []),
+      ...listRequestedFilters(context, options),
+      ...(home?.softFilters ?? [limitCountryPerDay]),
+    ],
     weights: [
       () => (card: RecipeCard) => getHouseholdWeight(card, context),
-      preferences.ramadan && weighFastBreakingSoups,
-      preferences.short_list && weighSharedIngredients,
-    ].filter((rule) => rule !== false),
+      ...(home?.weights ?? []),
+      ...(preferences.ramadan ? [weighRamadanDishes] : []),
+      ...(preferences.short_list ? [weighSharedIngredients] : []),
+    ],
   };
 };

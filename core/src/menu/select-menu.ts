@@ -2,14 +2,18 @@ import sortBy from 'lodash/sortBy.js';
 import { pickWeighted, type Random } from '../random';
 import type { SlotPosition } from '../schemas/plan';
 import type { RecipeCard } from '../schemas/recipe';
+import { getPlate, isInWeek, type Slot } from '../week/slot';
 
 export interface PlannedDish extends SlotPosition {
   card: RecipeCard;
+  /** False for leftovers. */
+  isCooked: boolean;
 }
 
 export interface SlotSelection extends SlotPosition {
   card: RecipeCard | null;
-  empty_reason: 'no_match' | 'all_used' | null;
+  /** Meaningful only while `card` is `null`. */
+  empty_reason: 'no_match' | 'all_used';
 }
 
 /** Given a slot and the dishes planned so far, returns a function that evaluates a candidate. */
@@ -21,6 +25,8 @@ export type SlotRule<Result> = (
 export interface MenuRules {
   /** Never relaxed. */
   listCandidates: (position: SlotPosition) => RecipeCard[];
+  /** Whether this slot may take a dish that the week already has. */
+  canRepeat: (position: SlotPosition) => boolean;
   /** Applied in order; one that would leave no candidate is skipped. */
   softFilters: SlotRule<boolean>[];
   /** Multiplied together. */
@@ -41,21 +47,40 @@ interface MenuRequest {
   random: Random;
 }
 
-const pickDish = (
-  { position, candidates }: OpenSlot,
-  planned: PlannedDish[],
-  { rules, random }: MenuRequest,
-): RecipeCard | null => {
-  const usedIds = new Set(planned.map(({ card }) => card.id));
-  let pool = candidates.filter(({ id }) => !usedIds.has(id));
+export const listPlannedDishes = (slots: readonly Slot[]): PlannedDish[] =>
+  slots.filter(isInWeek).flatMap((slot) => {
+    const plate = getPlate(slot);
+    return plate
+      ? { day: slot.day, meal: slot.meal, card: plate.card, isCooked: plate.kind === 'dish' }
+      : [];
+  });
+
+export const countNewKeys = (card: RecipeCard, keys: ReadonlySet<string>): number =>
+  card.ingredient_keys.filter((key) => !keys.has(key)).length;
+
+/** Two countries' recipes for one dish count as one. */
+const getDishId = ({ id, same_dish_id }: RecipeCard): string => same_dish_id ?? id;
+
+/** The candidates that the rules leave for a slot, each with its weight. */
+export const listOptions = (
+  position: SlotPosition,
+  candidates: RecipeCard[],
+  planned: readonly PlannedDish[],
+  rules: MenuRules,
+): { card: RecipeCard; weight: number }[] => {
+  const usedIds = new Set(
+    rules.canRepeat(position) ? [] : planned.map(({ card }) => getDishId(card)),
+  );
+  let pool = candidates.filter((card) => !usedIds.has(getDishId(card)));
   for (const createFilter of rules.softFilters) {
     const narrowedPool = pool.filter(createFilter(position, planned));
     if (narrowedPool.length > 0) pool = narrowedPool;
   }
   const weights = rules.weights.map((createWeight) => createWeight(position, planned));
-  const getWeight = (card: RecipeCard): number =>
-    weights.reduce((product, weigh) => product * weigh(card), 1);
-  return pickWeighted(pool, getWeight, random) ?? null;
+  return pool.map((card) => ({
+    card,
+    weight: weights.reduce((product, weigh) => product * weigh(card), 1),
+  }));
 };
 
 /** Bipartite matching's augmenting path: takes a dish from a slot that can take another one. */
@@ -80,12 +105,20 @@ export const selectMenu = (request: MenuRequest): SlotSelection[] => {
     card: null,
   }));
   for (const slot of sortBy(slots, ({ candidates }) => candidates.length)) {
-    const picked = slots.flatMap(({ position, card }) => (card ? { ...position, card } : []));
-    slot.card = pickDish(slot, [...request.kept, ...picked], request);
+    const picked = slots.flatMap(({ position, card }) =>
+      card ? { ...position, card, isCooked: true } : [],
+    );
+    const options = listOptions(
+      slot.position,
+      slot.candidates,
+      [...request.kept, ...picked],
+      request.rules,
+    );
+    slot.card = pickWeighted(options, ({ weight }) => weight, request.random)?.card ?? null;
     if (!slot.card) reassignDishes(slot, slots, new Set(request.kept.map(({ card }) => card.id)));
   }
   return slots.map(({ position: { day, meal }, candidates, card }) => {
     const reason = candidates.length === 0 ? 'no_match' : 'all_used';
-    return { day, meal, card, empty_reason: card ? null : reason };
+    return { day, meal, card, empty_reason: reason };
   });
 };

@@ -10,7 +10,11 @@ const SHARD_COUNT = 16;
 export const DICTIONARY_PART_ID = 'dictionary';
 
 /** `catalogue/manifest`: the current version of each part (the shards and the dictionary). */
-export const manifestSchema = z.object({ versions: z.record(z.string(), z.number()) });
+export const manifestSchema = z.object({
+  versions: z.record(z.string(), z.number()).default({}),
+  /** The version of each `prices/{country}`. */
+  price_versions: z.record(z.string(), z.number()).optional(),
+});
 
 /** `data` is deflated JSON in base64, which saves both mobile data and phone storage. */
 export const indexPartSchema = z.object({ version: z.number(), data: z.string() });

@@ -28,6 +28,15 @@ export const UNITS = [
   'sachet',
 ] as const;
 
+export const APPETITES = ['small', 'normal', 'large'] as const;
+
+/** Keys of ingredient families, in the order in which they name a meal that holds several. */
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const STARCH_GROUPS = [
+  'rice', 'millet', 'couscous', 'pasta', 'bread', 'maize', 'sorghum', 'plantain', 'yam', 'cassava',
+  'potato',
+] as const;
+
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
 
@@ -50,6 +59,8 @@ export type DishType = (typeof DISH_TYPES)[number];
 export type Category = (typeof CATEGORIES)[number];
 export type DietFlag = (typeof DIET_FLAGS)[number];
 export type DietTag = (typeof DIET_TAGS)[number];
+export type Appetite = (typeof APPETITES)[number];
+export type StarchGroup = (typeof STARCH_GROUPS)[number];
 export type Unit = (typeof UNITS)[number];
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 

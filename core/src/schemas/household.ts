@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { slotPositionSchema } from './plan';
-import { profileSchema } from './profile';
+import { profileFieldsSchema } from './profile';
 
 export const MAX_MEMBER_COUNT = 12;
 /** Per member. */
@@ -24,11 +24,15 @@ export const householdSchema = z.object({
   member_ids: z.array(z.string()),
   emails: z.record(z.string(), z.string()),
   /** Everyone's restrictions together, without saying whose each one is. */
-  shared: profileSchema.pick({
+  shared: profileFieldsSchema.pick({
     household_size: true,
     diet_flags: true,
     disliked: true,
     avoided_tags: true,
+    chilli_aside: true,
+    shopping_country: true,
+    weekly_budget: true,
+    budget_period: true,
     recipe_revisions: true,
   }),
 });

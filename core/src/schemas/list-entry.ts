@@ -42,12 +42,21 @@ const staplesSchema = z.object({
   is_staple: z.boolean(),
 });
 
+const paidPriceSchema = z.object({
+  kind: z.literal('price'),
+  key: z.string(),
+  country: z.string(),
+  /** In the country's currency; `null` goes back to the country's price. */
+  per_kilogram: quantitySchema.nullable(),
+});
+
 /** One thing that one person did to the list. */
 export const entryContentSchema = z.discriminatedUnion('kind', [
   purchaseSchema,
   clearingSchema,
   typedItemSchema,
   staplesSchema,
+  paidPriceSchema,
 ]);
 
 export const listEntrySchema = z.object({
@@ -64,6 +73,7 @@ export const entryScopeSchema = z.object({
 });
 
 export type Purchase = z.infer<typeof purchaseSchema>;
+export type PaidPrice = z.infer<typeof paidPriceSchema>;
 export type TypedItem = z.infer<typeof typedItemSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
 export type ListEntry = z.infer<typeof listEntrySchema>;
@@ -83,6 +93,8 @@ export const getEntryKey = (content: EntryContent): string => {
       return `${content.item_id}_cleared_${[...content.days].sort().join('')}`;
     case 'typed_item':
       return content.item_id;
+    case 'price':
+      return `price_${content.country}_${content.key}`;
     case 'staples':
       return `staples_${hashText(content.keys.join())}`;
   }

@@ -1,7 +1,8 @@
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import { z } from 'zod/v3';
 import { type CalendarDate, DAYS, isMonday } from '../calendar';
-import { daySchema, MEALS, mealSchema, servingsSchema } from './common';
-import { recipeCardSchema } from './recipe';
+import { APPETITES, daySchema, MEALS, mealSchema, servingsSchema } from './common';
 
 export const weekStartSchema = z
   .string()
@@ -9,15 +10,29 @@ export const weekStartSchema = z
 
 export const PLAN_FORMAT_VERSION = 2;
 
-export const planSchema = z.object({
-  user_id: z.string(),
-  week_start: weekStartSchema,
+/** What a week was planned with. Later edits of the profile do not change it. */
+export const weekSettingsSchema = z.object({
   /** `getPreferencesKey` of the preferences that the menu was generated with. */
-  preferences_key: z.string().default(''),
+  preferences_key: z.string().max(20).default(''),
   /** Names breakfast and dinner as the pre-dawn and fast-breaking meals. */
   ramadan: z.boolean().default(false),
-  /** Of the last generation, so that a retry returns the same menu. */
-  request_id: z.string().nullable().default(null),
+  appetite: z.enum(APPETITES).default('normal'),
+  household_size: servingsSchema,
+});
+
+export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema });
+
+export const planSchema = weekSettingsSchema.extend({
+  user_id: z.string(),
+  week_start: weekStartSchema,
+  /** Absent in format 1: see `getWeekSettings`. */
+  household_size: servingsSchema.optional(),
+  /** The week's dishes, so that history costs one read a week. Format 1 has them in `histories`. */
+  recipe_ids: z.array(z.string()).optional(),
+  /** The slots whose pots are also cooked for a later week. */
+  lasting_pots: z.array(slotPositionSchema).default([]),
+  /** Of the latest commands, so that a retry changes nothing. */
+  request_ids: z.array(z.string()).default([]),
   /** `getListSignature` of the slots that the list was built from. */
   list_signature: z.string().default(''),
   /** A content hash per generated item id, so that a rebuild writes only what changed. */
@@ -26,39 +41,21 @@ export const planSchema = z.object({
   format_version: z.number().default(1),
 });
 
-export const slotPositionSchema = z.object({ day: daySchema, meal: mealSchema });
-
-export const slotSchema = slotPositionSchema.extend({
-  recipe_id: z.string().nullable(),
-  card: recipeCardSchema.nullable().default(null),
-  empty_reason: z.enum(['no_match', 'all_used', 'skipped', 'emptied']).nullable().default(null),
-  /** In place of a dish: "eating out". */
-  text: z.string().nullable().default(null),
-  /** In place of a dish: the earlier slot whose dish is eaten again. */
-  leftovers_of: slotPositionSchema.nullable().default(null),
-  servings: servingsSchema,
-  locked: z.boolean().default(false),
-  /** Incremented by every server write, to order a callable's result against a snapshot. */
-  version: z.number().int().default(0),
-  request_id: z.string().nullable().default(null),
-});
-
-export const MAX_SLOT_TEXT_LENGTH = 60;
-
-export const slotChangeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('empty') }),
-  z.object({
-    kind: z.literal('text'),
-    text: z.string().trim().min(1).max(MAX_SLOT_TEXT_LENGTH),
-  }),
-  z.object({ kind: z.literal('leftovers'), source: slotPositionSchema }),
-  z.object({ kind: z.literal('move'), target: slotPositionSchema }),
-]);
-
-export type SlotChange = z.infer<typeof slotChangeSchema>;
+export type WeekSettings = z.infer<typeof weekSettingsSchema>;
 export type Plan = z.infer<typeof planSchema>;
 export type SlotPosition = z.infer<typeof slotPositionSchema>;
-export type Slot = z.infer<typeof slotSchema>;
+
+/** A plan with no stored size was made for the servings that most of its meals have. */
+export const getWeekSettings = (
+  plan: Plan,
+  slots: readonly { servings: number }[],
+): WeekSettings => {
+  const usualSlots = maxBy(Object.values(groupBy(slots, 'servings')), 'length');
+  return weekSettingsSchema.parse({
+    ...plan,
+    household_size: plan.household_size ?? usualSlots?.[0]?.servings ?? 1,
+  });
+};
 
 export const SLOT_POSITIONS: readonly SlotPosition[] = DAYS.flatMap((day) =>
   MEALS.map((meal) => ({ day, meal })),

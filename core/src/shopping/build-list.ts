@@ -1,29 +1,35 @@
 import groupBy from 'lodash/groupBy.js';
 import sum from 'lodash/sum.js';
 import type { Dictionary } from '../dictionary';
-import { getCookedServings } from '../menu/leftovers';
 import { canWeighLine } from '../nutrition';
-import { removeFloatError, scaleIngredients, toSmallestUnit } from '../quantities';
+import { removeFloatError, toSmallestUnit } from '../quantities';
 import { hashText } from '../random';
-import { getSlotId, type Slot } from '../schemas/plan';
-import type { Recipe, RecipeCard, RecipeIngredient } from '../schemas/recipe';
+import type { Appetite } from '../schemas/common';
+import { getSlotId } from '../schemas/plan';
+import type { IngredientLine, RecipeCard, RecipeIngredient } from '../schemas/recipe';
 import type { ShoppingItem } from '../schemas/shopping-item';
 import { localizeText, toMatchKey } from '../text';
 import { convertQuantity } from '../units';
+import { type Kitchen, listCookedParts } from '../week/cooked-meal';
+import { getCookedServings } from '../week/pots';
+import { listSlotCards, type Slot } from '../week/slot';
 
 /** Raise it when generated items gain a field: every stored list is then rebuilt when opened. */
 const ITEM_FORMAT_VERSION = 2;
 
+/** Only a line that the dictionary does not know needs its own name. */
+export type ListedLine = IngredientLine & Partial<Pick<RecipeIngredient, 'name'>>;
+
 type Need = Omit<ShoppingItem, 'uses' | 'manual'>;
 
 /** A family recipe's line that the dictionary does not know is grouped by its own words. */
-const toUnknownNeed = ({ name, category, ...line }: RecipeIngredient): Need => {
+const toUnknownNeed = ({ name = { fr: '', en: '' }, ...line }: ListedLine): Need => {
   const { quantity, unit } = toSmallestUnit(line);
   const id = `text_${hashText(toMatchKey(localizeText(name, 'fr')) || name.fr)}_${unit}`;
-  return { id, key: null, name, plural: null, quantity, unit, category };
+  return { id, key: null, name, plural: null, quantity, unit, category: 'other' };
 };
 
-const toNeed = (line: RecipeIngredient, dictionary: Dictionary): Need | null => {
+const toNeed = (line: ListedLine, dictionary: Dictionary): Need | null => {
   const ingredient = dictionary.ingredientsByKey.get(line.key);
   if (!ingredient) return toUnknownNeed(line);
   if (!ingredient.shopped) return null;
@@ -34,12 +40,13 @@ const toNeed = (line: RecipeIngredient, dictionary: Dictionary): Need | null => 
   return { id: `${key}_${unit}`, key, name, plural, quantity, unit, category };
 };
 
-const listSlotItems = (slot: Slot, recipe: Recipe, dictionary: Dictionary): ShoppingItem[] =>
-  scaleIngredients(recipe, slot.servings)
-    .flatMap((line) => toNeed(line, dictionary) ?? [])
-    .map((purchase) => ({
-      ...purchase,
-      uses: { [getSlotId(slot)]: purchase.quantity ?? 0 },
+const listSlotItems = (slot: Slot, kitchen: Kitchen<ListedLine>): ShoppingItem[] =>
+  listCookedParts(slot, kitchen)
+    .flatMap(({ lines }) => lines)
+    .flatMap((line) => toNeed(line, kitchen.dictionary) ?? [])
+    .map((need) => ({
+      ...need,
+      uses: { [getSlotId(slot)]: need.quantity ?? 0 },
       manual: false,
     }));
 
@@ -53,20 +60,16 @@ const mergeItems = (items: ShoppingItem[]): ShoppingItem[] => {
   return items.slice(0, 1).map((item) => ({ ...item, quantity, uses }));
 };
 
-/** A slot whose recipe is absent from `recipesById` (a retired one) adds nothing. */
 export const buildShoppingList = (
   slots: readonly Slot[],
-  recipesById: ReadonlyMap<string, Recipe>,
-  dictionary: Dictionary,
-): ShoppingItem[] => {
-  const items = slots.flatMap((slot) => {
-    const recipe = slot.recipe_id && recipesById.get(slot.recipe_id);
-    return recipe
-      ? listSlotItems({ ...slot, servings: getCookedServings(slot, slots) }, recipe, dictionary)
-      : [];
-  });
-  return Object.values(groupBy(items, 'id')).flatMap(mergeItems);
-};
+  kitchen: Kitchen<ListedLine>,
+): ShoppingItem[] =>
+  Object.values(
+    groupBy(
+      slots.flatMap((slot) => listSlotItems(slot, kitchen)),
+      'id',
+    ),
+  ).flatMap(mergeItems);
 
 /**
  * A hash of everything that a list is built from. The list is stale exactly when this differs from
@@ -74,13 +77,15 @@ export const buildShoppingList = (
  */
 export const getListSignature = (
   slots: readonly Slot[],
+  settings: [appetite: Appetite, shoppingCountry: string | null],
   getRevision: (card: RecipeCard) => number | undefined,
 ): string => {
-  const parts = slots.flatMap((slot) => {
-    const revision = slot.card && getRevision(slot.card);
-    return revision
-      ? [getSlotId(slot), slot.recipe_id, revision, getCookedServings(slot, slots)].join(':')
-      : [];
-  });
-  return hashText([ITEM_FORMAT_VERSION, ...parts.sort()].join()).toString(36);
+  const parts = slots.map((slot) => [
+    slot.content.kind,
+    slot.servings,
+    getCookedServings(slot),
+    slot.content.kind === 'dish' ? Object.values(slot.content.standIns).sort() : [],
+    listSlotCards(slot).map((card) => [card.id, getRevision(card)]),
+  ]);
+  return hashText([ITEM_FORMAT_VERSION, settings, parts].join()).toString(36);
 };

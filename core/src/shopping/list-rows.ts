@@ -5,6 +5,7 @@ import type { Dictionary } from '../dictionary';
 import { removeFloatError } from '../quantities';
 import { type EntryContent, MAX_ENTRY_QUANTITY } from '../schemas/list-entry';
 import type { ShoppingItem } from '../schemas/shopping-item';
+import { findLocalName } from './market-names';
 import { type ItemPurchases, type ListRecord, NO_PURCHASES } from './merge-entries';
 import {
   type Coverage,
@@ -29,6 +30,8 @@ interface RowPart extends Coverage {
 /** One food on the list: what the menu needs of it, and what was typed. */
 export interface ListRow
   extends Pick<ShoppingItem, 'id' | 'key' | 'name' | 'plural' | 'unit' | 'category' | 'manual'> {
+  /** What sellers call it where the household shops, if that is not its usual name. */
+  localName?: string;
   status: 'to_buy' | 'partly_bought' | 'bought';
   /** The exact sum for the shown days; `null` for "to taste". */
   quantity: number | null;
@@ -44,6 +47,8 @@ export interface ListRow
 export interface ShoppingList {
   weekStart: CalendarDate;
   today: CalendarDate;
+  /** Where the household shops. */
+  country?: string;
   /** What the menu needs. */
   items: readonly ShoppingItem[];
   weekRecord: ListRecord;
@@ -95,6 +100,7 @@ const createRow = (item: ShoppingItem, parts: RowPart[], list: ShoppingList): Li
     manual,
     status,
     parts,
+    localName: ingredient && !manual ? findLocalName(ingredient, list.country ?? '') : undefined,
     // A typed item's own text holds its amount.
     quantity: manual ? null : removeFloatError(quantity) || null,
     sale: getSale(status === 'bought' ? quantity : sumBy(parts, sumMissingQuantity)),

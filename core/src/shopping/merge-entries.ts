@@ -1,5 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
-import { getEntryId, type ListEntry, type TypedItem } from '../schemas/list-entry';
+import {
+  getEntryId,
+  getEntryKey,
+  type ListEntry,
+  type PaidPrice,
+  type TypedItem,
+} from '../schemas/list-entry';
 
 /** By day number. */
 export type DayQuantities = Record<number, number | null>;
@@ -16,6 +22,8 @@ export interface ListRecord {
   purchasesByItemId: Map<string, ItemPurchases>;
   typedItemsById: Map<string, TypedItem>;
   stapleKeys: Set<string>;
+  /** The latest for each food and country. */
+  paidPrices: Map<string, PaidPrice & { paidAt: number }>;
 }
 
 export const NO_PURCHASES: ItemPurchases = { quantities: {}, clearedDays: {}, tickedAt: 0 };
@@ -59,6 +67,9 @@ const applyEntry = (record: ListRecord, { content, updated_at }: ListEntry): voi
       if (content.removed) typedItemsById.delete(content.item_id);
       else typedItemsById.set(content.item_id, content);
       return;
+    case 'price':
+      record.paidPrices.set(getEntryKey(content), { ...content, paidAt: updated_at });
+      return;
     case 'staples':
       for (const key of content.keys) {
         if (content.is_staple) stapleKeys.add(key);
@@ -76,6 +87,7 @@ export const mergeEntries = (entries: readonly ListEntry[]): ListRecord => {
     purchasesByItemId: new Map(),
     typedItemsById: new Map(),
     stapleKeys: new Set(),
+    paidPrices: new Map(),
   };
   for (const entry of sortBy(entries, 'updated_at', getEntryId)) applyEntry(record, entry);
   return record;

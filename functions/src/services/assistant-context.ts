@@ -1,20 +1,20 @@
 import {
   type CalendarDate,
+  fitsMealRule,
   getDayIndex,
   getHouseholdWeight,
   getPlanId,
   getWeekStart,
   type Locale,
   type MenuContext,
-  resolveRestrictions,
-  suitsHousehold,
+  toStoredSlot,
 } from '@calebasse/core';
 import { type AssistantContext, createKnowledgeBase } from '@calebasse/core/assistant';
 import once from 'lodash/once.js';
 import { type Conversation, readConversation } from '../storage/messages';
 import { readWeek } from '../storage/plans';
 import { readRecipes } from '../storage/recipes';
-import { readMenuContext } from './menu-context';
+import { addDrawInputs, readHouseholdContext } from './week/menu-context';
 
 /** catalogue/knowledge, inlined by build-options.ts. */
 declare const KNOWLEDGE_JSON: string;
@@ -33,7 +33,7 @@ export const readGrounding = async (
   today: CalendarDate,
 ): Promise<Grounding> => {
   const [menuContext, conversation] = await Promise.all([
-    readMenuContext(userId, getWeekStart(today)),
+    readHouseholdContext(userId).then((context) => addDrawInputs(userId, context)),
     readConversation(userId),
   ]);
   const { catalogue, preferences, favouriteIds, ownerId } = menuContext;
@@ -43,14 +43,16 @@ export const readGrounding = async (
     catalogue,
     preferences,
     conversation,
-    slots: week?.slots ?? [],
+    slots: week?.slots.map(toStoredSlot) ?? [],
     favouriteIds,
     knowledge: getKnowledge(),
-    restrictions: resolveRestrictions(preferences, catalogue.dictionary),
+    restrictions: menuContext.restrictions,
     householdSize: preferences.household_size,
     favouriteCountries: preferences.favourite_countries,
     today: getDayIndex(today),
-    isAllowed: (card, { day }) => suitsHousehold(card, day, menuContext),
+    isAllowed: (card, { day, meal }) =>
+      !menuContext.excludedIds.has(card.id) &&
+      fitsMealRule(card, day, meal ?? 'dinner', menuContext),
     getWeight: (card) => getHouseholdWeight(card, menuContext),
     previous: conversation?.state ?? null,
     loadRecipe: async (id) =>

@@ -6,8 +6,8 @@ import { countHourlyCall } from '../storage/quotas';
 export const HOURLY_LIMITS: Partial<Record<CallableName, number>> = {
   generateMenu: 300,
   swapSlot: 1200,
-  setSlotRecipe: 1200,
-  editSlot: 1200,
+  changeWeek: 2400,
+  listSavings: 600,
   rebuildList: 1200,
   saveFamilyRecipe: 600,
   deleteFamilyRecipe: 600,

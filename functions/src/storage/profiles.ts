@@ -32,3 +32,11 @@ export const createProfile = (
     created_at: FieldValue.serverTimestamp(),
   });
 };
+
+export const writeHabits = (
+  transaction: Transaction,
+  userId: string,
+  habits: Profile['habits'],
+): void => {
+  transaction.update(getCollection('profiles').doc(userId), { habits });
+};

@@ -49,3 +49,7 @@ export const readQuerySummary = async <Value>(
     await writeSummary(name, userId, { values, cursor: [cursor.seconds, cursor.nanoseconds] });
   return Object.values(values);
 };
+
+export const deleteSummary = async (name: string, userId: string): Promise<void> => {
+  await getSummaryReference(name, userId).delete();
+};

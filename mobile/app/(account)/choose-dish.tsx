@@ -4,6 +4,11 @@ import { DishChooserView } from '@/components/explore/DishChooserView';
 import { parseSlotParams } from '@/lib/navigation';
 
 export default function ChooseDishRoute(): ReactElement {
-  const position = parseSlotParams(useLocalSearchParams());
-  return position ? <DishChooserView position={position} /> : <Redirect href="/" />;
+  const params = useLocalSearchParams<{ day?: string; meal?: string; role?: string }>();
+  const position = parseSlotParams(params);
+  return position ? (
+    <DishChooserView position={position} isExtra={params.role === 'extra'} />
+  ) : (
+    <Redirect href="/" />
+  );
 }

@@ -1,1 +1,1 @@
-export { RhythmView as default } from '@/components/profile/RhythmView';
+export { RhythmView as default } from '@/components/rhythm/RhythmView';

@@ -1,30 +1,32 @@
 import type { Catalogue, RecipeCard, SlotPosition } from '@calebasse/core';
-import { normalizeText } from '@calebasse/core';
+import { isAccompaniment, normalizeText } from '@calebasse/core';
 import { type ReactElement, useMemo } from 'react';
 import { sortForBrowsing } from '@/lib/browsing-order';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
-import { usePlanRecipe } from '@/lib/hooks/use-plan-recipe';
 import { useProfile } from '@/lib/hooks/use-profile';
 import { useRecipeFilters } from '@/lib/hooks/use-recipe-filters';
 import { useRecipeIndex } from '@/lib/hooks/use-recipe-index';
+import { usePlanRecipe } from '@/lib/hooks/week/use-plan-recipe';
 import { capitalize, formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { goBack } from '@/lib/navigation';
+import { showErrorToast } from '@/lib/toast';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 import { PageHeader } from '../ui/ScreenHeader';
-import { PlannerSheet } from '../week/PlannerSheet';
+import { Spinner } from '../ui/Spinner';
 import { DietChips } from './DietChips';
 import { RecipeResults } from './RecipeResults';
 import { SearchField } from './SearchField';
 
 interface DishSearchProps extends Pick<SlotPosition, 'meal'> {
   catalogue: Catalogue;
+  isExtra: boolean;
   onSelect: (card: RecipeCard) => void;
 }
 
 /** Starts with the family's dishes and those that suit the meal; a search covers every dish. */
-const DishSearch = ({ catalogue, meal, onSelect }: DishSearchProps): ReactElement => {
+const DishSearch = ({ catalogue, meal, isExtra, onSelect }: DishSearchProps): ReactElement => {
   const { favourite_countries } = useProfile();
   const { cards, hasQuery, ...filters } = useRecipeFilters(catalogue);
   const { listFamilyCards } = useRecipeIndex();
@@ -34,12 +36,14 @@ const DishSearch = ({ catalogue, meal, onSelect }: DishSearchProps): ReactElemen
     const matchingFamilyCards = familyCards.filter(({ title }) =>
       normalizeText(`${title.fr} ${title.en}`).includes(normalizeText(filters.query)),
     );
-    const suitableCards = cards.filter(({ meal_slots }) => meal_slots.includes(meal));
+    const suitableCards = cards.filter((card) =>
+      isExtra ? isAccompaniment(card) : card.meal_slots.includes(meal),
+    );
     return [
       ...matchingFamilyCards,
       ...(hasQuery ? cards : sortForBrowsing(suitableCards, favourite_countries)),
     ];
-  }, [cards, familyCards, filters.query, hasQuery, meal, favourite_countries]);
+  }, [cards, familyCards, filters.query, hasQuery, meal, isExtra, favourite_countries]);
   return (
     <>
       <SearchField query={filters.query} onChange={filters.setQuery} />
@@ -49,30 +53,47 @@ const DishSearch = ({ catalogue, meal, onSelect }: DishSearchProps): ReactElemen
   );
 };
 
-export const DishChooserView = ({ position }: { position: SlotPosition }): ReactElement => {
+export const DishChooserView = ({
+  position,
+  isExtra,
+}: {
+  position: SlotPosition;
+  isExtra: boolean;
+}): ReactElement => {
   const i18n = useI18n();
   const { data: catalogue, pendingReason } = useCatalogue();
-  const planner = usePlanRecipe(goBack);
+  const { mutate, isPending } = usePlanRecipe();
+
+  const handleSelect = (recipe: RecipeCard): void => {
+    if (isPending) return;
+    mutate(
+      { recipe, position, isExtra },
+      { onSuccess: (isPlanned) => isPlanned && goBack(), onError: showErrorToast },
+    );
+  };
+
   return (
     <Screen
       isScrollable={!catalogue}
       header={
         <PageHeader
-          title={i18n.t('week.chooseTitle')}
+          title={i18n.t(isExtra ? 'week.sides.extras' : 'week.chooseTitle')}
           caption={capitalize(formatSlotName(position, i18n))}
-        />
+        >
+          {isPending && <Spinner />}
+        </PageHeader>
       }
     >
       {catalogue ? (
         <DishSearch
           catalogue={catalogue}
           meal={position.meal}
-          onSelect={(recipe) => planner.planRecipe({ recipe, position })}
+          isExtra={isExtra}
+          onSelect={handleSelect}
         />
       ) : (
         <PendingState reason={pendingReason} />
       )}
-      <PlannerSheet planner={planner} />
     </Screen>
   );
 };

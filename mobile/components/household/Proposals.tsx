@@ -5,9 +5,9 @@ import { useAccount } from '@/lib/hooks/use-account';
 import { useHousehold, useMembership } from '@/lib/hooks/use-household';
 import { useLiveData } from '@/lib/hooks/use-live-data';
 import { useOnlineMutation } from '@/lib/hooks/use-online-mutation';
-import { usePlanRecipe } from '@/lib/hooks/use-plan-recipe';
 import { useRecipeIndex } from '@/lib/hooks/use-recipe-index';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { usePlanRecipe } from '@/lib/hooks/week/use-plan-recipe';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openCard } from '@/lib/navigation';
@@ -17,7 +17,6 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
-import { PlannerSheet } from '../week/PlannerSheet';
 
 const ProposalBanner = ({
   proposal,
@@ -55,8 +54,12 @@ const ProposalBanner = ({
         {isOwner && (
           <Button
             label={t('household.accept')}
+            isBusy={planner.isPending}
             onPress={() =>
-              planner.planRecipe({ recipe: card, position: proposal, proposalId: proposal.id })
+              planner.mutate(
+                { recipe: card, position: proposal, proposalId: proposal.id },
+                { onError: showErrorToast },
+              )
             }
           />
         )}
@@ -70,7 +73,6 @@ const ProposalBanner = ({
           />
         )}
       </View>
-      <PlannerSheet planner={planner} />
     </Banner>
   );
 };

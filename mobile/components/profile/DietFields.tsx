@@ -1,10 +1,13 @@
-import { DIET_FLAGS, type Dislike, resolveDislike, toMatchKey } from '@calebasse/core';
+import { DIET_FLAGS, type Dislike, listHotKeys, resolveDislike, toMatchKey } from '@calebasse/core';
+import difference from 'lodash/difference';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AnswersForm } from '@/lib/hooks/use-answers-form';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { type I18n, useI18n } from '@/lib/i18n/use-i18n';
-import { ChipList, RemovableChip } from '../ui/Chip';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Chip, ChipList, RemovableChip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
@@ -28,12 +31,19 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
   const dictionary = useCatalogue().data?.dictionary;
-  const { diet_flags, disliked } = form.answers;
+  const { diet_flags, disliked, chilli_aside } = form.answers;
   const dislikes = disliked.map((text) => ({
     text,
     dislike: dictionary && resolveDislike(text, dictionary),
   }));
   const hasUnknownDislike = dislikes.some(({ dislike }) => dislike?.ingredientKeys.length === 0);
+  const hotKeys = dictionary ? listHotKeys(dictionary) : [];
+  const chilliTexts = dislikes
+    .filter(
+      ({ dislike }) =>
+        hotKeys.length > 0 && hotKeys.every((key) => dislike?.ingredientKeys.includes(key)),
+    )
+    .map(({ text }) => text);
 
   return (
     <View style={layout.sections}>
@@ -44,6 +54,11 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
             selectedValues={diet_flags}
             getLabel={(flag) => t(`diet.flags.${flag}`)}
             onChange={(flags) => form.changeAnswers({ diet_flags: flags })}
+          />
+          <Chip
+            label={t('answers.chilliAside')}
+            isSelected={chilli_aside}
+            onPress={() => form.changeAnswers({ chilli_aside: !chilli_aside })}
           />
         </View>
         <Text variant="caption" color="muted">
@@ -80,6 +95,19 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
             />
           ))}
         </View>
+        {chilliTexts.length > 0 && (
+          <Banner tone="notice" icon="flame-outline" title={t('answers.chilliHint')}>
+            <Button
+              label={t('answers.serveChilliAside')}
+              onPress={() =>
+                form.changeAnswers({
+                  chilli_aside: true,
+                  disliked: difference(disliked, chilliTexts),
+                })
+              }
+            />
+          </Banner>
+        )}
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { useAnswersForm } from '@/lib/hooks/use-answers-form';
 import { useCompleteOnboarding } from '@/lib/hooks/use-complete-onboarding';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useHardwareBack } from '@/lib/platform/use-hardware-back';
+import { MenuStyleField } from '../rhythm/MenuStyleField';
 import { BackButton } from '../ui/BackButton';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -75,7 +76,15 @@ export const OnboardingView = (): ReactElement => {
         />
       )}
       {step === 'diet' && <DietFields form={form} />}
-      {step === 'countries' && <CountriesField form={form} />}
+      {step === 'countries' && (
+        <>
+          <MenuStyleField
+            value={form.answers.menu_style}
+            onChange={(menu_style) => form.changeAnswers({ menu_style })}
+          />
+          <CountriesField form={form} />
+        </>
+      )}
     </Screen>
   );
 };

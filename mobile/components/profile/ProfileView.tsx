@@ -2,6 +2,7 @@ import { COUNTRY_NAMES, LOCALES, type Locale } from '@calebasse/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useProfile, useUpdateProfile } from '@/lib/hooks/use-profile';
 import { LANGUAGE_NAMES } from '@/lib/i18n';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -23,6 +24,7 @@ import { HiddenRecipesSection } from './HiddenRecipesSection';
 export const ProfileView = (): ReactElement => {
   const { t, locale, localize } = useI18n();
   const profile = useProfile();
+  const { household_size } = useSharedProfile();
   const updateProfile = useUpdateProfile();
   const { user, theme } = useDeviceSettings();
 
@@ -33,7 +35,7 @@ export const ProfileView = (): ReactElement => {
   };
 
   const tastesSummary = [
-    t('common.people', { count: profile.household_size }),
+    t('common.people', { count: household_size }),
     ...profile.diet_flags.map((flag) => t(`diet.flags.${flag}`)),
     ...profile.favourite_countries.map((country) => localize(COUNTRY_NAMES[country])),
   ].join(' · ');
@@ -60,6 +62,12 @@ export const ProfileView = (): ReactElement => {
             label={t('rhythm.title')}
             detail={t('rhythm.hint')}
             onPress={() => router.push('/rhythm')}
+          />
+          <ActionRow
+            icon="cash-outline"
+            label={t('prices.title')}
+            detail={t('prices.hint')}
+            onPress={() => router.push('/budget')}
           />
           <ActionRow
             icon="people-outline"

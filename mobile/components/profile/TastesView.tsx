@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useAnswersForm } from '@/lib/hooks/use-answers-form';
+import { useMembership, useSharedProfile } from '@/lib/hooks/use-household';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Section } from '../ui/Section';
 import { ServingsStepper } from '../ui/ServingsStepper';
+import { Text } from '../ui/Text';
 import { CountriesField } from './CountriesField';
 import { DietFields } from './DietFields';
 import { ProfileFormScreen } from './ProfileFormScreen';
@@ -11,6 +13,8 @@ export const TastesView = (): ReactElement => {
   const { t } = useI18n();
   const form = useAnswersForm();
   const { household_size, favourite_countries } = form.answers;
+  const { isOwner } = useMembership();
+  const sharedSize = useSharedProfile().household_size;
   return (
     <ProfileFormScreen
       title={t('profile.tastes')}
@@ -21,12 +25,20 @@ export const TastesView = (): ReactElement => {
       <Section
         title={t('answers.household')}
         accessory={
-          <ServingsStepper
-            value={household_size}
-            onChange={(value) => form.changeAnswers({ household_size: value })}
-          />
+          isOwner && (
+            <ServingsStepper
+              value={household_size}
+              onChange={(value) => form.changeAnswers({ household_size: value })}
+            />
+          )
         }
-      />
+      >
+        {!isOwner && (
+          <Text color="muted">
+            {t('answers.ownerSetsSize', { people: t('common.people', { count: sharedSize }) })}
+          </Text>
+        )}
+      </Section>
       <Section title={t('answers.diet')}>
         <DietFields form={form} />
       </Section>

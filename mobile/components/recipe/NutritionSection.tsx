@@ -1,9 +1,11 @@
 import {
   canWeighLine,
   estimateNutritionPerServing,
+  type Nutrition,
   type Recipe,
   roundQuantity,
 } from '@calebasse/core';
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
@@ -21,7 +23,16 @@ const NUTRIENT_UNITS = [
   ['carbohydrate', 'g'],
 ] as const;
 
-export const NutritionSection = ({ recipe }: { recipe: Recipe }): ReactElement | null => {
+interface NutritionSectionProps {
+  recipe: Recipe;
+  /** Set when the starch is cooked for fewer people than the pot. */
+  starchServings?: number;
+}
+
+export const NutritionSection = ({
+  recipe,
+  starchServings = recipe.base_servings,
+}: NutritionSectionProps): ReactElement | null => {
   const { t } = useI18n();
   const dictionary = useCatalogue().data?.dictionary;
 
@@ -29,14 +40,24 @@ export const NutritionSection = ({ recipe }: { recipe: Recipe }): ReactElement |
   if (!dictionary || !recipe.ingredients.every((line) => canWeighLine(line, dictionary)))
     return null;
 
-  const nutrition = estimateNutritionPerServing(recipe, dictionary);
+  const [starchLines, dishLines] = partition(recipe.ingredients, 'for_starch');
+  const dish = estimateNutritionPerServing({ ...recipe, ingredients: dishLines }, dictionary);
+  const starch = estimateNutritionPerServing(
+    { ingredients: starchLines, base_servings: starchServings },
+    dictionary,
+  );
+  const formatPart = (part: 'dish' | 'starch', { kcal, carbohydrate }: Nutrition): string =>
+    t(`recipe.nutritionParts.${part}`, {
+      kcal: Math.round(kcal),
+      carbohydrate: Math.round(carbohydrate),
+    });
   return (
     <Section title={t('recipe.nutrition')}>
       <Card style={[layout.spread, styles.card]}>
         {NUTRIENT_UNITS.map(([nutrient, unit]) => (
           <View key={nutrient} accessible>
             <Text variant="smallDish">
-              {roundQuantity(Math.round(nutrition[nutrient]))} {unit}
+              {roundQuantity(Math.round(dish[nutrient] + starch[nutrient]))} {unit}
             </Text>
             <Text variant="caption" color="muted">
               {t(`recipe.nutrients.${nutrient}`)}
@@ -44,6 +65,9 @@ export const NutritionSection = ({ recipe }: { recipe: Recipe }): ReactElement |
           </View>
         ))}
       </Card>
+      {dish.kcal > 0 && starch.kcal > 0 && (
+        <Text variant="caption">{`${formatPart('dish', dish)}\n${formatPart('starch', starch)}`}</Text>
+      )}
       <Text variant="caption" color="muted">
         {t('recipe.nutritionHint')}
       </Text>

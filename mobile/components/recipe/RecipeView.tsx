@@ -1,11 +1,12 @@
-import { getCookedServings, isSamePosition, type SlotPosition } from '@calebasse/core';
+import { type SlotPosition, toPosition } from '@calebasse/core';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSharedProfile } from '@/lib/hooks/use-household';
-import { useRecipe, useRecordView } from '@/lib/hooks/use-recipe';
-import { useWeek } from '@/lib/hooks/use-week';
+import { useRecordView } from '@/lib/hooks/use-recipe';
+import { useMealRecipe } from '@/lib/hooks/week/use-meal-recipe';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { createStylesHook, size, spacing } from '@/lib/theme';
 import { BackButton } from '../ui/BackButton';
@@ -14,10 +15,12 @@ import { layout } from '../ui/layout-styles';
 import { AddToWeekSheet } from '../week/AddToWeekSheet';
 import { ApplyServingsButton } from './ApplyServingsButton';
 import { FavouriteButton } from './FavouriteButton';
+import { MealExtras } from './MealExtras';
 import { MissingRecipe } from './MissingRecipe';
 import { NutritionSection } from './NutritionSection';
 import { RecipeActions } from './RecipeActions';
 import { RecipeBody } from './RecipeBody';
+import { ServingsNote } from './ServingsNote';
 
 interface RecipeViewProps {
   recipeId: string;
@@ -28,17 +31,12 @@ interface RecipeViewProps {
 export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElement => {
   const styles = useStyles();
   const { t } = useI18n();
-  const { data: recipe, ...recipeState } = useRecipe(recipeId);
+  const { data: recipe, slot, plannedServings, ...recipeState } = useMealRecipe(recipeId, position);
   const { household_size } = useSharedProfile();
-  const { slots, access } = useWeek();
-  const slot = slots.find(
-    (candidate) =>
-      position && isSamePosition(candidate, position) && candidate.recipe_id === recipeId,
-  );
+  const { access } = useWeekIdentity();
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const [isPlanning, setIsPlanning] = useState(false);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const plannedServings = slot && getCookedServings(slot, slots);
   const servings = chosenServings ?? plannedServings ?? household_size;
   useRecordView(recipeId);
 
@@ -70,15 +68,21 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
             servings={servings}
             onServingsChange={setChosenServings}
             servingsAction={
-              slot &&
-              access === 'edit' &&
-              plannedServings === slot.servings && (
-                <ApplyServingsButton slot={slot} servings={servings} />
-              )
+              <>
+                <ServingsNote
+                  recipe={recipe}
+                  servings={servings}
+                  slot={chosenServings ? undefined : slot}
+                />
+                {slot && access === 'edit' && plannedServings === slot.servings && (
+                  <ApplyServingsButton slot={slot} servings={servings} />
+                )}
+              </>
             }
           >
+            {slot && <MealExtras slot={slot} />}
             <RecipeActions recipe={recipe} servings={servings} />
-            <NutritionSection recipe={recipe} />
+            <NutritionSection recipe={recipe} starchServings={slot?.servings} />
           </RecipeBody>
         </ScrollView>
       </View>
@@ -94,12 +98,21 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
           isLarge
           label={t('recipe.startCooking')}
           onPress={() =>
-            router.push({ pathname: '/cook/[id]', params: { id: recipeId, servings } })
+            router.push({
+              pathname: '/cook/[id]',
+              params: { id: recipeId, servings, ...(slot && toPosition(slot)) },
+            })
           }
           style={layout.grow}
         />
       </View>
-      {isPlanning && <AddToWeekSheet recipe={recipe} onClose={() => setIsPlanning(false)} />}
+      {isPlanning && (
+        <AddToWeekSheet
+          recipe={recipe}
+          servings={chosenServings ?? undefined}
+          onClose={() => setIsPlanning(false)}
+        />
+      )}
     </SafeAreaView>
   );
 };

@@ -13,6 +13,7 @@ import { PasswordSheet } from '../profile/PasswordSheet';
 import { Button } from '../ui/Button';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
+import { NoticeSheet } from '../week/NoticeSheet';
 import { BackgroundSync } from './BackgroundSync';
 import { ProfileProvider } from './ProfileProvider';
 import { RefusedEditsSheet } from './RefusedEditsSheet';
@@ -61,6 +62,8 @@ export const AccountStack = (): ReactElement => {
           <Stack.Screen name="cook/[id]" />
           <Stack.Screen name="family-recipe" />
           <Stack.Screen name="rhythm" />
+          <Stack.Screen name="budget" />
+          <Stack.Screen name="week-overview" />
           <Stack.Screen name="household" />
           <Stack.Screen name="choose-dish" />
           <Stack.Screen name="profile" />
@@ -73,6 +76,7 @@ export const AccountStack = (): ReactElement => {
           <Stack.Screen name="editor" />
         </Stack.Protected>
       </Stack>
+      <NoticeSheet />
       {isPasswordRemoved && (
         <PasswordSheet
           message={t('password.removed')}

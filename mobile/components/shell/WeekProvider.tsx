@@ -2,7 +2,7 @@ import { type CalendarDate, getWeekStart } from '@calebasse/core';
 import { type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 import { ListPeriodContext, useListPeriodState } from '@/lib/hooks/shopping/use-list-period';
 import { useToday } from '@/lib/hooks/use-today';
-import { WeekContext, type WeekState } from '@/lib/hooks/use-week-identity';
+import { WeekContext, type WeekState } from '@/lib/hooks/week/use-week-identity';
 
 /** Shows `children` another week than the rest of the app. */
 export const WeekScope = ({

@@ -2,7 +2,7 @@ import { MAX_TYPED_ITEM_LENGTH, typeItems } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { showToast } from '@/lib/toast';
 import { Button } from '../ui/Button';

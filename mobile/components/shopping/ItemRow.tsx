@@ -56,6 +56,11 @@ export const ItemRow = memo(
             <Text color={color} style={isBought && styles.struck}>
               {name}
             </Text>
+            {row.localName && (
+              <Text variant="caption" color="muted">
+                {i18n.localize(row.name)}
+              </Text>
+            )}
             {typedTexts.length > 0 && (
               <Text variant="caption" color="muted">
                 {i18n.t('shopping.withTyped', { text: typedTexts.join(', ') })}

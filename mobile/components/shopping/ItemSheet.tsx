@@ -1,12 +1,14 @@
-import { getSlotId, type ListRow, setStaples } from '@calebasse/core';
+import { getPlate, getSlotId, type ListRow, setStaples } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
 import { useListRecord } from '@/lib/hooks/shopping/use-shopping-list';
-import { useWeek } from '@/lib/hooks/use-week';
+import { useSlotLabels } from '@/lib/hooks/week/use-slot-labels';
+import { useWeek } from '@/lib/hooks/week/use-week';
 import { capitalize, formatAmount, formatSlotName } from '@/lib/i18n/format';
 import { formatRowName } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openRecipe } from '@/lib/navigation';
+import { PaidPriceForm } from '../prices/PaidPriceForm';
 import { ActionRow } from '../ui/ActionRow';
 import { RowGroup } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -14,7 +16,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TypedItemForm } from './TypedItemForm';
 
-/** What was typed of a food, the dishes that need it, and whether it is always at home. */
+/** What was typed of a food, its price, the dishes that need it, and whether it is always at home. */
 export const ItemSheet = ({
   row,
   onClose,
@@ -23,7 +25,8 @@ export const ItemSheet = ({
   onClose: () => void;
 }): ReactElement => {
   const i18n = useI18n();
-  const { t, localize } = i18n;
+  const { t } = i18n;
+  const { getSlotTitle } = useSlotLabels();
   const { slots } = useWeek();
   const { stapleKeys } = useListRecord(null);
   const changeList = useChangeList();
@@ -31,7 +34,8 @@ export const ItemSheet = ({
   const items = row.parts.map(({ item }) => item);
   const uses = items[0]?.uses ?? {};
 
-  const dishRows = slots.flatMap(({ card, ...slot }) => {
+  const dishRows = slots.flatMap((slot) => {
+    const card = getPlate(slot)?.card;
     const quantity = uses[getSlotId(slot)];
     if (!card || quantity === undefined) return [];
     const amount = quantity === 0 ? t('recipe.toTaste') : formatAmount({ quantity, unit }, i18n);
@@ -42,7 +46,7 @@ export const ItemSheet = ({
     return (
       <ActionRow
         key={getSlotId(slot)}
-        label={localize(card.title)}
+        label={getSlotTitle(slot)}
         detail={`${capitalize(formatSlotName(slot, i18n))} · ${amount}`}
         onPress={handlePress}
       />
@@ -56,6 +60,7 @@ export const ItemSheet = ({
         .map((item) => (
           <TypedItemForm key={item.id} item={item} onDone={onClose} />
         ))}
+      <PaidPriceForm row={row} onDone={onClose} />
       {dishRows.length > 0 && (
         <>
           <Text variant="label">{t('shopping.neededFor')}</Text>

@@ -1,9 +1,11 @@
 import { type ListRow, type ShoppingList, setRowCleared, setStaples } from '@calebasse/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
 import { useListRebuild } from '@/lib/hooks/shopping/use-list-rebuild';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useProfile } from '@/lib/hooks/use-profile';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
 import { showErrorToast, showToast } from '@/lib/toast';
@@ -19,6 +21,7 @@ export const ListActions = ({
 }): ReactElement => {
   const { t } = useI18n();
   const { planId } = useWeekIdentity();
+  const { hides_prices } = useProfile();
   const changeList = useChangeList();
   const rebuild = useListRebuild();
   const clearableRows = rows.filter(({ status, isCleared }) => status === 'bought' && !isCleared);
@@ -62,6 +65,13 @@ export const ListActions = ({
             label={t('shopping.foldStaples')}
             detail={t('shopping.foldStaplesHint')}
             onPress={handleFoldStaples}
+          />
+        )}
+        {!hides_prices && (
+          <ActionRow
+            icon="cash-outline"
+            label={t('prices.title')}
+            onPress={() => router.push('/budget')}
           />
         )}
         {hasMenu && (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useIsOffline } from '@/lib/offline/connection';
+import { ListCost } from '../prices/ListCost';
 import { layout } from '../ui/layout-styles';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ export const ListSummary = ({ rows }: { rows: ListRow[] }): ReactElement => {
         <Text variant="caption" color="muted">
           {isOffline ? `${progress} · ${t('shopping.offline')}` : progress}
         </Text>
+        <ListCost rows={rows} />
       </View>
       <ProgressBar label={progress} value={boughtCount} total={rows.length} />
     </>

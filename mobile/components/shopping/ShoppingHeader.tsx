@@ -1,7 +1,7 @@
 import type { ListRow } from '@calebasse/core';
 import { type ReactElement, use, useState } from 'react';
 import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatListAsText, formatListPeriod } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { shareText } from '@/lib/platform/share-text';

@@ -8,7 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout-styles';

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** For screen readers, where `label` needs its surroundings. */
+  fullLabel?: string;
   isSelected: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
@@ -16,6 +18,7 @@ interface ChipProps {
 
 export const Chip = ({
   label,
+  fullLabel,
   isSelected,
   onPress,
   role = 'checkbox',
@@ -25,6 +28,7 @@ export const Chip = ({
     <Touchable
       role={role}
       aria-checked={isSelected}
+      aria-label={fullLabel}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >

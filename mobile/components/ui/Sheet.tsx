@@ -1,8 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { createStylesHook, radius, size, spacing } from '@/lib/theme';
+import { createStylesHook, radius, size, spacing, useColors } from '@/lib/theme';
 import { IconButton } from './IconButton';
 import { layout } from './layout-styles';
 import { Text } from './Text';
@@ -10,12 +18,16 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  isBusy?: boolean;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open while it is mounted. It covers toasts, so its content shows errors inline. */
-export const Sheet = ({ title, onClose, children }: SheetProps): ReactElement => {
+export const Sheet = ({ title, onClose, isBusy, footer, children }: SheetProps): ReactElement => {
   const styles = useStyles();
+  const colors = useColors();
   const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -43,11 +55,15 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactElement =>
             <Text variant="section" role="heading" style={layout.fill}>
               {title}
             </Text>
+            {isBusy && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            )}
             <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -68,4 +84,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xxl },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.lg },
+  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 }));

@@ -1,9 +1,9 @@
-import { findLeftoversSource, getSlotId, type Slot } from '@calebasse/core';
+import { getPlate, getSlotId, type Slot } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWidthClass } from '@/lib/hooks/use-column-count';
-import { useSlotLabels } from '@/lib/hooks/use-slot-labels';
-import { useWeek } from '@/lib/hooks/use-week';
+import { useSlotLabels } from '@/lib/hooks/week/use-slot-labels';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openDishChooser, openRecipe } from '@/lib/navigation';
@@ -15,37 +15,42 @@ import { IconButton } from '../ui/IconButton';
 import { LongPressArea } from '../ui/LongPressArea';
 import { Text } from '../ui/Text';
 import { MealActions } from './MealActions';
-import { SlotSheet } from './SlotSheet';
+import { SlotSheet } from './slot-sheet/SlotSheet';
 
 interface MealCardProps {
   slot: Slot;
   warnings: string[];
+  costText?: string;
 }
 
-export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
+export const MealCard = ({ slot, warnings, costText }: MealCardProps): ReactElement => {
   const i18n = useI18n();
-  const { slots, access } = useWeek();
-  const { getMealName, getSlotTitle, getSlotDetails } = useSlotLabels();
+  const { access } = useWeekIdentity();
+  const { getMealName, getSlotTitle, getSlotSides, getSlotDetails } = useSlotLabels();
   const widthClass = useWidthClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const cookedSlot = findLeftoversSource(slot, slots) ?? slot;
-  const { card } = cookedSlot;
-  const isMeantForDish = !slot.text && !slot.leftovers_of && slot.empty_reason !== 'skipped';
+  const { content } = slot;
+  const card = getPlate(slot)?.card;
+  const isMeantForDish =
+    content.kind === 'dish' || (content.kind === 'empty' && content.reason !== 'skipped');
   const mealName = getMealName(slot.meal);
   const title = getSlotTitle(slot);
-  const details = getSlotDetails(slot);
+  const sides = getSlotSides(slot);
+  const details = [getSlotDetails(slot), costText].filter(Boolean).join(' · ');
 
   const handleChooseDish = (): void => {
     if (access !== 'read') openDishChooser(slot);
   };
+  // Leftovers with no starch to cook open the pot that they come from.
+  const cookedPosition = content.kind === 'leftovers' && !card?.starch_part ? content.source : slot;
 
   // The pressable lies under the text, so that the card's buttons are not nested inside it.
   return (
     <Card testID={`slot-${getSlotId(slot)}`}>
       <LongPressArea
-        label={[mealName, title, details, ...warnings].join(', ')}
-        onPress={() => (card ? openRecipe(card.id, cookedSlot) : handleChooseDish())}
+        label={[mealName, title, sides, details, ...warnings].filter(Boolean).join(', ')}
+        onPress={() => (card ? openRecipe(card.id, cookedPosition) : handleChooseDish())}
         onLongPress={handleChooseDish}
         style={StyleSheet.absoluteFill}
       >
@@ -56,9 +61,14 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
           <Text variant="eyebrow" color="primary" style={styles.mealName}>
             {mealName}
           </Text>
-          <Text variant="dish" color={card || slot.text ? 'ink' : 'muted'} testID="dish-title">
+          <Text
+            variant="dish"
+            color={content.kind === 'empty' ? 'muted' : 'ink'}
+            testID="dish-title"
+          >
             {title}
           </Text>
+          {sides ? <Text variant="caption">{sides}</Text> : null}
           {details ? (
             <Text variant="caption" color="muted">
               {details}
@@ -79,9 +89,7 @@ export const MealCard = ({ slot, warnings }: MealCardProps): ReactElement => {
             onPress={handleChooseDish}
           />
         )}
-        {access === 'edit' && isMeantForDish && (
-          <MealActions slot={slot} canUndo={warnings.length === 0} />
-        )}
+        {access === 'edit' && isMeantForDish && <MealActions slot={slot} />}
         {access === 'edit' && (
           <IconButton
             tone="plain"

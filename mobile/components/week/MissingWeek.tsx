@@ -1,21 +1,22 @@
 import { useIsMutating } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ONBOARDING_KEY } from '@/lib/hooks/use-complete-onboarding';
 import type { PendingReason } from '@/lib/hooks/use-live-data';
-import { useGenerateMenu } from '@/lib/hooks/use-week-actions';
-import { useWeekIdentity } from '@/lib/hooks/use-week-identity';
+import { useWeekCommand } from '@/lib/hooks/week/use-week-command';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorText } from '../ui/ErrorText';
 import { PendingState } from '../ui/PendingState';
+import { CopyWeekSheet } from './CopyWeekSheet';
 
 /** Stands in wherever a week is needed and is not loaded, or not planned yet. */
 export const MissingWeek = ({ status }: { status: PendingReason | 'empty' }): ReactElement => {
   const { t } = useI18n();
-  const { mutate, isPending, error } = useGenerateMenu();
+  const { mutate, isPending, error } = useWeekCommand();
+  const [isCopying, setIsCopying] = useState(false);
   const { access, weekOffset } = useWeekIdentity();
   const isOnboarding = useIsMutating({ mutationKey: ONBOARDING_KEY }) > 0;
 
@@ -35,10 +36,12 @@ export const MissingWeek = ({ status }: { status: PendingReason | 'empty' }): Re
       <ErrorText message={error && getErrorMessage(error)} />
       <Button
         isLarge
-        label={t(weekOffset > 0 ? 'week.createNext' : 'week.create')}
+        label={t(weekOffset === 1 ? 'week.createNext' : 'week.create')}
         isBusy={isPending}
-        onPress={() => mutate({ request_id: randomUUID() })}
+        onPress={() => mutate({ command: { type: 'generate' } })}
       />
+      <Button tone="link" label={t('week.copy')} onPress={() => setIsCopying(true)} />
+      {isCopying && <CopyWeekSheet fromDay={0} onClose={() => setIsCopying(false)} />}
     </EmptyState>
   );
 };

@@ -1,8 +1,8 @@
 import { isSamePosition, type Slot, type SlotPosition } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
-import { useSlotLabels } from '@/lib/hooks/use-slot-labels';
-import { useWeek } from '@/lib/hooks/use-week';
-import { useInitialDay } from '@/lib/hooks/use-week-identity';
+import { useSlotLabels } from '@/lib/hooks/week/use-slot-labels';
+import { useWeek } from '@/lib/hooks/week/use-week';
+import { useInitialDay } from '@/lib/hooks/week/use-week-identity';
 import { ActionRow } from '../ui/ActionRow';
 import { RowGroup } from '../ui/Card';
 import { DayStrip } from './DayStrip';

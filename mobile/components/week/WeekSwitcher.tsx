@@ -1,7 +1,7 @@
 import { addDays } from '@calebasse/core';
 import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_WEEK_OFFSET, useWeekIdentity, WeekContext } from '@/lib/hooks/use-week-identity';
+import { MAX_WEEK_OFFSET, useWeekIdentity, WeekContext } from '@/lib/hooks/week/use-week-identity';
 import { formatWeekRange } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { radius } from '@/lib/theme';
@@ -10,7 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
 
-export const WeekSwitcher = (): ReactElement => {
+export const WeekSwitcher = ({ minOffset = -Infinity }: { minOffset?: number }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
   const { weekOffset } = useWeekIdentity();
@@ -20,6 +20,7 @@ export const WeekSwitcher = (): ReactElement => {
       <IconButton
         icon="chevron-back"
         label={t('week.previous')}
+        disabled={weekOffset <= minOffset}
         onPress={() => setWeekStart(addDays(weekStart, -7))}
       />
       <Text variant="label" isCentered style={layout.shrink}>

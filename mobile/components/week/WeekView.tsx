@@ -1,20 +1,21 @@
-import { getPreferencesKey } from '@calebasse/core';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useSharedProfile } from '@/lib/hooks/use-household';
+import { useMembership, useSharedProfile } from '@/lib/hooks/use-household';
 import { useProfile } from '@/lib/hooks/use-profile';
-import { useWeek } from '@/lib/hooks/use-week';
+import { useToday } from '@/lib/hooks/use-today';
+import { useWeek } from '@/lib/hooks/week/use-week';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
+import { MenuStyleSheet } from './MenuStyleSheet';
 import { MissingWeek } from './MissingWeek';
 import { RegenerateSheet } from './RegenerateSheet';
+import { WeekBanner } from './WeekBanner';
 import { WeekMenu } from './WeekMenu';
 import { WeekSwitcher } from './WeekSwitcher';
 
@@ -23,14 +24,16 @@ export const WeekView = (): ReactElement => {
   const week = useWeek();
   const profile = { ...useProfile(), ...useSharedProfile() };
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isChoosingStyle, setIsChoosingStyle] = useState(false);
+  const today = useToday();
 
   const handleRegenerate = (): void => setIsConfirming(true);
 
-  const people = t('common.people', { count: profile.household_size });
+  const people = t('common.people', { count: (week.settings ?? profile).household_size });
   const otherWeekTitleKey = week.weekOffset > 0 ? 'week.nextTitle' : 'week.pastTitle';
   const canRegenerate = week.status === 'ready' && week.access === 'edit';
-  const hasNewPreferences =
-    canRegenerate && week.plan && week.plan.preferences_key !== getPreferencesKey(profile);
+  const { isOwner } = useMembership();
+  const styleName = t(`rhythm.styles.${profile.menu_style}.label`);
 
   return (
     <Screen
@@ -38,7 +41,12 @@ export const WeekView = (): ReactElement => {
       header={
         <TabHeader
           title={t(week.weekOffset === 0 ? 'week.title' : otherWeekTitleKey)}
-          caption={people}
+          caption={isOwner ? `${people} · ${styleName}` : people}
+          captionAction={
+            isOwner
+              ? { label: t('rhythm.style'), onPress: () => setIsChoosingStyle(true) }
+              : undefined
+          }
         >
           {canRegenerate && (
             <IconButton icon="refresh" label={t('week.regenerate')} onPress={handleRegenerate} />
@@ -59,21 +67,16 @@ export const WeekView = (): ReactElement => {
         />
       </View>
       {week.status === 'ready' && <OfflineBanner />}
-      {hasNewPreferences && (
-        <Banner
-          tone="notice"
-          icon="information-circle-outline"
-          title={t('week.preferencesChanged')}
-        >
-          <Button label={t('week.regenerateConfirm')} onPress={handleRegenerate} />
-        </Banner>
+      {canRegenerate && week.settings && (
+        <WeekBanner settings={week.settings} onRegenerate={handleRegenerate} />
       )}
       {week.status === 'ready' ? (
-        <WeekMenu key={week.planId} week={week} />
+        <WeekMenu key={`${week.planId} ${today}`} week={week} />
       ) : (
         <MissingWeek status={week.status} />
       )}
       {isConfirming && <RegenerateSheet onClose={() => setIsConfirming(false)} />}
+      {isChoosingStyle && <MenuStyleSheet onClose={() => setIsChoosingStyle(false)} />}
     </Screen>
   );
 };

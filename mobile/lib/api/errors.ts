@@ -1,10 +1,13 @@
+import type { WeekChangeResult } from '@calebasse/core';
 import pTimeout from 'p-timeout';
+
+type Refusal = Exclude<WeekChangeResult['status'], 'changed' | 'needs_confirmation'>;
 
 /** A failure that the app itself detects. Like a Firebase error, it is identified by `code`. */
 export class AppError extends Error {
   readonly code: string;
 
-  constructor(code: 'offline' | 'timeout' | 'storage-full' | 'refused', message: string) {
+  constructor(code: 'offline' | 'timeout' | 'storage-full' | 'refused' | Refusal, message: string) {
     super(message);
     this.code = `app/${code}`;
   }

@@ -7,6 +7,8 @@ import {
   manifestSchema,
   type Recipe,
   recipeSchema,
+  type VersionedPrices,
+  versionedPricesSchema,
 } from '@calebasse/core';
 import { doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 import { commitWrites } from './commit';
@@ -19,6 +21,8 @@ export interface RecipesApi {
   fetchIndexPart: (partId: string) => Promise<IndexPart>;
   /** Resolves with `null` when the recipe does not exist or is not verified. */
   fetchRecipe: (recipeId: string) => Promise<Recipe | null>;
+  /** A country with no prices has no groups. */
+  fetchPrices: (country: string) => Promise<VersionedPrices>;
   /** The rules reject a second view of a recipe on the same day. */
   recordView: (recipeId: string) => Promise<void>;
 }
@@ -40,6 +44,11 @@ export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi 
       if (getErrorCode(error) === 'permission-denied') return null;
       throw error;
     }
+  },
+  fetchPrices: async (country) => {
+    const snapshot = await withTimeout(getDocFromServer(doc(firestore, 'prices', country)));
+    const { version = 0, json = '[]' } = snapshot.data() ?? {};
+    return versionedPricesSchema.parse({ version, groups: JSON.parse(json) });
   },
   recordView: (recipeId) =>
     commitWrites(firestore, (transaction) => {

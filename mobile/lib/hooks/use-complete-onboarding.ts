@@ -1,10 +1,9 @@
 import type { Answers } from '@calebasse/core';
-import { randomUUID } from 'expo-crypto';
 import { useI18n } from '../i18n/use-i18n';
 import { showErrorToast } from '../toast';
 import { useAccount } from './use-account';
 import { type OnlineMutation, useOnlineMutation } from './use-online-mutation';
-import { useGenerateMenu } from './use-week-actions';
+import { useWeekCommand } from './week/use-week-command';
 
 export const ONBOARDING_KEY = ['onboarding'];
 
@@ -12,14 +11,14 @@ export const ONBOARDING_KEY = ['onboarding'];
 export const useCompleteOnboarding = (): OnlineMutation<Answers> => {
   const { api } = useAccount();
   const { locale } = useI18n();
-  const generateMenu = useGenerateMenu();
+  const { mutateAsync } = useWeekCommand();
   return useOnlineMutation({
     mutationKey: ONBOARDING_KEY,
     onError: showErrorToast,
     retry: false,
     mutationFn: async (answers: Answers) => {
       await api.createProfile({ ...answers, locale });
-      await generateMenu.mutateAsync({ request_id: randomUUID() });
+      await mutateAsync({ command: { type: 'generate' } });
     },
   });
 };

@@ -1,4 +1,4 @@
-import { MAX_FAMILY_RECIPE_COUNT } from '@calebasse/core';
+import { listRecipeIds, MAX_FAMILY_RECIPE_COUNT } from '@calebasse/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOffline } from '../offline/connection';
@@ -12,10 +12,10 @@ import { useFavouriteIds } from './use-favourites';
 import { useMembership, useSharedProfile } from './use-household';
 import { useLiveData } from './use-live-data';
 import { useProfile } from './use-profile';
+import { useStoredRecipes } from './use-recipe';
 import { useRecipeIndex } from './use-recipe-index';
 import { useRecipeQueryOptions } from './use-recipe-query';
-import { useWeek } from './use-week';
-import { useWeekRecipes } from './use-week-recipes';
+import { useWeek } from './week/use-week';
 
 const MAX_STORED_FAVOURITES = 150;
 const PRUNE_DELAY_MS = 10_000;
@@ -53,11 +53,13 @@ const useRecipePrefetch = (recipeIds: string[]): void => {
 
 /** Keeps a week, its recipes and its purchases on the phone. Returns the recipes' ids. */
 export const useWeekPreparation = (): string[] => {
-  const { weekStart, status } = useWeek();
+  const { weekStart, status, slots } = useWeek();
   const scope = { owner_id: useMembership().ownerId, week_start: weekStart };
   useBackgroundRebuild();
   useLiveData(resources.entries(scope), status === 'ready');
-  return useWeekRecipes().recipeIds;
+  const recipeIds = listRecipeIds(slots);
+  useStoredRecipes(recipeIds);
+  return recipeIds;
 };
 
 /** Prepares the week on screen, the favourites and the family recipes, and prunes what is older. */

@@ -10,15 +10,16 @@ interface StoredRecipes {
   recipes: Recipe[];
   /** In the order of the ids; `undefined` until loaded, and `null` for an unavailable recipe. */
   revisions: (number | null | undefined)[];
-  pendingCount: number;
-  failedCount: number;
+  /** The recipes that are still loading, or that could not be loaded. */
+  missingCount: number;
+  isLoading: boolean;
 }
 
 const combineResults = (results: UseQueryResult<Recipe | null>[]): StoredRecipes => ({
   recipes: results.flatMap(({ data }) => data ?? []),
   revisions: results.map(({ data }) => (data ? data.revision : data)),
-  pendingCount: results.filter(({ isPending }) => isPending).length,
-  failedCount: results.filter(({ isLoadingError }) => isLoadingError).length,
+  missingCount: results.filter(({ data }) => data === undefined).length,
+  isLoading: results.some(({ isPending }) => isPending),
 });
 
 /** Downloads and stores the recipes, and again whenever the index has a newer revision. */

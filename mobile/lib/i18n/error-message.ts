@@ -5,7 +5,11 @@ import { i18next } from './index';
 export type ErrorMessageKeys = Record<string, ParseKeys>;
 
 const MESSAGE_KEYS: ErrorMessageKeys = {
+  'app/breaks_leftovers': 'week.breaksLeftovers',
+  'app/none': 'week.noOtherDish',
+  'app/outdated': 'week.undoFailed',
   'app/storage-full': 'errors.storageFull',
+  'app/unavailable': 'week.unavailable',
   'auth/email-already-in-use': 'errors.emailInUse',
   'auth/invalid-credential': 'errors.wrongPassword',
   'auth/invalid-email': 'errors.invalidEmail',

@@ -1,6 +1,7 @@
 import { addDays, getDayOfMonth, groupRows, type ListRow } from '@calebasse/core';
 import type { ListPeriod } from '../hooks/shopping/use-list-period';
 import {
+  capitalize,
   formatAmount,
   formatDate,
   formatDateRange,
@@ -19,7 +20,7 @@ export const formatListPeriod = ({ weekStart, days }: ListPeriod, i18n: I18n): s
 };
 
 export const formatRowName = (row: ListRow, i18n: I18n): string =>
-  formatIngredientName({ ...row, ...row.sale }, i18n);
+  row.localName ? capitalize(row.localName) : formatIngredientName({ ...row, ...row.sale }, i18n);
 
 /** `amount` is what to ask the seller for, and `detail` the exact sum where it differs. */
 export const formatRowAmounts = (

@@ -3,6 +3,7 @@ import {
   addDays,
   type CalendarDate,
   COUNTRY_NAMES,
+  DAYS,
   type DietConflict,
   formatMinutes,
   getDayOfMonth,
@@ -75,20 +76,35 @@ export const formatOrigin = (
 
 const getListItem = (list: string, index: number): string => list.split(' ')[index] ?? '';
 
+/** `day` may lie in another week: -1 is a Sunday. */
 export const formatDayName = (day: number, { t }: I18n): string =>
-  getListItem(t('calendar.days'), day);
+  getListItem(t('calendar.days'), day - DAYS.length * Math.floor(day / DAYS.length));
 
 export const formatShortDayName = (day: number, i18n: I18n): string =>
   capitalize(formatDayName(day, i18n).slice(0, 3));
 
+export const formatDayList = (days: readonly number[], i18n: I18n): string => {
+  if (days.length === 0) return i18n.t('calendar.never');
+  if (days.length === DAYS.length) return i18n.t('calendar.everyDay');
+  if (days.join('') === '01234') return i18n.t('calendar.weekdays');
+  return days.map((day) => formatShortDayName(day, i18n)).join(', ');
+};
+
 export const formatMealName = (meal: Meal, isRamadan: boolean, { t }: I18n): string =>
   isRamadan && meal !== 'lunch' ? t(`ramadanMeals.${meal}`) : t(`meals.${meal}`);
 
-export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string =>
-  i18n.t(`slotNames.${meal}`, { day: formatDayName(day, i18n) });
+export const formatSlotName = ({ day, meal }: SlotPosition, i18n: I18n): string => {
+  const slot = i18n.t(`slotNames.${meal}`, { day: formatDayName(day, i18n) });
+  if (day < 0) return i18n.t('calendar.weekBefore', { slot });
+  return day < DAYS.length ? slot : i18n.t('calendar.weekAfter', { slot });
+};
 
 export const formatDate = (date: CalendarDate, { t }: I18n): string =>
   `${getDayOfMonth(date)} ${getListItem(t('calendar.shortMonths'), getMonthIndex(date))}`;
+
+/** `month` is `YYYY-MM`. */
+export const formatMonth = (month: string, { t }: I18n): string =>
+  `${getListItem(t('calendar.shortMonths'), getMonthIndex(`${month}-01`))} ${month.slice(0, 4)}`;
 
 export const formatDateRange = (start: CalendarDate, end: CalendarDate, i18n: I18n): string => {
   if (start === end) return formatDate(end, i18n);
@@ -104,6 +120,7 @@ export const formatConflict = (conflict: DietConflict, { t, localize }: I18n): s
   const ingredients = conflict.ingredients.map(localize).join(', ');
   if (conflict.reason === 'unchecked') return t('diet.unchecked', { ingredients });
   if (conflict.reason === 'disliked') return t('diet.containsDisliked', { ingredients });
+  if (conflict.reason === 'chilli') return t('diet.chilliCookedIn', { ingredients });
   const sentence = t(`diet.containsTag.${conflict.tag}`);
   return ingredients ? `${sentence} (${ingredients})` : sentence;
 };

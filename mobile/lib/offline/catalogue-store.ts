@@ -23,6 +23,7 @@ export interface CatalogueState {
   dictionary: Dictionary | null;
   /** False while a part is missing. Only a complete index can show that a recipe is retired. */
   isComplete: boolean;
+  priceVersions: Manifest['price_versions'];
   error: unknown;
 }
 
@@ -56,6 +57,7 @@ export const createCatalogueStore = (
     catalogue: null,
     dictionary: null,
     isComplete: false,
+    priceVersions: undefined,
     error: null,
   }));
   const cache = createCatalogueCache();
@@ -108,6 +110,7 @@ export const createCatalogueStore = (
   };
 
   const downloadStaleParts = async (manifest: Manifest): Promise<void> => {
+    store.setState({ priceVersions: manifest.price_versions });
     await storeValue(MANIFEST_KEY, manifest);
     for (const partIds of putDictionaryFirst(cache.listStalePartIds(manifest))) {
       await Promise.all(

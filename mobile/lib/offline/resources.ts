@@ -21,8 +21,9 @@ import {
   recipeCardSchema,
   recipeSchema,
   type Schema,
-  type Slot,
-  slotSchema,
+  type StoredSlot,
+  storedSlotSchema,
+  versionedPricesSchema,
 } from '@calebasse/core';
 import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
@@ -42,7 +43,7 @@ const createChangesSchema = (schema: Schema): Schema =>
 export const STORED_QUERY_SCHEMAS = {
   profile: createDocumentSchema(profileSchema),
   plan: createDocumentSchema(planSchema),
-  slots: createChangesSchema(slotSchema),
+  slots: createChangesSchema(storedSlotSchema),
   purchases: createChangesSchema(listEntrySchema),
   entries: createChangesSchema(listEntrySchema),
   favourites: createChangesSchema(favouriteSchema),
@@ -51,6 +52,7 @@ export const STORED_QUERY_SCHEMAS = {
   household: createDocumentSchema(householdSchema),
   proposals: createDocumentSchema(z.array(proposalSchema)),
   recipe: recipeSchema,
+  prices: versionedPricesSchema,
   familyCards: createRecordSchema(recipeCardSchema),
   popularity: z.array(z.object({ recipe_id: z.string(), view_count: z.number() })),
 };
@@ -133,7 +135,7 @@ export const resources = {
     defineDocument(['profile'], (api, observer) => api.subscribeToProfile(observer)),
   plan: (planId: string): LiveResource<StoredDocument<Plan>> =>
     defineDocument(['plan', planId], (api, observer) => api.subscribeToPlan(planId, observer)),
-  slots: (planId: string): LiveResource<Changes<Slot>> =>
+  slots: (planId: string): LiveResource<Changes<StoredSlot>> =>
     defineCollection(
       ['slots', planId],
       (api, cursor, observer) => api.subscribeToSlots(planId, cursor, observer),

@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { DAYS } from '../../calendar';
 import { formatMinutes } from '../../durations';
-import { findLeftoversSource } from '../../menu/leftovers';
-import { isSamePosition, SLOT_POSITIONS, type Slot } from '../../schemas/plan';
+import { isSamePosition, SLOT_POSITIONS } from '../../schemas/plan';
+import type { StoredSlot as Slot } from '../../schemas/slot';
 import { hasNameWords } from '../language/dish-index';
 import { hasIntent } from '../language/parse-message';
 import { hasConstraint, hasMealTime, readCriteria } from '../suggestions/criteria';
@@ -14,7 +14,7 @@ import { canShowCard, type Reply, type Turn } from '../turn';
 
 /** Returns what a slot holds, or `null` when it is empty. Nothing else reads a slot's content. */
 const describeSlotContent = (slot: Slot, turn: Turn): string | null => {
-  const leftovers = findLeftoversSource(slot, turn.context.slots)?.card;
+  const leftovers = slot.leftovers_of && slot.card;
   if (leftovers) return `${formatName(leftovers.title, turn)} (${turn.texts.leftovers})`;
   const { card, text } = slot;
   return card ? `${formatName(card.title, turn)} (${formatMinutes(card.total_minutes)})` : text;

@@ -1,14 +1,14 @@
-import { applySlotChange, getPlanOwnerId } from '@calebasse/core';
+import { getPlanOwnerId } from '@calebasse/core';
 import { deleteAuthUser, findUserById } from '../../storage/auth-users';
 import { computeDigest } from '../../storage/digest';
 import { queryFamilyRecipeIds } from '../../storage/family-recipes';
-import { queryPlanIdsWithRecipes, writeSlots } from '../../storage/plans';
+import { readMembers } from '../../storage/households';
+import { queryPlanIdsWithRecipes } from '../../storage/plans';
 import { readHouseholdId } from '../../storage/profiles';
 import { expireTombstone, writeTombstone } from '../../storage/tombstones';
 import { deleteUserDocuments, serializeUserDocuments } from '../../storage/user-documents';
-import { endMembership, refreshHousehold } from '../household/membership';
-import { rebuildList } from '../rebuild-list';
-import { updateWeek } from '../week-access';
+import { endMembership } from '../household/membership';
+import { rebuildList } from '../week/rebuild-list';
 
 const EXPORT_FORMAT_VERSION = 2;
 
@@ -29,30 +29,17 @@ const withdrawRecipes = async (userId: string): Promise<void> => {
   const recipeIds = await queryFamilyRecipeIds(userId);
   for (const planId of await queryPlanIdsWithRecipes(recipeIds)) {
     const ownerId = getPlanOwnerId(planId);
-    if (ownerId === userId) continue;
-    // First, because a resumed deletion finds the plan only by its slots.
-    await rebuildList(ownerId, planId);
-    await updateWeek(planId, (transaction, week) => {
-      const slots = week.slots
-        .filter(({ recipe_id }) => recipeIds.includes(recipe_id ?? ''))
-        .reduce(
-          (result, slot) => applySlotChange(result, slot, { kind: 'empty' }) ?? result,
-          week.slots,
-        );
-      writeSlots(
-        transaction,
-        planId,
-        slots.filter((slot) => !week.slots.includes(slot)),
-      );
-    });
+    if (ownerId !== userId) await rebuildList(ownerId, planId, recipeIds);
   }
 };
 
 /** An owner's household ends. A member leaves only ticks behind, as the owner's. */
 const leaveHousehold = async (userId: string): Promise<void> => {
   const ownerId = await readHouseholdId(userId);
-  if (ownerId === userId) await refreshHousehold(ownerId, () => true);
-  else if (ownerId)
+  if (ownerId === userId) {
+    for (const { id } of (await readMembers(ownerId)).slice(1))
+      await endMembership(ownerId, id, ({ content }) => content.kind === 'price');
+  } else if (ownerId)
     await endMembership(ownerId, userId, ({ content }) =>
       ['purchase', 'clearing'].includes(content.kind),
     );

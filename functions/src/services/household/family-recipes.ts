@@ -11,7 +11,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import isEqual from 'lodash/isEqual.js';
 import { readDictionary } from '../../storage/catalogue-index';
-import { readFamilyCards } from '../../storage/family-cards';
 import {
   readFamilyRecipes,
   type StoredFamilyRecipe,
@@ -19,6 +18,7 @@ import {
 } from '../../storage/family-recipes';
 import { runTransaction } from '../../storage/firebase';
 import { readHouseholdId, readProfile } from '../../storage/profiles';
+import { readFamilyCards } from '../../storage/recipe-summaries';
 import { readHousehold } from './household-profile';
 import { refreshHousehold } from './membership';
 

@@ -8,6 +8,7 @@ import { transferEntries } from '../../storage/list/entries';
 import { migrateMemberMarks } from '../../storage/list/migrate-list';
 import { queryMemberDocuments } from '../../storage/member-documents';
 import { readHouseholdId } from '../../storage/profiles';
+import { deleteSummary } from '../../storage/summaries';
 import { deleteTree } from '../../storage/user-documents';
 
 /** Rewrites the household from its members' profiles, without those that `isRemoved` selects. */
@@ -32,6 +33,7 @@ export const endMembership = async (
   await transferEntries(memberId, isKept);
   await refreshHousehold(ownerId, (id) => id === memberId);
   await transferEntries(memberId, isKept);
+  await deleteSummary('prices', ownerId);
   await deleteTree(queryMemberDocuments('proposals', memberId));
 };
 

@@ -77,6 +77,11 @@ const transferPage = (
     const writes = snapshots.flatMap((snapshot) => {
       const entry = parseEntry(snapshot);
       if (!entry || !isKept(entry)) return [];
+      if (entry.content.kind === 'price')
+        return {
+          collection: getCollection(getEntryCollectionPath({ owner_id: userId, week_start: null })),
+          entry,
+        };
       const user_id = getDocumentOwnerId(snapshot.ref);
       return { collection: snapshot.ref.parent, entry: { ...entry, user_id } };
     });
@@ -85,7 +90,7 @@ const transferPage = (
     return docs[ENTRIES_PER_TRANSACTION - 1];
   });
 
-/** Removes a user's entries from other people's lists. Those that `isKept` selects become the owner's. */
+/** Removes a user's entries from other people's lists. Those that `isKept` selects become the owner's, except prices, which stay the user's. */
 export const transferEntries = async (
   userId: string,
   isKept: (entry: ListEntry) => boolean,

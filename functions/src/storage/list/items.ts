@@ -1,6 +1,6 @@
 import { hashText, type Plan, type ShoppingItem } from '@calebasse/core';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getPlanReference, type Week } from '../plans';
+import { getPlanReference, type StoredWeek } from '../plans';
 
 /**
  * Writes the generated items that changed, and returns every item's hash. An item that is already
@@ -8,7 +8,7 @@ import { getPlanReference, type Week } from '../plans';
  */
 export const writeGeneratedItems = (
   transaction: Transaction,
-  { planId, plan }: Week,
+  { planId, plan }: StoredWeek,
   items: ShoppingItem[],
   isChecked: (itemId: string) => boolean,
 ): Plan['item_hashes'] => {

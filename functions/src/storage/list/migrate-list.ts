@@ -15,7 +15,7 @@ import { ENTRIES_PER_TRANSACTION, writeScopedEntries } from './entries';
 
 /**
  * Moves a format 1 plan's ticks and manual items to entries, which it returns, and deletes its
- * generated items. It reads and then writes, so call it after every other read of the transaction.
+ * generated items and its history. It reads and then writes, so call it after every other read of the transaction.
  */
 export const migratePlan = async (
   transaction: Transaction,
@@ -35,6 +35,7 @@ export const migratePlan = async (
   await writeScopedEntries(transaction, entries);
   const generatedItems = items.docs.filter((snapshot) => !snapshot.get('manual'));
   for (const { ref } of [...marks.docs, ...generatedItems]) transaction.delete(ref);
+  transaction.delete(getCollection('histories').doc(planId));
   transaction.update(reference, {
     format_version: PLAN_FORMAT_VERSION,
     removed_marks: FieldValue.delete(),

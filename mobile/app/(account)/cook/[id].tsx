@@ -2,11 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookView } from '@/components/cook/CookView';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
-import { useRecipe } from '@/lib/hooks/use-recipe';
+import { useMealRecipe } from '@/lib/hooks/week/use-meal-recipe';
+import { parseSlotParams } from '@/lib/navigation';
 
 export default function CookRoute(): ReactElement {
-  const { id, servings = '' } = useLocalSearchParams<{ id: string; servings?: string }>();
-  const { data: recipe, ...recipeState } = useRecipe(id);
+  const {
+    id,
+    servings = '',
+    ...slotParams
+  } = useLocalSearchParams<{ id: string; servings?: string; day?: string; meal?: string }>();
+  const { data: recipe, ...recipeState } = useMealRecipe(id, parseSlotParams(slotParams));
 
   if (!recipe) return <MissingRecipe {...recipeState} />;
   return (

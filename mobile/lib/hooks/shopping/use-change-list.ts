@@ -4,7 +4,7 @@ import { enqueueListChanges } from '../../offline/list-changes';
 import { showErrorToast } from '../../toast';
 import { useAccount } from '../use-account';
 import { useMembership } from '../use-household';
-import { useWeekIdentity } from '../use-week-identity';
+import { useWeekIdentity } from '../week/use-week-identity';
 
 export const useChangeList = (): ((changes: ListChange[]) => void) => {
   const account = useAccount();

@@ -2,9 +2,10 @@ import { getListSignature, PLAN_FORMAT_VERSION } from '@calebasse/core';
 import { useEffect, useMemo } from 'react';
 import { useIsOffline } from '../../offline/connection';
 import { useAccount } from '../use-account';
+import { useSharedProfile } from '../use-household';
 import { type OnlineMutation, useOnlineMutation } from '../use-online-mutation';
 import { useRecipeIndex } from '../use-recipe-index';
-import { useWeek } from '../use-week';
+import { useWeek } from '../week/use-week';
 
 /** Long enough for a run of swaps to cause one rebuild. */
 const REBUILD_DELAY_MS = 2500;
@@ -23,16 +24,18 @@ export const useListRebuild = (): OnlineMutation<string> => {
 export const useBackgroundRebuild = (): void => {
   const { planId, plan, slots, status } = useWeek();
   const { getRevision, isRetired } = useRecipeIndex();
+  const { shopping_country } = useSharedProfile();
+  const appetite = plan?.appetite ?? 'normal';
   const isOffline = useIsOffline();
   const { mutate } = useListRebuild();
 
   const signature = useMemo(
     // Until the index is loaded, the slots' own cards stand in for it.
     () =>
-      getListSignature(slots, ({ id, revision }) =>
+      getListSignature(slots, [appetite, shopping_country], ({ id, revision }) =>
         isRetired(id) ? undefined : (getRevision(id) ?? revision),
       ),
-    [slots, getRevision, isRetired],
+    [slots, appetite, shopping_country, getRevision, isRetired],
   );
   const staleSignature =
     status === 'ready' && signature !== plan?.list_signature ? signature : null;

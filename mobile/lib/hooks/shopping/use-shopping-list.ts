@@ -15,8 +15,9 @@ import { useCatalogue, useDictionary } from '../use-catalogue';
 import { useHousehold, useMembership } from '../use-household';
 import { type Loadable, useLiveData } from '../use-live-data';
 import { useToday } from '../use-today';
-import { useWeek } from '../use-week';
-import { useWeekRecipes } from '../use-week-recipes';
+import { useKitchen } from '../week/use-kitchen';
+import { useWeek } from '../week/use-week';
+import { useMarketCountry } from './use-food-name';
 
 /** The merged entries of a week or, with `null`, those that outlive a week. Unsent ones count. */
 export const useListRecord = (weekStart: EntryScope['week_start']): ListRecord => {
@@ -41,29 +42,27 @@ export const useListRecord = (weekStart: EntryScope['week_start']): ListRecord =
   }, [stored, isShared, memberIds, edits, scope, userId]);
 };
 
-/** Works the list out on the phone, from the week's recipes and the household's entries. */
+/** Works the list out on the phone, from the week's slots and the household's entries. */
 export const useShoppingList = (): Loadable<ShoppingList> & { missingRecipeCount: number } => {
   const { weekStart, slots, status } = useWeek();
-  const { recipesById, isLoading, missingCount } = useWeekRecipes();
+  const { kitchen, missingRecipeCount } = useKitchen();
   const dictionary = useDictionary();
   const { pendingReason } = useCatalogue();
   const weekRecord = useListRecord(weekStart);
   const householdRecord = useListRecord(null);
+  const country = useMarketCountry();
   const today = useToday();
 
-  const isPending = isLoading || status === 'loading';
+  const isLoading = status === 'loading';
   const items = useMemo(
-    () => (dictionary && !isPending ? buildShoppingList(slots, recipesById, dictionary) : null),
-    [slots, recipesById, dictionary, isPending],
+    () => (kitchen && !isLoading ? buildShoppingList(slots, kitchen) : null),
+    [slots, kitchen, isLoading],
   );
   const data = useMemo(
     () =>
-      dictionary && items && { weekStart, today, items, weekRecord, householdRecord, dictionary },
-    [weekStart, today, items, weekRecord, householdRecord, dictionary],
+      dictionary &&
+      items && { weekStart, today, country, items, weekRecord, householdRecord, dictionary },
+    [weekStart, today, country, items, weekRecord, householdRecord, dictionary],
   );
-  return {
-    data,
-    pendingReason: dictionary ? 'loading' : pendingReason,
-    missingRecipeCount: missingCount,
-  };
+  return { data, pendingReason: dictionary ? 'loading' : pendingReason, missingRecipeCount };
 };

@@ -8,6 +8,7 @@ export const commonMessages = defineMessages({
       cancel: 'Annuler',
       close: 'Fermer',
       continue: 'Continuer',
+      done: 'Terminé',
       save: 'Enregistrer',
       undo: 'Annuler',
       retry: 'Réessayer',
@@ -49,6 +50,11 @@ export const commonMessages = defineMessages({
     calendar: {
       days: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
       shortMonths: 'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.',
+      everyDay: 'Tous les jours',
+      weekdays: 'Du lundi au vendredi',
+      never: 'Jamais',
+      weekBefore: '{{slot}} (semaine d’avant)',
+      weekAfter: '{{slot}} (semaine d’après)',
     },
     errors: {
       unexpected: 'Ça n’a pas marché. Réessayez dans un instant.',
@@ -71,6 +77,7 @@ export const commonMessages = defineMessages({
       cancel: 'Cancel',
       close: 'Close',
       continue: 'Continue',
+      done: 'Done',
       save: 'Save',
       undo: 'Undo',
       retry: 'Try again',
@@ -111,6 +118,11 @@ export const commonMessages = defineMessages({
     calendar: {
       days: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
       shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+      everyDay: 'Every day',
+      weekdays: 'Monday to Friday',
+      never: 'Never',
+      weekBefore: '{{slot}} (week before)',
+      weekAfter: '{{slot}} (week after)',
     },
     errors: {
       unexpected: 'That didn’t work. Try again in a moment.',

@@ -5,9 +5,11 @@ import { exploreMessages } from './explore';
 import { familyMessages } from './family';
 import { foodMessages } from './food';
 import { householdMessages } from './household';
+import { priceMessages } from './prices';
 import { privacyMessages } from './privacy';
 import { profileMessages } from './profile';
 import { recipeMessages } from './recipe';
+import { rhythmMessages } from './rhythm';
 import { shoppingMessages } from './shopping';
 import { weekMessages } from './week';
 import { welcomeMessages } from './welcome';
@@ -20,9 +22,11 @@ export const getMessages = (locale: Locale) => ({
   ...familyMessages[locale],
   ...foodMessages[locale],
   ...householdMessages[locale],
+  ...priceMessages[locale],
   ...privacyMessages[locale],
   ...profileMessages[locale],
   ...recipeMessages[locale],
+  ...rhythmMessages[locale],
   ...shoppingMessages[locale],
   ...weekMessages[locale],
   ...welcomeMessages[locale],

@@ -32,6 +32,11 @@ export const profileMessages = defineMessages({
         'Un mot inconnu n’écarte que les plats qui le portent dans leur nom. Vérifiez l’orthographe.',
       tooManyDislikes: '{{max}} ingrédients au plus.',
       dislikeTooLong: '{{max}} lettres au plus. Séparez les ingrédients par des virgules.',
+      chilliAside: 'Piment à part',
+      chilliHint:
+        'Refuser le piment écarte la plupart des sauces. Vous pouvez aussi le servir à part.',
+      serveChilliAside: 'Servir le piment à part',
+      ownerSetsSize: '{{people}}. Ce nombre est réglé par la personne qui a créé le foyer.',
       countries: 'Cuisines préférées',
       allCountries: 'Tous les pays',
       countryRequired: 'Choisissez au moins un pays.',
@@ -64,32 +69,6 @@ export const profileMessages = defineMessages({
       deleteConfirm: 'Supprimer définitivement',
       deleted: 'Votre compte et vos données sont supprimés',
       hiddenRecipes: 'Plats à ne plus proposer',
-    },
-    rhythm: {
-      title: 'Notre rythme',
-      hint: 'Repas à prévoir, temps en semaine, ramadan…',
-      mostly_favourites: {
-        label: 'Surtout mes pays',
-        detail: 'Vos cuisines préférées au moins deux fois par jour',
-      },
-      fewer_repeats: {
-        label: 'Moins de répétitions',
-        detail: 'Éviter les plats des deux dernières semaines',
-      },
-      short_list: {
-        label: 'Liste de courses plus courte',
-        detail: 'Des plats qui partagent leurs ingrédients',
-      },
-      ramadan: {
-        label: 'Ramadan',
-        detail: 'Un repas avant l’aube, la rupture du jeûne, pas de déjeuner',
-      },
-      timeLimit: 'Temps maximum en semaine',
-      noLimit: 'Sans limite',
-      ownerDecides:
-        'Le rythme du foyer est réglé par la personne qui l’a créé. Ce que vous évitez compte pour tous.',
-      meals: 'Repas à prévoir',
-      avoid: 'À éviter aussi',
     },
   },
   en: {
@@ -124,6 +103,10 @@ export const profileMessages = defineMessages({
       tooManyDislikes: '{{max}} ingredients at most.',
       dislikeTooLong: '{{max}} letters at most. Separate ingredients with commas.',
       countries: 'Favourite cuisines',
+      chilliAside: 'Chilli on the side',
+      chilliHint: 'Disliking chilli rules out most sauces. You can serve it on the side instead.',
+      serveChilliAside: 'Serve chilli on the side',
+      ownerSetsSize: '{{people}}. The household’s owner sets this number.',
       allCountries: 'All countries',
       countryRequired: 'Pick at least one country.',
     },
@@ -154,31 +137,6 @@ export const profileMessages = defineMessages({
       deleteConfirm: 'Delete for good',
       deleted: 'Your account and data are deleted',
       hiddenRecipes: 'Dishes not to suggest',
-    },
-    rhythm: {
-      title: 'Our rhythm',
-      hint: 'Meals to plan, weekday time, Ramadan…',
-      mostly_favourites: {
-        label: 'Mostly my countries',
-        detail: 'Your favourite cuisines at least twice a day',
-      },
-      fewer_repeats: {
-        label: 'Fewer repeats',
-        detail: 'Avoid the dishes of the last two weeks',
-      },
-      short_list: {
-        label: 'Shorter shopping list',
-        detail: 'Dishes that share their ingredients',
-      },
-      ramadan: {
-        label: 'Ramadan',
-        detail: 'A pre-dawn meal, a meal to break the fast, and no lunch',
-      },
-      timeLimit: 'Time limit on weekdays',
-      noLimit: 'No limit',
-      ownerDecides: 'The household’s owner sets its rhythm. What you avoid counts for everyone.',
-      meals: 'Meals to plan',
-      avoid: 'Also avoid',
     },
   },
 });

@@ -31,6 +31,10 @@ export const recipeMessages = defineMessages({
       substitutesHint: 'Ces remplaçants respectent votre régime.',
       noSubstitute: 'aucun remplaçant ne convient',
       nutrition: 'Estimation par personne',
+      nutritionParts: {
+        dish: 'Le plat seul : {{kcal}} kcal, {{carbohydrate}} g de glucides',
+        starch: 'Le féculent : {{kcal}} kcal, {{carbohydrate}} g de glucides',
+      },
       nutritionHint:
         'D’après les tables de l’USDA. L’huile de friture ne compte que pour la part absorbée.',
       nutrients: {
@@ -91,6 +95,10 @@ export const recipeMessages = defineMessages({
       substitutesHint: 'These substitutes fit your diet.',
       noSubstitute: 'no substitute fits',
       nutrition: 'Estimate per serving',
+      nutritionParts: {
+        dish: 'The dish alone: {{kcal}} kcal, {{carbohydrate}} g of carbs',
+        starch: 'The starch: {{kcal}} kcal, {{carbohydrate}} g of carbs',
+      },
       nutritionHint: 'From USDA tables. Frying oil counts only for the share that is absorbed.',
       nutrients: {
         kcal: 'Energy',

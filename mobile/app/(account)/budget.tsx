@@ -1,0 +1,1 @@
+export { BudgetView as default } from '@/components/prices/BudgetView';

@@ -1,0 +1,1 @@
+export { WeekOverview as default } from '@/components/week/WeekOverview';

@@ -1,0 +1,56 @@
+import type { Slot } from '@calebasse/core';
+import { type ReactElement, useState } from 'react';
+import { useWeekCommand } from '@/lib/hooks/week/use-week-command';
+import { getErrorMessage } from '@/lib/i18n/error-message';
+import { capitalize, formatSlotName } from '@/lib/i18n/format';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { useIsOffline } from '@/lib/offline/connection';
+import { ErrorText } from '../../ui/ErrorText';
+import { Sheet } from '../../ui/Sheet';
+import { CheaperPage } from './CheaperPage';
+import { HabitPage } from './HabitPage';
+import { LeftoversPage } from './LeftoversPage';
+import { MovePage } from './MovePage';
+import { PotPage } from './PotPage';
+import type { SlotPageProps } from './page-props';
+import { SidesPage } from './SidesPage';
+import { type PageName, SlotMenu } from './SlotMenu';
+import { TextPage } from './TextPage';
+
+const PAGES = {
+  sides: SidesPage,
+  pot: PotPage,
+  habit: HabitPage,
+  cheaper: CheaperPage,
+  leftovers: LeftoversPage,
+  text: TextPage,
+  move: MovePage,
+};
+
+export const SlotSheet = ({ slot, onClose }: { slot: Slot; onClose: () => void }): ReactElement => {
+  const i18n = useI18n();
+  const isOffline = useIsOffline();
+  const { mutate, isPending, error } = useWeekCommand();
+  const [pageName, setPageName] = useState<PageName | null>(null);
+  const Page = pageName && PAGES[pageName];
+
+  const props: SlotPageProps = {
+    slot,
+    onClose,
+    runCommand: (command, message) =>
+      mutate({ command, message }, { onSuccess: (change) => change && message && onClose() }),
+  };
+
+  return (
+    <Sheet
+      title={
+        pageName ? i18n.t(`week.pageTitles.${pageName}`) : capitalize(formatSlotName(slot, i18n))
+      }
+      isBusy={isPending}
+      onClose={onClose}
+    >
+      <ErrorText message={isOffline ? i18n.t('common.offline') : error && getErrorMessage(error)} />
+      {Page ? <Page {...props} /> : <SlotMenu {...props} onOpenPage={setPageName} />}
+    </Sheet>
+  );
+};
