@@ -1,4 +1,4 @@
-title: {fr: Injera, en: Injera}
+title: {fr: Injera maison, en: Home-made injera}
 aliases: [enjera, taita, biddeena]
 summary:
   fr: La grande galette de teff fermenté, souple et acidulée, qui sert d’assiette et de couvert à chaque repas.
