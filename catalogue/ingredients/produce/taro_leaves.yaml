@@ -4,6 +4,6 @@ unit: g
 grams: {bunch: 250, piece: 25}
 edible: 0.85
 families: [leafy_green, taro, green_vegetable, vegetable]
-min_cook_minutes: 20
+min_cook_minutes: 30
 substitutes: [spinach, chard]
 nutrients: {source: usda-sr:11520, kcal: 42, protein: 4.98, fat: 0.74, carbohydrate: 6.7}

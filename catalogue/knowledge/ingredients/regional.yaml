@@ -128,8 +128,8 @@ taro_leaves:
   questions:
     - What is kontomire?
     - C’est quoi les feuilles de taro ?
-  fr: "Les grandes feuilles du taro ou du macabo. Crues, elles irritent la gorge : cuisez-les au moins 20 min."
-  en: "The large leaves of taro or cocoyam. Raw, they irritate the throat: cook them for at least 20 min."
+  fr: "Les grandes feuilles du taro ou du macabo. Crues, elles irritent la gorge : cuisez-les au moins 30 min, davantage si elles grattent encore."
+  en: "The large leaves of taro or cocoyam. Raw, they irritate the throat: cook them for at least 30 min, longer if they still itch."
 
 kinkeliba:
   questions:

@@ -5,8 +5,8 @@ raw_cassava:
     - Manioc amer
     - Cyanide in cassava
     - Eau de cuisson du manioc
-  fr: "Jamais cru : il est toxique, car il libère du cyanure. Le manioc doux s’épluche et se fait bien bouillir, et l’eau se jette. Le manioc amer exige en plus un rouissage ou une fermentation de plusieurs jours."
-  en: "Never raw: it is toxic, because it releases cyanide. Sweet cassava must be peeled and boiled well, and the water discarded. Bitter cassava also needs several days of soaking or fermenting."
+  fr: "Jamais cru : il est toxique, car il libère du cyanure. Épluchez le manioc doux, ôtez la fibre centrale et faites-le bouillir au moins 20 min, jusqu’à ce qu’il soit tendre. Cuit à part, son eau se jette. Seul le manioc doux peut cuire dans une sauce que l’on mange ; le plus sûr reste de le bouillir d’abord à part. Bouillir ne suffit pas pour le manioc amer : il lui faut plusieurs jours de rouissage ou de fermentation."
+  en: "Never raw: it is toxic, because it releases cyanide. Peel and core sweet cassava, then boil it for at least 20 min, until soft. When it is boiled on its own, discard the water. Only sweet cassava may cook in a stew whose liquid is eaten; boiling it apart first is safest. Boiling is not enough for bitter cassava, which needs several days of soaking or fermenting."
 
 wash_chicken:
   questions:
@@ -182,8 +182,8 @@ raw_taro:
     - Cocoyam makes my throat itch
     - Le taro gratte
     - Can I eat raw yam?
-  fr: "Ne les mangez jamais crus : leurs cristaux d’oxalate irritent la bouche. Cuisez le tubercule au moins 30 min et les feuilles 45 min. Si la gorge gonfle, appelez les secours."
-  en: "Never eat them raw: their oxalate crystals irritate the mouth. Cook the tuber for at least 30 min and the leaves for 45 min. If the throat swells, call emergency services."
+  fr: "Ne les mangez jamais crus : leurs cristaux d’oxalate irritent la bouche. Cuisez le taro et le macabo au moins 20 min, jusqu’à ce que le cœur soit tendre, et leurs feuilles au moins 30 min, davantage si cela gratte encore. Le taro sauvage reste toxique même cuit. Si la gorge gonfle, appelez les secours."
+  en: "Never eat them raw: their oxalate crystals irritate the mouth. Cook taro and cocoyam for at least 20 min, until tender right through, and their leaves for at least 30 min, longer if they still itch. Wild taro stays toxic even when cooked. If the throat swells, call emergency services."
 
 reuse_oil:
   questions:

@@ -70,7 +70,7 @@ waakye_colour:
   questions:
     - Waakye colour
     - Couleur du waakye
-    - Waakye leaves
+    - How to use waakye leaves?
   fr: "La teinte rouge vient des feuilles de sorgho séchées : rincez-les, faites-les bouillir avec les haricots, puis retirez-les. Sans elles, le plat est plus pâle mais aussi bon."
   en: "The red colour comes from dried sorghum leaves: rinse them, boil them with the beans, then remove them. Without them the dish is paler but just as good."
 
@@ -110,8 +110,8 @@ taro_cook:
     - Comment cuire le taro ?
     - How long to boil cocoyam?
     - How long to boil nduma?
-  fr: Épluchez avec des gants, puis faites bouillir 25 à 40 min, jusqu’à ce que le cœur soit tendre. Jetez l’eau. Mal cuit, il irrite la gorge.
-  en: Peel with gloves, then boil for 25 to 40 min until tender right through. Discard the water. Undercooked, it irritates the throat.
+  fr: "Épluchez avec des gants, puis faites bouillir au moins 20 min, jusqu’à ce que le cœur soit tendre : les gros morceaux demandent plus. Cuit à part, son eau se jette. Mal cuit, il irrite la gorge."
+  en: "Peel with gloves, then boil for at least 20 min, until tender right through: large pieces take longer. When it is boiled on its own, discard the water. Undercooked, it irritates the throat."
 
 matoke_peel:
   questions:

@@ -157,8 +157,8 @@ cassava_cook:
     - Comment cuire le manioc ?
     - How long to cook cassava?
     - Comment éplucher le manioc ?
-  fr: Prenez du manioc doux. Retirez les deux peaux et la fibre centrale, puis faites bouillir au moins 30 min dans beaucoup d’eau, à découvert. Jetez l’eau de cuisson.
-  en: Use sweet cassava. Remove both layers of peel and the woody core, then boil it uncovered in plenty of water for at least 30 min. Discard the cooking water.
+  fr: "Prenez du manioc doux. Retirez les deux peaux et la fibre centrale, coupez-le, puis faites-le bouillir au moins 20 min, jusqu’à ce qu’il soit tendre. Cuit à part, son eau se jette. Seul le manioc doux peut cuire dans une sauce ; s’il a un goût amer, ne mangez pas le plat."
+  en: "Use sweet cassava. Remove both layers of peel and the woody core, cut it up, then boil it for at least 20 min, until soft. When it is boiled on its own, discard the water. Only sweet cassava may cook in a stew; if it tastes bitter, do not eat the dish."
 
 cassava_leaves_cook:
   questions:
