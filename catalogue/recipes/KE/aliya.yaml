@@ -7,22 +7,28 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 125
+frequency: regional
+keeps: 3
+goes_with: [ke-terere]
+starch: {side: tz-ugali-wa-mtama, dish: {fr: Aliya, en: Aliya}, alternatives: [ke-ugali]}
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: creamy tan, toppings: [meat dark_brown]}
 ingredients:
   - 250 g dried_beef
-  - 1.6 l water
+  - 800 ml water
+  - 800 ml water for_starch
   - 1 onion | haché | chopped
   - 2 tbsp ghee
   - 2 tomato | hachées | chopped
   - 200 ml milk
-  - 220 g sorghum_flour
-  - 100 g maize_flour
+  - 220 g sorghum_flour for_starch
+  - 100 g maize_flour for_starch
 steps:
-  - fr: Rincez le bœuf séché à l’eau chaude, coupez-le et faites-le frémir 1 h 30 à couvert dans la moitié de l’eau, jusqu’à ce qu’il s’effiloche.
-    en: Rinse the dried beef in hot water, cut it up and simmer, covered, in half the water for 1 h 30, until it frays.
+  - fr: Rincez le bœuf séché à l’eau chaude, coupez-le et faites-le frémir 1 h 30 à couvert dans l’eau, jusqu’à ce qu’il s’effiloche.
+    en: Rinse the dried beef in hot water, cut it up and simmer, covered, in the water for 1 h 30, until it frays.
   - fr: Faites dorer l’oignon dans le ghee 5 min, ajoutez les tomates, puis la viande et ce qui reste de son jus.
     en: Brown the onion in the ghee for 5 min, add the tomatoes, then the meat and what is left of its liquid.
   - fr: Versez le lait et laissez épaissir 15 min sans bouillir.
     en: Pour in the milk and let it thicken for 15 min without boiling.
-  - fr: Pendant ce temps, tournez la farine de sorgho et la farine de maïs 15 min dans le reste de l’eau bouillante, pour un ugali rouge et dense.
-    en: Meanwhile, turn the sorghum flour and maize flour in the rest of the water, boiling, for 15 min, for a dense red ugali.
+  - fr: Pendant ce temps, tournez la farine de sorgho et la farine de maïs 15 min dans l’eau bouillante, pour un ugali rouge et dense.
+    en: Meanwhile, turn the sorghum flour and maize flour in the boiling water for 15 min, for a dense red ugali.
+    for_starch: true

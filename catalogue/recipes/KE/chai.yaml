@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 10
+frequency: everyday
+occasions: [suhoor, iftar]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy tan}
 ingredients:
   - 500 ml milk

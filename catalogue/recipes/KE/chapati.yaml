@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 90
+frequency: everyday
+occasions: [christmas, iftar]
+keeps: 3
+freezes: true
+goes_with: [ke-chai]
 art: {vessel: basket, plating: pile, toppings: [round_pancake gold]}
 ingredients:
   - 420 g wheat_flour

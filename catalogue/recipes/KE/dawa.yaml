@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear yellow, toppings: [lime yellow]}
 ingredients:
   - 60 g ginger

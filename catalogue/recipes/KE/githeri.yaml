@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-kachumbari]
 advance:
   hours: 12
   fr: Laissez gonfler le maïs sec et les haricots rouges dans beaucoup d’eau.

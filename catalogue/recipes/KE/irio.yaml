@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 45
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [ke-kachumbari]
 art: {vessel: plate, plating: crown, base: mash light_green, toppings: [meat, peas]}
 ingredients:
   - 850 g potato | pelées, en morceaux | peeled and cut up

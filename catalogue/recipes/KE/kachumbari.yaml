@@ -5,11 +5,13 @@ summary:
 type: side
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad red, toppings: [tomato, onion purple, chilli green], finish: herbs}
 ingredients:
   - 1 red_onion
   - 4 tomato | fermes | firm
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 0.5 bunch fresh_coriander
   - 1 lime
   - salt

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Kamande, en: Kamande}, alternatives: [ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: beans brown, finish: herbs}
 ingredients:
   - 200 g lentils
@@ -15,7 +19,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 3 tomato | râpées | grated
   - 1 tsp garam_masala
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Attendrissez les lentilles dans l’eau, 25 min à petits bouillons.
@@ -26,3 +30,4 @@ steps:
     en: Transfer the lentils and their liquid to it, season and reduce for 15 min.
   - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, 15 min à couvert, et nappez-le de lentilles.
     en: Meanwhile, let the rice absorb twice its volume of water, covered, for 15 min, and smother it with the lentils.
+    for_starch: true

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 55
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [ke-kachumbari]
 advance:
   hours: 4
   fr: Entaillez le poulet et gardez-le au frais, enrobé du jus des citrons, de l’ail, du gingembre, du paprika, du romarin et de sel.

@@ -8,18 +8,24 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: regional
+occasions: [iftar, eid_fitr]
+keeps: 3
+freezes: true
+goes_with: [ke-kachumbari]
+starch: {side: tz-wali-mweupe, dish: {fr: Kuku wa kupaka, en: Kuku wa kupaka}, alternatives: [tz-wali-wa-nazi, ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy yellow, toppings: [drumstick, chilli green]}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
   - 4 clove garlic
   - 20 g ginger
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 lemon
   - 1 onion
   - 1 tomato
   - 1 tsp turmeric
   - 400 ml coconut_milk
-  - 300 g basmati_rice
+  - 300 g basmati_rice for_starch
   - salt
 steps:
   - fr: Pilez l’ail, le gingembre et les piments verts avec du sel et le jus du citron. Enduisez-en le poulet entaillé et attendez 20 min.
@@ -32,3 +38,4 @@ steps:
     en: Finish the chicken in the sauce for 15 min, basting, until its juices run clear.
   - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau ; il recevra la sauce.
     en: Meanwhile, cook the rice, covered, in one and a half times its volume of water for 12 min, ready for the sauce.
+    for_starch: true

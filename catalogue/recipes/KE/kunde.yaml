@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+starch: {side: ke-ugali, dish: {fr: Kunde à l’arachide, en: Kunde with groundnuts}, alternatives: [ke-ugali-wa-wimbi]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki, toppings: [peanut]}
 ingredients:
   - 500 g cowpea_leaves
@@ -15,8 +18,8 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 3 tbsp peanut_paste
   - 150 ml milk
-  - 800 ml water
-  - 320 g maize_flour
+  - 800 ml water for_starch
+  - 320 g maize_flour for_starch
   - salt
 steps:
   - fr: Équeutez les feuilles de niébé et cuisez-les 20 min dans un fond d’eau salée ; elles sont plus coriaces qu’elles n’en ont l’air.
@@ -27,3 +30,4 @@ steps:
     en: Thin the peanut butter with the milk, pour it in and let it bind over low heat for 8 min.
   - fr: Pendant ce temps, faites prendre la farine de maïs dans l’eau bouillante, 12 min en remuant fort, et moulez l’ugali dans un bol.
     en: Meanwhile, stiffen the maize flour in the boiling water for 12 min, stirring hard, and mould the ugali in a bowl.
+    for_starch: true

@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 130
+frequency: regional
+occasions: [iftar, eid_fitr]
+keeps: 2
+freezes: true
+goes_with: [ke-chai]
 art: {vessel: basket, plating: pile, toppings: [triangle caramel]}
 ingredients:
   - 380 g wheat_flour
@@ -22,5 +27,5 @@ steps:
     en: Divide into fist-sized balls and leave somewhere warm to rise for 1 h 10.
   - fr: Étalez en disques de 5 mm, coupez-les en quartiers et attendez encore 15 min.
     en: Roll into 5 mm discs, cut into quarters and wait another 15 min.
-  - fr: Plongez dans l’huile à 185 °C en arrosant le dessus pour qu’ils se gonflent en coussin. Comptez 1 min par face.
-    en: Lower into the oil at 185 °C, splashing the tops so they puff into pillows. Allow 1 min a side.
+  - fr: Plongez dans l’huile à 185 °C en arrosant le dessus pour qu’ils se gonflent en coussin. Comptez 1 min par face et par fournée.
+    en: Lower into the oil at 185 °C, splashing the tops so they puff into pillows. Allow 1 min a side per batch.

@@ -5,10 +5,12 @@ summary:
 type: snack
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [corn, lime], finish: spice}
 ingredients:
   - 4 corn_cob
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 0.5 tsp salt
   - 1 lime
 steps:

@@ -7,9 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 1
+goes_with: [ke-terere]
+starch: {side: tz-wali-mweupe, dish: {fr: Maini, en: Maini}, alternatives: [ke-ugali, ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky brown, toppings: [meat dark_brown, pepper green]}
 ingredients:
-  - 300 g rice
+  - 300 g rice for_starch
   - 450 g beef_liver | paré, en dés | trimmed and diced
   - 2 tbsp vegetable_oil
   - 1 onion | émincé | sliced
@@ -18,11 +22,12 @@ ingredients:
   - 3 tomato | râpées | grated
   - salt
 steps:
-  - fr: Mettez le riz à cuire dans deux fois son volume d’eau salée, 16 min à couvert, pour qu’il soit prêt avec le foie.
-    en: Start the rice in twice its volume of salted water, covered, for 16 min, so it is ready with the liver.
-  - fr: Pendant ce temps, saisissez le foie 3 min dans l’huile très chaude et sortez-le.
-    en: Meanwhile, seal the liver in the very hot oil for 3 min and take it out.
+  - fr: Saisissez le foie 3 min dans l’huile très chaude et sortez-le.
+    en: Seal the liver in the very hot oil for 3 min and take it out.
+  - fr: Pendant ce temps, mettez le riz à cuire dans deux fois son volume d’eau salée, 16 min à couvert, pour qu’il soit prêt avec le foie.
+    en: Meanwhile, start the rice in twice its volume of salted water, covered, for 16 min, so it is ready with the liver.
+    for_starch: true
   - fr: Mettez à sa place l’oignon, le poivron vert, le gingembre et les tomates, et cuisez 8 min.
     en: Put the onion, green pepper, ginger and tomatoes in its place and cook for 8 min.
-  - fr: Remettez le foie 4 min, juste le temps qu’il soit cuit à cœur ; salez et versez sur le riz.
-    en: Return the liver for 4 min, just until cooked through; season and spoon over the rice.
+  - fr: Remettez le foie 4 min, juste le temps qu’il soit cuit à cœur, et salez.
+    en: Return the liver for 4 min, just until cooked through, and season.

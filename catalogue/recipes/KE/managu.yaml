@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+starch: {side: ke-ugali, dish: {fr: Managu à la crème, en: Creamed managu}, alternatives: [ke-ugali-wa-wimbi]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: leafy dark_green cream}
 ingredients:
   - 600 g nightshade_leaves | cultivées, sans baies | cultivated, with no berries
@@ -14,8 +17,8 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 1 tomato | hachée | chopped
   - 100 ml cream
-  - 800 ml water
-  - 320 g maize_flour
+  - 800 ml water for_starch
+  - 320 g maize_flour for_starch
   - salt
 steps:
   - fr: Faites bouillir les feuilles de morelle 15 min à grande eau et jetez cette eau, qui emporte l’amertume.
@@ -26,3 +29,4 @@ steps:
     en: Pour in the cream and let it soak in over low heat for 10 min.
   - fr: Pendant ce temps, cuisez la farine de maïs dans l’eau bouillante 12 min, en la rabattant sur elle-même, pour l’ugali qui accompagne les feuilles.
     en: Meanwhile, cook the maize flour in the boiling water for 12 min, folding it over on itself, for the ugali that goes with the greens.
+    for_starch: true

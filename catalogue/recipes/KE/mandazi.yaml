@@ -6,7 +6,11 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 55
+minutes: 60
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-chai]
 art: {vessel: enamel, plating: pile, toppings: [square gold]}
 ingredients:
   - 380 g wheat_flour
@@ -23,5 +27,5 @@ steps:
     en: Bind with the milk, knead for 5 min and let the dough relax for 20 min.
   - fr: Abaissez-la à l’épaisseur du petit doigt et découpez des carrés.
     en: Roll it as thick as your little finger and cut out squares.
-  - fr: Faites-les frire dans l’huile à 175 °C, 2 min par face ; ils remontent, gonflent et brunissent. Égouttez bien.
-    en: Fry in the oil at 175 °C for 2 min a side; they will rise, swell and brown. Drain well.
+  - fr: Faites-les frire dans l’huile à 175 °C, 2 min par face et par fournée ; ils remontent, gonflent et brunissent. Égouttez bien.
+    en: Fry in the oil at 175 °C for 2 min a side per batch; they will rise, swell and brown. Drain well.

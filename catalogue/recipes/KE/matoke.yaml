@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: chunky orange, toppings: [whole_plantain cream, potato, avocado]}
 ingredients:
   - 8 green_banana
@@ -16,7 +18,7 @@ ingredients:
   - 3 tomato | hachées | chopped
   - 0.5 tsp turmeric
   - 450 ml water
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Huilez vos mains contre la sève, pelez les bananes vertes et les pommes de terre, et coupez-les en deux dans un saladier d’eau.

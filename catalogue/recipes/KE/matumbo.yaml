@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-terere, ke-kachumbari]
+starch: {side: ke-ugali, dish: {fr: Matumbo, en: Matumbo}, alternatives: [ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: ball, sauce: chunky orange, toppings: [meat beige, pepper green]}
 ingredients:
   - 700 g tripe | nettoyées | cleaned
@@ -16,8 +21,8 @@ ingredients:
   - 3 tomato | hachées | chopped
   - 1 green_pepper | en dés | diced
   - 1 tsp curry_powder
-  - 800 ml water
-  - 320 g maize_flour
+  - 800 ml water for_starch
+  - 320 g maize_flour for_starch
   - salt
 steps:
   - fr: Blanchissez les tripes 5 min, jetez l’eau, coupez-les en carrés et recuisez-les 1 h 45 à l’eau salée, jusqu’à ce qu’elles soient souples.
@@ -28,3 +33,4 @@ steps:
     en: Add the tomatoes, green pepper and curry powder, and cook, covered, for 15 min over low heat.
   - fr: Pendant ce temps, versez la farine de maïs en pluie dans l’eau bouillante et travaillez-la 12 min à la spatule. Servez cet ugali avec les tripes brûlantes.
     en: Meanwhile, shower the maize flour into the boiling water and work it with a paddle for 12 min. Serve this ugali with the tripe piping hot.
+    for_starch: true

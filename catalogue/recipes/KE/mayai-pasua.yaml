@@ -6,12 +6,14 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [egg, tomato, onion purple], finish: herbs}
 ingredients:
   - 8 egg
   - 2 tomato
   - 0.5 red_onion
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 0.5 lime
   - salt
 steps:

@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 85
+frequency: regional
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [ke-chai]
 advance:
   hours: 8
   fr: Couvrez largement les pois d’Angole d’eau froide pour la nuit.
@@ -16,7 +21,7 @@ ingredients:
   - 250 g pigeon_peas
   - 300 ml coconut_milk
   - 1 onion | haché | chopped
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 pinch turmeric
   - salt
 steps:

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+starch: {side: ke-chapati-nature, dish: {fr: Minji, en: Minji}, alternatives: [tz-wali-mweupe]}
 art: {vessel: plate, plating: beside, base: chapati, sauce: chunky orange, toppings: [peas, potato, carrot]}
 ingredients:
   - 1 onion | haché | chopped
@@ -17,12 +20,15 @@ ingredients:
   - 1 carrot | en petits dés | finely diced
   - 450 g peas
   - 400 ml water
-  - 4 chapati
+  - 4 chapati for_starch
   - salt
 steps:
   - fr: Passez l’oignon 3 min dans l’huile, puis les tomates et le cumin 3 min.
     en: Give the onion 3 min in the oil, then the tomatoes and cumin 3 min.
   - fr: Ajoutez les pommes de terre, la carotte, les petits pois, l’eau et du sel.
     en: Add the potatoes, carrot, peas, water and salt.
-  - fr: Faites bouillir 16 min à couvert, jusqu’à ce que les dés commencent à fondre, et servez avec les chapatis tiédis.
-    en: Boil, covered, for 16 min, until the dice start to melt, and serve with the warmed chapatis.
+  - fr: Faites bouillir 16 min à couvert, jusqu’à ce que les dés commencent à fondre.
+    en: Boil, covered, for 16 min, until the dice start to melt.
+  - fr: Pendant ce temps, tiédissez les chapatis à la poêle.
+    en: Meanwhile, warm the chapatis through in a pan.
+    for_starch: true

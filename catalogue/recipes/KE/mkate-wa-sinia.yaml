@@ -7,6 +7,11 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 130
+frequency: regional
+occasions: [iftar, eid_fitr]
+keeps: 3
+freezes: true
+goes_with: [ke-chai]
 advance:
   hours: 8
   fr: Laissez le riz ramollir toute la nuit dans l’eau froide, au réfrigérateur.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
+goes_with: [ke-kachumbari]
 art: {vessel: plate, plating: pool, base: mash green, toppings: [chickpeas cream, avocado]}
 ingredients:
   - 3 corn_cob
@@ -14,7 +18,7 @@ ingredients:
   - 250 g pumpkin_leaves
   - 4 spring_onion | émincés | sliced
   - 2 tbsp vegetable_oil
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Égrenez les épis de maïs et cuisez les grains 25 min à l’eau salée avec les pommes de terre.

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: regional
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Lavez le maïs concassé et les pois d’Angole et laissez-les tremper.

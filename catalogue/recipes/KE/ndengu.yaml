@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ke-chapati-nature, dish: {fr: Ndengu, en: Ndengu}, alternatives: [tz-wali-mweupe]}
 art: {vessel: plate, plating: beside, base: chapati, sauce: beans khaki, toppings: [carrot], finish: herbs}
 ingredients:
   - 220 g mung_beans
@@ -17,7 +21,7 @@ ingredients:
   - 2 tomato | râpées | grated
   - 1 carrot | en petits dés | finely diced
   - 1 tsp curry_powder
-  - 4 chapati
+  - 4 chapati for_starch
   - salt
 steps:
   - fr: Triez les haricots mungo et faites-les bouillir dans l’eau, 10 min à feu vif puis 30 min à feu doux, jusqu’à ce qu’ils s’ouvrent.
@@ -28,3 +32,4 @@ steps:
     en: Tip the beans into this sauce, season and let it thicken over low heat for 10 min.
   - fr: Réchauffez les chapatis à la poêle et pliez-les en quatre au bord des assiettes.
     en: Warm the chapatis in a pan and fold them in quarters on the rim of the plates.
+    for_starch: true

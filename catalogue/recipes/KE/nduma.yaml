@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+goes_with: [ke-chai]
 art: {vessel: enamel, plating: pile, toppings: [potato grey, onion]}
 ingredients:
   - 900 g taro

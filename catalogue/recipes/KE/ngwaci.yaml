@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: calabash, plating: pile, sauce: creamy white, toppings: [cassava yellow]}
 ingredients:
   - 900 g sweet_potato

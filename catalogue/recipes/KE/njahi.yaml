@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 140
+frequency: regional
+occasions: [ceremony]
+keeps: 3
 advance:
   hours: 12
   fr: Faites tremper les doliques lablab dans un grand saladier d’eau.

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 2
+goes_with: [ke-terere]
 art: {vessel: board, plating: beside, base: ball, toppings: [chop, tomato, onion purple]}
 ingredients:
   - 1.8 kg goat | côtes et cuisse, en grandes pièces | ribs and leg, in large pieces
@@ -16,7 +20,7 @@ ingredients:
   - 500 g maize_flour
   - 5 tomato
   - 2 red_onion
-  - 2 green_chilli
+  - 2 green_chilli optional
 steps:
   - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans un sixième de l’eau, tiédie.
     en: Prepare gentle, ash-covered coals. Dissolve the salt in a sixth of the water, warmed.

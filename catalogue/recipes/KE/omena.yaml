@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+goes_with: [ke-terere]
+starch: {side: ke-ugali, dish: {fr: Omena, en: Omena}, alternatives: [ke-ugali-wa-wimbi]}
 art: {vessel: clay, plating: beside, base: ball, sauce: creamy orange, toppings: [small_fish]}
 ingredients:
   - 160 g dried_small_fish
@@ -13,8 +17,8 @@ ingredients:
   - 1 onion | haché | chopped
   - 3 tomato | hachées | chopped
   - 150 ml milk
-  - 850 ml water
-  - 340 g maize_flour
+  - 850 ml water for_starch
+  - 340 g maize_flour for_starch
   - salt
 steps:
   - fr: Faites tremper les petits poissons séchés 10 min à l’eau très chaude, rincez le sable et épongez-les.
@@ -25,3 +29,4 @@ steps:
     en: Pour in the milk, salt lightly and simmer over very low heat for 10 min.
   - fr: Pendant ce temps, tournez la farine de maïs dans l’eau bouillante 12 min, en un ugali compact qui servira à pincer les poissons.
     en: Meanwhile, turn the maize flour in the boiling water for 12 min, to a compact ugali for pinching up the fish.
+    for_starch: true

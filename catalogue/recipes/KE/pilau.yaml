@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 105
 festive: true
+frequency: everyday
+occasions: [friday, eid_fitr, eid_adha, christmas, ceremony]
+keeps: 1
+goes_with: [ke-kachumbari]
 art: {vessel: enamel, plating: crown, base: rice brown, toppings: [meat, tomato, onion purple]}
 ingredients:
   - 750 g beef | en cubes | cubed

@@ -7,6 +7,11 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 95
+frequency: sometimes
+occasions: [iftar, eid_fitr, ceremony]
+keeps: 1
+freezes: true
+goes_with: [ke-chai]
 art: {vessel: board, plating: pile, toppings: [triangle, lime yellow]}
 ingredients:
   - 400 g minced_beef
@@ -15,7 +20,7 @@ ingredients:
   - 2 tsp garam_masala
   - 0.5 bunch fresh_coriander | hachée | chopped
   - 1 bunch spring_onion | émincés | sliced
-  - 2 green_chilli | hachés | chopped
+  - 2 green_chilli optional | hachés | chopped
   - 260 g wheat_flour
   - 150 ml water
   - 600 ml vegetable_oil for_frying
@@ -30,5 +35,5 @@ steps:
     en: Heat the stack in a pan for 1 min a side, cut into quarters and peel the leaves apart.
   - fr: Formez des poches, remplissez-les et fermez-les avec la farine délayée.
     en: Fold into pockets, fill and close with the flour mixed to a paste.
-  - fr: Faites frire 5 min dans l’huile à 165 °C et servez avec le citron en quartiers.
-    en: Fry in the oil at 165 °C for 5 min and serve with wedges of the lemon.
+  - fr: Faites frire 5 min par fournée dans l’huile à 165 °C et servez avec le citron en quartiers.
+    en: Fry in the oil at 165 °C for 5 min per batch and serve with wedges of the lemon.

@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [roll gold, sausage, tomato]}
 ingredients:
   - 4 pork_sausage | fumées | smoked

@@ -6,13 +6,16 @@ summary:
 type: soup
 servings: 6
 minutes: 200
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: cup, plating: pool, sauce: frothy beige, toppings: [chilli]}
 ingredients:
   - 1 kg beef_on_bone | surtout des os à moelle | mostly marrow bones
   - 2.5 l water
   - 1 onion
   - 25 g ginger
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 0.5 tsp black_pepper
   - salt
 steps:

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: leafy green, toppings: [carrot]}
 ingredients:
   - 600 g amaranth_leaves

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
+goes_with: [ke-chai]
 art: {vessel: plate, plating: pile, toppings: [bread_slice gold], finish: sugar}
 ingredients:
   - 4 egg

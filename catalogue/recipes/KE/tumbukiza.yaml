@@ -6,6 +6,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: clear tan, toppings: [meat, potato, leaves]}
 ingredients:
   - 800 g goat | en morceaux | in pieces
@@ -15,7 +17,7 @@ ingredients:
   - 800 g potato | pelées, entières | peeled, left whole
   - 2 tomato | en quartiers | quartered
   - 250 g spinach
-  - 1 green_chilli
+  - 1 green_chilli optional
   - salt
 steps:
   - fr: Mettez la viande de chèvre, les oignons et l’ail dans l’eau salée et laissez bouillir doucement 1 h 10.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge brown, toppings: [lime yellow]}
 ingredients:
   - 160 g finger_millet_flour

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+starch: {side: ke-ugali, dish: {fr: Bamia na nyanya chungu, en: Bamia na nyanya chungu}, alternatives: [tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: smooth orange, toppings: [okra, aubergine cream]}
 ingredients:
   - 1 onion | haché | chopped
@@ -16,8 +19,8 @@ ingredients:
   - 6 african_aubergine | en moitiés | halved
   - 250 g okra | équeutés | topped
   - 200 ml coconut_milk
-  - 320 g maize_flour
-  - 800 ml water
+  - 320 g maize_flour for_starch
+  - 800 ml water for_starch
   - salt
 steps:
   - fr: Faites fondre l’oignon, puis les tomates et le curcuma, dans l’huile pendant 6 min.
@@ -26,3 +29,4 @@ steps:
     en: Add the African aubergines, okra, coconut milk and salt. Cook, covered, for 17 min over low heat, until the aubergine skins wrinkle.
   - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et pressez-la contre la marmite 12 min, jusqu’à ce que l’ugali ne colle plus au doigt.
     en: Meanwhile, feed the maize flour into the boiling water and press it against the pot for 12 min, until the ugali no longer sticks to a finger.
+    for_starch: true

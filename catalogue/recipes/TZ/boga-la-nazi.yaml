@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [pumpkin]}
 ingredients:
   - 1.2 kg pumpkin

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: plate, plating: pile, toppings: [round_pancake yellow, onion purple]}
 ingredients:
   - 230 g wheat_flour
@@ -15,9 +19,9 @@ ingredients:
   - 1 tbsp sugar
   - 0.5 red_onion | haché très fin | very finely chopped
   - 2 tbsp vegetable_oil
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Délayez la farine avec les œufs, puis l’eau, sans laisser de grumeaux. Ajoutez le sucre, l’oignon et du sel.
+  - fr: Délayez la farine avec les œufs, puis l’eau, sans laisser de grumeaux. Ajoutez le sucre, l’oignon et le sel.
     en: Mix the flour with the eggs, then the water, leaving no lumps. Add the sugar, onion and salt.
   - fr: Étalez une louche dans une poêle chaude et attendez 1 min que le dessus devienne mat.
     en: Spread a ladleful in a hot pan and wait 1 min for the top to turn matt.

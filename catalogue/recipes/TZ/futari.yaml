@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [potato yellow, beans crimson]}
 ingredients:
   - 1 kg sweet_potato | à chair blanche | white-fleshed

@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 6
 minutes: 55
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
 art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
 ingredients:
   - 150 g tamarind

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [diamond caramel, peanut]}
 ingredients:
   - 200 g roasted_peanuts

@@ -5,7 +5,10 @@ summary:
   en: Tuna and potato cutlets in a lacy egg coat, laid out at every Ramadan supper.
 type: starter
 servings: 6
-minutes: 55
+minutes: 60
+frequency: regional
+occasions: [iftar]
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [patty gold, lime]}
 ingredients:
   - 600 g potato | pelées | peeled
@@ -24,5 +27,5 @@ steps:
     en: Work in the well-squeezed tuna, garlic, cumin, lime juice and salt. Mould into flat ovals.
   - fr: Passez-les d’abord dans la chapelure, ensuite seulement dans les œufs battus.
     en: Coat them first in the breadcrumbs, and only then in the beaten eggs.
-  - fr: "Posez-les dans l’huile chaude 2 min par face : l’œuf mousse et dore."
-    en: Lay them in the hot oil for 2 min a side; the egg will froth and brown.
+  - fr: "Posez-les dans l’huile chaude 2 min par face et par fournée : l’œuf mousse et dore."
+    en: Lay them in the hot oil for 2 min a side per batch; the egg will froth and brown.

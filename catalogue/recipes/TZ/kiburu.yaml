@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: regional
+keeps: 3
 advance:
   hours: 8
   fr: Laissez les haricots rouges une nuit dans trois fois leur volume d’eau.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Kisamvu, en: Kisamvu}, alternatives: [ke-ugali, tz-wali-wa-nazi]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy dark_green cream, toppings: [chilli]}
 ingredients:
   - 500 g cassava_leaves
@@ -16,7 +20,7 @@ ingredients:
   - 1 carrot | râpée | grated
   - 1 tbsp vegetable_oil
   - 250 ml coconut_milk
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Pilez les feuilles de manioc avec l’ail, en une pâte fine.
@@ -27,3 +31,4 @@ steps:
     en: Fry the onion and carrot in the oil, add the leaves, coconut milk and salt, and simmer for 18 min.
   - fr: Pendant ce temps, étuvez le riz 17 min dans le double de son volume d’eau salée, et servez-le coiffé des feuilles.
     en: Meanwhile, steam the rice for 17 min in double its volume of salted water, and serve it topped with the leaves.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 125
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-kachumbari]
 advance:
   hours: 10
   fr: Mettez le maïs concassé et les haricots rouges à tremper dès le soir.

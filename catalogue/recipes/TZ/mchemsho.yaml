@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: clear gold, toppings: [fish_steak, whole_plantain cream, carrot, pepper green]}
 ingredients:
   - 6 green_banana | pelées | peeled

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar, eid_adha]
+keeps: 2
+goes_with: [ke-kachumbari]
 advance:
   hours: 6
   fr: Délayez le tamarin dans un peu d’eau chaude, filtrez et faites-y mariner le bœuf au frais avec le gingembre, l’ail, le cumin et le paprika.

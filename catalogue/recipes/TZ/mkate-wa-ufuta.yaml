@@ -6,6 +6,12 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 105
+frequency: regional
+occasions: [iftar]
+keeps: 2
+freezes: true
+goes_with: [tz-chai-ya-mchaichai]
+same_as: km-mkatra-foutra
 art: {vessel: basket, plating: pile, toppings: [round_pancake cream], finish: sesame}
 ingredients:
   - 380 g wheat_flour
@@ -14,9 +20,9 @@ ingredients:
   - 1 egg
   - 3 tbsp sesame_seeds
   - 1 tbsp ghee
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Battez 8 min la farine, la levure, le lait de coco, l’œuf et du sel ; la pâte est trop molle pour être pétrie. Laissez-la monter 1 h.
+  - fr: Battez 8 min la farine, la levure, le lait de coco, l’œuf et le sel ; la pâte est trop molle pour être pétrie. Laissez-la monter 1 h.
     en: Beat the flour, yeast, coconut milk, egg and salt for 8 min; the dough is too slack to knead. Let it rise for 1 h.
   - fr: Aspergez d’eau salée une poêle chaude allant au four, étalez-y une poignée de pâte en la marquant des doigts et semez du sésame.
     en: Flick salted water over a hot ovenproof pan, spread a handful of dough in it, dimpling it with your fingers, and scatter with sesame seeds.

@@ -6,6 +6,8 @@ type: soup
 meals: [breakfast, dinner]
 servings: 4
 minutes: 115
+frequency: regional
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy beige, toppings: [meat, butter]}
 ingredients:
   - 550 g beef_on_bone

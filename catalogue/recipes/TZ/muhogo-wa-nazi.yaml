@@ -6,13 +6,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+occasions: [iftar]
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [cassava, tomato, chilli green]}
 ingredients:
   - 1 kg cassava
   - 1 onion | émincé | sliced
   - 1 tomato | en dés | diced
   - 2 clove garlic | pilé | crushed
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 330 ml coconut_milk
   - salt
 steps:

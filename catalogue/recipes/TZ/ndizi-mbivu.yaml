@@ -5,6 +5,9 @@ summary:
 type: dessert
 servings: 6
 minutes: 30
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [whole_plantain yellow, raisin]}
 ingredients:
   - 4 ripe_plantain

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 105
 festive: true
+frequency: everyday
+occasions: [christmas, ceremony]
+keeps: 3
+goes_with: [ke-kachumbari]
 art: {vessel: clay, plating: pool, sauce: creamy orange, toppings: [whole_plantain cream, meat, carrot]}
 ingredients:
   - 500 g beef | en morceaux | in pieces

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 80
 festive: true
+frequency: everyday
+occasions: [friday, eid_fitr, eid_adha, christmas, ceremony]
+keeps: 1
+goes_with: [ke-kachumbari, tz-juisi-ya-ukwaju]
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [drumstick, potato, raisin, cinnamon]}
 ingredients:
   - 1 tbsp cumin | en graines | seeds

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 90
 festive: true
+frequency: regional
+keeps: 2
+starch: {side: tz-wali-mweupe, dish: {fr: Pweza wa nazi, en: Pweza wa nazi}, alternatives: [ke-chapati-nature, ke-ugali]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy rust, toppings: [octopus, lime]}
 ingredients:
   - 1 kg octopus | nettoyé | cleaned
@@ -18,7 +21,7 @@ ingredients:
   - 2 tsp curry_powder
   - 2 tbsp tomato_paste
   - 350 ml coconut_milk
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Mettez le poulpe dans une cocotte avec un fond d’eau, couvrez et laissez-le cuire 50 min à feu doux, jusqu’à ce qu’une pointe le traverse. Tronçonnez-le.
@@ -29,3 +32,4 @@ steps:
     en: Add the pieces and the coconut milk, and reduce for 18 min. Salt very lightly.
   - fr: Pendant ce temps, préparez le riz nature, 17 min à couvert dans deux fois son volume d’eau.
     en: Meanwhile, prepare the rice plain, covered, for 17 min in twice its volume of water.
+    for_starch: true

@@ -5,6 +5,8 @@ summary:
 type: soup
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear pink, toppings: [octopus, lime]}
 ingredients:
   - 700 g octopus | nettoyé | cleaned

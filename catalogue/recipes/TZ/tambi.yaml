@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, eid_fitr]
+keeps: 2
+goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: plate, plating: crown, base: noodles gold, toppings: [raisin]}
 ingredients:
   - 240 g vermicelli
@@ -14,7 +18,7 @@ ingredients:
   - 450 ml water
   - 55 g sugar
   - 0.5 tsp cardamom | moulue | ground
-  - 2 tbsp raisins
+  - 2 tbsp raisins optional
 steps:
   - fr: Brisez les vermicelles dans l’huile chaude et remuez 4 min, jusqu’à ce que la plupart soient roux.
     en: Break the vermicelli into the hot oil and stir for 4 min, until most strands are russet.

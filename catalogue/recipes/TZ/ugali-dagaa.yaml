@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+goes_with: [ke-terere]
+starch: {side: ke-ugali, dish: {fr: Dagaa en sauce, en: Dagaa stew}, alternatives: [tz-wali-mweupe, tz-ugali-wa-mtama]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: chunky red, toppings: [small_fish, okra]}
 ingredients:
   - 130 g dried_small_fish
@@ -15,8 +19,9 @@ ingredients:
   - 3 tomato | hachées | chopped
   - 3 african_aubergine | en quartiers | quartered
   - 8 okra
-  - 1 l water
-  - 320 g maize_flour
+  - 200 ml water
+  - 800 ml water for_starch
+  - 320 g maize_flour for_starch
   - 1 lime
   - salt
 steps:
@@ -24,9 +29,10 @@ steps:
     en: Nip the heads off the small dried fish, dry-roast for 3 min, then wash in warm water.
   - fr: Faites-les revenir 5 min avec l’oignon dans l’huile.
     en: Fry them with the onion in the oil for 5 min.
-  - fr: Ajoutez les tomates, les aubergines africaines, les gombos, du sel et un cinquième de l’eau. Couvrez et laissez mijoter 15 min.
-    en: Add the tomatoes, African aubergines, okra, salt and a fifth of the water. Cover and simmer for 15 min.
-  - fr: Pendant ce temps, faites une bouillie claire avec le reste de l’eau et un peu de farine de maïs ; quand elle bout, épaississez-la avec le reste de farine et travaillez-la 10 min à feu doux.
-    en: Meanwhile, make a thin gruel of the remaining water and a little maize flour; when it boils, stiffen it with the rest of the flour and work it over low heat for 10 min.
-  - fr: Pressez le citron vert sur les poissons et servez avec cet ugali roulé en boule.
-    en: Squeeze the lime over the fish and serve with this ugali rolled into a ball.
+  - fr: Ajoutez les tomates, les aubergines africaines, les gombos, du sel et l’eau. Couvrez et laissez mijoter 15 min.
+    en: Add the tomatoes, African aubergines, okra, salt and the water. Cover and simmer for 15 min.
+  - fr: Pendant ce temps, faites une bouillie claire avec l’eau et un peu de farine de maïs ; quand elle bout, épaississez-la avec le reste de farine et travaillez-la 10 min à feu doux.
+    en: Meanwhile, make a thin gruel of the water and a little maize flour; when it boils, stiffen it with the rest of the flour and work it over low heat for 10 min.
+    for_starch: true
+  - fr: Pressez le citron vert sur les poissons au moment de servir.
+    en: Squeeze the lime over the fish as you serve.

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: cup, plating: pool, base: porridge tan, toppings: [peanut]}
 ingredients:
   - 70 g finger_millet_flour

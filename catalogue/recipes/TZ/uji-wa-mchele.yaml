@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 160 g broken_rice

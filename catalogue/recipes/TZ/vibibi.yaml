@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 75
+frequency: regional
+occasions: [iftar]
+keeps: 1
+goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: clay, plating: pile, toppings: [round_pancake white, coconut]}
 ingredients:
   - 210 g rice_flour

@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 95
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+freezes: true
+goes_with: [tz-chai-ya-mchaichai]
 advance:
   hours: 8
   fr: Mettez le riz à tremper au frais, jusqu’à ce qu’il casse sous l’ongle.

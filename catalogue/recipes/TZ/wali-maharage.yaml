@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+occasions: [suhoor]
+keeps: 3
+freezes: true
+goes_with: [ke-terere]
+starch: {side: tz-wali-mweupe, dish: {fr: Haricots au coco, en: Coconut beans}, alternatives: [ke-ugali, tz-wali-wa-nazi, ke-chapati-nature]}
 advance:
   hours: 8
   fr: Triez les haricots rouges et mettez-les à tremper la veille.
@@ -19,7 +25,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 1 tomato | râpée | grated
   - 250 ml coconut_milk
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Rincez les haricots, couvrez-les d’eau fraîche et faites-les bouillir à gros bouillons 10 min, puis 50 min à feu doux, jusqu’à ce qu’ils soient fondants.
@@ -30,3 +36,4 @@ steps:
     en: Pour in the coconut milk, season and let it thicken, uncovered, for 18 min.
   - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau jusqu’à absorption, puis séchez-le 8 min à couvert sur une toute petite flamme.
     en: Meanwhile, cook the rice in twice its volume of water until absorbed, then dry it, covered, over a tiny flame for 8 min.
+    for_starch: true

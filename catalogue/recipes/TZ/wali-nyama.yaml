@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-kachumbari]
+starch: {side: tz-wali-mweupe, dish: {fr: Mchuzi wa nyama, en: Mchuzi wa nyama}, alternatives: [ke-ugali, tz-wali-wa-nazi]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [meat, leaves]}
 ingredients:
   - 500 g beef | en dés | diced
@@ -16,7 +21,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 4 tomato | râpées | grated
   - 1 carrot | râpée | grated
-  - 300 g rice
+  - 300 g rice for_starch
   - 250 g amaranth_leaves
   - salt
 steps:
@@ -26,5 +31,8 @@ steps:
     en: Brown the onions and drained meat in the oil for 8 min.
   - fr: Ajoutez les tomates, la carotte et le jus de cuisson, et laissez réduire 20 min, jusqu’à ce que la sauce colle aux morceaux.
     en: Add the tomatoes, carrot and cooking liquid, and reduce for 20 min, until the sauce sticks to the pieces.
-  - fr: Pendant ce temps, cuisez le riz 17 min dans deux fois son volume d’eau, et les feuilles d’amarante 5 min à la vapeur. Servez en tas séparés.
-    en: Meanwhile, cook the rice for 17 min in twice its volume of water, and steam the amaranth leaves for 5 min. Serve in separate heaps.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau.
+    en: Meanwhile, cook the rice gently under a lid for 17 min in twice its volume of water.
+    for_starch: true
+  - fr: Passez les feuilles d’amarante 5 min à la vapeur et servez-les à côté de la viande.
+    en: Steam the amaranth leaves for 5 min and serve them beside the meat.

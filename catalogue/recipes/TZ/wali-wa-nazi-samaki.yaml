@@ -7,11 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
+goes_with: [ke-kachumbari, ke-terere]
 art: {vessel: leaf, plating: beside, base: rice, toppings: [fish brown, lime, tomato]}
 ingredients:
   - 800 g mackerel | vidés | gutted
   - 4 clove garlic | pilé | crushed
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 lime
   - 250 ml coconut_milk
   - 350 ml water

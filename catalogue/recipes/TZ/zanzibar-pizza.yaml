@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: regional
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [pancake gold, tomato, chilli]}
 ingredients:
   - 280 g wheat_flour
@@ -17,12 +19,12 @@ ingredients:
   - 4 processed_cheese
   - 2 tbsp mayonnaise
   - 4 egg
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Pétrissez la farine, l’eau et du sel, partagez en une boule par convive, graissez de ghee et laissez reposer 45 min.
-    en: Knead the flour, water and salt, divide into a ball for each diner, grease with ghee and rest for 45 min.
-  - fr: Pendant ce temps, faites brunir le bœuf haché 8 min avec du sel.
-    en: Meanwhile, brown the minced beef with salt for 8 min.
+  - fr: Pétrissez la farine, l’eau et la moitié du sel, partagez en une boule par convive, graissez de ghee et laissez reposer 45 min.
+    en: Knead the flour, water and half the salt, divide into a ball for each diner, grease with ghee and rest for 45 min.
+  - fr: Pendant ce temps, faites brunir le bœuf haché 8 min avec le reste du sel.
+    en: Meanwhile, brown the minced beef with the remaining salt for 8 min.
   - fr: Étirez chaque boule en voile, en doublant le centre d’une chute de pâte. Déposez-y viande, oignon, poivron vert, fromage fondu et mayonnaise.
     en: Stretch each ball paper-thin, patching the centre with an offcut for strength. Add meat, onion, green pepper, processed cheese and mayonnaise.
   - fr: Cassez un œuf dessus, brouillez à la cuillère et relevez les bords.

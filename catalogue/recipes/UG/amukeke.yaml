@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 2
+goes_with: [ke-chai]
 art: {vessel: calabash, plating: crown, base: mash beige, toppings: [peanut]}
 ingredients:
   - 1 kg sweet_potato | à chair blanche | white-fleshed

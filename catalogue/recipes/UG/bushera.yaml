@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 6
 minutes: 150
+frequency: regional
+keeps: 3
 art: {vessel: calabash, plating: pool, sauce: frothy brown}
 ingredients:
   - 140 g sorghum_flour | maltée si possible | malted if possible

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: smooth gold, toppings: [orange]}
 ingredients:
   - 12 passion_fruit

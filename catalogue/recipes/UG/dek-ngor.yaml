@@ -8,11 +8,16 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: rw-ibijumba, dish: {fr: Dek ngor, en: Dek ngor}, alternatives: [ug-kalo]}
 art: {vessel: calabash, plating: beside, base: tubers cream, sauce: smooth tan gold}
 ingredients:
   - 240 g pigeon_peas | cassés et décortiqués | split and hulled
   - 1.2 l water
-  - 800 g sweet_potato | pelées | peeled
+  - 800 g sweet_potato for_starch | pelées | peeled
   - 2 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - 2 tbsp shea_butter | alimentaire | food grade
   - salt
@@ -21,7 +26,8 @@ steps:
     en: Boil the pigeon peas in the water, hard for 10 min while skimming, then gently for 55 min.
   - fr: Pendant ce temps, cuisez les patates douces 30 min à la vapeur.
     en: Meanwhile, steam the sweet potatoes for 30 min.
+    for_starch: true
   - fr: Fouettez les pois en purée parfaitement lisse, ajoutez le tahini et du sel, et laissez épaissir 8 min.
     en: Whisk the peas to a perfectly smooth purée, add the tahini and salt, and let it thicken for 8 min.
-  - fr: Versez dans des bols, faites flotter le beurre de karité fondu dessus et apportez les patates douces.
-    en: Pour into bowls, float the melted shea butter on top and bring the sweet potatoes.
+  - fr: Versez dans des bols et faites flotter dessus le beurre de karité fondu.
+    en: Pour into bowls and float the melted shea butter on top.

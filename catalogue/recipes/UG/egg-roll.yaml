@@ -5,7 +5,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 55
+minutes: 60
+frequency: sometimes
+keeps: 1
+goes_with: [ke-chai]
 art: {vessel: plate, plating: pile, toppings: [fritter gold, egg]}
 ingredients:
   - 650 g potato | pelées | peeled
@@ -21,5 +24,5 @@ steps:
     en: Mash them very dry with the curry powder and salt, and cool for 15 min.
   - fr: Enrobez de purée chaque œuf écalé, roulez dans la farine, puis dans l’œuf battu.
     en: Pack mash round each shelled egg, roll in the flour, then in the beaten egg.
-  - fr: Faites dorer 4 min dans l’huile à 185 °C. Égouttez bien.
-    en: Fry until golden, 4 min in the oil at 185 °C. Drain well.
+  - fr: Faites dorer 4 min par fournée dans l’huile à 185 °C. Égouttez bien.
+    en: Fry until golden, 4 min per batch in the oil at 185 °C. Drain well.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
+goes_with: [ke-chai]
 art: {vessel: leaf, plating: pile, toppings: [whole_plantain yellow, peanut]}
 ingredients:
   - 4 ripe_plantain

@@ -6,7 +6,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 35
+minutes: 45
+frequency: sometimes
+keeps: 2
+goes_with: [ke-chai]
 art: {vessel: basket, plating: pile, toppings: [biscuit brown, banana]}
 ingredients:
   - 4 banana | presque noires | almost black
@@ -18,5 +21,5 @@ steps:
     en: Squash the bananas by hand, then add the black pepper and enough cassava flour to stop the dough sticking.
   - fr: Étalez-la à 7 mm sur le reste de farine et découpez des ronds avec un verre.
     en: Roll it 7 mm thick on the remaining flour and stamp out rounds with a glass.
-  - fr: Faites-les frire dans l’huile à 170 °C, 3 min par face, jusqu’à obtenir un brun acajou. Égouttez bien.
-    en: Fry in the oil at 170 °C for 3 min a side, until mahogany brown. Drain well.
+  - fr: Faites-les frire dans l’huile à 170 °C, 3 min par face et par fournée, jusqu’à obtenir un brun acajou. Égouttez bien.
+    en: Fry in the oil at 170 °C for 3 min a side per batch, until mahogany brown. Drain well.

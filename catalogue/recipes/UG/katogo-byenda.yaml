@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 140
+frequency: sometimes
+keeps: 2
+goes_with: [ke-chai]
 art: {vessel: enamel, plating: pool, sauce: chunky gold, toppings: [whole_plantain yellow, meat beige, avocado]}
 ingredients:
   - 500 g tripe | nettoyées, en morceaux | cleaned and cut up
@@ -16,7 +19,7 @@ ingredients:
   - 2 tsp curry_powder
   - 10 green_banana | pelées | peeled
   - 600 ml water
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Laissez les tripes bouillir 1 h 30 dans beaucoup d’eau, puis égouttez-les.

@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 2
+goes_with: [ke-chai]
 advance:
   hours: 8
   fr: Faites tremper les haricots rouges dans l’eau froide jusqu’au lendemain.
@@ -22,9 +25,9 @@ ingredients:
 steps:
   - fr: Renouvelez l’eau des haricots, faites-les bouillir fort 10 min et laissez-les cuire 45 min de plus.
     en: Change the water on the beans, boil hard for 10 min and let them cook for 45 min more.
-  - fr: Pendant ce temps, pelez le manioc, ôtez sa fibre centrale, coupez-le en dés et faites-le bouillir à part 15 min. Égouttez.
-    en: Meanwhile, peel and core the cassava, dice it and boil separately for 15 min. Drain.
-  - fr: Ajoutez-le aux haricots, avec du liquide à hauteur, et laissez mijoter 25 min, jusqu’à ce qu’il soit tout à fait tendre.
-    en: Add it to the beans, with liquid just to cover, and simmer for 25 min, until completely tender.
+  - fr: Pendant ce temps, pelez le manioc, ôtez sa fibre centrale, coupez-le en dés et faites-le bouillir à part 20 min. Égouttez.
+    en: Meanwhile, peel and core the cassava, dice it and boil separately for 20 min. Drain.
+  - fr: Ajoutez-le aux haricots, avec du liquide à hauteur, et laissez mijoter 20 min, jusqu’à ce qu’il soit tout à fait tendre.
+    en: Add it to the beans, with liquid just to cover, and simmer for 20 min, until completely tender.
   - fr: Faites frire l’oignon et les tomates 7 min dans le ghee, mêlez-les à la marmite et salez.
     en: Fry the onion and tomatoes in the ghee for 7 min, stir into the pot and season.

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, sauce: beans rust, toppings: [chips gold, avocado]}
 ingredients:
   - 1 onion | émincé | sliced
@@ -14,7 +16,7 @@ ingredients:
   - 1.5 tsp curry_powder
   - 2 tin tinned_kidney_beans
   - 4 chapati
-  - 0.5 avocado
+  - 0.5 avocado optional
   - salt
 steps:
   - fr: Faites brunir l’oignon dans l’huile, puis écrasez-y les tomates avec le curry, 6 min en tout.

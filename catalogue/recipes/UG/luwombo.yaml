@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 170
 festive: true
+frequency: sometimes
+occasions: [christmas, easter, ceremony]
+keeps: 3
+goes_with: [ug-butunda]
 art: {vessel: leaf, plating: beside, base: mash yellow, sauce: clear orange, toppings: [drumstick, parcel]}
 ingredients:
   - 1.1 kg chicken | en quartiers | quartered

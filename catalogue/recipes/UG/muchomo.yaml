@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 1
+goes_with: [ke-kachumbari]
 art: {vessel: leaf, plating: pile, toppings: [skewer, whole_plantain gold, onion]}
 ingredients:
   - 800 g goat | cuisse, à désosser | leg, to be boned

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ug-kabalagala]
 art: {vessel: cup, plating: pool, base: porridge white}
 ingredients:
   - 140 g maize_flour

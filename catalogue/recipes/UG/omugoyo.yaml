@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 120
+frequency: sometimes
+keeps: 2
 advance:
   hours: 8
   fr: Réhydratez les haricots rouges dans une bassine d’eau.

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ke-terere]
+starch: {side: ug-posho, dish: {fr: Haricots en sauce, en: Bean stew}, alternatives: [tz-wali-mweupe, ug-matooke-nature, rw-ibijumba]}
 advance:
   hours: 8
   fr: Écartez les haricots rouges abîmés et faites tremper les autres.
@@ -18,8 +23,8 @@ ingredients:
   - 1.5 tbsp vegetable_oil
   - 2 tomato | hachées | chopped
   - 2 african_aubergine | en dés | diced
-  - 750 ml water
-  - 290 g maize_flour
+  - 750 ml water for_starch
+  - 290 g maize_flour for_starch
   - salt
 steps:
   - fr: Couvrez largement d’eau fraîche les haricots égouttés. Comptez 10 min à gros bouillons, puis 55 min à feu doux.
@@ -28,5 +33,7 @@ steps:
     en: Brown the onion in the oil, add the tomatoes and African aubergines, then the beans and their liquid. Season and leave for 20 min.
   - fr: Pendant ce temps, versez peu à peu la farine de maïs dans l’eau bouillante et malaxez 15 min, jusqu’à obtenir un posho très ferme.
     en: Meanwhile, gradually pour the maize flour into the boiling water and work it for 15 min, to a very firm posho.
+    for_starch: true
   - fr: Découpez-le en blocs avec le bord d’une assiette et nappez de haricots.
     en: Cut it into blocks with the edge of a plate and ladle the beans over.
+    for_starch: true

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
+goes_with: [ke-chai]
 art: {vessel: board, plating: pile, toppings: [roll gold, tomato, cabbage]}
 ingredients:
   - 8 egg
@@ -14,10 +17,10 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 4 chapati
   - 2 tomato
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Pour chaque rouleau, battez dans une tasse sa part d’œufs, de chou et d’oignon, avec du sel.
-    en: For each roll, beat its share of the eggs, cabbage and onion in a mug, with salt.
+  - fr: Pour chaque rouleau, battez dans une tasse sa part d’œufs, de chou, d’oignon et de sel.
+    en: For each roll, beat its share of the eggs, cabbage, onion and salt in a mug.
   - fr: Étalez dans un peu d’huile chaude, à la taille d’un chapati, et retournez au bout de 2 min.
     en: Spread in a little hot oil to the size of a chapati, and turn after 2 min.
   - fr: Posez le chapati dessus 1 min pour le chauffer, puis renversez le tout sur une planche.

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [meatball caramel], finish: sesame}
 ingredients:
   - 200 g sesame_seeds

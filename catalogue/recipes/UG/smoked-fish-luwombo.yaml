@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 125
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+starch: {side: cm-manioc-bouilli, dish: {fr: Luwombo de poisson fumé, en: Smoked fish luwombo}, alternatives: [ug-matooke-nature, rw-ibijumba]}
 art: {vessel: leaf, plating: beside, base: tubers, sauce: creamy tan, toppings: [smoked_fish, mushroom]}
 ingredients:
   - 300 g smoked_fish
@@ -16,7 +20,7 @@ ingredients:
   - 500 ml water | tiède | lukewarm
   - 3 spring_onion | hachés | chopped
   - 3 banana_leaf
-  - 900 g cassava
+  - 900 g cassava for_starch
   - salt
 steps:
   - fr: Trempez le poisson fumé et les champignons séchés 20 min dans de l’eau chaude. Ôtez peau, arêtes et sable.
@@ -29,3 +33,4 @@ steps:
     en: Steam for 1 h 30, until the sauce is thick and smells of the leaf.
   - fr: Pendant ce temps, épluchez le manioc, enlevez la fibre du milieu et faites-le bouillir 30 min, bien tendre. Égouttez et servez avec le paquet.
     en: Meanwhile, peel the cassava, take out the core and boil for 30 min, until quite tender. Drain and serve with the parcel.
+    for_starch: true

@@ -6,7 +6,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 55
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+goes_with: [ke-chai]
 art: {vessel: enamel, plating: pile, toppings: [triangle gold, peas]}
 ingredients:
   - 400 g peas
@@ -21,5 +25,5 @@ steps:
     en: Boil the peas for 8 min, then fry for 5 min in a spoonful of the oil with the onion, curry powder and salt, crushing them a little.
   - fr: Taillez la pâte filo en bandes doubles et repliez-les en triangle sur la farce refroidie. Scellez avec la farine mouillée.
     en: Cut the filo pastry into double strips and fold them corner over corner round the cooled filling. Seal with the flour, wetted.
-  - fr: Plongez 3 min dans l’huile à 175 °C, jusqu’à ce que les pointes brunissent. Égouttez bien.
-    en: Drop into the oil at 175 °C for 3 min, until the tips brown. Drain well.
+  - fr: Plongez 3 min par fournée dans l’huile à 175 °C, jusqu’à ce que les pointes brunissent. Égouttez bien.
+    en: Drop into the oil at 175 °C for 3 min per batch, until the tips brown. Drain well.
