@@ -1,5 +1,5 @@
 title: {fr: Assal eswed bel tahina, en: Asal eswed bel tahina}
-aliases: [mélasse au tahini]
+aliases: [mélasse au tahini, عسل أسود بالطحينة]
 summary:
   fr: Mélasse de canne marbrée de tahini, où l’on trempe du pain chaud les matins d’hiver.
   en: Cane molasses marbled with tahini, for dipping hot bread on winter mornings.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 5
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: beside, base: chapati tan, sauce: smooth dark_brown beige, toppings: []}
 ingredients:
   - 120 g molasses

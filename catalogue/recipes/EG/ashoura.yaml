@@ -1,10 +1,13 @@
 title: {fr: Achoura, en: Ashoura}
+aliases: [عاشورا]
 summary:
   fr: Entremets de blé au lait et à la rose, porté aux voisins le dixième jour de mouharram.
   en: A wheat, milk and rose pudding, carried to the neighbours on the tenth of Muharram.
 type: dessert
 servings: 6
 minutes: 200
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [raisin, almond], finish: spice}
 ingredients:
   - 150 g wheat_berries | mondé | hulled
@@ -13,8 +16,8 @@ ingredients:
   - 110 g sugar
   - 35 g cornflour
   - 1 tbsp rose_water
-  - 30 g almonds
-  - 30 g raisins
+  - 30 g almonds optional
+  - 30 g raisins optional
 steps:
   - fr: Laissez le blé éclater dans l’eau, 1 h 20 à couvert, jusqu’à ce que le liquide soit court et laiteux.
     en: Let the wheat berries burst in the water for 1 h 20, covered, until the liquid is scant and cloudy.

@@ -1,11 +1,13 @@
 title: {fr: Baba ghanoug, en: Baba ghanoug}
-aliases: [baba ganoush]
+aliases: [baba ganoush, بابا غنوج]
 summary:
   fr: Aubergines brûlées écrasées au tahini, l’entrée des restaurants de poisson.
   en: Burnt aubergines mashed with tahini, the starter at fish restaurants.
 type: starter
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, base: mash beige, toppings: [lime], finish: herbs}
 ingredients:
   - 2 aubergine
@@ -13,7 +15,7 @@ ingredients:
   - 2 clove garlic | pilées | crushed
   - 1 lime
   - 0.5 tsp cumin
-  - 6 sprig parsley
+  - 6 sprig parsley optional
   - salt
 steps:
   - fr: Piquez les aubergines et laissez-les s’affaisser 18 min sur la flamme, en les tournant.

@@ -1,11 +1,15 @@
 title: {fr: Basboussa, en: Basbousa}
-aliases: [basboosa]
+aliases: [basboosa, بسبوسة]
 summary:
   fr: Mince gâteau de semoule sans œuf, fondant de sirop, que l’on apporte en visite.
   en: A thin eggless semolina cake, soft with syrup, brought along when visiting.
 type: dessert
 servings: 10
 minutes: 110
+frequency: sometimes
+occasions: [iftar]
+keeps: 4
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [diamond gold, almond], finish: syrup}
 ingredients:
   - 350 g coarse_semolina
@@ -13,7 +17,7 @@ ingredients:
   - 40 g desiccated_coconut
   - 120 g ghee | fondu | melted
   - 170 g yoghurt
-  - 30 g almonds
+  - 30 g almonds optional
   - 220 ml water
   - 0.5 lime
 steps:

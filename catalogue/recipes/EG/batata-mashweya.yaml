@@ -1,16 +1,18 @@
 title: {fr: Batata machwiya, en: Batata mashweya}
-aliases: [patate douce rôtie]
+aliases: [patate douce rôtie, بطاطا مشوية]
 summary:
   fr: Patates douces rôties jusqu’à caraméliser, comme dans les fours roulants des rues en hiver.
   en: Sweet potatoes roasted until they caramelise, as in the wheeled street ovens of winter.
 type: snack
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
 art: {vessel: plate, plating: pile, toppings: [cassava orange], finish: syrup}
 ingredients:
   - 4 sweet_potato
-  - 2 tbsp honey
-  - 0.5 tsp cinnamon
+  - 2 tbsp honey optional
+  - 0.5 tsp cinnamon optional
 steps:
   - fr: Brossez les patates douces, piquez-les et posez-les sur une plaque chemisée.
     en: Scrub the sweet potatoes, prick them and set on a lined tray.

@@ -1,5 +1,5 @@
 title: {fr: Batates bel beid, en: Batates bel beid}
-aliases: [mfaraket batates]
+aliases: [mfaraket batates, بطاطس بالبيض]
 summary:
   fr: Pommes de terre écrasées à la poêle avec des œufs et du ghee, pour un matin pressé ou un souper.
   en: Potatoes crushed in the pan with eggs and ghee, for a hurried morning or a supper.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: skillet, plating: pool, base: mash yellow, toppings: [potato], finish: spice}
 ingredients:
   - 600 g potato | en petits dés | finely diced

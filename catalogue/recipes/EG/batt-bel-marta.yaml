@@ -1,5 +1,5 @@
 title: {fr: Canard de Damiette, en: Damietta duck}
-aliases: [batt bel marta]
+aliases: [batt bel marta, بط بالمرتة, بط دمياطي]
 summary:
   fr: Canard farci d’oignons aux raisins secs, que Damiette rôtit pour le premier soir du ramadan.
   en: Duck stuffed with onions and raisins, which Damietta roasts for the first night of Ramadan.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 155
 festive: true
+frequency: regional
+occasions: [iftar]
+keeps: 3
+goes_with: [eg-salata-baladi]
 art: {vessel: clay, plating: crown, base: rice tan, toppings: [whole_chicken brown, raisin, onion gold]}
 ingredients:
   - 2 kg duck
@@ -18,10 +22,11 @@ ingredients:
   - 1 tsp black_pepper
   - 1 tbsp ghee
   - 420 g short_grain_rice
+  - 1 tsp salt | pour la farce | for the stuffing
   - salt
 steps:
-  - fr: Frottez les oignons avec le cumin, la cannelle, le poivre et du sel, ajoutez les raisins secs et remplissez le canard de la moitié. Cousez-le.
-    en: Rub the onions with the cumin, cinnamon, pepper and salt, add the raisins and fill the duck with half. Sew it shut.
+  - fr: Frottez les oignons avec le cumin, la cannelle, le poivre et le sel mesuré, ajoutez les raisins secs et remplissez le canard de la moitié. Cousez-le.
+    en: Rub the onions with the cumin, cinnamon, pepper and measured salt, add the raisins and fill the duck with half. Sew it shut.
   - fr: Pochez-le 1 h 30 dans de l’eau salée, jusqu’à ce que la cuisse soit tendre et son jus clair.
     en: Poach it in salted water for 1 h 30, until the leg is tender and its juices clear.
   - fr: Égouttez-le et faites-le rôtir 30 min au four préchauffé à 220 °C.

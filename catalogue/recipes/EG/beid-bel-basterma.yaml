@@ -1,5 +1,5 @@
 title: {fr: Beid bel basterma, en: Beid bel basterma}
-aliases: [œufs au pastirma]
+aliases: [œufs au pastirma, بيض بالبسطرمة]
 summary:
   fr: Œufs au bœuf séché, à l’ail et au fenugrec, un petit-déjeuner cairote hérité des Arméniens.
   en: Eggs with dried beef, garlic and fenugreek, a Cairo breakfast handed down by Armenians.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 10
+frequency: sometimes
+occasions: [suhoor]
+keeps: 0
 art: {vessel: skillet, plating: pool, base: omelette yellow, toppings: [chips crimson]}
 ingredients:
   - 100 g dried_beef | basterma, en tranches fines | basterma, thinly sliced

@@ -1,5 +1,5 @@
 title: {fr: Beid bel tamatem, en: Beid bel tamatem}
-aliases: [shakshouka égyptienne, œufs brouillés à la tomate]
+aliases: [shakshouka égyptienne, œufs brouillés à la tomate, بيض بالطماطم, شكشوكة]
 summary:
   fr: Œufs brouillés dans la tomate et le poivron, garniture des sandwichs du matin chez le marchand de foul.
   en: Eggs scrambled into tomato and pepper, a morning sandwich filling at the ful shop.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: skillet, plating: beside, base: chapati tan, sauce: minced orange, toppings: [tomato, pepper green]}
 ingredients:
   - 6 egg

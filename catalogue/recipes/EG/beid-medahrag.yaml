@@ -1,5 +1,5 @@
 title: {fr: Beid medahrag, en: Beid medahrag}
-aliases: [beid mezaghlil, œufs roulés au ghee]
+aliases: [beid mezaghlil, œufs roulés au ghee, بيض مدحرج]
 summary:
   fr: Œufs durs roulés dans le ghee jusqu’à cloquer, le petit-déjeuner des villages.
   en: Hard-boiled eggs rolled in ghee until blistered, a village breakfast.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: clay, plating: pile, toppings: [egg gold, cucumber], finish: spice}
 ingredients:
   - 6 egg

@@ -1,5 +1,5 @@
 title: {fr: Belila, en: Belila}
-aliases: [beleela]
+aliases: [beleela, بليلة]
 summary:
   fr: Grains de blé éclatés dans du lait chaud sucré, le bol des matins d’école en hiver.
   en: Burst wheat grains in hot sweet milk, the bowl for winter school mornings.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 3
 advance:
   hours: 8
   fr: La veille, couvrez le blé d’eau et réservez-le au frais.
@@ -17,8 +19,8 @@ ingredients:
   - 1 l water
   - 650 ml milk
   - 3 tbsp sugar
-  - 30 g raisins
-  - 2 tbsp desiccated_coconut
+  - 30 g raisins optional
+  - 2 tbsp desiccated_coconut optional
 steps:
   - fr: Égouttez le blé et cuisez-le 55 min dans l’eau, à couvert, jusqu’à ce que les grains s’ouvrent.
     en: Drain the wheat berries and cook in the water, covered, for 55 min, until the grains open.

@@ -1,5 +1,5 @@
 title: {fr: Bessara verte, en: Green bessara}
-aliases: [besara, bisara égyptienne]
+aliases: [besara, bisara égyptienne, بصارة]
 summary:
   fr: Purée de fèves aux herbes, figée dans l’assiette sous des oignons frits, un repas des campagnes et du carême copte.
   en: Fava and herb purée left to set under fried onions, a meal of the countryside and of Coptic Lent.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+goes_with: [eg-betengan-mekhalel]
 advance:
   hours: 6
   fr: Mettez les fèves cassées à ramollir dans de l’eau.

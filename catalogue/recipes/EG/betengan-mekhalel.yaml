@@ -1,11 +1,13 @@
 title: {fr: Betengan mekhallel, en: Betengan mekhalel}
-aliases: [aubergines marinées à l’ail]
+aliases: [aubergines marinées à l’ail, باذنجان مخلل, بتنجان مخلل]
 summary:
   fr: Petites aubergines fendues et bourrées d’ail pimenté, pour ouvrir l’appétit à côté du foul.
   en: Small aubergines slit and packed with garlic and chilli, to whet the appetite beside ful.
 type: side
 servings: 6
 minutes: 210
+frequency: everyday
+keeps: 3
 art: {vessel: enamel, plating: pile, toppings: [stuffed_vegetable purple, chilli]}
 ingredients:
   - 700 g aubergine | petites | small

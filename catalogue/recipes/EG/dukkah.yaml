@@ -1,5 +1,5 @@
 title: {fr: Œuf dur et doqqa, en: Egg and dukkah}
-aliases: [dukkah, do’a, duqqa]
+aliases: [dukkah, do’a, duqqa, دقة, بيض ودقة]
 summary:
   fr: Du pain, un œuf dur et un cornet d’épices pilées, l’en-cas du matin dans les trains et sur la corniche.
   en: Bread, a boiled egg and a twist of pounded spices, the morning snack on trains and along the corniche.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, sauce: minced tan, toppings: [egg, bun], finish: sesame}
 ingredients:
   - 4 egg

@@ -1,11 +1,14 @@
 title: {fr: Eich baladi, en: Eish baladi}
-aliases: [aish baladi, pain baladi]
+aliases: [aish baladi, pain baladi, عيش بلدي]
 summary:
   fr: Le pain complet en poche, présent à chaque repas, dont le nom veut dire « la vie ».
   en: The wholemeal pocket bread found at every meal, whose name means “life”.
 type: side
 servings: 8
 minutes: 130
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun tan]}
 ingredients:
   - 330 g wholemeal_flour

@@ -1,5 +1,5 @@
 title: {fr: Eich chamsi, en: Eish shamsi}
-aliases: [pain du soleil, sun bread]
+aliases: [pain du soleil, sun bread, عيش شمسي]
 summary:
   fr: Le gros pain de Haute-Égypte, mis à lever au soleil, que l’on mange le matin avec du fromage blanc.
   en: Upper Egypt’s thick loaf, set to rise in the sun and eaten in the morning with white cheese.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 140
+frequency: regional
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Délayez la levure avec un quart de la farine blanche et un tiers de l’eau, et laissez fermenter à couvert.

@@ -1,5 +1,5 @@
 title: {fr: Fassolia beida, en: Fasolia beida}
-aliases: [haricots blancs à l’égyptienne]
+aliases: [haricots blancs à l’égyptienne, فاصوليا بيضاء]
 summary:
   fr: Haricots blancs et bœuf dans une sauce tomate douce à la cardamome, avec du riz, pour les midis d’hiver.
   en: White beans and beef in a mild cardamom tomato sauce, with rice, for winter lunches.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [eg-salata-baladi]
+starch: {side: eg-roz-abyad, dish: {fr: Fassolia beida, en: Fasolia beida}, alternatives: [eg-roz-bil-shareya, eg-pain-baladi]}
 advance:
   hours: 10
   fr: Faites tremper les haricots blancs toute la nuit dans de l’eau froide.
@@ -20,7 +25,7 @@ ingredients:
   - 4 tbsp tomato_paste
   - 3 cardamom | gousses | pods
   - 2 tbsp ghee
-  - 260 g short_grain_rice
+  - 260 g short_grain_rice for_starch
   - salt
 steps:
   - fr: Changez l’eau des haricots, faites-les bouillir 10 min à gros bouillons et égouttez-les.
@@ -31,3 +36,4 @@ steps:
     en: Once the beans are tender, stir in the tomato purée, season and let it thicken for 25 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, avec une fois et demie son volume d’eau. Servez-le à côté des haricots.
     en: Meanwhile, cook the rice, covered, over low heat for 18 min with one and a half times its volume of water. Serve it beside the beans.
+    for_starch: true

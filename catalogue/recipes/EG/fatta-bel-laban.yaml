@@ -1,5 +1,5 @@
 title: {fr: Fatta bel laban, en: Fatta bel laban}
-aliases: [fattet laban, pain au lait chaud]
+aliases: [fattet laban, pain au lait chaud, فتة باللبن]
 summary:
   fr: Pain grillé au beurre clarifié et noyé de lait chaud sucré, un souper d’hiver des campagnes.
   en: Bread toasted in ghee and drowned in hot sweet milk, a winter supper in the countryside.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: clay, plating: pool, sauce: creamy white, toppings: [chips gold, butter]}
 ingredients:
   - 5 pita | frais ou rassis | fresh or stale

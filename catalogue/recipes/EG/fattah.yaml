@@ -1,5 +1,5 @@
 title: {fr: Fatta, en: Fattah}
-aliases: [fatta bel lahma, fetta]
+aliases: [fatta bel lahma, fetta, فتة, فتة باللحمة]
 summary:
   fr: Pain grillé, riz et mouton bouilli sous une sauce à l’ail et au vinaigre, le plat de l’Aïd el-Kébir.
   en: Toasted bread, rice and boiled lamb under garlic and vinegar sauce, the dish of Eid al-Adha.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: sometimes
+occasions: [eid_adha, christmas, easter, ceremony]
+keeps: 1
+goes_with: [eg-salata-baladi]
 art: {vessel: clay, plating: crown, base: rice, toppings: [meat, tomato, chips tan]}
 ingredients:
   - 1.2 kg lamb | en gros morceaux | in large pieces

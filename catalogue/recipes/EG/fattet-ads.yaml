@@ -1,4 +1,5 @@
 title: {fr: Fattet ads, en: Fattet ads}
+aliases: [فتة عدس]
 summary:
   fr: Pain sec trempé d’une purée de lentilles brûlante, à l’ail et au vinaigre, le souper d’hiver du Saïd.
   en: Dry bread soaked in scalding lentil purée with garlic and vinegar, a winter supper in Upper Egypt.
@@ -6,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: clay, plating: pool, base: mash gold, toppings: [chips tan], finish: spice}
 ingredients:
   - 230 g red_lentils

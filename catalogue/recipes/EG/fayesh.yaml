@@ -1,5 +1,5 @@
 title: {fr: Fayech, en: Fayesh}
-aliases: [fayesh saidi]
+aliases: [fayesh saidi, فايش]
 summary:
   fr: Biscottes jaunes de Haute-Égypte, au curcuma, ici levées à la levure, à tremper dans le thé au lait.
   en: Upper Egypt’s yellow turmeric rusks, raised here with yeast, for dunking in milky tea.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 10
 minutes: 220
+frequency: regional
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [bread_slice yellow], finish: sesame}
 ingredients:
   - 500 g wheat_flour

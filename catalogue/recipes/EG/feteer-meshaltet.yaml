@@ -1,5 +1,5 @@
 title: {fr: Fetir mechaltet, en: Feteer meshaltet}
-aliases: [fiteer, fetir]
+aliases: [fiteer, fetir, فطير مشلتت]
 summary:
   fr: Grande galette feuilletée au ghee, déchirée le matin à la campagne avec de la mélasse et du fromage salé.
   en: A great flaky round layered with ghee, torn up on country mornings with molasses and salty cheese.
@@ -8,6 +8,9 @@ meals: [breakfast]
 servings: 8
 minutes: 130
 festive: true
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: beside, base: pie gold, sauce: smooth dark_brown, toppings: [cheese white]}
 ingredients:
   - 500 g wheat_flour

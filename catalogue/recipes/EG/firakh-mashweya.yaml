@@ -1,5 +1,5 @@
 title: {fr: Firakh machwiya, en: Firakh mashweya}
-aliases: [poulet grillé égyptien]
+aliases: [poulet grillé égyptien, فراخ مشوية]
 summary:
   fr: Poulet ouvert à plat, mariné à l’oignon et au yaourt puis grillé, pour les repas dehors.
   en: Flattened chicken marinated in onion and yoghurt, then grilled for meals outdoors.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 3
+goes_with: [eg-salatet-tahina, eg-salata-baladi, eg-baba-ghanoug]
 advance:
   hours: 6
   fr: Mixez oignon, tomate, yaourt, jus des citrons verts, baharat et sel, et laissez-y le poulet au réfrigérateur.
@@ -20,8 +23,8 @@ ingredients:
   - 2 lime
   - 1 tbsp baharat
   - 4 pita | ou pain baladi | or baladi bread
-  - 1 bunch rocket
-  - salt
+  - 1 bunch rocket optional
+  - 1.5 tsp salt
 steps:
   - fr: Raclez l’excès de marinade et serrez le poulet dans une grille double.
     en: Scrape off the excess marinade and clamp the chicken in a hinged rack.

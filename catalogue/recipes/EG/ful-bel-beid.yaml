@@ -1,5 +1,5 @@
 title: {fr: Foul bel beid, en: Ful bel beid}
-aliases: [foul aux œufs]
+aliases: [foul aux œufs, فول بالبيض]
 summary:
   fr: Fèves réchauffées au ghee avec des œufs cassés dessus, le petit-déjeuner tardif du vendredi.
   en: Fava beans heated in ghee with eggs broken on top, the late Friday breakfast.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [suhoor, friday]
+keeps: 0
+goes_with: [eg-betengan-mekhalel, eg-salata-baladi]
 art: {vessel: skillet, plating: pool, sauce: beans brown, toppings: [poached_egg], finish: spice}
 ingredients:
   - 2 tin tinned_fava_beans

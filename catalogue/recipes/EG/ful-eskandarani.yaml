@@ -1,5 +1,5 @@
 title: {fr: Foul eskandarani, en: Ful eskandarani}
-aliases: [foul à l’alexandrine]
+aliases: [foul à l’alexandrine, فول إسكندراني]
 summary:
   fr: Le foul d’Alexandrie, sauté avec tomate et piment et adouci de tahini, du matin au soir.
   en: Alexandria’s ful, fried with tomato and chilli and mellowed with tahini, eaten from morning to night.
@@ -7,13 +7,17 @@ type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor]
+keeps: 3
+goes_with: [eg-betengan-mekhalel, eg-salata-baladi]
 art: {vessel: enamel, plating: pool, sauce: beans brown, toppings: [tomato, chilli green, onion, lime]}
 ingredients:
   - 2 tin tinned_fava_beans
   - 1 onion | haché | chopped
   - 3 clove garlic | hachées | chopped
   - 2 tomato | en dés | diced
-  - 2 green_chilli | émincés | sliced
+  - 2 green_chilli optional | émincés | sliced
   - 2 tsp cumin
   - 2 tbsp tahini
   - 2 tbsp vegetable_oil

@@ -1,5 +1,5 @@
 title: {fr: Foul medammes, en: Ful medames}
-aliases: [foul mudammas, fool]
+aliases: [foul mudammas, fool, فول مدمس]
 summary:
   fr: Petites fèves brunes cuites des heures à feu doux, le petit-déjeuner que l’Égypte achète à la charrette.
   en: Small brown fava beans simmered for hours, the breakfast that Egypt buys from a street cart.
@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 6
 minutes: 205
+frequency: everyday
+occasions: [suhoor]
+keeps: 3
+freezes: true
+goes_with: [eg-salata-baladi, eg-betengan-mekhalel, eg-salatet-tahina]
 advance:
   hours: 12
   fr: Faites tremper les fèves entières toute une nuit, largement couvertes d’eau.

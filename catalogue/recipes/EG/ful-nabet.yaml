@@ -1,5 +1,5 @@
 title: {fr: Foul nabet, en: Ful nabet}
-aliases: [soupe de fèves germées]
+aliases: [soupe de fèves germées, فول نابت]
 summary:
   fr: Bouillon clair de fèves germées au cumin, offert aux fêtes des saints et aux convalescents.
   en: A clear cumin broth of sprouted fava beans, given out at saints’ festivals and to convalescents.
@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 3
 advance:
   hours: 72
   fr: Faites tremper les fèves une journée, puis gardez-les au frais sous un linge humide, en les rinçant matin et soir, jusqu’à ce que le germe pointe.

@@ -1,5 +1,5 @@
 title: {fr: Gambari mashwi, en: Gambari mashwi}
-aliases: [crevettes grillées à l’égyptienne]
+aliases: [crevettes grillées à l’égyptienne, جمبري مشوي]
 summary:
   fr: Crevettes grillées à la plaque dans leur carapace, avec une sauce au sésame, pour les dîners d’été en bord de mer.
   en: Prawns griddled in their shells, with a sesame sauce, for summer dinners by the sea.
@@ -7,12 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: rare
+keeps: 1
+goes_with: [eg-salata-baladi, eg-baba-ghanoug]
 art: {vessel: enamel, plating: pile, sauce: creamy beige, toppings: [prawn, lime], finish: spice}
 ingredients:
   - 700 g prawns | grosses, entières | large, whole
   - 4 clove garlic
   - 2 tsp cumin
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 3 lime
   - 2 tbsp vegetable_oil
   - 4 tbsp tahini

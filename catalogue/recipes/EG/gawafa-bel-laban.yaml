@@ -1,11 +1,13 @@
 title: {fr: Gawafa bel laban, en: Gawafa bel laban}
-aliases: [goyave au lait]
+aliases: [goyave au lait, جوافة باللبن]
 summary:
   fr: Goyaves mixées au lait, le verre épais des bars à jus à la fin de l’été.
   en: Guavas blended with milk, the thick glassful of juice bars in late summer.
 type: drink
 servings: 4
 minutes: 10
+frequency: sometimes
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: frothy cream, toppings: [fruit_cubes cream]}
 ingredients:
   - 5 guava | bien mûres | fully ripe

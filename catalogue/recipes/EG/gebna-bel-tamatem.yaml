@@ -1,5 +1,5 @@
 title: {fr: Gebna bel tamatem, en: Gebna bel tamatem}
-aliases: [gebna bel outa]
+aliases: [gebna bel outa, جبنة بالطماطم]
 summary:
   fr: Fromage en saumure écrasé avec de la tomate, sur la table du matin comme du souper.
   en: Salty white cheese mashed with tomato, on the table at breakfast and at supper alike.
@@ -7,13 +7,16 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 10
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: clay, plating: beside, base: chapati tan, sauce: chunky cream, toppings: [tomato, cucumber, mint]}
 ingredients:
   - 180 g feta | à la place du domiati | in place of domiati cheese
   - 3 tomato
   - 1 cucumber
   - 2 tsp olive_oil
-  - 1 tsp dried_mint
+  - 1 tsp dried_mint optional
   - 4 pita | ou pain baladi | or baladi bread
 steps:
   - fr: Réduisez la feta en pommade à la fourchette avec l’huile.

@@ -1,5 +1,5 @@
 title: {fr: Gollach bel lahma, en: Egyptian goulash}
-aliases: [gollash, goulash bel lahma]
+aliases: [gollash, goulash bel lahma, جلاش باللحمة]
 summary:
   fr: Feuilleté de filo à la viande, arrosé de lait et d’œuf avant cuisson, un classique des buffets de famille.
   en: A filo and mince pie, soaked with milk and egg before baking, a family buffet classic.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 65
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [eg-salata-baladi]
 art: {vessel: plate, plating: pile, toppings: [square gold, leaves]}
 ingredients:
   - 450 g filo_pastry

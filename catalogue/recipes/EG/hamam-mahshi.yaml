@@ -1,5 +1,5 @@
 title: {fr: Hamam mahchi, en: Hamam mahshi}
-aliases: [pigeon farci au frik]
+aliases: [pigeon farci au frik, حمام محشي]
 summary:
   fr: Pigeons gonflés de blé vert, pochés puis dorés, que l’on sert aux jeunes mariés.
   en: Pigeons plump with green wheat, poached and then browned, traditionally served to newlyweds.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 2
+goes_with: [eg-salata-baladi, eg-salatet-tahina]
 art: {vessel: plate, plating: crown, base: couscous khaki, toppings: [whole_chicken brown, leaves]}
 ingredients:
   - 4 pigeon | vidés | drawn

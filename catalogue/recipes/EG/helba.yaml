@@ -1,11 +1,13 @@
 title: {fr: Helba, en: Helba}
-aliases: [helba hasa]
+aliases: [helba hasa, حلبة]
 summary:
   fr: Infusion jaune de fenugrec, servie avec ses graines dans les cafés et aux jeunes mères.
   en: A yellow fenugreek infusion, served with its seeds in cafés and to new mothers.
 type: drink
 servings: 4
 minutes: 18
+frequency: sometimes
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear yellow, toppings: []}
 ingredients:
   - 4 tsp fenugreek | en graines | whole seeds

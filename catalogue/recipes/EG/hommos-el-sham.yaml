@@ -1,11 +1,14 @@
 title: {fr: Hommos el-Cham, en: Hommos el-Sham}
-aliases: [halabessa]
+aliases: [halabessa, حمص الشام, حلبسة]
 summary:
   fr: Un verre de pois chiches dans un bouillon de tomate brûlant, bu la nuit sur les ponts du Nil.
   en: A glass of chickpeas in scalding tomato broth, sipped at night on the Nile bridges.
 type: snack
 servings: 6
 minutes: 90
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 10
   fr: Réhydratez les pois chiches dans beaucoup d’eau.
@@ -17,7 +20,7 @@ ingredients:
   - 1 onion
   - 5 clove garlic
   - 2 tsp cumin
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 3 lime
   - 2 l water
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Kahk, en: Kahk}
-aliases: [kahk el eid]
+aliases: [kahk el eid, كحك, كعك العيد]
 summary:
   fr: Sablés au ghee fourrés de dattes et couverts de sucre glace, préparés en famille pour la fin du ramadan.
   en: Date-filled ghee biscuits under a snow of sugar, made by the whole family for the end of Ramadan.
@@ -7,6 +7,10 @@ type: dessert
 servings: 12
 minutes: 130
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, christmas, easter]
+keeps: 7
+freezes: true
 art: {vessel: clay, plating: pile, toppings: [biscuit white], finish: sugar}
 ingredients:
   - 500 g wheat_flour

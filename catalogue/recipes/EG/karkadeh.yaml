@@ -1,11 +1,14 @@
 title: {fr: Karkadé d’Assouan, en: Aswan karkadeh}
-aliases: [karkade]
+aliases: [karkade, كركديه]
 summary:
   fr: Hibiscus macéré à froid, rouge rubis, avec lequel on trinque aux mariages de Haute-Égypte.
   en: Cold-steeped ruby hibiscus, raised as a toast at Upper Egyptian weddings.
 type: drink
 servings: 6
 minutes: 10
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
 advance:
   hours: 8
   fr: Rincez l’hibiscus et laissez-le macérer dans l’eau au réfrigérateur.

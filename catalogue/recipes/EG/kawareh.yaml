@@ -1,5 +1,5 @@
 title: {fr: Kaware, en: Kawareh}
-aliases: [shorbet kaware, fattet kaware]
+aliases: [shorbet kaware, fattet kaware, كوارع]
 summary:
   fr: Pieds de bœuf gélatineux sur du pain trempé de leur bouillon, le souper des abords de la mosquée Al-Hussein.
   en: Gelatinous cow’s feet on bread soaked in their broth, supper around the Al-Hussein mosque.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 250
 festive: true
+frequency: rare
+occasions: [eid_adha]
+keeps: 3
+freezes: true
+starch: {side: eg-pain-baladi, dish: {fr: Kaware, en: Kawareh}, alternatives: [eg-roz-abyad]}
 art: {vessel: bowl, plating: pool, sauce: clear cream, toppings: [meat beige, chips tan, lime]}
 ingredients:
   - 1.4 kg cow_foot | nettoyé, en tronçons | cleaned, in sections
@@ -17,7 +22,7 @@ ingredients:
   - 8 clove garlic | pilées | crushed
   - 3 tbsp vinegar
   - 2 tbsp ghee
-  - 6 pita | grillés | toasted
+  - 6 pita for_starch | grillés | toasted
   - 2.5 l water
   - salt
 steps:
@@ -27,5 +32,8 @@ steps:
     en: Return it to the clean water with the onions, cardamom and mastic and cook for 3 h 45 on low heat, until the bones fall out. Season and bone it.
   - fr: Faites blondir l’ail 2 min dans le ghee, ajoutez le vinaigre et versez dans le bouillon filtré.
     en: Fry the garlic in the ghee for 2 min, add the vinegar and pour into the strained broth.
-  - fr: Cassez le pain pita dans des bols, couvrez de viande et noyez de bouillon.
-    en: Break the pitta into bowls, cover with the meat and drown in broth.
+  - fr: Répartissez la viande dans des bols et noyez-la de bouillon.
+    en: Share the meat between bowls and drown it in broth.
+  - fr: Cassez le pain pita grillé dans les bols et laissez-le s’imbiber.
+    en: Break the toasted pitta into the bowls and let it soak.
+    for_starch: true

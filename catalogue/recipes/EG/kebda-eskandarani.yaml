@@ -1,5 +1,5 @@
 title: {fr: Kebda eskandarani, en: Kebda eskandarani}
-aliases: [foie à l’alexandrine, Alexandrian liver]
+aliases: [foie à l’alexandrine, Alexandrian liver, كبدة إسكندراني]
 summary:
   fr: Lamelles de foie sautées à l’ail et au piment vert, le sandwich de nuit d’Alexandrie.
   en: Slivers of liver flash-fried with garlic and green chilli, Alexandria’s late-night sandwich.
@@ -7,11 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [eid_adha]
+keeps: 1
+goes_with: [eg-salatet-tahina]
 art: {vessel: skillet, plating: beside, base: baguette, sauce: minced dark_brown, toppings: [chilli green, lime]}
 ingredients:
   - 500 g beef_liver | en fines lamelles | in thin slivers
   - 8 clove garlic | hachées | chopped
-  - 3 green_chilli | en rondelles | sliced
+  - 3 green_chilli optional | en rondelles | sliced
   - 1 green_pepper | émincé | sliced
   - 2 tsp cumin
   - 2 tbsp vinegar

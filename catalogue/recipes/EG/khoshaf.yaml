@@ -1,10 +1,14 @@
 title: {fr: Khochaf, en: Khoshaf}
+aliases: [خشاف]
 summary:
   fr: Fruits secs gonflés dans une eau parfumée, la première cuillerée qui rompt le jeûne.
   en: Dried fruit swollen in scented water, the first spoonful that breaks the fast.
 type: dessert
 servings: 6
 minutes: 190
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [date, fruit_cubes orange, raisin]}
 ingredients:
   - 120 g dates
@@ -13,7 +17,7 @@ ingredients:
   - 50 g raisins
   - 2 tbsp sugar
   - 800 ml water | bouillante | boiling
-  - 2 tsp rose_water
+  - 2 tsp rose_water optional
 steps:
   - fr: Dénoyautez les dattes et coupez-les en deux, ainsi que les abricots et les figues.
     en: Stone and halve the dates, and halve the apricots and figs.

@@ -1,5 +1,5 @@
 title: {fr: Qolqas, en: Kolkas}
-aliases: [ol’as, colcasse aux blettes]
+aliases: [ol’as, colcasse aux blettes, قلقاس]
 summary:
   fr: Taro en bouillon, verdi de blettes à l’ail, que les Coptes mangent pour l’Épiphanie.
   en: Taro in broth, turned green with garlicky chard, which Copts eat at Epiphany.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: sometimes
+keeps: 3
+goes_with: [eg-salata-baladi]
 art: {vessel: bowl, plating: pool, sauce: leafy green, toppings: [potato white, meat]}
 ingredients:
   - 900 g taro

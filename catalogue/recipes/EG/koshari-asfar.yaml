@@ -1,5 +1,5 @@
 title: {fr: Kochari eskandarani, en: Koshari eskandarani}
-aliases: [koshari asfar, kochari jaune]
+aliases: [koshari asfar, kochari jaune, كشري إسكندراني, كشري أصفر]
 summary:
   fr: Le kochari jaune de la côte, aux lentilles corail et sans pâtes, servi à la maison avec des œufs dorés.
   en: The yellow koshari of the coast, with red lentils and no pasta, served at home with browned eggs.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
+goes_with: [eg-salata-baladi, eg-betengan-mekhalel]
 art: {vessel: clay, plating: crown, base: rice yellow, toppings: [egg, onion brown]}
 ingredients:
   - 260 g short_grain_rice

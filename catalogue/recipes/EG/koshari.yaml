@@ -1,5 +1,5 @@
 title: {fr: Kochari, en: Koshari}
-aliases: [koshary, kushari]
+aliases: [koshary, kushari, كشري]
 summary:
   fr: Riz, lentilles et pâtes sous une sauce tomate vinaigrée et des oignons frits, le déjeuner de tout Le Caire.
   en: Rice, lentils and pasta under vinegary tomato sauce and fried onions, lunch for the whole of Cairo.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 80
+frequency: everyday
+keeps: 1
+goes_with: [eg-salata-baladi, eg-roz-bel-laban]
 art: {vessel: bowl, plating: crown, base: macaroni tan, toppings: [onion brown, chickpeas, tomato]}
 ingredients:
   - 200 g lentils | brunes | brown
@@ -18,7 +21,7 @@ ingredients:
   - 6 clove garlic | hachées | chopped
   - 3 tbsp vinegar
   - 1 tbsp cumin
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 120 ml vegetable_oil
   - salt
 steps:

@@ -1,5 +1,5 @@
 title: {fr: Koskossi au sucre, en: Sweet koskosi}
-aliases: [couscous sucré égyptien]
+aliases: [couscous sucré égyptien, كسكسي]
 summary:
   fr: En Égypte, le couscous se mange sucré, au ghee et au lait chaud, acheté le matin à la charrette.
   en: In Egypt couscous is eaten sweet, with ghee and hot milk, bought from a cart in the morning.
@@ -7,13 +7,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: crown, base: couscous cream, toppings: [coconut, raisin], finish: sugar}
 ingredients:
   - 200 g couscous
   - 180 ml water
   - 1.5 tbsp ghee
   - 4 tbsp icing_sugar
-  - 3 tbsp desiccated_coconut
+  - 3 tbsp desiccated_coconut optional
   - 300 ml milk
 steps:
   - fr: Faites gonfler le couscous 5 min dans l’eau, puis défaites-le à la fourchette.

@@ -1,5 +1,5 @@
 title: {fr: Kounafa à la crème, en: Kunafa with cream}
-aliases: [konafa bel eshta, knafeh]
+aliases: [konafa bel eshta, knafeh, كنافة بالقشطة, كنافة]
 summary:
   fr: Cheveux d’ange croustillants autour d’une crème blanche, le dessert attendu des nuits de ramadan.
   en: Crisp pastry threads around a white cream, the long-awaited sweet of Ramadan nights.
@@ -7,6 +7,9 @@ type: dessert
 servings: 10
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: enamel, plating: pool, base: cake orange, toppings: [almond light_green], finish: syrup}
 ingredients:
   - 400 g kataifi
@@ -17,7 +20,7 @@ ingredients:
   - 280 g sugar
   - 180 ml water
   - 0.5 lime
-  - 30 g pistachios | hachées | chopped
+  - 30 g pistachios optional | hachées | chopped
 steps:
   - fr: Laissez bouillir le sucre, l’eau et le jus de citron vert 8 min, puis mettez ce sirop à refroidir.
     en: Boil the sugar, water and lime juice for 8 min, then put this syrup aside to cool.

@@ -1,5 +1,5 @@
 title: {fr: Chorbet lessan asfour, en: Shorbet lesan asfour}
-aliases: [soupe aux langues d’oiseau]
+aliases: [soupe aux langues d’oiseau, شوربة لسان عصفور]
 summary:
   fr: Bouillon de poulet aux petites pâtes grillées, qui ouvre l’iftar et soigne les rhumes.
   en: Chicken broth with toasted orzo, which opens iftar and nurses colds.
@@ -7,6 +7,9 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, base: rice tan, sauce: clear gold, toppings: [meat beige, lime]}
 ingredients:
   - 700 g chicken

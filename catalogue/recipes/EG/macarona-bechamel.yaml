@@ -1,5 +1,5 @@
 title: {fr: Macarona béchamel, en: Macarona bechamel}
-aliases: [makarona bel bashamel]
+aliases: [makarona bel bashamel, مكرونة بشاميل]
 summary:
   fr: Haut gratin de pâtes et de viande sous une béchamel épaisse, coupé en cubes à tous les repas de famille.
   en: A tall pasta and mince bake under thick white sauce, cut into blocks at every family gathering.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [eg-salata-baladi]
 art: {vessel: enamel, plating: pool, base: bake gold, toppings: []}
 ingredients:
   - 450 g macaroni

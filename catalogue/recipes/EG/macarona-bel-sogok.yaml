@@ -1,5 +1,5 @@
 title: {fr: Macarona bel sogok, en: Macarona bel sogok}
-aliases: [pâtes aux saucisses épicées]
+aliases: [pâtes aux saucisses épicées, مكرونة بالسجق]
 summary:
   fr: Pâtes courtes enrobées de tomate et du gras épicé des saucisses de bœuf, un dîner familial de semaine.
   en: Short pasta coated in tomato and the spiced fat of beef sausages, a weeknight family dinner.
@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 2
 art: {vessel: plate, plating: crown, base: macaroni orange, toppings: [sausage brown, chilli green]}
 ingredients:
   - 340 g macaroni
   - 300 g merguez | ou sogok égyptien | or Egyptian sogok
   - 1 onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 tin tinned_tomatoes | concassées | chopped
   - 1 tsp baharat
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Mahchi cromb, en: Mahshi cromb}
-aliases: [mahshi koronb, chou farci égyptien]
+aliases: [mahshi koronb, chou farci égyptien, محشي كرنب]
 summary:
   fr: Doigts de chou farcis de riz aux herbes, roulés par marmites entières les vendredis d’hiver.
   en: Fingers of cabbage filled with herbed rice, rolled by the potful on winter Fridays.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 160
+frequency: everyday
+occasions: [friday, iftar]
+keeps: 1
+goes_with: [eg-salata-baladi]
 art: {vessel: enamel, plating: pile, toppings: [roll khaki, lime]}
 ingredients:
   - 1.8 kg cabbage
@@ -19,10 +23,11 @@ ingredients:
   - 1 bunch fresh_coriander | hachée | chopped
   - 2 tsp cumin
   - 5 tbsp ghee
+  - 2 tsp salt | pour la farce | for the filling
   - salt
 steps:
-  - fr: Faites fondre les oignons 6 min dans le ghee, puis cuisez 12 min avec les tomates et le concentré. Hors du feu, ajoutez le riz cru, l’aneth, le persil, la coriandre et du sel.
-    en: Soften the onions in the ghee for 6 min, then cook for 12 min with the tomatoes and tomato purée. Off the heat, add the raw rice, dill, parsley, coriander and salt.
+  - fr: Faites fondre les oignons 6 min dans le ghee, puis cuisez 12 min avec les tomates et le concentré. Hors du feu, ajoutez le riz cru, l’aneth, le persil, la coriandre et le sel mesuré.
+    en: Soften the onions in the ghee for 6 min, then cook for 12 min with the tomatoes and tomato purée. Off the heat, add the raw rice, dill, parsley, coriander and measured salt.
   - fr: Assouplissez les feuilles de chou 3 min dans de l’eau bouillante au cumin. Ôtez les côtes et taillez des morceaux grands comme la paume.
     en: Soften the cabbage leaves for 3 min in boiling water with the cumin. Cut out the ribs and trim into palm-sized pieces.
   - fr: Roulez chacun sur un trait de farce, extrémités ouvertes, et serrez-les dans une marmite tapissée des côtes.

@@ -1,19 +1,22 @@
 title: {fr: Om Ali, en: Om Ali}
-aliases: [umm ali, oum ali]
+aliases: [umm ali, oum ali, أم علي]
 summary:
   fr: Feuilletage noyé de lait chaud et gratiné à la crème, le dessert des noces et du ramadan.
   en: Pastry drowned in hot milk and browned under cream, the pudding of weddings and Ramadan.
 type: dessert
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 2
 art: {vessel: clay, plating: pool, base: bake cream, toppings: [raisin, almond, coconut]}
 ingredients:
   - 1 puff_pastry | rouleau | sheet
   - 900 ml milk
   - 100 g sugar
   - 150 ml cream
-  - 50 g hazelnuts | concassées | chopped
-  - 40 g raisins
+  - 50 g hazelnuts optional | concassées | chopped
+  - 40 g raisins optional
   - 3 tbsp desiccated_coconut
 steps:
   - fr: Cuisez la pâte feuilletée à plat 18 min au four préchauffé à 200 °C, jusqu’à ce qu’elle soit sèche et dorée.

@@ -1,5 +1,5 @@
 title: {fr: Oras bel agwa, en: Oras bel agwa}
-aliases: [qoras, orass]
+aliases: [qoras, orass, قرص بالعجوة]
 summary:
   fr: Petits pains plats au ghee fourrés de dattes, cuits au village pour le thé du matin.
   en: Flat ghee buns filled with dates, baked in villages for morning tea.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 10
 minutes: 130
+frequency: sometimes
+keeps: 5
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun caramel, date], finish: sesame}
 ingredients:
   - 500 g wheat_flour

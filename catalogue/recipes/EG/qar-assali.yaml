@@ -1,16 +1,18 @@
 title: {fr: Qar assali, en: Qar asali}
-aliases: [ar’ asaly, gratin de potiron sucré]
+aliases: [ar’ asaly, gratin de potiron sucré, قرع عسلي]
 summary:
   fr: Potiron confit sous une béchamel sucrée faite de son jus, le dessert d’automne du Delta.
   en: Candied pumpkin under a sweet white sauce made from its juice, the Delta’s autumn pudding.
 type: dessert
 servings: 8
 minutes: 80
+frequency: sometimes
+keeps: 3
 art: {vessel: clay, plating: pool, base: bake orange, toppings: [pumpkin, raisin]}
 ingredients:
   - 1.3 kg pumpkin | en cubes | cubed
   - 180 g sugar
-  - 50 g raisins
+  - 50 g raisins optional
   - 50 g ghee
   - 60 g wheat_flour
   - 450 ml milk

@@ -1,11 +1,14 @@
 title: {fr: Qatayef, en: Qatayef}
-aliases: [atayef]
+aliases: [atayef, قطايف]
 summary:
   fr: Petites crêpes fermées sur des noix, frites et passées au sirop, qu’on ne trouve que pendant le ramadan.
   en: Small pancakes sealed round walnuts, fried and dipped in syrup, found only during Ramadan.
 type: dessert
 servings: 8
 minutes: 90
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [turnover caramel], finish: syrup}
 ingredients:
   - 200 g wheat_flour
@@ -27,5 +30,5 @@ steps:
     en: Cook 9 cm pancakes on one side only, for 1 min, and keep them under a cloth.
   - fr: Garnissez le côté alvéolé de noix et de raisins secs, pliez et pincez fort.
     en: Fill the pitted side with the walnuts and raisins, fold and pinch hard.
-  - fr: Dorez 3 min dans l’huile à 175 °C et passez aussitôt dans le sirop froid.
-    en: Brown in the oil at 175 °C for 3 min and dip at once in the cold syrup.
+  - fr: Dorez 3 min par fournée dans l’huile à 175 °C et passez aussitôt dans le sirop froid.
+    en: Brown in the oil at 175 °C for 3 min per batch and dip at once in the cold syrup.

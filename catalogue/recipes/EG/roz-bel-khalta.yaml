@@ -1,4 +1,5 @@
 title: {fr: Roz bel khalta, en: Roz bel khalta}
+aliases: [رز بالخلطة]
 summary:
   fr: Riz ambré au caramel, garni de foies, de raisins et d’amandes, au centre des tables de fête.
   en: Rice tinted with caramel and topped with livers, raisins and almonds, at the centre of feast tables.
@@ -7,13 +8,17 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 40
 festive: true
+frequency: sometimes
+occasions: [ceremony, iftar]
+keeps: 1
+goes_with: [eg-salata-baladi]
 art: {vessel: plate, plating: crown, base: rice caramel, toppings: [meat dark_brown, almond, raisin]}
 ingredients:
   - 320 g short_grain_rice
   - 1.5 tbsp sugar
   - 400 g chicken_liver | en morceaux | in pieces
   - 1 onion | haché | chopped
-  - 50 g almonds
+  - 50 g almonds optional
   - 50 g raisins
   - 1 tsp cinnamon
   - 3 tbsp ghee

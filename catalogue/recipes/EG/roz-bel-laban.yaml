@@ -1,11 +1,13 @@
 title: {fr: Roz bel laban, en: Roz bel laban}
-aliases: [riz au lait égyptien]
+aliases: [riz au lait égyptien, رز بلبن, أرز باللبن]
 summary:
   fr: Le riz au lait très crémeux des laiteries, que l’on prend froid après un kochari.
   en: The very creamy rice pudding of dairy shops, eaten cold after koshari.
 type: dessert
 servings: 6
 minutes: 165
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [coconut]}
 ingredients:
   - 110 g short_grain_rice
@@ -15,7 +17,7 @@ ingredients:
   - 2 tbsp cornflour
   - 80 ml cream
   - 1 tsp vanilla_extract
-  - 2 tbsp desiccated_coconut
+  - 2 tbsp desiccated_coconut optional
 steps:
   - fr: Faites crever le riz dans l’eau, 12 min à couvert.
     en: Cook the rice in the water, covered, for 12 min, until it splits.

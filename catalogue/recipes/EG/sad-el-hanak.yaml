@@ -1,17 +1,20 @@
 title: {fr: Sadd el-hanak, en: Sad el-hanak}
+aliases: [سد الحنك]
 summary:
   fr: Pâte de farine grillée au ghee, si dense qu’elle « ferme la bouche », improvisée les soirs d’hiver.
   en: A paste of flour toasted in ghee, so dense that it “stops the mouth”, improvised on winter evenings.
 type: dessert
 servings: 6
 minutes: 25
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pile, toppings: [patty tan], finish: sesame}
 ingredients:
   - 160 g wheat_flour
   - 80 g ghee
   - 130 g sugar
   - 320 ml water
-  - 2 tbsp sesame_seeds | grillées | toasted
+  - 2 tbsp sesame_seeds optional | grillées | toasted
 steps:
   - fr: Chauffez l’eau et le sucre jusqu’à dissolution.
     en: Heat the water and sugar until dissolved.

@@ -1,18 +1,20 @@
 title: {fr: Sahlab, en: Sahlab}
-aliases: [salep]
+aliases: [salep, سحلب]
 summary:
   fr: Lait chaud épaissi, couvert de coco et d’arachides, que les cafés servent en hiver avec une cuillère.
   en: Hot thickened milk heaped with coconut and peanuts, which cafés serve with a spoon in winter.
 type: drink
 servings: 4
 minutes: 12
+frequency: sometimes
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: creamy white, toppings: [peanut, coconut], finish: spice}
 ingredients:
   - 800 ml milk
   - 3 tbsp cornflour | à la place de la poudre de salep | in place of salep powder
   - 3 tbsp sugar
-  - 2 tbsp desiccated_coconut
-  - 2 tbsp roasted_peanuts | concassées | crushed
+  - 2 tbsp desiccated_coconut optional
+  - 2 tbsp roasted_peanuts optional | concassées | crushed
   - 0.5 tsp cinnamon
 steps:
   - fr: Délayez la fécule et le sucre dans le lait froid.

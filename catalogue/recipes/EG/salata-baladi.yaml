@@ -1,10 +1,13 @@
 title: {fr: Salata baladi, en: Salata baladi}
+aliases: [سلطة بلدي]
 summary:
   fr: La salade hachée de tous les jours, dont on boit le jus vinaigré à la fin.
   en: The everyday chopped salad, whose vinegary juice is drunk at the end.
 type: side
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad red, toppings: [cucumber, tomato, onion], finish: herbs}
 ingredients:
   - 4 tomato

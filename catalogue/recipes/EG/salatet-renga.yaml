@@ -1,5 +1,5 @@
 title: {fr: Salatet renga, en: Salatet renga}
-aliases: [salade de hareng fumé]
+aliases: [salade de hareng fumé, سلطة رنجة]
 summary:
   fr: Hareng fumé effeuillé au tahini et aux oignons verts, le pique-nique de Cham el-Nessim.
   en: Flaked smoked herring with tahini and spring onions, the picnic of Sham el-Nessim.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [eid_fitr, easter]
+keeps: 1
 art: {vessel: plate, plating: pool, base: salad tan, toppings: [smoked_fish, onion, tomato, lime]}
 ingredients:
   - 350 g smoked_fish | hareng | herring

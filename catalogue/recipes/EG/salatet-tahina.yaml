@@ -1,10 +1,13 @@
 title: {fr: Salatet tahina, en: Salatet tahina}
+aliases: [سلطة طحينة]
 summary:
   fr: Sauce de sésame au cumin et au vinaigre, posée d’office à côté des grillades.
   en: Sesame sauce with cumin and vinegar, set down unasked beside anything grilled.
 type: side
 servings: 6
 minutes: 10
+frequency: everyday
+keeps: 3
 art: {vessel: clay, plating: pool, sauce: creamy beige, toppings: [], finish: spice}
 ingredients:
   - 140 g tahini

@@ -1,5 +1,5 @@
 title: {fr: Salade de thon au cumin, en: Tuna salad with cumin}
-aliases: [salatet tuna]
+aliases: [salatet tuna, سلطة تونة]
 summary:
   fr: Thon en boîte relevé d’oignon, de poivron et de citron vert, le souper sans cuisson que l’on mange avec du pain.
   en: Tinned tuna livened up with onion, green pepper and lime, the no-cook supper scooped up with bread.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, sauce: minced beige, toppings: [pepper green, tomato, onion purple, lime], finish: spice}
 ingredients:
   - 3 tin tinned_tuna

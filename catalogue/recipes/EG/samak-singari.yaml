@@ -1,5 +1,5 @@
 title: {fr: Samak singari, en: Samak singari}
-aliases: [bouri singary]
+aliases: [bouri singary, سمك سنجاري]
 summary:
   fr: Mulet ouvert par le dos et rôti sous un hachis de légumes, la spécialité des villes du canal.
   en: Grey mullet split down the back and roasted under chopped vegetables, a speciality of the canal cities.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 2
+goes_with: [eg-salatet-tahina, eg-salata-baladi, eg-baba-ghanoug]
 art: {vessel: enamel, plating: pile, toppings: [fish rust, tomato, pepper green, lime]}
 ingredients:
   - 1.2 kg mullet | ouverts par le dos, vidés | split from the back and gutted

@@ -1,5 +1,5 @@
 title: {fr: Saniyet batates, en: Saneyet batates}
-aliases: [batates bel firakh]
+aliases: [batates bel firakh, صينية بطاطس بالفراخ]
 summary:
   fr: Rondelles de pommes de terre et poulet au four dans du jus de tomate, le plat de toutes les mères égyptiennes.
   en: Potato slices and chicken baked in tomato juice, a dish that every Egyptian mother makes.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+goes_with: [eg-salata-baladi]
 art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [potato, drumstick, pepper green, onion]}
 ingredients:
   - 1.1 kg potato | en rondelles épaisses | thickly sliced

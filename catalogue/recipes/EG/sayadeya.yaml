@@ -1,5 +1,5 @@
 title: {fr: Sayadeya, en: Sayadeya}
-aliases: [sayadieh, samak sayadeya]
+aliases: [sayadieh, samak sayadeya, صيادية]
 summary:
   fr: Poisson au four et riz teint en brun par les oignons, le déjeuner des pêcheurs d’Alexandrie et de Port-Saïd.
   en: Baked fish and rice stained brown by onions, the fishermen’s lunch in Alexandria and Port Said.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: regional
+occasions: [friday]
+keeps: 1
+goes_with: [eg-salatet-tahina, eg-salata-baladi]
 art: {vessel: clay, plating: beside, base: rice brown, sauce: onion rust, toppings: [fish_steak, lime]}
 ingredients:
   - 600 g white_fish_fillet

@@ -1,5 +1,5 @@
 title: {fr: Chaareya bel laban, en: Shaareya bel laban}
-aliases: [vermicelles au lait égyptiens]
+aliases: [vermicelles au lait égyptiens, شعرية باللبن]
 summary:
   fr: Vermicelles roussis au ghee puis baignés de lait sucré, le petit-déjeuner réconfortant des enfants.
   en: Vermicelli browned in ghee and bathed in sweet milk, a comforting breakfast for children.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: clay, plating: pool, base: noodles beige, toppings: []}
 ingredients:
   - 180 g vermicelli

@@ -1,5 +1,5 @@
 title: {fr: Chalawlaw, en: Shalawlaw}
-aliases: [shalolo]
+aliases: [shalolo, شلولو]
 summary:
   fr: Molokhia froide et sans cuisson de Haute-Égypte, à l’ail et au citron, mangée pendant le jeûne d’août.
   en: Upper Egypt’s cold, uncooked molokhia with garlic and lime, eaten during the August fast.
@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: regional
+keeps: 0
 art: {vessel: clay, plating: beside, base: loaf tan, sauce: leafy dark_green, toppings: [lime, onion]}
 ingredients:
   - 50 g dried_jute_leaves
   - 5 clove garlic
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 3 lime
   - 600 ml water | très froide | very cold
   - 4 spring_onion

@@ -1,5 +1,5 @@
 title: {fr: Charkasseya, en: Sharkaseya}
-aliases: [poulet à la circassienne]
+aliases: [poulet à la circassienne, شركسية]
 summary:
   fr: Poulet poché et riz sous une sauce blanche aux noix, le plat de réception des vieilles familles.
   en: Poached chicken and rice under a white walnut sauce, the dinner-party dish of old families.
@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: rare
+keeps: 1
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy beige red, toppings: [meat cream], finish: spice}
 ingredients:
   - 1.4 kg chicken

@@ -1,5 +1,5 @@
 title: {fr: Chorbet ads, en: Shorbet ads}
-aliases: [soupe de lentilles égyptienne]
+aliases: [soupe de lentilles égyptienne, شوربة عدس]
 summary:
   fr: Velouté jaune de lentilles au cumin et au pain grillé, que l’on prépare dès la première nuit froide.
   en: Smooth yellow lentil soup with cumin and toasted bread, made on the first cold night of the year.
@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth gold, toppings: [chips tan, lime], finish: spice}
 ingredients:
   - 280 g red_lentils

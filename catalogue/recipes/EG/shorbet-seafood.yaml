@@ -1,11 +1,13 @@
 title: {fr: Soupe de fruits de mer d’Alexandrie, en: Alexandrian seafood soup}
-aliases: [shorbet seafood]
+aliases: [shorbet seafood, شوربة سي فود]
 summary:
   fr: Soupe blanche et crémeuse de crevettes, de calamars et de poisson, qui ouvre les repas au bord de l’eau.
   en: A creamy white soup of prawns, squid and fish that opens meals by the water.
 type: soup
 servings: 6
 minutes: 55
+frequency: rare
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [prawn, fish_steak white, lime], finish: herbs}
 ingredients:
   - 400 g prawns | entières | whole

@@ -1,10 +1,14 @@
 title: {fr: Sobia, en: Sobia}
+aliases: [سوبيا]
 summary:
   fr: Boisson blanche et glacée au riz et à la noix de coco, vendue en sachets avant l’iftar.
   en: An icy white rice and coconut drink, sold in bags before iftar.
 type: drink
 servings: 6
 minutes: 80
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: frothy white, toppings: [ice, coconut]}
 ingredients:
   - 35 g rice_flour

@@ -1,5 +1,5 @@
 title: {fr: Sogoq eskandarani, en: Sogok eskandarani}
-aliases: [sogo’, saucisses à l’alexandrine]
+aliases: [sogo’, saucisses à l’alexandrine, سجق إسكندراني]
 summary:
   fr: Petites saucisses de bœuf épicées sautées à la tomate et au piment, en sandwich à la nuit tombée.
   en: Small spiced beef sausages fried with tomato and chilli, in a sandwich after dark.
@@ -7,11 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 2
+goes_with: [eg-salatet-tahina]
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [sausage brown, chilli green, onion]}
 ingredients:
   - 450 g merguez | à la place du sogoq de bœuf | in place of beef sogok
   - 1 onion | émincé | sliced
-  - 2 green_chilli | en biseaux | sliced on the slant
+  - 2 green_chilli optional | en biseaux | sliced on the slant
   - 3 clove garlic | hachées | chopped
   - 3 tomato | en dés | diced
   - 1 tsp baharat

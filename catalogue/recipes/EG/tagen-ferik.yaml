@@ -1,5 +1,5 @@
 title: {fr: Tagen ferik, en: Tagen ferik}
-aliases: [freekeh bel lahma]
+aliases: [freekeh bel lahma, طاجن فريك]
 summary:
   fr: Blé vert fumé cuit au four avec du bœuf, le plat que l’on offre aux hôtes en Haute-Égypte.
   en: Smoky green wheat baked with beef, the dish offered to guests in Upper Egypt.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 125
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [eg-salata-baladi]
 art: {vessel: clay, plating: crown, base: couscous khaki, toppings: [meat, onion brown]}
 ingredients:
   - 300 g freekeh

@@ -1,4 +1,5 @@
 title: {fr: Tagen gambari, en: Tagen gambari}
+aliases: [طاجن جمبري]
 summary:
   fr: Crevettes passées au four dans une sauce au poivron et au céleri, comme à Suez.
   en: Prawns finished in the oven in a pepper and celery sauce, as they are in Suez.
@@ -6,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: rare
+keeps: 1
+goes_with: [eg-salatet-tahina]
+starch: {side: eg-pain-baladi, dish: {fr: Tagen gambari, en: Tagen gambari}, alternatives: [eg-roz-abyad]}
 art: {vessel: clay, plating: pool, sauce: chunky rust, toppings: [prawn, pepper green, lime]}
 ingredients:
   - 800 g prawns | à décortiquer | to be shelled
@@ -17,7 +22,7 @@ ingredients:
   - 1 tsp cumin
   - 0.5 bunch dill
   - 3 tbsp vegetable_oil
-  - 5 pita | ou pain baladi | or baladi bread
+  - 5 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Mettez un plat en terre dans le four et chauffez-le à 230 °C.
@@ -28,3 +33,4 @@ steps:
     en: Stir in the shelled prawns and dill, tip into the hot dish and bake for 10 min, until pink and opaque.
   - fr: Apportez le plat encore bouillant avec le pain pita.
     en: Bring the dish still boiling, with the pitta.
+    for_starch: true

@@ -1,4 +1,5 @@
 title: {fr: Tagen macarona, en: Tagen macarona}
+aliases: [طاجن مكرونة]
 summary:
   fr: Pâtes à la viande grillées en terrine individuelle et retournées dans l’assiette, chez le marchand de kochari.
   en: Pasta and mince scorched in individual pots and upturned onto the plate at the koshari shop.
@@ -6,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, base: macaroni rust, toppings: [chilli]}
 ingredients:
   - 320 g macaroni
@@ -15,7 +18,7 @@ ingredients:
   - 1 tbsp vinegar
   - 6 tomato | mixées | blended
   - 1 tsp cumin
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp vegetable_oil
   - salt
 steps:

@@ -1,16 +1,18 @@
 title: {fr: Tamatem metabbela, en: Tamatem metabbela}
-aliases: [tamatem mekhalela]
+aliases: [tamatem mekhalela, طماطم متبلة]
 summary:
   fr: Quartiers de tomate sous un hachis d’ail vinaigré, préparés juste avant le déjeuner.
   en: Tomato wedges under a vinegared garlic relish, made just before lunch.
 type: side
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [tomato], finish: herbs}
 ingredients:
   - 5 tomato | fermes | firm
   - 4 clove garlic
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 8 sprig dill
   - 1 tsp cumin
   - 2 tbsp vinegar

@@ -1,11 +1,14 @@
 title: {fr: Loqmet el-qadi, en: Lokmet el-qadi}
-aliases: [zalabya]
+aliases: [zalabya, لقمة القاضي, زلابية]
 summary:
   fr: Billes de pâte levée frites deux fois et roulées dans le sirop, vendues en cornet le soir.
   en: Balls of yeast batter, fried twice and rolled in syrup, sold by the cone in the evening.
 type: dessert
 servings: 6
-minutes: 95
+minutes: 100
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: bowl, plating: pile, toppings: [fritter gold], finish: syrup}
 ingredients:
   - 250 g wheat_flour
@@ -20,7 +23,7 @@ steps:
     en: Whisk the flour, cornflour, yeast and water to a sticky batter and let it treble for 1 h.
   - fr: Pendant ce temps, faites fondre le sucre à peine couvert d’eau avec le jus du citron vert, 7 min à ébullition.
     en: Meanwhile, dissolve the sugar, barely covered in water, with the lime juice, boiling for 7 min.
-  - fr: Faites sortir la pâte de votre poing en billes, cueillez-les à la cuillère et pochez-les 3 min dans l’huile à 160 °C.
-    en: Squeeze the batter from your fist in balls, scoop them off with a spoon and cook in the oil at 160 °C for 3 min.
-  - fr: Replongez-les 2 min à 185 °C pour qu’elles craquent, puis roulez-les dans le sirop refroidi.
-    en: Fry again at 185 °C for 2 min so that they crackle, then roll in the cooled syrup.
+  - fr: Faites sortir la pâte de votre poing en billes, cueillez-les à la cuillère et pochez-les 3 min par fournée dans l’huile à 160 °C.
+    en: Squeeze the batter from your fist in balls, scoop them off with a spoon and cook in the oil at 160 °C for 3 min per batch.
+  - fr: Replongez-les 2 min par fournée à 185 °C pour qu’elles craquent, puis roulez-les dans le sirop refroidi.
+    en: Fry again at 185 °C for 2 min per batch so that they crackle, then roll in the cooled syrup.

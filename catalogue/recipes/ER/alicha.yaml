@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Alicha de légumes, en: Vegetable alicha}, alternatives: [et-injera, et-dabo]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: chunky gold, toppings: [potato, green_beans, courgette]}
 ingredients:
   - 1 onion | émincé | sliced
@@ -17,7 +20,7 @@ ingredients:
   - 200 ml water
   - 2 courgette | en bâtons | in thick sticks
   - 3 clove garlic | émincé | sliced
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Attendrissez l’oignon dans l’huile 4 min et saupoudrez de curry.
@@ -26,5 +29,8 @@ steps:
     en: Add the potatoes, green beans, water and salt, then cover over medium heat for 15 min.
   - fr: Ajoutez les courgettes et l’ail et cuisez encore 10 min ; tout doit être tendre sans se défaire.
     en: Add the courgettes and garlic and cook for 10 min more; everything should be tender but intact.
-  - fr: Faites évaporer le dernier jus et garnissez-en les injeras.
-    en: Boil off the last of the liquid and top the injera with it.
+  - fr: Faites évaporer le dernier jus.
+    en: Boil off the last of the liquid.
+  - fr: Servez sur les injeras.
+    en: Serve on the injera.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: salad, toppings: [patty gold, lime yellow, bun]}
 ingredients:
   - 480 g beef_steak
@@ -15,7 +17,7 @@ ingredients:
   - 110 g breadcrumbs
   - 5 tbsp vegetable_oil
   - 0.5 lettuce
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 lemon
   - 4 bread_roll
   - salt

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: bowl, plating: pool, sauce: chunky red, toppings: [bread_slice, butter white, onion]}
 ingredients:
   - 2 onion | hachés | chopped
@@ -14,7 +17,7 @@ ingredients:
   - 1 tbsp berbere
   - 6 tomato | mixées | blended
   - 4 bread_roll | croustillants | crusty
-  - 200 g yoghurt
+  - 200 g yoghurt optional
   - salt
 steps:
   - fr: Gardez une poignée d’oignon cru et faites fondre le reste dans l’huile 6 min.

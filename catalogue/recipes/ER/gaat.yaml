@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [ceremony]
+keeps: 0
+goes_with: [et-buna]
 art: {vessel: enamel, plating: crown, base: mash tan, toppings: [butter red]}
 ingredients:
   - 300 g barley_flour
@@ -14,12 +18,12 @@ ingredients:
   - 4 tbsp niter_kibbeh
   - 2 tsp berbere
   - 300 g yoghurt
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Chauffez la farine d’orge à sec 4 min dans une marmite, juste pour la parfumer.
     en: Warm the barley flour in a dry pot for 4 min, just to bring out its scent.
-  - fr: Ajoutez l’eau bouillante salée en plusieurs fois, en écrasant les grumeaux contre la paroi. Cuisez 15 min à feu doux en brassant souvent.
-    en: Add the boiling salted water in stages, crushing lumps against the side. Cook over low heat for 15 min, turning often.
+  - fr: Ajoutez le sel, puis l’eau bouillante en plusieurs fois, en écrasant les grumeaux contre la paroi. Cuisez 15 min à feu doux en brassant souvent.
+    en: Add the salt, then the boiling water in stages, crushing lumps against the side. Cook over low heat for 15 min, turning often.
   - fr: Montez la pâte en dôme dans un plat creux et ouvrez un cratère au sommet.
     en: Mound it into a dome in a deep dish and open a crater at the top.
   - fr: Versez-y le niter kibbeh chaud et le berbéré, entourez du yaourt battu et entamez par le bord.

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Hamli, en: Hamli}, alternatives: [et-injera, et-dabo]}
 art: {vessel: plate, plating: beside, base: flatbread, sauce: leafy green, toppings: [tomato, lime yellow]}
 ingredients:
   - 500 g chard
@@ -15,7 +19,7 @@ ingredients:
   - 2 tomato | en dés | diced
   - 4 clove garlic | haché | chopped
   - 0.5 lemon
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Séparez les côtes des blettes et hachez-les ; ciselez le vert avec les épinards.
@@ -24,5 +28,8 @@ steps:
     en: Fry the onion and stalks in the olive oil for 6 min, then the tomatoes for 3 min.
   - fr: Ajoutez les feuilles par poignées, l’ail et du sel, et cuisez 7 min à feu vif, jusqu’à ce qu’elles ne rendent plus d’eau.
     en: Add the leaves by the handful with the garlic and salt, and cook over high heat for 7 min, until their liquid has gone.
-  - fr: Acidulez du jus du citron et roulez chaque bouchée dans un morceau d’injera.
-    en: Sharpen with the lemon juice and wrap each mouthful in a piece of injera.
+  - fr: Acidulez du jus du citron.
+    en: Sharpen with the lemon juice.
+  - fr: Roulez chaque bouchée dans un morceau d’injera.
+    en: Wrap each mouthful in a piece of injera.
+    for_starch: true

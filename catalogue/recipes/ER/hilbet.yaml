@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: sometimes
+keeps: 1
+starch: {side: et-injera-achetee, dish: {fr: Hilbet, en: Hilbet}, alternatives: [et-injera]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: frothy cream red, toppings: [chilli green]}
 ingredients:
   - 100 g dried_broad_beans | décortiquées | skinned and split
@@ -17,7 +20,7 @@ ingredients:
   - 2 tomato | hachées | chopped
   - 1.5 tbsp berbere
   - 1 clove garlic | pilé | crushed
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Broyez les fèves, les lentilles corail et le fenugrec en poudre très fine, au moulin à épices, et tamisez.
@@ -28,5 +31,8 @@ steps:
     en: Meanwhile, simmer the onion, oil, tomatoes and berbere for 20 min, to a thick sauce.
   - fr: Battez la purée froide avec l’ail 6 min au fouet électrique, jusqu’à ce qu’elle blanchisse et mousse.
     en: Beat the cold purée with the garlic for 6 min with an electric whisk, until pale and fluffy.
-  - fr: Dressez-la en couronne sur les injeras, la sauce au milieu.
-    en: Spoon it in a ring on the injera, with the sauce in the middle.
+  - fr: Dressez-la en couronne, la sauce au milieu.
+    en: Spoon it in a ring, with the sauce in the middle.
+  - fr: Servez avec les injeras.
+    en: Serve with the injera.
+    for_starch: true

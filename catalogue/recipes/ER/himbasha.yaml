@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 135
+frequency: sometimes
+occasions: [ceremony, christmas, easter]
+keeps: 4
+freezes: true
+goes_with: [et-shai, et-buna]
 art: {vessel: basket, plating: pool, base: pie gold, toppings: [raisin]}
 ingredients:
   - 500 g wheat_flour
@@ -17,7 +22,7 @@ ingredients:
   - 1 tsp salt
   - 300 ml water | tiède | lukewarm
   - 4 tbsp vegetable_oil
-  - 50 g raisins
+  - 50 g raisins optional
 steps:
   - fr: Réunissez la farine, la levure, le sucre, la cardamome, la nigelle et le sel. Pétrissez 10 min avec l’eau et les trois quarts de l’huile, puis ajoutez les raisins secs.
     en: Combine the flour, yeast, sugar, cardamom, nigella and salt. Knead for 10 min with the water and three quarters of the oil, then add the raisins.

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: sometimes
+occasions: [ceremony, christmas]
+keeps: 3
+freezes: true
 art: {vessel: enamel, plating: pool, base: bake rust, toppings: [cheese yellow], finish: herbs}
 ingredients:
   - 400 g wheat_flour

@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor, iftar]
+keeps: 2
+goes_with: [et-shai]
 art: {vessel: enamel, plating: pool, sauce: beans brown, toppings: [tomato, onion, chilli green, butter white]}
 ingredients:
   - 2 tin tinned_fava_beans
@@ -13,10 +17,10 @@ ingredients:
   - 1 lemon
   - 2 tomato
   - 3 spring_onion
-  - 1 green_chilli
-  - 120 g yoghurt
+  - 1 green_chilli optional
+  - 120 g yoghurt optional
   - 1.5 tbsp olive_oil
-  - 1 tsp berbere
+  - 1 tsp berbere optional
   - 4 bread_roll
   - salt
 steps:

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Shiro à la tomate, en: Tomato shiro}, alternatives: [et-injera, et-dabo]}
 art: {vessel: clay, plating: beside, base: flatbread, sauce: creamy orange, toppings: [chilli green]}
 ingredients:
   - 1 onion
@@ -16,7 +20,7 @@ ingredients:
   - 650 ml water
   - 140 g chickpea_flour
   - 4 clove garlic | pilé | crushed
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Mixez l’oignon et les tomates, puis faites frire cette purée dans l’huile d’olive avec le berbéré pendant 8 min.
@@ -25,5 +29,8 @@ steps:
     en: Slake the chickpea flour in the cold water and stir it into the pan.
   - fr: Cuisez 15 min à feu doux, à demi couvert contre les éclaboussures, jusqu’à ce que la cuillère laisse un sillon.
     en: Cook over low heat for 15 min, half covered against splashes, until the spoon leaves a furrow.
-  - fr: Incorporez l’ail et le sel à la toute fin et puisez dans le pot avec les injeras.
-    en: Stir in the garlic and salt at the very end and scoop from the pot with the injera.
+  - fr: Incorporez l’ail et le sel à la toute fin.
+    en: Stir in the garlic and salt at the very end.
+  - fr: Puisez dans le pot avec les injeras.
+    en: Scoop from the pot with the injera.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Tsebhi birsen, en: Tsebhi birsen}, alternatives: [et-injera, et-dabo]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: beans orange, toppings: [tomato]}
 ingredients:
   - 200 g red_lentils
@@ -16,7 +20,7 @@ ingredients:
   - 4 tomato | concassées | chopped
   - 1 tbsp berbere
   - 1 tsp cumin
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites bouillir les lentilles corail 12 min dans l’eau.
@@ -25,5 +29,8 @@ steps:
     en: Meanwhile, fry the onion in the oil for 4 min, then the tomatoes and berbere for 8 min.
   - fr: Versez les lentilles non égouttées dans la sauce, ajoutez le cumin et du sel, et laissez se lier 10 min à feu doux.
     en: Pour the undrained lentils into the sauce, add the cumin and salt, and let them come together over low heat for 10 min.
-  - fr: Quand le ragoût ne s’étale plus, déposez-le à la louche sur les injeras.
-    en: When the stew holds its shape, ladle it onto the injera.
+  - fr: Retirez du feu quand le ragoût ne s’étale plus.
+    en: Take off the heat when the stew holds its shape.
+  - fr: Déposez-le sur les injeras.
+    en: Ladle it onto the injera.
+    for_starch: true

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 95
 festive: true
+frequency: sometimes
+occasions: [christmas, easter, ceremony]
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Tsebhi derho, en: Tsebhi derho}, alternatives: [et-injera]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: smooth red gold, toppings: [drumstick, egg]}
 ingredients:
   - 900 g chicken | en morceaux | in pieces
@@ -20,7 +24,7 @@ ingredients:
   - 15 g ginger | râpé | grated
   - 4 egg
   - 2 tbsp niter_kibbeh
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Ôtez la peau du poulet et laissez-le mariner au frais avec le jus du citron et du sel, le temps de faire la sauce.
@@ -31,5 +35,8 @@ steps:
     en: Add the drained chicken and a little water; leave over low heat for 40 min, until its juices run clear.
   - fr: Pendant ce temps, faites bouillir les œufs 10 min et écalez-les.
     en: Meanwhile, give the eggs 10 min at the boil and peel them.
-  - fr: Ajoutez-les avec le niter kibbeh, laissez-le fondre et servez avec les injeras.
-    en: Add them with the niter kibbeh, let it melt and serve with the injera.
+  - fr: Ajoutez-les avec le niter kibbeh, laissez-le fondre et rectifiez le sel.
+    en: Add them with the niter kibbeh, let it melt and adjust the salt.
+  - fr: Servez avec les injeras.
+    en: Serve with the injera.
+    for_starch: true

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 130
 festive: true
+frequency: everyday
+occasions: [ceremony, christmas, easter, eid_adha]
+keeps: 3
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Zigni, en: Zigni}, alternatives: [et-injera, et-dabo]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: chunky red orange, toppings: [meat, tomato]}
 ingredients:
   - 3 onion | hachés | chopped
@@ -18,7 +23,7 @@ ingredients:
   - 650 g beef | en cubes | cubed
   - 250 ml water
   - 4 clove garlic | pilé | crushed
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites blondir les oignons dans l’huile 15 min, puis frire le berbéré et le concentré de tomate 3 min.
@@ -27,5 +32,8 @@ steps:
     en: Crush in the tinned tomatoes and let them thicken over low heat for 20 min.
   - fr: Plongez le bœuf cru dans la sauce avec l’eau et du sel. Laissez cuire à couvert 1 h 15 à feu doux, jusqu’à ce qu’il cède sous le doigt.
     en: Sink the raw beef into the sauce with the water and salt. Cook, covered, for 1 h 15 over low heat, until it gives under a finger.
-  - fr: Ajoutez l’ail, cuisez 5 min à découvert et versez sur les injeras étalées dans un plat commun.
-    en: Add the garlic, cook uncovered for 5 min and pour onto the injera, spread on a shared dish.
+  - fr: Ajoutez l’ail et cuisez 5 min à découvert.
+    en: Add the garlic and cook uncovered for 5 min.
+  - fr: Versez sur les injeras étalées dans un plat commun.
+    en: Pour onto the injera, spread on a shared dish.
+    for_starch: true

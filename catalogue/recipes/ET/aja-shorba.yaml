@@ -6,6 +6,11 @@ summary:
 type: soup
 servings: 6
 minutes: 70
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [et-sambusa-lentilles]
 art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [meat, carrot, lime]}
 ingredients:
   - 250 g beef | en très petits dés | very finely diced

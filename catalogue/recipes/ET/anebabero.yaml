@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
+goes_with: [et-buna]
 art: {vessel: basket, plating: pile, toppings: [triangle rust], finish: spice}
 ingredients:
   - 3 tbsp niter_kibbeh

@@ -6,12 +6,14 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
+frequency: regional
+keeps: 0
 art: {vessel: enamel, plating: pile, sauce: smooth green, toppings: [fish, lime, bun]}
 ingredients:
   - 1.4 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
   - 2 lime
-  - 4 green_chilli
+  - 4 green_chilli optional
   - 2 clove garlic
   - 10 g ginger
   - 3 tbsp wheat_flour
@@ -23,7 +25,7 @@ steps:
     en: Score the tilapia closely, down to the bone. Salt and sprinkle with half the lime juice.
   - fr: Pilez les piments verts, l’ail et le gingembre avec du sel et le reste du jus.
     en: Pound the green chillies, garlic and ginger with salt and the remaining juice.
-  - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face, jusqu’à ce que les nageoires cassent. Égouttez bien.
-    en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side, until the fins snap. Drain well.
+  - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face et par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
+    en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
   - fr: Détachez la chair avec les doigts et mangez-la avec la pâte de piment et les petits pains.
     en: Pull off the flesh with your fingers and eat it with the pounded chillies and bread rolls.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+goes_with: [et-senig-karia]
+starch: {side: et-injera-achetee, dish: {fr: Atkilt wat, en: Atkilt wat}, alternatives: [et-injera, et-dabo]}
 art: {vessel: plate, plating: beside, base: flatbread, sauce: chunky yellow, toppings: [cabbage, carrot, potato]}
 ingredients:
   - 1 onion | émincé | sliced
@@ -18,7 +22,7 @@ ingredients:
   - 2 potato | en quartiers | in wedges
   - 500 g cabbage | en larges lanières | in wide strips
   - 100 ml water
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites revenir l’oignon et les carottes dans l’huile 5 min à feu moyen.
@@ -27,5 +31,8 @@ steps:
     en: Add the garlic, ginger, turmeric, potatoes and water. Cook, covered, for 8 min.
   - fr: Entassez le chou par-dessus, salez et étuvez 15 min à feu doux, en le retournant à mi-cuisson.
     en: Heap the cabbage on top, season and braise over low heat for 15 min, turning it over halfway.
-  - fr: Quand les légumes sont tendres et presque sans jus, déposez-les sur les injeras.
-    en: When the vegetables are tender and nearly dry, spoon them onto the injera.
+  - fr: Retirez du feu quand les légumes sont tendres et presque sans jus.
+    en: Take off the heat when the vegetables are tender and nearly dry.
+  - fr: Déposez-les sur les injeras.
+    en: Spoon them onto the injera.
+    for_starch: true

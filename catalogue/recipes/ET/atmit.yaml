@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 1
 art: {vessel: cup, plating: pool, sauce: creamy cream, toppings: [butter]}
 ingredients:
   - 80 g oats
@@ -14,7 +16,7 @@ ingredients:
   - 700 ml water
   - 400 ml milk
   - 3 tbsp honey
-  - 1 tbsp niter_kibbeh
+  - 1 tbsp niter_kibbeh optional
   - 1 pinch cardamom | moulue | ground
 steps:
   - fr: Mixez les flocons d’avoine en poudre et délayez-les à froid dans l’eau avec la farine d’orge.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 2
+starch: {side: et-injera-achetee, dish: {fr: Awaze tibs, en: Awaze tibs}, alternatives: [et-injera, et-dabo]}
 art: {vessel: clay, plating: beside, base: flatbread, sauce: chunky red, toppings: [meat, chilli green]}
 ingredients:
   - 2 tbsp berbere
@@ -16,8 +19,8 @@ ingredients:
   - 550 g boneless_lamb | gigot, en dés | leg, diced
   - 2 tbsp niter_kibbeh
   - 2 onion | émincés | sliced
-  - 1 green_chilli
-  - 4 injera
+  - 1 green_chilli optional
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Préparez l’awaze en délayant le berbéré, le miel et l’ail dans la moitié de l’eau.
@@ -26,5 +29,8 @@ steps:
     en: Brown the lamb in the niter kibbeh over high heat for 6 min, then for 4 min more with the onions.
   - fr: Versez l’awaze et le reste de l’eau, salez et laissez réduire 6 min à feu moyen, jusqu’à ce que la sauce brille.
     en: Add the awaze and remaining water, season and reduce over medium heat for 6 min, until glossy.
-  - fr: Jetez-y le piment vert en lamelles et renversez sur les injeras.
-    en: Throw in the slivered green chilli and tip onto the injera.
+  - fr: Jetez-y le piment vert en lamelles au dernier moment.
+    en: Throw in the slivered green chilli at the last moment.
+  - fr: Renversez sur les injeras.
+    en: Tip onto the injera.
+    for_starch: true

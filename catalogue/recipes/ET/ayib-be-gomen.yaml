@@ -6,12 +6,14 @@ summary:
 type: side
 servings: 4
 minutes: 25
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: minced white, toppings: [leaves, cheese], finish: herbs}
 ingredients:
   - 250 g kale
   - 300 g fresh_cheese | bien égoutté | well drained
   - 1 tbsp niter_kibbeh
-  - 1 pinch mitmita
+  - 1 pinch mitmita optional
   - salt
 steps:
   - fr: Cuisez le chou kale 12 min à gros bouillons. Refroidissez-le, essorez-le entre vos mains et hachez-le comme des herbes.

@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 6
 minutes: 75
+frequency: sometimes
+keeps: 2
 art: {vessel: bowl, plating: pool, base: beans khaki, toppings: [onion purple, chilli green, lime yellow]}
 ingredients:
   - 220 g lentils
@@ -13,7 +15,7 @@ ingredients:
   - 2 lemon
   - 2 tbsp vegetable_oil
   - 1 red_onion | haché fin | finely chopped
-  - 2 green_chilli | hachés | chopped
+  - 2 green_chilli optional | hachés | chopped
   - salt
 steps:
   - fr: Cuisez les lentilles 35 min à l’eau frémissante, égouttez-les et écrasez-les à demi.

@@ -7,12 +7,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: calabash, plating: pile, toppings: [meatball tan], finish: spice}
 ingredients:
   - 260 g barley_flour
   - 220 ml water
   - 2 tbsp niter_kibbeh
-  - 1 tsp berbere
+  - 1 tsp berbere optional
   - salt
 steps:
   - fr: Torréfiez la farine d’orge à sec 10 min à feu moyen, sans cesser de remuer, jusqu’à ce qu’elle soit blonde et odorante.

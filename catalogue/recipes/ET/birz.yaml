@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 10
+frequency: sometimes
+occasions: [ceremony, christmas, easter]
+keeps: 3
 advance:
   hours: 48
   fr: Dissolvez le miel dans l’eau, ajoutez le gingembre et laissez reposer au réfrigérateur dans un bocal couvert.

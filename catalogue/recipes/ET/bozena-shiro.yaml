@@ -6,6 +6,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [et-senig-karia]
+starch: {side: et-injera-achetee, dish: {fr: Bozena shiro, en: Bozena shiro}, alternatives: [et-injera, et-dabo]}
 art: {vessel: clay, plating: pool, sauce: smooth rust gold, toppings: [meat, chilli green]}
 ingredients:
   - 300 g beef | en tout petits dés | in tiny dice
@@ -15,7 +20,7 @@ ingredients:
   - 2 tsp berbere
   - 900 ml water
   - 100 g shiro_powder
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites rissoler le bœuf et les oignons 8 min dans la moitié du niter kibbeh.
@@ -24,5 +29,8 @@ steps:
     en: Add the tomato and berbere, then the water. Cover and let the meat soften over low heat for 25 min.
   - fr: Incorporez la poudre de shiro cuillerée par cuillerée et cuisez 15 min, jusqu’à ce que de grosses bulles crèvent en surface.
     en: Stir in the shiro powder a spoonful at a time and cook for 15 min, until fat bubbles burst on the surface.
-  - fr: Salez, finissez avec le reste du niter kibbeh et versez sur les injeras à table.
-    en: Season, finish with the remaining niter kibbeh and pour over the injera at the table.
+  - fr: Salez et finissez avec le reste du niter kibbeh.
+    en: Season and finish with the remaining niter kibbeh.
+  - fr: Versez sur les injeras à table.
+    en: Pour over the injera at the table.
+    for_starch: true

@@ -6,11 +6,14 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
+goes_with: [et-kolo]
 art: {vessel: cup, plating: pool, sauce: smooth dark_brown}
 ingredients:
   - 500 ml water
   - 35 g ground_coffee | fraîchement torréfié | freshly roasted
-  - 1 cardamom | gousse | pod
+  - 1 cardamom optional | gousse | pod
   - 4 tsp sugar
 steps:
   - fr: Chauffez l’eau dans une jebena ou une casserole étroite, puis ajoutez le café moulu et la cardamome écrasée.

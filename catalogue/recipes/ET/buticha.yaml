@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: minced yellow, toppings: [chilli green, onion purple]}
 ingredients:
   - 120 g chickpea_flour
@@ -13,7 +15,7 @@ ingredients:
   - 1.5 tbsp vegetable_oil
   - 1 lemon
   - 1 red_onion | haché fin | finely chopped
-  - 2 green_chilli | épépinés, hachés | deseeded and chopped
+  - 2 green_chilli optional | épépinés, hachés | deseeded and chopped
   - salt
 steps:
   - fr: Délayez la farine de pois chiche dans l’eau salée et cuisez 12 min à feu moyen en battant, jusqu’à obtenir une pâte très épaisse.

@@ -6,11 +6,14 @@ summary:
 type: snack
 servings: 8
 minutes: 145
+frequency: regional
+occasions: [ceremony]
+keeps: 7
 art: {vessel: enamel, plating: pile, toppings: [square brown]}
 ingredients:
   - 250 g barley_flour
   - 0.5 tsp cardamom | moulue | ground
-  - 1 tsp berbere
+  - 1 tsp berbere optional
   - 140 g niter_kibbeh
   - salt
 steps:

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: plate, plating: pile, sauce: creamy white, toppings: [square rust], finish: spice}
 ingredients:
   - 320 g round_bread | rassis | stale
@@ -14,7 +17,7 @@ ingredients:
   - 2.5 tbsp niter_kibbeh
   - 1 tbsp berbere
   - 150 ml water
-  - 200 g yoghurt
+  - 200 g yoghurt optional
   - salt
 steps:
   - fr: Rompez le pain en morceaux gros comme le pouce.

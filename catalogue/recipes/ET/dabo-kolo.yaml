@@ -6,16 +6,18 @@ summary:
 type: snack
 servings: 8
 minutes: 65
+frequency: sometimes
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [chickpeas caramel]}
 ingredients:
   - 250 g wheat_flour
   - 2 tbsp sugar
-  - 2 tsp berbere
+  - 2 tsp berbere optional
   - 3 tbsp vegetable_oil
   - 120 ml water
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Travaillez la farine, le sucre, le berbéré, l’huile, l’eau et du sel en une pâte dure. Laissez-la reposer 10 min.
+  - fr: Travaillez la farine, le sucre, le berbéré, l’huile, l’eau et le sel en une pâte dure. Laissez-la reposer 10 min.
     en: Work the flour, sugar, berbere, oil, water and salt into a hard dough. Rest it for 10 min.
   - fr: Roulez des cordons fins comme un crayon et coupez-les aux ciseaux en tronçons aussi longs que larges.
     en: Roll pencil-thin ropes and snip them with scissors into pieces as long as they are wide.

@@ -8,6 +8,11 @@ meals: [breakfast]
 servings: 8
 minutes: 210
 festive: true
+frequency: sometimes
+occasions: [christmas, easter, ceremony]
+keeps: 4
+freezes: true
+goes_with: [et-buna]
 art: {vessel: leaf, plating: pool, base: cake caramel}
 ingredients:
   - 600 g wheat_flour

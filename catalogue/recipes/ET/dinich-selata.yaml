@@ -6,13 +6,15 @@ summary:
 type: starter
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 1
 art: {vessel: clay, plating: pool, base: salad cream, toppings: [potato, chilli green, onion], finish: herbs}
 ingredients:
   - 600 g potato
   - 0.5 onion | haché fin | finely chopped
   - 1 lemon
   - 2 tbsp vegetable_oil
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 2 tbsp parsley | ciselé | chopped
   - salt
 steps:

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Dinich wat, en: Dinich wat}, alternatives: [et-injera, et-dabo]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: smooth red, toppings: [potato orange]}
 ingredients:
   - 2 red_onion | hachés | chopped
@@ -16,7 +19,7 @@ ingredients:
   - 3 clove garlic | pilé | crushed
   - 600 g potato | en cubes | cubed
   - 450 ml water
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Laissez roussir les oignons dans l’huile, 10 min à feu moyen.
@@ -25,5 +28,8 @@ steps:
     en: Add the berbere, tomato purée and garlic, then turn the potatoes in it for 3 min.
   - fr: Versez l’eau, salez et faites mijoter 22 min, jusqu’à ce que les angles des cubes s’arrondissent.
     en: Cover with the water, season and simmer for 22 min, until the corners of the cubes wear away.
-  - fr: Écrasez-en quelques-uns pour lier la sauce avant de la verser sur les injeras.
-    en: Crush a few to thicken the sauce before ladling it onto the injera.
+  - fr: Écrasez-en quelques-uns pour lier la sauce.
+    en: Crush a few to thicken the sauce.
+  - fr: Versez sur les injeras.
+    en: Ladle onto the injera.
+    for_starch: true

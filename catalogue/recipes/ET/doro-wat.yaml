@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 170
 festive: true
+frequency: sometimes
+occasions: [easter, christmas, ceremony, eid_fitr]
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Doro wat, en: Doro wat}, alternatives: [et-injera]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: onion crimson red, toppings: [drumstick, egg]}
 ingredients:
   - 1.4 kg chicken | en morceaux, sans la peau | jointed and skinned
@@ -21,7 +25,8 @@ ingredients:
   - 500 ml water
   - 6 egg
   - 0.5 tsp cardamom | moulue | ground
-  - 6 injera
+  - 9 injera for_starch
+  - 200 g fresh_cheese optional | ayib | ayib
   - salt
 steps:
   - fr: Entaillez le poulet, frottez-le de sel et du jus du citron vert, puis gardez-le au frais.
@@ -34,5 +39,8 @@ steps:
     en: Stir in the niter kibbeh, the chicken, patted dry, and the remaining water. Simmer half covered for 45 min, until the juices run clear at the bone.
   - fr: Pendant ce temps, faites durcir les œufs 10 min, écalez-les et incisez le blanc.
     en: Meanwhile, hard-boil the eggs for 10 min, shell them and score the whites.
-  - fr: Roulez-les dans la sauce avec la cardamome, salez et chauffez 5 min. Servez au centre des injeras.
-    en: Roll them in the sauce with the cardamom, season and heat for 5 min. Serve in the middle of the injera.
+  - fr: Roulez-les dans la sauce avec la cardamome, salez et chauffez 5 min. Présentez le fromage frais émietté à côté, pour calmer le piquant.
+    en: Roll them in the sauce with the cardamom, season and heat for 5 min. Offer the crumbled fresh cheese alongside, to cool the heat.
+  - fr: Servez au centre des injeras.
+    en: Serve in the middle of the injera.
+    for_starch: true

@@ -4,15 +4,18 @@ summary:
   fr: Œufs brouillés à la tomate et au piment vert, servis avec un petit pain dans les cafés d’Addis-Abeba.
   en: Eggs scrambled with tomato and green chilli, served with a roll in the cafés of Addis Ababa.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: skillet, plating: beside, base: baguette, sauce: minced yellow, toppings: [tomato, chilli green]}
 ingredients:
   - 1 red_onion | haché | chopped
   - 1 tbsp niter_kibbeh
   - 2 tomato | en dés | diced
-  - 2 green_chilli | épépinés, hachés | deseeded and chopped
+  - 2 green_chilli optional | épépinés, hachés | deseeded and chopped
   - 6 egg
   - 4 bread_roll
   - salt

@@ -7,16 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, potato orange, chilli green]}
 ingredients:
   - 600 g potato | en fines lamelles | thinly sliced
   - 3 tbsp vegetable_oil
   - 1 red_onion | émincé | sliced
-  - 1 tsp mitmita
+  - 1 tsp mitmita optional
   - 2 tomato | en dés | diced
-  - 2 green_chilli | hachés | chopped
+  - 2 green_chilli optional | hachés | chopped
   - 4 bread_roll
-  - 2 tbsp ketchup
+  - 2 tbsp ketchup optional
   - salt
 steps:
   - fr: Faites rissoler les pommes de terre dans l’huile 10 min à feu moyen.

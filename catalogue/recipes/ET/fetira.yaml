@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 70
+frequency: sometimes
+occasions: [eid_fitr, iftar]
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: plate, plating: pile, toppings: [pancake gold], finish: syrup}
 ingredients:
   - 250 g wheat_flour
@@ -14,9 +18,9 @@ ingredients:
   - 4 tbsp vegetable_oil
   - 4 egg
   - 3 tbsp honey
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Pétrissez la farine, l’eau et du sel 8 min. Formez une boule par personne, enduisez d’huile et laissez détendre 30 min.
+  - fr: Pétrissez la farine, l’eau et le sel 8 min. Formez une boule par personne, enduisez d’huile et laissez détendre 30 min.
     en: Knead the flour, water and salt for 8 min. Shape a ball per person, coat with oil and let them relax for 30 min.
   - fr: Sur un plan huilé, étirez chaque boule du bout des doigts jusqu’à voir à travers.
     en: On an oiled surface, stretch each ball with your fingertips until you can see through it.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Fosolia, en: Fosolia}, alternatives: [et-injera, et-dabo]}
 art: {vessel: plate, plating: beside, base: flatbread, sauce: onion caramel, toppings: [green_beans, carrot]}
 ingredients:
   - 450 g green_beans | coupés en biais | cut on the slant
@@ -16,7 +19,7 @@ ingredients:
   - 1 tomato | hachée | chopped
   - 3 clove garlic | haché | chopped
   - 10 g ginger | râpé | grated
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites flétrir les haricots verts 4 min dans une sauteuse sèche et chaude.
@@ -27,3 +30,4 @@ steps:
     en: Put in the tomato, garlic, ginger and salt. Cover over low heat for 12 min, until the beans are wrinkled and soft.
   - fr: Étalez sur les injeras avec tout le jus de la sauteuse.
     en: Spread over the injera with all the pan juices.
+    for_starch: true

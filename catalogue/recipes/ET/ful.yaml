@@ -7,17 +7,21 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
+goes_with: [et-shai]
 art: {vessel: skillet, plating: pool, sauce: beans brown red, toppings: [egg, avocado, chilli green]}
 ingredients:
   - 2 red_onion | hachés | chopped
   - 3 tbsp vegetable_oil
-  - 2 tsp berbere
+  - 2 tsp berbere optional
   - 1 tbsp tomato_paste
   - 2 tin tinned_fava_beans
   - 150 ml water
   - 4 egg
-  - 1 avocado
-  - 1 green_chilli
+  - 1 avocado optional
+  - 1 green_chilli optional
   - 4 bread_roll
   - salt
 steps:

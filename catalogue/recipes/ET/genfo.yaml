@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [ceremony]
+keeps: 0
+goes_with: [et-buna]
+same_as: er-gaat
 art: {vessel: clay, plating: crown, base: mash tan, toppings: [butter red], finish: spice}
 ingredients:
   - 800 ml water
@@ -14,10 +19,10 @@ ingredients:
   - 100 g wholemeal_flour
   - 3.5 tbsp niter_kibbeh
   - 1 tbsp berbere
-  - salt
+  - 0.75 tsp salt
 steps:
-  - fr: Faites bouillir l’eau salée et réservez-en un tiers dans un pichet.
-    en: Boil the water with salt and set a third of it aside in a jug.
+  - fr: Faites bouillir l’eau avec le sel et réservez-en un tiers dans un pichet.
+    en: Boil the water with the salt and set a third of it aside in a jug.
   - fr: Versez la farine d’orge et la farine complète dans la casserole en battant fort avec un bâton.
     en: Tip the barley flour and wholemeal flour into the pan, beating hard with a wooden stick.
   - fr: Travaillez 15 min à feu doux, en rajoutant l’eau réservée petit à petit, jusqu’à obtenir une masse lisse qui quitte les parois.

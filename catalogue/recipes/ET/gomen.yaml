@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Gomen, en: Gomen}, alternatives: [et-injera, et-dabo]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: leafy dark_green, toppings: [chilli green, onion]}
 ingredients:
   - 750 g kale | sans les côtes | stalks removed
@@ -14,8 +18,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 5 clove garlic | haché | chopped
   - 10 g ginger | râpé | grated
-  - 2 green_chilli | émincés | sliced
-  - 4 injera
+  - 2 green_chilli optional | émincés | sliced
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Ébouillantez le chou kale 8 min, égouttez-le et hachez-le.
@@ -24,5 +28,8 @@ steps:
     en: Meanwhile, cook the onions in the oil over medium heat for 6 min, until translucent.
   - fr: Ajoutez l’ail, le gingembre et les feuilles. Salez et cuisez 10 min, jusqu’à ce qu’elles soient sombres et tendres.
     en: Add the garlic, ginger and greens. Season and cook for 10 min, until dark and tender.
-  - fr: Mêlez-y les piments verts au dernier moment et servez sur les injeras.
-    en: Toss in the green chillies at the last moment and serve on the injera.
+  - fr: Mêlez-y les piments verts au dernier moment.
+    en: Toss in the green chillies at the last moment.
+  - fr: Servez sur les injeras.
+    en: Serve on the injera.
+    for_starch: true

@@ -1,4 +1,4 @@
-title: {fr: Injera, en: Injera}
+title: {fr: Injera toute prête, en: Ready-made injera}
 aliases: [injera achetée, bought injera]
 summary:
   fr: Les galettes de teff achetées toutes faites, étalées sur le plateau commun et roulées pour saisir les sauces.

@@ -1,4 +1,4 @@
-title: {fr: Injera maison, en: Home-made injera}
+title: {fr: Injera, en: Injera}
 aliases: [enjera, taita, biddeena]
 summary:
   fr: La grande galette de teff fermenté, souple et acidulée, qui sert d’assiette et de couvert à chaque repas.
@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 170
+frequency: everyday
+keeps: 3
 advance:
   hours: 72
   fr: Pétrissez la farine de teff avec la levure et les deux tiers de l’eau. Couvrez d’un doigt d’eau et laissez fermenter à température ambiante ; jetez tout en cas de moisissure.

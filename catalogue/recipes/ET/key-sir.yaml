@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Key sir, en: Key sir}, alternatives: [et-injera, et-dabo]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: chunky crimson, toppings: [potato pink, chilli green]}
 ingredients:
   - 4 beetroot | crues | raw
@@ -15,8 +18,8 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 2 clove garlic | haché | chopped
   - 300 ml water
-  - 1 green_chilli
-  - 4 injera
+  - 1 green_chilli optional
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Pelez les betteraves et les pommes de terre ; coupez les premières en petits dés, les secondes en gros.
@@ -25,5 +28,8 @@ steps:
     en: Turn the onion and garlic in the oil for 4 min, add the beetroot and water, and cover over medium heat for 20 min.
   - fr: Ajoutez les pommes de terre, salez et cuisez encore 18 min, jusqu’à ce que le jus soit sirupeux.
     en: Add the potatoes, season and cook for another 18 min, until the juice is syrupy.
-  - fr: Relevez du piment vert émincé et servez tiède sur les injeras.
-    en: Sharpen with the sliced green chilli and serve warm on the injera.
+  - fr: Relevez du piment vert émincé et servez tiède.
+    en: Sharpen with the sliced green chilli and serve warm.
+  - fr: Déposez sur les injeras.
+    en: Spoon onto the injera.
+    for_starch: true

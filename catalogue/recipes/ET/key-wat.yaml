@@ -8,6 +8,12 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 120
 festive: true
+frequency: everyday
+occasions: [ceremony, christmas, easter, eid_adha]
+keeps: 3
+freezes: true
+goes_with: [et-ayib-be-gomen]
+starch: {side: et-injera-achetee, dish: {fr: Key wat, en: Key wat}, alternatives: [et-injera]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: chunky crimson red, toppings: [meat]}
 ingredients:
   - 4 red_onion | hachés fin | finely chopped
@@ -19,7 +25,7 @@ ingredients:
   - 500 ml water
   - 0.5 tsp cardamom | moulue | ground
   - 1 pinch cinnamon
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Desséchez les oignons 20 min à feu doux dans une marmite sans matière grasse, en les remuant.
@@ -30,5 +36,8 @@ steps:
     en: Put in the beef, garlic and ginger; cook for 10 min, until the meat juices have boiled away.
   - fr: Versez l’eau, salez, couvrez et laissez mijoter 1 h. Le gras rouge doit remonter sur une sauce épaisse.
     en: Add the water, season, cover and simmer for 1 h. Red fat should rise over a thick sauce.
-  - fr: Hors du feu, poudrez de cardamome et de cannelle, puis répartissez sur les injeras.
-    en: Off the heat, dust with the cardamom and cinnamon, then share out over the injera.
+  - fr: Hors du feu, poudrez de cardamome et de cannelle.
+    en: Off the heat, dust with the cardamom and cinnamon.
+  - fr: Répartissez sur les injeras.
+    en: Share out over the injera.
+    for_starch: true

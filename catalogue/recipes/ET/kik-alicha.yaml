@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [et-senig-karia]
+starch: {side: et-injera-achetee, dish: {fr: Kik alicha, en: Kik alicha}, alternatives: [et-injera, et-dabo]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: beans yellow, toppings: [chilli green]}
 ingredients:
   - 200 g split_peas | jaunes | yellow
@@ -16,8 +21,8 @@ ingredients:
   - 4 clove garlic | haché | chopped
   - 15 g ginger | râpé | grated
   - 0.5 tsp turmeric
-  - 1 green_chilli
-  - 4 injera
+  - 1 green_chilli optional
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Lavez les pois cassés et faites-les bouillir dans l’eau 35 min en écumant.
@@ -26,5 +31,8 @@ steps:
     en: Meanwhile, soften the onion in the oil over low heat for 8 min without browning, then add the garlic, ginger and turmeric.
   - fr: Versez-y les pois et leur eau. Poursuivez 25 min à petit feu, jusqu’à ce que la moitié soit en purée.
     en: Tip in the peas and their water. Cook gently for 25 min more, until half of them have turned to purée.
-  - fr: Salez, parfumez du piment vert épépiné en lanières et mangez avec les injeras.
-    en: Season, scent with strips of deseeded green chilli and eat with the injera.
+  - fr: Salez et parfumez du piment vert épépiné en lanières.
+    en: Season and scent with strips of deseeded green chilli.
+  - fr: Servez avec les injeras.
+    en: Serve with the injera.
+    for_starch: true

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 130
+frequency: sometimes
+keeps: 3
+starch: {side: et-injera-achetee, dish: {fr: Kikil, en: Kikil}, alternatives: [et-injera, et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [chop, potato, carrot, chilli green]}
 ingredients:
   - 800 g beef_on_bone | jarret | shin
@@ -17,8 +20,8 @@ ingredients:
   - 2 potato
   - 2 carrot
   - 1 sprig rosemary
-  - 2 green_chilli
-  - 3 injera
+  - 2 green_chilli optional
+  - 3 injera for_starch
   - salt
 steps:
   - fr: Mettez le bœuf dans l’eau froide, portez à ébullition et écumez avec soin.
@@ -27,5 +30,8 @@ steps:
     en: Add the onion, crushed garlic and turmeric, then simmer half covered for 1 h 30.
   - fr: Mettez les pommes de terre et les carottes en gros morceaux, le romarin, les piments verts et du sel ; comptez 25 min.
     en: Put in the potatoes and carrots in big pieces, the rosemary, green chillies and salt; allow 25 min.
-  - fr: Servez en bols profonds, où chacun émiette son injera.
-    en: Serve in deep bowls, for everyone to crumble injera into.
+  - fr: Servez en bols profonds.
+    en: Serve in deep bowls.
+  - fr: Chacun émiette son injera dans le bol.
+    en: Everyone crumbles injera into their bowl.
+    for_starch: true

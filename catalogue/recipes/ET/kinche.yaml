@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
+goes_with: [et-shai, et-buna]
 art: {vessel: bowl, plating: crown, base: couscous beige, toppings: [butter]}
 ingredients:
   - 250 g bulgur | gros | coarse

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 40
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
+starch: {side: et-injera-achetee, dish: {fr: Kitfo cuit, en: Cooked kitfo}, alternatives: [et-injera]}
 art: {vessel: clay, plating: beside, base: flatbread, sauce: minced brown gold, toppings: [cheese], finish: herbs}
 ingredients:
   - 250 g kale
@@ -16,7 +20,7 @@ ingredients:
   - 2 tsp mitmita
   - 0.5 tsp cardamom | moulue | ground
   - 200 g fresh_cheese
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Faites bouillir le chou kale 12 min, pressez-le et hachez-le menu.
@@ -27,5 +31,8 @@ steps:
     en: Melt the niter kibbeh over low heat with the mitmita, cardamom and salt. Work a spoonful into the kale.
   - fr: Tournez la viande dans le reste 6 min à feu moyen, jusqu’à ce qu’elle ne soit plus rosée, sans la rissoler.
     en: Turn the meat in the rest over medium heat for 6 min, until no longer pink but not browned.
-  - fr: Servez aussitôt, entouré du chou, du fromage frais égoutté et des injeras.
-    en: Serve at once, flanked by the kale, the drained fresh cheese and the injera.
+  - fr: Servez aussitôt, entouré du chou et du fromage frais égoutté.
+    en: Serve at once, flanked by the kale and the drained fresh cheese.
+  - fr: Présentez les injeras en rouleaux.
+    en: Offer the injera in rolls.
+    for_starch: true

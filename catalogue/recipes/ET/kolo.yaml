@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 8
 minutes: 55
+frequency: everyday
+keeps: 7
+goes_with: [et-buna]
 art: {vessel: calabash, plating: crown, base: beans tan, toppings: [peanut]}
 ingredients:
   - 250 g pearl_barley

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: leafy green, toppings: [meatball cream]}
 ingredients:
   - 320 g maize_flour
@@ -14,12 +16,12 @@ ingredients:
   - 300 g moringa_leaves | effeuillées | stripped from the stalks
   - 1 onion | haché | chopped
   - 3 clove garlic | pilé | crushed
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 3 tbsp vegetable_oil
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Ébouillantez la farine de maïs avec le tiers de l’eau, salez et pétrissez dès que la pâte a tiédi. Serrez de petites boulettes dans votre paume.
-    en: Scald the maize flour with a third of the water, season and knead once cool enough to handle. Squeeze small dumplings in your palm.
+  - fr: Ébouillantez la farine de maïs avec le tiers de l’eau, ajoutez le sel et pétrissez dès que la pâte a tiédi. Serrez de petites boulettes dans votre paume.
+    en: Scald the maize flour with a third of the water, add the salt and knead once cool enough to handle. Squeeze small dumplings in your palm.
   - fr: Faites bouillir les feuilles de moringa 5 min dans le reste de l’eau.
     en: Boil the moringa leaves in the remaining water for 5 min.
   - fr: Posez les boulettes dessus et laissez cuire à couvert 20 min à feu moyen, sans remuer, jusqu’à ce que leur cœur ne soit plus farineux.

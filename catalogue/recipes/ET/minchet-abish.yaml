@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: et-injera-achetee, dish: {fr: Minchet abish, en: Minchet abish}, alternatives: [et-injera, et-dabo]}
 art: {vessel: basket, plating: beside, base: flatbread, sauce: minced crimson orange, toppings: [cheese]}
 ingredients:
   - 450 g minced_beef
@@ -17,8 +22,8 @@ ingredients:
   - 3 clove garlic | pilé | crushed
   - 400 ml water
   - 1 tbsp shiro_powder
-  - 100 g fresh_cheese
-  - 4 injera
+  - 100 g fresh_cheese optional
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Égrenez le bœuf haché dans une poêle sèche, 8 min à feu vif, jusqu’à ce qu’il soit brun et sableux.
@@ -27,5 +32,8 @@ steps:
     en: In a pot, cook the onions in the niter kibbeh for 12 min, then for 2 min with the fenugreek, berbere and garlic.
   - fr: Ajoutez la viande, l’eau et du sel, saupoudrez de poudre de shiro pour lier et laissez réduire 25 min à feu doux.
     en: Add the meat, water and salt, sprinkle in the shiro powder to bind and reduce over low heat for 25 min.
-  - fr: Dressez sur les injeras, avec le fromage frais pour adoucir le piquant.
-    en: Spoon onto the injera, with the fresh cheese to tame the heat.
+  - fr: Servez avec le fromage frais, qui adoucit le piquant.
+    en: Serve with the fresh cheese to tame the heat.
+  - fr: Dressez sur les injeras.
+    en: Spoon onto the injera.
+    for_starch: true

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [et-senig-karia]
+starch: {side: et-injera-achetee, dish: {fr: Difin misir alicha, en: Difin misir alicha}, alternatives: [et-injera, et-dabo]}
 art: {vessel: plate, plating: beside, base: flatbread, sauce: beans khaki, toppings: [chilli green]}
 ingredients:
   - 180 g lentils
@@ -17,7 +22,7 @@ ingredients:
   - 1 pinch ajwain
   - 300 ml water
   - 2 sprig basil | à la place du besobela | in place of besobela
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Précuisez les lentilles 20 min à grande eau et égouttez-les.
@@ -26,5 +31,8 @@ steps:
     en: Meanwhile, sweat the onions in the oil for 10 min with the garlic, turmeric and the ajwain, rubbed between your fingers.
   - fr: "Réunissez le tout avec l’eau, le basilic et du sel. Laissez frémir 12 min : les lentilles sont tendres mais entières."
     en: Combine the two with the water, basil and salt. Simmer for 12 min, until the lentils are tender but whole.
-  - fr: Retirez les tiges et partagez sur les injeras.
-    en: Fish out the stalks and divide between the injera.
+  - fr: Retirez les tiges de basilic.
+    en: Remove the basil stalks.
+  - fr: Partagez sur les injeras.
+    en: Divide between the injera.
+    for_starch: true

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+occasions: [iftar]
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: beans gold, toppings: [carrot, potato, bread_slice]}
 ingredients:
   - 1 leek | émincé | sliced

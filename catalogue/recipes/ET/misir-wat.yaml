@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [et-senig-karia, et-dinich-selata]
+starch: {side: et-injera-achetee, dish: {fr: Misir wat, en: Misir wat}, alternatives: [et-injera, et-dabo]}
 art: {vessel: plate, plating: beside, base: flatbread, sauce: minced rust red, toppings: [chilli green]}
 ingredients:
   - 2 red_onion | hachés | chopped
@@ -16,7 +21,7 @@ ingredients:
   - 10 g ginger | râpé | grated
   - 200 g red_lentils
   - 700 ml water
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Cuisez les oignons dans l’huile 10 min à feu moyen, jusqu’à ce qu’ils s’écrasent sous la cuillère.
@@ -25,5 +30,8 @@ steps:
     en: Add the berbere, garlic, ginger and a dash of water; stir for 5 min so the paste darkens without burning.
   - fr: Rincez les lentilles corail, enrobez-les d’épices et versez la moitié de l’eau.
     en: Rinse the red lentils, coat them in the spices and pour in half the water.
-  - fr: Laissez mijoter 25 min en ajoutant le reste de l’eau peu à peu, jusqu’à ce qu’elles se défassent. Salez et dressez en tas sur les injeras.
-    en: Simmer for 25 min, adding the remaining water little by little, until they collapse. Season and mound on the injera.
+  - fr: Laissez mijoter 25 min en ajoutant le reste de l’eau peu à peu, jusqu’à ce qu’elles se défassent. Salez.
+    en: Simmer for 25 min, adding the remaining water little by little, until they collapse. Season with salt.
+  - fr: Dressez en tas sur les injeras.
+    en: Mound on the injera.
+    for_starch: true

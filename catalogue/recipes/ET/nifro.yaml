@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 80
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+goes_with: [et-buna]
 advance:
   hours: 10
   fr: Faites tremper ensemble le blé et les pois chiches.
@@ -16,7 +20,7 @@ ingredients:
   - 150 g wheat_berries
   - 150 g chickpeas
   - 1.5 l water
-  - 1 pinch mitmita
+  - 1 pinch mitmita optional
   - salt
 steps:
   - fr: Égouttez le blé et les pois chiches, ajoutez l’eau et faites bouillir fort 10 min.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: crown, base: macaroni, toppings: [cabbage, carrot, chilli green]}
 ingredients:
   - 340 g macaroni
@@ -16,7 +18,7 @@ ingredients:
   - 250 g cabbage | émincé | shredded
   - 150 g chard | émincées | shredded
   - 3 clove garlic | haché | chopped
-  - 2 green_chilli | épépinés | deseeded
+  - 2 green_chilli optional | épépinés | deseeded
   - salt
 steps:
   - fr: Plongez les macaronis 9 min dans l’eau bouillante salée et égouttez-les.

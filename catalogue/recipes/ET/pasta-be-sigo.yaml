@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: plate, plating: crown, base: noodles rust, toppings: [tomato, chilli green], finish: spice}
 ingredients:
   - 2 red_onion | hachés fin | finely chopped
   - 1 carrot | râpée | grated
   - 3 tbsp vegetable_oil
-  - 1 tbsp berbere
+  - 1 tbsp berbere optional
   - 5 tomato | râpées | grated
   - 3 clove garlic | pilé | crushed
   - 350 g spaghetti

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: basket, plating: beside, base: flatbread, sauce: chunky rust, toppings: [meat dark_brown, egg]}
 ingredients:
   - 150 g dried_beef
@@ -16,7 +18,7 @@ ingredients:
   - 3 clove garlic | pilé | crushed
   - 2 tomato | hachées | chopped
   - 450 ml water
-  - 2 egg
+  - 2 egg optional
   - 4 injera
   - salt
 steps:

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [carrot, green_beans, chilli green]}
 ingredients:
   - 1 red_onion | haché | chopped
@@ -17,7 +19,7 @@ ingredients:
   - 1 tsp turmeric
   - 320 g rice
   - 650 ml water
-  - 2 green_chilli
+  - 2 green_chilli optional
   - salt
 steps:
   - fr: Faites suer l’oignon, les carottes et les haricots verts dans l’huile pendant 6 min.

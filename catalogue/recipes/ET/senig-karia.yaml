@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [chilli green, tomato, onion purple]}
 ingredients:
   - 6 green_chilli | gros et doux | large and mild

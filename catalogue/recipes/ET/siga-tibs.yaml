@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [christmas, easter, eid_adha]
+keeps: 2
+starch: {side: et-injera-achetee, dish: {fr: Tibs de bœuf, en: Beef tibs}, alternatives: [et-injera, et-dabo]}
 art: {vessel: skillet, plating: pile, toppings: [meat, onion, chilli green, roll beige], finish: herbs}
 ingredients:
   - 600 g beef_steak | en petits dés | finely diced
@@ -15,9 +19,9 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 2 sprig rosemary
   - 1 tomato | en quartiers | in wedges
-  - 3 green_chilli | épépinés, en lanières | deseeded, in strips
+  - 3 green_chilli optional | épépinés, en lanières | deseeded, in strips
   - 2 tbsp niter_kibbeh
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Épongez le bœuf et saisissez-le dans l’huile fumante, par petites poêlées, 6 min en tout.
@@ -28,3 +32,4 @@ steps:
     en: Add the tomato, green chillies and niter kibbeh. Season and stir for 2 min, keeping the chillies crisp.
   - fr: Apportez la poêle grésillante à table, avec les injeras roulées.
     en: Bring the pan to the table sizzling, with the injera rolled up beside it.
+    for_starch: true

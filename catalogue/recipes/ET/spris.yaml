@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: creamy light_green, toppings: [fruit_cubes orange, lime]}
 ingredients:
   - 2 mango

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: clay, plating: pool, sauce: chunky cream, toppings: [chilli green, tomato, onion purple]}
 ingredients:
   - 110 g sunflower_seeds | décortiquées | hulled
   - 600 ml water | froide | cold
   - 1 red_onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tomato
   - 4 injera
   - salt

@@ -7,11 +7,13 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: calabash, plating: pool, sauce: chunky tan, toppings: [chilli green], finish: spice}
 ingredients:
   - 60 g linseed
   - 450 ml water
-  - 1 tsp berbere
+  - 1 tsp berbere optional
   - 1 shallot | hachée | chopped
   - 3 injera
   - salt

@@ -7,16 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
+starch: {side: et-injera-achetee, dish: {fr: Thon sauté au berbéré, en: Tuna fried with berbere}, alternatives: [et-injera, et-dabo]}
 art: {vessel: enamel, plating: beside, base: flatbread, sauce: minced rust, toppings: [onion purple, chilli green]}
 ingredients:
   - 3 tin tinned_tuna
   - 2 red_onion
   - 2 tomato
   - 2 clove garlic
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tbsp berbere
   - 3 tbsp vegetable_oil
-  - 4 injera
+  - 6 injera for_starch
   - salt
 steps:
   - fr: Émincez les oignons rouges et laissez-les colorer 7 min dans l’huile à feu moyen, tout en hachant l’ail et les tomates.
@@ -27,3 +30,4 @@ steps:
     en: Turn up the heat, add the drained tuna and the chillies, slit lengthways, and toss for 3 min, keeping some chunks. Add salt.
   - fr: Déposez au centre d’une injera et présentez les autres en rouleaux.
     en: Heap in the middle of an injera and offer the others rolled up.
+    for_starch: true

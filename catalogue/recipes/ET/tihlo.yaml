@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: pile, sauce: chunky crimson, toppings: [meatball beige]}
 ingredients:
   - 3 red_onion | hachés | chopped
@@ -17,7 +20,7 @@ ingredients:
   - 400 g beef | en petits dés | finely diced
   - 750 ml water
   - 320 g barley_flour
-  - 120 g yoghurt
+  - 120 g yoghurt optional
   - salt
 steps:
   - fr: Faites brunir les oignons 12 min dans le niter kibbeh, puis ajoutez le berbéré, les tomates et le bœuf.

@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad beige, toppings: [tomato, onion purple, chilli green]}
 ingredients:
   - 7 tomato | bien mûres | very ripe
   - 1 red_onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 lemon
   - 3 tbsp vegetable_oil
   - 100 ml water
