@@ -1,5 +1,5 @@
 title: {fr: Aâdes, en: Aades}
-aliases: [chorba adas, lentilles à l’algérienne]
+aliases: [chorba adas, lentilles à l’algérienne, عدس]
 summary:
   fr: Lentilles en soupe épaisse avec carottes, pommes de terre et vermicelles, le plat d’hiver des cantines et des maisons.
   en: Thick lentil soup with carrots, potatoes and vermicelli, the winter dish of canteens and homes.
@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
 art: {vessel: enamel, plating: pool, sauce: beans brown, toppings: [carrot, potato]}
 ingredients:
   - 300 g lentils

@@ -1,5 +1,5 @@
 title: {fr: Amekfoul, en: Amekfoul}
-aliases: [ameqful, couscous aux légumes vapeur]
+aliases: [ameqful, couscous aux légumes vapeur, أمقفول]
 summary:
   fr: Couscous kabyle sans sauce, mêlé de légumes vapeur et d’huile d’olive, qui salue l’arrivée du printemps.
   en: A sauceless Kabyle couscous tossed with steamed vegetables and olive oil to greet the spring.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous, toppings: [egg, peas, carrot, beans green]}
 ingredients:
   - 280 g couscous

@@ -1,11 +1,13 @@
 title: {fr: Badendjel mchermel, en: Badendjel mchermel}
-aliases: [aubergines à l’ail et au vinaigre]
+aliases: [aubergines à l’ail et au vinaigre, بادنجال مشرمل]
 summary:
   fr: Tranches d’aubergine dorées puis marinées à l’ail et au vinaigre, une entrée froide de l’été.
   en: Aubergine slices browned, then steeped in garlic and vinegar, a cold summer starter.
 type: starter
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 3
 art: {vessel: enamel, plating: pile, toppings: [chips brown, aubergine], finish: herbs}
 ingredients:
   - 2 aubergine | en tranches de 1 cm | in 1 cm slices

@@ -1,5 +1,5 @@
 title: {fr: Batata koucha au poulet, en: Batata koucha with chicken}
-aliases: [batata fel koucha]
+aliases: [batata fel koucha, بطاطا كوشة]
 summary:
   fr: Le plat de poulet et de pommes de terre que l’on portait autrefois au four du boulanger pour le déjeuner.
   en: The tray of chicken and potatoes that used to be carried to the baker’s oven for lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+goes_with: [dz-zroudia-mchermla]
 art: {vessel: enamel, plating: crown, base: tubers orange, toppings: [drumstick, tomato, onion]}
 ingredients:
   - 750 g chicken_thigh

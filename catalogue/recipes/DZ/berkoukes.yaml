@@ -1,5 +1,5 @@
 title: {fr: Berkoukes, en: Berkoukes}
-aliases: [aïch, mardoud, berkoukech]
+aliases: [aïch, mardoud, berkoukech, بركوكس, عيش]
 summary:
   fr: Gros grains de semoule cuits dans un bouillon rouge de poulet et de légumes, pour Yennayer et les soirs de froid.
   en: Large semolina pearls cooked in a red chicken and vegetable broth, for Yennayer and cold evenings.
@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: beans orange, toppings: [drumstick, carrot, chickpeas], finish: herbs}
 ingredients:
   - 280 g berkoukes

@@ -1,11 +1,14 @@
 title: {fr: Bourek à la viande, en: Meat bourek}
-aliases: [bourak, boureks]
+aliases: [bourak, boureks, بوراك]
 summary:
   fr: Cigares croustillants de viande, d’œuf et de fromage, inséparables de la chorba pendant le ramadan.
   en: Crisp cigars of meat, egg and cheese, never far from the soup during Ramadan.
 type: starter
 servings: 5
-minutes: 45
+minutes: 50
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [roll gold, lime yellow], finish: herbs}
 ingredients:
   - 10 brick_pastry
@@ -25,5 +28,5 @@ steps:
     en: Scramble in the eggs and parsley for 1 min, then leave to cool a little.
   - fr: Rabattez les côtés de chaque feuille de brick, posez de la farce et un peu de fromage à une extrémité et roulez serré.
     en: Fold in the sides of each sheet of brick pastry, put filling and a little cheese at one end and roll tightly.
-  - fr: Faites frire 2 min par face dans l’huile à 170 °C, soudure dessous d’abord. Égouttez et servez avec le citron.
-    en: Fry in the oil at 170 °C for 2 min a side, seam down first. Drain and serve with the lemon.
+  - fr: Faites frire 2 min par face et par fournée dans l’huile à 170 °C, soudure dessous d’abord. Égouttez et servez avec le citron.
+    en: Fry in the oil at 170 °C for 2 min a side per batch, seam down first. Drain and serve with the lemon.

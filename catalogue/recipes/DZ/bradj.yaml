@@ -1,5 +1,5 @@
 title: {fr: Bradj, en: Bradj}
-aliases: [mbardja, lbraj]
+aliases: [mbardja, lbraj, براج, مبرجة]
 summary:
   fr: Losanges de semoule fourrés aux dattes et cuits sur la plaque, avec lesquels l’Est fête le printemps.
   en: Griddled semolina diamonds filled with dates, with which the east celebrates spring.
@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 75
+frequency: sometimes
+keeps: 7
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: basket, plating: pile, toppings: [diamond tan, date]}
 ingredients:
   - 450 g coarse_semolina | moyenne | medium

@@ -1,5 +1,5 @@
 title: {fr: Calamars en sauce rouge, en: Squid in red sauce}
-aliases: [chtitha calamar]
+aliases: [chtitha calamar, شطيطحة كلمار]
 summary:
   fr: Anneaux de calamar mijotés à l’ail et au laurier, servis sur du riz dans les villes de la côte.
   en: Squid rings stewed with garlic and bay, served on rice in coastal towns.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: rare
+keeps: 1
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Calamars en sauce rouge, en: Squid in red sauce}, alternatives: [dz-baguette, ma-pain-rond]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [onion white], finish: herbs}
 ingredients:
   - 700 g squid | nettoyés, en anneaux | cleaned, in rings
@@ -17,7 +21,7 @@ ingredients:
   - 2 bay_leaf
   - 2 tbsp olive_oil
   - 200 ml water
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Faites rendre leur eau aux calamars 5 min dans une cocotte à feu vif, puis ajoutez l’huile et l’ail.
@@ -26,5 +30,6 @@ steps:
     en: Add the tomatoes, paprika, bay leaves, water and salt. Simmer, covered, for 40 min, until the rings are no longer rubbery.
   - fr: Pendant ce temps, jetez le riz dans une grande eau salée pour 12 min et égouttez-le.
     en: Meanwhile, drop the rice into plenty of salted boiling water for 12 min and drain it.
-  - fr: Relevez la sauce de cumin et servez-la à côté du riz.
-    en: Season the sauce with the cumin and serve it beside the rice.
+    for_starch: true
+  - fr: Relevez la sauce de cumin, retirez le laurier et servez bien chaud.
+    en: Season the sauce with the cumin, remove the bay leaves and serve very hot.

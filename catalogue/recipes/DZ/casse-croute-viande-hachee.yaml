@@ -1,5 +1,5 @@
 title: {fr: Casse-croûte viande hachée-œuf, en: Mince and egg sandwich}
-aliases: [sandwich complet algérien]
+aliases: [sandwich complet algérien, كاسكروط لحم مرحي]
 summary:
   fr: Viande hachée saisie sur la plaque avec un œuf et du fromage, le « complet » des snacks de quartier.
   en: Mince seared on the hotplate with an egg and cheese, the “complet” of neighbourhood snack bars.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: board, plating: pile, toppings: [sandwich, tomato, leaves light_green]}
 ingredients:
   - 350 g minced_beef
@@ -15,9 +18,9 @@ ingredients:
   - 4 egg
   - 4 processed_cheese
   - 1.5 baguette
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 80 g lettuce
-  - salt
+  - 0.5 tsp salt
 steps:
   - fr: Assaisonnez le bœuf haché d’oignon, de cumin et de sel.
     en: Season the minced beef with the onion, cumin and salt.

@@ -1,5 +1,5 @@
 title: {fr: Chakhchoukha de Biskra, en: Biskra chakhchoukha}
-aliases: [chekhchoukha, shakhshoukha]
+aliases: [chekhchoukha, shakhshoukha, شخشوخة بسكرية]
 summary:
   fr: Feuilles de semoule déchirées, gorgées d’une sauce rouge piquante, le plat des noces aux portes du Sahara.
   en: Torn semolina sheets soaked in a hot red sauce, the wedding dish at the edge of the Sahara.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: macaroni orange, toppings: [meat, chickpeas, chilli green, carrot]}
 ingredients:
   - 550 g fine_semolina
@@ -19,9 +23,10 @@ ingredients:
   - 1 tbsp paprika
   - 3 carrot | fendues | split
   - 1 tin tinned_chickpeas | égouttés | drained
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 6 tbsp vegetable_oil
-  - salt
+  - 1 tsp salt | pour la pâte | for the dough
+  - 1.5 tsp salt | pour la sauce | for the sauce
 steps:
   - fr: Pétrissez la semoule salée 15 min en lui incorporant peu à peu les deux tiers de son poids d’eau tiède, jusqu’à obtenir une pâte très souple. Formez de petites boules, huilez-les et couvrez.
     en: Knead the salted semolina for 15 min, gradually working in two thirds of its weight of warm water, until very supple. Shape small balls, oil them and cover.

@@ -1,5 +1,5 @@
 title: {fr: Chakhchoukha dfer, en: Chakhchoukha dfer}
-aliases: [chakhchoukha de Constantine, chakhchoukhat edfar]
+aliases: [chakhchoukha de Constantine, chakhchoukhat edfar, شخشوخة الظفر]
 summary:
   fr: À Constantine, la galette est pincée en miettes grandes comme l’ongle, passée à la vapeur et beurrée pour les fêtes.
   en: In Constantine the flatbread is pinched into fingernail-sized flakes, steamed and buttered for feasts.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
+frequency: regional
+occasions: [ceremony, eid_fitr]
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [meat, egg, chickpeas]}
 ingredients:
   - 500 g fine_semolina
@@ -20,7 +24,8 @@ ingredients:
   - 1 tin tinned_chickpeas | égouttés | drained
   - 60 g butter
   - 3 egg
-  - salt
+  - 1.5 tsp salt | pour la sauce | for the sauce
+  - 1 tsp salt | pour la pâte | for the dough
 steps:
   - fr: Faites revenir le bœuf 10 min dans un tiers du beurre avec oignons, ail, concentré de tomate, paprika, poivre et sel. Couvrez d’eau largement et cuisez 1 h 40.
     en: Fry the beef in a third of the butter for 10 min with the onions, garlic, tomato purée, paprika, pepper and salt. Cover amply with water and cook for 1 h 40.

@@ -1,5 +1,5 @@
 title: {fr: Chbah essafra, en: Chbah essafra}
-aliases: [chbah safra]
+aliases: [chbah safra, شباح الصفرة]
 summary:
   fr: Losanges d’amande frits puis mijotés dans un jus d’agneau sucré, le plat doux qui clôt les banquets de Constantine.
   en: Almond diamonds fried, then simmered in sweet lamb juices, the sweet course that ends a Constantine banquet.
@@ -7,6 +7,9 @@ type: main
 servings: 6
 minutes: 110
 festive: true
+frequency: regional
+occasions: [ceremony, iftar]
+keeps: 3
 art: {vessel: plate, plating: pool, sauce: clear gold, toppings: [diamond gold, meat, cinnamon]}
 ingredients:
   - 700 g lamb | en morceaux | in pieces
@@ -25,7 +28,7 @@ steps:
     en: Lightly brown the lamb in the smen, add the cinnamon, salt and water, and let it soften, covered, for 1 h 15.
   - fr: Pendant ce temps, liez la poudre d’amande et un tiers du sucre avec les jaunes d’œufs et un peu d’eau de fleur d’oranger. Découpez des losanges de 1 cm d’épaisseur.
     en: Meanwhile, bind the ground almonds and a third of the sugar with the egg yolks and a little orange blossom water. Cut diamonds 1 cm thick.
-  - fr: Trempez-les dans les blancs mousseux et faites-les frire 1 min par face dans l’huile à 165 °C. Égouttez bien.
-    en: Dip them in the frothed whites and fry in the oil at 165 °C for 1 min a side. Drain well.
+  - fr: Trempez-les dans les blancs mousseux et faites-les frire 1 min par face et par fournée dans l’huile à 165 °C. Égouttez bien.
+    en: Dip them in the frothed whites and fry in the oil at 165 °C for 1 min a side per batch. Drain well.
   - fr: Faites bouillir le jus de viande 10 min avec le reste du sucre et de l’eau de fleur d’oranger, puis laissez-y gonfler les losanges 5 min. Servez avec le pain.
     en: Boil the meat juices for 10 min with the remaining sugar and orange blossom water, then let the diamonds swell in it for 5 min. Serve with the bread.

@@ -1,11 +1,14 @@
 title: {fr: Cherbet, en: Cherbet}
-aliases: [cherbet el qares, citronnade de Boufarik]
+aliases: [cherbet el qares, citronnade de Boufarik, شاربات]
 summary:
   fr: Citronnade de la Mitidja à la fleur d’oranger, troublée d’un peu de lait, vendue partout pendant le ramadan.
   en: Mitidja lemonade with orange blossom, clouded with a little milk and sold everywhere in Ramadan.
 type: drink
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: glass, plating: pool, sauce: smooth yellow, toppings: [lime yellow, ice]}
 ingredients:
   - 4 lemon

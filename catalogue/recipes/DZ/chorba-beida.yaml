@@ -1,11 +1,15 @@
 title: {fr: Chorba beïda, en: Chorba beida}
-aliases: [chorba blanche]
+aliases: [chorba blanche, شوربة بيضاء]
 summary:
   fr: Soupe blanche algéroise au poulet et aux vermicelles, liée à l’œuf et au citron, servie aux mariages.
   en: A white Algiers soup of chicken and vermicelli, thickened with egg and lemon and served at weddings.
 type: soup
 servings: 6
 minutes: 60
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 2
+goes_with: [dz-bourek]
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [chickpeas, meat beige, lime yellow], finish: herbs}
 ingredients:
   - 500 g chicken

@@ -1,5 +1,5 @@
 title: {fr: Chorba frik, en: Chorba frik}
-aliases: [djari, jari, chorba frick]
+aliases: [djari, jari, chorba frick, شوربة فريك, جاري]
 summary:
   fr: Soupe d’agneau au blé vert concassé qui rompt le jeûne chaque soir de ramadan, du centre à l’est du pays.
   en: Lamb soup with cracked green wheat that breaks the fast every Ramadan evening in the centre and east.
@@ -7,6 +7,11 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [dz-bourek, ma-dattes-lait, dz-cherbet, dz-kalb-el-louz]
 art: {vessel: bowl, plating: pool, sauce: minced rust, toppings: [meat, chickpeas, lime yellow], finish: herbs}
 ingredients:
   - 250 g boneless_lamb | en petits dés | finely diced

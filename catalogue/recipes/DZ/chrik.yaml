@@ -1,5 +1,5 @@
 title: {fr: Chrik, en: Chrik}
-aliases: [chrik constantinois, cherik]
+aliases: [chrik constantinois, cherik, شريك]
 summary:
   fr: Petites brioches de Constantine au sésame et à la fleur d’oranger, pour le café au lait ou le shour.
   en: Constantine’s small sesame and orange blossom buns, for milky coffee or the pre-dawn meal.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 170
+frequency: regional
+occasions: [suhoor]
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun gold], finish: sesame}
 ingredients:
   - 450 g wheat_flour

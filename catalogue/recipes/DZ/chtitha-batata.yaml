@@ -1,5 +1,5 @@
 title: {fr: Chtitha batata, en: Chtitha batata}
-aliases: [batata bel dersa]
+aliases: [batata bel dersa, شطيطحة بطاطا]
 summary:
   fr: Pommes de terre en sauce rouge aillée où l’on poche des œufs, le dîner des fins de mois.
   en: Potatoes in a garlicky red sauce with eggs poached in it, the end-of-the-month supper.
@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
 art: {vessel: pot, plating: pool, sauce: smooth red, toppings: [potato, poached_egg]}
 ingredients:
   - 1 kg potato | en rondelles de 1 cm | in 1 cm slices
   - 5 clove garlic | pilées | crushed
   - 1 tbsp paprika
   - 1 tsp cumin
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 1 tbsp tomato_paste
   - 3 tbsp vegetable_oil
   - 500 ml water | bouillante | boiling

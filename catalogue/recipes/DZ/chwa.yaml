@@ -1,5 +1,5 @@
 title: {fr: Chwa, en: Chwa}
-aliases: [choua, brochettes d’agneau algériennes]
+aliases: [choua, brochettes d’agneau algériennes, شواء]
 summary:
   fr: Toutes petites brochettes d’agneau, salées et grillées nature, commandées par dizaines aux haltes routières.
   en: Very small lamb skewers, salted and grilled plain, ordered by the dozen at roadside stops.
@@ -7,14 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: enamel, plating: beside, base: loaf, toppings: [skewer, chilli green, tomato]}
 ingredients:
   - 550 g boneless_lamb
   - 30 g lamb_fat
-  - 4 green_chilli
+  - 4 green_chilli optional
   - 2 tomato
   - 2 tsp cumin
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 300 g round_bread
   - salt
 steps:

@@ -1,5 +1,5 @@
 title: {fr: Couscous algérois sauce blanche, en: Algiers white couscous}
-aliases: [taam, kesksou, couscous marqa beida]
+aliases: [taam, kesksou, couscous marqa beida, كسكس, كسكسي بالمرقة البيضاء, طعام]
 summary:
   fr: Le couscous du vendredi à Alger, au bouillon clair parfumé à la cannelle, sans tomate ni piment.
   en: Friday couscous in Algiers, with a pale cinnamon-scented broth and neither tomato nor chilli.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: everyday
+occasions: [friday, ceremony]
+keeps: 3
+freezes: true
+goes_with: [ma-lben]
 advance:
   hours: 12
   fr: Laissez gonfler les pois chiches dans un grand bol d’eau froide.

@@ -1,5 +1,5 @@
 title: {fr: Couscous kabyle aux cornilles, en: Kabyle couscous with black-eyed beans}
-aliases: [seksu]
+aliases: [seksu, كسكس قبائلي, سكسو]
 summary:
   fr: Le couscous sans viande des villages de Kabylie, aux haricots verts et aux cornilles, lustré d’huile d’olive.
   en: The meatless couscous of Kabyle villages, with green and black-eyed beans and a gloss of olive oil.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+occasions: [friday]
+keeps: 3
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: calabash, plating: crown, base: couscous, toppings: [green_beans, beans cream, courgette, carrot]}
 ingredients:
   - 280 g couscous

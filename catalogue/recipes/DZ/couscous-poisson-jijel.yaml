@@ -1,5 +1,5 @@
 title: {fr: Couscous d’orge au poisson, en: Barley couscous with fish}
-aliases: [seksou bel hout, couscous de Jijel]
+aliases: [seksou bel hout, couscous de Jijel, كسكس بالحوت]
 summary:
   fr: Sur la côte de Jijel et de Collo, le mérou remplace la viande sur un couscous d’orge des repas de famille.
   en: On the Jijel and Collo coast, grouper takes the place of meat on barley couscous at family meals.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: crown, base: couscous tan, toppings: [fish_steak, courgette, chilli green]}
 ingredients:
   - 300 g barley_couscous
@@ -15,7 +17,7 @@ ingredients:
   - 4 clove garlic | pilées | crushed
   - 3 tomato | râpées | grated
   - 2 courgette | en quartiers | quartered
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 2 tsp paprika
   - 1 tsp cumin
   - 3 tbsp olive_oil

@@ -1,5 +1,5 @@
 title: {fr: Croquets, en: Croquets}
-aliases: [kroki, croquets algériens]
+aliases: [kroki, croquets algériens, كروكي]
 summary:
   fr: Biscuits secs aux raisins, tranchés en biais, gardés en boîte pour le petit-déjeuner.
   en: Dry raisin biscuits cut on the slant and kept in a tin for breakfast.
@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 50
+frequency: everyday
+keeps: 7
+freezes: true
 art: {vessel: board, plating: pile, toppings: [bread_slice gold, raisin]}
 ingredients:
   - 450 g wheat_flour

@@ -1,5 +1,5 @@
 title: {fr: Douida, en: Douida}
-aliases: [dwida, douaïda]
+aliases: [dwida, douaïda, دويدة]
 summary:
   fr: Vermicelles cuits à la vapeur et gonflés d’un bouillon de poulet à la cannelle, un plat de fête de l’Est, de Jijel à Annaba.
   en: Steamed vermicelli swollen with cinnamon chicken broth, a celebration dish of the east, from Jijel to Annaba.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: regional
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: crown, base: noodles yellow, toppings: [drumstick, egg, chickpeas]}
 ingredients:
   - 350 g vermicelli | moyens, plutôt que des cheveux d’ange | medium, rather than angel hair

@@ -1,11 +1,15 @@
 title: {fr: Dziriette, en: Dziriette}
-aliases: [dziriyat]
+aliases: [dziriyat, دزيريات]
 summary:
   fr: Fines corolles garnies d’amande au citron et imbibées de miel, les « Algéroises » des plateaux de noces.
   en: Thin pastry cups of lemony almond soaked in honey, named after Algiers and served on wedding trays.
 type: dessert
 servings: 10
 minutes: 125
+frequency: rare
+occasions: [ceremony, eid_fitr]
+keeps: 7
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [biscuit yellow, almond], finish: syrup}
 ingredients:
   - 200 g wheat_flour

@@ -1,5 +1,5 @@
 title: {fr: Foul bel kemoun, en: Foul bel kemoun}
-aliases: [chtitha foul, fèves fraîches au cumin]
+aliases: [chtitha foul, fèves fraîches au cumin, فول بالكمون]
 summary:
   fr: Jeunes fèves en sauce courte à l’ail et au cumin, un dîner de printemps sans façon.
   en: Young broad beans in a thick garlic and cumin sauce, an unfussy spring supper.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 3
+goes_with: [ma-lben]
+starch: {side: ma-pain-rond, dish: {fr: Foul bel kemoun, en: Foul bel kemoun}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: clay, plating: beside, base: loaf, sauce: beans green orange, toppings: [lime yellow], finish: spice}
 ingredients:
   - 800 g fresh_broad_beans | écossées | podded
@@ -16,7 +20,7 @@ ingredients:
   - 4 tbsp olive_oil
   - 300 ml water
   - 0.5 lemon
-  - 280 g round_bread
+  - 280 g round_bread for_starch
   - salt
 steps:
   - fr: Parfumez l’huile 1 min avec l’ail et le paprika, sans les laisser foncer.
@@ -25,5 +29,8 @@ steps:
     en: Add the broad beans, water and salt, and boil with the lid on for 15 min.
   - fr: Quand leur peau se ride, ajoutez le cumin et laissez le jus se concentrer 5 min.
     en: When their skins wrinkle, add the cumin and let the juices concentrate for 5 min.
-  - fr: Arrosez d’un filet de citron et servez avec le pain pour saucer.
-    en: Add a squeeze of lemon and serve with the bread for dipping.
+  - fr: Hors du feu, arrosez d’un filet de citron.
+    en: Off the heat, add a squeeze of lemon.
+  - fr: Coupez le pain et ramassez les fèves avec.
+    en: Cut the bread and scoop up the beans with it.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Halwat tabaâ, en: Halwat tabaa}
-aliases: [halwet el tabaa, gâteaux secs à l’emporte-pièce]
+aliases: [halwet el tabaa, gâteaux secs à l’emporte-pièce, حلوة الطابع]
 summary:
   fr: Sablés au citron en forme d’étoiles et de fleurs, les gâteaux du café du matin chez les grands-mères.
   en: Lemon biscuits cut into stars and flowers, what grandmothers put out with morning coffee.
@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 50
+frequency: everyday
+occasions: [eid_fitr]
+keeps: 7
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [biscuit gold], finish: sugar}
 ingredients:
   - 480 g wheat_flour

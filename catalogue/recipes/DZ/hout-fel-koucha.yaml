@@ -1,5 +1,5 @@
 title: {fr: Hout fel koucha, en: Hout fel koucha}
-aliases: [dorade au four à l’algérienne]
+aliases: [dorade au four à l’algérienne, حوت في الكوشة]
 summary:
   fr: Dorades rôties sur un lit de pommes de terre à l’ail et au cumin, le repas du week-end en bord de mer.
   en: Sea bream roasted on a bed of garlic and cumin potatoes, the weekend meal by the sea.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
+goes_with: [dz-badendjel-mchermel]
 art: {vessel: clay, plating: crown, base: tubers gold, toppings: [fish, tomato, lime yellow]}
 ingredients:
   - 1.1 kg sea_bream | écaillées et vidées | scaled and gutted

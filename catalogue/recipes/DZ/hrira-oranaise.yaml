@@ -1,5 +1,5 @@
 title: {fr: Hrira oranaise, en: Oran hrira}
-aliases: [harira oranaise, hrira wahrania]
+aliases: [harira oranaise, hrira wahrania, حريرة وهرانية]
 summary:
   fr: Velouté de légumes moulinés et d’agneau, marqué par le carvi, la soupe du ramadan dans l’Ouest.
   en: A velvety soup of milled vegetables and lamb, marked by caraway, for Ramadan in the west.
@@ -7,6 +7,11 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 85
+frequency: regional
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [dz-maakouda, dz-bourek, ma-dattes-lait, dz-kalb-el-louz]
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [meat, lime yellow], finish: herbs}
 ingredients:
   - 250 g boneless_lamb | en cubes | cubed

@@ -1,5 +1,5 @@
 title: {fr: Kalb el louz, en: Kalb el louz}
-aliases: [qalb ellouz, chamia]
+aliases: [qalb ellouz, chamia, قلب اللوز]
 summary:
   fr: Gâteau de grosse semoule au cœur d’amande, saturé de sirop, roi des veillées de ramadan.
   en: Coarse semolina cake with an almond heart, saturated with syrup, the king of Ramadan nights.
@@ -7,6 +7,10 @@ type: dessert
 servings: 12
 minutes: 270
 festive: true
+frequency: sometimes
+occasions: [iftar]
+keeps: 4
+goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: pile, toppings: [square caramel, almond], finish: syrup}
 ingredients:
   - 500 g coarse_semolina

@@ -1,5 +1,5 @@
 title: {fr: Karantika, en: Karantika}
-aliases: [garantita, calentica, karantita]
+aliases: [garantita, calentica, karantita, كرنتيكة, قرنطيطة]
 summary:
   fr: Flan oranais de pois chiche, glissé tout chaud dans du pain avec du cumin, le déjeuner des écoliers et des ouvriers.
   en: Oran’s baked chickpea custard, slipped hot into bread with cumin as lunch for pupils and workers.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 115
+frequency: everyday
+keeps: 1
 art: {vessel: skillet, plating: pool, base: bake gold, toppings: [bread_slice], finish: spice}
 ingredients:
   - 250 g chickpea_flour
@@ -15,7 +17,7 @@ ingredients:
   - 1 egg
   - 1.5 tsp salt
   - 2 tsp cumin
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 2 baguette
 steps:
   - fr: Mixez la farine de pois chiche avec l’eau, l’huile et le sel. Laissez reposer 1 h cette pâte très liquide.

@@ -1,5 +1,5 @@
 title: {fr: Kesra d’orge, en: Barley kesra}
-aliases: [kesra chaïr, aghroum n temzine]
+aliases: [kesra chaïr, aghroum n temzine, كسرة الشعير]
 summary:
   fr: Galette brune des montagnes, mangée le matin avec de l’huile d’olive et des figues sèches.
   en: A brown mountain flatbread, eaten in the morning with olive oil and dried figs.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 70
+frequency: sometimes
+keeps: 2
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: basket, plating: beside, base: loaf brown, toppings: [date tan]}
 ingredients:
   - 280 g barley_flour
@@ -15,7 +19,7 @@ ingredients:
   - 290 ml water | tiède | warm
   - 1 tsp salt
   - 4 tbsp olive_oil
-  - 6 dried_figs
+  - 6 dried_figs optional
 steps:
   - fr: Malaxez 8 min la farine d’orge, la semoule, la levure, le sel et l’eau. La pâte ressemble à de l’argile et ne s’étire pas.
     en: Work the barley flour, semolina, yeast, salt and water for 8 min. The dough feels like clay and does not stretch.

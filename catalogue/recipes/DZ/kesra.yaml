@@ -1,5 +1,5 @@
 title: {fr: Kesra, en: Kesra}
-aliases: [aghroum akouran, khobz ftir, galette kabyle]
+aliases: [aghroum akouran, khobz ftir, galette kabyle, كسرة]
 summary:
   fr: Galette de semoule sans levain, dense et friable, que l’on rompt dès le matin avec un verre de lben.
   en: A dense, crumbly unleavened semolina flatbread, broken in the morning with a glass of buttermilk.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: everyday
+occasions: [suhoor]
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [triangle tan]}
 ingredients:
   - 400 g fine_semolina

@@ -1,17 +1,19 @@
 title: {fr: Khobiz, en: Khobiz}
-aliases: [khoubeiz, mejjir]
+aliases: [khoubeiz, mejjir, خبيز]
 summary:
   fr: Mauve sauvage étuvée à l’ail avec une poignée de riz, cueillie et cuisinée après les pluies d’hiver.
   en: Wild mallow stewed with garlic and a handful of rice, picked and cooked after the winter rains.
 type: side
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: clay, plating: pool, sauce: leafy dark_green gold, toppings: [olive black, chilli]}
 ingredients:
   - 2 bunch mallow
   - 40 g rice
   - 4 clove garlic | pilées | crushed
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 1 tsp paprika
   - 2 tbsp olive_oil
   - 250 ml water

@@ -1,5 +1,5 @@
 title: {fr: Khobz dar, en: Khobz dar}
-aliases: [khobz eddar, khobz koucha]
+aliases: [khobz eddar, khobz koucha, خبز الدار]
 summary:
   fr: Pain de maison à la semoule, doré à l’œuf et piqué de nigelle, cuit pour le matin de l’Aïd.
   en: Home-baked semolina bread, glazed with egg and flecked with nigella, made for the morning of Eid.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 140
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pool, base: loaf caramel, toppings: [], finish: sesame}
 ingredients:
   - 500 g fine_semolina

@@ -1,11 +1,15 @@
 title: {fr: Khobz el bey, en: Khobz el bey}
-aliases: [khobz tounes]
+aliases: [khobz tounes, خبز الباي, خبز تونس]
 summary:
   fr: Gâteau algérois d’amandes et de chapelure, trempé de sirop, qui accompagne le thé des soirées.
   en: An Algiers cake of almonds and breadcrumbs steeped in syrup, to go with evening tea.
 type: dessert
 servings: 10
 minutes: 110
+frequency: sometimes
+occasions: [iftar]
+keeps: 4
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [almond], finish: syrup}
 ingredients:
   - 180 g ground_almonds

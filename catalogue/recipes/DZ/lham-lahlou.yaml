@@ -1,5 +1,5 @@
 title: {fr: Lham lahlou, en: Lham lahlou}
-aliases: [tajine lahlou, tadjine el hlou, marqa hlouwa]
+aliases: [tajine lahlou, tadjine el hlou, marqa hlouwa, لحم لحلو, طاجين لحلو]
 summary:
   fr: Agneau et fruits secs confits dans un sirop à la fleur d’oranger, servis en fin de repas pour que le ramadan commence en douceur.
   en: Lamb and dried fruit in orange blossom syrup, served at the end of the meal so that Ramadan begins sweetly.
@@ -7,6 +7,10 @@ type: main
 servings: 6
 minutes: 115
 festive: true
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: plate, plating: pool, sauce: clear caramel, toppings: [date black, meat, fruit_cubes orange, almond], finish: syrup}
 ingredients:
   - 800 g lamb_shoulder | en morceaux | in pieces
@@ -17,7 +21,7 @@ ingredients:
   - 1 tbsp smen
   - 2 cinnamon_stick
   - 4 tbsp orange_blossom_water
-  - 40 g almonds | grillées | toasted
+  - 40 g almonds optional | grillées | toasted
   - 800 ml water
   - 1 pinch salt
   - 360 g round_bread

@@ -1,11 +1,16 @@
 title: {fr: Makrout el louz, en: Makrout el louz}
-aliases: [makroud ellouz]
+aliases: [makroud ellouz, مقروط اللوز]
 summary:
   fr: Losanges fondants d’amande au citron, tout blancs de sucre, offerts aux mariages algérois.
   en: Melting almond and lemon diamonds, white with sugar, offered at Algiers weddings.
 type: dessert
 servings: 10
 minutes: 80
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: pile, toppings: [diamond white], finish: sugar}
 ingredients:
   - 380 g ground_almonds

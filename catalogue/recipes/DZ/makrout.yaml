@@ -1,5 +1,5 @@
 title: {fr: Makrout el koucha, en: Makrout el koucha}
-aliases: [makroud au four, maqrout]
+aliases: [makroud au four, maqrout, مقروط الكوشة]
 summary:
   fr: Épais losanges de semoule aux dattes, cuits au four et trempés dans le miel, incontournables à l’Aïd.
   en: Thick semolina and date diamonds, baked and dipped in honey, a must at Eid.
@@ -7,6 +7,11 @@ type: dessert
 servings: 12
 minutes: 210
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [diamond caramel, date], finish: syrup}
 ingredients:
   - 500 g coarse_semolina | moyenne | medium

@@ -1,5 +1,5 @@
 title: {fr: Matlou, en: Matlou}
-aliases: [matlouh, khobz tadjine, tamtunt]
+aliases: [matlouh, khobz tadjine, tamtunt, مطلوع]
 summary:
   fr: Pain de semoule levé cuit sur la plaque, à la mie spongieuse, trempé dans l’huile d’olive au petit-déjeuner.
   en: Spongy leavened semolina bread cooked on a griddle and dipped in olive oil at breakfast.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 100
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: beside, base: loaf gold, sauce: clear khaki}
 ingredients:
   - 500 g fine_semolina

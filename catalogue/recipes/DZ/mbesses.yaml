@@ -1,5 +1,5 @@
 title: {fr: Mbesses, en: Mbesses}
-aliases: [mtaqba, kesra mbessa]
+aliases: [mtaqba, kesra mbessa, مبسس]
 summary:
   fr: Galette de semoule sablée au beurre, coupée en losanges et nappée de miel pour le café.
   en: A buttery, sandy semolina griddle cake, cut into diamonds and drizzled with honey at coffee time.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 40
+frequency: sometimes
+keeps: 3
 art: {vessel: enamel, plating: pile, toppings: [diamond gold], finish: syrup}
 ingredients:
   - 330 g fine_semolina

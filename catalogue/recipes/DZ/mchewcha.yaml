@@ -1,5 +1,5 @@
 title: {fr: Mchewcha, en: Mchewcha}
-aliases: [tahboult n tmellalin, mchawcha]
+aliases: [tahboult n tmellalin, mchawcha, مشوشة]
 summary:
   fr: Épaisse omelette kabyle imbibée de miel, préparée le matin pour les jeunes mères et les invités.
   en: A thick Kabyle omelette cake soaked in honey, made in the morning for new mothers and guests.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: regional
+keeps: 0
 art: {vessel: skillet, plating: pool, base: omelette gold, toppings: [], finish: syrup}
 ingredients:
   - 4 egg

@@ -1,11 +1,16 @@
 title: {fr: Mchewek, en: Mchewek}
-aliases: [mchouek]
+aliases: [mchouek, مشوك]
 summary:
   fr: Bouchées moelleuses hérissées d’amandes concassées, les plus simples des gâteaux de l’Aïd.
   en: Chewy mouthfuls bristling with chopped almonds, the simplest of the Eid cakes.
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [fritter beige, almond]}
 ingredients:
   - 250 g ground_almonds

@@ -1,5 +1,5 @@
 title: {fr: Méchoui des hauts plateaux, en: High plains mechoui}
-aliases: [méchoui de Djelfa]
+aliases: [méchoui de Djelfa, مشوي]
 summary:
   fr: Agneau de la steppe rôti à découvert, arrosé seulement de beurre et d’eau salée, pour honorer les hôtes.
   en: Steppe lamb roasted uncovered and basted only with butter and brine, to honour guests.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 220
 festive: true
+frequency: rare
+occasions: [eid_adha, ceremony]
+keeps: 3
+goes_with: [dz-the-du-sahara]
 art: {vessel: board, plating: beside, base: loaf, toppings: [chop brown, onion, mint]}
 ingredients:
   - 1.6 kg lamb_shoulder

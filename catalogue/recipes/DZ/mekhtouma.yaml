@@ -1,5 +1,5 @@
 title: {fr: Mekhtouma, en: Mekhtouma}
-aliases: [makhtouma, kesra mahchia, mtabga]
+aliases: [makhtouma, kesra mahchia, mtabga, مختومة]
 summary:
   fr: Galette épaisse du Sud, scellée sur une farce piquante d’oignon, de carotte et de graisse de mouton.
   en: A thick southern flatbread sealed round a hot filling of onion, carrot and lamb fat.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: regional
+keeps: 1
+goes_with: [dz-the-du-sahara]
 art: {vessel: basket, plating: pool, base: pie gold, toppings: [chilli green]}
 ingredients:
   - 350 g fine_semolina
@@ -15,12 +18,13 @@ ingredients:
   - 40 g lamb_fat | hachée | chopped
   - 3 onion | hachés | chopped
   - 1 carrot | râpée | grated
-  - 2 green_chilli | hachés | chopped
+  - 2 green_chilli optional | hachés | chopped
   - 2 tbsp tomato_paste
   - 1 tsp ras_el_hanout
-  - salt
+  - 1 tsp salt | pour la pâte | for the dough
+  - 0.5 tsp salt | pour la farce | for the filling
 steps:
-  - fr: Pétrissez 10 min la semoule, l’huile, l’eau et du sel, puis couvrez.
+  - fr: Pétrissez 10 min la semoule, l’huile, l’eau et le sel, puis couvrez.
     en: Knead the semolina, oil, water and salt for 10 min, then cover.
   - fr: Faites fondre la graisse de mouton et cuisez-y 15 min oignons, carotte, piments, concentré de tomate, ras el-hanout et sel.
     en: Melt the lamb fat and cook the onions, carrot, chillies, tomato purée, ras el hanout and salt in it for 15 min.

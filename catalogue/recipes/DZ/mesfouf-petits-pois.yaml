@@ -1,5 +1,5 @@
 title: {fr: Mesfouf aux petits pois, en: Mesfouf with peas}
-aliases: [mesfouf djelbana]
+aliases: [mesfouf djelbana, مسفوف بالجلبانة]
 summary:
   fr: Couscous fin au beurre et aux petits pois nouveaux, un dîner léger de printemps accompagné de lben.
   en: Fine buttered couscous with young peas, a light spring supper taken with buttermilk.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [suhoor]
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous, toppings: [butter, peas]}
 ingredients:
   - 300 g couscous | fin | fine

@@ -1,5 +1,5 @@
 title: {fr: Mesfouf aux raisins secs, en: Mesfouf with raisins}
-aliases: [mesfouf bel zbib]
+aliases: [mesfouf bel zbib, مسفوف بالزبيب]
 summary:
   fr: Le couscous doux du shour, pris avant l’aube pendant le ramadan avec du lait caillé.
   en: The sweet couscous eaten before dawn in Ramadan, with soured milk.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [suhoor]
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous, toppings: [raisin], finish: sugar}
 ingredients:
   - 300 g couscous | fin | fine

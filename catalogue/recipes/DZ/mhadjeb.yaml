@@ -1,5 +1,5 @@
 title: {fr: Mhadjeb, en: Mhadjeb}
-aliases: [mahdjouba, mahjouba, mhajeb]
+aliases: [mahdjouba, mahjouba, mhajeb, محاجب, محجوبة]
 summary:
   fr: Crêpes de semoule pliées sur une compotée d’oignon et de tomate, avalées brûlantes dans la rue à midi.
   en: Semolina pancakes folded over stewed onion and tomato, eaten piping hot in the street at midday.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 1
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: board, plating: pile, toppings: [pancake gold, tomato, chilli green]}
 ingredients:
   - 320 g fine_semolina
@@ -14,9 +18,10 @@ ingredients:
   - 4 onion | émincés | sliced
   - 3 tomato | râpées | grated
   - 1 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 4 tbsp vegetable_oil
-  - salt
+  - 1 tsp salt | pour la pâte | for the dough
+  - 0.5 tsp salt | pour la farce | for the filling
 steps:
   - fr: Salez la semoule, incorporez l’eau petit à petit et pétrissez 15 min, jusqu’à ce que la pâte s’étire sans rompre. Divisez en boules grosses comme un œuf et laissez reposer 40 min à couvert.
     en: Salt the semolina, work in the water gradually and knead for 15 min, until the dough stretches without tearing. Divide into egg-sized balls and rest, covered, for 40 min.

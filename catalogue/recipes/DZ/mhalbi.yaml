@@ -1,11 +1,14 @@
 title: {fr: Mhalbi, en: Mhalbi}
-aliases: [mhalbi algérien]
+aliases: [mhalbi algérien, محلبي]
 summary:
   fr: Crème de riz à la fleur d’oranger décorée de cannelle, servie fraîche après le ftour.
   en: Orange blossom rice cream patterned with cinnamon, served cool after iftar.
 type: dessert
 servings: 6
 minutes: 140
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy white, toppings: [cinnamon], finish: spice}
 ingredients:
   - 800 ml milk

@@ -1,5 +1,5 @@
 title: {fr: Mouna oranaise, en: Oran mouna}
-aliases: [lamona]
+aliases: [lamona, مونة]
 summary:
   fr: Brioche ronde d’Oran à l’orange et à l’anis, coiffée de sucre, tranchée pour le café du matin.
   en: Oran’s round orange and aniseed brioche, capped with sugar and sliced for morning coffee.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 10
 minutes: 260
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pile, toppings: [bun caramel, orange], finish: sugar}
 ingredients:
   - 500 g wheat_flour

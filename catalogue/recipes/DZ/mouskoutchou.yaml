@@ -1,5 +1,5 @@
 title: {fr: Mouskoutchou, en: Mouskoutchou}
-aliases: [mouscoutchou, meskoutcha algérienne]
+aliases: [mouscoutchou, meskoutcha algérienne, موسكوتشو]
 summary:
   fr: Gâteau en couronne très aéré, monté aux blancs en neige, que l’on trempe dans le café au lait.
   en: A very airy ring cake raised with whisked whites, for dunking in milky coffee.
@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 65
+frequency: everyday
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake gold, toppings: [lime yellow], finish: sugar}
 ingredients:
   - 5 egg

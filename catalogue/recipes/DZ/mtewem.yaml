@@ -1,5 +1,5 @@
 title: {fr: Mtewem, en: Mtewem}
-aliases: [mtouem, mthawem]
+aliases: [mtouem, mthawem, مثوم]
 summary:
   fr: Boulettes et agneau dans une sauce à l’ail et au cumin, semés d’amandes, un classique des réceptions algéroises.
   en: Meatballs and lamb in a garlic and cumin sauce, strewn with almonds, a classic for guests in Algiers.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 95
 festive: true
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
+goes_with: [dz-bourek]
 art: {vessel: plate, plating: pool, sauce: smooth tan, toppings: [meatball, meat, chickpeas, almond]}
 ingredients:
   - 500 g lamb | en morceaux | in pieces
@@ -18,13 +23,13 @@ ingredients:
   - 1 egg
   - 3 tbsp breadcrumbs
   - 1 tin tinned_chickpeas | égouttés | drained
-  - 50 g almonds | mondées | blanched
+  - 50 g almonds optional | mondées | blanched
   - 1 tbsp smen
   - 800 ml water
   - 2 round_bread
-  - salt
+  - 1.5 tsp salt
 steps:
-  - fr: Pilez l’ail avec le cumin, le poivre et du sel. Faites revenir l’agneau 8 min dans le smen avec la moitié de cette pâte, à feu doux pour qu’elle ne brûle pas.
+  - fr: Pilez l’ail avec le cumin, le poivre et le sel. Faites revenir l’agneau 8 min dans le smen avec la moitié de cette pâte, à feu doux pour qu’elle ne brûle pas.
     en: Pound the garlic with the cumin, pepper and salt. Fry the lamb in the smen with half this paste for 8 min, gently so that it does not catch.
   - fr: Mouillez avec l’eau et laissez attendrir 55 min sous un couvercle.
     en: Add the water and leave to become tender under a lid for 55 min.

@@ -1,5 +1,5 @@
 title: {fr: Rfis aux dattes, en: Date rfis}
-aliases: [rfiss, rfis tmar]
+aliases: [rfiss, rfis tmar, رفيس]
 summary:
   fr: Galette émiettée pétrie avec des dattes et du beurre, mangée le matin avec du lben dans les Aurès et les oasis.
   en: Crumbled flatbread kneaded with dates and butter, eaten in the morning with buttermilk in the Aurès and the oases.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: regional
+keeps: 3
 art: {vessel: calabash, plating: crown, base: couscous brown, toppings: [butter, date]}
 ingredients:
   - 260 g fine_semolina

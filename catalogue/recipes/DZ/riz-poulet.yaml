@@ -1,5 +1,5 @@
 title: {fr: Rouz bel djedj, en: Rouz bel djedj}
-aliases: [riz au poulet à l’algérienne]
+aliases: [riz au poulet à l’algérienne, روز بالدجاج]
 summary:
   fr: Riz jaune cuit dans le jus du poulet avec carottes et petits pois, le plat du jour des petits restaurants.
   en: Yellow rice cooked in chicken juices with carrots and peas, the daily special of small restaurants.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 1
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [drumstick, peas, carrot, olive green]}
 ingredients:
   - 700 g chicken | en morceaux | in pieces
@@ -14,7 +16,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 2 carrot | en petits dés | finely diced
   - 120 g peas
-  - 12 green_olives
+  - 12 green_olives optional
   - 1 tsp turmeric
   - 1 tsp ras_el_hanout
   - 2 tbsp vegetable_oil

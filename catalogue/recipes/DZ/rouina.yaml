@@ -1,5 +1,5 @@
 title: {fr: Rouina, en: Rouina}
-aliases: [rwina]
+aliases: [rwina, روينة]
 summary:
   fr: Blé grillé et moulu, lié d’eau sucrée, un en-cas nourrissant de l’Est, pris le matin ou au goûter.
   en: Roasted, ground wheat bound with sweetened water, a filling eastern snack for the morning or teatime.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: pile, toppings: [meatball tan, date]}
 ingredients:
   - 250 g wheat_berries

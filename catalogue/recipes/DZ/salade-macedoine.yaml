@@ -1,5 +1,5 @@
 title: {fr: Salade macédoine, en: Algerian macédoine salad}
-aliases: [hors-d’œuvre algérien]
+aliases: [hors-d’œuvre algérien, سلاطة ماسيدوان]
 summary:
   fr: Riz, légumes en dés, thon et œufs à la mayonnaise, le grand plat froid des noces et des soirs d’été.
   en: Rice, diced vegetables, tuna and eggs with mayonnaise, the big cold platter of weddings and summer evenings.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+occasions: [ceremony]
+keeps: 1
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [egg, carrot, green_beans, olive black]}
 ingredients:
   - 180 g rice
@@ -17,7 +20,7 @@ ingredients:
   - 1 tin tinned_tuna
   - 3 tbsp mayonnaise
   - 1 tbsp vinegar
-  - 12 black_olives
+  - 12 black_olives optional
   - salt
 steps:
   - fr: Faites bouillir le riz 12 min dans une casserole d’eau salée.

@@ -1,4 +1,5 @@
 title: {fr: Casse-croûte merguez, en: Merguez sandwich}
+aliases: [كاسكروط مرقاز]
 summary:
   fr: Merguez grillées, poivron et harissa dans une baguette, le dîner pris debout devant le gril.
   en: Grilled merguez, pepper and harissa in a baguette, supper eaten standing by the grill.
@@ -6,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: board, plating: beside, base: baguette, toppings: [sausage rust, pepper green, onion]}
 ingredients:
   - 8 merguez
@@ -13,7 +17,7 @@ ingredients:
   - 2 green_pepper | en lanières | in strips
   - 1 onion | émincé | sliced
   - 2 tomato | en tranches | sliced
-  - 2 tsp harissa
+  - 2 tsp harissa optional
 steps:
   - fr: Grillez les merguez 4 min dans une grande poêle sèche à feu moyen, sans les piquer.
     en: Sear the merguez in a large dry pan over medium heat for 4 min, without pricking them.

@@ -1,5 +1,5 @@
 title: {fr: Sfiria, en: Sfiria}
-aliases: [sfiriya]
+aliases: [sfiriya, سفيرية]
 summary:
   fr: Croquettes de pain et de fromage à la fleur d’oranger autour d’un poulet en sauce blanche, un vieux plat d’Alger pour le ramadan.
   en: Bread and cheese croquettes with orange blossom around chicken in white sauce, an old Algiers dish for Ramadan.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: rare
+occasions: [iftar]
+keeps: 1
 art: {vessel: plate, plating: pool, sauce: smooth gold, toppings: [fritter gold, drumstick, chickpeas]}
 ingredients:
   - 800 g chicken | découpé | jointed
@@ -29,5 +32,5 @@ steps:
     en: Meanwhile, soften the crumbled baguette in the milk for 10 min and squeeze it hard.
   - fr: Travaillez-la avec le fromage, les œufs, l’eau de fleur d’oranger et le reste de cannelle. Façonnez des boules de 3 cm.
     en: Work it with the cheese, eggs, orange blossom water and remaining cinnamon. Shape 3 cm balls.
-  - fr: Dorez-les 5 min dans l’huile à 165 °C. Disposez-les autour du poulet et ne les nappez de sauce qu’à table.
-    en: Fry them in the oil at 165 °C for 5 min. Set them around the chicken and spoon on the sauce only at the table.
+  - fr: Dorez-les 5 min par fournée dans l’huile à 165 °C. Disposez-les autour du poulet et ne les nappez de sauce qu’à table.
+    en: Fry them in the oil at 165 °C for 5 min per batch. Set them around the chicken and spoon on the sauce only at the table.

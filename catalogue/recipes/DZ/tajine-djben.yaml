@@ -1,11 +1,14 @@
 title: {fr: Tajine djben, en: Tajine djben}
-aliases: [tadjine el djeben, tajine jben]
+aliases: [tadjine el djeben, tajine jben, طاجين الجبن]
 summary:
   fr: Gratin ferme de poulet, d’œufs et de fromage, coupé en parts sur les tables de ramadan d’Annaba.
   en: A firm bake of chicken, eggs and cheese, cut into portions on Ramadan tables in Annaba.
 type: starter
 servings: 6
 minutes: 70
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: clay, plating: pool, base: bake gold, toppings: [lime yellow, olive green], finish: herbs}
 ingredients:
   - 300 g chicken_breast
@@ -17,9 +20,9 @@ ingredients:
   - 3 tbsp breadcrumbs
   - 0.5 bunch parsley | haché | chopped
   - 200 ml water
-  - salt
+  - 0.25 tsp salt
 steps:
-  - fr: Cuisez le poulet 20 min à couvert avec l’oignon, l’eau, la moitié du beurre et un peu de sel. Effilochez-le dans son jus.
+  - fr: Cuisez le poulet 20 min à couvert avec l’oignon, l’eau, la moitié du beurre et le sel. Effilochez-le dans son jus.
     en: Cook the chicken, covered, for 20 min with the onion, water, half the butter and a little salt. Shred it into its juices.
   - fr: Battez les œufs avec le fromage fondu écrasé, le fromage râpé, la chapelure et le persil, puis ajoutez le poulet tiédi.
     en: Beat the eggs with the mashed processed cheese, grated hard cheese, breadcrumbs and parsley, then add the cooled chicken.

@@ -1,5 +1,5 @@
 title: {fr: Tajine sferdjel, en: Tajine sferdjel}
-aliases: [marqat sfardjel, tajine de coings]
+aliases: [marqat sfardjel, tajine de coings, طاجين السفرجل]
 summary:
   fr: Coings confits au sucre et à la cannelle avec un peu d’agneau, le plat doux des fêtes d’automne à Constantine.
   en: Quinces candied with sugar and cinnamon beside a little lamb, the sweet course of autumn feasts in Constantine.
@@ -7,6 +7,9 @@ type: main
 servings: 4
 minutes: 115
 festive: true
+frequency: regional
+occasions: [iftar, ceremony]
+keeps: 3
 art: {vessel: tagine, plating: pool, sauce: clear caramel, toppings: [fruit_cubes gold, meat, cinnamon], finish: syrup}
 ingredients:
   - 600 g lamb_shoulder | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Tajine zitoune, en: Tajine zitoune}
-aliases: [tadjine zitoun, poulet aux olives algérien]
+aliases: [tadjine zitoun, poulet aux olives algérien, طاجين الزيتون]
 summary:
   fr: Poulet aux olives vertes et aux carottes en sauce claire, présent à tous les mariages et aux dîners de ramadan.
   en: Chicken with green olives and carrots in a pale sauce, a fixture of weddings and Ramadan dinners.
@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
+goes_with: [dz-bourek]
+starch: {side: ma-pain-rond, dish: {fr: Tajine zitoune, en: Tajine zitoune}, alternatives: [dz-baguette, ci-riz-blanc]}
 art: {vessel: plate, plating: pool, sauce: smooth yellow, toppings: [drumstick, olive green, carrot, mushroom], finish: herbs}
 ingredients:
   - 700 g chicken_thigh
@@ -20,7 +26,7 @@ ingredients:
   - 600 ml water
   - 2 tsp cornflour
   - 0.5 lemon
-  - 1 round_bread
+  - 1 round_bread for_starch
   - salt
 steps:
   - fr: Faites blondir le poulet et l’oignon 10 min dans l’huile avec le curcuma et le laurier. Salez à peine.
@@ -31,5 +37,8 @@ steps:
     en: Meanwhile, boil the olives for 5 min, change the water and repeat to draw out the brine.
   - fr: Ajoutez olives et champignons à la cocotte pour 15 min ; le poulet ne doit plus être rosé à l’os.
     en: Add the olives and mushrooms to the pot for 15 min; the chicken must not be pink at the bone.
-  - fr: Liez avec la fécule délayée dans le jus du citron, faites bouillir 2 min et servez avec le pain.
-    en: Thicken with the cornflour slaked in the lemon juice, boil for 2 min and serve with the bread.
+  - fr: Liez avec la fécule délayée dans le jus du citron et faites bouillir 2 min.
+    en: Thicken with the cornflour slaked in the lemon juice and boil for 2 min.
+  - fr: Disposez le pain en quartiers autour du plat.
+    en: Lay the bread in wedges around the dish.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Tbikha, en: Tbikha}
-aliases: [tbikha bel foul]
+aliases: [tbikha bel foul, طبيخة]
 summary:
   fr: Jardinière sans viande de fèves fraîches, de petits pois et de blettes, cuisinée au retour du marché en avril.
   en: A meatless pot of fresh broad beans, peas and chard, cooked after the market in April.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+goes_with: [ma-lben]
+starch: {side: ma-pain-rond, dish: {fr: Tbikha, en: Tbikha}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: clay, plating: pool, sauce: leafy green orange, toppings: [beans light_green, peas, potato]}
 ingredients:
   - 400 g fresh_broad_beans | écossées | podded
@@ -19,7 +23,7 @@ ingredients:
   - 2 tsp paprika
   - 4 tbsp olive_oil
   - 350 ml water
-  - 200 g round_bread
+  - 200 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir l’oignon 5 min dans l’huile, ajoutez les blettes et laissez-les s’affaisser.
@@ -30,3 +34,4 @@ steps:
     en: Pound the garlic with the coriander, stir into the vegetables and reduce for 7 min, until little juice is left.
   - fr: Dégustez chaud ou tiède, sur des bouchées de pain.
     en: Enjoy hot or warm, on mouthfuls of the bread.
+    for_starch: true

@@ -1,11 +1,16 @@
 title: {fr: Tcharek el ariane, en: Tcharek el ariane}
-aliases: [tcharak]
+aliases: [tcharak, تشاراك العريان]
 summary:
   fr: Croissants sablés fourrés d’amande à la cannelle, servis avec le café de l’Aïd à Alger.
   en: Shortbread crescents filled with cinnamon almonds, served with Eid coffee in Algiers.
 type: dessert
 servings: 10
 minutes: 105
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: pile, toppings: [turnover tan, almond]}
 ingredients:
   - 350 g wheat_flour

@@ -1,5 +1,5 @@
 title: {fr: Tchektchouka aux oignons, en: Onion tchektchouka}
-aliases: [tchoutchouka, tchektchouka bsal]
+aliases: [tchoutchouka, tchektchouka bsal, تشكتشوكة, شكشوكة]
 summary:
   fr: Fondue douce d’oignons et de tomates brouillée aux œufs, vite faite les soirs de chaleur.
   en: A sweet tangle of onions and tomatoes scrambled with eggs, quickly made on hot evenings.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 0
+starch: {side: dz-baguette, dish: {fr: Tchektchouka aux oignons, en: Onion tchektchouka}, alternatives: [dz-kesra-nature, ma-pain-rond]}
 art: {vessel: skillet, plating: pool, sauce: onion orange, toppings: [poached_egg, tomato]}
 ingredients:
   - 5 onion | finement émincés | thinly sliced
@@ -15,7 +18,7 @@ ingredients:
   - 2 tbsp olive_oil
   - 1 tsp paprika
   - 1 bay_leaf
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Faites fondre les oignons 10 min à feu moyen dans l’huile, avec le laurier et du sel, sous un couvercle.
@@ -24,5 +27,8 @@ steps:
     en: Uncover, add the tomatoes and paprika and raise the heat for 10 min to drive off the water.
   - fr: Cassez les œufs dans la poêle, crevez les jaunes et remuez à peine pendant 3 min.
     en: Break the eggs into the pan, burst the yolks and barely stir for 3 min.
-  - fr: Retirez le laurier et mangez à même la poêle avec la baguette.
-    en: Remove the bay leaf and eat from the pan with the baguette.
+  - fr: Retirez le laurier et servez dans la poêle.
+    en: Remove the bay leaf and serve in the pan.
+  - fr: Coupez la baguette en morceaux à tremper.
+    en: Cut the baguette into pieces for dipping.
+    for_starch: true

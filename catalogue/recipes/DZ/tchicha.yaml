@@ -1,5 +1,5 @@
 title: {fr: Tchicha au thym, en: Tchicha with thyme}
-aliases: [dchicha bel zaatar, chorba tchicha]
+aliases: [dchicha bel zaatar, chorba tchicha, تشيشة, دشيشة]
 summary:
   fr: Soupe rouge d’orge concassée au thym, le dîner paysan de l’Ouest quand on a pris froid.
   en: A red cracked-barley soup with thyme, the country supper of the west when someone has a cold.
@@ -7,6 +7,9 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: pool, sauce: minced orange gold, toppings: [chilli green], finish: herbs}
 ingredients:
   - 160 g barley_grits | fine | fine
@@ -15,7 +18,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 2 tsp paprika
   - 2 tsp thyme
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 3 tbsp olive_oil
   - 1.5 l water | bouillante | boiling
   - 240 g round_bread

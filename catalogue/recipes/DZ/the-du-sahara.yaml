@@ -1,11 +1,13 @@
 title: {fr: Thé de Timimoun, en: Timimoun tea}
-aliases: [atay sahraoui, thé saharien]
+aliases: [atay sahraoui, thé saharien, شاي صحراوي, أتاي]
 summary:
   fr: Thé vert bouilli longuement et coiffé de mousse, versé à la veillée dans les oasis du Gourara.
   en: Long-boiled green tea with a head of foam, poured in the evening in the Gourara oases.
 type: drink
 servings: 4
 minutes: 25
+frequency: regional
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy caramel, toppings: [mint]}
 ingredients:
   - 2 tbsp green_tea

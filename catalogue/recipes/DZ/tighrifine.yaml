@@ -1,5 +1,5 @@
 title: {fr: Tighrifine, en: Tighrifine}
-aliases: [baghrir algérien, ghrayef, korsa]
+aliases: [baghrir algérien, ghrayef, korsa, تيغريفين, بغرير, غرايف]
 summary:
   fr: Crêpes de semoule à mille trous, servies le matin à la kabyle, avec de l’huile d’olive et du sucre.
   en: Thousand-hole semolina pancakes, served in the morning the Kabyle way, with olive oil and sugar.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: clay, plating: pile, toppings: [round_pancake yellow], finish: sugar}
 ingredients:
   - 250 g fine_semolina

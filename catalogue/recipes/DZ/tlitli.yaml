@@ -1,5 +1,5 @@
 title: {fr: Tlitli, en: Tlitli}
-aliases: [langues d’oiseau au poulet]
+aliases: [langues d’oiseau au poulet, تليتلي]
 summary:
   fr: Langues d’oiseau passées à la vapeur puis nourries de bouillon, avec poulet, boulettes et œufs, pour les fêtes de Constantine.
   en: Orzo steamed, then fed with broth and topped with chicken, meatballs and eggs for feasts in Constantine.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [drumstick, egg, meatball, chickpeas]}
 ingredients:
   - 500 g orzo
@@ -21,9 +24,10 @@ ingredients:
   - 1 tsp cinnamon
   - 1 tsp black_pepper
   - 1.5 l water
-  - salt
+  - 1.5 tsp salt | pour le bouillon | for the broth
+  - 0.5 tsp salt | pour les boulettes | for the meatballs
 steps:
-  - fr: Étuvez le poulet 10 min dans le smen avec les oignons, la cannelle, la moitié du poivre et du sel. Ajoutez l’eau et cuisez 35 min.
+  - fr: Étuvez le poulet 10 min dans le smen avec les oignons, la cannelle, la moitié du poivre et le sel. Ajoutez l’eau et cuisez 35 min.
     en: Stew the chicken in the smen for 10 min with the onions, cinnamon, half the pepper and salt. Add the water and cook for 35 min.
   - fr: Pendant ce temps, enrobez les langues d’oiseau d’huile et cuisez-les 30 min à la vapeur, en les aspergeant d’eau à mi-cuisson. Faites durcir les œufs à côté.
     en: Meanwhile, coat the orzo in the oil and steam it for 30 min, sprinkling with water halfway. Hard-boil the eggs alongside.

@@ -1,11 +1,13 @@
 title: {fr: Zroudia mchermla, en: Zroudia mchermla}
-aliases: [carottes au carvi]
+aliases: [carottes au carvi, زرودية مشرملة]
 summary:
   fr: Carottes à l’ail, au carvi et au vinaigre, mangées froides en entrée.
   en: Carrots with garlic, caraway and vinegar, eaten cold as a starter.
 type: starter
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
 art: {vessel: plate, plating: pile, toppings: [carrot], finish: herbs}
 ingredients:
   - 6 carrot | en rondelles | sliced

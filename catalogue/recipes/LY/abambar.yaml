@@ -1,11 +1,15 @@
 title: {fr: Abambar, en: Abambar}
-aliases: [abmbar]
+aliases: [abmbar, عبمبر]
 summary:
   fr: Macarons craquelés aux amandes de Tripoli, offerts aux fiançailles et aux mariages.
   en: Crackled almond macaroons from Tripoli, offered at engagements and weddings.
 type: dessert
 servings: 8
 minutes: 45
+frequency: sometimes
+occasions: [ceremony]
+keeps: 7
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: plate, plating: pile, toppings: [biscuit beige, almond]}
 ingredients:
   - 250 g ground_almonds

@@ -1,5 +1,5 @@
 title: {fr: Abrak, en: Abrak}
-aliases: [brak, abraak]
+aliases: [brak, abraak, براك]
 summary:
   fr: Petits rouleaux de blette au riz, à la viande et à l’aneth, présents sur tous les plateaux de fête.
   en: Little chard rolls of rice, meat and dill, found on every celebration platter.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [roll dark_green, lime yellow]}
 ingredients:
   - 800 g chard | à grandes feuilles | large-leaved
@@ -20,11 +23,11 @@ ingredients:
   - 3 tbsp olive_oil
   - 1 lemon
   - 550 ml water
-  - salt
+  - 1.5 tsp salt
 steps:
   - fr: Ébouillantez les feuilles de blette 1 min et coupez-les en carrés grands comme la main. Tapissez une cocotte de leurs côtes.
     en: Scald the chard leaves for 1 min and cut into hand-sized squares. Line a pot with their stalks.
-  - fr: Mêlez le riz rincé, l’agneau haché, l’oignon, le persil, l’aneth, le concentré de tomate, le baharat, l’huile et du sel.
+  - fr: Mêlez le riz rincé, l’agneau haché, l’oignon, le persil, l’aneth, le concentré de tomate, le baharat, l’huile et le sel.
     en: Mix the rinsed rice, minced lamb, onion, parsley, dill, tomato purée, baharat, oil and salt.
   - fr: Roulez un peu de farce dans chaque feuille et serrez les rouleaux en couches dans la cocotte. Lestez-les d’une assiette.
     en: Roll a little filling in each leaf and pack the rolls in layers in the pot. Weigh them down with a plate.

@@ -1,5 +1,5 @@
 title: {fr: Asida au rub, en: Asida with date syrup}
-aliases: [aseeda bil rub]
+aliases: [aseeda bil rub, عصيدة بالرب]
 summary:
   fr: Boule lisse de farine bouillie, cernée de sirop de dattes, pour le matin du Mawlid et les naissances.
   en: A smooth ball of boiled flour in a moat of date syrup, for Mawlid morning and for births.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [ceremony, eid_fitr]
+keeps: 0
 art: {vessel: clay, plating: beside, base: ball cream, sauce: smooth dark_brown gold, toppings: [butter]}
 ingredients:
   - 260 g wheat_flour

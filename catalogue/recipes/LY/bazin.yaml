@@ -1,5 +1,5 @@
 title: {fr: Bazine, en: Bazin}
-aliases: [bazeen]
+aliases: [bazeen, بازين]
 summary:
   fr: Dôme de pâte d’orge entouré d’agneau, de pommes de terre et d’œufs, mangé à la main le vendredi.
   en: A dome of barley dough ringed with lamb, potatoes and eggs, eaten by hand on Fridays.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true
+frequency: everyday
+occasions: [friday, ceremony]
+keeps: 2
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: enamel, plating: beside, base: ball tan, sauce: smooth red orange, toppings: [meat, egg, potato, chilli green]}
 ingredients:
   - 450 g barley_flour
@@ -19,10 +23,11 @@ ingredients:
   - 5 tbsp tomato_paste
   - 1 tsp fenugreek
   - 2 tsp turmeric
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 4 tbsp olive_oil
   - 2.4 l water
-  - salt
+  - 1.5 tsp salt | pour la sauce | for the sauce
+  - 1 tsp salt | pour la pâte | for the dough
 steps:
   - fr: Faites revenir l’oignon, le fenugrec et l’agneau 10 min dans l’huile. Ajoutez curcuma, piment, concentré de tomate, sel et la moitié de l’eau. Laissez mijoter 1 h 25, en ajoutant les pommes de terre à mi-cuisson.
     en: Fry the onion, fenugreek and lamb in the oil for 10 min. Add the turmeric, chilli powder, tomato purée, salt and half the water. Simmer for 1 h 25, adding the potatoes halfway.

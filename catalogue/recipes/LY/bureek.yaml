@@ -1,11 +1,15 @@
 title: {fr: Bourik feuilleté à la viande, en: Libyan bureek}
-aliases: [bureek muwaraq, boureek]
+aliases: [bureek muwaraq, boureek, بوريك]
 summary:
   fr: Petits chaussons de viande épicée servis avec la soupe du ramadan ; une pâte feuilletée toute prête remplace ici celle de la maison.
   en: Small spiced meat turnovers served with the Ramadan soup; ready-made puff pastry stands in here for the home-made dough.
 type: starter
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [triangle gold]}
 ingredients:
   - 380 g puff_pastry

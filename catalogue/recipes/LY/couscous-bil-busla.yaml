@@ -1,5 +1,5 @@
 title: {fr: Couscous bil busla, en: Libyan onion couscous}
-aliases: [kusksu bil busla, couscous libyen]
+aliases: [kusksu bil busla, couscous libyen, كسكسي بالبصلة, كسكس]
 summary:
   fr: Couscous des noces de Tripoli, couvert d’une épaisse couche d’oignons rougis de sauce et de pois chiches.
   en: The wedding couscous of Tripoli, covered in a thick layer of sauce-red onions and chickpeas.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: everyday
+occasions: [friday, ceremony]
+keeps: 3
+freezes: true
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [meat, onion rust, chickpeas]}
 ingredients:
   - 520 g couscous
@@ -16,7 +21,7 @@ ingredients:
   - 1 tin tinned_chickpeas | égouttés | drained
   - 5 tbsp tomato_paste
   - 1 tbsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tsp cinnamon
   - 1 tbsp orange_blossom_water
   - 3 tbsp ghee

@@ -1,5 +1,5 @@
 title: {fr: Ftat, en: Ftat}
-aliases: [ftat misrati]
+aliases: [ftat misrati, فتات]
 summary:
   fr: Galettes très fines de Misrata, cuites deux par deux puis décollées, servies ici avec du miel pour le thé du matin.
   en: Very thin flatbreads from Misrata, cooked in pairs and peeled apart, served here with honey for morning tea.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 100
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: basket, plating: beside, base: chapati, sauce: clear gold, toppings: []}
 ingredients:
   - 280 g wheat_flour

@@ -1,5 +1,5 @@
 title: {fr: Hassa de Derna, en: Derna hassa}
-aliases: [hassa dernawi, hasaa]
+aliases: [hassa dernawi, hasaa, حساء درناوي]
 summary:
   fr: Soupe d’hiver de l’est du pays, à l’agneau et à la tomate, liée à la farine et très parfumée de basilic.
   en: A winter soup of lamb and tomato from the east of the country, thickened with flour and fragrant with basil.
@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: pool, sauce: creamy rust, toppings: [meat, lime yellow], finish: herbs}
 ingredients:
   - 350 g boneless_lamb | en petits dés | finely diced
@@ -14,7 +17,7 @@ ingredients:
   - 0.5 bunch fresh_coriander
   - 6 sprig mint
   - 4 clove garlic
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 2 tomato | râpées | grated
   - 2 tbsp tomato_paste
   - 1 tsp turmeric

@@ -1,5 +1,5 @@
 title: {fr: Magroud au four, en: Baked magrood}
-aliases: [magrood, maqrud]
+aliases: [magrood, maqrud, مقروض]
 summary:
   fr: Gâteaux de semoule et de dattes cuits au four et abreuvés de sirop, incontournables de l’Aïd libyen.
   en: Semolina and date cakes, baked and drenched in syrup, a must at a Libyan Eid.
@@ -7,6 +7,12 @@ type: dessert
 servings: 12
 minutes: 165
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ly-shahi-cacahuetes]
+same_as: dz-makrout
 art: {vessel: enamel, plating: pile, toppings: [diamond caramel], finish: sesame}
 ingredients:
   - 380 g coarse_semolina

@@ -1,5 +1,5 @@
 title: {fr: Makarouna mbawkha, en: Libyan steamed pasta}
-aliases: [makaruna imbaukha]
+aliases: [makaruna imbaukha, مكرونة مبوخة]
 summary:
   fr: Pâtes fines cuites à la vapeur comme un couscous, sous un ragoût d’agneau aux oignons et aux pois chiches, pour un déjeuner en famille.
   en: Fine pasta steamed like couscous, under a stew of lamb, onions and chickpeas, for a family lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 2
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: enamel, plating: crown, base: noodles gold, toppings: [meat, potato, onion rust, chickpeas]}
 ingredients:
   - 320 g vermicelli

@@ -1,5 +1,5 @@
 title: {fr: Mbakbaka, en: Mbakbaka}
-aliases: [imbakbaka, mbekbka]
+aliases: [imbakbaka, mbekbka, مبكبكة]
 summary:
   fr: Pâtes cuites à même une sauce pimentée qui fait « bak-bak », le plat des pique-niques et des soirées entre amis.
   en: Pasta cooked right in a chilli sauce that goes “bak-bak”, the dish of picnics and nights with friends.
@@ -7,13 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 1
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: pot, plating: crown, base: macaroni red, toppings: [drumstick, chilli green]}
 ingredients:
   - 360 g macaroni | courts | short
   - 700 g chicken | en petits morceaux | in small pieces
   - 1 onion | haché | chopped
   - 4 tbsp tomato_paste
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 5 clove garlic | écrasé | crushed
   - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 1 tsp turmeric

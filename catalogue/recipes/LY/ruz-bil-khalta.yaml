@@ -1,5 +1,5 @@
 title: {fr: Ruz bil khalta, en: Ruz bil khalta}
-aliases: [riz khalta]
+aliases: [riz khalta, رز بالخلطة]
 summary:
   fr: Riz jaune couvert d’un mélange de viande, de foie, d’amandes et de raisins, servi aux mariages.
   en: Yellow rice covered with a mix of meat, liver, almonds and raisins, served at weddings.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
+goes_with: [ly-mbattan]
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [meat, almond, raisin]}
 ingredients:
   - 500 g basmati_rice

@@ -1,5 +1,5 @@
 title: {fr: Ruz mbawakh, en: Libyan steamed rice}
-aliases: [ruz imbawakh, riz vapeur libyen]
+aliases: [ruz imbawakh, riz vapeur libyen, رز مبوخ]
 summary:
   fr: Riz cuit à la vapeur d’un ragoût de poulet, puis arrosé de sa sauce, pour le déjeuner en famille.
   en: Rice steamed over a chicken stew and then bathed in its sauce, for the family lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 1
+goes_with: [ly-shahi-cacahuetes]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [drumstick, carrot, chickpeas, raisin]}
 ingredients:
   - 340 g rice
@@ -14,7 +17,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 2 carrot | en tronçons | in chunks
   - 0.5 tin tinned_chickpeas | égouttés | drained
-  - 40 g raisins
+  - 40 g raisins optional
   - 3 tbsp tomato_paste
   - 2 tsp baharat | à défaut de hararat libyen | standing in for Libyan hararat
   - 2 tbsp ghee

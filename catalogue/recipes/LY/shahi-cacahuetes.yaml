@@ -1,11 +1,13 @@
 title: {fr: Thé libyen aux cacahuètes, en: Libyan tea with peanuts}
-aliases: [shahi bil kakawiya]
+aliases: [shahi bil kakawiya, شاهي بالكاكاوية]
 summary:
   fr: Thé très fort coiffé de mousse et garni de cacahuètes, le dernier verre après le repas.
   en: Very strong tea capped with foam and filled with peanuts, the last glass after a meal.
 type: drink
 servings: 4
 minutes: 22
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy dark_brown, toppings: [peanut]}
 ingredients:
   - 1.5 tbsp black_tea

@@ -1,5 +1,5 @@
 title: {fr: Chakchouka au gueddid, en: Shakshuka with dried meat}
-aliases: [shakshouka bil gideed]
+aliases: [shakshouka bil gideed, شكشوكة بالقديد]
 summary:
   fr: Œufs pochés dans la tomate avec de la viande séchée, le petit-déjeuner libyen du vendredi.
   en: Eggs poached in tomato with dried meat, the Libyan Friday breakfast.
@@ -7,11 +7,14 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [friday]
+keeps: 0
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [poached_egg, meat dark_brown, chilli green]}
 ingredients:
   - 100 g dried_beef | ou gueddid de mouton, en petits morceaux | or mutton gideed, in small pieces
   - 5 tomato | en dés | diced
-  - 2 green_chilli | émincés | sliced
+  - 2 green_chilli optional | émincés | sliced
   - 1 onion | haché | chopped
   - 4 egg
   - 0.5 tsp turmeric

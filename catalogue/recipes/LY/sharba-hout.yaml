@@ -1,11 +1,14 @@
 title: {fr: Sharba au poisson, en: Libyan fish soup}
-aliases: [sharbat hoot]
+aliases: [sharbat hoot, شربة حوت]
 summary:
   fr: Soupe de poisson effeuillé au cumin et au citron, qui commence les repas sur le port de Tripoli.
   en: A soup of flaked fish with cumin and lemon that begins meals at Tripoli harbour.
 type: soup
 servings: 4
 minutes: 55
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: minced rust, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 600 g grouper | avec la tête | with the head
@@ -15,7 +18,7 @@ ingredients:
   - 4 clove garlic | écrasé | crushed
   - 2 tbsp tomato_paste
   - 2 tsp cumin
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tbsp olive_oil
   - 1 lemon
   - 1.4 l water

@@ -1,5 +1,5 @@
 title: {fr: Sharba libyenne, en: Libyan sharba}
-aliases: [sharba libiya, shorba arabiya]
+aliases: [sharba libiya, shorba arabiya, شربة ليبية]
 summary:
   fr: Soupe d’agneau épicée finie à la menthe séchée, servie chaque soir du ramadan.
   en: A spiced lamb soup finished with dried mint, served every evening of Ramadan.
@@ -7,6 +7,11 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [ma-dattes-lait, ly-bureek, ly-mbattan]
 art: {vessel: bowl, plating: pool, sauce: minced red orange, toppings: [chickpeas, lime yellow], finish: herbs}
 ingredients:
   - 280 g boneless_lamb | en tout petits dés | very finely diced

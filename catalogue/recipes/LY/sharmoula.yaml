@@ -1,5 +1,5 @@
 title: {fr: Sharmoula libyenne, en: Libyan sharmoula}
-aliases: [slata arabiya, sharmola]
+aliases: [slata arabiya, sharmola, شرمولة]
 summary:
   fr: Salade très juteuse de tomates écrasées et de concombre, où l’on trempe du pain pour déjeuner à la plage.
   en: A very juicy salad of crushed tomatoes and cucumber, with bread dunked in for lunch at the beach.
@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red gold, toppings: [cucumber, onion purple, chilli green]}
 ingredients:
   - 7 tomato | très mûres | very ripe
   - 1 cucumber | en petits dés | finely diced
   - 1 red_onion | haché | chopped
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 4 sprig basil
   - 0.5 lemon
   - 4 tbsp olive_oil

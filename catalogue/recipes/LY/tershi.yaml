@@ -1,18 +1,20 @@
 title: {fr: Tershi, en: Tershi}
-aliases: [chershi, tirshi]
+aliases: [chershi, tirshi, ترشي]
 summary:
   fr: Purée de potiron aillée et citronnée, entrée du shabbat des juifs de Tripoli.
   en: A garlicky, lemony pumpkin mash, a Sabbath starter of the Jews of Tripoli.
 type: starter
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 3
 art: {vessel: clay, plating: pool, base: mash orange, toppings: [lime yellow], finish: spice}
 ingredients:
   - 650 g pumpkin | en cubes | cubed
   - 1 potato | en cubes | cubed
   - 4 clove garlic | écrasé | crushed
   - 1 tsp caraway | moulu | ground
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 lemon
   - 2 tbsp olive_oil
   - salt

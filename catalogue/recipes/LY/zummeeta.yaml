@@ -1,5 +1,5 @@
 title: {fr: Zoumita, en: Zummeeta}
-aliases: [zumita, zamita]
+aliases: [zumita, zamita, زميتة]
 summary:
   fr: Pâte d’orge grillée au cumin et à l’huile d’olive, le petit-déjeuner des bergers et des voyageurs.
   en: A dough of roasted barley with cumin and olive oil, the breakfast of shepherds and travellers.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 art: {vessel: clay, plating: pile, toppings: [fritter tan, date]}
 ingredients:
   - 240 g barley_flour
@@ -14,7 +17,7 @@ ingredients:
   - 1 tsp ground_coriander
   - 220 ml water
   - 3 tbsp olive_oil
-  - 8 dates
+  - 8 dates optional
   - 0.5 tsp salt
 steps:
   - fr: Remuez la farine d’orge 14 min dans une grande poêle à feu moyen, jusqu’à ce qu’elle soit brun clair. Ajoutez cumin, coriandre et sel.

@@ -1,5 +1,5 @@
 title: {fr: Lentilles à la marocaine, en: Moroccan stewed lentils}
-aliases: [adas, aadess, l’adess]
+aliases: [adas, aadess, l’adess, عدس, العدس]
 summary:
   fr: Lentilles mijotées à la tomate, au cumin et à la coriandre, le déjeuner des jours de pluie.
   en: Lentils stewed with tomato, cumin and coriander, the lunch for rainy days.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine, ma-felfla-mechouia, ma-zitoun-mchermel]
+starch: {side: ma-pain-rond, dish: {fr: Lentilles à la marocaine, en: Moroccan stewed lentils}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: beans brown orange, toppings: [chilli green], finish: herbs}
 ingredients:
   - 260 g lentils
@@ -19,7 +24,7 @@ ingredients:
   - 0.5 tsp turmeric
   - 3 tbsp olive_oil
   - 900 ml water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Faites fondre l’oignon 5 min dans l’huile. Ajoutez tomates, ail, paprika et curcuma et laissez réduire 5 min.
@@ -28,5 +33,6 @@ steps:
     en: Tip in the picked-over, rinsed lentils, then the water. Bring to the boil, cover and cook over medium heat for 30 min.
   - fr: "Quand elles sont tendres, salez, ajoutez le cumin et la coriandre et laissez encore 5 min : la sauce doit napper sans être sèche."
     en: Once they are tender, season, add the cumin and coriander and give them 5 min more; the sauce should coat them without being dry.
-  - fr: Versez dans un plat commun et distribuez le pain.
-    en: Pour into one shared dish and pass the bread around.
+  - fr: Rompez le pain en gros morceaux et distribuez-les autour du plat commun.
+    en: Break the bread into large pieces and hand them round the shared dish.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Amlou, en: Amlou}
-aliases: [amlu, pâte d’amandes à l’argan]
+aliases: [amlu, pâte d’amandes à l’argan, أملو]
 summary:
   fr: Pâte coulante du Souss aux amandes grillées, à l’huile d’argan et au miel, où l’on trempe le pain du matin.
   en: A runny paste of roasted almonds, argan oil and honey from the Souss, for dipping the morning bread.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 35
+frequency: regional
+keeps: 7
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: beside, base: loaf, sauce: smooth caramel gold, toppings: [almond]}
 ingredients:
   - 180 g almonds | avec leur peau | skin on

@@ -1,19 +1,21 @@
 title: {fr: Askif, en: Askif}
-aliases: [azkkif, soupe de maïs de l’Atlas]
+aliases: [azkkif, soupe de maïs de l’Atlas, أسكيف]
 summary:
   fr: Soupe amazighe de farine de maïs, fluide et parfumée au thym, bue tôt le matin avec des figues sèches.
   en: A thin Amazigh soup of maize flour and thyme, drunk early in the morning with dried figs.
-type: breakfast
+type: soup
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: creamy yellow gold, toppings: [date tan], finish: herbs}
 ingredients:
   - 150 g maize_flour
   - 1.4 l water
   - 1 tsp thyme
   - 3 tbsp olive_oil
-  - 8 dried_figs
+  - 8 dried_figs optional
   - salt
 steps:
   - fr: Délayez la farine de maïs dans un tiers de l’eau, froide. Faites bouillir le reste avec le thym et du sel.

@@ -1,11 +1,13 @@
 title: {fr: Babbouche, en: Babbouche snail broth}
-aliases: [ghlal, boubouch, escargots à la marocaine]
+aliases: [ghlal, boubouch, escargots à la marocaine, ببوش, غلالة]
 summary:
   fr: Petits escargots dans un bouillon brun aux herbes, vendus au bol sur les places les soirs d’hiver.
   en: Little snails in a dark herbal broth, sold by the bowl in town squares on winter nights.
 type: snack
 servings: 6
 minutes: 130
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear brown, toppings: [snail]}
 ingredients:
   - 1 kg snails | petits, d’élevage, déjà jeûnés | small, farmed and already purged
@@ -14,7 +16,7 @@ ingredients:
   - 2 tsp caraway
   - 1 tbsp thyme
   - 2 tsp ras_el_hanout
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 4 sprig mint
   - 1 orange | le zeste seulement | peel only
   - 2 l water

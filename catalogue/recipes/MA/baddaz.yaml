@@ -1,5 +1,5 @@
 title: {fr: Baddaz au poisson, en: Baddaz with fish}
-aliases: [baddaz, couscous de maïs, badaz]
+aliases: [baddaz, couscous de maïs, badaz, بداز]
 summary:
   fr: Couscous de maïs au poisson et aux navets, repas de famille sur la côte entre Safi et Agadir.
   en: Maize couscous with fish and turnips, a family meal on the coast between Safi and Agadir.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 110
+frequency: regional
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous yellow, toppings: [fish_steak, carrot, roots, cabbage]}
 ingredients:
   - 480 g maize_grits | moyenne, non précuite | medium, not precooked
@@ -16,7 +19,7 @@ ingredients:
   - 4 carrot | fendues | split
   - 3 turnip | en quartiers | quartered
   - 300 g cabbage
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 2 tsp ground_ginger
   - 1 tsp turmeric
   - 1 tsp cumin

@@ -1,5 +1,5 @@
 title: {fr: Baghrir, en: Baghrir}
-aliases: [crêpes mille trous, beghrir, thousand-hole pancakes]
+aliases: [crêpes mille trous, beghrir, thousand-hole pancakes, بغرير]
 summary:
   fr: Crêpes de semoule aux mille trous, cuites d’un seul côté, qui boivent le beurre et le miel du matin.
   en: Thousand-hole semolina pancakes, cooked on one side, that soak up the morning’s butter and honey.
@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 75
+frequency: everyday
+occasions: [iftar, suhoor, eid_fitr]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: pile, toppings: [round_pancake cream, butter], finish: syrup}
 ingredients:
   - 300 g fine_semolina

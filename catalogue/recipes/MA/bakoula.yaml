@@ -1,11 +1,13 @@
 title: {fr: Bakoula, en: Bakoula}
-aliases: [beqoula, khobiza, salade de mauve]
+aliases: [beqoula, khobiza, salade de mauve, بقولة, خبيزة]
 summary:
   fr: Mauve sauvage à la vapeur, revenue avec olives et citron confit, l’entrée de la fin de l’hiver.
   en: Steamed wild mallow fried with olives and preserved lemon, the starter of late winter.
 type: starter
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pool, sauce: leafy dark_green, toppings: [olive purple, lime yellow]}
 ingredients:
   - 2 bunch mallow
@@ -14,7 +16,7 @@ ingredients:
   - 2 tsp paprika
   - 1.5 tsp cumin
   - 0.5 preserved_lemon | en lanières | in strips
-  - 50 g green_olives
+  - 50 g green_olives optional
   - 0.5 lemon
   - 3 tbsp olive_oil
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Batata mchermla, en: Potatoes in chermoula}
-aliases: [batata bel zitoun, tajine de pommes de terre aux olives]
+aliases: [batata bel zitoun, tajine de pommes de terre aux olives, بطاطا مشرملة]
 summary:
   fr: Pommes de terre et olives en sauce rouge au cumin, le dîner des soirs où le placard est vide.
   en: Potatoes and olives in a red cumin sauce, supper for nights when the cupboard is bare.
@@ -7,10 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+goes_with: [ma-salade-marocaine]
 art: {vessel: enamel, plating: pool, sauce: smooth rust, toppings: [potato, olive], finish: herbs}
 ingredients:
   - 1 kg potato | en petits cubes | in small cubes
-  - 80 g green_olives
+  - 80 g green_olives optional
   - 1 tomato | râpée | grated
   - 4 clove garlic | écrasé | crushed
   - 0.5 bunch fresh_coriander | hachée | chopped

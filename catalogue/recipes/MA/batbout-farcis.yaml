@@ -1,5 +1,5 @@
 title: {fr: Batbouts farcis au poulet, en: Chicken-filled batbout}
-aliases: [batbout maamar]
+aliases: [batbout maamar, بطبوط معمر]
 summary:
   fr: Petits pains poches garnis de poulet aux poivrons, servis au ftour ou pour un dîner rapide.
   en: Little pocket breads filled with chicken and peppers, served at ftour or for a quick supper.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+goes_with: [ma-the-menthe, ma-panache]
 art: {vessel: clay, plating: pile, toppings: [turnover cream, pepper red, leaves]}
 ingredients:
   - 360 g pita | à défaut de petits batbouts | standing in for small batbout

@@ -1,5 +1,5 @@
 title: {fr: Batbout, en: Batbout}
-aliases: [mkhamer, toghrift]
+aliases: [mkhamer, toghrift, بطبوط, مخامر]
 summary:
   fr: Petit pain moelleux qui gonfle à la poêle, ouvert le matin sur du beurre et du miel.
   en: A soft little bread that puffs up in the pan, opened in the morning for butter and honey.
@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 90
+frequency: sometimes
+occasions: [iftar, suhoor]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: basket, plating: pile, toppings: [bun cream, butter]}
 ingredients:
   - 230 g wheat_flour

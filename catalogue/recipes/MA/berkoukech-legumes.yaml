@@ -1,5 +1,5 @@
 title: {fr: Berkoukech aux légumes, en: Berkoukech with vegetables}
-aliases: [berkoukes d’Oujda, aïch]
+aliases: [berkoukes d’Oujda, aïch, بركوكش]
 summary:
   fr: Gros grains de semoule dans un bouillon de légumes au fenugrec, la version sans viande d’un plat d’hiver de l’Oriental.
   en: Large semolina pearls in a vegetable broth with fenugreek, the meatless version of a winter dish from eastern Morocco.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: beans orange, toppings: [carrot, beans green], finish: herbs}
 ingredients:
   - 300 g berkoukes

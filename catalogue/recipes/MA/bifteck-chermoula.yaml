@@ -1,4 +1,5 @@
 title: {fr: Bifteck à la chermoula, en: Minute steak with chermoula}
+aliases: [بفتيك مشرمل]
 summary:
   fr: Tranches de bœuf très fines frottées d’ail, de coriandre et de cumin, poêlées pour un dîner de semaine.
   en: Very thin slices of beef rubbed with garlic, coriander and cumin, pan-fried for a weeknight dinner.
@@ -6,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 28
+frequency: sometimes
+keeps: 0
+goes_with: [ma-frites, ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Bifteck à la chermoula, en: Minute steak with chermoula}, alternatives: [ma-frites, dz-baguette]}
 art: {vessel: plate, plating: beside, base: loaf, toppings: [chips brown, tomato, lime yellow], finish: herbs}
 ingredients:
   - 500 g beef_steak | en tranches très fines | very thinly sliced
@@ -16,7 +21,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 3 tomato
   - 0.5 lemon
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Hachez ensemble l’ail et la coriandre, puis liez-les avec le cumin, le paprika, du sel et les deux tiers de l’huile d’olive.
@@ -27,5 +32,8 @@ steps:
     en: Meanwhile, halve the tomatoes and fry them cut side down in the remaining oil for 6 min. Move them to the serving dish.
   - fr: Saisissez la viande à feu vif sans la serrer, 1 min par face, pour qu’elle colore avant que l’ail ne brûle.
     en: Sear the meat over high heat without crowding it, 1 min a side, so that it colours before the garlic burns.
-  - fr: Décollez les sucs avec le jus de citron et un peu d’eau, versez sur la viande et saucez avec le pain.
-    en: Loosen the pan juices with the lemon juice and a little water, pour over the meat and mop up with the bread.
+  - fr: Décollez les sucs avec le jus de citron et un peu d’eau, puis versez sur la viande.
+    en: Loosen the pan juices with the lemon juice and a little water, then pour over the meat.
+  - fr: Servez le pain à côté pour éponger le jus.
+    en: Serve the bread alongside to soak up the juices.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Bissara de pois cassés, en: Split pea bissara}
-aliases: [bissara d jelbana, talkhcha]
+aliases: [bissara d jelbana, talkhcha, بيصارة الجلبانة]
 summary:
   fr: La bissara verte et douce, servie épaisse avec de l’oignon cru pour un déjeuner d’hiver.
   en: The mild green bissara, served thick with raw onion for a winter lunch.
@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: beside, base: loaf, sauce: creamy light_green gold, toppings: [onion], finish: spice}
 ingredients:
   - 280 g split_peas

@@ -1,5 +1,5 @@
 title: {fr: Bissara, en: Bissara}
-aliases: [bessara, baysar, soupe de fèves]
+aliases: [bessara, baysar, soupe de fèves, بيصارة, بصارة]
 summary:
   fr: Purée fluide de fèves sèches, arrosée d’huile d’olive et de cumin, qui réchauffe les matins du Nord.
   en: A loose purée of dried broad beans with olive oil and cumin that warms northern mornings.
@@ -7,6 +7,10 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe]
 advance:
   hours: 8
   fr: Mettez les fèves sèches à tremper dans un grand saladier d’eau.
@@ -17,7 +21,7 @@ ingredients:
   - 4 clove garlic
   - 2 tsp cumin
   - 1 tsp paprika
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 4 tbsp olive_oil
   - 1.3 l water
   - 250 g round_bread

@@ -1,5 +1,5 @@
 title: {fr: Bocadillo de Tanger, en: Tangier bocadillo}
-aliases: [bocadillos, bokadyos]
+aliases: [bocadillos, bokadyos, بوكاديوس]
 summary:
   fr: Baguette débordant de thon, d’œuf, de pomme de terre et d’olives, le repas sur le pouce du Nord.
   en: A baguette overflowing with tuna, egg, potato and olives, the north’s meal on the go.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: regional
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: board, plating: pile, toppings: [sandwich, egg, olive, tomato]}
 ingredients:
   - 1.5 baguette
@@ -16,7 +19,7 @@ ingredients:
   - 2 tomato | en dés | diced
   - 1 carrot | râpée | grated
   - 0.5 red_onion | haché | chopped
-  - 60 g green_olives | dénoyautées | pitted
+  - 60 g green_olives optional | dénoyautées | pitted
   - 2 tbsp mayonnaise
   - salt
 steps:

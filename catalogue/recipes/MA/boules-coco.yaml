@@ -1,11 +1,15 @@
 title: {fr: Boules coco à la confiture, en: Jam and coconut snowballs}
-aliases: [richbond, halwa del kouk]
+aliases: [richbond, halwa del kouk, حلوة الكوك, ريشبوند]
 summary:
   fr: Deux biscuits collés, trempés dans l’abricot et roulés dans la coco, le gâteau d’Aïd de toutes les enfances.
   en: Paired biscuits dipped in apricot and rolled in coconut, the Eid treat of every childhood.
 type: dessert
 servings: 10
 minutes: 80
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 5
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: pile, toppings: [fritter cream, coconut], finish: sugar}
 ingredients:
   - 320 g wheat_flour

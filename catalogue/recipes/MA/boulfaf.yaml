@@ -1,5 +1,5 @@
 title: {fr: Boulfaf, en: Boulfaf}
-aliases: [brochettes de foie à la crépine, zenane]
+aliases: [brochettes de foie à la crépine, zenane, بولفاف]
 summary:
   fr: Brochettes de foie enroulé de crépine, les toutes premières grillades de l’Aïd.
   en: Skewers of liver wrapped in caul fat, the very first thing grilled at Eid.
@@ -8,13 +8,17 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 35
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
+goes_with: [ma-the-menthe, ma-salade-marocaine]
 art: {vessel: plate, plating: pile, toppings: [skewer dark_brown, bread_slice], finish: spice}
 ingredients:
   - 550 g lamb_liver | en tranches épaisses | thickly sliced
   - 80 g lamb_fat | crépine | caul
   - 1 tbsp cumin
   - 2 tsp paprika
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 400 g round_bread
   - salt
 steps:

@@ -1,17 +1,20 @@
 title: {fr: Cigares au jben, en: Fresh cheese cigars}
-aliases: [briouates au fromage, briwat bel jben]
+aliases: [briouates au fromage, briwat bel jben, بريوات بالجبن]
 summary:
   fr: Rouleaux croustillants au fromage frais, aux olives et à la menthe, passés au four pour le ftour.
   en: Crisp rolls of fresh cheese, olives and mint, baked for breaking the fast.
 type: starter
 servings: 6
 minutes: 40
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [roll gold, mint]}
 ingredients:
   - 9 brick_pastry
   - 300 g fresh_cheese | bien égoutté | well drained
   - 1 egg
-  - 50 g green_olives | hachées | chopped
+  - 50 g green_olives optional | hachées | chopped
   - 6 sprig mint | ciselée | shredded
   - 0.5 tsp black_pepper
   - 35 g butter | fondu | melted

@@ -1,5 +1,5 @@
 title: {fr: Brochettes de kefta, en: Kefta skewers}
-aliases: [kefta mechouia, kefta grillée]
+aliases: [kefta mechouia, kefta grillée, كفتة مشوية]
 summary:
   fr: Viande hachée à la menthe et au cumin, grillée avec des tomates comme chez les bouchers du bord des routes.
   en: Mince with mint and cumin, grilled with tomatoes the way roadside butchers do it.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [ma-salade-marocaine, ma-the-menthe, ma-frites]
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer brown, tomato, onion]}
 ingredients:
   - 550 g minced_beef
@@ -18,9 +21,9 @@ ingredients:
   - 1 pinch cinnamon
   - 4 tomato | coupées en deux | halved
   - 400 g round_bread
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Malaxez 3 min le bœuf haché avec l’oignon, le persil, la menthe, le cumin, le paprika, la cannelle et du sel, jusqu’à ce qu’il colle.
+  - fr: Malaxez 3 min le bœuf haché avec l’oignon, le persil, la menthe, le cumin, le paprika, la cannelle et le sel, jusqu’à ce qu’il colle.
     en: Work the minced beef for 3 min with the onion, parsley, mint, cumin, paprika, cinnamon and salt, until tacky.
   - fr: Pressez-le en petits boudins autour de brochettes plates pendant que le gril chauffe.
     en: Squeeze it into short fingers around flat skewers while the grill heats.

@@ -1,5 +1,5 @@
 title: {fr: Brochettes de thon à la chermoula, en: Chermoula tuna skewers}
-aliases: [pinchitos de poisson, qotban del hout]
+aliases: [pinchitos de poisson, qotban del hout, قطبان الحوت]
 summary:
   fr: Cubes de thon marinés au persil, à l’ail et au paprika, vite grillés les soirs d’été sur la côte.
   en: Cubes of tuna marinated in parsley, garlic and paprika, quickly grilled on summer evenings by the coast.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
+goes_with: [ma-taktouka, ma-salade-marocaine]
 art: {vessel: plate, plating: pile, toppings: [skewer tan, pepper green, lime yellow], finish: herbs}
 ingredients:
   - 600 g fresh_tuna | en gros cubes | in large cubes

@@ -1,5 +1,5 @@
 title: {fr: Brochettes de poulet à la chermoula, en: Chermoula chicken skewers}
-aliases: [qotban djaj, pinchitos de poulet]
+aliases: [qotban djaj, pinchitos de poulet, قطبان الدجاج]
 summary:
   fr: Brochettes jaunes de curcuma et de citron, servies le soir dans les snacks avec tomate et oignon.
   en: Skewers yellow with turmeric and lemon, served in the evening at snack bars with tomato and onion.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
+goes_with: [ma-frites, ma-taktouka]
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer gold, tomato, lime yellow]}
 ingredients:
   - 600 g chicken_breast | en cubes | cubed

@@ -1,5 +1,5 @@
 title: {fr: Brochettes de rognons, en: Kidney skewers}
-aliases: [klawi, klaoui]
+aliases: [klawi, klaoui, قطبان الكلاوي]
 summary:
   fr: Rognons d’agneau grillés, trempés dans le sel au cumin, comme chez les grilleurs à la nuit tombée.
   en: Grilled lamb’s kidneys dipped in cumin salt, as at the grill stalls after dark.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: rare
+occasions: [eid_adha]
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer dark_brown, tomato, onion purple], finish: spice}
 ingredients:
   - 600 g kidney | d’agneau | lamb’s

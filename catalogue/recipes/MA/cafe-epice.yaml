@@ -1,11 +1,14 @@
 title: {fr: Café aux épices, en: Moroccan spiced coffee}
-aliases: [qahwa maatra]
+aliases: [qahwa maatra, قهوة معطرة]
 summary:
   fr: Café à la cannelle, au gingembre et au poivre, coupé de lait chaud pour le goûter ou le ftour.
   en: Coffee with cinnamon, ginger and pepper, cut with hot milk at teatime or ftour.
 type: drink
 servings: 4
 minutes: 12
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy brown, toppings: [cinnamon]}
 ingredients:
   - 30 g ground_coffee

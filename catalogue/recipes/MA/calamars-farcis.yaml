@@ -1,5 +1,5 @@
 title: {fr: Calamars farcis à la marocaine, en: Moroccan stuffed squid}
-aliases: [kalamar maamar]
+aliases: [kalamar maamar, كلمار معمر]
 summary:
   fr: Calamars remplis de riz à la chermoula et mijotés dans la tomate, un déjeuner d’été des villes côtières.
   en: Squid filled with chermoula rice and simmered in tomato, a summer lunch in coastal towns.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: rare
+keeps: 1
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [roll cream, olive, lime yellow], finish: herbs}
 ingredients:
   - 800 g squid | nettoyés, avec leurs tentacules | cleaned, with their tentacles

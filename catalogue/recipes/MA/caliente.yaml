@@ -1,11 +1,14 @@
 title: {fr: Caliente de Tanger, en: Tangier caliente}
-aliases: [kalinti, kalinté, karane]
+aliases: [kalinti, kalinté, karane, كالينطي, كاران]
 summary:
   fr: Flan de pois chiches vendu brûlant à la part dans les rues du Nord, à la sortie des écoles.
   en: A chickpea flan sold piping hot by the slice in northern streets when school lets out.
 type: snack
 servings: 6
 minutes: 65
+frequency: regional
+keeps: 1
+same_as: dz-karantika
 art: {vessel: skillet, plating: pool, base: bake gold, toppings: [], finish: spice}
 ingredients:
   - 250 g chickpea_flour
@@ -14,7 +17,7 @@ ingredients:
   - 4 tbsp vegetable_oil
   - 1.5 tsp salt
   - 2 tsp cumin
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
 steps:
   - fr: Mixez la farine de pois chiche, l’eau, les œufs, le sel et les trois quarts de l’huile. Laissez reposer 20 min cet appareil très liquide.
     en: Blend the chickpea flour, water, eggs, salt and three quarters of the oil. Rest the very thin batter for 20 min.

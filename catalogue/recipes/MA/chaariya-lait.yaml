@@ -1,17 +1,19 @@
 title: {fr: Vermicelles au lait, en: Vermicelli in milk}
-aliases: [chaariya bel hlib]
+aliases: [chaariya bel hlib, شعرية بالحليب]
 summary:
   fr: Cheveux d’ange dans du lait sucré à la cannelle, que les enfants réclament matin et soir.
   en: Angel hair in sweet cinnamon milk, which children ask for morning and evening.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: noodles cream, toppings: [cinnamon], finish: spice}
 ingredients:
-  - 180 g vermicelli
-  - 800 ml milk
-  - 300 ml water
+  - 240 g vermicelli
+  - 1 l milk
+  - 400 ml water
   - 2 tbsp sugar
   - 15 g butter
   - 0.5 tsp cinnamon

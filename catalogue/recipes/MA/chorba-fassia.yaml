@@ -1,5 +1,5 @@
 title: {fr: Chorba fassia, en: Chorba fassia}
-aliases: [chorba marocaine]
+aliases: [chorba marocaine, شوربة فاسية]
 summary:
   fr: Bouillon clair au safran, aux petits légumes et aux vermicelles, le dîner léger des maisons de Fès.
   en: A clear saffron broth with diced vegetables and vermicelli, the light supper of Fez households.
@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+goes_with: [ma-dattes-lait]
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [carrot, potato, meat], finish: herbs}
 ingredients:
   - 250 g beef | en petits dés | finely diced

@@ -1,5 +1,5 @@
 title: {fr: Cornes de gazelle, en: Gazelle horns}
-aliases: [kaab el ghazal, kaab ghzal]
+aliases: [kaab el ghazal, kaab ghzal, كعب الغزال]
 summary:
   fr: Croissants de pâte d’amande sous une pâte diaphane, le gâteau le plus raffiné du plateau de thé.
   en: Crescents of almond paste in see-through pastry, the finest thing on the tea tray.
@@ -7,6 +7,11 @@ type: dessert
 servings: 10
 minutes: 230
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: pile, toppings: [turnover cream, almond]}
 ingredients:
   - 330 g ground_almonds

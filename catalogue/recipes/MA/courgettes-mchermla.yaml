@@ -1,11 +1,13 @@
 title: {fr: Courgettes à la chermoula, en: Courgettes in chermoula}
-aliases: [graa khadra mchermla]
+aliases: [graa khadra mchermla, قرعة مشرملة]
 summary:
   fr: Bâtonnets de courgette cuits dans leur marinade et servis froids avant le plat.
   en: Courgette sticks cooked in their marinade and served cold before the main dish.
 type: starter
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pile, toppings: [courgette, lime yellow], finish: spice}
 ingredients:
   - 3 courgette | en bâtonnets | in sticks

@@ -1,5 +1,5 @@
 title: {fr: Couscous belboula, en: Belboula barley couscous}
-aliases: [couscous d’orge, seksou belboula, ibrine]
+aliases: [couscous d’orge, seksou belboula, ibrine, كسكس بلبولة, كسكس الشعير]
 summary:
   fr: Couscous d’orge des campagnes, à l’agneau, aux navets et aux fèves, pour les vendredis d’hiver.
   en: Country barley couscous with lamb, turnips and broad beans, for winter Fridays.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 140
+frequency: sometimes
+occasions: [friday]
+keeps: 3
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous tan, toppings: [meat, roots, pumpkin, beans green]}
 ingredients:
   - 550 g barley_couscous

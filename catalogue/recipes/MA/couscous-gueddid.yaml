@@ -1,5 +1,5 @@
 title: {fr: Couscous au gueddid, en: Couscous with gueddid}
-aliases: [couscous d’Achoura, seksou bel gueddid]
+aliases: [couscous d’Achoura, seksou bel gueddid, كسكس بالقديد]
 summary:
   fr: Le couscous de l’Achoura, dont le bouillon tire sa force de la viande séchée gardée depuis l’Aïd.
   en: The Ashura couscous, whose broth draws its strength from dried meat kept since Eid.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: rare
+keeps: 3
+goes_with: [ma-lben]
 advance:
   hours: 12
   fr: Dessalez le bœuf séché au frais dans de l’eau changée deux fois. Faites tremper les pois chiches à part.
@@ -21,7 +24,7 @@ ingredients:
   - 4 carrot | fendues | split
   - 3 turnip | en quartiers | quartered
   - 500 g pumpkin | en morceaux | in pieces
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 2 tsp ground_coriander
   - 1 tsp turmeric
   - 3 tbsp olive_oil

@@ -1,5 +1,5 @@
 title: {fr: Couscous au lait et aux navets, en: Couscous with milk and turnips}
-aliases: [seksou bel hlib]
+aliases: [seksou bel hlib, كسكس بالحليب]
 summary:
   fr: Couscous paysan de printemps, sans viande, dont le bouillon de navets et de fèves est adouci de lait.
   en: A meatless farm couscous for spring, its turnip and broad bean broth softened with milk.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [potato white, beans green, courgette]}
 ingredients:
   - 300 g couscous

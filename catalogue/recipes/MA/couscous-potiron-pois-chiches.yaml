@@ -1,5 +1,5 @@
 title: {fr: Couscous au potiron et pois chiches, en: Pumpkin and chickpea couscous}
-aliases: [seksou bel graa hamra]
+aliases: [seksou bel graa hamra, كسكس بالقرعة الحمراء]
 summary:
   fr: Couscous d’automne au potiron, aux oignons et aux raisins secs, ici dans sa version sans viande.
   en: An autumn couscous with pumpkin, onions and raisins, here in its meatless version.
@@ -7,13 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+occasions: [friday]
+keeps: 3
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: plate, plating: crown, base: couscous, toppings: [pumpkin, chickpeas, raisin, onion]}
 ingredients:
   - 280 g couscous
   - 900 g pumpkin | en larges tranches | in wide slices
   - 3 onion | en quartiers | quartered
   - 1 tin tinned_chickpeas | rincés | rinsed
-  - 40 g raisins
+  - 40 g raisins optional
   - 1 tsp ground_ginger
   - 1 cinnamon_stick
   - 1 pinch saffron

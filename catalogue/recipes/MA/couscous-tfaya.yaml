@@ -1,5 +1,5 @@
 title: {fr: Couscous tfaya, en: Couscous tfaya}
-aliases: [couscous aux oignons et raisins secs, seksou tfaya]
+aliases: [couscous aux oignons et raisins secs, seksou tfaya, كسكس بالتفاية]
 summary:
   fr: Couscous de réception au poulet, coiffé d’oignons et de raisins secs caramélisés à la cannelle.
   en: A chicken couscous for guests, topped with onions and raisins caramelised with cinnamon.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 100
 festive: true
+frequency: sometimes
+occasions: [friday, ceremony]
+keeps: 3
+freezes: true
+goes_with: [ma-lben]
 art: {vessel: plate, plating: crown, base: couscous, toppings: [onion caramel, drumstick, raisin, chickpeas]}
 ingredients:
   - 500 g couscous

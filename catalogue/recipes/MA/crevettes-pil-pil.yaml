@@ -1,5 +1,5 @@
 title: {fr: Crevettes pil-pil, en: Pil-pil prawns}
-aliases: [tajine de crevettes, qamroun pil-pil]
+aliases: [tajine de crevettes, qamroun pil-pil, قمرون بيل بيل]
 summary:
   fr: Crevettes bouillonnant dans la tomate, l’ail et le piment, servies le soir à Tanger dans un poêlon de terre.
   en: Prawns bubbling in tomato, garlic and chilli, served in a clay dish on Tangier evenings.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: regional
+keeps: 1
+goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Crevettes pil-pil, en: Pil-pil prawns}, alternatives: [dz-baguette, ci-riz-blanc]}
 art: {vessel: clay, plating: pool, sauce: chunky red orange, toppings: [prawn, chilli], finish: herbs}
 ingredients:
   - 750 g prawns
@@ -18,7 +22,7 @@ ingredients:
   - 1 bay_leaf
   - 0.5 bunch parsley | haché | chopped
   - 4 tbsp olive_oil
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Faites frémir l’ail et le laurier 1 min dans l’huile. Ajoutez tomates, paprika, cumin, piment et sel, et laissez réduire 10 min.
@@ -27,5 +31,6 @@ steps:
     en: Meanwhile, peel and devein the prawns.
   - fr: Jetez-les dans la sauce avec le persil et cuisez 4 min à feu vif, juste le temps qu’elles rosissent.
     en: Throw them into the sauce with the parsley and cook over high heat for 4 min, just until pink.
-  - fr: Posez le plat encore grésillant sur la table, avec le pain.
-    en: Set the dish on the table still sizzling, with the bread.
+  - fr: Coupez le pain et servez-le dès que le plat arrive, encore grésillant, sur la table.
+    en: Cut the bread and serve it as the dish reaches the table, still sizzling.
+    for_starch: true

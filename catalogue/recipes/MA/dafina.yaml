@@ -1,5 +1,5 @@
 title: {fr: Dafina, en: Dafina}
-aliases: [skhina, adafina]
+aliases: [skhina, adafina, سخينة, دفينة]
 summary:
   fr: Le plat du shabbat des juifs marocains, où bœuf, œufs, blé et pommes de terre brunissent des heures au four.
   en: The Moroccan Jewish Sabbath dish, in which beef, eggs, wheat and potatoes brown for hours in the oven.
@@ -8,6 +8,9 @@ meals: [lunch]
 servings: 6
 minutes: 450
 festive: true
+frequency: regional
+keeps: 3
+goes_with: [ma-salade-betteraves, ma-khizou-mchermel]
 advance:
   hours: 12
   fr: La veille, mettez les pois chiches à tremper.

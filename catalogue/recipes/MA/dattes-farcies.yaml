@@ -1,11 +1,15 @@
 title: {fr: Dattes farcies, en: Stuffed dates}
-aliases: [tmar maamar]
+aliases: [tmar maamar, تمر معمر]
 summary:
   fr: Dattes à la pâte d’amande et aux noix, présentées aux mariés et aux hôtes à leur arrivée.
   en: Dates with almond paste and walnuts, offered to newlyweds and to guests as they arrive.
 type: dessert
 servings: 8
 minutes: 25
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 7
+goes_with: [ma-lait-amandes]
 art: {vessel: plate, plating: pile, toppings: [date, almond]}
 ingredients:
   - 320 g dates | grosses et moelleuses | large and soft

@@ -1,5 +1,5 @@
 title: {fr: Dchicha à la tomate, en: Dchicha barley soup}
-aliases: [dchicha hamra, tchicha marocaine]
+aliases: [dchicha hamra, tchicha marocaine, دشيشة]
 summary:
   fr: Soupe d’orge concassée à la tomate et aux fèves, le souper des campagnes.
   en: Cracked barley soup with tomato and broad beans, the supper of the countryside.
@@ -7,6 +7,11 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [ma-dattes-lait]
 art: {vessel: clay, plating: pool, base: porridge orange, toppings: [beans green], finish: herbs}
 ingredients:
   - 260 g barley_grits

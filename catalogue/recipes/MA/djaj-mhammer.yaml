@@ -1,5 +1,5 @@
 title: {fr: Poulet mhammer, en: Chicken mhammer}
-aliases: [djaj mhamer, djaj bel daghmira, poulet des mariages]
+aliases: [djaj mhamer, djaj bel daghmira, poulet des mariages, دجاج محمر, دجاج بالدغميرة]
 summary:
   fr: Le poulet entier des noces, braisé puis doré au four et nappé de daghmira, une compotée d’oignons au foie.
   en: The whole wedding chicken, braised, browned in the oven and coated in daghmira, an onion and liver reduction.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: sometimes
+occasions: [ceremony, eid_fitr]
+keeps: 3
+freezes: true
+goes_with: [ma-zaalouk, ma-taktouka, ma-frites]
 advance:
   hours: 8
   fr: Mixez l’ail, la coriandre, la pulpe du citron confit, le gingembre, le curcuma, le safran et du sel. Enduisez-en le poulet jusque sous la peau et réservez au frais.
@@ -25,7 +30,7 @@ ingredients:
   - 2 pinch saffron
   - 1 tbsp smen
   - 4 tbsp vegetable_oil
-  - 100 g green_olives
+  - 100 g green_olives optional
   - 250 ml water
   - 500 g round_bread
   - salt

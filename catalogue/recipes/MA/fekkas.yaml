@@ -1,5 +1,5 @@
 title: {fr: Fekkas, en: Fekkas}
-aliases: [feqqas, croquets marocains]
+aliases: [feqqas, croquets marocains, فقاص]
 summary:
   fr: Fines tranches deux fois cuites aux amandes et aux raisins, trempées dans le verre du matin.
   en: Thin twice-baked slices with almonds and raisins, dunked in the morning glass.
@@ -7,6 +7,12 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 190
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
+same_as: dz-croquets
 art: {vessel: basket, plating: pile, toppings: [bread_slice gold, almond, raisin]}
 ingredients:
   - 420 g wheat_flour

@@ -1,11 +1,13 @@
 title: {fr: Poivrons grillés au citron confit, en: Grilled peppers with preserved lemon}
-aliases: [felfla mechouia]
+aliases: [felfla mechouia, فلفلة مشوية]
 summary:
   fr: Lanières de poivron fumé à l’huile d’olive, une entrée d’été préparée sur les braises du kanoun.
   en: Smoky pepper strips in olive oil, a summer starter made over the brazier.
 type: starter
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
 art: {vessel: enamel, plating: pile, toppings: [pepper green, pepper red, lime yellow]}
 ingredients:
   - 3 green_pepper

@@ -1,5 +1,5 @@
 title: {fr: Ftour beldi, en: Country breakfast}
-aliases: [petit-déjeuner beldi, œufs au cumin]
+aliases: [petit-déjeuner beldi, œufs au cumin, فطور بلدي]
 summary:
   fr: Œuf frit à l’huile d’olive, cumin, jben et olives noires, l’assiette du matin de tous les cafés.
   en: Egg fried in olive oil with cumin, fresh cheese and black olives, every café’s morning plate.
@@ -7,13 +7,17 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: beside, base: loaf, toppings: [poached_egg, olive black, cheese white], finish: spice}
 ingredients:
   - 4 egg
   - 3 tbsp olive_oil
   - 1 tsp cumin
   - 120 g fresh_cheese
-  - 60 g black_olives
+  - 60 g black_olives optional
   - 320 g round_bread
   - salt
 steps:

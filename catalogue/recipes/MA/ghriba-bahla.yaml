@@ -1,11 +1,16 @@
 title: {fr: Ghriba bahla, en: Ghriba bahla}
-aliases: [ghoriba bahla]
+aliases: [ghoriba bahla, غريبة البهلة]
 summary:
   fr: Sablés craquelés au sésame qui s’effritent dans la bouche, servis avec le thé de l’après-midi.
   en: Cracked sesame shortbreads that crumble in the mouth, served with afternoon tea.
 type: dessert
 servings: 10
 minutes: 50
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [biscuit gold], finish: sesame}
 ingredients:
   - 340 g wheat_flour

@@ -1,11 +1,16 @@
 title: {fr: Ghriba à la noix de coco, en: Coconut ghriba}
-aliases: [ghriba smida, ghoriba del kouk]
+aliases: [ghriba smida, ghoriba del kouk, غريبة الكوك]
 summary:
   fr: Biscuits moelleux de semoule et de coco, blancs de sucre, préparés par plaques entières pour l’Aïd.
   en: Chewy semolina and coconut biscuits, white with sugar, baked by the trayful for Eid.
 type: dessert
 servings: 10
 minutes: 55
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: basket, plating: pile, toppings: [biscuit cream], finish: sugar}
 ingredients:
   - 200 g desiccated_coconut

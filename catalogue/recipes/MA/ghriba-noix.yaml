@@ -1,11 +1,16 @@
 title: {fr: Ghriba aux noix, en: Walnut ghriba}
-aliases: [ghriba del guergaa]
+aliases: [ghriba del guergaa, غريبة الكركاع]
 summary:
   fr: Macarons fondants sans farine aux noix de l’Atlas, réservés aux fiançailles et aux fêtes.
   en: Fudgy flourless macaroons of Atlas walnuts, kept for engagements and feasts.
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [biscuit brown], finish: sugar}
 ingredients:
   - 280 g walnuts

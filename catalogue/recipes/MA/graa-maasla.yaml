@@ -1,18 +1,22 @@
 title: {fr: Potiron confit au miel, en: Honeyed pumpkin}
-aliases: [graa maasla]
+aliases: [graa maasla, قرعة معسلة]
 summary:
   fr: Purée de potiron caramélisée à la cannelle, servie parmi les salades des repas de fête.
   en: Pumpkin purée caramelised with cinnamon, served among the salads at festive meals.
 type: starter
 servings: 6
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: mash orange, toppings: [cinnamon], finish: sesame}
 ingredients:
   - 1.2 kg pumpkin | pelé, en morceaux | peeled, in chunks
   - 3 tbsp honey
   - 1 tsp cinnamon
   - 30 g butter
-  - 1 tbsp sesame_seeds | grillées | toasted
+  - 1 tbsp sesame_seeds optional | grillées | toasted
   - 1 pinch salt
 steps:
   - fr: Étuvez le potiron 25 min à couvert avec le sel et un fond d’eau.

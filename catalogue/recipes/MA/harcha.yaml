@@ -1,5 +1,5 @@
 title: {fr: Harcha, en: Harcha}
-aliases: [harsha, galette de semoule marocaine]
+aliases: [harsha, galette de semoule marocaine, حرشة]
 summary:
   fr: Galette de semoule sablée cuite à la poêle, fendue et tartinée de jben au petit-déjeuner.
   en: A crumbly pan-cooked semolina cake, split and spread with fresh cheese at breakfast.
@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: basket, plating: pile, toppings: [patty gold, cheese white]}
 ingredients:
   - 360 g fine_semolina

@@ -1,11 +1,14 @@
 title: {fr: Harira au carvi, en: Caraway harira}
-aliases: [harira kerouiya, harira karwiya]
+aliases: [harira kerouiya, harira karwiya, حريرة الكروية]
 summary:
   fr: Soupe blanche de Fès au carvi, à la menthe et au citron, bue pour alléger les repas de l’Aïd.
   en: A white Fez soup of caraway, mint and lemon, sipped to lighten the meals of Eid.
 type: soup
 servings: 4
 minutes: 25
+frequency: regional
+occasions: [eid_adha]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [mint, lime yellow], finish: spice}
 ingredients:
   - 90 g wheat_flour

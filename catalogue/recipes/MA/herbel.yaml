@@ -1,5 +1,5 @@
 title: {fr: Herbel, en: Herbel}
-aliases: [harbel, soupe de blé au lait]
+aliases: [harbel, soupe de blé au lait, هربل]
 summary:
   fr: Blé mondé crevé dans le lait et la fleur d’oranger, le petit-déjeuner du matin de l’Aïd.
   en: Hulled wheat burst in milk with orange blossom, the breakfast of Eid morning.
@@ -8,6 +8,9 @@ meals: [breakfast]
 servings: 6
 minutes: 140
 festive: true
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 2
 advance:
   hours: 10
   fr: Lavez le blé et laissez-le tremper toute la nuit.

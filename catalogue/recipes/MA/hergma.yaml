@@ -1,5 +1,5 @@
 title: {fr: Hergma, en: Hergma}
-aliases: [kouraine, kar3in, pieds de veau aux pois chiches]
+aliases: [kouraine, kar3in, pieds de veau aux pois chiches, هركمة, كرعين]
 summary:
   fr: Pieds de veau ou de bœuf mijotés des heures avec pois chiches et blé, un plat onctueux et généreux des grands froids.
   en: Calf’s or cow’s feet simmered for hours with chickpeas and wheat, a sticky, generous dish for the coldest days.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 270
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe]
 advance:
   hours: 12
   fr: Faites tremper séparément les pois chiches et le blé.
@@ -16,7 +21,7 @@ ingredients:
   - 1.8 kg cow_foot | nettoyé et tronçonné | cleaned and cut up
   - 220 g chickpeas
   - 100 g wheat_berries
-  - 60 g raisins
+  - 60 g raisins optional
   - 2 onion | hachés | chopped
   - 8 clove garlic
   - 1 tbsp paprika

@@ -1,12 +1,15 @@
 title: {fr: Hssoua belboula, en: Barley and milk soup}
-aliases: [hsoua, belboula au lait]
+aliases: [hsoua, belboula au lait, حسوة بلبولة]
 summary:
   fr: Soupe blanche d’orge au lait, au cumin et à l’huile d’olive, bue au réveil en hiver.
   en: A white soup of barley and milk with cumin and olive oil, sipped first thing in winter.
-type: breakfast
+type: soup
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: sometimes
+occasions: [iftar, suhoor]
+keeps: 2
 art: {vessel: clay, plating: pool, base: porridge cream, toppings: [], finish: spice}
 ingredients:
   - 180 g barley_grits

@@ -1,12 +1,15 @@
 title: {fr: Soupe de semoule à l’anis, en: Semolina and aniseed soup}
-aliases: [hssoua d smida, smida bel nafaa]
+aliases: [hssoua d smida, smida bel nafaa, حسوة السميدة]
 summary:
   fr: Soupe douce et safranée que l’on prend avec des dattes le matin ou avant l’aube du ramadan.
   en: A mild saffron soup taken with dates in the morning or before dawn in Ramadan.
-type: breakfast
+type: soup
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [date]}
 ingredients:
   - 150 g coarse_semolina

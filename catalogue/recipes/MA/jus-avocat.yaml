@@ -1,11 +1,14 @@
 title: {fr: Jus d’avocat au lait, en: Avocado milkshake}
-aliases: [assir avoca]
+aliases: [assir avoca, عصير الأفوكا]
 summary:
   fr: Avocat mixé avec du lait et des dattes, le grand verre nourrissant des mahlabas.
   en: Avocado blended with milk and dates, the big filling glass of the corner dairy.
 type: drink
 servings: 4
 minutes: 8
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: creamy light_green, toppings: [date]}
 ingredients:
   - 2 avocado | mûrs | ripe

@@ -1,11 +1,14 @@
 title: {fr: Jus de betterave à l’orange, en: Beetroot and orange juice}
-aliases: [assir barba]
+aliases: [assir barba, عصير الباربا]
 summary:
   fr: Un jus pourpre et doux, très présent sur les tables de rupture du jeûne.
   en: A sweet purple juice, often on the table when the fast is broken.
 type: drink
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: glass, plating: pool, sauce: smooth crimson, toppings: [orange]}
 ingredients:
   - 1 beetroot | pelée, en dés | peeled and diced

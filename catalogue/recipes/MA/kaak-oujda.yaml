@@ -1,5 +1,5 @@
 title: {fr: Kaak d’Oujda, en: Oujda kaak}
-aliases: [kaak oujdi]
+aliases: [kaak oujdi, كعك وجدة]
 summary:
   fr: Couronnes sèches à l’anis et au fenouil, qui se gardent des semaines pour le petit-déjeuner.
   en: Dry rings with aniseed and fennel that keep for weeks of breakfasts.
@@ -7,6 +7,11 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 165
+frequency: regional
+occasions: [eid_fitr]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: basket, plating: pile, toppings: [ring caramel], finish: sesame}
 ingredients:
   - 500 g wheat_flour

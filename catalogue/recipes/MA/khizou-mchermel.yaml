@@ -1,11 +1,14 @@
 title: {fr: Khizou mchermel, en: Chermoula carrots}
-aliases: [carottes à la chermoula, salade de carottes au cumin]
+aliases: [carottes à la chermoula, salade de carottes au cumin, خيزو مشرمل]
 summary:
   fr: Rondelles de carotte marinées à l’ail, au cumin et au citron, servies froides en entrée.
   en: Carrot rounds marinated in garlic, cumin and lemon, served cold as a starter.
 type: starter
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+same_as: dz-zroudia-mchermla
 art: {vessel: plate, plating: pile, toppings: [carrot, lime yellow], finish: herbs}
 ingredients:
   - 6 carrot | en rondelles épaisses | thickly sliced

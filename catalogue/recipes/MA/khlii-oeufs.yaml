@@ -1,5 +1,5 @@
 title: {fr: Œufs au khlii, en: Eggs with khlii}
-aliases: [bid bel khlii, khlea and eggs]
+aliases: [bid bel khlii, khlea and eggs, بيض بالخليع]
 summary:
   fr: Œufs cuits dans la graisse de la viande confite, le petit-déjeuner du dimanche dans les cafés de Fès.
   en: Eggs cooked in the fat of preserved beef, Sunday breakfast in the cafés of Fez.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 12
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: tagine, plating: pool, base: omelette cream, toppings: [poached_egg, meat dark_brown], finish: spice}
 ingredients:
   - 140 g khlii

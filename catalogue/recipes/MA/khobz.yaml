@@ -1,11 +1,14 @@
 title: {fr: Khobz, en: Khobz}
-aliases: [khobz dyal dar, pain marocain, kesra marocaine]
+aliases: [khobz dyal dar, pain marocain, kesra marocaine, خبز الدار]
 summary:
   fr: Le pain rond et plat de chaque repas, à la croûte assez ferme pour servir de couvert.
   en: The round, flat loaf of every meal, with a crust firm enough to serve as cutlery.
 type: side
 servings: 6
 minutes: 115
+frequency: everyday
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: beside, base: loaf, toppings: []}
 ingredients:
   - 350 g wheat_flour

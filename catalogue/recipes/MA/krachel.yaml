@@ -1,5 +1,5 @@
 title: {fr: Krachel, en: Krachel}
-aliases: [grissat, qrachel, brioches à l’anis]
+aliases: [grissat, qrachel, brioches à l’anis, قراشل]
 summary:
   fr: Petites brioches à l’anis, au sésame et à la fleur d’oranger, pour le matin ou le goûter.
   en: Small buns with aniseed, sesame and orange blossom, for morning or teatime.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 170
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe, ma-cafe-epice]
 art: {vessel: basket, plating: pile, toppings: [bun caramel], finish: sesame}
 ingredients:
   - 480 g wheat_flour

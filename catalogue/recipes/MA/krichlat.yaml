@@ -1,11 +1,14 @@
 title: {fr: Krichlat, en: Krichlat}
-aliases: [qrichlat, fekkas d’Achoura]
+aliases: [qrichlat, fekkas d’Achoura, قريشلات]
 summary:
   fr: Minuscules biscuits à l’anis, mêlés de fruits secs et distribués aux enfants pour l’Achoura.
   en: Tiny aniseed biscuits, mixed with dried fruit and handed out to children at Ashura.
 type: snack
 servings: 8
 minutes: 55
+frequency: sometimes
+keeps: 7
+goes_with: [ma-the-menthe]
 art: {vessel: bowl, plating: pile, toppings: [chickpeas gold, raisin], finish: sesame}
 ingredients:
   - 300 g wheat_flour

@@ -1,11 +1,14 @@
 title: {fr: Lait d’amandes à la fleur d’oranger, en: Almond milk with orange blossom}
-aliases: [assir louz, jus d’amande]
+aliases: [assir louz, jus d’amande, عصير اللوز]
 summary:
   fr: Boisson blanche et parfumée, servie glacée à l’accueil des invités d’un mariage.
   en: A fragrant white drink, served ice-cold to welcome wedding guests.
 type: drink
 servings: 4
 minutes: 50
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 1
 art: {vessel: glass, plating: pool, sauce: frothy white, toppings: [almond]}
 ingredients:
   - 130 g almonds

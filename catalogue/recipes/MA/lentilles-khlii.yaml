@@ -1,5 +1,5 @@
 title: {fr: Lentilles au khlii et au potiron, en: Lentils with khlii and pumpkin}
-aliases: [adas bel khlii]
+aliases: [adas bel khlii, عدس بالخليع]
 summary:
   fr: Lentilles d’hiver à la mode de Fès, enrichies de viande confite et de potiron.
   en: Winter lentils in the Fez style, enriched with preserved meat and pumpkin.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine]
 art: {vessel: clay, plating: pool, sauce: beans brown, toppings: [pumpkin, meat dark_brown]}
 ingredients:
   - 230 g lentils
@@ -15,7 +19,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 2 tomato | râpées | grated
   - 2 tsp paprika
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 900 ml water
   - 240 g round_bread
   - salt

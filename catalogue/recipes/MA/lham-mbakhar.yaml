@@ -1,5 +1,5 @@
 title: {fr: Agneau à la vapeur, en: Steamed lamb}
-aliases: [lham mbakhar, lham mfouar]
+aliases: [lham mbakhar, lham mfouar, لحم مبخر, لحم مفور]
 summary:
   fr: Épaule cuite à la seule vapeur jusqu’à fondre, mangée avec sel et cumin pendant l’Aïd.
   en: Shoulder cooked in steam alone until it melts, eaten with salt and cumin during Eid.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 185
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
+goes_with: [ma-salade-marocaine, ma-the-menthe]
 art: {vessel: clay, plating: beside, base: loaf, toppings: [chop tan, onion], finish: spice}
 ingredients:
   - 1.5 kg lamb_shoulder | en gros morceaux | in large pieces

@@ -1,5 +1,5 @@
 title: {fr: Lham mhammer, en: Lamb mhammer}
-aliases: [lham mhamer, l’ham m’hammar, agneau mhammer]
+aliases: [lham mhamer, l’ham m’hammar, agneau mhammer, لحم محمر]
 summary:
   fr: Épaule d’agneau braisée au paprika et au cumin puis dorée au four, pour l’Aïd et les grandes réunions de famille.
   en: Lamb shoulder braised with paprika and cumin, then browned in the oven, for Eid and big family gatherings.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 165
 festive: true
+frequency: sometimes
+occasions: [eid_adha, ceremony]
+keeps: 3
+freezes: true
+goes_with: [ma-zaalouk, ma-taktouka]
 advance:
   hours: 6
   fr: Frottez l’épaule d’agneau avec l’ail, le cumin, le gingembre, le safran, du sel et les deux tiers du paprika. Couvrez et réservez au réfrigérateur.
@@ -23,7 +28,7 @@ ingredients:
   - 2 pinch saffron
   - 2 tbsp vegetable_oil
   - 1 tbsp smen
-  - 60 g almonds | mondées | blanched
+  - 60 g almonds optional | mondées | blanched
   - 600 ml water
   - 500 g round_bread
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Loubia khadra, en: Green beans in tomato}
-aliases: [haricots verts à la marocaine]
+aliases: [haricots verts à la marocaine, لوبيا خضراء]
 summary:
   fr: Haricots verts longuement mijotés dans la tomate et l’ail, la version sans viande d’un plat d’été mangé avec du pain.
   en: Green beans cooked soft in tomato and garlic, the meatless version of a summer dish eaten with bread.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-zitoun-mchermel]
 art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red, toppings: [green_beans]}
 ingredients:
   - 800 g green_beans

@@ -1,5 +1,5 @@
 title: {fr: Loubia à la marocaine, en: Moroccan loubia}
-aliases: [haricots blancs en sauce, loubya]
+aliases: [haricots blancs en sauce, loubya, لوبيا]
 summary:
   fr: Haricots blancs crémeux à la tomate et au gingembre, le plat chaud des gargotes en hiver.
   en: Creamy white beans with tomato and ginger, the warming winter dish of cheap eateries.
@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine, ma-felfla-mechouia, ma-chou-fleur-frit]
+same_as: dz-loubia
+starch: {side: ma-pain-rond, dish: {fr: Loubia à la marocaine, en: Moroccan loubia}, alternatives: [ma-khobz, dz-baguette]}
 advance:
   hours: 12
   fr: Couvrez largement les haricots blancs d’eau froide et laissez-les gonfler.
@@ -23,7 +29,7 @@ ingredients:
   - 1 tsp cumin
   - 3 tbsp olive_oil
   - 1 l water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Égouttez les haricots, faites-les bouillir à gros bouillons 10 min dans une eau neuve et égouttez-les de nouveau.
@@ -32,5 +38,8 @@ steps:
     en: Stew the onion, tomatoes and garlic in the oil for 8 min with the paprika and ginger.
   - fr: Ajoutez les haricots et l’eau, couvrez et laissez mijoter 1 h 10, jusqu’à ce qu’ils fondent sous la langue.
     en: Add the beans and the water, cover and simmer for 1 h 10, until they melt on the tongue.
-  - fr: Salez, ajoutez le cumin et le persil et laissez épaissir 5 min. Servez en assiette creuse, le pain en guise de cuillère.
-    en: Season, add the cumin and parsley and thicken for 5 min. Serve in soup plates, using the bread as a spoon.
+  - fr: Salez, ajoutez le cumin et le persil et laissez épaissir 5 min. Servez en assiette creuse.
+    en: Season, add the cumin and parsley and thicken for 5 min. Serve in soup plates.
+  - fr: Coupez le pain en quartiers, qui tiendront lieu de cuillère.
+    en: Cut the bread into wedges to use as spoons.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Pain d’orge mahrach, en: Mahrach barley bread}
-aliases: [khobz chaïr, mahrash]
+aliases: [khobz chaïr, mahrash, محراش, خبز الشعير]
 summary:
   fr: Pain d’orge dense et craquelé, mangé le matin avec du fromage frais et de l’huile d’olive.
   en: A dense, cracked barley loaf, eaten in the morning with fresh cheese and olive oil.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 105
+frequency: sometimes
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: board, plating: beside, base: loaf tan, toppings: [cheese white]}
 ingredients:
   - 230 g barley_flour

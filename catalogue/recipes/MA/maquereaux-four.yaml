@@ -1,5 +1,5 @@
 title: {fr: Maquereaux au four, en: Tray-baked mackerel}
-aliases: [lata del hout, kabaila au four]
+aliases: [lata del hout, kabaila au four, كابايلا في الفران]
 summary:
   fr: La plaque de poisson et de pommes de terre que l’on porte à midi au four public.
   en: The tray of fish and potatoes that is carried to the public oven at midday.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 2
+goes_with: [ma-salade-marocaine]
 art: {vessel: enamel, plating: crown, base: tubers gold, toppings: [fish grey, tomato, pepper green, lime yellow]}
 ingredients:
   - 900 g mackerel | vidés | gutted

@@ -1,5 +1,5 @@
 title: {fr: Mderbel au potiron, en: Lamb with sweet pumpkin mderbel}
-aliases: [lham mderbel, graa mderbla]
+aliases: [lham mderbel, graa mderbla, لحم بالقرعة مدربلة]
 summary:
   fr: Agneau au safran coiffé d’une purée de potiron caramélisée, une vieille recette citadine des repas d’automne.
   en: Saffron lamb topped with caramelised pumpkin purée, an old city recipe for autumn meals.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: rare
+keeps: 3
+freezes: true
 art: {vessel: tagine, plating: pool, sauce: smooth orange, toppings: [meat, pumpkin], finish: sesame}
 ingredients:
   - 750 g lamb
@@ -17,7 +20,7 @@ ingredients:
   - 1 tsp cinnamon
   - 3 tbsp honey
   - 3 tbsp vegetable_oil
-  - 2 tsp sesame_seeds
+  - 2 tsp sesame_seeds optional
   - 450 ml water
   - 320 g round_bread
   - salt

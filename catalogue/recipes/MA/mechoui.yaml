@@ -1,5 +1,5 @@
 title: {fr: Méchoui d’épaule d’agneau, en: Mechoui lamb shoulder}
-aliases: [mechwi, choua]
+aliases: [mechwi, choua, مشوي]
 summary:
   fr: Épaule rôtie très lentement, que l’on effiloche avec les doigts et trempe dans le sel et le cumin les jours de fête.
   en: Very slowly roasted shoulder, pulled apart by hand and dipped in salt and cumin on feast days.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 260
 festive: true
+frequency: rare
+occasions: [eid_adha, ceremony]
+keeps: 3
+goes_with: [ma-salade-marocaine, ma-zaalouk, ma-the-menthe]
+same_as: dz-mechoui
 art: {vessel: board, plating: beside, base: loaf, toppings: [chop caramel], finish: spice}
 ingredients:
   - 1.6 kg lamb_shoulder

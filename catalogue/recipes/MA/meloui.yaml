@@ -1,5 +1,5 @@
 title: {fr: Meloui, en: Meloui}
-aliases: [mlaoui marocain, malwi]
+aliases: [mlaoui marocain, malwi, ملوي]
 summary:
   fr: Crêpe ronde roulée en escargot, dont on déroule la spirale au petit-déjeuner.
   en: A round pancake coiled like a snail, its spiral pulled apart at breakfast.
@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 95
+frequency: sometimes
+occasions: [iftar, suhoor]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: pile, toppings: [round_pancake gold]}
 ingredients:
   - 280 g fine_semolina

@@ -1,5 +1,5 @@
 title: {fr: Meskouta à l’orange, en: Orange meskouta}
-aliases: [meskouta, kika]
+aliases: [meskouta, kika, مسكوتة]
 summary:
   fr: Le gâteau en couronne des goûters, dont les dernières tranches font le petit-déjeuner du lendemain.
   en: The teatime ring cake, whose last slices make the next day’s breakfast.
@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 60
+frequency: everyday
+keeps: 4
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pool, base: cake gold, toppings: [orange]}
 ingredients:
   - 3 egg

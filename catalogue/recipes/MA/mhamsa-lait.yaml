@@ -1,5 +1,5 @@
 title: {fr: Mhamsa au lait, en: Mhamsa in milk}
-aliases: [mhamsa bel hlib]
+aliases: [mhamsa bel hlib, محمصة بالحليب]
 summary:
   fr: Petites perles de semoule cuites dans le lait, le bol réconfortant du matin ou d’un souper léger.
   en: Little semolina pearls cooked in milk, a comforting bowl for the morning or a light supper.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 art: {vessel: clay, plating: pool, sauce: beans cream, toppings: [butter]}
 ingredients:
   - 240 g berkoukes | à petits grains | small-grained

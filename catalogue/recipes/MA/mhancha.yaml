@@ -1,5 +1,5 @@
 title: {fr: M’hancha, en: M’hancha}
-aliases: [mhencha, serpent aux amandes]
+aliases: [mhencha, serpent aux amandes, محنشة]
 summary:
   fr: Long rouleau d’amandes lové en serpent et lustré de miel, dont chaque invité casse un morceau.
   en: A long almond roll coiled like a snake and glazed with honey, from which each guest breaks a piece.
@@ -7,6 +7,10 @@ type: dessert
 servings: 10
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 4
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pool, base: pie caramel, toppings: [almond], finish: syrup}
 ingredients:
   - 8 brick_pastry

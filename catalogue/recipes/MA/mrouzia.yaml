@@ -1,5 +1,5 @@
 title: {fr: Mrouzia, en: Mrouzia}
-aliases: [mrozia, m’rouzia]
+aliases: [mrozia, m’rouzia, مروزية]
 summary:
   fr: Agneau confit au miel, aux raisins secs et au ras el-hanout, préparé dans les jours qui suivent l’Aïd el-Kébir.
   en: Lamb slow-cooked with honey, raisins and ras el hanout, made in the days after Eid al-Adha.
@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 170
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 4
+freezes: true
+goes_with: [ma-the-menthe]
 advance:
   hours: 8
   fr: Frottez l’agneau de ras el-hanout, de gingembre, de safran et de sel, et gardez-le au frais.

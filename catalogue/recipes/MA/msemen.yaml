@@ -1,12 +1,17 @@
 title: {fr: Msemen, en: Msemen}
-aliases: [msemmen, rghaif]
+aliases: [msemmen, rghaif, مسمن, رغايف]
 summary:
   fr: Crêpe carrée feuilletée, mangée chaude avec du miel au petit-déjeuner comme au goûter.
   en: A flaky square pancake, eaten hot with honey at breakfast and teatime alike.
-type: breakfast
+type: snack
 meals: [breakfast]
 servings: 6
 minutes: 90
+frequency: everyday
+occasions: [iftar, suhoor, eid_fitr]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [pancake gold], finish: syrup}
 ingredients:
   - 300 g wheat_flour

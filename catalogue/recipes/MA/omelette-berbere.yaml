@@ -1,5 +1,5 @@
 title: {fr: Omelette berbère, en: Berber omelette}
-aliases: [tajine d’œufs]
+aliases: [tajine d’œufs, طاجين البيض]
 summary:
   fr: Œufs battus qui gonflent sous le couvercle du tajine sur des oignons et des poivrons, le repas des gîtes du Sud.
   en: Beaten eggs puffed under the tagine lid over onions and peppers, the guesthouse meal of the south.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe, ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, base: omelette, toppings: [tomato, pepper green, olive black], finish: herbs}
 ingredients:
   - 7 egg
@@ -15,7 +18,7 @@ ingredients:
   - 3 tomato | en dés | diced
   - 0.5 bunch fresh_coriander | hachée | chopped
   - 1 tsp ras_el_hanout
-  - 20 g black_olives
+  - 20 g black_olives optional
   - 2 tbsp olive_oil
   - 360 g round_bread
   - salt

@@ -1,4 +1,5 @@
 title: {fr: Omelette aux crevettes, en: Prawn omelette}
+aliases: [أومليط بالقمرون]
 summary:
   fr: Omelette moelleuse aux petites crevettes, à l’ail et au cumin, commandée le soir dans les snacks du Nord.
   en: A soft omelette with small prawns, garlic and cumin, an evening order in northern snack bars.
@@ -6,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: regional
+keeps: 0
+goes_with: [ma-salade-marocaine]
 art: {vessel: skillet, plating: pool, base: omelette yellow, toppings: [prawn, olive], finish: herbs}
 ingredients:
   - 8 egg
@@ -14,11 +18,11 @@ ingredients:
   - 0.5 bunch parsley
   - 1 tsp cumin
   - 2 tbsp olive_oil
-  - 50 g green_olives
+  - 50 g green_olives optional
   - 320 g round_bread
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Ciselez le persil et battez-le avec les œufs, la moitié du cumin et du sel. Hachez l’ail.
+  - fr: Ciselez le persil et battez-le avec les œufs, la moitié du cumin et le sel. Hachez l’ail.
     en: Snip the parsley and beat it with the eggs, half the cumin and some salt. Chop the garlic.
   - fr: Faites rosir les crevettes 3 min avec l’ail dans l’huile d’olive, à feu vif, jusqu’à ce que leur eau soit évaporée.
     en: Fry the prawns with the garlic in the olive oil for 3 min over high heat, until they are pink and their liquid has gone.

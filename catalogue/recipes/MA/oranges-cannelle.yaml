@@ -1,18 +1,20 @@
 title: {fr: Oranges à la cannelle, en: Oranges with cinnamon}
-aliases: [limoun bel qarfa]
+aliases: [limoun bel qarfa, ليمون بالقرفة]
 summary:
   fr: Rondelles d’orange glacées à la cannelle, la fin habituelle d’un repas de tajine.
   en: Chilled orange slices with cinnamon, the usual ending to a tagine meal.
 type: dessert
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [orange, mint], finish: spice}
 ingredients:
   - 5 orange
   - 1 tbsp orange_blossom_water
   - 1 tbsp icing_sugar
   - 1 tsp cinnamon
-  - 2 sprig mint
+  - 2 sprig mint optional
 steps:
   - fr: Retirez l’écorce et toute la peau blanche des oranges, tranchez-les et ôtez les pépins.
     en: Remove the peel and all the white pith from the oranges, slice them and pick out the pips.

@@ -1,5 +1,5 @@
 title: {fr: Ourkimen, en: Ourkimen}
-aliases: [urkimen, orkimen]
+aliases: [urkimen, orkimen, أوركيمن]
 summary:
   fr: Potée de céréales et de légumes secs de l’Anti-Atlas pour Yennayer, le nouvel an amazigh, ici dans sa version sans viande.
   en: An Anti-Atlas pot of grains and pulses for Yennayer, the Amazigh new year, here in its meatless version.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 170
 festive: true
+frequency: regional
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Faites tremper ensemble le blé, le maïs, les pois chiches et les fèves.

@@ -1,11 +1,14 @@
 title: {fr: Panaché de fruits, en: Panaché fruit juice}
-aliases: [jus panaché]
+aliases: [jus panaché, عصير باناشي]
 summary:
   fr: Fruits du jour mixés dans du jus d’orange pressé, commandés au comptoir à toute heure.
   en: The day’s fruit blended into fresh orange juice, ordered at the counter at any hour.
 type: drink
 servings: 4
 minutes: 12
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: frothy pink, toppings: [orange, banana]}
 ingredients:
   - 7 orange

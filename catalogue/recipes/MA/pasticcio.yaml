@@ -1,5 +1,5 @@
 title: {fr: Pasticcio des snacks, en: Snack-bar pasticcio}
-aliases: [pasticcio marocain, pastitchio]
+aliases: [pasticcio marocain, pastitchio, باستيتشيو]
 summary:
   fr: Gratin de frites, de poulet et de béchamel, le plat préféré des lycéens dans les snacks de Casablanca.
   en: A bake of chips, chicken and white sauce, the students’ favourite in Casablanca snack bars.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: pool, base: bake gold, toppings: [olive black], finish: herbs}
 ingredients:
   - 900 g potato | en frites | cut into chips
@@ -21,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Séchez les pommes de terre et faites-les frire 10 min par fournée dans l’huile à 175 °C. Égouttez et salez.
-    en: Dry the potatoes and fry them in the oil at 175 °C for 10 min a batch. Drain and season.
+    en: Dry the potatoes and fry them in the oil at 175 °C for 10 min per batch. Drain and season.
   - fr: Faites sauter le poulet au paprika 7 min dans le beurre, jusqu’à ce qu’il soit cuit à cœur.
     en: Sauté the chicken with the paprika in the butter for 7 min, until cooked through.
   - fr: Poudrez de farine, versez le lait peu à peu et remuez 5 min pour obtenir une sauce nappante.

@@ -1,5 +1,5 @@
 title: {fr: Pastilla aux fruits de mer, en: Seafood pastilla}
-aliases: [pastilla au poisson, bastila del hout]
+aliases: [pastilla au poisson, bastila del hout, بسطيلة الحوت]
 summary:
   fr: La pastilla salée et relevée des mariages, garnie de crevettes, de calamars, de poisson et de vermicelles.
   en: The savoury, spicy wedding pastilla, filled with prawns, squid, fish and vermicelli.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 1
 art: {vessel: plate, plating: pool, base: pie gold, toppings: [prawn, lime yellow], finish: herbs}
 ingredients:
   - 12 brick_pastry
@@ -20,7 +23,7 @@ ingredients:
   - 4 clove garlic | écrasé | crushed
   - 2 tsp paprika
   - 2 tsp cumin
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 1 lemon
   - 80 g butter | fondu | melted
   - 50 g hard_cheese | râpé | grated

@@ -1,5 +1,5 @@
 title: {fr: Pastillas aux légumes, en: Vegetable pastillas}
-aliases: [bastila bel khodra]
+aliases: [bastila bel khodra, بسطيلة بالخضر]
 summary:
   fr: Petites pastillas de légumes râpés et de vermicelles, un dîner de ramadan plus léger que la grande.
   en: Small pastillas of grated vegetables and vermicelli, a lighter Ramadan dinner than the big one.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+goes_with: [ma-salade-marocaine]
 art: {vessel: plate, plating: pile, toppings: [bun gold, carrot, lime yellow], finish: herbs}
 ingredients:
   - 12 brick_pastry
@@ -18,7 +22,7 @@ ingredients:
   - 0.5 bunch fresh_coriander | hachée | chopped
   - 1 tsp ground_ginger
   - 1 tsp cumin
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 4 tbsp olive_oil
   - salt
 steps:

@@ -1,5 +1,5 @@
 title: {fr: Pigeons farcis au couscous, en: Pigeons stuffed with couscous}
-aliases: [hmam maamar, frakh maamrine]
+aliases: [hmam maamar, frakh maamrine, حمام معمر]
 summary:
   fr: Pigeons braisés au safran, garnis de couscous aux amandes et aux raisins, un plat d’apparat de Fès.
   en: Saffron-braised pigeons filled with almond and raisin couscous, a showpiece from Fez.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 115
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 2
 art: {vessel: plate, plating: crown, base: couscous, toppings: [whole_chicken caramel, almond, raisin]}
 ingredients:
   - 1.2 kg pigeon | un petit par personne, vidé | a small one each, drawn

@@ -1,5 +1,5 @@
 title: {fr: Pois chiches au safran, en: Saffron chickpeas}
-aliases: [kdra de pois chiches]
+aliases: [kdra de pois chiches, قدرة بالحمص]
 summary:
   fr: Pois chiches et oignons dans un bouillon au beurre et au safran, une version sans viande de la kdra pour les soirs d’hiver.
   en: Chickpeas and onions in a butter and saffron broth, a meatless version of kdra for winter evenings.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: onion yellow, toppings: [chickpeas], finish: herbs}
 ingredients:
   - 2 tin tinned_chickpeas

@@ -1,5 +1,5 @@
 title: {fr: Poivrons farcis à la kefta, en: Peppers stuffed with kefta}
-aliases: [felfla maamra]
+aliases: [felfla maamra, فلفلة معمرة]
 summary:
   fr: Poivrons garnis de riz et de viande au cumin, mijotés en tajine dans la tomate pendant l’été.
   en: Peppers filled with rice and cumin mince, simmered with tomato in a tagine in summer.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 1
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [stuffed_vegetable green], finish: herbs}
 ingredients:
   - 8 green_pepper
@@ -19,7 +22,7 @@ ingredients:
   - 2 tsp paprika
   - 3 tbsp olive_oil
   - 200 ml water
-  - salt
+  - 1.5 tsp salt
 steps:
   - fr: Précuisez le riz 8 min à l’eau bouillante et rafraîchissez-le. Décalottez et épépinez les poivrons.
     en: Parboil the rice for 8 min and cool it under the tap. Cut the caps off the peppers and seed them.

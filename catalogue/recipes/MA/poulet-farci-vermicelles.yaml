@@ -1,5 +1,5 @@
 title: {fr: Poulet farci aux vermicelles, en: Chicken stuffed with vermicelli}
-aliases: [djaj maamar]
+aliases: [djaj maamar, دجاج معمر]
 summary:
   fr: Poulet rôti des invitations, rempli de vermicelles relevés d’olives, de foie et de citron confit.
   en: A roast chicken for guests, filled with vermicelli sharpened with olives, liver and preserved lemon.
@@ -8,19 +8,23 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 135
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+goes_with: [ma-zaalouk, ma-salade-marocaine]
 art: {vessel: plate, plating: crown, base: noodles orange, toppings: [whole_chicken, olive, lime yellow]}
 ingredients:
   - 1.7 kg chicken | entier | whole
   - 200 g rice_vermicelli
   - 150 g chicken_liver | en dés | diced
-  - 80 g green_olives | en rondelles | sliced
+  - 80 g green_olives optional | en rondelles | sliced
   - 1 preserved_lemon | haché | chopped
   - 2 onion | émincés | sliced
   - 4 clove garlic
   - 1 bunch fresh_coriander
   - 2 tsp ground_ginger
   - 2 tsp paprika
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 3 tbsp olive_oil
   - 300 ml water
   - 300 g round_bread

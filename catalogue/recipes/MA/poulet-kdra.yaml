@@ -1,5 +1,5 @@
 title: {fr: Poulet kdra, en: Chicken kdra}
-aliases: [djaj kedra, kdra touimiya]
+aliases: [djaj kedra, kdra touimiya, دجاج قدرة]
 summary:
   fr: Poulet de Fès dans un bouillon blond au smen, avec beaucoup d’oignons, des pois chiches et des amandes tendres.
   en: Fez chicken in a pale smen broth with lots of onions, chickpeas and soft-cooked almonds.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: onion yellow, toppings: [drumstick, chickpeas, almond], finish: herbs}
 ingredients:
   - 900 g chicken | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Poulet à la confiture de tomates, en: Chicken with sweet tomato jam}
-aliases: [djaj maticha maasla, djaj matisha mesla]
+aliases: [djaj maticha maasla, djaj matisha mesla, دجاج بمطيشة معسلة]
 summary:
   fr: Poulet nappé de tomates longuement confites au miel et à la cannelle, un plat pour recevoir.
   en: Chicken coated in tomatoes slowly candied with honey and cinnamon, a dish for company.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: tagine, plating: pool, sauce: smooth crimson, toppings: [drumstick, almond], finish: sesame}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
@@ -16,7 +19,7 @@ ingredients:
   - 1 pinch saffron
   - 1.5 tsp cinnamon
   - 3 tbsp honey
-  - 1 tbsp sesame_seeds | grillées | toasted
+  - 1 tbsp sesame_seeds optional | grillées | toasted
   - 2 tbsp vegetable_oil
   - 350 g round_bread
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Qotban, en: Qotban}
-aliases: [brochettes d’agneau marocaines, kotbane, qodban]
+aliases: [brochettes d’agneau marocaines, kotbane, qodban, قطبان]
 summary:
   fr: Petites brochettes de gigot mariné à l’oignon et au persil, grillées en famille au lendemain de l’Aïd.
   en: Small skewers of leg of lamb marinated in onion and parsley, grilled at home the day after Eid.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
+goes_with: [ma-salade-marocaine, ma-the-menthe, ma-taktouka]
 art: {vessel: enamel, plating: pile, toppings: [skewer, onion, bread_slice], finish: herbs}
 ingredients:
   - 650 g boneless_lamb | gigot, avec un peu de gras | leg, with some fat

@@ -1,18 +1,21 @@
 title: {fr: Raïb, en: Raib}
-aliases: [rayeb, raïb de mahlaba]
+aliases: [rayeb, raïb de mahlaba, رايب]
 summary:
   fr: Lait pris, sucré et parfumé à la fleur d’oranger, vendu au verre dès le matin dans les laiteries.
   en: Sweet set milk scented with orange blossom, sold by the glass from early morning in dairy shops.
 type: dessert
 servings: 6
 minutes: 5
+frequency: everyday
+occasions: [suhoor]
+keeps: 3
 advance:
   hours: 10
-  fr: Portez le lait à frémissement avec le sucre et le lait en poudre, laissez redescendre à 45 °C et fouettez-y le yaourt. Versez en verres, gardez 6 h au chaud sous une couverture, puis 4 h au réfrigérateur.
-  en: Bring the milk to a simmer with the sugar and milk powder, cool to 45 °C and whisk in the yoghurt. Pour into glasses, keep warm under a blanket for 6 h, then refrigerate for 4 h.
+  fr: Fouettez le sucre, le lait en poudre et le yaourt dans le lait tiède, à 45 °C. Versez en verres et laissez fermenter 6 h au chaud sous une couverture, puis gardez 4 h au réfrigérateur.
+  en: Whisk the sugar, milk powder and yoghurt into the lukewarm milk, at 45 °C. Pour into glasses and leave to ferment somewhere warm under a blanket for 6 h, then refrigerate for 4 h.
 art: {vessel: glass, plating: pool, sauce: creamy white, toppings: []}
 ingredients:
-  - 1 l milk | entier | whole
+  - 1 l milk | entier UHT, tout juste ouvert | whole UHT, freshly opened
   - 70 g sugar
   - 2 tbsp milk_powder
   - 120 g yoghurt

@@ -1,19 +1,21 @@
 title: {fr: Salade de pourpier, en: Cooked purslane salad}
-aliases: [rejla, rijla]
+aliases: [rejla, rijla, رجلة]
 summary:
   fr: Pourpier acidulé cuit à l’ail et au piment, qui prend en été la place de la mauve.
   en: Tangy purslane cooked with garlic and chilli, which takes the place of mallow in summer.
 type: starter
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 3
 art: {vessel: clay, plating: pool, sauce: leafy green, toppings: [olive black, chilli]}
 ingredients:
   - 3 bunch purslane
   - 4 clove garlic | haché | chopped
   - 1 tomato | râpée | grated
   - 1 tsp cumin
-  - 2 pinch chilli_powder
-  - 40 g black_olives
+  - 2 pinch chilli_powder optional
+  - 40 g black_olives optional
   - 3 tbsp olive_oil
   - salt
 steps:

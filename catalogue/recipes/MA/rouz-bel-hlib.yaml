@@ -1,5 +1,5 @@
 title: {fr: Rouz bel hlib, en: Moroccan rice in milk}
-aliases: [riz au lait marocain, roz bil hleeb]
+aliases: [riz au lait marocain, roz bil hleeb, روز بالحليب]
 summary:
   fr: Riz au lait à peine sucré, servi chaud dans un grand plat avec du beurre, souvent en guise de souper.
   en: Barely sweet milk rice, served hot in one big dish with butter, often as supper.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [butter, cinnamon], finish: spice}
 ingredients:
   - 240 g short_grain_rice

@@ -1,5 +1,5 @@
 title: {fr: Riz aux légumes à la marocaine, en: Moroccan vegetable rice}
-aliases: [rouz bel khodra]
+aliases: [rouz bel khodra, روز بالخضرة]
 summary:
   fr: Riz jaune aux carottes, au poivron et aux petits pois, servi seul pour un dîner léger de semaine.
   en: Yellow rice with carrots, pepper and peas, served on its own as a light weeknight dinner.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
+goes_with: [ma-salade-marocaine]
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [pepper red, peas, carrot, olive]}
 ingredients:
   - 320 g rice
@@ -17,7 +20,7 @@ ingredients:
   - 1 tsp turmeric
   - 1 tsp ground_ginger
   - 0.5 tsp cumin
-  - 40 g green_olives | en rondelles | sliced
+  - 40 g green_olives optional | en rondelles | sliced
   - 3 tbsp olive_oil
   - 650 ml water | bouillante | boiling
   - salt

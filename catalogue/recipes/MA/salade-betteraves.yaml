@@ -1,11 +1,13 @@
 title: {fr: Salade de betteraves au cumin, en: Beetroot salad with cumin}
-aliases: [chlada d barba]
+aliases: [chlada d barba, شلاضة الباربا]
 summary:
   fr: Dés de betterave à l’oignon et au persil, une des petites assiettes du début de repas.
   en: Diced beetroot with onion and parsley, one of the little plates that start a meal.
 type: starter
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 2
 art: {vessel: plate, plating: pool, base: salad crimson, toppings: [fruit_cubes crimson, onion], finish: herbs}
 ingredients:
   - 4 beetroot

@@ -1,11 +1,13 @@
 title: {fr: Carottes râpées à l’orange, en: Grated carrot and orange salad}
-aliases: [khizou bel limoun]
+aliases: [khizou bel limoun, خيزو بالليمون]
 summary:
   fr: Salade sucrée et juteuse à la fleur d’oranger, mangée à la cuillère entre deux plats riches.
   en: A sweet, juicy salad with orange blossom, eaten with a spoon between rich dishes.
 type: starter
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, base: salad orange, toppings: [orange], finish: spice}
 ingredients:
   - 5 carrot

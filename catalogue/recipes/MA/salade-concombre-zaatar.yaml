@@ -1,11 +1,13 @@
 title: {fr: Concombre râpé à l’origan, en: Grated cucumber with oregano}
-aliases: [feggous bel zaatar, khiar bel zaatar]
+aliases: [feggous bel zaatar, khiar bel zaatar, خيار بالزعتر]
 summary:
   fr: Concombre aigre-doux à l’origan sauvage, servi glacé pendant les étés de Fès et de Marrakech.
   en: Sweet and sour cucumber with wild oregano, served ice-cold in the summers of Fez and Marrakech.
 type: starter
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad light_green, toppings: [cucumber], finish: herbs}
 ingredients:
   - 2 cucumber

@@ -1,11 +1,13 @@
 title: {fr: Salade marocaine, en: Moroccan chopped salad}
-aliases: [chlada, chlada maticha]
+aliases: [chlada, chlada maticha, شلاضة, سلطة مغربية]
 summary:
   fr: Tomates, concombre et oignon en tout petits dés, posés à côté du tajine chaque midi.
   en: Tomatoes, cucumber and onion in tiny dice, set beside the tagine every lunchtime.
 type: starter
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad red, toppings: [tomato, cucumber, onion purple], finish: herbs}
 ingredients:
   - 4 tomato | fermes | firm

@@ -1,10 +1,13 @@
 title: {fr: Salade d’oranges aux olives noires, en: Orange and black olive salad}
+aliases: [سلطة البرتقال بالزيتون]
 summary:
   fr: Oranges, olives ridées, ail et paprika, une entrée d’hiver des tables juives d’Essaouira et de Marrakech.
   en: Oranges, wrinkled olives, garlic and paprika, a winter starter from the Jewish tables of Essaouira and Marrakech.
 type: starter
 servings: 4
 minutes: 15
+frequency: regional
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [orange, olive black], finish: spice}
 ingredients:
   - 4 orange

@@ -1,5 +1,5 @@
 title: {fr: Salade jardinière au riz et au thon, en: Rice and tuna salad platter}
-aliases: [salade composée marocaine, chlada bel rouz]
+aliases: [salade composée marocaine, chlada bel rouz, شلاضة بالروز]
 summary:
   fr: Un dôme de riz au thon entouré de petits tas de légumes, repas froid des grandes chaleurs.
   en: A dome of tuna rice ringed with little heaps of vegetables, a cold meal for very hot days.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: crown, base: rice, toppings: [egg, fruit_cubes crimson, carrot, cucumber]}
 ingredients:
   - 200 g rice

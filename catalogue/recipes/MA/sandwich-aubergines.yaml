@@ -1,12 +1,14 @@
 title: {fr: Sandwich d’aubergines frites, en: Fried aubergine sandwich}
-aliases: [denjal mqli]
+aliases: [denjal mqli, دنجال مقلي]
 summary:
   fr: Aubergines et poivrons frits arrosés d’ail et de vinaigre, un sandwich bon marché des échoppes de friture.
   en: Fried aubergines and peppers doused in garlic and vinegar, a cheap sandwich from the fry stalls.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 40
+minutes: 45
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, aubergine, pepper green]}
 ingredients:
   - 2 aubergine | en rondelles | sliced
@@ -23,7 +25,7 @@ steps:
     en: Salt the aubergines and let them drain for 8 min, then press them in a tea towel.
   - fr: Pendant ce temps, faites cloquer les poivrons bien essuyés 4 min dans l’huile à 180 °C.
     en: Meanwhile, blister the well-dried green peppers in the oil at 180 °C for 4 min.
-  - fr: Faites frire les aubergines 3 min par face, jusqu’à ce qu’elles soient brunes et molles. Égouttez et aspergez du vinaigre mêlé à l’ail et au cumin.
-    en: Fry the aubergines for 3 min a side, until brown and limp. Drain and sprinkle with the vinegar mixed with the garlic and cumin.
+  - fr: Faites frire les aubergines 3 min par face et par fournée, jusqu’à ce qu’elles soient brunes et molles. Égouttez et aspergez du vinaigre mêlé à l’ail et au cumin.
+    en: Fry the aubergines for 3 min a side per batch, until brown and limp. Drain and sprinkle with the vinegar mixed with the garlic and cumin.
   - fr: Superposez aubergines, poivrons et tomates dans le pain fendu.
     en: Layer the aubergines, green peppers and tomatoes in the split bread.

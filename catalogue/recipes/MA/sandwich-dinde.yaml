@@ -1,5 +1,5 @@
 title: {fr: Sandwich de dinde à la plancha, en: Griddled turkey sandwich}
-aliases: [sandwich bibi, sandwich dinde]
+aliases: [sandwich bibi, sandwich dinde, سندويش بيبي]
 summary:
   fr: Dés de dinde au curcuma sautés avec oignon et poivron, le casse-croûte des mahlabas à midi.
   en: Turmeric turkey tossed with onion and pepper, the lunchtime sandwich of corner dairies.
@@ -7,12 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: board, plating: pile, toppings: [sandwich, pepper green, olive]}
 ingredients:
   - 500 g turkey | escalope en petits dés | breast, finely diced
   - 2 onion | émincés | sliced
   - 1 green_pepper | en dés | diced
-  - 40 g green_olives | en rondelles | sliced
+  - 40 g green_olives optional | en rondelles | sliced
   - 1 tsp turmeric
   - 1 tsp cumin
   - 2 tsp mustard

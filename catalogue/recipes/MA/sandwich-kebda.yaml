@@ -1,5 +1,5 @@
 title: {fr: Sandwich au foie et aux oignons, en: Liver and onion sandwich}
-aliases: [sandwich kebda, kebda bel basla]
+aliases: [sandwich kebda, kebda bel basla, سندويش الكبدة]
 summary:
   fr: Foie saisi sur la plaque avec oignons et olives, fourré dans du pain aux étals du soir.
   en: Liver seared on the griddle with onions and olives, stuffed into bread at evening stalls.
@@ -7,11 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: board, plating: pile, toppings: [sandwich, onion, olive]}
 ingredients:
   - 450 g beef_liver | en petits dés | finely diced
   - 3 onion | émincés | sliced
-  - 50 g green_olives | dénoyautées | pitted
+  - 50 g green_olives optional | dénoyautées | pitted
   - 0.5 bunch parsley | haché | chopped
   - 2 tsp cumin
   - 1 tsp paprika

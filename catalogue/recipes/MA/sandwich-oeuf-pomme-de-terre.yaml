@@ -1,5 +1,5 @@
 title: {fr: Sandwich œuf et pomme de terre, en: Egg and potato sandwich}
-aliases: [bid ou batata, sandwich de Jemaa el-Fna]
+aliases: [bid ou batata, sandwich de Jemaa el-Fna, بيض وبطاطا]
 summary:
   fr: Œuf dur et pomme de terre chaude écrasés dans le pain, comme aux étals de la place Jemaa el-Fna.
   en: Boiled egg and hot potato crushed into bread, as at the stalls on Jemaa el-Fna.
@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: board, plating: beside, base: loaf, toppings: [egg, potato, cheese], finish: spice}
 ingredients:
   - 400 g round_bread

@@ -1,5 +1,5 @@
 title: {fr: Sandwich de saucisses grillées, en: Grilled sausage sandwich}
-aliases: [sossit, sandwich saucisse]
+aliases: [sossit, sandwich saucisse, سندويش الصوصيص]
 summary:
   fr: Petites saucisses épicées, oignons grillés et tomate crue dans un demi-pain, aux charrettes enfumées du soir.
   en: Small spiced sausages, grilled onions and raw tomato in half a loaf, from smoky evening carts.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe]
+same_as: dz-sandwich-merguez
 art: {vessel: board, plating: beside, base: loaf, toppings: [sausage, onion, tomato]}
 ingredients:
   - 8 merguez

@@ -1,5 +1,5 @@
 title: {fr: Sandwich thon et harissa, en: Tuna and harissa sandwich}
-aliases: [ton ou lahrour, thon w lhror]
+aliases: [ton ou lahrour, thon w lhror, طون والحرور]
 summary:
   fr: Le casse-croûte que l’épicier du coin prépare sur son comptoir pour les ouvriers et les étudiants.
   en: The sandwich that the corner grocer makes on his counter for workers and students.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 10
+frequency: sometimes
+keeps: 0
+same_as: ly-sandwich-thon-harissa
 art: {vessel: enamel, plating: pile, toppings: [sandwich, olive, chilli]}
 ingredients:
   - 420 g round_bread
@@ -14,7 +17,7 @@ ingredients:
   - 1 tomato
   - 1 tbsp harissa
   - 4 processed_cheese
-  - 40 g green_olives | dénoyautées | pitted
+  - 40 g green_olives optional | dénoyautées | pitted
 steps:
   - fr: Râpez la tomate et écrasez-la à la fourchette avec le thon égoutté et la harissa.
     en: Grate the tomato and fork it together with the drained tuna and the harissa.

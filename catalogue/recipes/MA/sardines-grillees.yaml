@@ -1,5 +1,5 @@
 title: {fr: Sardines grillées, en: Moroccan grilled sardines}
-aliases: [sardine mechoui]
+aliases: [sardine mechoui, سردين مشوي]
 summary:
   fr: Sardines au gros sel sur la braise, avec oignon cru et citron, comme dans les ports de Safi et d’Essaouira.
   en: Salted sardines over embers with raw onion and lemon, as eaten in the ports of Safi and Essaouira.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
+goes_with: [ma-taktouka, ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [small_fish grey, onion purple, lime yellow, tomato]}
 ingredients:
   - 1 kg sardine | vidées | gutted

@@ -1,5 +1,5 @@
 title: {fr: Sardines mariées, en: Married sardines}
-aliases: [sardine mzawej, sardines farcies à la chermoula]
+aliases: [sardine mzawej, sardines farcies à la chermoula, سردين مزوج, سردين مقلي]
 summary:
   fr: Des sardines unies deux à deux par de la chermoula puis frites, le déjeuner de rue des médinas.
   en: Sardines joined in pairs with chermoula and fried, the street lunch of the medinas.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 1
+goes_with: [ma-salade-marocaine, ma-taktouka, ma-zaalouk]
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, lime yellow, bread_slice]}
 ingredients:
   - 900 g sardine
@@ -26,5 +29,5 @@ steps:
     en: Make a thick paste of the coriander, garlic, paprika, cumin, salt and the juice of half the lemons.
   - fr: Tartinez-en la chair, collez les sardines par paires, peau dehors, et passez-les dans la farine.
     en: Spread it on the flesh, press the sardines together in pairs, skin out, and dip them in the flour.
-  - fr: Faites-les frire 3 min par face dans l’huile à 180 °C. Mangez-les croustillantes, dans le pain, avec le reste des citrons.
-    en: Fry in the oil at 180 °C for 3 min a side. Eat them crisp, in the bread, with the remaining lemons.
+  - fr: Faites-les frire 3 min par face et par fournée dans l’huile à 180 °C. Mangez-les croustillantes, dans le pain, avec le reste des citrons.
+    en: Fry in the oil at 180 °C for 3 min a side per batch. Eat them crisp, in the bread, with the remaining lemons.

@@ -1,5 +1,5 @@
 title: {fr: Saykouk, en: Saykouk}
-aliases: [saikouk, sikouk, couscous au lben]
+aliases: [saikouk, sikouk, couscous au lben, سيكوك]
 summary:
   fr: Couscous d’orge froid noyé de lben, vendu au bol sur les routes pendant les moissons.
   en: Cold barley couscous drowned in buttermilk, sold by the bowl along the roads at harvest time.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 0
 art: {vessel: clay, plating: pool, base: porridge cream, toppings: []}
 ingredients:
   - 280 g barley_couscous

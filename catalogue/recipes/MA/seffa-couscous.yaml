@@ -1,11 +1,14 @@
 title: {fr: Seffa de couscous, en: Sweet couscous seffa}
-aliases: [seffa]
+aliases: [seffa, سفة]
 summary:
   fr: Couscous fin au beurre, strié de cannelle, que l’on mange en fin de repas avec un verre de lait.
   en: Fine buttered couscous streaked with cinnamon, eaten at the end of a meal with a glass of milk.
 type: dessert
 servings: 6
 minutes: 60
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [almond, cinnamon], finish: sugar}
 ingredients:
   - 320 g couscous | fin | fine
@@ -13,7 +16,7 @@ ingredients:
   - 55 g butter
   - 60 g icing_sugar
   - 2 tsp cinnamon
-  - 60 g almonds | grillées et moulues | toasted and ground
+  - 60 g almonds optional | grillées et moulues | toasted and ground
   - 750 ml milk | froid | cold
   - 2 pinch salt
 steps:

@@ -1,5 +1,5 @@
 title: {fr: Seffa medfouna, en: Seffa medfouna}
-aliases: [seffa au poulet, chaariya medfouna]
+aliases: [seffa au poulet, chaariya medfouna, سفة مدفونة]
 summary:
   fr: Dôme de cheveux d’ange à la vapeur qui cache un poulet au safran, servi aux fêtes de famille.
   en: A dome of steamed vermicelli hiding saffron chicken, served at family celebrations.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 100
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: crown, base: noodles cream, toppings: [almond, raisin, cinnamon], finish: sugar}
 ingredients:
   - 500 g vermicelli | cheveux d’ange courts | short angel hair

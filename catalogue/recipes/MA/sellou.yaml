@@ -1,5 +1,5 @@
 title: {fr: Sellou, en: Sellou}
-aliases: [sfouf, slilou]
+aliases: [sfouf, slilou, سلو, سفوف]
 summary:
   fr: Poudre fondante de farine grillée, d’amandes et de sésame, offerte aux jeunes mères et aux jeûneurs.
   en: A melting crumble of toasted flour, almonds and sesame, given to new mothers and to those fasting.
@@ -7,6 +7,11 @@ type: dessert
 servings: 12
 minutes: 75
 festive: true
+frequency: sometimes
+occasions: [iftar, suhoor, ceremony]
+keeps: 7
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: crown, base: couscous brown, toppings: [almond], finish: sugar}
 ingredients:
   - 300 g wheat_flour

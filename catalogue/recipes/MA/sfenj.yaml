@@ -1,5 +1,5 @@
 title: {fr: Sfenj, en: Sfenj}
-aliases: [chfenj, beignets marocains]
+aliases: [chfenj, beignets marocains, سفنج, شفنج]
 summary:
   fr: Anneaux de pâte très aérée, frits à l’aube et emportés enfilés sur un brin de palmier.
   en: Rings of very airy dough, fried at dawn and carried home threaded on a strip of palm.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 190
+frequency: sometimes
+keeps: 0
+goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: pile, toppings: [ring gold], finish: sugar}
 ingredients:
   - 420 g wheat_flour
@@ -22,5 +25,5 @@ steps:
     en: Leave it somewhere warm to triple in size, about 2 h 30.
   - fr: Les mains huilées, prélevez une boule de la taille d’un œuf, percez-la et élargissez le trou. Déposez doucement l’anneau dans l’huile à 185 °C.
     en: With oiled hands, pinch off an egg-sized ball, pierce it and widen the hole. Lower the ring gently into the oil at 185 °C.
-  - fr: Faites frire 2 min par face, jusqu’à ce que l’anneau soit gonflé et doré, puis égouttez-le et passez-le dans le sucre.
-    en: Fry for 2 min a side, until puffed and golden, then drain and dip in the sugar.
+  - fr: Faites frire 2 min par face et par fournée, jusqu’à ce que l’anneau soit gonflé et doré, puis égouttez-le et passez-le dans le sucre.
+    en: Fry for 2 min a side per batch, until puffed and golden, then drain and dip in the sugar.

@@ -1,5 +1,5 @@
 title: {fr: Soupe de légumes moulinée, en: Moroccan blended vegetable soup}
-aliases: [souba del khodra, soubba]
+aliases: [souba del khodra, soubba, صوبة الخضرة, شوربة الخضر]
 summary:
   fr: Velouté de potiron et de carottes à la coriandre, qui remplace la harira les soirs ordinaires.
   en: A smooth pumpkin and carrot soup with coriander that stands in for harira on ordinary evenings.
@@ -7,6 +7,10 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-oeufs-durs-cumin]
 art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 500 g pumpkin | en petits cubes | in small cubes

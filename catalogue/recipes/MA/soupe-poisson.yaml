@@ -1,5 +1,5 @@
 title: {fr: Soupe de poisson du Nord, en: Northern fish soup}
-aliases: [chorba del hout]
+aliases: [chorba del hout, شوربة الحوت]
 summary:
   fr: Soupe de merlan, de crevettes et de vermicelles, fréquente aux tables de ramadan de la région de Tanger.
   en: A soup of whiting, prawns and vermicelli, common on Ramadan tables around Tangier.
@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: regional
+occasions: [iftar]
+keeps: 1
+goes_with: [ma-dattes-lait]
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [prawn, lime yellow], finish: herbs}
 ingredients:
   - 350 g white_fish_fillet | en cubes | cubed

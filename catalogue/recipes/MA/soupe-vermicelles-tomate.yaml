@@ -1,5 +1,5 @@
 title: {fr: Soupe de vermicelles à la tomate, en: Tomato and vermicelli soup}
-aliases: [chorba chaariya]
+aliases: [chorba chaariya, شوربة الشعرية]
 summary:
   fr: Tomate râpée, coriandre et cheveux d’ange, la soupe sans viande des soirs d’hiver où le temps manque pour une harira.
   en: Grated tomato, coriander and angel hair, the meatless soup for winter evenings with no time for harira.
@@ -7,6 +7,9 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
+goes_with: [ma-oeufs-durs-cumin]
 art: {vessel: bowl, plating: pool, sauce: onion red orange, toppings: [], finish: herbs}
 ingredients:
   - 160 g vermicelli

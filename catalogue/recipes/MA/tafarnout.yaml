@@ -1,5 +1,5 @@
 title: {fr: Tafarnout, en: Tafarnout}
-aliases: [tafernout, pain berbère]
+aliases: [tafernout, pain berbère, تافرنوت]
 summary:
   fr: Pain bosselé cuit sur des galets brûlants, trempé dans l’huile d’olive au petit-déjeuner dans l’Anti-Atlas.
   en: A dimpled bread baked on hot pebbles and dipped in olive oil at breakfast in the Anti-Atlas.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 95
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: basket, plating: beside, base: loaf tan, sauce: clear gold, toppings: []}
 ingredients:
   - 250 g wholemeal_flour
@@ -15,7 +19,7 @@ ingredients:
   - 1 tsp salt
   - 330 ml water | tiède | warm
   - 4 tbsp olive_oil
-  - 60 g black_olives
+  - 60 g black_olives optional
 steps:
   - fr: Pétrissez 10 min la farine complète et la farine blanche avec la levure, le sel et l’eau. Laissez cette pâte molle lever 1 h.
     en: Knead the wholemeal flour and white flour with the yeast, salt and water for 10 min. Let this slack dough rise for 1 h.

@@ -1,5 +1,5 @@
 title: {fr: Tagoulla, en: Tagoulla}
-aliases: [tagla, tarwayt]
+aliases: [tagla, tarwayt, تاكلا]
 summary:
   fr: Bouillie épaisse de maïs au puits d’huile d’argan, partagée à Yennayer et les matins froids dans le Souss.
   en: Thick maize porridge with a well of argan oil, shared at Yennayer and on cold Souss mornings.
@@ -7,13 +7,16 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 1
+goes_with: [ma-lben]
 art: {vessel: clay, plating: pool, base: mash yellow, toppings: [butter, date], finish: syrup}
 ingredients:
   - 280 g maize_grits
   - 1.4 l water
   - 3 tbsp argan_oil | alimentaire | culinary
   - 3 tbsp honey
-  - 8 dates
+  - 8 dates optional
   - 1 tsp salt
 steps:
   - fr: Jetez la semoule de maïs par poignées dans l’eau bouillante salée, en remuant avec une cuillère en bois.

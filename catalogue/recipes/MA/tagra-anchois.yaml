@@ -1,5 +1,5 @@
 title: {fr: Tagra d’anchois, en: Anchovy tagra}
-aliases: [tagra chton, tagra de chtoun]
+aliases: [tagra chton, tagra de chtoun, تاكرا الشطون]
 summary:
   fr: Anchois frais à l’origan et à l’ail, cuits dans le plat de terre du Nord pour le repas de midi.
   en: Fresh anchovies with oregano and garlic, cooked for lunch in the clay dish of the north.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
+goes_with: [ma-salade-marocaine]
 art: {vessel: clay, plating: pool, sauce: clear rust gold, toppings: [small_fish, chilli green, tomato], finish: herbs}
 ingredients:
   - 650 g whitebait | anchois frais | fresh anchovies
@@ -14,7 +17,7 @@ ingredients:
   - 1 tbsp oregano
   - 1 tbsp paprika
   - 2 tomato | en rondelles fines | thinly sliced
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 0.5 lemon
   - 3 tbsp olive_oil
   - 80 ml water

@@ -1,5 +1,5 @@
 title: {fr: Tajine aux artichauts et petits pois, en: Artichoke and pea tagine}
-aliases: [tajine jelbana bel qoq, lham bel qoq]
+aliases: [tajine jelbana bel qoq, lham bel qoq, طاجين الجلبانة والقوق]
 summary:
   fr: Le tajine de veau du printemps, quand petits pois et artichauts envahissent les souks.
   en: The veal tagine of spring, when peas and artichokes flood the souks.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [peas, meat, potato khaki, lime yellow]}
 ingredients:
   - 450 g veal | en morceaux | in pieces

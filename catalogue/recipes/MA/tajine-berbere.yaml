@@ -1,5 +1,5 @@
 title: {fr: Tajine berbère, en: Berber tagine}
-aliases: [tajine amazigh, tajine de viande aux légumes, tajine bel khodra]
+aliases: [tajine amazigh, tajine de viande aux légumes, tajine bel khodra, طاجين, طاجين اللحم بالخضرة]
 summary:
   fr: La viande sous une pyramide de légumes, comme dans les villages de l’Atlas et les haltes routières à midi.
   en: Meat under a pyramid of vegetables, as cooked for lunch in Atlas villages and roadside stops.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 140
+frequency: everyday
+keeps: 3
+goes_with: [ma-salade-marocaine, ma-the-menthe]
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [potato, carrot, courgette, tomato]}
 ingredients:
   - 450 g beef | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Tajine aux cardons, en: Cardoon tagine}
-aliases: [tajine khorchef, kennaria, lham bel kharchouf]
+aliases: [tajine khorchef, kennaria, lham bel kharchouf, طاجين الخرشوف]
 summary:
   fr: Bœuf et cardons fondants dans une sauce acidulée au citron confit, pour les déjeuners d’hiver.
   en: Beef and tender cardoons in a sharp preserved lemon sauce, for winter lunches.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 160
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-salade-carottes-orange]
 art: {vessel: tagine, plating: pool, sauce: clear khaki gold, toppings: [green_beans khaki, meat, olive purple]}
 ingredients:
   - 450 g beef | en morceaux | in pieces
@@ -15,7 +19,7 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 1 lemon
   - 1 preserved_lemon | en quartiers | quartered
-  - 50 g green_olives
+  - 50 g green_olives optional
   - 2 tsp ground_ginger
   - 1 tsp turmeric
   - 4 tbsp olive_oil

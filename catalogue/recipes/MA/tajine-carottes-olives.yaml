@@ -1,5 +1,5 @@
 title: {fr: Tajine de veau aux carottes, en: Veal and carrot tagine}
-aliases: [lham bel khizou, tajine khizou zitoun]
+aliases: [lham bel khizou, tajine khizou zitoun, طاجين خيزو والزيتون]
 summary:
   fr: Veau, carottes fondantes et olives citronnées, un tajine économique de tous les jours.
   en: Veal, soft carrots and lemony olives, a thrifty everyday tagine.
@@ -7,13 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, meat, olive], finish: herbs}
 ingredients:
   - 450 g veal | en morceaux | in pieces
   - 8 carrot
   - 1 onion | haché | chopped
   - 2 clove garlic | haché | chopped
-  - 60 g green_olives
+  - 60 g green_olives optional
   - 0.5 lemon
   - 0.5 bunch parsley | haché | chopped
   - 1 tsp ground_ginger

@@ -1,5 +1,5 @@
 title: {fr: Tajine de chameau aux dattes, en: Camel tagine with dates}
-aliases: [tajine de dromadaire]
+aliases: [tajine de dromadaire, طاجين لحم الجمل]
 summary:
   fr: Viande de dromadaire très longuement mijotée avec des oignons et des dattes, un tajine du Sud marocain.
   en: Dromedary meat simmered for hours with onions and dates, a tagine from southern Morocco.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 200
+frequency: regional
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: tagine, plating: pool, sauce: onion brown, toppings: [meat dark_brown, date]}
 ingredients:
   - 650 g camel | en gros cubes | in large cubes

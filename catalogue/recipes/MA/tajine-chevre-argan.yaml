@@ -1,5 +1,5 @@
 title: {fr: Tajine de chevreau à l’huile d’argan, en: Goat tagine with argan oil}
-aliases: [tajine el maazi]
+aliases: [tajine el maazi, طاجين المعزي]
 summary:
   fr: Chevreau du Souss cuit avec oignons et raisins secs, arrosé d’huile d’argan pour honorer un hôte.
   en: Souss kid cooked with onions and raisins, finished with argan oil to honour a guest.
@@ -7,13 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: regional
+keeps: 3
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: tagine, plating: pool, sauce: onion brown gold, toppings: [meat, raisin, almond]}
 ingredients:
   - 900 g goat | en morceaux | in pieces
   - 4 red_onion | émincés | sliced
   - 1 tomato | en rondelles | sliced
   - 60 g raisins
-  - 40 g almonds | mondées | blanched
+  - 40 g almonds optional | mondées | blanched
   - 1.5 tsp ground_ginger
   - 2 pinch saffron
   - 1 tbsp olive_oil

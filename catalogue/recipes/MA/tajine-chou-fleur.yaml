@@ -1,5 +1,5 @@
 title: {fr: Tajine de veau au chou-fleur, en: Veal and cauliflower tagine}
-aliases: [lham bel chiflor]
+aliases: [lham bel chiflor, طاجين الشيفلور]
 summary:
   fr: Veau en sauce jaune et bouquets de chou-fleur dorés au cumin, un déjeuner familial de saison froide.
   en: Veal in a yellow sauce with cauliflower browned in cumin, a cold-season family lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: sometimes
+keeps: 3
+goes_with: [ma-salade-betteraves]
 art: {vessel: tagine, plating: pool, sauce: onion yellow, toppings: [cauliflower, meat, lime yellow]}
 ingredients:
   - 500 g veal | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Tajine aux coings et gombos, en: Quince and okra tagine}
-aliases: [tajine sferjel, sferjel bel mloukhia]
+aliases: [tajine sferjel, sferjel bel mloukhia, طاجين السفرجل والملوخية]
 summary:
   fr: Tajine d’automne de Fès et de Meknès, où les coings au miel côtoient de petits gombos.
   en: An autumn tagine from Fez and Meknes that sets honeyed quinces beside small okra.
@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 125
 festive: true
+frequency: sometimes
+keeps: 3
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [meat, fruit_cubes caramel, okra]}
 ingredients:
   - 750 g lamb

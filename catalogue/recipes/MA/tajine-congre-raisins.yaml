@@ -1,5 +1,5 @@
 title: {fr: Tajine de congre aux raisins secs, en: Conger tagine with raisins}
-aliases: [farkh bel basla ou zbib]
+aliases: [farkh bel basla ou zbib, طاجين الفرخ بالبصلة والزبيب]
 summary:
   fr: Poisson sucré-salé aux oignons confits et à la cannelle, spécialité familiale de Safi et d’Essaouira.
   en: Sweet and savoury fish with jammy onions and cinnamon, a home speciality of Safi and Essaouira.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [fish_steak, raisin]}
 ingredients:
   - 700 g white_fish_fillet | congre, côté ventre | conger, from the belly end

@@ -1,5 +1,5 @@
 title: {fr: Tajine de courgettes à l’origan, en: Courgette and oregano tagine}
-aliases: [graa bel zaatar, tajine de courgettes au zaatar]
+aliases: [graa bel zaatar, tajine de courgettes au zaatar, طاجين القرعة بالزعتر]
 summary:
   fr: Tajine d’été au veau et aux petites courgettes, parfumé du zaatar des montagnes, un origan sauvage.
   en: A summer tagine of veal and small courgettes, scented with mountain zaatar, a wild oregano.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: sometimes
+keeps: 3
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [courgette, meat], finish: herbs}
 ingredients:
   - 500 g veal | en cubes | cubed

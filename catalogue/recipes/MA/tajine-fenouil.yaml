@@ -1,5 +1,5 @@
 title: {fr: Tajine de poulet au fenouil, en: Chicken and fennel tagine}
-aliases: [djaj bel besbas, tajine besbas]
+aliases: [djaj bel besbas, tajine besbas, طاجين البسباس]
 summary:
   fr: Poulet et bulbes de fenouil braisés au citron confit, un plat doux des midis de fin d’hiver.
   en: Chicken and fennel bulbs braised with preserved lemon, a gentle late-winter lunch.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-khizou-mchermel]
 art: {vessel: tagine, plating: pool, sauce: clear yellow, toppings: [drumstick, cabbage cream, olive purple]}
 ingredients:
   - 800 g chicken | en morceaux | in pieces

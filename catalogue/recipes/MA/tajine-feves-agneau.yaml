@@ -1,5 +1,5 @@
 title: {fr: Tajine d’agneau aux fèves, en: Lamb and broad bean tagine}
-aliases: [lham bel foul]
+aliases: [lham bel foul, طاجين اللحم بالفول]
 summary:
   fr: Agneau et fèves nouvelles à la coriandre, cuisinés dès les premières récoltes de mars.
   en: Lamb and new broad beans with coriander, cooked from the first March pickings.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: clear khaki, toppings: [beans green, meat, lime yellow]}
 ingredients:
   - 700 g lamb

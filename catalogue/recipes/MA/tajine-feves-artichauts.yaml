@@ -1,5 +1,5 @@
 title: {fr: Fèves et artichauts au citron confit, en: Broad beans and artichokes}
-aliases: [foul bel qoq]
+aliases: [foul bel qoq, طاجين الفول والقوق]
 summary:
   fr: Tajine de printemps sans viande, à l’huile d’olive et à la coriandre, servi tiède au déjeuner.
   en: A meatless spring tagine with olive oil and coriander, served warm at lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 3
+goes_with: [ma-zitoun-mchermel]
 art: {vessel: tagine, plating: pool, sauce: beans khaki, toppings: [potato khaki, beans green, lime yellow, olive purple]}
 ingredients:
   - 600 g fresh_broad_beans

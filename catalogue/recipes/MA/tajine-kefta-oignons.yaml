@@ -1,5 +1,5 @@
 title: {fr: Kefta aux oignons et au citron, en: Kefta with onions and lemon}
-aliases: [kefta bel basla, kefta mchermla]
+aliases: [kefta bel basla, kefta mchermla, طاجين الكفتة بالبصلة]
 summary:
   fr: Boulettes sans tomate, pochées dans une sauce jaune d’oignons et de citron pour un déjeuner de semaine.
   en: Meatballs without tomato, poached in a yellow onion and lemon sauce for a weekday lunch.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: onion yellow, toppings: [meatball, lime yellow], finish: herbs}
 ingredients:
   - 480 g minced_lamb
@@ -19,9 +23,10 @@ ingredients:
   - 15 g butter
   - 250 ml water
   - 380 g round_bread
-  - salt
+  - 0.5 tsp salt | pour la sauce | for the sauce
+  - 0.75 tsp salt | pour les boulettes | for the meatballs
 steps:
-  - fr: Faites mijoter les oignons 15 min à couvert avec le beurre, l’eau, le gingembre, le curcuma et du sel.
+  - fr: Faites mijoter les oignons 15 min à couvert avec le beurre, l’eau, le gingembre, le curcuma et le sel.
     en: Simmer the onions, covered, for 15 min with the butter, water, ginger, turmeric and salt.
   - fr: Pendant ce temps, assaisonnez l’agneau haché de cumin, de sel et de la moitié de la coriandre, et façonnez de petites boulettes.
     en: Meanwhile, season the minced lamb with the cumin, salt and half the coriander, and shape small meatballs.

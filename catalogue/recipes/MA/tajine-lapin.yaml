@@ -1,5 +1,5 @@
 title: {fr: Tajine de lapin aux raisins secs, en: Rabbit tagine with raisins}
-aliases: [qniya bel zbib]
+aliases: [qniya bel zbib, طاجين القنية بالزبيب]
 summary:
   fr: Lapin au ras el-hanout sous une fondue d’oignons et de raisins, un plat de campagne pour l’hiver.
   en: Rabbit with ras el hanout under melted onions and raisins, a country dish for winter.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: rare
+keeps: 3
+freezes: true
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [drumstick tan, raisin]}
 ingredients:
   - 1.1 kg rabbit | découpé | jointed

@@ -1,5 +1,5 @@
 title: {fr: Tajine de légumes, en: Vegetable tagine}
-aliases: [tajine del khodra]
+aliases: [tajine del khodra, طاجين الخضرة]
 summary:
   fr: Le tajine sans viande des fins de mois, où les légumes du souk cuisent dans leur propre jus.
   en: The meatless end-of-month tagine, in which market vegetables cook in their own juices.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+goes_with: [ma-zitoun-mchermel, ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, courgette, potato, peas]}
 ingredients:
   - 2 onion | en rondelles | in rings

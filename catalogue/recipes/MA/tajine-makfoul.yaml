@@ -1,5 +1,5 @@
 title: {fr: Tajine makfoul, en: Makfoul tagine}
-aliases: [maqfoul, tajine aux oignons et tomates]
+aliases: [maqfoul, tajine aux oignons et tomates, طاجين مقفول]
 summary:
   fr: Agneau enfermé sous des rondelles d’oignon et de tomate confites à la cannelle, un déjeuner de Marrakech.
   en: Lamb shut in under rounds of onion and tomato candied with cinnamon, a Marrakech lunch.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ma-zaalouk]
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [tomato, onion, meat], finish: spice}
 ingredients:
   - 750 g lamb

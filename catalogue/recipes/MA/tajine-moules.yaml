@@ -1,5 +1,5 @@
 title: {fr: Tajine de moules, en: Mussel tagine}
-aliases: [bouzroug mchermel, tajine bouzroug]
+aliases: [bouzroug mchermel, tajine bouzroug, طاجين بوزروك]
 summary:
   fr: Moules décoquillées mijotées avec tomate et poivron, un plat des familles du littoral atlantique.
   en: Shelled mussels simmered with tomato and pepper, a family dish of the Atlantic shore.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 1
 art: {vessel: tagine, plating: pool, sauce: chunky red, toppings: [mussel, pepper green, lime yellow]}
 ingredients:
   - 1.8 kg mussels

@@ -1,5 +1,5 @@
 title: {fr: Tajine de bœuf aux navets, en: Beef and turnip tagine}
-aliases: [lham bel left, left mahfour]
+aliases: [lham bel left, left mahfour, طاجين اللفت]
 summary:
   fr: Bœuf aux petits navets légèrement amers, un tajine d’hiver que l’on aime à Fès et à Meknès.
   en: Beef with small, slightly bitter turnips, a winter tagine loved in Fez and Meknes.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 130
+frequency: sometimes
+keeps: 3
+goes_with: [ma-salade-betteraves]
 art: {vessel: tagine, plating: pool, sauce: smooth gold, toppings: [potato cream, meat], finish: herbs}
 ingredients:
   - 450 g beef | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Tajine de bœuf aux patates douces, en: Beef and sweet potato tagine}
-aliases: [tajine batata hloua]
+aliases: [tajine batata hloua, طاجين البطاطا الحلوة]
 summary:
   fr: Bœuf au gingembre garni de patates douces glacées au miel et à la cannelle, un tajine sucré-salé d’hiver.
   en: Gingery beef topped with sweet potatoes glazed in honey and cinnamon, a sweet and savoury winter tagine.
@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 135
+frequency: sometimes
+keeps: 3
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [potato orange, meat, raisin]}
 ingredients:
   - 550 g beef | en morceaux | in pieces
   - 750 g sweet_potato | pelées, en grosses rondelles | peeled and thickly sliced
   - 2 onion | émincés | sliced
-  - 50 g raisins
+  - 50 g raisins optional
   - 1.5 tsp ground_ginger
   - 0.5 tsp turmeric
   - 0.5 tsp black_pepper

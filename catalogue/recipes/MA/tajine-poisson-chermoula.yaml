@@ -1,5 +1,5 @@
 title: {fr: Tajine de poisson à la chermoula, en: Fish tagine with chermoula}
-aliases: [hout mchermel, tajine del hout]
+aliases: [hout mchermel, tajine del hout, طاجين الحوت]
 summary:
   fr: Poisson mariné à la coriandre et au cumin, cuit sur un lit de légumes comme à Safi et à Essaouira.
   en: Fish marinated in coriander and cumin, cooked on a bed of vegetables as in Safi and Essaouira.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 2
+goes_with: [ma-salade-marocaine, ma-zaalouk]
 art: {vessel: tagine, plating: pool, sauce: chunky rust, toppings: [fish_steak, pepper green, tomato, lime yellow]}
 ingredients:
   - 900 g sea_bream | vidée, en tronçons | cleaned, in thick pieces

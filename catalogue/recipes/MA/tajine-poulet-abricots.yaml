@@ -1,5 +1,5 @@
 title: {fr: Tajine de poulet aux abricots, en: Chicken tagine with apricots}
-aliases: [djaj bel mechmach]
+aliases: [djaj bel mechmach, طاجين الدجاج بالمشماش]
 summary:
   fr: Poulet au safran garni d’abricots secs confits et farcis de noix, pour un dîner d’invités.
   en: Saffron chicken topped with candied dried apricots stuffed with walnuts, for a dinner with guests.
@@ -8,12 +8,17 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [ma-zaalouk]
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [drumstick, date orange, almond brown]}
 ingredients:
   - 900 g chicken | en morceaux | in pieces
   - 2 onion | râpés | grated
   - 180 g dried_apricots
-  - 40 g walnuts
+  - 40 g walnuts optional
   - 1.5 tsp ground_ginger
   - 1 pinch saffron
   - 1 cinnamon_stick

@@ -1,5 +1,5 @@
 title: {fr: Tajine de poulet au citron confit, en: Chicken tagine with preserved lemon}
-aliases: [djaj mqalli, poulet mqualli, poulet aux olives]
+aliases: [djaj mqalli, poulet mqualli, poulet aux olives, طاجين الدجاج بالزيتون والحامض]
 summary:
   fr: Poulet au safran, citron confit et olives dans une sauce d’oignons réduite, le classique des repas de famille.
   en: Saffron chicken with preserved lemon and olives in a reduced onion sauce, the classic family meal.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ma-frites, ma-salade-marocaine, ma-zaalouk]
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [drumstick, olive, lime yellow], finish: herbs}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
@@ -17,14 +21,15 @@ ingredients:
   - 0.5 bunch fresh_coriander
   - 2 tsp ground_ginger
   - 1 tsp turmeric
+  - 0.5 tsp black_pepper
   - 1 pinch saffron
   - 3 tbsp olive_oil
   - 200 ml water
   - 400 g round_bread
   - salt
 steps:
-  - fr: Hachez la pulpe du citron confit avec l’ail et la coriandre. Ajoutez gingembre, curcuma, safran et très peu de sel, puis frottez-en le poulet.
-    en: Chop the flesh of the preserved lemon with the garlic and coriander. Add the ginger, turmeric, saffron and very little salt, then rub it over the chicken.
+  - fr: Hachez la pulpe du citron confit avec l’ail et la coriandre. Ajoutez gingembre, curcuma, poivre, safran et très peu de sel, puis frottez-en le poulet.
+    en: Chop the flesh of the preserved lemon with the garlic and coriander. Add the ginger, turmeric, pepper, saffron and very little salt, then rub it over the chicken.
   - fr: Étalez les oignons dans le tajine, posé sur un diffuseur, ou dans une cocotte. Ajoutez l’huile, posez le poulet dessus et laissez suer 15 min à feu moyen en le retournant.
     en: Spread the onions in the tagine, set on a heat diffuser, or in a casserole. Add the oil, lay the chicken on top and sweat for 15 min over medium heat, turning it.
   - fr: Versez l’eau sur le côté, couvrez et laissez mijoter 40 min, jusqu’à ce que le jus de la cuisse soit clair.

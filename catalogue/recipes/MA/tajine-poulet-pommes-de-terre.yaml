@@ -1,5 +1,5 @@
 title: {fr: Tajine de poulet aux pommes de terre, en: Chicken and potato tagine}
-aliases: [djaj bel batata, tajine batata zitoun]
+aliases: [djaj bel batata, tajine batata zitoun, طاجين الدجاج بالبطاطا]
 summary:
   fr: Le tajine de la semaine, où les pommes de terre boivent une sauce jaune à l’ail et aux herbes.
   en: The weekday tagine, in which potatoes drink up a yellow garlic and herb sauce.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: smooth yellow, toppings: [potato, drumstick, olive], finish: herbs}
 ingredients:
   - 4 chicken_thigh
@@ -17,7 +20,7 @@ ingredients:
   - 0.5 bunch parsley | haché | chopped
   - 1 tsp turmeric
   - 1 tsp ground_ginger
-  - 60 g green_olives
+  - 60 g green_olives optional
   - 2 tbsp olive_oil
   - 300 ml water
   - 250 g round_bread

@@ -1,5 +1,5 @@
 title: {fr: Tajine de slaoui, en: Bottle gourd tagine}
-aliases: [graa slaouia, tajine de slaouia]
+aliases: [graa slaouia, tajine de slaouia, طاجين السلاوي]
 summary:
   fr: Agneau et longue courge vert pâle, mijotés au gingembre et à la tomate pour un déjeuner d’été.
   en: Lamb and long, pale green gourd, simmered with ginger and tomato for a summer lunch.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: sometimes
+keeps: 3
+goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: chunky orange, toppings: [courgette light_green, meat], finish: herbs}
 ingredients:
   - 550 g lamb | en morceaux | in pieces

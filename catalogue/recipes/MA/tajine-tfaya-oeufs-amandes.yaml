@@ -1,5 +1,5 @@
 title: {fr: Tajine aux œufs durs et amandes, en: Lamb tagine with eggs and almonds}
-aliases: [tajine tfaya, tfaya de Tétouan]
+aliases: [tajine tfaya, tfaya de Tétouan, طاجين التفاية]
 summary:
   fr: La tfaya salée de Fès et de Tétouan, un agneau au safran garni d’œufs et d’amandes pour les noces.
   en: The savoury tfaya of Fez and Tetouan, saffron lamb garnished with eggs and almonds for weddings.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
+goes_with: [ma-zaalouk]
 art: {vessel: plate, plating: pool, sauce: onion gold, toppings: [meat, egg, almond]}
 ingredients:
   - 1.2 kg lamb

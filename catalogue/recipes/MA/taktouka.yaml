@@ -1,11 +1,14 @@
 title: {fr: Taktouka, en: Taktouka}
-aliases: [tektouta, salade de poivrons et tomates]
+aliases: [tektouta, salade de poivrons et tomates, تكتوكة]
 summary:
   fr: Poivrons grillés mijotés dans la tomate, l’entrée qui accompagne grillades et fritures.
   en: Charred peppers simmered in tomato, the starter that goes with grills and fried food.
 type: starter
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: plate, plating: pool, sauce: chunky red, toppings: [pepper green], finish: herbs}
 ingredients:
   - 3 green_pepper

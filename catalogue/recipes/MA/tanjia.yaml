@@ -1,5 +1,5 @@
 title: {fr: Tanjia de Marrakech, en: Marrakech tanjia}
-aliases: [tangia, tanjia marrakchia]
+aliases: [tangia, tanjia marrakchia, طنجية]
 summary:
   fr: Jarret confit au cumin dans une jarre, que les artisans de Marrakech confient aux cendres du hammam.
   en: Shin slow-cooked with cumin in an urn, which Marrakech craftsmen leave in the hammam embers.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 320
 festive: true
+frequency: regional
+keeps: 3
+freezes: true
+goes_with: [ma-salade-marocaine, ma-the-menthe, ma-oranges-cannelle]
 art: {vessel: clay, plating: pool, sauce: clear caramel gold, toppings: [meat, lime yellow]}
 ingredients:
   - 1.6 kg beef_on_bone | jarret en tranches épaisses | shin in thick slices
@@ -20,9 +24,9 @@ ingredients:
   - 2 tbsp olive_oil
   - 250 ml water
   - 600 g round_bread
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Massez le bœuf avec le cumin, le ras el-hanout, le safran émietté et un peu de sel.
+  - fr: Massez le bœuf avec le cumin, le ras el-hanout, le safran émietté et le sel.
     en: Massage the beef with the cumin, ras el hanout, crumbled saffron and a little salt.
   - fr: Tassez-le dans une jarre ou une cocotte étroite avec l’ail, le citron confit, le smen, l’huile et l’eau.
     en: Pack it into an earthenware urn or narrow casserole with the garlic, preserved lemon, smen, oil and water.

@@ -1,11 +1,13 @@
 title: {fr: Tayb o hari, en: Tayb o hari}
-aliases: [taib ou hari, pois chiches au cumin]
+aliases: [taib ou hari, pois chiches au cumin, طايب وهاري]
 summary:
   fr: Pois chiches et fèves bouillis, vendus chauds dans un cornet de papier à la tombée du jour.
   en: Boiled chickpeas and broad beans, sold hot in a paper cone at dusk.
 type: snack
 servings: 6
 minutes: 105
+frequency: sometimes
+keeps: 3
 advance:
   hours: 24
   fr: Faites tremper les pois chiches et les fèves au réfrigérateur, en renouvelant l’eau une fois.
@@ -15,7 +17,7 @@ ingredients:
   - 180 g chickpeas
   - 120 g dried_broad_beans | entières | whole
   - 1 tbsp cumin
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 l water
   - salt
 steps:

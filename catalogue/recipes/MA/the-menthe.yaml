@@ -1,11 +1,14 @@
 title: {fr: Thé à la menthe, en: Moroccan mint tea}
-aliases: [atay, atay b naanaa]
+aliases: [atay, atay b naanaa, أتاي, شاي بالنعناع]
 summary:
   fr: Thé vert et menthe fraîche versés de haut, offerts à toute heure à qui passe la porte.
   en: Green tea and fresh mint poured from a height, offered at any hour to whoever comes in.
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy gold, toppings: [mint]}
 ingredients:
   - 1 tbsp green_tea | gunpowder | gunpowder

@@ -1,5 +1,5 @@
 title: {fr: Tkalia, en: Tkalia}
-aliases: [douara marocaine, tqalia, tripes à la marocaine]
+aliases: [douara marocaine, tqalia, tripes à la marocaine, تقلية, دوارة]
 summary:
   fr: Tripes et foie de mouton au citron confit, mijotés le premier jour de l’Aïd el-Kébir.
   en: Sheep’s tripe and liver with preserved lemon, stewed on the first day of Eid al-Adha.
@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 190
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: beside, base: loaf, sauce: chunky rust, toppings: [meat tan, olive, lime yellow]}
 ingredients:
   - 1 kg tripe | de mouton, nettoyées | sheep’s, cleaned
@@ -18,7 +23,7 @@ ingredients:
   - 1 tbsp paprika
   - 1 tbsp cumin
   - 1 preserved_lemon | en dés | diced
-  - 80 g green_olives
+  - 80 g green_olives optional
   - 2 tbsp vinegar
   - 3 tbsp olive_oil
   - 1.2 l water

@@ -1,11 +1,14 @@
 title: {fr: Zaalouk, en: Zaalouk}
-aliases: [zaâlouk, salade d’aubergines]
+aliases: [zaâlouk, salade d’aubergines, زعلوك]
 summary:
   fr: Aubergines et tomates compotées à l’ail et au cumin, la salade cuite qui ouvre presque tous les repas.
   en: Aubergines and tomatoes stewed with garlic and cumin, the cooked salad that opens nearly every meal.
 type: starter
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: pool, sauce: chunky rust gold, toppings: [olive black, lime yellow], finish: herbs}
 ingredients:
   - 2 aubergine

@@ -1,11 +1,13 @@
 title: {fr: Zaazaa, en: Zaazaa}
-aliases: [za3za3, zaâzaâ]
+aliases: [za3za3, zaâzaâ, زعزع]
 summary:
   fr: Coupe démesurée d’avocat, de yaourt, de fruits et de biscuits, gourmandise des soirées d’été.
   en: An outsized glass of avocado, yoghurt, fruit and biscuits, a treat for summer evenings.
 type: dessert
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: creamy light_green, toppings: [banana, almond, biscuit]}
 ingredients:
   - 2 avocado
@@ -14,8 +16,8 @@ ingredients:
   - 250 g yoghurt
   - 1 banana
   - 1 apple
-  - 30 g almonds | concassées | crushed
-  - 30 g raisins
+  - 30 g almonds optional | concassées | crushed
+  - 30 g raisins optional
   - 4 plain_biscuits
 steps:
   - fr: Réduisez les avocats, le lait et le sucre en une purée assez épaisse pour tenir sur la cuillère.

@@ -1,11 +1,13 @@
 title: {fr: Olives marinées, en: Marinated olives}
-aliases: [zitoun mchermel]
+aliases: [zitoun mchermel, زيتون مشرمل]
 summary:
   fr: Olives vertes piquantes à la harissa et au citron confit, grignotées en attendant le plat.
   en: Green olives made fiery with harissa and preserved lemon, nibbled while waiting for the meal.
 type: side
 servings: 8
 minutes: 75
+frequency: everyday
+keeps: 3
 art: {vessel: clay, plating: pile, toppings: [olive, lime yellow, chilli], finish: herbs}
 ingredients:
   - 320 g green_olives | cassées | cracked

@@ -1,5 +1,5 @@
 title: {fr: Assida bidha, en: White assida}
-aliases: [assida blanche, assida arbi]
+aliases: [assida blanche, assida arbi, عصيدة بيضاء]
 summary:
   fr: Bouillie ferme de semoule à l’huile d’olive et au miel, le matin du Mouled ou d’une naissance.
   en: Firm semolina porridge with olive oil and honey, for the morning of Mawlid or of a birth.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
 art: {vessel: clay, plating: pool, base: mash cream, toppings: [butter], finish: syrup}
 ingredients:
   - 240 g fine_semolina

@@ -1,5 +1,5 @@
 title: {fr: Assida aux noisettes, en: Hazelnut assida}
-aliases: [assida boufriwa]
+aliases: [assida boufriwa, عصيدة بوفريوة]
 summary:
   fr: Crème de noisettes sous une crème blanche, échangée entre voisins dans des bols décorés pour le Mouled.
   en: Hazelnut cream under white custard, swapped between neighbours in decorated bowls at Mawlid.
@@ -7,6 +7,8 @@ type: dessert
 servings: 8
 minutes: 165
 festive: true
+frequency: sometimes
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [peanut brown, almond green]}
 ingredients:
   - 200 g hazelnuts
@@ -16,7 +18,7 @@ ingredients:
   - 40 g cornflour
   - 1 egg
   - 1 tbsp rose_water
-  - 40 g pistachios | moulues | ground
+  - 40 g pistachios optional | moulues | ground
 steps:
   - fr: Grillez les noisettes 10 min au four préchauffé à 180 °C, frottez-les pour les peler et broyez-les en pâte.
     en: Roast the hazelnuts in a preheated oven at 180 °C for 10 min, rub off the skins and grind to a paste.

@@ -1,11 +1,13 @@
 title: {fr: Banatages, en: Banatages}
-aliases: [banadhej, banataj]
+aliases: [banadhej, banataj, بناضج]
 summary:
   fr: Croquettes ovales de pomme de terre au cœur de viande, servies aux fêtes juives tunisiennes.
   en: Oval potato croquettes with a meat centre, served at Tunisian Jewish celebrations.
 type: starter
 servings: 6
 minutes: 80
+frequency: regional
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [fritter gold, lime yellow]}
 ingredients:
   - 900 g potato
@@ -24,5 +26,5 @@ steps:
     en: Meanwhile, brown the minced beef and onion for 10 min, then add the parsley and lemon juice.
   - fr: Creusez des boules de purée, garnissez-les de viande et refermez-les en fuseaux. Passez-les dans l’œuf et la chapelure.
     en: Hollow out balls of mash, fill with meat and close into ovals. Coat in the egg and breadcrumbs.
-  - fr: Immergez-les par petites quantités 3 min dans l’huile à 185 °C ; plus froide, elle les ferait éclater.
-    en: Submerge a few at a time in the oil at 185 °C for 3 min; any cooler and they burst.
+  - fr: Immergez-les sans les serrer, 3 min par fournée, dans l’huile à 185 °C ; plus froide, elle les ferait éclater.
+    en: Submerge a few at a time in the oil at 185 °C for 3 min per batch; any cooler and they burst.

@@ -1,5 +1,5 @@
 title: {fr: Borghol jari, en: Tunisian bulgur soup}
-aliases: [borghol jeri]
+aliases: [borghol jeri, برغل جاري]
 summary:
   fr: Blé concassé en soupe épaisse avec fèves et pois chiches, un souper d’hiver, ici dans sa version sans viande.
   en: Cracked wheat in a thick soup with broad beans and chickpeas, a winter supper, here in its meatless version.
@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: pool, base: porridge rust, toppings: [chickpeas, beans green]}
 ingredients:
   - 240 g bulgur | gros | coarse
@@ -15,7 +18,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 4 clove garlic | pilé | pounded
   - 3 tbsp tomato_paste
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 2 tsp tabil
   - 4 tbsp olive_oil
   - 1.7 l water

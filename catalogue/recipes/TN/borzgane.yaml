@@ -1,5 +1,5 @@
 title: {fr: Borzgane du Kef, en: Borzgane}
-aliases: [borzguen, bourzguene]
+aliases: [borzguen, bourzguene, برزقان]
 summary:
   fr: Couscous blanc au lait, aux dattes et à l’agneau au romarin, avec lequel Le Kef fête le mois de mai.
   en: White couscous with milk, dates and rosemary lamb, with which El Kef celebrates May.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 165
 festive: true
+frequency: regional
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [meat, date, almond]}
 ingredients:
   - 480 g couscous | fin | fine

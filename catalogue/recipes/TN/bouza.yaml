@@ -1,11 +1,14 @@
 title: {fr: Bouza, en: Bouza}
-aliases: [bouza boufriwa, bouza jeljlane]
+aliases: [bouza boufriwa, bouza jeljlane, بوزة]
 summary:
   fr: Crème de sorgho enrichie de noisettes et de sésame, dégustée pendant les veillées du ramadan.
   en: A sorghum cream enriched with hazelnuts and sesame, enjoyed late on Ramadan nights.
 type: dessert
 servings: 6
 minutes: 40
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy tan, toppings: [peanut brown], finish: sesame}
 ingredients:
   - 120 g hazelnuts | grillées et pelées | roasted and skinned

@@ -1,5 +1,5 @@
 title: {fr: Bsissa, en: Bsissa}
-aliases: [bsisa, b’sissa]
+aliases: [bsisa, b’sissa, بسيسة]
 summary:
   fr: Farines grillées de blé et de pois chiche, liées à l’huile d’olive, le petit-déjeuner qui tient jusqu’au soir.
   en: Toasted wheat and chickpea flours bound with olive oil, the breakfast that lasts until evening.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [suhoor]
+keeps: 3
 art: {vessel: clay, plating: pool, base: mash tan, toppings: [date]}
 ingredients:
   - 130 g wholemeal_flour
@@ -16,7 +19,7 @@ ingredients:
   - 40 g icing_sugar
   - 5 tbsp olive_oil
   - 80 ml water
-  - 8 dates
+  - 8 dates optional
 steps:
   - fr: Grillez la farine complète et la farine de pois chiche 12 min dans une poêle sèche, en remuant, jusqu’à ce qu’elles soient blondes et odorantes.
     en: Toast the wholemeal flour and chickpea flour in a dry pan for 12 min, stirring, until golden and fragrant.

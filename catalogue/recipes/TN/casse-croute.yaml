@@ -1,5 +1,5 @@
 title: {fr: Casse-croûte tunisien, en: Tunisian sandwich}
-aliases: [kaskrout, sandwich tunisien]
+aliases: [kaskrout, sandwich tunisien, كسكروت تونسي]
 summary:
   fr: Baguette à la harissa, au thon, aux câpres et au citron confit, le déjeuner que l’on mange debout.
   en: A baguette with harissa, tuna, capers and preserved lemon, the lunch eaten standing up.
@@ -7,17 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
+goes_with: [tn-citronnade]
 art: {vessel: board, plating: pile, toppings: [sandwich, olive black, chilli green]}
 ingredients:
   - 1.5 baguette
   - 2 tin tinned_tuna
-  - 4 tsp harissa
+  - 4 tsp harissa optional
   - 2 tomato
   - 0.5 cucumber
   - 1 green_pepper
   - 0.5 preserved_lemon
-  - 1 tbsp capers
-  - 40 g black_olives | dénoyautées | pitted
+  - 1 tbsp capers optional
+  - 40 g black_olives optional | dénoyautées | pitted
   - 2 tbsp olive_oil
 steps:
   - fr: Taillez en menus dés les tomates, le concombre, le poivron et le citron confit.

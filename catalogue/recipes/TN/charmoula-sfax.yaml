@@ -1,5 +1,5 @@
 title: {fr: Charmoula sfaxienne, en: Sfax charmoula with salt fish}
-aliases: [charmoula w hout malah]
+aliases: [charmoula w hout malah, شرمولة صفاقسية]
 summary:
   fr: Confit d’oignons et de raisins secs avec du poisson salé, le repas de l’Aïd el-Fitr à Sfax.
   en: An onion and raisin jam with salt fish, the Eid al-Fitr meal in Sfax.
@@ -8,6 +8,9 @@ meals: [lunch]
 servings: 6
 minutes: 170
 festive: true
+frequency: regional
+occasions: [eid_fitr]
+keeps: 2
 advance:
   hours: 24
   fr: Dessalez la morue au réfrigérateur en changeant l’eau trois fois. Faites gonfler les raisins secs dans l’eau mesurée, au frais également.

@@ -1,5 +1,5 @@
 title: {fr: Chorba de lentilles, en: Tunisian lentil soup}
-aliases: [chorba aades]
+aliases: [chorba aades, شربة عدس]
 summary:
   fr: Soupe d’hiver à l’ail, au carvi et à la harissa, où les lentilles corail remplacent ici les brunes pour cuire plus vite.
   en: A winter soup with garlic, caraway and harissa, with red lentils standing in for brown ones to cook faster.
@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: creamy rust, toppings: [lime yellow], finish: spice}
 ingredients:
   - 250 g red_lentils
@@ -14,7 +17,7 @@ ingredients:
   - 1 carrot | râpée | grated
   - 4 clove garlic
   - 1 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 1 tsp caraway
   - 3 tbsp olive_oil
   - 1.4 l water | bouillante | boiling

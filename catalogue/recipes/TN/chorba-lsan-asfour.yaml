@@ -1,5 +1,5 @@
 title: {fr: Chorba langues d’oiseau, en: Tunisian orzo soup}
-aliases: [chorba lsan asfour]
+aliases: [chorba lsan asfour, شربة لسان عصفور]
 summary:
   fr: Soupe rouge au poulet, au céleri et aux petites pâtes, servie avant la brik pendant le ramadan.
   en: A red soup of chicken, celery and tiny pasta, served before the brik in Ramadan.
@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+goes_with: [tn-brik-oeuf, tn-slata-mechouia, ma-dattes-lait]
 art: {vessel: bowl, plating: pool, sauce: beans red, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 350 g chicken_breast | en morceaux | in pieces

@@ -1,5 +1,5 @@
 title: {fr: Chorba au poulpe, en: Octopus and barley soup}
-aliases: [tchich bel karnit, chorba karnit]
+aliases: [tchich bel karnit, chorba karnit, تشيش بالقرنيط]
 summary:
   fr: Soupe d’orge concassée au poulpe, le dîner d’hiver des pêcheurs de Kerkennah.
   en: Cracked barley soup with octopus, the winter supper of Kerkennah fishermen.
@@ -7,6 +7,11 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: regional
+occasions: [iftar]
+keeps: 2
+freezes: true
+goes_with: [tn-brik-oeuf]
 art: {vessel: clay, plating: pool, sauce: minced rust, toppings: [octopus, lime yellow]}
 ingredients:
   - 650 g octopus | nettoyé | cleaned
@@ -14,7 +19,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 5 clove garlic | pilé | pounded
   - 3 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 1 tbsp cumin
   - 4 tbsp olive_oil
   - 2.2 l water

@@ -1,11 +1,14 @@
 title: {fr: Citronnade tunisienne, en: Tunisian lemonade}
-aliases: [assir qares]
+aliases: [assir qares, سيتروناد, عصير قارص]
 summary:
   fr: Citronnade trouble faite avec le fruit entier, bue glacée dès le matin en été.
   en: A cloudy lemonade made with the whole fruit, drunk iced from morning on in summer.
 type: drink
 servings: 6
 minutes: 90
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: smooth yellow, toppings: [lime yellow, ice]}
 ingredients:
   - 5 lemon | non traités | unwaxed

@@ -1,5 +1,5 @@
 title: {fr: Couscous tunisien à l’agneau, en: Tunisian lamb couscous}
-aliases: [kosksi bel allouch, kousksi]
+aliases: [kosksi bel allouch, kousksi, كسكسي بالعلوش, كسكس]
 summary:
   fr: Le couscous rouge du dimanche, imbibé de sauce piquante avant d’arriver à table.
   en: The red Sunday couscous, soaked in spicy sauce before it reaches the table.
@@ -8,19 +8,23 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_adha]
+keeps: 3
+goes_with: [tn-slata-mechouia, tn-torchi, ma-lben]
 art: {vessel: plate, plating: crown, base: couscous rust, toppings: [meat, potato, chilli green, chickpeas]}
 ingredients:
   - 520 g couscous | fin | fine
   - 1 kg lamb
   - 2 onion | hachés | chopped
   - 4 tbsp tomato_paste
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 1 tbsp tabil
   - 3 carrot | fendues | split
   - 3 potato | coupées en deux | halved
   - 400 g pumpkin | en morceaux | in pieces
   - 1 tin tinned_chickpeas | égouttés | drained
-  - 6 green_chilli | longs et doux | long and mild
+  - 6 green_chilli optional | longs et doux | long and mild
   - 5 tbsp olive_oil
   - 1.8 l water
   - salt

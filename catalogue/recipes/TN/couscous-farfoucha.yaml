@@ -1,5 +1,5 @@
 title: {fr: Farfoucha, en: Farfoucha}
-aliases: [couscous au fenouil, kosksi bel besbes]
+aliases: [couscous au fenouil, kosksi bel besbes, فرفوشة, كسكسي بالبسباس]
 summary:
   fr: Couscous sans bouillon, mêlé de fanes de fenouil et de harissa, préparé en hiver dans le Sahel.
   en: A brothless couscous tossed with fennel fronds and harissa, made in winter on the Sahel coast.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous khaki, toppings: [chilli green, leaves], finish: herbs}
 ingredients:
   - 320 g couscous
@@ -14,7 +17,7 @@ ingredients:
   - 1 bunch spring_onion
   - 4 clove garlic | pilé | pounded
   - 2 tbsp tomato_paste
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 2 tsp tabil
   - 5 tbsp olive_oil
   - 400 ml water

@@ -1,5 +1,5 @@
 title: {fr: Couscous rouge aux légumes, en: Red vegetable couscous}
-aliases: [kosksi bel khodra]
+aliases: [kosksi bel khodra, كسكسي بالخضرة]
 summary:
   fr: Le couscous sans viande de la semaine, relevé d’ail et de harissa.
   en: The meatless weekday couscous, sharpened with garlic and harissa.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+goes_with: [tn-torchi, ma-lben]
 art: {vessel: enamel, plating: crown, base: couscous rust, toppings: [carrot, courgette, potato, cabbage]}
 ingredients:
   - 290 g couscous
@@ -17,7 +20,7 @@ ingredients:
   - 250 g cabbage | en quartiers | in wedges
   - 4 clove garlic | pilé | pounded
   - 3 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 2 tsp tabil
   - 3 tbsp olive_oil
   - 1.2 l water

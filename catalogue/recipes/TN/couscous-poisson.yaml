@@ -1,5 +1,5 @@
 title: {fr: Couscous au mérou, en: Grouper couscous}
-aliases: [kosksi bel hout, kosksi bel mennani, couscous au poisson]
+aliases: [kosksi bel hout, kosksi bel mennani, couscous au poisson, كسكسي بالحوت]
 summary:
   fr: Couscous au poisson et au cumin, fierté de Sfax et des îles Kerkennah pour les repas de famille.
   en: Fish and cumin couscous, the pride of Sfax and the Kerkennah islands at family meals.
@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 75
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [tn-slata-mechouia]
 art: {vessel: plate, plating: crown, base: couscous orange, toppings: [fish_steak, pumpkin, chilli green, onion]}
 ingredients:
   - 340 g couscous
@@ -15,19 +18,19 @@ ingredients:
   - 3 onion | en quartiers | quartered
   - 400 g pumpkin | en tranches | sliced
   - 2 potato | en quartiers | quartered
-  - 4 green_chilli | doux | mild
+  - 4 green_chilli optional | doux | mild
   - 4 clove garlic | pilé | pounded
   - 1 tbsp cumin
   - 3 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 4 tbsp olive_oil
   - 1.3 l water
   - salt
 steps:
   - fr: Enduisez le mérou d’ail, de cumin et de sel, et réservez-le au frais.
     en: Coat the grouper with the garlic, cumin and salt, and keep it in the fridge.
-  - fr: Faites revenir les oignons 5 min dans l’huile, puis le concentré de tomate et la harissa 4 min. Ajoutez l’eau, les pommes de terre, le potiron et les piments.
-    en: Fry the onions in the oil for 5 min, then the tomato purée and harissa for 4 min. Add the water, potatoes, pumpkin and chillies.
+  - fr: Faites revenir les oignons 5 min dans l’huile, puis le concentré de tomate et la harissa 4 min. Ajoutez l’eau, du sel, les pommes de terre, le potiron et les piments.
+    en: Fry the onions in the oil for 5 min, then the tomato purée and harissa for 4 min. Add the water, salt, potatoes, pumpkin and chillies.
   - fr: Cuisez le couscous mouillé 30 min à la vapeur de cette sauce, en le retournant une fois. Sortez les légumes.
     en: Steam the wetted couscous over this sauce for 30 min, turning it once. Lift out the vegetables.
   - fr: Pochez le poisson 10 min dans la sauce frémissante, jusqu’à ce qu’il soit opaque, et retirez-le.

@@ -1,11 +1,14 @@
 title: {fr: Doigts de Fatma, en: Fatma’s fingers}
-aliases: [swabaa Fatma]
+aliases: [swabaa Fatma, صوابع فاطمة]
 summary:
   fr: Fins rouleaux frits au poulet et au fromage, qui remplacent la brik quand on reçoit.
   en: Slim fried rolls of chicken and cheese, which replace the brik when there are guests.
 type: starter
 servings: 6
-minutes: 50
+minutes: 55
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [roll caramel, lime yellow]}
 ingredients:
   - 9 brick_pastry
@@ -23,5 +26,5 @@ steps:
     en: Chop them together and bind with the cheese, parsley and remaining raw egg.
   - fr: Roulez cette farce dans des demi-feuilles de brick, extrémités rentrées, en cylindres gros comme un doigt.
     en: Roll this filling in half sheets of brick pastry, ends tucked in, into finger-thick cylinders.
-  - fr: Faites frire 4 min dans l’huile à 170 °C, en commençant côté fermeture. Égouttez bien.
-    en: Fry in the oil at 170 °C for 4 min, starting seam side down. Drain well.
+  - fr: Faites frire 4 min par fournée dans l’huile à 170 °C, en commençant côté fermeture. Égouttez bien.
+    en: Fry in the oil at 170 °C for 4 min per batch, starting seam side down. Drain well.

@@ -1,5 +1,5 @@
 title: {fr: Droo, en: Droo}
-aliases: [drô, sohlob, crème de sorgho]
+aliases: [drô, sohlob, crème de sorgho, درع, صحلب]
 summary:
   fr: Crème chaude de sorgho au gingembre, le petit-déjeuner des écoliers en hiver.
   en: A hot sorghum cream with ginger, the schoolchild’s winter breakfast.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 18
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge grey, toppings: [], finish: sesame}
 ingredients:
   - 140 g sorghum_flour
@@ -15,7 +18,7 @@ ingredients:
   - 60 g sugar
   - 1 tsp ground_ginger
   - 2 tsp rose_water
-  - 1 tbsp sesame_seeds | grillées | toasted
+  - 1 tbsp sesame_seeds optional | grillées | toasted
 steps:
   - fr: Délayez la farine de sorgho dans l’eau froide, puis ajoutez le lait.
     en: Whisk the sorghum flour into the cold water, then add the milk.

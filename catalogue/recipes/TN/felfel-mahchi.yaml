@@ -1,5 +1,5 @@
 title: {fr: Felfel mahchi, en: Tunisian stuffed peppers}
-aliases: [felfel mehchi]
+aliases: [felfel mehchi, فلفل محشي]
 summary:
   fr: Longs poivrons bourrés de viande et de persil, poêlés puis mijotés dans la sauce, pour les midis d’été.
   en: Long peppers packed with meat and parsley, fried and then simmered in sauce, for summer lunches.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [tn-slata-tounsia]
 art: {vessel: plate, plating: beside, base: baguette, sauce: smooth red, toppings: [stuffed_vegetable green]}
 ingredients:
   - 700 g green_pepper | longs | long
@@ -17,13 +21,13 @@ ingredients:
   - 3 tbsp breadcrumbs
   - 1 tbsp tabil
   - 3 tbsp tomato_paste
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 3 tbsp olive_oil
   - 400 ml water
   - 300 g baguette
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Amalgamez le bœuf haché, le persil, l’oignon, les œufs, la chapelure, le tabil et du sel.
+  - fr: Amalgamez le bœuf haché, le persil, l’oignon, les œufs, la chapelure, le tabil et le sel.
     en: Combine the minced beef, parsley, onion, eggs, breadcrumbs, tabil and salt.
   - fr: Fendez les poivrons d’un côté, videz-les et remplissez-les de farce.
     en: Slit the green peppers down one side, empty them and pack with the stuffing.

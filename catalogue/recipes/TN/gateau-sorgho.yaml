@@ -1,5 +1,5 @@
 title: {fr: Gâteau de sorgho, en: Sorghum cake}
-aliases: [khobzet droo, cake droo]
+aliases: [khobzet droo, cake droo, خبزة درع]
 summary:
   fr: Gâteau gris et sablé couvert de sésame, tranché au petit-déjeuner pendant l’hiver.
   en: A grey, sandy cake covered in sesame, sliced for breakfast through the winter.
@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 55
+frequency: sometimes
+keeps: 4
+freezes: true
 art: {vessel: board, plating: pool, base: cake grey, toppings: [], finish: sesame}
 ingredients:
   - 200 g sorghum_flour

@@ -1,11 +1,15 @@
 title: {fr: Ghraïba homs, en: Chickpea shortbread}
-aliases: [ghraiba hommos, ghrayba]
+aliases: [ghraiba hommos, ghrayba, غريبة حمص]
 summary:
   fr: Petits tronçons sablés à la farine de pois chiche, offerts aux visiteurs de l’Aïd.
   en: Little sandy logs of chickpea flour, offered to visitors at Eid.
 type: dessert
 servings: 10
 minutes: 80
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 7
+goes_with: [tn-the-pignons]
 art: {vessel: enamel, plating: pile, toppings: [diamond yellow]}
 ingredients:
   - 250 g chickpea_flour

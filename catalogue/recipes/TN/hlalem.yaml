@@ -1,5 +1,5 @@
 title: {fr: Hlalem, en: Hlalem}
-aliases: [hlelem, h’lalem]
+aliases: [hlelem, h’lalem, حلالم]
 summary:
   fr: Soupe épaisse de petites pâtes, de légumes secs et d’herbes, classique des soirs de ramadan à Tunis, ici sans viande.
   en: A thick soup of short noodles, pulses and greens, a Tunis classic on Ramadan evenings, here without meat.
@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+goes_with: [tn-brik-oeuf]
 art: {vessel: bowl, plating: pool, sauce: leafy rust, toppings: [chickpeas, beans green, lime yellow]}
 ingredients:
   - 170 g vermicelli | hlalem ou gros vermicelles courts | hlalem or thick short vermicelli
@@ -17,7 +21,7 @@ ingredients:
   - 3 sprig celery | ciselé | shredded
   - 1 onion | haché | chopped
   - 3 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 2 tsp tabil
   - 4 tbsp olive_oil
   - 2 l water

@@ -1,5 +1,5 @@
 title: {fr: Hsou, en: Hsou}
-aliases: [hssou]
+aliases: [hssou, حسو]
 summary:
   fr: Potage piquant et lisse, lié à la farine et relevé de vinaigre, pour l’hiver et le ramadan ; des œufs pochés en font ici un dîner.
   en: A smooth, fiery soup thickened with flour and sharpened with vinegar, for winter and Ramadan; poached eggs make it a dinner here.
@@ -7,6 +7,10 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 28
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+goes_with: [tn-brik-oeuf]
 art: {vessel: bowl, plating: pool, sauce: smooth rust red, toppings: [poached_egg], finish: spice}
 ingredients:
   - 70 g wheat_flour

@@ -1,5 +1,5 @@
 title: {fr: Kaak warka, en: Kaak warka}
-aliases: [kaak ouarka]
+aliases: [kaak ouarka, كعك ورقة]
 summary:
   fr: Anneaux tout blancs fourrés d’amande parfumée, la pâtisserie de mariage de Zaghouan.
   en: Pure white rings filled with scented almond, the wedding pastry of Zaghouan.
@@ -7,6 +7,10 @@ type: dessert
 servings: 10
 minutes: 150
 festive: true
+frequency: rare
+occasions: [eid_fitr, ceremony]
+keeps: 7
+goes_with: [tn-the-pignons]
 art: {vessel: clay, plating: pile, toppings: [ring white]}
 ingredients:
   - 280 g wheat_flour

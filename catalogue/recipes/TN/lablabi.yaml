@@ -1,5 +1,5 @@
 title: {fr: Lablabi, en: Lablabi}
-aliases: [leblebi, lablebi]
+aliases: [leblebi, lablebi, لبلابي]
 summary:
   fr: Pois chiches et bouillon au cumin sur du pain rassis, le bol des matins d’hiver et des fins de nuit à Tunis.
   en: Chickpeas and cumin broth over stale bread, the Tunis bowl for winter mornings and late nights.
@@ -7,6 +7,8 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 1
 advance:
   hours: 12
   fr: Laissez les pois chiches une nuit dans trois fois leur volume d’eau.
@@ -18,8 +20,8 @@ ingredients:
   - 4 egg
   - 5 clove garlic | pilé | pounded
   - 4 tsp cumin
-  - 4 tsp harissa
-  - 1 tbsp capers
+  - 4 tsp harissa optional
+  - 1 tbsp capers optional
   - 2.5 tbsp olive_oil
   - 1 lemon
   - 2 l water

@@ -1,5 +1,5 @@
 title: {fr: Madfouna tunisoise, en: Tunis madfouna}
-aliases: [bkaila, pkaila]
+aliases: [bkaila, pkaila, مدفونة]
 summary:
   fr: Blettes frites jusqu’au noir, haricots et pied de bœuf, plat de fête des familles musulmanes et juives de Tunis.
   en: Chard fried until black with beans and cow foot, a feast dish of Muslim and Jewish families in Tunis.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 250
 festive: true
+frequency: rare
+keeps: 3
+freezes: true
+goes_with: [tn-torchi]
 advance:
   hours: 12
   fr: Faites tremper les haricots blancs dès la veille.

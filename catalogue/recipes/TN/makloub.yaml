@@ -1,5 +1,5 @@
 title: {fr: Makloub, en: Makloub sandwich}
-aliases: [maqloub, makloub escalope]
+aliases: [maqloub, makloub escalope, مقلوب]
 summary:
   fr: Pâte à pizza sortie du four et repliée sur de la dinde épicée, le sandwich des soirées entre amis.
   en: Pizza dough hot from the oven, folded over spiced turkey, the sandwich for evenings with friends.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: sometimes
+keeps: 0
+goes_with: [ma-frites]
 art: {vessel: board, plating: pile, toppings: [sandwich gold, tomato, leaves]}
 ingredients:
   - 350 g wheat_flour
@@ -15,12 +18,12 @@ ingredients:
   - 450 g turkey | escalope en lamelles | breast, in strips
   - 2 tsp tabil
   - 100 g hard_cheese | râpé | grated
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 2 tbsp mayonnaise
   - 2 tomato | en dés | diced
   - 80 g lettuce | ciselée | shredded
   - 2 tbsp olive_oil
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Pétrissez farine, levure, eau, sel et la moitié de l’huile 8 min, et laissez pousser 1 h.
     en: Knead the flour, yeast, water, salt and half the oil for 8 min, and prove for 1 h.

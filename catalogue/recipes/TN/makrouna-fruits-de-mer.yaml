@@ -1,5 +1,5 @@
 title: {fr: Spaghettis aux fruits de mer, en: Tunisian seafood spaghetti}
-aliases: [makrouna ghlel bhar]
+aliases: [makrouna ghlel bhar, مقرونة بغلال البحر]
 summary:
   fr: Pâtes rouges aux calamars, aux crevettes et aux moules, le déjeuner des vacances à Mahdia ou à Kélibia.
   en: Red pasta with squid, prawns and mussels, the holiday lunch in Mahdia or Kelibia.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 1
+goes_with: [tn-slata-mechouia]
 art: {vessel: plate, plating: crown, base: noodles rust, toppings: [prawn, mussel, ring cream]}
 ingredients:
   - 360 g spaghetti
@@ -15,7 +18,7 @@ ingredients:
   - 400 g mussels | grattées | scrubbed
   - 5 clove garlic | haché | chopped
   - 4 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 2 tsp cumin
   - 2 bay_leaf
   - 4 tbsp olive_oil

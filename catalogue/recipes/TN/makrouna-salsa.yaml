@@ -1,5 +1,5 @@
 title: {fr: Makrouna bel salsa, en: Makrouna bel salsa}
-aliases: [pâtes à la tunisienne, ma9rouna]
+aliases: [pâtes à la tunisienne, ma9rouna, مقرونة بالصالصة]
 summary:
   fr: Pâtes enrobées d’une sauce rouge et piquante au poulet, le plat le plus fréquent de la semaine.
   en: Pasta coated in a fiery red chicken sauce, the most frequent dish of the week.
@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 2
+goes_with: [tn-slata-tounsia]
 art: {vessel: plate, plating: crown, base: macaroni red, toppings: [drumstick, chilli green]}
 ingredients:
   - 380 g macaroni
@@ -14,10 +17,10 @@ ingredients:
   - 1 onion | haché | chopped
   - 5 clove garlic | pilé | pounded
   - 100 g tomato_paste
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 1 tbsp tabil
   - 2 bay_leaf
-  - 4 green_chilli | doux | mild
+  - 4 green_chilli optional | doux | mild
   - 3 tbsp olive_oil
   - 600 ml water
   - salt

@@ -1,5 +1,5 @@
 title: {fr: Makrouna au thon, en: Spicy tuna spaghetti}
-aliases: [makrouna bel thon]
+aliases: [makrouna bel thon, مقرونة بالتن]
 summary:
   fr: Spaghettis à la harissa, au thon et aux câpres, le dîner de dépannage de tous les foyers.
   en: Spaghetti with harissa, tuna and capers, every household’s fallback dinner.
@@ -7,15 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 2
+goes_with: [tn-slata-tounsia]
 art: {vessel: enamel, plating: crown, base: noodles red, toppings: [chilli green, olive]}
 ingredients:
   - 340 g spaghetti
   - 1.5 tin tinned_tuna
   - 90 g tomato_paste
   - 4 clove garlic | pilé | pounded
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 2 tsp tabil
-  - 1 tbsp capers
+  - 1 tbsp capers optional
   - 2.5 tbsp olive_oil
   - 350 ml water
   - salt

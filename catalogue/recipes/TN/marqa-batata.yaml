@@ -1,5 +1,5 @@
 title: {fr: Marqa batata, en: Tunisian potato stew}
-aliases: [market batata]
+aliases: [market batata, مرقة بطاطا]
 summary:
   fr: Poulet et pommes de terre dans une sauce rouge bien relevée, le ragoût de tous les jours.
   en: Chicken and potatoes in a well-spiced red sauce, the everyday stew.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
+goes_with: [tn-slata-tounsia]
+starch: {side: dz-baguette, dish: {fr: Marqa batata, en: Tunisian potato stew}, alternatives: [ma-pain-rond]}
 art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [potato, drumstick, chilli green]}
 ingredients:
   - 700 g chicken | en morceaux | in pieces
@@ -15,11 +19,11 @@ ingredients:
   - 3 clove garlic | pilé | pounded
   - 3 tbsp tomato_paste
   - 1 tbsp tabil
-  - 0.5 tsp chilli_powder
-  - 3 green_chilli | doux | mild
+  - 0.5 tsp chilli_powder optional
+  - 3 green_chilli optional | doux | mild
   - 3 tbsp olive_oil
   - 700 ml water
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Massez le poulet avec l’ail, le tabil et du sel, puis saisissez-le 7 min dans l’huile avec l’oignon.
@@ -30,3 +34,4 @@ steps:
     en: Put in the potatoes and slit green chillies. Bubble gently for 28 min, until the potatoes are very tender and the chicken juices run clear.
   - fr: Servez avec la baguette pour ne rien laisser de la sauce.
     en: Serve with the baguette so that no sauce is left.
+    for_starch: true

@@ -1,5 +1,5 @@
 title: {fr: Marqa sfaxienne, en: Sfax fish broth}
-aliases: [marka sfaxia, market sbares]
+aliases: [marka sfaxia, market sbares, مرقة صفاقسية]
 summary:
   fr: Bouillon rouge de petits poissons au cumin, versé sur du pain presque chaque jour à Sfax.
   en: A red broth of small fish and cumin, poured over bread almost daily in Sfax.
@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: regional
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear red orange, toppings: [fish, chilli green]}
 ingredients:
   - 900 g sea_bream | très petites, vidées et écaillées | very small, gutted and scaled
@@ -15,7 +17,7 @@ ingredients:
   - 1 tbsp cumin
   - 3 tbsp tomato_paste
   - 2 tsp paprika
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 3 tbsp olive_oil
   - 1.2 l water
   - 340 g round_bread | d’orge de préférence | preferably barley

@@ -1,5 +1,5 @@
 title: {fr: Masfouf à la grenade, en: Pomegranate masfouf}
-aliases: [mesfouf bel rommen]
+aliases: [mesfouf bel rommen, مسفوف بالرمان]
 summary:
   fr: Couscous très fin, beurré et couvert de grenade, pris avant l’aube pendant le ramadan.
   en: Very fine buttered couscous covered in pomegranate, eaten before dawn in Ramadan.
@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: sometimes
+occasions: [suhoor]
+keeps: 2
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [raisin crimson], finish: sugar}
 ingredients:
   - 220 g couscous | extra-fin | extra fine

@@ -1,5 +1,5 @@
 title: {fr: Mloukhia tunisienne, en: Tunisian mloukhia}
-aliases: [mloukhiya, mlou5ia]
+aliases: [mloukhiya, mlou5ia, ملوخية]
 summary:
   fr: Bœuf dans une sauce presque noire de corète en poudre, mijotée des heures pour le nouvel an de l’hégire.
   en: Beef in a near-black sauce of powdered jute leaf, simmered for hours for the Islamic new year.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 330
 festive: true
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: beside, base: baguette, sauce: smooth dark_green khaki, toppings: [meat dark_brown]}
 ingredients:
   - 100 g dried_jute_leaves | en poudre fine | finely powdered
@@ -15,7 +19,7 @@ ingredients:
   - 140 ml olive_oil
   - 6 clove garlic | pilé | pounded
   - 1.5 tbsp tabil
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 3 bay_leaf
   - 2.2 l water | bouillante | boiling
   - 2 baguette

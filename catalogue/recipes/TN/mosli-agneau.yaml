@@ -1,5 +1,5 @@
 title: {fr: Mosli d’agneau, en: Lamb mosli}
-aliases: [mosli allouch, koucha]
+aliases: [mosli allouch, koucha, مصلي علوش]
 summary:
   fr: Agneau et pommes de terre rôtis au curcuma et au romarin, le plat au four des dimanches.
   en: Lamb and potatoes roasted with turmeric and rosemary, the Sunday oven dish.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 120
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 3
+goes_with: [tn-slata-mechouia]
 art: {vessel: clay, plating: crown, base: tubers yellow, toppings: [chop, pepper green, tomato]}
 ingredients:
   - 850 g lamb_shoulder | en tranches | in thick slices

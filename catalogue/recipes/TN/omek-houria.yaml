@@ -1,21 +1,23 @@
 title: {fr: Omek houria, en: Omek houria}
-aliases: [ommok houria, houria]
+aliases: [ommok houria, houria, أمك حورية]
 summary:
   fr: Carottes écrasées à la harissa et au carvi, une kémia qui ouvre l’appétit.
   en: Carrots mashed with harissa and caraway, a little dish to whet the appetite.
 type: starter
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
 art: {vessel: plate, plating: pool, base: mash orange, toppings: [olive black, egg], finish: herbs}
 ingredients:
   - 6 carrot | en tronçons | in chunks
   - 2 egg
   - 2 clove garlic | pilé | pounded
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 1 tsp caraway | moulu | ground
   - 1 tbsp vinegar
   - 2 tbsp olive_oil
-  - 30 g black_olives
+  - 30 g black_olives optional
   - salt
 steps:
   - fr: Faites bouillir les carottes 20 min et les œufs 10 min. Laissez les carottes s’égoutter à fond.

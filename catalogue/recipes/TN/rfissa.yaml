@@ -1,11 +1,14 @@
 title: {fr: Rfissa aux dattes, en: Tunisian date rfissa}
-aliases: [rfissa tunisienne]
+aliases: [rfissa tunisienne, رفيسة]
 summary:
   fr: Fines galettes de semoule à l’huile d’olive, coupées menu, arrosées de sirop et mêlées de dattes, une douceur servie tiède au début des moissons.
   en: Thin olive oil and semolina flatbreads, cut small, moistened with syrup and mixed with dates, a sweet dish served warm at the start of the harvest.
 type: dessert
 servings: 6
 minutes: 70
+frequency: regional
+keeps: 3
+goes_with: [ma-lben]
 art: {vessel: clay, plating: crown, base: couscous gold, toppings: [date], finish: syrup}
 ingredients:
   - 300 g fine_semolina

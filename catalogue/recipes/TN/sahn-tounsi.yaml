@@ -1,5 +1,5 @@
 title: {fr: Sahn tounsi, en: Sahn tounsi}
-aliases: [assiette tunisienne, plat tunisien]
+aliases: [assiette tunisienne, plat tunisien, صحن تونسي]
 summary:
   fr: Thon, œuf mollet, pomme de terre et crudités sur un fond de harissa, le déjeuner froid des comptoirs.
   en: Tuna, soft egg, potato and raw vegetables on a slick of harissa, the cold counter lunch.
@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: beside, base: baguette, sauce: chunky red, toppings: [egg, potato, olive black, cucumber]}
 ingredients:
   - 3 potato | en cubes | cubed
@@ -15,9 +17,9 @@ ingredients:
   - 3 tomato | en dés | diced
   - 0.5 cucumber | en dés | diced
   - 0.5 onion | haché | chopped
-  - 4 tsp harissa
-  - 1 tbsp capers
-  - 30 g black_olives
+  - 4 tsp harissa optional
+  - 1 tbsp capers optional
+  - 30 g black_olives optional
   - 2 tbsp olive_oil
   - 1 baguette
   - salt

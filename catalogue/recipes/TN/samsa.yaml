@@ -1,10 +1,15 @@
 title: {fr: Samsa, en: Samsa}
+aliases: [صمصة]
 summary:
   fr: Triangles croquants aux noisettes et au sésame, passés au sirop et à la pistache pour les veillées du ramadan.
   en: Crunchy hazelnut and sesame triangles, dipped in syrup and pistachio for Ramadan nights.
 type: dessert
 servings: 8
 minutes: 65
+frequency: sometimes
+occasions: [iftar, eid_fitr]
+keeps: 7
+goes_with: [tn-the-pignons]
 art: {vessel: plate, plating: pile, toppings: [triangle gold, almond green], finish: syrup}
 ingredients:
   - 8 brick_pastry
@@ -15,7 +20,7 @@ ingredients:
   - 0.5 lemon
   - 1 tbsp rose_water
   - 45 g butter | fondu | melted
-  - 25 g pistachios | moulues | ground
+  - 25 g pistachios optional | moulues | ground
 steps:
   - fr: Cuisez le sucre, l’eau et le jus de citron 10 min, ajoutez l’eau de rose et laissez refroidir ce sirop.
     en: Cook the sugar, water and lemon juice for 10 min, add the rose water and let this syrup cool.

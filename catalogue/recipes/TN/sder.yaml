@@ -1,5 +1,5 @@
 title: {fr: Sder, en: Sder}
-aliases: [zder, soupe de semoule aux câpres]
+aliases: [zder, soupe de semoule aux câpres, سدر]
 summary:
   fr: Soupe piquante de semoule aux câpres et à la menthe, pour les soirs froids et le ramadan, ici sans viande.
   en: A spicy semolina soup with capers and mint, for cold evenings and Ramadan, here without meat.
@@ -7,11 +7,15 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+goes_with: [tn-brik-oeuf]
 art: {vessel: bowl, plating: pool, sauce: creamy red, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 110 g fine_semolina
   - 2 tbsp tomato_paste
-  - 2 tsp harissa
+  - 2 tsp harissa optional
   - 4 clove garlic | pilé | pounded
   - 1.5 tsp caraway | moulu | ground
   - 2 tbsp capers

@@ -1,11 +1,14 @@
 title: {fr: Salade tunisienne, en: Tunisian salad}
-aliases: [slata tounsia]
+aliases: [slata tounsia, سلاطة تونسية]
 summary:
   fr: Crudités et pomme acide hachées menu à la menthe séchée, garnies de thon, pour les repas d’été.
   en: Finely chopped raw vegetables and sharp apple with dried mint, topped with tuna, for summer meals.
 type: starter
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad red, toppings: [tomato, cucumber, olive black], finish: herbs}
 ingredients:
   - 3 tomato

@@ -1,11 +1,13 @@
 title: {fr: Slatet blankit, en: Slatet blankit}
-aliases: [salade blankit, salatat blankit]
+aliases: [salade blankit, salatat blankit, سلاطة بلانكيط]
 summary:
   fr: Tranches de pain imbibées de harissa et garnies de thon et de câpres, une entrée des maisons tunisoises.
   en: Bread slices soaked in harissa and topped with tuna and capers, a starter in Tunis homes.
 type: starter
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [bread_slice rust, egg, olive black]}
 ingredients:
   - 150 g baguette | de la veille | day-old
@@ -16,7 +18,7 @@ ingredients:
   - 2 tbsp olive_oil
   - 60 ml water
   - 0.5 tin tinned_tuna
-  - 1 tbsp capers
+  - 1 tbsp capers optional
   - 40 g hard_cheese | en petits dés | finely diced
 steps:
   - fr: Grillez les poivrons 15 min, pelez-les et hachez-les. Faites durcir les œufs 10 min à l’eau bouillante pendant ce temps, puis écalez-les et tranchez-les.

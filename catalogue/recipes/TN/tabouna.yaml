@@ -1,5 +1,5 @@
 title: {fr: Khobz tabouna, en: Tabouna bread}
-aliases: [pain tabouna, jerdga]
+aliases: [pain tabouna, jerdga, خبز طابونة]
 summary:
   fr: Pain de semoule à la nigelle, cuit contre la paroi d’un four d’argile et trempé le matin dans l’huile nouvelle.
   en: Semolina bread with nigella, baked on the wall of a clay oven and dipped in new oil in the morning.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 115
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: beside, base: loaf gold, sauce: clear gold, toppings: []}
 ingredients:
   - 450 g fine_semolina

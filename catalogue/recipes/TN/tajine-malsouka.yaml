@@ -1,5 +1,5 @@
 title: {fr: Tajine malsouka, en: Tajine malsouka}
-aliases: [tajine malsouqa]
+aliases: [tajine malsouqa, طاجين ملسوقة]
 summary:
   fr: Tourte d’œufs, d’agneau et de haricots entre des feuilles de brick, servie aux repas de mariage.
   en: A pie of eggs, lamb and beans between leaves of brick pastry, served at wedding meals.
@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 105
 festive: true
+frequency: sometimes
+occasions: [ceremony, iftar]
+keeps: 2
+goes_with: [tn-slata-mechouia]
 art: {vessel: enamel, plating: pool, base: pie gold, toppings: [lime yellow]}
 ingredients:
   - 12 brick_pastry
@@ -20,9 +24,9 @@ ingredients:
   - 0.5 tsp cinnamon
   - 55 g butter | fondu | melted
   - 300 ml water
-  - salt
+  - 0.75 tsp salt
 steps:
-  - fr: Cuisez l’agneau 45 min avec l’oignon, le safran, la cannelle, l’eau, du sel et un peu du beurre. Ajoutez les haricots, laissez le jus s’évaporer et faites tiédir.
+  - fr: Cuisez l’agneau 45 min avec l’oignon, le safran, la cannelle, l’eau, le sel et un peu du beurre. Ajoutez les haricots, laissez le jus s’évaporer et faites tiédir.
     en: Cook the lamb for 45 min with the onion, saffron, cinnamon, water, salt and a little of the butter. Add the beans, let the liquid evaporate and cool slightly.
   - fr: Incorporez le fromage, puis les œufs un à un.
     en: Stir in the cheese, then the eggs one at a time.

@@ -1,5 +1,5 @@
 title: {fr: Tajine tunisien au poulet, en: Tunisian chicken tajine}
-aliases: [tajine jben, tajine djej]
+aliases: [tajine jben, tajine djej, طاجين تونسي]
 summary:
   fr: Un épais gâteau d’œufs, de poulet et de fromage cuit au four, coupé en carrés pour les repas de fête.
   en: A thick baked cake of eggs, chicken and cheese, cut into squares for celebration meals.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 80
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 2
+goes_with: [tn-slata-mechouia, tn-slata-tounsia]
 art: {vessel: plate, plating: pile, toppings: [square gold, lime yellow], finish: herbs}
 ingredients:
   - 400 g chicken_breast | en dés | diced
@@ -19,9 +23,9 @@ ingredients:
   - 1 tsp turmeric
   - 4 tbsp olive_oil
   - 1.5 baguette
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Faites mijoter le poulet 15 min avec l’oignon, le tabil, le curcuma, du sel, un quart de l’huile et un fond d’eau, jusqu’à ce qu’il soit cuit à cœur.
+  - fr: Faites mijoter le poulet 15 min avec l’oignon, le tabil, le curcuma, le sel, un quart de l’huile et un fond d’eau, jusqu’à ce qu’il soit cuit à cœur.
     en: Simmer the chicken for 15 min with the onion, tabil, turmeric, salt, a quarter of the oil and a splash of water, until cooked through.
   - fr: Pendant ce temps, rissolez les pommes de terre 12 min dans le reste d’huile.
     en: Meanwhile, brown the potatoes in the remaining oil for 12 min.

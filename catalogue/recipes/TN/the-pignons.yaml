@@ -1,11 +1,13 @@
 title: {fr: Thé aux pignons, en: Tea with pine nuts}
-aliases: [tay bel bondok]
+aliases: [tay bel bondok, تاي بالبندق]
 summary:
   fr: Thé fort et sucré où flottent des pignons, siroté le soir dans les cafés de la médina.
   en: Strong sweet tea with pine nuts floating on it, sipped in medina cafés in the evening.
 type: drink
 servings: 4
 minutes: 18
+frequency: sometimes
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear caramel, toppings: [peanut cream, mint]}
 ingredients:
   - 1 tbsp green_tea

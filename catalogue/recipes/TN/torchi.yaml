@@ -1,17 +1,19 @@
 title: {fr: Torchi de navets, en: Quick turnip pickle}
-aliases: [torchi left]
+aliases: [torchi left, ترشي لفت]
 summary:
   fr: Lamelles de navet cru au citron et à la harissa, croquées à côté du couscous en hiver.
   en: Slivers of raw turnip with lemon and harissa, crunched beside couscous in winter.
 type: side
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 4
 art: {vessel: clay, plating: pile, toppings: [chips beige, lime yellow], finish: spice}
 ingredients:
   - 3 turnip | jeunes | young
   - 1 lemon
   - 0.5 orange
-  - 1 tsp harissa
+  - 1 tsp harissa optional
   - 0.5 tsp caraway | moulu | ground
   - salt
 steps:
