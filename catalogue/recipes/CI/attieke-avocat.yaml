@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: crown, base: couscous cream, toppings: [avocado, tomato, onion purple, chilli green]}
 ingredients:
   - 600 g attieke
   - 3 avocado
   - 3 tomato
   - 1 red_onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 lime
   - salt
 steps:

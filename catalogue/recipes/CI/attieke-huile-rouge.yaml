@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: crown, base: couscous orange, toppings: [smoked_fish, onion, chilli]}
 ingredients:
   - 600 g attieke
@@ -14,7 +16,7 @@ ingredients:
   - 300 g smoked_fish
   - 1 onion
   - 2 tomato
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - salt
 steps:
   - fr: Débarrassez le poisson fumé de sa peau et de ses arêtes. Posez-le sur l’attiéké et chauffez le tout 8 min à la vapeur.

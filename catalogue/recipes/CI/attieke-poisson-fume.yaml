@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: beside, base: couscous cream, toppings: [smoked_fish, cucumber, tomato, onion purple]}
 ingredients:
   - 350 g smoked_fish | thon ou maquereau | tuna or mackerel
@@ -14,7 +16,7 @@ ingredients:
   - 3 tomato
   - 1 red_onion
   - 1 cucumber
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 lemon
   - 2 tbsp vegetable_oil
   - salt

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [small_fish, onion, tomato, chilli]}
 ingredients:
   - 600 g attieke | frais | fresh
   - 3 tin tinned_sardines | à l’huile | in oil
   - 1 onion
   - 2 tomato
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - salt
 steps:
   - fr: Émiettez l’attiéké dans une passoire, mouillez-le du bout des doigts et posez-le 6 min, couvert, sur une casserole d’eau bouillante.

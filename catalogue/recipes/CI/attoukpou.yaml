@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 85
+frequency: regional
+keeps: 2
 art: {vessel: leaf, plating: pile, toppings: [round_pancake cream]}
 ingredients:
   - 700 g cassava_dough

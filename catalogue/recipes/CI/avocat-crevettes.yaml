@@ -5,6 +5,9 @@ summary:
 type: starter
 servings: 4
 minutes: 20
+frequency: rare
+occasions: [christmas]
+keeps: 0
 art: {vessel: plate, plating: pool, base: salad, toppings: [avocado, prawn, lime]}
 ingredients:
   - 2 avocado
@@ -12,7 +15,7 @@ ingredients:
   - 2 tbsp mayonnaise
   - 2 tsp ketchup
   - 1 lime
-  - 1 pinch chilli_powder
+  - 1 pinch chilli_powder optional
   - 0.5 lettuce
   - salt
 steps:

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ci-gbofloto, ci-tratra, ci-gnomi]
 art: {vessel: calabash, plating: pool, base: porridge grey, finish: sugar}
 ingredients:
   - 220 g millet_flour

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ci-gbofloto]
 art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 180 g broken_rice

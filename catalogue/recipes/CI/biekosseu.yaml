@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 2
+starch: {side: ci-foufou-nature, dish: {fr: Biékosseu, en: Biékosseu}, alternatives: [ci-foutou-banane-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: mash gold, sauce: chunky orange red, toppings: [fish_steak, chilli, aubergine cream]}
 ingredients:
   - 800 g capitaine | en darnes | in steaks
@@ -18,7 +21,7 @@ ingredients:
   - 15 g guedj
   - 2 tbsp palm_oil
   - 700 ml water
-  - 4 ripe_plantain | fermes | firm
+  - 4 ripe_plantain for_starch | fermes | firm
   - salt
 steps:
   - fr: Cuisez les aubergines, les tomates, l’oignon et les piments 15 min dans l’eau avec le poisson fermenté.
@@ -27,7 +30,8 @@ steps:
     en: Dry-toast the njangsa for 3 min, grind it with the cooked tomatoes and onion and return to the broth. Set the aubergines and chillies aside.
   - fr: Salez, ajoutez le capitaine et pochez-le 20 min à tout petit feu.
     en: Season, add the Nile perch and poach it for 20 min over the lowest heat.
-  - fr: Pendant ce temps, faites bouillir les plantains pelés 18 min et écrasez-les sans les rendre élastiques.
-    en: Meanwhile, boil the peeled plantains for 18 min and mash them, stopping before they turn stretchy.
-  - fr: Broyez les aubergines et les piments avec l’huile de palme. Déposez cette purée sur le poisson, arrosez de bouillon et servez avec le plantain.
-    en: Grind the aubergines and chillies with the palm oil. Spoon this purée onto the fish, moisten with broth and serve with the plantain.
+  - fr: Pendant ce temps, faites bouillir les plantains pelés 18 min et écrasez-les sans les rendre élastiques, pour les servir à côté du poisson.
+    en: Meanwhile, boil the peeled plantains for 18 min and mash them, stopping before they turn stretchy, to serve beside the fish.
+    for_starch: true
+  - fr: Broyez les aubergines et les piments avec l’huile de palme. Déposez cette purée sur le poisson et arrosez de bouillon.
+    en: Grind the aubergines and chillies with the palm oil. Spoon this purée onto the fish and moisten with broth.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 165
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [ice, fruit_cubes yellow]}
 ingredients:
   - 60 g dried_hibiscus

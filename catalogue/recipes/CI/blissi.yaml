@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [whole_plantain gold, peanut]}
 ingredients:
   - 4 ripe_plantain | jaunes et fermes | yellow and firm

@@ -6,13 +6,15 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: creamy orange, toppings: [cassava white, smoked_fish, chilli green]}
 ingredients:
   - 1.1 kg water_yam | bètè-bètè | bètè-bètè
   - 220 g smoked_fish | sans arêtes | boned
   - 2 tomato
   - 1 onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tbsp ground_crayfish
   - 1.1 l water
   - salt

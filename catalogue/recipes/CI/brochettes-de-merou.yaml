@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: rare
+keeps: 1
+goes_with: [ci-alloco, ci-puree-de-piment]
 art: {vessel: plate, plating: beside, base: couscous cream, toppings: [skewer gold, pepper green, lime]}
 ingredients:
   - 750 g grouper | désarêté, en gros cubes | boned and cut into large cubes

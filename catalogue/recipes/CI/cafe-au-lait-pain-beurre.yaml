@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy tan}
 ingredients:
   - 4 tsp instant_coffee

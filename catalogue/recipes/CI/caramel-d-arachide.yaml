@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [diamond caramel, peanut]}
 ingredients:
   - 250 g roasted_peanuts

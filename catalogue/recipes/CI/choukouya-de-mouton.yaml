@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
+goes_with: [ci-alloco, ci-puree-de-piment]
 art: {vessel: board, plating: beside, base: couscous cream, toppings: [chop brown, onion, tomato], finish: spice}
 ingredients:
   - 900 g lamb | en larges tranches | in broad slices
@@ -16,7 +20,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 3 onion
   - 2 tomato
-  - 2 tbsp suya_spice | kankankan | kankankan
+  - 2 tbsp suya_spice optional | kankankan | kankankan
   - 600 g attieke
   - salt
 steps:

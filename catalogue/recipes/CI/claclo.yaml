@@ -5,7 +5,10 @@ summary:
   en: Sweet and savoury fritters that rescue overripe plantains at teatime.
 type: snack
 servings: 4
-minutes: 55
+minutes: 60
+frequency: sometimes
+keeps: 0
+goes_with: [ci-puree-de-piment]
 art: {vessel: leaf, plating: pile, toppings: [fritter brown]}
 ingredients:
   - 3 ripe_plantain | à peau noire | black-skinned
@@ -19,7 +22,7 @@ steps:
     en: Mash the plantain flesh to a pulp and grate in the onion.
   - fr: "Ajoutez la farine de riz, la levure et le sel. Laissez reposer 30 min : la pâte doit tomber lourdement de la cuillère."
     en: "Add the rice flour, yeast and salt. Rest for 30 min: the batter should drop heavily from a spoon."
-  - fr: "Faites frire de petites boules 5 min dans l’huile à 165 °C. Elles brunissent vite : baissez le feu plutôt que d’écourter la cuisson."
-    en: "Fry small balls in the oil at 165 °C for 5 min. They darken fast: lower the heat rather than cut the time."
+  - fr: "Faites frire de petites boules 5 min par fournée dans l’huile à 165 °C. Elles brunissent vite : baissez le feu plutôt que d’écourter la cuisson."
+    en: "Fry small balls in the oil at 165 °C for 5 min per batch. They darken fast: lower the heat rather than cut the time."
   - fr: Égouttez et laissez tiédir pour que le cœur se raffermisse.
     en: Drain and cool slightly so that the centres set.

@@ -6,13 +6,15 @@ type: starter
 servings: 4
 minutes: 65
 festive: true
+frequency: rare
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [crab, lime], finish: herbs}
 ingredients:
   - 4 crab | gros, nettoyés | large, cleaned
   - 1 onion | haché fin | finely chopped
   - 1 tomato | hachée | chopped
   - 2 clove garlic | hachées | chopped
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 8 sprig parsley
   - 50 g breadcrumbs
   - 25 g butter

@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 8
 minutes: 60
+frequency: sometimes
+occasions: [christmas, eid_fitr, ceremony]
+keeps: 7
 art: {vessel: bowl, plating: pile, toppings: [square gold]}
 ingredients:
   - 400 g wheat_flour
@@ -23,5 +26,5 @@ steps:
     en: Bring to a stiff dough with the egg and evaporated milk and let it relax for 20 min.
   - fr: Abaissez-la à l’épaisseur d’un crayon et découpez-la en petits dés.
     en: Roll it as thick as a pencil and cut into small cubes.
-  - fr: Faites frire par poignées 4 min dans l’huile à 170 °C. Elles ne deviennent croquantes qu’une fois froides.
-    en: Fry by the handful in the oil at 170 °C for 4 min. They turn crunchy only once cold.
+  - fr: Faites frire par poignées 4 min par fournée dans l’huile à 170 °C. Elles ne deviennent croquantes qu’une fois froides.
+    en: Fry by the handful in the oil at 170 °C for 4 min per batch. They turn crunchy only once cold.

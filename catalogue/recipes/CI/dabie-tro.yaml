@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
+freezes: true
+starch: {side: cm-macabo-bouilli, dish: {fr: Dabié-tro, en: Dabié-tro}, alternatives: [ci-foutou-banane-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: creamy rust red, toppings: [smoked_fish, chilli]}
 ingredients:
   - 250 g palm_nut_pulp
@@ -14,9 +18,9 @@ ingredients:
   - 300 g smoked_catfish | sans arêtes | bones removed
   - 1 onion
   - 2 tomato
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.1 l water
-  - 1 kg cocoyam
+  - 1 kg cocoyam for_starch
   - salt
 steps:
   - fr: Cuisez la pâte d’arachide 10 min à feu doux avec un peu de l’eau, en remuant, jusqu’à ce qu’elle fonce.
@@ -27,3 +31,4 @@ steps:
     en: Put in the washed smoked catfish and Scotch bonnet, season and let the sauce turn velvety over low heat for 30 min.
   - fr: Pendant ce temps, pelez les macabos et faites-les bouillir 25 min, jusqu’à ce qu’ils soient tendres à cœur. Servez-les sous la sauce.
     en: Meanwhile, peel the cocoyams and boil for 25 min, until tender right through. Serve them under the sauce.
+    for_starch: true

@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: calabash, plating: pool, sauce: creamy cream, toppings: [ice], finish: spice}
 ingredients:
   - 140 g millet_couscous

@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 200
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [parcel khaki, square caramel]}
 ingredients:
   - 5 ripe_plantain | noires et molles | black and soft

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: rare
+keeps: 2
+starch: {side: ci-attieke-nature, dish: {fr: Escargots sautés, en: Sautéed giant snails}, alternatives: [ci-alloco-nature, ci-riz-blanc]}
 art: {vessel: skillet, plating: beside, base: couscous cream, sauce: onion red, toppings: [snail, pepper green, onion]}
 ingredients:
   - 600 g snails | décoquillés et vidés | shelled and cleaned
@@ -16,9 +19,9 @@ ingredients:
   - 3 tomato | en dés | diced
   - 1 green_pepper | en lanières | in strips
   - 3 clove garlic | hachées | chopped
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 3 tbsp vegetable_oil
-  - 550 g attieke
+  - 550 g attieke for_starch
   - salt
 steps:
   - fr: Frottez les escargots de sel et de jus de citron vert et rincez-les, jusqu’à ce qu’ils ne glissent plus. Lavez-vous bien les mains.
@@ -27,5 +30,8 @@ steps:
     en: Boil them in plenty of water for 40 min to cook them right through, then halve them.
   - fr: Saisissez-les 5 min dans l’huile. Ajoutez l’ail, les oignons, le poivron, les tomates et le piment et faites sauter 10 min à feu vif.
     en: Sear them in the oil for 5 min. Add the garlic, onions, green pepper, tomatoes and Scotch bonnet and toss over high heat for 10 min.
-  - fr: Salez quand la sauce enrobe les escargots et servez sur l’attiéké passé 5 min à la vapeur.
-    en: Season once the sauce clings to the snails and serve on the attiéké, steamed for 5 min.
+  - fr: Salez quand la sauce enrobe les escargots.
+    en: Season once the sauce clings to the snails.
+  - fr: Pendant ce temps, réchauffez l’attiéké 5 min à la vapeur et servez-le sous les escargots.
+    en: Meanwhile, steam the attiéké for 5 min and serve it under the snails.
+    for_starch: true

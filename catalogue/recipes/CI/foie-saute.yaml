@@ -6,6 +6,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
 art: {vessel: skillet, plating: beside, base: baguette, sauce: onion caramel, toppings: [meat dark_brown, tomato]}
 ingredients:
   - 450 g beef_liver | en lanières | in strips

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+occasions: [ceremony]
+keeps: 1
 art: {vessel: clay, plating: crown, base: mash orange, toppings: [egg, onion]}
 ingredients:
   - 1.1 kg yam

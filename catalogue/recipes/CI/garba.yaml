@@ -6,7 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 25
+minutes: 35
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: crown, base: couscous cream, toppings: [fish_steak caramel, onion, tomato, chilli green]}
 ingredients:
   - 600 g fresh_tuna | en darnes épaisses | in thick steaks
@@ -15,14 +17,14 @@ ingredients:
   - 500 ml vegetable_oil for_frying
   - 1 onion
   - 2 tomato
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 vegetable_stock_cube
   - salt
 steps:
   - fr: Épongez le thon, salez-le et roulez-le dans la farine en secouant l’excédent.
     en: Pat the tuna dry, salt it and roll it in the flour, shaking off the excess.
-  - fr: Chauffez l’huile à 180 °C et faites-y frire les darnes 10 min, en les retournant une fois, jusqu’à obtenir une croûte bien brune. Égouttez bien.
-    en: Heat the oil to 180 °C and fry the steaks for 10 min, turning once, until they have a deep brown crust. Drain well.
+  - fr: Chauffez l’huile à 180 °C et faites-y frire les darnes 10 min par fournée, en les retournant une fois, jusqu’à obtenir une croûte bien brune. Égouttez bien.
+    en: Heat the oil to 180 °C and fry the steaks for 10 min per batch, turning once, until they have a deep brown crust. Drain well.
   - fr: Pendant ce temps, coupez l’oignon, les tomates et les piments en tout petits dés.
     en: Meanwhile, cut the onion, tomatoes and chillies into very small dice.
   - fr: Réchauffez l’attiéké 5 min à la vapeur, puis égrenez-le avec le cube émietté et un filet d’huile de friture.

@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 130
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+goes_with: [ci-baca-de-mil]
 art: {vessel: basket, plating: pile, toppings: [fritter caramel], finish: sugar}
 ingredients:
   - 350 g wheat_flour
@@ -23,5 +27,5 @@ steps:
     en: Leave it under a cloth for 1 h 30 to double.
   - fr: Serrez la pâte dans votre poing mouillé et laissez tomber les boules, tout près de la surface, dans l’huile à 170 °C.
     en: Squeeze the batter through your wet fist and drop the balls, from just above the surface, into the oil at 170 °C.
-  - fr: Faites-les rouler 6 min, jusqu’à obtenir un brun uniforme. Égouttez et poudrez de sucre vanillé.
-    en: Keep them rolling for 6 min, until evenly brown. Drain and dust with the vanilla sugar.
+  - fr: Faites-les rouler 6 min par fournée, jusqu’à obtenir un brun uniforme. Égouttez et poudrez de sucre vanillé.
+    en: Keep them rolling for 6 min per batch, until evenly brown. Drain and dust with the vanilla sugar.

@@ -5,6 +5,8 @@ summary:
 type: starter
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 2
 art: {vessel: skillet, plating: pile, toppings: [meat brown, pepper green, onion]}
 ingredients:
   - 500 g chicken_gizzard | nettoyés | cleaned
@@ -12,7 +14,7 @@ ingredients:
   - 3 clove garlic | hachées | chopped
   - 1 onion | en carrés | in squares
   - 1 green_pepper | en carrés | in squares
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 tbsp vegetable_oil
   - salt
 steps:

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 85
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [ice, mint, lime]}
 ingredients:
   - 160 g ginger

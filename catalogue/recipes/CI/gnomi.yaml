@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 130
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: enamel, plating: pile, sauce: creamy white, toppings: [round_pancake brown], finish: sugar}
 ingredients:
   - 220 g millet_flour

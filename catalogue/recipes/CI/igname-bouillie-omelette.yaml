@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 0
 art: {vessel: clay, plating: beside, base: tubers white, sauce: minced yellow, toppings: [tomato, onion], finish: herbs}
 ingredients:
   - 1 kg yam

@@ -6,11 +6,13 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: regional
+keeps: 0
 art: {vessel: leaf, plating: pile, sauce: smooth red, toppings: [cassava tan, chilli]}
 ingredients:
   - 1 kg yam
   - 3 tbsp palm_oil
-  - 3 bird_chilli
+  - 3 bird_chilli optional
   - salt
 steps:
   - fr: Brossez l’igname et coupez-la, sans la peler, en tranches de deux doigts d’épaisseur.

@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 4
 minutes: 10
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth gold, toppings: [ice]}
 ingredients:
   - 12 passion_fruit

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 6
 minutes: 20
+frequency: sometimes
+keeps: 0
 advance:
   hours: 12
   fr: Triez le souchet, lavez-le plusieurs fois et faites-le tremper au réfrigérateur.

@@ -7,13 +7,15 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 45
 festive: true
+frequency: rare
+keeps: 1
 art: {vessel: clay, plating: crown, base: couscous cream, toppings: [prawn, lime], finish: herbs}
 ingredients:
   - 1.6 kg lobster | crues, décongelées au besoin | raw, thawed if frozen
   - 50 g butter | mou | soft
   - 4 clove garlic
   - 0.5 bunch parsley
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 2 lime
   - 500 g attieke
   - salt

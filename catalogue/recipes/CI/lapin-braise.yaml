@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: rare
+keeps: 2
+goes_with: [ci-alloco, ci-puree-de-piment]
 art: {vessel: plate, plating: beside, base: couscous cream, sauce: onion gold, toppings: [drumstick caramel, tomato]}
 ingredients:
   - 1.1 kg rabbit | en quartiers | quartered

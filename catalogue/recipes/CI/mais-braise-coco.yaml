@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: basket, plating: pile, toppings: [corn, coconut]}
 ingredients:
   - 4 corn_cob

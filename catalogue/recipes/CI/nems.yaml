@@ -5,6 +5,10 @@ summary:
 type: starter
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
 ingredients:
   - 18 rice_paper
@@ -26,4 +30,4 @@ steps:
   - fr: Humectez les galettes de riz une à une et roulez-y la farce bien serré, côtés rabattus.
     en: Dampen the rice paper a sheet at a time and roll the filling up tightly, sides tucked in.
   - fr: Faites frire dans l’huile à 175 °C, 5 min par fournée, en espaçant les rouleaux pour qu’ils ne collent pas. Égouttez. Mangez chaque rouleau dans une feuille de laitue avec de la menthe.
-    en: Fry in the oil at 175 °C for 5 min a batch, keeping the rolls apart so that they do not stick. Drain. Eat each roll in a lettuce leaf with mint.
+    en: Fry in the oil at 175 °C for 5 min per batch, keeping the rolls apart so that they do not stick. Drain. Eat each roll in a lettuce leaf with mint.

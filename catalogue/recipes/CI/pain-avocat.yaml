@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, avocado, tomato]}
 ingredients:
   - 2 avocado

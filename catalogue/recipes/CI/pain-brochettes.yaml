@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer, onion, tomato]}
 ingredients:
   - 450 g beef_steak
   - 2 onion
   - 1 tomato
   - 1 stock_cube
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tbsp vegetable_oil
   - 2 tbsp mayonnaise
   - 400 g baguette

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: basket, plating: pile, sauce: onion red, toppings: [sandwich, egg, potato]}
 ingredients:
   - 350 g baguette
@@ -15,7 +17,7 @@ ingredients:
   - 4 egg
   - 2 onion | émincés | sliced
   - 2 tbsp tomato_paste
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tbsp vegetable_oil
   - salt
 steps:

@@ -6,12 +6,14 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans rust, toppings: [onion]}
 ingredients:
   - 1 tin tinned_white_beans
   - 1 onion | haché | chopped
   - 1 tbsp tomato_paste
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tbsp vegetable_oil
   - 1 baguette
   - salt

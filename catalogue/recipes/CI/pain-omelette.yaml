@@ -7,12 +7,14 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [sandwich, tomato, onion]}
 ingredients:
   - 6 egg
   - 1 onion
   - 1 tomato
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 4 tsp vegetable_oil
   - 300 g baguette
   - salt

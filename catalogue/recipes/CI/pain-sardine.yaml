@@ -6,11 +6,13 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [sandwich, small_fish, onion]}
 ingredients:
   - 2 tin tinned_sardines
   - 1 onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 0.5 lemon
   - 300 g baguette
 steps:

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 160
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun gold, butter]}
 ingredients:
   - 500 g wheat_flour

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [egg, peas, onion]}
 ingredients:
   - 600 g peas

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: beside, base: couscous cream, sauce: onion orange, toppings: [fish, tomato, chilli green]}
 ingredients:
   - 1.1 kg sea_bream | vidées et écaillées | gutted and scaled
   - 2 banana_leaf
   - 3 tomato
   - 2 onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 3 clove garlic
   - 15 g ginger
   - 1 lime

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
+goes_with: [ci-alloco, ci-puree-de-piment]
 art: {vessel: board, plating: beside, base: couscous cream, toppings: [chop caramel, onion, chilli green]}
 ingredients:
   - 900 g pork_ribs
@@ -16,7 +19,7 @@ ingredients:
   - 300 ml water
   - 1 tbsp mustard
   - 2 onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tbsp vinegar
   - 550 g attieke
   - salt

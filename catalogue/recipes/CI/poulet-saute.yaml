@@ -6,7 +6,10 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 75
+minutes: 85
+frequency: sometimes
+keeps: 1
+goes_with: [ci-puree-de-piment]
 art: {vessel: plate, plating: beside, base: fries, sauce: onion gold, toppings: [drumstick, pepper green, tomato]}
 ingredients:
   - 1 kg chicken | en petits morceaux | in small pieces
@@ -23,8 +26,8 @@ steps:
   - fr: Assaisonnez le poulet de poivre et de sel. Pelez les pommes de terre, taillez-les en frites et séchez-les.
     en: Season the chicken with the black pepper and salt. Peel the potatoes, cut into chips and dry them.
   - fr: Faites frire les pommes de terre dans l’huile à 170 °C, 12 min par fournée. Égouttez-les et gardez-les au chaud.
-    en: Fry the potatoes in the oil at 170 °C for 12 min a batch. Drain and keep them hot.
+    en: Fry the potatoes in the oil at 170 °C for 12 min per batch. Drain and keep them hot.
   - fr: Épongez le poulet et faites-le frire dans la même huile, 14 min par fournée, jusqu’à ce qu’il soit bien doré et que son jus soit clair.
-    en: Pat the chicken dry and fry it in the same oil for 14 min a batch, until it is well browned and its juices run clear.
+    en: Pat the chicken dry and fry it in the same oil for 14 min per batch, until it is well browned and its juices run clear.
   - fr: Faites sauter oignons, ail, poivron et tomates 5 min dans un peu d’huile de friture. Ajoutez la moutarde, un trait d’eau et le poulet, remuez 3 min et servez avec les frites.
     en: Sauté the onions, garlic, green pepper and tomatoes for 5 min in a little frying oil. Add the mustard, a splash of water and the chicken, toss for 3 min and serve with the chips.

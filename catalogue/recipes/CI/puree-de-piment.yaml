@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 12
 minutes: 30
+frequency: everyday
+keeps: 5
+freezes: true
 art: {vessel: clay, plating: pool, sauce: minced red orange, toppings: [chilli]}
 ingredients:
   - 6 scotch_bonnet

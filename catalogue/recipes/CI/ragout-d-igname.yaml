@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [cassava cream, meat, carrot], finish: herbs}
 ingredients:
   - 1 kg yam

@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 20
+frequency: rare
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad, toppings: [cassava white, tomato, onion purple], finish: herbs}
 ingredients:
   - 400 g palm_heart

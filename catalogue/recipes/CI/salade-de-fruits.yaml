@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pile, toppings: [fruit_cubes yellow, fruit_cubes orange, lime]}
 ingredients:
   - 0.5 pineapple

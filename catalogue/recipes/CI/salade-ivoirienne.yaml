@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pool, base: salad, toppings: [egg, avocado, tomato, potato]}
 ingredients:
   - 1 lettuce

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce arachide au poulet fumé, en: Peanut sauce with smoked chicken}, alternatives: [ci-foutou-banane-nature, ci-foutou-igname-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth tan orange, toppings: [drumstick brown, chilli]}
 ingredients:
   - 700 g smoked_chicken | en morceaux | in pieces
@@ -14,10 +18,10 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 1 tbsp tomato_paste
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp ground_crayfish
   - 1.2 l water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Rincez le poulet fumé et faites-le bouillir 15 min dans l’eau avec les tomates et l’oignon entiers.
@@ -28,3 +32,4 @@ steps:
     en: Return to the pot with the ground crayfish and whole Scotch bonnet. Simmer on low for 40 min, scraping the base, until fat beads on top. Season.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, à feu doux ; servez-le largement nappé de sauce.
     en: Meanwhile, cook the rice, covered, in one and a half times its volume of water for 18 min on low; serve with plenty of sauce.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce aubergine, en: Ivorian garden egg sauce}, alternatives: [ci-foutou-banane-nature, ci-foutou-igname-nature]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: smooth orange, toppings: [meat, aubergine cream, chilli]}
 ingredients:
   - 700 g beef_on_bone
@@ -15,10 +19,10 @@ ingredients:
   - 2 tomato
   - 1 tbsp tomato_paste
   - 8 g njangsa
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp vegetable_oil
   - 1.2 l water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Colorez le bœuf 10 min dans l’huile avec la moitié des oignons, hachés, puis enrobez-le de concentré de tomate.
@@ -31,3 +35,4 @@ steps:
     en: Season, add the whole Scotch bonnet and let it thicken on low for 45 min, until the meat is tender.
   - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau, 18 min à couvert et à feu doux. Servez-le avec la sauce.
     en: Meanwhile, wash the rice and let it absorb one and a half times its volume of water, 18 min under a lid on low heat. Serve it with the sauce.
+    for_starch: true

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: regional
+keeps: 3
+starch: {side: ci-riz-blanc, dish: {fr: Sauce claire aux champignons, en: Village mushroom sauce}, alternatives: [ci-foutou-banane-nature, ci-foutou-igname-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear rust, toppings: [mushroom, okra, chilli]}
 ingredients:
   - 600 g mushroom
@@ -13,10 +16,10 @@ ingredients:
   - 3 tomato
   - 1 onion
   - 6 okra
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
   - 750 ml water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Attendrissez aubergines, tomates, oignon et piment 15 min dans l’eau bouillante, puis mixez-les avec leur bouillon.
@@ -27,3 +30,4 @@ steps:
     en: Cover them with the blended vegetables, add the whole okra and salt, and simmer for 18 min.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau, égouttez-le et creusez-y un puits pour les champignons.
     en: Meanwhile, boil the rice for 15 min, drain it and hollow out a well for the mushrooms.
+    for_starch: true

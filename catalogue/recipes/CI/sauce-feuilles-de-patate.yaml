@@ -7,23 +7,28 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce feuilles de patate, en: Sweet potato leaf sauce}, alternatives: [ci-kabato-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 500 g sweet_potato_leaves | ciselées | shredded
   - 180 g smoked_fish | maquereau, effeuillé, sans arêtes | mackerel, flaked, bones removed
   - 1 onion | haché | chopped
   - 2 tomato | hachées | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp soumbala
   - 3 tbsp palm_oil
-  - 280 g rice
+  - 320 g rice for_starch
   - salt
 steps:
-  - fr: "Lancez d’abord le riz : 20 min à feu doux et à couvert, dans une fois et demie son volume d’eau."
-    en: "Start the rice first: 20 min on low under a lid, in one and a half times its volume of water."
-  - fr: Pendant ce temps, faites fondre l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
-    en: Meanwhile, soften the onion, tomatoes and locust beans in the palm oil for 5 min.
+  - fr: Faites fondre l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
+    en: Soften the onion, tomatoes and locust beans in the palm oil for 5 min.
+  - fr: Pendant ce temps, cuisez le riz 20 min à feu doux et à couvert, dans une fois et demie son volume d’eau, pour le servir sous les feuilles.
+    en: Meanwhile, cook the rice for 20 min on low under a lid, in one and a half times its volume of water, to serve beneath the leaves.
+    for_starch: true
   - fr: Ajoutez les feuilles de patate par poignées, puis le poisson fumé et le piment entier.
     en: Add the sweet potato leaves by the handful, then the smoked fish and whole Scotch bonnet.
-  - fr: Salez et cuisez 10 min à découvert, jusqu’à ce que les feuilles luisent. Déposez-les sur le riz.
-    en: Season and cook uncovered for 10 min, until the leaves glisten. Spoon them onto the rice.
+  - fr: Salez et cuisez 10 min à découvert, jusqu’à ce que les feuilles luisent.
+    en: Season and cook uncovered for 10 min, until the leaves glisten.

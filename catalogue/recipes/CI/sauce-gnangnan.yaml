@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-foutou-igname-nature, dish: {fr: Sauce gnangnan, en: Gnangnan sauce}, alternatives: [ci-foutou-banane-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: smooth khaki red, toppings: [smoked_fish, peas, chilli]}
 ingredients:
   - 200 g turkey_berry | équeutées | stalks removed
@@ -14,10 +18,10 @@ ingredients:
   - 250 g smoked_catfish | sans arêtes | bones removed
   - 2 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
   - 1 l water
-  - 1.2 kg yam
+  - 1.2 kg yam for_starch
   - salt
 steps:
   - fr: Faites bouillir les baies de gnangnan 15 min et jetez leur eau pour adoucir l’amertume.
@@ -28,5 +32,7 @@ steps:
     en: Crush the berries and vegetables and return them to the broth with the rinsed smoked catfish and palm oil. Season and simmer for 30 min.
   - fr: Pendant ce temps, pelez l’igname et cuisez-la en tronçons 25 min à l’eau, sans sel.
     en: Meanwhile, peel the yam and boil it in chunks for 25 min, unsalted.
+    for_starch: true
   - fr: Pilez-la chaude 10 min, en l’humectant, jusqu’à ce qu’elle s’étire. Formez des boules à tremper dans la sauce.
     en: Pound it while hot for 10 min, moistening as you go, until it stretches. Shape into balls for dipping in the sauce.
+    for_starch: true

@@ -7,16 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce kplé, en: Kplé wild mango seed sauce}, alternatives: [ci-placali-nature, ci-foutou-banane-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth brown, toppings: [meat dark_brown, smoked_fish, chilli]}
 ingredients:
   - 60 g ogbono | moulu | ground
   - 300 g smoked_beef | en morceaux | in pieces
   - 120 g smoked_catfish | sans arêtes | boned
   - 1 onion
-  - 4 bird_chilli
+  - 4 bird_chilli optional
   - 1 tbsp palm_oil
   - 1.1 l water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Rincez le bœuf fumé et attendrissez-le 40 min à couvert dans l’eau, avec l’oignon et les piments pilés.
@@ -27,3 +31,4 @@ steps:
     en: Whisk this paste into the broth and add the smoked catfish. Cook for 20 min without a lid, until the sauce draws long threads. Season.
   - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux, dans deux fois son volume d’eau. Servez-le nappé de kplé.
     en: Meanwhile, cook the rice, covered, on low for 20 min in twice its volume of water. Serve it under the kplé.
+    for_starch: true

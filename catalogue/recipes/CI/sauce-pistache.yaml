@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce pistache à la pintade, en: Guinea fowl in egusi sauce}, alternatives: [ci-foutou-banane-nature, ci-foutou-igname-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy gold orange, toppings: [drumstick, chilli]}
 ingredients:
   - 1 kg guinea_fowl | découpée | jointed
@@ -15,9 +20,9 @@ ingredients:
   - 2 tomato
   - 1 onion | haché | chopped
   - 1 tbsp tomato_paste
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.1 l water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Grillez l’égousi 6 min à sec, jusqu’à ce qu’il blondisse et crépite, puis broyez-le en pâte grasse.
@@ -30,3 +35,4 @@ steps:
     en: Drop in the Scotch bonnet and simmer for 35 min, until the meat leaves the bone and the sauce coats a spoon.
   - fr: Pendant ce temps, préparez un riz bien détaché, cuit 15 min à grande eau puis égoutté, pour accompagner la pintade.
     en: Meanwhile, make fluffy rice for the guinea fowl by boiling it in plenty of water for 15 min and draining it.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce tchonron, en: Tchonron leaf sauce}, alternatives: [ci-kabato-nature, ci-foutou-igname-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki, toppings: [aubergine cream, chilli]}
 ingredients:
   - 400 g cowpea_leaves
@@ -14,9 +18,9 @@ ingredients:
   - 3 african_aubergine
   - 1 onion
   - 2 tbsp soumbala
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 700 ml water
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Faites bouillir les feuilles de niébé 15 min dans l’eau avec les aubergines et l’oignon hachés.
@@ -27,3 +31,4 @@ steps:
     en: Cover with the ground peanuts and cook on low for 25 min, stirring only from halfway, until dense and grainy.
   - fr: Pendant ce temps, plongez le riz 15 min dans une casserole d’eau bouillante, égouttez et coiffez de tchonron.
     en: Meanwhile, give the rice 15 min in a pan of boiling water, drain and top with the tchonron.
+    for_starch: true

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
+frequency: rare
+keeps: 1
+starch: {side: ci-attieke-nature, dish: {fr: Soupe du pêcheur, en: Fisherman’s soup}, alternatives: [ci-riz-blanc]}
 art: {vessel: pot, plating: pool, sauce: clear red, toppings: [crab, prawn, fish_steak, chilli], finish: herbs}
 ingredients:
   - 600 g grouper | en darnes | in steaks
@@ -16,11 +19,11 @@ ingredients:
   - 2 onion
   - 3 clove garlic
   - 20 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 sprig scent_leaf
   - 2 tbsp vegetable_oil
   - 1.1 l water
-  - 500 g attieke
+  - 500 g attieke for_starch
   - salt
 steps:
   - fr: Mixez tomates, oignons, ail et gingembre, puis faites réduire cette purée 10 min dans l’huile.
@@ -31,3 +34,4 @@ steps:
     en: Lower the heat and poach the grouper for 10 min, then the prawns for 4 min with the scent leaf, just until pink.
   - fr: Tiédissez l’attiéké 5 min à la vapeur et apportez la marmite à table ; chacun arrose sa part de bouillon.
     en: Warm the attiéké over steam for 5 min and take the pot to the table, where everyone spoons broth over their helping.
+    for_starch: true

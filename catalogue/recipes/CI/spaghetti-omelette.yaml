@@ -6,13 +6,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: crown, base: noodles rust, toppings: [round_pancake yellow, onion, chilli green]}
 ingredients:
   - 300 g spaghetti
   - 5 egg
   - 2 onion | hachés | chopped
   - 3 tbsp tomato_paste
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 1 vegetable_stock_cube
   - 3 tbsp vegetable_oil
   - salt

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: crown, base: noodles orange, toppings: [meat dark_brown, onion, tomato]}
 ingredients:
   - 320 g spaghetti
@@ -15,7 +17,7 @@ ingredients:
   - 2 onion | émincés | sliced
   - 70 g tomato_paste
   - 1 stock_cube
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 3 tbsp vegetable_oil
 steps:
   - fr: Cassez les spaghettis en deux et cuisez-les 9 min à l’eau bouillante. Égouttez-les en gardant un peu de leur eau.

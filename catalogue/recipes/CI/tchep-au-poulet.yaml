@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr]
+keeps: 1
+goes_with: [ci-puree-de-piment, ci-bissap, ci-gnamakoudji]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [drumstick, cabbage, carrot, onion]}
 ingredients:
   - 1.3 kg chicken | en morceaux | in pieces
@@ -17,7 +21,7 @@ ingredients:
   - 4 clove garlic | pilées | pounded
   - 3 carrot
   - 400 g cabbage | en quartiers | in wedges
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp mustard
   - 1 stock_cube
   - 6 tbsp vegetable_oil

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: bowl, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 1 tin condensed_milk

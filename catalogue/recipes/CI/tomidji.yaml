@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 120
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
 ingredients:
   - 160 g tamarind

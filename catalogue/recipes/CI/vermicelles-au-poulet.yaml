@@ -7,6 +7,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 2
+goes_with: [ci-bissap, ci-gnamakoudji]
 art: {vessel: enamel, plating: crown, base: noodles gold, toppings: [drumstick, carrot, peas, olive]}
 ingredients:
   - 800 g chicken_thigh
@@ -14,7 +18,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 2 carrot | en dés | diced
   - 100 g peas
-  - 40 g green_olives
+  - 40 g green_olives optional
   - 3 clove garlic | écrasées | crushed
   - 1 tbsp mustard
   - 3 tbsp vegetable_oil

@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 50
+frequency: sometimes
+keeps: 0
+goes_with: [cm-sauce-piment]
 art: {vessel: basket, plating: pile, toppings: [fritter brown, banana]}
 ingredients:
   - 700 g cassava_dough
@@ -19,6 +22,6 @@ steps:
   - fr: Pétrissez-la avec les bananes écrasées et le sel, puis roulez de petites billes.
     en: Knead it with the mashed bananas and salt, then roll into small balls.
   - fr: Faites-les frire dans l’huile à 165 °C, 8 min par fournée, jusqu’à ce qu’elles soient brunes et translucides au centre.
-    en: Deep-fry in the oil at 165 °C for 8 min a batch, until brown outside and translucent in the middle.
+    en: Deep-fry in the oil at 165 °C for 8 min per batch, until brown outside and translucent in the middle.
   - fr: Laissez égoutter dans une passoire et mangez tiède.
     en: Drain in a colander and eat warm.

@@ -3,11 +3,14 @@ aliases: [achu, achu soup, sauce jaune]
 summary:
   fr: Taro pilé creusé en cratère pour recevoir une émulsion épicée d’huile rouge, le plat des cérémonies des Grassfields.
   en: Pounded taro hollowed to hold a spiced red-oil emulsion, the ceremonial dish of the Grassfields.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 1
 art: {vessel: leaf, plating: beside, base: mash grey, sauce: smooth yellow, toppings: [meat, chilli]}
 ingredients:
   - 2 kg taro
@@ -20,7 +23,7 @@ ingredients:
   - 3 country_onion
   - 10 g aidan_fruit
   - 1 tsp ashanti_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.5 l water
   - salt
 steps:

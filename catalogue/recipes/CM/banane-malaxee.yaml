@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: creamy tan orange, toppings: [whole_plantain beige, smoked_fish]}
 ingredients:
   - 10 green_banana

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 145
+frequency: regional
+occasions: [iftar]
+keeps: 1
+goes_with: [cm-gaari, cm-chai]
 advance:
   hours: 6
   fr: Mettez le riz à tremper dans de l’eau froide.

@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [fritter yellow], finish: sugar}
 ingredients:
   - 180 g wheat_flour
@@ -21,7 +23,7 @@ steps:
     en: Bring the water to the boil with the margarine and vanilla sugar. Tip in the flour all at once and stir for 2 min, until it forms a ball.
   - fr: Laissez tiédir 5 min, puis incorporez les œufs un par un.
     en: Cool for 5 min, then beat in the eggs one at a time.
-  - fr: Faites tomber de petites cuillerées dans l’huile à 160 °C, bien espacées. Comptez 8 min, le temps qu’elles éclatent, triplent et dorent.
-    en: Drop small spoonfuls into the oil at 160 °C, well apart. Allow 8 min for them to crack, triple in size and brown.
+  - fr: Faites tomber de petites cuillerées dans l’huile à 160 °C, bien espacées. Comptez 8 min par fournée, le temps qu’elles éclatent, triplent et dorent.
+    en: Drop small spoonfuls into the oil at 160 °C, well apart. Allow 8 min per batch for them to crack, triple in size and brown.
   - fr: Secouez les beignets égouttés dans un saladier avec le sucre.
     en: Shake the drained fritters in a bowl with the sugar.

@@ -7,15 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
+starch: {side: cm-baton-de-manioc, dish: {fr: Bifaga sauté, en: Fried bifaga}, alternatives: [cm-plantains-bouillis, cm-manioc-bouilli, ci-riz-blanc]}
 art: {vessel: leaf, plating: beside, base: sticks, sauce: chunky red, toppings: [smoked_fish, chilli yellow]}
 ingredients:
   - 350 g smoked_fish | hareng ou ethmalose | herring or bonga
   - 4 tomato
   - 1 onion
   - 10 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp vegetable_oil
-  - 4 cassava_stick | déjà cuits | ready-cooked
+  - 4 cassava_stick for_starch | déjà cuits | ready-cooked
   - salt
 steps:
   - fr: Ébouillantez le poisson fumé dans un saladier. Pendant qu’il s’assouplit, hachez l’oignon et les tomates et râpez le gingembre.
@@ -24,7 +27,10 @@ steps:
     en: Cook the vegetables down in the oil for 10 min over fairly high heat, with the whole Scotch bonnet, until the tomato is no longer watery.
   - fr: Pendant ce temps, ouvrez le poisson, retirez tête, peau et arêtes, et gardez la chair en gros morceaux.
     en: Meanwhile, open the fish, remove head, skin and bones, and keep the flesh in large pieces.
-  - fr: Faites-le sauter 6 min dans la tomate, et réchauffez à côté les bâtons de manioc dans de l’eau frémissante.
-    en: Fry it in the tomato for 6 min, and warm the cassava sticks alongside in simmering water.
-  - fr: Retirez le piment, salez si nécessaire et servez avec les bâtons déballés.
-    en: Take out the Scotch bonnet, add salt if needed and serve with the unwrapped sticks.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec le bifaga.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the bifaga.
+    for_starch: true
+  - fr: Faites-le sauter 6 min dans la tomate.
+    en: Fry it in the tomato for 6 min.
+  - fr: Retirez le piment et salez si nécessaire.
+    en: Take out the Scotch bonnet and add salt if needed.

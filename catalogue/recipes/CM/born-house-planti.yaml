@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 105
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky gold orange, toppings: [plantain yellow, meat dark_brown, leaves]}
 ingredients:
   - 8 green_plantain
@@ -17,7 +20,7 @@ ingredients:
   - 2 onion
   - 25 g ginger
   - 3 country_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 100 ml palm_oil
   - 1.5 l water
   - salt

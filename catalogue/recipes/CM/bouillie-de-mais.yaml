@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [cm-beignets-de-mais, cm-beignets-koki, cm-accra-banana]
 art: {vessel: cup, plating: pool, base: porridge cream, toppings: [lime]}
 ingredients:
   - 300 g fermented_maize_starch

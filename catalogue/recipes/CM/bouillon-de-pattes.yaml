@@ -7,6 +7,8 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 210
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [meat tan, cassava cream, chilli], finish: herbs}
 ingredients:
   - 1.2 kg cow_foot | nettoyé et tronçonné | cleaned and chopped
@@ -18,7 +20,7 @@ ingredients:
   - 15 g njangsa
   - 10 g aidan_fruit
   - 1 tsp white_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 l water
   - salt
 steps:

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [peanut caramel], finish: sugar}
 ingredients:
   - 350 g raw_peanuts | avec leur peau | skins on

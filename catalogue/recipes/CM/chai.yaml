@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 20
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear caramel, toppings: [lime]}
 ingredients:
   - 3 tsp black_tea

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 5
 art: {vessel: basket, plating: pile, toppings: [chips yellow]}
 ingredients:
   - 3 green_plantain
@@ -16,7 +18,7 @@ steps:
     en: Score the plantain skins lengthways and prise them off with your thumb.
   - fr: Taillez des rubans très fins à la mandoline et épongez-les.
     en: Shave very thin ribbons on a mandoline and pat them dry.
-  - fr: Glissez-les un à un dans l’huile à 170 °C et sortez-les après 3 min, quand les bulles se calment.
-    en: Slip them one by one into the oil at 170 °C and lift out after 3 min, when the bubbling dies down.
+  - fr: Glissez-les un à un dans l’huile à 170 °C et comptez 3 min par fournée, jusqu’à ce que les bulles se calment.
+    en: Slip them one by one into the oil at 170 °C and allow 3 min per batch, until the bubbling dies down.
   - fr: Salez aussitôt et laissez refroidir à plat.
     en: Salt at once and cool in a single layer.

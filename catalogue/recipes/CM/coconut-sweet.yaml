@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 65
+frequency: sometimes
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [chips caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 75
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: pile, toppings: [skewer dark_brown, onion, chilli]}
 ingredients:
   - 600 g snails | décoquillés | shelled

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 140
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 10
   fr: Faites tremper séparément le maïs concassé et les haricots rouges.
@@ -20,7 +23,7 @@ ingredients:
   - 2 onion
   - 2 tomato
   - 20 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 5 tbsp palm_oil
   - salt
 steps:

@@ -6,8 +6,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
 festive: true
+frequency: rare
+keeps: 1
+goes_with: [cm-sauce-piment]
 art: {vessel: plate, plating: pile, toppings: [prawn, plantain, lime], finish: herbs}
 ingredients:
   - 800 g prawns | entières | whole
@@ -25,8 +28,8 @@ ingredients:
 steps:
   - fr: Fendez le dos des crevettes, ôtez le boyau et mélangez-les avec l’ail et le gingembre pilés, le poivre blanc et du sel.
     en: Slit the prawns down the back, devein them and toss with the pounded garlic and ginger, white pepper and salt.
-  - fr: Tranchez les plantains en biseau et dorez-les 8 min dans le bain d’huile à 170 °C. Égouttez-les.
-    en: Slice the plantains diagonally and brown them for 8 min in the frying oil at 170 °C. Drain them.
+  - fr: Tranchez les plantains en biseau et dorez-les 8 min par fournée dans le bain d’huile à 170 °C. Égouttez-les.
+    en: Slice the plantains diagonally and brown them for 8 min per batch in the frying oil at 170 °C. Drain them.
   - fr: Dans une grande poêle, saisissez l’oignon et la tomate hachés 3 min avec les cuillerées d’huile. Jetez-y les crevettes et faites-les sauter 5 min, jusqu’à ce qu’elles soient bien roses.
     en: In a wide pan, sear the chopped onion and tomato for 3 min in the spoonfuls of oil. Throw in the prawns and toss for 5 min, until fully pink.
   - fr: Finissez avec le basilic et le jus des citrons verts, et servez avec les plantains.

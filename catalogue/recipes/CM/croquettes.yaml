@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 10
 minutes: 70
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 7
 art: {vessel: bowl, plating: pile, toppings: [square gold]}
 ingredients:
   - 500 g wheat_flour
@@ -23,7 +26,7 @@ steps:
     en: Bind with the eggs and water without much kneading, and rest for 20 min.
   - fr: Roulez des boudins fins comme un crayon et coupez-les aux ciseaux en tout petits morceaux.
     en: Roll into pencil-thin ropes and snip into very small pieces with scissors.
-  - fr: Dorez-les par poignées dans l’huile à 170 °C, 4 min en remuant, dans une casserole haute car la friture mousse. Égouttez bien.
-    en: Brown by the handful in the oil at 170 °C for 4 min, stirring, in a tall pan because it foams. Drain well.
+  - fr: Dorez-les par poignées dans l’huile à 170 °C, 4 min par fournée en remuant, dans une casserole haute car la friture mousse. Égouttez bien.
+    en: Brown by the handful in the oil at 170 °C for 4 min per batch, stirring, in a tall pan because it foams. Drain well.
   - fr: Attendez qu’elles soient froides et dures pour les enfermer dans un bocal.
     en: Wait until they are cold and hard before sealing them in a jar.

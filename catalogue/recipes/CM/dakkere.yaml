@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: couscous tan, sauce: creamy white}
 ingredients:
   - 200 g sorghum_flour

@@ -7,16 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 2
+starch: {side: cm-baton-de-manioc, dish: {fr: Ebandjéa, en: Ebandjea}, alternatives: [cm-miondo, cm-plantains-bouillis]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: clear gold, toppings: [fish_steak, lime yellow, chilli]}
 ingredients:
   - 1 kg sea_bream | écaillée et vidée | scaled and gutted
   - 2 lemon
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 onion
   - 2 tomato
   - 6 sprig scent_leaf
   - 350 ml water
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Tronçonnez la dorade, salez-la et arrosez-la du jus des citrons. Laissez-la 5 min.
@@ -25,5 +28,6 @@ steps:
     en: Line a pot with the sliced onion and tomatoes and set the fish on top with its juice, the crushed Scotch bonnet and scent leaf.
   - fr: Versez l’eau, couvrez et cuisez 15 min à feu vif, sans remuer. Le bouillon doit rester clair et bien acide.
     en: Pour in the water, cover and cook for 15 min over high heat without stirring. The broth should stay clear and sharp.
-  - fr: Servez en assiettes creuses et trempez-y les bâtons de manioc.
-    en: Serve in soup plates and dunk the cassava sticks in it.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés et les tremper dans le bouillon.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped for dunking in the broth.
+    for_starch: true

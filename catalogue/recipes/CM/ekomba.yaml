@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 85
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [roll tan, parcel, peanut]}
 ingredients:
   - 300 g maize_flour

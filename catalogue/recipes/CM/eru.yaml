@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: cm-water-fufu, dish: {fr: Eru, en: Eru}, alternatives: [ng-eba]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy dark_green orange, toppings: [meat, smoked_fish]}
 ingredients:
   - 300 g eru_leaves | finement émincées | finely shredded
@@ -16,9 +21,9 @@ ingredients:
   - 250 g cow_skin | nettoyée | cleaned
   - 200 g smoked_fish
   - 50 g ground_crayfish
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 250 ml palm_oil
-  - 1.1 kg cassava_dough
+  - 1.1 kg cassava_dough for_starch
   - salt
 steps:
   - fr: Coupez le bœuf et la peau de bœuf en bouchées et cuisez-les 1 h 15 à l’eau salée. Laissez réduire le bouillon presque entièrement.
@@ -29,5 +34,7 @@ steps:
     en: Work in the rinsed eru by the handful, then the palm oil and ground crayfish. Cook for 20 min over medium heat with no added water, until the leaves are supple and glossy.
   - fr: Pendant ce temps, assouplissez la pâte de manioc avec un peu d’eau et tournez-la 20 min à feu moyen en l’aspergeant d’eau. De blanche, elle doit devenir ivoire et élastique.
     en: Meanwhile, loosen the cassava dough with a little water and turn it over medium heat for 20 min, sprinkling with water. It should go from white to ivory and stretchy.
+    for_starch: true
   - fr: Façonnez le water fufu en rouleaux, les mains mouillées, et servez-le à côté de l’eru.
     en: Shape the water fufu into logs with wet hands and serve beside the eru.
+    for_starch: true

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [cm-beignets-de-riz, cm-beignets-koki]
 art: {vessel: calabash, plating: pool, base: porridge tan}
 ingredients:
   - 160 g millet_flour

@@ -7,6 +7,10 @@ type: dessert
 servings: 8
 minutes: 90
 festive: true
+frequency: sometimes
+occasions: [christmas]
+keeps: 4
+freezes: true
 art: {vessel: pot, plating: pool, base: cake gold}
 ingredients:
   - 300 g wheat_flour

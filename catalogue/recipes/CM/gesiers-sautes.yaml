@@ -5,6 +5,9 @@ summary:
 type: starter
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: plate, plating: pile, toppings: [meat brown, pepper green, onion]}
 ingredients:
   - 750 g chicken_gizzard | nettoyés | cleaned
@@ -14,7 +17,7 @@ ingredients:
   - 2 onion
   - 1 green_pepper
   - 2 tomato
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp vegetable_oil
 steps:
   - fr: Couvrez les gésiers d’eau, ajoutez l’ail et le gingembre pilés et le cube, et laissez frémir 50 min, jusqu’à ce qu’ils soient tendres et cuits à cœur.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: frothy yellow, toppings: [ice]}
 ingredients:
   - 1 pineapple

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 1
+freezes: true
 art: {vessel: glass, plating: pool, sauce: frothy white, toppings: [lime]}
 ingredients:
   - 1 soursop | souple sous le doigt | soft to the touch

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 8
 minutes: 150
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [fruit_cubes yellow]}
 ingredients:
   - 70 g dried_hibiscus

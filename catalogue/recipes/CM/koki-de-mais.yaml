@@ -7,13 +7,16 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [roll yellow, parcel, corn]}
 ingredients:
   - 8 corn_cob
   - 100 g maize_grits
   - 120 g spinach
   - 4 tbsp palm_oil
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 banana_leaf
   - 1 tsp salt
 steps:

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 170
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cm-plantains-bouillis, dish: {fr: Koki, en: Koki beans}, alternatives: [cm-manioc-bouilli, cm-patates-douces-bouillies, cm-macabo-bouilli]}
 advance:
   hours: 8
   fr: Laissez gonfler le niébé toute la nuit dans une grande bassine d’eau.
@@ -15,10 +19,10 @@ art: {vessel: leaf, plating: beside, base: mash orange, toppings: [plantain yell
 ingredients:
   - 500 g black_eyed_peas
   - 200 ml palm_oil
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 500 ml water | tiède | warm
   - 4 banana_leaf
-  - 4 ripe_plantain
+  - 6 ripe_plantain for_starch
   - 2 tsp salt
 steps:
   - fr: Frottez le niébé entre vos paumes sous l’eau et jetez les peaux qui flottent, jusqu’à ce que les grains soient blancs.
@@ -33,3 +37,4 @@ steps:
     en: Steam for 1 h 30 in a tightly closed pot, topping up with boiling water. The koki should be firm in the middle.
   - fr: Pendant ce temps, faites bouillir les plantains 20 min, pelez-les et servez-les autour des paquets ouverts.
     en: Meanwhile, boil the plantains for 20 min, peel them and serve around the opened parcels.
+    for_starch: true

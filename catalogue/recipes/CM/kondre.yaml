@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
+frequency: sometimes
+occasions: [ceremony, christmas]
+keeps: 3
+goes_with: [cm-sauce-piment]
 art: {vessel: pot, plating: pool, sauce: chunky rust orange, toppings: [whole_plantain, meat]}
 ingredients:
   - 1.2 kg goat | en morceaux | in pieces
@@ -15,16 +19,18 @@ ingredients:
   - 4 tomato
   - 2 onion
   - 1 leek
+  - 2 sprig celery
   - 5 clove garlic
   - 30 g ginger
   - 4 calabash_nutmeg
   - 3 country_onion
+  - 10 g aidan_fruit
   - 1 tsp white_pepper
-  - 6 tbsp palm_oil
+  - 150 ml palm_oil
   - salt
 steps:
-  - fr: Broyez le poireau, l’ail, le gingembre, le pèbè, les graines de rondelle et le poivre blanc en une pâte verte.
-    en: Grind the leek, garlic, ginger, calabash nutmeg, country onion and white pepper to a green paste.
+  - fr: Broyez le poireau, le céleri, l’ail, le gingembre, le pèbè, le quatre-côtés, les graines de rondelle et le poivre blanc en une pâte verte.
+    en: Grind the leek, celery, garlic, ginger, calabash nutmeg, aidan fruit, country onion and white pepper to a green paste.
   - fr: Dans une grande marmite, faites rissoler la chèvre salée et les oignons émincés 10 min dans la moitié de l’huile de palme.
     en: In a large pot, sear the salted goat and sliced onions for 10 min in half the palm oil.
   - fr: Ajoutez la pâte et les tomates concassées, mouillez à hauteur et cuisez 30 min à couvert.

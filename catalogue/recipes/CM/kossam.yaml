@@ -6,13 +6,16 @@ summary:
 type: drink
 servings: 6
 minutes: 70
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 3
 advance:
   hours: 8
-  fr: Faites bouillir le lait, laissez-le redescendre à 43 °C, mêlez-y le yaourt et laissez prendre au chaud dans un récipient propre et fermé.
-  en: Boil the milk, let it cool to 43 °C, stir in the yoghurt and leave to set somewhere warm in a clean, closed container.
+  fr: Mêlez le yaourt au lait tiède (43 °C), tout juste ouvert, et laissez fermenter au chaud dans un récipient propre et fermé.
+  en: Stir the yoghurt into the freshly opened, lukewarm milk (43 °C) and leave to ferment somewhere warm in a clean, closed container.
 art: {vessel: glass, plating: pool, sauce: creamy white}
 ingredients:
-  - 1.2 l milk | entier | whole
+  - 1.2 l milk | entier, UHT, tiède | whole, UHT, lukewarm
   - 120 g yoghurt
   - 70 g sugar
   - 1 sachet vanilla_sugar

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 180
+frequency: regional
+keeps: 4
+freezes: true
 art: {vessel: board, plating: pile, toppings: [bread_slice cream]}
 ingredients:
   - 550 g wheat_flour

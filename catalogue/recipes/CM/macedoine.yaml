@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 6
 minutes: 35
+frequency: sometimes
+occasions: [ceremony, christmas]
+keeps: 0
 art: {vessel: plate, plating: pool, base: salad light_green, toppings: [egg, carrot, cucumber, tomato]}
 ingredients:
   - 0.5 cabbage

@@ -6,11 +6,14 @@ summary:
 type: side
 servings: 8
 minutes: 120
+frequency: regional
+keeps: 4
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [roll orange, chilli]}
 ingredients:
   - 1 kg cassava_dough
   - 130 ml palm_oil
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 banana_leaf
   - 1.5 tsp salt
 steps:

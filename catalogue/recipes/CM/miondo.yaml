@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 6
 minutes: 120
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: beside, base: sticks cream}
 ingredients:
   - 1 kg cassava_dough

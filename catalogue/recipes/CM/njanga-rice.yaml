@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: pot, plating: crown, base: rice gold, toppings: [prawn rust, onion, chilli]}
 ingredients:
   - 340 g rice
@@ -14,7 +16,7 @@ ingredients:
   - 1 onion
   - 2 tomato
   - 1 country_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp palm_oil
   - 650 ml water | bouillante | boiling
   - salt

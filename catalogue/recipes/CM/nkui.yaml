@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: regional
+occasions: [ceremony]
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: smooth brown, finish: spice}
 ingredients:
   - 200 g nkui_bark
@@ -16,7 +19,7 @@ ingredients:
   - 10 g aidan_fruit
   - 3 selim_pepper
   - 0.5 tsp ashanti_pepper
-  - 1 dried_chilli
+  - 1 dried_chilli optional
   - 800 ml water
   - 400 g maize_flour
   - salt

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 50
+frequency: regional
+keeps: 0
 art: {vessel: clay, plating: beside, base: ball yellow}
 ingredients:
   - 4 green_plantain

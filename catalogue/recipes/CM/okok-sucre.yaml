@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cm-manioc-bouilli, dish: {fr: Okok sucré, en: Sweet okok}, alternatives: [cm-baton-de-manioc]}
 art: {vessel: clay, plating: beside, base: tubers white, sauce: leafy dark_brown orange}
 ingredients:
   - 200 g eru_leaves | coupées très fin | very finely cut
@@ -14,7 +18,7 @@ ingredients:
   - 120 g roasted_peanuts
   - 3 tbsp sugar
   - 800 ml water
-  - 1 kg cassava
+  - 1 kg cassava for_starch
 steps:
   - fr: Pilez les feuilles d’okok au mortier, ou passez-les brièvement au robot, pour casser leurs fibres.
     en: Pound the eru leaves in a mortar, or pulse them briefly, to break their fibres.
@@ -26,3 +30,4 @@ steps:
     en: Add the sugar and reduce for 30 min over low heat, stirring, until oil beads on the surface.
   - fr: Pendant ce temps, épluchez le manioc, ôtez sa fibre centrale et faites-le bouillir 30 min, jusqu’à ce qu’il se fende. Égouttez-le et servez avec l’okok.
     en: Meanwhile, peel the cassava, remove its woody core and boil for 30 min, until it splits. Drain and serve with the okok.
+    for_starch: true

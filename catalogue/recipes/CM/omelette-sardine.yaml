@@ -7,13 +7,15 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pool, base: omelette gold, toppings: [small_fish, onion, chilli yellow], finish: herbs}
 ingredients:
   - 6 egg
   - 2 tin tinned_sardines
   - 1 onion
   - 2 sprig celery
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 2 tbsp vegetable_oil
   - 1.5 baguette
   - salt

@@ -7,13 +7,15 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: crown, base: omelette gold, toppings: [bread_slice, tomato, onion]}
 ingredients:
   - 120 g spaghetti
   - 6 egg
   - 2 tomato
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 2 tbsp vegetable_oil
   - 1 baguette
   - salt

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
+same_as: ci-pain-avocat
 art: {vessel: board, plating: pile, toppings: [sandwich, avocado, tomato]}
 ingredients:
   - 2 avocado | bien mûrs | fully ripe

@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, sauce: smooth red, toppings: [egg, bread_slice]}
 ingredients:
   - 6 egg

@@ -7,12 +7,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
+same_as: ci-pain-sardine
 art: {vessel: enamel, plating: pile, toppings: [sandwich, small_fish, onion]}
 ingredients:
   - 2 tin tinned_sardines
   - 1 baguette
   - 0.5 red_onion
-  - 1 tsp chilli_paste
+  - 1 tsp chilli_paste optional
 steps:
   - fr: Ouvrez les sardines et mélangez un peu du jus de la boîte à la purée de piment.
     en: Open the sardines and stir a little liquid from the tin into the chilli paste.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
+same_as: bf-pain-viande-hachee
 art: {vessel: board, plating: pile, sauce: minced rust, toppings: [sandwich]}
 ingredients:
   - 350 g minced_beef

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [round_pancake gold], finish: sugar}
 ingredients:
   - 300 g wheat_flour

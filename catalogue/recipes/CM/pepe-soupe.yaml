@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear tan, toppings: [fish_steak, plantain yellow, chilli], finish: herbs}
 ingredients:
   - 900 g catfish | en darnes | in steaks

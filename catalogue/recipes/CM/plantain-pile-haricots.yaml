@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: crown, base: mash gold, toppings: [beans, plantain]}
 ingredients:
   - 3 ripe_plantain
   - 2 green_plantain
   - 2 tin tinned_kidney_beans
   - 3 tbsp palm_oil
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - salt
 steps:
   - fr: Épluchez les plantains verts et faites-les bouillir 15 min.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [whole_plantain, date purple]}
 ingredients:
   - 5 ripe_plantain | encore fermes | still firm

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: crown, base: omelette, toppings: [plantain, tomato]}
 ingredients:
   - 4 ripe_plantain

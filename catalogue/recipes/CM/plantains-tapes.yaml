@@ -5,7 +5,10 @@ summary:
   en: Chunks of green plantain fried, slapped flat and fried again, served with grills.
 type: side
 servings: 4
-minutes: 30
+minutes: 35
+frequency: sometimes
+keeps: 0
+goes_with: [cm-sauce-piment]
 art: {vessel: enamel, plating: pile, toppings: [patty yellow]}
 ingredients:
   - 3 green_plantain
@@ -14,9 +17,9 @@ ingredients:
 steps:
   - fr: Coupez les plantains épluchés en tronçons de deux doigts d’épaisseur.
     en: Cut the peeled plantains into chunks two fingers thick.
-  - fr: Cuisez-les 7 min dans l’huile à 155 °C, jusqu’à ce qu’ils soient tendres mais pâles.
-    en: Cook them in the oil at 155 °C for 7 min, until tender but pale.
+  - fr: Cuisez-les 7 min par fournée dans l’huile à 155 °C, jusqu’à ce qu’ils soient tendres mais pâles.
+    en: Cook them in the oil at 155 °C for 7 min per batch, until tender but pale.
   - fr: Tapez chaque morceau avec le fond d’un gobelet pour en faire une galette.
     en: Smack each piece with the bottom of a mug to make a disc.
-  - fr: Remettez 3 min dans la friture à 185 °C, égouttez et salez.
-    en: Return to the pan at 185 °C for 3 min, drain and sprinkle with salt.
+  - fr: Remettez 3 min par fournée dans la friture à 185 °C, égouttez et salez.
+    en: Return to the pan at 185 °C for 3 min per batch, drain and sprinkle with salt.

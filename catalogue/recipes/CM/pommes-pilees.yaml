@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 2
 advance:
   hours: 8
   fr: La veille, couvrez les haricots rouges de beaucoup d’eau froide.
@@ -17,7 +19,7 @@ ingredients:
   - 220 g kidney_beans
   - 4 tbsp palm_oil
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - salt
 steps:
   - fr: Changez l’eau des haricots, faites-les bouillir fort 10 min, puis laissez-les cuire 1 h à petits bouillons, jusqu’à ce qu’ils s’écrasent sous le doigt.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: skillet, plating: crown, base: tubers gold, toppings: [egg, carrot, green_beans], finish: herbs}
 ingredients:
   - 1.1 kg potato

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 2
+goes_with: [cm-sauce-piment]
 art: {vessel: board, plating: pile, sauce: smooth red, toppings: [chop, whole_plantain, onion]}
 ingredients:
   - 900 g pork_ribs
@@ -17,7 +20,7 @@ ingredients:
   - 3 calabash_nutmeg
   - 1 tsp aniseed
   - 1 tbsp vegetable_oil
-  - 2 tsp chilli_paste
+  - 2 tsp chilli_paste optional
   - salt
 steps:
   - fr: Réduisez en pâte l’ail, le gingembre, le pèbè, l’anis et la moitié des oignons.

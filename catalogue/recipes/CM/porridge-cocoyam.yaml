@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: chunky gold orange, toppings: [cassava cream, leaves]}
 ingredients:
   - 1.3 kg cocoyam

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
+goes_with: [cm-sauce-piment]
 advance:
   hours: 4
   fr: Mixez le poireau, le céleri, l’ail, le pèbè, les graines de rondelle, le poivre blanc et du sel avec les cuillerées d’huile. Enduisez-en le poulet entaillé et gardez au frais.
@@ -30,7 +33,7 @@ steps:
     en: Scrape the spare marinade into a pan, add a little water and boil it for 5 min.
   - fr: Braisez le poulet 40 min sur un feu modéré, côté os d’abord, en le badigeonnant de marinade bouillie chaque fois que vous le retournez. Piquez la cuisse pour vérifier que le jus est clair.
     en: Grill the chicken for 40 min over a moderate fire, bone side first, basting with the boiled marinade at each turn. Pierce the thigh to check that the juices run clear.
-  - fr: Pendant ce temps, pelez les plantains, taillez-les en bâtonnets et plongez-les 6 min dans la friture à 175 °C. Égouttez bien.
-    en: Meanwhile, peel the plantains, cut them into batons and drop them into the frying oil at 175 °C for 6 min. Drain well.
+  - fr: Pendant ce temps, pelez les plantains, taillez-les en bâtonnets et plongez-les 6 min par fournée dans la friture à 175 °C. Égouttez bien.
+    en: Meanwhile, peel the plantains, cut them into batons and drop them into the frying oil at 175 °C for 6 min per batch. Drain well.
   - fr: Découpez le poulet au couperet et entourez-le des frites et des tomates en tranches.
     en: Chop the chicken with a cleaver and surround it with the chips and sliced tomatoes.

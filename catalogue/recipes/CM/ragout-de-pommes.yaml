@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: chunky orange, toppings: [potato, meat, carrot, green_beans]}
 ingredients:
   - 1.1 kg potato

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
+goes_with: [cm-macedoine]
 art: {vessel: plate, plating: crown, base: rice cream, toppings: [drumstick brown, pepper green, carrot]}
 ingredients:
   - 500 g parboiled_rice

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 1
+goes_with: [cm-plantains-frits, cm-sauce-piment]
 art: {vessel: plate, plating: crown, base: rice orange, toppings: [meat, carrot, green_beans]}
 ingredients:
   - 320 g parboiled_rice

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: baguette, sauce: chunky brown, toppings: [meat dark_brown, pepper green, onion]}
 ingredients:
   - 600 g kidney | de bœuf | beef

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
+freezes: true
+starch: {side: cm-plantains-bouillis, dish: {fr: Rôti de porc à la camerounaise, en: Cameroonian pot-roast pork}, alternatives: [cm-plantains-frits, ci-riz-blanc, cm-baton-de-manioc]}
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: onion caramel, toppings: [meat caramel, carrot], finish: herbs}
 ingredients:
   - 1.1 kg pork | en gros morceaux | in large pieces
@@ -20,7 +25,7 @@ ingredients:
   - 2 bay_leaf
   - 1 tsp white_pepper
   - 2 tbsp vegetable_oil
-  - 6 ripe_plantain
+  - 6 ripe_plantain for_starch
   - salt
 steps:
   - fr: Mixez le poireau, le céleri, l’ail et le poivre blanc. Mettez cette purée dans une cocotte avec le porc, le laurier, du sel et de l’eau à mi-hauteur, et cuisez 35 min.
@@ -31,3 +36,4 @@ steps:
     en: Add the sliced onions, tomatoes and carrots, then the juices. Cook down for 30 min over low heat, until the sauce clings to the meat.
   - fr: Pendant ce temps, cuisez les plantains 20 min à la vapeur et disposez-les, pelés, autour du rôti.
     en: Meanwhile, steam the plantains for 20 min and arrange them, peeled, around the pork.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: plate, plating: pool, base: salad, toppings: [avocado, tomato, onion]}
 ingredients:
   - 3 avocado

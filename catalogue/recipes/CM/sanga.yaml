@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: bowl, plating: pool, base: beans yellow, sauce: leafy khaki orange, toppings: [leaves]}
 ingredients:
   - 7 corn_cob | tendres | tender

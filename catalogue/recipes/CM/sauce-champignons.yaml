@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 3
+starch: {side: cm-baton-de-manioc, dish: {fr: Champignons en sauce pistache, en: Mushrooms in egusi sauce}, alternatives: [cm-plantains-bouillis, cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: sticks, sauce: creamy beige, toppings: [mushroom], finish: herbs}
 ingredients:
   - 600 g mushroom | de culture, à la place des champignons de forêt | cultivated, in place of forest mushrooms
@@ -16,7 +19,7 @@ ingredients:
   - 4 sprig scent_leaf
   - 2 tbsp palm_oil
   - 300 ml water
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Déchirez les champignons en lanières et faites-leur rendre leur eau 6 min à feu vif dans l’huile de palme, avec l’oignon émincé.
@@ -25,5 +28,8 @@ steps:
     en: Blend the tomatoes with the egusi and water, and pour into the pot.
   - fr: Salez, couvrez et laissez épaissir 15 min à feu moyen.
     en: Season, cover and leave to thicken for 15 min over medium heat.
-  - fr: Parfumez de basilic froissé et servez avec les bâtons de manioc en tranches.
-    en: Scent with the bruised scent leaf and serve with the sliced cassava sticks.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec les champignons.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the mushrooms.
+    for_starch: true
+  - fr: Parfumez de basilic froissé.
+    en: Scent with the bruised scent leaf.

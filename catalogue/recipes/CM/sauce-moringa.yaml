@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: td-boule-de-sorgho, dish: {fr: Sauce de moringa au niébé, en: Moringa and bean sauce}, alternatives: [td-boule-de-mil, cm-couscous-de-mais-nature]}
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy green, toppings: [beans cream]}
 ingredients:
   - 300 g moringa_leaves
@@ -14,7 +18,7 @@ ingredients:
   - 80 g peanut_paste
   - 1 onion
   - 2 tomato
-  - 300 g sorghum_flour
+  - 300 g sorghum_flour for_starch
   - salt
 steps:
   - fr: Faites bouillir le niébé 10 min à feu vif, puis 30 min plus doucement, jusqu’à ce qu’il soit presque tendre. Ne gardez d’eau qu’à hauteur.
@@ -25,5 +29,7 @@ steps:
     en: Stir in the peanut butter, season and let the liquid be absorbed for 20 min over a low flame.
   - fr: Pendant ce temps, faites bouillir un volume et demi d’eau pour un volume de farine de sorgho. Fouettez-y un peu de farine, puis ajoutez le reste et tournez 15 min à feu doux, jusqu’à obtenir une pâte ferme.
     en: Meanwhile, boil one and a half times as much water as sorghum flour, by volume. Whisk in a little of the flour, then add the rest and stir for 15 min over low heat, until stiff.
+    for_starch: true
   - fr: Moulez la boule dans une calebasse humide et présentez la sauce à part.
     en: Mould the ball in a damp calabash and serve the sauce separately.
+    for_starch: true

@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 12
 minutes: 30
+frequency: everyday
+keeps: 4
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth orange gold, toppings: [chilli yellow]}
 ingredients:
   - 8 scotch_bonnet | jaunes | yellow

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-igname-nature, dish: {fr: Sauce pistache, en: Cameroonian egusi stew}, alternatives: [ci-riz-blanc, cm-plantains-bouillis, cm-macabo-bouilli]}
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: minced gold, toppings: [meat]}
 ingredients:
   - 150 g egusi | moulues | ground
@@ -16,7 +20,7 @@ ingredients:
   - 3 clove garlic
   - 10 g ginger
   - 2 tbsp vegetable_oil
-  - 1 kg yam
+  - 1 kg yam for_starch
   - 800 ml water
   - salt
 steps:
@@ -28,3 +32,4 @@ steps:
     en: Moisten the egusi to a paste and drop it into the sauce by spoonfuls. Cover and let it set for 25 min over low heat, stirring only halfway.
   - fr: Pendant ce temps, faites bouillir l’igname pelée en tranches 20 min. Servez-la sous la sauce, qui doit être grumeleuse.
     en: Meanwhile, boil the peeled, sliced yam for 20 min. Serve it under the sauce, which should look curdled.
+    for_starch: true

@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 1
+goes_with: [cm-plantains-tapes, cm-baton-de-manioc]
 art: {vessel: board, plating: pile, toppings: [skewer, onion], finish: spice}
 ingredients:
   - 500 g beef_steak | un peu gras | with some fat
@@ -14,7 +17,7 @@ ingredients:
   - 0.5 tsp white_pepper
   - 1 stock_cube
   - 2 tbsp vegetable_oil
-  - 2 tbsp suya_spice | kankan | kankan
+  - 2 tbsp suya_spice optional | kankan | kankan
   - 1 onion
 steps:
   - fr: Détaillez le bœuf en petites lamelles et enfilez-les sur des piques mouillées, en glissant un bout de gras au milieu.

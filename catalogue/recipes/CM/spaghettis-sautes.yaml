@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: skillet, plating: crown, base: noodles orange, toppings: [small_fish, pepper green, onion]}
 ingredients:
   - 340 g spaghetti
@@ -15,7 +17,7 @@ ingredients:
   - 1 onion
   - 1 green_pepper
   - 2 sprig celery
-  - 1 tsp chilli_paste
+  - 1 tsp chilli_paste optional
   - 2 tbsp vegetable_oil
   - salt
 steps:

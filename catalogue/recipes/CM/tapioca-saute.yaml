@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: skillet, plating: crown, base: couscous orange, toppings: [egg, tomato], finish: herbs}
 ingredients:
   - 300 g gari

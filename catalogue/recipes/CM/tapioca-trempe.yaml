@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 2
 minutes: 5
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [peanut]}
 ingredients:
   - 120 g gari

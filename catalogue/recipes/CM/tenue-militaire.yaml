@@ -7,19 +7,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: regional
+keeps: 2
 art: {vessel: leaf, plating: pile, toppings: [roll khaki, leaves, avocado]}
 ingredients:
   - 350 g maize_flour
   - 250 g taro_leaves | jeunes, de macabo si possible | young, from cocoyam if possible
   - 6 tbsp palm_oil
   - 500 ml water | chaude | hot
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 banana_leaf
-  - 1 avocado
-  - salt
+  - 1 avocado optional
+  - 1 tsp salt
 steps:
-  - fr: Mouillez la farine de maïs avec l’eau chaude salée et laissez-la gonfler 10 min.
-    en: Wet the maize flour with the hot salted water and let it swell for 10 min.
+  - fr: Mouillez la farine de maïs avec l’eau chaude additionnée du sel et laissez-la gonfler 10 min.
+    en: Wet the maize flour with the hot water and the salt and let it swell for 10 min.
   - fr: Retirez les nervures des feuilles de taro et déchirez-les grossièrement.
     en: Strip the ribs from the taro leaves and tear them roughly.
   - fr: Ajoutez à la pâte l’huile de palme et le piment écrasé, puis les feuilles, en mélangeant peu pour garder les taches.
