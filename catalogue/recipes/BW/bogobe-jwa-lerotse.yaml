@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge orange, toppings: [butter white]}
 ingredients:
   - 800 g pumpkin | ou melon lerotse | or lerotse melon

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Recouvrez le maïs concassé d’eau et laissez-le jusqu’au matin.

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 105
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [za-rooibos]
 art: {vessel: skillet, plating: pile, toppings: [patty cream]}
 ingredients:
   - 420 g wheat_flour
@@ -14,7 +18,7 @@ ingredients:
   - 1 tbsp sugar
   - 20 g margarine
   - 250 ml water | tiède | lukewarm
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Gardez une poignée de farine et pétrissez le reste 10 min avec la levure, le sucre, la margarine, l’eau et du sel. Laissez pousser 50 min.
     en: Keep back a handful of flour and knead the rest for 10 min with the yeast, sugar, margarine, water and salt. Prove for 50 min.

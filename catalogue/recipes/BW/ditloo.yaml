@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 6
 minutes: 115
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Laissez les pois bambara, très durs, une longue nuit dans l’eau.

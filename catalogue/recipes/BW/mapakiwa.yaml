@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 145
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [za-rooibos]
 art: {vessel: pot, plating: pile, toppings: [bun gold]}
 ingredients:
   - 450 g wheat_flour

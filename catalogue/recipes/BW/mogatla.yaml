@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 220
 festive: true
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: bw-bogobe, dish: {fr: Mogatla, en: Mogatla}, alternatives: [za-stywe-pap, za-samp, za-ujeqe]}
 art: {vessel: pot, plating: beside, base: mash tan, sauce: smooth rust, toppings: [meat dark_brown]}
 ingredients:
   - 1.1 kg oxtail | en tronçons | jointed
@@ -17,8 +21,8 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 2 tbsp tomato_paste
   - 1 stock_cube
-  - 320 g sorghum_flour
-  - 1 l water | pour le bogobe | for the bogobe
+  - 320 g sorghum_flour for_starch
+  - 1 l water for_starch | pour le bogobe | for the bogobe
   - black_pepper
   - salt
 steps:
@@ -30,3 +34,4 @@ steps:
     en: Skim off the fat and reduce uncovered for 25 min, until the gravy coats the pieces. Add salt and black pepper.
   - fr: Pendant ce temps, faites bouillir l’eau mesurée, versez-y la farine de sorgho en fouettant et laissez épaissir 20 min à feu doux, à couvert, en remuant souvent. Servez ce bogobe sous le ragoût.
     en: Meanwhile, boil the measured water, whisk in the sorghum flour and let it thicken, covered, over low heat for 20 min, stirring often. Serve this bogobe under the stew.
+    for_starch: true

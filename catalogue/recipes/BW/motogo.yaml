@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 2
 advance:
   hours: 48
   fr: Mélangez la farine de sorgho avec le quart de l’eau, tiède, et laissez fermenter à couvert, jusqu’à ce que cela bulle et sente l’aigre, sans moisissure.

@@ -6,14 +6,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 160
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+freezes: true
+starch: {side: bw-bogobe, dish: {fr: Serobe, en: Serobe}, alternatives: [za-stywe-pap, za-samp]}
 art: {vessel: enamel, plating: beside, base: mash tan, sauce: minced brown}
 ingredients:
   - 600 g tripe | nettoyées | cleaned
   - 200 g lamb_liver
   - 1 onion | haché | chopped
   - 0.5 tsp black_pepper
-  - 320 g sorghum_flour
-  - 1 l water
+  - 320 g sorghum_flour for_starch
+  - 1 l water for_starch
   - salt
 steps:
   - fr: Faites cuire les tripes 1 h 50, couvertes d’eau salée, et le foie avec elles pour le dernier quart d’heure.
@@ -24,3 +29,4 @@ steps:
     en: Return to the liquid with the onion and black pepper, and reduce for 30 min to a thick hash.
   - fr: Pendant ce temps, cuisez la farine de sorgho 22 min dans l’eau, en la battant souvent, pour une pâte ferme à servir dessous.
     en: Meanwhile, cook the sorghum flour in the water for 22 min, beating often, for a stiff porridge to go underneath.
+    for_starch: true

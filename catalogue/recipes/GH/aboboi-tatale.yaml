@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+keeps: 2
 advance:
   hours: 10
   fr: Faites tremper les pois bambara dès la veille au soir.
@@ -20,9 +22,9 @@ ingredients:
   - 80 g maize_flour
   - 1 onion
   - 20 g ginger
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 4 tbsp palm_oil
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Mettez les pois égouttés dans l’eau, maintenez 10 min de gros bouillons, puis laissez mijoter 1 h 30.
     en: Put the drained beans in the water, hold at a rolling boil for 10 min, then simmer for 1 h 30.

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 75
+frequency: regional
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [fritter gold, coconut]}
 ingredients:
   - 700 g cassava_dough
@@ -19,6 +21,6 @@ steps:
   - fr: Serrez de petites boules bien compactes et laissez-les sécher 15 min.
     en: Squeeze into small, compact balls and let them dry for 15 min.
   - fr: Faites-les frire 12 min par fournée dans l’huile à 160 °C, jusqu’à ce qu’elles soient dorées et translucides à cœur. Égouttez bien.
-    en: Fry in the oil at 160 °C for 12 min a batch, until golden and translucent in the middle. Drain well.
+    en: Fry in the oil at 160 °C for 12 min per batch, until golden and translucent in the middle. Drain well.
   - fr: Croquez-les avec des lamelles de noix de coco.
     en: Crunch them with slivers of the coconut.

@@ -3,10 +3,14 @@ aliases: [aleefu]
 summary:
   fr: Amarante, arachide pilée, poisson séché et dawadawa, une soupe du Nord servie avec des boules de riz.
   en: Amaranth, pounded peanuts, dried fish and dawadawa, a northern soup served with rice balls.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: regional
+keeps: 2
+freezes: true
+starch: {side: gh-omo-tuo, dish: {fr: Soupe d’alefu, en: Alefu soup}, alternatives: [gh-tz, gh-banku]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: leafy khaki, toppings: [leaves, small_fish]}
 ingredients:
   - 400 g amaranth_leaves | hachées | chopped
@@ -15,9 +19,9 @@ ingredients:
   - 40 g dried_small_fish | étêtés | heads removed
   - 2 tomato
   - 1 onion
-  - 3 dried_chilli
+  - 3 dried_chilli optional
   - 800 ml water
-  - 280 g short_grain_rice
+  - 280 g short_grain_rice for_starch
   - salt
 steps:
   - fr: Pilez les arachides crues en farine, puis à part le dawadawa avec les petits poissons séchés, les piments, l’oignon et les tomates.
@@ -26,5 +30,6 @@ steps:
     en: Boil it all in the water for 25 min, until the peanuts lose their raw taste.
   - fr: Pendant ce temps, cuisez le riz 25 min à couvert dans trois fois son volume d’eau, écrasez-le et pressez-le en boules.
     en: Meanwhile, cook the rice, covered, for 25 min in three times its volume of water, mash it and press it into balls.
-  - fr: Ajoutez l’amarante à la soupe, salez, cuisez 7 min et versez autour du riz.
-    en: Add the amaranth to the soup, season, cook for 7 min and pour round the rice.
+    for_starch: true
+  - fr: Ajoutez l’amarante à la soupe, salez et cuisez 7 min.
+    en: Add the amaranth to the soup, season and cook for 7 min.

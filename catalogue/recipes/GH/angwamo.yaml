@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [gh-shito]
 art: {vessel: clay, plating: beside, base: rice cream, sauce: chunky red, toppings: [poached_egg, onion caramel]}
 ingredients:
   - 320 g rice
@@ -15,7 +18,7 @@ ingredients:
   - 550 ml water
   - 4 egg
   - 3 tomato
-  - 3 green_chilli
+  - 3 green_chilli optional
   - salt
 steps:
   - fr: Émincez les trois quarts des oignons et faites-les brunir 5 min dans presque toute l’huile.

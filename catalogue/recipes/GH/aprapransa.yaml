@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 75
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 1
 art: {vessel: clay, plating: crown, base: mash rust, toppings: [crab, beans, onion]}
 ingredients:
   - 420 g maize_flour
@@ -17,7 +20,7 @@ ingredients:
   - 1 tin tinned_kidney_beans
   - 3 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.6 l water
   - salt
 steps:

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 8
 minutes: 150
+frequency: sometimes
+keeps: 3
 advance:
   hours: 72
   fr: Concassez le maïs sec, couvrez-le d’eau et laissez-le fermenter sous un linge, en changeant l’eau chaque jour.

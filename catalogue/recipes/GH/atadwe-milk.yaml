@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 100
+frequency: rare
+keeps: 1
 advance:
   hours: 8
   fr: Faites tremper ensemble, au frais, le souchet lavé et le riz.

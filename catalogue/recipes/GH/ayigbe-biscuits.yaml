@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 45
+frequency: regional
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [biscuit cream, coconut]}
 ingredients:
   - 300 g cassava_starch

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: regional
+keeps: 2
 art: {vessel: calabash, plating: crown, base: mash tan, toppings: [beans, tomato, onion]}
 ingredients:
   - 160 g black_eyed_peas
@@ -13,7 +15,7 @@ ingredients:
   - 250 ml coconut_milk
   - 3 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.4 l water
   - salt
 steps:

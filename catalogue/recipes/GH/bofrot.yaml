@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 150
+frequency: sometimes
+keeps: 1
+goes_with: [gh-hausa-koko]
 art: {vessel: basket, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 450 g wheat_flour
@@ -25,5 +28,5 @@ steps:
     en: Cover and let it rise somewhere warm for 1 h 45.
   - fr: Prélevez des boules grosses comme une mandarine et déposez-les dans l’huile à 160 °C.
     en: Scoop out balls as big as a tangerine and ease them into the oil at 160 °C.
-  - fr: "Comptez 9 min, en les tournant : à cette taille, un feu plus vif laisserait le cœur cru."
-    en: "Allow 9 min, turning them: at this size, a fiercer heat would leave the middle raw."
+  - fr: "Comptez 9 min par fournée, en les tournant : à cette taille, un feu plus vif laisserait le cœur cru."
+    en: "Allow 9 min per batch, turning them: at this size, a fiercer heat would leave the middle raw."

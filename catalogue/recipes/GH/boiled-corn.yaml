@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: pile, toppings: [corn]}
 ingredients:
   - 4 corn_cob | avec leurs feuilles | in their husks

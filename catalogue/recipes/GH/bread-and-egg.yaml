@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [bread_slice gold, pepper green]}
 ingredients:
   - 6 egg

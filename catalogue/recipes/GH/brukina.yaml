@@ -7,12 +7,15 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: glass, plating: pool, sauce: creamy white, toppings: [peanut]}
 ingredients:
   - 140 g millet_pellets
   - 800 ml soured_milk | bien froid | well chilled
   - 50 g sugar
-  - 30 g roasted_peanuts
+  - 30 g roasted_peanuts optional
   - 1 pinch salt
 steps:
   - fr: Mouillez les granulés de mil et cuisez-les 20 min à la vapeur, jusqu’à ce qu’ils foncent. Laissez-les refroidir 15 min, bien séparés.

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 190
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pile, toppings: [bread_slice cream, butter]}
 ingredients:
   - 500 g wheat_flour

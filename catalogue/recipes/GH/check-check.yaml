@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: rice tan, toppings: [drumstick, cabbage, carrot]}
 ingredients:
   - 320 g rice
@@ -19,7 +21,7 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 200 g cabbage | émincé | shredded
   - 2 tbsp mayonnaise
-  - 2 tbsp shito
+  - 2 tbsp shito optional
 steps:
   - fr: Frottez le poulet de gingembre et de la moitié de la sauce soja. Rôtissez-le 35 min au four préchauffé à 210 °C, jusqu’à ce que le jus coule clair.
     en: Rub the chicken with the ginger and half the soy sauce. Roast in a preheated oven at 210 °C for 35 min, until the juices run clear.

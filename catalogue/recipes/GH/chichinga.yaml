@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [eid_adha, ceremony]
+keeps: 2
 art: {vessel: board, plating: pile, toppings: [skewer rust, onion, pepper green], finish: spice}
 ingredients:
   - 700 g goat | gigot désossé, en dés | leg, boned and diced

@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+occasions: [christmas]
+keeps: 3
+freezes: true
+goes_with: [gh-shito, ng-dodo]
+starch: {side: ci-riz-blanc, dish: {fr: Ragoût de poulet ghanéen, en: Ghanaian chicken stew}, alternatives: [ng-boiled-yam, gh-ampesi, gh-kenkey]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red orange, toppings: [drumstick, pepper green]}
 ingredients:
   - 900 g chicken | en morceaux | in pieces
@@ -14,11 +20,11 @@ ingredients:
   - 6 tomato
   - 2 tbsp tomato_paste
   - 25 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tsp rosemary
   - 1 tsp curry_powder
   - 4 tbsp vegetable_oil
-  - 300 g basmati_rice
+  - 300 g basmati_rice for_starch
   - salt
 steps:
   - fr: Salez le poulet et faites-le brunir 12 min dans l’huile. Sortez-le et faites-y caraméliser les oignons 10 min.
@@ -29,3 +35,4 @@ steps:
     en: Return the chicken and cook, covered, for 22 min on low, until no longer pink at the bone.
   - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau et moulez-le à la tasse sur les assiettes.
     en: Meanwhile, cook the rice, covered, for 12 min in one and a half times its volume of water and turn it out of a cup onto the plates.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 50
+frequency: sometimes
+keeps: 7
 art: {vessel: bowl, plating: pile, toppings: [peanut gold]}
 ingredients:
   - 250 g raw_peanuts
@@ -20,5 +22,5 @@ steps:
     en: Beat the egg with the sugar, coconut milk and salt.
   - fr: Dans une bassine, mouillez les arachides d’un peu de ce mélange, poudrez de farine et secouez. Recommencez jusqu’à ce que chacune ait sa coque.
     en: In a basin, wet the peanuts with a little of this, dust with flour and shake. Repeat until each has its own shell.
-  - fr: Faites frire 6 min dans l’huile à 155 °C, en remuant, et étalez-les pour qu’elles durcissent.
-    en: Fry in the oil at 155 °C for 6 min, stirring, and spread out to harden.
+  - fr: Faites frire 6 min par fournée dans l’huile à 155 °C, en remuant, et étalez-les pour qu’elles durcissent.
+    en: Fry in the oil at 155 °C for 6 min per batch, stirring, and spread out to harden.

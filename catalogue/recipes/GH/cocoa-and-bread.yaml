@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy brown}
 ingredients:
   - 4 tbsp cocoa_powder

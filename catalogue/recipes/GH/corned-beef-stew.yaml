@@ -6,22 +6,27 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 3
+starch: {side: ng-boiled-yam, dish: {fr: Ragoût de corned-beef, en: Ghanaian corned beef stew}, alternatives: [ci-riz-blanc, gh-ampesi, gh-kenkey]}
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: minced red, toppings: [onion, carrot]}
 ingredients:
   - 1 tin corned_beef
   - 1 tin tinned_tomatoes
   - 2 onion | émincés | sliced
   - 1 carrot | en petits dés | finely diced
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 pinch nutmeg
   - 1 tbsp vegetable_oil
-  - 1 kg yam
+  - 1 kg yam for_starch
 steps:
-  - fr: Pelez l’igname et mettez ses tranches à bouillir 20 min.
-    en: Peel the yam and put its slices on to boil for 20 min.
-  - fr: Pendant ce temps, faites revenir les oignons et la carotte dans l’huile, ajoutez les tomates, le piment et la muscade et laissez épaissir 12 min.
-    en: Meanwhile, fry the onions and carrot in the oil, add the tomatoes, chilli powder and nutmeg and let it thicken for 12 min.
+  - fr: Faites revenir les oignons et la carotte dans l’huile, ajoutez les tomates, le piment et la muscade et laissez épaissir 12 min.
+    en: Fry the onions and carrot in the oil, add the tomatoes, chilli powder and nutmeg and let it thicken for 12 min.
+  - fr: Pendant ce temps, pelez l’igname et mettez ses tranches à bouillir 20 min.
+    en: Meanwhile, peel the yam and put its slices on to boil for 20 min.
+    for_starch: true
   - fr: Ajoutez le corned-beef en gros blocs et chauffez 4 min en remuant le moins possible ; il sale assez le plat.
     en: Add the corned beef in big lumps and heat for 4 min, stirring as little as possible; it seasons the dish enough.
   - fr: Répartissez sur l’igname égouttée.
     en: Share out over the drained yam.
+    for_starch: true

@@ -6,13 +6,15 @@ summary:
 type: snack
 servings: 8
 minutes: 35
+frequency: regional
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [fritter tan, peanut]}
 ingredients:
   - 250 g roasted_peanuts
   - 130 g maize_flour
   - 70 g sugar
   - 2 tsp ground_ginger
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 pinch salt
 steps:
   - fr: Grillez la farine de maïs 10 min à la poêle, jusqu’à ce qu’elle soit brun clair.

@@ -6,24 +6,28 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
+starch: {side: ci-riz-blanc, dish: {fr: Egg stew, en: Egg stew}, alternatives: [ng-boiled-yam, gh-ampesi, gh-kenkey]}
 art: {vessel: clay, plating: beside, base: rice, sauce: minced orange red, toppings: [pepper green, onion]}
 ingredients:
   - 6 egg
   - 5 tomato
   - 1 onion | émincé | sliced
   - 10 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tsp curry_powder
   - 1 green_pepper | en dés | diced
   - 3 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Faites fondre l’oignon 3 min dans l’huile avec le curry. Ajoutez les tomates, le gingembre et le piment mixés, salez et laissez réduire 14 min.
     en: Soften the onion in the oil with the curry powder for 3 min. Add the blended tomatoes, ginger and Scotch bonnet, season and reduce for 14 min.
   - fr: Pendant ce temps, cuisez le riz 14 min à l’eau frémissante, égouttez-le et tenez-le couvert.
     en: Meanwhile, simmer the rice in water for 14 min, drain and keep it covered.
+    for_starch: true
   - fr: Versez les œufs à peine battus sur la sauce et n’y touchez pas pendant 3 min.
     en: Pour the barely beaten eggs over the stew and leave untouched for 3 min.
-  - fr: Retournez-les en gros morceaux avec le poivron, cuisez 2 min de plus et servez près du riz.
-    en: Turn them over in large pieces with the green pepper, cook for 2 min more and serve by the rice.
+  - fr: Retournez-les en gros morceaux avec le poivron et cuisez 2 min de plus.
+    en: Turn them over in large pieces with the green pepper and cook for 2 min more.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 1
+goes_with: [za-sliced-bread]
 art: {vessel: enamel, plating: pool, base: porridge cream, finish: spice}
 ingredients:
   - 200 g maize_grits

@@ -7,15 +7,18 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
 art: {vessel: clay, plating: crown, base: mash gold, toppings: [egg, avocado, peanut]}
 ingredients:
   - 4 ripe_plantain | à peine mûres | barely ripe
   - 4 egg
   - 1 onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 60 g roasted_peanuts
   - 3 tbsp palm_oil
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Cuisez les plantains pelés et tronçonnés 15 min à l’eau, avec les œufs, à retirer au bout de 10 min.

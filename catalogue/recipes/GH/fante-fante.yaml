@@ -7,15 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 2
+starch: {side: gh-kenkey, dish: {fr: Fante fante, en: Fante fante}, alternatives: [gh-banku, ci-riz-blanc]}
 art: {vessel: pot, plating: beside, base: ball cream, sauce: smooth red orange, toppings: [fish, chilli green]}
 ingredients:
   - 900 g sea_bream | vidées, coupées en deux | gutted and halved
   - 6 tomato
   - 2 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 10 g ginger
   - 3 tbsp palm_oil
-  - 3 kenkey | fante de préférence | preferably Fante
+  - 3 kenkey for_starch | fante de préférence | preferably Fante
   - salt
 steps:
   - fr: Mixez grossièrement tomates, oignons, piment et gingembre et faites bouillir 8 min avec l’huile de palme dans une sauteuse.
@@ -24,5 +27,6 @@ steps:
     en: Season, lay in the sea bream and cook over medium heat for 14 min. Swirl the pan instead of stirring.
   - fr: Pendant ce temps, déballez le kenkey, tranchez-le et tiédissez-le à la vapeur.
     en: Meanwhile, unwrap and slice the kenkey and warm it over steam.
+    for_starch: true
   - fr: Servez dès que la chair s’effeuille et que l’huile borde la sauce.
     en: Serve as soon as the flesh flakes and the oil rims the sauce.

@@ -6,6 +6,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear red, toppings: [fish, cassava white, okra], finish: herbs}
 ingredients:
   - 1 kg tilapia | vidés, coupés en deux | gutted and halved

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: gh-ampesi, dish: {fr: Ragoût d’aubergines africaines, en: Garden egg stew}, alternatives: [ng-boiled-yam, ci-riz-blanc, gh-kenkey]}
 art: {vessel: plate, plating: beside, base: tubers yellow, sauce: chunky orange red, toppings: [smoked_fish, aubergine cream]}
 ingredients:
   - 8 african_aubergine
@@ -14,16 +18,19 @@ ingredients:
   - 3 tomato
   - 1 onion | émincé | sliced
   - 15 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp palm_oil
-  - 4 green_plantain
+  - 4 green_plantain for_starch
   - salt
 steps:
-  - fr: Faites bouillir les plantains pelés 22 min ; cuisez les aubergines dans la même eau et sortez-les dès que leur peau se décolle.
-    en: Boil the peeled plantains for 22 min; cook the garden eggs in the same water and lift them out once their skins loosen.
-  - fr: Pendant ce temps, faites frire l’oignon dans l’huile de palme, puis les tomates broyées avec le gingembre et le piment, 12 min en tout.
-    en: Meanwhile, fry the onion in the palm oil, then the tomatoes ground with the ginger and Scotch bonnet, 12 min in all.
+  - fr: Faites bouillir les aubergines 12 min et sortez-les dès que leur peau se décolle.
+    en: Boil the garden eggs for 12 min and lift them out once their skins loosen.
+  - fr: Pendant ce temps, pelez les plantains et faites-les bouillir 22 min ; égouttez-les au moment de servir.
+    en: Meanwhile, peel the plantains and boil them for 22 min; drain when you are ready to serve.
+    for_starch: true
+  - fr: Faites frire l’oignon dans l’huile de palme, puis les tomates broyées avec le gingembre et le piment, 12 min en tout.
+    en: Fry the onion in the palm oil, then the tomatoes ground with the ginger and Scotch bonnet, 12 min in all.
   - fr: Pelez les aubergines, écrasez-les à la fourchette et ajoutez-les avec le poisson fumé en gros morceaux.
     en: Skin the garden eggs, mash with a fork and add with the smoked fish in large pieces.
-  - fr: Salez, laissez l’huile remonter 10 min à feu doux et servez avec les plantains.
-    en: Season, let the oil rise for 10 min on low and serve with the plantains.
+  - fr: Salez et laissez l’huile remonter 10 min à feu doux.
+    en: Season and let the oil rise for 10 min on low.

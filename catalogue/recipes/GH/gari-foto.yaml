@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [gh-shito, ng-dodo]
 art: {vessel: plate, plating: crown, base: couscous orange, toppings: [egg, pepper green, tomato]}
 ingredients:
   - 280 g gari
@@ -15,7 +18,7 @@ ingredients:
   - 4 tomato | hachées | chopped
   - 1 onion | haché | chopped
   - 1 green_pepper | en dés | diced
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 3 tbsp vegetable_oil
   - salt
 steps:

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 12
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: beside, base: couscous brown, sauce: beans orange, toppings: [small_fish, onion]}
 ingredients:
   - 300 g gari

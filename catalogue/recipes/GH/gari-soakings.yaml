@@ -6,13 +6,15 @@ summary:
 type: snack
 servings: 4
 minutes: 5
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [peanut, ice]}
 ingredients:
   - 180 g gari
   - 700 ml water | glacée | ice-cold
   - 40 g milk_powder
   - 40 g sugar
-  - 50 g roasted_peanuts
+  - 50 g roasted_peanuts optional
 steps:
   - fr: Mélangez à sec le gari, le lait en poudre et le sucre dans les bols.
     en: Mix the gari, milk powder and sugar dry in the bowls.

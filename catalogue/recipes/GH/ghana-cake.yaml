@@ -6,6 +6,10 @@ type: dessert
 servings: 10
 minutes: 80
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake gold}
 ingredients:
   - 250 g margarine

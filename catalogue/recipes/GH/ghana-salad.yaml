@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
 art: {vessel: plate, plating: pool, base: salad, toppings: [egg, beans orange, cucumber, small_fish]}
 ingredients:
   - 1 lettuce

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
 art: {vessel: bowl, plating: beside, base: couscous cream, sauce: beans tan red, toppings: [plantain, onion]}
 ingredients:
   - 320 g black_eyed_peas

@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 8
 minutes: 15
+frequency: sometimes
+keeps: 4
+freezes: true
 art: {vessel: clay, plating: pool, sauce: minced green, toppings: [chilli green, onion]}
 ingredients:
   - 8 green_chilli | kpakpo shito | kpakpo shito

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 75
 festive: true
+frequency: regional
+keeps: 3
+goes_with: [gh-green-pepper-sauce]
 art: {vessel: board, plating: beside, base: tubers tan, toppings: [whole_chicken brown, onion], finish: spice}
 ingredients:
   - 1 guinea_fowl

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [gh-koose, gh-bofrot, gh-pinkaso]
 advance:
   hours: 24
   fr: Délayez la farine de mil dans un tiers de l’eau, couvrez et laissez surir à température ambiante. Jetez la pâte si elle moisit.
@@ -18,9 +22,9 @@ ingredients:
   - 30 g ginger
   - 5 cloves
   - 2 selim_pepper | hwentia | hwentia
-  - 1 dried_chilli
+  - 1 dried_chilli optional
   - 60 g sugar
-  - 40 g roasted_peanuts
+  - 40 g roasted_peanuts optional
 steps:
   - fr: Mixez le gingembre, les clous de girofle, le poivre de Selim et le piment avec le mil fermenté, puis passez au tamis le plus fin.
     en: Blend the ginger, cloves, Selim pepper and dried chilli with the soured millet, then pass through your finest sieve.

@@ -7,13 +7,16 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 1
+goes_with: [gh-koose, gh-bofrot, za-sliced-bread]
 art: {vessel: calabash, plating: pool, base: porridge white}
 ingredients:
   - 320 g fermented_maize_dough
   - 1.2 l water
   - 3 cloves
   - 50 g sugar
-  - 100 ml evaporated_milk
+  - 100 ml evaporated_milk optional
   - 1 pinch salt
 steps:
   - fr: Défaites la pâte de maïs à la main dans l’eau et filtrez pour retenir le son.

@@ -6,7 +6,11 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 35
+minutes: 45
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
+goes_with: [gh-hausa-koko]
 advance:
   hours: 4
   fr: Laissez le niébé gonfler dans de l’eau froide.
@@ -16,17 +20,17 @@ ingredients:
   - 200 g black_eyed_peas
   - 1 onion
   - 20 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 120 ml water
   - 500 ml vegetable_oil for_frying
   - 4 slice sliced_bread
-  - salt
+  - 0.5 tsp salt
 steps:
   - fr: Frottez les haricots pour ôter le plus gros des peaux et mixez-les avec l’eau, le gingembre et le piment.
     en: Rub most of the skins off the beans and blend them with the water, ginger and Scotch bonnet.
   - fr: Battez 5 min pour alléger la pâte, puis ajoutez l’oignon haché et du sel.
     en: Beat for 5 min to lighten the batter, then add the chopped onion and salt.
-  - fr: Faites frire de larges cuillerées 6 min dans l’huile à 170 °C, jusqu’à ce qu’elles soient cuites au centre. Égouttez bien.
-    en: Fry broad spoonfuls in the oil at 170 °C for 6 min, until cooked in the centre. Drain well.
+  - fr: Faites frire de larges cuillerées 6 min par fournée dans l’huile à 170 °C, jusqu’à ce qu’elles soient cuites au centre. Égouttez bien.
+    en: Fry broad spoonfuls in the oil at 170 °C for 6 min per batch, until cooked in the centre. Drain well.
   - fr: Pliez le pain de mie autour des beignets chauds et appuyez.
     en: Fold the sliced bread round the hot fritters and press.

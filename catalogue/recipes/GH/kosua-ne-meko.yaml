@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, sauce: chunky red, toppings: [egg, onion purple]}
 ingredients:
   - 6 egg

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: beside, base: couscous yellow, sauce: smooth rust red, toppings: [fish, okra]}
 ingredients:
   - 850 g fermented_maize_dough | jeune, peu acide | young and only slightly sour
@@ -17,7 +20,7 @@ ingredients:
   - 1.2 kg sea_bream | vidées, en tronçons | gutted and cut up
   - 3 tomato
   - 2 onion
-  - 2 scotch_bonnet
+  - 2 scotch_bonnet optional
   - 1.4 l water
   - salt
 steps:

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 55
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [roll brown, coconut]}
 ingredients:
   - 1 tin coconut_milk

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 100
+frequency: regional
+occasions: [iftar, ceremony]
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: smooth cream, toppings: [lime yellow, ice]}
 ingredients:
   - 3 tbsp rice_flour

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
+goes_with: [za-sliced-bread]
 art: {vessel: glass, plating: pool, sauce: creamy beige, toppings: [ice]}
 ingredients:
   - 2 kenkey | fante | Fante

@@ -5,6 +5,10 @@ summary:
 type: snack
 servings: 8
 minutes: 80
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [turnover gold]}
 ingredients:
   - 400 g wheat_flour
@@ -14,7 +18,7 @@ ingredients:
   - 220 g corned_beef
   - 1 onion | haché | chopped
   - 0.5 green_pepper | haché | chopped
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 egg
 steps:
   - fr: Coupez la margarine dans la farine et la muscade, liez avec l’eau et réfrigérez 25 min.

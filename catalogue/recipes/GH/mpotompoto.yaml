@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, base: mash orange, toppings: [cassava cream, small_fish]}
 ingredients:
   - 1.2 kg cocoyam
   - 2 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 50 g dried_small_fish | étêtés | heads removed
   - 3 tbsp palm_oil
   - 1 l water

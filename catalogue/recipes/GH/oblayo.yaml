@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 2
 advance:
   hours: 8
   fr: Rincez le maïs concassé et laissez-le tremper jusqu’au matin.

@@ -6,16 +6,19 @@ summary:
 type: snack
 servings: 8
 minutes: 80
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pool, base: cake rust, toppings: [peanut]}
 ingredients:
   - 5 ripe_plantain | à peau noire | black-skinned
   - 130 g wheat_flour
   - 1 onion
   - 30 g ginger
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 5 tbsp palm_oil
   - 1 tsp salt
-  - 80 g roasted_peanuts
+  - 80 g roasted_peanuts optional
 steps:
   - fr: Mixez la chair des plantains avec l’oignon, le gingembre, le piment et le sel.
     en: Blend the plantain flesh with the onion, ginger, chilli powder and salt.

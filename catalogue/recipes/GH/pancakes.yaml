@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [roll gold], finish: sugar}
 ingredients:
   - 180 g wheat_flour

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 45
+frequency: sometimes
+keeps: 5
 art: {vessel: enamel, plating: pile, toppings: [diamond gold, coconut]}
 ingredients:
   - 280 g wheat_flour
@@ -19,5 +21,5 @@ steps:
     en: Let the desiccated coconut soak in the water for 10 min with the sugar and salt.
   - fr: Ajoutez la farine, pétrissez brièvement et étalez sur l’épaisseur d’un biscuit.
     en: Add the flour, knead briefly and roll out as thick as a biscuit.
-  - fr: Coupez de grands losanges, piquez-les et faites-les frire 5 min dans l’huile à 165 °C, jusqu’à obtenir un blond soutenu. Égouttez bien.
-    en: Cut large diamonds, prick them and fry in the oil at 165 °C for 5 min, to a deep gold. Drain well.
+  - fr: Coupez de grands losanges, piquez-les et faites-les frire 5 min par fournée dans l’huile à 165 °C, jusqu’à obtenir un blond soutenu. Égouttez bien.
+    en: Cut large diamonds, prick them and fry in the oil at 165 °C for 5 min per batch, to a deep gold. Drain well.

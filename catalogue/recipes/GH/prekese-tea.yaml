@@ -5,6 +5,8 @@ summary:
 type: drink
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear caramel}
 ingredients:
   - 1 aidan_fruit | prekese | prekese

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [bread_slice]}
 ingredients:
   - 140 g rice

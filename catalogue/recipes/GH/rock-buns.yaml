@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 35
+frequency: sometimes
+keeps: 4
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun gold, raisin]}
 ingredients:
   - 350 g wheat_flour

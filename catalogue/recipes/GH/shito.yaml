@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 12
 minutes: 90
+frequency: everyday
+keeps: 7
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: minced dark_brown red, toppings: [chilli]}
 ingredients:
   - 3 onion

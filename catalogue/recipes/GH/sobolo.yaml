@@ -5,6 +5,10 @@ summary:
 type: drink
 servings: 8
 minutes: 180
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear purple, toppings: [ice, orange]}
 ingredients:
   - 80 g dried_hibiscus

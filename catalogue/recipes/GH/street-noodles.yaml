@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
+goes_with: [gh-shito]
 art: {vessel: skillet, plating: pool, base: noodles gold, toppings: [carrot, pepper green, cabbage]}
 ingredients:
   - 4 sachet instant_noodles | sans l’assaisonnement | without the seasoning
@@ -16,7 +19,7 @@ ingredients:
   - 1 green_pepper
   - 1 onion
   - 2 tbsp soy_sauce
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 tbsp vegetable_oil
 steps:
   - fr: Ébouillantez les nouilles 2 min seulement et égouttez-les encore fermes.

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 150
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: board, plating: beside, base: baguette gold, toppings: [bread_slice]}
 ingredients:
   - 520 g wheat_flour

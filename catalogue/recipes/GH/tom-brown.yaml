@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [za-sliced-bread]
 art: {vessel: bowl, plating: pool, base: porridge caramel}
 ingredients:
   - 170 g maize_flour

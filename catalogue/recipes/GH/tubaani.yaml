@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
 art: {vessel: leaf, plating: pile, toppings: [square beige, onion caramel], finish: sesame}
 ingredients:
   - 300 g cowpea_flour
@@ -17,7 +19,7 @@ ingredients:
   - 2 onion | émincés | sliced
   - 3 tbsp shea_butter
   - 2 tbsp sesame_seeds
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Aérez au fouet, 8 min, la farine de niébé, la farine de manioc, le bicarbonate et l’eau.

@@ -6,13 +6,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: regional
+keeps: 1
+same_as: bj-wassa-wassa
 art: {vessel: enamel, plating: crown, base: couscous dark_brown, toppings: [onion, tomato, cabbage], finish: spice}
 ingredients:
   - 360 g yam_flour
   - 240 ml water
   - 2 onion | émincés | sliced
   - 4 tbsp peanut_oil
-  - 1 tbsp suya_spice
+  - 1 tbsp suya_spice optional
   - 150 g cabbage | en fins rubans | finely shredded
   - 2 tomato | en dés | diced
   - salt

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
 advance:
   hours: 8
   fr: Mettez les grains de blé à tremper pour la nuit.

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: rare
+keeps: 3
+freezes: true
+starch: {side: ng-pounded-yam, dish: {fr: Soupe de wrewre, en: Wrewre soup}, alternatives: [gh-fufu, gh-omo-tuo]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: creamy tan, toppings: [drumstick brown, mushroom]}
 ingredients:
   - 150 g egusi | à défaut de graines de wrewre | standing in for wrewre seeds
@@ -16,9 +20,9 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 20 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.3 l water
-  - 1 kg yam
+  - 1 kg yam for_starch
   - salt
 steps:
   - fr: Torréfiez l’égousi 7 min, mixez-le avec l’eau et filtrez deux fois pour n’en garder que le jus.
@@ -29,3 +33,4 @@ steps:
     en: Add the seed liquid and mushrooms, season and simmer for 35 min with the lid off.
   - fr: Pendant ce temps, faites bouillir l’igname pelée 22 min et pilez-la chaude, en l’humectant, jusqu’à ce qu’elle soit élastique. Servez ce fufu dans la soupe.
     en: Meanwhile, boil the peeled yam for 22 min and pound it hot, moistening it, until elastic. Serve this fufu in the soup.
+    for_starch: true

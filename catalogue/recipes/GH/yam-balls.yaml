@@ -5,6 +5,9 @@ summary:
 type: starter
 servings: 6
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [fritter gold], finish: herbs}
 ingredients:
   - 800 g yam
@@ -23,5 +26,5 @@ steps:
     en: Add the carrot, spring onions and the egg yolks, then roll into balls the size of a golf ball.
   - fr: Passez-les dans les blancs battus et la chapelure.
     en: Dip them in the beaten whites and the breadcrumbs.
-  - fr: Faites-les dorer 3 min dans l’huile à 180 °C. Égouttez bien.
-    en: Brown them in the oil at 180 °C for 3 min. Drain well.
+  - fr: Faites-les dorer 3 min par fournée dans l’huile à 180 °C. Égouttez bien.
+    en: Brown them in the oil at 180 °C for 3 min per batch. Drain well.

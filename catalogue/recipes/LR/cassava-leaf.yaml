@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 95
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ng-white-rice, dish: {fr: Feuilles de manioc à la libérienne, en: Liberian cassava leaf}, alternatives: [sl-bulgur]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green red, toppings: [drumstick, meat]}
 ingredients:
   - 650 g cassava_leaves | moulues | ground
@@ -14,11 +18,11 @@ ingredients:
   - 300 g beef | en cubes | cubed
   - 80 g dried_fish | lavé, sans arêtes | washed and boned
   - 2 onion
-  - 2 scotch_bonnet
+  - 2 scotch_bonnet optional
   - 1 stock_cube
   - 7 tbsp palm_oil
   - 1.4 l water
-  - 450 g parboiled_rice
+  - 450 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Faites bouillir le bœuf et le poulet 20 min dans l’eau avec le cube.
@@ -27,5 +31,6 @@ steps:
     en: Pound the onions and Scotch bonnets into the cassava leaves. Add with the dried fish and boil uncovered for 50 min, until almost dry.
   - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert dans deux fois son volume d’eau.
     en: Meanwhile, cook the parboiled rice for 22 min, covered, in twice its volume of water.
-  - fr: Versez l’huile de palme sur les feuilles, salez et laissez-les frire doucement 12 min avant de les servir sur le riz.
-    en: Pour the palm oil over the leaves, season and let them fry gently for 12 min before serving on the rice.
+    for_starch: true
+  - fr: Versez l’huile de palme sur les feuilles, salez et laissez-les frire doucement 12 min.
+    en: Pour the palm oil over the leaves, season and let them fry gently for 12 min.

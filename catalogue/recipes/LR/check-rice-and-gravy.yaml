@@ -7,6 +7,8 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: rice light_green, sauce: onion rust, toppings: [drumstick, pepper]}
 ingredients:
   - 320 g parboiled_rice
@@ -15,7 +17,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 1 red_pepper | émincé | sliced
   - 2 tbsp tomato_paste
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp vegetable_oil
   - 300 ml water
   - salt

@@ -6,6 +6,9 @@ type: dessert
 servings: 8
 minutes: 90
 festive: true
+frequency: rare
+occasions: [christmas]
+keeps: 3
 art: {vessel: plate, plating: pool, base: pie gold, toppings: [coconut]}
 ingredients:
   - 200 g wheat_flour

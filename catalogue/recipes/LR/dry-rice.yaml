@@ -6,13 +6,15 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [smoked_fish, okra, chilli]}
 ingredients:
   - 320 g rice
   - 200 g smoked_fish | sans arêtes | boned
   - 8 okra
   - 2 african_aubergine | en quartiers | quartered
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 onion | haché | chopped
   - 3 tbsp palm_oil
   - 650 ml water

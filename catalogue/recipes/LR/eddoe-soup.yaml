@@ -6,13 +6,15 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: creamy beige, toppings: [cassava white, drumstick, chilli]}
 ingredients:
   - 1 kg taro
   - 650 g chicken | en morceaux | in pieces
   - 1 onion | haché | chopped
   - 1 tomato | hachée | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 0.5 tsp black_pepper
   - 1.4 l water
   - salt

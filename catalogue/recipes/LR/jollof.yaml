@@ -7,6 +7,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 75
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 1
+goes_with: [ng-dodo]
 art: {vessel: pot, plating: crown, base: rice red, toppings: [prawn, drumstick, peas, carrot]}
 ingredients:
   - 500 g parboiled_rice
@@ -18,7 +22,7 @@ ingredients:
   - 2 carrot | en dés | diced
   - 150 g peas
   - 1 tsp thyme
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp vegetable_oil
   - 1 l water
   - salt

@@ -7,17 +7,21 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Palm butter, en: Palm butter}, alternatives: [sl-foofoo, lr-dumboy]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy rust red, toppings: [crab, prawn, drumstick]}
 ingredients:
   - 650 g palm_nut_pulp
   - 800 g chicken | en morceaux | in pieces
-  - 2 crab | nettoyés, en quartiers | cleaned and quartered
-  - 250 g prawns
+  - 2 crab optional | nettoyés, en quartiers | cleaned and quartered
+  - 250 g prawns optional
   - 1 onion | pilé | pounded
-  - 2 scotch_bonnet | pilés | pounded
+  - 2 scotch_bonnet optional | pilés | pounded
   - 3 sprig scent_leaf
   - 1.1 l water
-  - 480 g rice
+  - 480 g rice for_starch
   - salt
 steps:
   - fr: Mettez à froid dans une marmite la pulpe de noix de palme, l’eau, le poulet, l’oignon, les piments et du sel. Faites bouillir 45 min sans couvrir.
@@ -26,5 +30,6 @@ steps:
     en: Add the crabs and scent leaf and reduce for another 20 min, stirring, until the sauce clings to the spoon.
   - fr: Pendant ce temps, faites cuire le riz 16 min dans beaucoup d’eau et laissez-le sécher dans sa passoire.
     en: Meanwhile, cook the rice in lots of water for 16 min and let it dry in its colander.
-  - fr: Pochez les crevettes 5 min dans la sauce, puis versez le tout sur le riz.
-    en: Poach the prawns in the sauce for 5 min, then pour it all over the rice.
+    for_starch: true
+  - fr: Pochez les crevettes 5 min dans la sauce.
+    en: Poach the prawns in the sauce for 5 min.

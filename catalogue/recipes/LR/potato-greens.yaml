@@ -6,17 +6,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ng-white-rice, dish: {fr: Potato greens frits, en: Fried potato greens}, alternatives: [sl-bulgur]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: leafy dark_green gold, toppings: [drumstick, chilli]}
 ingredients:
   - 650 g sweet_potato_leaves
   - 700 g chicken_wings
   - 25 g dried_shrimp
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 1 pinch bicarbonate
   - 5 tbsp vegetable_oil
   - 250 ml water
-  - 300 g parboiled_rice
+  - 300 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Roulez les feuilles de patate en bottes serrées et tranchez-les le plus fin possible.
@@ -27,3 +31,4 @@ steps:
     en: Add the water, dried shrimp and Scotch bonnet. Cook for 20 min, until the chicken is done at the bone and the pan sizzles again.
   - fr: Pendant ce temps, faites bouillir le riz 20 min ; égouttez-le et couvrez-le de feuilles.
     en: Meanwhile, boil the rice for 20 min; drain and cover with the greens.
+    for_starch: true

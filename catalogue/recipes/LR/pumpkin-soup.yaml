@@ -7,16 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Courge frite, en: Liberian fried pumpkin}, alternatives: [sl-bulgur]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky orange, toppings: [pumpkin, chilli]}
 ingredients:
   - 900 g pumpkin | pelé, en petits dés | peeled and finely diced
   - 2 onion | hachés | chopped
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 0.5 tsp black_pepper
   - 4 tbsp vegetable_oil
   - 2 tbsp tomato_paste
   - 250 ml water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Faites sauter la courge et les oignons 7 min dans l’huile, jusqu’à ce que les angles brunissent.
@@ -25,5 +29,6 @@ steps:
     en: Add the tomato purée, Scotch bonnet, black pepper, water and salt and cook, covered, for 15 min over medium heat.
   - fr: Pendant ce temps, préparez le riz, bouilli 15 min puis égoutté.
     en: Meanwhile, get the rice ready, boiled for 15 min and drained.
-  - fr: Remuez la courge pour qu’elle se défasse à moitié et servez-la sur le riz.
-    en: Stir the pumpkin so that it half collapses and serve on the rice.
+    for_starch: true
+  - fr: Remuez la courge pour qu’elle se défasse à moitié.
+    en: Stir the pumpkin so that it half collapses.

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 75
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pile, toppings: [square caramel, banana]}
 ingredients:
   - 320 g rice_flour | grossière | coarse

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 45
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [square gold, butter]}
 ingredients:
   - 400 g wheat_flour

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 70
+frequency: sometimes
+keeps: 3
 art: {vessel: skillet, plating: pool, base: bake brown}
 ingredients:
   - 750 g sweet_potato

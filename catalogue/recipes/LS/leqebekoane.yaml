@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 165
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [za-rooibos]
 art: {vessel: basket, plating: pile, toppings: [bun tan]}
 ingredients:
   - 480 g wholemeal_flour

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pool, base: porridge brown, finish: sugar}
 ingredients:
   - 200 g sorghum_flour

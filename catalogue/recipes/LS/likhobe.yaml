@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 10
   fr: Laissez le blé en grains et les haricots blancs passer la nuit dans l’eau.

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: calabash, plating: pool, base: couscous caramel}
 ingredients:
   - 250 g dried_maize

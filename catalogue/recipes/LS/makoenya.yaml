@@ -6,7 +6,9 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 125
+minutes: 135
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [bun gold]}
 ingredients:
   - 420 g wheat_flour
@@ -22,5 +24,5 @@ steps:
     en: Let it triple near the stove, about 1 h 30.
   - fr: Les mains graissées, arrachez des boules de la taille d’une balle de tennis et déposez-les dans l’huile à 160 °C.
     en: With greased hands, tear off pieces the size of a tennis ball and lower them into the oil at 160 °C.
-  - fr: Tournez-les souvent pendant 9 min, jusqu’à ce qu’elles soient brunes et légères dans l’écumoire.
-    en: Turn them often for 9 min, until brown and light in the skimmer.
+  - fr: Tournez-les souvent pendant 9 min par fournée, jusqu’à ce qu’elles soient brunes et légères dans l’écumoire.
+    en: Turn them often for 9 min per batch, until brown and light in the skimmer.

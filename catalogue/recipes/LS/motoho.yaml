@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 3
 advance:
   hours: 48
   fr: Mêlez la farine de sorgho à un tiers de l’eau, tiède. Couvrez et laissez au chaud jusqu’à ce que cela pétille et sente l’aigre, sans moisissure.

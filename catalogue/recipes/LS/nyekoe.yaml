@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Faites tremper ensemble les haricots rouges et le sorgho.

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [bread_slice, egg, cucumber, cheese yellow]}
 ingredients:
   - 4 egg
@@ -14,7 +16,7 @@ ingredients:
   - 1 tsp mustard
   - 4 bread_roll | croustillants | crusty
   - 50 g hard_cheese | râpé | grated
-  - 4 gherkins
+  - 4 gherkins optional
 steps:
   - fr: Laissez les œufs 10 min dans l’eau bouillante, puis refroidissez-les et écalez-les.
     en: Leave the eggs in boiling water for 10 min, then cool and shell them.

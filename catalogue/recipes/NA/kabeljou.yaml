@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: regional
+keeps: 1
 art: {vessel: plate, plating: beside, base: tubers yellow, toppings: [fish_steak, lime yellow], finish: herbs}
 ingredients:
   - 900 g potato | en quartiers | quartered

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pool, base: porridge grey, toppings: [butter]}
 ingredients:
   - 180 g millet_flour

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge white, toppings: [butter gold]}
 ingredients:
   - 900 ml water

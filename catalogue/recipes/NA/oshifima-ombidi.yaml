@@ -7,13 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [na-oshikundu]
+starch: {side: na-oshifima, dish: {fr: Ombidi, en: Ombidi}, alternatives: [za-stywe-pap]}
 art: {vessel: clay, plating: beside, base: ball grey, sauce: leafy dark_green gold}
 ingredients:
   - 600 g spider_plant_leaves
   - 2 tomato | hachées | chopped
   - 3 tbsp vegetable_oil
-  - 330 g millet_flour
-  - 1 l water
+  - 330 g millet_flour for_starch
+  - 1 l water for_starch
   - salt
 steps:
   - fr: Débarrassez les feuilles de cléome de leur sable et faites-les bouillir 1 h, jusqu’à ce qu’elles perdent leur amertume. Égouttez.
@@ -22,3 +27,4 @@ steps:
     en: Salt them only now and let them stew for 15 min with the tomatoes and oil.
   - fr: Pendant ce temps, jetez la farine de mil par poignées dans l’eau bouillante et battez 12 min, en une pâte grise et serrée. Servez-la sur un plat de vannerie, les feuilles à part.
     en: Meanwhile, throw the millet flour by handfuls into the boiling water and beat for 12 min, until grey and tight. Serve on a woven plate, with the greens apart.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 6
 minutes: 10
+frequency: everyday
+keeps: 0
 advance:
   hours: 10
   fr: Ébouillantez la farine de mil avec le tiers de l’eau. Laissez tiédir, ajoutez la farine de sorgho, puis le reste de l’eau, bouillie et refroidie. Laissez à température ambiante dans un récipient ébouillanté et couvert.

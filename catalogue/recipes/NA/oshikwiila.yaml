@@ -7,13 +7,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 2
 art: {vessel: basket, plating: pile, toppings: [patty tan]}
 ingredients:
   - 280 g millet_flour
   - 3 tbsp sugar
   - 240 ml water | bouillante | boiling
   - 1 tbsp vegetable_oil
-  - salt
+  - 0.25 tsp salt
 steps:
   - fr: Versez l’eau bouillante sur la farine de mil mêlée du sucre et d’un peu de sel, et remuez jusqu’à obtenir une pâte malléable.
     en: Pour the boiling water over the millet flour mixed with the sugar and a little salt, and stir to a pliable dough.

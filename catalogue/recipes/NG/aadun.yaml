@@ -5,6 +5,9 @@ summary:
 type: snack
 servings: 8
 minutes: 55
+frequency: regional
+occasions: [ceremony]
+keeps: 7
 art: {vessel: leaf, plating: pile, toppings: [square rust]}
 ingredients:
   - 260 g maize_flour

@@ -7,13 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ng-dodo]
 art: {vessel: calabash, plating: pool, sauce: beans orange, toppings: [chickpeas yellow]}
 ingredients:
   - 280 g black_eyed_peas
   - 3 corn_cob
   - 1 onion
   - 1 red_pepper
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 3 tbsp palm_oil
   - 1.4 l water
   - salt

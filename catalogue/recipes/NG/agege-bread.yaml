@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 200
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [ng-akara]
 art: {vessel: board, plating: pile, toppings: [bread_slice cream]}
 ingredients:
   - 550 g wheat_flour | de force | strong

@@ -6,13 +6,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
 art: {vessel: leaf, plating: pile, toppings: [square orange, parcel]}
 ingredients:
   - 350 g fermented_maize_starch
   - 150 g minced_beef
   - 3 tomato
   - 0.5 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 1 tbsp vegetable_oil
   - 1 stock_cube
   - 700 ml water

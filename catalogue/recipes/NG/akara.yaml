@@ -7,15 +7,19 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 85
+frequency: everyday
+occasions: [iftar]
+keeps: 0
+goes_with: [ng-agidi, za-sliced-bread]
 art: {vessel: basket, plating: pile, toppings: [fritter orange, onion, chilli]}
 ingredients:
   - 280 g black_eyed_peas
   - 1 onion | haché fin | finely chopped
   - 0.5 red_pepper
-  - 1 scotch_bonnet | épépiné et haché | seeded and chopped
+  - 1 scotch_bonnet optional | épépiné et haché | seeded and chopped
   - 140 ml water
   - 600 ml vegetable_oil for_frying
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Mouillez le niébé, frottez-le pour le dépouiller de ses peaux, rincez-le et laissez-le gonfler 30 min dans de l’eau tiède.
     en: Wet the black-eyed beans, rub off their skins, rinse and leave to swell in warm water for 30 min.
@@ -24,4 +28,4 @@ steps:
   - fr: Fouettez 5 min, jusqu’à ce qu’une goutte de pâte flotte sur l’eau. Ajoutez seulement alors l’oignon, le piment et le sel.
     en: Whisk for 5 min, until a drop of batter floats on water. Only then add the onion, Scotch bonnet and salt.
   - fr: Glissez des cuillerées dans l’huile à 170 °C et comptez 6 min par fournée, en retournant, pour des beignets roux et cuits à cœur.
-    en: Slide spoonfuls into the oil at 170 °C and allow 6 min a batch, turning, for fritters that are russet and cooked through.
+    en: Slide spoonfuls into the oil at 170 °C and allow 6 min per batch, turning, for fritters that are russet and cooked through.

@@ -4,8 +4,11 @@ summary:
   en: Fried wheat twists soaked in syrup, sent with a Hausa bride to her new home.
 type: dessert
 servings: 8
-minutes: 170
+minutes: 185
 festive: true
+frequency: regional
+occasions: [eid_fitr, ceremony]
+keeps: 7
 art: {vessel: enamel, plating: pile, toppings: [twist caramel], finish: syrup}
 ingredients:
   - 400 g wholemeal_flour | grossière | coarse
@@ -23,5 +26,5 @@ steps:
     en: Boil the sugar for 10 min with half its volume of water and the lemon juice, then add the honey.
   - fr: Pilez ou pétrissez la pâte pour l’assouplir, roulez-la en cordons, pliez-les et torsadez-les.
     en: Pound or knead the dough to make it pliable, roll it into cords, fold them and twist.
-  - fr: Faites frire 7 min dans l’huile à 160 °C, puis baignez les alkaki brûlants 3 min dans le sirop et égouttez-les.
-    en: Fry in the oil at 160 °C for 7 min, then bathe the hot alkaki in the syrup for 3 min and drain.
+  - fr: Faites frire 7 min par fournée dans l’huile à 160 °C, puis baignez les alkaki brûlants 3 min dans le sirop et égouttez-les.
+    en: Fry in the oil at 160 °C for 7 min per batch, then bathe the hot alkaki in the syrup for 3 min and drain.

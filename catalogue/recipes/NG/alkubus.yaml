@@ -6,26 +6,33 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 100
+minutes: 115
+frequency: regional
+keeps: 2
+starch: {side: ng-alkubus-buns, dish: {fr: Sauce verte du Nord, en: Northern amaranth sauce}, alternatives: [ng-tuwo-shinkafa, ng-white-rice]}
 art: {vessel: plate, plating: beside, sauce: leafy green red, toppings: [bun beige]}
 ingredients:
-  - 340 g wholemeal_flour
-  - 1.5 tsp dried_yeast
-  - 320 ml water | tiède | lukewarm
-  - 4 tbsp vegetable_oil
+  - 340 g wholemeal_flour for_starch
+  - 1.5 tsp dried_yeast for_starch
+  - 320 ml water for_starch | tiède | lukewarm
+  - 3 tbsp vegetable_oil
   - 400 g amaranth_leaves
   - 4 tomato
   - 1 red_pepper
   - 2 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 1 tbsp soumbala
+  - 1 tbsp vegetable_oil for_starch | pour la pâte | for the dough
+  - 0.75 tsp salt for_starch | pour la pâte | for the dough
   - salt
 steps:
-  - fr: Mélangez la farine complète, la levure, l’eau et un peu de sel en une pâte à prendre à la cuillère. Faites-la lever 1 h.
-    en: Mix the wholemeal flour, yeast, water and a little salt to a spoonable dough. Let it rise for 1 h.
-  - fr: Rabattez-la avec un quart de l’huile, remplissez à moitié de petits moules et cuisez 25 min à la vapeur, jusqu’à ce qu’ils rebondissent sous le doigt.
-    en: Knock it back with a quarter of the oil, half-fill small moulds and steam for 25 min, until they spring back when pressed.
-  - fr: Pendant ce temps, hachez les tomates, le poivron, les oignons et le piment et faites-les fondre 15 min dans le reste d’huile avec le soumbala.
-    en: Meanwhile, chop the tomatoes, red pepper, onions and Scotch bonnet and soften them in the remaining oil with the locust beans for 15 min.
-  - fr: Salez, ajoutez l’amarante émincée, cuisez 5 min et servez autour des alkubus démoulés.
-    en: Season, add the shredded amaranth leaves, cook for 5 min and serve around the unmoulded alkubus.
+  - fr: Mélangez la farine complète, la levure, l’eau et le sel en une pâte à prendre à la cuillère. Faites-la lever 1 h.
+    en: Mix the wholemeal flour, yeast, water and salt to a spoonable dough. Let it rise for 1 h.
+    for_starch: true
+  - fr: Rabattez-la avec son huile, remplissez à moitié de petits moules et cuisez 25 min à la vapeur, jusqu’à ce qu’ils rebondissent sous le doigt. Démoulez.
+    en: Knock it back with its oil, half-fill small moulds and steam for 25 min, until they spring back when pressed. Unmould.
+    for_starch: true
+  - fr: Hachez les tomates, le poivron, les oignons et le piment et faites-les fondre 15 min dans l’huile avec le soumbala.
+    en: Chop the tomatoes, red pepper, onions and Scotch bonnet and soften them in the oil with the locust beans for 15 min.
+  - fr: Salez, ajoutez l’amarante émincée et cuisez 5 min.
+    en: Season, add the shredded amaranth leaves and cook for 5 min.

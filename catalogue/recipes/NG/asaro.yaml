@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, base: tubers orange, sauce: smooth orange, toppings: [leaves, smoked_fish]}
 ingredients:
   - 1.2 kg yam
   - 2 red_pepper
   - 2 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 tbsp palm_oil
   - 120 g smoked_fish | sans arêtes | boned
   - 1 tbsp ground_crayfish

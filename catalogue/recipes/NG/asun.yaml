@@ -7,6 +7,10 @@ type: starter
 servings: 6
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
 art: {vessel: skillet, plating: pile, toppings: [meat dark_brown, pepper red, onion, chilli]}
 ingredients:
   - 1.2 kg goat | avec la peau, en gros morceaux | skin on, in large pieces

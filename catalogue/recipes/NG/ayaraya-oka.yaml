@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: regional
+keeps: 2
 advance:
   hours: 8
   fr: Couvrez les pois d’Angole d’eau froide et laissez-les gonfler.
@@ -16,7 +18,7 @@ ingredients:
   - 4 corn_cob | bien mûrs | fully mature
   - 150 g amaranth_leaves | hachées | chopped
   - 2 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 40 g ugba
   - 4 tbsp palm_oil
   - salt

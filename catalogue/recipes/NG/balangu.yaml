@@ -5,6 +5,9 @@ summary:
 type: starter
 servings: 6
 minutes: 65
+frequency: regional
+occasions: [eid_adha]
+keeps: 3
 art: {vessel: board, plating: pile, toppings: [meat brown, onion, tomato], finish: spice}
 ingredients:
   - 900 g boneless_lamb | un peu gras | with some fat

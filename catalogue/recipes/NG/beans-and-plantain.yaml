@@ -7,15 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ng-dodo, dish: {fr: Ewa riro, en: Beans porridge}, alternatives: [za-sliced-bread, ng-boiled-yam, ng-white-rice]}
 art: {vessel: plate, plating: beside, sauce: beans rust, toppings: [plantain]}
 ingredients:
   - 320 g black_eyed_peas
-  - 2 ripe_plantain | pelées | peeled
+  - 2 ripe_plantain for_starch | pelées | peeled
   - 2 onion
   - 1 red_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp palm_oil
-  - 3 tbsp vegetable_oil
+  - 3 tbsp vegetable_oil for_starch
   - salt
 steps:
   - fr: Triez le niébé, faites-le bouillir fort 10 min et jetez cette première eau.
@@ -26,3 +30,4 @@ steps:
     en: Blend the red pepper, Scotch bonnet and remaining onions. Pour over the beans with the palm oil, season and thicken over low heat for 20 min.
   - fr: Pendant ce temps, poêlez les plantains en biseaux 6 min dans l’huile végétale, en les retournant, et posez-les sur le ragoût.
     en: Meanwhile, pan-fry slanted slices of the plantains in the vegetable oil for 6 min, turning them, and lay them on the beans.
+    for_starch: true

@@ -3,10 +3,14 @@ aliases: [omoebe]
 summary:
   fr: Herbes amères et parfumées broyées dans le jus de palme, une sauce familiale du pays esan.
   en: Bitter and fragrant leaves ground into palm fruit extract, a family soup of Esanland.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: ng-semo, dish: {fr: Sauce noire d’Edo, en: Edo black soup}, alternatives: [ng-pounded-yam, ng-eba, ng-poundo, ng-amala, ng-akpu, ng-wheat-swallow]}
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: smooth black red, toppings: [meat, smoked_fish]}
 ingredients:
   - 450 g beef | en morceaux | in pieces
@@ -16,9 +20,9 @@ ingredients:
   - 60 g bitterleaf | lavées | washed
   - 8 uziza_leaves
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp ground_crayfish
-  - 320 g fine_semolina
+  - 320 g fine_semolina for_starch
   - salt
 steps:
   - fr: Faites bouillir doucement le bœuf et l’oignon haché 50 min, bien couverts d’eau salée.
@@ -29,3 +33,4 @@ steps:
     en: Blend the scent leaf, bitterleaf, uziza leaves and Scotch bonnet to a fine paste. Pour into the pot and cook for 10 min; the green turns black.
   - fr: Pendant ce temps, épaississez la semoule 8 min dans deux fois et demie son volume d’eau bouillante en écrasant les grumeaux, et roulez-la en boules.
     en: Meanwhile, thicken the semolina for 8 min in two and a half times its volume of boiling water, crushing any lumps, and roll it into balls.
+    for_starch: true

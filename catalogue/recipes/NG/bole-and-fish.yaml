@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: beside, sauce: onion red orange, toppings: [whole_plantain, fish]}
 ingredients:
   - 4 ripe_plantain | à peine mûres | only just ripe
   - 700 g mackerel | vidés | gutted
   - 2 red_pepper
-  - 2 scotch_bonnet
+  - 2 scotch_bonnet optional
   - 2 red_onion | émincés | sliced
   - 5 tbsp palm_oil
   - 4 sprig scent_leaf

@@ -4,16 +4,20 @@ summary:
   fr: Pain de mie pressé dans une omelette au piment, avalé sur un banc avant le travail.
   en: Soft bread pressed into a chilli omelette, eaten on a bench before work.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 2
 minutes: 12
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
+same_as: gh-bread-and-egg
 art: {vessel: enamel, plating: pile, toppings: [bread_slice gold, tomato]}
 ingredients:
   - 4 slice sliced_bread | épaisses | thick
   - 3 egg
   - 1 tomato
   - 0.5 onion
-  - 0.25 scotch_bonnet
+  - 0.25 scotch_bonnet optional
   - 1 tbsp vegetable_oil
   - salt
 steps:

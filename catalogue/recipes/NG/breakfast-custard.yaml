@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
+goes_with: [ng-akara, ng-moi-moi]
 art: {vessel: bowl, plating: pool, base: porridge gold, finish: sugar}
 ingredients:
   - 130 g custard_powder

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 140
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: ng-white-rice, dish: {fr: Ragoût de buka, en: Buka stew}, alternatives: [ng-amala, ng-eba, ng-poundo, ng-boiled-yam, za-sliced-bread]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: smooth crimson orange, toppings: [meat, meat tan]}
 ingredients:
   - 500 g beef
@@ -16,10 +20,10 @@ ingredients:
   - 5 red_pepper
   - 3 tomato
   - 2 onion
-  - 2 scotch_bonnet
+  - 2 scotch_bonnet optional
   - 100 ml palm_oil
   - 1 tbsp soumbala
-  - 500 g parboiled_rice
+  - 500 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Coupez le bœuf, les tripes et la peau de bœuf en gros morceaux et faites-les bouillir 1 h 10 à l’eau salée. Ajoutez le foie pour 10 min, puis égouttez en gardant le bouillon.
@@ -32,3 +36,4 @@ steps:
     en: Return the meats, thin with broth to a pouring stew and leave over low heat for 20 min; the oil should pool on top.
   - fr: Pendant ce temps, cuisez le riz 20 min à grande eau, égouttez-le et tassez-le en dômes à arroser de ragoût.
     en: Meanwhile, cook the rice in ample water for 20 min, drain and pack it into domes to douse with stew.
+    for_starch: true

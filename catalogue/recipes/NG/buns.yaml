@@ -6,6 +6,8 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 40
+frequency: sometimes
+keeps: 1
 art: {vessel: basket, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 320 g wheat_flour
@@ -22,5 +24,5 @@ steps:
     en: Add the flour and baking powder and stir to a heavy batter that stretches but does not run.
   - fr: Poussez-en des boules irrégulières dans l’huile à 160 °C à l’aide d’une cuillère mouillée.
     en: Push rough balls of it off a wet spoon into the oil at 160 °C.
-  - fr: Laissez-les 8 min, jusqu’à ce qu’elles se fendent et brunissent ; ouvrez la première pour vérifier le cœur.
-    en: Leave them for 8 min, until they crack and brown; break open the first to check the centre.
+  - fr: Laissez-les 8 min par fournée, jusqu’à ce qu’elles se fendent et brunissent ; ouvrez la première pour vérifier le cœur.
+    en: Leave them for 8 min per batch, until they crack and brown; break open the first to check the centre.

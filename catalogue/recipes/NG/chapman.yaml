@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 4
 minutes: 40
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: clear red, toppings: [cucumber, orange, ice]}
 ingredients:
   - 2 pomegranate

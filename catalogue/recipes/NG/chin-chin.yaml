@@ -5,6 +5,9 @@ summary:
 type: snack
 servings: 8
 minutes: 80
+frequency: sometimes
+occasions: [christmas, eid_fitr, ceremony]
+keeps: 7
 art: {vessel: bowl, plating: pile, toppings: [square tan]}
 ingredients:
   - 420 g wheat_flour
@@ -19,7 +22,7 @@ steps:
     en: Rub the flour, sugar, nutmeg and margarine with your fingertips. Bind with the egg and evaporated milk to a stiff dough and leave for 15 min.
   - fr: Abaissez-la à l’épaisseur d’un crayon et quadrillez-la en dés de la taille d’un ongle.
     en: Roll it pencil-thick and cut it criss-cross into fingernail-sized dice.
-  - fr: Faites-les frire 4 min par petites fournées dans l’huile à 170 °C, dans une marmite haute car elle mousse.
-    en: Fry them in small batches for 4 min in the oil at 170 °C, in a tall pot as it foams.
+  - fr: Faites-les frire 4 min par fournée dans l’huile à 170 °C, dans une marmite haute car elle mousse.
+    en: Fry them for 4 min per batch in the oil at 170 °C, in a tall pot as it foams.
   - fr: Sortez-les blonds et étalez-les ; ils foncent et durcissent en refroidissant.
     en: Take them out pale gold and spread them; they darken and harden as they cool.

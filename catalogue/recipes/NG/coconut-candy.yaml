@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: sometimes
+keeps: 7
 art: {vessel: plate, plating: pile, toppings: [fritter caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

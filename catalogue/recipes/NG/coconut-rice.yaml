@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
+goes_with: [ng-dodo]
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [prawn, pepper red, smoked_fish]}
 ingredients:
   - 350 g parboiled_rice
@@ -15,7 +18,7 @@ ingredients:
   - 120 g smoked_fish | effeuillé, sans arêtes | flaked, bones removed
   - 2 tbsp ground_crayfish
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 1 red_pepper | en dés | diced
   - 400 ml water
   - salt

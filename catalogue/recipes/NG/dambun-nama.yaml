@@ -6,6 +6,10 @@ summary:
 type: snack
 servings: 8
 minutes: 140
+frequency: regional
+occasions: [eid_adha]
+keeps: 4
+freezes: true
 art: {vessel: calabash, plating: pool, base: couscous brown, toppings: [chilli], finish: spice}
 ingredients:
   - 800 g beef | maigre, en gros cubes | lean, in large cubes

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [fritter khaki, egg, tomato, cucumber], finish: spice}
 ingredients:
   - 200 g cowpea_flour
@@ -18,8 +20,8 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 1 onion
   - 2 tomato
-  - 0.5 cucumber
-  - 1 tsp chilli_powder
+  - 0.5 cucumber optional
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Dissolvez la potasse dans l’eau mesurée. Mêlez-y la farine de niébé, la farine de blé et la poudre de feuilles de baobab, en pâte épaisse et collante.

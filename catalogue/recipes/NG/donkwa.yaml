@@ -6,13 +6,15 @@ summary:
 type: snack
 servings: 8
 minutes: 35
+frequency: regional
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [fritter tan, peanut]}
 ingredients:
   - 220 g roasted_peanuts
   - 150 g maize_flour
   - 60 g sugar
   - 1 tsp ground_ginger
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp peanut_oil
 steps:
   - fr: Faites blondir la farine de maïs 12 min dans une poêle sèche et laissez-la tiédir.

@@ -6,17 +6,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pile, sauce: minced rust orange, toppings: [square beige, parcel]}
 ingredients:
   - 1.1 kg cocoyam
   - 3 banana_leaf
   - 2 red_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 onion
   - 50 g egusi | moulues | ground
   - 1 tbsp soumbala
   - 3 tbsp palm_oil
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Épluchez le macabo en protégeant vos mains, râpez-le très fin et salez la pâte.
     en: Peel the cocoyam, protecting your hands, grate it very finely and salt the paste.

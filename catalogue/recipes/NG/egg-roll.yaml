@@ -5,7 +5,9 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [bun caramel, egg]}
 ingredients:
   - 6 egg
@@ -23,5 +25,5 @@ steps:
     en: Rub the margarine into the flour with the sugar, baking powder and nutmeg. Add the water and rest this soft dough for 15 min.
   - fr: Enrobez chaque œuf d’une couche régulière de pâte, sans fente ni poche d’air.
     en: Encase each egg in an even coat of dough, with no cracks or air pockets.
-  - fr: Immergez-les 10 min dans l’huile à 160 °C en les faisant tourner, jusqu’à ce qu’ils soient brun doré.
-    en: Submerge them in the oil at 160 °C for 10 min, keeping them turning, until golden brown.
+  - fr: Immergez-les 10 min par fournée dans l’huile à 160 °C en les faisant tourner, jusqu’à ce qu’ils soient brun doré.
+    en: Submerge them in the oil at 160 °C for 10 min per batch, keeping them turning, until golden brown.

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: chunky orange red, toppings: [roll dark_green, prawn, smoked_fish]}
 ingredients:
   - 1 kg cocoyam
@@ -16,11 +19,11 @@ ingredients:
   - 250 g prawns | décortiquées | peeled
   - 4 tbsp ground_crayfish
   - 1 onion | haché | chopped
-  - 2 scotch_bonnet | pilés | pounded
+  - 2 scotch_bonnet optional | pilés | pounded
   - 120 ml palm_oil
   - 0.5 bunch scent_leaf
   - 1 l water | bouillante | boiling
-  - salt
+  - 1.5 tsp salt
 steps:
   - fr: Avec des gants, pelez le macabo et l’igname ailée et râpez-les en pâte fine. Salez.
     en: Wearing gloves, peel the cocoyam and water yam and grate them to a fine paste. Season.

@@ -7,12 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [ng-agidi]
 art: {vessel: leaf, plating: beside, base: mash cream, sauce: minced red orange, toppings: [onion]}
 ingredients:
   - 350 g black_eyed_peas
   - 300 ml water
   - 3 red_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 onion
   - 1 tbsp soumbala
   - 4 tbsp palm_oil

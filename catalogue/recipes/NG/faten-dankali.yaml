@@ -7,12 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, base: tubers gold, sauce: smooth orange, toppings: [leaves, onion]}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed
   - 3 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 10 g ginger
   - 3 tbsp palm_oil
   - 150 g amaranth_leaves

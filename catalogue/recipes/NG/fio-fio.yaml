@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: regional
+keeps: 3
 advance:
   hours: 8
   fr: Mettez les pois d’Angole à tremper dans beaucoup d’eau.
@@ -16,7 +18,7 @@ ingredients:
   - 250 g pigeon_peas
   - 600 g yam
   - 2 onion | émincés | sliced
-  - 1 scotch_bonnet | pilé | pounded
+  - 1 scotch_bonnet optional | pilé | pounded
   - 40 g ugba
   - 3 tbsp palm_oil
   - 4 sprig scent_leaf

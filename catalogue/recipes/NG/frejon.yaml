@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 105
 festive: true
+frequency: rare
+occasions: [easter]
+keeps: 2
 art: {vessel: plate, plating: beside, base: mash brown, sauce: smooth red, toppings: [fish_steak]}
 ingredients:
   - 300 g black_eyed_peas | brun ou noir | brown or black
@@ -16,9 +19,9 @@ ingredients:
   - 600 g red_snapper | en darnes | in steaks
   - 4 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp vegetable_oil
-  - 4 tbsp gari
+  - 4 tbsp gari optional
   - salt
 steps:
   - fr: Faites bouillir le niébé 10 min à feu vif, puis 1 h à feu doux, sans l’assaisonner, jusqu’à ce qu’il soit très tendre.

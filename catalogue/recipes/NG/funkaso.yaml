@@ -6,7 +6,10 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 115
+minutes: 125
+frequency: regional
+occasions: [iftar]
+keeps: 1
 art: {vessel: basket, plating: pile, toppings: [ring caramel], finish: syrup}
 ingredients:
   - 280 g wholemeal_flour
@@ -23,5 +26,5 @@ steps:
     en: Let it ferment for 1 h 30, then beat it again.
   - fr: Aplatissez une boule sur le dos mouillé d’un bol, percez-la du doigt et faites-la glisser dans l’huile à 175 °C.
     en: Flatten a lump on the wet back of a bowl, poke a hole through it and slide it into the oil at 175 °C.
-  - fr: Laissez gonfler et brunir 2 min par face. Égouttez et servez avec le miel.
-    en: Let it puff and brown for 2 min a side. Drain and serve with the honey.
+  - fr: Laissez gonfler et brunir 2 min par face par fournée. Égouttez et servez avec le miel.
+    en: Let it puff and brown for 2 min a side per batch. Drain and serve with the honey.

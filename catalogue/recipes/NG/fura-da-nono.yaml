@@ -7,12 +7,15 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 55
+frequency: regional
+occasions: [iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: creamy white, toppings: [fritter beige]}
 ingredients:
   - 200 g millet_flour
   - 1 tsp ground_ginger
   - 3 cloves | moulus | ground
-  - 1 pinch chilli_powder
+  - 1 pinch chilli_powder optional
   - 800 ml soured_milk | bien frais | well chilled
   - 3 tbsp sugar
 steps:

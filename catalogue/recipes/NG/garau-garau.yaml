@@ -7,17 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice beige, toppings: [beans cream, tomato, cucumber, leaves light_green], finish: spice}
 ingredients:
   - 260 g rice
   - 160 g black_eyed_peas
   - 3 tbsp vegetable_oil
   - 1 onion
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tsp ground_ginger
   - 2 tomato
-  - 0.5 cucumber
-  - 0.5 lettuce
+  - 0.5 cucumber optional
+  - 0.5 lettuce optional
   - salt
 steps:
   - fr: Plongez le niébé dans une grande casserole d’eau, tenez-le 10 min à gros bouillons, puis 25 min à feu moyen.

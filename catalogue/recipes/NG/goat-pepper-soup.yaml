@@ -6,6 +6,11 @@ summary:
 type: soup
 servings: 4
 minutes: 95
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
+freezes: true
+goes_with: [ng-agidi, ng-boiled-yam, ng-white-rice]
 art: {vessel: clay, plating: pool, sauce: clear brown, toppings: [meat, chilli, leaves], finish: herbs}
 ingredients:
   - 800 g goat | en bouchées, avec l’os | bite-sized, on the bone

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 100
+frequency: regional
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [round_pancake tan, tomato, onion purple, cucumber], finish: spice}
 ingredients:
   - 350 g wheat_flour
@@ -14,12 +16,12 @@ ingredients:
   - 2 tsp sugar
   - 250 ml water | tiède | lukewarm
   - 80 g kuli_kuli
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 3 tbsp peanut_oil
   - 2 tomato
   - 1 red_onion
   - 0.5 cucumber
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Battez la farine, la levure, le sucre, du sel et l’eau en une pâte molle. Laissez-la doubler 1 h sous un linge.
     en: Beat the flour, yeast, sugar, salt and water to a slack dough. Let it double under a cloth for 1 h.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: regional
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge khaki, toppings: [leaves, meat, aubergine cream]}
 ingredients:
   - 240 g fonio
@@ -17,7 +19,7 @@ ingredients:
   - 50 g sorrel_leaves
   - 2 tomato
   - 4 spring_onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 1 tbsp soumbala
   - 1 tbsp palm_oil
   - 2.2 l water

@@ -7,17 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: chunky rust orange, toppings: [fritter tan, smoked_fish]}
 ingredients:
   - 1.1 kg water_yam
   - 200 g smoked_fish | effeuillé, sans arêtes | flaked, bones removed
   - 2 red_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp ground_crayfish
   - 1 tsp ogiri
   - 3 tbsp palm_oil
   - 800 ml water
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Pelez l’igname ailée, mains gantées, et passez-la sur la face la plus fine de la râpe. Salez et battez cette pâte.
     en: Peel the water yam with gloved hands and rub it over the finest side of the grater. Season and beat the paste.

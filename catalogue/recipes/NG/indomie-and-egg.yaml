@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 2
 minutes: 15
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: plate, plating: crown, base: noodles gold, toppings: [round_pancake yellow, carrot, pepper green]}
 ingredients:
   - 3 sachet instant_noodles | sans leur assaisonnement | without their seasoning
@@ -14,7 +17,7 @@ ingredients:
   - 1 tomato
   - 1 carrot
   - 0.5 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 0.5 tsp curry_powder
   - 1 tbsp vegetable_oil
   - 400 ml water

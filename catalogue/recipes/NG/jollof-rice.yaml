@@ -8,13 +8,18 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 100
 festive: true
+frequency: everyday
+occasions: [christmas, easter, eid_fitr, eid_adha, ceremony]
+keeps: 1
+freezes: true
+goes_with: [ng-dodo, ng-moi-moi, ng-nigerian-salad, ng-zobo]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [drumstick, tomato, onion]}
 ingredients:
   - 550 g parboiled_rice | rincé | rinsed
   - 1.2 kg chicken | en morceaux | in pieces
   - 3 red_pepper
   - 4 tomato
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 onion | émincés | sliced
   - 70 g tomato_paste
   - 6 tbsp vegetable_oil

@@ -7,12 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
+goes_with: [ng-dodo]
 art: {vessel: enamel, plating: crown, base: noodles rust, toppings: [pepper green, carrot, peas]}
 ingredients:
   - 350 g spaghetti
   - 3 tomato
   - 1 red_pepper
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 1 onion
   - 2 tbsp tomato_paste
   - 1 carrot | en petits dés | finely diced

@@ -4,7 +4,9 @@ summary:
   en: Very crunchy corn sticks from Ogun State, bought through the bus window.
 type: snack
 servings: 6
-minutes: 45
+minutes: 55
+frequency: regional
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [roll caramel]}
 ingredients:
   - 260 g maize_flour
@@ -20,5 +22,5 @@ steps:
     en: Off the heat, add the gari, sugar and salt. After 10 min, knead in the remaining flour.
   - fr: Roulez sur une planche des bâtonnets fins comme un crayon.
     en: Roll pencil-thin sticks on a board.
-  - fr: Plongez-les 6 min dans l’huile à 170 °C ; refroidis, ils doivent casser net.
-    en: Drop them into the oil at 170 °C for 6 min; once cold they should snap.
+  - fr: Plongez-les 6 min par fournée dans l’huile à 170 °C ; refroidis, ils doivent casser net.
+    en: Drop them into the oil at 170 °C for 6 min per batch; once cold they should snap.

@@ -4,7 +4,9 @@ summary:
   en: Hard, gingery crunchies of pressed peanut, nibbled at all hours and born in Nupeland.
 type: snack
 servings: 8
-minutes: 55
+minutes: 65
+frequency: regional
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [biscuit brown, peanut]}
 ingredients:
   - 400 g roasted_peanuts | sans peau | skinned
@@ -20,5 +22,5 @@ steps:
     en: Knead for 10 min, adding the water by drops, until the fat oozes. Wring in a cloth to get out as much as you can.
   - fr: Modelez le tourteau en petits palets minces, bien serrés.
     en: Shape what is left into small, thin, tightly packed discs.
-  - fr: Faites-les brunir 4 min dans l’huile à 160 °C et attendez 20 min qu’ils durcissent.
-    en: Brown them in the oil at 160 °C for 4 min and wait 20 min for them to harden.
+  - fr: Faites-les brunir 4 min par fournée dans l’huile à 160 °C et attendez 20 min qu’ils durcissent.
+    en: Brown them in the oil at 160 °C for 4 min per batch and wait 20 min for them to harden.

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 80
+frequency: regional
+occasions: [iftar]
+keeps: 1
 advance:
   hours: 12
   fr: Triez et lavez le souchet, puis faites-le tremper au réfrigérateur.

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ng-akara, ng-masa]
 advance:
   hours: 4
   fr: Faites tremper séparément les arachides et le riz.

@@ -7,13 +7,17 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: regional
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ng-akara]
 art: {vessel: calabash, plating: pool, base: porridge tan}
 ingredients:
   - 200 g millet_flour
   - 50 g tamarind
   - 1 tsp ground_ginger
   - 4 cloves | pilés | pounded
-  - 1 pinch chilli_powder
+  - 1 pinch chilli_powder optional
   - 5 tbsp sugar
   - 1.5 l water
 steps:

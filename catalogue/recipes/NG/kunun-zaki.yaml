@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 8
 minutes: 210
+frequency: regional
+occasions: [iftar]
+keeps: 2
 advance:
   hours: 12
   fr: Lavez le mil et laissez-le tremper toute la nuit au réfrigérateur.

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: regional
+keeps: 0
 art: {vessel: calabash, plating: crown, base: couscous tan, toppings: [leaves light_green, tomato, onion purple], finish: spice}
 ingredients:
   - 280 g gari
   - 280 ml water
   - 140 g kuli_kuli
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tomato
   - 1 red_onion
   - 0.5 lettuce

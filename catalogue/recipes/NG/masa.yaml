@@ -6,7 +6,12 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 170
+minutes: 180
+frequency: regional
+occasions: [iftar, eid_fitr, eid_adha]
+keeps: 1
+freezes: true
+goes_with: [ng-suya]
 advance:
   hours: 8
   fr: Faites tremper les cinq sixièmes du riz dans de l’eau froide.
@@ -20,7 +25,7 @@ ingredients:
   - 0.5 onion
   - 300 ml water | pour la pâte | for the batter
   - 4 tbsp vegetable_oil
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Cuisez le riz non trempé 15 min, jusqu’à ce qu’il soit très mou. Mixez le riz trempé, égoutté, avec l’eau mesurée, puis avec le riz cuit.
     en: Boil the unsoaked rice for 15 min, until very soft. Blend the drained soaked rice with the measured water, then with the cooked rice.

@@ -6,6 +6,10 @@ summary:
 type: snack
 servings: 8
 minutes: 110
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pile, toppings: [turnover gold]}
 ingredients:
   - 500 g wheat_flour
@@ -18,7 +22,7 @@ ingredients:
   - 1 tsp curry_powder
   - 1 tsp thyme
   - 1 egg
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Gardez un peu de farine pour la farce. Sablez le reste avec la margarine, la levure chimique et du sel, liez d’un filet d’eau glacée et réservez 30 min au froid.
     en: Keep back a little flour for the filling. Rub the rest with the margarine, baking powder and salt, bind with a trickle of very cold water and chill for 30 min.

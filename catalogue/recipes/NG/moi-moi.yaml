@@ -7,17 +7,21 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+goes_with: [ng-ogi, ng-agidi]
 art: {vessel: leaf, plating: pile, toppings: [square orange, egg, parcel]}
 ingredients:
   - 300 g black_eyed_peas
   - 2 red_pepper
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tbsp vegetable_oil
   - 2 tbsp ground_crayfish
-  - 2 egg
+  - 2 egg optional
   - 400 ml water
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Trempez le niébé 20 min, frottez-le entre vos paumes et rincez-le jusqu’à ce que toutes les peaux soient parties.
     en: Soak the black-eyed beans for 20 min, rub them between your palms and rinse until all the skins have floated off.

@@ -7,13 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 1
+goes_with: [ng-dodo]
 art: {vessel: pot, plating: crown, base: rice orange, toppings: [smoked_fish, leaves], finish: herbs}
 ingredients:
   - 320 g rice
   - 160 g smoked_catfish
   - 3 tbsp palm_oil
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet | pilé | pounded
+  - 1 scotch_bonnet optional | pilé | pounded
   - 1 tbsp soumbala | iru | iru
   - 2 tbsp ground_crayfish
   - 0.5 bunch scent_leaf

@@ -5,6 +5,9 @@ summary:
 type: side
 servings: 6
 minutes: 55
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: salad, toppings: [egg, beans orange, carrot, cucumber]}
 ingredients:
   - 0.5 lettuce

@@ -5,6 +5,8 @@ summary:
 type: starter
 servings: 6
 minutes: 175
+frequency: rare
+keeps: 2
 art: {vessel: calabash, plating: pool, sauce: creamy gold, toppings: [meat tan, onion, leaves]}
 ingredients:
   - 1.2 kg cow_foot | en petits morceaux | in small pieces

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ng-white-rice, dish: {fr: Obe eja tutu, en: Obe eja tutu}, alternatives: [ng-eba, ng-amala, ng-poundo, ng-semo, ng-boiled-yam, ng-pounded-yam]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [fish_steak, onion]}
 ingredients:
   - 800 g tilapia | écaillé, en tronçons | scaled, in steaks
@@ -14,10 +18,10 @@ ingredients:
   - 3 red_pepper
   - 3 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 10 g ginger
   - 3 tbsp palm_oil
-  - 280 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Frottez le tilapia de citron vert et de sel, puis rincez-le.
@@ -28,3 +32,4 @@ steps:
     en: Season, lay in the fish and simmer for 12 min. Swirl the pot by its handles rather than stirring.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau bouillante. Égouttez-le et noyez-le de sauce, le poisson par-dessus.
     en: Meanwhile, cook the rice in boiling water for 15 min. Drain it and flood with stew, the fish on top.
+    for_starch: true

@@ -8,9 +8,14 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 145
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+goes_with: [ng-dodo]
+starch: {side: ng-white-rice, dish: {fr: Ayamase, en: Ayamase}, alternatives: [ng-boiled-yam, cm-plantains-bouillis]}
 art: {vessel: leaf, plating: beside, base: rice cream, sauce: chunky khaki gold, toppings: [egg, meat]}
 ingredients:
-  - 500 g short_grain_rice | ofada si possible | ofada if possible
+  - 500 g short_grain_rice for_starch | ofada si possible | ofada if possible
   - 400 g beef | en dés | diced
   - 300 g tripe | nettoyées, en dés | cleaned and diced
   - 6 green_pepper
@@ -32,3 +37,4 @@ steps:
     en: Return to medium heat and fry the locust beans and peppers in it for 20 min. Add the drained meats, ground crayfish and eggs, season and cook for 10 min, until the oil floats.
   - fr: Pendant ce temps, lavez le riz à plusieurs eaux, faites-le bouillir 20 min à grande eau et égouttez-le. Nappez-le de sauce.
     en: Meanwhile, wash the rice several times, boil it in plenty of water for 20 min and drain. Spoon the sauce over it.
+    for_starch: true

@@ -7,16 +7,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: regional
+keeps: 3
+freezes: true
+goes_with: [ng-dodo]
+starch: {side: ng-white-rice, dish: {fr: Ofe akwu, en: Ofe akwu}, alternatives: [ng-boiled-yam, cm-plantains-bouillis]}
 art: {vessel: bowl, plating: beside, base: rice, sauce: smooth orange red, toppings: [meat, leaves]}
 ingredients:
   - 500 g beef | en morceaux | in pieces
   - 350 g palm_nut_pulp
   - 2 onion | hachés | chopped
-  - 1 scotch_bonnet | pilé | pounded
+  - 1 scotch_bonnet optional | pilé | pounded
   - 2 tbsp ground_crayfish
   - 1 tsp ogiri
   - 1 bunch scent_leaf
-  - 340 g rice
+  - 340 g rice for_starch
   - salt
 steps:
   - fr: Attendrissez le bœuf 50 min à feu doux avec la moitié des oignons, du sel et de l’eau pour le couvrir.
@@ -27,5 +32,6 @@ steps:
     en: Boil without a lid for 25 min, until a red film covers a sauce that coats the spoon.
   - fr: Pendant ce temps, cuisez le riz nature 15 min à couvert dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the rice plain for 15 min, covered, in one and a half times its volume of water.
-  - fr: Déchirez le basilic africain dans le ragoût, laissez 2 min et versez sur le riz.
-    en: Tear the scent leaf into the stew, leave for 2 min and pour over the rice.
+    for_starch: true
+  - fr: Déchirez le basilic africain dans le ragoût et laissez-le infuser 2 min.
+    en: Tear the scent leaf into the stew and let it infuse for 2 min.

@@ -3,10 +3,15 @@ aliases: [ofe ora, ora soup]
 summary:
   fr: Sauce igbo aux feuilles tendres d’oha, déchirées à la main, que l’on retrouve au village à Noël.
   en: An Igbo soup of tender, hand-torn oha leaves that welcomes people home to the village at Christmas.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+occasions: [christmas]
+keeps: 3
+freezes: true
+starch: {side: ng-semo, dish: {fr: Ofe oha, en: Oha soup}, alternatives: [ng-akpu, ng-eba, ng-pounded-yam, ng-poundo, ng-amala, ng-wheat-swallow]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: smooth gold, toppings: [leaves green, drumstick]}
 ingredients:
   - 100 g oha_leaves
@@ -16,9 +21,9 @@ ingredients:
   - 3 tbsp palm_oil
   - 1 tsp ogiri
   - 2 tbsp ground_crayfish
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.1 l water | pour la sauce | for the soup
-  - 300 g fine_semolina
+  - 340 g fine_semolina for_starch
   - salt
 steps:
   - fr: Faites cuire le poulet 35 min dans l’eau salée avec le piment écrasé ; piqué, il doit rendre un jus clair.
@@ -31,3 +36,4 @@ steps:
     en: Tear the oha leaves with your fingers, as a knife blackens them. Add them with the shredded uziza leaves and cook for 4 min.
   - fr: Accompagnez de la semoule, remuée 7 min dans deux fois et demie son volume d’eau bouillante jusqu’à former une pâte.
     en: Accompany with the semolina, stirred for 7 min in two and a half times its volume of boiling water until it forms a dough.
+    for_starch: true

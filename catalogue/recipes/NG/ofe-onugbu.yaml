@@ -3,11 +3,16 @@ aliases: [bitterleaf soup, sauce aux feuilles amères]
 summary:
   fr: Sauce igbo aux feuilles amères, liée au taro et parfumée à l’ogiri, de tous les mariages d’Anambra.
   en: Igbo bitterleaf soup thickened with taro and scented with ogiri, found at every Anambra wedding.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: ng-akpu, dish: {fr: Ofe onugbu, en: Ofe onugbu}, alternatives: [ng-eba, ng-pounded-yam, ng-poundo, ng-semo, ng-amala, ng-wheat-swallow]}
 advance:
   hours: 8
   fr: Faites tremper le stockfisch dans de l’eau froide, au réfrigérateur.
@@ -21,8 +26,8 @@ ingredients:
   - 4 tbsp palm_oil
   - 2 tsp ogiri
   - 2 tbsp ground_crayfish
-  - 1 scotch_bonnet | pilé | pounded
-  - 600 g cassava_dough
+  - 1 scotch_bonnet optional | pilé | pounded
+  - 750 g cassava_dough for_starch
   - salt
 steps:
   - fr: Couvrez généreusement d’eau le bœuf et le stockfisch, salez et laissez cuire 1 h 10 à petits bouillons.
@@ -33,3 +38,4 @@ steps:
     en: Add the palm oil, ogiri, Scotch bonnet, ground crayfish and small lumps of taro to the broth. Cook for 15 min, until they melt, then for 8 min with the leaves.
   - fr: Pendant ce temps, pochez la pâte de manioc en grosses boules 10 min, pilez-la, pochez-la encore 10 min et pilez de nouveau jusqu’à ce que cet akpu soit lisse.
     en: Meanwhile, boil the cassava dough in large balls for 10 min, pound it, boil for another 10 min and pound again until this akpu is smooth.
+    for_starch: true

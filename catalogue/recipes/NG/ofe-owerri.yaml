@@ -2,11 +2,16 @@ title: {fr: Ofe Owerri, en: Ofe Owerri}
 summary:
   fr: La sauce d’apparat d’Imo, si chargée de viandes et de stockfisch qu’une chanson la réserve aux riches.
   en: Imo’s showpiece soup, so laden with meats and stockfish that a song reserves it for the rich.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 6
 minutes: 120
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: ng-eba, dish: {fr: Ofe Owerri, en: Ofe Owerri}, alternatives: [ng-akpu, ng-pounded-yam, ng-poundo, ng-semo, ng-amala, ng-wheat-swallow]}
 advance:
   hours: 12
   fr: Réhydratez le stockfisch au frais en changeant l’eau une fois.
@@ -22,8 +27,8 @@ ingredients:
   - 200 g fluted_pumpkin_leaves | émincées | shredded
   - 5 tbsp palm_oil
   - 3 tbsp ground_crayfish
-  - 2 scotch_bonnet
-  - 450 g gari
+  - 2 scotch_bonnet optional
+  - 500 g gari for_starch
   - salt
 steps:
   - fr: Réunissez la chèvre, les tripes, les escargots et le stockfisch dans une grande marmite d’eau salée et laissez-les cuire 1 h 20.
@@ -36,3 +41,4 @@ steps:
     en: Add the eru leaves for 5 min, then the fluted pumpkin leaves for 3 min.
   - fr: Au dernier moment, jetez le gari dans une fois et demie son volume d’eau bouillante et lissez-le à la spatule.
     en: At the last moment, throw the gari into one and a half times its volume of boiling water and smooth it with a paddle.
+    for_starch: true

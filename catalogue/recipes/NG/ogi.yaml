@@ -7,12 +7,16 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 12
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 0
+goes_with: [ng-akara, ng-moi-moi]
 art: {vessel: bowl, plating: pool, base: porridge yellow, sauce: creamy white, finish: sugar}
 ingredients:
   - 300 g fermented_maize_starch
   - 1.2 l water
   - 3 tbsp sugar
-  - 160 ml evaporated_milk
+  - 160 ml evaporated_milk optional
 steps:
   - fr: Écrasez l’amidon de maïs fermenté dans un peu de l’eau, froide, jusqu’à obtenir un liquide épais et sans grumeaux.
     en: Mash the fermented maize starch with a little of the water, cold, to a thick, lump-free slurry.

@@ -7,14 +7,18 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 90
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [ng-ogi]
 art: {vessel: leaf, plating: pile, toppings: [roll gold, parcel, chilli]}
 ingredients:
   - 300 g bambara_beans | secs, ou déjà moulus | dried, or ready milled
   - 4 tbsp palm_oil
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 600 ml water | tiède | lukewarm
   - 3 banana_leaf
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Broyez les pois bambara en poudre fine et tamisez-la. Frottez-la avec l’huile de palme et du sel jusqu’à ce qu’elle soit toute jaune.
     en: Mill the Bambara beans to a fine powder and sift. Rub in the palm oil and salt until it is yellow all through.

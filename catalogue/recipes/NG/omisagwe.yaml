@@ -3,21 +3,25 @@ aliases: [Etsako groundnut soup]
 summary:
   fr: Sauce etsako d’arachides grillées et moulues, à l’huile rouge, que l’on mange avec l’eba de midi.
   en: An Etsako soup of toasted, ground peanuts and palm oil, eaten with the midday eba.
-type: main
+type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: ng-eba, dish: {fr: Omisagwe, en: Omisagwe}, alternatives: [ng-poundo, ng-pounded-yam, ng-amala, ng-semo, ng-akpu, ng-wheat-swallow]}
 art: {vessel: bowl, plating: beside, base: ball cream, sauce: minced caramel orange, toppings: [drumstick, leaves]}
 ingredients:
   - 160 g raw_peanuts
   - 700 g chicken | en morceaux | in pieces
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
   - 2 tbsp ground_crayfish
   - 0.5 tsp ashanti_pepper
   - 30 g bitterleaf | lavées | washed
-  - 300 g gari
+  - 320 g gari for_starch
   - salt
 steps:
   - fr: Couvrez le poulet et l’oignon d’eau salée et laissez-les frémir 30 min, jusqu’à ce que le jus soit clair.
@@ -30,3 +34,4 @@ steps:
     en: Cook over low heat for 20 min, scraping the base, and add the bitterleaf towards the end.
   - fr: Mouillez le gari d’eau bouillante jusqu’à pouvoir le modeler et servez-le avec la sauce.
     en: Wet the gari with boiling water until it can be moulded and serve it with the soup.
+    for_starch: true

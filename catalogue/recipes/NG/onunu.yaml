@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+occasions: [ceremony]
+keeps: 1
 art: {vessel: plate, plating: beside, base: ball orange, sauce: onion red, toppings: [fish_steak]}
 ingredients:
   - 800 g yam
@@ -14,7 +17,7 @@ ingredients:
   - 700 g mullet | en darnes | in steaks
   - 4 tomato
   - 2 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - salt
 steps:
   - fr: Faites bouillir l’igname pelée 15 min, ajoutez les plantains épluchés et poursuivez 10 min.

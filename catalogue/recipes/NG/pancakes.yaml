@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [round_pancake gold, chilli]}
 ingredients:
   - 200 g wheat_flour
@@ -14,7 +16,7 @@ ingredients:
   - 3 tbsp sugar
   - 0.25 tsp nutmeg
   - 0.5 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 4 tsp vegetable_oil
   - 1 pinch salt
 steps:

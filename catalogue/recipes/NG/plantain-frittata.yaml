@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: skillet, plating: pool, base: omelette, toppings: [plantain, pepper red, onion]}
 ingredients:
   - 3 ripe_plantain | pelées | peeled
@@ -14,7 +16,7 @@ ingredients:
   - 1 red_pepper
   - 1 tomato
   - 2 spring_onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tbsp vegetable_oil
   - salt
 steps:

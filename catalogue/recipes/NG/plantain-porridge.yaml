@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: chunky gold, toppings: [plantain yellow, leaves, smoked_fish]}
 ingredients:
   - 5 green_plantain
   - 150 g smoked_fish | sans arêtes | boned
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 2 tbsp ground_crayfish
   - 3 tbsp palm_oil
   - 200 g fluted_pumpkin_leaves

@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 4
 minutes: 75
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
 art: {vessel: enamel, plating: pool, sauce: minced crimson orange, toppings: [roll caramel, onion]}
 ingredients:
   - 500 g cow_skin | déjà trempée | ready soaked

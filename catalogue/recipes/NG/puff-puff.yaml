@@ -6,6 +6,10 @@ summary:
 type: snack
 servings: 6
 minutes: 95
+frequency: sometimes
+occasions: [ceremony, iftar]
+keeps: 0
+same_as: ci-gbofloto
 art: {vessel: enamel, plating: pile, toppings: [fritter gold]}
 ingredients:
   - 350 g wheat_flour
@@ -23,4 +27,4 @@ steps:
   - fr: Chauffez l’huile à 170 °C. Serrez de la pâte dans votre poing mouillé et laissez tomber, tout près de la surface, la bille qui sort entre le pouce et l’index.
     en: Heat the oil to 170 °C. Squeeze some batter in a wet fist and, close to the surface, drop in the ball that pops out between thumb and forefinger.
   - fr: Faites rouler les boules 5 min par fournée, jusqu’à obtenir un brun doré uniforme, et égouttez-les dans une passoire.
-    en: Roll the balls about for 5 min a batch, until evenly golden brown, and drain in a colander.
+    en: Roll the balls about for 5 min per batch, until evenly golden brown, and drain in a colander.

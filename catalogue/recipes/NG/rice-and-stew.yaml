@@ -7,18 +7,24 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+occasions: [christmas]
+keeps: 3
+freezes: true
+goes_with: [ng-dodo, ng-nigerian-salad]
+starch: {side: ng-white-rice, dish: {fr: Stew de poulet, en: Chicken stew}, alternatives: [ng-boiled-yam, cm-plantains-bouillis, za-sliced-bread]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: smooth red orange, toppings: [drumstick]}
 ingredients:
   - 900 g chicken | découpé | jointed
   - 6 tomato
   - 2 red_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 onion
   - 5 tbsp vegetable_oil
   - 1 tsp curry_powder
   - 1 tsp thyme
   - 1 stock_cube
-  - 350 g parboiled_rice
+  - 350 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Étuvez le poulet 20 min à couvert avec le curry, le thym, le cube, la moitié des oignons et un fond d’eau.
@@ -29,5 +35,6 @@ steps:
     en: Blend the tomatoes, red peppers, Scotch bonnet and remaining onions. Fry this purée in the same oil for 25 min, until it loses its sourness.
   - fr: Pendant ce temps, faites bouillir le riz 18 min dans beaucoup d’eau salée et laissez-le sécher dans une passoire.
     en: Meanwhile, boil the rice in lots of salted water for 18 min and let it steam dry in a sieve.
-  - fr: Remettez le poulet et son bouillon dans la sauce pour 10 min, jusqu’à ce que son jus soit clair à l’os. Servez sur le riz.
-    en: Return the chicken and its broth to the stew for 10 min, until the juices run clear at the bone. Serve over the rice.
+    for_starch: true
+  - fr: Remettez le poulet et son bouillon dans la sauce pour 10 min, jusqu’à ce que son jus soit clair à l’os. Goûtez et salez.
+    en: Return the chicken and its broth to the stew for 10 min, until the juices run clear at the bone. Taste and add salt.

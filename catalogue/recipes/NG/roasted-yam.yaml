@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: beside, base: tubers cream, sauce: onion orange red, toppings: [chilli, leaves]}
 ingredients:
   - 1.3 kg yam
   - 4 tbsp palm_oil
   - 1 red_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 50 g ugba
   - 3 sprig scent_leaf
   - salt

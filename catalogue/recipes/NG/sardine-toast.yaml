@@ -7,13 +7,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 22
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [triangle gold, egg]}
 ingredients:
   - 8 slice sliced_bread
   - 1 tin tinned_sardines
   - 2 egg
   - 0.5 onion | haché fin | finely chopped
-  - 1 pinch chilli_powder
+  - 1 pinch chilli_powder optional
   - 20 g margarine
 steps:
   - fr: Cuisez les œufs 9 min à l’eau bouillante, rafraîchissez-les et écalez-les.

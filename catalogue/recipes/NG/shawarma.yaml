@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, sauce: creamy pink, toppings: [roll cream, cabbage]}
 ingredients:
   - 4 pita | grands et fins | large and thin
@@ -15,7 +17,7 @@ ingredients:
   - 1 carrot
   - 4 tbsp mayonnaise
   - 2 tbsp ketchup
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 tsp curry_powder
   - 1 tbsp vegetable_oil
   - salt

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 130
+frequency: regional
+occasions: [eid_fitr, ceremony]
+keeps: 1
 advance:
   hours: 6
   fr: Lavez le riz et laissez-le ramollir dans une grande jatte d’eau.

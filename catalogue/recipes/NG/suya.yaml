@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 2
 art: {vessel: board, plating: pile, toppings: [skewer rust, onion purple, tomato, cabbage], finish: spice}
 ingredients:
   - 500 g beef_steak

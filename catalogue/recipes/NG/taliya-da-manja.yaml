@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: crown, base: noodles orange, toppings: [onion brown, tomato, cabbage], finish: spice}
 ingredients:
   - 360 g spaghetti | fins | thin
   - 4 tbsp palm_oil
   - 2 onion
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 0.5 tsp ground_ginger
   - 0.5 tsp garlic_powder
   - 2 tomato

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge caramel, toppings: [peanut]}
 ingredients:
   - 100 g sorghum

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: regional
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: clear brown, toppings: [cassava, meat, plantain cream], finish: herbs}
 ingredients:
   - 600 g goat | en morceaux | in pieces

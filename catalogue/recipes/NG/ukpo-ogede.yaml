@@ -7,16 +7,19 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 2
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [bun caramel, plantain]}
 ingredients:
   - 3 ripe_plantain | à peau noire | black-skinned
   - 90 g plantain_flour
   - 0.5 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 1 tbsp ground_crayfish
   - 2 tbsp palm_oil
   - 180 ml water
-  - salt
+  - 0.5 tsp salt
 steps:
   - fr: Passez au mixeur la chair des plantains, l’oignon, le piment, la poudre de crevettes et l’eau.
     en: Whizz the plantain flesh, onion, Scotch bonnet, ground crayfish and water in a blender.

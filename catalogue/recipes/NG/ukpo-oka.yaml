@@ -7,16 +7,19 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 75
+frequency: regional
+keeps: 2
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [parcel, square gold, corn]}
 ingredients:
   - 6 corn_cob | farineux plutôt que doux | starchy rather than sweet
   - 1 red_pepper
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 2 tbsp ground_crayfish
   - 3 tbsp palm_oil
   - 2 banana_leaf
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Détachez les grains de maïs et mixez-les avec le poivron, l’oignon et le piment, presque sans eau, en pâte un peu granuleuse.
     en: Cut the kernels from the corn cobs and blend with the red pepper, onion and Scotch bonnet, using hardly any water, to a slightly grainy batter.

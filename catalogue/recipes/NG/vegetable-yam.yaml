@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pool, base: tubers yellow, sauce: leafy green, toppings: [leaves, onion purple]}
 ingredients:
   - 1.1 kg yam
   - 500 g amaranth_leaves
   - 1 red_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 40 g ugba
   - 4 tbsp palm_oil
   - salt

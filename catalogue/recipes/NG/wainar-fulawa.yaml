@@ -7,15 +7,17 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [round_pancake orange, onion], finish: spice}
 ingredients:
   - 250 g wheat_flour
   - 420 ml water
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tbsp palm_oil
   - 0.5 tsp ground_ginger
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Délayez la farine dans l’eau salée jusqu’à obtenir une pâte fluide. Râpez-y l’oignon et le piment.
     en: Mix the flour with the salted water to a runny batter. Grate in the onion and Scotch bonnet.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 8
 minutes: 190
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [orange, fruit_cubes yellow]}
 ingredients:
   - 80 g dried_hibiscus

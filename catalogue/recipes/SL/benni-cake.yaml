@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [diamond tan], finish: sesame}
 ingredients:
   - 220 g sesame_seeds

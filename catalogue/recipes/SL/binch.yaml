@@ -7,13 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: rw-ibijumba, dish: {fr: Binch, en: Binch}, alternatives: [ci-riz-blanc, ng-dodo, cm-manioc-bouilli]}
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: beans caramel red, toppings: [onion]}
 ingredients:
   - 250 g black_eyed_peas
   - 3 onion | hachés | chopped
-  - 1 scotch_bonnet | pilé | pounded
+  - 1 scotch_bonnet optional | pilé | pounded
   - 4 tbsp palm_oil
-  - 700 g sweet_potato
+  - 700 g sweet_potato for_starch
   - salt
 steps:
   - fr: Dans une grande casserole d’eau, cuisez le niébé 50 min, en commençant par 10 min d’ébullition franche.
@@ -24,3 +29,4 @@ steps:
     en: Add the beans with a slotted spoon, a little of their liquid and salt, and simmer for 20 min.
   - fr: Pendant ce temps, faites bouillir 20 min les patates douces pelées, en gros tronçons, pour les servir sous les haricots.
     en: Meanwhile, boil the peeled sweet potatoes in big chunks for 20 min, to serve under the beans.
+    for_starch: true

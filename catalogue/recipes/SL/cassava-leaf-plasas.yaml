@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Plasas de feuilles de manioc, en: Cassava leaf plasas}, alternatives: [sl-foofoo]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: leafy khaki red, toppings: [meat, smoked_fish]}
 ingredients:
   - 600 g cassava_leaves | moulues | ground
@@ -15,11 +19,11 @@ ingredients:
   - 100 g peanut_paste
   - 2 tsp ogiri
   - 2 onion
-  - 2 scotch_bonnet
+  - 2 scotch_bonnet optional
   - 4 okra | râpés | grated
   - 6 tbsp palm_oil
   - 1.4 l water
-  - 480 g rice
+  - 480 g rice for_starch
   - salt
 steps:
   - fr: Mixez les oignons, les piments et l’ogiri. Faites-les bouillir 25 min avec le bœuf, l’eau et du sel.
@@ -30,3 +34,4 @@ steps:
     en: Put in the smoked fish and okra and lower the heat for 18 min, until the oil floats.
   - fr: Pendant ce temps, faites bouillir le riz 16 min, égouttez-le et étalez-le sur un plateau pour y verser le plasas.
     en: Meanwhile, boil the rice for 16 min, drain and spread it on a tray to take the plasas.
+    for_starch: true

@@ -6,13 +6,15 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion rust, toppings: [plantain, egg]}
 ingredients:
   - 2 ripe_plantain | pelées | peeled
   - 4 egg
   - 3 onion | émincés | sliced
   - 1 tbsp tomato_paste
-  - 1 scotch_bonnet | haché | chopped
+  - 1 scotch_bonnet optional | haché | chopped
   - 5 tbsp vegetable_oil
   - 4 bread_roll
   - salt

@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 8
 minutes: 10
+frequency: sometimes
+occasions: [ceremony, christmas, iftar]
+keeps: 4
 advance:
   hours: 8
   fr: Pilez le gingembre, couvrez-le de l’eau bouillante avec les clous de girofle et laissez infuser, au frais une fois refroidi.

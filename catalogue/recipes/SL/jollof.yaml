@@ -7,13 +7,17 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true
+frequency: sometimes
+occasions: [ceremony, christmas, eid_fitr]
+keeps: 1
+goes_with: [ng-dodo, sl-ginger-beer]
 art: {vessel: plate, plating: beside, base: rice orange, sauce: onion rust, toppings: [meat, cabbage]}
 ingredients:
   - 520 g rice
   - 750 g beef | en morceaux | in chunks
   - 7 onion | émincés | sliced
   - 120 g tomato_paste
-  - 2 scotch_bonnet | pilés | pounded
+  - 2 scotch_bonnet optional | pilés | pounded
   - 2 tsp thyme
   - 300 g cabbage | en quartiers | in wedges
   - 6 tbsp vegetable_oil

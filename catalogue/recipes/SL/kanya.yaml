@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: plate, plating: pile, toppings: [square beige, peanut]}
 ingredients:
   - 140 g rice_flour

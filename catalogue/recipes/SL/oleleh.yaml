@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 80
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+freezes: true
 advance:
   hours: 4
   fr: Trempez le niébé jusqu’à ce que sa peau plisse et se détache.
@@ -15,12 +19,12 @@ art: {vessel: leaf, plating: pile, toppings: [parcel, square orange]}
 ingredients:
   - 300 g black_eyed_peas
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 tbsp palm_oil
   - 100 g smoked_fish | en miettes, sans arêtes | flaked, bones removed
   - 300 ml water
   - 3 banana_leaf
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Frottez le niébé pour en ôter la peau, puis mixez-le avec l’oignon, le piment et l’eau jusqu’à ne plus sentir de grain.
     en: Rub the beans free of their skins, then blend with the onion, Scotch bonnet and water until no grit remains.

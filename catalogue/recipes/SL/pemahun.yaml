@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: crown, base: rice gold, toppings: [leaves, small_fish, chilli]}
 ingredients:
   - 320 g rice
@@ -14,7 +16,7 @@ ingredients:
   - 60 g dried_small_fish | rincés | rinsed
   - 1 tbsp soumbala | kenda | kenda
   - 1 onion | émincé | sliced
-  - 3 bird_chilli
+  - 3 bird_chilli optional
   - 3 tbsp palm_oil
   - 700 ml water
   - salt

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 3
 art: {vessel: board, plating: beside, base: loaf, toppings: [drumstick rust, onion, lime]}
 ingredients:
   - 900 g chicken_thigh

@@ -6,7 +6,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 55
+minutes: 60
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
 art: {vessel: basket, plating: pile, toppings: [fritter brown, banana]}
 ingredients:
   - 5 banana | tachetées | speckled
@@ -20,5 +23,5 @@ steps:
     en: Whisk the bananas with the sugar until liquid, then add the rice flour and nutmeg.
   - fr: Laissez le riz s’attendrir 30 min et ajoutez le bicarbonate au dernier moment.
     en: Let the rice soften for 30 min and add the bicarbonate at the last moment.
-  - fr: Faites frire à la cuillère, 5 min dans l’huile à 165 °C, jusqu’à obtenir un brun profond. Égouttez bien.
-    en: Fry by the spoonful in the oil at 165 °C for 5 min, to a deep brown. Drain well.
+  - fr: Faites frire à la cuillère, 5 min par fournée dans l’huile à 165 °C, jusqu’à obtenir un brun profond. Égouttez bien.
+    en: Fry by the spoonful in the oil at 165 °C for 5 min per batch, to a deep brown. Drain well.

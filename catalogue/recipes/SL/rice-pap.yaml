@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar]
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [lime]}
 ingredients:
   - 220 g rice_flour

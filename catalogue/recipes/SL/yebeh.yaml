@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: chunky gold red, toppings: [cassava, plantain, smoked_fish, lime]}
 ingredients:
   - 500 g cassava
@@ -14,7 +16,7 @@ ingredients:
   - 1 ripe_plantain
   - 180 g smoked_fish | sans arêtes | boned
   - 2 onion | hachés | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp palm_oil
   - 1 lime
   - 800 ml water

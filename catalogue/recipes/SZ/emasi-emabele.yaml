@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 1
 advance:
   hours: 8
   fr: Lavez le sorgho et couvrez-le d’eau pour la nuit.

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 advance:
   hours: 48
   fr: Couvrez la farine de maïs d’un tiers de l’eau dans un bocal propre et laissez-la fermenter à température ambiante. Elle doit sentir l’aigre ; jetez-la si elle moisit, change de couleur ou sent mauvais.

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge orange, toppings: [pumpkin]}
 ingredients:
   - 900 g pumpkin

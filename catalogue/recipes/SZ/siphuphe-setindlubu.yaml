@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 140
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Laissez tremper les pois bambara du soir au matin.

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+keeps: 2
 advance:
   hours: 8
   fr: Triez les haricots rouges et mettez-les à tremper.

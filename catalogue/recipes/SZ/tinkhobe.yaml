@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 6
 minutes: 160
+frequency: sometimes
+keeps: 3
 advance:
   hours: 12
   fr: Vannez le maïs sec, lavez-le et faites-le tremper.

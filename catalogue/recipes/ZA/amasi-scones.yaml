@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 35
+frequency: sometimes
+occasions: [ceremony]
+keeps: 4
+freezes: true
+goes_with: [za-rooibos]
 art: {vessel: enamel, plating: pile, toppings: [biscuit gold]}
 ingredients:
   - 450 g wheat_flour

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 145
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [za-beetroot-salad]
 art: {vessel: pot, plating: pool, sauce: chunky brown, toppings: [bun cream, meat, carrot]}
 ingredients:
   - 1.1 kg beef_on_bone
@@ -20,7 +24,7 @@ ingredients:
   - 2 tsp dried_yeast
   - 1 tbsp sugar
   - 280 ml water | tiède, pour la pâte | lukewarm, for the dough
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Colorez le bœuf et les oignons 10 min dans l’huile. Ajoutez le curry, les tomates hachées, le cube et de l’eau pour couvrir, puis laissez mijoter 1 h 30.
     en: Colour the beef and onions in the oil for 10 min. Add the curry powder, chopped tomatoes, stock cube and water to cover, then simmer for 1 h 30.

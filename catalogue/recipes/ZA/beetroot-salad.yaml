@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 90
+frequency: everyday
+keeps: 4
 art: {vessel: bowl, plating: pool, base: salad purple, toppings: [onion]}
 ingredients:
   - 5 beetroot

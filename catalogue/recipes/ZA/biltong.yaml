@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 8
 minutes: 280
+frequency: rare
+keeps: 7
 advance:
   hours: 12
   fr: Coupez le bœuf dans le sens des fibres en lanières de 5 mm d’épaisseur. Mêlez-les au vinaigre, au sel et au sucre roux et laissez au réfrigérateur.

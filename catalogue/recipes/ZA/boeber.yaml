@@ -5,6 +5,9 @@ summary:
 type: dessert
 servings: 6
 minutes: 50
+frequency: regional
+occasions: [iftar]
+keeps: 2
 art: {vessel: cup, plating: pool, sauce: creamy cream, toppings: [almond, raisin, cinnamon]}
 ingredients:
   - 1.2 l milk
@@ -16,7 +19,7 @@ ingredients:
   - 80 g sugar
   - 40 g raisins
   - 2 tsp rose_water
-  - 25 g almonds | effilées | flaked
+  - 25 g almonds optional | effilées | flaked
 steps:
   - fr: Faites tremper le tapioca 20 min dans un peu d’eau.
     en: Soak the tapioca in a little water for 20 min.

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, sausage, onion caramel]}
 ingredients:
   - 500 g boerewors

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 6
 minutes: 150
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Couvrez d’eau les haricots rouges et attendez le lendemain.

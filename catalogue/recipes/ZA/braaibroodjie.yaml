@@ -6,6 +6,8 @@ type: main
 meals: [lunch]
 servings: 4
 minutes: 22
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [triangle caramel, tomato, cheese yellow]}
 ingredients:
   - 12 slice sliced_bread

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 110
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, eid_adha, ceremony]
+keeps: 1
 advance:
   hours: 4
   fr: Faites mariner le poulet au frais dans le lait fermenté avec l’ail, le gingembre, le garam masala, les piments fendus et du sel.
@@ -19,7 +22,7 @@ ingredients:
   - 5 clove garlic | pilé | pounded
   - 30 g ginger | râpé | grated
   - 2 tbsp garam_masala
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 450 g basmati_rice
   - 120 g lentils
   - 3 potato

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: sometimes
+keeps: 3
 art: {vessel: board, plating: crown, base: loaf, toppings: [meat rust, potato, carrot]}
 ingredients:
   - 550 g boneless_lamb | en cubes | cubed

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 310
+frequency: sometimes
+keeps: 7
+goes_with: [za-rooibos]
 art: {vessel: basket, plating: pile, toppings: [square tan]}
 ingredients:
   - 500 g wheat_flour

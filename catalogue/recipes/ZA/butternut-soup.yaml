@@ -6,6 +6,10 @@ summary:
 type: soup
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [za-sliced-bread]
 art: {vessel: bowl, plating: pool, sauce: creamy orange, finish: spice}
 ingredients:
   - 1 butternut

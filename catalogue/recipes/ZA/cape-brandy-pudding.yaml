@@ -7,6 +7,10 @@ type: dessert
 servings: 8
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [christmas]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake dark_brown, toppings: [date], finish: syrup}
 ingredients:
   - 220 g dates | dénoyautées et hachées | stoned and chopped

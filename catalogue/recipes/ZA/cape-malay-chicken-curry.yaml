@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+goes_with: [za-mango-atchar]
+starch: {side: ci-riz-blanc, dish: {fr: Curry de poulet du Cap, en: Cape Malay chicken curry}, alternatives: [za-roti, za-yellow-rice, za-stywe-pap]}
 art: {vessel: bowl, plating: beside, base: rice, sauce: onion gold, toppings: [drumstick, potato, cinnamon], finish: herbs}
 ingredients:
   - 800 g chicken_thigh
@@ -20,7 +24,7 @@ ingredients:
   - 1 tbsp garam_masala
   - 1 tsp turmeric
   - 2 tbsp vegetable_oil
-  - 280 g basmati_rice
+  - 280 g basmati_rice for_starch
   - salt
 steps:
   - fr: Faites dorer les oignons hachés 10 min dans l’huile avec la cannelle et la cardamome.
@@ -31,3 +35,4 @@ steps:
     en: Add the halved potatoes and water to come halfway. Simmer for 28 min, until they are yellow right through and the chicken juices run clear.
   - fr: Pendant ce temps, cuisez le riz basmati 11 min à l’eau bouillante et laissez-le sécher à couvert.
     en: Meanwhile, boil the basmati rice for 11 min and let it dry under a lid.
+    for_starch: true

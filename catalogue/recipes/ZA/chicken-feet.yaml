@@ -6,13 +6,17 @@ summary:
 type: starter
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [za-stywe-pap]
 art: {vessel: enamel, plating: pool, sauce: onion gold, toppings: [twist tan, chilli]}
 ingredients:
   - 700 g chicken_feet
   - 1 onion
   - 1 tomato
   - 1 tbsp curry_powder
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp vegetable_oil
   - salt
 steps:

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 55
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [square caramel]}
 ingredients:
   - 150 g oats

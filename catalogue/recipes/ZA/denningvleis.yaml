@@ -7,6 +7,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 110
 festive: true
+frequency: regional
+occasions: [eid_fitr, ceremony]
+keeps: 3
+freezes: true
+starch: {side: za-mashed-potato, dish: {fr: Denningvleis, en: Denningvleis}, alternatives: [za-yellow-rice, ci-riz-blanc]}
 art: {vessel: plate, plating: beside, base: mash cream, sauce: onion dark_brown, toppings: [chop]}
 ingredients:
   - 850 g lamb | jarret, en tranches | knuckle, sliced
@@ -18,8 +23,8 @@ ingredients:
   - 2 bay_leaf
   - 1 tbsp brown_sugar
   - 1 tbsp vegetable_oil
-  - 1 kg potato
-  - 0.25 tsp nutmeg
+  - 1 kg potato for_starch
+  - 0.25 tsp nutmeg for_starch
   - salt
 steps:
   - fr: Caramélisez les oignons émincés 15 min dans l’huile. Couchez l’agneau dessus avec l’ail, le piment de la Jamaïque, les clous de girofle et le laurier.
@@ -30,3 +35,4 @@ steps:
     en: Soften the tamarind in a little boiling water, strain it over the meat, add the brown sugar and reduce for 20 min.
   - fr: Pendant ce temps, cuisez les pommes de terre 20 min à l’eau et écrasez-les avec la muscade, pour recueillir la sauce.
     en: Meanwhile, boil the potatoes for 20 min and mash them with the nutmeg, to catch the sauce.
+    for_starch: true

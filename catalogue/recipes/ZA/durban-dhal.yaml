@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 3
+freezes: true
+goes_with: [za-mango-atchar]
+starch: {side: ci-riz-blanc, dish: {fr: Dhal de Durban, en: Durban dhal}, alternatives: [za-roti]}
 art: {vessel: bowl, plating: beside, base: rice, sauce: smooth yellow, toppings: [chilli, leaves], finish: spice}
 ingredients:
   - 220 g split_peas | jaunes | yellow
@@ -15,10 +20,10 @@ ingredients:
   - 4 clove garlic
   - 1 tsp mustard_seeds
   - 1 tsp cumin | en grains | whole
-  - 3 dried_chilli
+  - 3 dried_chilli optional
   - 1 sprig curry_leaves
   - 2 tbsp ghee
-  - 270 g rice
+  - 270 g rice for_starch
   - 1.2 l water | pour le dhal | for the dhal
   - salt
 steps:
@@ -26,7 +31,8 @@ steps:
     en: Cook the split peas in the water with the turmeric for 55 min, skimming, then whisk to a runny purée and season.
   - fr: Pendant ce temps, faites bouillir le riz 14 min et gardez-le au chaud dans sa passoire.
     en: Meanwhile, boil the rice for 14 min and keep it warm in its sieve.
+    for_starch: true
   - fr: Faites éclater les graines de moutarde dans le ghee. Ajoutez le cumin, les piments séchés, les feuilles de curry, l’oignon et l’ail émincés et dorez 6 min.
     en: Pop the mustard seeds in the ghee. Add the cumin, dried chillies, curry leaves and sliced onion and garlic and brown for 6 min.
-  - fr: Versez tout grésillant dans le dhal, laissez reposer 2 min à couvert et servez sur le riz.
-    en: Pour it, sizzling, into the dhal, leave, covered, for 2 min and serve over the rice.
+  - fr: Versez tout grésillant dans le dhal et laissez reposer 2 min à couvert.
+    en: Pour it, sizzling, into the dhal and leave, covered, for 2 min.

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: regional
+keeps: 2
+starch: {side: ci-riz-blanc, dish: {fr: Curry de poisson de Durban, en: Durban fish curry}, alternatives: [za-roti, za-uphuthu, za-sliced-bread]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth crimson orange, toppings: [fish_steak, aubergine, chilli green]}
 ingredients:
   - 650 g kingfish | en darnes | in steaks
@@ -18,7 +21,7 @@ ingredients:
   - 0.5 tsp fenugreek
   - 2 sprig curry_leaves
   - 3 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Dans une sauteuse, faites revenir 5 min dans l’huile le fenugrec, les feuilles de curry, l’oignon émincé et l’ail entier.
@@ -29,3 +32,4 @@ steps:
     en: Season, lay in the kingfish in one layer and simmer for 12 min, basting but not turning it.
   - fr: Pendant ce temps, cuisez le riz 12 min dans beaucoup d’eau et égouttez-le bien.
     en: Meanwhile, cook the rice in lots of water for 12 min and drain it well.
+    for_starch: true

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: skillet, plating: pile, toppings: [poached_egg, sausage, tomato, mushroom]}
 ingredients:
   - 300 g boerewors | fine | thin

@@ -6,7 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 55
+frequency: regional
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, chips yellow, tomato]}
 ingredients:
   - 1.5 baguette | large et tendre | wide and soft
@@ -18,12 +20,12 @@ ingredients:
   - 2 tomato
   - 0.25 lettuce
   - 3 tbsp ketchup
-  - 2 tsp chilli_paste
+  - 2 tsp chilli_paste optional
   - 750 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Taillez les pommes de terre en grosses frites et cuisez-les 12 min dans l’huile à 150 °C, tendres et pâles. Aspergez-les de vinaigre et salez.
-    en: Cut the potatoes into thick chips and cook them in the oil at 150 °C for 12 min, until soft and pale. Splash with the vinegar and season.
+  - fr: Taillez les pommes de terre en grosses frites et cuisez-les 12 min par fournée dans l’huile à 150 °C, tendres et pâles. Aspergez-les de vinaigre et salez.
+    en: Cut the potatoes into thick chips and cook them in the oil at 150 °C for 12 min per batch, until soft and pale. Splash with the vinegar and season.
   - fr: Saisissez le bœuf et l’oignon émincé 6 min dans un peu d’huile avec le garam masala, en déglaçant d’un trait d’eau.
     en: Sear the steak and sliced onion in a little oil with the garam masala for 6 min, loosening with a dash of water.
   - fr: Ouvrez la baguette et empilez-y laitue, tomates en rondelles, frites et viande.

@@ -5,11 +5,10 @@ summary:
   en: A ginger drink with bobbing raisins, made by the bucket for Christmas and weddings, here unfermented.
 type: drink
 servings: 8
-minutes: 10
-advance:
-  hours: 24
-  fr: Faites bouillir l’eau 15 min avec le gingembre et le sucre. Ajoutez les raisins secs et l’ananas, laissez refroidir et mettez au réfrigérateur.
-  en: Boil the water for 15 min with the ginger and sugar. Add the raisins and pineapple, leave to cool and refrigerate.
+minutes: 235
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 4
 art: {vessel: glass, plating: pool, sauce: clear tan, toppings: [raisin, ice]}
 ingredients:
   - 2.2 l water
@@ -19,6 +18,10 @@ ingredients:
   - 1 slice pineapple | en dés | diced
   - 2 lemon
 steps:
+  - fr: Faites bouillir l’eau 15 min avec le gingembre et le sucre.
+    en: Boil the water for 15 min with the ginger and sugar.
+  - fr: Ajoutez les raisins secs et l’ananas, refroidissez la casserole dans de l’eau froide et laissez infuser 3 h 30 au réfrigérateur.
+    en: Add the raisins and pineapple, cool the pan in cold water and leave to steep in the fridge for 3 h 30.
   - fr: Recueillez les raisins gonflés et passez le liquide à travers un linge.
     en: Scoop out the swollen raisins and pass the liquid through a cloth.
   - fr: Ajoutez le jus des citrons et goûtez ; la boisson doit piquer la gorge.

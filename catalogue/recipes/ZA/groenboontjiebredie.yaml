@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: sometimes
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky khaki, toppings: [green_beans, meat, potato]}
 ingredients:
   - 700 g lamb | poitrine, en morceaux | rib, in pieces

@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 5
 art: {vessel: clay, plating: pile, toppings: [biscuit cream, coconut]}
 ingredients:
   - 200 g wheat_flour

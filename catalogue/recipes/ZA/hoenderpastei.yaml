@@ -8,6 +8,12 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
+frequency: sometimes
+occasions: [christmas]
+keeps: 3
+freezes: true
+goes_with: [za-soetpatats]
+starch: {side: ci-riz-blanc, dish: {fr: Tourte au poulet du Cap, en: Old Cape chicken pie}, alternatives: [za-yellow-rice, za-mashed-potato]}
 art: {vessel: clay, plating: pool, base: pie gold}
 ingredients:
   - 1.4 kg chicken
@@ -18,7 +24,7 @@ ingredients:
   - 0.5 lemon
   - 3 egg
   - 300 g puff_pastry
-  - 360 g rice
+  - 360 g rice for_starch
   - 700 ml water | pour le poulet | for the chicken
   - salt
 steps:
@@ -32,3 +38,4 @@ steps:
     en: Cover with the puff pastry, cut a vent, glaze with the remaining egg and bake in a preheated oven at 200 °C for 30 min.
   - fr: Pendant ce temps, faites bouillir 15 min le riz qui accompagne la tourte.
     en: Meanwhile, boil the rice that goes with the pie for 15 min.
+    for_starch: true

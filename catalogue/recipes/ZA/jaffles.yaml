@@ -6,6 +6,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [patty caramel, tomato]}
 ingredients:
   - 8 slice sliced_bread

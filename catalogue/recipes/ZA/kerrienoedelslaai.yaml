@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 80
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, base: macaroni orange, toppings: [pepper green, onion]}
 ingredients:
   - 250 g macaroni

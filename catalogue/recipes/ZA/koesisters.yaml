@@ -5,7 +5,9 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 8
-minutes: 155
+minutes: 170
+frequency: regional
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [fritter brown, coconut], finish: sugar}
 ingredients:
   - 400 g wheat_flour
@@ -25,7 +27,7 @@ steps:
     en: Boil the potato for 15 min and mash it with the butter.
   - fr: Pétrissez-la avec la farine, la levure, le lait, la cannelle, le gingembre, l’anis, la cardamome et le quart du sucre. Laissez lever 1 h 30.
     en: Knead it with the flour, yeast, milk, cinnamon, ginger, aniseed, cardamom and a quarter of the sugar. Leave to rise for 1 h 30.
-  - fr: Formez de petits ovales, attendez 15 min et faites-les frire 5 min dans l’huile à 170 °C, bien bruns. Égouttez bien.
-    en: Shape small ovals, wait 15 min and fry them in the oil at 170 °C for 5 min, until deep brown. Drain well.
+  - fr: Formez de petits ovales, attendez 15 min et faites-les frire 5 min par fournée dans l’huile à 170 °C, bien bruns. Égouttez bien.
+    en: Shape small ovals, wait 15 min and fry them in the oil at 170 °C for 5 min per batch, until deep brown. Drain well.
   - fr: Faites bouillir le reste du sucre 6 min avec son volume d’eau. Retournez-y les beignets 1 min et couvrez-les de noix de coco râpée.
     en: Boil the remaining sugar with its own volume of water for 6 min. Turn the doughnuts in it for 1 min and shower with the desiccated coconut.

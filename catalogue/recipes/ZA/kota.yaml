@@ -6,7 +6,9 @@ summary:
 type: main
 meals: [lunch]
 servings: 4
-minutes: 40
+minutes: 50
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: beside, base: fries, toppings: [sandwich, sausage, poached_egg]}
 ingredients:
   - 500 g sliced_bread | non tranché | uncut
@@ -18,8 +20,8 @@ ingredients:
   - 700 ml vegetable_oil for_frying
   - salt
 steps:
-  - fr: Faites frire les pommes de terre en bâtons 10 min dans l’huile à 160 °C et salez-les. Plongez-y ensuite 6 min les saucisses entaillées.
-    en: Fry the potatoes, cut into chips, in the oil at 160 °C for 10 min and salt them. Then drop in the slashed sausages for 6 min.
+  - fr: Faites frire les pommes de terre en bâtons 10 min par fournée dans l’huile à 160 °C et salez-les. Plongez-y ensuite 6 min les saucisses entaillées.
+    en: Fry the potatoes, cut into chips, in the oil at 160 °C for 10 min per batch and salt them. Then drop in the slashed sausages for 6 min.
   - fr: Cuisez les œufs au plat 3 min dans une poêle à peine graissée.
     en: Fry the eggs for 3 min in a barely greased pan.
   - fr: Partagez le pain en blocs, découpez un bouchon de mie dans chacun et tartinez le creux de chutney.

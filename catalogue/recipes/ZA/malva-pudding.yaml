@@ -7,6 +7,10 @@ type: dessert
 servings: 8
 minutes: 65
 festive: true
+frequency: sometimes
+occasions: [christmas]
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: pool, base: bake brown, finish: syrup}
 ingredients:
   - 160 g wheat_flour

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 8
 minutes: 75
+frequency: sometimes
+keeps: 7
 advance:
   hours: 24
   fr: Coupez les mangues vertes en dés avec leur peau, mêlez-les au sel et au vinaigre et réfrigérez.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 65
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: board, plating: pile, toppings: [bread_slice yellow, corn]}
 ingredients:
   - 400 g sweetcorn

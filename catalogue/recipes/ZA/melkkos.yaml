@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge cream, toppings: [cinnamon], finish: spice}
 ingredients:
   - 1.1 l milk

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 190
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, base: cake cream, finish: spice}
 ingredients:
   - 200 g wheat_flour

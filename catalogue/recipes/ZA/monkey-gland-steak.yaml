@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: onion crimson, toppings: [chop dark_brown]}
 ingredients:
   - 4 beef_steak

@@ -1,19 +1,18 @@
-title: {fr: Morogo et ting, en: Morogo with ting}
-aliases: [thepe, ting ya mabele]
+title: {fr: Morogo et pap, en: Morogo with pap}
+aliases: [thepe]
 summary:
-  fr: Amarante sauvage à la pomme de terre, avec la pâte de sorgho fermenté des tables du Limpopo et du Nord-Ouest.
-  en: Wild amaranth with potato, beside the soured sorghum pap of Limpopo and North West tables.
+  fr: Amarante sauvage liée à la pomme de terre, mangée avec le pap ou le ting dans le Limpopo et le Nord-Ouest.
+  en: Wild amaranth bound with potato, eaten with pap or ting in Limpopo and the North West.
 type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
-advance:
-  hours: 48
-  fr: Mouillez la farine de sorgho de son volume d’eau tiède et laissez-la aigrir dans un récipient propre et couvert ; elle ne doit pas moisir.
-  en: Wet the sorghum flour with its own volume of lukewarm water and let it sour in a clean, covered tub; it must show no mould.
-art: {vessel: enamel, plating: beside, base: ball brown, sauce: leafy dark_green, toppings: [potato, tomato]}
+frequency: everyday
+keeps: 3
+starch: {side: za-stywe-pap, dish: {fr: Morogo, en: Morogo}, alternatives: [za-ting, za-uphuthu]}
+art: {vessel: enamel, plating: beside, base: ball white, sauce: leafy dark_green, toppings: [potato, tomato]}
 ingredients:
-  - 320 g sorghum_flour
+  - 340 g maize_flour for_starch
   - 600 g amaranth_leaves
   - 1 potato
   - 2 tomato
@@ -21,11 +20,12 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Versez le sorgho fermenté dans un volume égal d’eau bouillante, en fouettant, et cuisez ce ting 30 min à feu doux, jusqu’à ce qu’il soit ferme.
-    en: Whisk the soured sorghum into an equal volume of boiling water and cook this ting over low heat for 30 min, until stiff.
-  - fr: Pendant ce temps, cuisez l’amarante et la pomme de terre en dés 15 min dans un fond d’eau.
-    en: Meanwhile, cook the amaranth leaves and diced potato in a little water for 15 min.
-  - fr: Pendant ce temps, faites frire l’oignon et les tomates 8 min dans l’huile.
-    en: Meanwhile, fry the onion and tomatoes in the oil for 8 min.
-  - fr: Ajoutez-les aux feuilles, salez, écrasez la pomme de terre pour lier et servez avec le ting.
-    en: Add them to the leaves, season, crush the potato to bind and serve with the ting.
+  - fr: Cuisez l’amarante et la pomme de terre en dés 15 min dans un fond d’eau.
+    en: Cook the amaranth leaves and diced potato in a little water for 15 min.
+  - fr: Pendant ce temps, fouettez la farine de maïs dans deux fois son volume d’eau bouillante et laissez ce pap 25 min à couvert, sur feu doux.
+    en: Meanwhile, whisk the maize flour into twice its volume of boiling water and leave this pap covered over low heat for 25 min.
+    for_starch: true
+  - fr: Faites frire l’oignon et les tomates 8 min dans l’huile.
+    en: Fry the onion and tomatoes in the oil for 8 min.
+  - fr: Ajoutez-les aux feuilles, salez et écrasez la pomme de terre pour lier.
+    en: Add them to the leaves, season and crush the potato to bind.

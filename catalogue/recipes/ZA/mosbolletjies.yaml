@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 190
+frequency: rare
+keeps: 3
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun caramel, butter], finish: syrup}
 ingredients:
   - 500 g wheat_flour

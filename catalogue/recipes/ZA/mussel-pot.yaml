@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 0
 art: {vessel: pot, plating: pool, sauce: creamy cream, toppings: [mussel, bread_slice], finish: herbs}
 ingredients:
   - 1.6 kg mussels

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Boulettes en feuilles de chou, en: Oumens onder die kombers}, alternatives: [za-mashed-potato]}
 art: {vessel: plate, plating: beside, base: rice, sauce: clear caramel, toppings: [roll light_green]}
 ingredients:
   - 450 g minced_lamb
@@ -16,8 +20,8 @@ ingredients:
   - 1 egg
   - 0.5 tsp nutmeg
   - 1 tbsp vegetable_oil
-  - 280 g rice
-  - salt
+  - 280 g rice for_starch
+  - 0.75 tsp salt
 steps:
   - fr: Blanchissez les feuilles de chou 4 min et amincissez leur côte.
     en: Blanch the cabbage leaves for 4 min and pare down their ribs.
@@ -27,3 +31,4 @@ steps:
     en: Brown the remaining onions in the oil, pack the parcels on top, add water to come halfway and braise, covered, for 40 min.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau ; il boira le jus de braisage.
     en: Meanwhile, boil the rice for 15 min; it will soak up the braising juices.
+    for_starch: true

@@ -5,6 +5,8 @@ summary:
 type: side
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [patty orange, cinnamon], finish: sugar}
 ingredients:
   - 700 g pumpkin

@@ -5,6 +5,9 @@ summary:
 type: dessert
 servings: 6
 minutes: 65
+frequency: sometimes
+keeps: 1
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [roll gold, lime yellow], finish: spice}
 ingredients:
   - 250 g wheat_flour

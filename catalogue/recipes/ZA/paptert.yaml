@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 70
+frequency: sometimes
+keeps: 3
 art: {vessel: skillet, plating: pool, base: bake yellow, toppings: [tomato, mushroom]}
 ingredients:
   - 400 g maize_flour

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 2
+starch: {side: sn-pain, dish: {fr: Foies de volaille peri-peri, en: Peri-peri chicken livers}, alternatives: [za-stywe-pap, ci-riz-blanc]}
 art: {vessel: skillet, plating: pool, sauce: creamy rust, toppings: [meat dark_brown, chilli, bun]}
 ingredients:
   - 550 g chicken_liver
@@ -17,7 +20,7 @@ ingredients:
   - 70 ml cream
   - 0.5 lemon
   - 1 tbsp vegetable_oil
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Parez et épongez les foies de poulet. Saisissez-les 4 min dans l’huile très chaude et sortez-les.
@@ -26,5 +29,8 @@ steps:
     en: In their place soften the chopped onion, garlic and chillies with the paprika, then the grated tomatoes, 8 min altogether.
   - fr: Ajoutez la crème et les foies, salez et laissez frémir 5 min, jusqu’à ce qu’ils soient cuits à cœur.
     en: Add the cream and livers, season and simmer for 5 min, until they are cooked through.
-  - fr: Relevez d’un jus de citron et servez dans la poêle, avec les petits pains.
-    en: Sharpen with lemon juice and serve from the pan, with the bread rolls.
+  - fr: Relevez d’un jus de citron et servez dans la poêle.
+    en: Sharpen with lemon juice and serve from the pan.
+  - fr: Ouvrez les petits pains pour saucer.
+    en: Split the bread rolls for mopping up.
+    for_starch: true

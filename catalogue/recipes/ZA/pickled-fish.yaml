@@ -6,12 +6,11 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 20
+minutes: 245
 festive: true
-advance:
-  hours: 24
-  fr: Salez le poisson et poêlez-le 4 min par face dans l’huile, jusqu’à ce qu’il soit cuit à cœur. Faites bouillir 8 min les oignons avec le vinaigre, l’eau, le sucre, le curry, le curcuma et le laurier. Versez sur le poisson dans un plat en verre et réfrigérez.
-  en: Salt the fish and fry it in the oil for 4 min a side, until cooked through. Boil the onions for 8 min with the vinegar, water, sugar, curry powder, turmeric and bay leaves. Pour over the fish in a glass dish and refrigerate.
+frequency: sometimes
+occasions: [easter]
+keeps: 4
 art: {vessel: plate, plating: pool, sauce: onion yellow, toppings: [fish_steak gold, onion yellow, bread_slice]}
 ingredients:
   - 900 g white_fish_fillet | ferme, en portions | firm, in portions
@@ -26,8 +25,12 @@ ingredients:
   - 12 slice sliced_bread
   - salt
 steps:
-  - fr: Sortez le plat du réfrigérateur 15 min avant le repas ; la chair doit être jaune jusqu’au centre.
-    en: Take the dish from the fridge 15 min before the meal; the flesh should be yellow to the centre.
+  - fr: Salez le poisson et poêlez-le 4 min par face dans l’huile, jusqu’à ce qu’il soit cuit à cœur. Rangez-le dans un plat en verre.
+    en: Salt the fish and fry it in the oil for 4 min a side, until cooked through. Lay it in a glass dish.
+  - fr: Faites bouillir 8 min les oignons avec le vinaigre, l’eau, le sucre, le curry, le curcuma et le laurier, et versez sur le poisson.
+    en: Boil the onions for 8 min with the vinegar, water, sugar, curry powder, turmeric and bay leaves, and pour over the fish.
+  - fr: Laissez tiédir, couvrez et réfrigérez au moins 3 h 30. Le plat est bien meilleur le lendemain, quand la chair est jaune jusqu’au centre.
+    en: Cool a little, cover and refrigerate for at least 3 h 30. It is far better the next day, when the flesh is yellow to the centre.
   - fr: Soulevez les morceaux de poisson à la spatule et recouvrez-les d’oignons, en écartant le laurier.
     en: Lift out the pieces of fish with a spatula and heap the onions on them, leaving the bay behind.
   - fr: Servez froid, avec le pain de mie pour éponger la marinade.

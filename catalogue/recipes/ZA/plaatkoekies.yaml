@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [round_pancake caramel, butter], finish: syrup}
 ingredients:
   - 180 g wheat_flour

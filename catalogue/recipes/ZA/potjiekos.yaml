@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 235
 festive: true
+frequency: sometimes
+keeps: 3
+goes_with: [ci-riz-blanc, za-stywe-pap, za-roosterkoek]
 art: {vessel: pot, plating: pool, sauce: chunky dark_brown, toppings: [meat, potato, carrot, green_beans]}
 ingredients:
   - 1.5 kg oxtail

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 14
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear rust, toppings: [lime yellow]}
 ingredients:
   - 4 sachet rooibos

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 120
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: board, plating: pile, sauce: smooth orange, toppings: [bun tan, butter]}
 ingredients:
   - 420 g wheat_flour

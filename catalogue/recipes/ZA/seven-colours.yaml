@@ -8,6 +8,10 @@ meals: [lunch]
 servings: 6
 minutes: 85
 festive: true
+frequency: everyday
+occasions: [christmas, ceremony]
+keeps: 1
+goes_with: [za-gemere, za-malva-pudding]
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [drumstick, fruit_cubes purple, pumpkin, cabbage]}
 ingredients:
   - 1.4 kg chicken | en morceaux | in pieces

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [butter], finish: sugar}
 ingredients:
   - 190 g maize_flour

@@ -5,6 +5,9 @@ summary:
 type: side
 servings: 6
 minutes: 95
+frequency: rare
+occasions: [christmas]
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: creamy yellow, toppings: [onion white]}
 ingredients:
   - 750 g onion | grelots | pickling size

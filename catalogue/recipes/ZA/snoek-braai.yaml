@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 60
 festive: true
+frequency: regional
+keeps: 1
 art: {vessel: board, plating: beside, base: tubers orange, toppings: [fish gold, lime yellow]}
 ingredients:
   - 1.4 kg kingfish | ou snoek, ouvert à plat | or snoek, butterflied

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 60
+frequency: sometimes
+keeps: 3
 art: {vessel: pot, plating: pool, base: tubers caramel, toppings: [cinnamon], finish: syrup}
 ingredients:
   - 900 g sweet_potato

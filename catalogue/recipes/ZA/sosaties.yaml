@@ -7,10 +7,12 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 50
 festive: true
+frequency: sometimes
+keeps: 2
 advance:
   hours: 24
-  fr: Faites frémir 5 min les oignons en pétales avec le curry, la confiture, le vinaigre, le laurier et l’eau. Laissez refroidir et mettez-y l’agneau et les abricots secs, au frais.
-  en: Simmer the onion petals for 5 min with the curry powder, jam, vinegar, bay leaves and water. Cool, add the lamb and dried apricots and refrigerate.
+  fr: Mélangez le curry, la confiture, le vinaigre, le laurier et l’eau. Faites-y mariner au frais l’agneau, les oignons en pétales et les abricots secs.
+  en: Mix the curry powder, jam, vinegar, bay leaves and water. Marinate the lamb, onion petals and dried apricots in it in the fridge.
 art: {vessel: board, plating: pile, toppings: [skewer gold, corn, potato]}
 ingredients:
   - 650 g boneless_lamb | en cubes | cubed

@@ -5,6 +5,8 @@ summary:
 type: side
 servings: 6
 minutes: 150
+frequency: sometimes
+keeps: 4
 advance:
   hours: 8
   fr: Faites tremper les haricots blancs une nuit dans de l’eau froide.

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 30
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear caramel, toppings: [fritter cream, cinnamon], finish: spice}
 ingredients:
   - 150 g wheat_flour

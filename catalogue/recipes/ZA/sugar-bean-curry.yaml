@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [za-mango-atchar]
+starch: {side: za-roti, dish: {fr: Curry de haricots, en: Sugar bean curry}, alternatives: [ci-riz-blanc, za-uphuthu, za-sliced-bread, za-ujeqe]}
 advance:
   hours: 8
   fr: Laissez gonfler les haricots rouges dans trois fois leur volume d’eau.
@@ -20,9 +25,9 @@ ingredients:
   - 1.5 tbsp curry_powder
   - 2 sprig curry_leaves
   - 2 tbsp vegetable_oil
-  - 260 g wheat_flour
-  - 170 ml water | bouillante, pour les rotis | boiling, for the rotis
-  - 30 g butter
+  - 260 g wheat_flour for_starch
+  - 170 ml water for_starch | bouillante, pour les rotis | boiling, for the rotis
+  - 30 g butter for_starch
   - salt
 steps:
   - fr: Renouvelez l’eau des haricots, faites-les bouillir à feu vif 10 min, puis cuisez-les 1 h, jusqu’à ce qu’ils soient crémeux.
@@ -31,5 +36,7 @@ steps:
     en: Fry the onion, garlic and curry leaves in the oil, then the curry powder and grated tomatoes. Add the beans with a little of their water, season and simmer for 25 min.
   - fr: Pendant ce temps, ébouillantez la farine avec l’eau mesurée, pétrissez avec la moitié du beurre et étalez en disques minces.
     en: Meanwhile, scald the flour with the measured water, knead with half the butter and roll into thin discs.
+    for_starch: true
   - fr: Cuisez chaque roti 2 min sur une plaque chaude, en le retournant et en le lustrant du reste de beurre, et servez avec le curry.
     en: Cook each roti on a hot griddle for 2 min, flipping and brushing with the remaining butter, and serve with the curry.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 130
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Bredie à la tomate, en: Tomato bredie}, alternatives: [za-samp, za-stywe-pap]}
 art: {vessel: plate, plating: beside, base: rice, sauce: chunky crimson, toppings: [meat, potato, cinnamon]}
 ingredients:
   - 750 g lamb | collier | neck
@@ -17,7 +21,7 @@ ingredients:
   - 3 cloves
   - 2 tsp sugar
   - 1 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Faites brunir lentement les oignons 10 min dans l’huile avec la cannelle et les clous de girofle, puis le mouton 12 min.
@@ -28,3 +32,4 @@ steps:
     en: Push in the quartered potatoes, add the sugar and cook for 40 min, uncovering near the end for a dense, dark sauce.
   - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et servez-le sous le bredie.
     en: Meanwhile, boil the rice for 15 min, drain it and serve under the bredie.
+    for_starch: true

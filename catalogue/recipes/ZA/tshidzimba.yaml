@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 145
+frequency: regional
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Mettez à tremper le maïs concassé avec les pois bambara.

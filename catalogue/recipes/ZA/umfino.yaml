@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pool, base: mash light_green, toppings: [leaves, butter]}
 ingredients:
   - 500 g chard

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 10
   fr: Faites tremper le maïs concassé et les haricots rouges dans le même saladier.

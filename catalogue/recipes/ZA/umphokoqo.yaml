@@ -4,9 +4,11 @@ summary:
   fr: Miettes de maïs refroidies et noyées d’amasi, le repas xhosa des matins d’été.
   en: Cooled maize crumbs drowned in amasi, the Xhosa meal for summer mornings.
 type: breakfast
-meals: [breakfast, lunch]
+meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: beside, base: couscous cream, sauce: creamy white}
 ingredients:
   - 280 g maize_flour
