@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [cm-plantains-frits]
 art: {vessel: enamel, plating: beside, base: couscous cream, sauce: beans beige orange, toppings: [onion]}
 ingredients:
   - 340 g black_eyed_peas
@@ -15,7 +19,7 @@ ingredients:
   - 1 onion
   - 2 clove garlic
   - 1 bay_leaf
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - salt
 steps:
   - fr: Mettez le niébé dans quatre fois son volume d’eau et faites-le bouillir à plein feu 10 min.

@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: plate, plating: beside, base: baguette, sauce: creamy cream orange, toppings: [onion brown]}
 ingredients:
   - 280 g black_eyed_peas

@@ -5,6 +5,8 @@ summary:
 type: drink
 servings: 6
 minutes: 190
+frequency: sometimes
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: clear gold, toppings: [fruit_cubes yellow, ice]}
 ingredients:
   - 120 g fermented_maize_starch

@@ -8,9 +8,14 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 95
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: ng-pounded-yam, dish: {fr: Sauce arachide au mouton, en: Peanut sauce with mutton}, alternatives: [ci-riz-blanc, bj-telibo-nature, bj-pate-de-mais]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: smooth caramel orange, toppings: [meat, cheese]}
 ingredients:
-  - 1.8 kg yam
+  - 1.8 kg yam for_starch
   - 700 g lamb | en morceaux | in pieces
   - 200 g wagashi
   - 150 g peanut_paste
@@ -18,7 +23,7 @@ ingredients:
   - 1 onion
   - 3 clove garlic
   - 15 g ginger
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1.4 l water | pour la sauce | for the sauce
   - salt
 steps:
@@ -28,5 +33,7 @@ steps:
     en: Stir in the peanut butter and add the whole chillies and the rinsed, sliced wagashi. Simmer for 30 min; the sauce stays runny.
   - fr: Pendant ce temps, faites bouillir l’igname épluchée, en tronçons, 25 min sans sel.
     en: Meanwhile, boil the peeled yam in chunks, unsalted, for 25 min.
+    for_starch: true
   - fr: Pilez-la morceau par morceau 10 min, en mouillant le pilon, jusqu’à ce qu’elle claque et s’étire. Servez sans attendre avec la sauce.
     en: Pound it piece by piece for 10 min, wetting the pestle, until it smacks and stretches. Serve without delay with the sauce.
+    for_starch: true

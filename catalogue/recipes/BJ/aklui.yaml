@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [bj-yovo-doko, bj-ata-igname-frite]
 art: {vessel: calabash, plating: pool, base: porridge white, finish: sugar}
 ingredients:
   - 380 g fermented_maize_dough | mawè, bien essoré | mawè, well drained

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 2
 art: {vessel: plate, plating: beside, base: ball rust, sauce: onion red, toppings: [drumstick, chilli green]}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
@@ -19,7 +22,7 @@ ingredients:
   - 15 g ginger
   - 1 tbsp ground_crayfish
   - 3 tbsp palm_oil
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1.2 l water
   - salt
 steps:

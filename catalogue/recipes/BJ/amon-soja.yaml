@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+starch: {side: ci-riz-blanc, dish: {fr: Fromage de soja en friture, en: Soya cheese in fried tomato}, alternatives: [bj-pate-de-mais, bj-akassa-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: onion red, toppings: [square gold, chilli green]}
 ingredients:
   - 400 g tofu | ferme, en cubes | firm, cubed
@@ -14,9 +17,9 @@ ingredients:
   - 15 g ginger
   - 5 tomato | écrasées | crushed
   - 2 onion | émincés | sliced
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 3 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Pochez le tofu 8 min dans un peu d’eau bien salée avec l’ail et le gingembre pilés. Égouttez-le en gardant ce jus.
@@ -27,3 +30,4 @@ steps:
     en: Cook down the onions, tomatoes and chilli powder in the same pan for 15 min with a little of the liquid, returning the tofu halfway.
   - fr: Pendant ce temps, cuisez le riz 15 min à l’eau frémissante et servez-le égoutté sous la friture.
     en: Meanwhile, simmer the rice in water for 15 min and serve it drained under the sauce.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: beside, base: rice tan, sauce: minced crimson orange, toppings: [egg, beans brown]}
 ingredients:
   - 160 g black_eyed_peas | rouge | red
@@ -15,10 +17,10 @@ ingredients:
   - 6 tomato
   - 2 onion
   - 2 clove garlic
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 5 tbsp vegetable_oil
   - 4 egg
-  - 2 tbsp gari
+  - 2 tbsp gari optional
   - salt
 steps:
   - fr: Couvrez largement le niébé d’eau et faites-le bouillir vivement 10 min avec la potasse, puis 30 min à feu doux ; il doit rester entier.

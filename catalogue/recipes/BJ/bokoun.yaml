@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 130
+frequency: sometimes
+keeps: 2
 advance:
   hours: 12
   fr: Mettez le maïs sec à tremper la veille au soir.

@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [bj-yovo-doko]
 art: {vessel: bowl, plating: pool, base: porridge white, toppings: [peanut]}
 ingredients:
   - 160 g tapioca
@@ -13,7 +17,7 @@ ingredients:
   - 1 lemongrass
   - 3 tbsp sugar
   - 170 ml evaporated_milk
-  - 40 g roasted_peanuts
+  - 40 g roasted_peanuts optional
 steps:
   - fr: Laissez gonfler le tapioca 15 min dans un tiers de l’eau.
     en: Let the tapioca swell in a third of the water for 15 min.

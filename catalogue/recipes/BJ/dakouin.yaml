@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 0
 art: {vessel: clay, plating: crown, base: mash orange, toppings: [fish, tomato, onion, chilli green]}
 ingredients:
   - 900 g tilapia | nettoyés, coupés en deux | cleaned and halved
@@ -13,7 +15,7 @@ ingredients:
   - 4 tomato
   - 2 onion
   - 2 clove garlic
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 2 tbsp palm_oil
   - 1 l water | chaude | hot
   - salt

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 2
 art: {vessel: plate, plating: crown, base: mash orange, toppings: [beans brown, onion]}
 ingredients:
   - 220 g black_eyed_peas | rouge | red
   - 220 g maize_flour
   - 4 tbsp palm_oil
   - 1 onion | haché | chopped
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1.6 l water
   - salt
 steps:

@@ -5,6 +5,8 @@ summary:
 type: drink
 servings: 4
 minutes: 18
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: creamy cream}
 ingredients:
   - 4 lemongrass | avec leurs feuilles | with their leaves

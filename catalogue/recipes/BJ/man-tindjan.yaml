@@ -8,19 +8,23 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
+starch: {side: bj-pate-de-mais, dish: {fr: Man tindjan, en: Man tindjan}, alternatives: [bj-akassa-nature, ci-riz-blanc, bj-telibo-nature]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy dark_green red, toppings: [crab, cheese, smoked_fish]}
 ingredients:
   - 750 g gboma_leaves
-  - 500 g crab | nettoyés | cleaned
+  - 500 g crab optional | nettoyés | cleaned
   - 200 g smoked_fish | sans arêtes | boned
   - 200 g wagashi | en cubes | cubed
   - 80 g egusi | moulues | ground
   - 4 tomato
   - 1 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp soumbala | afitin | afitin
   - 5 tbsp palm_oil
-  - 480 g maize_flour
+  - 480 g maize_flour for_starch
   - salt
 steps:
   - fr: Émincez les feuilles de gboma, faites-les bouillir 12 min et essorez-les entre vos mains.
@@ -33,3 +37,4 @@ steps:
     en: Fold in the leaves and wagashi, season and leave over low heat for 12 min; the sauce should be dense.
   - fr: Pendant ce temps, mesurez deux volumes d’eau pour un de farine de maïs. Délayez-y le quart de la farine et faites bouillir, puis ajoutez le reste et tournez 12 min. Servez cette pâte avec la sauce.
     en: Meanwhile, measure two volumes of water for one of maize flour. Mix in a quarter of the flour and bring to the boil, then add the rest and stir for 12 min. Serve this dough with the sauce.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: beside, base: ball beige, toppings: [meat caramel, onion purple, chilli green]}
 ingredients:
   - 700 g pork | échine, en morceaux | neck, in pieces
@@ -16,7 +18,7 @@ ingredients:
   - 2 bay_leaf
   - 1 tsp black_pepper
   - 1 red_onion
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 1 l water
   - salt
 steps:

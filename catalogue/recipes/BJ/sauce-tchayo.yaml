@@ -7,16 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: bj-pate-de-mais, dish: {fr: Sauce tchayo, en: Tchayo sauce}, alternatives: [ng-pounded-yam, bj-akassa-nature]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: leafy dark_green orange, toppings: [smoked_fish]}
 ingredients:
   - 300 g scent_leaf
   - 200 g smoked_fish | émietté, sans arêtes | flaked, bones removed
   - 3 tomato
   - 1 onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 tbsp soumbala | afitin | afitin
   - 3 tbsp palm_oil
-  - 300 g maize_flour
+  - 300 g maize_flour for_starch
   - salt
 steps:
   - fr: Ciselez le basilic africain, froissez-le dans l’eau et blanchissez-le 5 min pour adoucir son parfum.
@@ -27,3 +31,4 @@ steps:
     en: Add the smoked fish and squeezed leaves, season and let them stew over low heat for 12 min.
   - fr: Pendant ce temps, délayez la farine de maïs dans deux fois son volume d’eau et faites-la prendre 15 min sur le feu en la battant. Servez-la avec la sauce.
     en: Meanwhile, mix the maize flour with twice its volume of water and beat it over the heat for 15 min until stiff. Serve it with the sauce.
+    for_starch: true

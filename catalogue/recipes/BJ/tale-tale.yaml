@@ -4,7 +4,9 @@ summary:
   en: Soft fritters of mashed banana, the four o’clock snack in Porto-Novo.
 type: snack
 servings: 4
-minutes: 25
+minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [patty brown, banana]}
 ingredients:
   - 4 banana | très mûres | very ripe
@@ -17,5 +19,5 @@ steps:
     en: Squash the bananas by hand, keeping some small lumps.
   - fr: Ajoutez la farine, la levure chimique et le sel ; la pâte doit tout juste tenir dans la cuillère.
     en: Add the flour, baking powder and salt; the batter should only just stay on the spoon.
-  - fr: Faites-en frire des cuillerées un peu aplaties 5 min dans l’huile à 165 °C, jusqu’à obtenir un brun acajou des deux côtés. Égouttez bien.
-    en: Fry slightly flattened spoonfuls in the oil at 165 °C for 5 min, until mahogany on both sides. Drain well.
+  - fr: Faites-en frire des cuillerées un peu aplaties 5 min par fournée dans l’huile à 165 °C, jusqu’à obtenir un brun acajou des deux côtés. Égouttez bien.
+    en: Fry slightly flattened spoonfuls in the oil at 165 °C for 5 min per batch, until mahogany on both sides. Drain well.

@@ -6,13 +6,16 @@ summary:
 type: starter
 servings: 4
 minutes: 85
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
 art: {vessel: board, plating: pile, toppings: [skewer brown, onion purple], finish: spice}
 ingredients:
   - 600 g boneless_lamb
   - 3 clove garlic
   - 20 g ginger
   - 1 tbsp peanut_oil
-  - 2 tbsp suya_spice
+  - 2 tbsp suya_spice optional
   - 1 red_onion
   - salt
 steps:

@@ -7,14 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+starch: {side: bj-telibo-nature, dish: {fr: Sauce crincrin, en: Crincrin sauce}, alternatives: [bj-pate-de-mais, bj-akassa-nature, bj-lafou]}
 art: {vessel: enamel, plating: beside, base: ball dark_brown, sauce: leafy green, toppings: [smoked_fish, chilli green]}
 ingredients:
-  - 320 g yam_flour | de cossettes | from dried chips
+  - 320 g yam_flour for_starch | de cossettes | from dried chips
   - 300 g jute_leaves | effeuillées | picked
   - 200 g smoked_fish | sans arêtes | boned
   - 20 g dried_shrimp
   - 1 tbsp soumbala | afitin | afitin
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 pinch potash
   - 450 ml water | pour la sauce | for the sauce
   - salt
@@ -25,5 +28,7 @@ steps:
     en: Add the smoked fish, dried shrimp, locust beans and slit chillies. Season and leave on a low flame for 10 min, uncovered.
   - fr: Pendant ce temps, versez la farine d’igname dans le double de son volume d’eau bouillante et écrasez-la 8 min contre la paroi, jusqu’à ce qu’elle soit sombre et élastique.
     en: Meanwhile, pour the yam flour into double its volume of boiling water and work it against the side for 8 min, until dark and elastic.
+    for_starch: true
   - fr: Servez la pâte en boules et la sauce dans un bol à part.
     en: Serve the dough in balls and the sauce in a bowl of its own.
+    for_starch: true

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: pile, toppings: [square beige, onion brown], finish: spice}
 ingredients:
   - 250 g cowpea_flour
@@ -14,8 +16,8 @@ ingredients:
   - 400 ml water
   - 3 tbsp peanut_oil
   - 1 onion
-  - 1 tsp chilli_powder
-  - salt
+  - 1 tsp chilli_powder optional
+  - 0.75 tsp salt
 steps:
   - fr: Fouettez 8 min la farine de niébé et la farine d’igname avec l’eau et la potasse, jusqu’à ce que la pâte pâlisse et gonfle.
     en: Whisk the bean flour and yam flour with the water and potash for 8 min, until the batter pales and swells.

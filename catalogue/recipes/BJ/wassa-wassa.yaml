@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: crown, base: couscous dark_brown, toppings: [cheese gold, onion, chilli]}
 ingredients:
   - 360 g yam_flour | de cossettes | from dried chips
   - 240 g wagashi | en tranches | sliced
   - 2 onion
   - 4 tbsp vegetable_oil
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Aspergez la farine d’igname d’eau, peu à peu, en la roulant sous la paume jusqu’à former de petits grains.

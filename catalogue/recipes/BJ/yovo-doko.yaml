@@ -6,7 +6,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 30
+minutes: 35
+frequency: sometimes
+keeps: 1
+goes_with: [bj-aklui]
 advance:
   hours: 8
   fr: La veille, battez la farine, la levure, l’eau, le sel et les trois quarts du sucre en pâte molle. Couvrez et laissez lever au réfrigérateur.
@@ -24,5 +27,5 @@ steps:
     en: Slap the batter against the basin for 2 min to deflate it and make it stringy.
   - fr: Prélevez-en des boules du bout de vos doigts mouillés et posez-les dans l’huile à 175 °C.
     en: Pluck off balls with wet fingertips and ease them into the oil at 175 °C.
-  - fr: Arrosez-les à l’écumoire 6 min, jusqu’à ce qu’elles soient bien rousses, puis saupoudrez-les du reste de sucre.
-    en: Baste them with a skimmer for 6 min, until deep russet, then sprinkle with the remaining sugar.
+  - fr: Arrosez-les à l’écumoire 6 min par fournée, jusqu’à ce qu’elles soient bien rousses, puis saupoudrez-les du reste de sucre.
+    en: Baste them with a skimmer for 6 min per batch, until deep russet, then sprinkle with the remaining sugar.

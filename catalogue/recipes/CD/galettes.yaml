@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 80
+frequency: sometimes
+occasions: [christmas]
+keeps: 7
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [biscuit gold]}
 ingredients:
   - 500 g wheat_flour

@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 6
 minutes: 85
+frequency: sometimes
+keeps: 1
+goes_with: [cd-chikwangue, cm-plantains-frits]
 art: {vessel: board, plating: pile, toppings: [skewer brown, chilli]}
 ingredients:
   - 700 g beef_steak
@@ -15,7 +18,7 @@ ingredients:
   - 1 pinch nutmeg
   - 2 onion
   - 2 tbsp vegetable_oil
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Coupez le bœuf en petits cubes et laissez-le 1 h au frais avec la moutarde, l’huile, la muscade, l’ail et le gingembre râpés.

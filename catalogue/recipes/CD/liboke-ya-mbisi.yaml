@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: sometimes
+keeps: 1
+starch: {side: cd-chikwangue, dish: {fr: Liboke ya mbisi, en: Liboke ya mbisi}, alternatives: [cd-fufu-mais-manioc, cm-plantains-bouillis]}
 art: {vessel: leaf, plating: beside, base: sticks, sauce: clear orange, toppings: [fish_steak, tomato, chilli]}
 ingredients:
   - 900 g catfish | en tronçons | in chunks
@@ -16,10 +19,10 @@ ingredients:
   - 4 spring_onion
   - 3 clove garlic
   - 2 sprig celery
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 lemon
   - 4 banana_leaf
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Lavez le poisson-chat avec le jus du citron, rincez-le et salez-le.
@@ -30,5 +33,8 @@ steps:
     en: Stack several layers of fire-wilted banana leaf, fill, add a dash of water and knot into bundles.
   - fr: Posez-les 35 min sur une grille au-dessus de braises douces, ou au four préchauffé à 200 °C. La feuille extérieure noircit et le jus bout à l’intérieur. La chair doit se détacher de l’arête.
     en: Set them for 35 min on a rack over gentle embers, or in a preheated oven at 200 °C. The outer leaf blackens and the juices boil inside. The flesh should come away from the bone.
-  - fr: Coupez le lien et mangez à même la feuille, avec les bâtons de manioc.
-    en: Cut the tie and eat straight from the leaf, with the cassava sticks.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec le liboke.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the liboke.
+    for_starch: true
+  - fr: Coupez le lien et mangez à même la feuille.
+    en: Cut the tie and eat straight from the leaf.

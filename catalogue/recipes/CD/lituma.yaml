@@ -5,6 +5,8 @@ summary:
 type: side
 servings: 6
 minutes: 60
+frequency: regional
+keeps: 1
 art: {vessel: leaf, plating: beside, base: ball gold}
 ingredients:
   - 3 ripe_plantain

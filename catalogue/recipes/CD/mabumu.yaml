@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 150
+frequency: sometimes
+keeps: 2
+freezes: true
+starch: {side: cd-fufu-de-manioc, dish: {fr: Mabumu, en: Mabumu}, alternatives: [cd-chikwangue, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: ball beige, sauce: chunky red, toppings: [meat beige, pepper green]}
 ingredients:
   - 800 g tripe | blanchies | blanched
@@ -16,7 +20,7 @@ ingredients:
   - 25 g ginger
   - 1 tin tinned_tomatoes
   - 2 tbsp vegetable_oil
-  - 300 g cassava_flour
+  - 300 g cassava_flour for_starch
   - salt
 steps:
   - fr: Cuisez les tripes 1 h 40 à l’eau salée avec le laurier, puis taillez-les en lanières.
@@ -27,3 +31,4 @@ steps:
     en: Add the tomatoes and a ladle of cooking water, and let the sauce cling to the tripe for 25 min over low heat.
   - fr: Pendant ce temps, versez la farine de manioc dans une fois et demie son volume d’eau bouillante et battez-la 8 min à feu doux. Servez ce fufu, lisse et ferme, avec les tripes.
     en: Meanwhile, pour the cassava flour into one and a half times its volume of boiling water and beat for 8 min over low heat. Serve this fufu, smooth and firm, with the tripe.
+    for_starch: true

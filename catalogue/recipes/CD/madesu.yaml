@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 110
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Madesu, en: Madesu}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue]}
 advance:
   hours: 8
   fr: Triez les haricots blancs et laissez-les tremper jusqu’au lendemain.
@@ -21,7 +25,7 @@ ingredients:
   - 2 bay_leaf
   - 0.5 tsp nutmeg
   - 3 tbsp vegetable_oil
-  - 420 g rice
+  - 420 g rice for_starch
   - salt
 steps:
   - fr: Dans une eau fraîche, donnez aux haricots 10 min de forte ébullition, puis 1 h de cuisson douce avec le laurier.
@@ -32,3 +36,4 @@ steps:
     en: Pour over the beans, barely covered by their water, add the nutmeg and salt and let it thicken for 20 min.
   - fr: Pendant ce temps, couvrez le riz d’eau sur une phalange et cuisez-le 18 min à feu doux. Servez-le noyé de haricots.
     en: Meanwhile, cover the rice with water by one finger joint and cook it for 18 min over low heat. Serve it swamped with beans.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [ceremony, christmas]
+keeps: 2
+starch: {side: cm-plantains-bouillis, dish: {fr: Makayabu, en: Makayabu}, alternatives: [cd-chikwangue, cd-fufu-mais-manioc]}
 advance:
   hours: 24
   fr: Dessalez la morue en morceaux au réfrigérateur, dans de l’eau changée plusieurs fois.
@@ -20,7 +24,7 @@ ingredients:
   - 2 tomato
   - 3 clove garlic
   - 5 tbsp vegetable_oil
-  - 4 ripe_plantain
+  - 4 ripe_plantain for_starch
 steps:
   - fr: Pochez la morue 5 min, égouttez-la et séchez-la soigneusement.
     en: Poach the salt cod for 5 min, drain and dry it carefully.
@@ -30,3 +34,4 @@ steps:
     en: Bury it under the sliced onions, green pepper, red pepper, tomatoes and garlic. Cover and let them soften for 18 min over low heat.
   - fr: Pendant ce temps, attendrissez les plantains pelés 15 min à l’eau bouillante, puis servez-les arrosés du jus de la poêle.
     en: Meanwhile, boil the peeled plantains for 15 min, then serve them moistened with the pan juices.
+    for_starch: true

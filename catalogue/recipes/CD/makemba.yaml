@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [whole_plantain yellow, peanut]}
 ingredients:
   - 4 ripe_plantain

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
+starch: {side: cd-chikwangue, dish: {fr: Matembele, en: Congolese matembele}, alternatives: [cd-fufu-mais-manioc, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy dark_green orange, toppings: [tomato]}
 ingredients:
   - 700 g sweet_potato_leaves
@@ -15,7 +18,7 @@ ingredients:
   - 3 clove garlic
   - 1 pinch nutmeg
   - 3 tbsp palm_oil
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Effeuillez les tiges, lavez les feuilles de patate douce à grande eau et coupez-les grossièrement.
@@ -24,5 +27,6 @@ steps:
     en: Lightly colour the onion and garlic in the palm oil for 3 min, then crush in the tomatoes for 4 min.
   - fr: Entassez les feuilles par-dessus, ajoutez la muscade et du sel, et retournez-les 8 min à découvert, jusqu’à ce qu’elles soient soyeuses.
     en: Heap the leaves on top, add the nutmeg and salt, and turn them uncovered for 8 min, until silky.
-  - fr: Partagez les bâtons de manioc et servez avec le jus de cuisson.
-    en: Share out the cassava sticks and serve with the cooking juices.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec les matembele et leur jus.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the matembele and its juices.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Mayebo, en: Mayebo}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: chunky brown, toppings: [mushroom brown, pepper green]}
 ingredients:
   - 100 g dried_mushrooms
@@ -16,7 +20,7 @@ ingredients:
   - 2 clove garlic
   - 1 pinch nutmeg
   - 3 tbsp palm_oil
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Laissez les champignons séchés gonfler 30 min dans de l’eau chaude, puis lavez-les jusqu’à ce qu’il n’y ait plus de sable.
@@ -27,3 +31,4 @@ steps:
     en: Fry them for 7 min in the palm oil with the onions, green pepper and garlic. Add the crushed tomatoes, nutmeg, salt and water to halfway, and simmer for 22 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à feu doux et à couvert, dans deux fois son volume d’eau. Nappez-le des champignons.
     en: Meanwhile, cook the rice for 18 min, covered and over low heat, in twice its volume of water. Spoon the mushrooms over it.
+    for_starch: true

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 2
+starch: {side: cd-fufu-de-manioc, dish: {fr: Mbinzo, en: Mbinzo}, alternatives: [cd-chikwangue, cd-fufu-mais-manioc]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy rust, toppings: [prawn dark_brown, chilli]}
 ingredients:
   - 180 g dried_caterpillars
@@ -16,7 +19,7 @@ ingredients:
   - 60 g peanut_paste
   - 2 tbsp palm_oil
   - 400 ml water
-  - 320 g cassava_flour
+  - 320 g cassava_flour for_starch
   - salt
 steps:
   - fr: Réhydratez les chenilles 20 min dans de l’eau chaude, lavez-les bien, puis faites-les bouillir 20 min et égouttez-les.
@@ -27,3 +30,4 @@ steps:
     en: Add the peanut butter mixed with the water, season and reduce for 20 min, until they are tender.
   - fr: Pendant ce temps, jetez la farine de manioc dans une fois et demie son volume d’eau bouillante et malaxez 8 min à feu doux pour faire le fufu.
     en: Meanwhile, tip the cassava flour into one and a half times its volume of boiling water and work it for 8 min over low heat to make the fufu.
+    for_starch: true

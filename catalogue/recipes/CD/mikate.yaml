@@ -6,7 +6,9 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 150
+minutes: 155
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pile, sauce: creamy tan, toppings: [fritter gold]}
 ingredients:
   - 380 g wheat_flour
@@ -22,7 +24,7 @@ steps:
     en: Leave the yeast to froth for 5 min in the water with the sugar and vanilla sugar.
   - fr: Ajoutez la farine et le sel et claquez la pâte contre le bol jusqu’à ce qu’elle s’étire. Laissez-la tripler 2 h sous un linge.
     en: Add the flour and salt and slap the batter against the bowl until it stretches. Let it triple for 2 h under a cloth.
-  - fr: La main mouillée, laissez tomber des boulettes dans l’huile à 170 °C. Faites-les rouler 5 min, jusqu’à ce qu’elles soient brun doré.
-    en: With a wet hand, drop small balls into the oil at 170 °C. Keep them rolling for 5 min, until golden brown.
+  - fr: La main mouillée, laissez tomber des boulettes dans l’huile à 170 °C. Faites-les rouler 5 min par fournée, jusqu’à ce qu’elles soient brun doré.
+    en: With a wet hand, drop small balls into the oil at 170 °C. Keep them rolling for 5 min per batch, until golden brown.
   - fr: Servez chaud, avec la pâte d’arachide dans une coupelle.
     en: Serve hot, with the peanut butter in a small dish.

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 120
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [cm-plantains-frits]
 art: {vessel: board, plating: beside, base: sticks, toppings: [meat brown, onion, chilli], finish: spice}
 ingredients:
   - 1.1 kg goat | épaule et côtes | shoulder and ribs
@@ -15,7 +18,7 @@ ingredients:
   - 4 clove garlic
   - 1 stock_cube
   - 2 tbsp vegetable_oil
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cm-plantains-bouillis, dish: {fr: Saka-madesu, en: Saka-madesu}, alternatives: [ci-riz-blanc, cd-chikwangue, cd-fufu-mais-manioc]}
 art: {vessel: clay, plating: beside, base: tubers gold, sauce: leafy dark_green orange, toppings: [beans cream]}
 ingredients:
   - 450 g cassava_leaves | pilées | pounded
@@ -16,7 +20,7 @@ ingredients:
   - 3 clove garlic
   - 4 tbsp palm_oil
   - 900 ml water
-  - 3 ripe_plantain
+  - 3 ripe_plantain for_starch
   - salt
 steps:
   - fr: Laissez les feuilles de manioc bouillir 45 min dans l’eau, sans couvercle, avec le poireau et l’ail hachés.
@@ -27,3 +31,4 @@ steps:
     en: Combine beans and leaves, season and simmer for 22 min, until the water has gone.
   - fr: Pendant ce temps, cuisez les plantains 18 min à l’eau. Pelez-les et coupez-les en tronçons autour du plat.
     en: Meanwhile, boil the plantains for 18 min. Peel them and cut into chunks around the dish.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 115
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: cd-chikwangue, dish: {fr: Pondu, en: Pondu}, alternatives: [cd-fufu-mais-manioc, ci-riz-blanc, cm-plantains-bouillis, cd-lituma]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy dark_green orange}
 ingredients:
   - 900 g cassava_leaves | pilées | pounded
@@ -18,7 +22,7 @@ ingredients:
   - 7 tbsp palm_oil
   - 2 tin tinned_sardines
   - 1.3 l water
-  - 6 cassava_stick | chikwangue, déjà cuits, à réchauffer à la vapeur | chikwangue, ready-cooked, to warm in a steamer
+  - 6 cassava_stick for_starch | chikwangue, déjà cuits, à réchauffer à la vapeur | chikwangue, ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Mettez les feuilles de manioc dans l’eau et faites-les bouillir 40 min à découvert.
@@ -29,5 +33,6 @@ steps:
     en: Heat the palm oil separately and pour it carefully over the leaves.
   - fr: Écrasez-y les sardines et laissez réduire 25 min à feu doux, jusqu’à ce que le pondu soit sombre et fondant.
     en: Mash in the sardines and reduce for 25 min over low heat, until the pondu is dark and soft.
-  - fr: Servez avec les bâtons de manioc coupés en rondelles épaisses.
-    en: Serve with the cassava sticks cut into thick rounds.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec le pondu.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the pondu.
+    for_starch: true

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [cd-mikate]
 art: {vessel: bowl, plating: pool, base: porridge beige, finish: sugar}
 ingredients:
   - 160 g maize_flour

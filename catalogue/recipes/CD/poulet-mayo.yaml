@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 1
+goes_with: [cm-plantains-frits]
 art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy gold, toppings: [drumstick, onion, pepper green]}
 ingredients:
   - 900 g chicken_thigh
@@ -16,7 +19,7 @@ ingredients:
   - 5 tbsp mayonnaise
   - 2 onion
   - 1 green_pepper
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Entaillez les cuisses de poulet et enduisez-les de l’ail, du gingembre et du cube pilés ensemble.

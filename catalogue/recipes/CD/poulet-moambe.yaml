@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Poulet à la moambe, en: Moambe chicken}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue, cm-plantains-bouillis]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust orange, toppings: [drumstick, plantain, chilli]}
 ingredients:
   - 1.5 kg chicken | découpé | jointed
@@ -17,11 +22,11 @@ ingredients:
   - 4 clove garlic
   - 2 bay_leaf
   - 0.5 tsp nutmeg
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp vegetable_oil
   - 600 ml water
-  - 380 g rice
-  - 2 ripe_plantain
+  - 380 g rice for_starch
+  - 2 ripe_plantain for_starch
   - salt
 steps:
   - fr: Frottez le poulet de sel, de muscade et d’ail pilé, puis faites-le dorer 12 min dans l’huile, peau dessous pour commencer.
@@ -30,7 +35,8 @@ steps:
     en: Add the chopped onions and tomatoes and let them soften for 6 min.
   - fr: Versez la pulpe de noix de palme et l’eau, avec le laurier et le piment entier. Laissez mijoter 50 min à demi couvert, jusqu’à ce qu’un cercle rouge borde la sauce et que le jus du poulet soit clair.
     en: Pour in the palm nut pulp and water, with the bay leaves and whole Scotch bonnet. Simmer half covered for 50 min, until a red ring edges the sauce and the chicken juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée. Faites bouillir à part les plantains pelés, en tronçons, jusqu’à ce qu’ils soient tendres.
-    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water. Boil the peeled plantains separately, in chunks, until tender.
-  - fr: Dégraissez un peu la moambe et servez-la entre le riz et les plantains.
-    en: Skim a little fat from the moambe and serve it between the rice and plantains.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée. Faites bouillir à part les plantains pelés, en tronçons, jusqu’à ce qu’ils soient tendres. Servez-les avec la moambe.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water. Boil the peeled plantains separately, in chunks, until tender. Serve both with the moambe.
+    for_starch: true
+  - fr: Dégraissez un peu la moambe avant de servir.
+    en: Skim a little fat from the moambe before serving.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Supu ya soso, en: Supu ya soso}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [drumstick gold], finish: herbs}
 ingredients:
   - 1.1 kg chicken | fermier, en morceaux | free-range, in pieces
@@ -18,7 +22,7 @@ ingredients:
   - 0.5 tsp nutmeg
   - 3 tbsp vegetable_oil
   - 800 ml water
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Pochez le poulet 35 min dans l’eau salée avec le céleri, l’ail et le laurier, jusqu’à ce que son jus soit clair. Gardez le bouillon.
@@ -29,3 +33,4 @@ steps:
     en: Fry the chopped onion, tomato purée and nutmeg for 5 min, then pour in the broth. Return the chicken and cook for 20 min.
   - fr: Pendant ce temps, laissez le riz absorber deux fois son volume d’eau, 18 min environ. Arrosez-le généreusement de sauce.
     en: Meanwhile, let the rice absorb twice its volume of water, about 18 min. Ladle plenty of sauce over it.
+    for_starch: true

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+starch: {side: cd-fufu-de-semoule, dish: {fr: Mpiodi en sauce tomate, en: Mpiodi in tomato sauce}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: onion red, toppings: [fish brown]}
 ingredients:
   - 3 mackerel | vidés, à défaut de chinchards | gutted, in place of horse mackerel
@@ -16,7 +19,7 @@ ingredients:
   - 1 pinch nutmeg
   - 4 tbsp vegetable_oil
   - 300 ml water
-  - 320 g fine_semolina
+  - 320 g fine_semolina for_starch
   - salt
 steps:
   - fr: Coupez les maquereaux en deux, incisez-les, salez-les et faites-les frire 9 min dans l’huile. Réservez.
@@ -25,5 +28,7 @@ steps:
     en: In the same pan, stir the onions, garlic and tomato purée for 4 min. Add the water, nutmeg and fish and simmer for 10 min.
   - fr: Pendant ce temps, versez la semoule dans deux fois son volume d’eau bouillante et battez 8 min à la spatule, jusqu’à obtenir un fufu compact.
     en: Meanwhile, pour the semolina into twice its volume of boiling water and beat with a paddle for 8 min, to a compact fufu.
+    for_starch: true
   - fr: Façonnez une boule par assiette et posez le poisson et sa sauce à côté.
     en: Shape a ball for each plate and set the fish and its sauce alongside.
+    for_starch: true

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [cf-makara]
 art: {vessel: enamel, plating: pool, base: porridge beige, toppings: [lime yellow]}
 ingredients:
   - 170 g rice

@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 30
 festive: true
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: tubers gold, toppings: [fish_steak orange, chilli, lime yellow]}
 ingredients:
   - 4 slice capitaine

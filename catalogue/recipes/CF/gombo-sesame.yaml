@@ -7,14 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+starch: {side: td-boule-de-sorgho, dish: {fr: Gombo au sésame, en: Okra with sesame}, alternatives: [cf-gozo, td-boule-de-mil]}
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: okra khaki, toppings: [okra], finish: sesame}
 ingredients:
   - 450 g okra
   - 100 g sesame_seeds
   - 1 onion
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 600 ml water
-  - 320 g sorghum_flour
+  - 320 g sorghum_flour for_starch
   - salt
 steps:
   - fr: Grillez le sésame 4 min, jusqu’à ce qu’il saute, et écrasez-le en pâte avec le piment.
@@ -25,3 +28,4 @@ steps:
     en: Stir in the sesame paste, season and simmer for 12 min.
   - fr: Pendant ce temps, tournez la farine de sorgho 12 min dans une fois et demie son volume d’eau bouillante, et servez cette boule avec la sauce.
     en: Meanwhile, turn the sorghum flour for 12 min in one and a half times its volume of boiling water, and serve this ball with the sauce.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball cream}
 ingredients:
   - 360 g cassava_flour

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cf-gozo, dish: {fr: Koko à la viande, en: Koko with beef}, alternatives: [cd-chikwangue, cm-plantains-bouillis]}
 art: {vessel: enamel, plating: beside, base: ball beige, sauce: leafy khaki gold, toppings: [meat]}
 ingredients:
   - 550 g beef | en morceaux | in pieces
@@ -17,7 +21,7 @@ ingredients:
   - 3 clove garlic
   - 1 stock_cube
   - 2 tbsp vegetable_oil
-  - 320 g cassava_flour
+  - 320 g cassava_flour for_starch
 steps:
   - fr: Faites bien brunir le bœuf dans l’huile, 10 min, puis ajoutez les oignons, l’ail et les tomates hachés.
     en: Brown the beef thoroughly in the oil for 10 min, then add the chopped onions, garlic and tomatoes.
@@ -25,7 +29,8 @@ steps:
     en: Cover with water, crumble in the stock cube and simmer for 1 h, until the sauce has halved.
   - fr: Délayez la pâte d’arachide dans de l’eau chaude, versez-la sur la viande et laissez frémir 15 min en remuant.
     en: Thin the peanut butter with hot water, pour it over the meat and simmer for 15 min, stirring.
-  - fr: Faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante.
-    en: Make the gozo by turning the cassava flour vigorously for 8 min in one and a half times its volume of boiling water.
-  - fr: Mêlez les feuilles de koko à la viande, laissez-les cuire 7 min et servez sans tarder avec la boule.
-    en: Stir the eru leaves into the meat, cook for 7 min and serve promptly with the gozo.
+  - fr: Pendant ce temps, faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante. Servez-le en boule.
+    en: Meanwhile, make the gozo by turning the cassava flour vigorously for 8 min in one and a half times its volume of boiling water. Serve it as a ball.
+    for_starch: true
+  - fr: Mêlez les feuilles de koko à la viande, laissez-les cuire 7 min et servez sans tarder.
+    en: Stir the eru leaves into the meat, cook for 7 min and serve promptly.

@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 2
 art: {vessel: skillet, plating: beside, base: sticks, sauce: onion caramel, toppings: [meat], finish: spice}
 ingredients:
   - 600 g beef_steak
   - 3 onion
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 0.5 tsp ground_ginger
   - 2 tbsp vegetable_oil
   - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cf-gozo, dish: {fr: Ngunza, en: Ngunza}, alternatives: [cd-chikwangue, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
   - 500 g cassava_leaves | concassées | coarsely pounded
@@ -16,7 +20,7 @@ ingredients:
   - 100 g peanut_paste
   - 2 tbsp palm_oil
   - 1 l water
-  - 320 g cassava_flour
+  - 320 g cassava_flour for_starch
   - salt
 steps:
   - fr: Jetez les feuilles de manioc dans l’eau bouillante et laissez-les cuire 45 min à découvert.
@@ -27,3 +31,4 @@ steps:
     en: Mix with the leaves, season and thicken for 25 min.
   - fr: Pendant ce temps, tamisez la farine de manioc et brassez-la 8 min à feu doux dans une fois et demie son volume d’eau bouillante. Arrondissez ce gozo et servez-le avec la sauce.
     en: Meanwhile, sift the cassava flour and churn it for 8 min over low heat in one and a half times its volume of boiling water. Round off this gozo and serve with the sauce.
+    for_starch: true

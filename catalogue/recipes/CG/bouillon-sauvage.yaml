@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+starch: {side: cd-chikwangue, dish: {fr: Bouillon sauvage, en: Bouillon sauvage}, alternatives: [cd-fufu-de-manioc, cm-plantains-verts-bouillis]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [smoked_fish, okra, aubergine cream, cassava]}
 ingredients:
   - 350 g smoked_catfish
@@ -17,9 +20,9 @@ ingredients:
   - 60 g eru_leaves | koko émincé | shredded koko
   - 30 g dried_shrimp
   - 1 tbsp vegetable_oil
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 l water | bouillante | boiling
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Faites tremper le silure fumé 10 min dans de l’eau tiède, puis cassez-le en gros morceaux en ôtant les arêtes.
@@ -30,5 +33,6 @@ steps:
     en: Lift out the tomatoes and onion, crush them and return them to the broth.
   - fr: Ajoutez les gombos en rondelles, les feuilles de koko et l’huile. Salez et laissez bouillir 10 min, jusqu’à ce que les gombos soient tendres.
     en: Add the sliced okra, eru leaves and oil. Season and boil for 10 min, until the okra is tender.
-  - fr: Versez dans des bols sur des rondelles de bâton de manioc.
-    en: Pour into bowls over rounds of cassava stick.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec le bouillon sauvage.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the bouillon sauvage.
+    for_starch: true

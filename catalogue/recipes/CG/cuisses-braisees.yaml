@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+goes_with: [cm-plantains-frits]
 art: {vessel: board, plating: beside, base: sticks, toppings: [drumstick caramel, onion], finish: spice}
 ingredients:
   - 900 g chicken_thigh
@@ -15,7 +18,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 1 onion
   - 1 tbsp vinegar
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:

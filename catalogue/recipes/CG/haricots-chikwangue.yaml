@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 130
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cd-chikwangue, dish: {fr: Haricots au porc, en: Beans with pork}, alternatives: [ci-riz-blanc, sn-pain]}
 advance:
   hours: 8
   fr: Faites tremper les haricots rouges une nuit dans de l’eau froide.
@@ -19,7 +23,7 @@ ingredients:
   - 3 tomato
   - 4 clove garlic
   - 2 sprig celery
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Rincez les haricots, couvrez-les d’eau et maintenez une grosse ébullition 10 min, puis un frémissement 40 min.
@@ -28,5 +32,6 @@ steps:
     en: Brown the pork belly in large dice for 10 min in a dry pan, then the onions, garlic, celery and tomatoes for 6 min in its fat.
   - fr: Videz la poêle dans les haricots, salez et laissez confire 55 min à petit feu, jusqu’à ce que la couenne fonde.
     en: Empty the pan into the beans, season and cook very gently for 55 min, until the rind is soft.
-  - fr: Servez à la louche, avec les bâtons de manioc pour saucer.
-    en: Ladle out, with the cassava sticks for wiping the plate.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec les haricots.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the beans.
+    for_starch: true

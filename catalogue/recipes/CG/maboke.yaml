@@ -8,16 +8,19 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 55
 festive: true
+frequency: sometimes
+keeps: 1
+starch: {side: cm-manioc-bouilli, dish: {fr: Maboké de capitaine, en: Nile perch maboké}, alternatives: [cd-chikwangue, cd-fufu-de-manioc]}
 art: {vessel: leaf, plating: beside, base: tubers white, sauce: clear khaki, toppings: [fish_steak, leaves, chilli]}
 ingredients:
   - 800 g capitaine | en darnes | in steaks
   - 80 g sorrel_leaves
   - 1 onion
   - 3 clove garlic
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tbsp vegetable_oil
   - 4 banana_leaf
-  - 900 g cassava
+  - 900 g cassava for_starch
   - salt
 steps:
   - fr: Écrasez l’ail avec du sel et l’huile et enduisez-en le capitaine.
@@ -28,3 +31,4 @@ steps:
     en: Cook the parcels for 30 min in a closed pot, in two fingers of water.
   - fr: Pendant ce temps, pelez le manioc, enlevez sa mèche centrale et cuisez-le 30 min à grande eau. Égouttez-le et trempez-le dans le jus acidulé des paquets.
     en: Meanwhile, peel and core the cassava and boil it for 30 min in plenty of water. Drain it and dip it in the tangy juices from the parcels.
+    for_starch: true

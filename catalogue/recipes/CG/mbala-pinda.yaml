@@ -7,11 +7,14 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 90
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [roll caramel, parcel]}
 ingredients:
   - 650 g cassava_dough
   - 160 g peanut_paste
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 100 ml water
   - 3 banana_leaf
   - 1 tsp salt

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 100
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky caramel, toppings: [meat tan, whole_plantain], finish: herbs}
 ingredients:
   - 1.1 kg pork | avec la couenne | rind on
@@ -16,7 +19,7 @@ ingredients:
   - 3 tomato
   - 4 clove garlic
   - 1 bunch spring_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 l water
   - salt
 steps:

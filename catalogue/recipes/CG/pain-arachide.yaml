@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: board, plating: beside, base: baguette, sauce: creamy caramel, toppings: [peanut, banana]}
 ingredients:
   - 130 g raw_peanuts

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-igname-nature, dish: {fr: Poisson salé aux aubergines, en: Salt fish with aubergines}, alternatives: [cd-chikwangue, cd-fufu-de-manioc, ci-riz-blanc]}
 advance:
   hours: 18
   fr: Mettez la morue à dessaler au réfrigérateur, peau vers le haut, et changez l’eau matin et soir.
@@ -18,10 +22,10 @@ ingredients:
   - 3 tomato
   - 1 onion | haché | chopped
   - 3 clove garlic
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 3 tbsp vegetable_oil
   - 300 ml water
-  - 900 g yam
+  - 900 g yam for_starch
 steps:
   - fr: Pelez les aubergines une bande sur deux, coupez-les en cubes et faites-les revenir 8 min dans l’huile avec l’oignon.
     en: Peel the aubergines in stripes, cube them and fry for 8 min in the oil with the onion.
@@ -31,3 +35,4 @@ steps:
     en: Push the salt cod, in pieces, into the vegetables and simmer covered for 25 min, until it flakes.
   - fr: Pendant ce temps, cuisez à l’eau l’igname épluchée, 22 min, et servez le ragoût par-dessus.
     en: Meanwhile, boil the peeled yam for 22 min, and serve the stew over it.
+    for_starch: true

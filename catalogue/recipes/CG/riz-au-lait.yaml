@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [cg-beignets-banane]
 art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 180 g broken_rice

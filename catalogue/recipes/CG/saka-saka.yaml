@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 130
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Saka-saka, en: Saka-saka}, alternatives: [cd-chikwangue, cd-fufu-de-manioc, cm-plantains-bouillis]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy khaki orange, toppings: [smoked_fish]}
 ingredients:
   - 800 g cassava_leaves | pilées | pounded
@@ -18,7 +22,7 @@ ingredients:
   - 4 clove garlic
   - 5 tbsp palm_oil
   - 1.6 l water
-  - 420 g rice
+  - 420 g rice for_starch
   - salt
 steps:
   - fr: Dans un grand faitout ouvert, faites bouillir l’eau et les feuilles de manioc pendant 40 min.
@@ -31,3 +35,4 @@ steps:
     en: Drop the peanut butter in the middle, let it melt and stir. Allow another 25 min over low heat, scraping the base.
   - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le nature à côté des feuilles.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it plain beside the leaves.
+    for_starch: true

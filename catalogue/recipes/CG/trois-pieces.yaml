@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: cd-chikwangue, dish: {fr: Trois pièces, en: Trois pièces}, alternatives: [cd-fufu-de-manioc]}
 advance:
   hours: 24
   fr: Laissez tremper la morue salée au frais, en renouvelant l’eau au moins deux fois.
@@ -20,7 +24,7 @@ ingredients:
   - 2 tomato
   - 2 tbsp vegetable_oil
   - 750 ml water
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Épongez la morue, coupez-la en carrés et colorez-la 6 min dans l’huile. Ajoutez l’oignon et les tomates hachés, et laissez cuire 5 min.
     en: Pat the salt cod dry, cut into squares and colour it in the oil for 6 min. Add the chopped onion and tomatoes, and cook for 5 min.
@@ -28,5 +32,6 @@ steps:
     en: Work the peanut butter with the water until liquid, pour it in and boil gently for 20 min.
   - fr: Ajoutez les feuilles de koko et cuisez 12 min. Elles doivent garder un peu de mâche.
     en: Add the eru leaves and cook for 12 min. They should keep a little bite.
-  - fr: Portez à table avec les bâtons de manioc tranchés.
-    en: Take to the table with the cassava sticks in slices.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec les trois pièces.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the trois pièces.
+    for_starch: true

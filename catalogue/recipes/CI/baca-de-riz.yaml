@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar, suhoor]
 keeps: 1
 goes_with: [ci-gbofloto]
+same_as: cg-riz-au-lait
 art: {vessel: clay, plating: pool, base: porridge white, finish: spice}
 ingredients:
   - 180 g broken_rice

@@ -7,6 +7,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 0
+same_as: cf-patates-frites
 art: {vessel: enamel, plating: pile, toppings: [cassava gold, onion], finish: spice}
 ingredients:
   - 800 g sweet_potato

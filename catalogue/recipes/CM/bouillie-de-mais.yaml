@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar]
 keeps: 1
 goes_with: [cm-beignets-de-mais, cm-beignets-koki, cm-accra-banana]
+same_as: ci-coco-baca
 art: {vessel: cup, plating: pool, base: porridge cream, toppings: [lime]}
 ingredients:
   - 300 g fermented_maize_starch

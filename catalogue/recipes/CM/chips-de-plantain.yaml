@@ -8,6 +8,7 @@ servings: 4
 minutes: 40
 frequency: sometimes
 keeps: 5
+same_as: ci-chips-de-banane
 art: {vessel: basket, plating: pile, toppings: [chips yellow]}
 ingredients:
   - 3 green_plantain

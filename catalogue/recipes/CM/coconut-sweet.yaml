@@ -8,6 +8,7 @@ servings: 8
 minutes: 65
 frequency: sometimes
 keeps: 7
+same_as: ci-coco-grille
 art: {vessel: calabash, plating: pile, toppings: [chips caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

@@ -9,6 +9,7 @@ minutes: 70
 frequency: sometimes
 occasions: [christmas, ceremony]
 keeps: 7
+same_as: ci-croquettes
 art: {vessel: bowl, plating: pile, toppings: [square gold]}
 ingredients:
   - 500 g wheat_flour

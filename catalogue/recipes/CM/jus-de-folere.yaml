@@ -10,6 +10,7 @@ frequency: everyday
 occasions: [iftar, ceremony]
 keeps: 3
 freezes: true
+same_as: ci-bissap
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [fruit_cubes yellow]}
 ingredients:
   - 70 g dried_hibiscus

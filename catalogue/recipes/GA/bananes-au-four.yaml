@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 4
 minutes: 25
+frequency: rare
+keeps: 0
 art: {vessel: plate, plating: pile, sauce: creamy white, toppings: [whole_plantain gold], finish: sugar}
 ingredients:
   - 4 banana | fermes | firm

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: rare
+keeps: 1
+goes_with: [cm-plantains-frits]
 art: {vessel: clay, plating: beside, base: rice, toppings: [skewer cream, pepper green, lime]}
 ingredients:
   - 700 g capitaine | en filets épais | in thick fillets

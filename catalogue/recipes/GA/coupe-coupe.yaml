@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 6
 minutes: 190
+frequency: sometimes
+keeps: 2
 art: {vessel: board, plating: pile, toppings: [sandwich, meat brown, onion]}
 ingredients:
   - 900 g beef | poitrine ou paleron, d’une pièce | brisket or chuck, in one piece
@@ -15,7 +17,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 2 onion
   - 2 tbsp mustard
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 baguette
 steps:
   - fr: Frottez le bœuf avec l’ail pilé, le cube écrasé et l’huile.

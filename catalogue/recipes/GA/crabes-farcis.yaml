@@ -6,13 +6,16 @@ type: starter
 servings: 4
 minutes: 90
 festive: true
+frequency: rare
+keeps: 1
+same_as: ci-crabes-farcis
 art: {vessel: plate, plating: pile, toppings: [crab, lime], finish: herbs}
 ingredients:
   - 1.2 kg crab
   - 1 onion
   - 3 clove garlic
   - 1 tomato
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 12 sprig parsley
   - 50 g breadcrumbs
   - 30 g butter

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, sauce: smooth red, toppings: [sandwich, meatball]}
 ingredients:
   - 400 g minced_beef
@@ -16,10 +18,10 @@ ingredients:
   - 120 g peas
   - 1 tbsp vegetable_oil
   - 1.5 baguette
-  - salt
+  - 0.75 tsp salt
 steps:
-  - fr: Ouvrez la baguette et prélevez un peu de mie. Malaxez-la avec le bœuf haché, l’ail, le persil et du sel, et roulez de petites boulettes.
-    en: Open the baguette and pull out a little crumb. Knead it with the minced beef, garlic, parsley and salt, and roll small meatballs.
+  - fr: Ouvrez la baguette et prélevez un peu de mie. Malaxez-la avec le bœuf haché, l’ail, le persil et le sel, et roulez de petites boulettes.
+    en: Open the baguette and pull out a little crumb. Knead it with the minced beef, garlic, parsley and the salt, and roll small meatballs.
   - fr: Faites-les dorer 5 min dans l’huile chaude avec l’oignon émincé.
     en: Brown them in the hot oil for 5 min with the sliced onion.
   - fr: Ajoutez les tomates et les petits pois et laissez réduire 14 min, jusqu’à ce que la viande ne soit plus rose.

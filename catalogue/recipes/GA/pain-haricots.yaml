@@ -6,13 +6,16 @@ type: breakfast
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
+same_as: ci-pain-haricot
 art: {vessel: enamel, plating: pile, sauce: beans red, toppings: [sandwich]}
 ingredients:
   - 2 tin tinned_kidney_beans
   - 1 onion
   - 2 clove garlic
   - 2 tbsp tomato_paste
-  - 1 tsp chilli_paste
+  - 1 tsp chilli_paste optional
   - 2 tbsp vegetable_oil
   - 150 ml water
   - 1.5 baguette

@@ -7,6 +7,10 @@ type: starter
 servings: 6
 minutes: 80
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
+goes_with: [cm-baton-de-manioc]
 art: {vessel: leaf, plating: pile, toppings: [square cream, prawn, parcel]}
 ingredients:
   - 220 g egusi | en poudre | powdered
@@ -16,12 +20,12 @@ ingredients:
   - 5 sprig scent_leaf
   - 220 ml water
   - 3 banana_leaf
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Décortiquez les crevettes. Faites bouillir les carapaces 8 min dans l’eau, filtrez et laissez tiédir.
     en: Peel the prawns. Boil the shells in the water for 8 min, strain and cool slightly.
-  - fr: Pétrissez l’égousi avec ce jus, l’oignon et l’ail râpés, le basilic ciselé et du sel.
-    en: Knead the egusi with this liquid, the grated onion and garlic, the shredded scent leaf and salt.
+  - fr: Pétrissez l’égousi avec ce jus, l’oignon et l’ail râpés, le basilic ciselé et le sel.
+    en: Knead the egusi with this liquid, the grated onion and garlic, the shredded scent leaf and the salt.
   - fr: Ajoutez les crevettes coupées en deux et enfermez en petits paquets dans les feuilles de bananier chauffées.
     en: Add the halved prawns and seal in small parcels of warmed banana leaf.
   - fr: Cuisez à la vapeur 45 min, jusqu’à ce que la pâte soit spongieuse, et laissez chacun ouvrir le sien.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
+starch: {side: ci-riz-blanc, dish: {fr: Poisson salé au chou, en: Salt fish with cabbage}, alternatives: [cm-baton-de-manioc, cm-plantains-bouillis]}
 advance:
   hours: 24
   fr: Couvrez la morue d’eau froide, gardez-la au frais et changez l’eau au moins trois fois.
@@ -20,7 +23,7 @@ ingredients:
   - 2 tomato
   - 3 clove garlic | écrasé | crushed
   - 4 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
 steps:
   - fr: Faites frémir la morue 10 min, puis défaites-la en gros pétales sans peau ni arêtes.
     en: Simmer the salt cod for 10 min, then break it into large flakes free of skin and bone.
@@ -30,3 +33,4 @@ steps:
     en: Add the diced tomatoes, the carrots in sticks and the cabbage in wide ribbons. Cover and stew for 22 min, adding a splash of water only if it sticks.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, sans l’assaisonner, car le poisson suffit à relever l’assiette.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of unsalted water, as the fish flavours the whole plate.
+    for_starch: true

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
 art: {vessel: clay, plating: pool, base: bake gold, toppings: [banana, coconut], finish: syrup}
 ingredients:
   - 5 banana

@@ -7,13 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: cm-plantains-verts-bouillis, dish: {fr: Bambucha, en: Bambucha}, alternatives: [cm-baton-de-manioc, cm-macabo-bouilli]}
 art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy dark_green red, toppings: [chilli]}
 ingredients:
   - 500 g cassava_leaves
   - 550 g palm_nuts
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 600 ml water | tiède | warm
-  - 4 green_plantain
+  - 4 green_plantain for_starch
   - salt
 steps:
   - fr: Pilez les feuilles de manioc avec le piment, couvrez-les d’eau et faites-les bouillir 35 min sans couvercle.
@@ -26,3 +30,4 @@ steps:
     en: Season and reduce for 40 min, to the thickness of a purée.
   - fr: Pendant ce temps, pelez les plantains et faites-les bouillir 30 min. Égouttez-les et servez-les avec les feuilles.
     en: Meanwhile, peel the plantains and boil them for 30 min. Drain and serve with the leaves.
+    for_starch: true

@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: sometimes
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: smooth orange red, toppings: [drumstick, cassava cream], finish: herbs}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
@@ -15,7 +17,7 @@ ingredients:
   - 1.3 kg cocoyam
   - 30 g dried_shrimp
   - 1 onion | haché | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 8 sprig scent_leaf
   - 1.5 l water
   - salt

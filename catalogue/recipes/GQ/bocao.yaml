@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: leafy dark_green orange, toppings: [cassava cream, aubergine light_green]}
 ingredients:
   - 1.1 kg cocoyam
   - 400 g taro_leaves | tendres | tender
   - 4 african_aubergine
   - 1 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 4 tbsp palm_oil
   - 700 ml water
   - salt

@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: chunky red, toppings: [snail, chilli], finish: herbs}
 ingredients:
   - 500 g snails | sans coquille | shelled
@@ -14,7 +16,7 @@ ingredients:
   - 1 onion
   - 4 clove garlic
   - 1 bay_leaf
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp vegetable_oil
   - 400 ml water
   - salt

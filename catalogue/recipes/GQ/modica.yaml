@@ -7,16 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 1
+starch: {side: cm-baton-de-manioc, dish: {fr: Poisson sauce modica, en: Fish in modica sauce}, alternatives: [cm-plantains-verts-bouillis, ci-riz-blanc]}
 art: {vessel: bowl, plating: beside, base: sticks, sauce: smooth brown, toppings: [crab, fish_steak]}
 ingredients:
   - 600 g grouper | en darnes | in steaks
-  - 2 crab | nettoyés | cleaned
+  - 2 crab optional | nettoyés | cleaned
   - 70 g ogbono | moulu | ground
   - 1 onion
   - 1 tomato
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 800 ml water
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Coupez les crabes en deux et faites-les bouillir 15 min dans l’eau salée avec l’oignon, la tomate et le piment hachés.
@@ -25,5 +28,8 @@ steps:
     en: Stir the ogbono in a hot pan for 4 min, until it melts and browns, then whisk it into the broth.
   - fr: Après 8 min, ajoutez le mérou et laissez-le cuire 10 min sans remuer.
     en: After 8 min, add the grouper and let it cook undisturbed for 10 min.
-  - fr: Répartissez dans des bols et faites passer les bâtons de manioc.
-    en: Divide among bowls and pass the cassava sticks round.
+  - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec la modica.
+    en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the modica.
+    for_starch: true
+  - fr: Répartissez le poisson, les crabes et la sauce dans des bols.
+    en: Divide the fish, crabs and sauce among bowls.

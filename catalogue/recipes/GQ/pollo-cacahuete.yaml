@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
+frequency: everyday
+occasions: [christmas]
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Poulet sauce cacahuète, en: Pollo con salsa de cacahuete}, alternatives: [cm-manioc-bouilli, cm-plantains-bouillis]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy caramel, toppings: [drumstick, pepper red]}
 ingredients:
   - 1.3 kg chicken | découpé | jointed
@@ -19,7 +24,7 @@ ingredients:
   - 1 bay_leaf
   - 2 tbsp vegetable_oil
   - 850 ml water
-  - 450 g rice
+  - 450 g rice for_starch
   - salt
 steps:
   - fr: Salez le poulet, faites-le blondir 10 min dans l’huile et réservez-le.
@@ -30,3 +35,4 @@ steps:
     en: Return the chicken to this sauce with the bay leaf, and cook for 35 min over low heat, until its juices run clear.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et moulez-le à la tasse dans les assiettes.
     en: Meanwhile, cook the rice in twice its volume of water, covered, for 18 min, and mould it on to the plates with a cup.
+    for_starch: true

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [td-fangassou]
 art: {vessel: calabash, plating: pool, base: porridge cream}
 ingredients:
   - 130 g bulgur | fin | fine

@@ -6,24 +6,26 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [fish gold, tomato, onion, lime]}
 ingredients:
   - 1.3 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
   - 4 clove garlic
   - 4 tbsp wheat_flour
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tomato
   - 1 onion
   - 2 lime
   - 1 baguette
   - 750 ml vegetable_oil for_frying
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Quadrillez les flancs des tilapias et glissez des éclats d’ail dans les entailles.
     en: Criss-cross the sides of the tilapia and push slivers of garlic into the cuts.
   - fr: Passez-les dans la farine mêlée de piment et de sel.
     en: Dredge them in the flour mixed with the chilli and salt.
-  - fr: Faites-les frire dans l’huile à 180 °C, par fournées, 5 min par côté, jusqu’à ce que les nageoires cassent. Égouttez bien.
-    en: Fry in the oil at 180 °C, in batches, for 5 min a side, until the fins snap. Drain well.
+  - fr: Faites-les frire dans l’huile à 180 °C, 5 min de chaque côté par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
+    en: Fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
   - fr: Entourez-les de tomates et d’oignon en rondelles, de citrons verts coupés et de morceaux de baguette.
     en: Surround with the sliced tomatoes and onion, cut limes and pieces of baguette.

@@ -7,10 +7,14 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 40
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
+goes_with: [td-salade-arachide]
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, lime], finish: spice}
 ingredients:
   - 800 g lamb_chops
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tsp ground_coriander
   - 0.5 tsp ground_ginger
   - 1 onion

@@ -5,6 +5,9 @@ summary:
 type: side
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 3
+freezes: true
 art: {vessel: calabash, plating: crown, base: mash orange, toppings: [peanut]}
 ingredients:
   - 900 g pumpkin

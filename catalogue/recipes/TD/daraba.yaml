@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+starch: {side: td-boule-de-mil, dish: {fr: Daraba, en: Daraba}, alternatives: [td-boule-de-sorgho, td-boule-de-mais, td-kissar]}
 art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra caramel, toppings: [okra, cassava orange]}
 ingredients:
   - 350 g okra
@@ -16,7 +19,7 @@ ingredients:
   - 150 g amaranth_leaves
   - 90 g peanut_paste
   - 600 ml water
-  - 300 g millet_flour
+  - 300 g millet_flour for_starch
   - salt
 steps:
   - fr: Coupez en dés la patate douce pelée, l’aubergine et les tomates, et faites-les bouillir 12 min dans l’eau salée.
@@ -27,3 +30,4 @@ steps:
     en: Stir in the peanut butter and simmer for 15 min, crushing the vegetables a little.
   - fr: Pendant ce temps, faites la boule en ajoutant la farine de mil par louches à une fois et demie son volume d’eau bouillante. Tournez 12 min, pressez dans un bol humide et démoulez près de la sauce.
     en: Meanwhile, make the ball by ladling the millet flour into one and a half times its volume of boiling water. Turn for 12 min, press into a damp bowl and unmould beside the sauce.
+    for_starch: true

@@ -7,11 +7,14 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
 art: {vessel: skillet, plating: beside, base: baguette, sauce: onion caramel, toppings: [meat dark_brown, chilli green]}
 ingredients:
   - 450 g beef_liver
   - 3 onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 0.5 tsp black_pepper
   - 3 tbsp vegetable_oil
   - 1 lime

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 180
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, ceremony]
+keeps: 3
+starch: {side: sn-pain, dish: {fr: Jarret de bœuf, en: Chadian beef shin stew}, alternatives: [td-kissar, ci-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat, carrot, potato]}
 ingredients:
   - 1.4 kg beef_on_bone | jarret en rouelles | shin, in thick slices
@@ -19,7 +23,7 @@ ingredients:
   - 1 leek
   - 4 potato
   - 2 tbsp vegetable_oil
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Marquez les rouelles de bœuf 10 min dans l’huile avec les oignons.
@@ -28,5 +32,8 @@ steps:
     en: Add the tomatoes, the garlic pounded with the coriander, salt and water to cover well. Skim, then simmer for 2 h.
   - fr: Ajoutez les carottes, le poireau et les pommes de terre en gros morceaux, et laissez cuire 35 min. La viande doit se séparer avec les doigts.
     en: Add the carrots, leek and potatoes in large pieces, and cook for 35 min. The meat should pull apart with your fingers.
-  - fr: Servez avec beaucoup de bouillon et étalez la moelle sur la baguette.
-    en: Serve with plenty of broth and spread the marrow on the baguette.
+  - fr: Servez avec beaucoup de bouillon, sans oublier la moelle.
+    en: Serve with plenty of broth, not forgetting the marrow.
+  - fr: Coupez la baguette en morceaux pour y étaler la moelle et saucer.
+    en: Cut the baguette into pieces for spreading with marrow and mopping up.
+    for_starch: true

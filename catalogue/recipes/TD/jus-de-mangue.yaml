@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 10
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: glass, plating: pool, sauce: frothy orange, finish: spice}
 ingredients:
   - 2 mango

@@ -7,6 +7,9 @@ type: dessert
 servings: 10
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 7
 art: {vessel: enamel, plating: pile, toppings: [roll gold]}
 ingredients:
   - 450 g wheat_flour

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: td-boule-de-sorgho, dish: {fr: Moulah karkandji, en: Moulah karkandji}, alternatives: [td-boule-de-mil, td-boule-de-mais]}
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy khaki, toppings: [smoked_fish], finish: sesame}
 ingredients:
   - 300 g sorrel_leaves
@@ -15,7 +19,7 @@ ingredients:
   - 1 onion
   - 1 pinch potash | natron | natron
   - 650 ml water
-  - 320 g sorghum_flour
+  - 320 g sorghum_flour for_starch
   - salt
 steps:
   - fr: Blondissez le sésame 4 min à sec et pilez-le en farine.
@@ -26,3 +30,4 @@ steps:
     en: Add the sorrel and the potash, which makes the sauce foam and cuts its sourness. Season and cook for 18 min.
   - fr: Pendant ce temps, battez la farine de sorgho 14 min dans de l’eau bouillante, environ trois mesures pour deux de farine, et servez-la en boule.
     en: Meanwhile, beat the sorghum flour for 14 min in boiling water, about three measures to two of flour, and serve it as a ball.
+    for_starch: true

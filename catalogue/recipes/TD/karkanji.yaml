@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 25
+frequency: everyday
+occasions: [iftar]
+keeps: 3
 art: {vessel: cup, plating: pool, sauce: clear crimson, toppings: [cinnamon]}
 ingredients:
   - 40 g dried_hibiscus

@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 6
 minutes: 35
+frequency: sometimes
+occasions: [ceremony, iftar]
+keeps: 1
 advance:
   hours: 10
   fr: Mélangez la farine de riz, la farine de mil, la levure et les deux tiers de l’eau, et laissez aigrir sous un couvercle.

@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 4
 minutes: 15
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [cucumber, tomato, chilli green]}
 ingredients:
   - 2 cucumber

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: td-boule-de-mais, dish: {fr: Sauce de niébé, en: Chadian bean sauce}, alternatives: [td-boule-de-mil, td-boule-de-sorgho]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: beans tan, toppings: [onion caramel]}
 ingredients:
   - 180 g black_eyed_peas
@@ -14,7 +18,7 @@ ingredients:
   - 1 tbsp dried_okra | moulu | ground
   - 2 tbsp vegetable_oil
   - 1.1 l water
-  - 290 g maize_flour
+  - 290 g maize_flour for_starch
   - salt
 steps:
   - fr: Cuisez le niébé dans l’eau, 10 min à gros bouillons puis 45 min à feu doux, jusqu’à ce qu’il s’écrase.
@@ -25,3 +29,4 @@ steps:
     en: Beat the beans with a whisk, add the fried mixture, dried okra and salt, and simmer for 15 min.
   - fr: Pendant ce temps, préparez une boule ferme avec la farine de maïs, remuée 15 min dans deux fois son volume d’eau bouillante, et nappez-la.
     en: Meanwhile, make a firm ball from the maize flour, stirred for 15 min in twice its volume of boiling water, and pour the sauce over.
+    for_starch: true

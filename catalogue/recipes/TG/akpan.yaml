@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: creamy white, toppings: [ice]}
 ingredients:
   - 200 g fermented_maize_starch

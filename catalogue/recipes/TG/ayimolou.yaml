@@ -6,6 +6,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 1
+same_as: bj-atassi
 art: {vessel: enamel, plating: beside, base: rice caramel, sauce: minced rust, toppings: [beans, onion]}
 ingredients:
   - 150 g black_eyed_peas | rouges si possible | red if possible
@@ -14,9 +17,9 @@ ingredients:
   - 2 onion | émincés | sliced
   - 70 g tomato_paste
   - 15 g ginger | râpé | grated
-  - 1.5 tsp chilli_powder
+  - 1.5 tsp chilli_powder optional
   - 4 tbsp vegetable_oil
-  - 30 g gari
+  - 30 g gari optional
   - salt
 steps:
   - fr: Portez le niébé et l’eau à forte ébullition 10 min, puis laissez frémir 25 min.

@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 6
 minutes: 115
+frequency: sometimes
+keeps: 1
+goes_with: [tg-tapioca-zogbon]
 art: {vessel: enamel, plating: pile, toppings: [square caramel], finish: sugar}
 ingredients:
   - 350 g wheat_flour
@@ -21,5 +24,5 @@ steps:
     en: Make a soft dough of the flour, sugar, yeast, nutmeg, salt and water, and knead for 6 min.
   - fr: Après 1 h 15 de levée, roulez-la en boudins et coupez des tronçons de deux doigts. Laissez-les regonfler 15 min.
     en: After 1 h 15 of rising, roll into ropes and cut lengths two fingers wide. Let them swell again for 15 min.
-  - fr: Faites-les frire 5 min dans l’huile à 170 °C, en les retournant dès qu’ils flottent. Égouttez bien.
-    en: Fry in the oil at 170 °C for 5 min, turning as soon as they float. Drain well.
+  - fr: Faites-les frire 5 min par fournée dans l’huile à 170 °C, en les retournant dès qu’ils flottent. Égouttez bien.
+    en: Fry in the oil at 170 °C for 5 min per batch, turning as soon as they float. Drain well.

@@ -5,6 +5,8 @@ summary:
 type: drink
 servings: 6
 minutes: 140
+frequency: sometimes
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [lime, ice]}
 ingredients:
   - 6 lemongrass

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: tg-akoume-nature, dish: {fr: Dékou dessi, en: Dékou dessi}, alternatives: [ng-pounded-yam, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: smooth orange red, toppings: [drumstick brown, leaves]}
 ingredients:
   - 380 g palm_nut_pulp
@@ -14,17 +18,19 @@ ingredients:
   - 1 tbsp soumbala | afiti | afiti
   - 1 onion
   - 15 g ginger
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 sprig scent_leaf
-  - 320 g maize_flour
-  - 2.1 l water
+  - 320 g maize_flour for_starch
+  - 950 ml water
+  - 1.2 l water for_starch
   - salt
 steps:
-  - fr: Faites bouillir 15 min la pulpe de noix de palme dans un peu moins de la moitié de l’eau.
-    en: Boil the palm nut pulp for 15 min in a little under half the water.
+  - fr: Faites bouillir 15 min la pulpe de noix de palme dans l’eau de la sauce.
+    en: Boil the palm nut pulp for 15 min in the water for the sauce.
   - fr: Ajoutez le poulet fumé et le soumbala écrasé avec l’oignon, le gingembre et le piment. Salez et laissez réduire 35 min.
     en: Add the smoked chicken and the locust beans ground with the onion, ginger and Scotch bonnet. Season and reduce for 35 min.
-  - fr: Pendant ce temps, fouettez la farine de maïs dans l’eau restante et cuisez cet akoumé 18 min en le battant.
-    en: Meanwhile, whisk the maize flour into the remaining water and cook this akoumé for 18 min, beating it.
-  - fr: Parfumez la sauce de basilic africain 2 min avant de la verser près de la pâte.
-    en: Add the scent leaf to the sauce 2 min before pouring it next to the paste.
+  - fr: Pendant ce temps, fouettez la farine de maïs dans son eau et cuisez cet akoumé 18 min en le battant. Moulez-le pour le servir avec la sauce.
+    en: Meanwhile, whisk the maize flour into its water and cook this akoumé for 18 min, beating it. Mould it to serve with the sauce.
+    for_starch: true
+  - fr: Parfumez la sauce de basilic africain 2 min avant de servir.
+    en: Add the scent leaf to the sauce 2 min before serving.

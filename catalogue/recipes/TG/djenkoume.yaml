@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 2
+same_as: bj-amiwo
 art: {vessel: plate, plating: beside, base: ball rust, toppings: [drumstick, tomato, onion]}
 ingredients:
   - 1 kg chicken | découpé | jointed

@@ -7,23 +7,28 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Égoussi dessi, en: Égoussi dessi}, alternatives: [tg-akoume-nature, ng-pounded-yam]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball cream, leaves]}
 ingredients:
   - 180 g egusi | moulues | ground
   - 2 onion
   - 5 tomato | mixées | blended
   - 150 g gboma_leaves | ciselées | shredded
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
   - 400 ml water
-  - 280 g rice
-  - salt
+  - 280 g rice for_starch
+  - 1 tsp salt
 steps:
-  - fr: Pétrissez l’égousi avec la moitié des oignons, râpés, du sel et juste assez d’eau pour former des boulettes.
-    en: Knead the egusi with half the onions, grated, some salt and just enough water to form small balls.
-  - fr: Cuisez les autres oignons, hachés, et les tomates 10 min dans l’huile de palme, puis allongez avec l’eau.
-    en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water.
+  - fr: Pétrissez l’égousi avec la moitié des oignons, râpés, la moitié du sel et juste assez d’eau pour former des boulettes.
+    en: Knead the egusi with half the onions, grated, half the salt and just enough water to form small balls.
+  - fr: Cuisez les autres oignons, hachés, et les tomates 10 min dans l’huile de palme, puis allongez avec l’eau et ajoutez le reste du sel.
+    en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water and add the remaining salt.
   - fr: Déposez les boulettes, le piment et le gboma, couvrez et laissez pocher 22 min sans remuer, jusqu’à ce qu’elles soient fermes.
     en: Lay in the balls, Scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
   - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et répartissez les boulettes dessus.
     en: Meanwhile, boil the rice for 15 min, drain and share the dumplings over it.
+    for_starch: true

@@ -7,15 +7,20 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: gn-fonio-nature, dish: {fr: Pintade à l’arachide, en: Guinea fowl in peanut sauce}, alternatives: [ci-riz-blanc, ng-pounded-yam]}
 art: {vessel: calabash, plating: beside, base: couscous beige, sauce: creamy caramel, toppings: [drumstick, chilli green]}
 ingredients:
   - 1 kg guinea_fowl | en morceaux | in pieces
-  - 300 g fonio | précuit | precooked
+  - 300 g fonio for_starch | précuit | precooked
   - 100 g peanut_paste
   - 3 tomato
   - 1 onion
   - 20 g ginger
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 900 ml water
   - salt
 steps:
@@ -27,3 +32,4 @@ steps:
     en: Add the chillies, season and cook on low for 55 min, until the legs are tender and cooked through.
   - fr: Couvrez le fonio de deux fois son volume d’eau bouillante, laissez-le 7 min sous un couvercle et égrenez-le avant de le napper de sauce.
     en: Cover the fonio with twice its volume of boiling water, leave under a lid for 7 min and fluff before adding the sauce.
+    for_starch: true

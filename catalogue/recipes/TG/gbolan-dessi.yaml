@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 105
 festive: true
+frequency: sometimes
+occasions: [ceremony, eid_adha]
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Gbolan dessi, en: Gbolan dessi}, alternatives: [tg-ablo, tg-akoume-nature, ng-pounded-yam]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust red, toppings: [chop, chilli green]}
 ingredients:
   - 850 g goat | en morceaux | in pieces
@@ -17,10 +22,10 @@ ingredients:
   - 4 cloves
   - 1 tsp aniseed
   - 1 calabash_nutmeg
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 3 tbsp vegetable_oil
   - 600 ml water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Torréfiez les clous de girofle, l’anis et le pèbè, puis écrasez-les avec le gingembre et les oignons.
@@ -31,3 +36,4 @@ steps:
     en: Drain it and colour it in the oil for 8 min. Add the tomatoes, chillies and broth and let it thicken for 25 min.
   - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert dans une fois et demie son volume d’eau, puis servez-le sous la viande.
     en: Meanwhile, let the rice swell for 18 min, covered, in one and a half times its volume of water on low heat, then serve it under the meat.
+    for_starch: true

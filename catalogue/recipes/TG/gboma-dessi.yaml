@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Gboma dessi au bœuf, en: Beef gboma dessi}, alternatives: [tg-akoume-nature, tg-ablo]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green red, toppings: [meat, tomato]}
 ingredients:
   - 500 g beef | en cubes | cubed
@@ -19,7 +23,7 @@ ingredients:
   - 0.5 tsp ajwain
   - 3 tbsp vegetable_oil
   - 500 ml water
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Laissez mijoter le bœuf 50 min dans l’eau avec le gingembre, la moitié des oignons et du sel.
@@ -32,3 +36,4 @@ steps:
     en: Add the leaves and broth and reduce for 15 min.
   - fr: Pendant ce temps, cuisez le riz à l’eau 15 min pour le servir, égoutté, avec le gboma.
     en: Meanwhile, boil the rice for 15 min to serve, drained, with the gboma.
+    for_starch: true

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: sometimes
+keeps: 2
 art: {vessel: board, plating: beside, base: ball cream, toppings: [drumstick rust, tomato, onion]}
 ingredients:
   - 900 g chicken_thigh
   - 35 g ginger
   - 4 clove garlic
   - 1 lemon
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 tbsp palm_oil
   - 3 tomato
   - 1 red_onion

@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky red, toppings: [small_fish, tomato, onion purple]}
 ingredients:
   - 4 kenkey | kom | kom
   - 3 tin tinned_sardines
-  - 4 green_chilli
+  - 4 green_chilli optional
   - 1 clove garlic
   - 3 tomato
   - 1 red_onion

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 45
+frequency: sometimes
+keeps: 7
 art: {vessel: leaf, plating: pile, toppings: [biscuit brown, peanut]}
 ingredients:
   - 280 g raw_peanuts

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: ball orange, toppings: [meat caramel, onion, chilli green]}
 ingredients:
   - 600 g pork | en morceaux | in chunks
@@ -15,7 +17,7 @@ ingredients:
   - 2 onion
   - 3 clove garlic
   - 15 g ginger
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 l water
   - salt
 steps:

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: beside, base: noodles, toppings: [leaves light_green, egg, fruit_cubes crimson, onion]}
 ingredients:
   - 180 g spaghetti

@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [tg-botokoin]
+same_as: bj-bouillie-de-tapioca
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [coconut]}
 ingredients:
   - 160 g tapioca

@@ -6,12 +6,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 1
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer brown, onion purple], finish: spice}
 ingredients:
   - 400 g boneless_lamb | en dés | diced
   - 150 g lamb_liver | en dés | diced
   - 3 tbsp peanut_flour
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tsp garlic_powder
   - 1 tbsp mustard
   - 1 red_onion

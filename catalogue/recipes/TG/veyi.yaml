@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [cm-plantains-frits]
+same_as: bj-abobo
 advance:
   hours: 6
   fr: Triez le niébé et couvrez-le d’eau pour qu’il double de volume.
