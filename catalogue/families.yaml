@@ -34,6 +34,7 @@ white_fish: {name: {fr: poisson blanc, en: white fish}}
 oily_fish: {name: {fr: poisson gras, en: oily fish}, aliases: [poisson bleu]}
 cured_fish: {name: {fr: poisson fumé ou séché, en: smoked or dried fish}, aliases: [poisson fumé, poisson séché, poisson sec, smoked fish, dried fish, poisson salé, poison fumé, poison sec, dry fish, salt fish, saltfish, salted fish]}
 tuna: {name: {fr: thon, en: tuna}, aliases: [tuna fish]}
+salmon: {name: {fr: saumon, en: salmon}}
 sardine: {name: {fr: sardines, en: sardines}, aliases: [sardin, pilchards]}
 mackerel: {name: {fr: maquereau, en: mackerel}, aliases: [maquerau, makerel, mackrel, titus]}
 herring: {name: {fr: hareng, en: herring}, aliases: [kippers]}
@@ -144,6 +145,7 @@ teff: {name: {fr: teff, en: teff}, aliases: [tef]}
 rice: {name: {fr: riz, en: rice}, aliases: [riz blanc, white rice]}
 gluten: {name: {fr: gluten, en: gluten}, aliases: [blé, wheat, glutten, glutène, froment, farine de blé, wheat flour, cœliaque, coeliac, celiac], tags: [gluten]}
 barley: {name: {fr: orge, en: barley}}
+# wheat_flour is not a member, or every bread and stock cube would inherit the family. It has both names as aliases.
 flour: {name: {fr: farine, en: flour}}
 semolina: {name: {fr: semoule, en: semolina}, aliases: [smida, semo, semovita]}
 couscous: {name: {fr: couscous, en: couscous}, aliases: [cous cous, kouskous, seksu]}
@@ -171,6 +173,7 @@ fruit: {name: {fr: fruits, en: fruit}}
 
 # Store cupboard and drinks
 stock_cube: {name: {fr: cube de bouillon, en: stock cube}, aliases: [cube, bouillon cube, cube maggi, maggi, jumbo, bouillon, cube d’assaisonnement, cube magi, magi, maggi cube, cube or, knorr, royco, seasoning cube, glutamate, MSG]}
+raising_agent: {name: {fr: levure, en: raising agent}}
 oil: {name: {fr: huile, en: oil}}
 vinegar: {name: {fr: vinaigre, en: vinegar}, aliases: [vinegre]}
 # olive_oil is not a member: a dislike of olives rarely extends to the oil.

@@ -1,8 +1,9 @@
 name: {fr: amande, en: almond}
 plural: {fr: amandes, en: almonds}
-aliases: [amandes mondées, blanched almonds, louz]
+aliases: [amandes mondées, blanched almonds, louz, amandes effilées, flaked almonds, slivered almonds]
 unit: g
 grams: {tbsp: 9, piece: 1.2}
+sold: {by: weight, size: 100}
 contains: [tree_nut]
 families: [almond]
 substitutes: [cashews, sunflower_seeds]

@@ -2,6 +2,7 @@ name: {fr: farine de pois chiche, en: chickpea flour}
 aliases: [gram flour, besan]
 unit: g
 grams: {tbsp: 7}
+sold: {by: weight, size: 250}
 families: [chickpea, pulse, flour]
 starch: true
 substitutes: [cowpea_flour]

@@ -3,6 +3,7 @@ plural: {fr: dattes, en: dates}
 aliases: [deglet nour, tmar]
 unit: g
 grams: {piece: 8}
+sold: {by: weight, size: 250}
 edible: 0.9
 families: [nuts_or_dried_fruit, date, dried_fruit, fruit]
 substitutes: [dried_figs, raisins]

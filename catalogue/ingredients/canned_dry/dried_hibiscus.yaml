@@ -1,7 +1,9 @@
 name: {fr: fleurs d’hibiscus (bissap), en: dried hibiscus flowers}
-aliases: [fleurs de bissap, karkadé, karkadeh, zobo leaves, dried roselle, fleurs d’hibiscus séchées]
+aliases: [fleurs de bissap, karkadé, karkadeh, zobo leaves, dried roselle, fleurs d’hibiscus séchées, hibiscus]
+local_names: {BF: fleurs de bissap, CI: fleurs de bissap, CM: fleurs de foléré, EG: karkadeh, GH: sobolo leaves, GN: fleurs de bissap, ML: dabileni, NG: zobo leaves, SD: karkadeh, SN: bissap rouge}
 unit: g
 grams: {tbsp: 3}
+sold: {by: weight, size: 50}
 edible: 0.05
 families: [hibiscus]
 substitutes: [rooibos, tamarind]

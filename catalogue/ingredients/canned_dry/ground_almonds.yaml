@@ -2,6 +2,7 @@ name: {fr: poudre d’amande, en: ground almonds}
 aliases: [amandes en poudre, almond flour]
 unit: g
 grams: {tbsp: 7}
+sold: {by: weight, size: 100}
 contains: [tree_nut]
 families: [almond]
 substitutes: [almonds, sunflower_seeds]

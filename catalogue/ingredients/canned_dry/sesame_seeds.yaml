@@ -1,7 +1,9 @@
 name: {fr: graines de sésame, en: sesame seeds}
-aliases: [simsim, benniseed, jeljlane]
+aliases: [simsim, benniseed, jeljlane, sésame, sesame]
+local_names: {DZ: jeljlane, KE: simsim, MA: jeljlane, NG: benniseed, SL: benniseed, UG: simsim}
 unit: g
 grams: {tbsp: 9}
+sold: {by: weight, size: 50}
 contains: [sesame]
 families: [seed]
 substitutes: [sunflower_seeds, linseed]

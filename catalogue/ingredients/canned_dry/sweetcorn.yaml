@@ -2,6 +2,7 @@ name: {fr: maïs doux, en: sweetcorn}
 aliases: [maïs en conserve, sweet corn, canned corn]
 unit: tin
 grams: {tin: 285, ml: 0.69}
+sold: {by: tin}
 families: [maize]
 starch: true
 substitutes: [corn_cob, peas]

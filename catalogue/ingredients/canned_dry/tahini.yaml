@@ -2,6 +2,7 @@ name: {fr: tahini, en: tahini}
 aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste]
 unit: g
 grams: {tbsp: 15}
+sold: {by: jar, size: 250}
 contains: [sesame]
 families: [seed]
 substitutes: [sesame_seeds, sunflower_seeds]

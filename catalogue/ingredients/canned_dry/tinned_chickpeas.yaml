@@ -2,6 +2,7 @@ name: {fr: pois chiches en conserve, en: tinned chickpeas}
 aliases: [canned chickpeas, pois chiches cuits]
 unit: tin
 grams: {tin: 400}
+sold: {by: tin}
 edible: 0.6
 families: [chickpea, pulse]
 starch: true

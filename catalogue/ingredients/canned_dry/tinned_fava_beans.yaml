@@ -2,6 +2,7 @@ name: {fr: fèves en conserve, en: tinned fava beans}
 aliases: [canned fava beans, tinned broad beans, foul en conserve]
 unit: tin
 grams: {tin: 400}
+sold: {by: tin}
 families: [broad_bean, bean, pulse]
 starch: true
 substitutes: [dried_broad_beans, tinned_kidney_beans]

@@ -1,7 +1,8 @@
 name: {fr: haricots rouges en conserve, en: tinned kidney beans}
 aliases: [canned kidney beans, haricots rouges cuits]
 unit: tin
-grams: {tin: 400}
+grams: {tin: 400, ml: 1.1}
+sold: {by: tin}
 edible: 0.6
 families: [bean, pulse, kidney_bean]
 starch: true

@@ -1,7 +1,8 @@
 name: {fr: haricots blancs en conserve, en: tinned white beans}
 aliases: [canned white beans, haricots blancs cuits]
 unit: tin
-grams: {tin: 400}
+grams: {tin: 400, ml: 1.09}
+sold: {by: tin}
 edible: 0.6
 families: [bean, pulse, white_bean]
 starch: true

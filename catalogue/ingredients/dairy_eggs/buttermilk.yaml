@@ -1,7 +1,9 @@
 name: {fr: lait fermenté, en: buttermilk}
 aliases: [lben, leben, babeurre, lait ribot]
+local_names: {DZ: lben, MA: lben, TN: leben}
 unit: ml
 grams: {ml: 1.03}
+sold: {by: volume, size: 500}
 contains: [milk]
 families: [fermented_milk]
 substitutes: [soured_milk, yoghurt, coconut_milk]

@@ -3,6 +3,7 @@ plural: {fr: œufs, en: eggs}
 aliases: [mayai, enkulal]
 unit: piece
 grams: {piece: 57}
+sold: {by: piece}
 edible: 0.88
 contains: [egg]
 substitutes: [tofu]

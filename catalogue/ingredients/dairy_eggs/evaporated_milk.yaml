@@ -2,6 +2,7 @@ name: {fr: lait concentré non sucré, en: evaporated milk}
 aliases: [lait évaporé]
 unit: ml
 grams: {ml: 1.06, tin: 410}
+sold: {by: tin}
 contains: [milk]
 families: [tinned_milk]
 substitutes: [coconut_milk, cream, milk]

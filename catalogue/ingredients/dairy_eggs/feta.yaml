@@ -2,6 +2,7 @@ name: {fr: feta, en: feta}
 aliases: [féta, feta cheese]
 unit: g
 grams: {tbsp: 9.4}
+sold: {by: weight, size: 250}
 contains: [milk]
 families: [cheese]
 substitutes: [fresh_cheese, tofu]

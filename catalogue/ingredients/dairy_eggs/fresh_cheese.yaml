@@ -1,7 +1,9 @@
 name: {fr: fromage frais, en: fresh cheese}
-aliases: [jben, ayib, cottage cheese, curd cheese, ricotta]
+aliases: [jben, ayib, cottage cheese, curd cheese, ricotta, fromage blanc, ricotta cheese]
+local_names: {ET: ayib, MA: jben}
 unit: g
 grams: {tbsp: 15}
+sold: {by: weight, size: 250}
 contains: [milk]
 families: [cheese]
 substitutes: [feta, tofu]

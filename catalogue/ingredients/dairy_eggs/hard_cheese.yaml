@@ -1,7 +1,8 @@
 name: {fr: fromage à râper, en: hard cheese}
-aliases: [fromage râpé, grated cheese, gruyère, emmental, cheddar]
+aliases: [fromage râpé, grated cheese, gruyère, emmental, cheddar, cheddar cheese, comté, gouda, edam, Swiss cheese]
 unit: g
-grams: {tbsp: 7}
+grams: {tbsp: 7, slice: 28}
+sold: {by: weight, size: 100}
 contains: [milk]
 families: [cheese]
 substitutes: [processed_cheese, feta]

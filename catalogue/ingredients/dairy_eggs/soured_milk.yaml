@@ -1,7 +1,9 @@
 name: {fr: lait caillé, en: soured milk}
 aliases: [amasi, maas, maziwa lala, kossam, sour milk, madila, omaere]
+local_names: {BW: madila, CM: kossam, KE: maziwa lala, NA: omaere, RW: ikivuguto, ZA: amasi}
 unit: ml
 grams: {ml: 1.03}
+sold: {by: volume, size: 250}
 contains: [milk]
 families: [fermented_milk]
 substitutes: [buttermilk, yoghurt, coconut_milk]

@@ -1,7 +1,9 @@
 name: {fr: wagashi, en: wagashi}
 aliases: [wagasi, fromage peul, Fulani cheese, wara]
+local_names: {BJ: fromage peul, NG: wara}
 unit: g
 grams: {slice: 40}
+sold: {by: weight, size: 250}
 contains: [milk]
 families: [cheese]
 substitutes: [tofu, feta]

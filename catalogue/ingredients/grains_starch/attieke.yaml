@@ -2,6 +2,7 @@ name: {fr: attiéké, en: attiéké}
 aliases: [couscous de manioc, cassava couscous, atiéké, atchéké, acheke]
 unit: g
 grams: {ml: 0.65, sachet: 500}
+sold: {by: sachet}
 families: [cassava]
 starch: true
 substitutes: [gari, fonio, couscous]

@@ -1,7 +1,9 @@
 name: {fr: couscous d’orge, en: barley couscous}
 aliases: [belboula, malthouth]
+local_names: {MA: belboula, TN: malthouth}
 unit: g
 grams: {ml: 0.73}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [barley, couscous]
 starch: true

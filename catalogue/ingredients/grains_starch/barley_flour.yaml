@@ -2,6 +2,7 @@ name: {fr: farine d’orge, en: barley flour}
 aliases: [barley meal]
 unit: g
 grams: {ml: 0.62}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [barley, flour]
 starch: true

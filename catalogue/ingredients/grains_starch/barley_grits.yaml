@@ -1,7 +1,9 @@
 name: {fr: semoule d’orge, en: barley grits}
 aliases: [dchicha, tchicha, orge concassée, cracked barley]
+local_names: {DZ: tchicha, MA: dchicha}
 unit: g
 grams: {ml: 0.72}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [barley, semolina]
 starch: true

@@ -2,6 +2,7 @@ name: {fr: berkoukes, en: berkoukes}
 aliases: [petits plombs, mhamsa, giant couscous]
 unit: g
 grams: {ml: 0.72}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [pasta, semolina, couscous]
 starch: true

@@ -2,6 +2,7 @@ name: {fr: riz brisé, en: broken rice}
 aliases: [brisures de riz, riz cassé]
 unit: g
 grams: {ml: 0.8}
+sold: {by: weight, size: 500}
 families: [rice]
 starch: true
 substitutes: [rice, basmati_rice]

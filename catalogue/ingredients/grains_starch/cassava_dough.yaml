@@ -1,7 +1,9 @@
 name: {fr: pâte de manioc fermentée, en: fermented cassava dough}
 aliases: [pâte de placali, agbelima, water fufu, cassava dough, pâte de manioc]
+local_names: {CI: pâte de placali, CM: water fufu, GH: agbelima, NG: akpu}
 unit: g
 grams: {ml: 1.05}
+sold: {by: weight, size: 500}
 families: [cassava]
 starch: true
 min_cook_minutes: 5

@@ -2,6 +2,7 @@ name: {fr: fécule de manioc, en: cassava starch}
 aliases: [amidon de manioc, tapioca starch, tapioca flour]
 unit: g
 grams: {ml: 0.52}
+sold: {by: weight, size: 250}
 families: [cassava, tapioca]
 starch: true
 substitutes: [cornflour, rice_flour]

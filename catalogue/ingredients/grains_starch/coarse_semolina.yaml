@@ -2,6 +2,7 @@ name: {fr: semoule grosse, en: coarse semolina}
 aliases: [semoule moyenne, medium semolina]
 unit: g
 grams: {ml: 0.7}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [semolina]
 starch: true

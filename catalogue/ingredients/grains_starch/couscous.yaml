@@ -1,7 +1,8 @@
 name: {fr: couscous, en: couscous}
-aliases: [couscous de blé, graine de couscous, seksu]
+aliases: [couscous de blé, graine de couscous, seksu, semoule de couscous]
 unit: g
 grams: {ml: 0.73}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [semolina, couscous]
 starch: true

@@ -2,6 +2,7 @@ name: {fr: maïs sec, en: dried maize}
 aliases: [maïs en grains, dried corn, maize kernels]
 unit: g
 grams: {ml: 0.7}
+sold: {by: weight, size: 500}
 families: [maize]
 starch: true
 substitutes: [samp, sweetcorn]

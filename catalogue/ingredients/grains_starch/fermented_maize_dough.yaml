@@ -1,7 +1,9 @@
 name: {fr: pâte de maïs fermentée, en: fermented maize dough}
 aliases: [corn dough, mawè]
+local_names: {BJ: mawè, GH: corn dough}
 unit: g
 grams: {ml: 1.05}
+sold: {by: weight, size: 500}
 edible: 0.6
 families: [maize]
 starch: true

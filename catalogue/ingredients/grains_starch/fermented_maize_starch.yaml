@@ -1,7 +1,9 @@
 name: {fr: amidon de maïs fermenté, en: fermented maize starch}
 aliases: [ogi, akamu]
+local_names: {NG: ogi}
 unit: g
 grams: {ml: 1.1}
+sold: {by: weight, size: 250}
 edible: 0.55
 families: [maize]
 starch: true

@@ -1,7 +1,9 @@
 name: {fr: semoule fine, en: fine semolina}
-aliases: [semoule, semolina, smida]
+aliases: [semoule, semolina, smida, semovita, semo, semoule de blé]
+local_names: {MA: smida}
 unit: g
 grams: {ml: 0.7}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [semolina]
 starch: true

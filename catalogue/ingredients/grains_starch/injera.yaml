@@ -3,8 +3,10 @@ plural: {fr: injeras, en: injeras}
 aliases: [enjera, taita]
 unit: piece
 grams: {piece: 200}
+sold: {by: piece}
 contains: [gluten]
 families: [bread, teff]
+components: [teff_flour, wheat_flour, pearl_barley]
 starch: true
-substitutes: [chapati, teff_flour]
+substitutes: [chapati]
 nutrients: {source: usda-sr:20143, kcal: 101, protein: 3.87, fat: 0.65, carbohydrate: 19.86, estimate: true}

@@ -1,8 +1,10 @@
 name: {fr: pâte kadaïf, en: kataifi pastry}
 aliases: [kadaïf, kataifi, konafa pastry]
 unit: g
+sold: {by: packet, size: 500}
 contains: [gluten]
 families: [pastry]
+components: [wheat_flour]
 starch: true
 substitutes: [filo_pastry, vermicelli]
 nutrients: {source: usda-sr:18338, kcal: 299, protein: 7.1, fat: 6, carbohydrate: 52.6, estimate: true}

@@ -1,7 +1,9 @@
 name: {fr: farine de maïs, en: maize flour}
 aliases: [maize meal, mealie meal, cornmeal, fuba de milho]
+local_names: {AO: fuba de milho, KE: unga wa ugali, TZ: unga wa sembe, ZA: mealie meal, ZM: mealie meal, ZW: mealie meal}
 unit: g
 grams: {ml: 0.55}
+sold: {by: weight, size: 500}
 families: [maize, flour]
 starch: true
 substitutes: [sorghum_flour, millet_flour, fine_semolina]

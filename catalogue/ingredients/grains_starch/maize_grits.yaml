@@ -2,6 +2,7 @@ name: {fr: semoule de maïs, en: maize grits}
 aliases: [polenta, brisures de maïs, corn grits]
 unit: g
 grams: {ml: 0.66}
+sold: {by: weight, size: 500}
 families: [maize, semolina]
 starch: true
 substitutes: [maize_flour, millet_grits]

@@ -1,7 +1,9 @@
 name: {fr: couscous de mil, en: millet couscous}
 aliases: [thiéré, cere]
+local_names: {ML: bassi, SN: thiéré}
 unit: g
 grams: {ml: 0.7}
+sold: {by: weight, size: 500}
 families: [millet, couscous]
 starch: true
 substitutes: [fonio, couscous]

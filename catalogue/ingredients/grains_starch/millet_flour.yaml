@@ -1,7 +1,9 @@
 name: {fr: farine de mil, en: millet flour}
 aliases: [farine de millet, mahangu flour, bajra flour]
+local_names: {NA: mahangu flour}
 unit: g
 grams: {ml: 0.5}
+sold: {by: weight, size: 500}
 families: [millet, flour]
 starch: true
 substitutes: [sorghum_flour, finger_millet_flour, maize_flour]

@@ -1,7 +1,9 @@
 name: {fr: granulés de mil, en: millet pellets}
 aliases: [araw, arraw]
+local_names: {SN: araw}
 unit: g
 grams: {ml: 0.7}
+sold: {by: weight, size: 500}
 families: [millet]
 starch: true
 substitutes: [millet_couscous, millet_grits]

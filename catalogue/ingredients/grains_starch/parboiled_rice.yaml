@@ -2,6 +2,7 @@ name: {fr: riz étuvé, en: parboiled rice}
 aliases: [easy-cook rice, sella rice]
 unit: g
 grams: {ml: 0.78}
+sold: {by: weight, size: 500}
 families: [rice]
 starch: true
 substitutes: [rice, basmati_rice]

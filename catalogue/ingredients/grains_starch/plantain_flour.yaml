@@ -2,6 +2,7 @@ name: {fr: farine de plantain, en: plantain flour}
 aliases: [farine de banane plantain]
 unit: g
 grams: {ml: 0.5}
+sold: {by: weight, size: 500}
 families: [plantain, flour]
 starch: true
 substitutes: [yam_flour, cassava_flour]

@@ -2,6 +2,7 @@ name: {fr: farine de riz, en: rice flour}
 aliases: [ground rice]
 unit: g
 grams: {ml: 0.67}
+sold: {by: weight, size: 250}
 families: [rice, flour]
 starch: true
 substitutes: [cornflour, millet_flour]

@@ -1,6 +1,7 @@
 name: {fr: vermicelles de riz, en: rice vermicelli}
 aliases: [nouilles de riz, rice noodles]
 unit: g
+sold: {by: packet, size: 400}
 families: [rice, pasta, noodle, vermicelli]
 starch: true
 substitutes: [vermicelli]

@@ -2,6 +2,7 @@ name: {fr: perles de tapioca, en: tapioca pearls}
 aliases: [tapioca, perles du Japon, sago]
 unit: g
 grams: {ml: 0.64}
+sold: {by: weight, size: 250}
 families: [cassava, tapioca]
 starch: true
 substitutes: [cassava_starch, gari]

@@ -2,6 +2,7 @@ name: {fr: blé en grains, en: wheat berries}
 aliases: [grains de blé, whole wheat grains]
 unit: g
 grams: {ml: 0.81}
+sold: {by: weight, size: 500}
 contains: [gluten]
 starch: true
 substitutes: [pearl_barley, sorghum]

@@ -1,9 +1,9 @@
 name: {fr: farine de blé, en: plain flour}
-aliases: [farine, flour, wheat flour, all-purpose flour]
+aliases: [farine, flour, wheat flour, all-purpose flour, bread flour, white flour, farine blanche, farine de froment]
 unit: g
 grams: {ml: 0.53}
+sold: {by: weight, size: 500}
 contains: [gluten]
-families: [flour]
 starch: true
 staple: true
 substitutes: [wholemeal_flour, rice_flour]

@@ -2,6 +2,7 @@ name: {fr: farine complète, en: wholemeal flour}
 aliases: [whole wheat flour, atta]
 unit: g
 grams: {ml: 0.51}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [flour]
 starch: true

@@ -1,7 +1,9 @@
 name: {fr: farine d’igname, en: yam flour}
 aliases: [elubo]
+local_names: {NG: elubo}
 unit: g
 grams: {ml: 0.6}
+sold: {by: weight, size: 500}
 families: [yam, flour]
 starch: true
 substitutes: [plantain_flour, cassava_flour]

@@ -2,6 +2,7 @@ name: {fr: foie de bœuf, en: beef liver}
 aliases: [foie de génisse, ox liver]
 unit: g
 grams: {slice: 110}
+sold: {by: weight, size: 250}
 contains: [meat]
 families: [beef, red_meat, offal, liver]
 substitutes: [lamb_liver, chicken_liver, mushroom]

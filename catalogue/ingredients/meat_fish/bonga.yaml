@@ -1,8 +1,10 @@
 name: {fr: ethmalose, en: bonga}
 plural: {fr: ethmaloses, en: bonga}
-aliases: [bonga shad, yaboy, sardinelle]
+aliases: [bonga shad, yaboy, sardinelle, yaboye]
+local_names: {GN: bonga, MR: yaboy, SN: yaboy}
 unit: g
 grams: {piece: 220}
+sold: {by: weight, size: 250}
 edible: 0.55
 contains: [fish]
 families: [fresh_fish, oily_fish, sardine, herring]

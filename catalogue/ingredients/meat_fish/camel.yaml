@@ -1,6 +1,7 @@
 name: {fr: viande de chameau, en: camel meat}
 aliases: [chameau, dromadaire, camel]
 unit: g
+sold: {by: weight, size: 250}
 contains: [meat]
 families: [red_meat]
 substitutes: [beef, boneless_lamb]

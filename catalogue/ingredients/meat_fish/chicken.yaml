@@ -1,7 +1,8 @@
 name: {fr: poulet, en: chicken}
-aliases: [poulet entier, whole chicken, djaj, kuku, ginaar]
+aliases: [poulet entier, whole chicken, djaj, kuku, ginaar, poule, poulet fermier, poulet bicyclette, poulet de chair, chicken pieces, viande de poulet]
 unit: g
 grams: {piece: 1400}
+sold: {by: weight, size: 250}
 edible: 0.68
 contains: [meat]
 families: [chicken, poultry]

@@ -2,6 +2,7 @@ name: {fr: patte de poulet, en: chicken foot}
 plural: {fr: pattes de poulet, en: chicken feet}
 unit: g
 grams: {piece: 40}
+sold: {by: weight, size: 250}
 edible: 0.5
 contains: [meat]
 families: [chicken, poultry, offal, trotters]

@@ -3,6 +3,7 @@ plural: {fr: gésiers de poulet, en: chicken gizzards}
 aliases: [gésiers, gizzards]
 unit: g
 grams: {piece: 30}
+sold: {by: weight, size: 250}
 contains: [meat]
 families: [chicken, poultry, offal]
 substitutes: [chicken_thigh, mushroom]

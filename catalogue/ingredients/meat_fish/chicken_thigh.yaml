@@ -1,8 +1,9 @@
 name: {fr: cuisse de poulet, en: chicken thigh}
 plural: {fr: cuisses de poulet, en: chicken thighs}
-aliases: [haut de cuisse de poulet, chicken leg]
+aliases: [haut de cuisse de poulet, chicken leg, pilon de poulet, chicken drumstick, chicken lap]
 unit: g
 grams: {piece: 180}
+sold: {by: weight, size: 250}
 edible: 0.75
 contains: [meat]
 families: [chicken, poultry]

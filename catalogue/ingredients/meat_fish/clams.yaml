@@ -3,6 +3,7 @@ plural: {fr: palourdes, en: clams}
 aliases: [clovisses, cockles]
 unit: g
 grams: {piece: 15}
+sold: {by: weight, size: 500}
 edible: 0.22
 contains: [shellfish]
 substitutes: [mussels, white_fish_fillet]

@@ -1,7 +1,9 @@
 name: {fr: pied de bœuf, en: cow foot}
 aliases: [pied de veau, cow heel, calf’s foot, cow leg, cow feet]
+local_names: {NG: cow leg}
 unit: g
 grams: {piece: 1200}
+sold: {by: weight, size: 500}
 edible: 0.4
 contains: [meat]
 families: [beef, red_meat, offal, trotters]

@@ -2,6 +2,7 @@ name: {fr: crabe, en: crab}
 plural: {fr: crabes, en: crabs}
 unit: g
 grams: {piece: 250}
+sold: {by: weight, size: 500}
 edible: 0.3
 contains: [shellfish]
 substitutes: [prawns, white_fish_fillet]

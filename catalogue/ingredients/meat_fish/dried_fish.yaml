@@ -1,7 +1,8 @@
 name: {fr: poisson séché, en: dried fish}
-aliases: [poisson sec]
+aliases: [poisson sec, dry fish]
 unit: g
 grams: {piece: 100}
+sold: {by: weight, size: 100}
 edible: 0.75
 contains: [fish]
 families: [cured_fish]

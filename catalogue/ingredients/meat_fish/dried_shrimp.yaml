@@ -1,7 +1,9 @@
 name: {fr: crevettes séchées, en: dried shrimp}
 aliases: [dried prawns, crevettes fumées]
+local_names: {CM: njanga}
 unit: g
 grams: {tbsp: 7}
+sold: {by: weight, size: 50}
 contains: [shellfish]
 families: [prawn, dried_shrimp]
 substitutes: [ground_crayfish, dried_fish, dried_mushrooms]

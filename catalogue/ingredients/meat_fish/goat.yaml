@@ -1,6 +1,8 @@
 name: {fr: viande de chèvre, en: goat meat}
-aliases: [cabri, chevreau, mbuzi, goat]
+aliases: [cabri, chevreau, mbuzi, goat, viande de cabri]
+local_names: {CI: cabri}
 unit: g
+sold: {by: weight, size: 250}
 edible: 0.75
 contains: [meat]
 families: [goat, red_meat]

@@ -1,7 +1,9 @@
 name: {fr: poisson fermenté, en: fermented fish}
-aliases: [guedj, guedji, adjuevan, momoni, lanhouin]
+aliases: [guedj, guedji, adjuevan, momoni, lanhouin, guédge]
+local_names: {BJ: lanhouin, CI: adjuevan, GH: momoni, SN: guedj, TG: lanhouin}
 unit: g
 grams: {piece: 40}
+sold: {by: weight, size: 50}
 edible: 0.8
 contains: [fish]
 families: [cured_fish]

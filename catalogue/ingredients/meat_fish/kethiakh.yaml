@@ -1,7 +1,9 @@
 name: {fr: kéthiakh, en: kethiakh}
 aliases: [kétiakh, keccax]
+local_names: {SN: kéthiakh}
 unit: g
 grams: {piece: 80}
+sold: {by: weight, size: 100}
 edible: 0.7
 contains: [fish]
 families: [cured_fish, oily_fish, sardine, herring]

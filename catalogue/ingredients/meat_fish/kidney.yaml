@@ -1,6 +1,7 @@
 name: {fr: rognons, en: kidneys}
 aliases: [rognon de bœuf, ox kidney, kidney]
 unit: g
+sold: {by: weight, size: 250}
 edible: 0.9
 contains: [meat]
 families: [beef, lamb, red_meat, offal]

@@ -1,6 +1,8 @@
 name: {fr: agneau avec os, en: lamb on the bone}
-aliases: [collier d’agneau, jarret d’agneau, lamb neck, lamb shank]
+aliases: [collier d’agneau, jarret d’agneau, lamb neck, lamb shank, agneau, lamb, viande d’agneau, gigot d’agneau, gigot, leg of lamb, souris d’agneau]
+local_names: {BF: mouton avec os, CI: mouton avec os, CM: mouton avec os, GN: mouton avec os, ML: mouton avec os, MR: mouton avec os, NE: mouton avec os, SN: mouton avec os, TD: mouton avec os}
 unit: g
+sold: {by: weight, size: 250}
 edible: 0.72
 contains: [meat]
 families: [lamb, red_meat]

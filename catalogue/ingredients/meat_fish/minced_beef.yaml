@@ -1,6 +1,8 @@
 name: {fr: bœuf haché, en: minced beef}
-aliases: [viande hachée, beef mince, ground beef]
+aliases: [beef mince, ground beef, steak haché, lean ground beef, viande de bœuf hachée]
 unit: g
+grams: {ml: 0.95}
+sold: {by: weight, size: 250}
 contains: [meat]
 families: [beef, red_meat, minced_meat]
 substitutes: [minced_lamb, lentils]

@@ -3,6 +3,7 @@ plural: {fr: moules, en: mussels}
 aliases: [bouzroug]
 unit: g
 grams: {piece: 20}
+sold: {by: weight, size: 500}
 edible: 0.3
 contains: [shellfish]
 substitutes: [clams, white_fish_fillet]

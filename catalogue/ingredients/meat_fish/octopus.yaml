@@ -1,7 +1,9 @@
 name: {fr: poulpe, en: octopus}
 aliases: [pieuvre, ourite, zourit, pweza]
+local_names: {KE: pweza, MU: ourite, SC: zourit, TZ: pweza}
 unit: g
 grams: {piece: 1200}
+sold: {by: weight, size: 500}
 edible: 0.9
 contains: [shellfish]
 substitutes: [squid, white_fish_fillet]

@@ -3,6 +3,7 @@ plural: {fr: huîtres, en: oysters}
 aliases: [yokhoss]
 unit: g
 grams: {piece: 80}
+sold: {by: weight, size: 500}
 edible: 0.15
 contains: [shellfish]
 substitutes: [mussels, mushroom]

@@ -3,6 +3,7 @@ plural: {fr: pieds de porc, en: pig’s trotters}
 aliases: [pieds de cochon, pig feet]
 unit: g
 grams: {piece: 400}
+sold: {by: piece}
 edible: 0.35
 contains: [meat, pork]
 families: [red_meat, offal, trotters]

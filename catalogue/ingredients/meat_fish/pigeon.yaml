@@ -3,8 +3,9 @@ plural: {fr: pigeons, en: pigeons}
 aliases: [pigeonneau, squab]
 unit: g
 grams: {piece: 350}
+sold: {by: piece}
 edible: 0.65
 contains: [meat]
 families: [poultry, game]
-substitutes: [guinea_fowl, chicken_thigh]
+substitutes: [chicken_thigh]
 nutrients: {source: usda-sr:05160, kcal: 294, protein: 18.47, fat: 23.8, carbohydrate: 0}

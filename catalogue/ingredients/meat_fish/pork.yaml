@@ -1,6 +1,7 @@
 name: {fr: porc, en: pork}
-aliases: [échine de porc, épaule de porc, pork shoulder]
+aliases: [échine de porc, épaule de porc, pork shoulder, viande de porc, côte de porc, pork chop, pork loin, pork tenderloin, rôti de porc, filet mignon de porc]
 unit: g
+sold: {by: weight, size: 250}
 contains: [meat, pork]
 families: [red_meat]
 substitutes: [chicken_thigh, veal, tofu]

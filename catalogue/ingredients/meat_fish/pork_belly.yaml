@@ -1,6 +1,7 @@
 name: {fr: poitrine de porc, en: pork belly}
 unit: g
 grams: {slice: 80}
+sold: {by: weight, size: 250}
 contains: [meat, pork]
 families: [red_meat, pork_fat, fatty_meat]
 substitutes: [pork, chicken_thigh]

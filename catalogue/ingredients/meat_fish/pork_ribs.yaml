@@ -1,6 +1,7 @@
 name: {fr: travers de porc, en: pork ribs}
 aliases: [spare ribs]
 unit: g
+sold: {by: weight, size: 250}
 edible: 0.65
 contains: [meat, pork]
 families: [red_meat]

@@ -1,6 +1,7 @@
 name: {fr: lapin, en: rabbit}
 unit: g
 grams: {piece: 1300}
+sold: {by: piece}
 edible: 0.75
 contains: [meat]
 families: [game]

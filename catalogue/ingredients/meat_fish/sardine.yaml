@@ -3,6 +3,7 @@ plural: {fr: sardines fraîches, en: fresh sardines}
 aliases: [sardine]
 unit: g
 grams: {piece: 60}
+sold: {by: weight, size: 250}
 edible: 0.6
 contains: [fish]
 families: [fresh_fish, oily_fish, sardine]

@@ -3,6 +3,7 @@ plural: {fr: pieds de mouton, en: sheep’s trotters}
 aliases: [pieds d’agneau, lamb trotters]
 unit: g
 grams: {piece: 220}
+sold: {by: piece}
 edible: 0.4
 contains: [meat]
 families: [lamb, red_meat, offal, trotters]

@@ -2,6 +2,7 @@ name: {fr: poisson fumé, en: smoked fish}
 aliases: [maquereau fumé, smoked mackerel]
 unit: g
 grams: {piece: 250}
+sold: {by: weight, size: 100}
 edible: 0.7
 contains: [fish]
 families: [cured_fish, oily_fish, mackerel, herring]

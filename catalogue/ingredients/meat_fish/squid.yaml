@@ -3,7 +3,8 @@ plural: {fr: calamars, en: squid}
 aliases: [calmar, encornet, calamari, seiche, cuttlefish, calamard]
 unit: g
 grams: {piece: 150}
+sold: {by: weight, size: 250}
 edible: 0.8
 contains: [shellfish]
-substitutes: [octopus, white_fish_fillet]
+substitutes: [prawns, white_fish_fillet]
 nutrients: {source: usda-sr:15175, kcal: 92, protein: 15.58, fat: 1.38, carbohydrate: 3.08}

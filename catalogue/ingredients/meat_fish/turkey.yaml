@@ -1,7 +1,8 @@
 name: {fr: dinde, en: turkey}
-aliases: [dindon]
+aliases: [dindon, escalope de dinde, blanc de dinde, turkey breast, ailes de dinde, turkey wings]
 unit: g
 grams: {slice: 120}
+sold: {by: weight, size: 250}
 edible: 0.85
 contains: [meat]
 families: [poultry]

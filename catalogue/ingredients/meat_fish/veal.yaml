@@ -1,8 +1,9 @@
 name: {fr: veau, en: veal}
-aliases: [épaule de veau, veal shoulder]
+aliases: [épaule de veau, veal shoulder, viande de veau, escalope de veau]
 unit: g
 grams: {slice: 120}
+sold: {by: weight, size: 250}
 contains: [meat]
 families: [beef, red_meat]
-substitutes: [beef, turkey, mushroom]
+substitutes: [boneless_lamb, beef_steak, mushroom]
 nutrients: {source: usda-sr:17088, kcal: 144, protein: 19.35, fat: 6.77, carbohydrate: 0}

@@ -1,6 +1,7 @@
 name: {fr: petite friture, en: whitebait}
 aliases: [éperlans, fretin, anchois frais, fresh anchovies]
 unit: g
+sold: {by: weight, size: 250}
 contains: [fish]
 families: [fresh_fish, oily_fish, anchovy]
 substitutes: [sardine, prawns]

@@ -2,6 +2,7 @@ name: {fr: graisse de mouton, en: lamb fat}
 aliases: [graisse d’agneau, mutton fat, chehma]
 unit: g
 grams: {tbsp: 12.8}
+sold: {by: weight, size: 100}
 contains: [meat]
 families: [lamb, red_meat, fatty_meat]
 substitutes: [ghee, olive_oil]

@@ -2,6 +2,7 @@ name: {fr: saindoux, en: lard}
 aliases: [banha]
 unit: g
 grams: {tbsp: 12.8}
+sold: {by: weight, size: 250}
 contains: [meat, pork]
 families: [red_meat, pork_fat, fatty_meat]
 substitutes: [vegetable_oil, butter]

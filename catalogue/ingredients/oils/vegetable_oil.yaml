@@ -1,7 +1,8 @@
 name: {fr: huile végétale, en: vegetable oil}
-aliases: [huile, oil, huile de tournesol, sunflower oil, cooking oil]
+aliases: [huile, oil, huile de tournesol, sunflower oil, cooking oil, canola oil, rapeseed oil, huile de colza, huile neutre, neutral oil, huile de friture, frying oil, huile de cuisson]
 unit: ml
 grams: {ml: 0.92}
+sold: {by: volume, size: 250}
 families: [sunflower, oil]
 staple: true
 substitutes: [olive_oil, coconut_oil]

@@ -1,7 +1,8 @@
 name: {fr: thé noir, en: black tea}
-aliases: [majani ya chai]
+aliases: [majani ya chai, tea, tea bag, tea leaves]
 unit: g
 grams: {tsp: 2, sachet: 2}
+sold: {by: packet, size: 100}
 edible: 0.01
 families: [tea, caffeine]
 substitutes: [rooibos, green_tea]

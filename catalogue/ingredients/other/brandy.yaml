@@ -2,6 +2,7 @@ name: {fr: brandy, en: brandy}
 aliases: [cognac, eau-de-vie]
 unit: ml
 grams: {ml: 0.94}
+sold: {by: bottle, size: 329}
 contains: [alcohol]
 families: [grape, wine]
 substitutes: [rum, black_tea]

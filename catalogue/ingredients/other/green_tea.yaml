@@ -2,6 +2,7 @@ name: {fr: thé vert, en: green tea}
 aliases: [thé gunpowder, gunpowder tea]
 unit: g
 grams: {tsp: 3, sachet: 2}
+sold: {by: packet, size: 100}
 edible: 0.01
 families: [tea, caffeine]
 substitutes: [black_tea]

@@ -1,6 +1,7 @@
 name: {fr: café moulu, en: ground coffee}
 unit: g
 grams: {tbsp: 6}
+sold: {by: packet, size: 250}
 edible: 0.01
 families: [coffee, caffeine]
 substitutes: [instant_coffee]

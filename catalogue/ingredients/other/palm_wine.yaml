@@ -2,6 +2,7 @@ name: {fr: vin de palme, en: palm wine}
 aliases: [bandji, matango]
 unit: ml
 grams: {ml: 1}
+sold: {by: volume, size: 500}
 contains: [alcohol]
 families: [palm, wine]
 substitutes: [white_wine, sparkling_water]

@@ -1,6 +1,8 @@
 name: {fr: vin rouge, en: red wine}
+aliases: [dry red wine]
 unit: ml
 grams: {ml: 0.99}
+sold: {by: bottle, size: 742.5}
 contains: [alcohol]
 families: [grape, wine]
 substitutes: [white_wine, water]

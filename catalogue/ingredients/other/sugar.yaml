@@ -1,7 +1,8 @@
 name: {fr: sucre, en: sugar}
-aliases: [sucre en poudre, caster sugar, granulated sugar, sukari]
+aliases: [sucre en poudre, caster sugar, granulated sugar, sukari, sucre blanc, sucre semoule, white sugar, sucre de canne, cane sugar]
 unit: g
 grams: {tsp: 4.2}
+sold: {by: weight, size: 250}
 families: [sugar]
 staple: true
 substitutes: [brown_sugar, honey]

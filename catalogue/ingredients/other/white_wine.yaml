@@ -1,6 +1,8 @@
 name: {fr: vin blanc, en: white wine}
+aliases: [vin blanc sec, dry white wine]
 unit: ml
 grams: {ml: 0.99}
+sold: {by: bottle, size: 742.5}
 contains: [alcohol]
 families: [grape, wine]
 substitutes: [water]

@@ -1,8 +1,10 @@
 name: {fr: aubergine africaine, en: African aubergine}
 plural: {fr: aubergines africaines, en: African aubergines}
 aliases: [diakhatou, jaxatu, jakatu, aubergine amère, garden egg, bitter tomato, African eggplant, nyanya chungu]
+local_names: {BI: intoryi, GH: garden egg, GM: jakato, LR: bitter ball, ML: n’goyo, NG: garden egg, RW: intoryi, SN: diakhatou, TZ: nyanya chungu, UG: ntula, ZM: impwa}
 unit: piece
 grams: {piece: 70}
+sold: {by: piece, bulk: true}
 edible: 0.95
 families: [aubergine, vegetable, bitter_vegetable]
 substitutes: [aubergine, courgette]

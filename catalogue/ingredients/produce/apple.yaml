@@ -1,7 +1,8 @@
 name: {fr: pomme, en: apple}
 plural: {fr: pommes, en: apples}
 unit: piece
-grams: {piece: 180}
+grams: {piece: 180, ml: 0.58}
+sold: {by: piece, bulk: true}
 edible: 0.9
 families: [fruit]
 substitutes: [pear]

@@ -1,8 +1,10 @@
 name: {fr: aubergine, en: aubergine}
 plural: {fr: aubergines, en: aubergines}
 aliases: [eggplant, brinjal, bringelle, biringanya]
+local_names: {KE: biringanya, MU: bringelle, TZ: biringanya}
 unit: piece
-grams: {piece: 300}
+grams: {piece: 300, ml: 0.38}
+sold: {by: piece, bulk: true}
 edible: 0.9
 families: [aubergine, vegetable]
 substitutes: [african_aubergine, courgette]

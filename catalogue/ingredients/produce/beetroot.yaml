@@ -2,7 +2,8 @@ name: {fr: betterave, en: beetroot}
 plural: {fr: betteraves, en: beetroots}
 aliases: [beet, barba, beterave, bettrave, beet root]
 unit: piece
-grams: {piece: 150}
+grams: {piece: 150, ml: 0.67}
+sold: {by: piece, bulk: true}
 edible: 0.85
 families: [vegetable]
 substitutes: [carrot]

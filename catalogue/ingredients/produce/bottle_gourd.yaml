@@ -1,7 +1,9 @@
 name: {fr: courge calebasse, en: bottle gourd}
 aliases: [calebasse, slaoui, dudhi, lauki]
+local_names: {MA: slaoui}
 unit: g
 grams: {piece: 700}
+sold: {by: piece}
 edible: 0.75
 families: [squash, vegetable]
 substitutes: [courgette, chayote]

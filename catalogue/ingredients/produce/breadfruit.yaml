@@ -2,6 +2,7 @@ name: {fr: fruit à pain, en: breadfruit}
 aliases: [friyapen, fruta-pão]
 unit: g
 grams: {piece: 1300}
+sold: {by: piece}
 edible: 0.78
 starch: true
 substitutes: [yam, potato, green_plantain]

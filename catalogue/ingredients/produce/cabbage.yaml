@@ -1,7 +1,8 @@
 name: {fr: chou blanc, en: white cabbage}
 aliases: [chou, cabbage, chou pommé, kabichi]
 unit: g
-grams: {piece: 900}
+grams: {piece: 900, ml: 0.44}
+sold: {by: piece}
 edible: 0.85
 families: [cabbage, green_vegetable, vegetable]
 substitutes: [pak_choi, kale]

@@ -2,7 +2,8 @@ name: {fr: carotte, en: carrot}
 plural: {fr: carottes, en: carrots}
 aliases: [khizzou, karoti, carote, carrotte, carot]
 unit: piece
-grams: {piece: 100}
+grams: {piece: 100, ml: 0.6}
+sold: {by: piece, bulk: true}
 edible: 0.89
 families: [vegetable]
 substitutes: [butternut, turnip]

@@ -2,7 +2,8 @@ name: {fr: chou-fleur, en: cauliflower}
 plural: {fr: choux-fleurs, en: cauliflowers}
 aliases: [chiflor, choufleur]
 unit: piece
-grams: {piece: 900}
+grams: {piece: 900, ml: 0.69}
+sold: {by: piece}
 edible: 0.65
 families: [cabbage, vegetable]
 substitutes: [cabbage, courgette]

@@ -1,7 +1,8 @@
 name: {fr: céleri, en: celery}
-aliases: [céleri branche, céleri feuille, celery stick, krafes]
+aliases: [céleri branche, céleri feuille, celery stick, krafes, celery stalk, celery rib]
 unit: g
-grams: {piece: 50, sprig: 15, bunch: 200}
+grams: {piece: 50, sprig: 15, bunch: 200, ml: 0.47}
+sold: {by: bunch}
 edible: 0.9
 families: [celery, vegetable]
 substitutes: [parsley, fennel]

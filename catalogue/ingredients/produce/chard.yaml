@@ -1,7 +1,8 @@
 name: {fr: blettes, en: chard}
 aliases: [bettes, swiss chard]
 unit: g
-grams: {bunch: 500}
+grams: {bunch: 500, ml: 0.17}
+sold: {by: bunch}
 edible: 0.9
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, kale]

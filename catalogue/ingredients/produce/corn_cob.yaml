@@ -3,6 +3,7 @@ plural: {fr: épis de maïs, en: corn cobs}
 aliases: [maïs frais, fresh corn, corn on the cob, green mealie, fresh maize]
 unit: piece
 grams: {piece: 250}
+sold: {by: piece}
 edible: 0.55
 families: [maize]
 starch: true

@@ -2,7 +2,8 @@ name: {fr: courgette, en: courgette}
 plural: {fr: courgettes, en: courgettes}
 aliases: [zucchini, baby marrow, courgete, corgette]
 unit: piece
-grams: {piece: 200}
+grams: {piece: 200, ml: 0.54}
+sold: {by: piece, bulk: true}
 edible: 0.95
 families: [squash, green_vegetable, vegetable]
 substitutes: [chayote, bottle_gourd]

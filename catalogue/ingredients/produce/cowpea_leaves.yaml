@@ -1,7 +1,9 @@
 name: {fr: feuilles de niébé, en: cowpea leaves}
 aliases: [feuilles de haricot, bean leaves]
+local_names: {KE: kunde}
 unit: g
 grams: {bunch: 200}
+sold: {by: bunch}
 edible: 0.85
 families: [leafy_green, green_vegetable, vegetable, cowpea]
 substitutes: [spinach, kale]

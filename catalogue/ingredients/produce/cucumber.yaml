@@ -2,7 +2,8 @@ name: {fr: concombre, en: cucumber}
 plural: {fr: concombres, en: cucumbers}
 aliases: [khiar]
 unit: piece
-grams: {piece: 300, slice: 7}
+grams: {piece: 300, slice: 7, ml: 0.46}
+sold: {by: piece, bulk: true}
 edible: 0.95
 families: [cucumber, vegetable]
 substitutes: [courgette, radish]

@@ -3,6 +3,7 @@ plural: {fr: bulbes de fenouil, en: fennel bulbs}
 aliases: [fenouil, fennel, besbes]
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.8
 families: [anise, fennel, vegetable]
 substitutes: [celery, leek]

@@ -3,6 +3,7 @@ plural: {fr: noix de coco, en: fresh coconuts}
 aliases: [noix de coco fraîche, coconut]
 unit: piece
 grams: {piece: 760}
+sold: {by: piece}
 edible: 0.52
 families: [coconut]
 substitutes: [desiccated_coconut]

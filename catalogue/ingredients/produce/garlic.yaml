@@ -2,6 +2,7 @@ name: {fr: ail, en: garlic}
 aliases: [laaj, thoum, kitunguu saumu]
 unit: clove
 grams: {clove: 4, tsp: 5}
+sold: {by: head, size: 45}
 edible: 0.87
 families: [garlic]
 substitutes: [garlic_powder, shallot]

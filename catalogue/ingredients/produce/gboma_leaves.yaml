@@ -1,7 +1,9 @@
 name: {fr: feuilles de gboma, en: gboma leaves}
 aliases: [gboma]
+local_names: {BJ: gboma, TG: gboma}
 unit: g
 grams: {bunch: 250}
+sold: {by: bunch}
 edible: 0.85
 families: [leafy_green, aubergine, green_vegetable, vegetable]
 min_cook_minutes: 10

@@ -1,7 +1,8 @@
 name: {fr: gingembre frais, en: fresh ginger}
-aliases: [gingembre, ginger, root ginger, tangawizi]
+aliases: [gingembre, ginger, root ginger, tangawizi, ginger root]
 unit: g
 grams: {piece: 30, slice: 4, tsp: 5}
+sold: {by: weight, size: 50}
 edible: 0.9
 families: [ginger]
 substitutes: [ground_ginger]

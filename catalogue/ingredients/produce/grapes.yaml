@@ -1,7 +1,8 @@
 name: {fr: raisin frais, en: grapes}
 aliases: [raisins frais]
 unit: g
-grams: {bunch: 400, piece: 5}
+grams: {bunch: 400, piece: 5, ml: 0.66}
+sold: {by: weight, size: 250}
 edible: 0.96
 families: [grape, fruit]
 substitutes: [pomegranate, raisins]

@@ -1,6 +1,8 @@
 name: {fr: haricots verts, en: green beans}
 aliases: [French beans, string beans]
 unit: g
+grams: {ml: 0.46}
+sold: {by: weight, size: 250}
 edible: 0.9
 families: [bean, green_vegetable, vegetable]
 substitutes: [peas, courgette]

@@ -1,8 +1,9 @@
 name: {fr: piment vert, en: green chilli}
 plural: {fr: piments verts, en: green chillies}
-aliases: [green chili]
+aliases: [green chili, jalapeño, jalapeño pepper, serrano pepper, green chile]
 unit: piece
 grams: {piece: 12}
+sold: {by: piece}
 edible: 0.9
 families: [chilli, any_pepper]
 substitutes: [red_chilli, bird_chilli]

@@ -3,6 +3,7 @@ plural: {fr: mangues vertes, en: green mangoes}
 aliases: [unripe mango]
 unit: piece
 grams: {piece: 250}
+sold: {by: piece, bulk: true}
 edible: 0.71
 families: [mango, fruit]
 substitutes: [apple, green_papaya]

@@ -3,6 +3,7 @@ plural: {fr: papayes vertes, en: green papayas}
 aliases: [green pawpaw, unripe papaya]
 unit: piece
 grams: {piece: 700}
+sold: {by: piece}
 edible: 0.72
 families: [papaya]
 substitutes: [chayote, courgette]

@@ -1,8 +1,10 @@
 name: {fr: poivron vert, en: green pepper}
 plural: {fr: poivrons verts, en: green peppers}
 aliases: [green bell pepper, pilipili hoho]
+local_names: {KE: hoho, TZ: pilipili hoho}
 unit: piece
-grams: {piece: 150}
+grams: {piece: 150, ml: 0.76}
+sold: {by: piece, bulk: true}
 edible: 0.82
 families: [sweet_pepper, any_pepper, vegetable]
 substitutes: [red_pepper]

@@ -2,6 +2,7 @@ name: {fr: goyave, en: guava}
 plural: {fr: goyaves, en: guavas}
 unit: piece
 grams: {piece: 90}
+sold: {by: piece, bulk: true}
 edible: 0.8
 families: [fruit]
 substitutes: [pear, mango]

@@ -1,7 +1,9 @@
 name: {fr: chou kale, en: kale}
 aliases: [chou frisé, collard greens, sukuma wiki, covo]
+local_names: {ET: gomen, KE: sukuma wiki, TZ: sukuma wiki, UG: sukuma wiki, ZW: covo}
 unit: g
-grams: {bunch: 250}
+grams: {bunch: 250, ml: 0.35}
+sold: {by: bunch}
 edible: 0.8
 families: [leafy_green, cabbage, green_vegetable, vegetable]
 substitutes: [chard, cabbage, spinach]

@@ -3,6 +3,7 @@ plural: {fr: citrons, en: lemons}
 aliases: [citron jaune]
 unit: piece
 grams: {piece: 110, slice: 12, tbsp: 35}
+sold: {by: piece, bulk: true}
 edible: 0.55
 families: [lemon, citrus]
 substitutes: [lime, vinegar]

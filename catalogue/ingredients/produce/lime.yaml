@@ -1,8 +1,10 @@
 name: {fr: citron vert, en: lime}
 plural: {fr: citrons verts, en: limes}
 aliases: [ndimu]
+local_names: {KE: ndimu, TZ: ndimu}
 unit: piece
 grams: {piece: 67, slice: 8, tbsp: 33}
+sold: {by: piece, bulk: true}
 edible: 0.55
 families: [lemon, citrus]
 substitutes: [lemon]

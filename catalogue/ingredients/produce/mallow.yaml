@@ -1,7 +1,9 @@
 name: {fr: feuilles de mauve, en: mallow leaves}
 aliases: [khobiza, bakoula, mauve, mallow]
+local_names: {DZ: khobiza, MA: bakoula}
 unit: g
 grams: {bunch: 350}
+sold: {by: bunch}
 edible: 0.85
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, chard]

@@ -2,7 +2,8 @@ name: {fr: mangue, en: mango}
 plural: {fr: mangues, en: mangoes}
 aliases: [embe]
 unit: piece
-grams: {piece: 400}
+grams: {piece: 400, ml: 0.98}
+sold: {by: piece, bulk: true}
 edible: 0.7
 families: [mango, fruit]
 substitutes: [papaya, pineapple]

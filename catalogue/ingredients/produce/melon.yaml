@@ -3,6 +3,7 @@ plural: {fr: melons, en: melons}
 aliases: [cantaloup, cantaloupe, spanspek]
 unit: piece
 grams: {piece: 1000, slice: 125}
+sold: {by: piece}
 edible: 0.55
 families: [fruit]
 substitutes: [watermelon, papaya]

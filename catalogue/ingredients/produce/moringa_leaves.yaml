@@ -1,7 +1,9 @@
 name: {fr: feuilles de moringa, en: moringa leaves}
 aliases: [moringa, nébéday, zogale, brèdes mouroum]
+local_names: {MU: brèdes mouroum, NE: kopto, NG: zogale, SN: nébéday}
 unit: g
 grams: {bunch: 150}
+sold: {by: bunch}
 edible: 0.9
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, kale]

@@ -2,7 +2,8 @@ name: {fr: champignon, en: mushroom}
 plural: {fr: champignons, en: mushrooms}
 aliases: [champignon de Paris, button mushroom]
 unit: g
-grams: {piece: 20}
+grams: {piece: 20, ml: 0.3}
+sold: {by: weight, size: 250}
 edible: 0.97
 families: [mushroom]
 substitutes: [dried_mushrooms, aubergine]

@@ -1,7 +1,9 @@
 name: {fr: feuilles de morelle africaine, en: African nightshade leaves}
 aliases: [morelle, nightshade, managu, njama njama]
+local_names: {CM: njama njama, KE: managu, TZ: mnavu}
 unit: g
 grams: {bunch: 250}
+sold: {by: bunch}
 edible: 0.8
 families: [leafy_green, green_vegetable, vegetable, bitter_vegetable]
 min_cook_minutes: 10

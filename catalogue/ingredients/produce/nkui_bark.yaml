@@ -1,6 +1,8 @@
 name: {fr: écorce de nkui, en: nkui bark}
 aliases: [nkui, triumfetta]
+local_names: {CM: nkui}
 unit: g
+sold: {by: weight, size: 100}
 edible: 0.1
 families: [mucilaginous]
 substitutes: [okra, jute_leaves]

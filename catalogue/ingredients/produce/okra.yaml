@@ -1,8 +1,10 @@
 name: {fr: gombo, en: okra}
 plural: {fr: gombos, en: okra pods}
 aliases: [kandia, kanja, okro, bamia, quiabo, lady’s fingers]
+local_names: {GH: okro, TN: gnaouia, TZ: bamia}
 unit: g
-grams: {piece: 15}
+grams: {piece: 15, ml: 0.47}
+sold: {by: weight, size: 250}
 edible: 0.88
 families: [okra, mucilaginous, green_vegetable, vegetable]
 substitutes: [dried_okra, jute_leaves]

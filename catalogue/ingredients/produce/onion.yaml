@@ -1,8 +1,9 @@
 name: {fr: oignon, en: onion}
 plural: {fr: oignons, en: onions}
-aliases: [soble, basla, kitunguu, oignon jaune, brown onion]
+aliases: [soble, basla, kitunguu, oignon jaune, brown onion, yellow onion, white onion, oignon blanc, sweet onion]
 unit: piece
-grams: {piece: 120}
+grams: {piece: 120, ml: 0.74}
+sold: {by: piece, bulk: true}
 edible: 0.9
 families: [onion]
 substitutes: [red_onion, shallot, leek]

@@ -3,6 +3,7 @@ plural: {fr: oranges, en: oranges}
 aliases: [chungwa]
 unit: piece
 grams: {piece: 190, slice: 25}
+sold: {by: piece, bulk: true}
 edible: 0.7
 families: [citrus, fruit]
 substitutes: [pineapple, mango]

@@ -2,7 +2,8 @@ name: {fr: papaye, en: papaya}
 plural: {fr: papayes, en: papayas}
 aliases: [pawpaw]
 unit: piece
-grams: {piece: 900, slice: 150}
+grams: {piece: 900, slice: 150, ml: 0.93}
+sold: {by: piece}
 edible: 0.65
 families: [papaya, fruit]
 substitutes: [mango, melon]

@@ -3,6 +3,7 @@ plural: {fr: fruits de la passion, en: passion fruits}
 aliases: [maracuja, granadilla, grenadille]
 unit: piece
 grams: {piece: 45}
+sold: {by: piece, bulk: true}
 edible: 0.5
 families: [fruit]
 substitutes: [orange, pineapple]

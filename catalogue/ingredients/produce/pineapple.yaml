@@ -2,7 +2,8 @@ name: {fr: ananas, en: pineapple}
 plural: {fr: ananas, en: pineapples}
 aliases: [nanasi, annanas]
 unit: piece
-grams: {piece: 1400, slice: 150}
+grams: {piece: 1400, slice: 150, ml: 1.25}
+sold: {by: piece}
 edible: 0.55
 families: [fruit]
 substitutes: [mango, orange]

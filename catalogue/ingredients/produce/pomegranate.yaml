@@ -2,6 +2,7 @@ name: {fr: grenade, en: pomegranate}
 plural: {fr: grenades, en: pomegranates}
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.56
 families: [fruit]
 substitutes: [grapes, orange]

@@ -1,8 +1,9 @@
 name: {fr: pomme de terre, en: potato}
 plural: {fr: pommes de terre, en: potatoes}
-aliases: [Irish potato, pombiteer]
+aliases: [Irish potato, pombiteer, russet potato, new potatoes, baby potatoes, pommes de terre nouvelles]
 unit: g
-grams: {piece: 150}
+grams: {piece: 150, ml: 0.74}
+sold: {by: weight, size: 500}
 edible: 0.85
 families: [potato, any_potato]
 starch: true

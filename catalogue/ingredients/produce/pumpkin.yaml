@@ -1,7 +1,8 @@
 name: {fr: potiron, en: pumpkin}
 aliases: [courge, citrouille, giraumon, naajo]
 unit: g
-grams: {slice: 250}
+grams: {slice: 250, ml: 0.64, piece: 2500}
+sold: {by: weight, size: 250}
 edible: 0.75
 families: [squash, pumpkin, vegetable]
 substitutes: [butternut, sweet_potato]

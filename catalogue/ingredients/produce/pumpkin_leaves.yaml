@@ -1,7 +1,9 @@
 name: {fr: feuilles de courge, en: pumpkin leaves}
 aliases: [feuilles de citrouille, chibwabwa, muboora]
+local_names: {MW: nkhwani, ZM: chibwabwa, ZW: muboora}
 unit: g
 grams: {bunch: 250}
+sold: {by: bunch}
 edible: 0.8
 families: [leafy_green, squash, pumpkin, green_vegetable, vegetable]
 substitutes: [chard, spinach]

@@ -1,7 +1,9 @@
 name: {fr: pourpier, en: purslane}
 aliases: [rejla, rijla]
+local_names: {MA: rejla}
 unit: g
 grams: {bunch: 250}
+sold: {by: bunch}
 edible: 0.85
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, watercress]

@@ -3,6 +3,7 @@ plural: {fr: coings, en: quinces}
 aliases: [sfarjel]
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.65
 families: [fruit]
 substitutes: [pear, apple]

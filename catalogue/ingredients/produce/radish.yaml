@@ -1,7 +1,8 @@
 name: {fr: radis, en: radish}
 plural: {fr: radis, en: radishes}
 unit: g
-grams: {piece: 12, bunch: 220}
+grams: {piece: 12, bunch: 220, ml: 0.54}
+sold: {by: bunch}
 edible: 0.9
 families: [vegetable]
 substitutes: [turnip, cucumber]

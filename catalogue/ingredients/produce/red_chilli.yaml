@@ -1,8 +1,10 @@
 name: {fr: piment rouge, en: red chilli}
 plural: {fr: piments rouges, en: red chillies}
 aliases: [red chili]
+local_names: {NG: shombo}
 unit: piece
 grams: {piece: 12}
+sold: {by: piece}
 edible: 0.9
 families: [chilli, any_pepper]
 substitutes: [green_chilli, bird_chilli, chilli_powder]

@@ -3,6 +3,7 @@ plural: {fr: bananes plantains mûres, en: ripe plantains}
 aliases: [plantain mûr, yellow plantain]
 unit: piece
 grams: {piece: 270}
+sold: {by: piece, bulk: true}
 edible: 0.65
 families: [plantain]
 starch: true

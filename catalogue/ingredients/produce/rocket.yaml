@@ -1,7 +1,9 @@
 name: {fr: roquette, en: rocket}
 aliases: [arugula, gargir]
+local_names: {EG: gargir, SD: gargir}
 unit: g
-grams: {bunch: 100}
+grams: {bunch: 100, ml: 0.09}
+sold: {by: bunch}
 edible: 0.9
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [watercress, lettuce]

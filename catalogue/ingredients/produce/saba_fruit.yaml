@@ -1,8 +1,10 @@
 name: {fr: madd, en: saba fruit}
 plural: {fr: madds, en: saba fruits}
 aliases: [maad, zaban, wèda, liane goïne]
+local_names: {BF: wèda, ML: zaban, SN: madd}
 unit: piece
 grams: {piece: 180}
+sold: {by: piece, bulk: true}
 edible: 0.3
 families: [fruit]
 substitutes: [passion_fruit, tamarind]

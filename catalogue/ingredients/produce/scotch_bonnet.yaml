@@ -1,8 +1,10 @@
 name: {fr: piment antillais, en: Scotch bonnet}
 plural: {fr: piments antillais, en: Scotch bonnets}
-aliases: [habanero, piment habanero, kaani, ata rodo]
+aliases: [habanero, piment habanero, kaani, ata rodo, Scotch bonnet pepper, habanero pepper, rodo]
+local_names: {NG: ata rodo}
 unit: piece
 grams: {piece: 10}
+sold: {by: piece}
 edible: 0.95
 families: [chilli, any_pepper]
 substitutes: [bird_chilli, red_chilli, chilli_powder]

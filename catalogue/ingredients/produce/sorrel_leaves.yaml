@@ -1,7 +1,9 @@
 name: {fr: feuilles d’oseille, en: sorrel leaves}
 aliases: [oseille, feuilles d’oseille de Guinée, feuilles de bissap, roselle leaves, yakuwa]
+local_names: {CD: ngaï-ngaï, CI: feuilles de dah, CM: feuilles de foléré, ML: feuilles de dah, NG: yakuwa, SN: feuilles de bissap}
 unit: g
 grams: {bunch: 150}
+sold: {by: bunch}
 edible: 0.9
 families: [leafy_green, green_vegetable, vegetable, hibiscus]
 substitutes: [spinach, chard]

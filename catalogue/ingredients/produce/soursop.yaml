@@ -3,6 +3,7 @@ plural: {fr: corossols, en: soursops}
 aliases: [graviola]
 unit: piece
 grams: {piece: 930}
+sold: {by: piece}
 edible: 0.67
 families: [fruit]
 substitutes: [guava, pineapple]

@@ -1,7 +1,9 @@
 name: {fr: feuilles de cléome, en: African spider plant leaves}
 aliases: [cléome, spider plant, sagaa, saget, nyevhe]
+local_names: {KE: sagaa, ZW: nyevhe}
 unit: g
 grams: {bunch: 200}
+sold: {by: bunch}
 edible: 0.8
 families: [leafy_green, green_vegetable, vegetable, bitter_vegetable]
 min_cook_minutes: 10

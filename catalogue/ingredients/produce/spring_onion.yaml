@@ -2,7 +2,8 @@ name: {fr: oignon vert, en: spring onion}
 plural: {fr: oignons verts, en: spring onions}
 aliases: [cébette, ciboule, oignon nouveau, scallion, green onion]
 unit: piece
-grams: {piece: 20, bunch: 140, sprig: 20}
+grams: {piece: 20, bunch: 140, sprig: 20, ml: 0.44}
+sold: {by: bunch}
 edible: 0.95
 families: [onion]
 substitutes: [leek, shallot, onion]

@@ -1,7 +1,8 @@
 name: {fr: fraise, en: strawberry}
 plural: {fr: fraises, en: strawberries}
 unit: g
-grams: {piece: 15}
+grams: {piece: 15, ml: 0.67}
+sold: {by: weight, size: 250}
 edible: 0.94
 families: [fruit]
 substitutes: [mango, guava]

@@ -1,8 +1,10 @@
 name: {fr: patate douce, en: sweet potato}
 plural: {fr: patates douces, en: sweet potatoes}
 aliases: [pataas, viazi vitamu, batata-doce]
+local_names: {KE: ngwaci}
 unit: g
-grams: {piece: 250}
+grams: {piece: 250, ml: 0.65}
+sold: {by: weight, size: 500}
 edible: 0.85
 families: [sweet_potato, any_potato]
 starch: true

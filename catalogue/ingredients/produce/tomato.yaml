@@ -1,8 +1,9 @@
 name: {fr: tomate, en: tomato}
 plural: {fr: tomates, en: tomatoes}
-aliases: [tamaate, nyanya, maticha]
+aliases: [tamaate, nyanya, maticha, plum tomato, Roma tomato]
 unit: piece
-grams: {piece: 120, slice: 20}
+grams: {piece: 120, slice: 20, ml: 0.79}
+sold: {by: piece, bulk: true}
 edible: 0.95
 families: [tomato]
 substitutes: [tinned_tomatoes]

@@ -1,7 +1,8 @@
 name: {fr: navet, en: turnip}
 plural: {fr: navets, en: turnips}
 unit: piece
-grams: {piece: 130}
+grams: {piece: 130, ml: 0.64}
+sold: {by: piece, bulk: true}
 edible: 0.85
 families: [vegetable]
 substitutes: [radish, carrot]

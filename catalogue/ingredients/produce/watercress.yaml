@@ -1,7 +1,8 @@
 name: {fr: cresson, en: watercress}
 aliases: [brèdes cresson, anandrano]
 unit: g
-grams: {bunch: 200}
+grams: {bunch: 200, ml: 0.17}
+sold: {by: bunch}
 edible: 0.85
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [rocket, spinach]

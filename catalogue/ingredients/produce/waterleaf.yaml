@@ -2,6 +2,7 @@ name: {fr: feuilles de waterleaf, en: waterleaf}
 aliases: [water leaf, talinum, gbure]
 unit: g
 grams: {bunch: 300}
+sold: {by: bunch}
 edible: 0.9
 families: [leafy_green, green_vegetable, vegetable]
 substitutes: [spinach, purslane]

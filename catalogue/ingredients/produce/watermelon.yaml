@@ -1,7 +1,8 @@
 name: {fr: pastèque, en: watermelon}
 aliases: [melon d’eau, tikiti maji, water melon, dellah]
 unit: g
-grams: {piece: 4000, slice: 400}
+grams: {piece: 4000, slice: 400, ml: 1.15}
+sold: {by: piece}
 edible: 0.55
 families: [fruit]
 substitutes: [melon]

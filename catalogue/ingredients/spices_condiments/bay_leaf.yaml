@@ -3,6 +3,7 @@ plural: {fr: feuilles de laurier, en: bay leaves}
 aliases: [laurier, bay]
 unit: piece
 grams: {piece: 0.2, tsp: 0.6}
+sold: {by: seasoning}
 edible: 0.1
 staple: true
 substitutes: [thyme]

@@ -1,7 +1,8 @@
 name: {fr: poivre noir, en: black pepper}
-aliases: [poivre, peppercorns]
+aliases: [poivre, peppercorns, poivre en grains, poivre du moulin, poivre en poudre, black peppercorns, cracked black pepper]
 unit: g
 grams: {tsp: 2.3}
+sold: {by: seasoning}
 families: [peppercorn, any_pepper]
 staple: true
 substitutes: [white_pepper, grains_of_paradise]

@@ -1,7 +1,9 @@
 name: {fr: piment en poudre, en: chilli powder}
-aliases: [piment moulu, piment de Cayenne, cayenne, ground chilli, chili powder]
+aliases: [piment moulu, piment de Cayenne, cayenne, ground chilli, chili powder, cayenne pepper, poivre de Cayenne, poudre de piment, piment d’Espelette]
+local_names: {MA: soudaniya, NG: dry pepper}
 unit: g
 grams: {tsp: 1.8}
+sold: {by: seasoning}
 families: [chilli, any_pepper]
 staple: true
 substitutes: [dried_chilli, chilli_paste, paprika]

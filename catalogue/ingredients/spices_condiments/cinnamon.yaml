@@ -1,7 +1,9 @@
 name: {fr: cannelle moulue, en: ground cinnamon}
-aliases: [cannelle, cinnamon, karfa, mdalasini]
+aliases: [cannelle, cinnamon, karfa, mdalasini, cannelle en poudre, cinnamon powder]
+local_names: {MA: karfa, TZ: mdalasini}
 unit: g
 grams: {tsp: 2.6}
+sold: {by: seasoning}
 families: [cinnamon]
 staple: true
 substitutes: [cinnamon_stick, allspice]

@@ -3,6 +3,7 @@ plural: {fr: bâtons de cannelle, en: cinnamon sticks}
 aliases: [cassia bark]
 unit: piece
 grams: {piece: 3}
+sold: {by: seasoning}
 edible: 0.1
 families: [cinnamon]
 staple: true

@@ -1,8 +1,10 @@
 name: {fr: clou de girofle, en: clove}
 plural: {fr: clous de girofle, en: cloves}
 aliases: [girofle, karafuu]
+local_names: {GH: pepre, TZ: karafuu}
 unit: g
 grams: {piece: 0.1, tsp: 2.1}
+sold: {by: seasoning}
 families: [clove]
 staple: true
 substitutes: [allspice]

@@ -1,7 +1,9 @@
 name: {fr: cumin, en: cumin}
-aliases: [kamoun, jeera]
+aliases: [kamoun, jeera, cumin seeds, graines de cumin, cumin en poudre, cumin powder]
+local_names: {KE: jeera, MA: kamoun}
 unit: g
 grams: {tsp: 2.1}
+sold: {by: seasoning}
 families: [cumin]
 staple: true
 substitutes: [caraway, ground_coriander]

@@ -1,6 +1,7 @@
 name: {fr: menthe séchée, en: dried mint}
 unit: g
 grams: {tsp: 0.5}
+sold: {by: seasoning}
 families: [mint, herb]
 substitutes: [mint, oregano]
 nutrients: {source: usda-sr:02066, kcal: 285, protein: 19.93, fat: 6.03, carbohydrate: 52.04}

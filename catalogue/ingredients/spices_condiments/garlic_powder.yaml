@@ -1,7 +1,8 @@
 name: {fr: ail en poudre, en: garlic powder}
-aliases: [ail semoule]
+aliases: [ail semoule, poudre d’ail, granulated garlic]
 unit: g
 grams: {tsp: 3.1}
+sold: {by: seasoning}
 families: [garlic]
 staple: true
 substitutes: [garlic]

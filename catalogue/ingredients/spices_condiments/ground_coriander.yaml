@@ -1,7 +1,8 @@
 name: {fr: coriandre moulue, en: ground coriander}
-aliases: [graines de coriandre, coriander seeds]
+aliases: [graines de coriandre, coriander seeds, coriandre en poudre, coriander powder]
 unit: g
 grams: {tsp: 1.8}
+sold: {by: seasoning}
 families: [coriander]
 staple: true
 substitutes: [cumin, caraway]

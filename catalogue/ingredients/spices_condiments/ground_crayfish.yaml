@@ -1,7 +1,9 @@
 name: {fr: poudre de crevettes, en: ground crayfish}
 aliases: [crayfish, crevettes en poudre, écrevisses moulues, shrimp powder]
+local_names: {CM: écrevisses moulues, NG: crayfish}
 unit: g
 grams: {tbsp: 7}
+sold: {by: weight, size: 50}
 contains: [shellfish, fish]
 families: [prawn, cured_fish, dried_shrimp]
 substitutes: [dried_shrimp, smoked_fish, soumbala]

@@ -1,7 +1,9 @@
 name: {fr: gingembre moulu, en: ground ginger}
-aliases: [gingembre en poudre, skinjbir]
+aliases: [gingembre en poudre, skinjbir, ginger powder, poudre de gingembre]
+local_names: {MA: skinjbir}
 unit: g
 grams: {tsp: 1.8}
+sold: {by: seasoning}
 families: [ginger]
 staple: true
 substitutes: [ginger]

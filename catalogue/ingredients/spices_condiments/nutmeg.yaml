@@ -2,6 +2,7 @@ name: {fr: muscade, en: nutmeg}
 aliases: [noix de muscade, gouza]
 unit: g
 grams: {tsp: 2.2, piece: 5}
+sold: {by: seasoning}
 families: [nutmeg]
 staple: true
 substitutes: [allspice, cinnamon]

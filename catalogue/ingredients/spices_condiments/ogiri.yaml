@@ -2,6 +2,7 @@ name: {fr: ogiri, en: ogiri}
 aliases: [ogili]
 unit: g
 grams: {tsp: 5}
+sold: {by: seasoning}
 contains: [sesame]
 families: [pistachio_or_egusi, egusi, locust_bean]
 substitutes: [soumbala, vegetable_stock_cube]

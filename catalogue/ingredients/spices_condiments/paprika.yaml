@@ -1,7 +1,9 @@
 name: {fr: paprika, en: paprika}
-aliases: [piment doux, felfla hamra]
+aliases: [piment doux, felfla hamra, smoked paprika, sweet paprika, paprika fumé, paprika doux]
+local_names: {MA: tahmira}
 unit: g
 grams: {tsp: 2.3}
+sold: {by: seasoning}
 families: [sweet_pepper, any_pepper]
 staple: true
 substitutes: [red_pepper, tomato_paste]

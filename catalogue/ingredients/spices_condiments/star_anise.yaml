@@ -3,6 +3,7 @@ plural: {fr: étoiles de badiane, en: star anise}
 aliases: [anis étoilé, badiane]
 unit: piece
 grams: {piece: 1, tsp: 2.1}
+sold: {by: seasoning}
 edible: 0.1
 families: [anise]
 substitutes: [aniseed, fennel_seeds]

@@ -1,7 +1,8 @@
 name: {fr: thym, en: thyme}
-aliases: [thym séché, dried thyme]
+aliases: [thym séché, dried thyme, thyme leaves]
 unit: g
-grams: {tsp: 1, sprig: 0.5}
+grams: {tsp: 1, sprig: 0.5, bunch: 20}
+sold: {by: seasoning}
 families: [herb]
 staple: true
 substitutes: [oregano, rosemary]

@@ -1,7 +1,9 @@
 name: {fr: curcuma, en: turmeric}
-aliases: [kharkoum, manjano, borrie]
+aliases: [kharkoum, manjano, borrie, curcuma en poudre, turmeric powder]
+local_names: {MA: kharkoum, TZ: manjano}
 unit: g
 grams: {tsp: 3}
+sold: {by: seasoning}
 families: [turmeric]
 staple: true
 substitutes: [saffron, curry_powder]

@@ -2,6 +2,7 @@ name: {fr: extrait de vanille, en: vanilla extract}
 aliases: [arôme vanille, vanilla essence]
 unit: ml
 grams: {tsp: 4.2}
+sold: {by: seasoning}
 contains: [alcohol]
 families: [vanilla]
 substitutes: [vanilla_sugar, vanilla_pod]

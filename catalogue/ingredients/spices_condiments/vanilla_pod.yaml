@@ -3,6 +3,7 @@ plural: {fr: gousses de vanille, en: vanilla pods}
 aliases: [vanilla bean]
 unit: piece
 grams: {piece: 3}
+sold: {by: piece}
 edible: 0.1
 families: [vanilla]
 substitutes: [vanilla_extract, vanilla_sugar]

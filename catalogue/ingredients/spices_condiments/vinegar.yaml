@@ -1,7 +1,8 @@
 name: {fr: vinaigre, en: vinegar}
-aliases: [vinaigre blanc, white vinegar]
+aliases: [vinaigre blanc, white vinegar, vinaigre d’alcool, rice vinegar, vinaigre de riz]
 unit: ml
 grams: {ml: 1}
+sold: {by: seasoning}
 families: [vinegar]
 staple: true
 substitutes: [lemon, lime]

@@ -211,8 +211,8 @@ snails_clean:
     - Comment laver les escargots ?
     - Remove slime from snails
     - How long to cook snails?
-  fr: "Avec des gants, sortez-les de la coquille, videz-les et frottez-les au gros sel et au citron jusqu’à ce qu’ils ne glissent plus. Faites-les bouillir au moins 30 min : jamais crus."
-  en: "Wearing gloves, shell and gut them, then scrub with coarse salt and lime until no longer slippery. Boil for at least 30 min: never eat them raw."
+  fr: "Avec des gants, sortez-les de la coquille, videz-les et frottez-les au gros sel et au citron jusqu’à ce qu’ils ne glissent plus. Faites-les bouillir environ 30 min : jamais crus."
+  en: "Wearing gloves, shell and gut them, then scrub with coarse salt and lime until no longer slippery. Boil for about 30 min: never eat them raw."
 
 octopus_tender:
   questions:

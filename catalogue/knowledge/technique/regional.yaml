@@ -120,7 +120,7 @@ coconut_milk_timing:
   questions:
     - Quand ajouter le lait de coco ?
     - When do I add coconut milk?
-  fr: "Ajoutez-le dans les 10 dernières minutes et laissez seulement frémir : à gros bouillons, il se sépare."
+  fr: "Ajoutez-le dans les 10 dernières minutes et laissez seulement frémir : s’il bout fort, il se sépare."
   en: "Add it in the last 10 minutes and only simmer it: a hard boil makes it split."
 
 ginger_peel:

@@ -13,8 +13,8 @@ beans_faster:
     - J’ai oublié de tremper les haricots
     - Soften beans quickly
     - Oublié de tremper les pois chiches
-  fr: Le trempage d’une nuit aide le plus. À défaut, faites bouillir 2 min, couvrez 1 h hors du feu et changez l’eau. La cocotte-minute divise le temps par trois, et une pincée de bicarbonate attendrit.
-  en: An overnight soak helps most. Failing that, boil for 2 min, cover for 1 h off the heat and change the water. A pressure cooker cuts the time to a third, and a pinch of bicarbonate softens them.
+  fr: Le trempage d’une nuit aide le plus. À défaut, portez à ébullition, couvrez 1 h hors du feu, puis cuisez comme d’habitude dans une eau neuve. La cocotte-minute divise le temps par trois, et une pincée de bicarbonate attendrit.
+  en: An overnight soak helps most. Failing that, bring to the boil, cover for 1 h off the heat, then cook as usual in fresh water. A pressure cooker cuts the time to a third, and a pinch of bicarbonate softens them.
 
 beans_time:
   questions:
@@ -167,8 +167,8 @@ cassava_leaves_cook:
     - Les feuilles de manioc sont-elles toxiques ?
     - Raw cassava leaves
     - Faut-il bouillir les feuilles de manioc ?
-  fr: Crues, elles sont toxiques, car elles libèrent du cyanure. Pilez-les, puis faites-les bouillir à découvert au moins 30 min, et 1 h en tout, même surgelées.
-  en: They are toxic raw, because they release cyanide. Pound them, then boil them uncovered for at least 30 min, and 1 h in all, even if bought frozen.
+  fr: Crues, elles sont toxiques, car elles libèrent du cyanure. Pilez-les, puis faites-les bouillir à découvert au moins 30 min, même surgelées. Comptez 1 h en tout pour qu’elles soient tendres.
+  en: They are toxic raw, because they release cyanide. Pound them, then boil them uncovered for at least 30 min, even if bought frozen. Allow 1 h in all for them to soften.
 
 potato_boil:
   questions:
