@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 1
+goes_with: [bf-zoom-koom]
 art: {vessel: calabash, plating: pool, sauce: leafy khaki, toppings: [leaves, onion, chilli]}
 ingredients:
   - 400 g amaranth_leaves

@@ -5,7 +5,9 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 65
+minutes: 70
+frequency: regional
+keeps: 0
 advance:
   hours: 12
   fr: Mettez les pois de terre à tremper, largement couverts d’eau.
@@ -24,4 +26,4 @@ steps:
   - fr: Broyez-les avec l’eau mesurée, la potasse et le sel, puis fouettez avec la farine de niébé en une pâte qui tient à la cuillère.
     en: Grind with the measured water, potash and salt, then whisk with the bean flour to a batter that holds on a spoon.
   - fr: Chauffez le beurre de karité à 175 °C et faites-y frire des cuillerées aplaties 5 min par fournée, en les retournant, jusqu’à ce qu’elles soient bien dorées. Égouttez.
-    en: Heat the shea butter to 175 °C and fry flattened spoonfuls for 5 min a batch, turning them, until golden brown. Drain.
+    en: Heat the shea butter to 175 °C and fry flattened spoonfuls for 5 min per batch, turning them, until golden brown. Drain.

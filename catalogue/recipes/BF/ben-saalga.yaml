@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [bf-samsa]
 advance:
   hours: 24
   fr: Trempez le mil 12 h. Broyez-le avec le gingembre, la menthe et l’eau, filtrez et laissez aigrir 12 h à couvert.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [beans, onion caramel, chilli]}
 ingredients:
   - 260 g black_eyed_peas
@@ -15,7 +17,7 @@ ingredients:
   - 1.4 l water
   - 2 onion | émincés | sliced
   - 4 tbsp vegetable_oil
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Lavez le niébé et donnez-lui 10 min de forte ébullition dans l’eau. Ajoutez la potasse et continuez 30 min à feu moyen.

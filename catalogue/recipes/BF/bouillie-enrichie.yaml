@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge tan, toppings: [peanut]}
 ingredients:
   - 150 g sorghum_flour

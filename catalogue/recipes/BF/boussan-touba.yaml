@@ -7,14 +7,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: pile, toppings: [round_pancake gold], finish: spice}
 ingredients:
   - 360 g cowpea_flour
   - 600 ml water | tiède | lukewarm
   - 2 pinch potash
   - 5 tbsp peanut_oil
-  - 0.5 tsp chilli_powder
-  - salt
+  - 0.5 tsp chilli_powder optional
+  - 0.75 tsp salt | pour la pâte | for the batter
+  - 2 pinch salt | pour servir | to serve
 steps:
   - fr: Dissolvez la potasse dans l’eau. Versez peu à peu sur la farine de niébé en fouettant, salez et laissez reposer 15 min.
     en: Dissolve the potash in the water. Whisk it gradually into the bean flour, season and rest for 15 min.

@@ -7,11 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [skewer tan, onion, cucumber], finish: spice}
 ingredients:
   - 500 g beef_steak | en lamelles | in thin strips
   - 70 g kuli_kuli | koura-koura | koura-koura
-  - 1.5 tsp chilli_powder
+  - 1.5 tsp chilli_powder optional
   - 1 tsp ground_ginger
   - 2 tbsp vegetable_oil
   - 1 onion

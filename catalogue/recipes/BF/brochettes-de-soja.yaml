@@ -6,13 +6,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion red, toppings: [skewer gold, onion]}
 ingredients:
   - 450 g tofu | ferme | firm
   - 2 onion | émincés | sliced
   - 2 tomato | écrasées | crushed
   - 2 clove garlic | pilées | pounded
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 2 tbsp vegetable_oil
   - 300 g baguette
   - salt

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion rust, toppings: [meat black, tomato]}
 ingredients:
   - 180 g dried_caterpillars
   - 2 onion | émincés | sliced
   - 2 tomato | en dés | diced
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 3 tbsp vegetable_oil
   - 320 g baguette
   - salt

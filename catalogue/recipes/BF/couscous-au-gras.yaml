@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
 art: {vessel: pot, plating: crown, base: couscous orange, toppings: [cabbage, carrot, chilli green]}
 ingredients:
   - 340 g couscous | précuit | instant
   - 1 onion
   - 2 carrot
   - 200 g cabbage
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 3 tbsp tomato_paste
   - 1 vegetable_stock_cube
   - 4 tbsp vegetable_oil

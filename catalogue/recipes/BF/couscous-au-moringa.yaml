@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: crown, base: couscous yellow, toppings: [leaves, onion, tomato]}
 ingredients:
   - 320 g maize_grits | fine | fine
@@ -13,7 +15,7 @@ ingredients:
   - 450 ml water
   - 2 onion | émincés | sliced
   - 2 tomato | en dés | diced
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 4 tbsp vegetable_oil
   - salt
 steps:

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: regional
+occasions: [suhoor]
+keeps: 0
 art: {vessel: calabash, plating: beside, base: couscous tan, sauce: creamy white}
 ingredients:
   - 220 g millet_couscous

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: calabash, plating: pile, toppings: [fritter tan], finish: sesame}
 ingredients:
   - 250 g sesame_seeds

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 2
 art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [cabbage, carrot, pepper green]}
 ingredients:
   - 320 g fonio | précuit | precooked

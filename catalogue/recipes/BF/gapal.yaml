@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: regional
+occasions: [iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: creamy cream, toppings: [date]}
 ingredients:
   - 140 g millet_flour

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: calabash, plating: crown, base: couscous khaki, toppings: [onion, tomato, cucumber]}
 ingredients:
   - 300 g millet_grits

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 2
 art: {vessel: plate, plating: beside, base: baguette, sauce: onion rust, toppings: [green_beans, potato, carrot]}
 ingredients:
   - 700 g green_beans | équeutés | trimmed

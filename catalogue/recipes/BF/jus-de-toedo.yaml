@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth cream, toppings: [ice]}
 ingredients:
   - 100 g baobab_fruit_powder

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth orange, toppings: [ice]}
 ingredients:
   - 7 saba_fruit

@@ -5,7 +5,9 @@ summary:
   en: Very crunchy rings of de-oiled peanut paste, to nibble or to pound over grilled food.
 type: snack
 servings: 8
-minutes: 55
+minutes: 65
+frequency: sometimes
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [ring brown, peanut]}
 ingredients:
   - 400 g peanut_paste | pure, sans additif | pure, with no additives
@@ -19,5 +21,5 @@ steps:
     en: Wring it hard in a cloth, until it can be moulded without sticking.
   - fr: Roulez de fins boudins et fermez-les en anneaux.
     en: Roll thin ropes and close them into rings.
-  - fr: Faites-les frire 5 min dans l’huile d’arachide à 160 °C, sans les toucher, et laissez-les refroidir complètement.
-    en: Fry in the peanut oil at 160 °C for 5 min, undisturbed, and let them go completely cold.
+  - fr: Faites-les frire dans l’huile d’arachide à 160 °C, 5 min par fournée, sans les toucher, et laissez-les refroidir complètement.
+    en: Fry in the peanut oil at 160 °C for 5 min per batch, undisturbed, and let them go completely cold.

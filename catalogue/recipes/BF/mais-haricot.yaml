@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 130
+frequency: sometimes
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Couvrez le maïs sec d’eau froide et laissez-le tremper.
@@ -18,7 +21,7 @@ ingredients:
   - 1 pinch potash
   - 3 tbsp shea_butter
   - 1 onion | émincé | sliced
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - salt
 steps:
   - fr: Portez à ébullition le maïs égoutté, l’eau et la potasse, puis cuisez 1 h à couvert, à feu doux.

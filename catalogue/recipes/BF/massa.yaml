@@ -6,11 +6,14 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 40
+minutes: 55
+frequency: everyday
+occasions: [iftar, friday]
+keeps: 1
 advance:
   hours: 10
-  fr: Cuisez une poignée de farine de mil en bouillie avec la moitié de l’eau. Une fois tiède, ajoutez le reste de farine et d’eau et laissez fermenter à couvert.
-  en: Cook a handful of the millet flour to a gruel with half the water. Once lukewarm, add the remaining flour and water and leave covered to ferment.
+  fr: Délayez la farine de mil dans l’eau tiède et laissez fermenter à couvert, dans un endroit chaud.
+  en: Mix the millet flour into the lukewarm water and leave it covered in a warm place to ferment.
 art: {vessel: skillet, plating: pile, toppings: [round_pancake tan], finish: sugar}
 ingredients:
   - 330 g millet_flour
@@ -19,6 +22,8 @@ ingredients:
   - 40 g sugar
   - 1 pinch salt
 steps:
+  - fr: Dans une petite casserole, tournez une louche de pâte et autant d’eau 3 min sur feu doux. Quand cette bouillie a tiédi, après 10 min, reversez-la dans la pâte.
+    en: In a small pan, stir a ladleful of batter with as much water over low heat for 3 min. When this gruel has cooled, after 10 min, tip it back into the batter.
   - fr: Battez la pâte, qui doit être bulleuse, avec le sel et la moitié du sucre.
     en: Beat the batter, which should be bubbly, with the salt and half the sugar.
   - fr: Faites grésiller un peu de beurre de karité dans les creux d’une poêle à alvéoles, à feu moyen, et remplissez-les de pâte aux trois quarts. À défaut, versez des cuillerées dans une poêle ordinaire.

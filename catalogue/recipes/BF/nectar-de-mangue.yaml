@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 6
 minutes: 90
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth gold, toppings: [lime]}
 ingredients:
   - 3 mango | très mûres | very ripe

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, cucumber, onion]}
 ingredients:
   - 250 g minced_beef

@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 2
 art: {vessel: basket, plating: pile, toppings: [potato, peanut]}
 ingredients:
   - 900 g sweet_potato | petites | small

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: sometimes
+occasions: [christmas, easter]
+keeps: 3
 art: {vessel: board, plating: beside, base: baguette, toppings: [meat caramel, onion], finish: spice}
 ingredients:
   - 1.2 kg pork | épaule avec couenne | shoulder, rind on
@@ -15,7 +18,7 @@ ingredients:
   - 3 tbsp vinegar
   - 3 onion
   - 150 ml water
-  - 2 tsp chilli_powder
+  - 2 tsp chilli_powder optional
   - 450 g baguette
   - salt
 steps:

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 2
+goes_with: [bf-salade-de-crudites]
 art: {vessel: skillet, plating: beside, base: baguette, toppings: [drumstick, onion], finish: herbs}
 ingredients:
   - 1.1 kg chicken | en petits morceaux | in small pieces

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: sometimes
+occasions: [christmas, eid_fitr]
+keeps: 2
+goes_with: [bf-salade-de-crudites]
 art: {vessel: board, plating: beside, base: baguette, toppings: [whole_chicken brown, onion, tomato], finish: spice}
 ingredients:
   - 1.2 kg chicken | fermier | free-range

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: sometimes
+keeps: 3
+goes_with: [bf-salade-de-crudites]
 art: {vessel: plate, plating: pile, toppings: [whole_chicken, potato, onion]}
 ingredients:
   - 1.3 kg chicken | entier | whole
@@ -17,7 +20,8 @@ ingredients:
   - 1 tbsp mustard
   - 1 tbsp vinegar
   - 2 tbsp vegetable_oil
-  - salt
+  - 0.5 tsp salt | pour la farce | for the stuffing
+  - 0.75 tsp salt | pour les légumes | for the vegetables
 steps:
   - fr: Hachez l’ail, le persil et la moitié des oignons, salez et bourrez-en le poulet. Ficelez-le serré.
     en: Chop the garlic, parsley and half the onions, season and stuff into the chicken. Truss it tightly.

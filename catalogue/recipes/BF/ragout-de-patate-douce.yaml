@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky rust, toppings: [potato, cabbage, chilli green]}
 ingredients:
   - 1.3 kg sweet_potato | pelées, en cubes | peeled and cubed
@@ -13,7 +15,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 150 g cabbage | émincé | shredded
   - 1 tbsp soumbala
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 3 tbsp vegetable_oil
   - 500 ml water
   - salt

@@ -8,17 +8,21 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 1
+goes_with: [bf-zoom-koom]
 art: {vessel: clay, plating: crown, base: rice brown, toppings: [drumstick, onion, chilli]}
 ingredients:
-  - 340 g parboiled_rice
+  - 400 g parboiled_rice
   - 800 g chicken | en morceaux | in pieces
   - 50 g soumbala
   - 2 onion | hachés | chopped
   - 4 spring_onion
   - 3 clove garlic
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 3 tbsp vegetable_oil
-  - 750 ml water
+  - 880 ml water
   - salt
 steps:
   - fr: Pilez la moitié du soumbala avec l’ail ; rincez l’autre moitié et laissez-la en grains.

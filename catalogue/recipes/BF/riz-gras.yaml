@@ -8,9 +8,13 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 100
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr, christmas]
+keeps: 1
+goes_with: [bf-salade-de-crudites, bf-zoom-koom]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [meat, cabbage, aubergine cream, carrot]}
 ingredients:
-  - 550 g parboiled_rice
+  - 650 g parboiled_rice
   - 700 g beef | en morceaux | in chunks
   - 2 onion | émincés | sliced
   - 4 tomato | écrasées | crushed
@@ -21,7 +25,7 @@ ingredients:
   - 3 african_aubergine
   - 2 carrot
   - 6 tbsp vegetable_oil
-  - 1.5 l water
+  - 1.7 l water
   - salt
 steps:
   - fr: Faites frire le bœuf 10 min dans l’huile. Ajoutez oignons, tomates et concentré de tomate et laissez foncer 10 min.

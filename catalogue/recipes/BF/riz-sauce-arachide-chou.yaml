@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce arachide au chou, en: Peanut and cabbage sauce}, alternatives: [bf-to-de-mais, gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy caramel, toppings: [cabbage, aubergine cream]}
 ingredients:
   - 130 g peanut_paste
@@ -15,7 +19,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 1 tbsp soumbala
   - 1 l water
-  - 300 g rice
+  - 360 g rice for_starch
   - salt
 steps:
   - fr: Fouettez la pâte d’arachide et le concentré de tomate dans l’eau. Ajoutez l’oignon et le soumbala et faites bouillir 15 min, jusqu’à ce que l’écume tombe.
@@ -24,5 +28,6 @@ steps:
     en: Lower in the cabbage and the aubergines, each cut with a cross. Season and cook on low for 25 min.
   - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau, puis cuisez-le 18 min à couvert, à feu doux.
     en: Meanwhile, bring the rice to the boil in one and a half times its volume of water, then cook it, covered, for 18 min on low.
-  - fr: Donnez à chacun du chou et une aubergine sur son riz, puis la sauce.
-    en: Give everyone some cabbage and an aubergine on their rice, then the sauce.
+    for_starch: true
+  - fr: Donnez à chacun du chou et une aubergine, puis la sauce.
+    en: Give everyone some cabbage and an aubergine, then the sauce.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce tomate au mouton, en: Mutton and vegetable sauce}, alternatives: [ma-couscous-nature, gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [chop, courgette, cabbage, carrot]}
 ingredients:
   - 500 g lamb | en petits morceaux | in small pieces
@@ -18,7 +22,7 @@ ingredients:
   - 2 sprig celery
   - 1 tbsp vegetable_oil
   - 800 ml water
-  - 300 g rice
+  - 360 g rice for_starch
   - salt
 steps:
   - fr: Laissez le mouton dorer 8 min dans l’huile, puis ajoutez l’oignon et les tomates et attendez qu’ils attachent légèrement.
@@ -29,3 +33,4 @@ steps:
     en: Add the carrots, cabbage and courgette in big pieces and let them soften for 22 min.
   - fr: Pendant ce temps, cuisez le riz 15 min dans l’eau bouillante. Égouttez-le et servez la sauce dans un plat séparé.
     en: Meanwhile, drop the rice into boiling water for 15 min. Drain it and serve the sauce in a separate dish.
+    for_starch: true

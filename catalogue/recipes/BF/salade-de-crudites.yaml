@@ -5,6 +5,8 @@ summary:
 type: starter
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: pool, base: salad, toppings: [cucumber, tomato, carrot, onion purple]}
 ingredients:
   - 1 lettuce

@@ -7,22 +7,27 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce boroumbourou, en: Amaranth sauce}, alternatives: [bf-to-de-mais, bf-to-de-sorgho, ml-to-de-mil]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green orange, toppings: [tomato, onion]}
 ingredients:
   - 600 g amaranth_leaves
   - 3 tomato | en dés | diced
   - 2 onion | hachés | chopped
   - 2 tbsp soumbala
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 3 tbsp vegetable_oil
-  - 320 g rice
+  - 360 g rice for_starch
   - salt
 steps:
-  - fr: Portez le riz à ébullition dans une fois et demie son volume d’eau, puis laissez-le cuire 18 min à feu doux, à couvert.
-    en: Bring the rice to the boil in one and a half times its volume of water, then cook it for 18 min on low, lid on.
-  - fr: Pendant ce temps, ébouillantez l’amarante 3 min, pressez-la en boule et tranchez-la.
-    en: Meanwhile, scald the amaranth for 3 min, squeeze it into a ball and slice it.
+  - fr: Ébouillantez l’amarante 3 min, pressez-la en boule et tranchez-la.
+    en: Blanch the amaranth for 3 min, squeeze it into a ball and slice it.
+  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau, puis laissez-le cuire 18 min à feu doux, à couvert.
+    en: Meanwhile, bring the rice to the boil in one and a half times its volume of water, then cook it for 18 min on low, lid on.
+    for_starch: true
   - fr: Faites revenir les oignons, les tomates, le piment et le soumbala pilé 8 min dans l’huile.
     en: Fry the onions, tomatoes, chilli and pounded locust beans in the oil for 8 min.
-  - fr: Ajoutez les feuilles, salez, laissez mijoter 6 min et servez sur le riz.
-    en: Add the leaves, season, simmer for 6 min and serve on the rice.
+  - fr: Ajoutez les feuilles, salez et laissez mijoter 6 min.
+    en: Add the leaves, season and simmer for 6 min.

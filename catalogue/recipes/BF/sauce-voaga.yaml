@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 3
+starch: {side: bf-to-de-sorgho, dish: {fr: Sauce voaga, en: Kapok flower sauce}, alternatives: [bf-to-de-mais, ml-to-de-mil]}
 art: {vessel: calabash, plating: beside, base: ball beige, sauce: smooth brown, toppings: [chop, chilli]}
 ingredients:
   - 50 g kapok_calyces
@@ -16,15 +19,17 @@ ingredients:
   - 2 tbsp soumbala
   - 1 tbsp shea_butter
   - 1 pinch potash
-  - 340 g sorghum_flour
-  - 2.4 l water
+  - 340 g sorghum_flour for_starch
+  - 1.3 l water for_starch | pour le tô | for the tô
+  - 1.1 l water | pour la sauce | for the sauce
   - salt
 steps:
-  - fr: Faites revenir le mouton et l’oignon 8 min dans le beurre de karité. Ajoutez tomates, soumbala, sel et un peu moins de la moitié de l’eau ; cuisez 45 min à couvert, à feu doux.
-    en: Fry the lamb and onion in the shea butter for 8 min. Add the tomatoes, locust beans, salt and just under half the water; cook, covered, for 45 min on low.
+  - fr: Faites revenir le mouton et l’oignon 8 min dans le beurre de karité. Ajoutez les tomates, le soumbala, du sel et l’eau de la sauce ; cuisez 45 min à couvert, à feu doux.
+    en: Fry the mutton and onion in the shea butter for 8 min. Add the tomatoes, locust beans, salt and the water for the sauce; cook, covered, on low for 45 min.
   - fr: Pilez les calices de kapokier et tamisez-les en poudre fine.
     en: Pound the kapok calyces and sift to a fine powder.
   - fr: Fouettez cette poudre dans la sauce avec la potasse et laissez-la gonfler 20 min à petit feu.
     en: Whisk the powder into the sauce with the potash and let it swell on low for 20 min.
-  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans le reste d’eau froide et portez à ébullition en remuant. Incorporez le reste de farine et battez 15 min à feu doux. Servez ce tô avec la sauce.
-    en: Meanwhile, mix a third of the sorghum flour into the remaining cold water and bring to the boil, stirring. Work in the rest of the flour and beat on low for 15 min. Serve this tô with the sauce.
+  - fr: Pendant ce temps, délayez un tiers de la farine de sorgho dans l’eau du tô, froide, et portez à ébullition en remuant. Incorporez le reste de farine et battez 15 min à feu doux. Servez ce tô avec la sauce.
+    en: Meanwhile, mix a third of the sorghum flour into the cold water for the tô and bring to the boil, stirring. Work in the rest of the flour and beat on low for 15 min. Serve this tô with the sauce.
+    for_starch: true

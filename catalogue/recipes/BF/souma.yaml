@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Laissez les pois de terre gonfler toute la nuit dans beaucoup d’eau.
@@ -18,7 +21,7 @@ ingredients:
   - 1 pinch potash
   - 3 tbsp vegetable_oil
   - 1 red_onion
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Égouttez les pois, couvrez-les de l’eau mesurée et faites-les bouillir fort 10 min.

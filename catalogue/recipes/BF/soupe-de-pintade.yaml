@@ -7,6 +7,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: rare
+occasions: [christmas]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: clear brown, toppings: [drumstick, chilli, bread_slice]}
 ingredients:
   - 1.1 kg guinea_fowl | en morceaux | in pieces
@@ -15,7 +19,7 @@ ingredients:
   - 3 tomato | hachées | chopped
   - 3 clove garlic
   - 1 celery | branche | stick
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.3 l water
   - 1 baguette
   - salt

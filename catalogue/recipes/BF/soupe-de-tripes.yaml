@@ -7,6 +7,10 @@ type: soup
 meals: [breakfast, lunch]
 servings: 4
 minutes: 150
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
+freezes: true
 art: {vessel: enamel, plating: pool, sauce: clear caramel, toppings: [meat beige, chilli, bread_slice]}
 ingredients:
   - 600 g tripe
@@ -16,7 +20,7 @@ ingredients:
   - 1 tbsp tomato_paste
   - 1 tbsp soumbala
   - 2 bay_leaf
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1.6 l water
   - 1 baguette
   - salt

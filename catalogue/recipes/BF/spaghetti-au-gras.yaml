@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pool, base: noodles orange, toppings: [onion, pepper green], finish: herbs}
 ingredients:
   - 380 g spaghetti

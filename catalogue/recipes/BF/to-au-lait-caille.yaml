@@ -5,11 +5,9 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 10
-advance:
-  hours: 8
-  fr: Délayez la farine de mil dans l’eau, faites bouillir, puis tournez 15 min à feu doux pour faire un tô ferme. Laissez-le tiédir et gardez-le au réfrigérateur.
-  en: Mix the millet flour into the water, bring to the boil, then stir on low for 15 min to make a firm tô. Let it cool and keep it in the fridge.
+minutes: 70
+frequency: sometimes
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball grey, sauce: creamy white, finish: sugar}
 ingredients:
   - 200 g millet_flour
@@ -17,6 +15,8 @@ ingredients:
   - 600 ml soured_milk
   - 3 tbsp sugar
 steps:
+  - fr: S’il ne reste pas de tô, délayez la farine de mil dans l’eau, faites bouillir, puis tournez 15 min à feu doux. Étalez-le dans un plat et laissez-le refroidir 40 min.
+    en: If there is no tô left over, mix the millet flour into the water, bring to the boil, then stir over low heat for 15 min. Spread it in a dish and let it cool for 40 min.
   - fr: Retirez la peau sèche du tô et coupez-le en morceaux dans un saladier.
     en: Peel the dry skin off the tô and cut it into pieces in a large bowl.
   - fr: Écrasez-le avec un peu de lait caillé, en laissant de petits grumeaux.

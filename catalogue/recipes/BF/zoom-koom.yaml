@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 30
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 1
 advance:
   hours: 6
   fr: Lavez le mil et laissez-le ramollir dans de l’eau, au frais.

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: pot, plating: crown, base: rice orange, toppings: [meat beige, peas, olive]}
 ingredients:
   - 1 onion | haché | chopped
@@ -17,7 +19,7 @@ ingredients:
   - 680 ml water | bouillante | boiling
   - 120 g peas
   - 2 tin tinned_tuna | égoutté | drained
-  - 30 g green_olives
+  - 30 g green_olives optional
   - salt
 steps:
   - fr: Faites revenir l’oignon et l’ail 4 min dans l’huile d’olive, puis nacrez-y le riz 1 min avec le concentré de tomate et le paprika.

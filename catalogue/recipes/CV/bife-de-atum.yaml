@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: plate, plating: beside, base: tubers yellow, sauce: onion gold, toppings: [fish_steak brown, pepper]}
 ingredients:
   - 600 g fresh_tuna | en tranches | sliced

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 150
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Couvrez d’eau le maïs concassé et les haricots blancs pour la nuit.

@@ -6,11 +6,13 @@ summary:
 type: breakfast
 meals: [breakfast, dinner]
 servings: 4
-minutes: 30
+minutes: 180
+frequency: everyday
+keeps: 0
 advance:
-  hours: 24
-  fr: À défaut de restes, trempez le maïs concassé et les haricots rouges 12 h, faites-les bouillir fort 10 min dans de l’eau fraîche, puis mijoter 2 h. Égouttez et réfrigérez.
-  en: If you have no leftovers, soak the samp and kidney beans for 12 h, boil them hard in fresh water for 10 min, then simmer for 2 h. Drain and refrigerate.
+  hours: 12
+  fr: Faites tremper le maïs concassé et les haricots rouges dans beaucoup d’eau froide.
+  en: Soak the samp and kidney beans in plenty of cold water.
 art: {vessel: plate, plating: crown, base: beans gold, toppings: [poached_egg, onion caramel]}
 ingredients:
   - 200 g samp
@@ -21,6 +23,8 @@ ingredients:
   - 4 egg
   - salt
 steps:
+  - fr: Égouttez le maïs et les haricots rouges, couvrez-les largement d’eau fraîche et faites-les bouillir fort 10 min, puis mijoter 2 h, jusqu’à ce qu’ils soient tendres. Égouttez et laissez sécher 15 min sur un plateau. Avec un reste de cachupa, sautez cette étape.
+    en: Drain the samp and kidney beans, cover well with fresh water and boil hard for 10 min, then simmer for 2 h, until tender. Drain and leave to dry on a tray for 15 min. If you have leftover cachupa, skip this step.
   - fr: Faites dorer les oignons et l’ail 6 min dans les deux tiers de l’huile d’olive.
     en: Brown the onions and garlic in two thirds of the olive oil for 6 min.
   - fr: Ajoutez le maïs et les haricots cuits, salez et tassez. Laissez une croûte se former, 12 min à feu moyen-vif, en retournant de loin en loin.

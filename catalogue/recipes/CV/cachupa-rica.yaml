@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 8
 minutes: 200
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [cv-doce-de-papaia, cv-ponche]
 advance:
   hours: 12
   fr: Faites tremper ensemble le maïs concassé, les haricots rouges et les haricots de Lima. Salez les travers de porc et gardez-les au frais.
@@ -21,7 +26,7 @@ ingredients:
   - 120 g bacon | en un morceau | in one piece
   - 200 g chorizo
   - 2 bay_leaf
-  - 300 g cassava | pelé, sans sa fibre centrale | peeled and cored
+  - 300 g cassava | doux, pelé, sans sa fibre centrale | sweet, peeled and cored
   - 400 g sweet_potato | pelées | peeled
   - 250 g kale
   - 2 onion | hachés | chopped

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 2
+goes_with: [cv-xerem-nature]
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, cassava, banana, potato orange], finish: herbs}
 ingredients:
   - 750 g grouper | en darnes | in steaks
@@ -15,11 +18,11 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 2 tomato | concassées | chopped
   - 1 tsp paprika
-  - 400 g cassava
+  - 400 g cassava | doux | sweet
   - 2 green_banana
   - 350 g sweet_potato
   - 1.3 l water
-  - 0.5 bunch fresh_coriander
+  - 0.5 bunch fresh_coriander optional
   - salt
 steps:
   - fr: Pelez les bananes vertes, la patate douce et le manioc, privé de sa fibre centrale, et coupez-les en gros morceaux.

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+occasions: [ceremony, christmas]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [drumstick beige, carrot, mint]}
 ingredients:
   - 600 g chicken | en morceaux, sans peau | in pieces, skinned
@@ -17,7 +20,7 @@ ingredients:
   - 2 l water
   - 260 g short_grain_rice
   - 2 carrot | en dés | diced
-  - 3 sprig mint
+  - 3 sprig mint optional
   - salt
 steps:
   - fr: Faites raidir le poulet 8 min dans l’huile d’olive avec l’oignon, l’ail et le laurier.

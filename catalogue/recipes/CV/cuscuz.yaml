@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 55
+frequency: everyday
+keeps: 2
+freezes: true
 art: {vessel: plate, plating: pool, base: cake yellow, toppings: [butter], finish: syrup}
 ingredients:
   - 340 g maize_flour

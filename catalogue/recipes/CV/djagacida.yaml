@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: regional
+keeps: 2
 advance:
   hours: 10
   fr: Mettez les haricots de Lima dans l’eau dès la veille.

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 115
+frequency: sometimes
+keeps: 7
 art: {vessel: plate, plating: pile, toppings: [fruit_cubes caramel, cheese], finish: syrup}
 ingredients:
   - 1 green_papaya

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Feijão congo, en: Feijão congo}, alternatives: [cv-xerem-nature]}
 advance:
   hours: 8
   fr: Faites gonfler les pois d’Angole dans de l’eau froide.
@@ -20,8 +24,8 @@ ingredients:
   - 2 tomato | concassées | chopped
   - 1 bay_leaf
   - 350 g pumpkin | en cubes | cubed
-  - 220 g rice
-  - 3 tbsp fresh_coriander | hachée | chopped
+  - 300 g rice for_starch
+  - 3 tbsp fresh_coriander optional | hachée | chopped
   - salt
 steps:
   - fr: Changez l’eau des pois, faites-les bouillir vivement 10 min et laissez-les cuire 40 min de plus à feu doux.
@@ -30,5 +34,8 @@ steps:
     en: Fry the onion, garlic, tomatoes and bay leaf in the olive oil for 8 min.
   - fr: Ajoutez les pois, le potiron, du sel et de l’eau de cuisson à hauteur ; mijotez 25 min.
     en: Add the peas, pumpkin, salt and cooking water to cover; simmer for 25 min.
-  - fr: Pendant ce temps, cuisez le riz 12 min à l’eau bouillante. Servez côte à côte, avec la coriandre.
-    en: Meanwhile, cook the rice in boiling water for 12 min. Serve side by side, with the coriander.
+  - fr: Pendant ce temps, cuisez le riz 12 min à l’eau bouillante et égouttez-le.
+    en: Meanwhile, cook the rice in boiling water for 12 min and drain it.
+    for_starch: true
+  - fr: Parsemez les pois de coriandre en servant.
+    en: Scatter the coriander over the pigeon peas as you serve.

@@ -6,7 +6,9 @@ summary:
 type: breakfast
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 60
+frequency: sometimes
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [roll gold, banana]}
 ingredients:
   - 400 ml water
@@ -22,5 +24,5 @@ steps:
     en: Boil the water with the sugar and salt, pour in the maize flour and dry it out over low heat for 4 min. Cool for 15 min.
   - fr: Pétrissez-y les bananes, la farine de blé et la levure chimique.
     en: Knead in the bananas, wheat flour and baking powder.
-  - fr: Roulez des fuseaux longs comme un doigt et faites-les frire 5 min dans l’huile à 175 °C, jusqu’à ce qu’ils soient brun doré. Égouttez bien.
-    en: Roll into finger-length spindles and fry in the oil at 175 °C for 5 min, until golden brown. Drain well.
+  - fr: Roulez des fuseaux longs comme un doigt et faites-les frire dans l’huile à 175 °C, 5 min par fournée, jusqu’à ce qu’ils soient brun doré. Égouttez bien.
+    en: Roll into finger-length spindles and fry in the oil at 175 °C for 5 min per batch, until golden brown. Drain well.

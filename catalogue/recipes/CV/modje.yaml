@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
+goes_with: [cv-xerem-nature]
 advance:
   hours: 8
   fr: Mettez la chèvre au frais avec l’ail écrasé, le laurier, le vinaigre, le paprika et du sel.

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [cinnamon]}
 ingredients:
   - 180 g maize_flour

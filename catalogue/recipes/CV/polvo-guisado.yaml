@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky crimson, toppings: [octopus], finish: herbs}
 ingredients:
   - 1 kg octopus | nettoyé, en morceaux | cleaned, in pieces
@@ -14,9 +16,9 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 2 bay_leaf
   - 3 tomato | concassées | chopped
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 280 g rice
-  - 2 tbsp parsley | haché | chopped
+  - 2 tbsp parsley optional | haché | chopped
 steps:
   - fr: Faites blondir les oignons, l’ail et le laurier 6 min dans l’huile d’olive.
     en: Colour the onions, garlic and bay leaves lightly in the olive oil for 6 min.

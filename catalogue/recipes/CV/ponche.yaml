@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 10
 minutes: 10
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 7
 advance:
   hours: 24
   fr: Laissez macérer le rhum avec la cannelle et le zeste de l’orange dans un bocal fermé.

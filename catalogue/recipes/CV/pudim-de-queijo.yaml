@@ -6,6 +6,9 @@ type: dessert
 servings: 8
 minutes: 200
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [], finish: syrup}
 ingredients:
   - 280 g sugar

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
 art: {vessel: clay, plating: crown, base: mash yellow, toppings: [fish_steak, tomato, onion caramel]}
 ingredients:
   - 300 g maize_grits

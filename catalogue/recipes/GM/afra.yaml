@@ -7,6 +7,8 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 1
 art: {vessel: board, plating: beside, base: baguette beige, toppings: [meat caramel, onion caramel, lime], finish: spice}
 ingredients:
   - 850 g chicken_thigh

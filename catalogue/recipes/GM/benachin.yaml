@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr]
+keeps: 1
+goes_with: [sn-bissap, sn-beugueudj]
 art: {vessel: enamel, plating: crown, base: rice red, toppings: [meat, pumpkin, aubergine, pepper green]}
 ingredients:
   - 750 g beef | en morceaux | in pieces
@@ -16,7 +20,7 @@ ingredients:
   - 6 tbsp vegetable_oil
   - 3 onion
   - 4 tomato
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 70 g tomato_paste
   - 3 bay_leaf
   - 400 g pumpkin | en tranches | in wedges

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
+starch: {side: ci-riz-blanc, dish: {fr: Chew kong, en: Chew kong}, alternatives: [gn-fonio-nature, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: onion red orange, toppings: [fish_steak, cassava orange]}
 ingredients:
   - 800 g catfish | en darnes | in steaks
@@ -16,8 +19,8 @@ ingredients:
   - 2 tbsp tomato_paste
   - 1 sweet_potato | pelée, en rondelles épaisses | peeled, thickly sliced
   - 15 g tamarind | sans noyaux | stoned
-  - 1 scotch_bonnet
-  - 300 g rice
+  - 1 scotch_bonnet optional
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Frottez le silure avec du sel et le citron vert, rincez-le et séchez-le.
@@ -28,3 +31,4 @@ steps:
     en: Add the sweet potato, tamarind, whole Scotch bonnet and water to cover. Simmer for 15 min, return the fish and cook for another 10 min.
   - fr: Pendant ce temps, faites bouillir le riz 12 min, égouttez-le et laissez-le sécher sous le couvercle avant de le napper.
     en: Meanwhile, boil the rice for 12 min, drain it and let it dry under the lid before saucing.
+    for_starch: true

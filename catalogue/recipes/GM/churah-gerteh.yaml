@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 55
+frequency: everyday
+occasions: [suhoor, iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [peanut]}
 ingredients:
   - 170 g rice

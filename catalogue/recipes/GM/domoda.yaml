@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sn-bissap]
+starch: {side: ci-riz-blanc, dish: {fr: Domoda gambien, en: Gambian domoda}, alternatives: [gn-fonio-nature, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange, toppings: [pumpkin, meat, chilli]}
 ingredients:
   - 450 g beef | en bouchées | in bite-sized pieces
@@ -16,9 +21,9 @@ ingredients:
   - 2 tbsp tomato_paste
   - 450 g pumpkin | en gros cubes | in large cubes
   - 2 african_aubergine
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 lemon
-  - 320 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Mettez le bœuf et les oignons dans l’eau froide salée, amenez à ébullition et laissez cuire 40 min à couvert.
@@ -29,3 +34,4 @@ steps:
     en: Add the pumpkin, aubergines, whole Scotch bonnet and lemon juice. Simmer for 25 min, until the pumpkin starts to melt into the sauce.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau et tassez-le dans le bol familial, sous le domoda.
     en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water and press it into the family bowl, under the domoda.
+    for_starch: true

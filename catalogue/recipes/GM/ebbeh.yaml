@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: smooth orange red, toppings: [crab, cassava, smoked_fish, lime]}
 ingredients:
   - 900 g cassava

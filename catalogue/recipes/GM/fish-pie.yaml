@@ -4,7 +4,10 @@ summary:
   en: Shortcrust turnovers of smoked bonga, sold on the Barra ferry and in school yards.
 type: snack
 servings: 6
-minutes: 70
+minutes: 80
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: basket, plating: pile, toppings: [turnover caramel]}
 ingredients:
   - 300 g wheat_flour
@@ -13,7 +16,7 @@ ingredients:
   - 90 ml water | froide | cold
   - 200 g smoked_fish | bonga, sans arêtes | bonga, boned
   - 2 onion | hachés | chopped
-  - 1 red_chilli | haché | chopped
+  - 1 red_chilli optional | haché | chopped
   - 2 tsp mustard
   - 600 ml vegetable_oil for_frying
 steps:
@@ -23,5 +26,5 @@ steps:
     en: Meanwhile, soften the onions and chilli in a little of the oil for 8 min, then mix in the pounded smoked fish and the mustard.
   - fr: Découpez dans la pâte étalée des ronds de la taille d’une soucoupe, garnissez, pliez et ourlez le bord.
     en: Cut saucer-sized rounds from the rolled pastry, fill, fold and crimp the edge.
-  - fr: Faites frire 6 min à 170 °C, jusqu’à ce que la croûte soit ferme et dorée. Égouttez bien.
-    en: Fry at 170 °C for 6 min, until the crust is firm and golden. Drain well.
+  - fr: Faites frire dans l’huile à 170 °C, 6 min par fournée, jusqu’à ce que la croûte soit ferme et dorée. Égouttez bien.
+    en: Fry in the oil at 170 °C for 6 min per batch, until the crust is firm and golden. Drain well.

@@ -7,6 +7,9 @@ type: dessert
 servings: 6
 minutes: 120
 festive: true
+frequency: sometimes
+occasions: [easter]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [banana, raisin]}
 ingredients:
   - 220 g rice_flour
@@ -15,7 +18,7 @@ ingredients:
   - 120 g sugar
   - 200 ml evaporated_milk
   - 2 banana
-  - 40 g raisins
+  - 40 g raisins optional
 steps:
   - fr: Humectez peu à peu la farine de riz avec une partie de l’eau, en tournant la main à plat, jusqu’à former des perles grosses comme des grains de poivre.
     en: Dampen the rice flour little by little with some of the water, circling with a flat hand, until it forms pearls the size of peppercorns.

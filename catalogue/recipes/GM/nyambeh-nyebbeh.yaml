@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 2
 art: {vessel: clay, plating: beside, base: tubers, sauce: beans caramel, toppings: [onion caramel, chilli]}
 ingredients:
   - 200 g black_eyed_peas
   - 650 g cassava
   - 3 tbsp vegetable_oil
   - 3 onion | émincés | sliced
-  - 1 red_chilli | haché | chopped
+  - 1 red_chilli optional | haché | chopped
   - 1 vegetable_stock_cube
   - 0.5 tsp black_pepper
 steps:

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 1
 art: {vessel: calabash, plating: crown, base: rice beige, toppings: [smoked_fish, aubergine light_green, peanut], finish: herbs}
 ingredients:
   - 110 g raw_peanuts
   - 180 g smoked_fish | bonga, sans arêtes | bonga, boned
   - 1 tbsp soumbala
-  - 1 red_chilli
+  - 1 red_chilli optional
   - 5 spring_onion
   - 320 g rice
   - 700 ml water

@@ -6,7 +6,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 45
+minutes: 50
+frequency: sometimes
+occasions: [friday, ceremony, iftar]
+keeps: 1
+goes_with: [sn-kinkeliba]
 art: {vessel: enamel, plating: pile, toppings: [fritter gold]}
 ingredients:
   - 2 egg
@@ -21,5 +25,5 @@ steps:
     en: Beat the eggs, sugar and soured milk by hand, then the flour, baking powder and nutmeg, to a sticky batter that stretches.
   - fr: Après 15 min de repos, prenez-en une poignée et faites sortir des boules entre le pouce et l’index, au ras de l’huile à 170 °C.
     en: After a 15 min rest, take a handful and squeeze balls out between thumb and forefinger, close above the oil at 170 °C.
-  - fr: Laissez-les se retourner seules et dorer 5 min, puis égouttez dans une passoire.
-    en: Let them roll over by themselves and brown for 5 min, then drain in a colander.
+  - fr: "Laissez-les frire 5 min par fournée : elles se retournent seules en dorant. Égouttez dans une passoire."
+    en: Let them fry for 5 min per batch; they roll over by themselves as they brown. Drain in a colander.

@@ -7,16 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Plasas aux épinards, en: Spinach plasas}, alternatives: [gm-fufu]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy green orange, toppings: [meat, smoked_fish]}
 ingredients:
   - 400 g beef | en petits morceaux | in small pieces
   - 2 onion
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 4 tbsp palm_oil
   - 100 g smoked_fish | émietté, sans arêtes | flaked, bones removed
   - 50 g egusi | moulu | ground
   - 500 g spinach | ciselés | shredded
-  - 300 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Laissez le bœuf frémir 45 min dans juste assez d’eau salée pour le couvrir.
@@ -27,3 +31,4 @@ steps:
     en: Sprinkle on the egusi, pile the spinach on top and cook for 15 min, stirring only once the leaves have wilted.
   - fr: Pendant ce temps, cuisez le riz 12 min dans une grande casserole d’eau, égouttez et servez sous le plasas.
     en: Meanwhile, cook the rice in a big pan of water for 12 min, drain and serve under the plasas.
+    for_starch: true

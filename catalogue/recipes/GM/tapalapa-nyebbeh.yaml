@@ -6,12 +6,15 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 0
+goes_with: [sn-kinkeliba]
 art: {vessel: board, plating: pile, toppings: [sandwich, beans cream]}
 ingredients:
   - 150 g black_eyed_peas
   - 2 tbsp palm_oil
   - 2 onion | émincés | sliced
-  - 0.5 scotch_bonnet | pilé | pounded
+  - 0.5 scotch_bonnet optional | pilé | pounded
   - 0.5 lime
   - 1 baguette | tapalapa de préférence | tapalapa if possible
   - salt

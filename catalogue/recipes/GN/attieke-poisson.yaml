@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 0
+goes_with: [gn-loco, gn-djindjan]
 art: {vessel: enamel, plating: crown, base: couscous cream, toppings: [fish brown, cucumber, tomato, egg]}
 ingredients:
   - 800 g bonga | écaillée, vidée et incisée | scaled, gutted and scored
@@ -16,8 +19,8 @@ ingredients:
   - 1 cucumber | en dés | diced
   - 2 tomato | en dés | diced
   - 1 onion | haché | chopped
-  - 2 tbsp mayonnaise
-  - 2 tsp chilli_paste
+  - 2 tbsp mayonnaise optional
+  - 2 tsp chilli_paste optional
   - salt
 steps:
   - fr: Salez les ethmaloses et faites-les croustiller dans l’huile, 6 min de chaque côté à feu moyen-vif, jusqu’à ce que la chair se détache de l’arête.

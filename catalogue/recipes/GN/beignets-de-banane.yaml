@@ -5,7 +5,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 4
-minutes: 45
+minutes: 50
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: basket, plating: pile, toppings: [patty brown, banana]}
 ingredients:
   - 4 banana | très mûres | very ripe
@@ -19,5 +22,5 @@ steps:
     en: Pound the bananas with the ginger, sugar and salt, then with the rice flour.
   - fr: Attendez 20 min que le riz s’attendrisse ; la pâte doit tomber lourdement de la cuillère.
     en: Wait 20 min for the rice to soften; the batter should drop heavily from the spoon.
-  - fr: Faites glisser des palets dans l’huile à 165 °C et cuisez-les 3 min par face, jusqu’à ce qu’ils soient acajou. Égouttez bien.
-    en: Slide flat spoonfuls into the oil at 165 °C and cook for 3 min a side, until mahogany. Drain well.
+  - fr: Faites glisser des palets dans l’huile à 165 °C et cuisez-les 3 min de chaque côté par fournée, jusqu’à ce qu’ils soient acajou. Égouttez bien.
+    en: Slide flat spoonfuls into the oil at 165 °C and cook for 3 min a side per batch, until mahogany. Drain well.

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [gn-gateau-farine]
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [lime]}
 ingredients:
   - 220 g maize_flour

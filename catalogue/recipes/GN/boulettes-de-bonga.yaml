@@ -7,18 +7,24 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Boulettes de bonga, en: Bonga fish balls}, alternatives: [gn-fonio-nature, sn-pain]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [meatball brown, aubergine]}
 ingredients:
   - 900 g bonga
   - 4 spring_onion
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1.5 tbsp peanut_paste
   - 5 tbsp vegetable_oil
   - 2 onion | pilés | pounded
   - 4 tomato | pilées | pounded
   - 1 aubergine | en cubes | cubed
-  - 320 g parboiled_rice
-  - salt
+  - 400 g parboiled_rice for_starch
+  - 0.75 tsp salt | pour les boulettes | for the fish balls
+  - 0.5 tsp salt | pour la sauce | for the sauce
 steps:
   - fr: Ouvrez les ethmaloses et raclez la chair à la cuillère, en laissant les arêtes. Pilez-la longuement avec les oignons verts, les piments, la pâte d’arachide et du sel.
     en: Open the bonga and scrape off the flesh with a spoon, leaving the bones. Pound it at length with the spring onions, chillies, peanut paste and salt.
@@ -28,3 +34,4 @@ steps:
     en: Fry the onions, tomatoes and aubergine in the same oil for 8 min, cover with water, season, return the balls and simmer for 22 min.
   - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à couvert et à feu doux, dans deux fois son volume d’eau."
     en: Meanwhile, make the rice to go with them, 22 min under a lid on low heat, in twice its volume of water.
+    for_starch: true

@@ -5,6 +5,9 @@ summary:
 type: snack
 servings: 4
 minutes: 30
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [skewer dark_brown, onion caramel], finish: spice}
 ingredients:
   - 350 g beef_liver | en cubes | cubed
@@ -12,7 +15,7 @@ ingredients:
   - 2 clove garlic | pilé | pounded
   - 1 tbsp vegetable_oil
   - 1 onion | en carrés | in squares
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - salt
 steps:
   - fr: Laissez le foie 12 min dans la moutarde, l’ail et l’huile.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 135
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear gold, toppings: [orange]}
 ingredients:
   - 150 g ginger

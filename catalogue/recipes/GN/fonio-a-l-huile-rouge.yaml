@@ -6,6 +6,8 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: crown, base: couscous orange, toppings: [tomato, chilli], finish: herbs}
 ingredients:
   - 300 g fonio | précuit | precooked
@@ -13,7 +15,7 @@ ingredients:
   - 3 tbsp palm_oil
   - 1 bunch spring_onion | ciselés | sliced
   - 2 tbsp soumbala
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 2 tomato | en quartiers | in wedges
   - salt
 steps:

@@ -5,7 +5,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 125
+minutes: 135
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [sn-kinkeliba]
 art: {vessel: enamel, plating: pile, toppings: [fritter caramel]}
 ingredients:
   - 380 g wheat_flour
@@ -21,5 +25,5 @@ steps:
     en: Knead the flour, sugar, milk powder, yeast, salt, margarine and water for 8 min. Cover and leave to rise for 1 h 10.
   - fr: Boulez des morceaux gros comme une mandarine et laissez-les lever encore 20 min sur un plateau fariné.
     en: Roll pieces the size of a tangerine into balls and let them rise again on a floured tray for 20 min.
-  - fr: Faites-les frire 8 min dans l’huile à 160 °C en les faisant rouler, jusqu’à obtenir un brun uniforme. Ouvrez le premier pour vérifier la mie.
-    en: Fry in the oil at 160 °C for 8 min, rolling them over, until evenly brown. Break open the first to check the crumb.
+  - fr: Faites-les frire dans l’huile à 160 °C, 8 min par fournée, en les faisant rouler, jusqu’à obtenir un brun uniforme. Ouvrez le premier pour vérifier la mie.
+    en: Fry in the oil at 160 °C for 8 min per batch, rolling them over, until evenly brown. Break open the first to check the crumb.

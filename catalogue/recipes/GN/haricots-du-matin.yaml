@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 2
+goes_with: [sn-kinkeliba]
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans orange, toppings: [onion]}
 ingredients:
   - 2 tin tinned_white_beans | rincés | rinsed

@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 6
 minutes: 70
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: frothy yellow, toppings: [fruit_cubes yellow, ice]}
 ingredients:
   - 1 pineapple

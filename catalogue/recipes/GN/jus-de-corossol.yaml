@@ -5,6 +5,10 @@ summary:
 type: drink
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 1
+freezes: true
+same_as: cm-jus-de-corossol
 art: {vessel: glass, plating: pool, sauce: creamy white, toppings: [lime, ice]}
 ingredients:
   - 1 soursop | souple sous le doigt | soft to the touch

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [potato cream, cassava, smoked_fish]}
 ingredients:
   - 400 g cassava
@@ -14,7 +16,7 @@ ingredients:
   - 200 g smoked_fish | sans arêtes | boned
   - 1 onion
   - 2 tomato
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp palm_oil
   - salt
 steps:

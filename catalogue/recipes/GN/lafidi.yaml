@@ -7,13 +7,16 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [gn-puree-de-piment]
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra khaki red, toppings: [chilli], finish: spice}
 ingredients:
-  - 300 g parboiled_rice
-  - 750 ml water
+  - 400 g parboiled_rice
+  - 950 ml water
   - 250 g okra
   - 1 aubergine | pelée, en tranches | peeled and sliced
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tbsp soumbala
   - 3 tbsp palm_oil
   - salt

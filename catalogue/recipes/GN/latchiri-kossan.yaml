@@ -8,6 +8,9 @@ meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: sometimes
+occasions: [ceremony, eid_fitr]
+keeps: 2
 art: {vessel: clay, plating: beside, base: couscous yellow, sauce: creamy white, toppings: []}
 ingredients:
   - 300 g maize_flour

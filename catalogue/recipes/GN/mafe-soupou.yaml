@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 3
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Mafé soupou, en: Mafe soupou}, alternatives: [gn-fonio-nature, sn-pain]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear red, toppings: [meat, potato, cabbage]}
 ingredients:
   - 650 g beef_on_bone
@@ -17,7 +21,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 0.5 tsp black_pepper
   - 200 g cabbage | en quartiers | in wedges
-  - 300 g parboiled_rice
+  - 400 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Faites d’abord bouillir le bœuf 55 min dans de l’eau salée avec le laurier. Égouttez-le et gardez le bouillon.
@@ -28,3 +32,4 @@ steps:
     en: Cover with the broth, add the cabbage and simmer for 25 min.
   - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux avec deux fois son volume d’eau ; mouillez-le bien de sauce dans l’assiette.
     en: Meanwhile, cook the rice in a closed pan on low heat for 22 min with twice its volume of water; wet it well with sauce on the plate.
+    for_starch: true

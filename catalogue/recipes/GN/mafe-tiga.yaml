@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Mafé tiga, en: Mafe tiga}, alternatives: [gn-fonio-nature, gn-tori-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange red, toppings: [drumstick tan, chilli]}
 ingredients:
   - 130 g peanut_paste
@@ -15,9 +20,9 @@ ingredients:
   - 3 tomato
   - 1 onion
   - 3 spring_onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 stock_cube
-  - 320 g parboiled_rice
+  - 400 g parboiled_rice for_starch
 steps:
   - fr: Délayez la pâte d’arachide dans l’eau et portez à ébullition. Plongez-y le poulet, le cube et les tomates entières, et laissez cuire 20 min à feu moyen.
     en: Dissolve the peanut paste in the water and bring to the boil. Put in the chicken, stock cube and whole tomatoes, and cook over medium heat for 20 min.
@@ -27,3 +32,4 @@ steps:
     en: Simmer uncovered on low heat for 45 min, scraping the bottom often, until the foam gives way to oil and the chicken juices run clear.
   - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau et cuisez-le 22 min à feu doux, sous un couvercle. Servez la sauce dans un bol à part.
     en: Meanwhile, cover the rice with twice its volume of water and cook under a lid on low heat for 22 min. Serve the sauce in its own bowl.
+    for_starch: true

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [fruit_cubes gold]}
 ingredients:
   - 3 mango | mi-mûres | half ripe

@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [cassava tan, peanut]}
 ingredients:
   - 600 g cassava | doux | sweet

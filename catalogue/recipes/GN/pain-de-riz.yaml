@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: sometimes
+occasions: [ceremony]
+keeps: 0
 advance:
   hours: 4
   fr: Faites tremper le riz lavé au réfrigérateur.

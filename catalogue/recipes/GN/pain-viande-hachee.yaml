@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
+goes_with: [sn-kinkeliba]
+same_as: bf-pain-viande-hachee
 art: {vessel: board, plating: pile, toppings: [sandwich, cucumber]}
 ingredients:
   - 220 g minced_beef
@@ -13,7 +17,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 1 potato | en tout petits dés | very finely diced
   - 1 tbsp tomato_paste
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 1 baguette
   - 0.5 cucumber | en rondelles | sliced
   - salt

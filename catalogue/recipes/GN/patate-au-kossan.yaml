@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 0
 art: {vessel: calabash, plating: beside, base: tubers yellow, sauce: creamy white, toppings: [], finish: syrup}
 ingredients:
   - 800 g sweet_potato | petites | small

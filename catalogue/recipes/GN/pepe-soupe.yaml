@@ -6,6 +6,9 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish, chilli, lime], finish: herbs}
 ingredients:
   - 900 g red_snapper | écaillé, en tronçons | scaled, in thick pieces

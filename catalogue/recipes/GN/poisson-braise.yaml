@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
+goes_with: [gn-puree-de-piment]
 art: {vessel: leaf, plating: pile, toppings: [fish_steak, whole_plantain, lime, onion]}
 ingredients:
   - 720 g kingfish | en darnes | in steaks
@@ -15,7 +18,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 4 ripe_plantain
   - 1 red_onion | émincé | sliced
-  - 1 bird_chilli | haché | chopped
+  - 1 bird_chilli optional | haché | chopped
   - salt
 steps:
   - fr: Râpez le gingembre et l’ail dans l’huile, salez et badigeonnez-en le thazard.

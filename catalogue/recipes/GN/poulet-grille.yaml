@@ -7,12 +7,16 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, christmas]
+keeps: 2
+goes_with: [gn-loco, gn-djindjan]
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: chunky red, toppings: [drumstick brown, onion caramel]}
 ingredients:
   - 1.1 kg chicken | en quarts | quartered
   - 4 spring_onion
   - 3 clove garlic
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 lemon
   - 900 g potato
   - 4 tbsp vegetable_oil

@@ -5,6 +5,8 @@ summary:
 type: side
 servings: 6
 minutes: 25
+frequency: everyday
+keeps: 3
 art: {vessel: clay, plating: pool, sauce: chunky khaki, toppings: [chilli, lime]}
 ingredients:
   - 5 african_aubergine

@@ -6,12 +6,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [plantain yellow, smoked_fish, leaves]}
 ingredients:
   - 5 green_plantain
   - 1 onion
   - 15 g ginger
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 tbsp soumbala
   - 150 g sweet_potato_leaves | déchirées | torn
   - 4 tbsp palm_oil

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+goes_with: [sn-pain]
 art: {vessel: enamel, plating: pool, sauce: onion orange, toppings: [potato, carrot, green_beans]}
 ingredients:
   - 1.3 kg potato | petites, pelées | small, peeled

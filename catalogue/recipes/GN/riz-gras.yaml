@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 105
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr]
+keeps: 1
+goes_with: [gn-puree-de-piment, gn-djindjan]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [drumstick, aubergine, potato, cucumber]}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
@@ -19,9 +23,9 @@ ingredients:
   - 1 green_pepper
   - 100 g tomato_paste
   - 2 bay_leaf
-  - 1.3 l water
-  - 520 g parboiled_rice
-  - 1 cucumber
+  - 1.6 l water
+  - 650 g parboiled_rice
+  - 1 cucumber optional
   - salt
 steps:
   - fr: Dans l’huile, à feu moyen, faites frire les pommes de terre et l’aubergine 15 min, jusqu’à ce qu’elles soient tendres. Réservez-les et dorez le poulet 10 min.

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
+goes_with: [sn-pain]
 art: {vessel: enamel, plating: pool, base: salad, toppings: [avocado, potato, peas, cucumber]}
 ingredients:
   - 900 g potato | en dés | diced

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 2
+freezes: true
+starch: {side: gn-riz-etuve, dish: {fr: Sauce feuilles d’oignon, en: Onion leaf sauce}, alternatives: [gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki, toppings: [smoked_fish]}
 ingredients:
   - 4 bunch spring_onion
@@ -13,8 +17,8 @@ ingredients:
   - 2 tomato | écrasées | crushed
   - 80 g peanut_flour
   - 1 tbsp soumbala
-  - 2 pinch chilli_powder
-  - 300 g parboiled_rice
+  - 2 pinch chilli_powder optional
+  - 400 g parboiled_rice for_starch
   - 150 g smoked_fish | sans arêtes, émietté | boned and flaked
   - salt
 steps:
@@ -24,5 +28,6 @@ steps:
     en: Add the tomatoes, smoked fish, ground peanuts, locust beans, chilli, salt and water to cover. Simmer for 22 min.
   - fr: Pendant ce temps, portez le riz à ébullition dans deux fois son volume d’eau, couvrez et laissez-le gonfler 22 min à feu doux.
     en: Meanwhile, bring the rice to the boil in twice its volume of water, cover and let it swell on low heat for 22 min.
+    for_starch: true
   - fr: Servez quand la sauce est douce et ne sent plus l’oignon cru.
     en: Serve when the sauce is sweet and no longer smells of raw onion.

@@ -7,17 +7,22 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 135
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Sauce feuilles de manioc, en: Guinean cassava leaf sauce}, alternatives: [gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green red, toppings: [meat, smoked_fish, chilli]}
 ingredients:
   - 600 g cassava_leaves | finement pilées | finely pounded
   - 500 g beef | en morceaux | in pieces
   - 150 g smoked_fish | bonga, sans arêtes | bonga, boned
   - 2 onion
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 aubergine | pelée | peeled
   - 70 g peanut_paste
   - 100 ml palm_oil
-  - 500 g parboiled_rice
+  - 600 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Faites bouillir les feuilles de manioc et le bœuf 50 min dans une grande quantité d’eau, sans couvercle.
@@ -28,3 +33,4 @@ steps:
     en: Crush the aubergine into the sauce, pour in the palm oil and leave on low heat for 35 min, until the water has gone and the oil shows.
   - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert et à feu doux dans deux fois son volume d’eau. Couvrez-le de feuilles au moment de servir.
     en: Meanwhile, cook the parboiled rice, covered, on low heat for 22 min in twice its volume of water. Blanket it with the leaves to serve.
+    for_starch: true

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Sauce feuilles de patate, en: Sweet potato leaf sauce}, alternatives: [gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 500 g sweet_potato_leaves
@@ -14,9 +19,9 @@ ingredients:
   - 2 onion | pilés | pounded
   - 20 g dried_shrimp | pilées | pounded
   - 6 okra | pilés | pounded
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 5 tbsp palm_oil
-  - 320 g parboiled_rice
+  - 400 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Pochez l’ethmalose 10 min, juste couverte d’eau. Gardez le bouillon et émiettez la chair en traquant les arêtes.
@@ -27,3 +32,4 @@ steps:
     en: Add the fish, okra and salt, and only then the palm oil. Reduce on low heat for 22 min.
   - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, 22 min à couvert et à feu doux, et servez-le avec la sauce.
     en: Meanwhile, let the rice absorb twice its volume of water, 22 min under a lid on low heat, and serve it with the sauce.
+    for_starch: true

@@ -7,15 +7,19 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: sometimes
+keeps: 2
+freezes: true
+starch: {side: gn-riz-etuve, dish: {fr: Sauce feuilles de taro, en: Taro leaf sauce}, alternatives: [gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, chilli]}
 ingredients:
   - 450 g taro_leaves | jeunes | young
   - 80 g peanut_paste
   - 1 onion | pilé | pounded
   - 1.5 tbsp soumbala
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
-  - 300 g parboiled_rice
+  - 400 g parboiled_rice for_starch
   - 180 g smoked_fish | sans arêtes | boned
   - salt
 steps:
@@ -27,3 +31,4 @@ steps:
     en: Simmer for 35 min, until the leaves fall apart completely.
   - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux, dans deux fois son volume d’eau, et servez ensemble.
     en: Meanwhile, cook the rice for 22 min under a lid on low heat in twice its volume of water, and serve together.
+    for_starch: true

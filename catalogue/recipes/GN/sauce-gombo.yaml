@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+goes_with: [gn-puree-de-piment]
+starch: {side: gn-riz-etuve, dish: {fr: Sauce gombo à l’huile rouge, en: Okra sauce with red oil}, alternatives: [gn-tori-nature, gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra green red, toppings: [meat, okra]}
 ingredients:
   - 350 g beef | en cubes | cubed
@@ -15,9 +19,9 @@ ingredients:
   - 400 g okra | en rondelles | sliced
   - 2 african_aubergine | en dés | diced
   - 1 tbsp soumbala
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 tbsp palm_oil
-  - 320 g parboiled_rice
+  - 400 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Attendrissez le bœuf et la peau de bœuf 1 h dans de l’eau salée frémissante, avec l’oignon. Il doit rester du bouillon à hauteur.
@@ -26,5 +30,6 @@ steps:
     en: Add the aubergines, locust beans, whole Scotch bonnet and palm oil and cook for 15 min.
   - fr: Pendant ce temps, mettez le riz à cuire 22 min à couvert et à feu doux dans deux fois son volume d’eau.
     en: Meanwhile, start the rice, which needs 22 min covered on low heat in twice its volume of water.
-  - fr: Jetez les gombos dans la sauce et ne les cuisez que 10 min, afin qu’ils restent verts. Servez sur le riz.
-    en: Add the okra to the sauce and cook for just 10 min, so it stays green. Serve over the rice.
+    for_starch: true
+  - fr: Jetez les gombos dans la sauce et ne les cuisez que 10 min, afin qu’ils restent verts.
+    en: Add the okra to the sauce and cook for just 10 min, so it stays green.

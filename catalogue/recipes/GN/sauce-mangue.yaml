@@ -7,15 +7,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
+starch: {side: gn-riz-etuve, dish: {fr: Sauce mangue, en: Savoury mango stew}, alternatives: [gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange red, toppings: [fruit_cubes gold, smoked_fish, chilli]}
 ingredients:
   - 1 kg mango | petites, à peine mûres | small, barely ripe
   - 200 g smoked_fish | sans arêtes | boned
   - 1 onion
   - 1 tbsp soumbala
-  - 0.5 scotch_bonnet
+  - 0.5 scotch_bonnet optional
   - 3 tbsp palm_oil
-  - 280 g parboiled_rice
+  - 360 g parboiled_rice for_starch
   - salt
 steps:
   - fr: Pelez les mangues, incisez-les jusqu’au noyau et faites-les bouillir 15 min dans de l’eau à hauteur.
@@ -24,5 +27,8 @@ steps:
     en: Pound half the smoked fish with the onion, locust beans and Scotch bonnet. Add this paste, the rest of the fish, the palm oil and salt.
   - fr: Mijotez 25 min en remuant, jusqu’à ce que la pulpe fondue épaississe la sauce.
     en: Simmer for 25 min, stirring, until the melted pulp thickens the sauce.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau. Servez les mangues avec leur noyau, que l’on suce.
-    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water. Serve the mangoes with their stones, to be sucked clean.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau.
+    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water.
+    for_starch: true
+  - fr: Servez les mangues avec leur noyau, que l’on suce.
+    en: Serve the mangoes with their stones, to be sucked clean.

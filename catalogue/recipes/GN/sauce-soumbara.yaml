@@ -6,15 +6,18 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
+starch: {side: gn-riz-etuve, dish: {fr: Sauce soumbara, en: Soumbara broth}, alternatives: [gn-fonio-nature, gn-tori-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear dark_brown, toppings: [smoked_fish, aubergine light_green, lime]}
 ingredients:
   - 40 g soumbala
   - 1 onion
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 900 ml water | pour la sauce | for the sauce
   - 250 g smoked_fish | en gros morceaux, sans arêtes | in large boneless pieces
   - 4 african_aubergine | fendues | split
-  - 320 g parboiled_rice
+  - 400 g parboiled_rice for_starch
   - 1 lime
   - salt
 steps:
@@ -24,5 +27,6 @@ steps:
     en: Stir into the water, add the smoked fish and aubergines and boil over medium heat for 25 min.
   - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min à couvert et à feu doux, dans deux fois et demie son volume d’eau.
     en: Meanwhile, cook the rice on the soft side, 25 min under a lid on low heat, in two and a half times its volume of water.
-  - fr: Salez le bouillon, pressez-y le citron vert et versez-le brûlant sur le riz.
-    en: Season the broth, squeeze in the lime and pour it scalding over the rice.
+    for_starch: true
+  - fr: Salez le bouillon, pressez-y le citron vert et servez-le brûlant.
+    en: Season the broth, squeeze in the lime and serve it scalding hot.

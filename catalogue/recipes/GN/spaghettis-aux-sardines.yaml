@@ -6,13 +6,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+same_as: cm-spaghettis-sautes
 art: {vessel: plate, plating: crown, base: noodles orange, toppings: [small_fish, onion caramel, tomato]}
 ingredients:
   - 340 g spaghetti
   - 2 tin tinned_sardines
   - 2 onion | émincés | sliced
   - 3 tomato | en dés | diced
-  - 1 tsp chilli_paste
+  - 1 tsp chilli_paste optional
   - salt
 steps:
   - fr: Plongez les spaghettis 9 min dans l’eau bouillante salée.

@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 150
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
+freezes: true
+goes_with: [sn-kinkeliba]
 art: {vessel: board, plating: beside, base: baguette beige, toppings: []}
 ingredients:
   - 350 g wheat_flour

@@ -7,13 +7,15 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: chunky red, toppings: [], finish: herbs}
 ingredients:
   - 1.2 kg taro | petits | small
   - 4 tomato | concassées | chopped
   - 5 spring_onion | ciselés | sliced
   - 3 tbsp vegetable_oil
-  - 1 bird_chilli | pilé | pounded
+  - 1 bird_chilli optional | pilé | pounded
   - salt
 steps:
   - fr: Brossez les taros et faites-les bouillir 35 min avec leur peau. Ils doivent être mous jusqu’au centre, sinon ils grattent la gorge.

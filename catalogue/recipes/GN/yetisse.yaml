@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
+goes_with: [gn-puree-de-piment]
+starch: {side: ci-riz-blanc, dish: {fr: Yétissé, en: Yetisse}, alternatives: [gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice cream, sauce: chunky rust red, toppings: [fish_steak, aubergine, carrot]}
 ingredients:
   - 700 g capitaine | en darnes | in steaks
@@ -15,9 +19,9 @@ ingredients:
   - 4 tomato | pilées | pounded
   - 1 aubergine | en gros dés | in large dice
   - 2 carrot | en tronçons | in chunks
-  - 1 scotch_bonnet
-  - 280 g rice
-  - 8 okra
+  - 1 scotch_bonnet optional
+  - 400 g rice for_starch
+  - 8 okra for_starch
   - salt
 steps:
   - fr: Frottez le capitaine de sel et de jus de citron vert. Séchez-le, dorez-le 3 min par face dans l’huile de palme à feu moyen et réservez-le.
@@ -26,7 +30,9 @@ steps:
     en: Fry the onions and tomatoes in the same oil for 7 min. Add the aubergine, carrots and whole Scotch bonnet, cover with water, season and cook for 20 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, les gombos posés dessus.
     en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water, with the okra sitting on top.
+    for_starch: true
   - fr: Couchez les darnes sur les légumes et laissez cuire à couvert 10 min à feu doux.
     en: Lay the steaks on the vegetables and cook, covered, for 10 min on low heat.
-  - fr: Pilez les gombos, mêlez-les au riz et servez avec le poisson et son bouillon.
-    en: Pound the okra, mix it through the rice and serve with the fish and its broth.
+  - fr: Pilez les gombos et mêlez-les au riz avant de le servir.
+    en: Pound the okra and mix it through the rice before serving.
+    for_starch: true

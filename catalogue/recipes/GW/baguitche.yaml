@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki orange, toppings: [aubergine light_green]}
 ingredients:
   - 320 g rice
   - 4 african_aubergine | en moitiés | halved
   - 200 g okra
   - 300 g sorrel_leaves
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp palm_oil
   - salt
 steps:

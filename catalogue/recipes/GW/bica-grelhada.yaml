@@ -6,13 +6,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: onion yellow, toppings: [fish, lime yellow]}
 ingredients:
   - 800 g cassava
   - 1.2 kg sea_bream | écaillées et vidées | scaled and gutted
   - 2 onion | hachés | chopped
   - 3 clove garlic | haché | chopped
-  - 2 bird_chilli | hachés | chopped
+  - 2 bird_chilli optional | hachés | chopped
   - 2 tbsp olive_oil
   - 2 lemon
   - salt

@@ -5,6 +5,10 @@ summary:
 type: dessert
 servings: 10
 minutes: 65
+frequency: sometimes
+occasions: [ceremony]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake tan, toppings: [peanut]}
 ingredients:
   - 180 g roasted_peanuts | sans sel | unsalted

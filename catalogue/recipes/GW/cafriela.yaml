@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
+frequency: sometimes
+occasions: [ceremony, christmas]
+keeps: 3
+freezes: true
+goes_with: [gw-sumo-de-cabaceira]
 advance:
   hours: 4
   fr: Gardez le poulet au réfrigérateur dans le jus des citrons, avec l’ail et les piments pilés et du sel.
@@ -17,7 +22,7 @@ ingredients:
   - 1.1 kg chicken | en quarts | quartered
   - 3 lemon
   - 6 clove garlic
-  - 3 bird_chilli
+  - 3 bird_chilli optional
   - 40 g butter
   - 2 onion | en rondelles | in rings
   - 300 g rice

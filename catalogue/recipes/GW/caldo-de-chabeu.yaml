@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
+freezes: true
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange red, toppings: [fish_steak, okra, aubergine light_green]}
 ingredients:
   - 750 g grouper | en darnes | in steaks
@@ -18,8 +22,8 @@ ingredients:
   - 1 onion | haché | chopped
   - 3 african_aubergine | en moitiés | halved
   - 8 okra
-  - 2 bird_chilli
-  - 320 g rice
+  - 2 bird_chilli optional
+  - 400 g rice
   - salt
 steps:
   - fr: Assaisonnez le mérou de jus de citron, d’ail et de sel et gardez-le au frais.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: rare
+keeps: 1
 art: {vessel: skillet, plating: beside, base: rice, toppings: [prawn, cucumber, chilli]}
 ingredients:
   - 300 g rice
@@ -14,7 +16,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 1 cucumber | pelé, épépiné, en bâtonnets | peeled, seeded, in batons
   - 600 g prawns | décortiquées | peeled
-  - 2 bird_chilli | hachés | chopped
+  - 2 bird_chilli optional | hachés | chopped
   - 1 lemon
   - salt
 steps:

@@ -7,13 +7,16 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: sometimes
+occasions: [christmas]
+keeps: 3
 art: {vessel: clay, plating: beside, base: tubers gold, toppings: [meat caramel, onion caramel]}
 ingredients:
   - 700 g pork | échine, en gros cubes | shoulder, in large cubes
   - 4 tbsp vinegar
   - 5 clove garlic | écrasé | crushed
   - 2 bay_leaf
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 900 g sweet_potato | pelées, en gros morceaux | peeled, in large pieces
   - 2 tbsp vegetable_oil
   - 1 onion | en rondelles | in rings

@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge cream, toppings: [mussel grey, tomato, lime yellow]}
 ingredients:
   - 32 oysters | décoquillées, avec leur eau | shucked, with their liquor
@@ -15,7 +17,7 @@ ingredients:
   - 2 tomato | pelées et hachées | skinned and chopped
   - 1 tbsp vegetable_oil
   - 280 g rice
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 lemon
   - salt
 steps:

@@ -7,18 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: sometimes
+keeps: 3
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra khaki, toppings: [meat tan, tomato]}
 ingredients:
   - 550 g pork | en cubes | cubed
   - 3 clove garlic | pilé | pounded
-  - 2 bird_chilli | pilés | pounded
+  - 2 bird_chilli optional | pilés | pounded
   - 1 lemon
   - 2 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 2 tomato | concassées | chopped
   - 350 g okra | en rondelles | sliced
   - 2 african_aubergine | en quartiers | quartered
-  - 300 g rice
+  - 400 g rice
   - salt
 steps:
   - fr: Frottez le porc d’ail, de piment, de sel et de jus de citron, puis dorez-le 10 min dans l’huile.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth beige, toppings: [ice, lime]}
 ingredients:
   - 70 g brown_sugar

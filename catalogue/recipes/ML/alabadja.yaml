@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 115
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [butter, date]}
 ingredients:
   - 500 g boneless_lamb
@@ -16,7 +19,7 @@ ingredients:
   - 0.5 tsp black_pepper
   - 320 g rice
   - 3 tbsp ghee
-  - 8 dates
+  - 8 dates optional
   - salt
 steps:
   - fr: Faites bouillir doucement le mouton 1 h 15, bien couvert d’eau, avec l’oignon, le cumin, le poivre et du sel.

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 1
 art: {vessel: calabash, plating: crown, base: tubers, toppings: [onion caramel, tomato], finish: spice}
 ingredients:
   - 1.1 kg cassava | doux | sweet
   - 6 shallot | émincées | sliced
   - 3 tbsp vegetable_oil
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tomato | en quartiers | in wedges
   - salt
 steps:

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: beside, base: couscous beige, sauce: smooth caramel, toppings: [meat, cabbage]}
 ingredients:
   - 550 g lamb | en morceaux | in pieces

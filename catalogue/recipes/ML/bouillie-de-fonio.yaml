@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: sometimes
+occasions: [suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [], finish: syrup}
 ingredients:
   - 160 g fonio | précuit | precooked

@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
+goes_with: [ml-sho-froufrou]
 art: {vessel: calabash, plating: pool, base: porridge gold, toppings: [peanut]}
 ingredients:
   - 180 g maize_grits

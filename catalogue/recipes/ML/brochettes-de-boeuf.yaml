@@ -6,6 +6,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
+goes_with: [ml-lemouroudji]
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer, onion, cucumber]}
 ingredients:
   - 450 g beef_steak | en petits cubes | in small cubes

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 45
 festive: true
+frequency: rare
+keeps: 1
+goes_with: [ml-lemouroudji]
 art: {vessel: plate, plating: beside, sauce: chunky red, toppings: [fish_steak, plantain, lime]}
 ingredients:
   - 800 g capitaine | en pavés | in thick pieces
@@ -15,7 +18,7 @@ ingredients:
   - 2 clove garlic | écrasé | crushed
   - 5 tomato | concassées | chopped
   - 1 onion | haché | chopped
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 6 tbsp vegetable_oil
   - 4 ripe_plantain | pelées | peeled
   - 2 tbsp wheat_flour

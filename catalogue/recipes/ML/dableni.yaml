@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear crimson, toppings: []}
 ingredients:
   - 25 g dried_hibiscus

@@ -7,6 +7,9 @@ type: dessert
 meals: [breakfast]
 servings: 4
 minutes: 60
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [], finish: syrup}
 ingredients:
   - 180 g millet_flour

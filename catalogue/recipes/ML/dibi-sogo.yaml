@@ -7,12 +7,15 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 150
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat, onion], finish: spice}
 ingredients:
   - 1 kg lamb | épaule et poitrine, en très gros morceaux | shoulder and breast, in very large pieces
   - 1 tbsp vegetable_oil
   - 1 stock_cube
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 0.5 tsp black_pepper
   - 2 onion | en fines lamelles | thinly sliced
   - 1 baguette

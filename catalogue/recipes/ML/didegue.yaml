@@ -6,13 +6,15 @@ summary:
 type: snack
 servings: 8
 minutes: 30
+frequency: regional
+keeps: 7
 art: {vessel: clay, plating: pile, toppings: [fritter tan]}
 ingredients:
   - 160 g rice_flour
   - 120 g peanut_paste
   - 120 g honey
   - 0.5 tsp ground_ginger
-  - 1 pinch chilli_powder
+  - 1 pinch chilli_powder optional
 steps:
   - fr: Grillez la farine de riz 10 min à feu moyen-doux, sans cesser de remuer, jusqu’à ce qu’elle soit blonde.
     en: Toast the rice flour over medium-low heat for 10 min, stirring all the time, until straw-coloured.

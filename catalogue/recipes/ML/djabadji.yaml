@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ml-lemouroudji]
+starch: {side: ci-riz-blanc, dish: {fr: Djabadji, en: Djabadji}, alternatives: [gn-fonio-nature, ma-couscous-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion caramel, toppings: [meat, carrot, chilli]}
 ingredients:
   - 650 g lamb | en morceaux | in pieces
@@ -17,8 +22,8 @@ ingredients:
   - 2 bay_leaf
   - 0.5 tsp aniseed
   - 2 carrot | en tronçons | in chunks
-  - 1 scotch_bonnet
-  - 320 g rice
+  - 1 scotch_bonnet optional
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Pilez grossièrement les oignons avec l’ail et l’anis.
@@ -29,3 +34,4 @@ steps:
     en: Cover with water, season and cook with the bay leaves for 35 min. Add the remaining onions, the carrots and whole Scotch bonnet and simmer for 30 min, to a sweet, thick sauce.
   - fr: Pendant ce temps, préparez le riz dans deux fois son volume d’eau, 18 min à couvert et à petit feu, pour le servir sous le djabadji.
     en: Meanwhile, cook the rice in twice its volume of water, 18 min under a lid on a low flame, to go under the djabadji.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 145
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice dark_brown, toppings: [meat]}
 ingredients:
   - 200 g sorrel_leaves

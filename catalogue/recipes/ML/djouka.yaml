@@ -7,10 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+freezes: true
+goes_with: [ml-lemouroudji]
 art: {vessel: enamel, plating: crown, base: couscous tan, toppings: [drumstick, onion gold, pepper green]}
 ingredients:
-  - 300 g fonio
-  - 120 g peanut_flour
+  - 360 g fonio
+  - 200 g peanut_flour
   - 1 pinch bicarbonate
   - 2 tsp dried_okra | en poudre | ground
   - 3 onion | émincés | sliced

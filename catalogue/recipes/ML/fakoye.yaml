@@ -8,6 +8,12 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 135
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [ml-lemouroudji]
+starch: {side: ci-riz-blanc, dish: {fr: Fakoye, en: Fakoye}, alternatives: [ml-widjila-nature, gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth black gold, toppings: [meat]}
 ingredients:
   - 70 g dried_jute_leaves
@@ -21,7 +27,7 @@ ingredients:
   - 4 dates | dénoyautées | stoned
   - 1.2 l water | pour la sauce | for the sauce
   - 1 tbsp ghee
-  - 320 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Frottez la corète séchée avec la moitié du beurre de karité fondu, jusqu’à ce qu’elle noircisse, en ôtant les brindilles. Pilez le cumin, l’anis, le poivre de Selim, le soumbala et les dattes.
@@ -32,5 +38,6 @@ steps:
     en: Sprinkle in the leaves. Simmer on low heat for 1 h 15 with the lid ajar, until the sauce is black, no longer bitter, and the fat rises.
   - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert et à feu doux, dans un peu moins de deux fois son volume d’eau."
     en: Meanwhile, make fluffy rice, 17 min under a lid on low heat, in a little less than twice its volume of water.
-  - fr: Nappez-le de fakoye et arrosez de ghee chaud.
-    en: Cover it with fakoye and spoon the hot ghee over.
+    for_starch: true
+  - fr: Arrosez le fakoye de ghee chaud au moment de servir.
+    en: Spoon the hot ghee over the fakoye as you serve it.

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
+freezes: true
+same_as: bf-gonre
 art: {vessel: leaf, plating: pile, sauce: onion gold, toppings: [patty beige, chilli]}
 ingredients:
   - 340 g cowpea_flour
@@ -14,9 +18,9 @@ ingredients:
   - 2 banana_leaf
   - 2 onion | hachés | chopped
   - 4 tbsp vegetable_oil
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tsp dried_okra | en poudre | ground
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Dissolvez la potasse et du sel dans l’eau et battez-y la farine de niébé et le gombo séché 5 min, jusqu’à obtenir une pâte épaisse et aérée.
     en: Dissolve the potash and some salt in the water and beat in the cowpea flour and dried okra for 5 min, to a thick, airy batter.

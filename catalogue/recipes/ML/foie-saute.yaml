@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
 art: {vessel: skillet, plating: beside, base: baguette, sauce: onion brown, toppings: [meat dark_brown, tomato]}
 ingredients:
   - 300 g beef_liver
@@ -15,7 +18,7 @@ ingredients:
   - 2 onion | émincés | sliced
   - 1 tomato | en dés | diced
   - 0.5 tsp cumin
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 1 baguette
   - salt
 steps:

@@ -7,10 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ml-gnegnekini-nature, dish: {fr: Sauce d’amarante, en: Amaranth sauce}, alternatives: [ci-riz-blanc, ml-to-de-mil]}
 art: {vessel: clay, plating: beside, base: couscous yellow, sauce: leafy green, toppings: [leaves]}
 ingredients:
-  - 320 g maize_grits | grosse | coarse
-  - 850 ml water
+  - 320 g maize_grits for_starch | grosse | coarse
+  - 850 ml water for_starch
   - 400 g amaranth_leaves | hachées | chopped
   - 2 onion | hachés | chopped
   - 3 tomato | en dés | diced
@@ -18,11 +22,13 @@ ingredients:
   - 1.5 tbsp soumbala
   - salt
 steps:
-  - fr: Rincez la semoule de maïs jusqu’à ce que l’eau soit claire, afin qu’elle ne tourne pas en bouillie.
-    en: Rinse the maize grits until the water runs clear, so they do not turn to porridge.
-  - fr: Versez-la dans l’eau bouillante salée, couvrez et laissez 35 min à feu très doux, en la retournant à mi-cuisson.
-    en: Pour them into the boiling salted water, cover and leave on very low heat for 35 min, turning halfway.
-  - fr: Pendant ce temps, faites revenir les oignons et les tomates 7 min dans l’huile. Ajoutez l’amarante, le soumbala, du sel et un peu d’eau, et laissez cuire 15 min.
-    en: Meanwhile, fry the onions and tomatoes in the oil for 7 min. Add the amaranth, locust beans, salt and a little water, and cook for 15 min.
+  - fr: Lavez l’amarante à grande eau. Faites revenir les oignons et les tomates 7 min dans l’huile, à feu moyen.
+    en: Wash the amaranth in plenty of water. Fry the onions and tomatoes in the oil over medium heat for 7 min.
+  - fr: Pendant ce temps, rincez la semoule de maïs jusqu’à ce que l’eau soit claire. Versez-la dans l’eau mesurée, bouillante et salée, couvrez et laissez 35 min à feu très doux, en la retournant à mi-cuisson.
+    en: Meanwhile, rinse the maize grits until the water runs clear. Pour them into the measured water, boiling and salted, cover and leave on very low heat for 35 min, turning them halfway.
+    for_starch: true
+  - fr: Ajoutez aux oignons l’amarante, le soumbala, du sel et un peu d’eau, et laissez cuire 15 min, jusqu’à ce que les feuilles soient fondantes.
+    en: Add the amaranth, locust beans, salt and a little water to the onions and cook for 15 min, until the leaves are very soft.
   - fr: Émiettez le maïs dans le plat et couvrez-le de feuilles.
     en: Crumble the maize into the dish and cover with the greens.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: crown, base: couscous khaki, toppings: [fish_steak, onion caramel, leaves]}
 ingredients:
   - 320 g millet_couscous

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 2
+freezes: true
+same_as: bf-jus-de-weda
 art: {vessel: glass, plating: pool, sauce: smooth orange, toppings: [ice]}
 ingredients:
   - 6 saba_fruit

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 2
 advance:
   hours: 24
   fr: Pétrissez la farine et l’eau en une pâte ferme. Roulez-en de toutes petites pincées entre deux doigts, en fils courts et fins, ce qui prend une bonne heure. Laissez-les sécher sur un linge jusqu’au lendemain.

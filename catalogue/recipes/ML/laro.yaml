@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge tan, toppings: [smoked_fish, leaves, chilli]}
 ingredients:
   - 280 g sorghum
@@ -14,7 +16,7 @@ ingredients:
   - 80 g sorrel_leaves
   - 150 g smoked_catfish | sans arêtes | boned
   - 110 g peanut_flour
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - salt
 steps:
   - fr: Concassez le sorgho au moulin en grains fins, puis lavez-le pour éliminer le son.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 40
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear light_green, toppings: [lime, mint, ice]}
 ingredients:
   - 80 g ginger | râpé | grated

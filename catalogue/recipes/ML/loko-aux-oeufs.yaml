@@ -6,19 +6,21 @@ summary:
 type: main
 meals: [dinner]
 servings: 4
-minutes: 30
+minutes: 35
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: beside, base: omelette, toppings: [plantain, tomato]}
 ingredients:
   - 4 ripe_plantain | à peau tachée de noir | with black-spotted skins
   - 500 ml vegetable_oil for_frying
   - 3 shallot | émincées | sliced
   - 2 tomato | en dés | diced
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 6 egg
   - salt
 steps:
-  - fr: Pelez les plantains, coupez-les en rondelles, salez-les et faites-les frire 7 min dans l’huile à 175 °C, jusqu’à obtenir un brun roux.
-    en: Peel the plantains, slice them into rounds, salt them and fry in the oil at 175 °C for 7 min, to a reddish brown.
+  - fr: Pelez les plantains, coupez-les en rondelles, salez-les et faites-les frire dans l’huile à 175 °C, 7 min par fournée, jusqu’à obtenir un brun roux.
+    en: Peel the plantains, slice them into rounds, salt them and fry in the oil at 175 °C for 7 min per batch, to a reddish brown.
   - fr: Dans une poêle à peine graissée de cette huile, faites tomber les échalotes, les tomates et le piment 5 min.
     en: In a pan barely greased with that oil, soften the shallots, tomatoes and chilli for 5 min.
   - fr: Cassez-y les œufs, salez et brouillez 3 min. Servez à côté du loko bien égoutté.

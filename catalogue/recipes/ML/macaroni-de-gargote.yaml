@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: crown, base: macaroni rust, toppings: [egg]}
 ingredients:
   - 2 onion | hachés | chopped

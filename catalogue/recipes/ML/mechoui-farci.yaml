@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 8
 minutes: 220
 festive: true
+frequency: rare
+occasions: [ceremony, eid_adha]
+keeps: 2
 art: {vessel: enamel, plating: crown, base: couscous gold, toppings: [chop, date, onion caramel]}
 ingredients:
   - 1.7 kg lamb_shoulder | désossée en poche | boned to make a pocket

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [square gold], finish: sesame}
 ingredients:
   - 160 g sesame_seeds

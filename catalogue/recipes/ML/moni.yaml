@@ -4,9 +4,14 @@ summary:
   fr: Bouillie acidulée aux perles de mil roulées à la main, bue à la louche de calebasse chaque matin.
   en: A tangy porridge of hand-rolled millet pearls, sipped from a gourd ladle every morning.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [ml-sho-froufrou]
+same_as: gm-mono
 art: {vessel: calabash, plating: pool, base: porridge beige, toppings: []}
 ingredients:
   - 240 g millet_flour

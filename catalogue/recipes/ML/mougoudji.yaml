@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 6
 minutes: 20
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: frothy beige, toppings: []}
 ingredients:
   - 110 g millet_flour

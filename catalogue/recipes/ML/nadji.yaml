@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Nadji, en: Nadji}, alternatives: [gn-fonio-nature, ml-gnegnekini-nature, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear rust, toppings: [meat, pumpkin, okra]}
 ingredients:
   - 500 g beef_on_bone
@@ -18,7 +22,7 @@ ingredients:
   - 250 g pumpkin | en morceaux | in pieces
   - 6 okra
   - 1 sprig celery
-  - 300 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Faites à peine colorer le bœuf 5 min dans l’huile, puis laissez-y fondre les tomates et les échalotes 5 min.
@@ -29,3 +33,4 @@ steps:
     en: Add the pumpkin, whole okra and celery, and cook for 22 min. Do not reduce it; the sauce stays a broth.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau, puis arrosez-le copieusement de sauce et servez avec la viande et les légumes.
     en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of water, then ladle plenty of sauce over it and serve with the meat and vegetables.
+    for_starch: true

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: rare
+occasions: [eid_fitr, christmas]
+keeps: 2
 advance:
   hours: 4
   fr: Fendez la pintade par le dos et aplatissez-la. Frottez-la d’ail et de gingembre pilés, de vinaigre, de piment et de sel, et laissez-la au frais.
@@ -18,7 +21,7 @@ ingredients:
   - 4 clove garlic
   - 25 g ginger
   - 2 tbsp vinegar
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 4 sweet_potato
   - 3 tbsp vegetable_oil
   - 2 red_onion | en anneaux | in rings

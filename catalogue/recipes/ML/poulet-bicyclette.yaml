@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, christmas]
+keeps: 3
+goes_with: [ml-lemouroudji]
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion caramel]}
 ingredients:
   - 1.1 kg chicken | fermier, en quarts | free-range, quartered

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: smooth orange, toppings: [cassava cream, meat], finish: herbs}
 ingredients:
   - 550 g lamb | en morceaux | in pieces

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
 art: {vessel: enamel, plating: pool, sauce: chunky rust, toppings: [cassava cream, chilli], finish: herbs}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed
@@ -15,7 +17,7 @@ ingredients:
   - 4 tomato | écrasées | crushed
   - 2 clove garlic | pilé | pounded
   - 1 vegetable_stock_cube
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 3 spring_onion | ciselés | sliced
 steps:
   - fr: Épluchez les patates douces et taillez-les en gros morceaux, en les gardant dans l’eau pour qu’elles ne noircissent pas.

@@ -6,13 +6,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 1
 art: {vessel: pot, plating: crown, base: rice caramel, toppings: [smoked_fish, onion caramel]}
 ingredients:
   - 250 g smoked_catfish
   - 3 tbsp shea_butter
   - 6 shallot | émincées | sliced
   - 1 tbsp tomato_paste
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 0.5 tsp cumin
   - 750 ml water
   - 340 g rice

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice brown, toppings: [aubergine light_green, chilli], finish: herbs}
 ingredients:
   - 45 g soumbala
@@ -13,7 +15,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 3 tbsp vegetable_oil
   - 4 african_aubergine | fendues | split
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 850 ml water
   - 320 g parboiled_rice
   - 1 bunch spring_onion | ciselés | sliced

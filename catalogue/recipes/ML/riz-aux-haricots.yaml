@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 1
+same_as: bf-benga
 art: {vessel: calabash, plating: crown, base: rice beige, toppings: [beans brown, onion caramel], finish: spice}
 ingredients:
   - 180 g black_eyed_peas
@@ -14,7 +17,7 @@ ingredients:
   - 3 tbsp shea_butter
   - 6 shallot | en rondelles | sliced
   - 1 tbsp soumbala
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - salt
 steps:
   - fr: Faites bouillir le niébé 10 min à gros bouillons dans l’eau, puis couvrez et cuisez 25 min à feu moyen, jusqu’à ce qu’il soit presque tendre.

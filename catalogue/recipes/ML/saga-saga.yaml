@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Saga saga, en: Saga saga}, alternatives: [gn-fonio-nature, ml-gnegnekini-nature, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green gold, toppings: [meat, aubergine light_green]}
 ingredients:
   - 400 g beef | en cubes | cubed
@@ -18,7 +22,7 @@ ingredients:
   - 2 african_aubergine | en moitiés | halved
   - 1 tbsp soumbala
   - 2 tbsp peanut_paste
-  - 320 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Saisissez le bœuf dans l’huile avec les oignons et les tomates, 10 min à feu vif. Recouvrez d’eau et cuisez 30 min.
@@ -29,3 +33,4 @@ steps:
     en: Add them with the smoked catfish, aubergines, locust beans, peanut paste and salt. Reduce uncovered for 40 min, until you hear the sauce sizzle.
   - fr: Pendant ce temps, laissez le riz absorber le double de son volume d’eau, 18 min à couvert et à feu doux. Servez-le sous les feuilles.
     en: Meanwhile, let the rice absorb double its volume of water, 18 min under a lid on low heat. Serve it under the greens.
+    for_starch: true

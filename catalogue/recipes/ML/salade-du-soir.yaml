@@ -7,6 +7,8 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, fruit_cubes crimson, cucumber, onion]}
 ingredients:
   - 2 ripe_plantain | pelées | peeled

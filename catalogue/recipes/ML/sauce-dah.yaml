@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Sauce dah, en: Dah sauce}, alternatives: [ml-to-de-mil, ml-gnegnekini-nature, gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy khaki, toppings: [smoked_fish, pumpkin]}
 ingredients:
   - 300 g sorrel_leaves
@@ -15,8 +19,8 @@ ingredients:
   - 250 g pumpkin | en dés | diced
   - 4 shallot | pilées | pounded
   - 1 tbsp soumbala
-  - 1 dried_chilli
-  - 300 g rice
+  - 1 dried_chilli optional
+  - 400 g rice for_starch
   - 150 g smoked_catfish | sans arêtes | boned
   - salt
 steps:
@@ -28,3 +32,4 @@ steps:
     en: Crush half the pumpkin, add the leaves and keep at a low bubble for 18 min.
   - fr: Pendant ce temps, cuisez le riz à couvert avec deux fois son volume d’eau, 18 min à feu doux, et présentez la sauce à part.
     en: Meanwhile, cook the rice covered with twice its volume of water, 18 min on low heat, and serve the sauce separately.
+    for_starch: true

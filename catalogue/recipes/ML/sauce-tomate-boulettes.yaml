@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Boulettes en sauce tomate, en: Meatballs in tomato sauce}, alternatives: [gn-fonio-nature, ma-couscous-nature, sn-pain]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball, pepper green]}
 ingredients:
   - 400 g minced_beef
@@ -17,8 +21,9 @@ ingredients:
   - 6 tomato | mixées | puréed
   - 1 tbsp tomato_paste
   - 1 green_pepper | en quartiers | quartered
-  - 320 g rice
-  - salt
+  - 400 g rice for_starch
+  - 0.75 tsp salt | pour les boulettes | for the meatballs
+  - 0.5 tsp salt | pour la sauce | for the sauce
 steps:
   - fr: Pilez le céleri, l’ail, le poivre et du sel, puis le bœuf haché avec eux jusqu’à ce qu’il colle. Façonnez de petites boulettes.
     en: Pound the celery, garlic, black pepper and salt, then the minced beef with them until sticky. Shape into small balls.
@@ -28,3 +33,4 @@ steps:
     en: Lower the meatballs and green pepper into the simmering sauce and simmer for 25 min, without stirring at first, until they are cooked through.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes et leur sauce dessus.
     en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of water, then spoon the meatballs and sauce over it.
+    for_starch: true

@@ -4,9 +4,12 @@ summary:
   fr: Bouillie de riz en grains, cuite à l’eau et blanchie de lait caillé, pour le matin ou un soir léger.
   en: A grainy rice porridge cooked in water and whitened with soured milk, for the morning or a light evening.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [suhoor, iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge white, toppings: [], finish: sugar}
 ingredients:
   - 200 g broken_rice

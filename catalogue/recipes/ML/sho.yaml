@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sn-pain]
 art: {vessel: enamel, plating: crown, base: beans tan, toppings: [onion caramel, tomato], finish: spice}
 ingredients:
   - 380 g black_eyed_peas
@@ -14,7 +18,7 @@ ingredients:
   - 3 onion | en rondelles | in rings
   - 4 tbsp vegetable_oil
   - 2 tomato | en dés | diced
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - salt
 steps:
   - fr: Faites bouillir le niébé à plein feu 10 min, puis jetez cette première eau.

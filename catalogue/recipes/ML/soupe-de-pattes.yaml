@@ -6,6 +6,10 @@ type: soup
 meals: [breakfast, dinner]
 servings: 4
 minutes: 215
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat beige, chilli]}
 ingredients:
   - 6 sheep_trotters | flambés et fendus | singed and split
@@ -15,7 +19,7 @@ ingredients:
   - 4 clove garlic
   - 20 g ginger
   - 1 tbsp soumbala
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 baguette
   - salt
 steps:

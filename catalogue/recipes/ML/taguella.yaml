@@ -7,14 +7,16 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 0
 art: {vessel: calabash, plating: beside, base: loaf tan, sauce: creamy white, toppings: [butter, date]}
 ingredients:
   - 340 g wholemeal_flour
   - 220 ml water
   - 3 tbsp ghee
   - 400 ml soured_milk
-  - 8 dates
-  - salt
+  - 8 dates optional
+  - 0.75 tsp salt
 steps:
   - fr: Pétrissez la farine complète, l’eau et du sel 12 min, puis aplatissez en un disque épais d’un doigt.
     en: Knead the wholemeal flour, water and salt for 12 min, then flatten into a disc one finger thick.

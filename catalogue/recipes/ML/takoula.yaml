@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 130
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [sn-ataya]
 art: {vessel: basket, plating: pile, toppings: [round_pancake gold]}
 ingredients:
   - 300 g wheat_flour

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [ml-lemouroudji, sn-ataya]
+starch: {side: ci-riz-blanc, dish: {fr: Tigadèguèna, en: Tigadegena}, alternatives: [gn-fonio-nature, sn-thiere-nature, ml-gnegnekini-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth rust orange, toppings: [meat, cabbage, okra, aubergine light_green]}
 ingredients:
   - 650 g beef_on_bone
@@ -19,8 +24,8 @@ ingredients:
   - 250 g cabbage | en quartiers | in wedges
   - 2 african_aubergine
   - 4 okra
-  - 1 scotch_bonnet
-  - 320 g rice
+  - 1 scotch_bonnet optional
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Faites suer le bœuf salé 10 min à feu moyen, sans matière grasse, avec la moitié des échalotes, les tomates et le concentré.
@@ -33,3 +38,4 @@ steps:
     en: Stir in the last shallots and leave on the lowest heat for 15 min, until a red film covers the surface.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau. Versez la sauce au milieu du plat.
     en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water. Pour the sauce into the middle of the dish.
+    for_starch: true

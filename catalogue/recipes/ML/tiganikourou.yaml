@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+keeps: 3
+freezes: true
+same_as: bf-souma
 advance:
   hours: 12
   fr: Mettez les pois de terre à tremper dans beaucoup d’eau.
@@ -17,7 +21,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 2 tbsp vegetable_oil
   - 1 tomato | hachée | chopped
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - salt
 steps:
   - fr: Égouttez les pois de terre, couvrez-les d’eau fraîche et faites-les bouillir fort 10 min, puis doucement 1 h 25, jusqu’à ce qu’ils soient farineux.

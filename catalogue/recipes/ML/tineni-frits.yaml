@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, onion, bread_slice], finish: spice}
 ingredients:
   - 600 g whitebait | prête à cuire | ready to cook
   - 2 onion
   - 1 tbsp vinegar
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 700 ml vegetable_oil for_frying
   - 1.5 baguette
   - salt
@@ -22,6 +24,6 @@ steps:
   - fr: Coupez les oignons en fines rondelles et arrosez-les de vinaigre. Chauffez ensuite l’huile à 180 °C dans une marmite haute.
     en: Cut the onions into thin rings and sprinkle them with the vinegar. Then heat the oil to 180 °C in a deep pot.
   - fr: Faites frire les poissons par grosses poignées, 4 min par fournée, jusqu’à ce qu’ils soient dorés et cassants. Égouttez-les.
-    en: Fry the fish in large handfuls, 4 min a batch, until golden and brittle. Drain them.
+    en: Fry the fish in large handfuls, 4 min per batch, until golden and brittle. Drain them.
   - fr: Poudrez de piment, couvrez d’oignons et croquez-les entiers avec la baguette.
     en: Dust with the chilli, top with the onions and crunch them whole with the baguette.

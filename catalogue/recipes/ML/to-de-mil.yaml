@@ -15,7 +15,7 @@ ingredients:
 steps:
   - fr: Mettez les trois quarts de l’eau à bouillir. Dans le quart resté froid, délayez un tiers de la farine de mil.
     en: Put three quarters of the water on to boil. Whisk a third of the millet flour into the cold quarter.
-  - fr: Versez ce lait de farine dans la marmite et tournez 8 min à feu moyen, le temps qu’il épaississe.
+  - fr: Versez ce mélange dans la marmite et tournez 8 min à feu moyen, le temps qu’il épaississe.
     en: Pour this slurry into the pot and stir over medium heat for 8 min while it thickens.
   - fr: Baissez le feu, incorporez peu à peu le reste de farine et battez 12 min à la spatule, jusqu’à ce que la pâte quitte les parois.
     en: Lower the heat, work in the remaining flour little by little and beat with a wooden paddle for 12 min, until the paste leaves the sides.

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 150
 festive: true
+frequency: regional
+occasions: [ceremony, eid_adha]
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: smooth brown, toppings: [bun tan, meat, date]}
 ingredients:
   - 300 g wheat_flour
@@ -23,7 +26,8 @@ ingredients:
   - 1 tsp aniseed
   - 1 tsp cinnamon
   - 1 tsp black_pepper
-  - salt
+  - 1.5 tsp salt | pour la pâte | for the dough
+  - 1 tsp salt | pour la sauce | for the sauce
 steps:
   - fr: Pétrissez 10 min la farine de blé, la farine complète, la levure, l’eau tiède et du sel en une pâte ferme. Divisez-la en boules grosses comme le poing, couvrez et laissez lever 1 h 15.
     en: Knead the wheat flour, wholemeal flour, yeast, lukewarm water and salt for 10 min, to a firm dough. Divide into fist-sized balls, cover and leave to rise for 1 h 15.

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr]
+keeps: 1
+goes_with: [ml-lemouroudji, ml-degue]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [meat, cabbage, aubergine light_green, pumpkin]}
 ingredients:
   - 750 g beef | en gros morceaux | in large pieces
@@ -19,7 +23,7 @@ ingredients:
   - 350 g cabbage
   - 3 african_aubergine
   - 300 g pumpkin
-  - 550 g rice
+  - 700 g rice
   - 4 clove garlic
   - 2 sprig celery
   - 1 tsp black_pepper

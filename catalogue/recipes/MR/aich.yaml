@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: creamy white, toppings: [butter]}
 ingredients:
   - 300 g millet_flour

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+occasions: [suhoor]
+keeps: 0
+goes_with: [mr-zrig]
 art: {vessel: clay, plating: crown, base: mash tan, toppings: [butter], finish: sugar}
 ingredients:
   - 240 g barley_flour

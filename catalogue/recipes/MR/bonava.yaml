@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+goes_with: [mr-zrig, mr-dattes-a-la-creme]
 art: {vessel: enamel, plating: pool, sauce: onion gold, toppings: [meat, potato]}
 ingredients:
   - 700 g lamb | en morceaux | in pieces

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous tan, toppings: [butter, beans cream]}
 ingredients:
   - 150 g black_eyed_peas

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 175
 festive: true
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mr-zrig, sn-ataya]
 art: {vessel: calabash, plating: crown, base: couscous brown, toppings: [meat, pumpkin, carrot]}
 ingredients:
   - 900 g camel | avec un peu de gras de bosse | with a little hump fat

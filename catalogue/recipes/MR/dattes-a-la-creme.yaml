@@ -5,6 +5,9 @@ summary:
 type: starter
 servings: 4
 minutes: 10
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 0
 art: {vessel: plate, plating: pile, sauce: creamy white, toppings: [date]}
 ingredients:
   - 20 dates | moelleuses | soft

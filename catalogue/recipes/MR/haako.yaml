@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: sn-thiere-nature, dish: {fr: Haako, en: Haako}, alternatives: [sn-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: couscous tan, sauce: leafy dark_green, toppings: [beans cream]}
 ingredients:
   - 100 g black_eyed_peas
@@ -15,7 +19,7 @@ ingredients:
   - 70 g egusi | moulu, à défaut de graines de pastèque | ground, standing in for watermelon seeds
   - 1 onion | pilé | pounded
   - 0.5 tsp black_pepper
-  - 280 g millet_couscous
+  - 280 g millet_couscous for_starch
   - salt
 steps:
   - fr: Faites bouillir fortement le niébé 10 min dans l’eau. Ajoutez les feuilles de niébé et continuez 25 min à feu moyen.
@@ -24,5 +28,7 @@ steps:
     en: Stir in the egusi, onion, pepper and salt. Simmer for 30 min, until the leaves are almost black.
   - fr: Pendant ce temps, faites boire son volume d’eau au couscous de mil et chauffez-le 15 min à la vapeur.
     en: Meanwhile, let the millet couscous take up its own volume of water and heat it in a steamer for 15 min.
+    for_starch: true
   - fr: Mouillez-le du jus vert, puis étalez le haako dessus.
     en: Moisten it with the green liquor, then spread the haako over it.
+    for_starch: true

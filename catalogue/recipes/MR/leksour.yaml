@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: sometimes
+keeps: 2
+goes_with: [mr-zrig]
 art: {vessel: enamel, plating: crown, base: flatbread tan, toppings: [meat, carrot, potato]}
 ingredients:
   - 600 g lamb | en morceaux | in pieces
@@ -19,7 +22,8 @@ ingredients:
   - 200 g wholemeal_flour
   - 120 g millet_flour
   - 560 ml water | pour la pâte | for the batter
-  - salt
+  - 0.75 tsp salt | pour la pâte | for the batter
+  - 1 tsp salt | pour le ragoût | for the stew
 steps:
   - fr: Dorez le mouton et les oignons 10 min dans la moitié du ghee. Ajoutez les tomates, le poivre, du sel et de l’eau pour bien couvrir, et cuisez 50 min.
     en: Brown the lamb and onions in half the ghee for 10 min. Add the tomatoes, pepper, salt and water to cover well, and cook for 50 min.

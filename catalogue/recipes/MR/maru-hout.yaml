@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 1
+goes_with: [sn-bissap, sn-ataya]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [fish_steak brown, carrot, roots orange, cabbage]}
 ingredients:
   - 800 g mullet | en darnes | in steaks

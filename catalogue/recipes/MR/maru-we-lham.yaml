@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 1
+goes_with: [mr-zrig, sn-ataya]
 art: {vessel: enamel, plating: crown, base: rice beige, toppings: [meat, carrot]}
 ingredients:
   - 700 g goat | avec os, en morceaux | on the bone, in pieces

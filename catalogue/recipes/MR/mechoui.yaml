@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 230
 festive: true
+frequency: rare
+occasions: [eid_adha, ceremony]
+keeps: 1
+goes_with: [mr-dattes-a-la-creme, mr-zrig]
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [chop, raisin, date]}
 ingredients:
   - 1.5 kg lamb_shoulder | avec une poche ouverte le long de l’os | with a pocket cut along the bone

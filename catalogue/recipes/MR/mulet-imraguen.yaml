@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 1
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [fish_steak]}
 ingredients:
   - 1.2 kg mullet | gras, vidé, avec la tête | fat, gutted, head on

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: smooth tan, toppings: []}
 ingredients:
   - 100 g barley_flour
@@ -14,7 +17,7 @@ ingredients:
   - 1.1 l water
   - 250 ml milk
   - 30 g sugar
-  - 8 dates
+  - 8 dates optional
   - 1 pinch salt
 steps:
   - fr: Mélangez dans la casserole la farine d’orge, la farine de mil, le sel et l’eau froide.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
+goes_with: [mr-zrig]
 art: {vessel: pot, plating: crown, base: rice tan, toppings: [meat dark_brown, onion caramel]}
 ingredients:
   - 160 g dried_beef | nature, à défaut de tichtar de chameau | unspiced, standing in for camel tichtar

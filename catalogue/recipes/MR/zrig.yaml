@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 4
 minutes: 5
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 0
 art: {vessel: calabash, plating: pool, sauce: frothy white, toppings: []}
 ingredients:
   - 450 ml soured_milk

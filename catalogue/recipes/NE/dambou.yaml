@@ -7,12 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+occasions: [ceremony]
+keeps: 1
+goes_with: [ne-lemou-hari]
 art: {vessel: enamel, plating: crown, base: couscous cream, toppings: [leaves dark_green, onion, chilli], finish: herbs}
 ingredients:
   - 320 g broken_rice
   - 250 g moringa_leaves | effeuillées | stripped
   - 2 onion | émincés | sliced
-  - 1 red_chilli | haché | chopped
+  - 1 red_chilli optional | haché | chopped
   - 4 tbsp peanut_oil
   - salt
 steps:

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 115
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: sn-pain, dish: {fr: Dounguouri soko, en: Dounguouri soko}, alternatives: [ci-riz-blanc, ma-couscous-nature]}
 advance:
   hours: 10
   fr: La veille, mettez les haricots blancs à tremper dans un grand saladier d’eau froide.
@@ -25,7 +29,7 @@ ingredients:
   - 0.5 tsp black_pepper
   - 3 tbsp vegetable_oil
   - 600 ml water | pour la sauce | for the sauce
-  - 1 baguette
+  - 2 baguette for_starch
   - salt
 steps:
   - fr: Égouttez les haricots blancs et couvrez-les largement d’eau fraîche. Faites-les bouillir à gros bouillons 10 min, ajoutez la potasse, puis laissez frémir 50 min.
@@ -34,5 +38,8 @@ steps:
     en: Meanwhile, brown the lamb in the oil in a heavy pot for 8 min. Add the onions, green pepper, red pepper and garlic and fry for 6 min.
   - fr: Ajoutez les tomates, le concentré de tomate, le poivre, du sel et l’eau. Couvrez et laissez mijoter jusqu’à ce que les haricots soient prêts.
     en: Add the tomatoes, tomato purée, black pepper, salt and water. Cover and simmer until the beans are ready.
-  - fr: Versez les haricots égouttés dans la cocotte et poursuivez 40 min à feu doux, jusqu’à ce que la viande soit fondante et la sauce liée. Servez avec la baguette.
-    en: Tip the drained beans into the pot and cook on low for 40 min more, until the meat is very tender and the sauce thick. Serve with the baguette.
+  - fr: Versez les haricots égouttés dans la cocotte et poursuivez 40 min à feu doux, jusqu’à ce que la viande soit fondante et la sauce liée.
+    en: Tip the drained beans into the casserole and cook on low heat for another 40 min, until the meat is very tender and the sauce has thickened.
+  - fr: Coupez les baguettes en morceaux pour saucer.
+    en: Cut the baguettes into pieces for mopping up the sauce.
+    for_starch: true

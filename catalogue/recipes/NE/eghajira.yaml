@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 35
+frequency: regional
+occasions: [ceremony]
+keeps: 0
 art: {vessel: calabash, plating: pool, sauce: creamy tan, toppings: [date]}
 ingredients:
   - 120 g millet_flour

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 105
 festive: true
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [ne-lemou-hari]
+starch: {side: ci-riz-blanc, dish: {fr: Sauce fakou, en: Fakou sauce}, alternatives: [ne-touwo-de-mil, ne-touwo-de-mais, ng-tuwo-shinkafa]}
 art: {vessel: enamel, plating: beside, base: rice, sauce: smooth black gold, toppings: [meat, smoked_fish]}
 ingredients:
   - 600 g lamb | en morceaux | in pieces
@@ -19,7 +24,7 @@ ingredients:
   - 1 tbsp soumbala
   - 0.5 tsp black_pepper
   - 1 l water | pour la sauce | for the sauce
-  - 340 g rice
+  - 340 g rice for_starch
   - salt
 steps:
   - fr: Faites revenir le mouton, l’oignon et le poivre 10 min dans la moitié du ghee. Ajoutez les tomates et le soumbala et laissez-les fondre 8 min.
@@ -30,3 +35,4 @@ steps:
     en: Pour the water over the meat, add the leaves and smoked fish, season and simmer for 1 h 15, until nearly black.
   - fr: Pendant ce temps, cuisez le riz 20 min à l’étouffée dans deux fois son volume d’eau, pour le servir sous la sauce.
     en: Meanwhile, cook the rice tightly covered in twice its volume of water for 20 min, to serve under the sauce.
+    for_starch: true

@@ -4,9 +4,12 @@ summary:
   fr: Pâte de mil cuite puis allongée d’eau et de lait caillé, que l’on emporte au champ et boit à la louche.
   en: Cooked millet dough thinned with water and soured milk, carried to the fields and drunk from a ladle.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, lunch]
 servings: 4
 minutes: 65
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: calabash, plating: pool, sauce: frothy beige}
 ingredients:
   - 280 g millet | décortiqué | hulled

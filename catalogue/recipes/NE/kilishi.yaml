@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 235
+frequency: rare
+keeps: 4
 art: {vessel: board, plating: pile, toppings: [chips crimson, onion], finish: spice}
 ingredients:
   - 700 g beef | maigre, raffermi au congélateur | lean, firmed in the freezer
@@ -23,5 +25,5 @@ steps:
     en: Blend the kuli-kuli, onion, ginger, chilli powder, cloves and salt with water to a pourable coating.
   - fr: Trempez-y chaque feuille et remettez à sécher 1 h 15, jusqu’à ce que rien ne colle.
     en: Dip each sheet in it and dry again for 1 h 15, until nothing is tacky.
-  - fr: Badigeonnez d’huile et passez 3 min sur la braise ou sous le gril. Gardez au frais et mangez dans la semaine.
-    en: Brush with the oil and toast for 3 min over embers or under the grill. Keep chilled and eat within the week.
+  - fr: Badigeonnez d’huile et passez 3 min sur la braise ou sous le gril. Gardez au frais et mangez dans les quatre jours.
+    en: Brush with the oil and give it 3 min over embers or under the grill. Keep chilled and eat within four days.

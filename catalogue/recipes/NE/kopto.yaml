@@ -6,13 +6,16 @@ summary:
 type: starter
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: calabash, plating: pool, base: salad dark_green, toppings: [tomato, onion, peanut]}
 ingredients:
   - 400 g moringa_leaves
   - 80 g kuli_kuli
   - 2 tomato
   - 1 red_onion
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp peanut_oil
   - salt
 steps:

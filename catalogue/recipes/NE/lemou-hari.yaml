@@ -6,6 +6,11 @@ summary:
 type: drink
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
+same_as: ml-lemouroudji
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [lime, mint, ice]}
 ingredients:
   - 6 lime

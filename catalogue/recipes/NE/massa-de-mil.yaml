@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+same_as: bf-massa
 advance:
   hours: 10
   fr: Délayez la farine de mil et la levure dans l’eau et laissez surir toute la nuit sous un couvercle.
@@ -18,8 +22,8 @@ ingredients:
   - 320 ml water
   - 3 tbsp vegetable_oil
   - 30 g kuli_kuli
-  - 0.25 tsp chilli_powder
-  - salt
+  - 0.25 tsp chilli_powder optional
+  - 0.5 tsp salt
 steps:
   - fr: Salez la pâte et remuez-la ; elle doit napper la louche.
     en: Salt the batter and stir it; it should coat the ladle.

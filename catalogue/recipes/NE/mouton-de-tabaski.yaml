@@ -8,13 +8,18 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 205
 festive: true
+frequency: rare
+occasions: [eid_adha]
+keeps: 3
+freezes: true
+goes_with: [ne-lemou-hari]
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion purple], finish: spice}
 ingredients:
   - 1.6 kg lamb_shoulder
   - 5 clove garlic
   - 2 tsp ground_ginger
   - 2 tbsp peanut_oil
-  - 3 tbsp suya_spice | yaji | yaji
+  - 3 tbsp suya_spice optional | yaji | yaji
   - 2 red_onion
   - 2 baguette
   - salt

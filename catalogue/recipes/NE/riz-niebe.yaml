@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 1
+goes_with: [ne-kopto]
+same_as: bf-benga
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [onion brown, beans cream], finish: spice}
 ingredients:
   - 220 g black_eyed_peas
@@ -14,7 +18,7 @@ ingredients:
   - 1 pinch potash | natron | natron
   - 4 red_onion
   - 4 tbsp peanut_oil
-  - 1 tbsp suya_spice | yaji | yaji
+  - 1 tbsp suya_spice optional | yaji | yaji
   - salt
 steps:
   - fr: Faites bouillir le niébé à grande eau avec la potasse, 10 min sur feu vif, et continuez 30 min sur feu moyen, jusqu’à ce qu’il soit presque tendre.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: beside, base: loaf tan, sauce: chunky rust, toppings: [meat]}
 ingredients:
   - 380 g wholemeal_flour
@@ -16,7 +18,8 @@ ingredients:
   - 3 tbsp tomato_paste
   - 1 tsp cumin
   - 3 tbsp ghee
-  - salt
+  - 1 tsp salt | pour la galette | for the dough
+  - 0.75 tsp salt | pour la sauce | for the sauce
 steps:
   - fr: Saisissez la chèvre et les oignons dans la moitié du ghee. Ajoutez le concentré de tomate, le cumin, du sel et de l’eau pour dépasser la viande de deux doigts. Laissez mijoter 1 h 10 à couvert, jusqu’à ce qu’elle soit tendre.
     en: Sear the goat and onions in half the ghee. Add the tomato purée, cumin, salt and water to come two fingers above the meat. Simmer, covered, for 1 h 10, until tender.

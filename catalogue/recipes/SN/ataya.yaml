@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 0
+goes_with: [sn-guerte-thiaf]
 art: {vessel: cup, plating: pool, sauce: frothy caramel, toppings: [mint]}
 ingredients:
   - 25 g green_tea

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 130
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [sn-soow]
 art: {vessel: enamel, plating: crown, base: couscous tan, toppings: [meat, cabbage, carrot, raisin]}
 ingredients:
   - 900 g lamb | en morceaux | in pieces
@@ -23,7 +28,7 @@ ingredients:
   - 1 tbsp baobab_leaf_powder
   - 30 g butter
   - 1 tin tinned_white_beans | égouttés | drained
-  - 60 g raisins
+  - 60 g raisins optional
   - salt
 steps:
   - fr: Dorez le mouton 10 min dans l’huile à feu vif. Ajoutez les oignons, le poireau, l’ail écrasé et le concentré de tomate et faites revenir 6 min.

@@ -5,7 +5,10 @@ summary:
   en: Dense coconut and nutmeg doughnuts, given in little bags to guests at ceremonies.
 type: snack
 servings: 8
-minutes: 55
+minutes: 65
+frequency: sometimes
+occasions: [ceremony, iftar]
+keeps: 3
 art: {vessel: enamel, plating: pile, toppings: [fritter gold, coconut]}
 ingredients:
   - 2 egg
@@ -24,5 +27,5 @@ steps:
     en: Work in the flour and baking powder without kneading. Cover and wait 20 min.
   - fr: Roulez la pâte en boudins, coupez des tronçons larges d’un pouce et arrondissez-les.
     en: Roll the dough into ropes, cut thumb-wide pieces and round them off.
-  - fr: Plongez-les 6 min dans l’huile à 160 °C ; plus chaude, elle laisserait le cœur cru. Égouttez quand ils sont blond foncé.
-    en: Lower them into the oil at 160 °C for 6 min; any hotter and the middle stays raw. Drain when deep gold.
+  - fr: Plongez-les dans l’huile à 160 °C, 6 min par fournée ; plus chaude, elle laisserait le cœur cru. Égouttez quand ils sont blond foncé.
+    en: Lower them into the oil at 160 °C for 6 min per batch; any hotter and the middle stays raw. Drain when deep gold.

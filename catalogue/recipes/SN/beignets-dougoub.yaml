@@ -6,7 +6,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 60
+frequency: everyday
+occasions: [ceremony, iftar]
+keeps: 2
+goes_with: [sn-kinkeliba, sn-cafe-touba]
 art: {vessel: basket, plating: pile, toppings: [fritter brown]}
 ingredients:
   - 250 g millet_flour
@@ -24,5 +28,5 @@ steps:
     en: Bind with the egg, soured milk and orange blossom water to a soft dough that can be rolled. Let the millet hydrate for 20 min.
   - fr: Les mains mouillées, formez des boules de la taille d’une grosse bille.
     en: With wet hands, shape balls the size of a large marble.
-  - fr: Faites-les frire par fournées 5 min dans l’huile à 165 °C, jusqu’à ce qu’elles brunissent et se fendillent.
-    en: Fry in batches in the oil at 165 °C for 5 min, until brown and cracked.
+  - fr: Faites-les frire dans l’huile à 165 °C, 5 min par fournée, jusqu’à ce qu’elles brunissent et se fendillent.
+    en: Fry in the oil at 165 °C for 5 min per batch, until brown and cracked.

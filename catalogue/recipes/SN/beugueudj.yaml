@@ -6,12 +6,15 @@ summary:
 type: side
 servings: 6
 minutes: 20
+frequency: everyday
+keeps: 2
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: leafy khaki, toppings: [chilli]}
 ingredients:
   - 300 g sorrel_leaves
   - 5 okra
   - 1 tsp soumbala | en poudre | ground
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - salt
 steps:
   - fr: Faites bouillir les gombos 6 min, ajoutez l’oseille équeutée et poursuivez 5 min, jusqu’à ce qu’elle vire au kaki.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 150
+frequency: everyday
+occasions: [iftar, ceremony, eid_fitr]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [mint, ice]}
 ingredients:
   - 60 g dried_hibiscus

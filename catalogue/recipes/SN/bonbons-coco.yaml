@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 50
+frequency: sometimes
+keeps: 7
 art: {vessel: enamel, plating: pile, toppings: [square caramel, coconut]}
 ingredients:
   - 0.5 fresh_coconut

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 80
+frequency: everyday
+occasions: [iftar, ceremony, eid_fitr]
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: creamy cream, toppings: [], finish: spice}
 ingredients:
   - 100 g baobab_fruit_powder

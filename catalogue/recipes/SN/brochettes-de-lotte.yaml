@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: rare
+keeps: 1
+goes_with: [sn-sauce-oignon]
 art: {vessel: clay, plating: beside, base: rice, toppings: [skewer cream, lime, tomato], finish: herbs}
 ingredients:
   - 650 g white_fish_fillet | lotte ou autre poisson ferme | monkfish or another firm fish
@@ -16,7 +19,7 @@ ingredients:
   - 1 green_pepper
   - 1 onion
   - 2 tomato
-  - 280 g rice
+  - 400 g rice
   - salt
 steps:
   - fr: Coupez le poisson en gros cubes. Tournez-les dans l’huile, l’ail, le persil, du sel et la moitié du jus des citrons verts, et laissez 12 min.

@@ -7,18 +7,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
+goes_with: [sn-bissap]
 art: {vessel: clay, plating: crown, base: rice, toppings: [fish, prawn, leaves, lime]}
 ingredients:
   - 800 g bonga | écaillée et vidée | scaled and gutted
   - 3 clove garlic | pilé | pounded
   - 2 lime
-  - 320 g broken_rice
+  - 500 g broken_rice
   - 150 g sorrel_leaves
   - 5 okra
   - 4 tbsp palm_oil
   - 2 onion | hachés | chopped
   - 2 tbsp soumbala
-  - 0.5 scotch_bonnet | haché | chopped
+  - 0.5 scotch_bonnet optional | haché | chopped
   - 200 g prawns | décortiquées | peeled
   - salt
 steps:

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy dark_brown, toppings: []}
 ingredients:
   - 6 selim_pepper

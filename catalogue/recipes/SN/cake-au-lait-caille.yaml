@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 4
+freezes: true
+goes_with: [sn-cafe-touba]
 art: {vessel: basket, plating: pile, toppings: [bun gold, raisin]}
 ingredients:
   - 3 egg
@@ -16,7 +20,7 @@ ingredients:
   - 280 g wheat_flour
   - 1 sachet baking_powder
   - 2 pinch nutmeg
-  - 40 g raisins
+  - 40 g raisins optional
 steps:
   - fr: Allumez le four à 190 °C. Battez les œufs et le sucre 4 min, jusqu’à ce qu’ils moussent.
     en: Set the oven to 190 °C. Beat the eggs and sugar for 4 min, until foamy.

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 28
+frequency: rare
+keeps: 1
 art: {vessel: skillet, plating: pool, sauce: onion yellow, toppings: [onion white, pepper green, lime]}
 ingredients:
   - 700 g squid | achetés nettoyés | bought cleaned

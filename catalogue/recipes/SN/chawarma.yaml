@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, sauce: creamy cream, toppings: [roll beige, tomato, chips]}
 ingredients:
   - 450 g beef_steak | en fines lanières | in thin strips

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 70
+frequency: sometimes
+keeps: 7
 art: {vessel: plate, plating: pile, toppings: [biscuit tan, peanut]}
 ingredients:
   - 100 g butter | mou | soft

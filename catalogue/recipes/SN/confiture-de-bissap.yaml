@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 90
+frequency: sometimes
+keeps: 7
+goes_with: [sn-kinkeliba]
 art: {vessel: board, plating: pile, sauce: smooth crimson, toppings: [bread_slice, butter]}
 ingredients:
   - 30 g dried_hibiscus
@@ -19,5 +22,5 @@ steps:
     en: Rinse the hibiscus and cook it in the water with the apple for 20 min, until the flowers are limp. Blend.
   - fr: Ajoutez le sucre et faites bouillir 18 min en remuant ; une goutte doit figer sur une assiette froide.
     en: Add the sugar and boil for 18 min, stirring; a drop should set on a cold plate.
-  - fr: Laissez prendre 40 min dans un pot, puis étalez sur les baguettes tartinées de beurre. Le reste se garde deux semaines au frais.
-    en: Let it set in a jar for 40 min, then spread on the baguettes with the butter. Any left keeps for two weeks in the fridge.
+  - fr: Laissez prendre 40 min dans un pot, puis étalez sur les baguettes tartinées de beurre. Le reste se garde une semaine au frais.
+    en: Leave to set in a jar for 40 min, then spread on the baguettes with the butter. The rest keeps for a week in the fridge.

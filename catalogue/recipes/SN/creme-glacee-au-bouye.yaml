@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 230
+frequency: sometimes
+keeps: 0
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [parcel cream, ice]}
 ingredients:
   - 70 g baobab_fruit_powder

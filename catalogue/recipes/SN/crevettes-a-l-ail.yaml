@@ -6,14 +6,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: rare
+keeps: 1
 art: {vessel: skillet, plating: beside, base: rice, toppings: [prawn, lime], finish: herbs}
 ingredients:
   - 700 g prawns | grosses | large
-  - 280 g rice
+  - 400 g rice
   - 2 tbsp vegetable_oil
   - 20 g butter
   - 6 clove garlic | haché | chopped
-  - 1 bird_chilli | haché | chopped
+  - 1 bird_chilli optional | haché | chopped
   - 0.5 bunch parsley | ciselé | chopped
   - 1 lime
   - salt

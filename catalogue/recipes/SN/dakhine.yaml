@@ -4,21 +4,24 @@ summary:
   fr: Riz fondant cuit dans une sauce d’arachide au mouton et au niébé, un dîner qui tient au corps.
   en: Rice cooked until melting in a peanut sauce with mutton and black-eyed beans, a filling dinner.
 type: main
-meals: [lunch, dinner]
+meals: [dinner]
 servings: 6
 minutes: 115
+frequency: everyday
+keeps: 1
+goes_with: [sn-sauce-kaani]
 art: {vessel: bowl, plating: pool, base: porridge caramel, toppings: [meat, beans cream, chilli]}
 ingredients:
   - 700 g lamb | en petits morceaux | in small pieces
   - 1 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 2 tbsp tomato_paste
-  - 2.3 l water
+  - 2.6 l water
   - 150 g black_eyed_peas
   - 150 g peanut_paste
   - 1 tbsp soumbala
-  - 1 scotch_bonnet
-  - 400 g broken_rice
+  - 1 scotch_bonnet optional
+  - 500 g broken_rice
   - 20 g tamarind
   - salt
 steps:

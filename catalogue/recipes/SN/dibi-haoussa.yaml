@@ -7,11 +7,14 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
+same_as: bf-brochettes-au-kankankan
 art: {vessel: board, plating: pile, toppings: [skewer, onion, bread_slice], finish: spice}
 ingredients:
   - 500 g beef_steak
   - 60 g roasted_peanuts
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - 1 tsp ground_ginger
   - 1 stock_cube
   - 1 tbsp vegetable_oil

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
+goes_with: [sn-sauce-kaani, sn-ataya]
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, chilli], finish: spice}
 ingredients:
   - 900 g lamb_chops
@@ -15,7 +19,7 @@ ingredients:
   - 3 onion | en lamelles | thinly sliced
   - 3 tbsp mustard
   - 1 tbsp vinegar
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1.5 baguette
 steps:
   - fr: Émiettez le cube avec le poivre et frottez-en les côtelettes d’agneau.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 0
+goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: crown, base: salad, toppings: [fish brown, onion caramel, tomato]}
 ingredients:
   - 1 kg sea_bream | petites, écaillées et vidées | small, scaled and gutted

@@ -6,6 +6,10 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 0
+goes_with: [sn-sauce-oignon]
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat dark_brown, onion caramel, lime]}
 ingredients:
   - 500 g lamb_liver | en tranches épaisses | thickly sliced

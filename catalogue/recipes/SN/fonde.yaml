@@ -4,9 +4,14 @@ summary:
   fr: Bouillie fluide à petites billes de mil, achetée au coin de la rue le matin ou à la tombée de la nuit.
   en: A runny porridge of little millet pearls, bought on the street corner in the morning or at dusk.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
+goes_with: [sn-soow]
+same_as: gm-mono
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: []}
 ingredients:
   - 200 g millet_pellets | fins | small

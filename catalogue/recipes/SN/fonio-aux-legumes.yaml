@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: rare
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous beige, toppings: [carrot, peas, pepper], finish: herbs}
 ingredients:
   - 300 g fonio | précuit | precooked

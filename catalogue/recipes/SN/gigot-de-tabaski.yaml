@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 8
 minutes: 210
 festive: true
+frequency: rare
+occasions: [eid_adha]
+keeps: 3
+goes_with: [sn-jus-de-gingembre, sn-salade-de-fruits]
 advance:
   hours: 8
   fr: Pilez l’ail, le persil, le poivre et du sel et enfoncez cette pâte dans de profondes entailles du gigot de mouton. Badigeonnez de moutarde et de vinaigre et réservez au frais.
@@ -23,7 +27,7 @@ ingredients:
   - 6 onion | émincés | sliced
   - 3 bay_leaf
   - 1.8 kg potato | en moitiés | halved
-  - 80 g green_olives
+  - 80 g green_olives optional
   - salt
 steps:
   - fr: Couchez le gigot sur les oignons et le laurier dans un plat, avec deux doigts d’eau. Couvrez hermétiquement de papier d’aluminium et enfournez 2 h à 170 °C (four préchauffé).

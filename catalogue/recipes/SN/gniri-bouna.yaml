@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: crown, base: couscous gold, toppings: [smoked_fish, beans cream, chilli]}
 ingredients:
   - 100 g black_eyed_peas
@@ -14,7 +16,7 @@ ingredients:
   - 100 g dried_fish
   - 1 onion | haché | chopped
   - 1 tbsp soumbala
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 80 g peanut_flour
   - 300 g maize_grits
   - 1 tbsp ghee

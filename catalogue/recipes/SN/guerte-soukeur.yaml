@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 8
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: enamel, plating: pile, toppings: [peanut caramel], finish: sugar}
 ingredients:
   - 250 g raw_peanuts

@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 8
 minutes: 60
+frequency: everyday
+keeps: 7
+goes_with: [sn-ataya]
 art: {vessel: calabash, plating: pile, toppings: [peanut]}
 ingredients:
   - 300 g raw_peanuts | avec leur peau | skins on

@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, sauce: smooth red, toppings: [bun, chips, tomato]}
 ingredients:
   - 2 potato | en frites fines | in thin chips
@@ -18,7 +20,7 @@ ingredients:
   - 4 bread_roll
   - 2 tbsp mayonnaise
   - 2 tbsp ketchup
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Faites dorer les pommes de terre 14 min à la poêle dans l’huile, en les retournant souvent.
     en: Shallow-fry the potatoes in the oil for 14 min, turning often, until golden.

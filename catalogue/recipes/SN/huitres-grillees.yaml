@@ -6,12 +6,14 @@ summary:
 type: starter
 servings: 4
 minutes: 25
+frequency: regional
+keeps: 0
 art: {vessel: board, plating: pile, sauce: clear yellow, toppings: [mussel grey, lime, chilli]}
 ingredients:
   - 24 oysters | fermées | tightly closed
   - 3 lime
   - 0.5 onion | haché très fin | very finely chopped
-  - 1 bird_chilli | haché | chopped
+  - 1 bird_chilli optional | haché | chopped
   - 2 pinch black_pepper
 steps:
   - fr: Mélangez le jus des citrons verts, l’oignon, le piment et le poivre.

@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 60
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
 ingredients:
   - 180 g tamarind

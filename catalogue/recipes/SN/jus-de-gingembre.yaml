@@ -6,6 +6,10 @@ summary:
 type: drink
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [ice, fruit_cubes yellow]}
 ingredients:
   - 120 g ginger

@@ -5,6 +5,10 @@ summary:
 type: drink
 servings: 6
 minutes: 20
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: creamy pink, toppings: [ice]}
 ingredients:
   - 6 guava | bien mûres | very ripe

@@ -7,11 +7,13 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion caramel, toppings: [smoked_fish, lime]}
 ingredients:
   - 200 g kethiakh
   - 3 onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 2 lime
   - 3 tbsp vegetable_oil
   - 0.5 tsp black_pepper

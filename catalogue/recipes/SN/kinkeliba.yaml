@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: creamy tan, toppings: []}
 ingredients:
   - 20 g kinkeliba

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [suhoor, eid_fitr, ceremony]
+keeps: 1
 art: {vessel: clay, plating: beside, base: porridge beige, sauce: creamy white, toppings: [raisin]}
 ingredients:
   - 280 g millet_pellets
@@ -16,7 +19,7 @@ ingredients:
   - 70 g sugar
   - 1 tsp orange_blossom_water
   - 1 pinch nutmeg
-  - 30 g raisins
+  - 30 g raisins optional
   - 1 pinch salt
 steps:
   - fr: Versez les granulés de mil en pluie dans l’eau bouillante salée et attendez 2 min avant de remuer, pour ne pas les défaire.

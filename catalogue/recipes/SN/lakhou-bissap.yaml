@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge rust, toppings: [meat, chilli, lime]}
 ingredients:
   - 300 g beef | en petits dés | finely diced
@@ -15,7 +17,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 2 l water
   - 60 g kethiakh | nettoyé, sans arêtes | cleaned, bones removed
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 100 g peanut_flour
   - 280 g millet_grits
   - 80 g sorrel_leaves | ciselées | shredded

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [eid_fitr]
+keeps: 1
 art: {vessel: bowl, plating: beside, base: porridge beige, sauce: smooth caramel, toppings: []}
 ingredients:
   - 220 g millet_grits

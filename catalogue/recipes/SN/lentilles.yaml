@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans brown, toppings: [carrot, onion caramel]}
 ingredients:
   - 250 g lentils

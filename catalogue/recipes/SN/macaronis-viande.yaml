@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 2
+goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: crown, base: macaroni gold, toppings: [meat, onion caramel]}
 ingredients:
   - 400 g beef | en petits dés | finely diced

@@ -6,11 +6,13 @@ summary:
 type: snack
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: calabash, plating: pile, toppings: [fruit_cubes orange], finish: spice}
 ingredients:
   - 4 saba_fruit
   - 4 tbsp sugar
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 2 pinch salt
 steps:
   - fr: Décalottez chaque madd et décollez les graines charnues à la petite cuillère, sans les sortir.

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 3
+goes_with: [sn-sauce-kaani]
+starch: {side: sn-riz-blanc, dish: {fr: Mafé de légumes, en: Vegetable mafé}, alternatives: [gn-fonio-nature, sn-thiere-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth caramel, toppings: [pumpkin, cabbage, okra, carrot]}
 ingredients:
   - 120 g peanut_paste
@@ -18,8 +22,8 @@ ingredients:
   - 250 g cabbage
   - 300 g pumpkin
   - 4 okra
-  - 1 scotch_bonnet
-  - 300 g broken_rice
+  - 1 scotch_bonnet optional
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Fouettez à froid la pâte d’arachide, le concentré de tomate et l’eau. Ajoutez l’oignon, le soumbala et du sel et amenez à ébullition en remuant.
@@ -30,3 +34,4 @@ steps:
     en: Add the cubed pumpkin and the whole okra and Scotch bonnet. Cook for another 20 min on low heat, until the vegetables are tender and the sauce glistens.
   - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min à feu doux dans une fois et demie son volume d’eau ; servez-le sous les légumes.
     en: Meanwhile, cook the rice tightly covered on low heat for 18 min in one and a half times its volume of water; serve it under the vegetables.
+    for_starch: true

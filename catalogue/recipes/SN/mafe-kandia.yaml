@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 2
+freezes: true
+starch: {side: sn-riz-blanc, dish: {fr: Mafé kandia, en: Mafé kandia}, alternatives: [gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: okra tan red, toppings: [smoked_fish, chilli]}
 ingredients:
   - 200 g smoked_catfish
@@ -15,9 +19,9 @@ ingredients:
   - 1 onion | pilé | pounded
   - 20 g guedj
   - 300 g okra | râpés | grated
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 2 tbsp palm_oil
-  - 320 g broken_rice
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Ébouillantez le silure fumé, puis défaites-le en gros morceaux sans peau ni arêtes.
@@ -28,3 +32,4 @@ steps:
     en: Add the okra, catfish, whole Scotch bonnet and salt. Cook uncovered for 15 min, then pour in the palm oil and leave for another 5 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une fois et demie son volume d’eau, couvercle fermé. Nappez-le de sauce.
     en: Meanwhile, cook the rice on low heat for 18 min in one and a half times its volume of water, lid on. Ladle the sauce over it.
+    for_starch: true

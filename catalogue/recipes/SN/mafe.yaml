@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sn-sauce-kaani, sn-bissap, sn-ataya]
+starch: {side: sn-riz-blanc, dish: {fr: Mafé, en: Mafé}, alternatives: [gn-fonio-nature, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth caramel orange, toppings: [meat, carrot, potato]}
 ingredients:
   - 500 g beef | en cubes | cubed
@@ -14,12 +19,12 @@ ingredients:
   - 1 onion | haché | chopped
   - 2 clove garlic | écrasé | crushed
   - 2 tbsp tomato_paste
-  - 130 g peanut_paste
+  - 160 g peanut_paste
   - 2 carrot | en tronçons | in chunks
   - 1 sweet_potato | pelée, en gros morceaux | peeled, in large pieces
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp vinegar
-  - 320 g broken_rice
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Saisissez le bœuf salé 8 min dans l’huile à feu vif. Ajoutez l’oignon, l’ail et le concentré de tomate et remuez 4 min.
@@ -32,3 +37,4 @@ steps:
     en: Cook uncovered on low heat for 40 min, scraping the bottom. The sauce is ready when oil beads on top; add the vinegar then.
   - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert dans une fois et demie son volume d’eau frémissante. Nappez-le de mafé.
     en: Meanwhile, simmer the rice, covered, for 18 min in one and a half times its volume of water. Ladle the mafé over it.
+    for_starch: true

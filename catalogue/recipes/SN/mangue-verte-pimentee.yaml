@@ -5,6 +5,8 @@ summary:
 type: snack
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: pile, toppings: [fruit_cubes light_green, lime], finish: spice}
 ingredients:
   - 2 green_mango

@@ -7,18 +7,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 1
+goes_with: [sn-beugueudj, sn-ataya]
 art: {vessel: enamel, plating: crown, base: rice tan, toppings: [smoked_fish, beans cream, chilli, lime]}
 ingredients:
   - 80 g black_eyed_peas
-  - 1.3 l water
+  - 1.7 l water
   - 20 g guedj
   - 1 onion | haché | chopped
   - 120 g kethiakh | sans peau ni arêtes | skinned and boned
   - 120 g peanut_flour
   - 1 tbsp soumbala
   - 4 spring_onion
-  - 2 dried_chilli
-  - 300 g broken_rice
+  - 2 dried_chilli optional
+  - 500 g broken_rice
   - 1 lime
   - salt
 steps:

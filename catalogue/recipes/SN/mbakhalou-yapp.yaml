@@ -7,19 +7,22 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [meat, aubergine light_green, chilli]}
 ingredients:
   - 600 g lamb | en morceaux | in pieces
-  - 1.3 l water
+  - 1.8 l water
   - 2 onion
   - 2 tomato
   - 1 tbsp tomato_paste
   - 2 african_aubergine
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 4 spring_onion
   - 2 clove garlic
   - 1 tsp black_pepper
-  - 300 g broken_rice
+  - 500 g broken_rice
   - salt
 steps:
   - fr: Faites rendre sa graisse au mouton 8 min dans une marmite à feu moyen. Versez l’eau, portez à ébullition et écumez.

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [corn]}
 ingredients:
   - 4 corn_cob

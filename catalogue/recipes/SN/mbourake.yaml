@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 25
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, base: couscous caramel, toppings: [peanut], finish: sugar}
 ingredients:
   - 150 g baguette | bien sèche | very dry

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: calabash, plating: pool, sauce: creamy white, toppings: [bread_slice, banana]}
 ingredients:
   - 200 g baguette | rassise | stale
@@ -14,7 +16,7 @@ ingredients:
   - 150 ml milk
   - 40 g sugar
   - 1 sachet vanilla_sugar
-  - 1 banana
+  - 1 banana optional
 steps:
   - fr: Déchirez la baguette en petites bouchées dans un saladier et humectez-la avec le lait.
     en: Tear the baguette into small bites in a bowl and dampen it with the milk.

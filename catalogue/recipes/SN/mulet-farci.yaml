@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 120
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 2
+goes_with: [sn-salade-avocat-mangue]
 art: {vessel: plate, plating: beside, base: tubers yellow, sauce: chunky red, toppings: [fish, lime yellow], finish: herbs}
 ingredients:
   - 1.2 kg mullet | entier, écaillé, ventre intact | whole, scaled, belly uncut
@@ -15,13 +19,13 @@ ingredients:
   - 1 bunch parsley
   - 3 clove garlic
   - 3 spring_onion
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 4 tbsp vegetable_oil
   - 2 onion | émincés | sliced
   - 4 tomato | concassées | chopped
   - 800 g potato
   - 1 lemon
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Fendez le mulet le long du dos et décollez la peau sans la percer. Coupez l’arête derrière la tête et devant la queue, sortez la chair, jetez les viscères et rincez la peau.
     en: Slit the mullet along the back and ease off the skin without piercing it. Snip the backbone at head and tail, lift out the flesh, discard the guts and rinse the skin.

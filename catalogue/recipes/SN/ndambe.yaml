@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sn-pain, sn-sauce-kaani]
 advance:
   hours: 8
   fr: Faites tremper le niébé dans trois fois son volume d’eau.
@@ -20,7 +24,7 @@ ingredients:
   - 70 g tomato_paste
   - 400 g sweet_potato | pelées, en cubes | peeled, cubed
   - 1 bay_leaf
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp vinegar
   - salt
 steps:

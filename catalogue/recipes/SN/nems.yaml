@@ -5,7 +5,11 @@ summary:
   en: Brought back from Indochina by soldiers’ families, these beef and prawn rolls open festive meals.
 type: starter
 servings: 6
-minutes: 90
+minutes: 100
+frequency: sometimes
+occasions: [ceremony, iftar, christmas]
+keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [roll gold, leaves light_green, mint]}
 ingredients:
   - 60 g rice_vermicelli
@@ -20,7 +24,7 @@ ingredients:
   - 700 ml vegetable_oil for_frying
   - 1 lettuce
   - 0.5 bunch mint
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Trempez les vermicelles de riz et les champignons séchés 15 min dans l’eau chaude, essorez-les et hachez-les.
     en: Soak the rice vermicelli and dried mushrooms in hot water for 15 min, squeeze dry and chop.
@@ -28,7 +32,7 @@ steps:
     en: Mix them with the minced beef, prawns, carrot, onion, egg, pepper and salt.
   - fr: Ramollissez chaque galette de riz dans l’eau tiède, posez un doigt de farce, rabattez les côtés et roulez serré.
     en: Soften each rice paper in warm water, add a finger of filling, fold in the sides and roll tightly.
-  - fr: Faites frire 8 min dans l’huile à 165 °C, sans que les nems se touchent, jusqu’à ce qu’ils soient croustillants et cuits à cœur.
-    en: Fry in the oil at 165 °C for 8 min, without letting them touch, until crisp and cooked through.
+  - fr: Faites frire dans l’huile à 165 °C, 8 min par fournée, sans que les nems se touchent, jusqu’à ce qu’ils soient croustillants et cuits à cœur.
+    en: Fry in the oil at 165 °C for 8 min per batch, without letting them touch, until crisp and cooked through.
   - fr: Mangez-les enroulés dans une feuille de laitue avec de la menthe.
     en: Eat them wrapped in a lettuce leaf with some mint.

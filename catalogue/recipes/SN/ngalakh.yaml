@@ -7,17 +7,20 @@ type: dessert
 servings: 8
 minutes: 100
 festive: true
+frequency: sometimes
+occasions: [easter, eid_fitr]
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge caramel, toppings: [raisin, banana]}
 ingredients:
   - 300 g millet_couscous | à gros grains | coarse
   - 120 g baobab_fruit_powder
-  - 1.2 l water | pour la crème | for the sauce
+  - 1.2 l water | pour le jus de baobab | for the baobab juice
   - 220 g peanut_paste
   - 180 g sugar
   - 2 tsp orange_blossom_water
   - 2 pinch nutmeg
-  - 60 g raisins
-  - 2 banana
+  - 60 g raisins optional
+  - 2 banana optional
 steps:
   - fr: Humectez le couscous de mil de son volume d’eau, passez-le 15 min à la vapeur et laissez-le tiédir, bien égrené.
     en: Dampen the millet couscous with its own volume of water, steam for 15 min and let it cool, well fluffed.

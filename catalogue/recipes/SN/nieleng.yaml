@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 2
+goes_with: [sn-beugueudj]
 art: {vessel: enamel, plating: crown, base: couscous tan, toppings: [smoked_fish, pumpkin, carrot, okra]}
 ingredients:
   - 320 g millet_grits

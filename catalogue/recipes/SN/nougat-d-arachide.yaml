@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [diamond caramel, peanut]}
 ingredients:
   - 220 g roasted_peanuts | sans peau | skinned

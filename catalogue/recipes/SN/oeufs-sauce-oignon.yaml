@@ -6,6 +6,9 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
+goes_with: [sn-kinkeliba]
 art: {vessel: skillet, plating: pool, sauce: onion gold, toppings: [poached_egg], finish: spice}
 ingredients:
   - 4 onion | émincés fin | thinly sliced
@@ -13,7 +16,7 @@ ingredients:
   - 2 tsp mustard
   - 1 tbsp vinegar
   - 6 egg
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 1 baguette
   - salt
 steps:

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 0
+goes_with: [sn-pain, sn-sauce-kaani]
 art: {vessel: enamel, plating: beside, base: omelette, toppings: [chips, onion caramel, tomato]}
 ingredients:
   - 900 g potato
@@ -15,10 +18,11 @@ ingredients:
   - 8 egg
   - 0.5 tsp black_pepper
   - 2 tomato | en rondelles | sliced
-  - salt
+  - 0.5 tsp salt | pour les œufs | for the eggs
+  - 0.5 tsp salt | pour les frites | for the chips
 steps:
   - fr: Taillez les pommes de terre en frites fines, séchez-les et faites-les frire dans l’huile à 175 °C, 10 min par fournée, jusqu’à ce qu’elles soient dorées.
-    en: Cut the potatoes into thin chips, dry them and fry in the oil at 175 °C, 10 min a batch, until golden.
+    en: Cut the potatoes into thin chips, dry them and fry in the oil at 175 °C, 10 min per batch, until golden.
   - fr: Pendant ce temps, prélevez un peu d’huile et faites-y revenir les oignons 8 min dans une grande poêle ; déglacez au vinaigre.
     en: Meanwhile, take a little of the oil and fry the onions in a large pan for 8 min; splash in the vinegar.
   - fr: Battez les œufs avec le poivre et du sel, versez-les sur les oignons et cuisez 3 min à feu moyen. Quand l’omelette est presque prise, retournez-la à l’aide d’une assiette et laissez-la dorer 1 min.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
+goes_with: [sn-sauce-kaani]
 art: {vessel: board, plating: beside, base: baguette, sauce: onion gold, toppings: [meatball gold, chilli]}
 ingredients:
   - 400 g white_fish_fillet | sans peau ni arêtes | skinless and boneless
@@ -14,10 +17,11 @@ ingredients:
   - 2 onion
   - 2 clove garlic
   - 0.5 bunch parsley
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp mustard
   - 4 tbsp vegetable_oil
-  - salt
+  - 0.5 tsp salt | pour les boulettes | for the fish balls
+  - 2 pinch salt | pour les oignons | for the onions
 steps:
   - fr: Émincez les oignons et mettez-les à fondre 15 min à couvert, sur feu moyen-doux, avec un tiers de l’huile et du sel.
     en: Slice the onions and set them to soften for 15 min, covered, over medium-low heat with a third of the oil and some salt.

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
+goes_with: [sn-kinkeliba]
 art: {vessel: board, plating: beside, base: baguette, sauce: smooth dark_brown, toppings: [peanut]}
 ingredients:
   - 80 g peanut_paste

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 0
+goes_with: [sn-cafe-touba, sn-kinkeliba]
 advance:
   hours: 8
   fr: La veille au soir, couvrez le niébé d’eau froide.
@@ -18,7 +21,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 2 tbsp tomato_paste
   - 1 clove garlic | écrasé | crushed
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 2 tsp vinegar
   - 1 baguette
   - salt

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
+goes_with: [sn-cafe-touba, sn-kinkeliba]
 art: {vessel: board, plating: pile, toppings: [sandwich, egg]}
 ingredients:
   - 2 potato | en rondelles | sliced

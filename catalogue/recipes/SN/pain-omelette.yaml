@@ -6,6 +6,11 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
+goes_with: [sn-cafe-touba, sn-kinkeliba]
+same_as: ci-pain-omelette
 art: {vessel: enamel, plating: pile, toppings: [sandwich, onion caramel]}
 ingredients:
   - 1 potato | en tout petits dés | very finely diced
@@ -15,7 +20,7 @@ ingredients:
   - 2 pinch black_pepper
   - 1 baguette
   - 2 tsp mustard
-  - salt
+  - 0.5 tsp salt
 steps:
   - fr: Faites sauter la pomme de terre 7 min dans l’huile à feu moyen, puis l’oignon avec elle 2 min.
     en: Fry the potato in the oil over medium heat for 7 min, then the onion with it for 2 min.

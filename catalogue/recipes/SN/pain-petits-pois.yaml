@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
+goes_with: [sn-cafe-touba]
 art: {vessel: board, plating: beside, base: baguette, sauce: beans green, toppings: [onion caramel]}
 ingredients:
   - 350 g peas

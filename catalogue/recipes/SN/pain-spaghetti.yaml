@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: sometimes
+keeps: 0
+goes_with: [sn-cafe-touba]
 art: {vessel: enamel, plating: pile, toppings: [sandwich]}
 ingredients:
   - 120 g spaghetti
@@ -13,7 +16,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1 tbsp tomato_paste
   - 0.5 vegetable_stock_cube
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - 1 baguette
 steps:
   - fr: Brisez les spaghettis en courts tronçons et faites-les bouillir 11 min, jusqu’à ce qu’ils soient bien tendres.

@@ -6,6 +6,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [iftar]
+keeps: 0
+goes_with: [sn-kinkeliba, sn-cafe-touba]
 art: {vessel: board, plating: pile, toppings: [sandwich, chilli]}
 ingredients:
   - 2 tin tinned_tuna | égoutté | drained
@@ -13,7 +17,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 1 onion | haché très fin | very finely chopped
   - 2 tsp mustard
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 lime
   - 1 baguette
 steps:

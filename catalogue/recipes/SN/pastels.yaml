@@ -5,7 +5,12 @@ summary:
   en: Little fried turnovers of parsleyed fish, dipped in tomato sauce at every party.
 type: starter
 servings: 6
-minutes: 85
+minutes: 95
+frequency: sometimes
+occasions: [iftar, ceremony]
+keeps: 1
+freezes: true
+goes_with: [sn-bissap]
 art: {vessel: enamel, plating: pile, sauce: onion red, toppings: [turnover gold]}
 ingredients:
   - 300 g wheat_flour
@@ -17,10 +22,11 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 0.5 bunch parsley | haché | chopped
   - 70 g tomato_paste
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tbsp vinegar
   - 700 ml vegetable_oil for_frying
-  - salt
+  - 0.75 tsp salt | pour la pâte | for the dough
+  - 0.5 tsp salt | pour la farce | for the filling
 steps:
   - fr: Pétrissez la farine, le beurre, l’œuf, l’eau et du sel en une pâte lisse. Laissez-la se détendre 30 min.
     en: Knead the flour, butter, egg, water and salt to a smooth dough. Let it rest for 30 min.
@@ -30,5 +36,5 @@ steps:
     en: Simmer the other onions for 15 min with a trickle of oil, the tomato purée, chilli, vinegar and a little water.
   - fr: Abaissez finement la pâte, découpez des disques au verre, garnissez-les de poisson, pliez-les en demi-lunes et soudez les bords à la fourchette.
     en: Roll the dough thin, cut rounds with a glass, fill them with the fish, fold into half-moons and seal the edges with a fork.
-  - fr: Faites frire 4 min à 175 °C, jusqu’à ce que la pâte cloque et dore. Servez avec la sauce.
-    en: Fry at 175 °C for 4 min, until blistered and golden. Serve with the sauce.
+  - fr: Faites frire dans l’huile à 175 °C, 4 min par fournée, jusqu’à ce que la pâte cloque et dore. Servez avec la sauce.
+    en: Fry in the oil at 175 °C for 4 min per batch, until blistered and golden. Serve with the sauce.

@@ -6,6 +6,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [meat, carrot]}
 ingredients:
   - 400 g boneless_lamb | en petits cubes | in small cubes

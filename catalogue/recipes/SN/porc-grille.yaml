@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: regional
+occasions: [christmas, easter]
+keeps: 2
 advance:
   hours: 6
   fr: Laissez les travers de porc au frais avec le vinaigre, l’ail écrasé, le poivre, le laurier et du sel.
@@ -20,7 +23,7 @@ ingredients:
   - 2 bay_leaf
   - 3 onion | émincés | sliced
   - 1 tbsp mustard
-  - 2 bird_chilli | hachés | chopped
+  - 2 bird_chilli optional | hachés | chopped
   - 1 baguette
   - salt
 steps:

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 95
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, christmas]
+keeps: 3
+goes_with: [sn-sauce-oignon, sn-pain, sn-bissap]
 advance:
   hours: 4
   fr: Pilez le persil, l’ail, le poivre et du sel et glissez cette pâte sous la peau du poulet. Enduisez-le de moutarde et de vinaigre et gardez-le au frais.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 3
+goes_with: [sn-pain]
 art: {vessel: pot, plating: pool, sauce: onion yellow, toppings: [drumstick beige, potato, tomato]}
 ingredients:
   - 900 g chicken | en morceaux, sans peau | in pieces, skinned

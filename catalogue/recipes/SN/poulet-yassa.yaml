@@ -8,6 +8,12 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 80
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr]
+keeps: 3
+freezes: true
+goes_with: [sn-sauce-kaani, sn-bissap, sn-jus-de-gingembre]
+starch: {side: sn-riz-blanc, dish: {fr: Poulet yassa, en: Chicken yassa}, alternatives: [gn-fonio-nature, sn-vermicelles-nature, sn-pain]}
 advance:
   hours: 8
   fr: Mettez le poulet à mariner au frais avec les oignons, l’ail, le jus des citrons, la moutarde, le poivre et du sel.
@@ -22,9 +28,9 @@ ingredients:
   - 1 tsp black_pepper
   - 3 tbsp vegetable_oil
   - 1 bay_leaf
-  - 1 scotch_bonnet
-  - 50 g green_olives
-  - 320 g broken_rice
+  - 1 scotch_bonnet optional
+  - 50 g green_olives optional
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Sortez le poulet de la marinade et passez-le 15 min sous le gril bien chaud, en le retournant, jusqu’à ce que la peau brunisse.
@@ -35,5 +41,6 @@ steps:
     en: Add the chicken, marinade, bay leaf, whole Scotch bonnet, olives and water to come halfway up. Bring to the boil, cover and simmer for 30 min, until the juices run clear.
   - fr: Pendant ce temps, rincez le riz brisé et cuisez-le 18 min à feu doux, couvert, dans une fois et demie son volume d’eau salée.
     en: Meanwhile, rinse the broken rice and cook it, covered, on low heat for 18 min in one and a half times its volume of salted water.
-  - fr: Retirez le piment et couvrez le riz de poulet et d’oignons.
-    en: Remove the chilli and heap the chicken and onions over the rice.
+    for_starch: true
+  - fr: Retirez le piment et servez le poulet couvert de ses oignons.
+    en: Remove the chilli and serve the chicken heaped with its onions.

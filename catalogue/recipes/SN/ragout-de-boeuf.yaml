@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: onion brown, toppings: [meat, potato, carrot]}
 ingredients:
   - 500 g beef | en morceaux | in pieces

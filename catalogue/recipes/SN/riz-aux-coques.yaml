@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 1
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [mussel beige, pepper green, lime]}
 ingredients:
   - 1.5 kg clams | dégorgées | purged of sand
@@ -15,8 +17,8 @@ ingredients:
   - 1 green_pepper | en dés | diced
   - 3 clove garlic | pilé | pounded
   - 3 tomato | râpées | grated
-  - 1 scotch_bonnet
-  - 320 g broken_rice
+  - 1 scotch_bonnet optional
+  - 500 g broken_rice
   - 1 lime
 steps:
   - fr: Ouvrez les palourdes 6 min à feu vif, à couvert, dans un fond d’eau. Jetez celles qui restent fermées, décoquillez les autres et filtrez le jus dans un linge.

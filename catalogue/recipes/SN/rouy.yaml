@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: smooth beige, toppings: [butter]}
 ingredients:
   - 160 g millet_flour

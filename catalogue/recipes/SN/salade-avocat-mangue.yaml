@@ -6,13 +6,15 @@ summary:
 type: starter
 servings: 4
 minutes: 20
+frequency: rare
+keeps: 0
 art: {vessel: bowl, plating: pool, base: salad, toppings: [avocado, fruit_cubes orange, orange], finish: herbs}
 ingredients:
   - 1 mango
   - 2 avocado
   - 1 orange
   - 2 lime
-  - 0.5 green_chilli | haché | chopped
+  - 0.5 green_chilli optional | haché | chopped
   - 2 tbsp parsley | ciselé | chopped
   - salt
 steps:

@@ -6,6 +6,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 0
+goes_with: [sn-pain]
 art: {vessel: enamel, plating: pool, base: salad, toppings: [egg, potato, tomato, green_beans]}
 ingredients:
   - 800 g potato | en cubes | cubed

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: rare
+keeps: 1
 art: {vessel: bowl, plating: pool, base: couscous cream, toppings: [fruit_cubes orange, cucumber, tomato, mint]}
 ingredients:
   - 280 g fonio | précuit | precooked

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear crimson, toppings: [fruit_cubes orange, banana, mint]}
 ingredients:
   - 10 g dried_hibiscus
@@ -14,7 +16,7 @@ ingredients:
   - 0.5 papaya
   - 0.5 melon
   - 2 banana
-  - 3 sprig mint
+  - 3 sprig mint optional
 steps:
   - fr: Faites bouillir l’eau, le sucre et l’hibiscus rincé 5 min. Filtrez et laissez refroidir 15 min.
     en: Boil the water, sugar and rinsed hibiscus for 5 min. Strain and cool for 15 min.

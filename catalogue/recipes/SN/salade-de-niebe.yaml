@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, base: beans cream, toppings: [tomato, cucumber, pepper], finish: herbs}
 ingredients:
   - 320 g black_eyed_peas
   - 3 lime
   - 4 tbsp vegetable_oil
-  - 0.5 scotch_bonnet | épépiné et haché | seeded and chopped
+  - 0.5 scotch_bonnet optional | épépiné et haché | seeded and chopped
   - 2 tomato
   - 1 cucumber
   - 1 red_pepper

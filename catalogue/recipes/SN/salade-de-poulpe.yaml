@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 6
 minutes: 110
+frequency: rare
+keeps: 1
 art: {vessel: plate, plating: pool, base: salad, toppings: [octopus, tomato, onion, lime]}
 ingredients:
   - 900 g octopus | nettoyé | cleaned

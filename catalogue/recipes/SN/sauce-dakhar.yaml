@@ -6,13 +6,15 @@ summary:
 type: side
 servings: 6
 minutes: 25
+frequency: everyday
+keeps: 4
 art: {vessel: bowl, plating: pool, sauce: smooth brown, toppings: [chilli]}
 ingredients:
   - 90 g tamarind
   - 250 ml water
   - 0.5 onion | haché fin | finely chopped
   - 1.5 tbsp sugar
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - salt
 steps:
   - fr: Rincez le tamarin, couvrez-le de l’eau bouillante et laissez-le mollir 10 min.

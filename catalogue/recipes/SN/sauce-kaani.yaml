@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 12
 minutes: 35
+frequency: everyday
+keeps: 5
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth red, toppings: [chilli]}
 ingredients:
   - 5 scotch_bonnet

@@ -6,12 +6,15 @@ summary:
 type: side
 servings: 6
 minutes: 30
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: clay, plating: pool, sauce: minced dark_brown, toppings: [lime, chilli]}
 ingredients:
   - 60 g soumbala
   - 60 g kethiakh | sans peau ni arêtes | skinned and boned
   - 4 spring_onion
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 2 lime
 steps:
   - fr: Lavez le soumbala dans plusieurs eaux, puis pilez-le avec le kéthiakh, les oignons verts et les piments.

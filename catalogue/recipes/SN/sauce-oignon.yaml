@@ -6,6 +6,10 @@ summary:
 type: side
 servings: 6
 minutes: 50
+frequency: everyday
+occasions: [eid_adha, ceremony]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: onion caramel, toppings: [olive]}
 ingredients:
   - 7 onion | en dés | diced
@@ -14,7 +18,7 @@ ingredients:
   - 3 clove garlic | pilé | pounded
   - 1 tsp black_pepper
   - 3 tbsp vegetable_oil
-  - 4 gherkins | en rondelles | sliced
+  - 4 gherkins optional | en rondelles | sliced
   - salt
 steps:
   - fr: Laissez les oignons macérer 10 min avec la moutarde, le vinaigre, l’ail, le poivre et du sel.

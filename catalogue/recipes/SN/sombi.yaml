@@ -4,9 +4,12 @@ summary:
   fr: Riz au lait de coco assez coulant, mangé tiède le matin ou en fin de soirée.
   en: A loose coconut rice pudding, eaten warm in the morning or late in the evening.
 type: breakfast
-meals: [breakfast]
+meals: [breakfast, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [suhoor, iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge white, toppings: [coconut]}
 ingredients:
   - 170 g broken_rice
@@ -14,7 +17,7 @@ ingredients:
   - 300 ml coconut_milk
   - 60 g sugar
   - 1 tsp vanilla_extract
-  - 2 tbsp desiccated_coconut
+  - 2 tbsp desiccated_coconut optional
   - 1 pinch salt
 steps:
   - fr: Faites éclater le riz 18 min dans l’eau salée, à feu moyen et sans couvercle.

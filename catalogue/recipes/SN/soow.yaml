@@ -6,13 +6,16 @@ summary:
 type: drink
 servings: 6
 minutes: 70
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
 advance:
   hours: 10
-  fr: Faites bouillir le lait, laissez-le redescendre à 43 °C, mêlez-y le yaourt et gardez-le couvert au tiède jusqu’à ce qu’il prenne.
-  en: Boil the milk, let it fall to 43 °C, stir in the yoghurt and keep it covered somewhere warm until set.
+  fr: Mêlez le yaourt au lait tiède, à 43 °C, et laissez fermenter à couvert dans un endroit chaud jusqu’à ce qu’il prenne.
+  en: Stir the yoghurt into the lukewarm milk, at 43 °C, and leave it covered in a warm place to ferment until set.
 art: {vessel: calabash, plating: pool, sauce: frothy white, toppings: [], finish: spice}
 ingredients:
-  - 1 l milk
+  - 1 l milk | pasteurisé ou UHT | pasteurised or UHT
   - 1 yoghurt | pot | pot
   - 80 g sugar
   - 1 pinch nutmeg

@@ -6,6 +6,10 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 3 carrot

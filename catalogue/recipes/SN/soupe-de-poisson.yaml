@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, carrot, potato], finish: herbs}
 ingredients:
   - 1 kg grouper | en darnes, avec la tête | in steaks, with the head
@@ -18,7 +21,7 @@ ingredients:
   - 1.5 l water
   - 2 carrot | en rondelles | sliced
   - 2 potato | en dés | diced
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 lime
   - 1 baguette
   - salt

@@ -7,6 +7,11 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 230
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
+goes_with: [sn-sauce-kaani]
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [meat beige, carrot, potato], finish: herbs}
 ingredients:
   - 1 kg cow_foot | nettoyé, en tronçons | cleaned and chopped

@@ -4,9 +4,14 @@ summary:
   fr: Sauce filante de gombos à l’huile de palme, chargée de poisson et de crevettes, souvent gardée pour le week-end.
   en: A silky okra and palm oil sauce packed with fish and prawns, often saved for the weekend.
 type: main
-meals: [lunch, dinner]
+meals: [lunch]
 servings: 6
 minutes: 90
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [sn-sauce-kaani, sn-ataya]
+starch: {side: sn-riz-blanc, dish: {fr: Soupou kandia, en: Soupou kandia}, alternatives: [gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: okra khaki red, toppings: [prawn, smoked_fish, chilli]}
 ingredients:
   - 700 g okra
@@ -17,10 +22,10 @@ ingredients:
   - 30 g guedj
   - 1 tbsp soumbala
   - 2 onion | hachés | chopped
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 150 ml palm_oil
   - 1.3 l water | pour la sauce | for the sauce
-  - 500 g broken_rice
+  - 750 g broken_rice for_starch
   - salt
 steps:
   - fr: Faites bouillir l’eau avec les oignons, le yet et le guedj rincés. Pochez-y le mérou 12 min, sortez-le et ôtez ses arêtes.
@@ -31,5 +36,6 @@ steps:
     en: Add the palm oil, smoked catfish and whole Scotch bonnet. Let it thicken on low heat for 20 min.
   - fr: "Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau : il doit rester sec pour boire la sauce."
     en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water; it should stay dry enough to soak up the sauce.
+    for_starch: true
   - fr: Glissez les crevettes et le mérou dans la sauce, salez et cuisez encore 5 min avant de servir.
     en: Slip the prawns and grouper into the sauce, season and cook for 5 min more before serving.

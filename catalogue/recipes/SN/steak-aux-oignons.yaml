@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: plate, plating: beside, base: baguette, sauce: onion brown, toppings: [meat, leaves light_green]}
 ingredients:
   - 480 g beef_steak

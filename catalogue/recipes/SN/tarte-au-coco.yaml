@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 80
+frequency: rare
+keeps: 3
 art: {vessel: plate, plating: pool, base: pie gold, toppings: [coconut]}
 ingredients:
   - 200 g wheat_flour

@@ -7,16 +7,19 @@ type: dessert
 meals: [breakfast]
 servings: 6
 minutes: 60
+frequency: everyday
+occasions: [iftar, suhoor, ceremony]
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [raisin, coconut], finish: spice}
 ingredients:
   - 250 g millet_couscous | à gros grains | coarse
   - 250 ml water
   - 20 g butter
-  - 50 g raisins
+  - 50 g raisins optional
   - 750 ml soured_milk
   - 120 g condensed_milk
   - 2 pinch nutmeg
-  - 1 tbsp desiccated_coconut
+  - 1 tbsp desiccated_coconut optional
 steps:
   - fr: Mouillez le couscous de mil avec l’eau, attendez 5 min, puis cuisez-le 12 min à la vapeur.
     en: Wet the millet couscous with the water, wait 5 min, then steam it for 12 min.

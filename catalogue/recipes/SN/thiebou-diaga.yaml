@@ -4,10 +4,13 @@ summary:
   fr: Riz rouge des grands déjeuners, couvert d’une sauce aux petites boulettes de poisson et aux crevettes.
   en: Red rice for big lunches, covered with a sauce of tiny fish balls and prawns.
 type: main
-meals: [lunch, dinner]
+meals: [lunch]
 servings: 6
 minutes: 115
 festive: true
+frequency: sometimes
+keeps: 1
+goes_with: [sn-sauce-dakhar, sn-bissap]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [meatball tan, prawn, carrot, peas]}
 ingredients:
   - 1 kg sardine | levées en filets | filleted
@@ -18,14 +21,15 @@ ingredients:
   - 4 onion | en dés | diced
   - 140 g tomato_paste
   - 30 g guedj
-  - 1 scotch_bonnet
-  - 1.1 l water
-  - 520 g broken_rice
+  - 1 scotch_bonnet optional
+  - 1.6 l water
+  - 800 g broken_rice
   - 2 carrot | en petits dés | finely diced
   - 100 g peas
   - 200 g prawns | décortiquées | peeled
   - 1 tbsp vinegar
-  - salt
+  - 1 tsp salt | pour les boulettes | for the fish balls
+  - 1.5 tsp salt | pour le bouillon | for the broth
 steps:
   - fr: Pilez la chair des sardines avec la chapelure, le persil, l’ail et du sel. Roulez de grosses billes et dorez-les 8 min dans l’huile, à feu moyen, dans une marmite.
     en: Pound the sardine flesh with the breadcrumbs, parsley, garlic and salt. Roll into large marbles and brown them in the oil in a pot over medium heat for 8 min.

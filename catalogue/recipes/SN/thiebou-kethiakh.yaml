@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 1
+goes_with: [sn-beugueudj, sn-sauce-netetou]
 art: {vessel: enamel, plating: crown, base: rice caramel, toppings: [smoked_fish, beans cream, aubergine, carrot]}
 ingredients:
   - 100 g black_eyed_peas
@@ -17,9 +20,9 @@ ingredients:
   - 1 tbsp soumbala
   - 2 carrot | fendues | split lengthways
   - 2 african_aubergine
-  - 1 scotch_bonnet
-  - 1 l water | pour le bouillon | for the broth
-  - 320 g broken_rice
+  - 1 scotch_bonnet optional
+  - 1.2 l water | pour le bouillon | for the broth
+  - 500 g broken_rice
   - 1 lime
 steps:
   - fr: Cuisez le niébé 30 min à l’eau, en commençant par une forte ébullition de 10 min, puis égouttez-le.

@@ -7,18 +7,21 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 1
+goes_with: [sn-beugueudj]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [beans cream, cabbage, carrot]}
 ingredients:
   - 130 g black_eyed_peas
-  - 3 tbsp vegetable_oil
+  - 5 tbsp vegetable_oil
   - 2 onion | hachés | chopped
   - 3 tbsp tomato_paste
   - 2 clove garlic | pilé | pounded
   - 1 tbsp soumbala
-  - 800 ml water | pour le bouillon | for the broth
+  - 1.2 l water | pour le bouillon | for the broth
   - 250 g cabbage | en quartiers | in wedges
   - 1 carrot
-  - 280 g broken_rice
+  - 500 g broken_rice
   - salt
 steps:
   - fr: Faites bouillir vivement le niébé 10 min dans beaucoup d’eau, puis laissez-le s’attendrir 30 min à petit feu. Égouttez.

@@ -7,22 +7,25 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 1
+goes_with: [sn-sauce-netetou, sn-sauce-dakhar, sn-bissap, sn-ataya]
 art: {vessel: enamel, plating: crown, base: rice beige, toppings: [fish, carrot, pumpkin, okra]}
 ingredients:
   - 800 g sea_bream | écaillée et vidée | scaled and gutted
   - 3 clove garlic
   - 3 spring_onion
   - 1 tsp black_pepper
-  - 5 tbsp vegetable_oil
+  - 7 tbsp vegetable_oil
   - 2 onion | émincés | sliced
   - 30 g guedj
-  - 1.3 l water
+  - 1.5 l water
   - 2 carrot
   - 1 turnip | en quartiers | quartered
   - 250 g pumpkin | en morceaux | in pieces
   - 4 okra
   - 100 g sorrel_leaves
-  - 360 g broken_rice
+  - 550 g broken_rice
   - salt
 steps:
   - fr: Pilez l’ail, les oignons verts, le poivre et du sel. Incisez la dorade, garnissez-la de la moitié de cette pâte et faites-la dorer 10 min dans l’huile à feu vif. Réservez-la.

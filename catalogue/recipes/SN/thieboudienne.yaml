@@ -6,26 +6,33 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 6
-minutes: 130
+minutes: 145
 festive: true
+frequency: everyday
+keeps: 1
+goes_with: [sn-sauce-dakhar, sn-bissap, sn-beugueudj, sn-ataya]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [fish_steak, carrot, cabbage, cassava]}
 ingredients:
   - 1 kg grouper | en darnes épaisses | in thick steaks
   - 1 bunch parsley
   - 4 clove garlic
   - 1 tsp black_pepper
-  - 150 ml vegetable_oil
+  - 200 ml vegetable_oil
   - 2 onion | hachés | chopped
-  - 140 g tomato_paste
+  - 180 g tomato_paste
   - 30 g yet | rincé | rinsed
   - 40 g guedj | rincé | rinsed
-  - 1.8 l water
+  - 2.2 l water
   - 3 carrot
-  - 300 g cassava | pelé, sans sa fibre centrale | peeled and cored
+  - 300 g cassava | doux, pelé, sans sa fibre centrale | sweet, peeled and cored
   - 400 g cabbage | en quartiers | in wedges
   - 1 aubergine | en quartiers | quartered
-  - 1 scotch_bonnet
-  - 550 g broken_rice
+  - 3 african_aubergine | diakhatou, entières | diakhatou, left whole
+  - 10 g dried_hibiscus | bissap blanc de préférence, rincé | white bissap if possible, rinsed
+  - 40 g tamarind
+  - 1 scotch_bonnet optional
+  - 850 g broken_rice
+  - 2 lime optional | en quartiers | in wedges
   - salt
 steps:
   - fr: Pilez le persil, l’ail, le poivre et un peu de sel. Entaillez les darnes de mérou et glissez-y cette farce, le rof.
@@ -34,9 +41,13 @@ steps:
     en: Brown the fish in the oil in a large pot over high heat for 6 min and lift it out. Fry the onions, yet and tomato purée over medium heat for 10 min, until the oil turns red.
   - fr: Ajoutez l’eau, le guedj, les carottes, le manioc, le chou et du sel. Laissez bouillir doucement 25 min à couvert.
     en: Add the water, fermented fish, carrots, cassava, cabbage and salt. Cover and boil gently for 25 min.
-  - fr: Ajoutez l’aubergine, le piment entier et le poisson. Après 15 min, quand le manioc est tendre à cœur, sortez tout à l’écumoire et gardez au chaud dans un peu de bouillon.
-    en: Add the aubergine, whole Scotch bonnet and fish. After 15 min, once the cassava is tender right through, lift everything out and keep it warm in a little broth.
-  - fr: "Versez le riz rincé dans la marmite : le bouillon doit le dépasser d’un doigt, retirez le surplus. Couvrez et cuisez 30 min à feu très doux en le retournant à mi-cuisson."
-    en: Tip the rinsed rice into the pot; the broth should stand a finger above it, so ladle off any extra. Cover and cook on very low heat for 30 min, turning it halfway.
-  - fr: Étalez le riz dans un grand plat, le poisson au centre et les légumes autour. Grattez la croûte du fond, le xooñ, et servez-la aussi.
-    en: Spread the rice on a platter with the fish in the middle and the vegetables around it. Scrape up the crust, the xooñ, and serve that too.
+  - fr: "Ajoutez l’aubergine, les diakhatous, l’hibiscus, le piment entier et le poisson, et laissez frémir 15 min, jusqu’à ce que le manioc soit tendre à cœur. Ne percez pas les diakhatous : ils rendraient le bouillon amer."
+    en: Add the aubergine, diakhatou, hibiscus, whole Scotch bonnet and fish, and simmer for 15 min, until the cassava is tender right through. Do not pierce the diakhatou, or the broth will turn bitter.
+  - fr: Pendant ce temps, lavez le riz et précuisez-le 15 min à la vapeur, dans une passoire fine couverte, posée sur la marmite.
+    en: Meanwhile, wash the rice and steam it for 15 min in a covered fine colander set over the pot.
+  - fr: Sortez le poisson, les légumes et l’hibiscus à l’écumoire et gardez-les au chaud. Dans un bol, arrosez le tamarin d’une louche de bouillon brûlant et écrasez-le.
+    en: Lift out the fish, vegetables and hibiscus and keep them warm. Put the tamarind in a bowl, ladle on some scalding broth and mash it.
+  - fr: "Versez le riz dans la marmite : le bouillon doit tout juste le recouvrir, retirez le surplus. Couvrez et cuisez 30 min à feu très doux en le retournant à mi-cuisson."
+    en: Tip the rice into the pot; the broth should only just cover it, so ladle off any extra. Cover and cook on very low heat for 30 min, turning it halfway.
+  - fr: Étalez le riz dans un grand plat, le poisson au centre, les légumes et le bissap autour. Servez avec le tamarin, les citrons verts et la croûte grattée au fond, le xooñ.
+    en: Spread the rice on a platter with the fish in the middle and the vegetables and bissap around it. Serve with the tamarind, the limes and the crust scraped from the pot, the xooñ.

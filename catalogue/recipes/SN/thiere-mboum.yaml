@@ -4,9 +4,13 @@ summary:
   fr: Couscous de mil sous une sauce de moringa et d’arachide pilée, le dîner des villages du Sine et du Saloum.
   en: Millet couscous under a sauce of moringa and pounded peanuts, the village dinner of Sine and Saloum.
 type: main
-meals: [lunch, dinner]
+meals: [dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: sn-thiere-nature, dish: {fr: Sauce mboum, en: Mboum sauce}, alternatives: [sn-riz-blanc, gn-fonio-nature]}
 art: {vessel: enamel, plating: beside, base: couscous tan, sauce: leafy green, toppings: [smoked_fish]}
 ingredients:
   - 250 g moringa_leaves | effeuillées | stripped from the stalks
@@ -14,9 +18,9 @@ ingredients:
   - 100 g kethiakh
   - 1 onion | haché | chopped
   - 2 tomato | écrasées | crushed
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 900 ml water | pour la sauce | for the sauce
-  - 320 g millet_couscous
+  - 320 g millet_couscous for_starch
   - salt
 steps:
   - fr: Faites bouillir les feuilles de moringa 10 min et égouttez-les pour ôter leur amertume. Rincez le kéthiakh et retirez sa peau et ses arêtes.
@@ -27,3 +31,4 @@ steps:
     en: Sprinkle in the ground peanuts, add the leaves and simmer for 30 min, until creamy but still pourable. Season at the end.
   - fr: Pendant ce temps, humectez le couscous de mil de son volume d’eau tiède, puis réchauffez-le 15 min à la vapeur. Noyez-le de mboum.
     en: Meanwhile, dampen the millet couscous with its own volume of warm water, then steam it for 15 min. Drench it with the mboum.
+    for_starch: true

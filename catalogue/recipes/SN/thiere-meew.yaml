@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
+same_as: bf-couscous-de-mil-au-lait
 art: {vessel: clay, plating: beside, base: couscous tan, sauce: creamy white, toppings: []}
 ingredients:
   - 220 g millet_couscous

@@ -4,16 +4,19 @@ summary:
   fr: Couscous de mil mouillé d’une sauce claire au niébé, un dîner des campagnes, ici sans viande ni poisson séché.
   en: Millet couscous moistened with a thin bean sauce, a country dinner, here without meat or dried fish.
 type: main
-meals: [lunch, dinner]
+meals: [dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: clay, plating: beside, base: couscous tan, sauce: beans rust, toppings: [beans cream]}
 ingredients:
   - 180 g black_eyed_peas
   - 1.4 l water | pour la sauce | for the sauce
   - 2 onion
   - 3 tomato
-  - 2 dried_chilli
+  - 2 dried_chilli optional
   - 1 tbsp vegetable_oil
   - 280 g millet_couscous
   - 2 tsp baobab_leaf_powder

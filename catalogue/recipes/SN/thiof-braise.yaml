@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 70
 festive: true
+frequency: rare
+keeps: 1
+goes_with: [sn-sauce-oignon, sn-sauce-kaani]
 art: {vessel: clay, plating: beside, base: rice, toppings: [fish, tomato, onion, lime], finish: herbs}
 ingredients:
   - 1.2 kg grouper | entier, écaillé et vidé | whole, scaled and gutted
@@ -19,8 +22,8 @@ ingredients:
   - 3 lime
   - 3 tomato
   - 1 red_onion
-  - 1 green_chilli
-  - 280 g rice
+  - 1 green_chilli optional
+  - 400 g rice
   - salt
 steps:
   - fr: Mixez le persil, l’ail, le gingembre, la moutarde, l’huile, du sel et la moitié du jus des citrons verts. Entaillez le mérou jusqu’à l’arête, enduisez-le et laissez-le 30 min au frais.

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
+starch: {side: sn-riz-blanc, dish: {fr: Thiou aux crevettes, en: Prawn thiou}, alternatives: [gn-fonio-nature, sn-pain]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [prawn, pepper green], finish: herbs}
 ingredients:
   - 500 g prawns | décortiquées | peeled
@@ -17,8 +20,8 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 2 tbsp tomato_paste
   - 1 bay_leaf
-  - 1 scotch_bonnet
-  - 300 g broken_rice
+  - 1 scotch_bonnet optional
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Faites sauter les oignons et le poivron 4 min dans l’huile à feu vif.
@@ -27,5 +30,6 @@ steps:
     en: Add the garlic, tomatoes, tomato purée, bay leaf, whole Scotch bonnet, salt and a little water. Reduce over medium heat for 15 min.
   - fr: Pendant ce temps, jetez le riz dans une fois et demie son volume d’eau bouillante, couvrez et laissez-le 15 min à feu doux.
     en: Meanwhile, tip the rice into one and a half times its volume of boiling water, cover and leave on low heat for 15 min.
-  - fr: Plongez les crevettes 4 min dans la sauce, juste le temps qu’elles rosissent. Ôtez le piment et servez avec le riz.
-    en: Drop the prawns into the sauce for 4 min, just until pink. Take out the chilli and serve with the rice.
+    for_starch: true
+  - fr: Plongez les crevettes 4 min dans la sauce, juste le temps qu’elles rosissent. Ôtez le piment avant de servir.
+    en: Drop the prawns into the sauce for 4 min, just until pink. Take out the chilli before serving.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 3
+goes_with: [sn-sauce-kaani]
+starch: {side: sn-riz-blanc, dish: {fr: Thiou curry, en: Thiou curry}, alternatives: [sn-pain, ma-couscous-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: onion yellow, toppings: [drumstick, potato, carrot]}
 ingredients:
   - 700 g chicken_thigh
@@ -18,7 +22,7 @@ ingredients:
   - 2 carrot | en bâtonnets | in batons
   - 1 tbsp mustard
   - 1 tbsp vinegar
-  - 300 g broken_rice
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Salez les cuisses de poulet et dorez-les 10 min dans l’huile, côté peau d’abord, à feu assez vif.
@@ -29,5 +33,6 @@ steps:
     en: Add the potatoes, carrots, mustard and water almost to cover. Simmer for 30 min, until the chicken juices run clear.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the rice in a closed pan on low heat for 18 min with one and a half times its volume of water.
-  - fr: Écrasez un peu de pomme de terre pour lier la sauce, ajoutez le vinaigre et servez avec le riz.
-    en: Crush a little of the potato to thicken the sauce, add the vinegar and serve with the rice.
+    for_starch: true
+  - fr: Écrasez un peu de pomme de terre pour lier la sauce, puis ajoutez le vinaigre.
+    en: Crush a little of the potato to thicken the sauce, then add the vinegar.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: everyday
+keeps: 2
+goes_with: [sn-beugueudj]
+starch: {side: sn-riz-blanc, dish: {fr: Thiou diwtir, en: Thiou diwtir}, alternatives: [gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion rust red, toppings: [fish_steak, cassava, okra, carrot]}
 ingredients:
   - 700 g capitaine | en darnes | in steaks
@@ -14,12 +18,12 @@ ingredients:
   - 3 onion | émincés | sliced
   - 2 tomato | écrasées | crushed
   - 25 g guedj
-  - 250 g cassava
+  - 250 g cassava | doux | sweet
   - 2 carrot | fendues | split lengthways
   - 6 okra
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 lime
-  - 300 g broken_rice
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Pelez le manioc, fendez-le et retirez la fibre centrale. Salez le capitaine.
@@ -30,5 +34,6 @@ steps:
     en: Add the fermented fish, cassava, carrots and water to cover. Cook for 25 min, until the cassava is tender right through.
   - fr: "Pendant ce temps, préparez un riz blanc : 18 min à couvert, à feu doux, dans une fois et demie son volume d’eau."
     en: Meanwhile, make plain rice, giving it 18 min covered on low heat in one and a half times its volume of water.
-  - fr: Posez le poisson, les gombos et le piment entier dans la sauce et laissez réduire 15 min. Pressez le citron vert dessus quand le poisson est cuit et que l’huile rouge remonte, puis servez sur le riz.
-    en: Lay the fish, okra and whole Scotch bonnet in the sauce and reduce for 15 min. Squeeze in the lime when the fish is cooked through and the red oil rises, then serve over the rice.
+    for_starch: true
+  - fr: Posez le poisson, les gombos et le piment entier dans la sauce et laissez réduire 15 min. Pressez le citron vert dessus quand le poisson est cuit et que l’huile rouge remonte.
+    en: Lay the fish, okra and whole Scotch bonnet in the sauce and reduce for 15 min. Squeeze in the lime when the fish is cooked through and the red oil rises.

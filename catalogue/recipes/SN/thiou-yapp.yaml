@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+keeps: 3
+goes_with: [sn-sauce-kaani, sn-bissap]
+same_as: gm-chew-yappa
+starch: {side: sn-riz-blanc, dish: {fr: Thiou yapp, en: Thiou yapp}, alternatives: [sn-pain, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: onion red orange, toppings: [meat, potato, carrot]}
 ingredients:
   - 550 g beef | en gros cubes | in large cubes
@@ -19,9 +24,9 @@ ingredients:
   - 1 tsp black_pepper
   - 2 carrot | en tronçons | in chunks
   - 2 potato | en quartiers | quartered
-  - 1 scotch_bonnet
+  - 1 scotch_bonnet optional
   - 1 tbsp vinegar
-  - 320 g broken_rice
+  - 500 g broken_rice for_starch
   - salt
 steps:
   - fr: Salez le bœuf et faites-le rissoler 10 min dans l’huile à feu vif. Baissez le feu, ajoutez un quart des oignons et le concentré de tomate, et remuez 5 min, jusqu’à ce qu’il fonce.
@@ -34,5 +39,6 @@ steps:
     en: Add the nokoss, remaining onions, carrots, potatoes and whole Scotch bonnet. Reduce, half covered, for 30 min, until the onions have melted and the oil rises.
   - fr: Pendant ce temps, lavez le riz brisé, versez-le dans une fois et demie son volume d’eau bouillante et laissez-le gonfler 18 min à couvert, à feu doux.
     en: Meanwhile, wash the broken rice, tip it into one and a half times its volume of boiling water and let it swell, covered, on low heat for 18 min.
-  - fr: Retirez le piment, avivez la sauce avec le vinaigre et versez le thiou au centre du riz.
-    en: Remove the chilli, sharpen the sauce with the vinegar and pour the thiou over the middle of the rice.
+    for_starch: true
+  - fr: Retirez le piment et avivez la sauce avec le vinaigre.
+    en: Remove the chilli and sharpen the sauce with the vinegar.

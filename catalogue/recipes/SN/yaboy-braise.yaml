@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [small_fish, onion, lime yellow]}
 ingredients:
   - 800 g sardine | grosses, écaillées et vidées | large, scaled and gutted
@@ -14,7 +17,7 @@ ingredients:
   - 2 lemon
   - 2 tsp mustard
   - 2 clove garlic
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 baguette
   - salt
 steps:
