@@ -3,18 +3,20 @@ import { toMatchKey } from './text';
 
 export interface Dictionary extends DictionaryData {
   ingredientsByKey: ReadonlyMap<string, Ingredient>;
-  /** Keyed by `toMatchKey` of every name, plural and alias. */
+  /** Keyed by `toMatchKey` of every name, plural, alias and local name. */
   ingredientsByName: ReadonlyMap<string, Ingredient>;
   familiesByName: ReadonlyMap<string, Family>;
 }
 
-type NamedEntry = Pick<Ingredient, 'name' | 'plural' | 'aliases'>;
+type NamedEntry = Pick<Ingredient, 'name' | 'plural' | 'aliases'> &
+  Partial<Pick<Ingredient, 'local_names'>>;
 
-export const listEntryNames = ({ name, plural, aliases }: NamedEntry): string[] => [
+export const listEntryNames = ({ name, plural, aliases, local_names }: NamedEntry): string[] => [
   name.fr,
   name.en,
   ...(plural ? [plural.fr, plural.en] : []),
   ...aliases,
+  ...Object.values(local_names ?? {}),
 ];
 
 const indexByName = <Entry extends NamedEntry>(entries: Entry[]): Map<string, Entry> => {

@@ -6,6 +6,9 @@ export const isIngredientAllowed = (ingredient: Ingredient, restrictions: Restri
   !restrictions.dislikedKeys.has(ingredient.key) &&
   !ingredient.contains.some((tag) => restrictions.excludedTags.has(tag));
 
+export const needsMoreCooking = (substitute: Ingredient, original: Ingredient): boolean =>
+  (substitute.min_cook_minutes ?? 0) > (original.min_cook_minutes ?? 0);
+
 /** Returns the substitutes of `key` that fit `restrictions`, best first; none for an unknown key. */
 export const listSubstitutes = (
   key: string,

@@ -1,14 +1,57 @@
 import path from 'node:path';
+import type { Dictionary, Ingredient, RecipeContent } from '@calebasse/core';
 import {
   checkIngredient,
   checkRecipe,
+  checkRecipeLinks,
   findNearCopies,
   findStockSentences,
+  isGenericFood,
+  toLinkTarget,
 } from '@calebasse/core/catalogue';
-import type { CatalogueFiles, FileError } from './read-catalogue';
+import { type CatalogueFiles, type FileError, getRecipePath } from './read-catalogue';
+import { findSideNames } from './side-names';
 
-const getRecipePath = (id: string): string =>
-  path.join('recipes', id.slice(0, 2).toUpperCase(), `${id.slice(3)}.yaml`);
+const CUBE_FAMILY = 'stock_cube';
+
+const listIngredientMessages = (ingredient: Ingredient, dictionary: Dictionary): string[] => [
+  ...checkIngredient(ingredient, dictionary).map(({ code, value }) => `${code} ${value}`),
+  ...(dictionary.ingredientsByKey.get(ingredient.key) === ingredient
+    ? []
+    : [`duplicate_key ${ingredient.key}`]),
+  ...(ingredient.shopped && !ingredient.sold ? ['sold missing_value'] : []),
+];
+
+/** Such a line would rule the recipe out for diets that a precise food would fit. */
+const listVagueLineMessages = ({ ingredients }: RecipeContent, dictionary: Dictionary): string[] =>
+  ingredients.flatMap(({ key }, index) => {
+    const ingredient = dictionary.ingredientsByKey.get(key);
+    if (!ingredient) return [];
+    const isCube = ingredient.families.includes(CUBE_FAMILY) && ingredient.unit === 'piece';
+    if (isCube && ingredient.contains.includes('shellfish')) {
+      return `ingredients.${index} shrimp_cube ${key}`;
+    }
+    return isGenericFood(ingredient, dictionary) ? `ingredients.${index} generic_food ${key}` : [];
+  });
+
+const findRecipeErrors = (recipes: RecipeContent[], dictionary: Dictionary): FileError[] => {
+  const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
+  const targetsById = new Map(recipes.map((recipe) => [recipe.id, toLinkTarget(recipe)]));
+  return recipes.flatMap((recipe) => {
+    const side = recipesById.get(recipe.starch_part?.side_id ?? '');
+    const failures = [
+      ...checkRecipe(recipe, dictionary),
+      ...checkRecipeLinks(recipe, targetsById, dictionary),
+    ];
+    return [
+      ...failures.map(({ code, field, values }) => `${field} ${code} ${JSON.stringify(values)}`),
+      ...(side ? findSideNames(recipe, side, dictionary) : []).map(
+        ({ field, name }) => `${field} starch_named "${name}"`,
+      ),
+      ...listVagueLineMessages(recipe, dictionary),
+    ].map((message) => ({ filePath: getRecipePath(recipe.id), message }));
+  });
+};
 
 export const findCatalogueErrors = ({
   dictionary,
@@ -18,20 +61,9 @@ export const findCatalogueErrors = ({
   ...errors,
   ...dictionary.ingredients.flatMap((ingredient) => {
     const filePath = path.join('ingredients', ingredient.category, `${ingredient.key}.yaml`);
-    const messages = checkIngredient(ingredient, dictionary).map(
-      ({ code, value }) => `${code} ${value}`,
-    );
-    if (dictionary.ingredientsByKey.get(ingredient.key) !== ingredient) {
-      messages.push(`duplicate_key ${ingredient.key}`);
-    }
-    return messages.map((message) => ({ filePath, message }));
+    return listIngredientMessages(ingredient, dictionary).map((message) => ({ filePath, message }));
   }),
-  ...recipes.flatMap((recipe) =>
-    checkRecipe(recipe, dictionary).map(({ code, field, values }) => ({
-      filePath: getRecipePath(recipe.id),
-      message: `${field} ${code} ${JSON.stringify(values)}`,
-    })),
-  ),
+  ...findRecipeErrors(recipes, dictionary),
   ...findNearCopies(recipes).map(({ firstId, secondId, reason }) => ({
     filePath: getRecipePath(secondId),
     message: `${reason} as ${firstId}`,

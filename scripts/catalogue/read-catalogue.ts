@@ -9,7 +9,11 @@ import {
   ingredientSchema,
   type RecipeContent,
 } from '@calebasse/core';
-import { parseRecipeFile } from '@calebasse/core/catalogue';
+import {
+  inheritFromComponents,
+  listOmittedFacts,
+  parseRecipeFile,
+} from '@calebasse/core/catalogue';
 import { parse } from 'yaml';
 import { z } from 'zod/v3';
 
@@ -24,9 +28,12 @@ export interface FileError {
 export interface CatalogueFiles {
   dictionary: Dictionary;
   recipes: RecipeContent[];
-  /** Files that failed to parse. They are absent from `dictionary` and `recipes`. */
+  /** Files that omit a required fact or fail to parse. The latter are absent from the other fields. */
   errors: FileError[];
 }
+
+export const getRecipePath = (id: string): string =>
+  path.join('recipes', id.slice(0, 2).toUpperCase(), `${id.slice(3)}.yaml`);
 
 const readYaml = (filePath: string): Record<string, object> =>
   parse(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'));
@@ -65,11 +72,27 @@ export const readDictionary = (errors: FileError[] = []): Dictionary => {
     (category, key, data) => ingredientSchema.parse({ ...data, key, category }),
     errors,
   );
-  return createDictionary({ ingredients, families: readFamilies() });
+  return createDictionary({
+    ingredients: inheritFromComponents(ingredients),
+    families: readFamilies(),
+  });
 };
+
+const readRecipes = (errors: FileError[]): RecipeContent[] =>
+  parseDirectory(
+    'recipes',
+    (country, slug, data) => {
+      const recipe = parseRecipeFile(country, slug, data);
+      for (const field of listOmittedFacts(data)) {
+        errors.push({ filePath: getRecipePath(recipe.id), message: `${field} missing_value` });
+      }
+      return recipe;
+    },
+    errors,
+  );
 
 export const readCatalogue = (): CatalogueFiles => {
   const errors: FileError[] = [];
   const dictionary = readDictionary(errors);
-  return { dictionary, recipes: parseDirectory('recipes', parseRecipeFile, errors), errors };
+  return { dictionary, recipes: readRecipes(errors), errors };
 };

@@ -1,6 +1,10 @@
 export * from './checks/check-dictionary';
 export * from './checks/check-recipe';
 export * from './checks/failure';
+export * from './checks/links';
 export * from './checks/similarity';
+export { listDishTexts } from './checks/starch';
+export * from './components';
 export * from './derive';
 export * from './recipe-file';
+export * from './starch-part';

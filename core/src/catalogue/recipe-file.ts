@@ -78,6 +78,10 @@ const parseArtElement = (description: string): unknown => {
   return { kind, ...(colour && { colour }), ...(oil && { oil }) };
 };
 
+/** The defaults of these facts are for stored recipes that predate them; a file states its own. */
+export const listOmittedFacts = (data: object): string[] =>
+  ['frequency', 'keeps'].filter((field) => !(field in data));
+
 /** Converts a parsed YAML file (docs/catalogue-format.md) to a recipe. Throws if it is invalid. */
 export const parseRecipeFile = (country: string, slug: string, data: unknown): RecipeContent => {
   const file = recipeFileSchema.parse(data);

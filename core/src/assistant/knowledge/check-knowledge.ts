@@ -4,6 +4,7 @@ import { DIET_FLAGS } from '../../schemas/common';
 import { isFoodAllowed, listFoodEntries } from '../language/foods';
 import { createPhraseMatcher } from '../language/phrase-matcher';
 import { tokenizeMessage } from '../language/tokenize';
+import { listCookingTimeFaults } from './cooking-times';
 import { listNamedFoods, listRecommendedFoods } from './entry-foods';
 import type { KnowledgeEntry } from './knowledge-base';
 import { createKnowledgeSearch, indexEntries } from './knowledge-search';
@@ -58,6 +59,7 @@ export const checkKnowledge = (
       (question) => `question "${question}" has no term but a food`,
     ),
     ...listQuestionFaults(entry),
+    ...listCookingTimeFaults(entry, foods),
   ];
 
   return entries.flatMap((entry) =>

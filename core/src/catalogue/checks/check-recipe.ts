@@ -1,18 +1,17 @@
 import { checkAmountsPerServing } from './amounts';
+import { checkAdvanceCooking, checkFryingTime, checkSafeCookingTime } from './cooking';
 import type { RecipeCheck } from './failure';
 import { checkAllergensAreListed, checkIngredientsAreUsed } from './mentions';
-import {
-  checkDurationsAgree,
-  checkSafeCookingTime,
-  checkStepsScale,
-  checkTotalTime,
-} from './steps';
+import { checkSaltIsMeasured } from './salt';
+import { checkStarchIsSeparable, checkStarchMarkers } from './starch';
+import { checkDurationsAgree, checkStepsScale, checkTotalTime } from './steps';
 import {
   checkArt,
   checkIngredientLines,
   checkLanguages,
   checkMealSlots,
   checkPrecision,
+  checkSoupType,
   checkStepCount,
 } from './structure';
 
@@ -20,11 +19,14 @@ const TEXT_CHECKS: RecipeCheck[] = [
   checkLanguages,
   checkPrecision,
   checkMealSlots,
+  checkSoupType,
   checkStepCount,
   checkArt,
   checkStepsScale,
   checkDurationsAgree,
   checkTotalTime,
+  checkAdvanceCooking,
+  checkFryingTime,
 ];
 
 /** These require every line to have a known key and a convertible unit. */
@@ -32,7 +34,10 @@ const DICTIONARY_CHECKS: RecipeCheck[] = [
   checkIngredientsAreUsed,
   checkAllergensAreListed,
   checkSafeCookingTime,
+  checkSaltIsMeasured,
   checkAmountsPerServing,
+  checkStarchMarkers,
+  checkStarchIsSeparable,
 ];
 
 /** A recipe can be verified only when this returns no failure. */

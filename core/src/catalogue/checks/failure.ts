@@ -17,7 +17,21 @@ export type CheckCode =
   | 'durations_differ'
   | 'steps_exceed_total'
   | 'undercooked'
-  | 'implausible_amount';
+  | 'cooking_in_advance'
+  | 'missing_per_batch'
+  | 'unmeasured_salt'
+  | 'implausible_amount'
+  | 'soup_of_other_type'
+  | 'markers_without_starch'
+  | 'starch_without_markers'
+  | 'starch_named'
+  | 'used_only_for_starch'
+  | 'unknown_recipe'
+  | 'repeated_recipe'
+  | 'not_a_starch_side'
+  | 'pairing_is_a_main'
+  | 'same_dish_same_country'
+  | 'same_dish_chained';
 
 export interface CheckFailure {
   code: CheckCode;

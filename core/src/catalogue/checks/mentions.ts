@@ -1,79 +1,67 @@
+import minBy from 'lodash/minBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { getIngredient } from '../../dictionary';
 import { listIdentifyingWords } from '../../ingredient-words';
-import { DIET_TAGS, type DietTag, LOCALES, type Locale } from '../../schemas/common';
+import { type DietTag, LOCALES, type Locale } from '../../schemas/common';
+import type { Ingredient } from '../../schemas/dictionary';
 import type { RecipeContent } from '../../schemas/recipe';
-import { normalizeText, splitWords, stemWord } from '../../text';
-import { deriveDietTags } from '../derive';
+import { splitWords, stemWord } from '../../text';
+import { listInstructions } from '../instructions/clauses';
+import { type FoodMention, listFoodMentions } from '../instructions/food-mentions';
+import { selectPart } from '../starch-part';
 import type { CheckFailure, RecipeCheck } from './failure';
+import { listFieldTexts } from './field-texts';
 
-const ALLERGEN_PATTERNS: Record<DietTag, Record<Locale, RegExp>> = {
-  meat: {
-    fr: /\b(viandes?|boeuf|poulets?|agneau|mouton|veau|merguez|volaille)\b/,
-    en: /\b((?<!crab |lobster |coconut )meat|beef|chicken|lamb|mutton|veal|goat)\b/,
-  },
-  pork: { fr: /\b(porc|lard|lardons|jambon|saindoux)\b/, en: /\b(pork|bacon|ham|lard)\b/ },
-  fish: {
-    fr: /\b(poissons?|thon|sardines?|anchois|guedj|morue)\b/,
-    en: /\b(fish(?! out| slice)|tuna|sardines?|anchov(y|ies)|guedj|stockfish)\b/,
-  },
-  shellfish: {
-    fr: /\b(crevettes?|crabes?|ecrevisses?|huitres?|calamars?|poulpe)\b/,
-    en: /\b(prawns?|shrimps?|crabs?|crayfish|mussels?|oysters?|squid|octopus)\b/,
-  },
-  peanut: { fr: /\b(arachides?|cacahuetes?)\b/, en: /\b(peanuts?|(?<!bambara )groundnuts?)\b/ },
-  tree_nut: {
-    fr: /\b(amandes|cajou)\b/,
-    en: /\b(almonds?|cashews?|walnuts?|pistachios?|hazelnuts?)\b/,
-  },
-  egg: { fr: /\b(oeufs?|mayonnaise)\b/, en: /\b((?<!garden )eggs?|mayonnaise)\b/ },
-  milk: {
-    fr: /\b(yaourt|fromage|smen|beurre(?! de karite| de cacahuete| d arachide)|lait (caille|concentre|en poudre))\b/,
-    en: /\b(yogh?urt|cheese|ghee|(?<!shea |peanut )butter(?! bean)|(?<!coconut |nut |soy |soya |almond |peanut )milk)\b/,
-  },
-  gluten: {
-    fr: /\b(ble|chapelure|orge|spaghettis?|baguettes)\b/,
-    en: /\b(wheat|barley|baguettes?|spaghetti|macaroni|pasta)\b/,
-  },
-  sesame: { fr: /\b(sesame|tahin[ai]?)\b/, en: /\b(sesame|tahini)\b/ },
-  alcohol: { fr: /\b(vin|biere|rhum)\b/, en: /\b(wine(?! red)|(?<!ginger )beer|rum|brandy)\b/ },
-};
+const collectStems = (recipe: RecipeContent, locale: Locale): Set<string> =>
+  new Set(splitWords(listInstructions(recipe, locale).join(' ')).map(stemWord));
 
-/** "Egg-sized balls" names a size, not an ingredient. */
-const SIZE_COMPARISON_PATTERN =
-  /\b(\w+ (sized?|shaped?)|(size|shape) of (an? )?(small |large )?\w+|as an? \w+|(taille|grosseur|forme) d(e| une?)? (petits? |gros )?\w+|comme (une?|des) (petits? |gros )?\w+)\b/g;
-
-const joinInstructions = ({ advance, steps }: RecipeContent, locale: Locale): string =>
-  [advance?.text[locale] ?? '', ...steps.map((step) => step.text[locale])].join(' ');
-
+/** A line outside the starch part must still be used once that part is removed. */
 export const checkIngredientsAreUsed: RecipeCheck = (recipe, dictionary) =>
   LOCALES.flatMap((locale) => {
-    const stepWords = new Set(splitWords(joinInstructions(recipe, locale)).map(stemWord));
-    return recipe.ingredients.flatMap(({ key }, index): CheckFailure[] => {
+    const allStems = collectStems(recipe, locale);
+    const dishStems = collectStems(selectPart(recipe, 'dish'), locale);
+    return recipe.ingredients.flatMap(({ key, for_starch }, index): CheckFailure[] => {
       const ingredient = getIngredient(dictionary, key);
       if (!ingredient.shopped) return [];
-      const isUsed = listIdentifyingWords(ingredient, dictionary).some((word) =>
-        stepWords.has(word),
-      );
-      const field = `ingredients.${index}`;
-      return isUsed ? [] : [{ code: 'unused_ingredient', field, values: { key, locale } }];
+      const words = listIdentifyingWords(ingredient, dictionary);
+      const isUsed = words.some((word) => allStems.has(word));
+      if (isUsed && (for_starch || words.some((word) => dishStems.has(word)))) return [];
+      const code = isUsed ? 'used_only_for_starch' : 'unused_ingredient';
+      return [{ code, field: `ingredients.${index}`, values: { key, locale } }];
     });
   });
 
-export const checkAllergensAreListed: RecipeCheck = (recipe, dictionary) => {
-  const listedTags = deriveDietTags(
-    recipe.ingredients.map((line) => line.key),
-    dictionary,
+/** Takes the reading of the mention that needs the fewest tags: "the meat" need not be pork. */
+const findUnlistedTag = (
+  { namedIngredient, candidates }: FoodMention,
+  listedIngredients: Ingredient[],
+): DietTag | undefined => {
+  if (candidates.some((candidate) => listedIngredients.includes(candidate))) return undefined;
+  const taggedCandidates = candidates.filter(({ contains }) => contains.length > 0);
+  // "Bread" means gluten although injera has none; "oil" does not mean peanut.
+  const isUsuallyTagged = namedIngredient
+    ? namedIngredient.contains.length > 0
+    : taggedCandidates.length > candidates.length / 2;
+  if (!isUsuallyTagged) return undefined;
+  const listedTags = listedIngredients.flatMap(({ contains }) => contains);
+  const unlistedTags = taggedCandidates.map(({ contains }) =>
+    contains.filter((tag) => !listedTags.includes(tag)),
   );
-  const unlistedTags = DIET_TAGS.filter((tag) => !listedTags.includes(tag));
+  return minBy(unlistedTags, 'length')?.[0];
+};
+
+export const checkAllergensAreListed: RecipeCheck = (recipe, dictionary) => {
+  const ingredients = recipe.ingredients.map(({ key }) => getIngredient(dictionary, key));
+  const fieldTexts = listFieldTexts(recipe);
   return LOCALES.flatMap((locale) => {
-    const notes = recipe.ingredients.map((line) => line.note?.[locale] ?? '');
-    const text = normalizeText([joinInstructions(recipe, locale), ...notes].join(' ')).replace(
-      SIZE_COMPARISON_PATTERN,
-      '',
+    const texts = fieldTexts.map(({ text }) => text[locale]);
+    const mentions = listFoodMentions(texts, locale, dictionary);
+    return fieldTexts.flatMap(({ field }, index) =>
+      uniqBy(mentions[index], 'word').flatMap((mention): CheckFailure[] => {
+        const tag = findUnlistedTag(mention, ingredients);
+        if (!tag) return [];
+        return [{ code: 'unlisted_allergen', field, values: { word: mention.word, tag } }];
+      }),
     );
-    return unlistedTags.flatMap((tag): CheckFailure[] => {
-      const word = ALLERGEN_PATTERNS[tag][locale].exec(text)?.[0];
-      return word ? [{ code: 'unlisted_allergen', field: 'steps', values: { word, tag } }] : [];
-    });
   });
 };

@@ -5,6 +5,7 @@ import { getGramsPerUnit } from '../../units';
 import type { CheckFailure, RecipeCheck } from './failure';
 
 const MIN_STEP_COUNT = 2;
+const SOUP_TITLE_PATTERN = /\bsoups?\b/i;
 
 const ALLOWED_MEALS: Record<DishType, Meal[]> = {
   main: ['breakfast', 'lunch', 'dinner'],
@@ -22,6 +23,7 @@ export const checkLanguages: RecipeCheck = (recipe) => {
     ['title', recipe.title],
     ['summary', recipe.summary],
     ['advance', recipe.advance?.text],
+    ['starch_part.dish_title', recipe.starch_part?.dish_title],
     ...recipe.ingredients.map((line, index) => [`ingredients.${index}`, line.note] as const),
     ...recipe.steps.map((step, index) => [`steps.${index}`, step.text] as const),
   ]);
@@ -55,6 +57,11 @@ export const checkMealSlots: RecipeCheck = ({ meal_slots, dish_type }) =>
   meal_slots
     .filter((meal) => !ALLOWED_MEALS[dish_type].includes(meal))
     .map((meal) => ({ code: 'wrong_meal_slot', field: 'meal_slots', values: { meal, dish_type } }));
+
+export const checkSoupType: RecipeCheck = ({ title, dish_type }) =>
+  SOUP_TITLE_PATTERN.test(title.en) && dish_type !== 'soup'
+    ? [{ code: 'soup_of_other_type', field: 'dish_type', values: {} }]
+    : [];
 
 export const checkStepCount: RecipeCheck = ({ steps }) =>
   steps.length >= MIN_STEP_COUNT

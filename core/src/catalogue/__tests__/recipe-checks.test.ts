@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createRecipe, createRecipeContent, dictionary } from '../../../test/support/fixtures';
-import { checkRecipe, findNearCopies } from '../catalogue';
-import { findDurations } from '../durations';
+import { createRecipe, createRecipeContent, dictionary } from '../../../../test/support/fixtures';
+import { findDurations } from '../../durations';
+import { checkRecipe, findNearCopies } from '..';
 
 const BASE_STEPS = createRecipeContent().steps.map(({ text }) => text);
 

@@ -1,0 +1,75 @@
+import { type Dictionary, isFamilyMember } from '../../dictionary';
+import type { Locale } from '../../schemas/common';
+import type { Family, Ingredient } from '../../schemas/dictionary';
+import { findPhrases, toMatchKey } from '../../text';
+import { findSpelling, isHomograph } from './homographs';
+
+export interface FoodMention {
+  /** The food's name, for a message. */
+  word: string;
+  /** The entry that has this very name. */
+  namedIngredient: Ingredient | undefined;
+  /** Every entry that the name may mean. */
+  candidates: Ingredient[];
+}
+
+/** A size, a colour, an action or the pot's own liquid: "egg-sized", "fish out", "the broth". */
+const NON_FOOD_PATTERNS: Record<Locale, RegExp[]> = {
+  fr: [
+    /(?:(?:taille|grosseur|forme|consistance) d(?:e |[’'])|\bcomme |\bcouleur )(?:une? |des? |du |de la )?(?:petite?s? |grosses? |gros )?\S+/g,
+    /\bune (?:noix|noisette)(?= de beurre)/g,
+    /(?<!cubes? de )\bbouillons?\b(?! cube| en poudre)/g,
+  ],
+  en: [
+    /\S+[- ](?:sized?|shaped|coloured)\b|\bnut[- ]brown\b/g,
+    /\b(?:(?:size|shape|consistency|colour) of (?:an? )?|(?:as|like) an? |as (?!well)\w+ as )(?:small |large |thin |thick )?\S+/g,
+    /\bfish (?:it |them )?(?:out|slice)\b/g,
+    /\b(?:broth|stock|bouillon)s?\b(?! cube| powder)/g,
+  ],
+};
+
+/** Captures what a recipe makes from its own ingredients: "pilez les arachides en farine". */
+const RESULT_PATTERNS: Record<Locale, RegExp> = {
+  fr: /\b(?:en|obtenir|faites(?= une?)|formez|façonnez) (?:une? |des )?(?:gros |grosse )?([^\s.,;:]+)/g,
+  en: /\b(?:to|into|for|make) a (?:\w+y |thick |thin |smooth |fine |coarse )*([^\s.,;:]+)/g,
+};
+
+/** Margarine is in the palm family only through a component, and is not what "palm" means. */
+const listDirectMembers = (family: Family, { ingredients }: Dictionary): Ingredient[] => {
+  const members = ingredients.filter((ingredient) => isFamilyMember(ingredient, family));
+  const memberKeys = new Set(members.map(({ key }) => key));
+  return members.filter(({ components }) => !components.some((key) => memberKeys.has(key)));
+};
+
+const findMentions = (phrase: string, locale: Locale, dictionary: Dictionary): FoodMention[] =>
+  findPhrases(toMatchKey(phrase), (nameKey): FoodMention | undefined => {
+    const family = dictionary.familiesByName.get(nameKey);
+    const namedIngredient = dictionary.ingredientsByName.get(nameKey);
+    const name = (family ?? namedIngredient)?.name[locale];
+    if (name === undefined) return undefined;
+    return {
+      word: findSpelling(phrase, nameKey) ?? name,
+      namedIngredient,
+      candidates: [
+        ...(namedIngredient ? [namedIngredient] : []),
+        ...(family ? listDirectMembers(family, dictionary) : []),
+      ],
+    };
+  });
+
+/** Returns, for each of one recipe's `texts`, the dictionary's foods that it tells the cook to use. */
+export const listFoodMentions = (
+  texts: string[],
+  locale: Locale,
+  dictionary: Dictionary,
+): FoodMention[][] => {
+  const results = [...texts.join(' ').toLowerCase().matchAll(RESULT_PATTERNS[locale])];
+  const resultKeys = results.map(([, word = '']) => toMatchKey(word));
+  return texts.map((text) =>
+    NON_FOOD_PATTERNS[locale]
+      .reduce((rest, pattern) => rest.replace(pattern, ','), text.toLowerCase())
+      .split(/[.,;:]/)
+      .flatMap((phrase) => findMentions(phrase, locale, dictionary))
+      .filter(({ word }) => !isHomograph(word, locale) && !resultKeys.includes(toMatchKey(word))),
+  );
+};
