@@ -7,13 +7,15 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: crown, base: tubers grey, toppings: [avocado, tomato, onion]}
 ingredients:
   - 1.2 kg taro
   - 2 onion | hachés | chopped
   - 3 tomato | concassées | chopped
   - 2 tbsp palm_oil
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Brossez les taros et faites-les bouillir entiers 35 min, jusqu’à ce qu’ils soient tendres au centre. La peau s’enlève alors toute seule.

@@ -7,12 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
 art: {vessel: clay, plating: pool, sauce: beans rust orange, toppings: [plantain yellow]}
 ingredients:
   - 8 green_banana
   - 2 tin tinned_kidney_beans
   - 1 onion
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 3 tbsp palm_oil
   - 550 ml water
   - salt

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 90
 festive: true
+frequency: regional
+occasions: [eid_fitr, iftar, ceremony]
+keeps: 2
+freezes: true
 art: {vessel: clay, plating: pool, base: mash beige, toppings: [onion caramel]}
 ingredients:
   - 450 g bulgur

@@ -6,7 +6,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 50
+minutes: 55
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [rw-icyayi]
 art: {vessel: basket, plating: pile, toppings: [bun brown]}
 ingredients:
   - 420 g wheat_flour
@@ -20,5 +24,5 @@ steps:
     en: Make a well in the flour mixed with the sugar and baking powder, and pour in the egg and milk.
   - fr: Rassemblez en une pâte tendre, laissez-la se détendre 15 min, puis roulez des boules grosses comme un petit œuf.
     en: Gather into a soft dough, let it relax for 15 min, then roll balls the size of a small egg.
-  - fr: Faites-les frire 9 min dans l’huile à 160 °C. Elles sont cuites peu après s’être fendues.
-    en: Fry for 9 min in the oil at 160 °C. They are done soon after they crack open.
+  - fr: Faites-les frire 9 min par fournée dans l’huile à 160 °C. Elles sont cuites peu après s’être fendues.
+    en: Fry for 9 min per batch in the oil at 160 °C. They are done soon after they crack open.

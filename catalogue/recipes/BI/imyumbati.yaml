@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: beans brown, toppings: [cassava], finish: herbs}
 ingredients:
   - 850 g cassava

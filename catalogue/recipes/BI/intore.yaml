@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+starch: {side: tz-wali-mweupe, dish: {fr: Aubergines à l’arachide, en: Garden eggs in peanut sauce}, alternatives: [rw-ubugali, rw-ibijumba]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy tan, toppings: [aubergine cream]}
 ingredients:
   - 9 african_aubergine
@@ -15,7 +18,7 @@ ingredients:
   - 1 leek
   - 1 tbsp vegetable_oil
   - 450 ml water
-  - 290 g rice
+  - 290 g rice for_starch
   - salt
 steps:
   - fr: Équeutez les aubergines, coupez-les en quatre et faites-les sauter 6 min dans l’huile avec le poireau et les tomates.
@@ -24,5 +27,6 @@ steps:
     en: Add the ground peanuts whisked with the water, season and cook for 20 min over low heat.
   - fr: Pendant ce temps, faites cuire le riz 18 min dans une casserole fermée, avec le double de son volume d’eau.
     en: Meanwhile, cook the rice for 18 min in a closed pan with double its volume of water.
+    for_starch: true
   - fr: Servez dès que les aubergines sont translucides et la sauce nappante.
     en: Serve as soon as the aubergines are translucent and the sauce coats them.

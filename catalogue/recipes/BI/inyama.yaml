@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: sometimes
+occasions: [christmas, easter]
+keeps: 3
+freezes: true
+goes_with: [ke-terere]
+starch: {side: rw-kawunga, dish: {fr: Bœuf en sauce, en: Beef stew}, alternatives: [rw-ubugali, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: smooth rust, toppings: [meat, aubergine cream]}
 ingredients:
   - 750 g beef_on_bone
@@ -15,7 +21,7 @@ ingredients:
   - 1 onion
   - 2 sprig celery
   - 2 tbsp vegetable_oil
-  - 340 g maize_flour
+  - 340 g maize_flour for_starch
   - salt
 steps:
   - fr: Faites bouillir le bœuf 1 h 10 dans de l’eau salée avec le céleri, et gardez le bouillon.
@@ -26,3 +32,4 @@ steps:
     en: Cover with broth and cook for 22 min.
   - fr: Pendant ce temps, incorporez la farine de maïs à deux fois son volume d’eau bouillante et pressez les grumeaux contre la casserole pendant 15 min. Servez la sauce dans des bols autour de cette pâte.
     en: Meanwhile, stir the maize flour into twice its volume of boiling water and press out the lumps against the pan for 15 min. Serve the sauce in bowls around this ubugali.
+    for_starch: true

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
   - 600 g amaranth_leaves
   - 1.1 kg potato
   - 1 red_onion | émincé | sliced
   - 2 tomato
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 3 tbsp palm_oil
   - 300 ml water
   - salt

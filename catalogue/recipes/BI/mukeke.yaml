@@ -8,13 +8,16 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 45
 festive: true
+frequency: sometimes
+keeps: 1
+goes_with: [ke-kachumbari]
 art: {vessel: plate, plating: beside, base: sticks, sauce: onion gold, toppings: [fish, lime yellow]}
 ingredients:
   - 4 mackerel | vidés, à défaut de mukeke | gutted, in place of mukeke
   - 2 lemon
   - 3 onion
   - 1 tomato
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 2 tbsp vegetable_oil
   - 4 cassava_stick | uburobe, déjà cuits, à réchauffer à la vapeur | uburobe, ready-cooked, to warm in a steamer
   - salt

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [bi-ibitumbura]
 art: {vessel: cup, plating: pool, base: porridge caramel}
 ingredients:
   - 100 g sorghum_flour

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [mg-lasary-voatabia, mg-lasary-manga, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Akoho sy voanio, en: Akoho sy voanio}, alternatives: [tz-wali-wa-nazi]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy gold, toppings: [drumstick, coconut]}
 ingredients:
   - 1 kg chicken | découpé | jointed
@@ -18,7 +23,7 @@ ingredients:
   - 25 g ginger
   - 0.5 lemon
   - 1 tbsp vegetable_oil
-  - 340 g rice
+  - 340 g rice for_starch
   - salt
 steps:
   - fr: Frottez le poulet de citron et de sel, puis faites-le blondir 8 min dans l’huile.
@@ -29,3 +34,4 @@ steps:
     en: Pour in the coconut milk and simmer uncovered for 30 min, until the sauce clings and the chicken juices run clear.
   - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min dans une marmite fermée, avec une fois et demie son volume d’eau.
     en: Meanwhile, wash the rice and cook it for 18 min in a closed pot with one and a half times its volume of water.
+    for_starch: true

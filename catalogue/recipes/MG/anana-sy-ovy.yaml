@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [mg-ranovola, mg-lasary-voatabia]
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [potato]}
 ingredients:
   - 500 g watercress

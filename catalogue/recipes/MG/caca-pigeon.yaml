@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 55
+frequency: sometimes
+keeps: 7
 art: {vessel: bowl, plating: pool, base: fries gold}
 ingredients:
   - 250 g wheat_flour
@@ -20,5 +22,5 @@ steps:
     en: Make a hard dough from the flour, turmeric, garlic powder, salt, butter and water. Cover it for 20 min.
   - fr: Étalez-la très mince et découpez-la en brins de la taille d’une allumette.
     en: Roll it very thin and cut it into matchstick lengths.
-  - fr: Éparpillez-les dans l’huile à 175 °C et retirez-les après 3 min, secs et dorés. Servez froid.
-    en: Scatter them into the oil at 175 °C and remove after 3 min, dry and golden. Serve cold.
+  - fr: Éparpillez-les dans l’huile à 175 °C et retirez-les après 3 min par fournée, secs et dorés. Servez froid.
+    en: Scatter them into the oil at 175 °C and remove after 3 min per batch, dry and golden. Serve cold.

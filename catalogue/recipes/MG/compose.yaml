@@ -6,6 +6,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 0
 art: {vessel: enamel, plating: crown, base: macaroni, toppings: [egg, carrot, potato, green_beans]}
 ingredients:
   - 220 g macaroni

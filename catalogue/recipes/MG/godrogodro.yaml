@@ -7,6 +7,9 @@ type: dessert
 servings: 8
 minutes: 135
 festive: true
+frequency: regional
+occasions: [ceremony]
+keeps: 3
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [coconut]}
 ingredients:
   - 300 g rice_flour

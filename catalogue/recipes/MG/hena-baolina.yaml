@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Hena baolina, en: Hena baolina}, alternatives: [mg-vary-sosoa]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [meatball]}
 ingredients:
   - 450 g minced_beef
@@ -15,10 +20,10 @@ ingredients:
   - 10 g ginger
   - 5 tomato
   - 1 tbsp vegetable_oil
-  - 320 g rice
-  - salt
+  - 320 g rice for_starch
+  - 1 tsp salt
 steps:
-  - fr: Pétrissez le bœuf haché avec les oignons verts ciselés, l’ail, le gingembre râpé et du sel, jusqu’à ce qu’il colle. Roulez de petites boules.
+  - fr: Pétrissez le bœuf haché avec les oignons verts ciselés, l’ail, le gingembre râpé et le sel, jusqu’à ce qu’il colle. Roulez de petites boules.
     en: Knead the minced beef with the snipped spring onions, garlic, grated ginger and salt until tacky. Roll into small balls.
   - fr: Faites-les dorer 7 min dans l’huile en secouant la cocotte.
     en: Brown them in the oil for 7 min, shaking the pan.
@@ -26,3 +31,4 @@ steps:
     en: Add the grated tomatoes and a little water and reduce for 18 min, until the meatballs are cooked through.
   - fr: Pendant ce temps, préparez le riz, 18 min à l’étouffée dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the rice for 18 min, tightly covered, in one and a half times its volume of water.
+    for_starch: true

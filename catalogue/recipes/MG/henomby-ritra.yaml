@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 160
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Hen’omby ritra, en: Hen’omby ritra}, alternatives: [mg-vary-sosoa]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion dark_brown, toppings: [meat]}
 ingredients:
   - 750 g beef | persillé, en gros morceaux | marbled, in large pieces
@@ -15,7 +20,7 @@ ingredients:
   - 4 clove garlic
   - 20 g ginger
   - 1 tbsp vegetable_oil
-  - 360 g rice
+  - 360 g rice for_starch
   - salt
 steps:
   - fr: Serrez le bœuf dans une cocotte, salez, mouillez à hauteur et cuisez 2 h à feu doux, couvercle posé.
@@ -26,3 +31,4 @@ steps:
     en: Let it cook dry for 25 min, turning the pieces, until they are lacquered with brown juices.
   - fr: Pendant ce temps, couvrez le riz d’une phalange d’eau et cuisez-le 20 min à couvert. Servez avec les sucs grattés au fond de la cocotte.
     en: Meanwhile, cover the rice with a knuckle’s depth of water and cook it covered for 20 min. Serve with the scrapings from the casserole.
+    for_starch: true

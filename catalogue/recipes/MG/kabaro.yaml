@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Kabaro au coco, en: Kabaro in coconut}, alternatives: [cm-manioc-bouilli]}
 advance:
   hours: 10
   fr: Faites tremper les haricots de Lima jusqu’à ce que leur peau se ride et glisse.
@@ -20,7 +25,7 @@ ingredients:
   - 2 clove garlic
   - 1 tsp turmeric
   - 1 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Retirez la peau des haricots de Lima, faites-les bouillir fort 10 min à découvert dans une eau neuve, puis 35 min doucement. Égouttez.
@@ -31,3 +36,4 @@ steps:
     en: Add the beans, the coconut milk and as much water, season and let it thicken for 18 min.
   - fr: Pendant ce temps, cuisez à part le riz blanc, 18 min à petit feu et à couvert, dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the white rice separately, covered, for 18 min on a low flame in one and a half times its volume of water.
+    for_starch: true

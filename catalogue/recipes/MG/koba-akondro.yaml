@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 100
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [parcel, square caramel, peanut]}
 ingredients:
   - 6 banana | très mûres | very ripe

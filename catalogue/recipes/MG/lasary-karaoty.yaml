@@ -6,6 +6,9 @@ summary:
 type: side
 servings: 6
 minutes: 60
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
 art: {vessel: plate, plating: pool, base: salad yellow, toppings: [carrot, green_beans, cabbage]}
 ingredients:
   - 3 carrot

@@ -6,11 +6,13 @@ summary:
 type: side
 servings: 4
 minutes: 35
+frequency: regional
+keeps: 4
 art: {vessel: bowl, plating: pool, base: salad yellow, toppings: [chilli, onion]}
 ingredients:
   - 2 green_mango
   - 1 shallot
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 tbsp vinegar
   - 0.5 tsp salt
 steps:

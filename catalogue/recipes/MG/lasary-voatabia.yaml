@@ -6,12 +6,14 @@ summary:
 type: side
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, sauce: chunky red, toppings: [tomato, chilli], finish: herbs}
 ingredients:
   - 4 tomato | fermes | firm
   - 4 spring_onion
   - 5 g ginger
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 0.5 lime
   - salt
 steps:

@@ -6,6 +6,9 @@ summary:
 type: soup
 servings: 6
 minutes: 115
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth orange, finish: herbs}
 ingredients:
   - 500 g beef_on_bone

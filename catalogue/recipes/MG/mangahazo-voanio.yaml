@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 55
+frequency: regional
+keeps: 2
 art: {vessel: clay, plating: pool, base: tubers cream, sauce: creamy white, toppings: [coconut]}
 ingredients:
   - 750 g cassava | doux | sweet

@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 1
+goes_with: [mg-lasary-manga, mg-lasary-karaoty]
 art: {vessel: enamel, plating: pile, toppings: [skewer brown, lime]}
 ingredients:
   - 500 g beef_steak | avec son gras | with its fat

@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [whole_plantain gold], finish: sugar}
 ingredients:
   - 4 banana
@@ -20,5 +22,5 @@ steps:
     en: Whisk the flour, baking powder and half the sugar with the water and rest for 10 min.
   - fr: Pelez les bananes, fendez-les si elles sont grosses et enrobez-les de pâte.
     en: Peel the bananas, split them if large and coat them in batter.
-  - fr: Dorez-les 5 min dans l’huile à 175 °C et poudrez-les du reste de sucre à la sortie.
-    en: Brown them in the oil at 175 °C for 5 min and dust with the remaining sugar as they come out.
+  - fr: Dorez-les 5 min par fournée dans l’huile à 175 °C et poudrez-les du reste de sucre à la sortie.
+    en: Brown them in the oil at 175 °C for 5 min per batch and dust with the remaining sugar as they come out.

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 50
+frequency: everyday
+keeps: 1
+freezes: true
 advance:
   hours: 8
   fr: Battez la farine de riz, la farine de blé, la levure et l’eau tiède, couvrez et laissez travailler la nuit.

@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 140
+frequency: regional
+occasions: [iftar]
+keeps: 1
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [round_pancake gold, coconut]}
 ingredients:
   - 300 g rice_flour

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia, mg-ranovola]
 art: {vessel: calabash, plating: beside, base: rice, sauce: clear green, toppings: [leaves, prawn pink]}
 ingredients:
   - 400 g nightshade_leaves | anamamy | anamamy

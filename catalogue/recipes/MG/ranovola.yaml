@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
 art: {vessel: cup, plating: pool, sauce: clear caramel}
 ingredients:
   - 70 g rice

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 120
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Ravitoto sy henakisoa, en: Ravitoto with pork}, alternatives: [cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green gold, toppings: [meat caramel]}
 ingredients:
   - 500 g cassava_leaves | pilées | pounded
@@ -14,7 +19,7 @@ ingredients:
   - 400 g pork | en gros cubes | in large cubes
   - 6 clove garlic
   - 1 onion
-  - 550 g rice
+  - 550 g rice for_starch
   - salt
 steps:
   - fr: Cuisez la poitrine et le reste du porc 30 min avec un fond d’eau salée, puis laissez-les rissoler 8 min dans leur graisse avec l’oignon émincé.
@@ -25,3 +30,4 @@ steps:
     en: Add the crushed garlic, cover and leave over low heat for 45 min, until the leaves are dark, glossy and almost dry.
   - fr: Pendant ce temps, faites absorber au riz une fois et demie son volume d’eau, en 20 min, et servez-le en montagne sous le ravitoto.
     en: Meanwhile, let the rice absorb one and a half times its volume of water over 20 min, and serve it in a mountain under the ravitoto.
+    for_starch: true

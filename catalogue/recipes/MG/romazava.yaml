@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 135
 festive: true
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia, mg-ranovola]
 art: {vessel: clay, plating: beside, base: rice, sauce: clear khaki, toppings: [meat, leaves]}
 ingredients:
   - 600 g beef | jarret, en morceaux | shin, in pieces

@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia]
 art: {vessel: calabash, plating: beside, base: rice, sauce: clear gold, toppings: [drumstick cream], finish: herbs}
 ingredients:
   - 800 g chicken | fermier, en morceaux | free-range, in pieces

@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 6
 minutes: 80
+frequency: sometimes
+occasions: [christmas]
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [fruit_cubes yellow, fruit_cubes orange, banana]}
 ingredients:
   - 0.5 pineapple

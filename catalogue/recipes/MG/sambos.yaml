@@ -6,13 +6,17 @@ summary:
 type: snack
 servings: 6
 minutes: 70
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [triangle gold, chilli]}
 ingredients:
   - 300 g minced_beef
   - 1 bunch spring_onion
   - 2 clove garlic
   - 1 tsp curry_powder
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 12 brick_pastry
   - 1 tbsp wheat_flour
   - 600 ml vegetable_oil for_frying
@@ -24,5 +28,5 @@ steps:
     en: Let it cool a little and add the raw spring onions, finely sliced.
   - fr: Coupez les feuilles de brick en bandes, pliez-les en triangles autour de la farce et collez avec la farine délayée dans un peu d’eau.
     en: Cut the brick pastry into strips, fold into triangles round the filling and glue with the flour mixed with a little water.
-  - fr: Faites-les frire 3 min dans l’huile à 175 °C et égouttez-les debout.
-    en: Fry them in the oil at 175 °C for 3 min and drain them upright.
+  - fr: Faites-les frire 3 min par fournée dans l’huile à 175 °C et égouttez-les debout.
+    en: Fry them in the oil at 175 °C for 3 min per batch and drain them upright.

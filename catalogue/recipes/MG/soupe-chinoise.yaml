@@ -7,6 +7,8 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: pool, base: noodles, sauce: clear gold, toppings: [egg, meat cream, leaves], finish: herbs}
 ingredients:
   - 400 g chicken_thigh

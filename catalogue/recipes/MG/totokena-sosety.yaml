@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 3
+goes_with: [mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Chouchou au bœuf haché, en: Chayote with minced beef}, alternatives: [mg-vary-sosoa]}
 art: {vessel: clay, plating: beside, base: rice, sauce: minced tan, toppings: [courgette light_green]}
 ingredients:
   - 3 chayote
@@ -15,7 +19,7 @@ ingredients:
   - 1 tomato
   - 10 g ginger
   - 2 tsp vegetable_oil
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Pelez les chayottes sous un filet d’eau, car elles poissent, et coupez-les en bâtonnets.
@@ -26,3 +30,4 @@ steps:
     en: Add the chayotes, season and cook, covered, for 16 min over low heat; they cook in their own water and turn translucent.
   - fr: Pendant ce temps, faites cuire le riz 16 min à couvert, sous une phalange d’eau, et servez-le avec le jus des légumes.
     en: Meanwhile, boil the rice under a lid for 16 min, with water a knuckle above it, and serve it with the vegetable juices.
+    for_starch: true

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia, mg-ranovola]
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [fish, leaves]}
 ingredients:
   - 900 g tilapia | petits, vidés et écaillés | small, gutted and scaled

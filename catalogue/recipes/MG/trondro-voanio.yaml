@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: regional
+keeps: 2
+goes_with: [mg-lasary-manga]
+starch: {side: mg-vary-fotsy, dish: {fr: Poisson au lait de coco, en: Malagasy coconut fish}, alternatives: [cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy yellow, toppings: [fish_steak, lime]}
 ingredients:
   - 650 g kingfish | en darnes | in steaks
@@ -16,7 +20,7 @@ ingredients:
   - 3 clove garlic
   - 0.5 tsp turmeric
   - 1 lime
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Arrosez le thazard du jus de citron vert et salez-le.
@@ -27,3 +31,4 @@ steps:
     en: Add the rest of the coconut milk and the fish and simmer for 10 min, turning it once.
   - fr: Pendant ce temps, faites bouillir le riz 14 min et égouttez-le pour le servir dessous.
     en: Meanwhile, boil the rice for 14 min and drain it to serve underneath.
+    for_starch: true

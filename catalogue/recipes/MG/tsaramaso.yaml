@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia, mg-ranovola]
 advance:
   hours: 8
   fr: La veille, mettez les haricots blancs dans un saladier d’eau.

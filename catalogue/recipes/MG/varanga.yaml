@@ -7,6 +7,12 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 200
 festive: true
+frequency: rare
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Varanga, en: Varanga}, alternatives: [mg-vary-sosoa]}
 art: {vessel: clay, plating: beside, base: rice, sauce: minced dark_brown, toppings: [tomato]}
 ingredients:
   - 1.1 kg beef | paleron | chuck
@@ -14,7 +20,7 @@ ingredients:
   - 3 clove garlic | écrasé | crushed
   - 2 tbsp vegetable_oil
   - 4 tomato
-  - 520 g rice
+  - 520 g rice for_starch
   - salt
 steps:
   - fr: Couvrez d’eau le bœuf en gros cubes, l’ail et la moitié des oignons. Salez et cuisez 2 h 30, jusqu’à ce que la viande se défasse et que le jus soit presque évaporé.
@@ -23,5 +29,8 @@ steps:
     en: Fork it into shreds in a roasting dish with its juices and the oil.
   - fr: Rôtissez 30 min au four préchauffé à 200 °C, en remuant à mi-cuisson, pour que les fibres croustillent.
     en: Roast in a preheated oven at 200 °C for 30 min, stirring halfway, so the fibres crisp.
-  - fr: Pendant ce temps, cuisez le riz 20 min à couvert dans une fois et demie son volume d’eau et hachez en salade les tomates et le reste des oignons. Servez les trois ensemble.
-    en: Meanwhile, cook the rice covered for 20 min in one and a half times its volume of water and chop the tomatoes and remaining onion into a salad. Serve the three together.
+  - fr: Pendant ce temps, cuisez le riz 20 min à couvert dans une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice covered for 20 min in one and a half times its volume of water.
+    for_starch: true
+  - fr: Hachez en salade les tomates et le reste des oignons, et servez-la avec la viande.
+    en: Chop the tomatoes and remaining onion into a salad and serve it with the meat.

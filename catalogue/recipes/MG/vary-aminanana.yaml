@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
 art: {vessel: bowl, plating: pool, base: rice, sauce: clear light_green, toppings: [leaves, meat]}
 ingredients:
   - 260 g rice

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 1
 advance:
   hours: 24
   fr: Taillez le bœuf en longues lanières, frottez-les d’ail, de gingembre et de sel et laissez-les sécher sur une grille au réfrigérateur.

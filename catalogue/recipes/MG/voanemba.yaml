@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Voanemba au gingembre, en: Voanemba with ginger}, alternatives: [cm-manioc-bouilli]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: beans brown, toppings: [tomato]}
 ingredients:
   - 220 g black_eyed_peas
@@ -14,7 +19,7 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 4 tsp vegetable_oil
-  - 290 g rice
+  - 290 g rice for_starch
   - salt
 steps:
   - fr: Lavez le niébé et cuisez-le à grande eau, 10 min à gros bouillons et 35 min à feu réduit.
@@ -25,3 +30,4 @@ steps:
     en: Tip into the beans, season and boil for 15 min, keeping enough liquid to moisten the plate.
   - fr: Pendant ce temps, faites gonfler le riz 15 min sur feu doux dans une marmite couverte, avec une fois et demie son volume d’eau.
     en: Meanwhile, let the rice swell in one and a half times its volume of water in a covered pot over low heat for 15 min.
+    for_starch: true

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 125
+frequency: everyday
+keeps: 1
+goes_with: [mg-lasary-voatabia, mg-ranovola]
 advance:
   hours: 12
   fr: Recouvrez les pois bambara de beaucoup d’eau et laissez-les gonfler.

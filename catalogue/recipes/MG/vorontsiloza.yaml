@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 8
 minutes: 150
 festive: true
+frequency: rare
+occasions: [christmas, ceremony]
+keeps: 1
+goes_with: [mg-lasary-karaoty, mg-salady-voankazo]
 art: {vessel: pot, plating: beside, base: rice, sauce: onion brown, toppings: [drumstick, meat caramel]}
 ingredients:
   - 1.5 kg turkey | cuisses, en morceaux | legs, in pieces

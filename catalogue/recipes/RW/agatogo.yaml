@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: chunky gold, toppings: [whole_plantain yellow, leaves, tomato]}
 ingredients:
   - 10 green_banana

@@ -8,13 +8,16 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [ke-kachumbari]
 art: {vessel: enamel, plating: pile, toppings: [meat brown, whole_plantain, onion, lime yellow]}
 ingredients:
   - 800 g pork | échine en cubes | shoulder, cubed
   - 3 red_onion | émincés | sliced
   - 3 clove garlic | écrasé | crushed
   - 1 sprig rosemary
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 lemon
   - 1 tbsp vegetable_oil
   - 8 green_banana

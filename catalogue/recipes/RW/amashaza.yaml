@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: chunky orange, toppings: [potato, peas, carrot]}
 ingredients:
   - 500 g peas

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: sometimes
+keeps: 1
+goes_with: [ke-kachumbari]
 art: {vessel: board, plating: pile, toppings: [skewer rust, potato, onion]}
 ingredients:
   - 800 g goat | gigot désossé | boned leg
@@ -14,7 +17,7 @@ ingredients:
   - 3 tbsp tomato_paste
   - 2 sprig celery
   - 1 tbsp vinegar
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 4 tbsp vegetable_oil
   - 1 kg potato
   - salt

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 3
 advance:
   hours: 8
   fr: Laissez les haricots rouges doubler de volume dans l’eau froide.

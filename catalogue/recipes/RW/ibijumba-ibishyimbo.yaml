@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 3
 art: {vessel: enamel, plating: beside, base: tubers yellow, sauce: beans brown}
 ingredients:
   - 4 sweet_potato

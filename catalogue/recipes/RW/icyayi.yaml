@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: creamy beige}
 ingredients:
   - 700 ml milk

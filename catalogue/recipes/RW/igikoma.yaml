@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
+goes_with: [rw-amandazi]
 art: {vessel: cup, plating: pool, base: porridge brown}
 ingredients:
   - 120 g sorghum_flour

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 75
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [drumstick, whole_plantain yellow, leaves]}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 165
+frequency: everyday
+keeps: 3
+freezes: true
 advance:
   hours: 12
   fr: Faites tremper le maïs sec d’un côté, les haricots rouges de l’autre.
@@ -16,7 +19,7 @@ ingredients:
   - 260 g dried_maize
   - 200 g kidney_beans
   - 4 spring_onion
-  - 1 avocado
+  - 1 avocado optional
   - salt
 steps:
   - fr: Faites bouillir le maïs seul 1 h dans une grande quantité d’eau.

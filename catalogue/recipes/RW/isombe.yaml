@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: rw-ubugali, dish: {fr: Isombe, en: Isombe}, alternatives: [tz-wali-mweupe, rw-kawunga]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy green, toppings: [meat]}
 ingredients:
   - 700 g cassava_leaves | pilées | pounded
@@ -19,7 +23,7 @@ ingredients:
   - 90 g peanut_flour
   - 4 tbsp palm_oil
   - 2 l water
-  - 450 g cassava_flour
+  - 450 g cassava_flour for_starch
   - salt
 steps:
   - fr: Mettez les feuilles de manioc et le bœuf dans l’eau, et laissez bouillir 45 min à découvert.
@@ -30,3 +34,4 @@ steps:
     en: Pour in the ground peanuts and stir often for 20 min, until the isombe pales and thickens.
   - fr: Pendant ce temps, pétrissez à la spatule la farine de manioc dans une fois et demie son volume d’eau bouillante, 10 min sur le feu, et présentez cet ubugari en un seul dôme.
     en: Meanwhile, knead the cassava flour with a paddle in one and a half times its volume of boiling water, 10 min over the heat, and present this ubugari as a single dome.
+    for_starch: true

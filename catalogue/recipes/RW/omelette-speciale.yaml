@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
+goes_with: [ke-kachumbari]
 art: {vessel: skillet, plating: pool, base: omelette gold, toppings: [meat, tomato, pepper green]}
 ingredients:
   - 8 egg
@@ -16,7 +19,7 @@ ingredients:
   - 1 tomato
   - 0.5 green_pepper
   - 4 tbsp vegetable_oil
-  - salt
+  - 0.75 tsp salt
 steps:
   - fr: Taillez les pommes de terre en allumettes et faites-les sauter 11 min dans l’huile, dans une grande poêle.
     en: Cut the potatoes into matchsticks and fry for 11 min in the oil in a large pan.
