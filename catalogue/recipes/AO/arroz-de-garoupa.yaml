@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: rare
+keeps: 1
 art: {vessel: pot, plating: crown, base: rice orange, toppings: [fish_steak, prawn, pepper green], finish: herbs}
 ingredients:
   - 500 g grouper
@@ -15,7 +17,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 1 onion | haché | chopped
   - 1 green_pepper | émincé | sliced
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 3 tbsp palm_oil
   - 8 sprig fresh_coriander
   - 1.2 l water

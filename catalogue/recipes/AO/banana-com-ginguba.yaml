@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: basket, plating: pile, toppings: [whole_plantain caramel, peanut]}
 ingredients:
   - 4 ripe_plantain

@@ -6,7 +6,9 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 50
+minutes: 55
+frequency: sometimes
+keeps: 0
 art: {vessel: plate, plating: beside, base: fries, sauce: onion brown, toppings: [poached_egg, chop, tomato]}
 ingredients:
   - 4 slice beef_steak
@@ -24,8 +26,8 @@ ingredients:
 steps:
   - fr: Cuisez le riz 17 min à couvert dans deux fois son volume d’eau salée.
     en: Cook the rice, covered, for 17 min in twice its volume of salted water.
-  - fr: Pendant ce temps, taillez les pommes de terre pelées en bâtonnets, séchez-les et faites-les frire 10 min dans le bain d’huile à 175 °C. Égouttez bien.
-    en: Meanwhile, cut the peeled potatoes into chips, dry them and fry for 10 min in the frying oil at 175 °C. Drain well.
+  - fr: Pendant ce temps, taillez les pommes de terre pelées en bâtonnets, séchez-les et faites-les frire 10 min par fournée dans le bain d’huile à 175 °C. Égouttez bien.
+    en: Meanwhile, cut the peeled potatoes into chips, dry them and fry for 10 min per batch in the frying oil at 175 °C. Drain well.
   - fr: Aplatissez les steaks, frottez-les d’ail écrasé et de sel, et saisissez-les 2 min par face dans la moitié des cuillerées d’huile.
     en: Flatten the steaks, rub with the crushed garlic and salt, and sear for 2 min a side in half the spoonfuls of oil.
   - fr: Remplacez-les par l’oignon et le laurier, faites revenir 5 min et déglacez avec le vinaigre et un peu d’eau.

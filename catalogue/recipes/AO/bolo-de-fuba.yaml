@@ -7,6 +7,9 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 60
+frequency: sometimes
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake yellow}
 ingredients:
   - 220 g maize_flour

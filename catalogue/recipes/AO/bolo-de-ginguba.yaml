@@ -7,6 +7,9 @@ type: dessert
 servings: 12
 minutes: 90
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [peanut]}
 ingredients:
   - 5 egg

@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 85
 festive: true
+frequency: everyday
+keeps: 2
+starch: {side: ao-pirao, dish: {fr: Calulu de peixe, en: Calulu de peixe}, alternatives: [ao-funge, ci-riz-blanc]}
 art: {vessel: pot, plating: beside, base: ball cream, sauce: leafy green orange, toppings: [fish_steak, okra, tomato]}
 ingredients:
   - 900 g grouper | en darnes | in steaks
@@ -19,7 +22,7 @@ ingredients:
   - 2 onion | hachés | chopped
   - 4 clove garlic
   - 7 tbsp palm_oil
-  - 450 g maize_flour
+  - 450 g maize_flour for_starch
   - salt
 steps:
   - fr: Trempez le poisson séché 30 min dans de l’eau chaude et coupez-le. Frottez le mérou d’ail et d’un peu de sel.
@@ -30,5 +33,6 @@ steps:
     en: Pour on the palm oil and a little water, cover and cook for 40 min over medium heat, never putting a spoon in.
   - fr: Pendant ce temps, faites un funge souple en remuant la farine de maïs 20 min dans un peu plus du double de son volume d’eau bouillante.
     en: Meanwhile, make a soft funge by stirring the maize flour for 20 min in a little over twice its volume of boiling water.
+    for_starch: true
   - fr: Servez en plongeant la louche jusqu’au fond, pour prendre toutes les couches.
     en: Serve by dipping the ladle right to the bottom, to catch every layer.

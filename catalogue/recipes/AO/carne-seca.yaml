@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: ao-pirao, dish: {fr: Carne seca, en: Carne seca}, alternatives: [ao-funge]}
 advance:
   hours: 10
   fr: Faites tremper le bœuf séché au réfrigérateur pour le dessaler, en changeant l’eau une fois.
@@ -18,7 +22,7 @@ ingredients:
   - 8 okra
   - 1 bay_leaf
   - 3 tbsp vegetable_oil
-  - 340 g maize_flour
+  - 340 g maize_flour for_starch
 steps:
   - fr: Cuisez le bœuf 50 min dans une eau neuve avec le laurier, puis coupez-le en lanières.
     en: Cook the beef for 50 min in fresh water with the bay leaf, then cut it into strips.
@@ -28,3 +32,4 @@ steps:
     en: Add the tomatoes, the okra in chunks and a ladle of broth, and cook down for 20 min.
   - fr: Pendant ce temps, montez le pirão en ajoutant la farine de maïs, poignée après poignée, à deux fois son volume d’eau bouillante. Battez 18 min avant de servir.
     en: Meanwhile, build the pirão by adding the maize flour, handful after handful, to twice its volume of boiling water. Beat for 18 min before serving.
+    for_starch: true

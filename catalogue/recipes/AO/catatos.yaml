@@ -5,12 +5,14 @@ summary:
 type: starter
 servings: 4
 minutes: 60
+frequency: regional
+keeps: 2
 art: {vessel: enamel, plating: pile, toppings: [prawn dark_brown, onion, chilli]}
 ingredients:
   - 140 g dried_caterpillars
   - 5 clove garlic
   - 1 onion
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp vegetable_oil
   - salt
 steps:

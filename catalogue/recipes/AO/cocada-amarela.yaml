@@ -6,6 +6,9 @@ type: dessert
 servings: 8
 minutes: 110
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 2
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [coconut], finish: spice}
 ingredients:
   - 1 fresh_coconut

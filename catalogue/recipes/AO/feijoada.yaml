@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 70
 festive: true
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Feijoada angolaise, en: Angolan feijoada}, alternatives: [ao-farinha-torrada, ao-funge]}
 art: {vessel: clay, plating: beside, base: rice, sauce: beans orange, toppings: [sausage, drumstick, cabbage]}
 ingredients:
   - 3 tin tinned_white_beans
@@ -19,7 +23,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 2 tbsp palm_oil
   - 600 ml water
-  - 360 g rice
+  - 360 g rice for_starch
   - salt
 steps:
   - fr: Faites dorer le poulet en morceaux et le chorizo en rondelles 10 min dans l’huile de palme.
@@ -30,3 +34,4 @@ steps:
     en: Add the cabbage in squares and the drained beans, season and simmer for 22 min, until the chicken juices run clear.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et apportez les deux marmites à table.
     en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of water, and bring both pots to the table.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: clay, plating: pool, base: mash grey}
 ingredients:
   - 300 g cassava_flour | fuba de bombó | fuba de bombó

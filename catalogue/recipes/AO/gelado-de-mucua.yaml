@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 230
+frequency: sometimes
+keeps: 0
+freezes: true
 art: {vessel: glass, plating: pool, sauce: frothy tan, toppings: [ice]}
 ingredients:
   - 90 g baobab_fruit_powder

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
+frequency: regional
+keeps: 1
 art: {vessel: pot, plating: pool, sauce: chunky orange, toppings: [octopus cream, cassava, chilli]}
 ingredients:
   - 750 g squid | nettoyé, à défaut de seiche | cleaned, in place of cuttlefish
@@ -14,7 +16,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 1 onion | haché | chopped
   - 3 clove garlic | écrasé | crushed
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp palm_oil
   - 450 ml water
   - salt

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 8
 minutes: 210
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
 art: {vessel: glass, plating: pool, sauce: creamy cream, toppings: [fruit_cubes yellow]}
 ingredients:
   - 110 g maize_flour

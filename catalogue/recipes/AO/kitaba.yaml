@@ -6,10 +6,12 @@ summary:
 type: snack
 servings: 6
 minutes: 35
+frequency: sometimes
+keeps: 7
 art: {vessel: board, plating: pile, toppings: [square caramel, peanut, chilli]}
 ingredients:
   - 250 g raw_peanuts
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 0.5 tsp salt
 steps:
   - fr: Torréfiez les arachides 15 min au four préchauffé à 180 °C et débarrassez-les de leur peau.

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Kizaca, en: Kizaca}, alternatives: [ao-funge, ao-pirao]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy khaki, toppings: [peanut]}
 ingredients:
   - 500 g cassava_leaves | pilées | pounded
@@ -16,7 +20,7 @@ ingredients:
   - 1 bay_leaf
   - 1 tbsp vegetable_oil
   - 400 ml water
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Couvrez largement d’eau les feuilles de manioc et faites-les bouillir 40 min, casserole ouverte, jusqu’à ce qu’elles soient presque à sec.
@@ -27,3 +31,4 @@ steps:
     en: Fry the chopped onion and garlic with the bay leaf for 5 min in the oil. Add the leaves, peanuts and salt, and thicken for 28 min.
   - fr: Pendant ce temps, cuisez le riz 14 min dans une grande casserole d’eau bouillante. Égouttez-le et servez-le avec la kizaca.
     en: Meanwhile, cook the rice for 14 min in a large pan of boiling water. Drain and serve with the kizaca.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: beside, base: couscous cream, toppings: [small_fish, tomato, onion]}
 ingredients:
   - 12 sardine | vidées | gutted

@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, cabbage]}
 ingredients:
   - 450 g chicken_breast

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge yellow, toppings: [cinnamon, butter]}
 ingredients:
   - 170 g maize_flour

@@ -6,6 +6,9 @@ summary:
 type: snack
 servings: 8
 minutes: 65
+frequency: sometimes
+occasions: [christmas]
+keeps: 7
 art: {vessel: basket, plating: pile, toppings: [ring tan], finish: sugar}
 ingredients:
   - 350 g wheat_flour

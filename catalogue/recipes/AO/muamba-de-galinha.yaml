@@ -8,19 +8,24 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 105
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: ao-funge, dish: {fr: Muamba de galinha, en: Muamba de galinha}, alternatives: [ao-pirao, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball grey, sauce: chunky orange red, toppings: [drumstick, okra, pumpkin]}
 ingredients:
   - 1.4 kg chicken | en morceaux | in pieces
   - 5 clove garlic
   - 1 lemon
-  - 3 bird_chilli | jindungo | jindungo
+  - 3 bird_chilli optional | jindungo | jindungo
   - 2 onion
   - 3 tomato
   - 500 g pumpkin
   - 250 g okra
   - 6 tbsp palm_oil
   - 450 ml water
-  - 450 g cassava_flour
+  - 450 g cassava_flour for_starch
   - salt
 steps:
   - fr: Pilez l’ail et les piments avec du sel, ajoutez le jus du citron et laissez-y le poulet 30 min.
@@ -33,3 +38,4 @@ steps:
     en: Add the halved okra, and cook for 14 min, until the sauce has thickened and the chicken juices run clear.
   - fr: Pendant ce temps, battez énergiquement la farine de manioc 10 min dans deux fois son volume d’eau bouillante, pour un funge lisse et collant.
     en: Meanwhile, beat the cassava flour hard for 10 min in twice its volume of boiling water, for a smooth, sticky funge.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 75
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: ao-funge, dish: {fr: Muamba de ginguba, en: Muamba de ginguba}, alternatives: [ao-pirao, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball grey, sauce: creamy tan, toppings: [drumstick brown, okra]}
 ingredients:
   - 1.3 kg chicken | en morceaux | in pieces
@@ -15,9 +19,9 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 4 clove garlic | écrasé | crushed
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 900 ml water
-  - 450 g cassava_flour
+  - 450 g cassava_flour for_starch
   - salt
 steps:
   - fr: Frottez le poulet d’ail et de sel et marquez-le 15 min sur le gril.
@@ -28,3 +32,4 @@ steps:
     en: Put in the chicken and simmer for 30 min. Add the whole okra and cook for another 12 min. The meat juices should run clear.
   - fr: Pendant ce temps, fouettez la farine de manioc dans le double de son volume d’eau bouillante et travaillez ce funge 10 min au bâton.
     en: Meanwhile, whisk the cassava flour into double its volume of boiling water and work this funge with a stick for 10 min.
+    for_starch: true

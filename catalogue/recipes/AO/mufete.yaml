@@ -8,6 +8,8 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: beside, base: beans orange, toppings: [fish brown, plantain, cassava orange, onion]}
 ingredients:
   - 1.4 kg tilapia | entiers, vidés | whole, gutted
@@ -17,7 +19,7 @@ ingredients:
   - 2 tbsp palm_oil
   - 2 onion
   - 2 lemon
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 2 tbsp olive_oil
   - 50 g gari | farinha musseque | farinha musseque
   - salt

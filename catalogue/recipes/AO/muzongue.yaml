@@ -7,6 +7,9 @@ type: soup
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 60
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: clear orange red, toppings: [fish_steak, cassava, potato orange]}
 ingredients:
   - 700 g sea_bream | en tronçons | in thick pieces
@@ -15,7 +18,7 @@ ingredients:
   - 2 sweet_potato
   - 2 tomato | concassées | chopped
   - 1 onion | haché | chopped
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp palm_oil
   - 1.6 l water
   - 60 g gari

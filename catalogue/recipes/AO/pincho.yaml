@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 60
+frequency: sometimes
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [meat brown, onion, chilli]}
 ingredients:
   - 750 g pork
@@ -13,7 +15,7 @@ ingredients:
   - 2 bay_leaf
   - 4 tbsp vinegar
   - 1 onion
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - salt
 steps:
   - fr: Coupez le porc en tranches et laissez-le 30 min avec l’ail pilé, le laurier, du sel et la moitié du vinaigre.

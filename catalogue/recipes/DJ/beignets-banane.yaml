@@ -6,6 +6,10 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
+goes_with: [dj-the-au-lait]
 art: {vessel: plate, plating: pile, toppings: [round_pancake caramel, banana], finish: syrup}
 ingredients:
   - 4 banana | bien tachetées | well speckled
@@ -13,7 +17,7 @@ ingredients:
   - 2 pinch nutmeg
   - 3 tbsp water
   - 3 tbsp vegetable_oil
-  - 1 tbsp honey
+  - 1 tbsp honey optional
 steps:
   - fr: Réduisez les bananes en purée et ajoutez la farine, la muscade et l’eau ; la pâte tombe lourdement de la cuillère.
     en: Purée the bananas and add the flour, nutmeg and water; the batter should drop heavily from a spoon.

@@ -8,6 +8,10 @@ meals: [breakfast]
 servings: 4
 minutes: 135
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, eid_adha]
+keeps: 1
+goes_with: [dj-the-au-lait]
 art: {vessel: enamel, plating: pile, sauce: creamy white, toppings: [round_pancake yellow], finish: sugar}
 ingredients:
   - 0.5 onion
@@ -22,10 +26,10 @@ ingredients:
   - 2 tbsp ghee | fondu | melted
   - 300 ml soured_milk
   - 3 tbsp sugar
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Mixez l’oignon et l’ail avec l’eau, puis avec la farine de blé, la farine de mil, la levure, le curcuma, le cumin et un peu de sel.
-    en: Blend the onion and garlic with the water, then with the wheat flour, millet flour, yeast, turmeric, cumin and a little salt.
+  - fr: Mixez l’oignon et l’ail avec l’eau, puis avec la farine de blé, la farine de mil, la levure, le curcuma, le cumin et le sel.
+    en: Blend the onion and garlic with the water, then with the wheat flour, millet flour, yeast, turmeric, cumin and salt.
   - fr: Ajoutez la nigelle, couvrez et laissez lever 1 h 30 au chaud, jusqu’à ce que la pâte mousse.
     en: Add the nigella, cover and leave somewhere warm for 1 h 30, until the batter is frothy.
   - fr: Graissez une poêle d’un peu de ghee et chauffez-la à feu moyen. Versez-y une petite louche de pâte et étalez-la en spirale.

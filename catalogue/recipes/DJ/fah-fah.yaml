@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: everyday
+keeps: 3
+starch: {side: sn-pain, dish: {fr: Fah-fah, en: Fah-fah}, alternatives: [so-canjeero-nature, mu-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear khaki, toppings: [meat, cabbage, potato, chilli green], finish: herbs}
 ingredients:
   - 700 g goat | en morceaux | in pieces
@@ -16,9 +19,9 @@ ingredients:
   - 250 g cabbage | en lanières | in strips
   - 2 tomato | hachées | chopped
   - 3 clove garlic
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 0.5 bunch fresh_coriander
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Faites frémir la viande de chèvre 1 h 10 dans l’eau salée, en retirant l’écume au début.
@@ -27,5 +30,8 @@ steps:
     en: Add the potatoes, leek, cabbage and tomatoes and cook for 30 min more.
   - fr: Pilez l’ail, les piments verts et la coriandre, et laissez cette pâte infuser 5 min dans la soupe.
     en: Pound the garlic, green chillies and coriander, and let this paste steep in the soup for 5 min.
-  - fr: Servez quand la viande quitte l’os, avec la baguette à tremper.
-    en: Serve when the meat leaves the bone, with the baguette for dipping.
+  - fr: Servez quand la viande quitte l’os.
+    en: Serve when the meat leaves the bone.
+  - fr: Trempez-y la baguette.
+    en: Dip the baguette in it.
+    for_starch: true

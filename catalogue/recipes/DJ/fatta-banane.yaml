@@ -6,13 +6,15 @@ summary:
 type: dessert
 servings: 4
 minutes: 15
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: pool, base: mash caramel, toppings: [banana], finish: syrup}
 ingredients:
   - 2 pita | à la place de la galette yéménite | in place of Yemeni flatbread
   - 2 tbsp ghee
   - 3 banana | très mûres | very ripe
   - 2 tbsp honey
-  - 1 pinch nigella
+  - 1 pinch nigella optional
 steps:
   - fr: Hachez les pitas en grosses miettes et faites-les blondir 4 min dans le ghee.
     en: Chop the pittas into coarse crumbs and toast them in the ghee for 4 min.

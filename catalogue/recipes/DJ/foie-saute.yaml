@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [eid_adha]
+keeps: 0
+goes_with: [dj-the-au-lait]
+starch: {side: sn-pain, dish: {fr: Foie sauté du matin, en: Breakfast liver}, alternatives: [so-canjeero-nature, so-kimis]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion brown, toppings: [meat dark_brown, lime]}
 ingredients:
   - 400 g lamb_liver
@@ -15,7 +20,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1 tsp cumin
   - 1 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Retirez la membrane du foie et taillez-le en lamelles.
@@ -24,5 +29,8 @@ steps:
     en: Colour the onions and green pepper in the oil for 6 min.
   - fr: Montez le feu, ajoutez le foie et le cumin, et faites sauter 5 min, jusqu’à ce qu’il ne soit plus rosé à cœur.
     en: Raise the heat, add the liver and cumin, and toss for 5 min, until no longer pink inside.
-  - fr: Salez seulement alors, pressez le citron vert et servez avec la baguette.
-    en: Only then add salt, squeeze in the lime and serve with the baguette.
+  - fr: Salez seulement alors et pressez le citron vert.
+    en: Only then add salt, and squeeze in the lime.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

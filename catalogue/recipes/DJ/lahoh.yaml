@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
+goes_with: [dj-the-au-lait]
 advance:
   hours: 8
   fr: Battez la farine de blé, la farine de sorgho, la levure et l’eau, et laissez fermenter la nuit à couvert.
@@ -19,10 +23,10 @@ ingredients:
   - 430 ml water
   - 2 tbsp ghee
   - 3 tbsp honey
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Salez la pâte mousseuse et remuez-la pour la faire retomber.
-    en: Salt the frothy batter and stir to knock it back.
+  - fr: Ajoutez le sel à la pâte mousseuse et remuez-la pour la faire retomber.
+    en: Add the salt to the frothy batter and stir to knock it back.
   - fr: Versez-en une petite louche sur une plaque chaude à peine graissée de ghee et étalez-la en colimaçon.
     en: Pour a small ladleful onto a hot griddle barely greased with ghee and swirl it outwards in a coil.
   - fr: "Laissez cuire à couvert 2 min : le dessus doit être sec et percé de trous, le dessous blond. Ne retournez pas."

@@ -8,11 +8,14 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 40
 festive: true
+frequency: sometimes
+keeps: 1
+goes_with: [dj-fatta-banane]
 art: {vessel: enamel, plating: pile, sauce: chunky red, toppings: [fish rust, lime]}
 ingredients:
   - 1.4 kg sea_bream | écaillée et vidée | scaled and gutted
   - 1.5 tbsp paprika
-  - 0.5 tsp chilli_powder
+  - 0.5 tsp chilli_powder optional
   - 1 tsp cumin
   - 2 tbsp vegetable_oil
   - 2 lime

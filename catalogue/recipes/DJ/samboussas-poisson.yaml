@@ -6,11 +6,14 @@ summary:
 type: starter
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [iftar]
+keeps: 0
 art: {vessel: plate, plating: pile, toppings: [triangle gold, lime]}
 ingredients:
   - 2 onion | hachés | chopped
   - 2 tin tinned_tuna | égoutté | drained
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 2 tsp xawaash
   - 0.5 bunch fresh_coriander | ciselée | chopped
   - 9 brick_pastry
@@ -24,5 +27,5 @@ steps:
     en: Mix in the coriander off the heat. Make a glue from the flour and a little water.
   - fr: Coupez les feuilles de brick en deux, pliez-les en bandes, puis en triangles autour de la farce, et collez la pointe.
     en: Halve the brick pastry sheets, fold into strips, then into triangles round the filling, and glue the tip.
-  - fr: Dorez-les 3 min dans l’huile à 180 °C et posez-les sur une grille.
-    en: Brown them in the oil at 180 °C for 3 min and lift onto a rack.
+  - fr: Dorez-les 3 min par fournée dans l’huile à 180 °C et posez-les sur une grille.
+    en: Brown them in the oil at 180 °C for 3 min per batch and lift onto a rack.

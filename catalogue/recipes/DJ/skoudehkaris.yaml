@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 95
 festive: true
+frequency: everyday
+occasions: [friday, eid_fitr, eid_adha, ceremony]
+keeps: 1
+goes_with: [so-basbaas]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [meat, tomato], finish: herbs}
 ingredients:
   - 500 g boneless_lamb | en cubes | cubed

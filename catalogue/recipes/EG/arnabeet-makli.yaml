@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
-frequency: everyday
+frequency: sometimes
 keeps: 0
 goes_with: [eg-salata-baladi, eg-salatet-tahina]
 art: {vessel: basket, plating: pile, toppings: [cauliflower gold, tomato], finish: herbs}

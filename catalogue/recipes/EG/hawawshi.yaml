@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-frequency: everyday
+frequency: sometimes
 keeps: 1
 goes_with: [eg-salatet-tahina, eg-salata-baladi]
 art: {vessel: board, plating: pile, toppings: [turnover brown, chilli green, tomato]}

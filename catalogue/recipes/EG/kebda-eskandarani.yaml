@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-frequency: everyday
+frequency: sometimes
 occasions: [eid_adha]
 keeps: 1
 goes_with: [eg-salatet-tahina]

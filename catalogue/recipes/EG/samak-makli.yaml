@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
-frequency: everyday
+frequency: sometimes
 keeps: 0
 goes_with: [eg-salata-baladi, eg-baba-ghanoug]
 art: {vessel: plate, plating: pile, sauce: creamy beige, toppings: [fish_steak gold, lime]}

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 125
-frequency: everyday
+frequency: sometimes
 keeps: 3
 goes_with: [eg-salata-baladi]
 starch: {side: eg-pain-baladi, dish: {fr: Torli, en: Torly}, alternatives: [eg-roz-bil-shareya, eg-roz-abyad]}

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
-frequency: everyday
+frequency: sometimes
 occasions: [christmas, easter, eid_adha]
 keeps: 2
 starch: {side: et-injera-achetee, dish: {fr: Tibs de bœuf, en: Beef tibs}, alternatives: [et-injera, et-dabo]}

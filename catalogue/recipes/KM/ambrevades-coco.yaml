@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [km-poutou]
+starch: {side: tz-wali-mweupe, dish: {fr: Ambrevades au coco, en: Pigeon peas in coconut}, alternatives: [tz-wali-wa-nazi, cm-manioc-bouilli]}
 advance:
   hours: 10
   fr: Triez les pois d’Angole et mettez-les à tremper.
@@ -19,7 +24,7 @@ ingredients:
   - 1 tomato | hachée | chopped
   - 4 cardamom | gousses écrasées | pods, crushed
   - 1 tsp turmeric
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Dans une eau renouvelée, faites bouillir fort les pois d’Angole 10 min, puis doucement 45 min. Égouttez-les quand ils s’écrasent.
@@ -28,3 +33,4 @@ steps:
     en: Return them to the heat with the onion, tomato, cardamom, turmeric, coconut milk and salt. Stir now and then for 20 min.
   - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, en 17 min à couvert. Versez les pois crémeux dessus.
     en: Meanwhile, let the rice absorb twice its volume of water, covered, over 17 min. Pour the creamy peas on top.
+    for_starch: true

@@ -6,7 +6,10 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 6
-minutes: 85
+minutes: 90
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: calabash, plating: pile, toppings: [fritter brown]}
 ingredients:
   - 300 g wheat_flour
@@ -20,5 +23,5 @@ steps:
     en: Dissolve the sugar and yeast in the milk with the vanilla, then beat in the flour to make a thick batter.
   - fr: Laissez-la buller 1 h à couvert.
     en: Leave it covered to bubble for 1 h.
-  - fr: Faites tomber de petites boules dans l’huile à 165 °C et roulez-les 5 min avec l’écumoire, jusqu’à obtenir un brun uniforme. Égouttez.
-    en: Drop small balls into the oil at 165 °C and roll them about with a slotted spoon for 5 min, until evenly brown. Drain.
+  - fr: Faites tomber de petites boules dans l’huile à 165 °C et roulez-les 5 min par fournée avec l’écumoire, jusqu’à obtenir un brun uniforme. Égouttez.
+    en: Drop small balls into the oil at 165 °C and roll them about with a slotted spoon for 5 min per batch, until evenly brown. Drain.

@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 45
+frequency: sometimes
+occasions: [ceremony, eid_fitr]
+keeps: 7
 art: {vessel: leaf, plating: pile, toppings: [fritter beige]}
 ingredients:
   - 280 g rice_flour | un peu grossière | slightly coarse

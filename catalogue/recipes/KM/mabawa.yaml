@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+goes_with: [km-poutou]
 art: {vessel: leaf, plating: pile, sauce: smooth red, toppings: [drumstick caramel, whole_plantain gold, lime]}
 ingredients:
   - 1 kg chicken_wings
@@ -16,11 +20,11 @@ ingredients:
   - 1 tsp turmeric
   - 2 lime
   - 2 tomato
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 2 tbsp vegetable_oil
-  - salt
+  - 1 tsp salt
 steps:
-  - fr: Écrasez l’ail et le gingembre avec le curcuma, du sel, l’huile et la moitié du jus des citrons verts. Laissez-y les ailes de poulet 30 min.
+  - fr: Écrasez l’ail et le gingembre avec le curcuma, le sel, l’huile et la moitié du jus des citrons verts. Laissez-y les ailes de poulet 30 min.
     en: Crush the garlic and ginger with the turmeric, salt, oil and half the lime juice. Leave the chicken wings in it for 30 min.
   - fr: Pendant ce temps, pilez les tomates et les piments avec le reste du jus, et épluchez les bananes vertes.
     en: Meanwhile, pound the tomatoes and chillies with the remaining juice, and peel the green bananas.

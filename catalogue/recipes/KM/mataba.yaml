@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 100
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [km-poutou]
+starch: {side: tz-wali-mweupe, dish: {fr: Mataba, en: Mataba}, alternatives: [tz-wali-wa-nazi]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy green, toppings: [chilli]}
 ingredients:
   - 500 g cassava_leaves | pilées | pounded
@@ -14,9 +19,9 @@ ingredients:
   - 200 g fresh_tuna
   - 1 onion
   - 3 clove garlic
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 900 ml water
-  - 320 g rice
+  - 320 g rice for_starch
   - salt
 steps:
   - fr: Pilez l’oignon, l’ail et le piment. Faites-les bouillir avec les feuilles de manioc dans l’eau 45 min, à découvert, jusqu’à ce qu’elle soit presque évaporée.
@@ -25,5 +30,7 @@ steps:
     en: Add the coconut milk, tuna and salt. Simmer for 40 min, breaking up the fish, until the leaves are rich and smooth.
   - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à l’étouffée, sous une phalange d’eau.
     en: Meanwhile, wash the rice and cook it, tightly covered, for 18 min under a knuckle’s depth of water.
+    for_starch: true
   - fr: Servez une grosse louche de mataba à côté de chaque portion de riz.
     en: Serve a big ladle of mataba beside each helping of rice.
+    for_starch: true

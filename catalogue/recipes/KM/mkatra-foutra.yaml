@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 105
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [round_pancake gold], finish: sesame}
 ingredients:
   - 400 g wheat_flour

@@ -7,6 +7,10 @@ type: snack
 meals: [breakfast]
 servings: 8
 minutes: 135
+frequency: sometimes
+occasions: [ceremony, iftar, eid_fitr]
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Faites tremper le riz dans de l’eau froide, au réfrigérateur.

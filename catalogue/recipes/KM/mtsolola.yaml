@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 110
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+goes_with: [km-poutou]
 art: {vessel: pot, plating: pool, sauce: clear tan, toppings: [plantain cream, meat, cassava, tomato]}
 ingredients:
   - 500 g beef | en petits morceaux | in small pieces
@@ -14,7 +18,7 @@ ingredients:
   - 400 g cassava | doux uniquement | sweet variety only
   - 3 tomato | concassées | chopped
   - 2 onion | émincés | sliced
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 1 lime
   - 1.2 l water
   - salt

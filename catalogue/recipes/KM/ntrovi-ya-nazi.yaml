@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+occasions: [iftar]
+keeps: 2
+goes_with: [km-poutou]
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [whole_plantain cream, fish_steak]}
 ingredients:
   - 8 green_banana

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: everyday
+occasions: [iftar]
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge white, toppings: [cinnamon]}
 ingredients:
   - 200 g broken_rice

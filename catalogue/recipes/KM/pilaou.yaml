@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 115
 festive: true
+frequency: everyday
+occasions: [ceremony, eid_fitr, eid_adha]
+keeps: 1
+goes_with: [km-poutou]
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [meat, cinnamon, tomato]}
 ingredients:
   - 800 g beef | en cubes | cubed

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 6
 minutes: 10
+frequency: everyday
+keeps: 2
 art: {vessel: calabash, plating: pool, sauce: minced red, toppings: [chilli, lime]}
 ingredients:
   - 6 bird_chilli

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 50
+frequency: sometimes
+keeps: 3
 art: {vessel: basket, plating: pile, toppings: [chips gold]}
 ingredients:
   - 800 g breadfruit | ferme | firm
@@ -16,5 +18,5 @@ steps:
     en: Quarter the breadfruit, peel it, cut out the core and slice on a mandoline.
   - fr: Faites tremper les lamelles 15 min dans de l’eau froide, puis séchez-les une à une.
     en: Soak the slices in cold water for 15 min, then dry them one by one.
-  - fr: Faites-les frire par poignées 4 min dans l’huile à 170 °C, jusqu’à ce qu’elle cesse de bouillonner. Égouttez et salez.
-    en: Fry by the handful in the oil at 170 °C for 4 min, until it stops bubbling. Drain and season.
+  - fr: Faites-les frire 4 min par fournée dans l’huile à 170 °C, jusqu’à ce qu’elle cesse de bouillonner. Égouttez et salez.
+    en: Fry in the oil at 170 °C for 4 min per batch, until it stops bubbling. Drain and season.

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 80
+frequency: sometimes
+keeps: 5
 art: {vessel: basket, plating: pile, toppings: [round_pancake cream, butter]}
 ingredients:
   - 750 g cassava | doux uniquement | sweet variety only

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
+goes_with: [sc-satini-papay]
+starch: {side: mu-riz-blanc, dish: {fr: Kari koko poul, en: Seychelles chicken curry}, alternatives: [st-fruta-pao-cozida]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: creamy yellow, toppings: [drumstick, potato, cinnamon]}
 ingredients:
   - 800 g chicken | en petits morceaux | in small pieces
@@ -20,7 +24,7 @@ ingredients:
   - 3 sprig thyme
   - 1 cinnamon_stick
   - 1 tbsp vegetable_oil
-  - 280 g basmati_rice
+  - 280 g basmati_rice for_starch
   - salt
 steps:
   - fr: Roulez le poulet dans le curcuma et du sel, et dorez-le 8 min dans l’huile.
@@ -31,3 +35,4 @@ steps:
     en: Put in the potatoes, coconut milk and water to come halfway up. Simmer for 30 min, until the chicken juices run clear.
   - fr: Pendant ce temps, rincez le riz, faites-le bouillir 10 min et égouttez-le ; il recevra la sauce.
     en: Meanwhile, rinse the rice, boil it for 10 min and drain; it will take the sauce.
+    for_starch: true

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 100
 festive: true
+frequency: sometimes
+keeps: 2
+freezes: true
+goes_with: [sc-satini-papay]
+starch: {side: tz-wali-mweupe, dish: {fr: Kari koko zourit, en: Octopus coconut curry}, alternatives: [st-fruta-pao-cozida]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy gold, toppings: [octopus, aubergine]}
 ingredients:
   - 1 kg octopus | nettoyé | cleaned
@@ -20,7 +25,7 @@ ingredients:
   - 1 cinnamon_stick
   - 2 sprig curry_leaves
   - 1 tbsp vegetable_oil
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Faites frémir le poulpe 55 min dans de l’eau, jusqu’à ce qu’une fourchette entre dans le haut des bras. Coupez-le en tronçons.
@@ -31,3 +36,4 @@ steps:
     en: Add the octopus, aubergine and coconut milk. Simmer for 25 min, while the aubergine melts into the sauce, and season.
   - fr: Pendant ce temps, cuisez le riz 12 min à grande eau, égouttez-le et laissez-le sécher à couvert avant de le servir avec le cari.
     en: Meanwhile, boil the rice in plenty of water for 12 min, drain and let it dry under a lid before serving with the curry.
+    for_starch: true

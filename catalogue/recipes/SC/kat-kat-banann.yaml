@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
 art: {vessel: pot, plating: pool, sauce: creamy beige, toppings: [plantain cream, fish_steak grey], finish: herbs}
 ingredients:
   - 8 green_banana

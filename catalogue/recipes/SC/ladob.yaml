@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 55
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [whole_plantain gold, cassava orange, cinnamon]}
 ingredients:
   - 3 ripe_plantain

@@ -7,10 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sc-satini-papay]
+starch: {side: tz-wali-mweupe, dish: {fr: Lantir, en: Creole red lentils}, alternatives: [sn-pain]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: creamy gold, toppings: [onion caramel]}
 ingredients:
   - 200 g red_lentils
-  - 270 g rice
+  - 270 g rice for_starch
   - 1 onion | émincé | sliced
   - 3 clove garlic | pilé | pounded
   - 15 g ginger | pilé | pounded
@@ -21,7 +26,11 @@ ingredients:
 steps:
   - fr: Faites bouillir les lentilles 18 min dans l’eau avec le thym, en écumant, jusqu’à ce qu’elles n’aient plus de forme.
     en: Boil the lentils in the water with the thyme for 18 min, skimming, until they lose their shape.
-  - fr: Pendant ce temps, cuisez le riz 13 min dans une autre casserole et faites roussir l’oignon, l’ail et le gingembre 7 min dans l’huile.
-    en: Meanwhile, boil the rice for 13 min in another pan and brown the onion, garlic and ginger in the oil for 7 min.
-  - fr: Versez l’oignon et son huile dans les lentilles, salez, laissez bouillonner 4 min et servez sur le riz égoutté.
-    en: Tip the onion and its oil into the lentils, season, bubble for 4 min and serve over the drained rice.
+  - fr: Pendant ce temps, cuisez le riz 13 min dans une autre casserole d’eau bouillante, puis égouttez-le.
+    en: Meanwhile, boil the rice for 13 min in another pan of water, then drain it.
+    for_starch: true
+  - fr: Faites roussir l’oignon, l’ail et le gingembre 7 min dans l’huile. Versez le tout dans les lentilles, salez et laissez bouillonner 4 min.
+    en: Brown the onion, garlic and ginger in the oil for 7 min. Tip it all into the lentils, season and bubble for 4 min.
+  - fr: Servez sur le riz.
+    en: Serve on the rice.
+    for_starch: true

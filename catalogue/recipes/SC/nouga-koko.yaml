@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: sometimes
+keeps: 7
 art: {vessel: leaf, plating: pile, toppings: [square caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

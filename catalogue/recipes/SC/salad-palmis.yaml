@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 4
 minutes: 25
+frequency: rare
+occasions: [ceremony]
+keeps: 0
 art: {vessel: leaf, plating: pool, base: salad cream, toppings: [tomato, lime]}
 ingredients:
   - 400 g palm_heart | de culture, en conserve | farmed, tinned

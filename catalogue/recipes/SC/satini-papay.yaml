@@ -6,11 +6,13 @@ summary:
 type: side
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, base: noodles light_green, toppings: [chilli, lime]}
 ingredients:
   - 500 g green_papaya
   - 1 onion | émincé fin | thinly sliced
-  - 1 bird_chilli | haché | chopped
+  - 1 bird_chilli optional | haché | chopped
   - 2 lime
   - 1 tbsp vegetable_oil
   - salt

@@ -6,6 +6,8 @@ summary:
 type: soup
 servings: 4
 minutes: 165
+frequency: rare
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [mussel beige, tomato], finish: herbs}
 ingredients:
   - 1 kg clams | petites, vivantes | small, live

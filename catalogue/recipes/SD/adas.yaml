@@ -1,5 +1,5 @@
 title: {fr: Adas soudanais, en: Sudanese adas}
-aliases: [addas]
+aliases: [addas, عدس]
 summary:
   fr: Lentilles corail épaisses aux oignons roussis et à l’huile de sésame, le repas des ouvriers au marché.
   en: Thick red lentils with browned onions and sesame oil, the market labourers’ meal.
@@ -7,6 +7,11 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [sd-salata-aswad]
+starch: {side: et-dabo, dish: {fr: Adas soudanais, en: Sudanese adas}, alternatives: [sd-gurasa, sd-kisra]}
 art: {vessel: enamel, plating: beside, base: loaf, sauce: smooth orange gold, toppings: [onion brown]}
 ingredients:
   - 250 g red_lentils
@@ -16,7 +21,7 @@ ingredients:
   - 2 tbsp tomato_paste
   - 4 clove garlic | pilées | crushed
   - 1 tsp ground_coriander
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Cuisez les lentilles 18 min dans l’eau en retirant la mousse.
@@ -27,3 +32,4 @@ steps:
     en: Pour the lentils into the pan, season and beat on a low flame for 5 min.
   - fr: Mangez avec les petits pains, ou versez sur leurs morceaux.
     en: Eat with the bread rolls, or pour over torn pieces of them.
+    for_starch: true

@@ -1,11 +1,15 @@
 title: {fr: Balila adassi, en: Balila adasi}
-aliases: [baleela]
+aliases: [baleela, بليلة عدسي]
 summary:
   fr: Pois d’Angole bouillis, mangés à la poignée avec des dattes à la rupture du jeûne du ramadan.
   en: Boiled pigeon peas, eaten by the handful with dates to break the Ramadan fast.
 type: snack
 servings: 6
 minutes: 70
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Mettez les pois d’Angole dans l’eau dès le matin.

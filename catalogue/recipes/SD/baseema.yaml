@@ -1,10 +1,14 @@
 title: {fr: Bassima, en: Baseema}
+aliases: [بسيمة]
 summary:
   fr: Gâteau moelleux au yaourt et à la noix de coco, imbibé de sirop citronné, pour les visites.
   en: A soft yoghurt and coconut cake soaked in lime syrup, for when visitors call.
 type: dessert
 servings: 12
 minutes: 80
+frequency: sometimes
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [square gold, coconut], finish: syrup}
 ingredients:
   - 4 egg

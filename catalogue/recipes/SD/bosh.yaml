@@ -1,5 +1,5 @@
 title: {fr: Boch, en: Bosh}
-aliases: [boush, fattat ful]
+aliases: [boush, fattat ful, بوش, فتة فول]
 summary:
   fr: Du pain déchiré dans le jus des fèves, enrichi de ce que l’on peut payer, la bassine commune des étudiants.
   en: Bread torn into fava bean broth and enriched with whatever one can afford, the students’ shared basin.
@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: crown, base: tubers tan, toppings: [egg, beans brown, cheese white, onion]}
 ingredients:
   - 5 bread_roll | de la veille | day-old
@@ -16,7 +18,7 @@ ingredients:
   - 3 egg
   - 60 g feta
   - 1 onion | haché | chopped
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 2 tbsp sesame_oil | non grillé | untoasted
 steps:
   - fr: Mettez les œufs à durcir 10 min.

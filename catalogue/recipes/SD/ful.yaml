@@ -1,5 +1,5 @@
 title: {fr: Foul soudanais, en: Sudanese ful}
-aliases: [ful musallah]
+aliases: [ful musallah, فول, فول مصلح]
 summary:
   fr: Fèves écrasées sous du fromage salé râpé et de l’huile de sésame, à dix heures du matin comme au souper.
   en: Crushed fava beans under grated white cheese and sesame oil, at ten in the morning or at supper.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 2
+goes_with: [sd-shai-laban]
 art: {vessel: enamel, plating: pool, sauce: beans brown gold, toppings: [cheese white, onion, tomato, leaves]}
 ingredients:
   - 2 tin tinned_fava_beans

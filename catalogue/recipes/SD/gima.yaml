@@ -1,12 +1,16 @@
 title: {fr: Gima, en: Gima}
-aliases: [geema, qeema soudanaise]
+aliases: [geema, qeema soudanaise, قيمة]
 summary:
   fr: Dés de pommes de terre frits mêlés de viande hachée, un plat des plateaux de mariage et des dîners rapides.
   en: Fried potato dice tossed with mince, a dish for wedding trays and quick dinners.
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 50
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
+goes_with: [sd-salata-aswad]
 art: {vessel: plate, plating: pool, sauce: minced brown, toppings: [fruit_cubes gold], finish: herbs}
 ingredients:
   - 800 g potato | en dés de 1 cm | in 1 cm dice
@@ -22,8 +26,8 @@ ingredients:
 steps:
   - fr: Faites revenir le bœuf haché et l’oignon 8 min dans un filet d’huile. Ajoutez le concentré de tomate, la cannelle, l’eau et du sel, et laissez mijoter 10 min.
     en: Fry the minced beef and onion in a trickle of the oil for 8 min. Add the tomato purée, cinnamon, water and salt and simmer for 10 min.
-  - fr: Pendant ce temps, dorez les pommes de terre 9 min dans l’huile à 180 °C. Égouttez bien.
-    en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min. Drain well.
+  - fr: Pendant ce temps, dorez les pommes de terre 9 min par fournée dans l’huile à 180 °C. Égouttez bien.
+    en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min per batch. Drain well.
   - fr: Versez-les sur la viande avec l’ail et faites sauter 2 min.
     en: Tip them onto the meat with the garlic and toss for 2 min.
   - fr: Servez avec le pain pita avant qu’elles ne ramollissent.

@@ -1,11 +1,13 @@
 title: {fr: Jabana, en: Jabana}
-aliases: [café soudanais au gingembre]
+aliases: [café soudanais au gingembre, قهوة الجبنة]
 summary:
   fr: Café relevé de gingembre, servi dans de minuscules tasses, le rituel des Bedja de l’Est.
   en: Coffee fiery with ginger, served in tiny cups, the ritual of the Beja in the east.
 type: drink
 servings: 4
 minutes: 12
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear dark_brown, toppings: []}
 ingredients:
   - 4 tbsp ground_coffee

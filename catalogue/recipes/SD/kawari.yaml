@@ -1,5 +1,5 @@
 title: {fr: Chorbat kawari, en: Kawari soup}
-aliases: [kawari]
+aliases: [kawari, شوربة كوارع]
 summary:
   fr: Soupe de pieds de mouton aux légumes, que l’on sert pour redonner des forces.
   en: Sheep’s trotter soup with vegetables, served to restore strength.
@@ -7,6 +7,8 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 200
+frequency: sometimes
+keeps: 3
 art: {vessel: bowl, plating: pool, sauce: clear beige, toppings: [chop beige, carrot, potato, lime]}
 ingredients:
   - 4 sheep_trotters | nettoyés et fendus | cleaned and split

@@ -1,11 +1,13 @@
 title: {fr: Kisra, en: Kisra}
-aliases: [kisra rahifa]
+aliases: [kisra rahifa, كسرة]
 summary:
   fr: Feuilles de sorgho fermenté, minces comme du papier, avec lesquelles on saisit les sauces du déjeuner.
   en: Paper-thin sheets of fermented sorghum, used to pick up the stews at lunch.
 type: side
 servings: 6
 minutes: 45
+frequency: everyday
+keeps: 2
 advance:
   hours: 24
   fr: Mélangez la farine de sorgho, la levure et les deux tiers de l’eau ; couvrez et laissez surir à température ambiante. Jetez la pâte si elle moisit.

@@ -1,5 +1,5 @@
 title: {fr: Madidat balah, en: Madidat balah}
-aliases: [bouillie de dattes]
+aliases: [bouillie de dattes, مديدة بلح]
 summary:
   fr: Bouillie brune de dattes, sans sucre ajouté, pour les matins frais des palmeraies du Nord.
   en: A brown date porridge with no added sugar, for cool mornings in the northern palm groves.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+occasions: [iftar]
+keeps: 2
 art: {vessel: bowl, plating: pool, base: porridge brown, toppings: [date, butter]}
 ingredients:
   - 280 g dates

@@ -1,5 +1,5 @@
 title: {fr: Madidat hilba, en: Madidat hilba}
-aliases: [madeeda hilba]
+aliases: [madeeda hilba, مديدة حلبة]
 summary:
   fr: Bouillie lactée au fenugrec, douce et un peu amère, donnée le matin aux jeunes mères.
   en: A milky fenugreek porridge, sweet and faintly bitter, given to new mothers in the morning.
@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 2
 art: {vessel: clay, plating: pool, base: porridge cream, toppings: [butter]}
 ingredients:
   - 4 tsp fenugreek | en graines | whole seeds

@@ -1,11 +1,14 @@
 title: {fr: Mich soudanais, en: Sudanese mish}
+aliases: [مش]
 summary:
   fr: Yaourt salé à la nigelle, au fenugrec et au piment, que l’on sauce au pain le matin.
   en: Salted yoghurt with nigella, fenugreek and chilli, wiped up with bread in the morning.
 type: breakfast
 meals: [breakfast]
 servings: 4
-minutes: 5
+minutes: 10
+frequency: sometimes
+keeps: 3
 advance:
   hours: 24
   fr: Ébouillantez le fenugrec, mêlez-le au yaourt avec la nigelle, l’ail et le piment, et laissez au réfrigérateur.
@@ -16,7 +19,7 @@ ingredients:
   - 1 tsp fenugreek | en graines | whole seeds
   - 2 tsp nigella
   - 1 clove garlic | pilée | crushed
-  - 1 green_chilli | émincé | sliced
+  - 1 green_chilli optional | émincé | sliced
   - 80 g feta
   - 4 bread_roll
 steps:

@@ -1,11 +1,14 @@
 title: {fr: Moukhbaza, en: Mukhbaza}
-aliases: [mokhbaza]
+aliases: [mokhbaza, مخبازة]
 summary:
   fr: Bananes mûres écrasées avec une galette chaude, du ghee et du miel, une douceur de l’est du Soudan.
   en: Ripe bananas mashed with hot flatbread, ghee and honey, a sweet from eastern Sudan.
 type: dessert
 servings: 4
 minutes: 40
+frequency: regional
+keeps: 0
+same_as: dj-fatta-banane
 art: {vessel: clay, plating: pool, base: mash cream, toppings: [banana], finish: syrup}
 ingredients:
   - 180 g wheat_flour

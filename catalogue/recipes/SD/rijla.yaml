@@ -1,5 +1,5 @@
 title: {fr: Moulah rijla, en: Mullah rijla}
-aliases: [rigla]
+aliases: [rigla, ملاح رجلة, رجلة]
 summary:
   fr: Pourpier acidulé fondu avec des lentilles corail et un peu de bœuf, un ragoût de tous les jours.
   en: Tangy purslane melted with red lentils and a little beef, an everyday stew.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: eg-pain-baladi, dish: {fr: Moulah rijla, en: Mullah rijla}, alternatives: [sd-kisra, eg-roz-abyad]}
 art: {vessel: bowl, plating: pool, sauce: leafy khaki red, toppings: [meat]}
 ingredients:
   - 2 bunch purslane | haché | chopped
@@ -17,7 +21,7 @@ ingredients:
   - 3 clove garlic | pilées | crushed
   - 2 tbsp vegetable_oil
   - 800 ml water
-  - 4 pita
+  - 4 pita for_starch
   - salt
 steps:
   - fr: Laissez dorer les oignons 8 min dans l’huile, ajoutez le bœuf, le concentré de tomate et l’eau, et laissez cuire à couvert 40 min à feu doux.
@@ -26,5 +30,8 @@ steps:
     en: Heap the purslane into the pot and scatter the lentils on top, without mixing.
   - fr: Cuisez 25 min à feu doux, en remuant à mi-cuisson, jusqu’à ce que les lentilles se délitent.
     en: Cook over low heat for 25 min, stirring halfway, until the lentils disintegrate.
-  - fr: Terminez par l’ail et le sel, et servez avec le pain pita.
-    en: End with the garlic and salt, and serve with the pitta.
+  - fr: Terminez par l’ail et le sel.
+    en: End with the garlic and salt.
+  - fr: Servez avec le pain pita.
+    en: Serve with the pitta.
+    for_starch: true

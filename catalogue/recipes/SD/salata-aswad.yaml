@@ -1,11 +1,14 @@
 title: {fr: Salatat aswad, en: Salatat aswad}
-aliases: [salata aswad be zabadi]
+aliases: [salata aswad be zabadi, سلطة أسود]
 summary:
   fr: Aubergines poêlées, écrasées avec du yaourt et de l’arachide, sur tous les plateaux de fête.
   en: Fried aubergines mashed with yoghurt and peanut, on every celebration tray.
 type: starter
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar, ceremony]
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: chunky tan, toppings: [chilli green, lime]}
 ingredients:
   - 2 aubergine | pelées, en dés | peeled and diced
@@ -14,7 +17,7 @@ ingredients:
   - 2 tbsp peanut_paste
   - 2 clove garlic | pilées | crushed
   - 1 lime
-  - 1 green_chilli | émincé | sliced
+  - 1 green_chilli optional | émincé | sliced
   - salt
 steps:
   - fr: Faites rissoler les aubergines 15 min dans l’huile, jusqu’à ce qu’elles soient brunes et molles. Laissez tiédir 10 min.

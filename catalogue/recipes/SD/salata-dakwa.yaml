@@ -1,5 +1,5 @@
 title: {fr: Salatat dakwa, en: Salatat dakwa}
-aliases: [tomates à la pâte d’arachide]
+aliases: [tomates à la pâte d’arachide, سلطة دكوة]
 summary:
   fr: Tomates et oignon dans une sauce d’arachide au citron vert, le déjeuner sans feu des jours torrides.
   en: Tomatoes and onion in a peanut and lime dressing, the no-cook lunch of scorching days.
@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: bowl, plating: pool, sauce: creamy tan, toppings: [tomato, onion, chilli green]}
 ingredients:
   - 6 tomato
   - 1 red_onion
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 6 tbsp peanut_paste
   - 2 lime
   - 1 tbsp sesame_oil | non grillé | untoasted

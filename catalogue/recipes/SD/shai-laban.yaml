@@ -1,11 +1,13 @@
 title: {fr: Chaï bi laban, en: Shai bi laban}
-aliases: [shai mugannan]
+aliases: [shai mugannan, شاي باللبن]
 summary:
   fr: Thé infusé dans du lait longuement réduit, bu à l’aube et au coucher du soleil.
   en: Tea brewed in slowly reduced milk, drunk at dawn and at sunset.
 type: drink
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: frothy tan, toppings: []}
 ingredients:
   - 850 ml milk

@@ -1,5 +1,5 @@
 title: {fr: Chaya, en: Shaiya}
-aliases: [shayya, sheya]
+aliases: [shayya, sheya, شية]
 summary:
   fr: Mouton rissolé dans sa propre graisse et trempé dans du piment au citron, le premier plat de l’Aïd.
   en: Lamb browned in its own fat and dipped in chilli and lime, the first dish of Eid.
@@ -8,13 +8,17 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 60
 festive: true
+frequency: sometimes
+occasions: [eid_adha]
+keeps: 2
+goes_with: [sd-salata-aswad]
 art: {vessel: skillet, plating: pile, sauce: minced green, toppings: [chop brown, onion, lime, leaves]}
 ingredients:
   - 1 kg lamb | en petits morceaux | in small pieces
   - 200 ml water
   - 1 tsp black_pepper
   - 1 tsp ground_coriander
-  - 3 green_chilli
+  - 3 green_chilli optional
   - 2 clove garlic
   - 3 lime
   - 1 onion | en quartiers | in wedges

@@ -1,5 +1,5 @@
 title: {fr: Cheïriya, en: Sheiriya}
-aliases: [shaaria, vermicelles sucrés soudanais]
+aliases: [shaaria, vermicelles sucrés soudanais, شعيرية]
 summary:
   fr: Vermicelles grillés et sucrés, servis secs au milieu des plats salés du repas du matin.
   en: Toasted sweet vermicelli, served dry among the savoury dishes of the morning meal.
@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+keeps: 1
+goes_with: [sd-shai-laban]
 art: {vessel: enamel, plating: crown, base: noodles caramel, toppings: [raisin, coconut]}
 ingredients:
   - 200 g vermicelli
@@ -14,8 +17,8 @@ ingredients:
   - 380 ml water | chaude | hot
   - 3 cardamom | gousses | pods
   - 70 g sugar
-  - 2 tbsp raisins
-  - 1 tbsp desiccated_coconut
+  - 2 tbsp raisins optional
+  - 1 tbsp desiccated_coconut optional
 steps:
   - fr: Brisez les vermicelles dans l’huile chaude et faites-les brunir 4 min.
     en: Crush the vermicelli into the hot oil and brown it for 4 min.

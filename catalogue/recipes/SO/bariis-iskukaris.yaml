@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 125
 festive: true
+frequency: everyday
+occasions: [friday, eid_fitr, eid_adha, ceremony]
+keeps: 1
+goes_with: [so-basbaas]
 art: {vessel: enamel, plating: crown, base: rice orange, toppings: [meat, raisin, onion gold, banana]}
 ingredients:
   - 1 kg goat | en morceaux | in pieces
@@ -16,10 +20,10 @@ ingredients:
   - 5 clove garlic | pilées | crushed
   - 3 tomato | hachées | chopped
   - 2 tbsp xawaash
-  - 1 pinch saffron
-  - 60 g raisins
+  - 1 pinch saffron optional
+  - 60 g raisins optional
   - 5 tbsp vegetable_oil
-  - 3 banana
+  - 3 banana optional
   - salt
 steps:
   - fr: Faites bouillir la viande de chèvre 1 h 15 dans de l’eau salée. Égouttez-la et gardez le bouillon.

@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 8
 minutes: 10
+frequency: everyday
+keeps: 2
 art: {vessel: bowl, plating: pool, sauce: smooth light_green, toppings: [chilli green, lime]}
 ingredients:
   - 6 green_chilli

@@ -7,6 +7,10 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
+goes_with: [so-shaah]
 art: {vessel: calabash, plating: crown, base: rice tan, toppings: [beans khaki], finish: sugar}
 ingredients:
   - 220 g mung_beans | à la place des haricots azuki | in place of adzuki beans

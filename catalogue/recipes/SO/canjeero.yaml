@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 1
+goes_with: [so-shaah]
+same_as: dj-lahoh
 advance:
   hours: 10
   fr: Battez la farine de blé, la farine de maïs, la levure et l’eau, et laissez fermenter la nuit dans un récipient couvert.

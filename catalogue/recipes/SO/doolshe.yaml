@@ -6,6 +6,11 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: sometimes
+occasions: [eid_fitr, eid_adha]
+keeps: 4
+freezes: true
+goes_with: [so-shaah]
 art: {vessel: plate, plating: pool, base: cake yellow, toppings: []}
 ingredients:
   - 5 egg

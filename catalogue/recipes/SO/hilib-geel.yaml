@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 180
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
+goes_with: [so-basbaas]
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [meat dark_brown, onion, lime]}
 ingredients:
   - 700 g camel | en gros morceaux | in large pieces

@@ -6,7 +6,11 @@ summary:
 type: snack
 meals: [breakfast]
 servings: 8
-minutes: 50
+minutes: 60
+frequency: sometimes
+occasions: [iftar]
+keeps: 5
+goes_with: [so-shaah]
 art: {vessel: basket, plating: pile, toppings: [square caramel]}
 ingredients:
   - 380 g wheat_flour
@@ -22,5 +26,5 @@ steps:
     en: Pour the hot butter onto the flour, sugar, baking powder and cardamom, then bind with the eggs and milk.
   - fr: Laissez reposer 20 min, étalez sur 8 mm et découpez des carrés de 4 cm.
     en: Rest for 20 min, roll to 8 mm and cut 4 cm squares.
-  - fr: Cuisez-les 5 min dans l’huile à 165 °C, jusqu’à ce qu’ils se fendillent et brunissent.
-    en: Cook in the oil at 165 °C for 5 min, until they crack and brown.
+  - fr: Cuisez-les 5 min par fournée dans l’huile à 165 °C, jusqu’à ce qu’ils se fendillent et brunissent.
+    en: Cook in the oil at 165 °C for 5 min per batch, until they crack and brown.

@@ -7,10 +7,14 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
+goes_with: [so-basbaas]
+starch: {side: mu-riz-blanc, dish: {fr: Maraq kalluun, en: Maraq kalluun}, alternatives: [so-soor-nature, so-baasto-cad]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [fish_steak, chilli green]}
 ingredients:
   - 600 g kingfish | en darnes | in steaks
-  - 280 g basmati_rice
+  - 280 g basmati_rice for_starch
   - 1 onion | haché | chopped
   - 3 clove garlic | hachées | chopped
   - 4 tomato | mixées | blended
@@ -26,5 +30,9 @@ steps:
     en: Add the tomatoes and the tamarind dissolved in the water, season and boil for 10 min.
   - fr: Pendant ce temps, faites bouillir le riz 10 min à grande eau, égouttez-le et couvrez-le.
     en: Meanwhile, boil the rice in plenty of water for 10 min, drain and cover it.
-  - fr: Couchez le thazard dans la sauce, 4 min par face, jusqu’à ce qu’il soit opaque, et servez sur le riz.
-    en: Lay the kingfish in the sauce for 4 min a side, until opaque, and serve on the rice.
+    for_starch: true
+  - fr: Couchez le thazard dans la sauce, 4 min par face, jusqu’à ce qu’il soit opaque.
+    en: Lay the kingfish in the sauce for 4 min a side, until opaque.
+  - fr: Servez sur le riz.
+    en: Serve on the rice.
+    for_starch: true

@@ -7,6 +7,11 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar]
+keeps: 1
+freezes: true
+goes_with: [so-shaah]
 art: {vessel: plate, plating: pile, toppings: [round_pancake gold], finish: syrup}
 ingredients:
   - 200 g wheat_flour

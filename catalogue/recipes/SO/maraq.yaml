@@ -7,6 +7,11 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+goes_with: [so-basbaas]
+starch: {side: et-dabo, dish: {fr: Maraq, en: Maraq}, alternatives: [so-canjeero-nature, so-soor-nature, mu-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [meat, cabbage, carrot, lime]}
 ingredients:
   - 700 g goat | avec os | on the bone
@@ -19,7 +24,7 @@ ingredients:
   - 0.5 bunch fresh_coriander
   - 2 lime
   - 1.8 l water
-  - 3 bread_roll
+  - 3 bread_roll for_starch
   - salt
 steps:
   - fr: Mettez la viande de chèvre dans l’eau froide, portez à ébullition, écumez, ajoutez l’oignon et du sel et laissez frémir 1 h 15.
@@ -28,5 +33,8 @@ steps:
     en: Put in the carrots, potatoes, cabbage and xawaash and cook for a further 25 min.
   - fr: Broyez l’ail et la coriandre et laissez-les infuser 3 min dans la soupe.
     en: Crush the garlic and coriander and let them infuse in the soup for 3 min.
-  - fr: Acidulez chaque bol de citron vert et donnez les petits pains à part.
-    en: Sour each bowl with lime and hand round the bread rolls.
+  - fr: Acidulez chaque bol de citron vert.
+    en: Sour each bowl with lime.
+  - fr: Servez avec les petits pains.
+    en: Hand round the bread rolls.
+    for_starch: true

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 20
+frequency: everyday
+occasions: [iftar, suhoor]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [butter]}
 ingredients:
   - 160 g oats

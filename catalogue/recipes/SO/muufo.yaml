@@ -7,6 +7,10 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 125
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [so-shaah]
 art: {vessel: clay, plating: beside, base: loaf cream, toppings: [banana]}
 ingredients:
   - 280 g maize_flour | blanche | white

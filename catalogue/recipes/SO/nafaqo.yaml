@@ -5,6 +5,9 @@ summary:
 type: snack
 servings: 4
 minutes: 55
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: plate, plating: pile, toppings: [fritter orange, egg]}
 ingredients:
   - 4 egg
@@ -22,5 +25,5 @@ steps:
     en: Make a dry mash with the xawaash and salt, let it cool a little and mould it round the shelled eggs.
   - fr: Délayez la farine et le paprika avec l’eau et trempez-y les boules.
     en: Whisk the flour and paprika with the water and dip the balls in it.
-  - fr: Faites frire 3 min dans l’huile à 185 °C et coupez en deux.
-    en: Fry in the oil at 185 °C for 3 min and cut in half.
+  - fr: Faites frire 3 min par fournée dans l’huile à 185 °C et coupez en deux.
+    en: Fry in the oil at 185 °C for 3 min per batch and cut in half.

@@ -7,13 +7,19 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 60
+frequency: sometimes
+occasions: [ceremony, suhoor]
+keeps: 3
+freezes: true
+goes_with: [so-shaah]
+starch: {side: so-kimis, dish: {fr: Oodkac, en: Oodkac}, alternatives: [so-canjeero-nature]}
 art: {vessel: calabash, plating: beside, base: chapati, sauce: minced dark_brown gold, toppings: []}
 ingredients:
   - 500 g beef | maigre | lean
   - 4 tbsp ghee
   - 2 clove garlic | pilées | crushed
   - 1 tsp cardamom | moulue | ground
-  - 6 chapati | à la place du canjeero | in place of canjeero
+  - 6 chapati for_starch | à la place du canjeero | in place of canjeero
   - salt
 steps:
   - fr: Taillez le bœuf en dés de 5 mm et salez-le.
@@ -24,3 +30,4 @@ steps:
     en: Add the ghee and fry for 12 min, until dark and chewy, with the garlic and cardamom to finish.
   - fr: Servez à la cuillère sur les chapatis ; le reste se garde trois jours au réfrigérateur.
     en: Spoon onto the chapatis; any left keeps for three days in the fridge.
+    for_starch: true

@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 85
+frequency: sometimes
+keeps: 7
 art: {vessel: clay, plating: pile, toppings: [square cream, coconut]}
 ingredients:
   - 200 g desiccated_coconut

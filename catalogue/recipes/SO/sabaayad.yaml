@@ -7,13 +7,17 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 70
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [so-shaah]
 art: {vessel: basket, plating: pile, sauce: clear gold, toppings: [pancake tan]}
 ingredients:
   - 280 g wheat_flour
   - 100 g wholemeal_flour
   - 230 ml water
   - 5 tbsp vegetable_oil
-  - 3 tbsp honey
+  - 3 tbsp honey optional
   - 1 tsp salt
 steps:
   - fr: Pétrissez 8 min la farine blanche, la farine complète, le sel et l’eau, puis laissez reposer 30 min.

@@ -6,6 +6,9 @@ summary:
 type: drink
 servings: 4
 minutes: 15
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 art: {vessel: cup, plating: pool, sauce: clear rust, toppings: [cinnamon]}
 ingredients:
   - 6 cardamom | gousses | pods

@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+occasions: [suhoor]
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: creamy white, toppings: [butter]}
 ingredients:
   - 280 g sorghum_flour | grossière | coarse

@@ -7,11 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 2
+freezes: true
+goes_with: [so-basbaas]
+starch: {side: so-soor-nature, dish: {fr: Koosto, en: Koosto}, alternatives: [mu-riz-blanc, so-kimis]}
 art: {vessel: clay, plating: beside, base: mash white, sauce: leafy green red, toppings: [tomato]}
 ingredients:
-  - 300 g maize_grits
-  - 1.2 l water
-  - 25 g butter
+  - 300 g maize_grits for_starch
+  - 1.2 l water for_starch
+  - 25 g butter for_starch
   - 500 g spinach | hachés | chopped
   - 1 onion | haché | chopped
   - 3 tomato | en dés | diced
@@ -19,11 +24,13 @@ ingredients:
   - 2 tbsp vegetable_oil
   - salt
 steps:
-  - fr: Versez la semoule de maïs dans l’eau bouillante salée et laissez-la cuire 25 min à feu doux, en la remuant souvent.
-    en: Pour the maize grits into the salted boiling water and cook over low heat for 25 min, stirring often.
-  - fr: Pendant ce temps, faites revenir l’oignon dans l’huile, puis les tomates et le xawaash 8 min. Ajoutez les épinards, salez et cuisez 6 min.
-    en: Meanwhile, fry the onion in the oil, then the tomatoes and xawaash for 8 min. Add the spinach, season and cook for 6 min.
-  - fr: Écrasez le beurre dans le soor et tassez-le sur un plat.
-    en: Mash the butter into the soor and press it onto a dish.
-  - fr: Creusez un puits et remplissez-le de sauce.
-    en: Make a well and fill it with the sauce.
+  - fr: Faites revenir l’oignon 5 min dans l’huile, puis laissez-y fondre les tomates et le xawaash 15 min à feu doux, à couvert.
+    en: Fry the onion in the oil for 5 min, then let the tomatoes and xawaash melt into it for 15 min over low heat, covered.
+  - fr: Pendant ce temps, versez la semoule de maïs dans l’eau bouillante salée et laissez-la cuire 25 min à feu doux, en la remuant souvent.
+    en: Meanwhile, pour the maize grits into the salted boiling water and cook over low heat for 25 min, stirring often.
+    for_starch: true
+  - fr: Ajoutez les épinards aux tomates, salez et cuisez 6 min.
+    en: Add the spinach to the tomatoes, season and cook for 6 min.
+  - fr: Écrasez le beurre dans le soor et tassez-le sur un plat. Creusez un puits et remplissez-le de sauce.
+    en: Mash the butter into the soor and press it onto a dish. Make a well and fill it with the sauce.
+    for_starch: true

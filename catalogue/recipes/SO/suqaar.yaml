@@ -7,6 +7,11 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [so-basbaas, so-shaah]
+starch: {side: so-kimis, dish: {fr: Suqaar, en: Suqaar}, alternatives: [so-canjeero-nature, mu-riz-blanc, et-dabo]}
 art: {vessel: skillet, plating: beside, base: chapati, sauce: chunky brown, toppings: [meat, pepper green, carrot]}
 ingredients:
   - 450 g beef_steak | en dés de 1 cm | in 1 cm dice
@@ -17,7 +22,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 100 ml water
   - 0.5 bunch fresh_coriander
-  - 4 chapati | ou sabaayad | or sabaayad
+  - 4 chapati for_starch | ou sabaayad | or sabaayad
   - salt
 steps:
   - fr: Faites sauter le bœuf et l’oignon 7 min dans l’huile à feu vif.
@@ -26,5 +31,8 @@ steps:
     en: Add the carrots, xawaash, salt and water; cook, covered, for 8 min.
   - fr: Jetez-y le poivron et laissez réduire 4 min, jusqu’à ce que le jus enrobe la viande.
     en: Throw in the pepper and reduce for 4 min, until the juices coat the meat.
-  - fr: Couvrez de coriandre et servez avec les chapatis réchauffés.
-    en: Cover with the coriander and serve with the warmed chapatis.
+  - fr: Couvrez de coriandre.
+    en: Cover with the coriander.
+  - fr: Servez avec les chapatis réchauffés.
+    en: Serve with the warmed chapatis.
+    for_starch: true

@@ -7,6 +7,10 @@ type: dessert
 servings: 12
 minutes: 125
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, eid_adha, ceremony]
+keeps: 7
+goes_with: [so-shaah]
 art: {vessel: plate, plating: pile, toppings: [square rust]}
 ingredients:
   - 300 g sugar

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: regional
+keeps: 2
+freezes: true
+starch: {side: ss-asida, dish: {fr: Basico, en: Basico}, alternatives: [sd-asida, rw-ibijumba]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: creamy khaki, toppings: [smoked_fish, leaves], finish: sesame}
 ingredients:
   - 150 g sesame_seeds
@@ -15,7 +19,7 @@ ingredients:
   - 1 pinch bicarbonate | à la place du sel de cendre | in place of ash lye
   - 1 onion | haché | chopped
   - 650 ml water
-  - 300 g maize_flour
+  - 300 g maize_flour for_starch
   - salt
 steps:
   - fr: Chauffez le sésame 3 min à sec, sans le laisser brunir, et broyez-le finement.
@@ -26,3 +30,4 @@ steps:
     en: Stir in the ground seeds, season and thicken over low heat for 20 min.
   - fr: Pendant ce temps, tournez la farine de maïs 15 min dans deux fois son volume d’eau frémissante, en une boule ferme à tremper dans la sauce.
     en: Meanwhile, turn the maize flour in twice its volume of simmering water for 15 min, into a firm ball to dip in the sauce.
+    for_starch: true

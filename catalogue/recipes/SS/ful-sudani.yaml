@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 40
+frequency: sometimes
+keeps: 5
 art: {vessel: basket, plating: pile, toppings: [biscuit tan, peanut]}
 ingredients:
   - 200 g roasted_peanuts | non salées | unsalted

@@ -5,6 +5,8 @@ summary:
 type: dessert
 servings: 6
 minutes: 25
+frequency: regional
+keeps: 2
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [butter gold]}
 ingredients:
   - 450 g yoghurt

@@ -6,13 +6,17 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 95
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: cm-manioc-bouilli, dish: {fr: Pondu zandé, en: Azande pondu}, alternatives: [ss-asida, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: tubers white, sauce: leafy dark_green orange, toppings: []}
 ingredients:
   - 500 g cassava_leaves
   - 2 tbsp palm_oil
   - 4 tbsp peanut_paste
   - 900 ml water
-  - 900 g cassava
+  - 900 g cassava for_starch
   - salt
 steps:
   - fr: Blanchissez les feuilles de manioc 10 min, jetez cette eau, pressez-les et pilez-les.
@@ -21,5 +25,9 @@ steps:
     en: Boil them for 1 h with the water and palm oil, uncovered for the first half.
   - fr: Pendant ce temps, épluchez le manioc, retirez sa fibre centrale et cuisez-le 30 min à grande eau, jusqu’à ce qu’il soit tendre à cœur. Jetez l’eau.
     en: Meanwhile, peel the cassava, remove its woody core and boil in plenty of water for 30 min, until tender right through. Discard the water.
-  - fr: Liez les feuilles avec la pâte d’arachide, salez, remuez 6 min et servez avec les racines.
-    en: Bind the leaves with the peanut butter, season, stir for 6 min and serve with the roots.
+    for_starch: true
+  - fr: Liez les feuilles avec la pâte d’arachide, salez et remuez 6 min.
+    en: Bind the leaves with the peanut butter, season and stir for 6 min.
+  - fr: Servez avec le manioc bouilli.
+    en: Serve with the boiled cassava.
+    for_starch: true

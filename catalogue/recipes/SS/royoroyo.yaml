@@ -7,6 +7,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 140
 festive: true
+frequency: regional
+keeps: 3
+freezes: true
+starch: {side: sd-asida, dish: {fr: Royoroyo, en: Royoroyo}, alternatives: [ss-asida, rw-ibijumba]}
 art: {vessel: clay, plating: beside, base: ball brown, sauce: beans tan, toppings: [], finish: sesame}
 ingredients:
   - 220 g pigeon_peas
@@ -14,7 +18,7 @@ ingredients:
   - 3 tbsp peanut_paste
   - 3 tbsp tahini | à la place de la pâte de sésame grillé | in place of roasted sesame paste
   - 1.5 l water
-  - 280 g sorghum_flour
+  - 280 g sorghum_flour for_starch
   - salt
 steps:
   - fr: Grillez les pois d’Angole 10 min dans une marmite sèche, concassez-les et rincez-les pour éliminer les peaux.
@@ -25,3 +29,4 @@ steps:
     en: Beat in the peanut butter, tahini and salt, and keep on the lowest heat for 15 min.
   - fr: Pendant ce temps, préparez l’assida en remuant la farine de sorgho 15 min dans deux volumes d’eau bouillante. Servez ensemble.
     en: Meanwhile, make the asida by stirring the sorghum flour into two volumes of boiling water for 15 min. Serve together.
+    for_starch: true

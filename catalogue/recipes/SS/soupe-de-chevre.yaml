@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 125
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 3
+starch: {side: et-dabo, dish: {fr: Soupe de chèvre aux pommes de terre, en: Goat and potato soup}, alternatives: [sd-kisra, ss-asida]}
 art: {vessel: pot, plating: pool, sauce: clear tan, toppings: [meat, potato, chilli green]}
 ingredients:
   - 900 g goat | en morceaux | in pieces
@@ -15,9 +19,9 @@ ingredients:
   - 3 clove garlic | écrasées | crushed
   - 2 tomato | en quartiers | quartered
   - 4 potato | coupées en deux | halved
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1.6 l water
-  - 3 bread_roll
+  - 3 bread_roll for_starch
   - salt
 steps:
   - fr: Faites suer la viande de chèvre salée et les oignons 12 min dans une marmite couverte, jusqu’à ce que leur jus soit évaporé.
@@ -26,5 +30,8 @@ steps:
     en: Pour in the water, skim and boil gently for 1 h 20.
   - fr: Ajoutez l’ail, les tomates, les pommes de terre et le piment entier, et cuisez encore 25 min.
     en: Add the garlic, tomatoes, potatoes and whole chilli and cook for 25 min more.
-  - fr: Servez quand la viande se décolle de l’os, avec les petits pains.
-    en: Serve when the meat comes away from the bone, with the bread rolls.
+  - fr: Servez quand la viande se décolle de l’os.
+    en: Serve when the meat comes away from the bone.
+  - fr: Servez avec les petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

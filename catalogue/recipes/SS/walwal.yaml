@@ -7,6 +7,8 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 0
 art: {vessel: calabash, plating: beside, base: couscous beige, sauce: creamy white, toppings: [butter]}
 ingredients:
   - 320 g sorghum_flour

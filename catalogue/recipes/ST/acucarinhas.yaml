@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 10
 minutes: 70
+frequency: sometimes
+keeps: 7
 art: {vessel: leaf, plating: pile, toppings: [patty caramel, coconut]}
 ingredients:
   - 1 fresh_coconut

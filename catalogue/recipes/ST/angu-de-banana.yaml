@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: calabash, plating: beside, base: ball beige}
 ingredients:
   - 9 green_banana

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 45
+frequency: sometimes
+occasions: [ceremony]
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge white, toppings: [cinnamon], finish: spice}
 ingredients:
   - 250 g short_grain_rice

@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
+freezes: true
+starch: {side: ci-riz-blanc, dish: {fr: Calulu de São Tomé, en: São Tomé calulu}, alternatives: [st-angu-de-banana, ao-farinha-torrada]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green orange, toppings: [smoked_fish, okra]}
 ingredients:
   - 550 g smoked_fish
@@ -22,7 +27,7 @@ ingredients:
   - 1 tsp grains_of_paradise | à défaut d’ossame | in place of ossame
   - 7 tbsp palm_oil
   - 1.8 l water
-  - 400 g rice
+  - 400 g rice for_starch
   - salt
 steps:
   - fr: Hachez très fin l’amarante et les feuilles de patate douce, et faites-les bouillir 30 min dans l’eau avec l’huile de palme.
@@ -35,3 +40,4 @@ steps:
     en: Flavour with the crushed grains of paradise and scent leaf, season and thicken for 35 min over the lowest heat.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, puis versez le calulu à côté, à la louche.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, then ladle the calulu beside it.
+    for_starch: true

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 100
+frequency: sometimes
+keeps: 2
 advance:
   hours: 8
   fr: Lavez le maïs concassé et laissez-le dans l’eau pour la nuit.

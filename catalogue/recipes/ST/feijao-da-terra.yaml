@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 110
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: ao-farinha-torrada, dish: {fr: Feijão à moda da terra, en: Feijão à moda da terra}, alternatives: [ci-riz-blanc]}
 advance:
   hours: 8
   fr: Mettez les haricots rouges à tremper dès la veille au soir.
@@ -21,7 +25,7 @@ ingredients:
   - 6 sprig scent_leaf
   - 0.5 tsp ashanti_pepper | pau-pimenta | pau-pimenta
   - 5 tbsp palm_oil
-  - 200 g gari
+  - 200 g gari for_starch
   - salt
 steps:
   - fr: Faites bouillir fortement les haricots égouttés 10 min dans une nouvelle eau, puis laissez-les cuire 55 min à feu doux.
@@ -32,3 +36,4 @@ steps:
     en: Simmer for 35 min, until the liquid is thick and deeply coloured. Season and add the scent leaf.
   - fr: Chacun verse du gari sur son assiette pour absorber la sauce.
     en: Everyone pours gari over their plate to soak up the sauce.
+    for_starch: true

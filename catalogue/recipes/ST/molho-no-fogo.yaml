@@ -7,16 +7,20 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: st-banana-cozida, dish: {fr: Molho no fogo, en: Molho no fogo}, alternatives: [st-fruta-pao-cozida, ci-riz-blanc]}
 art: {vessel: skillet, plating: beside, base: tubers cream, sauce: chunky orange red, toppings: [smoked_fish, aubergine light_green]}
 ingredients:
   - 350 g smoked_fish | sans arêtes | boned
   - 5 african_aubergine
   - 2 onion
   - 2 tomato
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 bay_leaf
   - 4 tbsp palm_oil
-  - 8 green_banana
+  - 8 green_banana for_starch
   - salt
 steps:
   - fr: Passez le poisson fumé 3 min sur la flamme pour décoller sa peau, puis effilochez-le.
@@ -27,3 +31,4 @@ steps:
     en: Fry for 25 min over medium heat, adding a dash of water when it catches, and season.
   - fr: Pendant ce temps, cuisez les bananes vertes pelées 22 min à l’eau et arrosez-les de la sauce.
     en: Meanwhile, boil the peeled green bananas for 22 min and spoon the sauce over them.
+    for_starch: true

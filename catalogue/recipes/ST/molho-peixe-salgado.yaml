@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+freezes: true
+starch: {side: st-fruta-pao-cozida, dish: {fr: Poisson salé en sauce, en: Salt fish in sauce}, alternatives: [st-banana-cozida, st-matabala-cozida]}
 advance:
   hours: 24
   fr: Faites dessaler la morue au réfrigérateur dès la veille, en changeant l’eau plusieurs fois.
@@ -17,16 +21,20 @@ ingredients:
   - 2 green_pepper
   - 4 tomato
   - 1 onion
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 0.5 bunch parsley
   - 4 tbsp vegetable_oil
-  - 1 kg breadfruit
+  - 1 kg breadfruit for_starch
 steps:
-  - fr: Pelez le fruit à pain, ôtez le cœur et faites cuire les quartiers 25 min à l’eau bouillante.
-    en: Peel and core the breadfruit and cook the wedges in boiling water for 25 min.
-  - fr: Pendant ce temps, échaudez la morue 5 min et effilochez-la, puis faites fondre les poivrons, l’oignon, les tomates et le piment 12 min dans l’huile.
-    en: Meanwhile, scald the salt cod for 5 min and shred it, then soften the green peppers, onion, tomatoes and chilli in the oil for 12 min.
+  - fr: Échaudez la morue 5 min et effilochez-la, puis faites fondre les poivrons, l’oignon, les tomates et le piment émincés 12 min dans l’huile.
+    en: Scald the salt cod for 5 min and shred it, then soften the sliced green peppers, onion, tomatoes and chilli in the oil for 12 min.
+  - fr: Pendant ce temps, pelez le fruit à pain, ôtez le cœur et faites cuire les quartiers 25 min à l’eau bouillante.
+    en: Meanwhile, peel and core the breadfruit and cook the wedges in boiling water for 25 min.
+    for_starch: true
   - fr: Mélangez le poisson aux légumes et cuisez 12 min à feu assez vif.
     en: Mix the fish into the vegetables and cook for 12 min over fairly high heat.
-  - fr: Ajoutez le persil et versez sur le fruit à pain.
-    en: Add the parsley and pour over the breadfruit.
+  - fr: Ajoutez le persil haché.
+    en: Add the chopped parsley.
+  - fr: Versez sur le fruit à pain égoutté.
+    en: Pour over the drained breadfruit.
+    for_starch: true

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast, dinner]
 servings: 4
 minutes: 15
+frequency: everyday
+keeps: 0
 art: {vessel: plate, plating: pool, base: omelette, toppings: [leaves], finish: herbs}
 ingredients:
   - 7 egg
@@ -14,9 +16,9 @@ ingredients:
   - 1 shallot
   - 1 tbsp vegetable_oil
   - 4 bread_roll
-  - salt
+  - 0.5 tsp salt
 steps:
-  - fr: Ciselez le basilic et l’échalote et battez-les avec les œufs et du sel.
+  - fr: Ciselez le basilic et l’échalote et battez-les avec les œufs et le sel.
     en: Finely cut the scent leaf and shallot and beat them with the eggs and salt.
   - fr: Versez dans l’huile chaude et ramenez les bords vers le centre pendant 4 min, jusqu’à ce que plus rien ne coule.
     en: Pour into the hot oil and draw the edges to the centre for 4 min, until nothing runs.

@@ -7,13 +7,15 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 1
 art: {vessel: leaf, plating: beside, base: tubers cream, toppings: [fish_steak brown, lime]}
 ingredients:
   - 4 slice fresh_tuna
   - 1 breadfruit
   - 4 clove garlic
   - 2 lime
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp vegetable_oil
   - salt
 steps:
