@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 1
+same_as: ao-mandioca-com-ginguba
 art: {vessel: calabash, plating: crown, base: tubers, toppings: [peanut]}
 ingredients:
   - 800 g cassava | doux | sweet

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 3
+same_as: bf-ragout-de-patate-douce
 art: {vessel: enamel, plating: pool, sauce: chunky rust, toppings: [cassava cream, chilli], finish: herbs}
 ingredients:
   - 1.3 kg sweet_potato | à chair blanche | white-fleshed

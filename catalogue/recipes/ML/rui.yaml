@@ -18,7 +18,7 @@ ingredients:
   - 60 g sugar
   - 1 lemon
 steps:
-  - fr: Pendant que les deux tiers de l’eau chauffent, démêlez la farine de mil dans le dernier tiers, à la main.
+  - fr: Pendant que les deux tiers de l’eau chauffent, délayez la farine de mil dans le dernier tiers, à la main.
     en: While two thirds of the water heats, work the millet flour into the last third with your hand.
   - fr: À l’ébullition, versez ce mélange d’un trait et tournez à la louche 8 min, à feu doux, jusqu’à ce qu’il soit brillant.
     en: Once it boils, pour the mixture in all at once and stir with a ladle over low heat for 8 min, until glossy.

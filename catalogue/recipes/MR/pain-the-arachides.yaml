@@ -18,7 +18,7 @@ ingredients:
   - 1.5 baguette
   - 80 g roasted_peanuts
 steps:
-  - fr: Rincez le thé vert d’un trait d’eau bouillante, puis faites-le chanter 8 min dans la théière avec l’eau mesurée.
+  - fr: Rincez le thé vert d’un trait d’eau bouillante, puis faites-le frémir 8 min dans la théière avec l’eau mesurée.
     en: Rinse the green tea with a splash of boiling water, then let it simmer in the teapot with the measured water for 8 min.
   - fr: Ajoutez le sucre et la menthe, attendez 2 min et transvasez de verre en verre pour monter la mousse.
     en: Add the sugar and mint, wait 2 min and pour from glass to glass to build the foam.

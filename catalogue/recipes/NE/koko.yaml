@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar, suhoor]
 keeps: 1
 goes_with: [ne-kekena]
+same_as: gh-hausa-koko
 art: {vessel: calabash, plating: pool, base: porridge tan}
 ingredients:
   - 190 g millet_flour

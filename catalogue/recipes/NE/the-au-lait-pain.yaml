@@ -10,6 +10,7 @@ minutes: 15
 frequency: everyday
 occasions: [suhoor]
 keeps: 0
+same_as: bi-the-pain
 art: {vessel: cup, plating: pool, sauce: frothy beige}
 ingredients:
   - 8 g black_tea

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 0
 goes_with: [sn-sauce-kaani, sn-cafe-touba]
+same_as: bf-samsa
 advance:
   hours: 6
   fr: Laissez gonfler le niébé dans un grand saladier d’eau.

@@ -10,6 +10,7 @@ frequency: everyday
 occasions: [iftar, ceremony, eid_fitr]
 keeps: 3
 freezes: true
+same_as: ci-bissap
 art: {vessel: glass, plating: pool, sauce: clear crimson, toppings: [mint, ice]}
 ingredients:
   - 60 g dried_hibiscus

@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-frequency: everyday
+frequency: sometimes
 keeps: 2
 goes_with: [sn-sauce-kaani, sn-bissap]
 starch: {side: sn-riz-blanc, dish: {fr: Caldou, en: Caldou}, alternatives: [gn-fonio-nature]}

@@ -7,7 +7,7 @@ type: main
 meals: [dinner]
 servings: 6
 minutes: 115
-frequency: everyday
+frequency: sometimes
 keeps: 1
 goes_with: [sn-sauce-kaani]
 art: {vessel: bowl, plating: pool, base: porridge caramel, toppings: [meat, beans cream, chilli]}

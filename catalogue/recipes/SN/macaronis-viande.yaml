@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 70
-frequency: everyday
+frequency: sometimes
 keeps: 2
 goes_with: [sn-sauce-kaani]
 art: {vessel: enamel, plating: crown, base: macaroni gold, toppings: [meat, onion caramel]}

@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
-frequency: everyday
+frequency: sometimes
 keeps: 0
 goes_with: [sn-pain, sn-sauce-kaani]
 art: {vessel: enamel, plating: beside, base: omelette, toppings: [chips, onion caramel, tomato]}

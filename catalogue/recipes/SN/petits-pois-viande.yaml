@@ -6,7 +6,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
-frequency: everyday
+frequency: sometimes
 occasions: [iftar]
 keeps: 3
 freezes: true

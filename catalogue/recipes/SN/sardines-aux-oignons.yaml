@@ -1,7 +1,7 @@
 title: {fr: Sardines aux oignons, en: Tinned sardines with onions}
 summary:
-  fr: Des sardines en boîte, des oignons à la moutarde et du pain, le dîner de la boutique quand on ne rallume pas le fourneau pour longtemps.
-  en: Tinned sardines, mustard onions and bread, a corner-shop dinner for when the stove is lit only briefly.
+  fr: Des sardines en boîte, des oignons à la moutarde et du pain, un dîner vite fait avec ce que vend la boutique du coin.
+  en: Tinned sardines, mustard onions and bread, a quick dinner from what the corner shop sells.
 type: main
 meals: [dinner]
 servings: 4

@@ -10,6 +10,7 @@ minutes: 60
 frequency: everyday
 occasions: [iftar, suhoor, ceremony]
 keeps: 2
+same_as: ml-degue
 art: {vessel: calabash, plating: pool, base: porridge cream, toppings: [raisin, coconut], finish: spice}
 ingredients:
   - 250 g millet_couscous | à gros grains | coarse

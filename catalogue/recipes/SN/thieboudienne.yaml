@@ -28,7 +28,7 @@ ingredients:
   - 400 g cabbage | en quartiers | in wedges
   - 1 aubergine | en quartiers | quartered
   - 3 african_aubergine | diakhatou, entières | diakhatou, left whole
-  - 10 g dried_hibiscus | bissap blanc de préférence, rincé | white bissap if possible, rinsed
+  - 10 g dried_hibiscus | bissap blanc ; le rouge tache le riz et s’infuse à part, avec le tamarin | white bissap; red stains the rice, so steep it apart with the tamarind
   - 40 g tamarind
   - 1 scotch_bonnet optional
   - 850 g broken_rice

@@ -7,7 +7,7 @@ type: main
 meals: [dinner]
 servings: 4
 minutes: 65
-frequency: everyday
+frequency: sometimes
 keeps: 3
 freezes: true
 art: {vessel: clay, plating: beside, base: couscous tan, sauce: beans rust, toppings: [beans cream]}

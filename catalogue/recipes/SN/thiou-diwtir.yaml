@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
-frequency: everyday
+frequency: sometimes
 keeps: 2
 goes_with: [sn-beugueudj]
 starch: {side: sn-riz-blanc, dish: {fr: Thiou diwtir, en: Thiou diwtir}, alternatives: [gn-fonio-nature]}

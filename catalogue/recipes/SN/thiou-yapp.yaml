@@ -7,7 +7,7 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 115
-frequency: everyday
+frequency: sometimes
 keeps: 3
 goes_with: [sn-sauce-kaani, sn-bissap]
 same_as: gm-chew-yappa
