@@ -27,5 +27,5 @@ steps:
     en: Slap the batter against the basin for 2 min to deflate it and make it stringy.
   - fr: Prélevez-en des boules du bout de vos doigts mouillés et posez-les dans l’huile à 175 °C.
     en: Pluck off balls with wet fingertips and ease them into the oil at 175 °C.
-  - fr: Arrosez-les à l’écumoire 6 min par fournée, jusqu’à ce qu’elles soient bien rousses, puis saupoudrez-les du reste de sucre.
-    en: Baste them with a skimmer for 6 min per batch, until deep russet, then sprinkle with the remaining sugar.
+  - fr: Faites-les frire 6 min par fournée en les arrosant à l’écumoire, jusqu’à ce qu’elles soient bien rousses, puis saupoudrez-les du reste de sucre.
+    en: Fry for 6 min per batch, basting with a skimmer, until deep russet, then sprinkle with the remaining sugar.

@@ -21,10 +21,10 @@ ingredients:
 steps:
   - fr: Trempez les petits poissons séchés 5 min dans de l’eau chaude, sortez-les en laissant le sable au fond et épongez-les.
     en: Soak the small dried fish in hot water for 5 min, lift them out leaving the sand behind, and pat dry.
-  - fr: Faites-les sauter 7 min dans l’huile, jusqu’à ce qu’ils craquent sous la dent.
-    en: Fry them in the oil for 7 min, until they crunch.
   - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés dès que les poissons sont prêts.
     en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped as soon as the fish are ready.
     for_starch: true
+  - fr: Faites-les sauter 7 min dans l’huile, jusqu’à ce qu’ils craquent sous la dent.
+    en: Fry them in the oil for 7 min, until they crunch.
   - fr: Ajoutez les oignons, la tomate et les piments émincés et remuez 4 min seulement, afin que les poissons restent croustillants.
     en: Add the sliced onions, tomato and chillies and stir for just 4 min, so that the fish stay crisp.

@@ -6,6 +6,8 @@ summary:
 type: drink
 servings: 6
 minutes: 35
+frequency: sometimes
+keeps: 3
 art: {vessel: cup, plating: pool, sauce: clear gold, toppings: [lime yellow]}
 ingredients:
   - 150 g ginger

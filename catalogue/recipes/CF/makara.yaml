@@ -23,7 +23,7 @@ steps:
     en: Knead the plain flour, cassava flour, sugar, yeast, salt and water for 6 min.
   - fr: Après 1 h 10 de levée sous un linge, divisez en boules et aplatissez-les à l’épaisseur d’un doigt.
     en: After 1 h 10 of rising under a cloth, divide into balls and flatten to the thickness of a finger.
-  - fr: Faites frire les galettes dans l’huile à 170 °C, 3 min par face par fournée, jusqu’à ce qu’elles soient bombées et dorées.
+  - fr: Faites frire les galettes dans l’huile à 170 °C, 3 min par face et par fournée, jusqu’à ce qu’elles soient bombées et dorées.
     en: Fry the breads in the oil at 170 °C for 3 min a side per batch, until domed and golden.
   - fr: Dressez-les sur la tranche dans une passoire pour les égoutter.
     en: Stand them on edge in a colander to drain.

@@ -21,7 +21,7 @@ steps:
     en: Mash the bananas, leaving a few lumps, then add the milk, sugar and yeast.
   - fr: Battez-y la farine et laissez la pâte doubler 1 h.
     en: Beat in the flour and let the batter double for 1 h.
-  - fr: Cuisez-la par cuillerées dans l’huile à 165 °C, 3 min de chaque côté par fournée. Gardez un feu modéré, la banane brunit vite.
+  - fr: Cuisez-la par cuillerées dans l’huile à 165 °C, 3 min par face et par fournée. Gardez un feu modéré, la banane brunit vite.
     en: Cook by spoonfuls in the oil at 165 °C for 3 min on each side per batch. Keep the heat moderate, as banana browns fast.
   - fr: Posez les beignets sur du papier et laissez-les tiédir.
     en: Set the fritters on paper and let them cool a little.

@@ -8,6 +8,7 @@ servings: 4
 minutes: 25
 frequency: everyday
 keeps: 0
+same_as: cd-pain-mwamba
 art: {vessel: board, plating: beside, base: baguette, sauce: creamy caramel, toppings: [peanut, banana]}
 ingredients:
   - 130 g raw_peanuts

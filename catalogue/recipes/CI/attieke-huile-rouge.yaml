@@ -23,7 +23,7 @@ steps:
     en: Skin and bone the smoked fish. Lay it on the attiéké and steam both for 8 min.
   - fr: Pendant ce temps, écrasez le piment, les tomates et l’oignon crus avec du sel.
     en: Meanwhile, crush the raw Scotch bonnet, tomatoes and onion with salt.
-  - fr: Tiédissez l’huile de palme 2 min sans la laisser fumer. Écartez le poisson et mêlez l’huile à la semoule jusqu’à ce que chaque grain soit orange.
+  - fr: Tiédissez l’huile de palme 2 min sans la laisser fumer. Écartez le poisson et mêlez l’huile à l’attiéké jusqu’à ce que chaque grain soit orange.
     en: Warm the palm oil for 2 min without letting it smoke. Move the fish aside and work the oil in until every grain is orange.
   - fr: Dressez en dôme, avec le poisson et le condiment cru.
     en: Heap into a dome, with the fish and the raw relish.

@@ -19,5 +19,5 @@ steps:
     en: Add the peeled, halved plantains and cook for another 15 min, until the cassava is quite soft. Throw away the water and let them cool a little.
   - fr: "Pilez le manioc, puis les plantains, et enfin les deux ensemble 10 min en mouillant le pilon : il ne doit rester aucun grumeau. Un robot convient aussi."
     en: Pound the cassava, then the plantains, and finally both together for 10 min, wetting the pestle, until no lump is left. A food processor also works.
-  - fr: Lissez un pain ovale par personne entre vos mains mouillées.
-    en: Smooth one oval loaf per person between wet hands.
+  - fr: Lissez une boule ovale par personne entre vos mains mouillées.
+    en: Smooth one oval per person between wet hands.

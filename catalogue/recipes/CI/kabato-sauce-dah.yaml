@@ -20,8 +20,8 @@ ingredients:
   - 1 onion | haché | chopped
   - 2 tomato | écrasées | crushed
   - 1 tsp chilli_powder optional
-  - 700 ml water
-  - 1.4 l water for_starch
+  - 700 ml water | pour la sauce | for the sauce
+  - 1.4 l water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Délayez la pâte d’arachide dans l’eau de la sauce et faites-la mijoter 20 min, en remuant, avec l’oignon, les tomates et le piment.

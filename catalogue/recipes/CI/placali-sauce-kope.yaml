@@ -23,8 +23,8 @@ ingredients:
   - 1 scotch_bonnet optional
   - 1 pinch potash
   - 3 tbsp palm_oil
-  - 800 ml water
-  - 800 ml water for_starch
+  - 800 ml water | pour la sauce | for the sauce
+  - 800 ml water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Cuisez la peau de bœuf, l’oignon, les tomates et le poisson fermenté rincé 40 min à couvert dans l’eau de la sauce, peu salée. Ajoutez le crabe et le poisson fumé et poursuivez la cuisson 15 min.

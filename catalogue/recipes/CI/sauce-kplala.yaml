@@ -21,8 +21,8 @@ ingredients:
   - 1 scotch_bonnet optional
   - 1 pinch potash
   - 700 g cassava_dough for_starch
-  - 750 ml water
-  - 750 ml water for_starch
+  - 750 ml water | pour la sauce | for the sauce
+  - 750 ml water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Diluez la pulpe de noix de palme dans l’eau de la sauce. Faites bouillir 30 min avec l’oignon, le poisson fumé, les champignons bien rincés et du sel.

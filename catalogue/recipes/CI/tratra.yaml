@@ -27,5 +27,5 @@ steps:
     en: Leave it somewhere warm for 1 h to turn frothy.
   - fr: Chauffez l’huile à 175 °C dans une poêle et versez-y de petites louches de pâte, qui s’étalent en disques.
     en: Heat the oil to 175 °C in a frying pan and pour in small ladles of batter, which spread into discs.
-  - fr: Arrosez le dessus d’huile pour les faire gonfler et dorez 2 min de chaque côté par fournée.
+  - fr: Arrosez le dessus d’huile pour les faire gonfler et dorez 2 min par face et par fournée.
     en: Baste the tops with oil to make them puff and brown for 2 min on each side per batch.

@@ -21,7 +21,7 @@ steps:
     en: Pick the fibres out of the cassava dough and pound it until smooth.
   - fr: Pétrissez-y l’huile de palme tiédie, le sel et le piment écrasé, jusqu’à obtenir une belle teinte jaune orangé.
     en: Knead in the warmed palm oil, salt and crushed Scotch bonnet, until evenly orange-yellow.
-  - fr: Enveloppez des pains longs comme la main dans les feuilles de bananier assouplies et ficelez-les serré.
-    en: Wrap hand-length loaves in the softened banana leaves and tie tightly.
+  - fr: Enveloppez des rouleaux longs comme la main dans les feuilles de bananier assouplies et ficelez-les serré.
+    en: Wrap hand-length logs in the softened banana leaves and tie tightly.
   - fr: Faites cuire 1 h 30 à la vapeur en surveillant le niveau d’eau, jusqu’à ce qu’ils soient élastiques à cœur. Servez tiède, en tranches.
     en: Steam for 1 h 30, watching the water level, until springy to the centre. Serve warm, in slices.

@@ -16,7 +16,7 @@ starch: {side: cm-baton-de-manioc, dish: {fr: Poulet à l’odika, en: Chicken i
 art: {vessel: plate, plating: beside, base: sticks, sauce: smooth dark_brown, toppings: [drumstick]}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
-  - 90 g ogbono | ou pain d’odika râpé | or grated odika cake
+  - 90 g ogbono | ou bloc d’odika râpé | or grated odika block
   - 1 onion
   - 2 clove garlic
   - 20 g dried_shrimp

@@ -25,7 +25,7 @@ steps:
     en: Criss-cross the sides of the tilapia and push slivers of garlic into the cuts.
   - fr: Passez-les dans la farine mêlée de piment et de sel.
     en: Dredge them in the flour mixed with the chilli and salt.
-  - fr: Faites-les frire dans l’huile à 180 °C, 5 min de chaque côté par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
+  - fr: Faites-les frire dans l’huile à 180 °C, 5 min par face et par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
     en: Fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
   - fr: Entourez-les de tomates et d’oignon en rondelles, de citrons verts coupés et de morceaux de baguette.
     en: Surround with the sliced tomatoes and onion, cut limes and pieces of baguette.

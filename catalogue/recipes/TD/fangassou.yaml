@@ -24,7 +24,7 @@ steps:
     en: Whip the plain flour, millet flour, yeast, salt and water with your hand, then leave to ferment for 1 h 30.
   - fr: Les doigts mouillés, prenez un peu de pâte, étirez-la en disque et percez le milieu.
     en: With wet fingers, take a little dough, stretch it into a disc and pierce the middle.
-  - fr: Couchez-la dans l’huile à 180 °C et cuisez 2 min de chaque côté par fournée.
+  - fr: Couchez-la dans l’huile à 180 °C et cuisez 2 min par face et par fournée.
     en: Lay it in the oil at 180 °C and cook for 2 min on each side per batch.
   - fr: Servez avec le sucre dans une assiette, pour y appuyer chaque bouchée.
     en: Serve with the sugar on a plate, to press each bite into.

@@ -22,7 +22,7 @@ ingredients:
   - 320 g sorghum_flour for_starch
   - salt
 steps:
-  - fr: Blondissez le sésame 4 min à sec et pilez-le en farine.
+  - fr: Blondissez le sésame 4 min à sec et pilez-le en poudre.
     en: Lightly toast the sesame for 4 min in a dry pan and pound it to a meal.
   - fr: Faites bouillir 15 min l’eau, l’oignon haché, le silure fumé nettoyé et le sésame.
     en: Boil the water, chopped onion, cleaned smoked catfish and sesame for 15 min.

@@ -21,8 +21,8 @@ ingredients:
   - 3 green_chilli optional
   - 1 pinch potash
   - 1 tbsp palm_oil
-  - 400 ml water
-  - 1.2 l water for_starch
+  - 400 ml water | pour la sauce | for the sauce
+  - 1.2 l water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Faites bouillir l’eau de la sauce avec la potasse et battez-y la corète 6 min, jusqu’à ce qu’elle devienne gluante.

@@ -21,8 +21,8 @@ ingredients:
   - 1 scotch_bonnet optional
   - 4 sprig scent_leaf
   - 320 g maize_flour for_starch
-  - 950 ml water
-  - 1.2 l water for_starch
+  - 950 ml water | pour la sauce | for the sauce
+  - 1.2 l water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Faites bouillir 15 min la pulpe de noix de palme dans l’eau de la sauce.

@@ -21,8 +21,8 @@ ingredients:
   - 3 green_chilli optional
   - 2 tbsp palm_oil
   - 650 g fermented_maize_dough for_starch
-  - 850 ml water
-  - 850 ml water for_starch
+  - 850 ml water | pour la sauce | for the sauce
+  - 850 ml water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Cuisez le bœuf 45 min à couvert dans l’eau de la sauce, salée, avec l’oignon et le gingembre écrasés. Ajoutez les crabes et le poisson fumé et comptez encore 15 min.

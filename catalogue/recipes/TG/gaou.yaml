@@ -25,7 +25,7 @@ steps:
     en: Swirl the beans in a basin of water and skim off the skins that rise.
   - fr: Moulez-le très fin avec les échalotes et l’eau mesurée, salez et battez 6 min.
     en: Grind very fine with the shallots and measured water, season and beat for 6 min.
-  - fr: Étirez des cuillerées de pâte en langues dans l’huile d’arachide à 175 °C et dorez 3 min par face par fournée.
+  - fr: Étirez des cuillerées de pâte en langues dans l’huile d’arachide à 175 °C et dorez 3 min par face et par fournée.
     en: Draw spoonfuls of batter into tongues in the peanut oil at 175 °C and brown for 3 min a side per batch.
   - fr: Coupez en morceaux et roulez dans le piment.
     en: Cut into pieces and roll in the chilli powder.

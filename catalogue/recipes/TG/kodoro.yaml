@@ -21,8 +21,8 @@ ingredients:
   - 1 tsp chilli_powder optional
   - 1 pinch potash
   - 330 g sorghum_flour for_starch
-  - 800 ml water
-  - 1.3 l water for_starch
+  - 800 ml water | pour la sauce | for the sauce
+  - 1.3 l water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Attendrissez le bœuf fumé 35 min à couvert dans l’eau de la sauce. Pilez les feuilles de baobab fraîches avec l’oignon, le gingembre et le soumbala.

@@ -20,8 +20,8 @@ ingredients:
   - 4 green_chilli optional
   - 1 tbsp vegetable_oil
   - 320 g maize_flour for_starch
-  - 300 ml water
-  - 1.2 l water for_starch
+  - 300 ml water | pour la sauce | for the sauce
+  - 1.2 l water for_starch | pour l’accompagnement | for the side
   - salt
 steps:
   - fr: Mixez les tomates, le gingembre, l’anis et la moitié des oignons avec l’eau de la sauce. Faites bouillir 10 min avec l’huile et du sel.
