@@ -14,7 +14,7 @@ const UNTIMED_COOKING_MINUTES = 5;
 
 const PER_BATCH_PATTERNS: Record<Locale, RegExp> = { fr: /\bpar fournée/i, en: /\bper batch\b/i };
 const OIL_BATH_PATTERN = /\b(deep-fry|hot oil|oil (at|to) \d+)\b/i;
-const FRYING_PATTERN = /\b(fry|fried|oil|fat|ghee|brown|gold|crisp|drain|turning|side)/i;
+const FRYING_PATTERN = /\b(fry|frying|oil|fat|ghee|shea butter)\b/i;
 
 export const checkSafeCookingTime: RecipeCheck = (recipe, dictionary) => {
   const ingredients = recipe.ingredients.map(({ key }) => getIngredient(dictionary, key));
@@ -45,11 +45,14 @@ export const checkAdvanceCooking: RecipeCheck = ({ advance, steps, total_minutes
 /** More servings mean more batches, so a time for the whole amount would not scale. */
 export const checkFryingTime: RecipeCheck = ({ ingredients, steps }) => {
   if (!ingredients.some((line) => line.for_frying)) return [];
+  // The oil is often heated in the step before the one that gives the time.
   const fryingSteps = steps.filter(
-    ({ text }) => findDurations(text.en).length > 0 && FRYING_PATTERN.test(text.en),
+    ({ text }, index) =>
+      findDurations(text.en).length > 0 &&
+      FRYING_PATTERN.test(`${steps[index - 1]?.text.en} ${text.en}`),
   );
   const likeliestStep =
-    fryingSteps.find(({ text }) => OIL_BATH_PATTERN.test(text.en)) ?? fryingSteps.at(-1);
+    fryingSteps.find(({ text }) => OIL_BATH_PATTERN.test(text.en)) ?? fryingSteps[0];
   const field = likeliestStep ? `steps.${steps.indexOf(likeliestStep)}` : 'steps';
   return LOCALES.filter(
     (locale) => !fryingSteps.some(({ text }) => PER_BATCH_PATTERNS[locale].test(text[locale])),
