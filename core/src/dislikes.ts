@@ -10,8 +10,11 @@ export interface Dislike {
   matchKey: string;
 }
 
-const SEPARATOR_PATTERN = /[,;/&+\n]|\s(?:et|ni|ou|and|nor|or)\s/i;
-const LEADING_WORDS_PATTERN = /^((pas|sans|ni|no|without|de|du|des|d|les|le|la|l) )+/;
+const SEPARATOR_PATTERN = /[,;/&+\n،؛፣፤]|\s(?:et|ni|ou|and|nor|or|و|أو|او|ولا|እና)\s/i;
+const LEADING_WORDS_PATTERN =
+  /^((pas|sans|ni|no|without|de|du|des|d|les|le|la|l|بدون|بلا|لا|ያለ) )+/;
+/** Arabic joins "and" to the next word. */
+const ARABIC_AND = 'و';
 
 /** "ail, oignon et gombo" is three dislikes. */
 export const splitDislikes = (text: string): string[] =>
@@ -39,7 +42,12 @@ const findNamedFood = (nameKey: string, dictionary: Dictionary): NamedFood | und
 
 /** Returns the families and ingredients named anywhere in `text`. */
 export const findNamedFoods = (text: string, dictionary: Dictionary): NamedFood[] =>
-  findPhrases(toMatchKey(text), (nameKey) => findNamedFood(nameKey, dictionary));
+  findPhrases(
+    toMatchKey(text),
+    (nameKey) =>
+      findNamedFood(nameKey, dictionary) ??
+      (nameKey.startsWith(ARABIC_AND) ? findNamedFood(nameKey.slice(1), dictionary) : undefined),
+  );
 
 /**
  * Resolves the families and ingredients named anywhere in the text ("allergie arachide"). With

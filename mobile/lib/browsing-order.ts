@@ -2,6 +2,7 @@ import {
   COUNTRY_CODES,
   COUNTRY_NAMES,
   type CountryCode,
+  FREQUENCIES,
   type Locale,
   normalizeText,
   type RecipeCard,
@@ -28,12 +29,13 @@ export const listCountries = (locale: Locale): CountryCode[] => [
   ]),
 ];
 
-const getProminence = ({ id, dish_type, is_festive }: RecipeCard): number => {
+const getProminence = ({ id, dish_type, meal_slots, is_festive }: RecipeCard): number => {
   if (SIGNATURE_DISH_IDS.has(id)) return 3;
-  return (dish_type === 'main' ? 1 : 0) + (is_festive ? 1 : 0);
+  const isMain = dish_type === 'main' || (dish_type === 'soup' && meal_slots.includes('lunch'));
+  return (isMain ? 1 : 0) + (is_festive ? 1 : 0);
 };
 
-/** Orders a browsed list: the household's countries first, then the better-known dishes. */
+/** Orders a browsed list: the household's countries first, then the better-known and most cooked. */
 export const sortForBrowsing = (
   cards: RecipeCard[],
   favouriteCountries: CountryCode[],
@@ -42,4 +44,5 @@ export const sortForBrowsing = (
     cards,
     ({ country }) => !favouriteCountries.includes(country),
     (card) => -getProminence(card),
+    ({ frequency }) => FREQUENCIES.indexOf(frequency),
   );

@@ -95,7 +95,7 @@ describe('search', () => {
     });
   });
 
-  test.each(['xylophone', '?!', 'ديك'])('"%s" finds nothing', (query) => {
+  test.each(['xylophone', '?!', 'حاسوب'])('"%s" finds nothing', (query) => {
     expect(search.findCards(query)).toEqual([]);
   });
 });

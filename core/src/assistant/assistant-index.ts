@@ -1,6 +1,6 @@
 import type { Catalogue } from '../catalogue-cache';
 import type { Dictionary } from '../dictionary';
-import { splitWords, stemWord } from '../text';
+import { splitAsciiWords, stemWord } from '../text';
 import { type AnswerSearch, createAnswerSearch } from './knowledge/answer-search';
 import type { KnowledgeBase } from './knowledge/knowledge-base';
 import {
@@ -40,7 +40,7 @@ export interface AssistantIndex {
 
 /** Drops repeats before normalising, which is the costly step. */
 const listDistinctWords = (texts: string[]): string[] =>
-  splitWords([...new Set(texts.join(' ').split(' '))].join(' '));
+  splitAsciiWords([...new Set(texts.join(' ').split(' '))].join(' '));
 
 const createAssistantIndex = (
   { cards, dictionary }: Catalogue,
@@ -60,7 +60,7 @@ const createAssistantIndex = (
       ...COMMON_WORDS,
       ...CONTEXT_WORDS,
       ...intents.words,
-      ...Object.values(CONCEPT_PHRASES).flatMap(splitWords),
+      ...Object.values(CONCEPT_PHRASES).flatMap(splitAsciiWords),
     ].map(stemWord),
   );
   return {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { type Ingredient, ingredientSchema } from '../schemas/dictionary';
-import { splitWords } from '../text';
+import { splitAsciiWords } from '../text';
 
 const MAX_KEY_LENGTH = 40;
 
@@ -9,7 +9,7 @@ const nutrientSchema = fields.nutrients.shape.kcal;
 const weightSchema = z.number().positive().nullable();
 
 const createKey = (name: string): string =>
-  splitWords(name)
+  splitAsciiWords(name)
     .join('_')
     .replace(/^[\d_]+/, '')
     .slice(0, MAX_KEY_LENGTH);

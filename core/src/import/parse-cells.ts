@@ -5,7 +5,7 @@ import { DEFAULT_ART, normalizeDraft, type RecipeDraft } from '../editor/draft';
 import { hashText } from '../random';
 import { documentIdSchema, type LocalizedText } from '../schemas/common';
 import { DEFAULT_RECIPE_FACTS, type RecipeFacts } from '../schemas/recipe-facts';
-import { localizeText, normalizeText, splitWords } from '../text';
+import { localizeText, splitAsciiWords } from '../text';
 import type { RecipeCells, ValueField } from './cells';
 import { parseIngredients, parseSteps, readTexts } from './parse-texts';
 import {
@@ -38,9 +38,9 @@ type DraftValues = Omit<
 
 /** The same recipe gets the same id in every import, whatever the file's name or layout. */
 const createRecipeId = (prefix: string, title: string, identity: string): string => {
-  const slug = splitWords(title).join('-').slice(0, MAX_SLUG_LENGTH);
+  const slug = splitAsciiWords(title).join('-').slice(0, MAX_SLUG_LENGTH);
   // A title in a non-Latin script has an empty slug.
-  const hash = hashText(`${slug || title} ${normalizeText(identity)}`).toString(36);
+  const hash = hashText(`${slug || title} ${splitAsciiWords(identity).join(' ')}`).toString(36);
   return `${prefix.toLowerCase()}-${slug}-${hash}`;
 };
 

@@ -2,7 +2,9 @@ import memoize from 'lodash/memoize.js';
 import MiniSearch, { type Query } from 'minisearch';
 import { COUNTRY_NAMES } from '../countries';
 import { type Dictionary, isFamilyMember, listEntryNames } from '../dictionary';
+import type { DishType } from '../schemas/common';
 import type { RecipeCard } from '../schemas/recipe';
+import type { Frequency } from '../schemas/recipe-facts';
 import { SIGNATURE_DISH_IDS } from '../signature-dishes';
 import { splitWords, stemWord } from '../text';
 import { toPhoneticKey } from './phonetic';
@@ -10,10 +12,23 @@ import { toPhoneticKey } from './phonetic';
 export const MAX_QUERY_LENGTH = 80;
 
 const STOP_WORDS = new Set(
-  splitWords('a au aux avec d de des du en et l la le les and in of with'),
+  splitWords('a au aux avec d de des du en et l la le les and in of with و مع في'),
 );
-const FIELD_BOOSTS = { title: 8, aliases: 5, country: 3, ingredients: 1 };
+const FIELD_BOOSTS = { title: 8, aliases: 5, country: 3, type: 2, ingredients: 1 };
 const SIGNATURE_BOOST = 1.5;
+/** Small enough to reorder only results that match about equally well. */
+const FREQUENCY_BOOSTS: Record<Frequency, number> = {
+  everyday: 1.1,
+  sometimes: 1,
+  regional: 0.95,
+  rare: 0.9,
+};
+/** The types that cooks search for by name. */
+const TYPE_NAMES: Partial<Record<DishType, string>> = {
+  soup: 'soupe soup',
+  dessert: 'dessert',
+  drink: 'boisson drink',
+};
 const MAX_EDITS_PER_LETTER = 0.2;
 const NAME_FIELDS = ['title', 'aliases'];
 /** Keeps phonetic keys apart from spelled words in the one index. */
@@ -87,7 +102,9 @@ export const createRecipeSearch = (dictionary: Dictionary): RecipeSearch => {
     processTerm: (term) => term,
     searchOptions: {
       boost: FIELD_BOOSTS,
-      boostDocument: (id) => (SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_BOOST : 1),
+      boostDocument: (id) =>
+        (SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_BOOST : 1) *
+        FREQUENCY_BOOSTS[cardsById.get(id)?.frequency ?? 'sometimes'],
     },
   });
 
@@ -100,6 +117,7 @@ export const createRecipeSearch = (dictionary: Dictionary): RecipeSearch => {
           title: getNameTerms([card.title.fr, card.title.en]),
           aliases: getNameTerms(card.aliases),
           country: getCountryTerms(card.country),
+          type: TYPE_NAMES[card.dish_type],
           ingredients: card.ingredient_keys.map(getIngredientTerms).join(' '),
         });
       }

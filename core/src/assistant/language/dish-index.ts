@@ -68,7 +68,8 @@ export const createDishIndex = (cards: RecipeCard[]): DishIndex => {
   };
 
   for (const card of cards) {
-    const names = [card.title.fr, card.title.en, ...card.aliases].map(parseName);
+    const aliases = card.aliases.map(parseName).filter(({ tokens }) => tokens.length > 0);
+    const names = [parseName(card.title.fr), parseName(card.title.en), ...aliases];
     const nameKeys = names.map(({ nameKey }) => nameKey);
     namesById.set(card.id, {
       wordKeys: new Set(names.flatMap(({ wordKeys }) => wordKeys)),

@@ -1,4 +1,4 @@
-import { splitWords } from '../../text';
+import { splitAsciiWords } from '../../text';
 import { IDIOM_REWRITES } from '../vocabulary/idioms';
 import { ABBREVIATIONS, ACCENT_REWRITES, CONTEXT_REWRITES } from '../vocabulary/spellings';
 import { STOP_WORDS } from '../vocabulary/stop-words';
@@ -29,8 +29,9 @@ const rewriteInContext = createRewriter(CONTEXT_REWRITES);
 
 const toStandardForm = (word: string): string => STANDARD_FORMS.get(word) ?? word;
 
+/** Other scripts are dropped: reading an Arabic food without the "no" before it would invert a request. */
 const expandAbbreviations = (clause: string): string =>
-  splitWords(clause).map(toStandardForm).join(' ');
+  splitAsciiWords(clause).map(toStandardForm).join(' ');
 
 /** Splits `text` into normalised words in standard spelling, with `BOUNDARY` between clauses. */
 export const tokenizeText = (text: string): string[] => {
