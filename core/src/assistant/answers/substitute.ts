@@ -1,5 +1,5 @@
 import type { Ingredient } from '../../schemas/dictionary';
-import { listSubstitutes } from '../../substitutes';
+import { getPrecooking, listSubstitutes } from '../../substitutes';
 import { listNamedFoods } from '../knowledge/entry-foods';
 import { renderEntry } from '../knowledge/render-entry';
 import { addRefusals, type Food, listTypicalMembers } from '../language/foods';
@@ -106,6 +106,19 @@ const listFoodSubstitutes = (
   );
 };
 
+const describePrecooking = (substitute: Ingredient, food: Food, turn: Turn): string | undefined => {
+  const { texts } = turn;
+  const precooking = listTypicalMembers(food)
+    .map((original) => getPrecooking(substitute, original))
+    .find(Boolean);
+  if (!precooking) return undefined;
+  const { minutes, instructions } = precooking;
+  return joinSentences(
+    texts.cookFirst(formatName(substitute.name, turn)),
+    instructions ? formatName(instructions, turn) : texts.minimumCooking(minutes),
+  );
+};
+
 /** A written entry gives amounts and method, so it comes before the dictionary's list. */
 const describeSubstitutes = (food: Food, turn: Turn): string => {
   const { index, message, texts } = turn;
@@ -117,12 +130,13 @@ const describeSubstitutes = (food: Food, turn: Turn): string => {
   );
   if (match) return renderEntry(match.entry, turn);
   const label = formatName(food.ingredient?.name ?? food.label, turn);
-  const names = listFoodSubstitutes(food, turn)
-    .slice(0, MAX_SUBSTITUTE_COUNT)
-    .map(({ name }) => name);
-  return names.length > 0
-    ? texts.substitutes(label, formatNames(names, turn, texts.or))
-    : texts.noSubstitute(label);
+  const substitutes = listFoodSubstitutes(food, turn).slice(0, MAX_SUBSTITUTE_COUNT);
+  if (substitutes.length === 0) return texts.noSubstitute(label);
+  const names = substitutes.map(({ name }) => name);
+  return joinSentences(
+    texts.substitutes(label, formatNames(names, turn, texts.or)),
+    ...substitutes.map((substitute) => describePrecooking(substitute, food, turn)),
+  );
 };
 
 export const answerSubstitute = (turn: Turn): Reply | undefined => {

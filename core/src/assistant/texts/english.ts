@@ -135,6 +135,8 @@ export const ENGLISH_TEXTS: Texts = {
   openRecipe: 'Open the recipe to follow the steps.',
 
   substitutes: (food, substitutes) => `Instead of ${food}, use ${substitutes}.`,
+  cookFirst: (food) => `Cook the ${food} first.`,
+  minimumCooking: (minutes) => `Allow at least ${minutes} min.`,
   noSubstitute: (food) => `I don’t know a good substitute for ${food} that suits your household.`,
   // biome-ignore format: a lookup table reads better as a paragraph
   foodKinds: {

@@ -159,6 +159,8 @@ export const FRENCH_TEXTS = {
 
   substitutes: (food: string, substitutes: string): string =>
     `Pour remplacer «\u00a0${food}\u00a0», prenez\u00a0: ${substitutes}.`,
+  cookFirst: (food: string): string => `Faites d’abord cuire «\u00a0${food}\u00a0».`,
+  minimumCooking: (minutes: number): string => `Comptez au moins ${minutes}\u00a0min.`,
   noSubstitute: (food: string): string =>
     `Je ne connais pas de bon remplaçant pour «\u00a0${food}\u00a0» qui convienne à votre foyer.`,
   // biome-ignore format: a lookup table reads better as a paragraph

@@ -95,6 +95,10 @@ export const foodMessages = defineMessages({
       unchecked: 'Non vérifié pour le régime ({{ingredients}})',
       uncheckedTitle: 'À vérifier pour votre régime',
     },
+    cookFirst: {
+      title: '{{name}} : à cuire d’abord',
+      minimum: 'Comptez au moins {{minutes}} min.',
+    },
     ramadanMeals: {
       breakfast: 'Avant l’aube',
       dinner: 'Rupture du jeûne',
@@ -193,6 +197,10 @@ export const foodMessages = defineMessages({
       planAnyway: 'Plan it anyway',
       unchecked: 'Not checked for diet ({{ingredients}})',
       uncheckedTitle: 'Check it against your diet',
+    },
+    cookFirst: {
+      title: '{{name}}: cook it first',
+      minimum: 'Allow at least {{minutes}} min.',
     },
     ramadanMeals: {
       breakfast: 'Pre-dawn meal',
