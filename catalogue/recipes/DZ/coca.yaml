@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Faites confire oignons, poivrons et tomates salés 25 min dans un filet d’huile, jusqu’à ce qu’il ne reste aucun jus. Laissez refroidir.
     en: Stew the salted onions, peppers and tomatoes in a dash of the oil for 25 min, until no juice remains. Leave to cool.
-  - fr: Pendant ce temps, sablez la farine, la levure chimique et le sel avec le reste d’huile, liez avec l’eau et laissez reposer 20 min.
+  - fr: Pendant ce temps, sablez la farine, la levure chimique et du sel avec le reste d’huile, liez avec l’eau et laissez reposer 20 min.
     en: Meanwhile, rub the remaining oil into the flour, baking powder and salt, bind with the water and rest for 20 min.
   - fr: Étalez sur 3 mm, découpez des ronds de 12 cm, garnissez, pliez et soudez à la fourchette.
     en: Roll to 3 mm, cut 12 cm rounds, fill, fold and seal with a fork.

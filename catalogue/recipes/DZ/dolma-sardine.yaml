@@ -29,7 +29,7 @@ ingredients:
 steps:
   - fr: Précuisez le riz 10 min à l’eau. Écaillez les sardines, levez les filets et hachez-les au couteau.
     en: Parboil the rice for 10 min. Scale and fillet the sardines and chop them with a knife.
-  - fr: Liez poisson et riz avec l’œuf, le persil, le sel et la moitié de l’ail et du cumin. Formez des boulettes, mains mouillées.
+  - fr: Liez poisson et riz avec l’œuf, le persil, du sel et la moitié de l’ail et du cumin. Formez des boulettes, mains mouillées.
     en: Bind the fish and rice with the egg, parsley, salt and half the garlic and cumin. Form balls with wet hands.
   - fr: Cuisez 10 min les tomates dans l’huile avec la harissa, le laurier et le reste d’ail et de cumin. Allongez avec l’eau et salez.
     en: Cook the tomatoes in the oil for 10 min with the harissa, bay leaf and remaining garlic and cumin. Thin with the water and add salt.

@@ -31,7 +31,7 @@ ingredients:
 steps:
   - fr: Coupez les courgettes en gros tronçons et creusez-les en gardant un fond.
     en: Cut the courgettes into thick lengths and hollow them, leaving a base.
-  - fr: Mêlez le bœuf haché, le riz rincé, l’œuf, le persil, un quart des oignons, la moitié de la cannelle et le sel. Farcissez sans tasser et roulez le surplus en boulettes.
+  - fr: Mêlez le bœuf haché, le riz rincé, l’œuf, le persil, un quart des oignons, la moitié de la cannelle et du sel. Farcissez sans tasser et roulez le surplus en boulettes.
     en: Mix the minced beef, rinsed rice, egg, parsley, a quarter of the onions, half the cinnamon and salt. Stuff loosely and roll any surplus into balls.
   - fr: Faites suer le reste des oignons 5 min dans le smen avec le reste de cannelle, salez, versez l’eau et portez à ébullition.
     en: Sweat the remaining onions in the smen for 5 min with the rest of the cinnamon, season, add the water and bring to the boil.

@@ -24,7 +24,7 @@ ingredients:
   - 1 tsp salt | pour la pâte | for the dough
   - 0.5 tsp salt | pour la farce | for the filling
 steps:
-  - fr: Pétrissez 10 min la semoule, l’huile, l’eau et le sel, puis couvrez.
+  - fr: Pétrissez 10 min la semoule, l’huile, l’eau et du sel, puis couvrez.
     en: Knead the semolina, oil, water and salt for 10 min, then cover.
   - fr: Faites fondre la graisse de mouton et cuisez-y 15 min oignons, carotte, piments, concentré de tomate, ras el-hanout et sel.
     en: Melt the lamb fat and cook the onions, carrot, chillies, tomato purée, ras el hanout and salt in it for 15 min.

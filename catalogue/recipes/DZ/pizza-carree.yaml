@@ -25,9 +25,9 @@ ingredients:
   - 1 tsp salt | pour la pâte | for the dough
   - 0.25 tsp salt | pour la sauce | for the sauce
 steps:
-  - fr: Battez 8 min la farine, la semoule, la levure, l’eau, la moitié de l’huile et le sel en une pâte collante. Faites lever 1 h.
+  - fr: Battez 8 min la farine, la semoule, la levure, l’eau, la moitié de l’huile et du sel en une pâte collante. Faites lever 1 h.
     en: Beat the flour, semolina, yeast, water, half the oil and salt for 8 min into a sticky dough. Let it rise for 1 h.
-  - fr: Pendant ce temps, réduisez les tomates écrasées 15 min avec l’ail, la harissa, l’origan et le sel.
+  - fr: Pendant ce temps, réduisez les tomates écrasées 15 min avec l’ail, la harissa, l’origan et du sel.
     en: Meanwhile, reduce the crushed tomatoes for 15 min with the garlic, harissa, oregano and salt.
   - fr: Étirez la pâte sur une plaque enduite du reste d’huile, nappez de sauce jusqu’aux bords et attendez 15 min.
     en: Stretch the dough over a tray coated with the remaining oil, spread sauce right to the edges and wait 15 min.

@@ -32,7 +32,7 @@ steps:
     en: Knead the semolina, flour and salt with a little under half their weight of water, to make a very firm dough. Cover and wait 30 min.
   - fr: Abaissez-la en bandes de 1 mm en poudrant de fécule, laissez sécher 15 min, puis taillez des nouilles aussi fines que possible.
     en: Roll it into 1 mm sheets, dusting with cornflour, dry them for 15 min, then cut the finest noodles you can.
-  - fr: Faites revenir le poulet 10 min à feu doux dans la moitié de l’huile avec les oignons, la cannelle, le poivre et le sel. Couvrez largement d’eau et cuisez 20 min.
+  - fr: Faites revenir le poulet 10 min à feu doux dans la moitié de l’huile avec les oignons, la cannelle, le poivre et du sel. Couvrez largement d’eau et cuisez 20 min.
     en: Turn the chicken over low heat for 10 min in half the oil with the onions, cinnamon, pepper and salt. Cover well with water and cook for 20 min.
   - fr: Ajoutez navets et pois chiches et poursuivez 25 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the turnips and chickpeas and carry on for 25 min, until the chicken juices run clear.

@@ -27,7 +27,7 @@ ingredients:
 steps:
   - fr: Prenez la moitié des oignons, des tomates, du paprika et de l’huile et faites-les fondre 8 min. Ajoutez carottes, eau et sel et laissez bouillir 15 min.
     en: Take half the onions, tomatoes, paprika and oil and cook them down for 8 min. Add the carrots, water and salt and boil for 15 min.
-  - fr: Pendant ce temps, mélangez l’autre moitié à la semoule avec la menthe, la coriandre et le sel. Humectez de sauce jusqu’à ce que la masse se tienne.
+  - fr: Pendant ce temps, mélangez l’autre moitié à la semoule avec la menthe, la coriandre et du sel. Humectez de sauce jusqu’à ce que la masse se tienne.
     en: Meanwhile, mix the other half into the semolina with the mint, coriander and salt. Dampen with sauce until it holds together.
   - fr: Pressez fermement des boulettes ovales de 5 cm et descendez-les dans la sauce frémissante.
     en: Press firmly into oval 5 cm dumplings and lower them into the simmering sauce.

@@ -27,7 +27,7 @@ ingredients:
   - 1.5 tsp salt | pour le bouillon | for the broth
   - 0.5 tsp salt | pour les boulettes | for the meatballs
 steps:
-  - fr: Étuvez le poulet 10 min dans le smen avec les oignons, la cannelle, la moitié du poivre et le sel. Ajoutez l’eau et cuisez 35 min.
+  - fr: Étuvez le poulet 10 min dans le smen avec les oignons, la cannelle, la moitié du poivre et du sel. Ajoutez l’eau et cuisez 35 min.
     en: Stew the chicken in the smen for 10 min with the onions, cinnamon, half the pepper and salt. Add the water and cook for 35 min.
   - fr: Pendant ce temps, enrobez les langues d’oiseau d’huile et cuisez-les 30 min à la vapeur, en les aspergeant d’eau à mi-cuisson. Faites durcir les œufs à côté.
     en: Meanwhile, coat the orzo in the oil and steam it for 30 min, sprinkling with water halfway. Hard-boil the eggs alongside.

@@ -26,7 +26,7 @@ ingredients:
   - 1 tsp salt | pour la pâte | for the dough
   - 1.5 tsp salt | pour le bouillon | for the broth
 steps:
-  - fr: Faites une pâte dure avec la semoule, le sel et un peu moins de la moitié de son poids d’eau. Après 30 min de repos, laminez-la à 1 mm avec la fécule, taillez des carrés de 1 cm et étalez-les sur un drap.
+  - fr: Faites une pâte dure avec la semoule, du sel et un peu moins de la moitié de son poids d’eau. Après 30 min de repos, laminez-la à 1 mm avec la fécule, taillez des carrés de 1 cm et étalez-les sur un drap.
     en: Make a stiff dough from the semolina, salt and a little under half its weight of water. After a 30 min rest, roll it to 1 mm with the cornflour, cut 1 cm squares and spread them on a cloth.
   - fr: Faites revenir l’agneau 10 min dans le smen avec oignons, cannelle, poivre blanc et sel. Couvrez d’eau de trois doigts et laissez mijoter 1 h 20, en ajoutant les pois chiches vers la fin.
     en: Fry the lamb in the smen for 10 min with the onions, cinnamon, white pepper and salt. Cover with water by three fingers and simmer for 1 h 20, adding the chickpeas near the end.

@@ -23,7 +23,7 @@ ingredients:
   - 0.75 tsp salt | pour la pâte | for the dough
   - 0.5 tsp salt | pour la sauce | for the sauce
 steps:
-  - fr: Pétrissez la semoule avec l’eau et le sel. Étalez en galettes de 3 mm et cuisez-les 3 min par face sur une poêle sèche bien chaude.
+  - fr: Pétrissez la semoule avec l’eau et du sel. Étalez en galettes de 3 mm et cuisez-les 3 min par face sur une poêle sèche bien chaude.
     en: Knead the semolina with the water and salt. Roll into 3 mm rounds and cook for 3 min a side in a hot dry pan.
   - fr: Faites bouillir tomates et piments 10 min. Pelez les tomates et gardez l’eau de cuisson.
     en: Boil the tomatoes and chillies for 10 min. Skin the tomatoes and keep the cooking water.

@@ -27,7 +27,7 @@ ingredients:
 steps:
   - fr: Dorez l’oignon 6 min dans l’huile avec le fenugrec. Ajoutez concentré de tomate, curcuma, piment, lentilles et eau, et cuisez 35 min.
     en: Brown the onion in the oil with the fenugreek for 6 min. Add the tomato purée, turmeric, chilli powder, lentils and water, and cook for 35 min.
-  - fr: Pendant ce temps, faites une pâte dure avec la farine, le sel et la moitié de son poids d’eau. Laissez-la 15 min, abaissez-la, farinez-la, pliez-la et tranchez-la en rubans courts.
+  - fr: Pendant ce temps, faites une pâte dure avec la farine, du sel et la moitié de son poids d’eau. Laissez-la 15 min, abaissez-la, farinez-la, pliez-la et tranchez-la en rubans courts.
     en: Meanwhile, make a stiff dough with the flour, salt and half its weight of water. Rest it for 15 min, roll it out, flour it, fold it and slice into short ribbons.
   - fr: Salez le bouillon, ajoutez les pois chiches et secouez-y les rubans. Faites bouillir 8 min, jusqu’à ce qu’ils remontent et l’épaississent.
     en: Season the broth, add the chickpeas and shake in the ribbons. Boil for 8 min, until they rise and thicken it.

@@ -29,7 +29,7 @@ ingredients:
 steps:
   - fr: Faites revenir l’agneau et les oignons 12 min dans la moitié de l’huile, ajoutez concentré de tomate, baharat, sel et eau, et laissez mijoter 1 h.
     en: Fry the lamb and onions in half the oil for 12 min, add the tomato purée, baharat, salt and water, and simmer for 1 h.
-  - fr: Pendant ce temps, pétrissez la farine avec le sel et un peu moins de la moitié de son poids d’eau, en pâte très ferme. Après 30 min, laminez-la en la poudrant de fécule et coupez-la en fils aussi fins que possible.
+  - fr: Pendant ce temps, pétrissez la farine avec du sel et un peu moins de la moitié de son poids d’eau, en pâte très ferme. Après 30 min, laminez-la en la poudrant de fécule et coupez-la en fils aussi fins que possible.
     en: Meanwhile, knead the flour with salt and a little under half its weight of water to a very stiff dough. After 30 min, run it through a pasta machine, dusting with the cornflour, and cut into the finest threads you can.
   - fr: Ajoutez potiron et pois chiches à la sauce. Enrobez les nouilles du reste d’huile et cuisez-les 30 min à la vapeur au-dessus, en les démêlant à mi-cuisson.
     en: Add the pumpkin and chickpeas to the sauce. Toss the noodles in the remaining oil and steam above it for 30 min, untangling them halfway.

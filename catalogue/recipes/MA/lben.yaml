@@ -7,7 +7,7 @@ type: drink
 servings: 4
 minutes: 5
 frequency: everyday
-occasions: [friday, suhoor]
+occasions: [suhoor]
 keeps: 2
 art: {vessel: glass, plating: pool, sauce: frothy white, toppings: []}
 ingredients:

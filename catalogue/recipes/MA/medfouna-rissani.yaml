@@ -27,9 +27,9 @@ ingredients:
   - 1 tsp salt | pour la pâte | for the dough
   - 0.75 tsp salt | pour la farce | for the filling
 steps:
-  - fr: Pétrissez 10 min la farine, la levure, l’eau et le sel. Laissez lever 45 min sous un linge.
+  - fr: Pétrissez 10 min la farine, la levure, l’eau et du sel. Laissez lever 45 min sous un linge.
     en: Knead the flour, yeast, water and salt for 10 min. Leave to rise under a cloth for 45 min.
-  - fr: Pendant ce temps, mélangez le bœuf cru, les oignons, le persil, les amandes, le cumin, le paprika, le ras el-hanout, l’huile et le sel.
+  - fr: Pendant ce temps, mélangez le bœuf cru, les oignons, le persil, les amandes, le cumin, le paprika, le ras el-hanout, l’huile et du sel.
     en: Meanwhile, mix the raw beef, onions, parsley, almonds, cumin, paprika, ras el hanout, oil and salt.
   - fr: Abaissez la moitié de la pâte en grand disque sur une plaque, étalez la farce, couvrez de l’autre moitié et soudez le bord. Piquez le dessus.
     en: Roll half the dough into a large disc on a tray, spread on the filling, cover with the other half and seal the edge. Prick the top.

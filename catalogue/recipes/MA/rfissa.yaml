@@ -36,11 +36,11 @@ ingredients:
   - 1.5 tsp salt | pour le bouillon | for the broth
   - 1 tsp salt | pour la pâte | for the dough
 steps:
-  - fr: Faites revenir 15 min le poulet et les oignons dans un tiers de l’huile avec le ras el-hanout, le gingembre, le curcuma, le poivre, le safran et le sel.
+  - fr: Faites revenir 15 min le poulet et les oignons dans un tiers de l’huile avec le ras el-hanout, le gingembre, le curcuma, le poivre, le safran et du sel.
     en: Fry the chicken and onions for 15 min in a third of the oil with the ras el hanout, ginger, turmeric, pepper, saffron and salt.
   - fr: Ajoutez l’eau, les lentilles, le fenugrec et la coriandre. Laissez mijoter 1 h à couvert, jusqu’à ce que le jus du poulet soit clair ; le bouillon doit rester abondant.
     en: Add the water, lentils, fenugreek and coriander. Simmer, covered, for 1 h, until the chicken juices run clear; there should still be plenty of broth.
-  - fr: Pendant ce temps, pétrissez 10 min la farine et la semoule avec le sel et un peu plus de la moitié de leur poids d’eau tiède, pour une pâte très souple. Formez des boules grosses comme un œuf, huilez-les et laissez reposer 20 min.
+  - fr: Pendant ce temps, pétrissez 10 min la farine et la semoule avec du sel et un peu plus de la moitié de leur poids d’eau tiède, pour une pâte très souple. Formez des boules grosses comme un œuf, huilez-les et laissez reposer 20 min.
     en: Meanwhile, knead the flour and semolina for 10 min with salt and a little over half their weight of warm water, to make a very supple dough. Shape egg-sized balls, oil them and rest for 20 min.
   - fr: Étirez chaque boule à la main huilée jusqu’à la transparence, pliez-la en carré et cuisez-la 2 min par face dans une poêle chaude. Déchirez en lanières.
     en: Stretch each ball with oiled hands until see-through, fold into a square and cook in a hot pan for 2 min a side. Tear into strips.

@@ -26,7 +26,7 @@ ingredients:
   - 1 tsp salt | pour la pâte | for the dough
   - 0.5 tsp salt | pour la farce | for the filling
 steps:
-  - fr: Pétrissez 10 min la farine, la semoule, l’eau et le sel. Partagez en petites boules huilées et couvrez-les 25 min.
+  - fr: Pétrissez 10 min la farine, la semoule, l’eau et du sel. Partagez en petites boules huilées et couvrez-les 25 min.
     en: Knead the flour, semolina, water and salt for 10 min. Divide into small oiled balls and leave, covered, for 25 min.
   - fr: Pendant ce temps, faites perdre leur eau aux oignons 8 min à la poêle. Une fois froids, mêlez-les à la graisse de mouton, au persil, au paprika et au cumin, et salez.
     en: Meanwhile, cook the moisture out of the onions in a pan for 8 min. Once cold, mix with the lamb fat, parsley, paprika, cumin and salt.

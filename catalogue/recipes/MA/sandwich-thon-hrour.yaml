@@ -15,7 +15,7 @@ ingredients:
   - 420 g round_bread
   - 2 tin tinned_tuna
   - 1 tomato
-  - 1 tbsp harissa
+  - 1 tbsp harissa optional
   - 4 processed_cheese
   - 40 g green_olives optional | dénoyautées | pitted
 steps:

@@ -27,9 +27,9 @@ ingredients:
   - 0.5 tsp salt | pour la sauce | for the sauce
   - 0.5 tsp salt | pour les boulettes | for the meatballs
 steps:
-  - fr: Faites réduire les tomates 10 min à feu moyen dans une sauteuse avec l’huile, l’ail, le sel et la moitié du paprika et du cumin.
+  - fr: Faites réduire les tomates 10 min à feu moyen dans une sauteuse avec l’huile, l’ail, du sel et la moitié du paprika et du cumin.
     en: Cook down the tomatoes for 10 min in a sauté pan over medium heat with the oil, garlic, salt and half the paprika and cumin.
-  - fr: Pendant ce temps, pétrissez le bœuf haché avec l’oignon, le persil, la coriandre, le reste des épices et le sel. Roulez des boulettes de la taille d’une cerise.
+  - fr: Pendant ce temps, pétrissez le bœuf haché avec l’oignon, le persil, la coriandre, le reste des épices et du sel. Roulez des boulettes de la taille d’une cerise.
     en: Meanwhile, knead the minced beef with the onion, parsley, coriander, the remaining spices and salt. Roll cherry-sized balls.
   - fr: Déposez-les dans la sauce, couvrez et laissez cuire 8 min en les retournant à mi-cuisson.
     en: Drop them into the sauce, cover and cook for 8 min, turning them halfway.

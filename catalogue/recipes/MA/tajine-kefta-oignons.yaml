@@ -26,7 +26,7 @@ ingredients:
   - 0.5 tsp salt | pour la sauce | for the sauce
   - 0.75 tsp salt | pour les boulettes | for the meatballs
 steps:
-  - fr: Faites mijoter les oignons 15 min à couvert avec le beurre, l’eau, le gingembre, le curcuma et le sel.
+  - fr: Faites mijoter les oignons 15 min à couvert avec le beurre, l’eau, le gingembre, le curcuma et du sel.
     en: Simmer the onions, covered, for 15 min with the butter, water, ginger, turmeric and salt.
   - fr: Pendant ce temps, assaisonnez l’agneau haché de cumin, de sel et de la moitié de la coriandre, et façonnez de petites boulettes.
     en: Meanwhile, season the minced lamb with the cumin, salt and half the coriander, and shape small meatballs.

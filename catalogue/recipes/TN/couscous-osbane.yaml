@@ -32,9 +32,9 @@ ingredients:
 steps:
   - fr: Blanchissez les tripes 10 min. Taillez des morceaux grands comme la main, cousez-les en poches et hachez les chutes.
     en: Blanch the tripe for 10 min. Cut hand-sized pieces, sew them into pouches and chop the trimmings.
-  - fr: Mêlez ces chutes au foie, aux blettes, au persil, au riz cru, au tabil, à la menthe séchée, à la harissa, au sel et à la moitié des oignons et de l’huile. Remplissez aux trois quarts, cousez et piquez.
+  - fr: Mêlez ces chutes au foie, aux blettes, au persil, au riz cru, au tabil, à la menthe séchée, à la harissa, à du sel et à la moitié des oignons et de l’huile. Remplissez aux trois quarts, cousez et piquez.
     en: Mix the trimmings with the liver, chard, parsley, raw rice, tabil, dried mint, harissa, salt and half the onions and oil. Fill three quarters full, sew up and prick.
-  - fr: Faites revenir 6 min le reste d’oignon et d’huile avec le concentré de tomate. Ajoutez l’eau, le sel et, à l’ébullition, les poches. Laissez frémir 1 h 45.
+  - fr: Faites revenir 6 min le reste d’oignon et d’huile avec le concentré de tomate. Ajoutez l’eau, du sel et, à l’ébullition, les poches. Laissez frémir 1 h 45.
     en: Fry the remaining onion and oil with the tomato purée for 6 min. Add the water, salt and, once boiling, the pouches. Simmer for 1 h 45.
   - fr: Posez le couscous humecté sur la marmite pour 35 min, jusqu’à ce qu’il soit gonflé et la panse tendre.
     en: Set the dampened couscous over the pot for 35 min, until it is swollen and the tripe tender.

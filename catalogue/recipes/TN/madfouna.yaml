@@ -36,7 +36,7 @@ steps:
     en: Dry out the chard in a pot for 15 min, then add the oil and stir over low heat for 25 min, until nearly black but not burnt.
   - fr: Pendant ce temps, faites bouillir fort les haricots et le pied de bœuf 10 min, puis égouttez-les.
     en: Meanwhile, boil the beans and cow foot hard for 10 min, then drain.
-  - fr: Mettez-les sur les blettes avec le bœuf, l’oignon, l’ail, le tabil et l’eau. Couvrez et laissez confire 3 h.
-    en: Put them on the chard with the beef, onion, garlic, tabil and water. Cover and cook very slowly for 3 h.
+  - fr: Mettez les haricots et le pied sur les blettes avec le bœuf, l’oignon, l’ail, le tabil et l’eau. Couvrez et laissez confire 3 h.
+    en: Put the beans and cow foot on the chard with the beef, onion, garlic, tabil and water. Cover and cook very slowly for 3 h.
   - fr: Salez, ajoutez la menthe séchée et la cannelle, réduisez 10 min et servez avec la baguette.
     en: Season, add the dried mint and cinnamon, reduce for 10 min and serve with the baguette.
