@@ -24,7 +24,7 @@ ingredients:
 steps:
   - fr: Enrobez le bœuf de moutarde, d’ail, de jus de citron, de sel et de la moitié de l’huile. Laissez-le 25 min au frais, le temps de faire les braises.
     en: Coat the beef with the mustard, garlic, lemon juice, salt and half the oil. Chill for 25 min, while the coals burn down.
-  - fr: Pelez les bananes vertes, huilez-les et grillez-les 20 min sur le bord du feu, jusqu’à ce qu’elles soient croûtées dehors et tendres dedans.
+  - fr: Pelez les bananes vertes, huilez-les et grillez-les 20 min sur le bord du feu, jusqu’à ce qu’elles soient dorées dehors et tendres dedans.
     en: Peel the green bananas, oil them and grill at the edge of the fire for 20 min, until crusted outside and soft within.
   - fr: Embrochez la viande en intercalant des pétales d’oignon et grillez 10 min au centre, par quarts de tour.
     en: Skewer the meat with petals of onion in between and grill in the centre for 10 min, a quarter turn at a time.

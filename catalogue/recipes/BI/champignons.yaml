@@ -17,7 +17,7 @@ ingredients:
   - 1 tomato | hachée | chopped
   - 3 tbsp palm_oil
   - 1 bird_chilli optional
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ubugali | for the ubugali
   - 340 g cassava_flour for_starch
   - salt
 steps:

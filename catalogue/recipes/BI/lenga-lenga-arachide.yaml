@@ -18,7 +18,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 80 g peanut_flour
   - 250 ml water
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour le kawunga | for the kawunga
   - 330 g maize_flour for_starch
   - salt
 steps:

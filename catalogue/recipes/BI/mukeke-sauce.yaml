@@ -20,7 +20,7 @@ ingredients:
   - 5 tomato | râpées | grated
   - 250 ml water
   - 1 bird_chilli optional
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ubugali | for the ubugali
   - 320 g cassava_flour for_starch
   - salt
 steps:

@@ -19,7 +19,7 @@ ingredients:
   - 2 tin tinned_kidney_beans | ou haricots cuits la veille | or beans cooked the day before
   - 300 ml water
   - 250 g amaranth_leaves | ciselées | shredded
-  - 750 ml water for_starch
+  - 750 ml water for_starch | pour l’ubugari | for the ubugari
   - 300 g cassava_flour for_starch
   - salt
 steps:

@@ -15,7 +15,7 @@ art: {vessel: calabash, plating: beside, base: ball brown, sauce: creamy tan, to
 ingredients:
   - 250 g dried_beef
   - 800 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 1 onion | haché | chopped
   - 2 tbsp ghee
   - 2 tomato | hachées | chopped

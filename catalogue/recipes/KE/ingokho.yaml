@@ -18,7 +18,7 @@ art: {vessel: calabash, plating: beside, base: ball, sauce: clear caramel, toppi
 ingredients:
   - 1.2 kg chicken | fermier, ouvert à plat | free-range, spatchcocked
   - 500 ml water
-  - 900 ml water for_starch
+  - 900 ml water for_starch | pour l’ugali | for the ugali
   - 1 pinch bicarbonate | à la place du sel de cendre | in place of ash lye
   - 1 tbsp vegetable_oil
   - 5 spring_onion | émincés | sliced

@@ -18,7 +18,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 3 tbsp peanut_paste
   - 150 ml milk
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 320 g maize_flour for_starch
   - salt
 steps:

@@ -17,7 +17,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 1 tomato | hachée | chopped
   - 100 ml cream
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 320 g maize_flour for_starch
   - salt
 steps:

@@ -21,7 +21,7 @@ ingredients:
   - 3 tomato | hachées | chopped
   - 1 green_pepper | en dés | diced
   - 1 tsp curry_powder
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 320 g maize_flour for_starch
   - salt
 steps:

@@ -16,7 +16,7 @@ ingredients:
   - 900 g goat | en petits morceaux | in small pieces
   - 4 clove garlic | pilé | crushed
   - 400 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 2 tbsp vegetable_oil
   - 2 red_onion | émincés | sliced
   - 2 green_chilli optional | émincés | sliced

@@ -14,7 +14,7 @@ art: {vessel: enamel, plating: beside, base: ball brown, sauce: okra dark_green}
 ingredients:
   - 400 g jute_leaves | hachées | chopped
   - 270 ml water
-  - 830 ml water for_starch
+  - 830 ml water for_starch | pour l’ugali | for the ugali
   - 1 pinch bicarbonate | à la place du sel de cendre | in place of ash lye
   - 150 ml milk
   - 1 tbsp ghee

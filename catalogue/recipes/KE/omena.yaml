@@ -17,7 +17,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 3 tomato | hachées | chopped
   - 150 ml milk
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ugali | for the ugali
   - 340 g maize_flour for_starch
   - salt
 steps:

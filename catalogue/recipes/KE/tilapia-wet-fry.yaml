@@ -20,12 +20,12 @@ ingredients:
   - 3 clove garlic | pilé | crushed
   - 5 tomato | hachées | chopped
   - 150 ml water
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ugali | for the ugali
   - 340 g maize_flour for_starch
   - 0.5 bunch fresh_coriander
   - salt
 steps:
-  - fr: Incisez, salez et séchez bien les tilapias. Faites-les frire dans l’huile 5 min de chaque côté par fournée, jusqu’à ce que la peau soit rigide.
+  - fr: Incisez, salez et séchez bien les tilapias. Faites-les frire dans l’huile 5 min par face et par fournée, jusqu’à ce que la peau soit rigide.
     en: Slash, salt and thoroughly dry the tilapia. Fry in the oil for 5 min on each side per batch, until the skin is rigid.
   - fr: Dans un peu de cette huile, cuisez les oignons, l’ail et les tomates 10 min, puis détendez avec l’eau et salez.
     en: In a little of that oil, cook the onions, garlic and tomatoes for 10 min, then loosen with the water and season.

@@ -12,7 +12,7 @@ goes_with: [ke-terere]
 starch: {side: ke-ugali, dish: {fr: Œufs brouillés à la tomate, en: Tomato-scrambled eggs}, alternatives: [ke-chapati-nature, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: minced gold, toppings: [tomato], finish: herbs}
 ingredients:
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 320 g maize_flour for_starch
   - 1 red_onion | haché | chopped
   - 1.5 tbsp vegetable_oil

@@ -12,7 +12,7 @@ keeps: 1
 starch: {side: ke-ugali, dish: {fr: Sukuma wiki, en: Sukuma wiki}, alternatives: [ke-ugali-wa-wimbi, ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy green, toppings: [tomato]}
 ingredients:
-  - 900 ml water for_starch
+  - 900 ml water for_starch | pour l’ugali | for the ugali
   - 360 g maize_flour for_starch | blanche | white
   - 600 g kale
   - 1 red_onion | haché | chopped

@@ -8,8 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 35
 frequency: everyday
-keeps: 1
+keeps: 2
 goes_with: [mg-ranovola, mg-lasary-voatabia]
+starch: {side: mg-vary-fotsy, dish: {fr: Brèdes aux pommes de terre, en: Greens with potatoes}, alternatives: [mg-vary-mena, mg-vary-sosoa]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [potato]}
 ingredients:
   - 500 g watercress
@@ -18,7 +19,7 @@ ingredients:
   - 1 onion
   - 2 clove garlic
   - 3 tbsp vegetable_oil
-  - 290 g rice
+  - 290 g rice for_starch
   - salt
 steps:
   - fr: Faites sauter les pommes de terre en petits dés 5 min dans l’huile, avec l’oignon émincé.
@@ -27,5 +28,6 @@ steps:
     en: Add the chopped tomatoes and garlic and a splash of water, then cook covered for 10 min.
   - fr: Pendant ce temps, cuisez le riz 15 min à couvert dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the rice under a lid for 15 min in one and a half times its volume of water.
-  - fr: Entassez le cresson coupé sur les pommes de terre, salez, laissez-le fondre 5 min et servez avec le riz.
-    en: Heap the cut watercress on the potatoes, season, let it wilt for 5 min and serve with the rice.
+    for_starch: true
+  - fr: Entassez le cresson coupé sur les pommes de terre, salez et laissez-le fondre 5 min.
+    en: Heap the cut watercress on the potatoes, season and let it wilt for 5 min.

@@ -22,5 +22,5 @@ steps:
     en: Make a hard dough from the flour, turmeric, garlic powder, salt, butter and water. Cover it for 20 min.
   - fr: Étalez-la très mince et découpez-la en brins de la taille d’une allumette.
     en: Roll it very thin and cut it into matchstick lengths.
-  - fr: Éparpillez-les dans l’huile à 175 °C et retirez-les après 3 min par fournée, secs et dorés. Servez froid.
-    en: Scatter them into the oil at 175 °C and remove after 3 min per batch, dry and golden. Serve cold.
+  - fr: Éparpillez-les dans l’huile à 175 °C et faites-les frire 3 min par fournée, jusqu’à ce qu’ils soient secs et dorés. Servez froid.
+    en: Scatter them into the oil at 175 °C and fry for 3 min per batch, until dry and golden. Serve cold.

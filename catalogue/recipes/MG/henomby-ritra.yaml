@@ -11,7 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [mg-lasary-voatabia, mg-ranovola]
-starch: {side: mg-vary-fotsy, dish: {fr: Hen’omby ritra, en: Hen’omby ritra}, alternatives: [mg-vary-sosoa]}
+starch: {side: mg-vary-fotsy, dish: {fr: Hen’omby ritra, en: Hen’omby ritra}, alternatives: [mg-vary-mena, mg-vary-sosoa]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion dark_brown, toppings: [meat]}
 ingredients:
   - 750 g beef | persillé, en gros morceaux | marbled, in large pieces

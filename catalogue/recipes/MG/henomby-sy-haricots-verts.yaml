@@ -32,5 +32,5 @@ steps:
   - fr: Émincez les haricots verts en biseaux et les carottes en bâtonnets. Mêlez-les à la viande avec un trait d’eau et étuvez 18 min.
     en: Sliver the green beans and cut the carrots into thin sticks. Mix them into the meat with a splash of water and stew, covered, for 18 min.
   - fr: Pendant ce temps, mettez le riz en marmite avec une fois et demie son volume d’eau et cuisez-le 20 min sans l’ouvrir, à petit feu.
-    en: Meanwhile, put the rice in a pot with half as much water again and cook on a low flame for 20 min without opening it.
+    en: Meanwhile, put the rice in a pot with one and a half times its volume of water and cook on a low flame for 20 min without opening it.
     for_starch: true

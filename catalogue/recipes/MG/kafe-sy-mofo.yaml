@@ -1,5 +1,5 @@
 title: {fr: Café et pain beurré, en: Coffee and buttered bread}
-aliases: [kafe sy mofo dipaina, dité sy mofo]
+aliases: [kafe sy mofo dipaina]
 summary:
   fr: Café passé à la chaussette et sucré au lait concentré, avec un morceau de baguette, avant de partir travailler.
   en: Coffee dripped through a cloth and sweetened with condensed milk, with a piece of baguette, before leaving for work.

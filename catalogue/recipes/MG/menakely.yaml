@@ -22,5 +22,5 @@ steps:
     en: Whisk the egg, brown sugar and water, then work in the wheat flour, rice flour and baking powder. Wait 20 min.
   - fr: Roulez des boudins gros comme le doigt et soudez-les en anneaux.
     en: Roll finger-thick ropes and join them into rings.
-  - fr: Laissez-les roussir 2 min de chaque côté par fournée dans l’huile à 170 °C et repêchez-les par le trou avec une pique.
+  - fr: Laissez-les roussir 2 min par face et par fournée dans l’huile à 170 °C et repêchez-les par le trou avec une pique.
     en: Let them redden for 2 min on each side per batch in the oil at 170 °C and hook them out by the hole with a stick.

@@ -10,6 +10,7 @@ minutes: 35
 frequency: everyday
 keeps: 1
 goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Bouillon de brèdes aux patsa, en: Greens broth with dried shrimp}, alternatives: [mg-vary-mena]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: clear green, toppings: [leaves, prawn pink]}
 ingredients:
   - 400 g nightshade_leaves | anamamy | anamamy
@@ -18,7 +19,7 @@ ingredients:
   - 1 onion
   - 1 tbsp vegetable_oil
   - 700 ml water | pour le bouillon | for the broth
-  - 360 g rice
+  - 360 g rice for_starch
   - salt
 steps:
   - fr: Rincez les crevettes séchées et faites-les crépiter 3 min dans l’huile avec l’oignon et la tomate coupés fin.
@@ -27,5 +28,6 @@ steps:
     en: Add the water and, once it boils, the nightshade leaves with no stalks or berries. Season and cook for 15 min.
   - fr: Pendant ce temps, laissez le riz cuire 18 min sous son couvercle, dans une fois et demie son volume d’eau.
     en: Meanwhile, let the rice cook under its lid for 18 min in one and a half times its volume of water.
-  - fr: Servez les brèdes sur le riz et le bouillon dans un bol, à boire en mangeant.
-    en: Serve the greens on the rice and the broth in a bowl, to sip as you eat.
+    for_starch: true
+  - fr: Servez les brèdes dans l’assiette et le bouillon dans un bol, à boire en mangeant.
+    en: Serve the greens on the plate and the broth in a bowl, to sip as you eat.

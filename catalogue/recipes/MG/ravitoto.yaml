@@ -11,7 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [mg-lasary-voatabia, mg-ranovola]
-starch: {side: mg-vary-fotsy, dish: {fr: Ravitoto sy henakisoa, en: Ravitoto with pork}, alternatives: [cm-manioc-bouilli]}
+starch: {side: mg-vary-fotsy, dish: {fr: Ravitoto sy henakisoa, en: Ravitoto with pork}, alternatives: [mg-vary-mena, cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy dark_green gold, toppings: [meat caramel]}
 ingredients:
   - 500 g cassava_leaves | pilées | pounded

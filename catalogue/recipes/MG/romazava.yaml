@@ -9,8 +9,10 @@ servings: 4
 minutes: 135
 festive: true
 frequency: everyday
-keeps: 1
+keeps: 3
+freezes: true
 goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Romazava, en: Romazava}, alternatives: [mg-vary-mena]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear khaki, toppings: [meat, leaves]}
 ingredients:
   - 600 g beef | jarret, en morceaux | shin, in pieces
@@ -22,7 +24,7 @@ ingredients:
   - 25 g ginger
   - 1 tbsp vegetable_oil
   - 1.3 l water | pour le bouillon | for the broth
-  - 380 g rice
+  - 380 g rice for_starch
   - salt
 steps:
   - fr: Faites dorer le bœuf 8 min dans l’huile, puis ajoutez l’oignon, les tomates, l’ail et le gingembre hachés, et laissez cuire 5 min.
@@ -31,5 +33,6 @@ steps:
     en: Pour in the water, season, skim and simmer covered for 1 h 40.
   - fr: Pendant ce temps, cuisez le riz sans sel, à la malgache, 20 min dans une fois et demie son volume d’eau.
     en: Meanwhile, cook the rice unsalted, the Malagasy way, for 20 min in one and a half times its volume of water.
-  - fr: Ajoutez au bouillon le pak-choï coupé et les brèdes mafana effeuillées, fleurs comprises. Cuisez 12 min et arrosez-en largement le riz.
-    en: Add the cut pak choi and the picked paracress, flowers included, to the broth. Cook for 12 min and ladle freely over the rice.
+    for_starch: true
+  - fr: Ajoutez au bouillon le pak-choï coupé et les brèdes mafana effeuillées, fleurs comprises. Cuisez 12 min et servez avec beaucoup de bouillon.
+    en: Add the cut pak choi and the picked paracress, flowers included, to the broth. Cook for 12 min and serve with plenty of broth.

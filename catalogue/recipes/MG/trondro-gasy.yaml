@@ -8,8 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 35
 frequency: everyday
-keeps: 1
+keeps: 2
 goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Tilapia à la malgache, en: Malagasy tilapia}, alternatives: [mg-vary-mena]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [fish, leaves]}
 ingredients:
   - 900 g tilapia | petits, vidés et écaillés | small, gutted and scaled
@@ -18,7 +19,7 @@ ingredients:
   - 20 g ginger | râpé | grated
   - 150 g watercress
   - 2 tbsp vegetable_oil
-  - 300 g rice
+  - 300 g rice for_starch
   - salt
 steps:
   - fr: Salez les tilapias et saisissez-les 3 min par face dans l’huile très chaude.
@@ -29,3 +30,4 @@ steps:
     en: Cover and braise for 15 min, basting, until the back fin pulls out with no effort.
   - fr: Pendant ce temps, cuisez le riz 15 min dans une fois et demie son volume d’eau ; il recevra la sauce.
     en: Meanwhile, cook the rice for 15 min in one and a half times its volume of water; it will take the sauce.
+    for_starch: true

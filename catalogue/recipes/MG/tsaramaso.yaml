@@ -8,8 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 95
 frequency: everyday
-keeps: 1
+keeps: 3
+freezes: true
 goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Tsaramaso, en: Tsaramaso}, alternatives: [mg-vary-mena]}
 advance:
   hours: 8
   fr: La veille, mettez les haricots blancs dans un saladier d’eau.
@@ -22,7 +24,7 @@ ingredients:
   - 2 clove garlic
   - 2 sprig thyme
   - 2 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Changez l’eau des haricots, faites-les bouillir franchement 10 min et laissez-les cuire 55 min avec le thym.
@@ -33,3 +35,4 @@ steps:
     en: Season and simmer for 20 min, crushing a few beans to make the liquid velvety.
   - fr: Pendant ce temps, cuisez le riz 18 min à feu doux sous un doigt d’eau et servez-le arrosé de haricots.
     en: Meanwhile, cook the rice over low heat for 18 min under a finger of water and serve it with the beans poured over.
+    for_starch: true

@@ -8,8 +8,10 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 125
 frequency: everyday
-keeps: 1
+keeps: 3
+freezes: true
 goes_with: [mg-lasary-voatabia, mg-ranovola]
+starch: {side: mg-vary-fotsy, dish: {fr: Voanjobory sy henakisoa, en: Voanjobory with pork}, alternatives: [mg-vary-mena]}
 advance:
   hours: 12
   fr: Recouvrez les pois bambara de beaucoup d’eau et laissez-les gonfler.
@@ -22,7 +24,7 @@ ingredients:
   - 1 onion
   - 3 clove garlic
   - 1 tbsp vegetable_oil
-  - 450 g rice
+  - 450 g rice for_starch
   - salt
 steps:
   - fr: Égouttez les pois bambara et cuisez-les dans une eau nouvelle, 10 min à feu vif puis 1 h à feu moyen.
@@ -33,3 +35,4 @@ steps:
     en: Add the beans with their water to cover, season and leave on a low flame for 45 min, until little sauce remains.
   - fr: Pendant ce temps, faites cuire le riz 20 min dans une fois et demie son volume d’eau, à couvert, jusqu’à ce qu’il soit sec, et servez-le avec le ragoût.
     en: Meanwhile, cook the rice in one and a half times its volume of water, covered, for 20 min until dry, and serve it with the stew.
+    for_starch: true

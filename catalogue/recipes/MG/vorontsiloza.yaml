@@ -10,8 +10,10 @@ minutes: 150
 festive: true
 frequency: rare
 occasions: [christmas, ceremony]
-keeps: 1
+keeps: 3
+freezes: true
 goes_with: [mg-lasary-karaoty, mg-salady-voankazo]
+starch: {side: mg-vary-fotsy, dish: {fr: Dinde au porc, en: Turkey with pork}, alternatives: [mg-vary-mena]}
 art: {vessel: pot, plating: beside, base: rice, sauce: onion brown, toppings: [drumstick, meat caramel]}
 ingredients:
   - 1.5 kg turkey | cuisses, en morceaux | legs, in pieces
@@ -21,7 +23,7 @@ ingredients:
   - 40 g ginger
   - 2 tomato
   - 1 tsp black_pepper
-  - 680 g rice
+  - 680 g rice for_starch
   - salt
 steps:
   - fr: Faites fondre la poitrine de porc 12 min dans une grande cocotte, puis dorez la dinde 12 min dans cette graisse.
@@ -32,3 +34,4 @@ steps:
     en: When the turkey is cooked through and falling apart, uncover and reduce for 20 min, until you hear it sizzle again.
   - fr: Pendant ce temps, cuisez une grande marmite de riz, 20 min à couvert sous une phalange d’eau, et servez-le arrosé du jus.
     en: Meanwhile, cook a big pot of the rice, covered, for 20 min with water a knuckle above it, and serve it moistened with the juices.
+    for_starch: true

@@ -6,12 +6,14 @@ summary:
 type: side
 servings: 6
 minutes: 90
+frequency: everyday
+keeps: 7
 art: {vessel: bowl, plating: pool, base: salad yellow, toppings: [carrot, green_beans, chilli green]}
 ingredients:
   - 300 g cabbage
   - 2 carrot
   - 150 g green_beans
-  - 3 green_chilli | fendus | slit
+  - 3 green_chilli optional | fendus | slit
   - 1.5 tbsp mustard_seeds
   - 4 clove garlic
   - 2 tsp turmeric

@@ -5,6 +5,9 @@ summary:
 type: drink
 servings: 4
 minutes: 30
+frequency: sometimes
+occasions: [iftar]
+keeps: 1
 art: {vessel: glass, plating: pool, sauce: frothy cream, toppings: [ice]}
 ingredients:
   - 30 g tapioca | très petites | very small

@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 1
 art: {vessel: leaf, plating: pile, sauce: smooth brown, toppings: [fruit_cubes yellow, chilli]}
 ingredients:
   - 1 pineapple

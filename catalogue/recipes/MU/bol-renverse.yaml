@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 0
 art: {vessel: clay, plating: crown, base: rice, toppings: [poached_egg, meat tan, leaves, mushroom]}
 ingredients:
   - 280 g rice

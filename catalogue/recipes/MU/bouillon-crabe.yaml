@@ -7,6 +7,9 @@ type: soup
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: rare
+keeps: 1
+starch: {side: mu-riz-blanc, dish: {fr: Bouillon de crabe, en: Crab bouillon}, alternatives: [mu-pain-maison]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [crab, tomato], finish: herbs}
 ingredients:
   - 1 kg crab | nettoyés | cleaned
@@ -18,7 +21,7 @@ ingredients:
   - 1 tsp black_pepper
   - 2 tbsp vegetable_oil
   - 1.2 l water
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Coupez les crabes en quatre et fêlez les pinces. Faites-les rougir 5 min dans l’huile.
@@ -29,3 +32,4 @@ steps:
     en: Pour in the water, season and simmer for 20 min.
   - fr: Pendant ce temps, cuisez le riz 13 min à part. Servez-le en assiettes creuses, inondé de bouillon.
     en: Meanwhile, boil the rice separately for 13 min. Serve it in deep plates, flooded with broth.
+    for_starch: true

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 0
+goes_with: [mu-chatini-coco, mu-achard-legumes]
 art: {vessel: clay, plating: beside, base: rice, sauce: clear light_green, toppings: [leaves, poached_egg]}
 ingredients:
   - 2 bunch watercress

@@ -6,6 +6,9 @@ summary:
 type: starter
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [meatball light_green], finish: herbs}
 ingredients:
   - 3 chayote
@@ -16,7 +19,7 @@ ingredients:
   - 1 stock_cube
   - 800 ml water
   - 2 spring_onion
-  - salt
+  - 0.5 tsp salt
 steps:
   - fr: Pelez et râpez les chayotes, salez-les, attendez 15 min et tordez-les dans un linge.
     en: Peel and grate the chayotes, salt them, wait 15 min and wring in a cloth.

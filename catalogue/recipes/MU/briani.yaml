@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 140
 festive: true
+frequency: sometimes
+occasions: [eid_fitr, eid_adha, ceremony]
+keeps: 1
 art: {vessel: pot, plating: crown, base: rice yellow, toppings: [drumstick, potato gold, onion brown, mint]}
 ingredients:
   - 1.1 kg chicken | en morceaux | in pieces
@@ -23,9 +26,9 @@ ingredients:
   - 6 tbsp ghee
   - 2 pinch saffron
   - 250 ml water | chaude | hot
-  - salt
+  - 2 tsp salt
 steps:
-  - fr: Dans une cocotte, mêlez le poulet, le yaourt, l’ail, le gingembre, le garam masala, le cumin, la menthe et du sel. Réservez 1 h au frais.
+  - fr: Dans une cocotte, mêlez le poulet, le yaourt, l’ail, le gingembre, le garam masala, le cumin, la menthe et le sel. Réservez 1 h au frais.
     en: In a heavy pot, mix the chicken, yoghurt, garlic, ginger, garam masala, cumin, mint and salt. Chill for 1 h.
   - fr: Pendant ce temps, faites brunir les oignons 15 min dans le ghee, puis dorer les pommes de terre 8 min. Précuisez le riz 5 min à l’eau salée.
     en: Meanwhile, brown the onions in the ghee for 15 min, then the potatoes for 8 min. Parboil the rice in salted water for 5 min.

@@ -7,6 +7,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 50
 festive: true
+frequency: rare
+occasions: [christmas]
+keeps: 1
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [prawn, cassava]}
 ingredients:
   - 800 g prawns | grosses, entières | large, whole

@@ -7,6 +7,12 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 80
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [mu-achard-legumes, mu-chatini-coco]
+starch: {side: mu-riz-blanc, dish: {fr: Cari gros pois, en: Butter bean curry}, alternatives: [mu-farata-nature]}
 advance:
   hours: 10
   fr: Faites tremper les pois du Cap jusqu’à ce que leur peau se détende.
@@ -20,7 +26,7 @@ ingredients:
   - 2 tbsp curry_powder
   - 1 tomato | hachée | chopped
   - 2 tbsp vegetable_oil
-  - 260 g basmati_rice
+  - 260 g basmati_rice for_starch
   - salt
 steps:
   - fr: Dans une eau renouvelée, faites bouillir fort les pois du Cap 10 min sans couvercle, puis doucement 35 min. Égouttez.
@@ -31,3 +37,4 @@ steps:
     en: Add the beans, salt and water to their level, and leave for 15 min, until their edges melt.
   - fr: Pendant ce temps, faites cuire le riz 11 min à gros bouillons et passez-le. Versez le cari dessus.
     en: Meanwhile, cook the rice at a rolling boil for 11 min and strain. Pour the curry over it.
+    for_starch: true

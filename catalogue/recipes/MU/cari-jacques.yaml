@@ -8,6 +8,12 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 65
 festive: true
+frequency: sometimes
+occasions: [ceremony]
+keeps: 3
+freezes: true
+goes_with: [mu-achard-legumes, mu-sagou]
+starch: {side: mu-riz-blanc, dish: {fr: Cari jacques, en: Green jackfruit curry}, alternatives: [mu-farata-nature]}
 art: {vessel: leaf, plating: beside, base: rice, sauce: chunky gold, toppings: [potato tan], finish: herbs}
 ingredients:
   - 600 g green_jackfruit | épluché, en morceaux | peeled, in pieces
@@ -18,7 +24,7 @@ ingredients:
   - 2 tbsp curry_powder
   - 2 tomato | hachées | chopped
   - 3 tbsp vegetable_oil
-  - 280 g basmati_rice
+  - 280 g basmati_rice for_starch
   - salt
 steps:
   - fr: Faites bouillir le jacque vert 25 min dans de l’eau salée, jusqu’à ce que le cœur se perce.
@@ -29,3 +35,4 @@ steps:
     en: Add the jackfruit and a splash of water; leave for 18 min, pressing to open its fibres.
   - fr: Pendant ce temps, étuvez le riz 14 min dans un volume et demi d’eau, et servez-le à côté.
     en: Meanwhile, steam the rice for 14 min in one and a half volumes of water, and serve alongside.
+    for_starch: true

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 85
 festive: true
+frequency: sometimes
+keeps: 2
+goes_with: [mu-achard-legumes]
+starch: {side: mu-riz-blanc, dish: {fr: Cari ourite et papaye verte, en: Octopus and green papaya curry}, alternatives: [mu-farata-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [octopus, fruit_cubes yellow]}
 ingredients:
   - 800 g octopus | nettoyé, en morceaux | cleaned, in pieces
@@ -18,7 +22,7 @@ ingredients:
   - 2 tbsp curry_powder
   - 2 tomato | hachées | chopped
   - 2 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Laissez le poulpe cuire 20 min dans son propre jus, à couvert. Gardez ce jus rose.
@@ -29,3 +33,4 @@ steps:
     en: Add the octopus, its liquid, the green papaya and water to cover. Simmer for 45 min, until a tentacle cuts easily; season then.
   - fr: Pendant ce temps, cuisez le riz 17 min par absorption dans deux volumes d’eau et servez-le avec le cari.
     en: Meanwhile, cook the rice by absorption in two volumes of water for 17 min and serve it with the curry.
+    for_starch: true

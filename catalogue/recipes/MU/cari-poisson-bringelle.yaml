@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
+goes_with: [mu-chatini-coco]
+starch: {side: mu-riz-blanc, dish: {fr: Cari poisson et bringelles, en: Fish and aubergine curry}, alternatives: [mu-farata-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth caramel, toppings: [fish_steak, aubergine]}
 ingredients:
   - 800 g red_snapper | en darnes | in steaks
@@ -19,7 +23,7 @@ ingredients:
   - 25 g tamarind
   - 400 ml water
   - 4 tbsp vegetable_oil
-  - 280 g basmati_rice
+  - 280 g basmati_rice for_starch
   - salt
 steps:
   - fr: Raidissez le vivaneau salé 2 min par face dans l’huile, retirez-le, puis dorez l’aubergine 6 min et retirez-la aussi.
@@ -30,3 +34,4 @@ steps:
     en: Squeeze the tamarind in the water and strain into the pot. Return the fish and aubergine for 14 min on low heat.
   - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante, pour le servir sous le cari.
     en: Meanwhile, give the rice 12 min in boiling water, to go under the curry.
+    for_starch: true

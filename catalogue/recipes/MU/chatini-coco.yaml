@@ -6,12 +6,14 @@ summary:
 type: side
 servings: 6
 minutes: 25
+frequency: everyday
+keeps: 2
 art: {vessel: calabash, plating: pool, base: mash light_green, toppings: [mint, coconut]}
 ingredients:
   - 0.5 fresh_coconut
   - 0.5 bunch mint
   - 15 g tamarind | sans graines | seedless
-  - 1 green_chilli
+  - 1 green_chilli optional
   - 1 clove garlic
   - 60 ml water
   - salt

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 3
+goes_with: [mu-achard-legumes]
+starch: {side: mu-pain-maison, dish: {fr: Daube de poulet, en: Mauritian chicken daube}, alternatives: [mu-riz-blanc]}
 art: {vessel: pot, plating: pool, sauce: smooth rust, toppings: [drumstick, potato, peas]}
 ingredients:
   - 800 g chicken | découpé | jointed
@@ -19,7 +23,7 @@ ingredients:
   - 3 cloves
   - 2 tbsp vegetable_oil
   - 350 ml water
-  - 2 bread_roll
+  - 2 bread_roll for_starch
   - salt
 steps:
   - fr: Faites bien roussir le poulet salé et les pommes de terre dans l’huile, 12 min.
@@ -30,3 +34,4 @@ steps:
     en: Pour in the water and cook, covered, for 25 min over low heat; add the peas and reduce for 8 min, until the chicken is cooked to the bone.
   - fr: Partagez les petits pains pour finir la sauce.
     en: Share the bread rolls to finish the sauce.
+    for_starch: true

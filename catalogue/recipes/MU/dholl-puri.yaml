@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 6
 minutes: 125
+frequency: sometimes
+keeps: 1
+goes_with: [mu-achard-legumes, mu-alouda]
 art: {vessel: enamel, plating: pile, sauce: beans orange, toppings: [round_pancake yellow, chilli green]}
 ingredients:
   - 200 g split_peas | jaunes | yellow

@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 70
+frequency: everyday
+keeps: 2
+goes_with: [mu-achard-legumes]
 art: {vessel: leaf, plating: pile, sauce: chunky yellow, toppings: [pancake]}
 ingredients:
   - 300 g wheat_flour
@@ -17,6 +20,7 @@ ingredients:
   - 1 tomato | hachée | chopped
   - 1 tbsp curry_powder
   - 1 sprig curry_leaves
+  - 0.5 tsp salt | pour la pâte | for the dough
   - salt
 steps:
   - fr: Mélangez à la cuillère la farine salée et l’eau, pétrissez dès que possible et laissez reposer 25 min à couvert.

@@ -7,6 +7,8 @@ type: dessert
 servings: 8
 minutes: 75
 festive: true
+frequency: sometimes
+keeps: 2
 art: {vessel: leaf, plating: pile, toppings: [turnover caramel, coconut]}
 ingredients:
   - 500 g sweet_potato | à chair blanche | white-fleshed
@@ -22,5 +24,5 @@ steps:
     en: Dampen the coconut and mix with the sugar and cardamom.
   - fr: Abaissez la pâte à 4 mm, taillez des ronds de 7 cm, garnissez et fermez soigneusement.
     en: Roll the dough to 4 mm, cut 7 cm rounds, fill and close carefully.
-  - fr: Dorez 4 min dans l’huile à 170 °C et laissez tiédir, car le cœur brûle.
-    en: Brown in the oil at 170 °C for 4 min and cool a little, as the centre scalds.
+  - fr: Dorez 4 min par fournée dans l’huile à 170 °C et laissez tiédir, car le cœur brûle.
+    en: Brown in the oil at 170 °C for 4 min per batch and cool a little, as the centre scalds.

@@ -7,6 +7,10 @@ type: soup
 meals: [lunch, dinner]
 servings: 6
 minutes: 140
+frequency: sometimes
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth caramel, toppings: [meat, lime], finish: herbs}
 ingredients:
   - 500 g lamb | en petits morceaux | in small pieces

@@ -8,6 +8,10 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 135
 festive: true
+frequency: sometimes
+occasions: [eid_adha, ceremony]
+keeps: 3
+starch: {side: ke-chapati-nature, dish: {fr: Kalia de bœuf, en: Beef kalia}, alternatives: [mu-riz-blanc, mu-pain-maison]}
 art: {vessel: enamel, plating: beside, base: chapati, sauce: creamy caramel, toppings: [meat, potato gold, mint]}
 ingredients:
   - 550 g beef | en cubes | cubed
@@ -21,7 +25,7 @@ ingredients:
   - 3 potato | en moitiés | halved
   - 4 tbsp vegetable_oil
   - 400 ml water
-  - 4 chapati
+  - 4 chapati for_starch
   - salt
 steps:
   - fr: Enrobez le bœuf de yaourt, d’ail, de gingembre, de cumin, de garam masala et de sel.
@@ -30,5 +34,8 @@ steps:
     en: Brown the potatoes in the oil for 7 min and set aside; then fry the onions in it for 15 min.
   - fr: Ajoutez la viande, la marinade et l’eau, et braisez 1 h 15 à feu doux.
     en: Add the meat, marinade and water, and braise over low heat for 1 h 15.
-  - fr: Remettez les pommes de terre avec la menthe hachée pour 25 min. Servez la sauce épaisse avec les chapatis.
-    en: Return the potatoes with the chopped mint for 25 min. Serve the thick sauce with the chapatis.
+  - fr: Remettez les pommes de terre avec la menthe hachée pour 25 min. La sauce doit être épaisse.
+    en: Return the potatoes with the chopped mint for 25 min. The sauce should be thick.
+  - fr: Chauffez les chapatis sur le tawa juste avant de passer à table.
+    en: Heat the chapatis on a griddle just before you sit down.
+    for_starch: true

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 28
+frequency: sometimes
+keeps: 1
 art: {vessel: bowl, plating: crown, base: noodles beige, toppings: [cabbage, carrot, pepper yellow], finish: herbs}
 ingredients:
   - 300 g rice_vermicelli

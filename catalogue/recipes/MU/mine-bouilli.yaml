@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: sometimes
+keeps: 0
 art: {vessel: bowl, plating: crown, base: noodles yellow, toppings: [meat dark_brown, leaves], finish: herbs}
 ingredients:
   - 300 g egg_noodles

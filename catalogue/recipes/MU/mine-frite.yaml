@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: plate, plating: crown, base: noodles caramel, toppings: [meat beige, carrot, cabbage], finish: herbs}
 ingredients:
   - 300 g egg_noodles

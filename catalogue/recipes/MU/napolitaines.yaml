@@ -5,6 +5,9 @@ summary:
 type: dessert
 servings: 10
 minutes: 135
+frequency: sometimes
+occasions: [ceremony]
+keeps: 5
 art: {vessel: plate, plating: pile, toppings: [biscuit pink]}
 ingredients:
   - 250 g wheat_flour

@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 6
 minutes: 40
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pile, toppings: [egg brown], finish: herbs}
 ingredients:
   - 6 egg

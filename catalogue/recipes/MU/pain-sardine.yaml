@@ -7,11 +7,13 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 10
+frequency: everyday
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, small_fish, chilli green]}
 ingredients:
   - 3 tin tinned_sardines
   - 1 red_onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 1 tbsp vinegar
   - 4 bread_roll
 steps:

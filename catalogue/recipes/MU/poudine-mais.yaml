@@ -6,6 +6,8 @@ summary:
 type: snack
 servings: 6
 minutes: 85
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pool, base: cake yellow, toppings: [coconut, raisin]}
 ingredients:
   - 180 g maize_grits | fine | fine

@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: plate, plating: crown, base: rice tan, toppings: [prawn, peas, carrot, tomato]}
 ingredients:
   - 280 g basmati_rice
@@ -18,7 +20,7 @@ ingredients:
   - 2.5 tbsp vegetable_oil
   - 4 spring_onion | ciselés | chopped
   - 2 tomato
-  - 1 green_chilli
+  - 1 green_chilli optional
 steps:
   - fr: Cuisez le riz 9 min à l’eau, égouttez-le ferme et étalez-le pour qu’il sèche.
     en: Boil the rice for 9 min, drain while firm and spread it out to dry.

@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 6
 minutes: 35
+frequency: sometimes
+occasions: [ceremony]
+keeps: 2
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [raisin, almond]}
 ingredients:
   - 110 g tapioca
@@ -15,7 +18,7 @@ ingredients:
   - 80 g sugar
   - 5 cardamom | gousses écrasées | pods, crushed
   - 30 g raisins
-  - 20 g almonds | effilées | flaked
+  - 20 g almonds optional | effilées | flaked
 steps:
   - fr: Remuez les perles de tapioca 2 min dans le ghee, ajoutez l’eau et la cardamome et cuisez 18 min, jusqu’à ce qu’elles soient translucides.
     en: Stir the tapioca pearls in the ghee for 2 min, add the water and cardamom and cook for 18 min, until translucent.

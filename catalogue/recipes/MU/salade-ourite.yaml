@@ -6,12 +6,14 @@ summary:
 type: starter
 servings: 4
 minutes: 95
+frequency: sometimes
+keeps: 1
 art: {vessel: plate, plating: pool, base: salad, toppings: [octopus, onion, tomato, lime]}
 ingredients:
   - 600 g octopus | nettoyé | cleaned
   - 1 red_onion | émincé | sliced
   - 1 tomato | en dés | diced
-  - 1 green_chilli | haché | chopped
+  - 1 green_chilli optional | haché | chopped
   - 2 lime
   - 1.5 tbsp vegetable_oil
   - salt

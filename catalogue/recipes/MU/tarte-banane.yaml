@@ -6,6 +6,8 @@ summary:
 type: dessert
 servings: 8
 minutes: 100
+frequency: sometimes
+keeps: 3
 art: {vessel: plate, plating: pool, base: pie caramel, toppings: [banana]}
 ingredients:
   - 7 banana | très mûres | very ripe

@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 3
+starch: {side: mu-pain-maison, dish: {fr: Vindaye de poisson, en: Fish vindaye}, alternatives: [mu-riz-blanc, mu-farata-nature]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion yellow, toppings: [fish_steak gold, chilli green]}
 ingredients:
   - 550 g fresh_tuna | en gros cubes | in large cubes
@@ -15,10 +18,10 @@ ingredients:
   - 15 g ginger
   - 2 tsp turmeric
   - 2 onion | en pétales | in petals
-  - 3 green_chilli | fendus | slit
+  - 3 green_chilli optional | fendus | slit
   - 3 tbsp vinegar
   - 5 tbsp vegetable_oil
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Salez le thon et faites-le dorer 6 min dans l’huile. Retirez-le.
@@ -27,5 +30,8 @@ steps:
     en: Crush the mustard seeds, garlic and ginger. Warm them in the same oil with the turmeric for 1 min on low heat, no more, or they turn bitter.
   - fr: Ajoutez les oignons et les piments 2 min, pour qu’ils restent croquants, puis le vinaigre et le poisson hors du feu.
     en: Add the onions and chillies for 2 min, so that they stay crunchy, then the vinegar and fish off the heat.
-  - fr: Laissez les saveurs se fondre 30 min et servez dans la baguette.
-    en: Let the flavours merge for 30 min and serve in the baguette.
+  - fr: Laissez les saveurs se fondre 30 min.
+    en: Let the flavours merge for 30 min.
+  - fr: Fendez la baguette et garnissez-la de vindaye.
+    en: Split the baguette and fill it with the vindaye.
+    for_starch: true

@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 65
+frequency: everyday
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: pool, base: cake caramel, toppings: [banana]}
 ingredients:
   - 5 banana | très mûres | very ripe

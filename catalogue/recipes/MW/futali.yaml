@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast, lunch]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [iftar]
+keeps: 2
 art: {vessel: enamel, plating: pool, sauce: creamy beige, toppings: [cassava orange]}
 ingredients:
   - 1.2 kg sweet_potato

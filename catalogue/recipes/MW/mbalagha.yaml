@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 120
+frequency: regional
+keeps: 3
 art: {vessel: pot, plating: pool, sauce: chunky tan, toppings: [whole_plantain cream, chop]}
 ingredients:
   - 700 g beef_on_bone | en morceaux | in pieces

@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 55
+frequency: rare
+keeps: 4
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [biscuit orange], finish: sugar}
 ingredients:
   - 250 g sweet_potato

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Nandolo, en: Nandolo}, alternatives: [mw-nsima]}
 advance:
   hours: 8
   fr: Faites gonfler les pois d’Angole dans un saladier d’eau.
@@ -17,7 +21,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 4 tomato | hachées | chopped
   - 0.5 tsp turmeric
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Égouttez les pois d’Angole, recouvrez-les d’eau et faites-les bouillir vivement 10 min, puis 45 min à frémissement.
@@ -28,3 +32,4 @@ steps:
     en: Add the peas, a little of their water and salt; let them take up the sauce for 18 min.
   - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau, et servez-le dessous.
     en: Meanwhile, cook the rice, covered, over low heat for 17 min in twice its volume of water, and serve it underneath.
+    for_starch: true

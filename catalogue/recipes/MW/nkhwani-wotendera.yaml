@@ -6,19 +6,24 @@ summary:
 type: main
 meals: [lunch, dinner]
 servings: 4
-minutes: 45
+minutes: 35
+frequency: everyday
+keeps: 2
+starch: {side: mw-nsima, dish: {fr: Nkhwani wotendera, en: Nkhwani wotendera}, alternatives: [tz-wali-mweupe]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: leafy green cream, toppings: [tomato]}
 ingredients:
-  - 1.3 l water
-  - 310 g maize_flour
+  - 220 ml water
+  - 1.1 l water for_starch | pour le nsima | for the nsima
+  - 310 g maize_flour for_starch
   - 550 g pumpkin_leaves | effilées, hachées | strung and chopped
   - 2 tomato | en dés | diced
   - 90 g peanut_flour
   - salt
 steps:
-  - fr: Réservez le sixième de l’eau pour les feuilles. Délayez le tiers de la farine de maïs dans le reste et faites frémir 12 min en remuant.
-    en: Keep a sixth of the water for the leaves. Mix a third of the maize flour into the rest and simmer for 12 min, stirring.
-  - fr: Pendant ce temps, faites tomber les feuilles de courge 4 min dans l’eau réservée, salée. Ajoutez les tomates et la poudre d’arachide.
-    en: Meanwhile, wilt the pumpkin leaves for 4 min in the reserved water, salted. Add the tomatoes and ground peanuts.
-  - fr: Laissez-les s’épaissir 10 min à feu doux, le temps de battre le reste de la farine dans le nsima jusqu’à ce qu’il soit lisse.
-    en: Let them thicken over low heat for 10 min, while you beat the remaining flour into the nsima until smooth.
+  - fr: Faites tomber les feuilles de courge 4 min dans l’eau bouillante salée. Ajoutez les tomates et la poudre d’arachide.
+    en: Wilt the pumpkin leaves for 4 min in the boiling salted water. Add the tomatoes and ground peanuts.
+  - fr: Mélangez et laissez épaissir 12 min à feu doux, jusqu’à ce que les feuilles soient bien enrobées.
+    en: Mix and let it thicken over low heat for 12 min, until the leaves are well coated.
+  - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau et faites frémir 12 min en remuant. Battez-y le reste 8 min, jusqu’à ce que le nsima soit lisse.
+    en: Meanwhile, mix a third of the maize flour into the water and simmer for 12 min, stirring. Beat in the rest for 8 min, until the nsima is smooth.
+    for_starch: true

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [mw-therere]
+starch: {side: mw-nsima, dish: {fr: Nyemba, en: Nyemba}, alternatives: [tz-wali-mweupe]}
 advance:
   hours: 8
   fr: Triez et lavez les haricots rouges, puis laissez-les dans l’eau.
@@ -16,10 +21,10 @@ ingredients:
   - 220 g kidney_beans
   - 4 tomato | hachées | chopped
   - 4 spring_onion | émincés | sliced
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 1.5 tbsp vegetable_oil
-  - 280 g maize_flour | complète | wholegrain
-  - 1 l water
+  - 280 g maize_flour for_starch | complète | wholegrain
+  - 1 l water for_starch | pour le nsima | for the nsima
   - salt
 steps:
   - fr: Changez l’eau, faites bouillir les haricots 10 min à gros bouillons et poursuivez 1 h à feu doux, jusqu’à ce qu’ils soient tendres.
@@ -30,3 +35,4 @@ steps:
     en: Return this to the pot, season and let it thicken for 20 min.
   - fr: Pendant ce temps, incorporez petit à petit la farine de maïs à l’eau très chaude ; complète, elle demande 20 min de cuisson.
     en: Meanwhile, work the maize flour little by little into the very hot water; being wholegrain, it needs 20 min of cooking.
+    for_starch: true

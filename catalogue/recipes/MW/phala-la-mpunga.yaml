@@ -6,6 +6,9 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar]
+keeps: 1
 art: {vessel: bowl, plating: pool, base: porridge beige, toppings: [peanut]}
 ingredients:
   - 190 g rice

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: pool, base: porridge cream, finish: sugar}
 ingredients:
   - 1.4 l water

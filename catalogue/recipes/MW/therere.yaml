@@ -6,6 +6,8 @@ summary:
 type: side
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: bowl, plating: pool, sauce: okra dark_green, toppings: [okra]}
 ingredients:
   - 250 ml water

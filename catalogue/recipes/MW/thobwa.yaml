@@ -4,7 +4,10 @@ summary:
   en: A grainy maize drink sweetened by malt, served by the bucket at weddings.
 type: drink
 servings: 8
-minutes: 150
+minutes: 175
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
 advance:
   hours: 8
   fr: Faites bouillir la farine de maïs 20 min dans l’eau, laissez tiédir, mêlez-y la farine de mil et couvrez pour la nuit.

@@ -7,17 +7,19 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 35
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pile, toppings: [patty brown, banana]}
 ingredients:
   - 4 banana | très mûres | very ripe
   - 160 g maize_flour
   - 1 tbsp sugar
   - 300 ml vegetable_oil for_frying
-  - salt
+  - 0.25 tsp salt
 steps:
-  - fr: Pilez les bananes avec la farine de maïs, le sucre et une pincée de sel. Attendez 10 min que la farine s’hydrate.
-    en: Pound the bananas with the maize flour, sugar and a pinch of salt. Wait 10 min for the flour to soften.
+  - fr: Pilez les bananes avec la farine de maïs, le sucre et le sel. Attendez 10 min que la farine s’hydrate.
+    en: Pound the bananas with the maize flour, sugar and salt. Wait 10 min for the flour to soften.
   - fr: Tapotez de petites galettes dans votre paume humide.
     en: Pat out small cakes on your damp palm.
-  - fr: Faites-les frire dans l’huile à feu moyen, 3 min de chaque côté, jusqu’à obtenir un brun soutenu.
-    en: Fry them in the oil over medium heat, 3 min on each side, to a rich brown.
+  - fr: Faites-les frire dans l’huile à feu moyen, 3 min par face et par fournée, jusqu’à obtenir un brun soutenu.
+    en: Fry them in the oil over medium heat, 3 min on each side per batch, to a rich brown.

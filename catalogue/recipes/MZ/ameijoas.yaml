@@ -6,6 +6,8 @@ summary:
 type: starter
 servings: 4
 minutes: 80
+frequency: rare
+keeps: 0
 art: {vessel: bowl, plating: pool, sauce: creamy cream, toppings: [mussel beige, chilli], finish: herbs}
 ingredients:
   - 1.2 kg clams
@@ -13,7 +15,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 3 clove garlic | écrasé | crushed
   - 1 tomato | concassée | chopped
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 1 tbsp vegetable_oil
   - salt
 steps:

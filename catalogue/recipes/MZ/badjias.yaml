@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 6
 minutes: 55
+frequency: everyday
+occasions: [iftar]
+keeps: 0
 advance:
   hours: 8
   fr: Faites tremper le niébé depuis la veille pour pouvoir le peler.
@@ -15,18 +18,18 @@ art: {vessel: basket, plating: pile, toppings: [patty gold, bun, chilli]}
 ingredients:
   - 250 g black_eyed_peas
   - 4 clove garlic
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 0.5 tsp turmeric
   - 100 ml water
   - 6 bread_roll
   - 600 ml vegetable_oil for_frying
-  - salt
+  - 1 tsp salt
 steps:
   - fr: Frottez le niébé entre vos mains pour retirer le plus gros des peaux.
     en: Rub the beans between your hands to remove most of the skins.
-  - fr: Broyez-le avec l’ail, les piments, le curcuma, l’eau et du sel, en une pâte épaisse et un peu sableuse.
+  - fr: Broyez-le avec l’ail, les piments, le curcuma, l’eau et le sel, en une pâte épaisse et un peu sableuse.
     en: Grind with the garlic, chillies, turmeric, water and salt to a thick, slightly sandy paste.
-  - fr: Faites frire des cuillerées aplaties dans l’huile à 170 °C pendant 6 min, jusqu’à ce qu’elles soient dorées et cuites au centre.
-    en: Fry flattened spoonfuls in the oil at 170 °C for 6 min, until golden and cooked in the centre.
+  - fr: Faites frire des cuillerées aplaties dans l’huile à 170 °C pendant 6 min par fournée, jusqu’à ce qu’elles soient dorées et cuites au centre.
+    en: Fry flattened spoonfuls in the oil at 170 °C for 6 min per batch, until golden and cooked in the centre.
   - fr: Entassez-les toutes chaudes dans les petits pains.
     en: Cram them, piping hot, into the bread rolls.

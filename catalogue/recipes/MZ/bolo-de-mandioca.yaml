@@ -6,6 +6,9 @@ type: snack
 meals: [breakfast]
 servings: 10
 minutes: 100
+frequency: sometimes
+keeps: 3
+freezes: true
 art: {vessel: leaf, plating: pile, toppings: [square gold, coconut]}
 ingredients:
   - 850 g cassava

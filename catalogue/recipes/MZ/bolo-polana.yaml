@@ -7,6 +7,10 @@ type: dessert
 servings: 12
 minutes: 115
 festive: true
+frequency: rare
+occasions: [christmas, ceremony]
+keeps: 4
+freezes: true
 art: {vessel: plate, plating: pool, base: cake gold, toppings: [almond cream], finish: sugar}
 ingredients:
   - 350 g potato

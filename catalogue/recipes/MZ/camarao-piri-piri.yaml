@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 4
 minutes: 40
 festive: true
+frequency: rare
+keeps: 1
+goes_with: [mz-salada]
 art: {vessel: clay, plating: beside, base: rice, toppings: [prawn red, lime yellow, chilli]}
 ingredients:
   - 900 g prawns | grosses, entières | large, whole

@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 90
+frequency: everyday
+occasions: [ceremony]
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Caril de amendoim, en: Caril de amendoim}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy cream gold, toppings: [drumstick]}
 ingredients:
   - 1.2 kg chicken | en morceaux | in pieces
@@ -14,7 +19,7 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 1.2 l water | tiède | warm
-  - 430 g rice
+  - 430 g rice for_starch
   - salt
 steps:
   - fr: Pilez les arachides en farine, tamisez, et délayez dans l’eau tiède.
@@ -27,3 +32,4 @@ steps:
     en: Simmer for 45 min, until beads of golden oil appear and the meat juices run clear.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, puis nappez-le de sauce.
     en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, then ladle the sauce over it.
+    for_starch: true

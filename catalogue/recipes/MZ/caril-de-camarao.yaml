@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: sometimes
+keeps: 1
+starch: {side: tz-wali-mweupe, dish: {fr: Caril de camarão, en: Mozambican prawn curry}, alternatives: [tz-wali-wa-nazi, mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn], finish: herbs}
 ingredients:
   - 650 g prawns
@@ -15,15 +18,16 @@ ingredients:
   - 1 onion
   - 3 clove garlic
   - 1 tsp turmeric
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 tbsp vegetable_oil
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
-  - fr: Commencez par le riz, qui cuit 18 min à couvert dans deux fois son volume d’eau.
-    en: Begin with the rice, which takes 18 min under a lid in twice its volume of water.
-  - fr: Pendant ce temps, faites réduire l’oignon, l’ail et les tomates râpés 10 min dans l’huile avec le curcuma et les piments, et décortiquez les crevettes.
-    en: Meanwhile, reduce the grated onion, garlic and tomatoes in the oil for 10 min with the turmeric and chillies, and peel the prawns.
+  - fr: Faites réduire l’oignon, l’ail et les tomates râpés 10 min dans l’huile avec le curcuma et les piments, et décortiquez les crevettes.
+    en: Reduce the grated onion, garlic and tomatoes in the oil for 10 min with the turmeric and chillies, and peel the prawns.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau.
+    en: Meanwhile, cook the rice for 18 min under a lid in twice its volume of water.
+    for_starch: true
   - fr: Versez le lait de coco, salez et remuez 3 min, jusqu’au frémissement.
     en: Pour in the coconut milk, season and stir for 3 min, until it simmers.
   - fr: Ajoutez les crevettes et arrêtez après 4 min, dès qu’elles se recourbent.

@@ -6,11 +6,15 @@ summary:
 type: starter
 servings: 6
 minutes: 75
+frequency: sometimes
+occasions: [iftar, eid_fitr, ceremony]
+keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [triangle gold, lime]}
 ingredients:
   - 350 g white_fish_fillet
   - 2 onion
-  - 2 green_chilli
+  - 2 green_chilli optional
   - 2 tsp curry_powder
   - 0.5 bunch fresh_coriander
   - 1 lime
@@ -25,5 +29,5 @@ steps:
     en: Off the heat, add the coriander, lime juice and salt.
   - fr: Coupez les feuilles de brick en deux, pliez-les en bandes et rabattez-les en triangles autour de la farce. Collez avec la farine mouillée d’eau.
     en: Halve the brick pastry sheets, fold into strips and flip into triangles around the filling. Glue with the flour wetted with water.
-  - fr: Dorez 3 min dans l’huile à 180 °C, par petites fournées. Égouttez bien.
-    en: Brown for 3 min in the oil at 180 °C, in small batches. Drain well.
+  - fr: Dorez 3 min par fournée dans l’huile à 180 °C. Égouttez bien.
+    en: Brown for 3 min per batch in the oil at 180 °C. Drain well.

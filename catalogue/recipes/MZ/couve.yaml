@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: mz-xima, dish: {fr: Caril de couve, en: Caril de couve}, alternatives: [tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy light_green, toppings: [tomato]}
 ingredients:
   - 500 g kale
@@ -15,7 +19,7 @@ ingredients:
   - 2 tomato | concassées | chopped
   - 1 onion | haché | chopped
   - 300 ml water
-  - 300 g maize_flour
+  - 300 g maize_flour for_starch
   - salt
 steps:
   - fr: Roulez les feuilles de chou kale bien serré et tranchez-les en fils.
@@ -26,3 +30,4 @@ steps:
     en: Add the ground peanuts and coconut milk and boil gently for 25 min, stirring.
   - fr: Pendant ce temps, faites épaissir la farine de maïs 18 min dans deux fois son volume d’eau, jusqu’à ce que la xima se détache de la casserole, et servez ensemble.
     en: Meanwhile, thicken the maize flour for 18 min in twice its volume of water, until the xima leaves the pan, and serve together.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 6
 minutes: 145
+frequency: sometimes
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Dobrada com feijão, en: Dobrada com feijão}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: beans orange, toppings: [meat beige, carrot]}
 ingredients:
   - 850 g tripe
@@ -16,9 +20,9 @@ ingredients:
   - 4 tomato | concassées | chopped
   - 2 onion | hachés | chopped
   - 1 tsp curry_powder
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 3 tbsp vegetable_oil
-  - 420 g rice
+  - 420 g rice for_starch
   - salt
 steps:
   - fr: Frottez les tripes avec le citron, rincez-les et faites-les cuire 1 h 35 à l’eau. Coupez-les en carrés.
@@ -29,3 +33,4 @@ steps:
     en: Add the tripe, sliced carrots, drained beans, salt and water to the same level. Simmer for 28 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le avec les tripes.
     en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it with the tripe.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 75
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Feijão nhemba au coco, en: Feijão nhemba with coconut}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: beans beige, toppings: [tomato]}
 ingredients:
   - 220 g black_eyed_peas
@@ -14,7 +18,7 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 2 clove garlic
-  - 260 g rice
+  - 260 g rice for_starch
   - salt
 steps:
   - fr: Couvrez largement le niébé d’eau, faites-le bouillir 10 min à feu vif et 35 min à feu doux, puis videz presque toute l’eau.
@@ -25,3 +29,4 @@ steps:
     en: Simmer for 20 min, until the sauce turns pinkish and coats the beans.
   - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau. Servez-le avec le niébé.
     en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of water. Serve it with the beans.
+    for_starch: true

@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 2
+goes_with: [mz-salada]
+starch: {side: mz-xima, dish: {fr: Poulet piri-piri, en: Piri-piri chicken}, alternatives: [tz-wali-mweupe]}
 advance:
   hours: 6
   fr: Mixez les piments, l’ail, le paprika, le jus des citrons, l’huile et du sel. Enduisez le poulet aplati des deux tiers de cette pâte et mettez le tout au frais, séparément.
@@ -19,7 +23,7 @@ ingredients:
   - 1 tbsp paprika
   - 2 lemon
   - 3 tbsp vegetable_oil
-  - 300 g maize_flour
+  - 300 g maize_flour for_starch
   - salt
 steps:
   - fr: Posez le poulet sur le gril, peau vers le haut, et laissez-le 25 min à chaleur moyenne.
@@ -28,5 +32,6 @@ steps:
     en: Turn it over and grill for another 18 min, until the skin blisters and the juices run clear at the thickest part.
   - fr: Pendant ce temps, préparez la xima en remuant la farine de maïs 18 min dans deux fois son volume d’eau frémissante.
     en: Meanwhile, make the xima by stirring the maize flour for 18 min in twice its volume of simmering water.
-  - fr: Chauffez la pâte réservée 2 min, étalez-la sur le poulet découpé et servez avec la xima.
-    en: Heat the reserved paste for 2 min, spread it over the jointed chicken and serve with the xima.
+    for_starch: true
+  - fr: Chauffez la pâte réservée 2 min et étalez-la sur le poulet découpé.
+    en: Heat the reserved paste for 2 min and spread it over the jointed chicken.

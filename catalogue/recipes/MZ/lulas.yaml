@@ -7,13 +7,16 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 35
+frequency: rare
+keeps: 0
+goes_with: [mz-salada]
 art: {vessel: plate, plating: beside, base: tubers yellow, toppings: [octopus cream, lime yellow], finish: herbs}
 ingredients:
   - 800 g squid | nettoyés | cleaned
   - 900 g potato
   - 4 clove garlic
   - 2 lemon
-  - 1 bird_chilli
+  - 1 bird_chilli optional
   - 8 sprig fresh_coriander
   - 4 tbsp olive_oil
   - salt

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 0
 art: {vessel: enamel, plating: beside, base: salad, toppings: [cassava, tomato, onion]}
 ingredients:
   - 800 g cassava

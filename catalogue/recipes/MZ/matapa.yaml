@@ -8,6 +8,11 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 110
 festive: true
+frequency: everyday
+occasions: [ceremony]
+keeps: 2
+freezes: true
+starch: {side: tz-wali-mweupe, dish: {fr: Matapa, en: Matapa}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy green, toppings: [prawn]}
 ingredients:
   - 550 g cassava_leaves
@@ -16,7 +21,7 @@ ingredients:
   - 1 tin coconut_milk
   - 450 g prawns
   - 1 l water
-  - 450 g rice
+  - 450 g rice for_starch
   - salt
 steps:
   - fr: Pilez les feuilles de manioc avec l’ail jusqu’à obtenir une pâte humide.
@@ -27,5 +32,6 @@ steps:
     en: Mix the ground peanuts into the coconut milk, pour in, season and simmer for 45 min, until the sauce is thick and soft green.
   - fr: Pendant ce temps, lavez le riz jusqu’à ce que l’eau soit claire et cuisez-le 18 min à couvert dans deux fois son volume d’eau.
     en: Meanwhile, wash the rice until the water runs clear and cook it, covered, for 18 min in twice its volume of water.
-  - fr: Pochez les crevettes décortiquées 5 min dans la matapa et versez sur le riz.
-    en: Poach the peeled prawns in the matapa for 5 min and pour over the rice.
+    for_starch: true
+  - fr: Pochez les crevettes décortiquées 5 min dans la matapa.
+    en: Poach the peeled prawns in the matapa for 5 min.

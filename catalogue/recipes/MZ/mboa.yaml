@@ -7,6 +7,9 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: everyday
+keeps: 2
+starch: {side: tz-wali-mweupe, dish: {fr: Mboa, en: Mboa}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [prawn pink]}
 ingredients:
   - 500 g pumpkin_leaves
@@ -16,7 +19,7 @@ ingredients:
   - 40 g dried_shrimp
   - 2 tomato | concassées | chopped
   - 1 onion | haché | chopped
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Effilez les tiges des feuilles de courge, lavez-les et coupez-les finement.
@@ -27,3 +30,4 @@ steps:
     en: Add the ground peanuts mixed with the coconut milk, season and simmer uncovered for 25 min, stirring.
   - fr: Pendant ce temps, cuisez le riz 17 min à couvert dans deux fois son volume d’eau, puis servez-le sous les feuilles.
     en: Meanwhile, cook the rice under a lid for 17 min in twice its volume of water, then serve it under the leaves.
+    for_starch: true

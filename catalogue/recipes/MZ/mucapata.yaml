@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 65
+frequency: regional
+keeps: 1
 art: {vessel: clay, plating: pool, base: mash yellow}
 ingredients:
   - 220 g mung_beans | cassés et décortiqués | split and hulled

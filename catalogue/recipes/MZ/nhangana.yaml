@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 85
+frequency: everyday
+keeps: 3
+freezes: true
+starch: {side: mz-xima, dish: {fr: Nhangana, en: Nhangana}, alternatives: [tz-wali-mweupe]}
 art: {vessel: calabash, plating: beside, base: mash white, sauce: leafy khaki, toppings: [beans cream]}
 ingredients:
   - 400 g cowpea_leaves
@@ -14,7 +18,7 @@ ingredients:
   - 110 g peanut_flour
   - 1 tomato
   - 1 onion
-  - 280 g maize_grits
+  - 280 g maize_grits for_starch
   - salt
 steps:
   - fr: Faites bouillir le niébé 35 min, à feu vif au début, dans trois fois sa hauteur d’eau.
@@ -25,3 +29,4 @@ steps:
     en: Pour in the ground peanuts mixed with a bowl of water, season and simmer for 25 min.
   - fr: Pendant ce temps, cuisez la semoule de maïs 25 min dans trois fois son volume d’eau, en remuant, et servez-la comme une purée ferme.
     en: Meanwhile, cook the maize grits for 25 min in three times their volume of water, stirring, and serve as a firm mash.
+    for_starch: true

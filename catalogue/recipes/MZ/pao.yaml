@@ -7,6 +7,9 @@ type: breakfast
 meals: [breakfast]
 servings: 8
 minutes: 155
+frequency: rare
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [bun gold]}
 ingredients:
   - 520 g wheat_flour

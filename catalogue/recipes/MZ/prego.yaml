@@ -7,11 +7,13 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 25
+frequency: sometimes
+keeps: 0
 art: {vessel: board, plating: pile, toppings: [sandwich, onion, chilli]}
 ingredients:
   - 4 slice beef_steak
   - 5 clove garlic
-  - 2 bird_chilli
+  - 2 bird_chilli optional
   - 1 lemon
   - 1 onion | haché | chopped
   - 30 g butter

@@ -6,6 +6,10 @@ type: soup
 meals: [dinner]
 servings: 4
 minutes: 40
+frequency: everyday
+occasions: [iftar]
+keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [green_beans]}
 ingredients:
   - 350 g green_beans

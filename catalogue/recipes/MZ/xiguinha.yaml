@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 60
+frequency: everyday
+keeps: 2
 art: {vessel: calabash, plating: crown, base: mash cream, toppings: [cassava, leaves]}
 ingredients:
   - 900 g cassava

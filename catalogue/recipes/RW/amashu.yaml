@@ -18,7 +18,7 @@ ingredients:
   - 1 carrot | râpée | grated
   - 2 tomato | en dés | diced
   - 1 tin tinned_kidney_beans | ou haricots cuits la veille | or beans cooked the day before
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour le kawunga | for the kawunga
   - 320 g maize_flour for_starch
   - salt
 steps:

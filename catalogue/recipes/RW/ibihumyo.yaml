@@ -19,7 +19,7 @@ ingredients:
   - 2 sprig celery | haché | chopped
   - 4 tomato | râpées | grated
   - 200 ml water
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ubugali | for the ubugali
   - 340 g cassava_flour for_starch
   - salt
 steps:

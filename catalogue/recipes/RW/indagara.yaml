@@ -19,7 +19,7 @@ ingredients:
   - 2 african_aubergine | en lamelles | sliced
   - 50 g peanut_flour
   - 450 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ubugali | for the ubugali
   - 320 g cassava_flour for_starch
   - salt
 steps:

@@ -16,7 +16,7 @@ ingredients:
   - 1 onion | haché | chopped
   - 3 tbsp ghee
   - 200 ml milk
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ugali | for the ugali
   - 340 g sorghum_flour for_starch
   - salt
 steps:

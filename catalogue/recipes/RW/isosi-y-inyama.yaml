@@ -30,7 +30,7 @@ ingredients:
 steps:
   - fr: Faites frémir le bœuf 1 h 10 à couvert dans l’eau salée, avec le romarin. Égouttez-le au-dessus d’un bol.
     en: Simmer the beef with the rosemary in the salted water, covered, for 1 h 10. Drain it over a bowl.
-  - fr: Faites-le croûter 7 min dans l’huile bien chaude, puis ajoutez les oignons, l’ail et le poivron pour 4 min.
+  - fr: Faites-le bien dorer 7 min dans l’huile bien chaude, puis ajoutez les oignons, l’ail et le poivron pour 4 min.
     en: Fry it to a crust in the very hot oil for 7 min, then add the onions, garlic and green pepper for 4 min.
   - fr: Incorporez les tomates et le concentré de tomate, mouillez du jus de cuisson et laissez mijoter 22 min, en sauce lisse et encore coulante.
     en: Stir in the tomatoes and tomato purée, wet with the cooking liquid and simmer for 22 min, to a smooth sauce that still runs.

@@ -1,5 +1,5 @@
 title: {fr: Potage de légumes, en: Vegetable soup}
-aliases: [isupu y’imboga, potaje]
+aliases: [isupu y’imboga]
 summary:
   fr: Courge, pommes de terre et poireaux passés en soupe, le souper léger des soirées fraîches, avec du pain.
   en: Pumpkin, potatoes and leeks blended into soup, a light supper for cool evenings, with bread.

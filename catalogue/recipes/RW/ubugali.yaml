@@ -8,6 +8,7 @@ servings: 4
 minutes: 15
 frequency: everyday
 keeps: 0
+same_as: cd-fufu-de-manioc
 art: {vessel: clay, plating: pool, base: ball beige}
 ingredients:
   - 850 ml water

@@ -20,7 +20,7 @@ ingredients:
   - 250 g okra | équeutés | topped
   - 200 ml coconut_milk
   - 320 g maize_flour for_starch
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - salt
 steps:
   - fr: Faites fondre l’oignon, puis les tomates et le curcuma, dans l’huile pendant 6 min.

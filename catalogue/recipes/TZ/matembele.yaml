@@ -12,7 +12,7 @@ starch: {side: ke-ugali, dish: {fr: Matembele, en: Matembele}, alternatives: [tz
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato, lime yellow]}
 ingredients:
   - 340 g maize_flour for_starch | complète | wholegrain
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour l’ugali | for the ugali
   - 600 g sweet_potato_leaves
   - 1 onion | émincé | sliced
   - 3 tbsp vegetable_oil

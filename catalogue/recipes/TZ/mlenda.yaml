@@ -14,7 +14,7 @@ ingredients:
   - 250 g okra | en fines rondelles | thinly sliced
   - 250 g pumpkin_leaves | effilées, ciselées | strung and shredded
   - 400 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 1 pinch bicarbonate | à la place du magadi | in place of magadi soda
   - 70 g peanut_flour
   - 340 g sorghum_flour for_starch

@@ -20,7 +20,7 @@ ingredients:
   - 3 african_aubergine | en quartiers | quartered
   - 8 okra
   - 200 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour l’ugali | for the ugali
   - 320 g maize_flour for_starch
   - 1 lime
   - salt

@@ -15,7 +15,7 @@ ingredients:
   - 350 g cowpea_leaves | ciselées | shredded
   - 150 g okra | émincés | sliced
   - 400 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour le kalo | for the kalo
   - 1 pinch bicarbonate
   - 240 g sorghum_flour for_starch
   - 80 g cassava_flour for_starch

@@ -19,7 +19,7 @@ ingredients:
   - 1 green_pepper | en lanières | in strips
   - 3 tomato | hachées | chopped
   - 2 tsp curry_powder
-  - 900 ml water for_starch
+  - 900 ml water for_starch | pour le posho | for the posho
   - 350 g maize_flour for_starch
   - salt
 steps:

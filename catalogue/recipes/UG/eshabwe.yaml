@@ -18,7 +18,7 @@ ingredients:
   - 110 g ghee | mou, non fondu | soft, not melted
   - 1 pinch bicarbonate | à la place du sel de Katwe | in place of Katwe rock salt
   - 110 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour le kalo | for the kalo
   - 280 g finger_millet_flour for_starch
   - 70 g cassava_flour for_starch
   - salt

@@ -20,7 +20,7 @@ art: {vessel: basket, plating: beside, base: ball brown, sauce: smooth cream gol
 ingredients:
   - 240 g kidney_beans
   - 1 l water
-  - 750 ml water for_starch
+  - 750 ml water for_starch | pour le kalo | for the kalo
   - 1 onion | haché | chopped
   - 2 african_aubergine | pelées | peeled
   - 2 tbsp ghee

@@ -17,7 +17,7 @@ ingredients:
   - 1 green_pepper | haché | chopped
   - 1 tsp curry_powder
   - 400 ml water
-  - 800 ml water for_starch
+  - 800 ml water for_starch | pour le posho | for the posho
   - 800 g capitaine | en darnes | in steaks
   - 320 g maize_flour for_starch
   - salt

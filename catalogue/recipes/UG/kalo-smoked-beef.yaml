@@ -17,7 +17,7 @@ art: {vessel: calabash, plating: beside, base: ball dark_brown, sauce: creamy ta
 ingredients:
   - 400 g smoked_beef
   - 850 ml water
-  - 850 ml water for_starch
+  - 850 ml water for_starch | pour le kalo | for the kalo
   - 1 onion | haché | chopped
   - 3 tbsp tahini | à la place de l’odii, pâte de sésame grillé | in place of odii, roasted sesame paste
   - 2 tbsp peanut_paste

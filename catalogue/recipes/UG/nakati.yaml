@@ -17,7 +17,7 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 2 tomato | en dés | diced
   - 1 carrot | râpée | grated
-  - 900 ml water for_starch
+  - 900 ml water for_starch | pour le posho | for the posho
   - 350 g maize_flour for_starch
   - salt
 steps:

@@ -23,7 +23,7 @@ ingredients:
   - 1.5 tbsp vegetable_oil
   - 2 tomato | hachées | chopped
   - 2 african_aubergine | en dés | diced
-  - 750 ml water for_starch
+  - 750 ml water for_starch | pour le posho | for the posho
   - 290 g maize_flour for_starch
   - salt
 steps:

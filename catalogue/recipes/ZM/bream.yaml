@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 55
+frequency: sometimes
+keeps: 1
 art: {vessel: board, plating: beside, base: ball, toppings: [fish caramel, leaves, lime yellow]}
 ingredients:
   - 1.3 kg tilapia | écaillés et vidés | scaled and gutted

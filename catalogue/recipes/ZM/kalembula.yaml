@@ -5,6 +5,8 @@ summary:
 type: side
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pool, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:
   - 500 g sweet_potato_leaves

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: everyday
+keeps: 2
 art: {vessel: basket, plating: pile, toppings: [cassava rust, peanut]}
 ingredients:
   - 900 g sweet_potato | petites | small

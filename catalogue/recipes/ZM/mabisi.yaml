@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 45
+frequency: regional
+keeps: 1
 art: {vessel: calabash, plating: pool, base: porridge white, finish: sugar}
 ingredients:
   - 220 g maize_grits

@@ -5,13 +5,15 @@ summary:
 type: snack
 servings: 6
 minutes: 45
+frequency: sometimes
+keeps: 1
 art: {vessel: board, plating: pile, toppings: [meat, onion, chilli], finish: spice}
 ingredients:
   - 900 g goat | en tranches | in slices
   - 1 tbsp vegetable_oil
   - 2 onion | émincés | sliced
   - 1 tbsp vinegar
-  - 1 tsp chilli_powder
+  - 1 tsp chilli_powder optional
   - salt
 steps:
   - fr: Enduisez la viande de chèvre d’huile et de sel, et grillez-la 25 min sur le charbon, en la retournant souvent.

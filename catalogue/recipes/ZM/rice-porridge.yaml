@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 1
 art: {vessel: clay, plating: crown, base: rice, toppings: [butter], finish: sugar}
 ingredients:
   - 220 g rice

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 105
+frequency: sometimes
+keeps: 2
 advance:
   hours: 8
   fr: Laissez le maïs concassé s’imbiber d’eau pendant la nuit.

@@ -7,6 +7,8 @@ type: snack
 meals: [breakfast]
 servings: 4
 minutes: 50
+frequency: sometimes
+keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [cassava, peanut]}
 ingredients:
   - 700 g cassava | doux uniquement | sweet variety only

@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 25
+frequency: everyday
+keeps: 1
 art: {vessel: enamel, plating: pool, base: porridge beige, toppings: [butter caramel]}
 ingredients:
   - 170 g maize_flour

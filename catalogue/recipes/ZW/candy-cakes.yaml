@@ -6,6 +6,9 @@ summary:
 type: dessert
 servings: 8
 minutes: 120
+frequency: rare
+keeps: 3
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [bun pink]}
 ingredients:
   - 70 g butter | mou | soft

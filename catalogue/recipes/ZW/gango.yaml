@@ -7,6 +7,8 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 60
 festive: true
+frequency: sometimes
+keeps: 2
 art: {vessel: skillet, plating: beside, base: ball, toppings: [meat, sausage, leaves]}
 ingredients:
   - 450 g maize_flour

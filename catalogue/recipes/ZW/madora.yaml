@@ -6,11 +6,13 @@ summary:
 type: snack
 servings: 4
 minutes: 65
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: pile, toppings: [roll dark_brown, chilli], finish: spice}
 ingredients:
   - 130 g dried_caterpillars
   - 2 tbsp vegetable_oil
-  - 2 pinch chilli_powder
+  - 2 pinch chilli_powder optional
   - salt
 steps:
   - fr: Réhydratez les chenilles séchées 30 min à l’eau chaude et rincez-les.

@@ -5,7 +5,9 @@ summary:
   en: A tangy drink of maize and finger millet, carried to the fields to keep hunger off.
 type: drink
 servings: 6
-minutes: 135
+minutes: 150
+frequency: everyday
+keeps: 1
 advance:
   hours: 24
   fr: Cuisez la farine de maïs 15 min dans l’eau. Une fois tiède, ajoutez la farine d’éleusine, couvrez et laissez surir dans un récipient ébouillanté.

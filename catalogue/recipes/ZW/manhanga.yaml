@@ -7,6 +7,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: everyday
+keeps: 2
 art: {vessel: enamel, plating: pile, toppings: [pumpkin, butter]}
 ingredients:
   - 2 kg pumpkin | à chair farineuse | a floury kind

@@ -6,6 +6,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 45
+frequency: everyday
+keeps: 2
+goes_with: [zw-muriwo]
+starch: {side: zw-sadza, dish: {fr: Matemba, en: Matemba}, alternatives: [zw-sadza-rezviyo]}
 art: {vessel: clay, plating: beside, base: ball, sauce: smooth rust, toppings: [small_fish, pepper green]}
 ingredients:
   - 140 g dried_small_fish
@@ -14,8 +18,8 @@ ingredients:
   - 0.5 green_pepper | émincé | sliced
   - 2 tsp curry_powder
   - 4 tomato | râpées | grated
-  - 320 g maize_flour
-  - 1.1 l water
+  - 320 g maize_flour for_starch
+  - 1.1 l water for_starch | pour le sadza | for the sadza
 steps:
   - fr: Dessalez les petits poissons séchés 10 min dans un bol d’eau bouillante et égouttez-les.
     en: Steep the small dried fish in a bowl of boiling water for 10 min to freshen them, and drain.
@@ -25,3 +29,4 @@ steps:
     en: Cover with the tomatoes and leave on a low heat for 20 min, so they soften in the gravy.
   - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau froide et faites bouillir 12 min en remuant. Battez-y le reste peu à peu, laissez ce sadza 8 min à feu doux et servez-le avec les poissons.
     en: Meanwhile, mix a third of the maize flour into the cold water and boil for 12 min, stirring. Beat in the rest bit by bit, leave this sadza over low heat for 8 min and serve it with the fish.
+    for_starch: true

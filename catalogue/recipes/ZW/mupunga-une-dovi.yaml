@@ -7,6 +7,9 @@ type: main
 meals: [breakfast, lunch, dinner]
 servings: 4
 minutes: 35
+frequency: everyday
+occasions: [ceremony]
+keeps: 1
 art: {vessel: plate, plating: beside, base: rice tan, sauce: chunky red}
 ingredients:
   - 300 g rice

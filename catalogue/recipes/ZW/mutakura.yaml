@@ -7,6 +7,10 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 150
+frequency: sometimes
+keeps: 3
+freezes: true
+goes_with: [zw-maheu]
 advance:
   hours: 12
   fr: Mettez le maïs sec et les pois bambara à tremper.

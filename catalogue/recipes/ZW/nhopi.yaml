@@ -6,6 +6,8 @@ type: breakfast
 meals: [breakfast]
 servings: 4
 minutes: 40
+frequency: sometimes
+keeps: 2
 art: {vessel: calabash, plating: pool, base: mash orange, toppings: [peanut]}
 ingredients:
   - 1.2 kg pumpkin

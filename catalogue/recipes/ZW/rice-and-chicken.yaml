@@ -8,6 +8,9 @@ meals: [lunch, dinner]
 servings: 6
 minutes: 75
 festive: true
+frequency: sometimes
+occasions: [christmas, ceremony]
+keeps: 1
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth red, toppings: [drumstick, cabbage, carrot]}
 ingredients:
   - 1.4 kg chicken | en morceaux | in pieces

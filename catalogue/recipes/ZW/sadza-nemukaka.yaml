@@ -7,6 +7,8 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 30
+frequency: everyday
+keeps: 0
 art: {vessel: calabash, plating: beside, base: ball, sauce: creamy cream, finish: sugar}
 ingredients:
   - 320 g maize_flour

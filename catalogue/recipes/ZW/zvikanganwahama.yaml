@@ -7,6 +7,11 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 90
+frequency: everyday
+keeps: 3
+freezes: true
+goes_with: [zw-muriwo]
+starch: {side: tz-wali-mweupe, dish: {fr: Gésiers en sauce, en: Stewed gizzards}, alternatives: [zw-sadza]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: onion rust, toppings: [meat brown, pepper green]}
 ingredients:
   - 650 g chicken_gizzard | nettoyés | cleaned
@@ -15,7 +20,7 @@ ingredients:
   - 1 green_pepper | émincé | sliced
   - 2 clove garlic | pilé | crushed
   - 3 tomato | hachées | chopped
-  - 280 g rice
+  - 280 g rice for_starch
   - salt
 steps:
   - fr: Couvrez les gésiers d’eau salée et laissez-les frémir 55 min, jusqu’à ce qu’une fourchette y entre.
@@ -26,3 +31,4 @@ steps:
     en: Add the onion, green pepper, garlic, tomatoes and a ladle of their water, then let them stew for 18 min.
   - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau, égouttez-le et servez les gésiers dessus.
     en: Meanwhile, boil the rice in plenty of water for 12 min, drain it and serve the gizzards on top.
+    for_starch: true
