@@ -10,6 +10,7 @@ minutes: 105
 frequency: everyday
 keeps: 3
 freezes: true
+same_as: bf-mais-haricot
 advance:
   hours: 8
   fr: Laissez les haricots rouges reprendre de l’eau pendant une nuit.

@@ -27,7 +27,7 @@ steps:
   - fr: Pendant ce temps, mettez le riz à cuire dans deux fois son volume d’eau salée, 16 min à couvert, pour qu’il soit prêt avec le foie.
     en: Meanwhile, start the rice in twice its volume of salted water, covered, for 16 min, so it is ready with the liver.
     for_starch: true
-  - fr: Mettez à sa place l’oignon, le poivron vert, le gingembre et les tomates, et cuisez 8 min.
-    en: Put the onion, green pepper, ginger and tomatoes in its place and cook for 8 min.
+  - fr: Dans la poêle du foie, mettez l’oignon, le poivron vert, le gingembre et les tomates, et cuisez 8 min.
+    en: Put the onion, green pepper, ginger and tomatoes in the liver’s pan and cook for 8 min.
   - fr: Remettez le foie 4 min, juste le temps qu’il soit cuit à cœur, et salez.
     en: Return the liver for 4 min, just until cooked through, and season.

@@ -12,6 +12,7 @@ occasions: [iftar, eid_fitr]
 keeps: 3
 freezes: true
 goes_with: [ke-chai]
+same_as: km-mkatra-siniya
 advance:
   hours: 8
   fr: Laissez le riz ramollir toute la nuit dans l’eau froide, au réfrigérateur.

@@ -32,5 +32,5 @@ steps:
   - fr: Pendant ce temps, mettez le riz à cuire 18 min à l’étouffée dans deux fois son volume d’eau.
     en: Meanwhile, put the rice on to cook, tightly covered, in twice its volume of water for 18 min.
     for_starch: true
-  - fr: Badigeonnez-le de sauce, regrillez 3 min pour la faire cloquer et versez le reste dessus.
-    en: Paint it with sauce, grill for 3 min more to blister it and pour the rest over.
+  - fr: Badigeonnez le poisson de sauce, regrillez 3 min pour la faire cloquer et versez le reste dessus.
+    en: Paint the fish with sauce, grill for 3 min more to blister it and pour the rest over.

@@ -24,10 +24,10 @@ ingredients:
 steps:
   - fr: Décortiquez les crevettes. Faites frire l’ail et le gingembre pilés dans l’huile, ajoutez les tomates hachées et laissez réduire 8 min.
     en: Shell the prawns. Fry the pounded garlic and ginger in the oil, add the chopped tomatoes and reduce for 8 min.
-  - fr: Pendant ce temps, commencez par le riz, qui cuit 17 min à couvert dans une fois et demie son volume d’eau.
-    en: Meanwhile, begin with the rice, which cooks covered for 17 min in one and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert dans une fois et demie son volume d’eau.
+    en: Meanwhile, cook the rice, covered, for 17 min in one and a half times its volume of water.
     for_starch: true
-  - fr: Jetez-y les crevettes, salez et remuez 4 min à feu vif, jusqu’à ce qu’elles se recourbent.
-    en: Throw in the prawns, season and stir over high heat for 4 min, until they curl.
+  - fr: Jetez les crevettes dans la sauce, salez et remuez 4 min à feu vif, jusqu’à ce qu’elles se recourbent.
+    en: Throw the prawns into the sauce, season and stir over high heat for 4 min, until they curl.
   - fr: Râpez dessus un peu de zeste de citron vert et ajoutez les oignons verts.
     en: Grate a little lime zest over and add the spring onions.

@@ -27,11 +27,11 @@ ingredients:
 steps:
   - fr: Dorez les saucisses 7 min dans l’huile, tranchez-les en biais et remettez-les avec l’oignon, l’ail et le gingembre pour 3 min.
     en: Brown the sausages in the oil for 7 min, slice on the slant and return with the onion, garlic and ginger for 3 min.
+  - fr: Ajoutez les tomates, le thym, le piment et un peu de sel, et cuisez 10 min à feu vif en écrasant les tomates, jusqu’à ce que la sauce soit épaisse et les saucisses cuites à cœur.
+    en: Add the tomatoes, thyme, chilli and a little salt, and cook over high heat for 10 min, crushing the tomatoes, until the sauce is thick and the sausages are cooked through.
   - fr: Pendant ce temps, mettez le riz sur le feu avec deux fois son volume d’eau salée et laissez-le 18 min à couvert.
     en: Meanwhile, put the rice on with twice its volume of salted water and leave it covered for 18 min.
     for_starch: true
-  - fr: Ajoutez les tomates, le thym, le piment et un peu de sel, et cuisez 10 min à feu vif en écrasant les tomates, jusqu’à ce que la sauce soit épaisse et les saucisses cuites à cœur.
-    en: Add the tomatoes, thyme, chilli and a little salt, and cook over high heat for 10 min, crushing the tomatoes, until the sauce is thick and the sausages are cooked through.
   - fr: Servez la rougaille sur le riz.
     en: Serve the rougaille over the rice.
     for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+same_as: cd-patates-douces-the
 art: {vessel: enamel, plating: pool, base: tubers orange}
 ingredients:
   - 1 kg sweet_potato | à chair orange | orange-fleshed

@@ -28,7 +28,7 @@ steps:
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau.
     en: Meanwhile, cook the rice for 18 min under a lid in twice its volume of water.
     for_starch: true
-  - fr: Versez le lait de coco, salez et remuez 3 min, jusqu’au frémissement.
-    en: Pour in the coconut milk, season and stir for 3 min, until it simmers.
+  - fr: Versez le lait de coco dans la sauce, salez et remuez 3 min, jusqu’au frémissement.
+    en: Pour the coconut milk into the sauce, season and stir for 3 min, until it simmers.
   - fr: Ajoutez les crevettes et arrêtez après 4 min, dès qu’elles se recourbent.
     en: Add the prawns and stop after 4 min, as soon as they curl.

@@ -27,7 +27,7 @@ steps:
     en: Rinse the smoked beef, cut it into bites and boil in plenty of water for 50 min, until tender. Drain and leave until lukewarm.
   - fr: Pendant ce temps, dissolvez le bicarbonate et du sel dans l’eau mesurée, à peine tiède.
     en: Meanwhile, dissolve the bicarbonate and some salt in the measured water, barely warm.
-  - fr: Ajoutez-la goutte à goutte au ghee en tournant 12 min, jusqu’à ce qu’il devienne blanc et onctueux. Passez au tamis.
+  - fr: Ajoutez cette eau goutte à goutte au ghee en tournant 12 min, jusqu’à ce qu’il devienne blanc et onctueux. Passez au tamis.
     en: Add it drop by drop to the ghee, stirring for 12 min, until it turns white and silky. Pass through a sieve.
   - fr: Faites bouillir l’eau, versez la farine d’éleusine et la farine de manioc et malaxez 15 min, en une boule collante, à servir chaude dans une corbeille.
     en: Boil the water, add the finger millet flour and cassava flour and work it for 15 min, to a sticky ball, to be served hot in a basket.

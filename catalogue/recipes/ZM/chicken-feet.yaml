@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [zm-kalembula]
+same_as: za-chicken-feet
 starch: {side: zm-nshima, dish: {fr: Pattes de poulet en sauce, en: Stewed chicken feet}, alternatives: [tz-wali-mweupe]}
 art: {vessel: enamel, plating: beside, base: ball, sauce: smooth orange, toppings: [drumstick tan]}
 ingredients:

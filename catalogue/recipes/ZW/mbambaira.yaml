@@ -9,7 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
-same_as: mz-batata-doce
+same_as: cd-patates-douces-the
 art: {vessel: enamel, plating: pool, base: tubers purple}
 ingredients:
   - 1 kg sweet_potato | de même taille | evenly sized
