@@ -1,0 +1,72 @@
+currency: XOF
+# Local currency per reference dollar, by category.
+scales: {produce: 560, meat_fish: 560, grains_starch: 560, dairy_eggs: 620, spices_condiments: 570, oils: 530, canned_dry: 600, other: 580}
+# Model-written estimates, per kilogram as bought, where the scaled reference would be far off.
+estimated_on: 2027-01
+estimates:
+  african_aubergine: 550
+  attieke: 500
+  avocado: 600
+  baguette: 750
+  banana: 500
+  beef: 3700
+  beef_on_bone: 3100
+  broken_rice: 475
+  carrot: 750
+  cassava: 225
+  cassava_dough: 300
+  chicken: 2300
+  cocoa_powder: 6000
+  cocoyam: 500
+  condensed_milk: 1700
+  crab: 2000
+  egg: 1800
+  fish: 1700
+  fresh_coconut: 300
+  fresh_tuna: 1800
+  garlic: 1600
+  ginger: 1300
+  green_olives: 4000
+  green_plantain: 450
+  ground_crayfish: 5000
+  grouper: 4500
+  guedj: 2700
+  lamb: 4500
+  lime: 700
+  mackerel: 1350
+  mango: 400
+  meat: 3700
+  milk: 1100
+  mushroom: 3000
+  mustard: 2000
+  njangsa: 4500
+  okra: 850
+  olives: 4000
+  onion: 600
+  orange: 325
+  palm_heart: 2200
+  palm_nut_pulp: 1200
+  palm_nuts: 300
+  palm_oil: 1200
+  papaya: 350
+  peanut_paste: 1500
+  pineapple: 325
+  plantain: 450
+  potato: 600
+  poultry: 2300
+  prawns: 6000
+  rice: 600
+  ripe_plantain: 450
+  scotch_bonnet: 1600
+  sea_bream: 2500
+  smoked_catfish: 4200
+  smoked_fish: 2500
+  snails: 3500
+  spaghetti: 850
+  sugar: 850
+  sweet_potato: 375
+  tilapia: 1800
+  tomato: 750
+  vegetable_oil: 1300
+  water_yam: 400
+  yam: 550

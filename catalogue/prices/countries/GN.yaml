@@ -1,0 +1,70 @@
+currency: GNF
+# Local currency per reference dollar, by category.
+scales: {produce: 8500, meat_fish: 8400, grains_starch: 8600, dairy_eggs: 9500, spices_condiments: 8600, oils: 8300, canned_dry: 8800, other: 8800}
+# Model-written estimates, per kilogram as bought, where the scaled reference would be far off.
+estimated_on: 2027-01
+estimates:
+  attieke: 12000
+  aubergine: 8000
+  avocado: 8000
+  baguette: 15000
+  banana: 8000
+  beef: 65000
+  beef_on_bone: 55000
+  beef_steak: 75000
+  bird_chilli: 32000
+  bonga: 15000
+  broken_rice: 6000
+  cabbage: 10000
+  capitaine: 45000
+  carrot: 15000
+  cassava: 4500
+  cassava_flour: 7000
+  cassava_leaves: 5000
+  chicken: 36000
+  chicken_thigh: 28000
+  egg: 32000
+  fonio: 14000
+  garlic: 30000
+  ghee: 60000
+  green_plantain: 9000
+  honey: 50000
+  kingfish: 40000
+  lime: 10000
+  maize_flour: 8000
+  mango: 4000
+  mayonnaise: 38000
+  meat: 65000
+  milk: 17000
+  milk_powder: 60000
+  minced_beef: 70000
+  minced_meat: 70000
+  mullet: 25000
+  okra: 12000
+  onion: 11000
+  orange: 5000
+  palm_nuts: 4500
+  palm_oil: 15000
+  parboiled_rice: 7500
+  peanut_paste: 20000
+  pineapple: 7500
+  plantain: 9000
+  potato: 10000
+  poultry: 36000
+  raw_peanuts: 15000
+  red_onion: 12000
+  red_snapper: 42000
+  rice: 7000
+  ripe_plantain: 9000
+  scotch_bonnet: 30000
+  smoked_catfish: 65000
+  smoked_fish: 40000
+  soumbala: 42000
+  soured_milk: 16000
+  sugar: 9500
+  sweet_potato: 5500
+  sweet_potato_leaves: 5000
+  taro: 8000
+  tomato: 12000
+  vegetable_oil: 19000
+  yam: 11000
