@@ -8,6 +8,7 @@ servings: 4
 minutes: 10
 frequency: everyday
 keeps: 0
+same_as: bi-the-pain
 art: {vessel: enamel, plating: pile, toppings: [bread_slice, butter]}
 ingredients:
   - 3 sachet black_tea

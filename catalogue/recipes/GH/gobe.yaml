@@ -9,6 +9,7 @@ servings: 4
 minutes: 100
 frequency: everyday
 keeps: 3
+same_as: bj-abobo
 art: {vessel: bowl, plating: beside, base: couscous cream, sauce: beans tan red, toppings: [plantain, onion]}
 ingredients:
   - 320 g black_eyed_peas

@@ -9,6 +9,7 @@ servings: 4
 minutes: 60
 frequency: regional
 keeps: 2
+same_as: bj-toubani
 art: {vessel: leaf, plating: pile, toppings: [square beige, onion caramel], finish: sesame}
 ingredients:
   - 300 g cowpea_flour

@@ -25,7 +25,7 @@ steps:
     en: Blend the onion, ginger, garlic and aniseed with a little water. Simmer the salted turkey in it for 30 min, until its juices run clear.
   - fr: Pendant ce temps, pelez l’igname, coupez-la en larges lames, salez-les et essuyez-les.
     en: Meanwhile, peel the yam, cut into broad slabs, salt them and wipe dry.
-  - fr: Faites frire l’igname 12 min par fournée dans l’huile à 170 °C, puis la dinde bien épongée 7 min, en vous méfiant des éclaboussures. Égouttez bien.
-    en: Fry the yam in the oil at 170 °C for 12 min per batch, then the well-dried turkey for 7 min, watching for spitting. Drain well.
+  - fr: Faites frire l’igname 12 min par fournée dans l’huile à 170 °C, puis la dinde bien épongée 7 min par fournée, en vous méfiant des éclaboussures. Égouttez bien.
+    en: Fry the yam in the oil at 170 °C for 12 min per batch, then the well-dried turkey for 7 min per batch, watching for spitting. Drain well.
   - fr: Servez ensemble, très chaud, avec le shito.
     en: Serve together, very hot, with the shito.

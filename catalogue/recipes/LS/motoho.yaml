@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 3
+same_as: bw-motogo
 advance:
   hours: 48
   fr: Mêlez la farine de sorgho à un tiers de l’eau, tiède. Couvrez et laissez au chaud jusqu’à ce que cela pétille et sente l’aigre, sans moisissure.

@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar]
 keeps: 0
 goes_with: [ng-agidi, za-sliced-bread]
+same_as: gh-koose
 art: {vessel: basket, plating: pile, toppings: [fritter orange, onion, chilli]}
 ingredients:
   - 280 g black_eyed_peas

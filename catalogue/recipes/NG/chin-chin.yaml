@@ -8,6 +8,7 @@ minutes: 80
 frequency: sometimes
 occasions: [christmas, eid_fitr, ceremony]
 keeps: 7
+same_as: ci-croquettes
 art: {vessel: bowl, plating: pile, toppings: [square tan]}
 ingredients:
   - 420 g wheat_flour

@@ -8,6 +8,7 @@ servings: 8
 minutes: 35
 frequency: regional
 keeps: 7
+same_as: gh-dzowe
 art: {vessel: calabash, plating: pile, toppings: [fritter tan, peanut]}
 ingredients:
   - 220 g roasted_peanuts

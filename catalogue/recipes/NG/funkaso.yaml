@@ -26,5 +26,5 @@ steps:
     en: Let it ferment for 1 h 30, then beat it again.
   - fr: Aplatissez une boule sur le dos mouillé d’un bol, percez-la du doigt et faites-la glisser dans l’huile à 175 °C.
     en: Flatten a lump on the wet back of a bowl, poke a hole through it and slide it into the oil at 175 °C.
-  - fr: Laissez gonfler et brunir 2 min par face par fournée. Égouttez et servez avec le miel.
+  - fr: Laissez gonfler et brunir 2 min par face et par fournée. Égouttez et servez avec le miel.
     en: Let it puff and brown for 2 min a side per batch. Drain and serve with the honey.

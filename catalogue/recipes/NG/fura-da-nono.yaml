@@ -10,6 +10,7 @@ minutes: 55
 frequency: regional
 occasions: [iftar]
 keeps: 1
+same_as: ne-foura
 art: {vessel: calabash, plating: pool, sauce: creamy white, toppings: [fritter beige]}
 ingredients:
   - 200 g millet_flour

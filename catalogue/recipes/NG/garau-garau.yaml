@@ -9,6 +9,7 @@ servings: 4
 minutes: 65
 frequency: everyday
 keeps: 1
+same_as: bf-benga
 art: {vessel: enamel, plating: crown, base: rice beige, toppings: [beans cream, tomato, cucumber, leaves light_green], finish: spice}
 ingredients:
   - 260 g rice

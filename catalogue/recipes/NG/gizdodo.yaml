@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Couvrez les gésiers d’eau et faites-les bouillir 45 min avec le thym et le cube. Coupez-les en deux et séchez-les bien.
     en: Cover the gizzards with water and boil for 45 min with the thyme and stock cube. Halve them and dry them well.
-  - fr: Dans l’huile à 180 °C, faites frire les plantains en dés 5 min par fournée, puis les gésiers 4 min. Égouttez bien.
-    en: In the oil at 180 °C, fry the diced plantains for 5 min per batch, then the gizzards for 4 min. Drain well.
+  - fr: Dans l’huile à 180 °C, faites frire les plantains en dés 5 min par fournée, puis les gésiers 4 min par fournée. Égouttez bien.
+    en: In the oil at 180 °C, fry the diced plantains for 5 min per batch, then the gizzards for 4 min per batch. Drain well.
   - fr: Hachez les poivrons rouges, le piment et l’oignon et faites-les réduire 10 min dans un peu de cette huile.
     en: Chop the red peppers, Scotch bonnet and onion and cook them down for 10 min in a little of that oil.
   - fr: Ajoutez le poivron vert en dés, les gésiers et le plantain, salez et faites sauter 2 min sans écraser.

@@ -10,7 +10,7 @@ minutes: 10
 frequency: everyday
 occasions: [suhoor]
 keeps: 0
-same_as: bw-tea-and-bread
+same_as: bi-the-pain
 art: {vessel: plate, plating: pile, toppings: [bread_slice, butter]}
 ingredients:
   - 12 slice sliced_bread | d’Agege si possible | Agege if possible

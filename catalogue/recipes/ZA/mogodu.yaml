@@ -10,6 +10,7 @@ minutes: 215
 frequency: everyday
 keeps: 3
 freezes: true
+same_as: ls-likahare
 starch: {side: za-stywe-pap, dish: {fr: Mogodu, en: Mogodu}, alternatives: [za-ujeqe, za-samp, za-ting]}
 art: {vessel: enamel, plating: beside, base: ball white, sauce: chunky khaki, toppings: [meat beige, chilli green]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 3
+same_as: bw-cabbage-and-phaletshe
 starch: {side: za-uphuthu, dish: {fr: Chou braisé, en: Braised cabbage}, alternatives: [za-stywe-pap, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: couscous white, sauce: leafy gold, toppings: [cabbage, carrot]}
 ingredients:

@@ -30,5 +30,5 @@ steps:
     en: Meanwhile, brown the minced beef with the onion and curry powder. Add the diced carrot, peas, chutney, remaining salt and a little water and cook for 25 min.
   - fr: Aplatissez des boules de pâte à la taille de la paume et laissez-les reposer 15 min.
     en: Flatten balls of dough to the size of your palm and rest them for 15 min.
-  - fr: Faites-les frire 4 min par face par fournée dans l’huile à 165 °C. Fendez-les encore chaudes et garnissez-les de hachis.
+  - fr: Faites-les frire 4 min par face et par fournée dans l’huile à 165 °C. Fendez-les encore chaudes et garnissez-les de hachis.
     en: Fry them in the oil at 165 °C for 4 min a side per batch. Split them while hot and fill with the mince.
