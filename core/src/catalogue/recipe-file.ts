@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { UNITS } from '../schemas/common';
+import { strictDishArtSchema } from '../schemas/dish-art';
 import { CATALOGUE_SOURCE, type RecipeContent, recipeContentSchema } from '../schemas/recipe';
 
 const bilingualFields = { fr: z.string(), en: z.string() };
@@ -49,6 +50,8 @@ const recipeFileSchema = z
   })
   .strict();
 
+const strictContentSchema = recipeContentSchema.extend({ art: strictDishArtSchema });
+
 const LINE_MARKERS = ['for_frying', 'optional', 'for_starch'];
 
 const LINE_PATTERN = new RegExp(
@@ -86,7 +89,7 @@ export const listOmittedFacts = (data: object): string[] =>
 export const parseRecipeFile = (country: string, slug: string, data: unknown): RecipeContent => {
   const file = recipeFileSchema.parse(data);
   const { base, sauce, toppings, ...art } = file.art;
-  return recipeContentSchema.parse({
+  return strictContentSchema.parse({
     id: `${country.toLowerCase()}-${slug}`,
     country,
     title: file.title,

@@ -9,7 +9,7 @@ import {
   mealSchema,
 } from '../schemas/common';
 import { ingredientKeySchema } from '../schemas/dictionary';
-import type { DishArt } from '../schemas/dish-art';
+import { DEFAULT_ART, dishArtSchema, strictDishArtSchema } from '../schemas/dish-art';
 import {
   ingredientLineSchema,
   RECIPE_STATUSES,
@@ -42,6 +42,7 @@ export const recipeDraftSchema = recipeContentSchema.extend({
   total_minutes: uncheckedNumberSchema,
   base_servings: uncheckedNumberSchema,
   advance: z.object({ hours: uncheckedNumberSchema, text: localizedTextSchema }).nullable(),
+  art: strictDishArtSchema,
   image_url: textSchema.nullable(),
   source: textSchema,
   ingredients: z.array(draftLineSchema).max(RECIPE_LIMITS.lineCount),
@@ -49,6 +50,7 @@ export const recipeDraftSchema = recipeContentSchema.extend({
 });
 
 export const editableRecipeSchema = recipeDraftSchema.extend({
+  art: dishArtSchema,
   status: z.enum(RECIPE_STATUSES),
   revision: z.number().int(),
 });
@@ -57,13 +59,6 @@ export type DraftLine = z.infer<typeof draftLineSchema>;
 export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
 /** A stored recipe of any status. Every `Recipe` is one. */
 export type EditableRecipe = z.infer<typeof editableRecipeSchema>;
-
-export const DEFAULT_ART: DishArt = {
-  vessel: 'calabash',
-  plating: 'pool',
-  sauce: { kind: 'chunky', colour: 'rust' },
-  toppings: [],
-};
 
 export const createEmptyDraft = (id: string): RecipeDraft => ({
   id,
@@ -114,7 +109,7 @@ const cleanLine = ({
 
 /** Trims every text and drops the optional parts that are blank. Rows keep their indexes. */
 export const cleanDraftTexts = (draft: RecipeDraft): RecipeDraft => {
-  const { advance } = draft;
+  const { advance, starch_part } = draft;
   const hasAdvance = advance !== null && (advance.hours !== null || hasText(advance.text));
   return {
     ...draft,
@@ -124,6 +119,7 @@ export const cleanDraftTexts = (draft: RecipeDraft): RecipeDraft => {
     advance: hasAdvance ? { hours: advance.hours, text: cleanText(advance.text) } : null,
     image_url: draft.image_url?.trim() || null,
     source: collapseWhitespace(draft.source),
+    starch_part: starch_part && { ...starch_part, dish_title: cleanText(starch_part.dish_title) },
     ingredients: draft.ingredients.map(cleanLine),
     steps: draft.steps.map(({ text, for_starch }) => ({
       text: cleanText(text),

@@ -45,7 +45,8 @@ export const ART_COLOURS = [
 const colourSchema = z.enum(ART_COLOURS);
 const optionalColourSchema = colourSchema.optional();
 
-export const dishArtSchema = z.object({
+/** For what an author writes. */
+export const strictDishArtSchema = z.object({
   vessel: z.enum(ART_VESSELS),
   plating: z.enum(ART_PLATINGS),
   base: z.object({ kind: z.enum(ART_BASES), colour: optionalColourSchema }).optional(),
@@ -56,5 +57,15 @@ export const dishArtSchema = z.object({
   finish: z.enum(ART_FINISHES).optional(),
 });
 
-export type DishArt = z.infer<typeof dishArtSchema>;
+export type DishArt = z.infer<typeof strictDishArtSchema>;
 export type ArtColour = (typeof ART_COLOURS)[number];
+
+export const DEFAULT_ART: DishArt = {
+  vessel: 'calabash',
+  plating: 'pool',
+  sauce: { kind: 'chunky', colour: 'rust' },
+  toppings: [],
+};
+
+/** For stored data, in which a later release may have written a name that this one cannot draw. */
+export const dishArtSchema = strictDishArtSchema.catch(DEFAULT_ART);
