@@ -1,7 +1,10 @@
 import type { Locale } from '../schemas/common';
 import type { RefusalReason } from './problems';
 
-export const TEXT_FIELDS = ['title', 'summary', 'ingredients', 'steps', 'advance'] as const;
+// biome-ignore format: a list of fields reads better as a paragraph
+export const TEXT_FIELDS = [
+  'title', 'summary', 'ingredients', 'steps', 'advance', 'starchless_title',
+] as const;
 
 export type TextField = (typeof TEXT_FIELDS)[number];
 
@@ -9,7 +12,8 @@ export type TextField = (typeof TEXT_FIELDS)[number];
 export type ValueField =
   | 'id' | 'aliases' | 'country' | 'dish_type' | 'meals' | 'servings' | 'minutes' | 'prep_minutes'
   | 'cook_minutes' | 'festive' | 'advance_hours' | 'art' | 'image_url' | 'source' | 'url'
-  | 'language';
+  | 'language' | 'frequency' | 'occasions' | 'keeps_days' | 'freezes' | 'pairings' | 'same_dish'
+  | 'starch_side' | 'starch_alternatives';
 
 /** A text field without a locale suffix is in the recipe's own language. */
 export type CellName = ValueField | TextField | `${TextField}_${Locale}`;

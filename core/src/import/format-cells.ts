@@ -4,12 +4,23 @@ import type { RecipeDraft } from '../editor/draft';
 import { LOCALES, type Locale } from '../schemas/common';
 import type { RecipeCells } from './cells';
 import { formatIngredientLine } from './format-line';
-import { BOOLEAN_NAMES, DISH_TYPE_NAMES, MEAL_NAMES, type ValueNames } from './parse-values';
+import { appendMarkers } from './markers';
+import {
+  BOOLEAN_NAMES,
+  DISH_TYPE_NAMES,
+  FREQUENCY_NAMES,
+  getValueName,
+  MEAL_NAMES,
+  OCCASION_NAMES,
+  type ValueNames,
+} from './parse-values';
 
 /** Numbering keeps the two languages aligned when a step is missing from one of them. */
 const formatSteps = (steps: RecipeDraft['steps'], locale: Locale): string =>
   steps.some(({ text }) => text[locale])
-    ? steps.map(({ text }, index) => `${index + 1}. ${text[locale]}`).join('\n')
+    ? steps
+        .map((step, index) => `${index + 1}. ${appendMarkers(step.text[locale], step, locale)}`)
+        .join('\n')
     : '';
 
 /** The inverse of `parseCells`. Countries, dish types and meals are named in `locale`. */
@@ -18,7 +29,7 @@ export const formatCells = (
   dictionary: Dictionary,
   locale: Locale,
 ): RecipeCells => {
-  const getName = ([french, english]: ValueNames): string => (locale === 'fr' ? french : english);
+  const getName = (names: ValueNames): string => getValueName(names, locale);
   const formatNumber = (value: number | null | undefined): string =>
     String(value ?? '').replace('.', locale === 'fr' ? ',' : '.');
 
@@ -35,14 +46,25 @@ export const formatCells = (
     art: JSON.stringify(draft.art),
     image_url: draft.image_url ?? '',
     source: draft.source,
+    frequency: getName(FREQUENCY_NAMES[draft.frequency]),
+    occasions: draft.occasions.map((occasion) => getName(OCCASION_NAMES[occasion])).join(', '),
+    keeps_days: formatNumber(draft.keeps_days),
+    freezes: getName(BOOLEAN_NAMES[`${draft.freezes}`]),
+    pairings: draft.pairing_ids.join(', '),
+    same_dish: draft.same_dish_id ?? '',
+    starch_side: draft.starch_part?.side_id ?? '',
+    starch_alternatives: draft.starch_part?.alternative_ids.join(', ') ?? '',
   };
   for (const textLocale of LOCALES) {
     cells[`title_${textLocale}`] = draft.title[textLocale];
     cells[`summary_${textLocale}`] = draft.summary[textLocale];
     cells[`advance_${textLocale}`] = draft.advance?.text[textLocale] ?? '';
+    cells[`starchless_title_${textLocale}`] = draft.starch_part?.dish_title[textLocale] ?? '';
     cells[`steps_${textLocale}`] = formatSteps(draft.steps, textLocale);
     cells[`ingredients_${textLocale}`] = draft.ingredients
-      .map((line) => formatIngredientLine(line, dictionary, textLocale))
+      .map((line) =>
+        appendMarkers(formatIngredientLine(line, dictionary, textLocale), line, textLocale),
+      )
       .join('\n');
   }
   return cells;

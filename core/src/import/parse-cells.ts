@@ -1,21 +1,27 @@
 import { z } from 'zod/v3';
 import type { Dictionary } from '../dictionary';
 import { photoUrlSchema } from '../editor/check-draft';
-import { DEFAULT_ART, normalizeDraft, type RecipeDraft } from '../editor/draft';
+import { normalizeDraft, type RecipeDraft } from '../editor/draft';
 import { hashText } from '../random';
 import { documentIdSchema, type LocalizedText } from '../schemas/common';
-import { DEFAULT_RECIPE_FACTS, type RecipeFacts } from '../schemas/recipe-facts';
+import { DEFAULT_ART } from '../schemas/dish-art';
+import { DEFAULT_RECIPE_FACTS, type StarchPart } from '../schemas/recipe-facts';
 import { localizeText, splitAsciiWords } from '../text';
-import type { RecipeCells, ValueField } from './cells';
+import type { RecipeCells, TextField, ValueField } from './cells';
 import { parseIngredients, parseSteps, readTexts } from './parse-texts';
 import {
   parseArt,
   parseBoolean,
   parseCountry,
   parseDishType,
+  parseFrequency,
   parseHours,
+  parseKeepsDays,
   parseMeals,
   parseMinutes,
+  parseOccasions,
+  parseRecipeId,
+  parseRecipeIds,
   parseServings,
   splitValues,
 } from './parse-values';
@@ -33,7 +39,7 @@ export interface ParsedRecipe {
 
 type DraftValues = Omit<
   RecipeDraft,
-  'id' | 'title' | 'summary' | 'ingredients' | 'steps' | 'source' | keyof RecipeFacts
+  'id' | 'title' | 'summary' | 'ingredients' | 'steps' | 'source'
 >;
 
 /** The same recipe gets the same id in every import, whatever the file's name or layout. */
@@ -46,7 +52,7 @@ const createRecipeId = (prefix: string, title: string, identity: string): string
 
 const parseValues = (
   cells: RecipeCells,
-  advanceText: LocalizedText,
+  texts: Record<TextField, LocalizedText>,
 ): { values: DraftValues; unparsedTexts: string[] } => {
   const unparsedTexts: string[] = [];
   const readCell = <Value>(
@@ -64,6 +70,13 @@ const parseValues = (
     const cookMinutes = readCell('cook_minutes', parseMinutes);
     return prepMinutes === null || cookMinutes === null ? null : prepMinutes + cookMinutes;
   };
+  const readStarchPart = (): StarchPart | null => {
+    const side_id = readCell('starch_side', parseRecipeId);
+    // Alternatives to no starch cannot be stored, so they are reported as unread.
+    const alternative_ids = readCell('starch_alternatives', side_id ? parseRecipeIds : () => null);
+    if (!side_id) return null;
+    return { side_id, dish_title: texts.starchless_title, alternative_ids: alternative_ids ?? [] };
+  };
 
   const values = {
     aliases: splitValues(cells.aliases ?? ''),
@@ -74,9 +87,16 @@ const parseValues = (
     // Sites publish "PT0M" for a time that they do not know.
     total_minutes: readCell('minutes', parseMinutes) || sumPartialTimes() || null,
     is_festive: readCell('festive', parseBoolean) ?? false,
-    advance: { hours: readCell('advance_hours', parseHours), text: advanceText },
+    advance: { hours: readCell('advance_hours', parseHours), text: texts.advance },
     art: readCell('art', parseArt) ?? DEFAULT_ART,
     image_url: readCell('image_url', (text) => photoUrlSchema.safeParse(text).data ?? null),
+    frequency: readCell('frequency', parseFrequency) ?? DEFAULT_RECIPE_FACTS.frequency,
+    occasions: readCell('occasions', parseOccasions) ?? [],
+    keeps_days: readCell('keeps_days', parseKeepsDays) ?? DEFAULT_RECIPE_FACTS.keeps_days,
+    freezes: readCell('freezes', parseBoolean) ?? false,
+    pairing_ids: readCell('pairings', parseRecipeIds) ?? [],
+    same_dish_id: readCell('same_dish', parseRecipeId),
+    starch_part: readStarchPart(),
   };
   return { values, unparsedTexts };
 };
@@ -96,11 +116,10 @@ export const parseCells = (
   if (ingredients.length === 0) return { reason: 'missing_ingredients' };
   if (cells.id && !documentIdSchema.safeParse(cells.id).success) return { reason: 'invalid_id' };
 
-  const { values, unparsedTexts } = parseValues(cells, texts.advance);
+  const { values, unparsedTexts } = parseValues(cells, texts);
   const identity = cells.url || localizeText(texts.ingredients, 'fr');
   try {
     const draft = normalizeDraft({
-      ...DEFAULT_RECIPE_FACTS,
       ...values,
       id: cells.id || createRecipeId(values.country ?? 'import', title, identity),
       title: texts.title,

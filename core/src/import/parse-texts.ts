@@ -6,6 +6,7 @@ import type { Locale, LocalizedText } from '../schemas/common';
 import { splitWords } from '../text';
 import { type RecipeCells, TEXT_FIELDS, type TextField } from './cells';
 import { parseIngredientLine } from './lines';
+import { extractMarkers } from './markers';
 
 const FRENCH_WORDS = new Set(splitWords('de d du des le la l les et au aux un une dans avec puis'));
 const ENGLISH_WORDS = new Set(splitWords('the and of with in into to for until then add cup tbsp'));
@@ -38,6 +39,7 @@ export const readTexts = (cells: RecipeCells): Record<TextField, LocalizedText> 
     ingredients: readText('ingredients'),
     steps: readText('steps'),
     advance: readText('advance'),
+    starchless_title: readText('starchless_title'),
   };
 };
 
@@ -53,18 +55,34 @@ export const parseSteps = (text: LocalizedText): RecipeDraft['steps'] => {
     splitItems(cell, /\||(?<=[.!]) (?=\d+[.)] )/).map((step) =>
       step.replace(STEP_NUMBER_PATTERN, ''),
     );
-  return zip(splitSteps(text.fr), splitSteps(text.en)).map(([fr = '', en = '']) => ({
-    text: { fr, en },
-  }));
+  return zip(splitSteps(text.fr), splitSteps(text.en)).map(([fr = '', en = '']) => {
+    const french = extractMarkers(fr);
+    const english = extractMarkers(en);
+    const { for_starch } = { ...french.markers, ...english.markers };
+    return { text: { fr: french.text, en: english.text }, for_starch };
+  });
 };
 
-const parseLinePair = (french: string, english: string, dictionary: Dictionary): DraftLine => {
+const parseMarkedLine = (line: string, dictionary: Dictionary, locale: Locale): DraftLine => {
+  const { text, markers } = extractMarkers(line);
+  return { ...parseIngredientLine(text, dictionary, locale), ...markers };
+};
+
+/** A marker counts when either language has it. */
+const parseLinePair = (fr: string, en: string, dictionary: Dictionary): DraftLine => {
+  const { text: french, markers: frenchMarkers } = extractMarkers(fr);
+  const { text: english, markers: englishMarkers } = extractMarkers(en);
+  const markers = { ...frenchMarkers, ...englishMarkers };
   const { note: frenchNote, ...frenchLine } = parseIngredientLine(french, dictionary, 'fr');
   const { note: englishNote, ...englishLine } = parseIngredientLine(english, dictionary, 'en');
   if (!isEqual(frenchLine, englishLine)) {
-    return { key: null, quantity: null, unit: 'piece', text: `${french} / ${english}` };
+    return { key: null, quantity: null, unit: 'piece', text: `${french} / ${english}`, ...markers };
   }
-  return { ...frenchLine, note: { fr: frenchNote?.fr ?? '', en: englishNote?.en ?? '' } };
+  return {
+    ...frenchLine,
+    ...markers,
+    note: { fr: frenchNote?.fr ?? '', en: englishNote?.en ?? '' },
+  };
 };
 
 /** Returns `null` when both languages are given and their lines cannot be paired. */
@@ -74,10 +92,8 @@ export const parseIngredients = (
 ): DraftLine[] | null => {
   const french = splitItems(text.fr, /[|;]/);
   const english = splitItems(text.en, /[|;]/);
-  if (english.length === 0)
-    return french.map((line) => parseIngredientLine(line, dictionary, 'fr'));
-  if (french.length === 0)
-    return english.map((line) => parseIngredientLine(line, dictionary, 'en'));
+  if (english.length === 0) return french.map((line) => parseMarkedLine(line, dictionary, 'fr'));
+  if (french.length === 0) return english.map((line) => parseMarkedLine(line, dictionary, 'en'));
   if (french.length !== english.length) return null;
   return french.map((line, index) => parseLinePair(line, english[index] ?? '', dictionary));
 };

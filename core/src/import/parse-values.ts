@@ -2,9 +2,10 @@ import sum from 'lodash/sum.js';
 import { parse as parseIsoDuration } from 'tinyduration';
 import type { CountryCode } from '../countries';
 import { findDurations } from '../durations';
-import type { DishType, Meal } from '../schemas/common';
-import { type DishArt, dishArtSchema } from '../schemas/dish-art';
+import { type DishType, documentIdSchema, type Locale, type Meal } from '../schemas/common';
+import { type DishArt, strictDishArtSchema } from '../schemas/dish-art';
 import { recipeContentSchema } from '../schemas/recipe';
+import { type Frequency, type Occasion, recipeFactsSchema } from '../schemas/recipe-facts';
 import { toMatchKey } from '../text';
 import { parseNumber } from './lines';
 import { findCountry } from './parse-country';
@@ -31,6 +32,24 @@ export const MEAL_NAMES: Record<Meal, ValueNames> = {
   dinner: ['dîner', 'dinner', 'soir', 'supper'],
 };
 
+export const FREQUENCY_NAMES: Record<Frequency, ValueNames> = {
+  everyday: ['courant', 'everyday', 'quotidien', 'every day'],
+  sometimes: ['de temps en temps', 'sometimes', 'parfois'],
+  regional: ['régional', 'regional'],
+  rare: ['rare', 'rare'],
+};
+
+export const OCCASION_NAMES: Record<Occasion, ValueNames> = {
+  suhoor: ['souhour', 'suhoor', 'shour'],
+  iftar: ['iftar', 'iftar', 'ftour', 'ndogou'],
+  friday: ['vendredi', 'Friday'],
+  eid_fitr: ['Aïd el-Fitr', 'Eid al-Fitr', 'eid fitr', 'Korité'],
+  eid_adha: ['Aïd el-Kébir', 'Eid al-Adha', 'eid adha', 'Tabaski'],
+  christmas: ['Noël', 'Christmas'],
+  easter: ['Pâques', 'Easter'],
+  ceremony: ['cérémonie', 'ceremony'],
+};
+
 export const BOOLEAN_NAMES: Record<'true' | 'false', ValueNames> = {
   true: ['oui', 'yes', 'vrai', 'true', '1', 'x', 'y', 'o'],
   false: ['non', 'no', 'faux', 'false', '0', 'n'],
@@ -38,6 +57,7 @@ export const BOOLEAN_NAMES: Record<'true' | 'false', ValueNames> = {
 
 const SERVINGS_WORDS_PATTERN =
   /\b(?:pour|for|serves|personnes?|pers|parts?|portions?|couverts?|people|persons?|servings?)\b(?:\(s\)|[.:])?/gi;
+const DAYS_WORD_PATTERN = / ?(?:jours?|j|days?|d)$/i;
 const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::00)?$/;
 const SPELLED_DURATION_PATTERN =
   /^(?:\d+(?:[.,]\d+)? ?(?:h|heures?|hours?) ?)?(?:\d+ ?(?:min(?:utes?)?\.?)?)?$/;
@@ -48,7 +68,10 @@ export const splitValues = (text: string): string[] =>
     .map((part) => part.trim())
     .filter(Boolean);
 
-const createFinder = <Value extends string>(
+export const getValueName = ([french, english]: ValueNames, locale: Locale): string =>
+  locale === 'fr' ? french : english;
+
+export const createFinder = <Value extends string>(
   names: Record<Value, ValueNames>,
 ): ((text: string) => Value | undefined) => {
   const valuesByKey = new Map(
@@ -61,6 +84,8 @@ const createFinder = <Value extends string>(
 
 const findDishType = createFinder(DISH_TYPE_NAMES);
 const findMeal = createFinder(MEAL_NAMES);
+const findFrequency = createFinder(FREQUENCY_NAMES);
+const findOccasion = createFinder(OCCASION_NAMES);
 const findBoolean = createFinder(BOOLEAN_NAMES);
 
 /** Sites list several labels ("African, Senegalese"). The known ones must agree. */
@@ -75,10 +100,30 @@ export const parseCountry = (text: string): CountryCode | null =>
 export const parseDishType = (text: string): DishType | null =>
   getOnlyValue(splitValues(text).map(findDishType));
 
-export const parseMeals = (text: string): Meal[] | null => {
-  const meals = splitValues(text.replace(/ (?:et|and) |[/&+]/gi, ',')).map(findMeal);
-  return meals.every((meal) => meal !== undefined) ? meals : null;
+const parseNames = <Value>(
+  text: string,
+  findValue: (name: string) => Value | undefined,
+): Value[] | null => {
+  const values = splitValues(text.replace(/ (?:et|and) |[/&+]/gi, ',')).map(findValue);
+  return values.every((value) => value !== undefined) ? [...new Set(values)] : null;
 };
+
+export const parseMeals = (text: string): Meal[] | null => parseNames(text, findMeal);
+
+export const parseOccasions = (text: string): Occasion[] | null => parseNames(text, findOccasion);
+
+export const parseFrequency = (text: string): Frequency | null => findFrequency(text) ?? null;
+
+export const parseKeepsDays = (text: string): number | null =>
+  recipeFactsSchema.shape.keeps_days.safeParse(parseNumber(text.replace(DAYS_WORD_PATTERN, '')))
+    .data ?? null;
+
+/** Every id holds a hyphen. Without that test, "riz" would be taken for one. */
+export const parseRecipeId = (text: string): string | null =>
+  text.includes('-') ? (documentIdSchema.safeParse(text).data ?? null) : null;
+
+export const parseRecipeIds = (text: string): string[] | null =>
+  recipeFactsSchema.shape.pairing_ids.safeParse(splitValues(text).map(parseRecipeId)).data ?? null;
 
 export const parseBoolean = (text: string): boolean | null => {
   const value = findBoolean(text);
@@ -126,7 +171,7 @@ export const parseHours = (text: string): number | null => {
 
 export const parseArt = (text: string): DishArt | null => {
   try {
-    return dishArtSchema.parse(JSON.parse(text));
+    return strictDishArtSchema.parse(JSON.parse(text));
   } catch {
     return null;
   }

@@ -21,7 +21,10 @@ describe.each([
       'for a step that lacks one language',
       [
         createDraft({
-          steps: [{ text: { fr: '', en: 'Rinse.' } }, { text: { fr: 'Cuisez.', en: '' } }],
+          steps: [
+            { text: { fr: '', en: 'Rinse.' } },
+            { text: { fr: 'Cuisez.', en: '' }, for_starch: true },
+          ],
         }),
       ],
     ],

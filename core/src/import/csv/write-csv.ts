@@ -13,6 +13,7 @@ const EXAMPLE_TEXTS: RecipeCells = {
   summary_en: 'A plain red rice for weekday evenings.',
   servings: '4',
   minutes: '40',
+  keeps_days: '1',
   ingredients_fr: '400 g de riz\n2 oignons, émincés\n4 tomates\n3 c. à soupe d’huile\nsel',
   ingredients_en: '400 g rice\n2 onions, sliced\n4 tomatoes\n3 tbsp oil\nsalt',
   steps_fr:
@@ -22,8 +23,22 @@ const EXAMPLE_TEXTS: RecipeCells = {
 };
 
 const EXAMPLE_VALUES: Record<Locale, RecipeCells> = {
-  fr: { country: 'Togo', dish_type: 'plat', meals: 'déjeuner, dîner', festive: 'non' },
-  en: { country: 'Togo', dish_type: 'main', meals: 'lunch, dinner', festive: 'no' },
+  fr: {
+    country: 'Togo',
+    dish_type: 'plat',
+    meals: 'déjeuner, dîner',
+    festive: 'non',
+    frequency: 'courant',
+    freezes: 'non',
+  },
+  en: {
+    country: 'Togo',
+    dish_type: 'main',
+    meals: 'lunch, dinner',
+    festive: 'no',
+    frequency: 'everyday',
+    freezes: 'no',
+  },
 };
 
 const writeRows = (rows: RecipeCells[], locale: Locale): string => {

@@ -19,7 +19,7 @@ interface Token {
 const TOKEN_PATTERN = /[^\s,.()'’-]+/g;
 const MEASURE_KEY_PATTERN = /^[\d_]*\d(k?g|[mc]?l|[cm]m|oz|lb)?$/;
 
-/** A symbol or a word in another script gets the key "_", which no vocabulary holds. */
+/** A symbol gets the key "_", which no vocabulary holds. */
 const tokenize = (text: string): Token[] =>
   [...text.matchAll(TOKEN_PATTERN)].map(({ 0: word, index }) => ({
     key: toMatchKey(word).replaceAll(' ', '_') || '_',

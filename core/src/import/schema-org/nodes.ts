@@ -9,7 +9,9 @@ export const APP_NAMESPACE = 'urn:calebasse:';
 export const RECIPE_ID_PREFIX = `${APP_NAMESPACE}recipe:`;
 // biome-ignore format: a list of fields reads better as a paragraph
 export const APP_CELL_NAMES = [
-  'meals', 'festive', 'art', 'advance_hours', 'advance_fr', 'advance_en',
+  'meals', 'festive', 'art', 'advance_hours', 'advance_fr', 'advance_en', 'frequency', 'occasions',
+  'keeps_days', 'freezes', 'pairings', 'same_dish', 'starch_side', 'starch_alternatives',
+  'starchless_title_fr', 'starchless_title_en',
 ] as const;
 
 const MAX_DEPTH = 24;

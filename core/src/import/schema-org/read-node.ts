@@ -52,6 +52,7 @@ const readTextFields = (node: JsonNode): Record<TextField, string> => ({
   ingredients: readText(node.recipeingredient ?? node.ingredients),
   steps: readSteps(node.recipeinstructions),
   advance: '',
+  starchless_title: '',
 });
 
 const readTranslations = (node: JsonNode): RecipeCells => {

@@ -3,6 +3,7 @@ import type { Dictionary } from '../../dictionary';
 import type { RecipeDraft } from '../../editor/draft';
 import type { Locale } from '../../schemas/common';
 import { formatCells } from '../format-cells';
+import { appendMarkers } from '../markers';
 import { APP_CELL_NAMES, APP_NAMESPACE, RECIPE_ID_PREFIX } from './nodes';
 
 const createRecipeNode = (draft: RecipeDraft, dictionary: Dictionary, locale: Locale): object => {
@@ -13,9 +14,9 @@ const createRecipeNode = (draft: RecipeDraft, dictionary: Dictionary, locale: Lo
     name: draft.title[textLocale],
     description: draft.summary[textLocale],
     recipeIngredient: cells[`ingredients_${textLocale}`]?.split('\n'),
-    recipeInstructions: draft.steps.map(({ text }) => ({
+    recipeInstructions: draft.steps.map((step) => ({
       '@type': 'HowToStep',
-      text: text[textLocale],
+      text: appendMarkers(step.text[textLocale], step, textLocale),
     })),
   });
   // `pickBy` leaves out the empty properties.
