@@ -1,6 +1,6 @@
 name: {fr: amande, en: almond}
 plural: {fr: amandes, en: almonds}
-aliases: [amandes mondées, blanched almonds, louz, amandes effilées, flaked almonds, slivered almonds]
+aliases: [amandes mondées, blanched almonds, louz, amandes effilées, flaked almonds, slivered almonds, لوز]
 unit: g
 grams: {tbsp: 9, piece: 1.2}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: poudre de pain de singe, en: baobab fruit powder}
-aliases: [pain de singe, bouye, pulpe de baobab, gongolez, múcua, poudre de fruit de baobab]
+aliases: [pain de singe, bouye, pulpe de baobab, gongolez, múcua, poudre de fruit de baobab, قنقليز]
 local_names: {AO: múcua, SD: gongolez, SN: bouye}
 unit: g
 grams: {tbsp: 7}

@@ -1,5 +1,5 @@
 name: {fr: haricots, en: beans}
-aliases: [haricots secs, dried beans, dry beans, madesu]
+aliases: [haricots secs, dried beans, dry beans, madesu, فاصوليا, لوبيا]
 unit: g
 grams: {ml: 0.78, tin: 400}
 sold: {by: weight, size: 250}

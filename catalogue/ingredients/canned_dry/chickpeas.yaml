@@ -1,5 +1,5 @@
 name: {fr: pois chiches secs, en: dried chickpeas}
-aliases: [pois chiches, chickpeas, garbanzo beans, shimbra]
+aliases: [pois chiches, chickpeas, garbanzo beans, shimbra, حمص]
 unit: g
 grams: {ml: 0.83}
 sold: {by: weight, size: 250}

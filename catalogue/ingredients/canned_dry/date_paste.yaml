@@ -1,5 +1,5 @@
 name: {fr: pâte de dattes, en: date paste}
-aliases: [ghars, agwa]
+aliases: [ghars, agwa, عجوة, غرس]
 local_names: {DZ: ghars, EG: agwa}
 unit: g
 grams: {tbsp: 19}

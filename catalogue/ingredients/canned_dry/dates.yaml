@@ -1,6 +1,6 @@
 name: {fr: datte, en: date}
 plural: {fr: dattes, en: dates}
-aliases: [deglet nour, tmar]
+aliases: [deglet nour, tmar, تمر, بلح]
 unit: g
 grams: {piece: 8}
 sold: {by: weight, size: 250}

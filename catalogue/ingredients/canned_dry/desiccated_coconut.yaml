@@ -1,5 +1,5 @@
 name: {fr: noix de coco râpée, en: desiccated coconut}
-aliases: [coco râpé, shredded coconut]
+aliases: [coco râpé, shredded coconut, جوز الهند]
 unit: g
 grams: {tbsp: 6}
 sold: {by: weight, size: 100}

@@ -1,5 +1,6 @@
 name: {fr: abricot sec, en: dried apricot}
 plural: {fr: abricots secs, en: dried apricots}
+aliases: [مشمش مجفف]
 unit: g
 grams: {piece: 7}
 sold: {by: weight, size: 100}

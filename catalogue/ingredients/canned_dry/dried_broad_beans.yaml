@@ -1,5 +1,5 @@
 name: {fr: fèves sèches, en: dried broad beans}
-aliases: [dried fava beans, fèves cassées, split fava beans, féveroles]
+aliases: [dried fava beans, fèves cassées, split fava beans, féveroles, fèves, broad beans, fava beans, فول, فول يابس, فول مدشوش]
 unit: g
 grams: {ml: 0.63}
 sold: {by: weight, size: 250}

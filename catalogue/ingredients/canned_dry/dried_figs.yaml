@@ -1,6 +1,6 @@
 name: {fr: figue sèche, en: dried fig}
 plural: {fr: figues sèches, en: dried figs}
-aliases: [figue, fig]
+aliases: [figue, fig, تين مجفف]
 unit: g
 grams: {piece: 18}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: corète séchée, en: dried jute leaves}
-aliases: [poudre de corète, poudre de mloukhia, dried molokhia]
+aliases: [poudre de corète, poudre de mloukhia, dried molokhia, ملوخية ناشفة, ملوخية مجففة]
 local_names: {ML: fakoye, TN: poudre de mloukhia}
 unit: g
 grams: {tbsp: 6}

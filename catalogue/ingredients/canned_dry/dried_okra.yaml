@@ -1,5 +1,5 @@
 name: {fr: gombo séché, en: dried okra}
-aliases: [poudre de gombo, gombo sec, okra powder, weika, djoumblé]
+aliases: [poudre de gombo, gombo sec, okra powder, weika, djoumblé, ويكة]
 local_names: {CI: djoumblé, SD: weika}
 unit: g
 grams: {tbsp: 7}

@@ -1,5 +1,5 @@
 name: {fr: graines d’égousi, en: egusi seeds}
-aliases: [egusi, égousi, agushi, pistache africaine, melon seeds, mbika]
+aliases: [egusi, égousi, agushi, pistache africaine, melon seeds, mbika, ground egusi]
 local_names: {BJ: goussi, CD: mbika, CI: pistache africaine, CM: pistache africaine, GH: agushi, NG: egusi}
 unit: g
 grams: {tbsp: 7}

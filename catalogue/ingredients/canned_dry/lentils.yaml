@@ -1,5 +1,5 @@
 name: {fr: lentilles, en: lentils}
-aliases: [lentilles vertes, lentilles brunes, green lentils, brown lentils]
+aliases: [lentilles vertes, lentilles brunes, green lentils, brown lentils, عدس]
 local_names: {KE: kamande}
 unit: g
 grams: {ml: 0.8}

@@ -1,5 +1,5 @@
 name: {fr: noix, en: nuts}
-aliases: [fruits à coque, mixed nuts]
+aliases: [fruits à coque, mixed nuts, مكسرات, بندق]
 unit: g
 grams: {tbsp: 8, piece: 4}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: arachides, en: peanuts}
-aliases: [cacahuètes, cacahouètes, groundnuts]
+aliases: [cacahuètes, cacahouètes, groundnuts, فول سوداني, الفول السوداني, كاوكاو, كاكاوية]
 unit: g
 grams: {tbsp: 9}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: pignons de pin, en: pine nuts}
-aliases: [pignons, pine kernels]
+aliases: [pignons, pine kernels, صنوبر]
 unit: g
 grams: {tbsp: 8}
 sold: {by: weight, size: 50}

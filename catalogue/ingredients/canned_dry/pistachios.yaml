@@ -1,6 +1,6 @@
 name: {fr: pistache, en: pistachio}
 plural: {fr: pistaches, en: pistachios}
-aliases: [pistachio nuts]
+aliases: [pistachio nuts, فستق]
 unit: g
 grams: {tbsp: 8, piece: 0.6}
 sold: {by: weight, size: 100}

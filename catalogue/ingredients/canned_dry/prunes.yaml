@@ -1,6 +1,6 @@
 name: {fr: pruneau, en: prune}
 plural: {fr: pruneaux, en: prunes}
-aliases: [dried plums, plum]
+aliases: [dried plums, plum, برقوق مجفف, قراصيا]
 unit: g
 grams: {piece: 10}
 sold: {by: weight, size: 250}

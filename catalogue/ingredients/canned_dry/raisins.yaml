@@ -1,5 +1,5 @@
 name: {fr: raisins secs, en: raisins}
-aliases: [sultanas, zbib]
+aliases: [sultanas, zbib, زبيب]
 unit: g
 grams: {tbsp: 9}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: lentilles corail, en: red lentils}
-aliases: [lentilles rouges, masoor dal]
+aliases: [lentilles rouges, masoor dal, عدس أحمر, عدس أصفر]
 unit: g
 grams: {ml: 0.8}
 sold: {by: weight, size: 250}

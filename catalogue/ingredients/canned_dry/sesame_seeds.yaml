@@ -1,5 +1,5 @@
 name: {fr: graines de sésame, en: sesame seeds}
-aliases: [simsim, benniseed, jeljlane, sésame, sesame]
+aliases: [simsim, benniseed, jeljlane, sésame, sesame, سمسم, جلجلان, زنجلان]
 local_names: {DZ: jeljlane, KE: simsim, MA: jeljlane, NG: benniseed, SL: benniseed, UG: simsim}
 unit: g
 grams: {tbsp: 9}

@@ -1,5 +1,5 @@
 name: {fr: graines de soja, en: soya beans}
-aliases: [soybeans, soja jaune]
+aliases: [soybeans, soja jaune, soja]
 unit: g
 grams: {ml: 0.78}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: tahini, en: tahini}
-aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste]
+aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste, طحينة]
 unit: g
 grams: {tbsp: 15}
 sold: {by: jar, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: fèves en conserve, en: tinned fava beans}
-aliases: [canned fava beans, tinned broad beans, foul en conserve]
+aliases: [canned fava beans, tinned broad beans, foul en conserve, فول معلب]
 unit: tin
 grams: {tin: 400}
 sold: {by: tin}

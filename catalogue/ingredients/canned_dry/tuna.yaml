@@ -1,5 +1,5 @@
 name: {fr: thon, en: tuna}
-aliases: [tuna fish]
+aliases: [tuna fish, تونة]
 unit: g
 grams: {tin: 160, slice: 160, ml: 0.64}
 sold: {by: weight, size: 250}

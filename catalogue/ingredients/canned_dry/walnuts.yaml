@@ -1,5 +1,5 @@
 name: {fr: cerneaux de noix, en: walnuts}
-aliases: [noix de Grenoble, walnut halves, wallnuts]
+aliases: [noix de Grenoble, walnut halves, wallnuts, جوز, عين الجمل, كركاع]
 unit: g
 grams: {tbsp: 7, piece: 2}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: haricots blancs secs, en: dried white beans}
-aliases: [haricots blancs, white beans, haricot beans, cannellini beans, lingots]
+aliases: [haricots blancs, white beans, haricot beans, cannellini beans, lingots, فاصوليا بيضاء, لوبيا بيضاء]
 unit: g
 grams: {ml: 0.84}
 sold: {by: weight, size: 250}

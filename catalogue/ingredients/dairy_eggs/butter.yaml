@@ -1,5 +1,5 @@
 name: {fr: beurre, en: butter}
-aliases: [zebda, siagi, beurre doux, beurre salé, beurre demi-sel, salted butter]
+aliases: [zebda, siagi, beurre doux, beurre salé, beurre demi-sel, salted butter, زبدة]
 unit: g
 grams: {tbsp: 14.2}
 sold: {by: weight, size: 100}

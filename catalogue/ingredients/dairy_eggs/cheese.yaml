@@ -1,4 +1,5 @@
 name: {fr: fromage, en: cheese}
+aliases: [جبن, جبنة, فرماج]
 unit: g
 grams: {tbsp: 7, slice: 21}
 sold: {by: weight, size: 100}

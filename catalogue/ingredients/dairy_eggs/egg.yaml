@@ -1,6 +1,6 @@
 name: {fr: œuf, en: egg}
 plural: {fr: œufs, en: eggs}
-aliases: [mayai, enkulal]
+aliases: [mayai, enkulal, بيض, بيضة]
 unit: piece
 grams: {piece: 57}
 sold: {by: piece}

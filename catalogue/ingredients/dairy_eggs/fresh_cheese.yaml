@@ -1,5 +1,5 @@
 name: {fr: fromage frais, en: fresh cheese}
-aliases: [jben, ayib, cottage cheese, curd cheese, ricotta, fromage blanc, ricotta cheese]
+aliases: [jben, ayib, cottage cheese, curd cheese, ricotta, fromage blanc, ricotta cheese, جبنة قريش]
 local_names: {ET: ayib, MA: jben}
 unit: g
 grams: {tbsp: 15}

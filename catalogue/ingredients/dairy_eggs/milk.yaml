@@ -1,5 +1,5 @@
 name: {fr: lait, en: milk}
-aliases: [lait entier, whole milk, maziwa, lait demi-écrémé, lait écrémé, skimmed milk, skim milk, semi-skimmed milk, full-fat milk]
+aliases: [lait entier, whole milk, maziwa, lait demi-écrémé, lait écrémé, skimmed milk, skim milk, semi-skimmed milk, full-fat milk, حليب]
 unit: ml
 grams: {ml: 1.03}
 sold: {by: volume, size: 500}

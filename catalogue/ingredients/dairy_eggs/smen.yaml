@@ -1,5 +1,5 @@
 name: {fr: smen, en: smen}
-aliases: [beurre rance, fermented butter]
+aliases: [beurre rance, fermented butter, سمن]
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: yaourt nature, en: plain yoghurt}
-aliases: [yaourt, yoghurt, yogurt, yogourt, Greek yoghurt, Greek yogurt, yaourt grec, plain yogurt, natural yoghurt, plain Greek yogurt]
+aliases: [yaourt, yoghurt, yogurt, yogourt, Greek yoghurt, Greek yogurt, yaourt grec, plain yogurt, natural yoghurt, plain Greek yogurt, زبادي, ياغورت]
 unit: g
 grams: {ml: 1.03, piece: 125}
 sold: {by: jar, size: 125}

@@ -1,5 +1,5 @@
 name: {fr: couscous d’orge, en: barley couscous}
-aliases: [belboula, malthouth]
+aliases: [belboula, malthouth, بلبولة, ملثوث]
 local_names: {MA: belboula, TN: malthouth}
 unit: g
 grams: {ml: 0.73}

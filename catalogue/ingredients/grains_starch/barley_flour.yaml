@@ -1,5 +1,5 @@
 name: {fr: farine d’orge, en: barley flour}
-aliases: [barley meal]
+aliases: [barley meal, دقيق الشعير]
 unit: g
 grams: {ml: 0.62}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: semoule d’orge, en: barley grits}
-aliases: [dchicha, tchicha, orge concassée, cracked barley]
+aliases: [dchicha, tchicha, orge concassée, cracked barley, دشيشة, تشيشة]
 local_names: {DZ: tchicha, MA: dchicha}
 unit: g
 grams: {ml: 0.72}

@@ -1,5 +1,5 @@
 name: {fr: berkoukes, en: berkoukes}
-aliases: [petits plombs, mhamsa, giant couscous]
+aliases: [petits plombs, mhamsa, giant couscous, بركوكس, محمصة]
 unit: g
 grams: {ml: 0.72}
 sold: {by: weight, size: 500}

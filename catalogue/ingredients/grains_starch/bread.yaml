@@ -1,5 +1,5 @@
 name: {fr: pain, en: bread}
-aliases: [crusty bread, pain de campagne, mie de pain]
+aliases: [crusty bread, pain de campagne, mie de pain, خبز, عيش]
 unit: g
 grams: {piece: 250, slice: 35}
 sold: {by: piece}

@@ -1,5 +1,5 @@
 name: {fr: chapelure, en: breadcrumbs}
-aliases: [bread crumbs, panko, panko breadcrumbs]
+aliases: [bread crumbs, panko, panko breadcrumbs, بقسماط]
 unit: g
 grams: {ml: 0.46}
 sold: {by: packet, size: 250}

@@ -1,6 +1,6 @@
 name: {fr: feuille de brick, en: brick pastry sheet}
 plural: {fr: feuilles de brick, en: brick pastry sheets}
-aliases: [warka, ouarka, malsouka, dioul, brik pastry]
+aliases: [warka, ouarka, malsouka, dioul, brik pastry, ملسوقة, ديول, ورقة البسطيلة]
 local_names: {DZ: dioul, MA: ouarka, TN: malsouka}
 unit: piece
 grams: {piece: 17}

@@ -1,5 +1,5 @@
 name: {fr: boulgour, en: bulgur}
-aliases: [borghol, burghul, bulgur wheat, boulghour, bulgar]
+aliases: [borghol, burghul, bulgur wheat, boulghour, bulgar, برغل]
 unit: g
 grams: {ml: 0.59}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: fécule de maïs, en: cornflour}
-aliases: [maïzena, cornstarch, corn starch]
+aliases: [maïzena, cornstarch, corn starch, fécule, نشا]
 local_names: {BF: maïzena, CI: maïzena, CM: maïzena, GN: maïzena, MA: maïzena, ML: maïzena, SN: maïzena}
 unit: g
 grams: {ml: 0.54}

@@ -1,5 +1,5 @@
 name: {fr: couscous, en: couscous}
-aliases: [couscous de blé, graine de couscous, seksu, semoule de couscous]
+aliases: [couscous de blé, graine de couscous, seksu, semoule de couscous, كسكس, كسكسي, كسكسو]
 unit: g
 grams: {ml: 0.73}
 sold: {by: weight, size: 500}

@@ -1,6 +1,6 @@
 name: {fr: feuille de filo, en: filo sheet}
 plural: {fr: feuilles de filo, en: filo sheets}
-aliases: [phyllo, pâte filo, filo pastry]
+aliases: [phyllo, pâte filo, filo pastry, جلاش]
 unit: piece
 grams: {piece: 25}
 sold: {by: packet, size: 250}

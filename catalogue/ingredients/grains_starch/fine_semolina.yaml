@@ -1,5 +1,5 @@
 name: {fr: semoule fine, en: fine semolina}
-aliases: [semoule, semolina, smida, semovita, semo, semoule de blé]
+aliases: [semoule, semolina, smida, semovita, semo, semoule de blé, سميد, سميدة]
 local_names: {MA: smida}
 unit: g
 grams: {ml: 0.7}

@@ -1,5 +1,5 @@
 name: {fr: frik, en: freekeh}
-aliases: [blé vert concassé, farik]
+aliases: [blé vert concassé, farik, فريك]
 unit: g
 grams: {ml: 0.68}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: pâte kadaïf, en: kataifi pastry}
-aliases: [kadaïf, kataifi, konafa pastry]
+aliases: [kadaïf, kataifi, konafa pastry, كنافة]
 unit: g
 sold: {by: packet, size: 500}
 contains: [gluten]

@@ -1,5 +1,5 @@
 name: {fr: mil en grains, en: millet grain}
-aliases: [petit mil, pearl millet, souna, mil, millet]
+aliases: [petit mil, pearl millet, souna, mil, millet, دخن]
 unit: g
 grams: {ml: 0.84}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: langues d’oiseau, en: orzo}
-aliases: [lsan asfour, tlitli]
+aliases: [lsan asfour, tlitli, لسان عصفور, لسان العصفور]
 local_names: {DZ: tlitli, TN: lsan asfour}
 unit: g
 grams: {ml: 0.75}

@@ -1,5 +1,5 @@
 name: {fr: pâtes, en: pasta}
-aliases: [pâtes alimentaires, penne, tagliatelles, fusilli, farfalle, rigatoni, linguine, fettuccine]
+aliases: [pâtes alimentaires, penne, tagliatelles, fusilli, farfalle, rigatoni, linguine, fettuccine, معكرونة, مكرونة, مقرونة]
 unit: g
 grams: {ml: 0.44, sachet: 500}
 sold: {by: packet, size: 500}

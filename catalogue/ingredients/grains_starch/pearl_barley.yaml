@@ -1,5 +1,5 @@
 name: {fr: orge perlé, en: pearl barley}
-aliases: [orge, barley]
+aliases: [orge, barley, شعير]
 unit: g
 grams: {ml: 0.84}
 sold: {by: weight, size: 500}

@@ -1,6 +1,6 @@
 name: {fr: pain pita, en: pitta}
 plural: {fr: pains pita, en: pittas}
-aliases: [pita, pitta bread, aish baladi]
+aliases: [pita, pitta bread, aish baladi, عيش بلدي]
 local_names: {EG: aish baladi}
 unit: piece
 grams: {piece: 70}

@@ -1,5 +1,5 @@
 name: {fr: riz rond, en: short-grain rice}
-aliases: [pudding rice, riz égyptien, egyptian rice, arborio rice, riz arborio, risotto rice]
+aliases: [pudding rice, riz égyptien, egyptian rice, arborio rice, riz arborio, risotto rice, أرز مصري]
 unit: g
 grams: {ml: 0.84}
 sold: {by: weight, size: 500}

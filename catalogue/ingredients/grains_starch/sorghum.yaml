@@ -1,5 +1,5 @@
 name: {fr: sorgho en grains, en: sorghum grain}
-aliases: [gros mil, guinea corn, sorgho, sorghum]
+aliases: [gros mil, guinea corn, sorgho, sorghum, ذرة رفيعة]
 local_names: {NG: guinea corn}
 unit: g
 grams: {ml: 0.81}

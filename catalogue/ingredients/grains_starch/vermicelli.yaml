@@ -1,5 +1,5 @@
 name: {fr: vermicelles, en: vermicelli}
-aliases: [cheveux d’ange, angel hair, chaariya]
+aliases: [cheveux d’ange, angel hair, chaariya, شعرية, شعيرية]
 local_names: {MA: chaariya}
 unit: g
 grams: {ml: 0.4, sachet: 250}

@@ -1,5 +1,5 @@
 name: {fr: blé en grains, en: wheat berries}
-aliases: [grains de blé, whole wheat grains]
+aliases: [grains de blé, whole wheat grains, قمح]
 unit: g
 grams: {ml: 0.81}
 sold: {by: weight, size: 500}

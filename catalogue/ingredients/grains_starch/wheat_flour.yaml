@@ -1,5 +1,5 @@
 name: {fr: farine de blé, en: plain flour}
-aliases: [farine, flour, wheat flour, all-purpose flour, bread flour, white flour, farine blanche, farine de froment]
+aliases: [farine, flour, wheat flour, all-purpose flour, bread flour, white flour, farine blanche, farine de froment, دقيق, طحين, فرينة]
 unit: g
 grams: {ml: 0.53}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: viande de chameau, en: camel meat}
-aliases: [chameau, dromadaire, camel]
+aliases: [chameau, dromadaire, camel, لحم جمل, لحم الإبل]
 unit: g
 sold: {by: weight, size: 250}
 contains: [meat]

@@ -1,5 +1,5 @@
 name: {fr: poulet, en: chicken}
-aliases: [poulet entier, whole chicken, djaj, kuku, ginaar, poule, poulet fermier, poulet bicyclette, poulet de chair, chicken pieces, viande de poulet]
+aliases: [poulet entier, whole chicken, djaj, kuku, ginaar, poule, poulet fermier, poulet bicyclette, poulet de chair, chicken pieces, viande de poulet, دجاج, دجاجة, فراخ, فرخة]
 unit: g
 grams: {piece: 1400}
 sold: {by: weight, size: 250}

@@ -1,6 +1,6 @@
 name: {fr: blanc de poulet, en: chicken breast}
 plural: {fr: blancs de poulet, en: chicken breasts}
-aliases: [filet de poulet, escalope de poulet, chicken fillet, poitrine de poulet]
+aliases: [filet de poulet, escalope de poulet, chicken fillet, poitrine de poulet, صدر دجاج, صدور دجاج]
 unit: g
 grams: {piece: 160}
 sold: {by: weight, size: 250}

@@ -1,6 +1,6 @@
 name: {fr: cuisse de poulet, en: chicken thigh}
 plural: {fr: cuisses de poulet, en: chicken thighs}
-aliases: [haut de cuisse de poulet, chicken leg, pilon de poulet, chicken drumstick, chicken lap]
+aliases: [haut de cuisse de poulet, chicken leg, pilon de poulet, chicken drumstick, chicken lap, drumsticks, فخذ دجاج, أفخاذ دجاج]
 unit: g
 grams: {piece: 180}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: canard, en: duck}
-aliases: [magret de canard, duck breast, cuisse de canard]
+aliases: [magret de canard, duck breast, cuisse de canard, بط]
 unit: g
 grams: {piece: 2000}
 sold: {by: piece}

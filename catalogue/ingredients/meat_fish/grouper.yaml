@@ -1,5 +1,5 @@
 name: {fr: mérou (thiof), en: grouper}
-aliases: [thiof, mennani, mérou]
+aliases: [thiof, mennani, mérou, مناني, وقار]
 local_names: {MR: thiof, SN: thiof}
 unit: g
 grams: {piece: 1200, slice: 200}

@@ -1,5 +1,5 @@
 name: {fr: khlii, en: khlii}
-aliases: [khlea, khlia, khliî]
+aliases: [khlea, khlia, khliî, خليع]
 unit: g
 grams: {tbsp: 18}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: rognons, en: kidneys}
-aliases: [rognon de bœuf, ox kidney, kidney]
+aliases: [rognon de bœuf, ox kidney, kidney, كلاوي]
 unit: g
 sold: {by: weight, size: 250}
 edible: 0.9

@@ -1,5 +1,5 @@
 name: {fr: agneau avec os, en: lamb on the bone}
-aliases: [collier d’agneau, jarret d’agneau, lamb neck, lamb shank, agneau, lamb, viande d’agneau, gigot d’agneau, gigot, leg of lamb, souris d’agneau]
+aliases: [collier d’agneau, jarret d’agneau, lamb neck, lamb shank, agneau, lamb, viande d’agneau, gigot d’agneau, gigot, leg of lamb, souris d’agneau, لحم خروف, لحم الخروف, علوش]
 local_names: {BF: mouton avec os, CI: mouton avec os, CM: mouton avec os, GN: mouton avec os, ML: mouton avec os, MR: mouton avec os, NE: mouton avec os, SN: mouton avec os, TD: mouton avec os}
 unit: g
 sold: {by: weight, size: 250}

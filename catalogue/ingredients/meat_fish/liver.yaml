@@ -1,4 +1,5 @@
 name: {fr: foie, en: liver}
+aliases: [كبد, كبدة]
 unit: g
 grams: {slice: 110}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: merguez bœuf-mouton, en: beef and lamb merguez}
-aliases: [merguez sausage, merguez]
+aliases: [merguez sausage, merguez, مرقاز]
 unit: piece
 grams: {piece: 55}
 sold: {by: piece, bulk: true}

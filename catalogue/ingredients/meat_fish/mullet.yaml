@@ -1,6 +1,6 @@
 name: {fr: mulet, en: grey mullet}
 plural: {fr: mulets, en: grey mullet}
-aliases: [muge, mullet]
+aliases: [muge, mullet, بوري]
 unit: g
 grams: {piece: 600}
 sold: {by: weight, size: 250}

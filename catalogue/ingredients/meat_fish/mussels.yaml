@@ -1,6 +1,6 @@
 name: {fr: moule, en: mussel}
 plural: {fr: moules, en: mussels}
-aliases: [bouzroug]
+aliases: [bouzroug, بلح البحر, بوزروك]
 unit: g
 grams: {piece: 20}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: mouton, en: mutton}
-aliases: [viande de mouton, sheep meat, ram meat]
+aliases: [viande de mouton, sheep meat, ram meat, لحم غنم, لحم الغنم, لحم ضأن, غنمي, ضاني]
 unit: g
 sold: {by: weight, size: 250}
 edible: 0.72

@@ -1,5 +1,5 @@
 name: {fr: poulpe, en: octopus}
-aliases: [pieuvre, ourite, zourit, pweza]
+aliases: [pieuvre, ourite, zourit, pweza, أخطبوط, قرنيط]
 local_names: {KE: pweza, MU: ourite, SC: zourit, TZ: pweza}
 unit: g
 grams: {piece: 1200}

@@ -1,6 +1,6 @@
 name: {fr: pigeon, en: pigeon}
 plural: {fr: pigeons, en: pigeons}
-aliases: [pigeonneau, squab]
+aliases: [pigeonneau, squab, حمام]
 unit: g
 grams: {piece: 350}
 sold: {by: piece}

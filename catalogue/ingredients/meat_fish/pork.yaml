@@ -1,5 +1,5 @@
 name: {fr: porc, en: pork}
-aliases: [échine de porc, épaule de porc, pork shoulder, viande de porc, côte de porc, pork chop, pork loin, pork tenderloin, rôti de porc, filet mignon de porc]
+aliases: [échine de porc, épaule de porc, pork shoulder, viande de porc, côte de porc, pork chop, pork loin, pork tenderloin, rôti de porc, filet mignon de porc, لحم خنزير, لحم الخنزير]
 unit: g
 sold: {by: weight, size: 250}
 contains: [meat, pork]

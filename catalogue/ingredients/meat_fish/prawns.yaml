@@ -1,6 +1,6 @@
 name: {fr: crevette, en: prawn}
 plural: {fr: crevettes, en: prawns}
-aliases: [shrimp, gambas, camarão]
+aliases: [shrimp, gambas, camarão, جمبري, قمرون, روبيان]
 unit: g
 grams: {piece: 25}
 sold: {by: weight, size: 250}

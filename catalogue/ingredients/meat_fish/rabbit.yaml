@@ -1,4 +1,5 @@
 name: {fr: lapin, en: rabbit}
+aliases: [أرنب, أرانب]
 unit: g
 grams: {piece: 1300}
 sold: {by: piece}

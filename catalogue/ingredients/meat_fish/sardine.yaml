@@ -1,6 +1,6 @@
 name: {fr: sardine fraîche, en: fresh sardine}
 plural: {fr: sardines fraîches, en: fresh sardines}
-aliases: [sardine]
+aliases: [sardine, سردين]
 unit: g
 grams: {piece: 60}
 sold: {by: weight, size: 250}

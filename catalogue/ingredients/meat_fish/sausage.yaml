@@ -1,6 +1,6 @@
 name: {fr: saucisse, en: sausage}
 plural: {fr: saucisses, en: sausages}
-aliases: [saucisse fumée, smoked sausage]
+aliases: [saucisse fumée, smoked sausage, سجق, نقانق]
 unit: g
 grams: {piece: 80}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: loup de mer, en: sea bass}
-aliases: [seabass, filet de bar]
+aliases: [seabass, filet de bar, قاروص]
 unit: g
 grams: {piece: 500}
 sold: {by: weight, size: 250}

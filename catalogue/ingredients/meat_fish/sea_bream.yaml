@@ -1,6 +1,6 @@
 name: {fr: dorade, en: sea bream}
 plural: {fr: dorades, en: sea bream}
-aliases: [daurade, pageot, bream]
+aliases: [daurade, pageot, bream, دنيس, وراطة]
 unit: g
 grams: {piece: 450, slice: 150}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: poisson fumé, en: smoked fish}
-aliases: [maquereau fumé, smoked mackerel]
+aliases: [maquereau fumé, smoked mackerel, hareng fumé, smoked herring]
 unit: g
 grams: {piece: 250}
 sold: {by: weight, size: 100}

@@ -1,6 +1,6 @@
 name: {fr: calamar, en: squid}
 plural: {fr: calamars, en: squid}
-aliases: [calmar, encornet, calamari, seiche, cuttlefish, calamard]
+aliases: [calmar, encornet, calamari, seiche, cuttlefish, calamard, حبار, كلمار]
 unit: g
 grams: {piece: 150}
 sold: {by: weight, size: 250}

@@ -1,6 +1,6 @@
 name: {fr: tilapia, en: tilapia}
 plural: {fr: tilapias, en: tilapia}
-aliases: [chambo, ngege]
+aliases: [chambo, ngege, بلطي]
 local_names: {BF: carpe, CI: carpe, ML: carpe, MW: chambo}
 unit: g
 grams: {piece: 450, slice: 150}

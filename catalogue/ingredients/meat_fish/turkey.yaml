@@ -1,5 +1,5 @@
 name: {fr: dinde, en: turkey}
-aliases: [dindon, escalope de dinde, blanc de dinde, turkey breast, ailes de dinde, turkey wings]
+aliases: [dindon, escalope de dinde, blanc de dinde, turkey breast, ailes de dinde, turkey wings, ديك رومي]
 unit: g
 grams: {slice: 120}
 sold: {by: weight, size: 250}

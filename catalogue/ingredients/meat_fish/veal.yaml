@@ -1,5 +1,5 @@
 name: {fr: veau, en: veal}
-aliases: [épaule de veau, veal shoulder, viande de veau, escalope de veau]
+aliases: [épaule de veau, veal shoulder, viande de veau, escalope de veau, لحم عجل, لحم العجل, بتلو]
 unit: g
 grams: {slice: 120}
 sold: {by: weight, size: 250}

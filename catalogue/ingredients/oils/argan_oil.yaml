@@ -1,5 +1,5 @@
 name: {fr: huile d’argan, en: argan oil}
-aliases: [huile d’argane]
+aliases: [huile d’argane, زيت أركان]
 unit: ml
 grams: {ml: 0.92}
 sold: {by: volume, size: 250}

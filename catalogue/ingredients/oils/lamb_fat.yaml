@@ -1,5 +1,5 @@
 name: {fr: graisse de mouton, en: lamb fat}
-aliases: [graisse d’agneau, mutton fat, chehma]
+aliases: [graisse d’agneau, mutton fat, chehma, شحمة, لية]
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: huile d’olive, en: olive oil}
-aliases: [zit zitoun]
+aliases: [zit zitoun, زيت زيتون, زيت الزيتون]
 unit: ml
 grams: {ml: 0.91}
 sold: {by: volume, size: 250}

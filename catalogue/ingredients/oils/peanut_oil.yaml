@@ -1,5 +1,5 @@
 name: {fr: huile d’arachide, en: peanut oil}
-aliases: [groundnut oil]
+aliases: [groundnut oil, زيت الفول السوداني]
 local_names: {GH: groundnut oil, NG: groundnut oil}
 unit: ml
 grams: {ml: 0.91}

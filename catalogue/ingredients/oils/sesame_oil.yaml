@@ -1,5 +1,5 @@
 name: {fr: huile de sésame, en: sesame oil}
-aliases: [simsim oil, toasted sesame oil]
+aliases: [simsim oil, toasted sesame oil, زيت سمسم, زيت السمسم]
 unit: ml
 grams: {ml: 0.92}
 sold: {by: volume, size: 250}

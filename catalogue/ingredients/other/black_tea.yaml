@@ -1,5 +1,5 @@
 name: {fr: thé noir, en: black tea}
-aliases: [majani ya chai, tea, tea bag, tea leaves]
+aliases: [majani ya chai, tea, tea bag, tea leaves, شاي]
 unit: g
 grams: {tsp: 2, sachet: 2}
 sold: {by: packet, size: 100}

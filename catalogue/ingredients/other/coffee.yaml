@@ -1,4 +1,5 @@
 name: {fr: café, en: coffee}
+aliases: [قهوة]
 unit: g
 grams: {tbsp: 6, sachet: 2}
 sold: {by: packet, size: 100}

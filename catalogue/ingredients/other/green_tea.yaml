@@ -1,5 +1,5 @@
 name: {fr: thé vert, en: green tea}
-aliases: [thé gunpowder, gunpowder tea]
+aliases: [thé gunpowder, gunpowder tea, شاي أخضر, أتاي]
 unit: g
 grams: {tsp: 3, sachet: 2}
 sold: {by: packet, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: gomme arabique, en: gum arabic}
-aliases: [gomme d’acacia, acacia gum]
+aliases: [gomme d’acacia, acacia gum, صمغ عربي]
 unit: g
 grams: {tsp: 3}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: miel, en: honey}
-aliases: [asali]
+aliases: [asali, عسل]
 unit: g
 grams: {tbsp: 21}
 sold: {by: jar, size: 250}

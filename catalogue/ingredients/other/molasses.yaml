@@ -1,5 +1,5 @@
 name: {fr: mélasse, en: molasses}
-aliases: [black treacle, miel de canne]
+aliases: [black treacle, miel de canne, عسل أسود]
 unit: g
 grams: {tbsp: 20}
 sold: {by: jar, size: 450}

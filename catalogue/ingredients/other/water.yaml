@@ -1,4 +1,5 @@
 name: {fr: eau, en: water}
+aliases: [ماء]
 unit: ml
 grams: {ml: 1}
 shopped: false

@@ -1,5 +1,6 @@
 name: {fr: patate, en: potato or sweet potato}
 plural: {fr: patates, en: potatoes or sweet potatoes}
+aliases: [بطاطا]
 unit: g
 grams: {piece: 200}
 sold: {by: weight, size: 500}

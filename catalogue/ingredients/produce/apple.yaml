@@ -1,5 +1,6 @@
 name: {fr: pomme, en: apple}
 plural: {fr: pommes, en: apples}
+aliases: [تفاح]
 unit: piece
 grams: {piece: 180, ml: 0.58}
 sold: {by: piece, bulk: true}

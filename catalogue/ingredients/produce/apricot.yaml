@@ -1,5 +1,6 @@
 name: {fr: abricot, en: apricot}
 plural: {fr: abricots, en: apricots}
+aliases: [مشمش, مشماش]
 unit: g
 grams: {piece: 35}
 sold: {by: weight, size: 250}

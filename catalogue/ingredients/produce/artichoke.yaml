@@ -1,6 +1,6 @@
 name: {fr: artichaut, en: artichoke}
 plural: {fr: artichauts, en: artichokes}
-aliases: [globe artichoke, qoq]
+aliases: [globe artichoke, qoq, خرشوف, قوق, قنارية, قرنون]
 unit: piece
 grams: {piece: 300}
 sold: {by: piece, bulk: true}

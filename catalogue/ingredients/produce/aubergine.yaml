@@ -1,6 +1,6 @@
 name: {fr: aubergine, en: aubergine}
 plural: {fr: aubergines, en: aubergines}
-aliases: [eggplant, brinjal, bringelle, biringanya]
+aliases: [eggplant, brinjal, bringelle, biringanya, باذنجان, بتنجان, دنجال]
 local_names: {KE: biringanya, MU: bringelle, TZ: biringanya}
 unit: piece
 grams: {piece: 300, ml: 0.38}

@@ -1,6 +1,6 @@
 name: {fr: banane, en: banana}
 plural: {fr: bananes, en: bananas}
-aliases: [banane douce, ripe banana]
+aliases: [banane douce, ripe banana, موز, بنان]
 unit: piece
 grams: {piece: 170, ml: 1.44}
 sold: {by: piece, bulk: true}

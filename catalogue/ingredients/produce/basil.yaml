@@ -1,5 +1,5 @@
 name: {fr: basilic, en: basil}
-aliases: [basilic frais, fresh basil, basil leaves, feuilles de basilic]
+aliases: [basilic frais, fresh basil, basil leaves, feuilles de basilic, ريحان, حبق]
 unit: bunch
 grams: {bunch: 40, sprig: 2.5, tbsp: 2.7}
 sold: {by: bunch}

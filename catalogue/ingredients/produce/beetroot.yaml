@@ -1,6 +1,6 @@
 name: {fr: betterave, en: beetroot}
 plural: {fr: betteraves, en: beetroots}
-aliases: [beet, barba, beterave, bettrave, beet root]
+aliases: [beet, barba, beterave, bettrave, beet root, شمندر, بنجر, باربا]
 unit: piece
 grams: {piece: 150, ml: 0.67}
 sold: {by: piece, bulk: true}

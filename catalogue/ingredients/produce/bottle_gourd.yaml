@@ -1,5 +1,5 @@
 name: {fr: courge calebasse, en: bottle gourd}
-aliases: [calebasse, slaoui, dudhi, lauki]
+aliases: [calebasse, slaoui, dudhi, lauki, سلاوي]
 local_names: {MA: slaoui}
 unit: g
 grams: {piece: 700}

@@ -1,5 +1,5 @@
 name: {fr: chou blanc, en: white cabbage}
-aliases: [chou, cabbage, chou pommé, kabichi]
+aliases: [chou, cabbage, chou pommé, kabichi, كرنب, ملفوف, مكور]
 unit: g
 grams: {piece: 900, ml: 0.44}
 sold: {by: piece}

@@ -1,6 +1,6 @@
 name: {fr: cardon, en: cardoon}
 plural: {fr: cardons, en: cardoons}
-aliases: [khorchef]
+aliases: [khorchef, خرشف]
 local_names: {DZ: khorchef, MA: khorchef}
 unit: g
 grams: {bunch: 1000}

@@ -1,6 +1,6 @@
 name: {fr: carotte, en: carrot}
 plural: {fr: carottes, en: carrots}
-aliases: [khizzou, karoti, carote, carrotte, carot]
+aliases: [khizzou, karoti, carote, carrotte, carot, جزر, خيزو, زرودية, سفنارية]
 unit: piece
 grams: {piece: 100, ml: 0.6}
 sold: {by: piece, bulk: true}

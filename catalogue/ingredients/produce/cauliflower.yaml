@@ -1,6 +1,6 @@
 name: {fr: chou-fleur, en: cauliflower}
 plural: {fr: choux-fleurs, en: cauliflowers}
-aliases: [chiflor, choufleur]
+aliases: [chiflor, choufleur, قرنبيط, شفلور]
 unit: piece
 grams: {piece: 900, ml: 0.69}
 sold: {by: piece}

@@ -1,5 +1,5 @@
 name: {fr: blettes, en: chard}
-aliases: [bettes, swiss chard]
+aliases: [bettes, swiss chard, سلق]
 unit: g
 grams: {bunch: 500, ml: 0.17}
 sold: {by: bunch}

@@ -1,6 +1,6 @@
 name: {fr: piment, en: chilli}
 plural: {fr: piments, en: chillies}
-aliases: [chili, chile, piment frais, piment fort, hot pepper, chilli pepper, chili pepper, chile pepper, fresh pepper]
+aliases: [chili, chile, piment frais, piment fort, hot pepper, chilli pepper, chili pepper, chile pepper, fresh pepper, فلفل حار]
 unit: piece
 grams: {piece: 10, tsp: 3}
 sold: {by: piece}

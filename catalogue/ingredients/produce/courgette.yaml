@@ -1,6 +1,6 @@
 name: {fr: courgette, en: courgette}
 plural: {fr: courgettes, en: courgettes}
-aliases: [zucchini, baby marrow, courgete, corgette]
+aliases: [zucchini, baby marrow, courgete, corgette, كوسة, كوسا, قرع أخضر, قرعة خضراء]
 unit: piece
 grams: {piece: 200, ml: 0.54}
 sold: {by: piece, bulk: true}

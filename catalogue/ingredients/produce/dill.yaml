@@ -1,5 +1,5 @@
 name: {fr: aneth, en: dill}
-aliases: [shabat, anet]
+aliases: [shabat, anet, شبت]
 unit: bunch
 grams: {bunch: 40, sprig: 1, tbsp: 3}
 sold: {by: bunch}

@@ -1,5 +1,5 @@
 name: {fr: feuilles d’eru, en: eru leaves}
-aliases: [gnetum, okazi, ukazi, afang leaves, feuilles d’okok, feuilles de koko, fumbwa, okok leaves]
+aliases: [gnetum, okazi, ukazi, afang leaves, feuilles d’okok, feuilles de koko, fumbwa, okok leaves, eru]
 local_names: {CD: fumbwa, CF: feuilles de koko, CG: feuilles de koko, CM: okok, GA: nkumu, NG: okazi}
 unit: g
 grams: {bunch: 100}

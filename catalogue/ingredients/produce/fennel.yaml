@@ -1,6 +1,6 @@
 name: {fr: bulbe de fenouil, en: fennel bulb}
 plural: {fr: bulbes de fenouil, en: fennel bulbs}
-aliases: [fenouil, fennel, besbes]
+aliases: [fenouil, fennel, besbes, بسباس]
 unit: piece
 grams: {piece: 280}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,5 @@
 name: {fr: fèves fraîches écossées, en: shelled fresh broad beans}
-aliases: [fèves fraîches, fresh broad beans, fresh fava beans, foul akhdar]
+aliases: [fèves fraîches, fresh broad beans, fresh fava beans, foul akhdar, فول أخضر]
 unit: g
 grams: {tbsp: 8}
 sold: {by: weight, size: 250}

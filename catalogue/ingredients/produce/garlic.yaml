@@ -1,5 +1,5 @@
 name: {fr: ail, en: garlic}
-aliases: [laaj, thoum, kitunguu saumu]
+aliases: [laaj, thoum, kitunguu saumu, garlic paste, pâte d’ail, ثوم, توم, ثومة, تومة]
 unit: clove
 grams: {clove: 4, tsp: 5}
 sold: {by: head, size: 45}

@@ -1,5 +1,5 @@
 name: {fr: raisin frais, en: grapes}
-aliases: [raisins frais]
+aliases: [raisins frais, عنب]
 unit: g
 grams: {bunch: 400, piece: 5, ml: 0.66}
 sold: {by: weight, size: 250}

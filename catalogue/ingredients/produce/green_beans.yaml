@@ -1,5 +1,5 @@
 name: {fr: haricots verts, en: green beans}
-aliases: [French beans, string beans]
+aliases: [French beans, string beans, فاصوليا خضراء, لوبيا خضراء]
 unit: g
 grams: {ml: 0.46}
 sold: {by: weight, size: 250}

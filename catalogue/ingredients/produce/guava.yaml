@@ -1,5 +1,6 @@
 name: {fr: goyave, en: guava}
 plural: {fr: goyaves, en: guavas}
+aliases: [جوافة]
 unit: piece
 grams: {piece: 90}
 sold: {by: piece, bulk: true}

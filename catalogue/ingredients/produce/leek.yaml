@@ -1,6 +1,6 @@
 name: {fr: poireau, en: leek}
 plural: {fr: poireaux, en: leeks}
-aliases: [poirot]
+aliases: [poirot, كراث, كرات]
 unit: piece
 grams: {piece: 180, ml: 0.62}
 sold: {by: piece, bulk: true}

@@ -1,6 +1,6 @@
 name: {fr: citron vert, en: lime}
 plural: {fr: citrons verts, en: limes}
-aliases: [ndimu]
+aliases: [ndimu, jus de citron vert, lime juice, ليمون أخضر]
 local_names: {KE: ndimu, TZ: ndimu}
 unit: piece
 grams: {piece: 67, slice: 8, tbsp: 33}

@@ -1,5 +1,5 @@
 name: {fr: maïs, en: maize}
-aliases: [corn]
+aliases: [corn, ذرة شامية]
 unit: g
 grams: {ml: 0.65, piece: 250, tin: 285}
 sold: {by: weight, size: 250}

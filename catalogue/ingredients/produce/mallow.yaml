@@ -1,5 +1,5 @@
 name: {fr: feuilles de mauve, en: mallow leaves}
-aliases: [khobiza, bakoula, mauve, mallow]
+aliases: [khobiza, bakoula, mauve, mallow, خبيزة, بقولة]
 local_names: {DZ: khobiza, MA: bakoula}
 unit: g
 grams: {bunch: 350}

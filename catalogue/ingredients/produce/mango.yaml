@@ -1,6 +1,6 @@
 name: {fr: mangue, en: mango}
 plural: {fr: mangues, en: mangoes}
-aliases: [embe]
+aliases: [embe, مانجو]
 unit: piece
 grams: {piece: 400, ml: 0.98}
 sold: {by: piece, bulk: true}

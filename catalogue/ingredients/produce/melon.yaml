@@ -1,6 +1,6 @@
 name: {fr: melon, en: melon}
 plural: {fr: melons, en: melons}
-aliases: [cantaloup, cantaloupe, spanspek]
+aliases: [cantaloup, cantaloupe, spanspek, شمام]
 unit: piece
 grams: {piece: 1000, slice: 125}
 sold: {by: piece}

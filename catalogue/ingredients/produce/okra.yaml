@@ -1,6 +1,6 @@
 name: {fr: gombo, en: okra}
 plural: {fr: gombos, en: okra pods}
-aliases: [kandia, kanja, okro, bamia, quiabo, lady’s fingers]
+aliases: [kandia, kanja, okro, bamia, quiabo, lady’s fingers, بامية, قناوية]
 local_names: {GH: okro, TN: gnaouia, TZ: bamia}
 unit: g
 grams: {piece: 15, ml: 0.47}

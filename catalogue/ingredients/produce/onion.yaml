@@ -1,6 +1,6 @@
 name: {fr: oignon, en: onion}
 plural: {fr: oignons, en: onions}
-aliases: [soble, basla, kitunguu, oignon jaune, brown onion, yellow onion, white onion, oignon blanc, sweet onion]
+aliases: [soble, basla, kitunguu, oignon jaune, brown onion, yellow onion, white onion, oignon blanc, sweet onion, بصل, بصلة]
 unit: piece
 grams: {piece: 120, ml: 0.74}
 sold: {by: piece, bulk: true}

@@ -1,6 +1,6 @@
 name: {fr: orange, en: orange}
 plural: {fr: oranges, en: oranges}
-aliases: [chungwa]
+aliases: [chungwa, برتقال, تشينة]
 unit: piece
 grams: {piece: 190, slice: 25}
 sold: {by: piece, bulk: true}

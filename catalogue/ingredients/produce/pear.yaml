@@ -1,5 +1,6 @@
 name: {fr: poire, en: pear}
 plural: {fr: poires, en: pears}
+aliases: [إجاص, كمثرى]
 unit: piece
 grams: {piece: 180}
 sold: {by: piece, bulk: true}

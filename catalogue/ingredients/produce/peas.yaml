@@ -1,5 +1,5 @@
 name: {fr: petits pois, en: peas}
-aliases: [garden peas, green peas, jelbana, minji, petit poids]
+aliases: [garden peas, green peas, jelbana, minji, petit poids, بازلاء, بسلة, جلبانة]
 local_names: {DZ: jelbana, KE: minji, MA: jelbana}
 unit: g
 grams: {tbsp: 9}

@@ -1,5 +1,6 @@
 name: {fr: grenade, en: pomegranate}
 plural: {fr: grenades, en: pomegranates}
+aliases: [رمان]
 unit: piece
 grams: {piece: 280}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,5 @@
 name: {fr: potiron, en: pumpkin}
-aliases: [courge, citrouille, giraumon, naajo]
+aliases: [courge, citrouille, giraumon, naajo, squash, يقطين, قرع أحمر, قرع عسلي, قرعة حمراء]
 unit: g
 grams: {slice: 250, ml: 0.64, piece: 2500}
 sold: {by: weight, size: 250}

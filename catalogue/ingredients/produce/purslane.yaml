@@ -1,5 +1,5 @@
 name: {fr: pourpier, en: purslane}
-aliases: [rejla, rijla]
+aliases: [rejla, rijla, رجلة]
 local_names: {MA: rejla}
 unit: g
 grams: {bunch: 250}

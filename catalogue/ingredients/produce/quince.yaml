@@ -1,6 +1,6 @@
 name: {fr: coing, en: quince}
 plural: {fr: coings, en: quinces}
-aliases: [sfarjel]
+aliases: [sfarjel, سفرجل]
 unit: piece
 grams: {piece: 280}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,6 @@
 name: {fr: radis, en: radish}
 plural: {fr: radis, en: radishes}
+aliases: [فجل]
 unit: g
 grams: {piece: 12, bunch: 220, ml: 0.54}
 sold: {by: bunch}

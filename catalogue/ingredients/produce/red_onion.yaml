@@ -1,6 +1,6 @@
 name: {fr: oignon rouge, en: red onion}
 plural: {fr: oignons rouges, en: red onions}
-aliases: [oignon violet]
+aliases: [oignon violet, بصل أحمر]
 unit: piece
 grams: {piece: 120, ml: 0.74}
 sold: {by: piece, bulk: true}

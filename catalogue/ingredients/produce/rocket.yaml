@@ -1,5 +1,5 @@
 name: {fr: roquette, en: rocket}
-aliases: [arugula, gargir]
+aliases: [arugula, gargir, جرجير]
 local_names: {EG: gargir, SD: gargir}
 unit: g
 grams: {bunch: 100, ml: 0.09}

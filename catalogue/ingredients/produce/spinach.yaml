@@ -1,5 +1,5 @@
 name: {fr: épinards, en: spinach}
-aliases: [sabanekh, épinar, spinash, spinnach, baby spinach, spinach leaves, feuilles d’épinard, pousses d’épinard]
+aliases: [sabanekh, épinar, spinash, spinnach, baby spinach, spinach leaves, feuilles d’épinard, pousses d’épinard, سبانخ]
 unit: g
 grams: {bunch: 250, ml: 0.14}
 sold: {by: bunch}

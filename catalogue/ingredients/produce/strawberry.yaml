@@ -1,5 +1,6 @@
 name: {fr: fraise, en: strawberry}
 plural: {fr: fraises, en: strawberries}
+aliases: [فراولة]
 unit: g
 grams: {piece: 15, ml: 0.67}
 sold: {by: weight, size: 250}

@@ -1,6 +1,6 @@
 name: {fr: poivron, en: sweet pepper}
 plural: {fr: poivrons, en: sweet peppers}
-aliases: [bell pepper, capsicum, poivron jaune, yellow bell pepper, orange bell pepper]
+aliases: [bell pepper, capsicum, poivron jaune, yellow bell pepper, orange bell pepper, فلفل حلو, فلفل رومي]
 unit: piece
 grams: {piece: 150, ml: 0.76}
 sold: {by: piece, bulk: true}

@@ -1,6 +1,6 @@
 name: {fr: patate douce, en: sweet potato}
 plural: {fr: patates douces, en: sweet potatoes}
-aliases: [pataas, viazi vitamu, batata-doce]
+aliases: [pataas, viazi vitamu, batata-doce, بطاطا حلوة]
 local_names: {KE: ngwaci}
 unit: g
 grams: {piece: 250, ml: 0.65}

@@ -1,5 +1,6 @@
 name: {fr: navet, en: turnip}
 plural: {fr: navets, en: turnips}
+aliases: [لفت]
 unit: piece
 grams: {piece: 130, ml: 0.64}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,5 @@
 name: {fr: légumes, en: vegetables}
-aliases: [légumes variés, légumes de saison, macédoine de légumes, mélange de légumes, mixed vegetables, mixed veg]
+aliases: [légumes variés, légumes de saison, macédoine de légumes, mélange de légumes, mixed vegetables, mixed veg, خضار, خضر, خضروات]
 unit: g
 grams: {ml: 0.6}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: feuilles de vigne, en: vine leaves}
-aliases: [grape leaves]
+aliases: [grape leaves, ورق عنب, ورق العنب]
 unit: g
 grams: {piece: 3}
 sold: {by: weight, size: 250}

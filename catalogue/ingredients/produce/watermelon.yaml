@@ -1,5 +1,5 @@
 name: {fr: pastèque, en: watermelon}
-aliases: [melon d’eau, tikiti maji, water melon, dellah]
+aliases: [melon d’eau, tikiti maji, water melon, dellah, دلاح, دلاع, بطيخ أحمر]
 unit: g
 grams: {piece: 4000, slice: 400, ml: 1.15}
 sold: {by: piece}

@@ -1,5 +1,5 @@
 name: {fr: poivre ou piment, en: pepper}
-aliases: [ground pepper]
+aliases: [ground pepper, فلفل]
 unit: g
 grams: {tsp: 2.3, piece: 10}
 sold: {by: seasoning}

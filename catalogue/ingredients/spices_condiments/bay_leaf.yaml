@@ -1,6 +1,6 @@
 name: {fr: feuille de laurier, en: bay leaf}
 plural: {fr: feuilles de laurier, en: bay leaves}
-aliases: [laurier, bay]
+aliases: [laurier, bay, ورق الغار, ورق لورا, رند]
 unit: piece
 grams: {piece: 0.2, tsp: 0.6}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: olives noires, en: black olives}
-aliases: [Kalamata olives]
+aliases: [Kalamata olives, زيتون أسود]
 unit: g
 grams: {piece: 4, tbsp: 8.4}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: poivre noir, en: black pepper}
-aliases: [poivre, peppercorns, poivre en grains, poivre du moulin, poivre en poudre, black peppercorns, cracked black pepper]
+aliases: [poivre, peppercorns, poivre en grains, poivre du moulin, poivre en poudre, black peppercorns, cracked black pepper, فلفل أسود, إبزار, فلفل أكحل]
 unit: g
 grams: {tsp: 2.3}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: bouillon, en: broth}
-aliases: [stock]
+aliases: [stock, bouillon de viande, meat stock, meat broth, مرق]
 unit: ml
 grams: {ml: 1}
 sold: {by: volume, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: câpres, en: capers}
-aliases: [kabbar]
+aliases: [kabbar, كبار]
 unit: g
 grams: {tbsp: 8.6}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: carvi, en: caraway}
-aliases: [karwiya]
+aliases: [karwiya, كراوية, كروية]
 local_names: {TN: karwiya}
 unit: g
 grams: {tsp: 2.1}

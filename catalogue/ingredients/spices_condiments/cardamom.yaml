@@ -1,5 +1,5 @@
 name: {fr: cardamome, en: cardamom}
-aliases: [iliki, elachi, korarima, cardamom pods]
+aliases: [iliki, elachi, korarima, cardamom pods, هيل, حبهان]
 local_names: {KE: iliki, TZ: iliki}
 unit: g
 grams: {piece: 0.2, tsp: 2}

@@ -1,5 +1,5 @@
 name: {fr: bouillon de poulet, en: chicken broth}
-aliases: [bouillon de volaille, fond de volaille, chicken stock]
+aliases: [bouillon de volaille, fond de volaille, chicken stock, low-sodium chicken broth]
 unit: ml
 grams: {ml: 1}
 sold: {by: volume, size: 500}

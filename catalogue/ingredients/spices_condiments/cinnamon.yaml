@@ -1,5 +1,5 @@
 name: {fr: cannelle moulue, en: ground cinnamon}
-aliases: [cannelle, cinnamon, karfa, mdalasini, cannelle en poudre, cinnamon powder]
+aliases: [cannelle, cinnamon, karfa, mdalasini, cannelle en poudre, cinnamon powder, قرفة]
 local_names: {MA: karfa, TZ: mdalasini}
 unit: g
 grams: {tsp: 2.6}

@@ -1,5 +1,5 @@
 name: {fr: cumin, en: cumin}
-aliases: [kamoun, jeera, cumin seeds, graines de cumin, cumin en poudre, cumin powder]
+aliases: [kamoun, jeera, cumin seeds, graines de cumin, cumin en poudre, cumin powder, كمون]
 local_names: {KE: jeera, MA: kamoun}
 unit: g
 grams: {tsp: 2.1}

@@ -1,4 +1,5 @@
 name: {fr: menthe séchée, en: dried mint}
+aliases: [نعناع مجفف, نعناع ناشف]
 unit: g
 grams: {tsp: 0.5}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: graines de fenouil, en: fennel seeds}
-aliases: [saunf]
+aliases: [saunf, شمر, نافع]
 local_names: {MA: nafaa}
 unit: g
 grams: {tsp: 2}

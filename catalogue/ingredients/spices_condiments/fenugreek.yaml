@@ -1,5 +1,5 @@
 name: {fr: fenugrec, en: fenugreek}
-aliases: [helba, abish, methi]
+aliases: [helba, abish, methi, حلبة]
 local_names: {EG: helba, ET: abish, MA: helba}
 unit: g
 grams: {tsp: 3.7}

@@ -1,5 +1,5 @@
 name: {fr: olives vertes, en: green olives}
-aliases: [olives violettes]
+aliases: [olives violettes, زيتون أخضر]
 unit: g
 grams: {piece: 3, tbsp: 9}
 sold: {by: weight, size: 100}

@@ -1,5 +1,5 @@
 name: {fr: coriandre moulue, en: ground coriander}
-aliases: [graines de coriandre, coriander seeds, coriandre en poudre, coriander powder]
+aliases: [graines de coriandre, coriander seeds, coriandre en poudre, coriander powder, كزبرة ناشفة, كزبرة جافة]
 unit: g
 grams: {tsp: 1.8}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: gingembre moulu, en: ground ginger}
-aliases: [gingembre en poudre, skinjbir, ginger powder, poudre de gingembre]
+aliases: [gingembre en poudre, skinjbir, ginger powder, poudre de gingembre, سكنجبير, زنجبيل مطحون]
 local_names: {MA: skinjbir}
 unit: g
 grams: {tsp: 1.8}

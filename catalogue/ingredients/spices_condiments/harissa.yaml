@@ -1,5 +1,5 @@
 name: {fr: harissa, en: harissa}
-aliases: [hrissa, arissa, harisa]
+aliases: [hrissa, arissa, harisa, هريسة]
 unit: g
 grams: {tsp: 5}
 sold: {by: seasoning}

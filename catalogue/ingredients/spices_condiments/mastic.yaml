@@ -1,6 +1,6 @@
 name: {fr: grain de gomme mastic, en: mastic crystal}
 plural: {fr: grains de gomme mastic, en: mastic crystals}
-aliases: [meska, mistika, mastic]
+aliases: [meska, mistika, mastic, مستكة, مسكة حرة]
 local_names: {EG: mistika, MA: meska}
 unit: piece
 grams: {piece: 0.2, tsp: 3}

@@ -1,5 +1,5 @@
 name: {fr: moutarde, en: mustard}
-aliases: [moutarde de Dijon, Dijon mustard, moutarde à l’ancienne, wholegrain mustard, yellow mustard, moutarde forte]
+aliases: [moutarde de Dijon, Dijon mustard, moutarde à l’ancienne, wholegrain mustard, yellow mustard, moutarde forte, خردل]
 unit: g
 grams: {tsp: 5}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: nigelle, en: nigella}
-aliases: [sanouj, sinouj, tikur azmud, kalonji]
+aliases: [sanouj, sinouj, tikur azmud, kalonji, حبة البركة, سانوج]
 local_names: {DZ: sanouj, ET: tikur azmud, MA: sanouj, TN: sinouj}
 unit: g
 grams: {tsp: 2.5}

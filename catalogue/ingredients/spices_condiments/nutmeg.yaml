@@ -1,5 +1,5 @@
 name: {fr: muscade, en: nutmeg}
-aliases: [noix de muscade, gouza]
+aliases: [noix de muscade, gouza, جوزة الطيب]
 unit: g
 grams: {tsp: 2.2, piece: 5}
 sold: {by: seasoning}

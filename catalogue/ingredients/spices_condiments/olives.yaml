@@ -1,4 +1,5 @@
 name: {fr: olives, en: olives}
+aliases: [زيتون]
 unit: g
 grams: {piece: 3.5, tbsp: 8.4}
 sold: {by: weight, size: 100}

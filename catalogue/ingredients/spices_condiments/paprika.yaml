@@ -1,5 +1,5 @@
 name: {fr: paprika, en: paprika}
-aliases: [piment doux, felfla hamra, smoked paprika, sweet paprika, paprika fumé, paprika doux]
+aliases: [piment doux, felfla hamra, smoked paprika, sweet paprika, paprika fumé, paprika doux, بابريكا, تحميرة]
 local_names: {MA: tahmira}
 unit: g
 grams: {tsp: 2.3}

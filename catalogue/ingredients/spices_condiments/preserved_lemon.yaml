@@ -1,6 +1,6 @@
 name: {fr: citron confit, en: preserved lemon}
 plural: {fr: citrons confits, en: preserved lemons}
-aliases: [hamed msir, msayer]
+aliases: [hamed msir, msayer, حامض مصير, ليمون مخلل]
 local_names: {MA: hamed msir}
 unit: piece
 grams: {piece: 60}

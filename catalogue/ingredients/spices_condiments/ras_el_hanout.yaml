@@ -1,4 +1,5 @@
 name: {fr: ras el-hanout, en: ras el hanout}
+aliases: [رأس الحانوت]
 unit: g
 grams: {tsp: 2}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: eau de rose, en: rose water}
-aliases: [ma ward, rosewater]
+aliases: [ma ward, rosewater, ماء الورد, ماء ورد]
 unit: ml
 grams: {ml: 1}
 sold: {by: seasoning}

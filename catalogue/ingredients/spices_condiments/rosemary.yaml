@@ -1,5 +1,5 @@
 name: {fr: romarin, en: rosemary}
-aliases: [klil, azir]
+aliases: [klil, azir, إكليل الجبل, أزير]
 unit: g
 grams: {tsp: 1.2, sprig: 1, bunch: 20}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: safran, en: saffron}
-aliases: [zaafrane, safron]
+aliases: [zaafrane, safron, زعفران]
 unit: g
 grams: {tsp: 0.7}
 sold: {by: seasoning}

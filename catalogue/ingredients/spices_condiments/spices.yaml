@@ -1,5 +1,5 @@
 name: {fr: épices, en: spices}
-aliases: [mélange d’épices, mixed spices, spice mix]
+aliases: [mélange d’épices, mixed spices, spice mix, توابل, بهارات]
 unit: g
 grams: {tsp: 2}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: sumac, en: sumac}
-aliases: [summaq]
+aliases: [summaq, سماق]
 unit: g
 grams: {tsp: 2.5}
 sold: {by: seasoning}

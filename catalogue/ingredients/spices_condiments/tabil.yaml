@@ -1,5 +1,5 @@
 name: {fr: tabil, en: tabil}
-aliases: [tabel, tabel karouia]
+aliases: [tabel, tabel karouia, تابل]
 unit: g
 grams: {tsp: 2}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: curcuma, en: turmeric}
-aliases: [kharkoum, manjano, borrie, curcuma en poudre, turmeric powder]
+aliases: [kharkoum, manjano, borrie, curcuma en poudre, turmeric powder, كركم, خرقوم]
 local_names: {MA: kharkoum, TZ: manjano}
 unit: g
 grams: {tsp: 3}

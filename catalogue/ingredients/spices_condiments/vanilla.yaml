@@ -1,4 +1,5 @@
 name: {fr: vanille, en: vanilla}
+aliases: [فانيليا]
 unit: g
 grams: {tsp: 4.2, sachet: 7.5, piece: 3}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: extrait de vanille, en: vanilla extract}
-aliases: [arôme vanille, vanilla essence]
+aliases: [arôme vanille, vanilla essence, pure vanilla extract]
 unit: ml
 grams: {tsp: 4.2}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: vinaigre, en: vinegar}
-aliases: [vinaigre blanc, white vinegar, vinaigre d’alcool, rice vinegar, vinaigre de riz]
+aliases: [vinaigre blanc, white vinegar, vinaigre d’alcool, rice vinegar, vinaigre de riz, خل]
 unit: ml
 grams: {ml: 1}
 sold: {by: seasoning}

@@ -114,8 +114,8 @@ anaemia:
   fr: Les légumes secs et les feuilles vertes apportent du fer, mieux absorbé avec un fruit frais et loin du thé. Une anémie a plusieurs causes possibles et demande une prise de sang.
   en: Pulses and leafy greens bring iron, which is better absorbed with fresh fruit and away from tea. Anaemia has several possible causes and needs a blood test.
   options:
-    - fr: La viande rouge en est riche aussi.
-      en: Red meat is rich in it too.
+    - fr: Le bœuf et le mouton en sont riches aussi.
+      en: Beef and mutton are rich in it too.
 
 sickle_cell:
   questions:

@@ -47,8 +47,8 @@ replace_meat:
   fr: Gardez la même sauce et faites bien dorer ce que vous y mettez.
   en: Keep the same sauce, and brown whatever goes into it well.
   options:
-    - fr: Haricots, lentilles ou pois chiches apportent les protéines.
-      en: Beans, lentils or chickpeas bring the protein.
+    - fr: Haricots, lentilles ou pois chiches, cuits à l’avance, apportent les protéines.
+      en: Beans, lentils or chickpeas, cooked beforehand, bring the protein.
     - fr: Les champignons donnent de la mâche.
       en: Mushrooms give some chew.
     - fr: Le tofu frit tient bien à la cuisson.
