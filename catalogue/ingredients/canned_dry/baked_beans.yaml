@@ -3,7 +3,6 @@ aliases: [haricots blancs à la tomate]
 unit: tin
 grams: {tin: 410, ml: 1.06}
 sold: {by: tin}
-families: [bean, pulse, tomato, white_bean]
 components: [white_beans, tomato, sugar]
 starch: true
 substitutes: [tinned_white_beans]

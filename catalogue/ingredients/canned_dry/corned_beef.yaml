@@ -3,8 +3,7 @@ aliases: [bully beef, bœuf en conserve]
 unit: tin
 grams: {tin: 340}
 sold: {by: tin}
-contains: [meat]
-families: [beef, red_meat, charcuterie]
+families: [charcuterie]
 components: [beef]
 substitutes: [tinned_tuna, tinned_kidney_beans]
 nutrients: {source: usda-sr:13348, kcal: 250, protein: 27.1, fat: 14.93, carbohydrate: 0}

@@ -4,8 +4,6 @@ local_names: {BF: coura-coura, BJ: kluiklui}
 unit: g
 grams: {tbsp: 8}
 sold: {by: weight, size: 100}
-contains: [peanut]
-families: [chilli, any_pepper, ginger]
 components: [roasted_peanuts, chilli_powder, ground_ginger]
 substitutes: [roasted_peanuts, sunflower_seeds]
 nutrients: {source: usda-sr:16100, kcal: 428, protein: 33.8, fat: 21.9, carbohydrate: 31.27, estimate: true}

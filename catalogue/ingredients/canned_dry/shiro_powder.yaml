@@ -3,7 +3,6 @@ aliases: [mitten shiro, farine de shiro]
 unit: g
 grams: {tbsp: 8}
 sold: {by: weight, size: 250}
-families: [chickpea, broad_bean, pulse, chilli, garlic, onion, ginger, any_pepper, coriander, cardamom, pea]
 components: [chickpeas, split_peas, dried_broad_beans, berbere]
 starch: true
 substitutes: [chickpea_flour]

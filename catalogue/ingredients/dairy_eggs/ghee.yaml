@@ -4,8 +4,6 @@ local_names: {EG: samna, KE: samli, SO: subag, TZ: samli}
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: jar, size: 250}
-contains: [milk]
-families: [butter]
 components: [butter]
 substitutes: [butter, vegetable_oil]
 cheaper: [margarine, vegetable_oil]

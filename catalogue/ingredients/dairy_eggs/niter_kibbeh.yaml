@@ -4,8 +4,6 @@ local_names: {ER: tesmi}
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: weight, size: 250}
-contains: [milk]
-families: [garlic, ginger, butter, cardamom, turmeric, fenugreek, onion]
 components: [butter, garlic, ginger, onion, cardamom, turmeric, fenugreek]
 substitutes: [ghee, butter, vegetable_oil]
 cheaper: [vegetable_oil]

@@ -4,8 +4,6 @@ aliases: [fromage en portions, fromage fondu, processed cheese, Vache qui rit]
 unit: piece
 grams: {piece: 17, slice: 21}
 sold: {by: piece}
-contains: [milk]
-families: [cheese]
 components: [hard_cheese, butter, milk_powder]
 substitutes: [fresh_cheese, hard_cheese]
 nutrients: {source: usda-sr:01044, kcal: 334, protein: 24.73, fat: 25.01, carbohydrate: 2.1}

@@ -3,8 +3,6 @@ aliases: [beurre rance, fermented butter, سمن]
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: weight, size: 100}
-contains: [milk]
-families: [butter]
 components: [butter]
 substitutes: [ghee, butter, olive_oil]
 cheaper: [margarine, butter]

@@ -4,7 +4,6 @@ aliases: [french bread, french stick]
 unit: piece
 grams: {piece: 250, slice: 25}
 sold: {by: piece}
-contains: [gluten]
 families: [bread]
 components: [wheat_flour]
 starch: true

@@ -4,7 +4,6 @@ aliases: [papo seco, crusty roll]
 unit: piece
 grams: {piece: 70}
 sold: {by: piece}
-contains: [gluten]
 families: [bread]
 components: [wheat_flour, milk]
 starch: true

@@ -5,7 +5,6 @@ local_names: {DZ: dioul, MA: ouarka, TN: malsouka}
 unit: piece
 grams: {piece: 17}
 sold: {by: packet, size: 170}
-contains: [gluten]
 families: [pastry]
 components: [wheat_flour]
 starch: true

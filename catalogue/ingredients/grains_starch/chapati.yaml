@@ -4,7 +4,6 @@ aliases: [chapatti, chapo]
 unit: piece
 grams: {piece: 80}
 sold: {by: piece}
-contains: [gluten]
 families: [bread]
 components: [wheat_flour]
 starch: true

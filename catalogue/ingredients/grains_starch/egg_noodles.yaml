@@ -3,7 +3,6 @@ aliases: [nouilles, noodles]
 unit: g
 grams: {ml: 0.16}
 sold: {by: packet, size: 250}
-contains: [gluten, egg]
 families: [pasta, noodle]
 components: [wheat_flour, egg]
 starch: true

@@ -4,7 +4,6 @@ aliases: [phyllo, pâte filo, filo pastry, جلاش]
 unit: piece
 grams: {piece: 25}
 sold: {by: packet, size: 250}
-contains: [gluten]
 families: [pastry]
 components: [wheat_flour]
 starch: true

@@ -4,8 +4,7 @@ aliases: [enjera, taita]
 unit: piece
 grams: {piece: 200}
 sold: {by: piece}
-contains: [gluten]
-families: [bread, teff]
+families: [bread]
 components: [teff_flour, wheat_flour, pearl_barley]
 starch: true
 substitutes: [chapati]

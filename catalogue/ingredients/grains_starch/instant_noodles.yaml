@@ -4,8 +4,7 @@ local_names: {GH: indomie, NG: indomie}
 unit: sachet
 grams: {sachet: 70, piece: 70}
 sold: {by: sachet}
-contains: [gluten, meat, milk]
-families: [pasta, soy, poultry, chicken, palm, palm_oil, garlic, celery, onion, noodle, stock_cube]
+families: [pasta, noodle]
 components: [wheat_flour, palm_oil, milk_powder, seasoning_cube, chilli_powder]
 starch: true
 substitutes: [egg_noodles, vermicelli]

@@ -2,7 +2,6 @@ name: {fr: pâte kadaïf, en: kataifi pastry}
 aliases: [kadaïf, kataifi, konafa pastry, كنافة]
 unit: g
 sold: {by: packet, size: 500}
-contains: [gluten]
 families: [pastry]
 components: [wheat_flour]
 starch: true

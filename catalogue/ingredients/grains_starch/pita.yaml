@@ -5,7 +5,6 @@ local_names: {EG: aish baladi}
 unit: piece
 grams: {piece: 70}
 sold: {by: piece}
-contains: [gluten]
 families: [bread]
 components: [wheat_flour]
 starch: true

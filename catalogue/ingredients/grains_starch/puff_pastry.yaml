@@ -2,8 +2,7 @@ name: {fr: pâte feuilletée, en: puff pastry}
 unit: g
 grams: {piece: 250}
 sold: {by: piece}
-contains: [gluten, milk]
-families: [butter, pastry]
+families: [pastry]
 components: [wheat_flour, butter, margarine]
 starch: true
 substitutes: [filo_pastry, brick_pastry]

@@ -5,7 +5,6 @@ local_names: {MA: khobz}
 unit: piece
 grams: {piece: 250, slice: 40}
 sold: {by: piece}
-contains: [gluten]
 families: [bread]
 components: [wheat_flour]
 starch: true

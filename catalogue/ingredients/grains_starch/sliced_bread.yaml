@@ -3,7 +3,6 @@ aliases: [sandwich bread, white bread]
 unit: g
 grams: {slice: 35, piece: 700}
 sold: {by: packet, size: 700}
-contains: [gluten, milk]
 families: [bread, soy]
 components: [wheat_flour, milk]
 starch: true

@@ -4,8 +4,7 @@ local_names: {ET: quanta, MG: kitoza, NA: biltong, ZA: biltong}
 unit: g
 grams: {slice: 10}
 sold: {by: weight, size: 100}
-contains: [meat]
-families: [beef, red_meat, dried_meat, coriander]
+families: [dried_meat]
 components: [beef, ground_coriander]
 substitutes: [smoked_beef, dried_mushrooms]
 nutrients: {source: usda-sr:13350, kcal: 153, protein: 31.1, fat: 1.94, carbohydrate: 2.76, estimate: true}

@@ -3,7 +3,6 @@ aliases: [poudre à lever, بيكنج بودر, خميرة كيميائية, خ�
 unit: g
 grams: {tsp: 4.6, sachet: 11}
 sold: {by: seasoning}
-contains: [gluten]
 families: [raising_agent]
 components: [bicarbonate, wheat_flour]
 staple: true

@@ -3,8 +3,6 @@ aliases: [gélatine, gelatin]
 unit: g
 grams: {tsp: 3, sachet: 7}
 sold: {by: seasoning}
-contains: [meat, pork]
-families: [red_meat, beef]
 components: [pork, beef]
 substitutes: [cornflour]
 nutrients: {source: usda-sr:19177, kcal: 335, protein: 85.6, fat: 0.1, carbohydrate: 0}

@@ -3,8 +3,7 @@ aliases: [petits-beurre, biscuits Marie, Marie biscuits, tea biscuits]
 unit: g
 grams: {piece: 7}
 sold: {by: packet, size: 200}
-contains: [gluten, milk, egg]
-families: [butter, soy, sugar]
+families: [soy]
 components: [wheat_flour, butter, egg, sugar]
 substitutes: [breadcrumbs]
 nutrients: {source: usda-sr:18150, kcal: 446, protein: 6.9, fat: 13.8, carbohydrate: 74.1}

@@ -3,7 +3,6 @@ aliases: [blatjang, chutney de fruits, fruit chutney]
 unit: g
 grams: {tbsp: 18}
 sold: {by: jar, size: 450}
-families: [onion, nuts_or_dried_fruit, chilli, any_pepper, mango, apricot, dried_fruit, fruit, vinegar, sugar]
 components: [mango, dried_apricots, onion, chilli_powder, vinegar, sugar]
 substitutes: [apricot_jam, tamarind]
 nutrients: {source: usda-sr:19719, kcal: 242, protein: 0.7, fat: 0.2, carbohydrate: 64.4, estimate: true}

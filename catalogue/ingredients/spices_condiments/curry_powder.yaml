@@ -3,7 +3,7 @@ aliases: [curry, poudre de curry]
 unit: g
 grams: {tsp: 2}
 sold: {by: seasoning}
-families: [chilli, cumin, coriander, mustard, peppercorn, any_pepper, garlic, ginger, celery, turmeric, fenugreek, curry]
+families: [celery, curry]
 components: [chilli_powder, cumin, ground_coriander, mustard_seeds, black_pepper, garlic, ground_ginger, turmeric, fenugreek]
 staple: true
 substitutes: [garam_masala, turmeric]

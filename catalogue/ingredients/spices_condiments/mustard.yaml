@@ -3,7 +3,6 @@ aliases: [moutarde de Dijon, Dijon mustard, moutarde à l’ancienne, wholegrain
 unit: g
 grams: {tsp: 5}
 sold: {by: seasoning}
-families: [mustard, vinegar]
 components: [mustard_seeds, vinegar]
 staple: true
 substitutes: [mustard_seeds, vinegar]

@@ -3,7 +3,6 @@ aliases: [pilau spice]
 unit: g
 grams: {tsp: 2}
 sold: {by: seasoning}
-families: [cumin, cinnamon, peppercorn, any_pepper, coriander, cardamom, clove]
 components: [cumin, cinnamon, black_pepper, ground_coriander, cardamom, cloves]
 substitutes: [garam_masala, baharat]
 nutrients: {source: usda-sr:02015, kcal: 325, protein: 14.29, fat: 14.01, carbohydrate: 55.83, estimate: true}

@@ -4,7 +4,7 @@ local_names: {MU: siave}
 unit: ml
 grams: {tbsp: 16}
 sold: {by: seasoning}
-contains: [gluten, alcohol]
+contains: [alcohol]
 families: [soy]
 components: [wheat_berries]
 substitutes: [salt, soumbala]

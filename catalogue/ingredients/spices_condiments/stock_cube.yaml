@@ -4,8 +4,7 @@ aliases: [cube de bouillon de bœuf, cube de bouillon de poulet, cube de bouillo
 unit: piece
 grams: {piece: 10, tsp: 4}
 sold: {by: piece}
-contains: [meat, gluten]
-families: [stock_cube, celery, soy, onion, red_meat, poultry, chicken, beef, garlic]
+families: [stock_cube, celery, soy]
 components: [beef, chicken, wheat_flour, onion, garlic]
 staple: true
 substitutes: [vegetable_stock_cube, soumbala, salt]

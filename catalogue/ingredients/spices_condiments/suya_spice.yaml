@@ -4,8 +4,6 @@ local_names: {BF: kankankan, CI: kankankan, GH: tankora, NG: yaji}
 unit: g
 grams: {tsp: 2.7}
 sold: {by: seasoning}
-contains: [peanut, meat, gluten]
-families: [chilli, ginger, garlic, onion, stock_cube, sweet_pepper, peppercorn, any_pepper, celery, soy]
 components: [kuli_kuli, stock_cube, paprika, black_pepper]
 substitutes: [paprika, chilli_powder]
 nutrients: {source: usda-sr:02009, kcal: 282, protein: 13.46, fat: 14.28, carbohydrate: 49.7, estimate: true}

@@ -4,8 +4,7 @@ aliases: [vegetable bouillon]
 unit: piece
 grams: {piece: 10, tsp: 4}
 sold: {by: piece}
-contains: [gluten]
-families: [stock_cube, celery, soy, onion, garlic, parsley]
+families: [stock_cube, celery, soy]
 components: [wheat_flour, onion, garlic, parsley]
 staple: true
 substitutes: [soumbala, salt]

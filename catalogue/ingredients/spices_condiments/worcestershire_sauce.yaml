@@ -3,8 +3,6 @@ aliases: [Worcester sauce]
 unit: ml
 grams: {tbsp: 17}
 sold: {by: seasoning}
-contains: [fish, gluten]
-families: [onion, garlic, anchovy, chilli, any_pepper, barley, tamarind, vinegar]
 components: [tinned_anchovies, pearl_barley, vinegar, tamarind, onion, garlic, chilli_powder]
 substitutes: [tamarind, soy_sauce]
 nutrients: {source: usda-sr:06971, kcal: 78, protein: 0, fat: 0, carbohydrate: 19.46}
