@@ -53,15 +53,16 @@ const findUnlistedTag = (
 export const checkAllergensAreListed: RecipeCheck = (recipe, dictionary) => {
   const ingredients = recipe.ingredients.map(({ key }) => getIngredient(dictionary, key));
   const fieldTexts = listFieldTexts(recipe);
-  return LOCALES.flatMap((locale) => {
+  const failures = LOCALES.flatMap((locale) => {
     const texts = fieldTexts.map(({ text }) => text[locale]);
     const mentions = listFoodMentions(texts, locale, dictionary);
     return fieldTexts.flatMap(({ field }, index) =>
-      uniqBy(mentions[index], 'word').flatMap((mention): CheckFailure[] => {
+      (mentions[index] ?? []).flatMap((mention): CheckFailure[] => {
         const tag = findUnlistedTag(mention, ingredients);
         if (!tag) return [];
         return [{ code: 'unlisted_allergen', field, values: { word: mention.word, tag } }];
       }),
     );
   });
+  return uniqBy(failures, ({ field, values }) => `${field} ${values.word}`);
 };
