@@ -1,11 +1,14 @@
 import { parseArgs } from 'node:util';
+import { describeLoad } from './catalogue/describe-load';
 import { findCatalogueErrors } from './catalogue/find-errors';
 import { readCatalogue } from './catalogue/read-catalogue';
 import { uploadCatalogue } from './catalogue/upload-catalogue';
 
-const { project } = parseArgs({ options: { project: { type: 'string' } } }).values;
+const { project, 'dry-run': isDryRun } = parseArgs({
+  options: { project: { type: 'string' }, 'dry-run': { type: 'boolean' } },
+}).values;
 if (!project) {
-  console.error('Usage: npm run catalogue:load -- --project <Firebase project id>');
+  console.error('Usage: npm run catalogue:load -- --project <Firebase project id> [--dry-run]');
   process.exit(2);
 }
 process.env.GOOGLE_CLOUD_PROJECT = project;
@@ -17,5 +20,6 @@ if (errorCount > 0) {
   process.exit(1);
 }
 
-const writtenIds = await uploadCatalogue(catalogue, 'draft');
-console.log(`${writtenIds.length} of ${catalogue.recipes.length} recipes written to ${project}.`);
+const plan = await uploadCatalogue(catalogue, 'draft', { isDryRun });
+console.log(isDryRun ? `Dry run: nothing was written to ${project}.` : `Loaded into ${project}.`);
+console.log(describeLoad(plan));

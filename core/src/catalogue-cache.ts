@@ -1,3 +1,4 @@
+import { keepAvailableLinks } from './catalogue/links';
 import { createDictionary, type Dictionary } from './dictionary';
 import {
   DICTIONARY_PART_ID,
@@ -8,7 +9,7 @@ import {
 } from './schemas/catalogue-index';
 import type { RecipeCard } from './schemas/recipe';
 
-/** The verified recipes' cards and the ingredient dictionary. */
+/** The verified recipes' cards, which link only to each other, and the ingredient dictionary. */
 export interface Catalogue {
   cards: RecipeCard[];
   cardsById: ReadonlyMap<string, RecipeCard>;
@@ -22,6 +23,16 @@ export interface CatalogueCache {
   /** Returns the same object until a part changes. */
   getCatalogue: () => Catalogue;
 }
+
+/** An editor may retire a side, or verify a dish before its side, at any time. */
+const removeDeadLinks = (cards: RecipeCard[]): RecipeCard[] => {
+  const ids = new Set(cards.map(({ id }) => id));
+  const isAvailable = (id: string): boolean => ids.has(id);
+  return cards.map((storedCard) => {
+    const card = keepAvailableLinks(storedCard, isAvailable);
+    return storedCard.starch_part && !card.starch_part ? { ...card, starch_keys: [] } : card;
+  });
+};
 
 /** The decoded index, as both the functions and the phone keep it in memory. */
 export const createCatalogueCache = (): CatalogueCache => {
@@ -41,7 +52,9 @@ export const createCatalogueCache = (): CatalogueCache => {
     },
     getCatalogue: () => {
       if (!catalogue) {
-        const cards = [...shards.keys()].sort().flatMap((id) => shards.get(id) ?? []);
+        const cards = removeDeadLinks(
+          [...shards.keys()].sort().flatMap((id) => shards.get(id) ?? []),
+        );
         catalogue = { cards, cardsById: new Map(cards.map((card) => [card.id, card])), dictionary };
       }
       return catalogue;

@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import type { DictionaryData, Family, Ingredient } from './schemas/dictionary';
 import { toMatchKey } from './text';
 
@@ -28,13 +29,22 @@ const indexByName = <Entry extends NamedEntry>(entries: Entry[]): Map<string, En
   return index;
 };
 
-export const createDictionary = ({ ingredients, families }: DictionaryData): Dictionary => ({
-  ingredients,
-  families,
-  ingredientsByKey: new Map(ingredients.map((ingredient) => [ingredient.key, ingredient])),
-  ingredientsByName: indexByName(ingredients),
-  familiesByName: indexByName(families),
-});
+export const createDictionary = ({ ingredients, families }: DictionaryData): Dictionary => {
+  // Normalising thousands of names is the costly part, and the app can start without it.
+  const getIngredientsByName = once(() => indexByName(ingredients));
+  const getFamiliesByName = once(() => indexByName(families));
+  return {
+    ingredients,
+    families,
+    ingredientsByKey: new Map(ingredients.map((ingredient) => [ingredient.key, ingredient])),
+    get ingredientsByName() {
+      return getIngredientsByName();
+    },
+    get familiesByName() {
+      return getFamiliesByName();
+    },
+  };
+};
 
 export const getIngredient = (dictionary: Dictionary, key: string): Ingredient => {
   const ingredient = dictionary.ingredientsByKey.get(key);

@@ -2,15 +2,21 @@ import {
   COUNTRY_CODES,
   createRandom,
   DIET_FLAGS,
+  encodeIndexData,
   generateSlots,
+  getShardId,
+  replaceCards,
   SIGNATURE_DISH_IDS,
   toRecipeCard,
 } from '@calebasse/core';
 import { deriveRecipe } from '@calebasse/core/catalogue';
 import { createRecipeSearch } from '@calebasse/core/search';
+import groupBy from 'lodash/groupBy.js';
 import { describe, expect, test } from 'vitest';
+import { createSyntheticRecipes } from '../../test/bench/synthetic-catalogue';
 import { createMenuContext } from '../../test/support/fixtures';
 import { countRecipes } from '../catalogue/count-recipes';
+import { readFirstReleaseDigests } from '../catalogue/field-digests';
 import { readCatalogue } from '../catalogue/read-catalogue';
 
 const { dictionary, recipes: contents } = readCatalogue();
@@ -58,6 +64,35 @@ test('every country has a signature dish', () => {
     .filter(({ id }) => SIGNATURE_DISH_IDS.has(id))
     .map(({ country }) => country);
   expect(countries).toEqual(COUNTRY_CODES);
+});
+
+test('every id of the first release still has its file', () => {
+  const ids = new Set(recipes.map(({ id }) => id));
+  expect([...readFirstReleaseDigests().keys()].filter((id) => !ids.has(id))).toEqual([]);
+});
+
+describe('the stored index', () => {
+  const FIRST_RELEASE_LENGTH = 318_000;
+  const PHONE_CAP_LENGTH = 2_000_000;
+
+  const measureIndex = (indexedCards) => {
+    const shards = Object.values(groupBy(indexedCards, ({ id }) => getShardId(id))).map(
+      (shardCards) => replaceCards(null, new Map(shardCards.map((card) => [card.id, card]))),
+    );
+    const { ingredients, families } = dictionary;
+    return [encodeIndexData({ ingredients, families }), ...shards].join('').length;
+  };
+
+  test('is at most half as large again as the first release’s', () => {
+    expect(measureIndex(cards)).toBeLessThanOrEqual(FIRST_RELEASE_LENGTH * 1.5);
+  });
+
+  test('fits a phone with 20,000 recipes', () => {
+    const syntheticCards = createSyntheticRecipes(recipes, 20_000 - recipes.length).map(
+      toRecipeCard,
+    );
+    expect(measureIndex([...cards, ...syntheticCards])).toBeLessThanOrEqual(PHONE_CAP_LENGTH);
+  });
 });
 
 describe('search', () => {

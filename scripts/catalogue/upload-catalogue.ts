@@ -1,56 +1,94 @@
 import {
   createDictionary,
   DICTIONARY_PART_ID,
-  type Dictionary,
   type DictionaryData,
   decodeDictionary,
   type RecipeContent,
+  replaceEntries,
 } from '@calebasse/core';
-import { deriveRecipe } from '@calebasse/core/catalogue';
-import { deriveEditableRecipe } from '@calebasse/core/editor';
-import isEqual from 'lodash/isEqual.js';
+import { inheritFromComponents } from '@calebasse/core/catalogue';
+import type { StoredRecipe } from '@calebasse/core/editor';
 import unionBy from 'lodash/unionBy.js';
 import { updateRecipes } from '../../functions/src/services/recipe-batches';
-import { readIndexPart, writeIndexPart } from '../../functions/src/storage/catalogue-index';
+import {
+  readCatalogue,
+  readIndexPart,
+  writeIndexPart,
+} from '../../functions/src/storage/catalogue-index';
 import { runTransaction } from '../../functions/src/storage/firebase';
 import { queryEditedIds } from '../../functions/src/storage/recipe-queries';
+import { readEditableRecipes } from '../../functions/src/storage/recipes';
+import { type LoadContext, planRecipe, type RecipePlan } from './plan-recipe';
+
+interface CatalogueContent {
+  dictionary: DictionaryData;
+  recipes: RecipeContent[];
+}
+
+/** What a load does to each recipe, by id. */
+export type LoadPlan = Map<string, RecipePlan>;
 
 /** Entries that exist only in Firestore were added by editors, and are kept. */
-const uploadDictionary = ({ ingredients, families }: DictionaryData): Promise<Dictionary> =>
+const mergeDictionaries = (
+  file: DictionaryData,
+  stored: DictionaryData | null,
+): DictionaryData => ({
+  ingredients: inheritFromComponents(unionBy(file.ingredients, stored?.ingredients, 'key')),
+  families: file.families,
+});
+
+const uploadDictionary = (file: DictionaryData): Promise<void> =>
   runTransaction(async (transaction) => {
-    const storedPart = await readIndexPart(transaction, DICTIONARY_PART_ID);
-    const storedIngredients = storedPart ? decodeDictionary(storedPart).ingredients : [];
-    const data = { ingredients: unionBy(ingredients, storedIngredients, 'key'), families };
-    writeIndexPart(transaction, DICTIONARY_PART_ID, storedPart, data);
-    return createDictionary(data);
+    const part = await readIndexPart(transaction, DICTIONARY_PART_ID);
+    const data = replaceEntries(part, mergeDictionaries(file, part && decodeDictionary(part)));
+    writeIndexPart(transaction, DICTIONARY_PART_ID, part, data);
   });
+
+const planRecipes = (
+  filesById: ReadonlyMap<string, RecipeContent>,
+  storedById: ReadonlyMap<string, StoredRecipe>,
+  context: LoadContext,
+): { plan: LoadPlan; context: LoadContext } => {
+  const plan: LoadPlan = new Map();
+  for (const id of new Set([...filesById.keys(), ...storedById.keys()])) {
+    plan.set(id, planRecipe(filesById.get(id), storedById.get(id), context));
+  }
+  const verifiedIds = new Set(
+    [...context.verifiedIds].filter((id) => plan.get(id)?.outcome !== 'unverified'),
+  );
+  // The links to a recipe that goes back to draft must be left out too.
+  return verifiedIds.size === context.verifiedIds.size
+    ? { plan, context }
+    : planRecipes(filesById, storedById, { ...context, verifiedIds });
+};
 
 /**
- * Creates missing recipes with `status` and updates those that no editor has touched. A recipe
- * that an editor added, or whose content or status an editor changed, keeps its content; only its
- * derived fields follow the dictionary. Returns the ids that were written.
+ * Creates the missing recipes with `newStatus`, merges the files into the stored ones, and derives
+ * the editors' own recipes from the new dictionary. See docs/catalogue.md.
  */
 export const uploadCatalogue = async (
-  files: { dictionary: DictionaryData; recipes: RecipeContent[] },
-  status: 'draft' | 'verified',
-): Promise<string[]> => {
-  const dictionary = await uploadDictionary(files.dictionary);
-  const contentsById = new Map(files.recipes.map((content) => [content.id, content]));
-  const ids = new Set([...contentsById.keys(), ...(await queryEditedIds())]);
-  const inputs = [...ids].map((id) => ({ id, fileContent: contentsById.get(id) }));
-
-  return updateRecipes(inputs, ({ fileContent }, previous) => {
-    if (!previous) {
-      if (!fileContent) return null;
-      const recipe = deriveRecipe(fileContent, dictionary, { status, revision: 1 });
-      return { recipe, editedBy: null };
-    }
-    const stored = previous.recipe;
-    const isEditorOwned = previous.editedBy !== null || stored.status !== status;
-    const content = isEditorOwned || !fileContent ? stored : fileContent;
-    const state = { status: stored.status, revision: stored.revision };
-    const recipe = deriveEditableRecipe(content, dictionary, state);
-    if (isEqual(recipe, stored)) return null;
-    return { ...previous, recipe: { ...recipe, revision: stored.revision + 1 } };
+  files: CatalogueContent,
+  newStatus: LoadContext['newStatus'],
+  { isDryRun = false }: { isDryRun?: boolean } = {},
+): Promise<LoadPlan> => {
+  const filesById = new Map(files.recipes.map((content) => [content.id, content]));
+  const [index, editedIds] = await Promise.all([readCatalogue(), queryEditedIds()]);
+  const storedById = await readEditableRecipes([...new Set([...filesById.keys(), ...editedIds])]);
+  const newIds = [...filesById.keys()].filter((id) => !storedById.has(id));
+  const { plan, context } = planRecipes(filesById, storedById, {
+    dictionary: createDictionary(mergeDictionaries(files.dictionary, index.dictionary)),
+    newStatus,
+    verifiedIds: new Set([...index.cardsById.keys(), ...(newStatus === 'verified' ? newIds : [])]),
   });
+  if (isDryRun) return plan;
+
+  await uploadDictionary(files.dictionary);
+  const changed = [...plan].flatMap(([id, { next }]) => (next ? { id } : []));
+  // Planned again inside the transaction, because an editor may have saved in the meantime.
+  await updateRecipes(changed, ({ id }, previous) => {
+    const recipePlan = planRecipe(filesById.get(id), previous, context);
+    plan.set(id, recipePlan);
+    return recipePlan.next;
+  });
+  return plan;
 };

@@ -6,5 +6,6 @@ export * from './checks/similarity';
 export { listDishTexts } from './checks/starch';
 export * from './components';
 export * from './derive';
+export * from './links';
 export * from './recipe-file';
 export * from './starch-part';

@@ -14,6 +14,8 @@ export interface StoredRecipe<Content extends EditableRecipe = EditableRecipe> {
   editedBy: string | null;
   /** Present when the current content has been verified. `userId` is `null` for the loader. */
   verification?: { userId: string | null; timeMs: number };
+  /** Of each field as the loader last wrote it. A write that omits them leaves them unchanged. */
+  loadedDigests?: string[];
 }
 
 export interface Revision {

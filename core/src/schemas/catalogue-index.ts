@@ -1,9 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import get from 'lodash/get.js';
+import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod/v3';
+import { decodeColumns, encodeColumns } from '../catalogue/encoding/columns';
+import { createRecordReader } from '../catalogue/encoding/record-reader';
 import { hashText } from '../random';
-import { type DictionaryData, dictionaryDataSchema } from './dictionary';
+import { type DictionaryData, familySchema, storedIngredientSchema } from './dictionary';
 import { type RecipeCard, recipeCardSchema } from './recipe';
+import { DEFAULT_RECIPE_FACTS } from './recipe-facts';
 
 const SHARD_COUNT = 16;
 
@@ -12,7 +17,7 @@ export const DICTIONARY_PART_ID = 'dictionary';
 /** `catalogue/manifest`: the current version of each part (the shards and the dictionary). */
 export const manifestSchema = z.object({ versions: z.record(z.string(), z.number()) });
 
-/** `data` is deflated JSON in base64, which saves both mobile data and phone storage. */
+/** `data` is JSON in columns, deflated and in base64, which saves both mobile data and phone storage. */
 export const indexPartSchema = z.object({ version: z.number(), data: z.string() });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -21,16 +26,79 @@ export type IndexPart = z.infer<typeof indexPartSchema>;
 export const getShardId = (recipeId: string): string =>
   `shard_${(hashText(recipeId) >>> 8) % SHARD_COUNT}`;
 
+/** Before format 2, a part held its content as plain JSON. Phones still store such parts. */
+const COLUMNS_FORMAT = 2;
+
+const encodeContent = (content: unknown): string => {
+  const text = JSON.stringify({ format: COLUMNS_FORMAT, ...encodeColumns(content) });
+  return fromByteArray(deflateSync(strToU8(text), { level: 9 }));
+};
+
+const decodeContent = ({ data }: IndexPart): unknown => {
+  const content = JSON.parse(strFromU8(inflateSync(toByteArray(data))));
+  return content.format === COLUMNS_FORMAT ? decodeColumns(content) : content;
+};
+
+const recordsSchema = z.custom<unknown[]>(Array.isArray);
+const dictionaryRecordsSchema = z
+  .object({ ingredients: recordsSchema, families: recordsSchema })
+  .passthrough();
+
+const { frequency, occasions } = recipeCardSchema.shape;
+
+/** A fact from a later release can be ignored. An unknown diet tag cannot, and fails the card. */
+const readCards = createRecordReader(
+  recipeCardSchema.extend({
+    frequency: frequency.catch(DEFAULT_RECIPE_FACTS.frequency),
+    occasions: occasions.catch([]),
+  }),
+);
+const readIngredients = createRecordReader(storedIngredientSchema);
+const readFamilies = createRecordReader(familySchema.strip());
+
 export const encodeIndexData = (content: RecipeCard[] | DictionaryData): string =>
-  fromByteArray(deflateSync(strToU8(JSON.stringify(content))));
+  encodeContent(content);
 
-const decodeIndexData = (data: string): unknown =>
-  JSON.parse(strFromU8(inflateSync(toByteArray(data))));
+/** Leaves out the cards that it cannot read. Throws only when the part as a whole is damaged. */
+export const decodeShard = (part: IndexPart): RecipeCard[] =>
+  readCards(recordsSchema.parse(decodeContent(part)));
 
-const shardSchema = z.array(recipeCardSchema);
+/** Leaves out the entries that it cannot read. Throws only when the part as a whole is damaged. */
+export const decodeDictionary = (part: IndexPart): DictionaryData => {
+  const { ingredients, families } = dictionaryRecordsSchema.parse(decodeContent(part));
+  return { ingredients: readIngredients(ingredients), families: readFamilies(families) };
+};
 
-export const decodeShard = ({ data }: IndexPart): RecipeCard[] =>
-  shardSchema.parse(decodeIndexData(data));
+/**
+ * Returns a shard's new `data`. A `null` card removes that recipe. Every other record is copied as
+ * it is stored, whether or not this release can read it.
+ */
+export const replaceCards = (
+  part: IndexPart | null,
+  cardsById: ReadonlyMap<string, RecipeCard | null>,
+): string => {
+  const records = part ? recordsSchema.parse(decodeContent(part)) : [];
+  const keptRecords = records.filter((record) => !cardsById.has(String(get(record, 'id'))));
+  const newCards = [...cardsById.values()].filter((card) => card !== null);
+  // Sorting groups each country's cards, which compresses better and keeps the output stable.
+  return encodeContent(sortBy([...keptRecords, ...newCards], 'id'));
+};
 
-export const decodeDictionary = ({ data }: IndexPart): DictionaryData =>
-  dictionaryDataSchema.parse(decodeIndexData(data));
+/** Like `replaceCards`, for the dictionary. New keys come last. `families` replaces all families. */
+export const replaceEntries = (
+  part: IndexPart | null,
+  { ingredients, families }: Pick<DictionaryData, 'ingredients'> & Partial<DictionaryData>,
+): string => {
+  const stored = part ? dictionaryRecordsSchema.parse(decodeContent(part)) : null;
+  const recordsByKey = new Map(
+    [...(stored?.ingredients ?? []), ...ingredients].map((record) => [
+      get(record, 'key') ?? record,
+      record,
+    ]),
+  );
+  return encodeContent({
+    ...stored,
+    ingredients: [...recordsByKey.values()],
+    families: families ?? stored?.families ?? [],
+  });
+};

@@ -63,6 +63,13 @@ export const ingredientSchema = z
   })
   .strict();
 
+/** For stored entries: what a later release adds is ignored, unless diets or safety depend on it. */
+export const storedIngredientSchema = ingredientSchema.strip().extend({
+  local_names: ingredientSchema.shape.local_names.catch({}),
+  sold: saleSchema.strip().optional().catch(undefined),
+  nutrients: ingredientSchema.shape.nutrients.strip(),
+});
+
 export const familySchema = z
   .object({
     key: ingredientKeySchema,
@@ -72,12 +79,11 @@ export const familySchema = z
   })
   .strict();
 
-export const dictionaryDataSchema = z.object({
-  ingredients: z.array(ingredientSchema),
-  families: z.array(familySchema),
-});
-
 export type Sale = z.infer<typeof saleSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
 export type Family = z.infer<typeof familySchema>;
-export type DictionaryData = z.infer<typeof dictionaryDataSchema>;
+
+export interface DictionaryData {
+  ingredients: Ingredient[];
+  families: Family[];
+}

@@ -3,13 +3,11 @@ import {
   createCatalogueCache,
   DICTIONARY_PART_ID,
   type Dictionary,
-  type DictionaryData,
-  decodeShard,
-  encodeIndexData,
   type IndexPart,
   indexPartSchema,
   manifestSchema,
   type RecipeCard,
+  replaceCards,
 } from '@calebasse/core';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { getCollection, readDocuments } from './firebase';
@@ -51,14 +49,13 @@ export const readIndexPart = async (
   return snapshot.exists ? indexPartSchema.parse(snapshot.data()) : null;
 };
 
-/** Writes a part and its manifest entry, unless the content is unchanged. */
+/** Writes a part and its manifest entry, unless `data` is unchanged. */
 export const writeIndexPart = (
   transaction: Transaction,
   partId: string,
   previousPart: IndexPart | null,
-  content: RecipeCard[] | DictionaryData,
+  data: string,
 ): void => {
-  const data = encodeIndexData(content);
   if (data === previousPart?.data) return;
   // Time-based, so that a version is not reused after a database is restored or reset.
   const version = Math.max(Date.now(), (previousPart?.version ?? 0) + 1);
@@ -76,14 +73,5 @@ export const writeShardChanges = (
   shardId: string,
   previousPart: IndexPart | null,
   cardsById: ReadonlyMap<string, RecipeCard | null>,
-): void => {
-  const keptCards = (previousPart ? decodeShard(previousPart) : []).filter(
-    ({ id }) => !cardsById.has(id),
-  );
-  const newCards = [...cardsById.values()].filter((card) => card !== null);
-  // Sorting groups each country's cards, which compresses better and keeps the output stable.
-  const cards = [...keptCards, ...newCards].sort((first, second) =>
-    first.id < second.id ? -1 : 1,
-  );
-  writeIndexPart(transaction, shardId, previousPart, cards);
-};
+): void =>
+  writeIndexPart(transaction, shardId, previousPart, replaceCards(previousPart, cardsById));

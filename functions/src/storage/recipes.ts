@@ -52,6 +52,7 @@ const parseStoredRecipe = (snapshot: DocumentSnapshot): StoredRecipe => {
   return {
     recipe,
     editedBy: snapshot.get('edited_by'),
+    loadedDigests: snapshot.get('loaded_digests')?.split(' '),
     ...(verifiedAt && {
       verification: { userId: snapshot.get('verified_by') ?? null, timeMs: verifiedAt.toMillis() },
     }),
@@ -105,7 +106,7 @@ const writeRecipe = (
   change: RecipeChange,
   dictionary: Dictionary,
 ): void => {
-  const { recipe, editedBy, verification } = change.next;
+  const { recipe, editedBy, verification, loadedDigests } = change.next;
   const fields = {
     ...pick(recipe, QUERYABLE_FIELDS),
     ...getListFields(recipe, dictionary),
@@ -115,6 +116,7 @@ const writeRecipe = (
     verified_by: verification?.userId ?? null,
     verified_at: verification ? Timestamp.fromMillis(verification.timeMs) : null,
     updated_at: FieldValue.serverTimestamp(),
+    ...(loadedDigests && { loaded_digests: loadedDigests.join(' ') }),
     ...(!change.previous && { popularity: 0 }),
   };
   // `mergeFields` keeps `popularity` and, unlike `merge`, replaces each map as a whole.

@@ -3,8 +3,13 @@ import {
   DICTIONARY_PART_ID,
   decodeDictionary,
   type Ingredient,
+  replaceEntries,
 } from '@calebasse/core';
-import { checkIngredient, type IngredientFailure } from '@calebasse/core/catalogue';
+import {
+  checkIngredient,
+  type IngredientFailure,
+  inheritFromComponents,
+} from '@calebasse/core/catalogue';
 import { HttpsError } from 'firebase-functions/https';
 import isEqual from 'lodash/isEqual.js';
 import { readIndexPart, writeIndexPart } from '../../storage/catalogue-index';
@@ -22,16 +27,17 @@ export const addDictionaryEntry = (ingredient: Ingredient): Promise<IngredientFa
     const part = await readIndexPart(transaction, DICTIONARY_PART_ID);
     const data = part ? decodeDictionary(part) : { ingredients: [], families: [] };
     const dictionary = createDictionary(data);
+    const entry = inheritFromComponents([...data.ingredients, ingredient]).at(-1) ?? ingredient;
 
     const existing = dictionary.ingredientsByKey.get(ingredient.key);
     if (existing) {
-      const isRetry = isEqual(existing, ingredient);
+      const isRetry = isEqual(existing, entry);
       return isRetry ? [] : [{ code: 'duplicate_name', value: existing.name.en }];
     }
-    const failures = checkIngredient(ingredient, dictionary);
+    const failures = checkIngredient(entry, dictionary);
     if (failures.length === 0) {
-      const ingredients = [...data.ingredients, ingredient];
-      writeIndexPart(transaction, DICTIONARY_PART_ID, part, { ...data, ingredients });
+      const nextData = replaceEntries(part, { ingredients: [entry] });
+      writeIndexPart(transaction, DICTIONARY_PART_ID, part, nextData);
     }
     return failures;
   });
