@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
+import { readDictionary } from '../../functions/src/storage/catalogue-index';
 import { createCook, createCookWithWeek, planRecipe, readItems } from '../support/backend';
 import { createUniqueWord } from '../support/drafts';
 import { createEditor, readStoredRecipe, saveChanges, saveNewRecipe } from '../support/editor';
-import { chooseOption, openForm } from './editor-support';
+import { addChoice, chooseOption, openForm } from './editor-support';
 import {
   test as baseTest,
   getButton,
@@ -168,20 +169,92 @@ test('unsaved work survives a failed save and a reload', async ({ page, editor }
   await expect(getField(page, 'Summary (English)')).toHaveValue('Not saved yet');
 });
 
-test('a new dictionary entry resolves an unknown line', async ({ page, editor }) => {
-  const name = createUniqueWord();
+/** Opens the entry sheet from an unknown line, and fills in its required fields. */
+const startEntry = async (page, editor, name = createUniqueWord()) => {
   const line = { key: null, quantity: null, unit: 'piece', text: `20 g ${name}` };
   await openForm(page, await saveNewRecipe(editor, { ingredients: [line] }));
   await getButton(page, 'Add to the dictionary…').click();
   for (const label of ['Name (French)', 'Name (English)']) await getField(page, label).fill(name);
   for (const label of ['Energy (kcal)', 'Protein (g)', 'Fat (g)', 'Carbohydrate (g)'])
     await getField(page, label).fill('0');
-  await page.getByRole('checkbox', { name: 'Sesame' }).click();
   await chooseOption(page, 'Aisle', 'Other');
+};
+
+test('a new dictionary entry resolves an unknown line', async ({ page, editor }) => {
+  await startEntry(page, editor);
+  await page.getByRole('checkbox', { name: 'Sesame' }).click();
   await getButton(page, 'Add to the dictionary').click();
 
   await expect(page.getByTestId('diet-tags')).toContainText('Sesame');
   await expect(getField(page, 'Amount 1')).toHaveValue('20');
+});
+
+test('a new dictionary entry stores how it is named, sold and cooked', async ({ page, editor }) => {
+  const [name, localName] = [createUniqueWord(), createUniqueWord()];
+  await startEntry(page, editor, name);
+  await chooseOption(page, 'Country where it has another name', 'Mali');
+  await getField(page, 'Market name (Mali)').fill(localName);
+  await addChoice(page, 'Made with, or may be', 'Tahini', 'tahini');
+  await chooseOption(page, 'Sold', 'By the jar');
+  await getField(page, 'Weight of one as sold (g)').fill('300');
+  await addChoice(page, 'Cheaper stand-ins', 'Peanut butter', 'peanut butter');
+  await getField(page, 'Least safe cooking (min)').fill('10');
+  await getField(page, 'How to cook it first (French)').fill('Faites bouillir.');
+  await getField(page, 'How to cook it first (English)').fill('Boil.');
+  await getButton(page, 'Add to the dictionary').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await readDictionary()).ingredientsByKey.get(name)).toMatchObject({
+    local_names: { ML: localName },
+    components: ['tahini'],
+    contains: ['sesame'],
+    sold: { by: 'jar', size: 300 },
+    cheaper: ['peanut_paste'],
+    cook_first: { fr: 'Faites bouillir.', en: 'Boil.' },
+  });
+});
+
+test('the form saves the household facts', async ({ page, editor }) => {
+  const recipe = await saveNewRecipe(editor);
+  await openForm(page, recipe);
+  await chooseOption(page, 'Frequency', 'Everyday');
+  await chooseOption(page, 'Days in the fridge', 'Eaten at once');
+  for (const name of ['Freezes', 'Iftar']) await page.getByRole('checkbox', { name }).click();
+  await addChoice(page, 'Goes with', 'Kelewele', 'kelewele');
+  await addChoice(page, 'Same dish elsewhere', 'Waakye', 'waakye');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Recipe saved')).toBeVisible();
+  expect(await readStoredRecipe(recipe.id)).toMatchObject({
+    frequency: 'everyday',
+    keeps_days: 0,
+    freezes: true,
+    occasions: ['iftar'],
+    pairing_ids: ['gh-kelewele'],
+    same_dish_id: 'gh-waakye',
+  });
+});
+
+test('the form saves a starch part with its markers', async ({ page, editor }) => {
+  const recipe = await saveNewRecipe(editor);
+  await openForm(page, recipe);
+  await addChoice(page, 'Starch recipe', 'Eba', 'eba');
+  await addChoice(page, 'Other starches', 'Amala', 'amala');
+  await addChoice(page, 'Starch ingredients', /rice/i);
+  await addChoice(page, 'Starch steps', 'Step 2');
+  await getField(page, 'Title without starch (English)').fill('Onion sauce');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Recipe saved')).toBeVisible();
+  expect(await readStoredRecipe(recipe.id)).toMatchObject({
+    starch_part: {
+      side_id: 'ng-eba',
+      alternative_ids: ['ng-amala'],
+      dish_title: { en: 'Onion sauce' },
+    },
+    ingredients: [{ for_starch: true }, {}, {}],
+    steps: [{}, { for_starch: true }],
+  });
 });
 
 test('the form warns of a duplicate title', async ({ page }) => {

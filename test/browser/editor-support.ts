@@ -19,6 +19,18 @@ export const chooseOption = async (page: Page, label: string, option: string) =>
   await page.getByRole('radio', { name: option, exact: true }).click();
 };
 
+export const addChoice = async (
+  page: Page,
+  label: string,
+  name: string | RegExp,
+  query?: string,
+) => {
+  await getButton(page, `${label}: add`).click();
+  const sheet = page.getByRole('dialog', { name: label });
+  if (query) await getField(sheet, 'Search').fill(query);
+  await sheet.getByRole('button', { name }).first().click();
+};
+
 export const chooseFile = async (page: Page, buffer: Buffer, buttonName = 'Choose a file') => {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();

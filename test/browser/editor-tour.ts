@@ -42,6 +42,13 @@ export const tourEditorScreens = async (
   await inspect('editor-form');
   for (const field of ['ingredients', 'advance', 'art'])
     await inspectSection(field, `editor-${field}`);
+  await page
+    .getByRole('heading', { name: t('facts.title') })
+    .evaluate((element) => element.scrollIntoView());
+  await inspect('editor-facts');
+  await press('choice.add', { label: t('facts.starchAlternatives') });
+  await inspect('editor-recipe-search');
+  await closeSheet();
   await getButton(page, new RegExp(`^${t('country')}, `)).click();
   await inspect('editor-options');
   await closeSheet();

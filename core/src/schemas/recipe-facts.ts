@@ -10,7 +10,7 @@ export const OCCASIONS = [
 
 export const MAX_KEEPS_DAYS = 7;
 const DEFAULT_KEEPS_DAYS = 2;
-const MAX_LINKED_RECIPE_COUNT = 6;
+export const MAX_LINKED_RECIPE_COUNT = 6;
 
 const linkedIdsSchema = z.array(documentIdSchema).max(MAX_LINKED_RECIPE_COUNT);
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 import { useAccount } from '@/lib/hooks/use-account';
 import { recipe, renderScreen } from '../../../test/native/render-screen';
@@ -49,6 +49,27 @@ test('the form reads a typed ingredient line', async () => {
   fireEvent.changeText(field, '1,5 kg de riz');
   fireEvent(field, 'submitEditing');
   expect(await screen.findByLabelText('Quantité 2')).toHaveDisplayValue('1,5');
+});
+
+test('the form saves a line that was marked optional', async () => {
+  const call = createCall({ getRecipe: { recipe } });
+  await renderScreen(<FormWithDictionary />, { call });
+  fireEvent.press(await screen.findByRole('button', { name: /^Facultatif ou servi à part/ }));
+  const sheet = screen.getAllByLabelText('Facultatif ou servi à part').at(-1);
+  fireEvent.press(within(sheet).getByRole('button', { name: 'Riz' }));
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Publier la correction' })),
+  );
+  const [, request] = call.mock.calls.find(([name]) => name === 'saveRecipe');
+  expect(request.recipe.ingredients).toMatchObject([{ key: 'rice', optional: true }]);
+});
+
+test('a step keeps its starch marker when its text is edited', async () => {
+  const steps = recipe.steps.map((step) => ({ ...step, for_starch: true }));
+  const call = createCall({ getRecipe: { recipe: { ...recipe, steps } } });
+  await renderScreen(<FormWithDictionary />, { call });
+  fireEvent.changeText(await screen.findByLabelText('Étape 1 (français)'), 'Cuisez.');
+  expect(screen.getByLabelText('Étapes du féculent')).toHaveTextContent(/Étape 1/);
 });
 
 test('a picked file is sent as UTF-8 text for a dry run', async () => {

@@ -36,7 +36,7 @@ export const StepsField = ({
                 label={name}
                 path={path}
                 value={row.item.text}
-                onChange={(text) => row.update({ text })}
+                onChange={(text) => row.update({ ...row.item, text })}
                 locales={locales}
                 errors={errors}
               />

@@ -1,5 +1,5 @@
-import { type Dictionary, type Locale, type Meal, roundQuantity } from '@calebasse/core';
-import type { CheckFailure } from '@calebasse/core/catalogue';
+import { type Catalogue, type Locale, type Meal, roundQuantity } from '@calebasse/core';
+import { type CheckFailure, checkRecipeLinks } from '@calebasse/core/catalogue';
 import { checkDraft, cleanDraftTexts, type RecipeDraft } from '@calebasse/core/editor';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
@@ -11,6 +11,7 @@ import { type I18n, useI18n } from '../i18n/use-i18n';
 
 /** The `CheckFailure` values that are identifiers, and need translating. */
 interface FailureIdentifiers {
+  id?: string;
   key?: string;
   locale?: Locale;
   meal?: Meal;
@@ -29,16 +30,18 @@ const getFieldPath = ({ code, field, values }: CheckFailure): string =>
 
 const formatFailure = (
   { code, values }: CheckFailure,
-  dictionary: Dictionary,
+  { dictionary, cardsById }: Catalogue,
   t: EditorText,
   i18n: I18n,
 ): string => {
-  const { key = '', locale, meal, measure, quantity }: FailureIdentifiers = values;
+  const { id = '', key = '', locale, meal, measure, quantity }: FailureIdentifiers = values;
   const name = dictionary.ingredientsByKey.get(key)?.name;
+  const title = cardsById.get(id)?.title;
   return t(`checks.codes.${code}`, {
     replace: {
       ...values,
       name: name && i18n.localize(name),
+      title: title ? i18n.localize(title) : id,
       language: locale && t(`checks.languages.${locale}`),
       mealName: meal && i18n.t(`meals.${meal}`),
       measureName: measure && t(`checks.measures.${measure}`),
@@ -47,15 +50,22 @@ const formatFailure = (
   });
 };
 
-/** Runs, at each keystroke, the checks that the server runs at verification. */
-export const useDraftChecks = (draft: RecipeDraft, dictionary: Dictionary): DraftChecks => {
+/**
+ * Runs, at each keystroke, the checks that the server runs at verification. A faulty link is shown
+ * at its field and is not among `failures`: a dish may be verified before its side is.
+ */
+export const useDraftChecks = (draft: RecipeDraft, catalogue: Catalogue): DraftChecks => {
   const i18n = useI18n();
   const t = useEditorText();
   return useMemo(() => {
+    const { dictionary, cardsById } = catalogue;
     const failures = checkDraft(cleanDraftTexts(draft), dictionary);
-    const errors = mapValues(groupBy(failures, getFieldPath), (fieldFailures) =>
-      fieldFailures.map((failure) => formatFailure(failure, dictionary, t, i18n)).join('\n'),
+    const linkFailures = checkRecipeLinks(draft, cardsById, dictionary);
+    const errors = mapValues(
+      groupBy([...failures, ...linkFailures], getFieldPath),
+      (fieldFailures) =>
+        fieldFailures.map((failure) => formatFailure(failure, catalogue, t, i18n)).join('\n'),
     );
     return { failures, errors };
-  }, [draft, dictionary, t, i18n]);
+  }, [draft, catalogue, t, i18n]);
 };

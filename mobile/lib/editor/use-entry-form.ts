@@ -8,6 +8,7 @@ import { useOnlineMutation } from '../hooks/use-online-mutation';
 import { getErrorMessage } from '../i18n/error-message';
 import { type EditorText, useEditorText } from '../i18n/use-editor-text';
 import { EDITOR_TIMEOUT_MS } from './use-editor-queries';
+import { useIngredientName } from './use-ingredient-name';
 
 export const NUTRIENT_FIELDS = ['kcal', 'protein', 'fat', 'carbohydrate'] as const;
 
@@ -21,14 +22,20 @@ const INITIAL_VALUES: EntryValues = {
   name: { fr: '', en: '' },
   plural: { fr: '', en: '' },
   aliases: [],
+  localNames: {},
   category: null,
   unit: 'g',
   unitGrams: null,
   spoonGrams: null,
+  sold: { by: 'weight', size: null, bulk: false },
   contains: [],
   families: [],
+  components: [],
+  substitutes: [],
+  cheaper: [],
   starch: false,
   minCookMinutes: null,
+  cookFirst: { fr: '', en: '' },
   kcal: null,
   protein: null,
   fat: null,
@@ -45,11 +52,33 @@ interface EntryFormState {
   submit: () => void;
 }
 
-const toErrors = (failures: IngredientFailure[], t: EditorText): Errors => {
+const FAILURE_FIELDS: Record<IngredientFailure['code'], string> = {
+  // The form's schema has already required both names.
+  missing_language: 'cookFirst',
+  duplicate_name: 'form',
+  unknown_family: 'form',
+  pork_without_meat: 'form',
+  unknown_component: 'components',
+  component_cycle: 'components',
+  unknown_substitute: 'substitutes',
+  substitute_lacks_cook_first: 'substitutes',
+  unknown_cheaper: 'cheaper',
+  cheaper_needs_more_cooking: 'cheaper',
+  missing_unit_weight: 'unitGrams',
+  unusable_sale: 'sold.size',
+};
+
+const toErrors = (
+  failures: IngredientFailure[],
+  t: EditorText,
+  getName: (key: string) => string,
+): Errors => {
   const errors: Errors = { form: t('entry.incomplete') };
   for (const { code, value } of failures) {
-    if (code === 'missing_unit_weight') errors.unitGrams = t('checks.codes.missing_value');
-    if (code === 'duplicate_name') errors.form = t('entry.duplicateName', { value });
+    // A volume is weighed through the spoon's weight.
+    const lacksDensity = code === 'unusable_sale' && value === 'volume';
+    const field = lacksDensity ? 'spoonGrams' : FAILURE_FIELDS[code];
+    errors[field] = t(`entry.failures.${code}`, { value: getName(value) });
   }
   return errors;
 };
@@ -60,13 +89,14 @@ export const useEntryForm = (
 ): EntryFormState => {
   const { api } = useAccount();
   const t = useEditorText();
+  const getName = useIngredientName(dictionary);
   const [values, setValues] = useState(INITIAL_VALUES);
   const [errors, setErrors] = useState<Errors>({});
   const { mutate, isPending } = useOnlineMutation({
     mutationFn: (ingredient: Ingredient) =>
       api.call('addIngredient', { ingredient }, EDITOR_TIMEOUT_MS),
     onSuccess: ({ failures }, { key }) =>
-      failures.length > 0 ? setErrors(toErrors(failures, t)) : onAdded(key),
+      failures.length > 0 ? setErrors(toErrors(failures, t, getName)) : onAdded(key),
     onError: (error) => setErrors({ form: getErrorMessage(error) }),
   });
 
@@ -82,7 +112,7 @@ export const useEntryForm = (
     }
     const ingredient = createIngredient(result.data);
     const failures = checkIngredient(ingredient, dictionary);
-    setErrors(failures.length > 0 ? toErrors(failures, t) : {});
+    setErrors(failures.length > 0 ? toErrors(failures, t, getName) : {});
     if (failures.length === 0) mutate(ingredient);
   };
 

@@ -66,6 +66,16 @@ test('a merge keeps each side’s own changes', () => {
   expect(merged).toEqual({ ...DRAFT, country: 'ML', total_minutes: 50 });
 });
 
+test('a merge keeps one side’s facts and the other side’s markers', () => {
+  const facts = { frequency: 'rare', keeps_days: 0, pairing_ids: ['ci-alloco'] };
+  const ingredients = DRAFT.ingredients.map((line) => ({ ...line, optional: true }));
+  expect(mergeDrafts(DRAFT, { ...DRAFT, ...facts }, { ...DRAFT, ingredients })).toEqual({
+    ...DRAFT,
+    ...facts,
+    ingredients,
+  });
+});
+
 test.each(['NDOLE', 'crev ndol', 'waaky', 'prawn'])(
   'the query "%s" matches its recipe',
   (query) => {

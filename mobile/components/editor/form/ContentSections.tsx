@@ -1,4 +1,4 @@
-import { type Dictionary, LOCALES } from '@calebasse/core';
+import { type Catalogue, LOCALES } from '@calebasse/core';
 import { assignIngredient } from '@calebasse/core/ingredient-lines';
 import { type ReactElement, useState } from 'react';
 import { useEditorText } from '@/lib/i18n/use-editor-text';
@@ -10,6 +10,7 @@ import { PictureField } from '../../recipe-form/PictureField';
 import { StepsField } from '../../recipe-form/StepsField';
 import { Section } from '../../ui/Section';
 import { DictionaryEntrySheet } from './DictionaryEntrySheet';
+import { FactsSection } from './FactsSection';
 import type { DraftFieldsProps } from './GeneralFields';
 
 const EMPTY_ADVANCE = { hours: null, text: { fr: '', en: '' } };
@@ -18,8 +19,9 @@ export const ContentSections = ({
   draft,
   onChange,
   errors,
-  dictionary,
-}: DraftFieldsProps & { dictionary: Dictionary }): ReactElement => {
+  catalogue,
+}: DraftFieldsProps & { catalogue: Catalogue }): ReactElement => {
+  const { dictionary } = catalogue;
   const t = useEditorText();
   const [entryLineIndex, setEntryLineIndex] = useState<number | null>(null);
   const advance = draft.advance ?? EMPTY_ADVANCE;
@@ -75,6 +77,7 @@ export const ContentSections = ({
           errors={errors}
         />
       </Section>
+      <FactsSection draft={draft} onChange={onChange} errors={errors} catalogue={catalogue} />
       <Section title={t('fields.art')}>
         <PictureField
           recipeId={draft.id}

@@ -18,6 +18,9 @@ import { ErrorText } from '../../ui/ErrorText';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { AliasesField } from './AliasesField';
+import { IngredientKeysField } from './IngredientKeysField';
+import { LocalNamesField } from './LocalNamesField';
+import { SaleFields } from './SaleFields';
 
 const NAME_FIELDS = ['name', 'plural'] as const;
 
@@ -60,6 +63,15 @@ export const DictionaryEntrySheet = ({
       error={errors[field]}
     />
   );
+  const renderKeysField = (field: 'components' | 'substitutes' | 'cheaper'): ReactElement => (
+    <IngredientKeysField
+      label={t(`entry.${field}`)}
+      dictionary={dictionary}
+      values={values[field]}
+      onChange={(keys) => changeValues({ [field]: keys })}
+      error={errors[field]}
+    />
+  );
 
   return (
     <Sheet
@@ -82,6 +94,11 @@ export const DictionaryEntrySheet = ({
         onChange={(aliases) => changeValues({ aliases })}
         errors={errors}
       />
+      <LocalNamesField
+        value={values.localNames}
+        onChange={(localNames) => changeValues({ localNames })}
+        errors={errors}
+      />
       <ChipGroup label={i18n.t('recipe.contains')}>
         <ChipList
           values={DIET_TAGS}
@@ -93,6 +110,7 @@ export const DictionaryEntrySheet = ({
       <Text variant="caption" color="muted">
         {t('entry.containsHint')}
       </Text>
+      {renderKeysField('components')}
       <SelectField
         label={t('entry.families')}
         options={xor([...familyNames.keys()], values.families)}
@@ -103,6 +121,9 @@ export const DictionaryEntrySheet = ({
       {values.families.map((key) => (
         <RemovableChip key={key} label={getFamilyName(key)} onRemove={() => toggleFamily(key)} />
       ))}
+      <Text variant="eyebrow" color="primary">
+        {t('entry.market')}
+      </Text>
       <Columns isCompact>
         <SelectField
           label={t('entry.category')}
@@ -121,10 +142,26 @@ export const DictionaryEntrySheet = ({
         />
       </Columns>
       {values.unit !== 'g' && renderNumberField('unitGrams')}
-      <Columns>
-        {renderNumberField('spoonGrams', t('entry.optional'))}
-        {renderNumberField('minCookMinutes', t('entry.optional'))}
-      </Columns>
+      {renderNumberField('spoonGrams', t('entry.optional'))}
+      <SaleFields value={values.sold} onChange={(sold) => changeValues({ sold })} errors={errors} />
+      {renderKeysField('cheaper')}
+      <Text variant="eyebrow" color="primary">
+        {t('entry.kitchen')}
+      </Text>
+      {renderNumberField('minCookMinutes', t('entry.optional'))}
+      {values.minCookMinutes !== null && (
+        <LocalizedTextField
+          isMultiline
+          label={t('entry.cookFirst')}
+          path="cookFirst"
+          value={values.cookFirst}
+          onChange={(cookFirst) => changeValues({ cookFirst })}
+          locales={LOCALES}
+          errors={errors}
+        />
+      )}
+      <ErrorText message={errors.cookFirst} />
+      {renderKeysField('substitutes')}
       <Text variant="eyebrow" color="primary">
         {t('entry.nutrients')}
       </Text>

@@ -1,4 +1,4 @@
-import type { Dictionary } from '@calebasse/core';
+import type { Catalogue } from '@calebasse/core';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -23,17 +23,18 @@ import { StatusPanel } from './StatusPanel';
 
 interface RecipeFormScreenProps {
   initialState: InitialFormState;
-  dictionary: Dictionary;
+  catalogue: Catalogue;
 }
 
 export const RecipeFormScreen = ({
   initialState,
-  dictionary,
+  catalogue,
 }: RecipeFormScreenProps): ReactElement => {
+  const { dictionary } = catalogue;
   const { localize } = useI18n();
   const t = useEditorText();
   const form = useRecipeForm(initialState, (id) => router.setParams({ id }));
-  const { failures, errors } = useDraftChecks(form.draft, dictionary);
+  const { failures, errors } = useDraftChecks(form.draft, catalogue);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const HeaderButton = useIsDesktop() ? Button : IconButton;
   // A new recipe's empty fields are not errors until the editor tries to save.
@@ -73,7 +74,7 @@ export const RecipeFormScreen = ({
           >
             <GeneralFields {...fieldProps} />
           </SideColumnLayout>
-          <ContentSections {...fieldProps} dictionary={dictionary} />
+          <ContentSections {...fieldProps} catalogue={catalogue} />
         </View>
       )}
     </EditorScreen>

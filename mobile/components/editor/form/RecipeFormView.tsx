@@ -21,7 +21,7 @@ export const RecipeFormView = ({ recipeId }: { recipeId: string | undefined }): 
   const pendingReason = usePendingReason(error);
 
   if (initialState && catalogue.data) {
-    return <RecipeFormScreen initialState={initialState} dictionary={catalogue.data.dictionary} />;
+    return <RecipeFormScreen initialState={initialState} catalogue={catalogue.data} />;
   }
   return (
     <EditorScreen title={t('list.title')} onBack={goBackToList}>
