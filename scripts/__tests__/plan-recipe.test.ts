@@ -100,7 +100,9 @@ describe('links to unverified recipes', () => {
   });
 
   test('are reported', () => {
-    expect(describeLoad(new Map([[NEW_FILE.id, plan]]))).toContain('(2):\n  sn-relish\n  sn-rice');
+    expect(describeLoad({ plan: new Map([[NEW_FILE.id, plan]]), replacedKeys: [] })).toContain(
+      '(2):\n  sn-relish\n  sn-rice',
+    );
   });
 
   test('come with the next load, once they are verified', () => {

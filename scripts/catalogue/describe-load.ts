@@ -1,5 +1,5 @@
 import type { RecipePlan } from './plan-recipe';
-import type { LoadPlan } from './upload-catalogue';
+import type { LoadReport } from './upload-catalogue';
 
 const formatSection = (heading: string, lines: string[]): string[] =>
   lines.length === 0
@@ -7,7 +7,7 @@ const formatSection = (heading: string, lines: string[]): string[] =>
     : ['', `${heading} (${lines.length}):`, ...lines.map((line) => `  ${line}`)];
 
 /** The loader's report: its counts, then each recipe that needs a person's attention. */
-export const describeLoad = (plan: LoadPlan): string => {
+export const describeLoad = ({ plan, replacedKeys }: LoadReport): string => {
   const entries = [...plan];
   const listIds = (expected: RecipePlan['outcome']): string[] =>
     entries.filter(([, { outcome }]) => outcome === expected).map(([id]) => id);
@@ -22,6 +22,7 @@ export const describeLoad = (plan: LoadPlan): string => {
         .filter(([, { editedFields }]) => editedFields.length > 0)
         .map(([id, { editedFields }]) => `${id}: ${editedFields.join(', ')}`),
     ),
+    ...formatSection('Editors’ dictionary entries replaced by a file', replacedKeys),
     ...formatSection(
       'Back to draft, because the editor’s text fails a check. Correct and verify them',
       listIds('unverified'),

@@ -7,7 +7,8 @@ import {
   replaceEntries,
 } from '@calebasse/core';
 import { inheritFromComponents } from '@calebasse/core/catalogue';
-import type { StoredRecipe } from '@calebasse/core/editor';
+import { EDITOR_ENTRY_SOURCE, type StoredRecipe } from '@calebasse/core/editor';
+import intersectionBy from 'lodash/intersectionBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { updateRecipes } from '../../functions/src/services/recipe-batches';
 import {
@@ -26,7 +27,13 @@ interface CatalogueContent {
 }
 
 /** What a load does to each recipe, by id. */
-export type LoadPlan = Map<string, RecipePlan>;
+type LoadPlan = Map<string, RecipePlan>;
+
+export interface LoadReport {
+  plan: LoadPlan;
+  /** The editors' dictionary entries that now have a file. A file is how such an entry is corrected. */
+  replacedKeys: string[];
+}
 
 /** Entries that exist only in Firestore were added by editors, and are kept. */
 const mergeDictionaries = (
@@ -70,7 +77,7 @@ export const uploadCatalogue = async (
   files: CatalogueContent,
   newStatus: LoadContext['newStatus'],
   { isDryRun = false }: { isDryRun?: boolean } = {},
-): Promise<LoadPlan> => {
+): Promise<LoadReport> => {
   const filesById = new Map(files.recipes.map((content) => [content.id, content]));
   const [index, editedIds] = await Promise.all([readCatalogue(), queryEditedIds()]);
   const storedById = await readEditableRecipes([...new Set([...filesById.keys(), ...editedIds])]);
@@ -80,7 +87,14 @@ export const uploadCatalogue = async (
     newStatus,
     verifiedIds: new Set([...index.cardsById.keys(), ...(newStatus === 'verified' ? newIds : [])]),
   });
-  if (isDryRun) return plan;
+  const replacedKeys = intersectionBy(
+    index.dictionary.ingredients,
+    files.dictionary.ingredients,
+    'key',
+  )
+    .filter(({ nutrients }) => nutrients.source === EDITOR_ENTRY_SOURCE)
+    .map(({ key }) => key);
+  if (isDryRun) return { plan, replacedKeys };
 
   await uploadDictionary(files.dictionary);
   const changed = [...plan].flatMap(([id, { next }]) => (next ? { id } : []));
@@ -90,5 +104,5 @@ export const uploadCatalogue = async (
     plan.set(id, recipePlan);
     return recipePlan.next;
   });
-  return plan;
+  return { plan, replacedKeys };
 };

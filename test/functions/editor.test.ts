@@ -27,6 +27,7 @@ const createEntry = (changes = {}) => {
     key,
     name: { fr: key, en: key },
     aliases: [],
+    local_names: {},
     ...changes,
   };
 };

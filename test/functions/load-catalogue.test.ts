@@ -1,10 +1,12 @@
+import { ingredientSchema } from '@calebasse/core';
+import { EDITOR_ENTRY_SOURCE } from '@calebasse/core/editor';
 import { expect, test } from 'vitest';
 import { readCatalogue } from '../../functions/src/storage/catalogue-index';
 import { getCollection } from '../../functions/src/storage/firebase';
 import firstReleaseRecipe from '../../scripts/__tests__/first-release-recipe.json';
 import { readCatalogue as readFiles } from '../../scripts/catalogue/read-catalogue';
 import { uploadCatalogue } from '../../scripts/catalogue/upload-catalogue';
-import { createDraft } from '../support/drafts';
+import { createDraft, createUniqueWord } from '../support/drafts';
 import { createEditor, readStoredRecipe, saveChanges } from '../support/editor';
 import { dictionary } from '../support/fixtures';
 
@@ -35,12 +37,12 @@ test('a new recipe stays out of the index', async () => {
 
 test('loading again changes nothing', async () => {
   const file = await loadAndVerify();
-  expect((await loadRecipes([file])).get(file.id).outcome).toBe('unchanged');
+  expect((await loadRecipes([file])).plan.get(file.id).outcome).toBe('unchanged');
 });
 
 test('a dry run reports a change without writing it', async () => {
   const file = createDraft();
-  const plan = await loadRecipes([file], { isDryRun: true });
+  const { plan } = await loadRecipes([file], { isDryRun: true });
   expect([plan.get(file.id).outcome, await readStoredRecipe(file.id)]).toEqual([
     'created',
     undefined,
@@ -71,6 +73,17 @@ test('a retired side leaves the cards that link to it', async () => {
   const file = await loadAndVerify({ pairing_ids: [side.id, 'ci-alloco'] });
   await changeStatus('retire', side);
   expect((await readCard(file)).pairing_ids).toEqual(['ci-alloco']);
+});
+
+test('a file that replaces an editor’s dictionary entry is reported', async () => {
+  const key = createUniqueWord();
+  const nutrients = { source: EDITOR_ENTRY_SOURCE, kcal: 0, protein: 0, fat: 0, carbohydrate: 0 };
+  const fields = { key, name: { fr: key, en: key }, category: 'other', unit: 'g', nutrients };
+  const ingredient = ingredientSchema.parse(fields);
+  await editor.call('addIngredient', { ingredient });
+  const ingredients = [...dictionary.ingredients, ingredient];
+  const files = { dictionary: { ...dictionary, ingredients }, recipes: [] };
+  expect((await uploadCatalogue(files, 'draft', { isDryRun: true })).replacedKeys).toEqual([key]);
 });
 
 test('a recipe that was verified under the first release gets today’s file', async () => {
