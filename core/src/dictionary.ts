@@ -1,20 +1,23 @@
+import once from 'lodash/once.js';
 import type { DictionaryData, Family, Ingredient } from './schemas/dictionary';
 import { toMatchKey } from './text';
 
 export interface Dictionary extends DictionaryData {
   ingredientsByKey: ReadonlyMap<string, Ingredient>;
-  /** Keyed by `toMatchKey` of every name, plural and alias. */
+  /** Keyed by `toMatchKey` of every name, plural, alias and local name. */
   ingredientsByName: ReadonlyMap<string, Ingredient>;
   familiesByName: ReadonlyMap<string, Family>;
 }
 
-type NamedEntry = Pick<Ingredient, 'name' | 'plural' | 'aliases'>;
+type NamedEntry = Pick<Ingredient, 'name' | 'plural' | 'aliases'> &
+  Partial<Pick<Ingredient, 'local_names'>>;
 
-export const listEntryNames = ({ name, plural, aliases }: NamedEntry): string[] => [
+export const listEntryNames = ({ name, plural, aliases, local_names }: NamedEntry): string[] => [
   name.fr,
   name.en,
   ...(plural ? [plural.fr, plural.en] : []),
   ...aliases,
+  ...Object.values(local_names ?? {}),
 ];
 
 const indexByName = <Entry extends NamedEntry>(entries: Entry[]): Map<string, Entry> => {
@@ -26,13 +29,22 @@ const indexByName = <Entry extends NamedEntry>(entries: Entry[]): Map<string, En
   return index;
 };
 
-export const createDictionary = ({ ingredients, families }: DictionaryData): Dictionary => ({
-  ingredients,
-  families,
-  ingredientsByKey: new Map(ingredients.map((ingredient) => [ingredient.key, ingredient])),
-  ingredientsByName: indexByName(ingredients),
-  familiesByName: indexByName(families),
-});
+export const createDictionary = ({ ingredients, families }: DictionaryData): Dictionary => {
+  // Normalising thousands of names is the costly part, and the app can start without it.
+  const getIngredientsByName = once(() => indexByName(ingredients));
+  const getFamiliesByName = once(() => indexByName(families));
+  return {
+    ingredients,
+    families,
+    ingredientsByKey: new Map(ingredients.map((ingredient) => [ingredient.key, ingredient])),
+    get ingredientsByName() {
+      return getIngredientsByName();
+    },
+    get familiesByName() {
+      return getFamiliesByName();
+    },
+  };
+};
 
 export const getIngredient = (dictionary: Dictionary, key: string): Ingredient => {
   const ingredient = dictionary.ingredientsByKey.get(key);

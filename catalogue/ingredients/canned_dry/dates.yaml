@@ -1,8 +1,9 @@
 name: {fr: datte, en: date}
 plural: {fr: dattes, en: dates}
-aliases: [deglet nour, tmar]
+aliases: [deglet nour, tmar, تمر, بلح]
 unit: g
 grams: {piece: 8}
+sold: {by: weight, size: 250}
 edible: 0.9
 families: [nuts_or_dried_fruit, date, dried_fruit, fruit]
 substitutes: [dried_figs, raisins]

@@ -1,7 +1,8 @@
 name: {fr: tahini, en: tahini}
-aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste]
+aliases: [tahina, tehina, tahiné, crème de sésame, sesame paste, طحينة]
 unit: g
 grams: {tbsp: 15}
+sold: {by: jar, size: 250}
 contains: [sesame]
 families: [seed]
 substitutes: [sesame_seeds, sunflower_seeds]

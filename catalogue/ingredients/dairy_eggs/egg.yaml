@@ -1,8 +1,9 @@
 name: {fr: œuf, en: egg}
 plural: {fr: œufs, en: eggs}
-aliases: [mayai, enkulal]
+aliases: [mayai, enkulal, بيض, بيضة]
 unit: piece
 grams: {piece: 57}
+sold: {by: piece}
 edible: 0.88
 contains: [egg]
 substitutes: [tofu]

@@ -1,7 +1,8 @@
 name: {fr: farine d’orge, en: barley flour}
-aliases: [barley meal]
+aliases: [barley meal, دقيق الشعير]
 unit: g
 grams: {ml: 0.62}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [barley, flour]
 starch: true

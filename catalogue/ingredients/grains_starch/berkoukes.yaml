@@ -1,7 +1,8 @@
 name: {fr: berkoukes, en: berkoukes}
-aliases: [petits plombs, mhamsa, giant couscous]
+aliases: [petits plombs, mhamsa, giant couscous, بركوكس, محمصة]
 unit: g
 grams: {ml: 0.72}
+sold: {by: weight, size: 500}
 contains: [gluten]
 families: [pasta, semolina, couscous]
 starch: true

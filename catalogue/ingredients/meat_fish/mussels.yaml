@@ -1,8 +1,9 @@
 name: {fr: moule, en: mussel}
 plural: {fr: moules, en: mussels}
-aliases: [bouzroug]
+aliases: [bouzroug, بلح البحر, بوزروك]
 unit: g
 grams: {piece: 20}
+sold: {by: weight, size: 500}
 edible: 0.3
 contains: [shellfish]
 substitutes: [clams, white_fish_fillet]

@@ -1,6 +1,8 @@
 name: {fr: lapin, en: rabbit}
+aliases: [أرنب, أرانب]
 unit: g
 grams: {piece: 1300}
+sold: {by: piece}
 edible: 0.75
 contains: [meat]
 families: [game]

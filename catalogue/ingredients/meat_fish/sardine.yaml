@@ -1,8 +1,9 @@
 name: {fr: sardine fraîche, en: fresh sardine}
 plural: {fr: sardines fraîches, en: fresh sardines}
-aliases: [sardine]
+aliases: [sardine, سردين]
 unit: g
 grams: {piece: 60}
+sold: {by: weight, size: 250}
 edible: 0.6
 contains: [fish]
 families: [fresh_fish, oily_fish, sardine]

@@ -1,7 +1,8 @@
 name: {fr: poisson fumé, en: smoked fish}
-aliases: [maquereau fumé, smoked mackerel]
+aliases: [maquereau fumé, smoked mackerel, hareng fumé, smoked herring]
 unit: g
 grams: {piece: 250}
+sold: {by: weight, size: 100}
 edible: 0.7
 contains: [fish]
 families: [cured_fish, oily_fish, mackerel, herring]

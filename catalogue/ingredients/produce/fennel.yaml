@@ -1,8 +1,9 @@
 name: {fr: bulbe de fenouil, en: fennel bulb}
 plural: {fr: bulbes de fenouil, en: fennel bulbs}
-aliases: [fenouil, fennel, besbes]
+aliases: [fenouil, fennel, besbes, بسباس]
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.8
 families: [anise, fennel, vegetable]
 substitutes: [celery, leek]

@@ -1,8 +1,9 @@
 name: {fr: melon, en: melon}
 plural: {fr: melons, en: melons}
-aliases: [cantaloup, cantaloupe, spanspek]
+aliases: [cantaloup, cantaloupe, spanspek, شمام]
 unit: piece
 grams: {piece: 1000, slice: 125}
+sold: {by: piece}
 edible: 0.55
 families: [fruit]
 substitutes: [watermelon, papaya]

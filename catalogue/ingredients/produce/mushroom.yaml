@@ -1,8 +1,9 @@
 name: {fr: champignon, en: mushroom}
 plural: {fr: champignons, en: mushrooms}
-aliases: [champignon de Paris, button mushroom]
+aliases: [champignon de Paris, button mushroom, فطر, عيش الغراب]
 unit: g
-grams: {piece: 20}
+grams: {piece: 20, ml: 0.3}
+sold: {by: weight, size: 250}
 edible: 0.97
 families: [mushroom]
 substitutes: [dried_mushrooms, aubergine]

@@ -1,8 +1,9 @@
 name: {fr: orange, en: orange}
 plural: {fr: oranges, en: oranges}
-aliases: [chungwa]
+aliases: [chungwa, برتقال, تشينة]
 unit: piece
 grams: {piece: 190, slice: 25}
+sold: {by: piece, bulk: true}
 edible: 0.7
 families: [citrus, fruit]
 substitutes: [pineapple, mango]

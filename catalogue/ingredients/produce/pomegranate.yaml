@@ -1,7 +1,9 @@
 name: {fr: grenade, en: pomegranate}
 plural: {fr: grenades, en: pomegranates}
+aliases: [رمان]
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.56
 families: [fruit]
 substitutes: [grapes, orange]

@@ -1,8 +1,9 @@
 name: {fr: coing, en: quince}
 plural: {fr: coings, en: quinces}
-aliases: [sfarjel]
+aliases: [sfarjel, سفرجل]
 unit: piece
 grams: {piece: 280}
+sold: {by: piece, bulk: true}
 edible: 0.65
 families: [fruit]
 substitutes: [pear, apple]

@@ -3,6 +3,7 @@ plural: {fr: cornichons, en: gherkins}
 aliases: [pickled cucumber]
 unit: g
 grams: {piece: 10}
-families: [mustard, onion, cucumber, vinegar]
+sold: {by: jar, size: 370}
+components: [cucumber, vinegar, mustard_seeds, onion]
 substitutes: [capers]
 nutrients: {source: usda-sr:11941, kcal: 11, protein: 0.33, fat: 0.2, carbohydrate: 2.26}

@@ -1,7 +1,8 @@
 name: {fr: extrait de vanille, en: vanilla extract}
-aliases: [arôme vanille, vanilla essence]
+aliases: [arôme vanille, vanilla essence, pure vanilla extract]
 unit: ml
 grams: {tsp: 4.2}
+sold: {by: seasoning}
 contains: [alcohol]
 families: [vanilla]
 substitutes: [vanilla_sugar, vanilla_pod]

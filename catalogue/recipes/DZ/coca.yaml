@@ -1,11 +1,14 @@
 title: {fr: Cocas, en: Cocas}
-aliases: [coca algérienne, coca à la frita]
+aliases: [coca algérienne, coca à la frita, كوكا]
 summary:
   fr: Chaussons friables aux poivrons et à la tomate, vendus dans les boulangeries d’Oran et d’Alger.
   en: Short-crusted pepper and tomato turnovers, sold in the bakeries of Oran and Algiers.
 type: snack
 servings: 6
 minutes: 80
+frequency: sometimes
+keeps: 2
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [turnover gold, olive black]}
 ingredients:
   - 350 g wheat_flour
@@ -16,7 +19,8 @@ ingredients:
   - 2 red_pepper | en lanières | in strips
   - 3 tomato | concassées | chopped
   - 1 egg
-  - salt
+  - 0.5 tsp salt | pour la farce | for the filling
+  - 0.75 tsp salt | pour la pâte | for the dough
 steps:
   - fr: Faites confire oignons, poivrons et tomates salés 25 min dans un filet d’huile, jusqu’à ce qu’il ne reste aucun jus. Laissez refroidir.
     en: Stew the salted onions, peppers and tomatoes in a dash of the oil for 25 min, until no juice remains. Leave to cool.

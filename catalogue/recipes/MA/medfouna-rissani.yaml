@@ -1,5 +1,5 @@
 title: {fr: Medfouna de Rissani, en: Rissani medfouna}
-aliases: [madfouna, pizza berbère, medfouna filalia]
+aliases: [madfouna, pizza berbère, medfouna filalia, مدفونة]
 summary:
   fr: Grand pain farci de viande, d’oignons et d’amandes, partagé les jours de souk dans le Tafilalet.
   en: A large loaf stuffed with meat, onions and almonds, shared on market days in the Tafilalet.
@@ -7,6 +7,10 @@ type: main
 meals: [lunch, dinner]
 servings: 4
 minutes: 105
+frequency: regional
+keeps: 2
+freezes: true
+goes_with: [ma-the-menthe]
 art: {vessel: board, plating: pool, base: pie tan, toppings: [almond], finish: spice}
 ingredients:
   - 380 g wheat_flour
@@ -15,12 +19,13 @@ ingredients:
   - 400 g beef_steak | en tout petits dés | very finely diced
   - 2 onion | hachés et pressés | chopped and squeezed
   - 1 bunch parsley | haché | chopped
-  - 40 g almonds | concassées | crushed
+  - 40 g almonds optional | concassées | crushed
   - 2 tsp cumin
   - 2 tsp paprika
   - 1 tsp ras_el_hanout
   - 2 tbsp olive_oil
-  - salt
+  - 1 tsp salt | pour la pâte | for the dough
+  - 0.75 tsp salt | pour la farce | for the filling
 steps:
   - fr: Pétrissez 10 min la farine, la levure, l’eau et du sel. Laissez lever 45 min sous un linge.
     en: Knead the flour, yeast, water and salt for 10 min. Leave to rise under a cloth for 45 min.

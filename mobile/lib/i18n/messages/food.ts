@@ -22,6 +22,22 @@ export const foodMessages = defineMessages({
       dessert: 'Dessert',
       drink: 'Boisson',
     },
+    frequencies: {
+      everyday: 'Courant',
+      sometimes: 'De temps en temps',
+      regional: 'Régional',
+      rare: 'Rare',
+    },
+    occasions: {
+      suhoor: 'Souhour',
+      iftar: 'Iftar',
+      friday: 'Vendredi',
+      eid_fitr: 'Aïd el-Fitr',
+      eid_adha: 'Aïd el-Kébir',
+      christmas: 'Noël',
+      easter: 'Pâques',
+      ceremony: 'Cérémonie',
+    },
     categories: {
       produce: 'Fruits et légumes',
       meat_fish: 'Viandes et poissons',
@@ -96,6 +112,10 @@ export const foodMessages = defineMessages({
       unchecked: 'Non vérifié pour le régime ({{ingredients}})',
       uncheckedTitle: 'À vérifier pour votre régime',
     },
+    cookFirst: {
+      title: '{{name}} : à cuire d’abord',
+      minimum: 'Comptez au moins {{minutes}} min.',
+    },
     ramadanMeals: {
       breakfast: 'Avant l’aube',
       dinner: 'Rupture du jeûne',
@@ -121,6 +141,22 @@ export const foodMessages = defineMessages({
       snack: 'Snack',
       dessert: 'Dessert',
       drink: 'Drink',
+    },
+    frequencies: {
+      everyday: 'Everyday',
+      sometimes: 'Sometimes',
+      regional: 'Regional',
+      rare: 'Rare',
+    },
+    occasions: {
+      suhoor: 'Suhoor',
+      iftar: 'Iftar',
+      friday: 'Friday',
+      eid_fitr: 'Eid al-Fitr',
+      eid_adha: 'Eid al-Adha',
+      christmas: 'Christmas',
+      easter: 'Easter',
+      ceremony: 'Ceremony',
     },
     categories: {
       produce: 'Produce',
@@ -195,6 +231,10 @@ export const foodMessages = defineMessages({
       planAnyway: 'Plan it anyway',
       unchecked: 'Not checked for diet ({{ingredients}})',
       uncheckedTitle: 'Check it against your diet',
+    },
+    cookFirst: {
+      title: '{{name}}: cook it first',
+      minimum: 'Allow at least {{minutes}} min.',
     },
     ramadanMeals: {
       breakfast: 'Pre-dawn meal',
