@@ -1,15 +1,17 @@
 import {
   createDictionary,
+  encodeAmounts,
   encodeIndexData,
   getListSignature,
   getPreferencesKey,
   getSlotId,
   getWeekStart,
   ingredientSchema,
+  parseSlots,
   planSchema,
   profileSchema,
   SLOT_POSITIONS,
-  slotSchema,
+  storedSlotSchema,
   toLocalDate,
   toRecipeCard,
 } from '@calebasse/core';
@@ -53,13 +55,19 @@ export const recipe = deriveRecipe(
 const card = toRecipeCard(recipe);
 const profile = profileSchema.parse({ household_size: 4, favourite_countries: ['SN'] });
 const slots = SLOT_POSITIONS.map((position) =>
-  slotSchema.parse({ ...position, recipe_id: card.id, card, servings: 4 }),
+  storedSlotSchema.parse({
+    ...position,
+    recipe_id: card.id,
+    card,
+    servings: 4,
+    amounts: { [card.id]: encodeAmounts(recipe) },
+  }),
 );
 const plan = planSchema.parse({
   user_id: 'cook',
   week_start: getWeekStart(toLocalDate(new Date())),
   preferences_key: getPreferencesKey(profile),
-  list_signature: getListSignature(slots, () => card.revision),
+  list_signature: getListSignature(parseSlots(slots), ['normal', null], () => card.revision),
   format_version: 2,
 });
 

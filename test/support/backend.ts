@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FUNCTIONS_REGION, getPlanId, getWeekStart, type Slot } from '@calebasse/core';
+import { FUNCTIONS_REGION, getPlanId, getWeekStart, type StoredSlot } from '@calebasse/core';
 import { createAccount, SAMPLE_PASSWORD } from '../../dev/sample-accounts';
 import { getServiceUrl } from '../../dev/stack/config';
 import { getCollection } from '../../functions/src/storage/firebase';
@@ -88,7 +88,7 @@ export const readCollection = async (path: string) => {
 };
 
 export const readSlots = ({ planId }: { planId: string }) =>
-  readCollection(`plans/${planId}/slots`) as Promise<Record<string, Slot>>;
+  readCollection(`plans/${planId}/slots`) as Promise<Record<string, StoredSlot>>;
 
 export const readItems = ({ planId }: { planId: string }) =>
   readCollection(`plans/${planId}/items`);
@@ -96,11 +96,13 @@ export const readItems = ({ planId }: { planId: string }) =>
 export const readRecipeIds = async (cook: { planId: string }) =>
   Object.values(await readSlots(cook)).flatMap(({ recipe_id }) => recipe_id ?? []);
 
-/** Puts a recipe in a slot, first swapping it out of any slot that the random menu gave it. */
-export const planRecipe = async (cook: Cook, recipe_id: string, day: number, meal: string) => {
-  const request = { plan_id: cook.planId, day, meal, recipe_id, accept_conflicts: true };
-  const result = await cook.call('setSlotRecipe', request);
-  if (result.status !== 'duplicate') return;
-  await cook.call('swapSlot', { plan_id: cook.planId, ...result.position });
-  await cook.call('setSlotRecipe', request);
-};
+/** Applies a command, with its notices accepted. */
+export const changeWeek = (cook: Cook, command: object) =>
+  cook.call('changeWeek', { plan_id: cook.planId, command, is_confirmed: true });
+
+export const planRecipe = (cook: Cook, recipe_id: string, day: number, meal: string) =>
+  changeWeek(cook, {
+    type: 'set_slot',
+    position: { day, meal },
+    choice: { kind: 'dish', recipe_id },
+  });

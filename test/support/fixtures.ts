@@ -1,10 +1,13 @@
 import {
   type Catalogue,
+  createDish,
   type MenuContext,
   profileSchema,
   type RecipeCard,
+  resolveRestrictions,
+  type Slot,
   shoppingItemSchema,
-  slotSchema,
+  storedSlotSchema,
   toRecipeCard,
 } from '@calebasse/core';
 import { deriveRecipe, parseRecipeFile } from '@calebasse/core/catalogue';
@@ -47,23 +50,35 @@ export const createCatalogue = (cards: RecipeCard[]): Catalogue => ({
   dictionary,
 });
 
-export const createMenuContext = (
-  cards: RecipeCard[],
-  profileFields: object = {},
-): MenuContext => ({
-  catalogue: createCatalogue(cards),
-  preferences: profileSchema.parse({
+export const createMenuContext = (cards: RecipeCard[], profileFields: object = {}): MenuContext => {
+  const preferences = profileSchema.parse({
     household_size: 4,
     favourite_countries: ['SN'],
     ...profileFields,
-  }),
-  favouriteIds: new Set(),
-  excludedIds: new Set(),
-  recentIds: new Set(),
-});
+  });
+  return {
+    catalogue: createCatalogue(cards),
+    familyCards: [],
+    preferences,
+    restrictions: resolveRestrictions(preferences, dictionary),
+    favouriteIds: new Set(),
+    excludedIds: new Set(),
+    recentIds: new Set(),
+  };
+};
 
-export const createSlot = (fields: object = {}) =>
-  slotSchema.parse({ day: 0, meal: 'lunch', recipe_id: null, servings: 4, ...fields });
+export const createStoredSlot = (fields: object = {}) =>
+  storedSlotSchema.parse({ day: 0, meal: 'lunch', recipe_id: null, servings: 4, ...fields });
+
+export const createSlot = (card: RecipeCard, fields: object = {}): Slot => ({
+  day: 0,
+  meal: 'lunch',
+  content: createDish(card),
+  servings: 4,
+  locked: false,
+  version: 0,
+  ...fields,
+});
 
 export const createItem = (fields: object = {}) =>
   shoppingItemSchema.parse({

@@ -122,7 +122,7 @@ export const knowledge = createKnowledgeBase(
 export const createRestrictions = (diet: Partial<Diet>): Restrictions =>
   resolveRestrictions({ diet_flags: [], disliked: [], ...diet }, dictionary);
 
-export const createSlot = (day: number, meal: Meal, recipeId: string): Slot =>
+export const createStoredSlot = (day: number, meal: Meal, recipeId: string): Slot =>
   slotSchema.parse({
     day,
     meal,

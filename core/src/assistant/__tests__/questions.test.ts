@@ -1,9 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { checkKnowledge, type KnowledgeEntry } from '..';
-import { createRestrictions, createSlot, dictionary, knowledge, sendMessage } from './fixture';
+import {
+  createRestrictions,
+  createStoredSlot,
+  dictionary,
+  knowledge,
+  sendMessage,
+} from './fixture';
 
 describe('plan questions', () => {
-  const slots = [createSlot(3, 'dinner', 'ml-mafe'), createSlot(4, 'dinner', 'ci-garba')];
+  const slots = [
+    createStoredSlot(3, 'dinner', 'ml-mafe'),
+    createStoredSlot(4, 'dinner', 'ci-garba'),
+  ];
 
   it('reports the dish of a slot', async () => {
     expect(await sendMessage('what’s for dinner on Thursday?', { slots })).toMatchObject({

@@ -6,7 +6,7 @@ import { isIngredientAllowed } from '../../substitutes';
 import { isEmergency } from '..';
 import {
   createRestrictions,
-  createSlot,
+  createStoredSlot,
   dictionary,
   listCandidateIds,
   sendMessage,
@@ -67,7 +67,7 @@ describe('household filters', () => {
   it('withholds the card of a planned dish that breaks the diet', async () => {
     const answer = await sendMessage('what’s for dinner?', {
       restrictions,
-      slots: [createSlot(2, 'dinner', 'ml-mafe')],
+      slots: [createStoredSlot(2, 'dinner', 'ml-mafe')],
     });
     expect(answer).toMatchObject({ kind: 'plan', recipeIds: [] });
   });

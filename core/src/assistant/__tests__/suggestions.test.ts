@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { conversationStateSchema } from '..';
-import { createSlot, listCandidateIds, sendMessage } from './fixture';
+import { createStoredSlot, listCandidateIds, sendMessage } from './fixture';
 
 describe('constraints', () => {
   it.each([
@@ -45,7 +45,7 @@ describe('constraints', () => {
 describe('ranking', () => {
   it('ranks a planned dish last', async () => {
     const answer = await sendMessage('dinner ideas', {
-      slots: [createSlot(0, 'lunch', 'ml-mafe')],
+      slots: [createStoredSlot(0, 'lunch', 'ml-mafe')],
     });
     expect(answer.candidates.at(-1)?.id).toBe('ml-mafe');
   });
