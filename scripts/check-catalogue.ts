@@ -4,8 +4,10 @@ import { checkRecipe, deriveRecipe } from '@calebasse/core/catalogue';
 import countBy from 'lodash/countBy.js';
 import { countRecipes } from './catalogue/count-recipes';
 import { findCatalogueErrors } from './catalogue/find-errors';
+import { findPriceErrors } from './catalogue/find-price-errors';
 import { readCatalogue } from './catalogue/read-catalogue';
 import { readKnowledge } from './catalogue/read-knowledge';
+import { readPriceFiles } from './catalogue/read-prices';
 
 // Usage: npm run catalogue:check [-- SN ML]. Country codes limit what is reported.
 const countries = process.argv.slice(2).map((code) => code.toUpperCase());
@@ -17,6 +19,7 @@ const errors = findCatalogueErrors(catalogue).filter(({ filePath }) => {
   const [directory, group = ''] = filePath.split(path.sep);
   return directory !== 'recipes' || isSelected(group);
 });
+errors.push(...findPriceErrors(readPriceFiles(), catalogue.dictionary));
 const knowledge = readKnowledge();
 for (const message of checkKnowledge(knowledge, catalogue.dictionary))
   errors.push({ filePath: 'knowledge', message });

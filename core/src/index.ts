@@ -15,6 +15,7 @@ export * from './menu/preferences-key';
 export * from './nutrition';
 export * from './prices/markets';
 export * from './prices/money';
+export * from './prices/plate-values';
 export * from './prices/price-list';
 export * from './prices/savings';
 export * from './quantities';

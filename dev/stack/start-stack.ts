@@ -1,6 +1,8 @@
 import { checkRecipe } from '@calebasse/core/catalogue';
 import { type CatalogueFiles, readCatalogue } from '../../scripts/catalogue/read-catalogue';
+import { readPriceFiles } from '../../scripts/catalogue/read-prices';
 import { uploadCatalogue } from '../../scripts/catalogue/upload-catalogue';
+import { uploadPrices } from '../../scripts/catalogue/upload-prices';
 import { getAdminEnvironment, type StackConfig } from './config';
 import { watchEmulatorProject } from './emulator-project';
 import { type EmulatorOptions, startEmulators } from './emulators';
@@ -40,6 +42,7 @@ export const startStack = async (
 
   const startMs = Date.now();
   await uploadCatalogue(catalogue, 'verified');
+  await uploadPrices(readPriceFiles(), catalogue.dictionary);
   console.log(
     `Loaded ${catalogue.recipes.length} recipes in ${((Date.now() - startMs) / 1000).toFixed(1)} s`,
   );

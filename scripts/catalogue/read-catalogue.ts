@@ -35,14 +35,14 @@ export interface CatalogueFiles {
 export const getRecipePath = (id: string): string =>
   path.join('recipes', id.slice(0, 2).toUpperCase(), `${id.slice(3)}.yaml`);
 
-const readYaml = (filePath: string): Record<string, object> =>
+export const readYaml = (filePath: string): Record<string, object> =>
   parse(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'));
 
 const describeError = (error: unknown): string =>
   error instanceof z.ZodError ? describeIssues(error) : String(error);
 
 /** Parses every `<directory>/<group>/<name>.yaml`, appending failures to `errors`. */
-const parseDirectory = <Entry>(
+export const parseDirectory = <Entry>(
   directory: string,
   parseEntry: (group: string, name: string, data: object) => Entry,
   errors: FileError[],

@@ -18,6 +18,7 @@ import {
 } from '../../functions/src/storage/catalogue-index';
 import { runTransaction } from '../../functions/src/storage/firebase';
 import { queryEditedIds } from '../../functions/src/storage/recipe-queries';
+import { refreshCatalogueSummaries } from '../../functions/src/storage/recipe-summaries';
 import { readEditableRecipes } from '../../functions/src/storage/recipes';
 import { type LoadContext, planRecipe, type RecipePlan } from './plan-recipe';
 
@@ -104,5 +105,7 @@ export const uploadCatalogue = async (
     plan.set(id, recipePlan);
     return recipePlan.next;
   });
+  // Otherwise the first cook to plan a week would wait for this.
+  await refreshCatalogueSummaries(await readCatalogue());
   return { plan, replacedKeys };
 };

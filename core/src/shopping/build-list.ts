@@ -8,7 +8,7 @@ import type { Appetite } from '../schemas/common';
 import { getSlotId } from '../schemas/plan';
 import type { IngredientLine, RecipeCard, RecipeIngredient } from '../schemas/recipe';
 import type { ShoppingItem } from '../schemas/shopping-item';
-import { localizeText, toMatchKey } from '../text';
+import { localizeText, splitAsciiWords, stemWord } from '../text';
 import { convertQuantity } from '../units';
 import { type Kitchen, listCookedParts } from '../week/cooked-meal';
 import { getCookedServings } from '../week/pots';
@@ -25,7 +25,9 @@ type Need = Omit<ShoppingItem, 'uses' | 'manual'>;
 /** A family recipe's line that the dictionary does not know is grouped by its own words. */
 const toUnknownNeed = ({ name = { fr: '', en: '' }, ...line }: ListedLine): Need => {
   const { quantity, unit } = toSmallestUnit(line);
-  const id = `text_${hashText(toMatchKey(localizeText(name, 'fr')) || name.fr)}_${unit}`;
+  // Stored ticks name this id, so it must not follow changes to `toMatchKey`.
+  const words = splitAsciiWords(localizeText(name, 'fr')).map(stemWord).join(' ');
+  const id = `text_${hashText(words || name.fr)}_${unit}`;
   return { id, key: null, name, plural: null, quantity, unit, category: 'other' };
 };
 

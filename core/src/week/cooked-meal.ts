@@ -43,7 +43,9 @@ const applyStandIn = <Line extends IngredientLine>(
   if (!ingredient || !standIn || !canWeighLine(line, dictionary)) return line;
   const { key, name, plural, category } = standIn;
   const quantity = line.quantity && convertQuantity(ingredient, line.quantity, line.unit, 'g');
-  return { ...line, key, name, plural, category, quantity, unit: 'g' };
+  // The steps still name the original food.
+  const note = { fr: `au lieu de : ${ingredient.name.fr}`, en: `instead of ${ingredient.name.en}` };
+  return { ...line, key, name, plural, category, quantity, unit: 'g', note };
 };
 
 /**
