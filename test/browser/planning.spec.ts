@@ -130,7 +130,7 @@ test('a hand-picked dish that breaks the diet needs a confirmation naming the in
   await getButton(page, 'Add to this week…').click();
   await selectDay(page.getByRole('dialog'), 'Monday');
   await getButton(page, /^Dinner/).click();
-  await expect(page.getByRole('dialog')).toContainText(/Contains peanut \(.*peanut/);
+  await expect(page.getByRole('dialog').last()).toContainText(/Contains peanut \(.*peanut/);
   expect(await readRecipeIds(cook)).not.toContain('sn-mafe');
 
   await getButton(page, 'Plan it anyway').click();

@@ -1,19 +1,20 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { tourEditorScreens } from './editor-tour';
+import { tourPlanningScreens } from './planning-tour';
 import { tourScreens } from './screen-tour';
 import { getScreenshotPath, test } from './support';
 
 const TRANSITION_MS = 450;
 
 const VARIANTS = [
-  { locale: 'fr', width: 360, height: 780, colorScheme: 'light' },
-  { locale: 'en', width: 320, height: 640, colorScheme: 'dark' },
+  { locale: 'fr', width: 360, height: 640, colorScheme: 'light' },
+  { locale: 'en', width: 320, height: 568, colorScheme: 'dark' },
   // SCREENSHOTS=all adds the other sizes and languages, for a visual review.
   ...(process.env.SCREENSHOTS === 'all'
     ? [
-        { locale: 'en', width: 360, height: 780, colorScheme: 'light' },
-        { locale: 'fr', width: 320, height: 640, colorScheme: 'dark' },
+        { locale: 'en', width: 360, height: 640, colorScheme: 'light' },
+        { locale: 'fr', width: 320, height: 568, colorScheme: 'light' },
         { locale: 'fr', width: 1280, height: 800, colorScheme: 'light' },
         { locale: 'en', width: 1280, height: 800, colorScheme: 'dark' },
       ]
@@ -21,7 +22,7 @@ const VARIANTS = [
 ];
 
 const CASES = VARIANTS.flatMap((variant) =>
-  [tourScreens, tourEditorScreens].map((runTour) => ({ ...variant, runTour })),
+  [tourScreens, tourPlanningScreens, tourEditorScreens].map((runTour) => ({ ...variant, runTour })),
 );
 
 for (const { locale, width, height, colorScheme, runTour } of CASES) {

@@ -1,5 +1,6 @@
 import { addDays, getPlanId } from '@calebasse/core';
 import { expect } from '@playwright/test';
+import { getCollection } from '../../functions/src/storage/firebase';
 import {
   createCook,
   createCookWithWeek,
@@ -86,4 +87,50 @@ test('Sunday reminds of next Monday’s soaking', async ({ page }) => {
   await signIn(page, cook);
   await selectDay(page, 'Sunday');
   await expect(getText(page, 'Prepare ahead for Monday lunch: Onion rice')).toBeVisible();
+});
+
+test('a locked dish is emptied only after a question', async ({ page }) => {
+  await signIn(page, await createCookWithWeek());
+  await selectDay(page, 'Monday');
+  await getButton(page, 'Lock Monday lunch').click();
+  await getButton(page, 'Options for Monday lunch').click();
+  await getButton(page, 'Empty this meal').click();
+  await expect(getText(page, 'Monday lunch is locked')).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await expect(page.getByTestId('slot-0_lunch')).toContainText('No dish');
+});
+
+test('a larger household is offered the same dishes for its new size', async ({ page }) => {
+  const cook = await createCookWithWeek({ household_size: 5 });
+  await getCollection('profiles').doc(cook.userId).update({ household_size: 10 });
+  await signIn(page, cook);
+  await getButton(page, 'Keep the dishes, for 10').click();
+  await expect(getText(page, /^10 people/)).toBeVisible();
+});
+
+test('a recipe scaled to six is planned for six, in another week', async ({ page }) => {
+  const cook = await createCookWithWeek();
+  const { plan_id } = await cook.call('generateMenu', { week_start: addDays(WEEK_START, 7) });
+  const { id } = await storeRecipe();
+  await signIn(page, cook);
+  await page.goto(`/recipe/${id}`);
+  await getButton(page, 'One more person').click({ clickCount: 2, delay: 50 });
+  await getButton(page, 'Add to this week…').click();
+  await getButton(page.getByRole('dialog'), 'Next week').click();
+  await getButton(page, /^Dinner/).click();
+  await expect
+    .poll(async () => (await readSlots({ planId: plan_id }))['0_dinner'])
+    .toMatchObject({ recipe_id: id, servings: 6 });
+});
+
+test('the whole week can be sent as text', async ({ page }) => {
+  const cook = await createCookWithWeek();
+  await planRecipe(cook, (await storeRecipe()).id, 2, 'lunch');
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, cook);
+  await getButton(page, 'The whole week').click();
+  await getButton(page, 'Send the menu').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Wednesday \d+\n• Breakfast: .+\n• Lunch: Onion rice/);
 });

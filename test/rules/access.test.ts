@@ -21,6 +21,7 @@ const listAllowedUsers = async (path, operate) => {
 describe.each([
   { path: 'profiles/owner', readers: ['owner'], writers: ['owner'] },
   { path: 'catalogue/manifest', readers: SIGNED_IN, writers: [] },
+  { path: 'prices/SN', readers: SIGNED_IN, writers: [] },
   { path: 'recipes/verified', readers: SIGNED_IN, writers: [] },
   { path: 'recipes/verified/steps/00', readers: SIGNED_IN, writers: [] },
   { path: 'recipes/verified/ingredients/00', readers: SIGNED_IN, writers: [] },

@@ -61,6 +61,7 @@ export const DOCUMENTS = {
   'profiles/stranger': PROFILE,
   'profiles/editor': { ...PROFILE, role: 'editor' },
   'catalogue/manifest': { versions: {} },
+  'prices/SN': { version: 1 },
   'recipes/verified': { status: 'verified' },
   'recipes/verified/steps/00': { position: 0 },
   'recipes/verified/ingredients/00': { position: 0 },

@@ -35,6 +35,25 @@ describe('a profile', () => {
       }),
     ));
 
+  test('accepts every setting at once', () => {
+    const rule = { max_minutes: 30, is_light: true, starch: 'rice' };
+    return assertSucceeds(
+      updateAsOwner('profiles/owner', {
+        menu_style: 'home',
+        discovery_count: 0,
+        meal_rules: { breakfast: rule, lunch: rule, dinner: rule },
+        appetite: 'large',
+        cooking_days: [2, 6],
+        pot_meal_count: 4,
+        chilli_aside: true,
+        shopping_country: 'FR',
+        weekly_budget: 87.5,
+        budget_period: 'day',
+        hides_prices: true,
+      }),
+    );
+  });
+
   test('cannot be created with a role', () =>
     assertFails(
       setDoc(getDocumentAs('newcomer', 'profiles/newcomer'), { ...PROFILE, role: 'editor' }),
@@ -57,6 +76,13 @@ describe('a profile', () => {
     { disliked: [1] },
     { disliked: ['x'.repeat(41)] },
     { locale: 'de' },
+    { habits: { meals: {} } },
+    { menu_style: 'other' },
+    { meal_rules: { dinner: { max_minutes: 1 } } },
+    { cooking_days: [7] },
+    { shopping_country: 'Senegal' },
+    { weekly_budget: -1 },
+    { weekly_budget: '4 000' },
   ])('refuses invalid update %#', (fields) => assertFails(updateAsOwner('profiles/owner', fields)));
 });
 
@@ -108,6 +134,7 @@ describe('an item', () => {
 });
 
 describe('an entry', () => {
+  const PAID_PRICE = { kind: 'price', key: 'onion', country: 'SN', per_kilogram: 600 };
   const writeEntry = (collectionPath, content, fields = {}) =>
     setDoc(getDocumentAs('member', `${collectionPath}/member_onion`), {
       user_id: 'member',
@@ -121,6 +148,7 @@ describe('an entry', () => {
     TYPED_ITEM,
     { kind: 'clearing', item_id: 'typed_1', days: [0, 6], cleared: true },
     { kind: 'staples', keys: ['salt', 'sugar'], is_staple: true },
+    PAID_PRICE,
   ])('of kind $kind is accepted', (content) =>
     assertSucceeds(writeEntry('households/owner/entries', content)),
   );
@@ -133,6 +161,8 @@ describe('an entry', () => {
     { ...PURCHASE, note: 'extra' },
     { ...TYPED_ITEM, text: 'x'.repeat(81) },
     { kind: 'staples', keys: ['x'.repeat(41)], is_staple: true },
+    { ...PAID_PRICE, per_kilogram: -1 },
+    { ...PAID_PRICE, country: 'Senegal' },
     { kind: 'unknown' },
   ])('refuses invalid content %#', (content) =>
     assertFails(writeEntry('households/owner/entries', content)),

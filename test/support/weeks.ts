@@ -43,3 +43,9 @@ export const createKitchen = (recipes, appetite = 'normal') => ({
 
 export const listWeekItems = ({ slots, settings }: Week, recipes) =>
   buildShoppingList(slots, createKitchen(recipes, settings.appetite));
+
+/** The card of each dish that is cooked, with its day and meal. */
+export const listDishes = ({ slots }: Week) =>
+  slots.flatMap(({ day, meal, content }) =>
+    content.kind === 'dish' ? { ...content.card, day, meal } : [],
+  );

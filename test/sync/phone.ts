@@ -7,6 +7,8 @@ import {
   getPlanOwnerId,
   listRows,
   mergeEntries,
+  parseSlots,
+  readSlotAmounts,
   setRowCleared,
   toggleRow,
 } from '@calebasse/core';
@@ -124,14 +126,11 @@ export const createPhone = async (
     getRows: async (days: readonly number[] = DAYS) => {
       const { cache, queue } = running.account;
       const slots = Object.values(cache.read(resources.slots(planId))?.documents ?? {});
-      const recipes = await Promise.all(
-        slots.flatMap(({ recipe_id }) => recipe_id ?? []).map((id) => readRecipe(id)),
-      );
-      const items = buildShoppingList(
-        slots,
-        new Map(recipes.map((recipe) => [recipe.id, recipe])),
+      const items = buildShoppingList(parseSlots(slots), {
+        recipesById: readSlotAmounts(slots),
+        appetite: 'normal',
         dictionary,
-      );
+      });
       const [weekRecord, householdRecord] = scopes.map((scope) => {
         const entries = Object.values(cache.read(resources.entries(scope))?.documents ?? {});
         return mergeEntries(addUnsentEntries(entries, queue.store.getState().edits, scope, userId));

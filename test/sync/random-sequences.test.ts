@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createRandom, DAY_MS, DAYS, SLOT_POSITIONS, toggleRow } from '@calebasse/core';
 import mapValues from 'lodash/mapValues.js';
 import { expect, test, vi } from 'vitest';
-import { WEEK_START } from '../support/backend';
+import { changeWeek, WEEK_START } from '../support/backend';
 import { createHousehold } from '../support/household';
 import { createListModel, readNeeds } from './list-model';
 import { createPhone, WAIT_OPTIONS } from './phone';
@@ -57,16 +57,17 @@ test.each(['first seed', 'second seed'])(
       model.recordClearing(row.key, days);
     });
     const pickSlot = () => ({ plan_id: owner.planId, ...pickOne(SLOT_POSITIONS) });
-    const changeWeek = () =>
+    const changeMenu = () =>
       pickOne([
         () => owner.call('swapSlot', pickSlot()),
         () => owner.call('swapSlot', pickSlot()),
         () =>
-          owner.call('editSlot', {
-            ...pickSlot(),
-            change: { kind: 'move', target: pickOne(SLOT_POSITIONS) },
+          changeWeek(owner, {
+            type: 'move_slot',
+            position: pickOne(SLOT_POSITIONS),
+            target: pickOne(SLOT_POSITIONS),
           }),
-        () => owner.call('editSlot', { ...pickSlot(), change: { kind: 'empty' } }),
+        () => changeWeek(owner, { type: 'clear_slot', position: pickOne(SLOT_POSITIONS) }),
         () => owner.call('generateMenu', { week_start: WEEK_START }),
         () => owner.call('rebuildList', { plan_id: owner.planId }),
       ])();
@@ -79,7 +80,7 @@ test.each(['first seed', 'second seed'])(
         phone.restart,
         phone.expireToken,
       ])();
-    const actions = [tapRow, tapRow, tapRow, clearRow, changeWeek, disturbPhone, disturbPhone];
+    const actions = [tapRow, tapRow, tapRow, clearRow, changeMenu, disturbPhone, disturbPhone];
 
     for (let round = 0; round < ROUND_COUNT; round += 1) {
       for (let step = 0; step < STEPS_PER_ROUND; step += 1) await pickOne(actions)(pickOne(phones));

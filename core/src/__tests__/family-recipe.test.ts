@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createRecipe, createSlot, dictionary } from '../../../test/support/fixtures';
+import { createKitchen } from '../../../test/support/weeks';
 import { findConflicts, resolveRestrictions } from '../diet';
 import {
   createEmptyDraft,
@@ -54,11 +55,7 @@ test.each([
 
 test('unknown lines with the same words make one line on the list', () => {
   const recipe = deriveFromLines('200 g de zamnè', '1 kg de Zamne');
-  const items = buildShoppingList(
-    [createSlot({ recipe_id: recipe.id })],
-    new Map([[recipe.id, recipe]]),
-    dictionary,
-  );
+  const items = buildShoppingList([createSlot(toRecipeCard(recipe))], createKitchen([recipe]));
   expect(items).toMatchObject([{ quantity: 1200, unit: 'g', category: 'other' }]);
 });
 

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { FIRST_WEEKEND_DAY } from '../calendar';
 import type { Random } from '../random';
-import { isSamePosition, type SlotPosition } from '../schemas/plan';
+import { isSamePosition, SLOT_POSITIONS, type SlotPosition } from '../schemas/plan';
 import { isFamilyRecipeId, type RecipeCard } from '../schemas/recipe';
 import type { Frequency } from '../schemas/recipe-facts';
 import type { Slot } from '../week/slot';
@@ -32,6 +32,8 @@ const NEW_INGREDIENT_WEIGHT = 0.6;
 const SAME_GROUP_WEIGHT = 0.75;
 /** A dish may not take the list past this many foods while another dish would not. */
 const MAX_FOOD_COUNT = 50;
+/** The room on the list that is kept for each meal still to be drawn. */
+const FOODS_PER_OPEN_SLOT = 0.6;
 /** With fewer lunches and dinners of their own, the household's countries borrow from their neighbours. */
 const MIN_OWN_MAIN_COUNT = 26;
 const MAX_WEEKDAY_BREAKFAST_MINUTES = 30;
@@ -139,10 +141,14 @@ const limitBreakfastRepeats: SlotRule<boolean> = (_position, planned) => {
   return ({ id }) => (counts[id] ?? 0) < MAX_BREAKFAST_REPEAT_COUNT;
 };
 
-const limitFoodCount: SlotRule<boolean> = (_position, planned) => {
-  const keys = new Set(planned.flatMap(({ card }) => card.ingredient_keys));
-  return (card) => countNewKeys(card, keys) <= Math.max(0, MAX_FOOD_COUNT - keys.size);
-};
+const limitFoodCount =
+  (tolerance: number): SlotRule<boolean> =>
+  (_position, planned) => {
+    const keys = new Set(planned.flatMap(({ card }) => card.ingredient_keys));
+    const reserve = FOODS_PER_OPEN_SLOT * (SLOT_POSITIONS.length - planned.length - 1);
+    const room = Math.max(0, MAX_FOOD_COUNT - keys.size - reserve);
+    return (card) => countNewKeys(card, keys) <= room + tolerance;
+  };
 
 const varyFoodGroups =
   ({ catalogue: { dictionary }, preferences }: MenuContext): SlotRule<number> =>
@@ -182,13 +188,16 @@ export const createHomeRules = (
   context: MenuContext,
   discoveryPositions: readonly SlotPosition[],
   isPot: (position: SlotPosition) => boolean,
-): { originFilters: SlotRule<boolean>[] } & Pick<MenuRules, 'softFilters' | 'weights'> => ({
+): { originFilters: SlotRule<boolean>[] } & Pick<
+  MenuRules,
+  'softFilters' | 'minorFilters' | 'weights'
+> => ({
   originFilters: selectOrigin(context, discoveryPositions),
   softFilters: [
     keepFeastsForWeekend,
     (position, planned) => (isPot(position) ? () => true : limitLongDishes(position, planned)),
     limitBreakfastRepeats,
-    limitFoodCount,
   ],
+  minorFilters: [3, 2, 1, 0].map(limitFoodCount),
   weights: [varyFoodGroups(context), shareIngredients, weighFridayDishes],
 });

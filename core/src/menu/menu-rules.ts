@@ -145,6 +145,7 @@ export const createMenuRules = (context: MenuContext, options: DrawOptions): Men
       ...listRequestedFilters(context, options),
       ...(home?.softFilters ?? [limitCountryPerDay]),
     ],
+    minorFilters: home?.minorFilters ?? [],
     weights: [
       () => (card: RecipeCard) => getHouseholdWeight(card, context),
       ...(home?.weights ?? []),

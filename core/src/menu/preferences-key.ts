@@ -21,6 +21,7 @@ export const getPreferencesKey = (
 ): string => {
   const { diet_flags, disliked, favourite_countries } = preferences;
   const answers = [householdSize, diet_flags, disliked, favourite_countries].map(sortIfList);
+  if (preferences.chilli_aside) answers.push(['chilli_aside']);
   const activeSettings = Object.entries(rhythmSchema.parse(preferences))
     .filter(
       ([name, value]) => !UNKEYED_SETTINGS.includes(name) && !isEqual(value, DEFAULT_RHYTHM[name]),

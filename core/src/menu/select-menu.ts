@@ -29,6 +29,8 @@ export interface MenuRules {
   canRepeat: (position: SlotPosition) => boolean;
   /** Applied in order; one that would leave no candidate is skipped. */
   softFilters: SlotRule<boolean>[];
+  /** Applied last, in the same way. These give way to the budget. */
+  minorFilters: SlotRule<boolean>[];
   /** Multiplied together. */
   weights: SlotRule<number>[];
 }
@@ -72,7 +74,7 @@ export const listOptions = (
     rules.canRepeat(position) ? [] : planned.map(({ card }) => getDishId(card)),
   );
   let pool = candidates.filter((card) => !usedIds.has(getDishId(card)));
-  for (const createFilter of rules.softFilters) {
+  for (const createFilter of [...rules.softFilters, ...rules.minorFilters]) {
     const narrowedPool = pool.filter(createFilter(position, planned));
     if (narrowedPool.length > 0) pool = narrowedPool;
   }

@@ -45,7 +45,9 @@ export const parseMoney = (text: string, country: string): number[] => {
     (!groupedWhole || ['TN', 'LY'].includes(country) || !findCurrency(country)) &&
       Number(digits.replace(',', '.')),
   ];
-  return readings.flatMap((amount) => (amount ? amount * (match[2] ? 1000 : 1) : []));
+  // In Zambia, "K" is the kwacha.
+  const isInThousands = match[2] && match[2].toUpperCase() !== findCurrency(country)?.sign;
+  return readings.flatMap((amount) => (amount ? amount * (isInThousands ? 1000 : 1) : []));
 };
 
 export const isPlausiblePrice = (price: number, expectedPrice: number): boolean =>

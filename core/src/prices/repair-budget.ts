@@ -19,14 +19,19 @@ import {
 } from '../week/slot';
 import { createPricer, type PlateValues, type Pricer } from './plate-values';
 
-const MIN_ENERGY_SHARE = 0.96;
+const MIN_ENERGY_SHARE = 0.93;
 /** A little over 50 g a day. */
 const MIN_PROTEIN_GRAMS: Record<Meal, number> = { breakfast: 10.5, lunch: 20, dinner: 20 };
 /** How much worse a missing percent of energy or protein is than a percent over the budget. */
 const SHORTFALL_WEIGHT = 20;
+/** While over the budget, cheap protein in one meal is a gain: it lets another meal be cheaper. */
+const PROTEIN_RESERVE = 0.06;
+const RESERVE_WEIGHT = 0.35;
 /** With a daily budget, a day's excess also counts, at this share of the week's. */
 const DAILY_EXCESS_WEIGHT = 0.5;
-const MAX_PASS_COUNT = 8;
+const MAX_PASS_COUNT = 10;
+/** After these, the list may grow if that meets the budget. */
+const STRICT_PASS_COUNT = 3;
 /** Bounds the work per slot, whatever the catalogue's size. */
 const MAX_OPTION_COUNT = 80;
 /** A swap may not save money with a plate this much smaller. */
@@ -130,11 +135,11 @@ const createPenalty = (
     const shortfall =
       Math.max(0, MIN_ENERGY_SHARE - kcal / usualKcal) + Math.max(0, 1 - protein / minProtein);
     // Relative to the cost, so that a budget far too small never outweighs the shortfall.
-    return (
+    const excess =
       (Math.max(0, cost - budget) + DAILY_EXCESS_WEIGHT * dailyExcess) /
-        Math.max(budget, usualCost) +
-      SHORTFALL_WEIGHT * shortfall
-    );
+      Math.max(budget, usualCost);
+    const missingReserve = excess > 0 ? Math.max(0, 1 + PROTEIN_RESERVE - protein / minProtein) : 0;
+    return excess + SHORTFALL_WEIGHT * shortfall + RESERVE_WEIGHT * missingReserve;
   };
 };
 
@@ -160,7 +165,7 @@ export const repairBudget = (
     usualKcal: estimateUsualEnergy(slots, scope, pricer, random),
   });
 
-  const improveSlot = (position: SlotPosition): boolean => {
+  const improveSlot = (position: SlotPosition, rules: MenuRules): boolean => {
     const slot = findSlot(slots, position);
     const penalty = getPenalty(totals);
     if (slot?.content.kind !== 'dish' || penalty === 0) return false;
@@ -170,7 +175,7 @@ export const repairBudget = (
     const isDrawn = scope.drawnPositions.some((other) => isSamePosition(other, slot));
     const options = isDrawn
       ? sampleWeighted(
-          listOptions(slot, scope.rules.listCandidates(slot), planned, scope.rules),
+          listOptions(slot, rules.listCandidates(slot), planned, rules),
           MAX_OPTION_COUNT,
           random,
         )
@@ -200,7 +205,9 @@ export const repairBudget = (
     const dearestFirst = sortBy(slots, (slot) => -getSlotValues(slot, pricer).cost).filter((slot) =>
       scope.replacedPositions.some((position) => isSamePosition(position, slot)),
     );
-    if (!dearestFirst.map(improveSlot).includes(true)) break;
+    const rules = pass < STRICT_PASS_COUNT ? scope.rules : { ...scope.rules, minorFilters: [] };
+    const isImproved = dearestFirst.map((slot) => improveSlot(slot, rules)).includes(true);
+    if (!isImproved && pass >= STRICT_PASS_COUNT) break;
   }
   return { ...week, slots };
 };

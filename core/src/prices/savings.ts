@@ -11,8 +11,8 @@ import { createPricer } from './plate-values';
 
 const MAX_STAND_IN_COUNT = 2;
 const MAX_DISH_COUNT = 3;
-/** Other dishes come from those that the household is most likely to want. */
-const LIKELY_DISH_COUNT = 25;
+/** Other dishes come from the cheaper ones that the household is most likely to want. */
+const LIKELY_DISH_COUNT = 12;
 const MIN_ENERGY_SHARE = 0.85;
 const MIN_SAVING_SHARE = 0.05;
 
@@ -48,19 +48,19 @@ export const listSlotSavings = (week: Week, slot: Slot, context: MenuContext): S
     }),
   );
 
-  const rules = createSwapRules(week, slot, context);
+  const rules = { ...createSwapRules(week, slot, context), minorFilters: [] };
   const planned = listPlannedDishes(week.slots.filter((other) => other !== slot));
   const dishes = sortBy(
     listOptions(slot, rules.listCandidates(slot), planned, rules),
     ({ weight }) => -weight,
   )
-    .slice(0, LIKELY_DISH_COUNT)
     .map(({ card }) => replaceDish(week, slot, card, context))
     .filter(
       (content) =>
-        pricer.canPrice(content.card) &&
+        pricer.canPrice(content.card) && getAmount(content) > 0 &&
         pricer.getPlateValues(content).kcal >= MIN_ENERGY_SHARE * current.kcal,
     )
+    .slice(0, LIKELY_DISH_COUNT)
     .map(
       (content): Saving => ({
         amount: getAmount(content),

@@ -29,10 +29,17 @@ const listBatches = (slots: readonly Slot[]): { card: RecipeCard; slot: Slot }[]
   );
 };
 
-/** The recipes' own times, end to end, and a little to reheat leftovers. A starch cooks meanwhile. */
+/** A starch cooks while its dish does. */
+const getOverlapMinutes = (card: RecipeCard, slot: Slot): number => {
+  const plate = getPlate(slot);
+  if (!plate || card !== plate.starch) return 0;
+  return plate.kind === 'dish' ? plate.card.total_minutes : REHEATING_MINUTES;
+};
+
+/** The recipes' own times, end to end, and a little to reheat leftovers. */
 export const sumCookingMinutes = (slots: readonly Slot[]): number =>
   sumBy(listBatches(slots), ({ card, slot }) =>
-    card === getPlate(slot)?.starch ? 0 : card.total_minutes,
+    Math.max(0, card.total_minutes - getOverlapMinutes(card, slot)),
   ) + sumBy(slots, ({ content }) => (content.kind === 'leftovers' ? REHEATING_MINUTES : 0));
 
 const listFreezerTasks = (slot: Slot, day: number): KitchenTask[] => {

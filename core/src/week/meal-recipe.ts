@@ -7,6 +7,9 @@ import { listCookedParts } from './cooked-meal';
 import { getCookedServings } from './pots';
 import { getPlate, type Plate, type Slot } from './slot';
 
+/** A finished dish can wait this long for its starch. A longer starch is started first. */
+const MAX_WAIT_MINUTES = 35;
+
 const lowerFirstLetter = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
 
 /** "Sauce graine, riz blanc" when the dish's own starch is replaced. */
@@ -35,6 +38,8 @@ export const composeMealRecipe = (
   const ownSteps = recipe.steps.filter(({ for_starch }) =>
     for_starch ? !plate.starch : plate.kind === 'dish',
   );
+  const sideSteps = side?.steps.map((step) => ({ ...step, for_starch: true })) ?? [];
+  const isSideLong = side && side.total_minutes > MAX_WAIT_MINUTES;
   return {
     ...recipe,
     title: getPlateTitle(plate),
@@ -46,7 +51,8 @@ export const composeMealRecipe = (
     ingredients: parts.flatMap(({ role, lines }) =>
       lines.map((line) => ({ ...line, for_starch: role === 'starch' })),
     ),
-    steps: [...ownSteps, ...(side?.steps.map((step) => ({ ...step, for_starch: true })) ?? [])],
+    total_minutes: Math.max(recipe.total_minutes, side?.total_minutes ?? 0),
+    steps: isSideLong ? [...sideSteps, ...ownSteps] : [...ownSteps, ...sideSteps],
   };
 };
 

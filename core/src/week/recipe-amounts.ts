@@ -1,5 +1,6 @@
 import type { LocalizedText, Unit } from '../schemas/common';
 import { type Recipe, UNKNOWN_INGREDIENT_KEY } from '../schemas/recipe';
+import type { StoredSlot } from '../schemas/slot';
 import type { ListedLine } from '../shopping/build-list';
 import type { RecipeAmounts } from './cooked-meal';
 
@@ -40,4 +41,15 @@ export const decodeAmounts = (text: string | undefined): RecipeAmounts<ListedLin
       for_frying: isFryingBath === 1,
     })),
   };
+};
+
+export const readSlotAmounts = (
+  slots: readonly StoredSlot[],
+): Map<string, RecipeAmounts<ListedLine>> => {
+  const recipesById = new Map<string, RecipeAmounts<ListedLine>>();
+  for (const [id, text] of slots.flatMap(({ amounts = {} }) => Object.entries(amounts))) {
+    const amounts = decodeAmounts(text);
+    if (amounts) recipesById.set(id, amounts);
+  }
+  return recipesById;
 };

@@ -1,22 +1,13 @@
 import { expect, test } from 'vitest';
-import {
-  createCard,
-  createRecipe,
-  createSlot,
-  dictionary,
-} from '../../../../test/support/fixtures';
+import { createCard, createRecipe, createSlot } from '../../../../test/support/fixtures';
+import { createKitchen } from '../../../../test/support/weeks';
+import { toRecipeCard } from '../../schemas/recipe';
 import { buildShoppingList, getListSignature } from '../build-list';
 
-const getQuantities = (recipeFiles, slotServings = 4) => {
+const getQuantities = (recipeFiles) => {
   const recipes = recipeFiles.map((fields, index) => createRecipe(fields, `dish-${index}`));
-  const slots = recipes.map(({ id }, day) =>
-    createSlot({ day, recipe_id: id, servings: slotServings }),
-  );
-  const items = buildShoppingList(
-    slots,
-    new Map(recipes.map((recipe) => [recipe.id, recipe])),
-    dictionary,
-  );
+  const slots = recipes.map((recipe, day) => createSlot(toRecipeCard(recipe), { day }));
+  const items = buildShoppingList(slots, createKitchen(recipes));
   return Object.fromEntries(items.map(({ id, quantity }) => [id, quantity]));
 };
 
@@ -39,14 +30,17 @@ test.each([
   expect(sumLines(...lines)).toEqual(expected);
 });
 
-test('the signature changes with servings, a revision and a retirement', () => {
-  const card = createCard();
-  const slot = createSlot({ recipe_id: card.id, card });
-  const signatures = [
-    getListSignature([slot], () => 1),
-    getListSignature([{ ...slot, servings: 5 }], () => 1),
-    getListSignature([slot], () => 2),
-    getListSignature([slot], () => undefined),
-  ];
-  expect(new Set(signatures).size).toBe(4);
+const SLOT = createSlot(createCard());
+const SETTINGS = ['normal', null];
+
+test.each([
+  ['servings', { ...SLOT, servings: 5 }, SETTINGS, 1],
+  ['the appetite', SLOT, ['large', null], 1],
+  ['the shopping country', SLOT, ['normal', 'SN'], 1],
+  ['a revision', SLOT, SETTINGS, 2],
+  ['a retirement', SLOT, SETTINGS, undefined],
+])('the signature changes with %s', (_cause, slot, settings, revision) => {
+  expect(getListSignature([slot], settings, () => revision)).not.toBe(
+    getListSignature([SLOT], SETTINGS, () => 1),
+  );
 });

@@ -1,10 +1,4 @@
-import {
-  decodeAmounts,
-  type Kitchen,
-  type ListedLine,
-  listRecipeIds,
-  type RecipeAmounts,
-} from '@calebasse/core';
+import { type Kitchen, type ListedLine, listRecipeIds, readSlotAmounts } from '@calebasse/core';
 import { useMemo } from 'react';
 import { useIsOffline } from '../../offline/connection';
 import { useDictionary } from '../use-catalogue';
@@ -25,21 +19,13 @@ export const useKitchen = (): {
   const dictionary = useDictionary();
   const appetite = plan?.appetite ?? 'normal';
 
-  const amountsById = useMemo(
-    () => new Map(storedSlots.flatMap(({ amounts = {} }) => Object.entries(amounts))),
-    [storedSlots],
-  );
+  const amountsById = useMemo(() => readSlotAmounts(storedSlots), [storedSlots]);
   const { recipes, missingCount, isLoading } = useStoredRecipes(
     listRecipeIds(slots).filter((id) => !amountsById.has(id) && !isRetired(id)),
   );
   const kitchen = useMemo(() => {
-    const recipesById = new Map<string, RecipeAmounts<ListedLine>>(
-      recipes.map((recipe) => [recipe.id, recipe]),
-    );
-    for (const [id, text] of amountsById) {
-      const amounts = decodeAmounts(text);
-      if (amounts && !isRetired(id)) recipesById.set(id, amounts);
-    }
+    const recipesById = new Map([...amountsById].filter(([id]) => !isRetired(id)));
+    for (const recipe of recipes) recipesById.set(recipe.id, recipe);
     return dictionary && { recipesById, appetite, dictionary };
   }, [amountsById, recipes, isRetired, appetite, dictionary]);
   // Offline, a list that lacks a dish and says so is better than none.
