@@ -31,5 +31,5 @@ steps:
   - fr: Ajoutez le reste de cette eau, le poisson fumé, les piments entiers et du sel. Laissez mijoter 20 min, jusqu’à ce que l’huile ressorte.
     en: Add the rest of that water, the smoked fish, whole chillies and salt. Simmer for 20 min, until the oil reappears.
   - fr: Pendant ce temps, délayez la farine de maïs dans son eau et tournez-la 18 min sur le feu. Moulez cette pâte et servez-la avec le goussi.
-    en: Meanwhile, mix the maize flour into its water and turn it over the heat for 18 min. Mould this dough and serve it with the goussi.
+    en: Meanwhile, mix the maize flour into its water and stir over the heat for 18 min. Shape it in a bowl and serve it with the goussi.
     for_starch: true

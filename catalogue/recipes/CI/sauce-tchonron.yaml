@@ -29,6 +29,6 @@ steps:
     en: Lift out the leaves and vegetables, pound them with the locust beans, Scotch bonnet and salt, then return them to the broth.
   - fr: Couvrez de poudre d’arachide et cuisez 25 min à feu doux, en ne remuant qu’à mi-cuisson, jusqu’à obtenir une sauce dense et grenue.
     en: Cover with the ground peanuts and cook on low for 25 min, stirring only from halfway, until dense and grainy.
-  - fr: Pendant ce temps, plongez le riz 15 min dans une casserole d’eau bouillante, égouttez et coiffez de tchonron.
-    en: Meanwhile, give the rice 15 min in a pan of boiling water, drain and top with the tchonron.
+  - fr: Pendant ce temps, plongez le riz 15 min dans une casserole d’eau bouillante salée, égouttez et coiffez de tchonron.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain and top with the tchonron.
     for_starch: true

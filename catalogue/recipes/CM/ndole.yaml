@@ -26,7 +26,7 @@ ingredients:
   - 3 tbsp ground_crayfish
   - 1 stock_cube
   - 6 tbsp vegetable_oil
-  - 5 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 6 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Couvrez le bœuf d’eau, ajoutez le cube et du sel, et laissez frémir 1 h, jusqu’à ce qu’il soit tendre.

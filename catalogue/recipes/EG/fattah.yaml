@@ -28,10 +28,10 @@ ingredients:
 steps:
   - fr: Couvrez l’agneau d’eau, écumez à l’ébullition, ajoutez l’oignon, la cardamome, le mastic et du sel, puis laissez frémir 1 h 30.
     en: Cover the lamb with water, skim at the boil, add the onion, cardamom, mastic and salt, then simmer for 1 h 30.
-  - fr: Pendant ce temps, nacrez le riz dans un quart du ghee, couvrez-le d’eau de 1 cm et étuvez-le 18 min. Dorez le pain pita 10 min à 190 °C avec un autre quart.
-    en: Meanwhile, gloss the rice in a quarter of the ghee, cover with water by 1 cm and steam for 18 min. Toast the pitta at 190 °C for 10 min with another quarter.
+  - fr: Pendant ce temps, nacrez le riz dans un quart du ghee, couvrez-le de 1 cm d’eau salée et étuvez-le 18 min. Dorez le pain pita 10 min à 190 °C avec un autre quart.
+    en: Meanwhile, stir the rice in a quarter of the ghee, cover with salted water by 1 cm and steam for 18 min. Toast the pitta at 190 °C for 10 min with another quarter.
   - fr: Colorez la viande égouttée 4 min dans le reste du ghee et retirez-la. Faites-y blondir l’ail, puis versez le vinaigre.
-    en: Brown the drained meat in the remaining ghee for 4 min and lift it out. Colour the garlic in the same pan, then add the vinegar.
+    en: Brown the drained meat in the remaining ghee for 4 min and lift it out. Fry the garlic in the same pan until pale gold, then add the vinegar.
   - fr: Versez la moitié de cet ail sur le pain avec assez de bouillon pour l’amollir. Cuisez l’autre 10 min avec les tomates.
     en: Pour half this garlic over the bread with enough broth to soften it. Cook the other half with the tomatoes for 10 min.
   - fr: Recouvrez le pain de riz, arrosez de sauce tomate et posez la viande au sommet.

@@ -7,7 +7,7 @@ type: main
 meals: [breakfast, lunch]
 servings: 4
 minutes: 40
-frequency: everyday
+frequency: regional
 keeps: 1
 same_as: gn-lafidi
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra green orange, toppings: [smoked_fish]}

@@ -24,11 +24,11 @@ ingredients:
   - salt
 steps:
   - fr: Passez l’oignon 3 min dans l’huile, puis les tomates et le cumin 3 min.
-    en: Give the onion 3 min in the oil, then the tomatoes and cumin 3 min.
+    en: Fry the onion in the oil for 3 min, then add the tomatoes and cumin and cook for 3 min.
   - fr: Ajoutez les pommes de terre, la carotte, les petits pois, l’eau et du sel.
     en: Add the potatoes, carrot, peas, water and salt.
   - fr: Faites bouillir 16 min à couvert, jusqu’à ce que les dés commencent à fondre.
-    en: Boil, covered, for 16 min, until the dice start to melt.
+    en: Boil, covered, for 16 min, until the potatoes start to break up.
   - fr: Pendant ce temps, tiédissez les chapatis à la poêle.
     en: Meanwhile, warm the chapatis through in a pan.
     for_starch: true

@@ -15,7 +15,7 @@ starch: {side: mw-nsima, dish: {fr: Tripes à la tomate, en: Tripe in tomato gra
 art: {vessel: clay, plating: beside, base: ball, sauce: chunky rust, toppings: [meat beige, onion]}
 ingredients:
   - 750 g tripe | nettoyées | cleaned
-  - 1.2 l water
+  - 1.2 l water | pour les tripes | for the tripe
   - 2 tbsp vegetable_oil
   - 2 onion | en anneaux | in rings
   - 4 tomato | hachées | chopped
@@ -30,6 +30,6 @@ steps:
     en: When it starts to sizzle, add the oil and onions and fry for 8 min.
   - fr: Ajoutez les tomates et le piment, et laissez-les fondre 15 min en décollant les sucs.
     en: Add the tomatoes and chilli, and let them melt for 15 min, loosening the crust.
-  - fr: Pendant ce temps, donnez 10 min d’ébullition à l’eau blanchie d’un peu de farine de maïs, puis montez le nsima avec le reste.
-    en: Meanwhile, whiten the water with a little maize flour and give it 10 min at the boil, then build up the nsima with the rest.
+  - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau du nsima, faites bouillir 10 min, puis battez-y le reste 8 min.
+    en: Meanwhile, mix a third of the maize flour into the water for the nsima, boil for 10 min, then beat in the rest for 8 min.
     for_starch: true

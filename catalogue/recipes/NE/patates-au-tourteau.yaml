@@ -1,4 +1,4 @@
-title: {fr: Patates douces au tourteau d’arachide, en: Sweet potatoes with peanut cake}
+title: {fr: Patates douces au tourteau d’arachide, en: Sweet potatoes with kuli-kuli}
 aliases: [dankali]
 summary:
   fr: Des patates bouillies, roulées dans le kuli-kuli pilé et l’huile à l’oignon, un dîner simple d’après la récolte.

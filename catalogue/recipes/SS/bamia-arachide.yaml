@@ -28,6 +28,6 @@ steps:
     en: In a bowl, thin the peanut butter with a ladle of this liquid, then pour it into the pot.
   - fr: Salez et laissez mijoter 15 min en raclant le fond, jusqu’à ce que la sauce soit beige et filante.
     en: Season and simmer for 15 min, scraping the bottom, until the sauce is beige and stretchy.
-  - fr: Pendant ce temps, faites épaissir la farine de maïs 12 min dans le double de son volume d’eau bouillante, en tournant fort. Trempez-en des bouchées dans la sauce.
-    en: Meanwhile, stiffen the maize flour in double its volume of boiling water for 12 min, stirring hard. Dip pieces of it in the sauce.
+  - fr: Pendant ce temps, faites épaissir la farine de maïs 12 min dans le double de son volume d’eau bouillante, en tournant fort. Trempez des bouchées de cette assida dans la sauce.
+    en: Meanwhile, stir the maize flour into twice its volume of boiling water for 12 min, until stiff. Dip pieces of this asida in the sauce.
     for_starch: true

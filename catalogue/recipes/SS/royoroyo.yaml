@@ -23,8 +23,8 @@ ingredients:
 steps:
   - fr: Grillez les pois d’Angole 10 min dans une marmite sèche, concassez-les et rincez-les pour éliminer les peaux.
     en: Roast the pigeon peas in a dry pot for 10 min, crack them and rinse away the skins.
-  - fr: Ajoutez l’eau et le bicarbonate, faites bouillir fort 10 min, puis laissez cuire 1 h 30, jusqu’à ce qu’ils s’écrasent.
-    en: Add the water and bicarbonate, boil hard for 10 min, then cook for 1 h 30, until they crush easily.
+  - fr: Ajoutez l’eau et le bicarbonate, faites bouillir fort 10 min, puis laissez cuire 1 h 30 à feu doux, à demi couvert, en rajoutant de l’eau au besoin, jusqu’à ce qu’ils s’écrasent.
+    en: Add the water and bicarbonate, boil hard for 10 min, then simmer, half covered, for 1 h 30, adding water as needed, until they crush easily.
   - fr: Battez-y la pâte d’arachide, le tahini et du sel, et gardez 15 min à tout petit feu.
     en: Beat in the peanut butter, tahini and salt, and keep on the lowest heat for 15 min.
   - fr: Pendant ce temps, préparez l’assida en remuant la farine de sorgho 15 min dans deux volumes d’eau bouillante. Servez ensemble.

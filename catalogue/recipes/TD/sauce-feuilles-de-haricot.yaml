@@ -30,5 +30,5 @@ steps:
   - fr: Laissez mijoter 22 min en remuant, jusqu’à ce que la sauce tienne sur les doigts.
     en: Simmer for 22 min, stirring, until the sauce is thick enough to pick up.
   - fr: Pendant ce temps, tournez la farine de sorgho 15 min dans son eau bouillante et renversez la boule au milieu du plat.
-    en: Meanwhile, turn the sorghum flour in its boiling water for 15 min and upturn the boule in the middle of the dish.
+    en: Meanwhile, stir the sorghum flour into its boiling water for 15 min, until stiff, and turn the boule out into the middle of the dish.
     for_starch: true

@@ -26,5 +26,5 @@ steps:
     en: Meanwhile, mix a third of the maize flour into the water and boil for 12 min, stirring. Beat in the rest over 8 min and keep this nshima covered.
   - fr: Badigeonnez les poissons de la moitié de l’huile et grillez-les 9 min côté peau, puis 5 min côté chair, jusqu’à ce qu’elle soit opaque.
     en: Brush the fish with half the oil and grill for 9 min skin side down, then 5 min on the flesh, until opaque.
-  - fr: Faites sauter le chou kale et la tomate 5 min dans le reste de l’huile et servez le tout ensemble.
-    en: Toss the kale and tomato in the remaining oil for 5 min and serve everything together.
+  - fr: Faites sauter le chou kale et la tomate 5 min dans le reste de l’huile, avec du sel, et servez-les avec le poisson.
+    en: Toss the kale and tomato in the remaining oil with salt for 5 min and serve with the fish.
