@@ -10,6 +10,7 @@ minutes: 70
 frequency: regional
 keeps: 2
 freezes: true
+same_as: cd-fumbwa
 starch: {side: ao-funge, dish: {fr: Fúmbua, en: Fúmbua}, alternatives: [cm-baton-de-manioc, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: mash grey, sauce: leafy khaki orange, toppings: [smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 1
+same_as: ng-dan-wake
 art: {vessel: enamel, plating: pile, toppings: [fritter khaki, onion caramel, tomato], finish: spice}
 ingredients:
   - 220 g cowpea_flour

@@ -10,6 +10,7 @@ minutes: 50
 frequency: everyday
 keeps: 3
 freezes: true
+same_as: ng-miyan-zogale
 starch: {side: ne-touwo-de-sorgho, dish: {fr: Sauce moringa, en: Moringa sauce}, alternatives: [ne-touwo-de-mil, ne-touwo-de-mais, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball brown, sauce: leafy green}
 ingredients:

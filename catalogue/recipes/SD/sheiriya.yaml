@@ -10,6 +10,7 @@ minutes: 20
 frequency: everyday
 keeps: 1
 goes_with: [sd-shai-laban]
+same_as: tz-tambi
 art: {vessel: enamel, plating: crown, base: noodles caramel, toppings: [raisin, coconut]}
 ingredients:
   - 200 g vermicelli

@@ -10,6 +10,7 @@ minutes: 20
 frequency: sometimes
 keeps: 0
 goes_with: [sd-shai-laban]
+same_as: ug-rolex
 art: {vessel: board, plating: pile, toppings: [roll gold, tomato, onion]}
 ingredients:
   - 6 egg
