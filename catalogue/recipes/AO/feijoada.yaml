@@ -32,6 +32,6 @@ steps:
     en: Add the onion, tomatoes, carrots and water, and cook for 22 min.
   - fr: Ajoutez le chou en carrés et les haricots égouttés, salez et laissez mijoter 22 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the cabbage in squares and the drained beans, season and simmer for 22 min, until the chicken juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et apportez les deux marmites à table.
-    en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of water, and bring both pots to the table.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée, et apportez les deux marmites à table.
+    en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of salted water, and bring both pots to the table.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Grind the peanuts with the measured water to a white liquid.
   - fr: Faites revenir l’oignon et l’ail hachés avec le laurier 5 min dans l’huile. Ajoutez les feuilles, les arachides et du sel, et laissez épaissir 28 min.
     en: Fry the chopped onion and garlic with the bay leaf for 5 min in the oil. Add the leaves, peanuts and salt, and thicken for 28 min.
-  - fr: Pendant ce temps, cuisez le riz 14 min dans une grande casserole d’eau bouillante. Égouttez-le et servez-le avec la kizaca.
-    en: Meanwhile, cook the rice for 14 min in a large pan of boiling water. Drain and serve with the kizaca.
+  - fr: Pendant ce temps, cuisez le riz 14 min dans une grande casserole d’eau bouillante salée. Égouttez-le et servez-le avec la kizaca.
+    en: Meanwhile, cook the rice for 14 min in a large pan of boiling salted water. Drain and serve with the kizaca.
     for_starch: true

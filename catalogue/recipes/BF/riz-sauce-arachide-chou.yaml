@@ -26,8 +26,8 @@ steps:
     en: Whisk the peanut paste and tomato purée into the water. Add the onion and locust beans and boil for 15 min, until the foam subsides.
   - fr: Plongez-y le chou et les aubergines incisées en croix. Salez et cuisez 25 min à feu doux.
     en: Lower in the cabbage and the aubergines, each cut with a cross. Season and cook on low for 25 min.
-  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau, puis cuisez-le 18 min à couvert, à feu doux.
-    en: Meanwhile, bring the rice to the boil in one and a half times its volume of water, then cook it, covered, for 18 min on low.
+  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau salée, puis cuisez-le 18 min à couvert, à feu doux.
+    en: Meanwhile, bring the rice to the boil in one and a half times its volume of salted water, then cook it, covered, for 18 min on low.
     for_starch: true
   - fr: Donnez à chacun du chou et une aubergine, puis la sauce.
     en: Give everyone some cabbage and an aubergine, then the sauce.

@@ -31,6 +31,6 @@ steps:
     en: Deglaze the pan with the water, add the celery and salt and cook, covered, for 30 min.
   - fr: Ajoutez carottes, chou et courgette en gros morceaux et laissez-les fondre 22 min.
     en: Add the carrots, cabbage and courgette in big pieces and let them soften for 22 min.
-  - fr: Pendant ce temps, cuisez le riz 15 min dans l’eau bouillante. Égouttez-le et servez la sauce dans un plat séparé.
-    en: Meanwhile, drop the rice into boiling water for 15 min. Drain it and serve the sauce in a separate dish.
+  - fr: Pendant ce temps, cuisez le riz 15 min dans l’eau bouillante salée. Égouttez-le et servez la sauce dans un plat séparé.
+    en: Meanwhile, drop the rice into boiling salted water for 15 min. Drain it and serve the sauce in a separate dish.
     for_starch: true

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Ébouillantez l’amarante 3 min, pressez-la en boule et tranchez-la.
     en: Blanch the amaranth for 3 min, squeeze it into a ball and slice it.
-  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau, puis laissez-le cuire 18 min à feu doux, à couvert.
-    en: Meanwhile, bring the rice to the boil in one and a half times its volume of water, then cook it for 18 min on low, lid on.
+  - fr: Pendant ce temps, portez le riz à ébullition dans une fois et demie son volume d’eau salée, puis laissez-le cuire 18 min à feu doux, à couvert.
+    en: Meanwhile, bring the rice to the boil in one and a half times its volume of salted water, then cook it for 18 min on low, lid on.
     for_starch: true
   - fr: Faites revenir les oignons, les tomates, le piment et le soumbala pilé 8 min dans l’huile.
     en: Fry the onions, tomatoes, chilli and pounded locust beans in the oil for 8 min.

@@ -25,8 +25,8 @@ steps:
     en: Stem and quarter the aubergines and fry them for 6 min in the oil with the leek and tomatoes.
   - fr: Ajoutez la poudre d’arachide battue avec l’eau, salez et cuisez 20 min à feu doux.
     en: Add the ground peanuts whisked with the water, season and cook for 20 min over low heat.
-  - fr: Pendant ce temps, faites cuire le riz 18 min dans une casserole fermée, avec le double de son volume d’eau.
-    en: Meanwhile, cook the rice for 18 min in a closed pan with double its volume of water.
+  - fr: Pendant ce temps, faites cuire le riz 18 min dans une casserole fermée, avec le double de son volume d’eau salée.
+    en: Meanwhile, cook the rice for 18 min in a closed pan with double its volume of salted water.
     for_starch: true
   - fr: Servez dès que les aubergines sont translucides et la sauce nappante.
     en: Serve as soon as the aubergines are translucent and the sauce coats them.

@@ -31,8 +31,8 @@ steps:
     en: Boil these leaves in the water for 55 min, never covering the pot.
   - fr: Ajoutez les petits poissons séchés, étêtés et lavés, l’huile de palme et du sel. Laissez mijoter 20 min.
     en: Add the small dried fish, headed and washed, with the palm oil and salt. Simmer for 20 min.
-  - fr: Pendant ce temps, mettez le riz dans deux fois son volume d’eau bouillante et gardez-le 18 min couvert, sur une petite flamme.
-    en: Meanwhile, put the rice into twice its volume of boiling water and keep it covered over a small flame for 18 min.
+  - fr: Pendant ce temps, mettez le riz dans deux fois son volume d’eau bouillante salée et gardez-le 18 min couvert, sur une petite flamme.
+    en: Meanwhile, put the rice into twice its volume of boiling salted water and keep it covered over a small flame for 18 min.
     for_starch: true
   - fr: Liez l’isombe avec la poudre d’arachide et remuez 15 min à feu doux, jusqu’à ce qu’il ne rende plus d’eau.
     en: Bind the isombe with the ground peanuts and stir on low heat for 15 min, until no water seeps from it.

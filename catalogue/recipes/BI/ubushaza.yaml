@@ -29,6 +29,6 @@ steps:
     en: In a casserole, lightly brown the onions and garlic in the oil for 6 min, then fry the tomato purée for 2 min.
   - fr: Renversez-y les légumes avec leur eau et laissez réduire 15 min, jusqu’à ce que l’huile rougisse en surface.
     en: Empty in the vegetables with their water and reduce for 15 min, until the oil shows red on top.
-  - fr: Pendant ce temps, couvrez le riz lavé du double de son volume d’eau et cuisez-le 17 min à feu doux, sous un couvercle lesté.
-    en: Meanwhile, cover the washed rice with double its volume of water and cook gently for 17 min under a weighted lid.
+  - fr: Pendant ce temps, couvrez le riz lavé du double de son volume d’eau salée et cuisez-le 17 min à feu doux, sous un couvercle lesté.
+    en: Meanwhile, cover the washed rice with double its volume of salted water and cook gently for 17 min under a weighted lid.
     for_starch: true

@@ -28,6 +28,6 @@ steps:
     en: Dry the cubes, brown them in the oil for 7 min and take them out.
   - fr: Faites fondre les oignons, les tomates et le piment 15 min dans la même poêle, avec un peu du jus, en remettant le tofu à mi-cuisson.
     en: Cook down the onions, tomatoes and chilli powder in the same pan for 15 min with a little of the liquid, returning the tofu halfway.
-  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau frémissante et servez-le égoutté sous la friture.
-    en: Meanwhile, simmer the rice in water for 15 min and serve it drained under the sauce.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau frémissante salée et servez-le égoutté sous la friture.
+    en: Meanwhile, simmer the rice in salted water for 15 min and serve it drained under the sauce.
     for_starch: true

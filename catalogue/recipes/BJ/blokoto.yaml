@@ -31,6 +31,6 @@ steps:
     en: Grind the tomatoes, onions, ginger, aniseed and remaining garlic and fry them in the oil for 10 min.
   - fr: Ajoutez la viande, du bouillon à hauteur et les piments. Salez et laissez réduire 25 min, jusqu’à ce que la sauce colle aux lèvres.
     en: Add the meat, broth to cover and the chillies. Season and reduce for 25 min, until the sauce sticks to the lips.
-  - fr: Pendant ce temps, préparez le riz blanc, 16 min à couvert et à feu doux dans une fois et demie son volume d’eau. Servez-le sous la sauce.
-    en: Meanwhile, make the white rice, 16 min under a lid over low heat in one and a half times its volume of water. Serve it under the sauce.
+  - fr: Pendant ce temps, préparez le riz blanc, 16 min à couvert et à feu doux dans une fois et demie son volume d’eau salée. Servez-le sous la sauce.
+    en: Meanwhile, make the white rice, 16 min under a lid over low heat in one and a half times its volume of salted water. Serve it under the sauce.
     for_starch: true

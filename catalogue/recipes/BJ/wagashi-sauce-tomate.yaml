@@ -26,8 +26,8 @@ steps:
     en: Boil the wagashi for 4 min to take off the excess red dye, dry it and cut into cubes. Brown them in the oil for 5 min and remove.
   - fr: Versez dans la poêle les tomates, l’oignon, l’ail et le gingembre mixés et faites réduire 10 min à feu vif.
     en: Pour the blended tomatoes, onion, garlic and ginger into the pan and reduce over high heat for 10 min.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et tenez-le couvert, pour le servir sous la sauce.
-    en: Meanwhile, boil the rice for 15 min, drain it and keep it covered, to serve under the sauce.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et tenez-le couvert, pour le servir sous la sauce.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain it and keep it covered, to serve under the sauce.
     for_starch: true
   - fr: Salez la sauce, ajoutez le wagashi et le piment entier et laissez-les 5 min s’en imbiber.
     en: Season the sauce, add the wagashi and whole chilli and let them steep in it for 5 min.

@@ -26,8 +26,8 @@ steps:
     en: Dice the aubergine small and fry it for 8 min in the palm oil with the chopped green pepper, spring onions and garlic.
   - fr: Ajoutez l’amarante lavée et hachée, salez, couvrez et laissez étuver 15 min.
     en: Add the washed, chopped amaranth, season, cover and stew for 15 min.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min dans beaucoup d’eau, égouttez-le et laissez-le sécher sous un couvercle jusqu’au moment de servir.
-    en: Meanwhile, boil the rice for 12 min in plenty of water, drain and let it dry under a lid until you serve.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min dans beaucoup d’eau salée, égouttez-le et laissez-le sécher sous un couvercle jusqu’au moment de servir.
+    en: Meanwhile, boil the rice for 12 min in plenty of salted water, drain and let it dry under a lid until you serve.
     for_starch: true
   - fr: Remuez vivement les légumes pour que l’aubergine se défasse et lie les feuilles.
     en: Stir the vegetables briskly so that the aubergine breaks up and binds the leaves.

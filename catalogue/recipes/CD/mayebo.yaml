@@ -29,6 +29,6 @@ steps:
     en: Boil them for 15 min, drain and cut up the largest.
   - fr: Rissolez-les 7 min dans l’huile de palme avec les oignons, le poivron et l’ail. Ajoutez les tomates écrasées, la muscade, du sel et de l’eau à mi-hauteur, et laissez mijoter 22 min.
     en: Fry them for 7 min in the palm oil with the onions, green pepper and garlic. Add the crushed tomatoes, nutmeg, salt and water to halfway, and simmer for 22 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux et à couvert, dans deux fois son volume d’eau. Nappez-le des champignons.
-    en: Meanwhile, cook the rice for 18 min, covered and over low heat, in twice its volume of water. Spoon the mushrooms over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux et à couvert, dans deux fois son volume d’eau salée. Nappez-le des champignons.
+    en: Meanwhile, cook the rice for 18 min, covered and over low heat, in twice its volume of salted water. Spoon the mushrooms over it.
     for_starch: true

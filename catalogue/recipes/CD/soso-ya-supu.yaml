@@ -31,6 +31,6 @@ steps:
     en: Dry the pieces, brown them in the oil for 10 min and take them out.
   - fr: Faites frire l’oignon haché, le concentré de tomate et la muscade 5 min, puis versez le bouillon. Remettez le poulet et cuisez 20 min.
     en: Fry the chopped onion, tomato purée and nutmeg for 5 min, then pour in the broth. Return the chicken and cook for 20 min.
-  - fr: Pendant ce temps, laissez le riz absorber deux fois son volume d’eau, 18 min environ. Arrosez-le généreusement de sauce.
-    en: Meanwhile, let the rice absorb twice its volume of water, about 18 min. Ladle plenty of sauce over it.
+  - fr: Pendant ce temps, laissez le riz absorber deux fois son volume d’eau salée, 18 min environ. Arrosez-le généreusement de sauce.
+    en: Meanwhile, let the rice absorb twice its volume of salted water, about 18 min. Ladle plenty of sauce over it.
     for_starch: true

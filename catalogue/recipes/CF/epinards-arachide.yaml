@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites revenir l’oignon, le poivron, le piment et les tomates 7 min dans l’huile, puis laissez-y tomber les épinards hachés 4 min.
     en: Fry the onion, green pepper, chilli and tomatoes in the oil for 7 min, then wilt in the chopped spinach for 4 min.
-  - fr: Pendant ce temps, rincez le riz et laissez-le cuire 18 min à petit feu et à couvert, dans deux fois son volume d’eau.
-    en: Meanwhile, rinse the rice and let it cook for 18 min over a low flame, covered, in twice its volume of water.
+  - fr: Pendant ce temps, rincez le riz et laissez-le cuire 18 min à petit feu et à couvert, dans deux fois son volume d’eau salée.
+    en: Meanwhile, rinse the rice and let it cook for 18 min over a low flame, covered, in twice its volume of salted water.
     for_starch: true
   - fr: Délayez la pâte d’arachide dans le jus rendu par les feuilles, salez et remuez 7 min, jusqu’à ce que la sauce soit onctueuse.
     en: Dissolve the peanut butter in the liquid from the leaves, season and stir for 7 min, until the sauce is smooth and thick.

@@ -26,6 +26,7 @@ ingredients:
   - 500 ml water
   - 420 g rice for_starch
   - 1.5 tsp salt
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Pétrissez le bœuf haché avec l’égousi, l’ail, le persil, la moitié des oignons hachés, les deux tiers du sel et un peu de l’eau. Façonnez de grosses boulettes et réservez-les 20 min au frais.
     en: Knead the minced beef with the egusi, garlic, parsley, half the chopped onions, two thirds of the salt and a little of the water. Shape large balls and chill for 20 min.
@@ -33,6 +34,6 @@ steps:
     en: Fry the remaining onions, the tomatoes and chilli in the palm oil for 8 min, then add the rest of the water and salt.
   - fr: Déposez les boulettes dans la sauce frémissante, couvrez et laissez-les gonfler 35 min, en les retournant à mi-cuisson.
     en: Lower the meatballs into the simmering sauce, cover and let them swell for 35 min, turning them halfway.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, puis dressez-le autour des kandas.
-    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, then spoon it around the kanda.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée, puis dressez-le autour des kandas.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water, then spoon it around the kanda.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Add the flaked smoked fish, palm oil and salt, and cook for 30 min.
   - fr: Déposez la pâte d’arachide au centre, laissez-la fondre et mélangez. Comptez encore 25 min à feu doux en grattant le fond.
     en: Drop the peanut butter in the middle, let it melt and stir. Allow another 25 min over low heat, scraping the base.
-  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le nature à côté des feuilles.
-    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it plain beside the leaves.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau salée, et servez-le nature à côté des feuilles.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water, and serve it plain beside the leaves.
     for_starch: true

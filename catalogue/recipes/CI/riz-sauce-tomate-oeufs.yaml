@@ -25,8 +25,8 @@ steps:
     en: Blend the tomatoes and onions. Pour into the hot oil with the tomato purée, bay leaf, whole Scotch bonnet and salt; cook half covered for 20 min.
   - fr: Pendant ce temps, faites durcir les œufs 10 min à l’eau bouillante.
     en: Meanwhile, hard-boil the eggs in a pan of water for 10 min.
-  - fr: Pendant ce temps, faites aussi bouillir le riz 15 min et égouttez-le, pour le servir sous la sauce.
-    en: Meanwhile, also boil the rice for 15 min and drain it, to serve under the sauce.
+  - fr: Pendant ce temps, faites aussi bouillir le riz 15 min à l’eau salée et égouttez-le, pour le servir sous la sauce.
+    en: Meanwhile, also boil the rice in salted water for 15 min and drain it, to serve under the sauce.
     for_starch: true
   - fr: Écalez les œufs, incisez le blanc et roulez-les 3 min dans la sauce pour qu’ils s’en imprègnent.
     en: Shell the eggs, score the whites and roll them in the sauce for 3 min to take up its flavour.

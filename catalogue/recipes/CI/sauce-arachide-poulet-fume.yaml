@@ -30,6 +30,6 @@ steps:
     en: Lift out the vegetables and blend them with the peanut paste, tomato purée and a little broth.
   - fr: Reversez dans la marmite avec la poudre de crevettes et le piment entier. Laissez mijoter 40 min à feu doux en raclant le fond, jusqu’à ce que le gras perle. Salez.
     en: Return to the pot with the ground crayfish and whole Scotch bonnet. Simmer on low for 40 min, scraping the base, until fat beads on top. Season.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, à feu doux ; servez-le largement nappé de sauce.
-    en: Meanwhile, cook the rice, covered, in one and a half times its volume of water for 18 min on low; serve with plenty of sauce.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau salée, à feu doux ; servez-le largement nappé de sauce.
+    en: Meanwhile, cook the rice, covered, in one and a half times its volume of salted water for 18 min on low; serve with plenty of sauce.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Lift out those vegetables and blend them with the dry-toasted njangsa. Strain into the pot to hold back skins and seeds.
   - fr: Salez, ajoutez le piment entier et laissez épaissir 45 min à feu doux, jusqu’à ce que la viande soit tendre.
     en: Season, add the whole Scotch bonnet and let it thicken on low for 45 min, until the meat is tender.
-  - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau, 18 min à couvert et à feu doux. Servez-le avec la sauce.
-    en: Meanwhile, wash the rice and let it absorb one and a half times its volume of water, 18 min under a lid on low heat. Serve it with the sauce.
+  - fr: Pendant ce temps, lavez le riz et laissez-le absorber une fois et demie son volume d’eau salée, 18 min à couvert et à feu doux. Servez-le avec la sauce.
+    en: Meanwhile, wash the rice and let it absorb one and a half times its volume of salted water, 18 min under a lid on low heat. Serve it with the sauce.
     for_starch: true

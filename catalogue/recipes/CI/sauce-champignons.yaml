@@ -28,6 +28,6 @@ steps:
     en: Pull the mushrooms into strips and fry them in the palm oil over high heat for 6 min.
   - fr: Couvrez-les du coulis, ajoutez les gombos entiers et du sel, et laissez frémir 18 min.
     en: Cover them with the blended vegetables, add the whole okra and salt, and simmer for 18 min.
-  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau, égouttez-le et creusez-y un puits pour les champignons.
-    en: Meanwhile, boil the rice for 15 min, drain it and hollow out a well for the mushrooms.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau salée, égouttez-le et creusez-y un puits pour les champignons.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain it and hollow out a well for the mushrooms.
     for_starch: true

@@ -30,6 +30,6 @@ steps:
     en: "Blend the vegetables with the dry-toasted njangsa and sieve them back into the pot: the sauce should stay thin. Season and boil for 10 min."
   - fr: Glissez-y le mâchoiron et le piment entier, puis laissez frémir 15 min sans remuer.
     en: Slip in the catfish and whole Scotch bonnet, then simmer for 15 min without stirring.
-  - fr: Pendant ce temps, faites cuire le riz 15 min à l’eau bouillante. Égouttez-le et servez-le en assiettes creuses avec le poisson et son bouillon.
-    en: Meanwhile, boil the rice for 15 min. Drain and serve in deep plates with the fish and its broth.
+  - fr: Pendant ce temps, faites cuire le riz 15 min à l’eau bouillante salée. Égouttez-le et servez-le en assiettes creuses avec le poisson et son bouillon.
+    en: Meanwhile, boil the rice in salted water for 15 min. Drain and serve in deep plates with the fish and its broth.
     for_starch: true

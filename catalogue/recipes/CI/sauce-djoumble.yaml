@@ -32,6 +32,6 @@ steps:
     en: Mash the vegetables and stir them back in with the ground crayfish. Taste before adding salt.
   - fr: Versez le gombo séché en pluie en fouettant. Laissez épaissir 18 min à petit feu, sans couvrir, car la sauce déborde vite.
     en: Whisk in the dried okra in a thin stream. Let it thicken on low for 18 min, uncovered, as it boils over easily.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans une fois et demie son volume d’eau, puis nappez-le de djoumblé.
-    en: Meanwhile, cook the rice, covered, for 18 min on low in one and a half times its volume of water, then spoon the djoumblé over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans une fois et demie son volume d’eau salée, puis nappez-le de djoumblé.
+    en: Meanwhile, cook the rice, covered, for 18 min on low in one and a half times its volume of salted water, then spoon the djoumblé over it.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Add the palm nut pulp, aubergines and smoked catfish, then the onion pounded with the chillies.
   - fr: Salez et laissez mijoter 45 min en remuant de temps en temps, jusqu’à ce que les aubergines aient disparu dans la sauce. Ajoutez de l’eau si elle attache.
     en: Season and simmer for 45 min, stirring now and then, until the aubergines have vanished into the sauce. Add water if it sticks.
-  - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux dans le double de son volume d’eau et servez-le dans un plat commun, les feuilles au centre.
-    en: Meanwhile, cook the rice, covered, on low for 20 min in double its volume of water and serve in a shared dish with the leaves in the middle.
+  - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux dans le double de son volume d’eau salée et servez-le dans un plat commun, les feuilles au centre.
+    en: Meanwhile, cook the rice, covered, on low for 20 min in double its volume of salted water and serve in a shared dish with the leaves in the middle.
     for_starch: true

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites fondre l’oignon, les tomates et le soumbala 5 min dans l’huile de palme.
     en: Soften the onion, tomatoes and locust beans in the palm oil for 5 min.
-  - fr: Pendant ce temps, cuisez le riz 20 min à feu doux et à couvert, dans une fois et demie son volume d’eau, pour le servir sous les feuilles.
-    en: Meanwhile, cook the rice for 20 min on low under a lid, in one and a half times its volume of water, to serve beneath the leaves.
+  - fr: Pendant ce temps, cuisez le riz 20 min à feu doux et à couvert, dans une fois et demie son volume d’eau salée, pour le servir sous les feuilles.
+    en: Meanwhile, cook the rice for 20 min on low under a lid, in one and a half times its volume of salted water, to serve beneath the leaves.
     for_starch: true
   - fr: Ajoutez les feuilles de patate par poignées, puis le poisson fumé et le piment entier.
     en: Add the sweet potato leaves by the handful, then the smoked fish and whole Scotch bonnet.

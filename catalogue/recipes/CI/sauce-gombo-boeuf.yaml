@@ -28,8 +28,8 @@ steps:
     en: Fry the beef in the palm oil for 6 min, then add the onion, tomatoes and fermented fish.
   - fr: Versez l’eau, salez peu et laissez cuire 55 min à couvert avec le piment entier.
     en: Pour in the water, salt lightly and cook, covered, for 55 min with the whole Scotch bonnet.
-  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau bouillante. Égouttez-le et gardez-le au chaud pour le napper de sauce.
-    en: Meanwhile, cook the rice in boiling water for 15 min. Drain it and keep it hot, ready for the sauce.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau bouillante salée. Égouttez-le et gardez-le au chaud pour le napper de sauce.
+    en: Meanwhile, cook the rice in boiling salted water for 15 min. Drain it and keep it hot, ready for the sauce.
     for_starch: true
   - fr: Râpez les gombos à la grosse grille, battez-les dans le bouillon et cuisez 8 min à découvert, jusqu’à ce que leurs graines rosissent.
     en: Grate the okra coarsely, beat it into the broth and cook uncovered for 8 min, until its seeds turn pinkish.

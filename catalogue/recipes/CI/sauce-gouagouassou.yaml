@@ -34,6 +34,6 @@ steps:
     en: Take out the vegetables. Purée them finely, except the okra, which you crush roughly on its own.
   - fr: Remettez les deux purées dans la marmite avec le poisson fumé et laissez mijoter 20 min à découvert.
     en: Return both purées to the pot with the smoked fish and simmer uncovered for 20 min.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min à grande eau, égouttez-le bien et servez-le avec la sauce.
-    en: Meanwhile, boil the rice in plenty of water for 15 min, drain it well and serve it with the sauce.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à grande eau salée, égouttez-le bien et servez-le avec la sauce.
+    en: Meanwhile, boil the rice in plenty of salted water for 15 min, drain it well and serve it with the sauce.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Work the ogbono into the lukewarm palm oil until no lumps are left.
   - fr: Fouettez cette pâte dans le bouillon et ajoutez le silure fumé. Cuisez 20 min sans couvercle, jusqu’à ce que la sauce tire de longs fils. Salez.
     en: Whisk this paste into the broth and add the smoked catfish. Cook for 20 min without a lid, until the sauce draws long threads. Season.
-  - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux, dans deux fois son volume d’eau. Servez-le nappé de kplé.
-    en: Meanwhile, cook the rice, covered, on low for 20 min in twice its volume of water. Serve it under the kplé.
+  - fr: Pendant ce temps, cuisez le riz 20 min à couvert et à feu doux, dans deux fois son volume d’eau salée. Servez-le nappé de kplé.
+    en: Meanwhile, cook the rice, covered, on low for 20 min in twice its volume of salted water. Serve it under the kplé.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Add the water and whole tomatoes. After 20 min at the boil, mash the tomatoes with the seed paste and pour it all back.
   - fr: Joignez le piment et laissez mijoter 35 min, jusqu’à ce que la viande quitte l’os et que la sauce nappe.
     en: Drop in the Scotch bonnet and simmer for 35 min, until the meat leaves the bone and the sauce coats a spoon.
-  - fr: Pendant ce temps, préparez un riz bien détaché, cuit 15 min à grande eau puis égoutté, pour accompagner la pintade.
-    en: Meanwhile, make fluffy rice for the guinea fowl by boiling it in plenty of water for 15 min and draining it.
+  - fr: Pendant ce temps, préparez un riz bien détaché, cuit 15 min à grande eau salée puis égoutté, pour accompagner la pintade.
+    en: Meanwhile, make fluffy rice for the guinea fowl by boiling it in plenty of salted water for 15 min and draining it.
     for_starch: true

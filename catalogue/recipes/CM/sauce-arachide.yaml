@@ -31,8 +31,8 @@ steps:
     en: Salt the mackerel, brown it in the oil for 8 min and lift it out of the pot.
   - fr: À sa place, faites compoter l’oignon et les tomates hachés 5 min. Versez les arachides mixées, ajoutez le piment entier et cuisez 30 min à feu doux et à demi couvert, car la sauce déborde facilement.
     en: In its place, cook the chopped onion and tomatoes for 5 min. Pour in the blended peanuts, add the whole Scotch bonnet and cook half covered for 30 min over low heat, as it boils over easily.
-  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert et à feu doux dans une fois et demie son volume d’eau, pour le napper de sauce.
-    en: Meanwhile, wash the rice and cook it covered for 18 min over low heat in one and a half times its volume of water, to serve under the sauce.
+  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert et à feu doux dans une fois et demie son volume d’eau salée, pour le napper de sauce.
+    en: Meanwhile, wash the rice and cook it covered for 18 min over low heat in one and a half times its volume of salted water, to serve under the sauce.
     for_starch: true
   - fr: Quand la sauce ne mousse plus, remettez-y le poisson 5 min et salez.
     en: Once the sauce stops foaming, return the fish for 5 min and season.

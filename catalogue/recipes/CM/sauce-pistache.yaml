@@ -30,6 +30,6 @@ steps:
     en: In another pot, fry the chopped onion and tomatoes in the oil for 8 min, then add the meat and its broth.
   - fr: Humectez l’égousi pour en faire une pâte et déposez-la par cuillerées dans la sauce. Couvrez et laissez prendre 25 min à feu doux, en ne remuant qu’à mi-cuisson.
     en: Moisten the egusi to a paste and drop it into the sauce by spoonfuls. Cover and let it set for 25 min over low heat, stirring only halfway.
-  - fr: Pendant ce temps, faites bouillir l’igname pelée en tranches 20 min. Servez-la sous la sauce, qui doit être grumeleuse.
-    en: Meanwhile, boil the peeled, sliced yam for 20 min. Serve it under the sauce, which should look curdled.
+  - fr: Pendant ce temps, faites bouillir l’igname pelée en tranches 20 min à l’eau salée. Servez-la sous la sauce, qui doit être grumeleuse.
+    en: Meanwhile, boil the peeled, sliced yam in salted water for 20 min. Serve it under the sauce, which should look curdled.
     for_starch: true

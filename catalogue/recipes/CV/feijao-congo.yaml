@@ -34,8 +34,8 @@ steps:
     en: Fry the onion, garlic, tomatoes and bay leaf in the olive oil for 8 min.
   - fr: Ajoutez les pois, le potiron, du sel et de l’eau de cuisson à hauteur ; mijotez 25 min.
     en: Add the peas, pumpkin, salt and cooking water to cover; simmer for 25 min.
-  - fr: Pendant ce temps, cuisez le riz 12 min à l’eau bouillante et égouttez-le.
-    en: Meanwhile, cook the rice in boiling water for 12 min and drain it.
+  - fr: Pendant ce temps, cuisez le riz 12 min à l’eau bouillante salée et égouttez-le.
+    en: Meanwhile, cook the rice in boiling salted water for 12 min and drain it.
     for_starch: true
   - fr: Parsemez les pois de coriandre en servant.
     en: Scatter the coriander over the pigeon peas as you serve.

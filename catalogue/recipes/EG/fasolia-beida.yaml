@@ -34,6 +34,6 @@ steps:
     en: Fry the beef, onion and garlic in the ghee for 8 min. Add the beans, cardamom and water to cover by two fingers; cook for 1 h.
   - fr: Une fois les haricots tendres, délayez-y le concentré de tomate, salez et laissez lier 25 min.
     en: Once the beans are tender, stir in the tomato purée, season and let it thicken for 25 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, avec une fois et demie son volume d’eau. Servez-le à côté des haricots.
-    en: Meanwhile, cook the rice, covered, over low heat for 18 min with one and a half times its volume of water. Serve it beside the beans.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, avec une fois et demie son volume d’eau salée. Servez-le à côté des haricots.
+    en: Meanwhile, cook the rice, covered, over low heat for 18 min with one and a half times its volume of salted water. Serve it beside the beans.
     for_starch: true

@@ -28,8 +28,8 @@ steps:
     en: Pound the raw peanuts to a meal, then separately the dawadawa with the small dried fish, dried chillies, onion and tomatoes.
   - fr: Faites bouillir le tout 25 min dans l’eau, jusqu’à ce que l’arachide perde son goût de cru.
     en: Boil it all in the water for 25 min, until the peanuts lose their raw taste.
-  - fr: Pendant ce temps, cuisez le riz 25 min à couvert dans trois fois son volume d’eau, écrasez-le et pressez-le en boules.
-    en: Meanwhile, cook the rice, covered, for 25 min in three times its volume of water, mash it and press it into balls.
+  - fr: Pendant ce temps, cuisez le riz 25 min à couvert dans trois fois son volume d’eau salée, écrasez-le et pressez-le en boules.
+    en: Meanwhile, cook the rice, covered, for 25 min in three times its volume of salted water, mash it and press it into balls.
     for_starch: true
   - fr: Ajoutez l’amarante à la soupe, salez et cuisez 7 min.
     en: Add the amaranth to the soup, season and cook for 7 min.

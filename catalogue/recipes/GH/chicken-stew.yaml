@@ -33,6 +33,6 @@ steps:
     en: Add the tomato purée and curry powder, then the tomatoes blended with the ginger, Scotch bonnet and rosemary. Fry for 15 min, to a brick red.
   - fr: Remettez le poulet et cuisez à couvert 22 min à feu doux, jusqu’à ce qu’il ne soit plus rose à l’os.
     en: Return the chicken and cook, covered, for 22 min on low, until no longer pink at the bone.
-  - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau et moulez-le à la tasse sur les assiettes.
-    en: Meanwhile, cook the rice, covered, for 12 min in one and a half times its volume of water and turn it out of a cup onto the plates.
+  - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau salée et moulez-le à la tasse sur les assiettes.
+    en: Meanwhile, cook the rice, covered, for 12 min in one and a half times its volume of salted water and turn it out of a cup onto the plates.
     for_starch: true

@@ -19,11 +19,12 @@ ingredients:
   - 1 pinch nutmeg
   - 1 tbsp vegetable_oil
   - 1 kg yam for_starch
+  - salt for_starch | pour l’igname | for the yam
 steps:
   - fr: Faites revenir les oignons et la carotte dans l’huile, ajoutez les tomates, le piment et la muscade et laissez épaissir 12 min.
     en: Fry the onions and carrot in the oil, add the tomatoes, chilli powder and nutmeg and let it thicken for 12 min.
-  - fr: Pendant ce temps, pelez l’igname et mettez ses tranches à bouillir 20 min.
-    en: Meanwhile, peel the yam and put its slices on to boil for 20 min.
+  - fr: Pendant ce temps, pelez l’igname et mettez ses tranches à bouillir 20 min à l’eau salée.
+    en: Meanwhile, peel the yam and put its slices on to boil in salted water for 20 min.
     for_starch: true
   - fr: Ajoutez le corned-beef en gros blocs et chauffez 4 min en remuant le moins possible ; il sale assez le plat.
     en: Add the corned beef in big lumps and heat for 4 min, stirring as little as possible; it seasons the dish enough.

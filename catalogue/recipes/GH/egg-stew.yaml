@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites fondre l’oignon 3 min dans l’huile avec le curry. Ajoutez les tomates, le gingembre et le piment mixés, salez et laissez réduire 14 min.
     en: Soften the onion in the oil with the curry powder for 3 min. Add the blended tomatoes, ginger and Scotch bonnet, season and reduce for 14 min.
-  - fr: Pendant ce temps, cuisez le riz 14 min à l’eau frémissante, égouttez-le et tenez-le couvert.
-    en: Meanwhile, simmer the rice in water for 14 min, drain and keep it covered.
+  - fr: Pendant ce temps, cuisez le riz 14 min à l’eau frémissante salée, égouttez-le et tenez-le couvert.
+    en: Meanwhile, simmer the rice in salted water for 14 min, drain and keep it covered.
     for_starch: true
   - fr: Versez les œufs à peine battus sur la sauce et n’y touchez pas pendant 3 min.
     en: Pour the barely beaten eggs over the stew and leave untouched for 3 min.

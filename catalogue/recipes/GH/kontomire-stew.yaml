@@ -26,8 +26,8 @@ ingredients:
 steps:
   - fr: Cuisez les feuilles de taro 30 min à l’eau bouillante, pour qu’elles n’irritent plus la gorge, et égouttez-les.
     en: Cook the taro leaves in boiling water for 30 min, so that they no longer irritate the throat, and drain.
-  - fr: Pendant ce temps, faites bouillir l’igname pelée, en tranches, 20 min, et gardez-la dans son eau jusqu’au service.
-    en: Meanwhile, boil the peeled, sliced yam for 20 min and keep it in its water until you serve.
+  - fr: Pendant ce temps, faites bouillir l’igname pelée, en tranches, 20 min à l’eau salée, et gardez-la dans son eau jusqu’au service.
+    en: Meanwhile, boil the peeled, sliced yam in salted water for 20 min and keep it in its water until you serve.
     for_starch: true
   - fr: Faites grésiller l’oignon et le momoni dans l’huile de palme, puis ajoutez les tomates, le piment et le poisson fumé et cuisez 8 min.
     en: Sizzle the onion and momoni in the palm oil, then add the tomatoes, Scotch bonnet and smoked fish for 8 min.

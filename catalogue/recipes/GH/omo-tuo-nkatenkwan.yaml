@@ -31,6 +31,6 @@ steps:
     en: Meanwhile, stir the peanut paste, tomato purée and a little of the water in a saucepan for 12 min, until the fat separates.
   - fr: Ajoutez-la au poulet avec l’eau restante et laissez bouillir doucement 40 min ; la volaille doit être cuite jusqu’à l’os.
     en: Add it to the chicken with the remaining water and boil gently for 40 min; the chicken must be cooked to the bone.
-  - fr: Pendant ce temps, cuisez le riz 28 min dans trois fois son volume d’eau, écrasez-le à la spatule et faites-le tourner en boules dans un bol mouillé. Servez-les dans la soupe.
-    en: Meanwhile, cook the rice for 28 min in three times its volume of water, mash with a paddle and swirl into balls in a wet bowl. Serve them in the soup.
+  - fr: Pendant ce temps, cuisez le riz 28 min dans trois fois son volume d’eau salée, écrasez-le à la spatule et faites-le tourner en boules dans un bol mouillé. Servez-les dans la soupe.
+    en: Meanwhile, cook the rice for 28 min in three times its volume of salted water, mash with a paddle and swirl into balls in a wet bowl. Serve them in the soup.
     for_starch: true

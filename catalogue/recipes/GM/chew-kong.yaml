@@ -29,6 +29,6 @@ steps:
     en: Firm it in the hot palm oil for 3 min a side and lift it out. Cook the onions and tomato purée there for 8 min.
   - fr: Ajoutez la patate douce, le tamarin, le piment entier et de l’eau à hauteur. Laissez mijoter 15 min, remettez le poisson et poursuivez 10 min.
     en: Add the sweet potato, tamarind, whole Scotch bonnet and water to cover. Simmer for 15 min, return the fish and cook for another 10 min.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min, égouttez-le et laissez-le sécher sous le couvercle avant de le napper.
-    en: Meanwhile, boil the rice for 12 min, drain it and let it dry under the lid before saucing.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min à l’eau salée, égouttez-le et laissez-le sécher sous le couvercle avant de le napper.
+    en: Meanwhile, boil the rice in salted water for 12 min, drain it and let it dry under the lid before saucing.
     for_starch: true

@@ -34,6 +34,6 @@ steps:
     en: Add the tomatoes and tomato purée, cover with water and cook under a lid on a low flame for 50 min.
   - fr: Ajoutez les oignons, les aubergines et le piment entiers, et faites épaissir 25 min à découvert.
     en: Add the onions and the whole aubergines and Scotch bonnet, and thicken uncovered for 25 min.
-  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert dans deux fois son volume d’eau frémissante.
-    en: Meanwhile, wash the rice and cook it, covered, for 18 min in twice its volume of simmering water.
+  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert dans deux fois son volume d’eau frémissante salée.
+    en: Meanwhile, wash the rice and cook it, covered, for 18 min in twice its volume of simmering salted water.
     for_starch: true

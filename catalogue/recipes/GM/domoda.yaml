@@ -32,6 +32,6 @@ steps:
     en: Whisk in the peanut paste and tomato purée and let it boil for 15 min.
   - fr: Ajoutez le potiron, les aubergines, le piment entier et le jus du citron. Mijotez 25 min, jusqu’à ce que le potiron commence à fondre dans la sauce.
     en: Add the pumpkin, aubergines, whole Scotch bonnet and lemon juice. Simmer for 25 min, until the pumpkin starts to melt into the sauce.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau et tassez-le dans le bol familial, sous le domoda.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water and press it into the family bowl, under the domoda.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau salée et tassez-le dans le bol familial, sous le domoda.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of salted water and press it into the family bowl, under the domoda.
     for_starch: true

@@ -20,13 +20,14 @@ ingredients:
   - 2 bay_leaf
   - 1 red_chilli optional | haché | chopped
   - 400 g rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Faites revenir les oignons, le poivron, le gingembre et le piment 6 min dans l’huile.
     en: Fry the onions, green pepper, ginger and chilli in the oil for 6 min.
   - fr: Ajoutez les tomates, le laurier et l’eau filtrée des huîtres, et laissez épaissir 14 min.
     en: Add the tomatoes, bay leaves and strained oyster liquor, and let it thicken for 14 min.
-  - fr: Pendant ce temps, faites cuire le riz 12 min à grande eau et égouttez-le bien.
-    en: Meanwhile, boil the rice in plenty of water for 12 min and drain it well.
+  - fr: Pendant ce temps, faites cuire le riz 12 min à grande eau salée et égouttez-le bien.
+    en: Meanwhile, boil the rice in plenty of salted water for 12 min and drain it well.
     for_starch: true
   - fr: Cuisez les huîtres 6 min dans la sauce, jusqu’à ce que leurs bords frisent.
     en: Cook the oysters in the sauce for 6 min, until their edges curl.

@@ -29,6 +29,6 @@ steps:
     en: Blend the onions and Scotch bonnet and add them with the palm oil and smoked fish; boil for 12 min.
   - fr: Poudrez d’égousi, entassez les épinards dessus et cuisez 15 min, en ne remuant qu’une fois les feuilles tombées.
     en: Sprinkle on the egusi, pile the spinach on top and cook for 15 min, stirring only once the leaves have wilted.
-  - fr: Pendant ce temps, cuisez le riz 12 min dans une grande casserole d’eau, égouttez et servez sous le plasas.
-    en: Meanwhile, cook the rice in a big pan of water for 12 min, drain and serve under the plasas.
+  - fr: Pendant ce temps, cuisez le riz 12 min dans une grande casserole d’eau salée, égouttez et servez sous le plasas.
+    en: Meanwhile, cook the rice in a big pan of salted water for 12 min, drain and serve under the plasas.
     for_starch: true

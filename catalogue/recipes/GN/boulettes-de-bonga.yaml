@@ -25,6 +25,7 @@ ingredients:
   - 400 g parboiled_rice for_starch
   - 0.75 tsp salt | pour les boulettes | for the fish balls
   - 0.5 tsp salt | pour la sauce | for the sauce
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Ouvrez les ethmaloses et raclez la chair à la cuillère, en laissant les arêtes. Pilez-la longuement avec les oignons verts, les piments, la pâte d’arachide et du sel.
     en: Open the bonga and scrape off the flesh with a spoon, leaving the bones. Pound it at length with the spring onions, chillies, peanut paste and salt.
@@ -32,6 +33,6 @@ steps:
     en: Shape slightly oval balls and brown them in the oil over medium heat for 8 min. Take them out.
   - fr: Faites frire les oignons, les tomates et l’aubergine 8 min dans la même huile, couvrez d’eau, salez, remettez les boulettes et mijotez 22 min.
     en: Fry the onions, tomatoes and aubergine in the same oil for 8 min, cover with water, season, return the balls and simmer for 22 min.
-  - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à couvert et à feu doux, dans deux fois son volume d’eau."
-    en: Meanwhile, make the rice to go with them, 22 min under a lid on low heat, in twice its volume of water.
+  - fr: "Pendant ce temps, préparez le riz qui les accompagne : 22 min à couvert et à feu doux, dans deux fois son volume d’eau salée."
+    en: Meanwhile, make the rice to go with them, 22 min under a lid on low heat, in twice its volume of salted water.
     for_starch: true

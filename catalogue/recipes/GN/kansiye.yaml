@@ -31,8 +31,8 @@ steps:
     en: Add the tomatoes and as much water again, season and braise under a lid for 45 min.
   - fr: Liez avec la pâte d’arachide allongée d’eau chaude et laissez 20 min à feu doux, jusqu’à ce que la sauce enrobe la viande.
     en: Thicken with the peanut paste, let down with hot water, and leave on low heat for 20 min, until the sauce clings to the meat.
-  - fr: Pendant ce temps, faites cuire le riz 12 min à gros bouillons et égouttez-le.
-    en: Meanwhile, fast-boil the rice for 12 min and drain it.
+  - fr: Pendant ce temps, faites cuire le riz 12 min à gros bouillons dans de l’eau salée et égouttez-le.
+    en: Meanwhile, fast-boil the rice in salted water for 12 min and drain it.
     for_starch: true
   - fr: Ajoutez le persil au ragoût en servant.
     en: Add the parsley to the stew as you serve.

@@ -32,6 +32,6 @@ steps:
     en: Pound the onions, tomatoes and spring onions. Fry them in the palm oil with the fish for 10 min.
   - fr: Couvrez d’eau, salez, ajoutez le manioc et cuisez 15 min. Ajoutez l’aubergine, les gombos et le piment entier, et laissez cuire 25 min, jusqu’à ce que le manioc soit tendre et la sauce cerclée de rouge.
     en: Cover with water, season, add the cassava and cook for 15 min. Add the aubergine, okra and whole Scotch bonnet, and cook for 25 min, until the cassava is tender and the sauce rimmed with red.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à petit feu dans le double de son volume d’eau. Versez le konkoé dessus sans briser les tronçons.
-    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water. Spoon the konkoe over it without breaking the pieces.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à petit feu dans le double de son volume d’eau salée. Versez le konkoé dessus sans briser les tronçons.
+    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of salted water. Spoon the konkoe over it without breaking the pieces.
     for_starch: true

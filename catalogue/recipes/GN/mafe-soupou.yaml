@@ -30,6 +30,6 @@ steps:
     en: Fry the meat and potatoes in the oil for 7 min, then the onions, tomato purée and pepper with them for 7 min.
   - fr: Couvrez de bouillon, ajoutez le chou et laissez frémir 25 min.
     en: Cover with the broth, add the cabbage and simmer for 25 min.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux avec deux fois son volume d’eau ; mouillez-le bien de sauce dans l’assiette.
-    en: Meanwhile, cook the rice in a closed pan on low heat for 22 min with twice its volume of water; wet it well with sauce on the plate.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux avec deux fois son volume d’eau salée ; mouillez-le bien de sauce dans l’assiette.
+    en: Meanwhile, cook the rice in a closed pan on low heat for 22 min with twice its volume of salted water; wet it well with sauce on the plate.
     for_starch: true

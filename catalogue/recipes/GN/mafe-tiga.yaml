@@ -23,6 +23,7 @@ ingredients:
   - 1 scotch_bonnet optional
   - 1 stock_cube
   - 400 g parboiled_rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Délayez la pâte d’arachide dans l’eau et portez à ébullition. Plongez-y le poulet, le cube et les tomates entières, et laissez cuire 20 min à feu moyen.
     en: Dissolve the peanut paste in the water and bring to the boil. Put in the chicken, stock cube and whole tomatoes, and cook over medium heat for 20 min.
@@ -30,6 +31,6 @@ steps:
     en: Retrieve the tomatoes, skin them and pound with the onion and spring onions. Return to the pot with the whole Scotch bonnet.
   - fr: Laissez mijoter 45 min à découvert et à feu doux, en raclant souvent le fond, jusqu’à ce que l’écume cède la place à l’huile et que le jus du poulet soit clair.
     en: Simmer uncovered on low heat for 45 min, scraping the bottom often, until the foam gives way to oil and the chicken juices run clear.
-  - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau et cuisez-le 22 min à feu doux, sous un couvercle. Servez la sauce dans un bol à part.
-    en: Meanwhile, cover the rice with twice its volume of water and cook under a lid on low heat for 22 min. Serve the sauce in its own bowl.
+  - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau salée et cuisez-le 22 min à feu doux, sous un couvercle. Servez la sauce dans un bol à part.
+    en: Meanwhile, cover the rice with twice its volume of salted water and cook under a lid on low heat for 22 min. Serve the sauce in its own bowl.
     for_starch: true

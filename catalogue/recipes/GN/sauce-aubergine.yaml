@@ -28,6 +28,6 @@ steps:
     en: In the same oil, fry the aubergines and onions over medium heat for 10 min.
   - fr: Ajoutez les tomates, les piments, le poisson, du sel et un peu d’eau. Laissez cuire à couvert 20 min à feu doux, en écrasant de temps en temps à la louche.
     en: Add the tomatoes, chillies, fish, salt and a little water. Cook, covered, for 20 min over low heat, mashing with the ladle from time to time.
-  - fr: Pendant ce temps, laissez gonfler le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, et servez-le nappé de sauce.
-    en: Meanwhile, let the rice swell under a lid on low heat for 18 min in twice its volume of water, and serve it topped with the sauce.
+  - fr: Pendant ce temps, laissez gonfler le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau salée, et servez-le nappé de sauce.
+    en: Meanwhile, let the rice swell under a lid on low heat for 18 min in twice its volume of salted water, and serve it topped with the sauce.
     for_starch: true

@@ -22,6 +22,7 @@ ingredients:
   - 1 vegetable_stock_cube
   - 1 bird_chilli optional | haché | chopped
   - 180 g smoked_fish | sans arêtes, émietté | boned and flaked
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Ébouillantez l’amarante 2 min, pressez-la et hachez-la.
     en: Scald the amaranth for 2 min, then squeeze and chop it.
@@ -29,6 +30,6 @@ steps:
     en: Sweat the onions and tomatoes in the palm oil over medium heat for 5 min.
   - fr: Ajoutez les feuilles, le poisson fumé, les gombos, le cube de bouillon, le piment et de l’eau à mi-hauteur. Laissez réduire 20 min, jusqu’à ce que l’huile rouge remonte.
     en: Add the leaves, smoked fish, okra, stock cube, chilli and water to half cover. Reduce for 20 min, until the red oil rises.
-  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux, couvert, avec deux fois son volume d’eau, puis nappez-le de sauce.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min with twice its volume of water, then spoon the sauce over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux, couvert, avec deux fois son volume d’eau salée, puis nappez-le de sauce.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min with twice its volume of salted water, then spoon the sauce over it.
     for_starch: true

@@ -26,8 +26,8 @@ steps:
     en: Cut the spring onions into fine rings, tops and all, and cook them down by half in the oil, 6 min over medium heat.
   - fr: Ajoutez les tomates, le poisson fumé, la poudre d’arachide, le soumbala, le piment, du sel et de l’eau à hauteur. Laissez frémir 22 min.
     en: Add the tomatoes, smoked fish, ground peanuts, locust beans, chilli, salt and water to cover. Simmer for 22 min.
-  - fr: Pendant ce temps, portez le riz à ébullition dans deux fois son volume d’eau, couvrez et laissez-le gonfler 22 min à feu doux.
-    en: Meanwhile, bring the rice to the boil in twice its volume of water, cover and let it swell on low heat for 22 min.
+  - fr: Pendant ce temps, portez le riz à ébullition dans deux fois son volume d’eau salée, couvrez et laissez-le gonfler 22 min à feu doux.
+    en: Meanwhile, bring the rice to the boil in twice its volume of salted water, cover and let it swell on low heat for 22 min.
     for_starch: true
   - fr: Servez quand la sauce est douce et ne sent plus l’oignon cru.
     en: Serve when the sauce is sweet and no longer smells of raw onion.

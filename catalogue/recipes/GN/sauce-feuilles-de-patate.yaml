@@ -30,6 +30,6 @@ steps:
     en: Shred the sweet potato leaves hair-fine. Boil them in the stock for 20 min with the onions, dried shrimp and whole Scotch bonnet.
   - fr: Ajoutez le poisson, les gombos et du sel, et seulement alors l’huile de palme. Laissez réduire 22 min à feu doux.
     en: Add the fish, okra and salt, and only then the palm oil. Reduce on low heat for 22 min.
-  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, 22 min à couvert et à feu doux, et servez-le avec la sauce.
-    en: Meanwhile, let the rice absorb twice its volume of water, 22 min under a lid on low heat, and serve it with the sauce.
+  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau salée, 22 min à couvert et à feu doux, et servez-le avec la sauce.
+    en: Meanwhile, let the rice absorb twice its volume of salted water, 22 min under a lid on low heat, and serve it with the sauce.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Return them to the heat with water to cover, the smoked fish, peanut paste, onion, locust beans, whole Scotch bonnet, palm oil and salt.
   - fr: Mijotez 35 min, jusqu’à ce que les feuilles se défassent complètement.
     en: Simmer for 35 min, until the leaves fall apart completely.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux, dans deux fois son volume d’eau, et servez ensemble.
-    en: Meanwhile, cook the rice for 22 min under a lid on low heat in twice its volume of water, and serve together.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux, dans deux fois son volume d’eau salée, et servez ensemble.
+    en: Meanwhile, cook the rice for 22 min under a lid on low heat in twice its volume of salted water, and serve together.
     for_starch: true

@@ -28,8 +28,8 @@ steps:
     en: Simmer the beef and cow skin in salted water with the onion for 1 h. Enough broth should remain to cover them.
   - fr: Ajoutez les aubergines, le soumbala, le piment entier et l’huile de palme et cuisez 15 min.
     en: Add the aubergines, locust beans, whole Scotch bonnet and palm oil and cook for 15 min.
-  - fr: Pendant ce temps, mettez le riz à cuire 22 min à couvert et à feu doux dans deux fois son volume d’eau.
-    en: Meanwhile, start the rice, which needs 22 min covered on low heat in twice its volume of water.
+  - fr: Pendant ce temps, mettez le riz à cuire 22 min à couvert et à feu doux dans deux fois son volume d’eau salée.
+    en: Meanwhile, start the rice, which needs 22 min covered on low heat in twice its volume of salted water.
     for_starch: true
   - fr: Jetez les gombos dans la sauce et ne les cuisez que 10 min, afin qu’ils restent verts.
     en: Add the okra to the sauce and cook for just 10 min, so it stays green.

@@ -29,8 +29,8 @@ steps:
     en: Knead in the warm water, wring out the fibres and strain the juice into a pot.
   - fr: Ajoutez le bœuf fumé, l’oignon et les piments et faites réduire 50 min à découvert. Ajoutez ensuite les champignons et le poivre ashanti, laissez cuire 22 min, puis salez.
     en: Add the smoked beef, onion and chillies and reduce uncovered for 50 min. Put in the mushrooms and Ashanti pepper, and cook for 22 min, then season.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau.
-    en: Meanwhile, cook the rice under a lid on low heat for 22 min in double its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau salée.
+    en: Meanwhile, cook the rice under a lid on low heat for 22 min in double its volume of salted water.
     for_starch: true
   - fr: Retirez un peu d’huile rouge à la surface de la sauce avant de servir.
     en: Skim some of the red oil off the sauce before serving.

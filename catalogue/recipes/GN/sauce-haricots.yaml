@@ -24,6 +24,7 @@ ingredients:
   - 1 vegetable_stock_cube
   - 1 scotch_bonnet optional
   - 360 g parboiled_rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Rincez les haricots. Dans une eau propre, faites-les bouillir à gros bouillons 10 min, puis mijoter 50 min, jusqu’à ce qu’ils soient bien tendres. Égouttez-les.
     en: Rinse the beans. Boil them hard in fresh water for 10 min, then simmer for 50 min, until completely tender. Drain.
@@ -31,6 +32,6 @@ steps:
     en: Fry the onions, aubergine and tomato purée in the palm oil for 8 min.
   - fr: Ajoutez les haricots, dont une louche écrasée, le cube de bouillon, le piment entier et de l’eau à hauteur. Laissez épaissir 22 min.
     en: Add the beans, one ladleful mashed, with the stock cube, whole Scotch bonnet and water to cover. Let it thicken for 22 min.
-  - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau, 22 min à couvert et à feu doux, puis servez la sauce dessus.
-    en: Meanwhile, cook the rice in twice its volume of water, 22 min covered on low heat, then serve the sauce over it.
+  - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau salée, 22 min à couvert et à feu doux, puis servez la sauce dessus.
+    en: Meanwhile, cook the rice in twice its volume of salted water, 22 min covered on low heat, then serve the sauce over it.
     for_starch: true

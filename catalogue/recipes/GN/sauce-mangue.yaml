@@ -27,8 +27,8 @@ steps:
     en: Pound half the smoked fish with the onion, locust beans and Scotch bonnet. Add this paste, the rest of the fish, the palm oil and salt.
   - fr: Mijotez 25 min en remuant, jusqu’à ce que la pulpe fondue épaississe la sauce.
     en: Simmer for 25 min, stirring, until the melted pulp thickens the sauce.
-  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau.
-    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 22 min à couvert et à feu doux dans le double de son volume d’eau salée.
+    en: Meanwhile, cook the rice, covered, on low heat for 22 min in double its volume of salted water.
     for_starch: true
   - fr: Servez les mangues avec leur noyau, que l’on suce.
     en: Serve the mangoes with their stones, to be sucked clean.

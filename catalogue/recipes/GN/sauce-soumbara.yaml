@@ -25,8 +25,8 @@ steps:
     en: Toast the locust beans in a dry pot for 2 min, then pound them with the onion and chillies.
   - fr: Délayez dans l’eau, ajoutez le poisson fumé et les aubergines et faites bouillir 25 min à feu moyen.
     en: Stir into the water, add the smoked fish and aubergines and boil over medium heat for 25 min.
-  - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min à couvert et à feu doux, dans deux fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice on the soft side, 25 min under a lid on low heat, in two and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz un peu mou, 25 min à couvert et à feu doux, dans deux fois et demie son volume d’eau salée.
+    en: Meanwhile, cook the rice on the soft side, 25 min under a lid on low heat, in two and a half times its volume of salted water.
     for_starch: true
   - fr: Salez le bouillon, pressez-y le citron vert et servez-le brûlant.
     en: Season the broth, squeeze in the lime and serve it scalding hot.

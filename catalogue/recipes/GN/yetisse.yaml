@@ -28,8 +28,8 @@ steps:
     en: Rub the Nile perch with salt and the lime juice. Dry it, brown it in the palm oil over medium heat for 3 min a side and set it aside.
   - fr: Faites revenir les oignons et les tomates 7 min dans la même huile. Ajoutez l’aubergine, les carottes et le piment entier, couvrez d’eau, salez et cuisez 20 min.
     en: Fry the onions and tomatoes in the same oil for 7 min. Add the aubergine, carrots and whole Scotch bonnet, cover with water, season and cook for 20 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, les gombos posés dessus.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water, with the okra sitting on top.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau salée, les gombos posés dessus.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of salted water, with the okra sitting on top.
     for_starch: true
   - fr: Couchez les darnes sur les légumes et laissez cuire à couvert 10 min à feu doux.
     en: Lay the steaks on the vegetables and cook, covered, for 10 min on low heat.

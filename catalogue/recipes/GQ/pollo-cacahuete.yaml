@@ -33,6 +33,6 @@ steps:
     en: Cook the onions, red pepper, garlic and tomatoes down for 12 min in the same pot, then blend with the peanut butter and water.
   - fr: Remettez le poulet dans cette sauce avec le laurier, et laissez cuire 35 min à feu doux, jusqu’à ce que son jus soit clair.
     en: Return the chicken to this sauce with the bay leaf, and cook for 35 min over low heat, until its juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et moulez-le à la tasse dans les assiettes.
-    en: Meanwhile, cook the rice in twice its volume of water, covered, for 18 min, and mould it on to the plates with a cup.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée, et moulez-le à la tasse dans les assiettes.
+    en: Meanwhile, cook the rice in twice its volume of salted water, covered, for 18 min, and mould it on to the plates with a cup.
     for_starch: true

@@ -31,6 +31,6 @@ steps:
     en: Put in the chopped onion and green pepper, the tomatoes and tomato purée, and let them reduce for 8 min.
   - fr: "Complétez avec les carottes en rondelles, le laurier et l’eau. Laissez mijoter 30 min à demi couvert : le jus doit être clair à l’os."
     en: Follow with the sliced carrots, bay leaf and water. Simmer half covered for 30 min; the juices must be clear at the bone.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’étouffée dans une fois et demie son volume d’eau, pour l’arroser de sauce.
-    en: Meanwhile, cook the rice under a tight lid for 18 min with half as much water again as rice, ready for the sauce.
+  - fr: Pendant ce temps, cuisez le riz 18 min à l’étouffée dans une fois et demie son volume d’eau salée, pour l’arroser de sauce.
+    en: Meanwhile, cook the rice under a tight lid for 18 min in one and a half times its volume of salted water, ready for the sauce.
     for_starch: true

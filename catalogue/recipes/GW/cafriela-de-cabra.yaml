@@ -30,8 +30,8 @@ steps:
     en: Put the goat in a casserole with the garlic, chillies, bay leaf, salt, two thirds of the lemon juice and water to come halfway up. Cook, covered, on low heat for 1 h 10, until tender.
   - fr: Sortez les morceaux et faites-les griller 10 min sur la braise ou sous le gril, jusqu’à ce que les bords noircissent.
     en: Lift out the pieces and grill them over embers or under the grill for 10 min, until the edges char.
-  - fr: Pendant ce temps, cuisez le riz 18 min à l’étouffée, dans le double de son volume d’eau.
-    en: Meanwhile, cook the rice for 18 min, tightly covered, in double its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à l’étouffée, dans le double de son volume d’eau salée.
+    en: Meanwhile, cook the rice for 18 min, tightly covered, in double its volume of salted water.
     for_starch: true
   - fr: Faites fondre les oignons 10 min dans le jus de la cocotte avec le beurre. Ajoutez le reste de citron et tournez-y la viande.
     en: Soften the onions in the casserole’s juices with the butter for 10 min. Add the remaining lemon and turn the meat in it.

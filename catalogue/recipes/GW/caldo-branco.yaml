@@ -25,8 +25,8 @@ steps:
     en: Pound the garlic and chillies with salt, wet with the lemon juice and roll the mullet in it.
   - fr: Rangez les oignons puis le poisson dans une casserole, avec l’huile et de l’eau à mi-hauteur. Couvrez et laissez frémir 18 min.
     en: Layer the onions and then the fish in a pan, with the oil and water to half cover. Put on the lid and simmer for 18 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans deux fois son volume d’eau.
-    en: Meanwhile, cook the rice under a lid on low heat for 18 min, in twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min, in twice its volume of salted water.
     for_starch: true
   - fr: Servez le poisson avec beaucoup de son bouillon acide.
     en: Serve the fish with plenty of its sharp broth.

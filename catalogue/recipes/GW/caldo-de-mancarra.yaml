@@ -33,8 +33,8 @@ steps:
     en: Pound the peanuts with the tomatoes, stir into the water and sieve over the casserole.
   - fr: Ajoutez les piments et laissez bouillir doucement 35 min, jusqu’à ce que le jus du poulet soit clair et le caldo crémeux.
     en: Add the chillies and boil gently for 35 min, until the chicken juices run clear and the caldo is creamy.
-  - fr: Pendant ce temps, cuisez la bianda, le riz nature, 18 min à couvert et à feu doux dans deux fois son volume d’eau.
-    en: Meanwhile, cook the bianda, the plain rice, covered, on low heat for 18 min in twice its volume of water.
+  - fr: Pendant ce temps, cuisez la bianda, le riz nature, 18 min à couvert et à feu doux dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the bianda, the plain rice, covered, on low heat for 18 min in twice its volume of salted water.
     for_starch: true
   - fr: Versez le reste de citron dans le caldo hors du feu.
     en: Add the remaining lemon to the caldo off the heat.

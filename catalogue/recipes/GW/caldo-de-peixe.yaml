@@ -31,6 +31,6 @@ steps:
     en: Pour in the water, add the okra, aubergines and whole chillies, and boil for 12 min.
   - fr: Couchez le poisson dans la sauce avec sa marinade et laissez frémir 12 min, en secouant la marmite au lieu de remuer. Attention aux arêtes en servant.
     en: Lay the fish in the sauce with its marinade and simmer for 12 min, shaking the pot instead of stirring. Watch for bones when serving.
-  - fr: Pendant ce temps, laissez le riz gonfler 18 min dans une casserole fermée, à feu doux, avec deux fois son volume d’eau.
-    en: Meanwhile, let the rice swell for 18 min in a closed pan on low heat, with twice its volume of water.
+  - fr: Pendant ce temps, laissez le riz gonfler 18 min dans une casserole fermée, à feu doux, avec deux fois son volume d’eau salée.
+    en: Meanwhile, let the rice swell for 18 min in a closed pan on low heat, with twice its volume of salted water.
     for_starch: true

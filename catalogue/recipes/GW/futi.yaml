@@ -21,8 +21,8 @@ ingredients:
   - 3 tbsp palm_oil
   - salt
 steps:
-  - fr: Mettez le riz à cuire 20 min à couvert, sur feu doux, dans deux fois son volume d’eau.
-    en: Put the rice on to cook for 20 min, covered, over low heat in twice its volume of water.
+  - fr: Mettez le riz à cuire 20 min à couvert, sur feu doux, dans deux fois son volume d’eau salée.
+    en: Put the rice on to cook for 20 min, covered, over low heat in twice its volume of salted water.
   - fr: Pendant ce temps, faites bouillir les gombos et les aubergines 15 min, égouttez-les et écrasez-les avec du sel.
     en: Meanwhile, boil the okra and aubergines for 15 min, drain them and mash with salt.
   - fr: Chauffez le poisson fumé et le soumbala 5 min dans une poêle sèche, puis pilez-les en poudre avec les piments.

@@ -28,6 +28,6 @@ steps:
     en: Meanwhile, brown the onion and garlic in the oil, add the tomatoes and garam masala and cook for 8 min.
   - fr: Transvasez-y les lentilles avec leur jus, salez et laissez réduire 15 min.
     en: Transfer the lentils and their liquid to it, season and reduce for 15 min.
-  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, 15 min à couvert, et nappez-le de lentilles.
-    en: Meanwhile, let the rice absorb twice its volume of water, covered, for 15 min, and smother it with the lentils.
+  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau salée, 15 min à couvert, et nappez-le de lentilles.
+    en: Meanwhile, let the rice absorb twice its volume of salted water, covered, for 15 min, and smother it with the lentils.
     for_starch: true

@@ -36,6 +36,6 @@ steps:
     en: Meanwhile, blend the onion and tomato, cook with the turmeric for 8 min, then add the coconut milk and stir to a simmer.
   - fr: Terminez le poulet 15 min dans la sauce, en l’arrosant, jusqu’à ce que son jus soit clair.
     en: Finish the chicken in the sauce for 15 min, basting, until its juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau ; il recevra la sauce.
-    en: Meanwhile, cook the rice, covered, in one and a half times its volume of water for 12 min, ready for the sauce.
+  - fr: Pendant ce temps, cuisez le riz 12 min à couvert dans une fois et demie son volume d’eau salée ; il recevra la sauce.
+    en: Meanwhile, cook the rice, covered, in one and a half times its volume of salted water for 12 min, ready for the sauce.
     for_starch: true

@@ -29,8 +29,8 @@ steps:
     en: Work the tamarind in a little hot water, strain and reduce for 12 min with the coconut milk, turmeric and remaining paste, stirring.
   - fr: Grillez le poisson 8 min par face, jusqu’à ce qu’il soit opaque à l’arête.
     en: Grill the fish for 8 min a side, until opaque at the bone.
-  - fr: Pendant ce temps, mettez le riz à cuire 18 min à l’étouffée dans deux fois son volume d’eau.
-    en: Meanwhile, put the rice on to cook, tightly covered, in twice its volume of water for 18 min.
+  - fr: Pendant ce temps, mettez le riz à cuire 18 min à l’étouffée dans deux fois son volume d’eau salée.
+    en: Meanwhile, put the rice on to cook, tightly covered, in twice its volume of salted water for 18 min.
     for_starch: true
   - fr: Badigeonnez le poisson de sauce, regrillez 3 min pour la faire cloquer et versez le reste dessus.
     en: Paint the fish with sauce, grill for 3 min more to blister it and pour the rest over.

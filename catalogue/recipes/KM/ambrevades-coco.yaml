@@ -31,6 +31,6 @@ steps:
     en: In fresh water, boil the pigeon peas hard for 10 min, then gently for 45 min. Drain when they crush easily.
   - fr: Remettez-les sur le feu avec l’oignon, la tomate, la cardamome, le curcuma, le lait de coco et du sel. Remuez de temps en temps pendant 20 min.
     en: Return them to the heat with the onion, tomato, cardamom, turmeric, coconut milk and salt. Stir now and then for 20 min.
-  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau, en 17 min à couvert. Versez les pois crémeux dessus.
-    en: Meanwhile, let the rice absorb twice its volume of water, covered, over 17 min. Pour the creamy peas on top.
+  - fr: Pendant ce temps, faites absorber au riz deux fois son volume d’eau salée, en 17 min à couvert. Versez les pois crémeux dessus.
+    en: Meanwhile, let the rice absorb twice its volume of salted water, covered, over 17 min. Pour the creamy peas on top.
     for_starch: true

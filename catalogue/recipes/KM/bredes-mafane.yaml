@@ -28,8 +28,8 @@ steps:
     en: Keep the leaves and yellow buds of the paracress and wash them. Rub the tuna with the garlic and salt, brown it in the oil for 6 min and remove it.
   - fr: Mettez à sa place l’oignon, les tomates, les brèdes et l’eau, et faites bouillir 15 min.
     en: Put the onion, tomatoes, paracress and water in its place, and boil for 15 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une casserole fermée, sous un doigt d’eau.
-    en: Meanwhile, cook the rice gently for 18 min in a closed pan, under a finger of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une casserole fermée, sous un doigt d’eau salée.
+    en: Meanwhile, cook the rice gently for 18 min in a closed pan, under a finger of salted water.
     for_starch: true
   - fr: Rendez le poisson au bouillon pour 6 min, salez et pressez-y le citron vert.
     en: Give the fish 6 min back in the broth, season and squeeze in the lime.

@@ -28,8 +28,8 @@ steps:
     en: Pound the onion, garlic and chilli. Boil them with the cassava leaves in the water for 45 min, uncovered, until it has almost evaporated.
   - fr: Ajoutez le lait de coco, le thon et du sel. Laissez mijoter 40 min en émiettant le poisson, jusqu’à ce que les feuilles soient onctueuses.
     en: Add the coconut milk, tuna and salt. Simmer for 40 min, breaking up the fish, until the leaves are rich and smooth.
-  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à l’étouffée, sous une phalange d’eau.
-    en: Meanwhile, wash the rice and cook it, tightly covered, for 18 min under a knuckle’s depth of water.
+  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à l’étouffée, sous une phalange d’eau salée.
+    en: Meanwhile, wash the rice and cook it, tightly covered, for 18 min under a knuckle’s depth of salted water.
     for_starch: true
   - fr: Servez une grosse louche de mataba à côté de chaque portion de riz.
     en: Serve a big ladle of mataba beside each helping of rice.

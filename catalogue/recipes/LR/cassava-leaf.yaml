@@ -29,8 +29,8 @@ steps:
     en: Boil the beef and chicken in the water with the stock cube for 20 min.
   - fr: Pilez les oignons et les piments dans les feuilles de manioc. Ajoutez-les avec le poisson séché et faites bouillir 50 min à découvert, presque à sec.
     en: Pound the onions and Scotch bonnets into the cassava leaves. Add with the dried fish and boil uncovered for 50 min, until almost dry.
-  - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, cook the parboiled rice for 22 min, covered, in twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the parboiled rice for 22 min, covered, in twice its volume of salted water.
     for_starch: true
   - fr: Versez l’huile de palme sur les feuilles, salez et laissez-les frire doucement 12 min.
     en: Pour the palm oil over the leaves, season and let them fry gently for 12 min.

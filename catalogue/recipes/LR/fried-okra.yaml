@@ -21,8 +21,8 @@ ingredients:
 steps:
   - fr: Étalez les gombos dans l’huile bien chaude et faites-les frire 15 min, en remuant peu, jusqu’à ce que les fils disparaissent.
     en: Spread the okra in the hot oil and fry for 15 min, stirring little, until the threads disappear.
-  - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau en ébullition.
-    en: Meanwhile, let the rice cook for 15 min in boiling water.
+  - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau salée en ébullition.
+    en: Meanwhile, let the rice cook for 15 min in boiling salted water.
     for_starch: true
   - fr: Ajoutez aux gombos l’oignon, le piment, les crevettes et du sel et faites sauter 6 min, sans mouiller.
     en: Add the onion, Scotch bonnet, prawns and salt to the okra and toss for 6 min, adding no liquid.

@@ -28,8 +28,8 @@ steps:
     en: Put the palm nut pulp, water, chicken, onion, Scotch bonnets and salt in a cold pot. Boil uncovered for 45 min.
   - fr: Ajoutez les crabes et le basilic africain et laissez réduire encore 20 min, en remuant, jusqu’à ce que la sauce tienne à la cuillère.
     en: Add the crabs and scent leaf and reduce for another 20 min, stirring, until the sauce clings to the spoon.
-  - fr: Pendant ce temps, faites cuire le riz 16 min dans beaucoup d’eau et laissez-le sécher dans sa passoire.
-    en: Meanwhile, cook the rice in lots of water for 16 min and let it dry in its colander.
+  - fr: Pendant ce temps, faites cuire le riz 16 min dans beaucoup d’eau salée et laissez-le sécher dans sa passoire.
+    en: Meanwhile, cook the rice in lots of salted water for 16 min and let it dry in its colander.
     for_starch: true
   - fr: Pochez les crevettes 5 min dans la sauce.
     en: Poach the prawns in the sauce for 5 min.

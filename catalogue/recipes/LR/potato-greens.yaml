@@ -29,6 +29,6 @@ steps:
     en: Fry the salted chicken wings in the oil for 12 min, then add the onion, leaves and bicarbonate for 6 min.
   - fr: Ajoutez l’eau, les crevettes séchées et le piment. Cuisez 20 min, jusqu’à ce que le poulet soit cuit à l’os et que la poêle grésille de nouveau.
     en: Add the water, dried shrimp and Scotch bonnet. Cook for 20 min, until the chicken is done at the bone and the pan sizzles again.
-  - fr: Pendant ce temps, faites bouillir le riz 20 min ; égouttez-le et couvrez-le de feuilles.
-    en: Meanwhile, boil the rice for 20 min; drain and cover with the greens.
+  - fr: Pendant ce temps, faites bouillir le riz 20 min à l’eau salée ; égouttez-le et couvrez-le de feuilles.
+    en: Meanwhile, boil the rice in salted water for 20 min; drain and cover with the greens.
     for_starch: true

@@ -27,8 +27,8 @@ steps:
     en: Fry the pumpkin and onions in the oil for 7 min, until the corners brown.
   - fr: Ajoutez le concentré de tomate, le piment, le poivre, l’eau et du sel et cuisez à couvert 15 min à feu moyen.
     en: Add the tomato purée, Scotch bonnet, black pepper, water and salt and cook, covered, for 15 min over medium heat.
-  - fr: Pendant ce temps, préparez le riz, bouilli 15 min puis égoutté.
-    en: Meanwhile, get the rice ready, boiled for 15 min and drained.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, puis égouttez-le.
+    en: Meanwhile, boil the rice in salted water for 15 min, then drain it.
     for_starch: true
   - fr: Remuez la courge pour qu’elle se défasse à moitié.
     en: Stir the pumpkin so that it half collapses.

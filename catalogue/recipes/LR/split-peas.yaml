@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Faites bouillir les pois cassés vivement 10 min dans l’eau, puis 35 min à feu doux.
     en: Boil the split peas briskly in the water for 10 min, then for 35 min on low.
-  - fr: Pendant ce temps, cuisez le riz 20 min dans une autre casserole d’eau et égouttez-le.
-    en: Meanwhile, cook the rice in another pan of water for 20 min and drain.
+  - fr: Pendant ce temps, cuisez le riz 20 min dans une autre casserole d’eau salée et égouttez-le.
+    en: Meanwhile, cook the rice in another pan of salted water for 20 min and drain.
     for_starch: true
   - fr: Faites roussir les oignons, l’ail et le piment 7 min dans l’huile, avec le concentré de tomate.
     en: Brown the onions, garlic and Scotch bonnet in the oil for 7 min, with the tomato purée.

@@ -32,6 +32,6 @@ steps:
     en: Brown the lamb in the oil over high heat for 10 min. Add the tomato and half the onions and let them catch a little, 8 min.
   - fr: Couvrez d’eau, salez et cuisez 35 min avec le laurier. Ajoutez le reste des oignons, les carottes et le piment entier et mijotez 30 min, jusqu’à obtenir une sauce douce et épaisse.
     en: Cover with water, season and cook with the bay leaves for 35 min. Add the remaining onions, the carrots and whole Scotch bonnet and simmer for 30 min, to a sweet, thick sauce.
-  - fr: Pendant ce temps, préparez le riz dans deux fois son volume d’eau, 18 min à couvert et à petit feu, pour le servir sous le djabadji.
-    en: Meanwhile, cook the rice in twice its volume of water, 18 min under a lid on a low flame, to go under the djabadji.
+  - fr: Pendant ce temps, préparez le riz dans deux fois son volume d’eau salée, 18 min à couvert et à petit feu, pour le servir sous le djabadji.
+    en: Meanwhile, cook the rice in twice its volume of salted water, 18 min under a lid on a low flame, to go under the djabadji.
     for_starch: true

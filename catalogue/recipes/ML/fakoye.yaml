@@ -36,8 +36,8 @@ steps:
     en: Brown the lamb and onions in the remaining shea butter for 10 min. Add the pounded spices, water and salt and cook, covered, for 30 min.
   - fr: Versez les feuilles en pluie. Laissez mijoter 1 h 15 à feu doux, couvercle entrouvert, jusqu’à ce que la sauce soit noire, sans amertume, et que le gras remonte.
     en: Sprinkle in the leaves. Simmer on low heat for 1 h 15 with the lid ajar, until the sauce is black, no longer bitter, and the fat rises.
-  - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert et à feu doux, dans un peu moins de deux fois son volume d’eau."
-    en: Meanwhile, make fluffy rice, 17 min under a lid on low heat, in a little less than twice its volume of water.
+  - fr: "Pendant ce temps, faites un riz bien détaché : 17 min à couvert et à feu doux, dans un peu moins de deux fois son volume d’eau salée."
+    en: Meanwhile, make fluffy rice, 17 min under a lid on low heat, in a little less than twice its volume of salted water.
     for_starch: true
   - fr: Arrosez le fakoye de ghee chaud au moment de servir.
     en: Spoon the hot ghee over the fakoye as you serve it.

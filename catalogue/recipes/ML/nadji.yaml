@@ -31,6 +31,6 @@ steps:
     en: Pour in the water, season and simmer with the locust beans for 50 min.
   - fr: "Ajoutez le potiron, les gombos entiers et le céleri, et laissez cuire 22 min. Ne faites pas réduire : la sauce reste un bouillon."
     en: Add the pumpkin, whole okra and celery, and cook for 22 min. Do not reduce it; the sauce stays a broth.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau, puis arrosez-le copieusement de sauce et servez avec la viande et les légumes.
-    en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of water, then ladle plenty of sauce over it and serve with the meat and vegetables.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans le double de son volume d’eau salée, puis arrosez-le copieusement de sauce et servez avec la viande et les légumes.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min in double its volume of salted water, then ladle plenty of sauce over it and serve with the meat and vegetables.
     for_starch: true

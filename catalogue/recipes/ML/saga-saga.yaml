@@ -31,6 +31,6 @@ steps:
     en: Meanwhile, wash the sweet potato leaves, bunch them tightly and cut into ribbons.
   - fr: Ajoutez-les avec le silure fumé, les aubergines, le soumbala, la pâte d’arachide et du sel. Laissez réduire 40 min à découvert, jusqu’à entendre la sauce grésiller.
     en: Add them with the smoked catfish, aubergines, locust beans, peanut paste and salt. Reduce uncovered for 40 min, until you hear the sauce sizzle.
-  - fr: Pendant ce temps, laissez le riz absorber le double de son volume d’eau, 18 min à couvert et à feu doux. Servez-le sous les feuilles.
-    en: Meanwhile, let the rice absorb double its volume of water, 18 min under a lid on low heat. Serve it under the greens.
+  - fr: Pendant ce temps, laissez le riz absorber le double de son volume d’eau salée, 18 min à couvert et à feu doux. Servez-le sous les feuilles.
+    en: Meanwhile, let the rice absorb double its volume of salted water, 18 min under a lid on low heat. Serve it under the greens.
     for_starch: true

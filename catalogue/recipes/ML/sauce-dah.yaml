@@ -30,6 +30,6 @@ steps:
     en: Cook the peanut paste in the water over medium heat for 20 min with the smoked catfish, pumpkin, shallots, locust beans, chilli and salt.
   - fr: Écrasez la moitié du potiron, ajoutez les feuilles et laissez 18 min à petits bouillons.
     en: Crush half the pumpkin, add the leaves and keep at a low bubble for 18 min.
-  - fr: Pendant ce temps, cuisez le riz à couvert avec deux fois son volume d’eau, 18 min à feu doux, et présentez la sauce à part.
-    en: Meanwhile, cook the rice covered with twice its volume of water, 18 min on low heat, and serve the sauce separately.
+  - fr: Pendant ce temps, cuisez le riz à couvert avec deux fois son volume d’eau salée, 18 min à feu doux, et présentez la sauce à part.
+    en: Meanwhile, cook the rice covered with twice its volume of salted water, 18 min on low heat, and serve the sauce separately.
     for_starch: true

@@ -24,6 +24,7 @@ ingredients:
   - 400 g rice for_starch
   - 0.75 tsp salt | pour les boulettes | for the meatballs
   - 0.5 tsp salt | pour la sauce | for the sauce
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Pilez le céleri, l’ail, le poivre et du sel, puis le bœuf haché avec eux jusqu’à ce qu’il colle. Façonnez de petites boulettes.
     en: Pound the celery, garlic, black pepper and salt, then the minced beef with them until sticky. Shape into small balls.
@@ -31,6 +32,6 @@ steps:
     en: Cook the onions, tomatoes and tomato purée in the oil for 15 min, to a deep red. Thin the sauce with its own volume of water and season.
   - fr: Déposez les boulettes et le poivron dans la sauce frémissante et laissez mijoter 25 min, sans remuer au début, jusqu’à ce qu’elles soient cuites à cœur.
     en: Lower the meatballs and green pepper into the simmering sauce and simmer for 25 min, without stirring at first, until they are cooked through.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau, puis répartissez les boulettes et leur sauce dessus.
-    en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of water, then spoon the meatballs and sauce over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau salée, puis répartissez les boulettes et leur sauce dessus.
+    en: Meanwhile, cook the rice for 18 min under a lid on low heat in twice its volume of salted water, then spoon the meatballs and sauce over it.
     for_starch: true

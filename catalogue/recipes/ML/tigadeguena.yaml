@@ -36,6 +36,6 @@ steps:
     en: Add the pounded locust beans, the cabbage, and the whole aubergines, okra and Scotch bonnet. Cook for 25 min.
   - fr: Jetez-y les dernières échalotes et laissez 15 min à tout petit feu, jusqu’à ce qu’un voile rouge couvre la surface.
     en: Stir in the last shallots and leave on the lowest heat for 15 min, until a red film covers the surface.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau. Versez la sauce au milieu du plat.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of water. Pour the sauce into the middle of the dish.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans deux fois son volume d’eau salée. Versez la sauce au milieu du plat.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in twice its volume of salted water. Pour the sauce into the middle of the dish.
     for_starch: true

@@ -29,8 +29,8 @@ steps:
     en: Salt the mullet and sear it in the oil for 2 min a side. Take it out and fry the onions, garlic and tomato purée for 7 min.
   - fr: Ajoutez les carottes, l’aubergine, le poivre, du sel et l’eau, et laissez cuire 20 min à couvert.
     en: Add the carrots, aubergine, pepper, salt and water, and cook, covered, for 20 min.
-  - fr: Pendant ce temps, faites cuire le riz brisé 18 min sur feu doux, bien couvert, avec une fois et demie son volume d’eau.
-    en: Meanwhile, cook the broken rice over low heat for 18 min, well covered, with one and a half times its volume of water.
+  - fr: Pendant ce temps, faites cuire le riz brisé 18 min sur feu doux, bien couvert, avec une fois et demie son volume d’eau salée.
+    en: Meanwhile, cook the broken rice over low heat for 18 min, well covered, with one and a half times its volume of salted water.
     for_starch: true
   - fr: Remettez les darnes dans la sauce 8 min, jusqu’à ce que l’arête se décolle.
     en: Put the steaks back in the sauce for 8 min, until the bone lifts away.

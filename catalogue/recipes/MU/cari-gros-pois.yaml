@@ -35,6 +35,6 @@ steps:
     en: Fry the onion, garlic and curry leaves in the oil for 4 min, then the curry powder and tomato for 4 min.
   - fr: Ajoutez les pois, du sel et de l’eau à niveau, et laissez 15 min, jusqu’à ce que leurs bords fondent.
     en: Add the beans, salt and water to their level, and leave for 15 min, until their edges melt.
-  - fr: Pendant ce temps, faites cuire le riz 11 min à gros bouillons et passez-le. Versez le cari dessus.
-    en: Meanwhile, cook the rice at a rolling boil for 11 min and strain. Pour the curry over it.
+  - fr: Pendant ce temps, faites cuire le riz 11 min à gros bouillons dans de l’eau salée et passez-le. Versez le cari dessus.
+    en: Meanwhile, cook the rice at a rolling boil in salted water for 11 min and strain. Pour the curry over it.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Pop the mustard seeds in the oil, then cook the onion, garlic, ginger, curry powder and tomatoes in it for 8 min.
   - fr: Ajoutez le jacque et un fond d’eau ; laissez 18 min en le pressant pour ouvrir ses fibres.
     en: Add the jackfruit and a splash of water; leave for 18 min, pressing to open its fibres.
-  - fr: Pendant ce temps, étuvez le riz 14 min dans un volume et demi d’eau, et servez-le à côté.
-    en: Meanwhile, steam the rice for 14 min in one and a half volumes of water, and serve alongside.
+  - fr: Pendant ce temps, étuvez le riz 14 min dans un volume et demi d’eau salée, et servez-le à côté.
+    en: Meanwhile, steam the rice for 14 min in one and a half volumes of salted water, and serve alongside.
     for_starch: true

@@ -31,6 +31,6 @@ steps:
     en: Brown the onion, garlic and ginger in the oil, add the curry powder and tomatoes and stir for 6 min.
   - fr: Ajoutez le poulpe, le jus, la papaye verte et de l’eau à hauteur. Laissez mijoter 45 min, jusqu’à ce qu’un tentacule se coupe sans effort ; salez alors.
     en: Add the octopus, its liquid, the green papaya and water to cover. Simmer for 45 min, until a tentacle cuts easily; season then.
-  - fr: Pendant ce temps, cuisez le riz 17 min par absorption dans deux volumes d’eau et servez-le avec le cari.
-    en: Meanwhile, cook the rice by absorption in two volumes of water for 17 min and serve it with the curry.
+  - fr: Pendant ce temps, cuisez le riz 17 min par absorption dans deux volumes d’eau salée et servez-le avec le cari.
+    en: Meanwhile, cook the rice by absorption in two volumes of salted water for 17 min and serve it with the curry.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Fry the fenugreek, onion and garlic, then the curry powder and tomatoes, for 7 min in all.
   - fr: Malaxez le tamarin dans l’eau et filtrez-le dans la marmite. Remettez le poisson et l’aubergine pour 14 min à petit feu.
     en: Squeeze the tamarind in the water and strain into the pot. Return the fish and aubergine for 14 min on low heat.
-  - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante, pour le servir sous le cari.
-    en: Meanwhile, give the rice 12 min in boiling water, to go under the curry.
+  - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante salée, pour le servir sous le cari.
+    en: Meanwhile, give the rice 12 min in boiling salted water, to go under the curry.
     for_starch: true

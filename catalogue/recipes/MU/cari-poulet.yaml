@@ -32,8 +32,8 @@ steps:
     en: Add the curry powder, wetted to a paste, and the tomatoes; stir for 5 min, until the oil comes out.
   - fr: Enrobez-en le poulet salé et les pommes de terre, mouillez à mi-hauteur et laissez cuire à couvert 35 min à feu doux, jusqu’à ce que le jus de la viande soit clair.
     en: Coat the salted chicken and the potatoes in it, add water to halfway and cook, covered, for 35 min over low heat, until the meat juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 11 min à grande eau et égouttez-le.
-    en: Meanwhile, boil the rice in plenty of water for 11 min and drain.
+  - fr: Pendant ce temps, cuisez le riz 11 min à grande eau salée et égouttez-le.
+    en: Meanwhile, boil the rice in plenty of salted water for 11 min and drain.
     for_starch: true
   - fr: Écrasez un morceau de pomme de terre dans la sauce avant de servir.
     en: Crush a piece of potato into the sauce before serving.

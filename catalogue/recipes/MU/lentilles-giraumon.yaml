@@ -30,6 +30,6 @@ steps:
     en: Move half to a saucepan with the lentils and four times their volume of water; cook for 35 min and season.
   - fr: Pendant ce temps, cuisez le potiron salé 20 min à couvert avec l’autre moitié, sans eau, jusqu’à ce qu’il fonde ; il se sert à côté des lentilles.
     en: Meanwhile, cook the salted pumpkin, covered, with the other half for 20 min, without water, until it melts; it is served beside the lentils.
-  - fr: Pendant ce temps, faites bouillir le riz 13 min, égouttez-le et mouillez-le de lentilles dans l’assiette.
-    en: Meanwhile, boil the rice for 13 min, drain it and moisten it with the lentils on the plate.
+  - fr: Pendant ce temps, faites bouillir le riz 13 min à l’eau salée, égouttez-le et mouillez-le de lentilles dans l’assiette.
+    en: Meanwhile, boil the rice in salted water for 13 min, drain it and moisten it with the lentils on the plate.
     for_starch: true

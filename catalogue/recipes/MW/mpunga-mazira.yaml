@@ -19,11 +19,12 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 1 onion | émincé | sliced
   - 3 tomato | en dés | diced
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Battez les œufs avec le sel et versez-les dans l’huile très chaude. Laissez-les brunir 2 min par face, puis déchirez-les à la cuillère.
     en: Beat the eggs with the salt and pour them into the very hot oil. Let them brown for 2 min a side, then tear them up with a spoon.
-  - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau bouillante et laissez-le 16 min à feu doux, bien fermé.
-    en: Meanwhile, cover the rice with twice its volume of boiling water and leave it on low heat for 16 min, tightly shut.
+  - fr: Pendant ce temps, couvrez le riz de deux fois son volume d’eau bouillante salée et laissez-le 16 min à feu doux, bien fermé.
+    en: Meanwhile, cover the rice with twice its volume of boiling salted water and leave it on low heat for 16 min, tightly shut.
     for_starch: true
   - fr: Ajoutez aux œufs l’oignon et les tomates, et cuisez 8 min, jusqu’à ce que le jus les ait imbibés.
     en: Add the onion and tomatoes to the eggs, and cook for 8 min, until the juice has soaked into them.

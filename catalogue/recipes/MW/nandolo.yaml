@@ -30,6 +30,6 @@ steps:
     en: Let the onion take colour in the oil, add the tomatoes and turmeric, and cook for 7 min.
   - fr: Ajoutez les pois, un peu de leur eau et du sel ; laissez-les s’imprégner 18 min.
     en: Add the peas, a little of their water and salt; let them take up the sauce for 18 min.
-  - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau, et servez-le dessous.
-    en: Meanwhile, cook the rice, covered, over low heat for 17 min in twice its volume of water, and serve it underneath.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau salée, et servez-le dessous.
+    en: Meanwhile, cook the rice, covered, over low heat for 17 min in twice its volume of salted water, and serve it underneath.
     for_starch: true

@@ -30,6 +30,6 @@ steps:
     en: Add the raw chicken, skinned tomatoes, chopped onion and salt.
   - fr: Laissez mijoter 45 min, jusqu’à ce que des gouttes d’huile dorée apparaissent et que le jus de la viande soit clair.
     en: Simmer for 45 min, until beads of golden oil appear and the meat juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau, puis nappez-le de sauce.
-    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water, then ladle the sauce over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau salée, puis nappez-le de sauce.
+    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of salted water, then ladle the sauce over it.
     for_starch: true

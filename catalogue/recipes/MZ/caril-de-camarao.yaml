@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites réduire l’oignon, l’ail et les tomates râpés 10 min dans l’huile avec le curcuma et les piments, et décortiquez les crevettes.
     en: Reduce the grated onion, garlic and tomatoes in the oil for 10 min with the turmeric and chillies, and peel the prawns.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, cook the rice for 18 min under a lid in twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice for 18 min under a lid in twice its volume of salted water.
     for_starch: true
   - fr: Versez le lait de coco dans la sauce, salez et remuez 3 min, jusqu’au frémissement.
     en: Pour the coconut milk into the sauce, season and stir for 3 min, until it simmers.

@@ -31,6 +31,6 @@ steps:
     en: Stew the onions, garlic, ginger and tomatoes in the oil for 12 min, then add the curry powder.
   - fr: Retournez-y le crabe, versez le lait de coco et le tamarin délayé dans un peu d’eau et filtré. Salez et cuisez 22 min. Prévoyez un bol pour les carapaces.
     en: Turn the crab in it, pour in the coconut milk and the tamarind, soaked in a little water and strained. Season and cook for 22 min. Put out a bowl for the shells.
-  - fr: Pendant ce temps, faites bouillir le riz basmati 11 min et égouttez-le.
-    en: Meanwhile, boil the basmati rice for 11 min and drain.
+  - fr: Pendant ce temps, faites bouillir le riz basmati 11 min à l’eau salée et égouttez-le.
+    en: Meanwhile, boil the basmati rice in salted water for 11 min and drain.
     for_starch: true

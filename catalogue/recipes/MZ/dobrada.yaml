@@ -31,6 +31,6 @@ steps:
     en: Fry the onions, tomatoes, chillies and curry powder in the oil for 10 min.
   - fr: Ajoutez les tripes, les carottes en rondelles, les haricots égouttés, du sel et de l’eau à niveau. Laissez mijoter 28 min.
     en: Add the tripe, sliced carrots, drained beans, salt and water to the same level. Simmer for 28 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, et servez-le avec les tripes.
-    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, and serve it with the tripe.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée, et servez-le avec les tripes.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water, and serve it with the tripe.
     for_starch: true

@@ -27,6 +27,6 @@ steps:
     en: Grate in the tomatoes, onion and garlic, season and add the coconut milk.
   - fr: Laissez frémir 20 min, jusqu’à ce que la sauce rosisse et nappe les grains.
     en: Simmer for 20 min, until the sauce turns pinkish and coats the beans.
-  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau. Servez-le avec le niébé.
-    en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of water. Serve it with the beans.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à couvert dans deux fois son volume d’eau salée. Servez-le avec le niébé.
+    en: Meanwhile, cook the rice under a lid for 18 min in twice its volume of salted water. Serve it with the beans.
     for_starch: true

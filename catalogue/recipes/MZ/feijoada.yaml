@@ -34,6 +34,6 @@ steps:
     en: Make a base of the oil, onion, garlic and tomatoes, 8 min, until it is shiny.
   - fr: Ajoutez les haricots et leur eau à hauteur, les carottes, le chou et du sel. Laissez mijoter 25 min, jusqu’à ce que le jus soit épais.
     en: Add the beans with their water to cover, the carrots, cabbage and salt. Simmer for 25 min, until the liquid is thick.
-  - fr: Pendant ce temps, cuisez le riz bien sec, 18 min sous couvercle dans deux volumes d’eau.
-    en: Meanwhile, cook the rice good and dry, 18 min under a lid in two volumes of water.
+  - fr: Pendant ce temps, cuisez le riz bien sec, 18 min sous couvercle dans deux volumes d’eau salée.
+    en: Meanwhile, cook the rice good and dry, 18 min under a lid in two volumes of salted water.
     for_starch: true

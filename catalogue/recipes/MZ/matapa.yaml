@@ -30,8 +30,8 @@ steps:
     en: Boil it in the water for 40 min, uncovered.
   - fr: Délayez la poudre d’arachide dans le lait de coco, versez, salez et laissez frémir 45 min à feu doux, en remuant souvent et en ajoutant de l’eau si le fond attache, jusqu’à ce que la sauce soit épaisse et vert tendre.
     en: Mix the ground peanuts into the coconut milk, pour in, season and simmer on low heat for 45 min, stirring often and adding water if it sticks, until the sauce is thick and soft green.
-  - fr: Pendant ce temps, lavez le riz jusqu’à ce que l’eau soit claire et cuisez-le 18 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, wash the rice until the water runs clear and cook it, covered, for 18 min in twice its volume of water.
+  - fr: Pendant ce temps, lavez le riz jusqu’à ce que l’eau soit claire et cuisez-le 18 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, wash the rice until the water runs clear and cook it, covered, for 18 min in twice its volume of salted water.
     for_starch: true
   - fr: Pochez les crevettes décortiquées 5 min dans la matapa.
     en: Poach the peeled prawns in the matapa for 5 min.

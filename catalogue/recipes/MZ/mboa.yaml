@@ -28,6 +28,6 @@ steps:
     en: Wilt them under a lid for 6 min with the rinsed dried shrimp, onion, tomatoes and water.
   - fr: Ajoutez la poudre d’arachide délayée dans le lait de coco, salez et laissez frémir 25 min à découvert, en remuant.
     en: Add the ground peanuts mixed with the coconut milk, season and simmer uncovered for 25 min, stirring.
-  - fr: Pendant ce temps, cuisez le riz 17 min à couvert dans deux fois son volume d’eau, puis servez-le sous les feuilles.
-    en: Meanwhile, cook the rice under a lid for 17 min in twice its volume of water, then serve it under the leaves.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert dans deux fois son volume d’eau salée, puis servez-le sous les feuilles.
+    en: Meanwhile, cook the rice under a lid for 17 min in twice its volume of salted water, then serve it under the leaves.
     for_starch: true

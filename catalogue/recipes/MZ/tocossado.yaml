@@ -26,8 +26,8 @@ steps:
     en: Peel the green mango and cut it into slivers.
   - fr: Faites-la bouillir 10 min dans l’eau avec les tomates, l’oignon, les piments, l’huile et du sel. Ajoutez le thazard et pochez-le 10 min.
     en: Boil it for 10 min in the water with the tomatoes, onion, chillies, oil and salt. Add the kingfish and poach for 10 min.
-  - fr: Pendant ce temps, cuisez le riz 17 min dans une autre casserole couverte, avec deux fois son volume d’eau.
-    en: Meanwhile, cook the rice for 17 min in another pan, covered, with twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 17 min dans une autre casserole couverte, avec deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice for 17 min in another pan, covered, with twice its volume of salted water.
     for_starch: true
   - fr: Écrasez un peu la mangue pour aciduler le bouillon.
     en: Crush the mango a little to sour the broth.

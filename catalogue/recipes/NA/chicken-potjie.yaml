@@ -31,6 +31,6 @@ steps:
     en: Add the tomatoes, chutney and water, and let it murmur under the lid for 25 min.
   - fr: Disposez en couches les carottes, la courge butternut en gros cubes et les haricots verts. Salez et refermez 40 min ; on ne remue qu’au moment de servir.
     en: Arrange the carrots, the butternut squash in big cubes and the green beans in layers. Season and close for 40 min; it is stirred only when served.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans le double de son volume d’eau.
-    en: Meanwhile, cook the rice under a lid for 18 min in double its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans le double de son volume d’eau salée.
+    en: Meanwhile, cook the rice under a lid for 18 min in double its volume of salted water.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Crumble and sift the dried jute leaves, then rub them with the remaining ghee, which stops them turning slimy.
   - fr: Versez l’eau sur la viande, ajoutez la corète et le poisson fumé, salez et laissez mijoter 1 h 15, jusqu’à obtenir une sauce presque noire.
     en: Pour the water over the meat, add the leaves and smoked fish, season and simmer for 1 h 15, until nearly black.
-  - fr: Pendant ce temps, cuisez le riz 20 min à l’étouffée dans deux fois son volume d’eau, pour le servir sous la sauce.
-    en: Meanwhile, cook the rice tightly covered in twice its volume of water for 20 min, to serve under the sauce.
+  - fr: Pendant ce temps, cuisez le riz 20 min à l’étouffée dans deux fois son volume d’eau salée, pour le servir sous la sauce.
+    en: Meanwhile, cook the rice tightly covered in twice its volume of salted water for 20 min, to serve under the sauce.
     for_starch: true

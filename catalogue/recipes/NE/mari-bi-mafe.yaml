@@ -34,8 +34,8 @@ steps:
     en: Seal the salted chicken with the onions in the oil for 10 min, then coat with two thirds of the paste.
   - fr: Ajoutez l’eau et le piment entier et laissez frémir 40 min à demi couvert, jusqu’à ce que la chair se détache de l’os.
     en: Add the water and whole Scotch bonnet and simmer half covered for 40 min, until the meat loosens from the bone.
-  - fr: Pendant ce temps, cuisez le riz rincé dans deux fois son volume d’eau, 18 min à l’étouffée.
-    en: Meanwhile, cook the rinsed rice in twice its volume of water, tightly covered, for 18 min.
+  - fr: Pendant ce temps, cuisez le riz rincé dans deux fois son volume d’eau salée, 18 min à l’étouffée.
+    en: Meanwhile, cook the rinsed rice in twice its volume of salted water, tightly covered, for 18 min.
     for_starch: true
   - fr: Délayez le reste de la pâte dans la soupe, faites bouillir 5 min et retirez le piment.
     en: Stir the remaining paste into the soup, boil for 5 min and remove the chilli.

@@ -32,6 +32,6 @@ steps:
     en: Loosen the peanut butter with some broth and pour it back in, then add the pumpkin and whole chilli.
   - fr: Laissez cuire 30 min à petit feu, couvercle de travers, jusqu’à ce que la sauce ne mousse plus.
     en: Cook on a low flame with the lid askew for 30 min, until the sauce stops foaming.
-  - fr: Pendant ce temps, mettez le riz lavé dans le double de son volume d’eau bouillante et tenez-le 18 min à couvert, sur feu doux.
-    en: Meanwhile, put the washed rice in double its volume of boiling water and keep it covered over low heat for 18 min.
+  - fr: Pendant ce temps, mettez le riz lavé dans le double de son volume d’eau bouillante salée et tenez-le 18 min à couvert, sur feu doux.
+    en: Meanwhile, put the washed rice in double its volume of boiling salted water and keep it covered over low heat for 18 min.
     for_starch: true

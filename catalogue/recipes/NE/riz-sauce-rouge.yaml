@@ -34,6 +34,6 @@ steps:
     en: Brown the meat in the oil for 5 min. Pour in the ground mixture and tomato purée and reduce over medium heat for 12 min.
   - fr: Allongez de bouillon à hauteur, ajoutez le chou et laissez-le s’attendrir 15 min. Rectifiez le sel.
     en: Add broth to cover, then the cabbage, and let it soften for 15 min. Check the salt.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau, égouttez-le et gardez-le couvert jusqu’au repas.
-    en: Meanwhile, boil the rice in plenty of water for 12 min, drain it and keep it covered until the meal.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau salée, égouttez-le et gardez-le couvert jusqu’au repas.
+    en: Meanwhile, boil the rice in plenty of salted water for 12 min, drain it and keep it covered until the meal.
     for_starch: true

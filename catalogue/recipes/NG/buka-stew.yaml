@@ -34,6 +34,6 @@ steps:
     en: In their place pour the blended red peppers, tomatoes, onions and Scotch bonnets, with the locust beans. Cook half covered for 20 min, as it spits.
   - fr: Remettez les viandes, allongez de bouillon jusqu’à obtenir une sauce coulante et laissez 20 min à feu doux ; l’huile doit former une nappe.
     en: Return the meats, thin with broth to a pouring stew and leave over low heat for 20 min; the oil should pool on top.
-  - fr: Pendant ce temps, cuisez le riz 20 min à grande eau, égouttez-le et tassez-le en dômes à arroser de ragoût.
-    en: Meanwhile, cook the rice in ample water for 20 min, drain and pack it into domes to douse with stew.
+  - fr: Pendant ce temps, cuisez le riz 20 min à grande eau salée, égouttez-le et tassez-le en dômes à arroser de ragoût.
+    en: Meanwhile, cook the rice in ample salted water for 20 min, drain and pack it into domes to douse with stew.
     for_starch: true

@@ -29,8 +29,8 @@ steps:
     en: Sear the chicken in the oil for 5 min with the onion, crushed garlic and curry powder.
   - fr: Ajoutez l’eau mesurée, le cube et les carottes. Laissez bouillonner 7 min ; le poulet ne doit plus être rosé à cœur.
     en: Add the measured water, stock cube and carrots. Let it bubble for 7 min; the chicken must show no pink inside.
-  - fr: Pendant ce temps, plongez le riz dans de l’eau bouillante et égouttez-le au bout de 14 min.
-    en: Meanwhile, start the rice in boiling water and drain it after 14 min.
+  - fr: Pendant ce temps, plongez le riz dans de l’eau bouillante salée et égouttez-le au bout de 14 min.
+    en: Meanwhile, start the rice in boiling salted water and drain it after 14 min.
     for_starch: true
   - fr: Versez la fécule délayée à froid, ajoutez le poivron et remuez 2 min, jusqu’à obtenir une sauce brillante. Goûtez et salez au besoin.
     en: Pour in the cornflour slaked in cold water, add the green pepper and stir for 2 min, to a glossy sauce. Taste and add salt if needed.

@@ -30,6 +30,6 @@ steps:
     en: Blend the red peppers, tomatoes, onion, Scotch bonnet and ginger very finely with enough water to pour. Cook with the palm oil for 15 min, half covered.
   - fr: Salez, couchez-y le poisson et laissez frémir 12 min. Faites tourner la marmite par les anses au lieu de remuer.
     en: Season, lay in the fish and simmer for 12 min. Swirl the pot by its handles rather than stirring.
-  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau bouillante. Égouttez-le et noyez-le de sauce, le poisson par-dessus.
-    en: Meanwhile, cook the rice in boiling water for 15 min. Drain it and flood with stew, the fish on top.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau bouillante salée. Égouttez-le et noyez-le de sauce, le poisson par-dessus.
+    en: Meanwhile, cook the rice in boiling salted water for 15 min. Drain it and flood with stew, the fish on top.
     for_starch: true

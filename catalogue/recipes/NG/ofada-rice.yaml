@@ -35,6 +35,6 @@ steps:
     en: Heat the palm oil in a covered pot over low heat for 8 min, with a window open and without leaving it. Turn off and wait 10 min before uncovering; it will have paled.
   - fr: Rallumez à feu moyen et faites-y frire le soumbala et les poivrons 20 min. Ajoutez les viandes égouttées, la poudre de crevettes et les œufs, salez et cuisez 10 min, jusqu’à ce que l’huile surnage.
     en: Return to medium heat and fry the locust beans and peppers in it for 20 min. Add the drained meats, ground crayfish and eggs, season and cook for 10 min, until the oil floats.
-  - fr: Pendant ce temps, lavez le riz à plusieurs eaux, faites-le bouillir 20 min à grande eau et égouttez-le. Nappez-le de sauce.
-    en: Meanwhile, wash the rice several times, boil it in plenty of water for 20 min and drain. Spoon the sauce over it.
+  - fr: Pendant ce temps, lavez le riz à plusieurs eaux, faites-le bouillir 20 min à grande eau salée et égouttez-le. Nappez-le de sauce.
+    en: Meanwhile, wash the rice several times, boil it in plenty of salted water for 20 min and drain. Spoon the sauce over it.
     for_starch: true

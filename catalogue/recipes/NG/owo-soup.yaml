@@ -26,8 +26,8 @@ ingredients:
 steps:
   - fr: Faites un bouillon en cuisant 12 min dans l’eau mesurée le poisson fumé, la poudre de crevettes, le piment et du sel.
     en: Make a broth by cooking the smoked fish, ground crayfish, chilli powder and salt in the measured water for 12 min.
-  - fr: Pendant ce temps, pelez l’igname et les plantains, coupez-les en gros morceaux et mettez-les à bouillir 25 min. Égouttez-les ; on les trempe dans la sauce.
-    en: Meanwhile, peel the yam and plantains, cut them into large pieces and put them on to boil for 25 min. Drain them, for dipping in the soup.
+  - fr: Pendant ce temps, pelez l’igname et les plantains, coupez-les en gros morceaux et mettez-les à bouillir 25 min à l’eau salée. Égouttez-les ; on les trempe dans la sauce.
+    en: Meanwhile, peel the yam and plantains, cut them into large pieces and put them on to boil in salted water for 25 min. Drain them, for dipping in the soup.
     for_starch: true
   - fr: Sortez le poisson, versez le gari en pluie et remuez 6 min, jusqu’à obtenir une consistance de bouillie claire.
     en: Lift out the fish, sprinkle in the gari and stir for 6 min, to the thickness of thin porridge.

@@ -28,6 +28,6 @@ steps:
     en: Stir them in the hot oil with the onion and garlic for 5 min.
   - fr: Ajoutez les tomates, l’eau et du sel, et laissez étuver 16 min à couvert, jusqu’à ce que les légumes soient tendres et à peine saucés.
     en: Add the tomatoes, water and salt, and stew under a lid for 16 min, until the vegetables are tender and only just sauced.
-  - fr: Pendant ce temps, plongez le riz dans deux fois son volume d’eau bouillante, baissez le feu et couvrez 16 min.
-    en: Meanwhile, drop the rice into twice its volume of boiling water, turn the heat down and cover for 16 min.
+  - fr: Pendant ce temps, plongez le riz dans deux fois son volume d’eau bouillante salée, baissez le feu et couvrez 16 min.
+    en: Meanwhile, drop the rice into twice its volume of boiling salted water, turn the heat down and cover for 16 min.
     for_starch: true

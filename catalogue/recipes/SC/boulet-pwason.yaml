@@ -34,8 +34,8 @@ steps:
     en: Press into 4 cm balls and brown on every side in the oil for 8 min. Lift them out.
   - fr: Dans la poêle, cuisez 15 min le reste des aromates avec les tomates, le thym et du sel.
     en: In the pan, cook the remaining aromatics for 15 min with the tomatoes, thyme and salt.
-  - fr: Pendant ce temps, cuisez le riz 13 min à grande eau et égouttez-le.
-    en: Meanwhile, cook the rice in plenty of water for 13 min and drain it.
+  - fr: Pendant ce temps, cuisez le riz 13 min à grande eau salée et égouttez-le.
+    en: Meanwhile, cook the rice in plenty of salted water for 13 min and drain it.
     for_starch: true
   - fr: Roulez les boulettes 5 min dans la sauce, à feu doux.
     en: Roll the fish balls in the sauce for 5 min over low heat.

@@ -29,8 +29,8 @@ steps:
     en: Sweat the onion, garlic and ginger in the oil for 3 min, keeping them pale.
   - fr: Ajoutez la tête du vivaneau, le thym, le piment entier, l’eau et du sel. Faites bouillir 15 min en écumant, puis ôtez la tête.
     en: Add the snapper head, thyme, whole chilli, water and salt. Boil for 15 min, skimming, then remove the head.
-  - fr: Pendant ce temps, laissez le riz gonfler 17 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, leave the rice to swell, covered, for 17 min in twice its volume of water.
+  - fr: Pendant ce temps, laissez le riz gonfler 17 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, leave the rice to swell, covered, for 17 min in twice its volume of salted water.
     for_starch: true
   - fr: Pochez les tronçons 9 min dans le bouillon frémissant, jusqu’à ce qu’ils soient blancs à l’arête. Ajoutez le jus des citrons verts hors du feu.
     en: Poach the sections in the simmering broth for 9 min, until white at the bone. Add the lime juice off the heat.

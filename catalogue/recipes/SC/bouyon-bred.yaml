@@ -26,8 +26,8 @@ ingredients:
 steps:
   - fr: Salez le thazard et faites-le bien dorer 6 min dans l’huile. Ajoutez l’oignon, l’ail, le gingembre et la tomate, puis l’eau mesurée, et laissez bouillir 7 min.
     en: Salt the kingfish and brown it well in the oil for 6 min. Add the onion, garlic, ginger and tomato, then the measured water, and boil for 7 min.
-  - fr: Pendant ce temps, faites cuire le riz 18 min à feu doux, à couvert, dans deux fois son volume d’eau, pour le servir sous le bouillon.
-    en: Meanwhile, cook the rice over low heat for 18 min, covered, in twice its volume of water, to serve under the broth.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à feu doux, à couvert, dans deux fois son volume d’eau salée, pour le servir sous le bouillon.
+    en: Meanwhile, cook the rice over low heat for 18 min, covered, in twice its volume of salted water, to serve under the broth.
     for_starch: true
   - fr: Jetez les feuilles de moringa sans leurs tiges dans le bouillon et cuisez 5 min à découvert pour qu’elles restent vertes. Rectifiez le sel.
     en: Throw the moringa leaves, without their stalks, into the broth and cook, uncovered, for 5 min so that they stay green. Adjust the salt.

@@ -33,6 +33,6 @@ steps:
     en: Add the onion, garlic, ginger, garam masala, thyme and cinnamon, and stir for 4 min.
   - fr: Mettez les pommes de terre, le lait de coco et de l’eau à mi-hauteur. Laissez frémir 30 min, jusqu’à ce que le jus du poulet soit clair.
     en: Put in the potatoes, coconut milk and water to come halfway up. Simmer for 30 min, until the chicken juices run clear.
-  - fr: Pendant ce temps, rincez le riz, faites-le bouillir 10 min et égouttez-le ; il recevra la sauce.
-    en: Meanwhile, rinse the rice, boil it for 10 min and drain; it will take the sauce.
+  - fr: Pendant ce temps, rincez le riz, faites-le bouillir 10 min à l’eau salée et égouttez-le ; il recevra la sauce.
+    en: Meanwhile, rinse the rice, boil it in salted water for 10 min and drain; it will take the sauce.
     for_starch: true

@@ -31,8 +31,8 @@ steps:
     en: Steep the tamarind in the water. Fry the onion, garlic and ginger in the oil for 5 min, then toast the curry powder and curry leaves in it for 1 min.
   - fr: Ajoutez l’eau de tamarin filtrée, le lait de coco, le piment entier et du sel. Laissez épaissir 10 min.
     en: Add the strained tamarind water, the coconut milk, whole chilli and salt. Let it thicken for 10 min.
-  - fr: Pendant ce temps, mettez le riz à cuire 17 min à couvert avec le double de son volume d’eau.
-    en: Meanwhile, set the rice to cook, covered, for 17 min with double its volume of water.
+  - fr: Pendant ce temps, mettez le riz à cuire 17 min à couvert avec le double de son volume d’eau salée.
+    en: Meanwhile, set the rice to cook, covered, for 17 min with double its volume of salted water.
     for_starch: true
   - fr: Faites glisser le thazard dans le cari et pochez-le 8 min, en remuant la marmite plutôt que les morceaux.
     en: Slide the kingfish into the curry and poach for 8 min, moving the pot rather than the pieces.

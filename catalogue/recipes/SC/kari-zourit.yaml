@@ -34,6 +34,6 @@ steps:
     en: Fry the onion, garlic and ginger in the oil for 5 min, then the curry powder, cinnamon and curry leaves for 1 min.
   - fr: Ajoutez le poulpe, l’aubergine et le lait de coco. Laissez mijoter 25 min, le temps que l’aubergine fonde dans la sauce, et salez.
     en: Add the octopus, aubergine and coconut milk. Simmer for 25 min, while the aubergine melts into the sauce, and season.
-  - fr: Pendant ce temps, cuisez le riz 12 min à grande eau, égouttez-le et laissez-le sécher à couvert avant de le servir avec le cari.
-    en: Meanwhile, boil the rice in plenty of water for 12 min, drain and let it dry under a lid before serving with the curry.
+  - fr: Pendant ce temps, cuisez le riz 12 min à grande eau salée, égouttez-le et laissez-le sécher à couvert avant de le servir avec le cari.
+    en: Meanwhile, boil the rice in plenty of salted water for 12 min, drain and let it dry under a lid before serving with the curry.
     for_starch: true

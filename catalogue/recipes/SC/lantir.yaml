@@ -26,8 +26,8 @@ ingredients:
 steps:
   - fr: Faites bouillir les lentilles 18 min dans l’eau avec le thym, en écumant, jusqu’à ce qu’elles n’aient plus de forme.
     en: Boil the lentils in the water with the thyme for 18 min, skimming, until they lose their shape.
-  - fr: Pendant ce temps, cuisez le riz 13 min dans une autre casserole d’eau bouillante, puis égouttez-le.
-    en: Meanwhile, boil the rice for 13 min in another pan of water, then drain it.
+  - fr: Pendant ce temps, cuisez le riz 13 min dans une autre casserole d’eau bouillante salée, puis égouttez-le.
+    en: Meanwhile, boil the rice for 13 min in another pan of salted water, then drain it.
     for_starch: true
   - fr: Faites roussir l’oignon, l’ail et le gingembre 7 min dans l’huile. Versez le tout dans les lentilles, salez et laissez bouillonner 4 min.
     en: Brown the onion, garlic and ginger in the oil for 7 min. Tip it all into the lentils, season and bubble for 4 min.

@@ -27,8 +27,8 @@ ingredients:
 steps:
   - fr: Entaillez les maquereaux, frottez-les de sel et de poivre et poêlez-les 6 min par face dans l’huile, jusqu’à ce que la peau craque. Rangez-les dans un plat.
     en: Slash the mackerel, rub with salt and the black pepper and pan-fry in the oil for 6 min a side, until the skin crackles. Lay them in a dish.
-  - fr: Pendant ce temps, couvrez le riz du double de son volume d’eau et cuisez-le 17 min à feu doux, casserole fermée.
-    en: Meanwhile, cover the rice with double its volume of water and cook gently for 17 min with the pan closed.
+  - fr: Pendant ce temps, couvrez le riz du double de son volume d’eau salée et cuisez-le 17 min à feu doux, casserole fermée.
+    en: Meanwhile, cover the rice with double its volume of salted water and cook gently for 17 min with the pan closed.
     for_starch: true
   - fr: Videz la moitié de l’huile. Faites sauter les oignons et le poivron 4 min dans le reste, puis 8 min avec les tomates, l’ail, le gingembre et le thym.
     en: Pour off half the oil. Toss the onions and green pepper in the rest for 4 min, then for 8 min with the tomatoes, garlic, ginger and thyme.

@@ -28,6 +28,7 @@ ingredients:
   - 3 cloves
   - 300 ml water
   - 300 g rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Pilez l’ail et le gingembre avec le sel et le poivre. Percez le porc à la pointe du couteau et poussez cette pâte dans les trous.
     en: Pound the garlic and ginger with the salt and pepper. Pierce the pork with a knife tip and push this paste into the holes.
@@ -35,8 +36,8 @@ steps:
     en: Colour it in the oil for 10 min in a heavy pot. Surround it with the onions, thyme, cinnamon and cloves.
   - fr: Ajoutez l’eau, couvrez et cuisez 1 h 15 à feu doux en le retournant parfois, jusqu’à ce qu’il soit tendre à cœur.
     en: Add the water, cover and cook gently for 1 h 15, turning it now and then, until tender right through.
-  - fr: Pendant ce temps, vers la fin, cuisez le riz 17 min à couvert dans deux fois son volume d’eau.
-    en: Meanwhile, near the end, cook the rice, covered, for 17 min in twice its volume of water.
+  - fr: Pendant ce temps, vers la fin, cuisez le riz 17 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, near the end, cook the rice, covered, for 17 min in twice its volume of salted water.
     for_starch: true
   - fr: Faites réduire le jus 8 min à découvert, tranchez la viande et nappez-la.
     en: Reduce the juices for 8 min uncovered, slice the meat and spoon them over.

@@ -32,6 +32,6 @@ steps:
     en: Brown them in the oil for 5 min, then let the onions melt in their fat for 6 min.
   - fr: Ajoutez l’ail, le gingembre, le thym, le piment et les tomates. Couvrez et laissez 18 min à petit feu, jusqu’à ce que la sauce colle aux morceaux. Goûtez avant de saler.
     en: Add the garlic, ginger, thyme, chilli and tomatoes. Cover and leave for 18 min on a low flame, until the sauce clings to the pieces. Taste before adding salt.
-  - fr: Pendant ce temps, faites bouillir le riz 13 min, égouttez-le et servez-le sous le rougay.
-    en: Meanwhile, boil the rice for 13 min, drain and serve it under the rougay.
+  - fr: Pendant ce temps, faites bouillir le riz 13 min à l’eau salée, égouttez-le et servez-le sous le rougay.
+    en: Meanwhile, boil the rice in salted water for 13 min, drain and serve it under the rougay.
     for_starch: true

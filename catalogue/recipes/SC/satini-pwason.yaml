@@ -24,8 +24,8 @@ ingredients:
 steps:
   - fr: Pochez le poisson 7 min, rafraîchissez-le, pressez-le fortement et réduisez-le en miettes. Arrosez du jus des citrons verts.
     en: Poach the fish for 7 min, cool it, squeeze it hard and rub into crumbs. Sprinkle with the lime juice.
-  - fr: Pendant ce temps, couvrez le riz d’eau à un doigt au-dessus du grain et laissez-le cuire 17 min, couvercle fermé.
-    en: Meanwhile, cover the rice with water to a finger above the grain and let it cook for 17 min with the lid on.
+  - fr: Pendant ce temps, couvrez le riz d’eau salée à un doigt au-dessus du grain et laissez-le cuire 17 min, couvercle fermé.
+    en: Meanwhile, cover the rice with salted water to a finger above the grain and let it cook for 17 min with the lid on.
     for_starch: true
   - fr: Faites revenir les oignons, l’ail, les piments et le curcuma 4 min dans l’huile. Ajoutez le poisson, salez et faites sauter 5 min, jusqu’à ce qu’il soit sec et bien jaune.
     en: Fry the onions, garlic, chillies and turmeric in the oil for 4 min. Add the fish, season and toss for 5 min, until dry and bright yellow.

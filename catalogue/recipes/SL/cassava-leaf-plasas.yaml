@@ -32,6 +32,6 @@ steps:
     en: Add the cassava leaves, peanut paste and palm oil. Keep boiling for 45 min, with no lid.
   - fr: Mettez le poisson fumé et les gombos et baissez le feu 18 min, jusqu’à ce que l’huile flotte.
     en: Put in the smoked fish and okra and lower the heat for 18 min, until the oil floats.
-  - fr: Pendant ce temps, faites bouillir le riz 16 min, égouttez-le et étalez-le sur un plateau pour y verser le plasas.
-    en: Meanwhile, boil the rice for 16 min, drain and spread it on a tray to take the plasas.
+  - fr: Pendant ce temps, faites bouillir le riz 16 min à l’eau salée, égouttez-le et étalez-le sur un plateau pour y verser le plasas.
+    en: Meanwhile, boil the rice in salted water for 16 min, drain and spread it on a tray to take the plasas.
     for_starch: true

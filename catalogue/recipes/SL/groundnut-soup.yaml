@@ -28,8 +28,8 @@ steps:
     en: Salt the kingfish and sear in the oil for 3 min a side. Set aside and lightly brown the onions in its place.
   - fr: Ajoutez la pâte d’arachide fondue dans l’eau, le concentré de tomate, le thym et le piment. Faites bouillir 25 min à feu moyen.
     en: Add the peanut paste dissolved in the water, the tomato purée, thyme and Scotch bonnet. Boil over medium heat for 25 min.
-  - fr: Pendant ce temps, cuisez le riz à petit feu 18 min, avec un peu moins de deux fois son volume d’eau.
-    en: Meanwhile, cook the rice gently for 18 min in a little less than twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz à petit feu 18 min, avec un peu moins de deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice gently for 18 min in a little less than twice its volume of salted water.
     for_starch: true
   - fr: Achevez le poisson 8 min dans la sauce et rectifiez le sel.
     en: Finish the fish in the sauce for 8 min and check the salt.

@@ -30,6 +30,6 @@ steps:
     en: In the same pan, boil the onions, garden eggs, Scotch bonnet, peanut paste and water for 10 min.
   - fr: Tassez les feuilles de patate par-dessus, puis le poisson, et étuvez 15 min à couvert. Salez et remuez une seule fois.
     en: Pack the sweet potato leaves on top, then the fish, and steam under a lid for 15 min. Season and stir just once.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et servez-le sous le plasas.
-    en: Meanwhile, boil the rice for 15 min, drain and serve it under the plasas.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et servez-le sous le plasas.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain and serve it under the plasas.
     for_starch: true

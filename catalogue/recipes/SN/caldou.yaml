@@ -34,6 +34,6 @@ steps:
     en: Lay the fish in the broth, cover and poach on low heat for 15 min. Finish with the remaining lemon.
   - fr: Pendant ce temps, faites bouillir à part les gombos et l’oseille 10 min, égouttez-les et battez-les avec du sel. Cette purée verte se sert à côté du poisson.
     en: Meanwhile, boil the okra and sorrel separately for 10 min, drain and beat with salt. This green purée is served beside the fish.
-  - fr: Pendant ce temps, cuisez le riz 18 min à petit feu, couvert, dans une fois et demie son volume d’eau. Arrosez-le de bouillon dans le plat.
-    en: Meanwhile, cook the rice under a lid on low heat for 18 min in one and a half times its volume of water. Moisten it with broth in the dish.
+  - fr: Pendant ce temps, cuisez le riz 18 min à petit feu, couvert, dans une fois et demie son volume d’eau salée. Arrosez-le de bouillon dans le plat.
+    en: Meanwhile, cook the rice under a lid on low heat for 18 min in one and a half times its volume of salted water. Moisten it with broth in the dish.
     for_starch: true

@@ -29,6 +29,7 @@ ingredients:
   - 2 tbsp vinegar
   - 0.75 tsp salt | pour la sauce | for the sauce
   - 500 g broken_rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Ouvrez les sardines, retirez l’arête et la peau, et pilez la chair très finement avec la chapelure, l’ail, le poivre et le sel. Roulez de petites boulettes.
     en: Open the sardines, pull out the backbone, skin them and pound the flesh very finely with the breadcrumbs, garlic, pepper and salt. Roll into small balls.
@@ -36,8 +37,8 @@ steps:
     en: Firm them up in the oil over medium heat for 6 min and lift them out. Fry the onions and tomato purée in their place for 5 min.
   - fr: Ajoutez l’eau, les carottes, la patate douce, le piment entier et le sel de la sauce ; laissez bouillir 20 min à couvert.
     en: Add the water, carrots, sweet potato, whole Scotch bonnet and the salt for the sauce; boil, covered, for 20 min.
-  - fr: Pendant ce temps, rincez le riz et donnez-lui 18 min de cuisson douce, à couvert, dans une fois et demie son volume d’eau.
-    en: Meanwhile, rinse the rice and give it 18 min of gentle cooking, covered, in one and a half times its volume of water.
+  - fr: Pendant ce temps, rincez le riz et donnez-lui 18 min de cuisson douce, à couvert, dans une fois et demie son volume d’eau salée.
+    en: Meanwhile, rinse the rice and give it 18 min of gentle cooking, covered, in one and a half times its volume of salted water.
     for_starch: true
   - fr: Délayez la farine dans un peu d’eau froide et incorporez-la à la sauce. Remettez les boulettes, laissez épaissir 12 min à feu doux et terminez par le vinaigre.
     en: Slake the flour with a little cold water and stir it into the sauce. Return the fish balls, let it thicken on low heat for 12 min and finish with the vinegar.

@@ -30,8 +30,8 @@ steps:
     en: Fry the beef and onions in the oil over high heat for 8 min. Add the tomato purée and salt, cover with water by three fingers and simmer for 40 min.
   - fr: Ajoutez les carottes, le navet, les pommes de terre et le piment entier ; cuisez 25 min à couvert.
     en: Add the carrots, turnip, potatoes and whole Scotch bonnet; cook, covered, for 25 min.
-  - fr: Pendant ce temps, laissez le riz absorber une fois et demie son volume d’eau, 18 min à petit feu sous un couvercle.
-    en: Meanwhile, let the rice absorb one and a half times its volume of water under a lid, 18 min on a low flame.
+  - fr: Pendant ce temps, laissez le riz absorber une fois et demie son volume d’eau salée, 18 min à petit feu sous un couvercle.
+    en: Meanwhile, let the rice absorb one and a half times its volume of salted water under a lid, 18 min on a low flame.
     for_starch: true
   - fr: Fouettez la farine dans un bol d’eau froide et versez-la en filet dans la sauce en remuant. Laissez frémir 12 min, jusqu’à ce qu’elle nappe la cuillère.
     en: Whisk the flour into a bowl of cold water and trickle it into the sauce, stirring. Simmer for 12 min, until it coats the spoon.

@@ -30,6 +30,6 @@ steps:
     en: Add the onion, smoked catfish, dried shrimp, fermented fish and whole Scotch bonnet, then the ground peanuts. Simmer for 25 min, stirring now and then.
   - fr: Incorporez l’oseille, salez et laissez réduire 20 min à feu doux, jusqu’à ce que la sauce tienne sur la cuillère.
     en: Stir in the sorrel, season and reduce on low heat for 20 min, until the sauce holds on the spoon.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau et servez l’étodié par-dessus.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min in one and a half times its volume of water and serve the etodie on top.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau salée et servez l’étodié par-dessus.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in one and a half times its volume of salted water and serve the etodie on top.
     for_starch: true

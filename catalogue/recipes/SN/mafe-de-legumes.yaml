@@ -32,6 +32,6 @@ steps:
     en: Drop in the turnip, carrots and cabbage in big wedges and cook, half covered, over medium heat for 20 min, scraping the bottom often.
   - fr: Ajoutez le potiron en cubes, les gombos et le piment entiers. Poursuivez 20 min à feu doux, jusqu’à ce que les légumes soient tendres et que la sauce luise.
     en: Add the cubed pumpkin and the whole okra and Scotch bonnet. Cook for another 20 min on low heat, until the vegetables are tender and the sauce glistens.
-  - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min à feu doux dans une fois et demie son volume d’eau ; servez-le sous les légumes.
-    en: Meanwhile, cook the rice tightly covered on low heat for 18 min in one and a half times its volume of water; serve it under the vegetables.
+  - fr: Pendant ce temps, cuisez le riz à l’étouffée 18 min à feu doux dans une fois et demie son volume d’eau salée ; servez-le sous les légumes.
+    en: Meanwhile, cook the rice tightly covered on low heat for 18 min in one and a half times its volume of salted water; serve it under the vegetables.
     for_starch: true

@@ -30,6 +30,6 @@ steps:
     en: Dissolve the peanut paste in the water, add the onion and fermented fish and simmer, half covered, over medium-low heat for 25 min, stirring often.
   - fr: Ajoutez les gombos, le silure, le piment entier et du sel. Cuisez 15 min sans couvrir, puis versez l’huile de palme et laissez encore 5 min.
     en: Add the okra, catfish, whole Scotch bonnet and salt. Cook uncovered for 15 min, then pour in the palm oil and leave for another 5 min.
-  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une fois et demie son volume d’eau, couvercle fermé. Nappez-le de sauce.
-    en: Meanwhile, cook the rice on low heat for 18 min in one and a half times its volume of water, lid on. Ladle the sauce over it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à feu doux dans une fois et demie son volume d’eau salée, couvercle fermé. Nappez-le de sauce.
+    en: Meanwhile, cook the rice on low heat for 18 min in one and a half times its volume of salted water, lid on. Ladle the sauce over it.
     for_starch: true

@@ -35,6 +35,6 @@ steps:
     en: Thin the peanut paste with hot broth and pour it into the pot with the carrots, sweet potato and whole Scotch bonnet.
   - fr: Cuisez 40 min à feu doux, à découvert, en raclant le fond. La sauce est prête quand l’huile perle dessus ; ajoutez alors le vinaigre.
     en: Cook uncovered on low heat for 40 min, scraping the bottom. The sauce is ready when oil beads on top; add the vinegar then.
-  - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert dans une fois et demie son volume d’eau frémissante. Nappez-le de mafé.
-    en: Meanwhile, simmer the rice, covered, for 18 min in one and a half times its volume of water. Ladle the mafé over it.
+  - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert dans une fois et demie son volume d’eau frémissante salée. Nappez-le de mafé.
+    en: Meanwhile, simmer the rice, covered, for 18 min in one and a half times its volume of salted water. Ladle the mafé over it.
     for_starch: true

@@ -34,8 +34,8 @@ steps:
     en: Slice the okra and pound half of it. Add it all to the broth with the locust beans and cook uncovered over medium heat for 25 min, until the seeds turn pink.
   - fr: Ajoutez l’huile de palme, le silure fumé et le piment entier. Laissez épaissir 20 min à feu doux.
     en: Add the palm oil, smoked catfish and whole Scotch bonnet. Let it thicken on low heat for 20 min.
-  - fr: "Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau : il doit rester sec pour boire la sauce."
-    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of water; it should stay dry enough to soak up the sauce.
+  - fr: "Pendant ce temps, cuisez le riz 18 min à couvert dans une fois et demie son volume d’eau salée : il doit rester sec pour boire la sauce."
+    en: Meanwhile, cook the rice, covered, for 18 min in one and a half times its volume of salted water; it should stay dry enough to soak up the sauce.
     for_starch: true
   - fr: Glissez les crevettes et le mérou dans la sauce, salez et cuisez encore 5 min avant de servir.
     en: Slip the prawns and grouper into the sauce, season and cook for 5 min more before serving.

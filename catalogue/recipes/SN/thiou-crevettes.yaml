@@ -28,8 +28,8 @@ steps:
     en: Toss the onions and green pepper in the oil over high heat for 4 min.
   - fr: Ajoutez l’ail, les tomates, le concentré, le laurier, le piment entier, du sel et un peu d’eau. Laissez réduire 15 min à feu moyen.
     en: Add the garlic, tomatoes, tomato purée, bay leaf, whole Scotch bonnet, salt and a little water. Reduce over medium heat for 15 min.
-  - fr: Pendant ce temps, jetez le riz dans une fois et demie son volume d’eau bouillante, couvrez et laissez-le 15 min à feu doux.
-    en: Meanwhile, tip the rice into one and a half times its volume of boiling water, cover and leave on low heat for 15 min.
+  - fr: Pendant ce temps, jetez le riz dans une fois et demie son volume d’eau bouillante salée, couvrez et laissez-le 15 min à feu doux.
+    en: Meanwhile, tip the rice into one and a half times its volume of boiling salted water, cover and leave on low heat for 15 min.
     for_starch: true
   - fr: Plongez les crevettes 4 min dans la sauce, juste le temps qu’elles rosissent. Ôtez le piment avant de servir.
     en: Drop the prawns into the sauce for 4 min, just until pink. Take out the chilli before serving.

@@ -31,8 +31,8 @@ steps:
     en: Add the onions and garlic; when they are translucent, after 6 min, sprinkle on the curry powder and stir for 1 min.
   - fr: Ajoutez les pommes de terre, les carottes, la moutarde et de l’eau presque à hauteur. Mijotez 30 min, jusqu’à ce que le jus du poulet soit clair.
     en: Add the potatoes, carrots, mustard and water almost to cover. Simmer for 30 min, until the chicken juices run clear.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice in a closed pan on low heat for 18 min with one and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau salée.
+    en: Meanwhile, cook the rice in a closed pan on low heat for 18 min with one and a half times its volume of salted water.
     for_starch: true
   - fr: Écrasez un peu de pomme de terre pour lier la sauce, puis ajoutez le vinaigre.
     en: Crush a little of the potato to thicken the sauce, then add the vinegar.

@@ -32,8 +32,8 @@ steps:
     en: In the same oil, soften the onions for 8 min with the tomato purée, garlic and pepper.
   - fr: Ajoutez l’eau, les carottes, le piment entier et du sel, et faites réduire 20 min à feu moyen, jusqu’à ce que l’huile reparaisse.
     en: Add the water, carrots, whole Scotch bonnet and salt, and reduce over medium heat for 20 min, until the oil reappears.
-  - fr: Pendant ce temps, lavez le riz brisé et laissez-le boire une fois et demie son volume d’eau, 18 min à feu doux, marmite fermée.
-    en: Meanwhile, wash the broken rice and let it take up one and a half times its volume of water, 18 min on low heat in a closed pot.
+  - fr: Pendant ce temps, lavez le riz brisé et laissez-le boire une fois et demie son volume d’eau salée, 18 min à feu doux, marmite fermée.
+    en: Meanwhile, wash the broken rice and let it take up one and a half times its volume of salted water, 18 min on low heat in a closed pot.
     for_starch: true
   - fr: Versez le vinaigre dans la sauce et réchauffez-y les poissons 3 min, sans remuer.
     en: Add the vinegar to the sauce and warm the fish in it for 3 min, without stirring.

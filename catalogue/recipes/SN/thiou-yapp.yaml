@@ -37,8 +37,8 @@ steps:
     en: Meanwhile, pound the garlic, green pepper and black pepper to a paste, the nokoss.
   - fr: Ajoutez le nokoss, le reste des oignons, les carottes, les pommes de terre et le piment entier. Laissez réduire 30 min à demi couvert, jusqu’à ce que les oignons aient fondu et que l’huile remonte.
     en: Add the nokoss, remaining onions, carrots, potatoes and whole Scotch bonnet. Reduce, half covered, for 30 min, until the onions have melted and the oil rises.
-  - fr: Pendant ce temps, lavez le riz brisé, versez-le dans une fois et demie son volume d’eau bouillante et laissez-le gonfler 18 min à couvert, à feu doux.
-    en: Meanwhile, wash the broken rice, tip it into one and a half times its volume of boiling water and let it swell, covered, on low heat for 18 min.
+  - fr: Pendant ce temps, lavez le riz brisé, versez-le dans une fois et demie son volume d’eau bouillante salée et laissez-le gonfler 18 min à couvert, à feu doux.
+    en: Meanwhile, wash the broken rice, tip it into one and a half times its volume of boiling salted water and let it swell, covered, on low heat for 18 min.
     for_starch: true
   - fr: Retirez le piment et avivez la sauce avec le vinaigre.
     en: Remove the chilli and sharpen the sauce with the vinegar.

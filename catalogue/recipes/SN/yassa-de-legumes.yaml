@@ -29,8 +29,8 @@ steps:
     en: Let the onions catch lightly in the oil, 10 min over high heat, to give them a charred note.
   - fr: Ajoutez les carottes, les haricots verts, l’ail, le laurier, du sel et de l’eau au tiers de la hauteur. Laissez cuire à couvert 18 min à feu doux.
     en: Add the carrots, green beans, garlic, bay leaf, salt and water to come a third of the way up. Cook, covered, for 18 min on low heat.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau.
-    en: Meanwhile, cook the rice, covered, on low heat for 18 min in one and a half times its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux dans une fois et demie son volume d’eau salée.
+    en: Meanwhile, cook the rice, covered, on low heat for 18 min in one and a half times its volume of salted water.
     for_starch: true
   - fr: Liez les légumes avec la moutarde et le jus des citrons, ajoutez les olives et faites bouillir 3 min.
     en: Stir the mustard and lemon juice into the vegetables, add the olives and boil for 3 min.

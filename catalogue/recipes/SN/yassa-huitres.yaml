@@ -20,13 +20,14 @@ ingredients:
   - 0.5 tsp black_pepper
   - 2 lemon
   - 500 g broken_rice for_starch
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Égouttez et séchez les huîtres. Raidissez-les 3 min dans l’huile chaude, puis sortez-les.
     en: Drain and dry the oysters. Firm them up in the hot oil for 3 min, then take them out.
   - fr: Mettez à leur place les oignons, l’ail, les piments fendus et le poivre. Cuisez 15 min à feu moyen, avec un peu d’eau, jusqu’à ce que tout soit fondant.
     en: Put in the onions, garlic, split chillies and pepper. Cook over medium heat with a little water for 15 min, until meltingly soft.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau et égouttez-le.
-    en: Meanwhile, boil the rice in a large pan of water for 12 min and drain it.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau salée et égouttez-le.
+    en: Meanwhile, boil the rice in a large pan of salted water for 12 min and drain it.
     for_starch: true
   - fr: Remettez les huîtres dans les oignons avec le jus des citrons et laissez bouillonner 4 min.
     en: Return the oysters to the onions with the lemon juice and let them bubble for 4 min.

@@ -28,8 +28,8 @@ steps:
     en: Slash the bream and rub with the garlic, pepper, salt and a third of the lime juice. Work the remaining juice and the mustard into the onions. Leave for 15 min.
   - fr: Faites compoter les oignons 20 min dans l’huile à feu moyen avec le piment entier, en mouillant d’un peu d’eau dès qu’ils attachent.
     en: Stew the onions in the oil with the whole Scotch bonnet over medium heat for 20 min, adding a little water whenever they catch.
-  - fr: Pendant ce temps, versez le riz lavé dans une fois et demie son volume d’eau bouillante et cuisez-le 18 min à couvert, à feu doux.
-    en: Meanwhile, tip the washed rice into one and a half times its volume of boiling water and cook it, covered, on low heat for 18 min.
+  - fr: Pendant ce temps, versez le riz lavé dans une fois et demie son volume d’eau bouillante salée et cuisez-le 18 min à couvert, à feu doux.
+    en: Meanwhile, tip the washed rice into one and a half times its volume of boiling salted water and cook it, covered, on low heat for 18 min.
     for_starch: true
   - fr: Pendant ce temps, grillez le poisson 6 min par face, jusqu’à ce que la chair se détache de l’arête.
     en: Meanwhile, grill the fish for 6 min a side, until the flesh comes away from the bone.

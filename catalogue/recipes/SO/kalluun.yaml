@@ -28,8 +28,8 @@ steps:
     en: Fry the onion, garlic and xawaash in the oil for 4 min.
   - fr: Ajoutez les tomates et le tamarin dissous dans l’eau, salez et faites bouillir 10 min.
     en: Add the tomatoes and the tamarind dissolved in the water, season and boil for 10 min.
-  - fr: Pendant ce temps, faites bouillir le riz 10 min à grande eau, égouttez-le et couvrez-le.
-    en: Meanwhile, boil the rice in plenty of water for 10 min, drain and cover it.
+  - fr: Pendant ce temps, faites bouillir le riz 10 min à grande eau salée, égouttez-le et couvrez-le.
+    en: Meanwhile, boil the rice in plenty of salted water for 10 min, drain and cover it.
     for_starch: true
   - fr: Couchez le thazard dans la sauce, 4 min par face, jusqu’à ce qu’il soit opaque.
     en: Lay the kingfish in the sauce for 4 min a side, until opaque.

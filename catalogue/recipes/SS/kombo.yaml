@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Faites attacher légèrement le bœuf et les oignons dans l’huile, 8 min. Ajoutez les tomates, l’eau et du sel et laissez cuire à couvert 55 min à feu doux.
     en: Let the beef and onions catch slightly in the oil for 8 min. Add the tomatoes, water and salt and cook, covered, for 55 min over low heat.
-  - fr: Pendant ce temps, cuisez le riz 15 min dans le double de son volume d’eau et gardez-le couvert.
-    en: Meanwhile, cook the rice for 15 min in double its volume of water and keep it covered.
+  - fr: Pendant ce temps, cuisez le riz 15 min dans le double de son volume d’eau salée et gardez-le couvert.
+    en: Meanwhile, cook the rice for 15 min in double its volume of salted water and keep it covered.
     for_starch: true
   - fr: Enfoncez les épinards dans le ragoût et laissez-les réduire 4 min.
     en: Push the spinach into the stew and let it shrink for 4 min.

@@ -38,6 +38,6 @@ steps:
     en: Take out the breadfruit, pound it and stir it back into the pot.
   - fr: Parfumez de maniguette écrasée et de basilic, salez et laissez épaissir 35 min à tout petit feu.
     en: Flavour with the crushed grains of paradise and scent leaf, season and thicken for 35 min over the lowest heat.
-  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau, puis versez le calulu à côté, à la louche.
-    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of water, then ladle the calulu beside it.
+  - fr: Pendant ce temps, cuisez le riz 18 min à couvert dans deux fois son volume d’eau salée, puis versez le calulu à côté, à la louche.
+    en: Meanwhile, cook the rice, covered, for 18 min in twice its volume of salted water, then ladle the calulu beside it.
     for_starch: true

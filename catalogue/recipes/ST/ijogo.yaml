@@ -32,8 +32,8 @@ steps:
     en: Heat the palm oil with the onions, tomatoes, garlic, bay leaf and chilli for 7 min.
   - fr: Mêlez-y le chou, le poisson fumé en gros éclats et l’eau. Laissez confire 28 min sous un couvercle.
     en: Mix in the cabbage, the smoked fish in large flakes and the water. Let it stew under a lid for 28 min.
-  - fr: Pendant ce temps, faites cuire le riz 18 min à feu doux dans le double de son volume d’eau, à couvert.
-    en: Meanwhile, cook the rice on low heat for 18 min in double its volume of water, covered.
+  - fr: Pendant ce temps, faites cuire le riz 18 min à feu doux dans le double de son volume d’eau salée, à couvert.
+    en: Meanwhile, cook the rice on low heat for 18 min in double its volume of salted water, covered.
     for_starch: true
   - fr: Liez la sauce avec la farine délayée dans un peu d’eau froide, laissez bouillir 4 min et salez.
     en: Bind the sauce with the flour slaked in a little cold water, boil for 4 min and season.

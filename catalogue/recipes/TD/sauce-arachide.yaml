@@ -28,8 +28,8 @@ steps:
     en: Colour the beef in the oil for 7 min with the chopped onion. Add the crushed tomatoes and garlic, the water and salt, and boil under a lid for 30 min.
   - fr: Prélevez du jus pour délayer la pâte d’arachide, reversez avec le piment et cuisez 20 min à feu doux en grattant le fond.
     en: Ladle out some liquid to thin the peanut paste, pour it back with the chilli powder and cook for 20 min on low, scraping the base.
-  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert, avec de l’eau jusqu’à une phalange au-dessus des grains.
-    en: Meanwhile, wash the rice and cook it, covered, for 18 min with water to one knuckle above it.
+  - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert, avec de l’eau salée jusqu’à une phalange au-dessus des grains.
+    en: Meanwhile, wash the rice and cook it, covered, for 18 min with salted water to one knuckle above it.
     for_starch: true
   - fr: Ajoutez l’oseille ciselée à la sauce et laissez-la fondre 10 min.
     en: Add the shredded sorrel to the sauce and let it dissolve for 10 min.

@@ -31,6 +31,6 @@ steps:
     en: Wet with the water, season and cook for 40 min on low in the closed pot.
   - fr: Ajoutez les pommes de terre pelées, en quartiers, le piment et l’ail pilé avec la coriandre et le poivre. Poursuivez 25 min, jusqu’à ce que l’huile rougisse en surface.
     en: Add the peeled, quartered potatoes, the chilli and the garlic pounded with the coriander and black pepper. Go on for 25 min, until the oil shows red on top.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et étalez-le sur le plateau pour recevoir la sauce.
-    en: Meanwhile, boil the rice for 15 min, drain it and spread it on the tray to take the sauce.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et étalez-le sur le plateau pour recevoir la sauce.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain it and spread it on the tray to take the sauce.
     for_starch: true

@@ -22,6 +22,7 @@ ingredients:
   - 400 ml water
   - 280 g rice for_starch
   - 1 tsp salt
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Pétrissez l’égousi avec la moitié des oignons, râpés, la moitié du sel et juste assez d’eau pour former des boulettes.
     en: Knead the egusi with half the onions, grated, half the salt and just enough water to form small balls.
@@ -29,6 +30,6 @@ steps:
     en: Cook the other onions, chopped, and the tomatoes in the palm oil for 10 min, then thin with the water and add the remaining salt.
   - fr: Déposez les boulettes, le piment et le gboma, couvrez et laissez pocher 22 min sans remuer, jusqu’à ce qu’elles soient fermes.
     en: Lay in the balls, Scotch bonnet and gboma, cover and poach for 22 min without stirring, until firm.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et répartissez les boulettes dessus.
-    en: Meanwhile, boil the rice for 15 min, drain and share the dumplings over it.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et répartissez les boulettes dessus.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain and share the dumplings over it.
     for_starch: true

@@ -25,6 +25,6 @@ steps:
     en: Cook the onion and tomatoes in the oil for 6 min, then wilt the amaranth leaves in them.
   - fr: Délayez la poudre d’arachide dans le lait de coco, versez, salez et remuez 8 min, jusqu’à ce que le goût cru disparaisse.
     en: Mix the ground peanuts into the coconut milk, pour in, season and stir for 8 min, until the raw taste has gone.
-  - fr: Pendant ce temps, lavez le riz et laissez-le gonfler 17 min à petit feu dans deux fois son volume d’eau, sans soulever le couvercle.
-    en: Meanwhile, wash the rice and let it swell over low heat for 17 min in twice its volume of water, without lifting the lid.
+  - fr: Pendant ce temps, lavez le riz et laissez-le gonfler 17 min à petit feu dans deux fois son volume d’eau salée, sans soulever le couvercle.
+    en: Meanwhile, wash the rice and let it swell over low heat for 17 min in twice its volume of salted water, without lifting the lid.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Lift out the pieces, saving their liquid, and brown them with the onion in the oil for 6 min.
   - fr: Ajoutez les tomates et le curry, remuez 4 min, puis mettez les pommes de terre et le jus. Laissez mijoter 22 min, jusqu’à ce qu’elles soient tendres et le poulet cuit à l’os.
     en: Add the tomatoes and curry powder, stir for 4 min, then put in the potatoes and the liquid. Simmer for 22 min, until they are tender and the chicken is cooked to the bone.
-  - fr: Pendant ce temps, versez le riz lavé dans deux volumes d’eau bouillante et oubliez-le 18 min sous le couvercle, à petit feu.
-    en: Meanwhile, pour the washed rice into two volumes of boiling water and leave it under the lid for 18 min on a small flame.
+  - fr: Pendant ce temps, versez le riz lavé dans deux volumes d’eau bouillante salée et oubliez-le 18 min sous le couvercle, à petit feu.
+    en: Meanwhile, pour the washed rice into two volumes of boiling salted water and leave it under the lid for 18 min on a small flame.
     for_starch: true

@@ -26,6 +26,6 @@ steps:
     en: Sweat the onion in the oil, add the tomatoes, curry powder and green mango, and reduce for 10 min.
   - fr: Allongez avec le lait de coco, salez et déposez le thazard. Pochez 9 min sans remuer, jusqu’à ce que l’arête centrale se détache.
     en: Thin with the coconut milk, season and lay in the kingfish. Poach for 9 min without stirring, until the centre bone lifts out.
-  - fr: Pendant ce temps, mettez le riz sur feu doux avec le double de son volume d’eau ; il lui faut 17 min, couvert. Servez-le sous la sauce.
-    en: Meanwhile, put the rice over low heat with double its volume of water; it needs 17 min, covered. Serve it under the sauce.
+  - fr: Pendant ce temps, mettez le riz sur feu doux avec le double de son volume d’eau salée ; il lui faut 17 min, couvert. Servez-le sous la sauce.
+    en: Meanwhile, put the rice over low heat with double its volume of salted water; it needs 17 min, covered. Serve it under the sauce.
     for_starch: true

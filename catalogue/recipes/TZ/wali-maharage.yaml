@@ -34,6 +34,6 @@ steps:
     en: Fry the onion, carrot and tomato in the oil for 6 min and add the beans with a ladle of their water.
   - fr: Versez le lait de coco, salez et laissez épaissir 18 min à découvert.
     en: Pour in the coconut milk, season and let it thicken, uncovered, for 18 min.
-  - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau jusqu’à absorption, puis séchez-le 8 min à couvert sur une toute petite flamme.
-    en: Meanwhile, cook the rice in twice its volume of water until absorbed, then dry it, covered, over a tiny flame for 8 min.
+  - fr: Pendant ce temps, cuisez le riz dans deux fois son volume d’eau salée jusqu’à absorption, puis séchez-le 8 min à couvert sur une toute petite flamme.
+    en: Meanwhile, cook the rice in twice its volume of salted water until absorbed, then dry it, covered, over a tiny flame for 8 min.
     for_starch: true

@@ -31,8 +31,8 @@ steps:
     en: Brown the onions and drained meat in the oil for 8 min.
   - fr: Ajoutez les tomates, la carotte et le jus de cuisson, et laissez réduire 20 min, jusqu’à ce que la sauce colle aux morceaux.
     en: Add the tomatoes, carrot and cooking liquid, and reduce for 20 min, until the sauce sticks to the pieces.
-  - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau.
-    en: Meanwhile, cook the rice gently under a lid for 17 min in twice its volume of water.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert, à feu doux, dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice gently under a lid for 17 min in twice its volume of salted water.
     for_starch: true
   - fr: Passez les feuilles d’amarante 5 min à la vapeur et servez-les à côté de la viande.
     en: Steam the amaranth leaves for 5 min and serve them beside the meat.

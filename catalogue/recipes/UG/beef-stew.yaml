@@ -33,6 +33,6 @@ steps:
     en: Add the meat and water, cover and keep at a simmer for 1 h.
   - fr: "Mettez la carotte et le poivron vert et cuisez encore 18 min : la viande doit céder sous la cuillère et le jus rester abondant."
     en: "Put in the carrot and green pepper and cook for 18 min more: the meat should give under a spoon, with plenty of gravy left."
-  - fr: Pendant ce temps, portez le riz à ébullition avec deux fois son volume d’eau, puis laissez-le sécher 15 min à couvert, feu au minimum.
-    en: Meanwhile, bring the rice to the boil with twice its volume of water, then let it dry for 15 min, covered, on the lowest heat.
+  - fr: Pendant ce temps, portez le riz à ébullition avec deux fois son volume d’eau salée, puis laissez-le sécher 15 min à couvert, feu au minimum.
+    en: Meanwhile, bring the rice to the boil with twice its volume of salted water, then let it dry for 15 min, covered, on the lowest heat.
     for_starch: true

@@ -29,8 +29,8 @@ ingredients:
 steps:
   - fr: Cuisez les pois cassés 55 min dans l’eau avec le curcuma, en écumant, puis fouettez-les en purée liquide et salez.
     en: Cook the split peas in the water with the turmeric for 55 min, skimming, then whisk to a runny purée and season.
-  - fr: Pendant ce temps, faites bouillir le riz 14 min et gardez-le au chaud dans sa passoire.
-    en: Meanwhile, boil the rice for 14 min and keep it warm in its sieve.
+  - fr: Pendant ce temps, faites bouillir le riz 14 min à l’eau salée et gardez-le au chaud dans sa passoire.
+    en: Meanwhile, boil the rice in salted water for 14 min and keep it warm in its sieve.
     for_starch: true
   - fr: Faites éclater les graines de moutarde dans le ghee. Ajoutez le cumin, les piments séchés, les feuilles de curry, l’oignon et l’ail émincés et dorez 6 min.
     en: Pop the mustard seeds in the ghee. Add the cumin, dried chillies, curry leaves and sliced onion and garlic and brown for 6 min.

@@ -30,6 +30,6 @@ steps:
     en: Add the curry powder, tomatoes and aubergine in fingers. Cook for 15 min, then pour in the tamarind, soaked in hot water and strained.
   - fr: Salez, rangez le thazard en une couche et laissez frémir 12 min en l’arrosant, sans le retourner.
     en: Season, lay in the kingfish in one layer and simmer for 12 min, basting but not turning it.
-  - fr: Pendant ce temps, cuisez le riz 12 min dans beaucoup d’eau et égouttez-le bien.
-    en: Meanwhile, cook the rice in lots of water for 12 min and drain it well.
+  - fr: Pendant ce temps, cuisez le riz 12 min dans beaucoup d’eau salée et égouttez-le bien.
+    en: Meanwhile, cook the rice in lots of salted water for 12 min and drain it well.
     for_starch: true

@@ -20,11 +20,12 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 240 g rice for_starch
   - 0.5 lemon
+  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Faites rissoler les oignons et les pommes de terre 8 min dans l’huile. Ajoutez les tomates, le piment émincé et un peu d’eau et laissez cuire à couvert 10 min.
     en: Sauté the onions and potatoes in the oil for 8 min. Add the tomatoes, sliced chilli and a little water and cook, covered, for 10 min.
-  - fr: Pendant ce temps, cuisez le riz 14 min à grande eau et égouttez-le.
-    en: Meanwhile, boil the rice for 14 min and drain it.
+  - fr: Pendant ce temps, cuisez le riz 14 min à grande eau salée et égouttez-le.
+    en: Meanwhile, boil the rice in salted water for 14 min and drain it.
     for_starch: true
   - fr: Effeuillez le poisson fumé en retirant toutes les arêtes, mêlez-le aux légumes et laissez-le chauffer 5 min à couvert.
     en: Flake the smoked fish, removing all the bones, fold it into the vegetables and let it heat, covered, for 5 min.

@@ -30,6 +30,6 @@ steps:
     en: Add the tomatoes, season and cook, covered, for 1 h over low heat.
   - fr: Enfoncez-y les pommes de terre en quartiers, ajoutez le sucre et cuisez 40 min, en découvrant vers la fin pour une sauce dense et sombre.
     en: Push in the quartered potatoes, add the sugar and cook for 40 min, uncovering near the end for a dense, dark sauce.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min, égouttez-le et servez-le sous le bredie.
-    en: Meanwhile, boil the rice for 15 min, drain it and serve under the bredie.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et servez-le sous le bredie.
+    en: Meanwhile, boil the rice in salted water for 15 min, drain it and serve under the bredie.
     for_starch: true

@@ -26,6 +26,6 @@ steps:
     en: Without soaking, boil the kidney beans hard in the water for 15 min, then very gently for 2 h, until they squash.
   - fr: Versez l’huile directement dans la marmite, avec les tomates, l’oignon et du sel. Laissez le jus devenir sirupeux, 28 min.
     en: Pour the oil straight into the pot, with the tomatoes, onion and salt. Let the liquid turn syrupy, 28 min.
-  - fr: Pendant ce temps, cuisez le riz à couvert 18 min, dans une eau qui le dépasse d’une phalange.
-    en: Meanwhile, cook the rice, covered, for 18 min, in water that stands a knuckle above it.
+  - fr: Pendant ce temps, cuisez le riz à couvert 18 min, dans une eau salée qui le dépasse d’une phalange.
+    en: Meanwhile, cook the rice, covered, for 18 min, in salted water that stands a knuckle above it.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Halve them and fry in the oil for 8 min.
   - fr: Ajoutez l’oignon, le poivron vert, l’ail, les tomates et une louche de leur eau, puis laissez confire 18 min.
     en: Add the onion, green pepper, garlic, tomatoes and a ladle of their water, then let them stew for 18 min.
-  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau, égouttez-le et servez les gésiers dessus.
-    en: Meanwhile, boil the rice in plenty of water for 12 min, drain it and serve the gizzards on top.
+  - fr: Pendant ce temps, faites bouillir le riz 12 min à grande eau salée, égouttez-le et servez les gésiers dessus.
+    en: Meanwhile, boil the rice in plenty of salted water for 12 min, drain it and serve the gizzards on top.
     for_starch: true
