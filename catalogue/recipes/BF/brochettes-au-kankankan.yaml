@@ -10,6 +10,7 @@ minutes: 40
 frequency: sometimes
 occasions: [eid_adha]
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Brochettes au koura-koura, en: Beef skewers with koura-koura}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [skewer tan, onion, cucumber], finish: spice}
 ingredients:
   - 500 g beef_steak | en lamelles | in thin strips
@@ -19,7 +20,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1 onion
   - 1 cucumber
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Réduisez le kuli-kuli en poudre avec le piment, le gingembre et du sel. Mettez-en un peu de côté pour la table.
@@ -28,5 +29,8 @@ steps:
     en: Weave the beef onto skewers, coat with the oil and press into the powder.
   - fr: Grillez 10 min à bonne distance des braises, pour que la croûte dore sans brûler.
     en: Grill for 10 min well above the coals, so that the crust browns without burning.
-  - fr: Servez avec la baguette, l’oignon et le concombre en rondelles et la poudre réservée.
-    en: Serve with the baguette, rings of onion and cucumber and the reserved powder.
+  - fr: Servez avec l’oignon et le concombre en rondelles et la poudre réservée.
+    en: Serve with rings of onion and cucumber and the reserved powder.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -9,6 +9,7 @@ minutes: 45
 frequency: sometimes
 keeps: 0
 goes_with: [bf-salade-de-crudites]
+starch: {side: sn-pain, dish: {fr: Carpe frite aux oignons, en: Fried tilapia with mustard onions}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion gold, toppings: [fish caramel, tomato, chilli green]}
 ingredients:
   - 1.2 kg tilapia | petits, vidés et écaillés | small, gutted and scaled
@@ -18,7 +19,7 @@ ingredients:
   - 1 tbsp mustard
   - 1 tbsp vinegar
   - 1 green_chilli optional | émincé | sliced
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Striez les tilapias d’entailles rapprochées, salez-les et séchez-les dedans comme dehors.
@@ -27,5 +28,8 @@ steps:
     en: Fry in the oil at 180 °C for 10 min per batch, until crisp and well browned. Drain well.
   - fr: Pendant ce temps, étuvez les oignons 10 min avec un peu de cette huile, la moutarde, le vinaigre et le piment.
     en: Meanwhile, sweat the onions for 10 min with a little of that oil, the mustard, vinegar and chilli.
-  - fr: Couvrez les poissons d’oignons et de tomates crues et servez avec la baguette.
-    en: Cover the fish with the onions and raw tomatoes and serve with the baguette.
+  - fr: Couvrez les poissons d’oignons et de tomates crues.
+    en: Cover the fish with the onions and raw tomatoes.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

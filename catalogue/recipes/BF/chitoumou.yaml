@@ -9,6 +9,7 @@ servings: 4
 minutes: 65
 frequency: regional
 keeps: 1
+starch: {side: sn-pain, dish: {fr: Chitoumou, en: Chitoumou}, alternatives: [bf-to-de-mais, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion rust, toppings: [meat black, tomato]}
 ingredients:
   - 180 g dried_caterpillars
@@ -16,7 +17,7 @@ ingredients:
   - 2 tomato | en dés | diced
   - 1 green_chilli optional | haché | chopped
   - 3 tbsp vegetable_oil
-  - 320 g baguette
+  - 320 g baguette for_starch
   - salt
 steps:
   - fr: Réhydratez les chenilles 25 min dans de l’eau chaude et lavez-les jusqu’à ce que l’eau soit nette.
@@ -27,3 +28,4 @@ steps:
     en: Fry in the oil for 8 min, until crisp, then add the onions, tomatoes and chilli for 6 min.
   - fr: Garnissez-en la baguette ouverte.
     en: Pile into the opened baguette.
+    for_starch: true

@@ -8,6 +8,7 @@ servings: 4
 minutes: 40
 frequency: sometimes
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Haricots verts sautés, en: Sautéed green beans and potatoes}, alternatives: [ci-riz-blanc]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: onion rust, toppings: [green_beans, potato, carrot]}
 ingredients:
   - 700 g green_beans | équeutés | trimmed
@@ -16,7 +17,7 @@ ingredients:
   - 3 tomato | concassées | chopped
   - 3 clove garlic | hachées | chopped
   - 3 tbsp vegetable_oil
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Cassez les haricots verts en deux et faites-les bouillir 10 min à l’eau salée avec les pommes de terre pelées, en bâtonnets.
@@ -27,3 +28,4 @@ steps:
     en: Add the drained vegetables, season and sauté for 8 min, until tender and well coated.
   - fr: Mangez à même le plat, avec la baguette.
     en: Eat straight from the dish, with the baguette.
+    for_starch: true

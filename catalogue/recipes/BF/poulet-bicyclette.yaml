@@ -12,6 +12,7 @@ frequency: sometimes
 occasions: [christmas, eid_fitr]
 keeps: 2
 goes_with: [bf-salade-de-crudites]
+starch: {side: sn-pain, dish: {fr: Poulet bicyclette flambé, en: Flame-grilled bicycle chicken}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: board, plating: beside, base: baguette, toppings: [whole_chicken brown, onion, tomato], finish: spice}
 ingredients:
   - 1.2 kg chicken | fermier | free-range
@@ -21,7 +22,7 @@ ingredients:
   - 2 onion
   - 2 tomato
   - 1 tbsp suya_spice | kankankan | kankankan
-  - 300 g baguette
+  - 300 g baguette for_starch
 steps:
   - fr: Ouvrez le poulet par le bréchet et aplatissez-le. Mélangez l’huile, le vinaigre et le cube écrasé ; réservez un tiers de cette sauce pour servir, sans contact avec le poulet cru.
     en: Split the chicken through the breastbone and flatten it. Mix the oil, vinegar and crushed stock cube; save a third of this dressing for serving, away from the raw chicken.
@@ -29,5 +30,8 @@ steps:
     en: Grill the chicken over a moderate wood fire for 40 min, turning and basting often with the rest of the dressing, until its juices run clear.
   - fr: Rapprochez-le des flammes 2 min pour saisir la peau.
     en: Bring it down into the flames for 2 min to singe the skin.
-  - fr: Coupez-le en petits morceaux et mélangez-le avec les oignons et les tomates émincés et la sauce réservée. Servez avec le kankankan et la baguette.
-    en: Chop it into small pieces and toss with the sliced onions and tomatoes and the saved dressing. Serve with the suya spice and baguette.
+  - fr: Coupez-le en petits morceaux et mélangez-le avec les oignons et les tomates émincés et la sauce réservée. Servez avec le kankankan.
+    en: Chop it into small pieces and toss with the sliced onions and tomatoes and the saved dressing. Serve with the suya spice.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: rare
 occasions: [christmas]
 keeps: 3
 freezes: true
+starch: {side: sn-pain, dish: {fr: Soupe de pintade au soumbala, en: Guinea fowl soup with soumbala}, alternatives: [ci-riz-blanc, bf-to-de-mais]}
 art: {vessel: bowl, plating: pool, sauce: clear brown, toppings: [drumstick, chilli, bread_slice]}
 ingredients:
   - 1.1 kg guinea_fowl | en morceaux | in pieces
@@ -21,7 +22,7 @@ ingredients:
   - 1 celery | branche | stick
   - 1 scotch_bonnet optional
   - 1.3 l water
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Passez la pintade 8 min sous le gril très chaud, pour lui donner un goût de feu.
@@ -30,5 +31,8 @@ steps:
     en: Move it to a pot with the water, onions, tomatoes, celery and salt. Cook, covered, for 45 min.
   - fr: Ajoutez le soumbala pilé avec l’ail, et le piment entier. Laissez réduire 20 min, jusqu’à ce que la chair se détache.
     en: Add the locust beans pounded with the garlic, and the whole Scotch bonnet. Reduce for 20 min, until the meat comes away.
-  - fr: Servez avec beaucoup de bouillon et de la baguette.
-    en: Serve with plenty of broth and the baguette.
+  - fr: Servez avec beaucoup de bouillon.
+    en: Serve with plenty of broth.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Soupe de silure, en: Catfish soup with soumbala}, alternatives: [ci-riz-blanc, ci-attieke-nature]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [fish_steak grey, bread_slice], finish: herbs}
 ingredients:
   - 900 g catfish | en tronçons | in thick slices
@@ -19,7 +20,7 @@ ingredients:
   - 1 tsp black_pepper
   - 0.5 bunch parsley
   - 900 ml water
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Mixez soumbala, tomates, oignon, ail et poivre avec l’eau. Salez et faites bouillir 10 min à feu vif.
@@ -28,5 +29,8 @@ steps:
     en: Meanwhile, douse the catfish with very hot water and scrape the white film from its skin.
   - fr: Pochez-le 12 min dans le bouillon, à feu réduit, jusqu’à ce que l’arête se dégage.
     en: Poach it in the broth for 12 min over reduced heat, until the bone comes free.
-  - fr: Jetez le persil haché dans la soupe et servez avec la baguette.
-    en: Throw the chopped parsley into the soup and serve with the baguette.
+  - fr: Jetez le persil haché dans la soupe.
+    en: Throw the chopped parsley into the soup.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

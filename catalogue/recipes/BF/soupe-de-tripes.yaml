@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 2
 freezes: true
+starch: {side: sn-pain, dish: {fr: Soupe de tripes du matin, en: Morning tripe soup}, alternatives: [ci-riz-blanc]}
 art: {vessel: enamel, plating: pool, sauce: clear caramel, toppings: [meat beige, chilli, bread_slice]}
 ingredients:
   - 600 g tripe
@@ -22,7 +23,7 @@ ingredients:
   - 2 bay_leaf
   - 1 scotch_bonnet optional
   - 1.6 l water
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Frottez les tripes au citron, rincez-les, blanchissez-les 10 min et coupez-les en carrés.
@@ -33,3 +34,4 @@ steps:
     en: Add the diced liver, locust beans, slit Scotch bonnet and salt, and cook for 15 min more.
   - fr: Versez bouillant sur des morceaux de baguette.
     en: Pour boiling hot over pieces of baguette.
+    for_starch: true

@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 keeps: 2
 goes_with: [cm-plantains-frits]
+starch: {side: cd-chikwangue, dish: {fr: Ntaba, en: Ntaba}, alternatives: [cm-plantains-frits, cd-fufu-mais-manioc]}
 art: {vessel: board, plating: beside, base: sticks, toppings: [meat brown, onion, chilli], finish: spice}
 ingredients:
   - 1.1 kg goat | épaule et côtes | shoulder and ribs
@@ -19,7 +20,7 @@ ingredients:
   - 1 stock_cube
   - 2 tbsp vegetable_oil
   - 1 tsp chilli_powder optional
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Massez la chèvre avec l’ail écrasé, la moitié de l’huile et du sel.
@@ -30,5 +31,8 @@ steps:
     en: Chop it into bite-sized pieces and mix with the sliced onions, crumbled stock cube, remaining oil and a little water.
   - fr: Enfermez dans du papier cuisson doublé d’aluminium et laissez 50 min au bord du gril, pour que la viande s’attendrisse.
     en: Seal in baking paper and foil and leave at the edge of the grill for 50 min, so that the meat turns tender.
-  - fr: Ouvrez le paquet au milieu de la table, avec le piment en poudre et les bâtons de manioc.
-    en: Open the packet in the middle of the table, with the chilli powder and cassava sticks.
+  - fr: Ouvrez le paquet au milieu de la table, avec le piment en poudre à côté.
+    en: Open the packet in the middle of the table, with the chilli powder beside it.
+  - fr: Accompagnez des bâtons de manioc.
+    en: Serve with the cassava sticks.
+    for_starch: true

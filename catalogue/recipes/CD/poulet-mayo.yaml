@@ -10,6 +10,7 @@ minutes: 65
 frequency: sometimes
 keeps: 1
 goes_with: [cm-plantains-frits]
+starch: {side: cd-chikwangue, dish: {fr: Poulet mayo, en: Poulet mayo}, alternatives: [cm-plantains-frits, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: creamy gold, toppings: [drumstick, onion, pepper green]}
 ingredients:
   - 900 g chicken_thigh
@@ -20,7 +21,7 @@ ingredients:
   - 2 onion
   - 1 green_pepper
   - 1 scotch_bonnet optional
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Entaillez les cuisses de poulet et enduisez-les de l’ail, du gingembre et du cube pilés ensemble.
     en: Slash the chicken thighs and smear with the garlic, ginger and stock cube pounded together.
@@ -28,5 +29,8 @@ steps:
     en: Grill for 35 min over medium heat, until the skin is crisp and the juices run clear.
   - fr: Coupez-les en morceaux et mélangez-les sur une feuille d’aluminium avec la mayonnaise, les oignons, le poivron et le piment émincés.
     en: Chop them up and mix on a sheet of foil with the mayonnaise and the sliced onions, green pepper and Scotch bonnet.
-  - fr: Fermez la papillote et remettez-la 12 min sur le gril. Saucez avec les bâtons de manioc.
-    en: Close the foil and return it to the grill for 12 min. Mop up the sauce with the cassava sticks.
+  - fr: Fermez la papillote et remettez-la 12 min sur le gril.
+    en: Close the foil and return it to the grill for 12 min.
+  - fr: Saucez avec les bâtons de manioc.
+    en: Mop up the sauce with the cassava sticks.
+    for_starch: true

@@ -9,6 +9,7 @@ minutes: 50
 frequency: everyday
 keeps: 2
 goes_with: [cm-plantains-frits]
+starch: {side: cd-chikwangue, dish: {fr: Cuisses de poulet braisées, en: Street-grilled chicken legs}, alternatives: [cm-plantains-frits]}
 art: {vessel: board, plating: beside, base: sticks, toppings: [drumstick caramel, onion], finish: spice}
 ingredients:
   - 900 g chicken_thigh
@@ -19,7 +20,7 @@ ingredients:
   - 1 onion
   - 1 tbsp vinegar
   - 0.5 tsp chilli_powder optional
-  - 4 cassava_stick | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
+  - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
   - salt
 steps:
   - fr: Précuisez les cuisses de poulet 15 min dans un peu d’eau salée avec le laurier.
@@ -28,5 +29,8 @@ steps:
     en: Drain and spread them with the mustard mixed with the crushed garlic and oil.
   - fr: Passez-les aussitôt 20 min sur la braise, jusqu’à ce que la peau soit brune et le jus clair à l’articulation.
     en: Put them straight over the coals for 20 min, until the skin is brown and the juices run clear at the joint.
-  - fr: Tranchez-les, couvrez d’oignon émincé arrosé de vinaigre, poudrez de piment et servez avec les bâtons de manioc.
-    en: Slice them, cover with the sliced onion sprinkled with vinegar, dust with the chilli and serve with the cassava sticks.
+  - fr: Tranchez-les, couvrez d’oignon émincé arrosé de vinaigre et poudrez de piment.
+    en: Slice them, cover with the sliced onion sprinkled with vinegar and dust with the chilli.
+  - fr: Servez avec les bâtons de manioc.
+    en: Serve with the cassava sticks.
+    for_starch: true

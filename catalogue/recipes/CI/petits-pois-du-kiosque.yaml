@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Petits pois aux œufs du kiosque, en: Kiosk peas with eggs}, alternatives: [ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [egg, peas, onion]}
 ingredients:
   - 600 g peas
@@ -18,7 +19,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 250 ml water
   - 1 pinch black_pepper
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Faites blondir les oignons 5 min dans l’huile, en gardant quelques lamelles crues.
@@ -27,5 +28,8 @@ steps:
     en: Add the tomato purée, peas, water, black pepper and salt. Cook for 14 min, until little liquid is left.
   - fr: Pendant ce temps, cuisez les œufs 9 min à l’eau bouillante et écalez-les sous le robinet.
     en: Meanwhile, boil the eggs for 9 min and peel them under the tap.
-  - fr: Garnissez chaque assiette d’œuf coupé et d’oignon cru, et saucez avec la baguette.
-    en: Top each plate with halved egg and raw onion, and mop up with the baguette.
+  - fr: Garnissez chaque assiette d’œuf coupé et d’oignon cru.
+    en: Top each plate with halved egg and raw onion.
+  - fr: Saucez avec la baguette.
+    en: Mop up with the baguette.
+    for_starch: true

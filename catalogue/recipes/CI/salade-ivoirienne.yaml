@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Salade composée du soir, en: Abidjan evening salad}, alternatives: [et-dabo]}
 art: {vessel: plate, plating: pool, base: salad, toppings: [egg, avocado, tomato, potato]}
 ingredients:
   - 1 lettuce
@@ -20,7 +21,7 @@ ingredients:
   - 1 onion
   - 2 tbsp mayonnaise
   - 2 tbsp vinegar
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Cuisez ensemble les pommes de terre pelées, en dés, et les œufs lavés, 12 min à l’eau bouillante. Refroidissez-les à l’eau froide.
@@ -29,5 +30,8 @@ steps:
     en: Meanwhile, wash the lettuce leaf by leaf and slice the tomatoes, cucumber, onion and avocado.
   - fr: Détendez la mayonnaise avec le vinaigre, un peu d’eau et du sel.
     en: Thin the mayonnaise with the vinegar, a little water and salt.
-  - fr: Montez la salade par couches, finissez par les œufs écalés, en quartiers, et la sauce, et servez avec la baguette.
-    en: Build the salad in layers, end with the shelled, quartered eggs and the dressing, and serve with the baguette.
+  - fr: Montez la salade par couches, puis finissez par les œufs écalés, en quartiers, et la sauce.
+    en: Build the salad in layers, end with the shelled, quartered eggs and the dressing.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

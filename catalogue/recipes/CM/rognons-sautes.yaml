@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: sometimes
 keeps: 1
+starch: {side: sn-pain, dish: {fr: Rognons sautés, en: Cafeteria fried kidneys}, alternatives: [cm-plantains-frits, ci-riz-blanc]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: chunky brown, toppings: [meat dark_brown, pepper green, onion]}
 ingredients:
   - 600 g kidney | de bœuf | beef
@@ -19,7 +20,7 @@ ingredients:
   - 2 tbsp vinegar
   - 0.5 tsp white_pepper
   - 2 tbsp vegetable_oil
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Ôtez le gras et les parties blanches des rognons, puis coupez-les en petits dés.
@@ -28,5 +29,8 @@ steps:
     en: Blanch them for 3 min in boiling water with the vinegar to remove their smell, then rinse and pat dry.
   - fr: Saisissez-les 4 min dans l’huile très chaude avec les oignons émincés.
     en: Sear them for 4 min in the very hot oil with the sliced onions.
-  - fr: Ajoutez les tomates, le poivron et l’ail hachés, le poivre blanc et du sel. Cuisez 10 min, jusqu’à obtenir une sauce courte, et servez avec la baguette.
-    en: Add the chopped tomatoes, green pepper and garlic, the white pepper and salt. Cook for 10 min, until little sauce is left, and serve with the baguette.
+  - fr: Ajoutez les tomates, le poivron et l’ail hachés, le poivre blanc et du sel. Cuisez 10 min, jusqu’à obtenir une sauce courte.
+    en: Add the chopped tomatoes, green pepper and garlic, the white pepper and salt. Cook for 10 min, until little sauce is left.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 keeps: 1
 goes_with: [dj-fatta-banane]
+starch: {side: eg-pain-baladi, dish: {fr: Poisson à la yéménite, en: Yemeni-style fish}, alternatives: [so-kimis]}
 art: {vessel: enamel, plating: pile, sauce: chunky red, toppings: [fish rust, lime]}
 ingredients:
   - 1.4 kg sea_bream | écaillée et vidée | scaled and gutted
@@ -22,7 +23,7 @@ ingredients:
   - 3 tomato
   - 2 clove garlic
   - 0.5 bunch fresh_coriander
-  - 4 pita | à la place de la galette yéménite | in place of Yemeni flatbread
+  - 4 pita for_starch | à la place de la galette yéménite | in place of Yemeni flatbread
   - salt
 steps:
   - fr: Chauffez le four à 250 °C. Ouvrez les daurades en portefeuille le long de l’arête et posez-les sur la peau.
@@ -31,5 +32,8 @@ steps:
     en: Coat the flesh with the paprika, chilli powder, cumin and salt, mixed with the oil and half the lime juice.
   - fr: "Enfournez tout en haut 14 min : les bords noircissent et la chair se détache."
     en: Roast on the top shelf for 14 min, until the edges char and the flesh flakes.
-  - fr: Mixez les tomates, l’ail, la coriandre et le reste du jus. Servez cette sauce crue avec le poisson et les pitas chaudes.
-    en: Blend the tomatoes, garlic, coriander and remaining juice. Serve this raw sauce with the fish and warm pittas.
+  - fr: Mixez les tomates, l’ail, la coriandre et le reste du jus. Servez cette sauce crue avec le poisson.
+    en: Blend the tomatoes, garlic, coriander and remaining juice. Serve this raw sauce with the fish.
+  - fr: Accompagnez des pitas chaudes.
+    en: Serve the warm pittas alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ festive: true
 frequency: regional
 occasions: [ceremony, iftar]
 keeps: 3
+starch: {side: ma-pain-rond, dish: {fr: Chbah essafra, en: Chbah essafra}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: plate, plating: pool, sauce: clear gold, toppings: [diamond gold, meat, cinnamon]}
 ingredients:
   - 700 g lamb | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 300 ml vegetable_oil for_frying
   - 900 ml water
   - 1 pinch salt
-  - 300 g round_bread
+  - 300 g round_bread for_starch
 steps:
   - fr: Blondissez l’agneau dans le smen, ajoutez la cannelle, le sel et l’eau, et laissez-le s’attendrir 1 h 15 à couvert.
     en: Lightly brown the lamb in the smen, add the cinnamon, salt and water, and let it soften, covered, for 1 h 15.
@@ -30,5 +31,8 @@ steps:
     en: Meanwhile, bind the ground almonds and a third of the sugar with the egg yolks and a little orange blossom water. Cut diamonds 1 cm thick.
   - fr: Trempez-les dans les blancs mousseux et faites-les frire 1 min par face et par fournée dans l’huile à 165 °C. Égouttez bien.
     en: Dip them in the frothed whites and fry in the oil at 165 °C for 1 min a side per batch. Drain well.
-  - fr: Faites bouillir le jus de viande 10 min avec le reste du sucre et de l’eau de fleur d’oranger, puis laissez-y gonfler les losanges 5 min. Servez avec le pain.
-    en: Boil the meat juices for 10 min with the remaining sugar and orange blossom water, then let the diamonds swell in it for 5 min. Serve with the bread.
+  - fr: Faites bouillir le jus de viande 10 min avec le reste du sucre et de l’eau de fleur d’oranger, puis laissez-y gonfler les losanges 5 min.
+    en: Boil the meat juices for 10 min with the remaining sugar and orange blossom water, then let the diamonds swell in it for 5 min.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

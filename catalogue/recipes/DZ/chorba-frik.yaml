@@ -12,6 +12,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [dz-bourek, ma-dattes-lait, dz-cherbet, dz-kalb-el-louz]
+starch: {side: ma-pain-rond, dish: {fr: Chorba frik, en: Chorba frik}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: minced rust, toppings: [meat, chickpeas, lime yellow], finish: herbs}
 ingredients:
   - 250 g boneless_lamb | en petits dés | finely diced
@@ -27,7 +28,7 @@ ingredients:
   - 1 tsp dried_mint
   - 1.6 l water
   - 1 lemon
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Faites fondre l’oignon 10 min à feu doux dans le smen avec l’agneau, le paprika, la cannelle, du sel et la moitié de la coriandre.
@@ -36,5 +37,8 @@ steps:
     en: Add the tomatoes and tomato purée, reduce for 5 min, pour in the water and cook, covered, for 40 min.
   - fr: "Rincez le frik, versez-le avec les pois chiches et laissez frémir 25 min en raclant le fond : le grain doit s’ouvrir."
     en: Rinse the freekeh, tip it in with the chickpeas and simmer for 25 min, scraping the bottom, until the grains open.
-  - fr: Hors du feu, ajoutez la menthe et le reste de coriandre. Servez avec le citron et le pain.
-    en: Off the heat, add the mint and remaining coriander. Serve with the lemon and bread.
+  - fr: Hors du feu, ajoutez la menthe et le reste de coriandre. Servez avec le citron.
+    en: Off the heat, add the mint and remaining coriander. Serve with the lemon.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [dz-maakouda, dz-bourek, ma-dattes-lait, dz-kalb-el-louz]
+starch: {side: ma-pain-rond, dish: {fr: Hrira oranaise, en: Oran hrira}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [meat, lime yellow], finish: herbs}
 ingredients:
   - 250 g boneless_lamb | en cubes | cubed
@@ -27,7 +28,7 @@ ingredients:
   - 1 lemon
   - 1 bunch fresh_coriander
   - 1.6 l water
-  - 200 g round_bread
+  - 200 g round_bread for_starch
   - salt
 steps:
   - fr: Dorez l’agneau 5 min dans le smen avec le ras el-hanout. Ajoutez oignon, carottes, pomme de terre, potiron et tomates en gros morceaux, l’eau et du sel.
@@ -36,5 +37,8 @@ steps:
     en: Cover and cook for 55 min. Take out the meat, blend the rest until smooth and put it back.
   - fr: Délayez la farine dans de l’eau froide et le jus du citron. Versez dans la soupe frémissante et tournez 10 min, jusqu’à ce que l’écume disparaisse.
     en: Whisk the flour into cold water and the lemon juice. Pour into the simmering soup and stir for 10 min, until the foam disappears.
-  - fr: Parfumez au dernier moment de carvi et de coriandre hachée ; servez avec le pain.
-    en: Scent at the last moment with the caraway and chopped coriander; serve with the bread.
+  - fr: Parfumez au dernier moment de carvi et de coriandre hachée.
+    en: Stir in the caraway and chopped coriander at the last moment.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

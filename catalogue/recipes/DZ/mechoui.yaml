@@ -12,6 +12,7 @@ frequency: rare
 occasions: [eid_adha, ceremony]
 keeps: 3
 goes_with: [dz-the-du-sahara]
+starch: {side: ma-pain-rond, dish: {fr: Méchoui des hauts plateaux, en: High plains mechoui}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: board, plating: beside, base: loaf, toppings: [chop brown, onion, mint]}
 ingredients:
   - 1.6 kg lamb_shoulder
@@ -20,7 +21,7 @@ ingredients:
   - 300 ml water
   - 2 tsp salt
   - 1 bunch spring_onion
-  - 2 round_bread
+  - 2 round_bread for_starch
 steps:
   - fr: Chauffez l’eau avec le sel, l’ail et le beurre. Badigeonnez-en l’épaule d’agneau, posée sur une grille au-dessus d’un plat.
     en: Heat the water with the salt, garlic and butter. Brush it over the lamb shoulder, set on a rack above a tin.
@@ -28,5 +29,8 @@ steps:
     en: Roast in a preheated oven at 150 °C for 3 h, turning and basting often, until the bone twists freely.
   - fr: Poussez le four à 240 °C pendant 12 min pour faire craquer la peau.
     en: Push the oven to 240 °C for 12 min to crackle the skin.
-  - fr: Après 15 min de repos, détachez la viande avec les doigts et mangez-la avec le pain et les oignons verts.
-    en: After a 15 min rest, pull off the meat with your fingers and eat it with the bread and spring onions.
+  - fr: Après 15 min de repos, détachez la viande avec les doigts. Mangez-la avec les oignons verts.
+    en: After a 15 min rest, pull off the meat with your fingers. Eat it with the spring onions.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -13,6 +13,7 @@ occasions: [iftar, ceremony]
 keeps: 3
 freezes: true
 goes_with: [dz-bourek]
+starch: {side: ma-pain-rond, dish: {fr: Mtewem, en: Mtewem}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: plate, plating: pool, sauce: smooth tan, toppings: [meatball, meat, chickpeas, almond]}
 ingredients:
   - 500 g lamb | en morceaux | in pieces
@@ -26,7 +27,7 @@ ingredients:
   - 50 g almonds optional | mondées | blanched
   - 1 tbsp smen
   - 800 ml water
-  - 2 round_bread
+  - 2 round_bread for_starch
   - 1.5 tsp salt
 steps:
   - fr: Pilez l’ail avec le cumin, le poivre et le sel. Faites revenir l’agneau 8 min dans le smen avec la moitié de cette pâte, à feu doux pour qu’elle ne brûle pas.
@@ -37,5 +38,8 @@ steps:
     en: Meanwhile, knead the minced beef, egg, breadcrumbs and remaining garlic paste, then roll 3 cm meatballs.
   - fr: Pochez-les 20 min dans la sauce avec les pois chiches, à découvert, jusqu’à ce qu’elle soit courte.
     en: Poach them in the sauce with the chickpeas for 20 min, uncovered, until little liquid remains.
-  - fr: Dorez les amandes 3 min à sec, jetez-les sur le plat et apportez le pain.
-    en: Toast the almonds in a dry pan for 3 min, scatter them over the dish and bring the bread.
+  - fr: Dorez les amandes 3 min à sec et jetez-les sur le plat.
+    en: Toast the almonds in a dry pan for 3 min and scatter them over the dish.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 40
 frequency: everyday
 keeps: 0
 goes_with: [ma-frites, dz-zroudia-mchermla]
+starch: {side: dz-baguette, dish: {fr: Sardines bel dersa, en: Sardines bel dersa}, alternatives: [dz-kesra-nature, ma-pain-rond]}
 art: {vessel: plate, plating: pile, toppings: [small_fish gold, lime yellow, onion]}
 ingredients:
   - 800 g sardine | vidées, ouvertes, sans arête | gutted, butterflied and boned
@@ -21,7 +22,7 @@ ingredients:
   - 60 g wheat_flour
   - 300 ml vegetable_oil for_frying
   - 1 lemon
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Écrasez l’ail avec le cumin, le paprika, le piment, le vinaigre et du sel.
@@ -30,5 +31,8 @@ steps:
     en: Spread this on the flesh of the sardines and let it sink in for 10 min.
   - fr: Passez-les dans la farine, tapotez-les et faites-les frire dans l’huile à 180 °C, 2 min par face et par fournée. Égouttez bien.
     en: Dip them in the flour, tap off the excess and fry in the oil at 180 °C, 2 min a side per batch. Drain well.
-  - fr: Mangez-les croustillantes, avec le citron et la baguette.
-    en: Eat them while crisp, with the lemon and baguette.
+  - fr: Mangez-les croustillantes, avec le citron.
+    en: Eat them while crisp, with the lemon.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

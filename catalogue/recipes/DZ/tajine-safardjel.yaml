@@ -10,6 +10,7 @@ festive: true
 frequency: regional
 occasions: [iftar, ceremony]
 keeps: 3
+starch: {side: ma-pain-rond, dish: {fr: Tajine sferdjel, en: Tajine sferdjel}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear caramel, toppings: [fruit_cubes gold, meat, cinnamon], finish: syrup}
 ingredients:
   - 600 g lamb_shoulder | en morceaux | in pieces
@@ -21,7 +22,7 @@ ingredients:
   - 2 tbsp rose_water
   - 800 ml water
   - 1 pinch salt
-  - 200 g round_bread
+  - 200 g round_bread for_starch
 steps:
   - fr: Tournez l’agneau 6 min dans le beurre avec la cannelle, le safran et le sel. Ajoutez l’eau et cuisez 55 min à couvert.
     en: Turn the lamb in the butter for 6 min with the cinnamon, saffron and salt. Add the water and cook, covered, for 55 min.
@@ -29,5 +30,8 @@ steps:
     en: Peel the quinces, cut into thick cored wedges and poach in this broth for 20 min.
   - fr: Versez le sucre et laissez réduire 25 min sans couvercle, en arrosant les fruits jusqu’à ce qu’ils soient ambrés.
     en: Pour in the sugar and reduce without a lid for 25 min, basting the fruit until amber.
-  - fr: Aspergez d’eau de rose et servez tiède avec le pain.
-    en: Sprinkle with the rose water and serve warm with the bread.
+  - fr: Aspergez d’eau de rose. Servez tiède.
+    en: Sprinkle with the rose water. Serve warm.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

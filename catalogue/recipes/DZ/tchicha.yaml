@@ -10,6 +10,7 @@ minutes: 35
 frequency: sometimes
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Tchicha au thym, en: Tchicha with thyme}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: clay, plating: pool, sauce: minced orange gold, toppings: [chilli green], finish: herbs}
 ingredients:
   - 160 g barley_grits | fine | fine
@@ -21,7 +22,7 @@ ingredients:
   - 1 green_chilli optional
   - 3 tbsp olive_oil
   - 1.5 l water | bouillante | boiling
-  - 240 g round_bread
+  - 240 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir l’oignon et l’ail 4 min dans l’huile avec le concentré de tomate et le paprika.
@@ -30,5 +31,8 @@ steps:
     en: Pour in the water, season, add the whole chilli, then whisk in the barley grits.
   - fr: Laissez épaissir 18 min à feu doux, en remuant, jusqu’à ce que l’orge ne croque plus.
     en: Let it thicken over low heat for 18 min, stirring, until the barley has lost its bite.
-  - fr: Frottez le thym entre vos mains au-dessus de la casserole et passez à table avec le pain.
-    en: Rub the thyme between your hands over the pan and take it to the table with the bread.
+  - fr: Frottez le thym entre vos mains au-dessus de la casserole.
+    en: Rub the thyme between your hands over the pan.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

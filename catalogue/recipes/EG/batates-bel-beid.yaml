@@ -10,6 +10,7 @@ minutes: 30
 frequency: everyday
 occasions: [suhoor]
 keeps: 0
+starch: {side: eg-pain-baladi, dish: {fr: Batates bel beid, en: Batates bel beid}, alternatives: [et-dabo]}
 art: {vessel: skillet, plating: pool, base: mash yellow, toppings: [potato], finish: spice}
 ingredients:
   - 600 g potato | en petits dés | finely diced
@@ -17,7 +18,7 @@ ingredients:
   - 2 tbsp ghee
   - 0.5 tsp black_pepper
   - 0.5 tsp cumin
-  - 2 pita | ou pain baladi | or baladi bread
+  - 2 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Attendrissez les pommes de terre 10 min à l’eau bouillante salée et égouttez-les.
@@ -28,3 +29,4 @@ steps:
     en: Add the eggs, pepper and cumin, and stir for 3 min, until the eggs are set.
   - fr: Servez avec des quartiers de pain pita.
     en: Serve with quarters of pitta.
+    for_starch: true

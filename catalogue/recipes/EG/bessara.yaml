@@ -10,6 +10,7 @@ minutes: 85
 frequency: everyday
 keeps: 3
 goes_with: [eg-betengan-mekhalel]
+starch: {side: eg-pain-baladi, dish: {fr: Bessara verte, en: Green bessara}, alternatives: [et-dabo]}
 advance:
   hours: 6
   fr: Mettez les fèves cassées à ramollir dans de l’eau.
@@ -25,7 +26,7 @@ ingredients:
   - 2 tsp cumin
   - 3 tbsp vegetable_oil
   - 800 ml water
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Portez à forte ébullition 10 min les fèves égouttées, l’ail, un tiers des oignons et l’eau, puis cuisez doucement 30 min.
@@ -34,5 +35,8 @@ steps:
     en: Meanwhile, let the other onions brown in the oil for 18 min.
   - fr: Mixez les fèves avec la coriandre, l’aneth, le persil, le cumin et du sel. Remettez 5 min sur le feu, jusqu’à de grosses bulles.
     en: Blend the beans with the coriander, dill, parsley, cumin and salt. Return to the heat for 5 min, until it plops.
-  - fr: Versez dans des assiettes, garnissez d’oignons frits et laissez figer 30 min. Mangez avec le pain pita.
-    en: Pour onto plates, top with the fried onions and let it set for 30 min. Eat with the pitta.
+  - fr: Versez dans des assiettes, garnissez d’oignons frits et laissez figer 30 min.
+    en: Pour onto plates, top with the fried onions and let it set for 30 min.
+  - fr: Mangez avec le pain pita.
+    en: Eat with the pitta.
+    for_starch: true

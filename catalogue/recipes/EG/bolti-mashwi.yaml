@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [friday]
 keeps: 1
 goes_with: [eg-salata-baladi, eg-salatet-tahina, eg-baba-ghanoug]
+starch: {side: eg-pain-baladi, dish: {fr: Bolti machwi bel radda, en: Bolti mashwi bel radda}, alternatives: [eg-roz-abyad]}
 art: {vessel: enamel, plating: pile, toppings: [fish dark_brown, lime, leaves]}
 ingredients:
   - 1.4 kg tilapia | vidés, non écaillés | gutted, scales on
@@ -21,7 +22,7 @@ ingredients:
   - 60 g wholemeal_flour | à la place du son de blé | in place of wheat bran
   - 200 ml water | chaude | hot
   - 1 bunch rocket optional
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - 1.5 tsp salt
 steps:
   - fr: Pilez l’ail, le cumin, le piment et le sel. Garnissez le ventre des tilapias des deux tiers et roulez-les dans la farine complète.
@@ -30,5 +31,8 @@ steps:
     en: Lay them on a scorching iron griddle for 10 min a side, until the crust is black and the flesh opaque at the bone.
   - fr: Délayez le reste d’ail dans l’eau avec le jus des citrons verts. Retournez-y les poissons et laissez reposer 5 min à couvert.
     en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and leave, covered, for 5 min.
-  - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette et le pain pita.
-    en: Lift off and discard the burnt skin; serve the flesh with the rocket and pitta.
+  - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette.
+    en: Lift off and discard the burnt skin; serve the flesh with the rocket.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 30
 frequency: everyday
 keeps: 1
 goes_with: [eg-salata-baladi]
+starch: {side: eg-pain-baladi, dish: {fr: Egga, en: Eggah}, alternatives: [et-dabo]}
 art: {vessel: skillet, plating: pool, base: omelette khaki, toppings: [tomato], finish: herbs}
 ingredients:
   - 6 egg
@@ -20,7 +21,7 @@ ingredients:
   - 2 tbsp wheat_flour
   - 1 tsp cumin
   - 1.5 tbsp ghee
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - 0.5 tsp salt
 steps:
   - fr: Dans une poêle allant au four, faites fondre l’oignon 4 min dans le ghee, jusqu’à ce qu’il soit translucide.
@@ -29,5 +30,8 @@ steps:
     en: Beat the eggs with the flour, cumin and salt, then stir in the parsley, dill and tomato.
   - fr: Versez sur l’oignon, laissez cuire à couvert 7 min à feu doux et finissez 4 min sous le gril.
     en: Pour over the onion, cook, covered, for 7 min on low heat and finish under the grill for 4 min.
-  - fr: Quand le centre résiste au doigt, découpez et servez dans le pain pita.
-    en: When the centre springs back, cut it up and serve in the pitta.
+  - fr: Quand le centre résiste au doigt, découpez.
+    en: When the centre springs back, cut it up.
+  - fr: Servez dans le pain pita.
+    en: Serve in the pitta.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 55
 frequency: sometimes
 keeps: 3
 goes_with: [eg-salatet-tahina, eg-salata-baladi, eg-baba-ghanoug]
+starch: {side: eg-pain-baladi, dish: {fr: Firakh machwiya, en: Firakh mashweya}, alternatives: [eg-roz-bil-shareya, eg-roz-abyad]}
 advance:
   hours: 6
   fr: Mixez oignon, tomate, yaourt, jus des citrons verts, baharat et sel, et laissez-y le poulet au réfrigérateur.
@@ -22,7 +23,7 @@ ingredients:
   - 100 g yoghurt
   - 2 lime
   - 1 tbsp baharat
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - 1 bunch rocket optional
   - 1.5 tsp salt
 steps:
@@ -32,5 +33,8 @@ steps:
     en: Grill it bone side to the heat for 28 min, over moderate embers or well away from the element.
   - fr: Retournez-le 15 min, jusqu’à ce que la peau soit tachée de noir et le jus de la cuisse limpide.
     en: Turn it for 15 min, until the skin is flecked black and the thigh juices run clear.
-  - fr: Laissez-le reposer sur les pains pita et entourez de roquette.
-    en: Rest it on the pittas and surround with the rocket.
+  - fr: Laissez-le reposer et entourez-le de roquette.
+    en: Let it rest, and surround it with the rocket.
+  - fr: Servez le poulet sur les pains pita.
+    en: Serve the chicken on the pittas.
+    for_starch: true

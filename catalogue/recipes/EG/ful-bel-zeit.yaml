@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [suhoor]
 keeps: 2
 goes_with: [eg-salata-baladi, eg-betengan-mekhalel]
+starch: {side: eg-pain-baladi, dish: {fr: Foul à l’huile et au citron, en: Ful with oil and lime}, alternatives: [et-dabo]}
 art: {vessel: enamel, plating: beside, base: chapati tan, sauce: beans brown gold, toppings: [lime]}
 ingredients:
   - 2 tin tinned_fava_beans
@@ -18,12 +19,15 @@ ingredients:
   - 1.5 tsp cumin
   - 2 lime
   - 1 pinch chilli_powder optional
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Videz les fèves dans une petite casserole avec la moitié de leur jus et laissez-les frémir 5 min.
     en: Empty the fava beans into a small pan with half their liquid and let them simmer for 5 min.
   - fr: Écrasez-les à la fourchette avec le cumin et le jus des citrons verts, en laissant quelques grains entiers. Goûtez avant de saler.
     en: Fork them down with the cumin and lime juice, leaving a few whole. Taste before adding salt.
-  - fr: Étalez dans une assiette creuse, couvrez de l’huile et du piment en poudre, et ramassez avec le pain pita.
-    en: Spread in a shallow bowl, top with the oil and chilli powder, and scoop up with the pitta.
+  - fr: Étalez dans une assiette creuse et couvrez de l’huile et du piment en poudre.
+    en: Spread in a shallow bowl, top with the oil and chilli powder.
+  - fr: Mangez avec le pain pita.
+    en: Scoop up with the pitta.
+    for_starch: true

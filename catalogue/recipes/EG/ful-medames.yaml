@@ -12,6 +12,7 @@ occasions: [suhoor]
 keeps: 3
 freezes: true
 goes_with: [eg-salata-baladi, eg-betengan-mekhalel, eg-salatet-tahina]
+starch: {side: eg-pain-baladi, dish: {fr: Foul medammes, en: Ful medames}, alternatives: [et-dabo]}
 advance:
   hours: 12
   fr: Faites tremper les fèves entières toute une nuit, largement couvertes d’eau.
@@ -26,7 +27,7 @@ ingredients:
   - 2 tsp cumin
   - 2 lime
   - 4 tbsp vegetable_oil
-  - 6 pita | ou pain baladi | or baladi bread
+  - 6 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Rincez les fèves, mettez-les dans une marmite étroite avec l’eau et faites bouillir vivement 10 min.
@@ -35,5 +36,8 @@ steps:
     en: Add the lentils, tomato and garlic. Close and barely simmer for 3 h, topping up with boiling water if the beans show.
   - fr: Quand la peau est tendre, salez et écrasez-en un tiers dans le jus.
     en: Once the skins are tender, season and crush a third of them into the liquid.
-  - fr: Assaisonnez chaque assiette d’huile, de cumin et de citron vert, et mangez avec le pain pita.
-    en: Dress each plate with oil, cumin and lime, and eat with the pitta.
+  - fr: Assaisonnez chaque assiette d’huile, de cumin et de citron vert.
+    en: Dress each plate with oil, cumin and lime.
+  - fr: Mangez avec le pain pita.
+    en: Eat with the pitta.
+    for_starch: true

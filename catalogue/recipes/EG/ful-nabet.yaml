@@ -9,6 +9,7 @@ servings: 4
 minutes: 70
 frequency: sometimes
 keeps: 3
+starch: {side: eg-pain-baladi, dish: {fr: Foul nabet, en: Ful nabet}, alternatives: [et-dabo]}
 advance:
   hours: 72
   fr: Faites tremper les fèves une journée, puis gardez-les au frais sous un linge humide, en les rinçant matin et soir, jusqu’à ce que le germe pointe.
@@ -22,7 +23,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1.6 l water
   - 2 lime
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Passez l’ail 1 min dans l’huile chaude, ajoutez l’eau, l’oignon entier et les fèves rincées.
@@ -31,5 +32,8 @@ steps:
     en: Hold at a rolling boil for 10 min, skimming, then simmer for 50 min, until a bean slips from its skin.
   - fr: Assaisonnez de cumin, de sel et de jus de citron vert.
     en: Season with the cumin, salt and lime juice.
-  - fr: Versez le bouillon sur le pain pita rompu ; chacun pèle ses fèves à table.
-    en: Pour the broth over the broken pitta; everyone peels their own beans at the table.
+  - fr: Servez dans des bols ; chacun pèle ses fèves à table.
+    en: Serve in bowls; everyone peels their own beans at the table.
+  - fr: Rompez le pain pita dans le bouillon.
+    en: Break the pitta into the broth.
+    for_starch: true

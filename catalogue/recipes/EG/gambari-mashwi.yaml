@@ -10,6 +10,7 @@ minutes: 40
 frequency: rare
 keeps: 1
 goes_with: [eg-salata-baladi, eg-baba-ghanoug]
+starch: {side: eg-pain-baladi, dish: {fr: Gambari mashwi, en: Gambari mashwi}, alternatives: [eg-roz-abyad]}
 art: {vessel: enamel, plating: pile, sauce: creamy beige, toppings: [prawn, lime], finish: spice}
 ingredients:
   - 700 g prawns | grosses, entières | large, whole
@@ -19,7 +20,7 @@ ingredients:
   - 3 lime
   - 2 tbsp vegetable_oil
   - 4 tbsp tahini
-  - 4 pita
+  - 4 pita for_starch
   - salt
 steps:
   - fr: Fendez le dos des crevettes aux ciseaux et tirez le boyau, sans les décortiquer.
@@ -30,5 +31,8 @@ steps:
     en: Heat a large cast-iron griddle. Whisk the tahini with the reserved seasoning and enough water to make a pourable sauce.
   - fr: Grillez les crevettes 3 min par face à feu vif, jusqu’à ce que la carapace noircisse par endroits et que la chair soit opaque.
     en: Griddle the prawns for 3 min a side over high heat, until the shells char in places and the flesh is opaque.
-  - fr: Chacun les décortique à table et les trempe dans la sauce, avec les pains pita.
-    en: Everyone peels their own at the table and dips them in the sauce, with the pittas.
+  - fr: Chacun les décortique à table et les trempe dans la sauce.
+    en: Everyone peels their own at the table and dips them in the sauce.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 35
 frequency: sometimes
 keeps: 0
 goes_with: [eg-salatet-tahina, eg-salata-baladi]
+starch: {side: eg-pain-baladi, dish: {fr: Kebda bel radda, en: Kebda bel radda}, alternatives: [et-dabo]}
 art: {vessel: plate, plating: beside, base: chapati, toppings: [patty brown, leaves, lime]}
 ingredients:
   - 500 g beef_liver | tranché très fin par le boucher | sliced very thin by the butcher
@@ -20,7 +21,7 @@ ingredients:
   - 2 lime
   - 400 ml vegetable_oil for_frying
   - 1 bunch rocket optional
-  - 4 pita
+  - 4 pita for_starch
   - 0.75 tsp salt
 steps:
   - fr: Pilez l’ail avec le cumin, le piment, le sel et le jus de la moitié des citrons verts. Enduisez-en le foie et attendez 8 min.
@@ -29,5 +30,8 @@ steps:
     en: Meanwhile, wash the rocket and bring the oil to 180 °C in a deep frying pan.
   - fr: Pressez chaque tranche dans la farine complète, secouez-la et faites frire 3 min par fournée, jusqu’à ce que la croûte soit brune et le cœur cuit. Gare aux projections.
     en: Press each slice into the wholemeal flour, shake it and fry for 3 min per batch, until the crust is brown and the centre cooked. Mind the spitting.
-  - fr: Égouttez et servez sur la roquette, avec les pains pita et le reste des citrons verts en quartiers.
-    en: Drain and serve on the rocket, with the pittas and the remaining limes in wedges.
+  - fr: Égouttez. Servez sur la roquette, avec le reste des citrons verts en quartiers.
+    en: Drain. Serve on the rocket, with the remaining limes in wedges.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [eid_adha]
 keeps: 2
 freezes: true
 goes_with: [eg-salata-baladi, eg-baba-ghanoug]
+starch: {side: eg-pain-baladi, dish: {fr: Kofta machwiya, en: Kofta mashweya}, alternatives: [eg-roz-bil-shareya]}
 art: {vessel: enamel, plating: pile, sauce: creamy beige, toppings: [skewer brown, leaves, lime]}
 ingredients:
   - 350 g minced_beef
@@ -21,7 +22,7 @@ ingredients:
   - 3 tbsp tahini
   - 1 lime
   - 1 bunch parsley optional
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - 1 tsp salt | pour la viande | for the meat
   - salt
 steps:
@@ -31,5 +32,8 @@ steps:
     en: Mould the mixture along flat skewers and grill over high heat for 10 min, turning, until cooked through.
   - fr: Pendant ce temps, détendez le tahini avec le jus du citron vert, du sel et de l’eau.
     en: Meanwhile, loosen the tahini with the lime juice, salt and water.
-  - fr: Débrochez sur un lit de persil et couvrez des pains pita pour qu’ils prennent le jus.
-    en: Slide off onto a bed of the parsley and cover with the pittas so that they catch the juices.
+  - fr: Débrochez sur un lit de persil.
+    en: Slide off onto a bed of the parsley.
+  - fr: Couvrez les koftas des pains pita pour qu’ils prennent le jus.
+    en: Cover the kofta with the pittas so that they catch the juices.
+    for_starch: true

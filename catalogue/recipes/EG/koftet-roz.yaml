@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [eg-salata-baladi]
+starch: {side: eg-pain-baladi, dish: {fr: Koftet roz, en: Koftet roz}, alternatives: [eg-roz-bil-shareya, eg-roz-abyad]}
 art: {vessel: enamel, plating: pool, sauce: smooth red, toppings: [sausage brown], finish: herbs}
 ingredients:
   - 350 g minced_beef | maigre | lean
@@ -22,7 +23,7 @@ ingredients:
   - 1 tin tinned_tomatoes | mixées | blended
   - 400 ml water
   - 400 ml vegetable_oil for_frying
-  - 3 pita | ou pain baladi | or baladi bread
+  - 3 pita for_starch | ou pain baladi | or baladi bread
   - 1 tsp salt | pour les koftas | for the kofta
   - salt
 steps:
@@ -32,5 +33,8 @@ steps:
     en: Roll 6 cm fingers and fry in the hot oil for 5 min per batch, until darkly crusted.
   - fr: Dans une casserole, faites revenir l’ail avec une goutte d’huile, ajoutez les tomates, l’eau et du sel et laissez bouillir 10 min.
     en: In a saucepan, fry the garlic in a drop of the oil, add the tomatoes, water and salt and boil for 10 min.
-  - fr: Laissez-y gonfler les koftas 20 min à feu doux. Servez avec le pain pita.
-    en: Let the kofta swell in it over low heat for 20 min. Serve with the pitta.
+  - fr: Laissez-y gonfler les koftas 20 min à feu doux.
+    en: Let the kofta swell in it over low heat for 20 min.
+  - fr: Servez avec le pain pita.
+    en: Serve with the pitta.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 25
 frequency: sometimes
 occasions: [eid_fitr, easter]
 keeps: 1
+starch: {side: eg-pain-baladi, dish: {fr: Salatet renga, en: Salatet renga}, alternatives: [et-dabo]}
 art: {vessel: plate, plating: pool, base: salad tan, toppings: [smoked_fish, onion, tomato, lime]}
 ingredients:
   - 350 g smoked_fish | hareng | herring
@@ -18,7 +19,7 @@ ingredients:
   - 2 tomato
   - 3 tbsp tahini
   - 3 lime
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
 steps:
   - fr: Passez le poisson fumé 4 min par face sous le gril, jusqu’à ce que la peau se soulève et qu’il soit brûlant.
     en: Grill the smoked fish for 4 min a side, until the skin lifts and it is piping hot.
@@ -26,5 +27,8 @@ steps:
     en: Flake the flesh, picking out all the bones.
   - fr: Émincez les oignons verts, le poivron et les tomates et mêlez-les au poisson avec le tahini battu dans le jus des citrons verts.
     en: Chop the spring onions, pepper and tomatoes and toss with the fish and the tahini beaten into the lime juice.
-  - fr: Servez avec le pain pita, sans ajouter de sel.
-    en: Serve with the pitta, adding no salt.
+  - fr: Servez sans ajouter de sel.
+    en: Serve without adding salt.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 15
 frequency: everyday
 keeps: 0
+starch: {side: eg-pain-baladi, dish: {fr: Salade de thon au cumin, en: Tuna salad with cumin}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: minced beige, toppings: [pepper green, tomato, onion purple, lime], finish: spice}
 ingredients:
   - 3 tin tinned_tuna
@@ -19,7 +20,7 @@ ingredients:
   - 1 tbsp vinegar
   - 1.5 tsp cumin
   - 1 tbsp vegetable_oil
-  - 5 pita
+  - 5 pita for_starch
   - salt
 steps:
   - fr: Hachez l’oignon rouge, frottez-le avec le cumin, le vinaigre et du sel, et laissez-le s’adoucir 5 min.
@@ -30,3 +31,4 @@ steps:
     en: Toss everything with the well-drained tuna, the oil and the lime juice, without mashing it.
   - fr: Passez les pains pita quelques secondes sur la flamme et servez-vous-en comme de cuillères.
     en: Pass the pittas over the flame for a few seconds and use them as scoops.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 45
 frequency: sometimes
 keeps: 2
 goes_with: [eg-salatet-tahina, eg-salata-baladi, eg-baba-ghanoug]
+starch: {side: eg-pain-baladi, dish: {fr: Samak singari, en: Samak singari}, alternatives: [eg-roz-abyad]}
 art: {vessel: enamel, plating: pile, toppings: [fish rust, tomato, pepper green, lime]}
 ingredients:
   - 1.2 kg mullet | ouverts par le dos, vidés | split from the back and gutted
@@ -21,7 +22,7 @@ ingredients:
   - 2 tsp cumin
   - 3 lime
   - 2 tbsp olive_oil
-  - 4 pita | ou pain baladi | or baladi bread
+  - 4 pita for_starch | ou pain baladi | or baladi bread
   - salt
 steps:
   - fr: Étalez les mulets sur une plaque, peau dessous, et assaisonnez-les de sel, de cumin et du jus des citrons verts.
@@ -30,5 +31,8 @@ steps:
     en: Finely chop the tomatoes, onion, pepper, garlic and celery, bind with the oil and cover the flesh with it.
   - fr: Rôtissez 20 min au four préchauffé à 230 °C, puis 3 min sous le gril, jusqu’à ce que la chair soit opaque et les bords grillés.
     en: Roast in a preheated oven at 230 °C for 20 min, then grill for 3 min, until the flesh is opaque and the edges charred.
-  - fr: Mangez dans la peau, avec le pain pita.
-    en: Eat it out of the skin, with the pitta.
+  - fr: Mangez le poisson à même la peau.
+    en: Eat the fish straight from its skin.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

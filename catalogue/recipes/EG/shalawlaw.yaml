@@ -9,6 +9,7 @@ servings: 4
 minutes: 15
 frequency: regional
 keeps: 0
+starch: {side: ma-pain-rond, dish: {fr: Chalawlaw, en: Shalawlaw}, alternatives: [eg-pain-baladi, et-dabo]}
 art: {vessel: clay, plating: beside, base: loaf tan, sauce: leafy dark_green, toppings: [lime, onion]}
 ingredients:
   - 50 g dried_jute_leaves
@@ -17,7 +18,7 @@ ingredients:
   - 3 lime
   - 600 ml water | très froide | very cold
   - 4 spring_onion
-  - 2 round_bread
+  - 2 round_bread for_starch
   - salt
 steps:
   - fr: Écrasez au mortier l’ail, le piment et du sel, puis délayez avec le jus des citrons verts et l’eau.
@@ -26,5 +27,8 @@ steps:
     en: Rub the dried jute leaves through a sieve over the bowl, whisking.
   - fr: Laissez épaissir 8 min, jusqu’à ce que le mélange file.
     en: Leave to thicken for 8 min, until it draws into threads.
-  - fr: Trempez-y le pain et croquez les oignons verts entre deux bouchées.
-    en: Dunk the bread in it and bite on the spring onions between mouthfuls.
+  - fr: Servez avec les oignons verts, à croquer entre deux bouchées.
+    en: Serve with the spring onions, to bite on between mouthfuls.
+  - fr: Trempez le pain dans le bol.
+    en: Dip the bread in the bowl.
+    for_starch: true

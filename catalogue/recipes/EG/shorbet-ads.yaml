@@ -10,6 +10,7 @@ minutes: 40
 frequency: everyday
 keeps: 3
 freezes: true
+starch: {side: eg-pain-baladi, dish: {fr: Chorbet ads, en: Shorbet ads}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: smooth gold, toppings: [chips tan, lime], finish: spice}
 ingredients:
   - 280 g red_lentils
@@ -20,15 +21,18 @@ ingredients:
   - 2 tsp cumin
   - 2 tbsp ghee
   - 1.4 l water | bouillante | boiling
-  - 3 pita | ou pain baladi | or baladi bread
+  - 3 pita for_starch | ou pain baladi | or baladi bread
   - 1 lime
   - salt
 steps:
   - fr: Faites bouillir dans l’eau les lentilles lavées, l’oignon, les carottes et la tomate 18 min, jusqu’à ce que tout se défasse.
     en: Boil the washed lentils, onion, carrots and tomato in the water for 18 min, until everything falls apart.
-  - fr: Pendant ce temps, grillez le pain pita en morceaux 5 min dans une poêle sèche. Retirez-le et faites-y dorer l’ail et le cumin dans le ghee.
-    en: Meanwhile, toast the torn pitta in a dry pan for 5 min. Remove it and fry the garlic and cumin in the ghee until golden.
+  - fr: Pendant ce temps, faites dorer l’ail et le cumin dans le ghee.
+    en: Meanwhile, fry the garlic and cumin in the ghee until golden.
   - fr: Mixez la soupe avec cet ail et du sel, puis redonnez un bouillon.
     en: Blend the soup with this garlic and salt, then bring it back to the boil.
-  - fr: Servez avec les croûtons et des quartiers de citron vert.
-    en: Serve with the croutons and wedges of lime.
+  - fr: Pendant ce temps, grillez le pain pita en morceaux 5 min dans une poêle sèche, pour en parsemer les bols.
+    en: Meanwhile, toast the torn pitta in a dry pan for 5 min, to scatter over the bowls.
+    for_starch: true
+  - fr: Servez avec des quartiers de citron vert.
+    en: Serve with wedges of lime.

@@ -10,6 +10,7 @@ minutes: 30
 frequency: sometimes
 keeps: 2
 goes_with: [eg-salatet-tahina]
+starch: {side: et-dabo, dish: {fr: Sogoq eskandarani, en: Sogok eskandarani}, alternatives: [eg-pain-baladi]}
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [sausage brown, chilli green, onion]}
 ingredients:
   - 450 g merguez | à la place du sogoq de bœuf | in place of beef sogok
@@ -18,7 +19,7 @@ ingredients:
   - 3 clove garlic | hachées | chopped
   - 3 tomato | en dés | diced
   - 1 tsp baharat
-  - 5 bread_roll
+  - 5 bread_roll for_starch
 steps:
   - fr: Dorez les merguez 6 min à sec, puis coupez-les en bouchées dans la poêle.
     en: Brown the merguez in a dry pan for 6 min, then cut into bite-sized pieces in the pan.
@@ -28,3 +29,4 @@ steps:
     en: Put in the tomatoes and baharat and cook down for 8 min, until the fat separates.
   - fr: Garnissez-en les petits pains fendus.
     en: Spoon into the split bread rolls.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 1
+starch: {side: et-dabo, dish: {fr: Cotoletta d’Asmara, en: Asmara cotoletta}, alternatives: [ma-frites, so-baasto-cad]}
 art: {vessel: plate, plating: beside, base: salad, toppings: [patty gold, lime yellow, bun]}
 ingredients:
   - 480 g beef_steak
@@ -19,7 +20,7 @@ ingredients:
   - 0.5 lettuce
   - 1 green_chilli optional
   - 1 lemon
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Aplatissez les steaks de bœuf au rouleau, aussi minces que possible, et frottez-les d’ail et de sel.
@@ -28,5 +29,8 @@ steps:
     en: Dip them in the beaten eggs, then press them into the breadcrumbs.
   - fr: Poêlez-les dans l’huile chaude 3 min par face, jusqu’à ce que la panure soit dorée et ondulée.
     en: Pan-fry in the hot oil for 3 min a side, until the coating is golden and rippled.
-  - fr: Servez avec la laitue et le piment vert émincés, arrosés du jus du citron, et les petits pains.
-    en: Serve with the shredded lettuce and green chilli, dressed with the lemon juice, and the bread rolls.
+  - fr: Servez avec la laitue et le piment vert émincés, arrosés du jus du citron.
+    en: Serve with the shredded lettuce and green chilli, dressed with the lemon juice.
+  - fr: Accompagnez des petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

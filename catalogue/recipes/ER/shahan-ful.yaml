@@ -10,6 +10,7 @@ frequency: everyday
 occasions: [suhoor, iftar]
 keeps: 2
 goes_with: [et-shai]
+starch: {side: et-dabo, dish: {fr: Shahan ful, en: Shahan ful}, alternatives: [eg-pain-baladi]}
 art: {vessel: enamel, plating: pool, sauce: beans brown, toppings: [tomato, onion, chilli green, butter white]}
 ingredients:
   - 2 tin tinned_fava_beans
@@ -21,7 +22,7 @@ ingredients:
   - 120 g yoghurt optional
   - 1.5 tbsp olive_oil
   - 1 tsp berbere optional
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Réchauffez les fèves 10 min avec la moitié de leur jus, puis pilez-les avec le fond d’un verre.
@@ -30,5 +31,8 @@ steps:
     en: Season with the cumin, salt and lemon juice, and spread in shallow bowls.
   - fr: Rangez dessus, en petits tas, les tomates, les oignons verts et le piment vert hachés, ainsi que le yaourt.
     en: Arrange the chopped tomatoes, spring onions and green chilli on top in little heaps, along with the yoghurt.
-  - fr: Terminez par l’huile d’olive et le berbéré, et saucez avec les petits pains.
-    en: Finish with the olive oil and berbere, and mop up with the bread rolls.
+  - fr: Terminez par l’huile d’olive et le berbéré.
+    en: Finish with the olive oil and berbere.
+  - fr: Saucez avec les petits pains.
+    en: Mop up with the bread rolls.
+    for_starch: true

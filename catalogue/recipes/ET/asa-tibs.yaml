@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: regional
 keeps: 0
+starch: {side: et-dabo, dish: {fr: Asa tibs, en: Asa tibs}, alternatives: [et-injera-achetee]}
 art: {vessel: enamel, plating: pile, sauce: smooth green, toppings: [fish, lime, bun]}
 ingredients:
   - 1.4 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
@@ -18,7 +19,7 @@ ingredients:
   - 10 g ginger
   - 3 tbsp wheat_flour
   - 600 ml vegetable_oil for_frying
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Striez les tilapias d’entailles serrées jusqu’à l’arête. Salez et arrosez de la moitié du jus des citrons verts.
@@ -27,5 +28,8 @@ steps:
     en: Pound the green chillies, garlic and ginger with salt and the remaining juice.
   - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face et par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
     en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
-  - fr: Détachez la chair avec les doigts et mangez-la avec la pâte de piment et les petits pains.
-    en: Pull off the flesh with your fingers and eat it with the pounded chillies and bread rolls.
+  - fr: Détachez la chair avec les doigts. Mangez-la avec la pâte de piment.
+    en: Pull off the flesh with your fingers. Eat it with the pounded chillies.
+  - fr: Accompagnez des petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [suhoor]
 keeps: 0
 goes_with: [et-shai]
+starch: {side: et-dabo, dish: {fr: Ful spécial aux œufs, en: Special ful with eggs}, alternatives: [eg-pain-baladi]}
 art: {vessel: skillet, plating: pool, sauce: beans brown red, toppings: [egg, avocado, chilli green]}
 ingredients:
   - 2 red_onion | hachés | chopped
@@ -22,7 +23,7 @@ ingredients:
   - 4 egg
   - 1 avocado optional
   - 1 green_chilli optional
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Faites blondir les oignons 5 min dans les deux tiers de l’huile, puis ajoutez le berbéré et le concentré de tomate.
@@ -31,5 +32,8 @@ steps:
     en: Add the drained fava beans and the water, season and cook for 8 min, crushing them roughly.
   - fr: À côté, brouillez les œufs 2 min dans le reste de l’huile.
     en: In another pan, scramble the eggs in the remaining oil for 2 min.
-  - fr: Posez-les sur les fèves avec l’avocat en dés et le piment vert haché. Accompagnez des petits pains.
-    en: Set them on the beans with the diced avocado and chopped green chilli. Hand round the bread rolls.
+  - fr: Posez-les sur les fèves avec l’avocat en dés et le piment vert haché.
+    en: Set them on the beans with the diced avocado and chopped green chilli.
+  - fr: Accompagnez des petits pains.
+    en: Hand round the bread rolls.
+    for_starch: true

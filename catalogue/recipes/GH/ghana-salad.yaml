@@ -9,6 +9,7 @@ minutes: 25
 frequency: sometimes
 occasions: [ceremony]
 keeps: 0
+starch: {side: et-dabo, dish: {fr: Salade ghanéenne, en: Ghana salad}, alternatives: [za-sliced-bread]}
 art: {vessel: plate, plating: pool, base: salad, toppings: [egg, beans orange, cucumber, small_fish]}
 ingredients:
   - 1 lettuce
@@ -20,7 +21,7 @@ ingredients:
   - 3 egg
   - 2 tbsp mayonnaise
   - 1 tbsp vinegar
-  - 4 bread_roll
+  - 4 bread_roll for_starch
 steps:
   - fr: Cuisez les œufs durs, 10 min, et coupez-les en rondelles une fois froids.
     en: Hard-boil the eggs, 10 min, and slice them once cold.
@@ -28,5 +29,8 @@ steps:
     en: Shred the lettuce, grate the carrots, slice the cucumber and red onion, and layer them in a dish.
   - fr: Répartissez dessus les haricots à la tomate, les sardines égouttées et les œufs.
     en: Spread the baked beans, drained sardines and eggs over the top.
-  - fr: Zébrez de mayonnaise allongée de vinaigre et servez avec les petits pains.
-    en: Stripe with the mayonnaise thinned with the vinegar and serve with the bread rolls.
+  - fr: Zébrez de mayonnaise allongée de vinaigre.
+    en: Stripe with the mayonnaise thinned with the vinegar.
+  - fr: Servez avec les petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

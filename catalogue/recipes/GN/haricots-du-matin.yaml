@@ -9,6 +9,7 @@ minutes: 20
 frequency: everyday
 keeps: 2
 goes_with: [sn-kinkeliba]
+starch: {side: sn-pain, dish: {fr: Haricots-mayonnaise du matin, en: Morning beans with mayonnaise}, alternatives: [gn-riz-etuve]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans orange, toppings: [onion]}
 ingredients:
   - 2 tin tinned_white_beans | rincés | rinsed
@@ -17,12 +18,15 @@ ingredients:
   - 2 tomato | râpées | grated
   - 2 pinch black_pepper
   - 2 tbsp mayonnaise
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Faites frire la moitié de l’oignon et les tomates 5 min dans l’huile.
     en: Fry half the onion and the tomatoes in the oil for 5 min.
   - fr: Ajoutez les haricots blancs, le poivre, du sel et un fond d’eau, et laissez-les s’imprégner 8 min à feu doux.
     en: Add the white beans, pepper, salt and a splash of water, and let them take up the flavour on low heat for 8 min.
-  - fr: Servez avec le reste d’oignon cru, une cuillerée de mayonnaise et un morceau de baguette.
-    en: Serve with the remaining raw onion, a blob of mayonnaise and a piece of baguette.
+  - fr: Servez avec le reste d’oignon cru et une cuillerée de mayonnaise.
+    en: Serve with the remaining raw onion and a spoonful of mayonnaise.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

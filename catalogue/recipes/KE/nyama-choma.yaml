@@ -12,22 +12,25 @@ frequency: sometimes
 occasions: [christmas, ceremony]
 keeps: 2
 goes_with: [ke-terere]
+starch: {side: ke-ugali, dish: {fr: Nyama choma, en: Nyama choma}, alternatives: [ke-chapati-nature, ma-frites]}
 art: {vessel: board, plating: beside, base: ball, toppings: [chop, tomato, onion purple]}
 ingredients:
   - 1.8 kg goat | côtes et cuisse, en grandes pièces | ribs and leg, in large pieces
   - 2 tsp salt
-  - 1.5 l water
-  - 500 g maize_flour
+  - 250 ml water | pour la saumure | for the brine
+  - 1.3 l water for_starch | pour l’ugali | for the ugali
+  - 500 g maize_flour for_starch
   - 5 tomato
   - 2 red_onion
   - 2 green_chilli optional
 steps:
-  - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans un sixième de l’eau, tiédie.
-    en: Prepare gentle, ash-covered coals. Dissolve the salt in a sixth of the water, warmed.
+  - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans l’eau de la saumure, tiédie.
+    en: Prepare gentle, ash-covered coals. Dissolve the salt in the water for the brine, warmed.
   - fr: Grillez la viande de chèvre 1 h 20 loin du feu, en la retournant et en l’aspergeant de saumure toutes les 10 min, jusqu’à ce que le gras croustille.
     en: Grill the goat well above the fire for 1 h 20, turning and sprinkling with brine every 10 min, until the fat is crisp.
-  - fr: Pendant ce temps, faites bouillir le reste de l’eau et travaillez-y la farine de maïs 15 min, en un ugali assez dur pour être tranché.
-    en: Meanwhile, boil the remaining water and work the maize flour in it for 15 min, to an ugali firm enough to slice.
+  - fr: Pendant ce temps, faites bouillir l’eau de l’ugali et travaillez-y la farine de maïs 15 min, jusqu’à ce qu’il soit assez ferme pour être tranché.
+    en: Meanwhile, boil the water for the ugali and work the maize flour in it for 15 min, until firm enough to slice.
+    for_starch: true
   - fr: Émincez les tomates, les oignons et les piments verts en salade.
     en: Slice the tomatoes, onions and green chillies into a salad.
   - fr: Laissez reposer la viande 10 min, débitez-la en bouchées et mangez le tout avec les doigts.

@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: sometimes
 keeps: 1
+starch: {side: ma-pain-rond, dish: {fr: Ejja libyenne, en: Libyan ejja}, alternatives: [dz-baguette]}
 art: {vessel: enamel, plating: pool, base: bake yellow, toppings: [tomato], finish: herbs}
 ingredients:
   - 6 egg
@@ -20,7 +21,7 @@ ingredients:
   - 1 tsp baking_powder
   - 0.5 tsp turmeric
   - 2 tbsp olive_oil
-  - 240 g round_bread
+  - 240 g round_bread for_starch
   - 0.75 tsp salt
 steps:
   - fr: Dans un plat, rôtissez les pommes de terre avec l’huile 18 min au four préchauffé à 200 °C.
@@ -29,5 +30,8 @@ steps:
     en: Whisk the eggs with the flour, baking powder, turmeric and salt. Add the tomato, spring onions and parsley.
   - fr: Versez dans le plat brûlant, baissez à 180 °C et laissez gonfler 20 min, jusqu’à ce que le milieu ne tremble plus.
     en: Pour into the scorching dish, lower to 180 °C and let it rise for 20 min, until the middle no longer wobbles.
-  - fr: Servez en parts, avec le pain.
-    en: Serve in slices, with the bread.
+  - fr: Coupez en parts.
+    en: Cut into slices.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

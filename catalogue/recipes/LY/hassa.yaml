@@ -10,6 +10,7 @@ minutes: 95
 frequency: regional
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Hassa de Derna, en: Derna hassa}, alternatives: [dz-baguette]}
 art: {vessel: clay, plating: pool, sauce: creamy rust, toppings: [meat, lime yellow], finish: herbs}
 ingredients:
   - 350 g boneless_lamb | en petits dés | finely diced
@@ -25,7 +26,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 1.4 l water
   - 1 lemon
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Hachez très finement les feuilles de basilic, de coriandre et de menthe avec l’ail et le piment.
@@ -36,5 +37,8 @@ steps:
     en: Pour in three quarters of the water, season and simmer, covered, for 50 min, until the meat is tender.
   - fr: Délayez la farine dans le reste d’eau froide et versez-la en filet dans la soupe. Remuez 12 min à feu doux, jusqu’à ce qu’elle nappe la cuillère.
     en: Whisk the flour into the remaining cold water and trickle it into the soup. Stir over low heat for 12 min, until it coats the spoon.
-  - fr: Servez très chaud, avec des quartiers de citron et le pain.
-    en: Serve very hot, with wedges of the lemon and the bread.
+  - fr: Servez très chaud, avec des quartiers de citron.
+    en: Serve very hot, with wedges of the lemon.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

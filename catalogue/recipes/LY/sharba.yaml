@@ -12,6 +12,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [ma-dattes-lait, ly-bureek, ly-mbattan]
+starch: {side: ma-pain-rond, dish: {fr: Sharba libyenne, en: Libyan sharba}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: minced red orange, toppings: [chickpeas, lime yellow], finish: herbs}
 ingredients:
   - 280 g boneless_lamb | en tout petits dés | very finely diced
@@ -26,7 +27,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 1.6 l water
   - 1 lemon
-  - 200 g round_bread
+  - 200 g round_bread for_starch
   - salt
 steps:
   - fr: Laissez l’agneau et l’oignon suer 8 min dans l’huile. Ajoutez baharat, curcuma, concentré de tomate et la moitié du persil, et remuez 3 min.
@@ -35,5 +36,8 @@ steps:
     en: Add the water, season and simmer for 40 min.
   - fr: Ajoutez langues d’oiseau et pois chiches pour 12 min, jusqu’à ce que les pâtes soient tendres.
     en: Add the orzo and chickpeas for 12 min, until the pasta is soft.
-  - fr: Feu éteint, frottez la menthe séchée entre vos mains au-dessus de la marmite et ajoutez le reste du persil. Servez avec le citron et le pain.
-    en: With the heat off, rub the dried mint between your hands over the pot and add the remaining parsley. Serve with the lemon and bread.
+  - fr: Feu éteint, frottez la menthe séchée entre vos mains au-dessus de la marmite et ajoutez le reste du persil. Servez avec le citron.
+    en: With the heat off, rub the dried mint between your hands over the pot and add the remaining parsley. Serve with the lemon.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 15
 frequency: everyday
 keeps: 0
+starch: {side: ma-pain-rond, dish: {fr: Sharmoula libyenne, en: Libyan sharmoula}, alternatives: [dz-baguette]}
 art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red gold, toppings: [cucumber, onion purple, chilli green]}
 ingredients:
   - 7 tomato | très mûres | very ripe
@@ -19,12 +20,15 @@ ingredients:
   - 0.5 lemon
   - 4 tbsp olive_oil
   - 100 ml water | glacée | ice-cold
-  - 450 g round_bread
+  - 450 g round_bread for_starch
   - salt
 steps:
   - fr: Coupez les tomates dans un grand plat creux, salez-les et pressez-les à pleine main pour faire sortir le jus.
     en: Cut the tomatoes into a wide bowl, salt them and squeeze by the handful to release the juice.
   - fr: Ajoutez concombre, oignon, piment et basilic déchiré, puis l’eau et le jus de citron.
     en: Add the cucumber, onion, chilli and torn basil, then the water and lemon juice.
-  - fr: Versez l’huile sans mélanger et mangez tous au même plat, avec le pain.
-    en: Pour on the oil without stirring and all eat from the one bowl, with the bread.
+  - fr: Versez l’huile sans mélanger.
+    en: Pour on the oil without stirring.
+  - fr: Mangez tous au même plat, avec le pain.
+    en: Eat from the one bowl, with the bread.
+    for_starch: true

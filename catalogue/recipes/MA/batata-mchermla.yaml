@@ -10,6 +10,7 @@ minutes: 40
 frequency: everyday
 keeps: 2
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Batata mchermla, en: Potatoes in chermoula}, alternatives: [dz-baguette]}
 art: {vessel: enamel, plating: pool, sauce: smooth rust, toppings: [potato, olive], finish: herbs}
 ingredients:
   - 1 kg potato | en petits cubes | in small cubes
@@ -22,7 +23,7 @@ ingredients:
   - 0.5 lemon
   - 3 tbsp olive_oil
   - 350 ml water | bouillante | boiling
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir l’ail, le paprika et le cumin 1 min dans l’huile tiède, puis ajoutez la tomate.
@@ -31,5 +32,8 @@ steps:
     en: Coat the potatoes in it, season, pour in the water and cook, covered, for 14 min over medium heat.
   - fr: Quand elles sont tendres, ajoutez les olives et la coriandre et laissez la sauce épaissir 4 min.
     en: When they are tender, add the olives and coriander and let the sauce thicken for 4 min.
-  - fr: Pressez le citron sur le plat et servez avec le pain.
-    en: Squeeze the lemon over the dish and serve with the bread.
+  - fr: Pressez le citron sur le plat.
+    en: Squeeze the lemon over the dish.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Bissara de pois cassés, en: Split pea bissara}, alternatives: [dz-baguette]}
 art: {vessel: clay, plating: beside, base: loaf, sauce: creamy light_green gold, toppings: [onion], finish: spice}
 ingredients:
   - 280 g split_peas
@@ -20,7 +21,7 @@ ingredients:
   - 1.5 tsp cumin
   - 3 tbsp olive_oil
   - 1.1 l water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Lavez les pois cassés jusqu’à ce que l’eau soit claire, puis faites-les bouillir fort 10 min dans l’eau mesurée en ôtant la mousse.
@@ -29,5 +30,8 @@ steps:
     en: Add the garlic, oregano and half the onions in chunks. Half cover and cook over low heat for 45 min, until the peas break down. Stir now and then, adding a little hot water if they stick.
   - fr: Salez et battez au fouet ou passez au moulin pour obtenir une purée souple.
     en: Season and beat with a whisk or pass through a mill to a soft purée.
-  - fr: Étalez dans un plat, creusez un sillon pour l’huile et le cumin, et servez avec le pain et l’oignon restant en quartiers.
-    en: Spread in a dish, draw a furrow for the oil and cumin, and serve with the bread and the remaining onion in wedges.
+  - fr: Étalez dans un plat, puis creusez un sillon pour l’huile et le cumin. Servez avec l’oignon restant en quartiers.
+    en: Spread in a dish, then draw a furrow for the oil and cumin. Serve with the remaining onion in wedges.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

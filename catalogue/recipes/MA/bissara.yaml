@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Bissara, en: Bissara}, alternatives: [dz-baguette]}
 advance:
   hours: 8
   fr: Mettez les fèves sèches à tremper dans un grand saladier d’eau.
@@ -24,7 +25,7 @@ ingredients:
   - 2 pinch chilli_powder optional
   - 4 tbsp olive_oil
   - 1.3 l water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Rincez les fèves et faites-les bouillir vivement 10 min dans l’eau, en écumant.
@@ -33,5 +34,8 @@ steps:
     en: Add the garlic and a quarter of the oil, half cover and cook gently for 40 min, until they collapse.
   - fr: Mixez avec du sel et la moitié du cumin. Allongez d’eau chaude s’il le faut pour que la purée coule de la louche, et redonnez 3 min de feu.
     en: Blend with salt and half the cumin. Thin with hot water if needed so that it pours from the ladle, and heat for 3 min.
-  - fr: Dans chaque bol, versez un filet de l’huile restante et poudrez de cumin, de paprika et de piment. Trempez-y le pain.
-    en: Trickle the remaining oil into each bowl and dust with cumin, paprika and chilli powder. Dip in the bread.
+  - fr: Dans chaque bol, versez un filet de l’huile restante et poudrez de cumin, de paprika et de piment.
+    en: Trickle the remaining oil into each bowl and dust with cumin, paprika and chilli powder.
+  - fr: Servez avec le pain, à tremper.
+    en: Serve with the bread, for dipping.
+    for_starch: true

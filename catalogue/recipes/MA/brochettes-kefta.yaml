@@ -10,6 +10,7 @@ minutes: 35
 frequency: everyday
 keeps: 1
 goes_with: [ma-salade-marocaine, ma-the-menthe, ma-frites]
+starch: {side: ma-pain-rond, dish: {fr: Brochettes de kefta, en: Kefta skewers}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer brown, tomato, onion]}
 ingredients:
   - 550 g minced_beef
@@ -20,7 +21,7 @@ ingredients:
   - 2 tsp paprika
   - 1 pinch cinnamon
   - 4 tomato | coupées en deux | halved
-  - 400 g round_bread
+  - 400 g round_bread for_starch
   - 1 tsp salt
 steps:
   - fr: Malaxez 3 min le bœuf haché avec l’oignon, le persil, la menthe, le cumin, le paprika, la cannelle et le sel, jusqu’à ce qu’il colle.
@@ -29,5 +30,8 @@ steps:
     en: Squeeze it into short fingers around flat skewers while the grill heats.
   - fr: Grillez 10 min à feu vif en tournant, les tomates à côté, jusqu’à ce que le cœur ne soit plus rose.
     en: Grill over high heat for 10 min, turning, with the tomatoes alongside, until no longer pink inside.
-  - fr: Pincez chaque brochette dans un morceau de pain, tirez la tige et ajoutez de la tomate grillée.
-    en: Grip each skewer in a piece of bread, pull out the rod and add some grilled tomato.
+  - fr: Servez les brochettes avec la tomate grillée.
+    en: Serve the skewers with the grilled tomato.
+  - fr: Pincez chaque brochette dans un morceau de pain et tirez la tige.
+    en: Grip each skewer in a piece of bread and pull out the rod.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 35
 frequency: sometimes
 keeps: 1
 goes_with: [ma-taktouka, ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Brochettes de thon à la chermoula, en: Chermoula tuna skewers}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: plate, plating: pile, toppings: [skewer tan, pepper green, lime yellow], finish: herbs}
 ingredients:
   - 600 g fresh_tuna | en gros cubes | in large cubes
@@ -20,7 +21,7 @@ ingredients:
   - 1 tsp cumin
   - 1 lemon
   - 3 tbsp olive_oil
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Hachez ensemble le persil et l’ail, puis détendez avec l’huile, le jus du citron, le paprika, le cumin et du sel. Mettez-en un tiers de côté.
@@ -29,5 +30,8 @@ steps:
     en: Leave the tuna in the rest for 12 min, then skewer it alternately with the green pepper.
   - fr: "Grillez 6 min en tout sur une grille brûlante : trop cuit, il devient sec."
     en: Grill for 6 min in all on a scorching rack; any longer and it dries out.
-  - fr: Arrosez de la marinade réservée et servez sur le pain.
-    en: Spoon over the reserved marinade and serve on the bread.
+  - fr: Arrosez de la marinade réservée.
+    en: Spoon over the reserved marinade.
+  - fr: Servez sur le pain.
+    en: Serve on the bread.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 40
 frequency: everyday
 keeps: 1
 goes_with: [ma-frites, ma-taktouka]
+starch: {side: ma-pain-rond, dish: {fr: Brochettes de poulet à la chermoula, en: Chermoula chicken skewers}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: plate, plating: beside, base: loaf, toppings: [skewer gold, tomato, lime yellow]}
 ingredients:
   - 600 g chicken_breast | en cubes | cubed
@@ -22,7 +23,7 @@ ingredients:
   - 2 tbsp olive_oil
   - 3 tomato
   - 1 red_onion
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Enrobez le poulet d’ail, de coriandre, de curcuma, de paprika, de cumin, d’huile, de sel et de la moitié du jus de citron. Laissez-le 10 min.
@@ -31,5 +32,8 @@ steps:
     en: Meanwhile, chop the tomatoes and onion and dress them with the remaining lemon.
   - fr: Embrochez sans serrer et cuisez 10 min sur un gril chaud, face après face, jusqu’à ce que la chair soit blanche à cœur et le jus clair.
     en: Skewer loosely and cook on a hot griddle for 10 min, side after side, until white right through and the juices run clear.
-  - fr: Tiédissez le pain sur le gril et servez-le avec les brochettes et la salade.
-    en: Warm the bread on the griddle and serve it with the skewers and salad.
+  - fr: Servez les brochettes avec la salade.
+    en: Serve the skewers with the salad.
+  - fr: Tiédissez le pain sur le gril et servez-le à côté.
+    en: Warm the bread on the griddle and serve it alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 2
 goes_with: [ma-dattes-lait]
+starch: {side: ma-pain-rond, dish: {fr: Chorba fassia, en: Chorba fassia}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [carrot, potato, meat], finish: herbs}
 ingredients:
   - 250 g beef | en petits dés | finely diced
@@ -25,7 +26,7 @@ ingredients:
   - 0.5 tsp black_pepper
   - 15 g butter
   - 1.8 l water
-  - 220 g round_bread
+  - 220 g round_bread for_starch
   - salt
 steps:
   - fr: Faites suer le bœuf, le poireau et le céleri 5 min dans le beurre, sans coloration.
@@ -34,5 +35,8 @@ steps:
     en: Add the water, saffron, pepper and salt. Skim and simmer for 30 min.
   - fr: Ajoutez carottes, navets, pommes de terre et tomate, et poursuivez 20 min.
     en: Put in the carrots, turnips, potatoes and tomato, and carry on for 20 min.
-  - fr: Quand la viande est tendre, cuisez-y les vermicelles 4 min et servez aussitôt avec le pain.
-    en: When the meat is tender, cook the vermicelli in the soup for 4 min and serve at once with the bread.
+  - fr: Quand la viande est tendre, cuisez-y les vermicelles 4 min. Servez aussitôt.
+    en: When the meat is tender, cook the vermicelli in the soup for 4 min. Serve at once.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -13,6 +13,7 @@ occasions: [ceremony, eid_fitr]
 keeps: 3
 freezes: true
 goes_with: [ma-zaalouk, ma-taktouka, ma-frites]
+starch: {side: ma-pain-rond, dish: {fr: Poulet mhammer, en: Chicken mhammer}, alternatives: [ma-khobz, dz-baguette]}
 advance:
   hours: 8
   fr: Mixez l’ail, la coriandre, la pulpe du citron confit, le gingembre, le curcuma, le safran et du sel. Enduisez-en le poulet jusque sous la peau et réservez au frais.
@@ -32,7 +33,7 @@ ingredients:
   - 4 tbsp vegetable_oil
   - 100 g green_olives optional
   - 250 ml water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Couchez le poulet ficelé sur les oignons dans une marmite, avec l’huile, les foies et l’eau. Braisez 50 min à couvert et à feu assez doux, en le retournant délicatement.
@@ -41,5 +42,8 @@ steps:
     en: Lift it out. Mash the livers into the sauce and reduce for 40 min, stirring often, until the oil separates from an amber purée.
   - fr: "Pendant ce temps, badigeonnez le poulet de smen et rôtissez-le 25 min au four préchauffé à 220 °C : la peau doit être rousse et le jus clair."
     en: Meanwhile, brush the chicken with the smen and roast in a preheated oven at 220 °C for 25 min; the skin should be russet and the juices clear.
-  - fr: Entourez-le de sauce, parez-le des olives et de l’écorce du citron, et partagez avec le pain.
-    en: Surround it with the sauce, dress it with the olives and lemon rind, and share with the bread.
+  - fr: Entourez-le de sauce, puis parez-le des olives et de l’écorce du citron.
+    en: Surround it with the sauce, then dress it with the olives and lemon rind.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

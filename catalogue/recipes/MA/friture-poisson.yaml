@@ -10,6 +10,7 @@ minutes: 45
 frequency: sometimes
 keeps: 0
 goes_with: [ma-salade-marocaine, ma-zaalouk, ma-frites]
+starch: {side: ma-pain-rond, dish: {fr: Friture de poisson, en: Moroccan mixed fried fish}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: plate, plating: pile, sauce: smooth red, toppings: [small_fish gold, ring gold, pepper green, lime yellow]}
 ingredients:
   - 300 g white_fish_fillet | merlan | whiting
@@ -22,7 +23,7 @@ ingredients:
   - 100 g wheat_flour
   - 750 ml vegetable_oil for_frying
   - 1 lemon
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Râpez les tomates et relevez-les de harissa et de sel pour faire une sauce crue.
@@ -31,5 +32,8 @@ steps:
     en: Blot the whiting, sole and squid, season with the cumin and salt and shake them in the flour.
   - fr: Dans l’huile à 180 °C, faites frire les poivrons bien secs 4 min, puis les poissons 5 min par fournée, et enfin les calamars 2 min, sans surcharger le bain.
     en: In the oil at 180 °C, fry the well-dried green peppers for 4 min, then the fish for 5 min per batch and lastly the squid for 2 min, without crowding the pan.
-  - fr: Entassez le tout sur du papier et servez aussitôt avec le citron, la sauce et le pain.
-    en: Heap it all on paper and serve straight away with the lemon, sauce and bread.
+  - fr: Entassez le tout sur du papier. Servez aussitôt avec le citron et la sauce.
+    en: Heap it all on paper. Serve straight away with the lemon and sauce.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [eid_adha]
 keeps: 3
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Hergma, en: Hergma}, alternatives: [ma-khobz, dz-baguette]}
 advance:
   hours: 12
   fr: Faites tremper séparément les pois chiches et le blé.
@@ -29,7 +30,7 @@ ingredients:
   - 2 tsp ground_ginger
   - 2 tbsp olive_oil
   - 2.5 l water
-  - 450 g round_bread
+  - 450 g round_bread for_starch
   - salt
 steps:
   - fr: Grattez le pied de bœuf, blanchissez-le 10 min et rincez-le.
@@ -38,5 +39,8 @@ steps:
     en: Fry it in the oil for 10 min with the onions, garlic, paprika, cumin and ginger.
   - fr: Ajoutez l’eau, les pois chiches et le blé noué sans serrer dans une mousseline. Faites bouillir fort 10 min, puis mijoter 3 h 30 à couvert en surveillant le fond.
     en: Add the water, chickpeas and the wheat tied loosely in muslin. Boil hard for 10 min, then simmer, covered, for 3 h 30, checking that it does not stick.
-  - fr: Quand les os se détachent, salez, ajoutez les raisins secs et réduisez 15 min. Déballez le blé sur le plat et servez brûlant avec le pain.
-    en: When the bones come loose, season, add the raisins and reduce for 15 min. Untie the wheat over the dish and serve scalding hot with the bread.
+  - fr: Quand les os se détachent, salez, ajoutez les raisins secs et réduisez 15 min. Déballez le blé sur le plat. Servez brûlant.
+    en: When the bones come loose, season, add the raisins and reduce for 15 min. Untie the wheat over the dish. Serve piping hot.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Lentilles au khlii et au potiron, en: Lentils with khlii and pumpkin}, alternatives: [dz-baguette]}
 art: {vessel: clay, plating: pool, sauce: beans brown, toppings: [pumpkin, meat dark_brown]}
 ingredients:
   - 230 g lentils
@@ -21,7 +22,7 @@ ingredients:
   - 2 tsp paprika
   - 1 green_chilli optional
   - 900 ml water
-  - 240 g round_bread
+  - 240 g round_bread for_starch
   - salt
 steps:
   - fr: Chauffez le khlii à feu doux pour fondre sa graisse et réservez la viande. Cuisez l’oignon, les tomates et le paprika 7 min dans cette graisse, à feu moyen.
@@ -30,5 +31,8 @@ steps:
     en: Add the rinsed lentils and the water, and boil gently, covered, for 20 min.
   - fr: Enfoncez-y le potiron, le piment entier et la viande. Cuisez 20 min à couvert, jusqu’à ce que le potiron commence à se défaire.
     en: Push in the pumpkin, whole chilli and meat. Cook, covered, for 20 min, until the pumpkin begins to fall apart.
-  - fr: Salez seulement si nécessaire et servez avec le pain.
-    en: Add salt only if it needs it and serve with the bread.
+  - fr: Salez seulement si nécessaire.
+    en: Add salt only if it needs it.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

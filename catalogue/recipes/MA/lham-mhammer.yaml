@@ -13,6 +13,7 @@ occasions: [eid_adha, ceremony]
 keeps: 3
 freezes: true
 goes_with: [ma-zaalouk, ma-taktouka]
+starch: {side: ma-pain-rond, dish: {fr: Lham mhammer, en: Lamb mhammer}, alternatives: [ma-khobz, dz-baguette]}
 advance:
   hours: 6
   fr: Frottez l’épaule d’agneau avec l’ail, le cumin, le gingembre, le safran, du sel et les deux tiers du paprika. Couvrez et réservez au réfrigérateur.
@@ -30,7 +31,7 @@ ingredients:
   - 1 tbsp smen
   - 60 g almonds optional | mondées | blanched
   - 600 ml water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Dans une grande cocotte, faites blondir les amandes 3 min dans l’huile et retirez-les. Mettez à leur place les oignons et la viande et faites revenir 10 min à feu moyen.
@@ -41,5 +42,8 @@ steps:
     en: Move the pieces to a roasting tin. Reduce the sauce for 25 min, stirring, until the onions cook down to a reddish jam.
   - fr: Pendant ce temps, enduisez la viande du smen mêlé au reste de paprika et rôtissez-la 15 min au four préchauffé à 220 °C, jusqu’à ce qu’elle soit cuivrée.
     en: Meanwhile, coat the meat in the smen mixed with the remaining paprika and roast for 15 min in an oven preheated to 220 °C, until copper-coloured.
-  - fr: Dressez-la sur les oignons, parsemez des amandes et servez avec le pain.
-    en: Set it on the onions, scatter with the almonds and serve with the bread.
+  - fr: Dressez-la sur les oignons et parsemez des amandes.
+    en: Set it on the onions and scatter with the almonds.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-zitoun-mchermel]
+starch: {side: ma-pain-rond, dish: {fr: Loubia khadra, en: Green beans in tomato}, alternatives: [dz-baguette]}
 art: {vessel: enamel, plating: beside, base: loaf, sauce: chunky red, toppings: [green_beans]}
 ingredients:
   - 800 g green_beans
@@ -22,7 +23,7 @@ ingredients:
   - 0.5 preserved_lemon | en dés | diced
   - 4 tbsp olive_oil
   - 150 ml water
-  - 400 g round_bread
+  - 400 g round_bread for_starch
   - salt
 steps:
   - fr: Effilez les haricots verts et cassez-les en deux.
@@ -31,5 +32,8 @@ steps:
     en: Fry them in the oil with the onion and garlic for 6 min, until bright green.
   - fr: "Ajoutez les tomates, le paprika, l’eau et un peu de sel, et laissez 28 min à couvert : ils doivent plier sans croquer."
     en: Add the tomatoes, paprika, water and a little salt, and cook, covered, for 28 min; they should bend with no crunch.
-  - fr: Relevez de cumin et de citron confit, faites réduire 4 min et servez avec le pain.
-    en: Liven up with the cumin and preserved lemon, reduce for 4 min and serve with the bread.
+  - fr: Relevez de cumin et de citron confit, puis faites réduire 4 min.
+    en: Liven up with the cumin and preserved lemon, then reduce for 4 min.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 120
 frequency: rare
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Mderbel au potiron, en: Lamb with sweet pumpkin mderbel}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: smooth orange, toppings: [meat, pumpkin], finish: sesame}
 ingredients:
   - 750 g lamb
@@ -22,7 +23,7 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 2 tsp sesame_seeds optional
   - 450 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Mettez l’agneau en cocotte avec les oignons, le gingembre, le safran, un tiers de l’huile, l’eau et du sel. Couvrez et laissez mijoter 1 h 30 à feu doux, jusqu’à ce qu’il soit tendre.
@@ -31,5 +32,8 @@ steps:
     en: Meanwhile, steam the pumpkin for 25 min, mash it and dry it out for 20 min in a frying pan with the remaining oil.
   - fr: Ajoutez le miel et la cannelle à la purée et tournez 10 min, jusqu’à obtenir une teinte cuivrée. Faites réduire la sauce de la viande en même temps.
     en: Add the honey and cinnamon to the purée and stir for 10 min until copper-coloured. Reduce the meat sauce at the same time.
-  - fr: Déposez la purée en dômes sur l’agneau, semez le sésame et servez avec le pain.
-    en: Spoon the purée in mounds over the lamb, scatter on the sesame and serve with the bread.
+  - fr: Déposez la purée en dômes sur l’agneau et semez le sésame.
+    en: Spoon the purée in mounds over the lamb and scatter on the sesame.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -13,6 +13,7 @@ occasions: [eid_adha, ceremony]
 keeps: 3
 goes_with: [ma-salade-marocaine, ma-zaalouk, ma-the-menthe]
 same_as: dz-mechoui
+starch: {side: ma-pain-rond, dish: {fr: Méchoui d’épaule d’agneau, en: Mechoui lamb shoulder}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: board, plating: beside, base: loaf, toppings: [chop caramel], finish: spice}
 ingredients:
   - 1.6 kg lamb_shoulder
@@ -22,7 +23,7 @@ ingredients:
   - 1 tsp ground_coriander
   - 1 pinch saffron
   - 250 ml water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Chauffez le four à 160 °C. Malaxez le beurre avec l’ail, la coriandre, le safran, la moitié du cumin et du sel.
@@ -33,5 +34,8 @@ steps:
     en: Roast for 3 h 30, basting now and then, until the bone twists freely.
   - fr: Découvrez, montez à 230 °C et laissez la peau croustiller 20 min.
     en: Uncover, turn the oven up to 230 °C and let the skin crisp for 20 min.
-  - fr: Présentez entière, avec le pain et des coupelles de sel et du cumin restant.
-    en: Present it whole, with the bread and saucers of salt and the remaining cumin.
+  - fr: Présentez entière, avec des coupelles de sel et du cumin restant.
+    en: Serve it whole, with saucers of salt and the remaining cumin.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -13,6 +13,7 @@ occasions: [eid_adha]
 keeps: 4
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Mrouzia, en: Mrouzia}, alternatives: [ma-khobz, dz-baguette]}
 advance:
   hours: 8
   fr: Frottez l’agneau de ras el-hanout, de gingembre, de safran et de sel, et gardez-le au frais.
@@ -30,7 +31,7 @@ ingredients:
   - 1 tsp cinnamon
   - 70 g almonds | mondées | blanched
   - 700 ml water
-  - 450 g round_bread
+  - 450 g round_bread for_starch
   - salt
 steps:
   - fr: Dans une cocotte épaisse, faites revenir la viande et les oignons 10 min dans le smen, sans brûler les épices.
@@ -39,5 +40,8 @@ steps:
     en: Add the water and simmer, covered, for 2 h. Put the raisins to plump in warm water.
   - fr: Incorporez les raisins égouttés, le miel et la cannelle. Laissez réduire 25 min en arrosant, jusqu’à obtenir une sauce sombre et sirupeuse.
     en: Stir in the drained raisins, honey and cinnamon. Reduce for 25 min, basting, until the sauce is dark and syrupy.
-  - fr: Faites blondir les amandes 5 min à sec, semez-les sur la mrouzia et accompagnez du pain.
-    en: Lightly brown the almonds in a dry pan for 5 min, scatter them over the mrouzia and hand round the bread.
+  - fr: Faites blondir les amandes 5 min à sec et semez-les sur la mrouzia.
+    en: Lightly brown the almonds in a dry pan for 5 min and scatter them over the mrouzia.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 35
 frequency: sometimes
 keeps: 0
 goes_with: [ma-the-menthe, ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Omelette berbère, en: Berber omelette}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, base: omelette, toppings: [tomato, pepper green, olive black], finish: herbs}
 ingredients:
   - 7 egg
@@ -20,7 +21,7 @@ ingredients:
   - 1 tsp ras_el_hanout
   - 20 g black_olives optional
   - 2 tbsp olive_oil
-  - 360 g round_bread
+  - 360 g round_bread for_starch
   - salt
 steps:
   - fr: Faites fondre les oignons et le poivron 7 min dans l’huile, dans un tajine ou une sauteuse.
@@ -29,5 +30,8 @@ steps:
     en: Add the tomatoes, ras el hanout and salt, and stew for 8 min.
   - fr: Versez les œufs battus sans mélanger, couvrez et laissez-les gonfler 6 min à feu doux, jusqu’à ce que le centre soit pris.
     en: Pour on the beaten eggs without mixing, cover and let them puff for 6 min over low heat, until the centre is set.
-  - fr: Parsemez de coriandre et d’olives et servez avec le pain avant qu’elle ne retombe.
-    en: Scatter with the coriander and olives and serve with the bread before it sinks.
+  - fr: Parsemez de coriandre et d’olives. Servez avant qu’elle ne retombe.
+    en: Scatter with the coriander and olives. Serve before it sinks.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 35
 frequency: sometimes
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Pois chiches au safran, en: Saffron chickpeas}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: onion yellow, toppings: [chickpeas], finish: herbs}
 ingredients:
   - 2 tin tinned_chickpeas
@@ -20,7 +21,7 @@ ingredients:
   - 1 tsp black_pepper
   - 30 g butter
   - 400 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Étuvez les oignons 10 min dans le beurre avec le safran, le curcuma, le poivre et du sel.
@@ -31,3 +32,4 @@ steps:
     en: Add them to the onions with the water and parsley and bubble for 14 min, until the liquid thickens slightly.
   - fr: Servez à la louche sur des morceaux de pain.
     en: Ladle over pieces of the bread.
+    for_starch: true

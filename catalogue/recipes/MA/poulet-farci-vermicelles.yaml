@@ -12,6 +12,7 @@ frequency: sometimes
 occasions: [ceremony]
 keeps: 2
 goes_with: [ma-zaalouk, ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Poulet farci aux vermicelles, en: Chicken stuffed with vermicelli}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: plate, plating: crown, base: noodles orange, toppings: [whole_chicken, olive, lime yellow]}
 ingredients:
   - 1.7 kg chicken | entier | whole
@@ -27,7 +28,7 @@ ingredients:
   - 1 tsp harissa optional
   - 3 tbsp olive_oil
   - 300 ml water
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Mixez l’ail, la coriandre, le gingembre, le paprika, l’huile et du sel. Massez le poulet avec la moitié.
@@ -38,5 +39,8 @@ steps:
     en: Stuff the chicken loosely and pin it shut; wrap any spare stuffing in foil.
   - fr: Posez le poulet sur les oignons dans un plat à four, versez l’eau, couvrez et enfournez 1 h 10 à 190 °C (four préchauffé).
     en: Set the chicken on the onions in a roasting tin, add the water, cover and bake in a preheated oven at 190 °C for 1 h 10.
-  - fr: "Découvrez, ajoutez la papillote et laissez dorer 30 min : le jus doit être clair et la farce brûlante à cœur. Découpez et servez avec le pain."
-    en: Uncover, add the foil parcel and brown for 30 min; the juices must run clear and the stuffing be piping hot inside. Carve and serve with the bread.
+  - fr: "Découvrez, ajoutez la papillote et laissez dorer 30 min : le jus doit être clair et la farce brûlante à cœur. Découpez."
+    en: Uncover, add the foil parcel and brown for 30 min; the juices must run clear and the stuffing be piping hot inside. Carve.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

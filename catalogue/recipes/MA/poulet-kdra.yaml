@@ -10,6 +10,7 @@ minutes: 100
 frequency: regional
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Poulet kdra, en: Chicken kdra}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: onion yellow, toppings: [drumstick, chickpeas, almond], finish: herbs}
 ingredients:
   - 900 g chicken | en morceaux | in pieces
@@ -23,7 +24,7 @@ ingredients:
   - 0.5 bunch parsley | haché | chopped
   - 0.5 lemon
   - 800 ml water
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Faites frémir les amandes 30 min dans l’eau avec le smen, le safran, le poivre blanc, la cannelle et un quart des oignons.
@@ -32,5 +33,8 @@ steps:
     en: Lower in the chicken without browning it, season and cook, covered, for 25 min.
   - fr: Ajoutez le reste des oignons, les pois chiches et le persil. Poursuivez 30 min, jusqu’à ce que les oignons soient fondus et le jus du poulet clair.
     en: Add the remaining onions, the chickpeas and parsley. Continue for 30 min, until the onions have melted and the chicken juices run clear.
-  - fr: Relevez d’un trait de citron et servez en plat creux, avec le pain pour le bouillon.
-    en: Sharpen with a squeeze of lemon and serve in a deep dish, with the bread for the broth.
+  - fr: Relevez d’un trait de citron. Servez en plat creux.
+    en: Sharpen with a squeeze of lemon. Serve in a deep dish.
+  - fr: Trempez le pain dans le bouillon.
+    en: Dip the bread in the broth.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 1
 goes_with: [ma-salade-marocaine, ma-the-menthe, ma-taktouka]
+starch: {side: ma-pain-rond, dish: {fr: Qotban, en: Qotban}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: enamel, plating: pile, toppings: [skewer, onion, bread_slice], finish: herbs}
 ingredients:
   - 650 g boneless_lamb | gigot, avec un peu de gras | leg, with some fat
@@ -20,7 +21,7 @@ ingredients:
   - 2 tsp cumin
   - 0.5 tsp black_pepper
   - 1 tbsp olive_oil
-  - 400 g round_bread
+  - 400 g round_bread for_starch
   - salt
 steps:
   - fr: Coupez l’agneau en cubes de la taille d’une bouchée et son gras en dés plus petits.
@@ -29,5 +30,8 @@ steps:
     en: Mix with the onion, parsley, paprika, pepper, oil and half the cumin. Chill for 1 h.
   - fr: Enfilez la viande en glissant un dé de gras au milieu de chaque brochette. Salez et grillez 8 min sur des braises vives, en tournant.
     en: Thread the meat with a piece of fat in the middle of each skewer. Season and grill over lively embers for 8 min, turning.
-  - fr: Servez dès que les bords grésillent, avec le pain et le reste du cumin.
-    en: Serve while the edges still sizzle, with the bread and the rest of the cumin.
+  - fr: Servez dès que les bords grésillent, avec le reste du cumin.
+    en: Serve while the edges still sizzle, with the rest of the cumin.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

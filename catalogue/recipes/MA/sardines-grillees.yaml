@@ -10,6 +10,7 @@ minutes: 25
 frequency: everyday
 keeps: 0
 goes_with: [ma-taktouka, ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Sardines grillées, en: Moroccan grilled sardines}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: plate, plating: pile, toppings: [small_fish grey, onion purple, lime yellow, tomato]}
 ingredients:
   - 1 kg sardine | vidées | gutted
@@ -17,7 +18,7 @@ ingredients:
   - 2 tomato
   - 2 lemon
   - 1 tsp cumin
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Laissez leurs écailles aux sardines, salez-les généreusement et serrez-les tête-bêche dans une grille double.
@@ -26,5 +27,8 @@ steps:
     en: Slice the onions and tomatoes, dust with the cumin and squeeze half the lemons over them.
   - fr: Grillez les poissons 3 min de chaque côté à chaleur très vive, jusqu’à ce que l’œil blanchisse et que la peau cloque.
     en: Grill the fish for 3 min on each side over fierce heat, until the eyes whiten and the skin blisters.
-  - fr: Ôtez la peau avec les doigts, citronnez et mangez avec le pain et la salade.
-    en: Peel off the skin with your fingers, add lemon and eat with the bread and salad.
+  - fr: Ôtez la peau avec les doigts et citronnez. Mangez avec la salade.
+    en: Peel off the skin with your fingers and add lemon. Eat with the salad.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 60
 frequency: everyday
 keeps: 1
 goes_with: [ma-salade-marocaine, ma-taktouka, ma-zaalouk]
+starch: {side: ma-pain-rond, dish: {fr: Sardines mariées, en: Married sardines}, alternatives: [dz-baguette, ma-frites]}
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, lime yellow, bread_slice]}
 ingredients:
   - 900 g sardine
@@ -20,7 +21,7 @@ ingredients:
   - 2 lemon
   - 80 g wheat_flour
   - 400 ml vegetable_oil for_frying
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Écaillez, étêtez et videz les sardines, ouvrez-les par le ventre et tirez l’arête en gardant les filets attachés. Rincez et séchez.
@@ -29,5 +30,8 @@ steps:
     en: Make a thick paste of the coriander, garlic, paprika, cumin, salt and the juice of half the lemons.
   - fr: Tartinez-en la chair, collez les sardines par paires, peau dehors, et passez-les dans la farine.
     en: Spread it on the flesh, press the sardines together in pairs, skin out, and dip them in the flour.
-  - fr: Faites-les frire 3 min par face et par fournée dans l’huile à 180 °C. Mangez-les croustillantes, dans le pain, avec le reste des citrons.
-    en: Fry in the oil at 180 °C for 3 min a side per batch. Eat them crisp, in the bread, with the remaining lemons.
+  - fr: Faites-les frire 3 min par face et par fournée dans l’huile à 180 °C. Mangez-les croustillantes, avec le reste des citrons.
+    en: Fry in the oil at 180 °C for 3 min a side per batch. Eat them crisp, with the remaining lemons.
+  - fr: Servez-les dans le pain.
+    en: Serve them in the bread.
+    for_starch: true

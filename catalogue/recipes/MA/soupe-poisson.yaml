@@ -11,6 +11,7 @@ frequency: regional
 occasions: [iftar]
 keeps: 1
 goes_with: [ma-dattes-lait]
+starch: {side: ma-pain-rond, dish: {fr: Soupe de poisson du Nord, en: Northern fish soup}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [prawn, lime yellow], finish: herbs}
 ingredients:
   - 350 g white_fish_fillet | en cubes | cubed
@@ -25,7 +26,7 @@ ingredients:
   - 2 tbsp olive_oil
   - 1.5 l water
   - 1 lemon
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Décortiquez les crevettes. Faites bouillir têtes et carapaces 15 min dans l’eau avec le laurier, puis filtrez en pressant.
@@ -34,5 +35,8 @@ steps:
     en: Meanwhile, fry the onion, carrot and garlic in the oil for 6 min, then the tomatoes and paprika for 5 min.
   - fr: Mouillez du bouillon, salez et laissez frémir 12 min.
     en: Add the stock, season and simmer for 12 min.
-  - fr: Ajoutez le poisson, les crevettes et les vermicelles et laissez frémir 5 min, jusqu’à ce que le poisson soit opaque. Servez avec le citron en quartiers et le pain.
-    en: Add the fish, prawns and vermicelli and simmer for 5 min, until the fish is opaque. Serve with lemon wedges and the bread.
+  - fr: Ajoutez le poisson, les crevettes et les vermicelles et laissez frémir 5 min, jusqu’à ce que le poisson soit opaque. Servez avec le citron en quartiers.
+    en: Add the fish, prawns and vermicelli and simmer for 5 min, until the fish is opaque. Serve with lemon wedges.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

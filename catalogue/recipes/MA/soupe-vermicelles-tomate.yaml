@@ -10,6 +10,7 @@ minutes: 30
 frequency: everyday
 keeps: 1
 goes_with: [ma-oeufs-durs-cumin]
+starch: {side: ma-pain-rond, dish: {fr: Soupe de vermicelles à la tomate, en: Tomato and vermicelli soup}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: onion red orange, toppings: [], finish: herbs}
 ingredients:
   - 160 g vermicelli
@@ -21,7 +22,7 @@ ingredients:
   - 0.5 tsp ground_ginger
   - 2 tbsp olive_oil
   - 1.4 l water | bouillante | boiling
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Râpez l’oignon et les tomates au-dessus de la marmite, en jetant les peaux.
@@ -30,5 +31,8 @@ steps:
     en: Add the olive oil, tomato purée, turmeric, ginger and salt, and cook down for 6 min over high heat.
   - fr: Versez l’eau et laissez bouillonner 10 min, jusqu’à ce que l’oignon ne se sente plus sous la dent.
     en: Pour in the water and let it bubble for 10 min, until the onion has no bite left.
-  - fr: Brisez les vermicelles dans la soupe et cuisez-les 4 min. Ajoutez la coriandre ciselée et servez aussitôt avec le pain, avant qu’ils n’absorbent le bouillon.
-    en: Break the vermicelli into the soup and cook for 4 min. Add the chopped coriander and serve at once with the bread, before the vermicelli soaks up the broth.
+  - fr: Brisez les vermicelles dans la soupe et cuisez-les 4 min. Ajoutez la coriandre ciselée. Servez aussitôt, avant que les vermicelles n’absorbent le bouillon.
+    en: Break the vermicelli into the soup and cook for 4 min. Add the chopped coriander. Serve at once, before the vermicelli soaks up the broth.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

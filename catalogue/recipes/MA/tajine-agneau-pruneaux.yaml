@@ -13,6 +13,7 @@ occasions: [ceremony, eid_adha]
 keeps: 3
 freezes: true
 goes_with: [ma-zaalouk, ma-taktouka, ma-oranges-cannelle]
+starch: {side: ma-pain-rond, dish: {fr: Tajine d’agneau aux pruneaux, en: Lamb tagine with prunes}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [meat, date black, almond], finish: sesame}
 ingredients:
   - 1.2 kg lamb | en gros morceaux | in large pieces
@@ -29,7 +30,7 @@ ingredients:
   - 1 tbsp sesame_seeds optional
   - 2 tbsp vegetable_oil
   - 500 ml water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Faites colorer l’agneau 10 min dans l’huile avec les oignons, l’ail, le gingembre, le poivre, le bâton de cannelle, le safran et du sel.
@@ -40,5 +41,8 @@ steps:
     en: Meanwhile, poach the prunes in a pan of water for 15 min, drain, then glaze them for 10 min with the honey, ground cinnamon and a ladle of the sauce.
   - fr: Dorez les amandes 5 min dans une poêle sèche, en ajoutant le sésame tout à la fin.
     en: Toast the almonds in a dry pan for 5 min, adding the sesame at the very end.
-  - fr: Découvrez la viande et faites épaissir la sauce 10 min. Garnissez de pruneaux, d’amandes et de sésame, et servez avec le pain.
-    en: Uncover the meat and thicken the sauce for 10 min. Top with the prunes, almonds and sesame, and serve with the bread.
+  - fr: Découvrez la viande et faites épaissir la sauce 10 min. Garnissez de pruneaux, d’amandes et de sésame.
+    en: Uncover the meat and thicken the sauce for 10 min. Top with the prunes, almonds and sesame.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine aux artichauts et petits pois, en: Artichoke and pea tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [peas, meat, potato khaki, lime yellow]}
 ingredients:
   - 450 g veal | en morceaux | in pieces
@@ -24,7 +25,7 @@ ingredients:
   - 1 pinch saffron
   - 3 tbsp olive_oil
   - 500 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Faites raidir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre, le safran et du sel. Ajoutez l’eau, couvrez et laissez mijoter 55 min.
@@ -33,5 +34,8 @@ steps:
     en: Meanwhile, strip the leaves and choke from the artichokes and keep the bottoms in water with the lemon juice.
   - fr: Ajoutez les petits pois, posez les fonds par-dessus et cuisez 25 min à couvert, jusqu’à ce qu’une lame y entre sans effort.
     en: Add the peas, set the artichoke bottoms on top and cook, covered, for 25 min until a knife slips in.
-  - fr: Parsemez de lanières de citron confit, laissez la sauce épaissir 5 min et servez avec le pain.
-    en: Scatter with strips of preserved lemon, let the sauce thicken for 5 min and serve with the bread.
+  - fr: Parsemez de lanières de citron confit et laissez la sauce épaissir 5 min.
+    en: Scatter with strips of preserved lemon and let the sauce thicken for 5 min.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 140
 frequency: everyday
 keeps: 3
 goes_with: [ma-salade-marocaine, ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Tajine berbère, en: Berber tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [potato, carrot, courgette, tomato]}
 ingredients:
   - 450 g beef | en morceaux | in pieces
@@ -24,7 +25,7 @@ ingredients:
   - 1 tsp paprika
   - 4 tbsp olive_oil
   - 300 ml water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Mélangez le gingembre, le curcuma, le paprika et du sel. Roulez le bœuf dans la moitié, les carottes, les pommes de terre et la courgette dans l’autre.
@@ -33,5 +34,8 @@ steps:
     en: Warm the oil gently in the tagine and cook the meat on the onions for 15 min. Add half the water, cover and cook for 35 min.
   - fr: Dressez les légumes debout contre la viande, carottes dessous. Terminez par les petits pois et la tomate, et ajoutez le reste d’eau.
     en: Stand the vegetables up against the meat, carrots underneath. Finish with the peas and tomato, and add the remaining water.
-  - fr: Couvrez et laissez 1 h 10 à tout petit feu sans remuer, en ajoutant un peu d’eau chaude si le fond sèche, jusqu’à ce que la viande soit tendre. Mangez avec le pain.
-    en: Cover and leave over the lowest heat for 1 h 10 without stirring, adding a little hot water if the base dries out, until the meat is tender. Eat with the bread.
+  - fr: Couvrez et laissez 1 h 10 à tout petit feu sans remuer, en ajoutant un peu d’eau chaude si le fond sèche, jusqu’à ce que la viande soit tendre.
+    en: Cover and leave over the lowest heat for 1 h 10 without stirring, adding a little hot water if the base dries out, until the meat is tender.
+  - fr: Mangez avec le pain.
+    en: Eat with the bread.
+    for_starch: true

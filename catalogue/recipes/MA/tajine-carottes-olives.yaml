@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de veau aux carottes, en: Veal and carrot tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, meat, olive], finish: herbs}
 ingredients:
   - 450 g veal | en morceaux | in pieces
@@ -24,7 +25,7 @@ ingredients:
   - 1 tsp paprika
   - 3 tbsp olive_oil
   - 450 ml water
-  - 280 g round_bread
+  - 280 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir le veau 8 min dans l’huile avec l’oignon, l’ail, le gingembre et du sel, puis ajoutez l’eau et laissez cuire à couvert 35 min à feu doux.
@@ -33,5 +34,8 @@ steps:
     en: Split the carrots lengthways and cut out the cores if they are woody.
   - fr: Disposez-les en étoile sur la viande, poudrez de paprika et de persil et laissez mijoter 35 min à couvert, jusqu’à ce que le veau et les carottes soient tendres.
     en: Lay them in a star over the meat, sprinkle with the paprika and parsley and simmer, covered, for 35 min, until the veal and carrots are tender.
-  - fr: Ajoutez les olives et le jus de citron, faites réduire 8 min à découvert et mangez avec le pain.
-    en: Add the olives and lemon juice, reduce, uncovered, for 8 min and eat with the bread.
+  - fr: Ajoutez les olives et le jus de citron, puis faites réduire 8 min à découvert.
+    en: Add the olives and lemon juice, then reduce, uncovered, for 8 min.
+  - fr: Mangez avec le pain.
+    en: Eat with the bread.
+    for_starch: true

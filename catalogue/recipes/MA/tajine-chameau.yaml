@@ -11,6 +11,7 @@ frequency: regional
 keeps: 3
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de chameau aux dattes, en: Camel tagine with dates}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion brown, toppings: [meat dark_brown, date]}
 ingredients:
   - 650 g camel | en gros cubes | in large cubes
@@ -21,7 +22,7 @@ ingredients:
   - 1 tsp cumin
   - 4 tbsp olive_oil
   - 700 ml water
-  - 400 g round_bread
+  - 400 g round_bread for_starch
   - salt
 steps:
   - fr: Faites dorer la viande de chameau 10 min dans l’huile, en plusieurs fois.
@@ -30,5 +31,8 @@ steps:
     en: Return all the meat to the pot, add the onions, garlic, ras el hanout, cumin and salt, and sweat for 10 min.
   - fr: Versez l’eau et maintenez un léger frémissement 2 h 40 à couvert, jusqu’à ce que la viande s’effiloche à la fourchette.
     en: Pour in the water and keep at a bare simmer, covered, for 2 h 40, until the meat pulls apart with a fork.
-  - fr: Faites mijoter les dattes 12 min dans la sauce, à découvert, sans les écraser, et servez avec le pain.
-    en: Simmer the dates in the sauce, uncovered, for 12 min without crushing them, and serve with the bread.
+  - fr: Faites mijoter les dattes 12 min dans la sauce, à découvert, sans les écraser.
+    en: Simmer the dates in the sauce, uncovered, for 12 min without crushing them.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

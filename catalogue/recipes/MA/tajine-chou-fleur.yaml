@@ -10,6 +10,7 @@ minutes: 95
 frequency: sometimes
 keeps: 3
 goes_with: [ma-salade-betteraves]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de veau au chou-fleur, en: Veal and cauliflower tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion yellow, toppings: [cauliflower, meat, lime yellow]}
 ingredients:
   - 500 g veal | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 0.5 preserved_lemon | en dés | diced
   - 2 tbsp olive_oil
   - 450 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Dans la moitié de l’huile, faites revenir le veau 8 min avec l’oignon, l’ail, le gingembre et le curcuma. Salez, versez l’eau, couvrez et laissez cuire 1 h à feu doux.
@@ -31,5 +32,8 @@ steps:
     en: Meanwhile, blanch the cauliflower for 4 min, dry it and brown it for 6 min in a frying pan with the remaining oil and the cumin.
   - fr: Plantez les bouquets autour de la viande, ajoutez le citron confit et laissez-les s’imprégner 12 min sans les briser.
     en: Stand the florets around the meat, add the preserved lemon and let them soak up the sauce for 12 min without breaking.
-  - fr: Servez dès que la sauce est courte, avec le pain coupé en quartiers.
-    en: Serve as soon as the sauce has reduced, with the bread cut in wedges.
+  - fr: Servez dès que la sauce est courte.
+    en: Serve as soon as the sauce has reduced.
+  - fr: Accompagnez du pain coupé en quartiers.
+    en: Serve the bread alongside, cut in wedges.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 125
 festive: true
 frequency: sometimes
 keeps: 3
+starch: {side: ma-pain-rond, dish: {fr: Tajine aux coings et gombos, en: Quince and okra tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [meat, fruit_cubes caramel, okra]}
 ingredients:
   - 750 g lamb
@@ -22,7 +23,7 @@ ingredients:
   - 2 tbsp honey
   - 2 tbsp olive_oil
   - 600 ml water
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir l’agneau 10 min dans l’huile chaude avec les oignons, le gingembre, le safran et du sel. Ajoutez l’eau et cuisez 1 h 20 à couvert et à feu doux.
@@ -31,5 +32,8 @@ steps:
     en: Meanwhile, poach the unpeeled quinces in a pan of water for 20 min, until just tender. Drain and glaze them in a frying pan for 10 min with the honey, cinnamon and a little sauce.
   - fr: Équeutez les gombos sans les percer, glissez-les près de la viande et laissez-les 15 min à découvert, sans remuer.
     en: Trim the okra without piercing the pods, slip them in beside the meat and cook, uncovered, for 15 min without stirring.
-  - fr: Alternez coings et gombos autour de l’agneau, nappez de sauce et apportez le pain.
-    en: Alternate quince and okra around the lamb, spoon over the sauce and bring the bread.
+  - fr: Alternez coings et gombos autour de l’agneau et nappez de sauce.
+    en: Alternate quince and okra around the lamb, then spoon over the sauce.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

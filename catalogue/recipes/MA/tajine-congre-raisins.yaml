@@ -9,6 +9,7 @@ servings: 4
 minutes: 70
 frequency: regional
 keeps: 2
+starch: {side: ma-pain-rond, dish: {fr: Tajine de congre aux raisins secs, en: Conger tagine with raisins}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [fish_steak, raisin]}
 ingredients:
   - 700 g white_fish_fillet | congre, côté ventre | conger, from the belly end
@@ -20,7 +21,7 @@ ingredients:
   - 1 tbsp honey
   - 4 tbsp olive_oil
   - 100 ml water
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Frottez le poisson de ras el-hanout, de safran et de sel, et réservez-le au réfrigérateur.
@@ -29,5 +30,8 @@ steps:
     en: Soften the onions in the oil, covered, over low heat for 25 min. Add the raisins, cinnamon and honey and cook for 10 min until golden.
   - fr: Enfouissez le poisson dans les oignons, versez l’eau et cuisez 20 min à feu doux, jusqu’à ce qu’il soit nacré à cœur.
     en: Bury the fish in the onions, add the water and cook gently for 20 min, until pearly right through.
-  - fr: Servez avec le pain, en prenant garde aux arêtes.
-    en: Serve with the bread, watching out for bones.
+  - fr: À table, prenez garde aux arêtes.
+    en: Watch out for bones as you eat.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 95
 frequency: sometimes
 keeps: 3
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de courgettes à l’origan, en: Courgette and oregano tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear gold, toppings: [courgette, meat], finish: herbs}
 ingredients:
   - 500 g veal | en cubes | cubed
@@ -21,7 +22,7 @@ ingredients:
   - 0.5 tsp turmeric
   - 2 tbsp olive_oil
   - 350 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Laissez le veau et l’oignon prendre couleur 10 min dans l’huile. Ajoutez l’ail, le gingembre, le curcuma et du sel.
@@ -30,5 +31,8 @@ steps:
     en: Pour in the water and simmer under a lid for 55 min, until the meat is almost tender.
   - fr: Couchez les courgettes dessus, froissez la moitié de l’origan sur elles et cuisez 15 min à couvert, jusqu’à ce qu’elles soient tendres.
     en: Lay the courgettes on top, crumble half the oregano over them and cook, covered, for 15 min, until tender.
-  - fr: Faites évaporer leur eau 5 min à découvert, ajoutez le reste d’origan et servez avec le pain.
-    en: Boil off their liquid, uncovered, for 5 min, add the rest of the oregano and serve with the bread.
+  - fr: Faites évaporer leur eau 5 min à découvert et ajoutez le reste d’origan.
+    en: Boil off their liquid, uncovered, for 5 min and add the rest of the oregano.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [ma-khizou-mchermel]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de poulet au fenouil, en: Chicken and fennel tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear yellow, toppings: [drumstick, cabbage cream, olive purple]}
 ingredients:
   - 800 g chicken | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 1 tsp turmeric
   - 2 tbsp olive_oil
   - 250 ml water
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Colorez le poulet côté peau 8 min dans l’huile, puis ajoutez l’oignon, l’ail, le gingembre, le curcuma et un peu de sel.
@@ -31,5 +32,8 @@ steps:
     en: String the tough outer layers of the fennel, keep its fronds and wedge the quarters between the chicken pieces.
   - fr: "Versez l’eau, couvrez et braisez 40 min à feu doux : le fenouil doit être fondant et le jus du poulet clair."
     en: Add the water, cover and braise over low heat for 40 min; the fennel should be melting and the chicken juices clear.
-  - fr: Ajoutez le citron confit en lamelles, réduisez 8 min, parsemez des pluches et servez avec le pain.
-    en: Add the preserved lemon in slivers, reduce for 8 min, scatter with the fronds and serve with the bread.
+  - fr: Ajoutez le citron confit en lamelles, réduisez 8 min et parsemez des pluches.
+    en: Add the preserved lemon in slivers, reduce for 8 min and scatter with the fronds.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

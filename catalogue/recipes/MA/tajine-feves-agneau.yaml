@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine d’agneau aux fèves, en: Lamb and broad bean tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear khaki, toppings: [beans green, meat, lime yellow]}
 ingredients:
   - 700 g lamb
@@ -23,7 +24,7 @@ ingredients:
   - 1 tsp turmeric
   - 1 tbsp olive_oil
   - 600 ml water
-  - 320 g round_bread
+  - 320 g round_bread for_starch
   - salt
 steps:
   - fr: Faites suer l’agneau 10 min avec l’huile, l’oignon, le gingembre, le curcuma et du sel. Ajoutez l’eau et laissez mijoter 1 h 10 à couvert et à feu doux.
@@ -32,5 +33,8 @@ steps:
     en: Meanwhile, nip the tips off the broad beans and slit their skins so that the sauce can get in.
   - fr: Versez-les sur la viande avec l’ail et la coriandre et cuisez 20 min à petits bouillons.
     en: Tip them over the meat with the garlic and coriander and cook at a gentle bubble for 20 min.
-  - fr: Ajoutez le citron confit, faites épaissir la sauce 5 min à découvert en secouant la cocotte et servez avec le pain.
-    en: Add the preserved lemon, thicken the sauce, uncovered, for 5 min, shaking the pot, and serve with the bread.
+  - fr: Ajoutez le citron confit et faites épaissir la sauce 5 min à découvert en secouant la cocotte.
+    en: Add the preserved lemon, thicken the sauce, uncovered, for 5 min, shaking the pot.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

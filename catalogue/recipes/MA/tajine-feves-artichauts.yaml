@@ -10,6 +10,7 @@ minutes: 60
 frequency: sometimes
 keeps: 3
 goes_with: [ma-zitoun-mchermel]
+starch: {side: ma-pain-rond, dish: {fr: Fèves et artichauts au citron confit, en: Broad beans and artichokes}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: beans khaki, toppings: [potato khaki, beans green, lime yellow, olive purple]}
 ingredients:
   - 600 g fresh_broad_beans
@@ -22,7 +23,7 @@ ingredients:
   - 1 tsp cumin
   - 4 tbsp olive_oil
   - 350 ml water
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Tournez les artichauts pour ne garder que les fonds, coupez-les en quatre et frottez-les du citron frais.
@@ -31,5 +32,8 @@ steps:
     en: Bring the water, oil, garlic, paprika, cumin and half the coriander to the boil with very little salt.
   - fr: Ajoutez fèves et artichauts et cuisez 25 min à couvert, en secouant la cocotte plutôt qu’en remuant.
     en: Add the broad beans and artichokes and cook, covered, for 25 min, shaking the pot rather than stirring.
-  - fr: Mettez l’écorce du citron confit et le reste de coriandre, faites réduire 5 min, jusqu’à ce qu’il ne reste que l’huile, et servez avec le pain.
-    en: Put in the preserved lemon rind and remaining coriander, boil down for 5 min, until only the oil is left, and serve with the bread.
+  - fr: Mettez l’écorce du citron confit et le reste de coriandre, puis faites réduire 5 min, jusqu’à ce qu’il ne reste que l’huile.
+    en: Put in the preserved lemon rind and remaining coriander, boil down for 5 min, until only the oil is left.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Kefta aux oignons et au citron, en: Kefta with onions and lemon}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion yellow, toppings: [meatball, lime yellow], finish: herbs}
 ingredients:
   - 480 g minced_lamb
@@ -22,7 +23,7 @@ ingredients:
   - 1 lemon
   - 15 g butter
   - 250 ml water
-  - 380 g round_bread
+  - 380 g round_bread for_starch
   - 0.5 tsp salt | pour la sauce | for the sauce
   - 0.75 tsp salt | pour les boulettes | for the meatballs
 steps:
@@ -32,5 +33,8 @@ steps:
     en: Meanwhile, season the minced lamb with the cumin, salt and half the coriander, and shape small meatballs.
   - fr: Pochez-les 15 min dans les oignons, à découvert, jusqu’à ce qu’elles soient cuites et la sauce réduite.
     en: Poach them among the onions, uncovered, for 15 min, until they are cooked and the sauce reduced.
-  - fr: Ajoutez le jus du citron et le reste de coriandre, et servez avec le pain.
-    en: Add the lemon juice and remaining coriander, and serve with the bread.
+  - fr: Ajoutez le jus du citron et le reste de coriandre.
+    en: Add the lemon juice and remaining coriander.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

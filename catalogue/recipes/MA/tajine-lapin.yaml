@@ -10,6 +10,7 @@ minutes: 105
 frequency: rare
 keeps: 3
 freezes: true
+starch: {side: ma-pain-rond, dish: {fr: Tajine de lapin aux raisins secs, en: Rabbit tagine with raisins}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [drumstick tan, raisin]}
 ingredients:
   - 1.1 kg rabbit | découpé | jointed
@@ -21,7 +22,7 @@ ingredients:
   - 1 tsp smen
   - 3 tbsp olive_oil
   - 300 ml water
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Frottez le lapin d’ail, de ras el-hanout, de smen et de sel, puis dorez-le 10 min dans l’huile.
@@ -30,5 +31,8 @@ steps:
     en: Add a handful of the onions, the cinnamon and the water. Cover and simmer for 40 min.
   - fr: Recouvrez des autres oignons et des raisins secs et cuisez encore 30 min à couvert, jusqu’à ce que la cuisse se détache.
     en: Blanket with the other onions and the raisins and cook, covered, for another 30 min, until the leg meat pulls away.
-  - fr: Laissez blondir la sauce 10 min à découvert avant de passer à table avec le pain.
-    en: Let the sauce turn golden, uncovered, for 10 min and serve with the bread.
+  - fr: Laissez blondir la sauce 10 min à découvert.
+    en: Let the sauce turn golden, uncovered, for 10 min.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

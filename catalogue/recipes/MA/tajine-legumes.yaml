@@ -10,6 +10,7 @@ minutes: 80
 frequency: everyday
 keeps: 3
 goes_with: [ma-zitoun-mchermel, ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de légumes, en: Vegetable tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [carrot, courgette, potato, peas]}
 ingredients:
   - 2 onion | en rondelles | in rings
@@ -25,7 +26,7 @@ ingredients:
   - 1 tsp cumin
   - 4 tbsp olive_oil
   - 150 ml water
-  - 260 g round_bread
+  - 260 g round_bread for_starch
   - salt
 steps:
   - fr: Dans un saladier, mêlez l’huile, l’ail, la coriandre, le gingembre, le curcuma, le cumin et du sel. Retournez-y carottes, pommes de terre et courgettes.
@@ -34,5 +35,8 @@ steps:
     en: Make a bed of the onions and tomatoes in the tagine, build the vegetables into a cone, hardest underneath, and scatter on the peas.
   - fr: Rincez le saladier avec l’eau, versez-la au bord et couvrez. Cuisez 55 min à feu doux, jusqu’à ce que les carottes soient tendres.
     en: Swill the bowl with the water, pour it in at the edge and cover. Cook gently for 55 min, until the carrots are tender.
-  - fr: Arrosez le sommet du jus de cuisson et servez avec le pain.
-    en: Baste the top with the cooking juices and serve with the bread.
+  - fr: Arrosez le sommet du jus de cuisson.
+    en: Baste the top with the cooking juices.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [ma-zaalouk]
+starch: {side: ma-pain-rond, dish: {fr: Tajine makfoul, en: Makfoul tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion caramel, toppings: [tomato, onion, meat], finish: spice}
 ingredients:
   - 750 g lamb
@@ -23,7 +24,7 @@ ingredients:
   - 1.5 tbsp sugar
   - 2 tbsp olive_oil
   - 200 ml water
-  - 350 g round_bread
+  - 350 g round_bread for_starch
   - salt
 steps:
   - fr: Mettez l’agneau dans le tajine avec l’huile, l’ail, le gingembre, le safran, du sel et l’eau. Cuisez 50 min à couvert, à feu doux.
@@ -32,5 +33,8 @@ steps:
     en: Cover it completely with the onion rounds, keeping them whole, and cap them with the tomatoes. Sprinkle with the sugar and cinnamon.
   - fr: Couvrez de nouveau et laissez cuire 1 h, en arrosant parfois le dessus avec le jus.
     en: Put the lid back on and cook for 1 h, spooning the juices over the top from time to time.
-  - fr: Ôtez le couvercle et laissez évaporer 20 min, jusqu’à ce que les oignons luisent. Servez avec le pain tiède.
-    en: Take off the lid and let the liquid cook away for 20 min, until the onions glisten. Serve with the warmed bread.
+  - fr: Ôtez le couvercle et laissez évaporer 20 min, jusqu’à ce que les oignons luisent.
+    en: Take off the lid and let the liquid cook away for 20 min, until the onions glisten.
+  - fr: Servez avec le pain tiède.
+    en: Serve with the warmed bread.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 60
 frequency: regional
 keeps: 1
+starch: {side: ma-pain-rond, dish: {fr: Tajine de moules, en: Mussel tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: chunky red, toppings: [mussel, pepper green, lime yellow]}
 ingredients:
   - 1.8 kg mussels
@@ -21,7 +22,7 @@ ingredients:
   - 1 tsp cumin
   - 0.5 preserved_lemon | en dés | diced
   - 3 tbsp olive_oil
-  - 350 g round_bread
+  - 350 g round_bread for_starch
 steps:
   - fr: Grattez les moules et jetez celles qui ne se referment pas quand on les tapote. Faites-les ouvrir 6 min à couvert, écartez celles restées fermées et décoquillez les autres.
     en: Scrub the mussels, discarding any that stay open when tapped. Steam them open, covered, for 6 min, throw away any still shut and shell the rest.
@@ -29,5 +30,8 @@ steps:
     en: Soften the onion and green pepper in the oil for 6 min. Add the tomatoes, garlic, paprika and cumin and cook for 12 min.
   - fr: Incorporez les moules, un peu de leur jus filtré, le citron confit et la coriandre. Laissez frémir 6 min.
     en: Stir in the mussels, a little of their strained liquor, the preserved lemon and coriander. Simmer for 6 min.
-  - fr: Servez quand la sauce enrobe bien les moules, avec le pain.
-    en: Serve when the sauce clings to the mussels, with the bread.
+  - fr: Servez quand la sauce enrobe bien les moules.
+    en: Serve when the sauce clings to the mussels.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

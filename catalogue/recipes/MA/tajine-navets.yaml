@@ -10,6 +10,7 @@ minutes: 130
 frequency: sometimes
 keeps: 3
 goes_with: [ma-salade-betteraves]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de bœuf aux navets, en: Beef and turnip tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: smooth gold, toppings: [potato cream, meat], finish: herbs}
 ingredients:
   - 450 g beef | en morceaux | in pieces
@@ -21,7 +22,7 @@ ingredients:
   - 1 pinch saffron
   - 3 tbsp olive_oil
   - 600 ml water
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Faites revenir le bœuf et l’oignon 10 min dans l’huile, poivrez, salez et ajoutez le gingembre et le safran.
@@ -30,5 +31,8 @@ steps:
     en: Add the water, cover and simmer over low heat for 1 h 15.
   - fr: Pendant ce temps, blanchissez les navets 5 min pour ôter leur âcreté.
     en: Meanwhile, blanch the turnips for 5 min to take off their harshness.
-  - fr: Mettez-les dans la sauce avec la coriandre et cuisez 30 min, jusqu’à ce qu’ils soient jaunes et translucides. Accompagnez du pain.
-    en: Put them in the sauce with the coriander and cook for 30 min, until yellow and translucent. Serve with the bread.
+  - fr: Mettez-les dans la sauce avec la coriandre et cuisez 30 min, jusqu’à ce qu’ils soient jaunes et translucides.
+    en: Put them in the sauce with the coriander and cook for 30 min, until yellow and translucent.
+  - fr: Accompagnez du pain.
+    en: Serve with the bread.
+    for_starch: true

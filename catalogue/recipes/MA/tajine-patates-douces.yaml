@@ -9,6 +9,7 @@ servings: 4
 minutes: 135
 frequency: sometimes
 keeps: 3
+starch: {side: ma-pain-rond, dish: {fr: Tajine de bœuf aux patates douces, en: Beef and sweet potato tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [potato orange, meat, raisin]}
 ingredients:
   - 550 g beef | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 2 tbsp honey
   - 3 tbsp olive_oil
   - 600 ml water
-  - 280 g round_bread
+  - 280 g round_bread for_starch
   - salt
 steps:
   - fr: Faites colorer le bœuf et les oignons 10 min dans l’huile, puis assaisonnez de gingembre, de curcuma, de poivre et de sel.
@@ -33,5 +34,8 @@ steps:
     en: Meanwhile, steam the sweet potatoes for 12 min; they should stay slightly firm.
   - fr: Glacez-les 10 min à la poêle, à feu moyen, avec le miel, la cannelle, les raisins secs et une louche de sauce. Laissez réduire le jus de la viande à découvert en même temps.
     en: Glaze them in a frying pan over medium heat for 10 min with the honey, cinnamon, raisins and a ladle of sauce. Let the meat juices reduce, uncovered, at the same time.
-  - fr: Disposez les rondelles sur le bœuf sans les briser, nappez de leur sirop et servez avec le pain.
-    en: Arrange the slices over the beef without breaking them, spoon on their syrup and serve with the bread.
+  - fr: Disposez les rondelles sur le bœuf sans les briser et nappez de leur sirop.
+    en: Arrange the slices over the beef without breaking them and spoon on their syrup.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 80
 frequency: everyday
 keeps: 2
 goes_with: [ma-salade-marocaine, ma-zaalouk]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de poisson à la chermoula, en: Fish tagine with chermoula}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: chunky rust, toppings: [fish_steak, pepper green, tomato, lime yellow]}
 ingredients:
   - 900 g sea_bream | vidée, en tronçons | cleaned, in thick pieces
@@ -24,7 +25,7 @@ ingredients:
   - 1 lemon
   - 3 tbsp olive_oil
   - 150 ml water
-  - 200 g round_bread
+  - 200 g round_bread for_starch
   - salt
 steps:
   - fr: Pilez la coriandre et l’ail avec du sel, puis ajoutez le paprika, le cumin, l’huile et le jus du citron. Enrobez la dorade de la moitié de cette chermoula et gardez-la au frais.
@@ -33,5 +34,8 @@ steps:
     en: Line the tagine with the carrots, then the potatoes. Pour on the remaining chermoula thinned with the water, cover and cook gently for 25 min.
   - fr: Posez le poisson, couvrez-le des tomates et du poivron, remettez le couvercle et poursuivez 20 min, jusqu’à ce que la chair quitte l’arête.
     en: Add the fish, cover it with the tomatoes and green pepper, put the lid back on and cook for 20 min more, until the flesh leaves the bone.
-  - fr: Laissez réduire 5 min sans couvercle et servez dans le tajine, le pain à côté.
-    en: Reduce for 5 min without the lid and serve from the tagine, with the bread alongside.
+  - fr: Laissez réduire 5 min sans couvercle. Servez dans le tajine.
+    en: Reduce for 5 min without the lid. Serve from the tagine.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [ma-frites, ma-salade-marocaine, ma-zaalouk]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de poulet au citron confit, en: Chicken tagine with preserved lemon}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [drumstick, olive, lime yellow], finish: herbs}
 ingredients:
   - 1 kg chicken | en morceaux | in pieces
@@ -25,7 +26,7 @@ ingredients:
   - 1 pinch saffron
   - 3 tbsp olive_oil
   - 200 ml water
-  - 400 g round_bread
+  - 400 g round_bread for_starch
   - salt
 steps:
   - fr: Hachez la pulpe du citron confit avec l’ail et la coriandre. Ajoutez gingembre, curcuma, poivre, safran et très peu de sel, puis frottez-en le poulet.
@@ -36,5 +37,8 @@ steps:
     en: Pour the water in at the side, cover and simmer for 40 min, until the thigh juices run clear.
   - fr: Ajoutez les olives rincées et l’écorce du citron en lanières. Faites réduire 12 min à découvert, le temps que les oignons compotent.
     en: Add the rinsed olives and the lemon rind in strips. Reduce, uncovered, for 12 min so that the onions turn jammy.
-  - fr: Portez le tajine à table et saucez avec le pain.
-    en: Carry the tagine to the table and mop up the sauce with the bread.
+  - fr: Portez le tajine à table.
+    en: Carry the tagine to the table.
+  - fr: Saucez avec le pain.
+    en: Mop up the sauce with the bread.
+    for_starch: true

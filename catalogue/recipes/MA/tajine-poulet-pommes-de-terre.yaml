@@ -10,6 +10,7 @@ minutes: 70
 frequency: everyday
 keeps: 3
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de poulet aux pommes de terre, en: Chicken and potato tagine}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: smooth yellow, toppings: [potato, drumstick, olive], finish: herbs}
 ingredients:
   - 4 chicken_thigh
@@ -23,7 +24,7 @@ ingredients:
   - 60 g green_olives optional
   - 2 tbsp olive_oil
   - 300 ml water
-  - 250 g round_bread
+  - 250 g round_bread for_starch
   - salt
 steps:
   - fr: Délayez l’ail, le persil, le curcuma, le gingembre et du sel dans l’eau.
@@ -32,5 +33,8 @@ steps:
     en: Brown the chicken in the oil for 10 min, then add the onion and tomato and soften for 5 min.
   - fr: Rangez les pommes de terre en couronne, arrosez de l’eau épicée et couvrez. Laissez mijoter 35 min, jusqu’à ce qu’elles soient tendres et le jus du poulet clair.
     en: Arrange the potatoes in a ring, pour over the spiced water and cover. Simmer for 35 min, until they are tender and the chicken juices run clear.
-  - fr: Ajoutez les olives et laissez réduire 5 min sans couvercle. À table, écrasez les pommes de terre dans la sauce avec le pain.
-    en: Add the olives and reduce for 5 min with the lid off. At the table, crush the potatoes into the sauce with the bread.
+  - fr: Ajoutez les olives et laissez réduire 5 min sans couvercle.
+    en: Add the olives and reduce for 5 min with the lid off.
+  - fr: À table, écrasez les pommes de terre dans la sauce avec le pain.
+    en: At the table, crush the potatoes into the sauce with the bread.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 120
 frequency: sometimes
 keeps: 3
 goes_with: [ma-salade-marocaine]
+starch: {side: ma-pain-rond, dish: {fr: Tajine de slaoui, en: Bottle gourd tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: chunky orange, toppings: [courgette light_green, meat], finish: herbs}
 ingredients:
   - 550 g lamb | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 1 tsp turmeric
   - 3 tbsp olive_oil
   - 500 ml water
-  - 360 g round_bread
+  - 360 g round_bread for_starch
   - salt
 steps:
   - fr: Dans une cocotte, dorez l’agneau 8 min dans l’huile avec l’oignon, l’ail, le gingembre, le curcuma et du sel.
@@ -33,5 +34,8 @@ steps:
     en: Meanwhile, peel the bottle gourd, remove its spongy core and cut the flesh into batons. Taste a sliver raw and spit it out; if it is bitter, throw the whole gourd away, as it is toxic even when cooked.
   - fr: Posez la courge et le persil sur la viande et cuisez 30 min à couvert, jusqu’à ce que les morceaux soient translucides.
     en: Lay the gourd and parsley on the meat and cook, covered, for 30 min, until the pieces are translucent.
-  - fr: Faites épaissir la sauce 10 min à découvert, sans remuer, et servez avec le pain.
-    en: Thicken the sauce, uncovered, for 10 min without stirring, and serve with the bread.
+  - fr: Faites épaissir la sauce 10 min à découvert, sans remuer.
+    en: Thicken the sauce, uncovered, for 10 min without stirring.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

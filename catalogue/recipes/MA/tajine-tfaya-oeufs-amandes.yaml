@@ -12,6 +12,7 @@ frequency: regional
 occasions: [ceremony]
 keeps: 3
 goes_with: [ma-zaalouk]
+starch: {side: ma-pain-rond, dish: {fr: Tajine aux œufs durs et amandes, en: Lamb tagine with eggs and almonds}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: plate, plating: pool, sauce: onion gold, toppings: [meat, egg, almond]}
 ingredients:
   - 1.2 kg lamb
@@ -24,7 +25,7 @@ ingredients:
   - 2 tsp smen
   - 2 tbsp vegetable_oil
   - 600 ml water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Faites dorer les amandes 4 min dans l’huile, au fond de la cocotte, et retirez-les.
@@ -33,5 +34,8 @@ steps:
     en: In the same pot, fry the lamb for 10 min with the smen, onions, ginger, saffron and salt. Add the water and coriander and cook, covered, for 1 h 30 over low heat.
   - fr: Pendant ce temps, faites durcir les œufs 10 min, écalez-les et coupez-les en deux.
     en: Meanwhile, hard-boil the eggs for 10 min, shell and halve them.
-  - fr: Ôtez le bouquet et réduisez la sauce 12 min, jusqu’à ce qu’elle soit onctueuse. Entourez la viande d’œufs, couvrez d’amandes et servez avec le pain.
-    en: Remove the herbs and reduce the sauce for 12 min until velvety. Ring the meat with eggs, cover with almonds and serve with the bread.
+  - fr: Ôtez le bouquet et réduisez la sauce 12 min, jusqu’à ce qu’elle soit onctueuse. Entourez la viande d’œufs et couvrez d’amandes.
+    en: Remove the herbs and reduce the sauce for 12 min until velvety. Ring the meat with eggs and cover with almonds.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -12,6 +12,7 @@ frequency: regional
 keeps: 3
 freezes: true
 goes_with: [ma-salade-marocaine, ma-the-menthe, ma-oranges-cannelle]
+starch: {side: ma-pain-rond, dish: {fr: Tanjia de Marrakech, en: Marrakech tanjia}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: clay, plating: pool, sauce: clear caramel gold, toppings: [meat, lime yellow]}
 ingredients:
   - 1.6 kg beef_on_bone | jarret en tranches épaisses | shin in thick slices
@@ -23,7 +24,7 @@ ingredients:
   - 1 tbsp smen
   - 2 tbsp olive_oil
   - 250 ml water
-  - 600 g round_bread
+  - 600 g round_bread for_starch
   - 1 tsp salt
 steps:
   - fr: Massez le bœuf avec le cumin, le ras el-hanout, le safran émietté et le sel.
@@ -32,5 +33,8 @@ steps:
     en: Pack it into an earthenware urn or narrow casserole with the garlic, preserved lemon, smen, oil and water.
   - fr: Fermez hermétiquement avec du papier cuisson puis de l’aluminium. Mettez à four froid, réglez sur 140 °C et laissez 5 h sans ouvrir.
     en: Seal tightly with baking paper, then foil. Put in a cold oven, set it to 140 °C and leave for 5 h without opening.
-  - fr: "Renversez dans un plat creux : la viande doit céder sous un morceau de pain, dans un jus court et onctueux."
-    en: Tip into a deep dish; the meat should give way under a piece of the bread, in scant, sticky juices.
+  - fr: "Renversez dans un plat creux : la viande doit céder sous la cuillère, dans un jus court et onctueux."
+    en: Tip into a deep dish; the meat should give way under a spoon, in scant, sticky juices.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [eid_adha]
 keeps: 2
 freezes: true
 goes_with: [ma-the-menthe]
+starch: {side: ma-pain-rond, dish: {fr: Tkalia, en: Tkalia}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: clay, plating: beside, base: loaf, sauce: chunky rust, toppings: [meat tan, olive, lime yellow]}
 ingredients:
   - 1 kg tripe | de mouton, nettoyées | sheep’s, cleaned
@@ -27,7 +28,7 @@ ingredients:
   - 2 tbsp vinegar
   - 3 tbsp olive_oil
   - 1.2 l water
-  - 500 g round_bread
+  - 500 g round_bread for_starch
   - salt
 steps:
   - fr: Ébouillantez les tripes 10 min dans une eau additionnée du vinaigre, rafraîchissez-les et coupez-les en petits carrés.
@@ -36,5 +37,8 @@ steps:
     en: Sweat it in the oil for 10 min with the onions, garlic, coriander, paprika, cumin and salt.
   - fr: Ajoutez les tomates et l’eau, couvrez et comptez 2 h de petit feu, jusqu’à ce qu’elles ne résistent plus sous la dent.
     en: Add the tomatoes and water, cover and allow 2 h on a low heat, until it is no longer chewy.
-  - fr: Ajoutez le foie, le citron confit et les olives. Laissez épaissir 25 min à découvert et servez avec le pain.
-    en: Stir in the liver, preserved lemon and olives. Thicken, uncovered, for 25 min and serve with the bread.
+  - fr: Ajoutez le foie, le citron confit et les olives. Laissez épaissir 25 min à découvert.
+    en: Stir in the liver, preserved lemon and olives. Thicken, uncovered, for 25 min.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

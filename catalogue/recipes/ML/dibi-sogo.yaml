@@ -10,6 +10,7 @@ minutes: 150
 frequency: sometimes
 occasions: [eid_adha]
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Dibi sogo, en: Dibi sogo}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [meat, onion], finish: spice}
 ingredients:
   - 1 kg lamb | épaule et poitrine, en très gros morceaux | shoulder and breast, in very large pieces
@@ -18,7 +19,7 @@ ingredients:
   - 1 tsp chilli_powder optional
   - 0.5 tsp black_pepper
   - 2 onion | en fines lamelles | thinly sliced
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Chauffez le four à 160 °C. Entaillez le mouton, frottez-le d’huile et d’un peu de sel, et rangez-le dans un plat, le gras vers le haut.
@@ -29,5 +30,8 @@ steps:
     en: Uncover, pour off the melted fat and brown at 240 °C for 15 min. Crush the stock cube with the chilli powder and pepper.
   - fr: Débitez la viande en bouchées sur du papier cuisson, mêlez-y les oignons et la moitié de la poudre, puis fermez le paquet et laissez reposer 5 min.
     en: Chop the meat into mouthfuls on baking paper, toss with the onions and half the seasoning, then close the parcel and rest for 5 min.
-  - fr: Mangez à même le papier, avec la baguette, en trempant chaque morceau dans le reste de poudre.
-    en: Eat straight from the paper, with the baguette, dipping each piece in the remaining seasoning.
+  - fr: Mangez à même le papier, en trempant chaque morceau dans le reste de poudre.
+    en: Eat straight from the paper, dipping each piece in the remaining seasoning.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

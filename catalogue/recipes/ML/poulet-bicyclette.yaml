@@ -12,6 +12,7 @@ frequency: sometimes
 occasions: [eid_fitr, christmas]
 keeps: 3
 goes_with: [ml-lemouroudji]
+starch: {side: sn-pain, dish: {fr: Poulet bicyclette aux petits pois, en: Village chicken with peas}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion caramel]}
 ingredients:
   - 1.1 kg chicken | fermier, en quarts | free-range, quartered
@@ -22,7 +23,7 @@ ingredients:
   - 3 tbsp vegetable_oil
   - 3 onion | en rondelles | in rings
   - 500 g peas
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Pochez le poulet 35 min à couvert dans peu d’eau salée, avec le céleri et la moitié de l’ail, jusqu’à ce que son jus soit clair.
@@ -31,5 +32,8 @@ steps:
     en: Drain it, keeping the stock. Pat it dry, coat with the mustard, pepper and remaining garlic, and brown it in the oil for 12 min.
   - fr: Sortez-le et faites revenir les oignons 6 min dans la même huile. Ajoutez les petits pois et du bouillon à mi-hauteur, puis laissez mijoter 12 min.
     en: Lift it out and fry the onions in the same oil for 6 min. Add the peas and enough stock to half cover, then simmer for 12 min.
-  - fr: Reposez le poulet dessus et servez avec la baguette.
-    en: Put the chicken back on top and serve with the baguette.
+  - fr: Reposez le poulet dessus.
+    en: Put the chicken back on top.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 25
 frequency: everyday
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Salade du soir bamakoise, en: Bamako evening salad}, alternatives: [et-dabo]}
 art: {vessel: enamel, plating: pool, base: salad, toppings: [plantain, fruit_cubes crimson, cucumber, onion]}
 ingredients:
   - 2 ripe_plantain | pelées | peeled
@@ -19,7 +20,7 @@ ingredients:
   - 1 onion
   - 1 clove garlic | écrasé | crushed
   - 2 tbsp vinegar
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Poêlez les plantains en dés 8 min dans la moitié de l’huile, jusqu’à ce qu’ils caramélisent.
@@ -28,5 +29,8 @@ steps:
     en: Wash the lettuce leaf by leaf and slice the beetroot, cucumber and onion.
   - fr: Brassez les crudités à la main avec l’ail, le vinaigre, du sel et le reste d’huile.
     en: Toss the salad by hand with the garlic, vinegar, salt and remaining oil.
-  - fr: Jetez le plantain tiède dessus et mangez aussitôt, avec la baguette.
-    en: Throw the warm plantain on top and eat straight away, with the baguette.
+  - fr: Jetez le plantain tiède dessus.
+    en: Throw the warm plantain on top.
+  - fr: Mangez aussitôt, avec la baguette.
+    en: Eat straight away, with the baguette.
+    for_starch: true

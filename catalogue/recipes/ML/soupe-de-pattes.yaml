@@ -10,6 +10,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 3
 freezes: true
+starch: {side: sn-pain, dish: {fr: Soupe de pattes de mouton, en: Sheep’s trotter soup}, alternatives: [ml-widjila-nature]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat beige, chilli]}
 ingredients:
   - 6 sheep_trotters | flambés et fendus | singed and split
@@ -20,7 +21,7 @@ ingredients:
   - 20 g ginger
   - 1 tbsp soumbala
   - 1 scotch_bonnet optional
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Grattez et brossez les pieds de mouton sous l’eau chaude, surtout entre les onglons.
@@ -29,5 +30,8 @@ steps:
     en: Submerge them in water with the onions and crushed Selim pepper. Skim, then simmer under a lid for 2 h 30.
   - fr: Pilez les tomates, l’ail, le gingembre et le soumbala. Ajoutez-les avec le piment entier et du sel et cuisez 40 min, jusqu’à ce que le bouillon colle aux lèvres.
     en: Pound the tomatoes, garlic, ginger and locust beans. Add them with the whole Scotch bonnet and salt and cook for 40 min, until the broth sticks to the lips.
-  - fr: Retirez les petits os et servez avec la baguette.
-    en: Pick out the small bones and serve with the baguette.
+  - fr: Retirez les petits os.
+    en: Pick out the small bones.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

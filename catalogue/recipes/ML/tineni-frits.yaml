@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Tinèni frits, en: Fried tineni}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: pile, toppings: [small_fish gold, onion, bread_slice], finish: spice}
 ingredients:
   - 600 g whitebait | prête à cuire | ready to cook
@@ -16,7 +17,7 @@ ingredients:
   - 1 tbsp vinegar
   - 1 tsp chilli_powder optional
   - 700 ml vegetable_oil for_frying
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Rincez les petits poissons, puis roulez-les dans un torchon ; mouillés, ils feraient gicler la friture. Salez-les.
@@ -25,5 +26,8 @@ steps:
     en: Cut the onions into thin rings and sprinkle them with the vinegar. Then heat the oil to 180 °C in a deep pot.
   - fr: Faites frire les poissons par grosses poignées, 4 min par fournée, jusqu’à ce qu’ils soient dorés et cassants. Égouttez-les.
     en: Fry the fish in large handfuls, 4 min per batch, until golden and brittle. Drain them.
-  - fr: Poudrez de piment, couvrez d’oignons et croquez-les entiers avec la baguette.
-    en: Dust with the chilli, top with the onions and crunch them whole with the baguette.
+  - fr: Poudrez de piment, couvrez d’oignons et croquez-les entiers.
+    en: Dust with the chilli, top with the onions and eat them whole.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar]
 keeps: 3
 goes_with: [mr-zrig, mr-dattes-a-la-creme]
+starch: {side: sn-pain, dish: {fr: Bonava, en: Bonava}, alternatives: [sn-riz-blanc]}
 art: {vessel: enamel, plating: pool, sauce: onion gold, toppings: [meat, potato]}
 ingredients:
   - 700 g lamb | en morceaux | in pieces
@@ -21,7 +22,7 @@ ingredients:
   - 600 g potato | en gros cubes | in large cubes
   - 1 green_pepper | en lanières | in strips
   - 0.5 tsp black_pepper
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Mettez le mouton, l’huile, le laurier et du sel dans une marmite avec de l’eau à hauteur. Cuisez 50 min, jusqu’à ce que l’eau soit partie et que la viande se mette à frire.
@@ -32,3 +33,4 @@ steps:
     en: Add the potatoes, green pepper, black pepper and a little water. Cook, covered, for 25 min on low heat.
   - fr: Servez dans un seul plat, la baguette tenant lieu de couverts.
     en: Serve in a single dish, with the baguette in place of cutlery.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 3
 freezes: true
+starch: {side: sn-pain, dish: {fr: Halim, en: Halim}, alternatives: [mu-pain-maison]}
 art: {vessel: bowl, plating: pool, sauce: smooth caramel, toppings: [meat, lime], finish: herbs}
 ingredients:
   - 500 g lamb | en petits morceaux | in small pieces
@@ -25,7 +26,7 @@ ingredients:
   - 1 tbsp vegetable_oil
   - 2.4 l water
   - 2 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Colorez l’agneau et les oignons 10 min dans l’huile, puis ajoutez l’ail, le gingembre, le garam masala et le curcuma.
@@ -34,5 +35,8 @@ steps:
     en: Add the water, split peas and lentils; cook half covered for 1 h 15.
   - fr: Ajoutez le boulgour et du sel et remuez régulièrement 35 min, jusqu’à ce qu’on ne distingue plus les grains.
     en: Add the bulgur and salt and stir regularly for 35 min, until the grains can no longer be told apart.
-  - fr: Servez avec un trait de citron vert et un morceau de baguette.
-    en: Serve with a dash of lime and a piece of baguette.
+  - fr: Servez avec un trait de citron vert.
+    en: Serve with a dash of lime.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_adha, iftar]
 keeps: 3
 freezes: true
+starch: {side: sn-pain, dish: {fr: Malkou, en: Malkou}, alternatives: [ci-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat, chilli]}
 ingredients:
   - 6 sheep_trotters | nettoyés et fendus | cleaned and split
@@ -22,7 +23,7 @@ ingredients:
   - 4 cloves
   - 1 tsp black_pepper
   - 2 dried_chilli optional
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Ébouillantez les pieds de mouton 10 min, raclez-les et changez de marmite.
@@ -31,5 +32,8 @@ steps:
     en: Put them on with the water and half the onions, to bubble gently under a lid for 2 h 45.
   - fr: Pilez l’ail, le gingembre, les clous de girofle, le poivre et les piments. Ajoutez-les avec le concentré de tomate, les derniers oignons et du sel.
     en: Pound the garlic, ginger, cloves, pepper and chillies. Add them with the tomato purée, the last of the onions and salt.
-  - fr: Faites réduire 30 min à découvert, jusqu’à ce que les os se séparent seuls. Servez dans des bols, avec les baguettes.
-    en: Reduce uncovered for 30 min, until the bones come apart by themselves. Serve in bowls, with the baguettes.
+  - fr: Faites réduire 30 min à découvert, jusqu’à ce que les os se séparent seuls. Servez dans des bols.
+    en: Reduce uncovered for 30 min, until the bones come apart by themselves. Serve in bowls.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

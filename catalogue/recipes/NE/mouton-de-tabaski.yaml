@@ -13,6 +13,7 @@ occasions: [eid_adha]
 keeps: 3
 freezes: true
 goes_with: [ne-lemou-hari]
+starch: {side: sn-pain, dish: {fr: Mouton grillé de la Tabaski, en: Tabaski roast mutton}, alternatives: [ci-riz-blanc, ma-frites]}
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion purple], finish: spice}
 ingredients:
   - 1.6 kg lamb_shoulder
@@ -21,7 +22,7 @@ ingredients:
   - 2 tbsp peanut_oil
   - 3 tbsp suya_spice optional | yaji | yaji
   - 2 red_onion
-  - 2 baguette
+  - 2 baguette for_starch
   - salt
 steps:
   - fr: Entaillez profondément l’épaule de mouton et faites-y pénétrer l’ail pilé, le gingembre et du sel.
@@ -30,5 +31,8 @@ steps:
     en: Set it on a rack over a tin and roast in a preheated oven at 150 °C for 2 h 45, turning and brushing with the oil now and then.
   - fr: Montez à 230 °C pendant 12 min, pour une surface sèche et craquante, puis laissez reposer 10 min.
     en: Go up to 230 °C for 12 min, for a dry, crackling surface, then rest for 10 min.
-  - fr: Détachez la viande et servez-la avec les épices à suya, les oignons crus en anneaux et les baguettes.
-    en: Pull off the meat and serve with the suya spice, raw onion rings and baguettes.
+  - fr: Détachez la viande. Servez-la avec les épices à suya et les oignons crus en anneaux.
+    en: Pull off the meat. Serve with the suya spice and raw onion rings.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [eid_adha]
 keeps: 1
 goes_with: [ne-lemou-hari]
 same_as: bf-brochettes-au-kankankan
+starch: {side: sn-pain, dish: {fr: Tchiré, en: Tchire}, alternatives: [ci-riz-blanc, ma-frites]}
 art: {vessel: board, plating: pile, toppings: [skewer, onion, tomato], finish: spice}
 ingredients:
   - 500 g boneless_lamb | en tranches minces | thinly sliced
@@ -23,7 +24,7 @@ ingredients:
   - 2 tbsp peanut_oil
   - 1 red_onion
   - 2 tomato
-  - 1.5 baguette
+  - 1.5 baguette for_starch
 steps:
   - fr: Pilez le kuli-kuli avec le gingembre, les clous de girofle, le piment et le sel, et étalez cette poudre sur un plateau.
     en: Pound the kuli-kuli with the ginger, cloves, chilli and salt, and spread this powder on a tray.
@@ -31,5 +32,8 @@ steps:
     en: Thread the mutton flat onto skewers and press each side into the powder until no meat shows. Throw away any powder left.
   - fr: Arrosez d’huile goutte à goutte et cuisez 14 min au bord des braises ou sous un gril moyen, en retournant, jusqu’à ce que la croûte soit rousse et la viande cuite.
     en: Drip the oil over them and cook at the edge of the embers or under a medium grill for 14 min, turning, until the crust is russet and the meat cooked.
-  - fr: Servez avec l’oignon rouge et les tomates tranchés, et les baguettes.
-    en: Serve with the sliced red onion and tomatoes, and the baguettes.
+  - fr: Servez avec l’oignon rouge et les tomates tranchés.
+    en: Serve with the sliced red onion and tomatoes.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 45
 frequency: sometimes
 keeps: 3
 freezes: true
+starch: {side: et-dabo, dish: {fr: Potage de légumes, en: Vegetable soup}, alternatives: [za-sliced-bread]}
 art: {vessel: bowl, plating: pool, sauce: smooth gold, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 2 leek | émincés | sliced
@@ -19,12 +20,15 @@ ingredients:
   - 2 carrot | en rondelles | sliced
   - 3 sprig celery
   - 1.2 l water
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Laissez les poireaux s’attendrir 5 min dans la margarine, sans les colorer.
     en: Let the leeks soften in the margarine for 5 min, without colouring.
   - fr: Ajoutez le potiron, les pommes de terre, les carottes, le céleri, l’eau et du sel, et faites bouillir 25 min à couvert.
     en: Add the pumpkin, potatoes, carrots, celery, water and salt, and boil with a lid on for 25 min.
-  - fr: Passez au moulin ou au mixeur, allongez d’eau chaude si c’est trop épais et servez avec les petits pains.
-    en: Put through a mill or blender, thin with hot water if too thick and serve with the bread rolls.
+  - fr: Passez au moulin ou au mixeur et allongez d’eau chaude si c’est trop épais.
+    en: Put through a mill or blender and thin with hot water if too thick.
+  - fr: Servez avec les petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: sometimes
 keeps: 1
+starch: {side: et-dabo, dish: {fr: Agaché, en: Agashe}, alternatives: [eg-pain-baladi]}
 art: {vessel: board, plating: pile, toppings: [skewer rust, onion, lime]}
 ingredients:
   - 550 g beef_steak
@@ -20,7 +21,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1 red_onion | émincé | sliced
   - 2 lime
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - 1 tsp salt
 steps:
   - fr: Tranchez le bœuf très mince, aplatissez-le et enfilez-le en accordéon sur des piques. Enduisez-le d’huile.
@@ -29,5 +30,8 @@ steps:
     en: Mix the ground peanuts, paprika, chilli, ginger, coriander and salt. Put a little aside, press the meat into the rest and wait 20 min.
   - fr: Grillez 12 min à chaleur modérée, en retournant, pour que la croûte sèche sans brûler.
     en: Grill over moderate heat for 12 min, turning, so that the crust dries without burning.
-  - fr: Poudrez des épices réservées et servez avec l’oignon rouge, les citrons verts et les petits pains.
-    en: Dust with the reserved spices and serve with the red onion, limes and bread rolls.
+  - fr: Poudrez des épices réservées. Servez avec l’oignon rouge et les citrons verts.
+    en: Dust with the reserved spices. Serve with the red onion and limes.
+  - fr: Accompagnez des petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

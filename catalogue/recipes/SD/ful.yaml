@@ -10,6 +10,7 @@ minutes: 15
 frequency: everyday
 keeps: 2
 goes_with: [sd-shai-laban]
+starch: {side: et-dabo, dish: {fr: Foul soudanais, en: Sudanese ful}, alternatives: [eg-pain-baladi]}
 art: {vessel: enamel, plating: pool, sauce: beans brown gold, toppings: [cheese white, onion, tomato, leaves]}
 ingredients:
   - 2 tin tinned_fava_beans
@@ -18,7 +19,7 @@ ingredients:
   - 2 tomato | en dés | diced
   - 1 tsp cumin
   - 3 tbsp sesame_oil | non grillé | untoasted
-  - 4 bread_roll
+  - 4 bread_roll for_starch
 steps:
   - fr: Faites bouillir les fèves 8 min dans leur jus.
     en: Boil the fava beans in their liquid for 8 min.
@@ -28,3 +29,4 @@ steps:
     en: Cover with the red onion, tomatoes and grated feta, then all the sesame oil.
   - fr: Partagez au plat, avec les petits pains.
     en: Share from the dish, with the bread rolls.
+    for_starch: true

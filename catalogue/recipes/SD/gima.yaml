@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [ceremony]
 keeps: 2
 goes_with: [sd-salata-aswad]
+starch: {side: eg-pain-baladi, dish: {fr: Gima, en: Gima}, alternatives: [et-dabo, eg-roz-abyad]}
 art: {vessel: plate, plating: pool, sauce: minced brown, toppings: [fruit_cubes gold], finish: herbs}
 ingredients:
   - 800 g potato | en dés de 1 cm | in 1 cm dice
@@ -21,7 +22,7 @@ ingredients:
   - 0.5 tsp cinnamon
   - 150 ml water
   - 500 ml vegetable_oil for_frying
-  - 2 pita
+  - 2 pita for_starch
   - salt
 steps:
   - fr: Faites revenir le bœuf haché et l’oignon 8 min dans un filet d’huile. Ajoutez le concentré de tomate, la cannelle, l’eau et du sel, et laissez mijoter 10 min.
@@ -30,5 +31,8 @@ steps:
     en: Meanwhile, fry the potatoes golden in the oil at 180 °C for 9 min per batch. Drain well.
   - fr: Versez-les sur la viande avec l’ail et faites sauter 2 min.
     en: Tip them onto the meat with the garlic and toss for 2 min.
-  - fr: Servez avec le pain pita avant qu’elles ne ramollissent.
-    en: Serve with the pitta before they soften.
+  - fr: Servez avant que les pommes de terre ne ramollissent.
+    en: Serve before the potatoes soften.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 55
 frequency: sometimes
 occasions: [friday]
 keeps: 0
+starch: {side: et-dabo, dish: {fr: Poisson frit d’Omdourman, en: Omdurman fried fish}, alternatives: [eg-pain-baladi]}
 art: {vessel: enamel, plating: pile, sauce: smooth khaki, toppings: [fish gold, onion, lime, leaves]}
 ingredients:
   - 1.2 kg tilapia | écaillés, en tronçons | scaled, in sections
@@ -21,7 +22,7 @@ ingredients:
   - 2 tbsp peanut_paste
   - 3 lime
   - 1 onion | en rondelles | in rings
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - 1 tsp salt
 steps:
   - fr: Incisez le tilapia, faites entrer l’ail, la coriandre et le sel dans les entailles et patientez 15 min.
@@ -30,5 +31,8 @@ steps:
     en: Meanwhile, blend the chillies, peanut butter and lime juice with a dash of water.
   - fr: Couvrez le poisson de farine et plongez-le 8 min par fournée dans l’huile à 180 °C, jusqu’à ce que les nageoires cassent. Égouttez bien.
     en: Cover the fish in the flour and lower into the oil at 180 °C for 8 min per batch, until the fins snap. Drain well.
-  - fr: Empilez sur un plateau avec l’oignon, la sauce et les petits pains.
-    en: Pile on a tray with the onion, dip and bread rolls.
+  - fr: Empilez sur un plateau avec l’oignon et la sauce.
+    en: Pile on a tray with the onion and dip.
+  - fr: Accompagnez des petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

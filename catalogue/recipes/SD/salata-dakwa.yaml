@@ -9,6 +9,7 @@ servings: 4
 minutes: 15
 frequency: everyday
 keeps: 0
+starch: {side: et-dabo, dish: {fr: Salatat dakwa, en: Salatat dakwa}, alternatives: [eg-pain-baladi]}
 art: {vessel: bowl, plating: pool, sauce: creamy tan, toppings: [tomato, onion, chilli green]}
 ingredients:
   - 6 tomato
@@ -17,12 +18,15 @@ ingredients:
   - 6 tbsp peanut_paste
   - 2 lime
   - 1 tbsp sesame_oil | non grillé | untoasted
-  - 5 bread_roll
+  - 5 bread_roll for_starch
   - salt
 steps:
   - fr: Travaillez la pâte d’arachide avec le jus des citrons verts, du sel et un peu d’eau tiède, jusqu’à ce qu’elle nappe.
     en: Work the peanut butter with the lime juice, salt and a little warm water, until it coats the spoon.
   - fr: Coupez les tomates, l’oignon rouge et le piment en petits dés directement au-dessus du bol.
     en: Dice the tomatoes, red onion and chilli directly over the bowl.
-  - fr: Mélangez, arrosez d’huile de sésame et mangez sans tarder avec les petits pains.
-    en: Toss, trickle on the sesame oil and eat promptly with the bread rolls.
+  - fr: Mélangez et arrosez d’huile de sésame.
+    en: Toss, trickle on the sesame oil.
+  - fr: Mangez sans tarder avec les petits pains.
+    en: Eat promptly with the bread rolls.
+    for_starch: true

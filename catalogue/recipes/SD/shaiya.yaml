@@ -12,6 +12,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 2
 goes_with: [sd-salata-aswad]
+starch: {side: eg-pain-baladi, dish: {fr: Chaya, en: Shaiya}, alternatives: [et-dabo, sd-kisra]}
 art: {vessel: skillet, plating: pile, sauce: minced green, toppings: [chop brown, onion, lime, leaves]}
 ingredients:
   - 1 kg lamb | en petits morceaux | in small pieces
@@ -22,7 +23,7 @@ ingredients:
   - 2 clove garlic
   - 3 lime
   - 1 onion | en quartiers | in wedges
-  - 4 pita
+  - 4 pita for_starch
   - salt
 steps:
   - fr: Mettez l’agneau salé et l’eau dans une grande poêle, couvrez et cuisez 30 min à feu moyen.
@@ -31,5 +32,8 @@ steps:
     en: Uncover and let it fry in the rendered fat for 18 min, until the edges crisp. Add the pepper and coriander.
   - fr: Pendant ce temps, pilez les piments et l’ail et noyez-les dans le jus des citrons verts.
     en: Meanwhile, pound the chillies and garlic and drown them in the lime juice.
-  - fr: Servez sur un plateau avec cette sauce, l’oignon cru et le pain pita.
-    en: Serve on a tray with this dip, the raw onion and the pitta.
+  - fr: Servez sur un plateau avec cette sauce et l’oignon cru.
+    en: Serve on a tray with this dip and the raw onion.
+  - fr: Accompagnez des pains pita.
+    en: Serve the pittas alongside.
+    for_starch: true

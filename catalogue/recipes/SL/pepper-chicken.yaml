@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: sometimes
 keeps: 3
+starch: {side: et-dabo, dish: {fr: Pepper chicken, en: Salone pepper chicken}, alternatives: [ci-riz-blanc, ng-dodo]}
 art: {vessel: board, plating: beside, base: loaf, toppings: [drumstick rust, onion, lime]}
 ingredients:
   - 900 g chicken_thigh
@@ -18,7 +19,7 @@ ingredients:
   - 1 tomato
   - 2 lime
   - 1 stock_cube
-  - 4 bread_roll
+  - 4 bread_roll for_starch
 steps:
   - fr: Entaillez le poulet, arrosez-le du jus des citrons verts et grillez-le 20 min à feu modéré.
     en: Slash the chicken, douse with the lime juice and grill over moderate heat for 20 min.
@@ -26,5 +27,8 @@ steps:
     en: Meanwhile, blend the peanut paste, Scotch bonnets, tomato, stock cube and half the onions, and cook in a saucepan for 8 min.
   - fr: Tartinez-en le poulet par couches et grillez encore 18 min, jusqu’à obtenir une croûte tachée de noir et un jus clair.
     en: Spread it on the chicken in layers and grill for 18 min more, until the crust is flecked black and the juices are clear.
-  - fr: Servez avec les autres oignons, crus, et les petits pains.
-    en: Serve with the other onions, raw, and the bread rolls.
+  - fr: Servez avec les autres oignons, crus.
+    en: Serve with the other onions, raw.
+  - fr: Accompagnez des petits pains.
+    en: Serve with the bread rolls.
+    for_starch: true

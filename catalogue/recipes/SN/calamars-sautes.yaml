@@ -9,6 +9,7 @@ servings: 4
 minutes: 28
 frequency: rare
 keeps: 1
+starch: {side: sn-pain, dish: {fr: Calamars sautés à la moutarde, en: Squid sautéed with mustard}, alternatives: [sn-riz-blanc, ma-frites]}
 art: {vessel: skillet, plating: pool, sauce: onion yellow, toppings: [onion white, pepper green, lime]}
 ingredients:
   - 700 g squid | achetés nettoyés | bought cleaned
@@ -19,7 +20,7 @@ ingredients:
   - 1 lime
   - 0.5 tsp black_pepper
   - 3 tbsp vegetable_oil
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Taillez les calamars en lanières et séchez-les dans un linge. Émincez les oignons et le poivron, et pilez l’ail avec le poivre.
@@ -28,5 +29,8 @@ steps:
     en: Sear the squid for 3 min in half the oil, very hot. As soon as it whitens and curls, tip it out with its juices.
   - fr: Versez le reste d’huile et faites revenir les oignons et le poivron 8 min à feu moyen, puis ajoutez l’ail pilé et la moutarde.
     en: Pour in the remaining oil and fry the onions and green pepper for 8 min over medium heat, then add the pounded garlic and the mustard.
-  - fr: Remettez les calamars 1 min seulement, sinon ils durcissent. Salez, arrosez de citron vert et servez avec la baguette.
-    en: Return the squid for just 1 min, or it will toughen. Season with salt, sprinkle with lime juice and serve with the baguette.
+  - fr: Remettez les calamars 1 min seulement, sinon ils durcissent. Salez et arrosez de citron vert.
+    en: Return the squid for just 1 min, or it will toughen. Season with salt and sprinkle with lime juice.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 1
 goes_with: [sn-sauce-kaani, sn-ataya]
+starch: {side: sn-pain, dish: {fr: Dibi, en: Dibi}, alternatives: [ma-frites]}
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, chilli], finish: spice}
 ingredients:
   - 900 g lamb_chops
@@ -20,7 +21,7 @@ ingredients:
   - 3 tbsp mustard
   - 1 tbsp vinegar
   - 0.5 tsp chilli_powder optional
-  - 1.5 baguette
+  - 1.5 baguette for_starch
 steps:
   - fr: Émiettez le cube avec le poivre et frottez-en les côtelettes d’agneau.
     en: Crumble the stock cube with the pepper and rub it into the lamb chops.
@@ -30,5 +31,8 @@ steps:
     en: Toss the onions with the vinegar and half the mustard. Seal them with the meat in baking paper wrapped in foil.
   - fr: "Laissez le paquet 20 min au bord du feu ou au four préchauffé à 200 °C : les oignons s’attendrissent dans le jus."
     en: Leave the parcel at the edge of the fire or in a preheated 200 °C oven for 20 min, so the onions wilt in the juices.
-  - fr: Ouvrez à table, avec le piment, le reste de moutarde et la baguette.
-    en: Open it at the table, with the chilli powder, the remaining mustard and the baguette.
+  - fr: Ouvrez à table, avec le piment et le reste de moutarde.
+    en: Open it at the table, with the chilli powder and the remaining mustard.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Kéthiakh sauté aux oignons, en: Kethiakh fried with onions}, alternatives: [sn-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion caramel, toppings: [smoked_fish, lime]}
 ingredients:
   - 200 g kethiakh
@@ -17,7 +18,7 @@ ingredients:
   - 2 lime
   - 3 tbsp vegetable_oil
   - 0.5 tsp black_pepper
-  - 1.5 baguette
+  - 1.5 baguette for_starch
 steps:
   - fr: Couvrez le kéthiakh d’eau bouillante et laissez-le dessaler 6 min, le temps d’émincer les oignons et le piment.
     en: Cover the kethiakh with boiling water and let it shed its salt for 6 min, while you slice the onions and chilli.
@@ -27,5 +28,8 @@ steps:
     en: Meanwhile, drain the fish, pick out skin and bones, rinse the flesh and squeeze it as you crumble it.
   - fr: Jetez-le dans la poêle et faites-le sauter 6 min, jusqu’à ce que les miettes accrochent un peu.
     en: Tip it into the pan and fry for 6 min, until the crumbs start to catch.
-  - fr: Poivrez, pressez les citrons verts par-dessus et mangez avec la baguette, sans saler.
-    en: Add the pepper, squeeze the limes over and eat with the baguette; it needs no further seasoning.
+  - fr: Poivrez et pressez les citrons verts par-dessus. Ne salez pas.
+    en: Add the pepper and squeeze the limes over. It needs no further seasoning.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

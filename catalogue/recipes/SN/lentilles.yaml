@@ -10,6 +10,7 @@ frequency: everyday
 keeps: 3
 freezes: true
 goes_with: [sn-sauce-kaani]
+starch: {side: sn-pain, dish: {fr: Lentilles aux oignons, en: Lentils with mustard onions}, alternatives: [sn-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans brown, toppings: [carrot, onion caramel]}
 ingredients:
   - 250 g lentils
@@ -21,7 +22,7 @@ ingredients:
   - 1 tbsp tomato_paste
   - 1 tbsp mustard
   - 0.5 tsp black_pepper
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Cuisez les lentilles, les carottes et le laurier 25 min dans trois fois leur volume d’eau frémissante.
@@ -32,3 +33,4 @@ steps:
     en: Combine the two, season and let it thicken on low heat for 10 min.
   - fr: Servez dans un plat creux, la baguette à portée de main.
     en: Serve in a deep dish, with the baguette within reach.
+    for_starch: true

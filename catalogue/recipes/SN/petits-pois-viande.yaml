@@ -11,6 +11,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [sn-sauce-kaani]
+starch: {side: sn-pain, dish: {fr: Petits pois à la viande, en: Peas with lamb}, alternatives: [sn-riz-blanc, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [meat, carrot]}
 ingredients:
   - 400 g boneless_lamb | en petits cubes | in small cubes
@@ -22,7 +23,7 @@ ingredients:
   - 2 carrot | en dés | diced
   - 600 g peas
   - 2 tsp mustard
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Rissolez le mouton 7 min dans l’huile à feu vif, puis baissez le feu et faites-y blondir les oignons 6 min.
@@ -31,5 +32,8 @@ steps:
     en: Season with the garlic, pepper, thyme and salt. Barely cover with water and cook under a lid for 35 min.
   - fr: Ajoutez les carottes, les petits pois et la moutarde. Laissez réduire 18 min, jusqu’à obtenir un jus court et un peu sucré.
     en: Add the carrots, peas and mustard. Reduce for 18 min, until only a little gravy is left, slightly sweet.
-  - fr: Versez dans le plat commun et mangez avec des morceaux de baguette.
-    en: Pour into one shared dish and scoop up with pieces of baguette.
+  - fr: Versez dans le plat commun.
+    en: Pour into one shared dish.
+  - fr: Mangez avec des morceaux de baguette.
+    en: Scoop up with pieces of baguette.
+    for_starch: true

@@ -10,6 +10,7 @@ festive: true
 frequency: regional
 occasions: [christmas, easter]
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Porc grillé aux oignons, en: Grilled pork with onions}, alternatives: [ma-frites]}
 advance:
   hours: 6
   fr: Laissez les travers de porc au frais avec le vinaigre, l’ail écrasé, le poivre, le laurier et du sel.
@@ -24,7 +25,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 1 tbsp mustard
   - 2 bird_chilli optional | hachés | chopped
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Mettez le porc et sa marinade dans une cocotte avec un fond d’eau et étuvez 35 min à couvert.
@@ -33,5 +34,8 @@ steps:
     en: Drain the ribs and grill them over medium embers or under the grill for 18 min, until crisp.
   - fr: Pendant ce temps, cuisez les oignons 12 min dans le jus de la cocotte avec la moutarde et les piments.
     en: Meanwhile, cook the onions in the casserole juices with the mustard and chillies for 12 min.
-  - fr: Tranchez entre les os et servez avec les oignons et la baguette.
-    en: Cut between the bones and serve with the onions and baguette.
+  - fr: Tranchez entre les os. Servez avec les oignons.
+    en: Cut between the bones. Serve with the onions.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

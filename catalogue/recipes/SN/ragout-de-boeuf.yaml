@@ -10,6 +10,7 @@ minutes: 105
 frequency: sometimes
 occasions: [iftar]
 keeps: 3
+starch: {side: sn-pain, dish: {fr: Ragoût de bœuf dakarois, en: Dakar beef ragout}, alternatives: [sn-riz-blanc]}
 art: {vessel: pot, plating: pool, sauce: onion brown, toppings: [meat, potato, carrot]}
 ingredients:
   - 500 g beef | en morceaux | in pieces
@@ -22,7 +23,7 @@ ingredients:
   - 2 carrot | en tronçons | in chunks
   - 1 tbsp mustard
   - 1 tbsp vinegar
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Laissez le bœuf attacher et brunir 10 min dans l’huile à feu vif. Décollez les sucs avec les oignons, 5 min.
@@ -31,5 +32,8 @@ steps:
     en: Add the garlic, pepper, bay leaves, salt and water to cover. Put on the lid and leave on low heat for 50 min.
   - fr: Enfoncez les pommes de terre et les carottes dans le jus et cuisez 25 min à couvert, jusqu’à ce qu’elles soient tendres.
     en: Push the potatoes and carrots down into the gravy and cook, covered, for 25 min, until tender.
-  - fr: Incorporez la moutarde et le vinaigre, faites réduire 5 min à découvert et servez avec la baguette.
-    en: Stir in the mustard and vinegar, reduce uncovered for 5 min and serve with the baguette.
+  - fr: Incorporez la moutarde et le vinaigre, puis faites réduire 5 min à découvert.
+    en: Stir in the mustard and vinegar, then reduce uncovered for 5 min.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

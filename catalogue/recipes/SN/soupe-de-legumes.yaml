@@ -10,6 +10,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 3
 freezes: true
+starch: {side: sn-pain, dish: {fr: Soupe de légumes du ndogou, en: Ndogou vegetable soup}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: smooth orange, toppings: [bread_slice], finish: herbs}
 ingredients:
   - 3 carrot
@@ -21,7 +22,7 @@ ingredients:
   - 60 g vermicelli
   - 20 g butter
   - 0.5 tsp black_pepper
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Portez l’eau salée à ébullition tandis que vous coupez menu les carottes, les pommes de terre, le navet, le poireau et le potiron.
@@ -30,5 +31,8 @@ steps:
     en: Cook them, covered, over medium heat for 15 min, until tender, then blend smooth with their water.
   - fr: Ajoutez les vermicelles et laissez frémir 4 min en remuant.
     en: Add the vermicelli and simmer for 4 min, stirring.
-  - fr: Faites-y fondre le beurre, poivrez et servez avec la baguette.
-    en: Melt in the butter, add the pepper and serve with the baguette.
+  - fr: Faites-y fondre le beurre et poivrez.
+    en: Melt in the butter and add the pepper.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

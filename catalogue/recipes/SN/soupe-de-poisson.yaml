@@ -10,6 +10,7 @@ minutes: 65
 frequency: sometimes
 occasions: [iftar]
 keeps: 2
+starch: {side: sn-pain, dish: {fr: Soupe du pêcheur, en: Senegalese fisherman’s soup}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, carrot, potato], finish: herbs}
 ingredients:
   - 1 kg grouper | en darnes, avec la tête | in steaks, with the head
@@ -23,7 +24,7 @@ ingredients:
   - 2 potato | en dés | diced
   - 1 scotch_bonnet optional
   - 1 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Faites frémir la tête du mérou, sans les ouïes, 20 min dans l’eau avec le thym. Filtrez.
@@ -32,5 +33,8 @@ steps:
     en: Sweat the onion, leek and tomatoes in the oil for 6 min. Add the stock, carrots, potatoes and whole Scotch bonnet, season and cook for 18 min.
   - fr: Pochez les darnes 8 min dans la soupe, sans bouillir.
     en: Poach the steaks in the soup for 8 min, without letting it boil.
-  - fr: Enlevez le piment, pressez le citron vert et servez avec des tranches de baguette grillées.
-    en: Discard the chilli, squeeze in the lime and serve with toasted slices of baguette.
+  - fr: Enlevez le piment et pressez le citron vert.
+    en: Discard the chilli and squeeze in the lime.
+  - fr: Servez avec des tranches de baguette grillées.
+    en: Serve with toasted slices of baguette.
+    for_starch: true

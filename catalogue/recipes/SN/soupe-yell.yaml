@@ -12,6 +12,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [sn-sauce-kaani]
+starch: {side: sn-pain, dish: {fr: Soupe yell, en: Cow foot soup (yell)}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: clear gold, toppings: [meat beige, carrot, potato], finish: herbs}
 ingredients:
   - 1 kg cow_foot | nettoyé, en tronçons | cleaned and chopped
@@ -24,7 +25,7 @@ ingredients:
   - 3 potato
   - 1.5 tsp black_pepper
   - 1 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Blanchissez le pied de bœuf 10 min, jetez l’eau et rincez les morceaux.
@@ -33,5 +34,8 @@ steps:
     en: Cover it well with fresh water and add the onions, garlic and bay leaves. Simmer, covered, for 3 h, topping up, until the meat leaves the bone.
   - fr: Dégraissez, puis ajoutez le poireau, les carottes, le navet et les pommes de terre en morceaux, le poivre et du sel. Cuisez 30 min.
     en: Skim off the fat, then add the leek, carrots, turnip and potatoes in pieces, with the pepper and salt. Cook for 30 min.
-  - fr: Servez très chaud dans des bols, avec le citron vert et la baguette à tremper.
-    en: Serve very hot in bowls, with the lime and the baguette for dipping.
+  - fr: Servez très chaud dans des bols, avec le citron vert.
+    en: Serve very hot in bowls, with the lime.
+  - fr: Accompagnez de la baguette, à tremper.
+    en: Serve the baguette alongside, for dipping.
+    for_starch: true

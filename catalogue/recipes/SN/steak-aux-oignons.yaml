@@ -8,6 +8,7 @@ servings: 4
 minutes: 25
 frequency: sometimes
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Bifteck aux oignons, en: Tangana steak and onions}, alternatives: [ma-frites]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: onion brown, toppings: [meat, leaves light_green]}
 ingredients:
   - 480 g beef_steak
@@ -18,7 +19,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 1.5 tbsp vinegar
   - 0.5 lettuce
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Aplatissez les steaks de bœuf au pilon et tartinez-les d’ail, de poivre, de moutarde et de sel.
@@ -27,5 +28,8 @@ steps:
     en: Sear them in the very hot oil for 2 min a side and keep them between two plates.
   - fr: Jetez les oignons dans la poêle et faites-les sauter 8 min. Ajoutez le vinaigre, un peu d’eau et le jus rendu par la viande.
     en: Throw the onions into the pan and fry for 8 min. Add the vinegar, a little water and the resting juices.
-  - fr: Posez la viande sur la laitue, couvrez d’oignons et accompagnez de baguette.
-    en: Lay the meat on the lettuce, cover with onions and hand round the baguette.
+  - fr: Posez la viande sur la laitue et couvrez d’oignons.
+    en: Lay the meat on the lettuce and cover with onions.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

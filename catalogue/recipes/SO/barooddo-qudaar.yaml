@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar]
 keeps: 3
 goes_with: [so-basbaas]
+starch: {side: et-dabo, dish: {fr: Soupe de légumes somalienne, en: Somali vegetable soup}, alternatives: [so-kimis]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [carrot, potato, cabbage]}
 ingredients:
   - 3 potato | en dés | diced
@@ -24,7 +25,7 @@ ingredients:
   - 2 tbsp vegetable_oil
   - 1.3 l water
   - 1 lime
-  - 4 bread_roll
+  - 4 bread_roll for_starch
   - salt
 steps:
   - fr: Faites suer l’oignon et les tomates 5 min dans l’huile avec le xawaash.
@@ -33,5 +34,8 @@ steps:
     en: Add the potatoes, carrots, cabbage, water and salt, and keep at a quiet boil for 25 min.
   - fr: Donnez quelques coups de presse-purée dans la marmite, puis ajoutez l’ail et la coriandre pilés et chauffez 2 min.
     en: Push a masher through the pot a few times, then add the pounded garlic and coriander and heat for 2 min.
-  - fr: Servez avec le citron vert en quartiers et les petits pains à tremper.
-    en: Serve with the lime in wedges and the bread rolls for dunking.
+  - fr: Servez avec le citron vert en quartiers.
+    en: Serve with the lime in wedges.
+  - fr: Accompagnez des petits pains, à tremper.
+    en: Serve the bread rolls alongside, for dunking.
+    for_starch: true

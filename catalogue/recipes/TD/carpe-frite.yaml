@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Carpe frite, en: Chadian fried tilapia}, alternatives: [ci-riz-blanc, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, toppings: [fish gold, tomato, onion, lime]}
 ingredients:
   - 1.3 kg tilapia | petits, écaillés et vidés | small, scaled and gutted
@@ -17,7 +18,7 @@ ingredients:
   - 2 tomato
   - 1 onion
   - 2 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - 750 ml vegetable_oil for_frying
   - 1 tsp salt
 steps:
@@ -27,5 +28,8 @@ steps:
     en: Dredge them in the flour mixed with the chilli and salt.
   - fr: Faites-les frire dans l’huile à 180 °C, 5 min par face et par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
     en: Fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
-  - fr: Entourez-les de tomates et d’oignon en rondelles, de citrons verts coupés et de morceaux de baguette.
-    en: Surround with the sliced tomatoes and onion, cut limes and pieces of baguette.
+  - fr: Entourez-les de tomates et d’oignon en rondelles et de citrons verts coupés.
+    en: Surround with the sliced tomatoes and onion and the cut limes.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 1
 goes_with: [td-salade-arachide]
+starch: {side: sn-pain, dish: {fr: Mouton grillé à la tchadienne, en: Chadian grilled mutton}, alternatives: [td-kissar]}
 art: {vessel: board, plating: beside, base: baguette, toppings: [chop, onion, lime], finish: spice}
 ingredients:
   - 800 g lamb_chops
@@ -20,7 +21,7 @@ ingredients:
   - 1 onion
   - 60 g rocket
   - 2 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Salez les côtelettes d’agneau et posez-les 4 min sur leur tranche de gras, au-dessus des braises.
@@ -29,5 +30,8 @@ steps:
     en: Lay them flat and grill for 6 min a side, as they are liked well done.
   - fr: Mélangez le piment, la coriandre et le gingembre en un petit tas au bord du plateau.
     en: Mix the chilli, coriander and ginger in a small heap at the edge of the tray.
-  - fr: Servez la viande sur la roquette et l’oignon émincé, avec les citrons verts et la baguette.
-    en: Serve the meat on the rocket and sliced onion, with the limes and baguette.
+  - fr: Servez la viande sur la roquette et l’oignon émincé, avec les citrons verts.
+    en: Serve the meat on the rocket and sliced onion, with the limes.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -12,6 +12,7 @@ occasions: [iftar]
 keeps: 3
 freezes: true
 goes_with: [td-fangassou, td-karkanji]
+starch: {side: sn-pain, dish: {fr: Chourba tchadienne, en: Chadian chourba soup}, alternatives: [td-kissar]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [meat, carrot, potato]}
 ingredients:
   - 600 g lamb | avec os, en morceaux | on the bone, in pieces
@@ -25,7 +26,7 @@ ingredients:
   - 1 tbsp peanut_oil
   - 1.6 l water
   - 1 lime
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Faites suer le mouton et les oignons hachés 8 min dans l’huile, sans les brunir.
@@ -34,5 +35,8 @@ steps:
     en: Add the water, grated tomatoes, cinnamon and salt. Skim, then simmer for 50 min.
   - fr: "Ajoutez les carottes et les pommes de terre pelées, en dés, et l’ail pilé avec le poivre. Cuisez 25 min : la soupe reste claire et la viande quitte l’os."
     en: Add the peeled, diced carrots and potatoes and the garlic pounded with the black pepper. Cook for 25 min; the soup stays thin and the meat leaves the bone.
-  - fr: Servez en bols, avec un trait de citron vert et la baguette.
-    en: Serve in bowls, with a squeeze of lime and the baguette.
+  - fr: Servez en bols, avec un trait de citron vert.
+    en: Serve in bowls, with a squeeze of lime.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [eid_fitr, christmas, ceremony]
 keeps: 3
 goes_with: [td-salade-arachide, td-karkanji]
+starch: {side: sn-pain, dish: {fr: Poulet rôti à la marmite, en: Chadian pot-roast chicken}, alternatives: [ci-riz-blanc, ma-frites]}
 art: {vessel: enamel, plating: pile, toppings: [drumstick, onion, tomato]}
 ingredients:
   - 1.2 kg chicken | en quartiers | quartered
@@ -22,7 +23,7 @@ ingredients:
   - 2 tomato
   - 4 tbsp peanut_oil
   - 250 ml water
-  - 300 g baguette
+  - 300 g baguette for_starch
   - salt
 steps:
   - fr: Massez le poulet avec l’ail pilé, la coriandre, le poivre, du sel et le jus des citrons verts. Laissez-le 15 min au frais.
@@ -31,5 +32,8 @@ steps:
     en: Put it in a pot with the water and oil, close and cook for 35 min on medium heat.
   - fr: Découvrez et, une fois l’eau évaporée, laissez-le rôtir 15 min en le retournant, jusqu’à ce qu’il soit brun et que son jus soit clair.
     en: Uncover and, once the water has gone, let it roast for 15 min, turning, until brown with clear juices.
-  - fr: Sortez-le, faites sauter les oignons en anneaux 6 min dans les sucs et servez le tout avec les tomates tranchées et la baguette.
-    en: Lift it out, toss the onion rings in the juices for 6 min and serve it all with the sliced tomatoes and baguette.
+  - fr: Sortez-le et faites sauter les oignons en anneaux 6 min dans les sucs. Servez le tout avec les tomates tranchées.
+    en: Lift it out, toss the onion rings in the juices for 6 min. Serve it all with the sliced tomatoes.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

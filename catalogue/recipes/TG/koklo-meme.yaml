@@ -9,6 +9,7 @@ servings: 4
 minutes: 100
 frequency: sometimes
 keeps: 2
+starch: {side: gh-kenkey, dish: {fr: Koklo mémé, en: Koklo mémé}, alternatives: [tg-akoume-nature, ci-alloco-nature]}
 art: {vessel: board, plating: beside, base: ball cream, toppings: [drumstick rust, tomato, onion]}
 ingredients:
   - 900 g chicken_thigh
@@ -19,14 +20,17 @@ ingredients:
   - 2 tbsp palm_oil
   - 3 tomato
   - 1 red_onion
-  - 3 kenkey
+  - 3 kenkey for_starch
   - salt
 steps:
   - fr: Incisez les cuisses de poulet et laissez-les 1 h au frais dans le gingembre et l’ail pilés, le jus de citron, le piment et du sel.
     en: Slash the chicken thighs and leave in the fridge for 1 h in the pounded ginger and garlic, lemon juice, chilli powder and salt.
   - fr: Grillez-les 30 min sur des braises modérées, en les tamponnant d’huile de palme, jusqu’à ce que le jus ne soit plus rosé.
     en: Grill over moderate coals for 30 min, dabbing with the palm oil, until the juices are no longer pink.
-  - fr: Pendant ce temps, chauffez le kenkey à la vapeur et concassez les tomates avec l’oignon rouge.
-    en: Meanwhile, steam the kenkey and chop the tomatoes with the red onion.
-  - fr: Servez le poulet avec les boules tranchées et ce condiment salé.
-    en: Serve the chicken with the sliced dumplings and this relish, salted.
+  - fr: Pendant ce temps, concassez les tomates avec l’oignon rouge.
+    en: Meanwhile, chop the tomatoes with the red onion.
+  - fr: Pendant ce temps, chauffez le kenkey à la vapeur, pour le servir en tranches avec le poulet.
+    en: Meanwhile, steam the kenkey, to serve in slices with the chicken.
+    for_starch: true
+  - fr: Servez le poulet avec ce condiment salé.
+    en: Serve the chicken with this relish, salted.

@@ -8,6 +8,7 @@ servings: 4
 minutes: 25
 frequency: everyday
 keeps: 0
+starch: {side: sn-pain, dish: {fr: Salade togolaise, en: Togolese spaghetti salad}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: beside, base: noodles, toppings: [leaves light_green, egg, fruit_cubes crimson, onion]}
 ingredients:
   - 180 g spaghetti
@@ -18,7 +19,7 @@ ingredients:
   - 1 onion
   - 3 tbsp mayonnaise
   - 2 tbsp vinegar
-  - 200 g baguette
+  - 200 g baguette for_starch
   - salt
 steps:
   - fr: Cuisez 10 min les spaghettis et, séparément, les œufs. Passez les uns et les autres sous l’eau froide.
@@ -27,5 +28,8 @@ steps:
     en: Meanwhile, grate the beetroot and carrots and cut the lettuce and onion into ribbons.
   - fr: Brassez pâtes et légumes avec le vinaigre et du sel.
     en: Toss the pasta and vegetables with the vinegar and salt.
-  - fr: Couronnez d’œufs tranchés et de mayonnaise, et servez avec la baguette.
-    en: Crown with sliced egg and the mayonnaise, and serve with the baguette.
+  - fr: Couronnez d’œufs tranchés et de mayonnaise.
+    en: Crown with sliced egg and the mayonnaise.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

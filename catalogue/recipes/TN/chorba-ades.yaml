@@ -10,6 +10,7 @@ minutes: 35
 frequency: everyday
 keeps: 3
 freezes: true
+starch: {side: dz-baguette, dish: {fr: Chorba de lentilles, en: Tunisian lentil soup}, alternatives: [ma-pain-rond]}
 art: {vessel: bowl, plating: pool, sauce: creamy rust, toppings: [lime yellow], finish: spice}
 ingredients:
   - 250 g red_lentils
@@ -22,7 +23,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 1.4 l water | bouillante | boiling
   - 1 lemon
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Remuez 3 min sur le feu l’huile, l’oignon, la carotte, le concentré de tomate et la harissa.
@@ -31,5 +32,8 @@ steps:
     en: Add the washed lentils and the water, and boil for 17 min, until they break down.
   - fr: Pilez l’ail et le carvi avec du sel, fouettez-les dans la soupe et laissez 2 min de plus.
     en: Pound the garlic and caraway with salt, whisk into the soup and leave for 2 min more.
-  - fr: Servez avec beaucoup de citron et la baguette.
-    en: Serve with plenty of lemon and the baguette.
+  - fr: Servez avec beaucoup de citron.
+    en: Serve with plenty of lemon.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

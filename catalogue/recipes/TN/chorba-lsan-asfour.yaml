@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar]
 keeps: 2
 goes_with: [tn-brik-oeuf, tn-slata-mechouia, ma-dattes-lait]
+starch: {side: dz-baguette, dish: {fr: Chorba langues d’oiseau, en: Tunisian orzo soup}, alternatives: [ma-pain-rond]}
 art: {vessel: bowl, plating: pool, sauce: beans red, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 350 g chicken_breast | en morceaux | in pieces
@@ -23,7 +24,7 @@ ingredients:
   - 3 tbsp olive_oil
   - 1.6 l water
   - 1 lemon
-  - 200 g baguette
+  - 200 g baguette for_starch
   - salt
 steps:
   - fr: Faites revenir le poulet 5 min dans l’huile avec l’oignon, le céleri et le tabil.
@@ -32,5 +33,8 @@ steps:
     en: Stir in the tomato purée and paprika for 3 min, then add the water and salt. Boil for 18 min, until the meat is cooked through.
   - fr: Versez les langues d’oiseau et cuisez 10 min en raclant le fond.
     en: Pour in the orzo and cook for 10 min, scraping the bottom.
-  - fr: Pressez le citron dans les bols et servez avec la baguette.
-    en: Squeeze the lemon into the bowls and serve with the baguette.
+  - fr: Pressez le citron dans les bols.
+    en: Squeeze the lemon into the bowls.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: sometimes
 keeps: 3
 freezes: true
 goes_with: [tn-slata-tounsia]
+starch: {side: dz-baguette, dish: {fr: Felfel mahchi, en: Tunisian stuffed peppers}, alternatives: [ma-pain-rond]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: smooth red, toppings: [stuffed_vegetable green]}
 ingredients:
   - 700 g green_pepper | longs | long
@@ -24,7 +25,7 @@ ingredients:
   - 1 tsp harissa optional
   - 3 tbsp olive_oil
   - 400 ml water
-  - 300 g baguette
+  - 300 g baguette for_starch
   - 1 tsp salt
 steps:
   - fr: Amalgamez le bœuf haché, le persil, l’oignon, les œufs, la chapelure, le tabil et le sel.
@@ -33,5 +34,8 @@ steps:
     en: Slit the green peppers down one side, empty them and pack with the stuffing.
   - fr: Poêlez-les 10 min dans l’huile, ouverture dessous d’abord, puis sur toutes les faces.
     en: Fry them in the oil for 10 min, open side down first, then all over.
-  - fr: Ajoutez le concentré de tomate et la harissa dilués dans l’eau et laissez mijoter 22 min, jusqu’à ce que la farce soit cuite. Servez avec la baguette.
-    en: Add the tomato purée and harissa dissolved in the water and simmer for 22 min, until the stuffing is cooked. Serve with the baguette.
+  - fr: Ajoutez le concentré de tomate et la harissa dilués dans l’eau et laissez mijoter 22 min, jusqu’à ce que la farce soit cuite.
+    en: Add the tomato purée and harissa dissolved in the water and simmer for 22 min, until the stuffing is cooked.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

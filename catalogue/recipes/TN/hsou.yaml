@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 1
 goes_with: [tn-brik-oeuf]
+starch: {side: ma-pain-rond, dish: {fr: Hsou, en: Hsou}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: smooth rust red, toppings: [poached_egg], finish: spice}
 ingredients:
   - 70 g wheat_flour
@@ -22,7 +23,7 @@ ingredients:
   - 2 tbsp vinegar
   - 3 tbsp olive_oil
   - 1.3 l water
-  - 300 g round_bread
+  - 300 g round_bread for_starch
   - salt
 steps:
   - fr: Mettez les trois quarts de l’eau à bouillir. Écrasez l’ail et faites-le revenir 3 min à feu doux dans l’huile d’olive avec le concentré de tomate, la harissa et le tabil.
@@ -31,5 +32,8 @@ steps:
     en: Add the boiling water and salt. Slake the flour with the remaining cold water and the vinegar, leaving no lumps.
   - fr: Versez en filet dans la casserole en fouettant, puis laissez frémir 10 min ; le potage doit napper la cuillère.
     en: Whisk it into the pan in a thin stream, then simmer for 10 min; the soup should coat the spoon.
-  - fr: Cassez-y les œufs et pochez-les 5 min sans remuer. Servez brûlant avec le pain.
-    en: Break in the eggs and poach them for 5 min without stirring. Serve piping hot with the bread.
+  - fr: Cassez-y les œufs et pochez-les 5 min sans remuer. Servez brûlant.
+    en: Break in the eggs and poach them for 5 min without stirring. Serve piping hot.
+  - fr: Accompagnez du pain.
+    en: Serve the bread alongside.
+    for_starch: true

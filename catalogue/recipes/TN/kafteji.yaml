@@ -9,6 +9,7 @@ servings: 4
 minutes: 60
 frequency: everyday
 keeps: 1
+starch: {side: dz-baguette, dish: {fr: Kafteji, en: Kafteji}, alternatives: [ma-pain-rond]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: minced orange, toppings: [poached_egg, pepper green], finish: herbs}
 ingredients:
   - 3 potato | en bâtonnets | in sticks
@@ -20,7 +21,7 @@ ingredients:
   - 2 tsp tabil
   - 0.5 bunch parsley | haché | chopped
   - 500 ml vegetable_oil for_frying
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Essuyez bien les légumes. Dans l’huile à 175 °C, faites frire tour à tour les pommes de terre 9 min par fournée, le potiron 6 min, puis les poivrons et les piments 5 min. Égouttez-les.
@@ -29,5 +30,8 @@ steps:
     en: Keep only a film of oil and fry the tomatoes for 5 min, then the eggs for 3 min.
   - fr: Réunissez tout dans un saladier avec le tabil et du sel, et hachez en croisant deux couteaux.
     en: Put everything in a bowl with the tabil and salt, and chop by crossing two knives.
-  - fr: Couvrez de persil et mangez tiède avec la baguette.
-    en: Cover with the parsley and eat warm with the baguette.
+  - fr: Couvrez de persil.
+    en: Cover with the parsley.
+  - fr: Mangez tiède avec la baguette.
+    en: Eat warm with the baguette.
+    for_starch: true

@@ -12,6 +12,7 @@ frequency: rare
 keeps: 3
 freezes: true
 goes_with: [tn-torchi]
+starch: {side: dz-baguette, dish: {fr: Madfouna tunisoise, en: Tunis madfouna}, alternatives: [ma-pain-rond]}
 advance:
   hours: 12
   fr: Faites tremper les haricots blancs dès la veille.
@@ -29,7 +30,7 @@ ingredients:
   - 0.5 tsp cinnamon
   - 110 ml olive_oil
   - 2 l water
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - salt
 steps:
   - fr: Desséchez les blettes 15 min dans une marmite, puis ajoutez l’huile et remuez 25 min à feu doux, jusqu’à ce qu’elles soient presque noires sans brûler.
@@ -38,5 +39,8 @@ steps:
     en: Meanwhile, boil the beans and cow foot hard for 10 min, then drain.
   - fr: Mettez les haricots et le pied sur les blettes avec le bœuf, l’oignon, l’ail, le tabil et l’eau. Couvrez et laissez confire 3 h.
     en: Put the beans and cow foot on the chard with the beef, onion, garlic, tabil and water. Cover and cook very slowly for 3 h.
-  - fr: Salez, ajoutez la menthe séchée et la cannelle, réduisez 10 min et servez avec la baguette.
-    en: Season, add the dried mint and cinnamon, reduce for 10 min and serve with the baguette.
+  - fr: Salez, ajoutez la menthe séchée et la cannelle, puis réduisez 10 min.
+    en: Season, add the dried mint and cinnamon, then reduce for 10 min.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: regional
 keeps: 2
+starch: {side: ma-pain-rond, dish: {fr: Marqa sfaxienne, en: Sfax fish broth}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: clear red orange, toppings: [fish, chilli green]}
 ingredients:
   - 900 g sea_bream | très petites, vidées et écaillées | very small, gutted and scaled
@@ -20,7 +21,7 @@ ingredients:
   - 2 green_chilli optional
   - 3 tbsp olive_oil
   - 1.2 l water
-  - 340 g round_bread | d’orge de préférence | preferably barley
+  - 340 g round_bread for_starch | d’orge de préférence | preferably barley
   - salt
 steps:
   - fr: Pilez l’ail avec le cumin et du sel et frottez-en les dorades.
@@ -29,5 +30,8 @@ steps:
     en: Fry the onion, tomato purée and paprika in the oil for 6 min. Add the water and chillies, and boil for 18 min.
   - fr: Baissez le feu, pochez les poissons 9 min et sortez-les entiers sur un plat.
     en: Lower the heat, poach the fish for 9 min and lift them whole on to a dish.
-  - fr: Passez le bouillon sur le pain en morceaux et mangez le poisson à côté.
-    en: Strain the broth over the torn bread and eat the fish on the side.
+  - fr: Passez le bouillon dans des bols et servez le poisson à côté.
+    en: Strain the broth into bowls and serve the fish on the side.
+  - fr: Rompez le pain dans le bouillon.
+    en: Tear the bread into the broth.
+    for_starch: true

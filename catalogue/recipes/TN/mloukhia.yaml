@@ -12,6 +12,7 @@ frequency: sometimes
 occasions: [eid_fitr]
 keeps: 4
 freezes: true
+starch: {side: dz-baguette, dish: {fr: Mloukhia tunisienne, en: Tunisian mloukhia}, alternatives: [ma-pain-rond]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: smooth dark_green khaki, toppings: [meat dark_brown]}
 ingredients:
   - 100 g dried_jute_leaves | en poudre fine | finely powdered
@@ -22,7 +23,7 @@ ingredients:
   - 2 tsp harissa optional
   - 3 bay_leaf
   - 2.2 l water | bouillante | boiling
-  - 2 baguette
+  - 2 baguette for_starch
   - salt
 steps:
   - fr: Enrobez le bœuf d’ail, de tabil, de harissa et de sel et rangez-le au réfrigérateur.
@@ -33,5 +34,8 @@ steps:
     en: Add the bay leaves and cook, half covered, over the lowest heat for 2 h 30; the sauce stops being slimy.
   - fr: Plongez-y la viande et poursuivez 2 h 30 en remuant parfois, jusqu’à ce qu’une huile sombre couvre la surface.
     en: Drop in the meat and continue for 2 h 30, stirring occasionally, until dark oil covers the surface.
-  - fr: Servez en assiettes creuses ; elle se mange uniquement avec la baguette.
-    en: Serve in soup plates; it is eaten with nothing but the baguette.
+  - fr: Servez en assiettes creuses.
+    en: Serve in soup plates.
+  - fr: Saucez avec la baguette.
+    en: Scoop it up with the baguette.
+    for_starch: true

@@ -9,6 +9,7 @@ servings: 4
 minutes: 25
 frequency: everyday
 keeps: 0
+starch: {side: dz-baguette, dish: {fr: Sahn tounsi, en: Sahn tounsi}, alternatives: [ma-pain-rond]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: chunky red, toppings: [egg, potato, olive black, cucumber]}
 ingredients:
   - 3 potato | en cubes | cubed
@@ -21,7 +22,7 @@ ingredients:
   - 1 tbsp capers optional
   - 30 g black_olives optional
   - 2 tbsp olive_oil
-  - 1 baguette
+  - 1 baguette for_starch
   - salt
 steps:
   - fr: Cuisez les pommes de terre 12 min à l’eau salée et, dans la même casserole, les œufs 6 min.
@@ -30,5 +31,8 @@ steps:
     en: Thin the harissa with a little water and spread it over the plates.
   - fr: Répartissez pommes de terre, tomates, concombre et oignon, puis le thon, l’œuf écalé, les câpres et les olives.
     en: Share out the potatoes, tomatoes, cucumber and onion, then the tuna, shelled egg, capers and olives.
-  - fr: Arrosez d’huile ; chacun mélange son assiette et la mange avec la baguette.
-    en: Pour on the oil; everyone mixes their own plate and eats it with the baguette.
+  - fr: Arrosez d’huile ; chacun mélange son assiette.
+    en: Pour on the oil; everyone mixes their own plate.
+  - fr: Accompagnez de la baguette.
+    en: Serve the baguette alongside.
+    for_starch: true

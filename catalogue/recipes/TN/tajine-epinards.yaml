@@ -11,6 +11,7 @@ frequency: sometimes
 occasions: [iftar]
 keeps: 2
 goes_with: [tn-slata-tounsia]
+starch: {side: dz-baguette, dish: {fr: Tajine sebnekh, en: Spinach tajine}, alternatives: [ma-pain-rond]}
 art: {vessel: plate, plating: pile, toppings: [square green, lime yellow]}
 ingredients:
   - 500 g spinach
@@ -21,7 +22,7 @@ ingredients:
   - 2 tbsp breadcrumbs
   - 1.5 tsp tabil
   - 1 tbsp olive_oil
-  - 300 g baguette
+  - 300 g baguette for_starch
   - 0.5 tsp salt
 steps:
   - fr: Faites suer l’oignon 4 min dans l’huile, ajoutez les épinards et laissez-les s’affaisser 5 min. Pressez-les et hachez-les.
@@ -30,5 +31,8 @@ steps:
     en: Mix into the beaten eggs with the grated cheese, breadcrumbs, tabil and salt. Add the fresh cheese in big flakes.
   - fr: Enfournez 28 min à 180 °C (four préchauffé) dans un petit moule chemisé, jusqu’à ce que le tajine soit bombé et ferme.
     en: Bake in a small lined tin in a preheated oven at 180 °C for 28 min, until domed and firm.
-  - fr: Laissez-le retomber 5 min, coupez-le en pavés et servez avec la baguette.
-    en: Let it settle for 5 min, cut into blocks and serve with the baguette.
+  - fr: Laissez-le retomber 5 min et coupez-le en pavés.
+    en: Let it settle for 5 min and cut into blocks.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -11,6 +11,7 @@ frequency: everyday
 occasions: [iftar, ceremony]
 keeps: 2
 goes_with: [tn-slata-mechouia, tn-slata-tounsia]
+starch: {side: dz-baguette, dish: {fr: Tajine tunisien au poulet, en: Tunisian chicken tajine}, alternatives: [ma-pain-rond]}
 art: {vessel: plate, plating: pile, toppings: [square gold, lime yellow], finish: herbs}
 ingredients:
   - 400 g chicken_breast | en dés | diced
@@ -22,7 +23,7 @@ ingredients:
   - 2 tsp tabil
   - 1 tsp turmeric
   - 4 tbsp olive_oil
-  - 1.5 baguette
+  - 1.5 baguette for_starch
   - 1 tsp salt
 steps:
   - fr: Faites mijoter le poulet 15 min avec l’oignon, le tabil, le curcuma, le sel, un quart de l’huile et un fond d’eau, jusqu’à ce qu’il soit cuit à cœur.
@@ -31,5 +32,8 @@ steps:
     en: Meanwhile, brown the potatoes in the remaining oil for 12 min.
   - fr: Laissez tiédir 10 min, puis mélangez le tout avec le persil, le fromage et les œufs à peine battus.
     en: Cool for 10 min, then mix it all with the parsley, cheese and barely beaten eggs.
-  - fr: Versez dans un moule chemisé et cuisez 30 min au four préchauffé à 180 °C, jusqu’à ce que le centre résiste au doigt. Coupez en carrés et servez avec la baguette.
-    en: Pour into a lined tin and bake in a preheated oven at 180 °C for 30 min, until the centre resists a finger. Cut into squares and serve with the baguette.
+  - fr: Versez dans un moule chemisé et cuisez 30 min au four préchauffé à 180 °C, jusqu’à ce que le centre résiste au doigt. Coupez en carrés.
+    en: Pour into a lined tin and bake in a preheated oven at 180 °C for 30 min, until the centre resists a finger. Cut into squares.
+  - fr: Servez avec la baguette.
+    en: Serve with the baguette.
+    for_starch: true

@@ -10,6 +10,7 @@ minutes: 150
 frequency: sometimes
 keeps: 3
 freezes: true
+starch: {side: za-sliced-bread, dish: {fr: Boontjiesop, en: Boontjiesop}, alternatives: [za-ujeqe]}
 advance:
   hours: 8
   fr: Couvrez d’eau les haricots rouges et attendez le lendemain.
@@ -24,7 +25,7 @@ ingredients:
   - 1 celery | branche | stick
   - 3 cloves
   - 2.4 l water
-  - 6 slice sliced_bread
+  - 6 slice sliced_bread for_starch
   - salt
 steps:
   - fr: Faites rissoler le lard en dés, le bœuf et l’oignon haché 8 min dans une grande marmite.
@@ -33,5 +34,8 @@ steps:
     en: Add the drained beans and the water and boil hard for 10 min.
   - fr: Ajoutez les carottes râpées, le céleri et les clous de girofle et laissez mijoter 2 h.
     en: Add the grated carrots, celery and cloves and simmer for 2 h.
-  - fr: Désossez la viande, écrasez la moitié des haricots, salez et servez avec le pain.
-    en: Bone the meat, mash half the beans, season and serve with the bread.
+  - fr: Désossez la viande, écrasez la moitié des haricots et salez.
+    en: Bone the meat, mash half the beans and season.
+  - fr: Servez avec le pain.
+    en: Serve with the bread.
+    for_starch: true

@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [easter]
 keeps: 4
+starch: {side: za-sliced-bread, dish: {fr: Poisson mariné du Cap, en: Cape pickled fish}, alternatives: [mu-pain-maison]}
 art: {vessel: plate, plating: pool, sauce: onion yellow, toppings: [fish_steak gold, onion yellow, bread_slice]}
 ingredients:
   - 900 g white_fish_fillet | ferme, en portions | firm, in portions
@@ -22,7 +23,7 @@ ingredients:
   - 1 tsp turmeric
   - 5 bay_leaf
   - 3 tbsp vegetable_oil
-  - 12 slice sliced_bread
+  - 12 slice sliced_bread for_starch
   - salt
 steps:
   - fr: Salez le poisson et poêlez-le 4 min par face dans l’huile, jusqu’à ce qu’il soit cuit à cœur. Rangez-le dans un plat en verre.
@@ -33,5 +34,8 @@ steps:
     en: Cool a little, cover and refrigerate for at least 3 h 30. It is far better the next day, when the flesh is yellow to the centre.
   - fr: Soulevez les morceaux de poisson à la spatule et recouvrez-les d’oignons, en écartant le laurier.
     en: Lift out the pieces of fish with a spatula and heap the onions on them, leaving the bay behind.
-  - fr: Servez froid, avec le pain de mie pour éponger la marinade.
-    en: Serve cold, with the bread to mop up the pickle.
+  - fr: Servez froid.
+    en: Serve cold.
+  - fr: Épongez la marinade avec le pain de mie.
+    en: Mop up the pickle with the bread.
+    for_starch: true
