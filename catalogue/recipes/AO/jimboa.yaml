@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir l’ail et l’oignon 4 min dans l’huile, ajoutez l’amarante encore mouillée et du sel, et remuez 7 min.
-    en: Colour the garlic and onion in the oil for 4 min, add the amaranth, still wet, and salt, and stir for 7 min.
+    en: Lightly brown the garlic and onion in the oil for 4 min, add the amaranth, still wet, and salt, and stir for 7 min.
   - fr: Pendant ce temps, coupez les patates douces brossées en rondelles épaisses et faites-les bouillir 18 min.
     en: Meanwhile, cut the scrubbed sweet potatoes into thick rounds and boil for 18 min.
     for_starch: true

@@ -31,7 +31,7 @@ steps:
   - fr: Pilez l’ail et les piments avec du sel, ajoutez le jus du citron et laissez-y le poulet 30 min.
     en: Pound the garlic and chillies with salt, add the lemon juice and leave the chicken in it for 30 min.
   - fr: Colorez-le 10 min dans l’huile de palme, puis couvrez-le des oignons et des tomates hachés et laissez suer 15 min.
-    en: Colour it in the palm oil for 10 min, then cover with the chopped onions and tomatoes and sweat for 15 min.
+    en: Brown it in the palm oil for 10 min, then cover with the chopped onions and tomatoes and sweat for 15 min.
   - fr: Ajoutez le potiron en cubes et l’eau, et cuisez 20 min.
     en: Add the cubed pumpkin and water and cook for 20 min.
   - fr: Ajoutez les gombos coupés en deux, et laissez cuire 14 min, jusqu’à ce que la sauce soit liée et le jus du poulet clair.

@@ -28,7 +28,7 @@ steps:
   - fr: Marquez-le 6 min sur la braise ou sous le gril, puis rompez-le en ôtant les arêtes.
     en: Char it for 6 min over coals or under the grill, then break it up, removing the bones.
   - fr: Faites blondir les oignons et l’ail 6 min dans l’huile de palme. Ajoutez les tomates, le piment, le poisson et l’eau mesurée, et laissez mijoter 20 min. Ne salez qu’après avoir goûté.
-    en: Colour the onions and garlic in the palm oil for 6 min. Add the tomatoes, chilli, fish and measured water, and simmer for 20 min. Add salt only after tasting.
+    en: Lightly brown the onions and garlic in the palm oil for 6 min. Add the tomatoes, chilli, fish and measured water, and simmer for 20 min. Add salt only after tasting.
   - fr: Pendant ce temps, versez la farine de maïs en pluie dans deux fois son volume d’eau bouillante et battez le pirão 18 min.
-    en: Meanwhile, rain the maize flour into twice its volume of boiling water and beat the pirão for 18 min.
+    en: Meanwhile, sprinkle the maize flour into twice its volume of boiling water and beat the pirão for 18 min.
     for_starch: true

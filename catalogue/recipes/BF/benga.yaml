@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Lavez le niébé et donnez-lui 10 min de forte ébullition dans l’eau. Ajoutez la potasse et continuez 30 min à feu moyen.
-    en: Wash the beans and give them 10 min at a hard boil in the water. Add the potash and continue over medium heat for 30 min.
+    en: Wash the beans and boil them hard for 10 min in the water. Add the potash and continue over medium heat for 30 min.
   - fr: Quand les grains sont presque tendres, ajoutez le riz, du sel et, au besoin, de l’eau pour les recouvrir d’un doigt. Couvrez et cuisez 25 min à feu doux, jusqu’à absorption.
     en: When they are nearly tender, add the rice, salt and, if needed, water to cover by a finger’s width. Cover and cook on low for 25 min, until dry.
   - fr: Pendant ce temps, laissez les oignons roussir 10 min dans l’huile, à feu moyen.

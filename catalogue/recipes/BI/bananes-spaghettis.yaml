@@ -25,4 +25,4 @@ steps:
   - fr: Ajoutez les bananes vertes, l’eau et du sel, et faites bouillir 12 min.
     en: Add the green bananas, water and salt, and boil for 12 min.
   - fr: Brisez les spaghettis dans la casserole, immergez-les et cuisez 12 min en décollant le fond, jusqu’à ce qu’ils aient bu presque toute la sauce.
-    en: Break the spaghetti into the pan, push it under and cook for 12 min, freeing the bottom, until it has drunk nearly all the sauce.
+    en: Break the spaghetti into the pan, push it under and cook for 12 min, freeing the bottom, until it has absorbed nearly all the sauce.

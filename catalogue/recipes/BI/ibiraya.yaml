@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Laissez l’oignon et les tomates fondre 6 min dans l’huile de palme.
-    en: Let the onion and tomatoes melt in the palm oil for 6 min.
+    en: Let the onion and tomatoes soften in the palm oil for 6 min.
   - fr: Roulez-y les pommes de terre et la carotte, ajoutez l’eau et du sel, et cuisez 10 min à couvert.
     en: Roll the potatoes and carrot in it, add the water and salt, and cook under a lid for 10 min.
   - fr: Étalez le chou par-dessus, refermez et comptez encore 15 min à feu doux. Mélangez quand les pommes de terre sont tendres.

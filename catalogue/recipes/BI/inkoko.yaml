@@ -35,5 +35,5 @@ steps:
   - fr: Laissez réduire 20 min à découvert, jusqu’à ce que la chair se détache de l’os.
     en: Reduce with no lid for 20 min, until the flesh comes away from the bone.
   - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert et à petit feu, dans deux parts d’eau salée pour une.
-    en: Meanwhile, swell the rice for 18 min, covered and on low heat, in two parts of salted water to one.
+    en: Meanwhile, cook the rice for 18 min, covered and on low heat, in two parts of salted water to one.
     for_starch: true

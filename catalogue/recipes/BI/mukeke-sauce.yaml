@@ -31,5 +31,5 @@ steps:
   - fr: Remettez le poisson et laissez frémir 10 min, en inclinant la casserole plutôt qu’en remuant.
     en: Return the fish and simmer for 10 min, tilting the pan instead of stirring.
   - fr: Pendant ce temps, tournez vigoureusement la farine de manioc dans l’eau bouillante, 8 min à feu doux, et dressez-la en boule.
-    en: Meanwhile, turn the cassava flour vigorously in the boiling water for 8 min on low heat, and dish it up as a ball.
+    en: Meanwhile, stir the cassava flour vigorously in the boiling water for 8 min on low heat, and dish it up as a ball.
     for_starch: true

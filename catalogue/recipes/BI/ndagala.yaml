@@ -29,5 +29,5 @@ steps:
   - fr: Ajoutez les tomates écrasées, le piment et l’eau, et laissez cuire 15 min. Goûtez, puis salez.
     en: Add the crushed tomatoes, chilli and water, and cook for 15 min. Taste, then add salt.
   - fr: Pendant ce temps, versez la farine de manioc dans une fois et demie son volume d’eau bouillante et tournez 8 min. Creusez chaque bouchée d’ubugali du pouce pour prendre la sauce.
-    en: Meanwhile, pour the cassava flour into one and a half times its volume of boiling water and turn for 8 min. Dent each bite of ubugali with your thumb to pick up the sauce.
+    en: Meanwhile, pour the cassava flour into one and a half times its volume of boiling water and stir for 8 min. Dent each bite of ubugali with your thumb to pick up the sauce.
     for_starch: true

@@ -26,6 +26,6 @@ steps:
   - fr: Détachez au couteau les grains des épis de maïs, ajoutez-les et cuisez 25 min, jusqu’à ce que les haricots fondent.
     en: Slice the kernels off the corn cobs, add them and cook for 25 min, until the beans are melting.
   - fr: Pendant ce temps, faites revenir l’oignon, les tomates et le piment 8 min dans l’huile de palme.
-    en: Meanwhile, give the onion, tomatoes and chilli powder 8 min in the hot palm oil.
+    en: Meanwhile, fry the onion, tomatoes and chilli powder for 8 min in the hot palm oil.
   - fr: Versez dans la marmite, salez et remuez 10 min à feu doux, jusqu’à ce que le jus lie les grains.
     en: Pour into the pot, season and stir for 10 min on low, until the liquid binds everything.

@@ -15,4 +15,4 @@ steps:
   - fr: Allongez la pâte de manioc avec l’eau jusqu’à obtenir un liquide épais et débarrassez-la de ses fibres à la passoire.
     en: Let the cassava dough down with the water to a thick liquid and rid it of fibres in a strainer.
   - fr: Tournez-la 20 min sur feu moyen, de plus en plus fort à mesure qu’elle épaissit. Servez quand elle est vitreuse jusqu’au cœur.
-    en: Turn it for 20 min on medium heat, harder and harder as it thickens. Serve once it is glassy to the centre.
+    en: Stir it for 20 min on medium heat, harder and harder as it thickens. Serve once it is glassy to the centre.

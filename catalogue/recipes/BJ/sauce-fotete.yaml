@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Ciselez l’amarante, plongez-la 4 min dans une casserole d’eau bouillante et pressez-la. Étêtez les petits poissons séchés et lavez-les.
-    en: Shred the amaranth, give it 4 min in a pan of boiling water and press it dry. Snap the heads off the small dried fish and wash them.
+    en: Shred the amaranth, blanch it for 4 min in a pan of boiling water and press it dry. Snap the heads off the small dried fish and wash them.
   - fr: Faites grésiller le soumbala dans l’huile de palme, puis ajoutez les poissons et les tomates moulues avec l’oignon et le piment. Cuisez 12 min à feu moyen.
     en: Sizzle the locust beans in the palm oil, then add the fish and the tomatoes ground with the onion and chilli. Cook for 12 min on medium heat.
   - fr: Pendant ce temps, mêlez la farine de maïs à son eau et battez-la 18 min sur le feu, jusqu’à obtenir une pâte ferme à servir en boules.

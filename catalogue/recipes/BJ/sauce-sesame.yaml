@@ -25,7 +25,7 @@ steps:
   - fr: Mettez le bœuf dans l’eau salée avec l’oignon, les tomates et le soumbala écrasés. Laissez frémir 45 min sous un couvercle.
     en: Put the beef in the salted water with the crushed onion, tomatoes and locust beans. Simmer under a lid for 45 min.
   - fr: Pendant ce temps, faites blondir le sésame 4 min dans une poêle sèche et broyez-le jusqu’à ce qu’il rende son huile.
-    en: Meanwhile, colour the sesame for 4 min in a dry pan and grind it until it gives up its oil.
+    en: Meanwhile, toast the sesame for 4 min in a dry pan and grind it until it gives up its oil.
   - fr: Délayez cette pâte dans la marmite, ajoutez les piments et cuisez 25 min à feu doux, jusqu’à ce que la viande soit tendre.
     en: Stir this paste into the pot, add the chillies and cook for 25 min on low, until the meat is tender.
   - fr: Pendant ce temps, pelez l’igname et faites-la bouillir 25 min en morceaux. Pilez-la 10 min, bien chaude, et servez-la sous la sauce.

@@ -20,6 +20,6 @@ steps:
   - fr: Faites bouillir le potiron pelé et émincé dans l’eau 20 min, puis fouettez jusqu’à ce qu’il s’y dissolve.
     en: Boil the peeled, sliced pumpkin in the water for 20 min, then whisk until it dissolves.
   - fr: Ajoutez la farine de sorgho en pluie sans cesser de fouetter.
-    en: Shower in the sorghum flour, whisking all the while.
+    en: Sprinkle in the sorghum flour, whisking all the while.
   - fr: Laissez cuire à couvert 25 min à feu doux, en remuant quelques fois, puis incorporez le lait caillé hors du feu.
     en: Cover over low heat for 25 min, stirring a few times, then fold in the soured milk off the heat.

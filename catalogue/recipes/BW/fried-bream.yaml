@@ -23,7 +23,7 @@ steps:
   - fr: Faites-les frire dans l’huile à 180 °C, 6 min par face et par fournée, jusqu’à ce que les nageoires cassent.
     en: Fry them in the oil at 180 °C, 6 min a side per batch, until the fins snap.
   - fr: Pendant ce temps, tournez la farine de maïs dans deux fois son volume d’eau bouillante et tenez le phaletshe 22 min à feu doux.
-    en: Meanwhile, turn the maize flour in twice its volume of boiling water and hold the phaletshe on low heat for 22 min.
+    en: Meanwhile, stir the maize flour in twice its volume of boiling water and hold the phaletshe on low heat for 22 min.
     for_starch: true
   - fr: Videz presque toute la poêle, faites-y réduire l’oignon et les tomates 8 min avec du sel et versez sur les poissons.
     en: Empty the pan of nearly all its oil, reduce the onion and tomatoes in it with salt for 8 min and pour over the fish.

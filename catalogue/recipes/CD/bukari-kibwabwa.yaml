@@ -25,7 +25,7 @@ steps:
   - fr: Faites fondre l’oignon et les tomates 6 min dans l’huile, ajoutez les feuilles, salez et laissez cuire à couvert 10 min.
     en: Soften the onion and tomatoes in the oil for 6 min, add the leaves, season and cook, covered, for 10 min.
   - fr: Pendant ce temps, chauffez l’eau, liez-la de quelques poignées de farine de maïs et laissez frémir 10 min. Ajoutez le reste et tournez 8 min, jusqu’à ce que le bukari soit très ferme.
-    en: Meanwhile, heat the water, thicken it with a few handfuls of the maize flour and simmer for 10 min. Add the rest and turn for 8 min, until the bukari is very stiff.
+    en: Meanwhile, heat the water, thicken it with a few handfuls of the maize flour and simmer for 10 min. Add the rest and stir for 8 min, until the bukari is very stiff.
     for_starch: true
   - fr: Dressez le bukari en grosses boules et servez les feuilles dans un plat commun.
     en: Pile the bukari in large balls and serve the greens in a shared dish.

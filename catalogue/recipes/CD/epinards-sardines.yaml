@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir 7 min dans l’huile l’oignon, les oignons verts, l’ail et les tomates, tous hachés.
-    en: Give the onion, spring onions, garlic and tomatoes, all chopped, 7 min in the hot oil.
+    en: Fry the onion, spring onions, garlic and tomatoes, all chopped, for 7 min in the hot oil.
   - fr: Pendant ce temps, mettez le riz rincé sur le feu avec une fois et demie son volume d’eau salée et laissez-le 18 min à couvert, à feu doux.
     en: Meanwhile, set the rinsed rice on the heat with one and a half times as much salted water and leave it covered for 18 min on low.
     for_starch: true

@@ -29,7 +29,7 @@ ingredients:
   - salt
 steps:
   - fr: Dans une eau fraîche, donnez aux haricots 10 min de forte ébullition, puis 1 h de cuisson douce avec le laurier.
-    en: In fresh water, give the beans 10 min at a hard boil, then 1 h of gentle cooking with the bay leaves.
+    en: In fresh water, boil the beans hard for 10 min, then cook gently for 1 h with the bay leaves.
   - fr: Faites revenir l’oignon, l’ail et le poivron hachés 5 min dans l’huile, puis le concentré de tomate 3 min, jusqu’à ce qu’il fonce.
     en: Fry the chopped onion, garlic and green pepper in the oil for 5 min, then the tomato purée for 3 min, until it darkens.
   - fr: Versez sur les haricots à peine couverts de leur eau, ajoutez la muscade et du sel et laissez lier 20 min.

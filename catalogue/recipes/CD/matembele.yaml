@@ -24,7 +24,7 @@ steps:
   - fr: Effeuillez les tiges, lavez les feuilles de patate douce à grande eau et coupez-les grossièrement.
     en: Strip the sweet potato leaves from their stems, wash in plenty of water and cut roughly.
   - fr: Faites blondir l’oignon et l’ail 3 min dans l’huile de palme, puis écrasez-y les tomates pendant 4 min.
-    en: Lightly colour the onion and garlic in the palm oil for 3 min, then crush in the tomatoes for 4 min.
+    en: Lightly brown the onion and garlic in the palm oil for 3 min, then crush in the tomatoes for 4 min.
   - fr: Entassez les feuilles par-dessus, ajoutez la muscade et du sel, et retournez-les 8 min à découvert, jusqu’à ce qu’elles soient soyeuses.
     en: Heap the leaves on top, add the nutmeg and salt, and turn them uncovered for 8 min, until silky.
   - fr: Pendant ce temps, réchauffez les bâtons de manioc 10 min à la vapeur, pour les servir déballés avec les matembele et leur jus.

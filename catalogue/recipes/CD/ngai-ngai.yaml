@@ -29,5 +29,5 @@ steps:
   - fr: Ajoutez l’oseille, le piment entier, du sel et un peu d’eau, et laissez compoter 12 min.
     en: Add the sorrel, whole Scotch bonnet, salt and a little water, and stew for 12 min.
   - fr: Pendant ce temps, tournez la farine de manioc 8 min sur le feu avec une fois et demie son volume d’eau bouillante, jusqu’à obtenir une pâte élastique, à servir en boules.
-    en: Meanwhile, turn the cassava flour over the heat for 8 min with one and a half times its volume of boiling water, to make an elastic dough, to serve in balls.
+    en: Meanwhile, stir the cassava flour over the heat for 8 min with one and a half times its volume of boiling water, to make an elastic dough, to serve in balls.
     for_starch: true

@@ -27,5 +27,5 @@ steps:
   - fr: Incorporez la pâte de sésame, salez et laissez frémir 12 min.
     en: Stir in the sesame paste, season and simmer for 12 min.
   - fr: Pendant ce temps, tournez la farine de sorgho 12 min dans une fois et demie son volume d’eau bouillante, et servez cette boule avec la sauce.
-    en: Meanwhile, turn the sorghum flour for 12 min in one and a half times its volume of boiling water, and serve this ball with the sauce.
+    en: Meanwhile, stir the sorghum flour for 12 min in one and a half times its volume of boiling water, and serve this ball with the sauce.
     for_starch: true

@@ -30,7 +30,7 @@ steps:
   - fr: Délayez la pâte d’arachide dans de l’eau chaude, versez-la sur la viande et laissez frémir 15 min en remuant.
     en: Thin the peanut butter with hot water, pour it over the meat and simmer for 15 min, stirring.
   - fr: Pendant ce temps, faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante. Servez-le en boule.
-    en: Meanwhile, make the gozo by turning the cassava flour vigorously for 8 min in one and a half times its volume of boiling water. Serve it as a ball.
+    en: Meanwhile, make the gozo by stirring the cassava flour vigorously for 8 min in one and a half times its volume of boiling water. Serve it as a ball.
     for_starch: true
   - fr: Mêlez les feuilles de koko à la viande, laissez-les cuire 7 min et servez sans tarder.
     en: Stir the eru leaves into the meat, cook for 7 min and serve promptly.

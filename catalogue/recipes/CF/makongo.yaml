@@ -27,7 +27,7 @@ steps:
   - fr: Faites-les rissoler 8 min dans l’huile avec les oignons, puis ajoutez les tomates, l’ail et les piments écrasés.
     en: Sizzle them in the oil for 8 min with the onions, then add the crushed tomatoes, garlic and chillies.
   - fr: Mouillez avec l’eau mesurée, salez, couvrez de feuilles de koko et cuisez 12 min en retournant le tout.
-    en: Wet with the measured water, season, heap on the eru leaves and cook for 12 min, turning everything over.
+    en: Add the measured water, season, heap on the eru leaves and cook for 12 min, turning everything over.
   - fr: Pendant ce temps, chauffez les bâtons de manioc 10 min à la vapeur et coupez-les autour du plat.
     en: Meanwhile, heat the cassava sticks in a steamer for 10 min and cut them up around the dish.
     for_starch: true

@@ -27,11 +27,11 @@ ingredients:
   - salt
 steps:
   - fr: Passez le poulet salé 10 min sur la braise ou sous le gril, pour lui donner un goût de fumée.
-    en: Give the salted chicken 10 min over coals or under the grill, for a taste of smoke.
+    en: Brown the salted chicken for 10 min over coals or under the grill, for a taste of smoke.
   - fr: Faites fondre les oignons, l’ail et les tomates hachés 6 min dans l’huile. Ajoutez le poulet et l’eau de la sauce, couvrez et cuisez 25 min.
-    en: Melt the chopped onions, garlic and tomatoes in the oil for 6 min. Add the chicken and the water for the sauce, cover and cook for 25 min.
+    en: Soften the chopped onions, garlic and tomatoes in the oil for 6 min. Add the chicken and the water for the sauce, cover and cook for 25 min.
   - fr: Liez avec la pâte d’arachide détendue de bouillon, ajoutez les piments et laissez 25 min à petit feu, jusqu’à ce que la chair soit cuite à l’os.
     en: Thicken with the peanut paste loosened with broth, add the chillies and leave for 25 min on a low flame, until the flesh is cooked to the bone.
   - fr: Pendant ce temps, tournez la farine de manioc 8 min dans son eau bouillante et dressez ce gozo dans un plat à part.
-    en: Meanwhile, turn the cassava flour in its boiling water for 8 min and set this gozo in a dish of its own.
+    en: Meanwhile, stir the cassava flour in its boiling water for 8 min and set this gozo in a dish of its own.
     for_starch: true

@@ -20,6 +20,6 @@ steps:
   - fr: Battez la pâte d’arachide dans les trois quarts de l’eau et laissez-la bouillir 10 min à feu moyen.
     en: Beat the peanut paste into three quarters of the water and let it boil for 10 min on medium heat.
   - fr: Délayez la farine de manioc dans l’eau qui reste, versez en tournant et cuisez 8 min, jusqu’à ce que la bouillie devienne translucide.
-    en: Slake the cassava flour in what water is left, stir it in and cook for 8 min, until the porridge turns translucent.
+    en: Mix the cassava flour with what water is left, stir it in and cook for 8 min, until the porridge turns translucent.
   - fr: Ajoutez le sucre et servez dans des gobelets.
     en: Add the sugar and serve in beakers.

@@ -26,4 +26,4 @@ steps:
   - fr: Moulez des barres plates et emballez-les dans les feuilles de bananier passées sur le feu.
     en: Mould flat bars and wrap them in the banana leaves, first passed over a flame.
   - fr: Laissez-les 1 h dans la vapeur, puis 10 min à l’air pour qu’elles se tiennent.
-    en: Give them 1 h in the steam, then 10 min in the air so that they hold together.
+    en: Steam them for 1 h, then let them cool for 10 min so that they hold together.

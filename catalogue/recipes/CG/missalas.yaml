@@ -31,4 +31,4 @@ steps:
     en: Meanwhile, boil the rice for 13 min in a large pan of salted water, then drain it to go with the prawns.
     for_starch: true
   - fr: Terminez la cuisson des crevettes 4 min dans la sauce, salez et couvrez de persil.
-    en: Finish cooking the prawns in the sauce for 4 min, season and shower with parsley.
+    en: Finish cooking the prawns in the sauce for 4 min, season and sprinkle with parsley.

@@ -27,7 +27,7 @@ ingredients:
   - 4 cassava_stick for_starch | déjà cuits, à réchauffer à la vapeur | ready-cooked, to warm in a steamer
 steps:
   - fr: Épongez la morue, coupez-la en carrés et colorez-la 6 min dans l’huile. Ajoutez l’oignon et les tomates hachés, et laissez cuire 5 min.
-    en: Pat the salt cod dry, cut into squares and colour it in the oil for 6 min. Add the chopped onion and tomatoes, and cook for 5 min.
+    en: Pat the salt cod dry, cut into squares and brown it in the oil for 6 min. Add the chopped onion and tomatoes, and cook for 5 min.
   - fr: Travaillez la pâte d’arachide avec l’eau jusqu’à ce qu’elle soit liquide, versez et faites bouillir doucement 20 min.
     en: Work the peanut butter with the water until liquid, pour it in and boil gently for 20 min.
   - fr: Ajoutez les feuilles de koko et cuisez 12 min. Elles doivent garder un peu de mâche.

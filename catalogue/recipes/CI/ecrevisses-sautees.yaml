@@ -30,4 +30,4 @@ steps:
   - fr: Dans la même poêle, cuisez l’oignon, l’ail, le piment et les tomates 7 min avec du sel.
     en: In the same pan, cook the onion, garlic, chilli and tomatoes with salt for 7 min.
   - fr: Remettez les crevettes 3 min et parsemez de persil haché.
-    en: Return the prawns for 3 min and shower with chopped parsley.
+    en: Return the prawns for 3 min and sprinkle with chopped parsley.

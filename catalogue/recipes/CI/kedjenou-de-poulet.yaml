@@ -33,7 +33,7 @@ steps:
   - fr: Fermez hermétiquement, avec du papier d’aluminium sous le couvercle, et cuisez 50 min à feu moyen-doux. Secouez souvent la cocotte sans l’ouvrir.
     en: Seal tightly, with foil under the lid, and cook for 50 min over medium-low heat. Shake the pot often without opening it.
   - fr: Pendant ce temps, humectez l’attiéké et passez-le 5 min à la vapeur, pour le servir à côté du poulet.
-    en: Meanwhile, dampen the attiéké and give it 5 min in a steamer, to serve beside the chicken.
+    en: Meanwhile, dampen the attiéké and steam it for 5 min, to serve beside the chicken.
     for_starch: true
   - fr: "Ouvrez : le poulet doit baigner dans sa sauce et rendre un jus clair à l’os."
     en: "Open the pot: the chicken should sit in its own sauce, its juices clear at the bone."

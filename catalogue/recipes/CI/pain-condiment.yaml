@@ -26,6 +26,6 @@ steps:
   - fr: Faites fondre les oignons 6 min dans l’huile, puis ajoutez le concentré de tomate, le piment, du sel et un peu d’eau.
     en: Soften the onions in the oil for 6 min, then add the tomato purée, chilli powder, salt and a little water.
   - fr: Mêlez-y pâtes et pommes de terre égouttées et laissez-les boire la sauce 4 min.
-    en: Stir in the drained pasta and potatoes and let them drink up the sauce for 4 min.
+    en: Stir in the drained pasta and potatoes and let them soak up the sauce for 4 min.
   - fr: Bourrez-en des tronçons de baguette et écrasez les œufs écalés par-dessus.
     en: Stuff into lengths of baguette and crush the shelled eggs on top.

@@ -21,4 +21,4 @@ steps:
   - fr: Essuyez-les et faites-les frire 10 min par fournée dans l’huile à 165 °C, jusqu’à ce que leur surface cloque. Égouttez bien.
     en: Wipe dry and fry in the oil at 165 °C for 10 min per batch, until their surface blisters. Drain well.
   - fr: Secouez-les avec le sel et le piment et parsemez d’oignon cru émincé.
-    en: Shake with the salt and chilli powder and strew with sliced raw onion.
+    en: Shake with the salt and chilli powder and scatter with sliced raw onion.

@@ -32,4 +32,4 @@ steps:
   - fr: Enfournez 35 min dans un plat ; la chair doit être opaque jusqu’à l’arête.
     en: Bake in a dish for 35 min; the flesh should be opaque to the bone.
   - fr: Passez l’attiéké 5 min à la vapeur. Ouvrez les paquets et arrosez-le de leur jus.
-    en: Give the attiéké 5 min over steam. Open the parcels and pour their juices over it.
+    en: Steam the attiéké for 5 min. Open the parcels and pour their juices over it.

@@ -13,6 +13,6 @@ ingredients:
   - 1.2 l water
 steps:
   - fr: Rincez le riz brisé une fois et cuisez-le 30 min dans l’eau, à couvert et à feu doux, jusqu’à ce qu’il s’écrase entre deux doigts.
-    en: Give the broken rice one rinse and cook it in the water for 30 min, lid on and heat low, until it smears between two fingers.
+    en: Rinse the broken rice once and cook it in the water for 30 min, lid on and heat low, until it smears between two fingers.
   - fr: Écrasez-le 5 min contre la marmite à la spatule, puis faites-en des boules dans une calebasse humide.
     en: Mash it against the pot with a paddle for 5 min, then form it into balls in a damp calabash.

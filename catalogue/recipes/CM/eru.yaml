@@ -33,7 +33,7 @@ steps:
   - fr: Incorporez l’eru rincé, poignée par poignée, puis l’huile de palme et la poudre de crevettes. Cuisez 20 min à feu moyen sans ajouter d’eau, jusqu’à ce que les feuilles soient souples et luisantes.
     en: Work in the rinsed eru by the handful, then the palm oil and ground crayfish. Cook for 20 min over medium heat with no added water, until the leaves are supple and glossy.
   - fr: Pendant ce temps, assouplissez la pâte de manioc avec un peu d’eau et tournez-la 20 min à feu moyen en l’aspergeant d’eau. De blanche, elle doit devenir ivoire et élastique.
-    en: Meanwhile, loosen the cassava dough with a little water and turn it over medium heat for 20 min, sprinkling with water. It should go from white to ivory and stretchy.
+    en: Meanwhile, loosen the cassava dough with a little water and stir it over medium heat for 20 min, sprinkling with water. It should go from white to ivory and stretchy.
     for_starch: true
   - fr: Façonnez le water fufu en rouleaux, les mains mouillées, et servez-le à côté de l’eru.
     en: Shape the water fufu into logs with wet hands and serve beside the eru.

@@ -32,4 +32,4 @@ steps:
     en: Meanwhile, steam the cassava sticks for 10 min, to serve unwrapped with the mushrooms.
     for_starch: true
   - fr: Parfumez de basilic froissé.
-    en: Scent with the bruised scent leaf.
+    en: Flavour with the bruised scent leaf.

@@ -21,7 +21,7 @@ ingredients:
   - 2 tbsp parsley optional | haché | chopped
 steps:
   - fr: Faites blondir les oignons, l’ail et le laurier 6 min dans l’huile d’olive.
-    en: Colour the onions, garlic and bay leaves lightly in the olive oil for 6 min.
+    en: Brown the onions, garlic and bay leaves lightly in the olive oil for 6 min.
   - fr: Ajoutez le poulpe, couvrez et laissez-le rendre son eau 20 min à feu doux.
     en: Add the octopus, cover and let it release its juices on low heat for 20 min.
   - fr: Ajoutez les tomates et les piments et mijotez 45 min, avec un peu d’eau au besoin, jusqu’à ce qu’il soit tendre dans une sauce violacée.

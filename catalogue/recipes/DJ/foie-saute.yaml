@@ -26,7 +26,7 @@ steps:
   - fr: Retirez la membrane du foie et taillez-le en lamelles.
     en: Pull the membrane off the liver and cut it into slivers.
   - fr: Faites colorer les oignons et le poivron vert 6 min dans l’huile.
-    en: Colour the onions and green pepper in the oil for 6 min.
+    en: Brown the onions and green pepper in the oil for 6 min.
   - fr: Montez le feu, ajoutez le foie et le cumin, et faites sauter 5 min, jusqu’à ce qu’il ne soit plus rosé à cœur.
     en: Raise the heat, add the liver and cumin, and toss for 5 min, until no longer pink inside.
   - fr: Salez seulement alors et pressez le citron vert.

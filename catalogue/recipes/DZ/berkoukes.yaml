@@ -26,7 +26,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le poulet et l’oignon 8 min dans l’huile, puis enrobez-les d’ail, de concentré de tomate et de ras el-hanout.
-    en: Colour the chicken and onion in the oil for 8 min, then coat them with the garlic, tomato purée and ras el hanout.
+    en: Brown the chicken and onion in the oil for 8 min, then coat them with the garlic, tomato purée and ras el hanout.
   - fr: Ajoutez carottes, navet, eau et sel ; faites cuire 30 min à petits bouillons, jusqu’à ce que le poulet soit cuit à cœur.
     en: Add the carrots, turnip, water and salt; boil gently for 30 min, until the chicken is cooked through.
   - fr: "Versez le berkoukes en pluie, puis les pois chiches. Remuez souvent pendant 20 min : les grains doivent être tendres et baigner encore."

@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Parfumez l’huile 1 min avec l’ail et le paprika, sans les laisser foncer.
-    en: Scent the oil with the garlic and paprika for 1 min, without letting them darken.
+    en: Flavour the oil with the garlic and paprika for 1 min, without letting them darken.
   - fr: Ajoutez les fèves, l’eau et du sel, et faites bouillir 15 min à couvert.
     en: Add the broad beans, water and salt, and boil with the lid on for 15 min.
   - fr: Quand leur peau se ride, ajoutez le cumin et laissez le jus se concentrer 5 min.

@@ -30,4 +30,4 @@ steps:
   - fr: Soulevez une lanière sur deux avec le doigt et passez une extrémité dans l’ouverture pour former une tresse.
     en: Lift every other strip on a finger and pass one end through the gap to make a plait.
   - fr: Faites frire 4 min par fournée dans l’huile à 170 °C, plongez dans le miel tiède et semez de sésame.
-    en: Fry in the oil at 170 °C for 4 min per batch, plunge into the warm honey and strew with sesame.
+    en: Fry in the oil at 170 °C for 4 min per batch, plunge into the warm honey and scatter with sesame.

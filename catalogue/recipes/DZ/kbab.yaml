@@ -33,4 +33,4 @@ steps:
   - fr: Plongez les frites 3 min dans la sauce frémissante, sans remuer.
     en: Sink the chips into the simmering sauce for 3 min, without stirring.
   - fr: Hachez le reste d’oignon avec le persil, couvrez-en le plat et arrosez de citron.
-    en: Chop the remaining onion with the parsley, shower it over the dish and sprinkle with lemon.
+    en: Chop the remaining onion with the parsley, scatter it over the dish and sprinkle with lemon.

@@ -29,4 +29,4 @@ steps:
   - fr: Étalez-la sur 2 cm dans un moule rond chemisé et laissez monter 40 min.
     en: Press it 2 cm thick into a lined round tin and let it rise for 40 min.
   - fr: Lustrez avec le reste d’œuf, dessinez une rosace au couteau, parsemez de sésame et cuisez 28 min au four préchauffé à 190 °C.
-    en: Gloss with the remaining egg, score a rosette, scatter with the sesame and bake for 28 min in a preheated oven at 190 °C.
+    en: Brush with the remaining egg, score a rosette, scatter with the sesame and bake for 28 min in a preheated oven at 190 °C.

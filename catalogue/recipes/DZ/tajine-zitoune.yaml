@@ -30,7 +30,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir le poulet et l’oignon 10 min dans l’huile avec le curcuma et le laurier. Salez à peine.
-    en: Lightly colour the chicken and onion in the oil for 10 min with the turmeric and bay leaf. Add very little salt.
+    en: Lightly brown the chicken and onion in the oil for 10 min with the turmeric and bay leaf. Add very little salt.
   - fr: Mettez les carottes et l’eau, couvrez et comptez 25 min à feu moyen.
     en: Put in the carrots and water, cover and allow 25 min over medium heat.
   - fr: Pendant ce temps, ébouillantez les olives 5 min, changez l’eau et recommencez pour les dessaler.

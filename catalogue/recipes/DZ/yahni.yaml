@@ -27,7 +27,7 @@ steps:
   - fr: Faites à peine dorer le poulet dans le smen, 8 min, avec la cannelle, le poivre et du sel.
     en: Barely brown the chicken in the smen for 8 min with the cinnamon, pepper and salt.
   - fr: Recouvrez-le des oignons, ajoutez l’eau et laissez cuire 35 min à couvert, jusqu’à ce qu’il ne soit plus rosé.
-    en: Blanket it with the onions, add the water and cook, covered, for 35 min, until no pink remains.
+    en: Cover it with the onions, add the water and cook, covered, for 35 min, until no pink remains.
   - fr: "Ajoutez les pois chiches et faites évaporer 15 min : les oignons doivent former une compote blonde."
     en: "Add the chickpeas and boil down for 15 min: the onions should become a pale jam."
   - fr: Acidulez d’un filet de citron avant de servir.

@@ -24,7 +24,7 @@ steps:
   - fr: Battez semoule, farine, levure et eau en une pâte épaisse qui coule en ruban. Laissez fermenter 2 h.
     en: Beat the semolina, flour, yeast and water into a thick batter that falls in a ribbon. Ferment for 2 h.
   - fr: Pendant ce temps, cuisez le sucre 20 min avec la moitié de son volume d’eau et le jus du citron. Parfumez d’eau de fleur d’oranger.
-    en: Meanwhile, cook the sugar for 20 min with half its volume of water and the lemon juice. Scent with the orange blossom water.
+    en: Meanwhile, cook the sugar for 20 min with half its volume of water and the lemon juice. Flavour with the orange blossom water.
   - fr: Dégazez la pâte. À la poche, couchez dans l’huile à 175 °C des traits de 12 cm collés côte à côte et dorez-les 3 min par face et par fournée.
     en: Knock back the batter. Pipe 12 cm lines side by side, touching, into the oil at 175 °C and brown for 3 min a side per batch.
   - fr: Transférez-les aussitôt dans le sirop tiède pour 2 min, puis sur une grille.

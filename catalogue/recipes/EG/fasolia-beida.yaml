@@ -29,7 +29,7 @@ ingredients:
   - salt
 steps:
   - fr: Changez l’eau des haricots, faites-les bouillir 10 min à gros bouillons et égouttez-les.
-    en: Change the water on the beans, give them a hard boil for 10 min and drain.
+    en: Change the water on the beans, boil them hard for 10 min and drain.
   - fr: Faites revenir le bœuf, l’oignon et l’ail 8 min dans le ghee. Ajoutez les haricots, la cardamome et de l’eau pour couvrir de deux doigts ; cuisez 1 h.
     en: Fry the beef, onion and garlic in the ghee for 8 min. Add the beans, cardamom and water to cover by two fingers; cook for 1 h.
   - fr: Une fois les haricots tendres, délayez-y le concentré de tomate, salez et laissez lier 25 min.

@@ -29,7 +29,7 @@ steps:
   - fr: Fouettez le yaourt dans le bouillon filtré et tournez 10 min à feu doux, jusqu’à ce que le fouet laisse une trace.
     en: Whisk the yoghurt into the strained broth and stir over low heat for 10 min, until thick enough to hold a trail.
   - fr: Incorporez le poulet effiloché et la moitié des oignons, puis semez les autres dessus.
-    en: Fold in the shredded chicken and half the onions, then strew the rest on top.
+    en: Fold in the shredded chicken and half the onions, then scatter the rest on top.
   - fr: Servez avec le pain pita.
     en: Serve with the pitta.
     for_starch: true

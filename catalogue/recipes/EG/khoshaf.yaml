@@ -24,4 +24,4 @@ steps:
   - fr: Ajoutez les raisins secs et le sucre, versez l’eau et laissez reposer 1 h à couvert.
     en: Add the raisins and sugar, pour on the water and leave, covered, for 1 h.
   - fr: Parfumez d’eau de rose et rafraîchissez 2 h, jusqu’à ce que le jus soit ambré.
-    en: Scent with the rose water and chill for 2 h, until the juice is amber.
+    en: Flavour with the rose water and chill for 2 h, until the juice is amber.

@@ -27,6 +27,6 @@ steps:
   - fr: Lavez ensemble le riz et les lentilles, ajoutez-les avec l’eau et du sel, et cuisez 20 min à l’étouffée sur feu doux.
     en: Wash the rice and lentils together, add with the water and salt, and cook tightly covered on low heat for 20 min.
   - fr: Pendant ce temps, faites durcir les œufs 9 min, écalez-les et colorez-les dans le reste du ghee.
-    en: Meanwhile, hard-boil the eggs for 9 min, shell them and colour them in the remaining ghee.
+    en: Meanwhile, hard-boil the eggs for 9 min, shell them and brown them in the remaining ghee.
   - fr: Soulevez le riz à la fourchette, sans briser les lentilles, et plantez-y les œufs.
     en: Lift the rice with a fork, without breaking the lentils, and nestle the eggs in it.

@@ -32,6 +32,6 @@ steps:
   - fr: Réunissez les lentilles, le riz rincé, du sel et la moitié du cumin et de l’huile gardée. Couvrez d’eau d’un doigt et cuisez 20 min à feu doux, couvercle fermé.
     en: Combine the lentils, rinsed rice, salt and half the cumin and reserved oil. Cover with water by a finger and cook over low heat for 20 min, lid on.
   - fr: Pendant ce temps, faites blondir l’ail dans le reste d’huile, déglacez au vinaigre et ajoutez les tomates, le piment, du sel et le reste de cumin, puis laissez réduire 15 min. Faites bouillir les macaronis 10 min à côté.
-    en: Meanwhile, colour the garlic in the remaining oil, splash in the vinegar and add the tomatoes, chilli, salt and remaining cumin, then reduce for 15 min. Boil the macaroni alongside for 10 min.
+    en: Meanwhile, lightly brown the garlic in the remaining oil, splash in the vinegar and add the tomatoes, chilli, salt and remaining cumin, then reduce for 15 min. Boil the macaroni alongside for 10 min.
   - fr: Superposez dans les bols les macaronis, le riz aux lentilles, la sauce, les pois chiches réchauffés et les oignons.
     en: Layer the bowls with macaroni, lentil rice, sauce, warmed chickpeas and onions.

@@ -19,7 +19,7 @@ ingredients:
   - 300 ml milk
 steps:
   - fr: Faites gonfler le couscous 5 min dans l’eau, puis défaites-le à la fourchette.
-    en: Swell the couscous in the water for 5 min, then fork it apart.
+    en: Soak the couscous in the water for 5 min, then fork it apart.
   - fr: Cuisez-le 18 min à la vapeur et enrobez-le de ghee.
     en: Steam it for 18 min and coat it with the ghee.
   - fr: Dressez en monticules sous le sucre glace et la noix de coco, et versez le lait chaud autour.

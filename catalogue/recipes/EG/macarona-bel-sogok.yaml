@@ -26,4 +26,4 @@ steps:
   - fr: Ajoutez le piment, le baharat et les tomates, et laissez épaissir 12 min à petit feu.
     en: Add the chilli, baharat and tomatoes, and let it thicken for 12 min over low heat.
   - fr: Pendant ce temps, cuisez les macaronis 9 min. Transvasez-les à l’écumoire dans la sauce et tournez-les jusqu’à ce qu’ils soient bien rouges.
-    en: Meanwhile, boil the macaroni for 9 min. Lift it into the sauce with a slotted spoon and turn until red all over.
+    en: Meanwhile, boil the macaroni for 9 min. Lift it into the sauce with a slotted spoon and stir until red all over.

@@ -33,6 +33,6 @@ steps:
   - fr: Garnissez chaque feuille côté nervures, repliez les bords et roulez. Rangez en cercles et lestez d’une assiette.
     en: Fill each leaf on its veined side, fold in the edges and roll. Arrange in circles and weigh down with a plate.
   - fr: Ajoutez l’eau et cuisez 40 min à petit feu. Arrosez du jus des citrons et prolongez de 10 min, jusqu’à ce que les feuilles fondent sous la dent.
-    en: Add the water and cook on a low flame for 40 min. Pour on the lemon juice and give it 10 min more, until the leaves are tender to the bite.
+    en: Add the water and cook on a low flame for 40 min. Pour on the lemon juice and cook it for 10 min more, until the leaves are tender to the bite.
   - fr: Présentez avec le yaourt légèrement salé.
     en: Set out with the lightly salted yoghurt.

@@ -27,7 +27,7 @@ steps:
   - fr: Faites frire les aubergines bien sèches dans l’huile à 180 °C, 5 min par fournée, puis les poivrons et le piment 2 min. Épongez-les.
     en: Fry the well-dried aubergines in the oil at 180 °C, 5 min per batch, then the peppers and chilli for 2 min. Blot them.
   - fr: Faites blondir l’ail dans un peu de cette huile, déglacez au vinaigre et ajoutez les tomates, le cumin et du sel. Laissez réduire 10 min.
-    en: Colour the garlic in a little of this oil, splash in the vinegar and add the tomatoes, cumin and salt. Reduce for 10 min.
+    en: Lightly brown the garlic in a little of this oil, splash in the vinegar and add the tomatoes, cumin and salt. Reduce for 10 min.
   - fr: Couchez les légumes dans la sauce et laissez-les confire 15 min à feu doux sans remuer.
     en: Lay the vegetables in the sauce and let them stew over low heat for 15 min, undisturbed.
   - fr: Laissez tiédir avant de servir.

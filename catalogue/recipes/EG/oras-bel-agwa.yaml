@@ -27,6 +27,6 @@ steps:
   - fr: Refermez des boules de pâte sur un morceau de pâte de dattes et aplatissez-les à 1,5 cm.
     en: Close balls of dough round a piece of date paste and flatten to 1.5 cm.
   - fr: Après 25 min de repos, quadrillez-les, mouillez-les du reste de lait et semez le sésame.
-    en: After a 25 min rest, score a lattice, wet with the remaining milk and add the sesame.
+    en: After a 25 min rest, score a lattice, brush with the remaining milk and add the sesame.
   - fr: Faites dorer 17 min au four préchauffé à 200 °C.
     en: Bake in a preheated oven at 200 °C for 17 min, until golden.

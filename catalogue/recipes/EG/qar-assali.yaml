@@ -23,6 +23,6 @@ steps:
   - fr: Écrasez-le dans un plat avec les raisins secs.
     en: Mash it into a dish with the raisins.
   - fr: Faites blondir la farine dans le ghee, mouillez du lait et du sirop et épaississez 6 min. Hors du feu, battez-y l’œuf.
-    en: Lightly colour the flour in the ghee, add the milk and syrup and thicken for 6 min. Off the heat, beat in the egg.
+    en: Lightly brown the flour in the ghee, add the milk and syrup and thicken for 6 min. Off the heat, beat in the egg.
   - fr: Étalez sur le potiron et faites gratiner 30 min au four préchauffé à 200 °C.
     en: Spread over the pumpkin and bake in a preheated oven at 200 °C for 30 min, until patched with brown.

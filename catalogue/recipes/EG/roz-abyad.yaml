@@ -16,7 +16,7 @@ ingredients:
   - 1 tsp salt
 steps:
   - fr: Tournez le riz 2 min dans l’huile chaude, jusqu’à ce que les grains deviennent d’un blanc mat.
-    en: Turn the rice in the hot oil for 2 min, until the grains go chalky white.
+    en: Stir the rice in the hot oil for 2 min, until the grains go chalky white.
   - fr: Mouillez avec l’eau, salez et laissez bouillir jusqu’à ce que de petits cratères se creusent en surface.
     en: Add the water and salt, and let it boil until little craters open on the surface.
   - fr: Fermez la casserole, baissez le feu au minimum et laissez gonfler 15 min sans remuer.

@@ -29,4 +29,4 @@ steps:
   - fr: Pendant ce temps, précuisez les macaronis 6 min. Mêlez-les à la sauce et tassez sur la viande.
     en: Meanwhile, parboil the macaroni for 6 min. Stir into the sauce and pack onto the meat.
   - fr: Enfournez 18 min à 240 °C (four préchauffé), jusqu’à ce que les pointes noircissent, et retournez sur les assiettes.
-    en: Bake in a preheated oven at 240 °C for 18 min, until the tips blacken, and upturn onto plates.
+    en: Bake in a preheated oven at 240 °C for 18 min, until the tips blacken, and turn out onto plates.

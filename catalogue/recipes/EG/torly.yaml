@@ -26,7 +26,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le bœuf et les oignons 10 min dans le ghee, couvrez d’eau et laissez mijoter 40 min.
-    en: Colour the beef and onions in the ghee for 10 min, cover with water and simmer for 40 min.
+    en: Brown the beef and onions in the ghee for 10 min, cover with water and simmer for 40 min.
   - fr: Rassemblez les pommes de terre, les carottes, les courgettes et les petits pois dans un plat creux avec les tomates écrasées, le baharat et du sel.
     en: Gather the potatoes, carrots, courgettes and peas in a deep dish with the crushed tomatoes, baharat and salt.
   - fr: Mêlez-y la viande et son jus, couvrez et enfournez 45 min à 190 °C (four préchauffé).

@@ -26,7 +26,7 @@ steps:
   - fr: Mixez l’oignon et les tomates, puis faites frire cette purée dans l’huile d’olive avec le berbéré pendant 8 min.
     en: Blend the onion and tomatoes, then fry this purée in the olive oil with the berbere for 8 min.
   - fr: Délayez la farine de pois chiche dans l’eau froide et versez-la dans la casserole en tournant.
-    en: Slake the chickpea flour in the cold water and stir it into the pan.
+    en: Mix the chickpea flour into the cold water and stir it into the pan.
   - fr: Cuisez 15 min à feu doux, à demi couvert contre les éclaboussures, jusqu’à ce que la cuillère laisse un sillon.
     en: Cook over low heat for 15 min, half covered against splashes, until the spoon leaves a furrow.
   - fr: Incorporez l’ail et le sel à la toute fin.

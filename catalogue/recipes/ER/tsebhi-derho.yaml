@@ -34,7 +34,7 @@ steps:
   - fr: Mettez le poulet égoutté et un fond d’eau ; laissez 40 min à feu doux, jusqu’à ce que son jus coule clair.
     en: Add the drained chicken and a little water; leave over low heat for 40 min, until its juices run clear.
   - fr: Pendant ce temps, faites bouillir les œufs 10 min et écalez-les.
-    en: Meanwhile, give the eggs 10 min at the boil and peel them.
+    en: Meanwhile, boil the eggs for 10 min and peel them.
   - fr: Ajoutez-les avec le niter kibbeh, laissez-le fondre et rectifiez le sel.
     en: Add them with the niter kibbeh, let it melt and adjust the salt.
   - fr: Servez avec les injeras.

@@ -22,4 +22,4 @@ steps:
   - fr: Badigeonnez-en la face alvéolée des injeras et accolez-les par paires, en les pliant à la taille de votre poêle.
     en: Brush it over the holed side of the injera and press them together in pairs, folding to fit your pan.
   - fr: Chauffez à couvert 2 min par face, lustrez le dessus avec ce qui reste et découpez en triangles.
-    en: Heat, covered, for 2 min a side, gloss the top with what is left and cut into wedges.
+    en: Heat, covered, for 2 min a side, brush the top with what is left and cut into wedges.

@@ -20,7 +20,7 @@ ingredients:
   - 1 pinch cardamom | moulue | ground
 steps:
   - fr: Mixez les flocons d’avoine en poudre et délayez-les à froid dans l’eau avec la farine d’orge.
-    en: Blend the oats to a powder and slake them in the cold water with the barley flour.
+    en: Blend the oats to a powder and mix them into the cold water with the barley flour.
   - fr: Passez au-dessus d’une casserole et cuisez 10 min à feu moyen sans cesser de tourner.
     en: Strain into a saucepan and cook over medium heat for 10 min, stirring all the time.
   - fr: Ajoutez le lait, le miel et la cardamome, puis laissez frémir 3 min ; la bouillie doit rester buvable.

@@ -25,7 +25,7 @@ steps:
   - fr: Laissez roussir les oignons dans l’huile, 10 min à feu moyen.
     en: Let the onions turn russet in the oil, 10 min over medium heat.
   - fr: Ajoutez le berbéré, le concentré de tomate et l’ail, puis tournez-y les pommes de terre 3 min.
-    en: Add the berbere, tomato purée and garlic, then turn the potatoes in it for 3 min.
+    en: Add the berbere, tomato purée and garlic, then toss the potatoes in it for 3 min.
   - fr: Versez l’eau, salez et faites mijoter 22 min, jusqu’à ce que les angles des cubes s’arrondissent.
     en: Cover with the water, season and simmer for 22 min, until the corners of the cubes wear away.
   - fr: Écrasez-en quelques-uns pour lier la sauce.

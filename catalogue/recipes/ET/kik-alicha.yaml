@@ -32,7 +32,7 @@ steps:
   - fr: Versez-y les pois et leur eau. Poursuivez 25 min à petit feu, jusqu’à ce que la moitié soit en purée.
     en: Tip in the peas and their water. Cook gently for 25 min more, until half of them have turned to purée.
   - fr: Salez et parfumez du piment vert épépiné en lanières.
-    en: Season and scent with strips of deseeded green chilli.
+    en: Season and flavour with strips of deseeded green chilli.
   - fr: Servez avec les injeras.
     en: Serve with the injera.
     for_starch: true

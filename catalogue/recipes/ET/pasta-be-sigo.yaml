@@ -27,4 +27,4 @@ steps:
   - fr: Pendant ce temps, cuisez les spaghettis 10 min dans un grand volume d’eau salée.
     en: Meanwhile, cook the spaghetti in plenty of salted water for 10 min.
   - fr: Transférez-les dans la sauce et tournez jusqu’à ce qu’ils soient uniformément rouges.
-    en: Lift it into the sauce and turn until evenly red.
+    en: Lift it into the sauce and stir until evenly red.

@@ -33,7 +33,7 @@ steps:
   - fr: Versez le reste de l’eau, salez et pochez-y les losanges 20 min sans trop remuer, jusqu’à ce qu’ils soient tendres à cœur.
     en: Add the remaining water, season and poach the diamonds for 20 min with little stirring, until tender right through.
   - fr: Parfumez de cardamome.
-    en: Scent with the cardamom.
+    en: Flavour with the cardamom.
   - fr: Servez sur les injeras.
     en: Serve on the injera.
     for_starch: true

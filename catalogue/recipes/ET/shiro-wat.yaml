@@ -26,7 +26,7 @@ steps:
   - fr: Faites suer les oignons à sec 3 min à feu moyen, puis versez l’huile, ajoutez l’ail et laissez blondir 3 min.
     en: Sweat the onions in a dry pan over medium heat for 3 min, then add the oil and garlic and let them colour for 3 min.
   - fr: Mouillez avec l’eau. Dès qu’elle frémit, jetez la poudre de shiro en pluie en fouettant.
-    en: Pour in the water. As soon as it simmers, rain in the shiro powder, whisking.
+    en: Pour in the water. As soon as it simmers, sprinkle in the shiro powder, whisking.
   - fr: "Laissez mijoter 15 min à feu doux en raclant le fond : la sauce nappe la cuillère et perd son goût cru."
     en: Let it bubble over low heat for 15 min, scraping the base, until it coats the spoon and no longer tastes raw.
   - fr: Salez et plantez-y les piments verts fendus.

@@ -27,7 +27,7 @@ ingredients:
   - salt
 steps:
   - fr: Laissez fondre les oignons à couvert dans le niter kibbeh 12 min ; ils doivent rester pâles.
-    en: Let the onions melt in the niter kibbeh, covered, for 12 min; they must stay pale.
+    en: Let the onions soften in the niter kibbeh, covered, for 12 min; they must stay pale.
   - fr: Faites-y revenir l’agneau 10 min avec l’ail, le gingembre et le curcuma.
     en: Turn the lamb in them for 10 min with the garlic, ginger and turmeric.
   - fr: Mouillez avec l’eau, salez et cuisez 55 min à feu doux, jusqu’à ce que la chair se rétracte sur l’os.

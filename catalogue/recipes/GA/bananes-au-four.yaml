@@ -20,7 +20,7 @@ steps:
   - fr: Battez l’œuf avec le jus d’orange. Trempez-y les bananes coupées en gros biseaux, puis passez-les dans la chapelure.
     en: Beat the egg with the orange juice. Dip in the bananas, cut in thick diagonals, then coat with the breadcrumbs.
   - fr: Colorez-les 4 min à la poêle dans l’huile.
-    en: Colour them in the oil in a frying pan for 4 min.
+    en: Brown them in the oil in a frying pan for 4 min.
   - fr: Enfournez 6 min à 180 °C (four préchauffé) pour que le cœur devienne fondant.
     en: Bake for 6 min in a preheated oven at 180 °C so that the middles turn soft.
   - fr: Nappez de crème et parsemez de sucre roux.

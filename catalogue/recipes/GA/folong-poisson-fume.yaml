@@ -29,5 +29,5 @@ steps:
   - fr: Tassez les feuilles dessus avec le piment entier. Couvrez, laissez étuver 10 min à feu moyen, puis mélangez et salez.
     en: Press the leaves on top with the whole Scotch bonnet. Cover, stew for 10 min on medium heat, then mix and season.
   - fr: Pendant ce temps, passez les bâtons de manioc 10 min à la vapeur et déballez-les à côté du folong.
-    en: Meanwhile, give the cassava sticks 10 min over steam and unwrap them beside the folong.
+    en: Meanwhile, steam the cassava sticks for 10 min and unwrap them beside the folong.
     for_starch: true

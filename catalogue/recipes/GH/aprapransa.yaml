@@ -31,6 +31,6 @@ steps:
   - fr: Cuisez dans la soupe les crabes, le poisson fumé et les haricots rouges égouttés 15 min. Salez, puis réservez les crabes et une louche de liquide.
     en: Cook the crabs, smoked fish and drained kidney beans in the soup for 15 min. Season, then set aside the crabs and a ladle of liquid.
   - fr: Versez la farine en pluie et tournez 15 min à feu doux, jusqu’à obtenir une pâte souple qui ne colle plus.
-    en: Shower in the flour and stir on low for 15 min, to a soft dough that no longer sticks.
+    en: Sprinkle in the flour and stir on low for 15 min, to a soft dough that no longer sticks.
   - fr: Moulez, arrosez de la soupe gardée et posez les crabes dessus.
     en: Mould, moisten with the saved soup and set the crabs on top.

@@ -20,7 +20,7 @@ ingredients:
   - 300 ml water | tiède | lukewarm
 steps:
   - fr: Réveillez la levure 5 min dans l’eau avec le sucre. Ajoutez la farine, le sel, la muscade et la margarine et pétrissez 10 min en pâte assez ferme.
-    en: Wake the yeast in the water with the sugar for 5 min. Add the flour, salt, nutmeg and margarine and knead for 10 min to a fairly stiff dough.
+    en: Leave the yeast in the water with the sugar for 5 min. Add the flour, salt, nutmeg and margarine and knead for 10 min to a fairly stiff dough.
   - fr: Faites lever 1 h, puis aplatissez des pâtons et roulez-les serré en effilant les bouts.
     en: Let it rise for 1 h, then flatten pieces and roll them up tightly, tapering the ends.
   - fr: Laissez-les regonfler 40 min sur une plaque.

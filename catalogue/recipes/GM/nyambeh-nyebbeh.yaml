@@ -26,4 +26,4 @@ steps:
   - fr: Faites brunir les oignons 10 min dans l’huile, puis ajoutez le piment, le cube de bouillon, le poivre et un peu d’eau des haricots.
     en: Brown the onions in the oil for 10 min, then add the chilli, stock cube, pepper and a little of the bean water.
   - fr: Tournez-y le niébé égoutté 3 min et versez sur le manioc.
-    en: Turn the drained beans in this for 3 min and pour over the cassava.
+    en: Toss the drained beans in this for 3 min and pour over the cassava.

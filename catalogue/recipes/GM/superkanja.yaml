@@ -28,7 +28,7 @@ steps:
   - fr: Ajoutez les gombos, la corète, le silure fumé, le piment entier et l’huile de palme. Faites bouillir 30 min en battant de temps en temps, jusqu’à ce que tout soit lié.
     en: Add the okra, jute leaves, smoked catfish, whole Scotch bonnet and palm oil. Boil for 30 min, beating now and then, until it all draws together.
   - fr: Pendant ce temps, délayez la pâte de manioc avec la moitié de son volume d’eau et tournez-la 20 min sur feu moyen, jusqu’à ce qu’il ne reste plus de blanc.
-    en: Meanwhile, loosen the cassava dough with half its volume of water and turn it over medium heat for 20 min, until no white remains.
+    en: Meanwhile, loosen the cassava dough with half its volume of water and stir it over medium heat for 20 min, until no white remains.
     for_starch: true
   - fr: Moulez ce foufou en boules et servez la soupe autour.
     en: Mould this fufu into balls and serve the soup around them.

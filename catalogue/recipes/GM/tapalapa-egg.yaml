@@ -18,7 +18,7 @@ ingredients:
   - salt
 steps:
   - fr: Comptez 10 min d’ébullition pour les œufs, puis plongez-les dans l’eau froide et ôtez la coquille.
-    en: Give the eggs 10 min at the boil, then plunge them into cold water and take off the shells.
+    en: Boil the eggs for 10 min, then plunge them into cold water and take off the shells.
   - fr: Partagez les baguettes, ouvrez-les et couvrez la mie de mayonnaise.
     en: Divide the baguettes, open them and cover the crumb with the mayonnaise.
   - fr: Émincez un œuf dans chaque morceau, aplatissez-le du plat du couteau et assaisonnez de poivre et de sel.

@@ -21,4 +21,4 @@ steps:
   - fr: Chauffez l’huile de palme à feu moyen, sans la laisser fumer, et cuisez-les 3 min de chaque côté par fournée, jusqu’à ce que les bords caramélisent.
     en: Heat the palm oil over medium heat, short of smoking, and cook them for 3 min a side per batch, until the edges caramelise.
   - fr: Passez l’oignon 2 min dans le même bain, égouttez-le sur le loco et poudrez de sel et de piment.
-    en: Give the onion 2 min in the same oil, drain it onto the loco and dust with salt and the chilli.
+    en: Fry the onion for 2 min in the same oil, drain it onto the loco and dust with salt and the chilli.

@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: "Faites blondir les pommes de terre entières 8 min dans l’huile : elles se tiendront mieux."
-    en: Colour the whole potatoes lightly in the oil for 8 min, so they hold their shape.
+    en: Brown the whole potatoes lightly in the oil for 8 min, so they hold their shape.
   - fr: Ajoutez les oignons, le poireau et les tomates et remuez 5 min.
     en: Add the onions, leek and tomatoes and stir for 5 min.
   - fr: Complétez avec les carottes, les haricots verts, le laurier, le poivre, du sel et de l’eau aux deux tiers. Laissez cuire à couvert 25 min à feu moyen, jusqu’à ce que la lame entre sans résistance.

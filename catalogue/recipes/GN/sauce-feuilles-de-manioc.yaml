@@ -32,5 +32,5 @@ steps:
   - fr: Écrasez l’aubergine dans la sauce, versez l’huile de palme et laissez 35 min à feu doux, jusqu’à ce que l’eau soit partie et que l’huile affleure.
     en: Crush the aubergine into the sauce, pour in the palm oil and leave on low heat for 35 min, until the water has gone and the oil shows.
   - fr: Pendant ce temps, cuisez le riz étuvé 22 min à couvert et à feu doux dans deux fois son volume d’eau salée. Couvrez-le de feuilles au moment de servir.
-    en: Meanwhile, cook the parboiled rice, covered, on low heat for 22 min in twice its volume of salted water. Blanket it with the leaves to serve.
+    en: Meanwhile, cook the parboiled rice, covered, on low heat for 22 min in twice its volume of salted water. Cover it with the leaves to serve.
     for_starch: true

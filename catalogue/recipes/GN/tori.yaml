@@ -27,7 +27,7 @@ steps:
   - fr: Ajoutez les gombos, salez et cuisez 12 min sans couvrir.
     en: Add the okra, season and cook uncovered for 12 min.
   - fr: Pendant ce temps, faites bouillir l’eau du tori et versez-y la farine de manioc en pluie, en tournant vite. Travaillez 20 min à feu doux en écrasant les grumeaux contre la paroi, jusqu’à obtenir une pâte translucide.
-    en: Meanwhile, boil the water for the tori and shower in the cassava flour, stirring fast. Work it on low heat for 20 min, crushing any lumps against the side, to a translucent paste.
+    en: Meanwhile, boil the water for the tori and sprinkle in the cassava flour, stirring fast. Work it on low heat for 20 min, crushing any lumps against the side, to a translucent paste.
     for_starch: true
   - fr: Roulez-la en boules dans un bol mouillé et entourez-les de sauce.
     en: Roll it into balls in a wet bowl and surround them with sauce.

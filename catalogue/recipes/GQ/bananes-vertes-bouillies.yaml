@@ -16,4 +16,4 @@ steps:
   - fr: Coupez les pointes des bananes vertes et entaillez leur peau d’un bout à l’autre.
     en: Cut the tips off the green bananas and nick each skin from end to end.
   - fr: Donnez-leur 20 min d’ébullition dans l’eau avec le sel. Quand la peau a noirci et bâille, égouttez et retirez-la.
-    en: Give them 20 min at the boil in the water with the salt. When the skins have blackened and gape, drain and remove them.
+    en: Boil them for 20 min in the water with the salt. When the skins have blackened and gape, drain and remove them.

@@ -30,7 +30,7 @@ steps:
   - fr: Cuisez les paquets 1 h à la vapeur, en surveillant le niveau d’eau.
     en: Steam the parcels for 1 h, watching the water level.
   - fr: Pendant ce temps, cuisez les plantains 20 min dans le même panier et pelez-les pour servir.
-    en: Meanwhile, give the plantains 20 min in the same steamer and peel them to serve.
+    en: Meanwhile, steam the plantains for 20 min in the same pot and peel them to serve.
     for_starch: true
   - fr: Ouvrez un paquet pour vérifier que le poulet est blanc à cœur et son jus clair.
     en: Open one parcel to check that the chicken is white throughout and its juices run clear.

@@ -30,5 +30,5 @@ steps:
   - fr: "Cuisez 1 h 10 à la vapeur, sans laisser la marmite sécher : l’envuelto doit se couper au couteau."
     en: Steam for 1 h 10, never letting the pot run dry; the envuelto should cut with a knife.
   - fr: Pendant ce temps, faites bouillir les plantains 20 min et pelez-les pour accompagner les envueltos.
-    en: Meanwhile, give the plantains 20 min in boiling water and peel them to go with the envueltos.
+    en: Meanwhile, boil the plantains for 20 min and peel them to go with the envueltos.
     for_starch: true

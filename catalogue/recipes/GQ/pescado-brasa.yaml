@@ -27,4 +27,4 @@ steps:
   - fr: Pendant ce temps, poêlez les plantains pelés et tranchés 10 min dans le reste d’huile.
     en: Meanwhile, pan-fry the peeled, sliced plantains for 10 min in the rest of the oil.
   - fr: Hachez l’oignon et le piment, arrosez-les du jus de citron restant et servez ce condiment à part.
-    en: Mince the onion and Scotch bonnet, wet them with the remaining lemon juice and serve this relish separately.
+    en: Mince the onion and Scotch bonnet, sprinkle them with the remaining lemon juice and serve this relish separately.

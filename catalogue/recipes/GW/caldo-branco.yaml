@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Pilez l’ail et les piments avec du sel, mouillez du jus des citrons et roulez-y le mulet.
-    en: Pound the garlic and chillies with salt, wet with the lemon juice and roll the mullet in it.
+    en: Pound the garlic and chillies with salt, sprinkle with the lemon juice and roll the mullet in it.
   - fr: Rangez les oignons puis le poisson dans une casserole, avec l’huile et de l’eau à mi-hauteur. Couvrez et laissez frémir 18 min.
     en: Layer the onions and then the fish in a pan, with the oil and water to half cover. Put on the lid and simmer for 18 min.
   - fr: Pendant ce temps, cuisez le riz 18 min à couvert et à feu doux, dans deux fois son volume d’eau salée.

@@ -23,6 +23,6 @@ steps:
   - fr: Mettez le riz à bouillir 12 min dans une casserole d’eau salée.
     en: Put the rice on to boil in a pan of salted water for 12 min.
   - fr: Pendant ce temps, faites blondir l’oignon 5 min dans l’huile d’olive, puis sauter le concombre 3 min.
-    en: Meanwhile, colour the onion in the olive oil for 5 min, then toss in the cucumber for 3 min.
+    en: Meanwhile, lightly brown the onion in the olive oil for 5 min, then toss in the cucumber for 3 min.
   - fr: Ajoutez les crevettes, les piments, du sel, le jus du citron et un trait d’eau. Cuisez 5 min à feu vif et servez sur le riz égoutté.
     en: Add the prawns, chillies, salt, lemon juice and a dash of water. Cook over high heat for 5 min and serve on the drained rice.

@@ -30,5 +30,5 @@ steps:
   - fr: Versez le lait et laissez épaissir 15 min sans bouillir.
     en: Pour in the milk and let it thicken for 15 min without boiling.
   - fr: Pendant ce temps, tournez la farine de sorgho et la farine de maïs 15 min dans l’eau bouillante, pour un ugali rouge et dense.
-    en: Meanwhile, turn the sorghum flour and maize flour in the boiling water for 15 min, for a dense red ugali.
+    en: Meanwhile, stir the sorghum flour and maize flour in the boiling water for 15 min, for a dense red ugali.
     for_starch: true

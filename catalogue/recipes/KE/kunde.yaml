@@ -29,5 +29,5 @@ steps:
   - fr: Détendez la pâte d’arachide avec le lait, versez et laissez lier 8 min à feu doux.
     en: Thin the peanut butter with the milk, pour it in and let it bind over low heat for 8 min.
   - fr: Pendant ce temps, faites prendre la farine de maïs dans l’eau bouillante, 12 min en remuant fort, et moulez l’ugali dans un bol.
-    en: Meanwhile, stiffen the maize flour in the boiling water for 12 min, stirring hard, and mould the ugali in a bowl.
+    en: Meanwhile, stir the maize flour into the boiling water for 12 min, until stiff, and mould the ugali in a bowl.
     for_starch: true

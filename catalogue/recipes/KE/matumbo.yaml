@@ -32,5 +32,5 @@ steps:
   - fr: Ajoutez les tomates, le poivron vert et le curry, et laissez cuire à couvert 15 min à feu doux.
     en: Add the tomatoes, green pepper and curry powder, and cook, covered, for 15 min over low heat.
   - fr: Pendant ce temps, versez la farine de maïs en pluie dans l’eau bouillante et travaillez-la 12 min à la spatule. Servez cet ugali avec les tripes brûlantes.
-    en: Meanwhile, shower the maize flour into the boiling water and work it with a paddle for 12 min. Serve this ugali with the tripe piping hot.
+    en: Meanwhile, sprinkle the maize flour into the boiling water and work it with a paddle for 12 min. Serve this ugali with the tripe piping hot.
     for_starch: true

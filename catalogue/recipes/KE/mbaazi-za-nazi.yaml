@@ -26,7 +26,7 @@ ingredients:
   - salt
 steps:
   - fr: Changez l’eau des pois d’Angole, faites-les bouillir fort 10 min, puis laissez-les frémir 45 min, jusqu’à ce qu’ils soient tendres. Égouttez-les.
-    en: In fresh water, give the pigeon peas 10 min at a hard boil, then 45 min at a simmer, until tender. Drain.
+    en: In fresh water, boil the pigeon peas hard for 10 min, then simmer for 45 min, until tender. Drain.
   - fr: Ajoutez l’oignon, les piments verts entiers, le curcuma, du sel et la moitié du lait de coco coupée d’autant d’eau. Cuisez 15 min, presque à sec.
     en: Add the onion, whole green chillies, turmeric, salt and half the coconut milk thinned with as much water. Cook for 15 min, until nearly dry.
   - fr: Versez le reste du lait de coco et laissez-le napper les pois 5 min, sans bouillir.

@@ -28,5 +28,5 @@ steps:
   - fr: Versez le lait, salez peu et laissez frémir 10 min à feu très doux.
     en: Pour in the milk, salt lightly and simmer over very low heat for 10 min.
   - fr: Pendant ce temps, tournez la farine de maïs dans l’eau bouillante 12 min, en un ugali compact qui servira à pincer les poissons.
-    en: Meanwhile, turn the maize flour in the boiling water for 12 min, to a compact ugali for pinching up the fish.
+    en: Meanwhile, stir the maize flour in the boiling water for 12 min, to a compact ugali for pinching up the fish.
     for_starch: true

@@ -33,4 +33,4 @@ steps:
     en: Boil the water, beat in the maize flour and let this ugali firm up over low heat for 12 min.
     for_starch: true
   - fr: Couchez les poissons dans la sauce, arrosez-les 4 min et couvrez-les de coriandre hachée.
-    en: Lay the fish in the sauce, baste for 4 min and blanket with chopped coriander.
+    en: Lay the fish in the sauce, baste for 4 min and cover with chopped coriander.

@@ -32,7 +32,7 @@ steps:
     en: Meanwhile, cook the rice gently for 18 min in a closed pan, under a finger of salted water.
     for_starch: true
   - fr: Rendez le poisson au bouillon pour 6 min, salez et pressez-y le citron vert.
-    en: Give the fish 6 min back in the broth, season and squeeze in the lime.
+    en: Return the fish to the broth and simmer for 6 min, season and squeeze in the lime.
   - fr: Arrosez-en le riz.
     en: Spoon over the rice.
     for_starch: true

@@ -30,7 +30,7 @@ steps:
   - fr: Pilez l’oignon et l’ail avec le cumin et le curcuma. Faites frire cette pâte 8 min dans la même marmite avec les tomates.
     en: Pound the onion and garlic with the cumin and turmeric. Fry this paste in the same pot for 8 min with the tomatoes.
   - fr: Pendant ce temps, laissez le riz boire le double de son volume d’eau salée, 18 min à couvert.
-    en: Meanwhile, let the rice drink double its volume of salted water, 18 min under a lid.
+    en: Meanwhile, let the rice absorb double its volume of salted water, 18 min under a lid.
     for_starch: true
   - fr: Versez le lait de coco sur les tomates, remettez le poisson et laissez frémir 10 min sans couvrir. Acidulez de citron vert.
     en: Pour the coconut milk onto the tomatoes, return the fish and simmer for 10 min uncovered. Sharpen with the lime.

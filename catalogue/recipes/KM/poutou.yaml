@@ -21,4 +21,4 @@ steps:
   - fr: Ajoutez l’oignon puis les tomates, hachés, et pilez en gardant de la mâche.
     en: Add the onion and then the tomatoes, both chopped, and pound, keeping some texture.
   - fr: Mouillez du jus de citron vert et servez par très petites quantités.
-    en: Wet with the lime juice and serve in very small amounts.
+    en: Sprinkle with the lime juice and serve in very small amounts.

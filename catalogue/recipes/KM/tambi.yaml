@@ -21,7 +21,7 @@ ingredients:
   - 1 tsp vanilla_extract optional
 steps:
   - fr: Faites à peine blondir les vermicelles dans l’huile, 2 min, avec la cardamome.
-    en: Barely colour the vermicelli in the oil, 2 min, with the cardamom.
+    en: Lightly toast the vermicelli in the oil for 2 min, with the cardamom.
   - fr: Mouillez avec l’eau et le lait de coco et laissez-les s’en gorger 7 min à feu doux, en les démêlant à la fourchette.
     en: Add the water and coconut milk and let it soak them up for 7 min on low heat, teasing it apart with a fork.
   - fr: Ajoutez le sucre et la vanille, couvrez et laissez reposer 4 min hors du feu.

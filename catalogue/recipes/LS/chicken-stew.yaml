@@ -29,7 +29,7 @@ steps:
   - fr: Ajoutez l’huile dans la marmite et laissez les morceaux colorer 10 min avec les oignons et le curry.
     en: Add the oil to the pot and let the pieces colour for 10 min with the onions and curry powder.
   - fr: Rendez-leur le bouillon, ajoutez les carottes et faites réduire 18 min ; la chair ne doit plus être rose à l’os.
-    en: Give them back the broth, add the carrots and reduce for 18 min; the flesh must not be pink at the bone.
+    en: Pour the broth back in, add the carrots and reduce for 18 min; the flesh must not be pink at the bone.
   - fr: Pendant ce temps, faites cuire le riz 15 min dans une casserole d’eau salée et passez-le.
     en: Meanwhile, cook the rice for 15 min in a pan of salted water and strain it.
     for_starch: true

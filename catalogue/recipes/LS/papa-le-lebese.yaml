@@ -17,7 +17,7 @@ ingredients:
   - 2 tbsp sugar optional
 steps:
   - fr: Dans l’eau qui bout avec le sel, tournez la farine de maïs au bâton jusqu’à obtenir un bloc, puis laissez-le 20 min sous le couvercle, à feu doux.
-    en: In the water, boiling with the salt, turn the maize flour with a stick until it forms a block, then leave it under the lid on low heat for 20 min.
+    en: In the water, boiling with the salt, stir the maize flour with a stick until it forms a block, then leave it under the lid on low heat for 20 min.
   - fr: Pendant ce temps, chauffez le lait sans le laisser monter.
     en: Meanwhile, heat the milk without letting it rise.
   - fr: Cassez la papa en morceaux dans des assiettes creuses, noyez-la de lait et sucrez pour les enfants.

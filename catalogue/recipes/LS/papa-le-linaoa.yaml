@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Rincez les haricots et donnez-leur 10 min de gros bouillons dans l’eau, puis 1 h 10 de petit feu.
-    en: Rinse the beans and give them 10 min at a rolling boil in the water, then 1 h 10 on a low flame.
+    en: Rinse the beans and boil them hard for 10 min in the water, then cook for 1 h 10 on a low flame.
   - fr: "Pendant ce temps, faites la papa : la farine de maïs, remuée dans une fois et demie son volume d’eau bouillante, étuve 25 min."
     en: "Meanwhile, make the papa: stir the maize flour into one and a half times its volume of boiling water and steam for 25 min."
     for_starch: true

@@ -24,7 +24,7 @@ steps:
   - fr: Cuisez le chou et l’oignon 12 min à couvert avec l’huile, du sel et un fond d’eau, puis découvrez pour que le jus s’évapore.
     en: Cook the kale and onion, covered, for 12 min with the oil, salt and a splash of water, then uncover so the liquid boils off.
   - fr: Pendant ce temps, versez la farine de maïs dans l’eau bouillante en tournant au bâton. Couvrez et laissez 22 min à petit feu, en la retournant de temps en temps.
-    en: Meanwhile, pour the maize flour into the boiling water, turning it with a stick. Cover and leave on a low flame for 22 min, folding it from time to time.
+    en: Meanwhile, pour the maize flour into the boiling water, stirring it with a stick. Cover and leave on a low flame for 22 min, folding it from time to time.
     for_starch: true
   - fr: Servez la papa en gros blocs, dont on pince des bouchées pour saisir le moroho.
     en: Serve the papa in big wedges, pinching off pieces to pick up the moroho.

@@ -35,4 +35,4 @@ steps:
   - fr: Pendant ce temps, faites cuire le couscous humidifié 35 min à la vapeur de la viande, en l’aérant une fois.
     en: Meanwhile, steam the moistened couscous over the meat for 35 min, fluffing it once.
   - fr: Mêlez-lui le reste du ghee et assez de sauce pour le teinter. Étalez les oignons, posez la viande et parfumez de cannelle et de fleur d’oranger.
-    en: Mix it with the remaining ghee and enough sauce to tint it. Spread on the onions, add the meat and scent with the cinnamon and orange blossom water.
+    en: Mix it with the remaining ghee and enough sauce to tint it. Spread on the onions, add the meat and flavour with the cinnamon and orange blossom water.

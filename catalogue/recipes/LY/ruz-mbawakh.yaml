@@ -33,4 +33,4 @@ steps:
   - fr: Arrosez-le d’une louche de sauce, ajoutez carottes, pois chiches et raisins secs en dessous et poursuivez 30 min, jusqu’à ce que le riz soit tendre et le jus du poulet clair.
     en: Wet it with a ladle of sauce, add the carrots, chickpeas and raisins below and continue for 30 min, until the rice is tender and the chicken juices run clear.
   - fr: Lustrez le riz du ghee restant, mouillez-le de sauce et versez le ragoût au centre.
-    en: Gloss the rice with the remaining ghee, moisten with sauce and spoon the stew into the centre.
+    en: Toss the rice with the remaining ghee, moisten with sauce and spoon the stew into the centre.

@@ -32,7 +32,7 @@ steps:
   - fr: Versez les lentilles triées et rincées, puis l’eau. Faites bouillir, couvrez et cuisez 30 min à feu moyen.
     en: Tip in the picked-over, rinsed lentils, then the water. Bring to the boil, cover and cook over medium heat for 30 min.
   - fr: "Quand elles sont tendres, salez, ajoutez le cumin et la coriandre et laissez encore 5 min : la sauce doit napper sans être sèche."
-    en: Once they are tender, season, add the cumin and coriander and give them 5 min more; the sauce should coat them without being dry.
+    en: Once they are tender, season, add the cumin and coriander and cook them for 5 min more; the sauce should coat them without being dry.
   - fr: Rompez le pain en gros morceaux et distribuez-les autour du plat commun.
     en: Break the bread into large pieces and hand them round the shared dish.
     for_starch: true

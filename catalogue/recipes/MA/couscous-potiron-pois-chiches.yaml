@@ -31,6 +31,6 @@ steps:
   - fr: Roulez le couscous avec le reste d’huile et un peu d’eau, puis cuisez-le 20 min dans un panier sur ce bouillon.
     en: Roll the couscous with the remaining oil and a little water, then steam it over this broth for 20 min.
   - fr: Mettez potiron, pois chiches et raisins secs dans la marmite. Mouillez légèrement la graine, émiettez-la et redonnez-lui 20 min de vapeur.
-    en: Put the pumpkin, chickpeas and raisins in the pot. Wet the grains lightly, crumble them and give them another 20 min of steam.
+    en: Put the pumpkin, chickpeas and raisins in the pot. Wet the grains lightly, crumble them and steam them for another 20 min.
   - fr: Écrasez un morceau de potiron dans le bouillon pour le lier, versez-en sur le couscous autant qu’il peut en absorber et couronnez des légumes.
     en: Mash a piece of pumpkin into the broth to give it body, ladle on as much as the couscous will absorb and crown with the vegetables.

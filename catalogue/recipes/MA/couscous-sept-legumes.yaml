@@ -47,6 +47,6 @@ steps:
   - fr: Renversez la graine dans un grand plat, aspergez-la largement d’eau salée, égrenez-la et remettez-la 15 min à la vapeur.
     en: Tip the grains into a wide dish, sprinkle generously with salted water, separate them and steam for another 15 min.
   - fr: Ajoutez courgettes et potiron au bouillon. Arrosez et égrenez encore la graine, puis donnez-lui une dernière vapeur de 20 min.
-    en: Add the courgettes and pumpkin to the broth. Moisten and separate the grains again, then give them a last steaming of 20 min.
+    en: Add the courgettes and pumpkin to the broth. Moisten and separate the grains again, then steam them a last time for 20 min.
   - fr: Travaillez le couscous avec le smen, dressez-le en dôme, posez la viande au centre, les légumes en rayons et les pois chiches au sommet. Jetez le bouquet de coriandre et mouillez de bouillon.
     en: Work the smen into the couscous, heap it up, put the meat in the middle, the vegetables like spokes and the chickpeas on top. Discard the bunch of coriander and ladle broth over the dish.

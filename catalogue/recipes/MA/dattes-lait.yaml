@@ -18,4 +18,4 @@ steps:
   - fr: Essuyez les dattes, entrouvrez-les pour vérifier qu’elles sont saines et rangez-les sur une assiette. Dénoyautez et coupez celles des jeunes enfants.
     en: Wipe the dates, ease them open to check that they are sound and arrange them on a plate. Stone and chop those for young children.
   - fr: Parfumez le lait de fleur d’oranger et servez-le dans de petits verres, frais ou à peine tiédi.
-    en: Scent the milk with the orange blossom water and serve it in small glasses, cool or barely warmed.
+    en: Flavour the milk with the orange blossom water and serve it in small glasses, cool or barely warmed.

@@ -30,4 +30,4 @@ steps:
   - fr: Versez le lait et remuez 20 min à feu doux, le temps qu’il devienne crémeux.
     en: Pour in the milk and stir over low heat for 20 min while it turns creamy.
   - fr: Parfumez de fleur d’oranger. Servez chaque bol avec un peu de beurre et de miel au centre.
-    en: Scent with the orange blossom water. Serve each bowl with a little of the butter and honey in the middle.
+    en: Flavour with the orange blossom water. Serve each bowl with a little of the butter and honey in the middle.

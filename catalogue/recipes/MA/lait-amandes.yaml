@@ -22,4 +22,4 @@ steps:
   - fr: Broyez-les 3 min au mixeur avec le sucre et l’eau, puis ajoutez le lait.
     en: Grind them in a blender with the sugar and water for 3 min, then add the milk.
   - fr: Laissez infuser 30 min au réfrigérateur, filtrez et parfumez de fleur d’oranger.
-    en: Infuse in the fridge for 30 min, strain and scent with the orange blossom water.
+    en: Infuse in the fridge for 30 min, strain and flavour with the orange blossom water.

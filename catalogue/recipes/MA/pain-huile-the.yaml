@@ -21,7 +21,7 @@ ingredients:
   - 800 ml water | bouillante | boiling
 steps:
   - fr: Rincez le thé d’un fond d’eau dans une théière en métal. Ajoutez le reste de l’eau et le sucre, et donnez 3 min de feu doux.
-    en: Rinse the tea with a splash of the water in a metal teapot. Add the rest of the water and the sugar, and give it 3 min on a low flame.
+    en: Rinse the tea with a splash of the water in a metal teapot. Add the rest of the water and the sugar, and cook it for 3 min on a low flame.
   - fr: Éteignez, plongez-y la menthe lavée et laissez infuser 4 min.
     en: Turn off the heat, push in the washed mint and let it brew for 4 min.
   - fr: Pendant ce temps, réchauffez le pain à la poêle et versez l’huile dans une soucoupe, les olives à côté.

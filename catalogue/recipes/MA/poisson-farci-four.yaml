@@ -34,4 +34,4 @@ steps:
   - fr: Garnissez le ventre du poisson, couchez-le sur les tomates dans un grand plat et couvrez d’aluminium. Mettez le surplus de riz dans un petit plat couvert.
     en: Fill the belly of the fish, lay it on the tomatoes in a large tin and cover with foil. Put the spare rice in a small covered dish.
   - fr: Enfournez le tout 30 min à 200 °C (four préchauffé). Sortez le riz, découvrez le poisson et laissez-le encore 25 min, jusqu’à ce que la chair soit opaque à l’arête et les crevettes de la farce bien cuites.
-    en: Bake both in a preheated oven at 200 °C for 30 min. Take out the rice, uncover the fish and give it 25 min more, until it is opaque at the bone and the prawns in the stuffing are cooked through.
+    en: Bake both in a preheated oven at 200 °C for 30 min. Take out the rice, uncover the fish and cook it for 25 min more, until it is opaque at the bone and the prawns in the stuffing are cooked through.

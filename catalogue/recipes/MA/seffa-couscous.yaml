@@ -21,7 +21,7 @@ ingredients:
   - 2 pinch salt
 steps:
   - fr: Aspergez le couscous d’un tiers de l’eau salée et faites-lui prendre 15 min de vapeur.
-    en: Sprinkle the couscous with a third of the salted water and give it 15 min of steam.
+    en: Sprinkle the couscous with a third of the salted water and steam it for 15 min.
   - fr: Répétez deux fois l’arrosage et la cuisson, soit 30 min de plus, en roulant la graine sous la main entre chaque passage.
     en: Repeat the wetting and steaming twice, another 30 min, rolling the grains under your hand between rounds.
   - fr: Incorporez le beurre et la moitié du sucre glace et formez un cône sans tasser.

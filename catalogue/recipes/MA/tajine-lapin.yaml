@@ -30,7 +30,7 @@ steps:
   - fr: Ajoutez une poignée d’oignons, la cannelle et l’eau. Couvrez et laissez frémir 40 min.
     en: Add a handful of the onions, the cinnamon and the water. Cover and simmer for 40 min.
   - fr: Recouvrez des autres oignons et des raisins secs et cuisez encore 30 min à couvert, jusqu’à ce que la cuisse se détache.
-    en: Blanket with the other onions and the raisins and cook, covered, for another 30 min, until the leg meat pulls away.
+    en: Cover with the other onions and the raisins and cook, covered, for another 30 min, until the leg meat pulls away.
   - fr: Laissez blondir la sauce 10 min à découvert.
     en: Let the sauce turn golden, uncovered, for 10 min.
   - fr: Accompagnez du pain.

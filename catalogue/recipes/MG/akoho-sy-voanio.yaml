@@ -27,7 +27,7 @@ ingredients:
   - salt
 steps:
   - fr: Frottez le poulet de citron et de sel, puis faites-le blondir 8 min dans l’huile.
-    en: Rub the chicken with the lemon and salt, then colour it lightly in the oil for 8 min.
+    en: Rub the chicken with the lemon and salt, then brown it lightly in the oil for 8 min.
   - fr: Ajoutez les oignons émincés, l’ail et le gingembre pilés et les tomates en dés. Laissez-les se défaire 8 min.
     en: Add the sliced onions, pounded garlic and ginger and diced tomatoes. Let them break down for 8 min.
   - fr: Versez le lait de coco et laissez mijoter 30 min à découvert, jusqu’à ce que la sauce nappe et que le jus du poulet soit clair.

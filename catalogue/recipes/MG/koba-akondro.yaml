@@ -21,7 +21,7 @@ steps:
   - fr: Écrasez les bananes avec le sucre roux et les graines de la vanille, puis ajoutez la farine de riz.
     en: Mash the bananas with the brown sugar and the seeds of the vanilla pod, then add the rice flour.
   - fr: Assouplissez les feuilles de bananier dans l’eau bouillante. Sur chaque rectangle, étalez de la pâte, semez des arachides et recouvrez de pâte.
-    en: Make the banana leaves supple in boiling water. On each rectangle spread some batter, strew with peanuts and cover with more batter.
+    en: Make the banana leaves supple in boiling water. On each rectangle spread some batter, scatter with peanuts and cover with more batter.
   - fr: Pliez, ficelez et cuisez 50 min à la vapeur.
     en: Fold, tie and steam for 50 min.
   - fr: Laissez raffermir 30 min avant d’ouvrir et de trancher.

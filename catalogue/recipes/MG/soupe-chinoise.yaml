@@ -28,4 +28,4 @@ steps:
   - fr: Assaisonnez le bouillon de sauce soja et de sel et plongez-y le pak-choï 2 min.
     en: Season the broth with the soy sauce and salt and plunge in the pak choi for 2 min.
   - fr: Répartissez nouilles, poulet et œufs dans les bols, inondez de bouillon et semez le vert des oignons.
-    en: Share noodles, chicken and eggs among bowls, flood with broth and strew with the onion greens.
+    en: Share noodles, chicken and eggs among bowls, flood with broth and scatter with the onion greens.

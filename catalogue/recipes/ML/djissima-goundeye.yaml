@@ -28,4 +28,4 @@ steps:
   - fr: Versez trois volumes d’eau pour un volume de riz, sans ajouter celui-ci, et cuisez 45 min à couvert et à feu doux, jusqu’à obtenir un bouillon très sombre.
     en: Add three times as much water as there is rice, by volume, keeping the rice for later. Cook, covered, on low heat for 45 min, until the broth is very dark.
   - fr: Ajoutez le riz lavé et laissez-le tout absorber, 25 min à couvert et à feu minimal. Lustrez de ghee en servant.
-    en: Add the washed rice and let it absorb everything, 25 min under a lid on minimum heat. Gloss with the ghee as you serve.
+    en: Add the washed rice and let it absorb everything, 25 min under a lid on minimum heat. Drizzle with the ghee as you serve.

@@ -28,4 +28,4 @@ steps:
   - fr: Versez le riz et cuisez 20 min à couvert sur feu doux.
     en: Tip in the rice and cook, covered, on low heat for 20 min.
   - fr: Répandez dessus le reste de soumbala et les oignons verts, refermez 5 min, puis mélangez.
-    en: Strew the remaining locust beans and the spring onions on top, close for 5 min, then stir through.
+    en: Scatter the remaining locust beans and the spring onions on top, close for 5 min, then stir through.

@@ -30,7 +30,7 @@ steps:
   - fr: Faites revenir l’oignon, l’ail et les piments 3 min dans l’huile. Ajoutez les feuilles, les tomates et l’eau et cuisez 45 min à couvert.
     en: Fry the onion, garlic and chillies in the oil for 3 min. Add the leaves, tomatoes and water and cook, covered, for 45 min.
   - fr: Pendant ce temps, laissez le riz boire le double de son volume d’eau salée, 17 min à petit feu.
-    en: Meanwhile, let the rice drink double its volume of salted water for 17 min on a low flame.
+    en: Meanwhile, let the rice absorb double its volume of salted water for 17 min on a low flame.
     for_starch: true
   - fr: Ajoutez le tamarin et du sel aux brèdes et écrasez-les 10 min sur le feu ; prolongez si elles piquent la langue.
     en: Add the tamarind and salt to the greens and mash over the heat for 10 min; cook longer if they prickle the tongue.

@@ -33,5 +33,5 @@ steps:
   - fr: Malaxez le tamarin dans l’eau et filtrez-le dans la marmite. Remettez le poisson et l’aubergine pour 14 min à petit feu.
     en: Squeeze the tamarind in the water and strain into the pot. Return the fish and aubergine for 14 min on low heat.
   - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante salée, pour le servir sous le cari.
-    en: Meanwhile, give the rice 12 min in boiling salted water, to go under the curry.
+    en: Meanwhile, boil the rice for 12 min in salted water, to go under the curry.
     for_starch: true

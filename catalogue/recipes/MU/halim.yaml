@@ -30,7 +30,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez l’agneau et les oignons 10 min dans l’huile, puis ajoutez l’ail, le gingembre, le garam masala et le curcuma.
-    en: Colour the lamb and onions in the oil for 10 min, then add the garlic, ginger, garam masala and turmeric.
+    en: Brown the lamb and onions in the oil for 10 min, then add the garlic, ginger, garam masala and turmeric.
   - fr: Versez l’eau, les pois cassés et les lentilles ; laissez cuire 1 h 15 à demi couvert.
     en: Add the water, split peas and lentils; cook half covered for 1 h 15.
   - fr: Ajoutez le boulgour et du sel et remuez régulièrement 35 min, jusqu’à ce qu’on ne distingue plus les grains.

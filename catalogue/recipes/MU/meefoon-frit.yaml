@@ -30,4 +30,4 @@ steps:
   - fr: Faites sauter l’ail, le chou et les carottes 3 min à feu vif dans le reste d’huile.
     en: Stir-fry the garlic, cabbage and carrots in the remaining oil for 3 min over high heat.
   - fr: Ajoutez les vermicelles, la sauce soja et le poivre blanc, et mélangez 3 min en les soulevant, pour les colorer sans les casser. Couronnez d’omelette et d’oignons verts.
-    en: Add the vermicelli, soy sauce and white pepper, and lift and turn for 3 min to colour them without breaking. Top with the omelette and spring onions.
+    en: Add the vermicelli, soy sauce and white pepper, and lift and turn for 3 min to brown them without breaking. Top with the omelette and spring onions.

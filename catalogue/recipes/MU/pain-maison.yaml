@@ -14,6 +14,6 @@ ingredients:
   - 6 bread_roll
 steps:
   - fr: Si les petits pains ne sont pas du matin, humectez leur croûte et passez-les 4 min au four chaud.
-    en: If the bread rolls are not this morning’s, dampen their crusts and give them 4 min in a hot oven.
+    en: If the bread rolls are not this morning’s, dampen their crusts and warm them for 4 min in a hot oven.
   - fr: Rompez-les le long de la fente et servez-les pour saucer.
     en: Break them along the split and serve them to wipe up the sauce.

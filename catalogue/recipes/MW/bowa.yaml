@@ -24,7 +24,7 @@ steps:
   - fr: Cuisez les champignons 10 min à couvert dans l’eau salée ; ils vont doubler le volume du jus.
     en: Cook the mushrooms in the salted water for 10 min, covered; they will double the amount of liquid.
   - fr: Ajoutez les tomates et les oignons verts, puis la poudre d’arachide en pluie.
-    en: Add the tomatoes and spring onions, then shower in the ground peanuts.
+    en: Add the tomatoes and spring onions, then sprinkle in the ground peanuts.
   - fr: Laissez épaissir 16 min à petit feu, en tournant de temps à autre.
     en: Let it thicken on a low flame for 16 min, with an occasional stir.
   - fr: Pendant ce temps, amenez l’eau à ébullition avec le tiers de la farine de maïs, en remuant. Après 10 min, raffermissez le nsima avec ce qui reste et battez-le 6 min.

@@ -28,7 +28,7 @@ steps:
   - fr: Ajoutez l’huile, l’oignon, les tomates et le paprika, et remuez 12 min à feu moyen.
     en: Add the oil, onion, tomatoes and paprika, and stir over medium heat for 12 min.
   - fr: Pendant ce temps, délayez la moitié de la farine de maïs dans l’eau, laissez bouillir 15 min et terminez le nsima avec l’autre moitié.
-    en: Meanwhile, slake half the maize flour in the water, let it boil for 15 min and finish the nsima with the other half.
+    en: Meanwhile, mix half the maize flour into the water, let it boil for 15 min and finish the nsima with the other half.
     for_starch: true
   - fr: Repoussez la viande d’un côté, mettez le chou dans la sauce et cuisez-le 7 min sous le couvercle.
     en: Push the meat to one side, put the cabbage in the gravy and cook it under the lid for 7 min.

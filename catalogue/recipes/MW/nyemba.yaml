@@ -28,7 +28,7 @@ ingredients:
   - salt
 steps:
   - fr: Changez l’eau, faites bouillir les haricots 10 min à gros bouillons et poursuivez 1 h à feu doux, jusqu’à ce qu’ils soient tendres.
-    en: Change the water, give the beans 10 min at a hard boil and continue for 1 h over low heat, until tender.
+    en: Change the water, boil the beans hard for 10 min and continue for 1 h over low heat, until tender.
   - fr: Faites frire les tomates, les oignons verts et le piment oiseau 7 min dans l’huile. Écrasez-y une louche de haricots.
     en: Fry the tomatoes, spring onions and bird’s eye chilli in the oil for 7 min. Mash in a ladle of beans.
   - fr: Reversez dans la marmite, salez et laissez épaissir 20 min.

@@ -29,7 +29,7 @@ steps:
   - fr: Quand elles commencent à grésiller, ajoutez l’huile et les oignons et faites rissoler 8 min.
     en: When it starts to sizzle, add the oil and onions and fry for 8 min.
   - fr: Ajoutez les tomates et le piment, et laissez-les fondre 15 min en décollant les sucs.
-    en: Add the tomatoes and chilli, and let them melt for 15 min, loosening the crust.
+    en: Add the tomatoes and chilli, and let them cook down for 15 min, loosening the crust.
   - fr: Pendant ce temps, délayez le tiers de la farine de maïs dans l’eau du nsima, faites bouillir 10 min, puis battez-y le reste 8 min.
     en: Meanwhile, mix a third of the maize flour into the water for the nsima, boil for 10 min, then beat in the rest for 8 min.
     for_starch: true

@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Parsemez les steaks d’ail et de piments hachés et martelez-les pour les y incruster. Salez et laissez 10 min.
-    en: Strew the steaks with the chopped garlic and chillies and hammer them in. Salt and leave for 10 min.
+    en: Scatter the chopped garlic and chillies over the steaks and pound them in. Salt and leave for 10 min.
   - fr: Faites dorer l’oignon 5 min dans le beurre, puis saisissez la viande 1 min de chaque côté.
     en: Brown the onion in the butter for 5 min, then sear the meat for 1 min on each side.
   - fr: Déglacez au jus de citron et essuyez la poêle avec l’intérieur des petits pains.

@@ -16,7 +16,7 @@ ingredients:
   - 0.5 tsp salt
 steps:
   - fr: Détrempez la moitié de la farine de maïs avec le tiers de l’eau. Faites bouillir le reste de l’eau avec le sel.
-    en: Slake half the maize flour with a third of the water. Boil the remaining water with the salt.
+    en: Mix half the maize flour with a third of the water. Boil the remaining water with the salt.
   - fr: Versez-y la farine détrempée sans cesser de tourner et laissez cuire 12 min à petits bouillons.
     en: Pour in the slaked flour, stirring all the time, and leave at a slow bubble for 12 min.
   - fr: Épaississez avec la farine sèche, battez 6 min à feu doux, puis tassez chaque part dans un bol rincé et renversez-la.

@@ -25,9 +25,9 @@ steps:
   - fr: Coupez les tripes en carrés, blanchissez-les 5 min, changez l’eau et cuisez-les 2 h 30 à couvert, avec du sel.
     en: Cut the tripe into squares, blanch for 5 min, change the water and cook, covered and salted, for 2 h 30.
   - fr: Dans une autre marmite, dorez les oignons 6 min dans l’huile, puis réveillez-y l’ail, le curcuma et le piment.
-    en: In another pot, brown the onions in the oil for 6 min, then wake the garlic, turmeric and chilli powder in it.
+    en: In another pot, brown the onions in the oil for 6 min, then fry the garlic, turmeric and chilli powder in it.
   - fr: Ajoutez les tomates, les tripes et deux louches de leur bouillon ; laissez épaissir 25 min.
     en: Add the tomatoes, the tripe and two ladles of its broth; let it thicken for 25 min.
   - fr: Pendant ce temps, faites gonfler la farine de maïs 22 min à feu doux dans deux fois son volume d’eau bouillante, en remuant le pap de temps en temps.
-    en: Meanwhile, swell the maize flour over low heat for 22 min in twice its volume of boiling water, stirring the pap from time to time.
+    en: Meanwhile, cook the maize flour over low heat for 22 min in twice its volume of boiling water, stirring the pap from time to time.
     for_starch: true

@@ -26,7 +26,7 @@ steps:
   - fr: Pendant ce temps, blanchissez l’oseille 8 min et jetez son eau, qui emporte le plus fort de l’acidité.
     en: Meanwhile, blanch the sorrel leaves for 8 min and discard their water, which takes the worst of the sourness with it.
   - fr: Faites revenir l’oignon et les tomates 6 min dans l’huile, ajoutez feuilles et poisson et laissez fondre 15 min. Goûtez avant de saler.
-    en: Fry the onion and tomatoes in the oil for 6 min, add the leaves and fish and let them melt together for 15 min. Taste before adding salt.
+    en: Fry the onion and tomatoes in the oil for 6 min, add the leaves and fish and let them cook down together for 15 min. Taste before adding salt.
   - fr: Pendant ce temps, serrez la farine de mil dans l’eau bouillante, 14 min à la spatule.
-    en: Meanwhile, stiffen the millet flour in the boiling water with a paddle for 14 min.
+    en: Meanwhile, stir the millet flour into the boiling water with a paddle for 14 min.
     for_starch: true

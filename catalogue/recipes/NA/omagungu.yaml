@@ -22,7 +22,7 @@ ingredients:
   - salt
 steps:
   - fr: Lavez les chenilles séchées et faites-les regonfler 30 min dans une eau salée en ébullition.
-    en: Wash the dried caterpillars and swell them in boiling salted water for 30 min.
+    en: Wash the dried caterpillars and soften them in boiling salted water for 30 min.
   - fr: Égouttez-les et raffermissez-les 6 min dans l’huile avec l’oignon.
     en: Drain and firm them up in the oil with the onion for 6 min.
   - fr: Ajoutez les tomates et le piment vert, et laissez la sauce les enrober 14 min.

@@ -24,7 +24,7 @@ ingredients:
   - 2 tsp suya_spice optional | yaji | yaji
 steps:
   - fr: Réunissez la farine de niébé, la farine de manioc, la poudre de feuilles de baobab et le sel. Mouillez avec l’eau, où la potasse a fondu, jusqu’à obtenir une pâte qui colle aux doigts.
-    en: Combine the bean flour, cassava flour, baobab leaf powder and salt. Wet with the water, with the potash melted in it, to make a dough that clings to the fingers.
+    en: Combine the bean flour, cassava flour, baobab leaf powder and salt. Add the water, with the potash dissolved in it, to make a dough that clings to the fingers.
   - fr: "Détachez-en de petits bouts à la cuillère au-dessus d’une marmite d’eau bouillante. Laissez bouillir 18 min en surveillant l’écume, puis ouvrez une boulette : elle doit être de la même couleur partout."
     en: Spoon small scraps of it into a pot of boiling water. Boil for 18 min, watching the froth, then open a dumpling; it should be the same colour throughout.
   - fr: Pendant ce temps, faites brunir les oignons 10 min dans l’huile.

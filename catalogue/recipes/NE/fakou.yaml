@@ -28,7 +28,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites revenir le mouton, l’oignon et le poivre 10 min dans la moitié du ghee. Ajoutez les tomates et le soumbala et laissez-les fondre 8 min.
-    en: Fry the lamb, onion and black pepper in half the ghee for 10 min. Add the tomatoes and locust beans and let them melt for 8 min.
+    en: Fry the lamb, onion and black pepper in half the ghee for 10 min. Add the tomatoes and locust beans and let them cook down for 8 min.
   - fr: Émiettez et tamisez la corète séchée, puis frottez-la avec le reste du ghee, ce qui l’empêche de filer.
     en: Crumble and sift the dried jute leaves, then rub them with the remaining ghee, which stops them turning slimy.
   - fr: Versez l’eau sur la viande, ajoutez la corète et le poisson fumé, salez et laissez mijoter 1 h 15, jusqu’à obtenir une sauce presque noire.

@@ -23,7 +23,7 @@ ingredients:
   - 1 tsp salt
 steps:
   - fr: Réveillez la levure dans l’eau tiède avec le sucre, ajoutez la farine et du sel et fouettez à la main. Laissez pousser 1 h 20.
-    en: Wake the yeast in the lukewarm water with the sugar, add the flour and salt and whip by hand. Leave to prove for 1 h 20.
+    en: Dissolve the yeast in the lukewarm water with the sugar, add the flour and salt and whip by hand. Leave to prove for 1 h 20.
   - fr: Pendant ce temps, laissez compoter 15 min les oignons et les tomates hachés avec le piment et un trait d’huile.
     en: Meanwhile, stew the chopped onions and tomatoes for 15 min with the chilli powder and a dash of oil.
   - fr: Étirez des poignées de pâte en palets, les mains mouillées.

@@ -27,7 +27,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le bœuf et l’oignon 7 min dans l’huile. Ajoutez la tomate, le soumbala, le gingembre, le piment, du sel et l’eau de la sauce.
-    en: Colour the beef and onion in the oil for 7 min. Add the tomato, locust beans, ginger, chilli, salt and the water for the sauce.
+    en: Brown the beef and onion in the oil for 7 min. Add the tomato, locust beans, ginger, chilli, salt and the water for the sauce.
   - fr: Couvrez et laissez cuire 50 min à feu doux, jusqu’à ce que la viande cède sous la cuillère.
     en: Cover and cook on low heat for 50 min, until the meat gives under a spoon.
   - fr: Pendant ce temps, délayez un quart de la farine de maïs dans l’eau du touwo et portez à ébullition en tournant. Ajoutez le reste au bâton et laissez étuver 20 min à couvert, à feu très doux.

@@ -27,11 +27,11 @@ ingredients:
   - salt
 steps:
   - fr: Donnez au moringa un premier bouillon de 8 min et égouttez-le.
-    en: Give the moringa a first boil of 8 min and drain it.
+    en: Boil the moringa for 8 min and drain it.
   - fr: Faites fondre l’oignon et les tomates 5 min dans l’huile. Délayez-y la pâte d’arachide avec l’eau de la sauce.
     en: Soften the onion and tomatoes in the oil for 5 min. Blend in the peanut butter with the water for the sauce.
   - fr: Ajoutez les feuilles, le soumbala, le piment entier et du sel. Laissez mijoter 25 min, jusqu’à ce que des gouttes d’huile se forment dessus.
     en: Add the leaves, locust beans, whole chilli and salt. Simmer for 25 min, until drops of oil form on top.
   - fr: Pendant ce temps, mêlez la moitié de la farine de sorgho à l’eau froide du touwo et faites bouillir en remuant. Ajoutez l’autre moitié et retournez la masse 18 min à feu doux.
-    en: Meanwhile, mix half the sorghum flour into the cold water for the tuwo and bring to the boil, stirring. Add the other half and keep turning the mass on low heat for 18 min.
+    en: Meanwhile, mix half the sorghum flour into the cold water for the tuwo and bring to the boil, stirring. Add the other half and keep stirring on low heat for 18 min.
     for_starch: true

@@ -17,6 +17,6 @@ steps:
   - fr: Faites une crème avec une poignée de farine de mil et un peu de l’eau. Versez-la dans le reste de l’eau en ébullition et laissez-la prendre 5 min.
     en: Make a cream with a handful of the millet flour and a little of the water. Pour it into the rest of the water as it boils and let it thicken for 5 min.
   - fr: Ajoutez toute la farine restante en tournant vivement au bâton, couvrez et laissez 15 min à feu très doux, en remuant deux fois.
-    en: Add all the remaining flour, turning it briskly with a stick, cover and leave on very low heat for 15 min, stirring twice.
+    en: Add all the remaining flour, stirring it briskly with a stick, cover and leave on very low heat for 15 min, stirring twice.
   - fr: Rangez le touwo dans le plat, une louche mouillée après l’autre.
     en: Lay the tuwo in the dish, one wet ladleful after another.

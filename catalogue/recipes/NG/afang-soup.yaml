@@ -29,9 +29,9 @@ steps:
   - fr: Pendant ce temps, pilez ou mixez les feuilles d’eru avec le piment, en un hachis humide.
     en: Meanwhile, pound or blend the eru leaves with the Scotch bonnet to a damp mince.
   - fr: Pendant ce temps, assouplissez la pâte de manioc avec un peu d’eau et tournez-la 20 min à feu moyen, jusqu’à ce qu’elle passe du blanc à l’ivoire. Gardez ce fufu couvert pour le servir avec la sauce.
-    en: Meanwhile, soften the cassava dough with a little water and turn it over medium heat for 20 min, until it goes from white to ivory. Keep this fufu covered, to serve with the soup.
+    en: Meanwhile, soften the cassava dough with a little water and stir it over medium heat for 20 min, until it goes from white to ivory. Keep this fufu covered, to serve with the soup.
     for_starch: true
   - fr: Ajoutez à la viande l’huile de palme, la poudre de crevettes et le waterleaf et cuisez 5 min.
     en: Add the palm oil, ground crayfish and waterleaf to the meat and cook for 5 min.
   - fr: Incorporez l’eru, donnez encore 5 min de feu doux et rectifiez le sel.
-    en: Fold in the eru, give it another 5 min over low heat and check the salt.
+    en: Fold in the eru, cook it for another 5 min over low heat and check the salt.

@@ -16,6 +16,6 @@ steps:
   - fr: Portez l’eau à ébullition, prélevez-en une tasse et baissez le feu au minimum.
     en: Bring the water to the boil, take out a cupful and turn the heat right down.
   - fr: "Jetez-y la farine d’igname et tournez très vite 3 min en écrasant les grumeaux contre la paroi : elle brunit aussitôt."
-    en: "Tip in the yam flour and turn it very fast for 3 min, crushing lumps against the side: it darkens at once."
+    en: "Tip in the yam flour and stir it very fast for 3 min, crushing lumps against the side: it darkens at once."
   - fr: Arrosez de l’eau prélevée, couvrez 4 min, puis tournez encore jusqu’à ce que l’amala soit souple et luisant. Servez à la cuillère mouillée.
     en: Pour over the water you took out, cover for 4 min, then turn again until the amala is soft and shiny. Serve with a wet spoon.

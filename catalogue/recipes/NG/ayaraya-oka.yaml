@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Changez l’eau des pois d’Angole, donnez-leur 10 min de gros bouillons et laissez-les s’attendrir 1 h 10.
-    en: Change the pigeon peas’ water, give them 10 min at a rolling boil and let them soften for 1 h 10.
+    en: Change the pigeon peas’ water, boil them hard for 10 min and let them soften for 1 h 10.
   - fr: Pendant ce temps, égrenez le maïs et broyez-le sans eau en grosse semoule humide. Mêlez-y l’amarante et cuisez 30 min à la vapeur dans un linge.
     en: Meanwhile, strip the corn cobs and grind the kernels, without water, to damp coarse crumbs. Mix in the amaranth leaves and steam in a cloth for 30 min.
   - fr: Faites revenir 5 min dans l’huile de palme les oignons émincés, le piment pilé et l’ugba.

@@ -18,7 +18,7 @@ ingredients:
   - salt
 steps:
   - fr: Ouvrez le mouton en plaques de deux doigts d’épaisseur, salez-les et lustrez-les d’huile.
-    en: Open the lamb out into slabs two fingers thick, salt them and gloss with the oil.
+    en: Open the lamb out into slabs two fingers thick, salt them and brush with the oil.
   - fr: Grillez-les 25 min loin de la flamme, sur un feu de bois, en les tournant souvent.
     en: Grill them for 25 min over a wood fire, well away from the flame, turning often.
   - fr: Enveloppez-les avec les oignons émincés dans du papier cuisson doublé d’aluminium et laissez 25 min au bord de la grille.

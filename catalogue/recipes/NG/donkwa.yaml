@@ -19,7 +19,7 @@ ingredients:
   - 1 tbsp peanut_oil
 steps:
   - fr: Faites blondir la farine de maïs 12 min dans une poêle sèche et laissez-la tiédir.
-    en: Colour the maize flour in a dry pan for 12 min and let it cool a little.
+    en: Toast the maize flour in a dry pan for 12 min and let it cool a little.
   - fr: Mixez-la avec les arachides grillées, le sucre, le gingembre et le piment.
     en: Blend it with the roasted peanuts, sugar, ginger and chilli powder.
   - fr: Ajoutez l’huile et pilez 8 min, jusqu’à ce que la poudre fonce et s’agglomère.

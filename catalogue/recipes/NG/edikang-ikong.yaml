@@ -36,5 +36,5 @@ steps:
   - fr: Laissez-y tomber le waterleaf 3 min, puis l’ugu 4 min, sans couvrir ; les feuilles doivent rester d’un vert franc. Goûtez et salez.
     en: Wilt the waterleaf in it for 3 min, then the pumpkin leaves for 4 min, uncovered; they should stay bright green. Taste and add salt.
   - fr: Faites gonfler le gari dans une fois et demie son volume d’eau bouillante, pétrissez-le à la cuillère et façonnez une boule par convive.
-    en: Swell the gari in one and a half times its volume of boiling water, knead it with a spoon and shape a ball for each guest.
+    en: Soak the gari in one and a half times its volume of boiling water, knead it with a spoon and shape a ball for each guest.
     for_starch: true

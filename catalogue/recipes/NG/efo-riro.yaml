@@ -35,5 +35,5 @@ steps:
   - fr: Ajoutez la viande, le cube, le poisson fumé et la poudre de crevettes, puis les feuilles. Remuez 4 min sans couvrir.
     en: Add the meat, stock cube, smoked fish and ground crayfish, then the leaves. Stir, uncovered, for 4 min.
   - fr: Versez la semoule en pluie dans deux fois et demie son volume d’eau bouillante et travaillez-la 7 min à feu doux, en pâte ferme. Servez-la avec l’efo.
-    en: Rain the semolina into two and a half times its volume of boiling water and work it over low heat for 7 min to a firm dough. Serve with the efo.
+    en: Sprinkle the semolina into two and a half times its volume of boiling water and work it over low heat for 7 min to a firm dough. Serve with the efo.
     for_starch: true

@@ -23,7 +23,7 @@ ingredients:
   - salt
 steps:
   - fr: Donnez au niébé 10 min de forte ébullition dans beaucoup d’eau, puis 1 h 20 à couvert, à feu doux, jusqu’à ce qu’il soit très mou et presque sec.
-    en: Give the black-eyed beans 10 min at a hard boil in plenty of water, then 1 h 20 covered over low heat, until very soft and nearly dry.
+    en: Boil the black-eyed beans hard for 10 min in plenty of water, then cook for 1 h 20 covered over low heat, until very soft and nearly dry.
   - fr: Pendant ce temps, ramollissez les piments séchés 20 min dans l’eau chaude et broyez-les avec le poivron, le gingembre et un tiers des oignons.
     en: Meanwhile, soften the dried chillies in hot water for 20 min and grind them with the red pepper, ginger and a third of the onions.
   - fr: Pendant ce temps, brunissez les autres oignons, émincés, 15 min dans l’huile de palme. Ajoutez la pâte pimentée, salez et remuez souvent 30 min à feu doux, jusqu’à obtenir une sauce sombre et granuleuse.

@@ -33,4 +33,4 @@ steps:
   - fr: Versez l’eau, salez et plongez-y les spaghettis cassés. Couvrez et cuisez 8 min à feu moyen en les décollant à la fourchette.
     en: Pour in the water, season and push in the broken spaghetti. Cover and cook over medium heat for 8 min, loosening it with a fork.
   - fr: Ajoutez la carotte et les petits pois pour 5 min, le temps que les pâtes boivent toute la sauce.
-    en: Add the carrot and peas for 5 min, while the pasta drinks up all the sauce.
+    en: Add the carrot and peas for 5 min, while the pasta soaks up all the sauce.

@@ -31,7 +31,7 @@ steps:
   - fr: Versez l’eau, ajoutez le soumbala, le gingembre et du sel et laissez mijoter 1 h sous un couvercle.
     en: Pour in the water, add the locust beans, ginger and salt and simmer under a lid for 1 h.
   - fr: Faites tomber le gombo séché en pluie tout en fouettant. Cuisez 10 min à découvert, jusqu’à ce que la sauce épaississe et file un peu.
-    en: Shower in the dried okra as you whisk. Cook uncovered for 10 min, until the soup thickens and draws a little.
+    en: Sprinkle in the dried okra as you whisk. Cook uncovered for 10 min, until the soup thickens and draws a little.
   - fr: Pendant ce temps, battez la farine complète dans une fois et demie son volume d’eau bouillante et cuisez-la 10 min à feu doux en la repliant. Servez-la en dômes.
     en: Meanwhile, beat the wholemeal flour into one and a half times its volume of boiling water and cook over low heat for 10 min, folding it over. Serve it in domes.
     for_starch: true

@@ -32,7 +32,7 @@ steps:
   - fr: Ajoutez l’igname par pincées et laissez-la fondre 10 min en secouant la marmite, jusqu’à ce que le bouillon nappe.
     en: Add the yam in pinches and let it dissolve for 10 min, shaking the pot, until the broth coats a spoon.
   - fr: Pendant ce temps, tournez la farine de poundo 7 min à feu doux dans deux fois son volume d’eau bouillante et formez des boules lisses.
-    en: Meanwhile, turn the poundo flour in twice its volume of boiling water over low heat for 7 min and shape smooth balls.
+    en: Meanwhile, stir the poundo flour in twice its volume of boiling water over low heat for 7 min and shape smooth balls.
     for_starch: true
   - fr: Parsemez de feuilles d’uziza ciselées et attendez 2 min.
     en: Scatter in the shredded uziza leaves and wait 2 min.

@@ -32,5 +32,5 @@ steps:
   - fr: Cuisez les gombos 5 min dans le bouillon, à découvert pour qu’ils restent verts, et remettez le poisson.
     en: Cook the okra in the broth for 5 min, uncovered so that it stays green, and return the fish.
   - fr: Couvrez tout juste le gari d’eau bouillante, tournez-le en pâte ferme et servez-le à côté.
-    en: Barely cover the gari with boiling water, turn it to a firm dough and serve it alongside.
+    en: Barely cover the gari with boiling water, stir it to a firm dough and serve it alongside.
     for_starch: true

@@ -14,8 +14,8 @@ ingredients:
   - 1.2 l water
 steps:
   - fr: Délayez le tiers de la semoule dans un bol de l’eau froide. Faites bouillir le reste de l’eau, versez-y ce mélange et fouettez 2 min.
-    en: Slake a third of the semolina in a bowlful of the cold water. Boil the remaining water, pour in the mixture and whisk for 2 min.
+    en: Mix a third of the semolina into a bowlful of the cold water. Boil the remaining water, pour in the mixture and whisk for 2 min.
   - fr: Ajoutez peu à peu la semoule restante en tournant avec force, jusqu’à ce que la spatule tienne debout.
-    en: Gradually add the remaining semolina, turning hard, until the spatula stands upright.
+    en: Gradually add the remaining semolina, stirring hard, until the spatula stands upright.
   - fr: Aspergez d’un peu d’eau, couvrez 5 min à feu doux, puis lissez le semo d’un dernier tour et moulez-le en portions.
     en: Splash with a little water, cover for 5 min on low heat, then give the semo a last turn to smooth it and mould it into portions.

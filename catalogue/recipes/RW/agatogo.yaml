@@ -26,6 +26,6 @@ steps:
   - fr: Faites suer le poireau, le céleri et les tomates 6 min dans l’huile. Ajoutez les bananes, l’eau et du sel, et cuisez 20 min à couvert.
     en: Sweat the leek, celery and tomatoes in the oil for 6 min. Add the bananas, water and salt, and cook covered for 20 min.
   - fr: Répandez dessus l’amarante hachée et la poudre d’arachide, et cuisez encore 12 min.
-    en: Strew the chopped amaranth and ground peanuts on top and cook for 12 min more.
+    en: Scatter the chopped amaranth and ground peanuts on top and cook for 12 min more.
   - fr: Mélangez une seule fois, pour garder des morceaux dans la sauce épaisse.
     en: Stir just once, to keep some pieces in the thick sauce.

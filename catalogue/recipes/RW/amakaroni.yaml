@@ -28,4 +28,4 @@ steps:
   - fr: Ajoutez les tomates, le concentré de tomate et l’eau gardée, salez et laissez réduire 7 min.
     en: Add the tomatoes, tomato purée and saved water, add salt and reduce for 7 min.
   - fr: Tournez-y les pâtes 2 min, jusqu’à ce qu’elles soient bien rouges, et servez avec l’avocat.
-    en: Turn the pasta in it for 2 min, until red all over, and serve with the avocado.
+    en: Toss the pasta in it for 2 min, until red all over, and serve with the avocado.

@@ -28,6 +28,6 @@ steps:
   - fr: Pendant ce temps, pelez le manioc, retirez sa mèche centrale et faites-le bouillir à part 22 min, en gros morceaux, jusqu’à ce qu’il soit tendre. Jetez son eau.
     en: Meanwhile, peel the cassava, cut out its core and boil it separately for 22 min, in big pieces, until soft. Discard its water.
   - fr: Posez le manioc sur les haricots avec les oignons verts, l’huile et du sel. Couvrez et cuisez 18 min, le temps qu’il boive le jus brun.
-    en: Lay the cassava on the beans with the spring onions, oil and salt. Cover and cook for 18 min, while it drinks up the brown liquid.
+    en: Lay the cassava on the beans with the spring onions, oil and salt. Cover and cook for 18 min, while it soaks up the brown liquid.
   - fr: Mélangez grossièrement et servez avec le lait, chauffé, dans des tasses.
     en: Mix roughly and serve with the milk, heated, in cups.

@@ -34,5 +34,5 @@ steps:
   - fr: Ajoutez les tomates, les carottes, l’eau et le piment entier. Laissez mijoter 40 min à demi couvert, jusqu’à ce que la viande ne soit plus rosée à l’os, puis ôtez le piment.
     en: Add the tomatoes, carrots, water and whole scotch bonnet. Simmer half covered for 40 min, until the meat shows no pink at the bone, then take out the chilli.
   - fr: Pendant ce temps, faites cuire le riz 18 min à petit feu dans le double d’eau salée, couvercle fermé.
-    en: Meanwhile, give the rice 18 min on low heat in twice as much salted water, with the lid on.
+    en: Meanwhile, cook the rice for 18 min on low heat in twice as much salted water, with the lid on.
     for_starch: true

@@ -23,9 +23,9 @@ steps:
   - fr: Triez les feuilles de cléome en écartant fleurs et tiges dures. Faites-les bouillir 35 min à grande eau, puis égouttez-les et pressez-les.
     en: Pick over the spider plant leaves, discarding flowers and tough stalks. Boil them in plenty of water for 35 min, then drain and squeeze.
   - fr: Faites blondir l’oignon 5 min dans le ghee et retournez-y les feuilles.
-    en: Cook the onion in the ghee for 5 min, until pale gold, and turn the leaves in it.
+    en: Cook the onion in the ghee for 5 min, until pale gold, and stir the leaves in it.
   - fr: Ajoutez le lait et du sel, et laissez confire 15 min à feu très doux, jusqu’à ce que l’amertume s’arrondisse.
     en: Add the milk and salt, and stew for 15 min on very low heat, until the bitterness mellows.
   - fr: Pendant ce temps, ajoutez par poignées la farine de sorgho à l’eau bouillante et tournez l’umutsima 14 min, jusqu’à ce qu’il se tienne.
-    en: Meanwhile, add the sorghum flour to the boiling water by the fistful and turn the umutsima for 14 min, until it holds its shape.
+    en: Meanwhile, add the sorghum flour to the boiling water by the fistful and stir the umutsima for 14 min, until it holds its shape.
     for_starch: true

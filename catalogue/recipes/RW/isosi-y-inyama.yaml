@@ -33,7 +33,7 @@ steps:
   - fr: Faites-le bien dorer 7 min dans l’huile bien chaude, puis ajoutez les oignons, l’ail et le poivron pour 4 min.
     en: Fry it to a crust in the very hot oil for 7 min, then add the onions, garlic and green pepper for 4 min.
   - fr: Incorporez les tomates et le concentré de tomate, mouillez du jus de cuisson et laissez mijoter 22 min, en sauce lisse et encore coulante.
-    en: Stir in the tomatoes and tomato purée, wet with the cooking liquid and simmer for 22 min, to a smooth sauce that still runs.
+    en: Stir in the tomatoes and tomato purée, add the cooking liquid and simmer for 22 min, to a smooth sauce that still runs.
   - fr: Pendant ce temps, laissez le riz absorber le double de son volume d’eau salée, 18 min sur feu doux, sans le découvrir.
     en: Meanwhile, leave the rice to absorb double its volume of salted water, 18 min on a gentle flame, without uncovering it.
     for_starch: true

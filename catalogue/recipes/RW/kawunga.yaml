@@ -17,6 +17,6 @@ steps:
   - fr: Délayez une poignée de farine de maïs dans l’eau encore froide et amenez à ébullition en remuant.
     en: Stir a handful of the maize flour into the water while still cold and keep stirring until it boils.
   - fr: "Incorporez le reste en pluie, puis retournez et écrasez la masse 7 min à feu moyen : elle doit se décoller du fond."
-    en: "Shower in the rest, then fold and crush the mass for 7 min over medium heat: it should come away from the bottom."
+    en: "Sprinkle in the rest, then fold and crush the mass for 7 min over medium heat: it should come away from the bottom."
   - fr: Laissez-la finir 8 min sous un couvercle, à petit feu, et démoulez-la sur un plat.
     en: Let it finish under a lid for 8 min on a low flame and unmould it onto a dish.

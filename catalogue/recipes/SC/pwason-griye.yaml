@@ -29,7 +29,7 @@ steps:
   - fr: Entaillez le vivaneau jusqu’à l’arête, enfoncez la pâte dans les fentes et laissez-le 20 min au frais.
     en: Slash the snapper to the bone, push the paste into the cuts and chill for 20 min.
   - fr: Pendant ce temps, faites gonfler le riz 16 min à feu doux dans une casserole couverte, avec le double de son volume d’eau salée.
-    en: Meanwhile, swell the rice for 16 min over low heat in a covered pan with double its volume of salted water.
+    en: Meanwhile, cook the rice for 16 min over low heat in a covered pan with double its volume of salted water.
     for_starch: true
   - fr: Grillez le poisson 9 min par face, jusqu’à ce que la peau charbonne et que le fond des entailles soit blanc. Servez avec le citron vert restant.
     en: Grill the fish for 9 min a side, until the skin chars and the cuts are white to the bottom. Serve with the remaining lime.

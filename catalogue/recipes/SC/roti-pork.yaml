@@ -33,7 +33,7 @@ steps:
   - fr: Pilez l’ail et le gingembre avec le sel et le poivre. Percez le porc à la pointe du couteau et poussez cette pâte dans les trous.
     en: Pound the garlic and ginger with the salt and pepper. Pierce the pork with a knife tip and push this paste into the holes.
   - fr: Colorez-le 10 min dans l’huile, en cocotte. Entourez-le des oignons, du thym, de la cannelle et des clous de girofle.
-    en: Colour it in the oil for 10 min in a heavy pot. Surround it with the onions, thyme, cinnamon and cloves.
+    en: Brown it in the oil for 10 min in a heavy pot. Surround it with the onions, thyme, cinnamon and cloves.
   - fr: Ajoutez l’eau, couvrez et cuisez 1 h 15 à feu doux en le retournant parfois, jusqu’à ce qu’il soit tendre à cœur.
     en: Add the water, cover and cook gently for 1 h 15, turning it now and then, until tender right through.
   - fr: Pendant ce temps, vers la fin, cuisez le riz 17 min à couvert dans deux fois son volume d’eau salée.

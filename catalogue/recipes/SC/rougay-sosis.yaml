@@ -29,7 +29,7 @@ steps:
   - fr: Piquez les saucisses et ébouillantez-les 8 min pour les dessaler. Coupez-les en biais.
     en: Prick the sausages and boil them for 8 min to draw out some salt. Cut them on the slant.
   - fr: Faites-les rissoler 5 min dans l’huile, puis laissez les oignons fondre 6 min dans leur gras.
-    en: Brown them in the oil for 5 min, then let the onions melt in their fat for 6 min.
+    en: Brown them in the oil for 5 min, then let the onions soften in their fat for 6 min.
   - fr: Ajoutez l’ail, le gingembre, le thym, le piment et les tomates. Couvrez et laissez 18 min à petit feu, jusqu’à ce que la sauce colle aux morceaux. Goûtez avant de saler.
     en: Add the garlic, ginger, thyme, chilli and tomatoes. Cover and leave for 18 min on a low flame, until the sauce clings to the pieces. Taste before adding salt.
   - fr: Pendant ce temps, faites bouillir le riz 13 min à l’eau salée, égouttez-le et servez-le sous le rougay.

@@ -32,7 +32,7 @@ steps:
   - fr: Dorez le bœuf haché dans la même huile. Ajoutez les oignons, le concentré de tomate, l’eau et du sel, et laissez mijoter 35 min.
     en: Brown the minced beef in the same oil. Add the onions, tomato purée, water and salt, and simmer for 35 min.
   - fr: Pendant ce temps, délayez la farine de sorgho avec le yaourt et deux fois son volume d’eau. Battez 20 min sur le feu et tassez dans un bol mouillé.
-    en: Meanwhile, slake the sorghum flour with the yoghurt and twice its volume of water. Beat over the heat for 20 min and pack into a wet bowl.
+    en: Meanwhile, mix the sorghum flour with the yoghurt and twice its volume of water. Beat over the heat for 20 min and pack into a wet bowl.
     for_starch: true
   - fr: Incorporez au fouet le gombo séché, l’ail et la coriandre à la sauce, et cuisez 5 min, jusqu’à ce qu’elle soit filante.
     en: Whisk the dried okra, garlic and coriander into the sauce and cook for 5 min, until it draws into threads.

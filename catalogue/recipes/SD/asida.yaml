@@ -15,7 +15,7 @@ ingredients:
   - 0.5 tsp salt
 steps:
   - fr: Délayez la moitié de la farine de sorgho dans un tiers de l’eau, froide. Faites bouillir le reste de l’eau avec le sel.
-    en: Slake half the sorghum flour in a third of the water, cold. Boil the rest of the water with the salt.
+    en: Mix half the sorghum flour into a third of the water, cold. Boil the rest of the water with the salt.
   - fr: Versez-y la farine délayée et tournez 5 min à feu moyen, jusqu’à obtenir une bouillie lisse.
     en: Pour in the slaked flour and stir for 5 min over medium heat, to a smooth gruel.
   - fr: Ajoutez le reste de farine par poignées et travaillez 15 min au bâton, à feu doux, jusqu’à ce que la pâte ne colle plus à un doigt mouillé.

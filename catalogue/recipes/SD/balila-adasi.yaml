@@ -26,4 +26,4 @@ steps:
   - fr: Poursuivez 50 min à feu modéré, jusqu’à ce qu’ils soient farineux mais entiers ; salez à la fin.
     en: Continue over moderate heat for 50 min, until floury but whole; season at the end.
   - fr: Égouttez, lustrez d’huile de sésame et servez tiède avec les dattes.
-    en: Drain, gloss with the sesame oil and serve warm with the dates.
+    en: Drain, drizzle with the sesame oil and serve warm with the dates.

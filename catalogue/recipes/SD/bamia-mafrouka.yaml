@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites blondir les oignons et l’agneau 10 min dans l’huile, ajoutez l’eau et du sel, et cuisez 50 min.
-    en: Lightly colour the onions and lamb in the oil for 10 min, add the water and salt, and cook for 50 min.
+    en: Lightly brown the onions and lamb in the oil for 10 min, add the water and salt, and cook for 50 min.
   - fr: Pendant ce temps, préparez une kisra rapide en délayant la farine de sorgho et la farine de blé dans leur volume d’eau. Étalez cette pâte en feuilles très fines sur une poêle antiadhésive chaude et cuisez-les 1 min, d’un seul côté.
     en: Meanwhile, make a quick kisra by whisking the sorghum flour and wheat flour with their own volume of water. Scrape the batter into very thin sheets on a hot non-stick pan and cook for 1 min, on one side only.
     for_starch: true

@@ -31,11 +31,11 @@ steps:
   - fr: Dorez le poulet 8 min dans l’huile et posez-le sur une assiette.
     en: Brown the chicken in the oil for 8 min and move it to a plate.
   - fr: Laissez les oignons fondre 15 min dans le même gras, à couvert, puis écrasez-les à la cuillère.
-    en: Let the onions melt in the same fat for 15 min, covered, then crush them with the spoon.
+    en: Let the onions soften in the same fat for 15 min, covered, then crush them with the spoon.
   - fr: Ajoutez les tomates, le concentré de tomate, le poivron, l’eau et du sel. Remettez le poulet et cuisez 30 min à feu doux, jusqu’à ce qu’il ne soit plus rosé à l’os.
     en: Add the tomatoes, tomato purée, green pepper, water and salt. Return the chicken and cook gently for 30 min, until no longer pink at the bone.
   - fr: Parfumez d’ail, de cardamome et de cannelle, et laissez la sauce se resserrer 5 min à découvert.
-    en: Scent with the garlic, cardamom and cinnamon, and let the gravy tighten for 5 min uncovered.
+    en: Flavour with the garlic, cardamom and cinnamon, and let the gravy thicken for 5 min uncovered.
   - fr: Servez avec le pain pita.
     en: Serve with the pitta.
     for_starch: true

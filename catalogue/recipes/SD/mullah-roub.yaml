@@ -26,7 +26,7 @@ steps:
   - fr: Attendrissez l’oignon 5 min dans l’huile. Ajoutez le lait caillé battu avec la pâte d’arachide, remuez sans arrêt jusqu’au frémissement, puis laissez sur feu très doux.
     en: Soften the onion in the oil for 5 min. Add the soured milk beaten with the peanut butter, stir without stopping until it simmers, then leave on very low heat.
   - fr: Pendant ce temps, versez la farine de mil en pluie dans l’eau bouillante, en tournant fort, puis laissez cuire à couvert 18 min à feu doux en remuant parfois.
-    en: Meanwhile, shower the millet flour into the boiling water, stirring hard, then cook, covered, for 18 min on low heat, stirring occasionally.
+    en: Meanwhile, sprinkle the millet flour into the boiling water, stirring hard, then cook, covered, for 18 min on low heat, stirring occasionally.
     for_starch: true
   - fr: Saupoudrez la sauce de gombo séché, de poivre et de sel et fouettez 4 min.
     en: Sprinkle the dried okra, pepper and salt into the sauce and whisk for 4 min.

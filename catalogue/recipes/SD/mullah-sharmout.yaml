@@ -33,7 +33,7 @@ steps:
     en: Meanwhile, mix the sorghum flour with twice its volume of cold water and stir over medium heat for 20 min. Mould this aseeda in a damp bowl.
     for_starch: true
   - fr: Faites tomber le gombo séché en pluie dans la sauce, en fouettant. Ajoutez l’ail, la coriandre et le poivre, cuisez 5 min et salez si la viande ne l’a pas déjà fait.
-    en: Rain the dried okra into the sauce, whisking. Add the garlic, coriander and pepper, cook for 5 min and add salt if the meat has not supplied enough.
+    en: Sprinkle the dried okra into the sauce, whisking. Add the garlic, coriander and pepper, cook for 5 min and add salt if the meat has not supplied enough.
   - fr: Démoulez l’assida au milieu de la sauce.
     en: Unmould the aseeda in the middle of the sauce.
     for_starch: true

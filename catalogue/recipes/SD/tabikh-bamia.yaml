@@ -28,7 +28,7 @@ steps:
   - fr: Faites rouler les gombos 5 min dans l’huile chaude, jusqu’à ce qu’ils se tachent de brun, et sortez-les.
     en: Roll the okra in the hot oil for 5 min, until spotted with brown, and take them out.
   - fr: À leur place, colorez les oignons et le bœuf 10 min. Ajoutez l’eau et cuisez 45 min à couvert.
-    en: In their place, colour the onions and beef for 10 min. Add the water and cook for 45 min with the lid on.
+    en: In their place, brown the onions and beef for 10 min. Add the water and cook for 45 min with the lid on.
   - fr: Ajoutez les tomates, le concentré de tomate, du sel et les gombos. Laissez réduire 20 min en secouant la marmite, pour ne pas les ouvrir.
     en: Add the tomatoes, tomato purée, salt and the okra. Reduce for 20 min, shaking the pot so as not to split them.
   - fr: Glissez l’ail et la coriandre dans la sauce pour le dernier bouillon.

@@ -26,7 +26,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le mouton 8 min dans l’huile à feu vif, puis ajoutez les oignons et le concentré de tomate, et laissez cuire 4 min.
-    en: Colour the lamb in the oil over high heat for 8 min, then add the onions and tomato purée, and cook for 4 min.
+    en: Brown the lamb in the oil over high heat for 8 min, then add the onions and tomato purée, and cook for 4 min.
   - fr: Versez l’eau et le niébé. Faites bouillir fort 10 min, puis mijotez 30 min à couvert.
     en: Add the water and black-eyed beans. Boil hard for 10 min, then cover and simmer for 30 min.
   - fr: Incorporez la pâte d’arachide délayée dans un peu de bouillon, le soumbala pilé, le piment entier et du sel. Laissez frémir 20 min.

@@ -38,7 +38,7 @@ steps:
   - fr: Ajoutez l’eau, les carottes, la patate douce, le piment entier et le sel de la sauce ; laissez bouillir 20 min à couvert.
     en: Add the water, carrots, sweet potato, whole Scotch bonnet and the salt for the sauce; boil, covered, for 20 min.
   - fr: Pendant ce temps, rincez le riz et donnez-lui 18 min de cuisson douce, à couvert, dans une fois et demie son volume d’eau salée.
-    en: Meanwhile, rinse the rice and give it 18 min of gentle cooking, covered, in one and a half times its volume of salted water.
+    en: Meanwhile, rinse the rice and cook it gently for 18 min, covered, in one and a half times its volume of salted water.
     for_starch: true
   - fr: Délayez la farine dans un peu d’eau froide et incorporez-la à la sauce. Remettez les boulettes, laissez épaissir 12 min à feu doux et terminez par le vinaigre.
-    en: Slake the flour with a little cold water and stir it into the sauce. Return the fish balls, let it thicken on low heat for 12 min and finish with the vinegar.
+    en: Mix the flour with a little cold water and stir it into the sauce. Return the fish balls, let it thicken on low heat for 12 min and finish with the vinegar.

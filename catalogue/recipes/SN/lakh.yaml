@@ -23,7 +23,7 @@ ingredients:
   - 1 pinch salt
 steps:
   - fr: Versez les granulés de mil en pluie dans l’eau bouillante salée et attendez 2 min avant de remuer, pour ne pas les défaire.
-    en: Shower the millet pellets into the boiling salted water and wait 2 min before stirring, so they stay whole.
+    en: Sprinkle the millet pellets into the boiling salted water and wait 2 min before stirring, so they stay whole.
   - fr: Cuisez 22 min à feu doux, jusqu’à ce qu’ils soient tendres au centre et que la cuillère tienne debout. Incorporez le beurre.
     en: Cook on low heat for 22 min, until soft in the centre and thick enough to stand a spoon in. Stir in the butter.
   - fr: Pendant ce temps, fouettez le lait caillé avec le sucre, l’eau de fleur d’oranger et la muscade, puis ajoutez les raisins secs.

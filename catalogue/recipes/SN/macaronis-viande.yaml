@@ -28,4 +28,4 @@ steps:
   - fr: Pendant ce temps, cuisez les macaronis 7 min à l’eau bouillante et égouttez-les encore fermes.
     en: Meanwhile, boil the macaroni for 7 min and drain while still firm.
   - fr: Réservez la moitié de la sauce. Tournez les pâtes 3 min dans l’autre, sur feu doux, puis coiffez-les de la sauce réservée.
-    en: Set half the sauce aside. Turn the pasta in the rest for 3 min on low heat, then top with the reserved sauce.
+    en: Set half the sauce aside. Toss the pasta in the rest for 3 min on low heat, then top with the reserved sauce.

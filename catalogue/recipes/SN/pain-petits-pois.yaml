@@ -21,7 +21,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez les oignons 6 min dans l’huile sur feu moyen.
-    en: Colour the onions in the oil over medium heat for 6 min.
+    en: Brown the onions in the oil over medium heat for 6 min.
   - fr: Ajoutez les petits pois, l’ail, la moutarde, le poivre, du sel et de l’eau à mi-hauteur. Cuisez 14 min, jusqu’à ce que le jus soit sirupeux.
     en: Add the peas, garlic, mustard, pepper, salt and water to half cover. Cook for 14 min, until the juices are syrupy.
   - fr: Écrasez grossièrement pour que rien ne roule, puis garnissez la baguette à la cuillère.

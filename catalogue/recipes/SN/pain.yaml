@@ -13,6 +13,6 @@ ingredients:
   - 2 baguette
 steps:
   - fr: Si les baguettes ont ramolli, passez-les 3 min au four chaud ou sur le gril.
-    en: If the baguettes have gone soft, give them 3 min in a hot oven or on the grill.
+    en: If the baguettes have gone soft, warm them for 3 min in a hot oven or on the grill.
   - fr: Coupez-les en tronçons longs comme la main, juste avant de passer à table.
     en: Cut them into hand-length pieces just before sitting down to eat.

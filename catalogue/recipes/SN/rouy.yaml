@@ -19,7 +19,7 @@ ingredients:
   - 15 g butter
 steps:
   - fr: Délayez la farine de mil dans un tiers de l’eau, froide, et passez au tamis fin.
-    en: Slake the millet flour in a third of the water, cold, and pass it through a fine sieve.
+    en: Mix the millet flour into a third of the water, cold, and pass it through a fine sieve.
   - fr: Faites bouillir le reste de l’eau, versez-y le mélange en fouettant et cuisez 8 min à feu doux, jusqu’à ce que le goût de cru disparaisse.
     en: Boil the remaining water, whisk in the mixture and cook on low heat for 8 min, until the raw taste has gone.
   - fr: Ajoutez le lait, le sucre et le beurre, réchauffez 1 min et servez assez liquide pour être bu.

@@ -32,7 +32,7 @@ steps:
   - fr: Écrasez l’ail avec le persil, le poivre et du sel. Piquez-en le poulet, puis frottez-le de moutarde et de vinaigre.
     en: Crush the garlic with the parsley, black pepper and salt. Push it into cuts in the chicken, then rub on the mustard and vinegar.
   - fr: Colorez les morceaux 12 min dans l’huile à feu vif ; ajoutez les oignons et laissez-les brunir 6 min.
-    en: Colour the pieces in the oil over high heat for 12 min; add the onions and let them brown for 6 min.
+    en: Brown the pieces in the oil over high heat for 12 min; add the onions and let them brown for 6 min.
   - fr: Couvrez d’eau, ajoutez le laurier et les carottes et mijotez 25 min. Sortez le poulet quand son jus est clair.
     en: Cover with water, add the bay leaves and carrots and simmer for 25 min. Take out the chicken once its juices run clear.
   - fr: Mesurez une fois et demie le volume du riz en bouillon, complété d’eau au besoin, et remettez-le seul dans la marmite. Versez-y le riz lavé, les petits pois et le poivron, couvrez et laissez cuire 25 min à feu doux.

@@ -33,7 +33,7 @@ steps:
   - fr: Ajoutez le guedj, le manioc, les carottes et de l’eau à hauteur. Cuisez 25 min, jusqu’à ce que le manioc soit tendre à cœur.
     en: Add the fermented fish, cassava, carrots and water to cover. Cook for 25 min, until the cassava is tender right through.
   - fr: "Pendant ce temps, préparez un riz blanc : 18 min à couvert, à feu doux, dans une fois et demie son volume d’eau salée."
-    en: Meanwhile, make plain rice, giving it 18 min covered on low heat in one and a half times its volume of salted water.
+    en: Meanwhile, cook the rice for 18 min, covered, on low heat in one and a half times its volume of salted water.
     for_starch: true
   - fr: Posez le poisson, les gombos et le piment entier dans la sauce et laissez réduire 15 min. Pressez le citron vert dessus quand le poisson est cuit et que l’huile rouge remonte.
     en: Lay the fish, okra and whole Scotch bonnet in the sauce and reduce for 15 min. Squeeze in the lime when the fish is cooked through and the red oil rises.

@@ -18,4 +18,4 @@ steps:
   - fr: "Faites ployer les spaghettis dans l’eau bouillante salée et cuisez-les 11 min : en Somalie, on les aime bien tendres."
     en: "Bend the spaghetti into the boiling salted water and cook for 11 min: in Somalia it is liked quite soft."
   - fr: Égouttez et tournez avec l’huile pour que les brins ne collent pas.
-    en: Drain and turn with the oil so that the strands do not stick.
+    en: Drain and toss with the oil so that the strands do not stick.

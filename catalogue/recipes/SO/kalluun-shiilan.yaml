@@ -31,7 +31,7 @@ steps:
   - fr: Poêlez le thon 3 min par face dans l’huile, jusqu’à ce qu’il soit croûté et opaque, et mettez-le sur un plat.
     en: Pan-fry the tuna in the oil for 3 min a side, until crusted and opaque, and put it on a dish.
   - fr: Faites fondre les oignons et les tomates 8 min dans l’huile épicée, salez et couvrez-en le poisson. Ajoutez le reste des citrons verts en quartiers.
-    en: Melt the onions and tomatoes in the spiced oil for 8 min, season and heap on the fish. Add the remaining limes in wedges.
+    en: Soften the onions and tomatoes in the spiced oil for 8 min, season and heap on the fish. Add the remaining limes in wedges.
   - fr: Servez sur les spaghettis.
     en: Serve on the spaghetti.
     for_starch: true

@@ -33,5 +33,5 @@ steps:
   - fr: Poursuivez 20 min à découvert, jusqu’à ce que les gombos soient mous et aient lié la sauce.
     en: Go on for 20 min uncovered, until the okra is soft and has thickened the sauce.
   - fr: Pendant ce temps, faites gonfler le riz 14 min à couvert dans une fois et demie son volume d’eau salée. Servez-le dessous.
-    en: Meanwhile, swell the rice, covered, for 14 min in one and a half times its volume of salted water. Serve it underneath.
+    en: Meanwhile, cook the rice, covered, for 14 min in one and a half times its volume of salted water. Serve it underneath.
     for_starch: true

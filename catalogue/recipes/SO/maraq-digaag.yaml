@@ -34,7 +34,7 @@ steps:
     en: Meanwhile, cook the maize grits gently for 25 min in three times their volume of salted water, stirring often.
     for_starch: true
   - fr: Pilez l’ail et la coriandre et donnez-leur 3 min dans la sauce.
-    en: Pound the garlic and coriander and give them 3 min in the gravy.
+    en: Pound the garlic and coriander and simmer them for 3 min in the gravy.
   - fr: Versez au creux du soor.
     en: Ladle into the soor.
     for_starch: true

@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites fondre l’oignon rouge et le piment 4 min dans l’huile.
-    en: Melt the red onion and chilli in the oil for 4 min.
+    en: Soften the red onion and chilli in the oil for 4 min.
   - fr: Ajoutez le xawaash, les tomates et du sel, et laissez compoter 6 min.
     en: Add the xawaash, tomatoes and salt, and stew for 6 min.
   - fr: Cassez les œufs par-dessus, crevez les jaunes et remuez 3 min, jusqu’à ce que plus rien ne coule. Effeuillez la coriandre dessus.

@@ -31,7 +31,7 @@ steps:
   - fr: Écrasez-y les tomates, salez et laissez-les perdre leur eau 14 min.
     en: Crush in the tomatoes, season and let them lose their water for 14 min.
   - fr: Pendant ce temps, donnez aux spaghettis 10 min d’ébullition dans de l’eau salée et égouttez-les.
-    en: Meanwhile, give the spaghetti 10 min at the boil in salted water and drain it.
+    en: Meanwhile, boil the spaghetti for 10 min in salted water and drain it.
     for_starch: true
   - fr: Réchauffez le thon 3 min dans la sauce, puis ajoutez la coriandre ciselée et le jus du citron vert.
     en: Heat the tuna in the sauce for 3 min, then add the chopped coriander and the lime juice.

@@ -29,5 +29,5 @@ steps:
   - fr: Délayez-y les graines moulues, salez et laissez épaissir 20 min à feu doux.
     en: Stir in the ground seeds, season and thicken over low heat for 20 min.
   - fr: Pendant ce temps, tournez la farine de maïs 15 min dans deux fois son volume d’eau frémissante, en une boule ferme à tremper dans la sauce.
-    en: Meanwhile, turn the maize flour in twice its volume of simmering water for 15 min, into a firm ball to dip in the sauce.
+    en: Meanwhile, stir the maize flour in twice its volume of simmering water for 15 min, into a firm ball to dip in the sauce.
     for_starch: true

@@ -24,7 +24,7 @@ ingredients:
   - salt
 steps:
   - fr: Faites cuire les œufs 10 min dans l’eau bouillante et rafraîchissez-les.
-    en: Give the eggs 10 min in boiling water and cool them under the tap.
+    en: Boil the eggs for 10 min and cool them under the tap.
   - fr: Pendant ce temps, chauffez les fèves dans leur jus avec le cumin, puis pilez-les à même la casserole. Salez.
     en: Meanwhile, heat the fava beans in their liquid with the cumin, then pound them right in the pan. Add salt.
   - fr: Hachez dessus l’oignon, la tomate et les œufs écalés, puis arrosez d’huile.

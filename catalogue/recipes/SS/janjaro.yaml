@@ -27,7 +27,7 @@ ingredients:
   - salt
 steps:
   - fr: "Jetez l’eau de trempage. Dans une eau neuve, donnez aux haricots 10 min de forte ébullition, puis 1 h de cuisson douce : ils doivent être crémeux à cœur."
-    en: "Throw away the soaking water. In new water, give the beans 10 min at a hard boil, then 1 h of gentle cooking: they should be creamy inside."
+    en: "Throw away the soaking water. In new water, boil the beans hard for 10 min, then cook gently for 1 h: they should be creamy inside."
   - fr: Dans une autre marmite, brunissez les oignons 8 min dans l’huile, puis faites-y tomber les tomates avec l’ail et le cumin.
     en: In another pot, brown the onions in the oil for 8 min, then cook down the tomatoes in it with the garlic and cumin.
   - fr: Ajoutez les haricots et assez de leur jus pour les baigner. Salez, écrasez-en une louche et laissez épaissir 15 min.

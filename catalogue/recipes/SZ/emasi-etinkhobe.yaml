@@ -17,7 +17,7 @@ ingredients:
   - 900 ml soured_milk | emasi | emasi
 steps:
   - fr: Cuisez la semoule de maïs 25 min à couvert dans l’eau avec le sel, jusqu’à ce qu’elle ait tout bu et reste en grains.
-    en: Cook the maize grits in the water with the salt for 25 min under a lid, until they have drunk it all and are still grainy.
+    en: Cook the maize grits in the water with the salt for 25 min under a lid, until they have absorbed it all and are still grainy.
   - fr: Éparpillez-la sur un plateau et laissez-la refroidir 20 min, sinon elle ferait trancher le lait.
     en: Scatter them over a tray and leave to cool for 20 min, or they would split the milk.
   - fr: Battez le lait caillé, mêlez-y le maïs et mangez aussitôt.

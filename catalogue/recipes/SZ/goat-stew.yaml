@@ -31,5 +31,5 @@ steps:
   - fr: Ajoutez tomates, carottes, piment et bouillon, puis laissez la sauce se resserrer 30 min.
     en: Add the tomatoes, carrots, chilli and broth, then let the gravy tighten for 30 min.
   - fr: Pendant ce temps, faites pleuvoir la farine de maïs sur deux fois son volume d’eau bouillante, battez et couvrez 25 min à feu doux.
-    en: Meanwhile, rain the maize flour onto twice its volume of boiling water, beat and cover for 25 min on low heat.
+    en: Meanwhile, sprinkle the maize flour onto twice its volume of boiling water, beat and cover for 25 min on low heat.
     for_starch: true

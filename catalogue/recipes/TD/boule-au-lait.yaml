@@ -18,7 +18,7 @@ ingredients:
   - 1 tbsp ghee optional
 steps:
   - fr: Faites tomber la farine de mil par poignées dans l’eau bouillante et tournez 15 min à feu doux, jusqu’à obtenir une pâte serrée.
-    en: Let the millet flour fall by handfuls into the boiling water and turn for 15 min on low, to a close dough.
+    en: Let the millet flour fall by handfuls into the boiling water and stir for 15 min on low, to a firm dough.
   - fr: Partagez-la entre les bols, creusez le dessus pour le beurre clarifié et laissez tiédir 8 min.
     en: Divide it between bowls, dent the top for the ghee and cool for 8 min.
   - fr: Entourez de lait caillé battu avec le sucre. Chacun y écrase sa boule à la cuillère.

@@ -16,6 +16,6 @@ steps:
   - fr: Faites bouillir l’eau, liez-la d’un quart de la farine de mil délayé à froid et laissez cuire 5 min.
     en: Boil the water, thicken it with a quarter of the millet flour mixed cold and let it cook for 5 min.
   - fr: Ajoutez le reste louche par louche, en tournant au bâton 12 min à feu doux, jusqu’à ce que la pâte soit compacte.
-    en: Add the rest a ladle at a time, turning with a stick for 12 min on low, until the dough is compact.
+    en: Add the rest a ladle at a time, stirring with a stick for 12 min on low, until the dough is compact.
   - fr: Pressez-la dans une calebasse mouillée et retournez-la sur le plat commun.
     en: Press it into a wet calabash and invert it on to the shared dish.

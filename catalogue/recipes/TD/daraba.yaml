@@ -29,5 +29,5 @@ steps:
   - fr: Incorporez la pâte d’arachide et laissez mijoter 15 min en écrasant un peu les légumes.
     en: Stir in the peanut butter and simmer for 15 min, crushing the vegetables a little.
   - fr: Pendant ce temps, faites la boule en ajoutant la farine de mil par louches à une fois et demie son volume d’eau bouillante. Tournez 12 min, pressez dans un bol humide et démoulez près de la sauce.
-    en: Meanwhile, make the ball by ladling the millet flour into one and a half times its volume of boiling water. Turn for 12 min, press into a damp bowl and unmould beside the sauce.
+    en: Meanwhile, make the ball by ladling the millet flour into one and a half times its volume of boiling water. Stir for 12 min, press into a damp bowl and unmould beside the sauce.
     for_starch: true

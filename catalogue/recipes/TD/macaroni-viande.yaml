@@ -26,4 +26,4 @@ steps:
   - fr: Ajoutez l’eau et du sel et laissez cuire 35 min à couvert, à feu doux.
     en: Add the water and salt and cook for 35 min on low, lid on.
   - fr: Versez les macaronis dans la sauce avec le piment entier. Remuez souvent pendant 14 min, jusqu’à ce qu’ils l’aient presque toute bue.
-    en: Pour the macaroni into the sauce with the whole chilli. Stir often for 14 min, until it has drunk nearly all of it.
+    en: Pour the macaroni into the sauce with the whole chilli. Stir often for 14 min, until it has absorbed nearly all of it.

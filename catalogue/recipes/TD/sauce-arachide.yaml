@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez le bœuf 7 min dans l’huile avec l’oignon haché. Ajoutez les tomates et l’ail écrasés, l’eau et du sel, et laissez bouillir 30 min à couvert.
-    en: Colour the beef in the oil for 7 min with the chopped onion. Add the crushed tomatoes and garlic, the water and salt, and boil under a lid for 30 min.
+    en: Brown the beef in the oil for 7 min with the chopped onion. Add the crushed tomatoes and garlic, the water and salt, and boil under a lid for 30 min.
   - fr: Prélevez du jus pour délayer la pâte d’arachide, reversez avec le piment et cuisez 20 min à feu doux en grattant le fond.
     en: Ladle out some liquid to thin the peanut paste, pour it back with the chilli powder and cook for 20 min on low, scraping the base.
   - fr: Pendant ce temps, lavez le riz et cuisez-le 18 min à couvert, avec de l’eau salée jusqu’à une phalange au-dessus des grains.

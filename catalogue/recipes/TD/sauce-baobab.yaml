@@ -29,7 +29,7 @@ steps:
   - fr: Ajoutez le silure fumé lavé, le piment, du sel et l’eau de la sauce. Laissez bouillir 20 min à feu moyen.
     en: Add the washed smoked catfish, chilli powder, salt and the water for the sauce. Boil for 20 min on medium heat.
   - fr: Pendant ce temps, serrez la farine de mil dans son eau bouillante en tournant 15 min, et moulez la boule.
-    en: Meanwhile, stiffen the millet flour in its boiling water, turning for 15 min, and mould the boule.
+    en: Meanwhile, stir the millet flour into its boiling water for 15 min, until stiff, and shape the boule.
     for_starch: true
   - fr: Baissez le feu sous la sauce, tamisez la poudre de baobab au-dessus en battant et laissez lier 6 min.
     en: Lower the heat under the sauce, sift the baobab powder over it, beating, and let it bind for 6 min.

@@ -28,7 +28,7 @@ steps:
   - fr: Laissez roussir les oignons et le bœuf 12 min dans l’huile. Versez l’eau de la sauce, salez et cuisez 40 min à couvert.
     en: Let the onions and beef brown in the oil for 12 min. Pour in the water for the sauce, season and cook for 40 min with the lid on.
   - fr: Pendant ce temps, montez la boule en tournant la farine de maïs 18 min dans son eau bouillante. Moulez-la et couvrez-la.
-    en: Meanwhile, make the boule by turning the maize flour in its boiling water for 18 min. Mould it and cover it.
+    en: Meanwhile, make the boule by stirring the maize flour in its boiling water for 18 min. Mould it and cover it.
     for_starch: true
   - fr: Ajoutez à la viande les gombos hachés, la potasse et le piment, et laissez bouillir 12 min sans couvercle.
     en: Add the chopped okra, potash and chilli to the meat, and boil for 12 min with no lid.

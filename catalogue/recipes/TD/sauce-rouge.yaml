@@ -26,9 +26,9 @@ ingredients:
   - salt
 steps:
   - fr: Faites fondre les oignons 10 min dans l’huile, puis saisissez-y le bœuf 6 min avec le concentré de tomate.
-    en: Melt the onions in the oil for 10 min, then sear the beef among them for 6 min with the tomato purée.
+    en: Soften the onions in the oil for 10 min, then sear the beef among them for 6 min with the tomato purée.
   - fr: Mouillez avec l’eau, salez et laissez cuire 40 min à feu doux, marmite fermée.
-    en: Wet with the water, season and cook for 40 min on low in the closed pot.
+    en: Add the water, season and cook for 40 min on low in the closed pot.
   - fr: Ajoutez les pommes de terre pelées, en quartiers, le piment et l’ail pilé avec la coriandre et le poivre. Poursuivez 25 min, jusqu’à ce que l’huile rougisse en surface.
     en: Add the peeled, quartered potatoes, the chilli and the garlic pounded with the coriander and black pepper. Go on for 25 min, until the oil shows red on top.
   - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, égouttez-le et étalez-le sur le plateau pour recevoir la sauce.

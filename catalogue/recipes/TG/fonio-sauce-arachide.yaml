@@ -25,7 +25,7 @@ ingredients:
   - salt
 steps:
   - fr: Colorez la pintade côté peau, 10 min, dans une cocotte sèche.
-    en: Colour the guinea fowl skin side down in a dry pot for 10 min.
+    en: Brown the guinea fowl skin side down in a dry pot for 10 min.
   - fr: Mixez la pâte d’arachide, les tomates, l’oignon et le gingembre avec l’eau et versez sur la volaille.
     en: Blend the peanut paste, tomatoes, onion and ginger with the water and pour over the bird.
   - fr: Ajoutez les piments, salez et cuisez 55 min à feu doux, jusqu’à ce que les cuisses soient tendres et bien cuites.

@@ -33,7 +33,7 @@ steps:
   - fr: Cuisez la chèvre 55 min à couvert avec cette pâte, l’eau et du sel.
     en: Cook the goat, covered, for 55 min with this paste, the water and salt.
   - fr: Égouttez-la et colorez-la 8 min dans l’huile. Ajoutez les tomates, les piments et le bouillon et laissez épaissir 25 min.
-    en: Drain it and colour it in the oil for 8 min. Add the tomatoes, chillies and broth and let it thicken for 25 min.
+    en: Drain it and brown it in the oil for 8 min. Add the tomatoes, chillies and broth and let it thicken for 25 min.
   - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert dans une fois et demie son volume d’eau salée, puis servez-le sous la viande.
     en: Meanwhile, let the rice swell for 18 min, covered, in one and a half times its volume of salted water on low heat, then serve it under the meat.
     for_starch: true

@@ -34,4 +34,4 @@ steps:
   - fr: Faites dorer les échalotes et l’ail 6 min dans l’huile de coco.
     en: Fry the shallots and garlic in the coconut oil for 6 min, until golden.
   - fr: Mouillez le gari de cette huile et répandez-le sur les haricots.
-    en: Moisten the gari with this oil and strew it over the beans.
+    en: Moisten the gari with this oil and scatter it over the beans.

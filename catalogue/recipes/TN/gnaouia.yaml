@@ -30,7 +30,7 @@ steps:
   - fr: Taillez en cône le pédoncule des gombos, faites-les sauter 4 min dans l’huile et retirez-les.
     en: Pare the okra stems into cones, fry the pods in the oil for 4 min and remove them.
   - fr: Colorez l’agneau et les oignons 10 min dans la même cocotte avec le tabil. Ajoutez tomates, concentré, harissa, sel et eau, et laissez cuire à couvert 55 min à feu doux.
-    en: Colour the lamb and onions in the same pot for 10 min with the tabil. Add the tomatoes, tomato purée, harissa, salt and water, and cook, covered, for 55 min over low heat.
+    en: Brown the lamb and onions in the same pot for 10 min with the tabil. Add the tomatoes, tomato purée, harissa, salt and water, and cook, covered, for 55 min over low heat.
   - fr: Remettez les gombos avec le vinaigre et cuisez 20 min sans y mettre la cuillère, pour qu’ils restent entiers.
     en: Return the okra with the vinegar and cook for 20 min without putting a spoon in, so that they stay whole.
   - fr: Faites glisser doucement dans un plat creux.

@@ -29,7 +29,7 @@ steps:
   - fr: Mettez les trois quarts de l’eau à bouillir. Écrasez l’ail et faites-le revenir 3 min à feu doux dans l’huile d’olive avec le concentré de tomate, la harissa et le tabil.
     en: Put three quarters of the water on to boil. Crush the garlic and fry it gently for 3 min in the olive oil with the tomato purée, harissa and tabil.
   - fr: Mouillez avec l’eau bouillante et salez. Délayez la farine dans le reste d’eau froide et le vinaigre, sans un grumeau.
-    en: Add the boiling water and salt. Slake the flour with the remaining cold water and the vinegar, leaving no lumps.
+    en: Add the boiling water and salt. Mix the flour with the remaining cold water and the vinegar, leaving no lumps.
   - fr: Versez en filet dans la casserole en fouettant, puis laissez frémir 10 min ; le potage doit napper la cuillère.
     en: Whisk it into the pan in a thin stream, then simmer for 10 min; the soup should coat the spoon.
   - fr: Cassez-y les œufs et pochez-les 5 min sans remuer. Servez brûlant.

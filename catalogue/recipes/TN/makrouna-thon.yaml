@@ -28,4 +28,4 @@ steps:
   - fr: Pendant ce temps, cuisez les spaghettis 9 min dans une grande casserole d’eau salée.
     en: Meanwhile, cook the spaghetti for 9 min in a large pan of salted water.
   - fr: Ajoutez le thon et les câpres à la sauce, puis les pâtes, et tournez 1 min sur le feu pour bien les teinter.
-    en: Add the tuna and capers to the sauce, then the pasta, and turn over the heat for 1 min to colour it well.
+    en: Add the tuna and capers to the sauce, then the pasta, and stir over the heat for 1 min to colour it well.

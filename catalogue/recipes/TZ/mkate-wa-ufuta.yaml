@@ -29,4 +29,4 @@ steps:
   - fr: Cuisez 3 min à feu moyen, puis 2 min sous le gril, jusqu’à ce que le dessus soit tacheté.
     en: Cook over medium heat for 3 min, then under the grill for 2 min, until the top is speckled.
   - fr: Décollez, lustrez de ghee et passez au suivant.
-    en: Prise it off, gloss with ghee and go on to the next.
+    en: Prise it off, brush with ghee and go on to the next.

@@ -25,5 +25,5 @@ steps:
   - fr: Ajoutez la poudre d’arachide et battez 8 min à feu doux, jusqu’à ce que la sauce s’étire en fils.
     en: Sprinkle in the ground peanuts and beat over low heat for 8 min, until the relish pulls into threads.
   - fr: Pendant ce temps, fouettez un peu de farine de sorgho dans l’eau, portez à ébullition, ajoutez le reste et tournez 12 min en pâte ferme.
-    en: Meanwhile, whisk a little sorghum flour into the water, bring to the boil, add the rest and turn for 12 min to a firm dough.
+    en: Meanwhile, whisk a little sorghum flour into the water, bring to the boil, add the rest and stir for 12 min to a firm dough.
     for_starch: true

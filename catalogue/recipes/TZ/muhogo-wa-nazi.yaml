@@ -22,6 +22,6 @@ steps:
   - fr: Épluchez le manioc, fendez-le et retirez la fibre centrale. Faites-le bouillir 25 min à découvert, puis jetez l’eau.
     en: Peel the cassava, split it and remove the woody core. Boil uncovered for 25 min, then discard the water.
   - fr: Éparpillez dessus l’oignon, la tomate, l’ail et le piment vert entier. Salez et versez le lait de coco.
-    en: Strew the onion, tomato, garlic and whole green chilli over it. Season and pour in the coconut milk.
+    en: Scatter the onion, tomato, garlic and whole green chilli over it. Season and pour in the coconut milk.
   - fr: Laissez mijoter 15 min en arrosant souvent, jusqu’à ce que les morceaux soient tendres à cœur et s’effritent dans la sauce.
     en: Simmer for 15 min, basting often, until the pieces are soft right through and crumbling into the sauce.

@@ -34,5 +34,5 @@ steps:
   - fr: Écrasez en velouté avec le ghee et du sel, et tenez au chaud.
     en: Mash until velvety with the ghee and salt, and keep warm.
   - fr: Tournez la farine d’éleusine 12 min dans l’eau bouillante et servez ce kalo à tremper dans la sauce.
-    en: Turn the finger millet flour in the boiling water for 12 min, and serve this kalo to dip in the sauce.
+    en: Stir the finger millet flour in the boiling water for 12 min, and serve this kalo to dip in the sauce.
     for_starch: true

@@ -24,6 +24,6 @@ steps:
   - fr: Rangez-les dans une marmite avec les tomates, l’oignon, du sel et les trois quarts de l’eau. Faites bouillir 15 min à couvert.
     en: Arrange them in a pot with the tomatoes, onion, salt and three quarters of the water. Boil with the lid on for 15 min.
   - fr: Délayez la poudre d’arachide dans l’eau restante et versez-la dessus.
-    en: Slake the ground peanuts with the remaining water and pour this over.
+    en: Mix the ground peanuts with the remaining water and pour this over.
   - fr: Laissez 22 min à feu doux, couvercle entrouvert, en décollant souvent le fond, jusqu’à ce que les bananes soient fondantes dans une sauce épaisse.
     en: Leave for 22 min on low heat with the lid ajar, often freeing the bottom, until the bananas are soft in a thick sauce.

@@ -19,4 +19,4 @@ steps:
   - fr: Versez l’eau dans une marmite, calez le paquet au-dessus sur un panier et cuisez 50 min à couvert, à feu moyen, sans laisser le fond sécher.
     en: Pour the water into a pot, prop the parcel above it in a basket and cook under a lid for 50 min over medium heat, never letting it boil dry.
   - fr: Pressez le paquet à travers un linge épais jusqu’à ne plus sentir de morceaux, puis rendez-le 15 min à la vapeur avant de l’ouvrir.
-    en: Squeeze the parcel through a thick cloth until you feel no lumps, then give it 15 min more in the steam before opening.
+    en: Squeeze the parcel through a thick cloth until you feel no lumps, then steam it for 15 min more before opening.

@@ -28,5 +28,5 @@ steps:
   - fr: Ajoutez les champignons, les oignons verts, la tomate et du sel. Laissez 35 min à tout petit feu, jusqu’à ce que la surface luise.
     en: Add the mushrooms, spring onions, tomato and salt. Leave for 35 min on the gentlest heat, until the surface glistens.
   - fr: Pendant ce temps, pelez les patates douces et laissez-les 30 min dans un panier vapeur.
-    en: Meanwhile, peel the sweet potatoes and give them 30 min in a steamer basket.
+    en: Meanwhile, peel the sweet potatoes and steam them for 30 min.
     for_starch: true

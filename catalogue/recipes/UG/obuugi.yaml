@@ -20,7 +20,7 @@ ingredients:
   - 3 tbsp sugar
 steps:
   - fr: Faites chauffer les deux tiers de l’eau avec le gingembre et délayez la farine de maïs dans le dernier tiers.
-    en: Heat two thirds of the water with the ginger and slake the maize flour in the last third.
+    en: Heat two thirds of the water with the ginger and mix the maize flour into the last third.
   - fr: Réunissez-les à l’ébullition et remuez 12 min à feu modéré.
     en: Combine them at the boil and stir over moderate heat for 12 min.
   - fr: Ajoutez le lait et le sucre, laissez remonter 3 min et repêchez le gingembre.

@@ -27,7 +27,7 @@ ingredients:
   - 1 tsp salt
 steps:
   - fr: Colorez le bœuf et les oignons 10 min dans l’huile. Ajoutez le curry, les tomates hachées, le cube et de l’eau pour couvrir, puis laissez mijoter 1 h 30.
-    en: Colour the beef and onions in the oil for 10 min. Add the curry powder, chopped tomatoes, stock cube and water to cover, then simmer for 1 h 30.
+    en: Brown the beef and onions in the oil for 10 min. Add the curry powder, chopped tomatoes, stock cube and water to cover, then simmer for 1 h 30.
   - fr: Pendant ce temps, pétrissez la farine, la levure, le sucre, du sel et l’eau tiède et laissez doubler 1 h.
     en: Meanwhile, knead the flour, yeast, sugar, salt and lukewarm water and leave to double for 1 h.
   - fr: Ajoutez les carottes en rondelles au ragoût, qui doit être encore bien mouillé, et posez dessus la pâte en petites boules espacées.

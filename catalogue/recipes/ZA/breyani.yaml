@@ -39,4 +39,4 @@ steps:
   - fr: Dans cette cocotte, superposez les pommes de terre, le poulet et sa marinade, le riz aux lentilles et les oignons. Arrosez du safran infusé dans l’eau chaude.
     en: In the same pot, layer the potatoes, the chicken and its marinade, the rice and lentils and the onions. Sprinkle with the saffron steeped in the hot water.
   - fr: Fermez hermétiquement, donnez 5 min de feu vif, puis 1 h de feu très doux. Vérifiez que le jus du poulet est clair et servez sans mélanger.
-    en: Seal tightly and give it 5 min on high heat, then 1 h on very low. Check that the chicken juices run clear and serve without mixing.
+    en: Seal tightly and cook it for 5 min on high heat, then 1 h on very low. Check that the chicken juices run clear and serve without mixing.

@@ -30,4 +30,4 @@ steps:
   - fr: Formez de petits ovales, attendez 15 min et faites-les frire 5 min par fournée dans l’huile à 170 °C, bien bruns. Égouttez bien.
     en: Shape small ovals, wait 15 min and fry them in the oil at 170 °C for 5 min per batch, until deep brown. Drain well.
   - fr: Faites bouillir le reste du sucre 6 min avec son volume d’eau. Retournez-y les beignets 1 min et couvrez-les de noix de coco râpée.
-    en: Boil the remaining sugar with its own volume of water for 6 min. Turn the doughnuts in it for 1 min and shower with the desiccated coconut.
+    en: Boil the remaining sugar with its own volume of water for 6 min. Turn the doughnuts in it for 1 min and sprinkle with the desiccated coconut.

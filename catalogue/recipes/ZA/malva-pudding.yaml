@@ -31,4 +31,4 @@ steps:
   - fr: Pendant ce temps, chauffez la crème et l’eau avec le reste du beurre et du sucre.
     en: Meanwhile, heat the cream and water with the remaining butter and sugar.
   - fr: Piquez le gâteau brûlant, versez la sauce en plusieurs fois et laissez-le boire 10 min.
-    en: Prick the hot pudding, pour the sauce on in stages and let it drink for 10 min.
+    en: Prick the hot pudding, pour the sauce on in stages and let it soak in for 10 min.

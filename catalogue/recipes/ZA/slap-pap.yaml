@@ -19,7 +19,7 @@ ingredients:
   - 0.5 tsp salt
 steps:
   - fr: Délayez la farine de maïs dans une partie de l’eau froide et faites bouillir l’autre avec le sel.
-    en: Slake the maize flour with some of the cold water and boil the rest with the salt.
+    en: Mix the maize flour with some of the cold water and boil the rest with the salt.
   - fr: Réunissez les deux au fouet, couvrez à cause des éclaboussures et laissez 20 min à feu doux.
     en: Whisk the two together, cover against the spitting and leave over low heat for 20 min.
   - fr: Enfoncez un peu de beurre au centre de chaque bol, couvrez de sucre et versez le lait tout autour.

@@ -31,7 +31,7 @@ ingredients:
   - salt
 steps:
   - fr: Renouvelez l’eau des haricots, faites-les bouillir à feu vif 10 min, puis cuisez-les 1 h, jusqu’à ce qu’ils soient crémeux.
-    en: Give the beans fresh water, boil them hard for 10 min, then cook for 1 h, until creamy.
+    en: Cover the beans with fresh water, boil them hard for 10 min, then cook for 1 h, until creamy.
   - fr: Faites revenir dans l’huile l’oignon, l’ail et les feuilles de curry, puis le curry en poudre et les tomates râpées. Ajoutez les haricots avec un peu de leur eau, salez et laissez mijoter 25 min.
     en: Fry the onion, garlic and curry leaves in the oil, then the curry powder and grated tomatoes. Add the beans with a little of their water, season and simmer for 25 min.
   - fr: Pendant ce temps, ébouillantez la farine avec l’eau mesurée, pétrissez avec la moitié du beurre et étalez en disques minces.

@@ -20,4 +20,4 @@ steps:
   - fr: Colorez l’eau avec le curcuma, ajoutez la cannelle et le sel et faites-y cuire le riz 16 min, couvert, à feu doux.
     en: Colour the water with the turmeric, add the cinnamon stick and salt and cook the rice in it for 16 min, covered, on low heat.
   - fr: Semez les raisins secs dessus, refermez 5 min hors du feu et mélangez en retirant le bâton.
-    en: Strew the raisins on top, close again off the heat for 5 min and mix, taking out the stick.
+    en: Scatter the raisins on top, close again off the heat for 5 min and mix, taking out the stick.

@@ -28,7 +28,7 @@ steps:
   - fr: Poêlez-les dans l’huile 6 min par face, à feu moyen, jusqu’à ce que la croûte soit brune et la chair cuite à l’arête. Égouttez-les.
     en: Shallow-fry them in the oil for 6 min a side, over medium heat, until the crust is brown and the flesh is done at the bone. Drain them.
   - fr: Pendant ce temps, donnez 10 min de gros bouillons à l’eau et au tiers de la farine de maïs, puis travaillez le nshima 6 min avec le reste.
-    en: Meanwhile, give the water and a third of the maize flour 10 min at a lively boil, then work the nshima with the rest for 6 min.
+    en: Meanwhile, boil the water and a third of the maize flour briskly for 10 min, then work the nshima with the rest for 6 min.
     for_starch: true
   - fr: Gardez un fond d’huile et faites-y fondre 10 min les oignons et les tomates avec le reste du sel. Servez cette sauce à côté du poisson.
     en: Keep a film of the oil and soften the onions and tomatoes in it for 10 min with the remaining salt. Serve this gravy beside the fish.

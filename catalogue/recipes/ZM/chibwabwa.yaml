@@ -28,5 +28,5 @@ steps:
   - fr: Ajoutez les tomates, l’oignon et l’huile, et cuisez 8 min à découvert, jusqu’à ce qu’il n’y ait plus de jus.
     en: Add the tomatoes, onion and oil, and cook uncovered for 8 min, until no liquid is left.
   - fr: Pendant ce temps, épaississez légèrement l’eau avec un peu de farine de maïs et laissez bouillir 10 min. Ajoutez le reste et tournez le nshima 6 min.
-    en: Meanwhile, lightly thicken the water with a little maize flour and let it boil for 10 min. Add the rest and turn the nshima for 6 min.
+    en: Meanwhile, lightly thicken the water with a little maize flour and let it boil for 10 min. Add the rest and stir the nshima for 6 min.
     for_starch: true

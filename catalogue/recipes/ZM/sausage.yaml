@@ -30,4 +30,4 @@ steps:
     en: Meanwhile, boil the water mixed with a third of the maize flour for 10 min and beat in the rest, until the nshima will mould.
     for_starch: true
   - fr: Remettez les saucisses 4 min dans la sauce, pour qu’elles soient cuites à cœur.
-    en: Give the sausages 4 min back in the gravy, so that they are cooked right through.
+    en: Return the sausages to the gravy and simmer for 4 min, so that they are cooked right through.

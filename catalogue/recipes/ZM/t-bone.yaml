@@ -32,4 +32,4 @@ steps:
     en: Meanwhile, pour the maize flour slowly into the simmering water, beating, and cook over low heat for 18 min, until the nshima can be moulded.
     for_starch: true
   - fr: Passez le chou 4 min dans le reste de l’huile et dressez-le près de la viande.
-    en: Give the cabbage 4 min in the remaining oil and plate it beside the meat.
+    en: Fry the cabbage for 4 min in the remaining oil and plate it beside the meat.

@@ -27,11 +27,11 @@ ingredients:
   - salt
 steps:
   - fr: Salez le poulet et colorez-le sur toutes ses faces dans l’huile, 10 min.
-    en: Salt the chicken and colour it on all sides in the oil for 10 min.
+    en: Salt the chicken and brown it on all sides in the oil for 10 min.
   - fr: Ajoutez l’oignon, les tomates et l’eau. Laissez cuire à couvert 30 min à feu doux, jusqu’à ce que le jus de la viande soit clair.
     en: Add the onion, tomatoes and the water. Cook, covered, for 30 min over low heat, until the meat juices run clear.
   - fr: Travaillez la pâte d’arachide avec un peu de sauce, reversez-la et laissez frémir 20 min en raclant le fond.
     en: Work the peanut butter with a little sauce, pour it back and simmer for 20 min, scraping the base.
   - fr: Pendant ce temps, cuisez la moitié de la farine de maïs en bouillie dans l’eau, 12 min, puis raffermissez ce sadza avec l’autre moitié et laissez-le 8 min de plus.
-    en: Meanwhile, cook half the maize flour to a porridge in the water for 12 min, then firm up this sadza with the other half and give it 8 min more.
+    en: Meanwhile, cook half the maize flour to a porridge in the water for 12 min, then firm up this sadza with the other half and cook it for 8 min more.
     for_starch: true

@@ -31,5 +31,5 @@ steps:
   - fr: Ajoutez les tomates et le jus, faites réduire 15 min, puis cuisez-y le chou 7 min.
     en: Add the tomatoes and the liquid, reduce for 15 min, then cook the cabbage in it for 7 min.
   - fr: Pendant ce temps, délayez un tiers de la farine de maïs, versez dessus l’eau bouillante et laissez cuire 15 min avant de finir le sadza avec le reste.
-    en: Meanwhile, slake a third of the maize flour, pour on the boiling water and cook for 15 min before finishing the sadza with the rest.
+    en: Meanwhile, mix a third of the maize flour with a little cold water, pour on the boiling water and cook for 15 min before finishing the sadza with the rest.
     for_starch: true

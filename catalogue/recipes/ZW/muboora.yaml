@@ -27,7 +27,7 @@ steps:
   - fr: Cuisez-les 8 min avec la courgette et le bicarbonate dans l’eau.
     en: Cook them for 8 min with the courgette and bicarbonate in the water.
   - fr: Ajoutez les tomates, la crème et du sel, et laissez fondre 8 min.
-    en: Add the tomatoes, cream and salt, and let them melt together for 8 min.
+    en: Add the tomatoes, cream and salt, and let them cook down together for 8 min.
   - fr: Versez la farine de mil en pluie dans l’eau frémissante et tournez 14 min, jusqu’à ce que la cuillère y tienne droite.
-    en: Rain the millet flour into the simmering water and stir for 14 min, until the spoon stands upright.
+    en: Sprinkle the millet flour into the simmering water and stir for 14 min, until the spoon stands upright.
     for_starch: true

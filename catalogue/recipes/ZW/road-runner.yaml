@@ -34,5 +34,5 @@ steps:
   - fr: Ajoutez les oignons verts et les tomates, et laissez réduire 20 min, jusqu’à ce que la graisse jaune perle sur la sauce.
     en: Add the spring onions and tomatoes, and reduce for 20 min, until yellow fat beads on the gravy.
   - fr: Pendant ce temps, faites frémir l’eau 12 min avec le quart de la farine d’éleusine, puis ajoutez le reste petit à petit, en tournant le sadza 5 min.
-    en: Meanwhile, simmer the water with a quarter of the finger millet flour for 12 min, then add the rest little by little, turning the sadza for 5 min.
+    en: Meanwhile, simmer the water with a quarter of the finger millet flour for 12 min, then add the rest little by little, stirring the sadza for 5 min.
     for_starch: true

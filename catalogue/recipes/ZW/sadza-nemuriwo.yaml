@@ -28,5 +28,5 @@ steps:
   - fr: Ajoutez seulement alors l’oignon, les tomates et du sel, et remuez 5 min.
     en: Only then add the onion, tomatoes and salt, and stir for 5 min.
   - fr: Pendant ce temps, laissez bouillonner 15 min l’eau et le tiers de la farine de maïs, délayé à froid. Incorporez le reste et donnez encore 5 min au sadza.
-    en: Meanwhile, let the water bubble for 15 min with a third of the maize flour, slaked cold. Work in the rest and give the sadza another 5 min.
+    en: Meanwhile, let the water bubble for 15 min with a third of the maize flour, slaked cold. Work in the rest and cook the sadza for another 5 min.
     for_starch: true

@@ -14,6 +14,6 @@ ingredients:
   - 360 g millet_flour
 steps:
   - fr: Délayez une grosse poignée de farine de mil dans un peu de l’eau, versez dans le reste, frémissant, et cuisez 8 min.
-    en: Slake a big handful of the millet flour in a little of the water, pour into the rest, simmering, and cook for 8 min.
+    en: Mix a big handful of the millet flour into a little of the water, pour into the rest, simmering, and cook for 8 min.
   - fr: Ajoutez le reste de farine par petites quantités, en tournant, et laissez 8 min à feu doux ; il se raffermit beaucoup dans l’assiette.
     en: Stir in the remaining flour a little at a time and leave on low heat for 8 min; it firms up a good deal on the plate.
