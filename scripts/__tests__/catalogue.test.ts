@@ -1,9 +1,7 @@
 import {
   COUNTRY_CODES,
-  createRandom,
   DIET_FLAGS,
   encodeIndexData,
-  generateSlots,
   getShardId,
   replaceCards,
   SIGNATURE_DISH_IDS,
@@ -15,6 +13,7 @@ import groupBy from 'lodash/groupBy.js';
 import { describe, expect, test } from 'vitest';
 import { createSyntheticRecipes } from '../../test/bench/synthetic-catalogue';
 import { createMenuContext } from '../../test/support/fixtures';
+import { generateWeek, listDishes } from '../../test/support/weeks';
 import { countRecipes } from '../catalogue/count-recipes';
 import { readFirstReleaseDigests } from '../catalogue/field-digests';
 import { readCatalogue } from '../catalogue/read-catalogue';
@@ -49,12 +48,8 @@ test('all five diet flags together fill four weeks without a repeat', () => {
   const context = createMenuContext(cards, { diet_flags: DIET_FLAGS });
   const usedIds = new Set();
   for (let week = 0; week < 4; week += 1) {
-    const slots = generateSlots(
-      [],
-      { ...context, excludedIds: usedIds },
-      createRandom(`week ${week}`),
-    );
-    for (const id of slots.flatMap(({ recipe_id }) => recipe_id ?? [])) usedIds.add(id);
+    const dishes = listDishes(generateWeek({ ...context, excludedIds: usedIds }, `week ${week}`));
+    for (const { id } of dishes) usedIds.add(id);
   }
   expect(usedIds.size).toBe(84);
 });

@@ -7,7 +7,7 @@ import { getButton, getField, getText, regenerateWeek, selectDay, signIn, test }
 
 const createShopper = async (profileFields = {}) => {
   const cook = await createCookWithWeek({ shopping_country: 'SN', ...profileFields });
-  await planRecipe(cook, 'sn-mafe', 0, 'lunch');
+  await planRecipe(cook, 'sn-thieboudienne', 0, 'lunch');
   return cook;
 };
 

@@ -113,7 +113,9 @@ test('six fast ticks stay ticked while the server is slow', async ({ page }) => 
     .route(/:commit/, (route) => setTimeout(() => route.continue().catch(() => {}), 3000));
   for (let tickCount = 0; tickCount < 6; tickCount += 1) {
     await page.locator('[data-testid=item-row][aria-checked=false]').first().click();
-    await expect(page.locator('[data-testid=item-row][aria-checked=true]')).toHaveCount(tickCount + 1);
+    await expect(page.locator('[data-testid=item-row][aria-checked=true]')).toHaveCount(
+      tickCount + 1,
+    );
   }
 
   const shownCounts = new Set();

@@ -128,7 +128,7 @@ test('the whole week can be sent as text', async ({ page }) => {
   await planRecipe(cook, (await storeRecipe()).id, 2, 'lunch');
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, cook);
-  await getButton(page, 'The whole week').click();
+  await getButton(page, 'Whole week').click();
   await getButton(page, 'Send the menu').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

@@ -7,6 +7,7 @@ import type { Random } from '../random';
 import { isSamePosition, SLOT_POSITIONS, type SlotPosition } from '../schemas/plan';
 import { isFamilyRecipeId, type RecipeCard } from '../schemas/recipe';
 import type { Frequency } from '../schemas/recipe-facts';
+import { SIGNATURE_DISH_IDS } from '../signature-dishes';
 import type { Slot } from '../week/slot';
 import { getFoodGroups } from './food-groups';
 import { isCardAllowed, type MenuContext } from './menu-context';
@@ -22,6 +23,10 @@ const FREQUENCY_WEIGHTS: Record<Frequency, number> = {
 /** For a dish with a heart, and a family recipe. */
 const LOVED_WEIGHT = 50;
 const FOREIGN_WEIGHT = 0.15;
+const DISTANT_WEIGHT = 0.02;
+const SIGNATURE_WEIGHT = 5;
+/** For a breakfast dish at lunch or dinner. */
+const LATE_BREAKFAST_WEIGHT = 0.2;
 const RECENT_WEIGHT = 0.12;
 const RECENT_LOVED_WEIGHT = 0.5;
 const FRIDAY = 4;
@@ -83,9 +88,6 @@ export const getHomeWeight = (card: RecipeCard, context: MenuContext): number =>
     (isRecent ? RECENT_WEIGHT : 1)
   );
 };
-
-const listOtherMains = (planned: readonly PlannedDish[]): PlannedDish[] =>
-  planned.filter(({ meal }) => meal !== 'breakfast');
 
 const selectOrigin = (
   context: MenuContext,
@@ -154,10 +156,12 @@ const varyFoodGroups =
   ({ catalogue: { dictionary }, preferences }: MenuContext): SlotRule<number> =>
   ({ day, meal }, planned) => {
     if (meal === 'breakfast') return () => 1;
-    const others = listOtherMains(planned).map((dish) => ({
-      ...getFoodGroups(dish.card, dictionary),
-      isSameDay: dish.day === day,
-    }));
+    const others = planned
+      .filter((dish) => dish.meal !== 'breakfast' || dish.day === day)
+      .map((dish) => ({
+        ...getFoodGroups(dish.card, dictionary),
+        isSameDay: dish.day === day,
+      }));
     const isStarchFixed = Boolean(preferences.meal_rules[meal]?.starch);
     return (card) => {
       const { starch, protein } = getFoodGroups(card, dictionary);
@@ -177,6 +181,23 @@ const shareIngredients: SlotRule<number> = (_position, planned) => {
   const fullness = (keys.size / MAX_FOOD_COUNT) ** 2;
   return (card) => NEW_INGREDIENT_WEIGHT ** (2 * fullness * countNewKeys(card, keys));
 };
+
+/** Otherwise the plainest dish of a distant country would win, since it adds least to the list. */
+const weighDiscoveries = (context: MenuContext): SlotRule<number> => {
+  const neighbours = listNeighbours(context.preferences.favourite_countries);
+  return () => (card) => {
+    if (!isDiscovery(card, context)) return 1;
+    return (
+      (neighbours.has(card.country) ? 1 : DISTANT_WEIGHT) *
+      (SIGNATURE_DISH_IDS.has(card.id) ? SIGNATURE_WEIGHT : 1)
+    );
+  };
+};
+
+const weighBreakfastDishes: SlotRule<number> =
+  ({ meal }) =>
+  ({ dish_type }) =>
+    dish_type === 'breakfast' && meal !== 'breakfast' ? LATE_BREAKFAST_WEIGHT : 1;
 
 const weighFridayDishes: SlotRule<number> =
   ({ day, meal }) =>
@@ -199,5 +220,11 @@ export const createHomeRules = (
     limitBreakfastRepeats,
   ],
   minorFilters: [3, 2, 1, 0].map(limitFoodCount),
-  weights: [varyFoodGroups(context), shareIngredients, weighFridayDishes],
+  weights: [
+    varyFoodGroups(context),
+    shareIngredients,
+    weighDiscoveries(context),
+    weighBreakfastDishes,
+    weighFridayDishes,
+  ],
 });

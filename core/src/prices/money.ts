@@ -17,9 +17,9 @@ export const formatMoney = (amount: number, country: string, locale: Locale): st
     : `${number}\u00a0${sign}`;
 };
 
-/** Shows no more precision than an estimate has: 1 250 F, 37 400 F, 4,30 €. */
+/** Shows no more precision than an estimate has: 1 200 F, 37 400 F, 4,30 €. */
 export const roundEstimate = (amount: number): number => {
-  const step = 10 ** Math.floor(Math.log10(Math.max(amount, 1)) - (amount >= 100 ? 2 : 1));
+  const step = 10 ** Math.floor(Math.log10(Math.max(amount, 1)) - (amount >= 10_000 ? 2 : 1));
   return Number((Math.round(amount / step) * step).toFixed(2));
 };
 

@@ -57,7 +57,8 @@ export const listSlotSavings = (week: Week, slot: Slot, context: MenuContext): S
     .map(({ card }) => replaceDish(week, slot, card, context))
     .filter(
       (content) =>
-        pricer.canPrice(content.card) && getAmount(content) > 0 &&
+        pricer.canPrice(content.card) &&
+        getAmount(content) > 0 &&
         pricer.getPlateValues(content).kcal >= MIN_ENERGY_SHARE * current.kcal,
     )
     .slice(0, LIKELY_DISH_COUNT)

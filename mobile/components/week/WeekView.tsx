@@ -29,11 +29,11 @@ export const WeekView = (): ReactElement => {
 
   const handleRegenerate = (): void => setIsConfirming(true);
 
-  const people = t('common.people', { count: (week.settings ?? profile).household_size });
+  const count = (week.settings ?? profile).household_size;
   const otherWeekTitleKey = week.weekOffset > 0 ? 'week.nextTitle' : 'week.pastTitle';
   const canRegenerate = week.status === 'ready' && week.access === 'edit';
   const { isOwner } = useMembership();
-  const styleName = t(`rhythm.styles.${profile.menu_style}.label`);
+  const style = t(`rhythm.styles.${profile.menu_style}.label`);
 
   return (
     <Screen
@@ -41,7 +41,7 @@ export const WeekView = (): ReactElement => {
       header={
         <TabHeader
           title={t(week.weekOffset === 0 ? 'week.title' : otherWeekTitleKey)}
-          caption={isOwner ? `${people} · ${styleName}` : people}
+          caption={t(isOwner ? 'week.caption' : 'common.people', { count, style })}
           captionAction={
             isOwner
               ? { label: t('rhythm.style'), onPress: () => setIsChoosingStyle(true) }

@@ -12,7 +12,7 @@ import {
 } from '@calebasse/core';
 import range from 'lodash/range';
 import xorBy from 'lodash/xorBy';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useWeek } from '@/lib/hooks/week/use-week';
 import { formatShortDayName, formatSlotName } from '@/lib/i18n/format';
@@ -23,7 +23,12 @@ import { layout } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
 import type { SlotPageProps } from './page-props';
 
-export const PotPage = ({ slot, runCommand }: SlotPageProps): ReactElement | null => {
+type PotPageProps = SlotPageProps & {
+  renderSheet: (content: ReactNode, footer: ReactNode) => ReactElement;
+};
+
+/** It draws the sheet itself, to keep its button in view below a long list of days. */
+export const PotPage = ({ slot, runCommand, renderSheet }: PotPageProps): ReactElement | null => {
   const i18n = useI18n();
   const { t } = i18n;
   const { weekStart, settings } = useWeek();
@@ -47,7 +52,7 @@ export const PotPage = ({ slot, runCommand }: SlotPageProps): ReactElement | nul
     }))
     .filter(({ positions }) => positions.length > 0);
 
-  return (
+  return renderSheet(
     <>
       {card.keeps_days > 0 && (
         <Text color="muted">{t('week.pot.keeps', { count: card.keeps_days })}</Text>
@@ -85,13 +90,12 @@ export const PotPage = ({ slot, runCommand }: SlotPageProps): ReactElement | nul
           onPress={() => setIsFreezerOpen(true)}
         />
       )}
-      <Button
-        isLarge
-        label={t('week.pot.save', { count: targets.length + 1 })}
-        onPress={() =>
-          runCommand({ type: 'set_pot', position: toPosition(slot), targets }, t('week.changed'))
-        }
-      />
-    </>
+    </>,
+    <Button
+      label={t('week.pot.save', { count: targets.length + 1 })}
+      onPress={() =>
+        runCommand({ type: 'set_pot', position: toPosition(slot), targets }, t('week.changed'))
+      }
+    />,
   );
 };

@@ -1,5 +1,5 @@
 import type { Slot } from '@calebasse/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWeekCommand } from '@/lib/hooks/week/use-week-command';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { capitalize, formatSlotName } from '@/lib/i18n/format';
@@ -19,7 +19,6 @@ import { TextPage } from './TextPage';
 
 const PAGES = {
   sides: SidesPage,
-  pot: PotPage,
   habit: HabitPage,
   cheaper: CheaperPage,
   leftovers: LeftoversPage,
@@ -32,7 +31,6 @@ export const SlotSheet = ({ slot, onClose }: { slot: Slot; onClose: () => void }
   const isOffline = useIsOffline();
   const { mutate, isPending, error } = useWeekCommand();
   const [pageName, setPageName] = useState<PageName | null>(null);
-  const Page = pageName && PAGES[pageName];
 
   const props: SlotPageProps = {
     slot,
@@ -41,16 +39,22 @@ export const SlotSheet = ({ slot, onClose }: { slot: Slot; onClose: () => void }
       mutate({ command, message }, { onSuccess: (change) => change && message && onClose() }),
   };
 
-  return (
+  const renderSheet = (content: ReactNode, footer?: ReactNode): ReactElement => (
     <Sheet
       title={
         pageName ? i18n.t(`week.pageTitles.${pageName}`) : capitalize(formatSlotName(slot, i18n))
       }
       isBusy={isPending}
+      footer={footer}
       onClose={onClose}
     >
       <ErrorText message={isOffline ? i18n.t('common.offline') : error && getErrorMessage(error)} />
-      {Page ? <Page {...props} /> : <SlotMenu {...props} onOpenPage={setPageName} />}
+      {content}
     </Sheet>
   );
+
+  if (!pageName) return renderSheet(<SlotMenu {...props} onOpenPage={setPageName} />);
+  if (pageName === 'pot') return <PotPage {...props} renderSheet={renderSheet} />;
+  const Page = PAGES[pageName];
+  return renderSheet(<Page {...props} />);
 };

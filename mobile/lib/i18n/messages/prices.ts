@@ -25,7 +25,7 @@ export const priceMessages = defineMessages({
       overBudget: '{{amount}} de plus que le budget',
       overBudgetHint:
         'Les portions ne sont jamais réduites. Essayez « Moins cher » dans les options d’un repas.',
-      dayAndWeek: 'Estimation : {{day}} ce jour · {{week}} la semaine',
+      dayAndWeek: 'Coût du jour {{day}} · semaine {{week}}',
       recipeCost: 'Coût estimé : {{amount}}',
       partialCost_one: '{{amount}} pour {{count}} article',
       partialCost_other: '{{amount}} pour {{count}} articles',
@@ -68,7 +68,7 @@ export const priceMessages = defineMessages({
       removeBudget: 'Remove the budget',
       overBudget: '{{amount}} over the budget',
       overBudgetHint: 'Plates are never made smaller. Try “Cheaper” in a meal’s options.',
-      dayAndWeek: 'Estimate: {{day}} this day · {{week}} the week',
+      dayAndWeek: 'Day’s cost {{day}} · week {{week}}',
       recipeCost: 'Estimated cost: {{amount}}',
       partialCost_one: '{{amount}} for {{count}} item',
       partialCost_other: '{{amount}} for {{count}} items',

@@ -99,7 +99,7 @@ export const weekMessages = defineMessages({
       },
       tasks: {
         prepare: 'À préparer pour {{slot}} : {{title}}',
-        freeze: 'À congeler pour {{slot}} : {{title}}, {{people}}',
+        freeze: 'À congeler {{slot}} : {{title}}, pour {{people}}',
         thaw: 'À décongeler au réfrigérateur pour {{slot}} : {{title}}',
       },
       pot: {
@@ -133,6 +133,8 @@ export const weekMessages = defineMessages({
         extras: 'Aussi sur la table',
         search: 'Autre plat, boisson ou dessert…',
       },
+      caption_one: '{{count}} pers. · {{style}}',
+      caption_other: '{{count}} pers. · {{style}}',
       rhythm: 'Rythme',
     },
   },
@@ -202,7 +204,7 @@ export const weekMessages = defineMessages({
       copy: 'Copy an earlier week',
       copied: 'Week copied',
       planNext: 'Plan the following week',
-      overview: 'The whole week',
+      overview: 'Whole week',
       share: 'Send the menu',
       sharedTitle: 'Menu · {{range}}',
       cookingTime: '{{duration}} of cooking',
@@ -219,7 +221,7 @@ export const weekMessages = defineMessages({
       },
       pageTitles: {
         sides: 'What with?',
-        pot: 'For which other meals?',
+        pot: 'Which other meals?',
         habit: 'When does it come back?',
         cheaper: 'Cheaper',
         leftovers: 'Leftovers from which meal?',
@@ -234,7 +236,7 @@ export const weekMessages = defineMessages({
       },
       tasks: {
         prepare: 'Prepare ahead for {{slot}}: {{title}}',
-        freeze: 'Freeze for {{slot}}: {{title}}, {{people}}',
+        freeze: 'Freeze after {{slot}}: {{title}}, for {{people}}',
         thaw: 'Thaw in the fridge for {{slot}}: {{title}}',
       },
       pot: {
@@ -269,6 +271,8 @@ export const weekMessages = defineMessages({
         extras: 'Also on the table',
         search: 'Another side, drink or dessert…',
       },
+      caption_one: '{{count}} person · {{style}}',
+      caption_other: '{{count}} people · {{style}}',
       rhythm: 'Rhythm',
     },
   },
