@@ -12,7 +12,7 @@ import type { Slot } from '../week/slot';
 import { getFoodGroups } from './food-groups';
 import { isCardAllowed, type MenuContext } from './menu-context';
 import { listNeighbours } from './neighbours';
-import { countNewKeys, type MenuRules, type PlannedDish, type SlotRule } from './select-menu';
+import { countNewKeys, type MenuRules, type SlotRule } from './select-menu';
 
 const FREQUENCY_WEIGHTS: Record<Frequency, number> = {
   everyday: 10,
@@ -36,7 +36,7 @@ const NEW_INGREDIENT_WEIGHT = 0.6;
 /** Per other meal of the week with the same starch or protein. */
 const SAME_GROUP_WEIGHT = 0.75;
 /** A dish may not take the list past this many foods while another dish would not. */
-const MAX_FOOD_COUNT = 50;
+const MAX_FOOD_COUNT = 49;
 /** The room on the list that is kept for each meal still to be drawn. */
 const FOODS_PER_OPEN_SLOT = 0.6;
 /** With fewer lunches and dinners of their own, the household's countries borrow from their neighbours. */
