@@ -14,6 +14,8 @@ if (!values.project || !email || (role !== 'editor' && role !== 'cook')) {
   process.exit(2);
 }
 process.env.GOOGLE_CLOUD_PROJECT = values.project;
+// Auth answers 403 to a person's credentials unless the request names a quota project.
+process.env.GOOGLE_CLOUD_QUOTA_PROJECT ??= values.project;
 
 const user = await findUserByEmail(email);
 // Anyone can sign up with someone else's address and a password.

@@ -79,6 +79,7 @@ export const getFunctionSettings = (config: StackConfig): Record<string, string>
   MODEL_NAME: process.env.MODEL_NAME ?? '',
   APP_URL: getServiceUrl(config, 'web'),
   RECIPE_SOURCE_URL: `http://${LOOPBACK_HOST}:${config.ports.recipeSource}/recipes.json`,
+  MAX_INSTANCES: '10',
   MAIL_FROM: 'Calebasse <no-reply@calebasse.test>',
 });
 

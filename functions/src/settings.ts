@@ -1,4 +1,17 @@
-import { defineSecret } from 'firebase-functions/params';
+import { FUNCTIONS_REGION } from '@calebasse/core';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { defineInt, defineSecret } from 'firebase-functions/params';
+
+export const FUNCTION_OPTIONS = {
+  region: FUNCTIONS_REGION,
+  memory: '512MiB',
+  // Bounds the bill, and fits a new project's Cloud Run quota. It is a parameter because the CLI
+  // reads these options before it loads functions/.env.
+  maxInstances: defineInt('MAX_INSTANCES', {
+    default: 10,
+    description: 'The most instances of each function. One serves 80 requests at once.',
+  }),
+} satisfies GlobalOptions;
 
 /** Holds the mail server's password: `smtps://user:password@host:465`. */
 export const smtpUrlSecret = defineSecret('SMTP_URL');

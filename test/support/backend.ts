@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FUNCTIONS_REGION, getPlanId, getWeekStart, type StoredSlot } from '@calebasse/core';
+import {
+  FUNCTIONS_REGION,
+  getCallablePath,
+  getPlanId,
+  getWeekStart,
+  type StoredSlot,
+} from '@calebasse/core';
 import { createAccount, SAMPLE_PASSWORD } from '../../dev/sample-accounts';
 import { getServiceUrl } from '../../dev/stack/config';
 import { getCollection } from '../../functions/src/storage/firebase';
@@ -34,12 +40,10 @@ export const postCallable = async (url: string, data: unknown, idToken?: string)
   return result;
 };
 
+export const FUNCTIONS_URL = `${getServiceUrl(stackConfig, 'functions')}/${stackConfig.projectId}/${FUNCTIONS_REGION}`;
+
 export const callFunction = (name: string, data: unknown, idToken?: string) =>
-  postCallable(
-    `${getServiceUrl(stackConfig, 'functions')}/${stackConfig.projectId}/${FUNCTIONS_REGION}/${name}`,
-    data,
-    idToken,
-  );
+  postCallable(`${FUNCTIONS_URL}/${getCallablePath(name)}`, data, idToken);
 
 const requestIdToken = async (method: string, body: object): Promise<string> => {
   const url = `${getServiceUrl(stackConfig, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo`;

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { getCallablePath } from '@calebasse/core';
 import { getFunctionSecrets, getFunctionSettings } from '../../dev/stack/config';
 import { postCallable } from './backend';
 import { stackConfig } from './stack-config';
@@ -22,7 +23,7 @@ export const startFunctionInstance = async (settings: Record<string, string> = {
   const url = `http://127.0.0.1:${port}`;
   return {
     call: (name: string, data: unknown, idToken?: string) =>
-      postCallable(`${url}/${name}`, data, idToken),
+      postCallable(`${url}/${getCallablePath(name)}`, data, idToken),
     readUsage: async () => (await fetch(`${url}/usage`)).json(),
     kill: () => void subprocess.kill('SIGKILL'),
   };

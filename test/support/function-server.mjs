@@ -34,14 +34,16 @@ countReads(Transaction.prototype, 'get');
 countReads(Transaction.prototype, 'getAll');
 for (const methodName of ['create', 'set', 'update', 'delete']) countWrites(methodName);
 
-const callables = await import(pathToFileURL(process.argv[2]).href);
+const functions = await import(pathToFileURL(process.argv[2]).href);
 
 const server = express()
   .use(express.json({ limit: '32mb' }))
   .get('/usage', (_request, response) =>
     response.json({ ...usage, peakMemoryMib: process.resourceUsage().maxRSS / 1024 }),
   )
-  .post('/:name', (request, response) => callables[request.params.name](request, response))
+  .post('/:name{/:callable}', (request, response) =>
+    functions[request.params.name](request, response),
+  )
   .listen(0, '127.0.0.1', () => process.send(server.address().port));
 
 process.on('disconnect', () => process.exit());

@@ -3,7 +3,7 @@ import {
   type CallableRequest,
   type CallableResults,
   describeIssues,
-  FUNCTIONS_REGION,
+  isStandaloneCallable,
   type SessionStatus,
 } from '@calebasse/core';
 import { REQUEST_SCHEMAS } from '@calebasse/core/callables';
@@ -16,6 +16,7 @@ import {
 } from 'firebase-functions/https';
 import { getSessionStatus } from '../services/account/sessions';
 import { assertWithinRateLimit } from '../services/rate-limits';
+import { FUNCTION_OPTIONS } from '../settings';
 
 export interface Caller {
   userId: string;
@@ -32,8 +33,12 @@ export type Callable<Name extends CallableName> = CallableFunction<
   Promise<CallableResults[Name]>
 >;
 
-/** The instance cap bounds the bill. Each instance serves 80 requests at once. */
-const SHARED_OPTIONS: CallableOptions = { region: FUNCTIONS_REGION, maxInstances: 100 };
+const resolveOptions = (name: CallableName, options: CallableOptions): CallableOptions => {
+  // Behind the router, a callable's own secrets and limits would be ignored.
+  if (!isStandaloneCallable(name) && Object.keys(options).length > 0)
+    throw new Error(`${name} has options of its own: add it to STANDALONE_CALLABLES`);
+  return { ...FUNCTION_OPTIONS, ...options };
+};
 
 const parseRequest = <Name extends CallableName>(
   name: Name,
@@ -52,7 +57,7 @@ export const definePublicCallable = <Name extends CallableName>(
   handler: Handler<Name, RawRequest>,
   options: CallableOptions = {},
 ): Callable<Name> =>
-  onCall({ ...SHARED_OPTIONS, ...options }, (raw) => handler(parseRequest(name, raw.data), raw));
+  onCall(resolveOptions(name, options), (raw) => handler(parseRequest(name, raw.data), raw));
 
 /** Defines a callable for a signed-in user. The user id always comes from the token. */
 export const defineCallable = <Name extends CallableName>(
@@ -63,7 +68,7 @@ export const defineCallable = <Name extends CallableName>(
     ...options
   }: CallableOptions & { allowedStatuses?: SessionStatus[] } = {},
 ): Callable<Name> =>
-  onCall({ ...SHARED_OPTIONS, memory: '512MiB', ...options }, async ({ auth, data }) => {
+  onCall(resolveOptions(name, options), async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', `${name} requires a signed-in user`);
     const request = parseRequest(name, data);
     // An ID token stays valid for an hour after revocation or deletion, so check it explicitly.

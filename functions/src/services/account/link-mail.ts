@@ -1,6 +1,7 @@
 import type { LinkPurpose, Locale } from '@calebasse/core';
 import escapeHtml from 'lodash/escape.js';
 import { getRequiredSetting, smtpUrlSecret } from '../../settings';
+import { parseSmtpUrl } from './smtp-url';
 
 const SMTP_TIMEOUT_MS = 8000;
 
@@ -49,7 +50,7 @@ export const sendLinkMail = async (
   // The token is in the fragment, which browsers and mail scanners never send to a server.
   const link = new URL(`/sign-in-link#${token}`, getRequiredSetting('APP_URL')).href;
   const { subject, introduction, action, footer } = MAIL_TEXTS[purpose][locale];
-  const smtpUrl = new URL(smtpUrlSecret.value());
+  const smtpUrl = parseSmtpUrl(smtpUrlSecret.value());
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     smtpUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }

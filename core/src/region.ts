@@ -1,1 +1,0 @@
-export const FUNCTIONS_REGION = 'europe-west1';
