@@ -31,18 +31,28 @@ export default (): ExpoConfig => {
       supportsTablet: true,
       associatedDomains: [`applinks:${appHost}`],
       config: { usesNonExemptEncryption: false },
+      appStoreUrl: process.env.APP_STORE_URL || 'https://apps.apple.com',
+      // Lets a cooking timer ring through a Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: APPLICATION_ID,
       versionCode: 1,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
       // A backup would copy the session and the household's diet off the phone.
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         backgroundColor: '#A8401C',
       },
-      // Without it, Android may delay a cooking timer by several minutes.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // For cooking timers, which Android may otherwise delay by several minutes.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+      // Expo's template asks for these. The share sheet and the file picker need none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       intentFilters: [
         {
           action: 'VIEW',
@@ -59,6 +69,8 @@ export default (): ExpoConfig => {
     web: { output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
       ['expo-router', { sitemap: false }],
+      // Built with Xcode 27, an app with no scene manifest stops at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         {

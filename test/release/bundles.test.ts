@@ -2,16 +2,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY } from '../../dev/stack/config';
+import { ROOT_DIRECTORY } from '../../dev/stack/config';
 import { findDevelopmentTexts } from './development-texts';
+import { BUILD_ENVIRONMENT, PRODUCTION_SETTINGS } from './settings';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test/.output/release');
-
-const PRODUCTION_SETTINGS = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: 'release-key',
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-project',
-  EXPO_PUBLIC_APP_URL: 'https://calebasse.example',
-};
 
 // No bytecode: the Hermes compiler has no Arm Linux build, and plain JavaScript can be searched.
 const exportApp = (settings) =>
@@ -20,7 +15,7 @@ const exportApp = (settings) =>
     ['export', '--platform', 'all', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
     {
       cwd: path.join(ROOT_DIRECTORY, 'mobile'),
-      env: { ...OFFLINE_ENVIRONMENT, EXPO_NO_DOTENV: '1', NODE_ENV: 'production', ...settings },
+      env: { ...BUILD_ENVIRONMENT, ...settings },
       preferLocal: true,
     },
   );
@@ -49,6 +44,15 @@ describe('the production export', () => {
       const code = await readBundles(platform);
       expect(code.includes('release-project')).toBe(true);
       expect(findDevelopmentTexts(code)).toEqual([]);
+    },
+  );
+
+  // Their native code is not linked (see mobile/package.json), so an import would crash at launch.
+  test.each(['android', 'ios'])(
+    'for %s calls no animation or gesture library',
+    async (platform) => {
+      const code = await readBundles(platform);
+      expect(code.match(/ReanimatedModule|WorkletsModule|RNGestureHandlerModule/g)).toBeNull();
     },
   );
 });
