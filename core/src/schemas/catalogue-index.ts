@@ -10,6 +10,9 @@ import { type DictionaryData, familySchema, storedIngredientSchema } from './dic
 import { type RecipeCard, recipeCardSchema } from './recipe';
 import { DEFAULT_RECIPE_FACTS } from './recipe-facts';
 
+/** A manifest with no `format_version` has format 1. A later one makes the app ask for an update. */
+export const MANIFEST_FORMAT_VERSION = 1;
+
 const SHARD_COUNT = 16;
 
 export const DICTIONARY_PART_ID = 'dictionary';

@@ -3,14 +3,14 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { getDeviceLocale, i18next } from '@/lib/i18n';
 import { useDeviceSettings } from '@/lib/offline/device-settings';
 import { applyShellSettings } from '@/lib/platform/app-shell';
 import { COLORS, ColorSchemeContext } from '@/lib/theme';
-import { GestureRoot } from '../ui/LongPressArea';
 import { layout } from '../ui/layout-styles';
 import { ToastHost } from '../ui/ToastHost';
+import { UpdateGate } from './UpdateGate';
 
 /** Serves the signed-out screens' mutations; each account has its own client. */
 const signedOutQueryClient = new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } });
@@ -36,14 +36,16 @@ export const AppProviders = ({ children }: { children: ReactNode }): ReactElemen
   }, [scheme]);
 
   return (
-    <GestureRoot style={layout.fill}>
+    <View style={layout.fill}>
       <ColorSchemeContext value={scheme}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <QueryClientProvider client={signedOutQueryClient}>{children}</QueryClientProvider>
+          <QueryClientProvider client={signedOutQueryClient}>
+            <UpdateGate>{children}</UpdateGate>
+          </QueryClientProvider>
           <ToastHost />
         </ThemeProvider>
       </ColorSchemeContext>
-    </GestureRoot>
+    </View>
   );
 };

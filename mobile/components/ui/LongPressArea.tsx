@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import { touchStyles } from './Touchable';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from './Touchable';
 
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
-
-export interface LongPressAreaProps {
+interface LongPressAreaProps {
   label: string;
   onPress: () => void;
   onLongPress: () => void;
@@ -13,11 +10,18 @@ export interface LongPressAreaProps {
   children?: ReactNode;
 }
 
-export const LongPressArea = ({ label, style, ...props }: LongPressAreaProps): ReactElement => (
-  <Pressable
-    accessibilityRole="button"
-    accessibilityLabel={label}
-    style={({ pressed }) => [style, pressed && touchStyles.pressed]}
+/** VoiceOver has no such action: it passes a double tap and hold on as a touch. */
+const ACCESSIBILITY_ACTIONS = Platform.select({ android: [{ name: 'longpress' }] });
+
+/**
+ * TalkBack sends actions in place of touches, and react-native-gesture-handler reads only touches
+ * (react-native-gesture-handler#3899). Importing that library would also bundle Reanimated.
+ */
+export const LongPressArea = ({ label, ...props }: LongPressAreaProps): ReactElement => (
+  <Touchable
+    aria-label={label}
+    accessibilityActions={ACCESSIBILITY_ACTIONS}
+    onAccessibilityAction={props.onLongPress}
     {...props}
   />
 );

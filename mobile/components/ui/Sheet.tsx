@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   ActivityIndicator,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { createStylesHook, radius, size, spacing, useColors } from '@/lib/theme';
 import { IconButton } from './IconButton';
 import { layout } from './layout-styles';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -31,14 +31,7 @@ export const Sheet = ({ title, onClose, isBusy, footer, children }: SheetProps):
   const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: top + spacing.gutter }]}
@@ -66,7 +59,7 @@ export const Sheet = ({ title, onClose, isBusy, footer, children }: SheetProps):
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -32,7 +32,7 @@ export const Touchable = ({
   />
 );
 
-export const touchStyles = StyleSheet.create({
+const touchStyles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -27,6 +27,7 @@ export const UnsavedChangesGuard = ({
       message={t('common.discardHint')}
       confirmLabel={t('common.discard')}
       onConfirm={() => {
+        setBlockedAction(null);
         onDiscard?.();
         navigation.dispatch(blockedAction);
       }}

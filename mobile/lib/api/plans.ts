@@ -3,6 +3,7 @@ import {
   getEntryCollectionPath,
   type ListEntry,
   listEntrySchema,
+  PLAN_FORMAT_VERSION,
   type Plan,
   planSchema,
   type StoredSlot,
@@ -28,7 +29,7 @@ export interface PlansApi {
 
 export const createPlansApi = ({ firestore }: ApiContext): PlansApi => ({
   subscribeToPlan: (planId, observer) =>
-    subscribeToDocument(doc(firestore, 'plans', planId), planSchema, observer),
+    subscribeToDocument(doc(firestore, 'plans', planId), planSchema, observer, PLAN_FORMAT_VERSION),
   subscribeToSlots: (planId, cursor, observer) =>
     subscribeToChanges(
       collection(firestore, 'plans', planId, 'slots'),

@@ -3,6 +3,7 @@ import {
   type IndexPart,
   indexPartSchema,
   isFamilyRecipeId,
+  MANIFEST_FORMAT_VERSION,
   type Manifest,
   manifestSchema,
   type Recipe,
@@ -29,7 +30,12 @@ export interface RecipesApi {
 
 export const createRecipesApi = ({ firestore, userId }: ApiContext): RecipesApi => ({
   subscribeToManifest: (observer) =>
-    subscribeToDocument(doc(firestore, 'catalogue', 'manifest'), manifestSchema, observer),
+    subscribeToDocument(
+      doc(firestore, 'catalogue', 'manifest'),
+      manifestSchema,
+      observer,
+      MANIFEST_FORMAT_VERSION,
+    ),
   // No timeout: on a slow link the parts share the bandwidth and arrive one after another.
   fetchIndexPart: async (partId) =>
     indexPartSchema.parse((await getDocFromServer(doc(firestore, 'catalogue', partId))).data()),

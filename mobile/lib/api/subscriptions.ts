@@ -7,6 +7,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { checkFormatVersion } from '../format-support';
 import type { Changes, Observer, Unsubscribe } from './types';
 
 // Offline, the SDK answers from its empty in-memory cache as if the data did not exist. Both
@@ -16,6 +17,7 @@ export const subscribeToDocument = <Value>(
   reference: DocumentReference,
   schema: Schema<Value>,
   observer: Observer<Value | null>,
+  supportedFormatVersion: number = Number.POSITIVE_INFINITY,
 ): Unsubscribe =>
   onSnapshot(
     reference,
@@ -23,6 +25,7 @@ export const subscribeToDocument = <Value>(
     (snapshot) => {
       if (snapshot.metadata.fromCache) return;
       if (!snapshot.exists()) return observer.next(null);
+      if (!checkFormatVersion(snapshot.get('format_version'), supportedFormatVersion)) return;
       const result = schema.safeParse(snapshot.data());
       if (result.success) observer.next(result.data);
       else observer.error(result.error);

@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useEffect, useState } from 'react';
 import { type SignedInUser, subscribeToUser } from '../api/auth';
-import { useConnectionStore } from '../offline/connection';
 import {
   restoreDeviceSettings,
   updateDeviceSettings,
@@ -11,11 +9,9 @@ import {
 } from '../offline/device-settings';
 import { EDIT_KEY_PREFIX } from '../offline/edit-queue';
 import { ACCOUNTS_SCOPE, createScopedStorage } from '../offline/storage';
+import { subscribeToNetwork } from '../platform/network';
 import { removeSavedFiles } from '../platform/save-file';
 import { FONT_SOURCES } from '../theme/fonts';
-
-const applyNetworkState = ({ isConnected }: NetworkState): void =>
-  useConnectionStore.setState({ hasNetwork: isConnected !== false });
 
 const applyUser = (user: SignedInUser | null): void =>
   updateDeviceSettings(user ? { user, linkEmail: null } : { user });
@@ -38,9 +34,7 @@ export const useAppStartup = (): boolean => {
 
   useEffect(() => {
     void restoreDeviceSettings().then(() => setAreSettingsRestored(true));
-    void getNetworkStateAsync().then(applyNetworkState);
-    const subscription = addNetworkStateListener(applyNetworkState);
-    return () => subscription.remove();
+    return subscribeToNetwork();
   }, []);
 
   useEffect(

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { isDroppedRequest } from '../api/errors';
 import { assertHasNetwork } from '../offline/connection';
+import { recheckNetwork } from '../platform/network';
 
 type OnlineMutationOptions<Result, Variables> = Omit<
   UseMutationOptions<Result, Error, Variables>,
@@ -31,6 +32,7 @@ export const useOnlineMutation = <Result, Variables = void>(
     networkMode: 'always',
     ...options,
     mutationFn: async (variables) => {
+      await recheckNetwork();
       assertHasNetwork();
       return options.mutationFn(variables);
     },

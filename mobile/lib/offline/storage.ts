@@ -1,5 +1,6 @@
 import type { Schema } from '@calebasse/core';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { checkFormatVersion, isUpdateRequiredStore } from '../format-support';
 
 export type DeviceStorage = Pick<
   AsyncStorageStatic,
@@ -15,8 +16,16 @@ const FORMAT_VERSION = 2;
 export const encodeStoredValue = (value: unknown): string =>
   JSON.stringify({ format_version: FORMAT_VERSION, value });
 
-/** Throws on text that is not a stored value. */
-export const decodeStoredValue = (text: string): unknown => JSON.parse(text).value;
+/** Throws on text that is not a stored value, or that a later release wrote. */
+export const decodeStoredValue = (text: string): unknown => {
+  const { format_version, value } = JSON.parse(text);
+  if (!checkFormatVersion(format_version, FORMAT_VERSION))
+    throw new Error(`format_version ${format_version} is later than ${FORMAT_VERSION}`);
+  return value;
+};
+
+/** A later release's values look corrupt to this one, which would otherwise replace them. */
+const isReadOnly = (): boolean => isUpdateRequiredStore.getState();
 
 /** The keys below one prefix. */
 export interface ScopedStorage {
@@ -50,7 +59,7 @@ export const createScopedStorage = (
       .map((key) => key.slice(scope.length));
 
   const setItem = async (key: string, text: string): Promise<void> => {
-    if (isClosed) return;
+    if (isClosed || isReadOnly()) return;
     try {
       await device.setItem(scope + key, text);
     } catch (error) {
@@ -64,7 +73,9 @@ export const createScopedStorage = (
     listKeys,
     setItem,
     getItem: (key) => device.getItem(scope + key),
-    removeItem: (key) => device.removeItem(scope + key),
+    removeItem: async (key) => {
+      if (!isReadOnly()) await device.removeItem(scope + key);
+    },
     writeValue: (key, value) => setItem(key, encodeStoredValue(value)),
     readValue: async (key, schema) => {
       try {
@@ -77,7 +88,8 @@ export const createScopedStorage = (
     },
     clear: async () => {
       const keys = await listKeys();
-      if (keys.length > 0) await device.multiRemove(keys.map((key) => scope + key));
+      if (keys.length > 0 && !isReadOnly())
+        await device.multiRemove(keys.map((key) => scope + key));
     },
     close: () => {
       isClosed = true;

@@ -1,5 +1,6 @@
 import type { Locale } from '@calebasse/core';
-import { Appearance } from 'react-native';
+import Constants from 'expo-constants';
+import { Appearance, Linking, Platform } from 'react-native';
 import type { DeviceSettings } from '../offline/device-settings';
 
 /** A phone app's code is installed, so there is nothing to cache. */
@@ -14,3 +15,9 @@ export const applyShellSettings = ({
 }): void => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
 
 export const restartScreen = (retryRender: () => void): void => retryRender();
+
+/** Opens the app's page in the phone's store. */
+export const startAppUpdate = async (): Promise<void> => {
+  const { android, ios } = Constants.expoConfig ?? {};
+  await Linking.openURL((Platform.OS === 'ios' ? ios?.appStoreUrl : android?.playStoreUrl) ?? '');
+};

@@ -14,3 +14,10 @@ export const applyShellSettings = ({ locale }: { locale: Locale }): void => {
 
 /** React caches a failed download of a chunk, so only a reload recovers from it. */
 export const restartScreen = (): void => window.location.reload();
+
+/** The service worker would serve this release until its last tab is closed, so it is removed. */
+export const startAppUpdate = async (): Promise<void> => {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.unregister();
+  window.location.reload();
+};

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { trackSystemDialog } from './system-dialog';
 
 export interface PickedFile {
   name: string;
@@ -11,7 +12,7 @@ export interface PickedFile {
 /** Opens the system's file picker. Resolves with `null` when the user cancels. */
 export const pickFile = async (): Promise<PickedFile | null> => {
   // No type filter: Android providers report CSV and JSON-LD under many MIME types.
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  const asset = (await trackSystemDialog(getDocumentAsync({ base64: false }))).assets?.[0];
   if (!asset) return null;
   // Only a browser supplies `file`.
   const file = asset.file ?? new File(asset.uri);

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { trackSystemDialog } from './system-dialog';
 
 export interface TextFile {
   name: string;
@@ -14,7 +15,7 @@ export const saveTextFile = async ({ name, mimeType, content }: TextFile): Promi
   const file = new File(Paths.cache, FILE_NAME_PREFIX + name);
   file.create({ overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType });
+  await trackSystemDialog(shareAsync(file.uri, { mimeType }));
 };
 
 /** The receiving app reads a shared file later, so the copies are removed at sign-out. */

@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
+import { trackSystemDialog } from './system-dialog';
 
 export const shareText = async (message: string): Promise<void> => {
-  await Share.share({ message });
+  await trackSystemDialog(Share.share({ message }));
 };

@@ -7,11 +7,9 @@ import { TABS, TabBar } from '@/components/shell/TabBar';
 enableScreens();
 
 export default function TabsLayout(): ReactElement {
+  // `freezeOnBlur` can leave the wrong tab on screen (react-native-screens#4518).
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

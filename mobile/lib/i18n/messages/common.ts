@@ -32,6 +32,15 @@ export const commonMessages = defineMessages({
       copied: 'Texte copié : collez-le dans votre messagerie',
       namedValue: '{{name}} : {{value}}',
     },
+    crash: {
+      share: 'Partager les détails',
+      shareHint: 'Ils ne contiennent aucune donnée personnelle.',
+    },
+    update: {
+      title: 'Mettez Calebasse à jour',
+      hint: 'Vos données viennent d’une version plus récente. Rien n’est perdu.',
+      start: 'Mettre à jour',
+    },
     refused: {
       title_one: 'Une modification n’a pas été enregistrée',
       title_other: '{{count}} modifications n’ont pas été enregistrées',
@@ -99,6 +108,15 @@ export const commonMessages = defineMessages({
       discard: 'Leave without saving',
       copied: 'Copied: paste it into your messaging app',
       namedValue: '{{name}}: {{value}}',
+    },
+    crash: {
+      share: 'Share the details',
+      shareHint: 'They hold no personal data.',
+    },
+    update: {
+      title: 'Please update Calebasse',
+      hint: 'Your data comes from a newer version. Nothing is lost.',
+      start: 'Update',
     },
     refused: {
       title_one: 'A change wasn’t saved',

@@ -2,6 +2,13 @@ import { defineMessages } from './define-messages';
 
 export const privacyMessages = defineMessages({
   fr: {
+    accountDeletion: {
+      title: 'Supprimer un compte',
+      steps:
+        'Connectez-vous à Calebasse ici, sans rien installer. Ouvrez ensuite votre profil et choisissez « {{action}} ».',
+      effect: 'Ce qui est effacé',
+      openProfile: 'Ouvrir mon profil',
+    },
     privacy: {
       title: 'Confidentialité',
       server: {
@@ -27,6 +34,13 @@ export const privacyMessages = defineMessages({
     },
   },
   en: {
+    accountDeletion: {
+      title: 'Delete an account',
+      steps:
+        'Sign in to Calebasse here, with nothing to install. Then open your profile and choose “{{action}}”.',
+      effect: 'What is erased',
+      openProfile: 'Open my profile',
+    },
     privacy: {
       title: 'Privacy',
       server: {

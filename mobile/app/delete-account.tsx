@@ -1,0 +1,1 @@
+export { AccountDeletionView as default } from '@/components/profile/AccountDeletionView';
