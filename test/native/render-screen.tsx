@@ -54,7 +54,7 @@ export const recipe = deriveRecipe(
 
 const card = toRecipeCard(recipe);
 const profile = profileSchema.parse({ household_size: 4, favourite_countries: ['SN'] });
-const slots = SLOT_POSITIONS.map((position) =>
+export const slots = SLOT_POSITIONS.map((position) =>
   storedSlotSchema.parse({
     ...position,
     recipe_id: card.id,
@@ -63,7 +63,7 @@ const slots = SLOT_POSITIONS.map((position) =>
     amounts: { [card.id]: encodeAmounts(recipe) },
   }),
 );
-const plan = planSchema.parse({
+export const plan = planSchema.parse({
   user_id: 'cook',
   week_start: getWeekStart(toLocalDate(new Date())),
   preferences_key: getPreferencesKey(profile),
@@ -72,7 +72,7 @@ const plan = planSchema.parse({
 });
 
 /** A subscription whose last parameter is an observer, and which emits `value` once. */
-const emitOnce =
+export const emitOnce =
   (value) =>
   (...parameters) => {
     parameters.at(-1).next(value);
@@ -82,6 +82,8 @@ const emitOnce =
 const createFakeApi = () => ({
   call: jest.fn(() => new Promise(() => {})),
   close: async () => {},
+  createProfile: jest.fn(async () => {}),
+  updateProfile: jest.fn(async () => {}),
   recordView: async () => {},
   fetchRecipe: async () => recipe,
   fetchIndexPart: async (partId) => ({
@@ -100,7 +102,7 @@ const createFakeApi = () => ({
 });
 
 /** Renders a screen in French, inside the real router and providers, on a fake API. */
-export const renderScreen = async (element, apiOverrides = {}) => {
+export const renderScreen = async (element, apiOverrides = {}, profileFields = {}) => {
   await AsyncStorage.clear();
   useDeviceSettings.setState({ locale: 'fr' });
   const api = { ...createFakeApi(), ...apiOverrides };
@@ -112,10 +114,12 @@ export const renderScreen = async (element, apiOverrides = {}) => {
     return element;
   };
   renderRouter({
+    // Lets a test follow a navigation with `toHavePathname`.
+    '[...path]': () => null,
     index: () => (
       <AppProviders>
         <AccountProvider userId="cook" openApi={openApi}>
-          <ProfileProvider profile={profile}>
+          <ProfileProvider profile={{ ...profile, ...profileFields }}>
             <PreparedScreen />
           </ProfileProvider>
         </AccountProvider>
