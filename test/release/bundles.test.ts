@@ -47,9 +47,9 @@ describe('the production export', () => {
     },
   );
 
-  // Their native code is not linked (see mobile/package.json), so an import would crash at launch.
+  // Other libraries import these if they are installed: see `omit=peer` in .npmrc.
   test.each(['android', 'ios'])(
-    'for %s calls no animation or gesture library',
+    'for %s holds no animation or gesture library',
     async (platform) => {
       const code = await readBundles(platform);
       expect(code.match(/ReanimatedModule|WorkletsModule|RNGestureHandlerModule/g)).toBeNull();

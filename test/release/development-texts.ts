@@ -5,7 +5,7 @@ const DEVELOPMENT_TEXTS = [
   'calebasse.test',
   'demo-calebasse',
   'demo-api-key',
-  'Stand-in',
+  'Stand-in, no speech',
   'maildev',
 ];
 
