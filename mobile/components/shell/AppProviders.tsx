@@ -11,6 +11,7 @@ import { COLORS, ColorSchemeContext } from '@/lib/theme';
 import { GestureRoot } from '../ui/LongPressArea';
 import { layout } from '../ui/layout-styles';
 import { ToastHost } from '../ui/ToastHost';
+import { UpdateGate } from './UpdateGate';
 
 /** Serves the signed-out screens' mutations; each account has its own client. */
 const signedOutQueryClient = new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } });
@@ -40,7 +41,9 @@ export const AppProviders = ({ children }: { children: ReactNode }): ReactElemen
       <ColorSchemeContext value={scheme}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <QueryClientProvider client={signedOutQueryClient}>{children}</QueryClientProvider>
+          <QueryClientProvider client={signedOutQueryClient}>
+            <UpdateGate>{children}</UpdateGate>
+          </QueryClientProvider>
           <ToastHost />
         </ThemeProvider>
       </ColorSchemeContext>
