@@ -146,9 +146,13 @@ test('a long press picks a replacement from search', async ({ page }) => {
   await waitUntilOfflineReady(page);
   await selectDay(page, 'Monday');
   await getButton(page, /^Lunch,/).evaluate((card) => card.scrollIntoView({ block: 'center' }));
-  await page.waitForTimeout(300);
-  await getButton(page, /^Lunch,/).hover({ position: { x: 40, y: 40 } });
-  await page.mouse.down();
+  await expect(async () => {
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await getButton(page, /^Lunch,/).hover({ position: { x: 40, y: 40 } });
+    await page.mouse.down();
+    await page.waitForURL(/choose-dish/, { timeout: 5000 });
+  }).toPass();
   await getField(page, 'Dish, ingredient or country').fill(title);
   await page.mouse.up();
   await getButton(page, new RegExp(title)).click();

@@ -5,7 +5,20 @@ import { tourPlanningScreens } from './planning-tour';
 import { tourScreens } from './screen-tour';
 import { getScreenshotPath, test } from './support';
 
-const TRANSITION_MS = 450;
+/** react-native-web takes the role away from a sheet that another one covers. */
+const COVERED_SHEET = '[aria-modal=true]:not([role=dialog])';
+
+const waitForTransitions = (page) =>
+  page.evaluate(async () => {
+    const canFinish = (animation) => animation.effect.getTiming().iterations !== Infinity;
+    await Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(canFinish)
+        .map(({ finished }) => finished),
+    );
+    return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
 
 const VARIANTS = [
   { locale: 'fr', width: 360, height: 640, colorScheme: 'light' },
@@ -35,14 +48,17 @@ for (const { locale, width, height, colorScheme, runTour } of CASES) {
       test.slow();
       let screenCount = 0;
       await runTour(page, locale, async (screenName) => {
-        await page.waitForTimeout(TRANSITION_MS);
+        await waitForTransitions(page);
         screenCount += 1;
         const fileName = `${String(screenCount).padStart(2, '0')}-${screenName}`;
         await page.screenshot({
           path: getScreenshotPath(variantName, fileName),
         });
 
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const { violations } = await new AxeBuilder({ page })
+          .exclude(COVERED_SHEET)
+          .setLegacyMode()
+          .analyze();
         const seriousViolations = violations
           .filter(({ impact }) => impact === 'serious' || impact === 'critical')
           .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import memoize from 'lodash/memoize.js';
 import { afterAll, beforeEach } from 'vitest';
 
 export const PROFILE = {
@@ -99,11 +100,14 @@ export const seedDocuments = (documents: object) =>
     );
   });
 
-export const getFirestoreAs = (userId: string, authTime = 100) =>
-  (userId === 'signed_out'
-    ? environment.unauthenticatedContext()
-    : environment.authenticatedContext(userId, { auth_time: authTime })
-  ).firestore();
+export const getFirestoreAs = memoize(
+  (userId: string, authTime = 100) =>
+    (userId === 'signed_out'
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(userId, { auth_time: authTime })
+    ).firestore(),
+  (...parameters) => parameters.join(),
+);
 
 export const getDocumentAs = (userId: string, path: string) => doc(getFirestoreAs(userId), path);
 
