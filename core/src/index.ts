@@ -1,6 +1,8 @@
 export * from './calendar';
 export type * from './callables';
 export * from './catalogue-cache';
+export * from './cooking/kitchen-amounts';
+export * from './cooking/note-agreement';
 export * from './countries';
 export * from './dictionary';
 export * from './diet';

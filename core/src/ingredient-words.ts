@@ -19,6 +19,9 @@ const IMPLYING_WORDS: Record<string, string> = {
   wheat_flour: 'farinez floured',
 };
 
+export const listImplyingWords = ({ key }: Ingredient): string[] =>
+  IMPLYING_WORDS[key]?.split(' ') ?? [];
+
 export const listSignificantWords = (text: string): string[] =>
   splitWords(text)
     .map(stemWord)
@@ -29,6 +32,6 @@ export const listIdentifyingWords = (ingredient: Ingredient, dictionary: Diction
   const families = dictionary.families.filter((family) => isFamilyMember(ingredient, family));
   const familyNames = families.flatMap(({ name }) => [name.fr, name.en]);
   return listSignificantWords(
-    [...listEntryNames(ingredient), ...familyNames, IMPLYING_WORDS[ingredient.key] ?? ''].join(' '),
+    [...listEntryNames(ingredient), ...familyNames, ...listImplyingWords(ingredient)].join(' '),
   );
 };

@@ -15,6 +15,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const NON_ASCII_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
+const FOLDED_WORD_PATTERN = /[a-z0-9\u0080-\uffff]+/g;
 const ASCII_SEPARATOR_PATTERN = /[^a-z0-9]+/g;
 /** Latin accents, Arabic vowel marks, hamzas and tatweel, and Ge'ez gemination marks. */
 const MARK_PATTERN = /\u0640|[\u0300-\u036f\u064b-\u065f\u0670\u135d-\u135f]/g;
@@ -53,24 +55,32 @@ const foldGeezSyllable = (syllable: string): string => {
   return GEEZ_VOWELS[folded] ?? folded;
 };
 
-/** Lower-cases, strips diacritics and replaces each run of punctuation with one space, in any script. */
-export const normalizeText = (text: string): string => {
-  const lowerCaseText = text.toLowerCase();
-  // On Hermes, `normalize` is a call into the platform.
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) {
-    return lowerCaseText.replace(ASCII_SEPARATOR_PATTERN, ' ').trim();
+const foldedCharacters = new Map<string, string>();
+
+/** Memoised, because on Hermes each `normalize` is a call into the platform. */
+const foldCharacter = (character: string): string => {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = character
+      .normalize('NFD')
+      .replace(MARK_PATTERN, '')
+      .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+      .replace(GEEZ_SYLLABLE_PATTERN, foldGeezSyllable)
+      .replace(SEPARATOR_PATTERN, ' ');
+    foldedCharacters.set(character, folded);
   }
-  return lowerCaseText
-    .normalize('NFD')
-    .replace(MARK_PATTERN, '')
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(GEEZ_SYLLABLE_PATTERN, foldGeezSyllable)
-    .replace(SEPARATOR_PATTERN, ' ')
-    .trim();
+  return folded;
 };
 
+/** Returns the words in lower case, without diacritics or punctuation, in any script. */
 export const splitWords = (text: string): string[] =>
-  normalizeText(text).split(' ').filter(Boolean);
+  text
+    .toLowerCase()
+    .replace(NON_ASCII_CHARACTER_PATTERN, foldCharacter)
+    .match(FOLDED_WORD_PATTERN) ?? [];
+
+/** Lower-cases, strips diacritics and replaces each run of punctuation with one space. */
+export const normalizeText = (text: string): string => splitWords(text).join(' ');
 
 /** For ids, keys and French or English grammar, where another script has no use. */
 export const splitAsciiWords = (text: string): string[] =>

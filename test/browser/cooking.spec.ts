@@ -2,7 +2,15 @@ import { expect } from '@playwright/test';
 import { getCollection } from '../../functions/src/storage/firebase';
 import { createCook } from '../support/backend';
 import { storeRecipe } from '../support/recipes';
-import { getButton, getField, getText, listStoredKeys, signIn, test } from './support';
+import {
+  createTranslator,
+  getButton,
+  getField,
+  getText,
+  listStoredKeys,
+  signIn,
+  test,
+} from './support';
 
 const openRecipe = async (page, recipeId, profileFields = {}) => {
   const cook = await createCook(profileFields);
@@ -32,22 +40,57 @@ test('two timers run together and stay right across a restart offline', async ({
   context,
 }) => {
   await startCooking(page);
-  await getButton(page, 'Start').click();
+  await getButton(page, /^Start \d/).click();
   await getButton(page, 'Next step').click();
-  await getButton(page, 'Start').click();
+  await getButton(page, /^Start \d/).click();
   await context.setOffline(true);
   await page.clock.setSystemTime(Date.now() + 4 * 60_000);
   await page.reload();
 
-  await expect(page.getByRole('radio', { name: /^Step 1 · 5:/ })).toBeVisible();
-  await expect(page.getByRole('radio', { name: /^Step 2 · 15:/ })).toBeVisible();
+  await expect(getButton(page, /^Step 1 · .* 5:/)).toBeVisible();
+  await expect(page.getByRole('timer')).toContainText('15:');
+});
+
+test('a long step keeps its start buttons in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openRecipe(page, 'sn-fataya');
+  await getButton(page, 'Start cooking').click();
+  await expect(getButton(page, /^Start 1\sh/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap leaves the timer running', async ({ page }) => {
+  await startCooking(page);
+  const startButton = getButton(page, /^Start \d/);
+  const { width } = await startButton.boundingBox();
+  await startButton.dblclick({ position: { x: width - 22, y: 22 } });
+  await expect(page.getByRole('timer')).toContainText('9:5');
+});
+
+test('a running timer leads from the recipe back to its dish', async ({ page }) => {
+  await startCooking(page);
+  await getButton(page, 'Next step').click();
+  await getButton(page, /^Start \d/).click();
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Step 2 · .* 19:/).click();
+  await getButton(page.getByRole('dialog'), /^Step 2/).click();
+  await expect(getText(page, /^Step 2 of 2/)).toBeVisible();
+});
+
+test('cook mode reopens at its step and servings', async ({ page }) => {
+  await openRecipe(page, 'sn-fataya', { household_size: 4 });
+  await getButton(page, createTranslator('en')('common.morePeople')).click();
+  await getButton(page, 'Start cooking').click();
+  await getButton(page, 'Next step').click();
+  await page.goto('/recipe/sn-fataya');
+  await getButton(page, 'Start cooking').click();
+  await expect(getText(page, /^Step 2 of 4 · 5/)).toBeVisible();
 });
 
 test('a finished timer shows a notification', async ({ page, context }) => {
   await context.grantPermissions(['notifications']);
   await startCooking(page);
   await page.clock.install();
-  await getButton(page, 'Start').click();
+  await getButton(page, /^Start \d/).click();
   await expect(page.getByRole('timer')).toContainText('9:58');
   await page.clock.fastForward('10:00');
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getCollection } from '../../functions/src/storage/firebase';
 import { createCook } from '../support/backend';
+import { saveFamilyRecipe } from '../support/household';
 import { getButton, getField, getText, openTab, signIn, test } from './support';
 
 test('acceptance 7: a hearted recipe is listed in Favourites', async ({ page }) => {
@@ -27,6 +28,25 @@ test('a search with no result offers to clear the filters', async ({ page }) => 
   await getButton(page, 'Clear filters').click();
   await expect(getButton(page, /^Senegal/)).toBeVisible();
 });
+
+test('clearing the filters keeps the profile’s diet', async ({ page }) => {
+  await signIn(page, await createCook({ diet_flags: ['no_pork'] }));
+  await openTab(page, 'Explore');
+  await getField(page, 'Dish, ingredient or country').fill('xylophone');
+  await getButton(page, 'Clear filters').click();
+  await expect(page.getByRole('checkbox', { name: 'No pork' })).toBeChecked();
+});
+
+for (const path of ['/explore', '/choose-dish?day=3&meal=dinner']) {
+  test(`${path} finds a family recipe despite a typo`, async ({ page }) => {
+    const cook = await createCook();
+    await saveFamilyRecipe(cook, { title: { fr: '', en: 'Grandma’s stew' } });
+    await signIn(page, cook);
+    await page.goto(path);
+    await getField(page, 'Dish, ingredient or country').fill('granmda');
+    await expect(getButton(page, /^Grandma’s stew/)).toBeVisible();
+  });
+}
 
 test('a viewed recipe appears under Popular', async ({ page }) => {
   const cook = await createCook();

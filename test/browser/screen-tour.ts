@@ -117,7 +117,9 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
   await press('common.back');
   await press('recipe.startCooking');
   await press('cook.next');
-  await press('cook.startTimer');
+  await getButton(page, new RegExp(`^${t('cook.startTimer')} \\d`))
+    .first()
+    .click();
   await inspect('cook');
   await press('common.close');
   await press('recipe.addToWeek');

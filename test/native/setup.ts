@@ -14,10 +14,15 @@ jest.mock('expo-audio', () => ({
 }));
 
 jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
   AndroidImportance: {},
   SchedulableTriggerInputTypes: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: true }),
+  deleteNotificationChannelAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
 }));

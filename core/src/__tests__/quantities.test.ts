@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getPurchaseQuantity, roundQuantity, scaleQuantity, toDisplayAmount } from '../quantities';
+import { roundQuantity, scaleQuantity, toDisplayAmount } from '../quantities';
+import { getSaleAmount } from '../shopping/sale-amount';
 
 test.each([
   { quantity: 500, baseServings: 4, servings: 6, expected: '750' },
@@ -24,11 +25,11 @@ test('a thousand grams or more shows in kilograms', () => {
 });
 
 test('countable goods are bought whole', () => {
-  expect(getPurchaseQuantity({ quantity: 2.25, unit: 'tin' })).toBe(3);
+  expect(getSaleAmount({ quantity: 2.25, unit: 'tin' }).quantity).toBe(3);
 });
 
 test('floating-point error does not add a piece to buy', () => {
-  expect(getPurchaseQuantity({ quantity: 0.1 * 3 * 10, unit: 'piece' })).toBe(3);
+  expect(getSaleAmount({ quantity: 0.1 * 3 * 10, unit: 'piece' }).quantity).toBe(3);
 });
 
 test('rounding changes a quantity by at most 5%', () => {

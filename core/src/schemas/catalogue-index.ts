@@ -21,7 +21,7 @@ export const manifestSchema = z.object({
   price_versions: z.record(z.string(), z.number()).optional(),
 });
 
-/** `data` is JSON in columns, deflated and in base64, which saves both mobile data and phone storage. */
+/** `data` is JSON in columns, deflated and in base64, which saves mobile data. */
 export const indexPartSchema = z.object({ version: z.number(), data: z.string() });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -38,8 +38,14 @@ const encodeContent = (content: unknown): string => {
   return fromByteArray(deflateSync(strToU8(text), { level: 9 }));
 };
 
-const decodeContent = ({ data }: IndexPart): unknown => {
-  const content = JSON.parse(strFromU8(inflateSync(toByteArray(data))));
+/** Returns the part with `data` as JSON text, which every decoder also takes. Base64 has no bracket. */
+export const inflatePart = (part: IndexPart): IndexPart =>
+  /^[[{]/.test(part.data)
+    ? part
+    : { ...part, data: strFromU8(inflateSync(toByteArray(part.data))) };
+
+const decodeContent = (part: IndexPart): unknown => {
+  const content = JSON.parse(inflatePart(part).data);
   return content.format === COLUMNS_FORMAT ? decodeColumns(content) : content;
 };
 

@@ -5,7 +5,7 @@ import { normalizeText, stemWord } from '../text';
  * "tchep" and "ceeb" are one Wolof word. The rules run in order.
  */
 const SOUND_RULES: [RegExp, string][] = [
-  [/^c(?=ee|er[e]$|aa|uu)/, 'ch'],
+  [/^c(?=ee|er[e]$|aa|uu)/gm, 'ch'],
   [/(thi|tchi|ti)(?=[aeou])|tch|sh|ch/g, 'C'],
   [/dj|di(?=[aeou])/g, 'j'],
   [/ph/g, 'f'],
@@ -18,13 +18,14 @@ const SOUND_RULES: [RegExp, string][] = [
   [/y/g, 'i'],
   [/h/g, ''],
   [/(.)\1+/g, '$1'],
-  [/(...)e$/, '$1'],
-  [/(..)p$/, '$1b'],
+  [/(...)e$/gm, '$1'],
+  [/(..)p$/gm, '$1b'],
 ];
+
+/** Takes stems, one a line: a pass per rule over many stems costs far less than a pass per stem. */
+export const applySoundRules = (stems: string): string =>
+  SOUND_RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), stems);
 
 /** Maps the spellings of one word to the same key. */
 export const toPhoneticKey = (word: string): string =>
-  SOUND_RULES.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    stemWord(normalizeText(word)),
-  );
+  applySoundRules(stemWord(normalizeText(word)));

@@ -1,20 +1,19 @@
-import memoize from 'lodash/memoize.js';
-import MiniSearch, { type Query } from 'minisearch';
-import { COUNTRY_NAMES } from '../countries';
-import { type Dictionary, isFamilyMember, listEntryNames } from '../dictionary';
-import type { DishType } from '../schemas/common';
-import type { RecipeCard } from '../schemas/recipe';
+import type { Dictionary } from '../dictionary';
+import { isFamilyRecipeId, type RecipeCard } from '../schemas/recipe';
 import type { Frequency } from '../schemas/recipe-facts';
 import { SIGNATURE_DISH_IDS } from '../signature-dishes';
-import { splitWords, stemWord } from '../text';
-import { toPhoneticKey } from './phonetic';
+import { splitWords } from '../text';
+import { createAttributeIndex, getAttributeScore } from './attribute-index';
+import { createFilterFinder } from './filters';
+import { type Clause, parseQuery } from './parse-query';
+import { STOP_WORDS } from './vocabulary';
+import { createWordIndex, type Scores, type WordIndex } from './word-index';
 
 export const MAX_QUERY_LENGTH = 80;
 
-const STOP_WORDS = new Set(
-  splitWords('a au aux avec d de des du en et l la le les and in of with و مع في'),
-);
-const FIELD_BOOSTS = { title: 8, aliases: 5, country: 3, type: 2, ingredients: 1 };
+const NAME_WEIGHTS = { title: 8, alias: 6 };
+const FILTER_SCORE = 8;
+const FAMILY_RECIPE_BOOST = 2;
 const SIGNATURE_BOOST = 1.5;
 /** Small enough to reorder only results that match about equally well. */
 const FREQUENCY_BOOSTS: Record<Frequency, number> = {
@@ -23,113 +22,162 @@ const FREQUENCY_BOOSTS: Record<Frequency, number> = {
   regional: 0.95,
   rare: 0.9,
 };
-/** The types that cooks search for by name. */
-const TYPE_NAMES: Partial<Record<DishType, string>> = {
-  soup: 'soupe soup',
-  dessert: 'dessert',
-  drink: 'boisson drink',
-};
-const MAX_EDITS_PER_LETTER = 0.2;
-const NAME_FIELDS = ['title', 'aliases'];
-/** Keeps phonetic keys apart from spelled words in the one index. */
-const PHONETIC_PREFIX = '~';
 
 export interface RecipeSearch {
   /** Callers on a UI thread add the catalogue a chunk at a time. */
   addCards: (cards: readonly RecipeCard[]) => void;
-  /** Returns the matching cards, the best first. */
-  findCards: (query: string) => RecipeCard[];
+  /**
+   * Returns the matching cards, the best first. `extraCards` are ranked with the others, and are
+   * indexed once per array.
+   */
+  findCards: (query: string, extraCards?: readonly RecipeCard[]) => RecipeCard[];
 }
 
-const listKeywords = (text: string): string[] =>
-  splitWords(text).filter((word) => !STOP_WORDS.has(word));
+/** Returns `null` for a card that does not match. */
+type Scorer = (card: RecipeCard) => number | null;
 
-/** On its own, a stop word is the start of a name that is still being typed. */
-const listQueryWords = (text: string): string[] => {
-  const keywords = listKeywords(text);
-  return keywords.length > 0 ? keywords : splitWords(text);
+interface Indexes {
+  names: WordIndex<RecipeCard>[];
+  attributes: WordIndex<string>;
+}
+
+const indexNames = (
+  index: WordIndex<RecipeCard>,
+  cards: readonly RecipeCard[],
+): WordIndex<RecipeCard> => {
+  for (const card of cards) {
+    index.addName(card, card.title.fr, NAME_WEIGHTS.title);
+    if (card.title.en !== card.title.fr) index.addName(card, card.title.en, NAME_WEIGHTS.title);
+    for (const alias of card.aliases) index.addName(card, alias, NAME_WEIGHTS.alias);
+  }
+  index.indexSounds();
+  return index;
 };
 
-const toPhoneticTerm = (word: string): string => PHONETIC_PREFIX + toPhoneticKey(word);
+const searchNames = (
+  { names }: Indexes,
+  find: (index: WordIndex<RecipeCard>) => Scores<RecipeCard>,
+): Scores<RecipeCard> => new Map(names.flatMap((index) => [...find(index)]));
 
-/** Word breaks vary too: "ceebu jen", "cheb u jen" and "thieboudienne". */
-const toJoinedTerm = (name: string): string => toPhoneticTerm(splitWords(name).join(''));
+/** Sums the scores. A card must match every scorer. */
+const combineScorers =
+  (scorers: Scorer[]): Scorer =>
+  (card) => {
+    let total = 0;
+    for (const scorer of scorers) {
+      const score = scorer(card);
+      if (score === null) return null;
+      total += score;
+    }
+    return total;
+  };
 
-const createQuery = (text: string, fuzzy: number | false): Query => ({
-  combineWith: 'OR',
-  queries: [
-    {
-      combineWith: 'AND',
-      queries: listQueryWords(text).map((word) => ({
-        combineWith: 'OR',
-        queries: [
-          { queries: [stemWord(word)], prefix: true, fuzzy },
-          { queries: [toPhoneticTerm(word)], prefix: toPhoneticKey(word).length >= 4, fuzzy },
-        ],
-      })),
-    },
-    { queries: [toJoinedTerm(text)], fields: NAME_FIELDS, fuzzy },
-  ],
-});
+const createNameScorer = (words: string[], indexes: Indexes): Scorer =>
+  combineScorers(
+    words
+      .filter((word) => !STOP_WORDS.has(word))
+      .map((word) => {
+        const scores = searchNames(indexes, ({ findExact }) => findExact(word));
+        return (card) => scores.get(card) ?? null;
+      }),
+  );
+
+const createKeywordScorer = (word: string, indexes: Indexes): Scorer => {
+  let nameScores = searchNames(indexes, ({ findSimilar }) => findSimilar(word));
+  let attributeScores = indexes.attributes.findSimilar(word);
+  // Only an unknown word is corrected: one edit also turns "foie" into "fois".
+  if (nameScores.size + attributeScores.size === 0) {
+    nameScores = searchNames(indexes, ({ findMisspelled }) => findMisspelled(word));
+    attributeScores = indexes.attributes.findMisspelled(word);
+  }
+  return (card) => nameScores.get(card) ?? (getAttributeScore(card, attributeScores) || null);
+};
+
+const createExclusionScorer = (
+  { words, ingredientKeys }: Extract<Clause, { kind: 'exclusion' }>,
+  indexes: Indexes,
+): Scorer => {
+  // "Sans pain" also excludes the recipes that make bread, but "sans viande" keeps "Mafé sans viande".
+  const scoreFoodName = createNameScorer(words, indexes);
+  const negatingCards = searchNames(indexes, ({ findExact }) => findExact('sans'));
+  return (card) => {
+    const mayContainFood =
+      card.unchecked_names !== undefined ||
+      card.ingredient_keys.some((key) => ingredientKeys.has(key)) ||
+      (scoreFoodName(card) !== null && !negatingCards.has(card));
+    return mayContainFood ? null : 1;
+  };
+};
+
+const createClauseScorer = (clause: Clause, hasKeywords: boolean, indexes: Indexes): Scorer => {
+  switch (clause.kind) {
+    case 'keyword':
+      return createKeywordScorer(clause.word, indexes);
+    case 'name':
+      return createNameScorer(clause.words, indexes);
+    case 'exclusion':
+      return createExclusionScorer(clause, indexes);
+    case 'filler': {
+      const scoreName = createNameScorer([clause.word], indexes);
+      return (card) => scoreName(card) ?? 0;
+    }
+    case 'filter': {
+      const { kind, accepts } = clause.filter;
+      // The words may be part of a dish's name instead: "guinea fowl", "light soup", "soupe kandia".
+      const scoreName =
+        hasKeywords || kind !== 'country' ? createNameScorer(clause.words, indexes) : () => null;
+      return (card) => (accepts(card) ? FILTER_SCORE + (scoreName(card) ?? 0) : scoreName(card));
+    }
+  }
+};
+
+const createQueryScorer = (clauses: Clause[], words: string[], indexes: Indexes): Scorer => {
+  const hasKeywords = clauses.some(({ kind }) => kind === 'keyword');
+  const scoreClauses = combineScorers(
+    clauses.map((clause) => createClauseScorer(clause, hasKeywords, indexes)),
+  );
+  if (!hasKeywords || clauses.some(({ kind }) => kind === 'exclusion')) return scoreClauses;
+  const compoundScores = searchNames(indexes, ({ findCompound }) => findCompound(words));
+  return (card) => Math.max(scoreClauses(card) ?? 0, compoundScores.get(card) ?? 0) || null;
+};
+
+const getCardBoost = ({ id, frequency }: RecipeCard): number => {
+  if (isFamilyRecipeId(id)) return FAMILY_RECIPE_BOOST;
+  return (SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_BOOST : 1) * FREQUENCY_BOOSTS[frequency];
+};
+
+const rankCards = (cards: readonly RecipeCard[], scoreCard: Scorer): RecipeCard[] => {
+  const results: { card: RecipeCard; score: number }[] = [];
+  for (const card of cards) {
+    const score = scoreCard(card);
+    if (score !== null) results.push({ card, score: score * getCardBoost(card) });
+  }
+  return results.sort((first, second) => second.score - first.score).map(({ card }) => card);
+};
 
 export const createRecipeSearch = (dictionary: Dictionary): RecipeSearch => {
-  const getWordTerms = memoize((word: string) => `${stemWord(word)} ${toPhoneticTerm(word)}`);
-  const getNameTerms = (names: string[]): string =>
-    names
-      .flatMap((name) => [...listKeywords(name).map(getWordTerms), toJoinedTerm(name)])
-      .join(' ');
-  const getCountryTerms = memoize((country: RecipeCard['country']) =>
-    getNameTerms(Object.values(COUNTRY_NAMES[country])),
-  );
-  const getIngredientTerms = memoize((key: string): string => {
-    const ingredient = dictionary.ingredientsByKey.get(key);
-    if (!ingredient?.shopped) return '';
-    // Only the butcher's and fishmonger's goods are searched by family: "poisson" finds thiof.
-    const families = dictionary.families.filter(
-      (family) => ingredient.category === 'meat_fish' && isFamilyMember(ingredient, family),
-    );
-    const names = [
-      ...listEntryNames(ingredient),
-      ...families.flatMap(({ name }) => Object.values(name)),
-    ];
-    return [...new Set(names.flatMap(listKeywords).map(stemWord))].join(' ');
-  });
-
-  const cardsById = new Map<string, RecipeCard>();
-  const index = new MiniSearch({
-    fields: Object.keys(FIELD_BOOSTS),
-    tokenize: (terms) => [...new Set(terms.split(' '))],
-    processTerm: (term) => term,
-    searchOptions: {
-      boost: FIELD_BOOSTS,
-      boostDocument: (id) =>
-        (SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_BOOST : 1) *
-        FREQUENCY_BOOSTS[cardsById.get(id)?.frequency ?? 'sometimes'],
-    },
-  });
+  const attributes = createAttributeIndex(dictionary);
+  const findFilter = createFilterFinder(dictionary);
+  const nameIndex = createWordIndex<RecipeCard>();
+  const extraIndexes = new WeakMap<readonly RecipeCard[], WordIndex<RecipeCard>>();
+  let indexedCards: readonly RecipeCard[] = [];
 
   return {
     addCards: (cards) => {
-      for (const card of cards) {
-        cardsById.set(card.id, card);
-        index.add({
-          id: card.id,
-          title: getNameTerms([card.title.fr, card.title.en]),
-          aliases: getNameTerms(card.aliases),
-          country: getCountryTerms(card.country),
-          type: TYPE_NAMES[card.dish_type],
-          ingredients: card.ingredient_keys.map(getIngredientTerms).join(' '),
-        });
-      }
+      indexedCards = indexedCards.concat(cards);
+      indexNames(nameIndex, cards);
     },
-    findCards: (query) => {
+    findCards: (query, extraCards = []) => {
       const text = query.slice(0, MAX_QUERY_LENGTH);
-      if (splitWords(text).length === 0) return [];
-      const results = index.search(createQuery(text, false));
-      // Edit distance is a last resort: it would match "poulpe" for "poulet".
-      const matches =
-        results.length > 0 ? results : index.search(createQuery(text, MAX_EDITS_PER_LETTER));
-      return matches.flatMap(({ id }) => cardsById.get(id) ?? []);
+      const words = splitWords(text);
+      if (words.length === 0) return [];
+      const extraIndex = extraIndexes.get(extraCards) ?? indexNames(createWordIndex(), extraCards);
+      extraIndexes.set(extraCards, extraIndex);
+      const scoreCard = createQueryScorer(parseQuery(text, dictionary, findFilter), words, {
+        names: [nameIndex, extraIndex],
+        attributes,
+      });
+      return rankCards(indexedCards.concat(extraCards), scoreCard);
     },
   };
 };

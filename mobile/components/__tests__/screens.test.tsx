@@ -100,7 +100,7 @@ test('a denied microphone links to the phone’s settings', async () => {
 
 test('starting a timer schedules a notification for its end', async () => {
   await renderScreen(<CookView recipe={recipe} servings={4} />);
-  await pressButton('Lancer');
+  await pressButton(/^Lancer/);
   const [{ trigger }] = scheduleNotificationAsync.mock.lastCall;
   expect((trigger.date - Date.now()) / 60_000).toBeCloseTo(20, 1);
 });

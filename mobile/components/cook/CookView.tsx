@@ -1,61 +1,88 @@
-import { listStepIngredients, type Recipe, scaleIngredients } from '@calebasse/core';
+import type { Recipe, SlotPosition } from '@calebasse/core';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
-import { formatIngredientLine } from '@/lib/i18n/format';
+import { type ReactElement, useEffect, useEffectEvent, useId, useState } from 'react';
+import { View } from 'react-native';
+import { type CookingSession, useCookingSession } from '@/lib/hooks/cook/use-cooking-session';
+import { useReadAloud } from '@/lib/hooks/cook/use-read-aloud';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { goBack } from '@/lib/navigation';
-import { ColorSchemeContext, radius, size } from '@/lib/theme';
-import { DishPicture } from '../dish-art/DishPicture';
+import { ColorSchemeContext } from '@/lib/theme';
 import { AdvanceBanner } from '../recipe/AdvanceBanner';
+import { LoadingScreen } from '../shell/LoadingScreen';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { openCookMode } from './open-cook-mode';
+import { StepAmounts } from './StepAmounts';
 import { TimerPanel } from './TimerPanel';
 
-const useScreenWakeLock = (): void =>
+interface CookViewProps {
+  recipe: Recipe;
+  /** The meal's or the household's. A session in progress keeps its own instead. */
+  servings: number;
+  /** Set on the recipe's stepper; it replaces the servings of a session in progress. */
+  chosenServings?: number;
+  position?: SlotPosition | null;
+}
+
+interface CookStepsProps extends CookViewProps {
+  session: CookingSession;
+}
+
+const useScreenWakeLock = (): void => {
+  // One dish's cook mode can open over another's, so each holds its own lock.
+  const tag = useId();
   useEffect(() => {
     // Battery saving can refuse the lock; cooking goes on without it.
-    const activation = activateKeepAwakeAsync().then(
+    const activation = activateKeepAwakeAsync(tag).then(
       () => true,
       () => false,
     );
-    return () => void activation.then((isActive) => (isActive ? deactivateKeepAwake() : undefined));
-  }, []);
+    return () =>
+      void activation.then((isActive) => (isActive ? deactivateKeepAwake(tag) : undefined));
+  }, [tag]);
+};
 
-export const CookView = ({
+const EMPTY_TEXT = { fr: '', en: '' };
+
+const CookSteps = ({
   recipe,
-  servings,
-}: {
-  recipe: Recipe;
-  servings: number;
-}): ReactElement => {
-  const i18n = useI18n();
-  const { t, localize } = i18n;
-  const { dictionary } = useRestrictions();
-  const [stepIndex, setStepIndex] = useState(0);
-  const linesByStep = useMemo(
-    () =>
-      listStepIngredients(
-        { ...recipe, ingredients: scaleIngredients(recipe, servings) },
-        dictionary,
-      ),
-    [recipe, servings, dictionary],
-  );
+  servings: defaultServings,
+  chosenServings,
+  position = null,
+  session,
+}: CookStepsProps): ReactElement => {
+  const { t, localize } = useI18n();
+  const { sessionId, progress, saveProgress, endSession } = session;
+  const [servings, setServings] = useState(chosenServings ?? progress?.servings ?? defaultServings);
+  const [stepIndex, setStepIndex] = useState(progress?.stepIndex ?? 0);
+  const initialServings = chosenServings ?? defaultServings;
+  const [isResumed, setIsResumed] = useState(stepIndex > 0 || servings !== initialServings);
+  const stepText = recipe.steps[stepIndex]?.text ?? EMPTY_TEXT;
+  const { isReading, toggleReading } = useReadAloud(stepText);
+  const storeProgress = useEffectEvent(saveProgress);
+  useEffect(() => storeProgress({ stepIndex, servings }), [stepIndex, servings]);
   useScreenWakeLock();
 
-  const step = recipe.steps[stepIndex];
+  const goToStep = (index: number): void => {
+    setStepIndex(index);
+    setIsResumed(false);
+  };
+  const handleRestart = (): void => {
+    setServings(initialServings);
+    goToStep(0);
+  };
+  const handleDone = (): void => {
+    endSession();
+    goBack();
+  };
+
   const isLastStep = stepIndex >= recipe.steps.length - 1;
-  const progress = t('cook.progress', { step: stepIndex + 1, total: recipe.steps.length });
-  const amountLabels = new Set(
-    linesByStep[stepIndex]?.map((line) => formatIngredientLine(line, i18n)),
-  );
+  const stepLabel = t('cook.progress', { step: stepIndex + 1, total: recipe.steps.length });
 
   const header = (
     <>
@@ -66,53 +93,75 @@ export const CookView = ({
             {localize(recipe.title)}
           </Text>
           <Text variant="caption" color="muted">
-            {progress} · {t('common.people', { count: servings })}
+            {stepLabel} · {t('common.people', { count: servings })}
           </Text>
         </View>
-        <DishPicture dish={recipe} detail="thumb" style={styles.picture} />
+        <IconButton
+          tone={isReading ? 'selected' : 'secondary'}
+          icon={isReading ? 'stop' : 'volume-high-outline'}
+          label={t(isReading ? 'cook.stopReading' : 'cook.readAloud')}
+          onPress={toggleReading}
+        />
       </View>
-      <ProgressBar isSegmented label={progress} value={stepIndex + 1} total={recipe.steps.length} />
+      <ProgressBar
+        isSegmented
+        label={stepLabel}
+        value={stepIndex + 1}
+        total={recipe.steps.length}
+      />
     </>
   );
   const footer = (
-    <View style={layout.wrap}>
-      <Button
-        isLarge
+    <TimerPanel
+      step={{ sessionId, recipeId: recipe.id, position, title: recipe.title, stepIndex }}
+      stepText={localize(stepText)}
+      onOpenDish={(timer) =>
+        timer.sessionId === sessionId ? goToStep(timer.stepIndex) : openCookMode(timer)
+      }
+    >
+      <IconButton
         tone="quiet"
+        icon="chevron-back"
         label={t('cook.previous')}
-        isDisabled={stepIndex === 0}
-        onPress={() => setStepIndex(stepIndex - 1)}
-        style={layout.grow}
+        disabled={stepIndex === 0}
+        onPress={() => goToStep(stepIndex - 1)}
       />
       <Button
         isLarge
         label={t(isLastStep ? 'cook.done' : 'cook.next')}
-        onPress={isLastStep ? goBack : () => setStepIndex(stepIndex + 1)}
-        style={styles.nextButton}
+        onPress={isLastStep ? handleDone : () => goToStep(stepIndex + 1)}
+        style={layout.fill}
       />
-    </View>
+    </TimerPanel>
   );
 
   return (
-    <ColorSchemeContext value="dark">
-      <StatusBar style="light" />
-      <Screen header={header} footer={footer} contentId={stepIndex}>
-        {stepIndex === 0 && <AdvanceBanner advance={recipe.advance} />}
-        <Text variant="step" aria-live="polite">
-          {step && localize(step.text)}
-        </Text>
-        <View style={layout.wrap}>
-          {[...amountLabels].map((label) => (
-            <Tag key={label} variant="body" label={label} />
-          ))}
+    <Screen header={header} footer={footer} contentId={stepIndex}>
+      {isResumed && (
+        <View style={layout.spread}>
+          <Text color="muted">{t('cook.resumed')}</Text>
+          <Button tone="link" label={t('cook.restart')} onPress={handleRestart} />
         </View>
-        <TimerPanel recipe={recipe} stepIndex={stepIndex} />
-      </Screen>
-    </ColorSchemeContext>
+      )}
+      {stepIndex === 0 && <AdvanceBanner advance={recipe.advance} />}
+      <Text variant="step" aria-live="polite">
+        {localize(stepText)}
+      </Text>
+      <StepAmounts recipe={recipe} servings={servings} stepIndex={stepIndex} />
+    </Screen>
   );
 };
 
-const styles = StyleSheet.create({
-  picture: { width: size.touchTarget, height: size.touchTarget, borderRadius: radius.checkbox },
-  nextButton: { flexGrow: 3 },
-});
+export const CookView = (props: CookViewProps): ReactElement => {
+  const session = useCookingSession(props.recipe);
+  return (
+    <ColorSchemeContext value="dark">
+      <StatusBar style="light" />
+      {session.isRestored ? (
+        <CookSteps key={session.sessionId} session={session} {...props} />
+      ) : (
+        <LoadingScreen />
+      )}
+    </ColorSchemeContext>
+  );
+};

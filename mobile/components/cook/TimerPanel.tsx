@@ -1,101 +1,92 @@
-import { findDurations, formatMinutes, type Recipe } from '@calebasse/core';
-import { type ReactElement, useEffect, useReducer, useState } from 'react';
-import { Vibration, View } from 'react-native';
-import {
-  getRemainingMs,
-  type TimerDefinition,
-  useCookingTimers,
-} from '@/lib/hooks/use-cooking-timers';
-import { formatClock } from '@/lib/i18n/format';
+import { findTimerSeconds } from '@calebasse/core';
+import partition from 'lodash/partition';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTimerActions, useTimers } from '@/lib/hooks/cook/use-timers';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { Chip } from '../ui/Chip';
+import { getRemainingMs, type Timer } from '@/lib/offline/cooking-store';
+import { size } from '@/lib/theme';
+import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
-import { TimerDial } from './TimerDial';
+import { DurationSheet } from './DurationSheet';
+import { TimerBar } from './TimerBar';
+import { TimerRow } from './TimerRow';
 
-const REFRESH_INTERVAL_MS = 500;
-const VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500];
+interface TimerPanelProps {
+  step: Omit<Timer, 'id' | 'totalMs' | 'countdown'>;
+  stepText: string;
+  onOpenDish: (timer: Timer) => void;
+  /** The step buttons, which share a row with the button that adds a timer. */
+  children: ReactNode;
+}
 
-/** The current step's timers, and those of other steps that are still set. One has the dial. */
+/** The current step's timers, under a bar for those of other steps and dishes. */
 export const TimerPanel = ({
-  recipe,
-  stepIndex,
-}: {
-  recipe: Recipe;
-  stepIndex: number;
-}): ReactElement => {
-  const { t, localize } = useI18n();
-  const { timers, setTimer } = useCookingTimers(recipe.id, localize(recipe.title));
-  const [selectedIdsByStep, setSelectedIdsByStep] = useState<Record<number, string>>({});
-  const [, refreshClock] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const nowMs = Date.now();
-  const isAnyRunning = Object.values(timers).some(
-    (timer) => 'endsAtMs' in timer && timer.endsAtMs > nowMs,
-  );
-  const lastEndMs = Math.max(
-    0,
-    ...Object.values(timers).map((timer) =>
-      'endsAtMs' in timer && timer.endsAtMs <= nowMs ? timer.endsAtMs : 0,
-    ),
+  step,
+  stepText,
+  onOpenDish,
+  children,
+}: TimerPanelProps): ReactElement => {
+  const { t } = useI18n();
+  const { startTimer } = useTimerActions();
+  const [editedTimer, setEditedTimer] = useState<Timer | null>(null);
+  const [startedTimers, otherTimers] = partition(
+    useTimers(),
+    ({ sessionId, stepIndex }) => sessionId === step.sessionId && stepIndex === step.stepIndex,
   );
 
-  useEffect(() => {
-    if (!isAnyRunning) return;
-    const interval = setInterval(refreshClock, REFRESH_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isAnyRunning]);
-
-  useEffect(() => {
-    if (Date.now() - lastEndMs < 4 * REFRESH_INTERVAL_MS) Vibration.vibrate(VIBRATION_PATTERN_MS);
-  }, [lastEndMs]);
-
-  const definitions = recipe.steps
-    .flatMap(({ text }, index) =>
-      findDurations(localize(text)).map((minutes, position) => ({
-        id: `${index}-${position}`,
-        stepIndex: index,
-        minutes,
-      })),
-    )
-    .filter((definition) => definition.stepIndex === stepIndex || definition.id in timers);
-  const selected =
-    definitions.find(({ id }) => id === selectedIdsByStep[stepIndex]) ??
-    definitions.find((definition) => definition.stepIndex === stepIndex);
-
-  const formatLabel = (definition: TimerDefinition): string => {
-    const timer = timers[definition.id];
-    if (!timer) return formatMinutes(definition.minutes);
-    const remainingSeconds = Math.ceil(getRemainingMs(timer, nowMs) / 1000);
-    return t('cook.timerChip', {
-      step: definition.stepIndex + 1,
-      time: remainingSeconds > 0 ? formatClock(remainingSeconds) : t('cook.finished'),
-    });
+  const getTimer = (suffix: number, seconds: number): Timer => {
+    const id = `${step.sessionId}-${step.stepIndex}-${suffix}`;
+    return (
+      startedTimers.find((timer) => timer.id === id) ?? {
+        ...step,
+        id,
+        totalMs: seconds * 1000,
+        countdown: null,
+      }
+    );
   };
+  const writtenTimers = findTimerSeconds(stepText).map((seconds, index) =>
+    getTimer(index, seconds),
+  );
+  const stepTimers = [...new Set([...writtenTimers, ...startedTimers])];
 
   return (
-    <View style={layout.stack}>
-      {definitions.some((definition) => definition !== selected) && (
-        <View role="radiogroup" aria-label={t('cook.timers')} style={layout.wrap}>
-          {definitions.map((definition) => (
-            <Chip
-              key={definition.id}
-              role="radio"
-              label={formatLabel(definition)}
-              isSelected={definition === selected}
-              onPress={() =>
-                setSelectedIdsByStep({ ...selectedIdsByStep, [stepIndex]: definition.id })
-              }
-            />
+    <>
+      {otherTimers.length > 0 && <TimerBar timers={otherTimers} onOpenDish={onOpenDish} />}
+      {stepTimers.length > 0 && (
+        <ScrollView
+          key={step.stepIndex}
+          style={styles.rows}
+          contentContainerStyle={layout.tightStack}
+        >
+          {stepTimers.map((timer) => (
+            <TimerRow key={timer.id} timer={timer} onAdjust={() => setEditedTimer(timer)} />
           ))}
-        </View>
+        </ScrollView>
       )}
-      {selected && (
-        <TimerDial
-          minutes={selected.minutes}
-          timer={timers[selected.id]}
-          nowMs={nowMs}
-          onChange={(timer) => setTimer(selected, timer)}
+      <View style={layout.row}>
+        <IconButton
+          tone="quiet"
+          icon="timer-outline"
+          label={t('cook.addTimer')}
+          onPress={() => setEditedTimer(getTimer(Date.now(), 0))}
+        />
+        {children}
+      </View>
+      {editedTimer && (
+        <DurationSheet
+          initialSeconds={Math.ceil(getRemainingMs(editedTimer, Date.now()) / 1000)}
+          onStart={(seconds) => {
+            startTimer(editedTimer, seconds * 1000);
+            setEditedTimer(null);
+          }}
+          onClose={() => setEditedTimer(null)}
         />
       )}
-    </View>
+    </>
   );
 };
+
+// Part of a third row shows that the list scrolls, and leaves a small phone room for the step.
+const styles = StyleSheet.create({ rows: { maxHeight: 3 * size.touchTarget } });

@@ -1,5 +1,5 @@
-import type { Catalogue, RecipeCard, SlotPosition } from '@calebasse/core';
-import { isAccompaniment, normalizeText } from '@calebasse/core';
+import type { RecipeCard, SlotPosition } from '@calebasse/core';
+import { isAccompaniment } from '@calebasse/core';
 import { type ReactElement, useMemo } from 'react';
 import { sortForBrowsing } from '@/lib/browsing-order';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
@@ -20,30 +20,22 @@ import { RecipeResults } from './RecipeResults';
 import { SearchField } from './SearchField';
 
 interface DishSearchProps extends Pick<SlotPosition, 'meal'> {
-  catalogue: Catalogue;
   isExtra: boolean;
   onSelect: (card: RecipeCard) => void;
 }
 
 /** Starts with the family's dishes and those that suit the meal; a search covers every dish. */
-const DishSearch = ({ catalogue, meal, isExtra, onSelect }: DishSearchProps): ReactElement => {
+const DishSearch = ({ meal, isExtra, onSelect }: DishSearchProps): ReactElement => {
   const { favourite_countries } = useProfile();
-  const { cards, hasQuery, ...filters } = useRecipeFilters(catalogue);
+  const { cards, hasQuery, ...filters } = useRecipeFilters();
   const { listFamilyCards } = useRecipeIndex();
-  const familyCards = useMemo(() => listFamilyCards(), [listFamilyCards]);
   const shownCards = useMemo(() => {
-    if (!cards) return null;
-    const matchingFamilyCards = familyCards.filter(({ title }) =>
-      normalizeText(`${title.fr} ${title.en}`).includes(normalizeText(filters.query)),
-    );
+    if (!cards || hasQuery) return cards;
     const suitableCards = cards.filter((card) =>
       isExtra ? isAccompaniment(card) : card.meal_slots.includes(meal),
     );
-    return [
-      ...matchingFamilyCards,
-      ...(hasQuery ? cards : sortForBrowsing(suitableCards, favourite_countries)),
-    ];
-  }, [cards, familyCards, filters.query, hasQuery, meal, isExtra, favourite_countries]);
+    return [...listFamilyCards(), ...sortForBrowsing(suitableCards, favourite_countries)];
+  }, [cards, listFamilyCards, hasQuery, meal, isExtra, favourite_countries]);
   return (
     <>
       <SearchField query={filters.query} onChange={filters.setQuery} />
@@ -85,12 +77,7 @@ export const DishChooserView = ({
       }
     >
       {catalogue ? (
-        <DishSearch
-          catalogue={catalogue}
-          meal={position.meal}
-          isExtra={isExtra}
-          onSelect={handleSelect}
-        />
+        <DishSearch meal={position.meal} isExtra={isExtra} onSelect={handleSelect} />
       ) : (
         <PendingState reason={pendingReason} />
       )}

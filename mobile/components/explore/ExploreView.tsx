@@ -1,10 +1,11 @@
-import type { Catalogue } from '@calebasse/core';
 import { memo, type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { type RecipeFilters, useRecipeFilters } from '@/lib/hooks/use-recipe-filters';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openCard } from '@/lib/navigation';
 import { Banner } from '../ui/Banner';
+import { layout } from '../ui/layout-styles';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
@@ -57,36 +58,40 @@ const BrowsePanel = memo(
   },
 );
 
-const RecipeBrowser = ({ catalogue }: { catalogue: Catalogue }): ReactElement => {
-  const { query, setQuery, ...filters } = useRecipeFilters(catalogue);
+/** The field is there before the catalogue, so that typing overlaps the download. */
+const RecipeBrowser = (): ReactElement => {
+  const { data: catalogue, pendingReason } = useCatalogue();
+  const { query, setQuery, ...filters } = useRecipeFilters();
   return (
     <>
       <SearchField query={query} onChange={setQuery} />
-      <BrowsePanel {...filters} />
+      {catalogue ? (
+        <BrowsePanel {...filters} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.grow}>
+          <PendingState reason={pendingReason} />
+        </ScrollView>
+      )}
     </>
   );
 };
 
 export const ExploreView = (): ReactElement => {
   const { t } = useI18n();
-  const { data: catalogue, isComplete, pendingReason } = useCatalogue();
+  const { data: catalogue, isComplete } = useCatalogue();
   const caption = catalogue
     ? t('explore.recipeCount', { count: catalogue.cards.length })
     : undefined;
   return (
     <Screen
       hasTabBar
-      isScrollable={!catalogue}
+      isScrollable={false}
       header={<TabHeader title={t('explore.title')} caption={caption} />}
     >
       {catalogue && !isComplete && (
         <Banner icon="cloud-offline-outline" title={t('explore.partialIndex')} />
       )}
-      {catalogue ? (
-        <RecipeBrowser catalogue={catalogue} />
-      ) : (
-        <PendingState reason={pendingReason} />
-      )}
+      <RecipeBrowser />
     </Screen>
   );
 };

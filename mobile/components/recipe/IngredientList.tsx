@@ -6,7 +6,13 @@ import {
 } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatAmount, formatIngredientName } from '@/lib/i18n/format';
+import {
+  capitalize,
+  formatIngredientName,
+  formatIngredientNote,
+  formatKitchenAmount,
+  formatMeasuringHint,
+} from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useCardStyles } from '../ui/Card';
 import { layout } from '../ui/layout-styles';
@@ -14,15 +20,17 @@ import { Text } from '../ui/Text';
 
 const IngredientRow = ({ line }: { line: RecipeIngredient }): ReactElement => {
   const i18n = useI18n();
-  const { t, localize } = i18n;
+  const { t } = i18n;
   const { row } = useCardStyles();
-  const { quantity, unit, note, for_frying } = line;
-  const noteText = note ? localize(note) : for_frying && t('recipe.forFrying');
+  const { quantity, unit } = line;
+  const noteText = formatIngredientNote(line, i18n);
+  const hint = formatMeasuringHint(line, i18n);
   return (
     <View accessible role="listitem" style={row}>
       <Text style={layout.fill}>
         {formatIngredientName(line, i18n)}
         {noteText ? <Text color="muted">, {noteText}</Text> : null}
+        {hint ? <Text variant="caption" color="muted">{`\n${capitalize(hint)}`}</Text> : null}
         {line.key === UNKNOWN_INGREDIENT_KEY && (
           <Text variant="caption" color="danger">{`\n${t('recipe.uncheckedLine')}`}</Text>
         )}
@@ -30,7 +38,7 @@ const IngredientRow = ({ line }: { line: RecipeIngredient }): ReactElement => {
       {quantity === null ? (
         <Text color="muted">{t('recipe.toTaste')}</Text>
       ) : (
-        <Text variant="strong">{formatAmount({ quantity, unit }, i18n)}</Text>
+        <Text variant="strong">{formatKitchenAmount({ quantity, unit }, i18n)}</Text>
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { DEFAULT_PROFILE } from '@/lib/hooks/use-profile';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { updateDeviceSettings, useDeviceSettings } from '@/lib/offline/device-settings';
 import { resources } from '@/lib/offline/resources';
+import { renderTimerLayout } from '../cook/TimerLayout';
 import { InvitationSheet } from '../household/InvitationSheet';
 import { PasswordSheet } from '../profile/PasswordSheet';
 import { Button } from '../ui/Button';
@@ -55,7 +56,7 @@ export const AccountStack = (): ReactElement => {
       <RefusedEditsSheet />
       {stored.value && isScreenSettled && <BackgroundSync />}
       {stored.value && !isPasswordRemoved && <InvitationSheet />}
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false }} layout={renderTimerLayout}>
         <Stack.Protected guard={stored.value !== null}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="recipe/[id]" />

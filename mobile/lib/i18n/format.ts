@@ -5,9 +5,12 @@ import {
   COUNTRY_NAMES,
   DAYS,
   type DietConflict,
+  findMeasuringHint,
+  formatKitchenFraction,
   formatMinutes,
   getDayOfMonth,
   getMonthIndex,
+  inflectFrenchNote,
   type LocalizedText,
   type Meal,
   type RecipeCard,
@@ -26,8 +29,8 @@ export const formatNumber = (value: number, { locale }: I18n): string =>
 export const formatExactAmount = (
   { quantity, unit }: { quantity: number; unit: SaleUnit },
   i18n: I18n,
+  number: string = formatNumber(quantity, i18n),
 ): string => {
-  const number = formatNumber(quantity, i18n);
   if (unit === 'piece') return number;
   const isPackage = unit === 'head' || unit === 'packet' || unit === 'jar' || unit === 'bottle';
   // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
@@ -37,6 +40,10 @@ export const formatExactAmount = (
 export const formatAmount = (amount: Amount, i18n: I18n): string =>
   formatExactAmount(toDisplayAmount(amount), i18n);
 
+/** Like `formatAmount`, with "⅔" in place of 0.67. */
+export const formatKitchenAmount = (amount: Amount, i18n: I18n): string =>
+  formatExactAmount(toDisplayAmount(amount), i18n, formatKitchenFraction(amount) ?? undefined);
+
 interface NamedQuantity {
   name: LocalizedText;
   plural?: LocalizedText | null;
@@ -44,24 +51,66 @@ interface NamedQuantity {
   unit: SaleUnit;
 }
 
-export const formatIngredientName = (
-  { name, plural, quantity, unit }: NamedQuantity,
-  { localize }: I18n,
-): string => {
-  const isSingle = unit === 'piece' && quantity !== null && quantity <= 1;
-  return capitalize(localize(plural && !isSingle ? plural : name));
+const isSingle = ({ quantity, unit }: NamedQuantity): boolean =>
+  unit === 'piece' && quantity !== null && quantity <= 1;
+
+export const formatIngredientName = (line: NamedQuantity, { localize }: I18n): string =>
+  capitalize(localize(line.plural && !isSingle(line) ? line.plural : line.name));
+
+/** The note agrees in number with the name that `formatIngredientName` gives. */
+export const formatIngredientNote = (line: RecipeIngredient, { t, localize }: I18n): string => {
+  const { note, plural, for_frying } = line;
+  const text = note
+    ? localize(plural ? { ...note, fr: inflectFrenchNote(note.fr, !isSingle(line)) } : note)
+    : '';
+  const purpose = for_frying && !/fri(?:re|ture)|frying/.test(text) ? t('recipe.forFrying') : '';
+  return [text, purpose].filter(Boolean).join(', ');
 };
 
-export const formatIngredientLine = (line: RecipeIngredient, i18n: I18n): string => {
+export const formatMeasuringHint = (line: RecipeIngredient, i18n: I18n): string => {
+  const hint = findMeasuringHint(line);
+  if (!hint) return '';
+  const amount = hint.kind === 'beaten' ? formatKitchenAmount(hint.amount, i18n) : undefined;
+  return i18n.t(`recipe.hints.${hint.kind}`, { ...hint, amount });
+};
+
+/** `details` that are not empty follow in brackets. */
+export const formatIngredientLine = (
+  line: RecipeIngredient,
+  i18n: I18n,
+  details: string[] = [],
+): string => {
   const { quantity, unit } = line;
   const name = formatIngredientName(line, i18n);
-  return quantity === null
-    ? name
-    : i18n.t('common.namedValue', { name, value: formatAmount({ quantity, unit }, i18n) });
+  const text =
+    quantity === null
+      ? name
+      : i18n.t('common.namedValue', { name, value: formatKitchenAmount({ quantity, unit }, i18n) });
+  const detail = details.filter(Boolean).join(', ');
+  return detail ? `${text} (${detail})` : text;
 };
 
-export const formatClock = (totalSeconds: number): string =>
-  `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+export const splitSeconds = (
+  totalSeconds: number,
+): Record<'hours' | 'minutes' | 'seconds', number> => ({
+  hours: Math.floor(totalSeconds / 3600),
+  minutes: Math.floor(totalSeconds / 60) % 60,
+  seconds: totalSeconds % 60,
+});
+
+export const formatClock = (totalSeconds: number): string => {
+  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
+  const [first, ...rest] = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
+  return [first, ...rest.map((part) => String(part).padStart(2, '0'))].join(':');
+};
+
+export const formatDuration = (totalSeconds: number): string => {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  return [minutes > 0 && formatMinutes(minutes), seconds > 0 && `${seconds}\u00a0s`]
+    .filter(Boolean)
+    .join(' ');
+};
 
 export const formatAdvance = (hours: number, { t }: I18n): string =>
   t('recipe.advance', {

@@ -1,5 +1,11 @@
 import { type Recipe, scaleIngredients } from '@calebasse/core';
-import { formatAdvance, formatIngredientLine, formatOrigin } from './format';
+import {
+  formatAdvance,
+  formatIngredientLine,
+  formatIngredientNote,
+  formatMeasuringHint,
+  formatOrigin,
+} from './format';
 import type { I18n } from './use-i18n';
 
 export const joinBlocks = (blocks: string[][]): string =>
@@ -17,7 +23,7 @@ export const formatRecipeAsText = (recipe: Recipe, servings: number, i18n: I18n)
       t('recipe.ingredients').toUpperCase(),
       ...scaleIngredients(recipe, servings).map(
         (line) =>
-          `• ${formatIngredientLine(line, i18n)}${line.note ? ` (${localize(line.note)})` : ''}`,
+          `• ${formatIngredientLine(line, i18n, [formatIngredientNote(line, i18n), formatMeasuringHint(line, i18n)])}`,
       ),
     ],
     ...(advance

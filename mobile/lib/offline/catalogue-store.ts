@@ -5,12 +5,14 @@ import {
   type Dictionary,
   type IndexPart,
   indexPartSchema,
+  inflatePart,
   type Manifest,
   manifestSchema,
 } from '@calebasse/core';
 import partition from 'lodash/partition';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecipesApi } from '../api/recipes';
+import { createTimeSlicer } from '../time-slicing';
 import type { ScopedStorage } from './storage';
 
 const MANIFEST_KEY = 'manifest';
@@ -29,12 +31,10 @@ export interface CatalogueState {
 
 export interface CatalogueStore {
   store: StoreApi<CatalogueState>;
-  /** Restores the stored index on the first call, then follows the manifest. Call again to retry. */
+  /** Restores the stored index on the first call, then follows the manifest. Later calls retry a failure. */
   start: () => void;
   stop: () => void;
 }
-
-const yieldToRendering = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 const putDictionaryFirst = (partIds: string[]): string[][] =>
   partition(partIds, (id) => id === DICTIONARY_PART_ID);
@@ -74,10 +74,15 @@ export const createCatalogueStore = (
   const restoreParts = async (): Promise<void> => {
     const manifest = await storage.readValue(MANIFEST_KEY, manifestSchema);
     const partIds = Object.keys(manifest?.versions ?? {});
-    for (const partId of putDictionaryFirst(partIds).flat()) {
-      await yieldToRendering();
-      const part = await storage.readValue(partId, indexPartSchema);
+    // The reads start together, so that storage works while earlier parts are decoded.
+    const reads = putDictionaryFirst(partIds)
+      .flat()
+      .map((partId) => ({ partId, read: storage.readValue(partId, indexPartSchema) }));
+    const yieldIfNeeded = createTimeSlicer();
+    for (const { partId, read } of reads) {
+      const part = await read;
       if (!part) continue;
+      await yieldIfNeeded();
       try {
         setPart(partId, part);
         storedLengths.set(partId, part.data.length);
@@ -112,12 +117,17 @@ export const createCatalogueStore = (
   const downloadStaleParts = async (manifest: Manifest): Promise<void> => {
     store.setState({ priceVersions: manifest.price_versions });
     await storeValue(MANIFEST_KEY, manifest);
+    const maxPartLength = MAX_STORED_INDEX_LENGTH / Object.keys(manifest.versions).length;
     for (const partIds of putDictionaryFirst(cache.listStalePartIds(manifest))) {
       await Promise.all(
         partIds.map(async (partId) => {
           const part = await api.fetchIndexPart(partId);
-          setPart(partId, part);
-          await storePart(partId, part);
+          const inflatedPart = inflatePart(part);
+          setPart(partId, inflatedPart);
+          // Inflating is most of the cost of opening a part, so it is done once where there is room.
+          const hasRoom =
+            partId === DICTIONARY_PART_ID || inflatedPart.data.length <= maxPartLength;
+          await storePart(partId, hasRoom ? inflatedPart : part);
         }),
       );
     }
@@ -129,6 +139,7 @@ export const createCatalogueStore = (
   return {
     store,
     start: () => {
+      if (unsubscribe && !store.getState().error) return;
       unsubscribe?.();
       setError(null);
       lastTask ??= restoreParts();

@@ -1,7 +1,11 @@
 import {
+  AndroidAudioUsage,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
+  deleteNotificationChannelAsync,
+  dismissNotificationAsync,
+  getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -9,6 +13,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { ALARM_VIBRATION_MS } from './alarm-vibration';
 
 export interface Alarm {
   id: string;
@@ -17,7 +22,9 @@ export interface Alarm {
   ringsAtMs: number;
 }
 
-const CHANNEL_ID = 'timers';
+const CHANNEL_ID = 'timer-alarms';
+/** Android fixes a channel's sound when it is created, so the first release's cannot be updated. */
+const LEGACY_CHANNEL_ID = 'timers';
 
 // Without a handler, a notification is silent while the app is in the foreground.
 setNotificationHandler({
@@ -29,26 +36,36 @@ setNotificationHandler({
   }),
 });
 
-/** Resolves with false when the user refuses notifications. */
-export const requestAlarmPermission = async (channelName: string): Promise<boolean> => {
-  // Android 13 shows its permission prompt only once a channel exists.
+/** On Android, alarm usage plays at the alarm volume, which muting the ringer does not silence. */
+export const createAlarmChannel = async (name: string): Promise<void> => {
   await setNotificationChannelAsync(CHANNEL_ID, {
-    name: channelName,
+    name,
     importance: AndroidImportance.MAX,
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
+    enableVibrate: true,
+    vibrationPattern: ALARM_VIBRATION_MS,
   });
-  return (await requestPermissionsAsync()).granted;
+  await deleteNotificationChannelAsync(LEGACY_CHANNEL_ID);
 };
+
+/** Resolves with false when the user refuses notifications. */
+export const requestAlarmPermission = async (): Promise<boolean> =>
+  // A request for a permission that is already granted may never resolve (expo/expo#49479).
+  (await getPermissionsAsync()).granted || (await requestPermissionsAsync()).granted;
 
 /** Replaces any alarm with the same id. The system rings it even if the app is closed. */
 export const scheduleAlarm = async ({ id, title, body, ringsAtMs }: Alarm): Promise<void> => {
   await scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: ringsAtMs, channelId: CHANNEL_ID },
   });
 };
 
-export const cancelAlarm = (id: string): Promise<void> => cancelScheduledNotificationAsync(id);
+/** Also silences the alarm if it is ringing. */
+export const cancelAlarm = async (id: string): Promise<void> => {
+  await Promise.all([cancelScheduledNotificationAsync(id), dismissNotificationAsync(id)]);
+};
 
 export const cancelAllAlarms = (): Promise<void> => cancelAllScheduledNotificationsAsync();
 

@@ -25,6 +25,9 @@ const ringAlarm = async ({ id, title, body }: Alarm): Promise<void> => {
   });
 };
 
+/** Browsers have no notification channels. */
+export const createAlarmChannel = async (): Promise<void> => {};
+
 export const requestAlarmPermission = async (): Promise<boolean> =>
   (await globalThis.Notification?.requestPermission()) === 'granted';
 

@@ -26,12 +26,8 @@ interface ColumnWriter {
   children: Map<string | null, ColumnWriter>;
 }
 
-interface ColumnReader {
-  symbols: string;
-  symbolIndex: number;
-  tokens: Token[];
-  children: Map<string | null, ColumnReader>;
-}
+/** Returns a column's next value. */
+type ColumnReader = () => unknown;
 
 const listChildren = (value: object): [string | null, unknown][] =>
   Array.isArray(value)
@@ -82,40 +78,57 @@ export const decodeColumns = ({ literals, symbols }: Columns): unknown => {
   let literalIndex = 0;
   let columnIndex = 0;
 
-  const createColumn = (): ColumnReader => ({
-    symbols: symbols[columnIndex++] ?? '',
-    symbolIndex: 0,
-    tokens: [],
-    children: new Map(),
-  });
+  // An array's or object's token becomes a function once, so a repeated token costs no look-up.
+  const createReader = (): ColumnReader => {
+    const columnSymbols = symbols[columnIndex++] ?? '';
+    const children = new Map<string | null, ColumnReader>();
+    const values: unknown[] = [];
+    let symbolIndex = 0;
 
-  const addChild = (column: ColumnReader, key: string | null): ColumnReader => {
-    const child = createColumn();
-    column.children.set(key, child);
-    return child;
+    const getChild = (key: string | null): ColumnReader => {
+      const child = children.get(key) ?? createReader();
+      children.set(key, child);
+      return child;
+    };
+
+    const createArrayReader = (length: number): ColumnReader => {
+      if (length === 0) return () => [];
+      const readItem = getChild(null);
+      return () => {
+        const items: unknown[] = [];
+        for (let index = 0; index < length; index += 1) items[index] = readItem();
+        return items;
+      };
+    };
+
+    const createRecordReader = (keys: string[]): ColumnReader => {
+      // Filled during the first read, because columns are numbered in depth-first order.
+      const fieldReaders: ColumnReader[] = [];
+      return () => {
+        const record: Record<string, unknown> = {};
+        for (let index = 0; index < keys.length; index += 1) {
+          const key = keys[index] as string;
+          fieldReaders[index] ??= getChild(key);
+          record[key] = (fieldReaders[index] as ColumnReader)();
+        }
+        return record;
+      };
+    };
+
+    const readLiteral = (): unknown => {
+      const token = literals[literalIndex++];
+      if (typeof token !== 'object' || token === null) return token;
+      return Array.isArray(token) ? createArrayReader(token[0]) : createRecordReader(token.keys);
+    };
+
+    return () => {
+      const code = columnSymbols.charCodeAt(symbolIndex++);
+      const index = code === NEW_TOKEN_CODE ? values.push(readLiteral()) : code - NEW_TOKEN_CODE;
+      const value = values[index - 1];
+      if (value === undefined) throw new Error(`Symbol code ${code} refers to no token`);
+      return typeof value === 'function' ? value() : value;
+    };
   };
 
-  const readValue = (column: ColumnReader): unknown => {
-    const code = column.symbols.charCodeAt(column.symbolIndex++);
-    const isNew = code === NEW_TOKEN_CODE;
-    const token = isNew ? literals[literalIndex++] : column.tokens[code - NEW_TOKEN_CODE - 1];
-    if (token === undefined) throw new Error(`Symbol code ${code} refers to no token`);
-    if (isNew) column.tokens.push(token);
-    if (typeof token !== 'object' || token === null) return token;
-
-    if (Array.isArray(token)) {
-      const items: unknown[] = [];
-      while (items.length < token[0]) {
-        items.push(readValue(column.children.get(null) ?? addChild(column, null)));
-      }
-      return items;
-    }
-    const record: Record<string, unknown> = {};
-    for (const key of token.keys) {
-      record[key] = readValue(column.children.get(key) ?? addChild(column, key));
-    }
-    return record;
-  };
-
-  return readValue(createColumn());
+  return createReader()();
 };

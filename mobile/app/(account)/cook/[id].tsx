@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookView } from '@/components/cook/CookView';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
+import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useMealRecipe } from '@/lib/hooks/week/use-meal-recipe';
 import { parseSlotParams } from '@/lib/navigation';
 
@@ -11,13 +12,19 @@ export default function CookRoute(): ReactElement {
     servings = '',
     ...slotParams
   } = useLocalSearchParams<{ id: string; servings?: string; day?: string; meal?: string }>();
-  const { data: recipe, ...recipeState } = useMealRecipe(id, parseSlotParams(slotParams));
+  const position = parseSlotParams(slotParams);
+  const { data: recipe, plannedServings, ...recipeState } = useMealRecipe(id, position);
+  const { household_size } = useSharedProfile();
+  const defaultServings = plannedServings ?? household_size;
+  const isChosen = /^[1-9]\d{0,2}$/.test(servings) && Number(servings) !== defaultServings;
 
   if (!recipe) return <MissingRecipe {...recipeState} />;
   return (
     <CookView
       recipe={recipe}
-      servings={/^[1-9]\d{0,2}$/.test(servings) ? Number(servings) : recipe.base_servings}
+      position={position}
+      servings={defaultServings}
+      chosenServings={isChosen ? Number(servings) : undefined}
     />
   );
 }

@@ -52,3 +52,15 @@ test('the index works from memory when storage is full', async () => {
   const { catalogue } = await startStore(createMemoryStorage(0), { shard_0: 1 });
   expect(catalogue.cards).toHaveLength(1);
 });
+
+test('a shard is stored inflated, so that a launch does not inflate it again', async () => {
+  const device = await createSyncedDevice();
+  expect(device.values.get(`${CATALOGUE_SCOPE}shard_0`)).toContain('Riz aux oignons');
+});
+
+test('a shard that was stored deflated opens', async () => {
+  const device = await createSyncedDevice();
+  const value = { version: 1, data: encodeIndexData([createCard({}, 'deflated')]) };
+  device.values.set(`${CATALOGUE_SCOPE}shard_0`, JSON.stringify({ value }));
+  expect((await startStore(device)).catalogue.cardsById.has('sn-deflated')).toBe(true);
+});
