@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getCollection } from '../../functions/src/storage/firebase';
 import { createCook } from '../support/backend';
-import { saveFamilyRecipe } from '../support/household';
+import { createFamilyDraft } from '../support/household';
 import { getButton, getField, getText, openTab, signIn, test } from './support';
 
 test('acceptance 7: a hearted recipe is listed in Favourites', async ({ page }) => {
@@ -40,7 +40,8 @@ test('clearing the filters keeps the profile’s diet', async ({ page }) => {
 for (const path of ['/explore', '/choose-dish?day=3&meal=dinner']) {
   test(`${path} finds a family recipe despite a typo`, async ({ page }) => {
     const cook = await createCook();
-    await saveFamilyRecipe(cook, { title: { fr: '', en: 'Grandma’s stew' } });
+    const draft = { ...createFamilyDraft(), title: { fr: '', en: 'Grandma’s stew' } };
+    await cook.call('saveFamilyRecipe', { draft });
     await signIn(page, cook);
     await page.goto(path);
     await getField(page, 'Dish, ingredient or country').fill('granmda');

@@ -40,7 +40,7 @@ export const useRecipeFilters = (): RecipeFilters => {
   const searchedText = query.trim().length >= MIN_QUERY_LENGTH ? query.trim() : '';
 
   // A screen that searches does not wait for the app's delayed background start.
-  useEffect(() => startCatalogue(), [startCatalogue]);
+  useEffect(() => startCatalogue('cards'), [startCatalogue]);
 
   const cards = useMemo(() => {
     if (!catalogue) return null;
@@ -49,7 +49,10 @@ export const useRecipeFilters = (): RecipeFilters => {
       catalogue.dictionary,
     );
     const matches = searchedText ? search?.findCards(searchedText, familyCards) : catalogue.cards;
-    return matches?.filter((card) => fitsRestrictions(card, restrictions)) ?? null;
+    if (!matches) return null;
+    return dietFlags.length > 0
+      ? matches.filter((card) => fitsRestrictions(card, restrictions))
+      : matches;
   }, [catalogue, search, searchedText, familyCards, dietFlags]);
 
   const clearFilters = useCallback(() => {

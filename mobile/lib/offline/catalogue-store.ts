@@ -31,8 +31,11 @@ export interface CatalogueState {
 
 export interface CatalogueStore {
   store: StoreApi<CatalogueState>;
-  /** Restores the stored index on the first call, then follows the manifest. Later calls retry a failure. */
-  start: () => void;
+  /**
+   * Restores the stored index on the first call, then follows the manifest. Later calls retry a
+   * failure. The dictionary downloads before the cards, unless a screen is waiting for those.
+   */
+  start: (priority?: 'cards') => void;
   stop: () => void;
 }
 
@@ -62,6 +65,7 @@ export const createCatalogueStore = (
   }));
   const cache = createCatalogueCache();
   const storedLengths = new Map<string, number>();
+  let areCardsAwaited = false;
   let lastTask: Promise<void> | undefined;
   let unsubscribe: (() => void) | undefined;
 
@@ -118,7 +122,8 @@ export const createCatalogueStore = (
     store.setState({ priceVersions: manifest.price_versions });
     await storeValue(MANIFEST_KEY, manifest);
     const maxPartLength = MAX_STORED_INDEX_LENGTH / Object.keys(manifest.versions).length;
-    for (const partIds of putDictionaryFirst(cache.listStalePartIds(manifest))) {
+    const batches = putDictionaryFirst(cache.listStalePartIds(manifest));
+    for (const partIds of areCardsAwaited ? [batches.flat()] : batches) {
       await Promise.all(
         partIds.map(async (partId) => {
           const part = await api.fetchIndexPart(partId);
@@ -138,7 +143,8 @@ export const createCatalogueStore = (
 
   return {
     store,
-    start: () => {
+    start: (priority) => {
+      areCardsAwaited ||= priority === 'cards';
       if (unsubscribe && !store.getState().error) return;
       unsubscribe?.();
       setError(null);
