@@ -94,8 +94,12 @@ export const createWordIndex = <Item>(): WordIndex<Item> => {
         weight: weight * (1 + SHORT_NAME_BOOST / tokens.length),
         firstTerm: undefined,
       };
-      for (const token of tokens) {
-        for (const term of termsByToken.get(token) ?? addToken(token)) {
+      // Counted loops, because without a JIT each `for…of` allocates an iterator.
+      for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
+        const token = tokens[tokenIndex] as string;
+        const tokenTerms = termsByToken.get(token) ?? addToken(token);
+        for (let termIndex = 0; termIndex < tokenTerms.length; termIndex += 1) {
+          const term = tokenTerms[termIndex] as Term<Item>;
           posting.firstTerm ??= term;
           term.postings.push(posting);
         }

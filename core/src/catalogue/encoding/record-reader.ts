@@ -39,7 +39,13 @@ const createGuard = (schema: z.ZodTypeAny): Guard => {
       key,
       guard: createGuard(fieldSchema),
     }));
-    return (value) => isRecord(value) && fields.every(({ key, guard }) => guard(value[key]));
+    return (value) => {
+      if (!isRecord(value)) return false;
+      for (let index = 0, field = fields[0]; field; field = fields[++index]) {
+        if (!field.guard(value[field.key])) return false;
+      }
+      return true;
+    };
   }
   return () => false;
 };
