@@ -32,7 +32,7 @@ const OTHER_MEASURE = String.raw`[\d/]|[.,]\d| ?(?:[°%]|(?:${UNIT}|[kmc]?[glm]|
 /** Captures the amount, the unit, and a fraction or a number of the next smaller unit: "1 h 30". */
 const DURATION_PATTERN = new RegExp(
   String.raw`(?<!\d|\d[:.,])(${NUMBER})[ -]?((?:${UNIT})(?![a-z])|(?<=\d)'(?![a-z']))` +
-    String.raw`(?:(?: et(?= \d/))? ?([13]/[24]|[0-5]\d)(?!${OTHER_MEASURE}))?`,
+    String.raw`(?:(?: et(?= \d/))? ?([13]/[24]|[0-5]\d|\d(?=[.,;]|$))(?!${OTHER_MEASURE}))?`,
   'g',
 );
 const LOWER_BOUND_PATTERN = new RegExp(
@@ -60,6 +60,9 @@ const WAIT_SUFFIX_PATTERN = new RegExp(`^ (?:de |d')(?:${WAIT_WORDS})`);
 /** A frequency, a storage life or a past time. */
 const NON_TIMER_PREFIX_PATTERN =
   /\b(?:tou(?:te)?s les|chaque|every|within|dans les|il y a) $|\b(?:se (?:conserve|garde)|keeps(?! its| the| warm| hot)|(?:will|can be) (?:keep|kept|stored))[^,]*$/;
+/** A storage limit, or a dish's name: "this 30-minute curry". */
+const DESCRIPTION_PREFIX_PATTERN =
+  /\b(?:gard|conserv|keep|kept|stor)[^,]* (?:plus de|(?:more|longer) than) $|\b(?:this|our|my) $/;
 /** An offset from another moment, a rate, or part of a food's name. */
 const NON_TIMER_SUFFIX_PATTERN =
   /^ ?(?:(?:avant|de) la fin|(?:before|from) the end|ago\b|(?:par |per |\/ ?)(?:kilo|kg|livre|pound|lb|\d+ ?g)|noodles|steaks?\b|amount)/;
@@ -156,6 +159,7 @@ const isTimer = (duration: Duration, context: Context): boolean =>
   duration.seconds <= MAX_TIMER_SECONDS &&
   !isTimeOfDay(duration, context) &&
   !NON_TIMER_PREFIX_PATTERN.test(context.before) &&
+  !DESCRIPTION_PREFIX_PATTERN.test(context.before) &&
   !NON_TIMER_SUFFIX_PATTERN.test(context.after);
 
 /**

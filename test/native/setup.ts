@@ -3,6 +3,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../../mobile/lib/api/auth', () => ({
+  fetchIsEmailVerified: async () => true,
   signInWithPassword: jest.fn(),
   signOutUser: jest.fn(),
 }));
