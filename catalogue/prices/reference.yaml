@@ -201,6 +201,7 @@ liver: 5.5
 lobster: 25
 mackerel: 2.8
 meat: 6.5
+meat_pate: 14
 merguez: 10
 minced_beef: 7.2
 minced_lamb: 10
@@ -240,6 +241,7 @@ smoked_catfish: 8.5
 smoked_chicken: 6.2
 smoked_fish: 5.5
 smoked_salmon: 48
+smoked_turkey: 7
 snails: 7
 sole: 6.5
 squid: 8

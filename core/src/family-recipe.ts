@@ -2,22 +2,36 @@ import { z } from 'zod/v3';
 import { deriveDietTags, isLight } from './catalogue/derive';
 import type { Dictionary } from './dictionary';
 import { findNamedFoods } from './dislikes';
-import { type DraftLine, normalizeDraft, type RecipeDraft } from './editor/draft';
-import { parseAmount, parseIngredientLine } from './import/lines';
+import {
+  type DraftLine,
+  normalizeDraft,
+  type RecipeDraft,
+  recipeDraftSchema,
+} from './editor/draft';
+import { RECIPE_LIMITS } from './editor/limits';
+import { isUnitMissing, resolveLine } from './import/lines';
+import type { ParsedMessage } from './import/message/parse-message';
 import { canWeighLine } from './nutrition';
 import { DIET_TAGS, type DietTag, type Locale, type LocalizedText } from './schemas/common';
 import { type Recipe, recipeSchema, UNKNOWN_INGREDIENT_KEY } from './schemas/recipe';
 import { localizeText } from './text';
 
-export { createEmptyDraft, type RecipeDraft, recipeDraftSchema } from './editor/draft';
+export { createEmptyDraft, type RecipeDraft } from './editor/draft';
+export * from './import/message/parse-message';
 
 const MAX_LINE_LENGTH = 300;
 const MAX_LINE_QUANTITY = 100_000;
+
+/** Unsaved work on a phone, with the revision of the recipe that it was started from. */
+export const storedFamilyDraftSchema = recipeDraftSchema.extend({
+  base_revision: z.number().nullish(),
+});
 
 const familyRecipeSchema = recipeSchema.extend({
   title: recipeSchema.shape.title.refine(({ fr, en }) => `${fr}${en}` !== ''),
   ingredients: recipeSchema.shape.ingredients
     .min(1)
+    .max(RECIPE_LIMITS.lineCount)
     .refine((lines) =>
       lines.every(
         ({ name, quantity }) =>
@@ -27,26 +41,21 @@ const familyRecipeSchema = recipeSchema.extend({
   image_url: z.null(),
 });
 
-/** A line that was typed and never submitted is parsed here; one that is not understood is kept. */
-const resolveLine = (
-  { text = '', ...typedLine }: DraftLine,
-  dictionary: Dictionary,
-  locale: Locale,
-): object => {
-  const parsedLine =
-    typedLine.key === null ? parseIngredientLine(text, dictionary, locale) : typedLine;
-  const parsedAmount = text.length <= MAX_LINE_LENGTH ? parseAmount(text) : null;
-  const { quantity, unit } = parsedAmount?.quantity ? parsedAmount : typedLine;
-  const line = { ...typedLine, ...parsedLine, quantity, unit };
+/** A line that the dictionary does not know is kept under its own words. */
+const addDictionaryFields = ({ text, ...line }: DraftLine, dictionary: Dictionary): object => {
   const ingredient = dictionary.ingredientsByKey.get(line.key ?? UNKNOWN_INGREDIENT_KEY);
-  if (ingredient)
+  if (ingredient) {
+    const { name, plural, category } = ingredient;
+    // A unit that is missing fails the schema, so that the cook is asked for it.
     return {
       ...line,
-      name: ingredient.name,
-      plural: ingredient.plural,
-      category: ingredient.category,
+      name,
+      plural,
+      category,
+      unit: isUnitMissing(line, dictionary) ? null : line.unit,
     };
-  const name = parsedAmount?.description.replace(/^(de |d[’'])/i, '') || text || line.key;
+  }
+  const name = text || line.key;
   return {
     ...line,
     key: UNKNOWN_INGREDIENT_KEY,
@@ -61,7 +70,10 @@ const parseDraft = (
   revision: number,
 ): ReturnType<typeof familyRecipeSchema.safeParse> => {
   const locale = draft.title.fr ? 'fr' : 'en';
-  const ingredients = draft.ingredients.map((line) => resolveLine(line, dictionary, locale));
+  // A line may have been typed and never submitted.
+  const ingredients = draft.ingredients
+    .flatMap((line) => resolveLine(line, dictionary, locale))
+    .map((line) => addDictionaryFields(line, dictionary));
   return familyRecipeSchema.safeParse({
     ...draft,
     ingredients,
@@ -111,28 +123,52 @@ export const deriveFamilyRecipe = (
   };
 };
 
+const createText = (text: string, locale: Locale): LocalizedText => ({
+  fr: '',
+  en: '',
+  [locale]: text,
+});
+
 /** Keeps one language, so that an edit cannot leave an outdated translation behind. */
-export const toFamilyDraft = (recipe: Recipe, id: string, locale: Locale): RecipeDraft => {
-  const keepLocale = (text: LocalizedText): LocalizedText => ({
-    fr: '',
-    en: '',
-    [locale]: localizeText(text, locale),
-  });
-  return normalizeDraft({
-    ...recipe,
-    id,
-    source: '',
-    aliases: [],
-    image_url: null,
-    title: keepLocale(recipe.title),
-    summary: keepLocale(recipe.summary),
-    advance: recipe.advance && { ...recipe.advance, text: keepLocale(recipe.advance.text) },
-    steps: recipe.steps.map(({ text }) => ({ text: keepLocale(text) })),
-    ingredients: recipe.ingredients.map((line) => ({
+export const moveDraftToLocale = (draft: RecipeDraft, locale: Locale): RecipeDraft => {
+  const moveText = (text: LocalizedText): LocalizedText =>
+    createText(localizeText(text, locale), locale);
+  return {
+    ...draft,
+    title: moveText(draft.title),
+    summary: moveText(draft.summary),
+    advance: draft.advance && { ...draft.advance, text: moveText(draft.advance.text) },
+    steps: draft.steps.map((step) => ({ ...step, text: moveText(step.text) })),
+    ingredients: draft.ingredients.map((line) => ({
       ...line,
-      key: line.key === UNKNOWN_INGREDIENT_KEY ? null : line.key,
-      text: line.name.fr,
-      note: line.note && keepLocale(line.note),
+      note: line.note && moveText(line.note),
     })),
-  });
+  };
 };
+
+export const toFamilyDraft = (recipe: Recipe, id: string, locale: Locale): RecipeDraft => {
+  const ingredients = recipe.ingredients.map((line) => ({
+    ...line,
+    key: line.key === UNKNOWN_INGREDIENT_KEY ? null : line.key,
+    text: line.name.fr,
+  }));
+  const draft = { ...recipe, id, source: '', aliases: [], image_url: null, ingredients };
+  return normalizeDraft(moveDraftToLocale(draft, locale));
+};
+
+/** Fills a draft from a pasted message. What the message does not say keeps its value. */
+export const applyMessage = (
+  draft: RecipeDraft,
+  message: ParsedMessage,
+  locale: Locale,
+): RecipeDraft => ({
+  ...draft,
+  title: message.title ? createText(message.title, locale) : draft.title,
+  base_servings: message.servings ?? draft.base_servings,
+  total_minutes: message.minutes ?? draft.total_minutes,
+  ingredients: message.lines.length > 0 ? message.lines : draft.ingredients,
+  steps:
+    message.steps.length > 0
+      ? message.steps.map((step) => ({ text: createText(step, locale) }))
+      : draft.steps,
+});

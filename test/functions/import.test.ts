@@ -92,3 +92,64 @@ test('a large import gets duplicate warnings too', async () => {
   const { accepted } = await importNodes(nodes, { dry_run: true });
   expect(accepted[0].duplicates).toMatchObject([{ id: 'sn-poulet-yassa' }]);
 });
+
+const createSpreadsheet = (title, { country = 'Togo', line = '2 oignons', minutes = 30 } = {}) =>
+  `Titre;Pays;Minutes;Ingrédients;Étapes\n${title};${country};${minutes};${line}|500 g de riz|sel;Cuisez.`;
+
+const importSpreadsheet = (title, cells) =>
+  editor.call('importRecipes', { content: createSpreadsheet(title, cells) });
+
+const importEditedExport = async (recipe) => {
+  const { content } = await editor.call('exportRecipes', {
+    format: 'csv',
+    locale: 'fr',
+    recipe_ids: [recipe.id],
+  });
+  return editor.call('importRecipes', { content: content.replace('Sénégal', 'Mali') });
+};
+
+test.each([
+  [{ country: 'Bénin' }, 'country'],
+  [{ line: '3 tomates' }, 'ingredients'],
+])('a spreadsheet corrected with %j updates its draft', async (cells, field) => {
+  const title = createUniqueWord();
+  const { recipe_ids } = await importSpreadsheet(title);
+  expect(await importSpreadsheet(title, cells)).toMatchObject({
+    recipe_ids,
+    accepted: [{ updated_fields: [field] }],
+  });
+});
+
+test('a corrected spreadsheet keeps an edit made to another field', async () => {
+  const title = createUniqueWord();
+  const [id] = (await importSpreadsheet(title)).recipe_ids;
+  await saveChanges(editor, await readStoredRecipe(id), { total_minutes: 50 });
+  await importSpreadsheet(title, { country: 'Bénin' });
+  expect(await readStoredRecipe(id)).toMatchObject({ country: 'BJ', total_minutes: 50 });
+});
+
+test('a field changed in both the file and the console is refused', async () => {
+  const title = createUniqueWord();
+  const [id] = (await importSpreadsheet(title)).recipe_ids;
+  await saveChanges(editor, await readStoredRecipe(id), { total_minutes: 50 });
+  expect((await importSpreadsheet(title, { minutes: 45 })).refused).toMatchObject([
+    { reason: 'edited_meanwhile' },
+  ]);
+});
+
+test('an edited export updates its draft', async () => {
+  const recipe = await saveNewRecipe(editor);
+  await saveChanges(editor, recipe, { total_minutes: 50 });
+  await importEditedExport(recipe);
+  expect((await readStoredRecipe(recipe.id)).country).toBe('ML');
+});
+
+test('an edited export of a verified recipe is refused with a reason', async () => {
+  const { refused } = await importEditedExport(await saveNewRecipe(editor, {}, 'verify'));
+  expect(refused).toMatchObject([{ reason: 'not_a_draft' }]);
+});
+
+test('a row that is left out is not imported', async () => {
+  const report = await importNodes([createRecipeNode(), createRecipeNode()], { skipped_rows: [1] });
+  expect(report).toMatchObject({ recipe_ids: [expect.any(String)], accepted: [{ row: 2 }] });
+});

@@ -1,5 +1,5 @@
 name: {fr: niébé, en: dried black-eyed beans}
-aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa, black-eyed beans, brown beans, honey beans, haricots niébé]
+aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa, black-eyed beans, brown beans, honey beans, haricots niébé, oloyin, oloyin beans]
 local_names: {CM: haricots koki}
 unit: g
 grams: {ml: 0.7}

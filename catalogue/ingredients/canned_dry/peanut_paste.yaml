@@ -1,5 +1,5 @@
 name: {fr: pâte d’arachide, en: peanut butter}
-aliases: [beurre de cacahuète, peanut paste, groundnut paste, tigadèguè, dakwa, beurre d’arachide, زبدة الفول السوداني, دكوة]
+aliases: [beurre de cacahuète, peanut paste, groundnut paste, tigadèguè, dakwa, beurre d’arachide, زبدة الفول السوداني, دكوة, Dakatine]
 local_names: {GH: groundnut paste, ML: tigadèguè, NG: groundnut paste, SN: tigadégué}
 unit: g
 grams: {tbsp: 16}

@@ -1,5 +1,5 @@
 name: {fr: crème liquide, en: cream}
-aliases: [crème, crème fraîche, whipping cream, double cream, single cream, heavy cream, heavy whipping cream, crème épaisse, crème fraîche épaisse, crème fraîche liquide, crème fleurette, قشطة, قشدة]
+aliases: [crème, crème fraîche, whipping cream, double cream, single cream, heavy cream, heavy whipping cream, crème épaisse, crème fraîche épaisse, crème fraîche liquide, crème fleurette, قشطة, قشدة, crème entière]
 unit: ml
 grams: {ml: 1}
 sold: {by: volume, size: 200}

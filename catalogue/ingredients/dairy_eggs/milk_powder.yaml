@@ -1,5 +1,5 @@
 name: {fr: lait en poudre, en: milk powder}
-aliases: [powdered milk, dried milk, حليب مجفف, لبن بودرة]
+aliases: [powdered milk, dried milk, حليب مجفف, لبن بودرة, Nido]
 unit: g
 grams: {tbsp: 8, sachet: 25}
 sold: {by: sachet, size: 25}

@@ -1,5 +1,5 @@
 name: {fr: flocons d’avoine, en: rolled oats}
-aliases: [avoine, oats, oatmeal, porridge oats, شوفان]
+aliases: [avoine, oats, oatmeal, porridge oats, شوفان, old-fashioned oats, quick oats]
 unit: g
 grams: {ml: 0.36}
 sold: {by: packet, size: 500}

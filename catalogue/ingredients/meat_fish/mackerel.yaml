@@ -1,6 +1,6 @@
 name: {fr: maquereau, en: mackerel}
 plural: {fr: maquereaux, en: mackerel}
-aliases: [chinchard, horse mackerel, ماكريل, إسقمري]
+aliases: [chinchard, horse mackerel, ماكريل, إسقمري, titus]
 local_names: {NG: titus}
 unit: g
 grams: {piece: 300, slice: 100}

@@ -1,5 +1,5 @@
 name: {fr: viande, en: meat}
-aliases: [viande rouge, red meat, viande à ragoût, stew meat, stewing meat, viande avec os, viande sans os, لحم, لحمة]
+aliases: [viande rouge, red meat, viande à ragoût, stew meat, stewing meat, viande avec os, viande sans os, لحم, لحمة, nyama]
 unit: g
 grams: {ml: 0.95}
 sold: {by: weight, size: 250}

@@ -1,4 +1,5 @@
 name: {fr: margarine, en: margarine}
+aliases: [Blue Band]
 unit: g
 grams: {tbsp: 14}
 sold: {by: jar, size: 250}

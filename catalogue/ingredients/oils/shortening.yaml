@@ -1,5 +1,5 @@
 name: {fr: graisse végétale, en: vegetable shortening}
-aliases: [shortening]
+aliases: [shortening, cooking fat, Kimbo]
 unit: g
 grams: {tbsp: 12.8}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: levure boulangère sèche, en: dried yeast}
-aliases: [levure boulangère, levure de boulanger, yeast, instant yeast, hamira, active dry yeast, dry yeast, levure sèche, خميرة]
+aliases: [levure boulangère, levure de boulanger, yeast, instant yeast, hamira, active dry yeast, dry yeast, levure sèche, خميرة, levure de boulangerie, levure instantanée, fast-action yeast]
 local_names: {TZ: hamira}
 unit: g
 grams: {tsp: 3.2, sachet: 7}

@@ -1,5 +1,5 @@
 name: {fr: sucre, en: sugar}
-aliases: [sucre en poudre, caster sugar, granulated sugar, sukari, sucre blanc, sucre semoule, white sugar, sucre de canne, cane sugar, سكر]
+aliases: [sucre en poudre, caster sugar, granulated sugar, sukari, sucre blanc, sucre semoule, white sugar, sucre de canne, cane sugar, سكر, sucre cristallisé, golden caster sugar]
 unit: g
 grams: {tsp: 4.2}
 sold: {by: weight, size: 250}

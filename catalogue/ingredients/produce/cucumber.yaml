@@ -1,6 +1,6 @@
 name: {fr: concombre, en: cucumber}
 plural: {fr: concombres, en: cucumbers}
-aliases: [khiar, خيار]
+aliases: [khiar, خيار, English cucumber]
 unit: piece
 grams: {piece: 300, slice: 7, ml: 0.46}
 sold: {by: piece, bulk: true}

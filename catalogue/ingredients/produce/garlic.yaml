@@ -1,7 +1,7 @@
 name: {fr: ail, en: garlic}
 aliases: [laaj, thoum, kitunguu saumu, garlic paste, pâte d’ail, ثوم, توم, ثومة, تومة]
 unit: clove
-grams: {clove: 4, tsp: 5}
+grams: {clove: 4, head: 45, tsp: 5}
 sold: {by: head, size: 45}
 edible: 0.87
 families: [garlic]

@@ -1,6 +1,6 @@
 name: {fr: poivron vert, en: green pepper}
 plural: {fr: poivrons verts, en: green peppers}
-aliases: [green bell pepper, pilipili hoho, فلفل أخضر]
+aliases: [green bell pepper, pilipili hoho, فلفل أخضر, hoho]
 local_names: {KE: hoho, TZ: pilipili hoho}
 unit: piece
 grams: {piece: 150, ml: 0.76}

@@ -1,5 +1,5 @@
 name: {fr: chou kale, en: kale}
-aliases: [chou frisé, collard greens, sukuma wiki, covo]
+aliases: [chou frisé, collard greens, sukuma wiki, covo, sukuma]
 local_names: {ET: gomen, KE: sukuma wiki, TZ: sukuma wiki, UG: sukuma wiki, ZW: covo}
 unit: g
 grams: {bunch: 250, ml: 0.35}

@@ -1,6 +1,6 @@
 name: {fr: laitue, en: lettuce}
 plural: {fr: laitues, en: lettuces}
-aliases: [salade verte, batavia, green salad, romaine, romaine lettuce, iceberg lettuce, خس]
+aliases: [salade verte, batavia, green salad, romaine, romaine lettuce, iceberg lettuce, خس, feuilles de salade]
 unit: piece
 grams: {piece: 300, ml: 0.19}
 sold: {by: piece}

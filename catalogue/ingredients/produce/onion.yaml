@@ -1,6 +1,6 @@
 name: {fr: oignon, en: onion}
 plural: {fr: oignons, en: onions}
-aliases: [soble, basla, kitunguu, oignon jaune, brown onion, yellow onion, white onion, oignon blanc, sweet onion, بصل, بصلة]
+aliases: [soble, basla, kitunguu, oignon jaune, brown onion, yellow onion, white onion, oignon blanc, sweet onion, بصل, بصلة, ognon, onyon]
 unit: piece
 grams: {piece: 120, ml: 0.74}
 sold: {by: piece, bulk: true}

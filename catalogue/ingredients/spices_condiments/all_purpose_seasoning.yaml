@@ -1,5 +1,5 @@
 name: {fr: assaisonnement tout usage, en: all-purpose seasoning}
-aliases: [chicken seasoning, épices pour poulet, épices poulet, Adja, seasoning mix]
+aliases: [chicken seasoning, épices pour poulet, épices poulet, Adja, seasoning mix, Onga, mchuzi mix, Royco mchuzi mix, Aromat]
 unit: g
 grams: {tsp: 3, sachet: 10}
 sold: {by: seasoning}

@@ -1,5 +1,5 @@
 name: {fr: vinaigre, en: vinegar}
-aliases: [vinaigre blanc, white vinegar, vinaigre d’alcool, rice vinegar, vinaigre de riz, خل]
+aliases: [vinaigre blanc, white vinegar, vinaigre d’alcool, rice vinegar, vinaigre de riz, خل, distilled white vinegar, rice wine vinegar]
 unit: ml
 grams: {ml: 1}
 sold: {by: seasoning}

@@ -3,7 +3,7 @@ import type { IngredientFailure } from '../catalogue/checks/check-dictionary';
 import type { CheckFailure } from '../catalogue/checks/failure';
 import type { NearCopy } from '../catalogue/checks/similarity';
 import { countryCodeSchema } from '../countries';
-import type { Refusal } from '../import/problems';
+import type { ImportNote, Refusal } from '../import/problems';
 import { documentIdSchema, type LocalizedText, localeSchema } from '../schemas/common';
 import { ingredientSchema } from '../schemas/dictionary';
 import { RECIPE_STATUSES, type RecipeStatus } from '../schemas/recipe';
@@ -15,7 +15,8 @@ import {
   RECIPE_LIMITS,
   RECIPES_PER_BATCH,
 } from './limits';
-import { type RevisionResult, STATUS_ACTIONS } from './revise-recipe';
+import type { DraftField } from './merge-drafts';
+import { BULK_ACTIONS, type RevisionResult, STATUS_ACTIONS } from './revise-recipe';
 
 const revisionSchema = z.number().int().min(0);
 const textSchema = z.string().max(RECIPE_LIMITS.textLength);
@@ -39,7 +40,7 @@ export const EDITOR_REQUEST_SCHEMAS = {
     action: z.enum(STATUS_ACTIONS).nullish(),
   }),
   changeRecipeStatus: z.object({
-    action: z.enum(STATUS_ACTIONS),
+    action: z.enum(BULK_ACTIONS),
     recipes: z
       .array(z.object({ id: documentIdSchema, revision: revisionSchema }))
       .max(RECIPES_PER_BATCH),
@@ -56,6 +57,8 @@ export const EDITOR_REQUEST_SCHEMAS = {
       file_name: textSchema.optional(),
       /** Reports what the import would do, and writes nothing. */
       dry_run: z.boolean().optional(),
+      /** The rows of the report that the editor left out. */
+      skipped_rows: z.array(z.number().int()).max(MAX_RECIPES_PER_FILE).optional(),
     })
     .refine(
       ({ content, url, from_source }) =>
@@ -104,11 +107,16 @@ export interface ImportedRecipe extends RecipeSummary {
   row: number;
   /** Ingredient lines and values that are left for the editor, as they were written. */
   unparsed_texts: string[];
+  notes: ImportNote[];
+  /** What the row changes in an existing draft; empty for a new one. */
+  updated_fields: DraftField[];
   duplicates: Duplicate[];
 }
 
+export type BulkOutcome = RevisionResult['outcome'] | 'duplicate';
+
 export interface ImportReport {
-  /** The drafts that were created; empty for a dry run. */
+  /** The drafts that were created or updated; empty for a dry run. */
   recipe_ids: string[];
   accepted: ImportedRecipe[];
   refused: Refusal[];
@@ -121,7 +129,7 @@ export interface EditorCallableResults {
   saveRecipe:
     | { status: 'saved' | 'conflict'; record: RecipeRecord }
     | { status: 'failed'; failures: CheckFailure[] };
-  changeRecipeStatus: { outcomes: Record<string, RevisionResult['outcome']> };
+  changeRecipeStatus: { outcomes: Record<string, BulkOutcome> };
   findDuplicateRecipes: { duplicates: Duplicate[] };
   addIngredient: { failures: IngredientFailure[] };
   importRecipes: ImportReport;

@@ -7,6 +7,8 @@ import { listChangedFields } from './merge-drafts';
 
 export const STATUS_ACTIONS = ['verify', 'retire', 'restore'] as const;
 export type StatusAction = (typeof STATUS_ACTIONS)[number];
+export const BULK_ACTIONS = [...STATUS_ACTIONS, 'delete'] as const;
+export type BulkAction = (typeof BULK_ACTIONS)[number];
 
 export interface StoredRecipe<Content extends EditableRecipe = EditableRecipe> {
   recipe: Content;
@@ -16,6 +18,8 @@ export interface StoredRecipe<Content extends EditableRecipe = EditableRecipe> {
   verification?: { userId: string | null; timeMs: number };
   /** Of each field as the loader last wrote it. A write that omits them leaves them unchanged. */
   loadedDigests?: string[];
+  /** Of each field as the last imported file had it. Kept in the same way. */
+  importedHashes?: Record<string, number>;
 }
 
 export interface Revision {
@@ -36,13 +40,14 @@ export type RevisionResult =
   | { outcome: 'failed'; failures: CheckFailure[] }
   | { outcome: 'unchanged' | 'conflict' };
 
-const SOURCE_STATUSES: Record<StatusAction, RecipeStatus[]> = {
+const SOURCE_STATUSES: Record<BulkAction, RecipeStatus[]> = {
+  delete: ['draft'],
   verify: ['draft'],
   retire: ['draft', 'verified'],
   restore: ['retired'],
 };
 
-export const canApplyAction = (action: StatusAction, status: RecipeStatus): boolean =>
+export const canApplyAction = (action: BulkAction, status: RecipeStatus): boolean =>
   SOURCE_STATUSES[action].includes(status);
 
 const getNextStatus = (

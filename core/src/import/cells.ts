@@ -13,7 +13,7 @@ export type ValueField =
   | 'id' | 'aliases' | 'country' | 'dish_type' | 'meals' | 'servings' | 'minutes' | 'prep_minutes'
   | 'cook_minutes' | 'festive' | 'advance_hours' | 'art' | 'image_url' | 'source' | 'url'
   | 'language' | 'frequency' | 'occasions' | 'keeps_days' | 'freezes' | 'pairings' | 'same_dish'
-  | 'starch_side' | 'starch_alternatives';
+  | 'starch_side' | 'starch_alternatives' | 'author' | 'revision';
 
 /** A text field without a locale suffix is in the recipe's own language. */
 export type CellName = ValueField | TextField | `${TextField}_${Locale}`;

@@ -25,7 +25,7 @@ const formatSteps = (steps: RecipeDraft['steps'], locale: Locale): string =>
 
 /** The inverse of `parseCells`. Countries, dish types and meals are named in `locale`. */
 export const formatCells = (
-  draft: RecipeDraft,
+  draft: RecipeDraft & { revision?: number },
   dictionary: Dictionary,
   locale: Locale,
 ): RecipeCells => {
@@ -35,6 +35,7 @@ export const formatCells = (
 
   const cells: RecipeCells = {
     id: draft.id,
+    revision: formatNumber(draft.revision),
     aliases: draft.aliases.join(', '),
     country: draft.country ? COUNTRY_NAMES[draft.country][locale] : '',
     dish_type: draft.dish_type ? getName(DISH_TYPE_NAMES[draft.dish_type]) : '',

@@ -1,12 +1,13 @@
 import isEqual from 'lodash/isEqual.js';
 import type { Dictionary } from '../dictionary';
 import type { DraftLine } from '../editor/draft';
+import { getMeasureName, isLocalMeasure, type LocalMeasure } from '../measure-names';
 import type { Locale, Unit } from '../schemas/common';
 import { parseIngredientLine } from './lines';
 
 /** "(s)" marks the plural ending. */
 // biome-ignore format: a lookup table reads better as a paragraph
-const UNIT_NAMES: Record<Locale, Record<Unit, string>> = {
+const UNIT_NAMES: Record<Locale, Record<Exclude<Unit, LocalMeasure>, string>> = {
   fr: {
     g: 'g', kg: 'kg', ml: 'ml', l: 'l', tsp: 'c. à café', tbsp: 'c. à soupe', pinch: 'pincée(s)',
     piece: '', clove: 'gousse(s)', bunch: 'botte(s)', sprig: 'brin(s)', slice: 'tranche(s)',
@@ -29,7 +30,9 @@ const formatMeasuredName = (
 ): string => {
   if (quantity === null) return name;
   const number = locale === 'fr' ? String(quantity).replace('.', ',') : String(quantity);
-  const unitName = UNIT_NAMES[locale][unit].replace(/\((\w+)\)/, quantity > 1 ? '$1' : '');
+  const unitName = isLocalMeasure(unit)
+    ? getMeasureName(unit, quantity, locale)
+    : UNIT_NAMES[locale][unit].replace(/\((\w+)\)/, quantity > 1 ? '$1' : '');
   if (!unitName) return `${number} ${name}`;
   if (locale === 'en') return `${number} ${unitName} ${name}`;
   return `${number} ${unitName} ${ELISION_PATTERN.test(name) ? 'd’' : 'de '}${name}`;

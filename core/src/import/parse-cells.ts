@@ -3,12 +3,14 @@ import type { Dictionary } from '../dictionary';
 import { photoUrlSchema } from '../editor/check-draft';
 import { normalizeDraft, type RecipeDraft } from '../editor/draft';
 import { hashText } from '../random';
+import { getPublicSource } from '../recipe-source';
 import { documentIdSchema, type LocalizedText } from '../schemas/common';
 import { DEFAULT_ART } from '../schemas/dish-art';
 import { DEFAULT_RECIPE_FACTS, type StarchPart } from '../schemas/recipe-facts';
 import { localizeText, splitAsciiWords } from '../text';
 import type { RecipeCells, TextField, ValueField } from './cells';
-import { parseIngredients, parseSteps, readTexts } from './parse-texts';
+import { parseMinutes, parseNumber } from './lines';
+import { parseIngredients, parseSteps, readTexts, splitLongSteps } from './parse-texts';
 import {
   parseArt,
   parseBoolean,
@@ -18,14 +20,14 @@ import {
   parseHours,
   parseKeepsDays,
   parseMeals,
-  parseMinutes,
   parseOccasions,
   parseRecipeId,
   parseRecipeIds,
   parseServings,
   splitValues,
+  UPPER_BOUND_PATTERN,
 } from './parse-values';
-import type { RefusalReason } from './problems';
+import type { ImportNote, RefusalReason } from './problems';
 
 /** Several times the longest catalogue recipe. It bounds the size of a batch's commit. */
 const MAX_RECIPE_LENGTH = 20_000;
@@ -35,6 +37,11 @@ export interface ParsedRecipe {
   draft: RecipeDraft;
   /** Ingredient lines and values that could not be read, as they were written. */
   unparsedTexts: string[];
+  notes: ImportNote[];
+  /** False when the id was derived from the content. */
+  hasOwnId: boolean;
+  /** The revision that was exported, if the record comes from an export. */
+  revision: number | null;
 }
 
 type DraftValues = Omit<
@@ -118,18 +125,34 @@ export const parseCells = (
 
   const { values, unparsedTexts } = parseValues(cells, texts);
   const identity = cells.url || localizeText(texts.ingredients, 'fr');
+  const steps = parseSteps(texts.steps);
   try {
     const draft = normalizeDraft({
       ...values,
       id: cells.id || createRecipeId(values.country ?? 'import', title, identity),
       title: texts.title,
       summary: texts.summary,
-      source: cells.source || cells.url || defaultSource,
+      source:
+        cells.source ||
+        cells.url ||
+        getPublicSource(defaultSource) ||
+        cells.author ||
+        defaultSource,
       ingredients,
-      steps: parseSteps(texts.steps),
+      steps: splitLongSteps(steps),
     });
     const unparsedLines = draft.ingredients.flatMap(({ text }) => text ?? []);
-    return { draft, unparsedTexts: [...unparsedTexts, ...unparsedLines] };
+    const notes: ImportNote[] = [];
+    if (values.base_servings && UPPER_BOUND_PATTERN.test(cells.servings ?? ''))
+      notes.push('servings_range');
+    if (draft.steps.length > steps.length) notes.push('split_step');
+    return {
+      draft,
+      notes,
+      unparsedTexts: [...unparsedTexts, ...unparsedLines],
+      hasOwnId: Boolean(cells.id),
+      revision: parseNumber(cells.revision ?? ''),
+    };
   } catch (error) {
     // Every value has its type by now, so the schema can only object to a length or a count.
     if (error instanceof z.ZodError) return { reason: 'too_long' };

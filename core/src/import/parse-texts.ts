@@ -5,8 +5,10 @@ import type { DraftLine, RecipeDraft } from '../editor/draft';
 import type { Locale, LocalizedText } from '../schemas/common';
 import { splitWords } from '../text';
 import { type RecipeCells, TEXT_FIELDS, type TextField } from './cells';
-import { parseIngredientLine } from './lines';
+import { parseIngredientLine, parseIngredientLines } from './lines';
+import { createUnreadLine } from './lines/parse-line';
 import { extractMarkers } from './markers';
+import { splitLongStep } from './split-steps';
 
 const FRENCH_WORDS = new Set(splitWords('de d du des le la l les et au aux un une dans avec puis'));
 const ENGLISH_WORDS = new Set(splitWords('the and of with in into to for until then add cup tbsp'));
@@ -63,9 +65,21 @@ export const parseSteps = (text: LocalizedText): RecipeDraft['steps'] => {
   });
 };
 
-const parseMarkedLine = (line: string, dictionary: Dictionary, locale: Locale): DraftLine => {
+/** The two languages are cut separately, so the parts of a bilingual step may not line up. */
+export const splitLongSteps = (steps: RecipeDraft['steps']): RecipeDraft['steps'] =>
+  steps.flatMap((step) =>
+    zip(splitLongStep(step.text.fr), splitLongStep(step.text.en)).map(([fr = '', en = '']) => ({
+      ...step,
+      text: { fr, en },
+    })),
+  );
+
+const parseMarkedLine = (line: string, dictionary: Dictionary, locale: Locale): DraftLine[] => {
   const { text, markers } = extractMarkers(line);
-  return { ...parseIngredientLine(text, dictionary, locale), ...markers };
+  const lines = parseIngredientLines(text, dictionary, locale);
+  // A line that is partly unknown is left whole for the editor.
+  const isRead = lines.length > 0 && lines.every(({ key }) => key !== null);
+  return (isRead ? lines : [createUnreadLine(text)]).map((part) => ({ ...part, ...markers }));
 };
 
 /** A marker counts when either language has it. */
@@ -92,8 +106,10 @@ export const parseIngredients = (
 ): DraftLine[] | null => {
   const french = splitItems(text.fr, /[|;]/);
   const english = splitItems(text.en, /[|;]/);
-  if (english.length === 0) return french.map((line) => parseMarkedLine(line, dictionary, 'fr'));
-  if (french.length === 0) return english.map((line) => parseMarkedLine(line, dictionary, 'en'));
+  if (english.length === 0)
+    return french.flatMap((line) => parseMarkedLine(line, dictionary, 'fr'));
+  if (french.length === 0)
+    return english.flatMap((line) => parseMarkedLine(line, dictionary, 'en'));
   if (french.length !== english.length) return null;
   return french.map((line, index) => parseLinePair(line, english[index] ?? '', dictionary));
 };

@@ -1,13 +1,10 @@
-import sum from 'lodash/sum.js';
-import { parse as parseIsoDuration } from 'tinyduration';
 import type { CountryCode } from '../countries';
-import { findDurations } from '../durations';
 import { type DishType, documentIdSchema, type Locale, type Meal } from '../schemas/common';
 import { type DishArt, strictDishArtSchema } from '../schemas/dish-art';
 import { recipeContentSchema } from '../schemas/recipe';
 import { type Frequency, type Occasion, recipeFactsSchema } from '../schemas/recipe-facts';
 import { toMatchKey } from '../text';
-import { parseNumber } from './lines';
+import { parseMinutes, parseNumber } from './lines';
 import { findCountry } from './parse-country';
 
 // Each parser returns `null` for a value that it cannot read for sure.
@@ -57,10 +54,8 @@ export const BOOLEAN_NAMES: Record<'true' | 'false', ValueNames> = {
 
 const SERVINGS_WORDS_PATTERN =
   /\b(?:pour|for|serves|personnes?|pers|parts?|portions?|couverts?|people|persons?|servings?)\b(?:\(s\)|[.:])?/gi;
+export const UPPER_BOUND_PATTERN = /(?<=\d) ?(?:[-–]|à|to|ou|or) ?\d+/i;
 const DAYS_WORD_PATTERN = / ?(?:jours?|j|days?|d)$/i;
-const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::00)?$/;
-const SPELLED_DURATION_PATTERN =
-  /^(?:\d+(?:[.,]\d+)? ?(?:h|heures?|hours?) ?)?(?:\d+ ?(?:min(?:utes?)?\.?)?)?$/;
 
 export const splitValues = (text: string): string[] =>
   text
@@ -130,38 +125,14 @@ export const parseBoolean = (text: string): boolean | null => {
   return value ? value === 'true' : null;
 };
 
-/** "12 fritters" and "4 to 6" are not a number of servings. */
+/** "12 fritters" is not a number of servings. "4 to 6" gives 4, so that nobody goes short. */
 export const parseServings = (text: string): number | null => {
   const counts = text
     .split('\n')
-    .map((line) => parseNumber(line.replace(SERVINGS_WORDS_PATTERN, '')));
+    .map((line) =>
+      parseNumber(line.replace(SERVINGS_WORDS_PATTERN, '').replace(UPPER_BOUND_PATTERN, '')),
+    );
   return recipeContentSchema.shape.base_servings.safeParse(getOnlyValue(counts)).data ?? null;
-};
-
-const parseIsoMinutes = (text: string): number | null => {
-  try {
-    const duration = parseIsoDuration(text.toUpperCase());
-    const { days = 0, hours = 0, minutes = 0, seconds = 0 } = duration;
-    if (duration.negative || duration.years || duration.months || duration.weeks) return null;
-    return (days * 24 + hours) * 60 + minutes + Math.round(seconds / 60);
-  } catch {
-    return null;
-  }
-};
-
-/** Reads "90", "1 h 30", "1 hr 30 mins", "1:30" and "PT1H30M". */
-export const parseMinutes = (value: string): number | null => {
-  const text = value
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(/hrs?\b/, 'h')
-    .replace(/(?:mins|mn)\b/, 'min');
-  if (/^p[\dymwdths.,]+$/.test(text)) return parseIsoMinutes(text);
-  const clock = CLOCK_PATTERN.exec(text);
-  if (clock) return Number(clock[1]) * 60 + Number(clock[2]);
-  if (!/[a-z]/.test(text)) return parseNumber(text);
-  if (!SPELLED_DURATION_PATTERN.test(text)) return null;
-  return Math.round(sum(findDurations(text.replace(/\d$/, '$& min'))));
 };
 
 export const parseHours = (text: string): number | null => {

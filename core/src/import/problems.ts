@@ -27,6 +27,8 @@ export class ImportError extends Error {
 /** Why one recipe of a file was not imported. */
 export type RefusalReason =
   | 'already_exists'
+  | 'not_a_draft'
+  | 'edited_meanwhile'
   | 'repeated_in_file'
   | 'missing_title'
   | 'missing_ingredients'
@@ -35,6 +37,9 @@ export type RefusalReason =
   | 'unbalanced_quotes'
   | 'invalid_id'
   | 'too_long';
+
+/** What the importer decided for the editor. */
+export type ImportNote = 'servings_range' | 'split_step';
 
 export interface Refusal {
   /** The spreadsheet row, or the recipe's 1-based position in a JSON file or a page. */

@@ -23,10 +23,28 @@ export const DIET_TAGS = [
 ] as const;
 
 // biome-ignore format: a vocabulary reads better as a paragraph
-export const UNITS = [
+export const STANDARD_UNITS = [
   'g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'pinch', 'piece', 'clove', 'bunch', 'sprig', 'slice', 'tin',
   'sachet',
 ] as const;
+
+/** Local measures that a seller can be asked for. */
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const MARKET_MEASURES = [
+  'heap', 'jar', 'derica', 'mudu', 'congo', 'olonka', 'gorogoro', 'milk_tin', 'margarine_tin',
+  'bucket', 'bag', 'packet', 'bottle', 'head', 'ball', 'wrap', 'chunk', 'fillet', 'stick',
+  'stalk', 'glass', 'bowl', 'ladle', 'handful',
+] as const;
+
+/** Measures of no fixed size. They are kept as written: scaled and summed, but not converted. */
+// biome-ignore format: a vocabulary reads better as a paragraph
+export const LOCAL_MEASURES = [
+  ...MARKET_MEASURES,
+  'tea_glass', 'teacup', 'cooking_spoon', 'spoon', 'cube', 'leaf', 'knob', 'drop', 'dash',
+  'thumb', 'cm',
+] as const;
+
+export const UNITS = [...STANDARD_UNITS, ...LOCAL_MEASURES] as const;
 
 export const APPETITES = ['small', 'normal', 'large'] as const;
 

@@ -1,5 +1,5 @@
 import { type Amount, isCountableUnit, QUANTITY_TOLERANCE, removeFloatError } from '../quantities';
-import type { Unit } from '../schemas/common';
+import { MARKET_MEASURES, type Unit } from '../schemas/common';
 import type { Ingredient, Sale } from '../schemas/dictionary';
 import { getGramsPerUnit } from '../units';
 
@@ -43,7 +43,8 @@ const measureOut = (
 const roundUpInOwnUnit = ({ quantity, unit }: Amount): SaleAmount | null => {
   if (unit === 'g' || unit === 'ml') return measureOut(quantity, unit, 1);
   const count = countSteps(quantity, 1);
-  return isCountableUnit(unit) ? { quantity: count, unit, itemQuantity: count } : null;
+  const isSold = isCountableUnit(unit) || MARKET_MEASURES.some((measure) => measure === unit);
+  return isSold ? { quantity: count, unit, itemQuantity: count } : null;
 };
 
 /** Never less than `amount`. Returns `null` for what is asked for by its name alone. */

@@ -1,16 +1,15 @@
 import { type CalendarDate, getWeekStart, toLocalDate } from '../calendar';
 import { type Dictionary, isFamilyMember } from '../dictionary';
+import { parseIngredientLine, splitFoods } from '../import/lines';
+import { parseAmount } from '../import/lines/parse-amount';
 import { hashText } from '../random';
 import { CATEGORIES, type Category } from '../schemas/common';
-import type { TypedItem } from '../schemas/list-entry';
+import { MAX_ENTRY_QUANTITY, MAX_TYPED_ITEM_LENGTH, type TypedItem } from '../schemas/list-entry';
 import type { ShoppingItem } from '../schemas/shopping-item';
 import { toMatchKey } from '../text';
+import { convertQuantity, getGramsPerUnit } from '../units';
 import type { ListChange, ShoppingList } from './list-rows';
 import { TYPED_ITEM_DAY } from './purchases';
-
-/** Amounts, containers and articles, as they appear in a match key: "2 kg de", "a bag of". */
-const AMOUNT_PATTERN =
-  /^((\d\w*|une?|deux?|troi|an?|two|three|some|kg|kilo|g|l|litre|tas|sac|sachet|boite|botte|paquet|bouteille|bag|tin|bunch|bottle|packet|de|du|des|d|la|le|les|of) )+/;
 
 const findCategoryOfName = (nameKey: string, dictionary: Dictionary): Category | undefined => {
   const ingredient = dictionary.ingredientsByName.get(nameKey);
@@ -23,12 +22,31 @@ const findCategoryOfName = (nameKey: string, dictionary: Dictionary): Category |
 
 /** Only the first words name the thing: "savon au citron" is soap, not a lemon. */
 const findCategory = (text: string, dictionary: Dictionary): Category => {
-  const words = toMatchKey(text).replace(AMOUNT_PATTERN, '').split(' ');
+  const words = toMatchKey(text).split(' ');
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const category = findCategoryOfName(words.slice(0, wordCount).join(' '), dictionary);
     if (category) return category;
   }
   return 'other';
+};
+
+/** The amount is in the food's shopping unit where it converts, so that it joins the menu's row. */
+const readTypedFood = (
+  text: string,
+  dictionary: Dictionary,
+): Pick<TypedItem, 'key' | 'quantity' | 'unit' | 'category'> => {
+  const line = parseIngredientLine(text, dictionary, 'fr');
+  const ingredient = dictionary.ingredientsByKey.get(line.key ?? '');
+  if (!ingredient) {
+    const head = text.slice(0, MAX_TYPED_ITEM_LENGTH);
+    const category = findCategory(parseAmount(head)?.description ?? head, dictionary);
+    return { key: null, quantity: null, unit: 'piece', category };
+  }
+  const { key, category } = ingredient;
+  if (line.quantity === null) return { key, category, quantity: null, unit: ingredient.unit };
+  const unit = getGramsPerUnit(ingredient, line.unit) ? ingredient.unit : line.unit;
+  const quantity = convertQuantity(ingredient, line.quantity, line.unit, unit);
+  return { key, category, unit, quantity: Math.min(quantity, MAX_ENTRY_QUANTITY) };
 };
 
 /** The id comes from the words, so typing "Charbon" twice makes one item. */
@@ -40,20 +58,42 @@ const createTypedItem = (
   kind: 'typed_item',
   item_id: `typed_${hashText(toMatchKey(text) || text)}`,
   text,
-  key: null,
-  quantity: null,
-  unit: 'piece',
-  category: findCategory(text, dictionary),
+  ...readTypedFood(text, dictionary),
   week_start: weekStart,
   removed: false,
 });
+
+export const MAX_TYPED_ITEM_COUNT = 50;
+const MAX_TYPED_TEXT_LENGTH = MAX_TYPED_ITEM_COUNT * MAX_TYPED_ITEM_LENGTH;
+
+/** Text that has no word, such as a lone emoji, is one item. */
+const splitItems = (text: string, dictionary: Dictionary): string[] => {
+  // A list holds more than food, so what follows a comma is a note only beside a known food.
+  const texts = splitFoods(text, dictionary).flatMap((part) =>
+    parseIngredientLine(part, dictionary, 'fr').key || part.includes('(') ? part : part.split(', '),
+  );
+  return texts.length > 0 ? texts : [text.trim()].filter(Boolean);
+};
+
+/** Returns why `text` cannot be given to `typeItems`, or `null` if it can. */
+export const validateTypedItems = (
+  text: string,
+  dictionary: Dictionary,
+): 'too_many' | 'too_long' | null => {
+  // This runs at each keystroke, and short text needs no parsing to pass.
+  if (text.length <= MAX_TYPED_ITEM_LENGTH / 2) return null;
+  if (text.length > MAX_TYPED_TEXT_LENGTH) return 'too_many';
+  const texts = splitItems(text, dictionary);
+  if (texts.length > MAX_TYPED_ITEM_COUNT) return 'too_many';
+  return texts.some(({ length }) => length > MAX_TYPED_ITEM_LENGTH) ? 'too_long' : null;
+};
 
 export const typeItems = (
   text: string,
   weekStart: CalendarDate,
   dictionary: Dictionary,
 ): ListChange[] =>
-  [text.trim()].filter(Boolean).map((itemText) => ({
+  splitItems(text, dictionary).map((itemText) => ({
     content: createTypedItem(itemText, weekStart, dictionary),
     isWeekly: false,
     checked: false,

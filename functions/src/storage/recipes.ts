@@ -40,6 +40,13 @@ export interface RecipeChange {
 
 const getRecipeReference = (id: string): DocumentReference => getCollection('recipes').doc(id);
 
+const getRowReference = (
+  recipeId: string,
+  name: 'ingredients' | 'steps',
+  position: number,
+): DocumentReference =>
+  getRecipeReference(recipeId).collection(name).doc(String(position).padStart(2, '0'));
+
 /** Only a complete recipe is stored with its derived fields. */
 const isComplete = (recipe: EditableRecipe): recipe is Recipe => 'diet_tags' in recipe;
 
@@ -49,10 +56,12 @@ const parseStoredRecipe = (snapshot: DocumentSnapshot): StoredRecipe => {
   const verifiedAt: Timestamp | null =
     snapshot.get('verified_at') ??
     (recipe.status === 'verified' ? snapshot.get('updated_at') : null);
+  const importedHashes: string | undefined = snapshot.get('imported_hashes');
   return {
     recipe,
     editedBy: snapshot.get('edited_by'),
     loadedDigests: snapshot.get('loaded_digests')?.split(' '),
+    ...(importedHashes && { importedHashes: JSON.parse(importedHashes) }),
     ...(verifiedAt && {
       verification: { userId: snapshot.get('verified_by') ?? null, timeMs: verifiedAt.toMillis() },
     }),
@@ -94,8 +103,7 @@ const writeSubcollection = (
   for (let position = 0; position < Math.max(rows.length, previousRows.length); position += 1) {
     const row = rows[position];
     if (isEqual(row, previousRows[position])) continue;
-    const rowId = String(position).padStart(2, '0');
-    const reference = getRecipeReference(recipe.id).collection(name).doc(rowId);
+    const reference = getRowReference(recipe.id, name, position);
     if (row) transaction.set(reference, { ...row, recipe_id: recipe.id, position });
     else transaction.delete(reference);
   }
@@ -106,7 +114,7 @@ const writeRecipe = (
   change: RecipeChange,
   dictionary: Dictionary,
 ): void => {
-  const { recipe, editedBy, verification, loadedDigests } = change.next;
+  const { recipe, editedBy, verification, loadedDigests, importedHashes } = change.next;
   const fields = {
     ...pick(recipe, QUERYABLE_FIELDS),
     ...getListFields(recipe, dictionary),
@@ -117,12 +125,22 @@ const writeRecipe = (
     verified_at: verification ? Timestamp.fromMillis(verification.timeMs) : null,
     updated_at: FieldValue.serverTimestamp(),
     ...(loadedDigests && { loaded_digests: loadedDigests.join(' ') }),
+    ...(importedHashes && { imported_hashes: JSON.stringify(importedHashes) }),
     ...(!change.previous && { popularity: 0 }),
   };
   // `mergeFields` keeps `popularity` and, unlike `merge`, replaces each map as a whole.
   transaction.set(getRecipeReference(recipe.id), fields, { mergeFields: Object.keys(fields) });
   writeSubcollection(transaction, 'ingredients', change);
   writeSubcollection(transaction, 'steps', change);
+};
+
+/** Only for a draft, which no index shard lists. */
+export const deleteDraft = (transaction: Transaction, recipe: EditableRecipe): void => {
+  for (const name of ['ingredients', 'steps'] as const) {
+    for (const position of recipe[name].keys())
+      transaction.delete(getRowReference(recipe.id, name, position));
+  }
+  transaction.delete(getRecipeReference(recipe.id));
 };
 
 /**

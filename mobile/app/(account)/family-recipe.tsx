@@ -3,5 +3,6 @@ import type { ReactElement } from 'react';
 import { FamilyRecipeView } from '@/components/family-recipe/FamilyRecipeView';
 
 export default function FamilyRecipeRoute(): ReactElement {
-  return <FamilyRecipeView originId={useLocalSearchParams<{ origin?: string }>().origin} />;
+  const { origin, paste } = useLocalSearchParams<{ origin?: string; paste?: string }>();
+  return <FamilyRecipeView originId={origin} pastesOnOpen={paste !== undefined} />;
 }

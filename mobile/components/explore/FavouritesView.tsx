@@ -10,6 +10,7 @@ import { openCard } from '@/lib/navigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
 import { PendingState } from '../ui/PendingState';
 import { Screen } from '../ui/Screen';
@@ -92,7 +93,19 @@ export const FavouritesView = (): ReactElement => {
   const { t } = useI18n();
   const [tab, setTab] = useState<(typeof TABS)[number]>('saved');
   return (
-    <Screen hasTabBar isScrollable={false} header={<TabHeader title={t('favourites.title')} />}>
+    <Screen
+      hasTabBar
+      isScrollable={false}
+      header={
+        <TabHeader title={t('favourites.title')}>
+          <IconButton
+            icon="clipboard-outline"
+            label={t('family.paste.action')}
+            onPress={() => router.push({ pathname: '/family-recipe', params: { paste: '1' } })}
+          />
+        </TabHeader>
+      }
+    >
       <SegmentedControl
         role="tab"
         label={t('favourites.title')}

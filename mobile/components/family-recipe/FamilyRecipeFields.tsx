@@ -71,6 +71,7 @@ export const FamilyRecipeFields = ({
             onChange={(base_servings) => changeDraft({ base_servings })}
           />
           <NumberField
+            isDuration
             label={t('family.fields.total_minutes')}
             error={errors.total_minutes}
             value={draft.total_minutes}
@@ -84,6 +85,7 @@ export const FamilyRecipeFields = ({
         </Text>
         <IngredientLinesField
           {...shared}
+          allowsLocalMeasures
           dictionary={dictionary}
           value={draft.ingredients}
           onChange={(ingredients) => changeDraft({ ingredients })}

@@ -14,12 +14,15 @@ import { Screen } from '../ui/Screen';
 import { PageHeader } from '../ui/ScreenHeader';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { FamilyRecipeFields } from './FamilyRecipeFields';
+import { PasteRecipeSection } from './PasteRecipeSection';
+import { PlannedMealsNotice } from './PlannedMealsNotice';
 
 interface FamilyRecipeScreenProps {
   initialDraft: RecipeDraft;
   dictionary: Dictionary;
   /** The recipe that the form was opened from: the draft's own id when it is being edited. */
   originId: string | undefined;
+  pastesOnOpen: boolean;
 }
 
 const FIELDS = [
@@ -37,6 +40,7 @@ export const FamilyRecipeScreen = ({
   initialDraft,
   dictionary,
   originId,
+  pastesOnOpen,
 }: FamilyRecipeScreenProps): ReactElement => {
   const { t, locale } = useI18n();
   const form = useFamilyRecipeForm(initialDraft, dictionary, `family-recipes/${originId ?? 'new'}`);
@@ -96,6 +100,9 @@ export const FamilyRecipeScreen = ({
         </>
       }
     >
+      {originId === undefined && (
+        <PasteRecipeSection form={form} dictionary={dictionary} pastesOnOpen={pastesOnOpen} />
+      )}
       <FamilyRecipeFields form={form} dictionary={dictionary} errors={errors} />
       <UnsavedChangesGuard
         isActive={form.hasChanges && !saving.isSuccess && !deletion.isSuccess}
@@ -110,7 +117,9 @@ export const FamilyRecipeScreen = ({
           mutation={deletion}
           onConfirm={deletion.mutate}
           onClose={() => setIsConfirmingDeletion(false)}
-        />
+        >
+          <PlannedMealsNotice recipeId={initialDraft.id} />
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -11,8 +11,16 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { MissingRecipe } from '../recipe/MissingRecipe';
 import { FamilyRecipeScreen } from './FamilyRecipeScreen';
 
+interface FamilyRecipeViewProps {
+  originId: string | undefined;
+  pastesOnOpen?: boolean;
+}
+
 /** Edits `originId` if it is the user's own recipe, copies it otherwise, and starts blank without it. */
-export const FamilyRecipeView = ({ originId }: { originId: string | undefined }): ReactElement => {
+export const FamilyRecipeView = ({
+  originId,
+  pastesOnOpen = false,
+}: FamilyRecipeViewProps): ReactElement => {
   const { locale } = useI18n();
   const { household_size, favourite_countries, recipe_revisions } = useProfile();
   const catalogue = useCatalogue();
@@ -43,6 +51,7 @@ export const FamilyRecipeView = ({ originId }: { originId: string | undefined })
       initialDraft={initialDraft}
       dictionary={catalogue.data.dictionary}
       originId={originId}
+      pastesOnOpen={pastesOnOpen}
     />
   );
 };

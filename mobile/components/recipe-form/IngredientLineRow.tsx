@@ -1,5 +1,16 @@
-import { type Dictionary, getGramsPerUnit, type Locale, UNITS } from '@calebasse/core';
-import { type DraftLine, RECIPE_LIMITS } from '@calebasse/core/ingredient-lines';
+import {
+  type Dictionary,
+  getGramsPerUnit,
+  isLocalMeasure,
+  type Locale,
+  UNITS,
+} from '@calebasse/core';
+import {
+  type DraftLine,
+  isUnitMissing,
+  RECIPE_LIMITS,
+  setLineText,
+} from '@calebasse/core/ingredient-lines';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDesktop } from '@/lib/hooks/use-is-desktop';
@@ -30,6 +41,9 @@ interface IngredientLineRowProps {
   locales: readonly Locale[];
   errors: FieldErrors;
   hasAutoFocus: boolean;
+  allowsLocalMeasures: boolean;
+  /** Reads the typed text, without moving on to a new line. */
+  onResolveText: () => void;
   onSubmitText: () => void;
   onSelectEntry: (key: string) => void;
   onCreateEntry?: () => void;
@@ -41,6 +55,8 @@ export const IngredientLineRow = ({
   locales,
   errors,
   hasAutoFocus,
+  allowsLocalMeasures,
+  onResolveText,
   onSubmitText,
   onSelectEntry,
   onCreateEntry,
@@ -58,6 +74,14 @@ export const IngredientLineRow = ({
   const addRowNumber = (label: string): string => `${label} ${index + 1}`;
   const name = addRowNumber(t('lines.name'));
   const isBlank = line.text === '' && line.quantity === null;
+  const needsUnit = isUnitMissing(line, dictionary);
+  const units = UNITS.filter(
+    (unit) =>
+      unit === line.unit ||
+      (isLocalMeasure(unit)
+        ? allowsLocalMeasures
+        : !ingredient || getGramsPerUnit(ingredient, unit)),
+  );
   const suggestions = line.text ? (
     <IngredientSuggestions
       text={line.text}
@@ -84,7 +108,7 @@ export const IngredientLineRow = ({
             enterKeyHint="next"
             maxLength={RECIPE_LIMITS.textLength}
             value={ingredient ? localize(ingredient.name) : (line.text ?? line.key ?? '')}
-            onChangeText={(text) => update({ ...line, key: null, text })}
+            onChangeText={(text) => update(setLineText(line, text))}
             onSubmitEditing={onSubmitText}
             error={ingredient || isBlank ? null : errors[path]}
           />
@@ -98,15 +122,20 @@ export const IngredientLineRow = ({
               isLabelHidden={isLabelHidden}
               placeholder={ingredient && t('lines.toTaste')}
               value={line.quantity}
+              selectTextOnFocus
+              onBlur={onResolveText}
               onChange={(quantity) => update({ ...line, quantity })}
             />
             <SelectField
               label={t('lines.unit')}
               fullLabel={addRowNumber(t('lines.unit'))}
               isLabelHidden={isLabelHidden}
-              options={UNITS.filter((unit) => !ingredient || getGramsPerUnit(ingredient, unit))}
+              options={units}
               getLabel={getUnitLabel}
-              value={line.quantity === null && line.unit === 'piece' ? null : line.unit}
+              value={
+                needsUnit || (line.quantity === null && line.unit === 'piece') ? null : line.unit
+              }
+              error={needsUnit ? t('lines.missingUnit') : undefined}
               onChange={(unit) => update({ ...line, unit })}
             />
           </Columns>

@@ -2,8 +2,8 @@ import type { Dictionary } from '@calebasse/core';
 import {
   assignIngredient,
   type DraftLine,
-  parseIngredientLine,
   RECIPE_LIMITS,
+  resolveLine,
 } from '@calebasse/core/ingredient-lines';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -20,6 +20,8 @@ const BLANK_LINE: DraftLine = { key: null, quantity: null, unit: 'piece', text: 
 
 interface IngredientLinesFieldProps extends LocalizedFieldProps<DraftLine[]> {
   dictionary: Dictionary;
+  /** The catalogue weighs every line, so it offers no measure without a fixed size. */
+  allowsLocalMeasures?: boolean;
   /** When given, an unmatched line offers to add its ingredient to the dictionary. */
   onCreateEntry?: (lineIndex: number) => void;
 }
@@ -30,6 +32,7 @@ export const IngredientLinesField = ({
   locales,
   errors,
   dictionary,
+  allowsLocalMeasures = false,
   onCreateEntry,
 }: IngredientLinesFieldProps): ReactElement => {
   const { locale } = useI18n();
@@ -44,24 +47,25 @@ export const IngredientLinesField = ({
     onChange([...lines, BLANK_LINE]);
   };
 
-  /** Spreads a line's typed text over its fields. `chosenKey` overrides the parser's entry. */
-  const resolveLine = (line: DraftLine, chosenKey?: string): DraftLine => {
-    const parsed = parseIngredientLine(line.text ?? '', dictionary, noteLocale);
-    const key = chosenKey ?? parsed.key;
-    const { note, for_frying } = parsed;
-    if (!key) return line;
-    return {
-      ...assignIngredient(line, key),
-      ...(note && { note }),
-      ...(for_frying && { for_frying }),
-    };
+  /** Returns all the lines, with the typed text at `index` spread over its fields. */
+  const resolveAt = (index: number): DraftLine[] => {
+    const lines = value.flatMap((line, lineIndex) =>
+      lineIndex === index ? resolveLine(line, dictionary, noteLocale) : line,
+    );
+    return lines.length > RECIPE_LIMITS.lineCount ? value : lines;
   };
 
-  const submitLine = ({ item, index, update }: EditableRow<DraftLine>): void => {
-    const line = resolveLine(item);
-    const startsNextLine = index === value.length - 1 && canAddLine && line.text !== '';
-    if (startsNextLine) appendBlankLine([...value.slice(0, index), line]);
-    else update(line);
+  const selectEntry = ({ item, update }: EditableRow<DraftLine>, key: string): void => {
+    const [line, ...others] = resolveLine(item, dictionary, noteLocale);
+    update(line?.key && others.length === 0 ? { ...line, key } : assignIngredient(item, key));
+  };
+
+  const submitLine = ({ item, index }: EditableRow<DraftLine>): void => {
+    const lines = resolveAt(index);
+    const startsNextLine =
+      index === value.length - 1 && lines.length < RECIPE_LIMITS.lineCount && item.text !== '';
+    if (startsNextLine) appendBlankLine(lines);
+    else onChange(lines);
   };
 
   return (
@@ -76,7 +80,9 @@ export const IngredientLinesField = ({
           errors={errors}
           hasAutoFocus={row.index === addedIndex}
           onSubmitText={() => submitLine(row)}
-          onSelectEntry={(key) => row.update(resolveLine(row.item, key))}
+          onSelectEntry={(key) => selectEntry(row, key)}
+          allowsLocalMeasures={allowsLocalMeasures}
+          onResolveText={() => row.item.text && onChange(resolveAt(row.index))}
           onCreateEntry={onCreateEntry && (() => onCreateEntry(row.index))}
         />
       ))}

@@ -1,4 +1,4 @@
-import type { Unit } from '@calebasse/core';
+import { getMeasureName, isLocalMeasure, type Unit } from '@calebasse/core';
 import { useFormText } from '@/lib/i18n/use-form-text';
 import { useI18n } from '@/lib/i18n/use-i18n';
 
@@ -6,5 +6,8 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 export const useUnitLabel = (): ((unit: Unit) => string) => {
   const i18n = useI18n();
   const t = useFormText();
-  return (unit) => (unit === 'piece' ? t('piece') : i18n.t(`units.${unit}`, { count: 1 }));
+  return (unit) => {
+    if (isLocalMeasure(unit)) return getMeasureName(unit, 1, i18n.locale);
+    return unit === 'piece' ? t('piece') : i18n.t(`units.${unit}`, { count: 1 });
+  };
 };

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@calebasse/core';
-import { type ReactElement, useState } from 'react';
-import { useNote } from '@/lib/hooks/use-note';
+import type { ReactElement } from 'react';
+import { useNote, useNoteDraft } from '@/lib/hooks/use-note';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';
@@ -10,7 +10,7 @@ import { TextField } from '../ui/TextField';
 export const NoteRow = ({ recipeId }: { recipeId: string }): ReactElement | null => {
   const { t } = useI18n();
   const { text, saveText } = useNote(recipeId);
-  const [draft, setDraft] = useState<string | null>(null);
+  const [draft, setDraft] = useNoteDraft(recipeId);
 
   // Closing the sheet in any way saves, so typed text is never lost.
   const handleClose = (): void => {

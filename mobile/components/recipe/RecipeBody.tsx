@@ -1,4 +1,4 @@
-import { CATALOGUE_SOURCE, type Recipe, toRecipeCard } from '@calebasse/core';
+import { CATALOGUE_SOURCE, getPublicSource, type Recipe, toRecipeCard } from '@calebasse/core';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useDietConflicts } from '@/lib/hooks/use-diet-conflicts';
@@ -34,7 +34,7 @@ export const RecipeBody = ({
   const { t } = useI18n();
   const findConflicts = useDietConflicts();
   const conflicts = useMemo(() => findConflicts(toRecipeCard(recipe)), [findConflicts, recipe]);
-  const { source } = recipe;
+  const source = getPublicSource(recipe.source);
   return (
     <>
       <RecipeHero recipe={recipe} />

@@ -1,9 +1,12 @@
 import { MAX_TYPED_ITEM_LENGTH, typeItems } from '@calebasse/core';
+import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useTypedItemsError } from '@/lib/hooks/shopping/use-typed-items-error';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { getListInputProps } from '@/lib/platform/text-area';
 import { showToast } from '@/lib/toast';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -20,25 +23,31 @@ export const AddItemField = ({ text, onChangeText }: AddItemFieldProps): ReactEl
   const { dictionary } = useRestrictions();
   const { weekStart } = useWeekIdentity();
   const name = text.trim();
+  const error = useTypedItemsError(name);
 
   const handleAdd = (): void => {
-    if (!name) return;
+    if (!name || error) return;
     changeList(typeItems(name, weekStart, dictionary));
     onChangeText('');
-    showToast(t('shopping.added', { name }));
+    showToast(
+      t('shopping.added', {
+        name: truncate(name.replace(/\s*\n\s*/g, ', '), { length: MAX_TYPED_ITEM_LENGTH }),
+      }),
+    );
   };
 
   return (
     <TextField
       autoFocus
+      {...getListInputProps(handleAdd)}
       label={t('shopping.itemName')}
       placeholder={t('shopping.itemPlaceholder')}
-      maxLength={MAX_TYPED_ITEM_LENGTH}
+      error={error}
       value={text}
       onChangeText={onChangeText}
-      onSubmitEditing={handleAdd}
-      submitBehavior="submit"
-      accessory={<Button label={t('common.add')} isDisabled={!name} onPress={handleAdd} />}
+      accessory={
+        <Button label={t('common.add')} isDisabled={!name || error !== null} onPress={handleAdd} />
+      }
     />
   );
 };

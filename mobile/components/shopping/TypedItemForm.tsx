@@ -1,12 +1,8 @@
-import {
-  MAX_TYPED_ITEM_LENGTH,
-  removeTypedItem,
-  type ShoppingItem,
-  typeItems,
-} from '@calebasse/core';
+import { removeTypedItem, type ShoppingItem, typeItems } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useTypedItemsError } from '@/lib/hooks/shopping/use-typed-items-error';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -26,6 +22,7 @@ export const TypedItemForm = ({
   const { weekStart } = useWeekIdentity();
   const changeList = useChangeList();
   const [text, setText] = useState(item.name.fr);
+  const error = useTypedItemsError(text);
 
   const replaceItem = (newText: string): void => {
     if (newText !== item.name.fr)
@@ -37,13 +34,18 @@ export const TypedItemForm = ({
     <>
       <TextField
         label={t('shopping.typedItem')}
-        maxLength={MAX_TYPED_ITEM_LENGTH}
+        error={error}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => replaceItem(text)}
+        onSubmitEditing={() => !error && replaceItem(text)}
       />
       <View style={layout.wrap}>
-        <Button label={t('common.save')} onPress={() => replaceItem(text)} style={layout.grow} />
+        <Button
+          label={t('common.save')}
+          isDisabled={error !== null}
+          onPress={() => replaceItem(text)}
+          style={layout.grow}
+        />
         <Button
           tone="quiet"
           icon="trash-outline"

@@ -1,8 +1,10 @@
 import type { CallableResults } from '@calebasse/core';
-import { type RecipeSummary, type StatusAction, splitIntoBatches } from '@calebasse/core/editor';
+import { type BulkAction, type RecipeSummary, splitIntoBatches } from '@calebasse/core/editor';
+import omit from 'lodash/omit';
 import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '../hooks/use-account';
 import { type OnlineMutation, useOnlineMutation } from '../hooks/use-online-mutation';
+import { useSavedRecipes } from './saved-recipes';
 import { EDITOR_TIMEOUT_MS, useRefreshPages } from './use-editor-queries';
 
 type Outcomes = CallableResults['changeRecipeStatus']['outcomes'];
@@ -12,7 +14,7 @@ type Outcomes = CallableResults['changeRecipeStatus']['outcomes'];
  * stops after the current batch.
  */
 export const useBulkAction = (
-  action: StatusAction,
+  action: BulkAction,
   recipes: RecipeSummary[],
 ): { mutation: OnlineMutation; outcomes: Outcomes } => {
   const { api } = useAccount();
@@ -36,6 +38,8 @@ export const useBulkAction = (
         if (!isMounted.current) return;
         const request = { action, recipes: batch };
         const result = await api.call('changeRecipeStatus', request, EDITOR_TIMEOUT_MS);
+        // A deleted draft that is imported again starts over at revision 1.
+        useSavedRecipes.setState((saved) => omit(saved, Object.keys(result.outcomes)), true);
         setOutcomes((previous) => ({ ...result.outcomes, ...previous }));
       }
     },

@@ -28,6 +28,14 @@ export interface DraftChecks {
 const getFieldPath = ({ code, field, values }: CheckFailure): string =>
   code === 'missing_language' ? `${field}.${values.locale}` : field;
 
+/** Saving drops blank rows, so they are no failure. */
+const listBlankRowPaths = ({ ingredients, steps }: RecipeDraft): string[] => [
+  ...ingredients.flatMap(({ text, quantity }, index) =>
+    text === '' && quantity === null ? `ingredients.${index}` : [],
+  ),
+  ...steps.flatMap(({ text }, index) => (text.fr || text.en ? [] : `steps.${index}`)),
+];
+
 const formatFailure = (
   { code, values }: CheckFailure,
   { dictionary, cardsById }: Catalogue,
@@ -59,7 +67,11 @@ export const useDraftChecks = (draft: RecipeDraft, catalogue: Catalogue): DraftC
   const t = useEditorText();
   return useMemo(() => {
     const { dictionary, cardsById } = catalogue;
-    const failures = checkDraft(cleanDraftTexts(draft), dictionary);
+    const cleanDraft = cleanDraftTexts(draft);
+    const blankPaths = listBlankRowPaths(cleanDraft);
+    const failures = checkDraft(cleanDraft, dictionary).filter(
+      ({ field }) => !blankPaths.includes(field),
+    );
     const linkFailures = checkRecipeLinks(draft, cardsById, dictionary);
     const errors = mapValues(
       groupBy([...failures, ...linkFailures], getFieldPath),

@@ -1,5 +1,6 @@
 import type { CallableInput } from '@calebasse/core';
 import { ImportError, type ImportReport, MAX_IMPORT_BYTES } from '@calebasse/core/editor';
+import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useAccount } from '../hooks/use-account';
 import { type OnlineMutation, useOnlineMutation } from '../hooks/use-online-mutation';
@@ -21,6 +22,9 @@ export interface RecipeImport {
   /** Imports what was last previewed. */
   commit: OnlineMutation;
   report: ImportReport | null;
+  /** The rows of the report that will not be imported. */
+  skippedRows: number[];
+  toggleRow: (row: number) => void;
 }
 
 const createRequest = async (input: ImportInput): Promise<ImportRequest> => {
@@ -40,6 +44,7 @@ export const useImport = (): RecipeImport => {
   const [result, setResult] = useState<{ request: ImportRequest; report: ImportReport } | null>(
     null,
   );
+  const [skippedRows, setSkippedRows] = useState<number[]>([]);
 
   const sendRequest = async (request: ImportRequest, isDryRun: boolean): Promise<void> => {
     const input = { ...request, dry_run: isDryRun };
@@ -49,7 +54,7 @@ export const useImport = (): RecipeImport => {
   const commit = useOnlineMutation({
     onSettled: useRefreshPages(),
     mutationFn: async () => {
-      if (result) await sendRequest(result.request, false);
+      if (result) await sendRequest({ ...result.request, skipped_rows: skippedRows }, false);
     },
   });
   const preview = useOnlineMutation({
@@ -57,11 +62,18 @@ export const useImport = (): RecipeImport => {
     scope: { id: 'import-preview' },
     onMutate: () => {
       setResult(null);
+      setSkippedRows([]);
       commit.reset();
     },
     mutationFn: async (input: ImportInput) => sendRequest(await createRequest(input), true),
   });
-  return { preview, commit, report: result?.report ?? null };
+  return {
+    preview,
+    commit,
+    report: result?.report ?? null,
+    skippedRows,
+    toggleRow: (row) => setSkippedRows(xor(skippedRows, [row])),
+  };
 };
 
 /** The server sends an `ImportError`'s fields as the callable error's `details`. */

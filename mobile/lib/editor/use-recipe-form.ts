@@ -14,6 +14,7 @@ import { useAccount } from '../hooks/use-account';
 import { type OnlineMutation, useOnlineMutation } from '../hooks/use-online-mutation';
 import { useEditorText } from '../i18n/use-editor-text';
 import { showErrorToast, showToast } from '../toast';
+import { useSavedRecipes } from './saved-recipes';
 import { hasChanges, removeUnsavedWork, storeUnsavedWork, type Work } from './unsaved-work';
 import { EDITOR_TIMEOUT_MS, type InitialFormState, useRefreshPages } from './use-editor-queries';
 
@@ -27,7 +28,7 @@ export interface RecipeForm extends Work {
   discardChanges: () => void;
   /** Reapplies the local changes on top of the other editor's version. */
   mergeConflict: () => void;
-  /** Saves the draft and applies the action, if any, in one transaction. */
+  /** Saves the draft and applies the action, if any, in one transaction. Retiring saves no edit. */
   save: OnlineMutation<StatusAction | null, 'saved' | 'conflict' | 'failed'>;
 }
 
@@ -62,12 +63,15 @@ export const useRecipeForm = (
   const save = useOnlineMutation({
     onSuccess: useRefreshPages(),
     mutationFn: async (action: StatusAction | null) => {
-      const { base, draft } = work;
+      const { base } = work;
+      const draft = action === 'retire' ? base : work.draft;
       const request = { recipe: normalizeDraft(draft), base_revision: base.revision, action };
       const result = await api.call('saveRecipe', request, EDITOR_TIMEOUT_MS);
       if (result.status !== 'failed') setRecord(result.record);
       if (result.status !== 'saved') return result.status;
 
+      const { title, status, revision } = result.record.recipe;
+      useSavedRecipes.setState({ [draft.id]: { title, status, revision } });
       // Keeps whatever was typed while the request was in flight.
       setWork((current) => rebaseWork(draft, current.draft, result.record.recipe));
       showToast(t(`form.done.${action ?? 'save'}`));

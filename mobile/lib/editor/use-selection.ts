@@ -5,6 +5,7 @@ import type { AccountApi } from '../api/account-api';
 import { useAccount } from '../hooks/use-account';
 import { useOnlineMutation } from '../hooks/use-online-mutation';
 import { showErrorToast } from '../toast';
+import { useSavedRecipes } from './saved-recipes';
 import { EDITOR_TIMEOUT_MS } from './use-editor-queries';
 
 export interface Selection {
@@ -30,7 +31,11 @@ const fetchAllMatches = async (
 export const useSelection = (filter: RecipeFilter): Selection => {
   const { api } = useAccount();
   const [selection, setSelection] = useState({ filter, recipes: [] as RecipeSummary[] });
-  const recipes = selection.filter === filter ? selection.recipes : [];
+  const savedRecipes = useSavedRecipes();
+  const recipes = (selection.filter === filter ? selection.recipes : []).map((recipe) => {
+    const saved = savedRecipes[recipe.id];
+    return saved && saved.revision > recipe.revision ? { ...recipe, ...saved } : recipe;
+  });
   const { mutate, isPending } = useOnlineMutation({
     onError: showErrorToast,
     mutationFn: async (selectedFilter: RecipeFilter) =>

@@ -1,12 +1,15 @@
 import type { Dictionary, Recipe } from '@calebasse/core';
 import {
   listInvalidFields,
+  moveDraftToLocale,
   type RecipeDraft,
-  recipeDraftSchema,
+  storedFamilyDraftSchema,
 } from '@calebasse/core/family-recipe';
+import { RECIPE_LIMITS, resolveLine } from '@calebasse/core/ingredient-lines';
 import omit from 'lodash/omit';
 import { useEffect, useState } from 'react';
 import { getErrorCode } from '../api/errors';
+import { useI18n } from '../i18n/use-i18n';
 import type { LiveCache } from '../offline/live-cache';
 import { resources } from '../offline/resources';
 import { useAccount } from './use-account';
@@ -17,6 +20,8 @@ export interface FamilyRecipeForm {
   draft: RecipeDraft;
   changeDraft: (changes: Partial<RecipeDraft>) => void;
   hasChanges: boolean;
+  /** True once the device has been searched for an unsaved draft. */
+  isRestored: boolean;
   /** Empty until saving has been tried. */
   invalidFields: string[];
   submitDraft: () => void;
@@ -45,6 +50,8 @@ export const useFamilyRecipeForm = (
 ): FamilyRecipeForm => {
   const { api, cache, storage } = useAccount();
   const [editedDraft, setEditedDraft] = useState<RecipeDraft | null>(null);
+  const { locale } = useI18n();
+  const [isRestored, setIsRestored] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const storedRevision = useProfile().recipe_revisions[initialDraft.id];
   const [baseRevision, setBaseRevision] = useState(storedRevision ?? null);
@@ -52,10 +59,15 @@ export const useFamilyRecipeForm = (
 
   // A cheap phone closes a background app at will, so unsaved work is stored at every change.
   useEffect(() => {
-    void storage
-      .readValue(storageKey, recipeDraftSchema)
-      .then((stored) => stored && setEditedDraft(stored));
-  }, [storage, storageKey]);
+    void storage.readValue(storageKey, storedFamilyDraftSchema).then((stored) => {
+      setIsRestored(true);
+      if (!stored) return;
+      const { base_revision, ...storedDraft } = stored;
+      setEditedDraft(moveDraftToLocale(storedDraft, locale));
+      // A draft stored without its revision may be as old as the recipe.
+      setBaseRevision((current) => current && (base_revision ?? 1));
+    });
+  }, [storage, storageKey, locale]);
 
   const removeStoredDraft = (): Promise<void> => storage.removeItem(storageKey);
 
@@ -85,17 +97,24 @@ export const useFamilyRecipeForm = (
     saving,
     deletion,
     removeStoredDraft,
+    isRestored,
     hasChanges: editedDraft !== null,
     invalidFields: isSubmitted ? listInvalidFields(draft, dictionary) : [],
     changeDraft: (changes) => {
       setEditedDraft({ ...draft, ...changes });
       storage
-        .writeValue(storageKey, { ...draft, ...changes })
+        .writeValue(storageKey, { ...draft, ...changes, base_revision: baseRevision })
         .catch((error) => console.warn('Could not store the draft', error));
     },
     submitDraft: () => {
       setIsSubmitted(true);
-      if (listInvalidFields(draft, dictionary).length === 0) saving.mutate(draft);
+      if (listInvalidFields(draft, dictionary).length === 0) return saving.mutate(draft);
+      // Typed lines are spread over their fields, where a missing unit can be marked.
+      const ingredients = draft.ingredients.flatMap((line) =>
+        resolveLine(line, dictionary, locale),
+      );
+      if (editedDraft && ingredients.length <= RECIPE_LIMITS.lineCount)
+        setEditedDraft({ ...draft, ingredients });
     },
   };
 };

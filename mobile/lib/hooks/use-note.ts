@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+import { z } from 'zod/v3';
 import { useStore } from 'zustand';
 import { resources } from '../offline/resources';
 import { showErrorToast } from '../toast';
@@ -24,4 +26,23 @@ export const useNote = (
       queue.enqueue([{ kind: 'note', recipe_id: recipeId, text, ...timing }]).catch(showErrorToast);
     },
   };
+};
+
+/** The note that is being typed, or `null`. It is stored, since a phone may close the app at any time. */
+export const useNoteDraft = (recipeId: string): [string | null, (draft: string | null) => void] => {
+  const { storage } = useAccount();
+  const [draft, setDraft] = useState<string | null>(null);
+  const storageKey = `note-drafts/${recipeId}`;
+
+  useEffect(() => {
+    void storage.readValue(storageKey, z.string()).then((stored) => stored && setDraft(stored));
+  }, [storage, storageKey]);
+
+  const changeDraft = (text: string | null): void => {
+    setDraft(text);
+    const write =
+      text === null ? storage.removeItem(storageKey) : storage.writeValue(storageKey, text);
+    write.catch((error) => console.warn('Could not store the note', error));
+  };
+  return [draft, changeDraft];
 };

@@ -7,7 +7,9 @@ import {
   type DietConflict,
   formatMinutes,
   getDayOfMonth,
+  getMeasureName,
   getMonthIndex,
+  isLocalMeasure,
   type LocalizedText,
   type Meal,
   type RecipeCard,
@@ -29,9 +31,9 @@ export const formatExactAmount = (
 ): string => {
   const number = formatNumber(quantity, i18n);
   if (unit === 'piece') return number;
-  const isPackage = unit === 'head' || unit === 'packet' || unit === 'jar' || unit === 'bottle';
+  if (isLocalMeasure(unit)) return `${number} ${getMeasureName(unit, quantity, i18n.locale)}`;
   // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
-  return `${number} ${i18n.t(isPackage ? `shopping.units.${unit}` : `units.${unit}`, { count: Math.max(1, quantity) })}`;
+  return `${number} ${i18n.t(`units.${unit}`, { count: Math.max(1, quantity) })}`;
 };
 
 export const formatAmount = (amount: Amount, i18n: I18n): string =>

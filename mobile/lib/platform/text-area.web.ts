@@ -9,3 +9,14 @@ export const getTextAreaProps = (textLength: number, width: number): TextInputPr
   const lineCount = width > 0 ? Math.ceil((textLength * CHARACTER_WIDTH) / width) : 0;
   return { multiline: true, numberOfLines: Math.max(MIN_LINE_COUNT, lineCount) };
 };
+
+/** react-native-web has no `submitBehavior`, so Enter in a text area is handled here. */
+export const getListInputProps = (onSubmit: () => void): TextInputProps => ({
+  multiline: true,
+  numberOfLines: MIN_LINE_COUNT,
+  onKeyPress: (event) => {
+    if (event.nativeEvent.key !== 'Enter') return;
+    event.preventDefault();
+    onSubmit();
+  },
+});

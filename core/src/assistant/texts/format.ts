@@ -1,3 +1,4 @@
+import { isLocalMeasure, MEASURE_NAMES } from '../../measure-names';
 import { type Amount, toDisplayAmount } from '../../quantities';
 import type { LocalizedText } from '../../schemas/common';
 import { localizeText } from '../../text';
@@ -31,7 +32,9 @@ export const formatNames = (
 
 export const formatAmount = (amount: Amount, texts: Texts): string => {
   const { quantity, unit } = toDisplayAmount(amount);
-  const [singular, plural = singular] = texts.units[unit];
+  const [singular, plural = singular] = isLocalMeasure(unit)
+    ? MEASURE_NAMES[unit][texts.decimalSeparator === ',' ? 'fr' : 'en']
+    : texts.units[unit];
   const number = String(quantity).replace('.', texts.decimalSeparator);
   return `${number} ${quantity >= 2 ? plural : singular}`.trim();
 };

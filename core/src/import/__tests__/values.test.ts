@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { COUNTRY_CODES, COUNTRY_NAMES } from '../../countries';
-import { parseCountry, parseMinutes, parseServings } from '../parse-values';
+import { parseMinutes } from '../lines';
+import { parseCountry, parseServings } from '../parse-values';
 
 test.each([
   ['90', 90],
@@ -23,7 +24,7 @@ test.each([
   ['Serves 6', 6],
   ['4\n4 servings', 4],
   ['12 beignets', null],
-  ['4-6', null],
+  ['4-6', 4],
   ['4,5', null],
 ])('parseServings(%j) is %s', (text, expected) => {
   expect(parseServings(text)).toBe(expected);

@@ -41,13 +41,15 @@ const HEADER_NAMES: Record<Field, ValueNames> = {
   source: ['Source', 'Source'],
   art: ['Dessin', 'Drawing'],
   id: ['Identifiant Calebasse', 'Calebasse id'],
+  revision: ['Version Calebasse', 'Calebasse version'],
+  author: ['Auteur', 'Author', 'autrice'],
   prep_minutes: ['Temps de préparation', 'Prep time', 'preparation time'],
   cook_minutes: ['Temps de cuisson', 'Cook time', 'cooking time', 'cuisson'],
   url: ['Lien', 'Link'],
   language: ['Langue', 'Language'],
 };
 
-const IMPORT_ONLY_FIELDS: Field[] = ['prep_minutes', 'cook_minutes', 'url', 'language'];
+const IMPORT_ONLY_FIELDS: Field[] = ['author', 'prep_minutes', 'cook_minutes', 'url', 'language'];
 const FIELDS = Object.keys(HEADER_NAMES) as Field[];
 
 const LOCALE_SUFFIXES: Record<Locale, string[]> = {
@@ -66,7 +68,8 @@ const toHeaderKey = (header: string): string =>
 
 const listHeaders = (field: Field): [header: string, cellName: CellName][] => {
   // Another system's "id" column would collide with the ids of earlier imports.
-  const names = field === 'id' ? HEADER_NAMES.id : [field, ...HEADER_NAMES[field]];
+  const names =
+    field === 'id' || field === 'revision' ? HEADER_NAMES[field] : [field, ...HEADER_NAMES[field]];
   const suffixes: [string, CellName][] = [['', field]];
   if (field.endsWith('minutes')) suffixes.push(['min', field], ['minutes', field]);
   if (isTextField(field)) {

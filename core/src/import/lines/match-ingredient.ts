@@ -1,67 +1,168 @@
 import type { Dictionary } from '../../dictionary';
 import type { Ingredient } from '../../schemas/dictionary';
-import { findPhrases, toMatchKey } from '../../text';
-import { MODIFIER_WORDS, NOTE_WORDS, PREPOSITIONS, SPICE_MODIFIER_WORDS } from './vocabulary';
+import { CONNECTORS, findNames, type NameSpan, type Token, tokenize } from './find-names';
+import {
+  ALTERNATIVE_WORDS,
+  isDescriptiveWord,
+  isModifierOf,
+  MODIFIER_WORDS,
+  PREPARATION_WORDS,
+  PREPOSITIONS,
+  SHAPE_PREPOSITIONS,
+} from './vocabulary';
 
 export interface NameMatch {
   ingredient: Ingredient;
+  /** The match key of the name as it was written. */
+  nameKey: string;
   /** The text on each side of the name. */
   before: string;
   after: string;
 }
 
-interface Token {
-  key: string;
-  start: number;
-  end: number;
+interface Description {
+  text: string;
+  tokens: Token[];
+  names: NameSpan[];
+  dictionary: Dictionary;
 }
 
-const TOKEN_PATTERN = /[^\s,.()'’-]+/g;
-const MEASURE_KEY_PATTERN = /^[\d_]*\d(k?g|[mc]?l|[cm]m|oz|lb)?$/;
+const MEASURE_KEY_PATTERN = /^[\d_]*\d(k?g|[mc]?l|[cm]m|oz|lbs?|h)?$/;
+const PURPOSE_PATTERN = /\b(?:pour|for|as) (?:la |the |l['’])?$/i;
+/** Bounds the work on a line that is a long list of foods. */
+const MAX_CANDIDATE_COUNT = 8;
 
-/** A symbol gets the key "_", which no vocabulary holds. */
-const tokenize = (text: string): Token[] =>
-  [...text.matchAll(TOKEN_PATTERN)].map(({ 0: word, index }) => ({
-    key: toMatchKey(word).replaceAll(' ', '_') || '_',
-    start: index,
-    end: index + word.length,
-  }));
+const getNameKey = ({ first, last }: NameSpan, tokens: Token[]): string =>
+  tokens
+    .slice(first, last + 1)
+    .map(({ key }) => key)
+    .join(' ');
 
-/** Finds the first dictionary name in `text`, and the longest: "peanut butter", not "butter". */
-export const findIngredientName = (text: string, dictionary: Dictionary): NameMatch | null => {
-  // A comma ends the name: "tomates, pelées" are fresh, but "tomates pelées" are tinned.
-  const tokens = tokenize(text.replace(/,.*/, ''));
-  const keys = tokens.map(({ key }) => key);
-  const [match] = findPhrases(keys.join(' '), (nameKey) => {
-    const ingredient = dictionary.ingredientsByName.get(nameKey);
-    return ingredient && { ingredient, words: nameKey.split(' ') };
-  });
-  if (!match) return null;
+const addsNoTag = (other: Ingredient, ingredient: Ingredient): boolean =>
+  other.contains.every((tag) => ingredient.contains.includes(tag));
 
-  const { ingredient, words } = match;
-  const firstIndex = keys.findIndex((_key, index) =>
-    words.every((word, offset) => keys[index + offset] === word),
-  );
-  return {
-    ingredient,
-    before: text.slice(0, tokens[firstIndex]?.start),
-    after: text.slice(tokens[firstIndex + words.length - 1]?.end),
-  };
+const isSameKind = (other: Ingredient, ingredient: Ingredient): boolean =>
+  ingredient.components.includes(other.key) ||
+  (other.category === ingredient.category &&
+    other.families.some((family) => ingredient.families.includes(family)));
+
+/** In "chicken or vegetable stock", the first food is not chicken. */
+const sharesHeadNoun = (
+  name: NameSpan,
+  other: NameSpan,
+  { tokens, dictionary }: Description,
+): boolean => {
+  if (other.first === other.last || !tokens.some(({ key }) => key === 'or')) return false;
+  const compoundKey = `${getNameKey(name, tokens)} ${tokens[other.last]?.key}`;
+  const compound = dictionary.ingredientsByName.get(compoundKey);
+  return compound
+    ? compound !== name.ingredient
+    : name.first === name.last && other.ingredient.category !== name.ingredient.category;
 };
 
-/** True when the words around the name only say how the ingredient is prepared. */
-export const isUnambiguous = ({ ingredient, before, after }: NameMatch): boolean => {
-  const isModifier = ({ key }: Token): boolean =>
-    MODIFIER_WORDS.has(key) ||
-    (ingredient.category === 'spices_condiments' && SPICE_MODIFIER_WORDS.has(key));
+const isPrefixExplained = ({ ingredient, first }: NameSpan, { tokens }: Description): boolean =>
+  tokens
+    .slice(0, first)
+    .every(({ key }) => key !== 'pas' && (isModifierOf(key, ingredient) || CONNECTORS.has(key)));
 
-  let isInNote = false;
-  for (const token of tokenize(after)) {
-    const { key, start } = token;
-    isInNote ||= PREPOSITIONS.has(key) || /[,(]/.test(after.slice(0, start));
+/** True when the words after the name only say how it is prepared, or what may replace it. */
+const isSuffixExplained = (name: NameSpan, description: Description): boolean => {
+  const { text, tokens, names } = description;
+  const { ingredient, last } = name;
+  let [isInNote, isShape, isAlternative] = [false, false, false];
+  let explainedIndex = last;
+
+  for (const [index, { key, word, start }] of tokens.entries()) {
+    if (index <= explainedIndex) continue;
+    const gap = text.slice(tokens[index - 1]?.end, start);
+    const startsClause = /[,;(:–—]| -/.test(gap);
+    isShape =
+      SHAPE_PREPOSITIONS.has(key) ||
+      (isShape && !startsClause && !/^(?:et|and|avec|with|plu)$/.test(key));
+    isAlternative =
+      ALTERNATIVE_WORDS.has(key) || (isAlternative && !startsClause && !/^(?:et|and)$/.test(key));
+    isInNote ||= startsClause || isAlternative || PREPOSITIONS.has(key) || MODIFIER_WORDS.has(key);
+
+    const other = names.find(({ first }) => first === index);
+    const isInParentheses = text.lastIndexOf('(', start) > text.lastIndexOf(')', start);
+    const isHarmlessFood =
+      other &&
+      addsNoTag(other.ingredient, ingredient) &&
+      (isAlternative
+        ? !sharesHeadNoun(name, other, description)
+        : (other.ingredient === ingredient &&
+            (isInParentheses || !/[\d,]/.test(text.slice(tokens[last]?.end, start)))) ||
+          (isInParentheses && isSameKind(other.ingredient, ingredient)));
+    if (isHarmlessFood) {
+      explainedIndex = other.last;
+      continue;
+    }
+    // A word that is both a food and a note, such as "cube", is a food unless it gives a shape.
+    const isListed = startsClause || /^(?:et|and|\d+)$/.test(tokens[index - 1]?.key ?? '');
+    if (other && !isShape && (isListed || !isModifierOf(key, ingredient))) return false;
+
+    if (
+      PREPARATION_WORDS.has(key) &&
+      !isModifierOf(key, ingredient) &&
+      !PURPOSE_PATTERN.test(text.slice(0, start))
+    )
+      return false;
+
     const isNoteWord =
-      PREPOSITIONS.has(key) || NOTE_WORDS.has(key) || MEASURE_KEY_PATTERN.test(key);
-    if (!isModifier(token) && !(isInNote && isNoteWord)) return false;
+      isDescriptiveWord(key) || MEASURE_KEY_PATTERN.test(key) || /^[¼-¾]$/.test(word);
+    if (!isModifierOf(key, ingredient) && !CONNECTORS.has(key) && !(isInNote && isNoteWord)) {
+      // "1 poulet de 1,5 kg": a weight opens a note.
+      if (!/^[\d.,]+ ?(?:k?g|gr|[mc]?l|lbs?|oz)\b/i.test(text.slice(start))) return false;
+      isInNote = true;
+    }
   }
-  return tokenize(before).every(isModifier);
+  return true;
+};
+
+const listExplainedNames = (text: string, dictionary: Dictionary): NameMatch[] => {
+  const tokens = tokenize(text, dictionary);
+  const names = findNames(text, tokens, dictionary);
+  const description = { text, tokens, names, dictionary };
+  return (
+    names
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .filter(
+        (name) => isPrefixExplained(name, description) && isSuffixExplained(name, description),
+      )
+      .map((name) => ({
+        ingredient: name.ingredient,
+        nameKey: getNameKey(name, tokens),
+        before: text.slice(0, tokens[name.first]?.start),
+        after: text.slice(tokens[name.last]?.end),
+      }))
+      // "Fish, tilapia" and "pepper and chilli" are two foods, though "fish" may describe a tilapia.
+      .filter(
+        ({ before }) =>
+          !/(?:,| et| and) $/i.test(before) || !names.some(({ first }) => first === 0),
+      )
+  );
+};
+
+/** Bring together the words of a name that a line sets apart. */
+const NAME_REWRITES: [RegExp, string][] = [
+  // "chicken or vegetable stock"
+  [
+    /\b([a-z]+) (\(?or [a-z]+\)? (stock|broth|oil|flour|vinegar|wine|milk|powder|leaves))\b/i,
+    '$1 $3 $2',
+  ],
+  // "coriander, ground"
+  [/^([a-z ]+), (ground|dried|smoked|canned|tinned|cooked)\b/i, '$2 $1'],
+  [/^([a-z ]+) \((ground|dried|dry|smoked|canned|tinned|cooked)\)/i, '$2 $1'],
+];
+
+/** The names that account for every word of `text`, the longest first: "peanut butter", not "butter". */
+export const matchIngredients = (text: string, dictionary: Dictionary): NameMatch[] => {
+  const matches = listExplainedNames(text, dictionary);
+  const rewritten = NAME_REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+  return matches.length > 0 || rewritten === text
+    ? matches
+    : listExplainedNames(rewritten, dictionary);
 };

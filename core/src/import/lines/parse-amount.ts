@@ -1,120 +1,155 @@
-import { convertUnit, parseIngredient, type UnitOfMeasureDefinitions } from 'parse-ingredient';
-import { type Amount, removeFloatError, roundQuantity } from '../../quantities';
 import type { Unit } from '../../schemas/common';
+import { trimPunctuation } from './clean-text';
+import { NUMBER_SOURCE, parseWrittenNumber } from './parse-number';
+import { applyUnit, UNIT_SOURCE, WORD_END_SOURCE } from './unit-spellings';
 
 export interface ParsedAmount {
   quantity: number | null;
   unit: Unit;
   /** The unit as it was written; empty when the line has none. */
   unitText: string;
-  /** "2–3" when the line gives a range. `quantity` is then its lower bound. */
-  rangeText: string;
+  /** What qualifies the amount: a range ("2–3", read as its lower bound), a size or a price. */
+  notes: string[];
   /** The rest of the line. */
   description: string;
 }
 
-/** Rewrites, in order, the phrasings that parse-ingredient does not read. */
-const REWRITES: [RegExp, string][] = [
-  [/^([^:(\d]+?) ?: ?([\d¼-¾⅓-⅞][^,(]*)/, '$2 $1'],
-  [/^(?:environ|about|approx\.?|un peu|a little|some) /i, ''],
-  [/^(?:(?:une? )?demie?[ -]|half (?:an? )?)/i, '1/2 '],
-  [/^(?:une?|an?|one) /i, '1 '],
-  [/^(?:deux|two) /i, '2 '],
-  [/^(?:trois|three) /i, '3 '],
-  [/\((?:s|es|x)\)/g, ''],
-  [/([\d¼-¾⅓-⅞]) ?(?:c|cuil[a-zèé]*)\.? ?(?:[àa]\.? ?)?(?:soupe|s)\.? /i, '$1 tbsp '],
-  [/([\d¼-¾⅓-⅞]) ?(?:c|cuil[a-zèé]*)\.? ?[àa]\.? ?(?:caf[ée]|th[ée]|c)\.? /i, '$1 tsp '],
-  // "1 (400 g) tin tomatoes": a second measure belongs in the note.
-  [/^([^(]+) (\(\d[^)]*\))(.+)$/, '$1$3 $2'],
-];
+const SIZE_SOURCE =
+  '(?:(?:very |très )?(?:petite?|grande?|gros(?:se)?|bon(?:ne)?|beaux?|belle|fine|small|medium|large|big|heaped|heaping|level|full|generous|good|scant|rounded|thin|thick|fat|fresh|whole)s?(?:[ -]sized?)?)';
+const PACK_SIZE_SOURCE = String.raw`\(\d[^()]{0,30}\)|(?:[x×] ?|(?<= )(?=[^ ]+(?: [^ ]+)? (?:can|tin|jar|pack|bag|box)))\d[\d.,]{0,5}[ -]?(?:k?g|ml|oz|ounces?)\b\.?`;
+const HALF_SOURCE = ' (?:et demie?|(?:and|&) (?:a )?half)';
 
-const UNIT_SPELLINGS: Record<string, string[]> = {
-  gram: ['gr', 'gr.', 'gramme', 'grammes'],
-  kilogram: ['kilo', 'kilos', 'kilogramme', 'kilogrammes', 'kgs'],
-  milliliter: ['millilitre', 'millilitres'],
-  centiliter: ['cl', 'cl.', 'centilitre', 'centilitres'],
-  liter: ['litre', 'litres'],
-  tablespoon: ['tbs', 'tbsps'],
-  pinch: ['pincée', 'pincées', 'pincee', 'pincees'],
-  clove: ['gousse', 'gousses'],
-  bunch: ['botte', 'bottes', 'bouquet', 'bouquets'],
-  sprig: ['brin', 'brins', 'branche', 'branches'],
-  slice: ['slices', 'tranche', 'tranches'],
-  can: ['tin', 'tins', 'boîte', 'boîtes', 'boite', 'boites'],
-  sachet: ['sachets'],
-};
-
-const ADDITIONAL_UNITS: UnitOfMeasureDefinitions = Object.fromEntries(
-  Object.entries(UNIT_SPELLINGS).map(([id, alternates]) => [
-    id,
-    { short: id, plural: id, alternates },
-  ]),
+const AMOUNT_PATTERN = new RegExp(
+  [
+    `(?<![a-zà-öø-ÿœ\\d/])(?:[x×] ?)?(${NUMBER_SOURCE})(${HALF_SOURCE})?`,
+    `(?:(?: ?[-–] ?| (?:to|or|ou|[àa]) )(${NUMBER_SOURCE}))?`,
+    `(?: ?(${PACK_SIZE_SOURCE})| ?[x×](?= |$))?`,
+    `(?:(?: (?:of an?|of|an?|de)(?= ))?[ -]?(?:(${SIZE_SOURCE}) )??(${UNIT_SOURCE})${WORD_END_SOURCE}\\.?`,
+    `(?:(${HALF_SOURCE}| (?:1/2|½)(?= d|$))|(?<=kg|kilos?) ?(\\d{3})(?: ?gr?\\b)?)?)?`,
+  ].join(''),
+  'gi',
 );
 
-/** The catalogue unit and the factor for each of parse-ingredient's unit ids. */
-// biome-ignore format: a lookup table reads better as a paragraph
-const EXACT_UNITS: Record<string, [Unit, number]> = {
-  gram: ['g', 1], kilogram: ['kg', 1], milliliter: ['ml', 1], centiliter: ['ml', 10],
-  deciliter: ['ml', 100], liter: ['l', 1], teaspoon: ['tsp', 1], tablespoon: ['tbsp', 1],
-  pinch: ['pinch', 1], clove: ['clove', 1], bunch: ['bunch', 1], sprig: ['sprig', 1],
-  slice: ['slice', 1], can: ['tin', 1], sachet: ['sachet', 1], dozen: ['piece', 12],
+/** Rewrites, in order, the phrasings that `AMOUNT_PATTERN` does not read. */
+const REWRITES: [RegExp, string][] = [
+  [/\((?:s|es|x|e)\)/g, ''],
+  [/\b(\d)l(5|25)\b/i, '$1.$2 l'],
+  [/^(\d|une?) ([a-zà-ÿœ]+) et demie?$/i, '$1 et demi $2'],
+  // Before a plural, "2/3" is two or three.
+  [
+    /^(2(?=\/3)|3(?=\/4)|4|5(?=\/6))\/(\d)(?= (?!cups|tsps|tbsps|[a-z]*spoons|pounds|sticks)[a-zà-ÿœ]{3,}s\b)/i,
+    '$1-$2',
+  ],
+  [
+    /^(?:(?:et|and|avec|with|plus|aussi|also|then|puis|il (?:te |vous )?faut|you(?:['’]ll| will)? need|environ|about|around|approx\.?|approximately|like|just|juste|au moins|at least|[àa] peu pr[èe]s) )+/i,
+    '',
+  ],
+  [
+    /^(?:le |the )?((?:jus|juice|zeste?)(?: (?:et|and) (?:le )?(?:jus|juice|zeste?))?) (?:de |d['’]|of |from )?((?:[\d¼-¾]|(?:une?|deux|trois|an?|one|two|three|half) ).*)/i,
+    '$2, $1',
+  ],
+  [
+    new RegExp(
+      `^(?=(?:${SIZE_SOURCE} )?(?:pinch|pincée|handful|poignée|bunch|dash|splash|drizzle|knob|sprig|thumb)[ -])`,
+      'i',
+    ),
+    '1 ',
+  ],
+  [/([a-zé]{3})(?=\d+ ?(?:k?g|[cm]?l)\b)(?<!kilo)/i, '$1 '],
+];
+
+const VAGUE_AMOUNT_PATTERN =
+  /^(?:(?:un|1) (?:tout )?(?:petit )?peu|peu|quelques?|qq?l?q?s|qq|beaucoup|bcp|assez|plusieurs|un soupçon|(?:a )?little(?: bit)?|a bit|a touch|(?:a )?few|a lot|lots|some|plenty|enough|several|a sprinkle|(?:a )?small (?:quantity|amount)|small small) /i;
+const PRICE_PATTERN =
+  /(?:(?:pour|for|de) )?(?:\b\d{1,6} ?(?:f ?cfa|cfa|francs?|frs?|f|naira|cedis?|gh[sc]|bob|ksh|shillings?|dirhams?|dhs?)\b|(?:[₦₵]|\b(?:n|ksh ?|gh[sc] ?))\d{1,6})(?: worth)?/i;
+const ARTICLE_PATTERN =
+  /^(?:de la |de l['’ ]|[dl]['’ ] ?(?:une? )?|(?:de|du|des|les?|la|of an?|of the|of|an?|the) )/i;
+/** After these words, a number is a cut, a grade or a number of guests. */
+const NON_AMOUNT_PREFIX_PATTERN = /(?:^| )(?:en|in|into|pour|for|[àa]|at|to|type|n°|ou|or) $/i;
+/** After a number with no unit, these show that it is no count. A lone "c." is a cup or a spoon. */
+const NON_COUNT_SUFFIX_PATTERN =
+  /^(?: ?(?:[%°"/]|(?:c|t|h|mm|mg|mn|mins?|minutes?|heures?|hours?|jours?|days?|nuit|gal|gallons?)(?:[ .,)]|$))|[a-z]{1,2}\b(?![à-ÿœ]))/i;
+const SECOND_NUMBER_PATTERN = new RegExp(`^(?:(?:plus|and|et|[+x]) ?)?${NUMBER_SOURCE}(?!%)`, 'i');
+/** The same amount again: "200 g/7 oz", "1 cup (240 ml)", "1 boîte de 400 g". */
+const EQUIVALENT_PATTERN = new RegExp(
+  `^ ?(?:/ ?(${NUMBER_SOURCE} ?${UNIT_SOURCE}(?: \\d+ ?oz)?)${WORD_END_SOURCE}|\\(((?:about |environ )?[\\d¼-¾][^()]{0,20})\\)|(?:de|of) (\\d[\\d.,]{0,5} ?(?:k?g|gr|[mc]?l))\\b)`,
+  'i',
+);
+
+const toDescription = (text: string): string =>
+  trimPunctuation(text.replace(/ +/g, ' ')).replace(ARTICLE_PATTERN, '');
+
+const isAmount = ({
+  0: matched,
+  1: number = '',
+  6: unitText,
+  index,
+  input,
+}: RegExpExecArray): boolean => {
+  if (index === 0) return true;
+  const before = input.slice(0, index);
+  if (NON_AMOUNT_PREFIX_PATTERN.test(before)) return false;
+  if (unitText) return !/^(?:cm|inch)/i.test(unitText) || !/ (?:en|in|into) /.test(before);
+  const after = input.slice(index + matched.length);
+  if (/ (?:de|of) $/i.test(before) || NON_COUNT_SUFFIX_PATTERN.test(after)) return false;
+  return /[\d¼-¾⅓-⅞]/.test(number) || (after === '' && !/^an?$/i.test(number));
 };
 
-// biome-ignore format: a lookup table reads better as a paragraph
-const US_UNITS: Record<string, Unit> = { ounce: 'g', pound: 'g', cup: 'ml', 'fluid ounce': 'ml' };
+const readAmount = (match: RegExpExecArray): ParsedAmount | null => {
+  const [matched, number = '', half, upperText, packSize, size, unitText = '', unitHalf, grams] =
+    match;
+  const before = match.input.slice(0, match.index);
+  const after = match.input.slice(match.index + matched.length);
+  const count = parseWrittenNumber(number);
+  const upperBound = upperText === undefined ? undefined : parseWrittenNumber(upperText);
+  if (!count || (upperBound !== undefined && (upperBound ?? 0) <= count)) return null;
+  if (!unitText && NON_COUNT_SUFFIX_PATTERN.test(after)) return null;
 
-/** Sizes belong in the note. A lone "c." is a cup in English and a spoon in French. */
-const IGNORED_UNITS = ['large', 'medium', 'small', 'c', 'c.'];
+  const equivalent = EQUIVALENT_PATTERN.exec(after);
+  const rest = after.slice(equivalent?.[0].length);
+  if (SECOND_NUMBER_PATTERN.test(toDescription(rest))) return null;
 
-const LEADING_NUMBER_PATTERN = /^[\d¼-¾⅓-⅞]/;
-const FRACTION_PATTERN = /^[\d ]*[/⁄¼-¾⅓-⅞]/;
-/** "1,500" is one and a half in French and fifteen hundred in English. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[., ]\d{3}(?!\d)/;
-
-const toCatalogueAmount = (quantity: number, unitId: string | null): Amount | null => {
-  if (unitId === null) return { quantity, unit: 'piece' };
-  const exactUnit = EXACT_UNITS[unitId];
-  if (exactUnit) return { quantity: removeFloatError(quantity * exactUnit[1]), unit: exactUnit[0] };
-  const unit = US_UNITS[unitId];
-  const converted = unit && convertUnit(quantity, unitId, unit);
-  return unit && converted ? { quantity: roundQuantity(converted), unit } : null;
+  const quantity = count + (half || unitHalf ? 0.5 : 0) + Number(grams ?? 0) / 1000;
+  const range = upperBound && `${count}–${upperBound} ${unitText}`.trim();
+  const notes = [
+    range,
+    packSize?.replace(/^[x×] ?|[()]/gi, ''),
+    size,
+    equivalent?.slice(1).find(Boolean),
+  ];
+  return {
+    ...applyUnit(quantity, unitText && unitText + after),
+    unitText,
+    notes: notes.flatMap((note) => note || []),
+    description: toDescription(
+      before.replace(/[ :=–—-]+$/, '') + (before.endsWith('(') ? rest.trim() : rest),
+    ),
+  };
 };
 
-/** Splits the amount from a line. Returns `null` when it has one that cannot be read for sure. */
+/** The index of each amount in a cleaned line, and of the character after it. */
+export const listAmountSpans = (text: string): { start: number; end: number }[] =>
+  [...text.matchAll(AMOUNT_PATTERN)]
+    .filter(isAmount)
+    .map(({ 0: matched, index }) => ({ start: index, end: index + matched.length }));
+
+/**
+ * Splits the amount from a cleaned line, wherever it stands. Returns `null` when the line has one
+ * that cannot be read for sure.
+ */
 export const parseAmount = (line: string): ParsedAmount | null => {
-  const text = REWRITES.reduce(
+  const rewritten = REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    line.normalize('NFC').replace(/\s+/g, ' ').trim(),
+    line,
   );
-  // The library would also take a trailing number, as in "onions, cut in 4".
-  if (!LEADING_NUMBER_PATTERN.test(text)) {
-    return { quantity: null, unit: 'piece', unitText: '', rangeText: '', description: text };
+  const notes = [VAGUE_AMOUNT_PATTERN, PRICE_PATTERN].flatMap(
+    (pattern) => pattern.exec(rewritten)?.[0].trim() ?? [],
+  );
+  const text = rewritten.replace(VAGUE_AMOUNT_PATTERN, '').replace(PRICE_PATTERN, '').trim();
+  const match = [...text.matchAll(AMOUNT_PATTERN)].find(isAmount);
+  if (!match) {
+    return { quantity: null, unit: 'piece', unitText: '', notes, description: toDescription(text) };
   }
-  if (AMBIGUOUS_NUMBER_PATTERN.test(text)) return null;
-
-  const [parsed] = parseIngredient(text, {
-    decimalSeparator: /^\d+\.\d/.test(text) || !/\d,\d/.test(text) ? '.' : ',',
-    additionalUOMs: ADDITIONAL_UNITS,
-    ignoreUOMs: IGNORED_UNITS,
-    rangeSeparators: ['to', 'or', 'à', 'ou'],
-    allowLeadingOf: true,
-  });
-  if (!parsed?.quantity) return null;
-  const { quantity, quantity2: upperBound, unitOfMeasure, unitOfMeasureID, description } = parsed;
-  // "1-1/2" is a mixed number, not a range.
-  if (upperBound !== null && upperBound <= quantity) return null;
-
-  const amount = toCatalogueAmount(quantity, unitOfMeasureID);
-  if (!amount) return null;
-  if (FRACTION_PATTERN.test(text)) amount.quantity = roundQuantity(amount.quantity);
-  const unitText = unitOfMeasure ?? '';
-  const rangeText = upperBound === null ? '' : `${quantity}–${upperBound} ${unitText}`.trim();
-  return { ...amount, unitText, rangeText, description };
-};
-
-/** Reads a number on its own: "1,5", "1.5" or "1/2". Returns `null` for anything else. */
-export const parseNumber = (text: string): number | null => {
-  if (/^\s*0+([.,]0*)?\s*$/.test(text)) return 0;
-  const amount = parseAmount(text.replace(/[.,]\s*$/, ''));
-  return amount && amount.description === '' && amount.rangeText === '' ? amount.quantity : null;
+  const amount = readAmount(match);
+  return amount && { ...amount, notes: [...amount.notes, ...notes] };
 };

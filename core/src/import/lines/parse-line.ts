@@ -1,84 +1,86 @@
 import type { Dictionary } from '../../dictionary';
 import type { DraftLine } from '../../editor/draft';
-import type { Locale, Unit } from '../../schemas/common';
-import { findIngredientName, isUnambiguous, type NameMatch } from './match-ingredient';
-import { type ParsedAmount, parseAmount } from './parse-amount';
+import type { DietTag, Locale } from '../../schemas/common';
+import { cleanLine, trimPunctuation } from './clean-text';
+import { parseAmount } from './parse-amount';
+import { readFood } from './read-food';
 
-const MAX_PARSED_LENGTH = 300;
+/** Longer lines are kept as written, which bounds the time spent on one. */
+export const MAX_PARSED_LENGTH = 300;
 /** Text that its author marked as a note is taken as it is. */
-const EXPLICIT_NOTE_PATTERN = /\(note\s?: (.+)\)$/;
-const FRYING_PATTERN = /[\s,(]+(?:pour (?:la friture|frire)|for (?:deep[ -])?frying)[)\s]*$/i;
-const TO_TASTE_PATTERN = /[\s,(]+(?:(?:selon (?:le|votre)|au) go[uû]t|to taste)[)\s]*$/i;
-const ARTICLE_PATTERN = /^(?:de la |de l['’]|d['’]|(?:de|du|des|of) )/i;
-const TRAILING_UNIT_PATTERN = /^ (clove|sprig|slice)s?\b/i;
+const EXPLICIT_NOTE_PATTERN = /\(note\s?: /;
+const FRYING_PATTERN =
+  /[ ,(]+(?:pour (?:la friture|friture|(?:faire )?frire)|for (?:deep[ -])?frying|to fry)[). ]*$/i;
+const TO_TASTE_PATTERN = /[ ,(]+(?:(?:selon (?:le|votre)|au) go[uû]t|to taste)[). ]*$/i;
 
-interface MeasuredMatch extends NameMatch {
-  unit: Unit;
-}
-
-/** The readings of a line, the most specific first. */
-const listReadings = (amount: ParsedAmount, dictionary: Dictionary): MeasuredMatch[] => {
-  const { quantity, unit, unitText, description } = amount;
-  const readings: MeasuredMatch[] = [];
-
-  // In "2 gousses de vanille", the unit word is part of the name.
-  const nameWithUnit = unitText && findIngredientName(`${unitText} ${description}`, dictionary);
-  if (nameWithUnit && nameWithUnit.before === '') readings.push({ ...nameWithUnit, unit: 'piece' });
-
-  const match = findIngredientName(description.replace(ARTICLE_PATTERN, ''), dictionary);
-  if (!match) return readings;
-  // In "2 garlic cloves", the unit follows the name.
-  const trailingUnit = TRAILING_UNIT_PATTERN.exec(match.after)?.[1];
-  if (trailingUnit && quantity !== null && !unitText) {
-    const after = match.after.replace(TRAILING_UNIT_PATTERN, '');
-    readings.push({ ...match, after, unit: trailingUnit.toLowerCase() as Unit });
-  }
-  return [...readings, { ...match, unit }];
-};
+/** After a food's name, these say what it is made of: "oil 🥜". */
+// biome-ignore format: a lookup table reads better as a paragraph
+const EMOJI_TAGS: [RegExp, DietTag][] = [
+  [/\w.*🥜/u, 'peanut'], [/\w.*[🦐🦀🦞]/u, 'shellfish'], [/\w.*[🥓🐷🐖]/u, 'pork'], [/\w.*[🐟🐠]/u, 'fish'],
+];
 
 const splitNoteParts = (text: string): string[] =>
-  text.split(/[()]|,(?!\d)/).map((part) => part.replace(/^[\s.-]+|[\s.-]+$/g, ''));
+  text.split(/[()]|,(?!\d)/).map((part) => trimPunctuation(part).replace(/ (?:de|d['’]|of)$/i, ''));
 
-const parseKnownLine = (text: string, dictionary: Dictionary, locale: Locale): DraftLine | null => {
-  const explicitNote = EXPLICIT_NOTE_PATTERN.exec(text)?.[1];
-  const line = text.replace(EXPLICIT_NOTE_PATTERN, '');
-  if (line.length > MAX_PARSED_LENGTH) return null;
+export const createNote = (
+  parts: (string | undefined)[],
+  locale: Locale,
+): Pick<DraftLine, 'note'> => {
+  const text = parts.filter(Boolean).join(', ');
+  return text ? { note: { fr: '', en: '', [locale]: text } } : {};
+};
 
+const splitExplicitNote = (text: string): [line: string, note?: string] => {
+  const marker = text.endsWith(')') && EXPLICIT_NOTE_PATTERN.exec(text);
+  return marker
+    ? [text.slice(0, marker.index), text.slice(marker.index + marker[0].length, -1)]
+    : [text];
+};
+
+/** Returns `null` unless the line names one known food and every word is accounted for. */
+export const parseKnownLine = (
+  text: string,
+  dictionary: Dictionary,
+  locale: Locale,
+): DraftLine | null => {
+  const [rawLine, explicitNote] = splitExplicitNote(text.trim());
+  if (rawLine.length > MAX_PARSED_LENGTH) return null;
+
+  const line = cleanLine(rawLine);
   const amount = parseAmount(line.replace(FRYING_PATTERN, '').replace(TO_TASTE_PATTERN, ''));
-  const reading = amount && listReadings(amount, dictionary).find(isUnambiguous);
-  if (!amount || !reading) return null;
-  // "rice (500 g)" has an amount, so it must not become "rice, to taste".
-  if (amount.quantity === null && /\d/.test(reading.after)) return null;
+  const food = amount && readFood(amount, dictionary);
+  if (!amount || !food) return null;
+  const { ingredient, unit, before, after } = food;
+  if (
+    EMOJI_TAGS.some(([pattern, tag]) => !ingredient.contains.includes(tag) && pattern.test(rawLine))
+  )
+    return null;
 
-  const note = [
-    amount.rangeText,
-    ...splitNoteParts(reading.before),
-    ...splitNoteParts(reading.after),
-    explicitNote,
-  ]
-    .filter(Boolean)
-    .join(', ');
   return {
-    key: reading.ingredient.key,
+    key: ingredient.key,
     quantity: amount.quantity,
-    unit: reading.unit,
-    ...(note && { note: { fr: '', en: '', [locale]: note } }),
+    unit,
+    ...createNote(
+      [...amount.notes, ...splitNoteParts(before), ...splitNoteParts(after), explicitNote],
+      locale,
+    ),
     ...(FRYING_PATTERN.test(line) && { for_frying: true }),
   };
 };
 
+export const createUnreadLine = (text: string): DraftLine => ({
+  key: null,
+  quantity: null,
+  unit: 'piece',
+  text,
+});
+
 /**
- * Reads a French or English ingredient line; `locale` is the language that its note is stored in.
- * Unless every word is accounted for, the result has a `null` key and keeps `text` as written.
+ * Reads a French or English line that names one food; `locale` is the language that its note is
+ * stored in. Any other line gets a `null` key and keeps `text` as written.
  */
 export const parseIngredientLine = (
   text: string,
   dictionary: Dictionary,
   locale: Locale,
-): DraftLine =>
-  parseKnownLine(text.trim(), dictionary, locale) ?? {
-    key: null,
-    quantity: null,
-    unit: 'piece',
-    text: text.trim(),
-  };
+): DraftLine => parseKnownLine(text, dictionary, locale) ?? createUnreadLine(text.trim());

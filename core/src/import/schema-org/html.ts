@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { ImportError } from '../problems';
 
 type MicrodataItem = Record<string, unknown[]>;
 
@@ -7,6 +8,8 @@ interface OpenElement {
   contentStart: number;
   /** The item that this element's `itemprop` belongs to. */
   parentItem: MicrodataItem | undefined;
+  /** How many of its ancestors take their value from their content, which includes this element. */
+  textPropertyDepth: number;
   /** Set when the element has `itemscope`. */
   ownItem: MicrodataItem | undefined;
 }
@@ -17,12 +20,19 @@ export interface StructuredData {
   microdataItems: MicrodataItem[];
 }
 
+// These limits keep the work linear: the parser scans its open elements at each tag, and a
+// property's content is read once for each of its names and for each property around it.
+const MAX_ELEMENT_DEPTH = 4096;
+const MAX_TEXT_PROPERTY_DEPTH = 3;
+const MAX_PROPERTY_NAME_COUNT = 8;
+const MAX_CONVERTED_LENGTH = 100_000;
+
 const BLOCK_TAG_PATTERN = /^(?:br|p|div|li|tr|h[1-6])$/;
 const URL_PROPERTY_PATTERN = /\b(?:url|image|contentUrl)\b/;
 
 /** Decodes entities and removes tags. A block element becomes a line break. */
 export const convertHtmlToText = (html: string): string => {
-  if (!/[<&]/.test(html)) return html;
+  if (html.length > MAX_CONVERTED_LENGTH || !/[<&]/.test(html)) return html;
   const parts: string[] = [];
   const breakLine = (tagName: string): void => {
     if (BLOCK_TAG_PATTERN.test(tagName)) parts.push('\n');
@@ -46,7 +56,15 @@ export const extractStructuredData = (html: string): StructuredData => {
   const parser: Parser = new Parser({
     onopentag: (_tagName, attributes) => {
       const parent = openElements.at(-1);
+      if (openElements.length >= MAX_ELEMENT_DEPTH) {
+        throw new ImportError(
+          'no_recipe',
+          `The page nests more than ${MAX_ELEMENT_DEPTH} elements`,
+        );
+      }
+      const isInTextProperty = Boolean(parent?.attributes.itemprop) && !parent?.ownItem;
       openElements.push({
+        textPropertyDepth: (parent?.textPropertyDepth ?? 0) + Number(isInTextProperty),
         attributes,
         contentStart: parser.endIndex + 1,
         parentItem: parent?.ownItem ?? parent?.parentItem,
@@ -62,9 +80,13 @@ export const extractStructuredData = (html: string): StructuredData => {
       if (tagName === 'script' && /ld\+json/i.test(attributes.type ?? '')) {
         data.jsonLdBlocks.push(innerHtml);
       } else if (parentItem && attributes.itemprop) {
-        for (const name of attributes.itemprop.match(/[a-z]+/gi) ?? []) {
+        if (element.textPropertyDepth > MAX_TEXT_PROPERTY_DEPTH) return;
+        const value = getPropertyValue(element, innerHtml);
+        for (const name of attributes.itemprop
+          .match(/[a-z]+/gi)
+          ?.slice(0, MAX_PROPERTY_NAME_COUNT) ?? []) {
           if (!Object.hasOwn(parentItem, name)) parentItem[name] = [];
-          parentItem[name]?.push(getPropertyValue(element, innerHtml));
+          parentItem[name]?.push(value);
         }
       } else if (ownItem) {
         data.microdataItems.push(ownItem);

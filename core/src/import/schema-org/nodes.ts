@@ -11,7 +11,7 @@ export const RECIPE_ID_PREFIX = `${APP_NAMESPACE}recipe:`;
 export const APP_CELL_NAMES = [
   'meals', 'festive', 'art', 'advance_hours', 'advance_fr', 'advance_en', 'frequency', 'occasions',
   'keeps_days', 'freezes', 'pairings', 'same_dish', 'starch_side', 'starch_alternatives',
-  'starchless_title_fr', 'starchless_title_en',
+  'starchless_title_fr', 'starchless_title_en', 'revision',
 ] as const;
 
 const MAX_DEPTH = 24;

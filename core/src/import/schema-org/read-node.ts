@@ -10,11 +10,16 @@ import {
   RECIPE_ID_PREFIX,
 } from './nodes';
 
+const readRange = ({ minvalue, maxvalue }: JsonNode): string | null =>
+  listTexts([minvalue, maxvalue]).join('–') || null;
+
 /** A `PropertyValue` or `QuantitativeValue` holds its amount apart from its name. */
 const joinMeasuredValue = (node: JsonNode): string =>
-  listTexts([node.value ?? node.requiredquantity, node.unittext ?? node.unitcode, node.name]).join(
-    ' ',
-  );
+  listTexts([
+    node.value ?? node.requiredquantity ?? readRange(node),
+    node.unittext ?? node.unitcode,
+    node.name,
+  ]).join(' ');
 
 /** Flattens strings, `HowToStep`s and `HowToSection`s to their texts. */
 const listTexts = (value: unknown): string[] =>
@@ -39,6 +44,15 @@ const readSteps = (value: unknown): string =>
   listValues(value)
     .map((step, index) => readText(step) || `${index + 1}.`)
     .join('\n');
+
+/** A yield's `unitCode` is a UN code, such as "C62" for a count, and no word. */
+const readYield = (value: unknown): string =>
+  readText(listValues(value).map((item) => (isNode(item) ? { ...item, unitcode: null } : item)));
+
+const readAuthor = (value: unknown): string => {
+  const [first] = listValues(value);
+  return readText(isNode(first) ? first.name : first);
+};
 
 const readUrl = (value: unknown): string => {
   const [first] = listValues(value);
@@ -77,12 +91,13 @@ export const readRecipeNode = (node: JsonNode): RecipeCells => {
     aliases: readText(node.alternatename),
     country: readText([node.countryoforigin, node.recipecuisine]),
     dish_type: readText(node.recipecategory),
-    servings: readText(node.recipeyield ?? node.yield),
+    servings: readYield(node.recipeyield ?? node.yield),
     minutes: readText(node.totaltime),
     prep_minutes: readText(node.preptime),
     cook_minutes: readText(node.cooktime),
     image_url: readUrl(node.image),
     source: readText(node.credittext),
+    author: readAuthor(node.author ?? node.publisher),
     url: readUrl(node.url ?? node.mainentityofpage),
   };
   for (const name of APP_CELL_NAMES) cells[name] = readText(node[APP_NAMESPACE + name]);

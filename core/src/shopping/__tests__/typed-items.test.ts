@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { dictionary } from '../../../../test/support/fixtures';
+import { createItem, dictionary } from '../../../../test/support/fixtures';
 import { createList, LIST_WEEK_START } from '../../../../test/support/list';
 import { resolveRestrictions } from '../../diet';
 import { breaksDiet } from '../row-diet';
-import { removeTypedItem, typeItems } from '../typed-items';
+import { removeTypedItem, typeItems, validateTypedItems } from '../typed-items';
 
 const NEXT_WEEK = { weekStart: '2027-01-18', today: '2027-01-18' };
 
@@ -57,4 +57,40 @@ test.each([
 ])('without pork, "%s" is marked: %s', (text, expected) => {
   const restrictions = resolveRestrictions({ diet_flags: ['no_pork'], disliked: [] }, dictionary);
   expect(breaksDiet(createTypedList(text).getRows()[0], restrictions, dictionary)).toBe(expected);
+});
+
+test.each([
+  ['lait, pain, sucre', ['lait', 'pain', 'sucre']],
+  ['- charbon\n- savon\n- 2 kg oignons', ['charbon', 'savon', '2 kg oignons']],
+  [
+    'charbon, savon, sac poubelle, light bulb, jus',
+    ['charbon', 'savon', 'sac poubelle', 'light bulb', 'jus'],
+  ],
+  ['1,5 kg de riz', ['1,5 kg de riz']],
+])('%j makes the items %j', (text, names) => {
+  expect(
+    createTypedList(text)
+      .getRows()
+      .map(({ name }) => name.fr),
+  ).toEqual(names);
+});
+
+test('a typed food joins the menu’s row for it', () => {
+  const onions = createItem({ key: 'onion', uses: { '0_lunch': 2 } });
+  const grams = dictionary.ingredientsByKey.get('onion').grams.piece;
+  expect(createTypedList('2 kg oignons', [onions]).getRows()).toMatchObject([
+    { quantity: expect.closeTo(2 + 2000 / grams) },
+  ]);
+});
+
+test('lemon soap is not a lemon', () => {
+  expect(createTypedList('savon au citron').getRows()).toMatchObject([{ key: null }]);
+});
+
+test.each([
+  ['lait, '.repeat(20), null],
+  ['a'.repeat(81), 'too_long'],
+  ['lait\n'.repeat(51), 'too_many'],
+])('the limits apply to each item and to their number (%#)', (text, expected) => {
+  expect(validateTypedItems(text, dictionary)).toBe(expected);
 });

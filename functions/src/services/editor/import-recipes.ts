@@ -2,19 +2,21 @@ import { type CallableRequest, type Dictionary, localizeText } from '@calebasse/
 import {
   checkDraft,
   deriveEditableRecipe,
+  type ImportedRecipe,
   type ImportReport,
-  type RecipeDraft,
   recipeSummarySchema,
+  type StoredRecipe,
 } from '@calebasse/core/editor';
 import {
+  hashFields,
   ImportError,
   type ImportErrorReason,
+  type ImportPlan,
   type ParsedImport,
   parseImport,
-  type Refusal,
+  planImport,
 } from '@calebasse/core/import';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
-import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { getImportSettings } from '../../settings';
 import { readDictionary } from '../../storage/catalogue-index';
@@ -22,10 +24,10 @@ import { readEditableRecipes } from '../../storage/recipes';
 import { updateRecipes } from '../recipe-batches';
 import { findDuplicates } from './duplicates';
 import { fetchDocument } from './fetch-document';
+import { matchCorrectedDrafts } from './match-drafts';
 
 type ImportRequest = CallableRequest<'importRecipes'>;
-
-const INITIAL_STATE = { status: 'draft', revision: 1 } as const;
+type PlannedRow = ImportPlan & { revision: number };
 
 const ERROR_CODES: Partial<Record<ImportErrorReason, FunctionsErrorCode>> = {
   no_source: 'failed-precondition',
@@ -56,23 +58,43 @@ const parseRequest = async (
   );
 };
 
-const listNewIds = async (drafts: RecipeDraft[]): Promise<string[]> => {
-  const ids = drafts.map(({ id }) => id);
-  const storedRecipes = await readEditableRecipes(ids);
-  return ids.filter((id) => !storedRecipes.has(id));
-};
-
-/** Never changes a recipe that exists. Returns the ids that were created. */
-const createDrafts = (
+/** Returns each row's plan by recipe id, and applies the plans unless `isDryRun`. */
+const runImport = async (
   userId: string,
-  drafts: RecipeDraft[],
+  rows: ParsedImport['recipes'],
   dictionary: Dictionary,
-): Promise<string[]> =>
-  updateRecipes(drafts, (draft, previous) =>
-    previous
-      ? null
-      : { recipe: deriveEditableRecipe(draft, dictionary, INITIAL_STATE), editedBy: userId },
-  );
+  isDryRun: boolean,
+): Promise<Map<string, PlannedRow>> => {
+  const inputs = rows.map((row) => ({ ...row, id: row.draft.id }));
+  const plansById = new Map<string, PlannedRow>();
+  const planRow = (
+    input: (typeof inputs)[number],
+    previous: StoredRecipe | undefined,
+  ): PlannedRow => {
+    const plan = { ...planImport(input, previous), revision: (previous?.recipe.revision ?? 0) + 1 };
+    plansById.set(input.id, plan);
+    return plan;
+  };
+
+  if (isDryRun) {
+    const storedRecipes = await readEditableRecipes(inputs.map(({ id }) => id));
+    for (const input of inputs) planRow(input, storedRecipes.get(input.id));
+  } else {
+    await updateRecipes(inputs, (input, previous) => {
+      const plan = planRow(input, previous);
+      if ('reason' in plan) return null;
+      return {
+        recipe: deriveEditableRecipe(plan.draft, dictionary, {
+          status: 'draft',
+          revision: plan.revision,
+        }),
+        editedBy: userId,
+        importedHashes: hashFields(input.draft),
+      };
+    });
+  }
+  return plansById;
+};
 
 export const importDrafts = async (
   userId: string,
@@ -80,36 +102,42 @@ export const importDrafts = async (
 ): Promise<ImportReport> => {
   const dictionary = await readDictionary();
   const parsed = await parseRequest(request, dictionary).catch(rethrowAsHttpsError);
-  const drafts = parsed.recipes.map(({ draft }) => draft);
-  const newIds = new Set(
-    request.dry_run ? await listNewIds(drafts) : await createDrafts(userId, drafts, dictionary),
+  const skippedRows = new Set(request.skipped_rows);
+  const rows = (await matchCorrectedDrafts(parsed.recipes)).filter(
+    ({ row }) => !skippedRows.has(row),
   );
-  const [newRecipes, existingRecipes] = partition(parsed.recipes, ({ draft }) =>
-    newIds.has(draft.id),
+  const plansById = await runImport(userId, rows, dictionary, request.dry_run ?? false);
+  const duplicatesById = await findDuplicates(
+    rows.map(({ draft }) => draft).filter(({ id }) => 'draft' in (plansById.get(id) ?? {})),
   );
-  const duplicatesById = await findDuplicates(newRecipes.map(({ draft }) => draft));
 
-  const accepted = newRecipes.map(({ row, draft, unparsedTexts }) => ({
-    ...recipeSummarySchema.parse({
-      ...draft,
-      ...INITIAL_STATE,
-      failure_count: checkDraft(draft, dictionary).length,
-    }),
-    row,
-    unparsed_texts: unparsedTexts,
-    duplicates: duplicatesById.get(draft.id) ?? [],
-  }));
-  const existing = existingRecipes.map(
-    ({ row, draft }): Refusal => ({
+  const accepted: ImportedRecipe[] = [];
+  const refused = [...parsed.refused];
+  for (const { row, draft, unparsedTexts, notes } of rows) {
+    const plan = plansById.get(draft.id);
+    if (!plan) continue;
+    if ('reason' in plan) {
+      refused.push({ row, title: localizeText(draft.title, 'fr'), reason: plan.reason });
+      continue;
+    }
+    accepted.push({
+      ...recipeSummarySchema.parse({
+        ...plan.draft,
+        status: 'draft',
+        revision: plan.revision,
+        failure_count: checkDraft(plan.draft, dictionary).length,
+      }),
       row,
-      title: localizeText(draft.title, 'fr'),
-      reason: 'already_exists',
-    }),
-  );
+      notes,
+      unparsed_texts: unparsedTexts,
+      updated_fields: plan.updatedFields,
+      duplicates: duplicatesById.get(draft.id) ?? [],
+    });
+  }
   return {
     recipe_ids: request.dry_run ? [] : accepted.map(({ id }) => id),
     accepted,
-    refused: sortBy([...parsed.refused, ...existing], 'row'),
+    refused: sortBy(refused, 'row'),
     ignored_columns: parsed.ignoredColumns,
   };
 };

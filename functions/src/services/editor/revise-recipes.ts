@@ -1,5 +1,7 @@
 import type { CallableRequest, CallableResults } from '@calebasse/core';
 import {
+  type BulkOutcome,
+  canApplyAction,
   type RecipeDraft,
   type RevisionResult,
   reviseRecipe,
@@ -7,8 +9,11 @@ import {
 } from '@calebasse/core/editor';
 import uniqBy from 'lodash/uniqBy.js';
 import { readDictionary } from '../../storage/catalogue-index';
+import { runTransaction } from '../../storage/firebase';
+import { deleteDraft, readEditableRecipes } from '../../storage/recipes';
 import { updateRecipes } from '../recipe-batches';
 import { readRecipeRecord } from './browse-recipes';
+import { findDuplicates } from './duplicates';
 
 interface RevisionInput {
   id: string;
@@ -48,10 +53,52 @@ export const saveDraft = async (
   return { status, record: await readRecipeRecord(recipe.id) };
 };
 
+const deleteDrafts = async (inputs: RevisionInput[]): Promise<Record<string, BulkOutcome>> =>
+  runTransaction(async (transaction) => {
+    const storedRecipes = await readEditableRecipes(
+      inputs.map(({ id }) => id),
+      transaction,
+    );
+    const outcomes: Record<string, BulkOutcome> = {};
+    for (const { id, revision } of inputs) {
+      const recipe = storedRecipes.get(id)?.recipe;
+      if (recipe && canApplyAction('delete', recipe.status) && recipe.revision === revision) {
+        deleteDraft(transaction, recipe);
+        outcomes[id] = 'changed';
+      } else {
+        outcomes[id] = recipe ? 'conflict' : 'unchanged';
+      }
+    }
+    return outcomes;
+  });
+
+/** A likely duplicate is verified from its own form, where the editor sees the other recipe. */
+const listDuplicateIds = async (inputs: RevisionInput[]): Promise<string[]> => {
+  const storedRecipes = await readEditableRecipes(inputs.map(({ id }) => id));
+  const drafts = [...storedRecipes.values()]
+    .filter(({ recipe }) => recipe.status === 'draft')
+    .map(({ recipe }) => ({ ...recipe, steps: [] }));
+  return [...(await findDuplicates(drafts))].flatMap(([id, duplicates]) =>
+    duplicates.length > 0 ? id : [],
+  );
+};
+
 export const applyStatusAction = async (
   userId: string,
   { recipes, action }: CallableRequest<'changeRecipeStatus'>,
 ): Promise<CallableResults['changeRecipeStatus']> => {
-  const results = await applyRevisions(userId, uniqBy(recipes, 'id'), action);
-  return { outcomes: Object.fromEntries([...results].map(([id, { outcome }]) => [id, outcome])) };
+  const inputs = uniqBy(recipes, 'id');
+  if (action === 'delete') return { outcomes: await deleteDrafts(inputs) };
+
+  const duplicateIds = action === 'verify' ? await listDuplicateIds(inputs) : [];
+  const results = await applyRevisions(
+    userId,
+    inputs.filter(({ id }) => !duplicateIds.includes(id)),
+    action,
+  );
+  return {
+    outcomes: Object.fromEntries(
+      inputs.map(({ id }) => [id, results.get(id)?.outcome ?? 'duplicate']),
+    ),
+  };
 };

@@ -54,6 +54,7 @@ const UnsavedChanges = ({ onDiscard }: { onDiscard: () => void }): ReactElement 
 export const FormActions = ({ form }: { form: RecipeForm }): ReactElement => {
   const t = useEditorText();
   const { base, record, conflict, hasChanges, save } = form;
+  const [isConfirmingRetire, setIsConfirmingRetire] = useState(false);
   const actions = ACTIONS[base.status].filter((action) => record || action !== 'retire');
   const saveLabel = t(base.status === 'verified' ? 'form.publish' : 'form.save');
 
@@ -70,11 +71,26 @@ export const FormActions = ({ form }: { form: RecipeForm }): ReactElement => {
             label={action ? t(`actions.${action}`) : saveLabel}
             isBusy={save.isPending && save.variables === action}
             isDisabled={save.isPending ? save.variables !== action : !action && !hasChanges}
-            onPress={() => save.mutate(action)}
+            onPress={() =>
+              action === 'retire' && hasChanges ? setIsConfirmingRetire(true) : save.mutate(action)
+            }
             style={layout.grow}
           />
         ))}
       </ActionBar>
+      {isConfirmingRetire && (
+        <ConfirmSheet
+          isDestructive
+          title={t('form.unsaved')}
+          message={t('form.retireHint')}
+          confirmLabel={t('actions.retire')}
+          onConfirm={() => {
+            setIsConfirmingRetire(false);
+            save.mutate('retire');
+          }}
+          onClose={() => setIsConfirmingRetire(false)}
+        />
+      )}
     </>
   );
 };

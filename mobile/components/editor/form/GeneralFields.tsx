@@ -61,7 +61,7 @@ export const GeneralFields = ({ draft, onChange, errors }: DraftFieldsProps): Re
             <NumberField
               key={field}
               label={t(`fields.${field}`)}
-              inputMode="numeric"
+              isDuration={field === 'total_minutes'}
               value={draft[field]}
               onChange={(value) => onChange({ [field]: value })}
               error={errors[field]}

@@ -12,21 +12,53 @@ import { RowGroup, useCardStyles } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { RecipeSummaryRow } from '../RecipeSummaryRow';
+import { RowCheckbox } from '../RowCheckbox';
+
+interface AcceptedRowProps {
+  recipe: ImportedRecipe;
+  isStored: boolean;
+  isIncluded: boolean;
+  onToggle: () => void;
+}
+
+interface ImportReportViewProps {
+  report: ImportReport;
+  skippedRows: number[];
+  onToggleRow: (row: number) => void;
+}
 
 const AcceptedRow = ({
   recipe,
   isStored,
-}: {
-  recipe: ImportedRecipe;
-  isStored: boolean;
-}): ReactElement => {
+  isIncluded,
+  onToggle,
+}: AcceptedRowProps): ReactElement => {
   const { localize } = useI18n();
   const t = useEditorText();
   const { row } = useCardStyles();
-  const { id, unparsed_texts, duplicates } = recipe;
+  const { id, unparsed_texts, duplicates, notes, updated_fields } = recipe;
   return (
     <View style={row}>
+      {!isStored && (
+        <RowCheckbox
+          label={t('import.include', { title: localize(recipe.title) })}
+          isChecked={isIncluded}
+          onPress={onToggle}
+        />
+      )}
       <RecipeSummaryRow recipe={recipe} onPress={isStored ? () => openRecipeForm(id) : undefined}>
+        {updated_fields.length > 0 && (
+          <Text variant="caption" color="leaf">
+            {t('import.updates', {
+              fields: updated_fields.map((field) => t(`fields.${field}`)).join(', '),
+            })}
+          </Text>
+        )}
+        {notes.map((note) => (
+          <Text key={note} variant="caption">
+            {t(`import.notes.${note}`)}
+          </Text>
+        ))}
         {unparsed_texts.length > 0 && (
           <Text variant="caption">
             {t('import.unparsed', { texts: unparsed_texts.join(' · ') })}
@@ -44,7 +76,11 @@ const AcceptedRow = ({
   );
 };
 
-export const ImportReportView = ({ report }: { report: ImportReport }): ReactElement => {
+export const ImportReportView = ({
+  report,
+  skippedRows,
+  onToggleRow,
+}: ImportReportViewProps): ReactElement => {
   const t = useEditorText();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { accepted, ignored_columns } = report;
@@ -54,15 +90,17 @@ export const ImportReportView = ({ report }: { report: ImportReport }): ReactEle
   );
   const isStored = report.recipe_ids.length > 0;
   const count = accepted.length;
+  const updatedCount = accepted.filter(({ updated_fields }) => updated_fields.length > 0).length;
+  const storedTitle = [
+    count > updatedCount && t('import.done', { count: count - updatedCount }),
+    updatedCount > 0 && t('import.updated', { count: updatedCount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const previewTitle = count === 0 ? t('import.nothingNew') : t('import.ready', { count });
 
   return (
-    <Section
-      title={
-        count === 0
-          ? t('import.nothingNew')
-          : t(isStored ? 'import.done' : 'import.ready', { count })
-      }
-    >
+    <Section title={isStored ? storedTitle : previewTitle}>
       {existing.length > 0 && (
         <Banner icon="copy-outline" title={t('import.existing', { count: existing.length })} />
       )}
@@ -90,7 +128,13 @@ export const ImportReportView = ({ report }: { report: ImportReport }): ReactEle
       )}
       <RowGroup>
         {accepted.slice(0, visibleCount).map((recipe) => (
-          <AcceptedRow key={recipe.id} recipe={recipe} isStored={isStored} />
+          <AcceptedRow
+            key={recipe.id}
+            recipe={recipe}
+            isStored={isStored}
+            isIncluded={!skippedRows.includes(recipe.row)}
+            onToggle={() => onToggleRow(recipe.row)}
+          />
         ))}
       </RowGroup>
       {Math.max(count, refused.length) > visibleCount && (

@@ -15,8 +15,8 @@ import { ImportSources } from './ImportSources';
 
 export const ImportView = (): ReactElement => {
   const t = useEditorText();
-  const { preview, commit, report } = useImport();
-  const count = commit.isSuccess ? 0 : (report?.accepted.length ?? 0);
+  const { preview, commit, report, skippedRows, toggleRow } = useImport();
+  const count = commit.isSuccess ? 0 : (report?.accepted.length ?? 0) - skippedRows.length;
   return (
     <EditorScreen
       title={t('import.title')}
@@ -54,7 +54,9 @@ export const ImportView = (): ReactElement => {
             title={getImportErrorMessage(preview.error, t)}
           />
         )}
-        {report && <ImportReportView report={report} />}
+        {report && (
+          <ImportReportView report={report} skippedRows={skippedRows} onToggleRow={toggleRow} />
+        )}
       </SideColumnLayout>
     </EditorScreen>
   );

@@ -1,5 +1,6 @@
-import type { RecipeSummary, StatusAction } from '@calebasse/core/editor';
+import type { BulkAction, RecipeSummary } from '@calebasse/core/editor';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useBulkAction } from '@/lib/editor/use-bulk-action';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useEditorText } from '@/lib/i18n/use-editor-text';
@@ -10,15 +11,18 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 
+const MAX_NAMED_COUNT = 20;
+
 const OUTCOMES = [
   { outcome: 'changed', color: 'leaf' },
   { outcome: 'unchanged', color: 'muted' },
   { outcome: 'failed', color: 'danger' },
+  { outcome: 'duplicate', color: 'danger' },
   { outcome: 'conflict', color: 'danger' },
 ] as const;
 
 interface BulkActionSheetProps {
-  action: StatusAction;
+  action: BulkAction;
   recipes: RecipeSummary[];
   /** `hasStarted` is true when some recipes may have changed. */
   onClose: (hasStarted: boolean) => void;
@@ -49,20 +53,31 @@ export const BulkActionSheet = ({
       {!mutation.isIdle && (
         <ProgressBar label={progress} value={results.length} total={recipes.length} />
       )}
-      {OUTCOMES.filter(({ outcome }) => results.includes(outcome)).map(({ outcome, color }) => (
-        <Text key={outcome} variant="strong" color={color}>
-          {t(`bulk.outcomes.${outcome}`, {
-            total: results.filter((result) => result === outcome).length,
-          })}
-        </Text>
-      ))}
+      {OUTCOMES.filter(({ outcome }) => results.includes(outcome)).map(({ outcome, color }) => {
+        const titles = recipes
+          .filter(({ id }) => outcomes[id] === outcome)
+          .map(({ title }) => i18n.localize(title));
+        return (
+          <View key={outcome}>
+            <Text variant="strong" color={color}>
+              {t(`bulk.outcomes.${outcome}`, { total: titles.length })}
+            </Text>
+            {color === 'danger' && (
+              <Text variant="caption">
+                {titles.slice(0, MAX_NAMED_COUNT).join(' · ')}
+                {titles.length > MAX_NAMED_COUNT && '…'}
+              </Text>
+            )}
+          </View>
+        );
+      })}
       <ErrorText message={mutation.error && getErrorMessage(mutation.error)} />
       {mutation.isSuccess ? (
         <Button isLarge label={i18n.t('common.continue')} onPress={handleClose} />
       ) : (
         <Button
           isLarge
-          tone={action === 'retire' ? 'danger' : 'primary'}
+          tone={action === 'retire' || action === 'delete' ? 'danger' : 'primary'}
           label={mutation.isError ? i18n.t('common.retry') : title}
           isBusy={mutation.isPending}
           onPress={mutation.mutate}

@@ -7,15 +7,14 @@ import type { Selection } from '@/lib/editor/use-selection';
 import { useIsDesktop } from '@/lib/hooks/use-is-desktop';
 import { useEditorText } from '@/lib/i18n/use-editor-text';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { size, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 import { Button } from '../../ui/Button';
 import { RowGroup, useCardStyles } from '../../ui/Card';
-import { CheckMark } from '../../ui/CheckMark';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { RecipeSummaryRow } from '../RecipeSummaryRow';
+import { RowCheckbox } from '../RowCheckbox';
 
 interface RecipeTableProps {
   recipes: RecipeSummary[];
@@ -69,16 +68,12 @@ export const RecipeTable = ({ recipes, list, selection }: RecipeTableProps): Rea
       <RowGroup>
         {recipes.map((recipe) => (
           <View key={recipe.id} testID="editor-row" style={[row, styles.row]}>
-            <Touchable
-              role="checkbox"
-              aria-label={t('list.select', { title: localize(recipe.title) })}
-              aria-checked={selectedIds.has(recipe.id)}
-              disabled={list.isStale}
+            <RowCheckbox
+              label={t('list.select', { title: localize(recipe.title) })}
+              isChecked={selectedIds.has(recipe.id)}
+              isDisabled={list.isStale}
               onPress={() => selection.toggleRecipe(recipe)}
-              style={styles.checkbox}
-            >
-              <CheckMark isChecked={selectedIds.has(recipe.id)} />
-            </Touchable>
+            />
             <RecipeSummaryRow recipe={recipe} onPress={() => openRecipeForm(recipe.id)} />
           </View>
         ))}
@@ -91,11 +86,4 @@ export const RecipeTable = ({ recipes, list, selection }: RecipeTableProps): Rea
 const styles = StyleSheet.create({
   pager: { marginLeft: 'auto' },
   row: { gap: spacing.xxs },
-  checkbox: {
-    width: size.touchTarget,
-    height: size.touchTarget,
-    marginLeft: -spacing.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

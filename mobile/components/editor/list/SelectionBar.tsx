@@ -1,8 +1,8 @@
 import {
+  BULK_ACTIONS,
+  type BulkAction,
   canApplyAction,
   type RecipeSummary,
-  STATUS_ACTIONS,
-  type StatusAction,
 } from '@calebasse/core/editor';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -22,10 +22,10 @@ export const SelectionBar = ({
   selection: Selection;
 }): ReactElement => {
   const t = useEditorText();
-  const [openSheet, setOpenSheet] = useState<StatusAction | 'export' | null>(null);
+  const [openSheet, setOpenSheet] = useState<BulkAction | 'export' | null>(null);
 
   const closeSheet = (): void => setOpenSheet(null);
-  const listTargets = (action: StatusAction): RecipeSummary[] =>
+  const listTargets = (action: BulkAction): RecipeSummary[] =>
     recipes.filter(({ status }) => canApplyAction(action, status));
 
   return (
@@ -45,12 +45,12 @@ export const SelectionBar = ({
         onPress={() => setOpenSheet('export')}
         style={layout.grow}
       />
-      {STATUS_ACTIONS.filter((action) => listTargets(action).length > 0)
+      {BULK_ACTIONS.filter((action) => listTargets(action).length > 0)
         .reverse()
         .map((action) => (
           <Button
             key={action}
-            tone={action === 'retire' ? 'secondary' : 'primary'}
+            tone={action === 'retire' || action === 'delete' ? 'secondary' : 'primary'}
             label={t(`actions.${action}`)}
             onPress={() => setOpenSheet(action)}
             style={layout.grow}

@@ -40,6 +40,8 @@ export const formMessages = defineMessages({
       verifiedBy: 'Vérifiée par {{email}} le {{date}}',
       verifiedOn: 'Vérifiée le {{date}}',
       unsaved: 'Modifications non enregistrées',
+      retireHint:
+        'La recette sera retirée telle qu’elle est enregistrée. Vos modifications restent sur cet appareil.',
       discard: 'Abandonner mes modifications',
       save: 'Enregistrer',
       publish: 'Publier la correction',
@@ -120,6 +122,8 @@ export const formMessages = defineMessages({
       verifiedBy: 'Verified by {{email}} on {{date}}',
       verifiedOn: 'Verified on {{date}}',
       unsaved: 'Unsaved changes',
+      retireHint:
+        'The recipe will be retired as it was last saved. Your changes stay on this device.',
       discard: 'Discard my changes',
       save: 'Save',
       publish: 'Publish the correction',

@@ -4,7 +4,7 @@ export const listMessages = defineMessages({
   fr: {
     offline: 'Hors ligne · votre saisie reste sur cet appareil',
     statuses: { draft: 'Brouillon', verified: 'Vérifiée', retired: 'Retirée' },
-    actions: { verify: 'Vérifier', retire: 'Retirer', restore: 'Rétablir' },
+    actions: { verify: 'Vérifier', retire: 'Retirer', restore: 'Rétablir', delete: 'Supprimer' },
     list: {
       title: 'Catalogue',
       recipeCount_one: '{{count}} recette',
@@ -38,6 +38,7 @@ export const listMessages = defineMessages({
         verify: 'Celles qui passent tous les contrôles seront visibles par tout le monde.',
         retire:
           'Elles quittent la recherche et les nouveaux menus. Dans les semaines déjà prévues, elles sont signalées à remplacer. Vous pourrez les rétablir.',
+        delete: 'Ces brouillons seront supprimés définitivement.',
         restore: 'Chacune retrouve l’état qu’elle avait avant son retrait.',
       },
       progress: '{{done}} sur {{total}} traitées',
@@ -45,6 +46,7 @@ export const listMessages = defineMessages({
         changed: 'Terminé : {{total}}',
         unchanged: 'Déjà fait : {{total}}',
         failed: 'À corriger d’abord : {{total}}',
+        duplicate: 'Doublon possible, à vérifier depuis sa fiche : {{total}}',
         conflict: 'Modifié entre-temps, à relire : {{total}}',
       },
     },
@@ -60,7 +62,7 @@ export const listMessages = defineMessages({
   en: {
     offline: 'Offline · what you type stays on this device',
     statuses: { draft: 'Draft', verified: 'Verified', retired: 'Retired' },
-    actions: { verify: 'Verify', retire: 'Retire', restore: 'Restore' },
+    actions: { verify: 'Verify', retire: 'Retire', restore: 'Restore', delete: 'Delete' },
     list: {
       title: 'Catalogue',
       recipeCount_one: '{{count}} recipe',
@@ -94,6 +96,7 @@ export const listMessages = defineMessages({
         verify: 'Those that pass every check become visible to all cooks.',
         retire:
           'They leave search and new menus. In weeks already planned, cooks are asked to swap them. You can restore them later.',
+        delete: 'These drafts will be deleted for good.',
         restore: 'Each returns to the status it had before it was retired.',
       },
       progress: '{{done}} of {{total}} processed',
@@ -101,6 +104,7 @@ export const listMessages = defineMessages({
         changed: 'Done: {{total}}',
         unchanged: 'Already done: {{total}}',
         failed: 'To fix first: {{total}}',
+        duplicate: 'Possible duplicate, to verify from its form: {{total}}',
         conflict: 'Changed in the meantime, to read again: {{total}}',
       },
     },
