@@ -141,7 +141,8 @@ export const moveDraftToLocale = (draft: RecipeDraft, locale: Locale): RecipeDra
     steps: draft.steps.map((step) => ({ ...step, text: moveText(step.text) })),
     ingredients: draft.ingredients.map((line) => ({
       ...line,
-      note: line.note && moveText(line.note),
+      // The callable SDK would send an undefined note as null, which the schema refuses.
+      ...(line.note && { note: moveText(line.note) }),
     })),
   };
 };

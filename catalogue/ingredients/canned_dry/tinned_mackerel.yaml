@@ -1,5 +1,5 @@
 name: {fr: maquereau en conserve, en: tinned mackerel}
-aliases: [canned mackerel, maquereau en boîte]
+aliases: [canned mackerel, maquereau en boîte, Geisha]
 unit: tin
 grams: {tin: 155}
 sold: {by: tin}

@@ -1,5 +1,5 @@
 name: {fr: poudre de crevettes, en: ground crayfish}
-aliases: [crayfish, crevettes en poudre, écrevisses moulues, shrimp powder, écrevisses, écrevisses séchées]
+aliases: [crayfish, crevettes en poudre, écrevisses moulues, shrimp powder, écrevisses, écrevisses séchées, cray fish]
 local_names: {CM: écrevisses moulues, NG: crayfish}
 unit: g
 grams: {tbsp: 7}

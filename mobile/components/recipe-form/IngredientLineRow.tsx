@@ -77,7 +77,7 @@ export const IngredientLineRow = ({
   const needsUnit = isUnitMissing(line, dictionary);
   const units = UNITS.filter(
     (unit) =>
-      unit === line.unit ||
+      (unit === line.unit && !needsUnit) ||
       (isLocalMeasure(unit)
         ? allowsLocalMeasures
         : !ingredient || getGramsPerUnit(ingredient, unit)),

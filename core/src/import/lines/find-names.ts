@@ -48,12 +48,12 @@ const NAME_KEYS_BY_WORD = new Map([
   ['pate', ''],
 ]);
 
-/** Ignores "de" and gender: "huile palme" and "viande haché" get the keys of their names. */
+/** Ignores "de", gender and spaces, as in "huile palme", "viande haché" and "cray fish". */
 const toLooseKey = (words: string[]): string =>
   words
     .filter((word) => !CONNECTORS.has(word))
     .map((word) => word.replace(/e{1,2}$/, ''))
-    .join(' ');
+    .join('');
 
 const indexesByDictionary = new WeakMap<Dictionary, NameIndex>();
 
@@ -111,8 +111,12 @@ export const tokenize = (text: string, dictionary: Dictionary): Token[] =>
     end: index + word.length,
   }));
 
+const findByLooseKey = (keys: string[], dictionary: Dictionary): Ingredient | undefined =>
+  getNameIndex(dictionary).ingredientsByLooseKey.get(toLooseKey(keys)) ?? undefined;
+
 const findByWord = ({ word, key }: Token, dictionary: Dictionary): Ingredient | undefined => {
   const ingredient = dictionary.ingredientsByName.get(NAME_KEYS_BY_WORD.get(word) ?? key);
+  if (!ingredient && key.length >= MIN_RESPELLED_LENGTH) return findByLooseKey([key], dictionary);
   // A final "é" makes another French word: "sucré" is not "sucre", nor "épicé" "épices".
   const isOtherWord =
     /és?$/.test(word) &&
@@ -127,7 +131,7 @@ const findByTokens = (tokens: Token[], dictionary: Dictionary): Ingredient | und
   const exactMatch = dictionary.ingredientsByName.get(keys.join(' '));
   if (exactMatch || CONNECTORS.has(keys[0] ?? '') || CONNECTORS.has(keys.at(-1) ?? ''))
     return exactMatch;
-  return getNameIndex(dictionary).ingredientsByLooseKey.get(toLooseKey(keys)) ?? undefined;
+  return findByLooseKey(keys, dictionary);
 };
 
 /** Every dictionary name in `text`, overlapping ones included: the longest first, then the earliest. */

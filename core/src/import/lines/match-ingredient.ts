@@ -98,7 +98,8 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
       continue;
     }
     // A word that is both a food and a note, such as "cube", is a food unless it gives a shape.
-    const isListed = startsClause || /^(?:et|and|\d+)$/.test(tokens[index - 1]?.key ?? '');
+    const isListed =
+      startsClause || isAlternative || /^(?:et|and|\d+)$/.test(tokens[index - 1]?.key ?? '');
     if (other && !isShape && (isListed || !isModifierOf(key, ingredient))) return false;
 
     if (
@@ -138,7 +139,7 @@ const listExplainedNames = (text: string, dictionary: Dictionary): NameMatch[] =
       // "Fish, tilapia" and "pepper and chilli" are two foods, though "fish" may describe a tilapia.
       .filter(
         ({ before }) =>
-          !/(?:,| et| and) $/i.test(before) || !names.some(({ first }) => first === 0),
+          !/(?:, | et | and |\()$/i.test(before) || !names.some(({ first }) => first === 0),
       )
   );
 };

@@ -10,10 +10,10 @@ const NUMBER_WORDS: [string, number][] = [
   ['(?:(?:un|1|le) )?quart de|un quart|(?:(?:a|one)[ -])?quarter|robo', 0.25],
   ['deux[ -]cents?|two hundred', 200], ['trois[ -]cents?|three hundred', 300],
   ['cinq[ -]cents?|five hundred', 500],
-  ['deux|two|a couple', 2], ['trois|three', 3], ['quatre|four', 4], ['cinq|five', 5], ['six', 6],
+  ['deux|two|a couple|mbili', 2], ['trois|three|tatu', 3], ['quatre|four|nne', 4], ['cinq|five|tano', 5], ['six', 6],
   ['sept|seven', 7], ['huit|eight', 8], ['neuf|nine', 9], ['dix|ten', 10], ['onze|eleven', 11],
   ['douze|twelve', 12], ['quinze|fifteen', 15], ['vingt|twenty', 20], ['trente|thirty', 30],
-  ['cinquante|fifty', 50], ['cent', 100], ['une?|one|an?', 1],
+  ['cinquante|fifty', 50], ['cent', 100], ['une?|one|moja|an?', 1],
 ];
 
 const NUMBER_WORD_PATTERNS = NUMBER_WORDS.map(
@@ -21,7 +21,7 @@ const NUMBER_WORD_PATTERNS = NUMBER_WORDS.map(
 );
 
 const FRACTION_SOURCE = String.raw`(?:\d ?[/⁄] ?\d{1,2}(?!\d)|[¼-¾⅓-⅞])`;
-const DIGITS_SOURCE = String.raw`\d{1,3}(?:[ -]| (?:and|et|&) |(?!\d))${FRACTION_SOURCE}|${FRACTION_SOURCE}|\d{1,6}(?:[.,]\d{1,9})?(?!\d)|\.\d{1,3}`;
+const DIGITS_SOURCE = String.raw`\d{1,3}(?:[ -]| (?:and|et|&) |(?!\d))${FRACTION_SOURCE}|${FRACTION_SOURCE}|\d{1,12}(?:[.,]\d{1,9})?(?:e\d{1,3})?(?!\d)|\.\d{1,3}`;
 /** In "quatre-épices" and "demi-sel", the number is part of a name. */
 const NAME_GUARD_SOURCE =
   '(?![ -](?:[ée]pices?|spice|c[ôo]t[ée]s(?! d)|[ée]cr[ée]m|sel\\b|(?:and|&).half$|cents?\\b|hundred|moons?))';
@@ -36,7 +36,8 @@ const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 export const parseNumber = (input: string): number | null => {
   const text = input.trim().replace(/[.,]$/, '');
   if (!DIGITS_PATTERN.test(text) || AMBIGUOUS_NUMBER_PATTERN.test(text)) return null;
-  if (/^[\d.,]+$/.test(text)) return Number(text.replace(',', '.'));
+  const decimal = Number(text.replace(',', '.'));
+  if (!Number.isNaN(decimal)) return Number.isFinite(decimal) ? decimal : null;
 
   const fraction = text.replace(/-| (?:and|et|&) /i, ' ').replace(/ ?[/⁄] ?/, '/');
   const quantity = parseIngredient(`${fraction} g`)[0]?.quantity;

@@ -15,6 +15,8 @@ const TRAILING_UNIT_PATTERN =
 /** A unit with no number of its own: "gousses d'ail", "400 g can tomatoes". */
 const BARE_UNIT_PATTERN =
   /^(gousse|brin|branche|tranche|morceau|goutte|filet|bo[iî]te|sachet|botte|clove|sprig|slice|piece|drop|can|tin|jar|pack|bag|pot|tub)[sx]? (?:de |d['’]|of )?/i;
+/** No food's name starts with one of these. */
+const METRIC_UNITS: Unit[] = ['g', 'kg', 'ml', 'l', 'tsp', 'tbsp'];
 /** "3 pieces" of anything heavier are cuts of it, not whole ones. */
 const MAX_WHOLE_PIECE_GRAMS = 300;
 
@@ -65,10 +67,13 @@ const readPlainName = (amount: ParsedAmount, dictionary: Dictionary): MeasuredFo
 
 /** In "2 gousses de vanille", the unit word is part of the name. */
 const readUnitAsName = (
-  { unitText, description }: ParsedAmount,
+  { unit, unitText, description }: ParsedAmount,
   dictionary: Dictionary,
 ): MeasuredFood | undefined => {
-  const [match] = unitText ? matchIngredients(`${unitText} ${description}`, dictionary) : [];
+  const [match] =
+    unitText && !METRIC_UNITS.includes(unit)
+      ? matchIngredients(`${unitText} ${description}`, dictionary)
+      : [];
   return match?.before === '' ? { ...match, unit: 'piece' } : undefined;
 };
 

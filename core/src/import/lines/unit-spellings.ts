@@ -30,7 +30,7 @@ const UNIT_SPELLINGS: [string, Unit | Conversion][] = [
   ['cu[ei]{1,2}ll[a-zèé]+|spoon(?:ful)?|kijiko|vijiko', 'spoon'],
   ['pinc[ée]e?|pinch|pointe(?: de couteau)?(?! d.asperge)', 'pinch'], ['gousse|clove', 'clove'],
   ['botte|bouquet|bunch|bundle', 'bunch'], ['brin|branche|sprig', 'sprig'],
-  ['tranche|slice|darne|rondelle(?=s? d)', 'slice'],
+  ['tranche|slice|rasher|darne|rondelle(?=s? d)', 'slice'],
   ['milk (?:tin|cup)(?=s? (?:of )?[a-z])|bo[iî]tes? à lait', 'milk_tin'], ['margarine (?:tin|cup)|bo[iî]tes? à margarine', 'margarine_tin'],
   ['bo[iî]te|bte|conserve|cann?ette|tin|can', 'tin'], ['sat?chet|envelope', 'sachet'],
   ['douzaine|dozen', scaleTo('piece', 12)], ['dizaine', scaleTo('piece', 10)],

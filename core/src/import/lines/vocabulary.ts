@@ -36,7 +36,7 @@ export const MODIFIER_WORDS = createWordSet(
     strong scored separated hulled approx about med lg thin thick iced heaping mature
     undrained ones spooned leveled levelled spiralized butterflied flattened tenderized pricked slashed
     debearded shucked husked podded topped tailed segmented ripped gently evenly
-    thoroughly loose mini tiny unwaxed n`,
+    thoroughly loose mini tiny unwaxed n kiasi kidogo kubwa ndogo`,
 );
 
 /** Begin a note, as a comma or a parenthesis does. */
@@ -79,7 +79,7 @@ export const NOTE_WORDS = createWordSet(
     decorate pinch handful sprig moon grain against broken split additional pith core rib membrane shell woody tough outer root
     horizontally vertically widthwise bias diagonal coin ribbon rough long wide equal even approximately
     around weight recommended note see recipe below brand store bought favourite favorite i used my
-    ensemble together fried frit frite plat tenir sortir attention assaisonner assaisonnement relever`,
+    other another autre similar ensemble together fried frit frite plat tenir sortir attention assaisonner assaisonnement relever`,
 );
 
 const isIn =
@@ -104,7 +104,7 @@ const CONDITIONAL_MODIFIERS: [ReadonlySet<string>, (ingredient: Ingredient) => b
   [createWordSet('moulu moulue ground grinded grounded poudre powder powdered cracked'), (ingredient) => isIn('spices_condiments')(ingredient) ? ingredient.key !== 'mustard' : hasKey(/egusi|ogbono|^dried_/)(ingredient)],
   [createWordSet('grain graine seed pod spice seasoning'), (ingredient) => (ingredient.sold?.by === 'seasoning' && ingredient.key !== 'mustard') || hasKey(/egusi|ogbono|njangsa/)(ingredient)],
   [createWordSet('grillé grillée torréfié torréfiée toasted roasted'), isIn('spices_condiments', 'canned_dry')],
-  [createWordSet('rouge vert verte jaune blanc blanche red green yellow white baby'), (ingredient) => (isIn('produce')(ingredient) && !hasKey(/^(?:red|green)_/)(ingredient)) || hasKey(/gari|maize|cardamom|palm_oil|hibiscus|sesame|quinoa/)(ingredient)],
+  [createWordSet('gris grise violet violette rouge vert verte jaune blanc blanche red green yellow white baby'), (ingredient) => (isIn('produce')(ingredient) && !hasKey(/^(?:red|green)_/)(ingredient)) || hasKey(/gari|maize|cardamom|palm_oil|hibiscus|sesame|quinoa|^olives/)(ingredient)],
   [createWordSet('feuille leaf plat flat frisé curly italian'), (ingredient) => ingredient.families.includes('herb') || hasKey(/lea(?:f|ves)|spinach|kale|lettuce|cabbage|celery|oregano|rosemary|hibiscus/)(ingredient)],
   [createWordSet('poisson fish'), isFlesh('fish')],
   [createWordSet('viande meat maigre bone in skin on stewing full'), isFlesh('meat')],
@@ -127,6 +127,10 @@ const CONDITIONAL_MODIFIERS: [ReadonlySet<string>, (ingredient: Ingredient) => b
   [createWordSet('gino derica tasty tom'), hasKey(/tomato_paste|tinned_tomatoes|curry|thyme/)],
   [createWordSet('peak nido gloria carnation ideal dano nestlé'), hasKey(/milk/)],
   [createWordSet('jumbo king tiger rose'), hasKey(/^prawns$/)],
+  [createWordSet('cooked cuit cuite leftover'), isIn('meat_fish', 'produce')],
+  [createWordSet('liquide liquid clear'), hasKey(/^(?:honey|cream|vanilla)$/)],
+  [createWordSet('blond golden light dark'), hasKey(/sugar$/)],
+  [createWordSet('sauté rôti épaule collier jarret'), isFlesh('meat')],
   [createWordSet('rassis stale'), hasKey(/bread|baguette/)],
 ];
 
