@@ -1,5 +1,5 @@
 name: {fr: poisson fermenté, en: fermented fish}
-aliases: [guedj, guedji, adjuevan, momoni, lanhouin, guédge]
+aliases: [guedj, guedji, adjuevan, adjovan, momoni, lanhouin, guédge]
 local_names: {BJ: lanhouin, CI: adjuevan, GH: momoni, SN: guedj, TG: lanhouin}
 unit: g
 grams: {piece: 40}

@@ -3,6 +3,8 @@ const SYMBOL_PATTERN = /[\u2190-\u21ff\u2300-\u2bff\u{1f000}-\u{1faff}]/gu;
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]|\ufe0f/g;
 const KEYCAP_PATTERN = /(\d)\u20e3/g;
 const EMPHASIS_PATTERN = /[*_~`®™]/g;
+/** The dots of "farine....500g" and "riz.500g" are no decimal point. */
+const LEADER_PATTERN = /(?<=[a-zà-ÿ]| \.)\.+(?=\d)/gi;
 const BULLET_PATTERN = /^(?:[-–—•·>#+=°, ]|\.(?!\d))+/;
 /** "1. ", "2) " and "3- ", but not "1.5", "1-2" or "1/2". */
 const LIST_NUMBER_PATTERN =
@@ -17,6 +19,7 @@ export const removeDecoration = (line: string): string =>
     .replace(SYMBOL_PATTERN, ' ')
     .replace(/(?<=\d) ?\* ?(?=\d)/g, ' x ')
     .replace(EMPHASIS_PATTERN, '')
+    .replace(LEADER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
     .replace(BULLET_PATTERN, '')
     .trim();
