@@ -14,7 +14,16 @@ const readSet = (name) =>
     .split('\n')
     .map((line) => JSON.parse(line));
 
-const UNIT_SIZES = { kg: 1000, l: 1000, cup: 240, pint: 473, quart: 946, oz: 28.35, lb: 453.6 };
+const UNIT_SIZES = {
+  kg: 1000,
+  l: 1000,
+  cup: 240,
+  teacup: 240,
+  pint: 473,
+  quart: 946,
+  oz: 28.35,
+  lb: 453.6,
+};
 
 const getSize = ({ quantity, unit }) => quantity * (UNIT_SIZES[unit] ?? 1);
 
