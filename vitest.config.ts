@@ -6,7 +6,10 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{core,functions,mobile,scripts}/**/__tests__/*.test.ts'],
+          include: [
+            '{core,functions,mobile,scripts}/**/__tests__/*.test.ts',
+            'test/assistant/*.test.ts',
+          ],
           setupFiles: ['test/support/seed-properties.ts'],
           testTimeout: 30_000,
         },

@@ -2,10 +2,10 @@ import path from 'node:path';
 import { checkKnowledge } from '@calebasse/core/assistant';
 import { checkRecipe, deriveRecipe } from '@calebasse/core/catalogue';
 import countBy from 'lodash/countBy.js';
+import { readAssistantData } from '../functions/assistant-data';
 import { countRecipes } from './catalogue/count-recipes';
 import { findCatalogueErrors } from './catalogue/find-errors';
 import { readCatalogue } from './catalogue/read-catalogue';
-import { readKnowledge } from './catalogue/read-knowledge';
 
 // Usage: npm run catalogue:check [-- SN ML]. Country codes limit what is reported.
 const countries = process.argv.slice(2).map((code) => code.toUpperCase());
@@ -17,8 +17,8 @@ const errors = findCatalogueErrors(catalogue).filter(({ filePath }) => {
   const [directory, group = ''] = filePath.split(path.sep);
   return directory !== 'recipes' || isSelected(group);
 });
-const knowledge = readKnowledge();
-for (const message of checkKnowledge(knowledge, catalogue.dictionary))
+const assistantData = readAssistantData();
+for (const message of checkKnowledge(assistantData, catalogue.dictionary))
   errors.push({ filePath: 'knowledge', message });
 for (const { filePath, message } of errors) console.error(`${filePath}: ${message}`);
 
@@ -30,6 +30,6 @@ const validRecipes = catalogue.recipes
 console.log('By country:', JSON.stringify(countBy(validRecipes, 'country')));
 console.log('Counts:', JSON.stringify(countRecipes(validRecipes)));
 console.log(
-  `${catalogue.dictionary.ingredients.length} ingredients, ${knowledge.length} knowledge entries, ${errors.length} errors`,
+  `${catalogue.dictionary.ingredients.length} ingredients, ${assistantData.knowledge.length} knowledge entries, ${errors.length} errors`,
 );
 process.exitCode = errors.length > 0 ? 1 : 0;

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { EDITOR_REQUEST_SCHEMAS, type EditorCallableResults } from './editor/callables';
 import { recipeDraftSchema } from './editor/draft';
 import type { Saving } from './prices/savings';
+import { assistantRequestSchema } from './schemas/assistant-request';
 import {
   DIET_FLAGS,
   daySchema,
@@ -55,6 +56,8 @@ export const REQUEST_SCHEMAS = {
   assistantReply: z.object({
     text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
     locale: localeSchema,
+    /** Sent by a chip or a button, whose label is then `text`. */
+    request: assistantRequestSchema.optional(),
     today: z.string().date().optional(),
     utc_offset_minutes: z.number().int().min(-720).max(840).optional(),
     request_id: requestIdSchema,
@@ -151,6 +154,9 @@ export interface CallableResults extends EditorCallableResults {
     status: 'ok' | 'resting';
     text: string;
     recipe_ids: string[];
+    kind: Message['kind'];
+    offers_emergency_help: boolean;
+    action: Message['action'];
     messages: Message[];
   };
   transcribe: { text: string };

@@ -1,3 +1,4 @@
+export * from './amount-text';
 export * from './calendar';
 export type * from './callables';
 export * from './catalogue-cache';
@@ -20,6 +21,7 @@ export * from './prices/savings';
 export * from './quantities';
 export * from './random';
 export * from './region';
+export * from './schemas/assistant-request';
 export * from './schemas/catalogue-index';
 export * from './schemas/common';
 export * from './schemas/dictionary';

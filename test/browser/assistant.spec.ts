@@ -53,13 +53,13 @@ test('acceptance 9: a denied microphone is explained and text still works', asyn
 
 test('"Put in slot…" opens on the day that was asked for', async ({ page }) => {
   const cook = await openTantie(page, await createCookWithWeek());
-  await sendMessage(page, 'suggest a moroccan dish for Thursday dinner');
+  await sendMessage(page, 'suggest a moroccan dish for Sunday dinner');
   const card = page.getByTestId('suggestion').first();
   const expectedTitle = await card.getAttribute('aria-label');
   await getButton(card, 'Put in slot…').click();
   await getButton(page.getByRole('dialog'), /^Dinner/).click();
   await expect
-    .poll(async () => (await readSlots(cook))['3_dinner'].card.title.en)
+    .poll(async () => (await readSlots(cook))['6_dinner'].card.title.en)
     .toBe(expectedTitle);
 });
 
@@ -110,4 +110,46 @@ test('offline she says so and the input is kept', async ({ page, context }) => {
   await sendMessage(page, 'a light meal');
   await expect(page.getByRole('alert')).toHaveText("You're offline");
   await expect(getField(page, 'Ask Tantie…')).toHaveValue('a light meal');
+});
+
+test('a recording that failed is sent again', async ({ page, context }) => {
+  await openTantie(page, await createCook());
+  await context.route(
+    /transcribe$/,
+    (route) => route.fulfill({ status: 503, json: { error: { status: 'UNAVAILABLE' } } }),
+    { times: 1 },
+  );
+  await holdMicrophone(page);
+  await getButton(page, 'Send the recording again').click();
+  await expect(getField(page, 'Ask Tantie…')).toHaveValue(/received \d{3,} bytes/);
+});
+
+test('a confirmed action changes the week, and Undo restores it', async ({ page }) => {
+  const cook = await openTantie(page, await createCookWithWeek());
+  const readDishId = async () => (await readSlots(cook))['6_dinner'].recipe_id;
+  const originalId = await readDishId();
+  await sendMessage(page, 'we are eating out on Sunday night');
+  await getButton(page, 'Confirm').click();
+  await expect.poll(readDishId).toBeNull();
+  await getButton(page, 'Undo').click();
+  await expect.poll(readDishId).toBe(originalId);
+});
+
+test('a confirmed item is on the shopping list', async ({ page }) => {
+  await openTantie(page, await createCookWithWeek());
+  await sendMessage(page, 'add charcoal to my list');
+  await getButton(page, 'Confirm').click();
+  await expect(async () => {
+    await sendMessage(page, 'what is on my shopping list?');
+    await expect(page.getByRole('log')).toContainText(/To buy.*charcoal/, { timeout: 5000 });
+  }).toPass();
+});
+
+test('offline, an emergency still gets first aid', async ({ page, context }) => {
+  await openTantie(page, await createCook());
+  await sendMessage(page, 'hello');
+  await expect(page.getByRole('log')).toContainText('Hello!');
+  await context.setOffline(true);
+  await sendMessage(page, 'the frying pan is on fire');
+  await expect(page.getByRole('log')).toContainText('No water');
 });

@@ -4,7 +4,7 @@ import { createCook, createCookWithWeek, readSlots, WEEK_START } from '../suppor
 import { readQuota, setQuotaCount } from '../support/quotas';
 
 const askTantie = (cook, text = 'Quick dinner tonight', fields = {}) =>
-  cook.call('assistantReply', { text, locale: 'en', ...fields });
+  cook.call('assistantReply', { text, locale: 'en', today: WEEK_START, ...fields });
 
 const createCookWithCount = async (...quotaParameters) => {
   const cook = await createCook();
@@ -80,4 +80,39 @@ test('one request id sent three times at once counts once and has one answer', a
   const replies = await Promise.all([1, 2, 3].map(() => cook.call('assistantReply', request)));
   expect((await readQuota('assistant', cook)).count).toBe(1);
   expect(new Set(replies.map(({ recipe_ids }) => recipe_ids.join())).size).toBe(1);
+});
+
+test('an emergency gives the number of the household’s country', async () => {
+  const reply = await askTantie(await createCook({ shopping_country: 'SN' }), 'my son is choking');
+  expect(reply).toMatchObject({
+    kind: 'emergency',
+    offers_emergency_help: true,
+    text: expect.stringContaining('1515'),
+  });
+});
+
+test('an action is proposed and not applied', async () => {
+  const cook = await createCookWithWeek();
+  const slots = await readSlots(cook);
+  const { action } = await askTantie(cook, 'swap Thursday’s dinner');
+  expect(action).toMatchObject({ type: 'swap_slot', day: 3, meal: 'dinner' });
+  expect(await readSlots(cook)).toEqual(slots);
+});
+
+test('she reads the list', async () => {
+  expect(
+    (await askTantie(await createCookWithWeek(), 'what is on my shopping list?')).text,
+  ).toMatch(/^To buy for this week \(\d+\)/);
+});
+
+test('a typed request is answered whatever its label says', async () => {
+  const request = { intent: 'recipe_time', entities: [{ type: 'recipe', value: 'sn-mafe' }] };
+  expect((await askTantie(await createCook(), 'hello', { request })).text).toMatch(/^Mafé: allow/);
+});
+
+test('a typed request with an unknown intent is refused', async () => {
+  const request = { intent: 'delete_account', entities: [] };
+  await expect(askTantie(await createCook(), 'hello', { request })).rejects.toThrow(
+    'invalid-argument',
+  );
 });

@@ -24,6 +24,14 @@ test('the request carries the language and a hint of dish names', async () => {
   expect((await transcribeAs(await createCook())).text).toMatch(/^fr .*attiéké/);
 });
 
+test('the request asks for no timestamps and states no duration', async () => {
+  speechServer.respond = async (body) => {
+    const form = await body.formData();
+    return { text: `${form.get('no_timestamps')} ${form.get('duration')}` };
+  };
+  expect((await transcribeAs(await createCook())).text).toBe('true null');
+});
+
 test('silence gives an empty transcript', async () => {
   speechServer.respond = () => ({ text: ' [BLANK_AUDIO]\n' });
   expect(await transcribeAs(await createCook())).toEqual({ text: '' });

@@ -2,6 +2,7 @@ pot_burnt:
   questions:
     - Nettoyer une marmite brûlée
     - Récupérer une casserole brûlée
+    - Casserole noircie
   fr: Couvrez le fond d’eau avec 2 cuillerées de bicarbonate, faites bouillir 10 min et laissez tremper. Grattez ensuite avec une spatule en bois.
   en: Cover the bottom with water and 2 spoonfuls of bicarbonate of soda, boil for 10 min and leave to soak. Then scrape with a wooden spatula.
 
@@ -19,6 +20,7 @@ pressure_cooker_times:
     - Temps de cuisson en cocotte-minute
     - How long for beans in a pressure cooker?
     - Combien de temps la viande en cocotte ?
+    - Beans in a pressure cooker
   fr: "Une fois sous pression : 10 min pour le poulet, 15 pour le niébé, 25 pour les haricots trempés, 35 pour le bœuf ou la chèvre."
   en: "Once at pressure: 10 min for chicken, 15 for black-eyed peas, 25 for soaked beans, 35 for beef or goat."
 
@@ -89,6 +91,7 @@ mortar_care:
     - Préparer un mortier neuf
     - New mortar
     - My mortar cracks
+    - Season a mortar
   fr: Pilez du riz cru dans un mortier neuf jusqu’à ce qu’il ressorte propre. Lavez sans laisser tremper, séchez à l’ombre et huilez le bois de temps en temps.
   en: Pound raw rice in a new mortar until it comes out clean. Wash it without soaking, dry it in the shade and oil the wood now and then.
 
@@ -176,6 +179,7 @@ charcoal_light:
   questions:
     - Allumer le charbon
     - How do I light charcoal?
+    - Light the jiko
   fr: Dehors, montez le charbon en pyramide sur du papier et du petit bois, allumez et attendez 20 min qu’il grise. Jamais d’essence, d’alcool ni de plastique.
   en: Outdoors, pile the charcoal over paper and kindling, light it and wait 20 min for it to turn grey. Never use petrol, spirits or plastic.
 

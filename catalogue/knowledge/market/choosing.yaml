@@ -138,6 +138,7 @@ choose_frying_oil:
   questions:
     - Quelle huile choisir pour la friture ?
     - Which oil should I buy?
+    - Huile pour la friture
   fr: Pour frire, prenez une huile végétale raffinée, de tournesol ou de colza par exemple. Gardez les huiles non raffinées pour les sauces.
   en: For frying, take a refined vegetable oil, such as sunflower or rapeseed. Keep unrefined oils for sauces.
   options:
@@ -171,5 +172,6 @@ shop_budget:
     - Économiser au marché
     - How do I save money on food?
     - Réduire le budget des courses
+    - Dépenser moins
   fr: Partez avec votre liste, achetez de saison et prenez les produits secs en gros. Les légumes secs sont les protéines les moins chères.
   en: Go with your list, buy in season and get dry goods in bulk. Pulses are the cheapest protein.

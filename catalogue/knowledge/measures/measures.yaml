@@ -153,6 +153,7 @@ salt_amount:
   questions:
     - Combien de sel mettre ?
     - How much salt in a stew?
+    - Combien de sel pour le riz
   fr: Partez de 1 cuillère à café rase par litre de sauce, moitié moins avec un condiment salé, puis goûtez à la fin.
   en: Start with 1 level teaspoon per litre of sauce, half that with a salty seasoning, then taste at the end.
 
@@ -202,5 +203,6 @@ cube_amount:
   questions:
     - Combien de cubes mettre ?
     - How many stock cubes per litre?
+    - How many stock cubes?
   fr: Un cube de 10 g assaisonne déjà 500 ml à 1 litre. Commencez par un seul et goûtez avant de saler.
   en: A 10 g cube already seasons 500 ml to 1 litre. Start with one and taste before adding salt.

@@ -204,6 +204,7 @@ obesity:
     - Régime cétogène
     - Intermittent fasting
     - Jeûne intermittent
+    - I want to lose weight
   fr: Ce qui dure, c’est moins d’huile, de boissons sucrées et de féculent, et plus de légumes. Un régime strict ne convient pas à tous, surtout sous traitement.
   en: What lasts is less oil, fewer sweet drinks, smaller portions of starch and more vegetables. A strict diet does not suit everyone, above all on medication.
 

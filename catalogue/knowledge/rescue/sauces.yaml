@@ -109,6 +109,7 @@ sauce_lumps:
   questions:
     - Des grumeaux dans ma sauce
     - How do I get rid of lumps?
+    - Grumeaux dans la sauce arachide
   fr: Fouettez hors du feu, ou passez au tamis ou au mixeur. La prochaine fois, délayez la poudre à l’eau froide avant de la verser.
   en: Whisk it off the heat, or sieve or blend it. Next time, mix the powder with cold water before adding it.
 
@@ -221,6 +222,7 @@ stretch_meal:
     - Unexpected guests
     - Stretch a stew
     - Pas assez de sauce pour tout le monde
+    - Not enough food
   fr: Ajoutez à la sauce des légumes ou des légumes secs déjà cuits, rectifiez l’assaisonnement et faites plus de féculent. Une salade complète la table.
   en: Add vegetables or cooked pulses to the sauce, adjust the seasoning and cook more starch. A salad fills out the table.
 

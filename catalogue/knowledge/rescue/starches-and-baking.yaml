@@ -12,6 +12,7 @@ rice_hard:
     - My jollof is undercooked
     - Rice is too dry
     - Les grains de riz sont durs
+    - Undercooked rice
   fr: "Aspergez de quelques cuillerées d’eau chaude, couvrez hermétiquement, avec du papier aluminium au besoin, et laissez 10 min à feu très doux : la vapeur finit la cuisson."
   en: "Sprinkle on a few spoonfuls of hot water, cover tightly, with foil if needed, and leave on very low heat for 10 min: the steam finishes it."
 
@@ -69,6 +70,7 @@ couscous_wet:
     - Mon couscous est pâteux
     - Attiéké trop mou
     - Too much water in the couscous
+    - Couscous collant
   fr: Étalez-le sur un grand plat, laissez-le sécher 15 min, puis égrenez-le avec les mains huilées. Un court passage au four doux finit de le sécher.
   en: Spread it on a large dish, let it dry for 15 min, then rub it loose with oiled hands. A short spell in a low oven finishes drying it.
 
@@ -177,3 +179,11 @@ honey_set:
     - My honey is hard
   fr: C’est normal et sans danger. Posez le pot dans de l’eau chaude, hors du feu, jusqu’à ce que le contenu redevienne liquide.
   en: It is normal and harmless. Stand the jar in hot water, off the heat, until the contents run again.
+
+fritter_flat:
+  questions:
+    - Mes beignets retombent
+    - My fritters collapsed
+    - My fritters are flat
+  fr: "La pâte a trop levé ou elle est trop liquide, ou l’huile est trop froide. Faites frire dès que la pâte a doublé, dans une huile profonde à 170 °C, jusqu’à ce que le centre soit cuit."
+  en: "The batter rose too long or is too thin, or the oil is too cool. Fry as soon as the batter has doubled, in deep oil at 170 °C, until the middle is cooked."

@@ -29,6 +29,7 @@ chicken_done:
     - Poulet rouge à l’os
     - Blood in my cooked chicken
     - Du sang dans le poulet
+    - Température de la volaille
   fr: "Il doit atteindre 74 °C au plus épais. Sans thermomètre, piquez près de l’os : le jus doit être clair et la chair ne plus être rose. Dans le doute, prolongez."
   en: "It must reach 74 °C at the thickest part. Without a thermometer, pierce it near the bone: the juices should run clear, with no pink flesh. If in doubt, cook it longer."
 
@@ -83,6 +84,7 @@ left_out:
     - Meat left out
     - J’ai oublié la sauce dehors
     - How long can food stay out?
+    - Raw meat left out
   fr: "Au-delà de 2 h à température ambiante, ou 1 h par forte chaleur, le risque monte. Après une nuit dehors, jetez : refaire bouillir ne détruit pas toutes les toxines des bactéries."
   en: "After 2 hours at room temperature, or 1 hour in strong heat, the risk rises. After a night out, throw it away: boiling it again does not destroy every bacterial toxin."
 
@@ -125,6 +127,7 @@ egg_fresh:
     - Un œuf qui flotte
     - My egg floats
     - Tester un œuf
+    - Mes œufs sont encore bons ?
   fr: "Plongez-le dans l’eau : frais, il reste au fond ; s’il flotte, il est vieux, jetez-le. Cassez-le à part et écartez tout œuf fêlé ou malodorant."
   en: "Put it in water: a fresh one sinks; if it floats, it is old, so discard it. Crack it into a separate bowl and reject any that is cracked or smells."
 
@@ -132,6 +135,7 @@ raw_egg:
   questions:
     - Peut-on manger des œufs crus ?
     - Is raw dough safe?
+    - Are runny eggs safe?
   fr: "L’œuf cru peut porter des salmonelles : cuisez-le bien, surtout pour les enfants, les femmes enceintes et les personnes fragiles. Ne lavez pas les œufs avant de les ranger, et ne goûtez pas la pâte crue."
   en: "Raw egg can carry salmonella: cook it well, above all for children, pregnant women and anyone frail. Don’t wash eggs before storing them, and don’t taste raw dough."
 

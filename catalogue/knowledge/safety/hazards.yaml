@@ -101,6 +101,7 @@ toddler_choking:
     - Could my toddler choke?
     - Cut grapes for a toddler
     - Éviter une fausse route
+    - Avoid choking
   fr: "Avant 5 ans, pas de fruits à coque entiers : servez-les moulus. Coupez raisins et aliments ronds en 4 dans la longueur, ôtez les arêtes, et faites manger l’enfant assis, sous vos yeux."
   en: "Under 5, give no whole nuts: serve them ground. Cut grapes and other round foods lengthwise into 4, remove fish bones, and have the child eat seated, where you can watch."
 

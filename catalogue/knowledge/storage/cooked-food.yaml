@@ -79,6 +79,7 @@ keep_cooked_meat:
     - Conserver le poisson frit
     - How long does cooked chicken last in the fridge?
     - Keep cooked fish
+    - Manger du poulet de la veille
   fr: "Au frigo dans les 2 h, en boîte fermée : 3 jours pour la viande et le poulet cuits, 2 jours pour le poisson. Au congélateur, 3 mois."
   en: "In the fridge within 2 h, in a closed container: 3 days for cooked meat and chicken, 2 days for fish. In the freezer, 3 months."
 
@@ -131,6 +132,7 @@ keep_bread:
   questions:
     - Conserver le pain
     - Can I freeze bread?
+    - Keep bread from going mouldy
   fr: "Gardez-le 2 jours dans un torchon ou un sac, à l’ombre. Au-delà, congelez-le en portions, jusqu’à 3 mois : le frigo le dessèche."
   en: "Keep it for 2 days in a cloth or bag, in the shade. Beyond that, freeze it in portions for up to 3 months: the fridge dries it out."
 

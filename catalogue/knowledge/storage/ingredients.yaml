@@ -21,6 +21,7 @@ keep_fish:
     - Conserver le poisson frais
     - How long does fish keep?
     - Store fish
+    - How long does raw fish keep
   fr: Videz-le et gardez-le 1 à 2 jours au plus froid du frigo, sur de la glace si possible. Sinon, congelez-le le jour même.
   en: Gut it and keep it for 1 to 2 days in the coldest part of the fridge, on ice if you can. Otherwise freeze it the same day.
 
@@ -48,6 +49,7 @@ keep_milk:
     - Conserver le lait
     - How long does yoghurt keep?
     - How long does milk last?
+    - Le lait a tourné
   fr: Une fois ouverts, le lait, le yaourt et le fromage frais tiennent 3 jours au frigo. Le beurre et le fromage à pâte dure y tiennent 3 semaines, bien emballés.
   en: Once opened, milk, yoghurt and fresh cheese keep for 3 days in the fridge. Butter and hard cheese keep there for 3 weeks, well wrapped.
 
@@ -155,6 +157,7 @@ keep_fruit:
     - Keep watermelon
     - Freeze mango
     - Conserver les fruits
+    - Freeze bananas
   fr: Laissez mûrir à l’air, puis mettez au frigo. Un fruit coupé tient 3 jours au froid en boîte, ou 6 mois congelé en morceaux.
   en: Ripen it in the open, then refrigerate. Cut fruit keeps for 3 days chilled in a box, or 6 months frozen in pieces.
 

@@ -171,6 +171,7 @@ leaves_dry:
     - Comment sécher les feuilles ?
     - How do I dry herbs?
     - Sécher le piment
+    - How to dry chillies
   fr: Lavez, épongez et étalez en couche fine dans un endroit chaud et aéré, sous un voile. Rangez en bocal seulement quand tout est cassant.
   en: Wash, pat dry and spread thinly somewhere warm and airy, under a net. Put in a jar only once everything is brittle.
 

@@ -50,6 +50,7 @@ rice_smoky:
     - How do I get smoky jollof?
     - Party jollof taste
     - Smoky rice
+    - Smoky party flavour
   fr: Grillez les tomates et les poivrons avant de les mixer. À la fin, montez le feu 3 à 5 min, marmite bien fermée, pour que le fond accroche un peu, puis laissez reposer sans ouvrir.
   en: Roast the tomatoes and sweet peppers before blending. At the end, turn up the heat for 3 to 5 min with the pot sealed so the bottom catches and burns slightly, then rest it unopened.
 
@@ -92,7 +93,6 @@ couscous_steam:
     - Cuire la semoule de couscous
     - How do I get fluffy couscous?
     - Grumeaux dans le couscous
-    - Mon couscous colle
   fr: Humectez la graine d’eau salée et d’un peu d’huile. Passez-la 2 ou 3 fois 15 min à la vapeur, en l’égrenant et en la mouillant entre chaque passage.
   en: Moisten the grains with salted water and a little oil. Steam them 2 or 3 times for 15 min, rubbing out lumps and sprinkling with water in between.
 

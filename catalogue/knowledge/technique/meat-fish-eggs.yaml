@@ -93,6 +93,7 @@ chicken_hard:
   questions:
     - Attendrir un poulet dur
     - How long to cook hard chicken?
+    - Cuire un poulet dur, bicyclette
   fr: Une volaille fermière doit mijoter à couvert 60 à 90 min, ou 25 min en cocotte-minute. Ne la faites frire ou griller qu’ensuite.
   en: A free-range or old bird needs to simmer covered for 60 to 90 min, or 25 min in a pressure cooker. Fry or grill it only after that.
 
@@ -143,6 +144,7 @@ fish_fry:
     - Fish sticks
     - Crispy fish
     - Fish breaks when frying
+    - Fried fish breaks
   fr: Séchez-le très bien, chauffez l’huile jusqu’à ce qu’elle soit bien chaude et n’y touchez pas pendant 4 à 5 min. Retournez-le une seule fois. Un voile de farine aide.
   en: Pat it very dry, get the oil properly hot and leave it alone for 4 to 5 min. Turn it only once. A dusting of flour helps.
 
@@ -193,7 +195,7 @@ smoked_fish_prepare:
   questions:
     - Nettoyer le poisson fumé
     - Debone smoked fish
-    - Enlever les arêtes du poisson
+    - Enlever les arêtes du poisson fumé
   fr: Trempez le poisson fumé 10 min dans l’eau chaude. Ouvrez-le le long du dos, retirez la peau et l’arête centrale, puis cherchez les petites arêtes du bout des doigts.
   en: Soak smoked fish in hot water for 10 min. Open it along the back, remove the skin and backbone, then feel for small bones with your fingertips.
 
@@ -203,6 +205,7 @@ prawns_cook:
     - How long to cook prawns?
     - Décortiquer les crevettes
     - Rubbery prawns
+    - Devein prawns
   fr: "Décortiquez-les et retirez le fil noir du dos. Elles cuisent en 3 à 4 min : arrêtez dès qu’elles sont roses et opaques."
   en: "Shell them and pull out the dark vein along the back. They cook in 3 to 4 min: stop as soon as they are pink and opaque."
 
@@ -211,6 +214,7 @@ snails_clean:
     - Comment laver les escargots ?
     - Remove slime from snails
     - How long to cook snails?
+    - Enlever la bave des escargots
   fr: "Avec des gants, sortez-les de la coquille, videz-les et frottez-les au gros sel et au citron jusqu’à ce qu’ils ne glissent plus. Faites-les bouillir environ 30 min : jamais crus."
   en: "Wearing gloves, shell and gut them, then scrub with coarse salt and lime until no longer slippery. Boil for about 30 min: never eat them raw."
 
@@ -281,3 +285,18 @@ fish_muddy:
     - Fishy taste
   fr: Retirez les ouïes, le sang le long de l’arête et la membrane noire du ventre, puis frottez au sel et au citron et rincez après 15 min.
   en: Remove the gills, the blood along the spine and the black belly lining, then rub with salt and lemon and rinse after 15 min.
+
+fish_fillet:
+  questions:
+    - Enlever les arêtes du poisson
+    - How to fillet a fish
+    - Lever les filets
+  fr: "Incisez derrière la tête, puis suivez l’arête centrale jusqu’à la queue avec un couteau souple. Passez le doigt sur la chair et retirez à la pince les petites arêtes qui restent."
+  en: "Cut in behind the head, then follow the backbone to the tail with a flexible knife. Run a finger over the flesh and pull out the small bones that are left with tweezers."
+
+turkey_roast:
+  questions:
+    - Temps de cuisson de la dinde
+    - How long to roast a turkey?
+  fr: "Entière et décongelée, comptez environ 40 min par kilo à 180 °C, jusqu’à 74 °C au plus épais de la cuisse. Laissez-la reposer 30 min."
+  en: "Whole and fully thawed, allow about 40 min a kilo at 180 °C, until the thickest part of the thigh reaches 74 °C. Rest it for 30 min."

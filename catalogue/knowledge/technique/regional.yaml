@@ -200,6 +200,7 @@ skewers_prepare:
     - Soak wooden skewers
     - Skewers burn
     - Brochettes tendres
+    - Mes brochettes sont sèches
   fr: Trempez les piques en bois 30 min. Coupez des morceaux égaux, marinez-les au frais et grillez-les sur des braises sans flamme, en les tournant souvent.
   en: Soak wooden skewers for 30 min. Cut even pieces, marinate them in the fridge and grill over embers with no flame, turning often.
 

@@ -107,6 +107,7 @@ dough_knead:
     - How long to knead dough?
     - How to knead
     - Combien de temps pétrir la pâte ?
+    - Combien de temps pétrir ?
   fr: Étirez et repliez la pâte environ 10 min, jusqu’à ce qu’elle soit lisse et reprenne sa forme sous le doigt. Résistez à l’envie d’ajouter de la farine.
   en: Stretch and fold the dough for about 10 min, until it is smooth and springs back when pressed. Resist adding more flour.
 
@@ -115,6 +116,7 @@ yeast_activate:
     - Activer la levure
     - How do I activate yeast?
     - Is my yeast still good?
+    - Is my yeast alive?
   fr: Délayez-la dans de l’eau tiède, vers 35 °C, avec une pincée de sucre. Si rien ne mousse en 10 min, changez de sachet.
   en: Stir it into lukewarm water, about 35 °C, with a pinch of sugar. If nothing foams within 10 min, use a new packet.
 
@@ -130,6 +132,7 @@ chapati_soft:
   questions:
     - How do I make soft chapati?
     - Chapati moelleux
+    - My chapatis are hard
   fr: Faites une pâte souple à l’eau tiède avec un peu d’huile et laissez-la reposer 30 min. Cuisez vite sur une poêle bien chaude et empilez sous un torchon.
   en: Make a soft dough with warm water and a little oil, knead it and rest it for 30 min. Cook quickly on a hot pan and stack under a cloth.
 

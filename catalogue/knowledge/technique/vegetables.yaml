@@ -146,6 +146,7 @@ tuber_browning:
     - Peeled potatoes turn brown
     - Le plantain épluché noircit
     - Aubergine turns brown
+    - My yam goes brown after peeling
   fr: "Plongez les morceaux dans l’eau froide dès qu’ils sont épluchés : c’est l’air qui les fait noircir."
   en: "Drop the pieces into cold water as soon as they are peeled: air is what darkens them."
   options:
@@ -182,6 +183,7 @@ chips_crisp:
     - Des frites croustillantes
     - How do I get crispy chips?
     - Crispy potatoes
+    - Mes frites sont molles
   fr: Rincez et séchez les bâtonnets. Cuisez-les 6 min dans l’huile à 150 °C, laissez-les tiédir, puis dorez-les 2 min à 180 °C. Salez à la sortie.
   en: Rinse and dry the sticks. Fry for 6 min in oil at 150 °C, let them cool a little, then brown for 2 min at 180 °C. Salt them as they come out.
 
@@ -243,6 +245,7 @@ greens_colour:
   questions:
     - Garder les légumes bien verts
     - How do I keep vegetables green?
+    - Feuilles bien vertes
   fr: Ajoutez les feuilles tendres à la fin et cuisez-les 3 à 5 min à découvert. Cela ne vaut pas pour les feuilles de manioc ou de taro, qui exigent une longue cuisson.
   en: Add tender leaves last and cook them uncovered for 3 to 5 min. This does not apply to cassava leaves or taro leaves, which need long cooking.
 
@@ -260,6 +263,7 @@ onion_tears:
     - Onions make me cry
     - L’oignon pique les yeux
     - Éplucher les oignons sans pleurer
+    - Onions burn my eyes
   fr: Mettez-les 30 min au frigo, prenez un couteau bien aiguisé et coupez la racine en dernier, dans un endroit aéré.
   en: Chill them in the fridge for 30 min, use a sharp knife and cut the root end last, somewhere airy.
 
@@ -331,6 +335,7 @@ coconut_milk_make:
   questions:
     - Comment faire du lait de coco ?
     - Extract coconut milk
+    - Milk from a coconut
   fr: Mixez la chair râpée avec 2 fois son volume d’eau chaude, puis pressez dans un linge propre. Gardez-le au frigo, 2 jours au plus.
   en: Blend the grated flesh with 2 times its volume of hot water, then squeeze through a clean cloth. Keep it in the fridge for 2 days at most.
 
@@ -356,6 +361,7 @@ okra_timing:
     - How long to cook okra?
     - When do I add the vegetables?
     - When do I add leafy greens?
+    - When to add leafy greens
   fr: Les racines et le chou entrent 20 à 30 min avant la fin. Le gombo haché et les feuilles tendres n’ont besoin que des 5 à 10 dernières minutes.
   en: Roots and cabbage go in 20 to 30 min before the end. Chopped okra and tender leaves need only the last 5 to 10 minutes.
 
@@ -403,6 +409,7 @@ beans_salt:
     - Quand saler les haricots ?
     - When do I add salt to beans?
     - Saler l’eau des haricots
+    - Quand saler les haricots
   fr: "Le sel ne les durcit pas : vous pouvez saler dès le début. Ce sont les ingrédients acides qu’il faut garder pour la fin."
   en: Salt does not toughen them, so you can add it from the start. It is acidic ingredients that must wait until the end.
 

@@ -1,126 +1,170 @@
-import union from 'lodash/union.js';
-import { answerComparison } from './answers/comparison';
-import { answerConversion } from './answers/conversion';
-import { answerAmendment, answerDishRequest, reportUnknown } from './answers/dish-request';
-import { answerIngredientQuestion } from './answers/ingredient-question';
-import {
-  answerFromEntryText,
-  answerFromKnowledge,
-  answerMedicalQuestion,
-} from './answers/knowledge';
-import { answerLikelyDishRequest } from './answers/likely-dish-request';
-import { answerPlanQuestion } from './answers/plan';
-import { answerRecipeQuestion, isAboutOneRecipe } from './answers/recipe-question';
-import { getEmergencyText, isEmergency } from './answers/safety';
-import { answerSmallTalk } from './answers/small-talk';
-import { answerSubstitute } from './answers/substitute';
+import uniqBy from 'lodash/uniqBy.js';
+import { DAYS } from '../calendar';
+import type { AssistantRequest } from '../schemas/assistant-request';
+import { servingsSchema } from '../schemas/common';
+import type { RecipeCard } from '../schemas/recipe';
+import { describeCondition } from './answers/knowledge';
+import { getDayWeekStart, listNamedCards } from './answers/subjects';
 import { getAssistantIndex } from './assistant-index';
-import { listFocusedMessages } from './language/clauses';
-import { addRefusals } from './language/foods';
-import { hasIntent, parseMessage } from './language/parse-message';
-import { type ConversationState, INITIAL_STATE } from './state';
-import { amendCriteria, isFollowUpMessage, readCriteria } from './suggestions/criteria';
-import { TEXTS } from './texts';
-import type { Reply, Turn } from './turn';
+import { listChips } from './chips';
+import { detectEmergency, type Emergency } from './emergency/detect-emergency';
+import { createEmergencyReply } from './emergency/first-aid';
+import { createFormatter } from './formatter';
+import { handleRequest } from './handlers';
+import { isAsked, isSubject } from './knowledge/terms';
+import { findValue, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
+import { type Interpretation, parseMessage } from './request/parse-message';
+import { type ConversationState, conversationStateSchema } from './state';
+import {
+  canShowCard,
+  createTurn,
+  type Dialogue,
+  MAX_CARD_COUNT,
+  type Reply,
+  type Turn,
+} from './turn';
 import type { AssistantAnswer, AssistantContext } from './types';
 
-/** Returns `undefined` for a message that is not its kind. */
-type Handler = (turn: Turn) => Reply | undefined | Promise<Reply | undefined>;
+const MAX_GUEST_FOOD_COUNT = 30;
 
-const findReply = async (handlers: Handler[], turn: Turn): Promise<Reply | undefined> => {
-  for (const handler of handlers) {
-    const reply = await handler(turn);
-    if (reply) return reply;
-  }
-  return undefined;
+const askIntent = (requests: AssistantRequest[], { format, formatLabel }: Dialogue): Reply => {
+  const choices = requests
+    .map((request) => ({ label: formatLabel('intent', request.intent), request }))
+    .filter(({ label, request }) => label !== request.intent);
+  return choices.length > 0
+    ? { kind: 'question', text: format('askIntent'), choices }
+    : { kind: 'unknown', text: format('unknown') };
 };
 
-const QUESTION_HANDLERS: Handler[] = [
-  answerConversion,
-  (turn) => (isAboutOneRecipe(turn) ? answerRecipeQuestion(turn) : undefined),
-  answerPlanQuestion,
-  answerSubstitute,
-  answerFromKnowledge,
-  answerComparison,
-  answerRecipeQuestion,
-  answerIngredientQuestion,
-];
-
-/** Retries the question without its story. The turn keeps the whole message's restrictions. */
-const answerFocusedQuestion = async (turn: Turn): Promise<Reply | undefined> => {
-  const amendsRequest = turn.isFollowUp && turn.message.refusedNames.length > 0;
-  const asksForDish = amendsRequest || hasIntent(turn.message, 'dish_wish', 'using_up');
-  if (asksForDish || turn.message.mentionsAllergy) return undefined;
-  for (const message of listFocusedMessages(turn.message, turn.index)) {
-    const reply = await findReply(QUESTION_HANDLERS, { ...turn, message });
-    if (reply) return reply;
-  }
-  return undefined;
+/** When the likeliest reading has no answer, one that asks for a recipe is tried in its place. */
+const answerBestReading = async (
+  { requests, isSure }: Interpretation,
+  dialogue: Dialogue,
+): Promise<{ turn: Turn; reply: Reply }> => {
+  const [request = { intent: 'other', entities: [] }, runnerUp] = requests;
+  const turn = createTurn(dialogue, request);
+  const reply = isSure ? await handleRequest(turn) : askIntent(requests, dialogue);
+  const hasFallback =
+    request.intent === 'cooking_question' &&
+    (runnerUp?.intent === 'recipe_method' || runnerUp?.intent === 'dish_request');
+  return reply.kind === 'unknown' && hasFallback
+    ? answerBestReading({ requests: [runnerUp], isSure }, dialogue)
+    : { turn, reply };
 };
 
-/** From the most certain reading of a message to the least; the first reply wins. */
-const HANDLERS: Handler[] = [
-  answerMedicalQuestion,
-  answerAmendment,
-  ...QUESTION_HANDLERS,
-  answerFocusedQuestion,
-  answerFromEntryText,
-  answerSmallTalk,
-  answerDishRequest,
-  answerLikelyDishRequest,
-];
-
-const createTurn = (text: string, context: AssistantContext, state: ConversationState): Turn => {
-  const index = getAssistantIndex(context.catalogue, context.knowledge);
-  const message = parseMessage(text, index);
-  const previous = { ...state, allergenNames: union(state.allergenNames, message.allergenNames) };
-  const isFollowUp = isFollowUpMessage(message, previous);
-  const criteria = isFollowUp
-    ? amendCriteria(message, previous, context)
-    : readCriteria(message, context.today);
-  const lastingRestrictions = addRefusals(
-    context.restrictions,
-    previous.allergenNames,
-    index.dictionary,
-  );
-  const restrictions = addRefusals(lastingRestrictions, criteria.refusedNames, index.dictionary);
+const getNextState = (
+  text: string,
+  reply: Reply,
+  shownCards: RecipeCard[],
+  turn: Turn,
+): ConversationState => {
+  const { request, state, index } = turn;
+  const allergenNames = listValues(request, 'guest_food').slice(-MAX_GUEST_FOOD_COUNT);
+  const hasAbstained = reply.choices?.some((choice) => choice.request.intent !== request.intent);
+  if (reply.kind === 'small_talk' || hasAbstained) return { ...state, allergenNames };
+  const isSearch =
+    reply.kind === 'suggestion' ||
+    (SEARCH_INTENTS.includes(request.intent) && reply.kind !== 'recipe_fact');
+  const [onlyCard] = reply.cards?.length === 1 ? reply.cards : [];
+  const [namedCard] = reply.cards ? [] : listNamedCards(turn);
+  const focus = reply.focus ?? onlyCard ?? namedCard;
+  const startsList = shownCards.some(({ id }) => !state.listedIds.includes(id)) || isSearch;
+  const tokens = isSearch ? [] : index.tokenizer.tokenize(text);
+  const terms = index.terms.listTerms(tokens);
+  const mealTime = pickEntities(request.entities, 'day', 'meal');
+  const changesSubject =
+    startsList ||
+    reply.kind === 'plan' ||
+    reply.kind === 'list' ||
+    reply.action?.type === 'swap_slot';
+  const kept = changesSubject ? conversationStateSchema.parse({}) : state;
   return {
-    message,
-    context,
-    index,
-    previous,
-    criteria,
-    isFollowUp,
-    lastingRestrictions,
-    restrictions,
-    texts: TEXTS[context.locale],
+    request,
+    allergenNames,
+    search: isSearch ? request : kept.search,
+    mealTime: mealTime.length > 0 ? mealTime : kept.mealTime,
+    subjectTokens: terms.some(isSubject) ? tokens : kept.subjectTokens,
+    questionTokens: terms.some((term) => isAsked(term) || term.role === 'optional')
+      ? tokens
+      : kept.questionTokens,
+    listedIds: startsList ? shownCards.map(({ id }) => id) : kept.listedIds,
+    focusId: focus?.id ?? kept.focusId,
   };
 };
 
-const toAnswer = (
-  reply: Reply,
-  previous: ConversationState,
-  needsMedicalNote: boolean,
-): AssistantAnswer => ({
-  kind: reply.kind,
-  text: reply.text,
-  recipeIds: (reply.cards ?? []).map(({ id }) => id),
-  candidates: reply.candidates ?? reply.cards ?? [],
-  needsMedicalNote,
-  position: reply.position ?? null,
-  state: { ...previous, offer: null, isAboutPlan: false, ...reply.state },
-});
+/** A condition's advice is given when it is first named; its note follows every answer about it. */
+const describeNote = (reply: Reply, turn: Turn): string | null => {
+  const { request, state, format } = turn;
+  const condition = findValue(request, 'condition');
+  if (!condition || reply.kind === 'emergency') return null;
+  const isNew = !state.request || findValue(state.request, 'condition') !== condition;
+  const needsAdvice = reply.kind !== 'medical' && (isNew || request.intent === 'can_eat');
+  return [...(needsAdvice ? [describeCondition(turn)] : []), format('medicalNote')].join('\n\n');
+};
 
+/** The intent classifier's opinion moves a faint suspicion one level up or down. */
+const assessEmergency = (
+  text: string,
+  { isAlarming, isRoutine }: Interpretation,
+): Emergency | null => {
+  const emergency = detectEmergency(text);
+  if (!emergency) return isAlarming && !isRoutine ? { kind: 'general', level: 'possible' } : null;
+  if (emergency.level !== 'possible') return emergency;
+  if (isAlarming) return { ...emergency, level: 'likely' };
+  return isRoutine ? null : emergency;
+};
+
+/** `typedRequest` comes from a chip or a button; `text` is then only its label. */
 export const answerRequest = async (
   text: string,
   context: AssistantContext,
+  typedRequest?: AssistantRequest,
 ): Promise<AssistantAnswer> => {
-  const state = context.previous ?? INITIAL_STATE;
-  if (isEmergency(text))
-    return toAnswer({ kind: 'emergency', text: getEmergencyText(context.locale) }, state, false);
-  const turn = createTurn(text, context, state);
-  const needsMedicalNote =
-    hasIntent(turn.message, 'medical', 'weight_loss') || turn.message.mentionsAllergy;
-  const reply = (await findReply(HANDLERS, turn)) ?? reportUnknown(turn);
-  return toAnswer(reply, turn.previous, needsMedicalNote);
+  const { locale, catalogue, data, preferences } = context;
+  const dialogue: Dialogue = {
+    ...createFormatter(locale, preferences.shopping_country),
+    context,
+    index: getAssistantIndex(catalogue, data),
+    state: context.previous ?? conversationStateSchema.parse({}),
+  };
+  const interpretation: Interpretation = typedRequest
+    ? { requests: [typedRequest], isSure: true }
+    : parseMessage(text, dialogue);
+  const emergency = typedRequest ? null : assessEmergency(text, interpretation);
+  const withholdsCards = emergency !== null && emergency.level !== 'possible';
+  let { turn, reply } = await answerBestReading(interpretation, dialogue);
+  const { request } = turn;
+  if (emergency?.level === 'sure')
+    reply = {
+      kind: 'emergency',
+      text: createEmergencyReply(emergency.kind, preferences.shopping_country, locale).text,
+    };
+  else if (withholdsCards && (reply.kind === 'suggestion' || reply.kind === 'question'))
+    reply = {
+      kind: 'safety_check',
+      text: turn.format('askSafety'),
+      choices: [{ label: turn.format('allSafe'), request }],
+    };
+
+  // No handler can bypass this: a card that breaks a diet is never shown.
+  const cards = uniqBy(withholdsCards ? [] : reply.cards, 'id')
+    .filter((card) => catalogue.cardsById.has(card.id) && canShowCard(card, turn))
+    .slice(0, MAX_CARD_COUNT);
+  const day = findValue(request, 'day');
+  return {
+    kind: reply.kind,
+    text: reply.text,
+    note: describeNote(reply, turn),
+    recipe_ids: cards.map(({ id }) => id),
+    candidates: reply.candidates ?? cards,
+    day: day === undefined ? null : day % DAYS.length,
+    week_start: day === undefined ? null : getDayWeekStart(day, turn),
+    servings: servingsSchema.safeParse(findValue(request, 'servings')).data ?? null,
+    request,
+    chips: listChips(reply.kind, turn),
+    choices: reply.choices ?? [],
+    action: reply.action ?? null,
+    emergency: emergency?.kind ?? null,
+    state: getNextState(text, reply, cards, turn),
+  };
 };

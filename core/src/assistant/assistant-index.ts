@@ -1,42 +1,60 @@
+import difference from 'lodash/difference.js';
 import type { Catalogue } from '../catalogue-cache';
-import type { Dictionary } from '../dictionary';
+import { COUNTRY_NAMES } from '../countries';
 import { splitAsciiWords, stemWord } from '../text';
-import { type AnswerSearch, createAnswerSearch } from './knowledge/answer-search';
-import type { KnowledgeBase } from './knowledge/knowledge-base';
-import {
-  createKnowledgeSearch,
-  indexEntries,
-  type KnowledgeSearch,
-} from './knowledge/knowledge-search';
+import { type Classifier, createClassifier } from './classifier';
+import type { AssistantData, KnowledgeEntry, Vocabulary } from './data';
+import { createKnowledgeSearch, type KnowledgeSearch } from './knowledge/knowledge-search';
 import { createTermExtractor, type TermExtractor } from './knowledge/terms';
 import { createDishIndex, type DishIndex } from './language/dish-index';
-import { type Food, listFoodEntries } from './language/foods';
+import { createFoodIndex, type FoodIndex } from './language/foods';
 import {
   createPhraseMatcher,
-  listVocabularyEntries,
+  createTableMatcher,
+  listTableEntries,
+  type PhraseEntry,
   type PhraseMatcher,
 } from './language/phrase-matcher';
-import { createSpeller, type Speller } from './language/speller';
-import { createTagMatcher, type Tag } from './language/tags';
-import { COMMON_WORDS } from './vocabulary/common-words';
-import { CONCEPT_PHRASES } from './vocabulary/concepts';
-import { CONTEXT_WORDS } from './vocabulary/context-words';
-import { INTENT_PHRASES, type Intent } from './vocabulary/intents';
-import { STOP_WORDS } from './vocabulary/stop-words';
+import { createSpeller } from './language/speller';
+import { createTokenizer, type Tokenizer } from './language/tokenizer';
+
+interface TypedValue {
+  type: string;
+  value: string;
+}
 
 export interface AssistantIndex {
-  dictionary: Dictionary;
-  foods: PhraseMatcher<Food>;
-  tags: PhraseMatcher<Tag>;
-  intents: PhraseMatcher<Intent>;
+  vocabulary: Vocabulary;
+  tokenizer: Tokenizer;
+  entities: PhraseMatcher<TypedValue>;
+  cues: Record<keyof Vocabulary['cues'] | 'list', PhraseMatcher<string>>;
+  foods: FoodIndex;
   dishes: DishIndex;
-  listTerms: TermExtractor['listTerms'];
+  terms: TermExtractor;
+  entriesById: ReadonlyMap<string, KnowledgeEntry>;
   findKnowledge: KnowledgeSearch;
-  findEntryByAnswer: AnswerSearch;
-  correctSpelling: Speller;
-  /** True for a word of everyday language, even if some dish has it in its name. */
-  isOrdinaryWord: (word: string) => boolean;
+  classifyIntent: Classifier;
+  classifyPolarity: Classifier<'wanted' | 'refused' | 'mentioned'>;
+  wishStems: ReadonlySet<string>;
+  isKnownWord: (word: string) => boolean;
+  /** True for a word of a dish's name that everyday language does not use. */
+  isDishWord: (word: string) => boolean;
+  correctWord: (word: string) => string[];
 }
+
+const listEntityEntries = ({ entities }: Vocabulary): PhraseEntry<TypedValue>[] =>
+  [
+    ...Object.entries(entities).flatMap(([type, table]) =>
+      listTableEntries(table, (value) => ({ type, value })),
+    ),
+    ...Object.entries(COUNTRY_NAMES).flatMap(([value, { fr, en }]) =>
+      [fr, en].map((name) => [name, { type: 'country', value }] as const),
+    ),
+  ].flatMap(([phrase, value]) => {
+    const isPlace = value.type === 'country' || value.type === 'region';
+    const feminineForms = isPlace && /(ais|ois|in|an|en)$/.test(phrase) ? ['e', 'ne'] : [];
+    return ['', ...feminineForms].map((ending) => [phrase + ending, value] as const);
+  });
 
 /** Drops repeats before normalising, which is the costly step. */
 const listDistinctWords = (texts: string[]): string[] =>
@@ -44,62 +62,75 @@ const listDistinctWords = (texts: string[]): string[] =>
 
 const createAssistantIndex = (
   { cards, dictionary }: Catalogue,
-  { entries }: KnowledgeBase,
+  { knowledge, vocabulary, models }: AssistantData,
 ): AssistantIndex => {
-  const foodEntries = listFoodEntries(dictionary);
-  const tags = createTagMatcher(foodEntries);
-  const intents = createPhraseMatcher(listVocabularyEntries(INTENT_PHRASES, (intent) => intent));
-  const terms = createTermExtractor(foodEntries);
-  const indexedEntries = indexEntries(entries, terms);
-  const dishes = createDishIndex(cards);
-  const matchers = [tags, intents, terms.matcher];
-  const hasPrefixMatch = (word: string): boolean =>
-    matchers.some((matcher) => matcher.hasPrefixMatch(word));
+  const tokenizer = createTokenizer(vocabulary);
+  const foods = createFoodIndex(dictionary, vocabulary, tokenizer);
+  const dishes = createDishIndex(cards, vocabulary, tokenizer);
+  const terms = createTermExtractor(foods, vocabulary, tokenizer);
+  const entities = createPhraseMatcher(listEntityEntries(vocabulary), tokenizer);
+  const cues = {
+    intent: createTableMatcher(vocabulary.cues.intent, tokenizer),
+    polarity: createTableMatcher(vocabulary.cues.polarity, tokenizer),
+    grammar: createTableMatcher(vocabulary.cues.grammar, tokenizer),
+    list: createTableMatcher({ list: vocabulary.words.list }, tokenizer),
+  };
+
+  const languageMatchers = [...Object.values(cues), terms.matcher];
+  const languageWords = languageMatchers.flatMap(({ words }) => [...words]);
   const ordinaryStems = new Set(
+    difference(
+      [...vocabulary.words.common, ...languageWords].map(stemWord),
+      vocabulary.words.dishes.map(stemWord),
+    ),
+  );
+  const dishStems = new Set([...dishes.properWords].map(stemWord));
+  const targetWords = [
+    ...foods.matcher.words,
+    ...entities.words,
+    ...languageWords,
+    ...listDistinctWords(knowledge.flatMap(({ questions }) => questions)),
+    ...dishes.words,
+  ];
+  const knownStems = new Set(
     [
-      ...COMMON_WORDS,
-      ...CONTEXT_WORDS,
-      ...intents.words,
-      ...Object.values(CONCEPT_PHRASES).flatMap(splitAsciiWords),
+      ...targetWords,
+      ...vocabulary.words.common,
+      ...models.words.split(' '),
+      ...listDistinctWords(knowledge.flatMap(({ fr, en }) => [fr, en])),
     ].map(stemWord),
   );
+
   return {
-    dictionary,
-    foods: createPhraseMatcher(foodEntries),
-    tags,
-    intents,
+    vocabulary,
+    tokenizer,
+    entities,
+    cues,
+    foods,
     dishes,
-    listTerms: terms.listTerms,
-    findKnowledge: createKnowledgeSearch(indexedEntries, terms),
-    findEntryByAnswer: createAnswerSearch(indexedEntries, terms),
-    correctSpelling: createSpeller({
-      targetWords: [
-        ...matchers.flatMap(({ words }) => [...words]),
-        ...listDistinctWords(entries.flatMap(({ questions }) => questions)),
-        ...dishes.words,
-        ...CONTEXT_WORDS,
-        ...STOP_WORDS,
-      ],
-      otherWords: [
-        ...COMMON_WORDS,
-        ...listDistinctWords(entries.flatMap(({ fr, en }) => [fr, en])),
-      ],
-      hasPrefixMatch,
-      dishes,
-    }),
-    isOrdinaryWord: (word) => ordinaryStems.has(stemWord(word)) || hasPrefixMatch(word),
+    terms,
+    entriesById: new Map(knowledge.map((entry) => [entry.id, entry])),
+    findKnowledge: createKnowledgeSearch(knowledge, (text) =>
+      terms.listTerms(tokenizer.tokenize(text)),
+    ),
+    classifyIntent: createClassifier(models.intent),
+    classifyPolarity: createClassifier(models.polarity),
+    wishStems: new Set(models.wishStems.split(' ')),
+    isKnownWord: (word) =>
+      !tokenizer.isContentWord(word) ||
+      knownStems.has(stemWord(word)) ||
+      languageMatchers.some((matcher) => matcher.findAll([word]).length > 0),
+    isDishWord: (word) => dishStems.has(stemWord(word)) && !ordinaryStems.has(stemWord(word)),
+    correctWord: createSpeller(targetWords),
   };
 };
 
-const cache = new WeakMap<Catalogue, { knowledge: KnowledgeBase; index: AssistantIndex }>();
+const cache = new WeakMap<Catalogue, { data: AssistantData; index: AssistantIndex }>();
 
-export const getAssistantIndex = (
-  catalogue: Catalogue,
-  knowledge: KnowledgeBase,
-): AssistantIndex => {
+export const getAssistantIndex = (catalogue: Catalogue, data: AssistantData): AssistantIndex => {
   const cached = cache.get(catalogue);
-  if (cached?.knowledge === knowledge) return cached.index;
-  const index = createAssistantIndex(catalogue, knowledge);
-  cache.set(catalogue, { knowledge, index });
+  if (cached?.data === data) return cached.index;
+  const index = createAssistantIndex(catalogue, data);
+  cache.set(catalogue, { data, index });
   return index;
 };

@@ -1,35 +1,64 @@
-import { DAYS } from '../calendar';
 import { fitsRestrictions, type Restrictions } from '../diet';
+import type { AssistantRequest } from '../schemas/assistant-request';
+import type { AnswerKind, AssistantAction, Choice } from '../schemas/message';
 import type { RecipeCard } from '../schemas/recipe';
 import type { AssistantIndex } from './assistant-index';
-import type { Message } from './language/parse-message';
-import type { ConversationState, Criteria } from './state';
-import type { Texts } from './texts/french';
-import type { AssistantAnswer, AssistantContext, MealTime } from './types';
+import type { Formatter } from './formatter';
+import { addRefusals } from './language/foods';
+import { listNegatedValues, listValues } from './request/entities';
+import type { ConversationState } from './state';
+import type { AssistantContext } from './types';
 
-/** Everything that a handler needs to answer one message. */
-export interface Turn {
-  message: Message;
+export const MAX_CARD_COUNT = 3;
+
+/** What is known before a message is read. */
+export interface Dialogue extends Formatter {
   context: AssistantContext;
   index: AssistantIndex;
-  previous: ConversationState;
-  /** The message's constraints, merged into the previous ones when `isFollowUp`. */
-  criteria: Criteria;
-  isFollowUp: boolean;
-  /** The household's restrictions and the allergies stated in the conversation. */
-  lastingRestrictions: Restrictions;
-  /** `lastingRestrictions` and the refusals of this request. */
-  restrictions: Restrictions;
-  texts: Texts;
+  state: ConversationState;
 }
 
-/** A handler's result. `state` holds only the fields that change. */
-export type Reply = Pick<AssistantAnswer, 'kind' | 'text'> &
-  Partial<Pick<AssistantAnswer, 'candidates' | 'position'>> & {
-    cards?: RecipeCard[];
-    state?: Partial<ConversationState>;
-  };
+/** Everything that a handler needs to answer one request. */
+export interface Turn extends Dialogue {
+  request: AssistantRequest;
+  /** The household's diet, what guests cannot eat, and what this request refuses. */
+  restrictions: Restrictions;
+}
 
-export const canShowCard = (card: RecipeCard, turn: Turn, { day, meal }: MealTime): boolean =>
-  fitsRestrictions(card, turn.restrictions) &&
-  turn.context.isAllowed(card, { day: day === null ? null : day % DAYS.length, meal });
+export interface Reply {
+  kind: AnswerKind;
+  text: string;
+  cards?: RecipeCard[];
+  candidates?: RecipeCard[];
+  /** The dish that "it" refers to from now on. */
+  focus?: RecipeCard;
+  choices?: Choice[];
+  action?: AssistantAction;
+}
+
+/** Returns `undefined` when the request lacks what its intent needs. */
+export type Handler = (turn: Turn) => Reply | undefined | Promise<Reply | undefined>;
+
+export const listDietFoods = (request: AssistantRequest, index: AssistantIndex): string[] =>
+  Object.entries(index.vocabulary.groups.diet).flatMap(([diet, foods]) =>
+    listValues(request, 'diet').includes(diet) ? foods : [],
+  );
+
+export const listRefusedFoods = (request: AssistantRequest, index: AssistantIndex): string[] => [
+  ...listValues(request, 'guest_food'),
+  ...listNegatedValues(request, 'food'),
+  ...listDietFoods(request, index),
+];
+
+export const createTurn = (dialogue: Dialogue, request: AssistantRequest): Turn => ({
+  ...dialogue,
+  request,
+  restrictions: addRefusals(
+    dialogue.context.restrictions,
+    listRefusedFoods(request, dialogue.index),
+    dialogue.context.catalogue.dictionary,
+  ),
+});
+
+export const canShowCard = (card: RecipeCard, { context, restrictions }: Turn): boolean =>
+  !context.excludedIds.has(card.id) && fitsRestrictions(card, restrictions);

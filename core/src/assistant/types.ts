@@ -1,63 +1,43 @@
-import type { Catalogue } from '../catalogue-cache';
-import type { CountryCode } from '../countries';
-import type { Restrictions } from '../diet';
-import type { Random } from '../random';
-import type { Locale, Meal } from '../schemas/common';
-import type { SlotPosition } from '../schemas/plan';
+import type { CalendarDate } from '../calendar';
+import type { MenuContext } from '../menu/menu-context';
+import type { PriceList } from '../prices/price-list';
+import type { Appetite, Locale } from '../schemas/common';
+import type { ListEntry } from '../schemas/list-entry';
+import type { AnswerKind, Message } from '../schemas/message';
 import type { Recipe, RecipeCard } from '../schemas/recipe';
-import type { StoredSlot as Slot } from '../schemas/slot';
-import type { KnowledgeBase } from './knowledge/knowledge-base';
+import type { ListedLine } from '../shopping/build-list';
+import type { Kitchen } from '../week/cooked-meal';
+import type { Slot } from '../week/slot';
+import type { AssistantData } from './data';
 import type { ConversationState } from './state';
 
-export interface MealTime {
-  day: number | null;
-  meal: Meal | null;
+export interface PlannedWeek {
+  slots: Slot[];
+  appetite: Appetite;
 }
 
-export interface AssistantContext {
+/** The loaders run only for the intents that need them. */
+export interface AssistantContext extends MenuContext {
   locale: Locale;
-  /** Indexes are cached by the identity of `catalogue` and `knowledge`. */
-  catalogue: Catalogue;
-  knowledge: KnowledgeBase;
-  restrictions: Restrictions;
-  householdSize: number;
-  favouriteCountries: readonly CountryCode[];
-  favouriteIds: ReadonlySet<string>;
-  /** This week's slots; empty when there is no plan. */
-  slots: readonly Slot[];
-  /** 0 is Monday. */
-  today: number;
-  /** The household's hard filters beyond `restrictions`. */
-  isAllowed: (card: RecipeCard, when: MealTime) => boolean;
-  /** The household's preference for a card, as a positive sampling weight. */
-  getWeight: (card: RecipeCard) => number;
+  today: CalendarDate;
+  /** Indexes are cached by the identity of `catalogue` and `data`. */
+  data: AssistantData;
+  isOwner: boolean;
   previous: ConversationState | null;
+  recipesById: Kitchen<ListedLine>['recipesById'];
   loadRecipe: (id: string) => Promise<Recipe | null>;
-  random: Random;
+  loadWeek: (weekStart: CalendarDate) => Promise<PlannedWeek | null>;
+  /** With `null`, the household's entries that outlive a week. */
+  loadListEntries: (weekStart: CalendarDate | null) => Promise<ListEntry[]>;
+  loadPrices: () => Promise<PriceList | undefined>;
+  random: () => number;
 }
 
-export type AnswerKind =
-  | 'suggestion'
-  | 'no_match'
-  | 'plan'
-  | 'recipe_fact'
-  | 'substitute'
-  | 'knowledge'
-  | 'medical'
-  | 'emergency'
-  | 'small_talk'
-  | 'unknown';
-
-export interface AssistantAnswer {
+export interface AssistantAnswer extends Omit<Message, 'id' | 'role' | 'sent_at'> {
   kind: AnswerKind;
-  /** Plain text, without the medical note. */
-  text: string;
-  /** At most 3. */
-  recipeIds: string[];
   /** Up to 30 cards that passed every filter, the best first. */
   candidates: RecipeCard[];
-  needsMedicalNote: boolean;
-  /** Set when the message meant one day and meal of this week. */
-  position: SlotPosition | null;
+  /** The medical note, apart from `text` so that it also follows a language model's wording. */
+  note: string | null;
   state: ConversationState;
 }

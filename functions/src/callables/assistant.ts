@@ -1,5 +1,5 @@
-import { replyToCook } from '../services/assistant';
-import { transcribeRecording } from '../services/speech';
+import { replyToCook } from '../services/assistant/assistant-reply';
+import { transcribeRecording } from '../services/assistant/speech';
 import { modelKeySecret, speechKeySecret } from '../settings';
 import { defineCallable } from './define-callable';
 

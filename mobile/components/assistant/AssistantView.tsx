@@ -1,39 +1,36 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useConversation } from '@/lib/hooks/use-conversation';
+import { type ReactElement, useState } from 'react';
+import { useConversation } from '@/lib/hooks/assistant/use-conversation';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { useIsOffline } from '@/lib/offline/connection';
-import { BrandMark } from '../ui/BrandMark';
-import { layout } from '../ui/layout-styles';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
 import { Composer } from './Composer';
+import { FirstAidSheet } from './FirstAid';
 import { MessageThread } from './MessageThread';
 
 export const AssistantView = (): ReactElement => {
   const { t } = useI18n();
-  const { thread, pendingText, failureMessage, sendMessage } = useConversation();
-  const isOffline = useIsOffline();
+  const conversation = useConversation();
+  const [isFirstAidOpen, setIsFirstAidOpen] = useState(false);
   return (
     <Screen
       hasTabBar
       isScrollable={false}
       header={
-        <View style={[layout.row, layout.stack]}>
-          <BrandMark />
-          <View style={layout.fill}>
-            <TabHeader title={t('tabs.assistant')} caption={t('assistant.caption')} />
-          </View>
-        </View>
+        <TabHeader title={t('tabs.assistant')} caption={t('assistant.caption')}>
+          <IconButton
+            icon="medkit-outline"
+            label={t('assistant.firstAid')}
+            onPress={() => setIsFirstAidOpen(true)}
+          />
+        </TabHeader>
       }
-      footer={
-        <Composer
-          sendMessage={sendMessage}
-          failureMessage={isOffline ? t('common.offline') : failureMessage}
-        />
-      }
+      footer={<Composer conversation={conversation} />}
     >
-      <MessageThread thread={thread} pendingText={pendingText} />
+      <MessageThread conversation={conversation} />
+      {isFirstAidOpen && (
+        <FirstAidSheet initialKind="general" onClose={() => setIsFirstAidOpen(false)} />
+      )}
     </Screen>
   );
 };

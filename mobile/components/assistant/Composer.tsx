@@ -1,29 +1,36 @@
 import { MAX_MESSAGE_LENGTH } from '@calebasse/core';
+import clamp from 'lodash/clamp';
 import { type ReactElement, useState } from 'react';
-import type { Conversation } from '@/lib/hooks/use-conversation';
+import { Keyboard } from 'react-native';
+import type { Conversation } from '@/lib/hooks/assistant/use-conversation';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { Button } from '../ui/Button';
-import { ChipRow } from '../ui/ChipRow';
 import { ErrorText } from '../ui/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 import { VoiceField } from '../voice/VoiceField';
+import { FirstAidButtons } from './FirstAid';
 
-const PROMPTS = ['quick', 'light', 'sunday'] as const;
+/** On the narrowest phone. */
+const CHARACTERS_PER_LINE = 18;
+const MAX_LINE_COUNT = 5;
 const COUNTER_THRESHOLD = 400;
 
 export const Composer = ({
-  sendMessage,
-  failureMessage,
-}: Pick<Conversation, 'sendMessage' | 'failureMessage'>): ReactElement => {
+  conversation: { sendMessage, failureMessage, unansweredEmergency },
+}: {
+  conversation: Conversation;
+}): ReactElement => {
   const { t } = useI18n();
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
 
   // The box is emptied only once the reply has arrived, and only if nothing was typed meanwhile.
   const handleSend = (): void => {
-    if (hasText)
-      sendMessage(text.trim(), () => setText((current) => (current === text ? '' : current)));
+    if (!hasText) return;
+    Keyboard.dismiss();
+    sendMessage(text.trim(), {
+      onAnswered: () => setText((current) => (current === text ? '' : current)),
+    });
   };
   const handleTranscript = (transcript: string): void =>
     setText((current) => `${current} ${transcript}`.trim().slice(0, MAX_MESSAGE_LENGTH));
@@ -31,13 +38,7 @@ export const Composer = ({
   return (
     <>
       <ErrorText message={failureMessage} />
-      {!hasText && (
-        <ChipRow>
-          {PROMPTS.map((prompt) => t(`assistant.prompts.${prompt}`)).map((label) => (
-            <Button key={label} tone="quiet" label={label} onPress={() => sendMessage(label)} />
-          ))}
-        </ChipRow>
-      )}
+      {unansweredEmergency && <FirstAidButtons kindName={unansweredEmergency} />}
       <VoiceField tone={hasText ? 'tinted' : 'primary'} onTranscript={handleTranscript}>
         <TextField
           isLabelHidden
@@ -47,6 +48,9 @@ export const Composer = ({
             text.length >= COUNTER_THRESHOLD ? `${text.length} / ${MAX_MESSAGE_LENGTH}` : undefined
           }
           maxLength={MAX_MESSAGE_LENGTH}
+          multiline
+          numberOfLines={clamp(Math.ceil(text.length / CHARACTERS_PER_LINE), 1, MAX_LINE_COUNT)}
+          blurOnSubmit
           enterKeyHint="send"
           value={text}
           onChangeText={setText}

@@ -1,9 +1,16 @@
 import type { Message } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Conversation } from '@/lib/hooks/assistant/use-conversation';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
+import { capitalize } from '@/lib/i18n/format';
 import { createStylesHook, radius, spacing } from '@/lib/theme';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
+import { ActionButtons } from './ActionButtons';
+import { EntityChips } from './EntityChips';
+import { FirstAidButtons } from './FirstAid';
 import { SuggestionCard } from './SuggestionCard';
 
 export const CookBubble = ({ text }: { text: string }): ReactElement => (
@@ -14,24 +21,47 @@ export const CookBubble = ({ text }: { text: string }): ReactElement => (
   </View>
 );
 
-export const MessageRow = memo(
-  ({ message: { role, text, recipe_ids, day } }: { message: Message }): ReactElement => {
-    const styles = useStyles();
-    const cardsById = useCatalogue().data?.cardsById;
+interface MessageRowProps {
+  message: Message;
+  /** Given for the last reply alone: the chips and buttons of an earlier one are out of date. */
+  sendMessage?: Conversation['sendMessage'];
+}
 
-    if (role === 'user') return <CookBubble text={text} />;
-    return (
-      <View style={styles.reply}>
-        <Text selectable>{text}</Text>
-        {recipe_ids
-          .flatMap((id) => cardsById?.get(id) ?? [])
-          .map((card) => (
-            <SuggestionCard key={card.id} card={card} day={day} />
+export const MessageRow = memo(({ message, sendMessage }: MessageRowProps): ReactElement => {
+  const { role, text, kind, recipe_ids, request, chips, choices, action, emergency } = message;
+  const styles = useStyles();
+  const cardsById = useCatalogue().data?.cardsById;
+
+  if (role === 'user') return <CookBubble text={text} />;
+  return (
+    <View style={styles.reply}>
+      {emergency && kind === 'emergency' && <FirstAidButtons kindName={emergency} isGiven />}
+      <Text selectable>{text}</Text>
+      {emergency && kind !== 'emergency' && <FirstAidButtons kindName={emergency} />}
+      {sendMessage && request && chips.length > 0 && (
+        <EntityChips chips={chips} request={request} sendMessage={sendMessage} />
+      )}
+      {sendMessage && action && <ActionButtons action={action} message={message} />}
+      {sendMessage && choices.length > 0 && (
+        <View style={layout.wrap}>
+          {choices.map((choice) => (
+            <Button
+              key={choice.label}
+              tone="tinted"
+              label={capitalize(choice.label)}
+              onPress={() => sendMessage(choice.label, { request: choice.request })}
+            />
           ))}
-      </View>
-    );
-  },
-);
+        </View>
+      )}
+      {recipe_ids
+        .flatMap((id) => cardsById?.get(id) ?? [])
+        .map((card) => (
+          <SuggestionCard key={card.id} card={card} message={message} />
+        ))}
+    </View>
+  );
+});
 
 const useStyles = createStylesHook((colors) => ({
   reply: { gap: spacing.sm },

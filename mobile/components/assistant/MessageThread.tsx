@@ -1,24 +1,33 @@
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Conversation } from '@/lib/hooks/use-conversation';
+import type { Conversation } from '@/lib/hooks/assistant/use-conversation';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { spacing } from '@/lib/theme';
+import { Button } from '../ui/Button';
 import { layout } from '../ui/layout-styles';
 import { PendingState } from '../ui/PendingState';
 import { Text } from '../ui/Text';
 import { CookBubble, MessageRow } from './MessageRow';
 
+const PROMPTS = ['quick', 'light', 'sunday'] as const;
 const EXCHANGE_MESSAGE_COUNT = 2;
 
 export const MessageThread = ({
-  thread,
-  pendingText,
-}: Pick<Conversation, 'thread' | 'pendingText'>): ReactElement => {
+  conversation: { thread, pendingText, sendMessage },
+}: {
+  conversation: Conversation;
+}): ReactElement => {
   const { t } = useI18n();
   const scrollRef = useRef<ScrollView>(null);
   const messages = thread.data ?? [];
   const splitIndex = pendingText ? messages.length : -EXCHANGE_MESSAGE_COUNT;
-  const rows = messages.map((message) => <MessageRow key={message.id} message={message} />);
+  const rows = messages.map((message) => (
+    <MessageRow
+      key={message.id}
+      message={message}
+      sendMessage={message === messages.at(-1) && !pendingText ? sendMessage : undefined}
+    />
+  ));
 
   return (
     <ScrollView
@@ -48,8 +57,18 @@ export const MessageThread = ({
           </>
         ) : null}
       </View>
+      {!pendingText && (
+        <View style={[layout.wrap, styles.prompts]}>
+          {PROMPTS.map((prompt) => t(`assistant.prompts.${prompt}`)).map((label) => (
+            <Button key={label} tone="quiet" label={label} onPress={() => sendMessage(label)} />
+          ))}
+        </View>
+      )}
     </ScrollView>
   );
 };
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.sm },
+  prompts: { marginTop: 'auto' },
+});

@@ -1,7 +1,8 @@
-import type { RecipeCard } from '@calebasse/core';
+import { getWeekStart, type Message, type RecipeCard } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDietConflicts } from '@/lib/hooks/use-diet-conflicts';
+import { useToday } from '@/lib/hooks/use-today';
 import { formatOrigin } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openCard } from '@/lib/navigation';
@@ -15,15 +16,16 @@ import { AddToWeekSheet } from '../week/AddToWeekSheet';
 
 export const SuggestionCard = ({
   card,
-  day,
+  message: { day, week_start, servings },
 }: {
   card: RecipeCard;
-  day: number | null;
+  message: Message;
 }): ReactElement => {
   const i18n = useI18n();
   const { t, localize } = i18n;
   // An old suggestion can break a diet that has changed since.
   const hasConflict = useDietConflicts()(card).length > 0;
+  const currentWeekStart = getWeekStart(useToday());
   const [isPlanning, setIsPlanning] = useState(false);
   return (
     <Card role="group" aria-label={localize(card.title)} testID="suggestion" style={styles.card}>
@@ -58,7 +60,9 @@ export const SuggestionCard = ({
       {isPlanning && (
         <AddToWeekSheet
           recipe={card}
+          initialWeekStart={week_start && week_start >= currentWeekStart ? week_start : undefined}
           initialDay={day ?? undefined}
+          servings={servings ?? undefined}
           onClose={() => setIsPlanning(false)}
         />
       )}

@@ -1,10 +1,10 @@
-import type { Unit } from '@calebasse/core';
+import { formatUnit, type Unit } from '@calebasse/core';
 import { useFormText } from '@/lib/i18n/use-form-text';
 import { useI18n } from '@/lib/i18n/use-i18n';
 
 /** Returns a function that names a unit. Recipes display pieces without a unit; a form needs one. */
 export const useUnitLabel = (): ((unit: Unit) => string) => {
-  const i18n = useI18n();
+  const { locale } = useI18n();
   const t = useFormText();
-  return (unit) => (unit === 'piece' ? t('piece') : i18n.t(`units.${unit}`, { count: 1 }));
+  return (unit) => (unit === 'piece' ? t('piece') : formatUnit(unit, 1, locale));
 };

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { VoiceInput } from '@/lib/hooks/use-voice-input';
+import type { VoiceInput } from '@/lib/hooks/assistant/use-voice-input';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { size, useColors } from '@/lib/theme';
 import type { Tone } from '../ui/Button';

@@ -2,7 +2,7 @@ import { MAX_RECORDING_SECONDS } from '@calebasse/core';
 import { useAudioRecorderState } from 'expo-audio';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { VoiceInput } from '@/lib/hooks/use-voice-input';
+import type { VoiceInput } from '@/lib/hooks/assistant/use-voice-input';
 import { formatClock } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { createStylesHook, radius, size, spacing } from '@/lib/theme';

@@ -5,7 +5,9 @@ import {
   COUNTRY_NAMES,
   DAYS,
   type DietConflict,
+  formatDecimal,
   formatMinutes,
+  formatQuantity,
   getDayOfMonth,
   getMonthIndex,
   type LocalizedText,
@@ -21,18 +23,12 @@ import type { I18n } from './use-i18n';
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const formatNumber = (value: number, { locale }: I18n): string =>
-  locale === 'fr' ? String(value).replace('.', ',') : String(value);
+  formatDecimal(value, locale);
 
 export const formatExactAmount = (
-  { quantity, unit }: { quantity: number; unit: SaleUnit },
-  i18n: I18n,
-): string => {
-  const number = formatNumber(quantity, i18n);
-  if (unit === 'piece') return number;
-  const isPackage = unit === 'head' || unit === 'packet' || unit === 'jar' || unit === 'bottle';
-  // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
-  return `${number} ${i18n.t(isPackage ? `shopping.units.${unit}` : `units.${unit}`, { count: Math.max(1, quantity) })}`;
-};
+  amount: { quantity: number; unit: SaleUnit },
+  { locale }: I18n,
+): string => formatQuantity(amount, locale);
 
 export const formatAmount = (amount: Amount, i18n: I18n): string =>
   formatExactAmount(toDisplayAmount(amount), i18n);

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { readVocabulary } from '../../../../functions/assistant-data';
 import { dictionary } from '../../../../test/support/fixtures';
 import { checkKnowledge, knowledgeEntrySchema } from '..';
 
+const vocabulary = readVocabulary();
 const getMinimum = (key) => dictionary.ingredientsByKey.get(key).min_cook_minutes;
 const TUBER_MINUTES = getMinimum('taro');
 const LEAF_MINUTES = getMinimum('taro_leaves');
@@ -9,7 +11,7 @@ const LEAF_MINUTES = getMinimum('taro_leaves');
 const listFaults = (en) => {
   const questions = ['Peut-on manger le taro cru ?', 'Is raw taro safe?'];
   const entry = { id: 'raw_taro', topic: 'safety', questions, fr: en, en };
-  return checkKnowledge([knowledgeEntrySchema.parse(entry)], dictionary);
+  return checkKnowledge({ knowledge: [knowledgeEntrySchema.parse(entry)], vocabulary }, dictionary);
 };
 
 test.each([

@@ -1,26 +1,26 @@
 import type { Dictionary } from '../../dictionary';
 import { resolveRestrictions } from '../../diet';
 import { DIET_FLAGS } from '../../schemas/common';
-import { isFoodAllowed, listFoodEntries } from '../language/foods';
-import { createPhraseMatcher } from '../language/phrase-matcher';
-import { tokenizeMessage } from '../language/tokenize';
+import type { AssistantData, KnowledgeEntry } from '../data';
+import { createFoodIndex, isFoodAllowed } from '../language/foods';
+import { createTokenizer } from '../language/tokenizer';
 import { listCookingTimeFaults } from './cooking-times';
-import { listNamedFoods, listRecommendedFoods } from './entry-foods';
-import type { KnowledgeEntry } from './knowledge-base';
-import { createKnowledgeSearch, indexEntries } from './knowledge-search';
-import { createTermExtractor } from './terms';
+import { listRecommendedFoods } from './entry-foods';
+import { createKnowledgeSearch, getDomain } from './knowledge-search';
+import { createTermExtractor, type Term } from './terms';
 
 const getNumbersKey = (text: string): string => [...new Set(text.match(/\d+/g))].sort().join(' ');
 
 /** Returns one message per fault, each starting with the entry's topic and id. */
 export const checkKnowledge = (
-  entries: readonly KnowledgeEntry[],
+  { knowledge: entries, vocabulary }: Pick<AssistantData, 'knowledge' | 'vocabulary'>,
   dictionary: Dictionary,
 ): string[] => {
-  const foodEntries = listFoodEntries(dictionary);
-  const foods = createPhraseMatcher(foodEntries);
-  const terms = createTermExtractor(foodEntries);
-  const findKnowledge = createKnowledgeSearch(indexEntries(entries, terms), terms);
+  const tokenizer = createTokenizer(vocabulary);
+  const foods = createFoodIndex(dictionary, vocabulary, tokenizer);
+  const { listTerms } = createTermExtractor(foods, vocabulary, tokenizer);
+  const listTextTerms = (text: string): Term[] => listTerms(tokenizer.tokenize(text));
+  const findKnowledge = createKnowledgeSearch(entries, listTextTerms);
   const strictestDiet = resolveRestrictions(
     { diet_flags: [...DIET_FLAGS], disliked: [] },
     dictionary,
@@ -28,11 +28,7 @@ export const checkKnowledge = (
 
   const listQuestionFaults = (entry: KnowledgeEntry): string[] =>
     entry.questions.flatMap((question) => {
-      const isMedical = entry.topic === 'medical';
-      const match = findKnowledge(
-        tokenizeMessage(question),
-        ({ topic }) => (topic === 'medical') === isMedical,
-      );
+      const match = findKnowledge(getDomain(entry), listTextTerms(question));
       return match?.entry === entry
         ? []
         : `question "${question}" matches ${match?.entry.id ?? 'no entry'}`;
@@ -40,7 +36,7 @@ export const checkKnowledge = (
 
   /** Such a question would answer every message that names the food. */
   const isBareFood = (question: string): boolean => {
-    const [first, ...others] = terms.listTerms(tokenizeMessage(question));
+    const [first, ...others] = listTextTerms(question);
     return first?.role === 'food' && others.length === 0;
   };
 
@@ -50,7 +46,7 @@ export const checkKnowledge = (
       .filter(({ fr, en }) => getNumbersKey(fr) !== getNumbersKey(en))
       .map(({ en }) => `numbers differ between fr and en in "${en}"`),
     ...entry.options
-      .filter(({ fr, en }) => listNamedFoods([fr, en], foods).length === 0)
+      .filter(({ fr, en }) => foods.listNamedFoods([fr, en]).length === 0)
       .map(({ en }) => `option "${en}" names no dictionary food`),
     ...listRecommendedFoods(entry, foods)
       .filter((food) => !isFoodAllowed(food, strictestDiet))

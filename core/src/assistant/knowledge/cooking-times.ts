@@ -1,9 +1,7 @@
 import { findDurations } from '../../durations';
 import type { Ingredient } from '../../schemas/dictionary';
-import { type Food, listTypicalMembers } from '../language/foods';
-import type { PhraseMatcher } from '../language/phrase-matcher';
-import { listNamedFoods } from './entry-foods';
-import type { KnowledgeEntry } from './knowledge-base';
+import type { KnowledgeEntry } from '../data';
+import { type FoodIndex, listTypicalMembers } from '../language/foods';
 
 const SENTENCE_BOUNDARY_PATTERN = /[.;](?:\s+|$)/;
 const COOKING_PATTERN = /\b(boil|cook|simmer|steam)/i;
@@ -23,17 +21,17 @@ const isLeaf = ({ key }: Ingredient): boolean => key.endsWith('_leaves');
  */
 export const listCookingTimeFaults = (
   entry: KnowledgeEntry,
-  foods: PhraseMatcher<Food>,
+  { listNamedFoods }: FoodIndex,
 ): string[] => {
-  const subjects = listNamedFoods(entry.questions, foods);
+  const subjects = listNamedFoods(entry.questions);
   const subjectLeaves = subjects.flatMap(({ label }) =>
-    listNamedFoods([`${label.en} leaves`], foods)
+    listNamedFoods([`${label.en} leaves`])
       .flatMap(listTypicalMembers)
       .filter(isLeaf),
   );
   const listCookedFoods = (part: string): Ingredient[] => {
     if (LEAVES_PATTERN.test(part)) return [...new Set(subjectLeaves)];
-    const namedFoods = listNamedFoods([part], foods).filter(
+    const namedFoods = listNamedFoods([part]).filter(
       ({ ingredient }) => ingredient?.shopped !== false,
     );
     // "Boil it" and "cook the tuber" are about what the first question asks.

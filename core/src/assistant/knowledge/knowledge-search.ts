@@ -1,208 +1,137 @@
+import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
 import once from 'lodash/once.js';
-import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import uniqBy from 'lodash/uniqBy.js';
-import { tokenizeText } from '../language/tokenize';
-import { HAZARD_CONCEPTS } from '../vocabulary/concepts';
-import type { KnowledgeEntry } from './knowledge-base';
-import { listImpliedKeys, type Term, type TermExtractor } from './terms';
+import type { KnowledgeEntry } from '../data';
+import { isAsked, type Term } from './terms';
 
-const ROLE_WEIGHTS: Record<Term['role'], number> = {
-  food: 3,
-  food_kind: 2,
-  aspect: 3,
-  concept: 2,
-  word: 2,
-  optional: 0.5,
+/** `weight` is what a shared term earns; `cost` is the loss when the entry never mentions it. */
+const ROLES: Record<Term['role'], { weight: number; cost: number }> = {
+  food: { weight: 3, cost: 1.5 },
+  aspect: { weight: 3.4, cost: 2.5 },
+  food_kind: { weight: 2, cost: 0.4 },
+  concept: { weight: 2.2, cost: 1 },
+  word: { weight: 1.8, cost: 0.4 },
+  optional: { weight: 0.6, cost: 0 },
 };
-/** The cost of a term that the entry never mentions. Messages hold many incidental words. */
-const MISSING_COSTS: Record<Term['role'], number> = {
-  food: 1.5,
-  food_kind: 0.5,
-  aspect: 3,
-  concept: 1.5,
-  word: 1.2,
-  optional: 0,
-};
-/** An entry about the very thing asked outranks one about its family. */
-const BROADER_MATCH_FACTOR = 0.8;
-const MIXED_MATCH_FACTOR = 0.6;
-const FOOD_CLASSES = ['meat', 'vegetable'];
-const COVERAGE_WEIGHT = 4;
-/** Once a question matches, a longer story around them is no further evidence against it. */
-const MAX_STORY_COST = 2.4;
-const MIN_STORY_TERM_COUNT = 8;
-/** Between two entries that match, the one whose questions share more of the message wins. */
-const SHARED_TERM_FACTOR = 0.1;
+/** The share of a term's weight that it earns, by where it is found. */
+const STRENGTHS = { broader: 0.8, context: 0.7, otherQuestion: 0.55, answer: 0.25, loose: 0.4 };
+/** How much each e-fold of entries that use a term lowers its weight. */
+const FREQUENCY_DISCOUNT = 0.06;
+const UNMATCHED_QUESTION_FACTOR = 0.9;
+const VERBATIM_BONUS = 2;
+const MIN_SCORE = 2;
+const MIN_SURE_RECALL = 0.8;
+const MIN_SURE_COVERAGE = 0.6;
+/** Circumstances that change what is safe. An entry that ignores one would reassure wrongly. */
+const HAZARD_KEYS = ['outage', 'mould', 'sprout', 'refreeze', 'swollen'];
+
+export type Domain = 'cooking' | 'medical' | 'app';
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;
-  /** From 0 to 1; 1 when the entry mentions every term of the message. */
-  coverage: number;
-  /** True when the message names a fault or a way of handling food, such as "burnt" or "freeze". */
-  hasAspect: boolean;
-  /** False when the message shares only foods with the questions, and merely implies the rest. */
-  isExplicit: boolean;
-  /** True when the entry knows a food of the message only as "meat" or "a vegetable". */
-  isGeneric: boolean;
+  score: number;
+  /** False when the entry is only the nearest one, and may answer another question. */
+  isSure: boolean;
 }
 
+/** `context` holds what earlier messages were about. It may complete a question, and costs nothing. */
 export type KnowledgeSearch = (
-  tokens: string[],
-  isEligible: (entry: KnowledgeEntry) => boolean,
+  domain: Domain,
+  terms: Term[],
+  context?: Term[],
 ) => KnowledgeMatch | undefined;
 
-export interface IndexedEntry {
-  entry: KnowledgeEntry;
-  phrasings: Term[][];
-  /** The distinct terms of all the phrasings. */
-  questionTerms: Term[];
-  /** The keys of every term of the questions and the answer, read when the entry first matches. */
-  getMentionedKeys: () => ReadonlySet<string>;
-}
+export const getDomain = ({ topic }: KnowledgeEntry): Domain =>
+  topic === 'medical' || topic === 'app' ? topic : 'cooking';
 
-interface Query {
-  terms: Term[];
-  keys: ReadonlySet<string>;
-  broaderKeys: ReadonlySet<string>;
-}
+const listKeys = ({ key, broaderKeys }: Term): string[] => [key, ...broaderKeys];
 
-const getWeight = ({ role }: Term): number => ROLE_WEIGHTS[role];
+const isIn = (term: Term, keys: ReadonlySet<string>): boolean =>
+  listKeys(term).some((key) => keys.has(key));
 
-const isSubject = ({ role }: Term): boolean =>
-  role === 'food' || role === 'food_kind' || role === 'word';
+const toKeySet = (terms: Term[]): Set<string> => new Set(terms.map(({ key }) => key));
 
-/** Returns 0 unless the query holds every term that the phrasing needs. */
-const scorePhrasing = (phrasing: Term[], query: Query): number => {
-  // "How to cook rice" and "what is fonio" are told apart from a mere mention by optional terms.
-  const needsOptionalTerms = phrasing.every((term) => isSubject(term) || term.role === 'optional');
-  let score = 0;
-  for (const term of phrasing) {
-    if (query.keys.has(term.key)) score += getWeight(term);
-    else if (query.broaderKeys.has(term.key)) score += getWeight(term) * BROADER_MATCH_FACTOR;
-    else if (term.role !== 'optional' || needsOptionalTerms) return 0;
-  }
-  return score;
-};
-
-export const isAsked = ({ key, role }: Term): boolean =>
-  role === 'aspect' || (role === 'concept' && key !== 'lacking');
-
-/** Scores the entry's subject with a question that another phrasing, or a method's text, covers. */
-const scoreMixedMatch = ({ entry, questionTerms }: IndexedEntry, query: Query): number => {
-  const sharedTerms = questionTerms.filter(
-    ({ key, role }) => query.keys.has(key) || (role === 'food' && query.broaderKeys.has(key)),
-  );
-  const askedTerms =
-    entry.topic === 'technique' ? query.terms.filter(({ role }) => role === 'concept') : [];
-  const isComplete =
-    sharedTerms.some(({ role }) => role === 'food') &&
-    [...sharedTerms, ...askedTerms].some(isAsked);
-  return isComplete ? sumBy(uniqBy(sharedTerms, 'role'), getWeight) * MIXED_MATCH_FACTOR : 0;
-};
-
-const sumMissingCosts = (missingTerms: Term[], isStory: boolean): number => {
-  const getCost = ({ role }: Term): number => MISSING_COSTS[role];
-  const [storyTerms, otherTerms] = partition(
-    missingTerms,
-    ({ role }) => role === 'word' || (role === 'concept' && isStory),
-  );
-  return Math.min(sumBy(storyTerms, getCost), MAX_STORY_COST) + sumBy(otherTerms, getCost);
-};
-
-const isKnownOnlyByClass = (
-  { key, role, broaderKeys }: Term,
-  mentionedKeys: ReadonlySet<string>,
-): boolean => {
-  const knownKeys = [key, ...broaderKeys].filter((candidate) => mentionedKeys.has(candidate));
-  return (
-    role === 'food' &&
-    knownKeys.length > 0 &&
-    knownKeys.every((known) => known !== key && FOOD_CLASSES.includes(known))
-  );
-};
-
-const matchEntry = (
-  indexedEntry: IndexedEntry,
-  query: Query,
-): (KnowledgeMatch & { score: number }) | undefined => {
-  const { entry, phrasings, questionTerms } = indexedEntry;
-  const exactScore = Math.max(...phrasings.map((phrasing) => scorePhrasing(phrasing, query)));
-  const mixedScore = scoreMixedMatch(indexedEntry, query);
-  if (exactScore === 0 && mixedScore === 0) return undefined;
-  const mentionedKeys = indexedEntry.getMentionedKeys();
-  const aspects = query.terms.filter(({ role }) => role === 'aspect');
-  const missingTerms = query.terms.filter(
-    ({ key, broaderKeys }) =>
-      !mentionedKeys.has(key) && !broaderKeys.some((broaderKey) => mentionedKeys.has(broaderKey)),
-  );
-  const sharesAspect = aspects.some((aspect) =>
-    questionTerms.some(({ key }) => key === aspect.key),
-  );
-  const ignoresAspect = !sharesAspect && aspects.some((aspect) => missingTerms.includes(aspect));
-  const ignoresHazard = missingTerms.some(({ key }) => HAZARD_CONCEPTS.includes(key));
-  if ((ignoresAspect || ignoresHazard) && entry.topic !== 'medical') return undefined;
-  const coversMessage = missingTerms.every(
-    ({ role }) => role === 'optional' || role === 'food_kind' || (role === 'word' && sharesAspect),
-  );
-  const phrasingScore = Math.max(exactScore, coversMessage ? mixedScore : 0);
-  if (phrasingScore === 0) return undefined;
-  const isStory = sharesAspect || query.terms.length >= MIN_STORY_TERM_COUNT;
-  const coverage = phrasingScore / (phrasingScore + sumMissingCosts(missingTerms, isStory));
-  const sharedTerms = questionTerms.filter(({ key }) => query.keys.has(key));
-  return {
-    entry,
-    coverage,
-    hasAspect: aspects.length > 0,
-    isGeneric: query.terms.some((term) => isKnownOnlyByClass(term, mentionedKeys)),
-    isExplicit: sharedTerms.some(({ role, key }) => role !== 'food' && key !== 'fridge'),
-    score:
-      phrasingScore +
-      coverage * COVERAGE_WEIGHT +
-      sumBy(sharedTerms, getWeight) * SHARED_TERM_FACTOR,
-  };
-};
-
-/** "Which yam" asks how to choose one; "which plant gives yams" does not. */
-const asksWhichOne = (tokens: string[], listTerms: TermExtractor['listTerms']): boolean =>
-  tokens.some((token, index) => {
-    if (token !== 'quel' && token !== 'which') return false;
-    const role = listTerms(tokens.slice(index + 1))[0]?.role;
-    return role !== 'word' && role !== 'food_kind';
-  });
-
-export const indexEntries = (
+export const createKnowledgeSearch = (
   entries: readonly KnowledgeEntry[],
-  { listTerms }: TermExtractor,
-): IndexedEntry[] => {
-  const listTextTerms = (text: string): Term[] => uniqBy(listTerms(tokenizeText(text)), 'key');
-  return entries.map((entry): IndexedEntry => {
-    const phrasings = entry.questions.map(listTextTerms);
-    const questionTerms = uniqBy(phrasings.flat(), 'key');
-    const getMentionedKeys = once((): ReadonlySet<string> => {
-      const terms = [...questionTerms, ...listTextTerms(`${entry.fr} ${entry.en}`)];
-      return new Set(terms.map(({ key }) => key));
-    });
-    return { entry, phrasings, questionTerms, getMentionedKeys };
+  listTextTerms: (text: string) => Term[],
+): KnowledgeSearch => {
+  const documents = entries.map((entry) => {
+    const questions = entry.questions.map(listTextTerms);
+    const getAnswerKeys = once(() => toKeySet(listTextTerms(`${entry.fr} ${entry.en}`)));
+    return { entry, questions, questionKeys: toKeySet(questions.flat()), getAnswerKeys };
   });
-};
+  const entryCounts = countBy(documents.flatMap(({ questionKeys }) => [...questionKeys]));
+  const getWeight = ({ key, role }: Term): number =>
+    ROLES[role].weight * (1 - FREQUENCY_DISCOUNT * Math.log(entryCounts[key] ?? 1));
 
-export const createKnowledgeSearch =
-  (indexedEntries: IndexedEntry[], { listTerms }: TermExtractor): KnowledgeSearch =>
-  (tokens, isEligible) => {
-    const terms = uniqBy(listTerms(tokens), 'key');
-    const query: Query = {
-      terms,
-      keys: new Set(terms.map(({ key }) => key)),
-      broaderKeys: new Set([
-        ...terms.flatMap(({ broaderKeys }) => broaderKeys),
-        ...listImpliedKeys(tokens),
-        ...(asksWhichOne(tokens, listTerms) ? ['choose'] : []),
-      ]),
+  const matchQuestion = (question: Term[], strengths: Map<string, number>) => {
+    // "How to cook rice" and "what is rice" differ by their optional terms alone.
+    const needsOptional = !question.some(isAsked);
+    const getNeed = (term: Term): number =>
+      term.role === 'optional' ? (needsOptional ? 1.2 : 0.2) : getWeight(term);
+    const missed = sumBy(question, (term) => (strengths.has(term.key) ? 0 : getNeed(term)));
+    const earned = sumBy(question, (term) => getWeight(term) * (strengths.get(term.key) ?? 0));
+    return {
+      keys: toKeySet(question),
+      recall: 1 - missed / sumBy(question, getNeed),
+      score: earned - UNMATCHED_QUESTION_FACTOR * missed,
     };
-    const matches = indexedEntries
-      .filter(({ entry }) => isEligible(entry))
-      .flatMap((indexedEntry) => matchEntry(indexedEntry, query) ?? []);
+  };
+
+  return (domain, terms, context = []) => {
+    const strengths = new Map([
+      ...context.flatMap(listKeys).map((key) => [key, STRENGTHS.context] as const),
+      ...terms.flatMap(listKeys).map((key) => [key, STRENGTHS.broader] as const),
+      ...terms.map(({ key }) => [key, 1] as const),
+    ]);
+    const aspects = terms.filter(({ role }) => role === 'aspect');
+
+    const matches = documents.flatMap(({ entry, questions, questionKeys, getAnswerKeys }) => {
+      if (getDomain(entry) !== domain || !terms.some((term) => isIn(term, questionKeys))) return [];
+      const best = maxBy(
+        questions.map((question) => matchQuestion(question, strengths)),
+        'score',
+      );
+      if (!best) return [];
+      // A condition's entry is general advice, whatever else the message asks about.
+      if (domain === 'medical')
+        return best.recall >= MIN_SURE_RECALL ? { entry, score: best.score, isSure: true } : [];
+
+      const otherTerms = terms.filter((term) => !isIn(term, best.keys));
+      const missing = otherTerms.filter(
+        (term) => !isIn(term, questionKeys) && !isIn(term, getAnswerKeys()),
+      );
+      const support = sumBy(otherTerms, (term) => {
+        if (missing.includes(term)) return 0;
+        return getWeight(term) * STRENGTHS[isIn(term, questionKeys) ? 'otherQuestion' : 'answer'];
+      });
+      // With no question matched, two shared terms still make the entry a near one.
+      const sharedTerms = terms.filter(
+        (term) => term.role !== 'optional' && !missing.includes(term),
+      );
+      const looseScore =
+        sharedTerms.length > 1 ? STRENGTHS.loose * sumBy(sharedTerms, getWeight) : 0;
+      const earned = Math.max(best.score + support, looseScore + best.recall);
+      // An answer that merely mentions what is asked is not about it.
+      const sideAspects = aspects.filter(
+        (term) => !missing.includes(term) && !isIn(term, questionKeys),
+      );
+      const cost = sumBy(missing, ({ role }) => ROLES[role].cost) + sideAspects.length;
+      const isSure =
+        best.recall >= MIN_SURE_RECALL &&
+        earned / (earned + cost) >= MIN_SURE_COVERAGE &&
+        (aspects.length === 0 || aspects.some((aspect) => !missing.includes(aspect)));
+      const isVerbatim =
+        best.keys.size === terms.length && terms.every(({ key }) => best.keys.has(key));
+      const score = earned - cost + Number(isSure) + VERBATIM_BONUS * Number(isVerbatim);
+      const differsInHazard = HAZARD_KEYS.some(
+        (key) =>
+          missing.some((term) => term.key === key) || (best.keys.has(key) && !strengths.has(key)),
+      );
+      if (score < MIN_SCORE || differsInHazard) return [];
+      return { entry, score, isSure };
+    });
     return maxBy(matches, 'score');
   };
+};

@@ -1,28 +1,26 @@
+import memoize from 'lodash/memoize.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { toPhoneticKey } from '../../search/phonetic';
-import { type Food, listTypicalMembers } from '../language/foods';
+import type { Vocabulary } from '../data';
+import { type Food, type FoodIndex, listTypicalMembers } from '../language/foods';
 import {
+  containsSpan,
   createPhraseMatcher,
-  listVocabularyEntries,
-  type PhraseEntry,
+  createTableMatcher,
+  keepLongest,
+  listTableEntries,
   type PhraseMatcher,
 } from '../language/phrase-matcher';
-import { isContentWord } from '../language/tokenize';
-import { ASPECT_PHRASES } from '../vocabulary/aspects';
-import {
-  CONCEPT_PHRASES,
-  type Concept,
-  FOOD_CONCEPTS,
-  NARROWER_PHRASES,
-  OPTIONAL_CONCEPTS,
-} from '../vocabulary/concepts';
-import { SYNONYM_PHRASES } from '../vocabulary/synonyms';
+import type { Tokenizer } from '../language/tokenizer';
 
-/** One unit of meaning, the same in both languages unless its role is `word`. */
+const CONCEPT_ROLES = ['aspect', 'concept', 'optional', 'food_kind', 'word'] as const;
+
+/** One unit of meaning, the same in both languages unless it is a word outside the vocabulary. */
 export interface Term {
   key: string;
   /** The keys of more general terms that it also satisfies: tilapia is a fish. */
   broaderKeys: string[];
-  role: 'food' | 'food_kind' | 'aspect' | 'concept' | 'optional' | 'word';
+  role: 'food' | (typeof CONCEPT_ROLES)[number];
 }
 
 export interface TermExtractor {
@@ -30,8 +28,15 @@ export interface TermExtractor {
   listTerms: (tokens: string[]) => Term[];
 }
 
+export const isAsked = ({ role }: Term): boolean => role === 'aspect' || role === 'concept';
+export const isSubject = ({ role }: Term): boolean => role === 'food' || role === 'food_kind';
+
 /** Families whose members cook and keep alike. Peanut oil is not handled like peanuts. */
 const UNIFORM_FAMILIES = ['bean', 'leafy_green', 'pasta', 'bread', 'cheese', 'lentil', 'chickpea'];
+
+/** Joins "expire" to "expired", and "grease" to "greasy". */
+const toRoot = (word: string): string =>
+  word.replace(/(?<=.{5})(ing|ees?|ed|ent|er|ez|es|e|y|s)$/, '');
 
 const listBroaderKeys = (food: Food): string[] => {
   // "Beef" is handled like the fresh meat, not like the tin that the dictionary may list first.
@@ -40,7 +45,9 @@ const listBroaderKeys = (food: Food): string[] => {
   if (!member) return [];
   if (member.category === 'meat_fish') {
     const kinds = member.contains.filter((tag) => tag === 'meat' || tag === 'fish');
-    return food.ingredient ? [...member.families, ...kinds] : kinds;
+    // The generic entry "meat" is in the family of every meat that it may be.
+    const isGeneric = kinds.some((kind) => kind === food.key);
+    return food.ingredient && !isGeneric ? [...member.families, ...kinds] : kinds;
   }
   const families = member.families.filter(
     (family) =>
@@ -51,54 +58,61 @@ const listBroaderKeys = (food: Food): string[] => {
   return member.category === 'oils' ? [...families, 'oil'] : families;
 };
 
-const getConceptRole = (concept: Concept): Term['role'] => {
-  if (concept in ASPECT_PHRASES) return 'aspect';
-  if (FOOD_CONCEPTS.includes(concept)) return 'food_kind';
-  return OPTIONAL_CONCEPTS.includes(concept) ? 'optional' : 'concept';
-};
-
-const toConceptTerm = (concept: Concept): Term => ({
-  key: concept,
-  broaderKeys: [],
-  role: getConceptRole(concept),
-});
-
-const narrowerMatcher = createPhraseMatcher(
-  listVocabularyEntries(NARROWER_PHRASES, (key): string => key),
-);
-
-/** Returns the keys that `tokens` imply without naming them: "jollof" implies rice. */
-export const listImpliedKeys = (tokens: string[]): string[] => [
-  ...narrowerMatcher.findValues(tokens),
-];
-
-export const createTermExtractor = (foodEntries: PhraseEntry<Food>[]): TermExtractor => {
-  const matcher = createPhraseMatcher<Term>([
-    ...listVocabularyEntries(CONCEPT_PHRASES, toConceptTerm),
-    ...foodEntries.map(
-      ([phrase, food]): PhraseEntry<Term> => [
-        phrase,
-        { key: food.key, broaderKeys: listBroaderKeys(food), role: 'food' },
-      ],
+export const createTermExtractor = (
+  foods: FoodIndex,
+  { concepts }: Vocabulary,
+  tokenizer: Tokenizer,
+): TermExtractor => {
+  const implied = createTableMatcher(concepts.implied, tokenizer);
+  const matcher = createPhraseMatcher<Term>(
+    CONCEPT_ROLES.flatMap((role) =>
+      listTableEntries(concepts[role], (key) => ({ key, broaderKeys: [], role })),
     ),
-    ...listVocabularyEntries(
-      SYNONYM_PHRASES,
-      (key): Term => ({ key: `=${key}`, broaderKeys: [], role: 'word' }),
+    tokenizer,
+  );
+  const termsByRoot = new Map(
+    [...matcher.words].flatMap((word) =>
+      matcher
+        .findAll([word])
+        .slice(0, 1)
+        .map(({ value }) => [toRoot(word), value] as const),
     ),
-  ]);
-  return {
-    matcher,
-    listTerms: (tokens) =>
-      matcher.splitTokens(tokens).flatMap(({ start, end, value }): Term[] => {
-        const word = tokens[start] ?? '';
-        if (!value && !isContentWord(word)) return [];
-        const term = value ?? { key: `~${toPhoneticKey(word)}`, broaderKeys: [], role: 'word' };
-        return [
-          {
-            ...term,
-            broaderKeys: [...term.broaderKeys, ...listImpliedKeys(tokens.slice(start, end))],
-          },
-        ];
+  );
+  const toFoodTerm = memoize((name: string): Term => {
+    const food = foods.getFood(name);
+    return { key: food.key, broaderKeys: listBroaderKeys(food), role: 'food' };
+  });
+
+  const listTerms = (tokens: string[]): Term[] => {
+    const impliedMatches = implied.findAll(tokens);
+    const matches = keepLongest([
+      ...matcher.findAll(tokens),
+      ...foods.matcher
+        .findAll(tokens)
+        .map((match) => ({ ...match, value: toFoodTerm(match.value) })),
+      ...tokens.flatMap((token, start) =>
+        tokenizer.isContentWord(token)
+          ? { start, end: start + 1, value: termsByRoot.get(toRoot(token)) }
+          : [],
+      ),
+    ]);
+    const terms = matches.map(
+      ({ start, end, value }): Term => ({
+        key: value?.key ?? `~${toPhoneticKey(toRoot(tokens[start] ?? ''))}`,
+        role: value?.role ?? 'word',
+        broaderKeys: [
+          ...(value?.broaderKeys ?? []),
+          ...impliedMatches
+            .filter((match) =>
+              value?.role === 'optional'
+                ? containsSpan(match, { start, end })
+                : match.start < end && start < match.end,
+            )
+            .map((match) => match.value),
+        ],
       }),
+    );
+    return uniqBy(terms, 'key');
   };
+  return { matcher, listTerms };
 };

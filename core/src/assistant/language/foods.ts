@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { type Dictionary, listEntryNames } from '../../dictionary';
 import type { Restrictions } from '../../diet';
 import { resolveDislike } from '../../dislikes';
@@ -5,21 +7,26 @@ import type { Category, LocalizedText } from '../../schemas/common';
 import type { Ingredient } from '../../schemas/dictionary';
 import { isIngredientAllowed } from '../../substitutes';
 import { containsPhrase, normalizeText, toMatchKey } from '../../text';
-import { AMBIGUOUS_FOOD_NAMES, FOOD_SYNONYMS, PARTIAL_FOOD_NAMES } from '../vocabulary/foods';
-import { listEntries, type PhraseEntry } from './phrase-matcher';
+import type { Vocabulary } from '../data';
+import { createPhraseMatcher, listTableEntries, type PhraseMatcher } from './phrase-matcher';
+import type { Tokenizer } from './tokenizer';
 
 /** An ingredient or a family, as a message names it. */
 export interface Food {
   /** The family's key, else the ingredient's. */
   key: string;
-  /** A name that `resolveFood` maps back to this food. */
-  name: string;
   label: LocalizedText;
   /** The dictionary entry of that exact name, if there is one. */
   ingredient: Ingredient | undefined;
   members: Ingredient[];
-  /** The other foods that an ambiguous word may mean. A refusal covers them too. */
-  otherNames: string[];
+}
+
+export interface FoodIndex {
+  /** Its values are dictionary names. */
+  matcher: PhraseMatcher<string>;
+  /** Takes only the matcher's values, since it caches its results. */
+  getFood: (name: string) => Food;
+  listNamedFoods: (texts: string[]) => Food[];
 }
 
 const SEASONING_CATEGORIES: Category[] = ['spices_condiments', 'oils', 'other'];
@@ -27,46 +34,39 @@ const SEASONING_CATEGORIES: Category[] = ['spices_condiments', 'oils', 'other'];
 export const resolveFood = (name: string, dictionary: Dictionary): Food => {
   const { label, ingredientKeys, matchKey } = resolveDislike(name, dictionary);
   const ingredient = dictionary.ingredientsByName.get(matchKey);
-  const partialName = PARTIAL_FOOD_NAMES.find(({ en }) => en === name);
   return {
     key: dictionary.familiesByName.get(matchKey)?.key ?? ingredient?.key ?? matchKey,
-    name,
-    label: label ?? partialName ?? { fr: name, en: name },
+    label: label ?? { fr: name, en: name },
     ingredient,
     members: ingredientKeys.flatMap((key) => dictionary.ingredientsByKey.get(key) ?? []),
-    otherNames: [],
   };
 };
 
-/** Resolving scans the dictionary, so it is done once per food and not once per alias. */
-const listDictionaryEntries = (dictionary: Dictionary): PhraseEntry<Food>[] => {
-  const ambiguousKeys = AMBIGUOUS_FOOD_NAMES.map(toMatchKey);
-  const foodsById = new Map<string, Food>();
-  const names = new Set(
-    [...dictionary.families, ...dictionary.ingredients].flatMap(listEntryNames),
+export const createFoodIndex = (
+  dictionary: Dictionary,
+  { words, spellings }: Vocabulary,
+  tokenizer: Tokenizer,
+): FoodIndex => {
+  const names = [
+    ...new Set([...dictionary.families, ...dictionary.ingredients].flatMap(listEntryNames)),
+  ].filter((name) => !words.ambiguous.includes(normalizeText(name)));
+  const matcher = createPhraseMatcher(
+    [...listTableEntries(spellings.foods, String), ...names.map((name) => [name, name] as const)],
+    tokenizer,
   );
-  return [...names].flatMap((name): PhraseEntry<Food>[] => {
-    const matchKey = toMatchKey(name);
-    // A match key ignores plurals, and "pâtes" is not ambiguous as "pâte" is.
-    if (ambiguousKeys.includes(matchKey) && AMBIGUOUS_FOOD_NAMES.includes(normalizeText(name)))
-      return [];
-    const id = `${dictionary.familiesByName.get(matchKey)?.key}/${dictionary.ingredientsByName.get(matchKey)?.key}`;
-    const food = foodsById.get(id) ?? resolveFood(name, dictionary);
-    foodsById.set(id, food);
-    return [[name, { ...food, name }]];
-  });
+  const getFood = memoize((name: string) => resolveFood(name, dictionary));
+  return {
+    matcher,
+    getFood,
+    listNamedFoods: (texts) =>
+      uniqBy(
+        matcher
+          .findLongest(tokenizer.tokenize(texts.join('\n')))
+          .map(({ value }) => getFood(value)),
+        'key',
+      ),
+  };
 };
-
-export const listFoodEntries = (dictionary: Dictionary): PhraseEntry<Food>[] =>
-  [
-    ...FOOD_SYNONYMS.flatMap(({ phrases, names: [name = '', ...otherNames] }) =>
-      listEntries(phrases, { ...resolveFood(name, dictionary), otherNames }),
-    ),
-    ...listDictionaryEntries(dictionary),
-    ...PARTIAL_FOOD_NAMES.flatMap(({ fr, en }) =>
-      listEntries(`${fr}, ${en}`, resolveFood(en, dictionary)),
-    ),
-  ].filter(([, food]) => food.members.length > 0);
 
 /** The members that satisfy a request for the food: a stock cube does not make a meat dish. */
 export const listPrincipalMembers = ({ ingredient, members }: Food): Ingredient[] => {
@@ -83,27 +83,54 @@ export const listTypicalMembers = (food: Food): Ingredient[] => {
   return namesakes.length > 0 ? namesakes : listPrincipalMembers(food);
 };
 
-export const isFoodAllowed = (food: Food, restrictions: Restrictions): boolean =>
-  listTypicalMembers(food).some((ingredient) => isIngredientAllowed(ingredient, restrictions));
+/** A generic entry such as "meat" has the tags of all its kinds, so one allowed kind is enough. */
+export const isFoodAllowed = (food: Food, restrictions: Restrictions): boolean => {
+  const kinds = food.members.filter(
+    ({ key, category }) =>
+      food.ingredient?.components.includes(key) ||
+      (food.ingredient?.key === food.key && category === food.ingredient.category),
+  );
+  return [...listTypicalMembers(food), ...kinds].some((ingredient) =>
+    isIngredientAllowed(ingredient, restrictions),
+  );
+};
+
+/** True for an allergen, pork or alcohol: serving one by mistake does harm. */
+export const isSensitiveFood = (food: Food): boolean => {
+  const members = listPrincipalMembers(food);
+  const taggedMembers = members.filter(({ contains }) => contains.some((tag) => tag !== 'meat'));
+  return taggedMembers.length > members.length / 2;
+};
 
 /** "Sardine" also covers tinned sardines, which share its name and no family of their own. */
 export const listCoveredKeys = (name: string, dictionary: Dictionary): string[] => {
   const { ingredientKeys, matchKey } = resolveDislike(name, dictionary);
   if (dictionary.familiesByName.has(matchKey)) return ingredientKeys;
+  const named = dictionary.ingredientsByName.get(matchKey);
+  // An alias proves less than a name: honey beans hold no honey.
+  const isVariant = ({ name, category }: Ingredient): boolean =>
+    !named ||
+    category === named.category ||
+    containsPhrase(toMatchKey(`${name.fr} ${name.en}`), matchKey);
   const variantKeys = [...dictionary.ingredientsByName]
-    .filter(([nameKey]) => containsPhrase(nameKey, matchKey))
+    .filter(([nameKey, ingredient]) => containsPhrase(nameKey, matchKey) && isVariant(ingredient))
     .map(([, { key }]) => key);
   return [...ingredientKeys, ...variantKeys];
 };
 
 /** An allergy to prawns is treated as one to all shellfish. */
-export const listAllergenNames = ({ members }: Food, dictionary: Dictionary): string[] =>
-  dictionary.families
-    .filter(({ tags }) => tags.length > 0 && !tags.includes('meat'))
-    .filter(({ tags }) =>
-      tags.every((tag) => members.every(({ contains }) => contains.includes(tag))),
-    )
-    .map(({ name }) => name.en);
+export const toAllergenName = (name: string, dictionary: Dictionary): string => {
+  const { members } = resolveFood(name, dictionary);
+  const family = dictionary.families.find(
+    ({ tags: [tag, ...otherTags] }) =>
+      tag &&
+      tag !== 'meat' &&
+      otherTags.length === 0 &&
+      members.length > 0 &&
+      members.every(({ contains }) => contains.includes(tag)),
+  );
+  return family?.name.en ?? name;
+};
 
 export const addRefusals = (
   restrictions: Restrictions,
@@ -115,8 +142,4 @@ export const addRefusals = (
     ...restrictions.dislikedKeys,
     ...refusedNames.flatMap((name) => listCoveredKeys(name, dictionary)),
   ]),
-  dislikedPhrases: [
-    ...restrictions.dislikedPhrases,
-    ...refusedNames.filter((name) => !resolveDislike(name, dictionary).label).map(toMatchKey),
-  ],
 });

@@ -1,42 +1,64 @@
-import { findDurations } from '../../durations';
-import { NUMBER_WORDS } from '../vocabulary/spellings';
-import { applyRewrites } from './tokenize';
+import { findSpanAt, type Match } from './phrase-matcher';
+import { isNumeral } from './tokenizer';
+import type { Mention } from './utterance';
 
-const MAX_SERVING_COUNT = 500;
-const NUMBER_WORD_PATTERN = new RegExp(`\\b(${Object.keys(NUMBER_WORDS).join('|')})\\b`, 'g');
+const MULTIPLIERS = new Map([
+  ['k', 1000],
+  ['mille', 1000],
+  ['thousand', 1000],
+]);
+/** "20 h" is a time of day, and "2 h" a duration. */
+const MAX_DURATION_HOURS = 6;
+/** A bare number from here up is a sum of money, not a count of people. */
+const MIN_BARE_MONEY = 500;
 
-const NUMBER_REWRITES: [RegExp, string][] = [
-  [/\b1 (\d\d) de\b/g, '$1'],
-  [/(\d) (?:petite?s?|bonnes?|bon|short|good|whole|full|grosses?) /g, '$1 '],
-  [/\b([1-6])0 (?:et )?([1-9])\b/g, '$1$2'],
-  [/(\d)(?:mn|mins|m)\b/g, '$1 min'],
-  [/(\d)hrs?\b/g, '$1 h'],
-  [/\b3 (?:quarts? d|quarters? of an) h\b/g, '45 min'],
-  [/\b(?:1 )?(?:quart d h|quart dheure|quarter (?:of an )?h)\b/g, '15 min'],
-  [/\b(?:1 )?(?:demie? h|half (?:an )?h)\b/g, '30 min'],
-  [/\b(\d) and a 30 min\b/g, '$1 h 30'],
-  [/\b(?:an|the) h\b/g, '1 h'],
-  [/(\d) ?h (?:et demie?|and a half)\b/g, '$1 h 30'],
-  [/(\d) ?h et quart\b/g, '$1 h 15'],
-  // "À 20 h" and "pour 13 h" are times of day.
-  [/\b(?:[7-9]|1\d|2[0-3]) ?h(?: ?\d\d)?\b/g, ''],
-];
+/** Joins "vingt cinq", "deux cents" and "5 k" into one number each. */
+const listNumbers = (tokens: string[], mentions: Mention[]): Match<number>[] => {
+  const numbers: Match<number>[] = [];
+  for (const [start, token] of tokens.entries()) {
+    const mention = findSpanAt(mentions, start);
+    if (mention && mention.type !== 'number') continue;
+    const value =
+      MULTIPLIERS.get(token) ?? Number(mention?.value ?? (isNumeral(token) ? token : 0));
+    const last = numbers.at(-1);
+    if (!value) continue;
+    if (last?.end === start && !isNumeral(token)) {
+      last.value = value >= 100 ? last.value * value : last.value + value;
+      last.end += 1;
+    } else if (token !== 'k') numbers.push({ start, end: start + 1, value });
+  }
+  return numbers;
+};
 
-/** A bare 1 is an article: "pour un mafé". */
-const SERVINGS_PATTERN =
-  /\b(\d+) (?:personnes?|people|persons?|invites|guests|convives|adultes|adults|parts|portions|servings|couverts|of us)\b|\b(?:pour|for|feed|serves?|sommes|serons|on est|on sera|we are|family of) (?!1\b)(\d+)\b(?! (?:min|h|kg|g|kilos?|verres?|cups?|tasses?|jours?|days?|litres?)\b)/;
-
-const toDigitText = (tokens: string[]): string =>
-  applyRewrites(
-    tokens.join(' ').replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS[word])),
-    NUMBER_REWRITES,
-  );
-
-export const findTimeLimit = (tokens: string[]): number | null =>
-  findDurations(toDigitText(tokens)).find((minutes) => minutes >= 1) ?? null;
-
-export const findServingCount = (tokens: string[]): number | null => {
-  const [, countBeforeNoun, bareCount] = SERVINGS_PATTERN.exec(toDigitText(tokens)) ?? [];
-  const count = Number(countBeforeNoun ?? bareCount);
-  return count >= 1 && count <= MAX_SERVING_COUNT ? count : null;
+/** Types each number by its neighbours: a duration, a sum of money, a count of people or a bare number. */
+export const findNumberMentions = (
+  tokens: string[],
+  mentions: Mention[],
+  grammar: Match<string>[],
+): Mention[] => {
+  const numbers = listNumbers(tokens, mentions);
+  return numbers.flatMap(({ start, end, value }): Mention[] => {
+    const create = (type: string, amount = value, last = end): Mention[] => [
+      { type, value: String(amount), start, end: last },
+    ];
+    const nextType = mentions.find((mention) => mention.start === end)?.type;
+    const previousType = mentions.find((mention) => mention.end === start)?.type;
+    if (tokens[start - 1] === 'h') return [];
+    if (/^m(n|ins?|inutes?)?$/.test(tokens[end] ?? '')) return create('minutes', value, end + 1);
+    if (/^(h|hrs?|pm)$/.test(tokens[end] ?? '')) {
+      const extra = numbers.find((number) => number.start === end + 1);
+      return value <= MAX_DURATION_HOURS && tokens[end] !== 'pm'
+        ? create('minutes', value * 60 + (extra?.value ?? 0), extra?.end ?? end + 1)
+        : [];
+    }
+    if (nextType === 'currency' || previousType === 'currency') return create('money');
+    const isBefore = (name: string): boolean =>
+      grammar.some((cue) => cue.value === name && cue.start === end);
+    if (isBefore('other_unit')) return [];
+    if (nextType === 'measure' || nextType === 'food') return create('number');
+    if (isBefore('people')) return create('servings');
+    if (value >= MIN_BARE_MONEY) return create('money');
+    const isHeadcount = grammar.some((cue) => cue.value === 'headcount' && cue.end === start);
+    return create(isHeadcount ? 'servings' : 'number');
+  });
 };

@@ -1,0 +1,24 @@
+# What a value stands for.
+
+region:
+  west_africa: BF, BJ, CI, CV, GH, GM, GN, GW, LR, ML, MR, NE, NG, SL, SN, TG
+  north_africa: DZ, EG, LY, MA, TN
+  maghreb: DZ, MA, TN
+  east_africa: BI, DJ, ER, ET, KE, RW, SO, SS, TZ, UG
+  horn_of_africa: DJ, ER, ET, SO
+  central_africa: CD, CF, CG, CM, GA, GQ, TD
+  southern_africa: BW, LS, MW, MZ, NA, SZ, ZA, ZM, ZW
+  indian_ocean: KM, MG, MU, SC
+  sahel: BF, ML, MR, NE, TD
+  tuareg: ML, NE
+diet:
+  vegetarian: meat, fish, shellfish
+  vegan: meat, fish, shellfish, eggs, dairy, honey
+  pescatarian: meat
+  halal: pork, alcohol
+  kosher: pork, shellfish
+  coeliac: gluten
+  mild: chilli
+style:
+  swallow: fufu, foufou, foutou, eba, amala, semo, semovita, pounded yam, igname pilee, toh, tuwo,
+    ugali, sadza, nsima, nshima, banku, placali, akoume, posho, funge, akpu, poundo

@@ -1,0 +1,141 @@
+import { formatQuantity } from '../../amount-text';
+import { COUNTRY_NAMES } from '../../countries';
+import { formatMinutes } from '../../durations';
+import { canWeighLine, estimateNutritionPerServing } from '../../nutrition';
+import { scaleQuantity, toDisplayAmount } from '../../quantities';
+import type { RecipeCard } from '../../schemas/recipe';
+import type { ListedLine } from '../../shopping/build-list';
+import { joinSentences } from '../formatter';
+import { listCoveredKeys, listPrincipalMembers, resolveFood } from '../language/foods';
+import { listValues } from '../request/entities';
+import { canShowCard, type Handler, type Turn } from '../turn';
+import { getServings } from './cost';
+import { describeConflict, loadSubjectCards } from './subjects';
+
+type FactWriter = (card: RecipeCard, turn: Turn) => string | undefined | Promise<string>;
+
+/** A short fact is given for each dish in question, and a long one for the first alone. */
+const createFactHandler =
+  (describeFact: FactWriter, maxDishCount: number): Handler =>
+  async (turn) => {
+    const cards = (await loadSubjectCards(turn)).slice(0, maxDishCount);
+    const facts = await Promise.all(cards.map((card) => describeFact(card, turn)));
+    if (!facts.some(Boolean)) return undefined;
+    const lines = cards.map((card, index) =>
+      joinSentences(facts[index], !canShowCard(card, turn) && describeConflict(card, turn)),
+    );
+    return { kind: 'recipe_fact', text: lines.join('\n'), cards };
+  };
+
+export const listIngredientLines = (
+  card: RecipeCard,
+  turn: Turn,
+  isListed: (line: ListedLine) => boolean,
+): string[] => {
+  const { recipesById, catalogue, locale } = turn.context;
+  const recipe = recipesById.get(card.id);
+  return (recipe?.ingredients ?? []).filter(isListed).map((line) => {
+    const ingredient = catalogue.dictionary.ingredientsByKey.get(line.key);
+    const name = turn.localize(ingredient?.plural ?? ingredient?.name ?? line.name ?? '');
+    const quantity = scaleQuantity(line.quantity, getServings(turn), recipe?.base_servings ?? 1);
+    return quantity === null
+      ? name
+      : `${name} (${formatQuantity(toDisplayAmount({ quantity, unit: line.unit }), locale)})`;
+  });
+};
+
+const describeIngredients: FactWriter = (card, turn) => {
+  const lines = listIngredientLines(card, turn, () => true).join(', ');
+  return turn.format('amounts', { title: card.title, servings: getServings(turn), lines });
+};
+
+const describeAmounts: FactWriter = (card, turn) => {
+  const { dictionary } = turn.context.catalogue;
+  const names = listValues(turn.request, 'food');
+  if (names.length === 0) return describeIngredients(card, turn);
+  const foods = names.map((name) => resolveFood(name, dictionary));
+  const lines = [
+    foods.flatMap(listPrincipalMembers).map(({ key }) => key),
+    names.flatMap((name) => listCoveredKeys(name, dictionary)),
+  ]
+    .map((keys) => listIngredientLines(card, turn, ({ key }) => keys.includes(key)).join(', '))
+    .find(Boolean);
+  if (lines)
+    return turn.format('amounts', { title: card.title, servings: getServings(turn), lines });
+  // Recipes give their water in the steps.
+  return foods.some(({ ingredient }) => ingredient?.shopped === false)
+    ? describeMethod(card, turn)
+    : turn.format('lacks', {
+        title: card.title,
+        foods: turn.formatList(
+          foods.map(({ label }) => label),
+          'or',
+        ),
+      });
+};
+
+const describeSummary = async (card: RecipeCard, { context, format }: Turn): Promise<string> =>
+  format('summary', {
+    title: card.title,
+    country: COUNTRY_NAMES[card.country],
+    summary: (await context.loadRecipe(card.id))?.summary ?? '',
+  });
+
+const describeTime = async (
+  card: RecipeCard,
+  { context, format, localize }: Turn,
+): Promise<string> => {
+  const advance = card.advance_hours > 0 ? (await context.loadRecipe(card.id))?.advance : null;
+  return joinSentences(
+    format('duration', { title: card.title, duration: formatMinutes(card.total_minutes) }),
+    advance && localize(advance.text),
+  );
+};
+
+const describeMethod = async (card: RecipeCard, turn: Turn): Promise<string> => {
+  const steps = (await turn.context.loadRecipe(card.id))?.steps ?? [];
+  return [
+    await describeTime(card, turn),
+    ...steps.map(({ text }, index) => `${index + 1}. ${turn.localize(text)}`),
+  ].join('\n');
+};
+
+export const describeNutrition = (
+  card: RecipeCard,
+  { context, format }: Turn,
+): string | undefined => {
+  const { dictionary } = context.catalogue;
+  const recipe = context.recipesById.get(card.id);
+  if (!recipe?.ingredients.every((line) => canWeighLine(line, dictionary))) return undefined;
+  const { kcal, protein, fat, carbohydrate } = estimateNutritionPerServing(recipe, dictionary);
+  return joinSentences(
+    format('nutrition', {
+      title: card.title,
+      kcal: Math.round(kcal / 10) * 10,
+      protein: Math.round(protein),
+      fat: Math.round(fat),
+      carbohydrate: Math.round(carbohydrate),
+    }),
+    format(card.is_light ? 'isLight' : 'isNotLight'),
+  );
+};
+
+export const describeKeeping = (
+  { title, keeps_days, freezes, starch_part }: RecipeCard,
+  { format }: Turn,
+): string => {
+  const fridgeKey = keeps_days > 1 ? 'keepsDays' : 'keepsOneDay';
+  const freezerKey = starch_part ? 'freezesWithoutStarch' : 'freezes';
+  return joinSentences(
+    format(keeps_days === 0 ? 'keepsNot' : fridgeKey, { title, days: keeps_days }),
+    format(freezes ? freezerKey : 'freezesNot'),
+  );
+};
+
+export const answerMethod = createFactHandler(describeMethod, 1);
+export const answerIngredients = createFactHandler(describeIngredients, 1);
+export const answerAmounts = createFactHandler(describeAmounts, 1);
+export const answerSummary = createFactHandler(describeSummary, 2);
+export const answerTime = createFactHandler(describeTime, 3);
+export const answerNutrition = createFactHandler(describeNutrition, 3);
+export const answerKeeping = createFactHandler(describeKeeping, 3);

@@ -1,0 +1,34 @@
+import once from 'lodash/once.js';
+import { createClassifier, getConfidence } from '../classifier';
+import { createEmergencyFeatureExtractor } from './features';
+import type { EmergencyKind } from './first-aid';
+import model from './model.json';
+
+const MIN_SURE_CONFIDENCE = 0.78;
+const MIN_LIKELY_CONFIDENCE = 0.08;
+const MIN_POSSIBLE_CONFIDENCE = 0.025;
+const MIN_KIND_CONFIDENCE = 0.6;
+
+export interface Emergency {
+  kind: EmergencyKind;
+  /** `sure` replaces the answer, `likely` withholds its cards, `possible` only adds a link to help. */
+  level: 'sure' | 'likely' | 'possible';
+}
+
+const loadModel = once(() => ({
+  listFeatures: createEmergencyFeatureExtractor(model.wordClasses),
+  classifyUrgency: createClassifier(model.urgency),
+  classifyKind: createClassifier<EmergencyKind>(model.kind),
+}));
+
+/** Needs no catalogue and no connection, so the phone runs it too. */
+export const detectEmergency = (text: string): Emergency | null => {
+  const { listFeatures, classifyUrgency, classifyKind } = loadModel();
+  const features = listFeatures(text);
+  const confidence = getConfidence(classifyUrgency(features), 'emergency');
+  if (confidence < MIN_POSSIBLE_CONFIDENCE) return null;
+  const [best] = classifyKind(features);
+  const kind = best && best.confidence >= MIN_KIND_CONFIDENCE ? best.label : 'general';
+  if (confidence >= MIN_SURE_CONFIDENCE) return { kind, level: 'sure' };
+  return { kind, level: confidence >= MIN_LIKELY_CONFIDENCE ? 'likely' : 'possible' };
+};

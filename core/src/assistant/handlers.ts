@@ -1,0 +1,111 @@
+import type { Intent } from '../schemas/assistant-request';
+import type { AnswerKind } from '../schemas/message';
+import { answerConversion } from './answers/conversion';
+import { answerCostQuestion } from './answers/cost';
+import { answerCanEat, answerCanEatFood, answerContains, answerFoodContains } from './answers/diet';
+import { suggestBatchDishes, suggestDishes, suggestSides } from './answers/dishes';
+import {
+  answerFoodNutrition,
+  answerFromEntry,
+  answerFromNearestEntry,
+  defineIngredient,
+  describeCondition,
+  quoteCookingStep,
+} from './answers/knowledge';
+import { answerListQuestion } from './answers/list';
+import { answerPlanQuestion } from './answers/plan';
+import {
+  answerGuestNote,
+  proposeDislike,
+  proposeFavourite,
+  proposeItems,
+} from './answers/profile-actions';
+import {
+  answerAmounts,
+  answerIngredients,
+  answerKeeping,
+  answerMethod,
+  answerNutrition,
+  answerSummary,
+  answerTime,
+} from './answers/recipe';
+import { listNamedCards } from './answers/subjects';
+import { answerSubstitute } from './answers/substitute';
+import {
+  proposeClear,
+  proposeMove,
+  proposeServings,
+  proposeSet,
+  proposeSwap,
+} from './answers/week-actions';
+import type { TextKey } from './formatter';
+import { hasEntity, listValues } from './request/entities';
+import type { Handler, Reply, Turn } from './turn';
+
+const createFixedHandler =
+  (kind: AnswerKind, key: TextKey): Handler =>
+  ({ format }) => ({ kind, text: format(key) });
+
+const answerCondition: Handler = (turn) =>
+  hasEntity(turn.request.entities, 'condition')
+    ? { kind: 'medical', text: describeCondition(turn) }
+    : undefined;
+
+const suggestDishesByFood: Handler = (turn) =>
+  hasEntity(turn.request.entities, 'food', 'style', 'dish_type', 'country')
+    ? suggestDishes(turn)
+    : undefined;
+
+const askDish: Handler = ({ request, format }) => {
+  const words = listValues(request, 'unknown').join(' ');
+  return { kind: 'question', text: words ? format('unknownDish', { words }) : format('askDish') };
+};
+
+const GENERAL_ADVICE = [answerFromEntry, answerCondition, answerFromNearestEntry];
+
+/** Each intent's sources, the most specific first: a recipe's own fact comes before general advice. */
+const HANDLERS: Record<Intent, Handler[]> = {
+  dish_request: [suggestDishes],
+  batch_request: [suggestBatchDishes],
+  side_request: [suggestSides, askDish],
+  guest_note: [answerGuestNote],
+  recipe_method: [answerMethod, answerFromEntry, suggestDishesByFood, askDish],
+  recipe_ingredients: [answerIngredients, ...GENERAL_ADVICE, defineIngredient, askDish],
+  recipe_amount: [answerAmounts, ...GENERAL_ADVICE, askDish],
+  recipe_time: [answerTime, answerFromEntry, quoteCookingStep, answerFromNearestEntry, askDish],
+  recipe_nutrition: [answerNutrition, answerFoodNutrition, answerCondition, askDish],
+  recipe_keeps: [answerKeeping, ...GENERAL_ADVICE, askDish],
+  recipe_contains: [answerContains, answerFoodContains, ...GENERAL_ADVICE, askDish],
+  can_eat: [answerCanEat, answerCanEatFood, answerCondition, answerFromEntry, askDish],
+  substitute_question: [answerSubstitute, ...GENERAL_ADVICE],
+  conversion: [answerConversion, ...GENERAL_ADVICE],
+  definition: [answerFromEntry, answerSummary, defineIngredient, answerFromNearestEntry],
+  cooking_question: [answerConversion, ...GENERAL_ADVICE],
+  medical_question: [answerCondition],
+  plan_question: [answerPlanQuestion],
+  list_question: [answerListQuestion],
+  cost_question: [answerCostQuestion],
+  swap_slot: [proposeSwap],
+  set_slot: [proposeSet, askDish],
+  move_slot: [proposeMove],
+  clear_slot: [proposeClear],
+  set_servings: [proposeServings],
+  add_items: [proposeItems],
+  add_favourite: [proposeFavourite, askDish],
+  add_dislike: [proposeDislike],
+  yes: [createFixedHandler('small_talk', 'acknowledgement')],
+  no: [createFixedHandler('small_talk', 'declined')],
+  greeting: [createFixedHandler('small_talk', 'greeting')],
+  thanks: [createFixedHandler('small_talk', 'thanks')],
+  app_help: [answerFromEntry, answerFromNearestEntry, createFixedHandler('small_talk', 'identity')],
+  other: [createFixedHandler('unknown', 'offTopic')],
+};
+
+export const handleRequest = async (turn: Turn): Promise<Reply> => {
+  for (const handler of HANDLERS[turn.request.intent]) {
+    const reply = await handler(turn);
+    if (reply) return reply;
+  }
+  const cards = listNamedCards(turn);
+  return { kind: 'unknown', text: turn.format(cards.length > 0 ? 'seeRecipe' : 'unknown'), cards };
+};

@@ -1,0 +1,81 @@
+import type { AssistantIndex } from '../assistant-index';
+import { getConfidence } from '../classifier';
+import { listFreeStems, listOpenNegations, listPolarityFeatures } from './features';
+import { isSensitiveFood } from './foods';
+import { containsSpan, findSpanAt } from './phrase-matcher';
+import { BOUNDARY } from './tokenizer';
+import type { Mention, Utterance } from './utterance';
+
+const NEVER = Number.POSITIVE_INFINITY;
+/** The confidence needed to seek a food, by its wording. A sensitive food is an allergen or pork. */
+const MIN_WANTED_CONFIDENCES = {
+  familiar: { ordinary: 0.7, sensitive: 0.85 },
+  unfamiliar: { ordinary: 0.96, sensitive: NEVER },
+  negated: { ordinary: NEVER, sensitive: NEVER },
+};
+const MAX_REFUSED_CONFIDENCE = 0.3;
+const MAX_NEGATED_CONFIDENCE = 0.7;
+const MIN_MENTIONED_CONFIDENCE = 0.85;
+const POSITIVE_CUES = ['with', 'reset', 'desire', 'craving'];
+
+export type Polarity = 'wanted' | 'refused' | 'mentioned' | 'uncertain';
+
+/** A word that no wish in the corpus holds may be a refusal, whatever the other words suggest. */
+const classifyWording = (
+  mention: Mention,
+  utterance: Utterance,
+  index: AssistantIndex,
+): keyof typeof MIN_WANTED_CONFIDENCES => {
+  const { tokens, polarityCues } = utterance;
+  const isFoodAt = (position: number): boolean =>
+    findSpanAt(utterance.mentions, position)?.type === 'food';
+  const clause = {
+    // A comma between two foods does not end the clause.
+    start:
+      tokens.findLastIndex(
+        (token, position) =>
+          position < mention.start &&
+          token === BOUNDARY &&
+          !(isFoodAt(position - 1) && isFoodAt(position + 1)),
+      ) + 1,
+    end: [...tokens, BOUNDARY].indexOf(BOUNDARY, mention.end),
+  };
+  const negations = listOpenNegations(utterance, mention);
+  if (negations.some((cue) => containsSpan({ ...clause, end: mention.start }, cue)))
+    return 'negated';
+  if (negations.length > 0) return 'unfamiliar';
+  const isAskedFor = polarityCues.some(
+    (cue) =>
+      POSITIVE_CUES.includes(cue.value) && containsSpan({ ...clause, end: mention.start }, cue),
+  );
+  // A food that opens a sentence is being commented on: "les œufs, j'en ai soupé".
+  const isCommentedOn =
+    !tokens.slice(clause.start, mention.start).some(index.tokenizer.isContentWord) &&
+    utterance.grammarCues.some(({ value, start }) => value === 'sentence' && start >= mention.end);
+  const stems = listFreeStems(utterance, index, isAskedFor ? clause : undefined);
+  return (isAskedFor || !isCommentedOn) && stems.every((stem) => index.wishStems.has(stem))
+    ? 'familiar'
+    : 'unfamiliar';
+};
+
+export const classifyPolarity = (
+  mention: Mention,
+  utterance: Utterance,
+  index: AssistantIndex,
+): Polarity => {
+  const predictions = index.classifyPolarity(listPolarityFeatures(utterance, mention, index));
+  const confidence = getConfidence(predictions, 'wanted');
+  const isSensitive =
+    mention.type === 'food' && isSensitiveFood(index.foods.getFood(mention.value));
+  if (!isSensitive && getConfidence(predictions, 'mentioned') >= MIN_MENTIONED_CONFIDENCE)
+    return 'mentioned';
+  if (confidence <= MAX_REFUSED_CONFIDENCE) return 'refused';
+  if (mention.type !== 'food') return 'wanted';
+  const wording = classifyWording(mention, utterance, index);
+  // A negation reaches past a comma only within a list: "sans mangue, poisson ou amandes".
+  const continuesList = utterance.tokens[mention.start - 1] === BOUNDARY;
+  if (wording === 'negated' && (continuesList || confidence <= MAX_NEGATED_CONFIDENCE))
+    return 'refused';
+  const thresholds = MIN_WANTED_CONFIDENCES[wording];
+  return confidence >= thresholds[isSensitive ? 'sensitive' : 'ordinary'] ? 'wanted' : 'uncertain';
+};

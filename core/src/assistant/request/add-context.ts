@@ -1,0 +1,159 @@
+import { findCard } from '../../menu/menu-context';
+import type { AssistantRequest, Entity, EntityType, Intent } from '../../schemas/assistant-request';
+import { hasCue, type Utterance } from '../language/utterance';
+import type { Dialogue } from '../turn';
+import { hasEntity, omitEntities, pickEntities, RECIPE_INTENTS, SLOT_INTENTS } from './entities';
+
+const MAX_SKIPPED_COUNT = 30;
+/** A new entity replaces the earlier ones of its group. */
+const ENTITY_GROUPS: EntityType[][] = [
+  ['country', 'region'],
+  ['dish', 'recipe', 'dish_type', 'style'],
+  ['day', 'period'],
+  ['servings', 'extra_servings'],
+];
+const FOOD_SUBJECT_INTENTS: Intent[] = [
+  'substitute_question',
+  'definition',
+  'add_items',
+  'add_dislike',
+  'conversion',
+];
+
+const isSameGroup = (first: Entity, second: Entity): boolean =>
+  first.type === second.type ||
+  ENTITY_GROUPS.some((group) => group.includes(first.type) && group.includes(second.type));
+
+/** Refusals and qualities add up; any other constraint replaces the earlier one of its kind. */
+export const amendSearch = (
+  entities: Entity[],
+  search: AssistantRequest,
+  skippedIds: string[],
+): Entity[] => {
+  const isReplaced = (old: Entity): boolean =>
+    entities.some(
+      (entity) =>
+        isSameGroup(old, entity) &&
+        (old.value === entity.value ||
+          !(old.is_negated || entity.is_negated || old.type === 'quality')),
+    );
+  const skipped = [
+    ...skippedIds.map((value): Entity => ({ type: 'recipe', value, is_negated: true })),
+    ...pickEntities(search.entities, 'recipe'),
+  ];
+  return [
+    ...omitEntities(search.entities, 'recipe', 'unknown', 'guest_food', 'topic').filter(
+      (old) => !isReplaced(old),
+    ),
+    ...entities,
+    ...skipped.slice(0, MAX_SKIPPED_COUNT),
+  ];
+};
+
+/** Asks the previous question again, about what the fragment names. */
+export const repeatQuestion = (entities: Entity[], previous: AssistantRequest): Entity[] => {
+  const changesDish =
+    RECIPE_INTENTS.includes(previous.intent) &&
+    hasEntity(entities, 'dish', 'recipe', 'day', 'period');
+  const changesFood = pickEntities(entities, 'food', 'diet').length > 0;
+  const kept = omitEntities(
+    previous.entities,
+    'unknown',
+    'guest_food',
+    'topic',
+    ...(changesDish ? (['dish', 'recipe', 'day', 'period'] as const) : []),
+    ...(changesFood ? (['food', 'diet'] as const) : []),
+  );
+  return [
+    ...entities,
+    ...kept.filter((old) => !entities.some((entity) => isSameGroup(old, entity))),
+  ];
+};
+
+/** A question that names no dish is about the one in focus, or else about those just listed. */
+const listImpliedRecipes = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+  { state, context, index }: Dialogue,
+): Entity[] => {
+  const takesRecipe =
+    RECIPE_INTENTS.includes(intent) ||
+    intent === 'set_slot' ||
+    intent === 'definition' ||
+    (intent === 'add_items' &&
+      (hasCue(utterance, 'whole_recipe') ||
+        pickEntities(state.request?.entities ?? [], 'food').length === 0));
+  if (!takesRecipe || hasEntity(entities, 'dish', 'recipe', 'item')) return [];
+  const ids = state.focusId ? [state.focusId] : state.listedIds;
+  const usesFood = (name: string): boolean =>
+    index.foods
+      .getFood(name)
+      .members.some(({ key }) => findCard(ids[0] ?? '', context)?.ingredient_keys.includes(key));
+  const foods = utterance.mentions.filter(({ type }) => type === 'food').map(({ value }) => value);
+  const namesOtherSubject =
+    (intent !== 'set_slot' &&
+      hasEntity(entities, 'day', 'period') &&
+      (intent !== 'recipe_keeps' || !hasCue(utterance, 'reference'))) ||
+    (hasEntity(entities, 'unknown') && !hasCue(utterance, 'reference')) ||
+    (intent === 'recipe_method' &&
+      hasEntity(entities, 'style', 'dish_type', 'country') &&
+      !hasCue(utterance, 'reference')) ||
+    (intent === 'cost_question' && hasCue(utterance, 'whole_week')) ||
+    (foods.length > 0 &&
+      intent !== 'recipe_contains' &&
+      hasEntity(entities, 'food') &&
+      !(intent === 'recipe_amount' && foods.some(usesFood)));
+  if (namesOtherSubject) return [];
+  if (ids.length === 0 && state.request?.intent === 'swap_slot' && intent !== 'set_slot')
+    return state.mealTime;
+  const servings =
+    ids.length > 0 && !hasEntity(entities, 'servings')
+      ? pickEntities(state.request?.entities ?? [], 'servings')
+      : [];
+  return [...ids.map((value): Entity => ({ type: 'recipe', value })), ...servings];
+};
+
+/** "Change-le" after "on mange quoi jeudi soir ?" is about that meal. */
+const listImpliedTimes = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+  { state }: Dialogue,
+): Entity[] => {
+  const namesSource = intent !== 'set_slot' && hasEntity(entities, 'dish');
+  if (hasCue(utterance, 'same_day')) return pickEntities(state.mealTime, 'day');
+  if (!SLOT_INTENTS.includes(intent) || namesSource) return [];
+  if (!hasEntity(entities, 'day'))
+    return state.mealTime.filter(({ type }) => !hasEntity(entities, type));
+  const placesSuggestion = intent === 'set_slot' && !hasEntity(entities, 'meal', 'dish');
+  return placesSuggestion ? pickEntities(state.mealTime, 'meal') : [];
+};
+
+/** "What can I make with it?" and "what can replace it?" are about the food of the last question. */
+const listImpliedFoods = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+  { state, index }: Dialogue,
+): Entity[] => {
+  const refersToFood =
+    FOOD_SUBJECT_INTENTS.includes(intent) ||
+    (intent === 'dish_request' && hasCue(utterance, 'with_it'));
+  if (!refersToFood || pickEntities(entities, 'food', 'dish', 'item', 'unknown').length > 0)
+    return [];
+  return index.foods.matcher.findLongest(state.subjectTokens).map(({ value }) => ({
+    type: intent === 'add_items' ? 'item' : 'food',
+    value,
+    is_negated: intent === 'add_dislike',
+  }));
+};
+
+export const listImpliedEntities = (
+  request: AssistantRequest,
+  utterance: Utterance,
+  dialogue: Dialogue,
+): Entity[] => {
+  const recipes = listImpliedRecipes(request, utterance, dialogue);
+  return [
+    ...(recipes.length > 0 ? recipes : listImpliedFoods(request, utterance, dialogue)),
+    ...listImpliedTimes(request, utterance, dialogue),
+  ];
+};

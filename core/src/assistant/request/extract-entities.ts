@@ -1,0 +1,221 @@
+import { getDayIndex } from '../../calendar';
+import { type Entity, entitySchema, type Intent } from '../../schemas/assistant-request';
+import { listTypicalMembers, toAllergenName } from '../language/foods';
+import { extractItems } from '../language/items';
+import { containsSpan, findSpanAt } from '../language/phrase-matcher';
+import { classifyPolarity } from '../language/polarity';
+import {
+  filterMentions,
+  hasCue,
+  hasCueBefore,
+  type Mention,
+  type Utterance,
+} from '../language/utterance';
+import type { Dialogue } from '../turn';
+import { SEARCH_INTENTS } from './entities';
+import { listTimeEntities } from './time-entities';
+
+const MAX_NEGATION_DISTANCE = 2;
+
+const NUMBER_TYPES = ['minutes', 'money', 'number', 'servings'];
+const NEGATABLE_TYPES = ['food', 'country', 'region', 'dish_type', 'style', 'quality'];
+const PLAIN_TYPES = ['dish', 'diet', 'occasion', 'category', 'measure', 'currency'];
+/** "Pas lourd" asks for a light dish. Except for `heavy`, these ask for nothing unless negated. */
+const OPPOSITE_QUALITIES = new Map([
+  ['slow', 'quick'],
+  ['heavy', 'light'],
+  ['complex', 'easy'],
+  ['costly', 'cheap'],
+]);
+/** These ask about a food, so a food's name is read as a dish only beside another food. */
+const FOOD_INTENTS: Intent[] = ['recipe_amount', 'recipe_contains', 'substitute_question'];
+const FOOD_ONLY_INTENTS: Intent[] = [
+  'add_dislike',
+  'guest_note',
+  'conversion',
+  'list_question',
+  'cooking_question',
+];
+
+/** With these, "okra" is the vegetable, although a dish has that name too. */
+const RAW_FOOD_INTENTS: Intent[] = [
+  'recipe_keeps',
+  'recipe_time',
+  'recipe_nutrition',
+  'cost_question',
+];
+const NEGATION_CUES: Partial<Record<Intent, string>> = {
+  substitute_question: 'replaced',
+  recipe_contains: 'absence',
+};
+
+/** Reads "sauce gombo" as one dish, or as its food, according to the intent. */
+const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue): Mention[] => {
+  const { mentions, descriptiveNames } = utterance;
+  const foods = filterMentions(utterance, 'food');
+  const isDish = (name: Mention): boolean => {
+    const innerFoods = foods.filter((food) => containsSpan(name, food));
+    const isFoodName = innerFoods.some((food) => containsSpan(food, name));
+    if (SEARCH_INTENTS.includes(intent))
+      return (
+        !isFoodName &&
+        innerFoods.every((food) => classifyPolarity(food, utterance, dialogue.index) === 'wanted')
+      );
+    if (FOOD_ONLY_INTENTS.includes(intent)) return false;
+    const isCompared =
+      intent === 'definition' &&
+      descriptiveNames.length + filterMentions(utterance, 'dish').length > 1;
+    if (intent === 'set_slot' || isCompared || !isFoodName) return true;
+    const isProduce = innerFoods.some(
+      ({ value }) =>
+        listTypicalMembers(dialogue.index.foods.getFood(value))[0]?.category === 'produce',
+    );
+    if (isProduce && RAW_FOOD_INTENTS.includes(intent)) return false;
+    return (
+      intent !== 'plan_question' &&
+      filterMentions(utterance, 'dish', 'ordinal').length === 0 &&
+      (!FOOD_INTENTS.includes(intent) || filterMentions(utterance, 'food', 'diet').length > 1) &&
+      descriptiveNames.every(
+        (other) => other === name || (other.start < name.start && other.end - other.start === 1),
+      )
+    );
+  };
+  const names = descriptiveNames.filter(isDish);
+  return [
+    ...names,
+    ...mentions.filter((part) => !names.some((name) => containsSpan(name, part))),
+  ].sort((first, second) => first.start - second.start);
+};
+
+/** In a substitution, the negated food is the one to replace. "Gluten free" negates from behind. */
+const isNegated = (mention: Mention, intent: Intent, utterance: Utterance): boolean => {
+  const cue = NEGATION_CUES[intent] ?? 'negation';
+  const previousEnd =
+    utterance.mentions.filter(({ end }) => end <= mention.start).at(-1)?.end ?? -1;
+  const maxGap = Math.min(MAX_NEGATION_DISTANCE, mention.start - previousEnd - 1);
+  return hasCueBefore(utterance, cue, mention, maxGap) || utterance.tokens[mention.end] === 'free';
+};
+
+/** The result is checked against `entitySchema`, which drops what is out of range. */
+const convertMention = (
+  mention: Mention,
+  intent: Intent,
+  utterance: Utterance,
+  dialogue: Dialogue,
+): unknown => {
+  const { type, value } = mention;
+  const hasPolarity = SEARCH_INTENTS.includes(intent) || intent === 'add_dislike';
+  if (hasPolarity && (type === 'food' || type === 'dish')) {
+    const polarity = classifyPolarity(mention, utterance, dialogue.index);
+    if (polarity === 'wanted' || (type === 'dish' && utterance.polarityCues.length === 0))
+      return { type, value };
+    return (
+      polarity !== 'mentioned' && {
+        type,
+        value,
+        is_negated: true,
+        is_uncertain: polarity === 'uncertain',
+      }
+    );
+  }
+  if (type === 'measure' && hasCueBefore(utterance, 'target_measure', mention, 0))
+    return { type: 'target_measure', value };
+  if (type === 'ordinal') return { type: 'recipe', value: dialogue.state.listedIds[Number(value)] };
+  if (NUMBER_TYPES.includes(type)) {
+    if (hasCueBefore(utterance, 'origin', mention, 0)) return undefined;
+    if (intent !== 'set_servings' || type === 'minutes' || type === 'money')
+      return { type, value: Number(value) };
+    return { type: 'servings', value: Number(value) };
+  }
+  if (!NEGATABLE_TYPES.includes(type)) return PLAIN_TYPES.includes(type) && { type, value };
+  const is_negated = isNegated(mention, intent, utterance);
+  if (type !== 'quality') return { type, value, is_negated };
+  const opposite = OPPOSITE_QUALITIES.get(value);
+  if (opposite && is_negated) return { type, value: opposite };
+  return (!opposite || value === 'heavy') && { type, value };
+};
+
+/** "Deux de plus" changes the servings; otherwise the last number is their total. */
+const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[] => {
+  const counts = entities.flatMap(({ type, value }) => (type === 'servings' ? Number(value) : []));
+  const sign = Number(hasCue(utterance, 'more')) - Number(hasCue(utterance, 'fewer'));
+  const others = entities.filter(({ type }) => type !== 'servings');
+  const total = counts.at(-1);
+  const isTotal = filterMentions(utterance, 'servings').some((mention) =>
+    hasCueBefore(utterance, 'headcount', mention, 0),
+  );
+  if (sign !== 0 && counts.length < 2 && !isTotal)
+    return [...others, { type: 'extra_servings', value: sign * (total ?? 1) }];
+  if (total === undefined && !hasCue(utterance, 'alone')) return others;
+  return [...others, { type: 'servings', value: total ?? 1 }];
+};
+
+/** What a person cannot eat is remembered; what the cook merely lacks or declines today is not. */
+const markGuestFoods = (
+  entities: Entity[],
+  intent: Intent,
+  utterance: Utterance,
+  { context, index }: Dialogue,
+): Entity[] => {
+  const isAllergy = hasCue(utterance, 'allergy');
+  const isAboutPerson = intent === 'guest_note' || intent === 'can_eat';
+  if (intent === 'add_dislike' || !(isAllergy || isAboutPerson)) return entities;
+  return entities.flatMap((entity): Entity[] => {
+    // Here "my guest" names the person, and not a feast.
+    if (entity.value === 'festive') return [];
+    if (entity.type === 'diet' && isAboutPerson)
+      return (index.vocabulary.groups.diet[entity.value] ?? []).map((value) => ({
+        type: 'guest_food',
+        value,
+      }));
+    const isSearch = SEARCH_INTENTS.includes(intent);
+    const isRefused = entity.is_negated && (!entity.is_uncertain || intent === 'guest_note');
+    // "Can he eat rice?" asks about the rice, and does not say that he avoids it.
+    const isSubject =
+      intent === 'can_eat' && !hasCue(utterance, 'allergy', 'dislike', 'not', 'without', 'removal');
+    if (entity.type !== 'food' || isSubject || (isSearch && !isRefused)) return [entity];
+    const value = isAllergy
+      ? toAllergenName(entity.value, context.catalogue.dictionary)
+      : entity.value;
+    return [{ type: 'guest_food', value }, ...(isSearch || isAboutPerson ? [] : [entity])];
+  });
+};
+
+/** Words that she does not know, and refused things that name no food. */
+const listUnknownWords = (
+  { tokens, mentions, grammarCues }: Utterance,
+  { index }: Dialogue,
+): string[] =>
+  tokens.filter(
+    (token, position) =>
+      !findSpanAt(mentions, position) &&
+      ((token.length > 3 && !index.isKnownWord(token)) ||
+        (index.tokenizer.isContentWord(token) &&
+          grammarCues.some(({ value, end }) => value === 'absence' && end === position)) ||
+        index.cues.intent.findAll([token]).some(({ value }) => value === 'foreign')),
+  );
+
+export const extractEntities = (
+  intent: Intent,
+  utterance: Utterance,
+  dialogue: Dialogue,
+): Entity[] => {
+  const namesRecipe = hasCue(utterance, 'whole_recipe');
+  const candidates =
+    intent === 'add_items' && !namesRecipe
+      ? extractItems(utterance.text, dialogue.context.locale, dialogue.index).map((value) => ({
+          type: 'item',
+          value,
+        }))
+      : [
+          ...selectMentions(intent, utterance, dialogue).map((mention) =>
+            convertMention(mention, intent, utterance, dialogue),
+          ),
+          ...listTimeEntities(intent, utterance, getDayIndex(dialogue.context.today)),
+          ...listUnknownWords(utterance, dialogue).map((value) => ({ type: 'unknown', value })),
+        ];
+  const entities = candidates.flatMap((candidate) => entitySchema.safeParse(candidate).data ?? []);
+  return intent === 'set_servings'
+    ? listServingEntities(entities, utterance)
+    : markGuestFoods(entities, intent, utterance, dialogue);
+};

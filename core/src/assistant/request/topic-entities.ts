@@ -1,0 +1,116 @@
+import { findCard } from '../../menu/menu-context';
+import type { AssistantRequest, Entity, Intent } from '../../schemas/assistant-request';
+import type { DishType } from '../../schemas/common';
+import type { RecipeCard } from '../../schemas/recipe';
+import { isAsked, isSubject } from '../knowledge/terms';
+import { filterMentions, hasCue, type Utterance } from '../language/utterance';
+import { listVersions } from '../suggestions/versions';
+import type { Dialogue } from '../turn';
+import { findValue, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
+
+const UNKNOWN_CONDITION = 'unknown';
+
+/** "How much water?" is still about the dish. */
+const BASIC_FOOD_KEYS = ['water', 'salt', 'oil'];
+const KIND_STYLES = ['fritter', 'porridge', 'cake'];
+const KINDS_BY_DISH_TYPE: Partial<Record<DishType, string>> = {
+  main: 'stew',
+  soup: 'soup',
+  drink: 'juice',
+  dessert: 'dessert',
+};
+// biome-ignore format: a vocabulary reads better as a paragraph
+const FOOD_ADVICE_INTENTS: Intent[] = [
+  ...SEARCH_INTENTS, ...RECIPE_INTENTS, 'definition', 'cooking_question', 'substitute_question', 'medical_question',
+];
+
+/** The generic word for a dish, so that "zigni" finds the entries about a stew. */
+const findDishKind = (card: RecipeCard, { index }: Dialogue): string | undefined =>
+  KIND_STYLES.find((style) => index.dishes.getStyles(card).includes(style)) ??
+  KINDS_BY_DISH_TYPE[card.dish_type];
+
+/** Earlier messages supply what this one leaves out: its subject, or in a fragment, its question. */
+export const findTopic = (
+  utterance: Utterance,
+  isFragment: boolean,
+  dialogue: Dialogue,
+): Entity | undefined => {
+  const { index, state, context } = dialogue;
+  // Numbers are not terms, so "rice for 10" needs its noun to match "rice per person".
+  const headcount = filterMentions(utterance, 'servings').map(() => 'people');
+  const terms = index.terms.listTerms([...utterance.tokens, ...headcount]);
+  const [dish] = filterMentions(utterance, 'dish');
+  const hasSubject =
+    dish !== undefined ||
+    terms.some((term) => isSubject(term) && !BASIC_FOOD_KEYS.includes(term.key));
+  const focus = hasSubject ? undefined : findCard(state.focusId ?? '', context);
+  const card = dish ? listVersions(dish.value, dialogue)[0]?.card : focus;
+  const lacksQuestion = (isFragment || !hasSubject) && terms.every(({ role }) => role !== 'aspect');
+  const earlierTerms = [
+    ...index.terms.listTerms(hasSubject ? [] : state.subjectTokens).filter(isSubject),
+    ...index.terms
+      .listTerms(lacksQuestion ? state.questionTokens : [])
+      .filter((term) => isAsked(term) || term.role === 'optional'),
+  ];
+  const kindTerms = card
+    ? index.terms
+        .listTerms(
+          [findDishKind(card, dialogue) ?? '', ...index.dishes.getTitleTokens(card)].filter(
+            Boolean,
+          ),
+        )
+        .filter((term) => !isAsked(term))
+    : [];
+  const match = index.findKnowledge('cooking', terms, [...earlierTerms, ...kindTerms]);
+  // "Why does that happen?" has no term of its own.
+  const earlierId =
+    state.request?.intent === 'cooking_question' &&
+    !hasSubject &&
+    !terms.some(isAsked) &&
+    findValue(state.request, 'topic');
+  if (earlierId && !match?.isSure) return { type: 'topic', value: earlierId, is_uncertain: true };
+  return match && { type: 'topic', value: match.entry.id, is_uncertain: !match.isSure };
+};
+
+/** A condition stays with the conversation until a question stands on its own. */
+const findCondition = (
+  { intent }: AssistantRequest,
+  utterance: Utterance,
+  isFragment: boolean,
+  { index, state }: Dialogue,
+): string | undefined => {
+  if (!FOOD_ADVICE_INTENTS.includes(intent)) return undefined;
+  const earlier = state.request ? findValue(state.request, 'condition') : undefined;
+  const isFollowUp =
+    isFragment ||
+    intent === 'can_eat' ||
+    state.request?.intent === 'medical_question' ||
+    utterance.mentions.every(({ type }) => type === 'ordinal') ||
+    hasCue(utterance, 'reference', 'person');
+  if (intent !== 'medical_question' && !hasCue(utterance, 'medical', 'weight_loss'))
+    return isFollowUp ? earlier : undefined;
+  const match = index.findKnowledge('medical', index.terms.listTerms(utterance.tokens));
+  return match?.entry.id ?? earlier ?? UNKNOWN_CONDITION;
+};
+
+export const listTopicEntities = (
+  request: AssistantRequest,
+  utterance: Utterance,
+  isFragment: boolean,
+  dialogue: Dialogue,
+): Entity[] => {
+  const { index } = dialogue;
+  if (request.intent === 'app_help') {
+    const match = index.findKnowledge('app', index.terms.listTerms(utterance.tokens));
+    return match ? [{ type: 'topic', value: match.entry.id, is_uncertain: !match.isSure }] : [];
+  }
+  const condition = findCondition(request, utterance, isFragment, dialogue);
+  const takesTopic =
+    !SEARCH_INTENTS.includes(request.intent) &&
+    [...FOOD_ADVICE_INTENTS, 'conversion'].includes(request.intent);
+  const topic = takesTopic ? findTopic(utterance, isFragment, dialogue) : undefined;
+  return [
+    ...(topic ? [topic] : []),
+    ...(condition ? [{ type: 'condition', value: condition } as const] : []),
+  ];
+};

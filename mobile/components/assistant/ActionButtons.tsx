@@ -1,0 +1,47 @@
+import type { AssistantAction, Message } from '@calebasse/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAssistantAction } from '@/lib/hooks/assistant/use-assistant-action';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout-styles';
+import { Text } from '../ui/Text';
+
+export const ActionButtons = ({
+  action,
+  message,
+}: {
+  action: AssistantAction;
+  message: Message;
+}): ReactElement => {
+  const { t } = useI18n();
+  const { isSuggestion, isApplied, isBusy, applyAction, undoAction } = useAssistantAction(
+    action,
+    message,
+  );
+  // Beside any other answer, the action is the offer to save what a guest cannot eat.
+  const isRequested = message.kind === 'action';
+  const confirmLabel = t(isSuggestion ? 'assistant.suggest' : 'assistant.confirm');
+
+  if (!isApplied)
+    return (
+      <View style={layout.wrap}>
+        <Button
+          tone={isRequested ? 'primary' : 'tinted'}
+          label={isRequested ? confirmLabel : t('assistant.saveToProfile')}
+          isBusy={isBusy}
+          onPress={applyAction}
+        />
+      </View>
+    );
+  return (
+    <View aria-live="polite" style={layout.wrap}>
+      <Icon name="checkmark-circle" color="primary" />
+      <Text variant="label">{t(isSuggestion ? 'assistant.suggested' : 'assistant.done')}</Text>
+      {!isSuggestion && (
+        <Button tone="quiet" label={t('common.undo')} isBusy={isBusy} onPress={undoAction} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,124 @@
+import {
+  type AssistantRequest,
+  type CallableInput,
+  createExchange,
+  listExchangeIds,
+  type Message,
+  toLocalDate,
+} from '@calebasse/core';
+import { createEmergencyReply, type EmergencyKind } from '@calebasse/core/assistant/first-aid';
+import { randomUUID } from 'expo-crypto';
+import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useI18n } from '../../i18n/use-i18n';
+import { useIsOffline } from '../../offline/connection';
+import { resources } from '../../offline/resources';
+import { loadEmergencyDetector } from '../../platform/emergency-detector';
+import { useAccount } from '../use-account';
+import { useSharedProfile } from '../use-household';
+import { type Loadable, useLiveData } from '../use-live-data';
+import { useOnlineMutation } from '../use-online-mutation';
+import { useFailureMessage } from './use-failure-message';
+
+interface SendOptions {
+  /** What a chip or a button asks for. The text is then only its label. */
+  request?: AssistantRequest;
+  onAnswered?: () => void;
+}
+
+export interface Conversation {
+  thread: Loadable<Message[]>;
+  /** The message that waits for its reply. */
+  pendingText: string | null;
+  /** Why a message cannot be answered. */
+  failureMessage: string | null;
+  /** The first aid that may apply to a message that has no reply yet. */
+  unansweredEmergency: EmergencyKind | null;
+  sendMessage: (text: string, options?: SendOptions) => Promise<void>;
+}
+
+export const useConversation = (): Conversation => {
+  const { t, locale } = useI18n();
+  const { api, cache, userId } = useAccount();
+  const { shopping_country } = useSharedProfile();
+  const isOffline = useIsOffline();
+  const { data: stored, pendingReason } = useLiveData(resources.messages());
+  const messages = useMemo(
+    () => stored && sortBy(Object.values(stored.documents), 'sent_at'),
+    [stored],
+  );
+  const [unansweredEmergency, setUnansweredEmergency] = useState<EmergencyKind | null>(null);
+
+  useEffect(() => void loadEmergencyDetector(), []);
+
+  const appendMessages = (newMessages: Message[]): Promise<void> =>
+    cache.update(resources.messages(), (previous) => ({
+      cursor: previous?.cursor ?? 0,
+      documents: { ...previous?.documents, ...keyBy(newMessages, 'id') },
+    }));
+
+  const {
+    mutate,
+    reset,
+    variables,
+    data: result,
+    error,
+    isPending,
+  } = useOnlineMutation({
+    mutationFn: async (input: CallableInput<'assistantReply'>) => {
+      const reply = await api.call('assistantReply', input);
+      await appendMessages(reply.messages);
+      return reply;
+    },
+  });
+  const errorMessage = useFailureMessage(error);
+
+  const sendMessage: Conversation['sendMessage'] = async (text, { request, onAnswered } = {}) => {
+    const handleAnswer = (replyText: string): void => {
+      setUnansweredEmergency(null);
+      AccessibilityInfo.announceForAccessibility(replyText);
+      onAnswered?.();
+    };
+
+    const emergency = request ? null : (await loadEmergencyDetector())?.(text);
+    if (emergency?.level === 'sure') {
+      const reply = createEmergencyReply(emergency.kind, shopping_country, locale);
+      // The phone's clock may be wrong, and this only has to follow the last message.
+      const sentAt = messages ? (messages.at(-1)?.sent_at ?? 0) + 1 : Date.now();
+      if (!isPending) reset();
+      await appendMessages(
+        createExchange(listExchangeIds(userId, randomUUID()), text, reply, sentAt),
+      );
+      return handleAnswer(reply.text);
+    }
+    setUnansweredEmergency(emergency?.kind ?? null);
+    if (isPending) return;
+
+    const now = new Date();
+    // Sending the same text after a lost response fetches the stored reply and costs nothing.
+    const request_id = error && variables?.text === text ? variables.request_id : randomUUID();
+    mutate(
+      {
+        text,
+        locale,
+        request_id,
+        today: toLocalDate(now),
+        utc_offset_minutes: -now.getTimezoneOffset(),
+        ...(request && { request }),
+      },
+      { onSuccess: (reply) => reply.status === 'ok' && handleAnswer(reply.text) },
+    );
+  };
+
+  const isAnswered = messages?.some(({ id }) => id.includes(`_${variables?.request_id}_`));
+  const restingMessage = result?.status === 'resting' ? result.text : null;
+  return {
+    thread: { data: messages, pendingReason },
+    pendingText: isPending && !isAnswered ? variables.text : null,
+    failureMessage: isOffline ? t('common.offline') : (errorMessage ?? restingMessage),
+    unansweredEmergency,
+    sendMessage,
+  };
+};
