@@ -1,3 +1,4 @@
+export * from './amount-text';
 export * from './calendar';
 export type * from './callables';
 export * from './catalogue-cache';
@@ -25,6 +26,7 @@ export * from './prices/savings';
 export * from './quantities';
 export * from './random';
 export * from './recipe-source';
+export * from './schemas/assistant-request';
 export * from './schemas/catalogue-index';
 export * from './schemas/common';
 export * from './schemas/dictionary';

@@ -11,6 +11,7 @@ jest.mock('../../mobile/lib/api/auth', () => ({
 jest.mock('expo-audio', () => ({
   RecordingPresets: {},
   useAudioRecorder: () => ({}),
+  getRecordingPermissionsAsync: async () => ({ granted: false }),
   requestRecordingPermissionsAsync: async () => ({ granted: false }),
 }));
 

@@ -6,13 +6,13 @@ import {
   DAYS,
   type DietConflict,
   findMeasuringHint,
+  formatDecimal,
   formatKitchenFraction,
   formatMinutes,
+  formatQuantity,
   getDayOfMonth,
-  getMeasureName,
   getMonthIndex,
   inflectFrenchNote,
-  isLocalMeasure,
   type LocalizedText,
   type Meal,
   type RecipeCard,
@@ -26,18 +26,13 @@ import type { I18n } from './use-i18n';
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const formatNumber = (value: number, { locale }: I18n): string =>
-  locale === 'fr' ? String(value).replace('.', ',') : String(value);
+  formatDecimal(value, locale);
 
 export const formatExactAmount = (
-  { quantity, unit }: { quantity: number; unit: SaleUnit },
-  i18n: I18n,
-  number: string = formatNumber(quantity, i18n),
-): string => {
-  if (unit === 'piece') return number;
-  if (isLocalMeasure(unit)) return `${number} ${getMeasureName(unit, quantity, i18n.locale)}`;
-  // English pluralises 0.5, but "0.5 bunch" is what a cook expects to read.
-  return `${number} ${i18n.t(`units.${unit}`, { count: Math.max(1, quantity) })}`;
-};
+  amount: { quantity: number; unit: SaleUnit },
+  { locale }: I18n,
+  number?: string,
+): string => formatQuantity(amount, locale, number);
 
 export const formatAmount = (amount: Amount, i18n: I18n): string =>
   formatExactAmount(toDisplayAmount(amount), i18n);
