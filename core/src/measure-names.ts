@@ -50,7 +50,3 @@ export const MEASURE_NAMES: Record<
 };
 
 export const isLocalMeasure = (unit: string): unit is LocalMeasure => unit in MEASURE_NAMES;
-
-/** French takes the plural from two, English above one. */
-export const getMeasureName = (measure: LocalMeasure, quantity: number, locale: Locale): string =>
-  MEASURE_NAMES[measure][locale][(locale === 'fr' ? quantity >= 2 : quantity > 1) ? 1 : 0];

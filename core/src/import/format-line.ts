@@ -1,7 +1,8 @@
 import isEqual from 'lodash/isEqual.js';
+import { formatUnit } from '../amount-text';
 import type { Dictionary } from '../dictionary';
 import type { DraftLine } from '../editor/draft';
-import { getMeasureName, isLocalMeasure, type LocalMeasure } from '../measure-names';
+import { isLocalMeasure, type LocalMeasure } from '../measure-names';
 import type { Locale, Unit } from '../schemas/common';
 import { parseIngredientLine } from './lines';
 
@@ -31,7 +32,7 @@ const formatMeasuredName = (
   if (quantity === null) return name;
   const number = locale === 'fr' ? String(quantity).replace('.', ',') : String(quantity);
   const unitName = isLocalMeasure(unit)
-    ? getMeasureName(unit, quantity, locale)
+    ? formatUnit(unit, quantity, locale)
     : UNIT_NAMES[locale][unit].replace(/\((\w+)\)/, quantity > 1 ? '$1' : '');
   if (!unitName) return `${number} ${name}`;
   if (locale === 'en') return `${number} ${unitName} ${name}`;
