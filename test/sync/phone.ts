@@ -44,6 +44,13 @@ export const WAIT_OPTIONS = { timeout: 80_000 };
 
 export const readRecipe = memoize(async (id: string) => (await readRecipes([id])).get(id).recipe);
 
+/** Edits from two phones that are at least this far apart have a defined order. */
+export const MIN_EDIT_GAP_MS = 50;
+
+/** A reading is off by its reply's travel time, which on a busy machine could reorder any two edits. */
+const removeClockLatency = (result) =>
+  'server_time' in result ? { ...result, server_time: Date.now() } : result;
+
 /** The app's real API, cache and queue on the real SDK, with its own storage, clock and signal. */
 export const createPhone = async (
   { email, userId, planId },
@@ -81,7 +88,7 @@ export const createPhone = async (
       userId,
       api: {
         ...api,
-        call: throughSignal(api.call),
+        call: throughSignal((...parameters) => api.call(...parameters).then(removeClockLatency)),
         sendEdit: throughSignal(api.sendEdit, () => conditions.isTokenExpired),
       },
       deviceStorage,

@@ -5,10 +5,7 @@ import { getAuthAdmin, getCollection } from '../../functions/src/storage/firebas
 import { createCookWithWeek, readItems, WEEK_START, waitUntilNextSecond } from '../support/backend';
 import { dictionary } from '../support/fixtures';
 import { createHousehold } from '../support/household';
-import { createPhone, WAIT_OPTIONS } from './phone';
-
-/** Longer than the error of a clock reading. */
-const EDIT_GAP_MS = 500;
+import { createPhone, MIN_EDIT_GAP_MS, WAIT_OPTIONS } from './phone';
 
 const waitForFirstRow = (phone) =>
   vi.waitUntil(async () => (await phone.getRows())[0], WAIT_OPTIONS);
@@ -24,7 +21,7 @@ test('a connected phone’s later untick wins over an offline phone’s earlier 
   await offline.tapRow(row);
   await connected.tapRow(row);
   await connected.waitUntilSent();
-  await sleep(EDIT_GAP_MS);
+  await sleep(MIN_EDIT_GAP_MS);
   await connected.tapRow(await waitForFirstRow(connected));
   await connected.waitUntilSent();
   await offline.setOnline(true);

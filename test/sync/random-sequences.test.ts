@@ -5,14 +5,12 @@ import { expect, test, vi } from 'vitest';
 import { changeWeek, WEEK_START } from '../support/backend';
 import { createHousehold } from '../support/household';
 import { createListModel, readNeeds } from './list-model';
-import { createPhone, WAIT_OPTIONS } from './phone';
+import { createPhone, MIN_EDIT_GAP_MS, WAIT_OPTIONS } from './phone';
 
 const ROUND_COUNT = 5;
 const STEPS_PER_ROUND = 50;
 /** Common foods, so that the two phones often touch the same row. */
 const EDITED_KEYS = ['onion', 'tomato', 'garlic', 'rice', 'carrot', 'egg', 'beef', 'vegetable_oil'];
-/** A clock reading is as precise as one request, so closer edits from two phones have no defined order. */
-const MIN_CONFLICT_GAP_MS = 500;
 
 const getShownRows = async (phone, day) =>
   Object.fromEntries(
@@ -41,7 +39,7 @@ test.each(['first seed', 'second seed'])(
       const days = pickOne([DAYS, [pickOne(DAYS)], [...new Set([pickOne(DAYS), pickOne(DAYS)])]]);
       const lastEdit = lastEdits.get(key);
       if (lastEdit && lastEdit.phone !== phone)
-        await sleep(Math.max(0, lastEdit.atMs + MIN_CONFLICT_GAP_MS - Date.now()));
+        await sleep(Math.max(0, lastEdit.atMs + MIN_EDIT_GAP_MS - Date.now()));
       const row = (await phone.getRows(days)).find((candidate) => candidate.key === key);
       if (!row) return;
       await applyEdit(phone, row, days);
