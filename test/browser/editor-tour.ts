@@ -58,7 +58,7 @@ export const tourEditorScreens = async (
   await page.goto('/editor?view=import');
   await expect(getText(page, t('import.emptyTitle'))).toBeVisible();
   await inspect('editor-import');
-  const content = `${readSample('recipes.csv').replace('au miel', createUniqueWord())}Soupe\n`;
+  const content = `${readSample('recipes.csv').replace(/au miel|beurre/g, createUniqueWord())}Soupe\n`;
   await chooseFile(page, Buffer.from(content), t('import.file'));
   await expect(getText(page, 'Bananes').first()).toBeVisible();
   await inspect('editor-import-report');

@@ -132,6 +132,7 @@ test('one vegetarian cooks once and eats twice', async ({ page }) => {
   await getButton(page, 'Eat leftovers…').click();
   await saveScreenshot(page, 'leftovers-sources');
   await getButton(page, /^Monday dinner/).click();
+  await getButton(page, 'Plan it anyway').click();
   await expect(page.getByTestId('slot-1_lunch')).toContainText('Leftovers: Onion rice');
   await saveScreenshot(page, 'leftovers');
 

@@ -144,9 +144,11 @@ const CookSteps = ({
         </View>
       )}
       {stepIndex === 0 && <AdvanceBanner advance={recipe.advance} />}
-      <Text variant="step" aria-live="polite">
-        {localize(stepText)}
-      </Text>
+      <View tabIndex={0}>
+        <Text variant="step" aria-live="polite">
+          {localize(stepText)}
+        </Text>
+      </View>
       <StepAmounts recipe={recipe} servings={servings} stepIndex={stepIndex} />
     </Screen>
   );

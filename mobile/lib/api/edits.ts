@@ -12,6 +12,7 @@ import {
   doc,
   type Firestore,
   serverTimestamp,
+  type Transaction,
 } from 'firebase/firestore';
 import omit from 'lodash/omit';
 import { commitWrites } from './commit';
@@ -40,30 +41,24 @@ const toDocumentWrite = (
     : { path: `favourites/${user_id}_${recipe_id}`, fields: { ...fields, saved: edit.saved } };
 };
 
-/**
- * Copies the owner's entry to the spec's item. It is refused when a later tick is stored or the item
- * is not; `rebuildList` gives an item that it creates its `checked` from the entries.
- */
-const updateItem = async (
+/** Copies the owner's entry to the spec's item. */
+const writeItem = (
+  transaction: Transaction,
   firestore: Firestore,
   { item, content }: EntryEdit,
   updated_at: number,
-): Promise<void> => {
+): void => {
   if (!item || !('item_id' in content)) return;
   const reference = doc(firestore, 'plans', item.plan_id, 'items', content.item_id);
-  await commitWrites(firestore, (transaction) => {
-    if (content.kind !== 'typed_item')
-      transaction.update(reference, { checked: item.checked, updated_at });
-    else if (content.removed) transaction.delete(reference);
-    else
-      transaction.set(reference, {
-        ...omit(toManualItem(content), 'id', 'plural', 'uses'),
-        ...item,
-        updated_at,
-      });
-  }).catch((error: unknown) => {
-    if (!isRefusal(error)) throw error;
-  });
+  if (content.kind !== 'typed_item')
+    transaction.update(reference, { checked: item.checked, updated_at });
+  else if (content.removed) transaction.delete(reference);
+  else
+    transaction.set(reference, {
+      ...omit(toManualItem(content), 'id', 'plural', 'uses'),
+      ...item,
+      updated_at,
+    });
 };
 
 export interface EditsApi {
@@ -71,22 +66,26 @@ export interface EditsApi {
   sendEdit: (edit: Edit, updatedAt: number) => Promise<boolean>;
 }
 
-export const createEditsApi = ({ firestore, userId }: ApiContext): EditsApi => ({
-  sendEdit: async (edit, updatedAt) => {
+export const createEditsApi = ({ firestore, userId }: ApiContext): EditsApi => {
+  const sendEdit: EditsApi['sendEdit'] = async (edit, updatedAt) => {
     const { path, fields } = toDocumentWrite(edit, userId, updatedAt);
     const reference = doc(firestore, path);
     try {
+      // One commit, because the SDK sends commits one at a time.
       await commitWrites(firestore, (transaction) => {
         transaction.set(reference, fields, { merge: edit.kind === 'hiding' });
+        if (edit.kind === 'entry') writeItem(transaction, firestore, edit, updatedAt);
       });
+      return true;
     } catch (error) {
       if (!isRefusal(error)) throw error;
+      // The item may hold a later tick, or not exist yet; `rebuildList` then reads the entry.
+      if (edit.kind === 'entry' && edit.item) return sendEdit(omit(edit, 'item'), updatedAt);
       // The rules refuse an older edit with the same code as an invalid one.
       const snapshot = await commitWrites(firestore, (transaction) => transaction.get(reference));
       if (snapshot.get('updated_at') > updatedAt) return false;
       throw error;
     }
-    if (edit.kind === 'entry') await updateItem(firestore, edit, updatedAt);
-    return true;
-  },
-});
+  };
+  return { sendEdit };
+};
