@@ -21,13 +21,13 @@ export default (): ExpoConfig => {
   return {
     name: 'Calebasse',
     slug: 'calebasse',
-    version: '1.0.0',
+    version: '2.0.0',
     scheme: 'calebasse',
     icon: './assets/images/icon.png',
     userInterfaceStyle: 'automatic',
     ios: {
       bundleIdentifier: APPLICATION_ID,
-      buildNumber: '1',
+      buildNumber: '2',
       supportsTablet: true,
       associatedDomains: [`applinks:${appHost}`],
       config: { usesNonExemptEncryption: false },
@@ -37,7 +37,7 @@ export default (): ExpoConfig => {
     },
     android: {
       package: APPLICATION_ID,
-      versionCode: 1,
+      versionCode: 2,
       playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
       // A backup would copy the session and the household's diet off the phone.
       allowBackup: false,

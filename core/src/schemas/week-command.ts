@@ -76,4 +76,3 @@ export const weekCommandSchema = z.discriminatedUnion('type', [
 
 export type WeekCommand = z.infer<typeof weekCommandSchema>;
 export type CommandOf<Type extends WeekCommand['type']> = Extract<WeekCommand, { type: Type }>;
-export type HabitRepeat = (typeof HABIT_REPEATS)[number];

@@ -14,7 +14,9 @@ export const groupRows = (
   locale: Locale,
   isSunk: (row: ListRow) => boolean = ({ status }) => status === 'bought',
 ): { category: Category; rows: ListRow[] }[] => {
-  const sortedRows = sortBy(rows, isSunk, ({ name }) => getSortKey(localizeText(name, locale)));
+  const sortedRows = sortBy(rows, isSunk, ({ name, localName }) =>
+    getSortKey(localName ?? localizeText(name, locale)),
+  );
   const rowsByCategory = groupBy(sortedRows, 'category');
   return CATEGORIES.flatMap((category) => {
     const categoryRows = rowsByCategory[category];

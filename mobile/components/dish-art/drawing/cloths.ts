@@ -13,7 +13,7 @@ import {
 } from './cloth-motifs';
 import { stampShape, type Transform } from './geometry';
 import { type Detail, fillShape, type Layer, strokeShape } from './layers';
-import { memoise } from './memoise';
+import { memoizeByArguments } from './memoize-by-arguments';
 import { getColourDistance } from './palette';
 import { pickItem, type RandomRange } from './random';
 
@@ -117,7 +117,7 @@ const listVisibleTiles = ({ tileSize, isStaggered }: Cloth, detail: Detail): Tra
   return tiles;
 };
 
-const getTiledMotif = memoise((name: ClothName, detail: Detail): Motif => {
+const getTiledMotif = memoizeByArguments((name: ClothName, detail: Detail): Motif => {
   const { lines, solids, dots } = CLOTHS[name].createMotif();
   const tiles = listVisibleTiles(CLOTHS[name], detail);
   return {

@@ -1,4 +1,4 @@
-import { memoise } from './memoise';
+import { memoizeByArguments } from './memoize-by-arguments';
 
 export type Point = { x: number; y: number };
 
@@ -13,7 +13,7 @@ export type Transform = { x?: number; y?: number; angle?: number; scale?: number
 export const TAU = Math.PI * 2;
 export const RIGHT_ANGLE = Math.PI / 2;
 
-const parsePath = memoise(
+const parsePath = memoizeByArguments(
   (pathData: string): Shape => ({
     commands: pathData.replace(/[^MLQCZ]/g, ''),
     coordinates: (pathData.match(/-?[\d.]+/g) ?? []).map(Number),

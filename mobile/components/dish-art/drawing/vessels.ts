@@ -8,7 +8,7 @@ import {
   stampShape,
 } from './geometry';
 import { drawShadow, fillShape, type Layer, omitOnThumb, stampLayers, strokeShape } from './layers';
-import { memoise } from './memoise';
+import { memoizeByArguments } from './memoize-by-arguments';
 import { darkenColour, GLOSS, isDark, SHADOW, WHITE } from './palette';
 import { pickItem, type RandomRange } from './random';
 import { createArc, createCircle, createRoundedBox, DOT } from './shapes';
@@ -206,7 +206,7 @@ const VESSELS: Record<VesselName, Vessel> = {
   cup: { foodRadius: 52, draw: drawCup },
 };
 
-const getVesselLayers = memoise(
+const getVesselLayers = memoizeByArguments(
   (name: VesselName, trimColour: string, isFoodDark: boolean): Layer[] =>
     VESSELS[name].draw({ trimColour, isFoodDark }),
 );

@@ -13,11 +13,11 @@ export const privacyMessages = defineMessages({
       title: 'Confidentialité',
       server: {
         title: 'Sur nos serveurs',
-        text: 'Votre adresse e-mail, vos goûts et votre régime, vos menus, listes, favoris, notes et recettes, vos messages à Tantie et les recettes que vous ouvrez. Tout est hébergé par Google Firebase. Calebasse n’affiche pas de publicité et ne contient aucun traceur.',
+        text: 'Votre adresse e-mail, vos goûts et votre régime, votre budget et vos prix, vos menus, listes, favoris, notes et recettes, vos messages à Tantie et les recettes que vous ouvrez. Tout est hébergé par Google Firebase. Calebasse n’affiche pas de publicité et ne contient aucun traceur.',
       },
       phone: {
         title: 'Sur ce téléphone',
-        text: 'Une copie de votre semaine, de votre liste, de vos recettes et de vos derniers messages, pour les lire sans réseau. Elle est effacée quand vous vous déconnectez.',
+        text: 'Une copie de votre semaine, de votre liste, de vos recettes et de vos derniers messages, pour les lire sans réseau. Elle est effacée quand vous vous déconnectez, sauf les modifications pas encore envoyées.',
       },
       voice: {
         title: 'Tantie et le micro',
@@ -45,11 +45,11 @@ export const privacyMessages = defineMessages({
       title: 'Privacy',
       server: {
         title: 'On our servers',
-        text: 'Your e-mail address, your tastes and diet, your menus, lists, favourites, notes and recipes, your messages to Tantie and which recipes you open. All of it is hosted by Google Firebase. Calebasse shows no adverts and has no trackers.',
+        text: 'Your e-mail address, your tastes and diet, your budget and prices, your menus, lists, favourites, notes and recipes, your messages to Tantie and which recipes you open. All of it is hosted by Google Firebase. Calebasse shows no adverts and has no trackers.',
       },
       phone: {
         title: 'On this phone',
-        text: 'A copy of your week, your list, your recipes and your latest messages, so that they open without a signal. It is erased when you sign out.',
+        text: 'A copy of your week, your list, your recipes and your latest messages, so that they open without a signal. It is erased when you sign out, except for changes that are not sent yet.',
       },
       voice: {
         title: 'Tantie and the microphone',

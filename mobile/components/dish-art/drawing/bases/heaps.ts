@@ -12,7 +12,7 @@ import {
   stampLayers,
   strokeShape,
 } from '../layers';
-import { memoise } from '../memoise';
+import { memoizeByArguments } from '../memoize-by-arguments';
 import { darkenColour, GLOSS, getLuma, isGreen, lightenColour, WHITE } from '../palette';
 import { createRandomRange } from '../random';
 import { createArc, createBlob, createChunk, DOT } from '../shapes';
@@ -40,7 +40,7 @@ const GRAINS: Record<GrainName, Record<Detail, { mark: string; width: number; co
 };
 
 /** Grains are most of a picture's marks and look alike in any dish, so dishes share their fields. */
-const getGrainField = memoise(
+const getGrainField = memoizeByArguments(
   (name: GrainName, detail: Detail, radius: number, layerIndex: number): Shape => {
     const { mark, count } = GRAINS[name][detail];
     const zone = createCentralZone(radius);
