@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import { type CalendarDate, DAYS } from '../calendar';
 import type { Dictionary } from '../dictionary';
@@ -56,8 +57,11 @@ export interface ShoppingList {
   dictionary: Dictionary;
 }
 
-const createPart = (item: ShoppingItem, record: ListRecord, days: readonly number[]): RowPart => {
-  const purchases = record.purchasesByItemId.get(item.id) ?? NO_PURCHASES;
+const getPurchases = ({ id, manual }: ShoppingItem, list: ShoppingList): ItemPurchases =>
+  (manual ? list.householdRecord : list.weekRecord).purchasesByItemId.get(id) ?? NO_PURCHASES;
+
+const createPart = (item: ShoppingItem, list: ShoppingList, days: readonly number[]): RowPart => {
+  const purchases = getPurchases(item, list);
   const shownDays = item.manual ? [TYPED_ITEM_DAY] : days;
   const quantities = getDayQuantities(item);
   const neededDays = shownDays.filter((day) => day in quantities);
@@ -113,20 +117,40 @@ const createRow = (item: ShoppingItem, parts: RowPart[], list: ShoppingList): Li
   };
 };
 
+/** A tick changes one row, so the others are reused. */
+const lastRows = new WeakMap<ShoppingItem, { inputs: unknown[]; row: ListRow }>();
+
 /** The list of someone who shops for `days`. A typed food joins the menu's row for that food. */
 export const listRows = (list: ShoppingList, days: readonly number[] = DAYS): ListRow[] => {
-  const menuParts = list.items
-    .map((item) => createPart(item, list.weekRecord, days))
-    .filter(({ neededDays }) => neededDays.length > 0);
-  const typedParts = listTypedItems(list).map((item) =>
-    createPart(item, list.householdRecord, days),
+  const menuItems = list.items.filter((item) =>
+    Object.keys(getDayQuantities(item)).some((day) => days.includes(Number(day))),
   );
-  const getRowId = ({ item: { id, key, unit, manual } }: RowPart): string => {
+  const getRowId = ({ id, key, unit, manual }: ShoppingItem): string => {
     if (!manual || key === null) return id;
-    return menuParts.find(({ item }) => item.key === key && item.unit === unit)?.item.id ?? id;
+    return menuItems.find((item) => item.key === key && item.unit === unit)?.id ?? id;
   };
-  return Object.values(groupBy([...menuParts, ...typedParts], getRowId)).flatMap((parts) =>
-    parts[0] ? createRow(parts[0].item, parts, list) : [],
+  return Object.values(groupBy([...menuItems, ...listTypedItems(list)], getRowId)).flatMap(
+    (items) => {
+      const [item] = items;
+      if (!item) return [];
+      const isStaple = list.householdRecord.stapleKeys.has(item.key ?? '');
+      const inputs = [
+        items,
+        items.map((part) => getPurchases(part, list)),
+        days,
+        isStaple,
+        list.country,
+      ];
+      const last = lastRows.get(item);
+      if (last && isEqual(last.inputs, inputs)) return last.row;
+      const row = createRow(
+        item,
+        items.map((part) => createPart(part, list, days)),
+        list,
+      );
+      lastRows.set(item, { inputs, row });
+      return row;
+    },
   );
 };
 

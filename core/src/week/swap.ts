@@ -1,9 +1,9 @@
 import { isDiscovery } from '../menu/home-rules';
 import type { MenuContext } from '../menu/menu-context';
 import { createMenuRules } from '../menu/menu-rules';
-import { listPlannedDishes, type MenuRules, selectMenu } from '../menu/select-menu';
+import { listOptions, listPlannedDishes, type MenuRules } from '../menu/select-menu';
 import { createSwapBudget } from '../prices/repair-budget';
-import type { Random } from '../random';
+import { pickWeighted, type Random } from '../random';
 import type { RecipeCard } from '../schemas/recipe';
 import { createUsualDish } from './habits';
 import { listLeftoversSlots } from './pots';
@@ -49,16 +49,15 @@ export const drawOtherDish = (
   const fitBudget = createSwapBudget(week, slot, context);
   const createContent = (card: RecipeCard): DishContent | null =>
     fitBudget(replaceDish(week, slot, card, context));
-  const [selection] = selectMenu({
-    positions: [slot],
-    kept: listPlannedDishes(week.slots.filter((other) => other !== slot)),
-    rules: context.costs
-      ? {
-          ...rules,
-          listCandidates: (position) => rules.listCandidates(position).filter(createContent),
-        }
-      : rules,
-    random,
-  });
-  return selection?.card ? createContent(selection.card) : null;
+  const planned = listPlannedDishes(week.slots.filter((other) => other !== slot));
+  const drawCard = (candidates: RecipeCard[]): RecipeCard | undefined =>
+    pickWeighted(
+      listOptions(slot, candidates, planned, rules).filter(({ card }) => createContent(card)),
+      ({ weight }) => weight,
+      random,
+    )?.card;
+  const candidates = rules.listCandidates(slot);
+  // Pricing every candidate is slow, and needed only if none that the rules prefer is affordable.
+  const card = drawCard(candidates) ?? drawCard(candidates.filter(createContent));
+  return card ? createContent(card) : null;
 };

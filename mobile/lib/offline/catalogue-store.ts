@@ -122,6 +122,7 @@ export const createCatalogueStore = (
     store.setState({ priceVersions: manifest.price_versions });
     await storeValue(MANIFEST_KEY, manifest);
     const maxPartLength = MAX_STORED_INDEX_LENGTH / Object.keys(manifest.versions).length;
+    let deflatedDictionary: IndexPart | undefined;
     const batches = putDictionaryFirst(cache.listStalePartIds(manifest));
     for (const partIds of areCardsAwaited ? [batches.flat()] : batches) {
       await Promise.all(
@@ -132,6 +133,12 @@ export const createCatalogueStore = (
           // Inflating is most of the cost of opening a part, so it is done once where there is room.
           const hasRoom =
             partId === DICTIONARY_PART_ID || inflatedPart.data.length <= maxPartLength;
+          if (partId === DICTIONARY_PART_ID) deflatedDictionary = part;
+          if (!hasRoom && deflatedDictionary) {
+            // A catalogue this large needs the dictionary's room too.
+            void storePart(DICTIONARY_PART_ID, deflatedDictionary);
+            deflatedDictionary = undefined;
+          }
           await storePart(partId, hasRoom ? inflatedPart : part);
         }),
       );
