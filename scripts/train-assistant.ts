@@ -7,7 +7,12 @@ import groupBy from 'lodash/groupBy.js';
 import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 import { MODELS_PATH } from '../functions/assistant-data';
-import { addMixedExamples, createTrainingSet, type ModelName } from './assistant/examples';
+import {
+  addMixedExamples,
+  balanceLabels,
+  createTrainingSet,
+  type ModelName,
+} from './assistant/examples';
 import { type TrainingOptions, trainModel } from './assistant/train-model';
 
 // Usage: npm run assistant:train [-- --validate]. With the flag, it cross-validates and writes nothing.
@@ -20,7 +25,7 @@ const FOLD_COUNT = 5;
 
 /** The phone carries `urgency` and `kind`, so they keep few weights. */
 const OPTIONS: Record<ModelName, TrainingOptions> = {
-  intent: { epochCount: 10, maxWeightCount: 2000 },
+  intent: { epochCount: 8, maxWeightCount: 4000 },
   polarity: { epochCount: 16, maxWeightCount: 8000 },
   urgency: { epochCount: 16, maxWeightCount: 7000 },
   kind: { epochCount: 16, maxWeightCount: 500 },
@@ -30,6 +35,7 @@ const { examples, words, wishStems, wordClasses } = createTrainingSet();
 
 const train = (name: ModelName, messages = examples[name]): Model => {
   const allExamples = messages.flatMap((message) => message.examples);
+  if (name === 'intent') return trainModel(balanceLabels(allExamples), OPTIONS[name]);
   return trainModel(
     name === 'urgency' ? addMixedExamples(allExamples) : allExamples,
     OPTIONS[name],

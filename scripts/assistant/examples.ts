@@ -12,7 +12,9 @@ import {
   listPolarityFeatures,
 } from '@calebasse/core/assistant/training';
 import { deriveRecipe } from '@calebasse/core/catalogue';
+import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
+import sumBy from 'lodash/sumBy.js';
 import { ASSISTANT_DIRECTORY, readKnowledge, readVocabulary } from '../../functions/assistant-data';
 import { readCatalogue } from '../catalogue/read-catalogue';
 import type { Example } from './train-model';
@@ -33,6 +35,7 @@ const TOPIC_LABELS: Partial<Record<KnowledgeTopic, string>> = {
 /** An entry's questions are terse, and outnumber the corpus's own cooking questions. */
 const KNOWLEDGE_WEIGHT = 0.4;
 const MIXED_WEIGHT = 0.5;
+const TYPICAL_LABEL_SIZE = 300;
 /** Entries that answer an accident: their questions are no examples of a harmless message. */
 const ACCIDENT_ENTRY_IDS = ['oil_fire', 'skin_burn', 'knife_cut', 'gas_leak', 'toddler_choking'];
 
@@ -113,6 +116,13 @@ export const addMixedExamples = (examples: Example[]): Example[] => {
     ]),
   ];
 };
+
+/** Weights each example by the inverse square root of its label's size, so rare intents are not drowned. */
+export const balanceLabels = (examples: Example[]): Example[] =>
+  Object.values(groupBy(examples, 'label')).flatMap((group) => {
+    const factor = Math.sqrt(TYPICAL_LABEL_SIZE / sumBy(group, ({ weight = 1 }) => weight));
+    return group.map((example) => ({ ...example, weight: (example.weight ?? 1) * factor }));
+  });
 
 export const createTrainingSet = (): TrainingSet => {
   const corpus = readCorpus();

@@ -13,11 +13,13 @@ import sortBy from 'lodash/sortBy.js';
 const BIAS_ID = 0;
 const SEED = 'tantie';
 const LEARNING_RATE = 0.12;
-const INITIAL_SQUARED_GRADIENT = 0.1;
+const INITIAL_SQUARED_GRADIENT = 1;
 /** Hiding features at random keeps the model from leaning on a few of them. */
 const DROPOUT_RATE = 0.4;
 /** The bias has to travel much further than any other weight. */
 const BIAS_LEARNING_RATE = 1;
+/** At a constant rate, the last examples seen would decide the borderline messages. */
+const RATE_DECAY = [1, 0.5, 0.15, 0.03];
 const MIN_GRADIENT = 0.002;
 
 export interface Example {
@@ -54,7 +56,7 @@ export const trainModel = (
     isKept: new Uint8Array(features.length).fill(labels.length === 2 && position === 1 ? 0 : 1),
   }));
 
-  const runEpochs = (count: number): void => {
+  const runEpochs = (count: number, rateFactor: number): void => {
     for (let epoch = 0; epoch < count; epoch += 1) {
       for (const row of sortBy(rows, random)) {
         const ids = row.ids.filter((id) => id !== BIAS_ID && random() >= DROPOUT_RATE);
@@ -74,7 +76,7 @@ export const trainModel = (
             row.weight * ((probabilities[position] ?? 0) - Number(label === row.label));
           if (Math.abs(gradient) < MIN_GRADIENT) continue;
           for (const id of [BIAS_ID, ...ids]) {
-            const rate = id === BIAS_ID ? BIAS_LEARNING_RATE : LEARNING_RATE;
+            const rate = rateFactor * (id === BIAS_ID ? BIAS_LEARNING_RATE : LEARNING_RATE);
             const total = (squaredGradients[id] ?? 0) + gradient ** 2;
             squaredGradients[id] = total;
             if (isKept[id]) weights[id] = (weights[id] ?? 0) - (rate * gradient) / Math.sqrt(total);
@@ -86,7 +88,7 @@ export const trainModel = (
   const listUsedIds = (weights: Float64Array): number[] =>
     [...weights.keys()].filter((id) => weights[id] !== 0);
 
-  runEpochs(epochCount);
+  runEpochs(epochCount, 1);
   for (const { weights, isKept } of units) {
     const ids = sortBy(listUsedIds(weights), (id) => -Math.abs(weights[id] ?? 0));
     isKept.fill(0);
@@ -94,7 +96,7 @@ export const trainModel = (
     for (const id of ids.slice(maxWeightCount)) weights[id] = 0;
   }
   // The weights that are left take over from those that were pruned.
-  runEpochs(epochCount / 2);
+  for (const rateFactor of RATE_DECAY) runEpochs(epochCount / 4, rateFactor);
 
   return Object.fromEntries(
     units.map(({ label, weights }) => {

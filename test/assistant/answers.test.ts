@@ -12,6 +12,7 @@ import {
 } from '@calebasse/core';
 import { conversationStateSchema } from '@calebasse/core/assistant';
 import fc from 'fast-check';
+import minBy from 'lodash/minBy.js';
 import { describe, expect, test, vi } from 'vitest';
 import {
   catalogue,
@@ -52,6 +53,15 @@ describe('emergencies', () => {
 
   test('an oil fire gets "no water" and the fire brigade’s number', async () => {
     expect((await sendMessage('the oil is on fire', ENGLISH)).text).toMatch(/: 18\..*No water/s);
+  });
+
+  test('a fire with a burn gets the steps for both', async () => {
+    const { text } = await sendMessage('the pan is on fire and I burnt my arm', ENGLISH);
+    expect(text).toMatch(/^(?=.*No water on burning oil)(?=.*running water)/s);
+  });
+
+  test('a cancelled visit is no emergency', async () => {
+    expect((await sendMessage("Never mind, he's not coming", ENGLISH)).kind).toBe('small_talk');
   });
 
   test('an unknown country gets no number of its own', async () => {
@@ -116,6 +126,12 @@ describe('suggestions', () => {
   test('a word that was not used is named', async () => {
     expect((await sendMessage('a dinner without durian', ENGLISH)).text).toContain(
       'I couldn’t use “durian”',
+    );
+  });
+
+  test('a criterion that the catalogue lacks is named', async () => {
+    expect((await sendMessage('a high fibre dinner', ENGLISH)).text).toContain(
+      'I couldn’t use “high fibre”',
     );
   });
 
@@ -188,6 +204,47 @@ describe('follow-ups', () => {
     ).toEqual([]);
   });
 
+  test('an allergy amends the last search', async () => {
+    const { cards } = await sendMessages([
+      'des idées de petit-déjeuner',
+      'sans lait, leur cousin est allergique',
+    ]);
+    expect(cards.map(({ meal_slots }) => meal_slots)).toEqual(
+      Array(3).fill(expect.arrayContaining(['breakfast'])),
+    );
+  });
+
+  test('a meal stays in context across a search', async () => {
+    const { action } = await sendMessages([
+      'on mange quoi jeudi soir ?',
+      'propose des plats au poulet',
+      'mets le premier à la place',
+    ]);
+    expect(action).toMatchObject({ type: 'set_slot', day: 3, meal: 'dinner' });
+  });
+
+  test('"it" is the winner of a comparison', async () => {
+    const send = startConversation(ENGLISH);
+    const { cards } = await send('suggest some Kenyan dishes');
+    await send('which of those is quickest?');
+    expect((await send('save it to my favourites')).action.recipe_id).toBe(
+      minBy(cards, (card) => card.total_minutes + 60 * card.advance_hours).id,
+    );
+  });
+
+  test('an action on "it" among three dishes offers each', async () => {
+    const { choices } = await sendMessages(['des plats maliens', 'garde-le en favori']);
+    expect(choices.map(({ request }) => request.intent)).toEqual(Array(3).fill('add_favourite'));
+  });
+
+  test('a proposed substitute replaces an ingredient of the dish in focus', async () => {
+    const { text } = await sendMessages(
+      ['How do I make jollof rice?', 'would basmati work?'],
+      ENGLISH,
+    );
+    expect(text).toBe('Yes. Instead of parboiled rice, use basmati rice.');
+  });
+
   test('an unrelated request starts clean', async () => {
     const { chips } = await sendMessages(['un dîner marocain sans poisson', 'Repas léger']);
     expect(chips.map(({ label }) => label)).toEqual(['léger']);
@@ -196,6 +253,7 @@ describe('follow-ups', () => {
   test.each([
     [["il y a de l'arachide dans le yassa ?", 'et dans le mafé ?'], /^Oui\..*Mafé.*arachide/],
     [['combien de riz pour le mafé ?', 'et pour 12 ?'], /^Mafé pour 12.*riz/],
+    [['combien de riz pour le mafé pour 8 ?', 'non plutôt 5'], /^Mafé pour 5/],
     [['comment faire le mafé ?', 'can I freeze it?'], /^Mafé.*congèle/],
   ])('%j keeps its question', async (texts, expectedText) => {
     expect((await sendMessages(texts)).text).toMatch(expectedText);

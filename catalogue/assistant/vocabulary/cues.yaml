@@ -56,7 +56,8 @@ polarity:
     alors, asking for, i need, il me faut, want to know
   desire: adore, prefere, envie de, propos*, donne moi, donnez moi, love, prefer, craving, suggest*,
     give me, show me, montre moi, montrez moi, fais voir, veux, voudrais, aimerais, envie d, want,
-    would like, d like, achete, ramene, bought, got, utiliser, use up
+    would like, d like, achete, ramene, bought, got, utiliser, use up, likes, il aime, elle aime,
+    ils aiment, id like, aimerait, voudrait, let s have, lets have, plutot envie de, plutot envie d
   neutral: can not wait, no be, not just, not only, pas seulement, sais pas, sais plus, sait pas,
     pas d idee, plus d idee, aucune idee, pas d inspiration, pas inspiree, pas inspire, pourquoi
     pas, n est ce pas, pas mal, pas grave, pas plus de, pas plus d, en moins de, en moins d, sans
@@ -204,7 +205,9 @@ intent:
     mood, surprise me, use up, find me, une suggestion, options, what next, hook me up, sort me out,
     inspire moi, je fais quoi de, quoi faire de, que faire de, que faire des, que faire du, teach me
     one, teach me a, apprends moi un, apprends moi une, any better, anything with, asking for,
-    begging for, reclame, reclament, find it, want to try, je cherche, looking for
+    begging for, reclame, reclament, find it, want to try, je cherche, looking for, what is a good,
+    what is good for, what is nice, quoi comme plat, quoi comme recette, de bon avec, give me a,
+    donne moi un, donne moi une, what main, what snacks, what soup, what dessert
   dish_wish: quoi cuisiner, que cuisiner, quoi preparer, que preparer, what to cook
   festive_dish: plat du dimanche, plat de dimanche, repas du dimanche, repas de dimanche, dejeuner du
     dimanche, recette du dimanche, dominical, de fete, festif, festive, festin, sunday dish, sunday
@@ -358,7 +361,8 @@ intent:
     exchange, flip, delay, trade
   clear: annul*, supprim*, vide, vider, efface*, enleve, retire, libere, saute, resto, restaurant, maquis,
     dehors, absent*, pas la, invites chez, jeune, cancel*, delete, clear, remove, empty, skip, scrap, wipe,
-    blank, eat out, away, takeaway, not home, fasting, not cooking, cuisine pas
+    blank, eat out, away, takeaway, not home, fasting, not cooking, cuisine pas, get rid of, nobody
+    is home, no one is home
   put: mets, met, mettre, mettez, programme, planifie, prevois, cale, place, inscris, put, schedule, plan,
     pencil, book, slot
   add: ajout*, rajout*, note, noter, marque, ecris, add, write, jot, include
@@ -366,18 +370,29 @@ intent:
   favourite: favori*, coeur, prefere*, enregistre*, sauvegard*, favourit*, fav, fave, faves, heart, save,
     bookmark*, star
   forever: jamais, plus jamais, desormais, dorenavant, definitiv*, pour toujours, a l avenir, retiens,
-    souviens, profil, never, ever, from now on, for good, permanent*, in future, remember, profile, dislikes
+    souviens, profil, never, ever, from now on, for good, permanent*, in future, remember, profile,
+    dislikes, banni*, ban, stop giving, stop suggesting, arrete de, pour de bon, tous mes, all my
   price: coute*, cout, prix, revient, budget, depens*, cher, argent, cost, costing, price, spend*, spent,
     expensive, afford, money, bill
   person: fils, fille, mari, femme, mere, pere, maman, papa, soeur, frere, neveu, niece, cousin*, tante,
     oncle, invite, invitee, ami, amie, voisin*, collegue, mamie, son, daughter, husband, wife, mum, mom,
     mother, dad, father, sister, brother, nephew, aunt, uncle, guest, friend, neighbour, colleague,
-    grandma, grandpa, visitor, partner
+    grandma, grandpa, visitor, partner, belle mere, beau pere, copain, copine, patron, pasteur,
+    imam, tonton, boss, pastor, hubby, in law, flatmate, housemate
+  effort: difficile, difficulte, complique, compliquee, dur a, technique, niveau, debutant,
+    materiel, ustensile, difficult, difficulty, hard to, tricky, fiddly, skill, beginner, equipment
+  comparison: lequel, laquelle, lesquels, des trois, des deux, de ceux, which one, which of, which
+    is, of those, of these, of the three, of the two
+  display: montre, montrez, affiche, lis, ouvre, voir, show, display, read, open, see
 
 # The entity extraction reads these classes by name.
 grammar:
   sentence: je, j, on, nous, moi, me, m, c est, est, sont, ca, i, we, us, is, are, has, have
-  same_day: ce jour la, ce repas, that day, that meal, meme jour, same day
+  same_day: ce jour la, ce repas, that day, that meal, meme jour, same day, that night, that
+    evening, that lunch, that dinner, that morning, ce diner, ce dejeuner, le jour ou, le soir ou,
+    the night he, the night she, the day he, the day she, the day they, when he comes, when she
+    comes, when they come, quand elle vient, quand il vient, quand ils viennent, sa visite, leur
+    visite
   target_measure: en, in, to, into, combien de, combien d, how many
   name_link: a, au, aux, de, d, du, des, la, le, les, l, en, et, avec, and, with, of, the, na, e, u,
     you, o, we, y, n, m, s, petit, small, ya
@@ -403,10 +418,22 @@ grammar:
   container: sac, sachet, paquet, boite, botte, tas, bouteille, bidon, pot, pack, bag, packet, tin,
     bunch, bottle, jar, dozen, crate, carton, loaf
   replaced: remplac*, a la place, au lieu, pas de, pas d, plus de, plus d, sans, substitut*, replac*,
-    instead of, in place of, alternative, no, without, out of, not have, not find, not get
+    instead of, in place of, alternative, no, without, out of, not have, not find, not get, trouve
+    pas, trouve plus, manque de, autre chose que, ran out of
   past_tense: on a manger, avait, avais, etait, dernier, did we, was, last
   alone: seul, seule, que moi, une personne, une portion, une part, alone, just me, only me, my own, myself,
     for one, one person, one portion, one serving, to one
   whole_recipe: ingredient, tout pour, ce qu il faut pour, everything for, everything i need, what i need for
   whole_week: budget, total, courses, liste, marche, depens*, depasse, shopping, list, market, spent, groceries
   absence: sans, ni, without, free of, free from
+  same_country: meme pays, meme coin, de la bas, de ce pays, meme cuisine, same country, from there,
+    that country, same place, same cuisine
+  by_it: par ca, par celui, par celle, par ce plat, par cette recette, avec ca, contre ca, with it,
+    with that, with this, for that one, for this one, for it
+  third_person: il ne, elle ne, elle n, ils ne, ils n, elles ne, il n aime, pour lui, pour elle,
+    pour eux, he, she, him, her, they
+  contrast: plutot du, plutot de, plutot des, plutot avec, plutot un, plutot une, par contre, en
+    revanche, donc plutot, make it, d rather have, would rather have, so show me, so give me, but i
+    want, but i have, mais je veux, mais j ai
+  correction: euh non, ah non, non attends, non pardon, enfin non, ou plutot, non plutot, je veux
+    dire, no wait, i mean, no sorry, or rather, scratch that

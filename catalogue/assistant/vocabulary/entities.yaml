@@ -23,15 +23,16 @@ day_shift:
 period:
   this_week: cette semaine, la semaine, ma semaine, this week, the week, my week
   next_week: semaine prochaine, la semaine prochaine, la semaine pro, la semaine d apres, la semaine
-    suivante, la semaine qui vient, next week, the week after, coming week
+    suivante, la semaine qui vient, next week, the week after, coming week, et la prochaine, et la
+    suivante, celle d apres, and the one after, following week
   weekend: weekend, week end
 ordinal:
   "0": le premier, la premiere, du premier, au premier, 1er, 1ere, le 1, numero 1, the first, first
-    one, 1st, number 1, number one
+    one, 1st, number 1, number one, top one, that first, celui du haut
   "1": deuxieme, le second, la seconde, 2e, 2eme, le 2, numero 2, the second, second one, 2nd, number
-    2, number two, du second
+    2, number two, du second, middle one, celui du milieu, that second
   "2": troisieme, 3e, 3eme, le 3, numero 3, third, 3rd, number 3, number three, le dernier, la
-    derniere, du dernier, the last, last one
+    derniere, du dernier, the last, last one, bottom one, that last
 number:
   "0.5": demi, demie, half
   "2": deux, two
@@ -61,6 +62,9 @@ number:
   "80": eighty
   "90": ninety
   "100": cent, hundred
+servings:
+  "1": pour moi seul, pour moi seule, pour moi tout seul, pour moi toute seule, pour une personne,
+    just for me, for one person
 minutes:
   "15": quart d h, quart dheure, quarter of an h
   "30": demi h, demie h, half an h, half h, 0.5 h
@@ -71,7 +75,7 @@ measure:
   g: g, gr, gramme, gram
   kg: kg, kilo, kilogramme, kilogram
   oz: oz, ounce
-  lb: lb, lbs
+  lb: lb, lbs, pounds of, pound of
   ml: ml, millilitre, milliliter
   cl: cl, centilitre
   l: litre, liter
@@ -82,6 +86,7 @@ measure:
   glass: verre, glass, glasses
   celsius: celsius, centigrade, degres c, degrees c
   fahrenheit: fahrenheit, farenheit, degres f, degrees f
+  gas_mark: thermostat, gas mark
 currency:
   XOF XAF GNF CDF RWF BIF DJF KMF CHF: franc, f, fr, frs, fcfa, cfa, f cfa, francs cfa, balles
   EUR: euro, eur
@@ -126,6 +131,18 @@ style:
   curry: curry, cari
   pie: tourte, tarte, chausson, pie, tart
   swallow: swallow
+  one_pot: une seule marmite, une seule casserole, une seule poele, plat unique, tout en un, peu de
+    vaisselle, one pot, one pan, single pot, single pan, one burner, un seul feu
+  cooling: rafraichissant, rafraichissante, rafraichir, fraiche, bien frais, de frais, fait chaud,
+    fait trop chaud, fait tres chaud, canicule, cette chaleur, plat froid, repas froid, refreshing,
+    hot day, hot weather, hot afternoon, heatwave, this heat, chilled, something cold, cool me down,
+    so hot outside
+  warming: fait froid, temps froid, jour de pluie, temps de pluie, il pleut, hiver, reconfortant,
+    reconfortante, qui rechauffe, se rechauffer, me rechauffer, nous rechauffer, cold day, cold
+    weather, rainy, is raining, is cold, winter, warming, comfort food, comforting, cosy,
+    cozy
+  portable: emporter, pique nique, piquenique, pour la route, pour le voyage, potluck, pot luck,
+    picnic, road trip, take to work, take to the office, bring and share, on the go, long journey
 quality:
   quick: a la bourre, chrono, en deux temps, illico, deux deux, kia kia, now now, pronto, time is
     short, time is tight, temps presse, manque de temps, throw together, whip up, debordee, deborde,
@@ -136,7 +153,7 @@ quality:
     little time, pressed for time, in no time, last min, running late, en retard, jiffy, fatigue,
     fatiguee, creve, crevee, epuisee, flemme, exhausted, lazy, busy, haraka, vitesse, pas trainer,
     noki noki, mbangu, bzerba, fast fast, quick quick, shap shap, chap, shattered, naze, claquee,
-    quicker, faster, plus court
+    quicker, faster, plus court, moins de temps, least time, shortest
   slow: long, longue, longtemps, temps, time, forever, ages, des h, traine
   light: reste pas sur, pas sur le ventre, facile a digerer, easy to digest, on the tummy, weigh me
     down, waistline, guilt free, fitness, garder la forme, keep fit, kilos a perdre, trop manger,
@@ -147,7 +164,8 @@ quality:
     equilibre, digeste, peu calorique, peu gras, peu de calories, faible en calories, la ligne, ma
     ligne, au regime, healthy, lite, lean, low calorie, low cal, low fat, low in fat, low in
     calories, on a diet, dieting, watching my weight, maigrir, mincir, perdre du poids, perte de
-    poids, lose weight, losing weight, weight loss, slimming, slim, lighter, healthier
+    poids, lose weight, losing weight, weight loss, slimming, slim, lighter, healthier, peu d huile,
+    pas trop d huile, moins d huile, little oil, less oil, not much oil
   heavy: lourd, lourde, gras, grasse, calorique, copieux, copieuse, consistant, bourratif,
     nourrissant, cale, grossir, huileux, heavy, greasy, oily, fatty, fattening, rich, hearty,
     filling, tient au corps
@@ -160,16 +178,27 @@ quality:
     anniv, nouvel an, magal, occasion, grand jour, impressionner, epater, party, feast, celebrat*,
     guest, visitor, birthday, new year, impress, special, holiday, anniversary, hosting,
     housewarming, cremaillere, ruracio, lobola, enkutatash, timkat, meskel, yennayer, achoura,
-    reunion de famille, family reunion, in laws, beaux parents, belle famille, fancier
+    reunion de famille, family reunion, in laws, beaux parents, belle famille, fancier, fait
+    honneur, faire honneur, mon patron, my boss
   easy: facile, simple, debutant, debutante, inratable, easy, beginner, basic, effortless, easier,
-    simpler, easiest, sans effort
+    simpler, easiest, sans effort, debute, debuter, novice, sais pas cuisiner, jamais cuisine,
+    apprends a cuisiner, nul en cuisine, nulle en cuisine, peu d ingredients, simplest, can not
+    cook, new to cooking, learning to cook, never cooked, foolproof, few ingredients,
+    straightforward
   complex: complique, compliquee, difficile, prise de tete, complicated, difficult, fuss, stress,
     wahala, effort, faff, hassle, chichi, casse tete
   cheap: economique, abordable, budget, fauche, fauchee, bon marche, fin du mois, fin de mois, moins
     cher, galere, cheap, cheaper, affordable, inexpensive, broke, sapa, cheapest, skint, moins
-    couteux
+    couteux, little money, peu d argent, peu de moyens, petit prix, presque rien, economiser, save
+    money, economical, shoestring, least expensive, costs least, costs less, coute le moins, money
+    is tight
   costly: cher, chere, couteux, argent, moyens, expensive, costly, money, pricey, too cost
-  children: enfant, gosse, gamin, children, toddler, les petit, little ones, child friendly
+  children: enfant, gosse, gamin, children, toddler, les petit, little ones, child friendly, school
+    party, picky eater, fussy eater, tout petit
+  protein: proteine, proteinee, hyperproteine, musculation, muscu, apres le sport, prise de masse,
+    riche en proteines, protein, high protein, protein rich, rich in protein, gym, workout, bulking
+  signature: plat national, emblematique, incontournable, le plus connu, celebre, national dish,
+    iconic, famous, best known
 occasion:
   iftar: ramadan, ramadhan, iftar, ftour, ftor, futari, ndogou, couper le jeune, rompre le jeune,
     rupture du jeune, rupture, my fast, the fast, our fast
@@ -293,3 +322,10 @@ idiom:
     le sucre, taux de sucre, sucre dans le sang, mere a du sucre, pere a du sucre, mari a du sucre,
     maman a du sucre, papa a du sucre, elle a du sucre, il a du sucre, liver disease, liver problem,
     fatty liver, kidney disease, kidney problem, probleme de coeur, heart problem, heart trouble
+  other: la derniere fois, la premiere fois, the last time, the first time, for this side, good
+    evening, good morning, good afternoon, good night, the night before, trop manger de, la
+    prochaine fois
+# Criteria that the catalogue has no data for. Tantie says that she could not use them.
+unsupported:
+  criterion: riche en fer, riche en fibres, riche en vitamines, riche en calcium, de saison, micro onde, air fryer, airfryer, high fibre, high fiber, iron rich, rich in iron, high
+    in iron, high in fibre, in season, seasonal, slow cooker, microwave

@@ -22,3 +22,12 @@ diet:
 style:
   swallow: fufu, foufou, foutou, eba, amala, semo, semovita, pounded yam, igname pilee, toh, tuwo,
     ugali, sadza, nsima, nshima, banku, placali, akoume, posho, funge, akpu, poundo
+  one_pot: jollof, pilau, pilao, riz gras, thiebou, benachin, mbakhalou, dakhine, potee, pottage,
+    asaro, githeri, ragout d igname, ragout de patate, chorba, harira, chakchouka, tajine
+  cooling: jus, juice, salade, salad, glace, iced, lemonade, citronnade, smoothie, zobo, sobolo,
+    gnamakoudji, thiakry, degue, lben, raib
+  warming: soupe, soup, bouillon, broth, chorba, harira, ragout, tajine, tea, coffee, chai,
+    kinkeliba
+  portable: sandwich, baguette, pastel, fataya, samosa, sambusa, briouate, bourek, pie, roll, rolex,
+    shawarma, jollof, pilau, riz gras, fried rice, puff puff
+  fried: beignet, fritter, puff puff, mandazi, mikate, sfenj, chin chin, alloco, dodo, accara

@@ -73,8 +73,8 @@ plain:
   min: mn, mins, minute, minutes, minit, minits, mnt
   h: heure, heures, hour, hours, hr, hrs
   personnes: pers, prsn
-  merci: mrc, mci
-  bonjour: bjr
+  merci: mrc, mci, i ni ce
+  bonjour: bjr, mbote
   bonsoir: bsr
   salut: slt, cc
   please: pls, plz, plss, abeg, biko, stp, svp, pliz, s il te plait, s il vous plait
@@ -222,6 +222,14 @@ plain:
   yesterday evening: last night
   overnight: all night, toute la nuit
   ajoute: ajt
+  ce jour la soir: ce soir la
+  ce jour la midi: ce midi la
+  sans piment: qui ne pique pas, qui pique pas
+  add: ad
+  i would like: id like
+  hello: niaje
+  lightsoup: light soup
+  a light soup: a light soup
 foods:
   leafy greens: the leaves
   chilli: pepper, pepe, pique, piquant, piquante, pimente, pimentee, releve, relevee, epice, epicee,
@@ -230,3 +238,5 @@ foods:
   meat: bidoche, carne
   alcohol: alcoolise, alcoolisee, alcoholic, booze
   peanut: gnut, cahuete, njugu
+  sweet pepper: bell pepper
+  fish: nageoires, anything with fins, anything that swims

@@ -146,7 +146,11 @@ common: abus, accidentally, achete, achetee, acheteur, acheve, adam, ado, adore,
   dja, patch, travers, bonbon, gobe, chunk, sliced, stuffed, brule, trempe, caramel, cuisse, rapee,
   chip, flambe, rouleau, meko, chin, pale, brise, soaked, pouls, glacee, feet, etouffee, doux,
   caille, fermente, croute, smoky, worms, trois, cinq, chopped, iles, broken, puff, two, singe, rub,
-  manze, role, parboiled, durian, rambutan, mangosteen, persimmon
+  manze, role, parboiled, durian, rambutan, mangosteen, persimmon, oubliais, iraient, prennent,
+  verrai, verra, amener, apporter, ajuster, comparer, dame, finira, reflechir, definitif,
+  complement, strength, texted, midweek, bringing, sleeping, unrelated, staying, joining, payday,
+  commencer, vaisselle, conseilleriez, plaira, viendra, viendront, dormir, logent, tenter,
+  mentioned, thinking, hoping, preferably, ideally, apparently, suppose, maybe, perhaps
 ambiguous: yet, bay, pate, palm, game, feet, pieds, caille, poison, halal, hallal, haram, date,
   aretes, fish bones, worms, amer, amere, ameres, bitter, pulse, seed
 linking: de, d, du, des, a, au, aux, en, of, up, la, l
@@ -163,7 +167,7 @@ list: ajout*, rajout*, add, adding, mets, met, mettre, mettez, mette, note, note
   encore, next, prochaine, prochain, semaine, week, time, fois, demain, tomorrow, today, aujourd,
   hui, soir, evening, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, monday, tuesday,
   wednesday, thursday, friday, saturday, sunday, weekend, glisse, colle, rapporter, ramener,
-  chercher, ve, non, oui, yes, tiens, sorry, actually, vite, urgent
+  chercher, ve, non, oui, yes, tiens, sorry, actually, vite, urgent, truc, trucs, things, stuff
 dishes: samosa, samoussa, sambusa, sambuusa, pastel, fataya, briouate, briouat, bourek, kefta,
   kofta, pap, koko, egusi, ogbono, ewedu, kandia, kontomire, saka saka, couscous, spaghetti,
-  spaghettis
+  spaghettis, pondu

@@ -27,6 +27,10 @@ app_share:
     - Inviter dans le foyer
     - Share the list
     - Invite someone
+    - Envoyer la liste
+    - Envoyer la liste de courses
+    - Send the list
+    - Send the shopping list
   fr: "« Partager la liste », dans l’onglet Liste, l’envoie en message. Pour la cocher à plusieurs, invitez vos proches depuis Profil, « Foyer partagé »."
   en: "“Share the list”, in the List tab, sends it as a message. To tick it together, invite people from Profile, “Shared household”."
 
@@ -39,6 +43,10 @@ app_profile:
     - Household size
     - Switch language
     - Change the language
+    - Indiquer une allergie
+    - Enter an allergy
+    - An allergy in the app
+    - Une allergie dans l’appli
   fr: "Tout cela se règle dans Profil : le nombre de personnes et le régime sous « Foyer et goûts », et la langue juste à côté."
   en: "All of that is in Profile: the household’s size and diet under “Household and tastes”, and the language beside it."
 
@@ -46,6 +54,9 @@ app_budget:
   questions:
     - Fixer un budget
     - Set a budget
+    - Changer mon budget
+    - Modifier le budget
+    - Change the budget
   fr: "Dans Profil, ouvrez « Prix et budget », puis choisissez votre pays d’achat et une somme."
   en: "In Profile, open “Prices and budget”, then choose your shopping country and an amount."
 
@@ -75,3 +86,25 @@ app_account:
     - Password
   fr: "C’est dans Profil, sous « Compte et données »."
   en: "That is in Profile, under “Account and data”."
+
+app_identity:
+  questions:
+    - Une vraie personne
+    - Un robot
+    - Un humain
+    - A real person
+    - A human
+    - A bot
+  fr: "Je ne suis pas une personne : je suis Tantie, l’assistante automatique de Calebasse. Je réponds à partir des recettes, de votre menu et de votre liste."
+  en: "I’m not a person: I’m Tantie, Calebasse’s automatic assistant. I answer from the recipes, your menu and your list."
+
+app_edit_list:
+  questions:
+    - Enlever de la liste
+    - Supprimer de la liste
+    - Cocher la liste
+    - Remove from the list
+    - Take off the list
+    - Tick the list
+  fr: Je peux seulement ajouter à la liste. Pour ce que vous avez déjà, cochez la ligne dans l’onglet Liste.
+  en: I can only add to the list. For something that you already have, tick its row in the List tab.

@@ -21,3 +21,12 @@ grinding_stone:
     - Clean a grinding stone
   fr: Brossez à l’eau chaude et laissez bien sécher. Neuve, écrasez-y du riz cru, à jeter, jusqu’à ce qu’il reste blanc.
   en: Scrub with hot water and dry well. When it is new, grind and discard raw rice until it stays white.
+
+canari_pot:
+  questions:
+    - C’est quoi un canari ?
+    - Sans canari
+    - Remplacer le canari
+    - What is a canari?
+  fr: "Le canari est une marmite en terre à col étroit. Une cocotte épaisse le remplace : fermez-la bien, gardez un feu doux et secouez-la sans l’ouvrir."
+  en: "A canari is a narrow-necked clay pot. A heavy pot does the same job: close it tightly, keep the heat low and shake it without opening."

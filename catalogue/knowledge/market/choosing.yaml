@@ -175,3 +175,10 @@ shop_budget:
     - Dépenser moins
   fr: Partez avec votre liste, achetez de saison et prenez les produits secs en gros. Les légumes secs sont les protéines les moins chères.
   en: Go with your list, buy in season and get dry goods in bulk. Pulses are the cheapest protein.
+
+in_season:
+  questions:
+    - Qu’est-ce qui est de saison ?
+    - Seasonal produce
+  fr: Je ne connais pas les saisons de votre marché. Ce qui est de saison s’y trouve en gros tas, sur beaucoup d’étals, et coûte moins cher que d’habitude.
+  en: I don’t know your market’s seasons. What is in season is piled high on many stalls, and costs less than usual.

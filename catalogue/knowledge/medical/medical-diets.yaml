@@ -151,6 +151,8 @@ diarrhoea:
     - I have diarrhoea
     - Une gastro
     - Diarrhea
+    - Des vomissements
+    - Vomiting
   fr: Le plus important est de boire, si possible une solution de réhydratation orale, et de manger simple par petites quantités. Du sang, de la fièvre ou un jeune enfant touché demandent une consultation rapide.
   en: What matters most is drinking, ideally oral rehydration solution, and eating small plain meals. Blood, fever or a young child affected calls for prompt medical care.
 
@@ -193,8 +195,10 @@ medication:
     - Warfarin
     - Anticoagulant
     - Antibiotics
-  fr: "Certains aliments modifient l’effet d’un traitement : pamplemousse, alcool, tisanes, ou feuilles vertes avec certains anticoagulants. Demandez au pharmacien, et n’arrêtez jamais un traitement de vous-même."
-  en: "Some foods change how a medicine works: grapefruit, alcohol, herbal teas, or leafy greens with some blood thinners. Ask your pharmacist, and never stop a treatment on your own."
+    - Quel médicament ?
+    - Which medicine?
+  fr: "Certains aliments modifient l’effet d’un traitement : pamplemousse, alcool, tisanes, ou feuilles vertes avec certains anticoagulants. Demandez au pharmacien, et n’arrêtez jamais un traitement de vous-même. Je ne conseille aucun médicament. Si un visage gonfle ou que la respiration gêne, appelez les secours."
+  en: "Some foods change how a medicine works: grapefruit, alcohol, herbal teas, or leafy greens with some blood thinners. Ask your pharmacist, and never stop a treatment on your own. I can’t recommend a medicine. If a face swells or breathing is hard, call emergency services."
 
 obesity:
   questions:

@@ -5,6 +5,7 @@ too_salty:
     - Fix salty stew
     - Réduire le sel dans la sauce
     - How do I reduce salt?
+    - My soup is too salt
   fr: "Allongez avec de l’eau ou des légumes non salés, comme de la tomate, et servez avec un féculent cuit sans sel. La pomme de terre retire peu de sel : diluer marche mieux."
   en: "Dilute it with water or unsalted vegetables such as tomato, and serve it with an unsalted starch. A potato removes little salt: diluting works better."
 
@@ -94,6 +95,8 @@ sauce_burnt:
     - Remove the burnt taste
     - My beans got burnt
     - Ma sauce sent le brûlé
+    - La marmite a brûlé au fond, sauver la sauce
+    - Save a stew when the bottom of the pot burnt
   fr: Ne remuez pas et ne grattez pas. Transvasez le dessus dans une autre marmite, ajoutez un peu d’eau et goûtez. Si le brûlé domine, mieux vaut recommencer.
   en: Don’t stir or scrape. Transfer the top to another, clean pot, add a little water and taste. If the burnt taste dominates, it is best to start again.
 

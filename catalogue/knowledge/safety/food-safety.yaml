@@ -154,8 +154,8 @@ aflatoxin:
     - Mouldy maize
     - C’est quoi l’aflatoxine ?
     - What is aflatoxin?
-  fr: Les arachides et le maïs moisis peuvent contenir de l’aflatoxine, un poison du foie que la cuisson ne détruit pas. Jetez les grains tachés, ratatinés ou amers, et stockez au sec.
-  en: Mouldy peanuts and maize can hold aflatoxin, a liver poison that cooking does not destroy. Discard discoloured, shrivelled or bitter kernels, and store the rest dry.
+  fr: Les arachides et le maïs moisis peuvent contenir de l’aflatoxine, un poison du foie que la cuisson ne détruit pas. Si vous voyez du moisi, jetez tout le lot, car trier ne suffit pas. Stockez les grains sains au sec.
+  en: Mouldy peanuts and maize can hold aflatoxin, a liver poison that cooking does not destroy. If you see mould, discard the whole batch, as sorting is not enough. Store sound kernels dry.
 
 green_potato:
   questions:

@@ -13,6 +13,7 @@ freeze_meat:
     - How long does meat keep in the freezer?
     - Congeler le poisson
     - How long does fish keep in the freezer?
+    - Congeler le poulet cru
   fr: "Bien emballés à -18 °C : 3 mois pour la viande hachée et le poisson gras, 6 mois pour le poisson maigre, 9 mois pour le poulet et la viande en morceaux."
   en: "Well wrapped at -18 °C: 3 months for mince and oily fish, 6 months for lean fish, 9 months for chicken and cuts of meat."
 
@@ -106,6 +107,7 @@ keep_greens:
     - Conserver les feuilles
     - Freeze leafy greens
     - Keep lettuce
+    - Congeler les feuilles de manioc
   fr: "Enveloppez-les, non lavées, dans un linge à peine humide : 3 jours au frigo. Pour les congeler, blanchissez les feuilles à cuire 2 min et pressez-les."
   en: "Wrap them, unwashed, in a barely damp cloth: 3 days in the fridge. To freeze cooking greens, blanch them for 2 min and squeeze them dry."
 

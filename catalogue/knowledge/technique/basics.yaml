@@ -211,3 +211,18 @@ heat_levels:
     - What is low heat?
   fr: À feu doux, le liquide frémit à peine ; à feu moyen, il fait des bulles régulières et l’huile grésille sans fumer ; à feu vif, il bout fort.
   en: On low heat a liquid barely trembles; on medium it bubbles steadily and oil sizzles without smoking; on high it boils hard.
+
+marinade_make:
+  questions:
+    - Comment faire une marinade ?
+    - How to make a marinade
+    - Comment faire une marinade pour la viande ?
+  fr: Mixez oignon, ail, gingembre, herbes et sel avec un peu d’huile et de citron. Entaillez les morceaux, enrobez-les bien et laissez-les reposer à couvert au frigo.
+  en: Blend onion, garlic, ginger, herbs and salt with a little oil and lemon. Score the pieces, coat them well and leave them covered in the fridge.
+
+garlic_paste_make:
+  questions:
+    - Comment faire la pâte d’ail et de gingembre ?
+    - How to make ginger and garlic paste
+  fr: Mixez autant d’ail que de gingembre, épluchés, avec juste assez d’eau. Congelez en petites portions ce qui ne sert pas dans les 3 jours.
+  en: Blend equal weights of peeled garlic and ginger with just enough water. Freeze in small portions whatever you won’t use within 3 days.

@@ -235,3 +235,10 @@ tapioca_cook:
     - How long to cook tapioca?
   fr: Faites-le tremper 30 min, puis cuisez-le 10 à 15 min à feu doux dans 4 fois son volume de liquide, en remuant, jusqu’à ce qu’il soit translucide.
   en: Soak it for 30 min, then simmer it in 4 times its volume of liquid for 10 to 15 min, stirring, until translucent.
+
+rice_microwave:
+  questions:
+    - Cuire le riz au micro-ondes
+    - Cook rice in the microwave
+  fr: Mettez 1 volume de riz rincé et 2 volumes d’eau dans un grand plat. Cuisez 10 min à pleine puissance, puis 5 min à couvert, et laissez reposer.
+  en: Put 1 measure of rinsed rice and 2 of water in a large dish. Cook for 10 min on full power, then for 5 min covered, and leave to rest.

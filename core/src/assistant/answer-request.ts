@@ -12,7 +12,7 @@ import { createEmergencyReply } from './emergency/first-aid';
 import { createFormatter } from './formatter';
 import { handleRequest } from './handlers';
 import { isAsked, isSubject } from './knowledge/terms';
-import { findValue, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
+import { findValue, hasEntity, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
 import { type Interpretation, parseMessage } from './request/parse-message';
 import { type ConversationState, conversationStateSchema } from './state';
 import {
@@ -45,8 +45,9 @@ const answerBestReading = async (
   const turn = createTurn(dialogue, request);
   const reply = isSure ? await handleRequest(turn) : askIntent(requests, dialogue);
   const hasFallback =
-    request.intent === 'cooking_question' &&
-    (runnerUp?.intent === 'recipe_method' || runnerUp?.intent === 'dish_request');
+    ['cooking_question', 'definition'].includes(request.intent) &&
+    runnerUp !== undefined &&
+    ['recipe_method', 'recipe_keeps', 'dish_request'].includes(runnerUp.intent);
   return reply.kind === 'unknown' && hasFallback
     ? answerBestReading({ requests: [runnerUp], isSure }, dialogue)
     : { turn, reply };
@@ -61,7 +62,8 @@ const getNextState = (
   const { request, state, index } = turn;
   const allergenNames = listValues(request, 'guest_food').slice(-MAX_GUEST_FOOD_COUNT);
   const hasAbstained = reply.choices?.some((choice) => choice.request.intent !== request.intent);
-  if (reply.kind === 'small_talk' || hasAbstained) return { ...state, allergenNames };
+  const isAside = reply.kind === 'small_talk' || request.intent === 'other';
+  if (isAside || hasAbstained) return { ...state, allergenNames };
   const isSearch =
     reply.kind === 'suggestion' ||
     (SEARCH_INTENTS.includes(request.intent) && reply.kind !== 'recipe_fact');
@@ -69,9 +71,11 @@ const getNextState = (
   const [namedCard] = reply.cards ? [] : listNamedCards(turn);
   const focus = reply.focus ?? onlyCard ?? namedCard;
   const startsList = shownCards.some(({ id }) => !state.listedIds.includes(id)) || isSearch;
-  const tokens = isSearch ? [] : index.tokenizer.tokenize(text);
+  const tokens = index.tokenizer.tokenize(isSearch ? listValues(request, 'food').join(', ') : text);
   const terms = index.terms.listTerms(tokens);
   const mealTime = pickEntities(request.entities, 'day', 'meal');
+  const changesDay = hasEntity(mealTime, 'day') || reply.kind === 'plan';
+  const keptTime = state.mealTime.filter(({ type }) => !changesDay && !hasEntity(mealTime, type));
   const changesSubject =
     startsList ||
     reply.kind === 'plan' ||
@@ -82,7 +86,7 @@ const getNextState = (
     request,
     allergenNames,
     search: isSearch ? request : kept.search,
-    mealTime: mealTime.length > 0 ? mealTime : kept.mealTime,
+    mealTime: [...mealTime, ...keptTime],
     subjectTokens: terms.some(isSubject) ? tokens : kept.subjectTokens,
     questionTokens: terms.some((term) => isAsked(term) || term.role === 'optional')
       ? tokens

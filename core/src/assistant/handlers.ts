@@ -1,5 +1,6 @@
 import type { Intent } from '../schemas/assistant-request';
 import type { AnswerKind } from '../schemas/message';
+import { addComparison, requireOneDish } from './answers/comparison';
 import { answerConversion } from './answers/conversion';
 import { answerCostQuestion } from './answers/cost';
 import { answerCanEat, answerCanEatFood, answerContains, answerFoodContains } from './answers/diet';
@@ -22,6 +23,7 @@ import {
 } from './answers/profile-actions';
 import {
   answerAmounts,
+  answerEffort,
   answerIngredients,
   answerKeeping,
   answerMethod,
@@ -72,26 +74,42 @@ const HANDLERS: Record<Intent, Handler[]> = {
   recipe_method: [answerMethod, answerFromEntry, suggestDishesByFood, askDish],
   recipe_ingredients: [answerIngredients, ...GENERAL_ADVICE, defineIngredient, askDish],
   recipe_amount: [answerAmounts, ...GENERAL_ADVICE, askDish],
-  recipe_time: [answerTime, answerFromEntry, quoteCookingStep, answerFromNearestEntry, askDish],
-  recipe_nutrition: [answerNutrition, answerFoodNutrition, answerCondition, askDish],
+  recipe_time: [
+    addComparison('quick', answerTime),
+    answerFromEntry,
+    quoteCookingStep,
+    answerFromNearestEntry,
+    askDish,
+  ],
+  recipe_effort: [addComparison('easy', answerEffort), ...GENERAL_ADVICE, askDish],
+  recipe_nutrition: [
+    addComparison('light', answerNutrition),
+    answerFoodNutrition,
+    answerCondition,
+    askDish,
+  ],
   recipe_keeps: [answerKeeping, ...GENERAL_ADVICE, askDish],
   recipe_contains: [answerContains, answerFoodContains, ...GENERAL_ADVICE, askDish],
   can_eat: [answerCanEat, answerCanEatFood, answerCondition, answerFromEntry, askDish],
-  substitute_question: [answerSubstitute, ...GENERAL_ADVICE],
+  substitute_question: [
+    answerSubstitute,
+    ...GENERAL_ADVICE,
+    createFixedHandler('question', 'askIngredient'),
+  ],
   conversion: [answerConversion, ...GENERAL_ADVICE],
   definition: [answerFromEntry, answerSummary, defineIngredient, answerFromNearestEntry],
   cooking_question: [answerConversion, ...GENERAL_ADVICE],
   medical_question: [answerCondition],
   plan_question: [answerPlanQuestion],
   list_question: [answerListQuestion],
-  cost_question: [answerCostQuestion],
+  cost_question: [addComparison('cheap', answerCostQuestion)],
   swap_slot: [proposeSwap],
-  set_slot: [proposeSet, askDish],
+  set_slot: [requireOneDish(proposeSet), askDish],
   move_slot: [proposeMove],
   clear_slot: [proposeClear],
   set_servings: [proposeServings],
   add_items: [proposeItems],
-  add_favourite: [proposeFavourite, askDish],
+  add_favourite: [requireOneDish(proposeFavourite), askDish],
   add_dislike: [proposeDislike],
   yes: [createFixedHandler('small_talk', 'acknowledgement')],
   no: [createFixedHandler('small_talk', 'declined')],

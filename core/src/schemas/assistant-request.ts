@@ -4,7 +4,7 @@ import { type Meal, mealSchema } from './common';
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const INTENTS = [
   'dish_request', 'side_request', 'batch_request', 'guest_note', 'recipe_method', 'recipe_ingredients',
-  'recipe_amount', 'recipe_time', 'recipe_nutrition', 'recipe_contains', 'recipe_keeps', 'can_eat',
+  'recipe_amount', 'recipe_time', 'recipe_effort', 'recipe_nutrition', 'recipe_contains', 'recipe_keeps', 'can_eat',
   'substitute_question', 'conversion', 'definition', 'cooking_question', 'medical_question', 'plan_question',
   'list_question', 'cost_question', 'swap_slot', 'set_slot', 'move_slot', 'clear_slot', 'set_servings',
   'add_items', 'add_favourite', 'add_dislike', 'yes', 'no', 'greeting', 'thanks', 'app_help', 'other',

@@ -14,7 +14,8 @@ const DEFAULT_MEMBER_KEYS = ['wheat_flour', 'sugar', 'vegetable_oil', 'fine_semo
 
 /** Converts "100 g of sugar in spoons". Between weight and volume it needs the food's density. */
 export const answerConversion: Handler = ({ request, context, format, formatLabel }) => {
-  const quantity = findValue(request, 'number') ?? 1;
+  // "350 F" is extracted as a sum in francs.
+  const quantity = findValue(request, 'number') ?? findValue(request, 'money') ?? 1;
   const [source = '', otherMeasure] = listValues(request, 'measure');
   const statedTarget = findValue(request, 'target_measure') ?? otherMeasure;
   const [foodName, otherFood] = listValues(request, 'food');
@@ -25,9 +26,9 @@ export const answerConversion: Handler = ({ request, context, format, formatLabe
   const density = ingredient && getGramsPerUnit(ingredient, 'ml');
 
   const convert = (): [number, string] => {
-    if (source === 'fahrenheit' || statedTarget === 'celsius')
+    if ((source === 'fahrenheit' && !statedTarget) || statedTarget === 'celsius')
       return [Math.round((quantity - 32) / 1.8), 'celsius'];
-    if (source === 'celsius' || statedTarget === 'fahrenheit')
+    if ((source === 'celsius' && !statedTarget) || statedTarget === 'fahrenheit')
       return [Math.round(quantity * 1.8 + 32), 'fahrenheit'];
     const target = statedTarget ?? (GRAMS.has(source) || density ? 'g' : 'ml');
     const gramsPerMillilitre = GRAMS.has(source) === GRAMS.has(target) ? 1 : Number(density);
@@ -43,7 +44,7 @@ export const answerConversion: Handler = ({ request, context, format, formatLabe
   const formatMeasure = (amount: number, measure: string): string =>
     `${formatDecimal(amount, context.locale)} ${formatLabel('measure', measure)}`;
   const values = {
-    source: formatMeasure(quantity, source),
+    source: formatMeasure(quantity, source || (target === 'celsius' ? 'fahrenheit' : 'celsius')),
     target: formatMeasure(result, target),
     food: ingredient?.name ?? '',
   };

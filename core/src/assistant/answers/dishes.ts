@@ -54,7 +54,8 @@ const selectCards = (
     if (!test) continue;
     if (entity.is_negated) cards = cards.filter((card) => !test(card));
     else if (cards.some(test)) cards = cards.filter(test);
-    else unmet.push(entity);
+    // Snacks and drinks are seldom marked festive, and any of them suits a party.
+    else if (entity.value !== 'festive' || cards.some(isMainMeal)) unmet.push(entity);
   }
   if (hasEntity(request.entities, 'dish')) return { cards, unmet };
   cards = narrowCards(cards, (card) => fitsMealRule(card, weekday, meal ?? 'dinner', context));
@@ -91,7 +92,10 @@ const describeUnmetEntity = (entity: Entity, turn: Turn): string => {
   const food =
     entity.type === 'food' && resolveFood(entity.value, turn.context.catalogue.dictionary);
   return food && !isFoodAllowed(food, turn.restrictions)
-    ? turn.format('foodConflict', { food: food.label })
+    ? turn.format(
+        isFoodAllowed(food, turn.context.restrictions) ? 'chipConflict' : 'foodConflict',
+        { food: food.label },
+      )
     : turn.format('unmet', { wish: formatEntity(entity, turn) });
 };
 

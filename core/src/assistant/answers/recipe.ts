@@ -1,16 +1,19 @@
 import { formatQuantity } from '../../amount-text';
 import { COUNTRY_NAMES } from '../../countries';
 import { formatMinutes } from '../../durations';
-import { canWeighLine, estimateNutritionPerServing } from '../../nutrition';
 import { scaleQuantity, toDisplayAmount } from '../../quantities';
 import type { RecipeCard } from '../../schemas/recipe';
 import type { ListedLine } from '../../shopping/build-list';
 import { joinSentences } from '../formatter';
 import { listCoveredKeys, listPrincipalMembers, resolveFood } from '../language/foods';
 import { listValues } from '../request/entities';
+import { estimateCardNutrition, isEasy } from '../suggestions/constraints';
 import { canShowCard, type Handler, type Turn } from '../turn';
 import { getServings } from './cost';
 import { describeConflict, loadSubjectCards } from './subjects';
+
+/** A family recipe has the same text in both languages. */
+const OVEN_PATTERN = /\b(oven|bake|au four|enfourne)/i;
 
 type FactWriter = (card: RecipeCard, turn: Turn) => string | undefined | Promise<string>;
 
@@ -44,7 +47,7 @@ export const listIngredientLines = (
   });
 };
 
-const describeIngredients: FactWriter = (card, turn) => {
+const describeIngredients = (card: RecipeCard, turn: Turn): string => {
   const lines = listIngredientLines(card, turn, () => true).join(', ');
   return turn.format('amounts', { title: card.title, servings: getServings(turn), lines });
 };
@@ -62,16 +65,14 @@ const describeAmounts: FactWriter = (card, turn) => {
     .find(Boolean);
   if (lines)
     return turn.format('amounts', { title: card.title, servings: getServings(turn), lines });
+  const labels = foods.map(({ label }) => label);
   // Recipes give their water in the steps.
   return foods.some(({ ingredient }) => ingredient?.shopped === false)
     ? describeMethod(card, turn)
-    : turn.format('lacks', {
-        title: card.title,
-        foods: turn.formatList(
-          foods.map(({ label }) => label),
-          'or',
-        ),
-      });
+    : joinSentences(
+        turn.format('lacks', { title: card.title, foods: turn.formatList(labels, 'or') }),
+        describeIngredients(card, turn),
+      );
 };
 
 const describeSummary = async (card: RecipeCard, { context, format }: Turn): Promise<string> =>
@@ -100,14 +101,24 @@ const describeMethod = async (card: RecipeCard, turn: Turn): Promise<string> => 
   ].join('\n');
 };
 
-export const describeNutrition = (
-  card: RecipeCard,
-  { context, format }: Turn,
-): string | undefined => {
-  const { dictionary } = context.catalogue;
-  const recipe = context.recipesById.get(card.id);
-  if (!recipe?.ingredients.every((line) => canWeighLine(line, dictionary))) return undefined;
-  const { kcal, protein, fat, carbohydrate } = estimateNutritionPerServing(recipe, dictionary);
+const describeEffort: FactWriter = async (card, turn) => {
+  const steps = (await turn.context.loadRecipe(card.id))?.steps ?? [];
+  const usesOven = steps.some(({ text }) => OVEN_PATTERN.test(text.en));
+  return joinSentences(
+    await describeTime(card, turn),
+    turn.format(isEasy(card) ? 'isEasy' : 'isNotEasy', {
+      ingredients: card.ingredient_keys.length,
+      steps: steps.length,
+    }),
+    turn.format(usesOven ? 'needsOven' : 'needsNoOven'),
+  );
+};
+
+export const describeNutrition = (card: RecipeCard, turn: Turn): string | undefined => {
+  const { format } = turn;
+  const nutrition = estimateCardNutrition(card, turn);
+  if (!nutrition) return undefined;
+  const { kcal, protein, fat, carbohydrate } = nutrition;
   return joinSentences(
     format('nutrition', {
       title: card.title,
@@ -137,5 +148,6 @@ export const answerIngredients = createFactHandler(describeIngredients, 1);
 export const answerAmounts = createFactHandler(describeAmounts, 1);
 export const answerSummary = createFactHandler(describeSummary, 2);
 export const answerTime = createFactHandler(describeTime, 3);
+export const answerEffort = createFactHandler(describeEffort, 3);
 export const answerNutrition = createFactHandler(describeNutrition, 3);
 export const answerKeeping = createFactHandler(describeKeeping, 3);

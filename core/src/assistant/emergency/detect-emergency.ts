@@ -5,9 +5,10 @@ import type { EmergencyKind } from './first-aid';
 import model from './model.json';
 
 const MIN_SURE_CONFIDENCE = 0.78;
-const MIN_LIKELY_CONFIDENCE = 0.08;
-const MIN_POSSIBLE_CONFIDENCE = 0.025;
-const MIN_KIND_CONFIDENCE = 0.6;
+const MIN_LIKELY_CONFIDENCE = 0.25;
+const MIN_POSSIBLE_CONFIDENCE = 0.07;
+/** The kind classifier is trained on emergencies alone, so it overrates a doubtful message. */
+const MIN_KIND_CONFIDENCES = { sure: 0.75, unsure: 0.95 };
 
 export interface Emergency {
   kind: EmergencyKind;
@@ -28,7 +29,9 @@ export const detectEmergency = (text: string): Emergency | null => {
   const confidence = getConfidence(classifyUrgency(features), 'emergency');
   if (confidence < MIN_POSSIBLE_CONFIDENCE) return null;
   const [best] = classifyKind(features);
-  const kind = best && best.confidence >= MIN_KIND_CONFIDENCE ? best.label : 'general';
-  if (confidence >= MIN_SURE_CONFIDENCE) return { kind, level: 'sure' };
+  const isSure = confidence >= MIN_SURE_CONFIDENCE;
+  const minKindConfidence = MIN_KIND_CONFIDENCES[isSure ? 'sure' : 'unsure'];
+  const kind = best && best.confidence >= minKindConfidence ? best.label : 'general';
+  if (isSure) return { kind, level: 'sure' };
   return { kind, level: confidence >= MIN_LIKELY_CONFIDENCE ? 'likely' : 'possible' };
 };

@@ -53,11 +53,15 @@ const countFreeWords = (utterance: Utterance, index: AssistantIndex): number =>
 
 /** The negative cues that could apply to `target`. In "du poisson sans piment", "sans" has its own object. */
 export const listOpenNegations = (
-  { tokens, mentions, polarityCues }: Utterance,
+  { tokens, mentions, polarityCues, grammarCues }: Utterance,
   target: Span,
-): Span[] =>
+): Utterance['polarityCues'] =>
   polarityCues.filter((cue) => {
     if (!NEGATIVE_CUES.includes(cue.value)) return false;
+    // In "non, plutôt du bœuf", the contrast ends the negation's scope.
+    const scope = { start: cue.end, end: target.start };
+    if (grammarCues.some((other) => other.value === 'contrast' && containsSpan(scope, other)))
+      return false;
     const object = mentions.find(
       ({ end, type }) => end > cue.start && NEGATABLE_TYPES.includes(type),
     );

@@ -10,10 +10,10 @@ const NEVER = Number.POSITIVE_INFINITY;
 /** The confidence needed to seek a food, by its wording. A sensitive food is an allergen or pork. */
 const MIN_WANTED_CONFIDENCES = {
   familiar: { ordinary: 0.7, sensitive: 0.85 },
-  unfamiliar: { ordinary: 0.96, sensitive: NEVER },
-  negated: { ordinary: NEVER, sensitive: NEVER },
+  unfamiliar: { ordinary: 0.88, sensitive: NEVER },
+  negated: { ordinary: 0.95, sensitive: NEVER },
 };
-const MAX_REFUSED_CONFIDENCE = 0.3;
+const MAX_REFUSED_CONFIDENCE = 0.4;
 const MAX_NEGATED_CONFIDENCE = 0.7;
 const MIN_MENTIONED_CONFIDENCE = 0.85;
 const POSITIVE_CUES = ['with', 'reset', 'desire', 'craving'];
@@ -71,6 +71,12 @@ export const classifyPolarity = (
     return 'mentioned';
   if (confidence <= MAX_REFUSED_CONFIDENCE) return 'refused';
   if (mention.type !== 'food') return 'wanted';
+  // Only a second negation can reverse "sans X": "pas de fête sans crevettes".
+  const negations = listOpenNegations(utterance, mention);
+  const isPlainRefusal =
+    negations.some(({ end }) => end === mention.start) &&
+    negations.every(({ value }) => value === 'without');
+  if (isPlainRefusal) return 'refused';
   const wording = classifyWording(mention, utterance, index);
   // A negation reaches past a comma only within a list: "sans mangue, poisson ou amandes".
   const continuesList = utterance.tokens[mention.start - 1] === BOUNDARY;

@@ -26,6 +26,12 @@ export const hasCue = (utterance: Utterance, ...names: string[]): boolean =>
 export const filterMentions = ({ mentions }: Utterance, ...types: string[]): Mention[] =>
   mentions.filter(({ type }) => types.includes(type));
 
+export const hasMention = (utterance: Utterance, ...types: string[]): boolean =>
+  filterMentions(utterance, ...types).length > 0;
+
+export const hasDishName = (utterance: Utterance): boolean =>
+  hasMention(utterance, 'dish') || utterance.descriptiveNames.length > 0;
+
 /** True when the grammar cue ends at most `maxGap` tokens before `span`, in the same clause. */
 export const hasCueBefore = (
   { grammarCues, tokens }: Utterance,

@@ -1,8 +1,16 @@
 import { findCard } from '../../menu/menu-context';
 import type { AssistantRequest, Entity, EntityType, Intent } from '../../schemas/assistant-request';
+import { resolveFood } from '../language/foods';
 import { hasCue, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
-import { hasEntity, omitEntities, pickEntities, RECIPE_INTENTS, SLOT_INTENTS } from './entities';
+import {
+  hasEntity,
+  listValues,
+  omitEntities,
+  pickEntities,
+  RECIPE_INTENTS,
+  SLOT_INTENTS,
+} from './entities';
 
 const MAX_SKIPPED_COUNT = 30;
 /** A new entity replaces the earlier ones of its group. */
@@ -51,10 +59,18 @@ export const amendSearch = (
 };
 
 /** Asks the previous question again, about what the fragment names. */
-export const repeatQuestion = (entities: Entity[], previous: AssistantRequest): Entity[] => {
+export const repeatQuestion = (fragment: Entity[], previous: AssistantRequest): Entity[] => {
+  // A bare number corrects the headcount.
+  const entities = fragment.map(
+    (entity): Entity =>
+      entity.type === 'number' && hasEntity(previous.entities, 'servings')
+        ? { ...entity, type: 'servings' }
+        : entity,
+  );
   const changesDish =
     RECIPE_INTENTS.includes(previous.intent) &&
-    hasEntity(entities, 'dish', 'recipe', 'day', 'period');
+    (hasEntity(entities, 'dish', 'recipe', 'day', 'period') ||
+      (previous.intent === 'recipe_keeps' && hasEntity(entities, 'food')));
   const changesFood = pickEntities(entities, 'food', 'diet').length > 0;
   const kept = omitEntities(
     previous.entities,
@@ -74,7 +90,7 @@ export const repeatQuestion = (entities: Entity[], previous: AssistantRequest): 
 const listImpliedRecipes = (
   { intent, entities }: AssistantRequest,
   utterance: Utterance,
-  { state, context, index }: Dialogue,
+  { state, context }: Dialogue,
 ): Entity[] => {
   const takesRecipe =
     RECIPE_INTENTS.includes(intent) ||
@@ -86,23 +102,22 @@ const listImpliedRecipes = (
   if (!takesRecipe || hasEntity(entities, 'dish', 'recipe', 'item')) return [];
   const ids = state.focusId ? [state.focusId] : state.listedIds;
   const usesFood = (name: string): boolean =>
-    index.foods
-      .getFood(name)
-      .members.some(({ key }) => findCard(ids[0] ?? '', context)?.ingredient_keys.includes(key));
-  const foods = utterance.mentions.filter(({ type }) => type === 'food').map(({ value }) => value);
+    resolveFood(name, context.catalogue.dictionary).members.some(({ key }) =>
+      findCard(ids[0] ?? '', context)?.ingredient_keys.includes(key),
+    );
+  const foods = listValues({ entities }, 'food');
   const namesOtherSubject =
     (intent !== 'set_slot' &&
       hasEntity(entities, 'day', 'period') &&
-      (intent !== 'recipe_keeps' || !hasCue(utterance, 'reference'))) ||
+      (!['recipe_keeps', 'add_favourite'].includes(intent) || !hasCue(utterance, 'reference'))) ||
     (hasEntity(entities, 'unknown') && !hasCue(utterance, 'reference')) ||
-    (intent === 'recipe_method' &&
+    (['recipe_method', 'recipe_contains'].includes(intent) &&
       hasEntity(entities, 'style', 'dish_type', 'country') &&
       !hasCue(utterance, 'reference')) ||
     (intent === 'cost_question' && hasCue(utterance, 'whole_week')) ||
     (foods.length > 0 &&
       intent !== 'recipe_contains' &&
-      hasEntity(entities, 'food') &&
-      !(intent === 'recipe_amount' && foods.some(usesFood)));
+      !(['recipe_amount', 'add_favourite'].includes(intent) && foods.some(usesFood)));
   if (namesOtherSubject) return [];
   if (ids.length === 0 && state.request?.intent === 'swap_slot' && intent !== 'set_slot')
     return state.mealTime;
@@ -120,8 +135,10 @@ const listImpliedTimes = (
   { state }: Dialogue,
 ): Entity[] => {
   const namesSource = intent !== 'set_slot' && hasEntity(entities, 'dish');
-  if (hasCue(utterance, 'same_day')) return pickEntities(state.mealTime, 'day');
-  if (!SLOT_INTENTS.includes(intent) || namesSource) return [];
+  if (!SLOT_INTENTS.includes(intent) || namesSource)
+    return hasCue(utterance, 'same_day') && !hasEntity(entities, 'day')
+      ? pickEntities(state.mealTime, 'day')
+      : [];
   if (!hasEntity(entities, 'day'))
     return state.mealTime.filter(({ type }) => !hasEntity(entities, type));
   const placesSuggestion = intent === 'set_slot' && !hasEntity(entities, 'meal', 'dish');
@@ -139,6 +156,11 @@ const listImpliedFoods = (
     (intent === 'dish_request' && hasCue(utterance, 'with_it'));
   if (!refersToFood || pickEntities(entities, 'food', 'dish', 'item', 'unknown').length > 0)
     return [];
+  const refusedFoods = pickEntities(state.request?.entities ?? [], 'food').filter(
+    ({ is_negated }) => is_negated,
+  );
+  if (refusedFoods.length > 0 && ['add_dislike', 'substitute_question'].includes(intent))
+    return refusedFoods;
   return index.foods.matcher.findLongest(state.subjectTokens).map(({ value }) => ({
     type: intent === 'add_items' ? 'item' : 'food',
     value,
@@ -152,7 +174,11 @@ export const listImpliedEntities = (
   dialogue: Dialogue,
 ): Entity[] => {
   const recipes = listImpliedRecipes(request, utterance, dialogue);
+  const country = findCard(dialogue.state.focusId ?? '', dialogue.context)?.country;
   return [
+    ...(country && hasCue(utterance, 'same_country')
+      ? [{ type: 'country', value: country } as const]
+      : []),
     ...(recipes.length > 0 ? recipes : listImpliedFoods(request, utterance, dialogue)),
     ...listImpliedTimes(request, utterance, dialogue),
   ];

@@ -120,6 +120,8 @@ const convertMention = (
   }
   if (type === 'measure' && hasCueBefore(utterance, 'target_measure', mention, 0))
     return { type: 'target_measure', value };
+  if (type === 'unsupported')
+    return { type: 'unknown', value: utterance.tokens.slice(mention.start, mention.end).join(' ') };
   if (type === 'ordinal') return { type: 'recipe', value: dialogue.state.listedIds[Number(value)] };
   if (NUMBER_TYPES.includes(type)) {
     if (hasCueBefore(utterance, 'origin', mention, 0)) return undefined;
@@ -158,17 +160,22 @@ const markGuestFoods = (
   { context, index }: Dialogue,
 ): Entity[] => {
   const isAllergy = hasCue(utterance, 'allergy');
-  const isAboutPerson = intent === 'guest_note' || intent === 'can_eat';
+  const isSearch = SEARCH_INTENTS.includes(intent);
+  const isAboutPerson =
+    intent === 'guest_note' ||
+    intent === 'can_eat' ||
+    (isSearch &&
+      hasCue(utterance, 'person', 'third_person') &&
+      !hasCue(utterance, 'shortage', 'past'));
   if (intent === 'add_dislike' || !(isAllergy || isAboutPerson)) return entities;
   return entities.flatMap((entity): Entity[] => {
     // Here "my guest" names the person, and not a feast.
-    if (entity.value === 'festive') return [];
+    if (entity.value === 'festive' && intent !== 'dish_request') return [];
     if (entity.type === 'diet' && isAboutPerson)
       return (index.vocabulary.groups.diet[entity.value] ?? []).map((value) => ({
         type: 'guest_food',
         value,
       }));
-    const isSearch = SEARCH_INTENTS.includes(intent);
     const isRefused = entity.is_negated && (!entity.is_uncertain || intent === 'guest_note');
     // "Can he eat rice?" asks about the rice, and does not say that he avoids it.
     const isSubject =

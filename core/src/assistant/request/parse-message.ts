@@ -12,20 +12,45 @@ import {
 import { getConfidence } from '../classifier';
 import { annotateText } from '../language/annotate';
 import { listFreeStems, listIntentFeatures } from '../language/features';
-import { filterMentions, hasCue, type Utterance } from '../language/utterance';
+import {
+  filterMentions,
+  hasCue,
+  hasDishName,
+  hasMention,
+  type Utterance,
+} from '../language/utterance';
 import type { Dialogue } from '../turn';
 import { amendSearch, listImpliedEntities, repeatQuestion } from './add-context';
-import { hasEntity, listNegatedValues, SEARCH_INTENTS, SLOT_INTENTS } from './entities';
+import {
+  hasEntity,
+  listNegatedValues,
+  omitEntities,
+  RECIPE_INTENTS,
+  SEARCH_INTENTS,
+  SLOT_INTENTS,
+} from './entities';
 import { extractEntities } from './extract-entities';
 import { findTopic, listTopicEntities } from './topic-entities';
 
 /** Below this, the classifier abstains and Tantie offers its likeliest readings. */
 const MIN_INTENT_CONFIDENCE = 0.36;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.08;
-const MIN_ALARM_CONFIDENCE = 0.15;
+const MIN_ALARM_CONFIDENCE = 0.12;
 const MAX_ALTERNATIVE_COUNT = 3;
 /** The classifier sees one message. These factors add what the conversation and the knowledge say. */
-const PRIORS = { followUp: 2.5, expected: 4, impossible: 0.15, knownTopic: 1.8 };
+const PRIORS = { followUp: 2.5, expected: 4, impossible: 0.15, unfounded: 0.04, knownTopic: 1.8 };
+
+// biome-ignore format: a vocabulary reads better as a paragraph
+const SCALED_INTENTS: Intent[] = [...SEARCH_INTENTS, 'recipe_ingredients', 'recipe_amount', 'cost_question'];
+const REFERRING_LABELS = [...RECIPE_INTENTS, ...SLOT_INTENTS, 'guest_note'];
+const CUES_BY_LABEL: Record<string, string> = {
+  dish_request: 'request',
+  medical_question: 'medical',
+  substitute_question: 'shortage',
+  add_dislike: 'forever',
+  add_items: 'add',
+  other: 'off_topic',
+};
 
 const isFollowUp = (label: string): boolean => label.startsWith('follow_');
 
@@ -35,11 +60,15 @@ const resolveIntent = (label: string, utterance: Utterance, { state }: Dialogue)
   const choosesDish =
     state.search &&
     state.mealTime.length > 0 &&
-    (state.focusId || filterMentions(utterance, 'ordinal').length > 0);
+    (state.focusId || hasMention(utterance, 'ordinal'));
   if (label === 'yes' && choosesDish) return 'set_slot';
+  const namesReplacement = hasMention(utterance, 'ordinal') || hasCue(utterance, 'by_it');
+  if (label === 'swap_slot' && namesReplacement && state.listedIds.length > 0) return 'set_slot';
   if (!isFollowUp(label)) return label as Intent;
-  if (previous === 'recipe_method' && filterMentions(utterance, 'servings').length > 0)
-    return 'recipe_ingredients';
+  if (hasMention(utterance, 'servings') && !SCALED_INTENTS.includes(previous)) {
+    if (previous !== 'recipe_method' && hasEntity(state.mealTime, 'day')) return 'set_servings';
+    if (state.focusId && previous !== 'cooking_question') return 'recipe_ingredients';
+  }
   const isSearch = SEARCH_INTENTS.includes(previous);
   const namesOnlyDetails =
     utterance.mentions.length > 0 &&
@@ -50,10 +79,11 @@ const resolveIntent = (label: string, utterance: Utterance, { state }: Dialogue)
   const lacksIngredient =
     !isSearch &&
     state.focusId &&
-    filterMentions(utterance, 'food').length > 0 &&
+    hasMention(utterance, 'food') &&
+    !hasCue(utterance, 'request') &&
     (!state.search || hasCue(utterance, 'shortage'));
   if (label === 'follow_amend' && lacksIngredient) return 'substitute_question';
-  if (isSearch && label === 'follow_same' && filterMentions(utterance, 'ordinal').length > 0)
+  if (isSearch && label === 'follow_same' && hasMention(utterance, 'ordinal'))
     return 'recipe_method';
   return state.search?.intent === 'batch_request' ? 'batch_request' : 'dish_request';
 };
@@ -77,10 +107,12 @@ const createRequest = (
     return createRequest('dish_request', utterance, dialogue);
 
   const skippedIds = label === 'follow_more' ? listedIds : [];
-  if (
-    SEARCH_INTENTS.includes(intent) &&
-    (isFollowUp(label) || (intent === 'guest_note' && !focusId))
-  )
+  // A request that only rules things out, or names nothing, has no subject of its own.
+  const hasSubject = omitEntities(entities, 'guest_food', 'unknown').some(
+    ({ is_negated }) => !is_negated,
+  );
+  const continuesSearch = intent === 'guest_note' ? !focusId : search !== null && !hasSubject;
+  if (SEARCH_INTENTS.includes(intent) && (isFollowUp(label) || continuesSearch))
     entities = amendSearch(entities, search ?? { intent, entities: mealTime }, skippedIds);
   else if (previous && label === 'follow_more')
     entities = amendSearch(entities, previous, skippedIds);
@@ -107,10 +139,10 @@ const findExpectedIntent = (
   { state: { request } }: Dialogue,
 ): Intent | undefined => {
   if (!request || hasCue(utterance, 'request')) return undefined;
-  const namesDish =
-    utterance.descriptiveNames.length + filterMentions(utterance, 'dish').length > 0;
-  if (namesDish && (request.intent === 'swap_slot' || request.intent === 'set_slot'))
+  if (hasDishName(utterance) && (request.intent === 'swap_slot' || request.intent === 'set_slot'))
     return 'set_slot';
+  if (hasDishName(utterance) && hasEntity(request.entities, 'guest_food')) return 'can_eat';
+  if (request.intent === 'list_question' && hasMention(utterance, 'food')) return request.intent;
   if (hasEntity(request.entities, 'condition')) return 'medical_question';
   return request.intent === 'cooking_question' && utterance.mentions.length === 0
     ? request.intent
@@ -133,27 +165,36 @@ export const parseMessage = (text: string, dialogue: Dialogue): Interpretation =
   const utterance = annotateText(text, index);
   const topic = findTopic(utterance, false, dialogue);
   const expectedIntent = findExpectedIntent(utterance, dialogue);
+  const asksForDish = hasCue(utterance, 'request', 'eating');
+  const refersToDish =
+    state.listedIds.length > 0 &&
+    (hasMention(utterance, 'ordinal') || hasCue(utterance, 'pronoun'));
   const getPrior = (label: string): number => {
     if (!utterance.tokens.some(index.isKnownWord)) return Number(label === 'other');
+    // The corpus's largest class would otherwise absorb every unfamiliar remark.
+    if (label === 'dish_request' && !asksForDish && utterance.mentions.length === 0)
+      return PRIORS.unfounded;
     if (isFollowUp(label)) return state.request ? PRIORS.followUp : PRIORS.impossible;
     if (label === expectedIntent) return PRIORS.expected;
-    if (label === 'medical_question') return hasCue(utterance, 'medical') ? PRIORS.knownTopic : 1;
-    return label === 'cooking_question' && topic?.is_uncertain === false ? PRIORS.knownTopic : 1;
+    if (refersToDish && REFERRING_LABELS.includes(label)) return PRIORS.followUp;
+    if (hasCue(utterance, CUES_BY_LABEL[label] ?? '')) return PRIORS.knownTopic;
+    // A recipe's own facts come before general advice.
+    const hasAdvice = topic?.is_uncertain === false && !hasMention(utterance, 'dish');
+    return label === 'cooking_question' && hasAdvice ? PRIORS.knownTopic : 1;
   };
   const freeStems = listFreeStems(utterance, index);
-  // After suggestions, "not too spicy" amends them; "a light meal" starts again.
-  const amendsSearch =
-    state.search !== null &&
-    freeStems.length === 0 &&
+  const lacksFood = state.focusId !== null && hasCue(utterance, 'lack', 'shortage');
+  // "Not too spicy" amends the suggestions or the dish in focus; "a light meal" starts again.
+  const isAmendment =
+    (state.search ? freeStems.length === 0 || !asksForDish : !asksForDish && lacksFood) &&
     utterance.mentions.length > 0 &&
-    utterance.descriptiveNames.length +
-      filterMentions(utterance, 'meal', 'dish', 'dish_type').length ===
-      0;
+    !hasDishName(utterance) &&
+    !hasMention(utterance, 'meal', 'dish_type');
   const predictions = index.classifyIntent(listIntentFeatures(utterance, index));
   const weights = predictions
     .filter(({ label }) => label !== 'emergency')
     .map(({ label, confidence }) => ({
-      label: amendsSearch && label === 'dish_request' ? 'follow_amend' : label,
+      label: isAmendment && label === 'dish_request' ? 'follow_amend' : label,
       weight: confidence * getPrior(label),
     }));
   // Labels that lead to the same intent support one another.

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import { DAYS, FIRST_WEEKEND_DAY } from '../../calendar';
 import { type Entity, type Intent, LAST_DAY_OF_NEXT_WEEK } from '../../schemas/assistant-request';
 import { mealSchema } from '../../schemas/common';
-import type { Span } from '../language/phrase-matcher';
+import { containsSpan, type Span } from '../language/phrase-matcher';
 import { BOUNDARY } from '../language/tokenizer';
 import {
   filterMentions,
@@ -11,7 +11,7 @@ import {
   type Mention,
   type Utterance,
 } from '../language/utterance';
-import { SLOT_INTENTS } from './entities';
+import { hasEntity, SLOT_INTENTS } from './entities';
 
 /** How many tokens may separate a day from the week that it is said to be in. */
 const MAX_WEEK_DISTANCE = 3;
@@ -35,7 +35,13 @@ const groupTimeMentions = (utterance: Utterance): TimePhrase[] => {
       Object.assign(last, { [field]: mention, end: mention.end });
     else phrases.push({ [field]: mention, start: mention.start, end: mention.end });
   }
-  return phrases;
+  // In "samedi, euh non, dimanche", the second phrase cancels the first.
+  return phrases.filter(({ end }, position) => {
+    const gap = { start: end, end: phrases[position + 1]?.start ?? end };
+    return !utterance.grammarCues.some(
+      (cue) => cue.value === 'correction' && containsSpan(gap, cue),
+    );
+  });
 };
 
 /** A weekday is the next one to come, unless the message names its week or speaks of the past. */
@@ -121,6 +127,8 @@ export const listTimeEntities = (intent: Intent, utterance: Utterance, today: nu
       meal && { type: 'meal', value: mealSchema.parse(meal.value) },
     ])
     .flatMap((entity) => entity ?? []);
+  if (intent === 'plan_question' && hasCue(utterance, 'past') && !hasEntity(entities, 'day'))
+    return [...entities, { type: 'day', value: today - 1 }];
   const [period] = filterMentions(utterance, 'period');
   if (!period || entities.some(({ type }) => type === 'day')) return entities;
   return SLOT_INTENTS.includes(intent) && period.value === 'weekend'

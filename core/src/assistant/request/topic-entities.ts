@@ -6,7 +6,7 @@ import { isAsked, isSubject } from '../knowledge/terms';
 import { filterMentions, hasCue, type Utterance } from '../language/utterance';
 import { listVersions } from '../suggestions/versions';
 import type { Dialogue } from '../turn';
-import { findValue, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
+import { findValue, hasEntity, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
 
 const UNKNOWN_CONDITION = 'unknown';
 
@@ -43,7 +43,13 @@ export const findTopic = (
   const hasSubject =
     dish !== undefined ||
     terms.some((term) => isSubject(term) && !BASIC_FOOD_KEYS.includes(term.key));
-  const focus = hasSubject ? undefined : findCard(state.focusId ?? '', context);
+  const earlierEntities = state.request?.entities ?? [];
+  const continuesFoodQuestion =
+    isFragment &&
+    hasEntity(earlierEntities, 'food') &&
+    !hasEntity(earlierEntities, 'dish', 'recipe');
+  const focus =
+    hasSubject || continuesFoodQuestion ? undefined : findCard(state.focusId ?? '', context);
   const card = dish ? listVersions(dish.value, dialogue)[0]?.card : focus;
   const lacksQuestion = (isFragment || !hasSubject) && terms.every(({ role }) => role !== 'aspect');
   const earlierTerms = [
@@ -101,7 +107,8 @@ export const listTopicEntities = (
 ): Entity[] => {
   const { index } = dialogue;
   if (request.intent === 'app_help') {
-    const match = index.findKnowledge('app', index.terms.listTerms(utterance.tokens));
+    const terms = index.terms.listTerms(utterance.tokens).filter(({ role }) => role !== 'food');
+    const match = index.findKnowledge('app', terms);
     return match ? [{ type: 'topic', value: match.entry.id, is_uncertain: !match.isSure }] : [];
   }
   const condition = findCondition(request, utterance, isFragment, dialogue);

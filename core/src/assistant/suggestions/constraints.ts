@@ -1,7 +1,9 @@
 import { isMainMeal } from '../../catalogue/derive';
 import { listHotKeys } from '../../diet';
+import { canWeighLine, estimateNutritionPerServing, type Nutrition } from '../../nutrition';
 import type { Entity } from '../../schemas/assistant-request';
 import type { RecipeCard } from '../../schemas/recipe';
+import { SIGNATURE_DISH_IDS } from '../../signature-dishes';
 import { listPrincipalMembers, resolveFood } from '../language/foods';
 import { hasEntity, listValues } from '../request/entities';
 import type { Turn } from '../turn';
@@ -10,6 +12,8 @@ import { listVersions } from './versions';
 export const QUICK_MINUTES = 30;
 const MAX_EASY_MINUTES = 50;
 const MAX_EASY_INGREDIENT_COUNT = 11;
+/** A quarter of the energy. */
+const MIN_PROTEIN_GRAMS_PER_KCAL = 0.0625;
 
 export type CardTest = (card: RecipeCard) => boolean;
 
@@ -21,7 +25,23 @@ const isReadyWithin =
   (card) =>
     card.total_minutes <= minutes && card.advance_hours === 0;
 
-const createQualityTest = (quality: string, { request, context }: Turn): CardTest | undefined => {
+export const isEasy: CardTest = (card) =>
+  card.ingredient_keys.length <= MAX_EASY_INGREDIENT_COUNT && isReadyWithin(MAX_EASY_MINUTES)(card);
+
+/** Per serving; `undefined` for a dish that cannot be weighed. */
+export const estimateCardNutrition = (
+  card: RecipeCard,
+  { context }: Turn,
+): Nutrition | undefined => {
+  const { dictionary } = context.catalogue;
+  const recipe = context.recipesById.get(card.id);
+  return recipe?.ingredients.every((line) => canWeighLine(line, dictionary))
+    ? estimateNutritionPerServing(recipe, dictionary)
+    : undefined;
+};
+
+const createQualityTest = (quality: string, turn: Turn): CardTest | undefined => {
+  const { request, context } = turn;
   switch (quality) {
     case 'quick':
       return hasEntity(request.entities, 'minutes') ? undefined : isReadyWithin(QUICK_MINUTES);
@@ -32,9 +52,14 @@ const createQualityTest = (quality: string, { request, context }: Turn): CardTes
     case 'festive':
       return (card) => card.is_festive;
     case 'easy':
-      return (card) =>
-        card.ingredient_keys.length <= MAX_EASY_INGREDIENT_COUNT &&
-        isReadyWithin(MAX_EASY_MINUTES)(card);
+      return isEasy;
+    case 'signature':
+      return (card) => SIGNATURE_DISH_IDS.has(card.id);
+    case 'protein':
+      return (card) => {
+        const { protein = 0, kcal = 1 } = estimateCardNutrition(card, turn) ?? {};
+        return protein / kcal >= MIN_PROTEIN_GRAMS_PER_KCAL;
+      };
     case 'children': {
       const hotKeys = listHotKeys(context.catalogue.dictionary);
       return ({ diet_tags, ingredient_keys, optional_keys }) =>

@@ -18,6 +18,7 @@ const POINTS = {
   mainMeal: 6,
   leadingFood: 5,
   namedFood: 3,
+  exactFood: 2,
   home: 3,
   everyday: 1,
   overshoot: 12,
@@ -40,6 +41,7 @@ export const rankCards = (
     const food = resolveFood(name, context.catalogue.dictionary);
     return {
       keys: listPrincipalMembers(food).map(({ key }) => key),
+      exactKey: food.ingredient?.key ?? food.key,
       words: [name, food.label.fr, food.label.en].map((text) =>
         index.tokenizer.tokenize(text).map(index.tokenizer.toStem),
       ),
@@ -55,13 +57,17 @@ export const rankCards = (
   const homePoints = POINTS.home * (request.intent === 'batch_request' || prefersCheap ? 2.5 : 1);
 
   const scoreFoods = (card: RecipeCard): number =>
-    sumBy(foods, ({ keys, words }) => {
+    sumBy(foods, ({ keys, exactKey, words }) => {
       const titleStems = index.dishes.getTitleTokens(card).map(index.tokenizer.toStem);
       const isLeading = card.ingredient_keys
         .slice(0, LEADING_INGREDIENT_COUNT)
         .some((key) => keys.includes(key));
       const isNamed = words.some((stems) => stems.every((stem) => titleStems.includes(stem)));
-      return POINTS.leadingFood * Number(isLeading) + POINTS.namedFood * Number(isNamed);
+      return (
+        POINTS.leadingFood * Number(isLeading) +
+        POINTS.namedFood * Number(isNamed) +
+        POINTS.exactFood * Number(card.ingredient_keys.includes(exactKey))
+      );
     });
   const scoreCard = (card: RecipeCard): number =>
     POINTS.version * (versionScores.get(card) ?? 0) +
