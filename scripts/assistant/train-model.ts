@@ -19,7 +19,9 @@ const DROPOUT_RATE = 0.4;
 /** The bias has to travel much further than any other weight. */
 const BIAS_LEARNING_RATE = 1;
 /** At a constant rate, the last examples seen would decide the borderline messages. */
-const RATE_DECAY = [1, 0.5, 0.15, 0.03];
+const RATE_DECAY = [0.5, 0.2, 0.05];
+/** Averaging independent runs reduces the variance that shuffling and dropout add. */
+const RUN_COUNT = 3;
 const MIN_GRADIENT = 0.002;
 
 export interface Example {
@@ -51,6 +53,7 @@ export const trainModel = (
   const units = labels.map((label, position) => ({
     label,
     weights: new Float64Array(features.length),
+    meanWeights: new Float64Array(features.length),
     squaredGradients: new Float64Array(features.length).fill(INITIAL_SQUARED_GRADIENT),
     // Of two labels, one needs no weights.
     isKept: new Uint8Array(features.length).fill(labels.length === 2 && position === 1 ? 0 : 1),
@@ -88,8 +91,17 @@ export const trainModel = (
   const listUsedIds = (weights: Float64Array): number[] =>
     [...weights.keys()].filter((id) => weights[id] !== 0);
 
-  runEpochs(epochCount, 1);
-  for (const { weights, isKept } of units) {
+  for (let run = 0; run < RUN_COUNT; run += 1) {
+    for (const { weights, squaredGradients } of units) {
+      weights.fill(0);
+      squaredGradients.fill(INITIAL_SQUARED_GRADIENT);
+    }
+    runEpochs(epochCount, 1);
+    for (const { weights, meanWeights } of units)
+      meanWeights.set(meanWeights.map((mean, id) => mean + (weights[id] ?? 0) / RUN_COUNT));
+  }
+  for (const { weights, meanWeights, isKept } of units) {
+    weights.set(meanWeights);
     const ids = sortBy(listUsedIds(weights), (id) => -Math.abs(weights[id] ?? 0));
     isKept.fill(0);
     for (const id of ids.slice(0, maxWeightCount)) isKept[id] = 1;

@@ -48,6 +48,7 @@ export const listRefusedFoods = (request: AssistantRequest, index: AssistantInde
   ...listValues(request, 'guest_food'),
   ...listNegatedValues(request, 'food'),
   ...listDietFoods(request, index),
+  ...(listValues(request, 'condition').includes('coeliac') ? ['gluten'] : []),
 ];
 
 export const createTurn = (dialogue: Dialogue, request: AssistantRequest): Turn => ({

@@ -8,7 +8,7 @@ const MIN_SURE_CONFIDENCE = 0.78;
 const MIN_LIKELY_CONFIDENCE = 0.25;
 const MIN_POSSIBLE_CONFIDENCE = 0.07;
 /** The kind classifier is trained on emergencies alone, so it overrates a doubtful message. */
-const MIN_KIND_CONFIDENCES = { sure: 0.75, unsure: 0.95 };
+const MIN_KIND_CONFIDENCES = { sure: 0.8, unsure: 0.95 };
 
 export interface Emergency {
   kind: EmergencyKind;

@@ -9,11 +9,13 @@ import type { Mention, Utterance } from './utterance';
 const NEVER = Number.POSITIVE_INFINITY;
 /** The confidence needed to seek a food, by its wording. A sensitive food is an allergen or pork. */
 const MIN_WANTED_CONFIDENCES = {
-  familiar: { ordinary: 0.7, sensitive: 0.85 },
-  unfamiliar: { ordinary: 0.88, sensitive: NEVER },
-  negated: { ordinary: 0.95, sensitive: NEVER },
+  familiar: { ordinary: 0.7, sensitive: 0.9 },
+  unfamiliar: { ordinary: 0.86, sensitive: NEVER },
+  /** Unfamiliar, and with no polarity cue before the food. */
+  uncued: { ordinary: 0.96, sensitive: NEVER },
+  negated: { ordinary: 0.97, sensitive: NEVER },
 };
-const MAX_REFUSED_CONFIDENCE = 0.4;
+const MAX_REFUSED_CONFIDENCE = 0.45;
 const MAX_NEGATED_CONFIDENCE = 0.7;
 const MIN_MENTIONED_CONFIDENCE = 0.85;
 const POSITIVE_CUES = ['with', 'reset', 'desire', 'craving'];
@@ -53,9 +55,9 @@ const classifyWording = (
     !tokens.slice(clause.start, mention.start).some(index.tokenizer.isContentWord) &&
     utterance.grammarCues.some(({ value, start }) => value === 'sentence' && start >= mention.end);
   const stems = listFreeStems(utterance, index, isAskedFor ? clause : undefined);
-  return (isAskedFor || !isCommentedOn) && stems.every((stem) => index.wishStems.has(stem))
-    ? 'familiar'
-    : 'unfamiliar';
+  if ((isAskedFor || !isCommentedOn) && stems.every((stem) => index.wishStems.has(stem)))
+    return 'familiar';
+  return polarityCues.some(({ end }) => end <= mention.start) ? 'unfamiliar' : 'uncued';
 };
 
 export const classifyPolarity = (
