@@ -17,6 +17,9 @@ const sendMessage = async (text) => {
   await pressButton('Envoyer');
 };
 
+// The app asks again whenever it believes that it is offline.
+jest.mock('expo-network', () => ({ getNetworkStateAsync: async () => ({ isConnected: false }) }));
+
 const setNetwork = (hasNetwork) => act(() => useConnectionStore.setState({ hasNetwork }));
 
 const renderOffline = async () => {
