@@ -1,14 +1,7 @@
 import which from 'which';
 import { SetupError } from '../../dev/stack/prerequisites';
 
-/** The headless shell opens a page in less than half the time. */
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'chrome',
-];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 export const findChromium = () => {
   const executablePath =
