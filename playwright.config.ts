@@ -9,7 +9,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: path.join(stackConfig.directory, 'playwright'),
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 25_000 },
   reporter: 'list',

@@ -54,30 +54,33 @@ export const ItemList = ({ rows, header, footer }: ItemListProps): ReactElement 
   const sunkIds = useDebouncedValue(boughtIds, SINK_DELAY_MS);
   const detailedRow = rows.find(({ id }) => id === detailedId);
 
-  const renderCell = ({ item: cell }: { item: ListCell }): ReactElement => {
-    if (cell.type === 'heading') return <CategoryHeading category={cell.id} />;
-    if (cell.type === 'fold') {
+  const renderCell = useCallback(
+    ({ item: cell }: { item: ListCell }): ReactElement => {
+      if (cell.type === 'heading') return <CategoryHeading category={cell.id} />;
+      if (cell.type === 'fold') {
+        return (
+          <Button
+            tone="quiet"
+            icon={cell.isOpen ? 'chevron-up' : 'chevron-down'}
+            label={`${t(`shopping.folds.${cell.id}`)} (${cell.rowCount})`}
+            onPress={() => setOpenFolds(xor(openFolds, [cell.id]))}
+            style={[styles.fold, cell.isOpen && styles.openFold]}
+          />
+        );
+      }
       return (
-        <Button
-          tone="quiet"
-          icon={cell.isOpen ? 'chevron-up' : 'chevron-down'}
-          label={`${t(`shopping.folds.${cell.id}`)} (${cell.rowCount})`}
-          onPress={() => setOpenFolds(xor(openFolds, [cell.id]))}
-          style={[styles.fold, cell.isOpen && styles.openFold]}
+        <ItemRow
+          row={cell.row}
+          isFirst={cell.isFirst}
+          isLast={cell.isLast}
+          breaksDiet={breaksDiet(cell.row, restrictions, dictionary)}
+          onToggle={handleToggle}
+          onShowDetails={setDetailedId}
         />
       );
-    }
-    return (
-      <ItemRow
-        row={cell.row}
-        isFirst={cell.isFirst}
-        isLast={cell.isLast}
-        breaksDiet={breaksDiet(cell.row, restrictions, dictionary)}
-        onToggle={handleToggle}
-        onShowDetails={setDetailedId}
-      />
-    );
-  };
+    },
+    [t, openFolds, restrictions, dictionary, handleToggle],
+  );
 
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ListRow } from '@calebasse/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useIsOffline } from '@/lib/offline/connection';
@@ -9,7 +9,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 /** "Offline" shares this line: a banner that came and went with the signal would move the rows. */
-export const ListSummary = ({ rows }: { rows: ListRow[] }): ReactElement => {
+export const ListSummary = memo(({ rows }: { rows: ListRow[] }): ReactElement => {
   const { t } = useI18n();
   const isOffline = useIsOffline();
   const boughtCount = rows.filter(({ status }) => status === 'bought').length;
@@ -25,4 +25,4 @@ export const ListSummary = ({ rows }: { rows: ListRow[] }): ReactElement => {
       <ProgressBar label={progress} value={boughtCount} total={rows.length} />
     </>
   );
-};
+});

@@ -1,5 +1,5 @@
 import type { ListRow } from '@calebasse/core';
-import { type ReactElement, use, useState } from 'react';
+import { memo, type ReactElement, use, useState } from 'react';
 import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatListAsText, formatListPeriod } from '@/lib/i18n/format-list';
@@ -14,7 +14,7 @@ import { WeekSwitcher } from '../week/WeekSwitcher';
 import { AddItemField } from './AddItemField';
 
 /** `rows` is `null` until the list is known. */
-export const ShoppingHeader = ({ rows }: { rows: ListRow[] | null }): ReactElement => {
+export const ShoppingHeader = memo(({ rows }: { rows: ListRow[] | null }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
   const [period] = use(ListPeriodContext);
@@ -59,4 +59,4 @@ export const ShoppingHeader = ({ rows }: { rows: ListRow[] | null }): ReactEleme
       )}
     </>
   );
-};
+});

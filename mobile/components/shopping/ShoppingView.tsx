@@ -1,5 +1,5 @@
 import { DAYS, getDayIndex, type ListRow, listRows, type ShoppingList } from '@calebasse/core';
-import { type ReactElement, use, useMemo } from 'react';
+import { type ReactElement, use, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { ListPeriodContext } from '@/lib/hooks/shopping/use-list-period';
 import { useBackgroundRebuild } from '@/lib/hooks/shopping/use-list-rebuild';
@@ -35,7 +35,13 @@ const WeekList = (): ReactElement => {
   const [{ weekStart, days }] = use(ListPeriodContext);
   const { data: list, pendingReason, missingRecipeCount } = useShoppingList();
   const rows = useMemo(() => list && listRows(list, days.length > 0 ? days : DAYS), [list, days]);
-  const marketRows = rows?.filter(({ isStaple }) => !isStaple) ?? [];
+  // A tick paints its row first; what is around the rows follows a moment later.
+  const deferredList = useDeferredValue(list) ?? list;
+  const deferredRows = useDeferredValue(rows) ?? rows;
+  const marketRows = useMemo(
+    () => deferredRows?.filter(({ isStaple }) => !isStaple) ?? [],
+    [deferredRows],
+  );
 
   return (
     <Screen hasTabBar isScrollable={!list} header={<ShoppingHeader rows={rows && marketRows} />}>
@@ -69,7 +75,9 @@ const WeekList = (): ReactElement => {
           }
           footer={
             <>
-              <ListActions list={list} rows={rows} />
+              {deferredList && deferredRows && (
+                <ListActions list={deferredList} rows={deferredRows} />
+              )}
               {status !== 'ready' && <MissingWeek status={status} />}
             </>
           }

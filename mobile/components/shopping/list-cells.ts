@@ -1,4 +1,5 @@
 import { type Category, groupRows, type ListRow, type Locale } from '@calebasse/core';
+import isEqual from 'lodash/isEqual';
 
 /** The groups at the end of the list, which are folded away until opened. */
 export type FoldName = 'staples' | 'cleared';
@@ -8,14 +9,23 @@ export type ListCell =
   | { type: 'fold'; id: FoldName; rowCount: number; isOpen: boolean }
   | { type: 'row'; id: string; row: ListRow; isFirst: boolean; isLast: boolean };
 
+/** FlashList renders a cell again unless it is the same object. */
+const lastCells = new WeakMap<ListRow, ListCell>();
+
 const toRowCells = (rows: ListRow[]): ListCell[] =>
-  rows.map((row, index) => ({
-    type: 'row',
-    id: row.id,
-    row,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
-  }));
+  rows.map((row, index) => {
+    const cell: ListCell = {
+      type: 'row',
+      id: row.id,
+      row,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    };
+    const lastCell = lastCells.get(row);
+    if (lastCell && isEqual(lastCell, cell)) return lastCell;
+    lastCells.set(row, cell);
+    return cell;
+  });
 
 export const listCells = (
   rows: ListRow[],
