@@ -314,6 +314,132 @@ describe('advice', () => {
   });
 });
 
+describe('food storage', () => {
+  test.each([
+    'I left chicken thawing on the counter for 9 hours. Still OK?',
+    'le mafé est resté sur la table depuis hier, on peut le manger ?',
+    'the rice has been sitting out for 6 hours, can I reheat it?',
+    "j'ai oublié le poisson dans la voiture tout l'après-midi",
+  ])('"%s" is told to discard it', async (text) => {
+    expect((await sendMessage(text, ENGLISH)).text).toContain('throw it away, even if');
+  });
+
+  test('a person who was out is not food that was left out', async () => {
+    expect(
+      (await sendMessage('I was out all day, I need a quick meal with chicken')).request.intent,
+    ).toBe('dish_request');
+  });
+
+  test.each([
+    [["j'ai sorti du poulet du congélo hier il est au frigo c'est encore bon"]],
+    [['how long does chicken keep in the freezer?', 'and in the fridge?']],
+  ])('%j gets the fridge’s keeping time', async (texts) => {
+    expect((await sendMessages(texts, ENGLISH)).text).toContain('1 to 2 days');
+  });
+
+  test('a dish in the freezer gets the freezer’s keeping time', async () => {
+    expect((await sendMessage('how long does mafe keep in the freezer?', ENGLISH)).text).toContain(
+      '3 months',
+    );
+  });
+});
+
+describe('medical conditions', () => {
+  const HYPERTENSION = ['my mum has high blood pressure', 'what is for dinner tomorrow?'];
+
+  test.each([
+    [[...HYPERTENSION, 'what can replace stock cubes?'], /add salt|smoked/i],
+    [[...HYPERTENSION, 'what can replace stockfish?'], /salt cod|dried fish/],
+    [[...HYPERTENSION, 'how do I cook rice?'], /salted/],
+    [['I have diabetes', 'my tomato sauce is too sour'], /pinch of sugar/],
+  ])('%j does not advise %s', async (texts, pattern) => {
+    expect((await sendMessages(texts, ENGLISH)).text).not.toMatch(pattern);
+  });
+
+  test('a later tip gets the note', async () => {
+    expect((await sendMessages([...HYPERTENSION, 'my stew is bland'], ENGLISH)).note).toContain(
+      'consult a doctor',
+    );
+  });
+});
+
+describe('diet checks', () => {
+  test('a vegetarian guest holds for later suggestions', async () => {
+    const answer = await sendMessages([
+      'give me something Nigerian',
+      'oh one of them is vegetarian',
+      'no eggs either',
+    ]);
+    expect(listTags(answer)).toEqual(Array(3).fill(expect.not.arrayContaining(['meat'])));
+  });
+
+  test.each([
+    ['Does attieke contain wheat? It looks like couscous.', /Attiéké” has no gluten/],
+    ['is there gluten in garri?', /gari” has no gluten/],
+    ['does soy sauce contain gluten?', /soy sauce” contains/],
+  ])('"%s" is about the food that it names', async (text, pattern) => {
+    expect((await sendMessages(['how do I make mafe?', text], ENGLISH)).text).toMatch(pattern);
+  });
+
+  test('a guest’s gluten check gets a verdict', async () => {
+    const { text } = await sendMessages([
+      'on mange quoi samedi soir ?',
+      'y en a un qui ne mange pas de gluten, ça ira ?',
+    ]);
+    expect(text).toMatch(/^(Oui|Non)\./);
+  });
+});
+
+describe('intents and context', () => {
+  test.each([
+    "don't add milk to the list",
+    'ne change pas le dîner de jeudi',
+    "n'ajoute pas le mafé aux favoris",
+  ])('"%s" proposes nothing', async (text) => {
+    expect((await sendMessage(text)).action).toBeNull();
+  });
+
+  test.each([
+    'got chicken thighs tomatoes and half a cabbage',
+    "j'ai 2 boites de sardines et pas grand chose d'autre",
+  ])('"%s" excludes nothing', async (text) => {
+    expect(
+      (await sendMessage(text)).request.entities.filter(({ is_negated }) => is_negated),
+    ).toEqual([]);
+  });
+
+  test.each([
+    [["qu'est ce que je mets à côté du dibi"], /^Avec.*Dibi/],
+    [['jollof recipe', 'can i use basmati', 'and on the side?'], /^Avec.*jollof/i],
+    [['le repas de vendredi est compté pour combien de personnes'], /pour 6/],
+    [['ingrédients du thiéboudienne ?', "j'ai pas de yet", 'et le riz, combien ?'], /pour 6.*riz/],
+    [
+      ['combien coûte la semaine prochaine ?', 'quel plat coûte le plus ?'],
+      /^La semaine prochaine/,
+    ],
+    [["What's for dinner tonight?", "can you swap it with tomorrow's"], /^Échanger mercredi/],
+  ])('%j is answered with %s', async (texts, pattern) => {
+    expect((await sendMessages(texts)).text).toMatch(pattern);
+  });
+
+  test('a lookup skips past meals', async () => {
+    const slots = planThursdayDinner(createDish(catalogue.cardsById.get('ma-harira')));
+    const options = { today: SATURDAY, slotsByWeek: { [THIS_WEEK]: slots[THIS_WEEK] } };
+    expect((await sendMessage('When are we having harira?', options)).text).toContain(
+      'pas au menu',
+    );
+  });
+
+  test.each(['Ajoute du gaz à ma liste', 'ajoute le mafé aux favoris', 'change le dîner de jeudi'])(
+    'a yes after "%s" repeats the action',
+    async (text) => {
+      const send = startConversation();
+      const { action } = await send(text);
+      expect(await send('oui')).toMatchObject({ kind: 'action', action });
+    },
+  );
+});
+
 describe('the week and the list', () => {
   test('on Saturday, Monday is next Monday', async () => {
     expect((await sendMessage('On mange quoi lundi soir ?', { today: SATURDAY })).text).toContain(

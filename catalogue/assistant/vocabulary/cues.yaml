@@ -58,7 +58,8 @@ polarity:
     give me, show me, montre moi, montrez moi, fais voir, veux, voudrais, aimerais, envie d, want,
     would like, d like, achete, ramene, bought, got, utiliser, use up, likes, il aime, elle aime,
     ils aiment, id like, aimerait, voudrait, let s have, lets have, plutot envie de, plutot envie d
-  neutral: can not wait, no be, not just, not only, pas seulement, sais pas, sais plus, sait pas,
+  neutral: pas grand chose, rien d autre, nothing else, not much else,
+    can not wait, no be, not just, not only, pas seulement, sais pas, sais plus, sait pas,
     pas d idee, plus d idee, aucune idee, pas d inspiration, pas inspiree, pas inspire, pourquoi
     pas, n est ce pas, pas mal, pas grave, pas plus de, pas plus d, en moins de, en moins d, sans
     doute, sans souci, pas de probleme, pas de souci, aurais pas, auriez pas, as pas une, trop
@@ -71,7 +72,8 @@ polarity:
     personne ne fait, not stop, pas fait depuis, pas manger depuis, not had in, pas gaspiller, pas
     jeter, not waste, pas perdre, pas plus, no more no less, to finish, have not made, have not
     cooked, before it goes off, before they go off, go off, goes off, go bad, goes bad
-  removal: ecart*, enlev*, exclu*, elimin*, vire, zappe*, boycott*, prohib*, deconseill*, contre
+  removal: liste noire, the boot,
+    ecart*, enlev*, exclu*, elimin*, vire, zappe*, boycott*, prohib*, deconseill*, contre
     indique, abstenir, abstien*, renonc*, une croix sur, l impasse sur, se passe de, me passer de,
     passerai*, dispense, exit, adieu, stop, halte, au revoir, de cote, sworn off, swore off, axe,
     nix, bin the, veto*, rule out, ruled out, strike, ban, blacklist*, cut the, hold off, go easy,
@@ -91,7 +93,9 @@ polarity:
     itch*, bloat*, cramp*, anaphyla*, dangerous, deadly, heartburn, queasy, throw up, throws up,
     flare*, wheez*, eczema, souci*, probleme, problem, issue, trouble, plaign*, complain*, grimace*,
     mal, bad, mauvais, enemy, ennemi, nightmare, cauchemar, poison
-  craving: resiste pas, resiste jamais, raffole*, fou de, folle de, fan de, dingue de, accro,
+  craving: jure que par, swears by, a volonte, lesine pas, cracherais pas, dreaming about,
+    dreaming of, no skimping, big yes,
+    resiste pas, resiste jamais, raffole*, fou de, folle de, fan de, dingue de, accro,
     kiffe*, reve de, reve d, peche mignon, un faible pour, me lasse pas, se lasse pas, lasse jamais,
     dirais pas non, dis pas non, dis jamais non, rien contre, pas contre, peux pas me passer, peut
     pas se passer, rien de tel, rien ne vaut, rien de mieux, me manque, me manquent, jamais assez,
@@ -437,3 +441,32 @@ grammar:
     want, but i have, mais je veux, mais j ai
   correction: euh non, ah non, non attends, non pardon, enfin non, ou plutot, non plutot, je veux
     dire, no wait, i mean, no sorry, or rather, scratch that
+  left: left, leave, forgot, forgotten, sat, sitting, stayed, stood, slept, has been, s been, was,
+    were, since, thawing, defrosting, thawed, defrosted, reste, restee, oublie, oubliee, laisse,
+    laissee, laisser, traine, a passe, ont passe, dormi, depuis, decongele
+  unchilled: counter, countertop, worktop, on the table, in the sink, in the car, in my car, in the
+    boot, in the sun, in my bag, outside, room temperature, unrefrigerated, out of the fridge, not in
+    the fridge, forgot to refrigerate, sat out, sitting out, out all, out for, out overnight, out
+    since, out last night, out yesterday, out this morning, out the whole, stove overnight, stove
+    all, stove since, oven overnight, pot overnight, dehors, sur la table, plan de travail,
+    comptoir, evier, dans la voiture, dans le coffre, dans mon sac, au soleil, air libre, temperature
+    ambiante, hors du fridge, hors fridge, pas mis au fridge, pas au fridge, feu toute la, marmite
+    toute la, four toute la, cuisine toute la, cuisine depuis
+  person_away: i was out, i am out, we are out, we were out, i have been out, ve been out, eat out,
+    eating out, eat outside, manger dehors, on est dehors, on etait dehors, etais dehors, suis dehors
+  long_time: h, overnight, night, all day, whole day, morning, afternoon, all evening, yesterday,
+    days, since, nuit, journee, matin, matinee, midi, soiree, hier, jours, depuis
+  thawed: thawed, defrosted, decongele, decongelee, degele, degelee, after thawing, after
+    defrosting, apres decongelation, out of the freezer, from the freezer, du congelateur
+  possession: j ai, on a, nous avons, il reste, me reste, nous reste, ai achete, ai que, avec tout,
+    avec toute, avec tous, i have, we have, got, bought, with all
+  someone: one of them, one of us, one of my, one of the guests, someone, somebody, he is, she is,
+    they are, un qui, une qui, un d eux, un d entre, une d entre, quelqu un
+  suitability: ca ira, ca va aller, ca passe, ca convient, ca lui va, ca lui convient, c est bon pour,
+    is that ok, is it ok, be ok, be okay, be fine, that work, it work, suitable, suit
+  likeness: looks like, look like, looks just like, similar to, same as, is like, s like, ressemble
+    a, ressemble au, ressemble aux, comme
+  inside: in, dans
+  containing: contain, contient, contiennent, have, has, est sans, est il sans, gluten free
+  exchange: it with, that with, it for, le avec, la avec, le contre, la contre, avec celui de, avec
+    celle de

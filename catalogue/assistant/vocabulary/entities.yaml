@@ -324,7 +324,7 @@ idiom:
     fatty liver, kidney disease, kidney problem, probleme de coeur, heart problem, heart trouble
   other: la derniere fois, la premiere fois, the last time, the first time, for this side, good
     evening, good morning, good afternoon, good night, the night before, trop manger de, la
-    prochaine fois
+    prochaine fois, ah mince, oh mince, mince alors
 # Criteria that the catalogue has no data for. Tantie says that she could not use them.
 unsupported:
   criterion: riche en fer, riche en fibres, riche en vitamines, riche en calcium, de saison, micro onde, air fryer, airfryer, high fibre, high fiber, iron rich, rich in iron, high

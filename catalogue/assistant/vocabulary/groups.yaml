@@ -31,3 +31,19 @@ style:
   portable: sandwich, baguette, pastel, fataya, samosa, sambusa, briouate, bourek, pie, roll, rolex,
     shawarma, jollof, pilau, riz gras, fried rice, puff puff
   fried: beignet, fritter, puff puff, mandazi, mikate, sfenj, chin chin, alloco, dodo, accara
+# The foods that no tip or substitute recommends, by the id of a medical entry.
+condition:
+  hypertension: &salty salt, stock cube, smoked or dried fish, smoked or dried meat, fermented fish,
+    yeet, dried shrimp, ground crayfish, anchovies, soy sauce, fish sauce, preserved lemon, potash,
+    bicarbonate of soda
+  kidney: *salty
+  cholesterol: salt, stock cube, smoked or dried fish, smoked or dried meat, palm oil, butter, ghee
+  diabetes: &sweet sugar, honey, syrup, molasses, jam, condensed milk, dates
+  obesity: *sweet
+  pregnancy: alcohol, liver
+  breastfeeding: alcohol
+  liver_disease: alcohol
+  baby: salt, sugar, honey, stock cube, chilli
+  ulcer: chilli, alcohol, coffee
+  gout: offal, beef, lamb, shellfish, alcohol
+  coeliac: gluten

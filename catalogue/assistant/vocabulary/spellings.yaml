@@ -240,3 +240,5 @@ foods:
   peanut: gnut, cahuete, njugu
   sweet pepper: bell pepper
   fish: nageoires, anything with fins, anything that swims
+  sel: salez
+  sucre: sucrez

@@ -30,8 +30,8 @@ too_sour:
     - Tomato stew tastes sour
     - J’ai mis trop de citron
     - Too much vinegar
-  fr: "Laissez cuire plus longtemps, puis ajoutez une pincée de sucre ou une toute petite pincée de bicarbonate. Si la sauce est devenue aigre en attendant, elle a tourné : jetez-la."
-  en: "Cook it down for longer, then add a pinch of sugar or a tiny pinch of bicarbonate of soda. If it went sour while standing, it has spoiled: throw it away."
+  fr: "Laissez cuire plus longtemps. Ajoutez ensuite une pincée de sucre ou une toute petite pincée de bicarbonate. Si la sauce est devenue aigre en attendant, elle a tourné : jetez-la."
+  en: "Cook it down for longer. Then add a pinch of sugar or a tiny pinch of bicarbonate of soda. If it went sour while standing, it has spoiled: throw it away."
   options:
     - fr: Un oignon fondu ou une carotte adoucit aussi.
       en: Softened onion or carrot also sweetens it.
@@ -80,8 +80,8 @@ too_bland:
     - It is tasteless
     - Donner du goût à la sauce
     - Add flavour to my stew
-  fr: Salez d’abord, petit à petit, puis faites réduire. Un trait d’acidité à la fin réveille le tout.
-  en: Add salt first, a little at a time, then reduce it. A dash of acid at the end wakes everything up.
+  fr: Ajoutez d’abord du sel, petit à petit. Faites réduire. Un trait d’acidité à la fin réveille le tout.
+  en: Add salt first, a little at a time. Simmer to reduce it. A dash of acid at the end wakes everything up.
   options:
     - fr: De l’ail et du gingembre revenus donnent du relief.
       en: Fried garlic and ginger add depth.
@@ -159,8 +159,8 @@ too_much_tomato_paste:
     - Too much tomato
     - Goût métallique
     - Metallic taste
-  fr: Allongez d’eau et laissez mijoter 15 min de plus, avec une pincée de sucre. La prochaine fois, faites frire le concentré avant de mouiller.
-  en: Add water and simmer for 15 min more, with a pinch of sugar. Next time, fry the paste before adding liquid.
+  fr: Allongez d’eau et laissez mijoter 15 min de plus. Ajoutez une pincée de sucre. La prochaine fois, faites frire le concentré avant de mouiller.
+  en: Add water and simmer for 15 min more. Add a pinch of sugar. Next time, fry the paste before adding liquid.
 
 garlic_burnt:
   questions:

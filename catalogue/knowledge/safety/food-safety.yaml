@@ -85,8 +85,8 @@ left_out:
     - J’ai oublié la sauce dehors
     - How long can food stay out?
     - Raw meat left out
-  fr: "Au-delà de 2 h à température ambiante, ou 1 h par forte chaleur, le risque monte. Après une nuit dehors, jetez : refaire bouillir ne détruit pas toutes les toxines des bactéries."
-  en: "After 2 hours at room temperature, or 1 hour in strong heat, the risk rises. After a night out, throw it away: boiling it again does not destroy every bacterial toxin."
+  fr: "Jetez tout plat cuit ou aliment périssable resté plus de 2 h à température ambiante, ou 1 h par forte chaleur, même s’il paraît bon : le cuire ou le réchauffer ne détruit pas toutes les toxines des bactéries."
+  en: "If cooked or perishable food has spent over 2 hours at room temperature, or 1 hour in strong heat, throw it away, even if it seems fine: cooking or reheating it does not destroy every bacterial toxin."
 
 power_cut:
   questions:

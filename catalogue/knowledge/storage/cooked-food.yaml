@@ -32,8 +32,8 @@ freeze_sauce:
     - Freeze leftovers
     - How long does soup keep in the freezer?
     - Congeler la sauce tomate cuite
-  fr: "Oui : refroidissez vite, répartissez en portions datées et congelez jusqu’à 3 mois. Décongelez au frigo et faites bien bouillir. Les morceaux de tubercule deviennent un peu farineux."
-  en: "Yes: cool it quickly, pack it in dated portions and freeze for up to 3 months. Thaw in the fridge and bring to a full boil. Chunks of tuber turn a little grainy."
+  fr: "Refroidissez vite, répartissez en portions datées et congelez jusqu’à 3 mois. Décongelez au frigo et faites bien bouillir. Les morceaux de tubercule deviennent un peu farineux."
+  en: "Cool it quickly, pack it in dated portions and freeze for up to 3 months. Thaw in the fridge and bring to a full boil. Chunks of tuber turn a little grainy."
 
 freeze_rice:
   questions:

@@ -7,6 +7,13 @@ keep_raw_meat:
   fr: "Au plus froid du frigo, en boîte fermée : 1 à 2 jours pour le poulet cru, les abats et la viande hachée, 3 jours pour les morceaux. Au-delà, congelez."
   en: "In the coldest part of the fridge, in a closed container: 1 to 2 days for raw chicken, offal and mince, 3 days for whole cuts. Beyond that, freeze it."
 
+keep_thawed:
+  questions:
+    - Conserver un aliment décongelé
+    - How long does thawed food keep?
+  fr: "Décongelé au frigo, un aliment cru s’y garde 1 à 2 jours, et un plat cuit 1 jour. Décongelé à l’eau ou au micro-ondes, il se cuit aussitôt. S’il est resté plus de 2 h à température ambiante, jetez-le."
+  en: "Thawed in the fridge, raw food keeps there for 1 to 2 days, and a cooked dish for 1 day. If it thawed in water or the microwave, cook it at once. If it spent over 2 hours at room temperature, throw it away."
+
 freeze_meat:
   questions:
     - Congeler la viande

@@ -2,8 +2,8 @@ replace_cube:
   questions:
     - Remplacer le cube
     - What can I use instead of maggi in soup?
-  fr: Faites bien revenir oignon, ail, gingembre et herbes, puis salez.
-  en: Fry onion, garlic, ginger and herbs well, then add salt.
+  fr: Faites bien revenir oignon, ail, gingembre et herbes. Ajoutez ensuite du sel.
+  en: Fry onion, garlic, ginger and herbs well. Then add salt.
   options:
     - fr: Le soumbala donne la même profondeur.
       en: Soumbala, or iru, gives the same depth.

@@ -217,8 +217,8 @@ marinade_make:
     - Comment faire une marinade ?
     - How to make a marinade
     - Comment faire une marinade pour la viande ?
-  fr: Mixez oignon, ail, gingembre, herbes et sel avec un peu d’huile et de citron. Entaillez les morceaux, enrobez-les bien et laissez-les reposer à couvert au frigo.
-  en: Blend onion, garlic, ginger, herbs and salt with a little oil and lemon. Score the pieces, coat them well and leave them covered in the fridge.
+  fr: Mixez oignon, ail, gingembre et herbes avec un peu d’huile et de citron. Salez. Entaillez les morceaux, enrobez-les bien et laissez-les reposer à couvert au frigo.
+  en: Blend onion, garlic, ginger and herbs with a little oil and lemon. Add salt. Score the pieces, coat them well and leave them covered in the fridge.
 
 garlic_paste_make:
   questions:

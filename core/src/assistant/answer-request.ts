@@ -7,6 +7,7 @@ import { describeCondition } from './answers/knowledge';
 import { getDayWeekStart, listNamedCards } from './answers/subjects';
 import { getAssistantIndex } from './assistant-index';
 import { listChips } from './chips';
+import { getNextConditions, listLimitedFoods } from './conditions';
 import { detectEmergency, type Emergency } from './emergency/detect-emergency';
 import { createEmergencyReply } from './emergency/first-aid';
 import { createFormatter } from './formatter';
@@ -61,9 +62,13 @@ const getNextState = (
 ): ConversationState => {
   const { request, state, index } = turn;
   const allergenNames = listValues(request, 'guest_food').slice(-MAX_GUEST_FOOD_COUNT);
+  const conditions = getNextConditions(turn);
   const hasAbstained = reply.choices?.some((choice) => choice.request.intent !== request.intent);
   const isAside = reply.kind === 'small_talk' || request.intent === 'other';
-  if (isAside || hasAbstained) return { ...state, allergenNames };
+  // A later "ok" must not bring back the items that were declined.
+  if (request.intent === 'no' && state.request?.intent === 'add_items')
+    return { ...state, request: null };
+  if (isAside || hasAbstained) return { ...state, allergenNames, conditions };
   const isSearch =
     reply.kind === 'suggestion' ||
     (SEARCH_INTENTS.includes(request.intent) && reply.kind !== 'recipe_fact');
@@ -85,6 +90,7 @@ const getNextState = (
   return {
     request,
     allergenNames,
+    conditions,
     search: isSearch ? request : kept.search,
     mealTime: [...mealTime, ...keptTime],
     subjectTokens: terms.some(isSubject) ? tokens : kept.subjectTokens,
@@ -100,6 +106,8 @@ const getNextState = (
 const describeNote = (reply: Reply, turn: Turn): string | null => {
   const { request, state, format } = turn;
   const condition = findValue(request, 'condition');
+  const isAdvice = reply.kind === 'knowledge' || reply.kind === 'substitute';
+  if (!condition && isAdvice && listLimitedFoods(turn).length > 0) return format('medicalNote');
   if (!condition || reply.kind === 'emergency') return null;
   const isNew = !state.request || findValue(state.request, 'condition') !== condition;
   const needsAdvice = reply.kind !== 'medical' && (isNew || request.intent === 'can_eat');

@@ -28,7 +28,12 @@ const tableSchema = z.record(phrasesSchema);
 /** One field per file of catalogue/assistant/vocabulary, whose headers describe them. */
 export const vocabularySchema = z.object({
   entities: z.record(tableSchema),
-  groups: z.object({ region: tableSchema, diet: tableSchema, style: tableSchema }),
+  groups: z.object({
+    region: tableSchema,
+    diet: tableSchema,
+    style: tableSchema,
+    condition: tableSchema,
+  }),
   cues: z.object({ polarity: tableSchema, intent: tableSchema, grammar: tableSchema }),
   concepts: z.object({
     aspect: tableSchema,

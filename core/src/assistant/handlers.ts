@@ -8,6 +8,7 @@ import { suggestBatchDishes, suggestDishes, suggestSides } from './answers/dishe
 import {
   answerFoodNutrition,
   answerFromEntry,
+  answerFromHazardEntry,
   answerFromNearestEntry,
   defineIngredient,
   describeCondition,
@@ -88,7 +89,7 @@ const HANDLERS: Record<Intent, Handler[]> = {
     answerCondition,
     askDish,
   ],
-  recipe_keeps: [answerKeeping, ...GENERAL_ADVICE, askDish],
+  recipe_keeps: [answerFromHazardEntry, answerKeeping, ...GENERAL_ADVICE, askDish],
   recipe_contains: [answerContains, answerFoodContains, ...GENERAL_ADVICE, askDish],
   can_eat: [answerCanEat, answerCanEatFood, answerCondition, answerFromEntry, askDish],
   substitute_question: [

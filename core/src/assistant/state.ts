@@ -21,6 +21,8 @@ export const conversationStateSchema = z.object({
   focusId: z.string().nullable().default(null),
   /** What someone at the table cannot eat. It outlasts the request that named it. */
   allergenNames: stringsSchema,
+  /** For each medical condition named, how many more messages it applies to. */
+  conditions: z.record(z.number()).catch({}),
 });
 
 export type ConversationState = z.infer<typeof conversationStateSchema>;

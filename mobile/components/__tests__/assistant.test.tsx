@@ -43,6 +43,17 @@ const renderReply = (reply) => {
   });
 };
 
+const renderSwapProposal = () => {
+  const commands = [{ week_start: WEEK_START, command: SWAP }];
+  return renderReply({
+    kind: 'action',
+    action: { type: 'swap_slot', ...SWAP.position, week_start: WEEK_START, commands },
+  });
+};
+
+const listCallNames = (api) =>
+  api.call.mock.calls.map(([name]) => name).filter((name) => name !== 'getSession');
+
 afterEach(() => setNetwork(true));
 
 test('an emergency is answered with no connection', async () => {
@@ -77,15 +88,28 @@ test('a tap on a food’s chip sends the flipped request', async () => {
 });
 
 test('confirming an action sends its command', async () => {
-  const commands = [{ week_start: WEEK_START, command: SWAP }];
-  const api = await renderReply({
-    kind: 'action',
-    action: { type: 'swap_slot', ...SWAP.position, week_start: WEEK_START, commands },
-  });
+  const api = await renderSwapProposal();
   await pressButton('Confirmer');
   expect(api.call).toHaveBeenCalledWith(
     'swapSlot',
     expect.objectContaining({ ...SWAP.position, plan_id: `cook_${WEEK_START}` }),
     undefined,
   );
+});
+
+test.each(['oui', 'D’accord, vas-y !', 'yes please'])(
+  'typing "%s" confirms the action',
+  async (text) => {
+    const api = await renderSwapProposal();
+    await screen.findByRole('button', { name: 'Confirmer' });
+    await sendMessage(text);
+    expect(listCallNames(api)).toEqual(['swapSlot']);
+  },
+);
+
+test('a yes with a correction goes to the server', async () => {
+  const api = await renderSwapProposal();
+  await screen.findByRole('button', { name: 'Confirmer' });
+  await sendMessage('oui mais samedi');
+  expect(listCallNames(api)).toEqual(['assistantReply']);
 });

@@ -1,7 +1,8 @@
 import type { AssistantAction, Message } from '@calebasse/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { useAssistantAction } from '@/lib/hooks/assistant/use-assistant-action';
+import type { Conversation } from '@/lib/hooks/assistant/use-conversation';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -11,9 +12,11 @@ import { Text } from '../ui/Text';
 export const ActionButtons = ({
   action,
   message,
+  confirmRef,
 }: {
   action: AssistantAction;
   message: Message;
+  confirmRef: Conversation['confirmRef'];
 }): ReactElement => {
   const { t } = useI18n();
   const { isSuggestion, isApplied, isBusy, applyAction, undoAction } = useAssistantAction(
@@ -23,6 +26,9 @@ export const ActionButtons = ({
   // Beside any other answer, the action is the offer to save what a guest cannot eat.
   const isRequested = message.kind === 'action';
   const confirmLabel = t(isSuggestion ? 'assistant.suggest' : 'assistant.confirm');
+  useImperativeHandle<(() => void) | null, (() => void) | null>(confirmRef, () =>
+    isRequested && !isApplied ? applyAction : null,
+  );
 
   if (!isApplied)
     return (

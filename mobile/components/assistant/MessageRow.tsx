@@ -23,45 +23,50 @@ export const CookBubble = ({ text }: { text: string }): ReactElement => (
 
 interface MessageRowProps {
   message: Message;
+  confirmRef: Conversation['confirmRef'];
   /** Given for the last reply alone: the chips and buttons of an earlier one are out of date. */
   sendMessage?: Conversation['sendMessage'];
 }
 
-export const MessageRow = memo(({ message, sendMessage }: MessageRowProps): ReactElement => {
-  const { role, text, kind, recipe_ids, request, chips, choices, action, emergency } = message;
-  const styles = useStyles();
-  const cardsById = useCatalogue().data?.cardsById;
+export const MessageRow = memo(
+  ({ message, confirmRef, sendMessage }: MessageRowProps): ReactElement => {
+    const { role, text, kind, recipe_ids, request, chips, choices, action, emergency } = message;
+    const styles = useStyles();
+    const cardsById = useCatalogue().data?.cardsById;
 
-  if (role === 'user') return <CookBubble text={text} />;
-  return (
-    <View style={styles.reply}>
-      {emergency && kind === 'emergency' && <FirstAidButtons kindName={emergency} isGiven />}
-      <Text selectable>{text}</Text>
-      {emergency && kind !== 'emergency' && <FirstAidButtons kindName={emergency} />}
-      {sendMessage && request && chips.length > 0 && (
-        <EntityChips chips={chips} request={request} sendMessage={sendMessage} />
-      )}
-      {sendMessage && action && <ActionButtons action={action} message={message} />}
-      {sendMessage && choices.length > 0 && (
-        <View style={layout.wrap}>
-          {choices.map((choice) => (
-            <Button
-              key={choice.label}
-              tone="tinted"
-              label={capitalize(choice.label)}
-              onPress={() => sendMessage(choice.label, { request: choice.request })}
-            />
+    if (role === 'user') return <CookBubble text={text} />;
+    return (
+      <View style={styles.reply}>
+        {emergency && kind === 'emergency' && <FirstAidButtons kindName={emergency} isGiven />}
+        <Text selectable>{text}</Text>
+        {emergency && kind !== 'emergency' && <FirstAidButtons kindName={emergency} />}
+        {sendMessage && request && chips.length > 0 && (
+          <EntityChips chips={chips} request={request} sendMessage={sendMessage} />
+        )}
+        {sendMessage && action && (
+          <ActionButtons action={action} message={message} confirmRef={confirmRef} />
+        )}
+        {sendMessage && choices.length > 0 && (
+          <View style={layout.wrap}>
+            {choices.map((choice) => (
+              <Button
+                key={choice.label}
+                tone="tinted"
+                label={capitalize(choice.label)}
+                onPress={() => sendMessage(choice.label, { request: choice.request })}
+              />
+            ))}
+          </View>
+        )}
+        {recipe_ids
+          .flatMap((id) => cardsById?.get(id) ?? [])
+          .map((card) => (
+            <SuggestionCard key={card.id} card={card} message={message} />
           ))}
-        </View>
-      )}
-      {recipe_ids
-        .flatMap((id) => cardsById?.get(id) ?? [])
-        .map((card) => (
-          <SuggestionCard key={card.id} card={card} message={message} />
-        ))}
-    </View>
-  );
-});
+      </View>
+    );
+  },
+);
 
 const useStyles = createStylesHook((colors) => ({
   reply: { gap: spacing.sm },

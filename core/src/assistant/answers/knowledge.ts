@@ -4,6 +4,7 @@ import upperFirst from 'lodash/upperFirst.js';
 import { findDurations } from '../../durations';
 import type { Ingredient } from '../../schemas/dictionary';
 import type { RecipeCard } from '../../schemas/recipe';
+import { adaptToConditions, addConditionLimits } from '../conditions';
 import type { KnowledgeEntry } from '../data';
 import { joinSentences } from '../formatter';
 import { listRecommendedFoods } from '../knowledge/entry-foods';
@@ -13,20 +14,21 @@ import { canShowCard, type Handler, type Reply, type Turn } from '../turn';
 
 const MAX_EXAMPLE_COUNT = 2;
 const MAX_ALIAS_COUNT = 3;
+const HAZARD_ENTRY_IDS = ['left_out', 'power_cut', 'refreeze', 'mould'];
 
-export const renderEntry = (
-  entry: KnowledgeEntry,
-  { index, restrictions, format, formatList, localize }: Turn,
-): string => {
+export const renderEntry = (entry: KnowledgeEntry, turn: Turn): string => {
+  const { index, restrictions, format, formatList, localize } = turn;
+  const limits = addConditionLimits(turn);
   const options = entry.options.filter(({ fr, en }) =>
-    index.foods.listNamedFoods([fr, en]).every((food) => isFoodAllowed(food, restrictions)),
+    index.foods.listNamedFoods([fr, en]).every((food) => isFoodAllowed(food, limits)),
   );
   // `checkKnowledge` keeps diet flags out of the main text, but any food can be disliked.
   const avoidedLabels = listRecommendedFoods(entry, index.foods)
     .filter((food) => !isFoodAllowed(food, restrictions))
     .map(({ label }) => label);
   return joinSentences(
-    ...[entry, ...options].map(localize),
+    adaptToConditions(entry, turn),
+    ...options.map(localize),
     avoidedLabels.length > 0 && format('leaveOut', { foods: formatList(avoidedLabels) }),
   );
 };
@@ -42,6 +44,10 @@ export const answerFromEntry = (turn: Turn): Reply | undefined => {
   const entry = findEntry(turn);
   return entry && { kind: 'knowledge', text: renderEntry(entry, turn) };
 };
+
+/** A recipe's keeping time does not apply to a dish that may have spoiled. */
+export const answerFromHazardEntry: Handler = (turn) =>
+  HAZARD_ENTRY_IDS.includes(findEntry(turn)?.id ?? '') ? answerFromEntry(turn) : undefined;
 
 export const answerFromNearestEntry: Handler = (turn) => {
   const entry = findEntry(turn, true);

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { DAYS } from '../../calendar';
+import { DAYS, getDayIndex } from '../../calendar';
 import { getPlateTitle } from '../../week/meal-recipe';
 import { getPlate, type Slot } from '../../week/slot';
 import { joinSentences } from '../formatter';
@@ -18,15 +18,28 @@ export const describeSlotContent = ({ content }: Slot, { format, localize }: Tur
   return content.kind === 'leftovers' ? format('leftovers', { title }) : title;
 };
 
+/** With no week named, a dish is looked up in the seven days to come. */
+const loadLookupSlots = (turn: Turn): Promise<Slot[]> => {
+  const period = findValue(turn.request, 'period');
+  if (period) return period === 'this_week' ? loadSlots(DAYS, turn) : loadNamedSlots(turn);
+  const today = getDayIndex(turn.context.today);
+  return loadSlots(
+    DAYS.map((offset) => today + offset),
+    turn,
+  );
+};
+
 export const answerPlanQuestion: Handler = async (turn) => {
   const { request, format, formatSlot } = turn;
   const isLookup =
     hasEntity(request.entities, 'dish', 'food') && !hasEntity(request.entities, 'day');
-  const isWholeWeek = isLookup && (findValue(request, 'period') ?? 'this_week') === 'this_week';
-  const planned = await (isWholeWeek ? loadSlots(DAYS, turn) : loadNamedSlots(turn));
+  const planned = await (isLookup ? loadLookupSlots(turn) : loadNamedSlots(turn));
   const slots = isLookup ? filterSlotsByContent(planned, turn) : planned;
   if (isLookup && planned.length > 0 && slots.length === 0)
-    return { kind: 'plan', text: format('notPlanned') };
+    return {
+      kind: 'plan',
+      text: format(hasEntity(request.entities, 'period') ? 'notPlanned' : 'notUpcoming'),
+    };
   if (slots.every(({ content }) => content.kind === 'empty')) {
     const text = format(slots.length === 0 ? 'noPlan' : 'nothingPlanned');
     if (!hasEntity(request.entities, 'day', 'meal')) return { kind: 'plan', text };
@@ -39,7 +52,7 @@ export const answerPlanQuestion: Handler = async (turn) => {
       ? groupBy(slots, formatSlot)
       : groupBy(slots, ({ day }) => turn.formatDay(day));
   const lines = Object.entries(groups).map(([name, meals]) =>
-    format(slots.length === 1 ? 'plannedMeal' : 'namedList', {
+    format(isDetailed ? 'plannedMeal' : 'namedList', {
       name: upperFirst(name),
       items: meals.map((slot) => describeSlotContent(slot, turn)).join(' / '),
       servings: meals[0]?.servings ?? 0,

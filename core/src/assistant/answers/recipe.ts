@@ -6,7 +6,7 @@ import type { RecipeCard } from '../../schemas/recipe';
 import type { ListedLine } from '../../shopping/build-list';
 import { joinSentences } from '../formatter';
 import { listCoveredKeys, listPrincipalMembers, resolveFood } from '../language/foods';
-import { listValues } from '../request/entities';
+import { findValue, listValues } from '../request/entities';
 import { estimateCardNutrition, isEasy } from '../suggestions/constraints';
 import { canShowCard, type Handler, type Turn } from '../turn';
 import { getServings } from './cost';
@@ -14,6 +14,7 @@ import { describeConflict, loadSubjectCards } from './subjects';
 
 /** A family recipe has the same text in both languages. */
 const OVEN_PATTERN = /\b(oven|bake|au four|enfourne)/i;
+const FREEZER_ENTRY_IDS = ['freeze_sauce', 'freeze_rice'];
 
 type FactWriter = (card: RecipeCard, turn: Turn) => string | undefined | Promise<string>;
 
@@ -143,6 +144,18 @@ export const describeKeeping = (
   );
 };
 
+/** A question about the freezer gets the freezer's keeping time, not the fridge's. */
+const describeStorage: FactWriter = (card, turn) => {
+  const entry = turn.index.entriesById.get(findValue(turn.request, 'topic') ?? '');
+  if (!entry || !FREEZER_ENTRY_IDS.includes(entry.id) || !card.freezes)
+    return describeKeeping(card, turn);
+  return joinSentences(
+    `${turn.localize(card.title)}.`,
+    turn.format(card.starch_part ? 'freezesWithoutStarch' : 'freezes'),
+    turn.localize(entry),
+  );
+};
+
 export const answerMethod = createFactHandler(describeMethod, 1);
 export const answerIngredients = createFactHandler(describeIngredients, 1);
 export const answerAmounts = createFactHandler(describeAmounts, 1);
@@ -150,4 +163,4 @@ export const answerSummary = createFactHandler(describeSummary, 2);
 export const answerTime = createFactHandler(describeTime, 3);
 export const answerEffort = createFactHandler(describeEffort, 3);
 export const answerNutrition = createFactHandler(describeNutrition, 3);
-export const answerKeeping = createFactHandler(describeKeeping, 3);
+export const answerKeeping = createFactHandler(describeStorage, 3);

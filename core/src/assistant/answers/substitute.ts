@@ -1,6 +1,7 @@
 import { findCard } from '../../menu/menu-context';
 import type { Ingredient } from '../../schemas/dictionary';
 import { getPrecooking, isIngredientAllowed, listSubstitutes } from '../../substitutes';
+import { addConditionLimits } from '../conditions';
 import { joinSentences } from '../formatter';
 import {
   type Food,
@@ -71,10 +72,9 @@ export const answerSubstitute: Handler = (turn) => {
     ...request,
     entities: omitEntities(request.entities, 'food'),
   });
+  const restrictions = addConditionLimits(lenientTurn);
   const substitutes = [
-    ...new Set(
-      originals.flatMap(({ key }) => listSubstitutes(key, lenientTurn.restrictions, dictionary)),
-    ),
+    ...new Set(originals.flatMap(({ key }) => listSubstitutes(key, restrictions, dictionary))),
   ].filter(
     (substitute) =>
       !(original.components.length > 1 ? food.members : originals).includes(substitute),
@@ -84,8 +84,7 @@ export const answerSubstitute: Handler = (turn) => {
     substitutes.includes(offer),
   );
   const isPlausible = offers.some(
-    (offer) =>
-      offer.category === original.category && isIngredientAllowed(offer, lenientTurn.restrictions),
+    (offer) => offer.category === original.category && isIngredientAllowed(offer, restrictions),
   );
   const caveat =
     proposed && !accepted && isPlausible && format('untestedSubstitute', { food: proposed.label });

@@ -2,7 +2,7 @@ import type { KnowledgeEntry, KnowledgeTopic } from '../data';
 import type { Food, FoodIndex } from '../language/foods';
 
 /** The other topics describe foods or warn about them, and recommend none outside their options. */
-const ADVICE_TOPICS: KnowledgeTopic[] = ['technique', 'rescue', 'substitutions'];
+export const ADVICE_TOPICS: KnowledgeTopic[] = ['technique', 'rescue', 'substitutions'];
 
 /** Returns the foods that an entry's main text recommends, other than the ones it is asked about. */
 export const listRecommendedFoods = (

@@ -25,6 +25,8 @@ const MIN_SURE_RECALL = 0.8;
 const MIN_SURE_COVERAGE = 0.6;
 /** Circumstances that change what is safe. An entry that ignores one would reassure wrongly. */
 const HAZARD_KEYS = ['outage', 'mould', 'sprout', 'refreeze', 'swollen'];
+/** An entry about one of these never answers a question about the other alone. */
+const STORAGE_KEYS = ['fridge', 'freeze'];
 
 export type Domain = 'cooking' | 'medical' | 'app';
 
@@ -86,6 +88,7 @@ export const createKnowledgeSearch = (
       ...terms.map(({ key }) => [key, 1] as const),
     ]);
     const aspects = terms.filter(({ role }) => role === 'aspect');
+    const storageKeys = STORAGE_KEYS.filter((key) => terms.some((term) => term.key === key));
 
     const matches = documents.flatMap(({ entry, questions, questionKeys, getAnswerKeys }) => {
       if (getDomain(entry) !== domain || !terms.some((term) => isIn(term, questionKeys))) return [];
@@ -129,7 +132,10 @@ export const createKnowledgeSearch = (
         (key) =>
           missing.some((term) => term.key === key) || (best.keys.has(key) && !strengths.has(key)),
       );
-      if (score < MIN_SCORE || differsInHazard) return [];
+      const differsInStorage =
+        storageKeys.length === 1 &&
+        STORAGE_KEYS.every((key) => best.keys.has(key) !== storageKeys.includes(key));
+      if (score < MIN_SCORE || differsInHazard || differsInStorage) return [];
       return { entry, score, isSure };
     });
     return maxBy(matches, 'score');

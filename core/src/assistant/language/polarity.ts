@@ -60,7 +60,7 @@ const classifyWording = (
   return polarityCues.some(({ end }) => end <= mention.start) ? 'unfamiliar' : 'uncued';
 };
 
-export const classifyPolarity = (
+const predictPolarity = (
   mention: Mention,
   utterance: Utterance,
   index: AssistantIndex,
@@ -86,4 +86,48 @@ export const classifyPolarity = (
     return 'refused';
   const thresholds = MIN_WANTED_CONFIDENCES[wording];
   return confidence >= thresholds[isSensitive ? 'sensitive' : 'ordinary'] ? 'wanted' : 'uncertain';
+};
+
+/** True when only foods and amounts lie between "I have" and the mention. */
+const isInStock = (
+  mention: Mention,
+  { tokens, mentions, grammarCues, polarityCues }: Utterance,
+  { tokenizer }: AssistantIndex,
+): boolean => {
+  const cue = grammarCues.findLast(
+    ({ value, end }) => value === 'possession' && end <= mention.start,
+  );
+  const listParts = [...mentions, ...grammarCues.filter(({ value }) => value === 'container')];
+  return (
+    cue !== undefined &&
+    !polarityCues.some((other) => containsSpan({ start: cue.end, end: mention.start }, other)) &&
+    tokens
+      .slice(cue.end, mention.start)
+      .every(
+        (token, offset) =>
+          !tokenizer.isContentWord(token) || findSpanAt(listParts, cue.end + offset),
+      )
+  );
+};
+
+/** Abstains on a wish that a correction follows, and on a food in stock refused with no negative cue. */
+export const classifyPolarity = (
+  mention: Mention,
+  utterance: Utterance,
+  index: AssistantIndex,
+): Polarity => {
+  const polarity = predictPolarity(mention, utterance, index);
+  const isDoubtful =
+    polarity === 'refused' &&
+    isInStock(mention, utterance, index) &&
+    listOpenNegations(utterance, mention).length === 0;
+  const isRetracted = utterance.grammarCues.some(
+    ({ value, start }) => value === 'correction' && start >= mention.end,
+  );
+  // In "du riz, euh non, pas de riz", the later mention decides.
+  const isNamedAgain = utterance.mentions.some(
+    ({ value, start }) => value === mention.value && start >= mention.end,
+  );
+  if (isRetracted && isNamedAgain) return 'mentioned';
+  return isDoubtful || (isRetracted && polarity === 'wanted') ? 'uncertain' : polarity;
 };

@@ -1,7 +1,7 @@
 import { findCard } from '../../menu/menu-context';
 import type { AssistantRequest, Entity, EntityType, Intent } from '../../schemas/assistant-request';
 import { resolveFood } from '../language/foods';
-import { hasCue, type Utterance } from '../language/utterance';
+import { filterMentions, hasCue, hasCueBefore, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
 import {
   hasEntity,
@@ -27,6 +27,7 @@ const FOOD_SUBJECT_INTENTS: Intent[] = [
   'add_dislike',
   'conversion',
 ];
+const WEEK_INTENTS: Intent[] = ['plan_question', 'list_question', 'cost_question'];
 
 const isSameGroup = (first: Entity, second: Entity): boolean =>
   first.type === second.type ||
@@ -86,6 +87,21 @@ export const repeatQuestion = (fragment: Entity[], previous: AssistantRequest): 
   ];
 };
 
+/** "Does soy sauce contain gluten?" asks about one food in another. */
+const namesContainingFood = (utterance: Utterance): boolean => {
+  const foods = filterMentions(utterance, 'food');
+  return (
+    foods.length > 1 &&
+    foods.some(
+      (food) =>
+        hasCueBefore(utterance, 'inside', food, 1) ||
+        utterance.grammarCues.some(
+          ({ value, start }) => value === 'containing' && start === food.end,
+        ),
+    )
+  );
+};
+
 /** A question that names no dish is about the one in focus, or else about those just listed. */
 const listImpliedRecipes = (
   { intent, entities }: AssistantRequest,
@@ -114,6 +130,7 @@ const listImpliedRecipes = (
     (['recipe_method', 'recipe_contains'].includes(intent) &&
       hasEntity(entities, 'style', 'dish_type', 'country') &&
       !hasCue(utterance, 'reference')) ||
+    (intent === 'recipe_contains' && namesContainingFood(utterance)) ||
     (intent === 'cost_question' && hasCue(utterance, 'whole_week')) ||
     (foods.length > 0 &&
       intent !== 'recipe_contains' &&
@@ -168,6 +185,29 @@ const listImpliedFoods = (
   }));
 };
 
+/** A question about the menu, the list or the cost that names no time keeps the last one's week. */
+const listImpliedPeriods = (
+  { intent, entities }: AssistantRequest,
+  { state }: Dialogue,
+): Entity[] =>
+  WEEK_INTENTS.includes(intent) &&
+  state.request &&
+  WEEK_INTENTS.includes(state.request.intent) &&
+  !hasEntity(entities, 'day', 'meal', 'period')
+    ? pickEntities(state.request.entities, 'period')
+    : [];
+
+/** The search that follows a dislike leaves that food out, whether or not it was saved. */
+const listImpliedRefusals = (
+  { intent, entities }: AssistantRequest,
+  { state }: Dialogue,
+): Entity[] =>
+  intent === 'dish_request' && state.request?.intent === 'add_dislike'
+    ? pickEntities(state.request.entities, 'food').filter(
+        (food) => food.is_negated && !entities.some(({ value }) => value === food.value),
+      )
+    : [];
+
 export const listImpliedEntities = (
   request: AssistantRequest,
   utterance: Utterance,
@@ -181,5 +221,7 @@ export const listImpliedEntities = (
       : []),
     ...(recipes.length > 0 ? recipes : listImpliedFoods(request, utterance, dialogue)),
     ...listImpliedTimes(request, utterance, dialogue),
+    ...listImpliedPeriods(request, dialogue),
+    ...listImpliedRefusals(request, dialogue),
   ];
 };

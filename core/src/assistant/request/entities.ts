@@ -19,6 +19,12 @@ export const SLOT_INTENTS: Intent[] = [
   'clear_slot',
   'set_servings',
 ];
+export const ACTION_INTENTS: Intent[] = [
+  ...SLOT_INTENTS,
+  'add_items',
+  'add_favourite',
+  'add_dislike',
+];
 
 type Entities = Pick<AssistantRequest, 'entities'>;
 

@@ -11,6 +11,7 @@ import {
   type Mention,
   type Utterance,
 } from '../language/utterance';
+import { listVersions } from '../suggestions/versions';
 import type { Dialogue } from '../turn';
 import { SEARCH_INTENTS } from './entities';
 import { listTimeEntities } from './time-entities';
@@ -49,6 +50,24 @@ const NEGATION_CUES: Partial<Record<Intent, string>> = {
   recipe_contains: 'absence',
 };
 
+/** True when the dish only sounds like the food: gaari has no garri. */
+const isHomophone = (dish: Mention, foods: Mention[], dialogue: Dialogue): boolean => {
+  const keys = listVersions(dish.value, dialogue)[0]?.card.ingredient_keys ?? [];
+  return !foods.some(({ value }) =>
+    dialogue.index.foods.getFood(value).members.some(({ key }) => keys.includes(key)),
+  );
+};
+
+/** In "is there wheat in fonio? It looks like couscous", couscous is not asked about. */
+const omitComparisons = (utterance: Utterance): Utterance => {
+  const isAsked = (mention: Mention): boolean => !hasCueBefore(utterance, 'likeness', mention, 1);
+  return {
+    ...utterance,
+    mentions: utterance.mentions.filter(isAsked),
+    descriptiveNames: utterance.descriptiveNames.filter(isAsked),
+  };
+};
+
 /** Reads "sauce gombo" as one dish, or as its food, according to the intent. */
 const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue): Mention[] => {
   const { mentions, descriptiveNames } = utterance;
@@ -71,6 +90,7 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
         listTypicalMembers(dialogue.index.foods.getFood(value))[0]?.category === 'produce',
     );
     if (isProduce && RAW_FOOD_INTENTS.includes(intent)) return false;
+    if (intent === 'recipe_contains' && isHomophone(name, innerFoods, dialogue)) return false;
     return (
       intent !== 'plan_question' &&
       filterMentions(utterance, 'dish', 'ordinal').length === 0 &&
@@ -165,7 +185,7 @@ const markGuestFoods = (
     intent === 'guest_note' ||
     intent === 'can_eat' ||
     (isSearch &&
-      hasCue(utterance, 'person', 'third_person') &&
+      hasCue(utterance, 'person', 'third_person', 'someone') &&
       !hasCue(utterance, 'shortage', 'past'));
   if (intent === 'add_dislike' || !(isAllergy || isAboutPerson)) return entities;
   return entities.flatMap((entity): Entity[] => {
@@ -215,9 +235,11 @@ export const extractEntities = (
           value,
         }))
       : [
-          ...selectMentions(intent, utterance, dialogue).map((mention) =>
-            convertMention(mention, intent, utterance, dialogue),
-          ),
+          ...selectMentions(
+            intent,
+            intent === 'recipe_contains' ? omitComparisons(utterance) : utterance,
+            dialogue,
+          ).map((mention) => convertMention(mention, intent, utterance, dialogue)),
           ...listTimeEntities(intent, utterance, getDayIndex(dialogue.context.today)),
           ...listUnknownWords(utterance, dialogue).map((value) => ({ type: 'unknown', value })),
         ];

@@ -21,10 +21,13 @@ import {
 } from '../language/utterance';
 import type { Dialogue } from '../turn';
 import { amendSearch, listImpliedEntities, repeatQuestion } from './add-context';
+import { createLabelCorrector } from './correct-label';
 import {
+  ACTION_INTENTS,
   hasEntity,
   listNegatedValues,
   omitEntities,
+  pickEntities,
   RECIPE_INTENTS,
   SEARCH_INTENTS,
   SLOT_INTENTS,
@@ -56,15 +59,20 @@ const isFollowUp = (label: string): boolean => label.startsWith('follow_');
 
 const resolveIntent = (label: string, utterance: Utterance, { state }: Dialogue): Intent => {
   const previous = state.request?.intent ?? 'dish_request';
-  if (label === 'yes' && SLOT_INTENTS.includes(previous)) return previous;
+  if (label === 'yes' && ACTION_INTENTS.includes(previous)) return previous;
   const choosesDish =
     state.search &&
     state.mealTime.length > 0 &&
     (state.focusId || hasMention(utterance, 'ordinal'));
   if (label === 'yes' && choosesDish) return 'set_slot';
+  if (label === 'yes' && previous === 'guest_note') return 'add_dislike';
   const namesReplacement = hasMention(utterance, 'ordinal') || hasCue(utterance, 'by_it');
   if (label === 'swap_slot' && namesReplacement && state.listedIds.length > 0) return 'set_slot';
   if (!isFollowUp(label)) return label as Intent;
+  const asksSide = filterMentions(utterance, 'dish_type').some(({ value }) => value === 'side');
+  if (asksSide && state.focusId) return 'side_request';
+  if (previous === 'can_eat' && hasMention(utterance, 'dish_type') && !hasDishName(utterance))
+    return 'dish_request';
   if (hasMention(utterance, 'servings') && !SCALED_INTENTS.includes(previous)) {
     if (previous !== 'recipe_method' && hasEntity(state.mealTime, 'day')) return 'set_servings';
     if (state.focusId && previous !== 'cooking_question') return 'recipe_ingredients';
@@ -95,6 +103,9 @@ const createRequest = (
 ): AssistantRequest => {
   const { request: previous, search, listedIds, allergenNames, mealTime, focusId } = dialogue.state;
   const intent = resolveIntent(label, utterance, dialogue);
+  if (label === 'yes' && intent === previous?.intent) return previous;
+  if (label === 'yes' && intent === 'add_dislike')
+    return { intent, entities: pickEntities(previous?.entities ?? [], 'guest_food') };
   let entities = extractEntities(intent, utterance, dialogue);
   // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
   const refusesNothing =
@@ -112,11 +123,13 @@ const createRequest = (
     ({ is_negated }) => !is_negated,
   );
   const continuesSearch = intent === 'guest_note' ? !focusId : search !== null && !hasSubject;
+  const startsSideRequest = intent === 'side_request' && previous?.intent !== intent;
   if (SEARCH_INTENTS.includes(intent) && (isFollowUp(label) || continuesSearch))
     entities = amendSearch(entities, search ?? { intent, entities: mealTime }, skippedIds);
   else if (previous && label === 'follow_more')
     entities = amendSearch(entities, previous, skippedIds);
-  else if (previous && label !== intent) entities = repeatQuestion(entities, previous);
+  else if (previous && label !== intent && !startsSideRequest)
+    entities = repeatQuestion(entities, previous);
 
   const request = { intent, entities };
   const allEntities = [
@@ -164,6 +177,7 @@ export const parseMessage = (text: string, dialogue: Dialogue): Interpretation =
   const { index, state } = dialogue;
   const utterance = annotateText(text, index);
   const topic = findTopic(utterance, false, dialogue);
+  const correctLabel = createLabelCorrector(utterance, dialogue);
   const expectedIntent = findExpectedIntent(utterance, dialogue);
   const asksForDish = hasCue(utterance, 'request', 'eating');
   const refersToDish =
@@ -194,7 +208,7 @@ export const parseMessage = (text: string, dialogue: Dialogue): Interpretation =
   const weights = predictions
     .filter(({ label }) => label !== 'emergency')
     .map(({ label, confidence }) => ({
-      label: isAmendment && label === 'dish_request' ? 'follow_amend' : label,
+      label: correctLabel(isAmendment && label === 'dish_request' ? 'follow_amend' : label),
       weight: confidence * getPrior(label),
     }));
   // Labels that lead to the same intent support one another.

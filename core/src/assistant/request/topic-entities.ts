@@ -7,6 +7,7 @@ import { filterMentions, hasCue, type Utterance } from '../language/utterance';
 import { listVersions } from '../suggestions/versions';
 import type { Dialogue } from '../turn';
 import { findValue, hasEntity, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
+import { findStorageTopic } from './storage-topic';
 
 const UNKNOWN_CONDITION = 'unknown';
 
@@ -36,6 +37,8 @@ export const findTopic = (
   dialogue: Dialogue,
 ): Entity | undefined => {
   const { index, state, context } = dialogue;
+  const storageId = findStorageTopic(utterance, dialogue);
+  if (storageId) return { type: 'topic', value: storageId };
   // Numbers are not terms, so "rice for 10" needs its noun to match "rice per person".
   const headcount = filterMentions(utterance, 'servings').map(() => 'people');
   const terms = index.terms.listTerms([...utterance.tokens, ...headcount]);
@@ -112,7 +115,11 @@ export const listTopicEntities = (
     return match ? [{ type: 'topic', value: match.entry.id, is_uncertain: !match.isSure }] : [];
   }
   const condition = findCondition(request, utterance, isFragment, dialogue);
+  // No general entry converts a recipe's own amount.
+  const convertsAmount =
+    request.intent === 'conversion' && dialogue.state.request?.intent === 'recipe_amount';
   const takesTopic =
+    !convertsAmount &&
     !SEARCH_INTENTS.includes(request.intent) &&
     [...FOOD_ADVICE_INTENTS, 'conversion'].includes(request.intent);
   const topic = takesTopic ? findTopic(utterance, isFragment, dialogue) : undefined;

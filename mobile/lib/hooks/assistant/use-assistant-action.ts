@@ -135,6 +135,7 @@ export const useAssistantAction = (action: AssistantAction, message: Message): A
   };
 
   const runChange = (change: () => Promise<Receipt | null>): void => {
+    if (isBusy) return;
     setIsBusy(true);
     change()
       .then((result) => useReceipts.setState({ [message.id]: result }), showErrorToast)

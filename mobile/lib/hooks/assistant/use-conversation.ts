@@ -10,7 +10,7 @@ import { createEmergencyReply, type EmergencyKind } from '@calebasse/core/assist
 import { randomUUID } from 'expo-crypto';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import { useEffect, useMemo, useState } from 'react';
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useI18n } from '../../i18n/use-i18n';
 import { useIsOffline } from '../../offline/connection';
@@ -20,6 +20,7 @@ import { useAccount } from '../use-account';
 import { useSharedProfile } from '../use-household';
 import { type Loadable, useLiveData } from '../use-live-data';
 import { useOnlineMutation } from '../use-online-mutation';
+import { isConfirmation } from './is-confirmation';
 import { useFailureMessage } from './use-failure-message';
 
 interface SendOptions {
@@ -36,6 +37,8 @@ export interface Conversation {
   failureMessage: string | null;
   /** The first aid that may apply to a message that has no reply yet. */
   unansweredEmergency: EmergencyKind | null;
+  /** The Confirm button's handler, while the last reply shows that button. */
+  confirmRef: RefObject<(() => void) | null>;
   sendMessage: (text: string, options?: SendOptions) => Promise<void>;
 }
 
@@ -50,6 +53,7 @@ export const useConversation = (): Conversation => {
     [stored],
   );
   const [unansweredEmergency, setUnansweredEmergency] = useState<EmergencyKind | null>(null);
+  const confirmRef = useRef<(() => void) | null>(null);
 
   useEffect(() => void loadEmergencyDetector(), []);
 
@@ -81,6 +85,11 @@ export const useConversation = (): Conversation => {
       AccessibilityInfo.announceForAccessibility(replyText);
       onAnswered?.();
     };
+
+    if (!request && confirmRef.current && isConfirmation(text)) {
+      confirmRef.current();
+      return onAnswered?.();
+    }
 
     const emergency = request ? null : (await loadEmergencyDetector())?.(text);
     if (emergency?.level === 'sure') {
@@ -119,6 +128,7 @@ export const useConversation = (): Conversation => {
     pendingText: isPending && !isAnswered ? variables.text : null,
     failureMessage: isOffline ? t('common.offline') : (errorMessage ?? restingMessage),
     unansweredEmergency,
+    confirmRef,
     sendMessage,
   };
 };
