@@ -58,20 +58,20 @@ test('nine people in Dakar shop daily in Ramadan', async ({ page, context }) => 
     );
   await showAllRows(page);
   await openTab(page, 'List');
-  await expect(getItemRow(page, 'Quinces 18')).toBeVisible();
+  await expect(getItemRow(page, 'Quinces')).toContainText('18 needed');
   await getButton(page, /^Fold away the staples/).click();
   await expect(getItemRow(page, 'Salt')).toBeHidden();
   await toggleCheckbox(page, 'Mon');
-  await getItemRow(page, 'Quinces 9').click();
+  await getItemRow(page, 'Quinces 3 kg').click();
   await toggleCheckbox(page, 'Mon');
-  await expect(getItemRow(page, 'Quinces')).toContainText('9 more');
+  await expect(getItemRow(page, 'Quinces')).toContainText('2.5 kg more');
   await toggleCheckbox(page, 'Tue');
-  await expect(getItemRow(page, 'Quinces 9')).not.toBeChecked();
+  await expect(getItemRow(page, 'Quinces')).toContainText('2.5 kg more9 needed');
 
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await getButton(page, 'Share the list').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^Shopping list · \d+ \w+\n\nPRODUCE\n(• .*\n)*• Quinces: 9/,
+    /^Shopping list · \d+ \w+\n\nPRODUCE\n(• .*\n)*• Quinces: 2.5 kg/,
   );
 });
 
