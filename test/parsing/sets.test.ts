@@ -59,12 +59,22 @@ test.each(['farine de maïs....500g', 'farine de maïs ...500g', 'farine de maï
   },
 );
 
+test('"2 fois" is not two livers', () => {
+  const lines = parseIngredientLines('1kg de riz brisé 2 fois', dictionary, 'fr');
+  expect(lines).toMatchObject([{ quantity: 1, unit: 'kg' }]);
+});
+
+test.each(['home-lines-second', 'web-lines-second'])('three quarters of %s are matched', (name) => {
+  const isMatched = ({ text, locale }) =>
+    parseIngredientLines(text, dictionary, locale).every(({ key }) => key);
+  expect(meanBy(readSet(name), isMatched)).toBeGreaterThanOrEqual(0.75);
+});
+
 const STEPS = readSet('steps').map((row) => ({ ...row, timers: findTimerSeconds(row.text) }));
 
-test('95% of steps get exactly their timers', () => {
-  expect(meanBy(STEPS, ({ timers, seconds }) => isEqual(timers, seconds))).toBeGreaterThanOrEqual(
-    0.95,
-  );
+test.each(['steps', 'steps-second'])('95 in 100 of %s get exactly their timers', (name) => {
+  const isRight = ({ text, seconds }) => isEqual(findTimerSeconds(text), seconds);
+  expect(meanBy(readSet(name), isRight)).toBeGreaterThanOrEqual(0.95);
 });
 
 test('no step gets a wrong timer', () => {

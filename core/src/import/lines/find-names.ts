@@ -46,6 +46,8 @@ const NAME_KEYS_BY_WORD = new Map([
   ['paté', 'terrine'],
   ['pâte', ''],
   ['pate', ''],
+  // Its loose key is that of "foie".
+  ['fois', ''],
 ]);
 
 /** Ignores "de", gender and spaces, as in "huile palme", "viande haché" and "cray fish". */
