@@ -138,7 +138,7 @@ test('one vegetarian cooks once and eats twice', async ({ page }) => {
 
   await showAllRows(page);
   await openTab(page, 'List');
-  await expect(getItemRow(page, 'Quinces 2')).toBeVisible();
+  await expect(getItemRow(page, 'Quinces Off the household’s diet 2')).toBeVisible();
   await getButton(page, 'Details: Quinces').click();
   await getButton(page, 'Onion rice Monday dinner · 2').click();
   await expect(page.getByRole('listitem').first()).toContainText('200 g');

@@ -133,8 +133,15 @@ const THREAD_LENGTH = 30;
 export const resources = {
   profile: (): LiveResource<StoredDocument<Profile>> =>
     defineDocument(['profile'], (api, observer) => api.subscribeToProfile(observer)),
-  plan: (planId: string): LiveResource<StoredDocument<Plan>> =>
-    defineDocument(['plan', planId], (api, observer) => api.subscribeToPlan(planId, observer)),
+  plan: (planId: string): LiveResource<StoredDocument<Plan>> => ({
+    queryKey: ['plan', planId],
+    // Plans are not deleted, so a "missing" snapshot after `generateMenu`'s reply is an outdated one.
+    subscribe: (api, _stored, { next, error }) =>
+      api.subscribeToPlan(planId, {
+        next: (plan) => next((previous) => ({ value: plan ?? previous?.value ?? null })),
+        error,
+      }),
+  }),
   slots: (planId: string): LiveResource<Changes<StoredSlot>> =>
     defineCollection(
       ['slots', planId],
