@@ -9,6 +9,7 @@ import {
   readSlots,
   WEEK_START,
 } from '../support/backend';
+import { createHousehold } from '../support/household';
 import { storeRecipe } from '../support/recipes';
 import { getButton, getText, openTab, selectDay, signIn, test } from './support';
 
@@ -133,4 +134,44 @@ test('the whole week can be sent as text', async ({ page }) => {
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/Wednesday \d+\n• Breakfast: .+\n• Lunch: Onion rice/);
+});
+
+test('regenerating from today leaves the earlier days', async ({ page }) => {
+  const cook = await createCookWithWeek();
+  const previousSlots = await readSlots(cook);
+  await signIn(page, cook);
+  await page.clock.setSystemTime(`${addDays(WEEK_START, 5)}T12:00:00Z`);
+  await page.reload();
+  await getButton(page, 'Regenerate week').click();
+  await page.getByRole('dialog').getByText('From today').click();
+  await getButton(page.getByRole('dialog'), 'Regenerate').click();
+  await expect(getText(page, 'Here is your new menu')).toBeVisible();
+  expect((await readSlots(cook))['4_dinner']).toEqual(previousSlots['4_dinner']);
+});
+
+test('next week can copy this one', async ({ page }) => {
+  const cook = await createCookWithWeek();
+  const { card } = (await readSlots(cook))['0_lunch'];
+  await signIn(page, cook);
+  await getButton(page, 'Next week').click();
+  await getButton(page, 'Copy an earlier week').click();
+  await getButton(page.getByRole('dialog'), /–/).first().click();
+  await expect(page.getByTestId('slot-0_lunch')).toContainText(card.title.en);
+});
+
+test('a member is told that the owner sets the household size', async ({ page }) => {
+  await signIn(page, (await createHousehold()).member);
+  await page.goto('/tastes');
+  await expect(getText(page, 'The household’s owner sets this number')).toBeVisible();
+});
+
+test('a chosen day gives way to today after midnight', async ({ page }) => {
+  await page.clock.install({ time: `${addDays(WEEK_START, 4)}T23:50:00Z` });
+  await signIn(page, await createCookWithWeek());
+  await selectDay(page, 'Friday');
+  await page.clock.fastForward('15:00');
+  await expect(page.getByRole('tab', { name: 'Saturday' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
 });
