@@ -40,7 +40,8 @@ import { startAuthProxy } from './auth-proxy';
 
 setLogLevel('silent');
 
-export const WAIT_OPTIONS = { timeout: 80_000 };
+const WAIT_OPTIONS = { timeout: 60_000, interval: 200 };
+const RECONNECT_INTERVAL_MS = 4000;
 
 export const readRecipe = memoize(async (id: string) => (await readRecipes([id])).get(id).recipe);
 
@@ -124,8 +125,26 @@ export const createPhone = async (
     void running.account.queue.flush();
   };
 
+  /**
+   * The emulator sometimes corrupts a listener's gRPC stream (firebase-tools#8654), which then hangs
+   * or backs off for up to 90 s. Reconnecting reopens the SDK's stream and restarts nothing of the app's.
+   */
+  const waitFor = async (assertion) => {
+    let reconnection = Promise.resolve();
+    const timer = setInterval(() => {
+      reconnection = running.account.api.reconnect();
+    }, RECONNECT_INTERVAL_MS);
+    try {
+      return await vi.waitFor(assertion, WAIT_OPTIONS);
+    } finally {
+      clearInterval(timer);
+      await reconnection;
+    }
+  };
+
   return {
     conditions,
+    waitFor,
     onSessionEnd,
     changeList,
     setOnline,

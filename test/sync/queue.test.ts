@@ -1,14 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { typeItems } from '@calebasse/core';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { getAuthAdmin, getCollection } from '../../functions/src/storage/firebase';
 import { createCookWithWeek, readItems, WEEK_START, waitUntilNextSecond } from '../support/backend';
 import { dictionary } from '../support/fixtures';
 import { createHousehold } from '../support/household';
-import { createPhone, MIN_EDIT_GAP_MS, WAIT_OPTIONS } from './phone';
+import { createPhone, MIN_EDIT_GAP_MS } from './phone';
 
 const waitForFirstRow = (phone) =>
-  vi.waitUntil(async () => (await phone.getRows())[0], WAIT_OPTIONS);
+  phone.waitFor(async () => {
+    const [row] = await phone.getRows();
+    expect(row).toBeDefined();
+    return row;
+  });
 const typeCharcoal = (phone) => phone.changeList(typeItems('Charbon', WEEK_START, dictionary));
 const getQueueState = (phone) => phone.getAccount().queue.store.getState();
 
@@ -59,7 +63,7 @@ test('an edit refused because the password was reset waits for the next sign-in'
   await waitUntilNextSecond();
   await getAuthAdmin().updateUser(cook.userId, { password: 'another password' });
   await typeCharcoal(phone);
-  await vi.waitFor(() => expect(phone.onSessionEnd).toHaveBeenCalledWith('revoked'), WAIT_OPTIONS);
+  await phone.waitFor(() => expect(phone.onSessionEnd).toHaveBeenCalledWith('revoked'));
 
   expect(getQueueState(phone)).toMatchObject({ edits: [{ kind: 'entry' }], refusedEdits: [] });
 });

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createRandom, DAY_MS, DAYS, SLOT_POSITIONS, toggleRow } from '@calebasse/core';
 import mapValues from 'lodash/mapValues.js';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { changeWeek, WEEK_START } from '../support/backend';
 import { createHousehold } from '../support/household';
 import { createListModel, readNeeds } from './list-model';
-import { createPhone, MIN_EDIT_GAP_MS, WAIT_OPTIONS } from './phone';
+import { createPhone, MIN_EDIT_GAP_MS } from './phone';
 
 const ROUND_COUNT = 5;
 const STEPS_PER_ROUND = 50;
@@ -87,15 +87,18 @@ test.each(['first seed', 'second seed'])(
       for (const phone of phones) await phone.waitUntilSent();
       await owner.call('rebuildList', { plan_id: owner.planId });
       const needs = await readNeeds(owner);
-      await vi.waitFor(async () => {
-        for (const day of DAYS) {
-          const expectedRows = mapValues(model.getDayRows(needs, day), (row) => ({
-            ...row,
-            quantity: expect.closeTo(row.quantity),
-          }));
-          for (const phone of phones) expect(await getShownRows(phone, day)).toEqual(expectedRows);
-        }
-      }, WAIT_OPTIONS);
+      const expectedDays = DAYS.map((day) =>
+        mapValues(model.getDayRows(needs, day), (row) => ({
+          ...row,
+          quantity: expect.closeTo(row.quantity),
+        })),
+      );
+      for (const phone of phones)
+        await phone.waitFor(async () =>
+          expect(await Promise.all(DAYS.map((day) => getShownRows(phone, day)))).toEqual(
+            expectedDays,
+          ),
+        );
     }
   },
 );
