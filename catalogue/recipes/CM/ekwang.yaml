@@ -19,6 +19,7 @@ ingredients:
   - 350 g smoked_fish | sans arêtes | boned
   - 50 g ground_crayfish
   - 1 onion
+  - 4 clove garlic
   - 20 g ginger
   - 3 country_onion
   - 1 scotch_bonnet optional
@@ -35,7 +36,7 @@ steps:
     en: Grease a pot with a little of the palm oil and stack the rolls criss-cross, leaving a hole in the middle.
   - fr: Versez la moitié de l’eau, bouillante, dans le trou. Couvrez et cuisez 15 min pour raffermir les rouleaux.
     en: Pour half the water, boiling, into the hole. Cover and cook for 15 min to set the rolls.
-  - fr: Mixez l’oignon, le gingembre, les graines de rondelle et le piment avec le reste d’eau. Ajoutez-les avec le poisson fumé émietté, la poudre de crevettes, le reste d’huile et le reste du sel.
-    en: Blend the onion, ginger, country onion and Scotch bonnet with the remaining water. Add with the flaked smoked fish, ground crayfish, remaining oil and remaining salt.
+  - fr: Mixez l’oignon, l’ail, le gingembre, les graines de rondelle et le piment avec le reste d’eau. Ajoutez-les avec le poisson fumé émietté, la poudre de crevettes, le reste d’huile et le reste du sel.
+    en: Blend the onion, garlic, ginger, country onion and Scotch bonnet with the remaining water. Add with the flaked smoked fish, ground crayfish, remaining oil and remaining salt.
   - fr: Laissez mijoter 1 h à feu doux. Ne remuez, délicatement, qu’à la fin, quand feuilles et macabo sont tout à fait tendres.
     en: Simmer for 1 h over low heat. Stir, gently, only at the end, when leaves and cocoyam are completely tender.

@@ -24,8 +24,8 @@ ingredients:
   - 6 injera for_starch
   - salt
 steps:
-  - fr: Cuisez les oignons dans l’huile 10 min à feu moyen, jusqu’à ce qu’ils s’écrasent sous la cuillère.
-    en: Cook the onions in the oil over medium heat for 10 min, until they squash under the spoon.
+  - fr: Faites suer les oignons à sec 4 min à feu moyen, en remuant. Versez l’huile et cuisez encore 8 min, jusqu’à ce qu’ils soient dorés et fondants.
+    en: Stir the onions in a dry pan over medium heat for 4 min. Pour in the oil and cook for 8 min more, until golden and very soft.
   - fr: Ajoutez le berbéré, l’ail, le gingembre et un trait d’eau ; remuez 5 min, la pâte doit foncer sans brûler.
     en: Add the berbere, garlic, ginger and a dash of water; stir for 5 min so the paste darkens without burning.
   - fr: Rincez les lentilles corail, enrobez-les d’épices et versez la moitié de l’eau.

@@ -9,7 +9,7 @@ servings: 4
 minutes: 135
 festive: true
 frequency: regional
-occasions: [ceremony, eid_fitr]
+occasions: [ceremony, eid_fitr, iftar]
 keeps: 3
 freezes: true
 starch: {side: ml-widjila-nature, dish: {fr: Sauce de bœuf à la cannelle, en: Beef and cinnamon sauce}, alternatives: [ci-riz-blanc, sn-pain, ma-couscous-nature]}
@@ -24,13 +24,15 @@ ingredients:
   - 3 onion | hachés | chopped
   - 4 tomato | mixées | puréed
   - 3 clove garlic | pilé | pounded
+  - 30 g dates optional | dénoyautées, écrasées | stoned and mashed
   - 1 tsp cumin
+  - 1 tsp aniseed | moulu | ground
   - 1 cinnamon_stick
   - 2 bay_leaf
   - salt
 steps:
-  - fr: Dorez le bœuf et les oignons 12 min dans l’huile. Ajoutez les tomates, l’ail, le cumin, la cannelle, le laurier, du sel et de l’eau à hauteur ; laissez mijoter 1 h 15 à couvert.
-    en: Brown the beef and onions in the oil for 12 min. Add the tomatoes, garlic, cumin, cinnamon, bay leaves, salt and water to cover; simmer, covered, for 1 h 15.
+  - fr: Dorez le bœuf et les oignons 12 min dans l’huile. Ajoutez les tomates, l’ail, les dattes, le cumin, l’anis, la cannelle, le laurier, du sel et de l’eau à hauteur ; laissez mijoter 1 h 15 à couvert.
+    en: Brown the beef and onions in the oil for 12 min. Add the tomatoes, garlic, dates, cumin, aniseed, cinnamon, bay leaves, salt and water to cover; simmer, covered, for 1 h 15.
   - fr: Pendant ce temps, pétrissez la farine avec la levure, l’eau tiède et le sel mesuré 10 min. Couvrez et laissez doubler 1 h.
     en: Meanwhile, knead the flour with the yeast, warm water and measured salt for 10 min. Cover and leave to double for 1 h.
     for_starch: true
