@@ -1,14 +1,14 @@
-title: {fr: Salade du soir à l’avocat, en: Evening salad with avocado}
+title: {fr: Salade de crudités à l’avocat, en: Mixed salad with avocado}
 summary:
-  fr: Laitue, avocat et crudités à la vinaigrette, avec du pain, un dîner de ville après la boule de midi.
-  en: Lettuce, avocado and raw vegetables in vinaigrette, with bread, a town dinner after the midday boule.
+  fr: Laitue, avocat et crudités à la vinaigrette, avec du pain, pour la saison fraîche, quand les marchés de N’Djamena en regorgent.
+  en: Lettuce, avocado and raw vegetables in vinaigrette, with bread, for the cool season, when N’Djamena’s markets are full of salad.
 type: main
 meals: [dinner]
 servings: 4
 minutes: 20
 frequency: sometimes
 keeps: 0
-starch: {side: sn-pain, dish: {fr: Salade du soir à l’avocat, en: Evening salad with avocado}, alternatives: [et-dabo]}
+starch: {side: sn-pain, dish: {fr: Salade de crudités à l’avocat, en: Mixed salad with avocado}, alternatives: [et-dabo]}
 art: {vessel: enamel, plating: pool, base: salad, toppings: [avocado, tomato, cucumber]}
 ingredients:
   - 1 lettuce
