@@ -31,6 +31,6 @@ steps:
     en: Grill for 10 min well above the coals, so that the crust browns without burning.
   - fr: Servez avec l’oignon et le concombre en rondelles et la poudre réservée.
     en: Serve with rings of onion and cucumber and the reserved powder.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -31,6 +31,6 @@ steps:
     en: Uncover, tuck the sliced onions into the fat and roast at 230 °C for 25 min, until the rind blisters.
   - fr: Détaillez en bouchées. Servez avec un petit tas de piment.
     en: Cut into bites. Serve with a little mound of chilli powder.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Bring it down into the flames for 2 min to singe the skin.
   - fr: Coupez-le en petits morceaux et mélangez-le avec les oignons et les tomates émincés et la sauce réservée. Servez avec le kankankan.
     en: Chop it into small pieces and toss with the sliced onions and tomatoes and the saved dressing. Serve with the suya spice.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

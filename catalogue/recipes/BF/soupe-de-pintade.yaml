@@ -33,6 +33,6 @@ steps:
     en: Add the locust beans pounded with the garlic, and the whole Scotch bonnet. Reduce for 20 min, until the meat comes away.
   - fr: Servez avec beaucoup de bouillon.
     en: Serve with plenty of broth.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

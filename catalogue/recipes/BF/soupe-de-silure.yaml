@@ -29,8 +29,8 @@ steps:
     en: Meanwhile, douse the catfish with very hot water and scrape the white film from its skin.
   - fr: Pochez-le 12 min dans le bouillon, à feu réduit, jusqu’à ce que l’arête se dégage.
     en: Poach it in the broth for 12 min over reduced heat, until the bone comes free.
-  - fr: Jetez le persil haché dans la soupe.
-    en: Throw the chopped parsley into the soup.
+  - fr: Parsemez la soupe de persil haché.
+    en: Scatter the chopped parsley over the soup.
   - fr: Servez avec la baguette.
     en: Serve with the baguette.
     for_starch: true

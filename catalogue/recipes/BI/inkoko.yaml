@@ -34,6 +34,6 @@ steps:
     en: Add the onions, garlic and crushed tomatoes and, after 6 min, the liquid and the whole chilli.
   - fr: Laissez réduire 20 min à découvert, jusqu’à ce que la chair se détache de l’os.
     en: Reduce with no lid for 20 min, until the flesh comes away from the bone.
-  - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert et à petit feu, dans deux parts d’eau salée pour une.
-    en: Meanwhile, cook the rice for 18 min, covered and on low heat, in two parts of salted water to one.
+  - fr: Pendant ce temps, faites gonfler le riz 18 min à couvert et à petit feu, dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice for 18 min, covered and on low heat, in twice its volume of salted water.
     for_starch: true

@@ -30,7 +30,7 @@ steps:
   - fr: Pendant ce temps, faites fondre les oignons en anneaux 10 min dans l’huile avec la tomate et le piment, puis ajoutez le reste du jus de citron.
     en: Meanwhile, soften the onion rings in the oil for 10 min with the tomato and chilli, then add the remaining lemon juice.
   - fr: Recouvrez-en les poissons.
-    en: Cover the fish with them.
+    en: Spoon the onions over the fish.
   - fr: Servez avec les bâtons de manioc.
     en: Serve with the cassava sticks.
     for_starch: true

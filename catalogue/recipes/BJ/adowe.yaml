@@ -10,7 +10,7 @@ minutes: 80
 frequency: sometimes
 keeps: 2
 freezes: true
-starch: {side: sn-pain, dish: {fr: Adowè, en: Adowè}, alternatives: [ci-riz-blanc]}
+starch: {side: sn-pain, dish: {fr: Adowè, en: Adowè}, alternatives: [et-dabo]}
 art: {vessel: plate, plating: beside, base: baguette, sauce: creamy cream orange, toppings: [onion brown]}
 ingredients:
   - 280 g black_eyed_peas

@@ -34,6 +34,6 @@ steps:
     en: Fry the chopped onion, garlic and green pepper in the oil for 5 min, then the tomato purée for 3 min, until it darkens.
   - fr: Versez sur les haricots à peine couverts de leur eau, ajoutez la muscade et du sel et laissez lier 20 min.
     en: Pour over the beans, barely covered by their water, add the nutmeg and salt and let it thicken for 20 min.
-  - fr: Pendant ce temps, couvrez le riz d’eau salée sur une phalange et cuisez-le 18 min à feu doux. Servez-le noyé de haricots.
+  - fr: Pendant ce temps, couvrez le riz d’eau salée jusqu’à une phalange au-dessus des grains et cuisez-le 18 min à feu doux. Servez-le noyé de haricots.
     en: Meanwhile, cover the rice with salted water by one finger joint and cook it for 18 min over low heat. Serve it swamped with beans.
     for_starch: true

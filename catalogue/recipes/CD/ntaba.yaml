@@ -33,6 +33,6 @@ steps:
     en: Seal in baking paper and foil and leave at the edge of the grill for 50 min, so that the meat turns tender.
   - fr: Ouvrez le paquet au milieu de la table, avec le piment en poudre à côté.
     en: Open the packet in the middle of the table, with the chilli powder beside it.
-  - fr: Accompagnez des bâtons de manioc.
-    en: Serve with the cassava sticks.
+  - fr: Présentez les bâtons de manioc à côté.
+    en: Serve the cassava sticks alongside.
     for_starch: true

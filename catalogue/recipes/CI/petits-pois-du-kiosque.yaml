@@ -31,5 +31,5 @@ steps:
   - fr: Garnissez chaque assiette d’œuf coupé et d’oignon cru.
     en: Top each plate with halved egg and raw onion.
   - fr: Saucez avec la baguette.
-    en: Mop up with the baguette.
+    en: Mop up the sauce with the baguette.
     for_starch: true

@@ -31,7 +31,7 @@ steps:
   - fr: Détendez la mayonnaise avec le vinaigre, un peu d’eau et du sel.
     en: Thin the mayonnaise with the vinegar, a little water and salt.
   - fr: Montez la salade par couches, puis finissez par les œufs écalés, en quartiers, et la sauce.
-    en: Build the salad in layers, end with the shelled, quartered eggs and the dressing.
+    en: Build the salad in layers, ending with the shelled, quartered eggs and the dressing.
   - fr: Servez avec la baguette.
     en: Serve with the baguette.
     for_starch: true

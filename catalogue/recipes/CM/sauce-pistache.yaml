@@ -28,8 +28,8 @@ steps:
     en: Simmer the beef, covered, for 45 min in the salted water with the pounded garlic and ginger.
   - fr: Dans une autre marmite, faites frire l’oignon et les tomates hachés 8 min dans l’huile, puis ajoutez la viande et son bouillon.
     en: In another pot, fry the chopped onion and tomatoes in the oil for 8 min, then add the meat and its broth.
-  - fr: Humectez l’égousi pour en faire une pâte et déposez-la par cuillerées dans la sauce. Couvrez et laissez prendre 25 min à feu doux, en ne remuant qu’à mi-cuisson.
-    en: Moisten the egusi to a paste and drop it into the sauce by spoonfuls. Cover and let it set for 25 min over low heat, stirring only halfway.
-  - fr: Pendant ce temps, faites bouillir l’igname pelée en tranches 20 min à l’eau salée. Servez-la sous la sauce, qui doit être grumeleuse.
-    en: Meanwhile, boil the peeled, sliced yam in salted water for 20 min. Serve it under the sauce, which should look curdled.
+  - fr: Humectez l’égousi pour en faire une pâte et déposez-la par cuillerées dans la sauce. Couvrez et laissez prendre 25 min à feu doux, en ne remuant qu’à mi-cuisson. La sauce doit être grumeleuse.
+    en: Moisten the egusi to a paste and drop it into the sauce by spoonfuls. Cover and let it set for 25 min over low heat, stirring only halfway. The sauce should look curdled.
+  - fr: Pendant ce temps, faites bouillir l’igname pelée en tranches 20 min à l’eau salée. Égouttez-la et servez-la sous la sauce.
+    en: Meanwhile, boil the peeled, sliced yam in salted water for 20 min. Drain it and serve it under the sauce.
     for_starch: true

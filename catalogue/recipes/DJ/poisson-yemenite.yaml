@@ -34,6 +34,6 @@ steps:
     en: Roast on the top shelf for 14 min, until the edges char and the flesh flakes.
   - fr: Mixez les tomates, l’ail, la coriandre et le reste du jus. Servez cette sauce crue avec le poisson.
     en: Blend the tomatoes, garlic, coriander and remaining juice. Serve this raw sauce with the fish.
-  - fr: Accompagnez des pitas chaudes.
+  - fr: Présentez les pains pita chauds à côté.
     en: Serve the warm pittas alongside.
     for_starch: true

@@ -39,6 +39,6 @@ steps:
     en: Rinse the freekeh, tip it in with the chickpeas and simmer for 25 min, scraping the bottom, until the grains open.
   - fr: Hors du feu, ajoutez la menthe et le reste de coriandre. Servez avec le citron.
     en: Off the heat, add the mint and remaining coriander. Serve with the lemon.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

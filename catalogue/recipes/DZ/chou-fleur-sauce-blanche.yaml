@@ -34,6 +34,6 @@ steps:
     en: Roll the florets in the flour, then the beaten eggs, and fry in the oil at 175 °C for 4 min per batch. Drain well.
   - fr: Posez-les sur la viande et laissez-les boire la sauce 6 min à feu doux. Parsemez de persil.
     en: Rest them on the meat and let them soak up the sauce over low heat for 6 min. Scatter with the parsley.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

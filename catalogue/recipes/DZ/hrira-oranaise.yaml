@@ -39,6 +39,6 @@ steps:
     en: Whisk the flour into cold water and the lemon juice. Pour into the simmering soup and stir for 10 min, until the foam disappears.
   - fr: Parfumez au dernier moment de carvi et de coriandre hachée.
     en: Stir in the caraway and chopped coriander at the last moment.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

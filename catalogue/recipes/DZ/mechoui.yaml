@@ -29,8 +29,8 @@ steps:
     en: Roast in a preheated oven at 150 °C for 3 h, turning and basting often, until the bone twists freely.
   - fr: Poussez le four à 240 °C pendant 12 min pour faire craquer la peau.
     en: Push the oven to 240 °C for 12 min to crackle the skin.
-  - fr: Après 15 min de repos, détachez la viande avec les doigts. Mangez-la avec les oignons verts.
-    en: After a 15 min rest, pull off the meat with your fingers. Eat it with the spring onions.
-  - fr: Accompagnez du pain.
+  - fr: Après 15 min de repos, détachez la viande avec les doigts. Servez-la avec les oignons verts.
+    en: After a 15 min rest, pull off the meat with your fingers. Serve it with the spring onions.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

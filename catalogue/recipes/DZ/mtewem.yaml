@@ -40,6 +40,6 @@ steps:
     en: Poach them in the sauce with the chickpeas for 20 min, uncovered, until little liquid remains.
   - fr: Dorez les amandes 3 min à sec et jetez-les sur le plat.
     en: Toast the almonds in a dry pan for 3 min and scatter them over the dish.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

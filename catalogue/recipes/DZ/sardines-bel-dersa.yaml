@@ -31,8 +31,8 @@ steps:
     en: Spread this on the flesh of the sardines and let it sink in for 10 min.
   - fr: Passez-les dans la farine, tapotez-les et faites-les frire dans l’huile à 180 °C, 2 min par face et par fournée. Égouttez bien.
     en: Dip them in the flour, tap off the excess and fry in the oil at 180 °C, 2 min a side per batch. Drain well.
-  - fr: Mangez-les croustillantes, avec le citron.
-    en: Eat them while crisp, with the lemon.
-  - fr: Accompagnez de la baguette.
+  - fr: Servez-les croustillantes, avec le citron.
+    en: Serve them while crisp, with the lemon.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

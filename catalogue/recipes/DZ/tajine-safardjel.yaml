@@ -32,6 +32,6 @@ steps:
     en: Pour in the sugar and reduce without a lid for 25 min, basting the fruit until amber.
   - fr: Aspergez d’eau de rose. Servez tiède.
     en: Sprinkle with the rose water. Serve warm.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Let it thicken over low heat for 18 min, stirring, until the barley has lost its bite.
   - fr: Frottez le thym entre vos mains au-dessus de la casserole.
     en: Rub the thyme between your hands over the pan.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -23,6 +23,8 @@ steps:
     en: Let the dried beef curl in the ghee over medium heat for 1 min.
   - fr: Ajoutez les œufs et le poivre, sans sel, et mélangez lentement 3 min, jusqu’à ce qu’ils soient juste pris.
     en: Add the eggs and pepper, with no salt, and stir slowly for 3 min, until just set.
-  - fr: Passez les pains pita sur la flamme et servez-les avec les œufs, dans la poêle.
-    en: Warm the pittas over the flame and serve them with the eggs, straight from the pan.
+  - fr: Passez les pains pita sur la flamme.
+    en: Warm the pittas over the flame.
     for_starch: true
+  - fr: Servez les œufs aussitôt, dans la poêle.
+    en: Serve the eggs at once, straight from the pan.

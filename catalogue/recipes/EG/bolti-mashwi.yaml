@@ -33,6 +33,6 @@ steps:
     en: Stir the remaining garlic into the water with the lime juice. Turn the fish in it and leave, covered, for 5 min.
   - fr: Soulevez et jetez la peau brûlée ; servez la chair avec la roquette.
     en: Lift off and discard the burnt skin; serve the flesh with the rocket.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

@@ -30,8 +30,8 @@ steps:
     en: Beat the eggs with the flour, cumin and salt, then stir in the parsley, dill and tomato.
   - fr: Versez sur l’oignon, laissez cuire à couvert 7 min à feu doux et finissez 4 min sous le gril.
     en: Pour over the onion, cook, covered, for 7 min on low heat and finish under the grill for 4 min.
-  - fr: Quand le centre résiste au doigt, découpez.
-    en: When the centre springs back, cut it up.
+  - fr: Quand le centre résiste au doigt, découpez en parts.
+    en: When the centre springs back, cut into wedges.
   - fr: Servez dans le pain pita.
     en: Serve in the pitta.
     for_starch: true

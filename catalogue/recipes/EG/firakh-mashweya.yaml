@@ -33,8 +33,8 @@ steps:
     en: Grill it bone side to the heat for 28 min, over moderate embers or well away from the element.
   - fr: Retournez-le 15 min, jusqu’à ce que la peau soit tachée de noir et le jus de la cuisse limpide.
     en: Turn it for 15 min, until the skin is flecked black and the thigh juices run clear.
-  - fr: Laissez-le reposer et entourez-le de roquette.
-    en: Let it rest, and surround it with the rocket.
-  - fr: Servez le poulet sur les pains pita.
-    en: Serve the chicken on the pittas.
+  - fr: Laissez reposer le poulet, puis servez-le entouré de roquette.
+    en: Let the chicken rest, then serve it surrounded by the rocket.
+  - fr: Glissez les pains pita sous le poulet.
+    en: Tuck the pittas under the chicken.
     for_starch: true

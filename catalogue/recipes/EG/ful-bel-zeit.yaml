@@ -26,8 +26,8 @@ steps:
     en: Empty the fava beans into a small pan with half their liquid and let them simmer for 5 min.
   - fr: Écrasez-les à la fourchette avec le cumin et le jus des citrons verts, en laissant quelques grains entiers. Goûtez avant de saler.
     en: Fork them down with the cumin and lime juice, leaving a few whole. Taste before adding salt.
-  - fr: Étalez dans une assiette creuse et couvrez de l’huile et du piment en poudre.
-    en: Spread in a shallow bowl, top with the oil and chilli powder.
+  - fr: Étalez dans une assiette creuse et arrosez d’huile, puis saupoudrez de piment.
+    en: Spread in a shallow bowl and top with the oil and chilli powder.
   - fr: Mangez avec le pain pita.
-    en: Scoop up with the pitta.
+    en: Scoop it up with the pitta.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Griddle the prawns for 3 min a side over high heat, until the shells char in places and the flesh is opaque.
   - fr: Chacun les décortique à table et les trempe dans la sauce.
     en: Everyone peels their own at the table and dips them in the sauce.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

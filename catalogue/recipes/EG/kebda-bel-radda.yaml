@@ -32,6 +32,6 @@ steps:
     en: Press each slice into the wholemeal flour, shake it and fry for 3 min per batch, until the crust is brown and the centre cooked. Mind the spitting.
   - fr: Égouttez. Servez sur la roquette, avec le reste des citrons verts en quartiers.
     en: Drain. Serve on the rocket, with the remaining limes in wedges.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

@@ -32,8 +32,8 @@ steps:
     en: Mould the mixture along flat skewers and grill over high heat for 10 min, turning, until cooked through.
   - fr: Pendant ce temps, détendez le tahini avec le jus du citron vert, du sel et de l’eau.
     en: Meanwhile, loosen the tahini with the lime juice, salt and water.
-  - fr: Débrochez sur un lit de persil.
-    en: Slide off onto a bed of the parsley.
-  - fr: Couvrez les koftas des pains pita pour qu’ils prennent le jus.
-    en: Cover the kofta with the pittas so that they catch the juices.
+  - fr: Débrochez les koftas sur un lit de persil et servez-les avec la sauce au tahini.
+    en: Slide the kofta onto a bed of the parsley and serve with the tahini sauce.
+  - fr: Glissez les pains pita dessous pour qu’ils prennent le jus.
+    en: Tuck the pittas underneath to catch the juices.
     for_starch: true

@@ -29,6 +29,6 @@ steps:
     en: Chop the spring onions, pepper and tomatoes and toss with the fish and the tahini beaten into the lime juice.
   - fr: Servez sans ajouter de sel.
     en: Serve without adding salt.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

@@ -31,8 +31,8 @@ steps:
     en: Finely chop the tomatoes, onion, pepper, garlic and celery, bind with the oil and cover the flesh with it.
   - fr: Rôtissez 20 min au four préchauffé à 230 °C, puis 3 min sous le gril, jusqu’à ce que la chair soit opaque et les bords grillés.
     en: Roast in a preheated oven at 230 °C for 20 min, then grill for 3 min, until the flesh is opaque and the edges charred.
-  - fr: Mangez le poisson à même la peau.
-    en: Eat the fish straight from its skin.
-  - fr: Accompagnez des pains pita.
+  - fr: Servez le poisson dans sa peau, d’où chacun détache la chair.
+    en: Serve the fish in its skin, for everyone to lift off the flesh.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

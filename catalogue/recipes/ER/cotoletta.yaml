@@ -31,6 +31,6 @@ steps:
     en: Pan-fry in the hot oil for 3 min a side, until the coating is golden and rippled.
   - fr: Servez avec la laitue et le piment vert émincés, arrosés du jus du citron.
     en: Serve with the shredded lettuce and green chilli, dressed with the lemon juice.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

@@ -34,5 +34,5 @@ steps:
   - fr: Terminez par l’huile d’olive et le berbéré.
     en: Finish with the olive oil and berbere.
   - fr: Saucez avec les petits pains.
-    en: Mop up with the bread rolls.
+    en: Scoop up the beans with the bread rolls.
     for_starch: true

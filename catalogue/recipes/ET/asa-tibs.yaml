@@ -28,8 +28,8 @@ steps:
     en: Pound the green chillies, garlic and ginger with salt and the remaining juice.
   - fr: Séchez les poissons, passez-les dans la farine et plongez-les dans l’huile à 180 °C, 5 min par face et par fournée, jusqu’à ce que les nageoires cassent. Égouttez bien.
     en: Dry the fish, dip them in the flour and fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
-  - fr: Détachez la chair avec les doigts. Mangez-la avec la pâte de piment.
-    en: Pull off the flesh with your fingers. Eat it with the pounded chillies.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Servez les poissons entiers, avec la pâte de piment ; la chair se détache avec les doigts.
+    en: Serve the fish whole, with the pounded chillies; the flesh is pulled off with the fingers.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

@@ -34,6 +34,6 @@ steps:
     en: In another pan, scramble the eggs in the remaining oil for 2 min.
   - fr: Posez-les sur les fèves avec l’avocat en dés et le piment vert haché.
     en: Set them on the beans with the diced avocado and chopped green chilli.
-  - fr: Accompagnez des petits pains.
+  - fr: Présentez les petits pains à côté.
     en: Hand round the bread rolls.
     for_starch: true

@@ -27,6 +27,6 @@ steps:
     en: Throw them on a hotplate or into a large pan with the oil, onions, crumbled stock cube and pepper. Toss for 7 min, until the juices run clear.
   - fr: Enrobez de moutarde et de jus de citron vert. Servez sur du papier.
     en: Coat with the mustard and lime juice. Serve on paper.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -9,7 +9,7 @@ minutes: 20
 frequency: everyday
 keeps: 2
 goes_with: [sn-kinkeliba]
-starch: {side: sn-pain, dish: {fr: Haricots-mayonnaise du matin, en: Morning beans with mayonnaise}, alternatives: [gn-riz-etuve]}
+starch: {side: sn-pain, dish: {fr: Haricots-mayonnaise du matin, en: Morning beans with mayonnaise}, alternatives: [et-dabo]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans orange, toppings: [onion]}
 ingredients:
   - 2 tin tinned_white_beans | rincés | rinsed
@@ -27,6 +27,6 @@ steps:
     en: Add the white beans, pepper, salt and a splash of water, and let them take up the flavour on low heat for 8 min.
   - fr: Servez avec le reste d’oignon cru et une cuillerée de mayonnaise.
     en: Serve with the remaining raw onion and a spoonful of mayonnaise.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -24,8 +24,8 @@ ingredients:
   - 2 red_onion
   - 2 green_chilli optional
 steps:
-  - fr: Préparez des braises douces, couvertes de cendre. Dissolvez le sel dans l’eau de la saumure, tiédie.
-    en: Prepare gentle, ash-covered coals. Dissolve the salt in the water for the brine, warmed.
+  - fr: Préparez des braises douces, couvertes de cendre. Faites tiédir l’eau de la saumure et dissolvez-y le sel.
+    en: Prepare gentle, ash-covered coals. Warm the water for the brine and dissolve the salt in it.
   - fr: Grillez la viande de chèvre 1 h 20 loin du feu, en la retournant et en l’aspergeant de saumure toutes les 10 min, jusqu’à ce que le gras croustille.
     en: Grill the goat well above the fire for 1 h 20, turning and sprinkling with brine every 10 min, until the fat is crisp.
   - fr: Pendant ce temps, faites bouillir l’eau de l’ugali et travaillez-y la farine de maïs 15 min, jusqu’à ce qu’il soit assez ferme pour être tranché.

@@ -21,7 +21,7 @@ ingredients:
 steps:
   - fr: Étalez les gombos dans l’huile bien chaude et faites-les frire 15 min, en remuant peu, jusqu’à ce que les fils disparaissent.
     en: Spread the okra in the hot oil and fry for 15 min, stirring little, until the threads disappear.
-  - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau salée en ébullition.
+  - fr: Pendant ce temps, laissez le riz cuire 15 min dans de l’eau bouillante salée.
     en: Meanwhile, let the rice cook for 15 min in boiling salted water.
     for_starch: true
   - fr: Ajoutez aux gombos l’oignon, le piment, les crevettes et du sel et faites sauter 6 min, sans mouiller.

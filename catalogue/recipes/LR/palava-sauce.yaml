@@ -25,8 +25,8 @@ ingredients:
 steps:
   - fr: Laissez mijoter le bœuf 50 min dans l’eau avec le cube, jusqu’à ce qu’il reste un fond de bouillon.
     en: Simmer the beef in the water with the stock cube for 50 min, until only a little broth is left.
-  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau bouillante salée et gardez-le au chaud.
-    en: Meanwhile, boil the rice in salted water for 16 min and keep it warm.
+  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau bouillante salée, égouttez-le et gardez-le au chaud.
+    en: Meanwhile, boil the rice in salted water for 16 min, drain it and keep it warm.
     for_starch: true
   - fr: Pilez l’oignon et le piment, ajoutez-les à la viande avec la corète et le poisson fumé et cuisez 12 min, marmite ouverte.
     en: Pound the onion and Scotch bonnet, add them to the meat with the jute leaves and smoked fish and cook in the open pot for 12 min.

@@ -30,6 +30,6 @@ steps:
     en: Mash the vegetables in the pot, then add the bicarbonate and let the foam die down.
   - fr: Versez l’huile de palme et laissez mijoter 20 min, jusqu’à ce qu’elle se fonde en une sauce jaune-vert. Goûtez avant de saler.
     en: Pour in the palm oil and simmer for 20 min, until it merges into a yellow-green sauce. Taste before adding salt.
-  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau salée. Servez-en beaucoup pour peu de sauce.
-    en: Meanwhile, boil the rice in salted water for 16 min. Serve a lot of it to a little stew.
+  - fr: Pendant ce temps, cuisez le riz 16 min à l’eau salée et égouttez-le. Servez-en beaucoup pour peu de sauce.
+    en: Meanwhile, boil the rice in salted water for 16 min and drain it. Serve a lot of it to a little stew.
     for_starch: true

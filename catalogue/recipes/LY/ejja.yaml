@@ -32,6 +32,6 @@ steps:
     en: Pour into the scorching dish, lower to 180 °C and let it rise for 20 min, until the middle no longer wobbles.
   - fr: Coupez en parts.
     en: Cut into slices.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

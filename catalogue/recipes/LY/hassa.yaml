@@ -39,6 +39,6 @@ steps:
     en: Whisk the flour into the remaining cold water and trickle it into the soup. Stir over low heat for 12 min, until it coats the spoon.
   - fr: Servez très chaud, avec des quartiers de citron.
     en: Serve very hot, with wedges of the lemon.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -28,6 +28,6 @@ steps:
     en: Add the tomatoes, chillies and turmeric and cook, covered, for 14 min over low heat; the meat softens and flavours the sauce.
   - fr: Déposez les œufs à la surface et recouvrez 4 min. Servez quand un voile blanc couvre les jaunes.
     en: Drop the eggs on the surface and cover again for 4 min. Serve once a white film covers the yolks.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

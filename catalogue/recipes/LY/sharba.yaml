@@ -38,6 +38,6 @@ steps:
     en: Add the orzo and chickpeas for 12 min, until the pasta is soft.
   - fr: Feu éteint, frottez la menthe séchée entre vos mains au-dessus de la marmite et ajoutez le reste du persil. Servez avec le citron.
     en: With the heat off, rub the dried mint between your hands over the pot and add the remaining parsley. Serve with the lemon.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Season and beat with a whisk or pass through a mill to a soft purée.
   - fr: Étalez dans un plat, puis creusez un sillon pour l’huile et le cumin. Servez avec l’oignon restant en quartiers.
     en: Spread in a dish, then draw a furrow for the oil and cumin. Serve with the remaining onion in wedges.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -31,7 +31,7 @@ steps:
   - fr: "Grillez 6 min en tout sur une grille brûlante : trop cuit, il devient sec."
     en: Grill for 6 min in all on a scorching rack; any longer and it dries out.
   - fr: Arrosez de la marinade réservée.
-    en: Spoon over the reserved marinade.
+    en: Spoon the reserved marinade over the skewers.
   - fr: Servez sur le pain.
     en: Serve on the bread.
     for_starch: true

@@ -32,8 +32,8 @@ steps:
     en: Meanwhile, chop the tomatoes and onion and dress them with the remaining lemon.
   - fr: Embrochez sans serrer et cuisez 10 min sur un gril chaud, face après face, jusqu’à ce que la chair soit blanche à cœur et le jus clair.
     en: Skewer loosely and cook on a hot griddle for 10 min, side after side, until white right through and the juices run clear.
+  - fr: Tiédissez le pain sur le gril.
+    en: Warm the bread on the griddle.
+    for_starch: true
   - fr: Servez les brochettes avec la salade.
     en: Serve the skewers with the salad.
-  - fr: Tiédissez le pain sur le gril et servez-le à côté.
-    en: Warm the bread on the griddle and serve it alongside.
-    for_starch: true

@@ -37,6 +37,6 @@ steps:
     en: Put in the carrots, turnips, potatoes and tomato, and carry on for 20 min.
   - fr: Quand la viande est tendre, cuisez-y les vermicelles 4 min. Servez aussitôt.
     en: When the meat is tender, cook the vermicelli in the soup for 4 min. Serve at once.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

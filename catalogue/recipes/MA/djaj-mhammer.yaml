@@ -44,6 +44,6 @@ steps:
     en: Meanwhile, brush the chicken with the smen and roast in a preheated oven at 220 °C for 25 min; the skin should be russet and the juices clear.
   - fr: Entourez-le de sauce, puis parez-le des olives et de l’écorce du citron.
     en: Surround it with the sauce, then dress it with the olives and lemon rind.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

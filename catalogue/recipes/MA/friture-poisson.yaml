@@ -34,6 +34,6 @@ steps:
     en: In the oil at 180 °C, fry the well-dried green peppers for 4 min, then the fish for 5 min per batch and lastly the squid for 2 min, without crowding the pan.
   - fr: Entassez le tout sur du papier. Servez aussitôt avec le citron et la sauce.
     en: Heap it all on paper. Serve straight away with the lemon and sauce.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

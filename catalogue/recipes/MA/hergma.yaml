@@ -41,6 +41,6 @@ steps:
     en: Add the water, chickpeas and the wheat tied loosely in muslin. Boil hard for 10 min, then simmer, covered, for 3 h 30, checking that it does not stick.
   - fr: Quand les os se détachent, salez, ajoutez les raisins secs et réduisez 15 min. Déballez le blé sur le plat. Servez brûlant.
     en: When the bones come loose, season, add the raisins and reduce for 15 min. Untie the wheat over the dish. Serve piping hot.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -24,6 +24,6 @@ steps:
     en: Break the eggs over it, cover and leave for 4 min, until the whites are opaque.
   - fr: Saupoudrez de cumin.
     en: Sprinkle with the cumin.
-  - fr: Apportez le plat avec le pain chaud.
-    en: Bring the dish over with the warm bread.
+  - fr: Apportez le plat à table avec le pain chaud.
+    en: Bring the dish to the table with the warm bread.
     for_starch: true

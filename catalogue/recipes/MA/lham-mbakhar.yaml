@@ -32,6 +32,6 @@ steps:
     en: Steam over briskly boiling water for 2 h, topping it up. Add the onions and continue for 50 min, until the meat drops from the bone.
   - fr: Servez sans attendre ; chacun trempe ses bouchées dans le cumin mêlé de sel.
     en: Serve at once; everyone dips each mouthful in the cumin mixed with salt.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

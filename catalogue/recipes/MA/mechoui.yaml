@@ -36,6 +36,6 @@ steps:
     en: Uncover, turn the oven up to 230 °C and let the skin crisp for 20 min.
   - fr: Présentez entière, avec des coupelles de sel et du cumin restant.
     en: Serve it whole, with saucers of salt and the remaining cumin.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

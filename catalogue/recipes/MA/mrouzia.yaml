@@ -42,6 +42,6 @@ steps:
     en: Stir in the drained raisins, honey and cinnamon. Reduce for 25 min, basting, until the sauce is dark and syrupy.
   - fr: Faites blondir les amandes 5 min à sec et semez-les sur la mrouzia.
     en: Lightly brown the almonds in a dry pan for 5 min and scatter them over the mrouzia.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

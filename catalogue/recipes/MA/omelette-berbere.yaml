@@ -32,6 +32,6 @@ steps:
     en: Pour on the beaten eggs without mixing, cover and let them puff for 6 min over low heat, until the centre is set.
   - fr: Parsemez de coriandre et d’olives. Servez avant qu’elle ne retombe.
     en: Scatter with the coriander and olives. Serve before it sinks.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -39,8 +39,8 @@ steps:
     en: Stuff the chicken loosely and pin it shut; wrap any spare stuffing in foil.
   - fr: Posez le poulet sur les oignons dans un plat à four, versez l’eau, couvrez et enfournez 1 h 10 à 190 °C (four préchauffé).
     en: Set the chicken on the onions in a roasting tin, add the water, cover and bake in a preheated oven at 190 °C for 1 h 10.
-  - fr: "Découvrez, ajoutez la papillote et laissez dorer 30 min : le jus doit être clair et la farce brûlante à cœur. Découpez."
-    en: Uncover, add the foil parcel and brown for 30 min; the juices must run clear and the stuffing be piping hot inside. Carve.
+  - fr: "Découvrez, ajoutez la papillote et laissez dorer 30 min : le jus doit être clair et la farce brûlante à cœur. Découpez le poulet."
+    en: Uncover, add the foil parcel and brown for 30 min; the juices must run clear and the stuffing be piping hot inside. Carve the chicken.
   - fr: Servez avec le pain.
     en: Serve with the bread.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Thread the meat with a piece of fat in the middle of each skewer. Season and grill over lively embers for 8 min, turning.
   - fr: Servez dès que les bords grésillent, avec le reste du cumin.
     en: Serve while the edges still sizzle, with the rest of the cumin.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

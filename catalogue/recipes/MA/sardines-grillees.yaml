@@ -27,8 +27,8 @@ steps:
     en: Slice the onions and tomatoes, dust with the cumin and squeeze half the lemons over them.
   - fr: Grillez les poissons 3 min de chaque côté à chaleur très vive, jusqu’à ce que l’œil blanchisse et que la peau cloque.
     en: Grill the fish for 3 min on each side over fierce heat, until the eyes whiten and the skin blisters.
-  - fr: Ôtez la peau avec les doigts et citronnez. Mangez avec la salade.
-    en: Peel off the skin with your fingers and add lemon. Eat with the salad.
-  - fr: Accompagnez du pain.
+  - fr: Servez avec la salade et le reste des citrons ; chacun ôte la peau avec les doigts.
+    en: Serve with the salad and the remaining lemons; everyone peels off the skin with their fingers.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -30,8 +30,8 @@ steps:
     en: Make a thick paste of the coriander, garlic, paprika, cumin, salt and the juice of half the lemons.
   - fr: Tartinez-en la chair, collez les sardines par paires, peau dehors, et passez-les dans la farine.
     en: Spread it on the flesh, press the sardines together in pairs, skin out, and dip them in the flour.
-  - fr: Faites-les frire 3 min par face et par fournée dans l’huile à 180 °C. Mangez-les croustillantes, avec le reste des citrons.
-    en: Fry in the oil at 180 °C for 3 min a side per batch. Eat them crisp, with the remaining lemons.
-  - fr: Servez-les dans le pain.
-    en: Serve them in the bread.
+  - fr: Faites-les frire 3 min par face et par fournée dans l’huile à 180 °C. Servez-les croustillantes, avec le reste des citrons.
+    en: Fry in the oil at 180 °C for 3 min a side per batch. Serve them crisp, with the remaining lemons.
+  - fr: Glissez-les dans le pain.
+    en: Tuck them into the bread.
     for_starch: true

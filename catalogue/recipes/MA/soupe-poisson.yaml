@@ -37,6 +37,6 @@ steps:
     en: Add the stock, season and simmer for 12 min.
   - fr: Ajoutez le poisson, les crevettes et les vermicelles et laissez frémir 5 min, jusqu’à ce que le poisson soit opaque. Servez avec le citron en quartiers.
     en: Add the fish, prawns and vermicelli and simmer for 5 min, until the fish is opaque. Serve with lemon wedges.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

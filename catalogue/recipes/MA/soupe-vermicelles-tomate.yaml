@@ -33,6 +33,6 @@ steps:
     en: Pour in the water and let it bubble for 10 min, until the onion has no bite left.
   - fr: Brisez les vermicelles dans la soupe et cuisez-les 4 min. Ajoutez la coriandre ciselée. Servez aussitôt, avant que les vermicelles n’absorbent le bouillon.
     en: Break the vermicelli into the soup and cook for 4 min. Add the chopped coriander. Serve at once, before the vermicelli soaks up the broth.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

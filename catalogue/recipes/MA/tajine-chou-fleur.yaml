@@ -34,6 +34,6 @@ steps:
     en: Stand the florets around the meat, add the preserved lemon and let them soak up the sauce for 12 min without breaking.
   - fr: Servez dès que la sauce est courte.
     en: Serve as soon as the sauce has reduced.
-  - fr: Accompagnez du pain coupé en quartiers.
+  - fr: Présentez le pain à côté, coupé en quartiers.
     en: Serve the bread alongside, cut in wedges.
     for_starch: true

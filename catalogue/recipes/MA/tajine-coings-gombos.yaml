@@ -34,6 +34,6 @@ steps:
     en: Trim the okra without piercing the pods, slip them in beside the meat and cook, uncovered, for 15 min without stirring.
   - fr: Alternez coings et gombos autour de l’agneau et nappez de sauce.
     en: Alternate quince and okra around the lamb, then spoon over the sauce.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Bury the fish in the onions, add the water and cook gently for 20 min, until pearly right through.
   - fr: À table, prenez garde aux arêtes.
     en: Watch out for bones as you eat.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

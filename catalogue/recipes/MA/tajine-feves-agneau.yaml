@@ -34,7 +34,7 @@ steps:
   - fr: Versez-les sur la viande avec l’ail et la coriandre et cuisez 20 min à petits bouillons.
     en: Tip them over the meat with the garlic and coriander and cook at a gentle bubble for 20 min.
   - fr: Ajoutez le citron confit et faites épaissir la sauce 5 min à découvert en secouant la cocotte.
-    en: Add the preserved lemon, thicken the sauce, uncovered, for 5 min, shaking the pot.
+    en: Add the preserved lemon and thicken the sauce, uncovered, for 5 min, shaking the pot.
   - fr: Servez avec le pain.
     en: Serve with the bread.
     for_starch: true

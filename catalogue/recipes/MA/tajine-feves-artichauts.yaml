@@ -33,7 +33,7 @@ steps:
   - fr: Ajoutez fèves et artichauts et cuisez 25 min à couvert, en secouant la cocotte plutôt qu’en remuant.
     en: Add the broad beans and artichokes and cook, covered, for 25 min, shaking the pot rather than stirring.
   - fr: Mettez l’écorce du citron confit et le reste de coriandre, puis faites réduire 5 min, jusqu’à ce qu’il ne reste que l’huile.
-    en: Put in the preserved lemon rind and remaining coriander, boil down for 5 min, until only the oil is left.
+    en: Put in the preserved lemon rind and remaining coriander, then boil down for 5 min, until only the oil is left.
   - fr: Servez avec le pain.
     en: Serve with the bread.
     for_starch: true

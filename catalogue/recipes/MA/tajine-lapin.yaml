@@ -33,6 +33,6 @@ steps:
     en: Cover with the other onions and the raisins and cook, covered, for another 30 min, until the leg meat pulls away.
   - fr: Laissez blondir la sauce 10 min à découvert.
     en: Let the sauce turn golden, uncovered, for 10 min.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

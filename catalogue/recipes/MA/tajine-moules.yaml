@@ -32,6 +32,6 @@ steps:
     en: Stir in the mussels, a little of their strained liquor, the preserved lemon and coriander. Simmer for 6 min.
   - fr: Servez quand la sauce enrobe bien les moules.
     en: Serve when the sauce clings to the mussels.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

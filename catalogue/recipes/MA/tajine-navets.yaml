@@ -33,6 +33,6 @@ steps:
     en: Meanwhile, blanch the turnips for 5 min to take off their harshness.
   - fr: Mettez-les dans la sauce avec la coriandre et cuisez 30 min, jusqu’à ce qu’ils soient jaunes et translucides.
     en: Put them in the sauce with the coriander and cook for 30 min, until yellow and translucent.
-  - fr: Accompagnez du pain.
-    en: Serve with the bread.
+  - fr: Présentez le pain à côté.
+    en: Serve the bread alongside.
     for_starch: true

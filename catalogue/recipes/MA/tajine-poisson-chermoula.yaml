@@ -36,6 +36,6 @@ steps:
     en: Add the fish, cover it with the tomatoes and green pepper, put the lid back on and cook for 20 min more, until the flesh leaves the bone.
   - fr: Laissez réduire 5 min sans couvercle. Servez dans le tajine.
     en: Reduce for 5 min without the lid. Serve from the tagine.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

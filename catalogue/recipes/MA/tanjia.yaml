@@ -35,6 +35,6 @@ steps:
     en: Seal tightly with baking paper, then foil. Put in a cold oven, set it to 140 °C and leave for 5 h without opening.
   - fr: "Renversez dans un plat creux : la viande doit céder sous la cuillère, dans un jus court et onctueux."
     en: Tip into a deep dish; the meat should give way under a spoon, in scant, sticky juices.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -30,8 +30,8 @@ steps:
     en: Uncover, pour off the melted fat and brown at 240 °C for 15 min. Crush the stock cube with the chilli powder and pepper.
   - fr: Débitez la viande en bouchées sur du papier cuisson, mêlez-y les oignons et la moitié de la poudre, puis fermez le paquet et laissez reposer 5 min.
     en: Chop the meat into mouthfuls on baking paper, toss with the onions and half the seasoning, then close the parcel and rest for 5 min.
-  - fr: Mangez à même le papier, en trempant chaque morceau dans le reste de poudre.
-    en: Eat straight from the paper, dipping each piece in the remaining seasoning.
-  - fr: Accompagnez de la baguette.
+  - fr: Servez à même le papier, avec le reste de poudre pour y tremper chaque morceau.
+    en: Serve straight from the paper, with the remaining seasoning for dipping.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -29,8 +29,8 @@ steps:
     en: Wash the lettuce leaf by leaf and slice the beetroot, cucumber and onion.
   - fr: Brassez les crudités à la main avec l’ail, le vinaigre, du sel et le reste d’huile.
     en: Toss the salad by hand with the garlic, vinegar, salt and remaining oil.
-  - fr: Jetez le plantain tiède dessus.
-    en: Throw the warm plantain on top.
+  - fr: Répartissez le plantain tiède dessus.
+    en: Scatter the warm plantain on top.
   - fr: Mangez aussitôt, avec la baguette.
     en: Eat straight away, with the baguette.
     for_starch: true

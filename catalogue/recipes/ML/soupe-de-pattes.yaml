@@ -10,7 +10,7 @@ frequency: sometimes
 occasions: [eid_adha]
 keeps: 3
 freezes: true
-starch: {side: sn-pain, dish: {fr: Soupe de pattes de mouton, en: Sheep’s trotter soup}, alternatives: [ml-widjila-nature]}
+starch: {side: sn-pain, dish: {fr: Soupe de pattes de mouton, en: Sheep’s trotter soup}, alternatives: [et-dabo]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [meat beige, chilli]}
 ingredients:
   - 6 sheep_trotters | flambés et fendus | singed and split

@@ -26,8 +26,8 @@ steps:
     en: Cut the onions into thin rings and sprinkle them with the vinegar. Then heat the oil to 180 °C in a deep pot.
   - fr: Faites frire les poissons par grosses poignées, 4 min par fournée, jusqu’à ce qu’ils soient dorés et cassants. Égouttez-les.
     en: Fry the fish in large handfuls, 4 min per batch, until golden and brittle. Drain them.
-  - fr: Poudrez de piment, couvrez d’oignons et croquez-les entiers.
-    en: Dust with the chilli, top with the onions and eat them whole.
-  - fr: Accompagnez de la baguette.
+  - fr: Poudrez de piment, couvrez d’oignons et servez ; ils se croquent entiers.
+    en: Dust with the chilli, top with the onions and serve; they are eaten whole.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

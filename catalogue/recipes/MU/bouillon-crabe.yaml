@@ -30,6 +30,6 @@ steps:
     en: Add the onion, ginger, garlic, thyme, pepper and tomatoes, and soften for 6 min.
   - fr: Versez l’eau, salez et faites frémir 20 min.
     en: Pour in the water, season and simmer for 20 min.
-  - fr: Pendant ce temps, cuisez le riz 13 min à part, à l’eau salée. Servez-le en assiettes creuses, inondé de bouillon.
-    en: Meanwhile, boil the rice separately in salted water for 13 min. Serve it in deep plates, flooded with broth.
+  - fr: Pendant ce temps, cuisez le riz 13 min à part, à l’eau salée. Égouttez-le et servez-le en assiettes creuses, inondé de bouillon.
+    en: Meanwhile, boil the rice separately in salted water for 13 min. Drain and serve it in deep plates, flooded with broth.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Fry the fenugreek, onion and garlic, then the curry powder and tomatoes, for 7 min in all.
   - fr: Malaxez le tamarin dans l’eau et filtrez-le dans la marmite. Remettez le poisson et l’aubergine pour 14 min à petit feu.
     en: Squeeze the tamarind in the water and strain into the pot. Return the fish and aubergine for 14 min on low heat.
-  - fr: Pendant ce temps, préparez le riz, 12 min dans de l’eau bouillante salée, pour le servir sous le cari.
-    en: Meanwhile, boil the rice for 12 min in salted water, to go under the curry.
+  - fr: Pendant ce temps, cuisez le riz 12 min à l’eau bouillante salée et égouttez-le, pour le servir sous le cari.
+    en: Meanwhile, boil the rice for 12 min in salted water and drain it, to go under the curry.
     for_starch: true

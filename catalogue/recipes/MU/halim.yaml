@@ -37,6 +37,6 @@ steps:
     en: Add the bulgur and salt and stir regularly for 35 min, until the grains can no longer be told apart.
   - fr: Servez avec un trait de citron vert.
     en: Serve with a dash of lime.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Add the onions, garlic, ginger, cinnamon, cloves and thyme for 5 min.
   - fr: Mouillez du vin rouge, ajoutez les tomates et laissez cuire à couvert 1 h 20 à feu doux, jusqu’à ce que la chair soit cuite et quitte l’os. Dégraissez la sauce.
     en: Pour in the red wine, add the tomatoes and cook, covered, for 1 h 20 over low heat, until the meat is cooked through and leaves the bone. Skim the fat from the sauce.
-  - fr: Pendant ce temps, cuisez le riz à la créole, 13 min à grande eau salée.
-    en: Meanwhile, cook the rice Creole-style, for 13 min in plenty of salted water.
+  - fr: Pendant ce temps, cuisez le riz à la créole, 13 min à grande eau salée, puis égouttez-le.
+    en: Meanwhile, cook the rice Creole-style, for 13 min in plenty of salted water, then drain it.
     for_starch: true

@@ -30,8 +30,8 @@ steps:
     en: Let the onions go golden in the oil for 7 min, then add the garlic, curry powder and tomatoes for 4 min.
   - fr: Retournez-y le poulet salé, versez l’eau et la moitié du lait de coco et ajoutez les piments entiers. Couvrez et laissez mijoter 30 min.
     en: Turn the salted chicken in it, pour in the water and half the coconut milk and add the whole chillies. Cover and simmer for 30 min.
-  - fr: Pendant ce temps, faites bouillir deux volumes d’eau salée pour un de riz, versez-le et gardez-le 17 min sous couvercle, à feu doux.
-    en: Meanwhile, boil two volumes of salted water to one of rice, pour it in and keep it under a lid for 17 min, on low heat.
+  - fr: Pendant ce temps, versez le riz dans deux fois son volume d’eau bouillante salée et cuisez-le 17 min sous couvercle, à feu doux.
+    en: Meanwhile, pour the rice into twice its volume of boiling salted water and cook it under a lid for 17 min, on low heat.
     for_starch: true
   - fr: Quand le jus du poulet sort clair, ajoutez le reste du lait de coco et laissez épaissir 8 min sans couvrir.
     en: When the chicken juices run clear, add the remaining coconut milk and let it thicken for 8 min with the lid off.

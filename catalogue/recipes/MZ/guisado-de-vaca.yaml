@@ -33,6 +33,6 @@ steps:
     en: Add the tomatoes and water, cover and braise on a low flame for 1 h 10.
   - fr: Ajoutez les pommes de terre et les carottes et poursuivez 25 min, jusqu’à ce qu’elles soient tendres et la sauce liée.
     en: Add the potatoes and carrots and go on for 25 min, until they are tender and the gravy has thickened.
-  - fr: Pendant ce temps, lavez le riz et laissez-le cuire doucement 18 min, couvert, dans le double d’eau salée.
+  - fr: Pendant ce temps, lavez le riz et laissez-le cuire doucement 18 min, couvert, dans le double de son volume d’eau salée.
     en: Meanwhile, wash the rice and let it cook softly for 18 min, covered, in twice as much salted water.
     for_starch: true

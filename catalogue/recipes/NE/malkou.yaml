@@ -34,6 +34,6 @@ steps:
     en: Pound the garlic, ginger, cloves, pepper and chillies. Add them with the tomato purée, the last of the onions and salt.
   - fr: Faites réduire 30 min à découvert, jusqu’à ce que les os se séparent seuls. Servez dans des bols.
     en: Reduce uncovered for 30 min, until the bones come apart by themselves. Serve in bowls.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

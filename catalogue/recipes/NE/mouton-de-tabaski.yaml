@@ -33,6 +33,6 @@ steps:
     en: Go up to 230 °C for 12 min, for a dry, crackling surface, then rest for 10 min.
   - fr: Détachez la viande. Servez-la avec les épices à suya et les oignons crus en anneaux.
     en: Pull off the meat. Serve with the suya spice and raw onion rings.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -27,6 +27,6 @@ steps:
     en: Fry it in the oil at 180 °C for 8 min per batch, until the skin is hard and brown and the flesh white at the bone.
   - fr: Posez le poisson sur du papier avec les oignons rouges arrosés de citron vert et les épices à suya en petit tas.
     en: Set the fish on paper with the red onions sprinkled with lime and a small heap of suya spice.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -12,7 +12,7 @@ occasions: [eid_adha]
 keeps: 1
 goes_with: [ne-lemou-hari]
 same_as: bf-brochettes-au-kankankan
-starch: {side: sn-pain, dish: {fr: Tchiré, en: Tchire}, alternatives: [ci-riz-blanc, ma-frites]}
+starch: {side: sn-pain, dish: {fr: Tchiré, en: Tchire}, alternatives: [ma-frites]}
 art: {vessel: board, plating: pile, toppings: [skewer, onion, tomato], finish: spice}
 ingredients:
   - 500 g boneless_lamb | en tranches minces | thinly sliced
@@ -34,6 +34,6 @@ steps:
     en: Drip the oil over them and cook at the edge of the embers or under a medium grill for 14 min, turning, until the crust is russet and the meat cooked.
   - fr: Servez avec l’oignon rouge et les tomates tranchés.
     en: Serve with the sliced red onion and tomatoes.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -30,8 +30,8 @@ steps:
     en: Stir the palm nut pulp into this broth. Add the remaining onions, Scotch bonnet, ogiri and ground crayfish.
   - fr: Faites bouillir 25 min sans couvercle, jusqu’à ce qu’un voile rouge couvre une sauce nappante.
     en: Boil without a lid for 25 min, until a red film covers a sauce that coats the spoon.
-  - fr: Pendant ce temps, cuisez le riz nature 15 min à couvert dans une fois et demie son volume d’eau salée.
-    en: Meanwhile, cook the rice plain for 15 min, covered, in one and a half times its volume of salted water.
+  - fr: Pendant ce temps, cuisez le riz 15 min à couvert dans une fois et demie son volume d’eau salée.
+    en: Meanwhile, cook the rice for 15 min, covered, in one and a half times its volume of salted water.
     for_starch: true
   - fr: Déchirez le basilic africain dans le ragoût et laissez-le infuser 2 min.
     en: Tear the scent leaf into the stew and let it infuse for 2 min.

@@ -34,6 +34,6 @@ steps:
     en: Soften the leek, carrot and celery in the oil for 7 min, then let the tomato purée darken in it for 1 min.
   - fr: Ajoutez les haricots, du sel et assez de leur eau pour les affleurer. Laissez mijoter 18 min et servez avec l’avocat en quartiers.
     en: Add the beans, salt and enough of their water to come level with them. Simmer for 18 min and serve with the avocado in wedges.
-  - fr: Pendant ce temps, rincez le riz et cuisez-le 18 min à l’étouffée, avec deux mesures d’eau salée pour une.
-    en: Meanwhile, rinse the rice and steam it in a shut pan for 18 min, with two measures of salted water to one.
+  - fr: Pendant ce temps, rincez le riz et cuisez-le 18 min à l’étouffée, avec deux fois son volume d’eau salée.
+    en: Meanwhile, rinse the rice and cook it in a covered pan for 18 min, with twice its volume of salted water.
     for_starch: true

@@ -27,6 +27,6 @@ steps:
     en: Pour one share at a time into a small pan with a little of the oil, very hot. Brown for 2 min, flip and allow 1 min more.
   - fr: Servez à plat, avec la pâte de piment pour qui en veut.
     en: Serve flat, with the chilli paste for whoever wants it.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Grill over moderate heat for 12 min, turning, so that the crust dries without burning.
   - fr: Poudrez des épices réservées. Servez avec l’oignon rouge et les citrons verts.
     en: Dust with the reserved spices. Serve with the red onion and limes.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Tip them onto the meat with the garlic and toss for 2 min.
   - fr: Servez avant que les pommes de terre ne ramollissent.
     en: Serve before the potatoes soften.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Cover the fish in the flour and lower into the oil at 180 °C for 8 min per batch, until the fins snap. Drain well.
   - fr: Empilez sur un plateau avec l’oignon et la sauce.
     en: Pile on a tray with the onion and dip.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

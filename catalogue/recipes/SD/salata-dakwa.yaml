@@ -26,7 +26,7 @@ steps:
   - fr: Coupez les tomates, l’oignon rouge et le piment en petits dés directement au-dessus du bol.
     en: Dice the tomatoes, red onion and chilli directly over the bowl.
   - fr: Mélangez et arrosez d’huile de sésame.
-    en: Toss, trickle on the sesame oil.
+    en: Toss, then trickle on the sesame oil.
   - fr: Mangez sans tarder avec les petits pains.
     en: Eat promptly with the bread rolls.
     for_starch: true

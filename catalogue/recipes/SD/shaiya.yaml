@@ -34,6 +34,6 @@ steps:
     en: Meanwhile, pound the chillies and garlic and drown them in the lime juice.
   - fr: Servez sur un plateau avec cette sauce et l’oignon cru.
     en: Serve on a tray with this dip and the raw onion.
-  - fr: Accompagnez des pains pita.
+  - fr: Présentez les pains pita à côté.
     en: Serve the pittas alongside.
     for_starch: true

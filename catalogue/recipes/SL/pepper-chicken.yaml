@@ -29,6 +29,6 @@ steps:
     en: Spread it on the chicken in layers and grill for 18 min more, until the crust is flecked black and the juices are clear.
   - fr: Servez avec les autres oignons, crus.
     en: Serve with the other onions, raw.
-  - fr: Accompagnez des petits pains.
-    en: Serve with the bread rolls.
+  - fr: Présentez les petits pains à côté.
+    en: Serve the bread rolls alongside.
     for_starch: true

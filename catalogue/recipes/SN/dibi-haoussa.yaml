@@ -31,6 +31,6 @@ steps:
     en: Grill over high heat for 7 min, turning the skewers by the handful.
   - fr: Servez avec les oignons crus mêlés de moutarde et la poudre réservée.
     en: Serve with the raw onions tossed in mustard and the reserved powder.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Leave the parcel at the edge of the fire or in a preheated 200 °C oven for 20 min, so the onions wilt in the juices.
   - fr: Ouvrez à table, avec le piment et le reste de moutarde.
     en: Open it at the table, with the chilli powder and the remaining mustard.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

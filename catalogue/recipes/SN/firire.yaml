@@ -34,6 +34,6 @@ steps:
     en: Meanwhile, pan-fry the fish in the rest of the oil over medium-high heat for 6 min a side without moving it, until the skin is crisp and the flesh comes away from the bone.
   - fr: Tapissez un plat de laitue et de rondelles de tomate, puis posez le poisson et les oignons dessus.
     en: Line a platter with lettuce and tomato slices, then set the fish and onions on it.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -30,6 +30,6 @@ steps:
     en: Fry the onions in the remaining oil for 6 min. Add the mustard, lime juice and liver, and stir for 3 min, until cooked through.
   - fr: Servez tout de suite, avant que le foie ne durcisse.
     en: Serve at once, before the liver toughens.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

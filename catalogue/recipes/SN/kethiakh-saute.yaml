@@ -30,6 +30,6 @@ steps:
     en: Tip it into the pan and fry for 6 min, until the crumbs start to catch.
   - fr: Poivrez et pressez les citrons verts par-dessus. Ne salez pas.
     en: Add the pepper and squeeze the limes over. It needs no further seasoning.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -35,5 +35,5 @@ steps:
   - fr: Versez dans le plat commun.
     en: Pour into one shared dish.
   - fr: Mangez avec des morceaux de baguette.
-    en: Scoop up with pieces of baguette.
+    en: Scoop it up with pieces of baguette.
     for_starch: true

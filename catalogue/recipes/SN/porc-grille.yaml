@@ -36,6 +36,6 @@ steps:
     en: Meanwhile, cook the onions in the casserole juices with the mustard and chillies for 12 min.
   - fr: Tranchez entre les os. Servez avec les oignons.
     en: Cut between the bones. Serve with the onions.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

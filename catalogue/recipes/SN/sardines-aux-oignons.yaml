@@ -27,6 +27,6 @@ steps:
     en: Season with the mustard, vinegar, chilli and a little salt. Lay the sardines on top and let them warm for 2 min.
   - fr: Faites glisser dans le plat et entourez de tomates.
     en: Slide onto the dish and ring with the tomatoes.
-  - fr: Mangez avec les baguettes.
-    en: Eat with the baguettes.
+  - fr: Servez avec des morceaux de baguette.
+    en: Serve with pieces of baguette.
     for_starch: true

@@ -36,6 +36,6 @@ steps:
     en: Skim off the fat, then add the leek, carrots, turnip and potatoes in pieces, with the pepper and salt. Cook for 30 min.
   - fr: Servez très chaud dans des bols, avec le citron vert.
     en: Serve very hot in bowls, with the lime.
-  - fr: Accompagnez de la baguette, à tremper.
+  - fr: Présentez la baguette à côté, à tremper.
     en: Serve the baguette alongside, for dipping.
     for_starch: true

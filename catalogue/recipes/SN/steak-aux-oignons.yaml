@@ -30,6 +30,6 @@ steps:
     en: Throw the onions into the pan and fry for 8 min. Add the vinegar, a little water and the resting juices.
   - fr: Posez la viande sur la laitue et couvrez d’oignons.
     en: Lay the meat on the lettuce and cover with onions.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

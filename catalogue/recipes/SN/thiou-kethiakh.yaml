@@ -26,7 +26,6 @@ ingredients:
   - 500 ml water | pour la sauce | for the sauce
   - 1 lime
   - 500 g broken_rice for_starch
-  - salt for_starch | pour le riz | for the rice
 steps:
   - fr: Ôtez la peau et les arêtes du kéthiakh, puis lavez les morceaux deux fois à l’eau chaude pour les dessaler.
     en: Skin and bone the kethiakh, then wash the pieces twice in hot water to draw out the salt.
@@ -34,8 +33,8 @@ steps:
     en: Fry it in the oil with the onions over medium heat for 8 min. Add the tomatoes, tomato purée and locust beans and stir for 3 min.
   - fr: Mouillez avec l’eau, ajoutez la patate douce, les gombos et le piment entiers, et laissez mijoter 20 min, jusqu’à ce que la patate soit tendre.
     en: Pour in the water, add the sweet potato and the whole okra and Scotch bonnet, and simmer for 20 min, until the sweet potato is tender.
-  - fr: Pendant ce temps, faites bouillir une fois et demie le volume du riz en eau salée, versez-y le riz rincé et couvrez 18 min, à feu doux.
-    en: Meanwhile, boil one and a half times the rice’s volume of salted water, add the rinsed rice and cover for 18 min, on low heat.
+  - fr: Pendant ce temps, versez le riz rincé dans une fois et demie son volume d’eau bouillante, couvrez et cuisez 18 min à feu doux.
+    en: Meanwhile, tip the rinsed rice into one and a half times its volume of boiling water, cover and cook on low heat for 18 min.
     for_starch: true
   - fr: "Pressez le citron vert dans la sauce et goûtez : le poisson suffit d’ordinaire à la saler."
     en: Squeeze the lime into the sauce and taste; the fish usually seasons it enough.

@@ -36,6 +36,6 @@ steps:
     en: Push a masher through the pot a few times, then add the pounded garlic and coriander and heat for 2 min.
   - fr: Servez avec le citron vert en quartiers.
     en: Serve with the lime in wedges.
-  - fr: Accompagnez des petits pains, à tremper.
+  - fr: Présentez les petits pains à côté, à tremper.
     en: Serve the bread rolls alongside, for dunking.
     for_starch: true

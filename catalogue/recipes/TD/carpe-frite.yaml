@@ -30,6 +30,6 @@ steps:
     en: Fry in the oil at 180 °C for 5 min a side per batch, until the fins snap. Drain well.
   - fr: Entourez-les de tomates et d’oignon en rondelles et de citrons verts coupés.
     en: Surround with the sliced tomatoes and onion and the cut limes.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -32,6 +32,6 @@ steps:
     en: Mix the chilli, coriander and ginger in a small heap at the edge of the tray.
   - fr: Servez la viande sur la roquette et l’oignon émincé, avec les citrons verts.
     en: Serve the meat on the rocket and sliced onion, with the limes.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

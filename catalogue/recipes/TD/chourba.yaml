@@ -37,6 +37,6 @@ steps:
     en: Add the peeled, diced carrots and potatoes and the garlic pounded with the black pepper. Cook for 25 min; the soup stays thin and the meat leaves the bone.
   - fr: Servez en bols, avec un trait de citron vert.
     en: Serve in bowls, with a squeeze of lime.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

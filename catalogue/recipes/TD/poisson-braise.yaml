@@ -29,6 +29,6 @@ steps:
     en: Clamp them in a rack and grill for 12 min on the skin side, then 6 min on the flesh, until opaque.
   - fr: Couvrez d’oignons émincés et de jus de citron vert. Servez avec le piment en petit tas.
     en: Cover with the sliced onions and lime juice. Serve with a little mound of chilli powder.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -33,7 +33,7 @@ steps:
   - fr: Découvrez et, une fois l’eau évaporée, laissez-le rôtir 15 min en le retournant, jusqu’à ce qu’il soit brun et que son jus soit clair.
     en: Uncover and, once the water has gone, let it roast for 15 min, turning, until brown with clear juices.
   - fr: Sortez-le et faites sauter les oignons en anneaux 6 min dans les sucs. Servez le tout avec les tomates tranchées.
-    en: Lift it out, toss the onion rings in the juices for 6 min. Serve it all with the sliced tomatoes.
-  - fr: Accompagnez de la baguette.
+    en: Lift it out and toss the onion rings in the juices for 6 min. Serve it all with the sliced tomatoes.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -34,6 +34,6 @@ steps:
     en: Fry the drained meat in the oil for 5 min, then for 10 min with the other onions, the tomatoes and spices.
   - fr: Ajoutez les feuilles et le bouillon et laissez réduire 15 min.
     en: Add the leaves and broth and reduce for 15 min.
-  - fr: Pendant ce temps, cuisez le riz à l’eau salée 15 min pour le servir, égoutté, avec le gboma.
-    en: Meanwhile, boil the rice in salted water for 15 min to serve, drained, with the gboma.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau salée. Égouttez-le et servez-le avec le gboma.
+    en: Meanwhile, boil the rice in salted water for 15 min. Drain it and serve with the gboma.
     for_starch: true

@@ -27,10 +27,10 @@ steps:
     en: Slash the chicken thighs and leave in the fridge for 1 h in the pounded ginger and garlic, lemon juice, chilli powder and salt.
   - fr: Grillez-les 30 min sur des braises modérées, en les tamponnant d’huile de palme, jusqu’à ce que le jus ne soit plus rosé.
     en: Grill over moderate coals for 30 min, dabbing with the palm oil, until the juices are no longer pink.
-  - fr: Pendant ce temps, concassez les tomates avec l’oignon rouge.
-    en: Meanwhile, chop the tomatoes with the red onion.
-  - fr: Pendant ce temps, chauffez le kenkey à la vapeur, pour le servir en tranches avec le poulet.
-    en: Meanwhile, steam the kenkey, to serve in slices with the chicken.
+  - fr: Pendant ce temps, concassez les tomates avec l’oignon rouge et salez.
+    en: Meanwhile, chop the tomatoes with the red onion and season with salt.
+  - fr: Réchauffez le kenkey à la vapeur et coupez-le en tranches.
+    en: Steam the kenkey until hot and cut it into slices.
     for_starch: true
-  - fr: Servez le poulet avec ce condiment salé.
-    en: Serve the chicken with this relish, salted.
+  - fr: Servez le poulet avec le condiment à la tomate.
+    en: Serve the chicken with the tomato relish.

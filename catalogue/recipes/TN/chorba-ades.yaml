@@ -34,6 +34,6 @@ steps:
     en: Pound the garlic and caraway with salt, whisk into the soup and leave for 2 min more.
   - fr: Servez avec beaucoup de citron.
     en: Serve with plenty of lemon.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

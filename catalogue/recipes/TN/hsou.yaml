@@ -34,6 +34,6 @@ steps:
     en: Whisk it into the pan in a thin stream, then simmer for 10 min; the soup should coat the spoon.
   - fr: Cassez-y les œufs et pochez-les 5 min sans remuer. Servez brûlant.
     en: Break in the eggs and poach them for 5 min without stirring. Serve piping hot.
-  - fr: Accompagnez du pain.
+  - fr: Présentez le pain à côté.
     en: Serve the bread alongside.
     for_starch: true

@@ -33,6 +33,6 @@ steps:
     en: Share out the potatoes, tomatoes, cucumber and onion, then the tuna, shelled egg, capers and olives.
   - fr: Arrosez d’huile ; chacun mélange son assiette.
     en: Pour on the oil; everyone mixes their own plate.
-  - fr: Accompagnez de la baguette.
+  - fr: Présentez la baguette à côté.
     en: Serve the baguette alongside.
     for_starch: true

@@ -28,7 +28,7 @@ steps:
     en: Wash the mung beans and cook them in the water at a good boil for 35 min, until most have burst.
   - fr: Sans rien faire revenir, ajoutez l’oignon, la tomate, l’ail, le curcuma, le piment entier et du sel. Couvrez pour 10 min.
     en: With no frying, add the onion, tomato, garlic, turmeric, whole chilli and salt. Cover for 10 min.
-  - fr: Pendant ce temps, faites cuire le riz dans une casserole bien fermée, 18 min à feu doux, avec le double d’eau salée.
+  - fr: Pendant ce temps, faites cuire le riz dans une casserole bien fermée, 18 min à feu doux, avec le double de son volume d’eau salée.
     en: Meanwhile, cook the rice in a tightly closed pan, 18 min on low heat, with twice as much salted water.
     for_starch: true
   - fr: Versez le lait de coco sur les haricots et tournez 7 min à feu doux, jusqu’à ce que la sauce soit onctueuse. Retirez le piment.

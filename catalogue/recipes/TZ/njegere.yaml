@@ -27,6 +27,6 @@ steps:
     en: Sweat the onion, carrot and green pepper in the oil for 5 min, then the tomatoes for 5 min.
   - fr: Ajoutez les petits pois et le lait de coco, salez et tournez 10 min à feu doux pour que la sauce ne tranche pas.
     en: Add the peas and coconut milk, season and stir over low heat for 10 min so the sauce does not split.
-  - fr: Pendant ce temps, jetez le riz dans deux fois son volume d’eau salée en ébullition, couvrez et laissez cuire 16 min à feu doux.
+  - fr: Pendant ce temps, jetez le riz dans deux fois son volume d’eau bouillante salée, couvrez et laissez cuire 16 min à feu doux.
     en: Meanwhile, throw the rice into twice its volume of boiling salted water, cover and lower the flame for 16 min.
     for_starch: true

@@ -30,6 +30,6 @@ steps:
     en: Cook the onion and garlic in the oil for 5 min until golden, then add the cardamom, curry powder and tomato purée.
   - fr: Ajoutez les morceaux et le lait de coco, et laissez réduire 18 min. Salez à peine.
     en: Add the pieces and the coconut milk, and reduce for 18 min. Salt very lightly.
-  - fr: Pendant ce temps, préparez le riz nature, 17 min à couvert dans deux fois son volume d’eau salée.
-    en: Meanwhile, prepare the rice plain, covered, for 17 min in twice its volume of salted water.
+  - fr: Pendant ce temps, cuisez le riz 17 min à couvert dans deux fois son volume d’eau salée.
+    en: Meanwhile, cook the rice, covered, for 17 min in twice its volume of salted water.
     for_starch: true

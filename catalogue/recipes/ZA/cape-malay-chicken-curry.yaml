@@ -33,6 +33,6 @@ steps:
     en: Add the chicken, grated garlic and ginger, garam masala, turmeric and diced tomatoes. Season and cook, covered, for 15 min over low heat.
   - fr: Ajoutez les pommes de terre coupées en deux et de l’eau à mi-hauteur. Laissez mijoter 28 min, jusqu’à ce qu’elles soient jaunes à cœur et que le jus du poulet soit clair.
     en: Add the halved potatoes and water to come halfway. Simmer for 28 min, until they are yellow right through and the chicken juices run clear.
-  - fr: Pendant ce temps, cuisez le riz basmati 11 min à l’eau bouillante salée et laissez-le sécher à couvert.
-    en: Meanwhile, boil the basmati rice in salted water for 11 min and let it dry under a lid.
+  - fr: Pendant ce temps, cuisez le riz basmati 11 min à l’eau bouillante salée, égouttez-le et laissez-le sécher à couvert.
+    en: Meanwhile, boil the basmati rice in salted water for 11 min, drain it and let it dry under a lid.
     for_starch: true

@@ -36,6 +36,6 @@ steps:
     en: Meanwhile, hard-boil two-thirds of the eggs and arrange them in slices on the filling.
   - fr: Couvrez de pâte feuilletée, percez une cheminée, dorez à l’œuf restant et cuisez 30 min au four préchauffé à 200 °C.
     en: Cover with the puff pastry, cut a vent, glaze with the remaining egg and bake in a preheated oven at 200 °C for 30 min.
-  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée, pour accompagner la tourte.
-    en: Meanwhile, boil the rice in salted water for 15 min, to go with the pie.
+  - fr: Pendant ce temps, faites bouillir le riz 15 min à l’eau salée et égouttez-le, pour accompagner la tourte.
+    en: Meanwhile, boil the rice in salted water for 15 min and drain it, to go with the pie.
     for_starch: true

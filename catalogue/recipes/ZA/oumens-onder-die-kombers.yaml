@@ -30,6 +30,6 @@ steps:
     en: Mix the minced lamb, the soaked and squeezed bread, egg, nutmeg, salt and half the onions, grated. Shape egg-sized meatballs and wrap each in a leaf.
   - fr: Dorez le reste des oignons dans l’huile, serrez les paquets dessus, mouillez à mi-hauteur et braisez 40 min à couvert.
     en: Brown the remaining onions in the oil, pack the parcels on top, add water to come halfway and braise, covered, for 40 min.
-  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau salée ; il boira le jus de braisage.
-    en: Meanwhile, boil the rice in salted water for 15 min; it will soak up the braising juices.
+  - fr: Pendant ce temps, cuisez le riz 15 min à l’eau salée et égouttez-le ; il boira le jus de braisage.
+    en: Meanwhile, boil the rice in salted water for 15 min and drain it; it will soak up the braising juices.
     for_starch: true

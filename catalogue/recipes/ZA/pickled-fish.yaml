@@ -11,7 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [easter]
 keeps: 4
-starch: {side: za-sliced-bread, dish: {fr: Poisson mariné du Cap, en: Cape pickled fish}, alternatives: [mu-pain-maison]}
+starch: {side: za-sliced-bread, dish: {fr: Poisson mariné du Cap, en: Cape pickled fish}, alternatives: [et-dabo]}
 art: {vessel: plate, plating: pool, sauce: onion yellow, toppings: [fish_steak gold, onion yellow, bread_slice]}
 ingredients:
   - 900 g white_fish_fillet | ferme, en portions | firm, in portions
