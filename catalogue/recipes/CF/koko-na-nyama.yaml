@@ -21,12 +21,13 @@ ingredients:
   - 3 clove garlic
   - 1 stock_cube
   - 2 tbsp vegetable_oil
+  - salt
   - 320 g cassava_flour for_starch
 steps:
   - fr: Faites bien brunir le bœuf dans l’huile, 10 min, puis ajoutez les oignons, l’ail et les tomates hachés.
     en: Brown the beef thoroughly in the oil for 10 min, then add the chopped onions, garlic and tomatoes.
-  - fr: Couvrez d’eau, émiettez le cube et laissez mijoter 1 h, jusqu’à ce que la sauce ait réduit de moitié.
-    en: Cover with water, crumble in the stock cube and simmer for 1 h, until the sauce has halved.
+  - fr: Couvrez d’eau, émiettez le cube, salez légèrement et laissez mijoter 1 h, jusqu’à ce que la sauce ait réduit de moitié.
+    en: Cover with water, crumble in the stock cube, salt lightly and simmer for 1 h, until the sauce has halved.
   - fr: Délayez la pâte d’arachide dans de l’eau chaude, versez-la sur la viande et laissez frémir 15 min en remuant.
     en: Thin the peanut butter with hot water, pour it over the meat and simmer for 15 min, stirring.
   - fr: Pendant ce temps, faites le gozo en tournant vigoureusement la farine de manioc 8 min dans une fois et demie son volume d’eau bouillante. Servez-le en boule.

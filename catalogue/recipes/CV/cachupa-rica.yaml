@@ -15,8 +15,8 @@ freezes: true
 goes_with: [cv-doce-de-papaia, cv-ponche]
 advance:
   hours: 12
-  fr: Faites tremper ensemble le maïs concassé, les haricots rouges et les haricots de Lima. Salez les travers de porc et gardez-les au frais.
-  en: Soak the samp, kidney beans and lima beans together. Salt the pork ribs and keep them in the fridge.
+  fr: Faites tremper ensemble le maïs concassé, les haricots rouges et les pois du Cap. Salez les travers de porc et gardez-les au frais.
+  en: Soak the samp, kidney beans and butter beans together. Salt the pork ribs and keep them in the fridge.
 art: {vessel: clay, plating: pool, sauce: beans gold, toppings: [sausage, meat, cabbage dark_green, cassava]}
 ingredients:
   - 450 g samp

@@ -13,7 +13,7 @@ freezes: true
 goes_with: [ma-lben]
 art: {vessel: basket, plating: pile, toppings: [diamond tan, date]}
 ingredients:
-  - 450 g coarse_semolina | moyenne | medium
+  - 450 g coarse_semolina | ou moyenne, de préférence | or preferably medium
   - 140 g butter | fondu | melted
   - 140 ml water
   - 300 g date_paste

@@ -16,7 +16,7 @@ ingredients:
 steps:
   - fr: Faites bouillir le lait de coco, le sucre et un trait de citron vert 30 min à feu moyen, en remuant, jusqu’à ce que le gras se sépare d’un caramel brun.
     en: Boil the coconut milk, sugar and a dash of lime over medium heat for 30 min, stirring, until the fat separates from a brown toffee.
-  - fr: Égouttez le gras, versez le caramel sur du papier cuisson et laissez-le tiédir 10 min sans le toucher.
-    en: Pour off the fat, turn the toffee onto baking paper and let it cool for 10 min without touching it.
-  - fr: Roulez-le en cordons tant qu’il est souple et coupez-les aux ciseaux.
-    en: Roll into cords while pliable and snip with scissors.
+  - fr: Égouttez le gras, étalez le caramel sur 1 cm d’épaisseur sur du papier cuisson et laissez-le tiédir 10 min sans le toucher.
+    en: Pour off the fat, spread the toffee 1 cm thick on baking paper and let it cool for 10 min without touching it.
+  - fr: Repliez-le à la spatule et attendez que le cœur ne brûle plus. Roulez-le en cordons tant qu’il est souple et coupez-les aux ciseaux.
+    en: Fold it with a spatula and wait until the centre is cool enough to handle. Roll into cords while pliable and snip with scissors.

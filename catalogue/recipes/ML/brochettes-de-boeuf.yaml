@@ -9,6 +9,7 @@ minutes: 35
 frequency: sometimes
 keeps: 0
 goes_with: [ml-lemouroudji]
+same_as: ci-pain-brochettes
 art: {vessel: board, plating: beside, base: baguette, toppings: [skewer, onion, cucumber]}
 ingredients:
   - 450 g beef_steak | en petits cubes | in small cubes

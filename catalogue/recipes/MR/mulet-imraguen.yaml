@@ -10,7 +10,7 @@ frequency: regional
 keeps: 1
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [fish_steak]}
 ingredients:
-  - 1.2 kg mullet | gras, vidé, avec la tête | fat, gutted, head on
+  - 1.2 kg mullet | gras, écaillé et vidé, avec la tête | fat, scaled and gutted, head on
   - 1.1 l water
   - 1 onion | émincé | sliced
   - 340 g rice

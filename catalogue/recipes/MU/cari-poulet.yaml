@@ -1,8 +1,8 @@
 title: {fr: Cari poule, en: Mauritian chicken curry}
 aliases: [kari poul, cari poulet]
 summary:
-  fr: Poulet et pommes de terre au massala, au thym et au caripoulé, le déjeuner du dimanche.
-  en: Chicken and potatoes with masala, thyme and curry leaves, Sunday lunch.
+  fr: Poulet et pommes de terre au massala, au thym et au caripoulé, le cari des repas de famille.
+  en: Chicken and potatoes with masala, thyme and curry leaves, the curry of family meals.
 type: main
 meals: [lunch, dinner]
 servings: 4

@@ -16,7 +16,7 @@ ingredients:
   - 500 g beef
   - 300 g tripe | nettoyées | cleaned
   - 200 g cow_skin
-  - 200 g beef_liver
+  - 200 g beef_liver | en morceaux | in pieces
   - 5 red_pepper
   - 3 tomato
   - 2 onion

@@ -21,12 +21,12 @@ ingredients:
   - 0.5 tsp thyme
   - salt
 steps:
+  - fr: Mettez le riz à cuire 17 min à couvert, sur feu doux, dans le double de son volume d’eau salée.
+    en: Put the rice on to cook for 17 min, covered, over low heat, in double its volume of salted water.
+    for_starch: true
   - fr: Effeuillez l’ugu, lavez les feuilles, roulez-les serré et taillez-les en rubans.
     en: Pick and wash the fluted pumpkin leaves, roll them tightly and cut into ribbons.
   - fr: Faites sauter les oignons, les tomates, le piment et le thym 8 min dans l’huile ; les dés doivent garder leur forme.
     en: Sauté the onions, tomatoes, Scotch bonnet and thyme in the oil for 8 min; the dice should hold their shape.
-  - fr: Pendant ce temps, mettez le riz à cuire 17 min à couvert, sur feu doux, dans le double de son volume d’eau salée.
-    en: Meanwhile, put the rice on to cook for 17 min, covered, over low heat, in double its volume of salted water.
-    for_starch: true
   - fr: Salez, ajoutez les feuilles et retournez-les 3 min. Servez tant qu’elles sont bien vertes.
     en: Season, add the leaves and turn them for 3 min. Serve while they are still vivid.

@@ -10,6 +10,7 @@ frequency: sometimes
 occasions: [iftar, ceremony]
 keeps: 3
 freezes: true
+same_as: ci-gnamakoudji
 art: {vessel: glass, plating: pool, sauce: clear yellow, toppings: [ice, fruit_cubes yellow]}
 ingredients:
   - 120 g ginger

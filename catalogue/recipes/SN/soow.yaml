@@ -24,5 +24,5 @@ steps:
     en: Check that the milk has set and smells cleanly sour, then refrigerate it for 1 h.
   - fr: Battez-le 2 min au fouet avec le sucre, jusqu’à ce qu’il soit lisse et buvable.
     en: Whisk it with the sugar for 2 min, until smooth and drinkable.
-  - fr: Râpez la muscade dessus et servez dans la journée.
-    en: Grate the nutmeg over it and serve the same day.
+  - fr: Râpez la muscade dessus et servez frais. Gardez le reste au réfrigérateur jusqu’au lendemain.
+    en: Grate the nutmeg over it and serve cold. Keep any left in the fridge until the next day.

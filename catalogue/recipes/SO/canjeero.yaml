@@ -26,11 +26,11 @@ ingredients:
   - 2 tbsp sugar
   - 1 pinch salt
 steps:
-  - fr: Remuez la pâte avec le sel et chauffez une crêpière à feu moyen.
-    en: Stir the salt into the batter and heat a flat griddle over medium heat.
+  - fr: Remuez la pâte avec le sel et chauffez à feu moyen une crêpière à peine graissée d’huile de sésame.
+    en: Stir the salt into the batter and heat a flat griddle, barely greased with sesame oil, over medium heat.
   - fr: Versez-en au centre et tournez le dos de la louche vers l’extérieur pour dessiner une spirale.
     en: Pour some in the centre and circle the back of the ladle outwards to draw a spiral.
   - fr: "Laissez cuire à couvert 2 min, sans retourner : le dessus sèche et le dessous dore."
     en: "Cook, covered, for 2 min, without flipping: the top dries and the underside browns."
-  - fr: Arrosez d’huile de sésame, poudrez de sucre et roulez.
-    en: Sprinkle with the sesame oil and sugar and roll up.
+  - fr: Arrosez du reste de l’huile de sésame, poudrez de sucre et roulez.
+    en: Sprinkle with the remaining sesame oil and the sugar, and roll up.

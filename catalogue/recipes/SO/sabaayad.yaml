@@ -22,8 +22,8 @@ ingredients:
 steps:
   - fr: Pétrissez 8 min la farine blanche, la farine complète, le sel et l’eau, puis laissez reposer 30 min.
     en: Knead the plain flour, wholemeal flour, salt and water for 8 min, then rest for 30 min.
-  - fr: Étalez des boules de pâte, enduisez-les d’huile et repliez les quatre côtés. Abaissez de nouveau en carrés de 3 mm.
-    en: Roll out balls of dough, smear with oil and fold in all four sides. Roll again into 3 mm squares.
+  - fr: Étalez des boules de pâte, enduisez-les d’huile et repliez les quatre côtés. Abaissez de nouveau en carrés de 3 mm d’épaisseur.
+    en: Roll out balls of dough, smear with oil and fold in all four sides. Roll again into squares 3 mm thick.
   - fr: Posez sur une poêle chaude ; dès que le pain gonfle, huilez-le et retournez-le. Comptez 3 min en tout.
     en: Lay in a hot pan; as soon as the bread puffs, oil and turn it. Allow 3 min in all.
   - fr: Froissez entre les mains pour ouvrir les feuillets et servez avec le miel.

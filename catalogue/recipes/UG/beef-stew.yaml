@@ -1,8 +1,8 @@
 title: {fr: Bœuf en sauce et riz, en: Beef stew with rice}
 aliases: [ennyama, ennyama y’ente]
 summary:
-  fr: Bœuf passé sur la braise avant de mijoter dans un jus léger, la viande du dimanche en Ouganda.
-  en: Beef browned over the coals before it stews in a thin gravy, Uganda’s Sunday meat.
+  fr: Bœuf passé sur la braise avant de mijoter dans un jus léger, la sauce de viande courante en Ouganda.
+  en: Beef browned over the coals before it stews in a thin gravy, Uganda’s usual meat stew.
 type: main
 meals: [lunch, dinner]
 servings: 4

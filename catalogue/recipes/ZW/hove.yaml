@@ -27,8 +27,8 @@ steps:
     en: Cut three slits in each side of the tilapia and rub with the lemon juice, black pepper and three quarters of the salt. Blot them after 10 min.
   - fr: Faites-les frire dans l’huile 7 min par face, sans les déplacer, jusqu’à ce que les nageoires cassent. Égouttez-les.
     en: Fry them in the oil for 7 min a side, without shifting them, until the fins snap. Drain.
-  - fr: Pendant ce temps, laissez mijoter un tiers de la farine de maïs 15 min dans l’eau, puis ajoutez le reste en écrasant le sadza contre la marmite.
-    en: Meanwhile, let a third of the maize flour simmer in the water for 15 min, then add the rest, mashing the sadza against the pot.
+  - fr: Pendant ce temps, délayez un tiers de la farine de maïs dans l’eau froide et laissez mijoter 15 min en remuant. Ajoutez le reste en écrasant le sadza contre la marmite, puis couvrez 5 min à feu très doux.
+    en: Meanwhile, mix a third of the maize flour into the cold water and simmer for 15 min, stirring. Add the rest, mashing the sadza against the pot, then cover for 5 min over very low heat.
     for_starch: true
   - fr: Dans une cuillerée de la même huile, réduisez 10 min l’oignon et les tomates avec le reste du sel, et servez sous les poissons.
     en: In a spoonful of the same oil, reduce the onion and tomatoes with the remaining salt for 10 min, and serve under the fish.

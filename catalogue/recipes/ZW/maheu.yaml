@@ -8,6 +8,7 @@ servings: 6
 minutes: 150
 frequency: everyday
 keeps: 1
+same_as: sz-emahewu
 advance:
   hours: 24
   fr: Cuisez la farine de maïs 15 min dans l’eau. Une fois tiède, ajoutez la farine d’éleusine, couvrez et laissez surir dans un récipient ébouillanté.
