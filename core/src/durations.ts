@@ -55,14 +55,14 @@ const WAIT_WORDS =
 const WAIT_PREFIX_PATTERN = new RegExp(
   `\\b(?:${WAIT_WORDS})[^,]* (?:entre|de) $|minute(?:ur|rie) a $`,
 );
-const WAIT_SUFFIX_PATTERN = new RegExp(`^ (?:de |d')(?:${WAIT_WORDS})`);
+const WAIT_SUFFIX_PATTERN = new RegExp(`^ (?:(?:de |d')(?:${WAIT_WORDS})|a feu|a \\d{3}|sur le feu|au frigo)`);
 
 /** A frequency, a storage life or a past time. */
 const NON_TIMER_PREFIX_PATTERN =
-  /\b(?:tou(?:te)?s les|chaque|every|within|dans les|il y a) $|\b(?:se (?:conserve|garde)|keeps(?! its| the| warm| hot)|(?:will|can be) (?:keep|kept|stored))[^,]*$/;
+  /\b(?:(?:tou(?:te?)?s?|tt|ttes) les|chaque|every|evry|within|dans les|il y a) $|\b(?:se (?:conserve|garde)|keeps(?! its| the| warm| hot)|(?:will|can be) (?:keep|kept|stored))[^,]*$/;
 /** A storage limit, or a dish's name: "this 30-minute curry". */
 const DESCRIPTION_PREFIX_PATTERN =
-  /\b(?:gard|conserv|keep|kept|stor)[^,]* (?:plus de|(?:more|longer) than) $|\b(?:this|our|my) $/;
+  /\b(?:gard|conserv|keep|kept|stor)[^,]* (?:plus de|(?:more|longer) than) $|\b(?:this|our|my) $|\b(?:recette|plat|recipe|dish)(?: est| is)? (?:prete? en|ready in) $/;
 /** An offset from another moment, a rate, or part of a food's name. */
 const NON_TIMER_SUFFIX_PATTERN =
   /^ ?(?:(?:avant|de) la fin|(?:before|from) the end|ago\b|(?:par |per |\/ ?)(?:kilo|kg|livre|pound|lb|\d+ ?g)|noodles|steaks?\b|amount)/;

@@ -46,6 +46,9 @@ export const MEASURE_NAMES: Record<
   drop: { fr: ['goutte', 'gouttes'], en: ['drop', 'drops'] },
   dash: { fr: ['filet', 'filets'], en: ['dash', 'dashes'] },
   thumb: { fr: ['pouce', 'pouces'], en: ['thumb', 'thumbs'] },
+  cap: { fr: ['bouchon', 'bouchons'], en: ['capful', 'capfuls'] },
+  measure: { fr: ['mesure', 'mesures'], en: ['measure', 'measures'] },
+  sakombi: { fr: ['sakombi', 'sakombis'], en: ['sakombi', 'sakombis'] },
   cm: { fr: ['cm', 'cm'], en: ['cm', 'cm'] },
 };
 

@@ -1,5 +1,5 @@
 name: {fr: haricots à la sauce tomate, en: baked beans}
-aliases: [haricots blancs à la tomate]
+aliases: [haricots blancs à la tomate, baked beans in tomato sauce]
 unit: tin
 grams: {tin: 410, ml: 1.06}
 sold: {by: tin}

@@ -1,5 +1,5 @@
 name: {fr: niébé, en: dried black-eyed beans}
-aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa, black-eyed beans, brown beans, honey beans, haricots niébé, oloyin, oloyin beans]
+aliases: [black-eyed peas, cowpeas, haricots cornille, cornilles, ewa, black-eyed beans, brown beans, honey beans, haricots niébé, oloyin, oloyin beans, benga]
 local_names: {CM: haricots koki}
 unit: g
 grams: {ml: 0.7}

@@ -1,5 +1,5 @@
 name: {fr: pâte de dattes, en: date paste}
-aliases: [ghars, agwa, عجوة, غرس]
+aliases: [ghars, agwa, عجوة, غرس, ghers]
 local_names: {DZ: ghars, EG: agwa}
 unit: g
 grams: {tbsp: 19}

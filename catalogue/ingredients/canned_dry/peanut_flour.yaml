@@ -1,5 +1,5 @@
 name: {fr: poudre d’arachide, en: ground peanuts}
-aliases: [farine d’arachide, peanut flour, groundnut flour, groundnut powder, noflaye]
+aliases: [farine d’arachide, peanut flour, groundnut flour, groundnut powder, noflaye, arachide en poudre, arachides moulues, ground peanuts]
 local_names: {SN: noflaye}
 unit: g
 grams: {tbsp: 8}

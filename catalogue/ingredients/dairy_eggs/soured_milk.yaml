@@ -1,5 +1,5 @@
 name: {fr: lait caillé, en: soured milk}
-aliases: [amasi, maas, maziwa lala, kossam, sour milk, madila, omaere, رايب, لبن رايب]
+aliases: [amasi, maas, maziwa lala, kossam, sour milk, madila, omaere, رايب, لبن رايب, mala]
 local_names: {BW: madila, CM: kossam, KE: maziwa lala, NA: omaere, RW: ikivuguto, ZA: amasi}
 unit: ml
 grams: {ml: 1.03}

@@ -1,5 +1,5 @@
 name: {fr: maïs sec, en: dried maize}
-aliases: [maïs en grains, dried corn, maize kernels]
+aliases: [maïs en grains, dried corn, maize kernels, dry maize]
 unit: g
 grams: {ml: 0.7}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: farine de maïs, en: maize flour}
-aliases: [maize meal, mealie meal, cornmeal, fuba de milho, unga wa ugali, unga wa mahindi, ugali flour, unga ya ugali]
+aliases: [maize meal, mealie meal, cornmeal, fuba de milho, unga wa ugali, unga wa mahindi, ugali flour, unga ya ugali, mielie meal, mielie pap]
 local_names: {AO: fuba de milho, KE: unga wa ugali, TZ: unga wa sembe, ZA: mealie meal, ZM: mealie meal, ZW: mealie meal}
 unit: g
 grams: {ml: 0.55}

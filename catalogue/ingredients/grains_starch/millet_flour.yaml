@@ -1,5 +1,5 @@
 name: {fr: farine de mil, en: millet flour}
-aliases: [farine de millet, mahangu flour, bajra flour]
+aliases: [farine de millet, mahangu flour, bajra flour, farine de petit mil]
 local_names: {NA: mahangu flour}
 unit: g
 grams: {ml: 0.5}

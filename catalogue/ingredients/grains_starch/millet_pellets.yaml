@@ -1,5 +1,5 @@
 name: {fr: granulés de mil, en: millet pellets}
-aliases: [araw, arraw]
+aliases: [araw, arraw, grains de dèguè]
 local_names: {SN: araw}
 unit: g
 grams: {ml: 0.7}

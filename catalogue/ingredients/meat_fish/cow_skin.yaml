@@ -1,5 +1,5 @@
 name: {fr: peau de bœuf, en: cow skin}
-aliases: [ponmo, kpomo, wele, kanda, pomo]
+aliases: [ponmo, kpomo, wele, kanda, pomo, canda]
 local_names: {BJ: kpanman, CI: kplo, CM: kanda, GH: wele, NG: ponmo}
 unit: g
 grams: {piece: 50}

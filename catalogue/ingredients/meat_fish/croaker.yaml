@@ -1,6 +1,6 @@
 name: {fr: ombrine, en: croaker}
 plural: {fr: ombrines, en: croakers}
-aliases: [croaker fish, courbine, cassava fish]
+aliases: [croaker fish, courbine, cassava fish, sosso]
 unit: g
 grams: {piece: 600, slice: 180}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: viande de chèvre, en: goat meat}
-aliases: [cabri, chevreau, mbuzi, goat, viande de cabri, لحم ماعز, لحم الماعز, goat ribs]
+aliases: [cabri, chevreau, mbuzi, goat, viande de cabri, لحم ماعز, لحم الماعز, goat ribs, ntaba]
 local_names: {CI: cabri}
 unit: g
 sold: {by: weight, size: 250}

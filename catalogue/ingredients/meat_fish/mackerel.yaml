@@ -1,6 +1,6 @@
 name: {fr: maquereau, en: mackerel}
 plural: {fr: maquereaux, en: mackerel}
-aliases: [chinchard, horse mackerel, ماكريل, إسقمري, titus]
+aliases: [chinchard, horse mackerel, ماكريل, إسقمري, titus, mpiodi, thomson]
 local_names: {NG: titus}
 unit: g
 grams: {piece: 300, slice: 100}

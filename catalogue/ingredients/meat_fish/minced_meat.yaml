@@ -1,5 +1,5 @@
 name: {fr: viande hachée, en: minced meat}
-aliases: [mince, ground meat, hachis de viande, لحم مفروم, لحمة مفرومة]
+aliases: [mince, ground meat, hachis de viande, لحم مفروم, لحمة مفرومة, kefta]
 unit: g
 grams: {ml: 0.95}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: morue salée, en: salt cod}
-aliases: [morue, poisson salé, salt fish, makayabu, bacalhau]
+aliases: [morue, poisson salé, salt fish, makayabu, bacalhau, koobi]
 local_names: {AO: bacalhau, CD: makayabu, CG: makayabu}
 unit: g
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: dinde, en: turkey}
-aliases: [dindon, escalope de dinde, blanc de dinde, turkey breast, ailes de dinde, turkey wings, ديك رومي]
+aliases: [dindon, escalope de dinde, blanc de dinde, turkey breast, ailes de dinde, turkey wings, ديك رومي, croupion de dinde, turkey tail]
 unit: g
 grams: {slice: 120}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: margarine, en: margarine}
-aliases: [Blue Band]
+aliases: [Blue Band, Blueband, Rama, Stork]
 unit: g
 grams: {tbsp: 14}
 sold: {by: jar, size: 250}

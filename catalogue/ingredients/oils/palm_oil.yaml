@@ -1,5 +1,5 @@
 name: {fr: huile de palme, en: palm oil}
-aliases: [huile rouge, red palm oil, diwtir, red oil, zomi]
+aliases: [huile rouge, red palm oil, diwtir, red oil, zomi, mafuta ya mbila]
 local_names: {BF: huile rouge, BJ: huile rouge, CI: huile rouge, CM: huile rouge, GN: huile rouge, ML: huile rouge, SN: diwtir, TG: huile rouge}
 unit: ml
 grams: {ml: 0.92}

@@ -1,5 +1,5 @@
 name: {fr: bicarbonate de soude, en: bicarbonate of soda}
-aliases: [bicarbonate, baking soda, bicarbonate alimentaire, bicarbonate de sodium]
+aliases: [bicarbonate, baking soda, bicarbonate alimentaire, bicarbonate de sodium, bicarb]
 unit: g
 grams: {tsp: 4.6}
 sold: {by: seasoning}

@@ -1,6 +1,6 @@
 name: {fr: épi de maïs, en: corn cob}
 plural: {fr: épis de maïs, en: corn cobs}
-aliases: [maïs frais, fresh corn, corn on the cob, green mealie, fresh maize, ear of sweet corn, ear sweet corn]
+aliases: [maïs frais, fresh corn, corn on the cob, green mealie, fresh maize, ear of sweet corn, ear sweet corn, mielie]
 unit: piece
 grams: {piece: 250}
 sold: {by: piece}

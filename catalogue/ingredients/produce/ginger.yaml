@@ -1,5 +1,5 @@
 name: {fr: gingembre frais, en: fresh ginger}
-aliases: [gingembre, ginger, root ginger, tangawizi, ginger root, ginger paste, pâte de gingembre, زنجبيل]
+aliases: [gingembre, ginger, root ginger, tangawizi, ginger root, ginger paste, pâte de gingembre, زنجبيل, djindja]
 unit: g
 grams: {piece: 30, slice: 4, tsp: 5}
 sold: {by: weight, size: 50}

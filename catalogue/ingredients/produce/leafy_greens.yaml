@@ -1,5 +1,5 @@
 name: {fr: légumes-feuilles, en: leafy greens}
-aliases: [feuilles vertes, leafy vegetables, brèdes, green leaves]
+aliases: [feuilles vertes, leafy vegetables, brèdes, green leaves, morogo]
 unit: g
 grams: {bunch: 250, ml: 0.13}
 sold: {by: bunch}

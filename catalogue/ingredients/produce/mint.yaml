@@ -1,5 +1,5 @@
 name: {fr: menthe, en: mint}
-aliases: [menthe fraîche, fresh mint, spearmint, naanaa, mint leaves, feuilles de menthe, نعناع]
+aliases: [menthe fraîche, fresh mint, spearmint, naanaa, mint leaves, feuilles de menthe, نعناع, nana]
 unit: bunch
 grams: {bunch: 50, sprig: 2, tbsp: 5.7}
 sold: {by: bunch}

@@ -1,6 +1,6 @@
 name: {fr: champignon, en: mushroom}
 plural: {fr: champignons, en: mushrooms}
-aliases: [champignon de Paris, button mushroom, فطر, عيش الغراب, cremini mushroom, chestnut mushroom]
+aliases: [champignon de Paris, button mushroom, فطر, عيش الغراب, cremini mushroom, chestnut mushroom, mayebo]
 unit: g
 grams: {piece: 20, ml: 0.3}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: taro, en: taro}
-aliases: [eddo, dasheen, amadumbe, nduma, arouille, قلقاس]
+aliases: [eddo, dasheen, amadumbe, nduma, arouille, قلقاس, arrowroots]
 local_names: {EG: qolqas, KE: nduma, MU: arouille, TZ: magimbi, ZA: amadumbe}
 unit: g
 grams: {piece: 150, ml: 0.5}

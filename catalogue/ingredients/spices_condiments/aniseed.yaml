@@ -1,5 +1,5 @@
 name: {fr: anis vert, en: aniseed}
-aliases: [anis, anise, habbat hlawa, يانسون, ينسون, حبة حلاوة]
+aliases: [anis, anise, habbat hlawa, يانسون, ينسون, حبة حلاوة, nkitinkiti]
 local_names: {DZ: habbat hlawa, MA: habbat hlawa}
 unit: g
 grams: {tsp: 2.1}

@@ -1,5 +1,5 @@
 name: {fr: piment en poudre, en: chilli powder}
-aliases: [piment moulu, piment de Cayenne, cayenne, ground chilli, chili powder, cayenne pepper, poivre de Cayenne, poudre de piment, piment d’Espelette, Cameroon pepper, شطة, red chilli powder, red chili powder]
+aliases: [piment moulu, piment de Cayenne, cayenne, ground chilli, chili powder, cayenne pepper, poivre de Cayenne, poudre de piment, piment d’Espelette, Cameroon pepper, شطة, red chilli powder, red chili powder, felfel akri]
 local_names: {MA: soudaniya, NG: dry pepper}
 unit: g
 grams: {tsp: 1.8}

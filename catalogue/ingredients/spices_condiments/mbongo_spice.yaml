@@ -1,4 +1,5 @@
 name: {fr: épices à mbongo, en: mbongo spice}
+aliases: [mbongo]
 unit: g
 grams: {tsp: 2.3}
 sold: {by: seasoning}

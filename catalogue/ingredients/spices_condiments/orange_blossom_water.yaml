@@ -1,5 +1,5 @@
 name: {fr: eau de fleur d’oranger, en: orange blossom water}
-aliases: [fleur d’oranger, ma zhar, orange flower water, ماء الزهر, ماء زهر]
+aliases: [fleur d’oranger, ma zhar, orange flower water, ماء الزهر, ماء زهر, mazhar]
 local_names: {DZ: ma zhar, MA: ma zhar}
 unit: ml
 grams: {ml: 1}

@@ -19,14 +19,16 @@ const NUMBER_PATTERN = new RegExp(`\\b(?:cent[- ])?(?:${FROM_TWENTY}|${BELOW_TWE
 
 /** "Dix bonnes minutes", "5 more minutes", "une dizaine de minutes". */
 const FILLER_PATTERN =
-  / (?:(?:bon(?:ne)?s?|petite?s?|gros(?:ses?)?|longues?|autres?|(?:premi|derni)eres|toutes?|odd|more|further|extra|additional|good|full|whole|solid|short|final|or so) ){1,2}(?=min|mn|sec|heure|hour|hr|quart|demi|half)/g;
+  / (?:(?:bon(?:ne)?s?|pe?tite?s?|p'tite?s?|gros(?:ses?)?|longues?|autres?|(?:premi|derni)eres|toutes?|odd|more|further|extra|additional|good|full|whole|solid|short|final|or so) ){1,2}(?=min|mn|sec|heure|hour|hr|quart|demi|half)/g;
 
 /** The rules run in order, on text whose numbers are already digits. */
 const IDIOM_RULES: [RegExp, string][] = [
+  [/\b(?:min+[iu]t+e?|minite|munite)(?=s?\b)/g, 'minute'],
+  [/\ba couple (?:of )?(?=min|hour)/g, '2 '],
   [/(?:^| )\.(?=\d)/g, ' 0.'],
   [/(\d)\+(?= ?[hms])/g, '$1'],
   [/\b1 (?:heure|h) moins (?:le|1) quart/g, '45 min'],
-  [/(\d) (?:de |d')(?=minutes|secondes|heures|min\b|mn\b)/g, '$1 '],
+  [/(\d) (?:de |d')(?=minute|seconde|heure|min\b|mn\b)/g, '$1 '],
   [/\b(?:1[- ]|a |another )?half[- ](?:of )?(?:an?[- ])?(?=hour|hr|min)/g, '1/2 '],
   [/\b(?:1 )?demie?[- ]?(?=heure|h\b|min)/g, '1/2 '],
   [/\b3[- ]quart(?:er)?s?[- ](?:d' ?|d |of an |of )?(?=heure|hour|h\b)/g, '3/4 '],
@@ -37,6 +39,13 @@ const IDIOM_RULES: [RegExp, string][] = [
   [/ (?:et (?:1 )?quart|1 quart|and a quarter)\b/g, ' 1/4'],
   [/ (?:et |and )?3[- ]quart(?:er)?s?\b/g, ' 3/4'],
   [/(\d) (?:et|and|&) (?=\d\/\d)/g, '$1 '],
+  // A range typed with no dash: "10 15 min".
+  [/(?<![\dh/] ?|(?:en|in|into|th\.?|thermostat|a|at|mark) )\b(5|[1-4][05]) (?=[1-5][05] ?m(?:in|n))/g, '$1-'],
+  // A later duration leaves out its unit: "25 min, then 15 more".
+  [
+    /(?<=\d ?m(?:in|n)[^.;\d]{1,70})(?:(?<=(?:another|encore|further) )\d{1,2}(?= ?(?:[.,;!]|$))|\d{1,2}(?= (?:more|de plus) ?(?:[.,;!]|$)| (?:on the other|de l'autre|sur l'autre)))/g,
+    '$& min',
+  ],
 ];
 
 const sumNumberWords = (phrase: string): string =>

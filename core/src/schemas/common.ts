@@ -33,7 +33,7 @@ export const STANDARD_UNITS = [
 export const MARKET_MEASURES = [
   'heap', 'jar', 'derica', 'mudu', 'congo', 'olonka', 'gorogoro', 'milk_tin', 'margarine_tin',
   'bucket', 'bag', 'packet', 'bottle', 'head', 'ball', 'wrap', 'chunk', 'fillet', 'stick',
-  'stalk', 'glass', 'bowl', 'ladle', 'handful',
+  'stalk', 'glass', 'bowl', 'ladle', 'handful', 'sakombi',
 ] as const;
 
 /** Measures of no fixed size. They are kept as written: scaled and summed, but not converted. */
@@ -41,7 +41,7 @@ export const MARKET_MEASURES = [
 export const LOCAL_MEASURES = [
   ...MARKET_MEASURES,
   'tea_glass', 'teacup', 'cooking_spoon', 'spoon', 'cube', 'leaf', 'knob', 'drop', 'dash',
-  'thumb', 'cm',
+  'thumb', 'cm', 'cap', 'measure',
 ] as const;
 
 export const UNITS = [...STANDARD_UNITS, ...LOCAL_MEASURES] as const;

@@ -1,5 +1,6 @@
 import type { Dictionary } from '../../dictionary';
 import type { Ingredient } from '../../schemas/dictionary';
+import { ASIDE_WORDS } from './aside-words';
 import { CONNECTORS, findNames, type NameSpan, type Token, tokenize } from './find-names';
 import {
   ALTERNATIVE_WORDS,
@@ -28,7 +29,10 @@ interface Description {
 }
 
 const MEASURE_KEY_PATTERN = /^[\d_]*\d(k?g|[mc]?l|[cm]m|oz|lbs?|h)?$/;
-const PURPOSE_PATTERN = /\b(?:pour|for|as) (?:la |the |l['’])?$/i;
+const PURPOSE_PATTERN = /\b(?:pour|for|as) (?:la |les? |the |l['’])?$/i;
+/** What follows is not in the dish: "no sugar added", "washed with lime". */
+const ABSENCE_PATTERN = /\b(?:sans|ni|pas d[eu'’]|pas (?:le|la|les)|no|not|without) ?$/i;
+const WASHING_PATTERN = /\b(?:lav|rinc|nettoy|tremp|wash|rins|clean|soak)\S* (?:\S+ ){1,3}(?:l['’])?$/i;
 /** Bounds the work on a line that is a long list of foods. */
 const MAX_CANDIDATE_COUNT = 8;
 
@@ -81,9 +85,18 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
       (isShape && !startsClause && !/^(?:et|and|avec|with|plu)$/.test(key));
     isAlternative =
       ALTERNATIVE_WORDS.has(key) || (isAlternative && !startsClause && !/^(?:et|and)$/.test(key));
-    isInNote ||= startsClause || isAlternative || PREPOSITIONS.has(key) || MODIFIER_WORDS.has(key);
+    isInNote ||=
+      startsClause ||
+      isAlternative ||
+      [PREPOSITIONS, MODIFIER_WORDS, ASIDE_WORDS].some((words) => words.has(key));
 
     const other = names.find(({ first }) => first === index);
+    const before = text.slice(tokens[last]?.end, start);
+    const isPurpose = PURPOSE_PATTERN.test(before);
+    const isMentionOnly = other
+      ? ABSENCE_PATTERN.test(before) ||
+        ((isPurpose || WASHING_PATTERN.test(before)) && addsNoTag(other.ingredient, ingredient))
+      : isPurpose && !/\bas /i.test(before);
     const isInParentheses = text.lastIndexOf('(', start) > text.lastIndexOf(')', start);
     const isHarmlessFood =
       other &&
@@ -93,8 +106,8 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
         : (other.ingredient === ingredient &&
             (isInParentheses || !/[\d,]/.test(text.slice(tokens[last]?.end, start)))) ||
           (isInParentheses && isSameKind(other.ingredient, ingredient)));
-    if (isHarmlessFood) {
-      explainedIndex = other.last;
+    if (isHarmlessFood || isMentionOnly) {
+      explainedIndex = other?.last ?? index;
       continue;
     }
     // A word that is both a food and a note, such as "cube", is a food unless it gives a shape.
@@ -102,15 +115,10 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
       startsClause || isAlternative || /^(?:et|and|\d+)$/.test(tokens[index - 1]?.key ?? '');
     if (other && !isShape && (isListed || !isModifierOf(key, ingredient))) return false;
 
-    if (
-      PREPARATION_WORDS.has(key) &&
-      !isModifierOf(key, ingredient) &&
-      !PURPOSE_PATTERN.test(text.slice(0, start))
-    )
-      return false;
+    if (PREPARATION_WORDS.has(key) && !isModifierOf(key, ingredient) && !isPurpose) return false;
 
     const isNoteWord =
-      isDescriptiveWord(key) || MEASURE_KEY_PATTERN.test(key) || /^[¼-¾]$/.test(word);
+      isDescriptiveWord(key) || MEASURE_KEY_PATTERN.test(key) || /^[¼-¾%+]$/.test(word);
     if (!isModifierOf(key, ingredient) && !CONNECTORS.has(key) && !(isInNote && isNoteWord)) {
       // "1 poulet de 1,5 kg": a weight opens a note.
       if (!/^[\d.,]+ ?(?:k?g|gr|[mc]?l|lbs?|oz)\b/i.test(text.slice(start))) return false;

@@ -17,7 +17,7 @@ export interface ParsedAmount {
 const SIZE_SOURCE =
   '(?:(?:very |très )?(?:petite?|grande?|gros(?:se)?|bon(?:ne)?|beaux?|belle|fine|small|medium|large|big|heaped|heaping|level|full|generous|good|scant|rounded|thin|thick|fat|fresh|whole)s?(?:[ -]sized?)?)';
 const PACK_SIZE_SOURCE = String.raw`\(\d[^()]{0,30}\)|(?:[x×] ?|(?<= )(?=[^ ]+(?: [^ ]+)? (?:can|tin|jar|pack|bag|box)))\d[\d.,]{0,5}[ -]?(?:k?g|ml|oz|ounces?)\b\.?`;
-const HALF_SOURCE = ' (?:et demie?|(?:and|&) (?:a )?half)';
+const HALF_SOURCE = ' (?:et demie?|(?:and|&|n) (?:a )?half)';
 
 const AMOUNT_PATTERN = new RegExp(
   [
@@ -41,7 +41,7 @@ const REWRITES: [RegExp, string][] = [
     '$1-$2',
   ],
   [
-    /^(?:(?:et|and|avec|with|plus|aussi|also|then|puis|il (?:te |vous )?faut|you(?:['’]ll| will)? need|environ|about|around|approx\.?|approximately|like|just|juste|au moins|at least|[àa] peu pr[èe]s) )+/i,
+    /^(?:(?:et|and|avec|with|plus|aussi|also|then|puis|(?:il (?:te |vous )?)?faut|(?:tu |vous )?(?:r?ajoute|met|mette|prend|prene|ach[eè]te)[sz]?|n['’ ]?oublie pas|add|get|buy|put|use|maybe|you(?:['’]ll| will)? need|environ|about|around|approx\.?|approximately|like|just|juste|au moins|at least|[àa] peu pr[èe]s|scant) )+/i,
     '',
   ],
   [
@@ -55,20 +55,22 @@ const REWRITES: [RegExp, string][] = [
     ),
     '1 ',
   ],
+  [/^(?:1|one|an?) (?=\d[ -]inch)/i, ''],
+  [/(?<=\d) ?T(?= [a-z])/, ' tbsp'],
   [/([a-zé]{3})(?=\d+ ?(?:k?g|[cm]?l)\b)(?<!kilo)/i, '$1 '],
 ];
 
 const VAGUE_AMOUNT_PATTERN =
-  /^(?:(?:un|1) (?:tout )?(?:petit )?peu|peu|quelques?|qq?l?q?s|qq|beaucoup|bcp|assez|plusieurs|un soupçon|(?:a )?little(?: bit)?|a bit|a touch|(?:a )?few|a lot|lots|some|plenty|enough|several|a sprinkle|(?:a )?small (?:quantity|amount)|small small) /i;
+  /^(?:(?:un|1) (?:tout )?(?:petit )?peu|peu|quelques?|beaucoup|assez|plusieurs|un soupçon|(?:a )?little(?: bit)?|a bit|a touch|(?:a )?few|a lot|lots|some|plenty|enough|several|a sprinkle|(?:a )?small (?:quantity|amount)|small small) /i;
 const PRICE_PATTERN =
-  /(?:(?:pour|for|de) )?(?:\b\d{1,6} ?(?:f ?cfa|cfa|francs?|frs?|f|naira|cedis?|gh[sc]|bob|ksh|shillings?|dirhams?|dhs?)\b|(?:[₦₵]|\b(?:n|ksh ?|gh[sc] ?))\d{1,6})(?: worth)?/i;
+  /(?:(?:pour|for|de|ya) )?(?:\b\d{1,6} ?(?:f ?cfa|cfa|francs?|frs?|f|naira|cedis?|gh[sc]|bob|ksh|shillings?|dirhams?|dhs?|gnf|fg|fc|da|tsh|ugx)\b|(?:[₦₵]|\b(?:n|ksh ?|gh[sc]? ?))\d{1,6})(?: worth)?/i;
 const ARTICLE_PATTERN =
   /^(?:de la |de l['’ ]|[dl]['’ ] ?(?:une? )?|(?:de|du|des|les?|la|of an?|of the|of|an?|the) )/i;
 /** After these words, a number is a cut, a grade or a number of guests. */
 const NON_AMOUNT_PREFIX_PATTERN = /(?:^| )(?:en|in|into|pour|for|[àa]|at|to|type|n°|ou|or) $/i;
 /** After a number with no unit, these show that it is no count. A lone "c." is a cup or a spoon. */
 const NON_COUNT_SUFFIX_PATTERN =
-  /^(?: ?(?:[%°"/]|(?:c|t|h|mm|mg|mn|mins?|minutes?|heures?|hours?|jours?|days?|nuit|gal|gallons?)(?:[ .,)]|$))|[a-z]{1,2}\b(?![à-ÿœ]))/i;
+  /^(?: ?(?:[%°"/]|(?:c|t|h|mm|mg|mn|mins?|minutes?|heures?|hours?|jours?|days?|nuit|fois|times|par|per|gal|gallons?)(?:[ .,)]|$))|[a-z]{1,2}\b(?![à-ÿœ]))/i;
 const SECOND_NUMBER_PATTERN = new RegExp(`^(?:(?:plus|and|et|[+x]) ?)?${NUMBER_SOURCE}(?!%)`, 'i');
 /** The same amount again: "200 g/7 oz", "1 cup (240 ml)", "1 boîte de 400 g". */
 const EQUIVALENT_PATTERN = new RegExp(

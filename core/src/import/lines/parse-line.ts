@@ -1,6 +1,7 @@
 import type { Dictionary } from '../../dictionary';
 import type { DraftLine } from '../../editor/draft';
 import type { DietTag, Locale } from '../../schemas/common';
+import { expandAbbreviations } from './abbreviations';
 import { cleanLine, trimPunctuation } from './clean-text';
 import { parseAmount } from './parse-amount';
 import { readFood } from './read-food';
@@ -46,7 +47,7 @@ export const parseKnownLine = (
   const [rawLine, explicitNote] = splitExplicitNote(text.trim());
   if (rawLine.length > MAX_PARSED_LENGTH) return null;
 
-  const line = cleanLine(rawLine);
+  const line = expandAbbreviations(cleanLine(rawLine));
   const amount = parseAmount(line.replace(FRYING_PATTERN, '').replace(TO_TASTE_PATTERN, ''));
   const food = amount && readFood(amount, dictionary);
   if (!amount || !food) return null;

@@ -1,6 +1,7 @@
 import type { Dictionary } from '../../dictionary';
 import type { DraftLine } from '../../editor/draft';
 import type { Locale } from '../../schemas/common';
+import { expandAbbreviations } from './abbreviations';
 import { cleanLine, trimPunctuation } from './clean-text';
 import { findNames, tokenize } from './find-names';
 import { listAmountSpans, parseAmount } from './parse-amount';
@@ -26,7 +27,7 @@ const hasOpenParenthesis = (text: string): boolean => text.lastIndexOf('(') > te
 /** True for "finely chopped" and "or butter", which go on about the food before them. */
 const isContinuation = (text: string, dictionary: Dictionary): boolean => {
   if (text.length > MAX_PARSED_LENGTH || isKnown(text, dictionary)) return false;
-  const keys = tokenize(text, dictionary).map(({ key }) => key);
+  const keys = tokenize(expandAbbreviations(text), dictionary).map(({ key }) => key);
   const [firstKey = ''] = keys;
   if (keys.every((key) => isVocabularyWord(key) || /^\d/.test(key))) return true;
   const isItemStart =

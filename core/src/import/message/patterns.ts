@@ -55,7 +55,7 @@ export const CHATTER_PATTERN = createPattern(String.raw`^(?:et |and )?(?:
   merci|thanks?|thx|ok|okay|oui|yes|d['’]accord|de rien|bon app[a-zé]*|bonne? (?:d[ée]gustation|chance|journ[ée]e|cuisine|ftour)|
   bisous?|bises?|biz|enjoy(?! with| it with| hot| warm)|voil[àa]|voici|here|c['’]est (?:tout|pr[êe]t|bon|fini)|that['’]?s (?:it|all)|
   done|tu m[e'’]|dis[ -]moi|appelle|let me know|tell me|call me|send me|envoie|love you|hope|lol|mdr|
-  b[ei]?s+ah+a|karibu|sasa|habari|chale|abeg|please|pls|stp|svp|as promised|comme promis|sorry|wow|super|r[ée]gale[sz]?|
+  b[ei]?s+ah+a|karibu|sasa|habari|chale|abeg|please|pls|stp|svp|as promised|comme promis|sorry|dsl|d[ée]sol[ée]e?|pardon|saha|greet|wow|super|r[ée]gale[sz]?|
   (?:your )?food is ready|happy cooking|sent from|envoy[ée] de|partagez|abonnez|share|follow)(?![a-zà-ÿ])`);
 
 /** The dish's name inside a sentence. */
