@@ -49,6 +49,8 @@ export const MEASURE_NAMES: Record<
   cap: { fr: ['bouchon', 'bouchons'], en: ['capful', 'capfuls'] },
   measure: { fr: ['mesure', 'mesures'], en: ['measure', 'measures'] },
   sakombi: { fr: ['sakombi', 'sakombis'], en: ['sakombi', 'sakombis'] },
+  beaker: { fr: ['gobelet', 'gobelets'], en: ['beaker', 'beakers'] },
+  mug: { fr: ['mug', 'mugs'], en: ['mug', 'mugs'] },
   cm: { fr: ['cm', 'cm'], en: ['cm', 'cm'] },
 };
 

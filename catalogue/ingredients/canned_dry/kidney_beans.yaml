@@ -1,5 +1,5 @@
 name: {fr: haricots rouges secs, en: dried kidney beans}
-aliases: [haricots rouges, kidney beans, red beans, sugar beans, maharagwe, pinto beans]
+aliases: [haricots rouges, kidney beans, red beans, sugar beans, maharagwe, pinto beans, rosecoco, rose coco, wairimu]
 unit: g
 grams: {ml: 0.77}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: lentilles, en: lentils}
-aliases: [lentilles vertes, lentilles brunes, green lentils, brown lentils, عدس]
+aliases: [lentilles vertes, lentilles brunes, green lentils, brown lentils, عدس, lentilles blondes]
 local_names: {KE: kamande}
 unit: g
 grams: {ml: 0.8}

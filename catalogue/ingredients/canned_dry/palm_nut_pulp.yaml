@@ -1,5 +1,5 @@
 name: {fr: pulpe de noix de palme, en: palm nut pulp}
-aliases: [concentré de noix de palme, sauce graine en conserve, palm nut concentrate, palm cream, palm nut cream, palm fruit concentrate, palm soup base]
+aliases: [concentré de noix de palme, sauce graine en conserve, palm nut concentrate, palm cream, palm nut cream, palm fruit concentrate, palm soup base, sauce graine Trofai]
 local_names: {CD: mosaka}
 unit: g
 grams: {tin: 800, ml: 1}

@@ -1,5 +1,5 @@
 name: {fr: ghee, en: ghee}
-aliases: [beurre clarifié, clarified butter, samli, samna, subag, سمنة]
+aliases: [beurre clarifié, clarified butter, samli, samna, subag, سمنة, man shanu, manshanu, beurre de vache, nebam]
 local_names: {EG: samna, KE: samli, SO: subag, TZ: samli}
 unit: g
 grams: {tbsp: 12.8}

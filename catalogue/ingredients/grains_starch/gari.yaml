@@ -1,5 +1,5 @@
 name: {fr: gari, en: gari}
-aliases: [garri, semoule de manioc, farinha de pau, eba, yellow garri, white garri]
+aliases: [garri, semoule de manioc, farinha de pau, eba, yellow garri, white garri, garry]
 local_names: {NG: garri}
 unit: g
 grams: {ml: 0.65}

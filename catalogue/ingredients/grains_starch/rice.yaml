@@ -1,5 +1,5 @@
 name: {fr: riz long, en: long-grain rice}
-aliases: [riz, rice, riz blanc, white rice, riz parfumé, jasmine rice, riz thaï, riz long grain, long-grain white rice, أرز, رز, روز, pishori, pishori rice]
+aliases: [riz, rice, riz blanc, white rice, riz parfumé, jasmine rice, riz thaï, riz long grain, long-grain white rice, أرز, رز, روز, pishori, pishori rice, mchele]
 unit: g
 grams: {ml: 0.78}
 sold: {by: weight, size: 500}

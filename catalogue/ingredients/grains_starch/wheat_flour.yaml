@@ -1,5 +1,5 @@
 name: {fr: farine de blé, en: plain flour}
-aliases: [farine, flour, wheat flour, all-purpose flour, bread flour, white flour, farine blanche, farine de froment, دقيق, طحين, فرينة, unga wa ngano, farine T45, farine T55, farine tout usage]
+aliases: [farine, flour, wheat flour, all-purpose flour, bread flour, white flour, farine blanche, farine de froment, دقيق, طحين, فرينة, unga wa ngano, farine T45, farine T55, farine tout usage, ngano]
 unit: g
 grams: {ml: 0.53}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: bœuf, en: beef}
-aliases: [bœuf à braiser, stewing beef, paleron, viande de bœuf, bœuf sans os, beef chuck, chuck roast, beef stew meat, brisket, cow meat, لحم بقري, لحم البقر, لحم بقر, braising steak]
+aliases: [bœuf à braiser, stewing beef, paleron, viande de bœuf, bœuf sans os, beef chuck, chuck roast, beef stew meat, brisket, cow meat, لحم بقري, لحم البقر, لحم بقر, braising steak, bœuf à bourguignon, macreuse]
 unit: g
 sold: {by: weight, size: 250}
 contains: [meat]

@@ -1,5 +1,5 @@
 name: {fr: foie de bœuf, en: beef liver}
-aliases: [foie de génisse, ox liver]
+aliases: [foie de génisse, ox liver, cow liver]
 unit: g
 grams: {slice: 110}
 sold: {by: weight, size: 250}

@@ -1,5 +1,5 @@
 name: {fr: pied de bœuf, en: cow foot}
-aliases: [pied de veau, cow heel, calf’s foot, cow leg, cow feet, كوارع, كرعين, patte de bœuf]
+aliases: [pied de veau, cow heel, calf’s foot, cow leg, cow feet, كوارع, كرعين, patte de bœuf, bokoto]
 local_names: {NG: cow leg}
 unit: g
 grams: {piece: 1200}

@@ -1,5 +1,5 @@
 name: {fr: crevettes séchées, en: dried shrimp}
-aliases: [dried prawns, crevettes fumées]
+aliases: [dried prawns, crevettes fumées, mandjanga, njanga, crevettes sèches]
 local_names: {CM: njanga}
 unit: g
 grams: {tbsp: 7}

@@ -1,5 +1,5 @@
 name: {fr: petits poissons séchés, en: small dried fish}
-aliases: [kapenta, dagaa, omena, mukene, ndakala, matemba]
+aliases: [kapenta, dagaa, omena, mukene, ndakala, matemba, keta school boys, sambaza, usipa]
 local_names: {BI: ndagala, CD: ndakala, GH: keta school boys, KE: omena, MW: usipa, TZ: dagaa, UG: mukene, ZM: kapenta, ZW: kapenta}
 unit: g
 grams: {tbsp: 6}

@@ -1,6 +1,6 @@
 name: {fr: poisson, en: fish}
 plural: {fr: poissons, en: fish}
-aliases: [poisson frais, fresh fish, poisson entier, whole fish, darne de poisson, fish steak, poisson blanc, white fish, سمك, سمكة, حوت]
+aliases: [poisson frais, fresh fish, poisson entier, whole fish, darne de poisson, fish steak, poisson blanc, white fish, سمك, سمكة, حوت, samaki]
 unit: g
 grams: {piece: 450, slice: 180}
 sold: {by: weight, size: 250}

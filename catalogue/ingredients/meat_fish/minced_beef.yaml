@@ -1,5 +1,5 @@
 name: {fr: bœuf haché, en: minced beef}
-aliases: [beef mince, ground beef, steak haché, lean ground beef, viande de bœuf hachée]
+aliases: [beef mince, ground beef, steak haché, lean ground beef, viande de bœuf hachée, kefta de bœuf]
 unit: g
 grams: {ml: 0.95}
 sold: {by: weight, size: 250}

@@ -1,5 +1,6 @@
 name: {fr: bigorneau, en: periwinkle}
 plural: {fr: bigorneaux, en: periwinkles}
+aliases: [mfi, isam]
 unit: g
 grams: {ml: 0.6}
 sold: {by: weight, size: 250}

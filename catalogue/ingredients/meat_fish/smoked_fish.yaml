@@ -1,5 +1,5 @@
 name: {fr: poisson fumé, en: smoked fish}
-aliases: [maquereau fumé, smoked mackerel, hareng fumé, smoked herring]
+aliases: [maquereau fumé, smoked mackerel, hareng fumé, smoked herring, bonga fumé, thon fumé, smoked tuna, morue fumée, sardines fumées, tilapia fumé, carpe fumée, smoked tilapia, smoked titus, mangala, bifaka, amane]
 unit: g
 grams: {piece: 250}
 sold: {by: weight, size: 100}

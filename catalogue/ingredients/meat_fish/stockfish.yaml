@@ -1,5 +1,5 @@
 name: {fr: stockfisch, en: stockfish}
-aliases: [okporoko, stock fish]
+aliases: [okporoko, stock fish, stockfish head]
 local_names: {NG: okporoko}
 unit: g
 grams: {piece: 60}

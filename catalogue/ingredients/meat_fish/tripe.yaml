@@ -1,5 +1,5 @@
 name: {fr: tripes, en: tripe}
-aliases: [gras-double, shaki, matumbo, mogodu, boyaux, intestins, intestines, panse, كرشة, دوارة]
+aliases: [gras-double, shaki, matumbo, mogodu, boyaux, intestins, intestines, panse, كرشة, دوارة, abodi]
 local_names: {KE: matumbo, MA: douara, NG: shaki, ZA: mogodu}
 unit: g
 sold: {by: weight, size: 250}

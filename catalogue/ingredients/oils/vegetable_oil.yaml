@@ -1,5 +1,5 @@
 name: {fr: huile végétale, en: vegetable oil}
-aliases: [huile, oil, huile de tournesol, sunflower oil, cooking oil, canola oil, rapeseed oil, huile de colza, huile neutre, neutral oil, huile de friture, frying oil, huile de cuisson, زيت, زيت نباتي, corn oil, soya oil, veg oil, huile de table, Frytol]
+aliases: [huile, oil, huile de tournesol, sunflower oil, cooking oil, canola oil, rapeseed oil, huile de colza, huile neutre, neutral oil, huile de friture, frying oil, huile de cuisson, زيت, زيت نباتي, corn oil, soya oil, veg oil, huile de table, Frytol, mafuta]
 unit: ml
 grams: {ml: 0.92}
 sold: {by: volume, size: 250}

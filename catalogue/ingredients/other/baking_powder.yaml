@@ -1,5 +1,5 @@
 name: {fr: levure chimique, en: baking powder}
-aliases: [poudre à lever, بيكنج بودر, خميرة كيميائية, خميرة الحلوى]
+aliases: [poudre à lever, بيكنج بودر, خميرة كيميائية, خميرة الحلوى, levure pâtissière]
 unit: g
 grams: {tsp: 4.6, sachet: 11}
 sold: {by: seasoning}

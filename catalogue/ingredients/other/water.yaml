@@ -1,5 +1,5 @@
 name: {fr: eau, en: water}
-aliases: [ماء]
+aliases: [ماء, maji]
 unit: ml
 grams: {ml: 1}
 shopped: false

@@ -1,6 +1,6 @@
 name: {fr: aubergine africaine, en: African aubergine}
 plural: {fr: aubergines africaines, en: African aubergines}
-aliases: [diakhatou, jaxatu, jakatu, aubergine amère, garden egg, bitter tomato, African eggplant, nyanya chungu, aubergine n’drowa]
+aliases: [diakhatou, jaxatu, jakatu, aubergine amère, garden egg, bitter tomato, African eggplant, nyanya chungu, aubergine n’drowa, ntula, nkoyo, goyo, djakhatou]
 local_names: {BI: intoryi, GH: garden egg, GM: jakato, LR: bitter ball, ML: n’goyo, NG: garden egg, RW: intoryi, SN: diakhatou, TZ: nyanya chungu, UG: ntula, ZM: impwa}
 unit: piece
 grams: {piece: 70}

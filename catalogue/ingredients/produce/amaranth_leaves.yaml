@@ -1,5 +1,5 @@
 name: {fr: feuilles d’amarante, en: amaranth leaves}
-aliases: [amarante, amaranth, mchicha, biteku-teku, lenga-lenga, efo tete]
+aliases: [amarante, amaranth, mchicha, biteku-teku, lenga-lenga, efo tete, terere, alefu, folong, borombourou, imbuya]
 local_names: {BF: boroboro, BI: lenga-lenga, BJ: fotètè, CD: biteku-teku, CM: folong, GH: alefu, KE: terere, NG: efo tete, TZ: mchicha, ZM: bondwe}
 unit: g
 grams: {bunch: 250, ml: 0.14}

@@ -1,6 +1,6 @@
 name: {fr: avocat, en: avocado}
 plural: {fr: avocats, en: avocados}
-aliases: [avocado pear, parachichi, avoca, avacado, أفوكادو]
+aliases: [avocado pear, parachichi, avoca, avacado, أفوكادو, ovacado]
 unit: piece
 grams: {piece: 200, ml: 0.84, slice: 25}
 sold: {by: piece}

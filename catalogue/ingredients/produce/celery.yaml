@@ -1,5 +1,5 @@
 name: {fr: céleri, en: celery}
-aliases: [céleri branche, céleri feuille, celery stick, krafes, celery stalk, celery rib, كرفس, كرافس]
+aliases: [céleri branche, céleri feuille, celery stick, krafes, celery stalk, celery rib, كرفس, كرافس, krafess]
 unit: g
 grams: {piece: 50, sprig: 15, bunch: 200, ml: 0.47}
 sold: {by: bunch}

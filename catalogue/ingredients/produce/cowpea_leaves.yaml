@@ -1,5 +1,5 @@
 name: {fr: feuilles de niébé, en: cowpea leaves}
-aliases: [feuilles de haricot, bean leaves]
+aliases: [feuilles de haricot, bean leaves, kunde]
 local_names: {KE: kunde}
 unit: g
 grams: {bunch: 200}

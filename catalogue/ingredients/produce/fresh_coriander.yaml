@@ -1,5 +1,5 @@
 name: {fr: coriandre fraîche, en: fresh coriander}
-aliases: [coriandre, coriander, cilantro, dhania, cotomili, coriander leaves, كزبرة, كزبرة خضراء, قزبر, قزبور, dania, kasbour]
+aliases: [coriandre, coriander, cilantro, dhania, cotomili, coriander leaves, كزبرة, كزبرة خضراء, قزبر, قزبور, dania, kasbour, kosbor, kosbar, qesbour]
 local_names: {DZ: kosbor, KE: dhania, MA: kasbour, MU: cotomili}
 unit: bunch
 grams: {bunch: 50, sprig: 2.2, tbsp: 3}

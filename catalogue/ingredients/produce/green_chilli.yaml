@@ -1,6 +1,6 @@
 name: {fr: piment vert, en: green chilli}
 plural: {fr: piments verts, en: green chillies}
-aliases: [green chili, jalapeño, jalapeño pepper, serrano pepper, green chile, kpakpo shito]
+aliases: [green chili, jalapeño, jalapeño pepper, serrano pepper, green chile, kpakpo shito, bullet chilli, piment garba]
 unit: piece
 grams: {piece: 12}
 sold: {by: piece}

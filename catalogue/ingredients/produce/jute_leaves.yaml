@@ -1,5 +1,5 @@
 name: {fr: feuilles de corète, en: jute leaves}
-aliases: [corète, corète potagère, jute mallow, ewedu, ayoyo, adémè, kplala, crincrin, ملوخية, ملوخية خضراء]
+aliases: [corète, corète potagère, jute mallow, ewedu, ayoyo, adémè, kplala, crincrin, ملوخية, ملوخية خضراء, mrenda, murenda, kelen kelen]
 local_names: {BF: boulvaka, BJ: crincrin, CI: kplala, CM: kelen-kelen, EG: molokhia, GH: ayoyo, KE: mrenda, NG: ewedu, SL: krain-krain, TG: adémè}
 unit: g
 grams: {bunch: 200, ml: 0.14}

@@ -1,6 +1,6 @@
 name: {fr: citron, en: lemon}
 plural: {fr: citrons, en: lemons}
-aliases: [citron jaune, jus de citron, lemon juice, ليمون, حامض, قارص]
+aliases: [citron jaune, jus de citron, lemon juice, ليمون, حامض, قارص, limau]
 unit: piece
 grams: {piece: 110, slice: 12, tbsp: 35}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,5 @@
 name: {fr: feuilles de morelle africaine, en: African nightshade leaves}
-aliases: [morelle, nightshade, managu, njama njama]
+aliases: [morelle, nightshade, managu, njama njama, osuga, huckleberry leaves]
 local_names: {CM: njama njama, KE: managu, TZ: mnavu}
 unit: g
 grams: {bunch: 250}

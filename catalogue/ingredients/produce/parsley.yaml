@@ -1,5 +1,5 @@
 name: {fr: persil, en: parsley}
-aliases: [persil plat, flat-leaf parsley, maadnous, بقدونس, معدنوس]
+aliases: [persil plat, flat-leaf parsley, maadnous, بقدونس, معدنوس, maadnouss, maadnos]
 unit: bunch
 grams: {bunch: 50, sprig: 1, tbsp: 3.8}
 sold: {by: bunch}

@@ -1,6 +1,6 @@
 name: {fr: pomme de terre, en: potato}
 plural: {fr: pommes de terre, en: potatoes}
-aliases: [Irish potato, pombiteer, russet potato, new potatoes, baby potatoes, pommes de terre nouvelles, بطاطس, pdt, waru, Yukon gold potato]
+aliases: [Irish potato, pombiteer, russet potato, new potatoes, baby potatoes, pommes de terre nouvelles, بطاطس, pdt, waru, Yukon gold potato, viazi]
 unit: g
 grams: {piece: 150, ml: 0.74}
 sold: {by: weight, size: 500}

@@ -1,5 +1,5 @@
 name: {fr: feuilles de courge, en: pumpkin leaves}
-aliases: [feuilles de citrouille, chibwabwa, muboora]
+aliases: [feuilles de citrouille, chibwabwa, muboora, seveve]
 local_names: {MW: nkhwani, ZM: chibwabwa, ZW: muboora}
 unit: g
 grams: {bunch: 250}

@@ -1,6 +1,6 @@
 name: {fr: piment rouge, en: red chilli}
 plural: {fr: piments rouges, en: red chillies}
-aliases: [red chili]
+aliases: [red chili, shombo, bawa, sombo]
 local_names: {NG: shombo}
 unit: piece
 grams: {piece: 12}

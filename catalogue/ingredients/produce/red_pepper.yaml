@@ -1,6 +1,6 @@
 name: {fr: poivron rouge, en: red pepper}
 plural: {fr: poivrons rouges, en: red peppers}
-aliases: [red bell pepper, tatashe]
+aliases: [red bell pepper, tatashe, tatase, tattasai]
 local_names: {NG: tatashe}
 unit: piece
 grams: {piece: 160, ml: 0.76}

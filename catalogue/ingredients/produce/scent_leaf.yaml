@@ -1,5 +1,5 @@
 name: {fr: basilic africain, en: scent leaf}
-aliases: [scent leaves, African basil, efirin, nchanwu, tchayo]
+aliases: [scent leaves, African basil, efirin, nchanwu, tchayo, lumba lumba, masep, massep]
 local_names: {BJ: tchayo, CM: massep, GH: nunum}
 unit: bunch
 grams: {bunch: 50, sprig: 3, tbsp: 2.7}

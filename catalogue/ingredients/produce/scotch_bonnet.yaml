@@ -1,6 +1,6 @@
 name: {fr: piment antillais, en: Scotch bonnet}
 plural: {fr: piments antillais, en: Scotch bonnets}
-aliases: [habanero, piment habanero, kaani, ata rodo, Scotch bonnet pepper, habanero pepper, rodo, piment jaune]
+aliases: [habanero, piment habanero, kaani, ata rodo, Scotch bonnet pepper, habanero pepper, rodo, piment jaune, attarugu, atarugu, atarodo, Nsukka pepper]
 local_names: {NG: ata rodo}
 unit: piece
 grams: {piece: 10}

@@ -1,5 +1,5 @@
 name: {fr: feuilles d’oseille, en: sorrel leaves}
-aliases: [oseille, feuilles d’oseille de Guinée, feuilles de bissap, roselle leaves, yakuwa]
+aliases: [oseille, feuilles d’oseille de Guinée, feuilles de bissap, roselle leaves, yakuwa, ngai ngai]
 local_names: {CD: ngaï-ngaï, CI: feuilles de dah, CM: feuilles de foléré, ML: feuilles de dah, NG: yakuwa, SN: feuilles de bissap}
 unit: g
 grams: {bunch: 150}

@@ -1,6 +1,6 @@
 name: {fr: oignon vert, en: spring onion}
 plural: {fr: oignons verts, en: spring onions}
-aliases: [cébette, ciboule, oignon nouveau, scallion, green onion, بصل أخضر, feuilles d’oignon]
+aliases: [cébette, ciboule, oignon nouveau, scallion, green onion, بصل أخضر, feuilles d’oignon, ndembi, oignon feuille]
 unit: piece
 grams: {piece: 20, bunch: 140, sprig: 20, ml: 0.44}
 sold: {by: bunch}

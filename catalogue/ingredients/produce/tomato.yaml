@@ -1,6 +1,6 @@
 name: {fr: tomate, en: tomato}
 plural: {fr: tomates, en: tomatoes}
-aliases: [tamaate, nyanya, maticha, plum tomato, Roma tomato, طماطم, مطيشة, ماطيشة, قوطة, بندورة]
+aliases: [tamaate, nyanya, maticha, plum tomato, Roma tomato, طماطم, مطيشة, ماطيشة, قوطة, بندورة, tomatoe]
 unit: piece
 grams: {piece: 120, slice: 20, ml: 0.79}
 sold: {by: piece, bulk: true}

@@ -1,5 +1,5 @@
 name: {fr: poivre noir, en: black pepper}
-aliases: [poivre, peppercorns, poivre en grains, poivre du moulin, poivre en poudre, black peppercorns, cracked black pepper, فلفل أسود, إبزار, فلفل أكحل]
+aliases: [poivre, peppercorns, poivre en grains, poivre du moulin, poivre en poudre, black peppercorns, cracked black pepper, فلفل أسود, إبزار, فلفل أكحل, pilipili manga, ibzar]
 unit: g
 grams: {tsp: 2.3}
 sold: {by: seasoning}

@@ -1,6 +1,6 @@
 name: {fr: clou de girofle, en: clove}
 plural: {fr: clous de girofle, en: cloves}
-aliases: [girofle, karafuu, قرنفل]
+aliases: [girofle, karafuu, قرنفل, kanafuru, kanumfari, pepre]
 local_names: {GH: pepre, TZ: karafuu}
 unit: g
 grams: {piece: 0.1, tsp: 2.1}

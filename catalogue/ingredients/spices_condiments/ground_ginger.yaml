@@ -1,5 +1,5 @@
 name: {fr: gingembre moulu, en: ground ginger}
-aliases: [gingembre en poudre, skinjbir, ginger powder, poudre de gingembre, سكنجبير, زنجبيل مطحون]
+aliases: [gingembre en poudre, skinjbir, ginger powder, poudre de gingembre, سكنجبير, زنجبيل مطحون, skinjebir, skenjbir, dry ginger, dried ginger]
 local_names: {MA: skinjbir}
 unit: g
 grams: {tsp: 1.8}

@@ -1,5 +1,5 @@
 name: {fr: ogiri, en: ogiri}
-aliases: [ogili]
+aliases: [ogili, ogiri Igbo]
 unit: g
 grams: {tsp: 5}
 sold: {by: seasoning}

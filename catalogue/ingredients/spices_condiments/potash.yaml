@@ -1,5 +1,5 @@
 name: {fr: potasse alimentaire, en: cooking potash}
-aliases: [potasse, potash, kanwa, kaun, akanwu, sel gemme, natron, magadi, kanwe]
+aliases: [potasse, potash, kanwa, kaun, akanwu, sel gemme, natron, magadi, kanwe, kawu, kanwu, kaaun]
 local_names: {BF: potasse, CI: potasse, CM: sel gemme, GH: kanwa, KE: magadi, ML: potasse, NE: natron, NG: kaun, TD: natron, TZ: magadi}
 unit: g
 grams: {tsp: 4.6}

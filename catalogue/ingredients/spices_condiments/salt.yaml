@@ -1,5 +1,5 @@
 name: {fr: sel, en: salt}
-aliases: [sel fin, gros sel, sel de mer, sel marin, fleur de sel, sea salt, kosher salt, table salt, coarse salt, ملح, ملحة]
+aliases: [sel fin, gros sel, sel de mer, sel marin, fleur de sel, sea salt, kosher salt, table salt, coarse salt, ملح, ملحة, chumvi, melha]
 unit: g
 grams: {tsp: 6}
 sold: {by: seasoning}

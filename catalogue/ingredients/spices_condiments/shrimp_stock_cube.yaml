@@ -1,6 +1,6 @@
 name: {fr: cube de bouillon de crevette, en: shrimp stock cube}
 plural: {fr: cubes de bouillon de crevette, en: shrimp stock cubes}
-aliases: [cube crevette, cube Maggi crevette, Maggi crevette, Jumbo crevette, shrimp cube, crayfish cube, Maggi crayfish, shrimp bouillon cube]
+aliases: [cube crevette, cube Maggi crevette, Maggi crevette, Jumbo crevette, shrimp cube, crayfish cube, Maggi crayfish, shrimp bouillon cube, Maggi shrimp, shrimp tablet]
 unit: piece
 grams: {piece: 10, tsp: 4}
 sold: {by: piece}

@@ -1,5 +1,5 @@
 name: {fr: soumbala, en: fermented locust beans}
-aliases: [nététou, iru, dawadawa, daddawa, afitin, sumbala, locust beans, soumbara, afiti, locust bean seeds]
+aliases: [nététou, iru, dawadawa, daddawa, afitin, sumbala, locust beans, soumbara, afiti, locust bean seeds, netetou en poudre, soumbala en poudre]
 local_names: {BF: soumbala, BJ: afitin, CI: soumbara, GH: dawadawa, GN: soumbara, ML: soumbala, NG: iru, SN: nététou, TG: afiti}
 unit: g
 grams: {tbsp: 12}

@@ -1,6 +1,6 @@
 name: {fr: cube de bouillon bœuf ou poulet, en: beef or chicken stock cube}
 plural: {fr: cubes de bouillon bœuf ou poulet, en: beef or chicken stock cubes}
-aliases: [cube de bouillon de bœuf, cube de bouillon de poulet, cube de bouillon de volaille, bouillon cube de volaille, cube Maggi poulet, Maggi poulet, Jumbo poulet, chicken stock cube, beef stock cube, chicken bouillon cube, beef bouillon cube, chicken bouillon, beef bouillon, chicken seasoning cube, beef cube, chicken cube, tablette de bouillon de bœuf, tablette de bouillon de volaille]
+aliases: [cube de bouillon de bœuf, cube de bouillon de poulet, cube de bouillon de volaille, bouillon cube de volaille, cube Maggi poulet, Maggi poulet, Jumbo poulet, chicken stock cube, beef stock cube, chicken bouillon cube, beef bouillon cube, chicken bouillon, beef bouillon, chicken seasoning cube, Royco beef cube, tablette de bouillon de bœuf, tablette de bouillon de volaille, Knorr chicken, Knorr beef, Maggi chicken]
 unit: piece
 grams: {piece: 10, tsp: 4}
 sold: {by: piece}

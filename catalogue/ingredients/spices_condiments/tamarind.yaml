@@ -1,5 +1,5 @@
 name: {fr: tamarin, en: tamarind}
-aliases: [dakhar, ukwaju, tsamiya, pulpe de tamarin, tamarind pulp, tamarind paste, pâte de tamarin, تمر هندي, عرديب, ukwaju paste, jus de tamarin]
+aliases: [dakhar, ukwaju, tsamiya, pulpe de tamarin, tamarind pulp, tamarind paste, pâte de tamarin, تمر هندي, عرديب, ukwaju paste, jus de tamarin, tomi]
 local_names: {CI: tomi, KE: ukwaju, ML: tomi, NG: tsamiya, SN: dakhar, TZ: ukwaju}
 unit: g
 grams: {tbsp: 15}

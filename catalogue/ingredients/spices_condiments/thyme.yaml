@@ -1,5 +1,5 @@
 name: {fr: thym, en: thyme}
-aliases: [thym séché, dried thyme, thyme leaves, زعتر]
+aliases: [thym séché, dried thyme, thyme leaves, زعتر, tyme, zaatra]
 unit: g
 grams: {tsp: 1, sprig: 0.5, bunch: 20}
 sold: {by: seasoning}

@@ -23,7 +23,7 @@ const FILLER_PATTERN =
 
 /** The rules run in order, on text whose numbers are already digits. */
 const IDIOM_RULES: [RegExp, string][] = [
-  [/\b(?:min+[iu]t+e?|minite|munite)(?=s?\b)/g, 'minute'],
+  [/\b(?:min+[iu]{1,2}t+e?|minite|munite)(?=s?\b)/g, 'minute'],
   [/\ba couple (?:of )?(?=min|hour)/g, '2 '],
   [/(?:^| )\.(?=\d)/g, ' 0.'],
   [/(\d)\+(?= ?[hms])/g, '$1'],
@@ -40,10 +40,13 @@ const IDIOM_RULES: [RegExp, string][] = [
   [/ (?:et |and )?3[- ]quart(?:er)?s?\b/g, ' 3/4'],
   [/(\d) (?:et|and|&) (?=\d\/\d)/g, '$1 '],
   // A range typed with no dash: "10 15 min".
-  [/(?<![\dh/] ?|(?:en|in|into|th\.?|thermostat|a|at|mark) )\b(5|[1-4][05]) (?=[1-5][05] ?m(?:in|n))/g, '$1-'],
+  [
+    /(?<![\dh/] ?|(?:en|in|into|th\.?|thermostat|a|at|mark) )\b(5|[1-4][05]) (?=[1-5][05] ?m(?:in|n))/g,
+    '$1-',
+  ],
   // A later duration leaves out its unit: "25 min, then 15 more".
   [
-    /(?<=\d ?m(?:in|n)[^.;\d]{1,70})(?:(?<=(?:another|encore|further) )\d{1,2}(?= ?(?:[.,;!]|$))|\d{1,2}(?= (?:more|de plus) ?(?:[.,;!]|$)| (?:on the other|de l'autre|sur l'autre)))/g,
+    /(?<=\d ?m(?:in|n)[^.;\d]{1,70})(?:(?<=(?:another|encore|further|dough for|rest for|cook for|simmer for) )\d{1,2}(?= ?(?:[.,;!]|$))|\d{1,2}(?= (?:more|de plus) ?(?:[.,;!]|$)| (?:on the other|de l'autre|sur l'autre)))/g,
     '$& min',
   ],
 ];

@@ -41,7 +41,7 @@ export const MARKET_MEASURES = [
 export const LOCAL_MEASURES = [
   ...MARKET_MEASURES,
   'tea_glass', 'teacup', 'cooking_spoon', 'spoon', 'cube', 'leaf', 'knob', 'drop', 'dash',
-  'thumb', 'cm', 'cap', 'measure',
+  'thumb', 'cm', 'cap', 'measure', 'beaker', 'mug',
 ] as const;
 
 export const UNITS = [...STANDARD_UNITS, ...LOCAL_MEASURES] as const;

@@ -7,6 +7,7 @@ const FULL_FORMS = new Map(Object.entries({
   huil: 'huile', abt: 'about', lil: 'little', lrg: 'large', lge: 'large', sml: 'small', sm: 'small',
   chkn: 'chicken', chix: 'chicken', pwdr: 'powder', pwd: 'powder', pdr: 'powder', peper: 'pepper',
   toms: 'tomatoes', evap: 'evaporated', u: 'you', ur: 'your', opt: 'optional', btl: 'bottle',
+  w: 'with', fumer: 'fumé', hacher: 'haché', veggies: 'vegetables', arretes: 'arêtes', arrêtes: 'arêtes',
 }));
 
 /** "dail" and "dolive" lack their apostrophe. */
@@ -16,5 +17,6 @@ const ELISION_PATTERN =
 /** Spells out the abbreviations of text messages. */
 export const expandAbbreviations = (line: string): string =>
   line
+    .replace(/(?:1\/2|½)[ -]?(?=[ée]cr[ée]m|sel\b)/i, 'demi-')
     .replace(/[a-zà-ÿœ]+/gi, (word) => FULL_FORMS.get(word.toLowerCase()) ?? word)
     .replace(ELISION_PATTERN, '$1’');

@@ -5,7 +5,7 @@ const KEYCAP_PATTERN = /(\d)\u20e3/g;
 const EMPHASIS_PATTERN = /[*_~`®™]/g;
 /** The dots of "farine....500g" and "riz.500g" are no decimal point. */
 const LEADER_PATTERN = /(?<=[a-zà-ÿ]| \.)\.+(?=\d)/gi;
-const BULLET_PATTERN = /^(?:[-–—•·>#+=°, ]|\.(?!\d))+/;
+const BULLET_PATTERN = /^(?:\+\/-|#(?!\d{3})|[-–—•·>+=°, ]|\.(?!\d))+/;
 /** "1. ", "2) " and "3- ", but not "1.5", "1-2" or "1/2". */
 const LIST_NUMBER_PATTERN =
   /^\(?\d{1,2}(?: ?[)°]+|[.:/-] | ?[./–-](?! ?[\d¼-¾⅓-⅞]|inch|ounce|pound|oz|lb)) ?/;

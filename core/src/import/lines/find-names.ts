@@ -38,6 +38,12 @@ const NAME_KEYS_BY_WORD = new Map([
   // Elsewhere these name dishes, so they cannot be aliases.
   ['ndolé', 'bitterleaf'],
   ['ndole', 'bitterleaf'],
+  ['ndolè', 'bitterleaf'],
+  ['moambe', 'palm cream'],
+  ['concentré', 'tomato paste'],
+  ['placali', 'cassava dough'],
+  ['thiakry', 'araw'],
+  ['uziza', 'uziza leaf'],
   ['afang', 'eru'],
   ['okok', 'eru'],
   // Match keys drop accents and plurals, which alone tell these from "pâtes".

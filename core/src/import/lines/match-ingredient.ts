@@ -1,6 +1,6 @@
 import type { Dictionary } from '../../dictionary';
 import type { Ingredient } from '../../schemas/dictionary';
-import { ASIDE_WORDS } from './aside-words';
+import { ASIDE_OPENERS } from './aside-words';
 import { CONNECTORS, findNames, type NameSpan, type Token, tokenize } from './find-names';
 import {
   ALTERNATIVE_WORDS,
@@ -31,8 +31,10 @@ interface Description {
 const MEASURE_KEY_PATTERN = /^[\d_]*\d(k?g|[mc]?l|[cm]m|oz|lbs?|h)?$/;
 const PURPOSE_PATTERN = /\b(?:pour|for|as) (?:la |les? |the |l['’])?$/i;
 /** What follows is not in the dish: "no sugar added", "washed with lime". */
-const ABSENCE_PATTERN = /\b(?:sans|ni|pas d[eu'’]|pas (?:le|la|les)|no|not|without) ?$/i;
-const WASHING_PATTERN = /\b(?:lav|rinc|nettoy|tremp|wash|rins|clean|soak)\S* (?:\S+ ){1,3}(?:l['’])?$/i;
+const ABSENCE_PATTERN =
+  /\b(?:sans|ni|pas d[eu'’]|pas (?:le|la|les)|no|not|without|instead of|au lieu d[eu'’]|place d[eu'’](?: la)?) ?$/i;
+const WASHING_PATTERN =
+  /\b(?:lav|rinc|nettoy|tremp|wash|rins|clean|soak)\S* (?:\S+ ){1,3}(?:l['’])?$/i;
 /** Bounds the work on a line that is a long list of foods. */
 const MAX_CANDIDATE_COUNT = 8;
 
@@ -76,7 +78,7 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
   let [isInNote, isShape, isAlternative] = [false, false, false];
   let explainedIndex = last;
 
-  for (const [index, { key, word, start }] of tokens.entries()) {
+  for (const [index, { key, start }] of tokens.entries()) {
     if (index <= explainedIndex) continue;
     const gap = text.slice(tokens[index - 1]?.end, start);
     const startsClause = /[,;(:–—]| -/.test(gap);
@@ -88,7 +90,7 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
     isInNote ||=
       startsClause ||
       isAlternative ||
-      [PREPOSITIONS, MODIFIER_WORDS, ASIDE_WORDS].some((words) => words.has(key));
+      [PREPOSITIONS, MODIFIER_WORDS, ASIDE_OPENERS].some((words) => words.has(key));
 
     const other = names.find(({ first }) => first === index);
     const before = text.slice(tokens[last]?.end, start);
@@ -118,7 +120,9 @@ const isSuffixExplained = (name: NameSpan, description: Description): boolean =>
     if (PREPARATION_WORDS.has(key) && !isModifierOf(key, ingredient) && !isPurpose) return false;
 
     const isNoteWord =
-      isDescriptiveWord(key) || MEASURE_KEY_PATTERN.test(key) || /^[¼-¾%+]$/.test(word);
+      isDescriptiveWord(key) ||
+      MEASURE_KEY_PATTERN.test(key) ||
+      /^(?:[¼-¾%&]|\+(?! ?\d))(?:[ ,)]|$)/.test(text.slice(start));
     if (!isModifierOf(key, ingredient) && !CONNECTORS.has(key) && !(isInNote && isNoteWord)) {
       // "1 poulet de 1,5 kg": a weight opens a note.
       if (!/^[\d.,]+ ?(?:k?g|gr|[mc]?l|lbs?|oz)\b/i.test(text.slice(start))) return false;

@@ -15,7 +15,7 @@ export interface ParsedAmount {
 }
 
 const SIZE_SOURCE =
-  '(?:(?:very |très )?(?:petite?|grande?|gros(?:se)?|bon(?:ne)?|beaux?|belle|fine|small|medium|large|big|heaped|heaping|level|full|generous|good|scant|rounded|thin|thick|fat|fresh|whole)s?(?:[ -]sized?)?)';
+  '(?:(?:very |très )?(?:petite?|grande?|gros(?:se)?|bon(?:ne)?|beaux?|belle|fine|tiny|small|medium|large|big|heaped|heaping|level|full|generous|good|scant|rounded|thin|thick|fat|fresh|whole)s?(?:[ -]sized?)?)';
 const PACK_SIZE_SOURCE = String.raw`\(\d[^()]{0,30}\)|(?:[x×] ?|(?<= )(?=[^ ]+(?: [^ ]+)? (?:can|tin|jar|pack|bag|box)))\d[\d.,]{0,5}[ -]?(?:k?g|ml|oz|ounces?)\b\.?`;
 const HALF_SOURCE = ' (?:et demie?|(?:and|&|n) (?:a )?half)';
 
@@ -55,15 +55,16 @@ const REWRITES: [RegExp, string][] = [
     ),
     '1 ',
   ],
+  [/(?<=(?:bris|cass)[ée])(?= (?:1|2|une|deux) fois)/i, ','],
   [/^(?:1|one|an?) (?=\d[ -]inch)/i, ''],
   [/(?<=\d) ?T(?= [a-z])/, ' tbsp'],
   [/([a-zé]{3})(?=\d+ ?(?:k?g|[cm]?l)\b)(?<!kilo)/i, '$1 '],
 ];
 
 const VAGUE_AMOUNT_PATTERN =
-  /^(?:(?:un|1) (?:tout )?(?:petit )?peu|peu|quelques?|beaucoup|assez|plusieurs|un soupçon|(?:a )?little(?: bit)?|a bit|a touch|(?:a )?few|a lot|lots|some|plenty|enough|several|a sprinkle|(?:a )?small (?:quantity|amount)|small small) /i;
+  /^(?:(?:un|1) (?:tout )?(?:petit )?peu|peu|quelques?|beaucoup|assez|plusieurs|un soupçon|un chou[iï]a|(?:a )?little(?: bit)?|(?:an? )?(?:tiny |small )?bit|a touch|(?:a )?few|a lot|lots|some|plenty|enough|several|a sprinkle|(?:a )?small (?:quantity|amount)|small small) /i;
 const PRICE_PATTERN =
-  /(?:(?:pour|for|de|ya) )?(?:\b\d{1,6} ?(?:f ?cfa|cfa|francs?|frs?|f|naira|cedis?|gh[sc]|bob|ksh|shillings?|dirhams?|dhs?|gnf|fg|fc|da|tsh|ugx)\b|(?:[₦₵]|\b(?:n|ksh ?|gh[sc]? ?))\d{1,6})(?: worth)?/i;
+  /(?:(?:pour|for|de|ya) )?(?:\b\d{1,6}(?:[ ,.]\d{3})? ?(?:f ?cfa|cfa|francs?|frs?|f|naira|cedis?|gh[sc]|bob|ksh|shillings?|dirhams?|dhs?|gnf|fg|fc|da|tsh|ugx)\b|(?:(?:gh)?[₦₵€£$]|#(?=\d{3})|\b(?:n|ksh ?|gh[sc]? ?))\d{1,6}(?:[,.]\d{1,3})?k?|\d{1,3}(?:[,.]\d\d?)? ?(?:€|euros?))(?: worth| own)?/i;
 const ARTICLE_PATTERN =
   /^(?:de la |de l['’ ]|[dl]['’ ] ?(?:une? )?|(?:de|du|des|les?|la|of an?|of the|of|an?|the) )/i;
 /** After these words, a number is a cut, a grade or a number of guests. */

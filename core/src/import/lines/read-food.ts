@@ -42,6 +42,7 @@ const resolveUnit = (
 const findTinnedForm = ({ ingredient, nameKey }: NameMatch, dictionary: Dictionary): Ingredient =>
   dictionary.ingredientsByKey.get(`tinned_${ingredient.key}`) ??
   dictionary.ingredientsByName.get(`canned ${nameKey}`) ??
+  dictionary.ingredientsByName.get(`canned ${ingredient.key}`) ??
   dictionary.ingredientsByName.get(`${nameKey} en conserve`) ??
   ingredient;
 

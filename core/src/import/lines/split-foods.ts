@@ -123,10 +123,13 @@ export const parseIngredientLines = (
 ): DraftLine[] =>
   text.split(/[\r\n]+/).flatMap((line) => {
     const isSharedAmount = EACH_PATTERN.test(line) && !isKnown(line, dictionary);
-    const lines = splitFoods(
-      isSharedAmount ? line.replace(EACH_PATTERN, '') : line,
-      dictionary,
-    ).map((part) => parseKnownLine(part, dictionary, locale) ?? parseUnknownLine(part, locale));
+    const lines = splitFoods(isSharedAmount ? line.replace(EACH_PATTERN, '') : line, dictionary)
+      .map((part) => parseKnownLine(part, dictionary, locale) ?? parseUnknownLine(part, locale))
+      // "Manjano/turmeric" names one food twice.
+      .filter(
+        ({ key, quantity }, index, parts) =>
+          !key || quantity !== null || key !== parts[index - 1]?.key,
+      );
     const [measured, ...others] = lines.filter(({ quantity }) => quantity !== null);
     if (!isSharedAmount || !measured || others.length > 0) return lines;
     return lines.map((part) => ({ ...part, quantity: measured.quantity, unit: measured.unit }));

@@ -1,6 +1,6 @@
 import type { Category } from '../../schemas/common';
 import type { Ingredient } from '../../schemas/dictionary';
-import { ASIDE_WORDS } from './aside-words';
+import { ASIDE_OPENERS, ASIDE_WORDS } from './aside-words';
 import { createWordSet } from './word-set';
 
 // These are allow-lists: a word that is in none of them may name a second food, and so an
@@ -16,7 +16,7 @@ export const MODIFIER_WORDS = createWordSet(
     froid chaud bouillant petit grand fin ras bombé découpé mondé congelé trié dessalé blanchi dur
     bouilli taillé détaillé dégermé réduit glacé local naturel pur cru lisse léger plein importé
     dégraissé ébouillanté dilué délayé déveiné incisé brossé gratté précuit allongé rond
-    émondé ficelé noué parfumé étêté ébarbé écossé refroidi tiédi traité zesté aplati dénervé`),
+    ouvert raffiné iodé séparé déchiré émondé ficelé noué parfumé étêté ébarbé écossé refroidi tiédi traité zesté aplati dénervé`),
   `gros grosse moyen moyenne beau bel belle bon bonne frais fraîche entier entière tiède ferme bio
     finement grossièrement fraîchement légèrement préalablement bien très et puis facultatif trop pas non
     facultative optionnel optionnelle tendre jeune nature ordinaire déjà environ taille assez peu un
@@ -34,7 +34,7 @@ export const MODIFIER_WORDS = createWordSet(
     strong scored separated hulled approx about med lg thin thick iced heaping mature
     undrained ones spooned leveled levelled spiralized butterflied flattened tenderized pricked slashed
     debearded shucked husked podded topped tailed segmented ripped gently evenly
-    thoroughly loose mini tiny unwaxed n kiasi kidogo kubwa ndogo`,
+    live your over refined bleached thoroughly loose mini tiny unwaxed n kiasi kidogo kubwa ndogo`,
 );
 
 /** Begin a note, as a comma or a parenthesis does. */
@@ -78,7 +78,8 @@ export const NOTE_WORDS = createWordSet(
     horizontally vertically widthwise bias diagonal coin ribbon rough long wide equal even approximately
     around weight recommended note see recipe below brand store bought favourite favorite i used my
     other another autre similar ensemble together fried frit frite plat tenir sortir attention assaisonner
-    assaisonnement relever filet fat rind crust mg`,
+    assaisonnement relever filet fat rind crust mg packet sachet tin can litre liter spoon cuillère
+    boîte verre kilo black noir yellow pulp pulpe écorce`,
 );
 
 const isIn =
@@ -105,8 +106,8 @@ const CONDITIONAL_MODIFIERS: [ReadonlySet<string>, (ingredient: Ingredient) => b
   [createWordSet('grillé grillée torréfié torréfiée toasted roasted frit frite'), isIn('spices_condiments', 'canned_dry')],
   [createWordSet('gris grise violet violette rouge vert verte jaune blanc blanche red green yellow white baby'), (ingredient) => (isIn('produce')(ingredient) && !hasKey(/^(?:red|green)_/)(ingredient)) || hasKey(/gari|maize|cardamom|palm_oil|hibiscus|sesame|quinoa|^olives/)(ingredient)],
   [createWordSet('feuille leaf plat flat frisé curly italian'), (ingredient) => ingredient.families.includes('herb') || hasKey(/lea(?:f|ves)|spinach|kale|lettuce|cabbage|celery|oregano|rosemary|hibiscus/)(ingredient)],
-  [createWordSet('poisson fish'), isFlesh('fish')],
-  [createWordSet('viande meat maigre bone in skin on stewing full'), isFlesh('meat')],
+  [createWordSet('poisson fish mer'), isFlesh('fish')],
+  [createWordSet('viande meat maigre bone in skin on stew stewing full'), isFlesh('meat')],
   [createWordSet('free range fermier kienyeji broiler'), hasKey(/^(?:egg|chicken)/)],
   [createWordSet('fumé fumée fumer smoked streaky'), hasKey(/^(?:bacon|kethiakh|smoked_)/)],
   [createWordSet('conserve boîte canned tinned'), hasKey(/^tinned_|coconut_milk|tomato_paste|sweetcorn|palm_nut_pulp/)],
@@ -123,25 +124,27 @@ const CONDITIONAL_MODIFIERS: [ReadonlySet<string>, (ingredient: Ingredient) => b
   [createWordSet('hot tap filtered ice'), hasKey(/^water$|^milk$|broth/)],
   [createWordSet('low reduced full fat free nonfat lowfat light sodium allégé allégée homemade maison'), (ingredient) => isIn('dairy_eggs')(ingredient) || hasKey(/broth|soy_sauce|coconut_milk|mayonnaise/)(ingredient)],
   [createWordSet('maggi jumbo knorr knorrox royco onga adja doli mami tak kadi oxo terra star étoile seasoning bouillon cube tablette'), hasKey(/_cube$|_seasoning$/)],
-  [createWordSet('gino derica tasty tom pomo salsa dieg bou diar linguère alyssa aïcha sonia rajah ducros lion tiger double concentrated'), hasKey(/tomato_paste|tinned_tomatoes|curry|thyme/)],
+  [createWordSet('gino derica tasty tom pomo salsa dieg bou diar linguère alyssa aïcha sonia rajah ducros simba mbili lion tiger double concentrated'), hasKey(/tomato_paste|tinned_tomatoes|curry|thyme/)],
   [createWordSet('peak nido gloria carnation ideal dano nestlé bonnet rouge vitalait laicran cowbell loya brookside cream'), hasKey(/milk/)],
   [createWordSet('jumbo king tiger rose'), hasKey(/^prawns$/)],
   [createWordSet('cooked cuit cuite leftover grillé grillée frit frite braisé braisée grilled roasted fried steamed'), isIn('meat_fish', 'produce')],
-  [createWordSet('liquide liquid clear'), hasKey(/^(?:honey|cream|vanilla)$/)],
+  [createWordSet('liquide liquid clear'), hasKey(/^(?:honey|cream|vanilla|potash|milk)$/)],
   [createWordSet('blond golden light dark'), hasKey(/sugar$/)],
   [createWordSet('sauté rôti épaule collier jarret knuckle neck shank shoulder braising'), isFlesh('meat')],
   [createWordSet('rassis rassise stale day old agege'), hasKey(/bread|baguette/)],
-  [createWordSet('dinor niinal mayor aromate lesieur frytol elianto rina golden kings mamador power oléor diamaor azur'), isIn('oils')],
+  [createWordSet('aya salad dinor niinal mayor aromate lesieur frytol elianto rina golden kings mamador power oléor diamaor azur jadida simas planta guinée'), isIn('oils')],
   [createWordSet('amora maille calvé bama heinz lesieur aromate armanti colman'), hasKey(/mustard|mayonnaise|ketchup|vinegar/)],
   [createWordSet('dari ferrero tria sim jogoo exe pembe soko ndovu dola iwisa ace star penny honeywell dangote talia panzani barilla maman t45 t55 t65 cake'), isIn('grains_starch')],
-  [createWordSet('gambiaka tilda tastic mama gold uncle ben abakaliki jasmine thai thaï perfumed foreign'), hasKey(/rice$/)],
+  [createWordSet('tuwo golden sella broken gambiaka tilda tastic mama gold uncle ben abakaliki jasmine thai thaï perfumed foreign'), hasKey(/rice$/)],
   [createWordSet('alsa saf instant déshydraté déshydratée sec sèche dry dried active fast action royal chapa'), hasKey(/yeast|baking_powder|raising_agent|vanilla_sugar/)],
-  [createWordSet('exeter titus lucky star koo geisha trofai nkulenu mrs ball s'), (ingredient) => isIn('canned_dry')(ingredient) || hasKey(/chutney|^sardine$/)(ingredient)],
+  [createWordSet('jif skippy mutti kara exeter titus lucky star koo geisha trofai nkulenu mrs ball s'), (ingredient) => isIn('canned_dry')(ingredient) || hasKey(/chutney|^sardine$/)(ingredient)],
   [createWordSet('beldi fermier fermière bicyclette layer native country'), (ingredient) => isIn('meat_fish', 'dairy_eggs', 'produce')(ingredient) || hasKey(/preserved_lemon|olive/)(ingredient)],
   [createWordSet('sucré sucrée juteux juteuse sweet juicy'), hasKey(/^(?:pineapple|mango|orange|banana|papaya|melon|watermelon|ripe_plantain|tomato|lemon|lime)$/)],
   [createWordSet('kponan krenglè puna pona'), hasKey(/yam$/)],
   [createWordSet('medjool mejhoul deglet nour'), hasKey(/^date/)],
   [createWordSet('ga fante fanti'), hasKey(/kenkey/)],
+  [createWordSet('vanille vanilla sucré sucrée'), hasKey(/^(?:yoghurt|soured_milk|peanut_paste)$/)],
+  [createWordSet('taliouine'), hasKey(/^saffron$/)],
   [createWordSet('ijebu'), hasKey(/^gari$/)],
   [createWordSet('penja'), hasKey(/_pepper$/)],
   [createWordSet('poilu bleu blue'), hasKey(/^crab$/)],
@@ -154,7 +157,9 @@ export const isModifierOf = (word: string, ingredient: Ingredient): boolean =>
 
 /** True for a word that describes a food, whichever food it is. */
 export const isDescriptiveWord = (word: string): boolean =>
-  [MODIFIER_WORDS, PREPOSITIONS, ALTERNATIVE_WORDS, NOTE_WORDS, ASIDE_WORDS].some((words) => words.has(word));
+  [MODIFIER_WORDS, PREPOSITIONS, ALTERNATIVE_WORDS, NOTE_WORDS, ASIDE_OPENERS, ASIDE_WORDS].some(
+    (words) => words.has(word),
+  );
 
 export const isVocabularyWord = (word: string): boolean =>
   isDescriptiveWord(word) || CONDITIONAL_MODIFIERS.some(([words]) => words.has(word));

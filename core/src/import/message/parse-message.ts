@@ -168,7 +168,7 @@ const readIntro = (line: string, reader: Reader): void => {
   const lines = reader.parseLines(line);
   const mayBeTitle =
     !reader.title && lines.length <= 2 && lines.every(({ quantity }) => quantity === null);
-  const title = reader.title ? '' : findTitle(line);
+  const title = reader.title && !patterns.TITLE_LABEL_PATTERN.test(line) ? '' : findTitle(line);
   if (!mayBeTitle && isFoodList(line, reader)) addLines(line, reader);
   else if (title) reader.title = title;
   else if (

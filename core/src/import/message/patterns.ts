@@ -18,7 +18,7 @@ const INGREDIENT_HEADINGS = `(?:(?:les|the|liste des) )?ingr[ée]dien?ts?(?: nee
 const STEP_HEADINGS = `(?:la )?pr[ée]paration|(?:cooking )?(?:instructions?|directions?|method)|m[ée]thode|
   (?:les )?[ée]tapes(?: de pr[ée]paration)?|steps|proc[ée]dure|process|r[ée]alisation|
   mode (?:de pr[ée]paration|op[ée]ratoire|de cuisson)|marche [àa] suivre|
-  how to (?:make|cook|prepare|do)(?: it| am)?|comment (?:faire|pr[ée]parer)`;
+  how to (?:make|cook|prepare|do)(?: it| am)?|comment (?:faire|pr[ée]parer)|what to do|on y va`;
 
 const createHeadingPattern = (headings: string): RegExp =>
   createPattern(String.raw`^(?:${headings})(?: ?\([^)]*\))? ?(?:[:?.;=–-]+ ?|$)`);
@@ -33,11 +33,11 @@ export const INLINE_HEADING_PATTERN = createPattern(
   String.raw`(?<!\b(?:de|of|les|la|the|des|cooking)) (?=(?:ingr[ée]dients?|pr[ée]paration|method|instructions|directions|steps|[ée]tapes)(?: ?\([^()]{0,30}\)| (?:pour|for) \d[^:]{0,15})? ?:)`,
 );
 export const SUBHEADING_PATTERN =
-  /^(?:(?:pour (?:la|le|les|l['’])|for(?: the)?) ?[^\d,.:]{2,25}:?|[^\d,.:]{2,30}:|(?:la )?(?:sauce|marinade|garniture|farce|accompagnement|filling|dough|topping))$/i;
+  /^(?:notes?|(?:pour (?:la|le|les|l['’])|for(?: the)?) ?[^\d,.:]{2,25}:?|[^\d,.:]{2,30}:|(?:la )?(?:sauce|marinade|garniture|farce|accompagnement|filling|dough|topping))$/i;
 
 const COUNT = String.raw`(\d{1,2}|deux|trois|quatre|cinq|six|sept|huit|dix|douze|two|three|four|five|seven|eight|ten|twelve)(?: ?(?:[-–/àa]|to|ou|or) ?\d{1,2})?`;
 export const SERVINGS_PATTERN = createPattern(String.raw`
-  (?:(?:c['’]est |it['’]?s |enough )?(?:pour|for|serves|feeds|makes) )?(?:about |environ )?\b${COUNT} ?
+  (?:(?:c['’]est |ça fait |it['’]?s |(?:this|it) is )?(?:enough )?(?:pour|for|serves|feeds|makes) )?(?:about |environ )?\b${COUNT} ?
   (?:personnes?|pers\b\.?|parts\b|portions?(?! de)|couverts|people|persons?|ppl|pax|servings?(?! spoon)|adult[e]?s)|
   (?:(?:it|this) )?\b(?:serves?|feeds?|servings?|portions?|yields?|(?:nombre de )?personnes) ?:? ?(?:about )?${COUNT}\b(?! ?(?:min|h\b))|
   \b(?:pour|for) ${COUNT}(?= ?(?:[):!]|[.,](?!\d)|$))`);
@@ -55,15 +55,17 @@ export const CHATTER_PATTERN = createPattern(String.raw`^(?:et |and )?(?:
   merci|thanks?|thx|ok|okay|oui|yes|d['’]accord|de rien|bon app[a-zé]*|bonne? (?:d[ée]gustation|chance|journ[ée]e|cuisine|ftour)|
   bisous?|bises?|biz|enjoy(?! with| it with| hot| warm)|voil[àa]|voici|here|c['’]est (?:tout|pr[êe]t|bon|fini)|that['’]?s (?:it|all)|
   done|tu m[e'’]|dis[ -]moi|appelle|let me know|tell me|call me|send me|envoie|love you|hope|lol|mdr|
-  b[ei]?s+ah+a|karibu|sasa|habari|chale|abeg|please|pls|stp|svp|as promised|comme promis|sorry|dsl|d[ée]sol[ée]e?|pardon|saha|greet|wow|super|r[ée]gale[sz]?|
+  b[ei]?s+ah+a|karibu|sasa|habari|chale|abeg|please|pls|stp|svp|as promised|comme promis|sorry|dsl|d[ée]sol[ée]e?|pardon|saha|greet|embrasse|wow|super|r[ée]gale[sz]?|
   (?:your )?food is ready|happy cooking|sent from|envoy[ée] de|partagez|abonnez|share|follow)(?![a-zà-ÿ])`);
 
+export const TITLE_LABEL_PATTERN = /^(?:recette|recipe|tit[lr]e) ?:/i;
 /** The dish's name inside a sentence. */
 export const TITLE_PATTERNS = [
-  /\brecette ?(?::|-|de la |de l['’]|de mon |de ma |du |des |de |d['’]|pour (?:le |la |les )?)? ?([^.,:!?]{3,60})/i,
+  /^([^.,:!?()]{3,60}) \([^)]*\b(?:recette|recipe)\b/i,
+  /\brecette(?! d['’]hier) ?(?::|-|de la |de l['’]|de mon |de ma |du |des |de |d['’]|pour (?:le |la |les )?)? ?([^.,:!?]{3,60})/i,
   /\b(?:recipe (?:for|of)|recipe ?:|title ?:|titre ?:|how (?:to|i|we) (?:make|cook|prepare)|to (?:make|cook|prepare)) (?:my |the |a |your )?([^.,:!?]{3,60})/i,
   /(?:^|\b(?:my|the|that|your) )((?:(?!\b(?:my|the|that|your) )[^.,:!?]){3,60}) recipe\b/i,
-  /\b(?:pour (?:faire |préparer )?(?:le |la |les |l['’]|du |un |une |ton |ta )|comment (?:faire|préparer|je fais) (?:le |la |les |du |mon |ma )|for (?:the |your )?|voici (?:mon|ma|le|la) )([^.,:!?]{3,60})/i,
+  /(?<!(?:sorry|thanks|dsl|d[ée]sol[ée]e?|pardon|merci) )\b(?:pour (?:faire |préparer )?(?:le |la |les |l['’]|du |un |une |ton |ta )|comment (?:faire|préparer|je fais) (?:le |la |les |du |mon |ma )|for (?:the |your )?|voici (?:mon|ma|le|la) )([^.,:!?]{3,60})/i,
 ];
 export const TITLE_END_PATTERN =
   / (?:que (?:tu|vous|je)|qu['’]|comme promis|c['’]est|(?:that )?(?:you|u|i) (?:asked|wanted|promised)|as promised|is (?:easy|simple)|stp|pls|please|non$).*/i;
@@ -76,7 +78,7 @@ const FRENCH_VERB_STEMS = `ajout rajout lav coup découp épluch pel éminc hach
   chauff préchauff réchauff laiss remu retir réserv assaisonn rinc égoutt tremp marin incorpor form
   dor port baiss goût nettoy prépar commenc continu termin enfourn étal dispos saupoudr arros fouett
   plong pass plac dépos délay dilu mouill tourn retourn filtr press râp grill mijot enlev façonn
-  roul vérifi rectifi dress décor dégust tamis badigeonn frott jet allum emball farin accompagn écaill vid détaill concass ôt essor`;
+  roul vérifi rectifi dress décor dégust tamis badigeonn frott jet allum emball farin accompagn écaill vid détaill concass ôt essor sabl abaiss étir pli ferm piqu entaill enrob parsem`;
 
 /** Imperatives, infinitives and the words that open an instruction. */
 export const INSTRUCTION_WORDS: ReadonlySet<string> = new Set([
