@@ -1,9 +1,17 @@
-import { COUNTRY_CODES } from '@calebasse/core';
+import { COUNTRY_CODES, estimateCost } from '@calebasse/core';
 import { isMainMeal } from '@calebasse/core/catalogue';
+import meanBy from 'lodash/meanBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { expect, test } from 'vitest';
-import { readCatalogue } from '../catalogue/read-catalogue';
+import { readCatalogue, readYaml } from '../catalogue/read-catalogue';
 
-const { recipes } = readCatalogue();
+const { dictionary, recipes } = readCatalogue();
+const prices = new Map(
+  Object.entries(readYaml('prices/reference.yaml')).map(([key, perKilogram]) => [
+    key,
+    { perKilogram },
+  ]),
+);
 
 // biome-ignore format: a list of codes reads better as a paragraph
 const MOST_POPULOUS_COUNTRIES = [
@@ -46,6 +54,17 @@ test('every other country has 14 lunches or dinners', () => {
 
 test('each launch country has 5 breakfasts of 20 minutes or less', () => {
   expect(findShortCountries(LAUNCH_COUNTRIES, 5, isQuickBreakfast)).toEqual({});
+});
+
+test('each launch country has 5 everyday dinners under two thirds of an average main’s cost', () => {
+  const getServingCost = ({ ingredients, base_servings }) =>
+    sumBy(ingredients, (line) => estimateCost(line, prices, dictionary) ?? 0) / base_servings;
+  const maxCost = meanBy(recipes.filter(isMainMeal), getServingCost) * (2 / 3);
+  const isCheapDinner = (recipe) =>
+    recipe.frequency === 'everyday' &&
+    recipe.meal_slots.includes('dinner') &&
+    getServingCost(recipe) < maxCost;
+  expect(findShortCountries(LAUNCH_COUNTRIES, 5, isCheapDinner)).toEqual({});
 });
 
 test('at least 250 dishes have a separable starch with alternatives', () => {

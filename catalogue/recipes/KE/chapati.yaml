@@ -1,5 +1,5 @@
 title: {fr: Chapatis feuilletés, en: Layered chapatis}
-aliases: [chapo, chapati za kusukuma]
+aliases: [chapati, chapo, chapati za kusukuma]
 summary:
   fr: Galettes souples roulées en escargot, autrefois réservées à Noël, aujourd’hui mangées avec le thé du matin.
   en: Soft coiled flatbreads, once kept for Christmas and now eaten with morning tea.
