@@ -114,6 +114,7 @@ amaranth_leaves:
   questions:
     - C’est quoi les feuilles d’amarante ?
     - What are amaranth leaves?
+    - Is terere the same as mchicha?
   fr: Un légume-feuille doux, appelé aussi folong, biteku-teku, mchicha ou efo tete. Il se cuit en quelques minutes, comme l’épinard.
   en: A mild leafy green, also called folong, biteku-teku, mchicha or efo tete. It cooks in a few minutes, like spinach.
 
@@ -192,6 +193,7 @@ jollof_styles:
   questions:
     - Difference between Nigerian and Ghanaian jollof
     - Différence entre jollof et thieb
+    - Difference between Ghana and Naija jollof
   fr: Le jollof nigérian se fait surtout au riz étuvé, le ghanéen au riz parfumé. Le thiéb sénégalais prend du riz brisé, cuit dans un bouillon de poisson et de légumes.
   en: Nigerian jollof mostly uses parboiled rice, Ghanaian a fragrant rice. Senegalese thieb uses broken rice, cooked in a broth of fish and vegetables.
 

@@ -66,6 +66,7 @@ njangsa:
   questions:
     - C’est quoi le djansang ?
     - What is akpi?
+    - Akpi et djansang, c’est pareil ?
   fr: C’est l’amande d’un arbre de forêt, appelée akpi en Côte d’Ivoire. Grillée et écrasée, cette graine épaissit et parfume les sauces.
   en: It is the oily kernel of a forest tree, called akpi in Côte d’Ivoire. Toasted and ground, this seed thickens and flavours sauces.
 
@@ -117,6 +118,8 @@ potash:
     - C’est quoi la potasse ?
     - What is akanwu?
     - C’est quoi le sel gemme ?
+    - C’est quoi le sel indigène ?
+    - Différence entre potasse et bicarbonate
   fr: C’est un sel minéral alcalin, appelé kanwa ou kaun, qui attendrit les haricots, fait filer le gombo et lie l’huile de palme. Une pincée suffit ; l’excès est nocif.
   en: It is an alkaline mineral salt, called kanwa or kaun, that softens beans, makes okra draw and emulsifies palm oil. A pinch is enough; excess is harmful.
 
@@ -166,6 +169,7 @@ smen:
   questions:
     - C’est quoi le smen ?
     - How do I use smen?
+    - Différence entre smen et ghee
   fr: C’est un beurre salé et affiné du Maghreb, au goût de fromage fort. Une petite cuillerée parfume un couscous ou une harira.
   en: It is salted, aged butter from North Africa, with a strong cheesy taste. A small spoonful flavours couscous or harira.
 
@@ -217,6 +221,7 @@ scotch_bonnet:
     - What is scotch bonnet?
     - What is tatashe?
     - Difference between tatashe and rodo
+    - Difference between scotch bonnet and habanero
   fr: Le piment antillais, ou ata rodo, est petit, fruité et très fort. Le tatashe est un poivron rouge doux, qui donne couleur et corps aux sauces.
   en: Scotch bonnet, or ata rodo, is a small, fruity and very hot chilli. Tatashe is a mild red pepper that gives stews colour and body.
 

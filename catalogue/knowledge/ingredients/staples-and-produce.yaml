@@ -2,6 +2,8 @@ fonio:
   questions:
     - C’est quoi le fonio ?
     - Is there gluten in fonio?
+    - Is findi the same as acha?
+    - Le fonio est une céréale ?
   fr: C’est une céréale ancienne d’Afrique de l’Ouest, à grains minuscules, naturellement sans gluten. Elle cuit en quelques minutes et se sert comme du couscous.
   en: It is an ancient West African cereal with tiny grains, naturally gluten-free. It cooks in minutes and is served like couscous.
 
@@ -25,6 +27,8 @@ swallow:
     - What is swallow?
     - Différence entre foutou et foufou
     - Difference between fufu and pounded yam
+    - What is fufu made of?
+    - Différence entre tô et foufou
   fr: C’est une pâte ferme de tubercule ou de céréale, qu’on mange avec une sauce. Foutou et igname pilée se pilent ; le foufou est de manioc ou de plantain selon le pays ; l’eba est de gari, l’amala d’igname séchée, le tô et l’ugali de mil ou de maïs.
   en: It is a stiff dough of tuber or grain, eaten with soup. Foutou and pounded yam are pounded; fufu is cassava or plantain depending on the country; eba is gari, amala is dried yam, and tô and ugali are millet or maize.
 
@@ -84,6 +88,7 @@ cassava_stick:
   questions:
     - C’est quoi le bâton de manioc ?
     - What is chikwangue?
+    - Différence entre bobolo et chikwangue
   fr: "C’est une pâte de manioc roui, emballée dans des feuilles et cuite : bobolo, miondo ou chikwangue. Réchauffez-la à la vapeur."
   en: "It is fermented cassava paste, wrapped in leaves and cooked: bobolo, miondo or chikwangue. Steam it to reheat."
 
@@ -143,6 +148,8 @@ egusi:
   questions:
     - What is egusi?
     - Difference between egusi and ogbono
+    - La pistache, ce sont des graines de courge ?
+    - Is egusi a nut?
   fr: Ce sont des graines de courge ou de melon, appelées pistache en Afrique francophone. Moulues, elles épaississent la sauce en petits grains, alors que l’ogbono la fait filer.
   en: It is the seed of a kind of melon or gourd. Ground, it thickens soup into soft curds, whereas ogbono makes it draw.
 
@@ -150,6 +157,8 @@ ogbono:
   questions:
     - What is ogbono?
     - Comment utiliser l’odika ?
+    - Is ogbono a seed?
+    - Odika et mangue sauvage, c’est pareil ?
   fr: C’est l’amande séchée de la mangue sauvage, appelée aussi odika. Moulue, elle épaissit la sauce et la rend filante.
   en: It is the dried seed of the wild bush mango, also called odika. Ground, it thickens soup and makes it draw.
 
@@ -171,6 +180,7 @@ tiger_nuts:
   questions:
     - C’est quoi le souchet ?
     - How do I use tiger nuts?
+    - Are tiger nuts nuts?
   fr: C’est un petit tubercule sucré, et non une noix. Trempé une nuit au frais, il se croque ou se mixe en boisson.
   en: It is a small sweet tuber, not a nut. Soaked overnight in the fridge, it is chewed or blended into a drink.
 
@@ -192,6 +202,8 @@ eru_leaves:
   questions:
     - What is okazi?
     - C’est quoi les feuilles d’eru ?
+    - Is okazi the same as afang?
+    - Okok et fumbwa, c’est pareil ?
   fr: C’est le gnetum, une feuille de liane coriace appelée eru, okok, afang ou fumbwa. On la coupe en très fines lanières.
   en: It is gnetum, a tough vine leaf called eru, okok, afang or fumbwa. It is shredded very finely.
 
@@ -213,6 +225,7 @@ jute_leaves:
   questions:
     - What is ewedu?
     - C’est quoi la corète ?
+    - Is ewedu the same as molokhia?
   fr: "C’est la feuille de jute, ou corète : ewedu, adémè, kplala ou mloukhiya. Elle donne une sauce verte et filante."
   en: "It is jute leaf: ewedu, ademe, kplala or molokhia. It makes a green sauce that draws."
 
@@ -220,6 +233,7 @@ cassava_leaves:
   questions:
     - C’est quoi le pondu ?
     - What are cassava leaves?
+    - Différence entre saka-saka et pondu
   fr: Ce sont les feuilles de manioc pilées, appelées pondu, saka-saka ou ravitoto. Toxiques crues, elles doivent bouillir longtemps.
   en: They are pounded cassava leaves, called pondu, saka-saka or ravitoto. Toxic when raw, they need long boiling.
 
@@ -271,6 +285,7 @@ safou:
   questions:
     - C’est quoi le safou ?
     - Comment cuire le safou ?
+    - Atanga et safou, c’est pareil ?
   fr: C’est un fruit violet d’Afrique centrale, à chair grasse et acidulée. Ramollissez-le quelques minutes sur la braise ou dans l’eau chaude.
   en: It is a purple Central African fruit with buttery, tangy flesh. Soften it for a few minutes over embers or in hot water.
 
@@ -300,5 +315,13 @@ gluten_free_staples:
     - Quelles céréales sont sans gluten ?
     - Which grains have gluten?
     - C’est quoi le gluten ?
+    - Gluten in gari
+    - Gluten in couscous
+    - Gluten in rice
+    - Gluten in maize
+    - Gluten in cassava
+    - Gluten in sorghum
+    - Gluten in yam
+    - Gluten in plantain
   fr: Le gluten est dans le blé, l’orge et le seigle, donc le couscous, la semoule et le pain. Riz, maïs, mil, sorgho, fonio, teff, manioc, igname et plantain n’en ont pas.
   en: Gluten is in wheat, barley and rye, and so in couscous, semolina and bread. Rice, maize, millet, sorghum, fonio, teff, cassava, yam and plantain have none.

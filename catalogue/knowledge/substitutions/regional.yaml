@@ -3,6 +3,7 @@ replace_wrapping:
     - Replace banana leaves
     - No leaves to wrap moi moi
     - Pas de feuilles pour emballer
+    - Foil instead of banana leaves
   fr: Prenez des ramequins huilés et couverts, ou du papier cuisson doublé d’aluminium. Évitez les sachets en plastique ordinaires.
   en: Use oiled, covered ramekins, or baking parchment inside foil. Avoid ordinary plastic bags.
 

@@ -15,6 +15,9 @@ replace_egg:
     - Remplacer les œufs dans un gâteau
     - Egg substitute for baking
     - Remplacer les œufs
+    - Lier sans œuf
+    - Bind without egg
+    - Cake without eggs
   fr: Pour lier une pâte, comptez par œuf 1 cuillerée de graines de lin moulues, gonflées dans 3 cuillerées d’eau.
   en: To bind a batter, use for each egg 1 spoonful of ground linseed, swollen in 3 spoonfuls of water.
   options:
@@ -27,6 +30,8 @@ replace_butter:
   questions:
     - Remplacer le beurre par de l’huile
     - Butter substitute in a cake
+    - Margarine instead of butter
+    - Remplacer le beurre
   fr: Dans un gâteau, prenez 80 g d’huile neutre pour 100 g de beurre. Une pâte sablée demande un gras solide.
   en: In a cake, use 80 g of neutral oil for 100 g of butter. Shortcrust needs a solid fat.
   options:
@@ -37,6 +42,7 @@ replace_palm_oil:
   questions:
     - Remplacer l’huile de palme
     - Palm oil substitute in soup
+    - Vegetable oil instead of palm oil
   fr: Prenez une huile végétale neutre avec une cuillerée de paprika doux pour la couleur. Le goût sera plus discret.
   en: Use a neutral vegetable oil with a spoonful of sweet paprika for colour. The taste will be milder.
 
