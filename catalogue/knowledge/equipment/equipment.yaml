@@ -3,6 +3,11 @@ pot_burnt:
     - Nettoyer une marmite brûlée
     - Récupérer une casserole brûlée
     - Casserole noircie
+    - Get the crust off the pot
+    - Ravoir la marmite
+    - Récupérer le fond tout noir
+    - Sugar is cemented on my pan
+    - How do I clean the pot?
   fr: Couvrez le fond d’eau avec 2 cuillerées de bicarbonate, faites bouillir 10 min et laissez tremper. Grattez ensuite avec une spatule en bois.
   en: Cover the bottom with water and 2 spoonfuls of bicarbonate of soda, boil for 10 min and leave to soak. Then scrape with a wooden spatula.
 
@@ -12,6 +17,8 @@ pressure_cooker_use:
     - Is a pressure cooker safe?
     - How do I use a pressure cooker?
     - Ouvrir la cocotte-minute
+    - How full can I fill a pressure cooker?
+    - Boucher la soupape
   fr: Mettez au moins 250 ml d’eau, remplissez aux deux tiers au plus, à moitié pour les légumes secs, et vérifiez la soupape. N’ouvrez jamais avant que la pression soit tombée.
   en: Add at least 250 ml of water, fill it no more than two-thirds, or half for pulses, and check the valve. Never open it before the pressure has dropped.
 
@@ -34,6 +41,8 @@ tagine_pot:
     - Utiliser un canari
     - Season a tagine
     - Tajine neuf, première utilisation
+    - Ma gargoulette est neuve
+    - Cure a new clay pot
   fr: Faites tremper le plat une nuit, séchez-le, huilez-le et chauffez-le 2 h à 150 °C, départ à froid. Cuisez ensuite à feu doux, sans choc thermique. Choisissez une poterie alimentaire, sans plomb.
   en: Soak the pot overnight, dry it, oil it and heat it for 2 h at 150 °C from a cold start. Then cook on low heat, with no sudden temperature change. Choose food-safe, lead-free pottery.
 
@@ -44,6 +53,9 @@ cast_iron:
     - Marmite en fonte rouillée
     - Rusty pan
     - Cast iron
+    - Season a new potjie pot
+    - Season a new iron pan
+    - It is rusty inside
   fr: Frottez la rouille, séchez sur le feu, passez une très fine couche d’huile et chauffez 1 h à 230 °C. Ne la laissez jamais tremper.
   en: Scrub off any rust, dry it over heat, wipe on a very thin coat of oil and bake for 1 h at 230 °C. Never leave it to soak.
 
@@ -51,6 +63,8 @@ aluminium_pot:
   questions:
     - Marmite en aluminium
     - Are aluminium pots safe?
+    - Ma marmite en alu a changé de couleur
+    - Tomato stew in aluminium
   fr: Les marmites artisanales en métal de récupération peuvent libérer du plomb. Préférez l’inox ou un fabricant contrôlé, et n’y laissez pas séjourner de sauce acide.
   en: Artisanal pots cast from scrap metal can release lead. Prefer stainless steel or a certified maker, and don’t leave acidic sauces standing in them.
 
@@ -60,6 +74,8 @@ nonstick_pan:
     - Scratched non stick pan
     - Poêle rayée
     - Teflon
+    - Ma tefal est rayée
+    - My non stick pan is peeling
   fr: Cuisez à feu moyen, jamais à vide, avec des ustensiles en bois. Remplacez-la quand le revêtement s’écaille.
   en: Use medium heat, never heat it empty, and use wooden utensils. Replace it when the coating flakes.
 
@@ -82,6 +98,7 @@ knife_choose:
     - Quel couteau choisir ?
     - Ustensiles indispensables
     - Essential kitchen tools
+    - Le minimum d’ustensiles
   fr: Un couteau de chef de 20 cm, un petit couteau, une planche, une marmite épaisse, une poêle, une passoire et une spatule en bois font presque tout.
   en: A 20 cm chef’s knife, a small knife, a board, a heavy pot, a frying pan, a sieve and a wooden spoon do nearly everything.
 
@@ -99,6 +116,7 @@ board_care:
   questions:
     - Nettoyer une planche
     - Clean a chopping board
+    - Odeur sur la planche en bois
   fr: Lavez à l’eau chaude et au savon, rincez et séchez debout. Remplacez le bois fendu ou très entaillé.
   en: Wash it with hot water and soap, rinse it and dry it upright. Replace wood that is split or deeply scored.
 
@@ -107,6 +125,7 @@ no_blender:
     - Je n’ai pas de mixeur
     - Grind without a blender
     - Blend tomatoes without a blender
+    - Grate tomatoes instead of blending
   fr: Râpez les légumes, ou pilez-les au mortier avec un peu de gros sel. Vous pouvez aussi les cuire d’abord et les écraser à travers une passoire.
   en: Grate the vegetables, or pound them in a mortar with a little coarse salt. You can also cook them first and press them through a sieve.
 
@@ -133,6 +152,9 @@ no_oven:
     - Faire un gâteau sans four
     - Bake bread without an oven
     - Gâteau à la marmite
+    - How to bake without an oven
+    - Bake on charcoal
+    - Du sable ou du sel pour faire four
   fr: Préchauffez 10 min une grande marmite épaisse, sans revêtement, avec un support au fond. Posez-y le moule, couvrez et cuisez à feu doux 40 à 50 min.
   en: Preheat a large, heavy, uncoated pot for 10 min with a stand in the bottom. Set the tin on it, cover and cook on low heat for 40 to 50 min.
 
@@ -150,6 +172,7 @@ air_fryer:
     - Air fryer time
     - Air fryer temperature
     - How do I use an air fryer?
+    - Preheat an air fryer
   fr: Par rapport au four, baissez de 20 °C et vérifiez aux trois quarts du temps. Huilez légèrement, en une seule couche. Les pâtes liquides n’y tiennent pas.
   en: Compared with an oven, go 20 °C lower and check at three-quarters of the time. Oil lightly and keep to one layer. Wet batters don’t hold in it.
 
@@ -165,6 +188,8 @@ rice_cooker:
     - Cuiseur à riz
     - Jollof in a rice cooker
     - How do I use a rice cooker?
+    - Un rice cooker, ça vaut le coup ?
+    - My rice cooker burns the bottom
   fr: Mettez un peu moins d’eau qu’à la marmite. Pour un riz en sauce, faites d’abord revenir la base à part. Laissez reposer 10 min avant d’ouvrir.
   en: Use a little less water than in a pot. For rice cooked in sauce, fry the base separately first. Rest it for 10 min before opening.
 
@@ -180,6 +205,10 @@ charcoal_light:
     - Allumer le charbon
     - How do I light charcoal?
     - Light the jiko
+    - Faire prendre le charbon
+    - Mon charbon est mouillé
+    - Allumer un barbecue
+    - Le charbon ne prend pas
   fr: Dehors, montez le charbon en pyramide sur du papier et du petit bois, allumez et attendez 20 min qu’il grise. Jamais d’essence, d’alcool ni de plastique.
   en: Outdoors, pile the charcoal over paper and kindling, light it and wait 20 min for it to turn grey. Never use petrol, spirits or plastic.
 
@@ -195,6 +224,7 @@ gas_flame:
     - Flamme jaune
     - Yellow flame
     - Le gaz noircit mes marmites
+    - The flame is orange
   fr: "La flamme doit être bleue. Éteignez, laissez refroidir et nettoyez le brûleur. Si elle reste jaune, aérez et faites-le réviser : il peut dégager du monoxyde de carbone."
   en: "The flame should be blue. Turn it off, let it cool and clean the burner. If it stays yellow, ventilate and have it serviced: it may give off carbon monoxide."
 
@@ -204,6 +234,9 @@ stains:
     - Palm oil stain
     - Turmeric stain
     - Tache de curcuma
+    - Stain on my worktop
+    - Tache de sauce sur un vêtement
+    - Stew stain on my clothes
   fr: Épongez sans frotter, imprégnez de liquide vaisselle, lavez à l’eau chaude, puis séchez au soleil, qui efface le reste de couleur.
   en: Blot without rubbing, work in dish soap, wash in hot water, then dry in the sun, which fades the remaining colour.
 

@@ -26,6 +26,8 @@ flatbread_sticks:
     - Mes crêpes collent
     - Pancakes stick
     - Baghrir colle
+    - It is sticking on the mitad
+    - The first one always sticks
   fr: La poêle doit être propre, antiadhésive et bien chaude. Passez un voile d’huile et attendez que les bords se soulèvent.
   en: The pan must be clean, non-stick and properly hot. Wipe it with a film of oil and wait for the edges to lift.
 
@@ -50,6 +52,9 @@ bread_dense:
     - Mon pain est compact
     - Bread is dense
     - Mon pain est lourd
+    - La mie est serrée
+    - Bread came out like a brick
+    - Ma brioche est compacte
   fr: Il a manqué d’eau, de pétrissage ou de pousse. Vérifiez la levure, pétrissez 10 min et laissez doubler avant d’enfourner à four chaud.
   en: It lacked water, kneading or rising time. Check the yeast, knead for 10 min and let it double before baking in a hot oven.
 
@@ -66,6 +71,8 @@ pastry_soggy:
     - Mes bricks sont molles
     - Pastels croustillants
     - Crispy samosas
+    - My samosas are oily
+    - Mes bricks sont grasses
   fr: Remettez-les 5 à 8 min au four à 200 °C. Utilisez une farce froide et sèche, une huile bien chaude, et égouttez sur une grille sans couvrir.
   en: Put them in the oven at 200 °C for 5 to 8 min. Use a cool, dry filling and hot oil, and drain on a rack, uncovered.
 
@@ -109,6 +116,7 @@ meat_salty:
   questions:
     - Ma viande est trop salée
     - Chicken is too salty
+    - Gammon is too salty
   fr: Faites-la frémir 10 min dans de l’eau sans sel et jetez cette eau, ou servez-la dans une sauce non salée.
   en: Simmer it in unsalted water for 10 min and discard the water, or serve it in an unsalted sauce.
 
@@ -116,6 +124,9 @@ chicken_raw_inside:
   questions:
     - Poulet brûlé dehors et cru dedans
     - Chicken is raw inside
+    - Chicken is black outside and bloody inside
+    - My fried chicken is raw at the bone
+    - Chicken is brown outside and raw inside
   fr: Ne le mangez pas ainsi. Finissez-le tout de suite au four à 180 °C ou couvert à feu doux, jusqu’à 74 °C à cœur. La prochaine fois, baissez le feu.
   en: Don’t eat it like that. Finish it at once in the oven at 180 °C, or covered on low heat, to 74 °C inside. Next time, lower the heat.
 
@@ -123,6 +134,7 @@ milk_scorched:
   questions:
     - Le lait a brûlé
     - Milk burnt
+    - Le lait a attaché
   fr: "Transvasez sans gratter le fond, et goûtez : un fort goût de brûlé ne part pas. Chauffez toujours à feu doux en remuant."
   en: "Pour it into a clean pan without scraping, and taste: a strong burnt flavour won’t go. Always heat it gently, stirring."
 

@@ -6,6 +6,11 @@ too_salty:
     - Réduire le sel dans la sauce
     - How do I reduce salt?
     - My soup is too salt
+    - J’ai eu la main lourde sur le sel
+    - Heavy-handed with the salt
+    - J’ai mis deux fois le sel
+    - I added salt twice
+    - My beans are too salty
   fr: "Allongez avec de l’eau ou des légumes non salés, comme de la tomate, et servez avec un féculent cuit sans sel. La pomme de terre retire peu de sel : diluer marche mieux."
   en: "Dilute it with water or unsalted vegetables such as tomato, and serve it with an unsalted starch. A potato removes little salt: diluting works better."
 
@@ -15,6 +20,12 @@ too_spicy:
     - Too much pepper, how do I fix it?
     - Réduire le piment dans la sauce
     - Reduce the heat in my stew
+    - J’ai exagéré sur le piment
+    - Le piment a éclaté dans la sauce
+    - Curry is too hot
+    - Trop de poivre
+    - Ma sauce est pimentée
+    - Too much pepper in my soup
   fr: Retirez le piment, puis allongez la sauce avec de la tomate ou de l’eau et une pincée de sucre. Servez avec plus de féculent.
   en: Take out the chilli, then dilute the sauce with tomato or water and a pinch of sugar. Serve it with more starch.
   options:
@@ -30,6 +41,9 @@ too_sour:
     - Tomato stew tastes sour
     - J’ai mis trop de citron
     - Too much vinegar
+    - C’est trop acide, comment rattraper ?
+    - Sour taste of tinned tomato
+    - Too much tamarind
   fr: "Laissez cuire plus longtemps. Ajoutez ensuite une pincée de sucre ou une toute petite pincée de bicarbonate. Si la sauce est devenue aigre en attendant, elle a tourné : jetez-la."
   en: "Cook it down for longer. Then add a pinch of sugar or a tiny pinch of bicarbonate of soda. If it went sour while standing, it has spoiled: throw it away."
   options:
@@ -41,6 +55,8 @@ too_thin:
     - Ma sauce est trop liquide
     - How do I thicken it?
     - Épaissir une soupe sans farine
+    - Sauce is really thin
+    - Swimming in water
   fr: Faites-la réduire à découvert, ou écrasez-y une partie des légumes. Sinon, ajoutez une cuillerée de fécule délayée à l’eau froide et laissez frémir 2 min.
   en: Simmer it uncovered to reduce, or mash some of the vegetables into it. Otherwise, add a spoonful of cornflour mixed with cold water and simmer for 2 min.
 
@@ -48,6 +64,10 @@ too_thick:
   questions:
     - Ma sauce est trop épaisse
     - It is too thick, how do I fix it?
+    - Ma soupe a épaissi pendant la nuit
+    - Ma sauce est trop lourde
+    - My groundnut soup is too thick
+    - Elle a épaissi en refroidissant
   fr: Ajoutez de l’eau chaude, une louche à la fois, en remuant. Refaites bouillir et rectifiez le sel.
   en: Add hot water, a ladle at a time, stirring. Bring it back to the boil and check the salt.
 
@@ -64,6 +84,8 @@ too_bitter:
     - Ma sauce est amère
     - How do I fix a bitter taste?
     - My egusi soup is bitter
+    - Ma mloukhia est amère
+    - Pourquoi c’est amer, que faire ?
   fr: L’amertume vient souvent d’épices brûlées, de graines rances ou de feuilles mal lavées. Allongez la sauce, puis ajoutez un peu de sel et une pincée de sucre. Si une courge ou du manioc est très amer, jetez le plat.
   en: Bitterness often comes from burnt spices, rancid seeds or under-washed leaves. Dilute the sauce, then add a little salt and a pinch of sugar. If squash or cassava tastes very bitter, throw the dish away.
 
@@ -80,6 +102,9 @@ too_bland:
     - It is tasteless
     - Donner du goût à la sauce
     - Add flavour to my stew
+    - Donner du goût naturellement
+    - Mon couscous est fade
+    - Season it so it is not tasteless
   fr: Ajoutez d’abord du sel, petit à petit. Faites réduire. Un trait d’acidité à la fin réveille le tout.
   en: Add salt first, a little at a time. Simmer to reduce it. A dash of acid at the end wakes everything up.
   options:
@@ -97,6 +122,11 @@ sauce_burnt:
     - Ma sauce sent le brûlé
     - La marmite a brûlé au fond, sauver la sauce
     - Save a stew when the bottom of the pot burnt
+    - Le fond a brûlé, que faire ?
+    - It smells burnt
+    - J’ai gratté le fond
+    - Slice of bread trick
+    - I can smell it catching at the bottom
   fr: Ne remuez pas et ne grattez pas. Transvasez le dessus dans une autre marmite, ajoutez un peu d’eau et goûtez. Si le brûlé domine, mieux vaut recommencer.
   en: Don’t stir or scrape. Transfer the top to another, clean pot, add a little water and taste. If the burnt taste dominates, it is best to start again.
 
@@ -105,6 +135,9 @@ sauce_sticks:
     - Ma sauce attache au fond
     - Food sticks to the pot
     - My stew is sticking
+    - Ça a collé au fond
+    - It is stuck to the pan
+    - Ça attache dès que j’arrête de remuer
   fr: Baissez le feu, ajoutez un peu d’eau chaude et raclez le fond toutes les 5 min. Une marmite à fond épais change tout.
   en: Lower the heat, add a little hot water and stir along the bottom every 5 min. A heavy-based pot makes all the difference.
 
@@ -122,6 +155,10 @@ sauce_curdled:
     - My yoghurt curdled in the sauce
     - La crème a tranché
     - My sauce has split
+    - It has curdled, how do I fix it?
+    - The milk split when I added it
+    - Il a caillé dans la casserole
+    - My soup has separated, with oil on top
   fr: Hors du feu, fouettez avec une cuillerée d’eau froide, puis évitez de faire bouillir. Mais une sauce qui a tourné en attendant, aigre ou mousseuse, se jette.
   en: Off the heat, whisk in a spoonful of cold water, then keep it below the boil. But a sauce that turned sour or frothy while standing must be thrown away.
 
@@ -134,6 +171,11 @@ too_much_spice:
     - Trop de cannelle
     - Too much curry
     - Trop de moutarde
+    - Trop de ras el hanout
+    - Too much thyme
+    - Too many cloves
+    - Too much nutmeg
+    - J’ai renversé le poivre dans la marmite
   fr: Retirez ce qui peut l’être, puis augmentez le reste de la sauce, sans assaisonner. Une pincée de sucre et 10 min de cuisson arrondissent le goût.
   en: Remove what you can, then add more of the unseasoned base. A pinch of sugar and 10 min more cooking round off the taste.
 
@@ -175,6 +217,8 @@ boil_over:
     - La marmite déborde
     - Milk boils over
     - Les haricots moussent
+    - Why does it keep boiling over?
+    - Ça déborde quand je couvre
   fr: Baissez le feu, entrouvrez le couvercle et écumez. Ne remplissez la marmite qu’aux deux tiers.
   en: Lower the heat, set the lid ajar and skim the foam. Fill the pot only two-thirds full.
 
@@ -191,6 +235,8 @@ vegetables_overcooked:
     - Mes légumes sont trop cuits
     - Potatoes fell apart
     - Haricots trop cuits
+    - Le potiron part en purée
+    - Yam falls apart when boiling
   fr: Égouttez-les tout de suite et faites-en une purée, une soupe ou de quoi lier une sauce. La prochaine fois, retirez chaque légume dès qu’il est tendre.
   en: Drain them at once and turn them into a mash, a soup or a thickener for a sauce. Next time, lift out each vegetable as soon as it is tender.
 
@@ -199,6 +245,7 @@ greens_watery:
     - Les épinards rendent trop d’eau
     - My efo riro is watery
     - Sauce feuilles trop liquide
+    - Keep spinach from getting watery
   fr: Blanchissez les feuilles 1 min et pressez-les fort avant de les ajouter à une base déjà réduite. Si c’est fait, retirez-les et faites réduire le jus seul.
   en: Blanch the leaves for 1 min and squeeze them hard before adding them to a base that is already reduced. If it is too late, lift them out and reduce the liquid alone.
 
@@ -208,6 +255,7 @@ onion_bitter:
     - Bitter onion
     - Raw onion is too strong
     - Oignon cru trop fort
+    - Take the sting out of raw onion
   fr: "L’oignon mixé devient amer en attendant : faites-le revenir 15 min à feu doux. Pour le servir cru, trempez les lamelles 10 min dans l’eau froide."
   en: "Blended onion turns bitter as it stands: fry it gently for 15 min. To serve it raw, soak the slices in cold water for 10 min."
 
@@ -216,6 +264,7 @@ mayonnaise_split:
     - Ma mayonnaise a tourné
     - Rattraper une mayonnaise
     - Runny mayonnaise
+    - Ma mayonnaise est retombée
   fr: Dans un bol propre, mettez une cuillerée d’eau et incorporez la mayonnaise ratée goutte à goutte, en fouettant. Gardez-la au froid et servez-la le jour même.
   en: Put a spoonful of water in a clean bowl and whisk in the split mayonnaise drop by drop. Keep it cold and serve it the same day.
 
@@ -226,6 +275,11 @@ stretch_meal:
     - Stretch a stew
     - Pas assez de sauce pour tout le monde
     - Not enough food
+    - Rallonger un plat
+    - Rallonger une sauce pour des visiteurs
+    - Bulk up a stew
+    - Make meat go further
+    - Pas assez de viande pour tout le monde
   fr: Ajoutez à la sauce des légumes ou des légumes secs déjà cuits, rectifiez l’assaisonnement et faites plus de féculent. Une salade complète la table.
   en: Add vegetables or cooked pulses to the sauce, adjust the seasoning and cook more starch. A salad fills out the table.
 
@@ -234,6 +288,7 @@ mouth_burning:
     - Le piment me brûle la bouche
     - My mouth is burning
     - La bouche en feu
+    - What kills the burn, milk or water?
   fr: L’eau soulage peu. Mâchez un féculent nature, ou laissez fondre un peu de sucre. Cela passe en général en 15 min.
   en: Water does little. Chew some plain starch, or let a little sugar melt on your tongue. It usually passes in 15 min.
   options:
@@ -246,6 +301,9 @@ hands_burning:
     - My hands are burning after cutting pepper
     - Les mains qui piquent
     - Piment, mes doigts chauffent
+    - Les doigts brûlent en coupant
+    - Piments sans avoir les mains en feu
+    - Mes doigts chauffent
   fr: Frottez vos mains avec de l’huile, puis lavez-les au liquide vaisselle, plusieurs fois. Ne touchez pas vos yeux, et mettez des gants la prochaine fois.
   en: Rub your hands with oil, then wash them with dish soap, several times. Keep them away from your eyes, and wear gloves next time.
 
@@ -255,6 +313,10 @@ kitchen_smell:
     - Garlic smell on my hands
     - Odeur de friture
     - Onion smell
+    - Chasser l’odeur dans la maison
+    - The whole house is smelling
+    - L’odeur dans le salon
+    - L’odeur sur les mains
   fr: Aérez et faites frémir de l’eau vinaigrée 10 min. Sur les mains et les ustensiles, frottez avec du citron et du sel, puis savonnez.
   en: Air the room and simmer water with vinegar for 10 min. On hands and utensils, rub with lemon and salt, then wash with soap.
 
@@ -264,6 +326,13 @@ meat_dry:
     - My chicken is dry
     - How do I keep chicken juicy?
     - Poulet moelleux, comment ?
+    - Ma viande est sèche
+    - Why is my meat always dry?
+    - Comment rattraper une viande sèche ?
+    - How do I stop meat drying out?
+    - Mon poulet braisé est sec
+    - My grilled meat is dry
+    - My suya is dry
   fr: Tranchez-la fin et réchauffez-la doucement dans une sauce. La prochaine fois, faites-la mariner, arrêtez dès qu’elle est cuite à cœur et laissez-la reposer 5 min.
   en: Slice it thinly and warm it gently in a sauce. Next time, marinate it, stop as soon as it is cooked through and rest it for 5 min.
 
@@ -272,6 +341,7 @@ beans_hard:
     - Mes haricots restent durs
     - My beans are still hard
     - Pois chiches durs
+    - My lentils won’t soften
   fr: Poursuivez la cuisson à l’eau seule, avec une pincée de bicarbonate, ou en cocotte-minute. L’acidité les empêche de s’attendrir, et de très vieux grains restent fermes malgré le trempage.
   en: Keep simmering them in plain water with a pinch of bicarbonate, or use a pressure cooker. Acid stops them softening, and very old ones stay firm even after a soak.
 
@@ -280,6 +350,7 @@ juice_strong:
     - Mon jus de gingembre est trop fort
     - My ginger drink is too spicy
     - Mon jus pique
+    - Ginger juice is too strong
   fr: Allongez-le d’eau potable, puis rectifiez le sucre. Laissez-le reposer au frais et versez-le sans le dépôt.
   en: Dilute it with drinking water, then adjust the sugar. Let it settle in the fridge and pour it off the sediment.
   options:

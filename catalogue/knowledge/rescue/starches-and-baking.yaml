@@ -3,6 +3,7 @@ rice_mushy:
     - Mon riz est pâteux
     - My jollof is soggy
     - Trop d’eau dans le riz
+    - Mon riz est devenu de la pâte
   fr: Égouttez l’excès d’eau, puis laissez sécher à découvert à feu très doux, ou étalé 10 min au four à 160 °C. Ne remuez pas, et mettez moins d’eau la prochaine fois.
   en: Drain any excess water, then dry it uncovered on very low heat, or spread out in the oven at 160 °C for 10 min. Don’t stir, and use less water next time.
 
@@ -13,6 +14,7 @@ rice_hard:
     - Rice is too dry
     - Les grains de riz sont durs
     - Undercooked rice
+    - Rice is hard and the water has dried
   fr: "Aspergez de quelques cuillerées d’eau chaude, couvrez hermétiquement, avec du papier aluminium au besoin, et laissez 10 min à feu très doux : la vapeur finit la cuisson."
   en: "Sprinkle on a few spoonfuls of hot water, cover tightly, with foil if needed, and leave on very low heat for 10 min: the steam finishes it."
 
@@ -36,6 +38,7 @@ rice_salty:
   questions:
     - Mon riz est trop salé
     - Too much pepper in my rice
+    - My jollof is too spicy
   fr: Cuisez un peu de riz nature, sans sel, et mélangez les deux. Un riz blanc peut aussi se rincer vite à l’eau bouillante.
   en: Cook some plain, unsalted rice and mix the two. White rice can also be rinsed quickly with boiling water.
 
@@ -61,7 +64,6 @@ swallow_hard:
   questions:
     - My swallow is too hard
     - Mon tô est trop épais
-    - Reheat swallow
   fr: Creusez quelques trous, versez un peu d’eau bouillante, couvrez 3 min à feu doux, puis retravaillez la pâte jusqu’à ce qu’elle soit brûlante et souple.
   en: Poke a few holes, pour in a little boiling water, cover on low heat for 3 min, then work it again until piping hot and supple.
 
@@ -71,6 +73,7 @@ couscous_wet:
     - Attiéké trop mou
     - Too much water in the couscous
     - Couscous collant
+    - Le couscous a trop bu de sauce
   fr: Étalez-le sur un grand plat, laissez-le sécher 15 min, puis égrenez-le avec les mains huilées. Un court passage au four doux finit de le sécher.
   en: Spread it on a large dish, let it dry for 15 min, then rub it loose with oiled hands. A short spell in a low oven finishes drying it.
 
@@ -86,6 +89,7 @@ dough_not_rising:
     - Ma pâte ne lève pas
     - My bread did not rise
     - Mes beignets ne gonflent pas
+    - Scones never rise
   fr: "Il lui faut 1 à 2 h, couverte, dans un endroit tiède. Si rien ne bouge, la levure est périmée ou l’eau était trop chaude : incorporez de la levure neuve délayée à l’eau tiède."
   en: "It needs 1 to 2 h, covered, somewhere warm. If nothing happens, the yeast is old or the water was too hot: work in fresh yeast dissolved in lukewarm water."
 
@@ -120,6 +124,7 @@ fritter_raw:
     - Raw fritters
     - My fritters burn
     - Beignets pas cuits dedans
+    - Fritters are brown outside and raw inside
   fr: L’huile est trop chaude ou les boules trop grosses. Baissez le feu, faites-les plus petites et finissez les autres 10 min au four à 170 °C.
   en: The oil is too hot or the balls are too big. Lower the heat, make them smaller and finish the others in the oven at 170 °C for 10 min.
 
@@ -130,6 +135,8 @@ cake_sunk:
     - Mon gâteau ne gonfle pas
     - My cake is dense
     - Why does my cake sink?
+    - It sank in the middle
+    - My cake is flat
   fr: Il manquait de cuisson, le four a été ouvert trop tôt ou la levure était vieille. N’ouvrez pas pendant les 25 premières minutes et mélangez peu après la farine.
   en: It was underbaked, the oven was opened too soon or the raising agent was old. Keep the door shut for the first 25 minutes and mix little once the flour is in.
 
@@ -147,6 +154,8 @@ cake_burnt:
     - My cake is raw in the middle
     - Gâteau pas cuit
     - Burnt cake
+    - My cake is wet in the middle
+    - Banana bread is wet in the middle
   fr: Couvrez-le de papier aluminium, baissez le four à 160 °C et prolongez par tranches de 10 min.
   en: Cover it with foil, lower the oven to 160 °C and carry on baking 10 min at a time.
 
@@ -185,5 +194,7 @@ fritter_flat:
     - Mes beignets retombent
     - My fritters collapsed
     - My fritters are flat
+    - Mes sfenj sont plats
+    - Ils retombent en refroidissant
   fr: "La pâte a trop levé ou elle est trop liquide, ou l’huile est trop froide. Faites frire dès que la pâte a doublé, dans une huile profonde à 170 °C, jusqu’à ce que le centre soit cuit."
   en: "The batter rose too long or is too thin, or the oil is too cool. Fry as soon as the batter has doubled, in deep oil at 170 °C, until the middle is cooked."

@@ -25,6 +25,8 @@ fish_scale:
     - How do I descale fish?
     - Remove fish scales
     - How do I scale a fish?
+    - Écailler sans en mettre partout
+    - On écaille dans quel sens ?
   fr: Tenez-le par la queue et grattez vers la tête avec le dos d’un couteau ou une cuillère, dans une bassine d’eau. Rincez, puis lavez l’évier.
   en: Hold it by the tail and scrape towards the head with the back of a knife or a spoon, in a basin of water. Rinse, then wash the sink.
 
@@ -46,6 +48,8 @@ meat_slice:
   questions:
     - Comment couper la viande finement ?
     - How do I slice meat?
+    - Slice against the grain
+    - Dans le sens des fibres ou contre ?
   fr: Raffermissez-la 30 min au congélateur, puis tranchez en travers des fibres avec un couteau bien aiguisé.
   en: Firm it up in the freezer for 30 min, then slice across the grain with a sharp knife.
 
@@ -113,6 +117,7 @@ mash_smooth:
   questions:
     - Purée de pommes de terre collante
     - Lumps in mashed potatoes
+    - How do I make mashed potatoes?
   fr: Cuisez les pommes de terre à cœur, égouttez bien et écrasez-les chaudes, à la main. Le mixeur les rend collantes.
   en: Cook the potatoes right through, drain well and mash them hot, by hand. A blender makes them gluey.
 
@@ -156,6 +161,7 @@ pomegranate_open:
   questions:
     - Ouvrir une grenade
     - How do I peel a pomegranate?
+    - Égrener une grenade
   fr: "Incisez l’écorce en quartiers, puis égrenez dans un bol d’eau : les grains coulent et les peaux flottent."
   en: "Score the rind into quarters, then break it apart in a bowl of water: the seeds sink and the pith floats."
 

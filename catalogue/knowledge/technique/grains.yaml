@@ -4,6 +4,7 @@ rice_white:
     - Temps de cuisson du riz
     - How do I cook white rice?
     - How to make fluffy rice
+    - Comment faire un bon riz blanc ?
   fr: Rincez le riz, couvrez-le de 1,5 à 2 fois son volume d’eau salée et portez à ébullition. Cuisez 15 min à couvert à feu très doux sans remuer, puis laissez reposer 10 min.
   en: Rinse the rice, add 1.5 to 2 times its volume of salted water and bring to the boil. Cover and cook on very low heat for 15 min without stirring, then rest it for 10 min.
 
@@ -51,6 +52,7 @@ rice_smoky:
     - Party jollof taste
     - Smoky rice
     - Smoky party flavour
+    - Donner le goût fumé
   fr: Grillez les tomates et les poivrons avant de les mixer. À la fin, montez le feu 3 à 5 min, marmite bien fermée, pour que le fond accroche un peu, puis laissez reposer sans ouvrir.
   en: Roast the tomatoes and sweet peppers before blending. At the end, turn up the heat for 3 to 5 min with the pot sealed so the bottom catches and burns slightly, then rest it unopened.
 
@@ -67,6 +69,7 @@ rice_fried:
     - Réussir le riz sauté
     - Why is my fried rice soggy?
     - Secret of fried rice
+    - Pourquoi du riz de la veille pour le riz sauté ?
   fr: Prenez un riz cuit ferme et refroidi au frigo. Faites-le sauter à feu vif par petites quantités, avec des légumes bien égouttés.
   en: Use firm cooked rice that has been chilled in the fridge. Stir-fry it on high heat in small batches, with well-drained vegetables.
 
@@ -75,6 +78,7 @@ rice_stones:
     - Enlever les cailloux du riz
     - Remove stones from beans
     - Trier les lentilles
+    - How do I get the stones out?
   fr: "Étalez les grains sur un plateau clair et triez à la main. Agitez-les ensuite dans une bassine d’eau et prélevez-les par le dessus : le sable reste au fond."
   en: "Spread the grains on a pale tray and pick them over. Then swirl them in a bowl of water and lift them off the top: the grit stays at the bottom."
 
@@ -93,6 +97,7 @@ couscous_steam:
     - Cuire la semoule de couscous
     - How do I get fluffy couscous?
     - Grumeaux dans le couscous
+    - Combien de passages à la vapeur ?
   fr: Humectez la graine d’eau salée et d’un peu d’huile. Passez-la 2 ou 3 fois 15 min à la vapeur, en l’égrenant et en la mouillant entre chaque passage.
   en: Moisten the grains with salted water and a little oil. Steam them 2 or 3 times for 15 min, rubbing out lumps and sprinkling with water in between.
 
@@ -126,6 +131,7 @@ attieke_reheat:
     - Cook frozen attieke
     - Attiéké déshydraté
     - Comment préparer l’attiéké ?
+    - Réhydrater l’attiéké sec
   fr: Aspergez-le d’eau, égrenez-le et passez-le 5 à 10 min à la vapeur, ou 2 min à couvert au micro-ondes. S’il est déshydraté, laissez-le d’abord gonfler dans son volume d’eau tiède.
   en: Sprinkle it with water, loosen it and steam it for 5 to 10 min, or microwave it covered for 2 min. If it is dehydrated, first let it swell in an equal volume of warm water.
 
@@ -149,6 +155,7 @@ pasta_cook:
     - Comment cuire les pâtes ?
     - How long to boil pasta?
     - Mes pâtes collent
+    - Faut-il de l’huile dans l’eau des pâtes ?
   fr: Plongez-les dans beaucoup d’eau bouillante salée, 1 litre pour 100 g, et remuez au début. Goûtez vers 8 min, égouttez et mélangez aussitôt à la sauce.
   en: Drop it into plenty of boiling salted water, 1 litre per 100 g, and stir at the start. Taste at about 8 min, drain and toss with the sauce at once.
 
@@ -157,6 +164,7 @@ samp_cook:
     - How do I cook samp?
     - Temps de cuisson du maïs sec
     - How long to cook samp?
+    - Samp is still hard
   fr: Faites tremper une nuit, changez l’eau et laissez frémir 2 à 3 h, en rajoutant de l’eau chaude au besoin.
   en: Soak overnight, change the water and simmer for 2 to 3 h, topping up with hot water as needed.
 

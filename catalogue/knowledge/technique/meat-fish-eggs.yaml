@@ -3,6 +3,9 @@ meat_tender:
     - Comment attendrir la viande ?
     - My meat is too tough
     - Soften goat meat
+    - Attendrir avec de la papaye verte
+    - Tenderise meat with bicarbonate
+    - Cuire la viande plus vite
   fr: "Laissez-la mijoter à couvert, à feu doux, plus longtemps : les morceaux durs cèdent après 2 h environ, ou 35 min en cocotte-minute. Pour griller, faites mariner et tranchez en travers des fibres."
   en: "Simmer it covered on low heat for longer: tough cuts give way after about 2 h, or 35 min in a pressure cooker. For grilling, marinate it and slice across the grain."
 
@@ -22,6 +25,8 @@ meat_brown:
     - Saisir la viande
     - Sear meat
     - La viande rend de l’eau
+    - My beef releases water
+    - Tibs turns watery
   fr: Séchez les morceaux, chauffez bien l’huile et posez-les sans les serrer. Ne les retournez que lorsqu’ils se décollent seuls.
   en: Dry the pieces, get the oil properly hot and leave space between them. Turn them only once they release on their own.
 
@@ -38,6 +43,8 @@ meat_smell:
   questions:
     - Enlever l’odeur du mouton
     - Goat meat smells strong
+    - Atténuer le goût fort du mouton
+    - Chasser l’odeur du bouc
   fr: Retirez le gras en excès, faites bouillir 5 min et jetez cette eau, puis cuisez avec des aromates. Une odeur aigre ou putride signale une viande à jeter.
   en: Trim excess fat, boil for 5 min and discard that water, then cook with aromatics. A sour or putrid smell means the meat must be thrown away.
   options:
@@ -52,6 +59,7 @@ tripe_clean:
     - How long to boil tripe?
     - Attendrir les tripes
     - Nettoyer les tripes, enlever l’odeur
+    - Enlever l’odeur des tripes
   fr: Grattez-les, frottez-les au gros sel et au vinaigre, rincez, puis faites-les bouillir 10 min et jetez l’eau. Cuisez ensuite 2 à 3 h, ou 45 min sous pression.
   en: Scrape it, scrub with coarse salt and vinegar, rinse, then boil for 10 min and discard the water. Then simmer for 2 to 3 h, or 45 min under pressure.
 
@@ -60,6 +68,8 @@ cow_foot_cook:
     - Temps de cuisson du pied de bœuf
     - Soften cow foot
     - How long for oxtail in a pressure cooker?
+    - How long for cow foot in a pressure cooker?
+    - Les pattes à la cocotte-minute
   fr: Grattez et lavez bien les morceaux. Le pied et la queue demandent 3 h à petit feu ou 1 h sous pression ; la peau sèche trempe une nuit au frais avant de bouillir.
   en: Scrape and wash the pieces well. Foot and tail need 3 h at a simmer or 1 h under pressure; dried skin should soak overnight in the fridge before boiling.
 
@@ -68,6 +78,8 @@ liver_cook:
     - Comment cuire le foie ?
     - My liver is tough
     - How long to cook liver?
+    - Soak liver in milk
+    - Cook liver so it is not tough
   fr: "Retirez la membrane, tranchez fin et saisissez 3 à 4 min par face, jusqu’à ce qu’il soit cuit à cœur. Arrêtez aussitôt : il durcit ensuite."
   en: "Remove the membrane, slice thinly and sear for 3 to 4 min a side, until cooked through. Stop there: it toughens after that."
 
@@ -77,6 +89,7 @@ gizzard_cook:
     - Soften gizzard
     - How long to boil gizzards?
     - Temps de cuisson pour bouillir les gésiers
+    - La peau jaune du gésier
   fr: Ouvrez-les, videz-les et retirez la peau jaune. Faites-les frémir 45 à 60 min avant de les frire ou de les griller.
   en: Open and empty them and peel off the yellow lining. Simmer for 45 to 60 min before frying or grilling.
 
@@ -86,6 +99,7 @@ chicken_time:
     - How long to cook chicken?
     - Combien de temps le poulet au four ?
     - Oven temperature for chicken
+    - Cuire le poulet au four
   fr: En morceaux, comptez 35 à 45 min en sauce ou au four à 200 °C ; entier, environ 80 min au four. Il doit atteindre 74 °C à cœur.
   en: In pieces, allow 35 to 45 min in a sauce or in the oven at 200 °C; whole, about 80 min in the oven. It must reach 74 °C inside.
 
@@ -94,6 +108,9 @@ chicken_hard:
     - Attendrir un poulet dur
     - How long to cook hard chicken?
     - Cuire un poulet dur, bicyclette
+    - Road runner is tough
+    - Cuisson du poulet beldi
+    - How long to cook kienyeji chicken?
   fr: Une volaille fermière doit mijoter à couvert 60 à 90 min, ou 25 min en cocotte-minute. Ne la faites frire ou griller qu’ensuite.
   en: A free-range or old bird needs to simmer covered for 60 to 90 min, or 25 min in a pressure cooker. Fry or grill it only after that.
 
@@ -134,6 +151,9 @@ fish_clean:
     - Comment nettoyer le poisson ?
     - How do I gut a fish?
     - Vider un poisson
+    - Retirer les ouïes
+    - Retirer les branchies
+    - Remove the gills
   fr: Coupez les nageoires, grattez les écailles de la queue vers la tête, ouvrez le ventre et retirez les viscères et les ouïes sans percer le fiel. Rincez, séchez et nettoyez l’évier.
   en: Trim the fins, scrape the scales from tail to head, slit the belly and pull out the guts and gills without piercing the gall. Rinse, dry and clean the sink.
 
@@ -145,6 +165,7 @@ fish_fry:
     - Crispy fish
     - Fish breaks when frying
     - Fried fish breaks
+    - How long to fry fish?
   fr: Séchez-le très bien, chauffez l’huile jusqu’à ce qu’elle soit bien chaude et n’y touchez pas pendant 4 à 5 min. Retournez-le une seule fois. Un voile de farine aide.
   en: Pat it very dry, get the oil properly hot and leave it alone for 4 to 5 min. Turn it only once. A dusting of flour helps.
 
@@ -153,6 +174,7 @@ fish_in_sauce:
     - Le poisson s’émiette dans la sauce
     - Fish falls apart
     - Temps de cuisson du poisson
+    - Fish scatters in pepper soup
   fr: Faites-le dorer d’abord, ajoutez-le pour les 10 dernières minutes et secouez la marmite au lieu de remuer. Un poisson entier demande 15 à 25 min.
   en: Fry it lightly first, add it for the last 10 minutes and shake the pot instead of stirring. A whole fish needs 15 to 25 min.
 
@@ -169,6 +191,7 @@ catfish_slime:
     - Le silure est gluant
     - How do I wash catfish?
     - Slimy fish skin
+    - Retirer le gluant du poisson
   fr: Frottez-le au gros sel, ou arrosez-le d’eau très chaude quelques secondes, puis grattez et rincez à l’eau froide. La chair tiendra mieux aussi.
   en: Rub it with coarse salt, or pour hot water over it for a few seconds, then scrape and rinse in cold water. The flesh also holds together better.
 
@@ -188,6 +211,12 @@ salt_fish_desalt:
     - Morue trop salée
     - Soak salt cod
     - Remove salt from fish
+    - Combien de temps dessaler ?
+    - Dessaler vite
+    - Change the water for saltfish
+    - Dried fish is too salty
+    - Tremper le poisson salé
+    - The dried bream is too salty
   fr: Rincez-le et laissez-le tremper 24 à 48 h au frigo, en changeant l’eau 3 fois par jour. Goûtez le plat avant de le saler.
   en: Rinse it and soak it in the fridge for 24 to 48 h, changing the water 3 times a day. Taste the dish before salting.
 
@@ -196,6 +225,8 @@ smoked_fish_prepare:
     - Nettoyer le poisson fumé
     - Debone smoked fish
     - Enlever les arêtes du poisson fumé
+    - Enlever les arêtes du fumé
+    - It is smoked, how do I wash it?
   fr: Trempez le poisson fumé 10 min dans l’eau chaude. Ouvrez-le le long du dos, retirez la peau et l’arête centrale, puis cherchez les petites arêtes du bout des doigts.
   en: Soak smoked fish in hot water for 10 min. Open it along the back, remove the skin and backbone, then feel for small bones with your fingertips.
 
@@ -206,6 +237,7 @@ prawns_cook:
     - Décortiquer les crevettes
     - Rubbery prawns
     - Devein prawns
+    - Le fil noir sur le dos
   fr: "Décortiquez-les et retirez le fil noir du dos. Elles cuisent en 3 à 4 min : arrêtez dès qu’elles sont roses et opaques."
   en: "Shell them and pull out the dark vein along the back. They cook in 3 to 4 min: stop as soon as they are pink and opaque."
 
@@ -239,6 +271,8 @@ egg_boil:
     - How long to boil an egg?
     - Combien de temps pour un œuf dur ?
     - How to boil eggs
+    - Un œuf mollet
+    - Garder le jaune coulant
   fr: "Dans l’eau bouillante : 6 min pour un œuf mollet, 10 min pour un œuf dur. Servez-les durs aux jeunes enfants, aux femmes enceintes et aux personnes fragiles."
   en: "In boiling water: 6 min for soft-boiled, 10 min for hard-boiled. Serve them hard to young children, pregnant women and anyone frail."
 
@@ -246,6 +280,7 @@ egg_peel:
   questions:
     - Comment écaler un œuf ?
     - Boiled eggs are hard to peel
+    - Shells stick when I peel
   fr: Plongez-les 5 min dans l’eau très froide dès la fin de la cuisson, fendillez la coquille et écalez sous l’eau, par le gros bout.
   en: Put them in very cold water for 5 min straight after boiling, crack the shell all over and peel under water, from the wide end.
 
@@ -283,6 +318,8 @@ fish_muddy:
     - Le poisson a un goût de vase
     - My fish tastes muddy
     - Fishy taste
+    - Muddy smell
+    - Muddy taste
   fr: Retirez les ouïes, le sang le long de l’arête et la membrane noire du ventre, puis frottez au sel et au citron et rincez après 15 min.
   en: Remove the gills, the blood along the spine and the black belly lining, then rub with salt and lemon and rinse after 15 min.
 

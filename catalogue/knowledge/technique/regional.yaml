@@ -12,6 +12,8 @@ greens_shred:
     - Couper les feuilles finement
     - How do I cut sukuma wiki?
     - Slice kale
+    - Slice the leaves so fine
+    - Comment couper aussi fin ?
   fr: Lavez, ôtez les grosses tiges, empilez les feuilles et roulez-les serré. Tranchez le rouleau très fin.
   en: Wash the leaves, strip the thick stems, stack them and roll them tightly. Slice the roll very thinly.
 
@@ -105,6 +107,7 @@ wat_onions:
     - Cook onions without oil
     - Cuire les oignons sans huile
     - How long to cook onions for doro wat?
+    - Onions for doro wat take forever
   fr: Hachez-les très fin et cuisez-les à sec, à feu doux, 30 à 45 min, en remuant. Ajoutez un trait d’eau s’ils attachent, et le gras seulement ensuite.
   en: Chop them very finely and cook them dry on low heat for 30 to 45 min, stirring. Add a splash of water if they catch, and the fat only afterwards.
 
@@ -145,6 +148,7 @@ small_fish_prepare:
     - Laver les petits poissons séchés
     - Dried fish is bitter
     - Omena smell
+    - Remove sand from kapenta
   fr: Triez-les, trempez-les 10 min dans l’eau chaude et rincez plusieurs fois. Ôter les têtes réduit l’amertume. Séchez, faites frire sans brûler, puis ajoutez tomate ou citron.
   en: Pick them over, soak them in hot water for 10 min and rinse several times. Removing the heads reduces bitterness. Dry them, fry without burning, then add tomato or lemon.
 
@@ -201,6 +205,7 @@ skewers_prepare:
     - Skewers burn
     - Brochettes tendres
     - Mes brochettes sont sèches
+    - Les morceaux tombent de la pique
   fr: Trempez les piques en bois 30 min. Coupez des morceaux égaux, marinez-les au frais et grillez-les sur des braises sans flamme, en les tournant souvent.
   en: Soak wooden skewers for 30 min. Cut even pieces, marinate them in the fridge and grill over embers with no flame, turning often.
 

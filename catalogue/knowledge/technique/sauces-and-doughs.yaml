@@ -6,6 +6,7 @@ oil_temperature:
     - Température de l’huile
     - L’huile est prête pour frire
     - How do I know the oil is ready?
+    - Judge the oil without a thermometer
   fr: Visez 170 à 180 °C. Le manche d’une cuillère en bois plongé dans l’huile doit s’entourer de petites bulles. Si elle fume, elle est trop chaude.
   en: Aim for 170 to 180 °C. The handle of a wooden spoon dipped in the oil should bubble steadily. If the oil smokes, it is too hot.
 
@@ -14,6 +15,7 @@ oil_splatter:
     - L’huile éclabousse
     - Stop splashing when frying
     - L’huile saute
+    - L’huile pète
   fr: Séchez bien les aliments et les ustensiles, prenez une marmite haute remplie au tiers et déposez les morceaux doucement, en les éloignant de vous.
   en: Dry the food and utensils well, use a deep pot a third full and lower the pieces in gently, away from you.
 
@@ -22,6 +24,7 @@ palm_oil_bleach:
     - How do I bleach palm oil?
     - Blanchir l’huile de palme
     - L’huile rouge fume
+    - Blanchir l’huile de palme, c’est mauvais ?
   fr: "Je le déconseille : la fumée irrite, l’huile peut prendre feu et perd ses vitamines. Chauffez-la doucement ou coupez-la d’huile neutre. Si elle fume, éteignez, couvrez et laissez refroidir, sans jamais ajouter d’eau."
   en: "I advise against it: the smoke irritates, the oil can catch fire and it loses its vitamins. Use low heat or mix it with neutral oil. If it smokes, turn it off, cover it and let it cool, and never add water."
 
@@ -33,6 +36,8 @@ peanut_sauce:
     - La sauce arachide est cuite quand ?
     - L’huile du mafé ne remonte pas
     - Faire sortir l’huile de la sauce arachide
+    - How do I know groundnut sauce is cooked?
+    - Is my groundnut sauce well cooked?
   fr: Délayez la pâte d’arachide dans de l’eau chaude avant de l’ajouter, puis laissez mijoter 30 à 45 min en raclant le fond. Elle est cuite quand l’huile remonte à la surface.
   en: Loosen the peanut butter with hot water before adding it, then simmer for 30 to 45 min, scraping the bottom. It is done when the oil rises to the top.
 
@@ -117,6 +122,8 @@ yeast_activate:
     - How do I activate yeast?
     - Is my yeast still good?
     - Is my yeast alive?
+    - Ma levure est morte ?
+    - Ma levure ne mousse pas
   fr: Délayez-la dans de l’eau tiède, vers 35 °C, avec une pincée de sucre. Si rien ne mousse en 10 min, changez de sachet.
   en: Stir it into lukewarm water, about 35 °C, with a pinch of sugar. If nothing foams within 10 min, use a new packet.
 
@@ -133,6 +140,7 @@ chapati_soft:
     - How do I make soft chapati?
     - Chapati moelleux
     - My chapatis are hard
+    - How do I get my rotis soft?
   fr: Faites une pâte souple à l’eau tiède avec un peu d’huile et laissez-la reposer 30 min. Cuisez vite sur une poêle bien chaude et empilez sous un torchon.
   en: Make a soft dough with warm water and a little oil, knead it and rest it for 30 min. Cook quickly on a hot pan and stack under a cloth.
 
@@ -152,6 +160,13 @@ pastry_seal:
     - Les pastels éclatent
     - My meat pies open
     - Les chaussons s’ouvrent
+    - They burst open in the oil
+    - Sambusa open up in the oil
+    - Coller les bords
+    - Glue the edges
+    - L’œuf s’échappe de ma brik
+    - Mes nems éclatent
+    - Spring rolls burst
   fr: Prenez une farce froide et sèche, n’en mettez pas trop et collez les bords avec un peu de farine délayée dans l’eau. Posez la soudure en dessous.
   en: Use a cold, dry filling, don’t overfill, and seal the edges with a paste of flour and water. Start seam side down.
 
@@ -184,6 +199,8 @@ yoghurt_make:
     - Comment faire du yaourt ?
     - Comment faire du lait caillé ?
     - Homemade yoghurt
+    - Yaourt avec du lait en poudre
+    - Faire cailler le lait à la maison
   fr: Faites bouillir 1 litre de lait, laissez-le tiédir à 45 °C et mélangez-y 3 cuillerées de yaourt. Gardez au chaud, couvert, 6 à 8 h, puis mettez au frigo.
   en: Boil 1 litre of milk, cool it to 45 °C and stir in 3 spoonfuls of yoghurt. Keep it covered and warm for 6 to 8 h, then refrigerate.
 
@@ -202,6 +219,7 @@ hibiscus_infuse:
     - Laver les fleurs d’hibiscus
     - Bissap trop acide
     - Zobo is too sour
+    - Mon bissap est amer
   fr: Rincez les fleurs pour ôter le sable, faites-les bouillir 10 min et laissez infuser 20 min. Si c’est trop acide, allongez d’eau potable avant de sucrer.
   en: Rinse the flowers to remove sand, boil them for 10 min and steep for 20 min. If it is too sour, dilute it with drinking water before sweetening.
 
@@ -218,6 +236,8 @@ batch_cook:
     - Meal prep tips
     - Batch cooking
     - Gagner du temps en cuisine
+    - Cook faster on weeknights
+    - Save time in the kitchen
   fr: Préparez une grande base de sauce et des légumes secs, puis répartissez en boîtes datées. Gardez 3 jours de repas au frigo et congelez le reste.
   en: Cook a large sauce base and some pulses, then divide them into dated boxes. Keep 3 days of meals in the fridge and freeze the rest.
 

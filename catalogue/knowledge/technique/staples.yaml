@@ -45,6 +45,8 @@ dough_shrinks:
     - Dough shrinks
     - Dough springs back
     - La pâte se déchire
+    - La pâte se troue
+    - My dough tears
   fr: Elle manque de repos. Couvrez-la 15 à 20 min, puis étalez du centre vers les bords, sans forcer.
   en: It needs rest. Cover it for 15 to 20 min, then roll from the centre outwards without forcing it.
 
@@ -87,6 +89,7 @@ vermicelli_steam:
     - Vermicelles à la vapeur
     - Steam vermicelli
     - Mes vermicelles collent
+    - Ma rechta colle
   fr: Enrobez-les d’un peu d’huile et passez-les 15 min à la vapeur. Aspergez d’eau, démêlez, puis recommencez 2 fois.
   en: Coat them in a little oil and steam for 15 min. Sprinkle with water, loosen the strands, then repeat 2 more times.
 
@@ -118,6 +121,9 @@ matoke_peel:
     - Peel matoke
     - Éplucher les bananes vertes
     - Matoke sap on my hands
+    - Sap has blackened my hands
+    - Get the gum off my knife
+    - Enlever la sève
   fr: Huilez vos mains et le couteau contre la sève. Coupez les bouts, fendez la peau et plongez chaque fruit épluché dans l’eau.
   en: Oil your hands and the knife against the sap. Trim the ends, slit the skin and drop each peeled fruit into water.
 

@@ -13,6 +13,7 @@ beans_faster:
     - J’ai oublié de tremper les haricots
     - Soften beans quickly
     - Oublié de tremper les pois chiches
+    - Does bicarb soften beans?
   fr: Le trempage d’une nuit aide le plus. À défaut, portez à ébullition, couvrez 1 h hors du feu, puis cuisez comme d’habitude dans une eau neuve. La cocotte-minute divise le temps par trois, et une pincée de bicarbonate attendrit.
   en: An overnight soak helps most. Failing that, bring to the boil, cover for 1 h off the heat, then cook as usual in fresh water. A pressure cooker cuts the time to a third, and a pinch of bicarbonate softens them.
 
@@ -37,6 +38,7 @@ beans_gas:
     - Les haricots donnent des ballonnements
     - Beans cause gas
     - Lentilles et ballonnements
+    - Les haricots ballonnent
   fr: Faites-les tremper longtemps, jetez l’eau, rincez et cuisez jusqu’à ce qu’ils soient très tendres. Commencez par de petites portions.
   en: Give them a long soak, discard the water, rinse and cook until very soft. Start with small portions.
   options:
@@ -55,6 +57,7 @@ akara_fluffy:
     - How do I make akara fluffy?
     - Mes accaras se défont
     - My akara is flat
+    - Mes accras ne gonflent pas
   fr: Mixez avec très peu d’eau, puis fouettez la pâte 5 min pour l’aérer. Salez au dernier moment et faites frire dans une huile bien chaude.
   en: Blend with very little water, then whisk the batter for 5 min to fill it with air. Salt at the last moment and fry in properly hot oil.
 
@@ -87,6 +90,7 @@ plantain_oven:
     - Plantain au four
     - Plantain in the air fryer
     - Plantain sans huile
+    - Bake plantain instead of frying
   fr: Huilez légèrement les tranches de plantain mûr. Comptez 20 min à 200 °C au four, ou 10 à 12 min à 180 °C en friteuse à air, en les retournant une fois.
   en: Lightly oil slices of ripe plantain. Allow 20 min at 200 °C in the oven, or 10 to 12 min at 180 °C in an air fryer, turning once.
 
@@ -104,6 +108,9 @@ plantain_ripen:
     - Faire mûrir un avocat
     - Ripen a mango
     - Ripen plantain faster
+    - Les faire mûrir s’ils sont verts
+    - My avocados are rock hard
+    - Les faire mûrir plus vite
   fr: Enfermez les fruits dans un sac en papier avec une banane mûre, dans un coin chaud, pendant 2 à 4 jours. Le frigo arrête le mûrissement.
   en: Close the fruit in a paper bag with a ripe banana, somewhere warm, for 2 to 4 days. The fridge stops ripening.
 
@@ -137,6 +144,7 @@ yam_itch:
     - Yam makes me itch when peeling
     - Yam itches
     - Le taro démange les mains
+    - How do I peel yam?
   fr: Ce sont de fins cristaux d’oxalate, sous la peau. Épluchez avec des gants ou les mains huilées, puis lavez-vous à l’eau fraîche et au savon.
   en: Tiny oxalate crystals under the skin cause it. Peel with gloves or oiled hands, then wash with cool water and soap.
 
@@ -147,6 +155,7 @@ tuber_browning:
     - Le plantain épluché noircit
     - Aubergine turns brown
     - My yam goes brown after peeling
+    - Peeled bananas turn black
   fr: "Plongez les morceaux dans l’eau froide dès qu’ils sont épluchés : c’est l’air qui les fait noircir."
   en: "Drop the pieces into cold water as soon as they are peeled: air is what darkens them."
   options:
@@ -158,6 +167,7 @@ cassava_cook:
     - Comment cuire le manioc ?
     - How long to cook cassava?
     - Comment éplucher le manioc ?
+    - Enlever le fil du milieu
   fr: "Prenez du manioc doux. Retirez les deux peaux et la fibre centrale, coupez-le, puis faites-le bouillir au moins 20 min, jusqu’à ce qu’il soit tendre. Cuit à part, son eau se jette. Seul le manioc doux peut cuire dans une sauce ; s’il a un goût amer, ne mangez pas le plat."
   en: "Use sweet cassava. Remove both layers of peel and the woody core, cut it up, then boil it for at least 20 min, until soft. When it is boiled on its own, discard the water. Only sweet cassava may cook in a stew; if it tastes bitter, do not eat the dish."
 
@@ -168,6 +178,7 @@ cassava_leaves_cook:
     - Les feuilles de manioc sont-elles toxiques ?
     - Raw cassava leaves
     - Faut-il bouillir les feuilles de manioc ?
+    - Faut-il couvrir les feuilles de manioc ?
   fr: Crues, elles sont toxiques, car elles libèrent du cyanure. Pilez-les, puis faites-les bouillir à découvert au moins 30 min, même surgelées. Comptez 1 h en tout pour qu’elles soient tendres.
   en: They are toxic raw, because they release cyanide. Pound them, then boil them uncovered for at least 30 min, even if bought frozen. Allow 1 h in all for them to soften.
 
@@ -184,6 +195,7 @@ chips_crisp:
     - How do I get crispy chips?
     - Crispy potatoes
     - Mes frites sont molles
+    - My chips stick together
   fr: Rincez et séchez les bâtonnets. Cuisez-les 6 min dans l’huile à 150 °C, laissez-les tiédir, puis dorez-les 2 min à 180 °C. Salez à la sortie.
   en: Rinse and dry the sticks. Fry for 6 min in oil at 150 °C, let them cool a little, then brown for 2 min at 180 °C. Salt them as they come out.
 
@@ -194,6 +206,7 @@ okra_less_slime:
     - Éviter que le gombo soit gluant
     - Comment faire pour que le gombo ne soit pas gluant ?
     - How do I cook okra so it is not slimy?
+    - Make okra less slippery
   fr: Séchez-le bien, laissez-le entier ou en gros morceaux et saisissez-le à feu vif avant de mouiller. Remuez peu.
   en: Dry it well, keep it whole or in large pieces and fry it on high heat before adding liquid. Stir very little.
   options:
@@ -206,6 +219,7 @@ okra_more_draw:
     - My okra soup is not drawing
     - My okro no dey draw
     - Faire filer le gombo
+    - How do I make okra draw?
   fr: Hachez-le très fin, ajoutez-le à la fin et cuisez 5 min à découvert, sans rien d’acide. Une petite pincée de bicarbonate le fait filer davantage.
   en: Chop it very finely, add it last and cook it uncovered for 5 min, with nothing acidic. A small pinch of bicarbonate makes it draw more.
 
@@ -229,6 +243,7 @@ egusi_lumps:
     - How do I get lumps in egusi?
     - Faut-il frire l’égousi ?
     - Egusi tastes raw
+    - Get egusi to form lumps
   fr: Mélangez la poudre avec juste assez d’eau pour faire une pâte. Déposez-la par cuillerées dans la sauce ou l’huile, laissez prendre 10 min sans remuer, puis cuisez encore 15 min.
   en: Mix the powder with just enough water to make a paste. Drop spoonfuls into the sauce or oil, let them set for 10 min without stirring, then cook for 15 min more.
 
@@ -238,6 +253,7 @@ bitterleaf_wash:
     - How do I wash bitter leaf?
     - Feuilles de ndolé trop amères
     - Laver le ndolé
+    - How do I cook bitter leaf?
   fr: Frottez et pressez les feuilles dans plusieurs eaux, jusqu’à ce qu’elles ne moussent plus. Faites-les bouillir 10 min avec une pincée de bicarbonate, rincez et essorez.
   en: Rub and squeeze the leaves in several changes of water, washing until they stop foaming. Boil them for 10 min with a pinch of bicarbonate, rinse and wring out.
 
@@ -246,6 +262,7 @@ greens_colour:
     - Garder les légumes bien verts
     - How do I keep vegetables green?
     - Feuilles bien vertes
+    - Mes légumes noircissent à la cuisson
   fr: Ajoutez les feuilles tendres à la fin et cuisez-les 3 à 5 min à découvert. Cela ne vaut pas pour les feuilles de manioc ou de taro, qui exigent une longue cuisson.
   en: Add tender leaves last and cook them uncovered for 3 to 5 min. This does not apply to cassava leaves or taro leaves, which need long cooking.
 
@@ -255,6 +272,7 @@ blanch:
     - What does blanch mean?
     - Que veut dire blanchir ?
     - How to blanch
+    - Combien de temps blanchir les légumes ?
   fr: Plongez les légumes 1 à 3 min dans l’eau bouillante, puis aussitôt dans l’eau très froide. Ils gardent leur couleur et se congèlent mieux.
   en: Drop the vegetables into boiling water for 1 to 3 min, then straight into very cold water. They keep their colour and freeze better.
 
@@ -264,6 +282,7 @@ onion_tears:
     - L’oignon pique les yeux
     - Éplucher les oignons sans pleurer
     - Onions burn my eyes
+    - Couper sans pleurer
   fr: Mettez-les 30 min au frigo, prenez un couteau bien aiguisé et coupez la racine en dernier, dans un endroit aéré.
   en: Chill them in the fridge for 30 min, use a sharp knife and cut the root end last, somewhere airy.
 
@@ -304,6 +323,7 @@ tomato_base:
     - Comment savoir si la tomate est cuite ?
     - How long to fry tomatoes for stew?
     - My stew tastes of raw tomato
+    - Goût de concentré cru
   fr: "Faites-la revenir à feu moyen jusqu’à ce qu’elle fonce et que l’huile remonte : 20 à 30 min pour des tomates mixées, 5 min pour du concentré."
   en: "Fry it on medium heat until it darkens and the oil rises to the top: 20 to 30 min for blended tomatoes, 5 min for paste."
 
@@ -320,6 +340,8 @@ chilli_aroma:
     - Le parfum du piment sans le piquant
     - Chilli flavour without the heat
     - Remove chilli seeds
+    - Les graines piquent ou la chair ?
+    - Does taking the seeds out make it milder?
   fr: Posez le piment entier sur la sauce, sans le percer, et retirez-le avant qu’il n’éclate. La force est surtout dans les membranes blanches et autour des graines.
   en: Float the chilli whole on the sauce without piercing it, and lift it out before it bursts. Most of the heat is in the white ribs and around the seeds.
 
@@ -344,6 +366,7 @@ peanut_roast:
     - Comment griller les arachides ?
     - How do I roast groundnuts?
     - Comment faire la pâte d’arachide ?
+    - Roast groundnuts evenly without burning
   fr: Écartez les graines moisies ou ratatinées, puis grillez les autres 15 à 20 min à feu moyen en remuant. Pour une pâte, pelez-les et mixez-les tièdes jusqu’à ce que l’huile sorte.
   en: Discard mouldy or shrivelled kernels, then roast the rest on medium heat for 15 to 20 min, stirring. For a paste, skin them and blend while warm until the oil comes out.
 
@@ -352,6 +375,7 @@ palm_nut_extract:
     - Comment piler les noix de palme ?
     - Extract juice from palm nuts
     - Temps de cuisson des noix de palme
+    - Extraire le jus des noix de palme
   fr: Faites-les bouillir 40 min, pilez-les chaudes sans casser les noyaux, puis malaxez dans l’eau tiède et filtrez deux fois.
   en: Boil them for 40 min, pound them hot without cracking the kernels, then knead in warm water and strain twice.
 
@@ -387,6 +411,7 @@ pepper_roast:
     - Griller les poivrons
     - How do I peel bell peppers?
     - Griller les aubergines
+    - Peler les poivrons sans se brûler les doigts
   fr: Faites noircir la peau sur la flamme ou sous le gril, enfermez-les 10 min dans un bol couvert, puis pelez-les sans les rincer.
   en: Blacken the skin over a flame or under the grill, leave them in a covered bowl for 10 min, then peel without rinsing.
 
@@ -410,6 +435,7 @@ beans_salt:
     - When do I add salt to beans?
     - Saler l’eau des haricots
     - Quand saler les haricots
+    - Does salt at the start make beans hard?
   fr: "Le sel ne les durcit pas : vous pouvez saler dès le début. Ce sont les ingrédients acides qu’il faut garder pour la fin."
   en: Salt does not toughen them, so you can add it from the start. It is acidic ingredients that must wait until the end.
 
