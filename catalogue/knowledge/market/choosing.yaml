@@ -13,6 +13,9 @@ choose_fish:
     - Comment choisir le poisson ?
     - How do I know fish is fresh?
     - Reconnaître un poisson frais
+    - Tell fresh fish at the market
+    - Is it today’s catch?
+    - Poisson à l’œil rouge
   fr: Cherchez l’œil clair et bombé, les ouïes rouges, une chair ferme qui reprend sa forme et une odeur de mer. Il doit être vendu sur de la glace.
   en: Look for clear, bulging eyes, red gills, firm flesh that springs back and a smell of the sea. It should be sold on ice.
 
@@ -22,6 +25,9 @@ choose_fish_for_dish:
     - Best fish to buy for grilling
     - Quel poisson choisir pour la soupe ?
     - Quel poisson choisir pour le thieb ?
+    - Which fish holds together on a grill?
+    - Best fish for frying
+    - Quel poisson choisir pour braiser ?
   fr: "En sauce, il faut une chair ferme : thiof, capitaine, dorade ou silure. Sur la braise, le maquereau, le tilapia et le bar tiennent bien."
   en: "For a sauce you need firm flesh: grouper, capitaine, sea bream or catfish. Over embers, mackerel, tilapia and sea bass hold well."
 
@@ -29,6 +35,7 @@ choose_smoked_fish:
   questions:
     - Choisir le poisson fumé
     - Buying stockfish
+    - How do I know good stockfish?
   fr: Prenez-le sec, ferme et brun doré, à l’odeur nette. Refusez les moisissures, les insectes et toute odeur chimique.
   en: Take it dry, firm and golden brown, with a clean smell. Refuse any with mould, insects or a chemical odour.
 
@@ -44,6 +51,11 @@ choose_cut:
     - Quel morceau de viande choisir ?
     - Which meat to buy for stew?
     - Which cut of beef to choose?
+    - Which cut should I ask the butcher for?
+    - What do I ask the butcher for stew?
+    - Quel morceau demander au boucher ?
+    - Quel morceau pour mijoter ?
+    - Which part of the cow is best for soup?
   fr: "Pour mijoter : jarret, paleron, collier ou épaule, avec un peu d’os. Pour griller : rumsteck, faux-filet ou gigot."
   en: "For stewing: shin, chuck, neck or shoulder, with some bone. For grilling: rump, sirloin or leg."
 
@@ -87,6 +99,7 @@ choose_greens:
   questions:
     - Comment choisir les feuilles ?
     - Buying vegetables
+    - Choisir une salade
   fr: Cherchez des couleurs vives, des tiges cassantes et une peau tendue, sans jaunissement ni partie visqueuse. Venez tôt le matin.
   en: Look for bright colour, crisp stems and taut skin, with no yellowing or slime. Come early in the morning.
 
@@ -94,6 +107,7 @@ choose_avocado:
   questions:
     - Comment choisir un avocat ?
     - How do I know an avocado is ripe?
+    - How do I tell when an avocado is ready?
   fr: Mûr, il cède un peu sous une pression douce de la paume. Dur, il mûrira en quelques jours ; creusé, il est passé.
   en: When ripe, it gives slightly to gentle pressure from your palm. A hard one will ripen in a few days; a sunken one is past it.
 
@@ -116,6 +130,8 @@ choose_watermelon:
     - Comment choisir une pastèque ?
     - How do I know a watermelon is ripe?
     - Choisir un melon
+    - Un melon mûr
+    - Savoir si la pastèque est sucrée
   fr: Une bonne pastèque est lourde, sonne creux et porte une tache jaune crème. Un bon melon est lourd et parfumé.
   en: A good watermelon is heavy, sounds hollow and has a creamy yellow patch. A good melon is heavy and fragrant.
 
@@ -131,6 +147,8 @@ choose_palm_oil:
     - Choisir l’huile de palme
     - Fake palm oil
     - How do I know good palm oil?
+    - Dye in palm oil
+    - Huile de palme trafiquée
   fr: "Elle doit être rouge orangé et sentir le frais. Un rouge très vif peut cacher un colorant interdit, qu’aucun test maison ne détecte sûrement : achetez à une source fiable."
   en: "It should be orange-red and smell fresh. A very vivid red may hide a banned dye, which no home test detects reliably: buy from a source you trust."
 
@@ -139,6 +157,7 @@ choose_frying_oil:
     - Quelle huile choisir pour la friture ?
     - Which oil should I buy?
     - Huile pour la friture
+    - Which oil is best for frying plantain?
   fr: Pour frire, prenez une huile végétale raffinée, de tournesol ou de colza par exemple. Gardez les huiles non raffinées pour les sauces.
   en: For frying, take a refined vegetable oil, such as sunflower or rapeseed. Keep unrefined oils for sauces.
   options:
@@ -149,6 +168,9 @@ choose_rice:
   questions:
     - Quel riz choisir ?
     - Which rice to buy for jollof?
+    - Parfumé ou brisé ?
+    - Riz local ou importé ?
+    - Local or foreign rice?
   fr: Riz long étuvé pour le jollof, riz brisé pour le thiéb, basmati pour le pilau, riz rond pour les desserts. Les grains doivent être secs, sans insectes.
   en: Long-grain parboiled for jollof, broken rice for thieb, basmati for pilau, short-grain for puddings. The grains should be dry and free of insects.
 
@@ -180,5 +202,8 @@ in_season:
   questions:
     - Qu’est-ce qui est de saison ?
     - Seasonal produce
+    - Quels légumes sont de saison ?
+    - Which fruit is in season?
+    - C’est la saison des mangues ?
   fr: Je ne connais pas les saisons de votre marché. Ce qui est de saison s’y trouve en gros tas, sur beaucoup d’étals, et coûte moins cher que d’habitude.
   en: I don’t know your market’s seasons. What is in season is piled high on many stalls, and costs less than usual.

@@ -30,5 +30,6 @@ choose_attieke:
   questions:
     - Choisir l’attiéké
     - Choose gari
+    - Buying garri
   fr: Les grains doivent être réguliers et bien séparés, avec une odeur à peine acide. Refusez tout sachet taché ou qui sent le moisi.
   en: The grains should be even and separate, with a mildly sour smell. Refuse any bag that is spotted or musty.

@@ -32,6 +32,8 @@ ladle_volume:
   questions:
     - Combien fait une louche ?
     - How much is a ladle?
+    - Une louche en ml
+    - En louches, ça donne quoi ?
   fr: Une louche moyenne contient 100 à 150 ml. Vérifiez la vôtre avec un verre gradué.
   en: A medium ladle holds 100 to 150 ml. Check yours with a measuring jug.
 
@@ -40,6 +42,8 @@ butter_spoon:
     - Une cuillère de beurre en grammes
     - A stick of butter in grams
     - A cup of butter in grams
+    - Grammes de beurre sans balance
+    - Grams of margarine in tablespoons
   fr: Une cuillère à soupe rase de beurre pèse environ 15 g, un bâton américain 113 g et une tasse 225 g.
   en: A level tablespoon of butter weighs about 15 g, an American stick 113 g and a cup 225 g.
 
@@ -47,6 +51,8 @@ fan_oven:
   questions:
     - Four à chaleur tournante
     - Fan oven temperature
+    - Chaleur tournante
+    - Fan oven
   fr: "En chaleur tournante, baissez de 20 °C : 200 °C deviennent 180 °C. Surveillez un peu plus tôt."
   en: "In a fan oven, go 20 °C lower: 200 °C becomes 180 °C. Check a little earlier."
 
@@ -63,5 +69,6 @@ swallow_portion:
     - Combien de farine de maïs par personne ?
     - How much swallow per person?
     - How much yam flour per person?
+    - How much gari for a teenager?
   fr: Pour une pâte, comptez 100 à 125 g de farine ou de gari par adulte, soit environ 1 kg pour 8 à 10 personnes.
   en: For a swallow, allow 100 to 125 g of flour or gari per adult, so about 1 kg for 8 to 10 people.

@@ -11,6 +11,11 @@ rice_portion:
     - Combien de riz par personne ?
     - How many cups of rice per person?
     - Combien de kilos de riz pour mes invités ?
+    - How many plates from cups of rice?
+    - Un kilo de riz nourrit combien ?
+    - How much rice for a wedding?
+    - How much rice for a party?
+    - Combien de riz pour un mariage ?
   fr: Comptez 75 à 100 g de riz cru par adulte, soit un demi-verre. Il faut donc 1 kg pour 10 personnes, et 5 kg pour 50.
   en: Allow 75 to 100 g of raw rice per adult, about half a cup. That is 1 kg for 10 people, and 5 kg for 50.
 
@@ -18,6 +23,8 @@ meat_portion:
   questions:
     - Combien de viande par personne ?
     - How much chicken per person?
+    - How much meat for a party?
+    - Combien de viande pour un mariage ?
   fr: Comptez 150 g sans os ou 250 g avec os par adulte. Un poulet de 1,5 kg nourrit 4 à 6 personnes.
   en: Allow 150 g boneless or 250 g on the bone per adult. A 1.5 kg chicken feeds 4 to 6 people.
 
@@ -52,6 +59,8 @@ tuber_portion:
     - Combien d’igname par personne ?
     - How many plantains per person?
     - Combien de pommes de terre par personne ?
+    - Combien de manioc par personne ?
+    - How many sweet potatoes per person?
   fr: Comptez environ 300 g de tubercule non épluché par adulte, ou 1 gros plantain.
   en: Allow about 300 g of unpeeled tuber per adult, or 1 large plantain.
 
@@ -59,6 +68,8 @@ drink_portion:
   questions:
     - Combien de jus par personne ?
     - How many litres for my guests?
+    - How many drinks for a party?
+    - Combien de boissons prévoir ?
   fr: Comptez 500 ml de boisson par invité, plus de l’eau, soit 10 litres pour 20 personnes.
   en: Allow 500 ml of drink per guest, plus water, which is 10 litres for 20 people.
 
@@ -88,6 +99,8 @@ cup_volume:
     - Un verre, c’est combien de ml ?
     - Cup in ml
     - How much is a cup?
+    - Combien de gobelets dans un litre ?
+    - How much is a teacup?
   fr: Une tasse de recette, ou cup, fait 240 à 250 ml. Un verre de table fait environ 200 ml et un petit verre à thé 80 ml.
   en: A recipe cup is 240 to 250 ml. A drinking glass is about 200 ml and a small tea glass 80 ml.
 
@@ -105,10 +118,10 @@ cup_weight:
 
 no_scales:
   questions:
-    - Mesurer sans balance
     - Measure without scales
     - Peser sans balance
     - Mesurer sans balance
+    - In mugs, I have no scale
   fr: Un verre de 200 ml contient environ 105 g de farine, 165 g de sucre ou 160 g de riz. Une cuillère à soupe fait 15 ml. Gardez le même verre pour toute la recette.
   en: A 200 ml glass holds about 105 g of flour, 165 g of sugar or 160 g of rice. A tablespoon is 15 ml. Use the same glass or cup for the whole recipe.
 
@@ -117,6 +130,10 @@ litres:
     - Combien de ml dans un litre ?
     - Grams to ml
     - Convertir des cl
+    - Des dl en ml
+    - Décilitres dans un litre
+    - Combien de ml dans des cl ?
+    - 25 cl, ça donne quoi en ml ?
   fr: 1 litre fait 100 cl ou 1000 ml. Un litre d’eau pèse 1 kg ; un litre d’huile, environ 920 g.
   en: 1 litre is 100 cl or 1000 ml. A litre of water weighs 1 kg; a litre of oil, about 920 g.
 
@@ -127,6 +144,10 @@ ounces:
     - A pound in grams
     - How many grams in a kilo?
     - Oz to grams
+    - Kg in lbs
+    - Grams in lbs
+    - Kilos in pounds
+    - Convertir des oz
   fr: Une once fait 28 g, une livre anglaise 454 g et un kilo 1000 g.
   en: An ounce is 28 g, a pound is 454 g and a kilo is 1000 g.
 
@@ -136,6 +157,7 @@ pinch:
     - How much is a pinch?
     - Une poignée, c’est combien ?
     - How much is a handful?
+    - A pinch in teaspoons
   fr: "Une pincée tient entre le pouce et l’index : moins de 1 g. Une poignée fait environ 30 à 40 g de grains."
   en: "A pinch is what thumb and forefinger hold: under 1 g. A handful is about 30 to 40 g of grains."
 
@@ -146,6 +168,9 @@ market_measures:
     - What is an olonka?
     - How many cups in a derica?
     - What is a mudu?
+    - A derica of rice in kg
+    - A derica in cups
+    - A mudu in kg
   fr: Ce sont des mesures de marché, qui varient selon le vendeur. Pour le riz, un derica fait environ 800 g, un mudu 1,5 kg et un olonka 2,5 à 3 kg.
   en: These are market measures, and they vary by seller. For rice, a derica is about 800 g, a mudu 1.5 kg and an olonka 2.5 to 3 kg.
 
@@ -153,7 +178,6 @@ salt_amount:
   questions:
     - Combien de sel mettre ?
     - How much salt in a stew?
-    - Combien de sel pour le riz
   fr: Partez de 1 cuillère à café rase par litre de sauce, moitié moins avec un condiment salé, puis goûtez à la fin.
   en: Start with 1 level teaspoon per litre of sauce, half that with a salty seasoning, then taste at the end.
 
@@ -163,18 +187,21 @@ yeast_amount:
     - How many grams in a sachet of yeast?
     - Combien de levure chimique ?
     - How much yeast?
+    - Un sachet de levure, ça pèse combien ?
   fr: Pour 500 g de farine, comptez 7 g de levure boulangère sèche, soit un sachet, ou 20 g de fraîche. Un sachet de levure chimique de 11 g lève 300 g de farine environ.
   en: For 500 g of flour, use 7 g of dried yeast, one sachet, or 20 g of fresh. An 11 g sachet of baking powder raises about 300 g of flour.
 
 oven_scale:
   questions:
     - Thermostat en degrés
-    - Fahrenheit
-    - Gas mark
     - C’est combien thermostat 6 ?
-    - Fahrenheit to Celsius
-  fr: Un cran de thermostat vaut 30 °C. 180 °C, c’est thermostat 6, 350 °F ou gas mark 4 ; 200 °C, c’est 400 °F ou gas mark 6.
-  en: One step of a French thermostat is 30 °C. 180 °C is thermostat 6, 350 °F or gas mark 4; 200 °C is 400 °F or gas mark 6.
+    - Quel thermostat ?
+    - Th 6 en degrés
+    - Mon four a des chiffres
+    - Mon four a des numéros
+    - My oven dial has numbers
+  fr: "Un cran de thermostat vaut environ 30 °C : 5 pour 150 °C, 6 pour 180 °C, 7 pour 210 °C et 8 pour 240 °C. Sur un four à gaz britannique, 180 °C, ou 350 °F, c’est le gas mark 4, et 200 °C, ou 400 °F, le gas mark 6."
+  en: "One step of a French thermostat is about 30 °C: 5 for 150 °C, 6 for 180 °C, 7 for 210 °C and 8 for 240 °C. On a British gas oven, 180 °C, or 350 °F, is gas mark 4, and 200 °C, or 400 °F, is gas mark 6."
 
 scale_recipe:
   questions:
@@ -204,5 +231,6 @@ cube_amount:
     - Combien de cubes mettre ?
     - How many stock cubes per litre?
     - How many stock cubes?
+    - Combien de cubes pour le riz ?
   fr: Un cube de 10 g assaisonne déjà 500 ml à 1 litre. Commencez par un seul et goûtez avant de saler.
   en: A 10 g cube already seasons 500 ml to 1 litre. Start with one and taste before adding salt.

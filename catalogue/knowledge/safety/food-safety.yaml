@@ -15,6 +15,8 @@ wash_chicken:
     - Laver la viande
     - Wash chicken with vinegar
     - Laver le poulet au citron
+    - Rinse chicken with lemon and vinegar
+    - Laver la viande avant de congeler
   fr: "Mieux vaut non : les éclaboussures répandent les bactéries, et seule la cuisson les tue, pas le citron ni le vinaigre. Essuyez avec du papier. S’il faut ôter des saletés, faites-le dans une bassine, puis lavez tout au savon."
   en: "Better not: splashes spread bacteria, and only cooking kills them, not lemon or vinegar. Wipe it with paper. If there is dirt to remove, do it in a bowl, then wash everything with soap."
 
@@ -39,6 +41,7 @@ meat_done:
     - Safe temperature for meat
     - Température de la viande
     - Pink pork
+    - Is pink mince safe?
   fr: Visez 71 °C à cœur pour la viande hachée, les saucisses et le porc, et au moins 63 °C avec 3 min de repos pour une pièce de bœuf ou de mouton. Crue, elle peut transmettre bactéries et parasites.
   en: Aim for 71 °C inside for mince, sausages and pork, and at least 63 °C with a 3 min rest for a cut of beef or lamb. Raw meat can carry bacteria and parasites.
 
@@ -56,6 +59,15 @@ thaw_safely:
     - Décongeler la viande
     - Thaw fish
     - Thaw meat on the counter
+    - Décongeler sans micro-ondes
+    - Defrost without a microwave
+    - Décongeler à l’eau chaude
+    - Thaw in the sun
+    - Décongeler au soleil
+    - Quickest way to thaw
+    - Safest way to thaw
+    - Thaw prawns
+    - Décongeler d’abord ?
   fr: Au frigo, la veille. Pour aller vite, plongez le sachet fermé dans l’eau froide changée toutes les 30 min, ou prenez le micro-ondes, puis cuisez aussitôt. Jamais à température ambiante ni à l’eau chaude.
   en: In the fridge, overnight. To go faster, put the sealed bag in cold water changed every 30 min, or use the microwave, then cook at once. Never at room temperature or in hot water.
 
@@ -66,13 +78,18 @@ refreeze:
     - Recongeler du poisson décongelé
     - Refreeze chicken
     - Refreeze after a power cut
-  fr: "Ne recongelez pas un produit décongelé à l’air ou à l’eau. Cuisez-le d’abord : le plat cuit, lui, peut se congeler une fois."
-  en: "Don’t refreeze food that thawed in the open or in water. Cook it first: the cooked dish can then be frozen once."
+    - Déjà décongelé, je peux recongeler ?
+    - Refreeze mince thawed in the fridge
+    - Recongeler une fois cuit
+  fr: "Ne recongelez pas un produit décongelé à l’air, à l’eau ou au micro-ondes. Cuisez-le d’abord : le plat cuit, lui, peut se congeler une fois. Ce qui est resté bien froid et garde des cristaux de glace peut se recongeler ; jetez ce qui est resté tiède plus de 2 h."
+  en: "Don’t refreeze food that thawed in the open, in water or in the microwave. Cook it first: the cooked dish can then be frozen once. Food that stayed cold and still has ice crystals can be refrozen; discard any that was warm for over 2 hours."
 
 cook_from_frozen:
   questions:
     - Cuire sans décongeler
     - Can I cook frozen chicken?
+    - Mettre le poisson sans le décongeler
+    - Enfourner congelé ou décongelé ?
   fr: Oui pour de petits morceaux, en sauce ou au four, avec moitié plus de temps et 74 °C à cœur. Décongelez toujours une volaille entière, et ne jetez rien de givré dans la friture.
   en: Yes for small pieces, in a sauce or the oven, with half as much time again and 74 °C inside. Always thaw a whole bird, and never drop anything icy into hot oil.
 
@@ -85,6 +102,30 @@ left_out:
     - J’ai oublié la sauce dehors
     - How long can food stay out?
     - Raw meat left out
+    - Restée sur la table toute la nuit
+    - La marmite peut rester dehors ?
+    - How long can it sit out?
+    - On the counter since last night
+    - Un plat peut rester tiède combien d’heures ?
+    - Laisser refroidir dehors toute la nuit
+    - Le lait est resté dehors
+    - I forgot the chicken on the side
+    - Resté dans l’évier
+    - Left out, is it safe?
+    - Poisson resté dehors
+    - Beans left out overnight
+    - The stew was not in the fridge
+    - I forgot the chicken for hours, is it still safe?
+    - Fish left out
+    - Smoked fish left out
+    - Milk left out
+    - Prawns left out
+    - Yoghurt left out
+    - Cooked yam left out
+    - Boiled eggs left out
+    - Juice left out
+    - Pasta left out
+    - Cooked food left out
   fr: "Jetez tout plat cuit ou aliment périssable resté plus de 2 h à température ambiante, ou 1 h par forte chaleur, même s’il paraît bon : le cuire ou le réchauffer ne détruit pas toutes les toxines des bactéries."
   en: "If cooked or perishable food has spent over 2 hours at room temperature, or 1 hour in strong heat, throw it away, even if it seems fine: cooking or reheating it does not destroy every bacterial toxin."
 
@@ -98,6 +139,30 @@ power_cut:
     - Is stew still safe after a power cut?
     - Coupure et congélateur
     - Power cut, is it still good?
+    - Le congélateur est éteint
+    - Viande dans le congélateur éteint
+    - Congélateur éteint, la viande est encore bonne ?
+    - Le frigo est resté débranché
+    - The freezer was switched off
+    - The fridge was unplugged
+    - The freezer door was left open
+    - La porte du frigo est restée ouverte
+    - ZESA went, is the meat in the freezer fine?
+    - There are still ice crystals
+    - Il reste des cristaux de glace
+    - Milk after a power cut
+    - Le congélateur tient combien d’heures sans courant ?
+    - La viande tient combien de temps, congélateur éteint ?
+    - Meat still has ice on it
+    - Fish after a power cut
+    - Rice after a power cut
+    - Stew after a power cut
+    - Eggs after a power cut
+    - Prawns after a power cut
+    - Beans after a power cut
+    - La viande a dégelé pendant la coupure
+    - Thawed in a power cut
+    - Le congélateur a décongelé pendant les vacances
   fr: Portes fermées, le frigo tient 4 h et un congélateur plein 48 h, ou 24 h à moitié plein. Ce qui a encore des cristaux de glace peut se recongeler. Jetez le frais resté tiède plus de 2 h.
   en: With the doors shut, a fridge holds for 4 hours and a full freezer for 48, or 24 if half full. Food that still has ice crystals can be refrozen. Discard perishables left warm for over 2 hours.
 
@@ -107,6 +172,17 @@ spoiled_sauce:
     - My soup is foaming
     - Ma sauce sent mauvais
     - Leftovers gone off
+    - Bubbles on top, is it spoilt?
+    - Yesterday’s beans have bubbles
+    - My soup has gone sour overnight
+    - Cooked beans smell bad
+    - La sauce froide a des bulles
+    - Is my egusi soup still good?
+    - La sauce arachide est encore bonne ?
+    - Is ogbono soup still good?
+    - My stew smells sour
+    - Savoir si la sauce d’hier a tourné
+    - Comment savoir si une sauce a tourné ?
   fr: "Une odeur aigre, des bulles à froid, un voile ou une texture gluante inhabituelle : jetez sans goûter. La refaire bouillir ne la rend pas sûre."
   en: "A sour smell, bubbles when cold, a film or an unusual sliminess: throw it away without tasting. Boiling it again does not make it safe."
 
@@ -117,6 +193,13 @@ spoiled_meat:
     - La viande sent mauvais
     - Has this fish gone off?
     - Slimy chicken
+    - Le poisson sent l’ammoniaque
+    - La viande est gluante
+    - Meat is sticky and smells
+    - Meat smells sour
+    - Fish smells sour
+    - Le poisson a une odeur forte
+    - Fish is green inside
   fr: "Une odeur aigre ou d’ammoniaque, une surface poisseuse ou des reflets verts : jetez. Ni le lavage, ni les épices, ni la cuisson ne la rendent sûre."
   en: "A sour or ammonia smell, a tacky surface or a green tinge: throw it away. No washing, spicing or cooking makes it safe."
 
@@ -145,6 +228,23 @@ mould:
     - Can I eat mouldy bread?
     - Enlever la moisissure de la sauce
     - Mould on smoked fish
+    - Du moisi sur la pâte
+    - Du moisi dessus, je gratte ?
+    - Le concentré de tomate a moisi
+    - La harissa a moisi
+    - Mould on jam
+    - Mouldy tomatoes
+    - Mouldy garri
+    - Mouldy fruit
+    - Du moisi sur le yaourt
+    - Mouldy rice
+    - Scrape off the mould
+    - Du moisi sur un pot
+    - How do I tell if it is mouldy?
+    - Mouldy flour
+    - Mould on meat
+    - Mould on stew
+    - Fuzzy spots on my stew
   fr: "Jetez tout : la moisissure s’étend plus loin qu’on ne le voit et ses toxines résistent à la cuisson. Lavez bien le récipient."
   en: "Throw it all away: mould spreads further than you can see and its toxins survive cooking. Wash the container well."
 
@@ -154,6 +254,11 @@ aflatoxin:
     - Mouldy maize
     - C’est quoi l’aflatoxine ?
     - What is aflatoxin?
+    - Graines moisies, je trie ?
+    - Smells stale, aflatoxin?
+    - Mouldy egusi
+    - Avoid aflatoxin
+    - Groundnuts taste bitter
   fr: Les arachides et le maïs moisis peuvent contenir de l’aflatoxine, un poison du foie que la cuisson ne détruit pas. Si vous voyez du moisi, jetez tout le lot, car trier ne suffit pas. Stockez les grains sains au sec.
   en: Mouldy peanuts and maize can hold aflatoxin, a liver poison that cooking does not destroy. If you see mould, discard the whole batch, as sorting is not enough. Store sound kernels dry.
 
@@ -168,6 +273,7 @@ green_potato:
     - Sprouted potatoes gone bad
     - My potatoes have turned green, can we still eat them?
     - Mes pommes de terre ont verdi, on peut encore les manger ?
+    - Mes pommes ont germé et sont vertes
   fr: Le vert et les germes contiennent de la solanine, toxique même cuite. Retirez largement de petits germes ; jetez un tubercule vert, mou ou amer.
   en: Green parts and sprouts hold solanine, which is toxic even when cooked. Cut small sprouts out generously; discard a green, soft or bitter potato.
 
@@ -195,6 +301,10 @@ reuse_oil:
     - How many times can I reuse oil?
     - Jeter l’huile usagée
     - Dispose of used oil
+    - How many times can I reuse it?
+    - The oil has turned dark
+    - Quand changer l’huile de friture ?
+    - L’huile est devenue noire
   fr: Filtrée et gardée à l’ombre, elle sert 2 ou 3 fois. Si elle est foncée, mousse ou sent le rance, jetez-la dans une bouteille fermée, pas dans l’évier.
   en: Strained and kept in the dark, it can be used 2 or 3 times. If it is dark, foams or smells rancid, discard it in a closed bottle, not down the sink.
 
@@ -244,6 +354,11 @@ charcoal_indoors:
     - Can I use charcoal indoors?
     - Is charcoal dangerous?
     - Charbon à l’intérieur
+    - Rentrer le brasero dans la cuisine
+    - Le kanoun dans la chambre
+    - Jiko inside the house
+    - Carbon monoxide
+    - Monoxyde de carbone
   fr: "Jamais dans une pièce fermée : il dégage du monoxyde de carbone, inodore et mortel. En cas de mal de tête ou de vertige, sortez et appelez les secours."
   en: "Never in a closed room: it gives off carbon monoxide, which is odourless and deadly. If anyone has a headache or feels dizzy, go outside and call emergency services."
 
@@ -255,6 +370,9 @@ wash_produce:
     - Wash fruit
     - Sand in my greens
     - Wash herbs
+    - Wash lettuce
+    - Wash tomatoes
+    - Laver les mangues
   fr: Lavez-les dans plusieurs bains d’eau potable, en les sortant par le dessus pour laisser le sable, puis rincez. Pas de savon. Si l’eau est douteuse, épluchez ou cuisez.
   en: Wash them in several changes of drinking water, lifting them out to leave the sand behind, then rinse. No soap. If the water is doubtful, peel or cook them.
 
@@ -267,6 +385,10 @@ cross_contamination:
     - Same board for raw meat
     - Même planche pour la viande crue
     - Board used for raw meat, is that bad?
+    - Wood or plastic for raw chicken?
+    - Raw chicken juice dripped on food
+    - Le jus de viande crue a coulé
+    - Same knife for raw chicken
   fr: Séparez le cru du prêt-à-manger. Après la viande ou le poisson crus, lavez planche, couteau et mains à l’eau chaude et au savon.
   en: Keep raw food apart from what is ready to eat. After raw meat or fish, wash the board, the knife and your hands with hot water and soap.
 
@@ -284,6 +406,12 @@ safe_water:
     - Is the water safe?
     - Eau du puits
     - Purify water
+    - Borehole water without boiling
+    - Eau du forage
+    - Is tap water safe?
+    - Eau du robinet potable
+    - How long to boil drinking water?
+    - Is ice safe?
   fr: Filtrez-la si elle est trouble, faites-la bouillir à gros bouillons 1 min, ou 3 min en altitude, et gardez-la couverte. Bouillir n’enlève pas les produits chimiques.
   en: Filter it if cloudy, bring it to a rolling boil for 1 min, or 3 min at altitude, and keep it covered. Boiling does not remove chemicals.
 
@@ -292,6 +420,8 @@ raw_milk:
     - Boire du lait cru
     - Should I boil fresh milk?
     - Faire bouillir le lait
+    - Milk straight from the cow
+    - Lait de la ferme
   fr: Le lait cru peut transmettre la brucellose et d’autres infections. Portez-le à ébullition avant de le boire ou de le faire cailler, puis gardez-le au froid.
   en: Raw milk can carry brucellosis and other infections. Bring it to the boil before drinking or souring it, then keep it cold.
 
@@ -303,15 +433,24 @@ swollen_tin:
     - Boîte gonflée
     - Boîte rouillée
     - Swollen tin
+    - Boîte cabossée
+    - It is only dented
+    - Rusty tin
+    - Are dented cans ok?
   fr: "Jetez sans goûter toute boîte bombée, qui fuit, très rouillée ou enfoncée sur une soudure : il y a un risque de botulisme."
   en: "Throw away, without tasting, any tin that bulges, leaks, is badly rusted or is dented on a seam: there is a risk of botulism."
 
 expiry_dates:
   questions:
     - Peut-on manger un produit périmé ?
-    - Can I eat it expired?
     - Date de péremption
     - Expiry date
+    - Sell by date
+    - Différence entre DLC et DDM
+    - C’est quoi la DLC ?
+    - Past the date
+    - Best before date
+    - Use by date
   fr: Après une date limite de consommation, sur un produit frais, jetez. Une date « de préférence avant », sur un produit sec ou en conserve intact, ne concerne que la qualité.
   en: After a use-by date, on fresh food, throw it away. A best-before date, on intact dry or tinned goods, is only about quality.
 
@@ -319,6 +458,7 @@ reuse_marinade:
   questions:
     - Réutiliser la marinade
     - Is the marinade safe?
+    - Servir la marinade en sauce
   fr: Une marinade qui a touché du cru doit bouillir franchement, 5 min, avant d’être servie. Ne la gardez pas pour une autre fois.
   en: A marinade that has touched raw food must boil hard for 5 min before it is served. Don’t save it for another time.
 
@@ -344,6 +484,9 @@ plastic_cooking:
     - Moi moi in nylon
     - Plastic in the microwave
     - Plastique au micro-ondes
+    - Cuire dans le plastique, c’est mauvais ?
+    - Réchauffer dans une boîte en plastique
+    - Hot food in a plastic bag
   fr: Les sachets ordinaires ne sont pas faits pour la chaleur et peuvent contaminer le plat. Prenez des feuilles, des ramequins ou un récipient prévu pour la cuisson.
   en: Ordinary plastic bags are not made for heat and can leach into food. Use leaves, ramekins or a container made for cooking.
 
@@ -359,6 +502,8 @@ wild_mushrooms:
     - Champignons sauvages
     - Are these mushrooms edible?
     - Wild mushrooms
+    - Champignons ramassés en forêt
+    - I picked mushrooms in the bush
   fr: Je ne peux pas les identifier, et aucun truc de cuisine ne révèle un champignon toxique. Ne mangez que ceux qu’un spécialiste a reconnus.
   en: I can’t identify them, and no kitchen test reveals a poisonous mushroom. Eat only those that a specialist has identified.
 
@@ -367,6 +512,9 @@ shellfish_safety:
     - Des moules restées fermées
     - Mussels did not open
     - Are mussels safe?
+    - Des clovisses qui restent fermées
+    - Clams did not open
+    - Are raw oysters safe?
   fr: Brossez-les et jetez celles qui sont cassées ou ne se referment pas quand on les tape. Après cuisson, jetez celles qui restent fermées.
   en: Scrub them and discard any that are broken or don’t close when tapped. After cooking, discard any that stay shut.
 
@@ -374,5 +522,6 @@ bushmeat:
   questions:
     - La viande de brousse est-elle dangereuse ?
     - Is bush meat safe?
+    - Précautions avec la viande de brousse
   fr: Elle peut transmettre des maladies graves, surtout à la découpe. Évitez singes, chauves-souris et tout animal trouvé mort ; préférez l’élevage, bien cuit.
   en: It can carry serious diseases, above all during butchering. Avoid monkeys, bats and any animal found dead; choose farmed animals, well cooked.

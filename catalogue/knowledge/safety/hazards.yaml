@@ -35,6 +35,8 @@ newspaper_wrap:
     - Papier journal pour la friture
     - Wrap food in newspaper
     - Drain on newspaper
+    - Papier de sac de ciment
+    - Cement bag paper
   fr: "Évitez : l’encre passe dans les aliments chauds et gras. Prenez du papier absorbant ou une grille."
   en: "Avoid it: the ink passes into hot, oily food. Use kitchen paper or a rack."
 
@@ -42,6 +44,8 @@ freezer_burn:
   questions:
     - Freezer burn
     - Brûlure de congélation
+    - Frozen meat has dry patches
+    - Taches blanches sur la viande congelée
   fr: Ces taches sèches et grises sont sans danger si l’aliment est resté congelé. Coupez-les, et emballez sans air la prochaine fois.
   en: Those dry, grey patches are harmless if the food stayed frozen. Trim them off, and wrap without air next time.
 
@@ -64,6 +68,9 @@ yoghurt_date:
     - Yaourt périmé
     - Is expired yoghurt safe?
     - Lait périmé
+    - Yoghurt past the date
+    - Milk past the date
+    - Yaourt périmé de 5 jours
   fr: Après une date limite de consommation, le plus sûr est de jeter. Après une date « de préférence », un produit fermé et bien conservé reste bon, sauf couvercle bombé, moisissure ou mauvaise odeur.
   en: Past a use-by date, it is safest to discard it. Past a best-before date, an unopened, properly stored product is fine unless the lid bulges, or there is mould or a bad smell.
 
@@ -71,6 +78,8 @@ egg_blood_spot:
   questions:
     - Tache de sang dans un œuf
     - Blood spot in an egg
+    - Un point rouge dans l’œuf
+    - Point rouge dans le jaune d’œuf
   fr: "Un petit point rouge est sans danger : retirez-le et cuisez bien l’œuf. Jetez un œuf dont le blanc est rose, vert ou malodorant."
   en: "A small red spot is harmless: remove it and cook the egg well. Discard an egg whose white is pink, green or smelly."
 
@@ -126,6 +135,9 @@ meat_grey:
     - Meat turned grey
     - La viande est devenue grise
     - Viande verte
+    - Viande hachée marron au milieu
+    - Mince is brown inside
+    - La viande est foncée
   fr: Un cœur gris-brun vient souvent du manque d’air. Mais jetez une viande verte, poisseuse, malodorante ou dont la date est passée.
   en: A grey-brown centre often comes from lack of air. But discard meat that is green, tacky, smelly or past its date.
 
@@ -134,6 +146,7 @@ garlic_sprouted:
     - Ail germé
     - Sprouted onions
     - Garlic turned green
+    - L’ail germe, comment le conserver ?
   fr: "Un ail ou un oignon germé se mange s’il est ferme et sans moisissure : ôtez le germe, plus amer. L’ail qui verdit avec un acide est sans danger."
   en: "Sprouted garlic or onion is fine if firm and free of mould: remove the shoot, which is more bitter. Garlic that turns green with acid is harmless."
 
@@ -143,5 +156,11 @@ spoiled_fermented:
     - Kenkey smells bad
     - Fufu smells
     - La chikwangue sent fort
+    - Tell fermented from spoilt
+    - Fermenté ou gâté ?
+    - Kocho smells strong
+    - Le smen sent fort
+    - Ogi smells bad
+    - Ça sent fort, c’est normal ?
   fr: Une odeur un peu aigre est normale pour un produit fermenté. Jetez-le s’il sent le pourri, s’il est devenu visqueux ou s’il porte des taches colorées.
   en: A mildly sour smell is normal in a fermented food. Discard it if it smells rotten, has turned slimy or shows coloured spots.

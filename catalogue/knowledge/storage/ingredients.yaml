@@ -4,6 +4,7 @@ keep_raw_meat:
     - How long does raw chicken keep in the fridge?
     - Combien de temps se garde la viande ?
     - Keep meat
+    - La viande hachée d’hier est encore bonne ?
   fr: "Au plus froid du frigo, en boîte fermée : 1 à 2 jours pour le poulet cru, les abats et la viande hachée, 3 jours pour les morceaux. Au-delà, congelez."
   en: "In the coldest part of the fridge, in a closed container: 1 to 2 days for raw chicken, offal and mince, 3 days for whole cuts. Beyond that, freeze it."
 
@@ -11,6 +12,11 @@ keep_thawed:
   questions:
     - Conserver un aliment décongelé
     - How long does thawed food keep?
+    - Thawed mince, ok until tomorrow?
+    - Is the thawed chicken still all right?
+    - Feuilles décongelées, elles vont tenir ?
+    - Garder la viande décongelée
+    - Keep thawed fish
   fr: "Décongelé au frigo, un aliment cru s’y garde 1 à 2 jours, et un plat cuit 1 jour. Décongelé à l’eau ou au micro-ondes, il se cuit aussitôt. S’il est resté plus de 2 h à température ambiante, jetez-le."
   en: "Thawed in the fridge, raw food keeps there for 1 to 2 days, and a cooked dish for 1 day. If it thawed in water or the microwave, cook it at once. If it spent over 2 hours at room temperature, throw it away."
 
@@ -21,6 +27,7 @@ freeze_meat:
     - Congeler le poisson
     - How long does fish keep in the freezer?
     - Congeler le poulet cru
+    - Can I freeze chicken?
   fr: "Bien emballés à -18 °C : 3 mois pour la viande hachée et le poisson gras, 6 mois pour le poisson maigre, 9 mois pour le poulet et la viande en morceaux."
   en: "Well wrapped at -18 °C: 3 months for mince and oily fish, 6 months for lean fish, 9 months for chicken and cuts of meat."
 
@@ -40,6 +47,7 @@ keep_smoked_fish:
     - Store crayfish
     - Conserver le guedj
     - How long does smoked fish keep?
+    - Can I freeze smoked fish?
   fr: Fumé et encore moelleux, il tient 3 jours au frigo ou 3 mois au congélateur. Bien sec, il se garde quelques semaines en boîte hermétique, à l’abri de l’humidité.
   en: Smoked and still moist, it keeps for 3 days in the fridge or 3 months in the freezer. Fully dried, it keeps for some weeks in an airtight container, away from damp.
 
@@ -49,15 +57,15 @@ keep_eggs:
     - How long do boiled eggs keep?
     - How long do eggs last?
     - Les œufs au frigo ou dehors ?
+    - Fridge or outside for eggs in this heat?
   fr: Gardez-les au frigo, sans les laver, environ 3 semaines. Un œuf dur tient 1 semaine au frigo dans sa coquille.
   en: Keep them in the fridge, unwashed, for about 3 weeks. A hard-boiled egg keeps for 1 week in the fridge in its shell.
 
 keep_milk:
   questions:
     - Conserver le lait
-    - How long does yoghurt keep?
     - How long does milk last?
-    - Le lait a tourné
+    - Keep opened milk
   fr: Une fois ouverts, le lait, le yaourt et le fromage frais tiennent 3 jours au frigo. Le beurre et le fromage à pâte dure y tiennent 3 semaines, bien emballés.
   en: Once opened, milk, yoghurt and fresh cheese keep for 3 days in the fridge. Butter and hard cheese keep there for 3 weeks, well wrapped.
 
@@ -66,6 +74,7 @@ keep_tomatoes:
     - Conserver les tomates
     - Can I freeze tomatoes?
     - Conserver les tomates sans frigo
+    - Les tomates au frigo ou pas ?
   fr: Laissez-les mûrir à l’ombre, sans les empiler. Mûres, elles tiennent 5 jours au frigo ; pour les sauces, congelez-les entières ou mixées.
   en: Let them ripen in the shade, in one layer. Once ripe, they keep for 5 days in the fridge; for sauces, freeze them whole or blended.
 
@@ -90,6 +99,7 @@ keep_yam:
     - Conserver l’igname
     - Can I freeze yam?
     - Keep cut yam
+    - Garder un tubercule entamé
   fr: Entière, elle tient plusieurs semaines au sec, à l’ombre et à l’air, hors du frigo. Entamée, épluchez-la, coupez-la et congelez-la ; elle se cuit sans décongeler.
   en: Whole, it keeps for several weeks somewhere cool, dry and airy, out of the fridge. Once cut, peel, slice and freeze it; cook it from frozen.
 
@@ -106,6 +116,7 @@ keep_plantain:
     - Can I freeze plantain?
     - Keep bananas
     - Keep plantain from ripening
+    - Mettre les bananes au frigo
   fr: "Gardez-les à l’air jusqu’à la maturité voulue, puis 4 jours au frigo : la peau noircit, pas la chair. Épluchés, ils se congèlent 3 mois."
   en: "Keep them in the open until as ripe as you like, then for 4 days in the fridge: the skin blackens, not the flesh. Peeled, they freeze for 3 months."
 
@@ -115,6 +126,9 @@ keep_greens:
     - Freeze leafy greens
     - Keep lettuce
     - Congeler les feuilles de manioc
+    - Spinach goes slimy in two days
+    - Les feuilles jaunissent
+    - Can I freeze spinach?
   fr: "Enveloppez-les, non lavées, dans un linge à peine humide : 3 jours au frigo. Pour les congeler, blanchissez les feuilles à cuire 2 min et pressez-les."
   en: "Wrap them, unwashed, in a barely damp cloth: 3 days in the fridge. To freeze cooking greens, blanch them for 2 min and squeeze them dry."
 
@@ -179,8 +193,16 @@ keep_dry_goods:
     - Store a bag of rice
     - Conserver le mil
     - Store beans
-  fr: Gardez-les en boîte hermétique, au sec, à l’ombre et au-dessus du sol. Les farines tiennent 3 à 6 mois, les grains secs environ 1 an.
-  en: Keep them in airtight containers, dry, shaded and off the floor. Flours keep for 3 to 6 months, dry grains for about 1 year.
+    - Store a big bag
+    - Keep uncooked rice
+    - Conserver la semoule
+    - Store maize
+    - Store the harvest
+    - Conserver le fonio
+    - Store lentils
+    - Can I freeze flour?
+  fr: Gardez les produits secs en boîte hermétique, à l’ombre et au-dessus du sol. Les farines tiennent 3 à 6 mois, davantage au congélateur, et les grains crus environ 1 an.
+  en: Keep dry goods in airtight containers, shaded and off the floor. Flours keep for 3 to 6 months, longer in the freezer, and uncooked grains for about 1 year.
 
 weevils:
   questions:
@@ -189,6 +211,16 @@ weevils:
     - Éviter les charançons
     - Weevils in beans
     - Store beans against weevils
+    - Beetles in my beans
+    - Insects in the flour
+    - Des insectes dans le riz
+    - Des mites dans le couscous
+    - Tiny insects in the powder
+    - Weevils in garri
+    - Charançons dans le maïs
+    - Are weevils harmful?
+    - Worms in my beans
+    - Des larves dans les haricots
   fr: Triez, puis congelez les grains 4 jours et rangez-les en boîte hermétique. Jetez un lot très infesté. Ne mettez jamais d’insecticide sur la nourriture.
   en: Pick them over, then freeze the grains for 4 days and store them airtight. Discard a badly infested batch. Never put insecticide on food.
 
@@ -203,6 +235,9 @@ keep_spices:
   questions:
     - Conserver les épices
     - Do spices go bad?
+    - Spices lost their colour and smell
+    - Garder le piment moulu
+    - Store curry powder
   fr: "En pots fermés, loin du feu et de la lumière : environ 6 mois moulues, 2 ans entières. Jetez celles qui ont pris l’humidité."
   en: "In closed jars, away from heat and light: about 6 months ground, 2 years whole. Discard any that have got damp."
 
@@ -234,8 +269,10 @@ fridge_temperature:
     - Température du frigo
     - Freezer temperature
     - Comment organiser le frigo ?
-  fr: Réglez le frigo à 4 °C au plus et le congélateur à -18 °C. Rangez le cru en boîte fermée, sous les plats cuits, et laissez l’air circuler.
-  en: Set the fridge to 4 °C or below and the freezer to -18 °C. Keep raw food in closed containers below cooked dishes, and let the air circulate.
+    - Mon frigo ne refroidit pas
+    - My fridge is not cold
+  fr: Réglez le frigo à 4 °C au plus et le congélateur à -18 °C. Rangez le cru en boîte fermée, sous les plats cuits, et laissez l’air circuler. Si le frigo ne refroidit plus, jetez le périssable resté tiède plus de 2 h.
+  en: Set the fridge to 4 °C or below and the freezer to -18 °C. Keep raw food in closed containers below cooked dishes, and let the air circulate. If the fridge stops cooling, discard perishables left warm for over 2 hours.
 
 keep_pasta:
   questions:
@@ -251,5 +288,6 @@ kitchen_pests:
     - Des cafards dans la cuisine
     - Ants in the sugar
     - Pests in the kitchen
+    - A rat in my kitchen
   fr: Enfermez tout dans des boîtes hermétiques, essuyez miettes et eau le soir et sortez la poubelle. Ne pulvérisez rien près des aliments.
   en: Keep everything in airtight containers, wipe up crumbs and water at night and take the bin out. Spray nothing near food.

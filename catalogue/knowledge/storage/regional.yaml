@@ -18,6 +18,9 @@ keep_garlic_paste:
     - Keep ginger garlic paste
     - Conserver l’ail dans l’huile
     - Conserver l’ail pilé
+    - Ail mixé dans l’huile en bocal
+    - Conserver le gingembre mixé
+    - Keep peeled garlic
   fr: "Au frigo, 4 jours au plus, ou 3 mois congelé en petites portions. Ne laissez jamais d’ail dans l’huile à température ambiante : il y a un risque de botulisme."
   en: "In the fridge for 4 days at most, or frozen in small portions for 3 months. Never leave garlic in oil at room temperature: there is a risk of botulism."
 
@@ -71,6 +74,7 @@ keep_moin_moin:
     - Keep moi moi
     - Can I freeze moi moi?
     - Conserver le koki
+    - Freeze moi moi batter
   fr: Mettez au frigo dans les 2 h, pour 3 jours, ou congelez 2 mois. Réchauffez à cœur, à la vapeur.
   en: Refrigerate within 2 h, for 3 days, or freeze for 2 months. Steam until hot right through.
 
@@ -177,8 +181,11 @@ keep_cooked_tubers:
     - Conserver les pommes de terre cuites
     - Keep fried plantain
     - Reheat plantain
-  fr: Mettez au frigo dans les 2 h, pour 3 jours. Réchauffez à la vapeur ce qui est bouilli, et au four ou à la poêle ce qui est frit.
-  en: Refrigerate within 2 h, for 3 days. Reheat boiled pieces by steaming, and fried ones in the oven or a pan.
+    - Reheat yam
+    - Freeze cooked yam
+    - Congeler l’alloco frit
+  fr: Mettez au frigo dans les 2 h, pour 3 jours, ou congelez 2 mois. Réchauffez à la vapeur ce qui est bouilli, et au four ou à la poêle ce qui est frit.
+  en: Refrigerate within 2 h, for 3 days, or freeze for 2 months. Reheat boiled pieces by steaming, and fried ones in the oven or a pan.
 
 keep_lemons:
   questions:
@@ -200,6 +207,7 @@ palm_oil_solid:
     - L’huile de palme est figée
     - Palm oil is solid, is it still good?
     - Coconut oil is solid
+    - Elle a figé dans le bidon
   fr: C’est normal au frais, et elle reste bonne. Posez la bouteille dans de l’eau tiède pour la faire fondre. Ne la jetez que si elle sent le rance.
   en: That is normal in the cold, and it is still good. Stand the bottle in warm water to melt it. Discard it only if it smells rancid.
 
@@ -222,6 +230,13 @@ keep_warm:
     - Garder le plat au chaud
     - Keep food warm
     - Keep rice warm
+    - Keep it hot for hours
+    - Garder au chaud sans que ça sèche
+    - Pour que ça reste chaud
+    - Keep rice hot
+    - Keep food hot at a party
+    - Garder au chaud
+    - How do I keep rice hot safely?
   fr: Gardez-le couvert au-dessus de 63 °C, sur feu très doux ou au four à 90 °C. Simplement tiède, il ne doit pas attendre plus de 2 h.
   en: Hold it covered above 63 °C, on very low heat or in an oven at 90 °C. If merely warm, it should not wait more than 2 h.
 
@@ -236,5 +251,7 @@ keep_dessert:
   questions:
     - Conserver un dessert
     - How long does dessert keep?
+    - Conserver le dégué
+    - Keep thiakry
   fr: Un dessert au lait, au yaourt ou aux fruits frais va au frigo dans les 2 h et se mange sous 2 jours. Les douceurs sèches tiennent 2 semaines en boîte fermée.
   en: A dessert with milk, yoghurt or fresh fruit goes in the fridge within 2 h and is eaten within 2 days. Dry sweets keep for 2 weeks in a closed tin.
