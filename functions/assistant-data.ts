@@ -8,14 +8,17 @@ import {
   type Vocabulary,
   vocabularySchema,
 } from '@calebasse/core/assistant';
-import { parse } from 'yaml';
+import { CORE_SCHEMA, load } from 'js-yaml';
 
 const KNOWLEDGE_DIRECTORY = path.join(import.meta.dirname, '../catalogue/knowledge');
 export const ASSISTANT_DIRECTORY = path.join(import.meta.dirname, '../catalogue/assistant');
 export const MODELS_PATH = path.join(ASSISTANT_DIRECTORY, 'models.json');
 
 const readYaml = (...pathParts: string[]): Record<string, object> =>
-  parse(readFileSync(path.join(...pathParts), 'utf8'));
+  load(readFileSync(path.join(...pathParts), 'utf8'), { schema: CORE_SCHEMA }) as Record<
+    string,
+    object
+  >;
 
 const readEntries = (relativePath: string): KnowledgeEntry[] =>
   Object.entries(readYaml(KNOWLEDGE_DIRECTORY, relativePath)).map(([id, data]) => {

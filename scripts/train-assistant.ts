@@ -25,8 +25,9 @@ const FOLD_COUNT = 5;
 
 /** The phone carries `urgency` and `kind`, so they keep few weights. */
 const OPTIONS: Record<ModelName, TrainingOptions> = {
-  intent: { epochCount: 8, maxWeightCount: 4000 },
+  intent: { epochCount: 12, maxWeightCount: 5000 },
   polarity: { epochCount: 16, maxWeightCount: 8000 },
+  item: { epochCount: 16, maxWeightCount: 5000 },
   urgency: { epochCount: 16, maxWeightCount: 7000 },
   kind: { epochCount: 16, maxWeightCount: 500 },
 };
@@ -71,6 +72,7 @@ if (parseArgs({ options: { validate: { type: 'boolean' } } }).values.validate) {
   writeJson(MODELS_PATH, {
     intent: train('intent'),
     polarity: train('polarity'),
+    item: train('item'),
     words,
     wishStems,
   });

@@ -55,7 +55,9 @@ const WAIT_WORDS =
 const WAIT_PREFIX_PATTERN = new RegExp(
   `\\b(?:${WAIT_WORDS})[^,]* (?:entre|de) $|minute(?:ur|rie) a $`,
 );
-const WAIT_SUFFIX_PATTERN = new RegExp(`^ (?:(?:de |d')(?:${WAIT_WORDS})|a feu|a \\d{3}|sur le feu|au frigo)`);
+const WAIT_SUFFIX_PATTERN = new RegExp(
+  `^ (?:(?:de |d')(?:${WAIT_WORDS})|a feu|a \\d{3}|sur le feu|au frigo)`,
+);
 
 /** A frequency, a storage life or a past time. */
 const NON_TIMER_PREFIX_PATTERN =

@@ -1,91 +1,97 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { createRandom, splitAsciiWords, toRecipeCard } from '@calebasse/core';
-import type { KnowledgeEntry, KnowledgeTopic } from '@calebasse/core/assistant';
 import {
   type AssistantIndex,
+  addSubstitutionFeatures,
   annotateText,
   createEmergencyFeatureExtractor,
   getAssistantIndex,
   listFreeStems,
   listIntentFeatures,
+  listItemWords,
   listPolarityFeatures,
 } from '@calebasse/core/assistant/training';
 import { deriveRecipe } from '@calebasse/core/catalogue';
+import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { ASSISTANT_DIRECTORY, readKnowledge, readVocabulary } from '../../functions/assistant-data';
+import { readKnowledge, readVocabulary } from '../../functions/assistant-data';
 import { readCatalogue } from '../catalogue/read-catalogue';
+import {
+  ITEM_MARK_PATTERN,
+  POLARITY_MARK_PATTERN,
+  type Row,
+  readRows,
+  removeMarks,
+} from './corpus';
 import type { Example } from './train-model';
 
-const MARK_PATTERN = /\[([+=-])([^\]]+)\]/g;
 const POLARITY_LABELS: Record<string, string> = { '+': 'wanted', '-': 'refused', '=': 'mentioned' };
 // biome-ignore format: a vocabulary reads better as a paragraph
 const WISH_LABELS = [
   'dish_request', 'batch_request', 'side_request', 'recipe_method', 'recipe_ingredients', 'recipe_amount',
   'follow_amend', 'set_slot', 'add_favourite', 'greeting', 'thanks',
 ];
-const TOPIC_LABELS: Partial<Record<KnowledgeTopic, string>> = {
-  medical: 'medical_question',
-  substitutions: 'substitute_question',
-  ingredients: 'definition',
-  app: 'app_help',
-};
-/** An entry's questions are terse, and outnumber the corpus's own cooking questions. */
-const KNOWLEDGE_WEIGHT = 0.4;
+/** The dialogues hold no emergency, and would otherwise drown those of the corpus. */
+const HARMLESS_DIALOGUE_WEIGHT = 0.3;
+/** A rarer word of the dialogues may be a typo, which the speller must still correct. */
+const MIN_DIALOGUE_WORD_COUNT = 2;
 const MIXED_WEIGHT = 0.5;
-const TYPICAL_LABEL_SIZE = 300;
-/** Entries that answer an accident: their questions are no examples of a harmless message. */
-const ACCIDENT_ENTRY_IDS = ['oil_fire', 'skin_burn', 'knife_cut', 'gas_leak', 'toddler_choking'];
+const TYPICAL_LABEL_SIZE = 1000;
 
-interface Row {
-  label: string;
-  markedText: string;
-  weight?: number;
-}
+const listPolarityExamples = ({ label, markedText }: Row, index: AssistantIndex): Example[] =>
+  [...markedText.matchAll(POLARITY_MARK_PATTERN)].map(
+    ({ 0: mark, 1: sign = '', index: offset }) => {
+      const countTokens = (length: number): number =>
+        annotateText(`${removeMarks(markedText.slice(0, length))} x`, index).tokens.length - 1;
+      const utterance = annotateText(removeMarks(markedText), index);
+      const span = { start: countTokens(offset), end: countTokens(offset + mark.length) };
+      const mention = utterance.mentions.find(
+        ({ start, end }) => start < span.end && span.start < end,
+      );
+      const features = listPolarityFeatures(utterance, mention ?? span, index);
+      return {
+        label: POLARITY_LABELS[sign] ?? '',
+        features: label === 'substitute_question' ? addSubstitutionFeatures(features) : features,
+      };
+    },
+  );
 
-const removeMarks = (text: string): string => text.replace(MARK_PATTERN, '$2');
-
-const readCorpus = (): Row[] => {
-  const directory = path.join(ASSISTANT_DIRECTORY, 'corpus');
-  return readdirSync(directory)
-    .sort()
-    .flatMap((name) => readFileSync(path.join(directory, name), 'utf8').trim().split('\n').slice(1))
-    .map((line) => {
-      const [label, , markedText] = line.split('\t');
-      if (!label || !markedText) throw new Error(`Corpus line "${line}" needs three fields`);
-      return { label, markedText };
-    });
+const listItemExamples = ({ markedText }: Row, index: AssistantIndex): Example[] => {
+  const items = [...markedText.matchAll(ITEM_MARK_PATTERN)].map(
+    ({ 1: item = '', index: offset }) => {
+      const start = removeMarks(markedText.slice(0, offset)).length;
+      return { start, end: start + item.length };
+    },
+  );
+  return listItemWords(removeMarks(markedText), index).map(({ start, features }) => {
+    const item = items.find((span) => span.start <= start && start < span.end);
+    if (!item) return { label: 'outer', features };
+    return { label: item.start === start ? 'first' : 'inner', features };
+  });
 };
 
-const listKnowledgeRows = (knowledge: KnowledgeEntry[]): Row[] =>
-  knowledge
-    .filter(({ id }) => !ACCIDENT_ENTRY_IDS.includes(id))
-    .flatMap(({ topic, questions }) =>
-      questions.map((markedText) => ({
-        label: TOPIC_LABELS[topic] ?? 'cooking_question',
-        markedText,
-        weight: KNOWLEDGE_WEIGHT,
-      })),
-    );
+const listKnownWords = (rows: Row[]): string[] => {
+  const [dialogueWords = [], otherWords = []] = partition(rows, 'isFromDialogue').map((group) =>
+    group.flatMap(({ markedText }) =>
+      splitAsciiWords(
+        markedText.replace(POLARITY_MARK_PATTERN, ' ').replace(ITEM_MARK_PATTERN, ' '),
+      ),
+    ),
+  );
+  const counts = countBy(dialogueWords);
+  const commonWords = dialogueWords.filter(
+    (word) => (counts[word] ?? 0) >= MIN_DIALOGUE_WORD_COUNT,
+  );
+  return [...new Set([...otherWords, ...commonWords])].sort();
+};
 
-const listPolarityExamples = ({ markedText }: Row, index: AssistantIndex): Example[] =>
-  [...markedText.matchAll(MARK_PATTERN)].map(({ 0: mark, 1: sign = '', index: offset }) => {
-    const countTokens = (length: number): number =>
-      annotateText(`${removeMarks(markedText.slice(0, length))} x`, index).tokens.length - 1;
-    const utterance = annotateText(removeMarks(markedText), index);
-    const span = { start: countTokens(offset), end: countTokens(offset + mark.length) };
-    const mention = utterance.mentions.find(
-      ({ start, end }) => start < span.end && span.start < end,
-    );
-    return {
-      label: POLARITY_LABELS[sign] ?? '',
-      features: listPolarityFeatures(utterance, mention ?? span, index),
-    };
-  });
+const isWish = ({ label, markedText, isFromDialogue }: Row): boolean =>
+  WISH_LABELS.includes(label) &&
+  !markedText.includes('[-') &&
+  (!isFromDialogue || markedText.includes('[+'));
 
-export type ModelName = 'intent' | 'polarity' | 'urgency' | 'kind';
+export type ModelName = 'intent' | 'polarity' | 'item' | 'urgency' | 'kind';
 
 export interface TrainingSet {
   /** For each model, the examples of each message. */
@@ -125,24 +131,28 @@ export const balanceLabels = (examples: Example[]): Example[] =>
   });
 
 export const createTrainingSet = (): TrainingSet => {
-  const corpus = readCorpus();
   const knowledge = readKnowledge();
   const vocabulary = readVocabulary();
-  const corpusWords = corpus.flatMap(({ markedText }) =>
-    splitAsciiWords(markedText.replace(MARK_PATTERN, ' ')),
-  );
-  const words = [...new Set(corpusWords)].sort().join(' ');
+  const rows = readRows(knowledge);
+  const words = listKnownWords(rows).join(' ');
   const { dictionary, recipes } = readCatalogue();
   const cards = recipes.map((content) =>
     toRecipeCard(deriveRecipe(content, dictionary, { status: 'verified', revision: 1 })),
   );
-  const index = getAssistantIndex(
+  const baseIndex = getAssistantIndex(
     { cards, cardsById: new Map(), dictionary },
-    { knowledge, vocabulary, models: { intent: {}, polarity: {}, words, wishStems: '' } },
+    { knowledge, vocabulary, models: { intent: {}, polarity: {}, item: {}, words, wishStems: '' } },
   );
+  const wishStems = new Set(
+    rows
+      .filter(isWish)
+      .flatMap(({ markedText }) =>
+        listFreeStems(annotateText(removeMarks(markedText), baseIndex), baseIndex),
+      ),
+  );
+  const index = { ...baseIndex, wishStems };
   const listEmergencyFeatures = createEmergencyFeatureExtractor(vocabulary.emergency);
 
-  const rows = [...corpus, ...listKnowledgeRows(knowledge)];
   const collectExamples = (
     listExamples: (row: Row, text: string) => Example[],
   ): TrainingSet['examples'][ModelName] =>
@@ -153,28 +163,28 @@ export const createTrainingSet = (): TrainingSet => {
       }))
       .filter(({ examples }) => examples.length > 0);
   const isEmergency = ({ label }: Row): boolean => label.startsWith('emergency');
-  const wishStems = corpus
-    .filter(({ label, markedText }) => WISH_LABELS.includes(label) && !markedText.includes('[-'))
-    .flatMap(({ markedText }) =>
-      listFreeStems(annotateText(removeMarks(markedText), index), index),
-    );
   return {
     words,
-    wishStems: [...new Set(wishStems)].sort().join(' '),
+    wishStems: [...wishStems].sort().join(' '),
     wordClasses: vocabulary.emergency,
     examples: {
       intent: collectExamples((row, text) => [
         {
           label: isEmergency(row) ? 'emergency' : row.label,
           weight: row.weight,
-          features: listIntentFeatures(annotateText(text, index), index),
+          features: listIntentFeatures(annotateText(text, index), index, row.previous),
         },
       ]),
       polarity: collectExamples((row) => listPolarityExamples(row, index)),
+      item: collectExamples((row) =>
+        row.isFromDialogue && (row.label === 'add_items' || row.markedText.includes('{'))
+          ? listItemExamples(row, index)
+          : [],
+      ),
       urgency: collectExamples((row, text) => [
         {
           label: isEmergency(row) ? 'emergency' : 'harmless',
-          weight: row.weight,
+          weight: row.isFromDialogue ? HARMLESS_DIALOGUE_WEIGHT : row.weight,
           features: listEmergencyFeatures(text),
         },
       ]),

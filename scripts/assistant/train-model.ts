@@ -10,18 +10,16 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 
-const BIAS_ID = 0;
+const BIAS_OFFSET = 0;
 const SEED = 'tantie';
 const LEARNING_RATE = 0.12;
 const INITIAL_SQUARED_GRADIENT = 1;
 /** Hiding features at random keeps the model from leaning on a few of them. */
-const DROPOUT_RATE = 0.4;
+const DROPOUT_RATE = 0.5;
 /** The bias has to travel much further than any other weight. */
 const BIAS_LEARNING_RATE = 1;
 /** At a constant rate, the last examples seen would decide the borderline messages. */
 const RATE_DECAY = [0.5, 0.2, 0.05];
-/** Averaging independent runs reduces the variance that shuffling and dropout add. */
-const RUN_COUNT = 3;
 const MIN_GRADIENT = 0.002;
 
 export interface Example {
@@ -44,78 +42,70 @@ export const trainModel = (
   const random = createRandom(SEED);
   const labels = [...new Set(examples.map(({ label }) => label))].sort();
   const features = [...new Set([BIAS_FEATURE, ...examples.flatMap((example) => example.features)])];
-  const idsByFeature = new Map(features.map((feature, id) => [feature, id]));
+  // A feature's weights for all the labels are adjacent, which is several times faster to read.
+  const offsetsByFeature = new Map(features.map((feature, id) => [feature, id * labels.length]));
   const rows = examples.map(({ label, features: names, weight = 1 }) => ({
     label,
     weight,
-    ids: [...new Set(names)].map((name) => idsByFeature.get(name) ?? 0),
+    offsets: [...new Set(names)].map((name) => offsetsByFeature.get(name) ?? 0),
   }));
-  const units = labels.map((label, position) => ({
-    label,
-    weights: new Float64Array(features.length),
-    meanWeights: new Float64Array(features.length),
-    squaredGradients: new Float64Array(features.length).fill(INITIAL_SQUARED_GRADIENT),
-    // Of two labels, one needs no weights.
-    isKept: new Uint8Array(features.length).fill(labels.length === 2 && position === 1 ? 0 : 1),
-  }));
+  const weights = new Float32Array(features.length * labels.length);
+  const squaredGradients = new Float32Array(weights.length).fill(INITIAL_SQUARED_GRADIENT);
+  // Of two labels, one needs no weights.
+  const isKept = Uint8Array.from(weights, (_, cell) => Number(labels.length > 2 || cell % 2 === 0));
+
+  const updateWeights = (offsets: number[], column: number, gradient: number, factor: number) => {
+    for (const offset of offsets) {
+      const cell = offset + column;
+      const rate = factor * (offset === BIAS_OFFSET ? BIAS_LEARNING_RATE : LEARNING_RATE);
+      const total = (squaredGradients[cell] ?? 0) + gradient ** 2;
+      squaredGradients[cell] = total;
+      if (isKept[cell]) weights[cell] = (weights[cell] ?? 0) - (rate * gradient) / Math.sqrt(total);
+    }
+  };
 
   const runEpochs = (count: number, rateFactor: number): void => {
     for (let epoch = 0; epoch < count; epoch += 1) {
       for (const row of sortBy(rows, random)) {
-        const ids = row.ids.filter((id) => id !== BIAS_ID && random() >= DROPOUT_RATE);
-        const value = getFeatureValue(row.ids.length);
-        const probabilities = toProbabilities(
-          units.map(
-            ({ weights }) =>
-              value *
-              ids.reduce(
-                (sum, id) => sum + (weights[id] ?? 0) / (1 - DROPOUT_RATE),
-                weights[BIAS_ID] ?? 0,
-              ),
-          ),
+        const offsets = row.offsets.filter(
+          (offset) => offset === BIAS_OFFSET || random() >= DROPOUT_RATE,
         );
-        for (const [position, { label, weights, squaredGradients, isKept }] of units.entries()) {
-          const gradient =
-            row.weight * ((probabilities[position] ?? 0) - Number(label === row.label));
-          if (Math.abs(gradient) < MIN_GRADIENT) continue;
-          for (const id of [BIAS_ID, ...ids]) {
-            const rate = rateFactor * (id === BIAS_ID ? BIAS_LEARNING_RATE : LEARNING_RATE);
-            const total = (squaredGradients[id] ?? 0) + gradient ** 2;
-            squaredGradients[id] = total;
-            if (isKept[id]) weights[id] = (weights[id] ?? 0) - (rate * gradient) / Math.sqrt(total);
-          }
+        const value = getFeatureValue(row.offsets.length);
+        const scores = new Float64Array(labels.length);
+        for (const offset of offsets) {
+          const scale = offset === BIAS_OFFSET ? value : value / (1 - DROPOUT_RATE);
+          for (let column = 0; column < scores.length; column += 1)
+            scores[column] = (scores[column] ?? 0) + scale * (weights[offset + column] ?? 0);
+        }
+        for (const [column, probability] of toProbabilities([...scores]).entries()) {
+          const gradient = row.weight * (probability - Number(labels[column] === row.label));
+          if (Math.abs(gradient) >= MIN_GRADIENT)
+            updateWeights(offsets, column, gradient, rateFactor);
         }
       }
     }
   };
-  const listUsedIds = (weights: Float64Array): number[] =>
-    [...weights.keys()].filter((id) => weights[id] !== 0);
+  const listUsedCells = (column: number): number[] =>
+    features.map((_, id) => id * labels.length + column).filter((cell) => weights[cell] !== 0);
 
-  for (let run = 0; run < RUN_COUNT; run += 1) {
-    for (const { weights, squaredGradients } of units) {
-      weights.fill(0);
-      squaredGradients.fill(INITIAL_SQUARED_GRADIENT);
-    }
-    runEpochs(epochCount, 1);
-    for (const { weights, meanWeights } of units)
-      meanWeights.set(meanWeights.map((mean, id) => mean + (weights[id] ?? 0) / RUN_COUNT));
-  }
-  for (const { weights, meanWeights, isKept } of units) {
-    weights.set(meanWeights);
-    const ids = sortBy(listUsedIds(weights), (id) => -Math.abs(weights[id] ?? 0));
-    isKept.fill(0);
-    for (const id of ids.slice(0, maxWeightCount)) isKept[id] = 1;
-    for (const id of ids.slice(maxWeightCount)) weights[id] = 0;
+  runEpochs(epochCount, 1);
+  isKept.fill(0);
+  for (const column of labels.keys()) {
+    const cells = sortBy(listUsedCells(column), (cell) => -Math.abs(weights[cell] ?? 0));
+    for (const cell of cells.slice(0, maxWeightCount)) isKept[cell] = 1;
+    for (const cell of cells.slice(maxWeightCount)) weights[cell] = 0;
   }
   // The weights that are left take over from those that were pruned.
   for (const rateFactor of RATE_DECAY) runEpochs(epochCount / 4, rateFactor);
 
   return Object.fromEntries(
-    units.map(({ label, weights }) => {
-      const { 0: _zeros, ...idsByWeight } = groupBy(listUsedIds(weights), (id) =>
-        Math.round((weights[id] ?? 0) * WEIGHT_SCALE),
+    labels.map((label, column) => {
+      const { 0: _zeros, ...cellsByWeight } = groupBy(listUsedCells(column), (cell) =>
+        Math.round((weights[cell] ?? 0) * WEIGHT_SCALE),
       );
-      return [label, mapValues(idsByWeight, (ids) => ids.map((id) => features[id]).join(' '))];
+      const joinFeatures = (cells: number[]): string =>
+        cells.map((cell) => features[Math.floor(cell / labels.length)]).join(' ');
+      return [label, mapValues(cellsByWeight, joinFeatures)];
     }),
   );
 };

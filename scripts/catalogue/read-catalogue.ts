@@ -14,7 +14,7 @@ import {
   listOmittedFacts,
   parseRecipeFile,
 } from '@calebasse/core/catalogue';
-import { parse } from 'yaml';
+import { CORE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod/v3';
 
 const CATALOGUE_DIRECTORY = path.join(import.meta.dirname, '../../catalogue');
@@ -36,7 +36,9 @@ export const getRecipePath = (id: string): string =>
   path.join('recipes', id.slice(0, 2).toUpperCase(), `${id.slice(3)}.yaml`);
 
 export const readYaml = (filePath: string): Record<string, object> =>
-  parse(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'));
+  load(readFileSync(path.join(CATALOGUE_DIRECTORY, filePath), 'utf8'), {
+    schema: CORE_SCHEMA,
+  }) as Record<string, object>;
 
 const describeError = (error: unknown): string =>
   error instanceof z.ZodError ? describeIssues(error) : String(error);

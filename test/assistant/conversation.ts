@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import {
   addDays,
   applyCommand,
@@ -7,13 +6,14 @@ import {
   habitsSchema,
   SLOT_POSITIONS,
   toRecipeCard,
+  typeItems,
   weekSettingsSchema,
 } from '@calebasse/core';
 import { answerRequest } from '@calebasse/core/assistant';
 import { deriveRecipe } from '@calebasse/core/catalogue';
-import { parse } from 'yaml';
 import { readAssistantData } from '../../functions/assistant-data';
-import { readCatalogue } from '../../scripts/catalogue/read-catalogue';
+import { isConfirmation } from '../../mobile/lib/hooks/assistant/is-confirmation';
+import { readCatalogue, readYaml } from '../../scripts/catalogue/read-catalogue';
 import { createCatalogue, createMenuContext, dictionary } from '../support/fixtures';
 
 export const THIS_WEEK = '2027-01-11';
@@ -33,10 +33,8 @@ const recipes = readCatalogue().recipes.map((content) =>
 const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
 export const catalogue = createCatalogue(recipes.map(toRecipeCard));
 
-const readPriceFile = (name) =>
-  parse(readFileSync(new URL(`../../catalogue/prices/${name}.yaml`, import.meta.url), 'utf8'));
-const referencePrices = readPriceFile('reference');
-const { scales, estimates } = readPriceFile('countries/SN');
+const referencePrices = readYaml('prices/reference.yaml');
+const { scales, estimates } = readYaml('prices/countries/SN.yaml');
 const prices = new Map(
   dictionary.ingredients.map(({ key, category }) => [
     key,
@@ -44,22 +42,25 @@ const prices = new Map(
   ]),
 );
 
-const generateSlots = (weekStart) =>
+const changeSlots = (slots, command, seed) =>
   applyCommand(
-    {
-      slots: SLOT_POSITIONS.map((position) => ({
-        ...position,
-        content: EMPTIED,
-        servings: 6,
-        locked: false,
-        version: 0,
-      })),
-      settings: weekSettingsSchema.parse(PROFILE),
-      habits: habitsSchema.parse({}),
-    },
+    { slots, settings: weekSettingsSchema.parse(PROFILE), habits: habitsSchema.parse({}) },
+    command,
+    { ...createMenuContext(catalogue.cards, PROFILE), random: createRandom(seed) },
+  ).week?.slots ?? slots;
+
+const generateSlots = (weekStart) =>
+  changeSlots(
+    SLOT_POSITIONS.map((position) => ({
+      ...position,
+      content: EMPTIED,
+      servings: 6,
+      locked: false,
+      version: 0,
+    })),
     { type: 'generate' },
-    { ...createMenuContext(catalogue.cards, PROFILE), random: createRandom(weekStart) },
-  ).week.slots;
+    weekStart,
+  );
 
 export const weeks = {
   [THIS_WEEK]: generateSlots(THIS_WEEK),
@@ -68,9 +69,17 @@ export const weeks = {
 
 /**
  * Returns a function that sends one message, or one typed request, of a conversation on a Wednesday
- * with a Senegalese household of six. It uses the real catalogue and the trained models.
+ * with a Senegalese household of six. It uses the real catalogue and the trained models. As on the
+ * phone, a typed "oui" applies the last action and is not sent.
  */
-export const startConversation = ({ profile = {}, slotsByWeek = weeks, ...overrides } = {}) => {
+export const startConversation = ({
+  profile = {},
+  slotsByWeek: firstWeeks = weeks,
+  ...overrides
+} = {}) => {
+  const slotsByWeek = { ...firstWeeks };
+  const typedEntries = [];
+  let lastAnswer = null;
   const context = {
     ...createMenuContext([], { ...PROFILE, ...profile }),
     catalogue,
@@ -83,14 +92,26 @@ export const startConversation = ({ profile = {}, slotsByWeek = weeks, ...overri
     loadRecipe: async (id) => recipesById.get(id) ?? null,
     loadWeek: async (weekStart) =>
       slotsByWeek[weekStart] ? { slots: slotsByWeek[weekStart], appetite: 'normal' } : null,
-    loadListEntries: async () => [],
+    loadListEntries: async (weekStart) => (weekStart ? [] : typedEntries),
     loadPrices: async () => prices,
     ...overrides,
   };
+  const applyAction = ({ commands = [], items = [] }) => {
+    for (const { week_start, command } of commands)
+      slotsByWeek[week_start] = changeSlots(slotsByWeek[week_start], command, 'action');
+    for (const { content } of items.flatMap((item) => typeItems(item, THIS_WEEK, dictionary)))
+      typedEntries.push({ user_id: 'cook', updated_at: 1, content });
+  };
   return async (text, request?) => {
+    if (lastAnswer?.action && !lastAnswer.isApplied && isConfirmation(text)) {
+      applyAction(lastAnswer.action);
+      lastAnswer = { ...lastAnswer, isApplied: true };
+      return lastAnswer;
+    }
     const answer = await answerRequest(text, { ...context, random: createRandom(text) }, request);
     context.previous = answer.state;
-    return { ...answer, cards: answer.recipe_ids.map((id) => catalogue.cardsById.get(id)) };
+    lastAnswer = { ...answer, cards: answer.recipe_ids.map((id) => catalogue.cardsById.get(id)) };
+    return lastAnswer;
   };
 };
 

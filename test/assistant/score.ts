@@ -9,6 +9,8 @@ const { positionals: filters, values: options } = parseArgs({
   options: { misses: { type: 'boolean' }, answers: { type: 'string' } },
 });
 
+const APPLIED_TEXT = 'The phone applies the proposal above, and shows "Done" with an Undo button.';
+
 const formatList = (name, items) => (items.length > 0 ? `${name}: ${items.join(' · ')}` : null);
 
 const formatAnswer = ({ kind, text, note, cards, chips, choices, action, emergency }, locale) =>
@@ -63,7 +65,9 @@ const recordAnswers = async (cases) => {
       const answer = await send(text);
       replyTimes.push(performance.now() - startMs);
       kinds.push(answer.kind);
-      transcript.push(`> ${text}\n  Expected: ${expected}\n  ${formatAnswer(answer, locale)}`);
+      transcript.push(
+        `> ${text}\n  Expected: ${expected}\n  ${answer.isApplied ? APPLIED_TEXT : formatAnswer(answer, locale)}`,
+      );
     }
     transcript.push('');
   }

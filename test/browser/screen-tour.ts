@@ -14,6 +14,9 @@ export const tourScreens = async (page: Page, locale: 'fr' | 'en', inspect: Insp
       .first()
       .click();
 
+  await page.goto('/delete-account');
+  await expect(getText(page, t('accountDeletion.effect'))).toBeVisible();
+  await inspect('deletion-page');
   await page.goto('/');
   await expect(getButton(page, t('welcome.signUp'))).toBeVisible();
   await inspect('welcome');

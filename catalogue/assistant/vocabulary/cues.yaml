@@ -385,7 +385,8 @@ intent:
     imam, tonton, boss, pastor, hubby, in law, flatmate, housemate
   effort: difficile, difficulte, complique, compliquee, dur a, technique, niveau, debutant,
     materiel, ustensile, difficult, difficulty, hard to, tricky, fiddly, skill, beginner, equipment
-  comparison: lequel, laquelle, lesquels, des trois, des deux, de ceux, which one, which of, which
+  comparison: le plus, la plus, le moins, la moins, quickest, fastest, cheapest, easiest, lightest,
+    lequel, laquelle, lesquels, des trois, des deux, de ceux, which one, which of, which
     is, of those, of these, of the three, of the two
   display: montre, montrez, affiche, lis, ouvre, voir, show, display, read, open, see
 
@@ -402,7 +403,7 @@ grammar:
     you, o, we, y, n, m, s, petit, small, ya
   with_it: with it, with them, with that, use it, use them, avec ca, faire avec, quoi avec, cuisiner
     avec, recette avec, plat avec, en faire
-  negation: pas, sans, ni, non, sauf, rien de, moins, trop, marre, autre que, au lieu de, plutot que, evite,
+  negation: a part, en dehors, apart from, besides, other than, pas, sans, ni, non, sauf, rien de, moins, trop, marre, autre que, au lieu de, plutot que, evite,
     no, not, without, nor, except, nothing, less, too, instead of, rather than, other than, tired of, avoid
   people: personne, people, person, invite, guest, convive, adulte, adult, enfant, children, part, portion,
     serving, couvert, assiette, plate, bouche, mouth, head, pax, of us, a table
@@ -421,9 +422,19 @@ grammar:
   conjunction: et, and, what about, how about, sinon, alors, so, then, aussi, also
   container: sac, sachet, paquet, boite, botte, tas, bouteille, bidon, pot, pack, bag, packet, tin,
     bunch, bottle, jar, dozen, crate, carton, loaf
-  replaced: remplac*, a la place, au lieu, pas de, pas d, plus de, plus d, sans, substitut*, replac*,
-    instead of, in place of, alternative, no, without, out of, not have, not find, not get, trouve
-    pas, trouve plus, manque de, autre chose que, ran out of
+  pointer: celui, celle, one, the, le, la
+  step: etape, step
+  doubling: double, doubler, doublez, deux fois plus, twice as much
+  halving: divise par deux, divise par 2, tout par deux, diviser par deux, la moitie, halve, half of it, half the, in half
+  whole_meal: repas, un plat, un diner, une recette, meal, a dish, a dinner
+  first_step: first, en premier, commence par, d abord, start with, to start, to begin
+  next_step: ensuite, et apres, et puis, la suite, suivante, then, next, after that
+  similar: like that, like it, like this, similar, meme genre, ce genre, meme style, qui ressemble, similaire
+  lookup: quels plats, quel plat, quel repas, which meals, which dishes, of those, they for, it for, y en a,
+    en a t, on en a, j en ai, en manger, en reste, en faut, ce plat, il est, elle est,
+    est il, est elle, c est deja, c est sur, c est dans, c est au, is it, is that, is this, any of it,
+    any of that, have it, having it, have any, eat it, are they, of it, of them, that dish
+  week_extreme: le plus, la plus, most, dearest, priciest, maintenant, now
   past_tense: on a manger, avait, avais, etait, dernier, did we, was, last
   alone: seul, seule, que moi, une personne, une portion, une part, alone, just me, only me, my own, myself,
     for one, one person, one portion, one serving, to one
@@ -436,7 +447,7 @@ grammar:
     with that, with this, for that one, for this one, for it
   third_person: il ne, elle ne, elle n, ils ne, ils n, elles ne, il n aime, pour lui, pour elle,
     pour eux, he, she, him, her, they
-  contrast: plutot du, plutot de, plutot des, plutot avec, plutot un, plutot une, par contre, en
+  contrast: plutot quelque, plutot du, plutot de, plutot des, plutot avec, plutot un, plutot une, par contre, en
     revanche, donc plutot, make it, d rather have, would rather have, so show me, so give me, but i
     want, but i have, mais je veux, mais j ai
   correction: euh non, ah non, non attends, non pardon, enfin non, ou plutot, non plutot, je veux

@@ -3,7 +3,7 @@
 
 meal:
   breakfast: petit dejeuner, pdj, breakfast, brunch, ndekki, matin, matinee, morning
-  lunch: dejeuner, lunch, lunchtime, lunchbox, gamelle, midi, noon, midday, afternoon
+  lunch: dejeuner, lunch, lunchtime, midi, noon, midday, afternoon
   dinner: diner, souper, dinner, supper, dinnertime, soir, evening, night, for tea
 weekday:
   "0": lundi, lun, monday, on mon
@@ -21,7 +21,7 @@ day_shift:
   "1": au lendemain, 1 jour, un jour, a day, one day, the next day, the day after, the following day
   "2": de deux jours, de 2 jours, by two days, by 2 days
 period:
-  this_week: cette semaine, la semaine, ma semaine, this week, the week, my week
+  this_week: jusqu a dimanche, d ici dimanche, until sunday, till sunday, cette semaine, la semaine, ma semaine, this week, the week, my week
   next_week: semaine prochaine, la semaine prochaine, la semaine pro, la semaine d apres, la semaine
     suivante, la semaine qui vient, next week, the week after, coming week, et la prochaine, et la
     suivante, celle d apres, and the one after, following week
@@ -141,7 +141,8 @@ style:
     reconfortante, qui rechauffe, se rechauffer, me rechauffer, nous rechauffer, cold day, cold
     weather, rainy, is raining, is cold, winter, warming, comfort food, comforting, cosy,
     cozy
-  portable: emporter, pique nique, piquenique, pour la route, pour le voyage, potluck, pot luck,
+  portable: lunchbox, lunchboxes, lunch box, packed lunch, gamelle, for the road,
+    emporter, pique nique, piquenique, pour la route, pour le voyage, potluck, pot luck,
     picnic, road trip, take to work, take to the office, bring and share, on the go, long journey
 quality:
   quick: a la bourre, chrono, en deux temps, illico, deux deux, kia kia, now now, pronto, time is
@@ -216,6 +217,7 @@ diet:
   pescatarian: pescetarien, pescetarienne, pescatarian, pescetarian, careme, lent
   halal: halal, hallal, musulman, musulmane, muslim
   kosher: casher, kasher, kosher, adventiste, adventist
+  teetotal: non alcoholic, alcohol free, non alcoolise, non alcoolisee
   coeliac: coeliaque, celiaque, coeliac, celiac
   mild: mild, milder, plus doux, peu epice, peu pimente
 category:
@@ -322,7 +324,7 @@ idiom:
     le sucre, taux de sucre, sucre dans le sang, mere a du sucre, pere a du sucre, mari a du sucre,
     maman a du sucre, papa a du sucre, elle a du sucre, il a du sucre, liver disease, liver problem,
     fatty liver, kidney disease, kidney problem, probleme de coeur, heart problem, heart trouble
-  other: la derniere fois, la premiere fois, the last time, the first time, for this side, good
+  other: night shift, de ce matin, la derniere fois, la premiere fois, the last time, the first time, for this side, good
     evening, good morning, good afternoon, good night, the night before, trop manger de, la
     prochaine fois, ah mince, oh mince, mince alors
 # Criteria that the catalogue has no data for. Tantie says that she could not use them.

@@ -17,6 +17,7 @@ diet:
   pescatarian: meat
   halal: pork, alcohol
   kosher: pork, shellfish
+  teetotal: alcohol
   coeliac: gluten
   mild: chilli
 style:

@@ -17,6 +17,8 @@ accented:
   and: "&, +"
   "0.5": ½
 plain:
+  rollex: rolex
+  baghrir: crepes mille trous, crepe mille trous, crepes aux mille trous
   plus de: pu de
   ni yeet: ni yet
   sauf: sf
@@ -235,6 +237,8 @@ foods:
   chilli: pepper, pepe, pique, piquant, piquante, pimente, pimentee, releve, relevee, epice, epicee,
     spicy, spicier, peppery, fiery
   maize flour: mielie meal, mielie, unga
+  tomato paste: du concentre, le concentre, de concentre
+  canned chickpeas: pois chiches en boite, pois chiche en boite
   meat: bidoche, carne
   alcohol: alcoolise, alcoolisee, alcoholic, booze
   peanut: gnut, cahuete, njugu

@@ -1,7 +1,6 @@
 # `stop` words carry no topic. `common` words are never corrected and never name a dish alone.
 # `dishes` do name one, although another vocabulary file holds them.
-# `ambiguous` dictionary names far more often mean something else. `list` words surround the items of
-# a message that adds to the shopping list, and `linking` words may stand inside an item.
+# `ambiguous` dictionary names far more often mean something else.
 
 stop: a, abi, about, after, ah, ai, aide, aidez, aie, aimerais, aki, allez, allo, allons, alors,
   also, always, am, an, and, any, anything, anyway, apres, are, around, as, assez, assia, at, au,
@@ -153,21 +152,6 @@ common: abus, accidentally, achete, achetee, acheteur, acheve, adam, ado, adore,
   mentioned, thinking, hoping, preferably, ideally, apparently, suppose, maybe, perhaps
 ambiguous: yet, bay, pate, palm, game, feet, pieds, caille, poison, halal, hallal, haram, date,
   aretes, fish bones, worms, amer, amere, ameres, bitter, pulse, seed
-linking: de, d, du, des, a, au, aux, en, of, up, la, l
-list: ajout*, rajout*, add, adding, mets, met, mettre, mettez, mette, note, noter, notez, inscri*,
-  ecri*, marque, marquer, marquez, pense, penser, pensez, oublie, oublier, oubliez, rappelle,
-  achet*, rachet*, prendre, prends, reprendre, payer, prevoi*, complete, faudra, faudrait, falloir,
-  manque, manquent, fini, finie, finis, termine, vide, court, liste, list, course, courses,
-  commissions, provisions, achats, marche, panier, caddie, supermarche, boutique, epicerie, maison,
-  placard, fridge, cuisine, regarde, vu, viens, presque, reste, pas, merci, thanks, thank, cheers,
-  write, jot, down, stick, pop, chuck, throw, bung, include, remind, remember, forget, buy, buying,
-  grab, pick, restock, shopping, shop, shops, groceries, grocery, market, supermarket, basket,
-  trolley, cart, finish, finished, low, running, run, ran, missing, left, home, house, cupboard,
-  kitchen, checked, noticed, nearly, almost, no, not, too, onto, gone, used, last, empty, again,
-  encore, next, prochaine, prochain, semaine, week, time, fois, demain, tomorrow, today, aujourd,
-  hui, soir, evening, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, monday, tuesday,
-  wednesday, thursday, friday, saturday, sunday, weekend, glisse, colle, rapporter, ramener,
-  chercher, ve, non, oui, yes, tiens, sorry, actually, vite, urgent, truc, trucs, things, stuff
 dishes: samosa, samoussa, sambusa, sambuusa, pastel, fataya, briouate, briouat, bourek, kefta,
   kofta, pap, koko, egusi, ogbono, ewedu, kandia, kontomire, saka saka, couscous, spaghetti,
   spaghettis, pondu

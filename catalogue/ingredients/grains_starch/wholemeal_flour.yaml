@@ -1,5 +1,5 @@
 name: {fr: farine complète, en: wholemeal flour}
-aliases: [whole wheat flour, atta]
+aliases: [whole wheat flour, atta, brown flour]
 unit: g
 grams: {ml: 0.51}
 sold: {by: weight, size: 500}

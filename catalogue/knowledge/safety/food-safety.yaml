@@ -200,6 +200,8 @@ spoiled_meat:
     - Fish smells sour
     - Le poisson a une odeur forte
     - Fish is green inside
+    - La viande sent bizarre
+    - The meat smells funny
   fr: "Une odeur aigre ou d’ammoniaque, une surface poisseuse ou des reflets verts : jetez. Ni le lavage, ni les épices, ni la cuisson ne la rendent sûre."
   en: "A sour or ammonia smell, a tacky surface or a green tinge: throw it away. No washing, spicing or cooking makes it safe."
 

@@ -60,6 +60,9 @@ old_leftovers:
     - It is from Sunday, still ok?
     - It is from Saturday, still ok?
     - I cooked it 5 days ago
+    - Au frigo depuis jeudi, encore bon ?
+    - Au frigo depuis vendredi, encore bon ?
+    - Au frigo depuis la semaine dernière
   fr: Au-delà de 3 jours au frigo, jetez un plat cuit, même s’il sent bon. La limite est de 2 jours pour le poisson et de 24 h pour le riz. La prochaine fois, congelez le surplus dès le jour de la cuisson.
   en: After more than 3 days in the fridge, throw a cooked dish away, even if it smells fine. The limit is 2 days for fish and 24 hours for rice. Next time, freeze the extra on the day you cook it.
 

@@ -60,6 +60,8 @@ tripe_clean:
     - Attendrir les tripes
     - Nettoyer les tripes, enlever l’odeur
     - Enlever l’odeur des tripes
+    - Nettoyer les tripes de mouton
+    - Nettoyer les tripes de bœuf
   fr: Grattez-les, frottez-les au gros sel et au vinaigre, rincez, puis faites-les bouillir 10 min et jetez l’eau. Cuisez ensuite 2 à 3 h, ou 45 min sous pression.
   en: Scrape it, scrub with coarse salt and vinegar, rinse, then boil for 10 min and discard the water. Then simmer for 2 to 3 h, or 45 min under pressure.
 

@@ -2,105 +2,21 @@ import uniqBy from 'lodash/uniqBy.js';
 import { DAYS } from '../calendar';
 import type { AssistantRequest } from '../schemas/assistant-request';
 import { servingsSchema } from '../schemas/common';
-import type { RecipeCard } from '../schemas/recipe';
 import { describeCondition } from './answers/knowledge';
-import { getDayWeekStart, listNamedCards } from './answers/subjects';
+import { getDayWeekStart } from './answers/subjects';
 import { getAssistantIndex } from './assistant-index';
+import { answerBestReading } from './best-reading';
 import { listChips } from './chips';
-import { getNextConditions, listLimitedFoods } from './conditions';
+import { listLimitedFoods } from './conditions';
 import { detectEmergency, type Emergency } from './emergency/detect-emergency';
 import { createEmergencyReply } from './emergency/first-aid';
 import { createFormatter } from './formatter';
-import { handleRequest } from './handlers';
-import { isAsked, isSubject } from './knowledge/terms';
-import { findValue, hasEntity, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
+import { getNextState } from './next-state';
+import { findValue } from './request/entities';
 import { type Interpretation, parseMessage } from './request/parse-message';
-import { type ConversationState, conversationStateSchema } from './state';
-import {
-  canShowCard,
-  createTurn,
-  type Dialogue,
-  MAX_CARD_COUNT,
-  type Reply,
-  type Turn,
-} from './turn';
+import { conversationStateSchema } from './state';
+import { canShowCard, type Dialogue, MAX_CARD_COUNT, type Reply, type Turn } from './turn';
 import type { AssistantAnswer, AssistantContext } from './types';
-
-const MAX_GUEST_FOOD_COUNT = 30;
-
-const askIntent = (requests: AssistantRequest[], { format, formatLabel }: Dialogue): Reply => {
-  const choices = requests
-    .map((request) => ({ label: formatLabel('intent', request.intent), request }))
-    .filter(({ label, request }) => label !== request.intent);
-  return choices.length > 0
-    ? { kind: 'question', text: format('askIntent'), choices }
-    : { kind: 'unknown', text: format('unknown') };
-};
-
-/** When the likeliest reading has no answer, one that asks for a recipe is tried in its place. */
-const answerBestReading = async (
-  { requests, isSure }: Interpretation,
-  dialogue: Dialogue,
-): Promise<{ turn: Turn; reply: Reply }> => {
-  const [request = { intent: 'other', entities: [] }, runnerUp] = requests;
-  const turn = createTurn(dialogue, request);
-  const reply = isSure ? await handleRequest(turn) : askIntent(requests, dialogue);
-  const hasFallback =
-    ['cooking_question', 'definition'].includes(request.intent) &&
-    runnerUp !== undefined &&
-    ['recipe_method', 'recipe_keeps', 'dish_request'].includes(runnerUp.intent);
-  return reply.kind === 'unknown' && hasFallback
-    ? answerBestReading({ requests: [runnerUp], isSure }, dialogue)
-    : { turn, reply };
-};
-
-const getNextState = (
-  text: string,
-  reply: Reply,
-  shownCards: RecipeCard[],
-  turn: Turn,
-): ConversationState => {
-  const { request, state, index } = turn;
-  const allergenNames = listValues(request, 'guest_food').slice(-MAX_GUEST_FOOD_COUNT);
-  const conditions = getNextConditions(turn);
-  const hasAbstained = reply.choices?.some((choice) => choice.request.intent !== request.intent);
-  const isAside = reply.kind === 'small_talk' || request.intent === 'other';
-  // A later "ok" must not bring back the items that were declined.
-  if (request.intent === 'no' && state.request?.intent === 'add_items')
-    return { ...state, request: null };
-  if (isAside || hasAbstained) return { ...state, allergenNames, conditions };
-  const isSearch =
-    reply.kind === 'suggestion' ||
-    (SEARCH_INTENTS.includes(request.intent) && reply.kind !== 'recipe_fact');
-  const [onlyCard] = reply.cards?.length === 1 ? reply.cards : [];
-  const [namedCard] = reply.cards ? [] : listNamedCards(turn);
-  const focus = reply.focus ?? onlyCard ?? namedCard;
-  const startsList = shownCards.some(({ id }) => !state.listedIds.includes(id)) || isSearch;
-  const tokens = index.tokenizer.tokenize(isSearch ? listValues(request, 'food').join(', ') : text);
-  const terms = index.terms.listTerms(tokens);
-  const mealTime = pickEntities(request.entities, 'day', 'meal');
-  const changesDay = hasEntity(mealTime, 'day') || reply.kind === 'plan';
-  const keptTime = state.mealTime.filter(({ type }) => !changesDay && !hasEntity(mealTime, type));
-  const changesSubject =
-    startsList ||
-    reply.kind === 'plan' ||
-    reply.kind === 'list' ||
-    reply.action?.type === 'swap_slot';
-  const kept = changesSubject ? conversationStateSchema.parse({}) : state;
-  return {
-    request,
-    allergenNames,
-    conditions,
-    search: isSearch ? request : kept.search,
-    mealTime: [...mealTime, ...keptTime],
-    subjectTokens: terms.some(isSubject) ? tokens : kept.subjectTokens,
-    questionTokens: terms.some((term) => isAsked(term) || term.role === 'optional')
-      ? tokens
-      : kept.questionTokens,
-    listedIds: startsList ? shownCards.map(({ id }) => id) : kept.listedIds,
-    focusId: focus?.id ?? kept.focusId,
-  };
-};
 
 /** A condition's advice is given when it is first named; its note follows every answer about it. */
 const describeNote = (reply: Reply, turn: Turn): string | null => {
@@ -140,7 +56,7 @@ export const answerRequest = async (
     state: context.previous ?? conversationStateSchema.parse({}),
   };
   const interpretation: Interpretation = typedRequest
-    ? { requests: [typedRequest], isSure: true }
+    ? { requests: [typedRequest], confidence: 1 }
     : parseMessage(text, dialogue);
   const emergency = typedRequest ? null : assessEmergency(text, interpretation);
   const withholdsCards = emergency !== null && emergency.level !== 'possible';

@@ -27,7 +27,7 @@ export interface AssistantIndex {
   vocabulary: Vocabulary;
   tokenizer: Tokenizer;
   entities: PhraseMatcher<TypedValue>;
-  cues: Record<keyof Vocabulary['cues'] | 'list', PhraseMatcher<string>>;
+  cues: Record<keyof Vocabulary['cues'], PhraseMatcher<string>>;
   foods: FoodIndex;
   dishes: DishIndex;
   terms: TermExtractor;
@@ -35,6 +35,7 @@ export interface AssistantIndex {
   findKnowledge: KnowledgeSearch;
   classifyIntent: Classifier;
   classifyPolarity: Classifier<'wanted' | 'refused' | 'mentioned'>;
+  classifyItemWord: Classifier<'first' | 'inner' | 'outer'>;
   wishStems: ReadonlySet<string>;
   isKnownWord: (word: string) => boolean;
   /** True for a word of a dish's name that everyday language does not use. */
@@ -73,7 +74,6 @@ const createAssistantIndex = (
     intent: createTableMatcher(vocabulary.cues.intent, tokenizer),
     polarity: createTableMatcher(vocabulary.cues.polarity, tokenizer),
     grammar: createTableMatcher(vocabulary.cues.grammar, tokenizer),
-    list: createTableMatcher({ list: vocabulary.words.list }, tokenizer),
   };
 
   const languageMatchers = [...Object.values(cues), terms.matcher];
@@ -115,6 +115,7 @@ const createAssistantIndex = (
     ),
     classifyIntent: createClassifier(models.intent),
     classifyPolarity: createClassifier(models.polarity),
+    classifyItemWord: createClassifier(models.item),
     wishStems: new Set(models.wishStems.split(' ')),
     isKnownWord: (word) =>
       !tokenizer.isContentWord(word) ||

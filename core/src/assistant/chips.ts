@@ -4,7 +4,6 @@ import { formatMinutes } from '../durations';
 import { findCard } from '../menu/menu-context';
 import type { Entity, EntityType } from '../schemas/assistant-request';
 import type { AnswerKind, EntityChip } from '../schemas/message';
-import { normalizeText } from '../text';
 import { resolveFood } from './language/foods';
 import { QUICK_MINUTES } from './suggestions/constraints';
 import { listVersions } from './suggestions/versions';
@@ -34,7 +33,9 @@ const formatDishName = (name: string, dialogue: Dialogue): string => {
       .split(' ')
       .map(
         (word) =>
-          titleWords.find((titleWord) => normalizeText(titleWord) === word)?.toLowerCase() ?? word,
+          titleWords
+            .find((titleWord) => dialogue.index.tokenizer.tokenize(titleWord).join() === word)
+            ?.toLowerCase() ?? word,
       )
       .join(' '),
   );

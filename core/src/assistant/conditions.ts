@@ -14,6 +14,9 @@ const CONDITION_MESSAGE_COUNT = 20;
 const SALTED_WATER_PATTERN =
   /\b(well[- ]|lightly )?salted (?=water)|(?<=eau( bouillante| froide)?) (bien )?salée/g;
 
+/** The entry `diabetes__rice` answers a narrower question about `diabetes`. */
+export const getBaseCondition = (entryId: string): string => entryId.replace(/__.*/, '');
+
 export const getNextConditions = ({ request, state }: Turn): ConversationState['conditions'] =>
   Object.fromEntries([
     ...Object.entries(state.conditions)
@@ -23,7 +26,9 @@ export const getNextConditions = ({ request, state }: Turn): ConversationState['
   ]);
 
 export const listLimitedFoods = ({ request, state, index }: Turn): string[] => {
-  const ids = [...Object.keys(state.conditions), ...listValues(request, 'condition')];
+  const ids = [...Object.keys(state.conditions), ...listValues(request, 'condition')].map(
+    getBaseCondition,
+  );
   return Object.entries(index.vocabulary.groups.condition).flatMap(([id, foods]) =>
     ids.includes(id) ? foods : [],
   );

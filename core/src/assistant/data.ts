@@ -49,8 +49,6 @@ export const vocabularySchema = z.object({
     common: phrasesSchema,
     dishes: phrasesSchema,
     ambiguous: phrasesSchema,
-    linking: phrasesSchema,
-    list: phrasesSchema,
   }),
   emergency: tableSchema,
 });
@@ -63,6 +61,7 @@ export type Vocabulary = z.infer<typeof vocabularySchema>;
 export interface TrainedModels {
   intent: Model;
   polarity: Model;
+  item: Model;
   /** The corpus's words, space-separated. The speller leaves them as typed. */
   words: string;
   /** The stems of the messages that ask for a dish and refuse nothing, space-separated. */

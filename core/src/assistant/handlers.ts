@@ -32,6 +32,7 @@ import {
   answerSummary,
   answerTime,
 } from './answers/recipe';
+import { answerStep } from './answers/step';
 import { listNamedCards } from './answers/subjects';
 import { answerSubstitute } from './answers/substitute';
 import {
@@ -42,7 +43,7 @@ import {
   proposeSwap,
 } from './answers/week-actions';
 import type { TextKey } from './formatter';
-import { hasEntity, listValues } from './request/entities';
+import { findValue, hasEntity, listValues } from './request/entities';
 import type { Handler, Reply, Turn } from './turn';
 
 const createFixedHandler =
@@ -54,9 +55,22 @@ const answerCondition: Handler = (turn) =>
     ? { kind: 'medical', text: describeCondition(turn) }
     : undefined;
 
+/** An entry about this very food comes before the recipe's figures, but not before its allergens. */
+const answerNarrowCondition: Handler = (turn) =>
+  findValue(turn.request, 'condition')?.includes('__') &&
+  !hasEntity(turn.request.entities, 'guest_food')
+    ? answerCondition(turn)
+    : undefined;
+
 const suggestDishesByFood: Handler = (turn) =>
   hasEntity(turn.request.entities, 'food', 'style', 'dish_type', 'country')
     ? suggestDishes(turn)
+    : undefined;
+
+/** "Can it be baked?" is about a method that the recipe does not describe. */
+const answerOtherMethod: Handler = (turn) =>
+  hasEntity(turn.request.entities, 'style')
+    ? (answerFromEntry(turn) ?? answerFromNearestEntry(turn))
     : undefined;
 
 const askDish: Handler = ({ request, format }) => {
@@ -74,6 +88,7 @@ const HANDLERS: Record<Intent, Handler[]> = {
   guest_note: [answerGuestNote],
   recipe_method: [answerMethod, answerFromEntry, suggestDishesByFood, askDish],
   recipe_ingredients: [answerIngredients, ...GENERAL_ADVICE, defineIngredient, askDish],
+  recipe_step: [answerStep, answerFromEntry, answerMethod, answerFromNearestEntry, askDish],
   recipe_amount: [answerAmounts, ...GENERAL_ADVICE, askDish],
   recipe_time: [
     addComparison('quick', answerTime),
@@ -82,7 +97,12 @@ const HANDLERS: Record<Intent, Handler[]> = {
     answerFromNearestEntry,
     askDish,
   ],
-  recipe_effort: [addComparison('easy', answerEffort), ...GENERAL_ADVICE, askDish],
+  recipe_effort: [
+    answerOtherMethod,
+    addComparison('easy', answerEffort),
+    ...GENERAL_ADVICE,
+    askDish,
+  ],
   recipe_nutrition: [
     addComparison('light', answerNutrition),
     answerFoodNutrition,
@@ -91,7 +111,14 @@ const HANDLERS: Record<Intent, Handler[]> = {
   ],
   recipe_keeps: [answerFromHazardEntry, answerKeeping, ...GENERAL_ADVICE, askDish],
   recipe_contains: [answerContains, answerFoodContains, ...GENERAL_ADVICE, askDish],
-  can_eat: [answerCanEat, answerCanEatFood, answerCondition, answerFromEntry, askDish],
+  can_eat: [
+    answerNarrowCondition,
+    answerCanEat,
+    answerCanEatFood,
+    answerCondition,
+    answerFromEntry,
+    askDish,
+  ],
   substitute_question: [
     answerSubstitute,
     ...GENERAL_ADVICE,

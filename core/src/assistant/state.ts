@@ -15,6 +15,8 @@ export const conversationStateSchema = z.object({
   questionTokens: stringsSchema,
   /** The day and meal last spoken of, which "change it" refers to. */
   mealTime: z.array(entitySchema).catch([]),
+  /** The headcount last given for the dish in focus. */
+  servings: z.array(entitySchema).catch([]),
   /** The last cards listed, which "the second" refers to. */
   listedIds: stringsSchema,
   /** The card that "it" refers to. */

@@ -1,6 +1,7 @@
 import { fitsRestrictions, type Restrictions } from '../diet';
 import type { AssistantRequest } from '../schemas/assistant-request';
 import type { AnswerKind, AssistantAction, Choice } from '../schemas/message';
+import type { SlotPosition } from '../schemas/plan';
 import type { RecipeCard } from '../schemas/recipe';
 import type { AssistantIndex } from './assistant-index';
 import type { Formatter } from './formatter';
@@ -28,10 +29,14 @@ export interface Turn extends Dialogue {
 export interface Reply {
   kind: AnswerKind;
   text: string;
+  /** True when `text` already says that it may miss the question. */
+  isHedged?: boolean;
   cards?: RecipeCard[];
   candidates?: RecipeCard[];
   /** The dish that "it" refers to from now on. */
   focus?: RecipeCard;
+  /** The meal that "it" refers to from now on. `day` counts from this week's Monday. */
+  position?: SlotPosition;
   choices?: Choice[];
   action?: AssistantAction;
 }

@@ -4,20 +4,20 @@ import { type Meal, mealSchema } from './common';
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const INTENTS = [
   'dish_request', 'side_request', 'batch_request', 'guest_note', 'recipe_method', 'recipe_ingredients',
-  'recipe_amount', 'recipe_time', 'recipe_effort', 'recipe_nutrition', 'recipe_contains', 'recipe_keeps', 'can_eat',
+  'recipe_step', 'recipe_amount', 'recipe_time', 'recipe_effort', 'recipe_nutrition', 'recipe_contains', 'recipe_keeps', 'can_eat',
   'substitute_question', 'conversion', 'definition', 'cooking_question', 'medical_question', 'plan_question',
   'list_question', 'cost_question', 'swap_slot', 'set_slot', 'move_slot', 'clear_slot', 'set_servings',
   'add_items', 'add_favourite', 'add_dislike', 'yes', 'no', 'greeting', 'thanks', 'app_help', 'other',
 ] as const;
 
-const NUMERIC_TYPES = ['minutes', 'servings', 'extra_servings', 'money', 'number'] as const;
+const NUMERIC_TYPES = ['minutes', 'servings', 'extra_servings', 'money', 'number', 'step'] as const;
 const DAY_TYPES = ['day', 'target_day'] as const;
 const MEAL_TYPES = ['meal', 'target_meal'] as const;
 // biome-ignore format: a vocabulary reads better as a paragraph
 const TEXT_TYPES = [
   'food', 'guest_food', 'dish', 'recipe', 'diet', 'country', 'region', 'dish_type', 'style', 'quality',
   'occasion', 'period', 'category', 'measure', 'target_measure', 'currency', 'item', 'topic',
-  'condition', 'unknown',
+  'condition', 'term', 'unknown',
 ] as const;
 
 export const MAX_ENTITY_COUNT = 100;

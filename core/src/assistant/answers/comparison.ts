@@ -1,13 +1,14 @@
 import minBy from 'lodash/minBy.js';
 import type { RecipeCard } from '../../schemas/recipe';
+import { listSlotCards } from '../../week/slot';
 import { listValues, omitEntities } from '../request/entities';
 import { estimateCardNutrition } from '../suggestions/constraints';
 import type { Handler, Turn } from '../turn';
 import { createCostEstimator } from './cost';
-import { listNamedCards } from './subjects';
+import { listNamedCards, loadNamedSlots, loadSubjectCards } from './subjects';
 
 const findBestCard = async (quality: string, turn: Turn): Promise<RecipeCard | undefined> => {
-  const cards = listNamedCards(turn);
+  const cards = await loadSubjectCards(turn);
   if (cards.length < 2) return undefined;
   if (quality === 'quick')
     return minBy(cards, (card) => card.total_minutes + 60 * card.advance_hours);
@@ -18,19 +19,29 @@ const findBestCard = async (quality: string, turn: Turn): Promise<RecipeCard | u
   return prices && minBy(cards, createCostEstimator(prices, turn));
 };
 
+const selectCard = ({ id }: RecipeCard, { request }: Turn): Turn['request'] => ({
+  ...request,
+  entities: [{ type: 'recipe', value: id }, ...omitEntities(request.entities, 'recipe')],
+});
+
 /** Opens the answer to "which is quickest?" with the winner, which "it" then refers to. */
 export const addComparison =
   (quality: string, answerFacts: Handler): Handler =>
   async (turn) => {
-    const reply = await answerFacts(turn);
+    const isPlanned = listNamedCards(turn).length === 0;
     const best =
-      listValues(turn.request, 'quality').includes(quality) && (await findBestCard(quality, turn));
-    if (!reply || !best) return reply;
+      listValues(turn.request, 'quality').includes(quality) &&
+      !(isPlanned && quality === 'cheap') &&
+      (await findBestCard(quality, turn));
+    if (!best) return answerFacts(turn);
+    const slots = isPlanned ? await loadNamedSlots(turn) : [];
+    const position = slots.find((slot) => listSlotCards(slot).includes(best));
+    const reply = await answerFacts(position ? { ...turn, request: selectCard(best, turn) } : turn);
     const verdict = turn.format('namedList', {
       name: turn.formatLabel('best', quality),
-      items: best.title,
+      items: position ? turn.formatSlot(position) : best.title,
     });
-    return { ...reply, text: `${verdict}\n${reply.text}`, focus: best };
+    return reply && { ...reply, text: `${verdict}\n${reply.text}`, focus: best, position };
   };
 
 /** An action on one of several dishes takes the one that the request singles out, or else asks. */
@@ -39,15 +50,11 @@ export const requireOneDish =
   async (turn) => {
     const { request } = turn;
     if (listValues(request, 'recipe').length < 2) return proposeAction(turn);
-    const selectCard = ({ id }: RecipeCard): Turn['request'] => ({
-      ...request,
-      entities: [{ type: 'recipe', value: id }, ...omitEntities(request.entities, 'recipe')],
-    });
     const best = await findBestCard(listValues(request, 'quality')[0] ?? '', turn);
-    if (best) return proposeAction({ ...turn, request: selectCard(best) });
+    if (best) return proposeAction({ ...turn, request: selectCard(best, turn) });
     const choices = listNamedCards(turn).map((card) => ({
       label: turn.localize(card.title),
-      request: selectCard(card),
+      request: selectCard(card, turn),
     }));
     return { kind: 'question', text: turn.format('askWhichDish'), choices };
   };

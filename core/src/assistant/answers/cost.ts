@@ -1,10 +1,13 @@
-import maxBy from 'lodash/maxBy.js';
+import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { DAYS } from '../../calendar';
 import { canWeighLine } from '../../nutrition';
 import { findCurrency } from '../../prices/markets';
-import { estimateMealsCost, type PriceList } from '../../prices/price-list';
+import { estimateCost, estimateMealsCost, type PriceList } from '../../prices/price-list';
+import { listCookedParts } from '../../week/cooked-meal';
 import { createDish, getPlate, type Slot } from '../../week/slot';
 import { joinSentences } from '../formatter';
 import { listTypicalMembers, resolveFood } from '../language/foods';
@@ -12,6 +15,8 @@ import { findValue, hasEntity, listValues } from '../request/entities';
 import type { CostEstimator } from '../suggestions/constraints';
 import type { Handler, Reply, Turn } from '../turn';
 import { getDayWeekStart, listDays, listNamedCards, loadNamedSlots, loadSlots } from './subjects';
+
+const COSTLY_FOOD_COUNT = 3;
 
 export const getServings = ({ request, context }: Turn): number =>
   Math.max(1, findValue(request, 'servings') ?? context.preferences.household_size);
@@ -50,44 +55,67 @@ const compareWithBudget = (
     gap: formatCost(Math.abs(Number(budget) - cost)),
   });
 
-const describeMealsCost = async (
+const answerMealsCost = async (
   prices: PriceList,
   statedBudget: number | undefined,
   turn: Turn,
-): Promise<string> => {
+): Promise<Reply> => {
   const { request, context, format, formatCost, formatSlot } = turn;
-  const days = listDays(turn);
-  const [firstDay = 0] = days;
-  const period = findValue(request, 'period') ?? 'this_week';
-  const isWeek = !hasEntity(request.entities, 'day', 'meal') && period !== 'weekend';
-  const slots = await (isWeek && period === 'this_week'
-    ? loadSlots(DAYS, turn)
-    : loadNamedSlots(turn));
-  const week = await context.loadWeek(getDayWeekStart(firstDay, turn));
-  if (!week) return format('noPlan');
-  const kitchen = {
-    ...week,
-    recipesById: context.recipesById,
-    dictionary: context.catalogue.dictionary,
-  };
+  const { dictionary } = context.catalogue;
+  const periods = listValues(request, 'period');
+  const isWeek =
+    !hasEntity(request.entities, 'day') &&
+    !periods.includes('weekend') &&
+    (periods.length > 0 || !hasEntity(request.entities, 'meal'));
+  const isNextWeek = isWeek && periods.includes('next_week');
+  const days = isWeek ? DAYS.map((day) => day + DAYS.length * Number(isNextWeek)) : listDays(turn);
+  const slots = await (isWeek ? loadSlots(days, turn) : loadNamedSlots(turn));
+  const week = await context.loadWeek(getDayWeekStart(days[0] ?? 0, turn));
+  if (!week) return { kind: 'cost', text: format('noPlan') };
+  const kitchen = { ...week, recipesById: context.recipesById, dictionary };
   const getCost = (meals: Slot[]): number => estimateMealsCost(meals, kitchen, prices);
-  const cost = getCost(slots);
-  const dearest = maxBy(slots, (slot) => getCost([slot]));
+  const describeCost = (subject: string, meals: Slot[]): string | false =>
+    meals.length > 0 &&
+    format('mealsCost', { subject: upperFirst(subject), cost: formatCost(getCost(meals)) });
   const dayNames = slots.length === 1 ? slots.map(formatSlot) : days.map(turn.formatDay);
-  const subject = isWeek ? turn.formatLabel('period', period) : turn.formatList(dayNames);
+  const weekName = turn.formatLabel('period', isNextWeek ? 'next_week' : 'this_week');
   const budget = statedBudget ?? (isWeek ? context.preferences.weekly_budget : undefined);
-  return joinSentences(
-    format('mealsCost', { subject: upperFirst(subject), cost: formatCost(cost) }),
-    isWeek && format('dailyCost', { cost: formatCost(cost / DAYS.length) }),
-    budget === null ? format('noBudget') : compareWithBudget(cost, budget, turn),
-    dearest &&
-      slots.length > 1 &&
-      format('dearestMeal', {
-        slot: formatSlot(dearest),
-        title: getPlate(dearest)?.card.title ?? '',
-        cost: formatCost(getCost([dearest])),
-      }),
+
+  const mains = sortBy(
+    slots.filter((slot) => slot.meal !== 'breakfast' && getCost([slot]) > 0),
+    (slot) => getCost([slot]),
   );
+  const describeMeal = (key: 'cheapestMeal' | 'dearestMeal', slot?: Slot): string | undefined =>
+    slot &&
+    format(key, {
+      slot: formatSlot(slot),
+      title: getPlate(slot)?.card.title ?? '',
+      cost: formatCost(getCost([slot])),
+    });
+  const lines = slots
+    .flatMap((slot) => listCookedParts(slot, kitchen))
+    .flatMap((part) => part.lines);
+  const foodCosts = Object.entries(groupBy(lines, 'key')).map(([key, uses]) => ({
+    name: turn.localize(dictionary.ingredientsByKey.get(key)?.name ?? ''),
+    cost: sumBy(uses, (line) => estimateCost(line, prices, dictionary) ?? 0),
+  }));
+  const costlyFoods = sortBy(foodCosts, ({ cost }) => -cost)
+    .slice(0, COSTLY_FOOD_COUNT)
+    .map(({ name, cost }) => `${name} (${formatCost(cost)})`);
+  const position = mains.at(-1);
+  const text = joinSentences(
+    describeCost(isWeek ? weekName : turn.formatList(dayNames), slots),
+    isWeek && format('dailyCost', { cost: formatCost(getCost(slots) / DAYS.length) }),
+    budget === null ? format('noBudget') : compareWithBudget(getCost(slots), budget, turn),
+    mains.length > 1 && describeMeal('dearestMeal', position),
+    mains.length > 1 &&
+      hasEntity(request.entities, 'quality') &&
+      describeMeal('cheapestMeal', mains[0]),
+    isWeek && position && format('costlyFoods', { foods: turn.formatList(costlyFoods) }),
+    isNextWeek &&
+      describeCost(turn.formatLabel('period', 'this_week'), await loadSlots(DAYS, turn)),
+  );
+  return { kind: 'cost', text, position };
 };
 
 export const answerCostQuestion: Handler = async (turn): Promise<Reply> => {
@@ -120,9 +148,7 @@ export const answerCostQuestion: Handler = async (turn): Promise<Reply> => {
       : [];
   });
   const lines = dishLines.length > 0 ? dishLines : foodLines;
-  return {
-    kind: 'cost',
-    cards,
-    text: lines.join('\n') || (await describeMealsCost(prices, statedBudget, turn)),
-  };
+  return lines.length > 0
+    ? { kind: 'cost', cards, text: lines.join('\n') }
+    : answerMealsCost(prices, statedBudget, turn);
 };

@@ -11,7 +11,8 @@ import {
   listValues,
   pickEntities,
 } from '../request/entities';
-import { type Handler, listDietFoods, listRefusedFoods, type Turn } from '../turn';
+import { type Handler, listDietFoods, listRefusedFoods, MAX_CARD_COUNT, type Turn } from '../turn';
+import { answerPlanQuestion } from './plan';
 import { describeNutrition } from './recipe';
 import { describeConflict, loadSubjectCards } from './subjects';
 
@@ -32,16 +33,16 @@ const listMatchingIngredients = (
     );
 };
 
-const describeTags = (
-  { title, diet_tags }: RecipeCard,
-  { format, formatList, formatLabel }: Turn,
-): string =>
-  diet_tags.length > 0
-    ? format('contains', {
-        title,
-        foods: formatList(diet_tags.map((tag) => formatLabel('tag', tag))),
-      })
-    : format('noAllergens', { title });
+const describeTags = (card: RecipeCard, turn: Turn): string => {
+  const { format, formatList, formatLabel } = turn;
+  const { title, diet_tags } = card;
+  const foods = formatList(diet_tags.map((tag) => formatLabel('tag', tag)));
+  const chillies = listMatchingIngredients(card, ['chilli'], turn);
+  return joinSentences(
+    format(diet_tags.length > 0 ? 'contains' : 'noAllergens', { title, foods }),
+    format(chillies.length > 0 ? 'isHot' : 'isMild', { foods: formatList(chillies) }),
+  );
+};
 
 /** A line or a word that the dictionary does not know rules out a reassuring answer. */
 const describeDoubt = (
@@ -79,6 +80,8 @@ const describeContent = (card: RecipeCard, turn: Turn): { isPresent?: boolean; t
 export const answerContains: Handler = async (turn) => {
   const { request, format } = turn;
   const cards = await loadSubjectCards(turn);
+  if (cards.length > MAX_CARD_COUNT && hasEntity(request.entities, 'food'))
+    return answerPlanQuestion(turn);
   const findings = cards.map((card) => describeContent(card, turn));
   const [first] = findings;
   if (!first) return undefined;
@@ -156,17 +159,12 @@ export const answerCanEat: Handler = async (turn) => {
           describeNutrition(card, turn),
         ),
       };
-    const chillies = listMatchingIngredients(card, ['chilli'], turn);
     if (
       !knowsDiet ||
       (refusedNames.length === 0 && listValues(request, 'quality').includes('children'))
     )
       return {
-        text: joinSentences(
-          format('dependsOnPerson'),
-          describeTags(card, turn),
-          chillies.length > 0 && format('isHot', { foods: formatList(chillies) }),
-        ),
+        text: joinSentences(format('dependsOnPerson'), describeTags(card, turn)),
       };
     const labels = refusedNames.map(
       (name) => resolveFood(name, turn.context.catalogue.dictionary).label,
@@ -183,7 +181,9 @@ export const answerCanEat: Handler = async (turn) => {
   const lines = ['no', undefined, 'yes'].flatMap((rank) =>
     findings
       .filter(({ verdict }) => verdict === rank)
-      .map(({ verdict, text }) => joinSentences(verdict && format(verdict), text)),
+      .map(({ verdict, text }) =>
+        joinSentences(verdict && format(verdict === 'yes' ? 'suits' : 'suitsNot'), text),
+      ),
   );
   const isReassuring = findings.some(({ verdict }) => verdict === 'yes');
   return {

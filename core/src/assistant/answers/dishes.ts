@@ -199,6 +199,9 @@ export const suggestSides: Handler = async (turn) => {
   );
   const sideTurn = createTurn(turn, { ...request, entities: wishes });
   const { cards: catalogueCards, cardsById } = context.catalogue;
+  // "Which sauce with rice?" asks for a main dish.
+  if (!dish && (type === 'soup' || listValues(request, 'style').includes('stew')))
+    return suggestDishes(turn);
   if (!dish)
     return hasEntity(request.entities, 'food', 'style', 'dish_type')
       ? suggestFrom(
@@ -212,7 +215,10 @@ export const suggestSides: Handler = async (turn) => {
   const pairings = [
     ...select(listPairingIds(dish).flatMap((id) => cardsById.get(id) ?? [])),
     ...draw(catalogueCards.filter((card) => listPairingIds(card).includes(dish.id))),
-  ].filter((card) => type === 'side' || card.dish_type === type);
+  ].filter(
+    (card) =>
+      type === 'side' || card.dish_type === type || (dish.dish_type === 'side' && type === 'soup'),
+  );
   const sameType = catalogueCards.filter((card) => card.dish_type === type && card !== dish);
   const cards = [
     ...new Set(

@@ -14,7 +14,11 @@ import { canShowCard, type Handler, type Reply, type Turn } from '../turn';
 
 const MAX_EXAMPLE_COUNT = 2;
 const MAX_ALIAS_COUNT = 3;
-const HAZARD_ENTRY_IDS = ['left_out', 'power_cut', 'refreeze', 'mould'];
+// biome-ignore format: a vocabulary reads better as a paragraph
+const HAZARD_ENTRY_IDS = [
+  'left_out', 'power_cut', 'refreeze', 'mould', 'hot_car', 'old_leftovers', 'smells_fine', 'cooking_spoiled_food',
+  'party_leftovers', 'daily_reboiling',
+];
 
 export const renderEntry = (entry: KnowledgeEntry, turn: Turn): string => {
   const { index, restrictions, format, formatList, localize } = turn;
@@ -54,6 +58,7 @@ export const answerFromNearestEntry: Handler = (turn) => {
   return (
     entry && {
       kind: 'knowledge',
+      isHedged: true,
       text: joinSentences(turn.format('nearestEntry'), renderEntry(entry, turn)),
     }
   );
@@ -61,7 +66,19 @@ export const answerFromNearestEntry: Handler = (turn) => {
 
 export const describeCondition = (turn: Turn): string => {
   const entry = turn.index.entriesById.get(findValue(turn.request, 'condition') ?? '');
-  return entry ? renderEntry(entry, turn) : turn.format('medicalFallback');
+  if (!entry) return turn.format('medicalFallback');
+  const limitedLabels = pickEntities(entry.id.includes('__') ? [] : turn.request.entities, 'food')
+    .map(({ value }) => resolveFood(String(value), turn.context.catalogue.dictionary))
+    .filter(
+      (food) =>
+        isFoodAllowed(food, turn.restrictions) && !isFoodAllowed(food, addConditionLimits(turn)),
+    )
+    .map(({ label }) => label);
+  return joinSentences(
+    limitedLabels.length > 0 &&
+      turn.format('conditionLimit', { foods: turn.formatList(limitedLabels) }),
+    renderEntry(entry, turn),
+  );
 };
 
 const findIngredient = ({ request, context }: Turn): Ingredient | undefined => {

@@ -4,7 +4,7 @@ import { DAYS, getDayIndex } from '../../calendar';
 import { getPlateTitle } from '../../week/meal-recipe';
 import { getPlate, type Slot } from '../../week/slot';
 import { joinSentences } from '../formatter';
-import { findValue, hasEntity } from '../request/entities';
+import { hasEntity, listValues } from '../request/entities';
 import { type Handler, MAX_CARD_COUNT, type Turn } from '../turn';
 import { suggestDishes } from './dishes';
 import { filterSlotsByContent, loadNamedSlots, loadSlots } from './subjects';
@@ -20,7 +20,7 @@ export const describeSlotContent = ({ content }: Slot, { format, localize }: Tur
 
 /** With no week named, a dish is looked up in the seven days to come. */
 const loadLookupSlots = (turn: Turn): Promise<Slot[]> => {
-  const period = findValue(turn.request, 'period');
+  const period = listValues(turn.request, 'period').join();
   if (period) return period === 'this_week' ? loadSlots(DAYS, turn) : loadNamedSlots(turn);
   const today = getDayIndex(turn.context.today);
   return loadSlots(
@@ -32,7 +32,7 @@ const loadLookupSlots = (turn: Turn): Promise<Slot[]> => {
 export const answerPlanQuestion: Handler = async (turn) => {
   const { request, format, formatSlot } = turn;
   const isLookup =
-    hasEntity(request.entities, 'dish', 'food') && !hasEntity(request.entities, 'day');
+    hasEntity(request.entities, 'dish', 'food', 'recipe') && !hasEntity(request.entities, 'day');
   const planned = await (isLookup ? loadLookupSlots(turn) : loadNamedSlots(turn));
   const slots = isLookup ? filterSlotsByContent(planned, turn) : planned;
   if (isLookup && planned.length > 0 && slots.length === 0)
@@ -61,6 +61,7 @@ export const answerPlanQuestion: Handler = async (turn) => {
   return {
     kind: 'plan',
     text: lines.join('\n'),
+    position: slots.length === 1 ? slots[0] : undefined,
     cards: isDetailed ? slots.flatMap((slot) => getPlate(slot)?.card ?? []) : [],
   };
 };

@@ -5,7 +5,7 @@ import { scaleQuantity, toDisplayAmount } from '../../quantities';
 import type { RecipeCard } from '../../schemas/recipe';
 import type { ListedLine } from '../../shopping/build-list';
 import { joinSentences } from '../formatter';
-import { listCoveredKeys, listPrincipalMembers, resolveFood } from '../language/foods';
+import { listDishIngredients, resolveFood } from '../language/foods';
 import { findValue, listValues } from '../request/entities';
 import { estimateCardNutrition, isEasy } from '../suggestions/constraints';
 import { canShowCard, type Handler, type Turn } from '../turn';
@@ -35,13 +35,14 @@ export const listIngredientLines = (
   card: RecipeCard,
   turn: Turn,
   isListed: (line: ListedLine) => boolean,
+  servings: number = getServings(turn),
 ): string[] => {
   const { recipesById, catalogue, locale } = turn.context;
   const recipe = recipesById.get(card.id);
   return (recipe?.ingredients ?? []).filter(isListed).map((line) => {
     const ingredient = catalogue.dictionary.ingredientsByKey.get(line.key);
     const name = turn.localize(ingredient?.plural ?? ingredient?.name ?? line.name ?? '');
-    const quantity = scaleQuantity(line.quantity, getServings(turn), recipe?.base_servings ?? 1);
+    const quantity = scaleQuantity(line.quantity, servings, recipe?.base_servings ?? 1);
     return quantity === null
       ? name
       : `${name} (${formatQuantity(toDisplayAmount({ quantity, unit: line.unit }), locale)})`;
@@ -58,14 +59,21 @@ const describeAmounts: FactWriter = (card, turn) => {
   const names = listValues(turn.request, 'food');
   if (names.length === 0) return describeIngredients(card, turn);
   const foods = names.map((name) => resolveFood(name, dictionary));
-  const lines = [
-    foods.flatMap(listPrincipalMembers).map(({ key }) => key),
-    names.flatMap((name) => listCoveredKeys(name, dictionary)),
-  ]
-    .map((keys) => listIngredientLines(card, turn, ({ key }) => keys.includes(key)).join(', '))
-    .find(Boolean);
-  if (lines)
-    return turn.format('amounts', { title: card.title, servings: getServings(turn), lines });
+  const keys = names
+    .flatMap((name) => listDishIngredients(name, card, dictionary))
+    .map(({ key }) => key);
+  const listLines = (servings?: number): string =>
+    listIngredientLines(card, turn, ({ key }) => keys.includes(key), servings).join(', ');
+  if (keys.length > 0)
+    return joinSentences(
+      turn.format('amounts', {
+        title: card.title,
+        servings: getServings(turn),
+        lines: listLines(),
+      }),
+      !findValue(turn.request, 'servings') &&
+        turn.format('servingLines', { servings: 1, lines: listLines(1) }),
+    );
   const labels = foods.map(({ label }) => label);
   // Recipes give their water in the steps.
   return foods.some(({ ingredient }) => ingredient?.shopped === false)
@@ -98,6 +106,10 @@ const describeMethod = async (card: RecipeCard, turn: Turn): Promise<string> => 
   const steps = (await turn.context.loadRecipe(card.id))?.steps ?? [];
   return [
     await describeTime(card, turn),
+    turn.format('servingLines', {
+      servings: getServings(turn),
+      lines: listIngredientLines(card, turn, () => true).join(', '),
+    }),
     ...steps.map(({ text }, index) => `${index + 1}. ${turn.localize(text)}`),
   ].join('\n');
 };

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import {
   addDays,
   type CalendarDate,
@@ -10,10 +11,18 @@ import { findConflicts } from '../../diet';
 import { findCard } from '../../menu/menu-context';
 import type { RecipeCard } from '../../schemas/recipe';
 import { getPlate, listSlotCards, type Slot } from '../../week/slot';
-import { findValue, hasEntity, listValues, pickEntities } from '../request/entities';
+import { hasEntity, listValues, pickEntities } from '../request/entities';
 import { createCardTest } from '../suggestions/constraints';
 import { listVersions } from '../suggestions/versions';
 import type { Dialogue, Turn } from '../turn';
+
+const MAKING_INTENTS = [
+  'recipe_method',
+  'recipe_step',
+  'recipe_ingredients',
+  'recipe_amount',
+  'recipe_time',
+];
 
 /** `day` counts from this week's Monday. */
 export const getDayWeekStart = (day: number, { context }: Dialogue): CalendarDate =>
@@ -23,11 +32,12 @@ export const getDayWeekStart = (day: number, { context }: Dialogue): CalendarDat
 export const listDays = ({ request, context }: Turn): number[] => {
   const today = getDayIndex(context.today);
   const days = listValues(request, 'day').sort((first, second) => first - second);
-  const period = findValue(request, 'period');
+  const periods = listValues(request, 'period');
   if (days.length > 0) return days;
-  if (period === 'next_week') return DAYS.map((day) => day + DAYS.length);
-  if (!period && hasEntity(request.entities, 'meal')) return [today];
-  return DAYS.filter((day) => day >= Math.max(today, period === 'weekend' ? FIRST_WEEKEND_DAY : 0));
+  if (periods.length === 0 && hasEntity(request.entities, 'meal')) return [today];
+  const firstDay = Math.max(today, periods.includes('weekend') ? FIRST_WEEKEND_DAY : 0);
+  const nextWeek = periods.includes('next_week') ? DAYS.map((day) => day + DAYS.length) : [];
+  return [...(periods.join() === 'next_week' ? [] : DAYS.slice(firstDay)), ...nextWeek];
 };
 
 /** Each slot's `day` counts from this week's Monday. A week with no menu has no slots. */
@@ -50,7 +60,7 @@ export const loadNamedSlots = async (turn: Turn): Promise<Slot[]> => {
 
 /** The slots that hold a dish or a food of the request. */
 export const filterSlotsByContent = (slots: Slot[], turn: Turn): Slot[] => {
-  const tests = pickEntities(turn.request.entities, 'dish', 'food').flatMap(
+  const tests = pickEntities(turn.request.entities, 'dish', 'food', 'recipe').flatMap(
     (entity) => createCardTest(entity, turn) ?? [],
   );
   return slots.filter((slot) =>
@@ -69,7 +79,12 @@ export const listNamedCards = (turn: Turn): RecipeCard[] => {
   const countries = listValues(request, 'country');
   return [
     ...listValues(request, 'dish').flatMap((name) => {
-      const cards = listVersions(name, turn).map(({ card }) => card);
+      const versions = listVersions(name, turn).map(({ card }) => card);
+      // A version with one ingredient only warms up something bought.
+      const cards = sortBy(
+        versions,
+        (card) => MAKING_INTENTS.includes(request.intent) && card.ingredient_keys.length === 1,
+      );
       const isMeant = (card: RecipeCard): boolean =>
         countries.includes(card.country) || foodTests.some((test) => test(card));
       return cards.find(isMeant) ?? cards.slice(0, 1);
@@ -81,7 +96,7 @@ export const listNamedCards = (turn: Turn): RecipeCard[] => {
 /** The dishes that a question is about: those that it names, or those planned for its meal. */
 export const loadSubjectCards = async (turn: Turn): Promise<RecipeCard[]> => {
   const cards = listNamedCards(turn);
-  if (cards.length > 0 || !hasEntity(turn.request.entities, 'day', 'meal'))
+  if (cards.length > 0 || !hasEntity(turn.request.entities, 'day', 'meal', 'period'))
     return [...new Set(cards)];
   const slots = await loadNamedSlots(turn);
   return slots

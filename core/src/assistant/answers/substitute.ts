@@ -1,15 +1,17 @@
 import { findCard } from '../../menu/menu-context';
 import type { Ingredient } from '../../schemas/dictionary';
+import type { RecipeCard } from '../../schemas/recipe';
 import { getPrecooking, isIngredientAllowed, listSubstitutes } from '../../substitutes';
 import { addConditionLimits } from '../conditions';
 import { joinSentences } from '../formatter';
 import {
   type Food,
+  listDishIngredients,
   listPrincipalMembers,
   listTypicalMembers,
   resolveFood,
 } from '../language/foods';
-import { listNegatedValues, listValues, omitEntities } from '../request/entities';
+import { listNegatedValues, listValues } from '../request/entities';
 import { createTurn, type Handler, type Turn } from '../turn';
 import { renderEntry } from './knowledge';
 import { listNamedCards } from './subjects';
@@ -33,12 +35,13 @@ const describePrecooking = (
   );
 };
 
+const findDish = (turn: Turn): RecipeCard | undefined =>
+  listNamedCards(turn)[0] ?? findCard(turn.state.focusId ?? '', turn.context);
+
 /** The dish's ingredient that `food` would stand in for; `undefined` if the dish already has `food`. */
 const findReplacedIngredient = (food: Food, turn: Turn): Ingredient | undefined => {
-  const { context, state } = turn;
-  const card = listNamedCards(turn)[0] ?? findCard(state.focusId ?? '', context);
-  const ingredients = (card?.ingredient_keys ?? []).flatMap(
-    (key) => context.catalogue.dictionary.ingredientsByKey.get(key) ?? [],
+  const ingredients = (findDish(turn)?.ingredient_keys ?? []).flatMap(
+    (key) => turn.context.catalogue.dictionary.ingredientsByKey.get(key) ?? [],
   );
   const [member] = listTypicalMembers(food);
   if (!member || listPrincipalMembers(food).some((other) => ingredients.includes(other)))
@@ -55,26 +58,45 @@ const listExchangedFoods = (turn: Turn): Food[] => {
   const missing = listNegatedValues(turn.request, 'food').map(toFood);
   const others = listValues(turn.request, 'food').map(toFood);
   const replaced = missing.length === 0 && others[0] && findReplacedIngredient(others[0], turn);
-  return [...(replaced ? [toFood(replaced.name.en)] : missing), ...others];
+  return [...(replaced ? [toFood(replaced.name.en)] : missing.slice(0, 1)), ...others];
 };
 
 export const answerSubstitute: Handler = (turn) => {
   const { request, context, format, formatList } = turn;
   const { dictionary } = context.catalogue;
   const [food, proposed] = listExchangedFoods(turn);
-  const originals = food ? listTypicalMembers(food) : [];
+  if (!food) return undefined;
+  const dish = findDish(turn);
+  const [missingName] = listNegatedValues(request, 'food');
+  const used = listDishIngredients(food.label.en, dish, dictionary).filter((ingredient) =>
+    listPrincipalMembers(food).includes(ingredient),
+  );
+  const originals = used.length > 0 ? used : listTypicalMembers(food);
   const [original] = originals;
-  if (!food || !original) return undefined;
+  if (!original) return undefined;
   if (proposed?.key === food.key) return { kind: 'substitute', text: format('sameFood') };
+  const hasTinnedForm = original.substitutes.some((key) => key.startsWith('tinned_'));
+  if (dish && used.length > 0 && !missingName && !proposed && !hasTinnedForm)
+    return {
+      kind: 'substitute',
+      text: format('ownIngredient', { title: dish.title, food: original.name }),
+    };
+  const omission =
+    dish?.optional_keys.includes(original.key) &&
+    format('optionalIngredient', { title: dish.title, food: original.name });
 
   // Lacking one ingredient does not rule out its relatives, as an allergy does.
   const lenientTurn = createTurn(turn, {
     ...request,
-    entities: omitEntities(request.entities, 'food'),
+    entities: request.entities.filter(({ value }) => value !== missingName),
   });
   const restrictions = addConditionLimits(lenientTurn);
   const substitutes = [
-    ...new Set(originals.flatMap(({ key }) => listSubstitutes(key, restrictions, dictionary))),
+    ...new Set(
+      [...originals, ...(food.ingredient ? [food.ingredient] : [])].flatMap(({ key }) =>
+        listSubstitutes(key, restrictions, dictionary),
+      ),
+    ),
   ].filter(
     (substitute) =>
       !(original.components.length > 1 ? food.members : originals).includes(substitute),
@@ -90,21 +112,26 @@ export const answerSubstitute: Handler = (turn) => {
     proposed && !accepted && isPlausible && format('untestedSubstitute', { food: proposed.label });
   const entry = context.data.knowledge.find(
     ({ topic, questions }) =>
-      topic === 'substitutions' && turn.index.foods.listNamedFoods(questions)[0]?.key === food.key,
+      topic === 'substitutions' &&
+      [food.key, original.key].includes(turn.index.foods.listNamedFoods(questions)[0]?.key ?? ''),
   );
   if (entry && !accepted)
-    return { kind: 'substitute', text: joinSentences(caveat, renderEntry(entry, lenientTurn)) };
+    return {
+      kind: 'substitute',
+      text: joinSentences(omission, caveat, renderEntry(entry, lenientTurn)),
+    };
 
   const shown = accepted ? [accepted] : substitutes.slice(0, MAX_SUBSTITUTE_COUNT);
   const text = joinSentences(
-    accepted ? format('yes') : caveat,
-    format(shown.length > 0 ? 'substitutes' : 'noSubstitute', {
-      food: food.ingredient?.name ?? food.label,
-      substitutes: formatList(
-        shown.map(({ name }) => name),
-        'or',
-      ),
-    }),
+    accepted ? format('yes') : omission || caveat,
+    !(omission && shown.length === 0) &&
+      format(shown.length > 0 ? 'substitutes' : 'noSubstitute', {
+        food: originals.length === 1 ? original.name : food.label,
+        substitutes: formatList(
+          shown.map(({ name }) => name),
+          'or',
+        ),
+      }),
     ...shown.map((substitute) => describePrecooking(substitute, original, turn)),
   );
   return { kind: 'substitute', text };

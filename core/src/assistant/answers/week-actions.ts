@@ -1,5 +1,5 @@
 import { DAYS, getDayIndex } from '../../calendar';
-import type { Entity } from '../../schemas/assistant-request';
+import type { Entity, EntityType } from '../../schemas/assistant-request';
 import { MAX_SERVINGS, MEALS, type Meal, servingsSchema } from '../../schemas/common';
 import type { AssistantAction, Choice } from '../../schemas/message';
 import { isSamePosition, type SlotPosition } from '../../schemas/plan';
@@ -8,9 +8,10 @@ import type { CommandOf, WeekCommand } from '../../schemas/week-command';
 import { toChoice } from '../../week/choices';
 import { goesBesideDish } from '../../week/meal-recipe';
 import { listLinkedPositions } from '../../week/pots';
-import { findSlot, getPlate, type Slot } from '../../week/slot';
+import { findSlot, getPlate, listSlotCards, type Slot } from '../../week/slot';
 import type { TextKey } from '../formatter';
 import { findValue, hasEntity, listValues, omitEntities, pickEntities } from '../request/entities';
+import { createCardTest } from '../suggestions/constraints';
 import { listVersions } from '../suggestions/versions';
 import { canShowCard, createTurn, type Handler, type Reply, type Turn } from '../turn';
 import { suggestDishes } from './dishes';
@@ -25,6 +26,11 @@ import {
 
 type CommandAction = Extract<AssistantAction, { commands: unknown }>;
 type SlotHandler = (slot: Slot, turn: Turn) => Reply | Promise<Reply>;
+
+// biome-ignore format: a vocabulary reads better as a paragraph
+const WISH_TYPES: EntityType[] = [
+  'food', 'guest_food', 'quality', 'diet', 'minutes', 'money', 'country', 'region', 'dish_type', 'style',
+];
 
 const toWeekPosition = ({ day, meal }: SlotPosition): SlotPosition => ({
   day: day % DAYS.length,
@@ -94,6 +100,7 @@ const createSlotHandler =
     return {
       focus: reply.action?.type === 'swap_slot' ? undefined : getPlate(slot)?.card,
       choices,
+      position: slot,
       ...reply,
     };
   };
@@ -140,7 +147,9 @@ const proposeDish = (card: RecipeCard, slot: Slot, turn: Turn): Reply => {
 /** Draws a dish that meets the request's wishes, other than the one that the meal has. */
 const proposeDrawnDish: SlotHandler = async (slot, turn) => {
   const entities: Entity[] = [
-    ...omitEntities(turn.request.entities, 'dish', 'recipe', 'meal'),
+    ...turn.request.entities.filter(
+      ({ type, is_negated }) => is_negated || !['dish', 'recipe', 'meal'].includes(type),
+    ),
     { type: 'meal', value: slot.meal },
     { type: 'recipe', value: getPlate(slot)?.card.id ?? '', is_negated: true },
   ];
@@ -150,22 +159,24 @@ const proposeDrawnDish: SlotHandler = async (slot, turn) => {
 };
 
 // The command's own draw knows nothing of guests, and a member can suggest only a named dish.
-export const proposeSwap = createSlotHandler((slot, turn) =>
-  turn.context.isOwner &&
-  !hasEntity(turn.request.entities, 'guest_food', 'quality', 'diet', 'minutes', 'country')
-    ? {
-        kind: 'action',
-        text: describeChange('proposeSwap', slot, turn),
-        action: toAction({ type: 'swap_slot', position: toWeekPosition(slot) }, slot, turn),
-      }
-    : proposeDrawnDish(
-        slot,
-        createTurn(turn, {
-          ...turn.request,
-          entities: omitEntities(turn.request.entities, 'food'),
-        }),
-      ),
-);
+export const proposeSwap = createSlotHandler((slot, turn) => {
+  // In "change Thursday's chicken", the food names the meal and is no wish.
+  const namesMeal = (entity: Entity): boolean =>
+    entity.type === 'food' &&
+    Boolean(entity.is_uncertain || !entity.is_negated) &&
+    listSlotCards(slot).some((card) => createCardTest(entity, turn)?.(card));
+  const entities = turn.request.entities.filter((entity) => !namesMeal(entity));
+  const hasWish = entities.some(
+    ({ type, is_negated }) => WISH_TYPES.includes(type) || (type === 'recipe' && is_negated),
+  );
+  if (hasWish || !turn.context.isOwner)
+    return proposeDrawnDish(slot, createTurn(turn, { ...turn.request, entities }));
+  return {
+    kind: 'action',
+    text: describeChange('proposeSwap', slot, turn),
+    action: toAction({ type: 'swap_slot', position: toWeekPosition(slot) }, slot, turn),
+  };
+});
 
 export const proposeSet: Handler = (turn) => {
   const { request } = turn;

@@ -1,3 +1,4 @@
+import type { Intent } from '../../schemas/assistant-request';
 import type { AssistantIndex } from '../assistant-index';
 import { BIAS_FEATURE, listClassPairs, listLetterGrams, listWordGrams } from '../classifier';
 import { containsSpan, findSpanAt, keepLongest, type Span } from './phrase-matcher';
@@ -85,9 +86,21 @@ export const listOpenNegations = (
 const addPrefix = (prefix: string, features: string[]): string[] =>
   features.map((feature) => `${prefix}:${feature}`);
 
-export const listIntentFeatures = (utterance: Utterance, index: AssistantIndex): string[] => {
+/** `previous` is the intent of the last request, which gives a fragment its meaning. */
+export const listIntentFeatures = (
+  utterance: Utterance,
+  index: AssistantIndex,
+  previous?: Intent,
+): string[] => {
   const { text, tokens, mentions, descriptiveNames, intentCues, polarityCues } = utterance;
-  const longNames = descriptiveNames.filter(({ start, end }) => end - start > 1);
+  // "Beef and cabbage" may be a dish or a list, so it has a placeholder of its own.
+  const names = descriptiveNames.map((name) => ({
+    ...name,
+    type: mentions.some((part) => part.type !== 'food' && containsSpan(name, part))
+      ? 'dish'
+      : 'foods',
+  }));
+  const longNames = names.filter(({ start, end }) => end - start > 1);
   const symbols = listSymbols(
     { ...utterance, mentions: keepLongest([...mentions, ...longNames]) },
     { start: 0, end: tokens.length },
@@ -96,7 +109,7 @@ export const listIntentFeatures = (utterance: Utterance, index: AssistantIndex):
   const words = tokens.filter((_, position) =>
     LEXICAL_TYPES.includes(findSpanAt(mentions, position)?.type ?? 'quality'),
   );
-  const placeholders = [...mentions, ...descriptiveNames].map(toPlaceholder);
+  const placeholders = [...mentions, ...names].map(toPlaceholder);
   const repeated = placeholders.filter((name, position) => placeholders.indexOf(name) < position);
   const terms = index.terms.listTerms(words).filter(({ role }) => role !== 'word');
   const length = `LENGTH${Math.min(4, Math.floor(Math.log2(symbols.length + 1)))}`;
@@ -114,7 +127,11 @@ export const listIntentFeatures = (utterance: Utterance, index: AssistantIndex):
     ),
     ...terms.flatMap(({ role }) => (role === 'aspect' || role === 'concept' ? role : [])),
   ];
+  // "recipe_time" and "recipe_keeps" share a family, as do "set_slot" and "move_slot".
+  const family = /^recipe|slot$|request$/.exec(previous ?? '')?.[0] ?? previous;
   return [
+    ...addPrefix(`after:${previous}`, [BIAS_FEATURE, length, ...placeholders]),
+    ...addPrefix(`in:${family}`, [BIAS_FEATURE, length, `^${symbols[0]}`, ...classes, ...symbols]),
     ...listWordGrams(symbols),
     ...addPrefix('content', listWordGrams(symbols.filter(index.tokenizer.isContentWord))),
     ...words.flatMap((word) => listLetterGrams(word)),
@@ -195,3 +212,9 @@ export const listPolarityFeatures = (
     ...listClassPairs(polarityCues.map(({ value }) => value)),
   ];
 };
+
+/** In a question about substitutes, the same words weigh differently, so each feature gets a twin. */
+export const addSubstitutionFeatures = (features: string[]): string[] => [
+  ...features,
+  ...addPrefix('substitution', features),
+];

@@ -5,6 +5,7 @@ import type { Restrictions } from '../../diet';
 import { resolveDislike } from '../../dislikes';
 import type { Category, LocalizedText } from '../../schemas/common';
 import type { Ingredient } from '../../schemas/dictionary';
+import type { RecipeCard } from '../../schemas/recipe';
 import { isIngredientAllowed } from '../../substitutes';
 import { containsPhrase, normalizeText, toMatchKey } from '../../text';
 import type { Vocabulary } from '../data';
@@ -116,6 +117,25 @@ export const listCoveredKeys = (name: string, dictionary: Dictionary): string[] 
     .filter(([nameKey, ingredient]) => containsPhrase(nameKey, matchKey) && isVariant(ingredient))
     .map(([, { key }]) => key);
   return [...ingredientKeys, ...variantKeys];
+};
+
+/** What `name` means in one dish: "the meat" is its lamb, and "the bananas" are its plantains. */
+export const listDishIngredients = (
+  name: string,
+  card: RecipeCard | undefined,
+  dictionary: Dictionary,
+): Ingredient[] => {
+  const ingredients = (card?.ingredient_keys ?? []).flatMap(
+    (key) => dictionary.ingredientsByKey.get(key) ?? [],
+  );
+  const principalMembers = listPrincipalMembers(resolveFood(name, dictionary));
+  const coveredKeys = listCoveredKeys(name, dictionary);
+  const tests: ((ingredient: Ingredient) => boolean)[] = [
+    (ingredient) => principalMembers.includes(ingredient),
+    ({ key }) => coveredKeys.includes(key),
+    ({ name: { fr, en } }) => containsPhrase(toMatchKey(`${fr} ${en}`), toMatchKey(name)),
+  ];
+  return tests.map((test) => ingredients.filter(test)).find(({ length }) => length > 0) ?? [];
 };
 
 /** An allergy to prawns is treated as one to all shellfish. */

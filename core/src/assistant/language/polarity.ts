@@ -1,6 +1,11 @@
 import type { AssistantIndex } from '../assistant-index';
 import { getConfidence } from '../classifier';
-import { listFreeStems, listOpenNegations, listPolarityFeatures } from './features';
+import {
+  addSubstitutionFeatures,
+  listFreeStems,
+  listOpenNegations,
+  listPolarityFeatures,
+} from './features';
 import { isSensitiveFood } from './foods';
 import { containsSpan, findSpanAt } from './phrase-matcher';
 import { BOUNDARY } from './tokenizer';
@@ -59,6 +64,19 @@ const classifyWording = (
     return 'familiar';
   return polarityCues.some(({ end }) => end <= mention.start) ? 'unfamiliar' : 'uncued';
 };
+
+/** The confidence that a food is the substitute on offer, and not the one to replace. */
+export const getOfferConfidence = (
+  mention: Mention,
+  utterance: Utterance,
+  index: AssistantIndex,
+): number =>
+  getConfidence(
+    index.classifyPolarity(
+      addSubstitutionFeatures(listPolarityFeatures(utterance, mention, index)),
+    ),
+    'wanted',
+  );
 
 const predictPolarity = (
   mention: Mention,

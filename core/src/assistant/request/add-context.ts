@@ -1,9 +1,12 @@
+import { DAYS } from '../../calendar';
 import { findCard } from '../../menu/menu-context';
 import type { AssistantRequest, Entity, EntityType, Intent } from '../../schemas/assistant-request';
 import { resolveFood } from '../language/foods';
 import { filterMentions, hasCue, hasCueBefore, type Utterance } from '../language/utterance';
-import type { Dialogue } from '../turn';
+import { createCardTest } from '../suggestions/constraints';
+import { createTurn, type Dialogue } from '../turn';
 import {
+  findValue,
   hasEntity,
   listValues,
   omitEntities,
@@ -20,12 +23,22 @@ const ENTITY_GROUPS: EntityType[][] = [
   ['day', 'period'],
   ['servings', 'extra_servings'],
 ];
-const FOOD_SUBJECT_INTENTS: Intent[] = [
-  'substitute_question',
-  'definition',
-  'add_items',
-  'add_dislike',
-  'conversion',
+/** The intents that take the last food named as their subject, and as which entity. */
+const SUBJECT_TYPES: Partial<Record<Intent, 'food' | 'item' | 'dish'>> = {
+  substitute_question: 'food',
+  definition: 'food',
+  add_dislike: 'food',
+  conversion: 'food',
+  add_items: 'item',
+  side_request: 'dish',
+};
+/** With these, a food that the dish in focus holds stands for that dish. */
+const DISH_PART_INTENTS: Intent[] = [
+  'recipe_amount',
+  'recipe_ingredients',
+  'recipe_keeps',
+  'side_request',
+  'add_favourite',
 ];
 const WEEK_INTENTS: Intent[] = ['plan_question', 'list_question', 'cost_question'];
 
@@ -64,7 +77,7 @@ export const repeatQuestion = (fragment: Entity[], previous: AssistantRequest): 
   // A bare number corrects the headcount.
   const entities = fragment.map(
     (entity): Entity =>
-      entity.type === 'number' && hasEntity(previous.entities, 'servings')
+      entity.type === 'number' && !hasEntity(previous.entities, 'number', 'step')
         ? { ...entity, type: 'servings' }
         : entity,
   );
@@ -78,6 +91,7 @@ export const repeatQuestion = (fragment: Entity[], previous: AssistantRequest): 
     'unknown',
     'guest_food',
     'topic',
+    'term',
     ...(changesDish ? (['dish', 'recipe', 'day', 'period'] as const) : []),
     ...(changesFood ? (['food', 'diet'] as const) : []),
   );
@@ -102,46 +116,74 @@ const namesContainingFood = (utterance: Utterance): boolean => {
   );
 };
 
+/** "Is it on the menu?" */
+const isPlanLookup = ({ intent, entities }: AssistantRequest, utterance: Utterance): boolean =>
+  intent === 'plan_question' && hasCue(utterance, 'lookup') && !hasEntity(entities, 'day');
+
+/** "The Ghana one" and "celui au poulet" pick among the dishes just listed. */
+const findPointedId = (request: AssistantRequest, dialogue: Dialogue): string | undefined => {
+  const turn = createTurn(dialogue, request);
+  const tests = pickEntities(request.entities, 'country', 'food', 'style', 'dish_type').flatMap(
+    (entity) => createCardTest(entity, turn) ?? [],
+  );
+  if (
+    tests.length === 0 ||
+    ['recipe_contains', 'recipe_amount', 'can_eat'].includes(request.intent)
+  )
+    return undefined;
+  return dialogue.state.listedIds.find((id) => {
+    const card = findCard(id, dialogue.context);
+    return card && tests.every((test) => test(card));
+  });
+};
+
 /** A question that names no dish is about the one in focus, or else about those just listed. */
 const listImpliedRecipes = (
   { intent, entities }: AssistantRequest,
   utterance: Utterance,
-  { state, context }: Dialogue,
+  dialogue: Dialogue,
 ): Entity[] => {
+  const { state, context } = dialogue;
   const takesRecipe =
     RECIPE_INTENTS.includes(intent) ||
     intent === 'set_slot' ||
     intent === 'definition' ||
+    (isPlanLookup({ intent, entities }, utterance) && state.subjectTokens.length === 0) ||
     (intent === 'add_items' &&
       (hasCue(utterance, 'whole_recipe') ||
         pickEntities(state.request?.entities ?? [], 'food').length === 0));
   if (!takesRecipe || hasEntity(entities, 'dish', 'recipe', 'item')) return [];
-  const ids = state.focusId ? [state.focusId] : state.listedIds;
+  const pointedId = hasCue(utterance, 'pointer') && findPointedId({ intent, entities }, dialogue);
+  if (pointedId) return [{ type: 'recipe', value: pointedId }];
+  const comparesListed = hasCue(utterance, 'comparison') && state.listedIds.length > 1;
+  const ids = state.focusId && !comparesListed ? [state.focusId] : state.listedIds;
   const usesFood = (name: string): boolean =>
     resolveFood(name, context.catalogue.dictionary).members.some(({ key }) =>
       findCard(ids[0] ?? '', context)?.ingredient_keys.includes(key),
     );
   const foods = listValues({ entities }, 'food');
   const namesOtherSubject =
-    (intent !== 'set_slot' &&
+    (!['set_slot', 'plan_question'].includes(intent) &&
       hasEntity(entities, 'day', 'period') &&
-      (!['recipe_keeps', 'add_favourite'].includes(intent) || !hasCue(utterance, 'reference'))) ||
+      !(intent === 'recipe_keeps' && state.focusId) &&
+      !(intent === 'add_favourite' && hasCue(utterance, 'reference'))) ||
     (hasEntity(entities, 'unknown') && !hasCue(utterance, 'reference')) ||
     (['recipe_method', 'recipe_contains'].includes(intent) &&
       hasEntity(entities, 'style', 'dish_type', 'country') &&
       !hasCue(utterance, 'reference')) ||
     (intent === 'recipe_contains' && namesContainingFood(utterance)) ||
     (intent === 'cost_question' && hasCue(utterance, 'whole_week')) ||
+    (intent === 'cost_question' && !comparesListed && hasCue(utterance, 'week_extreme')) ||
     (foods.length > 0 &&
-      intent !== 'recipe_contains' &&
-      !(['recipe_amount', 'add_favourite'].includes(intent) && foods.some(usesFood)));
+      !['recipe_contains', 'recipe_step'].includes(intent) &&
+      !(DISH_PART_INTENTS.includes(intent) && foods.some(usesFood)));
   if (namesOtherSubject) return [];
-  if (ids.length === 0 && state.request?.intent === 'swap_slot' && intent !== 'set_slot')
-    return state.mealTime;
-  const servings =
-    ids.length > 0 && !hasEntity(entities, 'servings')
-      ? pickEntities(state.request?.entities ?? [], 'servings')
+  if (ids.length === 0)
+    return RECIPE_INTENTS.includes(intent) &&
+      !(intent === 'cost_question' && state.request?.intent === intent)
+      ? state.mealTime.filter(({ type }) => !hasEntity(entities, type))
       : [];
+  const servings = hasEntity(entities, 'servings') ? [] : state.servings;
   return [...ids.map((value): Entity => ({ type: 'recipe', value })), ...servings];
 };
 
@@ -169,19 +211,21 @@ const listImpliedFoods = (
   { state, index }: Dialogue,
 ): Entity[] => {
   const refersToFood =
-    FOOD_SUBJECT_INTENTS.includes(intent) ||
+    intent in SUBJECT_TYPES ||
+    isPlanLookup({ intent, entities }, utterance) ||
+    (intent === 'list_question' && hasCue(utterance, 'lookup')) ||
     (intent === 'dish_request' && hasCue(utterance, 'with_it'));
   if (!refersToFood || pickEntities(entities, 'food', 'dish', 'item', 'unknown').length > 0)
     return [];
   const refusedFoods = pickEntities(state.request?.entities ?? [], 'food').filter(
     ({ is_negated }) => is_negated,
   );
-  if (refusedFoods.length > 0 && ['add_dislike', 'substitute_question'].includes(intent))
-    return refusedFoods;
+  const is_negated = ['add_dislike', 'substitute_question'].includes(intent);
+  if (refusedFoods.length > 0 && is_negated) return refusedFoods;
   return index.foods.matcher.findLongest(state.subjectTokens).map(({ value }) => ({
-    type: intent === 'add_items' ? 'item' : 'food',
+    type: SUBJECT_TYPES[intent] ?? 'food',
     value,
-    is_negated: intent === 'add_dislike',
+    is_negated,
   }));
 };
 
@@ -189,13 +233,15 @@ const listImpliedFoods = (
 const listImpliedPeriods = (
   { intent, entities }: AssistantRequest,
   { state }: Dialogue,
-): Entity[] =>
-  WEEK_INTENTS.includes(intent) &&
-  state.request &&
-  WEEK_INTENTS.includes(state.request.intent) &&
-  !hasEntity(entities, 'day', 'meal', 'period')
-    ? pickEntities(state.request.entities, 'period')
-    : [];
+): Entity[] => {
+  if (!WEEK_INTENTS.includes(intent) || hasEntity(entities, 'day', 'meal', 'period')) return [];
+  if (!state.request || ![...WEEK_INTENTS, ...SLOT_INTENTS].includes(state.request.intent))
+    return [];
+  const isNextWeek = state.mealTime.some(
+    ({ type, value }) => value === 'next_week' || (type === 'day' && value >= DAYS.length),
+  );
+  return isNextWeek ? [{ type: 'period', value: 'next_week' }] : [];
+};
 
 /** The search that follows a dislike leaves that food out, whether or not it was saved. */
 const listImpliedRefusals = (
@@ -208,17 +254,46 @@ const listImpliedRefusals = (
       )
     : [];
 
+/** "From the same country" and "dishes like that" describe the dish in focus. */
+const listLikenesses = (utterance: Utterance, { state, context }: Dialogue): Entity[] => {
+  const card = findCard(state.focusId ?? '', context);
+  if (!card || !hasCue(utterance, 'same_country', 'similar')) return [];
+  return [
+    { type: 'country', value: card.country },
+    { type: 'recipe', value: card.id, is_negated: true },
+    ...(hasCue(utterance, 'similar')
+      ? [{ type: 'dish_type', value: card.dish_type } as const]
+      : []),
+  ];
+};
+
+const listScaledServings = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+  { state, context }: Dialogue,
+): Entity[] => {
+  if (
+    !intent.startsWith('recipe') ||
+    hasEntity(entities, 'servings') ||
+    !hasCue(utterance, 'doubling', 'halving')
+  )
+    return [];
+  const servings =
+    findValue({ entities: state.servings }, 'servings') ?? context.preferences.household_size;
+  return [
+    { type: 'servings', value: Math.ceil(servings * (hasCue(utterance, 'doubling') ? 2 : 0.5)) },
+  ];
+};
+
 export const listImpliedEntities = (
   request: AssistantRequest,
   utterance: Utterance,
   dialogue: Dialogue,
 ): Entity[] => {
   const recipes = listImpliedRecipes(request, utterance, dialogue);
-  const country = findCard(dialogue.state.focusId ?? '', dialogue.context)?.country;
   return [
-    ...(country && hasCue(utterance, 'same_country')
-      ? [{ type: 'country', value: country } as const]
-      : []),
+    ...(request.intent === 'dish_request' ? listLikenesses(utterance, dialogue) : []),
+    ...listScaledServings(request, utterance, dialogue),
     ...(recipes.length > 0 ? recipes : listImpliedFoods(request, utterance, dialogue)),
     ...listImpliedTimes(request, utterance, dialogue),
     ...listImpliedPeriods(request, dialogue),

@@ -9,7 +9,7 @@ import type {
 export const SEARCH_INTENTS: Intent[] = ['dish_request', 'batch_request', 'guest_note'];
 // biome-ignore format: a vocabulary reads better as a paragraph
 export const RECIPE_INTENTS: Intent[] = [
-  'recipe_method', 'recipe_ingredients', 'recipe_amount', 'recipe_time', 'recipe_effort', 'recipe_nutrition',
+  'recipe_method', 'recipe_step', 'recipe_ingredients', 'recipe_amount', 'recipe_time', 'recipe_effort', 'recipe_nutrition',
   'recipe_contains', 'recipe_keeps', 'can_eat', 'side_request', 'cost_question', 'add_favourite',
 ];
 export const SLOT_INTENTS: Intent[] = [

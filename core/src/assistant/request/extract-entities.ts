@@ -1,9 +1,7 @@
-import { getDayIndex } from '../../calendar';
 import { type Entity, entitySchema, type Intent } from '../../schemas/assistant-request';
 import { listTypicalMembers, toAllergenName } from '../language/foods';
-import { extractItems } from '../language/items';
 import { containsSpan, findSpanAt } from '../language/phrase-matcher';
-import { classifyPolarity } from '../language/polarity';
+import { classifyPolarity, getOfferConfidence } from '../language/polarity';
 import {
   filterMentions,
   hasCue,
@@ -14,6 +12,7 @@ import {
 import { listVersions } from '../suggestions/versions';
 import type { Dialogue } from '../turn';
 import { SEARCH_INTENTS } from './entities';
+import { listItems } from './item-entities';
 import { listTimeEntities } from './time-entities';
 
 const MAX_NEGATION_DISTANCE = 2;
@@ -29,7 +28,7 @@ const OPPOSITE_QUALITIES = new Map([
   ['costly', 'cheap'],
 ]);
 /** These ask about a food, so a food's name is read as a dish only beside another food. */
-const FOOD_INTENTS: Intent[] = ['recipe_amount', 'recipe_contains', 'substitute_question'];
+const FOOD_INTENTS: Intent[] = ['recipe_amount', 'recipe_contains'];
 const FOOD_ONLY_INTENTS: Intent[] = [
   'add_dislike',
   'guest_note',
@@ -45,10 +44,7 @@ const RAW_FOOD_INTENTS: Intent[] = [
   'recipe_nutrition',
   'cost_question',
 ];
-const NEGATION_CUES: Partial<Record<Intent, string>> = {
-  substitute_question: 'replaced',
-  recipe_contains: 'absence',
-};
+const MIN_OFFER_CONFIDENCES = { alone: 0.65, paired: 0.25 };
 
 /** True when the dish only sounds like the food: gaari has no garri. */
 const isHomophone = (dish: Mention, foods: Mention[], dialogue: Dialogue): boolean => {
@@ -75,9 +71,10 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
   const isDish = (name: Mention): boolean => {
     const innerFoods = foods.filter((food) => containsSpan(name, food));
     const isFoodName = innerFoods.some((food) => containsSpan(food, name));
+    // In a search, "beef and cabbage" are two foods, whatever dish has that title.
     if (SEARCH_INTENTS.includes(intent))
       return (
-        !isFoodName &&
+        mentions.some((part) => part.type !== 'food' && containsSpan(name, part)) &&
         innerFoods.every((food) => classifyPolarity(food, utterance, dialogue.index) === 'wanted')
       );
     if (FOOD_ONLY_INTENTS.includes(intent)) return false;
@@ -92,7 +89,7 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
     if (isProduce && RAW_FOOD_INTENTS.includes(intent)) return false;
     if (intent === 'recipe_contains' && isHomophone(name, innerFoods, dialogue)) return false;
     return (
-      intent !== 'plan_question' &&
+      !['plan_question', 'substitute_question', 'recipe_step'].includes(intent) &&
       filterMentions(utterance, 'dish', 'ordinal').length === 0 &&
       (!FOOD_INTENTS.includes(intent) || filterMentions(utterance, 'food', 'diet').length > 1) &&
       descriptiveNames.every(
@@ -107,13 +104,23 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
   ].sort((first, second) => first.start - second.start);
 };
 
-/** In a substitution, the negated food is the one to replace. "Gluten free" negates from behind. */
+/** "Gluten free" negates from behind. */
 const isNegated = (mention: Mention, intent: Intent, utterance: Utterance): boolean => {
-  const cue = NEGATION_CUES[intent] ?? 'negation';
+  const cue = intent === 'recipe_contains' ? 'absence' : 'negation';
   const previousEnd =
     utterance.mentions.filter(({ end }) => end <= mention.start).at(-1)?.end ?? -1;
   const maxGap = Math.min(MAX_NEGATION_DISTANCE, mention.start - previousEnd - 1);
   return hasCueBefore(utterance, cue, mention, maxGap) || utterance.tokens[mention.end] === 'free';
+};
+
+/** Of two foods, the one that is less surely on offer is the missing one, unless both surely are. */
+const isMissing = (food: Mention, utterance: Utterance, { index }: Dialogue): boolean => {
+  const confidence = getOfferConfidence(food, utterance, index);
+  const other = filterMentions(utterance, 'food').find(({ value }) => value !== food.value);
+  if (!other) return confidence < MIN_OFFER_CONFIDENCES.alone;
+  return (
+    confidence < Math.max(MIN_OFFER_CONFIDENCES.paired, getOfferConfidence(other, utterance, index))
+  );
 };
 
 /** The result is checked against `entitySchema`, which drops what is out of range. */
@@ -124,8 +131,15 @@ const convertMention = (
   dialogue: Dialogue,
 ): unknown => {
   const { type, value } = mention;
+  if (intent === 'substitute_question' && type === 'food') {
+    // In "what can replace teff in injera?", injera is neither missing nor on offer.
+    const isSetting =
+      hasCueBefore(utterance, 'inside', mention, 1) &&
+      mention !== filterMentions(utterance, 'food')[0];
+    return !isSetting && { type, value, is_negated: isMissing(mention, utterance, dialogue) };
+  }
   const hasPolarity = SEARCH_INTENTS.includes(intent) || intent === 'add_dislike';
-  if (hasPolarity && (type === 'food' || type === 'dish')) {
+  if (type === 'food' ? hasPolarity || intent === 'swap_slot' : hasPolarity && type === 'dish') {
     const polarity = classifyPolarity(mention, utterance, dialogue.index);
     if (polarity === 'wanted' || (type === 'dish' && utterance.polarityCues.length === 0))
       return { type, value };
@@ -142,6 +156,8 @@ const convertMention = (
     return { type: 'target_measure', value };
   if (type === 'unsupported')
     return { type: 'unknown', value: utterance.tokens.slice(mention.start, mention.end).join(' ') };
+  if (intent === 'recipe_step' && hasCue(utterance, 'step') && ['number', 'ordinal'].includes(type))
+    return { type: 'step', value: Number(value) + Number(type === 'ordinal') };
   if (type === 'ordinal') return { type: 'recipe', value: dialogue.state.listedIds[Number(value)] };
   if (NUMBER_TYPES.includes(type)) {
     if (hasCueBefore(utterance, 'origin', mention, 0)) return undefined;
@@ -162,11 +178,12 @@ const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[]
   const counts = entities.flatMap(({ type, value }) => (type === 'servings' ? Number(value) : []));
   const sign = Number(hasCue(utterance, 'more')) - Number(hasCue(utterance, 'fewer'));
   const others = entities.filter(({ type }) => type !== 'servings');
-  const total = counts.at(-1);
-  const isTotal = filterMentions(utterance, 'servings').some((mention) =>
-    hasCueBefore(utterance, 'headcount', mention, 0),
+  const headcount = filterMentions(utterance, 'servings').findLast(
+    (mention) =>
+      hasCueBefore(utterance, 'headcount', mention, 0) && counts.includes(Number(mention.value)),
   );
-  if (sign !== 0 && counts.length < 2 && !isTotal)
+  const total = headcount ? Number(headcount.value) : counts.at(-1);
+  if (sign !== 0 && counts.length < 2 && !headcount)
     return [...others, { type: 'extra_servings', value: sign * (total ?? 1) }];
   if (total === undefined && !hasCue(utterance, 'alone')) return others;
   return [...others, { type: 'servings', value: total ?? 1 }];
@@ -227,20 +244,20 @@ export const extractEntities = (
   utterance: Utterance,
   dialogue: Dialogue,
 ): Entity[] => {
-  const namesRecipe = hasCue(utterance, 'whole_recipe');
+  const items =
+    intent === 'add_items' && !hasCue(utterance, 'whole_recipe')
+      ? listItems(utterance, dialogue)
+      : [];
   const candidates =
-    intent === 'add_items' && !namesRecipe
-      ? extractItems(utterance.text, dialogue.context.locale, dialogue.index).map((value) => ({
-          type: 'item',
-          value,
-        }))
+    items.length > 0
+      ? items.map((value) => ({ type: 'item', value }))
       : [
           ...selectMentions(
             intent,
             intent === 'recipe_contains' ? omitComparisons(utterance) : utterance,
             dialogue,
           ).map((mention) => convertMention(mention, intent, utterance, dialogue)),
-          ...listTimeEntities(intent, utterance, getDayIndex(dialogue.context.today)),
+          ...listTimeEntities(intent, utterance, dialogue),
           ...listUnknownWords(utterance, dialogue).map((value) => ({ type: 'unknown', value })),
         ];
   const entities = candidates.flatMap((candidate) => entitySchema.safeParse(candidate).data ?? []);

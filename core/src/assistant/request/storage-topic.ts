@@ -39,7 +39,8 @@ export const findStorageTopic = (utterance: Utterance, dialogue: Dialogue): stri
     .flatMap(({ key, broaderKeys }) => [key, ...broaderKeys]);
   const wasLeftOut =
     hasCue(utterance, 'left') && hasCue(utterance, 'long_time') && namesWarmPlace(utterance);
-  if (wasLeftOut && namesPerishable(utterance, keys, dialogue)) return 'left_out';
+  if (wasLeftOut && !keys.includes('outage') && namesPerishable(utterance, keys, dialogue))
+    return 'left_out';
   const hasOwnEntry = ['outage', 'refreeze', 'smell'].some((key) => keys.includes(key));
   return hasCue(utterance, 'thawed') && keys.includes('keep') && !hasOwnEntry
     ? 'keep_thawed'

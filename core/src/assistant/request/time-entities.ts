@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp.js';
-import { DAYS, FIRST_WEEKEND_DAY } from '../../calendar';
+import { DAYS, FIRST_WEEKEND_DAY, getDayIndex } from '../../calendar';
 import { type Entity, type Intent, LAST_DAY_OF_NEXT_WEEK } from '../../schemas/assistant-request';
 import { mealSchema } from '../../schemas/common';
 import { containsSpan, type Span } from '../language/phrase-matcher';
@@ -11,7 +11,8 @@ import {
   type Mention,
   type Utterance,
 } from '../language/utterance';
-import { hasEntity, SLOT_INTENTS } from './entities';
+import type { Dialogue } from '../turn';
+import { findValue, hasEntity, SLOT_INTENTS } from './entities';
 
 /** How many tokens may separate a day from the week that it is said to be in. */
 const MAX_WEEK_DISTANCE = 3;
@@ -65,7 +66,12 @@ const resolveDay = (
   return isNextWeek ? day + DAYS.length : day;
 };
 
-const listMoveEntities = (utterance: Utterance, today: number): Entity[] => {
+const listMoveEntities = (
+  utterance: Utterance,
+  today: number,
+  firstDay: number,
+  lastDay?: number,
+): Entity[] => {
   const phrases = groupTimeMentions(utterance);
   const [shift] = filterMentions(utterance, 'day_shift');
   const [period] = filterMentions(utterance, 'period');
@@ -83,7 +89,7 @@ const listMoveEntities = (utterance: Utterance, today: number): Entity[] => {
   // In "le déjeuner et le dîner de jeudi", one day serves both meals.
   const sharesDay = target?.day && target.meal && target.meal.start < target.day.start;
   const sourceMention = source?.day ?? (source && sharesDay ? target?.day : undefined);
-  const day = sourceMention && resolveDay(sourceMention, utterance, today, today);
+  const day = sourceMention && resolveDay(sourceMention, utterance, today, firstDay);
 
   const findTargetDay = (sourceDay: number): number | undefined => {
     if (shift) return sourceDay + Number(shift.value) * (hasCue(utterance, 'earlier') ? -1 : 1);
@@ -99,7 +105,7 @@ const listMoveEntities = (utterance: Utterance, today: number): Entity[] => {
       ? Math.max(today, FIRST_WEEKEND_DAY)
       : sourceDay + DAYS.length;
   };
-  const targetDay = findTargetDay(day ?? today);
+  const targetDay = findTargetDay(day ?? lastDay ?? today);
   const entities: (Entity | false | undefined)[] = [
     day !== undefined && { type: 'day', value: day },
     source?.meal && { type: 'meal', value: mealSchema.parse(source.meal.value) },
@@ -112,10 +118,22 @@ const listMoveEntities = (utterance: Utterance, today: number): Entity[] => {
   return entities.flatMap((entity) => entity || []);
 };
 
-export const listTimeEntities = (intent: Intent, utterance: Utterance, today: number): Entity[] => {
-  if (intent === 'move_slot') return listMoveEntities(utterance, today);
-  const earliestDay = intent === 'plan_question' && hasCue(utterance, 'past_tense') ? 0 : today;
+export const listTimeEntities = (
+  intent: Intent,
+  utterance: Utterance,
+  { context, state }: Dialogue,
+): Entity[] => {
+  const today = getDayIndex(context.today);
+  const lastTime = { entities: state.mealTime };
+  // After a look at next week, "Friday" is that week's.
+  const firstDay = findValue(lastTime, 'period') === 'next_week' ? DAYS.length : today;
+  if (intent === 'move_slot')
+    return listMoveEntities(utterance, today, firstDay, findValue(lastTime, 'day'));
+  const earliestDay = intent === 'plan_question' && hasCue(utterance, 'past_tense') ? 0 : firstDay;
+  // In "I bought fish this morning, any ideas?", the time is not the meal's.
+  const tellsStory = intent === 'dish_request' && hasCue(utterance, 'pantry');
   const entities = groupTimeMentions(utterance)
+    .filter((phrase) => !tellsStory || phrase.meal?.value !== 'breakfast' || !phrase.day)
     // Of several phrases, the fullest is the one meant, then the last.
     .reverse()
     .sort(
@@ -127,11 +145,15 @@ export const listTimeEntities = (intent: Intent, utterance: Utterance, today: nu
       meal && { type: 'meal', value: mealSchema.parse(meal.value) },
     ])
     .flatMap((entity) => entity ?? []);
-  if (intent === 'plan_question' && hasCue(utterance, 'past') && !hasEntity(entities, 'day'))
+  if (
+    ['plan_question', 'add_favourite'].includes(intent) &&
+    hasCue(utterance, 'past') &&
+    !hasEntity(entities, 'day')
+  )
     return [...entities, { type: 'day', value: today - 1 }];
-  const [period] = filterMentions(utterance, 'period');
-  if (!period || entities.some(({ type }) => type === 'day')) return entities;
-  return SLOT_INTENTS.includes(intent) && period.value === 'weekend'
+  const periods = filterMentions(utterance, 'period');
+  if (hasEntity(entities, 'day')) return entities;
+  return SLOT_INTENTS.includes(intent) && periods[0]?.value === 'weekend'
     ? [...entities, { type: 'day', value: Math.max(today, FIRST_WEEKEND_DAY) }]
-    : [...entities, { type: 'period', value: period.value }];
+    : [...entities, ...periods.map(({ value }): Entity => ({ type: 'period', value }))];
 };

@@ -2,11 +2,13 @@ import { findCard } from '../../menu/menu-context';
 import type { AssistantRequest, Entity, Intent } from '../../schemas/assistant-request';
 import type { DishType } from '../../schemas/common';
 import type { RecipeCard } from '../../schemas/recipe';
+import { getBaseCondition } from '../conditions';
 import { isAsked, isSubject } from '../knowledge/terms';
+import { resolveFood } from '../language/foods';
 import { filterMentions, hasCue, type Utterance } from '../language/utterance';
 import { listVersions } from '../suggestions/versions';
 import type { Dialogue } from '../turn';
-import { findValue, hasEntity, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
+import { findValue, hasEntity, listValues, RECIPE_INTENTS, SEARCH_INTENTS } from './entities';
 import { findStorageTopic } from './storage-topic';
 
 const UNKNOWN_CONDITION = 'unknown';
@@ -14,6 +16,7 @@ const UNKNOWN_CONDITION = 'unknown';
 /** "How much water?" is still about the dish. */
 const BASIC_FOOD_KEYS = ['water', 'salt', 'oil'];
 const KIND_STYLES = ['fritter', 'porridge', 'cake'];
+const PASTRY_TYPES: DishType[] = ['snack', 'starter', 'dessert'];
 const KINDS_BY_DISH_TYPE: Partial<Record<DishType, string>> = {
   main: 'stew',
   soup: 'soup',
@@ -68,7 +71,11 @@ export const findTopic = (
             Boolean,
           ),
         )
-        .filter((term) => !isAsked(term))
+        // A fish pasty is not cooked like a fish.
+        .filter(
+          (term) =>
+            !isAsked(term) && (term.role !== 'food' || !PASTRY_TYPES.includes(card.dish_type)),
+        )
     : [];
   const match = index.findKnowledge('cooking', terms, [...earlierTerms, ...kindTerms]);
   // "Why does that happen?" has no term of its own.
@@ -98,8 +105,31 @@ const findCondition = (
     hasCue(utterance, 'reference', 'person');
   if (intent !== 'medical_question' && !hasCue(utterance, 'medical', 'weight_loss'))
     return isFollowUp ? earlier : undefined;
-  const match = index.findKnowledge('medical', index.terms.listTerms(utterance.tokens));
+  // "And smoked fish?" finds the entry for that food with the condition already named.
+  const [earlierQuestion = ''] =
+    index.entriesById.get(getBaseCondition(earlier ?? ''))?.questions ?? [];
+  const terms = index.terms.listTerms(utterance.tokens);
+  const match =
+    index.findKnowledge('medical', terms) ??
+    index.findKnowledge('medical', [
+      ...terms,
+      ...index.terms.listTerms(index.tokenizer.tokenize(earlierQuestion)),
+    ]);
   return match?.entry.id ?? earlier ?? UNKNOWN_CONDITION;
+};
+
+/** A step is found by what it does, or else by its place. */
+const listStepEntities = (utterance: Utterance, { index, state }: Dialogue): Entity[] => {
+  const terms = index.terms.listTerms(utterance.tokens).filter(({ key }) => key !== 'duration');
+  const mainTerms = terms.filter((term) => isAsked(term) || isSubject(term) || term.key === 'boil');
+  const lastStep = state.request && findValue(state.request, 'step');
+  if (mainTerms.length === 0 && hasCue(utterance, 'first_step'))
+    return [{ type: 'step', value: 1 }];
+  if (mainTerms.length === 0 && lastStep && hasCue(utterance, 'next_step'))
+    return [{ type: 'step', value: lastStep + 1 }];
+  return (mainTerms.length > 0 ? mainTerms : terms.filter(({ role }) => role === 'word')).map(
+    ({ key }) => ({ type: 'term', value: key }),
+  );
 };
 
 export const listTopicEntities = (
@@ -118,12 +148,21 @@ export const listTopicEntities = (
   // No general entry converts a recipe's own amount.
   const convertsAmount =
     request.intent === 'conversion' && dialogue.state.request?.intent === 'recipe_amount';
+  // "What is fonio au poulet?" is about the recipe, although an entry defines fonio.
+  const [dish, otherDish] = listValues(request, 'dish');
+  const definesDish =
+    request.intent === 'definition' &&
+    dish &&
+    !otherDish &&
+    resolveFood(dish, dialogue.context.catalogue.dictionary).members.length === 0;
   const takesTopic =
     !convertsAmount &&
+    !definesDish &&
     !SEARCH_INTENTS.includes(request.intent) &&
     [...FOOD_ADVICE_INTENTS, 'conversion'].includes(request.intent);
   const topic = takesTopic ? findTopic(utterance, isFragment, dialogue) : undefined;
   return [
+    ...(request.intent === 'recipe_step' ? listStepEntities(utterance, dialogue) : []),
     ...(topic ? [topic] : []),
     ...(condition ? [{ type: 'condition', value: condition } as const] : []),
   ];

@@ -15,6 +15,9 @@ const MAX_EASY_INGREDIENT_COUNT = 11;
 /** A quarter of the energy. */
 const MIN_PROTEIN_GRAMS_PER_KCAL = 0.0625;
 
+/** Two of these are alternatives: "baked or grilled". */
+const COOKING_STYLES = ['grill', 'baked', 'fried', 'steamed'];
+
 export type CardTest = (card: RecipeCard) => boolean;
 
 /** `undefined` for a dish that cannot be priced. */
@@ -115,8 +118,13 @@ export const createCardTest = (
         entity.value === 'main' ? isMainMeal(card) : card.dish_type === entity.value;
     case 'recipe':
       return (card) => card.id === entity.value;
-    case 'style':
-      return (card) => index.dishes.getStyles(card).includes(entity.value);
+    case 'style': {
+      const styles =
+        entity.is_negated || !COOKING_STYLES.includes(entity.value)
+          ? [entity.value]
+          : listValues(request, 'style').filter((style) => COOKING_STYLES.includes(style));
+      return (card) => index.dishes.getStyles(card).some((style) => styles.includes(style));
+    }
     case 'occasion':
       return (card) => card.occasions.some((occasion) => occasion === entity.value);
     case 'quality':

@@ -7,7 +7,7 @@ import type { NameMatch } from '../language/dish-index';
 import type { Dialogue } from '../turn';
 
 const MATCH_POINTS: Record<NameMatch, number> = {
-  title: 10,
+  title: 11,
   alias: 8,
   title_part: 5,
   alias_part: 0,
@@ -18,6 +18,7 @@ const POINTS = {
   homeCountry: 4,
   signature: 3.5,
   mainMeal: 2,
+  wordOrder: 2,
   spelling: 1,
   everyday: 0.5,
   alias: 0.1,
@@ -46,6 +47,10 @@ export const listVersions = (name: string, dialogue: Dialogue): Version[] => {
       POINTS.mainMeal * Number(isMainMeal(card)) +
       // Chakchouka and chakhchoukha sound alike and are two dishes.
       POINTS.spelling * Number(index.dishes.getTitleTokens(card)[0] === tokens[0]) +
+      POINTS.wordOrder *
+        Number(
+          tokens.length > 1 && containsPhrase(index.dishes.getTitleTokens(card).join(' '), name),
+        ) +
       POINTS.everyday * Number(card.frequency === 'everyday') +
       POINTS.alias * card.aliases.length,
   }));

@@ -2,13 +2,22 @@ import { normalizeText } from '@calebasse/core';
 
 // biome-ignore format: a vocabulary reads better as a paragraph
 const YES_PHRASES = [
-  'oui', 'ouais', 'wi', 'waaw', 'ok', 'okay', 'd accord', 'daccord', 'vas y', 'allez y', 'c est bon', 'ca marche',
-  'bien sur', 'je confirme', 'confirme', 'confirmer', 'je valide', 'fais ca', 'fais le', 'je veux bien', 'yes',
-  'yeah', 'yep', 'yup', 'sure', 'alright', 'go ahead', 'do it', 'do that', 'confirm', 'i confirm',
+  'oui+', 'ouais', 'ouai', 'wi', 'wa+w', 'ok+', 'oki', 'okay', 'd accord', 'daccord', 'dac', 'vas y', 'vasy',
+  'allez', 'allez y', 'c est bon', 'c bon', 'c est ca', 'c est bien ca', 'c est parfait', 'ca marche',
+  'ca me va', 'bien sur', 'parfait', 'tres bien', 'voila', 'exact', 'exactement', 'volontiers', 'je confirme',
+  'confirme[rz]?', 'je valide', 'valide[rz]?', 'on fait ca', 'je veux bien', '(fais|faites|mets|ajoute|note)( (le|la|les|ca))?',
+  'ye+s+', 'yeah', 'ya', 'yep', 'yup', 'sure', 'alright', 'correct', 'exactly', 'perfect', 'sawa', 'oya', 'go',
+  'go ahead', 'go on', 'go for it', 'sounds good', 'that works', 'that ?s (it|right|fine)', '(do|add|save) (it|that|them)',
+  'tu peux( l)? ?(ajouter|valider|le faire|y aller)', 'that one', 'celui la', 'oui (enleve|supprime|retire|vide|deplace|echange)( le)?',
+  'confirm(ed)?', 'i confirm',
 ];
-const POLITE_PATTERN = /\b(s il (te|vous) plait|stp|svp|merci|please|thanks|thank you|tantie)\b/g;
-const CONFIRMATION_PATTERN = new RegExp(`^( *(${YES_PHRASES.join('|')})\\b)+ *$`);
+const POLITE_PATTERN =
+  /\b(s il (te|vous) plait|stp|svp|merci( beaucoup)?|please|pls|plz|thanks|thank you|tantie|tata|aunty|auntie|ma|o+)\b/g;
+const CONFIRMATION_PATTERN = new RegExp(`^( *(${YES_PHRASES.join('|')})\\b){1,5} *$`);
 
 /** True for a message that says yes and nothing else. "Oui, mais samedi" is for the server to read. */
 export const isConfirmation = (text: string): boolean =>
-  !text.includes('?') && CONFIRMATION_PATTERN.test(normalizeText(text).replace(POLITE_PATTERN, ''));
+  !text.includes('?') &&
+  CONFIRMATION_PATTERN.test(
+    normalizeText(text.replace(/[👍👌✅]/gu, ' ok ')).replace(POLITE_PATTERN, ''),
+  );

@@ -1,0 +1,110 @@
+import uniqBy from 'lodash/uniqBy.js';
+import {
+  type AssistantRequest,
+  type Entity,
+  type Intent,
+  MAX_ENTITY_COUNT,
+} from '../../schemas/assistant-request';
+import { hasCue, hasMention, type Utterance } from '../language/utterance';
+import type { Dialogue } from '../turn';
+import { amendSearch, listImpliedEntities, repeatQuestion } from './add-context';
+import {
+  hasEntity,
+  listNegatedValues,
+  omitEntities,
+  pickEntities,
+  SEARCH_INTENTS,
+} from './entities';
+import { extractEntities } from './extract-entities';
+import { isFollowUp, resolveIntent } from './resolve-intent';
+import { listTopicEntities } from './topic-entities';
+
+/** Adds what the classifier cannot see: which dishes and meal the last answer held. */
+export const findIntent = (label: string, utterance: Utterance, { state }: Dialogue): Intent => {
+  const intent = resolveIntent(label, state.request?.intent);
+  const pointsToDish = hasMention(utterance, 'ordinal') && state.listedIds.length > 0;
+  if (intent === 'swap_slot' && (pointsToDish || (label === 'yes' && state.focusId)))
+    return 'set_slot';
+  const namesDay = hasMention(utterance, 'weekday', 'relative_day');
+  const hasMeal = hasEntity(state.mealTime, 'day');
+  if (
+    intent === 'swap_slot' &&
+    hasMeal &&
+    namesDay &&
+    hasCue(utterance, 'exchange') &&
+    !hasCue(utterance, 'request')
+  )
+    return 'move_slot';
+  if (
+    intent === 'set_servings' &&
+    state.focusId &&
+    !hasMeal &&
+    !namesDay &&
+    !hasMention(utterance, 'meal')
+  )
+    return 'recipe_ingredients';
+  if (intent === 'yes' && state.search && state.mealTime.length > 0) return 'set_slot';
+  return intent === 'dish_request' && label === 'follow_same' && pointsToDish
+    ? 'recipe_method'
+    : intent;
+};
+
+export const createRequest = (
+  label: string,
+  utterance: Utterance,
+  dialogue: Dialogue,
+): AssistantRequest => {
+  const { request: previous, search, listedIds, allergenNames, mealTime, focusId } = dialogue.state;
+  const intent = findIntent(label, utterance, dialogue);
+  if (label === 'yes' && intent === previous?.intent) return previous;
+  if (label === 'yes' && intent === 'add_dislike')
+    return { intent, entities: pickEntities(previous?.entities ?? [], 'guest_food') };
+  let entities = extractEntities(intent, utterance, dialogue);
+  // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
+  const refusesNothing =
+    !hasEntity(entities, 'guest_food') && listNegatedValues({ entities }, 'food').length === 0;
+  if (
+    ['guest_note', 'add_dislike'].includes(intent) &&
+    refusesNothing &&
+    hasEntity(entities, 'food')
+  )
+    return label === 'follow_same'
+      ? { intent, entities: entities.map((entity) => ({ ...entity, is_negated: true })) }
+      : createRequest('dish_request', utterance, dialogue);
+
+  // A second swap names its dish, so that the user sees what she gets.
+  if (label === 'follow_more' && intent === 'swap_slot')
+    entities.push({ type: 'quality', value: 'different' });
+  const skippedIds = label === 'follow_more' ? [...listedIds, ...(focusId ? [focusId] : [])] : [];
+  // A request that only rules things out, or names nothing, has no subject of its own.
+  const hasSubject = omitEntities(entities, 'guest_food', 'unknown').some(
+    ({ is_negated }) => !is_negated,
+  );
+  const continuesSearch = intent === 'guest_note' ? !focusId : search !== null && !hasSubject;
+  // "Lighter" narrows the suggestions, and "a light meal" starts again.
+  const startsAgain =
+    hasSubject &&
+    hasCue(utterance, 'whole_meal') &&
+    !hasCue(utterance, 'continuation', 'quicker', 'lighter', 'reset');
+  if (SEARCH_INTENTS.includes(intent)) {
+    if ((isFollowUp(label) && !startsAgain) || continuesSearch)
+      entities = amendSearch(entities, search ?? { intent, entities: mealTime }, skippedIds);
+  } else if (previous && label === 'follow_same' && intent === previous.intent)
+    entities = repeatQuestion(entities, previous);
+  else if (previous && isFollowUp(label) && label !== 'follow_same')
+    entities = amendSearch(entities, previous, skippedIds);
+
+  const request = { intent, entities };
+  const allEntities = [
+    ...allergenNames.map((value): Entity => ({ type: 'guest_food', value })),
+    ...listTopicEntities(request, utterance, isFollowUp(label), dialogue),
+    ...entities,
+    ...listImpliedEntities(request, utterance, dialogue),
+  ];
+  return {
+    intent,
+    entities: uniqBy(allEntities, ({ type, value, is_negated = false }) =>
+      [type, value, is_negated].join(),
+    ).slice(0, MAX_ENTITY_COUNT),
+  };
+};
