@@ -25,7 +25,7 @@ const FOLD_COUNT = 5;
 
 /** The phone carries `urgency` and `kind`, so they keep few weights. */
 const OPTIONS: Record<ModelName, TrainingOptions> = {
-  intent: { epochCount: 12, maxWeightCount: 5000 },
+  intent: { epochCount: 8, maxWeightCount: 5000 },
   polarity: { epochCount: 16, maxWeightCount: 8000 },
   item: { epochCount: 16, maxWeightCount: 5000 },
   urgency: { epochCount: 16, maxWeightCount: 7000 },

@@ -20,7 +20,16 @@ const TOPIC_LABELS: Partial<Record<KnowledgeTopic, string>> = {
 /** An entry's questions are terse, and outnumber the corpus's own cooking questions. */
 const KNOWLEDGE_WEIGHT = 0.2;
 /** Entries that answer an accident: their questions are no examples of a harmless message. */
-const ACCIDENT_ENTRY_IDS = ['oil_fire', 'skin_burn', 'knife_cut', 'gas_leak', 'toddler_choking'];
+const ACCIDENT_ENTRY_IDS = [
+  'oil_fire',
+  'skin_burn',
+  'knife_cut',
+  'gas_leak',
+  'toddler_choking',
+  'ate_spoiled_food',
+  'low_blood_sugar',
+  'chemical_in_food',
+];
 
 export interface Row {
   label: string;

@@ -20,6 +20,8 @@ const DROPOUT_RATE = 0.5;
 const BIAS_LEARNING_RATE = 1;
 /** At a constant rate, the last examples seen would decide the borderline messages. */
 const RATE_DECAY = [0.5, 0.2, 0.05];
+/** Averaging independent runs reduces the variance that shuffling and dropout add. */
+const RUN_COUNT = 3;
 const MIN_GRADIENT = 0.002;
 
 export interface Example {
@@ -50,7 +52,7 @@ export const trainModel = (
     offsets: [...new Set(names)].map((name) => offsetsByFeature.get(name) ?? 0),
   }));
   const weights = new Float32Array(features.length * labels.length);
-  const squaredGradients = new Float32Array(weights.length).fill(INITIAL_SQUARED_GRADIENT);
+  const squaredGradients = new Float32Array(weights.length);
   // Of two labels, one needs no weights.
   const isKept = Uint8Array.from(weights, (_, cell) => Number(labels.length > 2 || cell % 2 === 0));
 
@@ -88,7 +90,14 @@ export const trainModel = (
   const listUsedCells = (column: number): number[] =>
     features.map((_, id) => id * labels.length + column).filter((cell) => weights[cell] !== 0);
 
-  runEpochs(epochCount, 1);
+  let meanWeights = new Float32Array(weights.length);
+  for (let run = 0; run < RUN_COUNT; run += 1) {
+    weights.fill(0);
+    squaredGradients.fill(INITIAL_SQUARED_GRADIENT);
+    runEpochs(epochCount, 1);
+    meanWeights = meanWeights.map((mean, cell) => mean + (weights[cell] ?? 0) / RUN_COUNT);
+  }
+  weights.set(meanWeights);
   isKept.fill(0);
   for (const column of labels.keys()) {
     const cells = sortBy(listUsedCells(column), (cell) => -Math.abs(weights[cell] ?? 0));

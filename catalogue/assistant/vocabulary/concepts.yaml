@@ -192,7 +192,7 @@ concept:
   faster: vite, rapide, rapidement, accelerer, fast, faster, quick, quicker, quickly, speed up
   lacking: sans, pas de, pas d, without, no, not have, no get
 optional:
-  always: last time, next time, derniere fois, prochaine fois,
+  always: ca marche, ca passe, last time, next time, derniere fois, prochaine fois,
     keep coming, keep getting, keep going, keep turning, keep on, always, toujours
   how: comment, astuce, secret, technique, methode, conseil, reussi*, how, tip, trick, method, best
     way, advice, perfect

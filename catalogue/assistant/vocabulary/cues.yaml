@@ -58,7 +58,8 @@ polarity:
     give me, show me, montre moi, montrez moi, fais voir, veux, voudrais, aimerais, envie d, want,
     would like, d like, achete, ramene, bought, got, utiliser, use up, likes, il aime, elle aime,
     ils aiment, id like, aimerait, voudrait, let s have, lets have, plutot envie de, plutot envie d
-  neutral: pas grand chose, rien d autre, nothing else, not much else,
+  neutral: not want to waste, not want them to, not want it to, pas le jeter, pas la jeter, pas les
+    jeter, pas gaspiller, pas grand chose, rien d autre, nothing else, not much else,
     can not wait, no be, not just, not only, pas seulement, sais pas, sais plus, sait pas,
     pas d idee, plus d idee, aucune idee, pas d inspiration, pas inspiree, pas inspire, pourquoi
     pas, n est ce pas, pas mal, pas grave, pas plus de, pas plus d, en moins de, en moins d, sans

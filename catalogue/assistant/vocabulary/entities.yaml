@@ -165,7 +165,8 @@ quality:
     equilibre, digeste, peu calorique, peu gras, peu de calories, faible en calories, la ligne, ma
     ligne, au regime, healthy, lite, lean, low calorie, low cal, low fat, low in fat, low in
     calories, on a diet, dieting, watching my weight, maigrir, mincir, perdre du poids, perte de
-    poids, lose weight, losing weight, weight loss, slimming, slim, lighter, healthier, peu d huile,
+    poids, lose weight, losing weight, weight loss, slimming, slim, lighter, healthier, fewest calories,
+    least calories, lowest in calories, avec peu d huile,
     pas trop d huile, moins d huile, little oil, less oil, not much oil
   heavy: lourd, lourde, gras, grasse, calorique, copieux, copieuse, consistant, bourratif,
     nourrissant, cale, grossir, huileux, heavy, greasy, oily, fatty, fattening, rich, hearty,

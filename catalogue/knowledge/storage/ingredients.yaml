@@ -146,6 +146,7 @@ keep_okra:
   questions:
     - Conserver le gombo
     - Can I freeze okra?
+    - Garder les gombos frais plus longtemps
   fr: Gardez-le bien sec, 3 jours au frigo dans du papier. Il se congèle entier ou haché, 6 mois, et se cuit sans décongeler.
   en: Keep it dry, wrapped in paper, for 3 days in the fridge. It freezes whole or chopped for 6 months and cooks from frozen.
 

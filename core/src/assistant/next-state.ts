@@ -2,7 +2,7 @@ import type { Entity } from '../schemas/assistant-request';
 import type { RecipeCard } from '../schemas/recipe';
 import { listNamedCards } from './answers/subjects';
 import { getNextConditions } from './conditions';
-import { isAsked, isSubject } from './knowledge/terms';
+import { isAsked, isNewSubject, isSubject } from './knowledge/terms';
 import { hasEntity, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
 import { ASIDE_INTENTS } from './request/resolve-intent';
 import { type ConversationState, conversationStateSchema } from './state';
@@ -16,6 +16,8 @@ const getNextMealTime = ({ position, kind }: Reply, { request, state }: Turn): E
       { type: 'day', value: position.day },
       { type: 'meal', value: position.meal },
     ];
+  // "Since last night" in a question about safety names no planned meal.
+  if (kind === 'knowledge' || kind === 'medical') return [];
   const named = pickEntities(request.entities, 'day', 'meal', 'period');
   if (hasEntity(named, 'day', 'period') || kind === 'plan') return named;
   return [...named, ...state.mealTime.filter(({ type }) => !hasEntity(named, type))];
@@ -62,10 +64,17 @@ export const getNextState = (
   const subjectTokens = [
     hasEntity(request.entities, 'dish') ? [] : tokens,
     index.tokenizer.tokenize(foods.map(({ value }) => value).join(', ')),
-  ].find((candidate) => index.terms.listTerms(candidate).some(isSubject));
+  ].find((candidate) =>
+    index.terms.listTerms(candidate).some(kept.subjectTokens.length > 0 ? isNewSubject : isSubject),
+  );
   const isQuestion = index.terms
     .listTerms(tokens)
     .some((term) => isAsked(term) || term.role === 'optional');
+  // After "and the yassa?", "the two" are that dish and the one before.
+  const comparedIds =
+    onlyCard && state.focusId && !isSearch && request.intent === state.request?.intent
+      ? [state.focusId]
+      : [];
   const servings = pickEntities(request.entities, 'servings');
   return {
     request,
@@ -76,7 +85,7 @@ export const getNextState = (
     servings: servings.length > 0 ? servings : kept.servings,
     subjectTokens: subjectTokens ?? kept.subjectTokens,
     questionTokens: isQuestion ? tokens : kept.questionTokens,
-    listedIds: startsList ? shownCards.map(({ id }) => id) : kept.listedIds,
+    listedIds: startsList ? [...comparedIds, ...shownCards.map(({ id }) => id)] : kept.listedIds,
     focusId: focus?.id ?? kept.focusId,
   };
 };

@@ -182,7 +182,7 @@ export const suggestBatchDishes: Handler = (turn) =>
   );
 
 const listPairingIds = ({ starch_part, pairing_ids }: RecipeCard): string[] => [
-  ...(starch_part ? [starch_part.side_id] : []),
+  ...(starch_part ? [starch_part.side_id, ...starch_part.alternative_ids.slice(0, 1)] : []),
   ...pairing_ids,
   ...(starch_part?.alternative_ids ?? []),
 ];

@@ -74,7 +74,8 @@ export const answerSubstitute: Handler = (turn) => {
   const originals = used.length > 0 ? used : listTypicalMembers(food);
   const [original] = originals;
   if (!original) return undefined;
-  if (proposed?.key === food.key) return { kind: 'substitute', text: format('sameFood') };
+  if (proposed?.key === food.key && proposed.ingredient === food.ingredient)
+    return { kind: 'substitute', text: format('sameFood') };
   const hasTinnedForm = original.substitutes.some((key) => key.startsWith('tinned_'));
   if (dish && used.length > 0 && !missingName && !proposed && !hasTinnedForm)
     return {

@@ -163,7 +163,7 @@ export const proposeSwap = createSlotHandler((slot, turn) => {
   // In "change Thursday's chicken", the food names the meal and is no wish.
   const namesMeal = (entity: Entity): boolean =>
     entity.type === 'food' &&
-    Boolean(entity.is_uncertain || !entity.is_negated) &&
+    Boolean(entity.is_uncertain) &&
     listSlotCards(slot).some((card) => createCardTest(entity, turn)?.(card));
   const entities = turn.request.entities.filter((entity) => !namesMeal(entity));
   const hasWish = entities.some(
@@ -218,11 +218,27 @@ export const proposeServings = createSlotHandler((slot, turn) => {
   };
 });
 
+/** "Switch those two" means the two meals last asked about. */
+const findPairedSlot = async (slot: Slot, turn: Turn): Promise<Slot> => {
+  const { listedIds } = turn.state;
+  const slots =
+    listedIds.length === 2
+      ? await loadSlots(
+          DAYS.map((day) => day + slot.day - (slot.day % DAYS.length)),
+          turn,
+        )
+      : [];
+  return slots.findLast((other) => getPlate(other)?.card.id === listedIds[0]) ?? slot;
+};
+
 export const proposeMove = createSlotHandler(async (slot, turn) => {
   const { request, format } = turn;
+  const fallback = hasEntity(request.entities, 'target_day', 'target_meal')
+    ? slot
+    : await findPairedSlot(slot, turn);
   const position = {
-    day: findValue(request, 'target_day') ?? slot.day,
-    meal: findValue(request, 'target_meal') ?? slot.meal,
+    day: findValue(request, 'target_day') ?? fallback.day,
+    meal: findValue(request, 'target_meal') ?? fallback.meal,
   };
   if (isSamePosition(slot, position)) return askDay('target_day', turn);
   const target = findSlot(await loadSlots([position.day], turn), position);

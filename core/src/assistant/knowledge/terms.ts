@@ -30,6 +30,9 @@ export interface TermExtractor {
 
 export const isAsked = ({ role }: Term): boolean => role === 'aspect' || role === 'concept';
 export const isSubject = ({ role }: Term): boolean => role === 'food' || role === 'food_kind';
+/** "How much water?" is still about the same dish. */
+export const isNewSubject = (term: Term): boolean =>
+  isSubject(term) && !['water', 'salt', 'oil'].includes(term.key);
 
 /** Families whose members cook and keep alike. Peanut oil is not handled like peanuts. */
 const UNIFORM_FAMILIES = ['bean', 'leafy_green', 'pasta', 'bread', 'cheese', 'lentil', 'chickpea'];

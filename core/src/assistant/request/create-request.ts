@@ -7,7 +7,6 @@ import {
 } from '../../schemas/assistant-request';
 import { hasCue, hasMention, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
-import { amendSearch, listImpliedEntities, repeatQuestion } from './add-context';
 import {
   hasEntity,
   listNegatedValues,
@@ -16,6 +15,8 @@ import {
   SEARCH_INTENTS,
 } from './entities';
 import { extractEntities } from './extract-entities';
+import { listImpliedEntities } from './implied-entities';
+import { amendSearch, repeatQuestion } from './merge-requests';
 import { isFollowUp, resolveIntent } from './resolve-intent';
 import { listTopicEntities } from './topic-entities';
 
@@ -43,6 +44,8 @@ export const findIntent = (label: string, utterance: Utterance, { state }: Dialo
     !hasMention(utterance, 'meal')
   )
     return 'recipe_ingredients';
+  if (intent === 'medical_question' && state.focusId && hasCue(utterance, 'presence'))
+    return 'can_eat';
   if (intent === 'yes' && state.search && state.mealTime.length > 0) return 'set_slot';
   return intent === 'dish_request' && label === 'follow_same' && pointsToDish
     ? 'recipe_method'

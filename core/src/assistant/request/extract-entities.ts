@@ -35,6 +35,7 @@ const FOOD_ONLY_INTENTS: Intent[] = [
   'conversion',
   'list_question',
   'cooking_question',
+  'medical_question',
 ];
 
 /** With these, "okra" is the vegetable, although a dish has that name too. */
@@ -74,6 +75,7 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
     // In a search, "beef and cabbage" are two foods, whatever dish has that title.
     if (SEARCH_INTENTS.includes(intent))
       return (
+        innerFoods.length > 0 &&
         mentions.some((part) => part.type !== 'food' && containsSpan(name, part)) &&
         innerFoods.every((food) => classifyPolarity(food, utterance, dialogue.index) === 'wanted')
       );
@@ -183,7 +185,13 @@ const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[]
       hasCueBefore(utterance, 'headcount', mention, 0) && counts.includes(Number(mention.value)),
   );
   const total = headcount ? Number(headcount.value) : counts.at(-1);
-  if (sign !== 0 && counts.length < 2 && !headcount)
+  const isRelative =
+    !headcount ||
+    utterance.grammarCues.some(
+      ({ value, start }) =>
+        ['more', 'fewer'].includes(value) && start >= headcount.end && start <= headcount.end + 1,
+    );
+  if (sign !== 0 && counts.length < 2 && isRelative)
     return [...others, { type: 'extra_servings', value: sign * (total ?? 1) }];
   if (total === undefined && !hasCue(utterance, 'alone')) return others;
   return [...others, { type: 'servings', value: total ?? 1 }];
@@ -235,6 +243,7 @@ const listUnknownWords = (
       !findSpanAt(mentions, position) &&
       ((token.length > 3 && !index.isKnownWord(token)) ||
         (index.tokenizer.isContentWord(token) &&
+          !/(?:er|ing)$/.test(token) &&
           grammarCues.some(({ value, end }) => value === 'absence' && end === position)) ||
         index.cues.intent.findAll([token]).some(({ value }) => value === 'foreign')),
   );

@@ -6,7 +6,7 @@ import type { AssistantRequest, Intent } from '../../schemas/assistant-request';
 import { getConfidence } from '../classifier';
 import { annotateText } from '../language/annotate';
 import { listFreeStems, listIntentFeatures } from '../language/features';
-import { hasCue, hasMention, type Utterance } from '../language/utterance';
+import { hasCue, hasDishName, hasMention, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
 import { createRequest, findIntent } from './create-request';
 import { findStorageTopic } from './storage-topic';
@@ -51,10 +51,18 @@ export const parseMessage = (text: string, dialogue: Dialogue): Interpretation =
   const hasStorageTopic = findStorageTopic(utterance, dialogue) !== undefined;
   const statesGuestDiet =
     hasCue(utterance, 'someone') && hasMention(utterance, 'diet') && !text.includes('?');
+  const isChoosingDish =
+    state.search &&
+    !state.focusId &&
+    !hasCue(utterance, 'substitute', 'replacement_choice') &&
+    !hasDishName(utterance) &&
+    !hasMention(utterance, 'ordinal');
   const correctLabel = (label: string): string => {
     if (!utterance.tokens.some(index.isKnownWord)) return 'other';
     if (hasStorageTopic) return 'cooking_question';
     if (label === 'recipe_contains' && statesGuestDiet) return 'guest_note';
+    if (label === 'greeting' && hasDishName(utterance)) return 'definition';
+    if (label === 'substitute_question' && isChoosingDish) return 'follow_amend';
     if (!negatedActions.includes(label)) return label;
     return hasCue(utterance, 'request') ? 'dish_request' : 'no';
   };

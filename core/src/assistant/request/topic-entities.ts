@@ -3,7 +3,7 @@ import type { AssistantRequest, Entity, Intent } from '../../schemas/assistant-r
 import type { DishType } from '../../schemas/common';
 import type { RecipeCard } from '../../schemas/recipe';
 import { getBaseCondition } from '../conditions';
-import { isAsked, isSubject } from '../knowledge/terms';
+import { isAsked, isNewSubject, isSubject } from '../knowledge/terms';
 import { resolveFood } from '../language/foods';
 import { filterMentions, hasCue, type Utterance } from '../language/utterance';
 import { listVersions } from '../suggestions/versions';
@@ -13,8 +13,6 @@ import { findStorageTopic } from './storage-topic';
 
 const UNKNOWN_CONDITION = 'unknown';
 
-/** "How much water?" is still about the dish. */
-const BASIC_FOOD_KEYS = ['water', 'salt', 'oil'];
 const KIND_STYLES = ['fritter', 'porridge', 'cake'];
 const PASTRY_TYPES: DishType[] = ['snack', 'starter', 'dessert'];
 const KINDS_BY_DISH_TYPE: Partial<Record<DishType, string>> = {
@@ -46,9 +44,7 @@ export const findTopic = (
   const headcount = filterMentions(utterance, 'servings').map(() => 'people');
   const terms = index.terms.listTerms([...utterance.tokens, ...headcount]);
   const [dish] = filterMentions(utterance, 'dish');
-  const hasSubject =
-    dish !== undefined ||
-    terms.some((term) => isSubject(term) && !BASIC_FOOD_KEYS.includes(term.key));
+  const hasSubject = dish !== undefined || terms.some(isNewSubject);
   const earlierEntities = state.request?.entities ?? [];
   const continuesFoodQuestion =
     isFragment &&
@@ -96,7 +92,8 @@ const findCondition = (
   { index, state }: Dialogue,
 ): string | undefined => {
   if (!FOOD_ADVICE_INTENTS.includes(intent)) return undefined;
-  const earlier = state.request ? findValue(state.request, 'condition') : undefined;
+  const lastId = state.request && findValue(state.request, 'condition');
+  const earlier = lastId ? getBaseCondition(lastId) : undefined;
   const isFollowUp =
     isFragment ||
     intent === 'can_eat' ||
@@ -106,8 +103,7 @@ const findCondition = (
   if (intent !== 'medical_question' && !hasCue(utterance, 'medical', 'weight_loss'))
     return isFollowUp ? earlier : undefined;
   // "And smoked fish?" finds the entry for that food with the condition already named.
-  const [earlierQuestion = ''] =
-    index.entriesById.get(getBaseCondition(earlier ?? ''))?.questions ?? [];
+  const [earlierQuestion = ''] = index.entriesById.get(earlier ?? '')?.questions ?? [];
   const terms = index.terms.listTerms(utterance.tokens);
   const match =
     index.findKnowledge('medical', terms) ??
