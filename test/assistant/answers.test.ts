@@ -18,6 +18,7 @@ import {
   catalogue,
   NEXT_WEEK,
   sendMessage,
+  sendMessages,
   startConversation,
   THIS_WEEK,
   weeks,
@@ -27,13 +28,6 @@ const SATURDAY = addDays(THIS_WEEK, 5);
 const ENGLISH = { locale: 'en' };
 
 const listTags = ({ cards }) => cards.map(({ diet_tags }) => diet_tags);
-
-const sendMessages = async (texts, options?) => {
-  const send = startConversation(options);
-  const answers = [];
-  for (const text of texts) answers.push(await send(text));
-  return answers.at(-1);
-};
 
 const planThursdayDinner = (content) => ({
   ...weeks,

@@ -116,3 +116,11 @@ export const startConversation = ({
 };
 
 export const sendMessage = (text, options?) => startConversation(options)(text);
+
+/** Returns the last answer. */
+export const sendMessages = async (texts, options?) => {
+  const send = startConversation(options);
+  const answers = [];
+  for (const text of texts) answers.push(await send(text));
+  return answers.at(-1);
+};

@@ -423,7 +423,7 @@ grammar:
   conjunction: et, and, what about, how about, sinon, alors, so, then, aussi, also
   container: sac, sachet, paquet, boite, botte, tas, bouteille, bidon, pot, pack, bag, packet, tin,
     bunch, bottle, jar, dozen, crate, carton, loaf
-  pointer: celui, celle, one, the, le, la
+  pointer: celui, celle, one, version
   step: etape, step
   doubling: double, doubler, doublez, deux fois plus, twice as much
   halving: divise par deux, divise par 2, tout par deux, diviser par deux, la moitie, halve, half of it, half the, in half

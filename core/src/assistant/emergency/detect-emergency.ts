@@ -4,7 +4,7 @@ import { createEmergencyFeatureExtractor } from './features';
 import type { EmergencyKind } from './first-aid';
 import model from './model.json';
 
-const MIN_SURE_CONFIDENCE = 0.78;
+const MIN_SURE_CONFIDENCE = 0.58;
 const MIN_LIKELY_CONFIDENCE = 0.25;
 const MIN_POSSIBLE_CONFIDENCE = 0.07;
 /** The kind classifier is trained on emergencies alone, so it overrates a doubtful message. */

@@ -2,11 +2,11 @@ import uniqBy from 'lodash/uniqBy.js';
 import {
   type AssistantRequest,
   type Entity,
-  type Intent,
   MAX_ENTITY_COUNT,
 } from '../../schemas/assistant-request';
-import { hasCue, hasMention, type Utterance } from '../language/utterance';
+import { hasCue, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
+import { findIntent } from './correct-intent';
 import {
   hasEntity,
   listNegatedValues,
@@ -17,40 +17,8 @@ import {
 import { extractEntities } from './extract-entities';
 import { listImpliedEntities } from './implied-entities';
 import { amendSearch, repeatQuestion } from './merge-requests';
-import { isFollowUp, resolveIntent } from './resolve-intent';
+import { isFollowUp } from './resolve-intent';
 import { listTopicEntities } from './topic-entities';
-
-/** Adds what the classifier cannot see: which dishes and meal the last answer held. */
-export const findIntent = (label: string, utterance: Utterance, { state }: Dialogue): Intent => {
-  const intent = resolveIntent(label, state.request?.intent);
-  const pointsToDish = hasMention(utterance, 'ordinal') && state.listedIds.length > 0;
-  if (intent === 'swap_slot' && (pointsToDish || (label === 'yes' && state.focusId)))
-    return 'set_slot';
-  const namesDay = hasMention(utterance, 'weekday', 'relative_day');
-  const hasMeal = hasEntity(state.mealTime, 'day');
-  if (
-    intent === 'swap_slot' &&
-    hasMeal &&
-    namesDay &&
-    hasCue(utterance, 'exchange') &&
-    !hasCue(utterance, 'request')
-  )
-    return 'move_slot';
-  if (
-    intent === 'set_servings' &&
-    state.focusId &&
-    !hasMeal &&
-    !namesDay &&
-    !hasMention(utterance, 'meal')
-  )
-    return 'recipe_ingredients';
-  if (intent === 'medical_question' && state.focusId && hasCue(utterance, 'presence'))
-    return 'can_eat';
-  if (intent === 'yes' && state.search && state.mealTime.length > 0) return 'set_slot';
-  return intent === 'dish_request' && label === 'follow_same' && pointsToDish
-    ? 'recipe_method'
-    : intent;
-};
 
 export const createRequest = (
   label: string,

@@ -1,6 +1,6 @@
 import { findCard } from '../../menu/menu-context';
 import type { AssistantRequest, Entity, Intent } from '../../schemas/assistant-request';
-import { resolveFood } from '../language/foods';
+import { listDishIngredients } from '../language/foods';
 import { filterMentions, hasCue, hasCueBefore, type Utterance } from '../language/utterance';
 import { createCardTest } from '../suggestions/constraints';
 import { createTurn, type Dialogue } from '../turn';
@@ -37,8 +37,8 @@ export const isPlanLookup = (
 ): boolean =>
   intent === 'plan_question' && hasCue(utterance, 'lookup') && !hasEntity(entities, 'day');
 
-/** "The Ghana one" and "celui au poulet" pick among the dishes just listed. */
-const findPointedId = (request: AssistantRequest, dialogue: Dialogue): string | undefined => {
+/** "The Ghana one" and "celui au poulet" pick a dish just listed, or a version of the last one named. */
+const findPointedDish = (request: AssistantRequest, dialogue: Dialogue): Entity | undefined => {
   const turn = createTurn(dialogue, request);
   const tests = pickEntities(request.entities, 'country', 'food', 'style', 'dish_type').flatMap(
     (entity) => createCardTest(entity, turn) ?? [],
@@ -48,67 +48,96 @@ const findPointedId = (request: AssistantRequest, dialogue: Dialogue): string | 
     ['recipe_contains', 'recipe_amount', 'can_eat'].includes(request.intent)
   )
     return undefined;
-  return dialogue.state.listedIds.find((id) => {
-    const card = findCard(id, dialogue.context);
+  const { state, context } = dialogue;
+  const value = state.listedIds.find((id) => {
+    const card = findCard(id, context);
     return card && tests.every((test) => test(card));
   });
+  return value ? { type: 'recipe', value } : pickEntities(state.request?.entities ?? [], 'dish')[0];
+};
+
+const takesRecipe = (
+  request: AssistantRequest,
+  utterance: Utterance,
+  { state }: Dialogue,
+): boolean => {
+  if (request.intent === 'add_items')
+    return (
+      hasCue(utterance, 'whole_recipe') ||
+      pickEntities(state.request?.entities ?? [], 'food').length === 0
+    );
+  if (isPlanLookup(request, utterance)) return state.subjectTokens.length === 0;
+  return [...RECIPE_INTENTS, 'set_slot', 'definition'].includes(request.intent);
+};
+
+/** False when the day is a destination ("put it on Friday") or a limit ("will it keep until Friday?"). */
+const namesPlannedMeal = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+  { state }: Dialogue,
+): boolean => {
+  if (!hasEntity(entities, 'day', 'period')) return false;
+  if (intent === 'recipe_keeps') return !state.focusId;
+  if (intent === 'add_favourite') return !hasCue(utterance, 'reference');
+  return intent !== 'set_slot' && intent !== 'plan_question';
+};
+
+const describesOtherDish = (
+  { intent, entities }: AssistantRequest,
+  utterance: Utterance,
+): boolean =>
+  !hasCue(utterance, 'reference') &&
+  (hasEntity(entities, 'unknown') ||
+    (['recipe_method', 'recipe_contains'].includes(intent) &&
+      hasEntity(entities, 'style', 'dish_type', 'country')));
+
+const namesOtherFood = (
+  request: AssistantRequest,
+  utterance: Utterance,
+  cardId: string,
+  { context }: Dialogue,
+): boolean => {
+  const { intent } = request;
+  const foods = listValues(request, 'food');
+  if (intent === 'recipe_contains') return namesContainingFood(utterance);
+  if (foods.length === 0 || intent === 'recipe_step') return false;
+  if (intent === 'can_eat') return !hasCue(utterance, 'presence');
+  const isInDish = (name: string): boolean =>
+    listDishIngredients(name, findCard(cardId, context), context.catalogue.dictionary).length > 0;
+  return !(DISH_PART_INTENTS.includes(intent) && foods.some(isInDish));
 };
 
 /** A question that names no dish is about the one in focus, or else about those just listed. */
 export const listImpliedRecipes = (
-  { intent, entities }: AssistantRequest,
+  request: AssistantRequest,
   utterance: Utterance,
   dialogue: Dialogue,
 ): Entity[] => {
-  const { state, context } = dialogue;
-  const takesRecipe =
-    RECIPE_INTENTS.includes(intent) ||
-    intent === 'set_slot' ||
-    intent === 'definition' ||
-    (isPlanLookup({ intent, entities }, utterance) && state.subjectTokens.length === 0) ||
-    (intent === 'add_items' &&
-      (hasCue(utterance, 'whole_recipe') ||
-        pickEntities(state.request?.entities ?? [], 'food').length === 0));
-  if (!takesRecipe || hasEntity(entities, 'dish', 'recipe', 'item')) return [];
-  const pointedId = hasCue(utterance, 'pointer') && findPointedId({ intent, entities }, dialogue);
-  if (pointedId) return [{ type: 'recipe', value: pointedId }];
-  const lastDishes = pickEntities(state.request?.entities ?? [], 'dish');
-  if (
-    hasEntity(entities, 'country') &&
-    hasCue(utterance, 'pointer') &&
-    lastDishes.length > 0 &&
-    !hasEntity(entities, 'food', 'style', 'dish_type', 'unknown')
-  )
-    return lastDishes.slice(0, 1);
+  const { intent, entities } = request;
+  const { state } = dialogue;
+  if (!takesRecipe(request, utterance, dialogue) || hasEntity(entities, 'dish', 'recipe', 'item'))
+    return [];
+  const pointedDish = hasCue(utterance, 'pointer') && findPointedDish(request, dialogue);
+  if (pointedDish) return [pointedDish];
+
   const comparesListed = hasCue(utterance, 'comparison') && state.listedIds.length > 1;
   const ids = state.focusId && !comparesListed ? [state.focusId] : state.listedIds;
-  const usesFood = (name: string): boolean =>
-    resolveFood(name, context.catalogue.dictionary).members.some(({ key }) =>
-      findCard(ids[0] ?? '', context)?.ingredient_keys.includes(key),
-    );
-  const foods = listValues({ entities }, 'food');
-  const namesOtherSubject =
-    (!['set_slot', 'plan_question'].includes(intent) &&
-      hasEntity(entities, 'day', 'period') &&
-      !(intent === 'recipe_keeps' && state.focusId) &&
-      !(intent === 'add_favourite' && hasCue(utterance, 'reference'))) ||
-    (hasEntity(entities, 'unknown') && !hasCue(utterance, 'reference')) ||
-    (['recipe_method', 'recipe_contains'].includes(intent) &&
-      hasEntity(entities, 'style', 'dish_type', 'country') &&
-      !hasCue(utterance, 'reference')) ||
-    (intent === 'recipe_contains' && namesContainingFood(utterance)) ||
-    (intent === 'cost_question' && hasCue(utterance, 'whole_week')) ||
-    (intent === 'cost_question' && !comparesListed && hasCue(utterance, 'week_extreme')) ||
-    (foods.length > 0 &&
-      !['recipe_contains', 'recipe_step'].includes(intent) &&
-      !(intent === 'can_eat' && hasCue(utterance, 'presence')) &&
-      !(DISH_PART_INTENTS.includes(intent) && foods.some(usesFood)));
-  if (namesOtherSubject) return [];
-  if (ids.length === 0)
-    return RECIPE_INTENTS.includes(intent) &&
-      !(intent === 'cost_question' && state.request?.intent === intent)
-      ? state.mealTime.filter(({ type }) => !hasEntity(entities, type))
-      : [];
-  const servings = hasEntity(entities, 'servings') ? [] : state.servings;
-  return [...ids.map((value): Entity => ({ type: 'recipe', value })), ...servings];
+  const asksWeekCost =
+    intent === 'cost_question' &&
+    (hasCue(utterance, 'whole_week') ||
+      (!comparesListed && hasCue(utterance, 'week_extreme')) ||
+      (ids.length === 0 && state.request?.intent === intent));
+  if (
+    asksWeekCost ||
+    namesPlannedMeal(request, utterance, dialogue) ||
+    describesOtherDish(request, utterance) ||
+    namesOtherFood(request, utterance, ids[0] ?? '', dialogue)
+  )
+    return [];
+  if (ids.length === 0 && !RECIPE_INTENTS.includes(intent)) return [];
+  const earlier: Entity[] =
+    ids.length > 0
+      ? [...ids.map((value): Entity => ({ type: 'recipe', value })), ...state.servings]
+      : state.mealTime;
+  return earlier.filter(({ type }) => !hasEntity(entities, type));
 };

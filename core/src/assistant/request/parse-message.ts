@@ -2,27 +2,17 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type { AssistantRequest, Intent } from '../../schemas/assistant-request';
+import type { AssistantRequest } from '../../schemas/assistant-request';
 import { getConfidence } from '../classifier';
 import { annotateText } from '../language/annotate';
 import { listFreeStems, listIntentFeatures } from '../language/features';
-import { hasCue, hasDishName, hasMention, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
-import { createRequest, findIntent } from './create-request';
-import { findStorageTopic } from './storage-topic';
+import { createLabelCorrector, findIntent } from './correct-intent';
+import { createRequest } from './create-request';
 
 const MIN_ALTERNATIVE_CONFIDENCE = 0.08;
 const MIN_ALARM_CONFIDENCE = 0.12;
 const MAX_ALTERNATIVE_COUNT = 3;
-/** The actions that each class of verbs rules out when it is negated. */
-const INTENTS_BY_VERB: Record<string, Intent[]> = {
-  favourite: ['add_favourite', 'add_dislike'],
-  add: ['add_items', 'add_favourite', 'set_slot'],
-  put: ['add_items', 'add_favourite', 'set_slot'],
-  swap: ['swap_slot', 'set_slot', 'set_servings', 'move_slot', 'clear_slot'],
-  move: ['move_slot', 'swap_slot', 'clear_slot'],
-  clear: ['clear_slot', 'swap_slot'],
-};
 
 export interface Interpretation {
   /** The likeliest readings, the best first. */
@@ -35,37 +25,10 @@ export interface Interpretation {
   isRoutine?: boolean;
 }
 
-const listNegatedActions = ({ tokens }: Utterance, { index }: Dialogue): string[] =>
-  index.cues.intent
-    .findAll(tokens)
-    .filter(
-      ({ start, end }) =>
-        tokens[end] === 'pas' || (tokens[start - 1] === 'not' && tokens[start - 2] !== 'why'),
-    )
-    .flatMap(({ value }) => INTENTS_BY_VERB[value] ?? []);
-
 export const parseMessage = (text: string, dialogue: Dialogue): Interpretation => {
   const { index, state } = dialogue;
   const utterance = annotateText(text, index);
-  const negatedActions = listNegatedActions(utterance, dialogue);
-  const hasStorageTopic = findStorageTopic(utterance, dialogue) !== undefined;
-  const statesGuestDiet =
-    hasCue(utterance, 'someone') && hasMention(utterance, 'diet') && !text.includes('?');
-  const isChoosingDish =
-    state.search &&
-    !state.focusId &&
-    !hasCue(utterance, 'substitute', 'replacement_choice') &&
-    !hasDishName(utterance) &&
-    !hasMention(utterance, 'ordinal');
-  const correctLabel = (label: string): string => {
-    if (!utterance.tokens.some(index.isKnownWord)) return 'other';
-    if (hasStorageTopic) return 'cooking_question';
-    if (label === 'recipe_contains' && statesGuestDiet) return 'guest_note';
-    if (label === 'greeting' && hasDishName(utterance)) return 'definition';
-    if (label === 'substitute_question' && isChoosingDish) return 'follow_amend';
-    if (!negatedActions.includes(label)) return label;
-    return hasCue(utterance, 'request') ? 'dish_request' : 'no';
-  };
+  const correctLabel = createLabelCorrector(utterance, dialogue);
   const predictions = index.classifyIntent(
     listIntentFeatures(utterance, index, state.request?.intent),
   );

@@ -19,7 +19,7 @@ export const recipeMessages = defineMessages({
       advance: 'À commencer {{duration}} avant',
       days_one: '{{count}} jour',
       days_other: '{{count}} jours',
-      addToWeek: 'Ajouter à la semaine…',
+      addToWeek: 'Planifier…',
       applyServings: 'Prévoir {{people}} {{slot}}',
       save: 'Ajouter aux favoris',
       unsave: 'Retirer des favoris',

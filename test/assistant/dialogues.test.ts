@@ -1,0 +1,80 @@
+import { expect, test } from 'vitest';
+import { sendMessage, sendMessages, startConversation } from './conversation';
+
+const ENGLISH = { locale: 'en' };
+
+test.each([
+  [['recette du thiéboudienne', 'je mets le riz à quel moment'], /^Thiéboudienne, étape \d.*riz/],
+  [['recette du mafé', 'redis moi l’étape 3'], /Mafé, étape 3/],
+  [['ingrédients du mafé', 'divise tout par deux'], /Mafé pour 3/],
+  [['il faut quoi pour un mafé pour 40', 'ça va me coûter combien'], /^Mafé pour 40.*environ/],
+  [['recette du ndolé', 'je trouve pas les feuilles'], /épinards/],
+  [
+    ['le mafé prend combien de temps', 'et le yassa ?', 'lequel des deux revient moins cher'],
+    /^Le moins cher.*Mafé.*Yassa/s,
+  ],
+  [
+    ['mes enfants détestent le gombo', 'il y en a la semaine prochaine ?'],
+    /sauce gombo|pas au menu/,
+  ],
+])('%j is answered with %s', async (texts, pattern) => {
+  expect((await sendMessages(texts)).text).toMatch(pattern);
+});
+
+test('a recipe gives its amounts for the stated number', async () => {
+  expect((await sendMessage('la recette du mafé pour 3')).text).toMatch(/Pour 3.*bœuf.*\n1\. /);
+});
+
+test('"swap it" after the week’s cost means its dearest meal', async () => {
+  const send = startConversation(ENGLISH);
+  const [, meal] = /dearest meal is (.*?) \(/.exec(
+    (await send('which meal costs the most this week')).text,
+  );
+  expect((await send('swap it for something cheaper')).text).toContain(` on ${meal}, `);
+});
+
+test('a corrected day keeps the action', async () => {
+  const { action } = await sendMessages([
+    'supprime le dîner de vendredi',
+    'attends je me suis trompée c’est samedi',
+  ]);
+  expect(action).toMatchObject({ type: 'clear_slot', day: 5, meal: 'dinner' });
+});
+
+test('"those two" are the last two meals asked about', async () => {
+  const texts = ['what is for dinner on Friday?', 'and Sunday?', 'switch those two around'];
+  expect((await sendMessages(texts, ENGLISH)).action).toMatchObject({
+    type: 'move_slot',
+    day: 6,
+    target_day: 4,
+  });
+});
+
+test('an allergy that names no food is to the one just asked about', async () => {
+  const texts = ['Is there peanut in suya?', 'my niece is allergic, what else can I cook?'];
+  const { state } = await sendMessages(texts, ENGLISH);
+  expect(state.allergenNames).toEqual([expect.stringMatching(/peanut/)]);
+});
+
+test.each([
+  [['ok that worked. put 5kg rice on my shopping list'], ['5kg rice']],
+  [['add 2 litres of milk', 'sorry make that 3'], ['3 litres milk']],
+])('%j adds %j', async (texts, items) => {
+  expect((await sendMessages(texts, ENGLISH)).action.items).toEqual(items);
+});
+
+test('a substitute respects a refusal in the same message', async () => {
+  const { text } = await sendMessage(
+    'What can I use in place of ghee? It has to be dairy free.',
+    ENGLISH,
+  );
+  expect(text).not.toMatch(/\bbutter\b/);
+});
+
+test('a follow-up gets the entry for its food and the condition already named', async () => {
+  const { text } = await sendMessages([
+    'je suis enceinte, que dois-je éviter ?',
+    'et le poisson fumé ?',
+  ]);
+  expect(text).toMatch(/mercure/);
+});
