@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [ceremony]
 keeps: 3
+freezes: true
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [peanut]}
 ingredients:
   - 5 egg

@@ -10,6 +10,7 @@ minutes: 85
 festive: true
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ao-pirao, dish: {fr: Calulu de peixe, en: Calulu de peixe}, alternatives: [ao-funge, ci-riz-blanc]}
 art: {vessel: pot, plating: beside, base: ball cream, sauce: leafy green orange, toppings: [fish_steak, okra, tomato]}
 ingredients:

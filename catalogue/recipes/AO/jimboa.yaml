@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Jimboa refogada, en: Jimboa refogada}, alternatives: [ao-funge, ao-pirao]}
 art: {vessel: plate, plating: beside, base: tubers orange, sauce: leafy green, toppings: [peanut]}
 ingredients:

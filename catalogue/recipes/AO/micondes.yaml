@@ -9,6 +9,7 @@ minutes: 65
 frequency: sometimes
 occasions: [christmas]
 keeps: 7
+freezes: true
 art: {vessel: basket, plating: pile, toppings: [ring tan], finish: sugar}
 ingredients:
   - 350 g wheat_flour

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bf-to-de-mais, dish: {fr: Sauce boulvaka, en: Boulvaka sauce}, alternatives: [bf-to-de-sorgho, ml-to-de-mil]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [chilli]}
 ingredients:

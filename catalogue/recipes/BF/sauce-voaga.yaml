@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: bf-to-de-sorgho, dish: {fr: Sauce voaga, en: Kapok flower sauce}, alternatives: [bf-to-de-mais, ml-to-de-mil]}
 art: {vessel: calabash, plating: beside, base: ball beige, sauce: smooth brown, toppings: [chop, chilli]}
 ingredients:

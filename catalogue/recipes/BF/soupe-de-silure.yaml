@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: sn-pain, dish: {fr: Soupe de silure, en: Catfish soup with soumbala}, alternatives: [ci-riz-blanc, ci-attieke-nature]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [fish_steak grey, bread_slice], finish: herbs}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bf-to-de-mais, dish: {fr: Sauce gombo sec, en: Dried okra sauce}, alternatives: [bf-to-de-sorgho, ml-to-de-mil]}
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: smooth khaki, toppings: [small_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ml-to-de-mil, dish: {fr: Sauce aux feuilles fraîches de baobab, en: Fresh baobab leaf sauce}, alternatives: [bf-to-de-mais, bf-to-de-sorgho]}
 art: {vessel: calabash, plating: beside, base: ball grey, sauce: leafy dark_green, toppings: [smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bf-to-de-mais, dish: {fr: Sauce gombo au poisson fumé, en: Okra and smoked fish sauce}, alternatives: [bf-to-de-sorgho, ml-to-de-mil, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: okra green, toppings: [smoked_fish, okra]}
 ingredients:

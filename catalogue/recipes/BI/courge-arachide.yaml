@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 3
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: chunky gold, toppings: [pumpkin, beans]}
 ingredients:
   - 1.3 kg pumpkin

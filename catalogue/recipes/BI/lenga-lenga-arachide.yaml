@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: rw-kawunga, dish: {fr: Lenga-lenga à l’arachide, en: Lenga-lenga with peanuts}, alternatives: [rw-ubugali, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki, toppings: [tomato]}
 ingredients:

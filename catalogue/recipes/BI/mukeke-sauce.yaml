@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 2
+freezes: true
 goes_with: [ke-terere]
 starch: {side: rw-ubugali, dish: {fr: Mukeke en sauce, en: Mukeke in tomato sauce}, alternatives: [tz-wali-mweupe, cm-baton-de-manioc]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: smooth red orange, toppings: [fish_steak, onion]}

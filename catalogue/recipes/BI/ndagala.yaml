@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [ke-terere]
 starch: {side: rw-ubugali, dish: {fr: Ndagala en sauce, en: Ndagala in sauce}, alternatives: [rw-kawunga, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky red orange, toppings: [small_fish]}

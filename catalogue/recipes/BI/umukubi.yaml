@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Feuilles de haricot à l’huile de palme, en: Bean leaves in palm oil}, alternatives: [rw-ubugali]}
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: leafy dark_green orange}
 ingredients:

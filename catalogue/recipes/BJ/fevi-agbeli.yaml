@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: regional
 keeps: 1
+freezes: true
 starch: {side: bj-agbeli-nature, dish: {fr: Sauce févi, en: Fevi sauce}, alternatives: [bj-pate-de-mais, bj-telibo-nature, ng-eba]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: okra green red, toppings: [crab, prawn]}
 ingredients:

@@ -9,6 +9,7 @@ minutes: 70
 frequency: everyday
 occasions: [ceremony, christmas, eid_fitr]
 keeps: 1
+freezes: true
 goes_with: [cm-plantains-frits]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [drumstick, carrot]}
 ingredients:

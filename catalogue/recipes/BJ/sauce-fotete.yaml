@@ -8,6 +8,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bj-pate-de-mais, dish: {fr: Sauce fotètè, en: Fotètè sauce}, alternatives: [bj-akassa-nature, bj-telibo-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy dark_green red, toppings: [small_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bj-telibo-nature, dish: {fr: Sauce crincrin, en: Crincrin sauce}, alternatives: [bj-pate-de-mais, bj-akassa-nature, bj-lafou]}
 art: {vessel: enamel, plating: beside, base: ball dark_brown, sauce: leafy green, toppings: [smoked_fish, chilli green]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 60
 frequency: regional
 keeps: 2
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [square beige, onion brown], finish: spice}
 ingredients:
   - 250 g cowpea_flour

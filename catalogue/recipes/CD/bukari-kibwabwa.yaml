@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: cd-fufu-de-mais, dish: {fr: Kibwabwa, en: Kibwabwa}, alternatives: [cd-fufu-mais-manioc, cd-fufu-de-manioc]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [tomato, onion]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-fufu-de-mais, dish: {fr: Dongo-dongo, en: Dongo-dongo}, alternatives: [cd-fufu-mais-manioc, cd-fufu-de-manioc]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: okra rust, toppings: [okra, smoked_fish]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Épinards aux sardines, en: Spinach with sardines}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue]}
 art: {vessel: clay, plating: beside, base: rice white, sauce: leafy green, toppings: [small_fish]}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 45
 frequency: sometimes
 occasions: [ceremony, christmas]
 keeps: 2
+freezes: true
 starch: {side: cm-plantains-bouillis, dish: {fr: Makayabu, en: Makayabu}, alternatives: [cd-chikwangue, cd-fufu-mais-manioc]}
 advance:
   hours: 24

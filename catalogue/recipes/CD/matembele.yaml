@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-chikwangue, dish: {fr: Matembele, en: Congolese matembele}, alternatives: [cd-fufu-mais-manioc, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy dark_green orange, toppings: [tomato]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: cd-fufu-de-manioc, dish: {fr: Mbinzo, en: Mbinzo}, alternatives: [cd-chikwangue, cd-fufu-mais-manioc]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy rust, toppings: [prawn dark_brown, chilli]}
 ingredients:

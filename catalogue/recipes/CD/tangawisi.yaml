@@ -8,6 +8,7 @@ servings: 6
 minutes: 35
 frequency: sometimes
 keeps: 3
+freezes: true
 art: {vessel: cup, plating: pool, sauce: clear gold, toppings: [lime yellow]}
 ingredients:
   - 150 g ginger

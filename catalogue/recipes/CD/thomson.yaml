@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-fufu-de-semoule, dish: {fr: Mpiodi en sauce tomate, en: Mpiodi in tomato sauce}, alternatives: [cd-fufu-mais-manioc, cd-chikwangue, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: onion red, toppings: [fish brown]}
 ingredients:

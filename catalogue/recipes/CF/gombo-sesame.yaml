@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 3
+freezes: true
 starch: {side: td-boule-de-sorgho, dish: {fr: Gombo au sésame, en: Okra with sesame}, alternatives: [cf-gozo, td-boule-de-mil]}
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: okra khaki, toppings: [okra], finish: sesame}
 ingredients:

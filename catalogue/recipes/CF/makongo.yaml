@@ -8,6 +8,7 @@ servings: 4
 minutes: 75
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: cd-chikwangue, dish: {fr: Makongo au koko, en: Makongo with koko}, alternatives: [cf-gozo, cm-plantains-bouillis]}
 art: {vessel: enamel, plating: beside, base: sticks cream, sauce: leafy dark_green, toppings: [onion]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-chikwangue, dish: {fr: Yabanda, en: Yabanda}, alternatives: [cf-gozo, cm-plantains-bouillis]}
 art: {vessel: clay, plating: beside, base: sticks, sauce: leafy green orange, toppings: [smoked_fish, onion]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-fufu-de-manioc, dish: {fr: Bouillon de poisson frais, en: Congolese fresh fish broth}, alternatives: [cd-chikwangue, cm-plantains-verts-bouillis]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: clear orange, toppings: [fish_steak, okra]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cd-chikwangue, dish: {fr: Bouillon sauvage, en: Bouillon sauvage}, alternatives: [cd-fufu-de-manioc, cm-plantains-verts-bouillis]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [smoked_fish, okra, aubergine cream, cassava]}
 ingredients:

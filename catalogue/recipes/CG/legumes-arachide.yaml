@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 3
+freezes: true
 starch: {side: cd-chikwangue, dish: {fr: Légumes à la pâte d’arachide, en: Greens in peanut sauce}, alternatives: [cd-fufu-de-manioc, cm-plantains-bouillis]}
 art: {vessel: enamel, plating: beside, base: sticks, sauce: leafy khaki, toppings: [date purple]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ci-foufou-nature, dish: {fr: Biékosseu, en: Biékosseu}, alternatives: [ci-foutou-banane-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: mash gold, sauce: chunky orange red, toppings: [fish_steak, chilli, aubergine cream]}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 55
 festive: true
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: ci-foufou-nature, dish: {fr: Sauce claire au poisson fumé, en: Smoked fish sauce claire}, alternatives: [ci-foutou-banane-nature, ci-riz-blanc]}
 art: {vessel: plate, plating: beside, base: ball orange, sauce: clear rust, toppings: [smoked_fish, crab, aubergine cream]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ci-placali-nature, dish: {fr: Sauce kopè, en: Kopè okra sauce}, alternatives: [ci-riz-blanc, ci-foutou-banane-nature]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: okra green red, toppings: [crab, smoked_fish, chilli]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 50
 frequency: regional
 keeps: 3
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Sauce claire aux champignons, en: Village mushroom sauce}, alternatives: [ci-foutou-banane-nature, ci-foutou-igname-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear rust, toppings: [mushroom, okra, chilli]}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 145
 frequency: regional
 occasions: [iftar]
 keeps: 1
+freezes: true
 goes_with: [cm-gaari, cm-chai]
 advance:
   hours: 6

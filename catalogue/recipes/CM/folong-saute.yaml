@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-plantains-bouillis, dish: {fr: Folong sauté, en: Sautéed folong}, alternatives: [cm-manioc-bouilli, cm-baton-de-manioc, cm-couscous-de-mais-nature]}
 art: {vessel: plate, plating: beside, base: tubers gold, sauce: leafy green, toppings: [smoked_fish, tomato]}
 ingredients:

@@ -8,6 +8,7 @@ minutes: 75
 frequency: sometimes
 occasions: [ceremony]
 keeps: 2
+freezes: true
 same_as: ci-gesiers-sautes
 art: {vessel: plate, plating: pile, toppings: [meat brown, pepper green, onion]}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 110
 festive: true
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: cm-plantains-bouillis, dish: {fr: Ndomba de poulet, en: Chicken ndomba}, alternatives: [cm-baton-de-manioc, cm-ntouba]}
 art: {vessel: leaf, plating: beside, base: tubers yellow, sauce: clear khaki, toppings: [drumstick, parcel], finish: herbs}
 ingredients:

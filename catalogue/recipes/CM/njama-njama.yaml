@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 3
+freezes: true
 starch: {side: cm-couscous-de-mais-nature, dish: {fr: Njama-njama, en: Njama-njama}, alternatives: [cm-plantains-bouillis, cm-macabo-bouilli]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: leafy dark_green, toppings: [tomato]}
 ingredients:

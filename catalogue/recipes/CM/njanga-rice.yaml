@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 1
+freezes: true
 art: {vessel: pot, plating: crown, base: rice gold, toppings: [prawn rust, onion, chilli]}
 ingredients:
   - 340 g rice

@@ -10,6 +10,7 @@ minutes: 55
 frequency: sometimes
 occasions: [ceremony]
 keeps: 1
+freezes: true
 goes_with: [cm-macedoine]
 art: {vessel: plate, plating: crown, base: rice cream, toppings: [drumstick brown, pepper green, carrot]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: everyday
 keeps: 1
+freezes: true
 goes_with: [cm-plantains-frits, cm-sauce-piment]
 art: {vessel: plate, plating: crown, base: rice orange, toppings: [meat, carrot, green_beans]}
 ingredients:

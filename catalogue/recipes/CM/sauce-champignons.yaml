@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: cm-baton-de-manioc, dish: {fr: Champignons en sauce pistache, en: Mushrooms in egusi sauce}, alternatives: [cm-plantains-bouillis, cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: sticks, sauce: creamy beige, toppings: [mushroom], finish: herbs}
 ingredients:

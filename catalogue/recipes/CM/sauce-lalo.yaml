@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: td-boule-de-mil, dish: {fr: Sauce lalo, en: Lalo sauce}, alternatives: [td-boule-de-sorgho, cm-couscous-de-mais-nature, cm-couscous-de-riz]}
 art: {vessel: calabash, plating: beside, base: ball khaki, sauce: leafy dark_green, toppings: [smoked_fish]}
 ingredients:

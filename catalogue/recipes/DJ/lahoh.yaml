@@ -10,6 +10,7 @@ minutes: 30
 frequency: everyday
 occasions: [suhoor]
 keeps: 1
+freezes: true
 goes_with: [dj-the-au-lait]
 advance:
   hours: 8

@@ -11,6 +11,7 @@ festive: true
 frequency: everyday
 occasions: [friday, eid_fitr, eid_adha, ceremony]
 keeps: 1
+freezes: true
 goes_with: [so-basbaas]
 art: {vessel: enamel, plating: crown, base: rice rust, toppings: [meat, tomato], finish: herbs}
 ingredients:

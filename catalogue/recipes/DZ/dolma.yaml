@@ -10,6 +10,7 @@ minutes: 80
 frequency: everyday
 occasions: [iftar]
 keeps: 2
+freezes: true
 goes_with: [dz-bourek]
 starch: {side: ma-pain-rond, dish: {fr: Dolma de courgettes, en: Courgette dolma}, alternatives: [dz-baguette]}
 art: {vessel: enamel, plating: pool, sauce: clear gold, toppings: [stuffed_vegetable light_green, meatball, chickpeas], finish: herbs}

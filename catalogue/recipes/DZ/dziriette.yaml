@@ -9,6 +9,7 @@ minutes: 125
 frequency: rare
 occasions: [ceremony, eid_fitr]
 keeps: 7
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pile, toppings: [biscuit yellow, almond], finish: syrup}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: sometimes
 keeps: 3
+freezes: true
 goes_with: [ma-lben]
 starch: {side: ma-pain-rond, dish: {fr: Foul bel kemoun, en: Foul bel kemoun}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: clay, plating: beside, base: loaf, sauce: beans green orange, toppings: [lime yellow], finish: spice}

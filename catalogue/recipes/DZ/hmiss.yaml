@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [ma-lben]
 starch: {side: ma-pain-rond, dish: {fr: Hmiss, en: Hmiss}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: clay, plating: beside, base: loaf, sauce: chunky khaki gold, toppings: [pepper green, olive black]}

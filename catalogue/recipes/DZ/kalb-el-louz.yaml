@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [iftar]
 keeps: 4
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: enamel, plating: pile, toppings: [square caramel, almond], finish: syrup}
 ingredients:

@@ -9,6 +9,7 @@ minutes: 110
 frequency: sometimes
 occasions: [iftar]
 keeps: 4
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pool, base: cake caramel, toppings: [almond], finish: syrup}
 ingredients:

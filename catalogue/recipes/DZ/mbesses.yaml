@@ -9,6 +9,7 @@ servings: 6
 minutes: 40
 frequency: sometimes
 keeps: 3
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [diamond gold], finish: syrup}
 ingredients:
   - 330 g fine_semolina

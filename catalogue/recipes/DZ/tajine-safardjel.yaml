@@ -10,6 +10,7 @@ festive: true
 frequency: regional
 occasions: [iftar, ceremony]
 keeps: 3
+freezes: true
 starch: {side: ma-pain-rond, dish: {fr: Tajine sferdjel, en: Tajine sferdjel}, alternatives: [dz-kesra-nature, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: clear caramel, toppings: [fruit_cubes gold, meat, cinnamon], finish: syrup}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [eg-betengan-mekhalel]
 starch: {side: eg-pain-baladi, dish: {fr: Bessara verte, en: Green bessara}, alternatives: [et-dabo]}
 advance:

@@ -10,6 +10,7 @@ minutes: 10
 frequency: everyday
 occasions: [suhoor]
 keeps: 2
+freezes: true
 goes_with: [eg-salata-baladi, eg-betengan-mekhalel]
 starch: {side: eg-pain-baladi, dish: {fr: Foul à l’huile et au citron, en: Ful with oil and lime}, alternatives: [et-dabo]}
 art: {vessel: enamel, plating: beside, base: chapati tan, sauce: beans brown gold, toppings: [lime]}

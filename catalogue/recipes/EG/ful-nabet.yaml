@@ -9,6 +9,7 @@ servings: 4
 minutes: 70
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: eg-pain-baladi, dish: {fr: Foul nabet, en: Ful nabet}, alternatives: [et-dabo]}
 advance:
   hours: 72

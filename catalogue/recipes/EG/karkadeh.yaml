@@ -9,6 +9,7 @@ minutes: 10
 frequency: everyday
 occasions: [iftar, ceremony]
 keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Rincez l’hibiscus et laissez-le macérer dans l’eau au réfrigérateur.

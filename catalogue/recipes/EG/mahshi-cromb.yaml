@@ -10,6 +10,7 @@ minutes: 160
 frequency: everyday
 occasions: [friday, iftar]
 keeps: 1
+freezes: true
 goes_with: [eg-salata-baladi]
 art: {vessel: enamel, plating: pile, toppings: [roll khaki, lime]}
 ingredients:

@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [iftar, ceremony]
 keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, sauce: creamy white, toppings: [roll dark_green, lime yellow]}
 ingredients:
   - 250 g vine_leaves

@@ -9,6 +9,7 @@ servings: 4
 minutes: 70
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [eg-salata-baladi]
 starch: {side: eg-pain-baladi, dish: {fr: Messaqaa, en: Mesakaa}, alternatives: [eg-roz-bil-shareya]}
 art: {vessel: clay, plating: pool, sauce: chunky red gold, toppings: [aubergine, pepper green, chilli green]}

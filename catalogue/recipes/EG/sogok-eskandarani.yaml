@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: sometimes
 keeps: 2
+freezes: true
 goes_with: [eg-salatet-tahina]
 starch: {side: et-dabo, dish: {fr: Sogoq eskandarani, en: Sogok eskandarani}, alternatives: [eg-pain-baladi]}
 art: {vessel: skillet, plating: pool, sauce: chunky red, toppings: [sausage brown, chilli green, onion]}

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: sometimes
 keeps: 2
+freezes: true
 art: {vessel: clay, plating: pool, base: macaroni rust, toppings: [chilli]}
 ingredients:
   - 320 g macaroni

@@ -9,6 +9,7 @@ minutes: 160
 frequency: sometimes
 occasions: [iftar]
 keeps: 3
+freezes: true
 art: {vessel: glass, plating: pool, sauce: clear brown, toppings: [ice]}
 ingredients:
   - 150 g tamarind

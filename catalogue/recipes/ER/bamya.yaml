@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: et-injera-achetee, dish: {fr: Bamya au berbéré, en: Bamya with berbere}, alternatives: [et-injera, et-dabo]}
 art: {vessel: clay, plating: beside, base: flatbread, sauce: okra rust, toppings: [okra]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 5
 frequency: everyday
 keeps: 2
+freezes: true
 art: {vessel: basket, plating: crown, base: flatbread, toppings: [roll beige]}
 ingredients:
   - 6 injera | à température ambiante | at room temperature

@@ -8,6 +8,7 @@ servings: 6
 minutes: 170
 frequency: everyday
 keeps: 3
+freezes: true
 advance:
   hours: 72
   fr: Pétrissez la farine de teff avec la levure et les deux tiers de l’eau. Couvrez d’un doigt d’eau et laissez fermenter à température ambiante ; jetez tout en cas de moisissure.

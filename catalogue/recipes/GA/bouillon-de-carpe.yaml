@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-baton-de-manioc, dish: {fr: Bouillon de carpe, en: Gabonese fish broth}, alternatives: [cm-plantains-verts-bouillis, ci-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish, leaves, chilli]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-baton-de-manioc, dish: {fr: Folong aux sardines fumées, en: Folong with smoked sardines}, alternatives: [cm-plantains-bouillis, ci-riz-blanc]}
 art: {vessel: enamel, plating: beside, base: sticks cream, sauce: leafy dark_green, toppings: [smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-baton-de-manioc, dish: {fr: Nkumu, en: Nkumu}, alternatives: [cd-fufu-de-manioc, cm-plantains-verts-bouillis]}
 art: {vessel: calabash, plating: beside, base: sticks, sauce: leafy green orange, toppings: [smoked_fish, prawn]}
 ingredients:

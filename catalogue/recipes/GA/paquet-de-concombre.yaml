@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [ceremony]
 keeps: 1
+freezes: true
 goes_with: [cm-baton-de-manioc]
 art: {vessel: leaf, plating: pile, toppings: [square cream, prawn, parcel]}
 ingredients:

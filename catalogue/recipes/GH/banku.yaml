@@ -7,6 +7,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+freezes: true
 art: {vessel: clay, plating: beside, base: ball cream}
 ingredients:
   - 500 g fermented_maize_dough

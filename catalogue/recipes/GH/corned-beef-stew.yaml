@@ -8,6 +8,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: ng-boiled-yam, dish: {fr: Ragoût de corned-beef, en: Ghanaian corned beef stew}, alternatives: [ci-riz-blanc, gh-ampesi, gh-kenkey]}
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: minced red, toppings: [onion, carrot]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: gh-kenkey, dish: {fr: Fante fante, en: Fante fante}, alternatives: [gh-banku, ci-riz-blanc]}
 art: {vessel: pot, plating: beside, base: ball cream, sauce: smooth red orange, toppings: [fish, chilli green]}
 ingredients:

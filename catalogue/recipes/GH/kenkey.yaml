@@ -8,6 +8,7 @@ servings: 4
 minutes: 20
 frequency: everyday
 keeps: 3
+freezes: true
 art: {vessel: clay, plating: beside, base: ball beige}
 ingredients:
   - 4 kenkey | ga ou fanti | Ga or Fante

@@ -9,6 +9,7 @@ servings: 4
 minutes: 90
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: gh-banku, dish: {fr: Ragoût de gombo, en: Okro stew}, alternatives: [gh-akple, gh-kenkey, ng-eba, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball cream, sauce: okra rust red, toppings: [crab, meat, okra]}
 ingredients:

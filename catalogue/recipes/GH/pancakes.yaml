@@ -8,6 +8,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [roll gold], finish: sugar}
 ingredients:
   - 180 g wheat_flour

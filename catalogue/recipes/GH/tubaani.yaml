@@ -9,6 +9,7 @@ servings: 4
 minutes: 60
 frequency: regional
 keeps: 2
+freezes: true
 same_as: bj-toubani
 art: {vessel: leaf, plating: pile, toppings: [square beige, onion caramel], finish: sesame}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 80
 frequency: everyday
 occasions: [iftar, suhoor]
 keeps: 3
+freezes: true
 starch: {side: gh-tz, dish: {fr: Soupe d’ayoyo et ragoût de bœuf, en: Ayoyo soup with beef stew}, alternatives: [gh-banku, gh-omo-tuo]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: leafy green red, toppings: [meat rust]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: gn-fonio-nature, dish: {fr: Folléré, en: Follere}, alternatives: [gn-riz-etuve]}
 art: {vessel: calabash, plating: beside, base: couscous cream, sauce: leafy khaki red, toppings: [chilli]}
 ingredients:

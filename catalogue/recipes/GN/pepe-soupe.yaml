@@ -9,6 +9,7 @@ minutes: 35
 frequency: sometimes
 occasions: [iftar]
 keeps: 2
+freezes: true
 starch: {side: sn-pain, dish: {fr: Pépé soupe de poisson, en: Guinean fish pepper soup}, alternatives: [gn-riz-etuve]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish, chilli, lime], finish: herbs}
 ingredients:

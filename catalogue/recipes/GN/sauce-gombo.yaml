@@ -9,6 +9,7 @@ servings: 4
 minutes: 100
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [gn-puree-de-piment]
 starch: {side: gn-riz-etuve, dish: {fr: Sauce gombo à l’huile rouge, en: Okra sauce with red oil}, alternatives: [gn-tori-nature, gn-fonio-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: okra green red, toppings: [meat, okra]}

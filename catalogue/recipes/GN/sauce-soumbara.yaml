@@ -8,6 +8,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: gn-riz-etuve, dish: {fr: Sauce soumbara, en: Soumbara broth}, alternatives: [gn-fonio-nature, gn-tori-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear dark_brown, toppings: [smoked_fish, aubergine light_green, lime]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: gn-tori-nature, dish: {fr: Sauce gombo au poisson sec, en: Okra sauce with dried fish}, alternatives: [bf-to-de-mais, gn-riz-etuve, gn-fonio-nature]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: okra green, toppings: [smoked_fish]}
 ingredients:

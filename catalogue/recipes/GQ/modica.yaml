@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: sometimes
 keeps: 1
+freezes: true
 starch: {side: cm-baton-de-manioc, dish: {fr: Poisson sauce modica, en: Fish in modica sauce}, alternatives: [cm-plantains-verts-bouillis, ci-riz-blanc]}
 art: {vessel: bowl, plating: beside, base: sticks, sauce: smooth brown, toppings: [crab, fish_steak]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 1
+freezes: true
 starch: {side: gq-bananes-vertes-bouillies, dish: {fr: Ocrosup, en: Ocrosup}, alternatives: [ci-riz-blanc, cd-fufu-de-manioc]}
 art: {vessel: bowl, plating: pool, sauce: okra green, toppings: [prawn, okra, plantain cream]}
 ingredients:

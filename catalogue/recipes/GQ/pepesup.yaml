@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-manioc-bouilli, dish: {fr: Pepesup, en: Pepesup}, alternatives: [cm-plantains-verts-bouillis, ci-riz-blanc]}
 art: {vessel: bowl, plating: pool, sauce: clear orange, toppings: [fish_steak, cassava, chilli]}
 ingredients:

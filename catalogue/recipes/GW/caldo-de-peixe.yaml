@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Caldo de peixe de Bissau, en: Bissau fish caldo}, alternatives: [cm-manioc-bouilli, sn-thiere-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: clear red, toppings: [fish, okra, aubergine light_green]}
 ingredients:

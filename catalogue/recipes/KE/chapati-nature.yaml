@@ -8,6 +8,7 @@ servings: 4
 minutes: 10
 frequency: everyday
 keeps: 2
+freezes: true
 art: {vessel: basket, plating: pool, base: chapati}
 ingredients:
   - 6 chapati | déjà cuits | ready-made

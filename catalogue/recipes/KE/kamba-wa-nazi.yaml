@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: rare
 keeps: 1
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Kamba wa nazi, en: Kamba wa nazi}, alternatives: [tz-wali-wa-nazi, ke-chapati-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn, lime]}
 ingredients:

@@ -11,6 +11,7 @@ festive: true
 frequency: everyday
 occasions: [friday, eid_fitr, eid_adha, christmas, ceremony]
 keeps: 1
+freezes: true
 goes_with: [ke-kachumbari]
 art: {vessel: enamel, plating: crown, base: rice brown, toppings: [meat, tomato, onion purple]}
 ingredients:

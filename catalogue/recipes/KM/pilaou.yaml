@@ -11,6 +11,7 @@ festive: true
 frequency: everyday
 occasions: [ceremony, eid_fitr, eid_adha]
 keeps: 1
+freezes: true
 goes_with: [km-poutou]
 art: {vessel: enamel, plating: crown, base: rice gold, toppings: [meat, cinnamon, tomato]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [km-poutou]
 starch: {side: tz-wali-mweupe, dish: {fr: Poisson en sauce coco, en: Fish in coconut sauce}, alternatives: [tz-wali-wa-nazi, st-banana-cozida]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy yellow, toppings: [fish_steak, lime]}

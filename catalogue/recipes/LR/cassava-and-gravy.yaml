@@ -8,6 +8,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: cm-manioc-bouilli, dish: {fr: Gravy de poisson, en: Fish gravy}, alternatives: [cm-plantains-bouillis, rw-ibijumba, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: tubers white, sauce: onion red, toppings: [fish_steak]}
 ingredients:

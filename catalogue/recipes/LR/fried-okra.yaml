@@ -8,6 +8,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 1
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Gombo frit, en: Liberian fried okra}, alternatives: [sl-bulgur]}
 art: {vessel: skillet, plating: beside, base: rice, sauce: okra dark_green, toppings: [prawn, chilli]}
 ingredients:

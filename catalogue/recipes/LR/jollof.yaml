@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [christmas, ceremony]
 keeps: 1
+freezes: true
 goes_with: [ng-dodo]
 art: {vessel: pot, plating: crown, base: rice red, toppings: [prawn, drumstick, peas, carrot]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 75
 frequency: everyday
 keeps: 3
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Palava sauce libérienne, en: Liberian palava sauce}, alternatives: [sl-foofoo, sl-bulgur]}
 art: {vessel: bowl, plating: beside, base: rice, sauce: leafy green red, toppings: [meat, smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ minutes: 45
 frequency: sometimes
 occasions: [ceremony]
 keeps: 7
+freezes: true
 goes_with: [ly-shahi-cacahuetes]
 art: {vessel: plate, plating: pile, toppings: [biscuit beige, almond]}
 ingredients:

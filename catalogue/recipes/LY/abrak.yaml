@@ -10,6 +10,7 @@ minutes: 115
 frequency: sometimes
 occasions: [iftar, ceremony]
 keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [roll dark_green, lime yellow]}
 ingredients:
   - 800 g chard | à grandes feuilles | large-leaved

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 2
+freezes: true
 goes_with: [ly-tershi]
 starch: {side: ma-pain-rond, dish: {fr: Haraïmi, en: Haraimi}, alternatives: [dz-baguette]}
 art: {vessel: skillet, plating: pool, sauce: smooth red orange, toppings: [fish_steak, lime yellow]}

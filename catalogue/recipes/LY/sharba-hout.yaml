@@ -9,6 +9,7 @@ minutes: 55
 frequency: sometimes
 occasions: [iftar]
 keeps: 2
+freezes: true
 art: {vessel: bowl, plating: pool, sauce: minced rust, toppings: [lime yellow], finish: herbs}
 ingredients:
   - 600 g grouper | avec la tête | with the head

@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [eid_adha, ceremony]
 keeps: 1
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [sausage tan, lime yellow], finish: herbs}
 ingredients:
   - 800 g tripe | panse de mouton blanchie | blanched sheep’s stomach

@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 3
+freezes: true
 art: {vessel: plate, plating: pool, sauce: leafy dark_green, toppings: [olive purple, lime yellow]}
 ingredients:
   - 2 bunch mallow

@@ -9,6 +9,7 @@ minutes: 80
 frequency: sometimes
 occasions: [eid_fitr]
 keeps: 5
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: clay, plating: pile, toppings: [fritter cream, coconut], finish: sugar}
 ingredients:

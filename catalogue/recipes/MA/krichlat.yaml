@@ -8,6 +8,7 @@ servings: 8
 minutes: 55
 frequency: sometimes
 keeps: 7
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: bowl, plating: pile, toppings: [chickpeas gold, raisin], finish: sesame}
 ingredients:

@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [ceremony]
 keeps: 4
+freezes: true
 goes_with: [ma-the-menthe]
 art: {vessel: plate, plating: pool, base: pie caramel, toppings: [almond], finish: syrup}
 ingredients:

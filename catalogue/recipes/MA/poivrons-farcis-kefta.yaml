@@ -9,6 +9,7 @@ servings: 4
 minutes: 75
 frequency: sometimes
 keeps: 1
+freezes: true
 goes_with: [ma-salade-marocaine]
 art: {vessel: tagine, plating: pool, sauce: smooth red, toppings: [stuffed_vegetable green], finish: herbs}
 ingredients:

@@ -10,6 +10,7 @@ minutes: 125
 festive: true
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: ma-pain-rond, dish: {fr: Tajine aux coings et gombos, en: Quince and okra tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: onion gold, toppings: [meat, fruit_cubes caramel, okra]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 60
 frequency: sometimes
 keeps: 3
+freezes: true
 goes_with: [ma-zitoun-mchermel]
 starch: {side: ma-pain-rond, dish: {fr: Fèves et artichauts au citron confit, en: Broad beans and artichokes}, alternatives: [dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: beans khaki, toppings: [potato khaki, beans green, lime yellow, olive purple]}

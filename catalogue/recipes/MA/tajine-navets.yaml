@@ -9,6 +9,7 @@ servings: 4
 minutes: 130
 frequency: sometimes
 keeps: 3
+freezes: true
 goes_with: [ma-salade-betteraves]
 starch: {side: ma-pain-rond, dish: {fr: Tajine de bœuf aux navets, en: Beef and turnip tagine}, alternatives: [ma-khobz, dz-baguette]}
 art: {vessel: tagine, plating: pool, sauce: smooth gold, toppings: [potato cream, meat], finish: herbs}

@@ -8,6 +8,7 @@ servings: 6
 minutes: 105
 frequency: sometimes
 keeps: 3
+freezes: true
 advance:
   hours: 24
   fr: Faites tremper les pois chiches et les fèves au réfrigérateur, en renouvelant l’eau une fois.

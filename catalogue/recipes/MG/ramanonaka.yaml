@@ -8,6 +8,7 @@ servings: 6
 minutes: 45
 frequency: everyday
 keeps: 1
+freezes: true
 advance:
   hours: 8
   fr: Délayez la farine de riz et la levure dans l’eau et laissez fermenter sous un linge.

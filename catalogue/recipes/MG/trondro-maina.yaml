@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [mg-ranovola]
 starch: {side: mg-vary-fotsy, dish: {fr: Poisson séché à la tomate, en: Dried fish with tomato}, alternatives: [mg-vary-sosoa, cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [smoked_fish]}

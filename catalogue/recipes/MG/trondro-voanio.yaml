@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: regional
 keeps: 2
+freezes: true
 goes_with: [mg-lasary-manga]
 starch: {side: mg-vary-fotsy, dish: {fr: Poisson au lait de coco, en: Malagasy coconut fish}, alternatives: [cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy yellow, toppings: [fish_steak, lime]}

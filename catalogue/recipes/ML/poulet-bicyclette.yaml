@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [eid_fitr, christmas]
 keeps: 3
+freezes: true
 goes_with: [ml-lemouroudji]
 starch: {side: sn-pain, dish: {fr: Poulet bicyclette aux petits pois, en: Village chicken with peas}, alternatives: [ci-alloco-nature, ci-attieke-nature, ma-frites]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: beans green, toppings: [drumstick, onion caramel]}

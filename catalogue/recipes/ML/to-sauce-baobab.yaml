@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: bf-to-de-sorgho, dish: {fr: Sauce baobab, en: Baobab leaf sauce}, alternatives: [ml-to-de-mil, bf-to-de-mais]}
 art: {vessel: calabash, plating: beside, base: ball tan, sauce: smooth dark_green, toppings: []}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: everyday
 keeps: 2
+freezes: true
 same_as: bf-to-sauce-gombo
 starch: {side: ml-to-de-mil, dish: {fr: Sauce gombo au poisson séché, en: Okra and dried fish sauce}, alternatives: [bf-to-de-mais, bf-to-de-sorgho, ci-riz-blanc]}
 art: {vessel: calabash, plating: beside, base: ball beige, sauce: okra green, toppings: [chilli]}

@@ -10,6 +10,7 @@ minutes: 85
 festive: true
 frequency: sometimes
 keeps: 2
+freezes: true
 goes_with: [mu-achard-legumes]
 starch: {side: mu-riz-blanc, dish: {fr: Cari ourite et papaye verte, en: Octopus and green papaya curry}, alternatives: [mu-farata-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky rust, toppings: [octopus, fruit_cubes yellow]}

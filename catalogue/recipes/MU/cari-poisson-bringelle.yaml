@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [mu-chatini-coco]
 starch: {side: mu-riz-blanc, dish: {fr: Cari poisson et bringelles, en: Fish and aubergine curry}, alternatives: [mu-farata-nature]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth caramel, toppings: [fish_steak, aubergine]}

@@ -8,6 +8,7 @@ servings: 8
 minutes: 100
 frequency: sometimes
 keeps: 3
+freezes: true
 art: {vessel: plate, plating: pool, base: pie caramel, toppings: [banana]}
 ingredients:
   - 7 banana | très mûres | very ripe

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: mw-nsima, dish: {fr: Bowa à l’arachide, en: Bowa with groundnuts}, alternatives: [tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: creamy beige, toppings: [mushroom, tomato]}
 ingredients:

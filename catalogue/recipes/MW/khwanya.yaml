@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 same_as: ke-kunde
 starch: {side: mw-nsima, dish: {fr: Khwanya, en: Khwanya}, alternatives: [mw-kondowole-nature]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: leafy khaki, toppings: [tomato]}

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: mw-kondowole-nature, dish: {fr: Usipa en sauce, en: Stewed usipa}, alternatives: [mw-nsima]}
 art: {vessel: enamel, plating: beside, base: ball beige, sauce: clear red, toppings: [small_fish]}
 ingredients:

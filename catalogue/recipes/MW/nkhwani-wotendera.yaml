@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: mw-nsima, dish: {fr: Nkhwani wotendera, en: Nkhwani wotendera}, alternatives: [tz-wali-mweupe]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: leafy green cream, toppings: [tomato]}
 ingredients:

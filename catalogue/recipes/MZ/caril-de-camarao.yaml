@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 1
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Caril de camarão, en: Mozambican prawn curry}, alternatives: [tz-wali-wa-nazi, mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [prawn], finish: herbs}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Caril de peixe, en: Caril de peixe}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy orange, toppings: [fish_steak, pepper]}
 ingredients:

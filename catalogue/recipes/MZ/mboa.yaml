@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Mboa, en: Mboa}, alternatives: [mz-xima]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [prawn pink]}
 ingredients:

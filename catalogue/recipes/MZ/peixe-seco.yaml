@@ -9,6 +9,7 @@ servings: 4
 minutes: 65
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: mz-xima, dish: {fr: Caril de peixe seco, en: Caril de peixe seco}, alternatives: [tz-wali-mweupe, cm-manioc-bouilli]}
 art: {vessel: clay, plating: beside, base: ball, sauce: creamy tan, toppings: [smoked_fish, tomato]}
 ingredients:

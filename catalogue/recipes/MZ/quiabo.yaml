@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: mz-xima, dish: {fr: Quiabo com camarão, en: Quiabo com camarão}, alternatives: [tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: okra green, toppings: [prawn, tomato]}
 ingredients:

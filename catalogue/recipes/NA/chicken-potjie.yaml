@@ -9,6 +9,7 @@ minutes: 100
 festive: true
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Potjie de poulet, en: Chicken potjie}, alternatives: [za-stywe-pap, na-macaroni]}
 art: {vessel: pot, plating: pool, sauce: chunky gold, toppings: [drumstick, pumpkin, carrot, green_beans]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 same_as: bf-to-sauce-gombo
 starch: {side: ne-touwo-de-mil, dish: {fr: Sauce gombo au soumbala, en: Okra and soumbala sauce}, alternatives: [ne-touwo-de-mais, ne-touwo-de-sorgho, ng-tuwo-shinkafa]}
 art: {vessel: calabash, plating: beside, base: ball grey, sauce: okra green, toppings: [okra]}

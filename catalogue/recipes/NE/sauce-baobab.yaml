@@ -9,6 +9,7 @@ servings: 4
 minutes: 75
 frequency: everyday
 keeps: 3
+freezes: true
 same_as: ng-miyan-kuka
 starch: {side: ne-touwo-de-mais, dish: {fr: Sauce baobab au bœuf, en: Baobab leaf and beef sauce}, alternatives: [ne-touwo-de-mil, ne-touwo-de-sorgho, ng-tuwo-shinkafa]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: smooth dark_green, toppings: [meat]}

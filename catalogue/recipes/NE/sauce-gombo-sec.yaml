@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 same_as: bf-to-gombo-sec
 starch: {side: ne-touwo-de-mil, dish: {fr: Sauce gombo sec, en: Dried okra sauce}, alternatives: [ne-touwo-de-mais, ne-touwo-de-sorgho, ng-tuwo-shinkafa]}
 art: {vessel: calabash, plating: beside, base: ball khaki, sauce: okra khaki}

@@ -9,6 +9,7 @@ servings: 4
 minutes: 115
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ng-alkubus-buns, dish: {fr: Sauce verte du Nord, en: Northern amaranth sauce}, alternatives: [ng-tuwo-shinkafa, ng-white-rice]}
 art: {vessel: plate, plating: beside, sauce: leafy green red, toppings: [bun beige]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 100
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: ng-agidi, dish: {fr: Pepper soup de silure, en: Catfish pepper soup}, alternatives: [ng-white-rice, ng-boiled-yam, cm-plantains-bouillis, ng-eba, ng-poundo, ng-pounded-yam]}
 art: {vessel: bowl, plating: pool, sauce: clear rust, toppings: [fish_steak, chilli, square white], finish: herbs}
 ingredients:

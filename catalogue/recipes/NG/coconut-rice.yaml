@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 1
+freezes: true
 goes_with: [ng-dodo]
 art: {vessel: clay, plating: crown, base: rice cream, toppings: [prawn, pepper red, smoked_fish]}
 ingredients:

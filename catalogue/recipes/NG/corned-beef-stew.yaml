@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: cm-plantains-bouillis, dish: {fr: Sauce corned-beef, en: Corned beef stew}, alternatives: [ng-boiled-yam, ng-white-rice, za-sliced-bread]}
 art: {vessel: plate, plating: beside, base: tubers yellow, sauce: minced red, toppings: [pepper green, onion]}
 ingredients:

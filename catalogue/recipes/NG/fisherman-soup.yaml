@@ -10,6 +10,7 @@ minutes: 55
 festive: true
 frequency: regional
 keeps: 1
+freezes: true
 starch: {side: ng-eba, dish: {fr: Sauce du pêcheur, en: Fisherman soup}, alternatives: [ng-poundo, ng-pounded-yam, ng-amala, ng-semo, ng-akpu, ng-wheat-swallow]}
 art: {vessel: pot, plating: pool, sauce: smooth orange red, toppings: [crab, prawn, fish_steak, leaves]}
 ingredients:

@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [christmas, eid_fitr, ceremony]
 keeps: 1
+freezes: true
 goes_with: [ng-nigerian-salad, ng-dodo, ng-moi-moi]
 art: {vessel: plate, plating: crown, base: rice yellow, toppings: [prawn, peas, carrot, green_beans]}
 ingredients:

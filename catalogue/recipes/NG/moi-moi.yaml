@@ -10,6 +10,7 @@ minutes: 115
 frequency: everyday
 occasions: [iftar, ceremony]
 keeps: 3
+freezes: true
 goes_with: [ng-ogi, ng-agidi]
 art: {vessel: leaf, plating: pile, toppings: [square orange, egg, parcel]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 1
+freezes: true
 goes_with: [ng-dodo]
 art: {vessel: pot, plating: crown, base: rice orange, toppings: [smoked_fish, leaves], finish: herbs}
 ingredients:

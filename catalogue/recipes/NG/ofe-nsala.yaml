@@ -9,6 +9,7 @@ servings: 4
 minutes: 65
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ng-poundo, dish: {fr: Ofe nsala, en: Ofe nsala}, alternatives: [ng-pounded-yam, ng-akpu, ng-eba, ng-semo, ng-amala, ng-wheat-swallow]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: smooth beige, toppings: [fish_steak, leaves]}
 ingredients:

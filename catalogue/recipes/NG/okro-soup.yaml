@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ng-eba, dish: {fr: Ila alasepo, en: Ila alasepo}, alternatives: [ng-amala, ng-poundo, ng-pounded-yam, ng-semo, ng-akpu, ng-wheat-swallow]}
 art: {vessel: calabash, plating: beside, base: ball cream, sauce: okra green orange, toppings: [fish_steak, okra]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 1
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [round_pancake gold, chilli]}
 ingredients:
   - 200 g wheat_flour

@@ -9,6 +9,7 @@ minutes: 75
 frequency: rare
 occasions: [ceremony]
 keeps: 2
+freezes: true
 art: {vessel: plate, plating: pile, sauce: chunky red, toppings: [snail, onion, chilli]}
 ingredients:
   - 1.5 kg snails | géants, pesés en coquille, puis décoquillés et vidés | giant, weighed in the shell, then shelled and gutted

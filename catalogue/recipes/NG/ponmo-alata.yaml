@@ -9,6 +9,7 @@ minutes: 75
 frequency: sometimes
 occasions: [ceremony]
 keeps: 3
+freezes: true
 art: {vessel: enamel, plating: pool, sauce: minced crimson orange, toppings: [roll caramel, onion]}
 ingredients:
   - 500 g cow_skin | déjà trempée | ready soaked

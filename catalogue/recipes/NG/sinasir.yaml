@@ -9,6 +9,7 @@ minutes: 130
 frequency: regional
 occasions: [eid_fitr, ceremony]
 keeps: 1
+freezes: true
 advance:
   hours: 6
   fr: Lavez le riz et laissez-le ramollir dans une grande jatte d’eau.

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ng-white-rice, dish: {fr: Sauce d’ugu, en: Ugu sauce}, alternatives: [ng-boiled-yam, cm-plantains-bouillis]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green, toppings: [tomato, onion]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: rw-kawunga, dish: {fr: Dodo aux petits poissons, en: Dodo greens with small fish}, alternatives: [rw-ubugali, rw-ibijumba]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [small_fish, carrot]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 100
 frequency: everyday
 keeps: 3
+freezes: true
 advance:
   hours: 8
   fr: Laissez les haricots rouges doubler de volume dans l’eau froide.

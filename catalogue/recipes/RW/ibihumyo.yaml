@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: rw-ubugali, dish: {fr: Champignons en sauce, en: Mushroom sauce}, alternatives: [tz-wali-mweupe, rw-kawunga]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: chunky rust, toppings: [mushroom]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Ibisusa à l’arachide, en: Ibisusa with groundnuts}, alternatives: [rw-kawunga, rw-ubugali]}
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: leafy khaki, toppings: [aubergine]}
 ingredients:

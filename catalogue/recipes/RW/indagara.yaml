@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: rw-ubugali, dish: {fr: Indagara en sauce, en: Indagara in sauce}, alternatives: [rw-kawunga, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball beige, sauce: creamy orange, toppings: [small_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: sometimes
 keeps: 2
+freezes: true
 goes_with: [sc-satini-papay]
 starch: {side: tz-wali-mweupe, dish: {fr: Kari pwason sale, en: Salt fish curry}, alternatives: [st-fruta-pao-cozida, cm-manioc-bouilli]}
 advance:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [sc-satini-papay]
 starch: {side: tz-wali-mweupe, dish: {fr: Kari pwason, en: Seychelles fish curry}, alternatives: [st-fruta-pao-cozida]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy gold, toppings: [fish_steak, leaves]}

@@ -8,6 +8,7 @@ minutes: 10
 frequency: sometimes
 occasions: [ceremony, christmas, iftar]
 keeps: 4
+freezes: true
 advance:
   hours: 8
   fr: Pilez le gingembre, couvrez-le de l’eau bouillante avec les clous de girofle et laissez infuser, au frais une fois refroidi.

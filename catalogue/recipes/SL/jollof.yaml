@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [ceremony, christmas, eid_fitr]
 keeps: 1
+freezes: true
 goes_with: [ng-dodo, sl-ginger-beer]
 art: {vessel: plate, plating: beside, base: rice orange, sauce: onion rust, toppings: [meat, cabbage]}
 ingredients:

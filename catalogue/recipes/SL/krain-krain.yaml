@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Krain krain, en: Krain krain}, alternatives: [sl-foofoo]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: leafy green red, toppings: [beans white, smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 55
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: et-dabo, dish: {fr: Pepper chicken, en: Salone pepper chicken}, alternatives: [ci-riz-blanc, ng-dodo]}
 art: {vessel: board, plating: beside, base: loaf, toppings: [drumstick rust, onion, lime]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 8
 minutes: 70
 frequency: sometimes
 keeps: 7
+freezes: true
 art: {vessel: plate, plating: pile, toppings: [biscuit tan, peanut]}
 ingredients:
   - 100 g butter | mou | soft

@@ -8,6 +8,7 @@ servings: 4
 minutes: 60
 frequency: sometimes
 keeps: 3
+freezes: true
 goes_with: [sn-sauce-kaani]
 starch: {side: sn-riz-blanc, dish: {fr: Mafé de légumes, en: Vegetable mafé}, alternatives: [gn-fonio-nature, sn-thiere-nature]}
 art: {vessel: calabash, plating: beside, base: rice, sauce: smooth caramel, toppings: [pumpkin, cabbage, okra, carrot]}

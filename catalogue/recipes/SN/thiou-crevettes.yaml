@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 1
+freezes: true
 starch: {side: sn-riz-blanc, dish: {fr: Thiou aux crevettes, en: Prawn thiou}, alternatives: [gn-fonio-nature, sn-pain]}
 art: {vessel: clay, plating: beside, base: rice, sauce: chunky red, toppings: [prawn, pepper green], finish: herbs}
 ingredients:

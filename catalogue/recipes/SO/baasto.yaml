@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [so-basbaas]
 starch: {side: so-baasto-cad, dish: {fr: Suugo, en: Suugo}, alternatives: [mu-riz-blanc]}
 art: {vessel: plate, plating: beside, base: noodles, sauce: minced red, toppings: [banana], finish: herbs}

@@ -8,6 +8,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 1
+freezes: true
 advance:
   hours: 8
   fr: Fouettez la farine de blé, la farine de sorgho, la levure et l’eau, couvrez et laissez fermenter.

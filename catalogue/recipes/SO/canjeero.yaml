@@ -10,6 +10,7 @@ minutes: 25
 frequency: everyday
 occasions: [suhoor]
 keeps: 1
+freezes: true
 goes_with: [so-shaah]
 same_as: dj-lahoh
 advance:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [so-basbaas]
 starch: {side: mu-riz-blanc, dish: {fr: Maraq kalluun, en: Maraq kalluun}, alternatives: [so-soor-nature, so-baasto-cad]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth rust, toppings: [fish_steak, chilli green]}

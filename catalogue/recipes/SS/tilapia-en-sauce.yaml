@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: sd-asida, dish: {fr: Tilapia du Nil en sauce, en: Nile tilapia stew}, alternatives: [ss-asida, sd-kisra]}
 art: {vessel: enamel, plating: beside, base: ball beige, sauce: chunky red, toppings: [fish_steak]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 same_as: mw-nkhwani-wotendera
 starch: {side: za-stywe-pap, dish: {fr: Umbidvo wetintsanga, en: Umbidvo wetintsanga}, alternatives: [bw-bogobe]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green, toppings: [peanut]}

@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [eid_fitr]
 keeps: 7
+freezes: true
 art: {vessel: enamel, plating: pile, toppings: [roll gold]}
 ingredients:
   - 450 g wheat_flour

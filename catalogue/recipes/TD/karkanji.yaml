@@ -9,6 +9,7 @@ minutes: 25
 frequency: everyday
 occasions: [iftar]
 keeps: 3
+freezes: true
 art: {vessel: cup, plating: pool, sauce: clear crimson, toppings: [cinnamon]}
 ingredients:
   - 40 g dried_hibiscus

@@ -10,6 +10,7 @@ minutes: 120
 frequency: sometimes
 occasions: [eid_adha]
 keeps: 2
+freezes: true
 starch: {side: sn-pain, dish: {fr: Marara, en: Marara}, alternatives: [td-kissar]}
 art: {vessel: enamel, plating: beside, base: baguette, sauce: onion brown, toppings: [meat tan, lime]}
 ingredients:

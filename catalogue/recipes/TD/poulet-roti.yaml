@@ -10,6 +10,7 @@ festive: true
 frequency: sometimes
 occasions: [eid_fitr, christmas, ceremony]
 keeps: 3
+freezes: true
 goes_with: [td-salade-arachide, td-karkanji]
 starch: {side: sn-pain, dish: {fr: Poulet rôti à la marmite, en: Chadian pot-roast chicken}, alternatives: [ci-riz-blanc, ma-frites]}
 art: {vessel: enamel, plating: pile, toppings: [drumstick, onion, tomato]}

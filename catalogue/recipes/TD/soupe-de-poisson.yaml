@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: sn-pain, dish: {fr: Soupe de capitaine, en: Nile perch soup}, alternatives: [ci-riz-blanc, td-kissar]}
 art: {vessel: bowl, plating: pool, sauce: clear red, toppings: [fish_steak, lime]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: tg-akoume-nature, dish: {fr: Sauce adémè, en: Adémè sauce}, alternatives: [tg-emakoume, bj-agbeli-nature]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: leafy green orange, toppings: [smoked_fish, prawn, chilli green]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 85
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: tg-emakoume, dish: {fr: Fétri dessi, en: Fétri dessi}, alternatives: [tg-akoume-nature, bj-agbeli-nature]}
 art: {vessel: calabash, plating: beside, base: ball white, sauce: okra green, toppings: [meat, crab, smoked_fish]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: tg-akoume-nature, dish: {fr: Lan moumou dessi, en: Lan moumou dessi}, alternatives: [bj-akassa-nature, ci-riz-blanc]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: clear red, toppings: [fish_steak, onion, chilli green]}
 ingredients:

@@ -9,6 +9,7 @@ minutes: 90
 frequency: sometimes
 occasions: [iftar]
 keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth yellow, toppings: [lime yellow, ice]}
 ingredients:
   - 5 lemon | non traités | unwaxed

@@ -9,6 +9,7 @@ minutes: 80
 frequency: sometimes
 occasions: [eid_fitr]
 keeps: 7
+freezes: true
 goes_with: [tn-the-pignons]
 art: {vessel: enamel, plating: pile, toppings: [diamond yellow]}
 ingredients:

@@ -10,6 +10,7 @@ festive: true
 frequency: rare
 occasions: [eid_fitr, ceremony]
 keeps: 7
+freezes: true
 goes_with: [tn-the-pignons]
 art: {vessel: clay, plating: pile, toppings: [ring white]}
 ingredients:

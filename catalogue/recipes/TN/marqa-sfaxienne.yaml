@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ma-pain-rond, dish: {fr: Marqa sfaxienne, en: Sfax fish broth}, alternatives: [dz-baguette]}
 art: {vessel: bowl, plating: pool, sauce: clear red orange, toppings: [fish, chilli green]}
 ingredients:

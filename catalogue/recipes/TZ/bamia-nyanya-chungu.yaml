@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ke-ugali, dish: {fr: Bamia na nyanya chungu, en: Bamia na nyanya chungu}, alternatives: [tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: smooth orange, toppings: [okra, aubergine cream]}
 ingredients:

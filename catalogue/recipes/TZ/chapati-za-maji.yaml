@@ -10,6 +10,7 @@ minutes: 30
 frequency: everyday
 occasions: [iftar]
 keeps: 1
+freezes: true
 goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: plate, plating: pile, toppings: [round_pancake yellow, onion purple]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Mchicha wa karanga, en: Mchicha wa karanga}, alternatives: [ke-ugali]}
 art: {vessel: clay, plating: beside, base: rice, sauce: leafy green cream, toppings: [peanut]}
 ingredients:

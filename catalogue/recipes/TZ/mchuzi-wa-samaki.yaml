@@ -9,6 +9,7 @@ minutes: 35
 frequency: everyday
 occasions: [suhoor]
 keeps: 2
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Mchuzi wa samaki, en: Mchuzi wa samaki}, alternatives: [tz-wali-wa-nazi, ke-ugali]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth orange, toppings: [fish_steak, chilli]}
 ingredients:

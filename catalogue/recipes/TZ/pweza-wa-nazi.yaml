@@ -10,6 +10,7 @@ minutes: 90
 festive: true
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: tz-wali-mweupe, dish: {fr: Pweza wa nazi, en: Pweza wa nazi}, alternatives: [ke-chapati-nature, ke-ugali]}
 art: {vessel: clay, plating: beside, base: rice, sauce: creamy rust, toppings: [octopus, lime]}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 goes_with: [ke-terere]
 starch: {side: ke-ugali, dish: {fr: Dagaa en sauce, en: Dagaa stew}, alternatives: [tz-wali-mweupe, tz-ugali-wa-mtama]}
 art: {vessel: calabash, plating: beside, base: ball, sauce: chunky red, toppings: [small_fish, okra]}

@@ -10,6 +10,7 @@ minutes: 75
 frequency: regional
 occasions: [iftar]
 keeps: 1
+freezes: true
 goes_with: [tz-chai-ya-mchaichai]
 art: {vessel: clay, plating: pile, toppings: [round_pancake white, coconut]}
 ingredients:

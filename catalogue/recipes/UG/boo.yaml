@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ug-kalo, dish: {fr: Boo, en: Boo}, alternatives: [rw-ibijumba, ug-posho]}
 art: {vessel: enamel, plating: beside, base: ball brown, sauce: okra khaki, finish: sesame}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 10
 frequency: everyday
 keeps: 2
+freezes: true
 art: {vessel: glass, plating: pool, sauce: smooth gold, toppings: [orange]}
 ingredients:
   - 12 passion_fruit

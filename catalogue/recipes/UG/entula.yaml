@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Entula en sauce, en: Entula stew}, alternatives: [ug-posho, ug-matooke-nature]}
 art: {vessel: clay, plating: beside, base: tubers cream, sauce: chunky rust, toppings: [aubergine, tomato]}
 ingredients:

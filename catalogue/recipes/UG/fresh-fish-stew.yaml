@@ -9,6 +9,7 @@ servings: 4
 minutes: 40
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: ug-posho, dish: {fr: Perche du Nil en sauce, en: Nile perch stew}, alternatives: [ug-matooke-nature, ug-kalo, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: clear orange, toppings: [fish_steak, pepper green]}
 ingredients:

@@ -8,6 +8,7 @@ servings: 4
 minutes: 50
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Malakwang, en: Malakwang}, alternatives: [ug-kalo]}
 art: {vessel: clay, plating: beside, base: tubers yellow, sauce: leafy khaki}
 ingredients:

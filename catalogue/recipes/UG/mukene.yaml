@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: rw-ibijumba, dish: {fr: Mukene à l’arachide, en: Mukene in groundnut sauce}, alternatives: [ug-posho, ug-matooke-nature]}
 art: {vessel: enamel, plating: beside, base: tubers cream, sauce: creamy tan, toppings: [small_fish]}
 ingredients:

@@ -11,6 +11,7 @@ festive: true
 frequency: everyday
 occasions: [eid_fitr, eid_adha, ceremony]
 keeps: 1
+freezes: true
 goes_with: [ke-kachumbari, ug-butunda]
 art: {vessel: enamel, plating: crown, base: rice caramel, toppings: [meat, carrot, pepper]}
 ingredients:

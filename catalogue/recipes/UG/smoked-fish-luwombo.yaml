@@ -11,6 +11,7 @@ festive: true
 frequency: sometimes
 occasions: [ceremony]
 keeps: 2
+freezes: true
 starch: {side: cm-manioc-bouilli, dish: {fr: Luwombo de poisson fumé, en: Smoked fish luwombo}, alternatives: [ug-matooke-nature, rw-ibijumba]}
 art: {vessel: leaf, plating: beside, base: tubers, sauce: creamy tan, toppings: [smoked_fish, mushroom]}
 ingredients:

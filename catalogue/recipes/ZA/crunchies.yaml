@@ -8,6 +8,7 @@ servings: 8
 minutes: 55
 frequency: sometimes
 keeps: 7
+freezes: true
 art: {vessel: board, plating: pile, toppings: [square caramel]}
 ingredients:
   - 150 g oats

@@ -8,6 +8,7 @@ servings: 4
 minutes: 45
 frequency: regional
 keeps: 2
+freezes: true
 starch: {side: ci-riz-blanc, dish: {fr: Curry de poisson de Durban, en: Durban fish curry}, alternatives: [za-roti, za-uphuthu, za-sliced-bread]}
 art: {vessel: clay, plating: beside, base: rice, sauce: smooth crimson orange, toppings: [fish_steak, aubergine, chilli green]}
 ingredients:

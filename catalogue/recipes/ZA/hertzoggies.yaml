@@ -9,6 +9,7 @@ minutes: 55
 frequency: sometimes
 occasions: [eid_fitr]
 keeps: 5
+freezes: true
 art: {vessel: clay, plating: pile, toppings: [biscuit cream, coconut]}
 ingredients:
   - 200 g wheat_flour

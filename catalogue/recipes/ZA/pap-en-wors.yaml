@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [za-beetroot-salad, za-sousboontjies]
 starch: {side: za-stywe-pap, dish: {fr: Boerewors et sauce tomate, en: Wors with tomato gravy}, alternatives: [za-uphuthu, za-mashed-potato]}
 art: {vessel: clay, plating: beside, base: mash white, sauce: onion red, toppings: [sausage]}

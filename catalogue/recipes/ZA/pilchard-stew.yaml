@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: za-stywe-pap, dish: {fr: Pilchards à la tomate, en: Tinned fish in tomato}, alternatives: [ci-riz-blanc, za-uphuthu, za-sliced-bread]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: onion rust, toppings: [small_fish, pepper green]}
 ingredients:

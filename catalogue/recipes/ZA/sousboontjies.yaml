@@ -7,6 +7,7 @@ servings: 6
 minutes: 150
 frequency: sometimes
 keeps: 4
+freezes: true
 advance:
   hours: 8
   fr: Faites tremper les haricots blancs une nuit dans de l’eau froide.

@@ -9,6 +9,7 @@ servings: 4
 minutes: 50
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: zm-nshima, dish: {fr: Ifisashi, en: Ifisashi}, alternatives: [zm-nshima-ya-tute, tz-wali-mweupe]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy light_green cream, toppings: [peanut]}
 ingredients:

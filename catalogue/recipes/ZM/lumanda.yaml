@@ -9,6 +9,7 @@ servings: 4
 minutes: 45
 frequency: sometimes
 keeps: 3
+freezes: true
 starch: {side: zm-nshima, dish: {fr: Lumanda, en: Lumanda}, alternatives: [zm-nshima-ya-tute]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki}
 ingredients:

@@ -9,6 +9,7 @@ servings: 4
 minutes: 30
 frequency: everyday
 keeps: 3
+freezes: true
 goes_with: [zm-kalembula]
 starch: {side: zm-nshima, dish: {fr: Saucisses en sauce, en: Sausage in gravy}, alternatives: [tz-wali-mweupe]}
 art: {vessel: enamel, plating: beside, base: ball, sauce: onion red, toppings: [sausage]}

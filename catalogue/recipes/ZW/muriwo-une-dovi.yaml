@@ -9,6 +9,7 @@ servings: 4
 minutes: 35
 frequency: everyday
 keeps: 2
+freezes: true
 starch: {side: zw-sadza, dish: {fr: Muriwo une dovi, en: Muriwo une dovi}, alternatives: [zw-sadza-rezviyo]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki}
 ingredients:

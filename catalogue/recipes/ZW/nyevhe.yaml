@@ -9,6 +9,7 @@ servings: 4
 minutes: 70
 frequency: sometimes
 keeps: 2
+freezes: true
 starch: {side: zw-sadza, dish: {fr: Nyevhe, en: Nyevhe}, alternatives: [zw-sadza-remhunga, zw-sadza-rezviyo]}
 art: {vessel: clay, plating: beside, base: ball, sauce: leafy khaki, toppings: [tomato]}
 ingredients:
