@@ -1,8 +1,8 @@
 import type { Locale, LocalizedText } from './schemas/common';
 
 const MAX_PHRASE_WORD_COUNT = 7;
-/** The last letters of the words that `stemWord` changes. */
-const INFLECTED_ENDINGS = 'esxy';
+/** The endings that `stemWord` may change. */
+const INFLECTED_ENDING_PATTERN = /(?:[sxy]|[hiov]e)$/;
 
 // What NFD does not decompose: ligatures, the letters of African alphabets, and Arabic letters that
 // writers exchange (alef wasla, alef maqsura, ta marbuta, the Persian kaf and yeh, lam-alef).
@@ -17,6 +17,7 @@ const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const NON_ASCII_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
 const FOLDED_WORD_PATTERN = /[a-z0-9\u0080-\uffff]+/g;
+const PUNCTUATION_PATTERN = /[^a-z0-9\u0080-\uffff \n]/g;
 const ASCII_SEPARATOR_PATTERN = /[^a-z0-9]+/g;
 /** Latin accents, Arabic vowel marks, hamzas and tatweel, and Ge'ez gemination marks. */
 const MARK_PATTERN = /\u0640|[\u0300-\u036f\u064b-\u065f\u0670\u135d-\u135f]/g;
@@ -72,15 +73,21 @@ const foldCharacter = (character: string): string => {
   return folded;
 };
 
+const foldText = (text: string): string =>
+  text.toLowerCase().replace(NON_ASCII_CHARACTER_PATTERN, foldCharacter);
+
 /** Returns the words in lower case, without diacritics or punctuation, in any script. */
 export const splitWords = (text: string): string[] =>
-  text
-    .toLowerCase()
-    .replace(NON_ASCII_CHARACTER_PATTERN, foldCharacter)
-    .match(FOLDED_WORD_PATTERN) ?? [];
+  foldText(text).match(FOLDED_WORD_PATTERN) ?? [];
 
 /** Lower-cases, strips diacritics and replaces each run of punctuation with one space. */
 export const normalizeText = (text: string): string => splitWords(text).join(' ');
+
+/** Like `normalizeText`, in one pass over many texts, and with spaces left as they fall. */
+export const normalizeTexts = (texts: string[]): string[] =>
+  foldText(texts.map((text) => text.replaceAll('\n', ' ')).join('\n'))
+    .replace(PUNCTUATION_PATTERN, ' ')
+    .split('\n', texts.length);
 
 /** For ids, keys and French or English grammar, where another script has no use. */
 export const splitAsciiWords = (text: string): string[] =>
@@ -90,7 +97,7 @@ export const splitAsciiWords = (text: string): string[] =>
 export const stemWord = (word: string): string => {
   if (word.length <= 3) return word;
   if (NON_ASCII_PATTERN.test(word)) return word.replace(ARABIC_ARTICLE_PATTERN, '');
-  if (!INFLECTED_ENDINGS.includes(word.charAt(word.length - 1))) return word;
+  if (!INFLECTED_ENDING_PATTERN.test(word)) return word;
   return word
     .replace(/aves$/, 'af')
     .replace(/ave$/, 'af')

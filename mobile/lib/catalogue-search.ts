@@ -3,7 +3,7 @@ import { createRecipeSearch, type RecipeSearch } from '@calebasse/core/search';
 import chunk from 'lodash/chunk';
 import { createTimeSlicer } from './time-slicing';
 
-const CARDS_PER_TASK = 150;
+const CARDS_PER_TASK = 400;
 
 const searchesByCatalogue = new WeakMap<Catalogue, Promise<RecipeSearch>>();
 

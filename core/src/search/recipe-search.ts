@@ -7,7 +7,7 @@ import { createAttributeIndex, getAttributeScore } from './attribute-index';
 import { createFilterFinder } from './filters';
 import { type Clause, parseQuery } from './parse-query';
 import { STOP_WORDS } from './vocabulary';
-import { createWordIndex, type Scores, type WordIndex } from './word-index';
+import { createWordIndex, type Name, type Scores, type WordIndex } from './word-index';
 
 export const MAX_QUERY_LENGTH = 80;
 
@@ -45,11 +45,14 @@ const indexNames = (
   index: WordIndex<RecipeCard>,
   cards: readonly RecipeCard[],
 ): WordIndex<RecipeCard> => {
-  for (const card of cards) {
-    index.addName(card, card.title.fr, NAME_WEIGHTS.title);
-    if (card.title.en !== card.title.fr) index.addName(card, card.title.en, NAME_WEIGHTS.title);
-    for (const alias of card.aliases) index.addName(card, alias, NAME_WEIGHTS.alias);
+  const names: Name<RecipeCard>[] = [];
+  for (const item of cards) {
+    const { fr, en } = item.title;
+    names.push({ item, text: fr, weight: NAME_WEIGHTS.title });
+    if (en !== fr) names.push({ item, text: en, weight: NAME_WEIGHTS.title });
+    for (const text of item.aliases) names.push({ item, text, weight: NAME_WEIGHTS.alias });
   }
+  index.addNames(names);
   index.indexSounds();
   return index;
 };

@@ -1,13 +1,18 @@
-import { splitWords, stemWord } from '../text';
+import { normalizeTexts, stemWord } from '../text';
 import { isTypoOf } from './edit-distance';
 import { applySoundRules, toPhoneticKey } from './phonetic';
 import { STOP_WORDS } from './vocabulary';
 
-/** One name of an item. */
-interface Posting<Item> {
+export interface Name<Item> {
   item: Item;
+  text: string;
   weight: number;
-  firstTerm: Term<Item> | undefined;
+}
+
+interface Posting<Item> {
+  name: Name<Item>;
+  weight: number;
+  isFirstWord: boolean;
 }
 
 interface Term<Item> {
@@ -21,7 +26,7 @@ interface Term<Item> {
 export type Scores<Item> = Map<Item, number>;
 
 export interface WordIndex<Item> {
-  addName: (item: Item, name: string, weight: number) => void;
+  addNames: (names: Name<Item>[]) => void;
   /** Lets the words added so far be found by sound as well as by spelling. */
   indexSounds: () => void;
   findExact: (word: string) => Scores<Item>;
@@ -46,64 +51,86 @@ const FIRST_WORD_BOOST = 1.25;
 const SHORT_NAME_BOOST = 0.5;
 const MIN_SOUND_PREFIX_LENGTH = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
+const POSTING_PREFIX_LENGTH = 2;
 
-/** An inverted index that normalises each distinct word once, and is therefore cheap to build. */
+/** An inverted index whose postings are built on demand, a prefix at a time, so that it opens quickly. */
 export const createWordIndex = <Item>(): WordIndex<Item> => {
+  const names: Name<Item>[] = [];
+  const nameTexts: string[] = [];
   const terms: Term<Item>[] = [];
   const termsByWord = new Map<string, Term<Item>>();
-  const termsByToken = new Map<string, Term<Item>[]>();
   const termsBySound = new Map<string, Term<Item>[]>();
+  const termsByInitials = new Map<string, Term<Item>[]>();
+  const postedCountsByPrefix = new Map<string, number>();
   let soundCount = 0;
 
-  const addTerm = (word: string): Term<Item> => {
+  const addTerm = (word: string): void => {
     const term = { word, stem: stemWord(word), sound: '', postings: [] };
     termsByWord.set(word, term);
     terms.push(term);
-    return term;
   };
 
-  const addToken = (token: string): Term<Item>[] => {
-    const tokenTerms = splitWords(token)
-      .filter((word) => !STOP_WORDS.has(word))
-      .map((word) => termsByWord.get(word) ?? addTerm(word));
-    termsByToken.set(token, tokenTerms);
-    return tokenTerms;
+  const postName = (name: Name<Item>, text: string, prefix: string): void => {
+    const words = text.split(' ').filter((word) => termsByWord.has(word));
+    const weight = name.weight * (1 + SHORT_NAME_BOOST / name.text.split(' ').length);
+    for (const word of words) {
+      if (word.slice(0, POSTING_PREFIX_LENGTH) === prefix)
+        termsByWord.get(word)?.postings.push({ name, weight, isFirstWord: word === words[0] });
+    }
   };
 
-  const scoreTerms = (getMatchWeight: (term: Term<Item>) => number): Scores<Item> => {
+  const listPostings = ({ word, postings }: Term<Item>): Posting<Item>[] => {
+    const prefix = word.slice(0, POSTING_PREFIX_LENGTH);
+    const wordStart = ` ${prefix}`;
+    for (let index = postedCountsByPrefix.get(prefix) ?? 0; index < names.length; index += 1) {
+      const text = nameTexts[index] as string;
+      if (text.includes(wordStart)) postName(names[index] as Name<Item>, text, prefix);
+    }
+    postedCountsByPrefix.set(prefix, names.length);
+    return postings;
+  };
+
+  /** The terms that start as `typedWord` does, by spelling or by sound. */
+  const listCandidates = (typedWord: string): Term<Item>[] => {
+    const initials = typedWord.charAt(0) + toPhoneticKey(typedWord).charAt(0);
+    const matches =
+      termsByInitials.get(initials) ??
+      terms.filter(
+        ({ word, sound }) =>
+          initials.includes(word.charAt(0)) || initials.includes(sound.charAt(0)),
+      );
+    termsByInitials.set(initials, matches);
+    return matches;
+  };
+
+  const scoreTerms = (
+    getMatchWeight: (term: Term<Item>) => number,
+    candidates: Term<Item>[] = terms,
+  ): Scores<Item> => {
     const scores: Scores<Item> = new Map();
-    for (const term of terms) {
+    for (const term of candidates) {
       const matchWeight = getMatchWeight(term);
       if (matchWeight === 0) continue;
-      for (const { item, weight, firstTerm } of term.postings) {
-        const score = matchWeight * weight * (firstTerm === term ? FIRST_WORD_BOOST : 1);
-        if (score > (scores.get(item) ?? 0)) scores.set(item, score);
+      for (const { name, weight, isFirstWord } of listPostings(term)) {
+        const score = matchWeight * weight * (isFirstWord ? FIRST_WORD_BOOST : 1);
+        if (score > (scores.get(name.item) ?? 0)) scores.set(name.item, score);
       }
     }
     return scores;
   };
 
   const listSoundPostings = (word: string): Posting<Item>[] =>
-    termsBySound.get(toPhoneticKey(word))?.flatMap(({ postings }) => postings) ?? [];
+    termsBySound.get(toPhoneticKey(word))?.flatMap(listPostings) ?? [];
 
   return {
-    addName: (item, name, weight) => {
-      const tokens = name.toLowerCase().split(' ');
-      const posting: Posting<Item> = {
-        item,
-        weight: weight * (1 + SHORT_NAME_BOOST / tokens.length),
-        firstTerm: undefined,
-      };
-      // Counted loops, because without a JIT each `for…of` allocates an iterator.
-      for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
-        const token = tokens[tokenIndex] as string;
-        const tokenTerms = termsByToken.get(token) ?? addToken(token);
-        for (let termIndex = 0; termIndex < tokenTerms.length; termIndex += 1) {
-          const term = tokenTerms[termIndex] as Term<Item>;
-          posting.firstTerm ??= term;
-          term.postings.push(posting);
-        }
+    addNames: (newNames) => {
+      const texts = normalizeTexts(newNames.map(({ text }) => ` ${text}`));
+      names.push(...newNames);
+      nameTexts.push(...texts);
+      for (const word of new Set(texts.join('').split(' '))) {
+        if (word && !termsByWord.has(word) && !STOP_WORDS.has(word)) addTerm(word);
       }
+      termsByInitials.clear();
     },
     indexSounds: () => {
       const newTerms = terms.slice(soundCount);
@@ -116,7 +143,10 @@ export const createWordIndex = <Item>(): WordIndex<Item> => {
     },
     findExact: (word) => {
       const stem = stemWord(word);
-      return scoreTerms((term) => (term.stem === stem ? MATCH_WEIGHTS.exact : 0));
+      return scoreTerms(
+        (term) => (term.stem === stem ? MATCH_WEIGHTS.exact : 0),
+        listCandidates(word),
+      );
     },
     findSimilar: (word) => {
       const stem = stemWord(word);
@@ -124,13 +154,14 @@ export const createWordIndex = <Item>(): WordIndex<Item> => {
       // "Cous" is the start of a word rather than the plural of "cou".
       const isStemReliable = stem.length >= MIN_SOUND_PREFIX_LENGTH;
       const isSoundPrefix = sound.length >= MIN_SOUND_PREFIX_LENGTH;
-      return scoreTerms((term) => {
+      const getMatchWeight = (term: Term<Item>): number => {
         if (term.stem === stem && (isStemReliable || term.word === word))
           return MATCH_WEIGHTS.exact;
         if (term.word.startsWith(word) || term.stem.startsWith(word)) return MATCH_WEIGHTS.prefix;
         if (term.sound === sound || term.stem === stem) return MATCH_WEIGHTS.sound;
         return isSoundPrefix && term.sound.startsWith(sound) ? MATCH_WEIGHTS.soundPrefix : 0;
-      });
+      };
+      return scoreTerms(getMatchWeight, listCandidates(word));
     },
     findMisspelled: (word) => {
       const stem = stemWord(word);
@@ -148,15 +179,15 @@ export const createWordIndex = <Item>(): WordIndex<Item> => {
       const postings = words.length > 1 ? listSoundPostings(compound) : [];
       const lastBreak = compound.length - MIN_COMPOUND_PART_LENGTH;
       for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastBreak; index += 1) {
-        const heads = new Set(listSoundPostings(compound.slice(0, index)));
+        const heads = new Set(listSoundPostings(compound.slice(0, index)).map(({ name }) => name));
         if (heads.size === 0) continue;
         postings.push(
-          ...listSoundPostings(compound.slice(index)).filter((tail) => heads.has(tail)),
+          ...listSoundPostings(compound.slice(index)).filter(({ name }) => heads.has(name)),
         );
       }
       // Ascending, so that the map keeps each item's best name.
       postings.sort((first, second) => first.weight - second.weight);
-      return new Map(postings.map(({ item, weight }) => [item, weight]));
+      return new Map(postings.map(({ name, weight }) => [name.item, weight]));
     },
   };
 };

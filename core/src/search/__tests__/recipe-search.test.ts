@@ -141,3 +141,19 @@ test('"sans" before any name of an ingredient excludes a dish that holds it', ()
     }),
   );
 });
+
+test('a card added after a search is found by the same search', () => {
+  const search = createRecipeSearch(dictionary);
+  search.addCards([createCard({ aliases: ['kedjenou'] }, 'first')]);
+  search.findCards('kedj');
+  search.addCards([createCard({ aliases: ['kedjenou', 'kedjou'] }, 'second')]);
+  expect(search.findCards('kedj')).toHaveLength(2);
+});
+
+test('a line break in a name does not shift the names that follow', () => {
+  const cards = [
+    createCard({ aliases: ['two\nlines'] }, 'broken'),
+    createCard({ aliases: ['kedjenou'] }, 'named'),
+  ];
+  expect(findIds('kedjenou', cards)).toEqual(['sn-named']);
+});
