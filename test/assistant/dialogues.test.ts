@@ -78,3 +78,57 @@ test('a follow-up gets the entry for its food and the condition already named', 
   ]);
   expect(text).toMatch(/mercure/);
 });
+
+test('dishes for someone with high blood pressure have no salted or tinned fish', async () => {
+  const { candidates } = await sendMessages([
+    'Mon père est hypertendu, je fais attention à quoi ?',
+    'propose moi des plats pour lui',
+    'il préfère le poisson',
+  ]);
+  const keys = new Set(candidates.flatMap(({ ingredient_keys }) => ingredient_keys));
+  expect([
+    keys.size > 0,
+    ...['tinned_sardines', 'kethiakh', 'guedj'].filter((key) => keys.has(key)),
+  ]).toEqual([true]);
+});
+
+test('a day in a question about raw fish names no planned meal', async () => {
+  const answer = await sendMessage(
+    'if i buy fresh fish today will it be fine in the fridge till saturday',
+    ENGLISH,
+  );
+  expect(answer.kind).toBe('knowledge');
+});
+
+test('after another dish is named, "replace it" is not about the earlier meal', async () => {
+  const texts = [
+    'what is for dinner on Friday?',
+    'what are the ingredients for groundnut soup',
+    'one of my guests is allergic to peanuts, can I replace it with something',
+  ];
+  expect((await sendMessages(texts, ENGLISH)).kind).toBe('substitute');
+});
+
+test('a dislike that was not saved still holds two messages later', async () => {
+  const { candidates } = await sendMessages([
+    'mes enfants détestent le gombo',
+    'on mange quoi demain ?',
+    'propose des sauces sénégalaises',
+  ]);
+  expect(candidates.flatMap(({ ingredient_keys }) => ingredient_keys)).not.toContain('okra');
+});
+
+test('"aussi" adds a food to those already named', async () => {
+  const { chips } = await sendMessages(['j’ai des carottes', 'ah j’ai aussi un chou']);
+  expect(chips.map(({ label }) => label).sort()).toEqual(['avec carotte', 'avec chou']);
+});
+
+test('the cost that follows a part of the list is that part’s', async () => {
+  const texts = ['how many onions are on the list?', 'how much will those come to'];
+  expect((await sendMessages(texts, ENGLISH)).text).toMatch(/^For this week, about .*: onion/);
+});
+
+test('"make it 8" is a total, although people are joining', async () => {
+  const texts = ['what’s for dinner?', 'my sister and her husband are joining so make it 8'];
+  expect((await sendMessages(texts, ENGLISH)).action.servings).toBe(8);
+});

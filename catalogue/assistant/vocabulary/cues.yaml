@@ -11,7 +11,7 @@ polarity:
     qu, se passe de, meatless
   not: pas, not, non, rien, nothing, none, never, jamais, plus de, plus d, ai plus, a plus, no more,
     out of, anything with, anything containing, anything that, tout ce qui, nobody, no one, personne
-    ne, moins, less, fini, finie, finish, finished, manque de, all gone, guere, point de, hardly,
+    ne, personne n, personne aime, personne veut, personne manger, moins, less, fini, finie, finish, finished, manque de, all gone, guere, point de, hardly,
     barely, plus un, plus une, dnt, nul, nulle, il me manque, no be, pas la saison, plus la saison
   excess: trop, too, too much
   dislike: tres peu pour moi, fache avec, fachee avec, inutile, grace du, grace de, epargne*, plus
@@ -407,8 +407,9 @@ grammar:
   negation: a part, en dehors, apart from, besides, other than, pas, sans, ni, non, sauf, rien de, moins, trop, marre, autre que, au lieu de, plutot que, evite,
     no, not, without, nor, except, nothing, less, too, instead of, rather than, other than, tired of, avoid
   people: personne, people, person, invite, guest, convive, adulte, adult, enfant, children, part, portion,
-    serving, couvert, assiette, plate, bouche, mouth, head, pax, of us, a table
-  headcount: pour, for, feed, feeding, serve, serves, sommes, serons, on est, on sera, on serait, we are,
+    serving, couvert, assiette, plate, bouche, mouth, head, pax, of us, a table, femme, homme, women, men,
+    ladies, ami, amie, friend, collegue, colleague, kids, eleve, ouvrier, workers, visitors
+  headcount: pour, for, feed, feeding, serve, serves, sommes, serons, on est, on sera, on serait, make it, ca fait, ca fera, we are,
     we ll be, will be, go be, family of, famille de, nourrir, sera que, est que, only, just
   other_unit: jour, day, semaine, week, mois, month, an, ans, year, fois, times, repas, meal, plat, dish,
     idee, idea, recette, recipe, kcal, calorie, autres
@@ -425,6 +426,8 @@ grammar:
     bunch, bottle, jar, dozen, crate, carton, loaf
   pointer: celui, celle, one, version
   step: etape, step
+  leftovers: leftover, left over, un reste, des restes, le reste de, les restes, d hier, de la veille, rassis,
+    stale, overripe, too ripe, very ripe, really ripe, trop mur, trop mure, tres mur, tres mure
   doubling: double, doubler, doublez, deux fois plus, twice as much
   halving: divise par deux, divise par 2, tout par deux, diviser par deux, la moitie, halve, half of it, half the, in half
   whole_meal: repas, un plat, un diner, une recette, meal, a dish, a dinner
@@ -440,6 +443,10 @@ grammar:
   alone: seul, seule, que moi, une personne, une portion, une part, alone, just me, only me, my own, myself,
     for one, one person, one portion, one serving, to one
   whole_recipe: ingredient, tout pour, ce qu il faut pour, everything for, everything i need, what i need for
+  whole_dish: tout le plat, pour le plat, pour ce plat, whole dish, for the dish, for this dish, quel
+    budget, what budget
+  addition: j ai aussi, on a aussi, y a aussi, reste aussi, also have, also got, have also
+  eaten: a manger, ai manger, avons manger, a deja manger, ai deja manger, had, ate
   whole_week: budget, total, courses, liste, marche, depens*, depasse, shopping, list, market, spent, groceries
   absence: sans, ni, without, free of, free from
   same_country: meme pays, meme coin, de la bas, de ce pays, meme cuisine, same country, from there,

@@ -22,7 +22,7 @@ day_shift:
   "2": de deux jours, de 2 jours, by two days, by 2 days
 period:
   this_week: jusqu a dimanche, d ici dimanche, until sunday, till sunday, cette semaine, la semaine, ma semaine, this week, the week, my week
-  next_week: semaine prochaine, la semaine prochaine, la semaine pro, la semaine d apres, la semaine
+  next_week: semaine pro, semaine prochaine, la semaine prochaine, la semaine pro, la semaine d apres, la semaine
     suivante, la semaine qui vient, next week, the week after, coming week, et la prochaine, et la
     suivante, celle d apres, and the one after, following week
   weekend: weekend, week end
@@ -64,7 +64,7 @@ number:
   "100": cent, hundred
 servings:
   "1": pour moi seul, pour moi seule, pour moi tout seul, pour moi toute seule, pour une personne,
-    just for me, for one person
+    just for me, for one person, pour une seule personne, for just me, rien que pour moi
 minutes:
   "15": quart d h, quart dheure, quarter of an h
   "30": demi h, demie h, half an h, half h, 0.5 h
@@ -141,7 +141,7 @@ style:
     reconfortante, qui rechauffe, se rechauffer, me rechauffer, nous rechauffer, cold day, cold
     weather, rainy, is raining, is cold, winter, warming, comfort food, comforting, cosy,
     cozy
-  portable: lunchbox, lunchboxes, lunch box, packed lunch, gamelle, for the road,
+  portable: school lunch, i pack, to pack, lunchbox, lunchboxes, lunch box, packed lunch, gamelle, for the road,
     emporter, pique nique, piquenique, pour la route, pour le voyage, potluck, pot luck,
     picnic, road trip, take to work, take to the office, bring and share, on the go, long journey
 quality:
@@ -189,7 +189,8 @@ quality:
     straightforward
   complex: complique, compliquee, difficile, prise de tete, complicated, difficult, fuss, stress,
     wahala, effort, faff, hassle, chichi, casse tete
-  cheap: economique, abordable, budget, fauche, fauchee, bon marche, fin du mois, fin de mois, moins
+  cheap: depenser moins, faire baisser, reduire la note, reduire les depenses, reduire le budget, des
+    economies, spend less, cut costs, cut the cost, bring the total down, economique, abordable, budget, fauche, fauchee, bon marche, fin du mois, fin de mois, moins
     cher, galere, cheap, cheaper, affordable, inexpensive, broke, sapa, cheapest, skint, moins
     couteux, little money, peu d argent, peu de moyens, petit prix, presque rien, economiser, save
     money, economical, shoestring, least expensive, costs least, costs less, coute le moins, money

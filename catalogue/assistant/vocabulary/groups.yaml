@@ -36,7 +36,8 @@ style:
 condition:
   hypertension: &salty salt, stock cube, smoked or dried fish, smoked or dried meat, fermented fish,
     yeet, dried shrimp, ground crayfish, anchovies, soy sauce, fish sauce, preserved lemon, potash,
-    bicarbonate of soda
+    bicarbonate of soda, tinned sardines, tinned tuna, tinned mackerel, corned beef, sausage, bacon,
+    olives, kethiakh, salt cod, instant noodles
   kidney: *salty
   cholesterol: salt, stock cube, smoked or dried fish, smoked or dried meat, palm oil, butter, ghee
   diabetes: &sweet sugar, honey, syrup, molasses, jam, condensed milk, dates

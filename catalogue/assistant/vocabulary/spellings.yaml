@@ -210,6 +210,8 @@ plain:
   tea a la menthe: the a la menthe
   pate d arachide: pates d arachide
   moinmoin: moi moi, moin moin, moimoi, moyin moyin
+  chin chin: chinchin
+  puff puff: puffpuff
   we have: we ve
   we are: we re
   can not: can t, cant, cannot

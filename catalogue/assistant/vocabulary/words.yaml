@@ -154,4 +154,4 @@ ambiguous: yet, bay, pate, palm, game, feet, pieds, caille, poison, halal, halla
   aretes, fish bones, worms, amer, amere, ameres, bitter, pulse, seed
 dishes: samosa, samoussa, sambusa, sambuusa, pastel, fataya, briouate, briouat, bourek, kefta,
   kofta, pap, koko, egusi, ogbono, ewedu, kandia, kontomire, saka saka, couscous, spaghetti,
-  spaghettis, pondu
+  spaghettis, pondu, eru, sukuma wiki

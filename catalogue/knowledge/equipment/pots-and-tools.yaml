@@ -181,3 +181,12 @@ knife_care:
     - Entretenir un couteau
   fr: Posez la lame à plat et frottez-la avec une pâte de bicarbonate, du dos vers le tranchant. Ensuite, lavez-la à la main et essuyez-la après chaque usage ; un voile d’huile protège l’acier qui rouille.
   en: Lay the blade flat and rub it with a paste of bicarbonate of soda, from the spine towards the edge. From then on, wash it by hand and dry it after each use; a film of oil protects steel that rusts.
+
+tagine_alternative:
+  questions:
+    - Je n’ai pas de plat à tajine
+    - Faire un tajine dans une cocotte
+    - I don’t have a tagine pot
+    - Cook a tagine in an ordinary pot
+  fr: Une cocotte ou une marmite à fond épais convient. Couvrez bien, cuisez à feu doux et ajoutez un peu d’eau si la sauce réduit trop vite.
+  en: A casserole or any heavy pot will do. Cover it well, cook on low heat and add a little water if the sauce reduces too fast.

@@ -22,6 +22,9 @@ hypertension__salt:
     - Tension et sauce soja
     - High blood and soy sauce
     - Tension et arôme Maggi
+    - Cut down on salt
+    - Diminuer le sel
+    - Réduire le sel
   fr: "Le repère est de moins de 5 g de sel par jour, soit une petite cuillère à café, tout compris. Un cube est fait de sel pour moitié environ, et les assaisonnements en poudre ou liquides en sont riches aussi : mieux vaut s’en passer. Les sels de régime au potassium demandent un avis médical."
   en: The guide is under 5 g of salt a day, a scant teaspoon, from all sources. A stock cube is about half salt, and seasoning powders and liquids are high in it too, so they are best left out. Potassium salt substitutes need medical advice.
 

@@ -22,6 +22,8 @@ pastry_bursts:
     - They burst in the oven
     - Kaak qui se fissure
     - My pastries burst
+    - Ils se sont ouverts à la cuisson
+    - They opened while frying
   fr: La vapeur de la farce cherche une sortie. Garnissez moins, soudez bien et piquez le dessus avec une aiguille. Baissez un peu le four et sortez-les dès qu’ils sont cuits.
   en: Steam from the filling is looking for a way out. Use less filling, seal well and prick the top with a needle. Lower the oven a little and take them out as soon as they are done.
 

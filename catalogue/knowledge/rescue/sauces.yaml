@@ -11,6 +11,8 @@ too_salty:
     - J’ai mis deux fois le sel
     - I added salt twice
     - My beans are too salty
+    - La main lourde sur le sel
+    - J’ai forcé sur le sel
   fr: "Allongez avec de l’eau ou des légumes non salés, comme de la tomate, et servez avec un féculent cuit sans sel. La pomme de terre retire peu de sel : diluer marche mieux."
   en: "Dilute it with water or unsalted vegetables such as tomato, and serve it with an unsalted starch. A potato removes little salt: diluting works better."
 
@@ -26,6 +28,8 @@ too_spicy:
     - Trop de poivre
     - Ma sauce est pimentée
     - Too much pepper in my soup
+    - La main lourde sur le piment
+    - J’ai forcé sur le piment
   fr: Retirez le piment, puis allongez la sauce avec de la tomate ou de l’eau et une pincée de sucre. Servez avec plus de féculent.
   en: Take out the chilli, then dilute the sauce with tomato or water and a pinch of sugar. Serve it with more starch.
   options:
@@ -105,6 +109,8 @@ too_bland:
     - Donner du goût naturellement
     - Mon couscous est fade
     - Season it so it is not tasteless
+    - Il manque de goût
+    - It lacks flavour
   fr: Ajoutez d’abord du sel, petit à petit. Faites réduire. Un trait d’acidité à la fin réveille le tout.
   en: Add salt first, a little at a time. Simmer to reduce it. A dash of acid at the end wakes everything up.
   options:

@@ -48,6 +48,8 @@ keep_smoked_fish:
     - Conserver le guedj
     - How long does smoked fish keep?
     - Can I freeze smoked fish?
+    - Poisson fumé sans frigo
+    - Smoked fish without a fridge
   fr: Fumé et encore moelleux, il tient 3 jours au frigo ou 3 mois au congélateur. Bien sec, il se garde quelques semaines en boîte hermétique, à l’abri de l’humidité.
   en: Smoked and still moist, it keeps for 3 days in the fridge or 3 months in the freezer. Fully dried, it keeps for some weeks in an airtight container, away from damp.
 
@@ -147,6 +149,8 @@ keep_okra:
     - Conserver le gombo
     - Can I freeze okra?
     - Garder les gombos frais plus longtemps
+    - Mes gombos noircissent
+    - My okra goes black
   fr: Gardez-le bien sec, 3 jours au frigo dans du papier. Il se congèle entier ou haché, 6 mois, et se cuit sans décongeler.
   en: Keep it dry, wrapped in paper, for 3 days in the fridge. It freezes whole or chopped for 6 months and cooks from frozen.
 

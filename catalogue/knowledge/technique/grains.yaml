@@ -42,8 +42,8 @@ rice_parboil:
     - Parboiling rice
     - What does parboil mean?
     - What is parboiling?
-  fr: "Ce n’est pas obligatoire : un bon rinçage suffit pour le riz étuvé. Si vous y tenez, faites-le bouillir 5 min, rincez-le, puis réduisez le liquide de la recette."
-  en: "You don’t have to: a good rinse is enough for parboiled rice. If you prefer to, boil it for 5 min, rinse it, then use less liquid in the recipe."
+  fr: "Précuire, c’est faire bouillir quelques minutes avant la vraie cuisson. Ce n’est pas obligatoire : un bon rinçage suffit pour le riz étuvé. Si vous y tenez, faites-le bouillir 5 min, rincez-le, puis réduisez le liquide de la recette."
+  en: "To parboil is to boil for a few minutes before the real cooking. You don’t have to: a good rinse is enough for parboiled rice. If you prefer to, boil it for 5 min, rinse it, then use less liquid in the recipe."
 
 rice_smoky:
   questions:

@@ -245,5 +245,7 @@ less_oil:
   questions:
     - Cuisiner avec moins d’huile, comment ?
     - Cooking without oil
+    - Mettre moins d’huile de palme
+    - Can I use less palm oil?
   fr: Mesurez l’huile à la cuillère, couvrez pour faire fondre les légumes et ajoutez un peu d’eau s’ils accrochent. Préférez le four, la braise ou la vapeur à la friture.
   en: Measure oil with a spoon, cover the pot to soften vegetables and add a splash of water if they catch. Bake, grill or steam instead of frying.

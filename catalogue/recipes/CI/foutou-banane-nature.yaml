@@ -1,4 +1,5 @@
 title: {fr: Foutou banane, en: Plantain foutou}
+aliases: [foutou]
 summary:
   fr: Plantain et manioc bouillis puis pilés en pains jaunes et élastiques, à tremper dans la sauce.
   en: Boiled plantain and cassava pounded into stretchy yellow loaves for dipping in sauce.

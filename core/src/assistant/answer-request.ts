@@ -22,7 +22,7 @@ import type { AssistantAnswer, AssistantContext } from './types';
 const describeNote = (reply: Reply, turn: Turn): string | null => {
   const { request, state, format } = turn;
   const condition = findValue(request, 'condition');
-  const isAdvice = reply.kind === 'knowledge' || reply.kind === 'substitute';
+  const isAdvice = ['knowledge', 'substitute', 'suggestion'].includes(reply.kind);
   if (!condition && isAdvice && listLimitedFoods(turn).length > 0) return format('medicalNote');
   if (!condition || reply.kind === 'emergency') return null;
   const isNew = !state.request || findValue(state.request, 'condition') !== condition;

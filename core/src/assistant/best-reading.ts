@@ -46,11 +46,12 @@ export const answerBestReading = async (
     if (!isEmpty(fallback.reply)) return fallback;
   }
   if (confidence >= MIN_CONFIDENCES.sure || reply.kind === 'question') return { turn, reply };
-  const needsHedge = !['action', 'unknown', 'small_talk'].includes(reply.kind) && !reply.isHedged;
+  const needsHedge = !['unknown', 'small_talk'].includes(reply.kind) && !reply.isHedged;
   return {
     turn,
     reply: {
       ...reply,
+      isHedged: true,
       text: joinSentences(needsHedge && format('tentative'), reply.text),
       choices: reply.choices?.length ? reply.choices : listChoices(others, dialogue),
     },

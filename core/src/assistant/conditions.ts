@@ -1,16 +1,20 @@
 import differenceBy from 'lodash/differenceBy.js';
+import without from 'lodash/without.js';
 import type { Restrictions } from '../diet';
 import { findDurations } from '../durations';
 import type { KnowledgeEntry } from './data';
 import { joinSentences } from './formatter';
 import { ADVICE_TOPICS } from './knowledge/entry-foods';
-import { addRefusals, type Food, isFoodAllowed } from './language/foods';
+import { addRefusals, type Food, isFoodAllowed, listCoveredKeys } from './language/foods';
 import { listValues } from './request/entities';
 import type { ConversationState } from './state';
+import { type CardTest, estimateCardNutrition } from './suggestions/constraints';
 import type { Turn } from './turn';
 
 /** A conversation never ends, so a condition lapses this many messages after its last mention. */
 const CONDITION_MESSAGE_COUNT = 20;
+/** In a serving: the top of the usual guide for one meal. */
+const MAX_CARBOHYDRATE_GRAMS = 60;
 const SALTED_WATER_PATTERN =
   /\b(well[- ]|lightly )?salted (?=water)|(?<=eau( bouillante| froide)?) (bien )?salée/g;
 
@@ -25,16 +29,31 @@ export const getNextConditions = ({ request, state }: Turn): ConversationState['
     ...listValues(request, 'condition').map((id) => [id, CONDITION_MESSAGE_COUNT]),
   ]);
 
-export const listLimitedFoods = ({ request, state, index }: Turn): string[] => {
-  const ids = [...Object.keys(state.conditions), ...listValues(request, 'condition')].map(
-    getBaseCondition,
-  );
-  return Object.entries(index.vocabulary.groups.condition).flatMap(([id, foods]) =>
+const listConditionIds = ({ request, state }: Turn): string[] =>
+  [...Object.keys(state.conditions), ...listValues(request, 'condition')].map(getBaseCondition);
+
+export const listLimitedFoods = (turn: Turn): string[] => {
+  const ids = listConditionIds(turn);
+  return Object.entries(turn.index.vocabulary.groups.condition).flatMap(([id, foods]) =>
     ids.includes(id) ? foods : [],
   );
 };
 
-/** For tips and substitutes only: nearly every recipe has some salt. */
+/** Tells whether a dish may be suggested. Nearly every recipe has salt, which the cook can cut. */
+export const createConditionTest = (turn: Turn): CardTest => {
+  const limitedKeys = new Set(
+    without(listLimitedFoods(turn), 'salt').flatMap((name) =>
+      listCoveredKeys(name, turn.context.catalogue.dictionary),
+    ),
+  );
+  const limitsStarch = listConditionIds(turn).some((id) => id === 'diabetes' || id === 'obesity');
+  return (card) =>
+    !card.ingredient_keys.some((key) => limitedKeys.has(key)) &&
+    (!limitsStarch ||
+      (card.is_light &&
+        (estimateCardNutrition(card, turn)?.carbohydrate ?? 0) <= MAX_CARBOHYDRATE_GRAMS));
+};
+
 export const addConditionLimits = (turn: Turn): Restrictions =>
   addRefusals(turn.restrictions, listLimitedFoods(turn), turn.context.catalogue.dictionary);
 

@@ -33,7 +33,7 @@ import {
   answerTime,
 } from './answers/recipe';
 import { answerStep } from './answers/step';
-import { listNamedCards } from './answers/subjects';
+import { hasInexactName, listNamedCards } from './answers/subjects';
 import { answerSubstitute } from './answers/substitute';
 import {
   proposeClear,
@@ -43,7 +43,7 @@ import {
   proposeSwap,
 } from './answers/week-actions';
 import type { TextKey } from './formatter';
-import { findValue, hasEntity, listValues } from './request/entities';
+import { findValue, hasEntity, listValues, pickEntities } from './request/entities';
 import type { Handler, Reply, Turn } from './turn';
 
 const createFixedHandler =
@@ -73,6 +73,19 @@ const answerOtherMethod: Handler = (turn) =>
     ? (answerFromEntry(turn) ?? answerFromNearestEntry(turn))
     : undefined;
 
+/** "Tomato stew" and "water for 1 kg of rice" are general, although a recipe has those words. */
+const answerGeneralCase: Handler = (turn) =>
+  hasInexactName(turn) ||
+  (hasEntity(turn.request.entities, 'measure') && hasEntity(turn.request.entities, 'number'))
+    ? answerFromEntry(turn)
+    : undefined;
+
+/** With nothing named to look for, the whole method says more than a general entry. */
+const answerMissingStep: Handler = async (turn) => {
+  const isVague = pickEntities(turn.request.entities, 'term').every((term) => term.is_uncertain);
+  return (isVague && (await answerMethod(turn))) || answerFromEntry(turn);
+};
+
 const askDish: Handler = ({ request, format }) => {
   const words = listValues(request, 'unknown').join(' ');
   return { kind: 'question', text: words ? format('unknownDish', { words }) : format('askDish') };
@@ -88,8 +101,8 @@ const HANDLERS: Record<Intent, Handler[]> = {
   guest_note: [answerGuestNote],
   recipe_method: [answerMethod, answerFromEntry, suggestDishesByFood, askDish],
   recipe_ingredients: [answerIngredients, ...GENERAL_ADVICE, defineIngredient, askDish],
-  recipe_step: [answerStep, answerFromEntry, answerMethod, answerFromNearestEntry, askDish],
-  recipe_amount: [answerAmounts, ...GENERAL_ADVICE, askDish],
+  recipe_step: [answerStep, answerMissingStep, answerMethod, answerFromNearestEntry, askDish],
+  recipe_amount: [answerGeneralCase, answerAmounts, ...GENERAL_ADVICE, askDish],
   recipe_time: [
     addComparison('quick', answerTime),
     answerFromEntry,
@@ -109,7 +122,13 @@ const HANDLERS: Record<Intent, Handler[]> = {
     answerCondition,
     askDish,
   ],
-  recipe_keeps: [answerFromHazardEntry, answerKeeping, ...GENERAL_ADVICE, askDish],
+  recipe_keeps: [
+    answerFromHazardEntry,
+    answerGeneralCase,
+    answerKeeping,
+    ...GENERAL_ADVICE,
+    askDish,
+  ],
   recipe_contains: [answerContains, answerFoodContains, ...GENERAL_ADVICE, askDish],
   can_eat: [
     answerNarrowCondition,

@@ -1,9 +1,16 @@
+import union from 'lodash/union.js';
 import type { Entity } from '../schemas/assistant-request';
 import type { RecipeCard } from '../schemas/recipe';
 import { listNamedCards } from './answers/subjects';
 import { getNextConditions } from './conditions';
 import { isAsked, isNewSubject, isSubject } from './knowledge/terms';
-import { hasEntity, listValues, pickEntities, SEARCH_INTENTS } from './request/entities';
+import {
+  hasEntity,
+  listNegatedValues,
+  listValues,
+  pickEntities,
+  SEARCH_INTENTS,
+} from './request/entities';
 import { ASIDE_INTENTS } from './request/resolve-intent';
 import { type ConversationState, conversationStateSchema } from './state';
 import type { Reply, Turn } from './turn';
@@ -19,7 +26,9 @@ const getNextMealTime = ({ position, kind }: Reply, { request, state }: Turn): E
   // "Since last night" in a question about safety names no planned meal.
   if (kind === 'knowledge' || kind === 'medical') return [];
   const named = pickEntities(request.entities, 'day', 'meal', 'period');
-  if (hasEntity(named, 'day', 'period') || kind === 'plan') return named;
+  const changesDish =
+    kind === 'recipe_fact' && hasEntity(request.entities, 'dish') && !state.search;
+  if (hasEntity(named, 'day', 'period') || kind === 'plan' || changesDish) return named;
   return [...named, ...state.mealTime.filter(({ type }) => !hasEntity(named, type))];
 };
 
@@ -31,11 +40,17 @@ export const getNextState = (
   turn: Turn,
 ): ConversationState => {
   const { request, state, index } = turn;
-  const allergenNames = listValues(request, 'guest_food').slice(-MAX_GUEST_FOOD_COUNT);
+  // A dislike holds for the conversation, whether or not it is then saved.
+  const allergenNames = union(
+    listValues(request, 'guest_food'),
+    request.intent === 'add_dislike' ? listNegatedValues(request, 'food') : [],
+  ).slice(-MAX_GUEST_FOOD_COUNT);
   const conditions = getNextConditions(turn);
   // A later "ok" must not bring back the items that were declined.
   if (request.intent === 'no' && state.request?.intent === 'add_items')
     return { ...state, request: null };
+  if (request.intent === 'no' && state.request?.intent === 'swap_slot')
+    return { ...state, listedIds: [], focusId: null };
   const hasAbstained =
     reply.kind === 'question' &&
     new Set(reply.choices?.map((choice) => choice.request.intent)).size > 1;
@@ -48,11 +63,11 @@ export const getNextState = (
     (SEARCH_INTENTS.includes(request.intent) && reply.kind !== 'recipe_fact');
   const [onlyCard] = reply.cards?.length === 1 ? reply.cards : [];
   const focus = reply.focus ?? onlyCard ?? namedCard;
-  const startsList = shownCards.some(({ id }) => !state.listedIds.includes(id)) || isSearch;
+  const listedCards = request.intent === 'swap_slot' && reply.focus ? [reply.focus] : shownCards;
+  const startsList = listedCards.some(({ id }) => !state.listedIds.includes(id)) || isSearch;
   const changesSubject =
     (startsList && focus?.id !== state.focusId) ||
-    reply.kind === 'plan' ||
-    reply.kind === 'list' ||
+    (['plan', 'list'].includes(reply.kind) && !reply.isHedged) ||
     reply.action?.type === 'swap_slot';
   const kept = changesSubject ? conversationStateSchema.parse({}) : state;
 
@@ -85,7 +100,7 @@ export const getNextState = (
     servings: servings.length > 0 ? servings : kept.servings,
     subjectTokens: subjectTokens ?? kept.subjectTokens,
     questionTokens: isQuestion ? tokens : kept.questionTokens,
-    listedIds: startsList ? [...comparedIds, ...shownCards.map(({ id }) => id)] : kept.listedIds,
+    listedIds: startsList ? [...comparedIds, ...listedCards.map(({ id }) => id)] : kept.listedIds,
     focusId: focus?.id ?? kept.focusId,
   };
 };

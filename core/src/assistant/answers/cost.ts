@@ -14,6 +14,7 @@ import { listTypicalMembers, resolveFood } from '../language/foods';
 import { findValue, hasEntity, listValues } from '../request/entities';
 import type { CostEstimator } from '../suggestions/constraints';
 import type { Handler, Reply, Turn } from '../turn';
+import { createFoodTest } from './list';
 import { getDayWeekStart, listDays, listNamedCards, loadNamedSlots, loadSlots } from './subjects';
 
 const COSTLY_FOOD_COUNT = 3;
@@ -96,15 +97,24 @@ const answerMealsCost = async (
     .flatMap((slot) => listCookedParts(slot, kitchen))
     .flatMap((part) => part.lines);
   const foodCosts = Object.entries(groupBy(lines, 'key')).map(([key, uses]) => ({
+    key,
     name: turn.localize(dictionary.ingredientsByKey.get(key)?.name ?? ''),
     cost: sumBy(uses, (line) => estimateCost(line, prices, dictionary) ?? 0),
   }));
-  const costlyFoods = sortBy(foodCosts, ({ cost }) => -cost)
-    .slice(0, COSTLY_FOOD_COUNT)
-    .map(({ name, cost }) => `${name} (${formatCost(cost)})`);
+  const describeFoods = (foods: typeof foodCosts): string[] =>
+    sortBy(foods, ({ cost }) => -cost).map(({ name, cost }) => `${name} (${formatCost(cost)})`);
+  const subject = isWeek ? weekName : turn.formatList(dayNames);
+  const isNamedFood = createFoodTest(turn);
+  const namedFoods = foodCosts.filter(({ key }) => isNamedFood(key));
+  if (namedFoods.length > 0) {
+    const cost = formatCost(sumBy(namedFoods, 'cost'));
+    const foods = turn.formatList(describeFoods(namedFoods));
+    return { kind: 'cost', text: format('foodsCost', { subject, cost, foods }) };
+  }
+  const costlyFoods = describeFoods(foodCosts).slice(0, COSTLY_FOOD_COUNT);
   const position = mains.at(-1);
   const text = joinSentences(
-    describeCost(isWeek ? weekName : turn.formatList(dayNames), slots),
+    describeCost(subject, slots),
     isWeek && format('dailyCost', { cost: formatCost(getCost(slots) / DAYS.length) }),
     budget === null ? format('noBudget') : compareWithBudget(getCost(slots), budget, turn),
     mains.length > 1 && describeMeal('dearestMeal', position),
@@ -112,6 +122,7 @@ const answerMealsCost = async (
       hasEntity(request.entities, 'quality') &&
       describeMeal('cheapestMeal', mains[0]),
     isWeek && position && format('costlyFoods', { foods: turn.formatList(costlyFoods) }),
+    listValues(request, 'quality').includes('cheap') && position && format('savingTip'),
     isNextWeek &&
       describeCost(turn.formatLabel('period', 'this_week'), await loadSlots(DAYS, turn)),
   );
@@ -137,7 +148,10 @@ export const answerCostQuestion: Handler = async (turn): Promise<Reply> => {
     };
     return joinSentences(format('dishCost', values), compareWithBudget(cost, statedBudget, turn));
   });
-  const foodLines = listValues(request, 'food').flatMap((name) => {
+  const pricedNames = hasEntity(request.entities, 'day', 'period')
+    ? []
+    : listValues(request, 'food');
+  const foodLines = pricedNames.flatMap((name) => {
     const [ingredient] = listTypicalMembers(resolveFood(name, context.catalogue.dictionary));
     const price = prices.get(ingredient?.key ?? '');
     return ingredient && price

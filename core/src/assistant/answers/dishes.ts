@@ -6,6 +6,7 @@ import { fitsMealRule } from '../../menu/menu-context';
 import type { Entity, EntityType } from '../../schemas/assistant-request';
 import type { RecipeCard } from '../../schemas/recipe';
 import { formatEntity } from '../chips';
+import { createConditionTest } from '../conditions';
 import { joinSentences } from '../formatter';
 import { isFoodAllowed, resolveFood } from '../language/foods';
 import { findValue, hasEntity, listValues, omitEntities, pickEntities } from '../request/entities';
@@ -20,6 +21,7 @@ import {
   type Turn,
 } from '../turn';
 import { createCostEstimator, getServings, isLocalCurrency } from './cost';
+import { answerFromEntry } from './knowledge';
 import { describeKeeping } from './recipe';
 import { describeConflict, listNamedCards, loadSubjectCards } from './subjects';
 
@@ -46,7 +48,9 @@ const selectCards = (
   const meal = findValue(request, 'meal');
   const weekday = day === undefined ? null : day % DAYS.length;
   const unmet: Entity[] = [];
-  let cards = pool.filter((card) => canShowCard(card, turn));
+  const suitsConditions = createConditionTest(turn);
+  const isNamed = hasEntity(request.entities, 'dish');
+  let cards = pool.filter((card) => canShowCard(card, turn) && (isNamed || suitsConditions(card)));
   for (const entity of sortBy(request.entities, ({ type, is_negated }) =>
     is_negated ? -1 : PRIORITIES.indexOf(type),
   )) {
@@ -57,16 +61,8 @@ const selectCards = (
     // Snacks and drinks are seldom marked festive, and any of them suits a party.
     else if (entity.value !== 'festive' || cards.some(isMainMeal)) unmet.push(entity);
   }
-  if (hasEntity(request.entities, 'dish')) return { cards, unmet };
+  if (isNamed) return { cards, unmet };
   cards = narrowCards(cards, (card) => fitsMealRule(card, weekday, meal ?? 'dinner', context));
-  if (hasEntity(request.entities, 'condition'))
-    cards = narrowCards(
-      cards,
-      (card) =>
-        card.is_light &&
-        !card.ingredient_keys.includes('sugar') &&
-        !card.diet_tags.includes('alcohol'),
-    );
   const isSundayDish =
     request.intent === 'dish_request' &&
     weekday === SUNDAY &&
@@ -121,6 +117,7 @@ const suggestFrom = async (pool: readonly RecipeCard[], turn: Turn): Promise<Rep
 
   const unknownWords = listValues(request, 'unknown');
   const text = joinSentences(
+    request.intent === 'dish_request' && answerFromEntry(turn)?.text,
     ...unmet.map((entity) => describeUnmetEntity(entity, turn)),
     unknownWords.length > 0 && format('unknownWords', { words: unknownWords.join(', ') }),
     hasBudget && !needsPrices && format('otherCurrency'),
@@ -177,7 +174,9 @@ export const suggestBatchDishes: Handler = (turn) =>
     // Most sauces have no "sauce" in their title, and what keeps well is a sauce anyway.
     createTurn(turn, {
       ...turn.request,
-      entities: turn.request.entities.filter(({ value }) => value !== 'stew'),
+      entities: turn.request.entities.filter(
+        ({ value }) => value !== 'stew' && value !== 'portable',
+      ),
     }),
   );
 
@@ -190,7 +189,10 @@ const listPairingIds = ({ starch_part, pairing_ids }: RecipeCard): string[] => [
 /** For a dish, its usual sides; for a side, the dishes that it goes with. */
 export const suggestSides: Handler = async (turn) => {
   const { request, context, format, formatList } = turn;
-  const [dish] = await loadSubjectCards(turn);
+  // "Skewers tonight" is not about the dish that is planned for tonight.
+  const describesDish =
+    hasEntity(request.entities, 'style') && !listValues(request, 'style').includes('stew');
+  const [dish] = describesDish ? listNamedCards(turn) : await loadSubjectCards(turn);
   const type = findValue(request, 'dish_type') ?? 'side';
   const wishes = request.entities.filter(
     (entity) =>
@@ -232,9 +234,10 @@ export const suggestSides: Handler = async (turn) => {
     cards.map(({ title }) => title),
     'or',
   );
+  const title = dish.starch_part?.dish_title ?? dish.title;
   return {
     kind: 'recipe_fact',
-    text: format(pairings.length > 0 ? 'sides' : 'possibleSides', { title: dish.title, titles }),
+    text: format(pairings.length > 0 ? 'sides' : 'possibleSides', { title, titles }),
     cards,
     focus: dish,
   };

@@ -38,6 +38,19 @@ const loadRows = async (days: number[], turn: Turn): Promise<ListRow[]> => {
   );
 };
 
+/** Tests whether an ingredient is among the foods, or in the aisle, that the request names. */
+export const createFoodTest = ({ request, context }: Turn): ((key: string) => boolean) => {
+  const { dictionary } = context.catalogue;
+  const foods = listValues(request, 'food').map((name) => resolveFood(name, dictionary));
+  const keys = foods.flatMap(listPrincipalMembers).map(({ key }) => key);
+  const category = foods.some(({ key }) => key === 'vegetable')
+    ? 'produce'
+    : findValue(request, 'category');
+  return (key) =>
+    keys.includes(key) ||
+    (category !== undefined && dictionary.ingredientsByKey.get(key)?.category === category);
+};
+
 export const answerListQuestion: Handler = async (turn) => {
   const { request, context, index, format, formatList, localize } = turn;
   const namedDays = listDays(turn);
@@ -46,17 +59,15 @@ export const answerListQuestion: Handler = async (turn) => {
   const foods = listValues(request, 'food').map((name) =>
     resolveFood(name, context.catalogue.dictionary),
   );
-  const keys = foods.flatMap(listPrincipalMembers).map(({ key }) => key);
-  const category = findValue(request, 'category');
+  const isNamedFood = createFoodTest(turn);
   const isAskedFor = (row: ListRow): boolean =>
-    (!category || row.category === category) &&
-    (foods.length === 0 ||
-      keys.includes(row.key ?? '') ||
-      (row.category === 'produce' && foods.some(({ key }) => key === 'vegetable')) ||
-      (row.manual &&
-        index.foods
-          .listNamedFoods([row.name.fr])
-          .some(({ members }) => members.some(({ key }) => keys.includes(key)))));
+    !hasEntity(request.entities, 'food', 'category') ||
+    row.category === findValue(request, 'category') ||
+    isNamedFood(row.key ?? '') ||
+    (row.manual &&
+      index.foods
+        .listNamedFoods([row.name.fr])
+        .some(({ members }) => members.some(({ key }) => isNamedFood(key))));
   const rows = (await loadRows(days, turn)).filter(isAskedFor);
   const missingRows = sortBy(
     rows.filter(({ status, isStaple }) => status !== 'bought' && !isStaple),

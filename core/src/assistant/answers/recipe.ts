@@ -10,7 +10,7 @@ import { findValue, listValues } from '../request/entities';
 import { estimateCardNutrition, isEasy } from '../suggestions/constraints';
 import { canShowCard, type Handler, type Turn } from '../turn';
 import { getServings } from './cost';
-import { describeConflict, loadSubjectCards } from './subjects';
+import { describeConflict, hasInexactName, loadSubjectCards } from './subjects';
 
 /** A family recipe has the same text in both languages. */
 const OVEN_PATTERN = /\b(oven|bake|au four|enfourne)/i;
@@ -28,7 +28,9 @@ const createFactHandler =
     const lines = cards.map((card, index) =>
       joinSentences(facts[index], !canShowCard(card, turn) && describeConflict(card, turn)),
     );
-    return { kind: 'recipe_fact', text: lines.join('\n'), cards };
+    const isHedged = hasInexactName(turn);
+    const text = joinSentences(isHedged && turn.format('nearestRecipe'), lines.join('\n'));
+    return { kind: 'recipe_fact', text, cards, isHedged };
   };
 
 export const listIngredientLines = (

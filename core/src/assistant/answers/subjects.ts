@@ -93,6 +93,9 @@ export const listNamedCards = (turn: Turn): RecipeCard[] => {
   ];
 };
 
+export const hasInexactName = (turn: Turn): boolean =>
+  listValues(turn.request, 'dish').some((name) => !listVersions(name, turn)[0]?.isExact);
+
 /** The dishes that a question is about: those that it names, or those planned for its meal. */
 export const loadSubjectCards = async (turn: Turn): Promise<RecipeCard[]> => {
   const cards = listNamedCards(turn);

@@ -38,11 +38,14 @@ const describePrecooking = (
 const findDish = (turn: Turn): RecipeCard | undefined =>
   listNamedCards(turn)[0] ?? findCard(turn.state.focusId ?? '', turn.context);
 
-/** The dish's ingredient that `food` would stand in for; `undefined` if the dish already has `food`. */
-const findReplacedIngredient = (food: Food, turn: Turn): Ingredient | undefined => {
-  const ingredients = (findDish(turn)?.ingredient_keys ?? []).flatMap(
+const listOwnIngredients = (turn: Turn): Ingredient[] =>
+  (findDish(turn)?.ingredient_keys ?? []).flatMap(
     (key) => turn.context.catalogue.dictionary.ingredientsByKey.get(key) ?? [],
   );
+
+/** The dish's ingredient that `food` would stand in for; `undefined` if the dish already has `food`. */
+const findReplacedIngredient = (food: Food, turn: Turn): Ingredient | undefined => {
+  const ingredients = listOwnIngredients(turn);
   const [member] = listTypicalMembers(food);
   if (!member || listPrincipalMembers(food).some((other) => ingredients.includes(other)))
     return undefined;
@@ -57,15 +60,25 @@ const listExchangedFoods = (turn: Turn): Food[] => {
   const toFood = (name: string): Food => resolveFood(name, turn.context.catalogue.dictionary);
   const missing = listNegatedValues(turn.request, 'food').map(toFood);
   const others = listValues(turn.request, 'food').map(toFood);
-  const replaced = missing.length === 0 && others[0] && findReplacedIngredient(others[0], turn);
-  return [...(replaced ? [toFood(replaced.name.en)] : missing.slice(0, 1)), ...others];
+  if (missing[0]) return [missing[0], ...others];
+  // "Can I make it vegetarian?" names no food: it is the one that the diet rules out.
+  const replaced = others[0]
+    ? findReplacedIngredient(others[0], turn)
+    : listOwnIngredients(turn).find((own) => !isIngredientAllowed(own, turn.restrictions));
+  return [...(replaced ? [toFood(replaced.name.en)] : []), ...others];
 };
 
 export const answerSubstitute: Handler = (turn) => {
   const { request, context, format, formatList } = turn;
   const { dictionary } = context.catalogue;
-  const [food, proposed] = listExchangedFoods(turn);
+  const [food, otherFood] = listExchangedFoods(turn);
   if (!food) return undefined;
+  // "Which other fish?" names the food's own kind, and proposes nothing.
+  const isOwnKind =
+    otherFood &&
+    otherFood.members.length > food.members.length &&
+    food.members.every((member) => otherFood.members.includes(member));
+  const proposed = isOwnKind ? undefined : otherFood;
   const dish = findDish(turn);
   const [missingName] = listNegatedValues(request, 'food');
   const used = listDishIngredients(food.label.en, dish, dictionary).filter((ingredient) =>
@@ -77,7 +90,14 @@ export const answerSubstitute: Handler = (turn) => {
   if (proposed?.key === food.key && proposed.ingredient === food.ingredient)
     return { kind: 'substitute', text: format('sameFood') };
   const hasTinnedForm = original.substitutes.some((key) => key.startsWith('tinned_'));
-  if (dish && used.length > 0 && !missingName && !proposed && !hasTinnedForm)
+  if (
+    dish &&
+    used.length > 0 &&
+    !missingName &&
+    !proposed &&
+    !hasTinnedForm &&
+    isIngredientAllowed(original, turn.restrictions)
+  )
     return {
       kind: 'substitute',
       text: format('ownIngredient', { title: dish.title, food: original.name }),

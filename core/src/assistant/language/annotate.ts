@@ -6,7 +6,7 @@ import type { Mention, Utterance } from './utterance';
 const MAX_NAME_LENGTH = 8;
 const MIN_PROPER_WORD_LENGTH = 3;
 const NEGATIONS = ['sans', 'without', 'no'];
-const NAME_PART_TYPES = ['food', 'style', 'dish_type', 'quality', 'country'];
+const NAME_PART_TYPES = ['food', 'style', 'dish_type', 'quality', 'country', 'number'];
 
 /** A proper name holds a word that only dishes use, or a food that the dish lacks: "ginger beer". */
 const classifyName = (
@@ -91,9 +91,17 @@ export const annotateText = (text: string, index: AssistantIndex): Utterance => 
     .tokenize(text)
     .flatMap((token) => (index.isKnownWord(token) ? token : index.correctWord(token)));
   const grammarCues = index.cues.grammar.findAll(tokens);
+  const foods = index.foods.matcher.findAll(tokens).map((match) => ({ ...match, type: 'food' }));
   const phrases = keepLongest([
-    ...index.entities.findAll(tokens).map(({ value, ...span }) => ({ ...span, ...value })),
-    ...index.foods.matcher.findAll(tokens).map((match) => ({ ...match, type: 'food' })),
+    ...index.entities
+      .findAll(tokens)
+      .map(({ value, ...span }) => ({ ...span, ...value }))
+      // "Moins d'huile" must not split "huile de palme".
+      .filter(
+        ({ type, end }) =>
+          type !== 'quality' || !foods.some((food) => food.start < end && end < food.end),
+      ),
+    ...foods,
   ]);
   const parts = [
     ...phrases.filter(({ type }) => type !== 'number'),

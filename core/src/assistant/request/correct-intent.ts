@@ -1,7 +1,7 @@
 import type { Intent } from '../../schemas/assistant-request';
 import { hasCue, hasDishName, hasMention, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
-import { hasEntity } from './entities';
+import { hasEntity, SLOT_INTENTS } from './entities';
 import { resolveIntent } from './resolve-intent';
 import { findStorageTopic } from './storage-topic';
 
@@ -40,12 +40,17 @@ export const createLabelCorrector = (
     !hasCue(utterance, 'substitute', 'replacement_choice') &&
     !hasDishName(utterance) &&
     !hasMention(utterance, 'ordinal');
+  const correctsDay =
+    SLOT_INTENTS.some((intent) => intent === state.request?.intent) &&
+    hasMention(utterance, 'weekday') &&
+    hasCue(utterance, 'correction');
   return (label) => {
     if (!utterance.tokens.some(index.isKnownWord)) return 'other';
     if (hasStorageTopic) return 'cooking_question';
     if (label === 'recipe_contains' && statesGuestDiet) return 'guest_note';
     if (label === 'greeting' && hasDishName(utterance)) return 'definition';
     if (label === 'substitute_question' && isChoosingDish) return 'follow_amend';
+    if (label === 'no' && correctsDay) return 'follow_same';
     if (!negatedActions.includes(label)) return label;
     return hasCue(utterance, 'request') ? 'dish_request' : 'no';
   };
@@ -60,6 +65,8 @@ export const findIntent = (label: string, utterance: Utterance, { state }: Dialo
   switch (intent) {
     case 'swap_slot':
       if (pointsToDish || (label === 'yes' && state.focusId)) return 'set_slot';
+      if (state.focusId && !hasMeal && !namesDay && hasMention(utterance, 'food'))
+        return 'substitute_question';
       return hasMeal && namesDay && hasCue(utterance, 'exchange') && !hasCue(utterance, 'request')
         ? 'move_slot'
         : intent;

@@ -58,6 +58,8 @@ export const createRequest = (
     hasCue(utterance, 'whole_meal') &&
     !hasCue(utterance, 'continuation', 'quicker', 'lighter', 'reset');
   if (SEARCH_INTENTS.includes(intent)) {
+    if (search && hasCue(utterance, 'addition'))
+      entities.push(...pickEntities(search.entities, 'food'));
     if ((isFollowUp(label) && !startsAgain) || continuesSearch)
       entities = amendSearch(entities, search ?? { intent, entities: mealTime }, skippedIds);
   } else if (previous && label === 'follow_same' && intent === previous.intent)

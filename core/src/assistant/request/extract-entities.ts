@@ -16,6 +16,8 @@ import { listItems } from './item-entities';
 import { listTimeEntities } from './time-entities';
 
 const MAX_NEGATION_DISTANCE = 2;
+/** A conjugated French verb names no dish or food. */
+const VERB_ENDING_PATTERN = /(?:ez|aient|rais|rait)$/;
 
 const NUMBER_TYPES = ['minutes', 'money', 'number', 'servings'];
 const NEGATABLE_TYPES = ['food', 'country', 'region', 'dish_type', 'style', 'quality'];
@@ -45,12 +47,12 @@ const RAW_FOOD_INTENTS: Intent[] = [
   'recipe_nutrition',
   'cost_question',
 ];
+const COMPARING_INTENTS: Intent[] = ['definition', 'recipe_nutrition', 'recipe_effort'];
 const MIN_OFFER_CONFIDENCES = { alone: 0.65, paired: 0.25 };
 
-/** True when the dish only sounds like the food: gaari has no garri. */
-const isHomophone = (dish: Mention, foods: Mention[], dialogue: Dialogue): boolean => {
+const containsFood = (dish: Mention, foods: Mention[], dialogue: Dialogue): boolean => {
   const keys = listVersions(dish.value, dialogue)[0]?.card.ingredient_keys ?? [];
-  return !foods.some(({ value }) =>
+  return foods.some(({ value }) =>
     dialogue.index.foods.getFood(value).members.some(({ key }) => keys.includes(key)),
   );
 };
@@ -76,20 +78,25 @@ const selectMentions = (intent: Intent, utterance: Utterance, dialogue: Dialogue
     if (SEARCH_INTENTS.includes(intent))
       return (
         innerFoods.length > 0 &&
-        mentions.some((part) => part.type !== 'food' && containsSpan(name, part)) &&
+        mentions.some(
+          (part) =>
+            (part.type === 'dish_type' || part.value === 'stew') && containsSpan(name, part),
+        ) &&
         innerFoods.every((food) => classifyPolarity(food, utterance, dialogue.index) === 'wanted')
       );
     if (FOOD_ONLY_INTENTS.includes(intent)) return false;
     const isCompared =
-      intent === 'definition' &&
+      COMPARING_INTENTS.includes(intent) &&
       descriptiveNames.length + filterMentions(utterance, 'dish').length > 1;
     if (intent === 'set_slot' || isCompared || !isFoodName) return true;
     const isProduce = innerFoods.some(
       ({ value }) =>
         listTypicalMembers(dialogue.index.foods.getFood(value))[0]?.category === 'produce',
     );
-    if (isProduce && RAW_FOOD_INTENTS.includes(intent)) return false;
-    if (intent === 'recipe_contains' && isHomophone(name, innerFoods, dialogue)) return false;
+    const isKnownAsDish = dialogue.index.vocabulary.words.dishes.includes(name.value);
+    if (isProduce && !isKnownAsDish && RAW_FOOD_INTENTS.includes(intent)) return false;
+    // Gaari only sounds like garri.
+    if (intent === 'recipe_contains' && !containsFood(name, innerFoods, dialogue)) return false;
     return (
       !['plan_question', 'substitute_question', 'recipe_step'].includes(intent) &&
       filterMentions(utterance, 'dish', 'ordinal').length === 0 &&
@@ -125,6 +132,18 @@ const isMissing = (food: Mention, utterance: Utterance, { index }: Dialogue): bo
   );
 };
 
+/** In "what can replace teff in injera?", injera is neither missing nor on offer. */
+const isSetting = (food: Mention, utterance: Utterance, dialogue: Dialogue): boolean => {
+  const earlierFoods = filterMentions(utterance, 'food').filter(({ end }) => end <= food.start);
+  return (
+    earlierFoods.length > 0 &&
+    (hasCueBefore(utterance, 'inside', food, 1) ||
+      (utterance.descriptiveNames.some((name) => containsSpan(food, name)) &&
+        !hasCueBefore(utterance, 'origin', food, 1) &&
+        containsFood(food, earlierFoods, dialogue)))
+  );
+};
+
 /** The result is checked against `entitySchema`, which drops what is out of range. */
 const convertMention = (
   mention: Mention,
@@ -134,11 +153,8 @@ const convertMention = (
 ): unknown => {
   const { type, value } = mention;
   if (intent === 'substitute_question' && type === 'food') {
-    // In "what can replace teff in injera?", injera is neither missing nor on offer.
-    const isSetting =
-      hasCueBefore(utterance, 'inside', mention, 1) &&
-      mention !== filterMentions(utterance, 'food')[0];
-    return !isSetting && { type, value, is_negated: isMissing(mention, utterance, dialogue) };
+    if (isSetting(mention, utterance, dialogue)) return undefined;
+    return { type, value, is_negated: isMissing(mention, utterance, dialogue) };
   }
   const hasPolarity = SEARCH_INTENTS.includes(intent) || intent === 'add_dislike';
   if (type === 'food' ? hasPolarity || intent === 'swap_slot' : hasPolarity && type === 'dish') {
@@ -241,7 +257,7 @@ const listUnknownWords = (
   tokens.filter(
     (token, position) =>
       !findSpanAt(mentions, position) &&
-      ((token.length > 3 && !index.isKnownWord(token)) ||
+      ((token.length > 3 && !index.isKnownWord(token) && !VERB_ENDING_PATTERN.test(token)) ||
         (index.tokenizer.isContentWord(token) &&
           !/(?:er|ing)$/.test(token) &&
           grammarCues.some(({ value, end }) => value === 'absence' && end === position)) ||

@@ -49,8 +49,7 @@ const listImpliedFoods = (
     (intent === 'list_question' && hasCue(utterance, 'lookup')) ||
     (intent === 'dish_request' &&
       (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec'));
-  if (!refersToFood || pickEntities(entities, 'food', 'dish', 'item', 'unknown').length > 0)
-    return [];
+  if (!refersToFood || hasEntity(entities, 'food', 'dish', 'item', 'diet', 'unknown')) return [];
   const refusedFoods = pickEntities(state.request?.entities ?? [], 'food').filter(
     ({ is_negated }) => is_negated,
   );
@@ -77,16 +76,20 @@ const listImpliedPeriods = (
   return isNextWeek ? [{ type: 'period', value: 'next_week' }] : [];
 };
 
-/** The search that follows a dislike leaves that food out, whether or not it was saved. */
-const listImpliedRefusals = (
+/** "How much will those come to?" prices the part of the list that was just read out. */
+const listImpliedPurchases = (
   { intent, entities }: AssistantRequest,
+  utterance: Utterance,
   { state }: Dialogue,
-): Entity[] =>
-  intent === 'dish_request' && state.request?.intent === 'add_dislike'
-    ? pickEntities(state.request.entities, 'food').filter(
-        (food) => food.is_negated && !entities.some(({ value }) => value === food.value),
-      )
-    : [];
+): Entity[] => {
+  if (intent !== 'cost_question' || state.request?.intent !== 'list_question') return [];
+  if (hasEntity(entities, 'dish', 'food', 'day', 'period') || hasCue(utterance, 'whole_week'))
+    return [];
+  const filters = pickEntities(state.request.entities, 'food', 'category', 'day', 'period');
+  return hasEntity(filters, 'day', 'period')
+    ? filters
+    : [...filters, { type: 'period', value: 'this_week' }];
+};
 
 /** "From the same country" and "dishes like that" describe the dish in focus. */
 const listLikenesses = (utterance: Utterance, { state, context }: Dialogue): Entity[] => {
@@ -140,7 +143,7 @@ export const listImpliedEntities = (
     ...(recipes.length > 0 ? recipes : listImpliedFoods(request, utterance, dialogue)),
     ...listImpliedTimes(request, utterance, dialogue),
     ...listImpliedPeriods(request, dialogue),
-    ...listImpliedRefusals(request, dialogue),
+    ...listImpliedPurchases(request, utterance, dialogue),
     ...listImpliedAllergens(utterance, dialogue),
   ];
 };

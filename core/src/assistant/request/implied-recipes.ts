@@ -70,14 +70,12 @@ const takesRecipe = (
   return [...RECIPE_INTENTS, 'set_slot', 'definition'].includes(request.intent);
 };
 
-/** False when the day is a destination ("put it on Friday") or a limit ("will it keep until Friday?"). */
+/** False when the day is a destination: "put it on Friday". */
 const namesPlannedMeal = (
   { intent, entities }: AssistantRequest,
   utterance: Utterance,
-  { state }: Dialogue,
 ): boolean => {
   if (!hasEntity(entities, 'day', 'period')) return false;
-  if (intent === 'recipe_keeps') return !state.focusId;
   if (intent === 'add_favourite') return !hasCue(utterance, 'reference');
   return intent !== 'set_slot' && intent !== 'plan_question';
 };
@@ -85,11 +83,18 @@ const namesPlannedMeal = (
 const describesOtherDish = (
   { intent, entities }: AssistantRequest,
   utterance: Utterance,
-): boolean =>
-  !hasCue(utterance, 'reference') &&
-  (hasEntity(entities, 'unknown') ||
-    (['recipe_method', 'recipe_contains'].includes(intent) &&
-      hasEntity(entities, 'style', 'dish_type', 'country')));
+  dialogue: Dialogue,
+): boolean => {
+  const country = findCard(dialogue.state.focusId ?? '', dialogue.context)?.country;
+  return (
+    !hasCue(utterance, 'reference') &&
+    (hasEntity(entities, 'unknown') ||
+      (['recipe_method', 'recipe_contains'].includes(intent) &&
+        pickEntities(entities, 'style', 'dish_type', 'country').some(
+          ({ value }) => value !== country,
+        )))
+  );
+};
 
 const namesOtherFood = (
   request: AssistantRequest,
@@ -118,23 +123,25 @@ export const listImpliedRecipes = (
   if (!takesRecipe(request, utterance, dialogue) || hasEntity(entities, 'dish', 'recipe', 'item'))
     return [];
   const pointedDish = hasCue(utterance, 'pointer') && findPointedDish(request, dialogue);
-  if (pointedDish) return [pointedDish];
+  if (pointedDish) return [pointedDish, ...(hasEntity(entities, 'servings') ? [] : state.servings)];
 
   const comparesListed = hasCue(utterance, 'comparison') && state.listedIds.length > 1;
   const ids = state.focusId && !comparesListed ? [state.focusId] : state.listedIds;
   const asksWeekCost =
     intent === 'cost_question' &&
-    (hasCue(utterance, 'whole_week') ||
+    ((hasCue(utterance, 'whole_week') && !hasCue(utterance, 'whole_dish')) ||
       (!comparesListed && hasCue(utterance, 'week_extreme')) ||
       (ids.length === 0 && state.request?.intent === intent));
   if (
     asksWeekCost ||
-    namesPlannedMeal(request, utterance, dialogue) ||
-    describesOtherDish(request, utterance) ||
+    namesPlannedMeal(request, utterance) ||
+    describesOtherDish(request, utterance, dialogue) ||
     namesOtherFood(request, utterance, ids[0] ?? '', dialogue)
   )
     return [];
   if (ids.length === 0 && !RECIPE_INTENTS.includes(intent)) return [];
+  if (ids.length + state.mealTime.length === 0 && hasCue(utterance, 'explicit_plan'))
+    return [{ type: 'period', value: 'this_week' }];
   const earlier: Entity[] =
     ids.length > 0
       ? [...ids.map((value): Entity => ({ type: 'recipe', value })), ...state.servings]

@@ -4,6 +4,8 @@ import type { Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
 import { listValues } from './entities';
 
+const PRONOUN_PATTERN = / (?:ones|of them|of those|more|autres|de plus)$/i;
+
 /** A bare number keeps the item's unit: "2 litres milk" and "3" give "3 litres milk". */
 const setItemAmount = (item: string, amountText: string): string => {
   const { unitText = '', description = item } = parseAmount(item) ?? {};
@@ -17,12 +19,13 @@ export const listItems = ({ text }: Utterance, { index, state }: Dialogue): stri
   const lastItem = listValues(previous, 'item').at(-1) ?? listValues(previous, 'food').at(-1);
   const items: string[] = [];
   for (const item of extractItems(text, index)) {
-    if (parseAmount(item)?.description !== '') {
+    const amountText = item.replace(PRONOUN_PATTERN, '');
+    if (amountText === item && parseAmount(item)?.description !== '') {
       items.push(item);
       continue;
     }
     const namedItem = items.pop() ?? lastItem;
-    if (namedItem) items.push(setItemAmount(namedItem, item));
+    if (namedItem) items.push(setItemAmount(namedItem, amountText));
   }
   return items;
 };

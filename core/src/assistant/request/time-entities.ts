@@ -8,6 +8,7 @@ import {
   filterMentions,
   hasCue,
   hasCueBefore,
+  hasMention,
   type Mention,
   type Utterance,
 } from '../language/utterance';
@@ -62,7 +63,7 @@ const resolveDay = (
   );
   const isNextWeek = week
     ? week.value === 'next_week'
-    : day < earliestDay || (day === today && hasCue(utterance, 'next'));
+    : day < earliestDay || (day <= today + 1 && hasCue(utterance, 'next'));
   return isNextWeek ? day + DAYS.length : day;
 };
 
@@ -76,7 +77,13 @@ const listMoveEntities = (
   const [shift] = filterMentions(utterance, 'day_shift');
   const [period] = filterMentions(utterance, 'period');
   const hasOwnTarget = shift !== undefined || (period !== undefined && phrases.length < 2);
-  let target = hasOwnTarget ? undefined : phrases.pop();
+  // "Move tomorrow's dinner" names only its source.
+  const lacksTarget =
+    phrases.length === 1 &&
+    lastDay === undefined &&
+    !hasMention(utterance, 'dish', 'food') &&
+    phrases.every((phrase) => !hasCueBefore(utterance, 'destination', phrase, 1));
+  let target = hasOwnTarget || lacksTarget ? undefined : phrases.pop();
   const sources = phrases.filter(
     ({ day, meal }) =>
       day?.value !== target?.day?.value || (meal && meal.value !== target?.meal?.value),
@@ -129,11 +136,16 @@ export const listTimeEntities = (
   const firstDay = findValue(lastTime, 'period') === 'next_week' ? DAYS.length : today;
   if (intent === 'move_slot')
     return listMoveEntities(utterance, today, firstDay, findValue(lastTime, 'day'));
+  // "Will it keep until Saturday?" is not about Saturday's meals.
+  const hasOwnSubject =
+    hasMention(utterance, 'food') || state.subjectTokens.length > 0 || state.focusId !== null;
+  if (intent === 'recipe_keeps' && hasOwnSubject) return [];
   const earliestDay = intent === 'plan_question' && hasCue(utterance, 'past_tense') ? 0 : firstDay;
   // In "I bought fish this morning, any ideas?", the time is not the meal's.
   const tellsStory = intent === 'dish_request' && hasCue(utterance, 'pantry');
   const entities = groupTimeMentions(utterance)
     .filter((phrase) => !tellsStory || phrase.meal?.value !== 'breakfast' || !phrase.day)
+    .filter((phrase) => intent !== 'dish_request' || !hasCueBefore(utterance, 'eaten', phrase, 2))
     // Of several phrases, the fullest is the one meant, then the last.
     .reverse()
     .sort(

@@ -33,6 +33,7 @@ const findDishKind = (card: RecipeCard, { index }: Dialogue): string | undefined
 
 /** Earlier messages supply what this one leaves out: its subject, or in a fragment, its question. */
 export const findTopic = (
+  intent: Intent,
   utterance: Utterance,
   isFragment: boolean,
   dialogue: Dialogue,
@@ -53,7 +54,9 @@ export const findTopic = (
   const focus =
     hasSubject || continuesFoodQuestion ? undefined : findCard(state.focusId ?? '', context);
   const card = dish ? listVersions(dish.value, dialogue)[0]?.card : focus;
-  const lacksQuestion = (isFragment || !hasSubject) && terms.every(({ role }) => role !== 'aspect');
+  const lacksQuestion =
+    (isFragment || (!hasSubject && !RECIPE_INTENTS.includes(intent))) &&
+    terms.every(({ role }) => role !== 'aspect');
   const earlierTerms = [
     ...index.terms.listTerms(hasSubject ? [] : state.subjectTokens).filter(isSubject),
     ...index.terms
@@ -80,7 +83,8 @@ export const findTopic = (
     !hasSubject &&
     !terms.some(isAsked) &&
     findValue(state.request, 'topic');
-  if (earlierId && !match?.isSure) return { type: 'topic', value: earlierId, is_uncertain: true };
+  if (earlierId && (!match?.isSure || match.entry.id === earlierId))
+    return { type: 'topic', value: earlierId, is_uncertain: true };
   return match && { type: 'topic', value: match.entry.id, is_uncertain: !match.isSure };
 };
 
@@ -124,7 +128,7 @@ const listStepEntities = (utterance: Utterance, { index, state }: Dialogue): Ent
   if (mainTerms.length === 0 && lastStep && hasCue(utterance, 'next_step'))
     return [{ type: 'step', value: lastStep + 1 }];
   return (mainTerms.length > 0 ? mainTerms : terms.filter(({ role }) => role === 'word')).map(
-    ({ key }) => ({ type: 'term', value: key }),
+    ({ key }) => ({ type: 'term', value: key, is_uncertain: mainTerms.length === 0 }),
   );
 };
 
@@ -156,7 +160,13 @@ export const listTopicEntities = (
     !definesDish &&
     !SEARCH_INTENTS.includes(request.intent) &&
     [...FOOD_ADVICE_INTENTS, 'conversion'].includes(request.intent);
-  const topic = takesTopic ? findTopic(utterance, isFragment, dialogue) : undefined;
+  // No recipe starts from leftovers or overripe fruit, so an entry adds what they need.
+  const usesUpFood =
+    request.intent === 'dish_request' && hasCue(utterance, 'using_up', 'leftovers');
+  const topic =
+    takesTopic || usesUpFood
+      ? findTopic(request.intent, utterance, isFragment, dialogue)
+      : undefined;
   return [
     ...(request.intent === 'recipe_step' ? listStepEntities(utterance, dialogue) : []),
     ...(topic ? [topic] : []),

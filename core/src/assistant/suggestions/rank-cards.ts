@@ -48,7 +48,8 @@ export const rankCards = (
     };
   });
   const prefersMainMeal =
-    !hasEntity(request.entities, 'dish', 'dish_type', 'meal', 'occasion') ||
+    (!hasEntity(request.entities, 'dish', 'dish_type', 'meal') &&
+      findValue(request, 'occasion') !== 'iftar') ||
     hasEntity(unmet, 'meal');
   const prefersCheap = listValues(request, 'quality').includes('cheap');
   const costPoints = hasEntity(unmet, 'money')
