@@ -69,9 +69,8 @@ thaw_safely:
     - Thaw prawns
     - Décongeler d’abord ?
     - Mon poulet est encore congelé
-    - The meat is still frozen
-    - Sortir la viande du congélateur
-    - Take the meat out of the freezer
+    - Sortir la viande du congélateur pour demain
+    - Take the meat out of the freezer for tomorrow
   fr: Au frigo, la veille. Pour aller vite, plongez le sachet fermé dans l’eau froide changée toutes les 30 min, ou prenez le micro-ondes, puis cuisez aussitôt. Jamais à température ambiante ni à l’eau chaude.
   en: In the fridge, overnight. To go faster, put the sealed bag in cold water changed every 30 min, or use the microwave, then cook at once. Never at room temperature or in hot water.
 
