@@ -132,3 +132,10 @@ test('"make it 8" is a total, although people are joining', async () => {
   const texts = ['what’s for dinner?', 'my sister and her husband are joining so make it 8'];
   expect((await sendMessages(texts, ENGLISH)).action.servings).toBe(8);
 });
+
+test.each([
+  ['can i put half of it back in the freezer after', ENGLISH, /^Don’t refreeze/],
+  ['je peux le remettre au congélateur ?', {}, /^Ne recongelez pas/],
+])('"%s" is about refreezing', async (text, options, pattern) => {
+  expect((await sendMessages(['décongeler du poulet', text], options)).text).toMatch(pattern);
+});

@@ -47,7 +47,7 @@ polarity:
     boutons, a rash, hives, urticaire, kill, tuer
   suffix: free
   past: hier, yesterday, last night
-  with: avec, with, a base de, using, a base d
+  with: avec, with, des plats de, des recettes de, a base de, using, a base d
   reset: mais, but, par contre, cependant, however, plutot, rather, instead, juste, just, only,
     seulement, uniquement, j ai trop de, j ai trop d, j aime trop, aime trop, kiffe trop, achete
     trop de, too many, i have too much, bought too much, rien que, nothing but, ai que, a que, plus
@@ -404,7 +404,7 @@ grammar:
     you, o, we, y, n, m, s, petit, small, ya
   with_it: with it, with them, with that, use it, use them, avec ca, faire avec, quoi avec, cuisiner
     avec, recette avec, plat avec, en faire
-  negation: a part, en dehors, apart from, besides, other than, pas, sans, ni, non, sauf, rien de, moins, trop, marre, autre que, au lieu de, plutot que, evite,
+  negation: not want to, a part, en dehors, apart from, besides, other than, pas, sans, ni, non, sauf, rien de, moins, trop, marre, autre que, au lieu de, plutot que, evite,
     no, not, without, nor, except, nothing, less, too, instead of, rather than, other than, tired of, avoid
   people: personne, people, person, invite, guest, convive, adulte, adult, enfant, children, part, portion,
     serving, couvert, assiette, plate, bouche, mouth, head, pax, of us, a table, femme, homme, women, men,
@@ -445,7 +445,7 @@ grammar:
   whole_recipe: ingredient, tout pour, ce qu il faut pour, everything for, everything i need, what i need for
   whole_dish: tout le plat, pour le plat, pour ce plat, whole dish, for the dish, for this dish, quel
     budget, what budget
-  addition: j ai aussi, on a aussi, y a aussi, reste aussi, also have, also got, have also
+  addition: j ai aussi, on a aussi, y a aussi, reste aussi, also have, also got, have also, as well
   eaten: a manger, ai manger, avons manger, a deja manger, ai deja manger, had, ate
   whole_week: budget, total, courses, liste, marche, depens*, depasse, shopping, list, market, spent, groceries
   absence: sans, ni, without, free of, free from
@@ -475,6 +475,8 @@ grammar:
     eating out, eat outside, manger dehors, on est dehors, on etait dehors, etais dehors, suis dehors
   long_time: h, overnight, night, all day, whole day, morning, afternoon, all evening, yesterday,
     days, since, nuit, journee, matin, matinee, midi, soiree, hier, jours, depuis
+  putting_back: back in, back into, back to, remettre, remets, remet, remis, remise, a nouveau, de
+    nouveau, it again, them again, une deuxieme fois, a second time
   thawed: thawed, defrosted, decongele, decongelee, degele, degelee, after thawing, after
     defrosting, apres decongelation, out of the freezer, from the freezer, du congelateur
   possession: j ai, on a, nous avons, il reste, me reste, nous reste, ai achete, ai que, avec tout,
@@ -486,6 +488,7 @@ grammar:
   likeness: looks like, look like, looks just like, similar to, same as, is like, s like, ressemble
     a, ressemble au, ressemble aux, comme
   inside: in, dans
+  making: make, making, cook, work for, use for, faire, fais, preparer, pour
   containing: contain, contient, contiennent, have, has, est sans, est il sans, gluten free
   exchange: it with, that with, it for, le avec, la avec, le contre, la contre, avec celui de, avec
     celle de

@@ -210,6 +210,7 @@ plain:
   tea a la menthe: the a la menthe
   pate d arachide: pates d arachide
   moinmoin: moi moi, moin moin, moimoi, moyin moyin
+  accara: accras, acras, accra de niebe, accras de niebe
   chin chin: chinchin
   puff puff: puffpuff
   we have: we ve

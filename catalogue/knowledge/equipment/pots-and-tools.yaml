@@ -30,8 +30,8 @@ ovenproof:
     - Can the pot go in the oven?
     - Can pyrex go in the oven?
     - Un plat en verre au four
-  fr: "Oui pour la fonte, l’inox, la terre cuite et le verre à four, sans poignée en plastique ni en bois. Vérifiez le symbole sous le fond. Le verre et la terre cassent au choc thermique : ne les posez pas chauds sur une surface froide ou mouillée."
-  en: Yes for cast iron, stainless steel, clay and ovenproof glass, with no plastic or wooden handles. Check the symbol on the base. Glass and clay crack with sudden temperature changes, so don’t set them hot on a cold or wet surface.
+  fr: "Le four accepte la fonte, l’inox, la terre cuite et le verre à four, sans poignée en plastique ni en bois. Vérifiez le symbole sous le fond. Le verre et la terre cassent au choc thermique : ne les posez pas chauds sur une surface froide ou mouillée."
+  en: The oven takes cast iron, stainless steel, clay and ovenproof glass, with no plastic or wooden handles. Check the symbol on the base. Glass and clay crack with sudden temperature changes, so don’t set them hot on a cold or wet surface.
 
 clay_cracked:
   questions:

@@ -25,6 +25,7 @@ fried_greasy:
     - Ils sont gorgés d’huile
     - Pourquoi ça boit l’huile ?
     - My fried food is greasy
+    - Pour que ça ne boive pas l’huile
   fr: L’huile n’était pas assez chaude, ou la poêle trop pleine. Visez 175 °C et laissez-la remonter en température entre les fournées. Ceux qui sont déjà frits s’améliorent après 5 min au four à 200 °C, sur une grille.
   en: The oil was not hot enough, or the pan was too full. Aim for 175 °C and let it heat up again between batches. Those already fried improve after 5 min on a rack in the oven at 200 °C.
 

@@ -93,8 +93,8 @@ cook_from_frozen:
     - Can I cook frozen chicken?
     - Mettre le poisson sans le décongeler
     - Enfourner congelé ou décongelé ?
-  fr: Oui pour de petits morceaux, en sauce ou au four, avec moitié plus de temps et 74 °C à cœur. Décongelez toujours une volaille entière, et ne jetez rien de givré dans la friture.
-  en: Yes for small pieces, in a sauce or the oven, with half as much time again and 74 °C inside. Always thaw a whole bird, and never drop anything icy into hot oil.
+  fr: De petits morceaux peuvent cuire sans décongeler, en sauce ou au four, avec moitié plus de temps et 74 °C à cœur. Décongelez toujours une volaille entière, et ne jetez rien de givré dans la friture.
+  en: Small pieces can be cooked from frozen, in a sauce or the oven, with half as much time again and 74 °C inside. Always thaw a whole bird, and never drop anything icy into hot oil.
 
 left_out:
   questions:

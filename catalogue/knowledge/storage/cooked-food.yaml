@@ -64,15 +64,15 @@ freeze_rice:
     - Peut-on congeler le riz ?
     - Freeze couscous
     - How long does rice keep in the freezer?
-  fr: Oui, en portions plates, dans l’heure qui suit la cuisson, pour 1 mois. Réchauffez-le sans décongeler, avec un peu d’eau, jusqu’à ce qu’il soit brûlant.
-  en: Yes, in flat portions, within an hour of cooking, for 1 month. Reheat it from frozen with a little water until piping hot.
+  fr: Le riz cuit se congèle en portions plates, dans l’heure qui suit la cuisson, pour 1 mois. Réchauffez-le sans décongeler, avec un peu d’eau, jusqu’à ce qu’il soit brûlant.
+  en: Cooked rice freezes in flat portions, within an hour of cooking, for 1 month. Reheat it from frozen with a little water until piping hot.
 
 reheat_rice:
   questions:
     - Comment réchauffer le riz ?
     - Is it safe to reheat rice?
-  fr: Oui, s’il a été mis au frigo rapidement. Ajoutez un peu d’eau, couvrez et chauffez jusqu’à ce qu’il fume à cœur, une seule fois.
-  en: Yes, if it was refrigerated promptly. Add a little water, cover and heat until steaming hot throughout, and only once.
+  fr: Ne réchauffez le riz que s’il a été mis au frigo rapidement. Ajoutez un peu d’eau, couvrez et chauffez jusqu’à ce qu’il fume à cœur, une seule fois.
+  en: Reheat rice only if it was refrigerated promptly. Add a little water, cover and heat until steaming hot throughout, and only once.
 
 reheat_leftovers:
   questions:

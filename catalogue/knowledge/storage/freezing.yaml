@@ -37,8 +37,8 @@ freeze_whole_fish:
     - Gut before freezing?
     - Clean fish before freezing
     - Écailler avant de congeler
-  fr: "Oui, videz et écaillez le poisson avant de le congeler, et ôtez les ouïes : il se garde mieux. Séchez-le et emballez chaque pièce à part, sans air. Comptez 3 mois pour un poisson gras et 6 pour un maigre."
-  en: "Yes, gut and scale fish before freezing, and remove the gills: it keeps better. Dry it and wrap each one separately, without air. Allow 3 months for oily fish and 6 for lean."
+  fr: "Videz et écaillez le poisson avant de le congeler, et ôtez les ouïes : il se garde mieux. Séchez-le et emballez chaque pièce à part, sans air. Comptez 3 mois pour un poisson gras et 6 pour un maigre."
+  en: "Gut and scale fish before freezing, and remove the gills: it keeps better. Dry it and wrap each one separately, without air. Allow 3 months for oily fish and 6 for lean."
 
 freeze_in_cubes:
   questions:
@@ -46,8 +46,8 @@ freeze_in_cubes:
     - Freeze purée in ice trays
     - Congeler dans des bacs à glaçons
     - Dans les bacs à glaçons ?
-  fr: Oui, c’est idéal pour les purées, le bouillon, les herbes, l’ail et le concentré de tomate. Couvrez le bac, puis passez les cubes gelés dans un sachet daté, pour 3 mois. Ils vont directement dans la marmite.
-  en: Yes, it is ideal for purées, stock, herbs, garlic and tomato paste. Cover the tray, then move the frozen cubes to a dated bag, for up to 3 months. They go straight into the pot.
+  fr: Un bac à glaçons est idéal pour les purées, le bouillon, les herbes, l’ail et le concentré de tomate. Couvrez le bac, puis passez les cubes gelés dans un sachet daté, pour 3 mois. Ils vont directement dans la marmite.
+  en: An ice cube tray is ideal for purées, stock, herbs, garlic and tomato paste. Cover the tray, then move the frozen cubes to a dated bag, for up to 3 months. They go straight into the pot.
 
 freeze_milk:
   questions:
@@ -55,16 +55,16 @@ freeze_milk:
     - Congeler le yaourt
     - Congeler la crème
     - Congeler les sachets de lait
-  fr: "Oui : le lait se congèle 3 mois, le yaourt et la crème 2 mois. Laissez de la place, car ils gonflent, et décongelez au frigo. Ils se séparent un peu, alors secouez-les et gardez-les plutôt pour cuisiner."
-  en: "Yes: milk freezes for 3 months, yoghurt and cream for 2. Leave room, as they expand, and thaw in the fridge. They separate a little, so shake them and use them mainly in cooking."
+  fr: "Le lait se congèle 3 mois, le yaourt et la crème 2 mois. Laissez de la place, car ils gonflent, et décongelez au frigo. Ils se séparent un peu, alors secouez-les et gardez-les plutôt pour cuisiner."
+  en: "Milk freezes for 3 months, yoghurt and cream for 2. Leave room, as they expand, and thaw in the fridge. They separate a little, so shake them and use them mainly in cooking."
 
 freeze_cheese:
   questions:
     - Congeler du fromage
     - Can I freeze butter?
     - Freeze margarine
-  fr: Oui, le beurre, la margarine et le fromage dur se congèlent 6 mois, bien emballés. Râpez le fromage avant, car il devient friable. Un fromage frais ne sera plus bon que pour cuisiner.
-  en: Yes, butter, margarine and hard cheese freeze for 6 months, well wrapped. Grate the cheese first, as it turns crumbly. Fresh cheese will only be good for cooking afterwards.
+  fr: Le beurre, la margarine et le fromage dur se congèlent 6 mois, bien emballés. Râpez le fromage avant, car il devient friable. Un fromage frais ne sera plus bon que pour cuisiner.
+  en: Butter, margarine and hard cheese freeze for 6 months, well wrapped. Grate the cheese first, as it turns crumbly. Fresh cheese will only be good for cooking afterwards.
 
 freeze_potatoes:
   questions:

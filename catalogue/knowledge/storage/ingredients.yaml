@@ -77,8 +77,8 @@ keep_tomatoes:
     - Can I freeze tomatoes?
     - Conserver les tomates sans frigo
     - Les tomates au frigo ou pas ?
-  fr: Laissez-les mûrir à l’ombre, sans les empiler. Mûres, elles tiennent 5 jours au frigo ; pour les sauces, congelez-les entières ou mixées.
-  en: Let them ripen in the shade, in one layer. Once ripe, they keep for 5 days in the fridge; for sauces, freeze them whole or blended.
+  fr: Laissez-les mûrir à l’ombre, sans les empiler. Mûres, elles tiennent 2 à 3 jours dans un panier aéré, au plus frais, et 5 jours au frigo ; pour les sauces, congelez-les entières ou mixées.
+  en: Let them ripen in the shade, in one layer. Once ripe, they keep for 2 to 3 days in an airy basket in the coolest spot, and 5 days in the fridge; for sauces, freeze them whole or blended.
 
 keep_onions:
   questions:

@@ -41,8 +41,8 @@ keep_sandwiches:
     - Make sandwiches the night before
     - Préparer un sandwich la veille
     - Keep a sandwich
-  fr: Oui, emballé, un sandwich tient 24 h au frigo. Ajoutez tomate et salade au dernier moment pour ne pas détremper le pain. Emportez-le avec un bloc glacé.
-  en: Yes, a wrapped sandwich keeps for 24 hours in the fridge. Add tomato and lettuce at the last moment so that the bread stays dry. Carry it with an ice pack.
+  fr: Emballé, un sandwich tient 24 h au frigo. Ajoutez tomate et salade au dernier moment pour ne pas détremper le pain. Emportez-le avec un bloc glacé.
+  en: A wrapped sandwich keeps for 24 hours in the fridge. Add tomato and lettuce at the last moment so that the bread stays dry. Carry it with an ice pack.
 
 keep_baby_food:
   questions:
@@ -181,5 +181,5 @@ reheat_from_frozen:
     - Reheat from frozen
     - Réchauffer une sauce congelée
     - Réchauffer sans décongeler
-  fr: Oui, mettez le bloc dans une casserole avec un fond d’eau, à couvert et à feu doux, en le défaisant peu à peu. Une fois fondu, portez-le à franche ébullition. Ne recongelez pas ce qui reste.
-  en: Yes, put the block in a pan with a little water, covered and on low heat, breaking it up as it softens. Once melted, bring it to a full boil. Don’t refreeze what is left.
+  fr: Mettez le bloc congelé dans une casserole avec un fond d’eau, à couvert et à feu doux, en le défaisant peu à peu. Une fois fondu, portez-le à franche ébullition. Ne recongelez pas ce qui reste.
+  en: Put the frozen block in a pan with a little water, covered and on low heat, breaking it up as it softens. Once melted, bring it to a full boil. Don’t refreeze what is left.

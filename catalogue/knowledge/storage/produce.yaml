@@ -86,8 +86,8 @@ keep_cut_vegetables:
     - Couper les légumes à l’avance
     - Couper les oignons à l’avance
     - Keep cut vegetables
-  fr: Oui, coupés et bien secs, ils tiennent 3 jours au frigo en boîte fermée, et les oignons 5. Tomates et concombres se coupent plutôt le jour même. Pour toute la semaine, congelez en portions ceux qui seront cuits.
-  en: Yes, cut and well dried, they keep for 3 days in a closed box in the fridge, and onions for 5. Tomatoes and cucumbers are best cut on the day. For a whole week, freeze in portions those that will be cooked.
+  fr: Coupés et bien secs, les légumes tiennent 3 jours au frigo en boîte fermée, et les oignons 5. Tomates et concombres se coupent plutôt le jour même. Pour toute la semaine, congelez en portions ceux qui seront cuits.
+  en: Cut and well dried, vegetables keep for 3 days in a closed box in the fridge, and onions for 5. Tomatoes and cucumbers are best cut on the day. For a whole week, freeze in portions those that will be cooked.
 
 keep_pounded_leaves:
   questions:

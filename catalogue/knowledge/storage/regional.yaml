@@ -86,6 +86,7 @@ keep_pastries:
     - Freeze meat pies
     - Congeler les fatayas
     - Congeler des samoussas
+    - Congeler les fatayas avant de les frire
   fr: Congelez-les à plat, puis ensachez pour 2 mois. Cuisez-les sans décongeler, à feu moyen, jusqu’à ce que le cœur soit brûlant.
   en: Freeze them flat, then bag them for up to 2 months. Cook from frozen on medium heat until piping hot inside.
 
@@ -215,8 +216,8 @@ cook_ahead:
   questions:
     - Préparer la sauce à l’avance
     - Can I make stew the day before?
-  fr: Oui, la plupart des sauces y gagnent. Mettez-la au frigo dans les 2 h, dans un plat peu profond, et portez-la à ébullition avant de servir. Cuisez le féculent le jour même.
-  en: Yes, most stews improve. Refrigerate it within 2 h in a shallow dish, and bring it to the boil before serving. Cook the starch on the day.
+  fr: Une sauce gagne souvent à être faite la veille. Mettez-la au frigo dans les 2 h, dans un plat peu profond, et portez-la à ébullition avant de servir. Cuisez le féculent le jour même.
+  en: A stew is often better made a day ahead. Refrigerate it within 2 h in a shallow dish, and bring it to the boil before serving. Cook the starch on the day.
 
 freeze_eggs:
   questions:

@@ -24,8 +24,8 @@ dough_overnight:
     - Can I leave the dough to rise overnight?
     - Laisser lever la pâte au frigo
     - Puff puff batter overnight
-  fr: "Oui, mais au frigo : couverte, dans un grand bol, elle lève doucement en 8 à 18 h. Sortez-la 1 h avant de la cuire. Toute une nuit au chaud, elle devient aigre et retombe."
-  en: "Yes, but in the fridge: covered, in a large bowl, it rises slowly over 8 to 18 h. Take it out 1 h before cooking. Left warm all night, it turns sour and collapses."
+  fr: "La pâte peut attendre au frigo : couverte, dans un grand bol, elle lève doucement en 8 à 18 h. Sortez-la 1 h avant de la cuire. Toute une nuit au chaud, elle devient aigre et retombe."
+  en: "Dough can wait in the fridge: covered, in a large bowl, it rises slowly over 8 to 18 h. Take it out 1 h before cooking. Left warm all night, it turns sour and collapses."
 
 dough_rise_faster:
   questions:
@@ -98,7 +98,6 @@ fritter_time:
     - Combien de temps frire les samoussas ?
     - How long to fry chin chin?
     - Combien de temps frire les bricks ?
-    - Can I fry frozen samosas?
   fr: Dans une huile à 170 ou 175 °C, comptez 5 à 7 min pour des beignets et 3 à 5 min pour des pâtes fines à la farce déjà cuite. Surgelés, ôtez le givre et comptez 2 à 3 min de plus. Retournez-les pour qu’ils dorent partout, et ouvrez le premier pour vérifier.
   en: In oil at 170 to 175 °C, allow 5 to 7 min for fritters and 3 to 5 min for thin pastries with any filling already cooked. From frozen, brush off any ice and allow 2 to 3 min more. Turn them so that they brown all over, and break the first one open to check.
 

@@ -132,8 +132,8 @@ oven_preheat:
   questions:
     - Faut-il préchauffer le four ?
     - Should I preheat the oven?
-  fr: "Oui pour le pain, les gâteaux et les pâtes : comptez 10 à 15 min. Un plat qui mijote longtemps peut s’en passer."
-  en: "Yes for bread, cakes and pastry: allow 10 to 15 min. A long-cooked casserole can do without."
+  fr: "Préchauffez pour le pain, les gâteaux et les pâtes : comptez 10 à 15 min. Un plat qui mijote longtemps peut s’en passer."
+  en: "Preheat for bread, cakes and pastry: allow 10 to 15 min. A long-cooked casserole can do without."
 
 popcorn_make:
   questions:

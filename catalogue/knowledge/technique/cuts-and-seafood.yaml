@@ -8,7 +8,7 @@ meat_boil_first:
     - Bouillir d’abord le poulet avant de le braiser
     - Boil meat first before grilling
     - Faut-il bouillir la viande avant de la griller ?
-  fr: "Oui pour les morceaux fermes : mijotez-les avec des aromates et peu d’eau jusqu’à ce qu’ils soient tendres, séchez-les, puis dorez-les aussitôt. Les morceaux tendres peuvent s’en passer, pourvu qu’ils cuisent à cœur. Gardez le jus de cuisson pour la sauce."
+  fr: "Précuisez les morceaux fermes : mijotez-les avec des aromates et peu d’eau jusqu’à ce qu’ils soient tendres, séchez-les, puis dorez-les aussitôt. Les morceaux tendres peuvent s’en passer, pourvu qu’ils cuisent à cœur. Gardez le jus de cuisson pour la sauce."
   en: "Boil first if the pieces are tough: simmer them with aromatics and little water until tender, dry them, then brown them straight away. Tender pieces can skip it, as long as they cook through. Keep the cooking liquid for the sauce."
 
 chicken_fry:

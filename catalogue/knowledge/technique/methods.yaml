@@ -5,8 +5,8 @@ bake_not_fry:
     - Au four pour moins de gras
     - Can I do them in the oven instead?
     - Frire ou cuire au four ?
-  fr: "Oui, pour tout ce qui se tient seul : morceaux, bâtonnets, chaussons. Huilez-les, espacez-les sur une plaque et cuisez à 200 °C en les retournant, environ 20 min pour les petites pièces et 40 min pour les grosses. Vérifiez le centre. Une pâte liquide, elle, s’étale : il lui faut un plat creux."
-  en: "Yes, for anything that holds its shape: pieces, sticks, filled pastries. Oil them, space them on a tray and bake at 200 °C, turning once, for about 20 min if small and 40 min if large. Check the centre. A wet batter spreads, so it needs a tin."
+  fr: "Le four convient à tout ce qui se tient seul : morceaux, bâtonnets, chaussons. Huilez-les, espacez-les sur une plaque et cuisez à 200 °C en les retournant, environ 20 min pour les petites pièces et 40 min pour les grosses. Vérifiez le centre. Une pâte liquide, elle, s’étale : il lui faut un plat creux."
+  en: "The oven suits anything that holds its shape: pieces, sticks, filled pastries. Oil them, space them on a tray and bake at 200 °C, turning once, for about 20 min if small and 40 min if large. Check the centre. A wet batter spreads, so it needs a tin."
 
 pastries_bake:
   questions:

@@ -167,6 +167,7 @@ pastry_seal:
     - L’œuf s’échappe de ma brik
     - Mes nems éclatent
     - Spring rolls burst
+    - Samosas opening in the oil
   fr: Prenez une farce froide et sèche, n’en mettez pas trop et collez les bords avec un peu de farine délayée dans l’eau. Posez la soudure en dessous.
   en: Use a cold, dry filling, don’t overfill, and seal the edges with a paste of flour and water. Start seam side down.
 

@@ -80,8 +80,8 @@ stock_use:
     - Can I use the meat stock for the rice?
     - Cuire le riz dans le bouillon
     - Utiliser l’eau de cuisson de la viande
-  fr: "Oui : filtrez ce bouillon et utilisez-le à la place de l’eau, volume pour volume. Il est déjà assaisonné, alors goûtez avant de saler."
-  en: "Yes: strain the stock and use it in place of water, measure for measure. It is already seasoned, so taste before adding salt."
+  fr: "Filtrez le bouillon et utilisez-le à la place de l’eau, volume pour volume. Il est déjà assaisonné, alors goûtez avant de saler."
+  en: "Strain the stock and use it in place of water, measure for measure. It is already seasoned, so taste before adding salt."
 
 chilli_powder_make:
   questions:

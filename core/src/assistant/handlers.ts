@@ -67,6 +67,12 @@ const suggestDishesByFood: Handler = (turn) =>
     ? suggestDishes(turn)
     : undefined;
 
+/** "How is cassava leaf stew made?" wants a recipe, not the entry on cooking one of its foods. */
+const suggestStews: Handler = (turn) =>
+  hasEntity(turn.request.entities, 'food') && listValues(turn.request, 'style').includes('stew')
+    ? suggestDishes(turn)
+    : undefined;
+
 /** "Can it be baked?" is about a method that the recipe does not describe. */
 const answerOtherMethod: Handler = (turn) =>
   hasEntity(turn.request.entities, 'style')
@@ -99,7 +105,7 @@ const HANDLERS: Record<Intent, Handler[]> = {
   batch_request: [suggestBatchDishes],
   side_request: [suggestSides, askDish],
   guest_note: [answerGuestNote],
-  recipe_method: [answerMethod, answerFromEntry, suggestDishesByFood, askDish],
+  recipe_method: [answerMethod, suggestStews, answerFromEntry, suggestDishesByFood, askDish],
   recipe_ingredients: [answerIngredients, ...GENERAL_ADVICE, defineIngredient, askDish],
   recipe_step: [answerStep, answerMissingStep, answerMethod, answerFromNearestEntry, askDish],
   recipe_amount: [answerGeneralCase, answerAmounts, ...GENERAL_ADVICE, askDish],

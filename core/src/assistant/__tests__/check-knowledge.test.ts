@@ -24,6 +24,7 @@ test('valid entries have no fault', () => {
 test.each([
   ['duplicate id', { id: 'too_thin' }],
   ['numbers differ', { en: 'Dilute it for 5 min.' }],
+  ['opens with a yes', { en: 'Yes, dilute it.' }],
   ['must be in an option', { en: 'Add pork.' }],
   ['no term but a food', { questions: ['Too much salt', 'Is the okra ready?'] }],
   ['matches too_thin', { questions: ['Too much salt', 'Watery sauce'] }],

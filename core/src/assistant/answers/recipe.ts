@@ -14,7 +14,7 @@ import { describeConflict, hasInexactName, loadSubjectCards } from './subjects';
 
 /** A family recipe has the same text in both languages. */
 const OVEN_PATTERN = /\b(oven|bake|au four|enfourne)/i;
-const FREEZER_ENTRY_IDS = ['freeze_sauce', 'freeze_rice'];
+const FREEZER_ENTRY_IDS = ['freeze_sauce', 'freeze_rice', 'keep_pastries'];
 
 type FactWriter = (card: RecipeCard, turn: Turn) => string | undefined | Promise<string>;
 

@@ -130,7 +130,12 @@ export const answerSubstitute: Handler = (turn) => {
     (offer) => offer.category === original.category && isIngredientAllowed(offer, restrictions),
   );
   const caveat =
-    proposed && !accepted && isPlausible && format('untestedSubstitute', { food: proposed.label });
+    proposed &&
+    !accepted &&
+    isPlausible &&
+    format(original.category === 'meat_fish' ? 'otherMeat' : 'untestedSubstitute', {
+      food: proposed.label,
+    });
   const entry = context.data.knowledge.find(
     ({ topic, questions }) =>
       topic === 'substitutions' &&

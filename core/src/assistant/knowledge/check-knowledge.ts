@@ -9,6 +9,9 @@ import { listRecommendedFoods } from './entry-foods';
 import { createKnowledgeSearch, getDomain } from './knowledge-search';
 import { createTermExtractor, type Term } from './terms';
 
+/** Given to the wrong question, such an answer would permit whatever was asked. */
+const YES_PATTERN = /^(Oui|Yes)\b/m;
+
 const getNumbersKey = (text: string): string => [...new Set(text.match(/\d+/g))].sort().join(' ');
 
 /** Returns one message per fault, each starting with the entry's topic and id. */
@@ -42,6 +45,7 @@ export const checkKnowledge = (
 
   const listFaults = (entry: KnowledgeEntry): string[] => [
     ...(entries.find(({ id }) => id === entry.id) === entry ? [] : ['duplicate id']),
+    ...(YES_PATTERN.test(`${entry.fr}\n${entry.en}`) ? ['the answer opens with a yes'] : []),
     ...[entry, ...entry.options]
       .filter(({ fr, en }) => getNumbersKey(fr) !== getNumbersKey(en))
       .map(({ en }) => `numbers differ between fr and en in "${en}"`),

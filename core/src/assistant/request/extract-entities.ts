@@ -134,13 +134,13 @@ const isMissing = (food: Mention, utterance: Utterance, { index }: Dialogue): bo
 
 /** In "what can replace teff in injera?", injera is neither missing nor on offer. */
 const isSetting = (food: Mention, utterance: Utterance, dialogue: Dialogue): boolean => {
-  const earlierFoods = filterMentions(utterance, 'food').filter(({ end }) => end <= food.start);
+  const foods = filterMentions(utterance, 'food');
+  const otherFoods = foods.filter(({ value }) => value !== food.value);
   return (
-    earlierFoods.length > 0 &&
-    (hasCueBefore(utterance, 'inside', food, 1) ||
-      (utterance.descriptiveNames.some((name) => containsSpan(food, name)) &&
-        !hasCueBefore(utterance, 'origin', food, 1) &&
-        containsFood(food, earlierFoods, dialogue)))
+    (food !== foods[0] && hasCueBefore(utterance, 'inside', food, 1)) ||
+    (hasCueBefore(utterance, 'making', food, 1) &&
+      utterance.descriptiveNames.some((name) => containsSpan(food, name)) &&
+      containsFood(food, otherFoods, dialogue))
   );
 };
 

@@ -25,12 +25,11 @@ const listImpliedTimes = (
   { state }: Dialogue,
 ): Entity[] => {
   const namesSource = intent !== 'set_slot' && hasEntity(entities, 'dish');
-  if (!SLOT_INTENTS.includes(intent) || namesSource)
-    return (hasCue(utterance, 'same_day') ||
-      (intent === 'plan_question' && hasCue(utterance, 'past_tense'))) &&
-      !hasEntity(entities, 'day', 'period')
-      ? pickEntities(state.mealTime, 'day')
-      : [];
+  if (!SLOT_INTENTS.includes(intent) || namesSource) {
+    if (hasEntity(entities, 'day', 'period')) return [];
+    if (hasCue(utterance, 'same_day')) return pickEntities(state.mealTime, 'day');
+    if (intent !== 'plan_question' || !hasCue(utterance, 'past_tense')) return [];
+  }
   if (!hasEntity(entities, 'day'))
     return state.mealTime.filter(({ type }) => !hasEntity(entities, type));
   const placesSuggestion = intent === 'set_slot' && !hasEntity(entities, 'meal', 'dish');
@@ -49,7 +48,9 @@ const listImpliedFoods = (
     (intent === 'list_question' && hasCue(utterance, 'lookup')) ||
     (intent === 'dish_request' &&
       (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec'));
-  if (!refersToFood || hasEntity(entities, 'food', 'dish', 'item', 'diet', 'unknown')) return [];
+  const addsFoods = intent === 'dish_request' && hasCue(utterance, 'addition');
+  const hasSubject = hasEntity(entities, 'food', 'dish', 'item', 'diet', 'unknown');
+  if (!refersToFood || (hasSubject && !addsFoods)) return [];
   const refusedFoods = pickEntities(state.request?.entities ?? [], 'food').filter(
     ({ is_negated }) => is_negated,
   );

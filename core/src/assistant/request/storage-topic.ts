@@ -41,6 +41,7 @@ export const findStorageTopic = (utterance: Utterance, dialogue: Dialogue): stri
     hasCue(utterance, 'left') && hasCue(utterance, 'long_time') && namesWarmPlace(utterance);
   if (wasLeftOut && !keys.includes('outage') && namesPerishable(utterance, keys, dialogue))
     return 'left_out';
+  if (keys.includes('freeze') && hasCue(utterance, 'putting_back')) return 'refreeze';
   const hasOwnEntry = ['outage', 'refreeze', 'smell'].some((key) => keys.includes(key));
   return hasCue(utterance, 'thawed') && keys.includes('keep') && !hasOwnEntry
     ? 'keep_thawed'
