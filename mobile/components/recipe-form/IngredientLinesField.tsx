@@ -1,9 +1,9 @@
 import type { Dictionary } from '@calebasse/core';
 import {
-  assignIngredient,
   type DraftLine,
   RECIPE_LIMITS,
   resolveLine,
+  selectIngredient,
 } from '@calebasse/core/ingredient-lines';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -55,11 +55,6 @@ export const IngredientLinesField = ({
     return lines.length > RECIPE_LIMITS.lineCount ? value : lines;
   };
 
-  const selectEntry = ({ item, update }: EditableRow<DraftLine>, key: string): void => {
-    const [line, ...others] = resolveLine(item, dictionary, noteLocale);
-    update(line?.key && others.length === 0 ? { ...line, key } : assignIngredient(item, key));
-  };
-
   const submitLine = ({ item, index }: EditableRow<DraftLine>): void => {
     const lines = resolveAt(index);
     const startsNextLine =
@@ -80,7 +75,9 @@ export const IngredientLinesField = ({
           errors={errors}
           hasAutoFocus={row.index === addedIndex}
           onSubmitText={() => submitLine(row)}
-          onSelectEntry={(key) => selectEntry(row, key)}
+          onSelectEntry={(key) =>
+            row.update(selectIngredient(row.item, key, dictionary, noteLocale))
+          }
           allowsLocalMeasures={allowsLocalMeasures}
           onResolveText={() => row.item.text && onChange(resolveAt(row.index))}
           onCreateEntry={onCreateEntry && (() => onCreateEntry(row.index))}

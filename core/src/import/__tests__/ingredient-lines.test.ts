@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { dictionary } from '../../../../test/support/fixtures';
 import { listEntryNames } from '../../dictionary';
 import { draftLineSchema } from '../../editor';
-import { assignIngredient, parseIngredientLine, parseNumber, suggestIngredients } from '../lines';
+import {
+  assignIngredient,
+  parseIngredientLine,
+  parseNumber,
+  selectIngredient,
+  suggestIngredients,
+} from '../lines';
 
 const parseLine = (text: string) => parseIngredientLine(text, dictionary, 'fr');
 
@@ -152,4 +158,17 @@ test.each([
   ['abc', null],
 ])('parseNumber("%s") is %s', (text, expected) => {
   expect(parseNumber(text)).toBe(expected);
+});
+
+test.each([
+  ['2 tbsp peanut o', 'peanut_oil', undefined],
+  ['2 onions, chopped', 'shallot', 'chopped'],
+])('choosing an entry for "%s" keeps only a real note', (text, key, note) => {
+  const line = selectIngredient(
+    { key: null, quantity: null, unit: 'piece', text },
+    key,
+    dictionary,
+    'en',
+  );
+  expect([line.key, line.quantity, line.note?.en]).toEqual([key, 2, note]);
 });

@@ -1,6 +1,7 @@
-import type { Dictionary } from '../../dictionary';
+import { type Dictionary, getIngredient, listEntryNames } from '../../dictionary';
 import type { DraftLine } from '../../editor/draft';
 import type { Locale } from '../../schemas/common';
+import { normalizeText } from '../../text';
 import { cleanLine } from './clean-text';
 import { parseIngredientLines, parseUnknownLine } from './split-foods';
 
@@ -38,6 +39,22 @@ export const resolveLine = (
 export const assignIngredient = ({ text = '', ...line }: DraftLine, key: string): DraftLine => {
   const amount = getTypedAmount(text);
   return line.quantity === null && amount.quantity ? { ...line, ...amount, key } : { ...line, key };
+};
+
+/** Applies a suggestion. A note is kept, unless it is only the half-typed end of the chosen name. */
+export const selectIngredient = (
+  line: DraftLine,
+  key: string,
+  dictionary: Dictionary,
+  locale: Locale,
+): DraftLine => {
+  const [resolved, ...others] = resolveLine(line, dictionary, locale);
+  const note = normalizeText(resolved?.note?.[locale] ?? '');
+  const names = normalizeText(listEntryNames(getIngredient(dictionary, key)).join(' '));
+  const isHalfTyped = note !== '' && names.includes(` ${note}`);
+  return resolved?.key && others.length === 0 && !isHalfTyped
+    ? { ...resolved, key }
+    : assignIngredient(line, key);
 };
 
 /** True for "200" of palm oil: the food cannot be counted, so its unit has to be asked for. */
