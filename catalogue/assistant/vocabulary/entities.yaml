@@ -213,7 +213,8 @@ occasion:
   ceremony: mariage, bapteme, ceremonie, ngente, wedding, naming, naming ceremony, ceremony,
     christening, baptism, owambe
 diet:
-  vegetarian: vegetarien, vegetarienne, vege, vegetarian, veggie, que des legumes, only vegetables,
+  vegetarian: sans viande ni poisson, ni viande ni poisson, no meat or fish, without meat or fish,
+    vegetarien, vegetarienne, vege, vegetarian, veggie, que des legumes, only vegetables,
     meatless, meat free
   vegan: vegan, vegane, vegetalien, vegetalienne, plant based, produits animaux, animal products
   pescatarian: pescetarien, pescetarienne, pescatarian, pescetarian, careme, lent
@@ -326,7 +327,7 @@ idiom:
     le sucre, taux de sucre, sucre dans le sang, mere a du sucre, pere a du sucre, mari a du sucre,
     maman a du sucre, papa a du sucre, elle a du sucre, il a du sucre, liver disease, liver problem,
     fatty liver, kidney disease, kidney problem, probleme de coeur, heart problem, heart trouble
-  other: night shift, de ce matin, la derniere fois, la premiere fois, the last time, the first time, for this side, good
+  other: morning tantie, morning auntie, evening tantie, evening auntie, night shift, de ce matin, la derniere fois, la premiere fois, the last time, the first time, for this side, good
     evening, good morning, good afternoon, good night, the night before, trop manger de, la
     prochaine fois, ah mince, oh mince, mince alors
 # Criteria that the catalogue has no data for. Tantie says that she could not use them.

@@ -31,6 +31,7 @@ style:
     kinkeliba
   portable: sandwich, baguette, pastel, fataya, samosa, sambusa, briouate, bourek, pie, roll, rolex,
     shawarma, jollof, pilau, riz gras, fried rice, puff puff
+  baked: biscuit, cookie, cake, tarte, tart, pie, sable
   fried: beignet, fritter, puff puff, mandazi, mikate, sfenj, chin chin, alloco, dodo, accara
 # The foods that no tip or substitute recommends, by the id of a medical entry.
 condition:

@@ -31,8 +31,8 @@ keep_sauce:
     - Keep tomato stew
     - Keep chicken stew
     - Keep beef stew
-  fr: Mettez au frigo dans les 2 h, en boîte fermée, et mangez dans les 3 jours. Au congélateur, comptez 3 mois. Ne réchauffez que la part à servir.
-  en: Refrigerate within 2 h in a closed container and eat within 3 days. In the freezer, allow 3 months. Reheat only what you will serve.
+  fr: Mettez au frigo dans les 2 h, en boîte fermée, et mangez dans les 3 jours, ou les 24 h pour un plat de riz. Au congélateur, comptez 3 mois. Ne réchauffez que la part à servir.
+  en: Refrigerate within 2 h in a closed container and eat within 3 days, or 24 h for a rice dish. In the freezer, allow 3 months. Reheat only what you will serve.
 
 keep_no_fridge:
   questions:

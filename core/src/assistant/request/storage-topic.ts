@@ -3,6 +3,7 @@ import { listTypicalMembers } from '../language/foods';
 import { findSpanAt } from '../language/phrase-matcher';
 import { filterMentions, hasCue, hasMention, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
+import { findValue } from './entities';
 
 const PERISHABLE_CATEGORIES: Category[] = ['meat_fish', 'dairy_eggs'];
 /** Rice or beans that were left out are assumed to be cooked. */
@@ -41,6 +42,9 @@ export const findStorageTopic = (utterance: Utterance, dialogue: Dialogue): stri
     hasCue(utterance, 'left') && hasCue(utterance, 'long_time') && namesWarmPlace(utterance);
   if (wasLeftOut && !keys.includes('outage') && namesPerishable(utterance, keys, dialogue))
     return 'left_out';
+  const earlierTopic = dialogue.state.request && findValue(dialogue.state.request, 'topic');
+  // "Even if I reheat it well?"
+  if (earlierTopic === 'left_out' && keys.includes('reheat')) return 'cooking_spoiled_food';
   if (keys.includes('freeze') && hasCue(utterance, 'putting_back')) return 'refreeze';
   const hasOwnEntry = ['outage', 'refreeze', 'smell'].some((key) => keys.includes(key));
   return hasCue(utterance, 'thawed') && keys.includes('keep') && !hasOwnEntry
