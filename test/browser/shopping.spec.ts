@@ -38,7 +38,10 @@ test('acceptance 4: onions from several recipes make one summed line under produ
   await planRecipe(cook, 'sn-poulet-yassa', 0, 'lunch');
   await planRecipe(cook, 'sn-mafe', 0, 'dinner');
   let expectedCount = 0;
-  for (const { recipe } of (await readRecipes(await readRecipeIds(cook))).values()) {
+  const recipeIds = await readRecipeIds(cook);
+  const records = await readRecipes(recipeIds);
+  // By meal, because the drawn week may already hold one of the two dishes.
+  for (const { recipe } of recipeIds.map((id) => records.get(id))) {
     for (const { quantity, unit } of recipe.ingredients.filter(({ key }) => key === 'onion')) {
       const pieceCount = convertQuantity(
         dictionary.ingredientsByKey.get('onion'),
