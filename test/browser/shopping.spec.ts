@@ -132,7 +132,12 @@ test('six fast ticks stay ticked while the server is slow', async ({ page }) => 
 
 test('a double tap changes one item', async ({ page }) => {
   await openList(page, await createShopper());
-  await page.getByTestId('item-row').first().dblclick({ delay: 60 });
+  const firstRow = page.getByTestId('item-row').first();
+  // In one task: on a busy machine, `dblclick` can leave more than a double tap's gap.
+  await firstRow.evaluate((row: HTMLElement) => {
+    row.click();
+    row.click();
+  });
   await expect(getText(page, /^1 of \d+ bought/)).toBeVisible();
 });
 
