@@ -56,12 +56,15 @@ export const createPhraseMatcher = <Value>(
 ): PhraseMatcher<Value> => {
   const words = new Set<string>();
   const valuesByKey = new Map<string, Value[]>();
+  // Most tokens open no phrase and no prefix; these two sets spare them the look-ups.
   const openingPairs = new Set<string>();
+  const prefixOpenings = new Set<string>();
   for (const [phrase, value] of entries) {
     const tokens = phrase.endsWith('*') ? [] : tokenize(phrase);
     const stems = tokens.map(toStem);
     const key = stems.join(' ') || phrase;
     if (stems.length > 1) openingPairs.add(`${stems[0]} ${stems[1]}`);
+    if (phrase.endsWith('*')) prefixOpenings.add(phrase.slice(0, MIN_PREFIX_LENGTH));
     valuesByKey.set(key, [...(valuesByKey.get(key) ?? []), value]);
     for (const token of tokens) words.add(token);
   }
@@ -69,18 +72,19 @@ export const createPhraseMatcher = <Value>(
   const findAll = (tokens: string[]): Match<Value>[] => {
     const stems = tokens.map(toStem);
     const matches: Match<Value>[] = [];
-    for (const [start, token] of tokens.entries()) {
-      const addMatches = (key: string, end: number): void => {
-        for (const value of valuesByKey.get(key) ?? []) matches.push({ start, end, value });
-      };
-      const maxLength = openingPairs.has(`${stems[start]} ${stems[start + 1]}`)
-        ? MAX_PHRASE_LENGTH
-        : 1;
-      for (let end = Math.min(tokens.length, start + maxLength); end > start; end -= 1)
-        addMatches(stems.slice(start, end).join(' '), end);
-      for (let length = token.length; length >= MIN_PREFIX_LENGTH; length -= 1)
-        addMatches(`${token.slice(0, length)}*`, start + 1);
-    }
+    const addMatches = (key: string, start: number, end: number): void => {
+      for (const value of valuesByKey.get(key) ?? []) matches.push({ start, end, value });
+    };
+    tokens.forEach((token, start) => {
+      const stem = stems[start] ?? token;
+      if (openingPairs.has(`${stem} ${stems[start + 1]}`))
+        for (let end = Math.min(tokens.length, start + MAX_PHRASE_LENGTH); end > start + 1; end -= 1)
+          addMatches(stems.slice(start, end).join(' '), start, end);
+      addMatches(stem, start, start + 1);
+      if (prefixOpenings.has(token.slice(0, MIN_PREFIX_LENGTH)))
+        for (let length = token.length; length >= MIN_PREFIX_LENGTH; length -= 1)
+          addMatches(`${token.slice(0, length)}*`, start, start + 1);
+    });
     return matches;
   };
 

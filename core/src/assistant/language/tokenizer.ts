@@ -1,4 +1,5 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
+import partition from 'lodash/partition.js';
 import { splitAsciiWords, stemWord } from '../../text';
 import type { PhraseTable, Vocabulary } from '../data';
 
@@ -39,12 +40,9 @@ export const createTokenizer = ({ spellings, words }: Vocabulary): Tokenizer => 
   const variantOpenings = new Set(
     [...standardForms.keys()].map((variant) => variant.split(' ')[0]),
   );
+  const [wordForms, otherForms] = partition([...accentedForms.keys()], (form) => /^[a-z]/.test(form));
   const accentedPattern = new RegExp(
-    [...accentedForms.keys()]
-      .map((form) =>
-        /^[a-z]/.test(form) ? `(?<![a-zà-ÿ])${form}(?![a-zà-ÿ])` : escapeRegExp(form),
-      )
-      .join('|'),
+    [`(?<![a-zà-ÿ])(?:${wordForms.join('|')})(?![a-zà-ÿ])`, ...otherForms.map(escapeRegExp)].join('|'),
     'g',
   );
 
