@@ -58,6 +58,13 @@ test('undoing a pot restores next week’s dish', async () => {
   expect(await readNextMonday(cook)).toMatchObject({ recipe_id, leftovers_of: null });
 });
 
+test('a pot that feeds a week not planned yet can be undone', async () => {
+  const cook = await createCookWithWeek();
+  await changeWeek(cook, (await cookForNextMonday(cook)).undo);
+  await generateNextWeek(cook);
+  expect(await readNextMonday(cook)).toMatchObject({ leftovers_of: null });
+});
+
 test('more people next Monday make this week’s list buy more for the pot', async () => {
   const cook = await createCookWithWeek();
   const readPeanutPaste = async () => {
@@ -89,6 +96,27 @@ test('regenerating can be undone', async () => {
   const { undo } = await cook.call('generateMenu', { week_start: WEEK_START });
   await changeWeek(cook, undo);
   expect(await readRecipeIds(cook)).toEqual(recipeIds);
+});
+
+test('a new habit can be undone', async () => {
+  const cook = await createCookWithWeek();
+  const { undo } = await changeWeek(cook, {
+    type: 'add_habit',
+    position: SUNDAY,
+    repeat: 'weekly',
+  });
+  expect((await changeWeek(cook, undo)).habits.meals).toEqual({});
+});
+
+test('a regenerated pot leaves a dish that was chosen for next week', async () => {
+  const cook = await createCookWithWeek();
+  await generateNextWeek(cook);
+  await planRecipe(getNextWeek(cook), 'sn-mafe', 0, 'dinner');
+  await getCollection('profiles')
+    .doc(cook.userId)
+    .update({ cooking_days: [6] });
+  await changeWeek(cook, { type: 'generate' });
+  expect(await readNextMonday(cook)).toMatchObject({ recipe_id: 'sn-mafe' });
 });
 
 test('a habit is in next week’s menu', async () => {

@@ -56,7 +56,7 @@ export const weekCommandSchema = z.discriminatedUnion('type', [
     starch_id: documentIdSchema.optional(),
     iftar: z.boolean().optional(),
   }),
-  /** What undoes any other command. It applies only while each slot still has its `version`. */
+  /** What undoes any other command. It applies only while each `version` and `expected_habits` hold. */
   z.object({
     type: z.literal('restore'),
     slots: z
@@ -71,6 +71,7 @@ export const weekCommandSchema = z.discriminatedUnion('type', [
       .max(3 * SLOT_POSITIONS.length),
     settings: weekSettingsSchema.optional(),
     habits: habitsSchema.optional(),
+    expected_habits: habitsSchema.optional(),
   }),
 ]);
 

@@ -74,7 +74,10 @@ const createUndo = (before: Week, after: Week, changedSlots: Slot[]): CommandOf<
     };
   }),
   ...(!isEqual(before.settings, after.settings) && { settings: before.settings }),
-  ...(!isEqual(before.habits, after.habits) && { habits: before.habits }),
+  ...(!isEqual(before.habits, after.habits) && {
+    habits: before.habits,
+    expected_habits: after.habits,
+  }),
 });
 
 /** The one way to change a week. It also returns the command that undoes the change. */

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
@@ -161,7 +162,7 @@ export const editSlot = (
   }
 };
 
-/** A dish that has been retired since cannot come back, and leaves its slot empty. */
+/** A retired dish that has left its slot cannot come back, and the slot is emptied. */
 export const restoreWeek = (
   week: Week,
   command: CommandOf<'restore'>,
@@ -169,17 +170,18 @@ export const restoreWeek = (
 ): Week | Refusal => {
   if (command.slots.some((slot) => findSlot(week.slots, slot)?.version !== slot.version))
     return 'outdated';
+  if (command.expected_habits && !isEqual(command.expected_habits, week.habits)) return 'outdated';
   let { slots } = week;
   // Pots first: leftovers take their dish from them.
   for (const { choice, servings, locked, ...position } of sortBy(
     command.slots,
     (slot) => slot.choice.kind === 'leftovers',
   )) {
-    slots = updateSlot(slots, position, {
-      servings,
-      locked,
-      content: resolveChoice(choice, slots, context) ?? EMPTIED,
-    });
+    const current = findSlot(slots, position)?.content ?? EMPTIED;
+    const content = isEqual(choice, toChoice(current))
+      ? current
+      : resolveChoice(choice, slots, context);
+    slots = updateSlot(slots, position, { servings, locked, content: content ?? EMPTIED });
   }
   return {
     slots,

@@ -50,14 +50,14 @@ const fillSlot = (draft: Draft, position: SlotPosition, content: SlotContent): v
   draft.openPositions = draft.openPositions.filter((other) => !isSamePosition(other, position));
 };
 
-/** Locked meals, free text, leftovers that the cook planned and those of a kept pot all stay. */
+/** Locked meals and their pots, free text, leftovers that the cook planned and those of a kept pot stay. */
 const createDraft = (slots: Slot[], fromDay: number): Draft => {
   const canReplace = (slot: Slot | undefined): boolean => {
     if (!slot || !isInWeek(slot) || slot.day < fromDay || slot.locked) return false;
     const { content } = slot;
     return content.kind === 'leftovers'
       ? content.isAutomatic && canReplace(findSlot(slots, content.source))
-      : content.kind !== 'text';
+      : content.kind !== 'text' && !listLeftoversSlots(slots, slot).some(({ locked }) => locked);
   };
   return {
     slots: slots.map((slot) => (canReplace(slot) ? { ...slot, content: EMPTIED } : slot)),
@@ -84,7 +84,10 @@ const fillChoices = (
   }
 };
 
-/** Next week's meals are taken only from dishes that were drawn. */
+/** A slot's version once its week is first generated. Any later change raises it. */
+const GENERATED_VERSION = 1;
+
+/** A pot replaces a dish of next week only if the cook has not changed that meal. */
 const listOpenPots = (
   draft: Draft,
   week: Week,
@@ -98,7 +101,9 @@ const listOpenPots = (
       return false;
     return (
       slot.content.kind === 'empty' ||
-      (slot.content.kind === 'dish' && slot.content.laterMeals.length === 0)
+      (slot.content.kind === 'dish' &&
+        slot.content.laterMeals.length === 0 &&
+        slot.version <= GENERATED_VERSION)
     );
   };
   return planPots(context.preferences)

@@ -1,8 +1,8 @@
 import type { OpenInvitation } from '@calebasse/core';
 import { type Query, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { deleteTree } from './delete-tree';
 import { computeDigest } from './digest';
 import { getCollection } from './firebase';
-import { deleteTree } from './user-documents';
 
 /** Enough to tell a few codes apart, and too little to guess one. */
 const PREFIX_LENGTH = 3;

@@ -13,10 +13,8 @@ import {
 import { type DocumentData, FieldPath, type Query } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { getCollection } from './firebase';
+import { getCollection, MAX_IN_VALUE_COUNT } from './firebase';
 
-/** Firestore's limit for `array-contains-any`. */
-const MAX_DISJUNCTION_SIZE = 30;
 /** Beyond this, a large import reads every title once in place of sending hundreds of queries. */
 const MAX_TITLE_QUERY_COUNT = 4;
 
@@ -73,7 +71,7 @@ export const countRecipesByStatus = async (filter: RecipeFilter): Promise<Status
 
 export const queryByTitleKeys = async (titleKeys: string[]): Promise<RecipeSummary[]> => {
   const keys = new Set(titleKeys);
-  const keyChunks = chunk([...keys], MAX_DISJUNCTION_SIZE);
+  const keyChunks = chunk([...keys], MAX_IN_VALUE_COUNT);
   if (keyChunks.length > MAX_TITLE_QUERY_COUNT) {
     const summaries = await readSummaries(getCollection('recipes'));
     return summaries.filter((summary) => listTitleKeys(summary).some((key) => keys.has(key)));

@@ -18,7 +18,7 @@ import { readSummary, writeSummary } from './summaries';
 const RECIPES_PER_READ = 250;
 
 /** What planning needs of a recipe, so that it never reads the recipe itself. */
-interface RecipeSummary {
+interface StoredSummary {
   id: string;
   revision: number;
   amounts: string;
@@ -30,10 +30,10 @@ interface RecipeSummary {
 const readRecipeSummaries = async (
   [name, subject]: [string, string],
   revisions: Record<string, number>,
-  summarizeRecipes: (ids: string[]) => Promise<RecipeSummary[]>,
-): Promise<RecipeSummary[]> => {
+  summarizeRecipes: (ids: string[]) => Promise<StoredSummary[]>,
+): Promise<StoredSummary[]> => {
   if (Object.keys(revisions).length === 0) return [];
-  const stored = (await readSummary<RecipeSummary[]>(name, subject)) ?? [];
+  const stored = (await readSummary<StoredSummary[]>(name, subject)) ?? [];
   const summaries = stored.filter(({ id, revision }) => revision >= (revisions[id] ?? Number.NaN));
   const knownIds = new Set(summaries.map(({ id }) => id));
   const missingIds = Object.keys(revisions).filter((id) => !knownIds.has(id));
@@ -43,19 +43,19 @@ const readRecipeSummaries = async (
   return summaries;
 };
 
-const summarizeFamilyRecipes = async (ids: string[]): Promise<RecipeSummary[]> =>
+const summarizeFamilyRecipes = async (ids: string[]): Promise<StoredSummary[]> =>
   (await readFamilyRecipes(ids)).flatMap(({ recipe, card }) =>
     recipe ? { id: card.id, revision: card.revision, amounts: encodeAmounts(recipe), card } : [],
   );
 
-const summarizeCatalogueRecipes = async (ids: string[]): Promise<RecipeSummary[]> =>
+const summarizeCatalogueRecipes = async (ids: string[]): Promise<StoredSummary[]> =>
   [...(await readRecipes(ids))].map(([id, { recipe }]) => ({
     id,
     revision: recipe.revision,
     amounts: encodeAmounts(recipe),
   }));
 
-const catalogueSummaries = new Map<string, RecipeSummary>();
+const catalogueSummaries = new Map<string, StoredSummary>();
 let summarizedCatalogue: Catalogue | undefined;
 let lastRefresh: Promise<unknown> = Promise.resolve();
 
@@ -85,7 +85,7 @@ export const refreshCatalogueSummaries = (catalogue: Catalogue): Promise<void> =
   return refresh;
 };
 
-const readFamilySummaries = async (members: Member[]): Promise<RecipeSummary[]> => {
+const readFamilySummaries = async (members: Member[]): Promise<StoredSummary[]> => {
   const summaries = members.map(({ id, profile }) =>
     readRecipeSummaries(['family_recipes', id], profile.recipe_revisions, summarizeFamilyRecipes),
   );

@@ -7,6 +7,7 @@ import {
   Timestamp,
 } from 'firebase-admin/firestore';
 import mapValues from 'lodash/mapValues.js';
+import { deleteTree } from './delete-tree';
 import { getCollection, getDatabase } from './firebase';
 import { MEMBER_COLLECTIONS, queryMemberDocuments } from './member-documents';
 
@@ -78,21 +79,6 @@ export const serializeUserDocuments = async (userId: string): Promise<Record<str
     getCollection('households').where('member_ids', 'array-contains', userId),
   );
   return sections;
-};
-
-const DELETE_BATCH_SIZE = 400;
-
-/** Children go before their parent, so that an interrupted run leaves no unreachable document. */
-export const deleteTree = async (query: Query, subcollections: string[] = []): Promise<void> => {
-  const { docs } = await query.select().limit(DELETE_BATCH_SIZE).get();
-  if (docs.length === 0) return;
-  const batch = getDatabase().batch();
-  for (const { ref } of docs) {
-    await Promise.all(subcollections.map((name) => deleteTree(ref.collection(name))));
-    batch.delete(ref);
-  }
-  await batch.commit();
-  if (docs.length === DELETE_BATCH_SIZE) await deleteTree(query, subcollections);
 };
 
 export const deleteUserDocuments = async (userId: string, subjects: string[]): Promise<void> => {

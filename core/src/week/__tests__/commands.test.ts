@@ -92,6 +92,25 @@ test('an undo is refused once its slot has changed again', () => {
   expect(() => runCommands(week, [LOCK_FRIDAY, undo], CONTEXT)).toThrow('outdated');
 });
 
+test('undoing a habit is refused once another habit has been added', () => {
+  const addHabit = (position) => ({ type: 'add_habit', position, repeat: 'weekly' });
+  const { week, undo } = runCommand(planWeek(COOK_SAUCE), addHabit(FRIDAY), CONTEXT);
+  expect(() => runCommands(week, [addHabit(SATURDAY), undo], CONTEXT)).toThrow('outdated');
+});
+
+test('undoing a change of servings keeps a dish that is retired', () => {
+  const context = createContext({}, [COUSCOUS]);
+  const setServings = { type: 'set_servings', position: FRIDAY, servings: 9 };
+  const { week, undo } = runCommand(planWeek(COOK_SAUCE), setServings, context);
+  expect(listDishes(runCommands(week, [undo], context))).toMatchObject([{ id: SAUCE.id }]);
+});
+
+test('regenerating keeps the pot of a locked meal', () => {
+  const lockSaturday = { ...LOCK_FRIDAY, position: SATURDAY };
+  const week = planWeek(COOK_SAUCE, FEED_SATURDAY, lockSaturday, GENERATE);
+  expect(getSlot(week, SATURDAY).content.card.id).toBe(SAUCE.id);
+});
+
 const generateWithHabit = (repeat, context = CONTEXT) => {
   const { habits } = planWeek(COOK_SAUCE, { type: 'add_habit', position: FRIDAY, repeat });
   const week = runCommands({ ...createEmptyWeek(), habits }, [GENERATE], context);

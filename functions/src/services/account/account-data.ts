@@ -25,7 +25,7 @@ export const exportAccount = async (userId: string): Promise<string> => {
 };
 
 /** Empties the meals, in other people's weeks, that hold one of the user's recipes. */
-const withdrawRecipes = async (userId: string): Promise<void> => {
+const withdrawFamilyRecipes = async (userId: string): Promise<void> => {
   const recipeIds = await queryFamilyRecipeIds(userId);
   for (const planId of await queryPlanIdsWithRecipes(recipeIds)) {
     const ownerId = getPlanOwnerId(planId);
@@ -33,7 +33,7 @@ const withdrawRecipes = async (userId: string): Promise<void> => {
   }
 };
 
-/** An owner's household ends. A member leaves only ticks behind, as the owner's. */
+/** An owner's household ends. A member leaves only ticks and removals behind, as the owner's. */
 const leaveHousehold = async (userId: string): Promise<void> => {
   const ownerId = await readHouseholdId(userId);
   if (ownerId === userId) {
@@ -41,7 +41,9 @@ const leaveHousehold = async (userId: string): Promise<void> => {
       await endMembership(ownerId, id, ({ content }) => content.kind === 'price');
   } else if (ownerId)
     await endMembership(ownerId, userId, ({ content }) =>
-      ['purchase', 'clearing'].includes(content.kind),
+      content.kind === 'typed_item'
+        ? content.removed
+        : ['purchase', 'clearing'].includes(content.kind),
     );
 };
 
@@ -52,7 +54,7 @@ const leaveHousehold = async (userId: string): Promise<void> => {
 export const deleteAccount = async (userId: string): Promise<void> => {
   await writeTombstone(userId, { deleted: true });
   await leaveHousehold(userId);
-  await withdrawRecipes(userId);
+  await withdrawFamilyRecipes(userId);
   const email = (await findUserById(userId))?.email;
   await deleteUserDocuments(userId, email ? [userId, computeDigest(email)] : [userId]);
   await deleteAuthUser(userId);

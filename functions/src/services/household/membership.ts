@@ -1,6 +1,7 @@
 import type { ListEntry } from '@calebasse/core';
 import { HttpsError } from 'firebase-functions/https';
 import partition from 'lodash/partition.js';
+import { deleteTree } from '../../storage/delete-tree';
 import { runTransaction } from '../../storage/firebase';
 import { readMembers, writeHousehold } from '../../storage/households';
 import { deleteInvitationsOf } from '../../storage/invitations';
@@ -9,7 +10,6 @@ import { migrateMemberMarks } from '../../storage/list/migrate-list';
 import { queryMemberDocuments } from '../../storage/member-documents';
 import { readHouseholdId } from '../../storage/profiles';
 import { deleteSummary } from '../../storage/summaries';
-import { deleteTree } from '../../storage/user-documents';
 
 /** Rewrites the household from its members' profiles, without those that `isRemoved` selects. */
 export const refreshHousehold = (

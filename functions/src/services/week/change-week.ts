@@ -23,7 +23,12 @@ import { runTransaction } from '../../storage/firebase';
 import { deleteProposal } from '../../storage/member-documents';
 import { createPlan, readWeek, toSlotDocument, updatePlan, writeSlot } from '../../storage/plans';
 import { readProfile, writeHabits } from '../../storage/profiles';
-import { readLinkedWeeks, summarizeSlots, writeOtherWeeks } from './linked-weeks';
+import {
+  readLinkedWeeks,
+  resetUnplannedVersions,
+  summarizeSlots,
+  writeOtherWeeks,
+} from './linked-weeks';
 import {
   addDrawInputs,
   type HouseholdContext,
@@ -39,7 +44,7 @@ type Request = CallableRequest<'changeWeek'>;
 
 const drawsDishes = ({ type }: WeekCommand): boolean => type === 'generate' || type === 'swap_slot';
 const changesHabits = ({ type }: WeekCommand): boolean =>
-  ['add_habit', 'remove_habit', 'set_starch'].includes(type);
+  ['add_habit', 'remove_habit', 'set_starch', 'restore'].includes(type);
 
 const createEmptyPlan = (
   userId: string,
@@ -131,7 +136,7 @@ const runCommand = async (
   return toResult(slots, {
     plan: changedPlan,
     habits: applied.week.habits,
-    undo: stored && applied.undo,
+    undo: stored && resetUnplannedVersions(applied.undo, linkedWeeks),
   });
 };
 

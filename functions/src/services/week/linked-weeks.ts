@@ -1,5 +1,6 @@
 import {
   addDays,
+  type CommandOf,
   createUnplannedSlot,
   DAYS,
   findSlot,
@@ -112,3 +113,14 @@ export const writeOtherWeeks = (
     });
   }
 };
+
+/** The slots of a week that is not planned yet are not written, so they are read back at version 0. */
+export const resetUnplannedVersions = (
+  undo: CommandOf<'restore'>,
+  { plansByFirstDay }: LinkedWeeks,
+): CommandOf<'restore'> => ({
+  ...undo,
+  slots: undo.slots.map((slot) =>
+    isInWeek(slot) || plansByFirstDay.has(getFirstDay(slot)) ? slot : { ...slot, version: 0 },
+  ),
+});
