@@ -49,6 +49,18 @@ export const findNamedFoods = (text: string, dictionary: Dictionary): NamedFood[
       (nameKey.startsWith(ARABIC_AND) ? findNamedFood(nameKey.slice(1), dictionary) : undefined),
   );
 
+/** Adds the foods that are made with one of `keys`, at any depth: merguez holds harissa. */
+export const addCompoundKeys = (keys: string[], { ingredients }: Dictionary): string[] => {
+  const compounds = ingredients.filter(({ components }) => components.length > 0);
+  const allKeys = new Set(keys);
+  // A set's iterator also visits the values that are added during the loop.
+  for (const key of allKeys) {
+    for (const compound of compounds)
+      if (compound.components.includes(key)) allKeys.add(compound.key);
+  }
+  return [...allKeys];
+};
+
 /**
  * Resolves the families and ingredients named anywhere in the text ("allergie arachide"). With
  * none, it falls back to the ingredients whose names hold the text as whole words.
@@ -63,10 +75,10 @@ export const resolveDislike = (text: string, dictionary: Dictionary): Dislike =>
       en: names.map(({ en }) => en).join(', '),
     };
     const namedKeys = foods.flatMap(({ ingredients }) => ingredients.map(({ key }) => key));
-    return { label, matchKey, ingredientKeys: [...new Set(namedKeys)] };
+    return { label, matchKey, ingredientKeys: addCompoundKeys(namedKeys, dictionary) };
   }
   const keys = [...dictionary.ingredientsByName]
     .filter(([nameKey]) => containsPhrase(nameKey, matchKey))
     .map(([, { key }]) => key);
-  return { label: null, matchKey, ingredientKeys: [...new Set(keys)] };
+  return { label: null, matchKey, ingredientKeys: addCompoundKeys(keys, dictionary) };
 };

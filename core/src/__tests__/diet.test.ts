@@ -42,6 +42,8 @@ test.each([
   ['trop de piment', 'harissa'],
   ['porc ou alcool', 'rum'],
   ['gombo aubergine', 'aubergine'],
+  ['harissa', 'merguez'],
+  ['arachides grillées', 'suya_spice'],
 ])('disliking "%s" excludes %s', (text, key) => {
   expect(fitsDiet(key, { disliked: [text] })).toBe(false);
 });

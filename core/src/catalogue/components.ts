@@ -20,7 +20,7 @@ export const listComponentKeys = (
 
 /**
  * Gives each entry the `contains` and `families` of its components. It runs before a dictionary is
- * stored, so that no reader has to follow `components`.
+ * stored, so that a check of tags or families need not follow `components`.
  */
 export const inheritFromComponents = (ingredients: Ingredient[]): Ingredient[] => {
   const ingredientsByKey = new Map(ingredients.map((ingredient) => [ingredient.key, ingredient]));

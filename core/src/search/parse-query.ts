@@ -1,5 +1,5 @@
 import type { Dictionary } from '../dictionary';
-import { findNamedFoods } from '../dislikes';
+import { addCompoundKeys, findNamedFoods } from '../dislikes';
 import { splitWords, stemWord } from '../text';
 import { isTypoOf } from './edit-distance';
 import type { Filter, FilterFinder } from './filters';
@@ -57,20 +57,8 @@ const parseExclusion = (
   return {
     kind: 'exclusion',
     words: phrase.words,
-    ingredientKeys: addCompounds(ingredientKeys, dictionary),
+    ingredientKeys: new Set(addCompoundKeys(ingredientKeys, dictionary)),
   };
-};
-
-/** Adds the ingredients that are made with one of `keys`. */
-const addCompounds = (keys: string[], { ingredients }: Dictionary): Set<string> => {
-  const allKeys = new Set(keys);
-  const compounds = ingredients.filter(({ components }) => components.length > 0);
-  // A set's iterator also visits what is added during the loop.
-  for (const key of allKeys) {
-    for (const compound of compounds)
-      if (compound.components.includes(key)) allKeys.add(compound.key);
-  }
-  return allKeys;
 };
 
 export const parseQuery = (

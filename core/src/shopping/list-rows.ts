@@ -38,7 +38,7 @@ export interface ListRow
   quantity: number | null;
   /** What is left to ask for or, once bought, the whole amount. */
   sale: SaleAmount | null;
-  /** What has no amount, such as a jar of spice, is bought once for the whole week. */
+  /** What is never asked for by amount, such as a jar of spice, is bought once for the whole week. */
   isBoughtOnce: boolean;
   isCleared: boolean;
   isStaple: boolean;
@@ -108,7 +108,8 @@ const createRow = (item: ShoppingItem, parts: RowPart[], list: ShoppingList): Li
     // A typed item's own text holds its amount.
     quantity: manual ? null : removeFloatError(quantity) || null,
     sale: getSale(status === 'bought' ? quantity : sumBy(parts, sumMissingQuantity)),
-    isBoughtOnce: getSale(sumQuantity(() => DAYS)) === null,
+    // Rice "to taste" has no amount yet, but a dish that is planned later may give it one.
+    isBoughtOnce: getSale(sumQuantity(() => DAYS) || 1) === null,
     isCleared:
       status === 'bought' &&
       parts.every((part) => part.neededDays.every((day) => part.purchases.clearedDays[day])),

@@ -9,6 +9,7 @@ import type { ShoppingItem } from '../schemas/shopping-item';
 import { toMatchKey } from '../text';
 import { convertQuantity, getGramsPerUnit } from '../units';
 import type { ListChange, ShoppingList } from './list-rows';
+import type { ListRecord } from './merge-entries';
 import { TYPED_ITEM_DAY } from './purchases';
 
 const findCategoryOfName = (nameKey: string, dictionary: Dictionary): Category | undefined => {
@@ -49,19 +50,16 @@ const readTypedFood = (
   return { key, category, unit, quantity: Math.min(quantity, MAX_ENTRY_QUANTITY) };
 };
 
-/** The id comes from the words, so typing "Charbon" twice makes one item. */
-const createTypedItem = (
-  text: string,
+/** An item that is still to buy from an earlier week stays on that week's list. */
+const getFirstWeekStart = (
+  itemId: string,
   weekStart: CalendarDate,
-  dictionary: Dictionary,
-): TypedItem => ({
-  kind: 'typed_item',
-  item_id: `typed_${hashText(toMatchKey(text) || text)}`,
-  text,
-  ...readTypedFood(text, dictionary),
-  week_start: weekStart,
-  removed: false,
-});
+  record?: ListRecord,
+): CalendarDate => {
+  const earlierStart = record?.typedItemsById.get(itemId)?.week_start ?? weekStart;
+  const isBought = record?.purchasesByItemId.get(itemId)?.quantities[TYPED_ITEM_DAY];
+  return earlierStart < weekStart && !isBought ? earlierStart : weekStart;
+};
 
 export const MAX_TYPED_ITEM_COUNT = 50;
 const MAX_TYPED_TEXT_LENGTH = MAX_TYPED_ITEM_COUNT * MAX_TYPED_ITEM_LENGTH;
@@ -88,16 +86,25 @@ export const validateTypedItems = (
   return texts.some(({ length }) => length > MAX_TYPED_ITEM_LENGTH) ? 'too_long' : null;
 };
 
+/** The id comes from the words, so typing "Charbon" twice makes one item. */
 export const typeItems = (
   text: string,
   weekStart: CalendarDate,
   dictionary: Dictionary,
+  householdRecord?: ListRecord,
 ): ListChange[] =>
-  splitItems(text, dictionary).map((itemText) => ({
-    content: createTypedItem(itemText, weekStart, dictionary),
-    isWeekly: false,
-    checked: false,
-  }));
+  splitItems(text, dictionary).map((itemText) => {
+    const item_id = `typed_${hashText(toMatchKey(itemText) || itemText)}`;
+    const content: TypedItem = {
+      kind: 'typed_item',
+      item_id,
+      text: itemText,
+      ...readTypedFood(itemText, dictionary),
+      week_start: getFirstWeekStart(item_id, weekStart, householdRecord),
+      removed: false,
+    };
+    return { content, isWeekly: false, checked: false };
+  });
 
 /** The entry keeps none of the item's text. */
 export const removeTypedItem = (

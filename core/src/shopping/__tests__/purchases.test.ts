@@ -99,8 +99,17 @@ test('ticking a day that needs an item only to taste leaves the other days’ am
   expect(list.listBoughtDays()).toEqual([0]);
 });
 
-test('an item with no amount is bought once for the whole week', () => {
-  const list = createList(createItems({ '0_lunch': 0, '3_lunch': 0 }));
+test('a food that was ticked with no amount is to buy once a dish needs some', () => {
+  const list = createList(createItems({ '0_lunch': 0 }));
+  list.tapRow();
+  list.state.items = createItems({ '0_lunch': 0, '3_lunch': 9 });
+  expect(list.getRows()[0].sale.quantity).toBe(9);
+});
+
+test('a seasoning is bought once for the whole week', () => {
+  const list = createList([
+    createItem({ key: 'salt', unit: 'g', uses: { '0_lunch': 0, '3_lunch': 0 } }),
+  ]);
   list.tapRow([0]);
   expect(list.listBoughtDays()).toEqual([0, 3]);
 });

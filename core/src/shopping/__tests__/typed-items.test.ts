@@ -45,6 +45,13 @@ test('typing a bought item again makes one row, still to buy', () => {
   expect(list.getRows()).toMatchObject([{ status: 'to_buy' }]);
 });
 
+test('typing an item again on next week’s list keeps it on this week’s', () => {
+  const list = createTypedList('Charbon');
+  const { householdRecord } = list.getList();
+  list.applyChanges(typeItems('charbon', NEXT_WEEK.weekStart, dictionary, householdRecord));
+  expect(list.getRows()).toMatchObject([{ status: 'to_buy' }]);
+});
+
 test('anyone in the household can remove an item', () => {
   const list = createTypedList('Charbon');
   list.applyChanges([removeTypedItem(list.getRows()[0].parts[0].item, LIST_WEEK_START)], 'member');
