@@ -67,8 +67,8 @@ export const getEditSubject = (edit: Edit): string =>
   edit.kind === 'entry' ? getEntrySubject(edit.content) : getEditKey(edit);
 
 /**
- * Converts an edit's time to the server's clock. The result is never in the server's future, so a
- * fast clock cannot block later edits, and always follows the value that the user was looking at.
+ * Converts an edit's time to the server's clock. The result is capped at the server's time, so that a
+ * fast clock cannot block later edits, but always follows the value that the user was looking at.
  */
 export const getEditTimestamp = (edit: Edit, { deviceMs, serverMs }: ClockReading): number => {
   const correctedMs = edit.edited_at + (serverMs - deviceMs);

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { deriveDietTags, isLight } from './catalogue/derive';
+import { listFoodMentions, listUnlistedTags } from './catalogue/instructions/food-mentions';
 import type { Dictionary } from './dictionary';
 import { findNamedFoods } from './dislikes';
 import {
@@ -12,7 +13,13 @@ import { RECIPE_LIMITS } from './editor/limits';
 import { isUnitMissing, resolveLine } from './import/lines';
 import type { ParsedMessage } from './import/message/parse-message';
 import { canWeighLine } from './nutrition';
-import { DIET_TAGS, type DietTag, type Locale, type LocalizedText } from './schemas/common';
+import {
+  DIET_TAGS,
+  type DietTag,
+  LOCALES,
+  type Locale,
+  type LocalizedText,
+} from './schemas/common';
 import { type Recipe, recipeSchema, UNKNOWN_INGREDIENT_KEY } from './schemas/recipe';
 import { localizeText } from './text';
 
@@ -99,6 +106,20 @@ const listEvidentTags = (name: string, dictionary: Dictionary): DietTag[] =>
     ),
   );
 
+/** A message often names a food in its method alone: "ajoute la pâte d'arachide". */
+const listStepTags = ({ ingredients, steps }: Recipe, dictionary: Dictionary): DietTag[] => {
+  const listedIngredients = ingredients.flatMap(
+    ({ key }) => dictionary.ingredientsByKey.get(key) ?? [],
+  );
+  return LOCALES.flatMap((locale) =>
+    listFoodMentions(
+      steps.map(({ text }) => text[locale]),
+      locale,
+      dictionary,
+    ).flat(),
+  ).flatMap((mention) => listUnlistedTags(mention, listedIngredients));
+};
+
 /** Returns `null` when `listInvalidFields` is not empty. No catalogue check applies. */
 export const deriveFamilyRecipe = (
   draft: RecipeDraft,
@@ -107,13 +128,14 @@ export const deriveFamilyRecipe = (
 ): Recipe | null => {
   const recipe = parseDraft(normalizeDraft(draft), dictionary, revision).data;
   if (!recipe) return null;
-  const tags = recipe.ingredients.flatMap(({ key, name, note }) => [
+  const lineTags = recipe.ingredients.flatMap(({ key, name, note }) => [
     ...(key === UNKNOWN_INGREDIENT_KEY
       ? listEvidentTags(name.fr, dictionary)
       : deriveDietTags([key], dictionary)),
-    // "Huile (d'arachide)" is parsed as plain oil with a note.
+    // A note can name a food of its own: "huile, celle des arachides".
     ...(note ? listEvidentTags(`${note.fr} ${note.en}`, dictionary) : []),
   ]);
+  const tags = [...lineTags, ...listStepTags(recipe, dictionary)];
   return {
     ...recipe,
     diet_tags: DIET_TAGS.filter((tag) => tags.includes(tag)),
@@ -157,6 +179,9 @@ export const toFamilyDraft = (recipe: Recipe, id: string, locale: Locale): Recip
   return normalizeDraft(moveDraftToLocale(draft, locale));
 };
 
+/** The time of a pasted recipe that states none, so that it can be saved as it is. */
+export const DEFAULT_PASTED_MINUTES = 45;
+
 /** Fills a draft from a pasted message. What the message does not say keeps its value. */
 export const applyMessage = (
   draft: RecipeDraft,
@@ -166,7 +191,8 @@ export const applyMessage = (
   ...draft,
   title: message.title ? createText(message.title, locale) : draft.title,
   base_servings: message.servings ?? draft.base_servings,
-  total_minutes: message.minutes ?? draft.total_minutes,
+  total_minutes: message.minutes ?? draft.total_minutes ?? DEFAULT_PASTED_MINUTES,
+  dish_type: message.dishType ?? draft.dish_type,
   ingredients: message.lines.length > 0 ? message.lines : draft.ingredients,
   steps:
     message.steps.length > 0

@@ -37,7 +37,8 @@ export const roundQuantity = (quantity: number): number =>
 
 export const toDisplayAmount = ({ quantity, unit }: Amount): Amount => {
   const rounded = roundQuantity(quantity);
-  if (unit === 'kg' && rounded < 1) return { quantity: roundQuantity(quantity * 1000), unit: 'g' };
+  if ((unit === 'kg' || unit === 'l') && rounded < 1)
+    return { quantity: roundQuantity(quantity * 1000), unit: unit === 'kg' ? 'g' : 'ml' };
   const largerUnit = THOUSANDFOLD_UNITS[unit];
   return largerUnit && rounded >= 1000
     ? { quantity: rounded / 1000, unit: largerUnit }

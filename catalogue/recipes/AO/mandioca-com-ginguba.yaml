@@ -11,7 +11,7 @@ frequency: everyday
 keeps: 1
 art: {vessel: enamel, plating: beside, base: tubers, toppings: [peanut]}
 ingredients:
-  - 800 g cassava | doux uniquement | sweet variety only
+  - 800 g cassava
   - 120 g raw_peanuts
   - salt
 steps:

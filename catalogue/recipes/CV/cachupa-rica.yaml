@@ -26,7 +26,7 @@ ingredients:
   - 120 g bacon | en un morceau | in one piece
   - 200 g chorizo
   - 2 bay_leaf
-  - 300 g cassava | doux, pelé, sans sa fibre centrale | sweet, peeled and cored
+  - 300 g cassava | pelé, sans sa fibre centrale | peeled and cored
   - 400 g sweet_potato | pelées | peeled
   - 250 g kale
   - 2 onion | hachés | chopped

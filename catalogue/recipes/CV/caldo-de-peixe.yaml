@@ -18,7 +18,7 @@ ingredients:
   - 3 clove garlic | haché | chopped
   - 2 tomato | concassées | chopped
   - 1 tsp paprika
-  - 400 g cassava | doux | sweet
+  - 400 g cassava
   - 2 green_banana
   - 350 g sweet_potato
   - 1.3 l water

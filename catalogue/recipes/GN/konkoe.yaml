@@ -19,7 +19,7 @@ ingredients:
   - 2 onion
   - 4 tomato
   - 3 spring_onion
-  - 250 g cassava | doux, pelé, sans sa fibre centrale | sweet, peeled and cored
+  - 250 g cassava | pelé, sans sa fibre centrale | peeled and cored
   - 1 aubergine | en quartiers | quartered
   - 4 okra
   - 1 scotch_bonnet optional

@@ -9,7 +9,7 @@ frequency: sometimes
 keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [cassava tan, peanut]}
 ingredients:
-  - 600 g cassava | doux | sweet
+  - 600 g cassava
   - 80 g roasted_peanuts
   - salt
 steps:

@@ -12,7 +12,7 @@ keeps: 1
 same_as: ao-mandioca-com-ginguba
 art: {vessel: calabash, plating: crown, base: tubers, toppings: [peanut]}
 ingredients:
-  - 800 g cassava | doux | sweet
+  - 800 g cassava
   - 100 g roasted_peanuts
   - salt
 steps:

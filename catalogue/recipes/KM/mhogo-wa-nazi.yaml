@@ -13,7 +13,7 @@ keeps: 2
 goes_with: [km-poutou]
 art: {vessel: clay, plating: pool, sauce: creamy cream, toppings: [cassava, fish_steak]}
 ingredients:
-  - 1 kg cassava | doux uniquement | sweet variety only
+  - 1 kg cassava
   - 400 g fresh_tuna | en gros cubes | in large cubes
   - 1 tin coconut_milk
   - 1 onion | émincé | sliced

@@ -14,7 +14,7 @@ goes_with: [km-poutou]
 art: {vessel: leaf, plating: beside, base: tubers, toppings: [skewer, lime]}
 ingredients:
   - 500 g beef_steak | en petits dés | finely diced
-  - 900 g cassava | doux uniquement | sweet variety only
+  - 900 g cassava
   - 3 clove garlic
   - 15 g ginger
   - 1 tsp cumin

@@ -15,7 +15,7 @@ art: {vessel: pot, plating: pool, sauce: clear tan, toppings: [plantain cream, m
 ingredients:
   - 500 g beef | en petits morceaux | in small pieces
   - 5 green_banana
-  - 400 g cassava | doux uniquement | sweet variety only
+  - 400 g cassava
   - 3 tomato | concassées | chopped
   - 2 onion | émincés | sliced
   - 1 bird_chilli optional

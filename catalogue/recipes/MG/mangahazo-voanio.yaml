@@ -11,7 +11,7 @@ frequency: regional
 keeps: 2
 art: {vessel: clay, plating: pool, base: tubers cream, sauce: creamy white, toppings: [coconut]}
 ingredients:
-  - 750 g cassava | doux | sweet
+  - 750 g cassava
   - 200 ml coconut_milk
   - 3 tbsp sugar
   - 0.5 vanilla_pod

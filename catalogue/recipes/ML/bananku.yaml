@@ -11,7 +11,7 @@ frequency: sometimes
 keeps: 1
 art: {vessel: calabash, plating: crown, base: tubers, toppings: [onion caramel, tomato], finish: spice}
 ingredients:
-  - 1.1 kg cassava | doux | sweet
+  - 1.1 kg cassava
   - 6 shallot | émincées | sliced
   - 3 tbsp vegetable_oil
   - 0.5 tsp chilli_powder optional

@@ -11,7 +11,7 @@ frequency: everyday
 keeps: 1
 art: {vessel: enamel, plating: pool, base: tubers white}
 ingredients:
-  - 900 g cassava | doux uniquement | sweet variety only
+  - 900 g cassava
   - 1 l water | pour le thé | for the tea
   - 3 tsp black_tea
   - 3 tbsp sugar

@@ -17,7 +17,7 @@ advance:
 art: {vessel: pot, plating: pool, sauce: beans brown, toppings: [cassava]}
 ingredients:
   - 220 g kidney_beans
-  - 800 g cassava | doux | sweet
+  - 800 g cassava
   - 4 spring_onion | ciselés | chopped
   - 1 tbsp vegetable_oil
   - 600 ml milk optional

@@ -11,7 +11,7 @@ frequency: sometimes
 keeps: 5
 art: {vessel: basket, plating: pile, toppings: [round_pancake cream, butter]}
 ingredients:
-  - 750 g cassava | doux uniquement | sweet variety only
+  - 750 g cassava
   - 1 tbsp sugar
   - 30 g butter
   - 2 pinch salt

@@ -24,7 +24,7 @@ ingredients:
   - 40 g guedj | rincé | rinsed
   - 2.2 l water
   - 3 carrot
-  - 300 g cassava | doux, pelé, sans sa fibre centrale | sweet, peeled and cored
+  - 300 g cassava | pelé, sans sa fibre centrale | peeled and cored
   - 400 g cabbage | en quartiers | in wedges
   - 1 aubergine | en quartiers | quartered
   - 3 african_aubergine | diakhatou, entières | diakhatou, left whole

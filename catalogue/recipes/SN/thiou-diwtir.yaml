@@ -18,7 +18,7 @@ ingredients:
   - 3 onion | émincés | sliced
   - 2 tomato | écrasées | crushed
   - 25 g guedj
-  - 250 g cassava | doux | sweet
+  - 250 g cassava
   - 2 carrot | fendues | split lengthways
   - 6 okra
   - 1 scotch_bonnet optional

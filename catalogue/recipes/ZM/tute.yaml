@@ -11,7 +11,7 @@ frequency: sometimes
 keeps: 0
 art: {vessel: leaf, plating: pile, toppings: [cassava, peanut]}
 ingredients:
-  - 700 g cassava | doux uniquement | sweet variety only
+  - 700 g cassava
   - 90 g roasted_peanuts
   - salt
 steps:

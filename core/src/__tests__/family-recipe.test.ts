@@ -53,6 +53,24 @@ test.each([
   expect(deriveFromLines(line).diet_tags).toContain(tag);
 });
 
+const deriveFromStep = (fr) =>
+  deriveFamilyRecipe(
+    {
+      ...toFamilyDraft(deriveFromLines('2 oignons'), 'own-1', 'fr'),
+      steps: [{ text: { fr, en: '' } }],
+    },
+    dictionary,
+    1,
+  );
+
+test('an allergen that only a step names counts', () => {
+  expect(deriveFromStep('Ajoute la pâte d’arachide.').diet_tags).toEqual(['peanut']);
+});
+
+test('a size in a step is no allergen', () => {
+  expect(deriveFromStep('Forme des boules de la taille d’un œuf.').diet_tags).toEqual([]);
+});
+
 test('unknown lines with the same words make one line on the list', () => {
   const recipe = deriveFromLines('200 g de zamnè', '1 kg de Zamne');
   const items = buildShoppingList([createSlot(toRecipeCard(recipe))], createKitchen([recipe]));

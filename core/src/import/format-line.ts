@@ -1,25 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
-import { formatUnit } from '../amount-text';
+import { formatQuantity } from '../amount-text';
 import type { Dictionary } from '../dictionary';
 import type { DraftLine } from '../editor/draft';
-import { isLocalMeasure, type LocalMeasure } from '../measure-names';
-import type { Locale, Unit } from '../schemas/common';
+import type { Locale } from '../schemas/common';
 import { parseIngredientLine } from './lines';
-
-/** "(s)" marks the plural ending. */
-// biome-ignore format: a lookup table reads better as a paragraph
-const UNIT_NAMES: Record<Locale, Record<Exclude<Unit, LocalMeasure>, string>> = {
-  fr: {
-    g: 'g', kg: 'kg', ml: 'ml', l: 'l', tsp: 'c. à café', tbsp: 'c. à soupe', pinch: 'pincée(s)',
-    piece: '', clove: 'gousse(s)', bunch: 'botte(s)', sprig: 'brin(s)', slice: 'tranche(s)',
-    tin: 'boîte(s)', sachet: 'sachet(s)',
-  },
-  en: {
-    g: 'g', kg: 'kg', ml: 'ml', l: 'l', tsp: 'tsp', tbsp: 'tbsp', pinch: 'pinch(es)', piece: '',
-    clove: 'clove(s)', bunch: 'bunch(es)', sprig: 'sprig(s)', slice: 'slice(s)', tin: 'tin(s)',
-    sachet: 'sachet(s)',
-  },
-};
 
 const FRYING_SUFFIXES: Record<Locale, string> = { fr: ', pour la friture', en: ', for frying' };
 const ELISION_PATTERN = /^(?:[aeiouéèœ]|hui|huî|her)/i;
@@ -30,13 +14,9 @@ const formatMeasuredName = (
   locale: Locale,
 ): string => {
   if (quantity === null) return name;
-  const number = locale === 'fr' ? String(quantity).replace('.', ',') : String(quantity);
-  const unitName = isLocalMeasure(unit)
-    ? formatUnit(unit, quantity, locale)
-    : UNIT_NAMES[locale][unit].replace(/\((\w+)\)/, quantity > 1 ? '$1' : '');
-  if (!unitName) return `${number} ${name}`;
-  if (locale === 'en') return `${number} ${unitName} ${name}`;
-  return `${number} ${unitName} ${ELISION_PATTERN.test(name) ? 'd’' : 'de '}${name}`;
+  const amount = formatQuantity({ quantity, unit }, locale);
+  if (locale === 'en' || unit === 'piece') return `${amount} ${name}`;
+  return `${amount} ${ELISION_PATTERN.test(name) ? 'd’' : 'de '}${name}`;
 };
 
 /** Writes a line as people do, in a form that `parseIngredientLine` reads back unchanged. */

@@ -2,7 +2,7 @@ import { RECIPE_LIMITS } from '../editor/limits';
 
 /** Not after a list number or an abbreviated unit: "1. Laver", "2 c. à s. d'huile". */
 const SENTENCE_BREAK_PATTERN =
-  /(?<=[.!?])(?<!(?:^|[.!:] )\d{1,2}\.|(?:^|[ .\d])(?:[a-zà]|cuil|cuill|tbsp|tsp|oz|lbs?|pcs|env|approx|pers|càs|càc)\.) +(?![a-z]{1,2} ?['’]|de |of )/i;
+  /(?<=[.!?])(?<!(?:^|[.!:] )\d{1,2}\.|(?:^|[ .\d])(?:[a-gi-zà]|cuil|cuill|tbsp|tsp|oz|lbs?|pcs|env|approx|pers|càs|càc)\.) +(?!d ?['’]|de |of )/i;
 
 export const splitSentences = (text: string): string[] => text.split(SENTENCE_BREAK_PATTERN);
 

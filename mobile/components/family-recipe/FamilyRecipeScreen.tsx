@@ -1,5 +1,6 @@
 import type { Dictionary } from '@calebasse/core';
 import type { RecipeDraft } from '@calebasse/core/family-recipe';
+import { isUnitMissing } from '@calebasse/core/ingredient-lines';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFamilyRecipeForm } from '@/lib/hooks/use-family-recipe-form';
@@ -63,10 +64,17 @@ export const FamilyRecipeScreen = ({
       t('family.invalidField'),
     ]),
   );
+  // The faulty line may be far below the screen.
+  const unitlessLine =
+    form.draft.ingredients.findIndex((line) => isUnitMissing(line, dictionary)) + 1;
+  const describeField = (field: (typeof FIELDS)[number]): string =>
+    field === 'ingredients' && unitlessLine > 0
+      ? t('family.missingUnit', { number: unitlessLine })
+      : t(`family.fields.${field}`);
   const failureMessage =
     invalidFields.length > 0
       ? t('family.invalidFields', {
-          fields: invalidFields.map((field) => t(`family.fields.${field}`)).join(', '),
+          fields: invalidFields.map(describeField).join(', '),
         })
       : saving.error &&
         getErrorMessage(saving.error, {
@@ -101,7 +109,12 @@ export const FamilyRecipeScreen = ({
       }
     >
       {originId === undefined && (
-        <PasteRecipeSection form={form} dictionary={dictionary} pastesOnOpen={pastesOnOpen} />
+        <PasteRecipeSection
+          form={form}
+          initialDraft={initialDraft}
+          dictionary={dictionary}
+          pastesOnOpen={pastesOnOpen}
+        />
       )}
       <FamilyRecipeFields form={form} dictionary={dictionary} errors={errors} />
       <UnsavedChangesGuard

@@ -1,5 +1,9 @@
 import type { Dictionary } from '@calebasse/core';
-import { applyMessage } from '@calebasse/core/family-recipe';
+import {
+  applyMessage,
+  DEFAULT_PASTED_MINUTES,
+  type RecipeDraft,
+} from '@calebasse/core/family-recipe';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import type { FamilyRecipeForm } from '@/lib/hooks/use-family-recipe-form';
@@ -14,20 +18,27 @@ import { Text } from '../ui/Text';
 
 interface PasteRecipeSectionProps {
   form: FamilyRecipeForm;
+  initialDraft: RecipeDraft;
   dictionary: Dictionary;
   pastesOnOpen: boolean;
 }
 
 export const PasteRecipeSection = ({
   form,
+  initialDraft,
   dictionary,
   pastesOnOpen,
 }: PasteRecipeSectionProps): ReactElement => {
   const { t, locale } = useI18n();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { result, pasteRecipe } = useRecipePaste(dictionary, (message) =>
-    form.changeDraft(applyMessage(form.draft, message, locale)),
-  );
+  const { result, pasteRecipe } = useRecipePaste(dictionary, (message) => {
+    // The servings and the time of the recipe that is replaced do not describe the new lines.
+    const { base_servings, total_minutes, dish_type } =
+      message.lines.length > 0 ? initialDraft : form.draft;
+    form.changeDraft(
+      applyMessage({ ...form.draft, base_servings, total_minutes, dish_type }, message, locale),
+    );
+  });
 
   const requestPaste = (): void => {
     if (form.hasChanges) setIsConfirming(true);
@@ -57,6 +68,11 @@ export const PasteRecipeSection = ({
             steps: t('family.paste.stepCount', { count: result.steps.length }),
           })}
         >
+          {result.minutes === null && form.draft.total_minutes === DEFAULT_PASTED_MINUTES && (
+            <Text variant="caption">
+              {t('family.paste.defaultTime', { minutes: DEFAULT_PASTED_MINUTES })}
+            </Text>
+          )}
           {result.skippedTexts.length > 0 && (
             <Text variant="caption">
               {t('family.paste.skipped', { texts: result.skippedTexts.join(' · ') })}

@@ -3,9 +3,10 @@ import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { useToday } from '@/lib/hooks/use-today';
 import { useWeek } from '@/lib/hooks/week/use-week';
-import { MAX_WEEK_OFFSET, WeekContext } from '@/lib/hooks/week/use-week-identity';
+import { MAX_WEEK_OFFSET } from '@/lib/hooks/week/use-week-identity';
 import { formatDate, formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { WeekScope } from '../shell/WeekProvider';
 import { Banner } from '../ui/Banner';
 
 const WeekNotice = ({ recipeId }: { recipeId: string }): ReactElement | null => {
@@ -32,8 +33,8 @@ const WeekNotice = ({ recipeId }: { recipeId: string }): ReactElement | null => 
 export const PlannedMealsNotice = ({ recipeId }: { recipeId: string }): ReactElement[] => {
   const currentWeekStart = getWeekStart(useToday());
   return range(MAX_WEEK_OFFSET + 1).map((offset) => (
-    <WeekContext key={offset} value={[addDays(currentWeekStart, 7 * offset), () => {}]}>
+    <WeekScope key={offset} weekStart={addDays(currentWeekStart, 7 * offset)}>
       <WeekNotice recipeId={recipeId} />
-    </WeekContext>
+    </WeekScope>
   ));
 };

@@ -2,11 +2,11 @@ import { addDays, getDayOfMonth, groupRows, type ListRow } from '@calebasse/core
 import type { ListPeriod } from '../hooks/shopping/use-list-period';
 import {
   capitalize,
-  formatAmount,
   formatDate,
   formatDateRange,
   formatExactAmount,
   formatIngredientName,
+  formatKitchenAmount,
 } from './format';
 import { joinBlocks } from './plain-text';
 import type { I18n } from './use-i18n';
@@ -28,7 +28,7 @@ export const formatRowAmounts = (
   i18n: I18n,
 ): { amount: string | null; detail: string | null } => {
   const amount = sale && formatExactAmount(sale, i18n);
-  const sum = quantity === null ? null : formatAmount({ quantity, unit }, i18n);
+  const sum = quantity === null ? null : formatKitchenAmount({ quantity, unit }, i18n);
   if (status === 'partly_bought' && amount && sum)
     return {
       amount: i18n.t('shopping.more', { amount }),

@@ -78,7 +78,11 @@ export const createPhraseMatcher = <Value>(
     tokens.forEach((token, start) => {
       const stem = stems[start] ?? token;
       if (openingPairs.has(`${stem} ${stems[start + 1]}`))
-        for (let end = Math.min(tokens.length, start + MAX_PHRASE_LENGTH); end > start + 1; end -= 1)
+        for (
+          let end = Math.min(tokens.length, start + MAX_PHRASE_LENGTH);
+          end > start + 1;
+          end -= 1
+        )
           addMatches(stems.slice(start, end).join(' '), start, end);
       addMatches(stem, start, start + 1);
       if (prefixOpenings.has(token.slice(0, MIN_PREFIX_LENGTH)))

@@ -40,9 +40,13 @@ export const createTokenizer = ({ spellings, words }: Vocabulary): Tokenizer => 
   const variantOpenings = new Set(
     [...standardForms.keys()].map((variant) => variant.split(' ')[0]),
   );
-  const [wordForms, otherForms] = partition([...accentedForms.keys()], (form) => /^[a-z]/.test(form));
+  const [wordForms, otherForms] = partition([...accentedForms.keys()], (form) =>
+    /^[a-z]/.test(form),
+  );
   const accentedPattern = new RegExp(
-    [`(?<![a-zà-ÿ])(?:${wordForms.join('|')})(?![a-zà-ÿ])`, ...otherForms.map(escapeRegExp)].join('|'),
+    [`(?<![a-zà-ÿ])(?:${wordForms.join('|')})(?![a-zà-ÿ])`, ...otherForms.map(escapeRegExp)].join(
+      '|',
+    ),
     'g',
   );
 

@@ -44,6 +44,13 @@ describe('a stand-in that needs more cooking', () => {
   });
 });
 
+test('a cheaper stand-in may not add a diet tag', () => {
+  const peanutOil = createEntry('peanut_oil', { contains: ['peanut'] });
+  expect(listCodes(createEntry('oil', { cheaper: ['peanut_oil'] }), peanutOil)).toEqual([
+    'cheaper_adds_tag',
+  ]);
+});
+
 test.each([
   ['unknown_cheaper', { cheaper: ['absent'] }],
   ['unknown_component', { components: ['absent'] }],

@@ -16,6 +16,7 @@ export interface IngredientFailure {
     | 'component_cycle'
     | 'substitute_lacks_cook_first'
     | 'cheaper_needs_more_cooking'
+    | 'cheaper_adds_tag'
     | 'missing_unit_weight'
     | 'unusable_sale'
     | 'pork_without_meat';
@@ -58,7 +59,7 @@ const checkReferences: IngredientCheck = (ingredient, { families, ingredientsByK
   ];
 };
 
-/** A cheaper stand-in is swapped in without a word, so it may not need more cooking at all. */
+/** A cheaper stand-in is swapped in without a word, so it may not need more cooking, or add a diet tag. */
 const checkStandIns: IngredientCheck = (ingredient, { ingredientsByKey }) => {
   const listSlowerFoods = (keys: string[]): Ingredient[] =>
     keys
@@ -73,6 +74,12 @@ const checkStandIns: IngredientCheck = (ingredient, { ingredientsByKey }) => {
     ...toFailures(
       'cheaper_needs_more_cooking',
       listSlowerFoods(ingredient.cheaper).map(({ key }) => key),
+    ),
+    ...toFailures(
+      'cheaper_adds_tag',
+      ingredient.cheaper.filter((key) =>
+        ingredientsByKey.get(key)?.contains.some((tag) => !ingredient.contains.includes(tag)),
+      ),
     ),
   ];
 };

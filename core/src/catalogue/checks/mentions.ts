@@ -1,13 +1,11 @@
-import minBy from 'lodash/minBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { getIngredient } from '../../dictionary';
 import { listIdentifyingWords } from '../../ingredient-words';
-import { type DietTag, LOCALES, type Locale } from '../../schemas/common';
-import type { Ingredient } from '../../schemas/dictionary';
+import { LOCALES, type Locale } from '../../schemas/common';
 import type { RecipeContent } from '../../schemas/recipe';
 import { splitWords, stemWord } from '../../text';
 import { listInstructions } from '../instructions/clauses';
-import { type FoodMention, listFoodMentions } from '../instructions/food-mentions';
+import { listFoodMentions, listUnlistedTags } from '../instructions/food-mentions';
 import { selectPart } from '../starch-part';
 import type { CheckFailure, RecipeCheck } from './failure';
 import { listFieldTexts } from './field-texts';
@@ -31,25 +29,6 @@ export const checkIngredientsAreUsed: RecipeCheck = (recipe, dictionary) =>
     });
   });
 
-/** Takes the reading of the mention that needs the fewest tags: "the meat" need not be pork. */
-const findUnlistedTag = (
-  { namedIngredient, candidates }: FoodMention,
-  listedIngredients: Ingredient[],
-): DietTag | undefined => {
-  if (candidates.some((candidate) => listedIngredients.includes(candidate))) return undefined;
-  const taggedCandidates = candidates.filter(({ contains }) => contains.length > 0);
-  // "Bread" means gluten although injera has none; "oil" does not mean peanut.
-  const isUsuallyTagged = namedIngredient
-    ? namedIngredient.contains.length > 0
-    : taggedCandidates.length > candidates.length / 2;
-  if (!isUsuallyTagged) return undefined;
-  const listedTags = listedIngredients.flatMap(({ contains }) => contains);
-  const unlistedTags = taggedCandidates.map(({ contains }) =>
-    contains.filter((tag) => !listedTags.includes(tag)),
-  );
-  return minBy(unlistedTags, 'length')?.[0];
-};
-
 export const checkAllergensAreListed: RecipeCheck = (recipe, dictionary) => {
   const ingredients = recipe.ingredients.map(({ key }) => getIngredient(dictionary, key));
   const fieldTexts = listFieldTexts(recipe);
@@ -58,7 +37,7 @@ export const checkAllergensAreListed: RecipeCheck = (recipe, dictionary) => {
     const mentions = listFoodMentions(texts, locale, dictionary);
     return fieldTexts.flatMap(({ field }, index) =>
       (mentions[index] ?? []).flatMap((mention): CheckFailure[] => {
-        const tag = findUnlistedTag(mention, ingredients);
+        const [tag] = listUnlistedTags(mention, ingredients);
         if (!tag) return [];
         return [{ code: 'unlisted_allergen', field, values: { word: mention.word, tag } }];
       }),

@@ -1,5 +1,6 @@
+import minBy from 'lodash/minBy.js';
 import { type Dictionary, isFamilyMember } from '../../dictionary';
-import type { Locale } from '../../schemas/common';
+import type { DietTag, Locale } from '../../schemas/common';
 import type { Family, Ingredient } from '../../schemas/dictionary';
 import { findPhrases, toMatchKey } from '../../text';
 import { findSpelling, isHomograph } from './homographs';
@@ -72,4 +73,23 @@ export const listFoodMentions = (
       .flatMap((phrase) => findMentions(phrase, locale, dictionary))
       .filter(({ word }) => !isHomograph(word, locale) && !resultKeys.includes(toMatchKey(word))),
   );
+};
+
+/** Takes the reading of the mention that needs the fewest tags: "the meat" need not be pork. */
+export const listUnlistedTags = (
+  { namedIngredient, candidates }: FoodMention,
+  listedIngredients: Ingredient[],
+): DietTag[] => {
+  if (candidates.some((candidate) => listedIngredients.includes(candidate))) return [];
+  const taggedCandidates = candidates.filter(({ contains }) => contains.length > 0);
+  // "Bread" means gluten although injera has none; "oil" does not mean peanut.
+  const isUsuallyTagged = namedIngredient
+    ? namedIngredient.contains.length > 0
+    : taggedCandidates.length > candidates.length / 2;
+  if (!isUsuallyTagged) return [];
+  const listedTags = listedIngredients.flatMap(({ contains }) => contains);
+  const unlistedTags = taggedCandidates.map(({ contains }) =>
+    contains.filter((tag) => !listedTags.includes(tag)),
+  );
+  return minBy(unlistedTags, 'length') ?? [];
 };

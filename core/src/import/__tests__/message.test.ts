@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { dictionary } from '../../../../test/support/fixtures';
-import { MAX_MESSAGE_LENGTH, parseRecipeMessage } from '../message/parse-message';
+import { listEntryNames } from '../../dictionary';
+import { MAX_PASTED_LENGTH, parseRecipeMessage } from '../message/parse-message';
 
 const parseMessage = (text) => parseRecipeMessage(text, dictionary, 'fr');
 
@@ -63,7 +64,30 @@ test.each([
   ['an empty text', '', 'no_recipe'],
   ['a greeting', 'Bonjour, ça va ?', 'no_recipe'],
   ['61 ingredients', '2 tomates\n'.repeat(61), 'too_long'],
-  ['a text past the limit', 'a'.repeat(MAX_MESSAGE_LENGTH + 1), 'too_long'],
+  ['a text past the limit', 'a'.repeat(MAX_PASTED_LENGTH + 1), 'too_long'],
 ])('refuses %s', (_name, text, refusal) => {
   expect(parseMessage(text)).toEqual({ refusal });
+});
+
+test('no food of the dictionary is taken for a step', () => {
+  const names = dictionary.ingredients
+    .flatMap(listEntryNames)
+    .filter((name) => /^[a-z]/i.test(name));
+  const isReadAsStep = (name) =>
+    parseRecipeMessage(`Sauce\n1 oignon\n${name} 200 g\nCuire 30 min`, dictionary, 'fr').steps
+      .length > 1;
+  expect(names.filter(isReadAsStep)).toEqual([]);
+});
+
+test.each([
+  ['Jus de bissap', 'drink'],
+  ['Gâteau à l’ananas', 'dessert'],
+  ['Poulet au jus de citron', null],
+])('the title "%s" gives the dish type %s', (title, expected) => {
+  expect(parseRecipeMessage(`${title}\n1 l d’eau`, dictionary, 'fr').dishType).toBe(expected);
+});
+
+test('a paragraph is split after a time in hours', () => {
+  const text = 'Yassa\n1 poulet\nFais mariner le poulet 2h. Ensuite fais-le griller.';
+  expect(parseRecipeMessage(text, dictionary, 'fr').steps).toHaveLength(2);
 });

@@ -19,6 +19,7 @@ export const suggestIngredients = (text: string, dictionary: Dictionary): Ingred
   const completions = sortBy(
     [...dictionary.ingredientsByName].filter(([nameKey]) => ` ${nameKey}`.includes(` ${queryKey}`)),
     ([nameKey]) => !nameKey.startsWith(queryKey),
+    ([nameKey, { name }]) => !Object.values(name).some((text) => toMatchKey(text) === nameKey),
     ([nameKey]) => nameKey.length,
   ).map(([, ingredient]) => ingredient);
   const mentions = findPhrases(queryKey, (nameKey) => dictionary.ingredientsByName.get(nameKey));

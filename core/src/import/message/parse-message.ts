@@ -4,7 +4,7 @@ import type { Dictionary } from '../../dictionary';
 import { findDurations } from '../../durations';
 import type { DraftLine } from '../../editor/draft';
 import { RECIPE_LIMITS } from '../../editor/limits';
-import type { Locale } from '../../schemas/common';
+import { DISH_TYPES, type DishType, type Locale } from '../../schemas/common';
 import { splitWords } from '../../text';
 import { parseIngredientLines, parseMinutes } from '../lines';
 import { removeDecoration, removeListNumber, trimPunctuation } from '../lines/clean-text';
@@ -12,7 +12,7 @@ import { parseWrittenNumber } from '../lines/parse-number';
 import { splitLongStep, splitSentences } from '../split-steps';
 import * as patterns from './patterns';
 
-export const MAX_MESSAGE_LENGTH = 20_000;
+export const MAX_PASTED_LENGTH = 20_000;
 const MAX_SENTENCE_COUNT = 300;
 const MAX_TITLE_WORD_COUNT = 10;
 const MAX_FOOD_WORD_COUNT = 6;
@@ -22,6 +22,8 @@ const MAX_STEP_MINUTES = 240;
 export interface ParsedMessage {
   /** Empty when the message names no dish. */
   title: string;
+  /** Set only when the title leaves no doubt. */
+  dishType: DishType | null;
   servings: number | null;
   /** As stated, else the sum of the steps' durations. */
   minutes: number | null;
@@ -33,7 +35,7 @@ export interface ParsedMessage {
 
 export type MessageRefusal = 'too_long' | 'no_recipe';
 
-interface Reader extends Omit<ParsedMessage, 'minutes'> {
+interface Reader extends Omit<ParsedMessage, 'minutes' | 'dishType'> {
   section: 'intro' | 'ingredients' | 'steps';
   /** False when the section was guessed from its first line. */
   hasHeading: boolean;
@@ -56,7 +58,8 @@ const splitMessage = (text: string): string[] =>
 
 const startsWithInstruction = (text: string): boolean => {
   const [first = '', second = ''] = splitWords(text);
-  // "Pour" is an English verb and a French preposition.
+  // "Mélange d'épices" is a noun, and "pour" is an English verb and a French preposition.
+  if (first === 'melange' && /^de?$/.test(second)) return false;
   if (first === 'pour' && /^(?:l[ae]?s?|une?|faire|\d+)$/.test(second)) return false;
   return patterns.INSTRUCTION_WORDS.has(/^(?:et|and|d|bien|just)$/.test(first) ? second : first);
 };
@@ -264,7 +267,7 @@ export const parseRecipeMessage = (
   dictionary: Dictionary,
   locale: Locale,
 ): ParsedMessage | { refusal: MessageRefusal } => {
-  if (text.length > MAX_MESSAGE_LENGTH) return { refusal: 'too_long' };
+  if (text.length > MAX_PASTED_LENGTH) return { refusal: 'too_long' };
   const reader: Reader = {
     title: '',
     servings: null,
@@ -297,5 +300,15 @@ export const parseRecipeMessage = (
       (line) => (line.text ?? line.note?.[locale] ?? '').length > RECIPE_LIMITS.textLength,
     );
   if (isTooLong) return { refusal: 'too_long' };
-  return { title, servings, minutes: getMinutes({ ...reader, steps }), lines, steps, skippedTexts };
+  const dishType =
+    DISH_TYPES.find((type) => patterns.DISH_TYPE_PATTERNS[type]?.test(title)) ?? null;
+  return {
+    title,
+    dishType,
+    servings,
+    minutes: getMinutes({ ...reader, steps }),
+    lines,
+    steps,
+    skippedTexts,
+  };
 };

@@ -1,3 +1,4 @@
+import type { DishType } from '../../schemas/common';
 import { splitWords } from '../../text';
 
 const createPattern = (source: string, flags = 'i'): RegExp =>
@@ -70,6 +71,13 @@ export const TITLE_PATTERNS = [
 export const TITLE_END_PATTERN =
   / (?:que (?:tu|vous|je)|qu['’]|comme promis|c['’]est|(?:that )?(?:you|u|i) (?:asked|wanted|promised)|as promised|is (?:easy|simple)|stp|pls|please|non$).*/i;
 
+/** Tested on the title, so that a drink or a cake is not planned as a dinner. */
+export const DISH_TYPE_PATTERNS: Partial<Record<DishType, RegExp>> = {
+  drink: /^(?:jus|boisson|sirop|smoothie|cocktail) |\b(?:juice|drink|smoothie)$/i,
+  dessert:
+    /^(?:g[âa]teau|flan|biscuits?|sablés?)(?: |$)|(?<!fish |crab |bean )\b(?:cake|cookies|biscuits)$/i,
+};
+
 export const TIP_PATTERN = /^(?:notes?|n\.?b\.?|p\.?s\.?|tips?|astuces?|conseils?) ?[:-]/i;
 
 export const STEP_NUMBER_PATTERN = /^(?:[ée]tape|step) ?\d{1,2} ?[.:)–-]? ?/i;
@@ -78,7 +86,7 @@ const FRENCH_VERB_STEMS = `ajout rajout lav coup découp épluch pel éminc hach
   chauff préchauff réchauff laiss remu retir réserv assaisonn rinc égoutt tremp marin incorpor form
   dor port baiss goût nettoy prépar commenc continu termin enfourn étal dispos saupoudr arros fouett
   plong pass plac dépos délay dilu mouill tourn retourn filtr press râp grill mijot enlev façonn
-  roul vérifi rectifi dress décor dégust tamis badigeonn frott jet allum emball farin accompagn écaill vid détaill concass ôt essor sabl abaiss étir pli ferm piqu entaill enrob parsem`;
+  roul vérifi rectifi dress décor dégust tamis badigeonn frott jet allum emball accompagn écaill vid détaill concass ôt essor sabl abaiss étir pli ferm piqu entaill enrob parsem`;
 
 /** Imperatives, infinitives and the words that open an instruction. */
 export const INSTRUCTION_WORDS: ReadonlySet<string> = new Set([
@@ -87,7 +95,7 @@ export const INSTRUCTION_WORDS: ReadonlySet<string> = new Set([
   ),
   ...splitWords(`faire fais fait faites mettre mets met mettez cuire cuis cuisez servir sers servez
     couvrir couvre couvrez frire bouillir battre bats battez pétrir pétris pétrissez saler salez
-    poivrez réduire réduis réduisez prendre prends prenez farcir farcis farcissez éteindre ensuite
+    poivrez fariner farinez réduire réduis réduisez prendre prends prenez farcir farcis farcissez éteindre ensuite
     puis après quand lorsque pendant dans enfin abord tu on vous je
     add wash cut chop slice dice peel pound grind blend mix stir pour heat preheat boil parboil fry
     cook simmer leave let allow remove season rinse drain soak marinate put place bring cover serve

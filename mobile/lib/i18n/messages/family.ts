@@ -21,6 +21,7 @@ export const familyMessages = defineMessages({
         stepCount_one: '{{count}} étape',
         stepCount_other: '{{count}} étapes',
         skipped: 'Laissé de côté : {{texts}}',
+        defaultTime: 'Le message ne donne pas de durée : {{minutes}} min par défaut.',
         replace: 'Remplacer',
         replaceHint: 'La recette copiée remplacera ce que vous avez déjà écrit ici.',
         no_recipe: 'Aucune recette à coller. Copiez d’abord le message, et autorisez le collage.',
@@ -44,6 +45,7 @@ export const familyMessages = defineMessages({
       ingredientsHint:
         'Un ingrédient inconnu de Calebasse est gardé tel quel, sans être vérifié pour le régime.',
       invalidField: 'À compléter ou à corriger.',
+      missingUnit: 'l’unité de l’ingrédient {{number}}',
       invalidFields: 'À revoir : {{fields}}',
       changedElsewhere:
         'Cette recette a changé sur un autre appareil. Enregistrez encore pour la remplacer.',
@@ -69,6 +71,7 @@ export const familyMessages = defineMessages({
         stepCount_one: '{{count}} step',
         stepCount_other: '{{count}} steps',
         skipped: 'Left out: {{texts}}',
+        defaultTime: 'The message gives no time, so it is set to {{minutes}} min.',
         replace: 'Replace',
         replaceHint: 'The copied recipe will replace what you have already written here.',
         no_recipe: 'No recipe to paste. Copy the message first, and allow pasting.',
@@ -92,6 +95,7 @@ export const familyMessages = defineMessages({
       ingredientsHint:
         'An ingredient that Calebasse doesn’t know is kept as written, and is not checked for diet.',
       invalidField: 'Missing or not valid.',
+      missingUnit: 'the unit of ingredient {{number}}',
       invalidFields: 'To check: {{fields}}',
       changedElsewhere: 'This recipe has changed on another device. Save again to replace it.',
       tooMany: 'You already have 100 recipes. Delete one first.',

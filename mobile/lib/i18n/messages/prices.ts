@@ -22,6 +22,7 @@ export const priceMessages = defineMessages({
         week: 'Ce menu revient à {{amount}} par semaine.',
       },
       removeBudget: 'Retirer le budget',
+      budgetRemoved: 'Le pays a changé : le budget est retiré.',
       overBudget: '{{amount}} de plus que le budget',
       overBudgetHint:
         'Les portions ne sont jamais réduites. Essayez « Moins cher » dans les options d’un repas.',
@@ -66,6 +67,7 @@ export const priceMessages = defineMessages({
         week: 'This menu comes to {{amount}} a week.',
       },
       removeBudget: 'Remove the budget',
+      budgetRemoved: 'The country has changed, so the budget is removed.',
       overBudget: '{{amount}} over the budget',
       overBudgetHint: 'Plates are never made smaller. Try “Cheaper” in a meal’s options.',
       dayAndWeek: 'Day’s cost {{day}} · week {{week}}',

@@ -13,6 +13,7 @@ export const recipeFormMessages = defineMessages({
     notANumber: 'Saisissez un nombre.',
     notADuration: 'Saisissez une durée, comme 90 ou 1h30.',
     piece: 'pièce',
+    dash: 'filet (liquide)',
     lines: {
       name: 'Ingrédient',
       amount: 'Quantité',
@@ -54,6 +55,7 @@ export const recipeFormMessages = defineMessages({
     notANumber: 'Enter a number.',
     notADuration: 'Enter a time, such as 90 or 1h30.',
     piece: 'piece',
+    dash: 'dash',
     lines: {
       name: 'Ingredient',
       amount: 'Amount',
