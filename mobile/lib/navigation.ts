@@ -1,4 +1,11 @@
-import { daySchema, mealSchema, type RecipeCard, type SlotPosition } from '@calebasse/core';
+import {
+  type CalendarDate,
+  daySchema,
+  mealSchema,
+  type RecipeCard,
+  type SlotPosition,
+  toPosition,
+} from '@calebasse/core';
 import { router } from 'expo-router';
 import { useDeviceSettings } from './offline/device-settings';
 
@@ -8,11 +15,11 @@ export const goHome = (): void =>
 /** A screen opened from a link has no history to go back to. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : goHome());
 
-/** With `position`, the recipe opens as it is cooked at that meal. */
-export const openRecipe = (id: string, position?: SlotPosition): void =>
+/** With `meal`, the recipe opens as it is cooked at that meal. */
+export const openRecipe = (id: string, meal?: SlotPosition & { weekStart: CalendarDate }): void =>
   router.push({
     pathname: '/recipe/[id]',
-    params: position ? { id, day: position.day, meal: position.meal } : { id },
+    params: meal ? { id, week: meal.weekStart, ...toPosition(meal) } : { id },
   });
 
 export const openCard = ({ id }: RecipeCard): void => openRecipe(id);

@@ -111,9 +111,13 @@ test('two phones on one account see each other’s ticks', async ({ page, browse
 test('six fast ticks stay ticked while the server is slow', async ({ page }) => {
   const cook = await createShopper();
   await openList(page, cook);
+  let releaseCommits;
+  const release = new Promise((resolve) => {
+    releaseCommits = resolve;
+  });
   await page
     .context()
-    .route(/:commit/, (route) => setTimeout(() => route.continue().catch(() => {}), 3000));
+    .route(/:commit/, (route) => release.then(() => route.continue()).catch(() => {}));
   for (let tickCount = 0; tickCount < 6; tickCount += 1) {
     await page.locator('[data-testid=item-row][aria-checked=false]').first().click();
     await expect(page.locator('[data-testid=item-row][aria-checked=true]')).toHaveCount(
@@ -121,6 +125,7 @@ test('six fast ticks stay ticked while the server is slow', async ({ page }) => 
     );
   }
 
+  releaseCommits();
   const shownCounts = new Set();
   const countServerTicks = async () => {
     shownCounts.add(await page.locator('[data-testid=item-row][aria-checked=true]').count());

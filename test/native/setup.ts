@@ -10,6 +10,7 @@ jest.mock('../../mobile/lib/api/auth', () => ({
 
 jest.mock('expo-audio', () => ({
   RecordingPresets: {},
+  setAudioModeAsync: async () => {},
   useAudioRecorder: () => ({}),
   getRecordingPermissionsAsync: async () => ({ granted: false }),
   requestRecordingPermissionsAsync: async () => ({ granted: false }),

@@ -8,6 +8,7 @@ import {
 } from 'expo-notifications';
 import { speak, stop } from 'expo-speech';
 import { AppState } from 'react-native';
+import { goBack } from '@/lib/navigation';
 import { recipe, renderScreen } from '../../../test/native/render-screen';
 import { CookView } from '../cook/CookView';
 import { renderTimerLayout } from '../cook/TimerLayout';
@@ -77,8 +78,17 @@ test('a running timer is scheduled again when the app resumes', async () => {
 test('finishing the dish cancels its alarm', async () => {
   const { identifier } = await startTimer();
   await pressButton('Étape suivante');
+  jest.setSystemTime(Date.now() + 1000);
   await pressButton(/^À table/);
   expect(cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier);
+});
+
+test('a double tap on the way to the last step does not finish the dish', async () => {
+  await renderCookMode();
+  goBack.mockClear();
+  await pressButton('Étape suivante');
+  await pressButton(/^À table/);
+  expect(goBack).not.toHaveBeenCalled();
 });
 
 test('a step is read aloud in its language', async () => {

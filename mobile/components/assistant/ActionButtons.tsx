@@ -19,7 +19,7 @@ export const ActionButtons = ({
   confirmRef: Conversation['confirmRef'];
 }): ReactElement => {
   const { t } = useI18n();
-  const { isSuggestion, isApplied, isBusy, applyAction, undoAction } = useAssistantAction(
+  const { isSuggestion, isApplied, canUndo, isBusy, applyAction, undoAction } = useAssistantAction(
     action,
     message,
   );
@@ -45,7 +45,7 @@ export const ActionButtons = ({
     <View aria-live="polite" style={layout.wrap}>
       <Icon name="checkmark-circle" color="primary" />
       <Text variant="label">{t(isSuggestion ? 'assistant.suggested' : 'assistant.done')}</Text>
-      {!isSuggestion && (
+      {canUndo && (
         <Button tone="quiet" label={t('common.undo')} isBusy={isBusy} onPress={undoAction} />
       )}
     </View>

@@ -5,6 +5,8 @@ import { type ReactElement, useEffect, useEffectEvent, useId, useState } from 'r
 import { View } from 'react-native';
 import { type CookingSession, useCookingSession } from '@/lib/hooks/cook/use-cooking-session';
 import { useReadAloud } from '@/lib/hooks/cook/use-read-aloud';
+import { useDoubleTapGuard } from '@/lib/hooks/use-double-tap-guard';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { goBack } from '@/lib/navigation';
 import { ColorSchemeContext } from '@/lib/theme';
@@ -66,9 +68,12 @@ const CookSteps = ({
   const { isReading, toggleReading } = useReadAloud(stepText);
   const storeProgress = useEffectEvent(saveProgress);
   useEffect(() => storeProgress({ stepIndex, servings }), [stepIndex, servings]);
+  const { recordTap, ignoreDoubleTap } = useDoubleTapGuard();
+  const { weekStart } = useWeekIdentity();
   useScreenWakeLock();
 
   const goToStep = (index: number): void => {
+    recordTap();
     setStepIndex(index);
     setIsResumed(false);
   };
@@ -113,7 +118,7 @@ const CookSteps = ({
   );
   const footer = (
     <TimerPanel
-      step={{ sessionId, recipeId: recipe.id, position, title: recipe.title, stepIndex }}
+      step={{ sessionId, recipeId: recipe.id, position, weekStart, title: recipe.title, stepIndex }}
       stepText={localize(stepText)}
       onOpenDish={(timer) =>
         timer.sessionId === sessionId ? goToStep(timer.stepIndex) : openCookMode(timer)
@@ -129,7 +134,7 @@ const CookSteps = ({
       <Button
         isLarge
         label={t(isLastStep ? 'cook.done' : 'cook.next')}
-        onPress={isLastStep ? handleDone : () => goToStep(stepIndex + 1)}
+        onPress={isLastStep ? ignoreDoubleTap(handleDone) : () => goToStep(stepIndex + 1)}
         style={layout.fill}
       />
     </TimerPanel>

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTimerActions, useTimerClock } from '@/lib/hooks/cook/use-timers';
+import { useDoubleTapGuard } from '@/lib/hooks/use-double-tap-guard';
 import { formatClock, formatDuration } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getEndMs, getRemainingMs, type Timer } from '@/lib/offline/cooking-store';
@@ -15,8 +16,6 @@ interface TimerRowProps {
 }
 
 const MINUTE_MS = 60_000;
-/** The running timer's controls appear under the finger that has just started it. */
-const DOUBLE_TAP_MS = 600;
 
 export const TimerRow = ({ timer, onAdjust }: TimerRowProps): ReactElement => {
   const { t } = useI18n();
@@ -24,17 +23,14 @@ export const TimerRow = ({ timer, onAdjust }: TimerRowProps): ReactElement => {
   const nowMs = useTimerClock([timer]);
   const remainingMs = getRemainingMs(timer, nowMs);
   const isPaused = getEndMs(timer) === null;
-  const [startedAtMs, setStartedAtMs] = useState(0);
+  const { recordTap, ignoreDoubleTap } = useDoubleTapGuard();
 
   const handleStart = (): void => {
-    setStartedAtMs(Date.now());
+    recordTap();
     startTimer(timer, remainingMs);
   };
   const handlePause = (): void =>
     saveTimer({ ...timer, countdown: { remainingMs: getRemainingMs(timer, Date.now()) } });
-  const ignoreDoubleTap = (action: () => void) => (): void => {
-    if (Math.abs(Date.now() - startedAtMs) > DOUBLE_TAP_MS) action();
-  };
 
   const adjustButton = onAdjust && (
     <IconButton tone="quiet" icon="create-outline" label={t('cook.adjust')} onPress={onAdjust} />

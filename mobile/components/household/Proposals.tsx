@@ -1,4 +1,4 @@
-import type { Proposal, RecipeCard } from '@calebasse/core';
+import { findSlot, goesBesideDish, type Proposal, type RecipeCard } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '@/lib/hooks/use-account';
@@ -7,6 +7,7 @@ import { useLiveData } from '@/lib/hooks/use-live-data';
 import { useOnlineMutation } from '@/lib/hooks/use-online-mutation';
 import { useRecipeIndex } from '@/lib/hooks/use-recipe-index';
 import { usePlanRecipe } from '@/lib/hooks/week/use-plan-recipe';
+import { useWeek } from '@/lib/hooks/week/use-week';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatSlotName } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -31,6 +32,8 @@ const ProposalBanner = ({
   const { planId } = useWeekIdentity();
   const { isOwner } = useMembership();
   const email = useHousehold().data?.emails[proposal.user_id];
+  const slot = findSlot(useWeek().slots, proposal);
+  const isExtra = slot !== undefined && goesBesideDish(card, slot);
   const planner = usePlanRecipe();
   const dismissal = useOnlineMutation({
     onError: showErrorToast,
@@ -57,7 +60,7 @@ const ProposalBanner = ({
             isBusy={planner.isPending}
             onPress={() =>
               planner.mutate(
-                { recipe: card, position: proposal, proposalId: proposal.id },
+                { recipe: card, position: proposal, isExtra, proposalId: proposal.id },
                 { onError: showErrorToast },
               )
             }

@@ -42,10 +42,10 @@ export const BudgetField = ({ country, onSave }: BudgetFieldProps): ReactElement
         onChange={setPeriod}
       />
       <MoneyField
-        key={weekly_budget ? `${period} ${weekly_budget}` : country}
+        key={`${country} ${weekly_budget}`}
         label={t('prices.budgetField')}
         country={country}
-        initialAmount={weekly_budget && round(weekly_budget / periodCount, 2)}
+        savedAmount={weekly_budget && round(weekly_budget / periodCount, 2)}
         expectedAmount={currentCost}
         onSubmit={handleSubmit}
       />

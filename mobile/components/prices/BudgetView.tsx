@@ -33,7 +33,18 @@ export const BudgetView = (): ReactElement => {
     mutate(fields, { onSuccess: () => message && showToast(message), onError: showErrorToast });
   // A budget in one currency means nothing in another.
   const handleCountryChange = (shopping_country: string): void => {
-    if (shopping_country !== country) saveFields({ shopping_country, weekly_budget: null });
+    if (shopping_country === country) return;
+    const undo = {
+      label: t('common.undo'),
+      onPress: () => saveFields({ shopping_country: country, weekly_budget }),
+    };
+    mutate(
+      { shopping_country, weekly_budget: null },
+      {
+        onSuccess: () => weekly_budget !== null && showToast(t('prices.budgetRemoved'), undo),
+        onError: showErrorToast,
+      },
+    );
   };
 
   return (

@@ -14,7 +14,8 @@ const MAX_AMOUNT = 1e7;
 interface MoneyFieldProps {
   label: string;
   country: string;
-  initialAmount?: number | null;
+  /** Shown until the cook types. */
+  savedAmount?: number | null;
   /** An amount far from this one is questioned. */
   expectedAmount?: number | null;
   onSubmit: (amount: number) => void;
@@ -24,18 +25,19 @@ interface MoneyFieldProps {
 export const MoneyField = ({
   label,
   country,
-  initialAmount,
+  savedAmount,
   expectedAmount,
   onSubmit,
 }: MoneyFieldProps): ReactElement => {
   const { t, locale } = useI18n();
-  const formatAmount = (amount: number): string => formatMoney(amount, country, locale);
-  const [text, setText] = useState(initialAmount ? formatAmount(initialAmount) : '');
+  const formatPrice = (amount: number): string => formatMoney(amount, country, locale);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? (savedAmount ? formatPrice(savedAmount) : '');
   const [doubtfulReadings, setDoubtfulReadings] = useState<number[] | null>(null);
 
   const acceptAmount = (amount: number): void => {
     setDoubtfulReadings(null);
-    setText(formatAmount(amount));
+    setTypedText(formatPrice(amount));
     onSubmit(amount);
   };
   const handleSubmit = (): void => {
@@ -47,7 +49,7 @@ export const MoneyField = ({
     else setDoubtfulReadings(readings);
   };
   const handleChange = (newText: string): void => {
-    setText(newText);
+    setTypedText(newText);
     setDoubtfulReadings(null);
   };
 
@@ -77,14 +79,14 @@ export const MoneyField = ({
             {doubtfulReadings.length > 1
               ? t('prices.whichAmount')
               : t('prices.unusualAmount', {
-                  amount: formatAmount(roundEstimate(expectedAmount ?? 0)),
+                  amount: formatPrice(roundEstimate(expectedAmount ?? 0)),
                 })}
           </Text>
           {doubtfulReadings.map((amount) => (
             <Button
               key={amount}
               tone="secondary"
-              label={t('prices.confirmAmount', { amount: formatAmount(amount) })}
+              label={t('prices.confirmAmount', { amount: formatPrice(amount) })}
               onPress={() => acceptAmount(amount)}
             />
           ))}

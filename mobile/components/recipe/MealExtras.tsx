@@ -1,5 +1,6 @@
 import { getPlate, type Slot } from '@calebasse/core';
 import type { ReactElement } from 'react';
+import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { formatOrigin } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openRecipe } from '@/lib/navigation';
@@ -9,6 +10,7 @@ import { Section } from '../ui/Section';
 
 export const MealExtras = ({ slot }: { slot: Slot }): ReactElement | null => {
   const i18n = useI18n();
+  const { weekStart } = useWeekIdentity();
   const extras = getPlate(slot)?.extras ?? [];
 
   if (extras.length === 0) return null;
@@ -20,7 +22,7 @@ export const MealExtras = ({ slot }: { slot: Slot }): ReactElement | null => {
             key={card.id}
             label={i18n.localize(card.title)}
             detail={formatOrigin(card, i18n)}
-            onPress={() => openRecipe(card.id, slot)}
+            onPress={() => openRecipe(card.id, { ...slot, weekStart })}
           />
         ))}
       </RowGroup>

@@ -33,7 +33,7 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
   const { t } = useI18n();
   const { data: recipe, slot, plannedServings, ...recipeState } = useMealRecipe(recipeId, position);
   const { household_size } = useSharedProfile();
-  const { access } = useWeekIdentity();
+  const { access, weekStart } = useWeekIdentity();
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const [isPlanning, setIsPlanning] = useState(false);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
@@ -100,7 +100,11 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
           onPress={() =>
             router.push({
               pathname: '/cook/[id]',
-              params: { id: recipeId, servings, ...(slot && toPosition(slot)) },
+              params: {
+                id: recipeId,
+                servings,
+                ...(slot && { week: weekStart, ...toPosition(slot) }),
+              },
             })
           }
           style={layout.grow}

@@ -1,4 +1,5 @@
-import { type CalendarDate, getWeekStart } from '@calebasse/core';
+import { type CalendarDate, getWeekStart, isMonday } from '@calebasse/core';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 import { ListPeriodContext, useListPeriodState } from '@/lib/hooks/shopping/use-list-period';
 import { useToday } from '@/lib/hooks/use-today';
@@ -15,6 +16,13 @@ export const WeekScope = ({
   const [, setWeekStart] = use(WeekContext);
   const value = useMemo((): WeekState => [weekStart, setWeekStart], [weekStart, setWeekStart]);
   return <WeekContext value={value}>{children}</WeekContext>;
+};
+
+/** Shows `children` the week of the route's `week` parameter, if it has a valid one. */
+export const RouteWeekScope = ({ children }: { children: ReactNode }): ReactElement => {
+  const [shownWeekStart] = use(WeekContext);
+  const { week = '' } = useLocalSearchParams<{ week?: string }>();
+  return <WeekScope weekStart={isMonday(week) ? week : shownWeekStart}>{children}</WeekScope>;
 };
 
 /** A choice of week lapses at midnight. The list follows each choice, and keeps it for longer. */

@@ -2,6 +2,7 @@ import { MAX_TYPED_ITEM_LENGTH, typeItems } from '@calebasse/core';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useListRecord } from '@/lib/hooks/shopping/use-shopping-list';
 import { useTypedItemsError } from '@/lib/hooks/shopping/use-typed-items-error';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
@@ -22,12 +23,13 @@ export const AddItemField = ({ text, onChangeText }: AddItemFieldProps): ReactEl
   const changeList = useChangeList();
   const { dictionary } = useRestrictions();
   const { weekStart } = useWeekIdentity();
+  const householdRecord = useListRecord(null);
   const name = text.trim();
   const error = useTypedItemsError(name);
 
   const handleAdd = (): void => {
     if (!name || error) return;
-    changeList(typeItems(name, weekStart, dictionary));
+    changeList(typeItems(name, weekStart, dictionary, householdRecord));
     onChangeText('');
     showToast(
       t('shopping.added', {

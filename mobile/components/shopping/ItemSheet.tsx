@@ -4,7 +4,7 @@ import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
 import { useListRecord } from '@/lib/hooks/shopping/use-shopping-list';
 import { useSlotLabels } from '@/lib/hooks/week/use-slot-labels';
 import { useWeek } from '@/lib/hooks/week/use-week';
-import { capitalize, formatAmount, formatSlotName } from '@/lib/i18n/format';
+import { capitalize, formatKitchenAmount, formatSlotName } from '@/lib/i18n/format';
 import { formatRowName } from '@/lib/i18n/format-list';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { openRecipe } from '@/lib/navigation';
@@ -27,7 +27,7 @@ export const ItemSheet = ({
   const i18n = useI18n();
   const { t } = i18n;
   const { getSlotTitle } = useSlotLabels();
-  const { slots } = useWeek();
+  const { slots, weekStart } = useWeek();
   const { stapleKeys } = useListRecord(null);
   const changeList = useChangeList();
   const { key, unit } = row;
@@ -38,10 +38,11 @@ export const ItemSheet = ({
     const card = getPlate(slot)?.card;
     const quantity = uses[getSlotId(slot)];
     if (!card || quantity === undefined) return [];
-    const amount = quantity === 0 ? t('recipe.toTaste') : formatAmount({ quantity, unit }, i18n);
+    const amount =
+      quantity === 0 ? t('recipe.toTaste') : formatKitchenAmount({ quantity, unit }, i18n);
     const handlePress = (): void => {
       onClose();
-      openRecipe(card.id, slot);
+      openRecipe(card.id, { ...slot, weekStart });
     };
     return (
       <ActionRow

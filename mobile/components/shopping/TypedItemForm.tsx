@@ -2,6 +2,7 @@ import { removeTypedItem, type ShoppingItem, typeItems } from '@calebasse/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useChangeList } from '@/lib/hooks/shopping/use-change-list';
+import { useListRecord } from '@/lib/hooks/shopping/use-shopping-list';
 import { useTypedItemsError } from '@/lib/hooks/shopping/use-typed-items-error';
 import { useRestrictions } from '@/lib/hooks/use-diet-conflicts';
 import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
@@ -20,13 +21,18 @@ export const TypedItemForm = ({
   const { t } = useI18n();
   const { dictionary } = useRestrictions();
   const { weekStart } = useWeekIdentity();
+  const householdRecord = useListRecord(null);
   const changeList = useChangeList();
   const [text, setText] = useState(item.name.fr);
   const error = useTypedItemsError(text);
 
   const replaceItem = (newText: string): void => {
+    const firstWeekStart = householdRecord.typedItemsById.get(item.id)?.week_start ?? weekStart;
     if (newText !== item.name.fr)
-      changeList([removeTypedItem(item, weekStart), ...typeItems(newText, weekStart, dictionary)]);
+      changeList([
+        removeTypedItem(item, weekStart),
+        ...typeItems(newText, firstWeekStart, dictionary, householdRecord),
+      ]);
     onDone();
   };
 

@@ -28,8 +28,11 @@ export const Text = ({
   ...props
 }: TextProps): ReactElement => {
   const colors = useColors();
+  const liveRegion = props['aria-live'];
   return (
     <NativeText
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         variantStyles[variant],

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -58,16 +59,21 @@ const useAndroidKeyboardHeight = (): number => {
   return height;
 };
 
-export const ToastHost = (): ReactElement => (
-  <Toast
-    config={TOAST_CONFIG}
-    type="message"
-    position="bottom"
-    bottomOffset={
-      useSafeAreaInsets().bottom + useAndroidKeyboardHeight() + size.bar + spacing.section
-    }
-  />
-);
+export const ToastHost = (): ReactElement => {
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useAndroidKeyboardHeight();
+  // Cook mode has its timers at the bottom.
+  const isCooking = usePathname().startsWith('/cook/');
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position={isCooking ? 'top' : 'bottom'}
+      topOffset={top + spacing.md}
+      bottomOffset={bottom + keyboardHeight + size.bar + spacing.section}
+    />
+  );
+};
 
 const useStyles = createStylesHook((colors) => ({
   toast: {

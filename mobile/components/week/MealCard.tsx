@@ -25,7 +25,7 @@ interface MealCardProps {
 
 export const MealCard = ({ slot, warnings, costText }: MealCardProps): ReactElement => {
   const i18n = useI18n();
-  const { access } = useWeekIdentity();
+  const { access, weekStart } = useWeekIdentity();
   const { getMealName, getSlotTitle, getSlotSides, getSlotDetails } = useSlotLabels();
   const widthClass = useWidthClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,7 +50,9 @@ export const MealCard = ({ slot, warnings, costText }: MealCardProps): ReactElem
     <Card testID={`slot-${getSlotId(slot)}`}>
       <LongPressArea
         label={[mealName, title, sides, details, ...warnings].filter(Boolean).join(', ')}
-        onPress={() => (card ? openRecipe(card.id, cookedPosition) : handleChooseDish())}
+        onPress={() =>
+          card ? openRecipe(card.id, { ...cookedPosition, weekStart }) : handleChooseDish()
+        }
         onLongPress={handleChooseDish}
         style={StyleSheet.absoluteFill}
       >

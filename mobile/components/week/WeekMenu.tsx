@@ -49,8 +49,8 @@ export const WeekMenu = ({
       {costs && (
         <Text variant="caption" color="muted" testID="week-costs">
           {t('prices.dayAndWeek', {
-            day: formatCost(daySlots) ?? costs.formatAmount(0),
-            week: formatCost(slots) ?? costs.formatAmount(0),
+            day: formatCost(daySlots) ?? costs.formatPrice(0),
+            week: formatCost(slots) ?? costs.formatPrice(0),
           })}
         </Text>
       )}

@@ -64,6 +64,7 @@ const FAILURE_FIELDS: Record<IngredientFailure['code'], string> = {
   substitute_lacks_cook_first: 'substitutes',
   unknown_cheaper: 'cheaper',
   cheaper_needs_more_cooking: 'cheaper',
+  cheaper_adds_tag: 'cheaper',
   missing_unit_weight: 'unitGrams',
   unusable_sale: 'sold.size',
 };

@@ -64,7 +64,7 @@ export const useRecipeForm = (
     onSuccess: useRefreshPages(),
     mutationFn: async (action: StatusAction | null) => {
       const { base } = work;
-      const draft = action === 'retire' ? base : work.draft;
+      const draft = action === 'retire' || action === 'restore' ? base : work.draft;
       const request = { recipe: normalizeDraft(draft), base_revision: base.revision, action };
       const result = await api.call('saveRecipe', request, EDITOR_TIMEOUT_MS);
       if (result.status !== 'failed') setRecord(result.record);

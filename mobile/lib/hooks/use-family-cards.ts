@@ -12,7 +12,7 @@ import { useHousehold, useSharedProfile } from './use-household';
 export const useFamilyCards = (): Record<string, RecipeCard> | null | undefined =>
   useQuery(useAccount().cache.getQueryOptions(resources.familyCards())).data;
 
-export const cacheFamilyCards = (cache: LiveCache, cards: RecipeCard[]): Promise<void> =>
+const cacheFamilyCards = (cache: LiveCache, cards: RecipeCard[]): Promise<void> =>
   cache.update(resources.familyCards(), (stored) => ({ ...stored, ...keyBy(cards, 'id') }));
 
 /** Downloads the cards that are new or outdated in one request, and drops those that are gone. */

@@ -4,8 +4,7 @@ import {
   useMutation,
 } from '@tanstack/react-query';
 import { isDroppedRequest } from '../api/errors';
-import { assertHasNetwork } from '../offline/connection';
-import { recheckNetwork } from '../platform/network';
+import { assertHasNetwork } from '../platform/network';
 
 type OnlineMutationOptions<Result, Variables> = Omit<
   UseMutationOptions<Result, Error, Variables>,
@@ -32,8 +31,7 @@ export const useOnlineMutation = <Result, Variables = void>(
     networkMode: 'always',
     ...options,
     mutationFn: async (variables) => {
-      await recheckNetwork();
-      assertHasNetwork();
+      await assertHasNetwork();
       return options.mutationFn(variables);
     },
   });

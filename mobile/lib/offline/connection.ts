@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { AppError } from '../api/errors';
 
 interface ConnectionState {
   /** What the phone reports. */
@@ -15,10 +14,3 @@ export const useConnectionStore = create<ConnectionState>(() => ({
 
 export const useIsOffline = (): boolean =>
   useConnectionStore(({ hasNetwork, isServerReachable }) => !hasNetwork || !isServerReachable);
-
-/** Fails at once in airplane mode, in place of waiting for a timeout. */
-export const assertHasNetwork = (): void => {
-  if (!useConnectionStore.getState().hasNetwork) {
-    throw new AppError('offline', 'The device reports no network connection');
-  }
-};

@@ -24,6 +24,7 @@ const timerSchema = z.object({
   sessionId: z.string(),
   recipeId: z.string(),
   position: z.object({ day: daySchema, meal: mealSchema }).nullable().catch(null),
+  weekStart: z.string().optional(),
   title: localizedTextSchema,
   stepIndex: z.number(),
   totalMs: z.number(),

@@ -1,6 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import noop from 'lodash/noop';
 import { AppState } from 'react-native';
+import { AppError } from '../api/errors';
 import { useConnectionStore } from '../offline/connection';
 
 const RECHECK_INTERVAL_MS = 5000;
@@ -15,8 +16,15 @@ const refreshNetworkState = (): Promise<void> =>
  * Android can report the old network's loss after the new network's arrival, and then nothing more
  * (expo#47846). A direct query is right, so "offline" is never trusted for long.
  */
-export const recheckNetwork = async (): Promise<void> => {
+const recheckNetwork = async (): Promise<void> => {
   if (!useConnectionStore.getState().hasNetwork) await refreshNetworkState();
+};
+
+/** Fails at once in airplane mode, in place of waiting for a timeout. */
+export const assertHasNetwork = async (): Promise<void> => {
+  await recheckNetwork();
+  if (!useConnectionStore.getState().hasNetwork)
+    throw new AppError('offline', 'The device reports no network connection');
 };
 
 /** Keeps `hasNetwork` current until the returned function is called. */

@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookView } from '@/components/cook/CookView';
 import { MissingRecipe } from '@/components/recipe/MissingRecipe';
+import { RouteWeekScope } from '@/components/shell/WeekProvider';
 import { useSharedProfile } from '@/lib/hooks/use-household';
 import { useMealRecipe } from '@/lib/hooks/week/use-meal-recipe';
 import { parseSlotParams } from '@/lib/navigation';
 
-export default function CookRoute(): ReactElement {
+const CookScreen = (): ReactElement => {
   const {
     id,
     servings = '',
@@ -26,5 +27,13 @@ export default function CookRoute(): ReactElement {
       servings={defaultServings}
       chosenServings={isChosen ? Number(servings) : undefined}
     />
+  );
+};
+
+export default function CookRoute(): ReactElement {
+  return (
+    <RouteWeekScope>
+      <CookScreen />
+    </RouteWeekScope>
   );
 }

@@ -7,12 +7,12 @@ import {
   MAX_LATER_MEAL_COUNT,
   type Meal,
   needsFreezing,
+  type Slot,
   type SlotPosition,
-  toPosition,
 } from '@calebasse/core';
 import range from 'lodash/range';
 import xorBy from 'lodash/xorBy';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useWeek } from '@/lib/hooks/week/use-week';
 import { formatShortDayName, formatSlotName } from '@/lib/i18n/format';
@@ -21,19 +21,19 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
-import type { SlotPageProps } from './page-props';
 
-type PotPageProps = SlotPageProps & {
-  renderSheet: (content: ReactNode, footer: ReactNode) => ReactElement;
-};
+interface PotPageProps {
+  slot: Slot;
+  /** Held by the sheet, whose footer keeps the button in view below a long list of days. */
+  targets: SlotPosition[];
+  onChange: (targets: SlotPosition[]) => void;
+}
 
-/** It draws the sheet itself, to keep its button in view below a long list of days. */
-export const PotPage = ({ slot, runCommand, renderSheet }: PotPageProps): ReactElement | null => {
+export const PotPage = ({ slot, targets, onChange }: PotPageProps): ReactElement | null => {
   const i18n = useI18n();
   const { t } = i18n;
   const { weekStart, settings } = useWeek();
   const dish = slot.content.kind === 'dish' ? slot.content : null;
-  const [targets, setTargets] = useState<SlotPosition[]>(dish?.laterMeals.map(toPosition) ?? []);
   const [isFreezerOpen, setIsFreezerOpen] = useState(() =>
     targets.some((target) => dish && needsFreezing(dish.card, slot, target)),
   );
@@ -52,7 +52,7 @@ export const PotPage = ({ slot, runCommand, renderSheet }: PotPageProps): ReactE
     }))
     .filter(({ positions }) => positions.length > 0);
 
-  return renderSheet(
+  return (
     <>
       {card.keeps_days > 0 && (
         <Text color="muted">{t('week.pot.keeps', { count: card.keeps_days })}</Text>
@@ -76,7 +76,7 @@ export const PotPage = ({ slot, runCommand, renderSheet }: PotPageProps): ReactE
               fullLabel={formatSlotName(position, i18n)}
               isSelected={targets.some((target) => getSlotId(target) === getSlotId(position))}
               onPress={() =>
-                setTargets(xorBy(targets, [position], getSlotId).slice(-MAX_LATER_MEAL_COUNT))
+                onChange(xorBy(targets, [position], getSlotId).slice(-MAX_LATER_MEAL_COUNT))
               }
             />
           ))}
@@ -90,12 +90,6 @@ export const PotPage = ({ slot, runCommand, renderSheet }: PotPageProps): ReactE
           onPress={() => setIsFreezerOpen(true)}
         />
       )}
-    </>,
-    <Button
-      label={t('week.pot.save', { count: targets.length + 1 })}
-      onPress={() =>
-        runCommand({ type: 'set_pot', position: toPosition(slot), targets }, t('week.changed'))
-      }
-    />,
+    </>
   );
 };

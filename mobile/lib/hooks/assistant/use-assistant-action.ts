@@ -10,12 +10,14 @@ import {
   typeItems,
 } from '@calebasse/core';
 import difference from 'lodash/difference';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { z } from 'zod/v3';
 import { create } from 'zustand';
 import { useI18n } from '../../i18n/use-i18n';
 import { shareText } from '../../platform/share-text';
 import { showErrorToast, showToast } from '../../toast';
 import { useChangeList } from '../shopping/use-change-list';
+import { useAccount } from '../use-account';
 import { useRestrictions } from '../use-diet-conflicts';
 import { useFavouriteToggle } from '../use-favourites';
 import { useMembership } from '../use-household';
@@ -35,10 +37,15 @@ interface Receipt {
 /** By message id. It outlives the buttons, which unmount while the next message is being sent. */
 const useReceipts = create<Record<string, Receipt | null>>(() => ({}));
 
+/** The id of the last message whose action was applied, so that a restart does not offer it again. */
+const APPLIED_ID_KEY = 'assistant/applied';
+
 export interface ActionControl {
   /** A member cannot change the week, and suggests the change to the owner. */
   isSuggestion: boolean;
   isApplied: boolean;
+  /** False for an action that was applied before the app was last closed. */
+  canUndo: boolean;
   isBusy: boolean;
   applyAction: () => void;
   undoAction: () => void;
@@ -59,8 +66,12 @@ export const useAssistantAction = (action: AssistantAction, message: Message): A
     action.type === 'add_favourite' ? action.recipe_id : '',
   );
   const receipt = useReceipts((receipts) => receipts[message.id] ?? null);
+  const { storage } = useAccount();
+  const [appliedId, setAppliedId] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
   const isSuggestion = !isOwner && 'commands' in action;
+
+  useEffect(() => void storage.readValue(APPLIED_ID_KEY, z.string()).then(setAppliedId), [storage]);
 
   const reverseChanges = async ({
     undoCommands = [],
@@ -134,17 +145,27 @@ export const useAssistantAction = (action: AssistantAction, message: Message): A
     }
   };
 
+  const saveReceipt = (newReceipt: Receipt | null): void => {
+    const id = newReceipt ? message.id : '';
+    useReceipts.setState({ [message.id]: newReceipt });
+    setAppliedId(id);
+    storage
+      .writeValue(APPLIED_ID_KEY, id)
+      .catch((error) => console.warn('Could not store the applied action', error));
+  };
+
   const runChange = (change: () => Promise<Receipt | null>): void => {
     if (isBusy) return;
     setIsBusy(true);
     change()
-      .then((result) => useReceipts.setState({ [message.id]: result }), showErrorToast)
+      .then(saveReceipt, showErrorToast)
       .finally(() => setIsBusy(false));
   };
   return {
     isSuggestion,
     isBusy,
-    isApplied: receipt !== null,
+    isApplied: receipt !== null || appliedId === message.id,
+    canUndo: receipt !== null && !isSuggestion,
     applyAction: () => runChange(makeChanges),
     undoAction: () => runChange(() => reverseChanges(receipt ?? {})),
   };

@@ -12,7 +12,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { getErrorCode } from '../../api/errors';
 import { type ErrorMessageKeys, getErrorMessage } from '../../i18n/error-message';
 import { useI18n } from '../../i18n/use-i18n';
-import { assertHasNetwork } from '../../offline/connection';
+import { assertHasNetwork } from '../../platform/network';
 import { type EncodedRecording, readAndDeleteRecording } from '../../platform/recording-file';
 import { showToast } from '../../toast';
 import { useAccount } from '../use-account';
@@ -70,8 +70,8 @@ export const useVoiceInput = (onTranscript: (text: string) => void): VoiceInput 
   };
 
   const startRecorder = async (): Promise<void> => {
-    assertHasNetwork();
     setStatus('starting');
+    await assertHasNetwork();
     if (!(await obtainPermission())) return setStatus('denied');
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
@@ -82,7 +82,7 @@ export const useVoiceInput = (onTranscript: (text: string) => void): VoiceInput 
 
   const stopRecorder = async (): Promise<EncodedRecording> => {
     await recorder.stop();
-    await setAudioModeAsync({ allowsRecording: false });
+    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (!recorder.uri) throw new Error('The recorder stopped without a uri');
     return readAndDeleteRecording(recorder.uri);
   };

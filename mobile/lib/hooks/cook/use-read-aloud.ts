@@ -1,5 +1,7 @@
 import { LOCALES, type LocalizedText } from '@calebasse/core';
+import { setAudioModeAsync } from 'expo-audio';
 import { speak, stop } from 'expo-speech';
+import noop from 'lodash/noop';
 import { useEffect, useState } from 'react';
 import { useI18n } from '../../i18n/use-i18n';
 import { showToast } from '../../toast';
@@ -33,5 +35,14 @@ export const useReadAloud = (
     };
   }, [isReading, shownText, language, t]);
 
-  return { isReading, toggleReading: () => setRequestedText(isReading ? null : shownText) };
+  const startReading = async (): Promise<void> => {
+    // Speech uses the app's audio session, which an iPhone's silent switch mutes by default.
+    await setAudioModeAsync({ playsInSilentMode: true }).catch(noop);
+    setRequestedText(shownText);
+  };
+
+  return {
+    isReading,
+    toggleReading: () => (isReading ? setRequestedText(null) : void startReading()),
+  };
 };

@@ -10,7 +10,7 @@ import { useTimerClock, useTimers } from './use-timers';
 /** A timer that ended earlier did so in the background, where its notification rang. */
 const MAX_VIBRATION_DELAY_MS = 2000;
 
-/** Vibrates when a timer ends, until it is dismissed, and keeps the system's alarms scheduled. */
+/** Vibrates for a while when a timer ends, and keeps the system's alarms scheduled. */
 export const useTimerAlerts = (): void => {
   const store = useCookingStore();
   const isRestored = useStore(store, (state) => state.isRestored);

@@ -38,7 +38,7 @@ export interface Prices {
   list: PriceList;
   /** False where only the household's own prices are known. */
   isComplete: boolean;
-  formatAmount: (amount: number) => string;
+  formatPrice: (amount: number) => string;
   formatEstimate: (amount: number) => string;
 }
 
@@ -59,7 +59,7 @@ export const usePricesState = (): Prices | null => {
       country,
       list: createPriceList(country, countryPrices ?? [], record),
       isComplete: Boolean(countryPrices?.length),
-      formatAmount: (amount) => formatMoney(amount, country, locale),
+      formatPrice: (amount) => formatMoney(amount, country, locale),
       formatEstimate: (amount) => `≈\u00a0${formatMoney(roundEstimate(amount), country, locale)}`,
     };
   }, [country, countryPrices, record, locale]);
