@@ -30,7 +30,7 @@ steps:
     en: Lightly brown the veal and onion in the oil for 8 min with the cinnamon and salt. Add the water and cook, covered, for 45 min.
   - fr: Pendant ce temps, arrachez les feuilles des artichauts, ôtez le foin et frottez les fonds de citron.
     en: Meanwhile, snap off the artichoke leaves, scoop out the chokes and rub the bottoms with the lemon.
-  - fr: Ajoutez-les, coupés en deux, avec les carottes et les petits pois. Laissez mijoter 25 min, jusqu’à ce qu’ils soient fondants.
+  - fr: Ajoutez les artichauts, coupés en deux, avec les carottes et les petits pois. Laissez mijoter 25 min, jusqu’à ce qu’ils soient fondants.
     en: Add them, halved, with the carrots and peas. Simmer for 25 min, until very tender.
   - fr: Incorporez la coriandre hachée hors du feu.
     en: Fold in the chopped coriander off the heat.

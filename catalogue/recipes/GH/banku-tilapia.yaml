@@ -29,7 +29,7 @@ ingredients:
 steps:
   - fr: Broyez le gingembre, l’ail et l’anis avec l’huile et du sel. Frottez-en les tilapias entaillés.
     en: Grind the ginger, garlic and aniseed with the oil and salt. Rub into the slashed tilapia.
-  - fr: Délayez la pâte de maïs et la pâte de manioc dans l’eau salée. Tournez sur feu moyen jusqu’à ce que cela prenne, puis écrasez contre la paroi 20 min. Formez des boules.
+  - fr: Délayez la pâte de maïs et la pâte de manioc dans l’eau salée. Tournez sur feu moyen jusqu’à ce que cela prenne, puis cuisez 20 min en écrasant contre la paroi. Formez des boules.
     en: Mix the maize dough and cassava dough with the salted water. Stir over medium heat until it thickens, then knead against the pot for 20 min. Shape into balls.
     for_starch: true
   - fr: Grillez les poissons 9 min de chaque côté, jusqu’à ce que la peau noircisse par endroits et que la chair soit opaque.

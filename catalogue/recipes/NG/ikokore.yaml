@@ -25,7 +25,7 @@ steps:
     en: Peel the water yam with gloved hands and rub it over the finest side of the grater. Season and beat the paste.
   - fr: Mixez les poivrons et le piment. Faites-les bouillir 10 min avec l’eau, l’huile de palme, l’ogiri, la poudre de crevettes et le poisson fumé.
     en: Blend the red peppers and Scotch bonnet. Boil them for 10 min with the water, palm oil, ogiri, ground crayfish and smoked fish.
-  - fr: Baissez le feu et laissez tomber la pâte dans la sauce en morceaux de tailles inégales. Laissez cuire à couvert 15 min sans y toucher.
+  - fr: Baissez le feu et laissez tomber l’igname ailée râpée dans la sauce en morceaux de tailles inégales. Laissez cuire à couvert 15 min sans y toucher.
     en: Lower the heat and drop the paste into the sauce in lumps of uneven size. Cover and leave alone for 15 min.
   - fr: Remuez doucement et cuisez encore 8 min ; les petits morceaux fondent et lient, les gros sont fermes à cœur.
     en: Stir gently and cook for 8 min more; the small lumps melt and thicken, the big ones are firm right through.

@@ -4,7 +4,9 @@ import { createSteps, findFailures } from './support';
 describe('safe cooking time', () => {
   const ingredients = ['500 g cassava_leaves', '400 g beef', '2 onion', '400 g rice', '2 bay_leaf'];
   const findUndercooked = (...texts) =>
-    findFailures('undercooked', { ingredients, steps: createSteps(...texts) });
+    findFailures('undercooked', { ingredients, steps: createSteps(...texts) }).filter(
+      ({ values }) => values.locale === 'en',
+    );
 
   test.each([
     ['before the food is added', 'Boil the beef for 50 min.', 'Add the leaves and boil for 3 min.'],

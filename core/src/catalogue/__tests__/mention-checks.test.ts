@@ -16,6 +16,12 @@ test.each([
   [{ en: 'Add the meat.' }, 'meat', 'meat'],
   [{ en: 'Moisten with chicken broth.' }, 'chicken', 'meat'],
   [{ fr: 'Liez avec la pâte d’arachide.' }, 'pâte d’arachide', 'peanut'],
+  [{ fr: 'Servez avec une omelette.' }, 'omelette', 'egg'],
+  [{ fr: 'Servez avec des croûtons.' }, 'croûtons', 'gluten'],
+  [{ fr: 'Servez avec des toasts.' }, 'toasts', 'gluten'],
+  [{ en: 'Serve on toast.' }, 'toast', 'gluten'],
+  [{ fr: 'Servez avec du suya.' }, 'suya', 'meat'],
+  [{ fr: 'Servez avec du kilichi.' }, 'kilichi', 'meat'],
 ])('%j is refused in a vegetarian, gluten-free dish', (text, word, tag) => {
   expect(findUnlisted(text)).toEqual([
     { code: 'unlisted_allergen', field: 'steps.0', values: { word, tag } },
@@ -41,6 +47,7 @@ test.each([
   [{ en: 'Crumble in the stock cube.' }, '1 vegetable_stock_cube'],
   [{ en: 'Rain in the flour.' }, '300 g maize_flour'],
   [{ fr: 'Délayez la levure.' }, '7 g dried_yeast'],
+  [{ fr: 'Retournez l’omelette.' }, '6 egg'],
 ])('%j refers to the line "%s"', (text, line) => {
   expect(findUnlisted(text, [line])).toEqual([]);
 });
@@ -48,6 +55,7 @@ test.each([
 test.each([
   { en: 'Ladle off some broth.' },
   { en: 'Fish out the chilli.' },
+  { en: 'Toast the rice, then let the onions toast for 2 min.' },
   { fr: 'Versez la pâte dans un moule en une fois.' },
   { fr: 'Pilez le riz en farine, puis tamisez cette farine.' },
 ])('%j names no new food', (text) => {

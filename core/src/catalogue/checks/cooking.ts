@@ -22,10 +22,13 @@ export const checkSafeCookingTime: RecipeCheck = (recipe, dictionary) => {
     const food = getIngredient(dictionary, key);
     const min = food.min_cook_minutes;
     if (min === undefined) return [];
-    const instructions = listInstructions(selectPart(recipe, for_starch ? 'starch' : 'dish'), 'en');
-    const minutes = countCookingMinutes(food, ingredients, instructions, dictionary);
-    if (minutes >= min) return [];
-    return [{ code: 'undercooked', field: 'steps', values: { key, min, minutes } }];
+    const part = selectPart(recipe, for_starch ? 'starch' : 'dish');
+    return (['en', 'fr'] as const).flatMap((locale): CheckFailure[] => {
+      const instructions = listInstructions(part, locale);
+      const minutes = countCookingMinutes(food, ingredients, instructions, locale, dictionary);
+      if (minutes >= min) return [];
+      return [{ code: 'undercooked', field: 'steps', values: { key, min, minutes, locale } }];
+    });
   });
   return uniqBy(failures, 'values.key');
 };

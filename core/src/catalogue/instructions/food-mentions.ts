@@ -24,6 +24,7 @@ const NON_FOOD_PATTERNS: Record<Locale, RegExp[]> = {
   en: [
     /\S+[- ](?:sized?|shaped|coloured)\b|\bnut[- ]brown\b/g,
     /\b(?:(?:size|shape|consistency|colour) of (?:an? )?|(?:as|like) an? |as (?!well)\w+ as )(?:small |large |thin |thick )?\S+/g,
+    /(?<!\b(?:with|on|of|some|the|buttered|hot) )\btoast\b|\btoast(?= (?:the|it|them|for)\b)/g,
     /\bfish (?:it |them )?(?:out|slice)\b/g,
     /\b(?:broth|stock|bouillon)s?\b(?! cube| powder)/g,
   ],
@@ -35,6 +36,21 @@ const RESULT_PATTERNS: Record<Locale, RegExp> = {
   en: /\b(?:to|into|for|make) a (?:\w+y |thick |thin |smooth |fine |coarse )*([^\s.,;:]+)/g,
 };
 
+/** Dishes that the dictionary does not list, in either language, and the entries that they hold. */
+// biome-ignore format: one row a line
+const PREPARED_FOODS: [names: string[], keys: string[]][] = [
+  [['omelette', 'omelet'], ['egg']],
+  [['croûton', 'toast', 'biscotte'], ['baguette']],
+  [['samoussa', 'samosa', 'mandazi'], ['wheat_flour']],
+  [['béchamel', 'croissant'], ['wheat_flour', 'butter']],
+  [['brioche', 'quiche'], ['wheat_flour', 'butter', 'egg']],
+  [['suya', 'kilichi', 'kilishi'], ['beef', 'peanuts']],
+  [['dibi', 'choukouya', 'meatball'], ['beef']],
+];
+const PREPARED_FOOD_KEYS = new Map(
+  PREPARED_FOODS.flatMap(([names, keys]) => names.map((name) => [toMatchKey(name), keys] as const)),
+);
+
 /** Margarine is in the palm family only through a component, and is not what "palm" means. */
 const listDirectMembers = (family: Family, { ingredients }: Dictionary): Ingredient[] => {
   const members = ingredients.filter((ingredient) => isFamilyMember(ingredient, family));
@@ -42,23 +58,38 @@ const listDirectMembers = (family: Family, { ingredients }: Dictionary): Ingredi
   return members.filter(({ components }) => !components.some((key) => memberKeys.has(key)));
 };
 
+const findPreparedFood = (
+  phrase: string,
+  nameKey: string,
+  { ingredientsByKey }: Dictionary,
+): FoodMention[] | undefined =>
+  PREPARED_FOOD_KEYS.get(nameKey)
+    ?.flatMap((key) => ingredientsByKey.get(key) ?? [])
+    .map((ingredient) => ({
+      word: findSpelling(phrase, nameKey) ?? nameKey,
+      namedIngredient: ingredient,
+      candidates: [ingredient],
+    }));
+
 const findMentions = (phrase: string, locale: Locale, dictionary: Dictionary): FoodMention[] =>
-  findPhrases(toMatchKey(phrase), (nameKey): FoodMention | undefined => {
+  findPhrases(toMatchKey(phrase), (nameKey): FoodMention[] | undefined => {
     const family = dictionary.familiesByName.get(nameKey);
     const namedIngredient = dictionary.ingredientsByName.get(nameKey);
     const name = (family ?? namedIngredient)?.name[locale];
-    if (name === undefined) return undefined;
-    return {
-      word: findSpelling(phrase, nameKey) ?? name,
-      namedIngredient,
-      candidates: [
-        ...(namedIngredient ? [namedIngredient] : []),
-        ...(family ? listDirectMembers(family, dictionary) : []),
-      ],
-    };
-  });
+    if (name === undefined) return findPreparedFood(phrase, nameKey, dictionary);
+    return [
+      {
+        word: findSpelling(phrase, nameKey) ?? name,
+        namedIngredient,
+        candidates: [
+          ...(namedIngredient ? [namedIngredient] : []),
+          ...(family ? listDirectMembers(family, dictionary) : []),
+        ],
+      },
+    ];
+  }).flat();
 
-/** Returns, for each of one recipe's `texts`, the dictionary's foods that it tells the cook to use. */
+/** Returns, for each of one recipe's `texts`, the foods that it tells the cook to use. */
 export const listFoodMentions = (
   texts: string[],
   locale: Locale,

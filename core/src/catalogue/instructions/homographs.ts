@@ -8,8 +8,8 @@ import { toMatchKey } from '../../text';
 // biome-ignore format: a vocabulary reads better as a paragraph
 const HOMOGRAPHS: Record<Locale, string[]> = {
   fr: [
-    'arête', 'arêtes', 'boyau', 'couscous', 'cube', 'cubes', 'fois', 'mais', 'mince', 'minces',
-    'moule', 'moules', 'pâte',
+    'arête', 'arêtes', 'boyau', 'couscous', 'croissant', 'croissants', 'cube', 'cubes', 'fois',
+    'mais', 'mince', 'minces', 'moule', 'moules', 'pâte',
   ],
   en: ['cube', 'cubes', 'liquor', 'mince', 'steak', 'steaks', 'the', 'yet'],
 };

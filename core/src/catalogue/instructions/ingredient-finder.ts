@@ -7,9 +7,15 @@ import { findSpelling, isHomograph } from './homographs';
 /** Returns, for each mention in `text`, the keys that it may mean. */
 export type IngredientFinder = (text: string) => string[][];
 
+/** "The leaves" ends "cassava leaves", and "les feuilles" starts "feuilles de manioc". */
+const HEAD_NOUNS: Record<Locale, { article: string; index: number }> = {
+  fr: { article: 'les', index: 0 },
+  en: { article: 'the', index: -1 },
+};
+
 /**
  * Finds `ingredients` by a whole name, by a food's name inside theirs ("rice" for broken rice) or by
- * their English noun. "The bay leaves" is one ingredient, and "the leaves" may be several.
+ * their head noun. "The bay leaves" is one ingredient, and "the leaves" may be several.
  */
 export const createIngredientFinder = (
   ingredients: Ingredient[],
@@ -19,12 +25,10 @@ export const createIngredientFinder = (
   const isFoodName = (phraseKey: string): boolean =>
     dictionary.ingredientsByName.has(phraseKey) || dictionary.familiesByName.has(phraseKey);
   const candidates = ingredients.map(({ key, name }) => {
-    const noun = toMatchKey(name.en).split(' ').at(-1) ?? '';
-    return {
-      key,
-      nameKey: toMatchKey(name[locale]),
-      nounKey: isFoodName(noun) ? null : `the ${noun}`,
-    };
+    const nameKey = toMatchKey(name[locale]);
+    const { article, index } = HEAD_NOUNS[locale];
+    const noun = nameKey.split(' ').at(index) ?? '';
+    return { key, nameKey, nounKey: isFoodName(noun) ? null : `${article} ${noun}` };
   });
 
   const findKeys = (phraseKey: string): string[] | undefined => {

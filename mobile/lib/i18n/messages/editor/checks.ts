@@ -29,7 +29,7 @@ export const checkMessages = defineMessages({
         durations_differ: 'Les durées diffèrent : {{fr}} min en français, {{en}} min en anglais.',
         steps_exceed_total: 'Les étapes durent déjà {{step_minutes}} min.',
         undercooked:
-          '« {{name}} » doit cuire au moins {{min}} min pour être sans danger. Les étapes en anglais lui en donnent {{minutes}}.',
+          '« {{name}} » doit cuire au moins {{min}} min pour être sans danger. Les étapes en {{language}} lui en donnent {{minutes}}.',
         cooking_in_advance:
           'La préparation à l’avance cuit {{cooking_minutes}} min : comptez au moins {{min_total_minutes}} min en tout.',
         missing_per_batch:
@@ -81,7 +81,7 @@ export const checkMessages = defineMessages({
         durations_differ: 'The times differ: {{fr}} min in French, {{en}} min in English.',
         steps_exceed_total: 'The steps alone take {{step_minutes}} min.',
         undercooked:
-          '“{{name}}” must cook for at least {{min}} min to be safe. The English steps give it {{minutes}}.',
+          '“{{name}}” must cook for at least {{min}} min to be safe. The {{language}} steps give it {{minutes}}.',
         cooking_in_advance:
           'The advance preparation cooks for {{cooking_minutes}} min: allow at least {{min_total_minutes}} min in all.',
         missing_per_batch: 'In {{language}}, give the frying time “per batch” (“par fournée”).',
