@@ -146,6 +146,7 @@ export const parseCells = (
     if (values.base_servings && UPPER_BOUND_PATTERN.test(cells.servings ?? ''))
       notes.push('servings_range');
     if (draft.steps.length > steps.length) notes.push('split_step');
+    if (ingredients.some((line) => line.languagesDiffer)) notes.push('languages_differ');
     return {
       draft,
       notes,

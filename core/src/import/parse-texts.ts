@@ -82,15 +82,21 @@ const parseMarkedLine = (line: string, dictionary: Dictionary, locale: Locale): 
   return (isRead ? lines : [createUnreadLine(text)]).map((part) => ({ ...part, ...markers }));
 };
 
+/** `languagesDiffer` marks a line that is unread because its two languages disagree. */
+type ImportedLine = DraftLine & { languagesDiffer?: boolean };
+
 /** A marker counts when either language has it. */
-const parseLinePair = (fr: string, en: string, dictionary: Dictionary): DraftLine => {
+const parseLinePair = (fr: string, en: string, dictionary: Dictionary): ImportedLine => {
   const { text: french, markers: frenchMarkers } = extractMarkers(fr);
   const { text: english, markers: englishMarkers } = extractMarkers(en);
   const markers = { ...frenchMarkers, ...englishMarkers };
   const { note: frenchNote, ...frenchLine } = parseIngredientLine(french, dictionary, 'fr');
   const { note: englishNote, ...englishLine } = parseIngredientLine(english, dictionary, 'en');
   if (!isEqual(frenchLine, englishLine)) {
-    return { key: null, quantity: null, unit: 'piece', text: `${french} / ${english}`, ...markers };
+    // An export repeats an unread line in both languages.
+    const languagesDiffer = french !== english && (frenchLine.key ?? englishLine.key) !== null;
+    const text = `${french} / ${english}`;
+    return { key: null, quantity: null, unit: 'piece', text, languagesDiffer, ...markers };
   }
   return {
     ...frenchLine,
@@ -103,7 +109,7 @@ const parseLinePair = (fr: string, en: string, dictionary: Dictionary): DraftLin
 export const parseIngredients = (
   text: LocalizedText,
   dictionary: Dictionary,
-): DraftLine[] | null => {
+): ImportedLine[] | null => {
   const french = splitItems(text.fr, /[|;]/);
   const english = splitItems(text.en, /[|;]/);
   if (english.length === 0)

@@ -37,7 +37,7 @@ export const isCorrectionOf = (draft: RecipeDraft, stored: RecipeDraft): boolean
 
 /** Decides what importing a row does. It never overwrites a change that was made in the console. */
 export const planImport = (
-  { draft, revision }: Pick<ParsedRecipe, 'draft' | 'revision'>,
+  { draft, revision, notes }: Pick<ParsedRecipe, 'draft' | 'revision' | 'notes'>,
   previous: StoredRecipe | undefined,
 ): ImportPlan => {
   if (!previous) return { draft, updatedFields: [] };
@@ -56,5 +56,8 @@ export const planImport = (
   if (previous.recipe.status !== 'draft') return { reason: 'not_a_draft' };
   if (updatedFields.some((field) => storedHashes[field] !== baseHashes?.[field]))
     return { reason: 'edited_meanwhile' };
+  // The update would replace a stored line with an unread one.
+  if (updatedFields.includes('ingredients') && notes.includes('languages_differ'))
+    return { reason: 'languages_differ' };
   return { draft: { ...stored, ...pick(draft, updatedFields) }, updatedFields };
 };

@@ -33,13 +33,14 @@ export type RefusalReason =
   | 'missing_title'
   | 'missing_ingredients'
   | 'ingredient_counts_differ'
+  | 'languages_differ'
   | 'extra_cells'
   | 'unbalanced_quotes'
   | 'invalid_id'
   | 'too_long';
 
 /** What the importer decided for the editor. */
-export type ImportNote = 'servings_range' | 'split_step';
+export type ImportNote = 'servings_range' | 'split_step' | 'languages_differ';
 
 export interface Refusal {
   /** The spreadsheet row, or the recipe's 1-based position in a JSON file or a page. */

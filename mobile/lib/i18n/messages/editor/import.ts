@@ -37,6 +37,7 @@ export const importMessages = defineMessages({
       notes: {
         servings_range: 'Personnes : le plus petit nombre de la fourchette est retenu.',
         split_step: 'Une étape très longue a été coupée en plusieurs.',
+        languages_differ: 'Un ingrédient diffère entre le français et l’anglais.',
       },
       showMore: 'Afficher la suite',
       refusals: {
@@ -48,6 +49,8 @@ export const importMessages = defineMessages({
         missing_ingredients: 'Il manque les ingrédients.',
         ingredient_counts_differ:
           'Les ingrédients n’ont pas autant de lignes dans les deux langues.',
+        languages_differ:
+          'Un ingrédient diffère entre le français et l’anglais : corrigez les deux colonnes.',
         extra_cells: 'Elle a plus de cellules que l’en-tête.',
         unbalanced_quotes: 'Un guillemet n’est pas refermé ; les lignes suivantes peuvent manquer.',
         invalid_id: 'Son identifiant Calebasse est invalide : videz cette cellule.',
@@ -111,6 +114,7 @@ export const importMessages = defineMessages({
       notes: {
         servings_range: 'Servings: the lower end of the range was taken.',
         split_step: 'A very long step was cut into several.',
+        languages_differ: 'An ingredient differs between French and English.',
       },
       showMore: 'Show more',
       refusals: {
@@ -121,6 +125,7 @@ export const importMessages = defineMessages({
         missing_title: 'The title is missing.',
         missing_ingredients: 'The ingredients are missing.',
         ingredient_counts_differ: 'The two languages list a different number of ingredients.',
+        languages_differ: 'An ingredient differs between French and English: correct both columns.',
         extra_cells: 'It has more cells than the header.',
         unbalanced_quotes: 'A quotation mark is never closed; the rows after it may be missing.',
         invalid_id: 'Its Calebasse id is invalid: clear that cell.',
