@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { pressButton } from '../../../test/native/press';
 import { recipe, renderScreen } from '../../../test/native/render-screen';
 import { RecipeFormView } from '../editor/form/RecipeFormView';
@@ -6,8 +6,8 @@ import { RecipeFormView } from '../editor/form/RecipeFormView';
 const draft = { ...recipe, status: 'draft' };
 
 /** Opens a draft whose save resolves with `saveResult`. */
-const renderDraft = (saveResult) => {
-  const results = { getRecipe: { recipe: draft }, saveRecipe: saveResult };
+const renderDraft = (saveResult, storedRecipe = draft) => {
+  const results = { getRecipe: { recipe: storedRecipe }, saveRecipe: saveResult };
   const call = jest.fn(async (name) => results[name] ?? new Promise(() => {}));
   return renderScreen(<RecipeFormView recipeId={draft.id} />, { call });
 };
@@ -33,4 +33,21 @@ test('the form says when the server rejects the draft', async () => {
   await renderDraft({ status: 'failed', failures: [] });
   await pressButton('Vérifier');
   expect(await screen.findByText(/^Rien n’a été publié/)).toBeOnTheScreen();
+});
+
+test('the rejection gives the first failure and its field', async () => {
+  await renderDraft({ status: 'failed', failures: [] }, { ...draft, total_minutes: null });
+  await pressButton('Vérifier');
+  expect(await screen.findByText(/publié\. Durée \(min\)\s: À compléter/)).toBeOnTheScreen();
+});
+
+test('Restore sends the stored recipe, without an unsaved edit', async () => {
+  const api = await renderDraft(undefined, { ...recipe, status: 'retired' });
+  fireEvent.changeText(await screen.findByLabelText('Étape 1 (français)'), 'Cuisez le');
+  await pressButton('Rétablir');
+  const expectedRequest = expect.objectContaining({
+    recipe: expect.objectContaining({ steps: recipe.steps }),
+    action: 'restore',
+  });
+  expect(api.call).toHaveBeenCalledWith('saveRecipe', expectedRequest, expect.any(Number));
 });

@@ -1,6 +1,11 @@
 import { type Catalogue, type Locale, type Meal, roundQuantity } from '@calebasse/core';
 import { type CheckFailure, checkRecipeLinks } from '@calebasse/core/catalogue';
-import { checkDraft, cleanDraftTexts, type RecipeDraft } from '@calebasse/core/editor';
+import {
+  checkDraft,
+  cleanDraftTexts,
+  type DraftField,
+  type RecipeDraft,
+} from '@calebasse/core/editor';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import { useMemo } from 'react';
@@ -23,6 +28,8 @@ export interface DraftChecks {
   failures: CheckFailure[];
   /** Messages by field path, for the form's fields. */
   errors: Record<string, string>;
+  /** Why the server refuses to publish the draft: the first failure, with its field. */
+  rejectionMessage: string;
 }
 
 const getFieldPath = ({ code, field, values }: CheckFailure): string =>
@@ -78,6 +85,13 @@ export const useDraftChecks = (draft: RecipeDraft, catalogue: Catalogue): DraftC
       (fieldFailures) =>
         fieldFailures.map((failure) => formatFailure(failure, catalogue, t, i18n)).join('\n'),
     );
-    return { failures, errors };
+    const [firstFailure] = failures;
+    const rejectionMessage = firstFailure
+      ? t('form.rejectedAt', {
+          field: t(`fields.${firstFailure.field.split('.')[0] as DraftField}`),
+          failure: formatFailure(firstFailure, catalogue, t, i18n),
+        })
+      : t('form.rejected');
+    return { failures, errors, rejectionMessage };
   }, [draft, catalogue, t, i18n]);
 };

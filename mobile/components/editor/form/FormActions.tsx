@@ -51,7 +51,12 @@ const UnsavedChanges = ({ onDiscard }: { onDiscard: () => void }): ReactElement 
   );
 };
 
-export const FormActions = ({ form }: { form: RecipeForm }): ReactElement => {
+interface FormActionsProps {
+  form: RecipeForm;
+  rejectionMessage: string;
+}
+
+export const FormActions = ({ form, rejectionMessage }: FormActionsProps): ReactElement => {
   const t = useEditorText();
   const { base, record, conflict, hasChanges, save } = form;
   const [isConfirmingRetire, setIsConfirmingRetire] = useState(false);
@@ -62,7 +67,7 @@ export const FormActions = ({ form }: { form: RecipeForm }): ReactElement => {
   return (
     <>
       <ErrorText message={save.error && getErrorMessage(save.error)} />
-      <ErrorText message={save.data === 'failed' ? t('form.rejected') : null} />
+      <ErrorText message={save.data === 'failed' ? rejectionMessage : null} />
       <ActionBar status={hasChanges && <UnsavedChanges onDiscard={form.discardChanges} />}>
         {actions.map((action) => (
           <Button

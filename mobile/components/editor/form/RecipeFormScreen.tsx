@@ -34,7 +34,7 @@ export const RecipeFormScreen = ({
   const { localize } = useI18n();
   const t = useEditorText();
   const form = useRecipeForm(initialState, (id) => router.setParams({ id }));
-  const { failures, errors } = useDraftChecks(form.draft, catalogue);
+  const { failures, errors, rejectionMessage } = useDraftChecks(form.draft, catalogue);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const HeaderButton = useIsDesktop() ? Button : IconButton;
   // A new recipe's empty fields are not errors until the editor tries to save.
@@ -58,7 +58,7 @@ export const RecipeFormScreen = ({
         />
       }
       contentId={isPreviewing ? 'preview' : 'form'}
-      footer={<FormActions form={form} />}
+      footer={<FormActions form={form} rejectionMessage={rejectionMessage} />}
     >
       {isPreviewing ? (
         <RecipePreview form={form} dictionary={dictionary} />

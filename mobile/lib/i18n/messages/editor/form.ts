@@ -52,6 +52,7 @@ export const formMessages = defineMessages({
         restore: 'Recette rétablie',
       },
       rejected: 'Rien n’a été publié : corrigez d’abord les points signalés.',
+      rejectedAt: 'Rien n’a été publié. {{field}} : {{failure}}',
       previewMissingTitle: 'Pas encore d’aperçu',
       previewMissingHint:
         'Il faut un pays, un type de plat, une durée, un nombre de personnes, une étape et des ingrédients tous reconnus.',
@@ -134,6 +135,7 @@ export const formMessages = defineMessages({
         restore: 'Recipe restored',
       },
       rejected: 'Nothing was published: fix the marked fields first.',
+      rejectedAt: 'Nothing was published. {{field}}: {{failure}}',
       previewMissingTitle: 'No preview yet',
       previewMissingHint:
         'It needs a country, a dish type, a time, servings, a step, and ingredients that are all recognised.',
