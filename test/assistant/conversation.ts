@@ -12,7 +12,7 @@ import {
 import { answerRequest } from '@calebasse/core/assistant';
 import { deriveRecipe } from '@calebasse/core/catalogue';
 import { readAssistantData } from '../../functions/assistant-data';
-import { isConfirmation } from '../../mobile/lib/hooks/assistant/is-confirmation';
+import { isConfirmation } from '../../mobile/lib/hooks/assistant/typed-answers';
 import { readCatalogue, readYaml } from '../../scripts/catalogue/read-catalogue';
 import { createCatalogue, createMenuContext, dictionary } from '../support/fixtures';
 

@@ -139,3 +139,56 @@ test.each([
 ])('"%s" is about refreezing', async (text, options, pattern) => {
   expect((await sendMessages(['décongeler du poulet', text], options)).text).toMatch(pattern);
 });
+
+test('a dislike does not take the food of the message before', async () => {
+  const { action } = await sendMessages([
+    'ajoute 1 kg de sucre à la liste',
+    'je n’aime pas le gombo',
+  ]);
+  expect(action.foods).toHaveLength(1);
+});
+
+test('a question about any vegetarian puts no guest at the table', async () => {
+  const { chips } = await sendMessages([
+    'un végétarien peut manger le mafé ?',
+    'comment cuire le riz ?',
+  ]);
+  expect(chips).toEqual([]);
+});
+
+test('a recipe that a guest cannot eat opens with the warning', async () => {
+  const { text } = await sendMessages([
+    'mon invité est allergique aux arachides',
+    'la recette du mafé',
+  ]);
+  expect(text.split('\n')[0]).toMatch(/éviter/);
+});
+
+test('pork that is only commented on is not sought', async () => {
+  expect((await sendMessage('un plat, le porc tu sais bien')).kind).toBe('question');
+});
+
+test('a headcount after a question about freezing scales the recipe', async () => {
+  const { text } = await sendMessages(
+    ['recipe for mafe', 'can I freeze it?', 'and for 12?'],
+    ENGLISH,
+  );
+  expect(text).toMatch(/for 12.*beef/);
+});
+
+test('a meal that is empty already gets no action', async () => {
+  const { action } = await sendMessages([
+    'vide le déjeuner de vendredi',
+    'oui',
+    'vide le déjeuner de vendredi',
+  ]);
+  expect(action).toBeNull();
+});
+
+test.each(['Dîner rapide ce soir', 'Repas léger', 'Plat du dimanche'])(
+  'the prompt "%s" is understood after a question about the menu',
+  async (prompt) => {
+    const { kind, choices } = await sendMessages(['On mange quoi lundi soir ?', prompt]);
+    expect({ kind, choices }).toEqual({ kind: 'suggestion', choices: [] });
+  },
+);

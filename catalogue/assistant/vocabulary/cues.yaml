@@ -393,7 +393,7 @@ intent:
 
 # The entity extraction reads these classes by name.
 grammar:
-  sentence: je, j, on, nous, moi, me, m, c est, est, sont, ca, i, we, us, is, are, has, have
+  sentence: tu, vous, you, je, j, on, nous, moi, me, m, c est, est, sont, ca, i, we, us, is, are, has, have
   same_day: ce jour la, ce repas, that day, that meal, meme jour, same day, that night, that
     evening, that lunch, that dinner, that morning, ce diner, ce dejeuner, le jour ou, le soir ou,
     the night he, the night she, the day he, the day she, the day they, when he comes, when she

@@ -7,7 +7,7 @@ meal:
   dinner: diner, souper, dinner, supper, dinnertime, soir, evening, night, for tea
 weekday:
   "0": lundi, lun, monday, on mon
-  "1": mardi, tuesday, tue, tues
+  "1": mardi, tuesday, next tue, tue night, tue lunch, tue dinner, tue evening
   "2": mercredi, merc, wednesday, wed, weds
   "3": jeudi, thursday, thurs, thur, thu
   "4": vendredi, vend, friday, fri
@@ -189,7 +189,8 @@ quality:
     straightforward
   complex: complique, compliquee, difficile, prise de tete, complicated, difficult, fuss, stress,
     wahala, effort, faff, hassle, chichi, casse tete
-  cheap: depenser moins, faire baisser, reduire la note, reduire les depenses, reduire le budget, des
+  cheap: depenser moins, faire baisser, reduire la note, reduire les depenses, reduire mes depenses,
+    reduire nos depenses, reduire le budget, des
     economies, spend less, cut costs, cut the cost, bring the total down, economique, abordable, budget, fauche, fauchee, bon marche, fin du mois, fin de mois, moins
     cher, galere, cheap, cheaper, affordable, inexpensive, broke, sapa, cheapest, skint, moins
     couteux, little money, peu d argent, peu de moyens, petit prix, presque rien, economiser, save

@@ -100,7 +100,10 @@ pressure_cooker_whistles:
   questions:
     - How many whistles?
     - How many whistles in a pressure cooker?
-    - Combien de sifflements ?
+    - Combien de sifflements ?
+    - Ma cocotte-minute, quand elle siffle
+    - Quand la cocotte siffle, je baisse le feu ?
+    - Do I lower the heat when the pressure cooker whistles?
   fr: Fiez-vous plutôt à la montre, car le rythme varie d’un modèle à l’autre. Au premier sifflement, baissez le feu et comptez 10 min pour le poulet, 25 pour les haricots trempés et 35 pour le bœuf ou la chèvre.
   en: Go by the clock instead, as the rate varies between cookers. At the first whistle, lower the heat and allow 10 min for chicken, 25 for soaked beans and 35 for beef or goat.
 

@@ -3,6 +3,7 @@ too_salty:
     - Ma sauce est trop salée
     - J’ai mis trop de sel
     - Fix salty stew
+    - Dessaler une sauce
     - Réduire le sel dans la sauce
     - How do I reduce salt?
     - My soup is too salt

@@ -8,6 +8,7 @@ import { getAssistantIndex } from './assistant-index';
 import { answerBestReading } from './best-reading';
 import { listChips } from './chips';
 import { listLimitedFoods } from './conditions';
+import type { KnowledgeTopic } from './data';
 import { detectEmergency, type Emergency } from './emergency/detect-emergency';
 import { createEmergencyReply } from './emergency/first-aid';
 import { createFormatter } from './formatter';
@@ -18,14 +19,21 @@ import { conversationStateSchema } from './state';
 import { canShowCard, type Dialogue, MAX_CARD_COUNT, type Reply, type Turn } from './turn';
 import type { AssistantAnswer, AssistantContext } from './types';
 
+const NON_DIET_TOPICS: KnowledgeTopic[] = ['equipment', 'storage'];
+
 /** A condition's advice is given when it is first named; its note follows every answer about it. */
 const describeNote = (reply: Reply, turn: Turn): string | null => {
   const { request, state, format } = turn;
   const condition = findValue(request, 'condition');
   const isAdvice = ['knowledge', 'substitute', 'suggestion'].includes(reply.kind);
+  const isNew =
+    condition !== undefined &&
+    (!state.request || findValue(state.request, 'condition') !== condition);
+  const entry = turn.index.entriesById.get(findValue(request, 'topic') ?? '');
+  if (reply.kind === 'knowledge' && !isNew && entry && NON_DIET_TOPICS.includes(entry.topic))
+    return null;
   if (!condition && isAdvice && listLimitedFoods(turn).length > 0) return format('medicalNote');
   if (!condition || reply.kind === 'emergency') return null;
-  const isNew = !state.request || findValue(state.request, 'condition') !== condition;
   const needsAdvice = reply.kind !== 'medical' && (isNew || request.intent === 'can_eat');
   return [...(needsAdvice ? [describeCondition(turn)] : []), format('medicalNote')].join('\n\n');
 };

@@ -1,5 +1,7 @@
 import { createExchange } from '@calebasse/core';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import keyBy from 'lodash/keyBy';
+import uniqueId from 'lodash/uniqueId';
 import { useConnectionStore } from '@/lib/offline/connection';
 import { renderScreen } from '../../../test/native/render-screen';
 import { AssistantView } from '../assistant/AssistantView';
@@ -27,28 +29,46 @@ const renderOffline = async () => {
   setNetwork(false);
 };
 
-/** Renders a thread that ends with this reply. */
-const renderReply = (reply) => {
-  const messages = createExchange(
-    ['question', 'answer'],
+const createMessages = (reply) =>
+  createExchange(
+    [`question-${uniqueId()}`, `answer-${uniqueId()}`],
     'Question',
     { text: 'Réponse', ...reply },
     1,
   );
-  return renderScreen(<AssistantView />, {
+
+/** Renders a stored thread that ends with this reply. */
+const renderReply = (reply) =>
+  renderScreen(<AssistantView />, {
     subscribeToMessages: (_count, _cursor, observer) => {
-      observer.next({ cursor: 1, documents: { question: messages[0], answer: messages[1] } });
+      observer.next({ cursor: 1, documents: keyBy(createMessages(reply), 'id') });
       return () => {};
     },
   });
+
+const SWAP_PROPOSAL = {
+  kind: 'action',
+  action: {
+    type: 'swap_slot',
+    ...SWAP.position,
+    week_start: WEEK_START,
+    commands: [{ week_start: WEEK_START, command: SWAP }],
+  },
 };
 
-const renderSwapProposal = () => {
-  const commands = [{ week_start: WEEK_START, command: SWAP }];
-  return renderReply({
-    kind: 'action',
-    action: { type: 'swap_slot', ...SWAP.position, week_start: WEEK_START, commands },
+/** Asks a question, to which the server answers with a swap. */
+const renderSwapProposal = async () => {
+  const api = await renderScreen(<AssistantView />);
+  await screen.findByLabelText('Demandez à Tantie…');
+  api.call.mockResolvedValueOnce({
+    status: 'ok',
+    text: 'Réponse',
+    messages: createMessages(SWAP_PROPOSAL),
   });
+  await sendMessage('change le dîner de jeudi');
+  await screen.findByRole('button', { name: 'Confirmer' });
+  api.call.mockClear();
+  return api;
 };
 
 const listCallNames = (api) =>
@@ -101,7 +121,6 @@ test.each(['oui', 'D’accord, vas-y !', 'yes please'])(
   'typing "%s" confirms the action',
   async (text) => {
     const api = await renderSwapProposal();
-    await screen.findByRole('button', { name: 'Confirmer' });
     await sendMessage(text);
     expect(listCallNames(api)).toEqual(['swapSlot']);
   },
@@ -109,7 +128,30 @@ test.each(['oui', 'D’accord, vas-y !', 'yes please'])(
 
 test('a yes with a correction goes to the server', async () => {
   const api = await renderSwapProposal();
-  await screen.findByRole('button', { name: 'Confirmer' });
   await sendMessage('oui mais samedi');
   expect(listCallNames(api)).toEqual(['assistantReply']);
+});
+
+test('a typed yes does not apply an action that another phone asked for', async () => {
+  const api = await renderReply(SWAP_PROPOSAL);
+  await screen.findByRole('button', { name: 'Confirmer' });
+  await sendMessage('ok merci');
+  expect(listCallNames(api)).toEqual(['assistantReply']);
+});
+
+test('typing "annule" undoes the action', async () => {
+  const undo = { type: 'restore', slots: [] };
+  const api = await renderSwapProposal();
+  api.call.mockResolvedValueOnce({
+    status: 'changed',
+    plan_id: `cook_${WEEK_START}`,
+    plan: null,
+    slots: [],
+    habits: {},
+    undo,
+  });
+  await pressButton('Confirmer');
+  await screen.findByRole('button', { name: 'Annuler' });
+  await sendMessage('non annule');
+  expect(api.call.mock.lastCall[1].command).toEqual(undo);
 });

@@ -12,11 +12,12 @@ import { Text } from '../ui/Text';
 export const ActionButtons = ({
   action,
   message,
-  confirmRef,
+  actionRef,
 }: {
   action: AssistantAction;
   message: Message;
-  confirmRef: Conversation['confirmRef'];
+  /** Given for the last reply alone. */
+  actionRef?: Conversation['actionRef'];
 }): ReactElement => {
   const { t } = useI18n();
   const { isSuggestion, isApplied, canUndo, isBusy, applyAction, undoAction } = useAssistantAction(
@@ -26,9 +27,10 @@ export const ActionButtons = ({
   // Beside any other answer, the action is the offer to save what a guest cannot eat.
   const isRequested = message.kind === 'action';
   const confirmLabel = t(isSuggestion ? 'assistant.suggest' : 'assistant.confirm');
-  useImperativeHandle<(() => void) | null, (() => void) | null>(confirmRef, () =>
-    isRequested && !isApplied ? applyAction : null,
-  );
+  useImperativeHandle(actionRef, () => ({
+    confirm: isRequested && !isApplied ? applyAction : undefined,
+    undo: canUndo ? undoAction : undefined,
+  }));
 
   if (!isApplied)
     return (

@@ -1,6 +1,7 @@
 import type { Message } from '@calebasse/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useHasReceipt } from '@/lib/hooks/assistant/use-assistant-action';
 import type { Conversation } from '@/lib/hooks/assistant/use-conversation';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { capitalize } from '@/lib/i18n/format';
@@ -23,15 +24,16 @@ export const CookBubble = ({ text }: { text: string }): ReactElement => (
 
 interface MessageRowProps {
   message: Message;
-  confirmRef: Conversation['confirmRef'];
+  actionRef: Conversation['actionRef'];
   /** Given for the last reply alone: the chips and buttons of an earlier one are out of date. */
   sendMessage?: Conversation['sendMessage'];
 }
 
 export const MessageRow = memo(
-  ({ message, confirmRef, sendMessage }: MessageRowProps): ReactElement => {
+  ({ message, actionRef, sendMessage }: MessageRowProps): ReactElement => {
     const { role, text, kind, recipe_ids, request, chips, choices, action, emergency } = message;
     const styles = useStyles();
+    const hasReceipt = useHasReceipt(message.id);
     const cardsById = useCatalogue().data?.cardsById;
 
     if (role === 'user') return <CookBubble text={text} />;
@@ -43,8 +45,8 @@ export const MessageRow = memo(
         {sendMessage && request && chips.length > 0 && (
           <EntityChips chips={chips} request={request} sendMessage={sendMessage} />
         )}
-        {sendMessage && action && (
-          <ActionButtons action={action} message={message} confirmRef={confirmRef} />
+        {action && (sendMessage || hasReceipt) && (
+          <ActionButtons action={action} message={message} actionRef={sendMessage && actionRef} />
         )}
         {sendMessage && choices.length > 0 && (
           <View style={layout.wrap}>

@@ -13,7 +13,7 @@ const PROMPTS = ['quick', 'light', 'sunday'] as const;
 const EXCHANGE_MESSAGE_COUNT = 2;
 
 export const MessageThread = ({
-  conversation: { thread, pendingText, confirmRef, sendMessage },
+  conversation: { thread, pendingText, actionRef, sendMessage },
 }: {
   conversation: Conversation;
 }): ReactElement => {
@@ -25,7 +25,7 @@ export const MessageThread = ({
     <MessageRow
       key={message.id}
       message={message}
-      confirmRef={confirmRef}
+      actionRef={actionRef}
       sendMessage={message === messages.at(-1) && !pendingText ? sendMessage : undefined}
     />
   ));

@@ -7,6 +7,7 @@ import { DAYS } from '../../calendar';
 import { canWeighLine } from '../../nutrition';
 import { findCurrency } from '../../prices/markets';
 import { estimateCost, estimateMealsCost, type PriceList } from '../../prices/price-list';
+import { isIngredientAllowed } from '../../substitutes';
 import { listCookedParts } from '../../week/cooked-meal';
 import { createDish, getPlate, type Slot } from '../../week/slot';
 import { joinSentences } from '../formatter';
@@ -154,12 +155,19 @@ export const answerCostQuestion: Handler = async (turn): Promise<Reply> => {
   const foodLines = pricedNames.flatMap((name) => {
     const [ingredient] = listTypicalMembers(resolveFood(name, context.catalogue.dictionary));
     const price = prices.get(ingredient?.key ?? '');
-    return ingredient && price
-      ? format('foodCost', {
-          food: upperFirst(turn.localize(ingredient.name)),
-          cost: formatCost(price.perKilogram),
-        })
-      : [];
+    if (!ingredient || !price) return [];
+    const cheaperNames = ingredient.cheaper
+      .flatMap((key) => context.catalogue.dictionary.ingredientsByKey.get(key) ?? [])
+      .filter((standIn) => isIngredientAllowed(standIn, turn.restrictions))
+      .map((standIn) => standIn.name);
+    return joinSentences(
+      format('foodCost', {
+        food: upperFirst(turn.localize(ingredient.name)),
+        cost: formatCost(price.perKilogram),
+      }),
+      cheaperNames.length > 0 &&
+        format('cheaperFoods', { foods: turn.formatList(cheaperNames, 'or') }),
+    );
   });
   const lines = dishLines.length > 0 ? dishLines : foodLines;
   return lines.length > 0

@@ -47,10 +47,13 @@ export const answerPlanQuestion: Handler = async (turn) => {
     return { ...suggestion, text: joinSentences(text, suggestion.text) };
   }
   const isDetailed = slots.length <= MAX_CARD_COUNT;
+  // Only the first day of next week is named as such.
   const groups =
     isDetailed || isLookup
       ? groupBy(slots, formatSlot)
-      : groupBy(slots, ({ day }) => turn.formatDay(day));
+      : groupBy(slots, ({ day }) =>
+          turn.formatDay(day === slots[0]?.day || day === DAYS.length ? day : day % DAYS.length),
+        );
   const lines = Object.entries(groups).map(([name, meals]) =>
     format(isDetailed ? 'plannedMeal' : 'namedList', {
       name: upperFirst(name),

@@ -26,7 +26,9 @@ const createFactHandler =
     const facts = await Promise.all(cards.map((card) => describeFact(card, turn)));
     if (!facts.some(Boolean)) return undefined;
     const lines = cards.map((card, index) =>
-      joinSentences(facts[index], !canShowCard(card, turn) && describeConflict(card, turn)),
+      canShowCard(card, turn)
+        ? facts[index]
+        : joinSentences(describeConflict(card, turn), facts[index]),
     );
     const isHedged = hasInexactName(turn);
     const text = joinSentences(isHedged && turn.format('nearestRecipe'), lines.join('\n'));

@@ -112,6 +112,11 @@ const describeChange = (key: TextKey, slot: Slot, turn: Turn, values = {}): stri
     ...values,
   });
 
+const describeUnchanged = (slot: Slot, turn: Turn): Reply => ({
+  kind: 'plan',
+  text: describeChange('alreadySo', slot, turn),
+});
+
 const toAction = (
   command: CommandOf<CommandAction['type'] | 'set_extra'>,
   slot: Slot,
@@ -126,6 +131,8 @@ const proposeDish = (card: RecipeCard, slot: Slot, turn: Turn): Reply => {
   const isExtra = goesBesideDish(card, slot);
   const position = toWeekPosition(slot);
   const servings = servingsSchema.safeParse(findValue(turn.request, 'servings')).data;
+  if (slot.content.kind === 'dish' && slot.content.card.id === card.id && !servings)
+    return describeUnchanged(slot, turn);
   const command: WeekCommand = isExtra
     ? { type: 'set_extra', position, recipe_id: card.id, is_served: true }
     : {
@@ -195,11 +202,15 @@ export const proposeSet: Handler = (turn) => {
   return createSlotHandler((slot) => proposeDish(card, slot, turn), defaultMeal)(turn);
 };
 
-export const proposeClear = createSlotHandler((slot, turn) => ({
-  kind: 'action',
-  text: describeChange('proposeClear', slot, turn),
-  action: toAction({ type: 'clear_slot', position: toWeekPosition(slot) }, slot, turn),
-}));
+export const proposeClear = createSlotHandler((slot, turn) =>
+  slot.content.kind === 'empty'
+    ? describeUnchanged(slot, turn)
+    : {
+        kind: 'action',
+        text: describeChange('proposeClear', slot, turn),
+        action: toAction({ type: 'clear_slot', position: toWeekPosition(slot) }, slot, turn),
+      },
+);
 
 export const proposeServings = createSlotHandler((slot, turn) => {
   const extra = findValue(turn.request, 'extra_servings');

@@ -2,6 +2,8 @@ import uniqBy from 'lodash/uniqBy.js';
 import {
   type AssistantRequest,
   type Entity,
+  type EntityType,
+  type Intent,
   MAX_ENTITY_COUNT,
 } from '../../schemas/assistant-request';
 import { hasCue, type Utterance } from '../language/utterance';
@@ -20,6 +22,13 @@ import { amendSearch, repeatQuestion } from './merge-requests';
 import { isFollowUp } from './resolve-intent';
 import { listTopicEntities } from './topic-entities';
 
+/** A fragment with only this entity cannot repeat the question: "and for 12?" after "can I freeze it?". */
+const NEW_QUESTIONS: Partial<Record<Intent, Partial<Record<EntityType, Intent>>>> = {
+  recipe_keeps: { servings: 'recipe_ingredients' },
+  recipe_contains: { servings: 'recipe_ingredients' },
+  can_eat: { servings: 'recipe_ingredients', meal: 'dish_request' },
+};
+
 export const createRequest = (
   label: string,
   utterance: Utterance,
@@ -31,6 +40,9 @@ export const createRequest = (
   if (label === 'yes' && intent === 'add_dislike')
     return { intent, entities: pickEntities(previous?.entities ?? [], 'guest_food') };
   let entities = extractEntities(intent, utterance, dialogue);
+  const [onlyEntity] = label === 'follow_same' && entities.length === 1 ? entities : [];
+  const newIntent = onlyEntity && NEW_QUESTIONS[intent]?.[onlyEntity.type];
+  if (newIntent) return createRequest(newIntent, utterance, dialogue);
   // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
   const refusesNothing =
     !hasEntity(entities, 'guest_food') && listNegatedValues({ entities }, 'food').length === 0;

@@ -222,17 +222,17 @@ const markGuestFoods = (
 ): Entity[] => {
   const isAllergy = hasCue(utterance, 'allergy');
   const isSearch = SEARCH_INTENTS.includes(intent);
+  const namesPerson = hasCue(utterance, 'person', 'third_person', 'someone');
   const isAboutPerson =
     intent === 'guest_note' ||
     intent === 'can_eat' ||
-    (isSearch &&
-      hasCue(utterance, 'person', 'third_person', 'someone') &&
-      !hasCue(utterance, 'shortage', 'past'));
+    (isSearch && namesPerson && !hasCue(utterance, 'shortage', 'past'));
   if (intent === 'add_dislike' || !(isAllergy || isAboutPerson)) return entities;
   return entities.flatMap((entity): Entity[] => {
     // Here "my guest" names the person, and not a feast.
     if (entity.value === 'festive' && intent !== 'dish_request') return [];
-    if (entity.type === 'diet' && isAboutPerson)
+    // "Can a vegetarian eat it?" puts nobody at the table.
+    if (entity.type === 'diet' && isAboutPerson && (namesPerson || intent !== 'can_eat'))
       return (index.vocabulary.groups.diet[entity.value] ?? []).map((value) => ({
         type: 'guest_food',
         value,

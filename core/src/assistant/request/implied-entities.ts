@@ -49,12 +49,15 @@ const listImpliedFoods = (
     (intent === 'dish_request' &&
       (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec'));
   const addsFoods = intent === 'dish_request' && hasCue(utterance, 'addition');
-  const hasSubject = hasEntity(entities, 'food', 'dish', 'item', 'diet', 'unknown');
+  // The subject of a dislike or of a substitution is itself negated.
+  const is_negated = ['add_dislike', 'substitute_question'].includes(intent);
+  const hasSubject = pickEntities(entities, 'food', 'dish', 'item', 'diet', 'unknown').some(
+    (entity) => is_negated || !entity.is_negated,
+  );
   if (!refersToFood || (hasSubject && !addsFoods)) return [];
   const refusedFoods = pickEntities(state.request?.entities ?? [], 'food').filter(
     ({ is_negated }) => is_negated,
   );
-  const is_negated = ['add_dislike', 'substitute_question'].includes(intent);
   if (refusedFoods.length > 0 && is_negated) return refusedFoods;
   return index.foods.matcher.findLongest(state.subjectTokens).map(({ value }) => ({
     type: SUBJECT_TYPES[intent] ?? 'food',

@@ -32,9 +32,10 @@ export const amendSearch = (
     ...pickEntities(search.entities, 'recipe'),
   ];
   return [
-    ...omitEntities(search.entities, 'recipe', 'unknown', 'guest_food', 'topic').filter(
-      (old) => !isReplaced(old),
-    ),
+    ...omitEntities(search.entities, 'recipe', 'unknown', 'guest_food', 'topic')
+      .filter((old) => !isReplaced(old))
+      // "With or without?" is asked once. With no answer, the food stays refused.
+      .map((old) => (old.is_negated && old.is_uncertain ? { ...old, is_uncertain: false } : old)),
     ...entities,
     ...skipped.slice(0, MAX_SKIPPED_COUNT),
   ];
@@ -52,7 +53,7 @@ export const repeatQuestion = (fragment: Entity[], previous: AssistantRequest): 
   const changesDish =
     RECIPE_INTENTS.includes(previous.intent) &&
     (hasEntity(entities, 'dish', 'recipe', 'day', 'period') ||
-      (previous.intent === 'recipe_keeps' && hasEntity(entities, 'food')));
+      (['recipe_keeps', 'can_eat'].includes(previous.intent) && hasEntity(entities, 'food')));
   const changesFood = pickEntities(entities, 'food', 'diet').length > 0;
   const kept = omitEntities(
     previous.entities,

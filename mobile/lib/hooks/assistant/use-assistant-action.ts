@@ -37,6 +37,9 @@ interface Receipt {
 /** By message id. It outlives the buttons, which unmount while the next message is being sent. */
 const useReceipts = create<Record<string, Receipt | null>>(() => ({}));
 
+export const useHasReceipt = (messageId: string): boolean =>
+  useReceipts((receipts) => Boolean(receipts[messageId]));
+
 /** The id of the last message whose action was applied, so that a restart does not offer it again. */
 const APPLIED_ID_KEY = 'assistant/applied';
 

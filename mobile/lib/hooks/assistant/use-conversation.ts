@@ -20,13 +20,19 @@ import { useAccount } from '../use-account';
 import { useSharedProfile } from '../use-household';
 import { type Loadable, useLiveData } from '../use-live-data';
 import { useOnlineMutation } from '../use-online-mutation';
-import { isConfirmation } from './is-confirmation';
+import { isCancellation, isConfirmation } from './typed-answers';
 import { useFailureMessage } from './use-failure-message';
 
 interface SendOptions {
   /** What a chip or a button asks for. The text is then only its label. */
   request?: AssistantRequest;
   onAnswered?: () => void;
+}
+
+/** The handlers of the buttons that the last reply shows, for a typed "oui" or "annule". */
+export interface ActionHandlers {
+  confirm?: () => void;
+  undo?: () => void;
 }
 
 export interface Conversation {
@@ -37,8 +43,7 @@ export interface Conversation {
   failureMessage: string | null;
   /** The first aid that may apply to a message that has no reply yet. */
   unansweredEmergency: EmergencyKind | null;
-  /** The Confirm button's handler, while the last reply shows that button. */
-  confirmRef: RefObject<(() => void) | null>;
+  actionRef: RefObject<ActionHandlers | null>;
   sendMessage: (text: string, options?: SendOptions) => Promise<void>;
 }
 
@@ -53,7 +58,7 @@ export const useConversation = (): Conversation => {
     [stored],
   );
   const [unansweredEmergency, setUnansweredEmergency] = useState<EmergencyKind | null>(null);
-  const confirmRef = useRef<(() => void) | null>(null);
+  const actionRef = useRef<ActionHandlers>(null);
 
   useEffect(() => void loadEmergencyDetector(), []);
 
@@ -86,8 +91,13 @@ export const useConversation = (): Conversation => {
       onAnswered?.();
     };
 
-    if (!request && confirmRef.current && isConfirmation(text)) {
-      confirmRef.current();
+    // An action that reached another phone may have been applied there.
+    const isOwnReply = result?.messages.at(-1)?.id === messages?.at(-1)?.id;
+    const { confirm, undo } = actionRef.current ?? {};
+    const handleAction =
+      (isOwnReply && isConfirmation(text) && confirm) || (isCancellation(text) && undo);
+    if (!request && handleAction) {
+      handleAction();
       return onAnswered?.();
     }
 
@@ -128,7 +138,7 @@ export const useConversation = (): Conversation => {
     pendingText: isPending && !isAnswered ? variables.text : null,
     failureMessage: isOffline ? t('common.offline') : (errorMessage ?? restingMessage),
     unansweredEmergency,
-    confirmRef,
+    actionRef,
     sendMessage,
   };
 };

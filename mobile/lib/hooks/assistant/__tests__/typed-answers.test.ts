@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isConfirmation } from '../is-confirmation';
+import { isCancellation, isConfirmation } from '../typed-answers';
 
 test.each(['oui', 'Parfait, je valide', 'yes please', 'oui enlève', '👍'])(
   '"%s" confirms',
@@ -17,4 +17,14 @@ test.each([
   'ne confirme pas',
 ])('"%s" does not confirm', (text) => {
   expect(isConfirmation(text)).toBe(false);
+});
+
+test.each([
+  ['non annule', true],
+  ['Remets comme avant stp', true],
+  ['oops, undo that', true],
+  ['annule le dîner de jeudi', false],
+  ['non', false],
+])('"%s" cancels: %s', (text, expected) => {
+  expect(isCancellation(text)).toBe(expected);
 });

@@ -13,7 +13,15 @@ const YES_PHRASES = [
 ];
 const POLITE_PATTERN =
   /\b(s il (te|vous) plait|stp|svp|merci( beaucoup)?|please|pls|plz|thanks|thank you|tantie|tata|aunty|auntie|ma|o+)\b/g;
+// biome-ignore format: a vocabulary reads better as a paragraph
+const UNDO_PHRASES = [
+  'annule[rz]?( (ca|le|la|tout))?', '(remets|remettez|remettre|laisse)( le| la)? comme (avant|c etait)', 'reviens en arriere',
+  'undo( (it|that))?', 'cancel( (it|that))?', '(put|change) it back', 'revert',
+];
 const CONFIRMATION_PATTERN = new RegExp(`^( *(${YES_PHRASES.join('|')})\\b){1,5} *$`);
+const CANCELLATION_PATTERN = new RegExp(
+  `^( *(non|no|ah|oh|oups|oops|finalement|actually|pardon|sorry)\\b){0,3} *(${UNDO_PHRASES.join('|')}) *$`,
+);
 
 /** True for a message that says yes and nothing else. "Oui, mais samedi" is for the server to read. */
 export const isConfirmation = (text: string): boolean =>
@@ -21,3 +29,7 @@ export const isConfirmation = (text: string): boolean =>
   CONFIRMATION_PATTERN.test(
     normalizeText(text.replace(/[👍👌✅]/gu, ' ok ')).replace(POLITE_PATTERN, ''),
   );
+
+/** True for a message that asks to undo and nothing else. */
+export const isCancellation = (text: string): boolean =>
+  CANCELLATION_PATTERN.test(normalizeText(text).replace(POLITE_PATTERN, ''));
