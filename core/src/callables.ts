@@ -43,6 +43,7 @@ export const REQUEST_SCHEMAS = {
   generateMenu: z.object({
     week_start: weekStartSchema,
     from_day: daySchema.optional(),
+    today: daySchema.optional(),
     copy_of: weekStartSchema.optional(),
     request_id: requestIdSchema,
   }),

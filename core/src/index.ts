@@ -63,6 +63,7 @@ export * from './week/apply-command';
 export * from './week/cooked-meal';
 export * from './week/cooking-days';
 export type { Refusal } from './week/edit-week';
+export * from './week/extra-batches';
 export * from './week/kitchen-tasks';
 export * from './week/meal-recipe';
 export * from './week/notices';

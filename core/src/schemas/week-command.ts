@@ -13,7 +13,13 @@ const from_day = daySchema.optional();
 
 /** Every change to a week. */
 export const weekCommandSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('generate'), from_day, copy_of: weekStartSchema.optional() }),
+  z.object({
+    type: z.literal('generate'),
+    from_day,
+    /** A pot from before this day is cooked already, and stays while it has meals to come. */
+    today: daySchema.optional(),
+    copy_of: weekStartSchema.optional(),
+  }),
   z.object({ type: z.literal('rescale'), from_day }),
   z.object({ type: z.literal('swap_slot'), position }),
   z.object({

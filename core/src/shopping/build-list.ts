@@ -11,6 +11,7 @@ import type { ShoppingItem } from '../schemas/shopping-item';
 import { localizeText, splitAsciiWords, stemWord } from '../text';
 import { convertQuantity } from '../units';
 import { type Kitchen, listCookedParts } from '../week/cooked-meal';
+import { type ExtraBatch, findExtraBatch, listExtraBatches } from '../week/extra-batches';
 import { getCookedServings } from '../week/pots';
 import { listSlotCards, type Slot } from '../week/slot';
 
@@ -42,15 +43,19 @@ const toNeed = (line: ListedLine, dictionary: Dictionary): Need | null => {
   return { id: `${key}_${unit}`, key, name, plural, quantity, unit, category };
 };
 
-const listSlotItems = (slot: Slot, kitchen: Kitchen<ListedLine>): ShoppingItem[] =>
-  listCookedParts(slot, kitchen)
-    .flatMap(({ lines }) => lines)
-    .flatMap((line) => toNeed(line, kitchen.dictionary) ?? [])
-    .map((need) => ({
-      ...need,
-      uses: { [getSlotId(slot)]: need.quantity ?? 0 },
-      manual: false,
-    }));
+/** An extra that is made once for several meals is bought for the first of them. */
+const listSlotItems = (
+  slot: Slot,
+  batches: ExtraBatch[],
+  kitchen: Kitchen<ListedLine>,
+): ShoppingItem[] =>
+  listCookedParts(slot, kitchen).flatMap(({ role, card, lines }) => {
+    const batch = role === 'extra' ? findExtraBatch(batches, slot, card.id) : undefined;
+    const slotId = getSlotId(batch?.slot ?? slot);
+    return lines
+      .flatMap((line) => toNeed(line, kitchen.dictionary) ?? [])
+      .map((need) => ({ ...need, uses: { [slotId]: need.quantity ?? 0 }, manual: false }));
+  });
 
 const mergeItems = (items: ShoppingItem[]): ShoppingItem[] => {
   const quantities = items.flatMap(({ quantity }) => quantity ?? []);
@@ -65,13 +70,11 @@ const mergeItems = (items: ShoppingItem[]): ShoppingItem[] => {
 export const buildShoppingList = (
   slots: readonly Slot[],
   kitchen: Kitchen<ListedLine>,
-): ShoppingItem[] =>
-  Object.values(
-    groupBy(
-      slots.flatMap((slot) => listSlotItems(slot, kitchen)),
-      'id',
-    ),
-  ).flatMap(mergeItems);
+): ShoppingItem[] => {
+  const batches = listExtraBatches(slots);
+  const items = slots.flatMap((slot) => listSlotItems(slot, batches, kitchen));
+  return Object.values(groupBy(items, 'id')).flatMap(mergeItems);
+};
 
 /**
  * A hash of everything that a list is built from. The list is stale exactly when this differs from

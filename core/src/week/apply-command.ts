@@ -43,7 +43,12 @@ const editWeek = (week: Week, command: WeekCommand, context: CommandContext): We
   const { copiedSlots, random } = context;
   switch (command.type) {
     case 'generate':
-      return generateWeek(week, { fromDay: command.from_day ?? 0, copiedSlots }, context, random);
+      return generateWeek(
+        week,
+        { fromDay: command.from_day ?? 0, today: command.today ?? 0, copiedSlots },
+        context,
+        random,
+      );
     case 'rescale':
       return rescaleWeek(week, command.from_day ?? 0, context);
     case 'remove_habit':

@@ -50,14 +50,18 @@ const fillSlot = (draft: Draft, position: SlotPosition, content: SlotContent): v
   draft.openPositions = draft.openPositions.filter((other) => !isSamePosition(other, position));
 };
 
-/** Locked meals and their pots, free text, leftovers that the cook planned and those of a kept pot stay. */
-const createDraft = (slots: Slot[], fromDay: number): Draft => {
+/** Locked meals, pots still needed, free text, leftovers that the cook planned and those of a kept pot stay. */
+const createDraft = (slots: Slot[], { fromDay, today }: GenerationOptions): Draft => {
+  const isNeeded = (pot: Slot): boolean =>
+    listLeftoversSlots(slots, pot).some(
+      ({ locked, day }) => locked || (pot.day < today && day >= today),
+    );
   const canReplace = (slot: Slot | undefined): boolean => {
     if (!slot || !isInWeek(slot) || slot.day < fromDay || slot.locked) return false;
     const { content } = slot;
     return content.kind === 'leftovers'
       ? content.isAutomatic && canReplace(findSlot(slots, content.source))
-      : content.kind !== 'text' && !listLeftoversSlots(slots, slot).some(({ locked }) => locked);
+      : content.kind !== 'text' && !isNeeded(slot);
   };
   return {
     slots: slots.map((slot) => (canReplace(slot) ? { ...slot, content: EMPTIED } : slot)),
@@ -122,6 +126,7 @@ const fillLeftovers = (draft: Draft, { source, targets }: PlannedPot): void => {
 
 interface GenerationOptions {
   fromDay: number;
+  today: number;
   /** An earlier week, whose meals are taken in place of the habits. */
   copiedSlots?: readonly Slot[];
 }
@@ -129,13 +134,14 @@ interface GenerationOptions {
 /** Habits fill their slots first, then pots and the other dishes are drawn, then the budget is met. */
 export const generateWeek = (
   previousWeek: Week,
-  { fromDay, copiedSlots }: GenerationOptions,
+  options: GenerationOptions,
   context: MenuContext,
   random: Random,
 ): Week => {
+  const { fromDay, copiedSlots } = options;
   const { preferences } = context;
   const week = rescaleWeek(previousWeek, fromDay, context);
-  const draft = createDraft(week.slots, fromDay);
+  const draft = createDraft(week.slots, options);
   const replacedPositions = draft.openPositions;
   const table = preferences.ramadan ? listIftarCards(week.habits, context) : [];
 

@@ -1,33 +1,30 @@
+import compact from 'lodash/compact.js';
 import sumBy from 'lodash/sumBy.js';
 import type { SlotPosition } from '../schemas/plan';
 import type { RecipeCard } from '../schemas/recipe';
+import { listExtraBatches } from './extra-batches';
 import { needsFreezing } from './pots';
-import { getPlate, listSlotCards, type Slot } from './slot';
+import { getPlate, type Slot } from './slot';
 
 const HOURS_PER_DAY = 24;
 const REHEATING_MINUTES = 15;
 
 export type KitchenTask = { card: RecipeCard; position: SlotPosition } & (
   | { kind: 'prepare' | 'thaw' }
-  | { kind: 'freeze'; servings: number }
+  | { kind: 'freeze' | 'batch'; servings: number }
 );
 
-const listCookedCards = (slot: Slot): RecipeCard[] =>
-  listSlotCards(slot).slice(slot.content.kind === 'dish' ? 0 : 1);
-
-/** Each recipe with the slot where it is cooked. A side that keeps is not made again every day. */
-const listBatches = (slots: readonly Slot[]): { card: RecipeCard; slot: Slot }[] => {
-  const lastDaysById = new Map<string, number>();
-  return slots.flatMap((slot) =>
-    listCookedCards(slot).flatMap((card) => {
-      const isExtra = getPlate(slot)?.extras.includes(card);
-      if (isExtra && card.keeps_days > 0 && slot.day <= (lastDaysById.get(card.id) ?? -1))
-        return [];
-      lastDaysById.set(card.id, slot.day + card.keeps_days);
-      return { card, slot };
-    }),
-  );
-};
+/** Each recipe with the slot where it is cooked. */
+const listBatches = (slots: readonly Slot[]): { card: RecipeCard; slot: Slot }[] => [
+  ...slots.flatMap((slot) => {
+    const plate = getPlate(slot);
+    return compact([plate?.kind === 'dish' && plate.card, plate?.starch]).map((card) => ({
+      card,
+      slot,
+    }));
+  }),
+  ...listExtraBatches(slots),
+];
 
 /** A starch cooks while its dish does. */
 const getOverlapMinutes = (card: RecipeCard, slot: Slot): number => {
@@ -56,9 +53,19 @@ const listFreezerTasks = (slot: Slot, day: number): KitchenTask[] => {
   return servings > 0 ? [{ kind: 'freeze', card: content.card, position: slot, servings }] : [];
 };
 
-/** What to soak, freeze or thaw on `day` for later meals; -1 is the Sunday before the week. */
+/** What to soak, cook ahead, freeze or thaw on `day` for later meals; -1 is the Sunday before the week. */
 export const listKitchenTasks = (slots: readonly Slot[], day: number): KitchenTask[] => [
   ...slots.flatMap((slot) => listFreezerTasks(slot, day)),
+  ...listExtraBatches(slots)
+    .filter((batch) => batch.slot.day === day && batch.slots.length > 1)
+    .map(
+      ({ card, slot, servings }): KitchenTask => ({
+        kind: 'batch',
+        card,
+        position: slot,
+        servings,
+      }),
+    ),
   ...listBatches(slots)
     .filter(
       ({ card, slot }) =>

@@ -6,6 +6,7 @@ import {
   listKitchenTasks,
   type RecipeCard,
 } from '@calebasse/core';
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useRecipe } from '@/lib/hooks/use-recipe';
 import { useWeek } from '@/lib/hooks/week/use-week';
@@ -32,7 +33,7 @@ const TaskBanner = ({ task }: { task: KitchenTask }): ReactElement => {
   const values = {
     slot: formatSlotName(position, i18n),
     title: i18n.localize(card.starch_part?.dish_title ?? card.title),
-    people: i18n.t('common.people', { count: task.kind === 'freeze' ? task.servings : 0 }),
+    people: i18n.t('common.people', { count: 'servings' in task ? task.servings : 0 }),
   };
   return (
     <Banner
@@ -45,12 +46,39 @@ const TaskBanner = ({ task }: { task: KitchenTask }): ReactElement => {
   );
 };
 
-const WeekTasks = ({ day }: { day: number }): ReactElement[] =>
-  listKitchenTasks(useWeek().slots, day).map((task) => (
-    <TaskBanner key={`${task.kind} ${getSlotId(task.position)} ${task.card.id}`} task={task} />
-  ));
+/** One banner for them all, since a table for breaking the fast has three. */
+const BatchBanner = ({ tasks }: { tasks: KitchenTask[] }): ReactElement => {
+  const { t, localize } = useI18n();
+  const batches = tasks.flatMap((task) =>
+    task.kind === 'batch'
+      ? t('week.tasks.batchItem', { title: localize(task.card.title), count: task.servings })
+      : [],
+  );
+  return (
+    <Banner
+      tone="notice"
+      icon="flame-outline"
+      title={t('week.tasks.batch', { batches: batches.join(', ') })}
+    />
+  );
+};
 
-/** What to soak, freeze or thaw on `day` for a later meal, next Monday's included. */
+const WeekTasks = ({ day }: { day: number }): ReactElement => {
+  const [batchTasks, otherTasks] = partition(
+    listKitchenTasks(useWeek().slots, day),
+    ({ kind }) => kind === 'batch',
+  );
+  return (
+    <>
+      {batchTasks.length > 0 && <BatchBanner tasks={batchTasks} />}
+      {otherTasks.map((task) => (
+        <TaskBanner key={`${task.kind} ${getSlotId(task.position)} ${task.card.id}`} task={task} />
+      ))}
+    </>
+  );
+};
+
+/** What to soak, cook ahead, freeze or thaw on `day` for a later meal, next Monday's included. */
 export const KitchenTasks = ({ day }: { day: number }): ReactElement => {
   const { weekStart } = useWeekIdentity();
   return (

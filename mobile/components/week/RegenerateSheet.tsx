@@ -26,7 +26,7 @@ export const RegenerateSheet = ({ onClose }: { onClose: () => void }): ReactElem
       mutation={mutation}
       onConfirm={() =>
         mutation.mutate(
-          { command: { type: 'generate', from_day }, message: t('week.regenerated') },
+          { command: { type: 'generate', from_day, today }, message: t('week.regenerated') },
           { onSuccess: onClose },
         )
       }

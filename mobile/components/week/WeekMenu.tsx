@@ -1,5 +1,6 @@
 import { addDays, DAYS, getSlotId, type Slot } from '@calebasse/core';
 import { router } from 'expo-router';
+import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { useMealCosts } from '@/lib/hooks/prices/use-meal-costs';
 import { useMembership } from '@/lib/hooks/use-household';
@@ -18,7 +19,7 @@ import { NextWeekButton } from './NextWeekButton';
 import { ShoppingListLink } from './ShoppingListLink';
 
 export const WeekMenu = ({
-  week: { weekStart, weekOffset, slots, access },
+  week: { weekStart, weekOffset, slots, access, settings },
 }: {
   week: ShownWeek;
 }): ReactElement => {
@@ -29,7 +30,11 @@ export const WeekMenu = ({
   const costs = useMealCosts();
   const [chosenDay, setChosenDay] = useState<number | null>(null);
   const selectedDay = chosenDay ?? defaultDay;
-  const daySlots = slots.filter(({ day }) => day === selectedDay);
+  // In Ramadan, the empty lunch comes last, so that the evening meal is in view.
+  const daySlots = sortBy(
+    slots.filter(({ day }) => day === selectedDay),
+    ({ meal, content }) => settings?.ramadan && meal === 'lunch' && content.kind === 'empty',
+  );
   const flaggedDays = slots.filter((slot) => listWarnings(slot).length > 0).map(({ day }) => day);
 
   const formatCost = (meals: Slot[]): string | undefined => {

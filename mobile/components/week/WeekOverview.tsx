@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMealCosts } from '@/lib/hooks/prices/use-meal-costs';
 import { useShoppingList } from '@/lib/hooks/shopping/use-shopping-list';
 import { useSlotLabels } from '@/lib/hooks/week/use-slot-labels';
+import { useSlotWarnings } from '@/lib/hooks/week/use-slot-warnings';
 import { useWeek } from '@/lib/hooks/week/use-week';
 import { capitalize, formatDayName, formatShortDayName, formatWeekRange } from '@/lib/i18n/format';
 import { joinBlocks } from '@/lib/i18n/plain-text';
@@ -33,6 +34,7 @@ export const WeekOverview = (): ReactElement => {
   const { row } = useCardStyles();
   const { status, weekStart, slots } = useWeek();
   const { getMealName, getSlotTitle, getSlotSides } = useSlotLabels();
+  const listWarnings = useSlotWarnings();
   const list = useShoppingList().data;
   const costs = useMealCosts();
   const range = formatWeekRange(weekStart, i18n);
@@ -50,7 +52,9 @@ export const WeekOverview = (): ReactElement => {
   const formatMeal = (slot: Slot): string =>
     t('common.namedValue', {
       name: getMealName(slot.meal),
-      value: [getSlotTitle(slot), getSlotSides(slot)].filter(Boolean).join('. '),
+      value: [getSlotTitle(slot), getSlotSides(slot), ...listWarnings(slot)]
+        .filter(Boolean)
+        .join('. '),
     });
   const handleShare = (): void => {
     const blocks = days.map(({ day, dayOfMonth, meals }) => [
@@ -97,6 +101,9 @@ export const WeekOverview = (): ReactElement => {
                 >
                   {getSlotTitle(slot)}
                   {getPlate(slot)?.extras.map(({ title }) => ` + ${i18n.localize(title)}`)}
+                  {listWarnings(slot).map((warning) => (
+                    <Text key={warning} variant="caption" color="danger">{`\n${warning}`}</Text>
+                  ))}
                 </Text>
               ))}
             </View>

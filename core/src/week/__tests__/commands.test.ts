@@ -105,6 +105,11 @@ test('undoing a change of servings keeps a dish that is retired', () => {
   expect(listDishes(runCommands(week, [undo], context))).toMatchObject([{ id: SAUCE.id }]);
 });
 
+test('regenerating the whole week on Saturday keeps the pot that was cooked on Friday', () => {
+  const week = planWeek(COOK_SAUCE, FEED_SATURDAY, { ...GENERATE, today: SATURDAY.day });
+  expect(getSlot(week, SATURDAY).content.card.id).toBe(SAUCE.id);
+});
+
 test('regenerating keeps the pot of a locked meal', () => {
   const lockSaturday = { ...LOCK_FRIDAY, position: SATURDAY };
   const week = planWeek(COOK_SAUCE, FEED_SATURDAY, lockSaturday, GENERATE);

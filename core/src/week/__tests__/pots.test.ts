@@ -17,6 +17,7 @@ import {
   createContext,
   FROZEN_SAUCE,
   getPosition,
+  PEANUTS,
   RECIPES,
   SAUCE,
   setDish,
@@ -72,6 +73,25 @@ test('the sauce is bought for the pot’s day, and each meal’s starch for its 
     rice: { '0_dinner': 400 },
     couscous: { '1_lunch': 320 },
   });
+});
+
+const planSideTwice = () => {
+  const side = { ...PEANUTS, keeps_days: 1 };
+  const commands = [MONDAY, TUESDAY].flatMap((position) => [
+    setDish(position, SAUCE),
+    { type: 'set_extra', position, recipe_id: side.id, is_served: true },
+  ]);
+  return runCommands(createEmptyWeek(), commands, createContext({}, [side, SAUCE]));
+};
+
+test('a side that keeps is bought for the first meal that it is served at', () => {
+  expect(listUses(planSideTwice()).peanut_paste).toEqual({ '0_dinner': 160 });
+});
+
+test('a side that keeps is cooked once for its meals', () => {
+  expect(listKitchenTasks(planSideTwice().slots, 0)).toMatchObject([
+    { kind: 'batch', servings: 8 },
+  ]);
 });
 
 test('a large appetite scales the starch alone', () => {

@@ -1,4 +1,4 @@
-import { getListSignature, PLAN_FORMAT_VERSION } from '@calebasse/core';
+import { getListSignature, listRecipeIds, PLAN_FORMAT_VERSION } from '@calebasse/core';
 import { useEffect, useMemo } from 'react';
 import { useIsOffline } from '../../offline/connection';
 import { useAccount } from '../use-account';
@@ -39,8 +39,10 @@ export const useBackgroundRebuild = (): void => {
   );
   const staleSignature =
     status === 'ready' && signature !== plan?.list_signature ? signature : null;
-  // A new phone sees a format 1 plan's ticks only once the rebuild has migrated them.
-  const delayMs = plan?.format_version === PLAN_FORMAT_VERSION ? REBUILD_DELAY_MS : 0;
+  // Only a rebuild migrates a format 1 plan's ticks, or brings a retired recipe's last diet tags.
+  const isUrgent =
+    plan?.format_version !== PLAN_FORMAT_VERSION || listRecipeIds(slots).some(isRetired);
+  const delayMs = isUrgent ? 0 : REBUILD_DELAY_MS;
 
   useEffect(() => {
     if (staleSignature === null || isOffline) return;

@@ -1,7 +1,9 @@
 import {
   composeMealRecipe,
+  findExtraBatch,
   findSlot,
   getPlate,
+  listExtraBatches,
   type Recipe,
   type Slot,
   type SlotPosition,
@@ -30,9 +32,7 @@ export const useMealRecipe = (
   const { recipes: sides, missingCount } = useStoredRecipes(
     slot && plate?.starch ? [plate.starch.id] : [],
   );
-  const extraServings = plate?.extras.some(({ id }) => id === recipeId)
-    ? candidate?.servings
-    : undefined;
+  const batch = candidate && findExtraBatch(listExtraBatches(slots), candidate, recipeId);
   const appetite = plan?.appetite ?? 'normal';
 
   const data = useMemo((): Recipe | null => {
@@ -43,7 +43,7 @@ export const useMealRecipe = (
   return {
     ...state,
     slot,
-    plannedServings: slot ? data?.base_servings : extraServings,
+    plannedServings: slot ? data?.base_servings : batch?.servings,
     data: useMemo(
       () => data && serveChilliAside(data, restrictions, dictionary),
       [data, restrictions, dictionary],

@@ -98,6 +98,8 @@ export const weekMessages = defineMessages({
       },
       tasks: {
         prepare: 'À préparer pour {{slot}} : {{title}}',
+        batch: 'À cuire pour plusieurs jours : {{batches}}',
+        batchItem: '{{title}} pour {{count}}',
         freeze: 'À congeler {{slot}} : {{title}}, pour {{people}}',
         thaw: 'À décongeler au réfrigérateur pour {{slot}} : {{title}}',
       },
@@ -234,6 +236,8 @@ export const weekMessages = defineMessages({
       },
       tasks: {
         prepare: 'Prepare ahead for {{slot}}: {{title}}',
+        batch: 'Cook for several days: {{batches}}',
+        batchItem: '{{title}} for {{count}}',
         freeze: 'Freeze after {{slot}}: {{title}}, for {{people}}',
         thaw: 'Thaw in the fridge for {{slot}}: {{title}}',
       },
