@@ -111,7 +111,7 @@ test('two phones on one account see each other’s ticks', async ({ page, browse
 test('six fast ticks stay ticked while the server is slow', async ({ page }) => {
   const cook = await createShopper();
   await openList(page, cook);
-  let releaseCommits;
+  let releaseCommits = () => {};
   const release = new Promise((resolve) => {
     releaseCommits = resolve;
   });

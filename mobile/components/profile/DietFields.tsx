@@ -1,5 +1,12 @@
-import { DIET_FLAGS, type Dislike, listHotKeys, resolveDislike, toMatchKey } from '@calebasse/core';
-import difference from 'lodash/difference';
+import {
+  DIET_FLAGS,
+  type Dislike,
+  listHotKeys,
+  resolveDislike,
+  splitDislikes,
+  toMatchKey,
+} from '@calebasse/core';
+import reject from 'lodash/reject';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AnswersForm } from '@/lib/hooks/use-answers-form';
@@ -13,6 +20,8 @@ import { layout } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
 /** Shows what the text was understood as: "kandia = gombo · 2 ingrédients". */
 const formatDislike = (
   typedText: string,
@@ -23,7 +32,12 @@ const formatDislike = (
   const count = dislike.ingredientKeys.length;
   if (count === 0) return t('answers.dislikeUnknown', { text: typedText });
   const name = dislike.label ? localize(dislike.label) : typedText;
-  const text = toMatchKey(name) === toMatchKey(typedText) ? typedText : `${typedText} = ${name}`;
+  // The isolates keep Arabic text from reordering the rest of the label.
+  const isolatedText = RIGHT_TO_LEFT_PATTERN.test(typedText)
+    ? `\u2068${typedText}\u2069`
+    : typedText;
+  const text =
+    toMatchKey(name) === toMatchKey(typedText) ? isolatedText : `${isolatedText} = ${name}`;
   return t('answers.dislikeWords', { text, count });
 };
 
@@ -38,12 +52,16 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
   }));
   const hasUnknownDislike = dislikes.some(({ dislike }) => dislike?.ingredientKeys.length === 0);
   const hotKeys = dictionary ? listHotKeys(dictionary) : [];
-  const chilliTexts = dislikes
-    .filter(
-      ({ dislike }) =>
-        hotKeys.length > 0 && hotKeys.every((key) => dislike?.ingredientKeys.includes(key)),
-    )
-    .map(({ text }) => text);
+  const isChilli = (text: string): boolean => {
+    const keys = dictionary ? resolveDislike(text, dictionary).ingredientKeys : [];
+    return hotKeys.length > 0 && hotKeys.every((key) => keys.includes(key));
+  };
+  // The typed text counts, since Save would add it with no further tap.
+  const typedTexts = splitDislikes(form.typedDislike);
+  const handleServeAside = (): void => {
+    form.changeAnswers({ chilli_aside: true, disliked: reject(disliked, isChilli) });
+    form.setTypedDislike(reject(typedTexts, isChilli).join(', '));
+  };
 
   return (
     <View style={layout.sections}>
@@ -66,6 +84,11 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
         </Text>
       </View>
       <View style={layout.stack}>
+        {[...disliked, ...typedTexts].some(isChilli) && (
+          <Banner tone="notice" icon="flame-outline" title={t('answers.chilliHint')}>
+            <Button label={t('answers.serveChilliAside')} onPress={handleServeAside} />
+          </Banner>
+        )}
         <TextField
           label={t('answers.dislikes')}
           placeholder={t('answers.dislikesPlaceholder')}
@@ -95,19 +118,6 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
             />
           ))}
         </View>
-        {chilliTexts.length > 0 && (
-          <Banner tone="notice" icon="flame-outline" title={t('answers.chilliHint')}>
-            <Button
-              label={t('answers.serveChilliAside')}
-              onPress={() =>
-                form.changeAnswers({
-                  chilli_aside: true,
-                  disliked: difference(disliked, chilliTexts),
-                })
-              }
-            />
-          </Banner>
-        )}
       </View>
     </View>
   );

@@ -1,11 +1,16 @@
 import {
+  containsPhrase,
+  findLocalName,
   type Recipe,
   type RecipeIngredient,
   scaleIngredients,
+  toMatchKey,
   UNKNOWN_INGREDIENT_KEY,
 } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useMarketCountry } from '@/lib/hooks/shopping/use-food-name';
+import { useDictionary } from '@/lib/hooks/use-catalogue';
 import {
   capitalize,
   formatIngredientName,
@@ -24,11 +29,17 @@ const IngredientRow = ({ line }: { line: RecipeIngredient }): ReactElement => {
   const { row } = useCardStyles();
   const { quantity, unit } = line;
   const noteText = formatIngredientNote(line, i18n);
+  const ingredient = useDictionary()?.ingredientsByKey.get(line.key);
+  const country = useMarketCountry();
+  const name = formatIngredientName(line, i18n);
+  const localName = ingredient && findLocalName(ingredient, country);
   const hint = formatMeasuringHint(line, i18n);
   return (
     <View accessible role="listitem" style={row}>
       <Text style={layout.fill}>
-        {formatIngredientName(line, i18n)}
+        {localName && !containsPhrase(toMatchKey(name), toMatchKey(localName))
+          ? `${name} (${localName})`
+          : name}
         {noteText ? <Text color="muted">, {noteText}</Text> : null}
         {hint ? <Text variant="caption" color="muted">{`\n${capitalize(hint)}`}</Text> : null}
         {line.key === UNKNOWN_INGREDIENT_KEY && (

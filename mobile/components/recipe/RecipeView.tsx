@@ -20,6 +20,7 @@ import { MissingRecipe } from './MissingRecipe';
 import { NutritionSection } from './NutritionSection';
 import { RecipeActions } from './RecipeActions';
 import { RecipeBody } from './RecipeBody';
+import { ServingFacts } from './ServingFacts';
 import { ServingsNote } from './ServingsNote';
 
 interface RecipeViewProps {
@@ -80,6 +81,7 @@ export const RecipeView = ({ recipeId, position }: RecipeViewProps): ReactElemen
               </>
             }
           >
+            <ServingFacts recipe={recipe} />
             {slot && <MealExtras slot={slot} />}
             <RecipeActions recipe={recipe} servings={servings} />
             <NutritionSection recipe={recipe} starchServings={slot?.servings} />

@@ -1,4 +1,5 @@
 import type { ListRow } from '@calebasse/core';
+import { normalizeText } from '@calebasse/core';
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -56,11 +57,12 @@ export const ItemRow = memo(
             <Text color={color} style={isBought && styles.struck}>
               {name}
             </Text>
-            {row.localName && (
-              <Text variant="caption" color="muted">
-                {i18n.localize(row.name)}
-              </Text>
-            )}
+            {row.localName &&
+              normalizeText(row.localName) !== normalizeText(i18n.localize(row.name)) && (
+                <Text variant="caption" color="muted">
+                  {i18n.localize(row.name)}
+                </Text>
+              )}
             {typedTexts.length > 0 && (
               <Text variant="caption" color="muted">
                 {i18n.t('shopping.withTyped', { text: typedTexts.join(', ') })}

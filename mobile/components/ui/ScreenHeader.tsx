@@ -33,9 +33,12 @@ export const TabHeader = ({
 }: TabHeaderProps): ReactElement => (
   <View style={layout.row}>
     <View style={layout.fill}>
-      <Text variant="caption" color={captionAction ? 'primary' : 'muted'}>
-        {caption} {captionAction && <Icon name="chevron-down" color="primary" size={spacing.lg} />}
-      </Text>
+      <View style={[layout.row, layout.tightStack]}>
+        <Text variant="caption" color={captionAction ? 'primary' : 'muted'} style={styles.caption}>
+          {caption}
+        </Text>
+        {captionAction && <Icon name="chevron-down" color="primary" size={spacing.lg} />}
+      </View>
       <Text
         variant={useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'section' : 'title'}
         role="heading"
@@ -82,3 +85,5 @@ export const PageHeader = ({
     {children}
   </View>
 );
+
+const styles = StyleSheet.create({ caption: { flexShrink: 1 } });

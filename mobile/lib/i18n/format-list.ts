@@ -34,9 +34,14 @@ export const formatRowAmounts = (
       amount: i18n.t('shopping.more', { amount }),
       detail: i18n.t('shopping.needed', { amount: sum }),
     };
+  // The sum is rounded, so 1.75 kg would read as "1.8 kg needed" beside "1.75 kg".
+  const isAsSold =
+    sum === amount ||
+    ((sale?.unit === 'kg' || sale?.unit === 'l') &&
+      sum === formatKitchenAmount({ ...sale, unit: sale.unit }, i18n));
   return {
     amount,
-    detail: sum === null || sum === amount ? null : i18n.t('shopping.needed', { amount: sum }),
+    detail: sum === null || isAsSold ? null : i18n.t('shopping.needed', { amount: sum }),
   };
 };
 

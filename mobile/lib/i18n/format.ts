@@ -61,7 +61,11 @@ export const formatIngredientNote = (line: RecipeIngredient, { t, localize }: I1
     ? localize(plural ? { ...note, fr: inflectFrenchNote(note.fr, !isSingle(line)) } : note)
     : '';
   const purpose = for_frying && !/fri(?:re|ture)|frying/.test(text) ? t('recipe.forFrying') : '';
-  return [text, purpose].filter(Boolean).join(', ');
+  const option =
+    line.optional && !/facultati|optional|à part|on the side/.test(text)
+      ? t('recipe.optional')
+      : '';
+  return [text, purpose, option].filter(Boolean).join(', ');
 };
 
 export const formatMeasuringHint = (line: RecipeIngredient, i18n: I18n): string => {

@@ -14,7 +14,7 @@ export const profileMessages = defineMessages({
       },
       countries: {
         title: 'Quelles cuisines sentent la maison ?',
-        hint: 'Choisissez-en au moins une. Nous les servirons plus souvent.',
+        hint: 'Choisissez un style de menu, puis au moins un pays.',
       },
       generate: 'Générer mon menu',
     },
@@ -84,7 +84,7 @@ export const profileMessages = defineMessages({
       },
       countries: {
         title: 'Which kitchens feel like home?',
-        hint: 'Pick at least one. We’ll serve them more often.',
+        hint: 'Choose a style of menu, then at least one country.',
       },
       generate: 'Generate my menu',
     },

@@ -9,6 +9,11 @@ export const recipeMessages = defineMessages({
       ingredients: 'Ingrédients',
       toTaste: 'selon le goût',
       forFrying: 'pour la friture',
+      optional: 'facultatif',
+      keeps_one: 'Se garde {{count}} jour au frais.',
+      keeps_other: 'Se garde {{count}} jours au frais.',
+      freezes: 'Se congèle.',
+      pairings: 'Se mange aussi avec',
       hints: {
         whole: 'prenez-en {{count}}',
         beaten: 'prenez-en {{count}} ; pour une pâte, battez et gardez {{amount}}',
@@ -95,6 +100,11 @@ export const recipeMessages = defineMessages({
       ingredients: 'Ingredients',
       toTaste: 'to taste',
       forFrying: 'for frying',
+      optional: 'optional',
+      keeps_one: 'Keeps {{count}} day in the fridge.',
+      keeps_other: 'Keeps {{count}} days in the fridge.',
+      freezes: 'Freezes well.',
+      pairings: 'Also eaten with',
       hints: {
         whole: 'use {{count}}',
         beaten: 'use {{count}}; for a dough or batter, beat and keep {{amount}}',
