@@ -9,6 +9,7 @@ minutes: 45
 frequency: regional
 keeps: 2
 freezes: true
+same_as: bj-sauce-goussi
 starch: {side: ng-eba, dish: {fr: Égousi d’Ijebu, en: Egusi Ijebu}, alternatives: [ng-poundo, ng-pounded-yam, ng-amala, ng-semo, ng-akpu, ng-wheat-swallow]}
 art: {vessel: bowl, plating: beside, base: ball beige, sauce: creamy orange red, toppings: [smoked_fish]}
 ingredients:

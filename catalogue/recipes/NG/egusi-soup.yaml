@@ -12,6 +12,7 @@ frequency: everyday
 occasions: [ceremony]
 keeps: 3
 freezes: true
+same_as: bj-sauce-goussi
 starch: {side: ng-pounded-yam, dish: {fr: Sauce égousi, en: Egusi soup}, alternatives: [ng-eba, ng-amala, ng-poundo, ng-semo, ng-akpu, ng-wheat-swallow]}
 art: {vessel: clay, plating: beside, base: ball white, sauce: minced gold orange, toppings: [meat, leaves, smoked_fish]}
 ingredients:

@@ -8,11 +8,12 @@ import { isSamePosition, SLOT_POSITIONS, type SlotPosition } from '../schemas/pl
 import { isFamilyRecipeId, type RecipeCard } from '../schemas/recipe';
 import type { Frequency } from '../schemas/recipe-facts';
 import { SIGNATURE_DISH_IDS } from '../signature-dishes';
+import { isSlotSkipped } from '../week/cooking-days';
 import type { Slot } from '../week/slot';
 import { getFoodGroups } from './food-groups';
 import { isCardAllowed, type MenuContext } from './menu-context';
 import { listNeighbours } from './neighbours';
-import { countNewKeys, type MenuRules, type SlotRule } from './select-menu';
+import { collectKeys, countNewKeys, type MenuRules, type SlotRule } from './select-menu';
 
 const FREQUENCY_WEIGHTS: Record<Frequency, number> = {
   everyday: 10,
@@ -21,24 +22,31 @@ const FREQUENCY_WEIGHTS: Record<Frequency, number> = {
   rare: 0.05,
 };
 /** For a dish with a heart, and a family recipe. */
-const LOVED_WEIGHT = 50;
+const LOVED_WEIGHT = 100;
 const FOREIGN_WEIGHT = 0.15;
 const DISTANT_WEIGHT = 0.02;
 const SIGNATURE_WEIGHT = 5;
+/** Per food that a discovery has fewer than `FULL_DISH_FOOD_COUNT`. */
+const PLAIN_DISCOVERY_WEIGHT = 0.45;
+const FULL_DISH_FOOD_COUNT = 11;
+/** For a soup that is eaten with a starch. */
+const SOUP_WEIGHT = 3;
 /** For a breakfast dish at lunch or dinner. */
 const LATE_BREAKFAST_WEIGHT = 0.2;
 const RECENT_WEIGHT = 0.12;
-const RECENT_LOVED_WEIGHT = 0.5;
-const FRIDAY = 4;
+const RECENT_REGULAR_WEIGHT = 0.5;
+export const FRIDAY = 4;
 const FRIDAY_DISH_WEIGHT = 20;
 /** Per ingredient that the list does not have yet. */
 const NEW_INGREDIENT_WEIGHT = 0.6;
 /** Per other meal of the week with the same starch or protein. */
 const SAME_GROUP_WEIGHT = 0.75;
+/** Per other dish of the week with the same protein, where one of the two is a breakfast. */
+const BREAKFAST_PROTEIN_WEIGHT = 0.5;
 /** A dish may not take the list past this many foods while another dish would not. */
-const MAX_FOOD_COUNT = 49;
+const MAX_FOOD_COUNT = 48;
 /** The room on the list that is kept for each meal still to be drawn. */
-const FOODS_PER_OPEN_SLOT = 0.6;
+const FOODS_PER_OPEN_SLOT = 0.8;
 /** With fewer lunches and dinners of their own, the household's countries borrow from their neighbours. */
 const MIN_OWN_MAIN_COUNT = 26;
 const MAX_WEEKDAY_BREAKFAST_MINUTES = 30;
@@ -50,6 +58,13 @@ const isLoved = ({ id }: RecipeCard, { favouriteIds }: MenuContext): boolean =>
 
 export const isDiscovery = (card: RecipeCard, context: MenuContext): boolean =>
   !context.preferences.favourite_countries.includes(card.country) && !isLoved(card, context);
+
+/** A loved dish, or a well-known everyday one from home: a signature dish, or one served at feasts. */
+const isRegular = (card: RecipeCard, context: MenuContext): boolean =>
+  isLoved(card, context) ||
+  (card.frequency === 'everyday' &&
+    (card.is_festive || SIGNATURE_DISH_IDS.has(card.id)) &&
+    !isDiscovery(card, context));
 
 export const isWeekdayBreakfast = ({ day, meal }: SlotPosition): boolean =>
   meal === 'breakfast' && day < FIRST_WEEKEND_DAY;
@@ -81,11 +96,12 @@ export const pickDiscoveryPositions = (
 export const getHomeWeight = (card: RecipeCard, context: MenuContext): number => {
   // The same breakfasts come back every week.
   const isRecent = context.recentIds.has(card.id) && card.dish_type !== 'breakfast';
-  if (isLoved(card, context)) return LOVED_WEIGHT * (isRecent ? RECENT_LOVED_WEIGHT : 1);
+  const recentWeight = isRegular(card, context) ? RECENT_REGULAR_WEIGHT : RECENT_WEIGHT;
+  if (isLoved(card, context)) return LOVED_WEIGHT * (isRecent ? recentWeight : 1);
   return (
     FREQUENCY_WEIGHTS[card.frequency] *
     (isDiscovery(card, context) ? FOREIGN_WEIGHT : 1) *
-    (isRecent ? RECENT_WEIGHT : 1)
+    (isRecent ? recentWeight : 1)
   );
 };
 
@@ -143,10 +159,21 @@ const limitBreakfastRepeats: SlotRule<boolean> = (_position, planned) => {
   return ({ id }) => (counts[id] ?? 0) < MAX_BREAKFAST_REPEAT_COUNT;
 };
 
+/** With rice at noon by rule, dinner is not rice, whichever is drawn first. */
+const avoidFixedStarch =
+  ({ catalogue: { dictionary }, preferences }: MenuContext): SlotRule<boolean> =>
+  ({ day, meal }) => {
+    const otherMeal = meal === 'lunch' ? 'dinner' : 'lunch';
+    const starch = preferences.meal_rules[otherMeal]?.starch;
+    if (!starch || meal === 'breakfast' || isSlotSkipped({ day, meal: otherMeal }, preferences))
+      return () => true;
+    return (card) => getFoodGroups(card, dictionary).starch !== starch;
+  };
+
 const limitFoodCount =
   (tolerance: number): SlotRule<boolean> =>
   (_position, planned) => {
-    const keys = new Set(planned.flatMap(({ card }) => card.ingredient_keys));
+    const keys = collectKeys(planned);
     const reserve = FOODS_PER_OPEN_SLOT * (SLOT_POSITIONS.length - planned.length - 1);
     const room = Math.max(0, MAX_FOOD_COUNT - keys.size - reserve);
     return (card) => countNewKeys(card, keys) <= room + tolerance;
@@ -175,12 +202,34 @@ const varyFoodGroups =
     };
   };
 
-/** The first dishes bring the kitchen's usual foods, so new ones cost more as the week fills. */
-const shareIngredients: SlotRule<number> = (_position, planned) => {
-  const keys = new Set(planned.flatMap(({ card }) => card.ingredient_keys));
-  const fullness = (keys.size / MAX_FOOD_COUNT) ** 2;
-  return (card) => NEW_INGREDIENT_WEIGHT ** (2 * fullness * countNewKeys(card, keys));
-};
+/** Otherwise eggs would fill the mornings and the quick meals alike. */
+const varyBreakfastProteins =
+  ({ catalogue: { dictionary } }: MenuContext): SlotRule<number> =>
+  ({ meal }, planned) => {
+    const counts = countBy(
+      planned.filter((dish) => meal === 'breakfast' || dish.meal === 'breakfast'),
+      ({ card }) => getFoodGroups(card, dictionary).protein,
+    );
+    return (card) => {
+      const { protein } = getFoodGroups(card, dictionary);
+      return protein ? BREAKFAST_PROTEIN_WEIGHT ** (counts[protein] ?? 0) : 1;
+    };
+  };
+
+/**
+ * The first dishes bring the kitchen's usual foods, so new ones cost more as the week fills. A
+ * regular dish is worth its foods, as long as `limitFoodCount` leaves room for them.
+ */
+const shareIngredients =
+  (context: MenuContext): SlotRule<number> =>
+  (_position, planned) => {
+    const keys = collectKeys(planned);
+    const fullness = (keys.size / MAX_FOOD_COUNT) ** 2;
+    return (card) =>
+      isRegular(card, context)
+        ? 1
+        : NEW_INGREDIENT_WEIGHT ** (2 * fullness * countNewKeys(card, keys));
+  };
 
 /** Otherwise the plainest dish of a distant country would win, since it adds least to the list. */
 const weighDiscoveries = (context: MenuContext): SlotRule<number> => {
@@ -189,10 +238,21 @@ const weighDiscoveries = (context: MenuContext): SlotRule<number> => {
     if (!isDiscovery(card, context)) return 1;
     return (
       (neighbours.has(card.country) ? 1 : DISTANT_WEIGHT) *
-      (SIGNATURE_DISH_IDS.has(card.id) ? SIGNATURE_WEIGHT : 1)
+      PLAIN_DISCOVERY_WEIGHT ** Math.max(0, FULL_DISH_FOOD_COUNT - card.ingredient_keys.length)
     );
   };
 };
+
+const weighSignatureDishes: SlotRule<number> =
+  () =>
+  ({ id }) =>
+    SIGNATURE_DISH_IDS.has(id) ? SIGNATURE_WEIGHT : 1;
+
+/** Such soups share foods with each other and few with the rest, so the first is seldom drawn. */
+const weighSoups: SlotRule<number> =
+  ({ meal }) =>
+  ({ dish_type, starch_part }) =>
+    meal !== 'breakfast' && dish_type === 'soup' && starch_part ? SOUP_WEIGHT : 1;
 
 const weighBreakfastDishes: SlotRule<number> =
   ({ meal }) =>
@@ -204,6 +264,20 @@ const weighFridayDishes: SlotRule<number> =
   ({ occasions }) =>
     day === FRIDAY && meal === 'lunch' && occasions.includes('friday') ? FRIDAY_DISH_WEIGHT : 1;
 
+/**
+ * Only the first slots drawn leave room on the list for a dish with many foods. Those are the
+ * lunches from Friday, which may be feasts. Breakfasts follow, since they have the least choice.
+ */
+const getDrawRank = (
+  position: SlotPosition,
+  discoveryPositions: readonly SlotPosition[],
+): number => {
+  if (position.meal === 'breakfast') return 1;
+  if (discoveryPositions.some((other) => isSamePosition(other, position))) return 2;
+  if (position.day < FRIDAY) return 4;
+  return position.meal === 'lunch' ? 0 : 3;
+};
+
 /** "Like at home". `isPot` tells the slots that are cooked for later meals too. */
 export const createHomeRules = (
   context: MenuContext,
@@ -211,19 +285,24 @@ export const createHomeRules = (
   isPot: (position: SlotPosition) => boolean,
 ): { originFilters: SlotRule<boolean>[] } & Pick<
   MenuRules,
-  'softFilters' | 'minorFilters' | 'weights'
+  'getDrawRank' | 'softFilters' | 'minorFilters' | 'weights'
 > => ({
+  getDrawRank: (position) => getDrawRank(position, discoveryPositions),
   originFilters: selectOrigin(context, discoveryPositions),
   softFilters: [
+    avoidFixedStarch(context),
     keepFeastsForWeekend,
     (position, planned) => (isPot(position) ? () => true : limitLongDishes(position, planned)),
     limitBreakfastRepeats,
   ],
-  minorFilters: [3, 2, 1, 0].map(limitFoodCount),
+  minorFilters: [5, 3, 2, 1, 0].map(limitFoodCount),
   weights: [
     varyFoodGroups(context),
-    shareIngredients,
+    varyBreakfastProteins(context),
+    shareIngredients(context),
     weighDiscoveries(context),
+    weighSignatureDishes,
+    weighSoups,
     weighBreakfastDishes,
     weighFridayDishes,
   ],

@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import type { Dictionary } from '../dictionary';
 import { hasUncheckedLines } from '../diet';
 import type { Meal } from '../schemas/common';
 import type { SlotPosition } from '../schemas/plan';
@@ -7,6 +8,7 @@ import { canKeepUntil } from '../week/pots';
 import { getFoodGroups } from './food-groups';
 import {
   createHomeRules,
+  FRIDAY,
   getHomeWeight,
   isQuickBreakfast,
   isWeekdayBreakfast,
@@ -46,15 +48,28 @@ const limitCountryPerDay: SlotRule<boolean> = (position, planned) => {
   return ({ country }) => !fullCountries.includes(country);
 };
 
-/** Beside a table with its own soup or long dish, dinner is neither. */
+/** Beside a table with its own soup, dinner is not a soup, and is short until Friday. */
 const fitRamadanMeals =
   (table: readonly RecipeCard[]): SlotRule<boolean> =>
-  ({ meal }) => {
+  ({ day, meal }) => {
     if (meal === 'breakfast') return (card) => card.total_minutes <= MAX_PRE_DAWN_MINUTES;
     const hasSoup = table.some(({ dish_type }) => dish_type === 'soup');
     return (card) =>
-      !hasSoup || (card.dish_type !== 'soup' && card.total_minutes <= MAX_SHORT_DISH_MINUTES);
+      !hasSoup ||
+      (card.dish_type !== 'soup' &&
+        (day >= FRIDAY || card.total_minutes <= MAX_SHORT_DISH_MINUTES));
   };
+
+/** After a day's fast, dinner is not a breakfast dish or a sandwich, whose bread is not separable. */
+const avoidIftarSnacks =
+  (dictionary: Dictionary): SlotRule<boolean> =>
+  ({ meal }) =>
+  (card) =>
+    meal === 'breakfast' ||
+    !(
+      card.meal_slots.includes('breakfast') ||
+      (card.starch_part === null && getFoodGroups(card, dictionary).starch === 'bread')
+    );
 
 const weighRamadanDishes: SlotRule<number> =
   ({ meal }) =>
@@ -103,7 +118,7 @@ const listRequestedFilters = (
     requireStarch,
     preferSaucesForPots,
     keepDaysOffShort,
-    ...(ramadan ? [fitRamadanMeals(table)] : []),
+    ...(ramadan ? [fitRamadanMeals(table), avoidIftarSnacks(catalogue.dictionary)] : []),
   ];
 };
 
@@ -134,6 +149,7 @@ export const createMenuRules = (context: MenuContext, options: DrawOptions): Men
 
   return {
     canRepeat,
+    getDrawRank: home?.getDrawRank ?? (() => 0),
     listCandidates: (position) =>
       listMealCards(position.meal).filter(
         (card) =>

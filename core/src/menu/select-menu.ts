@@ -27,6 +27,8 @@ export interface MenuRules {
   listCandidates: (position: SlotPosition) => RecipeCard[];
   /** Whether this slot may take a dish that the week already has. */
   canRepeat: (position: SlotPosition) => boolean;
+  /** Slots of a lower rank are drawn first. */
+  getDrawRank: (position: SlotPosition) => number;
   /** Applied in order; one that would leave no candidate is skipped. */
   softFilters: SlotRule<boolean>[];
   /** Applied last, in the same way. These give way to the budget. */
@@ -56,6 +58,12 @@ export const listPlannedDishes = (slots: readonly Slot[]): PlannedDish[] =>
       ? { day: slot.day, meal: slot.meal, card: plate.card, isCooked: plate.kind === 'dish' }
       : [];
   });
+
+export const collectKeys = (planned: readonly PlannedDish[]): Set<string> => {
+  const keys = new Set<string>();
+  for (const { card } of planned) for (const key of card.ingredient_keys) keys.add(key);
+  return keys;
+};
 
 export const countNewKeys = (card: RecipeCard, keys: ReadonlySet<string>): number =>
   card.ingredient_keys.filter((key) => !keys.has(key)).length;
@@ -99,14 +107,19 @@ const reassignDishes = (slot: OpenSlot, slots: OpenSlot[], visitedIds: Set<strin
   return false;
 };
 
-/** Fills as many of `positions` as possible without a repeat, the scarcest first. */
+/** Fills as many of `positions` as possible without a repeat, by rank and then the scarcest first. */
 export const selectMenu = (request: MenuRequest): SlotSelection[] => {
   const slots: OpenSlot[] = request.positions.map((position) => ({
     position,
     candidates: request.rules.listCandidates(position),
     card: null,
   }));
-  for (const slot of sortBy(slots, ({ candidates }) => candidates.length)) {
+  const orderedSlots = sortBy(
+    slots,
+    ({ position }) => request.rules.getDrawRank(position),
+    ({ candidates }) => candidates.length,
+  );
+  for (const slot of orderedSlots) {
     const picked = slots.flatMap(({ position, card }) =>
       card ? { ...position, card, isCooked: true } : [],
     );

@@ -74,6 +74,92 @@ test('ten hearts bring back at least five of those dishes a week', () => {
   expect(mean(counts)).toBeGreaterThanOrEqual(5);
 });
 
+const createFoodKeys = (count) => Array.from({ length: count }, (_, index) => `food_${index}`);
+
+/** Everyday dishes that share their foods, and one that needs 20 others. */
+const createCardsWithRichDish = (fields) => [
+  ...createCards(4, 'coffee', 'SN', { meal_slots: ['breakfast'], total_minutes: 10 }),
+  ...createCards(40, 'quick', 'SN', { ingredient_keys: createFoodKeys(30).slice(20) }),
+  ...createCards(1, 'rich', 'SN', { ingredient_keys: createFoodKeys(20), ...fields }),
+];
+
+test('a signature dish from home comes back most weeks, despite its many foods', () => {
+  const id = 'sn-thieboudienne';
+  const weeks = generateWeeks({}, {}, createCardsWithRichDish({ id }));
+  expect(mean(countDishes(weeks, (dish) => dish.id === id))).toBeGreaterThan(0.5);
+});
+
+test('a recent everyday dish that is also served at feasts comes back before other recent dishes', () => {
+  const cards = [
+    ...CARDS.filter(({ id }) => /coffee|quick/.test(id)),
+    ...createCards(30, 'classic', 'SN', { is_festive: true }),
+  ];
+  const weeks = generateWeeks({}, { recentIds: new Set(cards.map(({ id }) => id)) }, cards);
+  expect(mean(countDishes(weeks, ({ is_festive }) => is_festive))).toBeGreaterThan(9);
+});
+
+test('a hearted feast dish from abroad comes back most weeks, despite its many foods', () => {
+  const cards = createCardsWithRichDish({
+    id: 'ma-rich',
+    country: 'MA',
+    is_festive: true,
+    frequency: 'sometimes',
+  });
+  const weeks = generateWeeks({}, { favouriteIds: new Set(['ma-rich']) }, cards);
+  expect(mean(countDishes(weeks, ({ id }) => id === 'ma-rich'))).toBeGreaterThan(0.5);
+});
+
+test('a soup with a starch is drawn more often than another main', () => {
+  const starch_part = {
+    side_id: 'ng-eba',
+    dish_title: { fr: 'Sauce', en: 'Soup' },
+    alternative_ids: [],
+  };
+  const cards = [
+    ...CARDS.filter(({ id }) => /coffee|quick/.test(id)),
+    ...createCards(30, 'soup', 'SN', { dish_type: 'soup', starch_part }),
+  ];
+  const counts = countDishes(generateWeeks({}, {}, cards), ({ dish_type }) => dish_type === 'soup');
+  expect(mean(counts)).toBeGreaterThan(9);
+});
+
+test('a discovery is seldom a plain dish', () => {
+  const ingredient_keys = createFoodKeys(11);
+  const cards = [
+    ...createCards(40, 'own', 'SN', { ingredient_keys }),
+    ...createCards(10, 'full', 'ML', { ingredient_keys }),
+    ...createCards(10, 'plain', 'ML', { ingredient_keys: createFoodKeys(5) }),
+  ];
+  const counts = countDishes(generateWeeks({}, {}, cards), ({ id }) => id.includes('plain'));
+  expect(mean(counts)).toBeLessThan(0.6);
+});
+
+test('eggs at breakfast make eggs rarer at lunch and dinner', () => {
+  const countEggMains = (breakfastKeys) => {
+    const cards = [
+      ...createCards(4, 'morning', 'SN', {
+        meal_slots: ['breakfast'],
+        total_minutes: 10,
+        ingredient_keys: breakfastKeys,
+      }),
+      ...createCards(20, 'egg', 'SN', { ingredient_keys: ['egg'] }),
+      ...createCards(20, 'beef', 'SN', { ingredient_keys: ['beef'] }),
+      ...createCards(20, 'chicken', 'SN', { ingredient_keys: ['chicken'] }),
+    ];
+    return mean(countDishes(generateWeeks({}, {}, cards), ({ id }) => id.includes('egg')));
+  };
+  expect(countEggMains(['egg'])).toBeLessThan(countEggMains(['sugar']) / 4);
+});
+
+test('dinner avoids the starch that a meal rule fixes for lunch', () => {
+  const cards = [
+    ...createCards(40, 'rice', 'SN'),
+    ...createCards(8, 'yam', 'SN', { meal_slots: ['dinner'], ingredient_keys: ['yam'] }),
+  ];
+  const dishes = generateWeeks({ meal_rules: { lunch: { starch: 'rice' } } }, {}, cards).flat();
+  expect(dishes.filter(({ meal, id }) => meal === 'dinner' && id.includes('rice'))).toEqual([]);
+});
+
 test('family recipes come back', () => {
   const familyCards = createCards(4, 'ours', 'SN').map((card) => ({
     ...card,

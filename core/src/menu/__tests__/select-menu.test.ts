@@ -119,6 +119,38 @@ test('Ramadan plans no lunch', () => {
   expect(countBy(dishes, 'meal')).toEqual({ breakfast: 7, dinner: 7 });
 });
 
+const listIftarDinners = (fields) => {
+  const soup = {
+    ...createCard({}, 'soup'),
+    dish_type: 'soup',
+    occasions: ['iftar'],
+    pairing_ids: ['sn-dates'],
+  };
+  const cards = [
+    soup,
+    ...createCards(7, ['dinner'], 'ML'),
+    ...createCards(40, ['dinner'], 'SN').map((card) => ({ ...card, ...fields })),
+  ];
+  const context = createMenuContext(cards, { ramadan: true });
+  return Array.from({ length: 10 }, (_, seed) => listDishes(generateWeek(context, `${seed}`)))
+    .flat()
+    .filter(({ meal }) => meal === 'dinner');
+};
+
+test('beside the soup that breaks the fast, a long dinner waits for Friday', () => {
+  const longDinners = listIftarDinners({ total_minutes: 120 }).filter(
+    ({ total_minutes }) => total_minutes > 60,
+  );
+  expect(new Set(longDinners.map(({ day }) => day))).toEqual(new Set([4, 5, 6]));
+});
+
+test.each([
+  ['a breakfast dish', { meal_slots: ['breakfast', 'dinner'] }],
+  ['a sandwich', { ingredient_keys: ['baguette', 'egg'] }],
+])('in Ramadan, dinner is not %s', (_name, fields) => {
+  expect(listIftarDinners(fields).filter(({ country }) => country === 'SN')).toEqual([]);
+});
+
 test('a meal’s time limit applies from Monday to Friday only', () => {
   const context = createMenuContext(CARDS, { meal_rules: { dinner: { max_minutes: 15 } } });
   const slowDinners = listDishes(generateWeek(context)).filter(
