@@ -135,6 +135,15 @@ test('a confirmed action changes the week, and Undo restores it', async ({ page 
   await expect.poll(readDishId).toBe(originalId);
 });
 
+test('a confirmed action is not offered again after a restart', async ({ page }) => {
+  await openTantie(page, await createCookWithWeek());
+  await sendMessage(page, 'change Sunday’s dinner');
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('log')).toContainText('Done');
+  await page.reload();
+  await expect(page.getByRole('log')).toContainText('Done');
+});
+
 test('a confirmed item is on the shopping list', async ({ page }) => {
   await openTantie(page, await createCookWithWeek());
   await sendMessage(page, 'add charcoal to my list');

@@ -98,6 +98,24 @@ test('a member suggests a dish and the owner accepts it with one tap', async ({
   expect((await readSlots(owner))['4_dinner'].recipe_id).toBe(recipe.id);
 });
 
+test('an accepted drink is served beside the dish', async ({ page, browser }) => {
+  const { owner, member } = await createHousehold();
+  const memberPage = await browser.newPage();
+  await signIn(memberPage, member);
+  await memberPage.goto('/recipe/sn-bissap');
+  await getButton(memberPage, 'Add to this week…').click();
+  await selectDay(memberPage.getByRole('dialog'), 'Sunday');
+  await getButton(memberPage, /^Dinner/).click();
+  await expect(getText(memberPage, 'is suggested for Sunday dinner')).toBeVisible();
+  await memberPage.close();
+
+  await signIn(page, owner);
+  await getButton(page, 'Accept').click();
+  await expect
+    .poll(async () => (await readSlots(owner))['6_dinner'].extras)
+    .toMatchObject([{ id: 'sn-bissap' }]);
+});
+
 test('a planned dish is marked when someone whose diet it breaks joins', async ({ page }) => {
   const owner = await createCookWithWeek();
   await planRecipe(owner, 'sn-mafe', 0, 'lunch');

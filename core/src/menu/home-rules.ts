@@ -170,6 +170,13 @@ const avoidFixedStarch =
     return (card) => getFoodGroups(card, dictionary).starch !== starch;
   };
 
+/** Few foreign dishes use only her foods, so a weight alone would bring the best one back weekly. */
+const avoidRecentDiscoveries =
+  (context: MenuContext): SlotRule<boolean> =>
+  () =>
+  (card) =>
+    !(context.recentIds.has(card.id) && isDiscovery(card, context));
+
 const limitFoodCount =
   (tolerance: number): SlotRule<boolean> =>
   (_position, planned) => {
@@ -291,6 +298,7 @@ export const createHomeRules = (
   originFilters: selectOrigin(context, discoveryPositions),
   softFilters: [
     avoidFixedStarch(context),
+    avoidRecentDiscoveries(context),
     keepFeastsForWeekend,
     (position, planned) => (isPot(position) ? () => true : limitLongDishes(position, planned)),
     limitBreakfastRepeats,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { pressButton } from '../../../test/native/press';
+import { pressButton, pressByRole } from '../../../test/native/press';
 import { renderScreen } from '../../../test/native/render-screen';
 import { BudgetView } from '../prices/BudgetView';
 
@@ -23,4 +23,12 @@ test('a typed budget is saved as a number', async () => {
 test('text that is not an amount shows the field’s error', async () => {
   await submitBudget('beaucoup');
   expect(screen.getByText(/^Saisissez un montant/)).toBeOnTheScreen();
+});
+
+test('the budget that a change of country removes can be restored', async () => {
+  const profile = { shopping_country: 'SN', weekly_budget: 25_000 };
+  const api = await renderScreen(<BudgetView />, { fetchPrices }, profile);
+  await pressByRole('radio', 'France');
+  await pressButton('Annuler');
+  expect(api.updateProfile).toHaveBeenLastCalledWith(profile);
 });

@@ -10,7 +10,7 @@ import reject from 'lodash/reject';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AnswersForm } from '@/lib/hooks/use-answers-form';
-import { useCatalogue } from '@/lib/hooks/use-catalogue';
+import { useDictionary } from '@/lib/hooks/use-catalogue';
 import { type I18n, useI18n } from '@/lib/i18n/use-i18n';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -32,23 +32,20 @@ const formatDislike = (
   const count = dislike.ingredientKeys.length;
   if (count === 0) return t('answers.dislikeUnknown', { text: typedText });
   const name = dislike.label ? localize(dislike.label) : typedText;
-  // The isolates keep Arabic text from reordering the rest of the label.
-  const isolatedText = RIGHT_TO_LEFT_PATTERN.test(typedText)
-    ? `\u2068${typedText}\u2069`
-    : typedText;
-  const text =
-    toMatchKey(name) === toMatchKey(typedText) ? isolatedText : `${isolatedText} = ${name}`;
+  // Left-to-right marks keep Arabic text from reordering the rest of the label.
+  const markedText = RIGHT_TO_LEFT_PATTERN.test(typedText) ? `\u200e${typedText}\u200e` : typedText;
+  const text = toMatchKey(name) === toMatchKey(typedText) ? markedText : `${markedText} = ${name}`;
   return t('answers.dislikeWords', { text, count });
 };
 
 export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
   const i18n = useI18n();
   const { t } = i18n;
-  const dictionary = useCatalogue().data?.dictionary;
+  const dictionary = useDictionary();
   const { diet_flags, disliked, chilli_aside } = form.answers;
   const dislikes = disliked.map((text) => ({
     text,
-    dislike: dictionary && resolveDislike(text, dictionary),
+    dislike: dictionary ? resolveDislike(text, dictionary) : undefined,
   }));
   const hasUnknownDislike = dislikes.some(({ dislike }) => dislike?.ingredientKeys.length === 0);
   const hotKeys = dictionary ? listHotKeys(dictionary) : [];

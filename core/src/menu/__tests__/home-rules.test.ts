@@ -40,6 +40,15 @@ test.each([0, 2, 4])('a week has the %i discoveries that were asked for', (disco
   expect(new Set(counts)).toEqual(new Set([discovery_count]));
 });
 
+test('a recent discovery does not return while there are others', () => {
+  const recentIds = new Set(CARDS.filter(({ country }) => country === 'ML').map(({ id }) => id));
+  expect(
+    generateWeeks({}, { recentIds })
+      .flat()
+      .filter(({ id }) => recentIds.has(id)),
+  ).toEqual([]);
+});
+
 test('a discovery needs nothing that her kitchen does not use', () => {
   expect(WEEKS.flat().filter(({ country }) => country === 'MA')).toEqual([]);
 });

@@ -10,6 +10,7 @@ import {
 import { formatMealName, formatOrigin, formatSlotName } from '../../i18n/format';
 import { useI18n } from '../../i18n/use-i18n';
 import { useFoodName } from '../shopping/use-food-name';
+import { useDictionary } from '../use-catalogue';
 import { useWeek } from './use-week';
 
 interface SlotLabels {
@@ -26,6 +27,7 @@ export const useSlotLabels = (): SlotLabels => {
   const { t, localize } = i18n;
   const { settings } = useWeek();
   const getFoodName = useFoodName();
+  const hasDictionary = useDictionary() !== null;
   return {
     getMealName: (meal) => formatMealName(meal, settings?.ramadan ?? false, i18n),
     getSlotTitle: ({ content }) => {
@@ -36,9 +38,10 @@ export const useSlotLabels = (): SlotLabels => {
     },
     getSlotSides: (slot) => {
       const plate = getPlate(slot);
-      const standIns = Object.entries(plate?.kind === 'dish' ? plate.standIns : {}).map(
-        ([key, standInKey]) =>
-          t('prices.standIn', { standIn: getFoodName(standInKey), food: getFoodName(key) }),
+      const standIns = Object.entries(
+        plate?.kind === 'dish' && hasDictionary ? plate.standIns : {},
+      ).map(([key, standInKey]) =>
+        t('prices.standIn', { standIn: getFoodName(standInKey), food: getFoodName(key) }),
       );
       const sides = [...(plate?.extras.map(({ title }) => localize(title)) ?? []), ...standIns];
       return sides.length > 0 ? t('week.withSides', { sides: sides.join(', ') }) : '';
