@@ -48,6 +48,13 @@ export const listHotKeys = ({ ingredients }: Dictionary): string[] =>
     .filter(({ key, families }) => families.includes('chilli') && !MILD_KEYS.includes(key))
     .map(({ key }) => key);
 
+/** True for "piment", and false for "harissa". */
+export const namesAllChilli = (dislike: string, dictionary: Dictionary): boolean => {
+  const { ingredientKeys } = resolveDislike(dislike, dictionary);
+  const hotKeys = listHotKeys(dictionary);
+  return hotKeys.length > 0 && hotKeys.every((key) => ingredientKeys.includes(key));
+};
+
 /** A side need not be light, and chilli in a side is on the side already. */
 export const toSideRestrictions = (restrictions: Restrictions): Restrictions => ({
   ...restrictions,

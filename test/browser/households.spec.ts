@@ -79,6 +79,7 @@ test('Abidjan: two sauces cooked on Sunday, and no chilli for the children', asy
   await household.tap('textbox', 'Ingrédients que vous n’aimez pas');
   await page.keyboard.type('piment');
   await household.tapButtons(
+    'Enregistrer',
     'Servir le piment à part',
     'Enregistrer',
     /^Notre rythme Style/,

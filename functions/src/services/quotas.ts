@@ -10,12 +10,12 @@ export const getNextMidnight = (utcOffsetMinutes = 0): number => {
 /** Returns `null` without running `work` when a quota is exhausted. Failed work is not counted. */
 export const runWithinQuotas = async <Result>(
   quotas: Quota[],
-  work: () => Promise<Result>,
+  work: (isRepeated: boolean) => Promise<Result>,
 ): Promise<Result | null> => {
   const reservation = await reserveQuotas(quotas);
   if (reservation === 'exhausted') return null;
   try {
-    return await work();
+    return await work(reservation === 'repeated');
   } catch (error) {
     if (reservation === 'reserved') await releaseQuotas(quotas);
     throw error;

@@ -1,22 +1,14 @@
-import {
-  DIET_FLAGS,
-  type Dislike,
-  listHotKeys,
-  resolveDislike,
-  splitDislikes,
-  toMatchKey,
-} from '@calebasse/core';
-import reject from 'lodash/reject';
+import { DIET_FLAGS, type Dislike, resolveDislike, toMatchKey } from '@calebasse/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AnswersForm } from '@/lib/hooks/use-answers-form';
 import { useDictionary } from '@/lib/hooks/use-catalogue';
 import { type I18n, useI18n } from '@/lib/i18n/use-i18n';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip, ChipList, RemovableChip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout-styles';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -48,17 +40,6 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
     dislike: dictionary ? resolveDislike(text, dictionary) : undefined,
   }));
   const hasUnknownDislike = dislikes.some(({ dislike }) => dislike?.ingredientKeys.length === 0);
-  const hotKeys = dictionary ? listHotKeys(dictionary) : [];
-  const isChilli = (text: string): boolean => {
-    const keys = dictionary ? resolveDislike(text, dictionary).ingredientKeys : [];
-    return hotKeys.length > 0 && hotKeys.every((key) => keys.includes(key));
-  };
-  // The typed text counts, since Save would add it with no further tap.
-  const typedTexts = splitDislikes(form.typedDislike);
-  const handleServeAside = (): void => {
-    form.changeAnswers({ chilli_aside: true, disliked: reject(disliked, isChilli) });
-    form.setTypedDislike(reject(typedTexts, isChilli).join(', '));
-  };
 
   return (
     <View style={layout.sections}>
@@ -81,11 +62,6 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
         </Text>
       </View>
       <View style={layout.stack}>
-        {[...disliked, ...typedTexts].some(isChilli) && (
-          <Banner tone="notice" icon="flame-outline" title={t('answers.chilliHint')}>
-            <Button label={t('answers.serveChilliAside')} onPress={handleServeAside} />
-          </Banner>
-        )}
         <TextField
           label={t('answers.dislikes')}
           placeholder={t('answers.dislikesPlaceholder')}
@@ -116,6 +92,17 @@ export const DietFields = ({ form }: { form: AnswersForm }): ReactElement => {
           ))}
         </View>
       </View>
+      {form.chilliOffer && (
+        <Sheet title={t('answers.chilliAside')} onClose={form.chilliOffer.decline}>
+          <Text color="muted">{t('answers.chilliHint')}</Text>
+          <Button isLarge label={t('answers.serveChilliAside')} onPress={form.chilliOffer.accept} />
+          <Button
+            tone="plain"
+            label={t('answers.excludeChilli')}
+            onPress={form.chilliOffer.decline}
+          />
+        </Sheet>
+      )}
     </View>
   );
 };

@@ -3,12 +3,15 @@ import {
   answersSchema,
   MAX_DISLIKE_COUNT,
   MAX_DISLIKE_LENGTH,
+  namesAllChilli,
   splitDislikes,
   toMatchKey,
 } from '@calebasse/core';
+import reject from 'lodash/reject';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useI18n } from '../i18n/use-i18n';
+import { useDictionary } from './use-catalogue';
 import { useProfile } from './use-profile';
 
 export interface AnswersForm {
@@ -18,7 +21,9 @@ export interface AnswersForm {
   typedDislike: string;
   setTypedDislike: (text: string) => void;
   dislikeError: string | null;
-  /** Turns the typed text into chips and returns the answers, or `null` if the text is refused. */
+  /** Set once chilli has been added as a dislike, until the cook answers. */
+  chilliOffer: { accept: () => void; decline: () => void } | null;
+  /** Turns the typed text into chips and returns the answers, or `null` if the cook must act first. */
   commitAnswers: () => Answers | null;
 }
 
@@ -28,6 +33,8 @@ export const useAnswersForm = (): AnswersForm => {
   const [changes, setChanges] = useState<Partial<Answers>>({});
   const [typedDislike, setTypedDislike] = useState('');
   const [dislikeError, setDislikeError] = useState<string | null>(null);
+  const [isChilliOffered, setIsChilliOffered] = useState(false);
+  const dictionary = useDictionary();
   const answers = { ...answersSchema.parse(profile), ...changes };
 
   const changeAnswers = (newChanges: Partial<Answers>): void =>
@@ -40,9 +47,18 @@ export const useAnswersForm = (): AnswersForm => {
     return isTooLong ? t('answers.dislikeTooLong', { max: MAX_DISLIKE_LENGTH }) : null;
   };
 
+  const isChilli = (text: string): boolean =>
+    dictionary !== null && namesAllChilli(text, dictionary);
+
+  const acceptChilliOffer = (): void => {
+    changeAnswers({ chilli_aside: true, disliked: reject(answers.disliked, isChilli) });
+    setIsChilliOffered(false);
+  };
+
   const commitAnswers = (): Answers | null => {
+    const typedTexts = splitDislikes(typedDislike);
     const disliked = uniqBy(
-      [...answers.disliked, ...splitDislikes(typedDislike)],
+      [...answers.disliked, ...typedTexts],
       (text) => toMatchKey(text) || text,
     );
     const error = findDislikeError(disliked);
@@ -50,7 +66,9 @@ export const useAnswersForm = (): AnswersForm => {
     if (error) return null;
     changeAnswers({ disliked });
     setTypedDislike('');
-    return { ...answers, disliked };
+    const addsChilli = typedTexts.some(isChilli);
+    setIsChilliOffered(addsChilli);
+    return addsChilli ? null : { ...answers, disliked };
   };
 
   const hasChanges = Object.keys(changes).length > 0 || typedDislike !== '';
@@ -61,6 +79,9 @@ export const useAnswersForm = (): AnswersForm => {
     typedDislike,
     setTypedDislike,
     dislikeError,
+    chilliOffer: isChilliOffered
+      ? { accept: acceptChilliOffer, decline: () => setIsChilliOffered(false) }
+      : null,
     commitAnswers,
   };
 };

@@ -79,9 +79,6 @@ export const replyToCook = async (userId: string, request: Request): Promise<Res
     return toResult(createExchange(ids, text, reply, Date.now()));
   }
 
-  const storedMessages = await readMessages(ids);
-  if (storedMessages.length > 0) return toResult(storedMessages);
-
   const quota = {
     name: 'assistant',
     subject: userId,
@@ -90,7 +87,10 @@ export const replyToCook = async (userId: string, request: Request): Promise<Res
     isDaily: true,
     requestId: request_id,
   };
-  const messages = await runWithinQuotas([quota], () => answerAndStore(userId, ids, request));
+  const messages = await runWithinQuotas([quota], async (isRepeated) => {
+    const storedMessages = isRepeated ? await readMessages(ids) : [];
+    return storedMessages.length > 0 ? storedMessages : answerAndStore(userId, ids, request);
+  });
   return messages
     ? toResult(messages)
     : {

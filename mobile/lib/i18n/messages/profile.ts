@@ -35,6 +35,7 @@ export const profileMessages = defineMessages({
       chilliAside: 'Piment à part',
       chilliHint:
         'Refuser le piment écarte la plupart des sauces. Vous pouvez aussi le servir à part.',
+      excludeChilli: 'Écarter tous les plats pimentés',
       serveChilliAside: 'Servir le piment à part',
       ownerSetsSize: '{{people}}. Ce nombre est réglé par la personne qui a créé le foyer.',
       countries: 'Cuisines préférées',
@@ -105,6 +106,7 @@ export const profileMessages = defineMessages({
       countries: 'Favourite cuisines',
       chilliAside: 'Chilli on the side',
       chilliHint: 'Disliking chilli rules out most sauces. You can serve it on the side instead.',
+      excludeChilli: 'Leave out every dish with chilli',
       serveChilliAside: 'Serve chilli on the side',
       ownerSetsSize: '{{people}}. The household’s owner sets this number.',
       allCountries: 'All countries',
