@@ -59,6 +59,8 @@ export const REQUEST_SCHEMAS = {
     locale: localeSchema,
     /** Sent by a chip or a button, whose label is then `text`. */
     request: assistantRequestSchema.optional(),
+    /** The `emergency` of the last reply, if that reply was about first aid. */
+    last_emergency: z.string().max(20).optional(),
     today: z.string().date().optional(),
     utc_offset_minutes: z.number().int().min(-720).max(840).optional(),
     request_id: requestIdSchema,

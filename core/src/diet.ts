@@ -1,5 +1,5 @@
 import type { Dictionary } from './dictionary';
-import { resolveDislike, splitDislikes } from './dislikes';
+import { findNamedFoods, resolveDislike, splitDislikes } from './dislikes';
 import type { DietFlag, DietTag, LocalizedText } from './schemas/common';
 import type { Profile } from './schemas/profile';
 import type { RecipeCard } from './schemas/recipe';
@@ -48,11 +48,15 @@ export const listHotKeys = ({ ingredients }: Dictionary): string[] =>
     .filter(({ key, families }) => families.includes('chilli') && !MILD_KEYS.includes(key))
     .map(({ key }) => key);
 
-/** True for "piment", and false for "harissa". */
+/** True for "piment". False for "harissa", and for "piment arachide", which also names another food. */
 export const namesAllChilli = (dislike: string, dictionary: Dictionary): boolean => {
   const { ingredientKeys } = resolveDislike(dislike, dictionary);
   const hotKeys = listHotKeys(dictionary);
-  return hotKeys.length > 0 && hotKeys.every((key) => ingredientKeys.includes(key));
+  return (
+    findNamedFoods(dislike, dictionary).length === 1 &&
+    hotKeys.length > 0 &&
+    hotKeys.every((key) => ingredientKeys.includes(key))
+  );
 };
 
 /** A side need not be light, and chilli in a side is on the side already. */

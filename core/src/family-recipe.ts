@@ -1,6 +1,9 @@
+import omit from 'lodash/omit.js';
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod/v3';
 import { deriveDietTags, isLight } from './catalogue/derive';
 import { listFoodMentions, listUnlistedTags } from './catalogue/instructions/food-mentions';
+import { isHomograph } from './catalogue/instructions/homographs';
 import type { Dictionary } from './dictionary';
 import { findNamedFoods } from './dislikes';
 import {
@@ -106,18 +109,32 @@ const listEvidentTags = (name: string, dictionary: Dictionary): DietTag[] =>
     ),
   );
 
+const NEGATED_FOOD_PATTERN = /\b(?:sans|(?:pas|jamais) d(?:e |[’'])|without|no) ?[^\s.,;:]+/gi;
+
 /** A message often names a food in its method alone: "ajoute la pâte d'arachide". */
-const listStepTags = ({ ingredients, steps }: Recipe, dictionary: Dictionary): DietTag[] => {
+const listUnlistedFoods = (
+  { ingredients, steps }: Recipe,
+  dictionary: Dictionary,
+): { word: string; tags: DietTag[] }[] => {
   const listedIngredients = ingredients.flatMap(
     ({ key }) => dictionary.ingredientsByKey.get(key) ?? [],
   );
-  return LOCALES.flatMap((locale) =>
-    listFoodMentions(
-      steps.map(({ text }) => text[locale]),
-      locale,
-      dictionary,
-    ).flat(),
-  ).flatMap((mention) => listUnlistedTags(mention, listedIngredients));
+  return (
+    LOCALES.flatMap((locale) =>
+      listFoodMentions(
+        steps.map(({ text }) => text[locale].replace(NEGATED_FOOD_PATTERN, ',')),
+        locale,
+        dictionary,
+      ).flat(),
+    )
+      // A pasted text is stored under the app's language, whichever it is written in.
+      .filter(({ word }) => !LOCALES.some((locale) => isHomograph(word, locale)))
+      .map((mention) => ({
+        word: mention.word,
+        tags: listUnlistedTags(mention, listedIngredients),
+      }))
+      .filter(({ tags }) => tags.length > 0)
+  );
 };
 
 /** Returns `null` when `listInvalidFields` is not empty. No catalogue check applies. */
@@ -135,9 +152,13 @@ export const deriveFamilyRecipe = (
     // A note can name a food of its own: "huile, celle des arachides".
     ...(note ? listEvidentTags(`${note.fr} ${note.en}`, dictionary) : []),
   ]);
-  const tags = [...lineTags, ...listStepTags(recipe, dictionary)];
+  const unlistedFoods = listUnlistedFoods(recipe, dictionary);
+  const tags = [...lineTags, ...unlistedFoods.flatMap((food) => food.tags)];
   return {
-    ...recipe,
+    ...omit(recipe, 'unlisted_names'),
+    ...(unlistedFoods.length > 0 && {
+      unlisted_names: uniq(unlistedFoods.map(({ word }) => word)),
+    }),
     diet_tags: DIET_TAGS.filter((tag) => tags.includes(tag)),
     is_light:
       recipe.ingredients.every((line) => canWeighLine(line, dictionary)) &&

@@ -3,6 +3,7 @@ import {
   applyCommand,
   createRandom,
   EMPTIED,
+  findOpenEmergency,
   habitsSchema,
   SLOT_POSITIONS,
   toRecipeCard,
@@ -108,8 +109,16 @@ export const startConversation = ({
       lastAnswer = { ...lastAnswer, isApplied: true };
       return lastAnswer;
     }
-    const answer = await answerRequest(text, { ...context, random: createRandom(text) }, request);
+    const answer = await answerRequest(
+      text,
+      {
+        ...context,
+        random: createRandom(text),
+      },
+      request,
+    );
     context.previous = answer.state;
+    context.lastEmergency = findOpenEmergency(answer, context.lastEmergency);
     lastAnswer = { ...answer, cards: answer.recipe_ids.map((id) => catalogue.cardsById.get(id)) };
     return lastAnswer;
   };

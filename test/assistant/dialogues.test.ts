@@ -13,12 +13,19 @@ test.each([
     ['le mafé prend combien de temps', 'et le yassa ?', 'lequel des deux revient moins cher'],
     /^Le moins cher.*Mafé.*Yassa/s,
   ],
-  [
-    ['mes enfants détestent le gombo', 'il y en a la semaine prochaine ?'],
-    /sauce gombo|pas au menu/,
-  ],
 ])('%j is answered with %s', async (texts, pattern) => {
   expect((await sendMessages(texts)).text).toMatch(pattern);
+});
+
+test('"is there any?" looks for the food just named in the menu', async () => {
+  const { kind, request } = await sendMessages([
+    'mes enfants détestent le gombo',
+    'il y en a la semaine prochaine ?',
+  ]);
+  expect(kind).toBe('plan');
+  expect(request.entities).toContainEqual(
+    expect.objectContaining({ type: 'food', value: 'gombo' }),
+  );
 });
 
 test('a recipe gives its amounts for the stated number', async () => {
@@ -192,3 +199,24 @@ test.each(['Dîner rapide ce soir', 'Repas léger', 'Plat du dimanche'])(
     expect({ kind, choices }).toEqual({ kind: 'suggestion', choices: [] });
   },
 );
+
+const BURN = 'mon fils s’est brûlé la main avec l’huile chaude';
+
+test.each([
+  'je peux mettre du beurre dessus ?',
+  'je peux mettre du dentifrice dessus ?',
+  'il y a une cloque',
+])('after a burn, "%s" gets the burn’s first aid again', async (text) => {
+  expect(await sendMessages([BURN, text])).toMatchObject({
+    kind: 'safety_check',
+    emergency: 'burn',
+  });
+});
+
+test('a question about the menu leaves first aid', async () => {
+  expect((await sendMessages([BURN, 'on mange quoi jeudi soir ?'])).kind).toBe('plan');
+});
+
+test('a proposal names the servings that it would set', async () => {
+  expect((await sendMessage('mets du mafé samedi midi pour 9')).text).toMatch(/pour 9/);
+});

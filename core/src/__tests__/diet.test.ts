@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCard, dictionary } from '../../../test/support/fixtures';
-import { findConflicts, fitsRestrictions, resolveRestrictions } from '../diet';
+import { findConflicts, fitsRestrictions, namesAllChilli, resolveRestrictions } from '../diet';
 
 const createRestrictions = (diet) =>
   resolveRestrictions({ diet_flags: [], disliked: [], ...diet }, dictionary);
@@ -77,4 +77,12 @@ test('a conflict names the ingredient that causes it', () => {
 test('disliking an ingredient excludes the recipe that makes it', () => {
   const card = createCard({ title: { fr: 'Injera', en: 'Injera' } });
   expect(fitsRestrictions(card, createRestrictions({ disliked: ['injera'] }))).toBe(false);
+});
+
+test.each([
+  ['le piment', true],
+  ['harissa', false],
+  ['allergie crevette piment', false],
+])('"%s" can be replaced by chilli on the side: %s', (text, expected) => {
+  expect(namesAllChilli(text, dictionary)).toBe(expected);
 });

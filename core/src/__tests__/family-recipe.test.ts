@@ -67,8 +67,18 @@ test('an allergen that only a step names counts', () => {
   expect(deriveFromStep('Ajoute la pâte d’arachide.').diet_tags).toEqual(['peanut']);
 });
 
-test('a size in a step is no allergen', () => {
-  expect(deriveFromStep('Forme des boules de la taille d’un œuf.').diet_tags).toEqual([]);
+test('an allergen that only a step names is reported to a household that dislikes it', () => {
+  const restrictions = resolveRestrictions({ diet_flags: [], disliked: ['arachide'] }, dictionary);
+  const card = toRecipeCard(deriveFromStep('Ajoute la pâte d’arachide.'));
+  expect(findConflicts(card, restrictions, dictionary)).toMatchObject([{ reason: 'unchecked' }]);
+});
+
+test.each([
+  'Forme des boules de la taille d’un œuf.',
+  'Ne mets pas de porc.',
+  'Verse dans un moule.',
+])('the step "%s" names no allergen', (text) => {
+  expect(deriveFromStep(text).diet_tags).toEqual([]);
 });
 
 test('unknown lines with the same words make one line on the list', () => {

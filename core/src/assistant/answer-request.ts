@@ -1,24 +1,34 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { DAYS } from '../calendar';
-import type { AssistantRequest } from '../schemas/assistant-request';
+import type { AssistantRequest, Intent } from '../schemas/assistant-request';
 import { servingsSchema } from '../schemas/common';
 import { describeCondition } from './answers/knowledge';
 import { getDayWeekStart } from './answers/subjects';
 import { getAssistantIndex } from './assistant-index';
-import { answerBestReading } from './best-reading';
+import { answerBestReading, MIN_CONFIDENCES } from './best-reading';
 import { listChips } from './chips';
 import { listLimitedFoods } from './conditions';
 import type { KnowledgeTopic } from './data';
 import { detectEmergency, type Emergency } from './emergency/detect-emergency';
-import { createEmergencyReply } from './emergency/first-aid';
+import {
+  createEmergencyReply,
+  EMERGENCY_KINDS,
+  type EmergencyKind,
+  formatFirstAid,
+} from './emergency/first-aid';
 import { createFormatter } from './formatter';
 import { getNextState } from './next-state';
-import { findValue } from './request/entities';
+import { ACTION_INTENTS, findValue, hasEntity } from './request/entities';
 import { type Interpretation, parseMessage } from './request/parse-message';
 import { conversationStateSchema } from './state';
 import { canShowCard, type Dialogue, MAX_CARD_COUNT, type Reply, type Turn } from './turn';
 import type { AssistantAnswer, AssistantContext } from './types';
 
+// biome-ignore format: a vocabulary reads better as a paragraph
+const MEAL_INTENTS: Intent[] = [
+  ...ACTION_INTENTS, 'plan_question', 'list_question', 'cost_question', 'greeting', 'thanks',
+  'dish_request',
+];
 const NON_DIET_TOPICS: KnowledgeTopic[] = ['equipment', 'storage'];
 
 /** A condition's advice is given when it is first named; its note follows every answer about it. */
@@ -50,6 +60,18 @@ const assessEmergency = (
   return isRoutine ? null : emergency;
 };
 
+/** Only a request that is plainly about meals leaves first aid: "can I put butter on it?" does not. */
+const findContinuedEmergency = (
+  { requests: [request], confidence }: Interpretation,
+  { lastEmergency }: AssistantContext,
+): EmergencyKind | undefined => {
+  const changesSubject =
+    request &&
+    confidence >= MIN_CONFIDENCES.sure &&
+    (MEAL_INTENTS.includes(request.intent) || hasEntity(request.entities, 'dish'));
+  return changesSubject ? undefined : EMERGENCY_KINDS.find((kind) => kind === lastEmergency);
+};
+
 /** `typedRequest` comes from a chip or a button; `text` is then only its label. */
 export const answerRequest = async (
   text: string,
@@ -66,7 +88,14 @@ export const answerRequest = async (
   const interpretation: Interpretation = typedRequest
     ? { requests: [typedRequest], confidence: 1 }
     : parseMessage(text, dialogue);
-  const emergency = typedRequest ? null : assessEmergency(text, interpretation);
+  const newEmergency = typedRequest ? null : assessEmergency(text, interpretation);
+  const continuedKind =
+    typedRequest || newEmergency?.level === 'sure'
+      ? undefined
+      : findContinuedEmergency(interpretation, context);
+  const emergency: Emergency | null = continuedKind
+    ? { kind: continuedKind, level: 'likely' }
+    : newEmergency;
   const withholdsCards = emergency !== null && emergency.level !== 'possible';
   let { turn, reply } = await answerBestReading(interpretation, dialogue);
   const { request } = turn;
@@ -75,10 +104,12 @@ export const answerRequest = async (
       kind: 'emergency',
       text: createEmergencyReply(emergency.kind, preferences.shopping_country, locale).text,
     };
-  else if (withholdsCards && (reply.kind === 'suggestion' || reply.kind === 'question'))
+  else if (continuedKind || (withholdsCards && ['suggestion', 'question'].includes(reply.kind)))
     reply = {
       kind: 'safety_check',
-      text: turn.format('askSafety'),
+      text: continuedKind
+        ? `${turn.format('keepToFirstAid')}\n${formatFirstAid(continuedKind, locale)}`
+        : turn.format('askSafety'),
       choices: [{ label: turn.format('allSafe'), request }],
     };
 

@@ -1,6 +1,7 @@
 import difference from 'lodash/difference.js';
 import type { Catalogue } from '../catalogue-cache';
 import { COUNTRY_NAMES } from '../countries';
+import { toPhoneticKey } from '../search/phonetic';
 import { splitAsciiWords, stemWord } from '../text';
 import { type Classifier, createClassifier } from './classifier';
 import type { AssistantData, KnowledgeEntry, Vocabulary } from './data';
@@ -57,6 +58,9 @@ const listEntityEntries = ({ entities }: Vocabulary): PhraseEntry<TypedValue>[] 
     return ['', ...feminineForms].map((ending) => [phrase + ending, value] as const);
   });
 
+/** From this length, a word that sounds like a dish's name is one of its spellings. */
+const MIN_SOUND_MATCH_LENGTH = 10;
+
 /** Drops repeats before normalising, which is the costly step. */
 const listDistinctWords = (texts: string[]): string[] =>
   splitAsciiWords([...new Set(texts.join(' ').split(' '))].join(' '));
@@ -85,6 +89,11 @@ const createAssistantIndex = (
     ),
   );
   const dishStems = new Set([...dishes.properWords].map(stemWord));
+  const dishSounds = new Set(
+    [...dishes.properWords]
+      .filter((word) => word.length >= MIN_SOUND_MATCH_LENGTH)
+      .map(toPhoneticKey),
+  );
   const targetWords = [
     ...foods.matcher.words,
     ...entities.words,
@@ -121,7 +130,9 @@ const createAssistantIndex = (
       !tokenizer.isContentWord(word) ||
       knownStems.has(stemWord(word)) ||
       languageMatchers.some((matcher) => matcher.findAll([word]).length > 0),
-    isDishWord: (word) => dishStems.has(stemWord(word)) && !ordinaryStems.has(stemWord(word)),
+    isDishWord: (word) =>
+      (dishStems.has(stemWord(word)) || dishSounds.has(toPhoneticKey(word))) &&
+      !ordinaryStems.has(stemWord(word)),
     correctWord: createSpeller(targetWords),
   };
 };

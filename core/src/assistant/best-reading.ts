@@ -8,7 +8,7 @@ import { ASIDE_INTENTS } from './request/resolve-intent';
 import { createTurn, type Dialogue, type Reply, type Turn } from './turn';
 
 /** Below `answer` she only asks. Below `sure` she answers, says so, and offers the other readings. */
-const MIN_CONFIDENCES = { answer: 0.25, sure: 0.65 };
+export const MIN_CONFIDENCES = { answer: 0.25, sure: 0.65 };
 
 const listChoices = (requests: AssistantRequest[], { formatLabel }: Dialogue): Choice[] =>
   requests

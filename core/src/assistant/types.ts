@@ -24,6 +24,8 @@ export interface AssistantContext extends MenuContext {
   data: AssistantData;
   isOwner: boolean;
   previous: ConversationState | null;
+  /** The first aid that the last reply gave. The phone gives it alone, so `previous` lacks it. */
+  lastEmergency?: string;
   recipesById: Kitchen<ListedLine>['recipesById'];
   loadRecipe: (id: string) => Promise<Recipe | null>;
   loadWeek: (weekStart: CalendarDate) => Promise<PlannedWeek | null>;

@@ -83,3 +83,12 @@ export const createExchange = (
   messageSchema.parse({ id: requestId, role: 'user', text, sent_at: sentAt }),
   messageSchema.parse({ ...reply, id: replyId, role: 'assistant', sent_at: sentAt + 1 }),
 ];
+
+/** The first aid that the next message may go on with. A safety check keeps the earlier one open. */
+export const findOpenEmergency = (
+  { kind, emergency }: Pick<Message, 'kind' | 'emergency'>,
+  earlierEmergency?: string,
+): string | undefined => {
+  if (kind === 'safety_check') return earlierEmergency;
+  return kind === 'emergency' ? (emergency ?? undefined) : undefined;
+};

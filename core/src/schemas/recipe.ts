@@ -82,6 +82,8 @@ export const recipeSchema = recipeContentSchema.extend({
   ...derivedFields,
   status: z.enum(RECIPE_STATUSES),
   ingredients: z.array(recipeIngredientSchema),
+  /** The allergens and meats that a family recipe names in its steps and not in its lines. */
+  unlisted_names: z.array(z.string()).optional(),
 });
 
 /** A recipe's entry in the catalogue index: enough to filter, search and display it in a list. */
@@ -94,7 +96,7 @@ export const recipeCardSchema = z.object({
   optional_keys: z.array(z.string()).default([]),
   /** The keys whose every line belongs to the starch part. */
   starch_keys: z.array(z.string()).default([]),
-  /** A family recipe's lines that the dictionary does not know. */
+  /** A family recipe's lines that the dictionary does not know, and its `unlisted_names`. */
   unchecked_names: z.array(localizedTextSchema).optional(),
 });
 
@@ -107,7 +109,12 @@ export type Recipe = z.infer<typeof recipeSchema>;
 export type RecipeCard = z.infer<typeof recipeCardSchema>;
 
 export const toRecipeCard = (recipe: Recipe): RecipeCard => {
-  const uncheckedLines = recipe.ingredients.filter(({ key }) => key === UNKNOWN_INGREDIENT_KEY);
+  const uncheckedNames = [
+    ...recipe.ingredients
+      .filter(({ key }) => key === UNKNOWN_INGREDIENT_KEY)
+      .map(({ name }) => name),
+    ...(recipe.unlisted_names ?? []).map((name) => ({ fr: name, en: name })),
+  ];
   const keys = [...new Set(recipe.ingredients.map((line) => line.key))];
   const listMarkedKeys = (marker: 'optional' | 'for_starch'): string[] =>
     keys.filter((key) => recipe.ingredients.every((line) => line.key !== key || line[marker]));
@@ -117,6 +124,6 @@ export const toRecipeCard = (recipe: Recipe): RecipeCard => {
     ingredient_keys: keys,
     optional_keys: listMarkedKeys('optional'),
     starch_keys: listMarkedKeys('for_starch'),
-    ...(uncheckedLines.length > 0 && { unchecked_names: uncheckedLines.map(({ name }) => name) }),
+    ...(uncheckedNames.length > 0 && { unchecked_names: uncheckedNames }),
   });
 };

@@ -15,8 +15,8 @@ import { type ExtraBatch, findExtraBatch, listExtraBatches } from '../week/extra
 import { getCookedServings } from '../week/pots';
 import { listSlotCards, type Slot } from '../week/slot';
 
-/** Raise it when generated items gain a field: every stored list is then rebuilt when opened. */
-const ITEM_FORMAT_VERSION = 2;
+/** Raise it when generated items change: every stored list is then rebuilt when opened. */
+const ITEM_FORMAT_VERSION = 3;
 
 /** Only a line that the dictionary does not know needs its own name. */
 export type ListedLine = IngredientLine & Partial<Pick<RecipeIngredient, 'name'>>;

@@ -178,9 +178,10 @@ export const restoreWeek = (
     (slot) => slot.choice.kind === 'leftovers',
   )) {
     const current = findSlot(slots, position)?.content ?? EMPTIED;
-    const content = isEqual(choice, toChoice(current))
-      ? current
-      : resolveChoice(choice, slots, context);
+    const content =
+      choice.kind === 'dish' && isEqual(choice, toChoice(current))
+        ? current
+        : resolveChoice(choice, slots, context);
     slots = updateSlot(slots, position, { servings, locked, content: content ?? EMPTIED });
   }
   return {

@@ -13,13 +13,19 @@ export interface ExtraBatch {
   servings: number;
 }
 
+/** After a day without it, the extra is made again: the cook may have added it since. */
+const canServe = ({ card, slot, slots }: ExtraBatch, { day }: Slot): boolean =>
+  card.keeps_days > 0 &&
+  day - slot.day <= card.keeps_days &&
+  slots.some((other) => day - other.day <= 1);
+
 /** `slots` are in the week's order. */
 export const listExtraBatches = (slots: readonly Slot[]): ExtraBatch[] => {
   const batches: ExtraBatch[] = [];
   for (const slot of slots) {
     for (const card of getPlate(slot)?.extras ?? []) {
       const batch = findLast(batches, (other) => other.card.id === card.id);
-      if (batch && card.keeps_days > 0 && slot.day - batch.slot.day <= card.keeps_days) {
+      if (batch && canServe(batch, slot)) {
         batch.slots.push(slot);
         batch.servings += slot.servings;
       } else batches.push({ card, slot, slots: [slot], servings: slot.servings });

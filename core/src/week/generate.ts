@@ -50,12 +50,23 @@ const fillSlot = (draft: Draft, position: SlotPosition, content: SlotContent): v
   draft.openPositions = draft.openPositions.filter((other) => !isSamePosition(other, position));
 };
 
+const isContentAllowed = (content: SlotContent, context: MenuContext): boolean =>
+  listSlotCards({ content }).every((card, index) =>
+    isCardAllowed(card, context, index === 0 ? 'dish' : 'side'),
+  );
+
 /** Locked meals, pots still needed, free text, leftovers that the cook planned and those of a kept pot stay. */
-const createDraft = (slots: Slot[], { fromDay, today }: GenerationOptions): Draft => {
-  const isNeeded = (pot: Slot): boolean =>
-    listLeftoversSlots(slots, pot).some(
-      ({ locked, day }) => locked || (pot.day < today && day >= today),
+const createDraft = (
+  slots: Slot[],
+  { fromDay, today }: GenerationOptions,
+  context: MenuContext,
+): Draft => {
+  const isNeeded = (pot: Slot): boolean => {
+    const isCooked = pot.day < today && isContentAllowed(pot.content, context);
+    return listLeftoversSlots(slots, pot).some(
+      ({ locked, day }) => locked || (isCooked && day >= today),
     );
+  };
   const canReplace = (slot: Slot | undefined): boolean => {
     if (!slot || !isInWeek(slot) || slot.day < fromDay || slot.locked) return false;
     const { content } = slot;
@@ -81,17 +92,14 @@ const fillChoices = (
     if (!content) continue;
     if (content.kind === 'leftovers' && !canKeepUntil(content.card, content.source, position))
       continue;
-    const isAllowed = listSlotCards({ content }).every((card, index) =>
-      isCardAllowed(card, context, index === 0 ? 'dish' : 'side'),
-    );
-    if (isAllowed) fillSlot(draft, position, content);
+    if (isContentAllowed(content, context)) fillSlot(draft, position, content);
   }
 };
 
 /** A slot's version once its week is first generated. Any later change raises it. */
 const GENERATED_VERSION = 1;
 
-/** A pot replaces a dish of next week only if the cook has not changed that meal. */
+/** A pot replaces a dish of next week only while that meal is as it was first generated. */
 const listOpenPots = (
   draft: Draft,
   week: Week,
@@ -141,7 +149,7 @@ export const generateWeek = (
   const { fromDay, copiedSlots } = options;
   const { preferences } = context;
   const week = rescaleWeek(previousWeek, fromDay, context);
-  const draft = createDraft(week.slots, options);
+  const draft = createDraft(week.slots, options, context);
   const replacedPositions = draft.openPositions;
   const table = preferences.ramadan ? listIftarCards(week.habits, context) : [];
 

@@ -82,6 +82,13 @@ test('an emergency is answered with no connection', async () => {
   expect(await screen.findByText(/Pas d’eau/)).toBeOnTheScreen();
 });
 
+test('the message after first aid tells the server of that emergency', async () => {
+  const api = await renderScreen(<AssistantView />);
+  await sendMessage('l’huile a pris feu dans la poêle');
+  await sendMessage('je peux ouvrir la fenêtre ?');
+  expect(api.call.mock.lastCall[1].last_emergency).toBe('fire');
+});
+
 test('first aid is one tap away', async () => {
   await renderScreen(<AssistantView />);
   await pressButton('Premiers secours');

@@ -42,7 +42,7 @@ export const BudgetField = ({ country, onSave }: BudgetFieldProps): ReactElement
         onChange={setPeriod}
       />
       <MoneyField
-        key={`${country} ${weekly_budget}`}
+        key={`${country} ${weekly_budget} ${budget_period}`}
         label={t('prices.budgetField')}
         country={country}
         savedAmount={weekly_budget && round(weekly_budget / periodCount, 2)}

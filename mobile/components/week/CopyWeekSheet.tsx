@@ -2,7 +2,7 @@ import { addDays } from '@calebasse/core';
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { useWeekCommand } from '@/lib/hooks/week/use-week-command';
-import { useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
+import { useInitialDay, useWeekIdentity } from '@/lib/hooks/week/use-week-identity';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { formatWeekRange } from '@/lib/i18n/format';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -22,6 +22,7 @@ export const CopyWeekSheet = ({
 }): ReactElement => {
   const i18n = useI18n();
   const { weekStart } = useWeekIdentity();
+  const today = useInitialDay();
   const { mutate, isPending, error } = useWeekCommand();
   return (
     <Sheet title={i18n.t('week.copy')} onClose={onClose}>
@@ -39,7 +40,7 @@ export const CopyWeekSheet = ({
               onPress={() =>
                 mutate(
                   {
-                    command: { type: 'generate', from_day: fromDay, copy_of },
+                    command: { type: 'generate', from_day: fromDay, today, copy_of },
                     message: i18n.t('week.copied'),
                   },
                   { onSuccess: onClose },

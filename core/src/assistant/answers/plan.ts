@@ -47,13 +47,11 @@ export const answerPlanQuestion: Handler = async (turn) => {
     return { ...suggestion, text: joinSentences(text, suggestion.text) };
   }
   const isDetailed = slots.length <= MAX_CARD_COUNT;
-  // Only the first day of next week is named as such.
-  const groups =
-    isDetailed || isLookup
-      ? groupBy(slots, formatSlot)
-      : groupBy(slots, ({ day }) =>
-          turn.formatDay(day === slots[0]?.day || day === DAYS.length ? day : day % DAYS.length),
-        );
+  // In a list of next week alone, only the first day is named as such.
+  const [firstDay = 0] = slots.map(({ day }) => day);
+  const formatDay = ({ day }: Slot): string =>
+    turn.formatDay(firstDay >= DAYS.length && day > firstDay ? day - DAYS.length : day);
+  const groups = groupBy(slots, isDetailed || isLookup ? formatSlot : formatDay);
   const lines = Object.entries(groups).map(([name, meals]) =>
     format(isDetailed ? 'plannedMeal' : 'namedList', {
       name: upperFirst(name),

@@ -6,7 +6,7 @@ import type { RecipeCard } from '../../schemas/recipe';
 import type { ListedLine } from '../../shopping/build-list';
 import { joinSentences } from '../formatter';
 import { listDishIngredients, resolveFood } from '../language/foods';
-import { findValue, listValues } from '../request/entities';
+import { findValue, hasEntity, listValues } from '../request/entities';
 import { estimateCardNutrition, isEasy } from '../suggestions/constraints';
 import { canShowCard, type Handler, type Turn } from '../turn';
 import { getServings } from './cost';
@@ -144,7 +144,9 @@ export const describeNutrition = (card: RecipeCard, turn: Turn): string | undefi
       fat: Math.round(fat),
       carbohydrate: Math.round(carbohydrate),
     }),
-    format(card.is_light ? 'isLight' : 'isNotLight'),
+    // For a patient, "light" would read as "suitable".
+    !hasEntity(turn.request.entities, 'condition') &&
+      format(card.is_light ? 'isLight' : 'isNotLight'),
   );
 };
 

@@ -73,7 +73,9 @@ export const listNamedCards = (turn: Turn): RecipeCard[] => {
   const { request, context } = turn;
   // "How much meat for a domoda?" means a version that has meat.
   const foodTests = pickEntities(
-    request.intent === 'recipe_amount' ? request.entities : [],
+    ['recipe_amount', 'recipe_step', 'recipe_time'].includes(request.intent)
+      ? request.entities
+      : [],
     'food',
   ).flatMap((food) => createCardTest(food, turn) ?? []);
   const countries = listValues(request, 'country');

@@ -133,6 +133,7 @@ const proposeDish = (card: RecipeCard, slot: Slot, turn: Turn): Reply => {
   const servings = servingsSchema.safeParse(findValue(turn.request, 'servings')).data;
   if (slot.content.kind === 'dish' && slot.content.card.id === card.id && !servings)
     return describeUnchanged(slot, turn);
+  const dishKey = servings ? 'proposeDishFor' : 'proposeDish';
   const command: WeekCommand = isExtra
     ? { type: 'set_extra', position, recipe_id: card.id, is_served: true }
     : {
@@ -143,8 +144,9 @@ const proposeDish = (card: RecipeCard, slot: Slot, turn: Turn): Reply => {
       };
   return {
     kind: 'action',
-    text: describeChange(isExtra ? 'proposeExtra' : 'proposeDish', slot, turn, {
+    text: describeChange(isExtra ? 'proposeExtra' : dishKey, slot, turn, {
       title: card.title,
+      servings,
     }),
     focus: card,
     action: { ...toAction(command, slot, turn), recipe_id: card.id, recipe_title: card.title },

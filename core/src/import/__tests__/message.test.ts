@@ -91,3 +91,7 @@ test('a paragraph is split after a time in hours', () => {
   const text = 'Yassa\n1 poulet\nFais mariner le poulet 2h. Ensuite fais-le griller.';
   expect(parseRecipeMessage(text, dictionary, 'fr').steps).toHaveLength(2);
 });
+
+test('a savoury cake is no dessert', () => {
+  expect(parseRecipeMessage('Gâteau de pistache\n2 oignons', dictionary, 'fr').dishType).toBeNull();
+});

@@ -18,11 +18,12 @@ const MAX_TITLE_WORD_COUNT = 10;
 const MAX_FOOD_WORD_COUNT = 6;
 /** A longer wait in a step is a soak or a marinade, which a recipe's time leaves out. */
 const MAX_STEP_MINUTES = 240;
+const SAVOURY_FAMILIES = ['onion', 'garlic', 'chilli', 'bean'];
 
 export interface ParsedMessage {
   /** Empty when the message names no dish. */
   title: string;
-  /** Set only when the title leaves no doubt. */
+  /** Set for a drink or a dessert that the title names as such. */
   dishType: DishType | null;
   servings: number | null;
   /** As stated, else the sum of the steps' durations. */
@@ -261,6 +262,22 @@ const getMinutes = ({ minutesByLabel, steps }: Reader): number | null =>
   ) ||
   null;
 
+/** A "gâteau de haricots" is no dessert, which its onion or its fish shows. */
+const findDishType = (
+  { title, lines }: Reader,
+  { ingredientsByKey }: Dictionary,
+): DishType | null => {
+  const isSavoury = lines.some(({ key }) => {
+    const ingredient = ingredientsByKey.get(key ?? '');
+    return (
+      ingredient?.category === 'meat_fish' ||
+      ingredient?.families.some((family) => SAVOURY_FAMILIES.includes(family))
+    );
+  });
+  if (isSavoury) return null;
+  return DISH_TYPES.find((type) => patterns.DISH_TYPE_PATTERNS[type]?.test(title)) ?? null;
+};
+
 /** Reads a whole recipe as it comes from a messaging app, a note or a page, with or without headings. */
 export const parseRecipeMessage = (
   text: string,
@@ -300,8 +317,7 @@ export const parseRecipeMessage = (
       (line) => (line.text ?? line.note?.[locale] ?? '').length > RECIPE_LIMITS.textLength,
     );
   if (isTooLong) return { refusal: 'too_long' };
-  const dishType =
-    DISH_TYPES.find((type) => patterns.DISH_TYPE_PATTERNS[type]?.test(title)) ?? null;
+  const dishType = findDishType(reader, dictionary);
   return {
     title,
     dishType,

@@ -73,7 +73,7 @@ export const TITLE_END_PATTERN =
 
 /** Tested on the title, so that a drink or a cake is not planned as a dinner. */
 export const DISH_TYPE_PATTERNS: Partial<Record<DishType, RegExp>> = {
-  drink: /^(?:jus|boisson|sirop|smoothie|cocktail) |\b(?:juice|drink|smoothie)$/i,
+  drink: /^(?:jus|boisson|sirop|smoothie) |\b(?:juice|drink|smoothie)$/i,
   dessert:
     /^(?:g[âa]teau|flan|biscuits?|sablés?)(?: |$)|(?<!fish |crab |bean )\b(?:cake|cookies|biscuits)$/i,
 };

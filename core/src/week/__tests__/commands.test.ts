@@ -110,6 +110,16 @@ test('regenerating the whole week on Saturday keeps the pot that was cooked on F
   expect(getSlot(week, SATURDAY).content.card.id).toBe(SAUCE.id);
 });
 
+test('regenerating replaces a cooked pot that breaks a new diet', () => {
+  const context = createContext({ diet_flags: ['vegetarian'] });
+  const week = runCommands(
+    planWeek(COOK_SAUCE, FEED_SATURDAY),
+    [{ ...GENERATE, today: 5 }],
+    context,
+  );
+  expect(getSlot(week, SATURDAY).content.card?.id).not.toBe(SAUCE.id);
+});
+
 test('regenerating keeps the pot of a locked meal', () => {
   const lockSaturday = { ...LOCK_FRIDAY, position: SATURDAY };
   const week = planWeek(COOK_SAUCE, FEED_SATURDAY, lockSaturday, GENERATE);

@@ -50,11 +50,15 @@ const toResult = (messages: Message[]): Result => {
 const answerAndStore = async (
   userId: string,
   ids: [string, string],
-  { text, locale, today, request }: Request,
+  { text, locale, today, request, last_emergency }: Request,
 ): Promise<Message[]> => {
   const modelDeadline = AbortSignal.timeout(MODEL_DEADLINE_MS);
   const grounding = await readGrounding(userId, locale, today ?? toLocalDate(new Date()));
-  const answer = await answerRequest(text, grounding, request);
+  const answer = await answerRequest(
+    text,
+    { ...grounding, lastEmergency: last_emergency },
+    request,
+  );
   const reply = { ...answer, ...(await askModel(text, answer, grounding, modelDeadline)) };
   const replyText = answer.note ? `${reply.text}\n\n${answer.note}` : reply.text;
   return writeConversation(userId, {

@@ -9,7 +9,7 @@ const YES_PHRASES = [
   'ye+s+', 'yeah', 'ya', 'yep', 'yup', 'sure', 'alright', 'correct', 'exactly', 'perfect', 'sawa', 'oya', 'go',
   'go ahead', 'go on', 'go for it', 'sounds good', 'that works', 'that ?s (it|right|fine)', '(do|add|save) (it|that|them)',
   'tu peux( l)? ?(ajouter|valider|le faire|y aller)', 'that one', 'celui la', 'oui (enleve|supprime|retire|vide|deplace|echange)( le)?',
-  'confirm(ed)?', 'i confirm',
+  'confirm(ed)?', 'i confirm', 'va pour (ca|le dernier|celui (la|ci))', '(let ?s )?go with (that|it)( one)?',
 ];
 const POLITE_PATTERN =
   /\b(s il (te|vous) plait|stp|svp|merci( beaucoup)?|please|pls|plz|thanks|thank you|tantie|tata|aunty|auntie|ma|o+)\b/g;

@@ -148,13 +148,19 @@ export const useAssistantAction = (action: AssistantAction, message: Message): A
     }
   };
 
+  const storeAppliedId = async (isApplied: boolean): Promise<void> => {
+    if (isApplied) return storage.writeValue(APPLIED_ID_KEY, message.id);
+    // Undoing an earlier action leaves the latest one applied.
+    if ((await storage.readValue(APPLIED_ID_KEY, z.string())) === message.id)
+      await storage.removeItem(APPLIED_ID_KEY);
+  };
+
   const saveReceipt = (newReceipt: Receipt | null): void => {
-    const id = newReceipt ? message.id : '';
     useReceipts.setState({ [message.id]: newReceipt });
-    setAppliedId(id);
-    storage
-      .writeValue(APPLIED_ID_KEY, id)
-      .catch((error) => console.warn('Could not store the applied action', error));
+    setAppliedId(undefined);
+    storeAppliedId(newReceipt !== null).catch((error) =>
+      console.warn('Could not store the applied action', error),
+    );
   };
 
   const runChange = (change: () => Promise<Receipt | null>): void => {

@@ -2,6 +2,7 @@ import {
   type AssistantRequest,
   type CallableInput,
   createExchange,
+  findOpenEmergency,
   listExchangeIds,
   type Message,
   toLocalDate,
@@ -22,6 +23,8 @@ import { type Loadable, useLiveData } from '../use-live-data';
 import { useOnlineMutation } from '../use-online-mutation';
 import { isCancellation, isConfirmation } from './typed-answers';
 import { useFailureMessage } from './use-failure-message';
+
+const EMERGENCY_FOLLOW_UP_MS = 30 * 60_000;
 
 interface SendOptions {
   /** What a chip or a button asks for. The text is then only its label. */
@@ -60,6 +63,8 @@ export const useConversation = (): Conversation => {
   const [unansweredEmergency, setUnansweredEmergency] = useState<EmergencyKind | null>(null);
   const actionRef = useRef<ActionHandlers>(null);
 
+  const openEmergency = useRef<{ kind?: string; answeredAtMs: number }>({ answeredAtMs: 0 });
+
   useEffect(() => void loadEmergencyDetector(), []);
 
   const appendMessages = (newMessages: Message[]): Promise<void> =>
@@ -85,9 +90,15 @@ export const useConversation = (): Conversation => {
   const errorMessage = useFailureMessage(error);
 
   const sendMessage: Conversation['sendMessage'] = async (text, { request, onAnswered } = {}) => {
-    const handleAnswer = (replyText: string): void => {
+    const { kind, answeredAtMs } = openEmergency.current;
+    const last_emergency = Date.now() - answeredAtMs < EMERGENCY_FOLLOW_UP_MS ? kind : undefined;
+    const handleAnswer = (reply?: Message): void => {
+      openEmergency.current = {
+        kind: reply && findOpenEmergency(reply, last_emergency),
+        answeredAtMs: Date.now(),
+      };
       setUnansweredEmergency(null);
-      AccessibilityInfo.announceForAccessibility(replyText);
+      AccessibilityInfo.announceForAccessibility(reply?.text ?? '');
       onAnswered?.();
     };
 
@@ -107,10 +118,9 @@ export const useConversation = (): Conversation => {
       // The phone's clock may be wrong, and this only has to follow the last message.
       const sentAt = messages ? (messages.at(-1)?.sent_at ?? 0) + 1 : Date.now();
       if (!isPending) reset();
-      await appendMessages(
-        createExchange(listExchangeIds(userId, randomUUID()), text, reply, sentAt),
-      );
-      return handleAnswer(reply.text);
+      const exchange = createExchange(listExchangeIds(userId, randomUUID()), text, reply, sentAt);
+      await appendMessages(exchange);
+      return handleAnswer(exchange.at(-1));
     }
     setUnansweredEmergency(emergency?.kind ?? null);
     if (isPending) return;
@@ -126,8 +136,9 @@ export const useConversation = (): Conversation => {
         today: toLocalDate(now),
         utc_offset_minutes: -now.getTimezoneOffset(),
         ...(request && { request }),
+        ...(last_emergency && { last_emergency }),
       },
-      { onSuccess: (reply) => reply.status === 'ok' && handleAnswer(reply.text) },
+      { onSuccess: (reply) => reply.status === 'ok' && handleAnswer(reply.messages.at(-1)) },
     );
   };
 

@@ -12,7 +12,8 @@ export const weekMessages = defineMessages({
       create: 'Créer le menu de la semaine',
       regenerate: 'Régénérer la semaine',
       regenerateTitle: 'Régénérer la semaine ?',
-      regenerateHint: 'Tous les plats changent, sauf ceux que vous avez verrouillés.',
+      regenerateHint:
+        'Tous les plats changent, sauf ceux que vous avez verrouillés et les restes à finir.',
       regenerateConfirm: 'Régénérer',
       preferencesChanged: 'Vos préférences ont changé depuis ce menu.',
       swap: 'Changer',
@@ -150,7 +151,8 @@ export const weekMessages = defineMessages({
       create: "Create this week's menu",
       regenerate: 'Regenerate week',
       regenerateTitle: 'Regenerate the week?',
-      regenerateHint: 'Every dish changes, except the ones you have locked.',
+      regenerateHint:
+        'Every dish changes, except the ones you have locked and leftovers to finish.',
       regenerateConfirm: 'Regenerate',
       preferencesChanged: 'Your preferences have changed since this menu.',
       swap: 'Swap',
