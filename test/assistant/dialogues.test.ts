@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sendMessage, sendMessages, startConversation } from './conversation';
+import { NEXT_WEEK, sendMessage, sendMessages, startConversation } from './conversation';
 
 const ENGLISH = { locale: 'en' };
 
@@ -219,4 +219,33 @@ test('a question about the menu leaves first aid', async () => {
 
 test('a proposal names the servings that it would set', async () => {
   expect((await sendMessage('mets du mafé samedi midi pour 9')).text).toMatch(/pour 9/);
+});
+
+test('foods in stock that the cook asks to use are sought', async () => {
+  const { request } = await sendMessage(
+    'j’ai des gombos, du poisson fumé et du riz je fais quoi avec',
+  );
+  expect(request.entities.filter(({ is_negated }) => is_negated)).toEqual([]);
+});
+
+test('a corrected day stays in the week of the proposal', async () => {
+  const { action } = await sendMessages([
+    'menu de la semaine prochaine',
+    'mets un mafé mardi soir',
+    'ah non pardon plutôt jeudi soir',
+  ]);
+  expect(action).toMatchObject({ week_start: NEXT_WEEK, day: 3 });
+});
+
+test.each([
+  [
+    ['mon bébé de 8 mois peut manger du mafé ?', 'et du miel je peux lui donner'],
+    /miel.*(1 an|un an|12 mois)/is,
+  ],
+  [['recette du mafé', 'combien de temps je peux le laisser sur le buffet'], /2\sh/],
+  [['j’ai oublié de sortir le poulet du congélo je fais comment'], /eau froide/],
+  [['ma sauce est trop salée', 'j’ai pas de pomme de terre'], /Allongez/],
+  [['mon mari a de la tension, il peut manger le soupou kandia ?'], /faire sans.*poisson/],
+])('%j gets the advice %s', async (texts, pattern) => {
+  expect((await sendMessages(texts)).text).toMatch(pattern);
 });

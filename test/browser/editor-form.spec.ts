@@ -197,7 +197,7 @@ test('a new dictionary entry stores how it is named, sold and cooked', async ({ 
   await addChoice(page, 'Made with, or may be', 'Tahini', 'tahini');
   await chooseOption(page, 'Sold', 'By the jar');
   await getField(page, 'Weight of one as sold (g)').fill('300');
-  await addChoice(page, 'Cheaper stand-ins', 'Peanut butter', 'peanut butter');
+  await addChoice(page, 'Cheaper stand-ins', 'Sesame seeds', 'sesame seeds');
   await getField(page, 'Least safe cooking (min)').fill('10');
   await getField(page, 'How to cook it first (French)').fill('Faites bouillir.');
   await getField(page, 'How to cook it first (English)').fill('Boil.');
@@ -209,7 +209,7 @@ test('a new dictionary entry stores how it is named, sold and cooked', async ({ 
     components: ['tahini'],
     contains: ['sesame'],
     sold: { by: 'jar', size: 300 },
-    cheaper: ['peanut_paste'],
+    cheaper: ['sesame_seeds'],
     cook_first: { fr: 'Faites bouillir.', en: 'Boil.' },
   });
 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { addDays } from '@calebasse/core';
 import { getDatabase } from '../../functions/src/storage/firebase';
 import { createCook, WEEK_START } from './backend';
 
@@ -20,6 +21,7 @@ export const restoreFormat1 = async () => {
   const records = TEMPLATE.replaceAll('OWNER_ID', owner.userId)
     .replaceAll('MEMBER_ID', member.userId)
     .replaceAll('WEEK_START', WEEK_START)
+    .replaceAll('NEXT_MONDAY', addDays(WEEK_START, 7))
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line, reviveDate));

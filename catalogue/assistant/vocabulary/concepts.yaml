@@ -10,7 +10,7 @@ aspect:
     shelf, ca dure, dure combien, durent, se range, se rangent, range, ou mettre, ou les mettre,
     before it spoil
   freeze: congel*, surgel*, freez*, frozen
-  thaw: decongel*, degeler, thaw*, defrost*
+  thaw: decongel*, degeler, thaw*, defrost*, encore congele, still frozen
   refreeze: recongel*, refreez*, re freeze, freeze again
   reheat: rechauff*, reheat*, rewarm*, warm up, heat up, warm am
   soak: tremp*, soak*

@@ -449,6 +449,8 @@ grammar:
   eaten: a manger, ai manger, avons manger, a deja manger, ai deja manger, had, ate
   whole_week: budget, total, courses, liste, marche, depens*, depasse, shopping, list, market, spent, groceries
   absence: sans, ni, without, free of, free from
+  feeding: peux lui donner, peux lui en donner, peut lui donner, peux leur donner, can i give, can we give
+  forgot_to_thaw: oublie de sortir, forgot to take, forgot to get
   same_country: meme pays, meme coin, de la bas, de ce pays, meme cuisine, same country, from there,
     that country, same place, same cuisine
   by_it: par ca, par celui, par celle, par ce plat, par cette recette, avec ca, contre ca, with it,
@@ -463,7 +465,8 @@ grammar:
   left: left, leave, forgot, forgotten, sat, sitting, stayed, stood, slept, has been, s been, was,
     were, since, thawing, defrosting, thawed, defrosted, reste, restee, oublie, oubliee, laisse,
     laissee, laisser, traine, a passe, ont passe, dormi, depuis, decongele
-  unchilled: counter, countertop, worktop, on the table, in the sink, in the car, in my car, in the
+  unchilled: sur le buffet, on the buffet,
+    counter, countertop, worktop, on the table, in the sink, in the car, in my car, in the
     boot, in the sun, in my bag, outside, room temperature, unrefrigerated, out of the fridge, not in
     the fridge, forgot to refrigerate, sat out, sitting out, out all, out for, out overnight, out
     since, out last night, out yesterday, out this morning, out the whole, stove overnight, stove

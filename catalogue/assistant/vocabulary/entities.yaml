@@ -106,7 +106,8 @@ dish_type:
   side: accompagnement, garniture, side, side dish, accompaniment, a side, sides for, side for, side
     to, what side, which side
   soup: soupe, potage, veloute, soup, broth
-  snack: gouter, en cas, encas, collation, grignot*, apero, aperitif, amuse gueule, amuse bouche,
+  snack: bouchee, pour un cocktail, cocktail party,
+    gouter, en cas, encas, collation, grignot*, apero, aperitif, amuse gueule, amuse bouche,
     casse croute, snack, nibble, small chops, finger food, street food, munch, teatime, tea time,
     bitings, a picorer, canapes, elevenses, small chop
   dessert: dessert, douceur, sucrerie, patisserie, sweet, sweet tooth, pudding, gourmandise
@@ -120,7 +121,7 @@ style:
   fried: frit, frite, friture, frire, fried, fry, frying, deep fried
   baked: oven, roti, rotie, gratin, bake, baked, roast, roasted
   steamed: vapeur, steamed
-  porridge: bouillie, porridge
+  porridge: bouillie, porridge, de mou, plat mou, facile a macher, something soft, easy to chew
   fritter: beignet, fritter, doughnut, donut
   cake: gateau, cake
   biscuit: biscuit, sable, cookie
@@ -182,7 +183,8 @@ quality:
     housewarming, cremaillere, ruracio, lobola, enkutatash, timkat, meskel, yennayer, achoura,
     reunion de famille, family reunion, in laws, beaux parents, belle famille, fancier, fait
     honneur, faire honneur, mon patron, my boss
-  easy: facile, simple, debutant, debutante, inratable, easy, beginner, basic, effortless, easier,
+  easy: sais rien faire,
+    facile, simple, debutant, debutante, inratable, easy, beginner, basic, effortless, easier,
     simpler, easiest, sans effort, debute, debuter, novice, sais pas cuisiner, jamais cuisine,
     apprends a cuisiner, nul en cuisine, nulle en cuisine, peu d ingredients, simplest, can not
     cook, new to cooking, learning to cook, never cooked, foolproof, few ingredients,
@@ -330,8 +332,8 @@ idiom:
     fatty liver, kidney disease, kidney problem, probleme de coeur, heart problem, heart trouble
   other: morning tantie, morning auntie, evening tantie, evening auntie, night shift, de ce matin, la derniere fois, la premiere fois, the last time, the first time, for this side, good
     evening, good morning, good afternoon, good night, the night before, trop manger de, la
-    prochaine fois, ah mince, oh mince, mince alors
+    prochaine fois, ah mince, oh mince, mince alors, mince j
 # Criteria that the catalogue has no data for. Tantie says that she could not use them.
 unsupported:
   criterion: riche en fer, riche en fibres, riche en vitamines, riche en calcium, de saison, micro onde, air fryer, airfryer, high fibre, high fiber, iron rich, rich in iron, high
-    in iron, high in fibre, in season, seasonal, slow cooker, microwave
+    in iron, high in fibre, in season, seasonal, slow cooker, microwave, no chopping, sans couteau

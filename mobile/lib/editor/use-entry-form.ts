@@ -1,5 +1,9 @@
 import type { Dictionary, Ingredient } from '@calebasse/core';
-import { checkIngredient, type IngredientFailure } from '@calebasse/core/catalogue';
+import {
+  checkIngredient,
+  type IngredientFailure,
+  inheritFromComponents,
+} from '@calebasse/core/catalogue';
 import { createIngredient, type EntryForm, entryFormSchema } from '@calebasse/core/editor';
 import get from 'lodash/get';
 import { useState } from 'react';
@@ -112,7 +116,9 @@ export const useEntryForm = (
       return;
     }
     const ingredient = createIngredient(result.data);
-    const failures = checkIngredient(ingredient, dictionary);
+    const entry =
+      inheritFromComponents([...dictionary.ingredients, ingredient]).at(-1) ?? ingredient;
+    const failures = checkIngredient(entry, dictionary);
     setErrors(failures.length > 0 ? toErrors(failures, t, getName) : {});
     if (failures.length === 0) mutate(ingredient);
   };

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { fitsRestrictions } from '../../diet';
 import type { LocalizedText } from '../../schemas/common';
 import type { RecipeCard } from '../../schemas/recipe';
+import { listLimitedFoods } from '../conditions';
 import { joinSentences } from '../formatter';
 import { isFoodAllowed, listCoveredKeys, resolveFood } from '../language/foods';
 import {
@@ -147,6 +148,7 @@ export const answerCanEat: Handler = async (turn) => {
   const findings = cards.map((card): { verdict?: 'yes' | 'no'; text: string } => {
     if (!fitsRestrictions(card, { ...restrictions, isLightOnly: false }))
       return { verdict: 'no', text: describeConflict(card, turn) };
+    const limitedFoods = listMatchingIngredients(card, listLimitedFoods(turn), turn);
     const doubt = describeDoubt(card, turn);
     if (doubt) return { text: doubt };
     if (
@@ -156,6 +158,7 @@ export const answerCanEat: Handler = async (turn) => {
       return {
         text: joinSentences(
           format('dependsOnHealth', { title: card.title }),
+          limitedFoods.length > 0 && format('conditionLimit', { foods: formatList(limitedFoods) }),
           describeNutrition(card, turn),
         ),
       };

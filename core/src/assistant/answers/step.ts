@@ -31,10 +31,13 @@ export const answerStep: Handler = async (turn) => {
   );
   const bestSteps = steps.filter((_, position) => scores[position] === (max(scores) || null));
   if (bestSteps.length === 0) return undefined;
-  const lines = bestSteps
-    .slice(0, MAX_STEP_COUNT)
-    .map(({ number, text }) =>
-      format(number === 0 ? 'advanceStep' : 'numberedStep', { title: card.title, number, text }),
-    );
+  const lines = bestSteps.slice(0, MAX_STEP_COUNT).map(({ number, text }) =>
+    format(number === 0 ? 'advanceStep' : 'numberedStep', {
+      title: card.title,
+      number,
+      text,
+      hours: card.advance_hours,
+    }),
+  );
   return { kind: 'recipe_fact', text: lines.join('\n'), cards: [card] };
 };

@@ -9,7 +9,7 @@ import {
 import { isSensitiveFood } from './foods';
 import { containsSpan, findSpanAt } from './phrase-matcher';
 import { BOUNDARY } from './tokenizer';
-import type { Mention, Utterance } from './utterance';
+import { hasCue, type Mention, type Utterance } from './utterance';
 
 const NEVER = Number.POSITIVE_INFINITY;
 /** The confidence needed to seek a food, by its wording. A sensitive food is an allergen or pork. */
@@ -134,6 +134,12 @@ export const classifyPolarity = (
   utterance: Utterance,
   index: AssistantIndex,
 ): Polarity => {
+  // "I have eggs and rice, what do I make with them?" leaves nothing to guess.
+  const asksToUseStock =
+    isInStock(mention, utterance, index) &&
+    (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec') &&
+    !hasCue(utterance, 'allergy', 'dislike', 'not', 'without', 'removal', 'correction', 'negation');
+  if (asksToUseStock) return 'wanted';
   const polarity = predictPolarity(mention, utterance, index);
   const isDoubtful =
     polarity === 'refused' &&

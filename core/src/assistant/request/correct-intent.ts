@@ -44,9 +44,14 @@ export const createLabelCorrector = (
     SLOT_INTENTS.some((intent) => intent === state.request?.intent) &&
     hasMention(utterance, 'weekday') &&
     hasCue(utterance, 'correction');
+  const asksToFeedPatient =
+    Object.keys(state.conditions).length > 0 &&
+    hasCue(utterance, 'feeding') &&
+    hasMention(utterance, 'food');
   return (label) => {
     if (!utterance.tokens.some(index.isKnownWord)) return 'other';
     if (hasStorageTopic) return 'cooking_question';
+    if (asksToFeedPatient) return 'medical_question';
     if (label === 'recipe_contains' && statesGuestDiet) return 'guest_note';
     if (label === 'greeting' && hasDishName(utterance)) return 'definition';
     if (label === 'substitute_question' && isChoosingDish) return 'follow_amend';

@@ -10,6 +10,7 @@ import { hasCue, type Utterance } from '../language/utterance';
 import type { Dialogue } from '../turn';
 import { findIntent } from './correct-intent';
 import {
+  findValue,
   hasEntity,
   listNegatedValues,
   omitEntities,
@@ -43,6 +44,20 @@ export const createRequest = (
   const [onlyEntity] = label === 'follow_same' && entities.length === 1 ? entities : [];
   const newIntent = onlyEntity && NEW_QUESTIONS[intent]?.[onlyEntity.type];
   if (newIntent) return createRequest(newIntent, utterance, dialogue);
+  // "I have no potato", after a way to rescue a dish, is still about that dish.
+  const lastEntry = dialogue.index.entriesById.get(
+    (previous && findValue(previous, 'topic')) ?? '',
+  );
+  if (
+    previous &&
+    intent === 'substitute_question' &&
+    lastEntry?.topic === 'rescue' &&
+    !hasCue(utterance, 'substitute')
+  )
+    return {
+      intent: previous.intent,
+      entities: [...entities, ...previous.entities].slice(0, MAX_ENTITY_COUNT),
+    };
   // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
   const refusesNothing =
     !hasEntity(entities, 'guest_food') && listNegatedValues({ entities }, 'food').length === 0;

@@ -12,14 +12,18 @@ const COOKED_KEYS = ['cooked', 'reheat', 'sauce', 'porridge', 'juice', 'stock'];
 /** These are done at room temperature on purpose. */
 const PROCESS_KEYS = ['soak', 'ferment', 'rise', 'dough', 'dry', 'ripen'];
 
-const namesPerishable = (utterance: Utterance, keys: string[], { index }: Dialogue): boolean => {
+const namesPerishable = (
+  utterance: Utterance,
+  keys: string[],
+  { index, state }: Dialogue,
+): boolean => {
   const ingredients = filterMentions(utterance, 'food').flatMap(({ value }) =>
     listTypicalMembers(index.foods.getFood(value)).slice(0, 1),
   );
   if (ingredients.some(({ category }) => PERISHABLE_CATEGORIES.includes(category))) return true;
   if (keys.some((key) => PROCESS_KEYS.includes(key))) return false;
   if (hasMention(utterance, 'dish') || keys.some((key) => COOKED_KEYS.includes(key))) return true;
-  if (ingredients.length === 0) return hasCue(utterance, 'reference');
+  if (ingredients.length === 0) return hasCue(utterance, 'reference') || state.focusId !== null;
   return ingredients.some(
     ({ key, category }) => STAPLE_CATEGORIES.includes(category) && !/flour|bread/.test(key),
   );
@@ -39,12 +43,15 @@ export const findStorageTopic = (utterance: Utterance, dialogue: Dialogue): stri
     .listTerms(utterance.tokens)
     .flatMap(({ key, broaderKeys }) => [key, ...broaderKeys]);
   const wasLeftOut =
-    hasCue(utterance, 'left') && hasCue(utterance, 'long_time') && namesWarmPlace(utterance);
+    hasCue(utterance, 'left') &&
+    (hasCue(utterance, 'long_time') || keys.includes('duration')) &&
+    namesWarmPlace(utterance);
   if (wasLeftOut && !keys.includes('outage') && namesPerishable(utterance, keys, dialogue))
     return 'left_out';
   const earlierTopic = dialogue.state.request && findValue(dialogue.state.request, 'topic');
   // "Even if I reheat it well?"
   if (earlierTopic === 'left_out' && keys.includes('reheat')) return 'cooking_spoiled_food';
+  if (keys.includes('freeze') && hasCue(utterance, 'forgot_to_thaw')) return 'thaw_safely';
   if (keys.includes('freeze') && hasCue(utterance, 'putting_back')) return 'refreeze';
   const hasOwnEntry = ['outage', 'refreeze', 'smell'].some((key) => keys.includes(key));
   return hasCue(utterance, 'thawed') && keys.includes('keep') && !hasOwnEntry
