@@ -1,9 +1,9 @@
 import type { Dictionary } from './dictionary';
-import { findNamedFoods, resolveDislike, splitDislikes } from './dislikes';
+import { resolveDislike, splitDislikes } from './dislikes';
 import type { DietFlag, DietTag, LocalizedText } from './schemas/common';
 import type { Profile } from './schemas/profile';
 import type { RecipeCard } from './schemas/recipe';
-import { containsPhrase, toMatchKey } from './text';
+import { containsPhrase, normalizeText, toMatchKey } from './text';
 
 const EXCLUDED_TAGS: Record<DietFlag, DietTag[]> = {
   vegetarian: ['meat', 'pork', 'fish', 'shellfish'],
@@ -48,16 +48,12 @@ export const listHotKeys = ({ ingredients }: Dictionary): string[] =>
     .filter(({ key, families }) => families.includes('chilli') && !MILD_KEYS.includes(key))
     .map(({ key }) => key);
 
-/** True for "piment". False for "harissa", and for "piment arachide", which also names another food. */
-export const namesAllChilli = (dislike: string, dictionary: Dictionary): boolean => {
-  const { ingredientKeys } = resolveDislike(dislike, dictionary);
-  const hotKeys = listHotKeys(dictionary);
-  return (
-    findNamedFoods(dislike, dictionary).length === 1 &&
-    hotKeys.length > 0 &&
-    hotKeys.every((key) => ingredientKeys.includes(key))
-  );
-};
+const CHILLI_DISLIKE_PATTERN =
+  /^(?:(?:pas|sans|trop|de|du|le|les|no|plats?) )*(?:piment(?:e?s?| fort)|piquant|epice|pili ?pili|chill?i(?:es|s)?|spicy(?: food)?|hot peppers?)$/;
+
+/** False for "piment arachide", which names another food too. It needs no dictionary, which may not be loaded yet. */
+export const isChilliDislike = (text: string): boolean =>
+  CHILLI_DISLIKE_PATTERN.test(normalizeText(text));
 
 /** A side need not be light, and chilli in a side is on the side already. */
 export const toSideRestrictions = (restrictions: Restrictions): Restrictions => ({

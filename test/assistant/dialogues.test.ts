@@ -244,8 +244,17 @@ test.each([
   ],
   [['recette du mafé', 'combien de temps je peux le laisser sur le buffet'], /2\sh/],
   [['j’ai oublié de sortir le poulet du congélo je fais comment'], /eau froide/],
+  [
+    ['mon collègue est allergique aux crevettes', 'et si je les retire juste de son assiette ?'],
+    /traces suffisent/,
+  ],
   [['ma sauce est trop salée', 'j’ai pas de pomme de terre'], /Allongez/],
   [['mon mari a de la tension, il peut manger le soupou kandia ?'], /faire sans.*poisson/],
 ])('%j gets the advice %s', async (texts, pattern) => {
   expect((await sendMessages(texts)).text).toMatch(pattern);
+});
+
+test('a guest’s companions are not taken for the whole table', async () => {
+  const { action } = await sendMessage('ma belle mère vient déjeuner samedi avec ses 2 soeurs');
+  expect(action?.servings).not.toBe(2);
 });

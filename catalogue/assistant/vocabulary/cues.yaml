@@ -451,6 +451,8 @@ grammar:
   absence: sans, ni, without, free of, free from
   feeding: peux lui donner, peux lui en donner, peut lui donner, peux leur donner, can i give, can we give
   forgot_to_thaw: oublie de sortir, forgot to take, forgot to get
+  for_it: for it, for that, pour ca, pour ce plat
+  company: avec ses, avec leurs, with her, with his, with their
   same_country: meme pays, meme coin, de la bas, de ce pays, meme cuisine, same country, from there,
     that country, same place, same cuisine
   by_it: par ca, par celui, par celle, par ce plat, par cette recette, avec ca, contre ca, with it,
@@ -470,7 +472,8 @@ grammar:
     boot, in the sun, in my bag, outside, room temperature, unrefrigerated, out of the fridge, not in
     the fridge, forgot to refrigerate, sat out, sitting out, out all, out for, out overnight, out
     since, out last night, out yesterday, out this morning, out the whole, stove overnight, stove
-    all, stove since, oven overnight, pot overnight, dehors, sur la table, plan de travail,
+    all, stove since, stove til, stove till, stove until,
+    oven overnight, pot overnight, dehors, sur la table, plan de travail,
     comptoir, evier, dans la voiture, dans le coffre, dans mon sac, au soleil, air libre, temperature
     ambiante, hors du fridge, hors fridge, pas mis au fridge, pas au fridge, feu toute la, marmite
     toute la, four toute la, cuisine toute la, cuisine depuis

@@ -146,6 +146,9 @@ allergen_traces:
     - Même mixeur malgré une allergie
     - Traces d’allergène
     - Use the same pan for an allergic child
+    - Retirer juste de son assiette
+    - Enlever de son assiette
+    - Pick them out of her plate
   fr: Des traces suffisent à déclencher une allergie, et la cuisson ne les détruit pas. Lavez marmite, planche, mixeur et mains à l’eau chaude savonneuse, puis préparez sa part en premier, avec sa propre cuillère. Ne partagez ni l’huile de friture ni un mortier en bois.
   en: Traces are enough to set off an allergy, and cooking does not destroy them. Wash the pot, board, blender and your hands in hot soapy water, then make that person’s portion first, with its own spoon. Don’t share frying oil or a wooden mortar.
 

@@ -1,4 +1,5 @@
 import union from 'lodash/union.js';
+import { DAYS } from '../calendar';
 import type { Entity } from '../schemas/assistant-request';
 import type { RecipeCard } from '../schemas/recipe';
 import { listNamedCards } from './answers/subjects';
@@ -22,6 +23,8 @@ const getNextMealTime = ({ position, kind }: Reply, { request, state }: Turn): E
     return [
       { type: 'day', value: position.day },
       { type: 'meal', value: position.meal },
+      // The week under discussion outlasts a change to one of its meals.
+      ...(position.day >= DAYS.length ? pickEntities(state.mealTime, 'period') : []),
     ];
   // "Since last night" in a question about safety names no planned meal.
   if (kind === 'knowledge' || kind === 'medical') return [];

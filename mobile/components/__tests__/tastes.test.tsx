@@ -18,3 +18,12 @@ test('saving includes a dislike that was typed but not added', async () => {
   await pressButton('Enregistrer');
   expect(api.updateProfile).toHaveBeenCalledWith(expect.objectContaining({ disliked: ['gombo'] }));
 });
+
+test('chilli on the side is offered before a chilli dislike is saved', async () => {
+  const api = await renderScreen(<TastesView />);
+  fireEvent.changeText(await screen.findByLabelText('Ingrédients que vous n’aimez pas'), 'piment');
+  await pressButton('Enregistrer');
+  await pressButton('Servir le piment à part');
+  await pressButton('Enregistrer');
+  expect(api.updateProfile.mock.calls).toMatchObject([[{ chilli_aside: true, disliked: [] }]]);
+});

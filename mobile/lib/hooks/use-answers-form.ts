@@ -1,9 +1,9 @@
 import {
   type Answers,
   answersSchema,
+  isChilliDislike,
   MAX_DISLIKE_COUNT,
   MAX_DISLIKE_LENGTH,
-  namesAllChilli,
   splitDislikes,
   toMatchKey,
 } from '@calebasse/core';
@@ -11,7 +11,6 @@ import reject from 'lodash/reject';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useI18n } from '../i18n/use-i18n';
-import { useDictionary } from './use-catalogue';
 import { useProfile } from './use-profile';
 
 export interface AnswersForm {
@@ -34,7 +33,6 @@ export const useAnswersForm = (): AnswersForm => {
   const [typedDislike, setTypedDislike] = useState('');
   const [dislikeError, setDislikeError] = useState<string | null>(null);
   const [isChilliOffered, setIsChilliOffered] = useState(false);
-  const dictionary = useDictionary();
   const answers = { ...answersSchema.parse(profile), ...changes };
 
   const changeAnswers = (newChanges: Partial<Answers>): void =>
@@ -47,11 +45,8 @@ export const useAnswersForm = (): AnswersForm => {
     return isTooLong ? t('answers.dislikeTooLong', { max: MAX_DISLIKE_LENGTH }) : null;
   };
 
-  const isChilli = (text: string): boolean =>
-    dictionary !== null && namesAllChilli(text, dictionary);
-
   const acceptChilliOffer = (): void => {
-    changeAnswers({ chilli_aside: true, disliked: reject(answers.disliked, isChilli) });
+    changeAnswers({ chilli_aside: true, disliked: reject(answers.disliked, isChilliDislike) });
     setIsChilliOffered(false);
   };
 
@@ -66,7 +61,7 @@ export const useAnswersForm = (): AnswersForm => {
     if (error) return null;
     changeAnswers({ disliked });
     setTypedDislike('');
-    const addsChilli = typedTexts.some(isChilli);
+    const addsChilli = typedTexts.some(isChilliDislike);
     setIsChilliOffered(addsChilli);
     return addsChilli ? null : { ...answers, disliked };
   };

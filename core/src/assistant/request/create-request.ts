@@ -48,16 +48,9 @@ export const createRequest = (
   const lastEntry = dialogue.index.entriesById.get(
     (previous && findValue(previous, 'topic')) ?? '',
   );
-  if (
-    previous &&
-    intent === 'substitute_question' &&
-    lastEntry?.topic === 'rescue' &&
-    !hasCue(utterance, 'substitute')
-  )
-    return {
-      intent: previous.intent,
-      entities: [...entities, ...previous.entities].slice(0, MAX_ENTITY_COUNT),
-    };
+  const onlyLacks = !hasCue(utterance, 'substitute') && !hasEntity(entities, 'food');
+  if (previous && intent === 'substitute_question' && lastEntry?.topic === 'rescue' && onlyLacks)
+    return previous;
   // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
   const refusesNothing =
     !hasEntity(entities, 'guest_food') && listNegatedValues({ entities }, 'food').length === 0;

@@ -209,6 +209,8 @@ const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[]
     );
   if (sign !== 0 && counts.length < 2 && isRelative)
     return [...others, { type: 'extra_servings', value: sign * (total ?? 1) }];
+  // In "she is coming with her 2 sisters", the number is not the table's.
+  if (!headcount && hasCue(utterance, 'company')) return others;
   if (total === undefined && !hasCue(utterance, 'alone')) return others;
   return [...others, { type: 'servings', value: total ?? 1 }];
 };

@@ -27,7 +27,8 @@ const listImpliedTimes = (
   const namesSource = intent !== 'set_slot' && hasEntity(entities, 'dish');
   if (!SLOT_INTENTS.includes(intent) || namesSource) {
     if (hasEntity(entities, 'day', 'period')) return [];
-    if (hasCue(utterance, 'same_day')) return pickEntities(state.mealTime, 'day');
+    const shopsForMeal = intent === 'list_question' && hasCue(utterance, 'for_it');
+    if (shopsForMeal || hasCue(utterance, 'same_day')) return pickEntities(state.mealTime, 'day');
     if (intent !== 'plan_question' || !hasCue(utterance, 'past_tense')) return [];
   }
   if (!hasEntity(entities, 'day'))

@@ -132,13 +132,8 @@ export const listTimeEntities = (
 ): Entity[] => {
   const today = getDayIndex(context.today);
   const lastTime = { entities: state.mealTime };
-  // After a look at next week, or a change to one of its meals, "Friday" is that week's.
-  const changesNextWeek =
-    SLOT_INTENTS.includes(intent) &&
-    intent === state.request?.intent &&
-    (findValue(lastTime, 'day') ?? 0) >= DAYS.length;
-  const firstDay =
-    changesNextWeek || findValue(lastTime, 'period') === 'next_week' ? DAYS.length : today;
+  // After a look at next week, "Friday" is that week's.
+  const firstDay = findValue(lastTime, 'period') === 'next_week' ? DAYS.length : today;
   if (intent === 'move_slot')
     return listMoveEntities(utterance, today, firstDay, findValue(lastTime, 'day'));
   // "Will it keep until Saturday?" is not about Saturday's meals.
