@@ -258,3 +258,35 @@ test('a guest’s companions are not taken for the whole table', async () => {
   const { action } = await sendMessage('ma belle mère vient déjeuner samedi avec ses 2 soeurs');
   expect(action?.servings).not.toBe(2);
 });
+
+test('clearing two meals of a day clears both', async () => {
+  const { action } = await sendMessage('vide le déjeuner et le dîner de vendredi');
+  expect(action.commands.map(({ command }) => command.position.meal)).toEqual(['lunch', 'dinner']);
+});
+
+test('a guest’s allergy is checked against the day of her visit', async () => {
+  const { text } = await sendMessages([
+    'mets du mafé samedi midi',
+    'oui',
+    'on mange quoi samedi',
+    'ma sœur vient ce jour là, elle est allergique aux arachides',
+  ]);
+  expect(text).toMatch(/ce qu’il faut éviter.*arachide/);
+});
+
+test('a second allergy is noted beside the first', async () => {
+  const { chips } = await sendMessages([
+    'recette du mafé',
+    'mon neveu est allergique aux crevettes, y a un risque ?',
+    'et aux oeufs ?',
+  ]);
+  expect(chips).toHaveLength(2);
+});
+
+test('marinating ahead is not answered with the cooked dish’s keeping time', async () => {
+  const { text } = await sendMessages([
+    'recette du poulet yassa',
+    'je peux faire mariner la veille ?',
+  ]);
+  expect(text).toMatch(/à l’avance.*mariner/);
+});

@@ -453,6 +453,8 @@ grammar:
   forgot_to_thaw: oublie de sortir, forgot to take, forgot to get
   for_it: for it, for that, pour ca, pour ce plat
   company: avec ses, avec leurs, with her, with his, with their
+  and_to: et aux, et au lait, et au gluten, et a l arachide, and to
+  marinating: mariner, marinade, marinate
   same_country: meme pays, meme coin, de la bas, de ce pays, meme cuisine, same country, from there,
     that country, same place, same cuisine
   by_it: par ca, par celui, par celle, par ce plat, par cette recette, avec ca, contre ca, with it,

@@ -1,13 +1,14 @@
 import { findCard } from '../../menu/menu-context';
 import type { Entity } from '../../schemas/assistant-request';
 import { MAX_DISLIKE_LENGTH } from '../../schemas/profile';
+import { listSlotCards } from '../../week/slot';
 import { joinSentences } from '../formatter';
 import { resolveFood } from '../language/foods';
-import { listValues, pickEntities } from '../request/entities';
+import { hasEntity, listValues, pickEntities } from '../request/entities';
 import { canShowCard, type Handler, type Turn } from '../turn';
 import { suggestDishes } from './dishes';
 import { listIngredientLines } from './recipe';
-import { describeConflict, loadSubjectCards } from './subjects';
+import { describeConflict, loadNamedSlots, loadSubjectCards } from './subjects';
 
 const toDislikes = (entities: Entity[], { context, localize }: Turn): string[] => [
   ...new Set(
@@ -74,7 +75,11 @@ export const answerGuestNote: Handler = async (turn) => {
   const { request, state, context, format, formatList } = turn;
   const foods = toDislikes(pickEntities(request.entities, 'guest_food'), turn);
   if (foods.length === 0) return suggestDishes(turn);
-  const focus = findCard(state.focusId ?? '', context);
+  const plannedSlots = hasEntity(request.entities, 'day') ? await loadNamedSlots(turn) : [];
+  const unsuitableCard = plannedSlots
+    .flatMap(listSlotCards)
+    .find((card) => !canShowCard(card, turn));
+  const focus = unsuitableCard ?? findCard(state.focusId ?? '', context);
   const reply = focus
     ? {
         kind: 'recipe_fact' as const,

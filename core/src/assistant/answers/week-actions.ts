@@ -204,15 +204,22 @@ export const proposeSet: Handler = (turn) => {
   return createSlotHandler((slot) => proposeDish(card, slot, turn), defaultMeal)(turn);
 };
 
-export const proposeClear = createSlotHandler((slot, turn) =>
-  slot.content.kind === 'empty'
-    ? describeUnchanged(slot, turn)
-    : {
-        kind: 'action',
-        text: describeChange('proposeClear', slot, turn),
-        action: toAction({ type: 'clear_slot', position: toWeekPosition(slot) }, slot, turn),
-      },
-);
+/** "Clear lunch and dinner" names two meals of one day. */
+export const proposeClear = createSlotHandler(async (slot, turn) => {
+  const meals = [slot.meal, ...listValues(turn.request, 'meal')];
+  const slots = (await loadSlots([slot.day], turn)).filter(
+    ({ meal, content }) => meals.includes(meal) && content.kind !== 'empty',
+  );
+  const actions = slots.map((target) =>
+    toAction({ type: 'clear_slot', position: toWeekPosition(target) }, target, turn),
+  );
+  if (!actions[0]) return describeUnchanged(slot, turn);
+  return {
+    kind: 'action',
+    text: slots.map((target) => describeChange('proposeClear', target, turn)).join('\n'),
+    action: { ...actions[0], commands: actions.flatMap(({ commands }) => commands) },
+  };
+});
 
 export const proposeServings = createSlotHandler((slot, turn) => {
   const extra = findValue(turn.request, 'extra_servings');

@@ -52,6 +52,8 @@ export const createLabelCorrector = (
     if (!utterance.tokens.some(index.isKnownWord)) return 'other';
     if (hasStorageTopic) return 'cooking_question';
     if (asksToFeedPatient) return 'medical_question';
+    // How long a cooked dish keeps says nothing of its raw meat.
+    if (label === 'recipe_keeps' && hasCue(utterance, 'marinating')) return 'recipe_step';
     if (label === 'recipe_contains' && statesGuestDiet) return 'guest_note';
     if (label === 'greeting' && hasDishName(utterance)) return 'definition';
     if (label === 'substitute_question' && isChoosingDish) return 'follow_amend';

@@ -215,14 +215,22 @@ const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[]
   return [...others, { type: 'servings', value: total ?? 1 }];
 };
 
+/** In tokens: "et à l'arachide". */
+const MAX_FRAGMENT_LENGTH = 4;
+
 /** What a person cannot eat is remembered; what the cook merely lacks or declines today is not. */
 const markGuestFoods = (
   entities: Entity[],
   intent: Intent,
   utterance: Utterance,
-  { context, index }: Dialogue,
+  { context, index, state }: Dialogue,
 ): Entity[] => {
-  const isAllergy = hasCue(utterance, 'allergy');
+  // "Et aux œufs ?" goes on with "allergique aux crevettes".
+  const isFragment =
+    utterance.tokens.length <= MAX_FRAGMENT_LENGTH &&
+    ['et', 'and'].includes(utterance.tokens[0] ?? '');
+  const addsAllergy = isFragment && hasCue(utterance, 'and_to') && state.allergenNames.length > 0;
+  const isAllergy = addsAllergy || hasCue(utterance, 'allergy');
   const isSearch = SEARCH_INTENTS.includes(intent);
   const namesPerson = hasCue(utterance, 'person', 'third_person', 'someone');
   const isAboutPerson =
@@ -242,7 +250,9 @@ const markGuestFoods = (
     const isRefused = entity.is_negated && (!entity.is_uncertain || intent === 'guest_note');
     // "Can he eat rice?" asks about the rice, and does not say that he avoids it.
     const isSubject =
-      intent === 'can_eat' && !hasCue(utterance, 'allergy', 'dislike', 'not', 'without', 'removal');
+      intent === 'can_eat' &&
+      !isAllergy &&
+      !hasCue(utterance, 'dislike', 'not', 'without', 'removal');
     if (entity.type !== 'food' || isSubject || (isSearch && !isRefused)) return [entity];
     const value = isAllergy
       ? toAllergenName(entity.value, context.catalogue.dictionary)
