@@ -49,7 +49,7 @@ export const listHotKeys = ({ ingredients }: Dictionary): string[] =>
     .map(({ key }) => key);
 
 const CHILLI_DISLIKE_PATTERN =
-  /^(?:(?:pas|sans|trop|de|du|le|les|no|plats?) )*(?:piment(?:e?s?| fort)|piquant|epice|pili ?pili|chill?i(?:es|s)?|spicy(?: food)?|hot peppers?)$/;
+  /^(?:(?:pas|sans|trop|de|du|le|les|no|plats?) )*(?:piment(?:e?s?|s? (?:fort|rouge)s?)|piquant|plats epices|epice|pili ?pili|chill?i(?:es|s| peppers?)?|spicy(?: food)?|hot peppers?)$/;
 
 /** False for "piment arachide", which names another food too. It needs no dictionary, which may not be loaded yet. */
 export const isChilliDislike = (text: string): boolean =>

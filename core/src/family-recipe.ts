@@ -109,7 +109,7 @@ const listEvidentTags = (name: string, dictionary: Dictionary): DietTag[] =>
     ),
   );
 
-const NEGATED_FOOD_PATTERN = /\b(?:sans|(?:pas|jamais) d(?:e |[’'])|without|no) ?[^\s.,;:]+/gi;
+const NEGATED_FOOD_PATTERN = /\b(?:(?:sans|without|no) |(?:pas|jamais) d(?:e |[’']))[^\s.,;:]+/gi;
 
 /** A message often names a food in its method alone: "ajoute la pâte d'arachide". */
 const listUnlistedFoods = (
@@ -127,8 +127,8 @@ const listUnlistedFoods = (
         dictionary,
       ).flat(),
     )
-      // A pasted text is stored under the app's language, whichever it is written in.
-      .filter(({ word }) => !LOCALES.some((locale) => isHomograph(word, locale)))
+      // A French text that is pasted into the English app is stored as English.
+      .filter(({ word }) => !isHomograph(word, 'fr'))
       .map((mention) => ({
         word: mention.word,
         tags: listUnlistedTags(mention, listedIngredients),

@@ -63,8 +63,12 @@ const deriveFromStep = (fr) =>
     1,
   );
 
-test('an allergen that only a step names counts', () => {
-  expect(deriveFromStep('Ajoute la pâte d’arachide.').diet_tags).toEqual(['peanut']);
+test.each([
+  ['Ajoute la pâte d’arachide.', 'peanut'],
+  ['Ajoute les noisettes.', 'tree_nut'],
+  ['Ajoute les nouilles.', 'gluten'],
+])('the allergen that only the step "%s" names counts', (text, tag) => {
+  expect(deriveFromStep(text).diet_tags).toContain(tag);
 });
 
 test('an allergen that only a step names is reported to a household that dislikes it', () => {

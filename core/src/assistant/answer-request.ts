@@ -68,7 +68,8 @@ const findContinuedEmergency = (
   const changesSubject =
     request &&
     confidence >= MIN_CONFIDENCES.sure &&
-    (MEAL_INTENTS.includes(request.intent) || hasEntity(request.entities, 'dish'));
+    (MEAL_INTENTS.includes(request.intent) ||
+      (request.intent.startsWith('recipe') && hasEntity(request.entities, 'dish')));
   return changesSubject ? undefined : EMERGENCY_KINDS.find((kind) => kind === lastEmergency);
 };
 

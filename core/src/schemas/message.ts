@@ -84,11 +84,11 @@ export const createExchange = (
   messageSchema.parse({ ...reply, id: replyId, role: 'assistant', sent_at: sentAt + 1 }),
 ];
 
-/** The first aid that the next message may go on with. A safety check keeps the earlier one open. */
+/** The first aid that the next message may go on with. A safety check or a "thank you" keeps the earlier one open. */
 export const findOpenEmergency = (
   { kind, emergency }: Pick<Message, 'kind' | 'emergency'>,
   earlierEmergency?: string,
 ): string | undefined => {
-  if (kind === 'safety_check') return earlierEmergency;
+  if (kind === 'safety_check' || kind === 'small_talk') return earlierEmergency;
   return kind === 'emergency' ? (emergency ?? undefined) : undefined;
 };

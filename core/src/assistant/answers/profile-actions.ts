@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { findCard } from '../../menu/menu-context';
 import type { Entity } from '../../schemas/assistant-request';
 import { MAX_DISLIKE_LENGTH } from '../../schemas/profile';
@@ -76,18 +77,16 @@ export const answerGuestNote: Handler = async (turn) => {
   const foods = toDislikes(pickEntities(request.entities, 'guest_food'), turn);
   if (foods.length === 0) return suggestDishes(turn);
   const plannedSlots = hasEntity(request.entities, 'day') ? await loadNamedSlots(turn) : [];
-  const unsuitableCard = plannedSlots
-    .flatMap(listSlotCards)
-    .find((card) => !canShowCard(card, turn));
-  const focus = unsuitableCard ?? findCard(state.focusId ?? '', context);
-  const reply = focus
-    ? {
-        kind: 'recipe_fact' as const,
-        focus,
-        text: canShowCard(focus, turn)
-          ? format('lacks', { title: focus.title, foods: formatList(foods, 'or') })
-          : describeConflict(focus, turn),
-      }
+  const focus = findCard(state.focusId ?? '', context);
+  const cards = uniqBy([...plannedSlots.flatMap(listSlotCards), ...(focus ? [focus] : [])], 'id');
+  const conflicts = cards
+    .filter((card) => !canShowCard(card, turn))
+    .map((card) => describeConflict(card, turn));
+  const verdict =
+    conflicts.join('\n') ||
+    (focus && format('lacks', { title: focus.title, foods: formatList(foods, 'or') }));
+  const reply = verdict
+    ? { kind: 'recipe_fact' as const, focus, text: verdict }
     : await suggestDishes(turn);
   return {
     ...reply,

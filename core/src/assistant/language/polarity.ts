@@ -128,18 +128,27 @@ const isInStock = (
   );
 };
 
+const COOKING_VERB_PATTERN = /^(?:fai|cuisin|prepar|make$|cook$)/;
+
+/** "I have eggs and rice, what do I make with them?", with no other word that could be a warning. */
+const onlyAsksToUseFoods = (utterance: Utterance, index: AssistantIndex): boolean =>
+  (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec') &&
+  utterance.mentions.every(({ type }) => ['food', 'number', 'measure'].includes(type)) &&
+  utterance.polarityCues.every(({ value }) => POSITIVE_CUES.includes(value)) &&
+  !hasCue(utterance, 'correction', 'negation') &&
+  listFreeStems(utterance, index).every((stem) => COOKING_VERB_PATTERN.test(stem));
+
 /** Abstains on a wish that a correction follows, and on a food in stock refused with no negative cue. */
 export const classifyPolarity = (
   mention: Mention,
   utterance: Utterance,
   index: AssistantIndex,
 ): Polarity => {
-  // "I have eggs and rice, what do I make with them?" leaves nothing to guess.
-  const asksToUseStock =
-    isInStock(mention, utterance, index) &&
-    (hasCue(utterance, 'with_it') || utterance.tokens.at(-1) === 'avec') &&
-    !hasCue(utterance, 'allergy', 'dislike', 'not', 'without', 'removal', 'correction', 'negation');
-  if (asksToUseStock) return 'wanted';
+  const precedesAllergy = utterance.polarityCues.some(
+    ({ value, start }) => value === 'allergy' && start === mention.end,
+  );
+  if (precedesAllergy) return 'refused';
+  if (isInStock(mention, utterance, index) && onlyAsksToUseFoods(utterance, index)) return 'wanted';
   const polarity = predictPolarity(mention, utterance, index);
   const isDoubtful =
     polarity === 'refused' &&

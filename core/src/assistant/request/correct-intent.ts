@@ -47,6 +47,8 @@ export const createLabelCorrector = (
   const asksToFeedPatient =
     Object.keys(state.conditions).length > 0 &&
     hasCue(utterance, 'feeding') &&
+    !hasDishName(utterance) &&
+    !utterance.tokens.some((token) => token === 'quoi' || token === 'what') &&
     hasMention(utterance, 'food');
   return (label) => {
     if (!utterance.tokens.some(index.isKnownWord)) return 'other';

@@ -30,6 +30,20 @@ const NEW_QUESTIONS: Partial<Record<Intent, Partial<Record<EntityType, Intent>>>
   can_eat: { servings: 'recipe_ingredients', meal: 'dish_request' },
 };
 
+/** "I have no potato", after a way to rescue a dish that names potato, is still about that dish. */
+const lacksRescueFood = (
+  entities: Entity[],
+  previous: AssistantRequest,
+  { index }: Dialogue,
+): boolean => {
+  const entry = index.entriesById.get(findValue(previous, 'topic') ?? '');
+  if (entry?.topic !== 'rescue' || hasEntity(entities, 'food', 'dish')) return false;
+  const namedKeys = index.foods.listNamedFoods([entry.fr, entry.en]).map(({ key }) => key);
+  return listNegatedValues({ entities }, 'food').some((name) =>
+    namedKeys.includes(index.foods.getFood(name).key),
+  );
+};
+
 export const createRequest = (
   label: string,
   utterance: Utterance,
@@ -40,17 +54,13 @@ export const createRequest = (
   if (label === 'yes' && intent === previous?.intent) return previous;
   if (label === 'yes' && intent === 'add_dislike')
     return { intent, entities: pickEntities(previous?.entities ?? [], 'guest_food') };
+  const guestFoods = allergenNames.map((value): Entity => ({ type: 'guest_food', value }));
   let entities = extractEntities(intent, utterance, dialogue);
   const [onlyEntity] = label === 'follow_same' && entities.length === 1 ? entities : [];
   const newIntent = onlyEntity && NEW_QUESTIONS[intent]?.[onlyEntity.type];
   if (newIntent) return createRequest(newIntent, utterance, dialogue);
-  // "I have no potato", after a way to rescue a dish, is still about that dish.
-  const lastEntry = dialogue.index.entriesById.get(
-    (previous && findValue(previous, 'topic')) ?? '',
-  );
-  const onlyLacks = !hasCue(utterance, 'substitute') && !hasEntity(entities, 'food');
-  if (previous && intent === 'substitute_question' && lastEntry?.topic === 'rescue' && onlyLacks)
-    return previous;
+  const lacksOnly = intent === 'substitute_question' && !hasCue(utterance, 'substitute');
+  if (previous && lacksOnly && lacksRescueFood(entities, previous, dialogue)) return previous;
   // "Je ne résiste pas aux crevettes" is worded like a refusal, and refuses nothing.
   const refusesNothing =
     !hasEntity(entities, 'guest_food') && listNegatedValues({ entities }, 'food').length === 0;
@@ -60,7 +70,10 @@ export const createRequest = (
     hasEntity(entities, 'food')
   )
     return label === 'follow_same'
-      ? { intent, entities: entities.map((entity) => ({ ...entity, is_negated: true })) }
+      ? {
+          intent,
+          entities: [...guestFoods, ...entities.map((entity) => ({ ...entity, is_negated: true }))],
+        }
       : createRequest('dish_request', utterance, dialogue);
 
   // A second swap names its dish, so that the user sees what she gets.
@@ -89,7 +102,7 @@ export const createRequest = (
 
   const request = { intent, entities };
   const allEntities = [
-    ...allergenNames.map((value): Entity => ({ type: 'guest_food', value })),
+    ...guestFoods,
     ...listTopicEntities(request, utterance, isFollowUp(label), dialogue),
     ...entities,
     ...listImpliedEntities(request, utterance, dialogue),

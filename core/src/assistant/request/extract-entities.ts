@@ -247,7 +247,8 @@ const markGuestFoods = (
         type: 'guest_food',
         value,
       }));
-    const isRefused = entity.is_negated && (!entity.is_uncertain || intent === 'guest_note');
+    const isRefused =
+      addsAllergy || (entity.is_negated && (!entity.is_uncertain || intent === 'guest_note'));
     // "Can he eat rice?" asks about the rice, and does not say that he avoids it.
     const isSubject =
       intent === 'can_eat' &&

@@ -12,6 +12,9 @@ const COOKED_KEYS = ['cooked', 'reheat', 'sauce', 'porridge', 'juice', 'stock'];
 /** These are done at room temperature on purpose. */
 const PROCESS_KEYS = ['soak', 'ferment', 'rise', 'dough', 'dry', 'ripen'];
 
+/** The appliance, and not the verb of "can I freeze it?". */
+const FREEZER_PATTERN = /^(?:congel(?:o|ateur)?|freezer)$/;
+
 const namesPerishable = (
   utterance: Utterance,
   keys: string[],
@@ -51,7 +54,11 @@ export const findStorageTopic = (utterance: Utterance, dialogue: Dialogue): stri
   const earlierTopic = dialogue.state.request && findValue(dialogue.state.request, 'topic');
   // "Even if I reheat it well?"
   if (earlierTopic === 'left_out' && keys.includes('reheat')) return 'cooking_spoiled_food';
-  if (keys.includes('freeze') && hasCue(utterance, 'forgot_to_thaw')) return 'thaw_safely';
+  if (keys.includes('freeze') && hasCue(utterance, 'forgot_to_thaw'))
+    return utterance.tokens.some((token) => FREEZER_PATTERN.test(token)) &&
+      !namesWarmPlace(utterance)
+      ? 'thaw_safely'
+      : 'left_out';
   if (keys.includes('freeze') && hasCue(utterance, 'putting_back')) return 'refreeze';
   const hasOwnEntry = ['outage', 'refreeze', 'smell'].some((key) => keys.includes(key));
   return hasCue(utterance, 'thawed') && keys.includes('keep') && !hasOwnEntry

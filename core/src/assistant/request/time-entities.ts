@@ -143,6 +143,11 @@ export const listTimeEntities = (
   const earliestDay = intent === 'plan_question' && hasCue(utterance, 'past_tense') ? 0 : firstDay;
   // In "I bought fish this morning, any ideas?", the time is not the meal's.
   const tellsStory = intent === 'dish_request' && hasCue(utterance, 'pantry');
+  // Several meals are cleared at once only on one day, and with none of them ruled out.
+  const namesOneSlot =
+    intent === 'clear_slot' &&
+    (hasCue(utterance, 'negation') ||
+      filterMentions(utterance, 'weekday', 'relative_day').length > 1);
   const entities = groupTimeMentions(utterance)
     .filter((phrase) => !tellsStory || phrase.meal?.value !== 'breakfast' || !phrase.day)
     .filter((phrase) => intent !== 'dish_request' || !hasCueBefore(utterance, 'eaten', phrase, 2))
@@ -152,6 +157,7 @@ export const listTimeEntities = (
       (first, second) =>
         Number(Boolean(second.day && second.meal)) - Number(Boolean(first.day && first.meal)),
     )
+    .slice(0, namesOneSlot ? 1 : undefined)
     .flatMap(({ day, meal }): (Entity | undefined)[] => [
       day && { type: 'day', value: resolveDay(day, utterance, today, earliestDay) },
       meal && { type: 'meal', value: mealSchema.parse(meal.value) },
