@@ -52,7 +52,9 @@ test('acceptance 9: a denied microphone is explained and text still works', asyn
 });
 
 test('"Put in slot…" opens on the day that was asked for', async ({ page }) => {
-  const cook = await openTantie(page, await createCookWithWeek());
+  // A week with no Moroccan dish, since planning one twice would ask first.
+  const profile = { menu_style: 'home', favourite_countries: ['SN'], discovery_count: 0 };
+  const cook = await openTantie(page, await createCookWithWeek(profile));
   await sendMessage(page, 'suggest a moroccan dish for Sunday dinner');
   const card = page.getByTestId('suggestion').first();
   const expectedTitle = await card.getAttribute('aria-label');
