@@ -320,3 +320,8 @@ test('thanks do not end first aid', async () => {
     'safety_check',
   );
 });
+
+test('the diet of a guest who is called by her name is remembered', async () => {
+  const { state } = await sendMessage('Fatou est végétarienne, elle peut manger le mafé ?');
+  expect(state.allergenNames).toContain('meat');
+});

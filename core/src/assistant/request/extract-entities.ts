@@ -215,6 +215,7 @@ const listServingEntities = (entities: Entity[], utterance: Utterance): Entity[]
   return [...others, { type: 'servings', value: total ?? 1 }];
 };
 
+const HYPOTHETICAL_OPENING_PATTERN = /^(?:(?:est ce qu |can )?(?:une?|a))$/;
 /** In tokens: "et à l'arachide". */
 const MAX_FRAGMENT_LENGTH = 4;
 
@@ -237,12 +238,18 @@ const markGuestFoods = (
     intent === 'guest_note' ||
     intent === 'can_eat' ||
     (isSearch && namesPerson && !hasCue(utterance, 'shortage', 'past'));
+  // "Can a vegetarian eat it?" puts nobody at the table, and "Fatou is vegetarian" does.
+  const isHypothetical =
+    intent === 'can_eat' &&
+    !namesPerson &&
+    filterMentions(utterance, 'diet').every(({ start }) =>
+      HYPOTHETICAL_OPENING_PATTERN.test(utterance.tokens.slice(0, start).join(' ')),
+    );
   if (intent === 'add_dislike' || !(isAllergy || isAboutPerson)) return entities;
   return entities.flatMap((entity): Entity[] => {
     // Here "my guest" names the person, and not a feast.
     if (entity.value === 'festive' && intent !== 'dish_request') return [];
-    // "Can a vegetarian eat it?" puts nobody at the table.
-    if (entity.type === 'diet' && isAboutPerson && (namesPerson || intent !== 'can_eat'))
+    if (entity.type === 'diet' && isAboutPerson && !isHypothetical)
       return (index.vocabulary.groups.diet[entity.value] ?? []).map((value) => ({
         type: 'guest_food',
         value,
